@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { boundsSchema } from '../geometry/schemas';
+import type { TileSet } from './tileSets';
+
+export const PREMIUM_MAP_IDS = ['switzerland', 'austria', 'france', 'publisher'] as const;
+export type PremiumMapId = (typeof PREMIUM_MAP_IDS)[number];
+
+export const premiumMapSchema = z.object({
+  id: z.enum(PREMIUM_MAP_IDS),
+  name: z.string().min(1),
+  attribution: z.string().min(1),
+  bounds: boundsSchema,
+  minZoom: z.int().min(0).max(22),
+  maxZoom: z.int().min(0).max(22),
+  /** Mean size of a tile at `maxZoom`, for the estimate of an offline download. */
+  meanTileBytes: z.number().positive(),
+});
+export type PremiumMap = z.infer<typeof premiumMapSchema>;
+
+/** The response of `GET /info`. */
+export const serverInfoSchema = z.object({
+  /** The area that the imported map data covers. */
+  bounds: boundsSchema,
+  elevationResolutionM: z.number().positive(),
+  /** The credit that the elevation data's licence asks for. Empty when it asks for none. */
+  elevationAttribution: z.string(),
+  premiumMaps: z.array(premiumMapSchema),
+});
+export type ServerInfo = z.infer<typeof serverInfoSchema>;
+
+export function getPremiumTileSet({ id, minZoom, maxZoom }: PremiumMap): TileSet {
+  return { path: `/tiles/premium/${id}/{z}/{x}/{y}`, minZoom, maxZoom };
+}

@@ -1,0 +1,42 @@
+import type { Coordinate } from '../model/track';
+import { offsetCoordinate } from './sphere';
+
+export type Bounds = [west: number, south: number, east: number, north: number];
+
+export function getBounds(coordinates: readonly Coordinate[]): Bounds {
+  if (coordinates.length === 0) throw new RangeError('coordinates must not be empty');
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  for (const { lat, lon } of coordinates) {
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+  }
+  return [west, south, east, north];
+}
+
+export function getBoundsCenter([west, south, east, north]: Bounds): Coordinate {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
+export function expandBounds([west, south, east, north]: Bounds, marginM: number): Bounds {
+  const southWest = offsetCoordinate({ lat: south, lon: west }, -marginM, -marginM);
+  const northEast = offsetCoordinate({ lat: north, lon: east }, marginM, marginM);
+  return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
+}
+
+export function containsCoordinate(
+  [west, south, east, north]: Bounds,
+  { lat, lon }: Coordinate,
+): boolean {
+  return lon >= west && lon <= east && lat >= south && lat <= north;
+}
+
+export function intersectsBounds(first: Bounds, second: Bounds): boolean {
+  const [west, south, east, north] = first;
+  const [otherWest, otherSouth, otherEast, otherNorth] = second;
+  return west <= otherEast && east >= otherWest && south <= otherNorth && north >= otherSouth;
+}

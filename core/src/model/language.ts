@@ -1,0 +1,2 @@
+export const LANGUAGES = ['de', 'en', 'it'] as const;
+export type Language = (typeof LANGUAGES)[number];

@@ -1,0 +1,54 @@
+import type { Bounds } from '../geometry/bounds';
+import type { Activity } from './activity';
+import type { Coordinate, Track } from './track';
+
+export const ROUTE_TYPES = ['planned', 'recorded', 'imported', 'saved'] as const;
+export type RouteType = (typeof ROUTE_TYPES)[number];
+
+/** Limit for the name of a route, a POI or an offline region. */
+export const MAX_NAME_LENGTH = 80;
+export const MAX_MOMENT_NOTE_LENGTH = 500;
+
+export interface Waypoint extends Coordinate {
+  /** Whether the segment that ends at this waypoint follows paths. */
+  routed: boolean;
+  /** Index of this waypoint's point in the route's track. */
+  trackIndex: number;
+}
+
+export interface Moment extends Coordinate {
+  id: string;
+  timestampMs: number;
+  /** File name in the app's photo directory, whose absolute path changes with iOS updates. */
+  photoFileName?: string;
+  note: string;
+}
+
+/** What a list needs of a route. It is read without the track. */
+export interface RouteSummary {
+  id: string;
+  name: string;
+  type: RouteType;
+  activity: Activity;
+  distanceM: number;
+  ascentM: number;
+  descentM: number;
+  /** Recorded time without pauses. Absent when the track has no timestamps. */
+  durationSec?: number;
+  sourceTourId?: string;
+  bounds: Bounds;
+  outline: readonly Coordinate[];
+  isVisibleOnMap: boolean;
+  createdAtMs: number;
+  updatedAtMs: number;
+}
+
+export interface Route extends RouteSummary {
+  track: Track;
+  waypoints: readonly Waypoint[];
+  moments: readonly Moment[];
+}
+
+/** The input for saving a route. The store derives the other fields. */
+export type RouteInput = Pick<Route, 'name' | 'type' | 'activity' | 'track'> &
+  Partial<Pick<Route, 'id' | 'waypoints' | 'moments' | 'sourceTourId'>>;

@@ -1,0 +1,99 @@
+import { getDistanceM } from '../geometry/sphere';
+import type { Track, TrackPoint } from '../model/track';
+
+/** A smoothed elevation counts once it is this far from the last counted elevation. */
+const MIN_ELEVATION_CHANGE_M = 3;
+
+export interface TrackStatistics {
+  distanceM: number;
+  ascentM: number;
+  descentM: number;
+  /** Time between the points' timestamps, without breaks. 0 for a track with no timestamps. */
+  durationSec: number;
+}
+
+export interface StatisticsAccumulator {
+  addPoint: (point: TrackPoint) => void;
+  /** Returns the statistics of the points added so far. */
+  getStatistics: () => TrackStatistics;
+}
+
+/**
+ * Sums a track point by point in constant time per point. Elevations pass a 3-point moving
+ * average; the first and last elevation of a segment have no two neighbours and stay as they are.
+ */
+export function createStatisticsAccumulator(): StatisticsAccumulator {
+  let distanceM = 0;
+  let ascentM = 0;
+  let descentM = 0;
+  let durationMs = 0;
+  let previousPoint: TrackPoint | undefined;
+  let previousTimestampMs: number | undefined;
+  let countedElevationM: number | undefined;
+  let lastElevationM: number | undefined;
+  let secondLastElevationM: number | undefined;
+
+  function getCountableChangeM(elevationM: number | undefined): number {
+    if (elevationM === undefined || countedElevationM === undefined) return 0;
+    const changeM = elevationM - countedElevationM;
+    return Math.abs(changeM) >= MIN_ELEVATION_CHANGE_M ? changeM : 0;
+  }
+
+  function countElevation(elevationM: number | undefined): void {
+    const changeM = getCountableChangeM(elevationM);
+    if (changeM === 0) return;
+    if (changeM > 0) ascentM += changeM;
+    else descentM -= changeM;
+    countedElevationM = elevationM;
+  }
+
+  function addElevation(elevationM: number): void {
+    countedElevationM ??= elevationM;
+    if (lastElevationM !== undefined && secondLastElevationM !== undefined) {
+      countElevation((secondLastElevationM + lastElevationM + elevationM) / 3);
+    }
+    secondLastElevationM = lastElevationM;
+    lastElevationM = elevationM;
+  }
+
+  function addTimestamp(timestampMs: number): void {
+    if (previousTimestampMs !== undefined && timestampMs > previousTimestampMs) {
+      durationMs += timestampMs - previousTimestampMs;
+    }
+    previousTimestampMs = timestampMs;
+  }
+
+  function closeSegment(): void {
+    countElevation(lastElevationM);
+    previousPoint = undefined;
+    previousTimestampMs = undefined;
+    countedElevationM = undefined;
+    lastElevationM = undefined;
+    secondLastElevationM = undefined;
+  }
+
+  return {
+    addPoint(point) {
+      if (point.isAfterBreak) closeSegment();
+      if (previousPoint) distanceM += getDistanceM(previousPoint, point);
+      if (point.ele !== undefined) addElevation(point.ele);
+      if (point.timestampMs !== undefined) addTimestamp(point.timestampMs);
+      previousPoint = point;
+    },
+    getStatistics() {
+      const finalChangeM = getCountableChangeM(lastElevationM);
+      return {
+        distanceM,
+        ascentM: ascentM + Math.max(0, finalChangeM),
+        descentM: descentM + Math.max(0, -finalChangeM),
+        durationSec: durationMs / 1000,
+      };
+    },
+  };
+}
+
+export function getTrackStatistics(track: Track): TrackStatistics {
+  const accumulator = createStatisticsAccumulator();
+  for (const point of track) accumulator.addPoint(point);
+  return accumulator.getStatistics();
+}
