@@ -1,0 +1,21 @@
+import type { Unsubscribe } from '../../stores/observable';
+
+export type PurchaseStatus =
+  | { state: 'purchased'; productId: string; purchasedAtMs: number }
+  | { state: 'pending' }
+  | { state: 'notPurchased' };
+
+export type PurchaseResult = PurchaseStatus | { state: 'cancelled' };
+
+/** The store's billing for the Pro product. Every call rejects when the store gives no answer. */
+export interface Billing {
+  buy: () => Promise<PurchaseResult>;
+  restore: () => Promise<PurchaseResult>;
+  /** Opens the store's code redemption. The result arrives through `watchStatus` or `status`. */
+  redeem: () => Promise<void>;
+  status: () => Promise<PurchaseStatus>;
+  /** Returns the price as the store formats it. */
+  getPrice: () => Promise<string>;
+  /** Reports changes outside a call: an approved pending purchase, a redeemed code, a refund. */
+  watchStatus: (onStatus: (status: PurchaseStatus) => void) => Unsubscribe;
+}

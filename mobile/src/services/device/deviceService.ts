@@ -1,0 +1,11 @@
+export interface DeviceService {
+  appVersion: string;
+  /** Operating system and version, such as `Android 15`. */
+  systemDescription: string;
+  /** Returns the user's preferred BCP 47 language tags, best first. */
+  getLanguageTags: () => string[];
+  setKeepAwake: (isEnabled: boolean) => void;
+  /** Opens `url` in another app. Rejects when no app handles it. */
+  openUrl: (url: string) => Promise<void>;
+  copyText: (text: string) => void;
+}

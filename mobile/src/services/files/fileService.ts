@@ -1,0 +1,30 @@
+import type { Unsubscribe } from '../../stores/observable';
+
+/** A file that the user picked, or that another app handed over. */
+export interface IncomingFile {
+  name: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+  /** Deletes the app's temporary copy. */
+  release: () => Promise<void>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  /** The text, in parts that are written one after another as UTF-8. */
+  parts: AsyncIterable<string> | Iterable<string>;
+}
+
+export interface FileService {
+  /** Opens the file picker. Resolves to an empty array when the user cancels. */
+  pickFiles: () => Promise<IncomingFile[]>;
+  /** Reports files opened from other apps, including the one that launched the app. */
+  watchOpenedFiles: (
+    onFile: (file: IncomingFile) => void,
+    onFailure: (error: unknown) => void,
+  ) => Unsubscribe;
+  /** Writes `file` and opens the share sheet. Cancelling the sheet is not an error. */
+  shareFile: (file: OutgoingFile) => Promise<void>;
+  getFreeSpaceBytes: () => Promise<number>;
+}

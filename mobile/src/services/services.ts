@@ -1,0 +1,47 @@
+import type { Observable } from '../stores/observable';
+import type { Billing } from './billing/billing';
+import type { CompassService } from './compass/compassService';
+import type { DeviceService } from './device/deviceService';
+import type { FileService } from './files/fileService';
+import type { ForegroundService } from './foreground/foregroundService';
+import type { LocationService } from './location/locationService';
+import type { PermissionService } from './permissions/permissionService';
+import type { PhotoService } from './photos/photoService';
+import type { SpeechService } from './speech/speechService';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+import type { TileFileStorage } from './tile-files/tileFileStorage';
+import type { VibrationService } from './vibration/vibrationService';
+
+export interface BuildConfig {
+  /** Base URL of the Forcella server, without a trailing slash. */
+  serverUrl: string;
+  supportEmail: string;
+}
+
+export interface Clock {
+  getTimestampMs: () => number;
+}
+
+/** Everything that the app needs from the device. A composition root provides it. */
+export interface Services {
+  config: BuildConfig;
+  clock: Clock;
+  createId: () => string;
+  fetch: typeof fetch;
+  /** Whether the device has a network connection. */
+  connectivity: Observable<boolean>;
+  /** Whether the app is in the foreground with the screen on. */
+  visibility: Observable<boolean>;
+  billing: Billing;
+  compass: CompassService;
+  device: DeviceService;
+  files: FileService;
+  foregroundService: ForegroundService;
+  location: LocationService;
+  permissions: PermissionService;
+  photos: PhotoService;
+  speech: SpeechService;
+  storage: KeyValueStorage;
+  tileFiles: TileFileStorage;
+  vibration: VibrationService;
+}

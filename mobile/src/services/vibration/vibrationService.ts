@@ -1,0 +1,7 @@
+/** Signals that the user tells apart with the phone in a pocket. */
+export type VibrationSignal = 'left' | 'right' | 'offRoute' | 'signalLost' | 'notice';
+
+export interface VibrationService {
+  /** Plays the signal's pattern, also with the screen off and no JavaScript timer firing. */
+  vibrate: (signal: VibrationSignal) => void;
+}
