@@ -1,0 +1,25 @@
+import type { z } from 'zod';
+
+export interface DocumentKey<Value> {
+  /** A path such as `settings` or `recording/points/12`. */
+  name: string;
+  /** Decodes on read and encodes on write, so it may hold codecs but no one-way `transform`. */
+  schema: z.ZodType<Value>;
+}
+
+/** `damaged` also covers a record that cannot be read and one of a newer format version. */
+export type ReadResult<Value> =
+  { status: 'found'; value: Value } | { status: 'missing' } | { status: 'damaged' };
+
+export interface EncodedDocument {
+  name: string;
+  json: string;
+}
+
+/** Throws when `value` violates the key's schema, since it could not be read back. */
+export function encodeDocument<Value>(
+  { name, schema }: DocumentKey<Value>,
+  value: NoInfer<Value>,
+): EncodedDocument {
+  return { name, json: JSON.stringify(schema.encode(value)) };
+}

@@ -1,0 +1,127 @@
+import type { KeyValueStorage } from '../services/storage/keyValueStorage';
+import { createSerialQueue } from '../tasks/serialQueue';
+import {
+  encodeDocument,
+  type DocumentKey,
+  type EncodedDocument,
+  type ReadResult,
+} from './documentKey';
+import {
+  measureDocumentsBytes,
+  parseInlineValue,
+  readDocument,
+  readHeads,
+  splitIntoBatches,
+} from './readRecords';
+import { filterDocumentNames, groupChunkKeysByName } from './recordFormat';
+import { insertDocuments, rollBackOpenTransactions } from './transaction';
+import {
+  quarantineDocument,
+  removeDocument,
+  removeOrphanedChunks,
+  writeDocument,
+} from './writeRecords';
+
+export interface Collection<Value> {
+  documents: { name: string; value: Value }[];
+  damagedNames: string[];
+}
+
+/** Validated JSON documents. Reads, writes and removals of one name run in the order of the calls. */
+export interface DocumentStorage {
+  /** Never rejects. */
+  read: <Value>(key: DocumentKey<Value>) => Promise<ReadResult<Value>>;
+  /**
+   * Replaces the document. After a kill it has its old or its new value; after a rejection, such as
+   * on a full disk, the old one. A damaged predecessor is first copied to the quarantine.
+   */
+  write: <Value>(key: DocumentKey<Value>, value: NoInfer<Value>) => Promise<void>;
+  remove: (key: { name: string }) => Promise<void>;
+  /** Adds documents with unused names. After a rejection or a kill, none of them is listed. */
+  insertAll: (
+    documents: readonly EncodedDocument[],
+    onProgress?: (finishedShare: number) => void,
+  ) => Promise<void>;
+  /** Returns the names that start with `prefix`, in no defined order. */
+  listNames: (prefix: string) => Promise<string[]>;
+  /** Reads the documents whose names start with `prefix`, in no defined order. */
+  readAll: <Value>(
+    prefix: string,
+    schema: DocumentKey<Value>['schema'],
+  ) => Promise<Collection<Value>>;
+  getSizeBytes: (prefix: string) => Promise<number>;
+  /** Removes the chunks that interrupted writes left behind. Safe beside other calls. */
+  collectGarbage: () => Promise<void>;
+}
+
+export function createDocumentStorage(storage: KeyValueStorage): DocumentStorage {
+  const { enqueue } = createSerialQueue();
+  /** Whether a name was damaged when last read. A write need not validate a known one again. */
+  const isDamagedByName = new Map<string, boolean>();
+  let recovery: Promise<unknown> | undefined;
+
+  /** A failed rollback must not hide the user's data; the next launch repeats it. */
+  function recoverOnce(): Promise<unknown> {
+    recovery ??= Promise.allSettled([rollBackOpenTransactions(storage)]);
+    return recovery;
+  }
+
+  async function inspectDocument<Value>(key: DocumentKey<Value>): Promise<ReadResult<Value>> {
+    const result = await readDocument(storage, key);
+    isDamagedByName.set(key.name, result.status === 'damaged');
+    return result;
+  }
+
+  const read: DocumentStorage['read'] = (key) => enqueue(key.name, () => inspectDocument(key));
+
+  const write: DocumentStorage['write'] = async (key, value) => {
+    const document = encodeDocument(key, value);
+    await enqueue(key.name, async () => {
+      if (!isDamagedByName.has(key.name)) await inspectDocument(key);
+      if (isDamagedByName.get(key.name)) await quarantineDocument(storage, key.name);
+      isDamagedByName.set(key.name, false);
+      await writeDocument(storage, document);
+    });
+  };
+
+  async function listNames(prefix: string): Promise<string[]> {
+    await recoverOnce();
+    return filterDocumentNames(await storage.getAllKeys(), prefix);
+  }
+
+  async function readAll<Value>(prefix: string, schema: DocumentKey<Value>['schema']) {
+    const collection: Collection<Value> = { documents: [], damagedNames: [] };
+    for (const names of splitIntoBatches(await listNames(prefix))) {
+      const heads = await readHeads(storage, names);
+      for (let index = 0; index < names.length; index++) {
+        const name = names[index];
+        const head = heads[index];
+        const result =
+          head.status === 'found' && !head.value.chunks
+            ? parseInlineValue(head.value, schema)
+            : await read({ name, schema });
+        if (result.status === 'found') collection.documents.push({ name, value: result.value });
+        if (result.status === 'damaged') collection.damagedNames.push(name);
+      }
+    }
+    return collection;
+  }
+
+  return {
+    read,
+    write,
+    listNames,
+    readAll,
+    remove: ({ name }) => enqueue(name, () => removeDocument(storage, name)),
+    async insertAll(documents, onProgress) {
+      await recoverOnce();
+      await insertDocuments(storage, documents, onProgress);
+    },
+    getSizeBytes: async (prefix) => measureDocumentsBytes(storage, await listNames(prefix)),
+    async collectGarbage() {
+      for (const [name, chunkKeys] of groupChunkKeysByName(await storage.getAllKeys())) {
+        await enqueue(name, () => removeOrphanedChunks(storage, name, chunkKeys));
+      }
+    },
+  };
+}

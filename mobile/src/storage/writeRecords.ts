@@ -1,0 +1,72 @@
+import type { KeyValueStorage } from '../services/storage/keyValueStorage';
+import type { EncodedDocument } from './documentKey';
+import { readHead, splitIntoBatches } from './readRecords';
+import { getChunkKeys, getHeadKey, groupChunkKeysByName, serializeDocument } from './recordFormat';
+
+const QUARANTINE_PREFIX = 'quarantine/';
+
+export async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Promise<void> {
+  for (const batch of splitIntoBatches(keys)) await storage.removeMany(batch);
+}
+
+/** Removes those of `chunkKeys` that the stored head does not name. A damaged head keeps all. */
+export async function removeOrphanedChunks(
+  storage: KeyValueStorage,
+  name: string,
+  chunkKeys: readonly string[],
+): Promise<void> {
+  if (chunkKeys.length === 0) return;
+  const head = await readHead(storage, name);
+  if (head.status === 'damaged') return;
+  const liveKeys = head.status === 'found' ? getChunkKeys(name, head.value.chunks) : [];
+  await removeKeys(
+    storage,
+    chunkKeys.filter((key) => !liveKeys.includes(key)),
+  );
+}
+
+async function readChunkSet(storage: KeyValueStorage, name: string) {
+  const head = await readHead(storage, name);
+  return head.status === 'found' ? head.value.chunks : undefined;
+}
+
+export async function writeDocument(
+  storage: KeyValueStorage,
+  { name, json }: EncodedDocument,
+): Promise<void> {
+  const previousChunks = await readChunkSet(storage, name);
+  const { headText, chunkEntries } = serializeDocument(name, json, previousChunks);
+  try {
+    for (const [key, text] of chunkEntries) await storage.setItem(key, text);
+    await storage.setItem(getHeadKey(name), headText);
+  } finally {
+    const chunkKeys = [...getChunkKeys(name, previousChunks), ...chunkEntries.map(([key]) => key)];
+    // A failed clean-up does not change the outcome; garbage collection repeats it.
+    await Promise.allSettled([removeOrphanedChunks(storage, name, chunkKeys)]);
+  }
+}
+
+export async function removeDocument(storage: KeyValueStorage, name: string): Promise<void> {
+  const chunkKeys = getChunkKeys(name, await readChunkSet(storage, name));
+  await removeKeys(storage, [getHeadKey(name), ...chunkKeys]);
+}
+
+/** Removes many documents with few calls. Heads go first, so a kill leaves only orphaned chunks. */
+export async function removeDocuments(
+  storage: KeyValueStorage,
+  names: readonly string[],
+): Promise<void> {
+  const chunkKeysByName = groupChunkKeysByName(await storage.getAllKeys());
+  const chunkKeys = names.flatMap((name) => chunkKeysByName.get(name) ?? []);
+  await removeKeys(storage, names.map(getHeadKey).concat(chunkKeys));
+}
+
+/** Copies all records of a damaged document to keys that nothing writes again or removes. */
+export async function quarantineDocument(storage: KeyValueStorage, name: string): Promise<void> {
+  const allKeys = await storage.getAllKeys();
+  const sequenceNumber = allKeys.filter((key) => key.startsWith(QUARANTINE_PREFIX)).length;
+  for (const key of [getHeadKey(name), ...(groupChunkKeysByName(allKeys).get(name) ?? [])]) {
+    const text = await storage.getItem(key);
+    if (text !== null) await storage.setItem(`${QUARANTINE_PREFIX}${sequenceNumber}/${key}`, text);
+  }
+}
