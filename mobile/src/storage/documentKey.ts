@@ -23,3 +23,9 @@ export function encodeDocument<Value>(
 ): EncodedDocument {
   return { name, json: JSON.stringify(schema.encode(value)) };
 }
+
+/** A store's part of a transaction. `publish` updates its state once `documents` are inserted. */
+export interface PendingInsert {
+  documents: EncodedDocument[];
+  publish: () => void;
+}

@@ -12,7 +12,7 @@ export type EncodedTrack = z.infer<typeof encodedTrackSchema>;
 
 const POINTS_PER_BLOCK = 1000;
 /** Positions and elevations keep 1 cm, timestamps 1 ms. */
-const UNITS_PER_DEGREE = 1e7;
+export const UNITS_PER_DEGREE = 1e7;
 const UNITS_PER_METER = 100;
 
 const HAS_ELEVATION = 1;

@@ -1,0 +1,144 @@
+import { normalizeName } from '@forcella/core/model/name';
+import type { Route, RouteInput, RouteSummary } from '@forcella/core/model/route';
+import type { Track } from '@forcella/core/model/track';
+import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
+import type { PhotoService } from '../../services/photos/photoService';
+import type { Services } from '../../services/services';
+import { encodeDocument, type PendingInsert, type ReadResult } from '../../storage/documentKey';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { runInSlices } from '../../tasks/runInSlices';
+import { createSerialQueue } from '../../tasks/serialQueue';
+import { createObservable, type Observable } from '../observable';
+import { sortNewestFirst } from '../sortNewestFirst';
+import { prepareRoute, type PreparedRoute } from './prepareRoute';
+import { getContentKey, getSummaryKey, type StoredSummary } from './routeDocuments';
+import { createRouteRepository } from './routeRepository';
+
+export interface RouteState {
+  isLoaded: boolean;
+  /** Newest first. */
+  summaries: readonly StoredSummary[];
+  /** Number of stored routes that cannot be read. They stay in storage. */
+  damagedCount: number;
+}
+
+export type RouteChanges = Partial<Pick<RouteSummary, 'name' | 'activity' | 'isVisibleOnMap'>>;
+
+/** A change reaches the state once it is stored. When it rejects, nothing has changed. */
+export interface RouteStore extends Observable<RouteState> {
+  /** Reads the summaries and no track. */
+  load: () => Promise<void>;
+  getRoute: (id: string) => Promise<ReadResult<Route>>;
+  /** Adds a route, or replaces the one with `input.id`, keeping omitted moments and tour id. */
+  saveRoute: (input: RouteInput) => Promise<RouteSummary>;
+  updateRoute: (id: string, changes: RouteChanges) => Promise<void>;
+  /** Does nothing when `route` was edited or deleted after it was read. */
+  replaceTrack: (route: Route, track: Track) => Promise<void>;
+  /** Deletes the route with its moments and their photos. */
+  deleteRoute: (id: string) => Promise<void>;
+  prepareInsert: (routes: readonly PreparedRoute[]) => SlicedTask<PendingInsert>;
+}
+
+interface RouteStoreDependencies extends Pick<Services, 'clock' | 'createId'> {
+  storage: DocumentStorage;
+  photos: Pick<PhotoService, 'deletePhoto'>;
+}
+
+function createNextRevision(summary: StoredSummary, previous: StoredSummary): StoredSummary {
+  return {
+    ...summary,
+    sourceTourId: summary.sourceTourId ?? previous.sourceTourId,
+    isVisibleOnMap: previous.isVisibleOnMap,
+    createdAtMs: previous.createdAtMs,
+    // Readers cache a route by this value, so it grows even when the clock is set back.
+    updatedAtMs: Math.max(summary.updatedAtMs, previous.updatedAtMs + 1),
+    contentRevision: previous.contentRevision + 1,
+  };
+}
+
+export function createRouteStore(dependencies: RouteStoreDependencies): RouteStore {
+  const { storage, photos, clock, createId } = dependencies;
+  const repository = createRouteRepository(storage, photos);
+  const queue = createSerialQueue();
+  const runExclusively = <Result>(operation: () => Promise<Result>) =>
+    queue.enqueue('routes', operation);
+  const { getState, setState, subscribe } = createObservable<RouteState>({
+    isLoaded: false,
+    summaries: [],
+    damagedCount: 0,
+  });
+
+  const findSummary = (id: string) => getState().summaries.find((summary) => summary.id === id);
+
+  function publishSummaries(added: readonly StoredSummary[], removedId?: string): void {
+    const kept = getState().summaries.filter(({ id }) => id !== removedId);
+    setState({ ...getState(), summaries: sortNewestFirst(kept.concat(added)) });
+  }
+
+  async function load(): Promise<void> {
+    const { documents, damagedNames } = await repository.readSummaries();
+    const summaries = sortNewestFirst(documents.map(({ value }) => value));
+    setState({ isLoaded: true, summaries, damagedCount: damagedNames.length });
+    await Promise.allSettled([repository.cleanUp(summaries, damagedNames)]);
+  }
+
+  async function saveRoute(input: RouteInput): Promise<RouteSummary> {
+    if (!getState().isLoaded) await load();
+    const id = input.id ?? createId();
+    const previous = findSummary(id);
+    const moments = input.moments ?? (previous && (await repository.readMoments(previous)));
+    const route = await runInSlices(
+      prepareRoute({ ...input, id, moments }, clock.getTimestampMs()),
+    );
+    const summary = previous ? createNextRevision(route.summary, previous) : route.summary;
+    await repository.writeRoute({ ...route, summary }, previous);
+    publishSummaries([summary], id);
+    return summary;
+  }
+
+  async function updateRoute(id: string, changes: RouteChanges): Promise<void> {
+    const previous = findSummary(id);
+    if (!previous) throw new RangeError(`id must name a stored route, received ${id}`);
+    const summary = { ...previous, ...changes, name: normalizeName(changes.name ?? previous.name) };
+    if (summary.name !== previous.name || summary.activity !== previous.activity) {
+      summary.updatedAtMs = Math.max(clock.getTimestampMs(), previous.updatedAtMs + 1);
+    }
+    await repository.writeSummary(summary);
+    publishSummaries([summary], id);
+  }
+
+  return {
+    getState,
+    subscribe,
+    load: () => runExclusively(load),
+    saveRoute: (input) => runExclusively(() => saveRoute(input)),
+    updateRoute: (id, changes) => runExclusively(() => updateRoute(id, changes)),
+    getRoute: (id) =>
+      runExclusively(async () => {
+        if (!getState().isLoaded) await load();
+        const summary = findSummary(id);
+        return summary ? repository.readRoute(summary) : { status: 'missing' };
+      }),
+    replaceTrack: (route, track) =>
+      runExclusively(async () => {
+        const isUnchanged = findSummary(route.id)?.updatedAtMs === route.updatedAtMs;
+        if (isUnchanged) await saveRoute({ ...route, track });
+      }),
+    deleteRoute: (id) =>
+      runExclusively(async () => {
+        const summary = findSummary(id);
+        if (summary) await repository.deleteRoute(summary);
+        publishSummaries([], id);
+      }),
+    *prepareInsert(routes) {
+      const documents = [];
+      for (let index = 0; index < routes.length; index++) {
+        yield index / routes.length;
+        const { summary, content } = routes[index];
+        documents.push(encodeDocument(getContentKey(summary), content));
+        documents.push(encodeDocument(getSummaryKey(summary.id), summary));
+      }
+      return { documents, publish: () => publishSummaries(routes.map(({ summary }) => summary)) };
+    },
+  };
+}
