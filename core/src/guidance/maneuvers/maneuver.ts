@@ -1,0 +1,97 @@
+import type { Hazard, LandmarkKind, PathKind } from '../../junctions/junctionTile';
+import type { Coordinate } from '../../model/track';
+
+export type Side = 'left' | 'right';
+export type Sharpness = 'slight' | 'normal' | 'sharp';
+
+/** A way out of a junction. The way in is not listed: it lies at 180°. */
+export interface ManeuverBranch {
+  /** Relative to the approach: 0 is straight on, right is positive, in [-180, 180). */
+  angleDeg: number;
+  kind: PathKind;
+  isTaken: boolean;
+}
+
+export interface ManeuverJunction {
+  /** From left to right. Exactly one is taken. */
+  branches: ManeuverBranch[];
+  /** 1 as a rule; 2 or 3 when unannounced junctions lie just before this one. */
+  ordinal: number;
+  /** Name of the path to take. */
+  pathName: string | null;
+  /** Number on the signposts of the path to take, such as `E5` or `401`. */
+  routeNumber: string | null;
+}
+
+interface ManeuverPosition {
+  distanceAlongM: number;
+  coordinate: Coordinate;
+}
+
+export interface TurnManeuver extends ManeuverPosition {
+  type: 'turn';
+  side: Side;
+  sharpness: Sharpness;
+  /** `null` for a turn that was derived from the track's geometry alone. */
+  junction: ManeuverJunction | null;
+}
+
+/** A fork with more than one branch leading ahead. */
+export interface KeepManeuver extends ManeuverPosition {
+  type: 'keep';
+  side: Side;
+  junction: ManeuverJunction;
+}
+
+/** Straight on where the main path bends away, or along the middle branch of a fork. */
+export interface StraightManeuver extends ManeuverPosition {
+  type: 'straight';
+  junction: ManeuverJunction;
+}
+
+/** The route returns the way it came. */
+export interface TurnaroundManeuver extends ManeuverPosition {
+  type: 'turnaround';
+}
+
+/** A series of hairpin bends, positioned at the first. */
+export interface SwitchbacksManeuver extends ManeuverPosition {
+  type: 'switchbacks';
+  count: number;
+  firstSide: Side;
+  endDistanceAlongM: number;
+}
+
+export interface LandmarkManeuver extends ManeuverPosition {
+  type: 'landmark';
+  kind: LandmarkKind;
+  name: string;
+}
+
+/** The start of a hard section. */
+export interface WarningManeuver extends ManeuverPosition {
+  type: 'warning';
+  hazard: Hazard;
+  lengthM: number;
+}
+
+/** The track has a break here and continues `gapDistanceM` away. */
+export interface GapManeuver extends ManeuverPosition {
+  type: 'gap';
+  gapDistanceM: number;
+}
+
+export interface ArrivalManeuver extends ManeuverPosition {
+  type: 'arrival';
+}
+
+export type Maneuver =
+  | TurnManeuver
+  | KeepManeuver
+  | StraightManeuver
+  | TurnaroundManeuver
+  | SwitchbacksManeuver
+  | LandmarkManeuver
+  | WarningManeuver
+  | GapManeuver
+  | ArrivalManeuver;

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { coordinateSchema } from '../../geometry/schemas';
+
+/** One hypothesis of where along the route the user is. */
+const candidateSchema = z.object({
+  distanceAlongM: z.number(),
+  /** How badly the hypothesis explains the fixes so far, relative to the best one. */
+  cost: z.number(),
+  /** The user's position when the hypothesis last matched a fix. */
+  matchedPosition: coordinateSchema,
+  /** Distance that the user may have covered since then, off the route or without a signal. */
+  unmatchedM: z.number(),
+  /** The highest `distanceAlongM` reached, and the lowest since then. */
+  furthestM: z.number(),
+  rearmostM: z.number(),
+  /** Distance followed in the route's direction, without jumps. */
+  coveredM: z.number(),
+});
+export type Candidate = z.infer<typeof candidateSchema>;
+
+export const progressStateSchema = z.object({
+  /** `approaching` holds before the route is reached, and within a gap of the track. */
+  status: z.enum(['approaching', 'onRoute', 'offRoute', 'wrongDirection', 'arrived']),
+  /** 0 before the route is reached. Keeps its value while the user is away from the route. */
+  distanceAlongM: z.number(),
+  /** The user's position on the line. `null` while `approaching` or `offRoute`. */
+  snappedPosition: coordinateSchema.nullable(),
+  /** The straight line to the route. Set only while `approaching` or `offRoute`, after a fix. */
+  directionToRoute: z
+    .object({ target: coordinateSchema, distanceM: z.number(), bearingDeg: z.number() })
+    .nullable(),
+  /** Sorted by cost. */
+  candidates: z.array(candidateSchema),
+});
+export type ProgressState = z.infer<typeof progressStateSchema>;
+export type ProgressStatus = ProgressState['status'];
+
+export type ProgressEvent =
+  | { type: 'routeJoined' }
+  | { type: 'routeLeft' }
+  | { type: 'routeRejoined' }
+  | { type: 'wrongDirectionDetected' }
+  | { type: 'directionCorrected' }
+  /** The position moved to another part of the route, as after a shortcut. */
+  | { type: 'positionJumped' }
+  | { type: 'arrived' };
+
+export interface ProgressUpdate {
+  state: ProgressState;
+  events: ProgressEvent[];
+}
+
+export function createProgressState(): ProgressState {
+  return {
+    status: 'approaching',
+    distanceAlongM: 0,
+    snappedPosition: null,
+    directionToRoute: null,
+    candidates: [],
+  };
+}

@@ -1,0 +1,106 @@
+import { getBearingDeg, interpolateCoordinate } from '../../geometry/sphere';
+import { clamp } from '../../math/clamp';
+import type { Coordinate, Track } from '../../model/track';
+import { createStatisticsAccumulator } from '../../statistics/trackStatistics';
+import { createSegmentIndex, type SegmentIndex } from './segmentIndex';
+
+/** A bearing is taken over this distance before and after a position, to even out GPS jitter. */
+const BEARING_RADIUS_M = 10;
+
+/** A track prepared for look-ups by distance and by position. Arrays have one entry per point. */
+export interface RouteIndex {
+  track: Track;
+  /** Distance from the start. The two points around a break have the same value. */
+  distancesM: Float64Array;
+  /** Ascent from the start. */
+  ascentsM: Float64Array;
+  totalDistanceM: number;
+  totalAscentM: number;
+  segments: SegmentIndex;
+}
+
+export function createRouteIndex(track: Track): RouteIndex {
+  if (track.length === 0) throw new RangeError('track must have at least 1 point, received 0');
+  const distancesM = new Float64Array(track.length);
+  const ascentsM = new Float64Array(track.length);
+  const accumulator = createStatisticsAccumulator();
+  for (let index = 0; index < track.length; index++) {
+    accumulator.addPoint(track[index]);
+    const { distanceM, ascentM } = accumulator.getStatistics();
+    distancesM[index] = distanceM;
+    ascentsM[index] = ascentM;
+  }
+  // A running total ends on an unsmoothed elevation, so it can exceed the totals after it.
+  for (let index = track.length - 2; index >= 0; index--) {
+    ascentsM[index] = Math.min(ascentsM[index], ascentsM[index + 1]);
+  }
+  return {
+    track,
+    distancesM,
+    ascentsM,
+    totalDistanceM: distancesM[track.length - 1],
+    totalAscentM: ascentsM[track.length - 1],
+    segments: createSegmentIndex(track, distancesM),
+  };
+}
+
+/** Returns the points around `distanceAlongM`, which is clamped to the route. */
+function findEnclosingPoints({ distancesM }: RouteIndex, distanceAlongM: number) {
+  let fromIndex = 0;
+  let toIndex = distancesM.length - 1;
+  while (toIndex - fromIndex > 1) {
+    const middleIndex = (fromIndex + toIndex) >> 1;
+    if (distancesM[middleIndex] <= distanceAlongM) fromIndex = middleIndex;
+    else toIndex = middleIndex;
+  }
+  const lengthM = distancesM[toIndex] - distancesM[fromIndex];
+  const fraction = lengthM > 0 ? (distanceAlongM - distancesM[fromIndex]) / lengthM : 1;
+  return { fromIndex, toIndex, fraction: clamp(fraction, 0, 1) };
+}
+
+/** At the distance of a break, returns the point after the break. */
+export function getCoordinateAt(routeIndex: RouteIndex, distanceAlongM: number): Coordinate {
+  const { fromIndex, toIndex, fraction } = findEnclosingPoints(routeIndex, distanceAlongM);
+  return interpolateCoordinate(routeIndex.track[fromIndex], routeIndex.track[toIndex], fraction);
+}
+
+/** Returns the route's direction of travel. It is never measured across a break. */
+export function getBearingDegAt(routeIndex: RouteIndex, distanceAlongM: number): number {
+  const { track, distancesM } = routeIndex;
+  const fromM = distanceAlongM - BEARING_RADIUS_M;
+  const toM = distanceAlongM + BEARING_RADIUS_M;
+  let { fromIndex, toIndex } = findEnclosingPoints(routeIndex, distanceAlongM);
+  while (fromIndex > 0 && distancesM[fromIndex - 1] >= fromM && !track[fromIndex].isAfterBreak) {
+    fromIndex--;
+  }
+  while (
+    toIndex + 1 < track.length &&
+    distancesM[toIndex + 1] <= toM &&
+    !track[toIndex + 1].isAfterBreak
+  ) {
+    toIndex++;
+  }
+  return getBearingDeg(track[fromIndex], track[toIndex]);
+}
+
+/** Returns `null` where the track has no elevation. */
+export function getElevationMAt(routeIndex: RouteIndex, distanceAlongM: number): number | null {
+  const { fromIndex, toIndex, fraction } = findEnclosingPoints(routeIndex, distanceAlongM);
+  const fromM = routeIndex.track[fromIndex].ele;
+  const toM = routeIndex.track[toIndex].ele;
+  if (fromM === undefined || toM === undefined) return fromM ?? toM ?? null;
+  return fromM + (toM - fromM) * fraction;
+}
+
+export function getRemainingDistanceM(routeIndex: RouteIndex, distanceAlongM: number): number {
+  return clamp(routeIndex.totalDistanceM - distanceAlongM, 0, routeIndex.totalDistanceM);
+}
+
+/** Equals the track's saved ascent at the start, never rises, and is 0 at the end. */
+export function getRemainingAscentM(routeIndex: RouteIndex, distanceAlongM: number): number {
+  const { ascentsM, totalAscentM } = routeIndex;
+  if (distanceAlongM <= 0) return totalAscentM;
+  const { fromIndex, toIndex, fraction } = findEnclosingPoints(routeIndex, distanceAlongM);
+  const segmentAscentM = ascentsM[toIndex] - ascentsM[fromIndex];
+  return totalAscentM - ascentsM[toIndex] + segmentAscentM * (1 - fraction);
+}
