@@ -1,0 +1,32 @@
+import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { Database, Queryable } from '../database/database';
+
+/** The operator's files. They may be deleted once the import has finished. */
+export interface ImportInput {
+  osmPath: string;
+  demPaths: readonly string[];
+  elevationAttribution?: string;
+}
+
+export interface ImportContext extends ImportInput {
+  /** Unqualified table names resolve to this import's schema, as they do when it is served. */
+  database: Database;
+  /** This import's own directory. A step writes into a subdirectory. */
+  directory: string;
+  /** The area that the OpenStreetMap extract covers. */
+  bounds: Bounds;
+  reportProgress: (message: string) => void;
+}
+
+/** One feature's part of a region import. */
+export interface ImportStep {
+  /** Shown as progress, such as "Building the routing graph". */
+  title: string;
+  /** A module for the single osm2pgsql run, which precedes every `run`. See dispatch.lua. */
+  luaModule?: URL;
+  /** Rejects unusable input or a missing tool before any long work starts. */
+  checkInput?: (input: ImportInput) => Promise<void>;
+  run: (context: ImportContext) => Promise<void>;
+  /** Changes tables that outlive an import, in the transaction that switches to the new one. */
+  publish?: (transaction: Queryable) => Promise<void>;
+}

@@ -1,0 +1,34 @@
+import { availableParallelism } from 'node:os';
+import { TILE_SETS } from '@forcella/core/api/tileSets';
+import { getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import pLimit from 'p-limit';
+import type { ImportContext } from '../import/importStep';
+import { createTileCache } from './tileCache';
+import type { TileSource, TileSourceName } from './tileSource';
+
+/** Fills the import's disk cache up to `maxZoom`, for tiles too slow to render on request. */
+export async function prerenderTiles(
+  { directory, bounds, reportProgress }: ImportContext,
+  name: TileSourceName,
+  source: TileSource,
+  maxZoom: number,
+): Promise<void> {
+  const disk = {
+    importDirectory: directory,
+    onWriteFailed(error: unknown) {
+      throw error;
+    },
+  };
+  const cachedSource = createTileCache({ disk }).cacheOnDisk(name, source);
+  const limit = pLimit(availableParallelism());
+  reportProgress(`Rendering ${name} tiles up to zoom ${maxZoom}`);
+  try {
+    for (let zoom = maxZoom; zoom >= TILE_SETS[name].minZoom; zoom--) {
+      await limit.map(listTiles(getTileRange(bounds, zoom)), async (address) => {
+        await cachedSource.getTile(address);
+      });
+    }
+  } finally {
+    limit.clearQueue();
+  }
+}
