@@ -1,0 +1,66 @@
+import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
+import { createPoint, type LocalPoint } from './track';
+
+type Tags = Record<string, string>;
+
+/** Ways that list the same point share its node. Ids default to the position, counted from 1. */
+export interface OsmFixture {
+  nodes?: { point: LocalPoint; tags: Tags }[];
+  ways?: { id?: number; points: LocalPoint[]; tags: Tags }[];
+  /** A member is a way id, or a way id with a role. */
+  relations?: { id?: number; members: (number | [wayId: number, role: string])[]; tags: Tags }[];
+}
+
+const BOUNDS_MARGIN_M = 100;
+
+function formatTags(tags: Tags): string {
+  const escapeXml = (text: string) =>
+    text.replace(/[&<>"]/g, (match) => `&#${match.charCodeAt(0)};`);
+  return Object.entries(tags)
+    .map(([key, value]) => `<tag k="${escapeXml(key)}" v="${escapeXml(value)}"/>`)
+    .join('');
+}
+
+export function createOsmXml({ nodes = [], ways = [], relations = [] }: OsmFixture): string {
+  const nodesByPoint = new Map<string, { id: number; lat: number; lon: number; tags: Tags }>();
+
+  function getNode(point: LocalPoint) {
+    const key = `${point[0]},${point[1]}`;
+    const node = nodesByPoint.get(key) ?? {
+      id: nodesByPoint.size + 1,
+      ...createPoint(point),
+      tags: {},
+    };
+    nodesByPoint.set(key, node);
+    return node;
+  }
+
+  for (const { point, tags } of nodes) getNode(point).tags = tags;
+  const wayElements = ways.map(({ id, points, tags }, index) => {
+    const references = points.map((point) => `<nd ref="${getNode(point).id}"/>`).join('');
+    return `<way id="${id ?? index + 1}">${references}${formatTags(tags)}</way>`;
+  });
+  const relationElements = relations.map(({ id, members, tags }, index) => {
+    const references = members
+      .map((member) => (typeof member === 'number' ? [member, ''] : member))
+      .map(([wayId, role]) => `<member type="way" ref="${wayId}" role="${role}"/>`);
+    return `<relation id="${id ?? index + 1}">${references.join('')}${formatTags(tags)}</relation>`;
+  });
+  const allNodes = [...nodesByPoint.values()];
+  const [west, south, east, north] = expandBounds(getBounds(allNodes), BOUNDS_MARGIN_M).map(
+    (degrees) => degrees.toFixed(7),
+  );
+
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<osm version="0.6">',
+    `<bounds minlon="${west}" minlat="${south}" maxlon="${east}" maxlat="${north}"/>`,
+    ...allNodes.map(
+      ({ id, lat, lon, tags }) =>
+        `<node id="${id}" lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}">${formatTags(tags)}</node>`,
+    ),
+    ...wayElements,
+    ...relationElements,
+    '</osm>',
+  ].join('\n');
+}
