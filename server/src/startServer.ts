@@ -1,0 +1,63 @@
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import type { ServerConfig } from './config';
+import { createApp } from './createApp';
+import { checkConnection, openDatabase, type Database } from './database/database';
+import { getErrorCode } from './errors/getErrorCode';
+import { listen, type RunningServer } from './http/listen';
+import { findCurrentImport } from './import/importRecords';
+import { openRegion } from './openRegion';
+import { loadPremiumMaps } from './premium/premiumMaps';
+import { serveCurrentImport, type ClosableListener } from './serveCurrentImport';
+
+const STATEMENT_TIMEOUT_MS = 10_000;
+
+async function createListener(
+  { databaseUrl, dataDirectory, rateLimits, trustedProxyCount }: ServerConfig,
+  database: Database,
+  logger: Logger,
+): Promise<ClosableListener> {
+  await checkConnection(database);
+  const sharedDependencies = {
+    logger,
+    rateLimits,
+    trustedProxyCount,
+    premiumMaps: await loadPremiumMaps(join(dataDirectory, 'premium')),
+    checkHealth: () => database.query('SELECT 1'),
+  };
+  return serveCurrentImport({
+    logger,
+    findImport: () => findCurrentImport(database, dataDirectory),
+    async openImport(finishedImport) {
+      const { dependencies, close } = await openRegion(databaseUrl, finishedImport, logger);
+      return { handleRequest: createApp({ ...sharedDependencies, ...dependencies }), close };
+    },
+  });
+}
+
+/** The composition root of the real server. */
+export async function startServer(config: ServerConfig, logger: Logger): Promise<RunningServer> {
+  // Tiles have a pool of their own, so that a tour search never waits behind them.
+  const database = openDatabase(config.databaseUrl, {
+    statementTimeoutMs: STATEMENT_TIMEOUT_MS,
+    onConnectionLost: (error) =>
+      logger.warn({ code: getErrorCode(error) }, 'Lost a database connection'),
+  });
+  let listener: ClosableListener | undefined;
+  let server: RunningServer | undefined;
+
+  async function close(): Promise<void> {
+    await server?.close();
+    await listener?.close();
+    await database.end();
+  }
+
+  try {
+    listener = await createListener(config, database, logger);
+    server = await listen(listener.handleRequest, config);
+    return { url: server.url, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
