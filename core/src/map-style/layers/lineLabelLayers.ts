@@ -1,0 +1,147 @@
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import { interpolateByZoom, matchKinds } from '../expressions';
+import { FONT_STACKS } from '../mapAssets';
+import type { ColorName, Palette } from '../palette';
+import { SOURCE_IDS } from '../sources';
+import type { ColorScheme, FreeMapId } from '../styleVariants';
+import { GRADE_SCALES, matchGradedWays, WAY_PROPERTIES } from '../symbols/pathSymbols';
+import { getImageName } from '../symbols/svgImage';
+import type { SourceLayer } from '../tileSchema';
+import { createTextPaint } from './textPaint';
+
+interface LineLabel {
+  id: string;
+  sourceLayer: SourceLayer;
+  filter: ExpressionSpecification;
+  minZoom: number;
+  color: ColorName;
+  layout?: SymbolLayerSpecification['layout'];
+}
+
+const ABOVE_LINE: [number, number] = [0, -0.85];
+const BELOW_LINE: [number, number] = [0, 0.95];
+
+const NAME_LABELS: LineLabel[] = [
+  {
+    id: 'road-names',
+    sourceLayer: 'ways',
+    filter: matchKinds('mainRoad', 'secondaryRoad', 'street'),
+    minZoom: 14.5,
+    color: 'secondaryText',
+  },
+  {
+    id: 'path-names',
+    sourceLayer: 'ways',
+    filter: matchKinds('track', 'path', 'cycleway', 'footway', 'viaFerrata'),
+    minZoom: 14,
+    color: 'secondaryText',
+    layout: { 'text-offset': ABOVE_LINE },
+  },
+  {
+    id: 'stream-names',
+    sourceLayer: 'lines',
+    filter: matchKinds('stream'),
+    minZoom: 13,
+    color: 'waterText',
+    layout: { 'text-font': FONT_STACKS.italic, 'text-offset': ABOVE_LINE },
+  },
+  {
+    id: 'river-names',
+    sourceLayer: 'lines',
+    filter: matchKinds('river'),
+    minZoom: 10,
+    color: 'waterText',
+    layout: { 'text-font': FONT_STACKS.italic, 'text-size': 12, 'text-letter-spacing': 0.12 },
+  },
+  {
+    id: 'landform-names',
+    sourceLayer: 'lines',
+    filter: matchKinds('landform'),
+    minZoom: 12,
+    color: 'secondaryText',
+    layout: { 'text-font': FONT_STACKS.italic, 'text-size': 12, 'text-letter-spacing': 0.25 },
+  },
+  {
+    id: 'lift-names',
+    sourceLayer: 'lines',
+    filter: matchKinds('cableCar', 'chairLift'),
+    minZoom: 13,
+    color: 'service',
+    layout: { 'text-offset': ABOVE_LINE },
+  },
+];
+
+// Most footways and many side streets have a ban, which would clutter a town at lower zooms.
+const BAN_MARKS = [
+  { id: 'path-bans', filter: matchKinds('path', 'track', 'viaFerrata'), minZoom: 13 },
+  {
+    id: 'road-bans',
+    filter: matchKinds('footway', 'cycleway', 'serviceRoad', 'street', 'secondaryRoad', 'mainRoad'),
+    minZoom: 16,
+  },
+];
+
+function createLineLabelLayer(label: LineLabel, palette: Palette): SymbolLayerSpecification {
+  return {
+    id: label.id,
+    type: 'symbol',
+    source: SOURCE_IDS.base,
+    'source-layer': label.sourceLayer,
+    minzoom: label.minZoom,
+    filter: label.filter,
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 350,
+      'text-field': ['get', 'name'],
+      'text-font': FONT_STACKS.regular,
+      'text-size': interpolateByZoom({ 13: 10, 15: 10.5, 18: 13 }),
+      'text-max-angle': 30,
+      ...label.layout,
+    },
+    paint: createTextPaint(palette, label.color),
+  };
+}
+
+export function createLineLabelLayers(
+  mapId: FreeMapId,
+  palette: Palette,
+): SymbolLayerSpecification[] {
+  const { prefix, property } = GRADE_SCALES[mapId];
+  const gradeLabel: LineLabel = {
+    id: 'grade-labels',
+    sourceLayer: 'ways',
+    filter: matchGradedWays(mapId),
+    minZoom: 14,
+    color: 'text',
+    layout: {
+      'text-field': ['concat', prefix, ['to-string', ['get', property]]],
+      'text-font': FONT_STACKS.bold,
+      'text-offset': BELOW_LINE,
+      'text-padding': 8,
+    },
+  };
+  return [...NAME_LABELS, gradeLabel].map((label) => createLineLabelLayer(label, palette));
+}
+
+export function createBanLayers(
+  mapId: FreeMapId,
+  colorScheme: ColorScheme,
+): SymbolLayerSpecification[] {
+  return BAN_MARKS.map(({ id, filter, minZoom }) => ({
+    id,
+    type: 'symbol',
+    source: SOURCE_IDS.base,
+    'source-layer': 'ways',
+    minzoom: minZoom,
+    filter: ['all', ['has', WAY_PROPERTIES[mapId].ban], filter],
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 44,
+      'icon-image': getImageName('ban', colorScheme),
+      'icon-size': interpolateByZoom({ 13: 0.75, 15: 1 }),
+    },
+  }));
+}

@@ -1,0 +1,93 @@
+import {
+  mdiBus,
+  mdiChessRook,
+  mdiCross,
+  mdiCup,
+  mdiHome,
+  mdiHomeOutline,
+  mdiParking,
+  mdiSilverwareForkKnife,
+  mdiTrain,
+  mdiWater,
+  mdiWaterfall,
+} from '@mdi/js';
+import { PALETTES, type ColorName } from '../palette';
+import type { ColorScheme } from '../styleVariants';
+import type { IconKind } from '../tileSchema';
+import { getGlyphTransform, getImageName, GLYPH_GRID_SIZE, type SvgImage } from './svgImage';
+
+interface Icon {
+  /** Path data on a grid of 24 by 24. */
+  path: string;
+  color: ColorName;
+  sizePx: number;
+  /** Draws the glyph on a square sign. */
+  isSign?: boolean;
+}
+
+const PEAK_PATH = 'M12 2 23 21H1Z';
+const SADDLE_PATH = 'M2 3Q12 11 22 3V7Q12 14 2 7ZM2 21Q12 13 22 21V17Q12 10 2 17Z';
+const TENT_PATH = 'M12 3 23 21H16L12 13 8 21H1Z';
+const CAVE_PATH = 'M1 20V17H4V12A8 8 0 0 1 20 12V17H23V20H16V13A4 4 0 0 0 8 13V20Z';
+const VIEWPOINT_PATH =
+  'M12 14A3 3 0 1 1 12 20A3 3 0 1 1 12 14ZM11 12 9 3H15L13 12ZM15.5 13 20.5 5.5 24 10.5 16.7 14.7ZM7.3 14.7 0 10.5 3.5 5.5 8.5 13Z';
+const BAN_PATH = 'M5 2 12 9 19 2 22 5 15 12 22 19 19 22 12 15 5 22 2 19 9 12 2 5Z';
+
+const HALO_WIDTH_PX = 1.3;
+const MARGIN_PX = 2;
+const SIGN_PADDING_PX = 1.5;
+
+export type IconId = IconKind | 'ban';
+
+const ICONS: Record<IconId, Icon> = {
+  peak: { path: PEAK_PATH, color: 'text', sizePx: 10 },
+  saddle: { path: SADDLE_PATH, color: 'text', sizePx: 12 },
+  hut: { path: mdiHome, color: 'hut', sizePx: 20 },
+  shelter: { path: mdiHomeOutline, color: 'hut', sizePx: 16 },
+  restaurant: { path: mdiSilverwareForkKnife, color: 'landmark', sizePx: 12 },
+  campsite: { path: TENT_PATH, color: 'landmark', sizePx: 14 },
+  spring: { path: mdiWater, color: 'waterText', sizePx: 16 },
+  drinkingWater: { path: mdiCup, color: 'waterText', sizePx: 10 },
+  waterfall: { path: mdiWaterfall, color: 'waterText', sizePx: 14 },
+  viewpoint: { path: VIEWPOINT_PATH, color: 'landmark', sizePx: 16 },
+  cave: { path: CAVE_PATH, color: 'landmark', sizePx: 12 },
+  castle: { path: mdiChessRook, color: 'landmark', sizePx: 14 },
+  church: { path: mdiCross, color: 'landmark', sizePx: 14 },
+  parking: { path: mdiParking, color: 'service', sizePx: 12, isSign: true },
+  station: { path: mdiTrain, color: 'service', sizePx: 16, isSign: true },
+  busStop: { path: mdiBus, color: 'service', sizePx: 12, isSign: true },
+  ban: { path: BAN_PATH, color: 'ban', sizePx: 8 },
+};
+
+export const ICON_IDS = Object.keys(ICONS) as IconId[];
+
+function drawSign({ path, sizePx }: Icon, color: string, haloColor: string): string {
+  const transform = getGlyphTransform(sizePx + 2 * MARGIN_PX, sizePx - 2 * SIGN_PADDING_PX);
+  const square = `x="${MARGIN_PX}" y="${MARGIN_PX}" width="${sizePx}" height="${sizePx}" rx="2.5"`;
+  return (
+    `<rect ${square} stroke="${haloColor}" stroke-width="2"/><rect ${square} fill="${color}"/>` +
+    `<path d="${path}" transform="${transform}" fill="${haloColor}"/>`
+  );
+}
+
+function drawGlyph({ path, sizePx }: Icon, color: string, haloColor: string): string {
+  const shape = `d="${path}" transform="${getGlyphTransform(sizePx + 2 * MARGIN_PX, sizePx)}"`;
+  const strokeWidth = (2 * HALO_WIDTH_PX * GLYPH_GRID_SIZE) / sizePx;
+  return (
+    `<path ${shape} stroke="${haloColor}" stroke-width="${strokeWidth}" stroke-linejoin="round"/>` +
+    `<path ${shape} fill="${color}"/>`
+  );
+}
+
+export function createIconImage(id: IconId, colorScheme: ColorScheme): SvgImage {
+  const icon = ICONS[id];
+  const palette = PALETTES[colorScheme];
+  const drawIcon = icon.isSign ? drawSign : drawGlyph;
+  const sizePx = icon.sizePx + 2 * MARGIN_PX;
+  return {
+    name: getImageName(id, colorScheme),
+    widthPx: sizePx,
+    heightPx: sizePx,
+    content: drawIcon(icon, palette[icon.color], palette.halo),
+  };
+}

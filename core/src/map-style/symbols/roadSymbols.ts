@@ -1,0 +1,30 @@
+import { matchKinds } from '../expressions';
+import type { ColorName } from '../palette';
+import type { WayKind } from '../tileSchema';
+import type { LineSymbol } from './lineSymbol';
+
+const CASING_WIDTH_PX = 0.8;
+
+function createRoadSymbol<Kind extends WayKind>(
+  kind: Kind,
+  color: ColorName,
+  widthPx: number,
+): LineSymbol<Kind> {
+  return {
+    id: kind,
+    filter: matchKinds(kind),
+    strokes: [
+      { color: 'roadCasing', widthPx: widthPx + 2 * CASING_WIDTH_PX },
+      { color, widthPx },
+    ],
+  };
+}
+
+/** In drawing order. */
+export const ROAD_SYMBOLS = [
+  createRoadSymbol('serviceRoad', 'street', 1.8),
+  createRoadSymbol('street', 'street', 3.6),
+  createRoadSymbol('secondaryRoad', 'secondaryRoad', 5.4),
+  createRoadSymbol('mainRoad', 'mainRoad', 6.6),
+  createRoadSymbol('motorway', 'motorway', 7.4),
+];
