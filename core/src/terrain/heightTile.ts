@@ -1,0 +1,71 @@
+import { TILE_SETS } from '../api/tileSets';
+import type { TileAddress } from '../geometry/tiles';
+import { clamp } from '../math/clamp';
+import type { Coordinate } from '../model/track';
+import { CELLS_PER_TILE, convertLatToRow, convertLonToColumn } from './grid';
+
+export const HEIGHT_TILE_ZOOM = TILE_SETS.heights.maxZoom;
+/** Samples lie on cell corners, so a tile is interpolated up to its edges without a neighbour. */
+export const HEIGHT_TILE_WIDTH = CELLS_PER_TILE + 1;
+/** The largest Int16, so a maximum over samples never hides an unknown one. */
+export const UNKNOWN_HEIGHT = 32_767;
+
+const HEIGHT_TILE_BYTES = HEIGHT_TILE_WIDTH ** 2 * Int16Array.BYTES_PER_ELEMENT;
+/** The east and south edges belong to the last cell. */
+const MAX_CELL_POSITION = CELLS_PER_TILE - 1e-6;
+
+/** Whole metres above sea level, row by row from the north-west. */
+export type HeightTile = Int16Array;
+
+/** Rounds elevations to a tile. NaN becomes `UNKNOWN_HEIGHT`. */
+export function createHeightTile(elevationsM: Float32Array): HeightTile {
+  const tile = new Int16Array(elevationsM.length);
+  for (let index = 0; index < tile.length; index++) {
+    const elevationM = elevationsM[index];
+    tile[index] = Number.isNaN(elevationM) ? UNKNOWN_HEIGHT : Math.round(elevationM);
+  }
+  return tile;
+}
+
+/** The format is little-endian, the byte order of every supported phone and server. */
+export function encodeHeightTile(tile: HeightTile): Uint8Array {
+  return new Uint8Array(tile.buffer, tile.byteOffset, tile.byteLength);
+}
+
+export function decodeHeightTile(bytes: Uint8Array): HeightTile {
+  if (bytes.length !== HEIGHT_TILE_BYTES) {
+    throw new RangeError(`bytes must have length ${HEIGHT_TILE_BYTES}, received ${bytes.length}`);
+  }
+  // The copy starts at an even byte offset, which an Int16Array requires.
+  return new Int16Array(new Uint8Array(bytes).buffer);
+}
+
+/** Interpolates bilinearly at a position in [0, 256) inside `tile`. Returns NaN where unknown. */
+export function interpolateHeightM(tile: HeightTile, column: number, row: number): number {
+  const westColumn = column | 0;
+  const northRow = row | 0;
+  const index = northRow * HEIGHT_TILE_WIDTH + westColumn;
+  const northWest = tile[index];
+  const northEast = tile[index + 1];
+  const southWest = tile[index + HEIGHT_TILE_WIDTH];
+  const southEast = tile[index + HEIGHT_TILE_WIDTH + 1];
+  if (northWest === UNKNOWN_HEIGHT || northEast === UNKNOWN_HEIGHT) return NaN;
+  if (southWest === UNKNOWN_HEIGHT || southEast === UNKNOWN_HEIGHT) return NaN;
+  const north = northWest + (northEast - northWest) * (column - westColumn);
+  const south = southWest + (southEast - southWest) * (column - westColumn);
+  return north + (south - north) * (row - northRow);
+}
+
+/** Returns the elevation at a coordinate inside the tile at `address`. */
+export function sampleHeightTile(
+  tile: HeightTile,
+  { z, x, y }: TileAddress,
+  { lat, lon }: Coordinate,
+): number | undefined {
+  const heightM = interpolateHeightM(
+    tile,
+    clamp(convertLonToColumn(lon, z) - x * CELLS_PER_TILE, 0, MAX_CELL_POSITION),
+    clamp(convertLatToRow(lat, z) - y * CELLS_PER_TILE, 0, MAX_CELL_POSITION),
+  );
+  return Number.isNaN(heightM) ? undefined : heightM;
+}

@@ -1,0 +1,85 @@
+import type { TileAddress } from '../geometry/tiles';
+import { CELLS_PER_TILE } from './grid';
+import { HEIGHT_TILE_WIDTH, type HeightTile, interpolateHeightM } from './heightTile';
+
+/** A block of level n is 2^n cells wide. */
+export const MIN_BLOCK_LEVEL = 2;
+export const TILE_LEVEL = Math.log2(CELLS_PER_TILE);
+
+export interface SurfaceTile {
+  address: TileAddress;
+  heights: HeightTile;
+  /** For each block level, the highest sample in or on the edge of each block, row by row. */
+  blockMaxima: Int16Array[];
+}
+
+/** Height tiles joined into one terrain. Positions are columns and rows of the heights grid. */
+export interface Surface {
+  minTileX: number;
+  minTileY: number;
+  /** Sparse rows of tiles, from `minTileY` and `minTileX`. */
+  tileRows: ((SurfaceTile | undefined)[] | undefined)[];
+}
+
+/** Returns the maxima of squares of `span` samples whose corners are `stride` samples apart. */
+function computeMaxima(values: Int16Array, width: number, stride: number, span: number) {
+  const blockCount = Math.floor(width / stride);
+  const maxima = new Int16Array(blockCount * blockCount);
+  for (let blockRow = 0; blockRow < blockCount; blockRow++) {
+    for (let blockColumn = 0; blockColumn < blockCount; blockColumn++) {
+      let rowStart = (blockRow * width + blockColumn) * stride;
+      let maximum = values[rowStart];
+      for (let row = 0; row < span; row++, rowStart += width) {
+        for (let index = rowStart, rowEnd = rowStart + span; index < rowEnd; index++) {
+          const value = values[index];
+          if (value > maximum) maximum = value;
+        }
+      }
+      maxima[blockRow * blockCount + blockColumn] = maximum;
+    }
+  }
+  return maxima;
+}
+
+export function createSurfaceTile(address: TileAddress, heights: HeightTile): SurfaceTile {
+  const blockWidth = 1 << MIN_BLOCK_LEVEL;
+  const blockMaxima: Int16Array[] = [];
+  blockMaxima[MIN_BLOCK_LEVEL] = computeMaxima(
+    heights,
+    HEIGHT_TILE_WIDTH,
+    blockWidth,
+    blockWidth + 1,
+  );
+  for (let level = MIN_BLOCK_LEVEL; level < TILE_LEVEL; level++) {
+    blockMaxima[level + 1] = computeMaxima(blockMaxima[level], CELLS_PER_TILE >> level, 2, 2);
+  }
+  return { address, heights, blockMaxima };
+}
+
+export function createSurface(tiles: readonly SurfaceTile[]): Surface {
+  const minTileX = Math.min(...tiles.map(({ address }) => address.x));
+  const minTileY = Math.min(...tiles.map(({ address }) => address.y));
+  const tileRows: Surface['tileRows'] = [];
+  for (const tile of tiles) {
+    const tileRow = (tileRows[tile.address.y - minTileY] ??= []);
+    tileRow[tile.address.x - minTileX] = tile;
+  }
+  return { minTileX, minTileY, tileRows };
+}
+
+export function getSurfaceTile(
+  surface: Surface,
+  column: number,
+  row: number,
+): SurfaceTile | undefined {
+  const tileRow = surface.tileRows[(row >> TILE_LEVEL) - surface.minTileY];
+  return tileRow?.[(column >> TILE_LEVEL) - surface.minTileX];
+}
+
+/** Returns NaN where the height is unknown. */
+export function getSurfaceHeightM(surface: Surface, column: number, row: number): number {
+  const tile = getSurfaceTile(surface, column, row);
+  if (!tile) return NaN;
+  const { x, y } = tile.address;
+  return interpolateHeightM(tile.heights, column - x * CELLS_PER_TILE, row - y * CELLS_PER_TILE);
+}
