@@ -1,0 +1,46 @@
+import { availableParallelism } from 'node:os';
+import { clamp } from '@forcella/core/math/clamp';
+import { Piscina } from 'piscina';
+import type { ElevationIndex } from '../elevation/elevationIndex';
+import { HttpError } from '../http/httpError';
+import type { TileRenderer, TileRequest } from './tileRenderer';
+
+/** Each thread has its own caches, of up to 150 MB. */
+const MAX_THREAD_COUNT = 4;
+/** A few seconds of work, so a queued tile is answered within the app's 10 s timeout. */
+const QUEUED_TILES_PER_THREAD = 96;
+/** A thread's caches end with it. */
+const IDLE_TIMEOUT_MS = 10 * 60_000;
+
+export interface RenderPool {
+  /** Rejects with a 503 error while the queue is full. */
+  renderTile: TileRenderer;
+  /** Waits for the accepted tiles, then ends the threads. */
+  close: () => Promise<void>;
+}
+
+/** Renders in worker threads, and leaves one core to the event loop. */
+export function createRenderPool(
+  index: ElevationIndex,
+  queuedTilesPerThread = QUEUED_TILES_PER_THREAD,
+): RenderPool {
+  const threadCount = clamp(availableParallelism() - 1, 1, MAX_THREAD_COUNT);
+  const pool = new Piscina<TileRequest, Uint8Array | null>({
+    filename: new URL('tileWorker.js', import.meta.url).href,
+    workerData: index,
+    execArgv: [],
+    minThreads: 1,
+    maxThreads: threadCount,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+
+  return {
+    async renderTile(request) {
+      if (pool.queueSize >= threadCount * queuedTilesPerThread) {
+        throw new HttpError(503, 'unavailable', 'Too many terrain tiles are queued');
+      }
+      return pool.run(request);
+    },
+    close: () => pool.close(),
+  };
+}

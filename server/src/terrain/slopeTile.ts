@@ -1,0 +1,46 @@
+import { RASTER_TILE_SIZE_PX } from '@forcella/core/api/tileSets';
+import type { TileAddress } from '@forcella/core/geometry/tiles';
+import { clamp } from '@forcella/core/math/clamp';
+import {
+  CELLS_PER_TILE,
+  expandWindow,
+  getCellSizeM,
+  getPixelWindow,
+} from '@forcella/core/terrain/grid';
+import { computeSlopes, getSlopeClassIndex, SLOPE_CLASSES } from '@forcella/core/terrain/slope';
+import type { ElevationModel } from '../elevation/elevationModel';
+import { CUBIC_KERNEL, LINEAR_KERNEL } from '../elevation/kernels';
+import { resampleGrid } from '../elevation/resample';
+import { createPixel, encodeOverlayTile, TRANSPARENT_PIXEL } from './tileImage';
+
+/** Limits a tile's grid to 2,048 cells a side. */
+const MAX_ZOOM_DIFFERENCE = 3;
+/** One cell for the gradient, and the rest for scaling the slopes to pixels. */
+const MARGIN_CELL_COUNT = 4;
+const CLASS_PIXELS = SLOPE_CLASSES.map(({ color }) => createPixel(color));
+
+/**
+ * Renders a PNG of the slope classes. The gradient is taken at the model's own resolution at every
+ * zoom, because coarser cells would make steep faces look gentle.
+ */
+export async function renderSlopeTile(
+  model: ElevationModel,
+  address: TileAddress,
+): Promise<Uint8Array> {
+  const modelZoom = Math.round(Math.log2(getCellSizeM(0, 0) / model.resolutionM));
+  const gridWidth =
+    CELLS_PER_TILE * 2 ** clamp(modelZoom - address.z, -MAX_ZOOM_DIFFERENCE, MAX_ZOOM_DIFFERENCE);
+  const window = expandWindow(getPixelWindow(address, gridWidth), MARGIN_CELL_COUNT);
+  const slopes = computeSlopes(await model.readGrid(window, CUBIC_KERNEL));
+  const { values } = resampleGrid(
+    slopes,
+    getPixelWindow(address, RASTER_TILE_SIZE_PX),
+    LINEAR_KERNEL,
+  );
+
+  return encodeOverlayTile((index) => {
+    if (Number.isNaN(values[index])) return undefined;
+    const classIndex = getSlopeClassIndex(values[index]);
+    return classIndex < 0 ? TRANSPARENT_PIXEL : CLASS_PIXELS[classIndex];
+  });
+}

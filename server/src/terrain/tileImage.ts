@@ -1,0 +1,40 @@
+import { RASTER_TILE_SIZE_PX } from '@forcella/core/api/tileSets';
+import { UNKNOWN_TERRAIN_COLOR } from '@forcella/core/terrain/overlayColors';
+import sharp from 'sharp';
+
+/** Divides the tile size, so the stripes continue across tile edges. */
+const HATCH_PERIOD_PX = 8;
+const HATCH_STRIPE_WIDTH_PX = 3;
+const HATCH_GAP_ALPHA = 64;
+
+export const TRANSPARENT_PIXEL = 0;
+
+/** Packs a `#RRGGBB` color so that a Uint32Array holds its bytes in RGBA order. */
+export function createPixel(color: string, alpha = 255): number {
+  return new Uint32Array(Uint8Array.of(...Buffer.from(color.slice(1), 'hex'), alpha).buffer)[0];
+}
+
+const HATCH_STRIPE_PIXEL = createPixel(UNKNOWN_TERRAIN_COLOR);
+const HATCH_GAP_PIXEL = createPixel(UNKNOWN_TERRAIN_COLOR, HATCH_GAP_ALPHA);
+
+function getHatchPixel(index: number): number {
+  const diagonal = index + Math.floor(index / RASTER_TILE_SIZE_PX);
+  return diagonal % HATCH_PERIOD_PX < HATCH_STRIPE_WIDTH_PX ? HATCH_STRIPE_PIXEL : HATCH_GAP_PIXEL;
+}
+
+export function createTileImage(bytes: Uint8Array, channels: 3 | 4) {
+  return sharp(bytes, {
+    raw: { width: RASTER_TILE_SIZE_PX, height: RASTER_TILE_SIZE_PX, channels },
+  });
+}
+
+/** Encodes a PNG. Where `getPixel` returns `undefined`, the terrain is unknown and gets hatched. */
+export function encodeOverlayTile(
+  getPixel: (index: number) => number | undefined,
+): Promise<Buffer> {
+  const pixels = new Uint32Array(RASTER_TILE_SIZE_PX ** 2);
+  for (let index = 0; index < pixels.length; index++) {
+    pixels[index] = getPixel(index) ?? getHatchPixel(index);
+  }
+  return createTileImage(new Uint8Array(pixels.buffer), 4).png().toBuffer();
+}

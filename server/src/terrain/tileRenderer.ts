@@ -1,0 +1,42 @@
+import type { TileAddress } from '@forcella/core/geometry/tiles';
+import { encodeHeightTile } from '@forcella/core/terrain/heightTile';
+import type { ElevationModel } from '../elevation/elevationModel';
+import { renderContourTile } from './contourTile';
+import { renderElevationTile } from './elevationTile';
+import { readHeightTile } from './heightsTile';
+import { renderShadowTile } from './shadowTile';
+import { renderSlopeTile } from './slopeTile';
+import { createSurfaceReader } from './surfaceReader';
+
+export type TerrainLayer =
+  | { name: 'contours' | 'elevation' | 'heights' | 'slope' }
+  | { name: 'shadow'; timestampMs: number };
+
+export interface TileRequest {
+  layer: TerrainLayer;
+  address: TileAddress;
+}
+
+/** Resolves to `null` for an empty tile. Overlays are never empty: they draw unknown terrain. */
+export type TileRenderer = (request: TileRequest) => Promise<Uint8Array | null>;
+
+/** Renders on the calling thread. */
+export function createTileRenderer(model: ElevationModel): TileRenderer {
+  const readSurface = createSurfaceReader(model);
+  return async ({ layer, address }) => {
+    switch (layer.name) {
+      case 'contours':
+        return renderContourTile(model, address);
+      case 'elevation':
+        return renderElevationTile(model, address);
+      case 'slope':
+        return renderSlopeTile(model, address);
+      case 'shadow':
+        return renderShadowTile(readSurface, address, layer.timestampMs);
+      case 'heights': {
+        const tile = await readHeightTile(model, address);
+        return tile ? encodeHeightTile(tile) : null;
+      }
+    }
+  };
+}
