@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { writeGeoTiff } from '@forcella/server/elevation/geoTiffFile';
+import {
+  cropGeometry,
+  getCellRange,
+  listCellLats,
+  listCellLons,
+} from '@forcella/server/elevation/rasterGeometry';
+import { getBounds } from '@forcella/core/geometry/bounds';
+import { type Relief, sampleRelief } from './relief';
+import { createPoint, type LocalPoint, ORIGIN } from './track';
+
+interface ElevationFileOptions {
+  southWest?: LocalPoint;
+  northEast?: LocalPoint;
+  cellWidthArcSec?: number;
+}
+
+/** Writes a GeoTIFF of `relief`, by default 3 km around `ORIGIN`, and returns its path. */
+export async function writeElevationFile(
+  directory: string,
+  relief: Relief,
+  options: ElevationFileOptions = {},
+): Promise<string> {
+  const { southWest = [-3000, -3000], northEast = [3000, 3000], cellWidthArcSec = 1 } = options;
+  const bounds = getBounds([createPoint(southWest), createPoint(northEast)]);
+  const originGeometry = {
+    west: ORIGIN.lon,
+    north: ORIGIN.lat,
+    cellWidthDeg: cellWidthArcSec / 3600,
+    cellHeightDeg: 1 / 3600,
+    width: 0,
+    height: 0,
+  };
+  const geometry = cropGeometry(originGeometry, getCellRange(originGeometry, bounds, bounds));
+  const path = join(directory, `${randomUUID()}.tif`);
+  await writeGeoTiff(
+    path,
+    geometry,
+    sampleRelief(relief, listCellLons(geometry), listCellLats(geometry)),
+  );
+  return path;
+}
