@@ -11,12 +11,15 @@ import { createRateLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from './http/
 import type { PremiumMapSource } from './premium/premiumMaps';
 import { createTileRouter } from './tiles/tileRouter';
 import type { TileSources } from './tiles/tileSource';
+import type { TourRepository } from './tours/tourRepository';
+import { createTourRouter } from './tours/tourRouter';
 
 const MAX_BODY_BYTES = 32 * 1024;
 
 export interface AppDependencies {
   logger: Logger;
   region: Omit<ServerInfo, 'premiumMaps'>;
+  tourRepository: TourRepository;
   tileSources: TileSources;
   premiumMaps: readonly PremiumMapSource[];
   /** Rejects while the server cannot answer requests. */
@@ -40,6 +43,7 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(['/tours', '/route'], createRateLimiter(rateLimits.queriesPerMinute));
   app.use(compression(), express.json({ limit: MAX_BODY_BYTES }));
+  app.use(createTourRouter(dependencies.tourRepository));
   app.get('/info', (_request, response) => {
     response.set('Cache-Control', CACHE_CONTROL.shortLived).json(serverInfo);
   });

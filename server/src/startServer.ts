@@ -9,6 +9,7 @@ import { findCurrentImport } from './import/importRecords';
 import { openRegion } from './openRegion';
 import { loadPremiumMaps } from './premium/premiumMaps';
 import { serveCurrentImport, type ClosableListener } from './serveCurrentImport';
+import { createDatabaseTourRepository } from './tours/catalog/databaseTourRepository';
 
 const STATEMENT_TIMEOUT_MS = 10_000;
 
@@ -22,6 +23,7 @@ async function createListener(
     logger,
     rateLimits,
     trustedProxyCount,
+    tourRepository: createDatabaseTourRepository(database),
     premiumMaps: await loadPremiumMaps(join(dataDirectory, 'premium')),
     checkHealth: () => database.query('SELECT 1'),
   };

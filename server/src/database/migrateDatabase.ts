@@ -4,7 +4,7 @@ import { pino } from 'pino';
 import { getErrorMessage } from '../errors/getErrorMessage';
 import { withConnection, type Database } from './database';
 
-const REQUIRED_EXTENSIONS = ['postgis', 'pg_trgm', 'btree_gist', 'fuzzystrmatch'];
+const REQUIRED_EXTENSIONS = ['postgis', 'pg_trgm'];
 
 async function createExtension(database: Database, name: string): Promise<void> {
   try {

@@ -1,0 +1,61 @@
+import type { TourQuery } from '@forcella/core/api/tourQuery';
+import type { TourPage } from '@forcella/core/api/tours';
+import { getSearchTerms, getTermSubstring, getTypoPatterns } from '@forcella/core/tours/searchText';
+import { createTourPage, type SortPosition } from '@forcella/core/tours/tourOrder';
+import { localizeTour } from '@forcella/core/tours/tourRecord';
+import type { Database } from '../../database/database';
+import type { TourRepository } from '../tourRepository';
+import { createSearchStatement, type SearchStrategy } from './searchStatement';
+import type { TourDocuments } from './writeTours';
+
+/** Resolves to `term`, or to its corrections if no tour contains it. */
+async function findSpellings(database: Database, term: string): Promise<string[]> {
+  const { rowCount } = await database.query('SELECT FROM tour_words WHERE word LIKE $1 LIMIT 1', [
+    `%${getTermSubstring(term)}%`,
+  ]);
+  if (rowCount) return [term];
+  const { rows } = await database.query<{ spelling: string }>(
+    `SELECT DISTINCT substr(word, 2, length(pattern)) AS spelling
+     FROM unnest($1::text[]) pattern JOIN tour_words ON word LIKE ' ' || pattern || '%'`,
+    [getTypoPatterns(term)],
+  );
+  return rows.map(({ spelling }) => spelling);
+}
+
+async function searchTours(database: Database, query: TourQuery): Promise<TourPage> {
+  const spellingGroups: string[][] = [];
+  for (const term of getSearchTerms(query.filters.text)) {
+    const spellings = await findSpellings(database, term);
+    if (spellings.length === 0) return createTourPage([]);
+    spellingGroups.push(spellings);
+  }
+
+  async function selectPage(strategy: SearchStrategy): Promise<TourPage> {
+    const { rows } = await database.query<SortPosition & Pick<TourDocuments, 'summary'>>(
+      createSearchStatement(query, spellingGroups, strategy),
+    );
+    return createTourPage(
+      rows.map(({ summary, ...position }) => ({
+        ...position,
+        tour: { ...summary, name: summary.name[query.language] },
+      })),
+    );
+  }
+
+  const page = await selectPage('orderFirst');
+  return page.nextCursor === null ? selectPage('filterFirst') : page;
+}
+
+export function createDatabaseTourRepository(database: Database): TourRepository {
+  return {
+    searchTours: (query) => searchTours(database, query),
+    async findTour(id, language) {
+      const { rows } = await database.query<TourDocuments>(
+        'SELECT summary, details FROM tours WHERE id = $1',
+        [id],
+      );
+      const row = rows.at(0);
+      return row && localizeTour({ ...row.summary, ...row.details }, language);
+    },
+  };
+}
