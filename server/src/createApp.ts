@@ -9,6 +9,7 @@ import { createErrorHandler } from './http/errorHandler';
 import { HttpError } from './http/httpError';
 import { createRateLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimiter';
 import type { PremiumMapSource } from './premium/premiumMaps';
+import { createTerrainRouter, type TerrainOverlays } from './terrain/terrainRouter';
 import { createTileRouter } from './tiles/tileRouter';
 import type { TileSources } from './tiles/tileSource';
 import type { TourRepository } from './tours/tourRepository';
@@ -21,6 +22,7 @@ export interface AppDependencies {
   region: Omit<ServerInfo, 'premiumMaps'>;
   tourRepository: TourRepository;
   tileSources: TileSources;
+  terrainOverlays: TerrainOverlays;
   premiumMaps: readonly PremiumMapSource[];
   /** Rejects while the server cannot answer requests. */
   checkHealth: () => Promise<unknown>;
@@ -40,6 +42,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }), cors());
   app.use(createRateLimiter(rateLimits.requestsPerMinute));
   app.use(createTileRouter(tileSources, premiumMaps));
+  app.use(createTerrainRouter(dependencies.terrainOverlays));
 
   app.use(['/tours', '/route'], createRateLimiter(rateLimits.queriesPerMinute));
   app.use(compression(), express.json({ limit: MAX_BODY_BYTES }));

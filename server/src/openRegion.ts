@@ -2,15 +2,17 @@ import { existsSync } from 'node:fs';
 import type { Logger } from 'pino';
 import type { AppDependencies } from './createApp';
 import { openDatabase } from './database/database';
+import { readImportedElevation } from './elevation/elevationImportStep';
 import { redactError } from './errors/redactError';
 import type { FinishedImport } from './import/importRecords';
+import { openTerrain } from './terrain/openTerrain';
 import { createTileCache } from './tiles/tileCache';
 
 const TILE_STATEMENT_TIMEOUT_MS = 20_000;
 
 /** The app's dependencies that read one import. */
 export interface OpenRegion {
-  dependencies: Pick<AppDependencies, 'region' | 'tileSources'>;
+  dependencies: Pick<AppDependencies, 'region' | 'tileSources' | 'terrainOverlays'>;
   close: () => Promise<void>;
 }
 
@@ -32,14 +34,19 @@ export async function openRegion(
       onWriteFailed: (error) => logger.warn({ error: redactError(error) }, 'Cannot cache a tile'),
     },
   });
+  const terrain = openTerrain(await readImportedElevation(directory), tileCache);
+  const { elevationModel } = terrain;
 
   return {
     dependencies: {
-      region: { bounds, elevationAttribution, elevationResolutionM: 30 },
-      tileSources: {},
+      region: { bounds, elevationAttribution, elevationResolutionM: elevationModel.resolutionM },
+      tileSources: {
+        ...terrain.tileSources,
+      },
+      terrainOverlays: terrain.overlays,
     },
     async close() {
-      await database.end();
+      await Promise.all([database.end(), terrain.close()]);
     },
   };
 }

@@ -1,4 +1,5 @@
+import { elevationImportStep } from '../elevation/elevationImportStep';
 import type { ImportStep } from './importStep';
 
 /** The steps of a region import, in order. */
-export const IMPORT_STEPS: readonly ImportStep[] = [];
+export const IMPORT_STEPS: readonly ImportStep[] = [elevationImportStep];
