@@ -4,6 +4,8 @@ import { coordinateSchema } from '../../geometry/schemas';
 /** One hypothesis of where along the route the user is. */
 const candidateSchema = z.object({
   distanceAlongM: z.number(),
+  /** The point of the route that matched the last step. `null` if none did. */
+  snappedPosition: coordinateSchema.nullable(),
   /** How badly the hypothesis explains the fixes so far, relative to the best one. */
   cost: z.number(),
   /** The user's position when the hypothesis last matched a fix. */
@@ -18,6 +20,19 @@ const candidateSchema = z.object({
 });
 export type Candidate = z.infer<typeof candidateSchema>;
 
+const fixFilterSchema = z.object({
+  /** The last accepted fix. */
+  lastFix: coordinateSchema.extend({ accuracyM: z.number() }),
+  speedMps: z.number(),
+  /** Timestamp of the last fix, accepted or not. */
+  timestampMs: z.number(),
+  sinceLastFixMs: z.number(),
+  /** The current run of fixes that lie too far from `lastFix`. */
+  outlierCount: z.number(),
+  outlierDurationMs: z.number(),
+});
+export type FixFilter = z.infer<typeof fixFilterSchema>;
+
 export const progressStateSchema = z.object({
   /** `approaching` holds before the route is reached, and within a gap of the track. */
   status: z.enum(['approaching', 'onRoute', 'offRoute', 'wrongDirection', 'arrived']),
@@ -29,8 +44,13 @@ export const progressStateSchema = z.object({
   directionToRoute: z
     .object({ target: coordinateSchema, distanceM: z.number(), bearingDeg: z.number() })
     .nullable(),
-  /** Sorted by cost. */
+  /** Sorted by cost. Empty before the route is reached. */
   candidates: z.array(candidateSchema),
+  /** The user's position when `candidates` were last advanced. */
+  stepPosition: coordinateSchema.nullable(),
+  /** How long the fixes have been beyond the off-route distance. `null` while they are within it. */
+  deviationDurationMs: z.number().nullable(),
+  fixFilter: fixFilterSchema.nullable(),
 });
 export type ProgressState = z.infer<typeof progressStateSchema>;
 export type ProgressStatus = ProgressState['status'];
@@ -57,5 +77,8 @@ export function createProgressState(): ProgressState {
     snappedPosition: null,
     directionToRoute: null,
     candidates: [],
+    stepPosition: null,
+    deviationDurationMs: null,
+    fixFilter: null,
   };
 }

@@ -1,0 +1,35 @@
+// Costs accrue per metre moved and not per fix, so neither the sampling rate nor a rest adds
+// evidence. Their unit is arbitrary: only the ratios between these constants matter.
+
+/** Cost of a jump across the whole route. */
+export const MAX_JUMP_COST = 220;
+/** A jump of this length costs half of `MAX_JUMP_COST`. */
+const JUMP_SCALE_M = 300;
+/** Each metre that the user covered unobserved makes a longer jump plausible. */
+const JUMP_SCALE_PER_UNOBSERVED_M = 1;
+/** People skip ahead more often than they skip back. */
+const BACKWARD_JUMP_FACTOR = 2;
+/** Cost per metre of new ground covered against the route's direction. */
+export const BACKTRACK_COST_PER_M = 1.6;
+/** Each metre moved at this offset from the line costs 1. The cost grows with the square. */
+const UNIT_COST_OFFSET_M = 40;
+/**
+ * Every candidate but the best pays this per metre. Otherwise the other lap of a recorded track
+ * would win in the end wherever its line happens to lie a few metres closer.
+ */
+export const HYSTERESIS_COST_PER_M = 0.35;
+/** A longer step is no more evidence than this: only its end was observed. */
+export const MAX_STEP_WEIGHT_M = 25;
+
+/** Returns the cost of advancing `advanceM` along the route while moving `movedM` in a straight line. */
+export function getAdvanceCost(advanceM: number, movedM: number, unmatchedM: number): number {
+  const directionFactor = advanceM < -movedM ? BACKWARD_JUMP_FACTOR : 1;
+  const mismatchM = Math.abs(Math.abs(advanceM) - movedM) * directionFactor;
+  const scaleM = JUMP_SCALE_M + (movedM + unmatchedM) * JUMP_SCALE_PER_UNOBSERVED_M;
+  return (MAX_JUMP_COST * mismatchM) / (mismatchM + scaleM);
+}
+
+export function getOffsetCostPerM(offsetM: number): number {
+  const relativeOffset = offsetM / UNIT_COST_OFFSET_M;
+  return relativeOffset * relativeOffset;
+}

@@ -1,0 +1,131 @@
+import { getDistanceM } from '../../geometry/sphere';
+import { clamp } from '../../math/clamp';
+import type { Coordinate } from '../../model/track';
+import type { Projection } from '../route-index/projection';
+import {
+  BACKTRACK_COST_PER_M,
+  getAdvanceCost,
+  getOffsetCostPerM,
+  HYSTERESIS_COST_PER_M,
+  MAX_JUMP_COST,
+  MAX_STEP_WEIGHT_M,
+} from './candidateCost';
+import type { Candidate } from './progressState';
+
+const MAX_CANDIDATE_COUNT = 8;
+/** Cost of joining at the route's end rather than at its start: the earliest pass is preferred. */
+const LATE_JOIN_COST = 50;
+/** Cost per metre of keeping a position that the user has left, in case they return to it. */
+const UNMATCHED_COST_PER_M = 1.5;
+/** An advance that exceeds the distance moved by more than this is a jump. */
+const MIN_JUMP_M = 120;
+const WRONG_DIRECTION_DISTANCE_M = 70;
+/** A wrong direction ends after this distance in the right one. */
+const CORRECTION_DISTANCE_M = 30;
+
+/** The user's move since the candidates were last advanced. */
+export interface Step {
+  position: Coordinate;
+  lengthM: number;
+  /** Distance that the user may have covered while no usable fix arrived. */
+  unobservedM: number;
+  /** The passes of the route near `position`. */
+  passes: Projection[];
+}
+
+export function isBacktracking({ furthestM, rearmostM }: Candidate): boolean {
+  return furthestM - rearmostM >= WRONG_DIRECTION_DISTANCE_M;
+}
+
+export function isJump(advanceM: number, movedM: number): boolean {
+  return Math.abs(advanceM) - movedM > MIN_JUMP_M;
+}
+
+function rankCandidates(candidates: Candidate[]): Candidate[] {
+  const ranked = candidates.sort((first, second) => first.cost - second.cost);
+  const minCost = ranked[0].cost;
+  for (const candidate of ranked) candidate.cost -= minCost;
+  return ranked.filter(({ cost }, rank) => rank < MAX_CANDIDATE_COUNT && cost <= 2 * MAX_JUMP_COST);
+}
+
+/** Starts one candidate on each pass. `step.passes` must not be empty. */
+export function createCandidates({ position, passes }: Step, totalDistanceM: number): Candidate[] {
+  return rankCandidates(
+    passes.map(({ lat, lon, distanceAlongM, offsetM }) => ({
+      distanceAlongM,
+      snappedPosition: { lat, lon },
+      cost:
+        (LATE_JOIN_COST * distanceAlongM) / Math.max(1, totalDistanceM) +
+        getOffsetCostPerM(offsetM) * MAX_STEP_WEIGHT_M,
+      matchedPosition: position,
+      unmatchedM: 0,
+      furthestM: distanceAlongM,
+      rearmostM: distanceAlongM,
+      coveredM: 0,
+    })),
+  );
+}
+
+function moveCandidate(
+  previous: Candidate,
+  pass: Projection,
+  step: Step,
+  movedM: number,
+): Candidate {
+  const { distanceAlongM } = pass;
+  const advanceM = distanceAlongM - previous.distanceAlongM;
+  const unmatchedM = previous.unmatchedM + step.unobservedM;
+  const isDirectionUnknown = isJump(advanceM, movedM) || unmatchedM > MIN_JUMP_M;
+  const isForward =
+    distanceAlongM >= previous.furthestM ||
+    (isBacktracking(previous) && distanceAlongM - previous.rearmostM >= CORRECTION_DISTANCE_M);
+  const isReset = isDirectionUnknown || isForward;
+  const backtrackM = isReset ? 0 : Math.max(0, previous.rearmostM - distanceAlongM);
+  const costPerM =
+    getOffsetCostPerM(pass.offsetM) + (previous.cost > 0 ? HYSTERESIS_COST_PER_M : 0);
+  return {
+    distanceAlongM,
+    snappedPosition: { lat: pass.lat, lon: pass.lon },
+    cost:
+      previous.cost +
+      getAdvanceCost(advanceM, movedM, unmatchedM) +
+      backtrackM * BACKTRACK_COST_PER_M +
+      costPerM * Math.min(step.lengthM, MAX_STEP_WEIGHT_M),
+    matchedPosition: step.position,
+    unmatchedM: 0,
+    furthestM: isReset ? distanceAlongM : previous.furthestM,
+    rearmostM: isReset ? distanceAlongM : previous.rearmostM - backtrackM,
+    coveredM: Math.max(0, previous.coveredM + clamp(advanceM, -movedM, movedM + unmatchedM)),
+  };
+}
+
+function holdCandidate(candidate: Candidate, step: Step): Candidate {
+  return {
+    ...candidate,
+    snappedPosition: null,
+    cost: candidate.cost + UNMATCHED_COST_PER_M * Math.min(step.lengthM, MAX_STEP_WEIGHT_M),
+    unmatchedM: candidate.unmatchedM + step.lengthM + step.unobservedM,
+  };
+}
+
+/**
+ * One step of the Viterbi algorithm: each pass continues the candidate that reaches it at the least
+ * cost. A candidate whose stretch of the route is out of reach keeps its position.
+ */
+export function advanceCandidates(candidates: readonly Candidate[], step: Step): Candidate[] {
+  const movedCandidates: Candidate[] = [];
+  const heldCandidates: Candidate[] = [];
+  for (const candidate of candidates) {
+    const movedM = getDistanceM(candidate.matchedPosition, step.position);
+    let isContinued = false;
+    step.passes.forEach((pass, index) => {
+      const moved = moveCandidate(candidate, pass, step, movedM);
+      if (index === movedCandidates.length || moved.cost < movedCandidates[index].cost) {
+        movedCandidates[index] = moved;
+      }
+      isContinued ||= !isJump(pass.distanceAlongM - candidate.distanceAlongM, 0);
+    });
+    if (!isContinued) heldCandidates.push(holdCandidate(candidate, step));
+  }
+  return rankCandidates(movedCandidates.concat(heldCandidates));
+}
