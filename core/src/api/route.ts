@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { coordinateSchema } from '../geometry/schemas';
+import { ROUTING_PROFILES, type RoutingProfile } from '../model/activity';
+import { gradesSchema } from '../model/grades';
+
+export const MAX_REQUEST_WAYPOINT_COUNT = 25;
+/** A waypoint with no usable way within this distance is refused. */
+export const MAX_SNAP_DISTANCE_M = 500;
+/** Limits the straight line between two consecutive waypoints. */
+export const MAX_LEG_DISTANCE_M: Record<RoutingProfile, number> = {
+  hike: 50_000,
+  mtb: 100_000,
+  road: 150_000,
+};
+/** Limits the sum of the straight lines in one request. */
+export const MAX_REQUEST_DISTANCE_M = 300_000;
+
+/** The body of `POST /route`. */
+export const routeRequestSchema = z.object({
+  profile: z.enum(ROUTING_PROFILES),
+  waypoints: z.array(coordinateSchema).min(2).max(MAX_REQUEST_WAYPOINT_COUNT),
+});
+export type RouteRequest = z.infer<typeof routeRequestSchema>;
+
+export const routeResponseSchema = z.object({
+  track: z.array(coordinateSchema.extend({ ele: z.number().optional() })).min(1),
+  distanceM: z.number(),
+  ascentM: z.number(),
+  descentM: z.number(),
+  durationSec: z.number(),
+  grades: gradesSchema,
+  /** Where each requested waypoint joins the track, and how far it was moved to get there. */
+  waypoints: z.array(z.object({ trackIndex: z.int().min(0), snapDistanceM: z.number() })),
+});
+export type RouteResponse = z.infer<typeof routeResponseSchema>;
+
+export const ROUTE_REFUSAL_CODES = ['noPathNearby', 'noConnection', 'legTooLong'] as const;
+
+/** The `error` of a 422 response. For a leg, `waypointIndex` is the waypoint at its end. */
+export const routeRefusalSchema = z.object({
+  code: z.enum(ROUTE_REFUSAL_CODES),
+  waypointIndex: z.int().min(0),
+});
+export type RouteRefusal = z.infer<typeof routeRefusalSchema>;

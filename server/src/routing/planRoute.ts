@@ -1,0 +1,93 @@
+import {
+  MAX_LEG_DISTANCE_M,
+  MAX_REQUEST_DISTANCE_M,
+  MAX_SNAP_DISTANCE_M,
+  type RouteRefusal,
+  type RouteRequest,
+  type RouteResponse,
+} from '@forcella/core/api/route';
+import { densifyLine } from '@forcella/core/geometry/densifyLine';
+import { getDistanceM } from '@forcella/core/geometry/sphere';
+import { getHardestGrades, type Grades } from '@forcella/core/model/grades';
+import type { Coordinate } from '@forcella/core/model/track';
+import { estimateDurationSec } from '@forcella/core/statistics/duration';
+import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
+import type { ElevationModel } from '../elevation/elevationModel';
+import { HttpError } from '../http/httpError';
+import type { Router } from './router';
+
+export interface RoutingDependencies {
+  router: Router;
+  elevationModel: Pick<ElevationModel, 'getElevations'>;
+}
+
+function createRefusal({ code, waypointIndex }: RouteRefusal, reason: string): HttpError {
+  return new HttpError(422, code, `waypoints[${waypointIndex}] ${reason}`, { waypointIndex });
+}
+
+function assertWithinLimits({ profile, waypoints }: RouteRequest): void {
+  let remainingM = MAX_REQUEST_DISTANCE_M;
+  for (let waypointIndex = 1; waypointIndex < waypoints.length; waypointIndex++) {
+    const distanceM = Math.round(
+      getDistanceM(waypoints[waypointIndex - 1], waypoints[waypointIndex]),
+    );
+    const limitM = Math.min(MAX_LEG_DISTANCE_M[profile], remainingM);
+    if (distanceM > limitM) {
+      const reason = `must be at most ${limitM} m from the previous waypoint, received ${distanceM} m`;
+      throw createRefusal({ code: 'legTooLong', waypointIndex }, reason);
+    }
+    remainingM -= distanceM;
+  }
+}
+
+async function findLeg(router: Router, { profile, waypoints }: RouteRequest, endIndex: number) {
+  const leg = await router.findLeg({
+    profile,
+    from: waypoints[endIndex - 1],
+    to: waypoints[endIndex],
+  });
+  if (leg.status === 'found') return leg;
+  if (leg.status === 'noConnection') {
+    const reason = `cannot be reached from the previous waypoint with profile ${profile}`;
+    throw createRefusal({ code: leg.status, waypointIndex: endIndex }, reason);
+  }
+  const waypointIndex = leg.end === 'from' ? endIndex - 1 : endIndex;
+  const reason = `has no way for profile ${profile} within ${MAX_SNAP_DISTANCE_M} m`;
+  throw createRefusal({ code: leg.status, waypointIndex }, reason);
+}
+
+/** Answers `POST /route`. Throws a 422 error that names the waypoint that cannot be reached. */
+export async function planRoute(
+  request: RouteRequest,
+  { router, elevationModel }: RoutingDependencies,
+): Promise<RouteResponse> {
+  assertWithinLimits(request);
+  let line: Coordinate[] = [];
+  const trackIndexes = [0];
+  const legGrades: Grades[] = [];
+  for (let endIndex = 1; endIndex < request.waypoints.length; endIndex++) {
+    const leg = await findLeg(router, request, endIndex);
+    line = line.slice(0, -1).concat(densifyLine(leg.line));
+    trackIndexes.push(line.length - 1);
+    legGrades.push(leg.grades);
+  }
+
+  const elevations = await elevationModel.getElevations(line);
+  const track = line.map(({ lat, lon }, index) => {
+    const elevationM = elevations[index];
+    return { lat, lon, ele: elevationM && Math.round(elevationM * 10) / 10 };
+  });
+  const { distanceM, ascentM, descentM } = getTrackStatistics(track);
+  return {
+    track,
+    distanceM: Math.round(distanceM),
+    ascentM: Math.round(ascentM),
+    descentM: Math.round(descentM),
+    durationSec: Math.round(estimateDurationSec(request.profile, distanceM, ascentM)),
+    grades: getHardestGrades(legGrades),
+    waypoints: trackIndexes.map((trackIndex, index) => ({
+      trackIndex,
+      snapDistanceM: Math.round(getDistanceM(request.waypoints[index], line[trackIndex])),
+    })),
+  };
+}

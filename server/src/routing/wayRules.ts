@@ -1,0 +1,71 @@
+import type { RoutingProfile } from '@forcella/core/model/activity';
+import type { Grades } from '@forcella/core/model/grades';
+
+/** What routing_ways.lua reads from a way's OpenStreetMap tags. */
+export interface WayAttributes {
+  tags: { highway: string } & Partial<Record<string, string>>;
+  sacGrade?: number;
+  mtbGrade?: number;
+  isViaFerrata: boolean;
+  isWalkingBanned: boolean;
+  isCyclingBanned: boolean;
+}
+
+const MAX_SAC_GRADE = 3;
+const MAX_MTB_GRADE = 3;
+/** A T3 path is exposed or needs hands. Only an explicit MTB grade shows that it can be ridden. */
+const MAX_SAC_GRADE_WITHOUT_MTB_GRADE = 2;
+
+const ROAD_HIGHWAYS = new Set([
+  ...['trunk', 'primary', 'secondary', 'tertiary'].flatMap((name) => [name, `${name}_link`]),
+  ...['unclassified', 'residential', 'living_street', 'service', 'pedestrian', 'cycleway'],
+]);
+const TRAIL_HIGHWAYS = new Set(['path', 'footway', 'bridleway']);
+const ROUTABLE_HIGHWAYS = new Set([...ROAD_HIGHWAYS, ...TRAIL_HIGHWAYS, 'track', 'steps']);
+const PAVED_SURFACE = /^(paved|asphalt|chipseal|concrete(:plates)?|paving_stones|sett|metal|wood)$/;
+/** Values of `trail_visibility` for terrain in which no path can be seen. */
+const PATHLESS_VISIBILITY = /^(horrible|no)$/;
+
+export function isPaved({ tags }: WayAttributes): boolean {
+  if (tags.surface !== undefined) return PAVED_SURFACE.test(tags.surface);
+  if (tags.tracktype !== undefined) return tags.tracktype === 'grade1';
+  return ROAD_HIGHWAYS.has(tags.highway);
+}
+
+function isSafe({ tags, sacGrade = 0, isViaFerrata }: WayAttributes): boolean {
+  return (
+    ROUTABLE_HIGHWAYS.has(tags.highway) &&
+    tags.motorroad !== 'yes' &&
+    !isViaFerrata &&
+    sacGrade <= MAX_SAC_GRADE &&
+    !PATHLESS_VISIBILITY.test(tags.trail_visibility ?? '')
+  );
+}
+
+function isWalkable({ tags, isWalkingBanned }: WayAttributes): boolean {
+  return !isWalkingBanned && (!tags.highway.startsWith('trunk') || tags.foot !== undefined);
+}
+
+function isRideable({ sacGrade = 0, mtbGrade, isCyclingBanned }: WayAttributes): boolean {
+  if (isCyclingBanned) return false;
+  return mtbGrade === undefined
+    ? sacGrade <= MAX_SAC_GRADE_WITHOUT_MTB_GRADE
+    : mtbGrade <= MAX_MTB_GRADE;
+}
+
+export function isWayAllowed(way: WayAttributes, profile: RoutingProfile): boolean {
+  if (!isSafe(way)) return false;
+  if (profile === 'hike') return isWalkable(way);
+  return isRideable(way) && (profile === 'mtb' || isFitForRoadBikes(way));
+}
+
+function isFitForRoadBikes(way: WayAttributes): boolean {
+  return isPaved(way) && way.tags.highway !== 'steps' && !way.mtbGrade;
+}
+
+export function getWayGrades(way: WayAttributes, profile: RoutingProfile): Grades {
+  const { sacGrade = null, mtbGrade = null } = way;
+  const needsGrade = TRAIL_HIGHWAYS.has(way.tags.highway) && !isPaved(way);
+  const profileGrade = profile === 'hike' ? sacGrade : mtbGrade;
+  return { sacGrade, mtbGrade, hasUngradedSections: needsGrade && profileGrade === null };
+}
