@@ -1,0 +1,59 @@
+import type {
+  KeepManeuver,
+  Maneuver,
+  StraightManeuver,
+  TurnaroundManeuver,
+  TurnManeuver,
+} from '../maneuvers/maneuver';
+
+/** A maneuver at which the user can go wrong. It is announced ahead and again on the spot. */
+export type Decision = TurnManeuver | KeepManeuver | StraightManeuver | TurnaroundManeuver;
+/** A maneuver that only informs. It is announced once. */
+export type Notice = Exclude<Maneuver, Decision>;
+
+export function isDecision(maneuver: Maneuver): maneuver is Decision {
+  const { type } = maneuver;
+  return type === 'turn' || type === 'keep' || type === 'straight' || type === 'turnaround';
+}
+
+export interface Direction {
+  /** Clockwise from north. */
+  bearingDeg: number;
+  /** Relative to the user's course, right is positive. `null` while the course is unknown. */
+  relativeDeg: number | null;
+}
+
+export interface DecisionAhead {
+  type: 'decisionAhead';
+  decision: Decision;
+  distanceM: number;
+  /** 1 when the decision is at the next junction, 2 at the one after it, and so on. */
+  junctionOrdinal: number;
+  /** A decision that follows too closely for an advance announcement of its own. */
+  chainedDecision: Decision | null;
+}
+
+export interface DecisionReached {
+  type: 'decisionReached';
+  decision: Decision;
+  /** Whether the decision was announced ahead, with its path name. */
+  isRepetition: boolean;
+  chainedDecision: Decision | null;
+  /** The distance to the following decision or the end, when that is far. */
+  continuationM: number | null;
+}
+
+/** What guidance tells the user, before it is put into words or vibrations. */
+export type Announcement =
+  | DecisionAhead
+  | DecisionReached
+  | { type: 'started' | 'resumed' | 'reversed'; distanceM: number; ascentM: number }
+  | { type: 'noticeAhead'; notice: Notice; distanceM: number }
+  | { type: 'approaching'; distanceM: number; direction: Direction }
+  | { type: 'joined' | 'rejoined'; direction: Direction }
+  | { type: 'joinedAtEnd' }
+  | { type: 'offRoute' | 'offRouteReminder'; distanceM: number; direction: Direction }
+  | { type: 'wrongDirection' | 'directionCorrected' }
+  | { type: 'signalLost' | 'signalRegained' }
+  | { type: 'arrivalAfterSunset'; sunsetMs: number }
+  | { type: 'arrived' };

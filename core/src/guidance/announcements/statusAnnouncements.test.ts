@@ -1,0 +1,81 @@
+import {
+  createRouteWithManeuvers,
+  createTurn,
+  createWalk,
+  replaySession,
+} from '@forcella/test/builders/guidedRoute';
+import { describe, expect, it } from 'vitest';
+
+// prettier-ignore
+const PATHS = {
+  route: [[0, 0], [0, 500], [-500, 500]],
+  approach: [[300, 100], [0, 100], [0, 200]],
+  missedTurn: [[0, 0], [0, 2000]],
+  missedTurnAndBack: [[0, 0], [0, 600], [0, 500], [-200, 500]],
+  turningBackTwice: [[0, 0], [0, 400], [0, 200], [0, 350]],
+  fromEnd: [[-500, 500], [-480, 500]],
+};
+const route = createRouteWithManeuvers(PATHS.route, [createTurn(500, 'left')]);
+
+function replayPath(path) {
+  return replaySession(route, createWalk(path));
+}
+
+describe('before the route is reached', () => {
+  it('gives the distance and direction to it once, with no alarm', () => {
+    expect(replayPath(PATHS.approach).filterByType('approaching', 'offRoute')).toMatchObject([
+      { distanceM: expect.closeTo(300, 0), direction: { bearingDeg: expect.closeTo(270, 0) } },
+    ]);
+  });
+
+  it('says on joining which way the route continues', () => {
+    const [{ direction }] = replayPath(PATHS.approach).filterByType('joined');
+    expect(direction.relativeDeg).toBeCloseTo(90, 0);
+  });
+
+  it('tells a user who starts at the end so, and nothing else', () => {
+    expect(replayPath(PATHS.fromEnd).announcements).toMatchObject([{ type: 'joinedAtEnd' }]);
+  });
+});
+
+describe('off route', () => {
+  it('warns once, with the way back relative to the course', () => {
+    const warnings = replayPath(PATHS.missedTurn).filterByType('offRoute');
+    expect(warnings).toMatchObject([{ distanceM: expect.closeTo(61, -1) }]);
+    expect(Math.abs(warnings[0].direction.relativeDeg)).toBeCloseTo(180, 0);
+  });
+
+  it('reminds at growing intervals', () => {
+    const warnings = replayPath(PATHS.missedTurn).filterByType('offRoute', 'offRouteReminder');
+    const intervalsSec = warnings.slice(1).map(({ atSec }, index) => atSec - warnings[index].atSec);
+    expect(intervalsSec).toEqual([60, 120, 240, 480]);
+  });
+
+  it('gives no left or right to a user who stands still and may face any way', () => {
+    const fixes = createWalk(PATHS.missedTurn, { rests: [{ distanceM: 570, durationSec: 300 }] });
+    const reminders = replaySession(route, fixes).filterByType('offRouteReminder');
+    expect(reminders[1].direction.relativeDeg).toBeNull();
+  });
+
+  it('confirms the return, with the side as seen from the way back', () => {
+    const [{ direction }] = replayPath(PATHS.missedTurnAndBack).filterByType('rejoined');
+    expect(direction.relativeDeg).toBeCloseTo(90, 0);
+  });
+
+  it('does not repeat a missed turn to a user who returns to it from the other side', () => {
+    expect(replayPath(PATHS.missedTurnAndBack).filterByType('decisionReached')).toHaveLength(1);
+  });
+});
+
+it('announces the wrong direction and its correction', () => {
+  const { filterByType } = replayPath(PATHS.turningBackTwice);
+  expect(filterByType('wrongDirection', 'directionCorrected')).toMatchObject([
+    { type: 'wrongDirection' },
+    { type: 'directionCorrected' },
+  ]);
+});
+
+it('announces the arrival once, as the last announcement', () => {
+  const { announcements, filterByType } = replayPath(PATHS.route);
+  expect(filterByType('arrived')).toEqual([announcements.at(-1)]);
+});

@@ -1,0 +1,77 @@
+import { clamp } from '../../math/clamp';
+import type { RoutingProfile } from '../../model/activity';
+import type { Decision } from './announcement';
+
+interface Lead {
+  durationSec: number;
+  minM: number;
+  maxM: number;
+}
+
+const FOOT_LEADS = {
+  ahead: { durationSec: 20, minM: 25, maxM: 150 },
+  reached: { durationSec: 5, minM: 10, maxM: 40 },
+};
+const BIKE_LEADS = {
+  ahead: { durationSec: 25, minM: 60, maxM: 300 },
+  reached: { durationSec: 6, minM: 15, maxM: 70 },
+};
+const NOTICE_LEAD_FACTOR = 2;
+const SPEECH_DURATION_SEC = 4;
+/** Closer to a junction than this, the user cannot tell whether it counts as the first. */
+const JUNCTION_CLEARANCE_M = 12;
+const MIN_REACHED_LEAD_M = 5;
+
+/** How far before a maneuver each kind of announcement is due. */
+export interface LeadDistances {
+  aheadM: number;
+  reachedM: number;
+  noticeM: number;
+  /** A decision that follows another within this distance is announced together with it. */
+  chainM: number;
+  /** The distance covered while one announcement is spoken. */
+  speechM: number;
+}
+
+export function getLeadDistances(profile: RoutingProfile, speedMps: number): LeadDistances {
+  const leads = profile === 'hike' ? FOOT_LEADS : BIKE_LEADS;
+  const getLeadM = ({ durationSec, minM, maxM }: Lead) => clamp(speedMps * durationSec, minM, maxM);
+  const aheadM = getLeadM(leads.ahead);
+  const reachedM = getLeadM(leads.reached);
+  return {
+    aheadM,
+    reachedM,
+    noticeM: aheadM * NOTICE_LEAD_FACTOR,
+    chainM: aheadM + reachedM,
+    speechM: speedMps * SPEECH_DURATION_SEC,
+  };
+}
+
+function getPrecedingJunctionsM(decision: Decision): readonly number[] {
+  return decision.type === 'turnaround' ? [] : (decision.junction?.precedingJunctionsM ?? []);
+}
+
+/** Counts the junctions from `distanceAlongM` up to and including that of `decision`. */
+export function getJunctionOrdinal(decision: Decision, distanceAlongM: number): number {
+  return 1 + getPrecedingJunctionsM(decision).filter((atM) => atM > distanceAlongM).length;
+}
+
+/** Returns where the advance announcement is due. It moves forward to stay clear of a junction. */
+export function getAheadPositionM(decision: Decision, { aheadM }: LeadDistances): number {
+  return getPrecedingJunctionsM(decision).reduceRight(
+    (positionM, junctionM) =>
+      Math.abs(junctionM - positionM) < JUNCTION_CLEARANCE_M
+        ? junctionM - JUNCTION_CLEARANCE_M
+        : positionM,
+    decision.distanceAlongM - aheadM,
+  );
+}
+
+/** Returns where the final announcement is due. It waits until earlier junctions are passed. */
+export function getReachedPositionM(decision: Decision, { reachedM }: LeadDistances): number {
+  return clamp(
+    getPrecedingJunctionsM(decision).at(-1) ?? -Infinity,
+    decision.distanceAlongM - reachedM,
+    decision.distanceAlongM - MIN_REACHED_LEAD_M,
+  );
+}

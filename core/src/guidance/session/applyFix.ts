@@ -1,0 +1,88 @@
+import type { Fix } from '../../model/fix';
+import type { Announcement } from '../announcements/announcement';
+import { moveCursor } from '../announcements/announcementCursor';
+import { announceManeuvers } from '../announcements/maneuverAnnouncements';
+import { announceProgressEvents, announceWayToRoute } from '../announcements/statusAnnouncements';
+import { getLeadDistances } from '../announcements/timing';
+import { updateDaylight } from '../arrival/daylight';
+import { updatePace } from '../arrival/pace';
+import { filterFix } from '../progress/fixFilter';
+import { updateProgress } from '../progress/updateProgress';
+import type { GuidedRoute } from './guidedRoute';
+import { updatePassedM } from './instruction';
+import { updateMotion } from './motion';
+import { getRemainder } from './remainder';
+import { isStartingAtEnd, updateDeparture } from './departure';
+import type { Session, SessionUpdate } from './session';
+import { addUsableFix } from './signal';
+
+function trackReception(session: Session, fix: Fix): SessionUpdate {
+  const signal = addUsableFix(session.signal);
+  const isRegained = session.signal.isLost && !signal.isLost;
+  return {
+    session: { ...session, signal, motion: updateMotion(session.motion, fix) },
+    announcements: isRegained ? [{ type: 'signalRegained' }] : [],
+  };
+}
+
+function trackManeuvers(route: GuidedRoute, session: Session): SessionUpdate {
+  const { distanceAlongM, snappedPosition, status } = session.progress;
+  if (!snappedPosition || status === 'arrived' || isStartingAtEnd(route, session)) {
+    return { session, announcements: [] };
+  }
+  const leads = getLeadDistances(route.profile, session.motion.speedMps);
+  const { cursor, announcements } = announceManeuvers(
+    { route, distanceAlongM, leads },
+    moveCursor(session.cursor, distanceAlongM),
+  );
+  return { session: { ...session, cursor }, announcements };
+}
+
+function trackArrivalTime(route: GuidedRoute, session: Session, fix: Fix): SessionUpdate {
+  if (session.progress.status !== 'onRoute') {
+    const pace = updatePace(route.profile, session.pace, null);
+    return { session: { ...session, pace }, announcements: [] };
+  }
+  const { distanceM, ascentM, durationSec } = getRemainder(route, session);
+  const pace = updatePace(route.profile, session.pace, {
+    timestampMs: session.elapsedMs,
+    distanceRemainingM: distanceM,
+    ascentRemainingM: ascentM,
+  });
+  const daylight = updateDaylight(session.daylight, fix, durationSec);
+  const sunsetMs = session.daylight?.missedSunsetMs ? null : daylight.missedSunsetMs;
+  return {
+    session: { ...session, pace, daylight },
+    announcements: sunsetMs === null ? [] : [{ type: 'arrivalAfterSunset', sunsetMs }],
+  };
+}
+
+/** One step of guidance. Time comes from the fixes' timestamps alone. */
+export function applyFix(route: GuidedRoute, previous: Session, fix: Fix): SessionUpdate {
+  const { quality, intervalMs } = filterFix(previous.progress.fixFilter, fix);
+  const announcements: Announcement[] = [];
+  if (previous.progress.status === 'arrived' || quality === 'stale') {
+    return { session: previous, announcements };
+  }
+
+  const { state: progress, events } = updateProgress(route.routeIndex, previous.progress, fix);
+  let session: Session = {
+    ...previous,
+    progress,
+    departure: updateDeparture(previous.departure, progress),
+    elapsedMs: previous.elapsedMs + intervalMs,
+    passedM: updatePassedM(previous.passedM, progress.distanceAlongM),
+  };
+  function applyUpdate(update: SessionUpdate): void {
+    session = update.session;
+    announcements.push(...update.announcements);
+  }
+
+  const isFixUsable = quality === 'accepted';
+  if (isFixUsable) applyUpdate(trackReception(session, fix));
+  applyUpdate(announceProgressEvents(route, session, events));
+  applyUpdate(announceWayToRoute(session, isFixUsable));
+  applyUpdate(trackManeuvers(route, session));
+  applyUpdate(trackArrivalTime(route, session, fix));
+  return { session, announcements };
+}

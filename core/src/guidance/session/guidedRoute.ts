@@ -1,0 +1,42 @@
+import type { RoutingProfile } from '../../model/activity';
+import { isDecision, type Decision, type Notice } from '../announcements/announcement';
+import type { Maneuver } from '../maneuvers/maneuver';
+import type { RouteIndex } from '../route-index/routeIndex';
+
+/** The part of guidance that does not change from fix to fix. All lists are in route order. */
+export interface GuidedRoute {
+  routeIndex: RouteIndex;
+  profile: RoutingProfile;
+  maneuvers: readonly Maneuver[];
+  decisions: readonly Decision[];
+  notices: readonly Notice[];
+}
+
+export function createGuidedRoute(
+  routeIndex: RouteIndex,
+  profile: RoutingProfile,
+  maneuvers: readonly Maneuver[],
+): GuidedRoute {
+  return {
+    routeIndex,
+    profile,
+    maneuvers,
+    decisions: maneuvers.filter(isDecision),
+    notices: maneuvers.filter((maneuver) => !isDecision(maneuver)),
+  };
+}
+
+/** Returns the index of the first maneuver beyond `distanceAlongM`, or the list's length. */
+export function findManeuverIndexAfter(
+  maneuvers: readonly Maneuver[],
+  distanceAlongM: number,
+): number {
+  let lowIndex = 0;
+  let highIndex = maneuvers.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    if (maneuvers[middleIndex].distanceAlongM > distanceAlongM) highIndex = middleIndex;
+    else lowIndex = middleIndex + 1;
+  }
+  return lowIndex;
+}

@@ -1,0 +1,50 @@
+import { clamp } from '../../math/clamp';
+import { isDecision } from '../announcements/announcement';
+import type { Maneuver } from '../maneuvers/maneuver';
+import { findManeuverIndexAfter, type GuidedRoute } from './guidedRoute';
+import type { Session } from './session';
+
+/** A maneuver stays on display this far beyond its position, because the fix may run ahead. */
+const PASS_DISTANCE_M = 10;
+/** The following maneuver is shown too when it lies within this distance of the next one. */
+const MAX_FOLLOWING_GAP_M = { hike: 100, mtb: 200, road: 300 };
+/** A notice does not hide a decision that follows within this distance. */
+const MIN_NOTICE_CLEARANCE_M = 50;
+
+export interface Instruction {
+  maneuver: Maneuver;
+  distanceM: number;
+  following: Maneuver | null;
+}
+
+/** Moves like a gear with backlash, so that jitter around a turn does not switch the display. */
+export function updatePassedM(passedM: number, distanceAlongM: number): number {
+  return clamp(passedM, distanceAlongM - PASS_DISTANCE_M, distanceAlongM);
+}
+
+function findNextManeuverIndex({ maneuvers }: GuidedRoute, { passedM, progress }: Session): number {
+  const lastIndex = maneuvers.length - 1;
+  let index = Math.min(findManeuverIndexAfter(maneuvers, passedM), lastIndex);
+  for (; index < lastIndex; index++) {
+    const [maneuver, following] = [maneuvers[index], maneuvers[index + 1]];
+    const gapM = following.distanceAlongM - maneuver.distanceAlongM;
+    const isSuperseded = isDecision(maneuver)
+      ? progress.distanceAlongM > maneuver.distanceAlongM + gapM / 2
+      : gapM < MIN_NOTICE_CLEARANCE_M;
+    if (!isDecision(following) || !isSuperseded) break;
+  }
+  return index;
+}
+
+/** Returns what the banner and the notification show while the user follows the route. */
+export function getInstruction(route: GuidedRoute, session: Session): Instruction {
+  const index = findNextManeuverIndex(route, session);
+  const maneuver = route.maneuvers[index];
+  const following = route.maneuvers.at(index + 1);
+  const maxFollowingM = maneuver.distanceAlongM + MAX_FOLLOWING_GAP_M[route.profile];
+  return {
+    maneuver,
+    distanceM: Math.max(0, maneuver.distanceAlongM - session.progress.distanceAlongM),
+    following: following && following.distanceAlongM <= maxFollowingM ? following : null,
+  };
+}

@@ -1,0 +1,22 @@
+import { estimatePacedDurationSec, type Pace } from '../arrival/pace';
+import type { ProgressState } from '../progress/progressState';
+import { getRemainingAscentM, getRemainingDistanceM } from '../route-index/routeIndex';
+import type { GuidedRoute } from './guidedRoute';
+
+/** What is left of the route. */
+export interface Remainder {
+  distanceM: number;
+  ascentM: number;
+  /** Moving time at the user's pace. */
+  durationSec: number;
+}
+
+export function getRemainder(
+  { routeIndex, profile }: GuidedRoute,
+  { progress, pace }: { progress: ProgressState; pace: Pace },
+): Remainder {
+  const distanceM = getRemainingDistanceM(routeIndex, progress.distanceAlongM);
+  const ascentM = getRemainingAscentM(routeIndex, progress.distanceAlongM);
+  const durationSec = estimatePacedDurationSec(profile, pace, distanceM, ascentM);
+  return { distanceM, ascentM, durationSec };
+}

@@ -1,0 +1,111 @@
+import {
+  createRouteWithManeuvers,
+  createWalk,
+  MORNING_MS,
+  replaySession,
+} from '@forcella/test/builders/guidedRoute';
+import { describe, expect, it } from 'vitest';
+import { getRemainder } from './remainder';
+import { applyTick, reverseSession, startSession } from './session';
+
+const HOUR_SEC = 3600;
+// prettier-ignore
+const PATHS = {
+  climb: [[0, 0, 1000], [0, 4000, 1900]],
+  halfClimb: [[0, 0], [0, 2000]],
+  loop: [[0, 0], [0, 500], [500, 500], [500, 0], [0, 0]],
+};
+const route = createRouteWithManeuvers(PATHS.climb);
+const FORMULA_SPEED_MPS = 4000 / (3.5 * HOUR_SEC);
+
+describe('arrival time', () => {
+  it('is 3 h 30 min away for 4 km with 900 m of ascent', () => {
+    expect(getRemainder(route, startSession(route).session).durationSec / HOUR_SEC).toBeCloseTo(
+      3.5,
+      1,
+    );
+  });
+
+  it('keeps the pace through a lunch break', () => {
+    const fixes = createWalk(PATHS.halfClimb, {
+      speedMps: FORMULA_SPEED_MPS,
+      rests: [{ distanceM: 1800, durationSec: HOUR_SEC }],
+    });
+    const { durationSec } = getRemainder(route, replaySession(route, fixes).session);
+    expect(durationSec / HOUR_SEC).toBeCloseTo(1.75, 1);
+  });
+
+  it('adapts to a faster user', () => {
+    const fixes = createWalk(PATHS.halfClimb, { speedMps: 1.5 * FORMULA_SPEED_MPS });
+    const { durationSec } = getRemainder(route, replaySession(route, fixes).session);
+    expect(durationSec / HOUR_SEC).toBeCloseTo(1.23, 1);
+  });
+
+  it('warns once when it falls after sunset', () => {
+    const fixes = createWalk(PATHS.halfClimb, {
+      speedMps: FORMULA_SPEED_MPS,
+      startTimestampMs: Date.UTC(2026, 5, 21, 16),
+    });
+    const warnings = replaySession(route, fixes).filterByType('arrivalAfterSunset');
+    expect(warnings.map(({ sunsetMs }) => new Date(sunsetMs).getUTCHours())).toEqual([19]);
+  });
+
+  it('does not warn when it falls before sunset', () => {
+    const { filterByType } = replaySession(route, createWalk(PATHS.halfClimb));
+    expect(filterByType('arrivalAfterSunset')).toEqual([]);
+  });
+});
+
+describe('GPS signal', () => {
+  const fixes = createWalk(PATHS.halfClimb);
+  const { session } = replaySession(route, fixes.slice(0, 10));
+  const lostSession = applyTick(session, 30).session;
+
+  it('is not reported lost before 30 s without a fix', () => {
+    expect(applyTick(session, 25).announcements).toEqual([]);
+  });
+
+  it('is reported lost once after 30 s without a fix', () => {
+    expect(applyTick(session, 30).announcements).toEqual([{ type: 'signalLost' }]);
+    expect(applyTick(lostSession, 30).announcements).toEqual([]);
+  });
+
+  it('is reported regained when fixes arrive steadily again', () => {
+    const { announcements } = replaySession(route, fixes.slice(40, 50), lostSession);
+    expect(announcements).toMatchObject([{ type: 'signalRegained' }]);
+  });
+
+  it('stays lost after one stray fix', () => {
+    expect(replaySession(route, [fixes[40]], lostSession).session.signal.isLost).toBe(true);
+  });
+
+  it('stays lost while all fixes are inaccurate', () => {
+    const inaccurateFixes = fixes.slice(40, 50).map((fix) => ({ ...fix, accuracyM: 300 }));
+    expect(replaySession(route, inaccurateFixes, lostSession).session.signal.isLost).toBe(true);
+  });
+});
+
+it('keeps guiding and counting time when the clock is set back', () => {
+  const fixes = createWalk(PATHS.halfClimb, { speedMps: 1 }).map((fix, second) =>
+    second < 1000 ? fix : { ...fix, timestampMs: MORNING_MS + (second - HOUR_SEC) * 1000 },
+  );
+  const { session } = replaySession(route, fixes);
+  expect(session.progress.distanceAlongM).toBeCloseTo(2000, 0);
+  expect(session.elapsedMs / 1000).toBeCloseTo(2000, -1);
+});
+
+it('leaves the whole loop ahead when it is reversed at the start', () => {
+  const { session } = replaySession(
+    createRouteWithManeuvers(PATHS.loop),
+    createWalk(PATHS.loop).slice(0, 1),
+  );
+  const reversedPath = [...PATHS.loop].reverse();
+  const reversedRoute = createRouteWithManeuvers(reversedPath);
+  const fixes = createWalk(reversedPath, { speedMps: 1 }).slice(0, 101);
+  const replay = replaySession(
+    reversedRoute,
+    fixes,
+    reverseSession(reversedRoute, session).session,
+  );
+  expect(getRemainder(reversedRoute, replay.session).distanceM).toBeCloseTo(1900, 0);
+});

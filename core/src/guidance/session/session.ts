@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import type { Announcement } from '../announcements/announcement';
+import {
+  announcementCursorSchema,
+  createAnnouncementCursor,
+  transferCursor,
+} from '../announcements/announcementCursor';
+import { offRouteReminderSchema } from '../announcements/offRouteReminder';
+import { daylightSchema } from '../arrival/daylight';
+import { createPace, paceSchema } from '../arrival/pace';
+import { createProgressState, progressStateSchema } from '../progress/progressState';
+import { reverseProgress } from '../progress/reverseProgress';
+import { departureSchema } from './departure';
+import type { GuidedRoute } from './guidedRoute';
+import { INITIAL_MOTION, motionSchema } from './motion';
+import { getRemainder } from './remainder';
+import { addSilence, INITIAL_SIGNAL, signalSchema } from './signal';
+
+/** All that changes during guidance. It is plain JSON, so guidance resumes after a kill. */
+export const sessionSchema = z.object({
+  progress: progressStateSchema,
+  departure: departureSchema,
+  motion: motionSchema,
+  pace: paceSchema,
+  signal: signalSchema,
+  daylight: daylightSchema.nullable(),
+  cursor: announcementCursorSchema,
+  offRouteReminder: offRouteReminderSchema.nullable(),
+  /** Time since the first fix, summed from fix to fix. A clock change never lowers it. */
+  elapsedMs: z.number(),
+  /** Trails the position along the route. The maneuvers up to here are passed. */
+  passedM: z.number(),
+  isApproachAnnounced: z.boolean(),
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export interface SessionUpdate {
+  session: Session;
+  announcements: Announcement[];
+}
+
+function announceRemainder(
+  type: 'started' | 'resumed' | 'reversed',
+  route: GuidedRoute,
+  session: Session,
+): SessionUpdate {
+  const { distanceM, ascentM } = getRemainder(route, session);
+  return { session, announcements: [{ type, distanceM, ascentM }] };
+}
+
+export function startSession(route: GuidedRoute): SessionUpdate {
+  return announceRemainder('started', route, {
+    progress: createProgressState(),
+    departure: { stage: 'approaching' },
+    motion: INITIAL_MOTION,
+    pace: createPace(route.profile),
+    signal: INITIAL_SIGNAL,
+    daylight: null,
+    cursor: createAnnouncementCursor(0),
+    offRouteReminder: null,
+    elapsedMs: 0,
+    passedM: 0,
+    isApproachAnnounced: false,
+  });
+}
+
+export function resumeSession(route: GuidedRoute, session: Session): SessionUpdate {
+  return announceRemainder('resumed', route, {
+    ...session,
+    motion: INITIAL_MOTION,
+    signal: INITIAL_SIGNAL,
+    offRouteReminder: null,
+    isApproachAnnounced: false,
+  });
+}
+
+/**
+ * Continues `session` on `reversedRoute` at the same pace. A user who is underway is led back the
+ * way they came. One who has yet to set out starts afresh, so that a whole loop lies ahead of them.
+ */
+export function reverseSession(reversedRoute: GuidedRoute, session: Session): SessionUpdate {
+  const isUnderway = session.departure.stage === 'underway';
+  const progress = isUnderway
+    ? reverseProgress(reversedRoute.routeIndex, session.progress)
+    : createProgressState();
+  return announceRemainder('reversed', reversedRoute, {
+    ...session,
+    progress,
+    departure: { stage: isUnderway ? 'underway' : 'approaching' },
+    pace: { ...session.pace, intervalStart: null },
+    daylight: null,
+    cursor: createAnnouncementCursor(progress.distanceAlongM),
+    passedM: progress.distanceAlongM,
+  });
+}
+
+/** Continues `session` with other maneuvers for the same track. */
+export function transferSession(
+  session: Session,
+  previousRoute: GuidedRoute,
+  route: GuidedRoute,
+): Session {
+  return { ...session, cursor: transferCursor(session.cursor, previousRoute, route) };
+}
+
+/** Lets time pass between fixes. Its one purpose is to notice that fixes have stopped. */
+export function applyTick(session: Session, durationSec: number): SessionUpdate {
+  if (session.progress.status === 'arrived') return { session, announcements: [] };
+  const signal = addSilence(session.signal, durationSec);
+  const isNewLoss = signal.isLost && !session.signal.isLost;
+  return {
+    session: { ...session, signal },
+    announcements: isNewLoss ? [{ type: 'signalLost' }] : [],
+  };
+}
