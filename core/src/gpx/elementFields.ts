@@ -1,0 +1,33 @@
+import { XMLParser } from 'fast-xml-parser';
+import { z } from 'zod';
+
+export const FIELD_NAMES = ['ele', 'time', 'name', 'cmt', 'desc', 'sym', 'type'] as const;
+
+/** The position attributes and the text of the direct children of a GPX element. */
+export type ElementFields = Partial<Record<'lat' | 'lon' | (typeof FIELD_NAMES)[number], string>>;
+
+const parser = new XMLParser({
+  ignoreAttributes: (name) => name !== 'lat' && name !== 'lon',
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  parseTagValue: false,
+  trimValues: false,
+  htmlEntities: true,
+  jPath: false,
+  isArray: (name) => name === 'element',
+});
+
+/** An element with no fields is parsed as an empty string. */
+const parsedElementsSchema = z.object({
+  element: z.array(z.record(z.string(), z.string()).or(z.literal('').transform(() => ({})))),
+});
+
+export function formatElement(attributesXml: string, fieldsXml: string): string {
+  return `<element${attributesXml}>${fieldsXml}</element>`;
+}
+
+/** Parses results of `formatElement` in one call, since each call sets up a new parser. */
+export function parseElements(elementXmls: readonly string[]): ElementFields[] {
+  if (elementXmls.length === 0) return [];
+  return parsedElementsSchema.parse(parser.parse(elementXmls.join(''))).element;
+}

@@ -1,0 +1,29 @@
+// Usage: npm run --silent inspect-gpx -- FILE...
+// Prints one JSON line per file with what the app imports from it, or the cause of its refusal.
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { GpxError } from '@forcella/core/gpx/gpxError';
+import { importGpx } from '@forcella/core/gpx/importGpx';
+import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
+import { runToCompletion } from '@forcella/core/tasks/slicedTask';
+
+function inspectFile(path: string) {
+  try {
+    const content = runToCompletion(importGpx(readFileSync(path), basename(path)));
+    return {
+      routes: content.routes.map(({ name, activity, track }) => ({
+        name,
+        activity,
+        pointCount: track.length,
+        ...getTrackStatistics(track),
+      })),
+      poiCount: content.waypoints.length,
+      skippedPointCount: content.skippedPointCount,
+    };
+  } catch (error) {
+    if (!(error instanceof GpxError)) throw error;
+    return { error: error.message };
+  }
+}
+
+for (const path of process.argv.slice(2)) console.log(JSON.stringify(inspectFile(path)));
