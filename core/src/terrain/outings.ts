@@ -1,0 +1,65 @@
+import type { SlicedTask } from '../tasks/slicedTask';
+import { TIME_STEP_MS } from './daySteps';
+import type { IlluminatedSegment } from './routeIllumination';
+
+/** Shares this close count as equal, and the earlier start wins: it leaves more daylight. */
+const EQUAL_SHARE_TOLERANCE = 0.005;
+
+/** The whole route at its estimated pace, from one start time. Shares are of its duration. */
+export interface Outing {
+  startMs: number;
+  endMs: number;
+  sunlitShare: number;
+  unknownShare: number;
+}
+
+function simulateOuting(
+  segments: readonly IlluminatedSegment[],
+  startIndex: number,
+  startMs: number,
+): Outing {
+  const durationsSec = { sunlit: 0, shadow: 0, unknown: 0 };
+  const stepsPerSec = 1000 / TIME_STEP_MS;
+  let elapsedSec = 0;
+  for (const { durationSec, illuminations } of segments) {
+    const stepIndex = startIndex + Math.round((elapsedSec + durationSec / 2) * stepsPerSec);
+    // Past midnight, the next day's light is taken to be the same.
+    durationsSec[illuminations[stepIndex % illuminations.length]] += durationSec;
+    elapsedSec += durationSec;
+  }
+  return {
+    startMs,
+    endMs: startMs + elapsedSec * 1000,
+    sunlitShare: durationsSec.sunlit / elapsedSec,
+    unknownShare: durationsSec.unknown / elapsedSec,
+  };
+}
+
+/** Returns one outing for each of `dayStepsMs`, or none for a route of no length. */
+export function* simulateOutings(
+  segments: readonly IlluminatedSegment[],
+  dayStepsMs: readonly number[],
+): SlicedTask<Outing[]> {
+  const outings: Outing[] = [];
+  if (segments.length === 0) return outings;
+  for (const startMs of dayStepsMs) {
+    outings.push(simulateOuting(segments, outings.length, startMs));
+    yield outings.length / dayStepsMs.length;
+  }
+  return outings;
+}
+
+/**
+ * Returns the outing with the most sun that ends by `sunsetMs`, which is `null` if the sun does
+ * not set. Returns `undefined` if none ends in time or none gets any sun.
+ */
+export function findSunniestOuting(
+  outings: readonly Outing[],
+  sunsetMs: number | null,
+): Outing | undefined {
+  const candidates = outings.filter(
+    ({ endMs, sunlitShare }) => sunlitShare > 0 && endMs <= (sunsetMs ?? Infinity),
+  );
+  const maxShare = Math.max(...candidates.map(({ sunlitShare }) => sunlitShare));
+  return candidates.find(({ sunlitShare }) => sunlitShare >= maxShare - EQUAL_SHARE_TOLERANCE);
+}
