@@ -1,0 +1,25 @@
+import { readFile } from 'node:fs/promises';
+import type { ImportStep } from '../import/importStep';
+import { prerenderTiles } from '../tiles/prerenderTiles';
+import { createBaseTileSource } from './baseTileSource';
+import { buildOverviews } from './buildOverviews';
+import { buildSea } from './buildSea';
+import { rankPoints } from './rankPoints';
+
+const MAX_PRERENDERED_ZOOM = 9;
+
+export const baseMapImportStep: ImportStep = {
+  title: 'Building the base map',
+  luaModule: new URL('base_map.lua', import.meta.url),
+  async run(context) {
+    const { database, bounds } = context;
+    await buildSea(database, bounds);
+    await database.query(await readFile(new URL('prepareFeatures.sql', import.meta.url), 'utf8'));
+    await rankPoints(database);
+    await database.query(
+      'VACUUM ANALYZE map_areas, map_buildings, map_lines, map_ways, map_points',
+    );
+    await buildOverviews(context);
+    await prerenderTiles(context, 'base', createBaseTileSource(database), MAX_PRERENDERED_ZOOM);
+  },
+};

@@ -1,0 +1,107 @@
+-- Loads the features of the base map. core/src/map-style/tileSchema.ts lists their kinds.
+local schema = ...
+
+local map_areas = require('map_areas')
+local map_lines = require('map_lines')
+local map_points = require('map_points')
+local map_routes = require('map_routes')
+local map_ways = require('map_ways')
+
+local function define_table(name, geometry_type, columns_by_type)
+  local columns = {}
+  for column_type, names in pairs(columns_by_type) do
+    for _, column in ipairs(names) do
+      columns[#columns + 1] = { column = column, type = column_type }
+    end
+  end
+  if geometry_type then
+    columns[#columns + 1] = { column = 'min_zoom', type = 'int2', not_null = true }
+    columns[#columns + 1] = { column = 'geom', type = geometry_type, not_null = true }
+  end
+  return osm2pgsql.define_table({ name = name, schema = schema, columns = columns })
+end
+
+local areas = define_table('map_areas', 'polygon', { text = { 'kind' } })
+local buildings = define_table('map_buildings', 'polygon', {})
+local lines = define_table('map_lines', 'linestring', { text = { 'kind', 'name' }, bool = { 'is_tunnel' } })
+local coastlines = define_table('map_coastlines', 'linestring', {})
+local ways = define_table('map_ways', 'linestring', {
+  int8 = { 'way_id' },
+  text = { 'kind', 'name', 'hiking_ref', 'cycling_ref' },
+  int2 = { 'sac_grade', 'mtb_grade', 'hiking_rank', 'cycling_rank' },
+  bool = { 'is_tunnel', 'is_walking_banned', 'is_cycling_banned' },
+})
+local points = define_table('map_points', 'point', {
+  text = { 'kind', 'name', 'name_de', 'name_en', 'name_it' },
+  int4 = { 'ele', 'rank' },
+})
+local route_members = define_table('map_route_members', nil, {
+  int8 = { 'way_id' },
+  text = { 'activity', 'ref' },
+  int2 = { 'rank' },
+})
+
+local function insert_feature(target, row, geometry)
+  row.geom = geometry
+  target:insert(row)
+end
+
+local function process_area(object, build_geometry)
+  local tags = object.tags
+  local kind = map_areas.get_kind(tags)
+  local is_building = map_areas.is_building(tags)
+  local point = map_points.describe(tags)
+  if not (kind or is_building or point) then return end
+
+  local geometry = build_geometry(object):transform(3857)
+  if geometry:is_null() then return end
+  for polygon in geometry:geometries() do
+    local size = polygon:area()
+    if is_building then
+      insert_feature(buildings, { min_zoom = map_areas.get_building_zoom(size) }, polygon)
+    elseif kind then
+      insert_feature(areas, { kind = kind, min_zoom = map_areas.get_fill_zoom(size) }, polygon)
+    end
+  end
+  point = map_points.describe_area(tags, kind, geometry:area())
+  if point then insert_feature(points, point, geometry:centroid()) end
+end
+
+local function process_node(object)
+  local point = map_points.describe(object.tags)
+  if point then insert_feature(points, point, object:as_point()) end
+end
+
+local function process_way(object)
+  local tags = object.tags
+  local way = map_ways.describe(tags)
+  if way then
+    way.way_id = object.id
+    insert_feature(ways, way, object:as_linestring())
+  end
+  local line = map_lines.describe(tags)
+  if line then insert_feature(lines, line, object:as_linestring()) end
+  if tags.natural == 'coastline' then
+    insert_feature(coastlines, { min_zoom = 0 }, object:as_linestring())
+  end
+  if object.is_closed then process_area(object, object.as_polygon) end
+end
+
+local function process_relation(object)
+  local tags = object.tags
+  local route = map_routes.describe(tags)
+  if route then
+    for _, member in ipairs(object.members) do
+      route.way_id = member.ref
+      if member.type == 'w' then route_members:insert(route) end
+    end
+  elseif tags.type == 'boundary' and tags.boundary == 'administrative' and tags.admin_level == '2' then
+    for line in object:as_multilinestring():line_merge():geometries() do
+      insert_feature(lines, { kind = 'border', min_zoom = 0 }, line)
+    end
+  elseif tags.type == 'multipolygon' then
+    process_area(object, object.as_multipolygon)
+  end
+end
+
+return { process_node = process_node, process_way = process_way, process_relation = process_relation }

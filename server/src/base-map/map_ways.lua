@@ -1,0 +1,76 @@
+local path_tags = require('path_tags')
+local tag_values = require('tag_values')
+
+local map_ways = {}
+
+-- An entry is the kind and the lowest zoom.
+local HIGHWAYS = {
+  motorway = { 'motorway', 5 },
+  motorway_link = { 'secondaryRoad', 12 },
+  trunk = { 'mainRoad', 6 },
+  trunk_link = { 'secondaryRoad', 12 },
+  primary = { 'mainRoad', 8 },
+  primary_link = { 'secondaryRoad', 12 },
+  secondary = { 'secondaryRoad', 9 },
+  secondary_link = { 'street', 12 },
+  tertiary = { 'secondaryRoad', 10 },
+  tertiary_link = { 'street', 12 },
+  unclassified = { 'street', 11 },
+  residential = { 'street', 12 },
+  living_street = { 'street', 12 },
+  road = { 'street', 12 },
+  pedestrian = { 'serviceRoad', 13 },
+  service = { 'serviceRoad', 13 },
+  track = { 'track', 12 },
+  cycleway = { 'cycleway', 12 },
+  footway = { 'footway', 13 },
+  steps = { 'footway', 13 },
+  path = { 'path', 12 },
+  bridleway = { 'path', 12 },
+  ladder = { 'path', 12 },
+  scramble = { 'path', 12 },
+  via_ferrata = { 'viaFerrata', 11 },
+}
+
+local PAVED_SURFACES = { asphalt = true, concrete = true, paved = true, paving_stones = true }
+local MINOR_SERVICES = { driveway = true, parking_aisle = true, ['drive-through'] = true }
+local ROADSIDE_FOOTWAYS = { sidewalk = true, crossing = true, traffic_island = true }
+
+local GRADED_PATH_ZOOM = 11
+local MINOR_SERVICE_ZOOM = 14
+-- Above every tile's zoom. Such a way shows only as part of a marked route.
+local HIDDEN_ZOOM = 99
+
+local function classify_way(tags, is_graded)
+  if path_tags.is_via_ferrata(tags) then return HIGHWAYS.via_ferrata end
+  local entry = HIGHWAYS[tags.highway]
+  local kind = entry[1]
+  if is_graded then
+    return { kind == 'footway' and 'path' or kind, math.min(entry[2], GRADED_PATH_ZOOM) }
+  end
+  if ROADSIDE_FOOTWAYS[tags.footway] then return { kind, HIDDEN_ZOOM } end
+  if MINOR_SERVICES[tags.service] then return { kind, MINOR_SERVICE_ZOOM } end
+  if kind == 'path' and tags.bicycle == 'designated' and PAVED_SURFACES[tags.surface] then
+    return HIGHWAYS.cycleway
+  end
+  return entry
+end
+
+function map_ways.describe(tags)
+  if not HIGHWAYS[tags.highway] or tags.area == 'yes' or tags.indoor == 'yes' then return nil end
+  local sac_grade = path_tags.parse_sac_grade(tags)
+  local mtb_grade = path_tags.parse_mtb_grade(tags)
+  local entry = classify_way(tags, sac_grade or mtb_grade)
+  return {
+    kind = entry[1],
+    min_zoom = entry[2],
+    name = tags.name,
+    sac_grade = sac_grade,
+    mtb_grade = mtb_grade,
+    is_tunnel = tag_values.is_tunnel(tags) or nil,
+    is_walking_banned = path_tags.is_walking_banned(tags) or nil,
+    is_cycling_banned = path_tags.is_cycling_banned(tags) or nil,
+  }
+end
+
+return map_ways

@@ -1,0 +1,67 @@
+import type { IconKind } from '@forcella/core/map-style/tileSchema';
+import type { Database } from '../database/database';
+import { getPixelSize } from './zoomLevels';
+
+interface IsolationRule {
+  kind: IconKind;
+  /** The points that take part. */
+  condition: string;
+  /** When a `neighbor` counts against a `point`. */
+  competition: string;
+  spacingPx: number;
+  minZoom: number;
+  maxZoom: number;
+}
+
+const AMENITY_RULE = {
+  condition: 'true',
+  competition: 'true',
+  spacingPx: 60,
+  minZoom: 13,
+  maxZoom: 16,
+};
+
+const ISOLATION_RULES: IsolationRule[] = [
+  {
+    kind: 'peak',
+    condition: 'name IS NOT NULL',
+    competition: 'neighbor.rank < point.rank',
+    spacingPx: 64,
+    minZoom: 7,
+    maxZoom: 13,
+  },
+  // One of several adjacent car parks at a trailhead stands for all.
+  {
+    ...AMENITY_RULE,
+    kind: 'parking',
+    competition: 'neighbor.row_id < point.row_id',
+    spacingPx: 110,
+  },
+  { ...AMENITY_RULE, kind: 'restaurant' },
+  { ...AMENITY_RULE, kind: 'drinkingWater' },
+];
+
+/**
+ * Shows each point from the zoom at which its nearest competitor is far enough away. A range's main
+ * summit then appears before its side peaks, and a lone mountain inn before a town's restaurants.
+ */
+export async function rankPoints(database: Database): Promise<void> {
+  for (const { kind, condition, competition, spacingPx, minZoom, maxZoom } of ISOLATION_RULES) {
+    await database.query(`
+      CREATE TEMPORARY TABLE candidates ON COMMIT DROP AS
+      SELECT ctid AS row_id, rank, geom FROM map_points WHERE kind = '${kind}' AND ${condition};
+      CREATE INDEX ON candidates USING gist (geom);
+      ANALYZE candidates;
+
+      UPDATE map_points
+      SET min_zoom = least(${maxZoom}, greatest(${minZoom}, (
+        SELECT ceil(ln(${spacingPx * getPixelSize(0)} / greatest(neighbor.geom <-> point.geom, 1)) / ln(2))
+        FROM candidates neighbor
+        WHERE neighbor.row_id <> point.row_id AND ${competition}
+        ORDER BY neighbor.geom <-> point.geom
+        LIMIT 1
+      )))
+      FROM candidates point
+      WHERE map_points.ctid = point.row_id`);
+  }
+}
