@@ -9,5 +9,6 @@ export type ExtraLayerId = (typeof EXTRA_LAYER_IDS)[number];
  * tiles, glyphs and sprite, so every pack holds all of them.
  */
 export function getOfflineStyleUrl(serverUrl: string, layerIds: readonly ExtraLayerId[]): string {
-  return `${serverUrl}/styles/hiking.json?layers=${layerIds.join(',')}`;
+  const query = `layers=${layerIds.join(',')}&serverUrl=${encodeURIComponent(serverUrl)}`;
+  return `${serverUrl}/styles/hiking.json?${query}`;
 }
