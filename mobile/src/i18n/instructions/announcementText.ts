@@ -1,0 +1,127 @@
+import type {
+  Announcement,
+  DecisionAhead,
+  DecisionReached,
+  Notice,
+} from '@forcella/core/guidance/announcements/announcement';
+import type { TFunction } from 'i18next';
+import type { Localization } from '../localizationStore';
+import { formatRouteCourse, formatRoutePosition } from './directionText';
+import { formatSpokenAscent, formatSpokenDistance, prependDistance } from './distanceText';
+import { capitalizeText, formatAction, formatActionWithPath } from './maneuverText';
+
+const MIN_SPOKEN_ASCENT_M = 50;
+/** A hazard that starts closer than this is announced with no distance. */
+const MIN_HAZARD_DISTANCE_M = 15;
+
+function formatSentence(clause: string): string {
+  return `${capitalizeText(clause)}.`;
+}
+
+function appendChainedDecision(
+  t: TFunction,
+  action: string,
+  { chainedDecision }: DecisionAhead | DecisionReached,
+): string {
+  if (!chainedDecision) return action;
+  return t('guidance.action.chain', { action, next: formatAction(t, chainedDecision) });
+}
+
+function formatDecisionAhead(localization: Localization, announcement: DecisionAhead): string {
+  const { t } = localization;
+  const { decision, distanceM, junctionOrdinal } = announcement;
+  let action = formatActionWithPath(t, decision);
+  if (junctionOrdinal === 2) action = t('guidance.action.atSecondJunction', { action });
+  if (junctionOrdinal === 3) action = t('guidance.action.atThirdJunction', { action });
+  return formatSentence(
+    prependDistance(localization, distanceM, appendChainedDecision(t, action, announcement)),
+  );
+}
+
+function formatDecisionReached(localization: Localization, announcement: DecisionReached): string {
+  const { t } = localization;
+  const { decision, isRepetition, continuationM } = announcement;
+  const action = isRepetition ? formatAction(t, decision) : formatActionWithPath(t, decision);
+  const sentence = formatSentence(
+    appendChainedDecision(t, t('guidance.speech.now', { action }), announcement),
+  );
+  if (continuationM === null) return sentence;
+  const distance = formatSpokenDistance(localization, continuationM);
+  return `${sentence} ${t('guidance.speech.continuation', { distance })}`;
+}
+
+function formatNoticeAhead(localization: Localization, notice: Notice, distanceM: number): string {
+  const { t } = localization;
+  switch (notice.type) {
+    case 'switchbacks':
+      return t('guidance.speech.switchbacks', { count: notice.count });
+    case 'landmark':
+      return t('guidance.speech.landmark', { name: notice.name });
+    case 'warning': {
+      const name = t(`guidance.notice.hazard.${notice.hazard}`);
+      const hazard =
+        distanceM < MIN_HAZARD_DISTANCE_M ? name : prependDistance(localization, distanceM, name);
+      return t('guidance.speech.hazard', {
+        hazard,
+        distance: formatSpokenDistance(localization, notice.lengthM),
+      });
+    }
+    case 'gap': {
+      const distance = formatSpokenDistance(localization, notice.gapDistanceM);
+      return formatSentence(
+        prependDistance(localization, distanceM, t('guidance.speech.gap', { distance })),
+      );
+    }
+    case 'arrival':
+      return formatSentence(prependDistance(localization, distanceM, t('guidance.speech.arrival')));
+  }
+}
+
+function formatRemainder(localization: Localization, distanceM: number, ascentM: number): string {
+  const { t } = localization;
+  const distance = formatSpokenDistance(localization, distanceM);
+  if (ascentM < MIN_SPOKEN_ASCENT_M) return t('guidance.speech.remaining', { distance });
+  return t('guidance.speech.remainingWithAscent', {
+    distance,
+    ascent: formatSpokenAscent(localization, ascentM),
+  });
+}
+
+/** Returns the sentences that the voice says. */
+export function formatAnnouncement(localization: Localization, announcement: Announcement): string {
+  const { t } = localization;
+  switch (announcement.type) {
+    case 'decisionAhead':
+      return formatDecisionAhead(localization, announcement);
+    case 'decisionReached':
+      return formatDecisionReached(localization, announcement);
+    case 'noticeAhead':
+      return formatNoticeAhead(localization, announcement.notice, announcement.distanceM);
+    case 'started':
+    case 'resumed':
+    case 'reversed': {
+      const { type, distanceM, ascentM } = announcement;
+      return `${t(`guidance.speech.${type}`)} ${formatRemainder(localization, distanceM, ascentM)}`;
+    }
+    case 'approaching':
+    case 'offRoute':
+    case 'offRouteReminder': {
+      const { type, distanceM, direction } = announcement;
+      const position = formatRoutePosition(
+        t,
+        formatSpokenDistance(localization, distanceM),
+        direction,
+      );
+      return type === 'approaching' ? position : `${t(`guidance.speech.${type}`)} ${position}`;
+    }
+    case 'joined':
+    case 'rejoined':
+      return `${t(`guidance.speech.${announcement.type}`)} ${formatRouteCourse(t, announcement.direction)}`;
+    case 'arrivalAfterSunset':
+      return t('guidance.speech.arrivalAfterSunset', {
+        time: localization.formatter.formatTime(announcement.sunsetMs),
+      });
+    default:
+      return t(`guidance.speech.${announcement.type}`);
+  }
+}

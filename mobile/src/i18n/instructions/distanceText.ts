@@ -1,0 +1,70 @@
+import { METERS_PER_FOOT, METERS_PER_MILE, type Formatter, type UnitSystem } from '../formatter';
+import type { Localization } from '../localizationStore';
+
+type RoundingStep = [belowValue: number, step: number];
+
+const UNITS: Record<UnitSystem, { shortM: number; longM: number; steps: RoundingStep[] }> = {
+  metric: {
+    shortM: 1,
+    longM: 1000,
+    steps: [
+      [50, 5],
+      [200, 10],
+    ],
+  },
+  imperial: { shortM: METERS_PER_FOOT, longM: METERS_PER_MILE, steps: [[150, 10]] },
+};
+const COARSEST_STEP = 50;
+/** From this many metres or feet, a distance is spoken in kilometres or miles. */
+const LONG_UNIT_THRESHOLD = 1000;
+
+/** Returns metres or feet, no more precise than a GPS position and never 0. */
+function roundToShortUnit(distanceM: number, unitSystem: UnitSystem): number {
+  const { shortM, steps } = UNITS[unitSystem];
+  const value = distanceM / shortM;
+  const step = steps.find(([belowValue]) => value < belowValue)?.[1] ?? COARSEST_STEP;
+  return Math.max(step, Math.round(value / step) * step);
+}
+
+/** Formats a distance that counts down, in steps that can be read at a glance. */
+export function formatRoundedDistance(
+  { formatDistance, unitSystem }: Formatter,
+  distanceM: number,
+): string {
+  return formatDistance(roundToShortUnit(distanceM, unitSystem) * UNITS[unitSystem].shortM);
+}
+
+/** Speech engines misread unit symbols and regional separators, so neither is used. */
+export function formatSpokenDistance(
+  { t, formatter: { unitSystem } }: Localization,
+  distanceM: number,
+): string {
+  const shortValue = roundToShortUnit(distanceM, unitSystem);
+  if (shortValue < LONG_UNIT_THRESHOLD)
+    return t(`guidance.speech.${unitSystem}.short`, { value: shortValue });
+  const longValue = distanceM / UNITS[unitSystem].longM;
+  const count = longValue < 10 ? Math.round(longValue * 10) / 10 : Math.round(longValue);
+  const value = String(count).replace('.', t('guidance.speech.decimalSeparator'));
+  return t(`guidance.speech.${unitSystem}.long`, { count, value });
+}
+
+export function formatSpokenAscent(
+  { t, formatter: { unitSystem } }: Localization,
+  ascentM: number,
+): string {
+  return t(`guidance.speech.${unitSystem}.ascent`, {
+    value: roundToShortUnit(ascentM, unitSystem),
+  });
+}
+
+/** Returns `text` after a phrase such as "in 50 metres". */
+export function prependDistance(
+  { t, formatter: { unitSystem } }: Localization,
+  distanceM: number,
+  text: string,
+): string {
+  return t(`guidance.speech.${unitSystem}.ahead`, {
+    value: roundToShortUnit(distanceM, unitSystem),
+    text,
+  });
+}
