@@ -15,8 +15,11 @@ export interface ManeuverBranch {
 export interface ManeuverJunction {
   /** From left to right. Exactly one is taken. */
   branches: ManeuverBranch[];
-  /** 1 as a rule; 2 or 3 when unannounced junctions lie just before this one. */
-  ordinal: number;
+  /**
+   * Ascending `distanceAlongM` of the unannounced junctions shortly before this one that have a
+   * branch on the same side, so that the user could mistake them for this one.
+   */
+  precedingJunctionsM: number[];
   /** Name of the path to take. */
   pathName: string | null;
   /** Number on the signposts of the path to take, such as `E5` or `401`. */

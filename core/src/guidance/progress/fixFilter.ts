@@ -5,7 +5,7 @@ import type { FixFilter } from './progressState';
 /** A fix up to this much older than the one before it arrived late. More is a clock change. */
 const MAX_DELIVERY_DELAY_MS = 30_000;
 /** A fix with a larger error radius says nothing about the position along the route. */
-const MAX_ACCURACY_M = 50;
+export const MAX_ACCURACY_M = 50;
 /** A move is plausible at this speed, or at `MAX_SPEED_FACTOR` times the last speed. */
 const PLAUSIBLE_SPEED_MPS = 8;
 const MAX_SPEED_FACTOR = 2;
