@@ -1,0 +1,100 @@
+import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
+import type { Track, TrackPoint } from '@forcella/core/model/track';
+import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
+import {
+  decodeHeightTile,
+  HEIGHT_TILE_BYTES,
+  sampleHeightTile,
+} from '@forcella/core/terrain/heightTile';
+import {
+  createSurface,
+  createSurfaceTile,
+  type Surface,
+  type SurfaceTile,
+} from '@forcella/core/terrain/surface';
+import { groupPointsWithoutElevation, type PointGroup } from '@forcella/core/terrain/trackTiles';
+import { forEachConcurrently } from '../../tasks/forEachConcurrently';
+import { runInSlices } from '../../tasks/runInSlices';
+import type { TileCache } from '../tiles/tileCache';
+
+/** Limits one call to a download of about 20 MB. */
+export const MAX_HEIGHT_TILE_COUNT = 256;
+const CONCURRENT_TILE_COUNT = 4;
+
+/** Terrain heights on the device. Only tile addresses are sent to the server. */
+export interface HeightSource {
+  /**
+   * Adds the terrain's elevation to the points that have none. A point whose tile is out of reach
+   * or unknown stays as it is. Returns `track` itself if nothing was added, as it does for a track
+   * across more than `MAX_HEIGHT_TILE_COUNT` tiles.
+   */
+  fillElevations: (track: Track) => Promise<Track>;
+  /** Rejects if a tile is neither stored nor reachable. */
+  readSurface: (addresses: readonly TileAddress[]) => Promise<Surface>;
+}
+
+/** A tile that the server does not cover has zero bytes. One that is out of reach is absent. */
+type EncodedTiles = Map<TileAddress, Uint8Array>;
+
+function* addElevations(
+  track: Track,
+  groups: PointGroup[],
+  encodedTiles: EncodedTiles,
+): SlicedTask<Track> {
+  const points: TrackPoint[] = track.slice();
+  let addedCount = 0;
+  for (const { address, pointIndexes } of groups) {
+    const bytes = encodedTiles.get(address);
+    if (!bytes?.length) continue;
+    const tile = decodeHeightTile(bytes);
+    for (const index of pointIndexes) {
+      const elevationM = sampleHeightTile(tile, address, track[index]);
+      if (elevationM !== undefined) {
+        points[index] = { ...track[index], ele: Math.round(elevationM * 10) / 10 };
+        addedCount++;
+      }
+      yield addedCount / track.length;
+    }
+  }
+  return addedCount > 0 ? points : track;
+}
+
+function* decodeSurface(encodedTiles: EncodedTiles): SlicedTask<Surface> {
+  const tiles: SurfaceTile[] = [];
+  for (const [address, bytes] of encodedTiles) {
+    if (bytes.length > 0) tiles.push(createSurfaceTile(address, decodeHeightTile(bytes)));
+    yield tiles.length / encodedTiles.size;
+  }
+  return createSurface(tiles);
+}
+
+export function createHeightSource(tileCache: Pick<TileCache, 'getTile'>): HeightSource {
+  async function loadTiles(
+    addresses: readonly TileAddress[],
+    onMissing?: (address: TileAddress) => void,
+  ): Promise<EncodedTiles> {
+    const encodedTiles: EncodedTiles = new Map();
+    await forEachConcurrently(addresses, CONCURRENT_TILE_COUNT, async (address) => {
+      const bytes = await tileCache.getTile('heights', address);
+      if (bytes?.length === 0 || bytes?.length === HEIGHT_TILE_BYTES)
+        encodedTiles.set(address, bytes);
+      else onMissing?.(address);
+    });
+    return encodedTiles;
+  }
+
+  return {
+    async fillElevations(track) {
+      const groups = await runInSlices(groupPointsWithoutElevation(track));
+      if (groups.length > MAX_HEIGHT_TILE_COUNT) return track;
+      const encodedTiles = await loadTiles(groups.map(({ address }) => address));
+      return runInSlices(addElevations(track, groups, encodedTiles));
+    },
+    async readSurface(addresses) {
+      const encodedTiles = await loadTiles(addresses, (address) => {
+        throw new Error(`Height tile ${formatTileAddress(address)} is not available`);
+      });
+      return runInSlices(decodeSurface(encodedTiles));
+    },
+  };
+}
