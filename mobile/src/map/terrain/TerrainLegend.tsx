@@ -1,0 +1,47 @@
+import { mdiChevronRight } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { Row } from '../../components/Row';
+import { useFormatter } from '../../i18n/useFormatter';
+import { ShadowKey } from './LegendKeys';
+import { LegendPanel } from './LegendPanel';
+import { SlopeLegend } from './SlopeLegend';
+import { TileStatusNotice } from './TileStatusNotice';
+import type { TerrainLayers } from './useTerrainLayers';
+
+function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['shadow']>) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Row isWrapping style={styles.shadowRow}>
+        <ShadowKey
+          label={t('terrain.shadow.atTime', { time: formatTime(timestampMs) })}
+          isLoading={tileStatus.status === 'loading'}
+        />
+        <Chip
+          label={t('terrain.shadow.title')}
+          trailingIcon={mdiChevronRight}
+          onPress={() => navigation.navigate('ShadowPlanner')}
+        />
+      </Row>
+      <TileStatusNotice tileStatus={tileStatus} />
+    </>
+  );
+}
+
+/** Explains the terrain layers that are shown, if any. */
+export function TerrainLegend({ layers: { isSlopeShown, shadow } }: { layers: TerrainLayers }) {
+  if (!isSlopeShown && !shadow) return null;
+  return (
+    <LegendPanel>
+      {isSlopeShown && <SlopeLegend />}
+      {shadow && <ShadowLegend {...shadow} />}
+    </LegendPanel>
+  );
+}
+
+const styles = StyleSheet.create({ shadowRow: { justifyContent: 'space-between', rowGap: 0 } });
