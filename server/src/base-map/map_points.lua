@@ -79,6 +79,9 @@ local function describe_place(tags)
   if not entry then return nil end
   local point = create_point(entry[1], entry[2], tags)
   local population = tag_values.parse_population(tags.population)
+  if tags.capital == 'yes' or tags.capital == '2' then
+    population = math.max(population, LARGE_CITY_POPULATION)
+  end
   point.rank = -population
   if point.kind == 'city' and population >= LARGE_CITY_POPULATION then
     point.min_zoom = LARGE_CITY_ZOOM

@@ -23,7 +23,7 @@ export const ROAD_LINES: LineGroup = {
 };
 export const PATH_LINES: LineGroup = {
   sourceLayer: 'ways',
-  widthScale: { 8: 0.25, 11: 0.45, 13: 0.72, 15: 1, 19: 2 },
+  widthScale: { 8: 0.25, 11: 0.5, 13: 0.82, 15: 1, 19: 2.2 },
 };
 
 function createStrokeLayer(

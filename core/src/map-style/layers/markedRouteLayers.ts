@@ -13,7 +13,7 @@ import { getShieldNamePrefix } from '../symbols/shieldImages';
 import { createLineLayers, PATH_LINES } from './lineLayers';
 
 const ROUTE_NETWORKS = [
-  { id: 'localRoute', rank: 1, minZoom: 11 },
+  { id: 'localRoute', rank: 1, minZoom: 12 },
   { id: 'regionalRoute', rank: 2, minZoom: 10 },
   { id: 'nationalRoute', rank: 3, minZoom: 9 },
 ];

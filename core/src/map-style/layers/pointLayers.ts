@@ -172,6 +172,7 @@ export function createPointLayers(
         iconClass.nameMinZoom,
         formatIconLabel(iconClass, language),
       ],
+      'icon-size': interpolateByZoom({ 10: 0.7, 13: 0.9, 15: 1 }),
       'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
       'text-radial-offset': 0.85,
       'text-justify': 'auto',

@@ -23,7 +23,13 @@ export function createHillshadeLayer(palette: Palette): HillshadeLayerSpecificat
       'hillshade-illumination-direction': 315,
       'hillshade-shadow-color': palette.shadow,
       'hillshade-highlight-color': palette.highlight,
-      'hillshade-exaggeration': interpolateByZoom({ 6: 0.5, 12: 0.45, 15: 0.35, 17: 0.2 }),
+      'hillshade-exaggeration': interpolateByZoom({
+        6: 0.75,
+        11: 0.6,
+        13: 0.48,
+        15: 0.4,
+        17: 0.25,
+      }),
     },
   };
 }
@@ -38,7 +44,7 @@ export function createContourLayer(palette: Palette): LineLayerSpecification {
     paint: {
       'line-color': palette.contour,
       'line-width': ['case', IS_INDEX_CONTOUR, 1.05, 0.5],
-      'line-opacity': interpolateByZoom({ 10: 0.2, 12: 0.38, 13: 0.42, 15: 0.62 }),
+      'line-opacity': interpolateByZoom({ 10: 0.2, 12: 0.34, 13: 0.38, 15: 0.62 }),
     },
   };
 }

@@ -9,7 +9,6 @@ import {
   mdiSilverwareForkKnife,
   mdiTrain,
   mdiWater,
-  mdiWaterfall,
 } from '@mdi/js';
 import { PALETTES, type ColorName } from '../palette';
 import type { ColorScheme } from '../styleVariants';
@@ -31,6 +30,7 @@ const TENT_PATH = 'M12 3 23 21H16L12 13 8 21H1Z';
 const CAVE_PATH = 'M1 20V17H4V12A8 8 0 0 1 20 12V17H23V20H16V13A4 4 0 0 0 8 13V20Z';
 const VIEWPOINT_PATH =
   'M12 14A3 3 0 1 1 12 20A3 3 0 1 1 12 14ZM11 12 9 3H15L13 12ZM15.5 13 20.5 5.5 24 10.5 16.7 14.7ZM7.3 14.7 0 10.5 3.5 5.5 8.5 13Z';
+const WATERFALL_PATH = 'M1 2H16Q22 2 22 8V22H18.5V9H15.5V19H12V9H9V22H5.5V9Q5.5 6 1 6Z';
 const BAN_PATH = 'M5 2 12 9 19 2 22 5 15 12 22 19 19 22 12 15 5 22 2 19 9 12 2 5Z';
 
 const HALO_WIDTH_PX = 1.3;
@@ -48,7 +48,7 @@ const ICONS: Record<IconId, Icon> = {
   campsite: { path: TENT_PATH, color: 'landmark', sizePx: 14 },
   spring: { path: mdiWater, color: 'waterText', sizePx: 16 },
   drinkingWater: { path: mdiCup, color: 'waterText', sizePx: 10 },
-  waterfall: { path: mdiWaterfall, color: 'waterText', sizePx: 14 },
+  waterfall: { path: WATERFALL_PATH, color: 'waterText', sizePx: 12 },
   viewpoint: { path: VIEWPOINT_PATH, color: 'landmark', sizePx: 16 },
   cave: { path: CAVE_PATH, color: 'landmark', sizePx: 12 },
   castle: { path: mdiChessRook, color: 'landmark', sizePx: 14 },

@@ -105,4 +105,4 @@ export function createUngradedSymbols(mapId: FreeMapId) {
   ]);
 }
 
-export const MARKED_ROUTE_STROKE: Stroke = { color: 'markedRoute', widthPx: 8, opacity: 0.55 };
+export const MARKED_ROUTE_STROKE: Stroke = { color: 'markedRoute', widthPx: 7.5, opacity: 0.6 };
