@@ -1,0 +1,54 @@
+import type { recording as english } from '../en/recording';
+
+export const recording: typeof english = {
+  record: 'Aufzeichnen',
+  status: {
+    recording: 'Aufzeichnung läuft',
+    paused: 'Pausiert',
+    interrupted: 'Aufzeichnung unterbrochen',
+  },
+  waitingForSignal: 'Warte auf eine genaue GPS-Position. Freie Sicht zum Himmel hilft.',
+  flushFailed:
+    'Der Speicher ist voll. Die Aufzeichnung läuft weiter, aber gib jetzt Platz frei, damit nichts verloren geht.',
+  backgroundOff:
+    'Der Hintergrund-Standort ist aus: Bei ausgeschaltetem Display wird nicht aufgezeichnet.',
+  turnOn: 'Einschalten',
+  speed: 'Tempo',
+  pause: 'Pause',
+  resume: 'Weiter',
+  stop: 'Stopp',
+  resumePrompt: {
+    message: '{{distance}} in {{duration}} sind auf diesem Handy gesichert.',
+    resume: 'Aufzeichnung fortsetzen',
+  },
+  save: {
+    title: 'Aufzeichnung speichern',
+    defaultName: '{{activity}}, {{date}}',
+    emptyTitle: 'Noch nichts aufgezeichnet',
+    emptyMessage: 'Seit dem Start gab es keine genaue GPS-Position.',
+  },
+  discard: {
+    title: 'Aufzeichnung verwerfen?',
+    message: 'Weg, Fotos und Notizen werden endgültig gelöscht.',
+  },
+  moment: {
+    add: 'Moment festhalten',
+    title: 'Momente',
+    position: 'Moment {{position}} von {{total}}',
+    camera: 'Foto aufnehmen',
+    library: 'Foto auswählen',
+    photo: 'Foto',
+    removePhoto: 'Foto entfernen',
+    note: 'Notiz',
+    notePlaceholder: 'Woran möchtest du dich erinnern?',
+    saved: 'Moment gespeichert',
+    discardTitle: 'Moment verwerfen?',
+    discardMessage: 'Foto und Notiz sind noch nicht gespeichert.',
+    deleteTitle: 'Moment löschen?',
+    deleteMessage: 'Foto und Notiz werden endgültig gelöscht.',
+    previous: 'Vorheriger Moment',
+    next: 'Nächster Moment',
+    permissionDenied: 'Erlaube den Zugriff auf Kamera und Fotos in den Systemeinstellungen.',
+    cameraUnavailable: 'Die Kamera ist nicht verfügbar. Wähle stattdessen ein Foto aus.',
+  },
+};

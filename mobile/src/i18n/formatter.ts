@@ -1,0 +1,108 @@
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+export const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_MILE = 1609.344;
+
+const UNITS = {
+  metric: { short: 'm', shortM: 1, long: 'km', longM: 1000, speed: 'km/h' },
+  imperial: {
+    short: 'ft',
+    shortM: METERS_PER_FOOT,
+    long: 'mi',
+    longM: METERS_PER_MILE,
+    speed: 'mph',
+  },
+};
+
+/** From this many metres or feet, a distance is given in kilometres or miles. */
+const LONG_UNIT_THRESHOLD = 1000;
+const NO_BREAK_SPACE = '\u00a0';
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+/** Constructing an `Intl` format takes milliseconds on Hermes, so each is built once, on demand. */
+function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    const value = values.get(key) ?? createValue(key);
+    values.set(key, value);
+    return value;
+  };
+}
+
+const DATE_FORMAT_OPTIONS = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+} as const;
+
+/** Formats an elapsed time as `1:05:09`. */
+function formatStopwatch(durationSec: number): string {
+  const pad = (value: number) => String(Math.floor(value)).padStart(2, '0');
+  return `${Math.floor(durationSec / 3600)}:${pad((durationSec / 60) % 60)}:${pad(durationSec % 60)}`;
+}
+
+/** Formats a duration as `45 min` or `3 h 30 min`. */
+function formatDuration(durationSec: number): string {
+  const totalMinutes = Math.round(durationSec / 60);
+  const hoursText = `${Math.floor(totalMinutes / 60)}${NO_BREAK_SPACE}h`;
+  const minutesText = `${totalMinutes % 60}${NO_BREAK_SPACE}min`;
+  if (totalMinutes < 60) return minutesText;
+  return totalMinutes % 60 === 0 ? hoursText : `${hoursText} ${minutesText}`;
+}
+
+export function createFormatter(locale: string, unitSystem: UnitSystem) {
+  const units = UNITS[unitSystem];
+  const getNumberFormat = memoize(
+    (digitCount: number) =>
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits: digitCount,
+        maximumFractionDigits: digitCount,
+      }),
+  );
+  const getDateFormat = memoize(
+    (kind: keyof typeof DATE_FORMAT_OPTIONS) =>
+      new Intl.DateTimeFormat(locale, DATE_FORMAT_OPTIONS[kind]),
+  );
+
+  function formatNumber(value: number, fractionDigitCount = 0): string {
+    const isRoundedToZero = Math.abs(value) < 0.5 / 10 ** fractionDigitCount;
+    return getNumberFormat(fractionDigitCount).format(isRoundedToZero ? 0 : value);
+  }
+
+  function formatQuantity(value: number, unit: string, fractionDigitCount = 0): string {
+    return `${formatNumber(value, fractionDigitCount)}${NO_BREAK_SPACE}${unit}`;
+  }
+
+  function formatDistance(distanceM: number): string {
+    const shortValue = Math.round(distanceM / units.shortM);
+    if (shortValue < LONG_UNIT_THRESHOLD) return formatQuantity(shortValue, units.short);
+    const longValue = distanceM / units.longM;
+    return formatQuantity(longValue, units.long, longValue < 99.95 ? 1 : 0);
+  }
+
+  function formatBytes(sizeBytes: number): string {
+    if (sizeBytes < 999_500) return formatQuantity(sizeBytes / 1e3, 'kB');
+    if (sizeBytes < 999.5e6)
+      return formatQuantity(sizeBytes / 1e6, 'MB', sizeBytes < 9.95e6 ? 1 : 0);
+    return formatQuantity(sizeBytes / 1e9, 'GB', 1);
+  }
+
+  return {
+    locale,
+    unitSystem,
+    formatNumber,
+    formatDistance,
+    formatBytes,
+    formatDuration,
+    formatStopwatch,
+    formatElevation: (elevationM: number) => formatQuantity(elevationM / units.shortM, units.short),
+    formatSpeed: (speedMps: number) =>
+      formatQuantity((speedMps * 3600) / units.longM, units.speed, 1),
+    /** `share` is from 0 to 1. */
+    formatPercent: (share: number) =>
+      locale.startsWith('de') ? formatQuantity(share * 100, '%') : `${formatNumber(share * 100)}%`,
+    formatTime: (timestampMs: number) => getDateFormat('time').format(timestampMs),
+    formatDate: (timestampMs: number) => getDateFormat('date').format(timestampMs),
+  };
+}

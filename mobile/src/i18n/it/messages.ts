@@ -1,0 +1,27 @@
+import { common } from './common';
+import { guidance } from './guidance';
+import { legend } from './legend';
+import { map } from './map';
+import { offline } from './offline';
+import { planner } from './planner';
+import { pro } from './pro';
+import { recording } from './recording';
+import { routes } from './routes';
+import { settings } from './settings';
+import { terrain } from './terrain';
+import { tours } from './tours';
+
+export const it = {
+  common,
+  guidance,
+  legend,
+  map,
+  offline,
+  planner,
+  pro,
+  recording,
+  routes,
+  settings,
+  terrain,
+  tours,
+};
