@@ -2,9 +2,6 @@ import type { SlicedTask } from '../tasks/slicedTask';
 import { TIME_STEP_MS } from './daySteps';
 import type { IlluminatedSegment } from './routeIllumination';
 
-/** Shares this close count as equal, and the earlier start wins: it leaves more daylight. */
-const EQUAL_SHARE_TOLERANCE = 0.005;
-
 /** The whole route at its estimated pace, from one start time. Shares are of its duration. */
 export interface Outing {
   startMs: number;
@@ -47,19 +44,4 @@ export function* simulateOutings(
     yield outings.length / dayStepsMs.length;
   }
   return outings;
-}
-
-/**
- * Returns the outing with the most sun that ends by `sunsetMs`, which is `null` if the sun does
- * not set. Returns `undefined` if none ends in time or none gets any sun.
- */
-export function findSunniestOuting(
-  outings: readonly Outing[],
-  sunsetMs: number | null,
-): Outing | undefined {
-  const candidates = outings.filter(
-    ({ endMs, sunlitShare }) => sunlitShare > 0 && endMs <= (sunsetMs ?? Infinity),
-  );
-  const maxShare = Math.max(...candidates.map(({ sunlitShare }) => sunlitShare));
-  return candidates.find(({ sunlitShare }) => sunlitShare >= maxShare - EQUAL_SHARE_TOLERANCE);
 }

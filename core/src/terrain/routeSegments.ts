@@ -5,7 +5,8 @@ import { estimateDurationSec } from '../statistics/duration';
 import { createStatisticsAccumulator } from '../statistics/trackStatistics';
 import type { SlicedTask } from '../tasks/slicedTask';
 
-export const SEGMENT_LENGTH_M = 100;
+const SEGMENT_LENGTH_M = 100;
+const MAX_SEGMENT_COUNT = 4000;
 const POINTS_PER_SLICE = 500;
 
 /** A piece of a route that is short enough to have one illumination. */
@@ -16,6 +17,8 @@ export interface RouteSegment {
   /** This segment's part of the route's estimated time. */
   durationSec: number;
 }
+
+export class RouteTooLongError extends RangeError {}
 
 interface Piece {
   line: Coordinate[];
@@ -68,6 +71,9 @@ export function* splitIntoSegments(
     accumulator.addPoint(point);
     if (index === 0 || point.isAfterBreak) pieces.push(startPiece(point));
     else appendEdge(pieces, track[index - 1], point);
+    if (pieces.length > MAX_SEGMENT_COUNT) {
+      throw new RouteTooLongError(`track must have at most ${MAX_SEGMENT_COUNT} segments`);
+    }
     if (index % POINTS_PER_SLICE === 0) yield index / track.length / 2;
   }
 

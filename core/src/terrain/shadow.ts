@@ -1,11 +1,12 @@
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import { type Bounds, expandBounds } from '../geometry/bounds';
-import { getTileRange, listTiles, type TileAddress } from '../geometry/tiles';
+import { getTileRange, listTiles, type TileAddress, type TileRange } from '../geometry/tiles';
 import type { Coordinate } from '../model/track';
-import { CELLS_PER_TILE, getCellSizeM } from './grid';
+import { getCellSizeM } from './grid';
 import { HEIGHT_TILE_ZOOM } from './heightTile';
 import { getSunPosition } from './sun';
 import {
+  findClearLevel,
   getSurfaceHeightM,
   getSurfaceTile,
   MIN_BLOCK_LEVEL,
@@ -13,13 +14,15 @@ import {
   TILE_LEVEL,
 } from './surface';
 
-export const RAY_LENGTH_M = 10_000;
+const RAY_LENGTH_M = 10_000;
 const RAY_STEP_M = 30;
 export const RAY_STEP_COUNT = Math.floor(RAY_LENGTH_M / RAY_STEP_M);
+/** A ray's length, and 5% for the change of the map's scale with latitude. */
+const CASTING_MARGIN_M = RAY_LENGTH_M * 1.05;
 /** Elbrus. Terrain of unknown height may block any ray that is lower than this. */
 export const MAX_TERRAIN_HEIGHT_M = 5642;
-/** Keeps a rounding error from skipping a sample that lies on the far edge of a block. */
-const STEP_TOLERANCE = 1e-6;
+/** Keeps a rounding error from skipping a sample that lies just beyond a block. */
+const STEP_TOLERANCE = 1e-3;
 
 export type Illumination = 'sunlit' | 'shadow' | 'unknown';
 
@@ -43,63 +46,48 @@ export function createSunRay(coordinate: Coordinate, timestampMs: number): SunRa
   };
 }
 
-/** Lists the height tiles whose terrain can cast a shadow into `bounds`. */
+/** Returns the height tiles whose terrain can cast a shadow into `bounds`. */
+export function getShadowCastingRange(bounds: Bounds): TileRange {
+  return getTileRange(expandBounds(bounds, CASTING_MARGIN_M), HEIGHT_TILE_ZOOM);
+}
+
 export function listShadowCastingTiles(bounds: Bounds): TileAddress[] {
-  return listTiles(getTileRange(expandBounds(bounds, RAY_LENGTH_M * 1.05), HEIGHT_TILE_ZOOM));
+  return listTiles(getShadowCastingRange(bounds));
+}
+
+/** Returns the fractional number of steps from `position` to its block's far edge, on one axis. */
+function countStepsToEdge(position: number, stepSize: number, level: number): number {
+  const offset = position - ((position >> level) << level);
+  if (stepSize === 0) return Infinity;
+  return (stepSize < 0 ? -offset : (1 << level) - offset) / stepSize;
 }
 
 /**
- * A point is in shadow if the sun is at or below the horizontal, or if a ray toward it, sampled
- * every 30 m, hits terrain within 10 km. The ray only rises, so once it is above a block's maximum
- * its other samples in that block are skipped. That changes the cost and never the result.
+ * The ray only rises, so once it is above a block's maximum, its other samples in that block are
+ * skipped. Each skip is followed by a try with a block twice as wide.
  */
-export function getIllumination(
+function traceRay(
   surface: Surface,
   ray: SunRay,
   startColumn: number,
   startRow: number,
+  startHeightM: number,
 ): Illumination {
-  const { columnStep, rowStep, riseM, lastHitStep } = ray;
-  if (riseM <= 0) return 'shadow';
-  const startHeightM = getSurfaceHeightM(surface, startColumn, startRow);
-  if (Number.isNaN(startHeightM)) return 'unknown';
-  if (lastHitStep > 0) {
-    const heightM = getSurfaceHeightM(
-      surface,
-      startColumn + lastHitStep * columnStep,
-      startRow + lastHitStep * rowStep,
-    );
-    if (heightM > startHeightM + lastHitStep * riseM) return 'shadow';
-    ray.lastHitStep = 0;
-  }
-
+  const { columnStep, rowStep, riseM } = ray;
   let illumination: Illumination = 'sunlit';
   let level = MIN_BLOCK_LEVEL;
-  const stepsPerColumn = 1 / Math.abs(columnStep);
-  const stepsPerRow = 1 / Math.abs(rowStep);
   for (let step = 1; step <= RAY_STEP_COUNT; step++) {
     const column = startColumn + step * columnStep;
     const row = startRow + step * rowStep;
     const rayHeightM = startHeightM + step * riseM;
     const tile = getSurfaceTile(surface, column, row);
-    if (tile) {
-      const x = column & (CELLS_PER_TILE - 1),
-        y = row & (CELLS_PER_TILE - 1);
-      while (
-        level >= MIN_BLOCK_LEVEL &&
-        tile.blockMaxima[level][((y >> level) << (TILE_LEVEL - level)) + (x >> level)] > rayHeightM
-      )
-        level--;
-    } else {
-      level = TILE_LEVEL;
-      if (rayHeightM < MAX_TERRAIN_HEIGHT_M) illumination = 'unknown';
-    }
+    if (!tile && rayHeightM < MAX_TERRAIN_HEIGHT_M) illumination = 'unknown';
+    level = tile ? findClearLevel(tile, column, row, rayHeightM, level) : TILE_LEVEL;
+
     if (level >= MIN_BLOCK_LEVEL) {
-      const x = column - ((column >> level) << level),
-        y = row - ((row >> level) << level);
-      const a = (columnStep < 0 ? x : (1 << level) - x) * stepsPerColumn;
-      const b = (rowStep < 0 ? y : (1 << level) - y) * stepsPerRow;
-      step += ((a < b ? a : b) - STEP_TOLERANCE) | 0;
+      const columnSteps = countStepsToEdge(column, columnStep, level);
+      const rowSteps = countStepsToEdge(row, rowStep, level);
+      step += ((columnSteps < rowSteps ? columnSteps : rowSteps) - STEP_TOLERANCE) | 0;
     } else {
       const heightM = getSurfaceHeightM(surface, column, row);
       if (heightM > rayHeightM) {
@@ -110,5 +98,27 @@ export function getIllumination(
     }
     if (level < TILE_LEVEL) level++;
   }
+  ray.lastHitStep = 0;
   return illumination;
+}
+
+/**
+ * A point is in shadow if the sun is at or below the horizontal, or if a ray toward it, sampled
+ * every 30 m, hits terrain within 10 km. It is unknown if only missing terrain could decide that.
+ */
+export function getIllumination(
+  surface: Surface,
+  ray: SunRay,
+  column: number,
+  row: number,
+): Illumination {
+  const { columnStep, rowStep, riseM, lastHitStep } = ray;
+  if (riseM <= 0) return 'shadow';
+  const heightM = getSurfaceHeightM(surface, column, row);
+  if (Number.isNaN(heightM)) return 'unknown';
+  const isHitAgain =
+    lastHitStep > 0 &&
+    getSurfaceHeightM(surface, column + lastHitStep * columnStep, row + lastHitStep * rowStep) >
+      heightM + lastHitStep * riseM;
+  return isHitAgain ? 'shadow' : traceRay(surface, ray, column, row, heightM);
 }

@@ -4,7 +4,8 @@ import { HEIGHT_TILE_WIDTH, type HeightTile, interpolateHeightM } from './height
 
 /** A block of level n is 2^n cells wide. */
 export const MIN_BLOCK_LEVEL = 2;
-export const TILE_LEVEL = Math.log2(CELLS_PER_TILE);
+export const TILE_LEVEL = 8;
+const CELL_MASK = CELLS_PER_TILE - 1;
 
 export interface SurfaceTile {
   address: TileAddress;
@@ -82,4 +83,25 @@ export function getSurfaceHeightM(surface: Surface, column: number, row: number)
   if (!tile) return NaN;
   const { x, y } = tile.address;
   return interpolateHeightM(tile.heights, column - x * CELLS_PER_TILE, row - y * CELLS_PER_TILE);
+}
+
+/**
+ * Returns the highest level up to `maxLevel` whose block at the position has no terrain above
+ * `heightM`. The result is below `MIN_BLOCK_LEVEL` if there is none.
+ */
+export function findClearLevel(
+  { blockMaxima }: SurfaceTile,
+  column: number,
+  row: number,
+  heightM: number,
+  maxLevel: number,
+): number {
+  const cellColumn = column & CELL_MASK;
+  const cellRow = row & CELL_MASK;
+  let level = maxLevel;
+  for (; level >= MIN_BLOCK_LEVEL; level--) {
+    const index = ((cellRow >> level) << (TILE_LEVEL - level)) + (cellColumn >> level);
+    if (blockMaxima[level][index] <= heightM) break;
+  }
+  return level;
 }

@@ -1,0 +1,54 @@
+import type { RoutingProfile } from '@forcella/core/model/activity';
+import type { Track } from '@forcella/core/model/track';
+import { type Outing, simulateOutings } from '@forcella/core/terrain/outings';
+import {
+  type IlluminatedSegment,
+  illuminateSegments,
+} from '@forcella/core/terrain/routeIllumination';
+import {
+  type RouteSegment,
+  RouteTooLongError,
+  splitIntoSegments,
+} from '@forcella/core/terrain/routeSegments';
+import type { Surface } from '@forcella/core/terrain/surface';
+import { listRouteShadingTiles } from '@forcella/core/terrain/trackTiles';
+import { runInSlices } from '../../tasks/runInSlices';
+import { type HeightSource, MAX_HEIGHT_TILE_COUNT } from './heightSource';
+
+/** The part of a sun plan that is the same on every day. */
+export interface RouteTerrain {
+  segments: RouteSegment[];
+  surface: Surface;
+}
+
+export interface SunPlan {
+  segments: IlluminatedSegment[];
+  /** One for each step of the day. */
+  outings: Outing[];
+}
+
+/** Rejects with `RouteTooLongError` before any download if the route is past a limit. */
+export async function loadRouteTerrain(
+  heights: HeightSource,
+  track: Track,
+  profile: RoutingProfile,
+): Promise<RouteTerrain> {
+  const segments = await runInSlices(splitIntoSegments(track, profile));
+  const addresses = await runInSlices(listRouteShadingTiles(segments));
+  if (addresses.length > MAX_HEIGHT_TILE_COUNT) {
+    throw new RouteTooLongError(
+      `track must need at most ${MAX_HEIGHT_TILE_COUNT} height tiles, needs ${addresses.length}`,
+    );
+  }
+  return { segments, surface: await heights.readSurface(addresses) };
+}
+
+export async function computeSunPlan(
+  terrain: RouteTerrain,
+  dayStepsMs: readonly number[],
+): Promise<SunPlan> {
+  const segments = await runInSlices(
+    illuminateSegments(terrain.surface, terrain.segments, dayStepsMs),
+  );
+  return { segments, outings: await runInSlices(simulateOutings(segments, dayStepsMs)) };
+}
