@@ -5,6 +5,9 @@
 
 local schema = os.getenv('FORCELLA_SCHEMA')
 
+-- Lets a module `require` another feature's file, such as 'base-map.path_tags'.
+package.path = osm2pgsql.config_dir .. '/../?.lua;' .. package.path
+
 local modules = {}
 for path in os.getenv('FORCELLA_LUA_MODULES'):gmatch('[^\n]+') do
   -- Lets a module `require` the files beside it.

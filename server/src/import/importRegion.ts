@@ -46,6 +46,7 @@ async function runSteps(
       for (const step of steps) await step.publish?.(transaction);
       await finishImport(transaction, finishedImport);
     });
+    for (const step of steps) await step.afterPublish?.(database);
     return finishedImport;
   } finally {
     await database.end();

@@ -29,4 +29,6 @@ export interface ImportStep {
   run: (context: ImportContext) => Promise<void>;
   /** Changes tables that outlive an import, in the transaction that switches to the new one. */
   publish?: (transaction: Queryable) => Promise<void>;
+  /** For maintenance that cannot run inside that transaction. */
+  afterPublish?: (database: Database) => Promise<void>;
 }

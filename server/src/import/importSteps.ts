@@ -1,5 +1,11 @@
+import { baseMapImportStep } from '../base-map/baseMapImportStep';
 import { elevationImportStep } from '../elevation/elevationImportStep';
+import { tourImportStep } from '../tours/osm/tourImportStep';
 import type { ImportStep } from './importStep';
 
 /** The steps of a region import, in order. */
-export const IMPORT_STEPS: readonly ImportStep[] = [elevationImportStep];
+export const IMPORT_STEPS: readonly ImportStep[] = [
+  elevationImportStep,
+  baseMapImportStep,
+  tourImportStep,
+];

@@ -1,0 +1,127 @@
+import type { Activity } from '@forcella/core/model/activity';
+import type { Grade } from '../osm/assessDifficulty';
+import type { Landmark } from '../osm/routeRelation';
+import type { Surface } from '../osm/surfaces';
+import { createFormatters } from './formatters';
+import type { Wording } from './tourFacts';
+
+const { formatMeters, formatDistance, formatLandmark, formatList } = createFormatters('en');
+
+const TOUR_NOUNS: Record<Activity, string> = {
+  hiking: 'hike',
+  mountainBiking: 'mountain bike ride',
+  skiTouring: 'ski tour',
+  climbing: 'climb',
+  walking: 'walk',
+  running: 'run',
+  cycling: 'bike ride',
+  roadCycling: 'road ride',
+  nordicWalking: 'Nordic walking route',
+  crossCountrySkiing: 'cross-country ski trail',
+};
+
+const SURFACES: Record<Surface, string> = {
+  paved: 'paved surfaces',
+  gravel: 'gravel',
+  road: 'roads',
+  track: 'forest and farm tracks',
+  footway: 'footpaths',
+  trail: 'trails',
+};
+
+const PREPOSITIONS: Record<Landmark['kind'], string> = {
+  peak: 'on the summit of',
+  saddle: 'at',
+  hut: 'at',
+  town: 'in',
+  hamlet: 'in',
+  locality: 'near',
+};
+
+const SAC_ADVICE = [
+  'easy walking on good paths',
+  'mountain trails that call for sure footing',
+  'exposed in places, so you need sure footing and a head for heights',
+  'exposed alpine terrain where you need your hands and mountain experience',
+  'demanding alpine terrain with scrambling, for very experienced mountaineers',
+  'very exposed climbing terrain, for expert alpinists only',
+];
+const MTB_ADVICE = [
+  'smooth riding without obstacles',
+  'small roots and stones',
+  'larger roots, stones and low steps',
+  'rock gardens, high steps and tight switchbacks, for skilled riders',
+  'very steep and rocky, for experts only',
+  'extreme terrain that few can ride',
+  'not rideable',
+];
+const PISTE_GRADES = ['easy', 'intermediate', 'difficult', 'very difficult'];
+
+function formatLocation(landmark: Landmark): string {
+  return `${PREPOSITIONS[landmark.kind]} ${formatLandmark(landmark)}`;
+}
+
+function formatGrade({ scale, level }: Grade): string {
+  if (scale === 'sac') return `T${level} on the SAC scale: ${SAC_ADVICE[level - 1]}`;
+  if (scale === 'mtb') return `S${level} on the singletrail scale: ${MTB_ADVICE[level]}`;
+  return `“${PISTE_GRADES[level - 1]}”`;
+}
+
+export const english: Wording = {
+  describeCourse({ activity, isRoundTrip, start, end, distanceM }) {
+    const distance = formatDistance(distanceM);
+    const subject = `This ${distance} ${TOUR_NOUNS[activity]}`;
+    if (isRoundTrip) {
+      return `${subject} ${start ? `starts and ends ${formatLocation(start)}` : 'ends where it starts'}.`;
+    }
+    if (start && end)
+      return `${subject} starts ${formatLocation(start)} and ends ${formatLocation(end)}.`;
+    if (start) return `${subject} starts ${formatLocation(start)}.`;
+    if (end) return `${subject} ends ${formatLocation(end)}.`;
+    return `This ${TOUR_NOUNS[activity]} is ${distance} long, one way.`;
+  },
+  describeRelief(relief, { ascentM, descentM, maxElevationM }) {
+    const [ascent, descent] = [formatMeters(ascentM), formatMeters(descentM)];
+    const top = formatMeters(maxElevationM, 1);
+    return {
+      flat: 'It is almost level throughout.',
+      uphill: `You climb about ${ascent} and reach a height of ${top}.`,
+      downhill: `It is downhill nearly all the way, with about ${descent} of descent.`,
+      mixed: `You climb about ${ascent} and descend ${descent}; the highest point is at ${top}.`,
+    }[relief];
+  },
+  describeHighlights(kind, landmarks) {
+    const names = formatList(landmarks.map(formatLandmark));
+    return {
+      peak: `On the way you reach the ${landmarks.length > 1 ? 'summits' : 'summit'} of ${names}.`,
+      saddle: `The route crosses ${names}.`,
+      hut: `You pass ${names}.`,
+    }[kind];
+  },
+  describeSurfaces(surfaces) {
+    if (surfaces.length === 1)
+      return `You are on ${SURFACES[surfaces[0].surface]} for practically the whole way.`;
+    const parts = surfaces.map(
+      ({ surface, distanceM }) => `${formatDistance(distanceM)} on ${SURFACES[surface]}`,
+    );
+    return `Expect ${formatList(parts)}.`;
+  },
+  describeHardest({ grade, distanceM, offsetM }, isAtStart) {
+    const position = isAtStart ? 'right at the start' : `after ${formatDistance(offsetM)}`;
+    const distance = formatDistance(distanceM);
+    if (grade.scale === 'viaFerrata') {
+      return `The route includes ${distance} of via ferrata, beginning ${position}. You need a harness, a via ferrata set and a helmet.`;
+    }
+    const extent =
+      grade.level > 1 ? ` It applies to ${distance} in all, beginning ${position}.` : '';
+    return `The highest recorded grade is ${formatGrade(grade)}.${extent}`;
+  },
+  describeUngraded: (distanceM) =>
+    `No difficulty is recorded for ${formatDistance(distanceM)} of the route, so it may be harder than shown.`,
+  describeBan: (distanceM, isOnBicycle) =>
+    isOnBicycle
+      ? `According to the map, riding is not allowed on ${formatDistance(distanceM)}; follow the local signs.`
+      : `The map shows ${formatDistance(distanceM)} as private or closed; follow the local signs.`,
+  builtWaysOnly: 'The route keeps to roads, tracks and made paths throughout.',
+  avalancheWarning: 'Check the avalanche bulletin, and carry a transceiver, shovel and probe.',
+};

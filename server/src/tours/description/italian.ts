@@ -1,0 +1,138 @@
+import type { Activity } from '@forcella/core/model/activity';
+import type { Grade } from '../osm/assessDifficulty';
+import { isHighlight, type Landmark } from '../osm/routeRelation';
+import type { Surface } from '../osm/surfaces';
+import { createFormatters } from './formatters';
+import type { Wording } from './tourFacts';
+
+const { formatMeters, formatDistance, formatLandmark, formatList } = createFormatters('it');
+
+const SUBJECTS: Record<Activity, string> = {
+  hiking: 'Questa escursione',
+  mountainBiking: 'Questo itinerario in mountain bike',
+  skiTouring: 'Questa gita scialpinistica',
+  climbing: 'Questa via',
+  walking: 'Questa passeggiata',
+  running: 'Questo percorso di corsa',
+  cycling: 'Questo itinerario in bici',
+  roadCycling: 'Questo itinerario in bici da corsa',
+  nordicWalking: 'Questo percorso di nordic walking',
+  crossCountrySkiing: 'Questa pista da fondo',
+};
+
+const SURFACES: Record<Surface, string> = {
+  paved: 'asfalto o selciato',
+  gravel: 'sterrato',
+  road: 'strada',
+  track: 'strade forestali e campestri',
+  footway: 'percorsi pedonali',
+  trail: 'sentiero',
+};
+
+/** A name's gender shows only in its first noun. Any other name follows a common noun. */
+const PREPOSITIONS_BY_NAME: [pattern: RegExp, preposition: string][] = [
+  [/^(Rifugio|Bivacco|Passo|Colle|Valico) /, 'al'],
+  [/^(Malga|Baita|Capanna|Forcella|Sella|Bocca|Bocchetta) /, 'alla'],
+  [/^(Monte|Dos|Doss|Dosso|Corno|Piz|Pizzo|Col) /, 'sul'],
+  [/^(Cima|Punta|Croda) /, 'su'],
+];
+const PREPOSITIONS: Record<Landmark['kind'], string> = {
+  peak: 'sulla cima',
+  saddle: 'al valico',
+  hut: 'al rifugio',
+  town: 'a',
+  hamlet: 'a',
+  locality: 'nei pressi di',
+};
+
+const SAC_ADVICE = [
+  'cammino facile su sentieri ben tracciati',
+  'sentieri di montagna che richiedono passo sicuro',
+  'tratti anche esposti, che richiedono passo sicuro e assenza di vertigini',
+  'terreno alpino esposto, dove servono le mani ed esperienza di montagna',
+  'terreno alpino impegnativo con passaggi di arrampicata, solo per i più esperti',
+  'arrampicata molto esposta, solo per alpinisti esperti',
+];
+const MTB_ADVICE = [
+  'fondo scorrevole e senza ostacoli',
+  'piccole radici e sassi',
+  'radici e sassi più grandi e gradini bassi',
+  'pietraie, gradini alti e tornanti stretti, solo con un’ottima tecnica',
+  'terreno molto ripido e roccioso, solo per esperti',
+  'terreno estremo, alla portata di pochissimi',
+  'non ciclabile',
+];
+const PISTE_GRADES = ['facile', 'media', 'difficile', 'molto difficile'];
+
+function formatLocation(landmark: Landmark): string {
+  const { kind, name } = landmark;
+  const isInflected = isHighlight(landmark);
+  const match = PREPOSITIONS_BY_NAME.find(([pattern]) => isInflected && pattern.test(name));
+  return `${match?.[1] ?? PREPOSITIONS[kind]} ${formatLandmark(landmark)}`.replace(/^a A/, 'ad A');
+}
+
+function formatGrade({ scale, level }: Grade): string {
+  if (scale === 'sac') return `T${level} sulla scala CAS: ${SAC_ADVICE[level - 1]}`;
+  if (scale === 'mtb') return `S${level} sulla scala singletrail: ${MTB_ADVICE[level]}`;
+  return `«${PISTE_GRADES[level - 1]}»`;
+}
+
+export const italian: Wording = {
+  describeCourse({ activity, isRoundTrip, start, end, distanceM }) {
+    const distance = formatDistance(distanceM);
+    const subject = SUBJECTS[activity];
+    const opening = start ? `${subject} inizia ${formatLocation(start)} e` : subject;
+    if (isRoundTrip) return `${opening} torna al punto di partenza dopo ${distance}.`;
+    return end
+      ? `${opening} termina dopo ${distance} ${formatLocation(end)}.`
+      : `${opening} si sviluppa per ${distance}.`;
+  },
+  describeRelief(relief, { ascentM, descentM, maxElevationM }) {
+    const [ascent, descent] = [formatMeters(ascentM), formatMeters(descentM)];
+    const top = formatMeters(maxElevationM, 1);
+    return {
+      flat: 'Il tracciato è quasi pianeggiante.',
+      uphill: `Sali di circa ${ascent}, fino a quota ${top}.`,
+      downhill: `Il tracciato è quasi tutto in discesa, con circa ${descent} di dislivello.`,
+      mixed: `Il dislivello è di circa ${ascent} in salita e ${descent} in discesa; il punto più alto è a quota ${top}.`,
+    }[relief];
+  },
+  describeHighlights(kind, landmarks) {
+    const locations = formatList(landmarks.map(formatLocation));
+    return {
+      peak:
+        landmarks.length > 1
+          ? `Strada facendo tocchi le cime ${formatList(landmarks.map(formatLandmark))}.`
+          : `Strada facendo arrivi ${locations}.`,
+      saddle: `Scollini ${locations}.`,
+      hut: `Passi accanto ${locations}.`,
+    }[kind];
+  },
+  describeSurfaces(surfaces) {
+    if (surfaces.length === 1)
+      return `Il percorso si svolge praticamente tutto su ${SURFACES[surfaces[0].surface]}.`;
+    const parts = surfaces.map(
+      ({ surface, distanceM }) => `${formatDistance(distanceM)} su ${SURFACES[surface]}`,
+    );
+    return `Percorri ${formatList(parts)}.`;
+  },
+  describeHardest({ grade, distanceM, offsetM }, isAtStart) {
+    const position = isAtStart
+      ? 'fin dalla partenza'
+      : `con inizio dopo ${formatDistance(offsetM)}`;
+    const distance = formatDistance(distanceM);
+    if (grade.scale === 'viaFerrata') {
+      return `L’itinerario comprende ${distance} di via ferrata, ${position}. Ti servono imbrago, set da ferrata e casco.`;
+    }
+    const extent = grade.level > 1 ? ` Riguarda ${distance} in tutto, ${position}.` : '';
+    return `La difficoltà massima rilevata è ${formatGrade(grade)}.${extent}`;
+  },
+  describeUngraded: (distanceM) =>
+    `Per ${formatDistance(distanceM)} manca una classificazione, quindi il percorso può essere più impegnativo di quanto indicato.`,
+  describeBan: (distanceM, isOnBicycle) =>
+    isOnBicycle
+      ? `Secondo la mappa, per ${formatDistance(distanceM)} è vietato pedalare: rispetta la segnaletica sul posto.`
+      : `Secondo la mappa, per ${formatDistance(distanceM)} il passaggio è privato o chiuso: rispetta la segnaletica sul posto.`,
+  builtWaysOnly: 'Resti sempre su strade, carrarecce e vialetti.',
+  avalancheWarning: 'Consulta il bollettino valanghe e porta con te ARTVA, pala e sonda.',
+};

@@ -1,0 +1,76 @@
+import { getDistanceM } from '@forcella/core/geometry/sphere';
+import type { Coordinate } from '@forcella/core/model/track';
+import { findCircuit, findFarthestNode, findShortestPath, reversePath } from './graphPaths';
+import { sumDistanceM, type MemberWay, type Segment } from './routeRelation';
+import {
+  createWayGraph,
+  isDeadEnd,
+  type Edge,
+  type GraphNode,
+  type WayDirection,
+} from './wayGraph';
+
+/** The rest may be parallel pavements and stubs. With less, the relation is a network. */
+const MIN_MAIN_PATH_SHARE = 0.75;
+/** The other direction is taken if it saves this share of the distance against one-way signs. */
+const MIN_WRONG_WAY_SAVING_SHARE = 0.02;
+
+interface OrderOptions {
+  isRoundTrip?: boolean;
+  followsOneways?: boolean;
+  /** Where the relation's name or tags place its ends. */
+  start?: Coordinate;
+  end?: Coordinate;
+}
+
+function getWayDirection({ role, attributes }: MemberWay, followsOneways = false): WayDirection {
+  if (role === 'forward' || role === 'backward') return role;
+  return followsOneways && attributes.isOneway ? 'forward' : 'both';
+}
+
+function chooseDirection(preferredPath: Edge[], oppositePath: Edge[]): Edge[] {
+  const getWrongWayM = (path: Edge[]) => sumDistanceM(path.filter((edge) => edge.isWrongWay));
+  const savingM = getWrongWayM(preferredPath) - getWrongWayM(oppositePath);
+  const minSavingM = sumDistanceM(preferredPath) * MIN_WRONG_WAY_SAVING_SHARE;
+  return savingM > minSavingM ? oppositePath : preferredPath;
+}
+
+/** Sorts nodes by how well they fit as the start. Without named ends, member order decides. */
+function sortAsStart(candidates: readonly GraphNode[], { start, end }: OrderOptions): GraphNode[] {
+  const getCostM = (node: GraphNode) =>
+    (start ? getDistanceM(node, start) : 0) - (end ? getDistanceM(node, end) : 0);
+  return candidates.toSorted((first, second) => getCostM(first) - getCostM(second));
+}
+
+function findMainPath(nodes: readonly GraphNode[], options: OrderOptions): Edge[] {
+  const firstEnd = findFarthestNode(nodes[0]);
+  const secondEnd = findFarthestNode(firstEnd);
+  const ends = nodes.filter((node) => node === firstEnd || node === secondEnd);
+  const [start, end = start] = sortAsStart(ends, options);
+  return chooseDirection(
+    findShortestPath(start, new Set([end])),
+    findShortestPath(end, new Set([start])),
+  );
+}
+
+function findRoundTrip(nodes: readonly GraphNode[], { start }: OrderOptions): Edge[] {
+  // The dead end of a loop is its access or its summit. Only a named start can tell which.
+  const [startNode] = start ? sortAsStart(nodes, { start }) : [nodes.find(isDeadEnd) ?? nodes[0]];
+  const circuit = findCircuit(nodes, startNode);
+  return chooseDirection(circuit, reversePath(circuit));
+}
+
+/** Orders a relation's ways into one line. Returns `undefined` if they do not form one. */
+export function orderMembers(
+  ways: readonly MemberWay[],
+  options: OrderOptions = {},
+): Segment[] | undefined {
+  const nodes = createWayGraph(ways, (way) => getWayDirection(way, options.followsOneways));
+  if (!nodes) return undefined;
+  if (options.isRoundTrip) return findRoundTrip(nodes, options);
+
+  const mainPath = findMainPath(nodes, options);
+  const totalDistanceM = sumDistanceM(nodes.flatMap(({ edges }) => edges)) / 2;
+  if (sumDistanceM(mainPath) >= totalDistanceM * MIN_MAIN_PATH_SHARE) return mainPath;
+  return nodes.filter(isDeadEnd).length <= 1 ? findRoundTrip(nodes, options) : undefined;
+}

@@ -1,0 +1,84 @@
+import type { Activity } from '@forcella/core/model/activity';
+import type { Language } from '@forcella/core/model/language';
+import { normalizeName } from '@forcella/core/model/name';
+import { getSearchTerms } from '@forcella/core/tours/searchText';
+import type { LocalizedText } from '@forcella/core/tours/tourRecord';
+import type { Landmark, RouteRelation, Tags } from './routeRelation';
+
+const ACTIVITIES_BY_ROUTE = new Map<string, Activity>([
+  ['hiking', 'hiking'],
+  ['foot', 'walking'],
+  ['walking', 'walking'],
+  ['running', 'running'],
+  ['fitness_trail', 'running'],
+  ['nordic_walking', 'nordicWalking'],
+  ['mtb', 'mountainBiking'],
+  ['bicycle', 'cycling'],
+  ['via_ferrata', 'climbing'],
+  ['climbing', 'climbing'],
+]);
+
+const ACTIVITIES_BY_PISTE_TYPE = new Map<string, Activity>([
+  ['skitour', 'skiTouring'],
+  ['nordic', 'crossCountrySkiing'],
+  ['hike', 'walking'],
+]);
+
+/** The values of the `route` tag that can give a tour. */
+export const ROUTE_VALUES = [...ACTIVITIES_BY_ROUTE.keys(), 'piste', 'ski'];
+
+/** Mappers' notes that a route goes on, in English, German and Italian. */
+const UNFINISHED_NOTE = /continu|incomplet|fortsetz|unvollst/i;
+/** A line that is shorter than this share of the `distance` tag is only a part of its route. */
+const MIN_DISTANCE_SHARE = 0.7;
+
+export function getActivity({ tags, ways }: RouteRelation): Activity | undefined {
+  const { route = '' } = tags;
+  if (route === 'bicycle' && /road|rac(e|ing)/.test(tags['bicycle:type'] ?? ''))
+    return 'roadCycling';
+  if (route !== 'piste' && route !== 'ski') return ACTIVITIES_BY_ROUTE.get(route);
+  const wayTypes = new Set(ways.flatMap(({ attributes }) => attributes.pisteType ?? []));
+  return ACTIVITIES_BY_PISTE_TYPE.get(tags['piste:type'] ?? [...wayTypes].join(';'));
+}
+
+export function getTourName(tags: Tags): LocalizedText {
+  const getName = (language: Language) =>
+    normalizeName(tags[`name:${language}`] ?? '') ||
+    normalizeName(tags.name ?? tags['piste:name'] ?? '');
+  return { de: getName('de'), en: getName('en'), it: getName('it') };
+}
+
+/** Whether the tags say that the route is unfinished, unused or a link of a node network. */
+export function isUnusableRoute(tags: Tags, distanceM: number): boolean {
+  const taggedDistanceM = Number(/^[\d.]+(?=( ?km)?$)/.exec(tags.distance ?? '')?.[0]) * 1000;
+  return (
+    Object.values(getTourName(tags)).some(
+      (name) => !/\p{L}{3}/u.test(name) || /fixme/i.test(name),
+    ) ||
+    UNFINISHED_NOTE.test(tags.fixme ?? '') ||
+    /proposed|abandoned|disused|closed/.test(tags.state ?? '') ||
+    tags['network:type'] === 'node_network' ||
+    distanceM < taggedDistanceM * MIN_DISTANCE_SHARE
+  );
+}
+
+function findLandmarkByName(landmarks: readonly Landmark[], text = ''): Landmark | undefined {
+  const terms = getSearchTerms(text);
+  return landmarks.find(({ name }) => {
+    const nameTerms = getSearchTerms(name);
+    return nameTerms.length > 0 && nameTerms.every((term) => terms.includes(term));
+  });
+}
+
+/** Locates the ends that a name such as "Steg - Malbun" gives, or else the `from` and `to` tags. */
+export function findNamedEnds({ tags, landmarks }: RouteRelation): {
+  start?: Landmark;
+  end?: Landmark;
+} {
+  const nameParts = tags.name?.split(/ [-–] /) ?? [];
+  const endNames = nameParts.length > 1 ? nameParts : [tags.from, tags.to];
+  return {
+    start: findLandmarkByName(landmarks, endNames.at(0)),
+    end: findLandmarkByName(landmarks, endNames.at(-1)),
+  };
+}

@@ -1,0 +1,61 @@
+import type { Coordinate } from '@forcella/core/model/track';
+
+export type Tags = Partial<Record<string, string>>;
+
+/** The `attributes` column that tours.lua writes. */
+export interface WayAttributes {
+  highway?: string;
+  surface?: string;
+  trackType?: string;
+  pisteType?: string;
+  pisteDifficulty?: string;
+  /** 1 to 6 for T1 to T6. */
+  sacGrade?: number;
+  /** 0 to 6 for S0 to S6. */
+  mtbGrade?: number;
+  isViaFerrata?: true;
+  isWalkingBanned?: true;
+  isCyclingBanned?: true;
+  isOneway?: true;
+  /** A bridge or a tunnel. */
+  isOffGround?: true;
+}
+
+export interface MemberWay {
+  role: string;
+  attributes: WayAttributes;
+  line: readonly Coordinate[];
+}
+
+export const HIGHLIGHT_KINDS = ['peak', 'hut', 'saddle'] as const;
+export type HighlightKind = (typeof HIGHLIGHT_KINDS)[number];
+
+export interface Landmark extends Coordinate {
+  kind: HighlightKind | 'town' | 'hamlet' | 'locality';
+  name: string;
+  ele: number | null;
+}
+
+export interface RouteRelation {
+  id: string;
+  tags: Tags;
+  ways: readonly MemberWay[];
+  /** Those within about a kilometre of a way. */
+  landmarks: readonly Landmark[];
+}
+
+/** A straight piece of a tour. One that closes a gap between two ways has no `way`. */
+export interface Segment {
+  from: Coordinate;
+  to: Coordinate;
+  distanceM: number;
+  way?: MemberWay;
+}
+
+export function isHighlight({ kind }: Landmark): boolean {
+  return HIGHLIGHT_KINDS.some((highlightKind) => highlightKind === kind);
+}
+
+export function sumDistanceM(segments: readonly Segment[]): number {
+  return segments.reduce((sumM, { distanceM }) => sumM + distanceM, 0);
+}
