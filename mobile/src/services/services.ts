@@ -1,10 +1,11 @@
-import type { Observable } from '../stores/observable';
+import type { Observable, Unsubscribe } from '../stores/observable';
 import type { Billing } from './billing/billing';
 import type { CompassService } from './compass/compassService';
 import type { DeviceService } from './device/deviceService';
 import type { FileService } from './files/fileService';
 import type { ForegroundService } from './foreground/foregroundService';
 import type { LocationService } from './location/locationService';
+import type { OfflinePackService } from './offline-packs/offlinePackService';
 import type { PermissionService } from './permissions/permissionService';
 import type { PhotoService } from './photos/photoService';
 import type { SpeechService } from './speech/speechService';
@@ -20,6 +21,8 @@ export interface BuildConfig {
 
 export interface Clock {
   getTimestampMs: () => number;
+  /** Unlike `setInterval`, keeps firing with the screen off while the location is watched. */
+  startTicker: (intervalMs: number, onTick: () => void) => Unsubscribe;
 }
 
 /** Everything that the app needs from the device. A composition root provides it. */
@@ -38,6 +41,7 @@ export interface Services {
   files: FileService;
   foregroundService: ForegroundService;
   location: LocationService;
+  offlinePacks: OfflinePackService;
   permissions: PermissionService;
   photos: PhotoService;
   speech: SpeechService;

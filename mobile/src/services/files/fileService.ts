@@ -13,7 +13,7 @@ export interface OutgoingFile {
   name: string;
   mimeType: string;
   /** The text, in parts that are written one after another as UTF-8. */
-  parts: AsyncIterable<string> | Iterable<string>;
+  parts: readonly string[];
 }
 
 export interface FileService {
@@ -24,7 +24,7 @@ export interface FileService {
     onFile: (file: IncomingFile) => void,
     onFailure: (error: unknown) => void,
   ) => Unsubscribe;
-  /** Writes `file` and opens the share sheet. Cancelling the sheet is not an error. */
-  shareFile: (file: OutgoingFile) => Promise<void>;
+  /** Writes `files` and opens the share sheet. Cancelling the sheet is not an error. */
+  shareFiles: (files: OutgoingFile[]) => Promise<void>;
   getFreeSpaceBytes: () => Promise<number>;
 }

@@ -1,0 +1,73 @@
+import { getTilePath, TILE_SETS } from '@forcella/core/api/tileSets';
+import type { TileAddress } from '@forcella/core/geometry/tiles';
+import type { HttpClient } from '../../api/httpClient';
+import type { Services } from '../../services/services';
+
+const DATA_TILE_KINDS = ['junctions', 'heights'] as const;
+export type DataTileKind = (typeof DATA_TILE_KINDS)[number];
+
+/** The junction and height tiles on the device. A tile with no data has zero bytes. */
+export interface TileCache {
+  /**
+   * Returns the stored tile, or else downloads and stores it. Resolves to `null` when it is neither
+   * stored nor reachable. A stored tile is refreshed in the background once per launch.
+   */
+  getTile: (kind: DataTileKind, address: TileAddress) => Promise<Uint8Array | null>;
+  /** Downloads and stores a tile, and returns its size. Rejects when either step fails. */
+  downloadTile: (kind: DataTileKind, address: TileAddress) => Promise<number>;
+  deleteTile: (kind: DataTileKind, address: TileAddress) => Promise<void>;
+  getSizeBytes: () => Promise<number>;
+}
+
+function getFilePath(kind: DataTileKind, { z, x, y }: TileAddress): string {
+  return `${kind}/${z}-${x}-${y}`;
+}
+
+export function createTileCache(
+  { tileFiles, connectivity }: Pick<Services, 'tileFiles' | 'connectivity'>,
+  http: HttpClient,
+): TileCache {
+  const refreshedPaths = new Set<string>();
+  const pendingDownloads = new Map<string, Promise<{ bytes: Uint8Array; isStored: boolean }>>();
+
+  async function fetchAndStoreTile(kind: DataTileKind, address: TileAddress) {
+    const bytes = await http.getBytes(getTilePath(TILE_SETS[kind], address));
+    const path = getFilePath(kind, address);
+    const [write] = await Promise.allSettled([tileFiles.writeFile(path, bytes)]);
+    refreshedPaths.add(path);
+    return { bytes, isStored: write.status === 'fulfilled' };
+  }
+
+  /** Concurrent calls for one tile share a request. */
+  function refreshTile(kind: DataTileKind, address: TileAddress) {
+    const path = getFilePath(kind, address);
+    const download =
+      pendingDownloads.get(path) ??
+      fetchAndStoreTile(kind, address).finally(() => pendingDownloads.delete(path));
+    pendingDownloads.set(path, download);
+    return download;
+  }
+
+  return {
+    async getTile(kind, address) {
+      const path = getFilePath(kind, address);
+      const storedBytes = await tileFiles.readFile(path).catch(() => null);
+      if (!connectivity.getState() || (storedBytes && refreshedPaths.has(path))) return storedBytes;
+      const freshBytes = refreshTile(kind, address).then(
+        ({ bytes }) => bytes,
+        () => null,
+      );
+      return storedBytes ?? freshBytes;
+    },
+    async downloadTile(kind, address) {
+      const { bytes, isStored } = await refreshTile(kind, address);
+      if (!isStored) throw new Error(`Writing the tile file ${getFilePath(kind, address)} failed`);
+      return bytes.length;
+    },
+    deleteTile: (kind, address) => tileFiles.deleteFile(getFilePath(kind, address)),
+    async getSizeBytes() {
+      const files = await Promise.all(DATA_TILE_KINDS.map((kind) => tileFiles.listFiles(kind)));
+      return files.flat().reduce((sum, file) => sum + file.sizeBytes, 0);
+    },
+  };
+}
