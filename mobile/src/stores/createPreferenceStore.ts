@@ -1,0 +1,31 @@
+import type { DocumentKey } from '../storage/documentKey';
+import type { DocumentStorage } from '../storage/documentStorage';
+import { createObservable, type Observable } from './observable';
+
+export interface PreferenceStore<State> extends Observable<State> {
+  /** Reads the stored state. A missing or damaged document leaves the defaults. */
+  load: () => Promise<void>;
+  /** Applies `changes` at once. Rejects when they could not be stored; they then last until exit. */
+  update: (changes: Partial<State>) => Promise<void>;
+}
+
+/** A store for a small state with defaults that is kept in one document. */
+export function createPreferenceStore<State extends object>(
+  storage: DocumentStorage,
+  key: DocumentKey<State>,
+  defaults: NoInfer<State>,
+): PreferenceStore<State> {
+  const { getState, setState, subscribe } = createObservable<State>(defaults);
+  return {
+    getState,
+    subscribe,
+    async load() {
+      const result = await storage.read(key);
+      if (result.status === 'found') setState(result.value);
+    },
+    async update(changes) {
+      setState({ ...getState(), ...changes });
+      await storage.write(key, getState());
+    },
+  };
+}

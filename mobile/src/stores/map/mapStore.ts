@@ -1,0 +1,50 @@
+import { PREMIUM_MAP_IDS } from '@forcella/core/api/serverInfo';
+import { boundsSchema, coordinateSchema } from '@forcella/core/geometry/schemas';
+import { FREE_MAP_IDS } from '@forcella/core/map-style/styleVariants';
+import { z } from 'zod';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { createPreferenceStore, type PreferenceStore } from '../createPreferenceStore';
+
+const viewportSchema = z.object({
+  center: coordinateSchema,
+  zoom: z.number(),
+  bearingDeg: z.number(),
+  pitchDeg: z.number(),
+  bounds: boundsSchema,
+});
+
+const mapStateSchema = z.object({
+  baseMapId: z.enum([...FREE_MAP_IDS, ...PREMIUM_MAP_IDS]),
+  isSlopeEnabled: z.boolean(),
+  slopeOpacity: z.number().min(0).max(1),
+  isShadowEnabled: z.boolean(),
+  is3dEnabled: z.boolean(),
+  /** What the Map tab last showed. */
+  viewport: viewportSchema.nullable(),
+});
+
+export type MapState = z.infer<typeof mapStateSchema>;
+
+export interface MapStore extends Omit<PreferenceStore<MapState>, 'update'> {
+  update: (changes: Partial<MapState>) => void;
+}
+
+const DEFAULT_MAP_STATE: MapState = {
+  baseMapId: 'hiking',
+  isSlopeEnabled: false,
+  slopeOpacity: 0.6,
+  isShadowEnabled: false,
+  is3dEnabled: false,
+  viewport: null,
+};
+
+/** The user's choice of layers, kept also without Pro, and the Map tab's last camera. */
+export function createMapStore(storage: DocumentStorage): MapStore {
+  const store = createPreferenceStore(
+    storage,
+    { name: 'map', schema: mapStateSchema },
+    DEFAULT_MAP_STATE,
+  );
+  // Every pan writes this view state, so a full disk is not reported here.
+  return { ...store, update: (changes) => void Promise.allSettled([store.update(changes)]) };
+}

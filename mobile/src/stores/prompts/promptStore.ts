@@ -1,0 +1,95 @@
+import type { ButtonVariant } from '../../components/Button';
+import type { LocalizationStore } from '../../i18n/localizationStore';
+import { createObservable } from '../observable';
+
+interface DialogText {
+  title: string;
+  message: string;
+}
+
+interface DialogChoice<Value> {
+  label: string;
+  value: Value;
+  variant?: ButtonVariant;
+}
+
+interface Dialog extends DialogText {
+  buttons: { label: string; variant?: ButtonVariant; onPress: () => void }[];
+  dismiss: () => void;
+}
+
+interface PromptState {
+  /** The first dialog is on screen; the others wait. */
+  dialogs: readonly Dialog[];
+  toast: { kind: 'success' | 'error'; message: string } | null;
+}
+
+export type PromptStore = ReturnType<typeof createPromptStore>;
+
+/** The app's one dialog and one toast. Stores and screens both use them. */
+export function createPromptStore(localization: LocalizationStore) {
+  const { getState, setState, subscribe } = createObservable<PromptState>({
+    dialogs: [],
+    toast: null,
+  });
+
+  function setToast(toast: PromptState['toast']): void {
+    setState({ ...getState(), toast });
+  }
+
+  /** Resolves to the chosen value, or to `null` when the user dismisses the dialog. */
+  function choose<const Value>({
+    choices,
+    ...text
+  }: DialogText & { choices: DialogChoice<Value>[] }): Promise<Value | null> {
+    return new Promise((resolve) => {
+      function closeDialog(value: Value | null): void {
+        setState({
+          ...getState(),
+          dialogs: getState().dialogs.filter((other) => other !== dialog),
+        });
+        resolve(value);
+      }
+      const dialog: Dialog = {
+        ...text,
+        buttons: choices.map(({ label, variant, value }) => ({
+          label,
+          variant,
+          onPress: () => closeDialog(value),
+        })),
+        dismiss: () => closeDialog(null),
+      };
+      setState({ ...getState(), dialogs: [...getState().dialogs, dialog] });
+    });
+  }
+
+  async function confirm({
+    confirmLabel,
+    isDestructive,
+    ...text
+  }: DialogText & { confirmLabel: string; isDestructive?: boolean }): Promise<boolean> {
+    const choices: DialogChoice<boolean>[] = [
+      { label: confirmLabel, value: true, variant: isDestructive ? 'danger' : 'primary' },
+      { label: localization.getState().t('common.cancel'), value: false, variant: 'plain' },
+    ];
+    return (await choose({ ...text, choices })) === true;
+  }
+
+  async function showMessage(text: DialogText): Promise<void> {
+    await choose({
+      ...text,
+      choices: [{ label: localization.getState().t('common.ok'), value: true }],
+    });
+  }
+
+  return {
+    getState,
+    subscribe,
+    choose,
+    confirm,
+    showMessage,
+    showSuccess: (message: string) => setToast({ kind: 'success', message }),
+    showError: (message: string) => setToast({ kind: 'error', message }),
+    dismissToast: () => setToast(null),
+  };
+}
