@@ -86,6 +86,7 @@ export interface MapDescription {
   /** The initial camera. The map moves again whenever this object's identity changes. */
   camera: CameraTarget;
   isInteractive: boolean;
+  isRotationLocked?: boolean;
   pressableLayerIds?: string[];
   onPress?: (press: MapPress) => void;
   onLongPress?: (coordinate: Coordinate) => void;

@@ -1,0 +1,43 @@
+import type { BaseMap } from '@forcella/core/map-style/createMapStyle';
+import { OSM_ATTRIBUTION } from '@forcella/core/map-style/sources';
+import { useNavigation } from '@react-navigation/native';
+import { AppText } from '../components/AppText';
+import { Touchable } from '../components/Touchable';
+import { createStyleHook } from '../styles/createStyleHook';
+import { SPACING } from '../styles/theme';
+
+interface MapAttributionProps {
+  baseMap: BaseMap;
+  bottomInset: number;
+}
+
+export function MapAttribution({ baseMap, bottomInset }: MapAttributionProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      role="link"
+      hitSlop={SPACING.sm}
+      onPress={() => navigation.navigate('Licences')}
+      style={[styles.attribution, { bottom: bottomInset + SPACING.xs }]}
+    >
+      <AppText color="textMuted" allowFontScaling={false} style={styles.text}>
+        {typeof baseMap === 'string'
+          ? OSM_ATTRIBUTION
+          : `${baseMap.attribution} · ${OSM_ATTRIBUTION}`}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  attribution: {
+    position: 'absolute',
+    left: SPACING.sm,
+    maxWidth: '75%',
+    paddingHorizontal: 6,
+    borderRadius: 7,
+    backgroundColor: `${colors.elevated}E6`,
+  },
+  text: { fontSize: 10, lineHeight: 14 },
+}));

@@ -1,0 +1,44 @@
+import { Camera, type CameraRef, type InitialViewState } from '@maplibre/maplibre-react-native';
+import { useEffect, useRef, useState } from 'react';
+import { type CameraTarget, MAX_MAP_ZOOM } from '../mapDescription';
+import { toPosition } from '../positions';
+
+/** Android reads every key that is present, so an omitted option must have no key. */
+function toViewState(target: CameraTarget): InitialViewState {
+  const options = {
+    ...(target.bearingDeg !== undefined && { bearing: target.bearingDeg }),
+    ...(target.pitchDeg !== undefined && { pitch: target.pitchDeg }),
+    ...(target.padding && { padding: target.padding }),
+  };
+  if ('bounds' in target) return { ...options, bounds: target.bounds };
+  return {
+    ...options,
+    center: toPosition(target.center),
+    ...(target.zoom !== undefined && { zoom: target.zoom }),
+  };
+}
+
+interface NativeCameraProps {
+  target: CameraTarget;
+  isMapLoaded: boolean;
+}
+
+export function NativeCamera({ target, isMapLoaded }: NativeCameraProps) {
+  const cameraRef = useRef<CameraRef>(null);
+  const appliedTargetRef = useRef(target);
+  const [initialViewState] = useState(() => toViewState(target));
+
+  // Camera props are compared by value, so they could not return to the same target after a pan.
+  useEffect(() => {
+    if (!isMapLoaded || target === appliedTargetRef.current) return;
+    appliedTargetRef.current = target;
+    const duration = target.durationMs ?? 0;
+    void cameraRef.current?.setStop({
+      ...toViewState(target),
+      duration,
+      ...(duration > 0 && { easing: 'ease' }),
+    });
+  }, [target, isMapLoaded]);
+
+  return <Camera ref={cameraRef} initialViewState={initialViewState} maxZoom={MAX_MAP_ZOOM} />;
+}
