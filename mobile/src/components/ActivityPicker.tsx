@@ -1,0 +1,33 @@
+import { ACTIVITIES, type Activity } from '@forcella/core/model/activity';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ACTIVITY_ICONS } from './activityIcons';
+import { Chip } from './Chip';
+import { Row } from './Row';
+
+interface ActivityPickerProps {
+  /** `radio` for one activity, `checkbox` for several. */
+  role: 'radio' | 'checkbox';
+  selectedActivities: readonly Activity[];
+  onPress: (activity: Activity) => void;
+}
+
+export function ActivityPicker({ role, selectedActivities, onPress }: ActivityPickerProps) {
+  const { t } = useTranslation();
+  return (
+    <Row isWrapping style={styles.chips}>
+      {ACTIVITIES.map((activity) => (
+        <Chip
+          key={activity}
+          role={role}
+          icon={ACTIVITY_ICONS[activity]}
+          label={t(`common.activity.${activity}`)}
+          isSelected={selectedActivities.includes(activity)}
+          onPress={() => onPress(activity)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+
+export interface Figure {
+  label: string;
+  /** A formatted quantity, such as `8.2 km`. Its units are set smaller than its numbers. */
+  value: string;
+}
+
+/** Large figures with their labels, spread over one line, or over more when they do not fit. */
+export function FigureGrid({ figures }: { figures: Figure[] }) {
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[
+            styles.figure,
+            figures.length === 4 && styles.halfWidth,
+            figures.length > 4 && styles.thirdWidth,
+          ]}
+        >
+          <FigureValue value={value} />
+          <AppText variant="caption" color="textMuted">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Matches a unit with the no-break space that the formatter puts before it. */
+const UNIT_PATTERN = /([\u00a0\u202f][^\d\s]+)/;
+
+function FigureValue({ value }: { value: string }) {
+  return (
+    <AppText variant="heading">
+      {value.split(UNIT_PATTERN).map((part, index) =>
+        UNIT_PATTERN.test(part) ? (
+          <AppText key={index} variant="heading" style={styles.unit}>
+            {part}
+          </AppText>
+        ) : (
+          part
+        ),
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  figure: { flexGrow: 1 },
+  halfWidth: { flexGrow: 0, minWidth: '46%' },
+  thirdWidth: { flexGrow: 0, minWidth: '30%' },
+  unit: { fontSize: 14 },
+});

@@ -1,0 +1,72 @@
+import type { Activity } from '@forcella/core/model/activity';
+import type { Coordinate } from '@forcella/core/model/track';
+import { mdiArrowTopRight } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../i18n/useFormatter';
+import { SPACING } from '../styles/theme';
+import { ACTIVITY_ICONS } from './activityIcons';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { IconLabel } from './IconLabel';
+import { LineOutline } from './LineOutline';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+interface LineCardProps {
+  line: {
+    name: string;
+    activity: Activity;
+    distanceM: number;
+    ascentM: number;
+    outline: readonly Coordinate[];
+  };
+  onPress: () => void;
+  /** A button beside the card's content. */
+  action?: ReactNode;
+  /** Badges and labels for the last line. */
+  children: ReactNode;
+}
+
+/** A tour or a route in a list. */
+export function LineCard({ line, onPress, action, children }: LineCardProps) {
+  const { t } = useTranslation();
+  const { formatDistance, formatElevation } = useFormatter();
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={onPress} style={styles.content}>
+        <LineOutline outline={line.outline} />
+        <View style={styles.texts}>
+          <AppText variant="subheading" numberOfLines={2}>
+            {line.name}
+          </AppText>
+          <Row isWrapping style={styles.details}>
+            <IconLabel
+              icon={ACTIVITY_ICONS[line.activity]}
+              iconLabel={t(`common.activity.${line.activity}`)}
+              text={formatDistance(line.distanceM)}
+            />
+            <IconLabel
+              icon={mdiArrowTopRight}
+              iconLabel={t('common.ascent')}
+              text={formatElevation(line.ascentM)}
+            />
+          </Row>
+          <Row isWrapping style={styles.details}>
+            {children}
+          </Row>
+        </View>
+      </Touchable>
+      {action && <View style={styles.action}>{action}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: 12, gap: 12 },
+  texts: { flex: 1, gap: SPACING.xs },
+  details: { columnGap: 12, rowGap: 2 },
+  action: { marginLeft: -12 },
+});

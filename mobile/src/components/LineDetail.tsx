@@ -1,0 +1,131 @@
+import { getBounds } from '@forcella/core/geometry/bounds';
+import type { Moment } from '@forcella/core/model/route';
+import type { Track } from '@forcella/core/model/track';
+import {
+  createElevationProfile,
+  getDistanceAtTimeM,
+  type ProfileSample,
+} from '@forcella/core/statistics/elevationProfile';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createFittingCamera } from '../map/createFittingCamera';
+import { createCursorOverlay } from '../map/overlays/cursorOverlay';
+import { createEndpointOverlay, createLineOverlay } from '../map/overlays/lineOverlay';
+import { createMomentOverlay, MOMENT_LAYER_ID } from '../map/overlays/momentOverlay';
+import { TrailMap } from '../map/TrailMap';
+import { createStyleHook } from '../styles/createStyleHook';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../styles/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { type Figure, FigureGrid } from './FigureGrid';
+import { ProfileChart } from './profile/ProfileChart';
+import { Row } from './Row';
+import { MapHeader, ScreenFooter } from './Screen';
+
+const MAP_HEIGHT_SHARE = 0.38;
+
+interface LineDetailProps {
+  name: string;
+  /** Not empty. */
+  track: Track;
+  /** Badges and labels under the name. */
+  tags: ReactNode;
+  figures: Figure[];
+  moments?: readonly Moment[];
+  onMomentPress?: (momentId: string) => void;
+  /** Floating icon buttons over the map. */
+  actions?: ReactNode;
+  footer: ReactNode;
+  /** Sections below the figures and the profile. */
+  children: ReactNode;
+}
+
+/** The screen of a route or tour. The map stays in view, so that it shows the profile's cursor. */
+export function LineDetail({
+  name,
+  track,
+  tags,
+  figures,
+  moments,
+  onMomentPress,
+  actions,
+  footer,
+  children,
+}: LineDetailProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_SHARE;
+  const [cursor, setCursor] = useState<ProfileSample | null>(null);
+  const profile = useMemo(() => createElevationProfile(track), [track]);
+  const camera = useMemo(
+    () =>
+      createFittingCamera(getBounds(track), {
+        top: insets.top + MIN_TOUCH_SIZE,
+        bottom: 2 * RADIUS.panel,
+      }),
+    [track, insets.top],
+  );
+  const lineOverlays = useMemo(
+    () => [
+      createLineOverlay('route', track),
+      createEndpointOverlay('endpoints', track),
+      createMomentOverlay(moments ?? []),
+    ],
+    [track, moments],
+  );
+
+  return (
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <TrailMap
+        camera={camera}
+        overlays={[...lineOverlays, createCursorOverlay(cursor)]}
+        pressableLayerIds={[MOMENT_LAYER_ID]}
+        onPress={({ featureProperties }) =>
+          featureProperties && onMomentPress?.(String(featureProperties.momentId))
+        }
+        bottomInset={RADIUS.panel}
+        style={{ height: mapHeight }}
+      >
+        <MapHeader>{actions}</MapHeader>
+      </TrailMap>
+      <ScrollView style={styles.sheet} contentContainerStyle={styles.content}>
+        <View style={styles.titleBlock}>
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+            {name}
+          </AppText>
+          <Row isWrapping>{tags}</Row>
+        </View>
+        <Card style={styles.figures}>
+          <FigureGrid figures={figures} />
+          <ProfileChart
+            profile={profile}
+            cursor={cursor}
+            onCursorChange={setCursor}
+            markDistancesM={
+              profile
+                ? moments?.map(({ timestampMs }) => getDistanceAtTimeM(profile, timestampMs))
+                : []
+            }
+          />
+        </Card>
+        {children}
+      </ScrollView>
+      <ScreenFooter>{footer}</ScreenFooter>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  sheet: {
+    flex: 1,
+    marginTop: -RADIUS.panel,
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+    backgroundColor: colors.background,
+  },
+  content: { padding: SPACING.md, paddingTop: 20, gap: SPACING.md },
+  titleBlock: { gap: SPACING.sm },
+  figures: { gap: SPACING.md },
+}));

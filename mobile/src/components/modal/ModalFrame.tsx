@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { createStyleHook } from '../../styles/createStyleHook';
+import { SPACING } from '../../styles/theme';
+
+const ENTRANCE_DURATION_MS = 180;
+const ENTRANCE_OFFSET = 32;
+
+interface ModalFrameProps {
+  label: string;
+  position: 'center' | 'flex-end';
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** What sheets and dialogs share: the scrim, the entrance, the keyboard and the back button. */
+export function ModalFrame({ label, position, onClose, style, children }: ModalFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [opacity] = useState(() => new Animated.Value(0));
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [ENTRANCE_OFFSET, 0] });
+  useBackHandler(onClose);
+  useEffect(() => {
+    Animated.timing(opacity, {
+      toValue: 1,
+      duration: ENTRANCE_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [opacity]);
+
+  return (
+    <Animated.View style={[styles.scrim, { opacity }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          style={[styles.fill, { justifyContent: position, paddingTop: insets.top + SPACING.md }]}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Animated.View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onClose}
+            style={[styles.surface, style, { transform: [{ translateY }] }]}
+          >
+            {children}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  surface: { flexShrink: 1, backgroundColor: colors.elevated, overflow: 'hidden' },
+}));

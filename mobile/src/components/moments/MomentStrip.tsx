@@ -1,0 +1,72 @@
+import type { Moment } from '@forcella/core/model/route';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { useFormatter } from '../../i18n/useFormatter';
+import { createStyleHook } from '../../styles/createStyleHook';
+import { RADIUS, SPACING } from '../../styles/theme';
+import { AppText } from '../AppText';
+import { Section } from '../Section';
+import { Touchable } from '../Touchable';
+import { MomentPhoto } from './MomentPhoto';
+
+interface MomentStripProps {
+  /** Omitted for the running recording. */
+  routeId?: string;
+  moments: readonly Moment[];
+}
+
+/** A row of thumbnails that open the gallery. Renders nothing without moments. */
+export function MomentStrip({ routeId, moments }: MomentStripProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatTime } = useFormatter();
+  if (moments.length === 0) return null;
+
+  return (
+    <Section title={t('recording.moment.title')}>
+      <FlatList
+        horizontal
+        data={moments}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.strip}
+        renderItem={({ item: { id, photoFileName, note, timestampMs }, index }) => (
+          <Touchable
+            aria-label={t('recording.moment.position', {
+              position: index + 1,
+              total: moments.length,
+            })}
+            onPress={() => navigation.navigate('MomentGallery', { routeId, momentId: id })}
+            style={styles.item}
+          >
+            {photoFileName === undefined ? (
+              <View style={[styles.thumbnail, styles.note]}>
+                <AppText variant="caption" numberOfLines={4}>
+                  {note}
+                </AppText>
+              </View>
+            ) : (
+              <MomentPhoto fileName={photoFileName} style={styles.thumbnail} />
+            )}
+            <AppText variant="caption" color="textMuted">
+              {formatTime(timestampMs)}
+            </AppText>
+          </Touchable>
+        )}
+      />
+    </Section>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  strip: { gap: SPACING.sm },
+  item: { gap: SPACING.xs },
+  thumbnail: {
+    width: 112,
+    height: 112,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.primarySoft,
+  },
+  note: { padding: 10, justifyContent: 'center' },
+}));

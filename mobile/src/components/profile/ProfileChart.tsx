@@ -1,0 +1,96 @@
+import {
+  type ElevationProfile,
+  getNearestSample,
+  type ProfileSample,
+} from '@forcella/core/statistics/elevationProfile';
+import { useTranslation } from 'react-i18next';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useFormatter } from '../../i18n/useFormatter';
+import { AppText } from '../AppText';
+import { Row } from '../Row';
+import { ProfilePlot } from './ProfilePlot';
+
+interface ProfileChartProps {
+  /** A memoized result of `createElevationProfile`. */
+  profile: ElevationProfile | null;
+  /** Height of the plot, without its labels. */
+  height?: number;
+  hasLabels?: boolean;
+  /** The user's position. The part before it is gray. */
+  progressM?: number;
+  /** Distances along the track to mark, such as those of moments. */
+  markDistancesM?: readonly number[];
+  cursor?: ProfileSample | null;
+  /** Lets the user drag the cursor. */
+  onCursorChange?: (cursor: ProfileSample) => void;
+}
+
+export function ProfileChart({
+  profile,
+  height = 96,
+  hasLabels = true,
+  onCursorChange,
+  ...plotProps
+}: ProfileChartProps) {
+  const { t } = useTranslation();
+  const { formatDistance, formatElevation } = useFormatter();
+  const [{ width }, handleLayout] = useLayoutSize();
+  if (!profile) {
+    return (
+      <AppText variant="detail" color="textMuted">
+        {t('common.noElevation')}
+      </AppText>
+    );
+  }
+
+  const { cursor } = plotProps;
+  const lowest = formatElevation(profile.minElevationM);
+  const highest = formatElevation(profile.maxElevationM);
+  const moveCursor = (event: GestureResponderEvent) =>
+    onCursorChange?.(
+      getNearestSample(profile, (event.nativeEvent.locationX / width) * profile.distanceM),
+    );
+
+  return (
+    <View accessible role="img" aria-label={t('common.elevationProfile', { lowest, highest })}>
+      {hasLabels && (
+        <Row style={styles.labels}>
+          <AppText variant="caption" color="textMuted">
+            {highest}
+          </AppText>
+          {cursor && (
+            <AppText variant="caption">{`${formatDistance(cursor.distanceM)} · ${formatElevation(cursor.elevationM)}`}</AppText>
+          )}
+        </Row>
+      )}
+      <View
+        onLayout={handleLayout}
+        onStartShouldSetResponder={() => onCursorChange !== undefined}
+        onResponderGrant={moveCursor}
+        onResponderMove={moveCursor}
+        style={[styles.plot, { height }]}
+      >
+        {width > 0 && (
+          <ProfilePlot profile={profile} width={width} height={height} {...plotProps} />
+        )}
+      </View>
+      {hasLabels && (
+        <Row style={styles.labels}>
+          <AppText variant="caption" color="textMuted">
+            {lowest}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {formatDistance(profile.distanceM)}
+          </AppText>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { justifyContent: 'space-between' },
+  // `locationX` is relative to the touched view, so the plot's children must take no touches.
+  plot: { pointerEvents: 'box-only' },
+});

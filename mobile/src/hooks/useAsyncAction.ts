@@ -1,0 +1,36 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../context/AppContext';
+
+export interface AsyncAction<Arguments extends unknown[]> {
+  run: (...args: Arguments) => void;
+  isRunning: boolean;
+}
+
+/**
+ * Makes an event handler of `action`. A second call while it runs is ignored, and a rejection is
+ * shown as `failureMessage`, by default that of a failed save.
+ */
+export function useAsyncAction<Arguments extends unknown[]>(
+  action: (...args: Arguments) => Promise<unknown>,
+  failureMessage?: string,
+): AsyncAction<Arguments> {
+  const { t } = useTranslation();
+  const { prompts } = useStores();
+  const [isRunning, setIsRunning] = useState(false);
+  const isRunningRef = useRef(false);
+
+  function run(...args: Arguments): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    action(...args)
+      .catch(() => prompts.showError(failureMessage ?? t('common.saveFailed')))
+      .finally(() => {
+        isRunningRef.current = false;
+        setIsRunning(false);
+      });
+  }
+
+  return { run, isRunning };
+}

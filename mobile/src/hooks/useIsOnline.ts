@@ -1,0 +1,6 @@
+import { useServices } from '../context/AppContext';
+import { useStoreState } from './useStoreState';
+
+export function useIsOnline(): boolean {
+  return useStoreState(useServices().connectivity);
+}

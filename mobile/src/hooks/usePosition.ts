@@ -1,0 +1,27 @@
+import type { Fix } from '@forcella/core/model/fix';
+import { useEffect, useState } from 'react';
+import { useServices, useStores } from '../context/AppContext';
+import { useIsScreenActive } from './useIsScreenActive';
+import { useStoreSelection } from './useStoreState';
+
+/** Returns the latest fix while the screen is active and access is granted. It never prompts. */
+export function useCurrentFix(): Fix | null {
+  const { location } = useStores();
+  const isGranted = useStoreSelection(location, (state) => state.access === 'granted');
+  const isWatching = useIsScreenActive() && isGranted;
+  const [fix, setFix] = useState(() => location.getRecentFix());
+  useEffect(() => (isWatching ? location.watchFixes(setFix) : undefined), [isWatching, location]);
+  return isGranted ? fix : null;
+}
+
+/** Returns where the phone points while the screen is active, or `null` with no compass. */
+export function useCompassHeadingDeg(): number | null {
+  const { compass } = useServices();
+  const isActive = useIsScreenActive();
+  const [headingDeg, setHeadingDeg] = useState<number | null>(null);
+  useEffect(
+    () => (isActive ? compass.watchHeading(setHeadingDeg) : undefined),
+    [isActive, compass],
+  );
+  return headingDeg;
+}

@@ -1,0 +1,32 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { useServices } from '../context/AppContext';
+import type { Observable } from '../stores/observable';
+
+/**
+ * Returns a part of a store's state. `select` must return a primitive or an object that the state
+ * holds. Changes in the background cause no render; the component catches up on return.
+ */
+export function useStoreSelection<State, Selection>(
+  store: Observable<State>,
+  select: (state: State) => Selection,
+): Selection {
+  const { visibility } = useServices();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const notifyIfVisible = () => {
+        if (visibility.getState()) onChange();
+      };
+      const subscriptions = [
+        store.subscribe(notifyIfVisible),
+        visibility.subscribe(notifyIfVisible),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [store, visibility],
+  );
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
+}
+
+export function useStoreState<State>(store: Observable<State>): State {
+  return useStoreSelection(store, (state) => state);
+}
