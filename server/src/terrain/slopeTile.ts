@@ -11,12 +11,13 @@ import { computeSlopes, getSlopeClassIndex, SLOPE_CLASSES } from '@forcella/core
 import type { ElevationModel } from '../elevation/elevationModel';
 import { CUBIC_KERNEL, LINEAR_KERNEL } from '../elevation/kernels';
 import { resampleGrid } from '../elevation/resample';
-import { createPixel, encodeOverlayTile, TRANSPARENT_PIXEL } from './tileImage';
+import { createPixel, encodeOverlayTile } from './tileImage';
 
 /** Limits a tile's grid to 2,048 cells a side. */
 const MAX_ZOOM_DIFFERENCE = 3;
 /** One cell for the gradient, and the rest for scaling the slopes to pixels. */
 const MARGIN_CELL_COUNT = 4;
+const TRANSPARENT_PIXEL = 0;
 const CLASS_PIXELS = SLOPE_CLASSES.map(({ color }) => createPixel(color));
 
 /**
@@ -38,9 +39,8 @@ export async function renderSlopeTile(
     LINEAR_KERNEL,
   );
 
-  return encodeOverlayTile((index) => {
-    if (Number.isNaN(values[index])) return undefined;
-    const classIndex = getSlopeClassIndex(values[index]);
+  return encodeOverlayTile(values, (slopeDeg) => {
+    const classIndex = getSlopeClassIndex(slopeDeg);
     return classIndex < 0 ? TRANSPARENT_PIXEL : CLASS_PIXELS[classIndex];
   });
 }

@@ -7,8 +7,6 @@ const HATCH_PERIOD_PX = 8;
 const HATCH_STRIPE_WIDTH_PX = 3;
 const HATCH_GAP_ALPHA = 64;
 
-export const TRANSPARENT_PIXEL = 0;
-
 /** Packs a `#RRGGBB` color so that a Uint32Array holds its bytes in RGBA order. */
 export function createPixel(color: string, alpha = 255): number {
   return new Uint32Array(Uint8Array.of(...Buffer.from(color.slice(1), 'hex'), alpha).buffer)[0];
@@ -28,13 +26,14 @@ export function createTileImage(bytes: Uint8Array, channels: 3 | 4) {
   });
 }
 
-/** Encodes a PNG. Where `getPixel` returns `undefined`, the terrain is unknown and gets hatched. */
+/** Encodes a PNG with a pixel for each of `values`. Unknown ones are hatched. */
 export function encodeOverlayTile(
-  getPixel: (index: number) => number | undefined,
+  values: Float32Array,
+  getPixel: (value: number) => number,
 ): Promise<Buffer> {
-  const pixels = new Uint32Array(RASTER_TILE_SIZE_PX ** 2);
+  const pixels = new Uint32Array(values.length);
   for (let index = 0; index < pixels.length; index++) {
-    pixels[index] = getPixel(index) ?? getHatchPixel(index);
+    pixels[index] = Number.isNaN(values[index]) ? getHatchPixel(index) : getPixel(values[index]);
   }
   return createTileImage(new Uint8Array(pixels.buffer), 4).png().toBuffer();
 }
