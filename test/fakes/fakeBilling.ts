@@ -1,0 +1,44 @@
+import type { PurchaseResult, PurchaseStatus } from '@forcella/mobile/src/services/billing/billing';
+import { createObservable, type Observable } from '@forcella/mobile/src/stores/observable';
+import { START_TIMESTAMP_MS } from './fakeClock';
+
+export type PurchaseOutcome = PurchaseResult['state'] | 'failed';
+
+const PURCHASE: PurchaseStatus = {
+  state: 'purchased',
+  productId: 'test.pro',
+  purchasedAtMs: START_TIMESTAMP_MS,
+};
+const NO_PURCHASE: PurchaseStatus = { state: 'notPurchased' };
+
+/** A store account. Every call rejects while the device is offline. */
+export function createFakeBilling(connectivity: Observable<boolean>) {
+  const account = createObservable<PurchaseStatus>(NO_PURCHASE);
+  let purchaseOutcome: PurchaseOutcome = 'purchased';
+
+  function callStore<Value>(getValue: () => Value): Promise<Value> {
+    if (!connectivity.getState()) return Promise.reject(new Error('The store is unreachable'));
+    return Promise.resolve().then(getValue);
+  }
+
+  function completePurchase(): PurchaseResult {
+    if (purchaseOutcome === 'failed') throw new Error('The payment was declined');
+    if (purchaseOutcome === 'cancelled') return { state: 'cancelled' };
+    account.setState(purchaseOutcome === 'purchased' ? PURCHASE : { state: purchaseOutcome });
+    return account.getState();
+  }
+
+  return {
+    buy: () => callStore(completePurchase),
+    restore: () => callStore(account.getState),
+    redeem: () => callStore(() => account.setState(PURCHASE)),
+    status: () => callStore(account.getState),
+    getPrice: () => callStore(() => '29,99\u00a0€'),
+    watchStatus: account.subscribe,
+    /** Grants or refunds Pro outside the app. */
+    setPro: (isPro: boolean) => account.setState(isPro ? PURCHASE : NO_PURCHASE),
+    setPurchaseOutcome(outcome: PurchaseOutcome) {
+      purchaseOutcome = outcome;
+    },
+  };
+}

@@ -1,0 +1,25 @@
+export function createFakeDevice() {
+  const device = {
+    appVersion: '1.0.0',
+    systemDescription: 'Test OS 1',
+    languageTags: ['en-GB'],
+    isKeptAwake: false,
+    hasMailApp: true,
+    openedUrls: [] as string[],
+    clipboardText: '',
+    getLanguageTags: (): string[] => device.languageTags,
+    setKeepAwake(isEnabled: boolean) {
+      device.isKeptAwake = isEnabled;
+    },
+    copyText(text: string) {
+      device.clipboardText = text;
+    },
+    openUrl(url: string): Promise<void> {
+      if (url.startsWith('mailto:') && !device.hasMailApp)
+        return Promise.reject(new Error(`No app handles ${url}`));
+      device.openedUrls.push(url);
+      return Promise.resolve();
+    },
+  };
+  return device;
+}

@@ -1,0 +1,39 @@
+import type { Language } from '@forcella/core/model/language';
+import type { TrackingNotification } from '@forcella/mobile/src/services/foreground/foregroundService';
+import type { VibrationSignal } from '@forcella/mobile/src/services/vibration/vibrationService';
+import type { Observable } from '@forcella/mobile/src/stores/observable';
+
+export function createFakeSpeech() {
+  const utterances: { text: string; language: Language }[] = [];
+  return {
+    utterances,
+    speak(text: string, language: Language) {
+      utterances.push({ text, language });
+      return Promise.resolve();
+    },
+    stop: () => Promise.resolve(),
+  };
+}
+
+export function createFakeVibration() {
+  const signals: VibrationSignal[] = [];
+  return { signals, vibrate: (signal: VibrationSignal) => void signals.push(signal) };
+}
+
+export function createFakeForegroundService(visibility: Observable<boolean>) {
+  let currentNotification: TrackingNotification | null = null;
+  return {
+    getNotification: () => currentNotification,
+    showNotification(notification: TrackingNotification) {
+      if (!currentNotification && !visibility.getState()) {
+        return Promise.reject(new Error('ForegroundServiceStartNotAllowedException'));
+      }
+      currentNotification = notification;
+      return Promise.resolve();
+    },
+    stop() {
+      currentNotification = null;
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import type { Services } from '@forcella/mobile/src/services/services';
+import { createEmitter, createObservable } from '@forcella/mobile/src/stores/observable';
+import { createFakeBilling } from './fakeBilling';
+import { createFakeClock } from './fakeClock';
+import { createFakeDevice } from './fakeDevice';
+import { createFakeFiles } from './fakeFiles';
+import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
+import { createFakeLocation } from './fakeLocation';
+import { createFakeOfflinePacks } from './fakeOfflinePacks';
+import { createFakeForegroundService, createFakeSpeech, createFakeVibration } from './fakeOutputs';
+import { createFakePhotos } from './fakePhotos';
+import { createFakeTileFiles } from './fakeTileFiles';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+const rejectRequest: Services['fetch'] = () =>
+  Promise.reject(new TypeError('Network request failed'));
+
+/** A phone with a fresh install and an unreachable server. Each fake has controls for tests. */
+export function createFakeServices() {
+  const connectivity = createObservable(true);
+  const visibility = createObservable(true);
+  const headings = createEmitter<number>();
+  const services = {
+    config: { serverUrl: 'https://forcella.example', supportEmail: 'support@forcella.example' },
+    clock: createFakeClock(),
+    createId: (): string => crypto.randomUUID(),
+    fetch: rejectRequest,
+    connectivity,
+    visibility,
+    billing: createFakeBilling(connectivity),
+    compass: { watchHeading: headings.subscribe, emitHeading: headings.emit },
+    device: createFakeDevice(),
+    files: createFakeFiles(),
+    foregroundService: createFakeForegroundService(visibility),
+    ...createFakeLocation(),
+    offlinePacks: createFakeOfflinePacks(rejectRequest),
+    photos: createFakePhotos(),
+    speech: createFakeSpeech(),
+    storage: createFakeKeyValueStorage(),
+    tileFiles: createFakeTileFiles(),
+    vibration: createFakeVibration(),
+  };
+  return services satisfies Services;
+}
+
+/** Returns the services of the same phone after a kill: its data and time, and no listeners. */
+export function createRelaunchedServices({
+  storage,
+  photos,
+  tileFiles,
+  fetch,
+  clock,
+}: FakeServices): FakeServices {
+  const services = {
+    ...createFakeServices(),
+    storage: storage.relaunch(),
+    photos,
+    tileFiles,
+    fetch,
+  };
+  services.clock.setTimestampMs(clock.getTimestampMs());
+  return services;
+}
