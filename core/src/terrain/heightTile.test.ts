@@ -1,0 +1,51 @@
+import { createReliefTile } from '@forcella/test/builders/relief';
+import { createPoint, ORIGIN } from '@forcella/test/builders/track';
+import { describe, expect, it } from 'vitest';
+import { getTileAddress, getTileBounds } from '../geometry/tiles';
+import {
+  decodeHeightTile,
+  encodeHeightTile,
+  HEIGHT_TILE_ZOOM,
+  sampleHeightTile,
+} from './heightTile';
+
+const address = getTileAddress(ORIGIN, HEIGHT_TILE_ZOOM);
+const ramp = (eastM, northM) => 100 + 0.3 * eastM - 0.1 * northM;
+const tile = createReliefTile(ramp, address);
+
+describe('height tile codec', () => {
+  it('writes little-endian Int16 values', () => {
+    expect([...encodeHeightTile(Int16Array.of(258, -2))]).toEqual([2, 1, 254, 255]);
+  });
+
+  it('decodes bytes that start at an odd offset', () => {
+    const bytes = Buffer.concat([Buffer.of(0), encodeHeightTile(tile)]).subarray(1);
+
+    expect(decodeHeightTile(bytes)).toEqual(tile);
+  });
+
+  it('rejects bytes of the wrong length', () => {
+    expect(() => decodeHeightTile(new Uint8Array(10))).toThrow('received 10');
+  });
+});
+
+describe('sampleHeightTile', () => {
+  it('interpolates between samples', () => {
+    expect(sampleHeightTile(tile, address, createPoint([-47, 13]))).toBeCloseTo(ramp(-47, 13), 0);
+  });
+
+  it('gives neighbouring tiles the same height on their shared edge', () => {
+    const edge = { lat: ORIGIN.lat, lon: getTileBounds(address)[2] };
+    const neighbor = { ...address, x: address.x + 1 };
+
+    const expectedM = sampleHeightTile(createReliefTile(ramp, neighbor), neighbor, edge);
+
+    expect(sampleHeightTile(tile, address, edge)).toBeCloseTo(expectedM, 3);
+  });
+
+  it('returns undefined next to an unknown sample', () => {
+    const halfKnownTile = createReliefTile((eastM) => (eastM > 0 ? NaN : 500), address);
+
+    expect(sampleHeightTile(halfKnownTile, address, ORIGIN)).toBeUndefined();
+  });
+});
