@@ -1,0 +1,283 @@
+// Stubs of the native modules, with the behaviour and limits of their source code. The libraries'
+// JavaScript runs unchanged. Tests set and inspect the simulated device through `phone`.
+const { randomBytes, randomUUID } = require('node:crypto');
+const ReactNative = require('react-native');
+const { createFileSystemModule } = require('./nativeFileSystem');
+const { createOfflineModule } = require('./nativeOfflineModule');
+
+const isAndroid = ReactNative.Platform.OS === 'android';
+const LEGACY_EMITTER = { addListener() {}, removeListeners() {} };
+const LOCATION_PERMISSIONS = isAndroid
+  ? ['android.permission.ACCESS_FINE_LOCATION', 'android.permission.ACCESS_COARSE_LOCATION']
+  : ['ios.permission.LOCATION_WHEN_IN_USE'];
+
+/** A TurboModule event: a function that subscribes, with `emit` for the native side. */
+function createEvent() {
+  const listeners = new Set();
+  function subscribe(listener) {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  }
+  return Object.assign(subscribe, {
+    emit: (event) => [...listeners].forEach((listener) => listener(event)),
+  });
+}
+
+const emitLegacyEvent = (name, event) => ReactNative.DeviceEventEmitter.emit(name, event);
+const onAppStateChanged = createEvent();
+const onUrlOpened = createEvent();
+const onPurchasesChanged = createEvent();
+const speechEvents = { onFinish: createEvent(), onStopped: createEvent(), onError: createEvent() };
+
+const phone = {
+  isAndroid,
+  emitPurchasesChanged: onPurchasesChanged.emit,
+  openUrl: (url) => onUrlOpened.emit({ url }),
+  emitHeading: (heading) =>
+    phone.isCompassRunning && emitLegacyEvent('HeadingUpdated', { heading }),
+  emitPosition(coords) {
+    const missingValue = isAndroid ? null : -1;
+    const defaults = {
+      accuracy: 5,
+      altitude: isAndroid ? null : 0,
+      speed: missingValue,
+      heading: missingValue,
+    };
+    if (!isAndroid) defaults.altitudeAccuracy = 'altitude' in coords ? 8 : -1;
+    const position = { coords: { ...defaults, ...coords }, timestamp: Date.now() };
+    if (phone.locationWatch) emitLegacyEvent('geolocationDidChange', position);
+  },
+  emitPositionError: (code) => emitLegacyEvent('geolocationError', { code, PERMISSION_DENIED: 1 }),
+  setConnected(isConnected) {
+    phone.isConnected = isConnected;
+    emitLegacyEvent('netInfo.networkStatusDidChange', { isConnected });
+  },
+  setAppState(state) {
+    ReactNative.AppState.currentState = state;
+    onAppStateChanged.emit(state);
+  },
+  endUtterance(eventName = 'onFinish') {
+    const id = phone.currentUtteranceId;
+    phone.currentUtteranceId = null;
+    if (id) speechEvents[eventName].emit({ id });
+  },
+  /** Advances the native timers. No JavaScript timer fires. */
+  advanceNativeTime(durationMs) {
+    for (const delay of phone.delays) delay.remainingMs -= durationMs;
+    phone.delays.filter((delay) => delay.remainingMs <= 0).forEach((delay) => delay.resolve());
+    phone.delays = phone.delays.filter((delay) => delay.remainingMs > 0);
+  },
+};
+
+function resetPhone() {
+  ReactNative.AppState.currentState = 'active';
+  Object.assign(phone, {
+    grantedPermissions: new Set(LOCATION_PERMISSIONS),
+    grantablePermissions: new Set(),
+    requestedPermissions: [],
+    iosAccuracy: 'full',
+    isLocationEnabled: true,
+    locationWatch: null,
+    isCompassRunning: false,
+    isConnected: true,
+    isWakeLockHeld: false,
+    isServiceRunning: false,
+    notification: null,
+    delays: [],
+    vibrations: [],
+    utterances: [],
+    currentUtteranceId: null,
+    purchase: { state: 'notPurchased' },
+    storage: new Map(),
+    files: new Map(),
+    directories: new Set(['/documents', '/cache']),
+    contentMetadata: { name: null, size: null },
+    initialUrl: null,
+    pickedUris: [],
+    photoResponse: { didCancel: true },
+    shareOptions: null,
+    packs: [],
+    ambientCacheBytes: 0,
+  });
+}
+
+const checkPermission = async (permission) =>
+  phone.grantedPermissions.has(permission) ? 'granted' : 'denied';
+
+async function requestPermission(permission) {
+  phone.requestedPermissions.push(permission);
+  if (phone.grantablePermissions.has(permission)) phone.grantedPermissions.add(permission);
+  return phone.grantedPermissions.has(permission) ? 'granted' : 'blocked';
+}
+
+async function checkLocationAccuracy() {
+  if (!phone.grantedPermissions.has(LOCATION_PERMISSIONS[0]))
+    throw new Error('Location is not authorized');
+  return phone.iosAccuracy;
+}
+
+async function getPurchase() {
+  if (phone.purchase instanceof Error) throw phone.purchase;
+  return phone.purchase;
+}
+
+const setPhoneState = (changes) => async () => void Object.assign(phone, changes);
+
+Object.assign(ReactNative.NativeModules, {
+  Background: {
+    waitFor: (remainingMs) => new Promise((resolve) => phone.delays.push({ remainingMs, resolve })),
+    setWakeLock: (isHeld) => (phone.isWakeLockHeld = isHeld),
+    vibrate: (patternMs) => phone.vibrations.push(patternMs),
+  },
+  Billing: {
+    buy: getPurchase,
+    restore: getPurchase,
+    status: getPurchase,
+    getPrice: async () => '€29.99',
+    onPurchasesChanged,
+  },
+  ContentAndroid: isAndroid ? { getMetadata: async () => phone.contentMetadata } : undefined,
+
+  RNCGeolocation: {
+    ...LEGACY_EMITTER,
+    setConfiguration: (configuration) => (phone.locationConfiguration = configuration),
+    startObserving: (options) => (phone.locationWatch = { distanceFilter: 100, ...options }),
+    stopObserving: setPhoneState({ locationWatch: null }),
+  },
+  RNPermissions: {
+    check: checkPermission,
+    request: requestPermission,
+    requestMultiple: (permissions) => Promise.all(permissions.map(requestPermission)),
+    requestNotifications: async () => ({ status: await requestPermission('notifications') }),
+    checkLocationAccuracy,
+    async requestLocationAccuracy(purposeKey) {
+      if ((await requestPermission(purposeKey)) === 'granted') phone.iosAccuracy = 'full';
+      return checkLocationAccuracy();
+    },
+  },
+  RNSpeech: {
+    ...speechEvents,
+    getConstants: () => ({}),
+    stop: async () => phone.endUtterance('onStopped'),
+    async speakWithOptions(text, options) {
+      phone.utterances.push({ text, ducking: false, rate: 0.5, ...options });
+      phone.currentUtteranceId = randomUUID();
+      return phone.currentUtteranceId;
+    },
+  },
+  NotifeeApiModule: {
+    ...LEGACY_EMITTER,
+    ANDROID_API_LEVEL: 36,
+    async createChannel() {},
+    async displayNotification(notification) {
+      const isServiceStart =
+        isAndroid && notification.android.asForegroundService && !phone.isServiceRunning;
+      if (isServiceStart && ReactNative.AppState.currentState === 'background') {
+        throw new Error('ForegroundServiceStartNotAllowedException');
+      }
+      phone.isServiceRunning ||= isServiceStart;
+      phone.notification = notification;
+    },
+    stopForegroundService: setPhoneState({ isServiceRunning: false, notification: null }),
+    cancelDisplayedNotification: setPhoneState({ notification: null }),
+  },
+  CompassHeading: {
+    ...LEGACY_EMITTER,
+    start: setPhoneState({ isCompassRunning: true }),
+    stop: setPhoneState({ isCompassRunning: false }),
+  },
+
+  RNAsyncStorage: {
+    getKeys: async () => [...phone.storage.keys()],
+    setValues: async (_database, entries) =>
+      entries.forEach(({ key, value }) => phone.storage.set(key, value)),
+    removeValues: async (_database, keys) => keys.forEach((key) => phone.storage.delete(key)),
+    async getValues(_database, keys) {
+      const entries = keys.map((key) => ({ key, value: phone.storage.get(key) ?? null }));
+      if (isAndroid && entries.some(({ value }) => value?.length > 1e6))
+        throw new Error('Row too big to fit into CursorWindow');
+      return entries;
+    },
+  },
+  RNFSManager: { ...LEGACY_EMITTER, ...createFileSystemModule(phone) },
+  RNDocumentPicker: {
+    async pick() {
+      if (phone.pickedUris.length === 0)
+        throw Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
+      return phone.pickedUris.map((uri) => ({ uri }));
+    },
+    async keepLocalCopy({ files: [{ uri, fileName }] }) {
+      const source = uri.startsWith('file:') ? decodeURIComponent(new URL(uri).pathname) : uri;
+      if (!phone.files.has(source)) return [{ status: 'error', copyError: 'No such file' }];
+      const directory = `/cache/${randomUUID()}`;
+      phone.directories.add(directory);
+      phone.files.set(`${directory}/${fileName}`, phone.files.get(source));
+      if (!isAndroid) phone.files.delete(source);
+      return [{ status: 'success', localUri: `file://${directory}/${fileName}` }];
+    },
+  },
+  RNShare: {
+    getConstants: () => ({}),
+    isBase64File: async () => false,
+    async open(options) {
+      phone.shareOptions = options;
+      return { success: false, message: 'CANCELED' };
+    },
+  },
+  ImagePicker: {
+    launchCamera: (_options, callback) => callback(phone.photoResponse),
+    launchImageLibrary: (_options, callback) => callback(phone.photoResponse),
+  },
+
+  RNCNetInfo: {
+    ...LEGACY_EMITTER,
+    configure() {},
+    getCurrentState: async () => ({ isConnected: phone.isConnected }),
+  },
+  RNDeviceInfo: {
+    ...LEGACY_EMITTER,
+    appVersion: '1.0.0',
+    systemName: 'iOS',
+    systemVersion: '18',
+    isLocationEnabled: async () => phone.isLocationEnabled,
+  },
+  RNLocalize: { getLocales: () => [{ languageTag: 'en-GB' }] },
+  RNCClipboard: { ...LEGACY_EMITTER, setString() {} },
+  ReactNativeKCKeepAwake: { activate() {}, deactivate() {} },
+  RNGetRandomValues: { getRandomBase64: (byteCount) => randomBytes(byteCount).toString('base64') },
+  RNCSafeAreaContext: {
+    getConstants: () => ({
+      initialWindowMetrics: {
+        frame: { x: 0, y: 0, width: 390, height: 844 },
+        insets: { top: 47, right: 0, bottom: 34, left: 0 },
+      },
+    }),
+  },
+  RNCWebViewModule: {},
+
+  MLRNOfflineModule: createOfflineModule(phone, createEvent),
+  MLRNCameraModule: { async setStop() {} },
+  MLRNLogModule: { onLog: createEvent(), setLogLevel() {} },
+});
+
+for (const name of [
+  'GeoJSONSource',
+  'Images',
+  'Location',
+  'MapView',
+  'Network',
+  'StaticMap',
+  'TransformRequest',
+  'VectorSource',
+]) {
+  ReactNative.NativeModules[`MLRN${name}Module`] = {};
+}
+
+// React Native's Jest preset replaces these two APIs as a whole.
+ReactNative.AppState.addEventListener = (_type, listener) => onAppStateChanged(listener);
+ReactNative.Linking.addEventListener = (_type, listener) => onUrlOpened(listener);
+ReactNative.Linking.getInitialURL = async () => phone.initialUrl;
+
+resetPhone();
+
+module.exports = { phone, resetPhone, LOCATION_PERMISSIONS };
