@@ -1,0 +1,35 @@
+import { flushPromises } from '@forcella/test/builders/stores';
+import { phone, resetPhone } from '../../../jest/nativeModules';
+import { createPhoneVisibility } from '../visibility/phoneVisibility';
+import { createPhoneConnectivity } from './phoneConnectivity';
+
+beforeEach(resetPhone);
+
+async function launchConnectivity() {
+  const connectivity = createPhoneConnectivity(createPhoneVisibility());
+  await flushPromises();
+  return connectivity;
+}
+
+it('reports a lost connection', async () => {
+  const connectivity = await launchConnectivity();
+  phone.setConnected(false);
+  expect(connectivity.getState()).toBe(false);
+});
+
+it('catches up on a change during a suspension', async () => {
+  const connectivity = await launchConnectivity();
+  phone.setAppState('background');
+  phone.isConnected = false;
+  phone.setAppState('active');
+  await flushPromises();
+  expect(connectivity.getState()).toBe(false);
+});
+
+it('sends no reachability request', async () => {
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockRejectedValue(new Error('Unexpected request'));
+  await launchConnectivity();
+  expect(fetchSpy).not.toHaveBeenCalled();
+});

@@ -1,0 +1,49 @@
+import { flushPromises } from '@forcella/test/builders/stores';
+import { phone, resetPhone } from '../../../jest/nativeModules';
+import { createPhoneVisibility } from '../visibility/phoneVisibility';
+import { createPhoneForegroundService } from './phoneForegroundService';
+
+const NOTIFICATION = { channelName: 'Navigation', title: 'Turn left', body: '2 km' };
+const service = createPhoneForegroundService(createPhoneVisibility());
+
+beforeEach(async () => {
+  await service.stop();
+  phone.setAppState('active');
+  resetPhone();
+});
+
+it('starts the service and holds the wake lock', async () => {
+  await service.showNotification(NOTIFICATION);
+  expect(phone).toMatchObject({ isServiceRunning: phone.isAndroid, isWakeLockHeld: true });
+});
+
+it('updates the notification with the screen off', async () => {
+  await service.showNotification(NOTIFICATION);
+  phone.setAppState('background');
+  await service.showNotification({ ...NOTIFICATION, title: 'Turn right' });
+  expect(phone.notification.title).toBe('Turn right');
+});
+
+it('defers a start in the background until the app is visible', async () => {
+  phone.setAppState('background');
+  await service.showNotification(NOTIFICATION);
+  expect(phone.notification).toBeNull();
+  phone.setAppState('active');
+  await flushPromises();
+  expect(phone.notification.title).toBe('Turn left');
+});
+
+it('releases everything when a stop follows a start at once', async () => {
+  void service.showNotification(NOTIFICATION);
+  await service.stop();
+  expect(phone).toMatchObject({
+    notification: null,
+    isServiceRunning: false,
+    isWakeLockHeld: false,
+  });
+});
+
+it('keeps markup in a name as text', async () => {
+  await service.showNotification({ ...NOTIFICATION, title: '<b>A & B' });
+  expect(phone.notification.title).toBe(phone.isAndroid ? '&lt;b>A &amp; B' : '<b>A & B');
+});

@@ -1,0 +1,59 @@
+import { phone, resetPhone } from '../../../jest/nativeModules';
+import { createPhoneLocationService } from './phoneLocationService';
+
+const POSITION = { latitude: 46.5, longitude: 11.5 };
+const onFix = jest.fn();
+const onFailure = jest.fn();
+let stopWatching;
+
+beforeEach(() => {
+  resetPhone();
+  jest.clearAllMocks();
+  stopWatching = createPhoneLocationService().watchPosition(onFix, onFailure);
+});
+afterEach(() => stopWatching());
+
+it('asks for precise fixes also while the user stands still', () => {
+  expect(phone.locationWatch).toEqual({ enableHighAccuracy: true, distanceFilter: 0 });
+});
+
+it('enables background updates with no permission prompt', () => {
+  expect(phone.locationConfiguration).toMatchObject({
+    enableBackgroundLocationUpdates: true,
+    skipPermissionRequests: true,
+  });
+});
+
+it('gives null for values that the sensor did not measure', () => {
+  phone.emitPosition(POSITION);
+  expect(onFix.mock.lastCall[0]).toMatchObject({
+    lat: 46.5,
+    lon: 11.5,
+    altitudeM: null,
+    speedMps: null,
+    headingDeg: null,
+  });
+});
+
+it('keeps a heading of 0, a speed of 0 and an altitude below sea level', () => {
+  phone.emitPosition({ ...POSITION, heading: 0, speed: 0, altitude: -4 });
+  expect(onFix.mock.lastCall[0]).toMatchObject({ altitudeM: -4, speedMps: 0, headingDeg: 0 });
+});
+
+it('drops a position with a negative accuracy', () => {
+  phone.emitPosition({ ...POSITION, accuracy: -1 });
+  expect(onFix).not.toHaveBeenCalled();
+});
+
+it.each([
+  [1, 'permissionDenied'],
+  [2, 'positionUnavailable'],
+])('reports error code %i as %s', (code, expectedFailure) => {
+  phone.emitPositionError(code);
+  expect(onFailure).toHaveBeenCalledWith(expectedFailure);
+});
+
+it('stops the sensor with the watch', () => {
+  stopWatching();
+  expect(phone.locationWatch).toBeNull();
+});

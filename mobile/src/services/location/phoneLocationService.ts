@@ -1,0 +1,46 @@
+import type { Fix } from '@forcella/core/model/fix';
+import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import type { LocationService } from './locationService';
+
+/** iOS reports a missing value as a negative number. The patched Android module reports `null`. */
+function discardNegative(value: number | null): number | null {
+  return value !== null && value >= 0 ? value : null;
+}
+
+function convertToFix({ coords, timestamp }: GeolocationResponse): Fix {
+  const isAltitudeValid = (coords.altitudeAccuracy ?? 0) >= 0;
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    timestampMs: Math.round(timestamp),
+    accuracyM: coords.accuracy,
+    altitudeM: isAltitudeValid ? coords.altitude : null,
+    speedMps: discardNegative(coords.speed),
+    headingDeg: discardNegative(coords.heading),
+  };
+}
+
+export function createPhoneLocationService(): LocationService {
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    enableBackgroundLocationUpdates: true,
+    // The satellite receiver itself: it needs neither Google Play services nor a network.
+    locationProvider: 'android',
+  });
+
+  return {
+    watchPosition(onFix, onFailure) {
+      const watchId = Geolocation.watchPosition(
+        (position) => {
+          // On iOS a negative accuracy marks the coordinate as invalid.
+          if (position.coords.accuracy >= 0) onFix(convertToFix(position));
+        },
+        ({ code, PERMISSION_DENIED }) =>
+          onFailure(code === PERMISSION_DENIED ? 'permissionDenied' : 'positionUnavailable'),
+        // `distanceFilter` defaults to 100 m.
+        { enableHighAccuracy: true, distanceFilter: 0 },
+      );
+      return () => Geolocation.clearWatch(watchId);
+    },
+  };
+}

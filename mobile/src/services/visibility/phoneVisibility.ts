@@ -1,0 +1,9 @@
+import { AppState } from 'react-native';
+import { createObservable, type Observable } from '../../stores/observable';
+
+export function createPhoneVisibility(): Observable<boolean> {
+  // In iOS's `inactive` state the app is still on screen, behind a system dialog.
+  const { setState, ...visibility } = createObservable(AppState.currentState !== 'background');
+  AppState.addEventListener('change', (state) => setState(state !== 'background'));
+  return visibility;
+}
