@@ -1,0 +1,37 @@
+import { flushPromises } from '@forcella/test/builders/stores';
+import { phone, resetPhone } from '../../../jest/nativeModules';
+import { phoneBilling } from './phoneBilling';
+
+beforeEach(resetPhone);
+
+it('returns a purchase with its product id and time', async () => {
+  phone.purchase = { state: 'purchased', purchasedAtMs: 1000 };
+  expect(await phoneBilling.buy()).toEqual({
+    state: 'purchased',
+    productId: 'app.forcella.pro',
+    purchasedAtMs: 1000,
+  });
+});
+
+it.each(['pending', 'cancelled'])('returns a %s purchase as a result', async (state) => {
+  phone.purchase = { state };
+  expect(await phoneBilling.buy()).toEqual({ state });
+});
+
+it('rejects an unknown state instead of reporting no purchase', async () => {
+  phone.purchase = { state: 'unknown' };
+  await expect(phoneBilling.status()).rejects.toThrow();
+});
+
+it.each([
+  ['the new status', { state: 'notPurchased' }, [[{ state: 'notPurchased' }]]],
+  ['nothing when the store gives no answer', new Error('The store is unreachable'), []],
+])('after a change outside the app, reports %s', async (_title, purchase, expectedCalls) => {
+  const onStatus = jest.fn();
+  const stopWatching = phoneBilling.watchStatus(onStatus);
+  phone.purchase = purchase;
+  phone.emitPurchasesChanged();
+  await flushPromises();
+  stopWatching();
+  expect(onStatus.mock.calls).toEqual(expectedCalls);
+});

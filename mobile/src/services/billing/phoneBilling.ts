@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import NativeBilling from '../../specs/NativeBilling';
+import type { Billing } from './billing';
+
+/** The id of the non-consumable product in both stores. */
+const PRODUCT_ID = 'app.forcella.pro';
+
+const statusSchema = z.union([
+  z.object({
+    state: z.literal('purchased'),
+    productId: z.string().default(PRODUCT_ID),
+    purchasedAtMs: z.number(),
+  }),
+  z.object({ state: z.enum(['pending', 'notPurchased']) }),
+]);
+const resultSchema = statusSchema.or(z.object({ state: z.literal('cancelled') }));
+
+export const phoneBilling: Billing = {
+  buy: async () => resultSchema.parse(await NativeBilling.buy(PRODUCT_ID)),
+  restore: async () => resultSchema.parse(await NativeBilling.restore(PRODUCT_ID)),
+  redeem: () => NativeBilling.redeem(),
+  status: async () => statusSchema.parse(await NativeBilling.status(PRODUCT_ID)),
+  getPrice: () => NativeBilling.getPrice(PRODUCT_ID),
+  watchStatus(onStatus) {
+    const subscription = NativeBilling.onPurchasesChanged(async () => {
+      // With no answer the last known status holds until the query at the next resume.
+      const status = await phoneBilling.status().catch(() => null);
+      if (status) onStatus(status);
+    });
+    return () => subscription.remove();
+  },
+};

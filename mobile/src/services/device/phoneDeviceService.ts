@@ -1,0 +1,17 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Linking } from 'react-native';
+import { getSystemName, getSystemVersion, getVersion } from 'react-native-device-info';
+import { getLocales } from 'react-native-localize';
+import type { DeviceService } from './deviceService';
+
+export const phoneDeviceService: DeviceService = {
+  appVersion: getVersion(),
+  systemDescription: `${getSystemName()} ${getSystemVersion()}`,
+  getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+  setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
+  async openUrl(url) {
+    await Linking.openURL(url);
+  },
+  copyText: (text) => Clipboard.setString(text),
+};

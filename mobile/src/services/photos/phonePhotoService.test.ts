@@ -1,0 +1,36 @@
+import { phone, resetPhone } from '../../../jest/nativeModules';
+import { createPhonePhotoService } from './phonePhotoService';
+
+const photos = createPhonePhotoService(() => 'photo-1');
+
+beforeEach(() => {
+  resetPhone();
+  phone.grantedPermissions.add('ios.permission.CAMERA');
+});
+
+it("moves the picker's temporary file into the photo directory", async () => {
+  phone.files.set('/cache/picked 1.jpg', Buffer.alloc(9));
+  phone.photoResponse = { assets: [{ uri: 'file:///cache/picked%201.jpg' }] };
+  expect(await photos.addPhoto('library')).toEqual({ status: 'saved', fileName: 'photo-1.jpg' });
+  expect(await photos.listPhotos()).toEqual([{ fileName: 'photo-1.jpg', sizeBytes: 9 }]);
+});
+
+it.each([
+  ['cancelled', { didCancel: true }],
+  ['permissionDenied', { errorCode: 'permission' }],
+  ['cameraUnavailable', { errorCode: 'camera_unavailable' }],
+])('reports the status %s', async (status, response) => {
+  phone.photoResponse = response;
+  expect(await photos.addPhoto('camera')).toEqual({ status });
+});
+
+it('needs the camera permission on iOS only', async () => {
+  phone.grantedPermissions.clear();
+  expect(await photos.addPhoto('camera')).toEqual({
+    status: phone.isAndroid ? 'cancelled' : 'permissionDenied',
+  });
+});
+
+it('accepts the deletion of a missing photo', async () => {
+  await expect(photos.deletePhoto('missing.jpg')).resolves.toBeUndefined();
+});

@@ -1,0 +1,56 @@
+import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImageLibraryOptions,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
+import { PERMISSIONS, request } from 'react-native-permissions';
+import { convertUriToPath, deletePath, getFileName, listFiles } from '../files/phoneFileSystem';
+import type { PhotoService, PhotoSource } from './photoService';
+
+const PHOTO_DIRECTORY = `${RNFS.DocumentDirectoryPath}/photos`;
+const MAX_PHOTO_SIZE_PX = 4096;
+
+const PICKER_OPTIONS: ImageLibraryOptions = {
+  mediaType: 'photo',
+  maxWidth: MAX_PHOTO_SIZE_PX,
+  maxHeight: MAX_PHOTO_SIZE_PX,
+  quality: 0.8,
+};
+
+const getPhotoPath = (fileName: string) => `${PHOTO_DIRECTORY}/${getFileName(fileName)}`;
+
+async function launchPicker(source: PhotoSource): Promise<ImagePickerResponse> {
+  if (source === 'library') return launchImageLibrary(PICKER_OPTIONS);
+  // Without the permission, iOS shows a black viewfinder. Android's camera app needs none.
+  if (Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) === 'blocked') {
+    return { errorCode: 'permission' };
+  }
+  return launchCamera(PICKER_OPTIONS);
+}
+
+export function createPhonePhotoService(createId: () => string): PhotoService {
+  return {
+    async addPhoto(source) {
+      const { didCancel, errorCode, errorMessage, assets } = await launchPicker(source);
+      if (didCancel) return { status: 'cancelled' };
+      if (errorCode === 'permission') return { status: 'permissionDenied' };
+      if (errorCode === 'camera_unavailable') return { status: 'cameraUnavailable' };
+      const temporaryUri = assets?.at(0)?.uri;
+      if (!temporaryUri) throw new Error(`Photo source ${source} gave no file: ${errorMessage}`);
+
+      const fileName = createId() + (/\.\w+$/.exec(temporaryUri)?.[0] ?? '.jpg');
+      await RNFS.mkdir(PHOTO_DIRECTORY);
+      await RNFS.moveFile(convertUriToPath(temporaryUri), getPhotoPath(fileName));
+      return { status: 'saved', fileName };
+    },
+    getPhotoUri: (fileName) => `file://${getPhotoPath(fileName)}`,
+    deletePhoto: (fileName) => deletePath(getPhotoPath(fileName)),
+    async listPhotos() {
+      const files = await listFiles(PHOTO_DIRECTORY);
+      return files.map(({ name, sizeBytes }) => ({ fileName: name, sizeBytes }));
+    },
+  };
+}
