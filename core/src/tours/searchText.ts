@@ -21,7 +21,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 
 /** Splits `text` into words without case or accents. "Hütte", "Huette" and "hutte" are equal. */
-function foldWords(text: string): string[] {
+export function foldWords(text: string): string[] {
   const words = text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,12 +1,14 @@
 import type { TourQuery } from '@forcella/core/api/tourQuery';
-import type { TourPage } from '@forcella/core/api/tours';
+import { TOUR_PAGE_SIZE, type TourPage } from '@forcella/core/api/tours';
 import { getSearchTerms, getTermSubstring, getTypoPatterns } from '@forcella/core/tours/searchText';
-import { createTourPage, type SortPosition } from '@forcella/core/tours/tourOrder';
+import { createTourPage, parseCursor, type SortPosition } from '@forcella/core/tours/tourOrder';
 import { localizeTour } from '@forcella/core/tours/tourRecord';
 import type { Database } from '../../database/database';
 import type { TourRepository } from '../tourRepository';
-import { createSearchStatement, type SearchStrategy } from './searchStatement';
+import { createSearchStatements } from './searchStatements';
 import type { TourDocuments } from './writeTours';
+
+type SearchRow = SortPosition & Pick<TourDocuments, 'summary'>;
 
 /** Resolves to `term`, or to its corrections if no tour contains it. */
 async function findSpellings(database: Database, term: string): Promise<string[]> {
@@ -23,27 +25,26 @@ async function findSpellings(database: Database, term: string): Promise<string[]
 }
 
 async function searchTours(database: Database, query: TourQuery): Promise<TourPage> {
+  const { filters, language, cursor } = query;
   const spellingGroups: string[][] = [];
-  for (const term of getSearchTerms(query.filters.text)) {
+  for (const term of getSearchTerms(filters.text)) {
     const spellings = await findSpellings(database, term);
     if (spellings.length === 0) return createTourPage([]);
     spellingGroups.push(spellings);
   }
 
-  async function selectPage(strategy: SearchStrategy): Promise<TourPage> {
-    const { rows } = await database.query<SortPosition & Pick<TourDocuments, 'summary'>>(
-      createSearchStatement(query, spellingGroups, strategy),
-    );
-    return createTourPage(
-      rows.map(({ summary, ...position }) => ({
-        ...position,
-        tour: { ...summary, name: summary.name[query.language] },
-      })),
-    );
+  const after = cursor ? parseCursor(cursor) : undefined;
+  let rows: SearchRow[] = [];
+  for (const statement of createSearchStatements({ filters, after, spellingGroups })) {
+    ({ rows } = await database.query<SearchRow>(statement));
+    if (rows.length > TOUR_PAGE_SIZE) break;
   }
-
-  const page = await selectPage('orderFirst');
-  return page.nextCursor === null ? selectPage('filterFirst') : page;
+  return createTourPage(
+    rows.map(({ summary, ...position }) => ({
+      ...position,
+      tour: { ...summary, name: summary.name[language] },
+    })),
+  );
 }
 
 export function createDatabaseTourRepository(database: Database): TourRepository {

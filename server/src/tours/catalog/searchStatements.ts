@@ -1,0 +1,141 @@
+import type { TourFilters } from '@forcella/core/api/tourQuery';
+import { TOUR_PAGE_SIZE } from '@forcella/core/api/tours';
+import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
+import type { Bounds } from '@forcella/core/geometry/bounds';
+import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
+import type { Coordinate } from '@forcella/core/model/track';
+import { getTermSubstring } from '@forcella/core/tours/searchText';
+import type { SortPosition } from '@forcella/core/tours/tourOrder';
+import type { QueryConfig } from 'pg';
+
+/** Fills a page for filters that 1 tour in 25 passes. */
+const ORDER_FIRST_ROW_COUNT = 500;
+/** Radii, relative to the cursor's distance, within which the next nearest page is sought. */
+const RADIUS_FACTORS = [1.05, 1.5];
+
+interface TourSearch {
+  filters: TourFilters;
+  after?: SortPosition;
+  /** A tour must contain one spelling of each group. */
+  spellingGroups: readonly string[][];
+}
+
+/** Adds a parameter and returns its placeholder. */
+type BindValue = (value: unknown) => string;
+
+function getFilterConditions(filters: TourFilters, bindValue: BindValue): string[] {
+  const [west, south, east, north] = filters.bounds ?? [];
+  const limits = Object.entries({
+    'distance_m >=': filters.minDistanceM,
+    'distance_m <=': filters.maxDistanceM,
+    'ascent_m >=': filters.minAscentM,
+    'ascent_m <=': filters.maxAscentM,
+    'duration_min <=': filters.maxDurationMin,
+    'rating_avg >=': filters.minRating,
+    'start_lon >=': west,
+    'start_lon <=': east,
+    'start_lat >=': south,
+    'start_lat <=': north,
+  });
+  const selections = Object.entries({
+    activity: filters.activities,
+    difficulty: filters.difficulties,
+  });
+  return [
+    ...limits
+      .filter(([, limit]) => limit !== undefined)
+      .map(([comparison, limit]) => `${comparison} ${bindValue(limit)}`),
+    ...selections
+      .filter(([, selection]) => selection?.length)
+      .map(([column, selection]) => `${column} = ANY(${bindValue(selection)})`),
+  ];
+}
+
+function getTextCondition(spellings: readonly string[], bindValue: BindValue): string {
+  const patterns = spellings.map((spelling) => `%${getTermSubstring(spelling)}%`);
+  return `search_text LIKE ANY(${bindValue(patterns)})`;
+}
+
+/** Returns the box around a circle, or `undefined` if it holds a pole or the antimeridian. */
+function getCircleBounds({ lat, lon }: Coordinate, radiusM: number): Bounds | undefined {
+  const latRadiusDeg = radiusM / METERS_PER_DEGREE;
+  const lonSine = Math.sin(latRadiusDeg * RADIANS_PER_DEGREE) / Math.cos(lat * RADIANS_PER_DEGREE);
+  const lonRadiusDeg = Math.asin(lonSine) / RADIANS_PER_DEGREE;
+  if (Math.abs(lat) + latRadiusDeg >= 90 || Math.abs(lon) + lonRadiusDeg > 180) return undefined;
+  return [lon - lonRadiusDeg, lat - latRadiusDeg, lon + lonRadiusDeg, lat + latRadiusDeg];
+}
+
+function createClauses({ filters, after, spellingGroups }: TourSearch) {
+  const values: unknown[] = [];
+  const bindValue: BindValue = (value) => `$${values.push(value)}`;
+  const { near } = filters;
+  const sortKey = near
+    ? `start_point <-> ST_MakePoint(${bindValue(near.lon)}, ${bindValue(near.lat)})::geography`
+    : 'rank';
+  const afterKey = after && bindValue(near ? after.sortKey : Math.round(after.sortKey));
+  const filterConditions = [
+    ...getFilterConditions(filters, bindValue),
+    ...spellingGroups.map((spellings) => getTextCondition(spellings, bindValue)),
+  ];
+  return {
+    values,
+    bindValue,
+    selectAll: `SELECT *, ${sortKey} AS sort_key FROM tour_search`,
+    isAfterCursor: after ? `(${sortKey}, id) > (${afterKey}, ${bindValue(after.id)})` : 'true',
+    isMatch: filterConditions.join(' AND ') || 'true',
+  };
+}
+
+/** Selects a page of `matches` and one more row. */
+function selectPage(matches: string, values: unknown[]): QueryConfig {
+  const text = `
+    SELECT id, sort_key AS "sortKey", summary
+    FROM (SELECT id, sort_key FROM ${matches} ORDER BY sort_key, id LIMIT ${TOUR_PAGE_SIZE + 1}) page
+    JOIN tours USING (id)
+    ORDER BY sort_key, id`;
+  return { text, values };
+}
+
+/** Filters the first tours of the result order. */
+function createOrderFirstStatement(search: TourSearch): QueryConfig {
+  const { values, selectAll, isAfterCursor, isMatch } = createClauses(search);
+  // A nearest-neighbour scan cannot start at a cursor, and many tours share a start.
+  const candidates = search.filters.near
+    ? `${selectAll} ORDER BY sort_key FETCH FIRST ${ORDER_FIRST_ROW_COUNT} ROWS WITH TIES`
+    : `${selectAll} WHERE ${isAfterCursor} ORDER BY sort_key, id LIMIT ${ORDER_FIRST_ROW_COUNT}`;
+  return selectPage(`(${candidates}) candidates WHERE ${isMatch} AND ${isAfterCursor}`, values);
+}
+
+/** Sorts every match, or those that start within `circle`. */
+function createFilterFirstStatement(
+  search: TourSearch,
+  circle?: { bounds: Bounds; radiusM: number },
+): QueryConfig {
+  const filters = circle ? { ...search.filters, bounds: circle.bounds } : search.filters;
+  const { values, bindValue, selectAll, isAfterCursor, isMatch } = createClauses({
+    ...search,
+    filters,
+  });
+  const isInCircle = circle ? `sort_key < ${bindValue(circle.radiusM)}` : 'true';
+  // OFFSET 0 keeps the planner from merging the subquery with the outer ORDER BY.
+  const matches = `${selectAll} WHERE ${isMatch} AND ${isAfterCursor} OFFSET 0`;
+  return selectPage(`(${matches}) matches WHERE ${isInCircle}`, values);
+}
+
+/**
+ * Yields statements of growing cost. Each selects the start of the same page, and the last all of
+ * it. PostgreSQL cannot choose among them: distance, ascent and duration are correlated, so it
+ * expects matches where there are none, and scans the whole catalog in result order.
+ */
+export function* createSearchStatements(search: TourSearch): Generator<QueryConfig> {
+  yield createOrderFirstStatement(search);
+  const { filters, after } = search;
+  if (filters.near && after) {
+    for (const factor of RADIUS_FACTORS) {
+      const radiusM = after.sortKey * factor;
+      const bounds = getCircleBounds(filters.near, radiusM);
+      if (bounds) yield createFilterFirstStatement(search, { bounds, radiusM });
+    }
+  }
+  yield createFilterFirstStatement(search);
+}
