@@ -20,6 +20,11 @@ const MARGIN_CELL_COUNT = 4;
 const TRANSPARENT_PIXEL = 0;
 const CLASS_PIXELS = SLOPE_CLASSES.map(({ color }) => createPixel(color));
 
+export function getSlopePixel(slopeDeg: number): number {
+  const classIndex = getSlopeClassIndex(slopeDeg);
+  return classIndex < 0 ? TRANSPARENT_PIXEL : CLASS_PIXELS[classIndex];
+}
+
 /**
  * Renders a PNG of the slope classes. The gradient is taken at the model's own resolution at every
  * zoom, because coarser cells would make steep faces look gentle.
@@ -38,9 +43,5 @@ export async function renderSlopeTile(
     getPixelWindow(address, RASTER_TILE_SIZE_PX),
     LINEAR_KERNEL,
   );
-
-  return encodeOverlayTile(values, (slopeDeg) => {
-    const classIndex = getSlopeClassIndex(slopeDeg);
-    return classIndex < 0 ? TRANSPARENT_PIXEL : CLASS_PIXELS[classIndex];
-  });
+  return encodeOverlayTile(values, getSlopePixel);
 }
