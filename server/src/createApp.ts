@@ -8,7 +8,11 @@ import { CACHE_CONTROL } from './http/cacheControl';
 import { createErrorHandler } from './http/errorHandler';
 import { HttpError } from './http/httpError';
 import { createRateLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimiter';
+import { createMapAssetRouter } from './map-assets/mapAssetRouter';
+import { createStyleRouter } from './map-assets/styleRouter';
 import type { PremiumMapSource } from './premium/premiumMaps';
+import type { RoutingDependencies } from './routing/planRoute';
+import { createRouteEndpoint } from './routing/routeEndpoint';
 import { createTerrainRouter, type TerrainOverlays } from './terrain/terrainRouter';
 import { createTileRouter } from './tiles/tileRouter';
 import type { TileSources } from './tiles/tileSource';
@@ -17,7 +21,7 @@ import { createTourRouter } from './tours/tourRouter';
 
 const MAX_BODY_BYTES = 32 * 1024;
 
-export interface AppDependencies {
+export interface AppDependencies extends RoutingDependencies {
   logger: Logger;
   region: Omit<ServerInfo, 'premiumMaps'>;
   tourRepository: TourRepository;
@@ -46,7 +50,9 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(['/tours', '/route'], createRateLimiter(rateLimits.queriesPerMinute));
   app.use(compression(), express.json({ limit: MAX_BODY_BYTES }));
+  app.use(createMapAssetRouter(), createStyleRouter(serverInfo.premiumMaps));
   app.use(createTourRouter(dependencies.tourRepository));
+  app.use(createRouteEndpoint(dependencies));
   app.get('/info', (_request, response) => {
     response.set('Cache-Control', CACHE_CONTROL.shortLived).json(serverInfo);
   });

@@ -1,18 +1,23 @@
 import { existsSync } from 'node:fs';
 import type { Logger } from 'pino';
+import { createBaseTileSource } from './base-map/baseTileSource';
 import type { AppDependencies } from './createApp';
 import { openDatabase } from './database/database';
 import { readImportedElevation } from './elevation/elevationImportStep';
 import { redactError } from './errors/redactError';
 import type { FinishedImport } from './import/importRecords';
+import { openValhallaRouter } from './routing/valhallaRouter';
 import { openTerrain } from './terrain/openTerrain';
 import { createTileCache } from './tiles/tileCache';
 
 const TILE_STATEMENT_TIMEOUT_MS = 20_000;
 
 /** The app's dependencies that read one import. */
-export interface OpenRegion {
-  dependencies: Pick<AppDependencies, 'region' | 'tileSources' | 'terrainOverlays'>;
+interface OpenRegion {
+  dependencies: Pick<
+    AppDependencies,
+    'region' | 'tileSources' | 'terrainOverlays' | 'elevationModel' | 'router'
+  >;
   close: () => Promise<void>;
 }
 
@@ -24,6 +29,9 @@ export async function openRegion(
   if (!existsSync(directory)) {
     throw new Error(`${directory} is missing: DATA_DIRECTORY must be the one that the import used`);
   }
+  // These two can fail, so they precede what has to be closed.
+  const elevationIndex = await readImportedElevation(directory);
+  const router = await openValhallaRouter(directory);
   const database = openDatabase(databaseUrl, {
     schema,
     statementTimeoutMs: TILE_STATEMENT_TIMEOUT_MS,
@@ -34,7 +42,7 @@ export async function openRegion(
       onWriteFailed: (error) => logger.warn({ error: redactError(error) }, 'Cannot cache a tile'),
     },
   });
-  const terrain = openTerrain(await readImportedElevation(directory), tileCache);
+  const terrain = openTerrain(elevationIndex, tileCache);
   const { elevationModel } = terrain;
 
   return {
@@ -42,8 +50,11 @@ export async function openRegion(
       region: { bounds, elevationAttribution, elevationResolutionM: elevationModel.resolutionM },
       tileSources: {
         ...terrain.tileSources,
+        base: tileCache.cacheOnDisk('base', createBaseTileSource(database)),
       },
       terrainOverlays: terrain.overlays,
+      elevationModel,
+      router,
     },
     async close() {
       await Promise.all([database.end(), terrain.close()]);

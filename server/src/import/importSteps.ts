@@ -1,5 +1,6 @@
 import { baseMapImportStep } from '../base-map/baseMapImportStep';
 import { elevationImportStep } from '../elevation/elevationImportStep';
+import { routingImportStep } from '../routing/routingImportStep';
 import { tourImportStep } from '../tours/osm/tourImportStep';
 import type { ImportStep } from './importStep';
 
@@ -7,5 +8,6 @@ import type { ImportStep } from './importStep';
 export const IMPORT_STEPS: readonly ImportStep[] = [
   elevationImportStep,
   baseMapImportStep,
+  routingImportStep,
   tourImportStep,
 ];
