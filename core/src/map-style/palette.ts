@@ -2,6 +2,8 @@ import type { ColorScheme } from './styleVariants';
 
 // No color here is violet or a saturated blue: those mark the user's route and position.
 const LIGHT_PALETTE = {
+  sky: '#8EC5EE',
+  haze: '#E8F1F7',
   land: '#FAF9F2',
   areas: {
     farmland: '#F8F5E4',
@@ -60,6 +62,8 @@ const LIGHT_PALETTE = {
 export type Palette = typeof LIGHT_PALETTE;
 
 const DARK_PALETTE: Palette = {
+  sky: '#0B1422',
+  haze: '#2A3644',
   land: '#262B2D',
   areas: {
     farmland: '#292D2B',

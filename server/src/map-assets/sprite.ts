@@ -1,5 +1,5 @@
 import { listSpriteImages } from '@forcella/core/map-style/symbols/spriteImages';
-import { formatSvg, type SvgImage } from '@forcella/core/map-style/symbols/svgImage';
+import { formatSvg, placeImage, type SvgImage } from '@forcella/core/map-style/symbols/svgImage';
 import sharp from 'sharp';
 
 const SHEET_WIDTH_PX = 256;
@@ -45,9 +45,7 @@ export function createSpriteIndex(pixelRatio: number) {
 }
 
 export function renderSpriteSheet(pixelRatio: number): Promise<Buffer> {
-  const content = SHEET.images
-    .map((image) => `<g transform="translate(${image.x} ${image.y})">${image.content}</g>`)
-    .join('');
+  const content = SHEET.images.map((image) => placeImage(image, image.x, image.y)).join('');
   const svg = formatSvg({ widthPx: SHEET_WIDTH_PX, heightPx: SHEET.heightPx, content }, pixelRatio);
   return sharp(Buffer.from(svg)).png().toBuffer();
 }

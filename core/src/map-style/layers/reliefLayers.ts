@@ -8,6 +8,7 @@ import { interpolateByZoom } from '../expressions';
 import { FONT_STACKS } from '../mapAssets';
 import type { Palette } from '../palette';
 import { SOURCE_IDS } from '../sources';
+import { CONTOUR_STROKES } from '../symbols/featureLineSymbols';
 import { createTextPaint } from './textPaint';
 
 const IS_INDEX_CONTOUR: ExpressionSpecification = ['>', ['get', 'level'], 0];
@@ -43,7 +44,12 @@ export function createContourLayer(palette: Palette): LineLayerSpecification {
     layout: { 'line-join': 'round' },
     paint: {
       'line-color': palette.contour,
-      'line-width': ['case', IS_INDEX_CONTOUR, 1.05, 0.5],
+      'line-width': [
+        'case',
+        IS_INDEX_CONTOUR,
+        CONTOUR_STROKES.index.widthPx,
+        CONTOUR_STROKES.minor.widthPx,
+      ],
       'line-opacity': interpolateByZoom({ 10: 0.2, 12: 0.34, 13: 0.38, 15: 0.62 }),
     },
   };

@@ -1,5 +1,10 @@
 import { matchKinds } from '../expressions';
-import { defineLineSymbols } from './lineSymbol';
+import { defineLineSymbols, type Stroke } from './lineSymbol';
+
+export const CONTOUR_STROKES: Record<'minor' | 'index', Stroke> = {
+  minor: { color: 'contour', widthPx: 0.5 },
+  index: { color: 'contour', widthPx: 1.1 },
+};
 
 export const WATERWAY_SYMBOLS = defineLineSymbols([
   { id: 'stream', filter: matchKinds('stream'), strokes: [{ color: 'waterLine', widthPx: 1.1 }] },

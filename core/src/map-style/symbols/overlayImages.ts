@@ -19,7 +19,7 @@ interface Badge {
 const BADGE_SIZE_PX = 32;
 const BADGE_GLYPH_SIZE_PX = 16;
 
-const POI_BADGES: Record<PoiCategory, Badge> = {
+export const POI_BADGES: Record<PoiCategory, Badge> = {
   viewpoint: { path: mdiBinoculars, color: '#B45309' },
   hut: { path: mdiHome, color: '#15803D' },
   water: { path: mdiWater, color: '#0277A8' },

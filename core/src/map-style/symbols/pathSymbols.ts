@@ -76,13 +76,20 @@ export const GRADE_SYMBOLS = {
   ]),
 } satisfies Record<FreeMapId, unknown>;
 
+/** Thin, gray and broken: nothing in it resembles an easy grade. */
+export const UNGRADED_PATH_STROKE: Stroke = {
+  color: 'ungradedPath',
+  widthPx: 1.3,
+  dashes: [3.5, 2],
+};
+
 export function createUngradedSymbols(mapId: FreeMapId) {
   const isUngraded: ExpressionSpecification = ['!', matchGradedWays(mapId)];
   return defineLineSymbols([
     {
       id: 'ungradedPath',
       filter: ['all', matchKinds('path'), isUngraded],
-      strokes: [{ color: 'ungradedPath', widthPx: 1.3, dashes: [3.5, 2] }],
+      strokes: [UNGRADED_PATH_STROKE],
     },
     {
       id: 'footway',

@@ -18,6 +18,11 @@ export function getGlyphTransform(imageSizePx: number, glyphSizePx: number): str
   return `translate(${marginPx} ${marginPx}) scale(${glyphSizePx / GLYPH_GRID_SIZE})`;
 }
 
+/** Returns the elements of `image` with its top left corner at `x`, `y`. */
+export function placeImage({ content }: SvgImage, x: number, y: number): string {
+  return `<g transform="translate(${x} ${y})">${content}</g>`;
+}
+
 export function formatSvg(
   { widthPx, heightPx, content }: Omit<SvgImage, 'name'>,
   scale = 1,
