@@ -1,0 +1,89 @@
+import { addTerrain } from '@forcella/core/map-style/addTerrain';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LoadingState } from '../../components/LoadingState';
+import { useNativeViews, useServices } from '../../context/AppContext';
+import { useTheme } from '../../styles/useTheme';
+import type { MapDescription } from '../mapDescription';
+import { createPageHtml } from './createPageHtml';
+import { parsePageEvent } from './pageEvents';
+import { createPageUpdate, type PageState } from './pageUpdates';
+import type { WebPageHandle } from './webPage';
+
+interface TerrainMapViewProps extends Omit<MapDescription, 'markers'> {
+  onFailed: () => void;
+}
+
+/** Renders a map description on real terrain, with MapLibre GL JS: MapLibre Native has none. */
+export function TerrainMapView({ onFailed, ...description }: TerrainMapViewProps) {
+  const { t } = useTranslation();
+  const { WebPage } = useNativeViews();
+  const { serverUrl } = useServices().config;
+  const { colorScheme } = useTheme();
+  const pageRef = useRef<WebPageHandle>(null);
+  /** `null` until the page listens. */
+  const sentStateRef = useRef<PageState>(null);
+  const [initialCamera] = useState(description.camera);
+  const [isRendered, setIsRendered] = useState(false);
+  const source = useMemo(
+    () => ({ html: createPageHtml(serverUrl), baseUrl: `${serverUrl}/` }),
+    [serverUrl],
+  );
+  const mapStyle = useMemo(
+    () => addTerrain(description.mapStyle, colorScheme),
+    [description.mapStyle, colorScheme],
+  );
+  const state: PageState = {
+    ...description,
+    mapStyle,
+    accessibilityLabel: t('legend.terrain.label'),
+  };
+
+  function sendState(previousState: PageState | null, nextState: PageState): void {
+    const update = createPageUpdate(previousState, nextState);
+    if (update) pageRef.current?.postMessage(JSON.stringify(update));
+    sentStateRef.current = nextState;
+  }
+
+  function sendChanges(): void {
+    if (sentStateRef.current) sendState(sentStateRef.current, state);
+  }
+
+  function handleMessage(message: string): void {
+    const event = parsePageEvent(message);
+    switch (event?.type) {
+      case 'started':
+        // A later camera target can leave out the zoom and pitch that the first one set.
+        sendState(null, { ...state, camera: initialCamera });
+        return sendChanges();
+      case 'rendered':
+        return setIsRendered(true);
+      case 'failed':
+        return onFailed();
+      case 'pressed':
+        return description.onPress?.(event.press);
+      case 'longPressed':
+        return description.onLongPress?.(event.coordinate);
+      case 'gestureStarted':
+        return description.onGestureStarted?.();
+      case 'viewportChanged':
+        return description.onViewportChanged?.(event.viewport);
+    }
+  }
+
+  useEffect(sendChanges);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <WebPage ref={pageRef} source={source} onMessage={handleMessage} onTerminated={onFailed} />
+      {!isRendered && (
+        <View style={[StyleSheet.absoluteFill, styles.loading]}>
+          <LoadingState />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ loading: { pointerEvents: 'none' } });

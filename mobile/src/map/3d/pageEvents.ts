@@ -1,0 +1,28 @@
+import { coordinateSchema } from '@forcella/core/geometry/schemas';
+import { z } from 'zod';
+import { viewportSchema } from '../viewportSchema';
+
+const pageEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(['started', 'rendered', 'failed', 'gestureStarted']) }),
+  z.object({ type: z.literal('viewportChanged'), viewport: viewportSchema }),
+  z.object({ type: z.literal('longPressed'), coordinate: coordinateSchema }),
+  z.object({
+    type: z.literal('pressed'),
+    press: z.object({
+      coordinate: coordinateSchema,
+      featureProperties: z.record(z.string(), z.unknown()).nullable(),
+    }),
+  }),
+]);
+
+/** A message from the 3D page to the app. */
+export type PageEvent = z.infer<typeof pageEventSchema>;
+
+/** Returns `null` for a message that is not an event. */
+export function parsePageEvent(message: string): PageEvent | null {
+  try {
+    return pageEventSchema.parse(JSON.parse(message));
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,83 @@
+// The script of the 3D view's WebView. It is the only shipped code that runs in a DOM.
+import type { Map as GlMap } from 'maplibre-gl';
+import type { PageEvent } from '../src/map/3d/pageEvents';
+import { applyOverlayUpdates, type PageUpdate } from '../src/map/3d/pageUpdates';
+import type { CameraTarget, MapOverlay } from '../src/map/mapDescription';
+import { createGlMap, type GlMapDescription, moveCamera } from './createGlMap';
+import { syncOverlays } from './syncOverlays';
+
+declare const ReactNativeWebView: { postMessage: (data: string) => void };
+
+const MAX_PITCH_DEG = 75;
+/** Terrain at a phone's full pixel density costs more battery than it adds detail. */
+const MAX_PIXEL_RATIO = 2;
+
+let map: GlMap | undefined;
+let overlays: MapOverlay[] = [];
+/** `null` while a style is loading. */
+let drawnOverlays: MapOverlay[] | null = null;
+let pressableLayerIds: string[] = [];
+
+function postEvent(event: PageEvent): void {
+  ReactNativeWebView.postMessage(JSON.stringify(event));
+}
+
+function drawOverlays(): void {
+  if (!map || !drawnOverlays) return;
+  syncOverlays(map, drawnOverlays, overlays);
+  drawnOverlays = overlays;
+}
+
+function createTerrainMap(camera: CameraTarget): GlMap {
+  const getDescription = (): GlMapDescription => ({
+    camera,
+    isInteractive: true,
+    pressableLayerIds,
+    onPress: (press) => postEvent({ type: 'pressed', press }),
+    onLongPress: (coordinate) => postEvent({ type: 'longPressed', coordinate }),
+    onGestureStarted: () => postEvent({ type: 'gestureStarted' }),
+    onViewportChanged: (viewport) => postEvent({ type: 'viewportChanged', viewport }),
+  });
+  const terrainMap = createGlMap(document.body, getDescription, {
+    maxPitch: MAX_PITCH_DEG,
+    pixelRatio: Math.min(devicePixelRatio, MAX_PIXEL_RATIO),
+    locale: { 'Map.Title': document.title },
+  });
+  terrainMap.on('style.load', () => {
+    drawnOverlays = [];
+    drawOverlays();
+  });
+  terrainMap.on('load', () => postEvent({ type: 'rendered' }));
+  terrainMap.on('webglcontextlost', () => postEvent({ type: 'failed' }));
+  return terrainMap;
+}
+
+function applyUpdate(update: PageUpdate): void {
+  document.title = update.accessibilityLabel ?? document.title;
+  pressableLayerIds = update.pressableLayerIds ?? pressableLayerIds;
+  if (update.camera) {
+    if (map) moveCamera(map, update.camera);
+    else map = createTerrainMap(update.camera);
+  }
+  if (update.mapStyle) {
+    drawnOverlays = null;
+    map?.setStyle(update.mapStyle, { diff: false, validate: false });
+  }
+  if (update.overlays) {
+    overlays = applyOverlayUpdates(overlays, update.overlays);
+    drawOverlays();
+  }
+}
+
+function handleMessage({ data }: MessageEvent<string>): void {
+  try {
+    applyUpdate(JSON.parse(data) as PageUpdate);
+  } catch {
+    // Most often, the device has no WebGL.
+    postEvent({ type: 'failed' });
+  }
+}
+
+// Android dispatches a message on `document`, without bubbling, and iOS on `window`.
+window.addEventListener('message', handleMessage, { capture: true });
+postEvent({ type: 'started' });
