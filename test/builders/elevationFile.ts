@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
+import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
 import { writeGeoTiff } from '@forcella/server/elevation/geoTiffFile';
 import {
   cropGeometry,
@@ -9,6 +11,7 @@ import {
 } from '@forcella/server/elevation/rasterGeometry';
 import { getBounds } from '@forcella/core/geometry/bounds';
 import { type Relief, sampleRelief } from './relief';
+import { createTemporaryDirectory } from './temporaryDirectory';
 import { createPoint, type LocalPoint, ORIGIN } from './track';
 
 interface ElevationFileOptions {
@@ -41,4 +44,18 @@ export async function writeElevationFile(
     sampleRelief(relief, listCellLons(geometry), listCellLats(geometry)),
   );
   return path;
+}
+
+type ElevationFile = ElevationFileOptions & { relief: Relief };
+
+/** Writes and indexes GeoTIFFs that are removed when the current test ends. */
+export async function createElevationIndex(...files: ElevationFile[]) {
+  const directory = await createTemporaryDirectory();
+  return indexGeoTiffs(
+    await Promise.all(files.map((file) => writeElevationFile(directory, file.relief, file))),
+  );
+}
+
+export async function createElevationModel(...files: ElevationFile[]) {
+  return createGeoTiffElevationModel(await createElevationIndex(...files));
 }
