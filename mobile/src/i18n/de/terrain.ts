@@ -29,8 +29,6 @@ export const terrain: typeof english = {
     sunrise: 'Sonnenaufgang',
     sunset: 'Sonnenuntergang',
     chooseRoute: 'Route wählen',
-    noRoute: 'Keine Route',
-    chooseRouteHint: 'Finde den sonnigsten Start für eine Route.',
     noRoutesHint: 'Plane oder speichere eine Route, um ihren sonnigsten Start zu finden.',
     sunlitShare: 'Route in der Sonne, {{from}}–{{to}}',
     sunlitShareScale: 'Von dunkelblau bei 0 % bis gelb bei 100 %',

@@ -27,8 +27,6 @@ export const terrain = {
     sunrise: 'Sunrise',
     sunset: 'Sunset',
     chooseRoute: 'Choose a route',
-    noRoute: 'No route',
-    chooseRouteHint: 'Find the sunniest start for a route.',
     noRoutesHint: 'Plan or save a route to find its sunniest start.',
     sunlitShare: 'Route in the sun, {{from}}–{{to}}',
     sunlitShareScale: 'From dark blue at 0% to yellow at 100%',

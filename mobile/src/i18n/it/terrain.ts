@@ -29,8 +29,6 @@ export const terrain: typeof english = {
     sunrise: 'Alba',
     sunset: 'Tramonto',
     chooseRoute: 'Scegli un percorso',
-    noRoute: 'Nessun percorso',
-    chooseRouteHint: 'Trova la partenza con più sole per un percorso.',
     noRoutesHint: 'Pianifica o salva un percorso per trovare la partenza con più sole.',
     sunlitShare: 'Percorso al sole, {{from}}–{{to}}',
     sunlitShareScale: 'Dal blu scuro allo 0% al giallo al 100%',

@@ -1,0 +1,82 @@
+import type { Outing } from '@forcella/core/terrain/outings';
+import { endsBeforeSunset } from '@forcella/core/terrain/startAdvice';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { useFormatter } from '../../i18n/useFormatter';
+import { SPACING } from '../../styles/theme';
+import { useTheme } from '../../styles/useTheme';
+import { SLIDER_INSET_DP } from './TimeSlider';
+import type { PlannerTime } from './usePlannerTime';
+
+const CHART_HEIGHT_DP = 44;
+/** The share of a step's width that its bar fills. */
+const BAR_WIDTH = 0.72;
+
+interface StartTimeChartProps {
+  /** One for each selectable step, or none while they are computed. */
+  outings: readonly Outing[];
+  time: PlannerTime;
+}
+
+/** Returns path data in which one unit is a step across and the chart's height down. */
+function drawBars(heights: readonly number[]): string {
+  return heights
+    .map((height, index) => `M${index} 1v${(-height).toFixed(3)}h${BAR_WIDTH}V1z`)
+    .join('');
+}
+
+/** Bars of the share in the sun. Starts that end after sunset are gray. */
+export function StartTimeChart({ outings, time: { day, stepIndex } }: StartTimeChartProps) {
+  const { selectableStepsMs, sunsetMs } = day;
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+  const { colors } = useTheme();
+  const drawShares = (isDrawn: (outing: Outing, index: number) => boolean) =>
+    drawBars(outings.map((outing, index) => (isDrawn(outing, index) ? outing.sunlitShare : 0)));
+  return (
+    <View accessible role="img" aria-label={t('terrain.shadow.chartTitle')} style={styles.chart}>
+      <AppText variant="caption" color="textMuted">
+        {t('terrain.shadow.chartTitle')}
+      </AppText>
+      <View style={styles.plot}>
+        <View style={styles.axis}>
+          {[1, 0].map((share) => (
+            <AppText key={share} variant="caption" color="textMuted" allowFontScaling={false}>
+              {formatPercent(share)}
+            </AppText>
+          ))}
+        </View>
+        <Svg
+          width="100%"
+          height={CHART_HEIGHT_DP}
+          viewBox={`0 0 ${selectableStepsMs.length - 1 + BAR_WIDTH} 1`}
+          preserveAspectRatio="none"
+        >
+          <Path d={drawBars(selectableStepsMs.map(() => 1))} fill={colors.border} opacity={0.4} />
+          <Path
+            d={drawShares((outing) => endsBeforeSunset(outing, sunsetMs))}
+            fill={colors.warningFill}
+          />
+          <Path
+            d={drawShares((outing) => !endsBeforeSunset(outing, sunsetMs))}
+            fill={colors.textMuted}
+            opacity={0.6}
+          />
+          <Path
+            d={drawBars(outings.map((_, index) => Number(index === stepIndex)))}
+            fill={colors.primary}
+          />
+          <Path d={drawShares((_, index) => index === stepIndex)} fill={colors.secondary} />
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.xs },
+  plot: { paddingHorizontal: SLIDER_INSET_DP },
+  axis: { position: 'absolute', left: 0, top: 0, bottom: 0, justifyContent: 'space-between' },
+});

@@ -1,0 +1,27 @@
+import type { Route } from '@forcella/core/model/route';
+import { getTourTrack } from '@forcella/core/tours/tourRecord';
+import { useCallback } from 'react';
+import { useStores } from '../../context/AppContext';
+import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
+import type { StackParams } from '../../navigation/screenParams';
+
+export type RouteReference = StackParams['ShadowPlanner'];
+export type PlannedRoute = Pick<Route, 'name' | 'activity' | 'track'>;
+
+/** Loads the route or tour of `reference`, or `null` without one. */
+export function usePlannedRoute(reference: RouteReference): AsyncValue<PlannedRoute | null> {
+  const { routes, tours } = useStores();
+  return useAsyncValue(
+    useCallback(async () => {
+      if (!reference) return null;
+      if ('tourId' in reference) {
+        const tour = await tours.getTour(reference.tourId);
+        return { name: tour.name, activity: tour.activity, track: getTourTrack(tour) };
+      }
+      const result = await routes.getRoute(reference.routeId);
+      if (result.status !== 'found')
+        throw new Error(`Route ${reference.routeId} is ${result.status}`);
+      return result.value;
+    }, [reference, routes, tours]),
+  );
+}

@@ -1,0 +1,27 @@
+import { getRoutingProfile } from '@forcella/core/model/activity';
+import { listDayStepsMs } from '@forcella/core/terrain/daySteps';
+import { useCallback } from 'react';
+import { useStores } from '../../context/AppContext';
+import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
+import { computeSunPlan, loadRouteTerrain, type SunPlan } from '../../stores/terrain/sunPlan';
+import type { PlannedRoute } from './usePlannedRoute';
+
+/** Computes the plan for the day of `dayMs`. The terrain is loaded once per route. */
+export function useSunPlan(route: PlannedRoute | null, dayMs: number): AsyncValue<SunPlan | null> {
+  const { heights } = useStores();
+  const terrainRequest = useAsyncValue(
+    useCallback(
+      async () =>
+        route && loadRouteTerrain(heights, route.track, getRoutingProfile(route.activity)),
+      [heights, route],
+    ),
+  );
+  const terrain = terrainRequest.status === 'loaded' ? terrainRequest.value : null;
+  const planRequest = useAsyncValue(
+    useCallback(
+      async () => terrain && computeSunPlan(terrain, listDayStepsMs(dayMs)),
+      [terrain, dayMs],
+    ),
+  );
+  return terrainRequest.status === 'loaded' ? planRequest : terrainRequest;
+}
