@@ -6,14 +6,15 @@ import {
   type RouteRequest,
   type RouteResponse,
 } from '@forcella/core/api/route';
-import { densifyLine } from '@forcella/core/geometry/densifyLine';
+import { roundPoint } from '@forcella/core/geometry/roundPoint';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { getHardestGrades, type Grades } from '@forcella/core/model/grades';
-import type { Coordinate } from '@forcella/core/model/track';
+import type { TrackPoint } from '@forcella/core/model/track';
 import { estimateDurationSec } from '@forcella/core/statistics/duration';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import type { ElevationModel } from '../elevation/elevationModel';
 import { HttpError } from '../http/httpError';
+import { addElevations } from '../tours/addElevations';
 import type { Router } from './router';
 
 export interface RoutingDependencies {
@@ -62,21 +63,17 @@ export async function planRoute(
   { router, elevationModel }: RoutingDependencies,
 ): Promise<RouteResponse> {
   assertWithinLimits(request);
-  let line: Coordinate[] = [];
+  let track: TrackPoint[] = [];
   const trackIndexes = [0];
   const legGrades: Grades[] = [];
   for (let endIndex = 1; endIndex < request.waypoints.length; endIndex++) {
     const leg = await findLeg(router, request, endIndex);
-    line = line.slice(0, -1).concat(densifyLine(leg.line));
-    trackIndexes.push(line.length - 1);
+    const legTrack = (await addElevations(leg.line, elevationModel)) ?? leg.line;
+    track = track.slice(0, -1).concat(legTrack.map(roundPoint));
+    trackIndexes.push(track.length - 1);
     legGrades.push(leg.grades);
   }
 
-  const elevations = await elevationModel.getElevations(line);
-  const track = line.map(({ lat, lon }, index) => {
-    const elevationM = elevations[index];
-    return { lat, lon, ele: elevationM && Math.round(elevationM * 10) / 10 };
-  });
   const { distanceM, ascentM, descentM } = getTrackStatistics(track);
   return {
     track,
@@ -87,7 +84,7 @@ export async function planRoute(
     grades: getHardestGrades(legGrades),
     waypoints: trackIndexes.map((trackIndex, index) => ({
       trackIndex,
-      snapDistanceM: Math.round(getDistanceM(request.waypoints[index], line[trackIndex])),
+      snapDistanceM: Math.round(getDistanceM(request.waypoints[index], track[trackIndex])),
     })),
   };
 }

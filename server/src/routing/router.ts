@@ -8,8 +8,14 @@ export interface LegRequest {
   to: Coordinate;
 }
 
+export interface Leg {
+  /** `isOffGround` marks the end of each segment on a bridge or in a tunnel. */
+  line: (Coordinate & { isOffGround?: boolean })[];
+  grades: Grades;
+}
+
 export type LegResult =
-  | { status: 'found'; line: Coordinate[]; grades: Grades }
+  | ({ status: 'found' } & Leg)
   | { status: 'noPathNearby'; end: 'from' | 'to' }
   | { status: 'noConnection' };
 

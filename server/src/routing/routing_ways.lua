@@ -1,6 +1,6 @@
 -- Loads what decides who may use each way. The map draws its grades and bans from the same module.
 local schema = ...
-local path_tags = require('path_tags')
+local path_tags = require('base-map.path_tags')
 
 local COPIED_KEYS = {
   'bridge',

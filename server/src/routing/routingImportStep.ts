@@ -1,0 +1,35 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { ImportStep } from '../import/importStep';
+import { runTool } from '../import/runTool';
+import { writeGraphInput } from './graphInput';
+import { loadValhalla, resolveValhallaFile } from './valhallaPackage';
+import { createValhallaConfig, getRoutingDirectory } from './valhallaConfig';
+
+export const routingImportStep: ImportStep = {
+  title: 'Building the routing graph',
+  luaModule: new URL('routing_ways.lua', import.meta.url),
+  async checkInput() {
+    await loadValhalla();
+  },
+  async run(context) {
+    const workDirectory = join(getRoutingDirectory(context.directory), 'work');
+    await mkdir(workDirectory, { recursive: true });
+    const graphInputPath = await writeGraphInput(context, workDirectory);
+    await context.database.query('DROP TABLE routing_ways');
+
+    const configPath = join(workDirectory, 'valhalla.json');
+    await writeFile(configPath, JSON.stringify(createValhallaConfig(context.directory)));
+    const runValhalla = (command: string, inputPath: string) =>
+      runTool(resolveValhallaFile('bin/valhalla-cli.js'), [
+        command,
+        '--config',
+        configPath,
+        inputPath,
+      ]);
+    // Without country borders, Valhalla assumes left-hand traffic.
+    await runValhalla('build_admins', context.osmPath);
+    await runValhalla('build_tiles', graphInputPath);
+    await rm(workDirectory, { recursive: true });
+  },
+};
