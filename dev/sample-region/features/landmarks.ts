@@ -1,0 +1,34 @@
+import type { Place, Places } from '../network/locatePlaces';
+import type { PlaceKind } from '../network/places';
+import type { OsmNode, OsmWay, Tags } from '../osmData';
+import { sampleGrid, type Grid } from '../terrain/grid';
+
+const TAGS_BY_KIND: Record<Exclude<PlaceKind, 'junction'>, Tags> = {
+  village: { place: 'village' },
+  hamlet: { place: 'hamlet' },
+  peak: { natural: 'peak' },
+  saddle: { natural: 'saddle' },
+  hut: { tourism: 'alpine_hut' },
+  chapel: { amenity: 'place_of_worship', building: 'chapel' },
+  viewpoint: { tourism: 'viewpoint' },
+  waterfall: { waterway: 'waterfall' },
+  locality: { place: 'locality' },
+  spring: { natural: 'spring', drinking_water: 'yes' },
+  parking: { amenity: 'parking' },
+  station: { aerialway: 'station' },
+};
+
+export function createLandmarkNodes(places: Place[], elevation: Grid): OsmNode[] {
+  return places.flatMap(({ kind, point, name }) => {
+    if (kind === 'junction') return [];
+    const ele = sampleGrid(elevation, point).toFixed(0);
+    return { point, tags: { ...TAGS_BY_KIND[kind], ele, ...(name && { name }) } };
+  });
+}
+
+export function createGondola({ valleyStation, topStation }: Places): OsmWay {
+  return {
+    points: [valleyStation.point, topStation.point],
+    tags: { aerialway: 'gondola', name: 'Larchhornbahn' },
+  };
+}

@@ -1,0 +1,47 @@
+import { findMinimum } from '../findMinimum';
+import type { PlanePoint } from '../plane';
+import {
+  getCellCenter,
+  getGradient,
+  listCellsWithin,
+  sampleGrid,
+  type Grid,
+} from '../terrain/grid';
+import { PLACES, type PlaceId, type PlaceKind } from './places';
+
+const PEAK_SEARCH_RADIUS_M = 220;
+const LEVEL_GROUND_SEARCH_RADIUS_M = 130;
+
+export interface Place {
+  kind: PlaceKind;
+  point: PlanePoint;
+  name?: string;
+}
+
+export type Places = Record<PlaceId, Place>;
+
+function findSite(elevation: Grid, kind: PlaceKind, center: PlanePoint): PlanePoint {
+  const listCandidates = (radiusM: number) =>
+    listCellsWithin(elevation, center, radiusM).map((cell) => getCellCenter(elevation, cell));
+  if (kind === 'peak') {
+    return findMinimum(
+      listCandidates(PEAK_SEARCH_RADIUS_M),
+      (point) => -sampleGrid(elevation, point),
+    );
+  }
+  if (kind === 'saddle' || kind === 'hut') {
+    return findMinimum(
+      listCandidates(LEVEL_GROUND_SEARCH_RADIUS_M),
+      (point) => getGradient(elevation, point).slope,
+    );
+  }
+  return center;
+}
+
+export function locatePlaces(elevation: Grid): Places {
+  const entries = Object.entries(PLACES).map(([id, [kind, x, y, name]]): [string, Place] => [
+    id,
+    { kind, name, point: findSite(elevation, kind, { x, y }) },
+  ]);
+  return Object.fromEntries(entries) as Places;
+}

@@ -1,0 +1,33 @@
+import { createBuildings } from './features/buildings';
+import { createLandCover } from './features/landCover';
+import { createGondola, createLandmarkNodes } from './features/landmarks';
+import { createMarkedRoutes } from './features/markedRoutes';
+import { createWaterWays } from './features/water';
+import { layOutWays } from './network/layOutWays';
+import { locatePlaces, type Places } from './network/locatePlaces';
+import type { OsmData } from './osmData';
+import type { Grid } from './terrain/grid';
+import { createTerrain } from './terrain/terrain';
+
+export interface Region extends OsmData {
+  elevation: Grid;
+  places: Places;
+}
+
+/** Generates the Larchtal, an invented alpine valley. Every run gives the same result. */
+export function generateRegion(): Region {
+  const terrain = createTerrain();
+  const { elevation } = terrain;
+  const places = locatePlaces(elevation);
+  const placeList = Object.values(places);
+  const highways = layOutWays(terrain, places);
+  const waterways = createWaterWays(terrain);
+  const buildings = createBuildings(placeList, highways, waterways);
+  return {
+    elevation,
+    places,
+    nodes: createLandmarkNodes(placeList, elevation),
+    ways: [...highways, ...waterways, ...buildings, createGondola(places)],
+    relations: [...createMarkedRoutes(highways), ...createLandCover(elevation, placeList)],
+  };
+}
