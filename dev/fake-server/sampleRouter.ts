@@ -1,0 +1,27 @@
+import { MAX_SNAP_DISTANCE_M } from '@forcella/core/api/route';
+import { getDistanceM } from '@forcella/core/geometry/sphere';
+import { getHardestGrades } from '@forcella/core/model/grades';
+import type { LegRequest, LegResult, Router } from '@forcella/server/routing/router';
+import { getWayGrades, isWayAllowed } from '@forcella/server/routing/wayRules';
+import { findShortestPath } from './findShortestPath';
+import type { SampleGraph, WayFilter } from './sampleGraph';
+
+function findLeg(graph: SampleGraph, { profile, from, to }: LegRequest): LegResult {
+  const isUsable: WayFilter = (way) => isWayAllowed(way, profile);
+  const start = graph.findNearestVertex(from, isUsable);
+  const goal = graph.findNearestVertex(to, isUsable);
+  if (getDistanceM(from, start.coordinate) > MAX_SNAP_DISTANCE_M) {
+    return { status: 'noPathNearby', end: 'from' };
+  }
+  if (getDistanceM(to, goal.coordinate) > MAX_SNAP_DISTANCE_M) {
+    return { status: 'noPathNearby', end: 'to' };
+  }
+  const path = findShortestPath(start, goal, isUsable);
+  if (!path) return { status: 'noConnection' };
+  const grades = getHardestGrades(path.ways.map((way) => getWayGrades(way, profile)));
+  return { status: 'found', line: path.line, grades };
+}
+
+export function createSampleRouter(graph: SampleGraph): Router {
+  return { findLeg: (request) => Promise.resolve(findLeg(graph, request)) };
+}

@@ -1,0 +1,39 @@
+import { createApp } from '@forcella/server/createApp';
+import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
+import { listen, type RunningServer } from '@forcella/server/http/listen';
+import { openTerrain } from '@forcella/server/terrain/openTerrain';
+import { createTileCache } from '@forcella/server/tiles/tileCache';
+import { pino } from 'pino';
+import { getSquareBounds, MAPPED_RADIUS_M } from '../sample-region/plane';
+import { SAMPLE_FILES, SAMPLE_PREMIUM_MAP } from '../sample-region/sampleFiles';
+import { createMemoryTourRepository } from './memoryTourRepository';
+import { readSampleGraph } from './sampleGraph';
+import { createSampleRouter } from './sampleRouter';
+import { readSampleTiles } from './sampleTiles';
+import { createSampleTours } from './tours/createSampleTours';
+
+/** Serves the sample region through the real app, with Node alone. Port 0 picks a free port. */
+export async function startFakeServer({ port = 0 } = {}): Promise<RunningServer> {
+  const terrain = openTerrain(await indexGeoTiffs([SAMPLE_FILES.elevation]), createTileCache());
+  const { elevationModel } = terrain;
+  const { premium, ...bundledSources } = await readSampleTiles();
+  const graph = await readSampleGraph();
+
+  const app = createApp({
+    logger: pino({ level: 'error' }),
+    region: {
+      bounds: getSquareBounds(MAPPED_RADIUS_M),
+      elevationResolutionM: elevationModel.resolutionM,
+      elevationAttribution: '',
+    },
+    tourRepository: createMemoryTourRepository(await createSampleTours(graph, elevationModel)),
+    router: createSampleRouter(graph),
+    elevationModel,
+    tileSources: { ...bundledSources, ...terrain.tileSources },
+    terrainOverlays: terrain.overlays,
+    premiumMaps: [{ map: SAMPLE_PREMIUM_MAP, tileSource: premium }],
+    checkHealth: () => Promise.resolve(),
+  });
+  const server = await listen(app, { port });
+  return { url: server.url, close: () => server.close().then(terrain.close) };
+}
