@@ -14,7 +14,9 @@ export const baseMapImportStep: ImportStep = {
   async run(context) {
     const { database, bounds } = context;
     await buildSea(database, bounds);
-    await database.query(await readFile(new URL('prepareFeatures.sql', import.meta.url), 'utf8'));
+    for (const fileName of ['closeTruncatedAreas.sql', 'prepareFeatures.sql']) {
+      await database.query(await readFile(new URL(fileName, import.meta.url), 'utf8'));
+    }
     await rankPoints(database);
     await database.query(
       'VACUUM ANALYZE map_areas, map_buildings, map_lines, map_ways, map_points',

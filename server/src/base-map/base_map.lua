@@ -22,6 +22,7 @@ local function define_table(name, geometry_type, columns_by_type)
 end
 
 local areas = define_table('map_areas', 'polygon', { text = { 'kind' } })
+local truncated_areas = define_table('map_truncated_areas', 'multilinestring', { text = { 'kind' } })
 local buildings = define_table('map_buildings', 'polygon', {})
 local lines = define_table('map_lines', 'linestring', { text = { 'kind', 'name' }, bool = { 'is_tunnel' } })
 local coastlines = define_table('map_coastlines', 'linestring', {})
@@ -46,6 +47,13 @@ local function insert_feature(target, row, geometry)
   target:insert(row)
 end
 
+local function has_inner_ring(object)
+  for _, member in ipairs(object.members or {}) do
+    if member.role == 'inner' then return true end
+  end
+  return false
+end
+
 local function process_area(object, build_geometry)
   local tags = object.tags
   local kind = map_areas.get_kind(tags)
@@ -54,7 +62,13 @@ local function process_area(object, build_geometry)
   if not (kind or is_building or point) then return end
 
   local geometry = build_geometry(object):transform(3857)
-  if geometry:is_null() then return end
+  if geometry:is_null() then
+    -- Water is never guessed, since it would seem to block a way.
+    if kind and kind ~= 'water' and has_inner_ring(object) then
+      insert_feature(truncated_areas, { kind = kind, min_zoom = 0 }, object:as_multilinestring())
+    end
+    return
+  end
   for polygon in geometry:geometries() do
     local size = polygon:area()
     if is_building then

@@ -44,7 +44,7 @@ export function createBuildingLayer(palette: Palette): FillLayerSpecification {
     'source-layer': 'buildings',
     paint: {
       'fill-color': palette.building,
-      'fill-opacity': interpolateByZoom({ 13: 0.7, 15: 0.85, 18: 0.6 }),
+      'fill-opacity': interpolateByZoom({ 13: 0.75, 14: 0.8, 16: 0.55 }),
     },
   };
 }

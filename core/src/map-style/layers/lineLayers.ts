@@ -19,7 +19,7 @@ export const FEATURE_LINES: LineGroup = {
 };
 export const ROAD_LINES: LineGroup = {
   sourceLayer: 'ways',
-  widthScale: { 5: 0.1, 8: 0.22, 11: 0.38, 13: 0.58, 15: 1, 17: 2, 19: 5 },
+  widthScale: { 5: 0.1, 8: 0.22, 11: 0.36, 13: 0.54, 15: 1, 17: 2, 19: 5 },
 };
 export const PATH_LINES: LineGroup = {
   sourceLayer: 'ways',

@@ -1,0 +1,18 @@
+-- Some extracts keep only the members of a multipolygon that lie inside them, which would lose whole
+-- forests. The remaining lines are closed along their convex hull. A face with several holes is
+-- part of the area, because inner rings lie nowhere else. Any other face is left out.
+INSERT INTO map_areas (kind, min_zoom, geom)
+SELECT kind, min_zoom, face.geom
+FROM map_truncated_areas area,
+  ST_Boundary(ST_ConvexHull(area.geom)) hull,
+  LATERAL (
+    -- The lines end just outside the hull, so that rounding cannot leave a gap.
+    SELECT array_agg(ST_ShortestLine(open_end.geom, outer_hull)) AS lines
+    FROM ST_Dump(ST_Boundary(area.geom)) open_end,
+      ST_Boundary(ST_Buffer(ST_ConvexHull(area.geom), 1, 1)) outer_hull
+  ) closing,
+  LATERAL (SELECT ST_Union(closing.lines || ARRAY[hull, area.geom]) AS lines) noded,
+  ST_Dump(ST_Polygonize(ARRAY[noded.lines])) face
+WHERE ST_NumInteriorRings(face.geom) >= 3;
+
+DROP TABLE map_truncated_areas;
