@@ -119,6 +119,13 @@ export function* decodeTrack(blocks: EncodedTrack): SlicedTask<TrackPoint[]> {
  * of points is better stored as `encodedTrackSchema` and converted with `runInSlices`.
  */
 export const storedTrackSchema = z.codec(encodedTrackSchema, z.custom<Track>(), {
-  decode: (blocks) => runToCompletion(decodeTrack(blocks)),
+  decode(blocks, { issues }) {
+    try {
+      return runToCompletion(decodeTrack(blocks));
+    } catch (error) {
+      issues.push({ code: 'custom', message: String(error), input: blocks });
+      return z.NEVER;
+    }
+  },
   encode: (track) => runToCompletion(encodeTrack(track)),
 });
