@@ -1,0 +1,95 @@
+import { GpxError, type GpxErrorCode } from '@forcella/core/gpx/gpxError';
+import { checkGpxSize } from '@forcella/core/gpx/importGpx';
+import { DEFAULT_ACTIVITY_BY_PROFILE } from '@forcella/core/model/activity';
+import type { IncomingFile } from '../../services/files/fileService';
+import type { Services } from '../../services/services';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { runInSlices } from '../../tasks/runInSlices';
+import type { PoiStore } from '../pois/poiStore';
+import type { RouteStore } from '../routes/routeStore';
+import type { SettingsStore } from '../settings/settingsStore';
+import { findDuplicates, prepareBatch, type Duplicates, type ImportBatch } from './importBatch';
+
+/** The share of the progress bar before the first write. */
+const READING_SHARE = 0.85;
+
+export interface ImportDependencies extends Pick<Services, 'clock' | 'createId'> {
+  storage: DocumentStorage;
+  settings: Pick<SettingsStore, 'getState'>;
+  routes: RouteStore;
+  pois: PoiStore;
+}
+
+export interface ImportFailure {
+  status: 'failed';
+  cause: GpxErrorCode | 'unreadable' | 'notSaved';
+  /** The offending value. Empty when there is none. */
+  received: string;
+}
+
+export type ImportOutcome =
+  { status: 'imported'; routeIds: string[]; poiCount: number } | ImportFailure;
+
+export type DuplicateChoice = 'skip' | 'importAgain';
+
+interface ImportCallbacks {
+  /** Throwing here aborts the import, which then adds nothing. */
+  onProgress: (finishedShare: number) => void;
+  chooseForDuplicates: (duplicates: Duplicates) => Promise<DuplicateChoice>;
+}
+
+async function readBatch(
+  file: IncomingFile,
+  { settings, routes, pois, clock, createId }: ImportDependencies,
+  { onProgress, chooseForDuplicates }: ImportCallbacks,
+): Promise<ImportBatch> {
+  checkGpxSize(file.sizeBytes);
+  const task = prepareBatch(await file.readBytes(), {
+    fileName: file.name,
+    defaultActivity: DEFAULT_ACTIVITY_BY_PROFILE[settings.getState().defaultProfile],
+    timestampMs: clock.getTimestampMs(),
+    createId,
+  });
+  const batch = await runInSlices(task, (share) => onProgress(share * READING_SHARE));
+  await Promise.all([routes.load(), pois.load()]);
+  const { duplicates, newItems } = await runInSlices(
+    findDuplicates(batch, routes.getState().summaries, pois.getState().pois),
+  );
+  onProgress(READING_SHARE);
+  if (duplicates.routeNames.length + duplicates.poiCount === 0) return batch;
+  return (await chooseForDuplicates(duplicates)) === 'skip' ? newItems : batch;
+}
+
+async function saveBatch(
+  batch: ImportBatch,
+  { storage, routes, pois }: ImportDependencies,
+  { onProgress }: ImportCallbacks,
+): Promise<void> {
+  onProgress(READING_SHARE);
+  const routeInsert = await runInSlices(routes.prepareInsert(batch.routes));
+  const poiInsert = await runInSlices(pois.prepareInsert(batch.pois));
+  await storage.insertAll(routeInsert.documents.concat(poiInsert.documents), (share) =>
+    onProgress(READING_SHARE + share * (1 - READING_SHARE)),
+  );
+  routeInsert.publish();
+  poiInsert.publish();
+}
+
+/** Adds all of the file's routes and POIs or none of them. Never rejects. */
+export async function importFile(
+  file: IncomingFile,
+  dependencies: ImportDependencies,
+  callbacks: ImportCallbacks,
+): Promise<ImportOutcome> {
+  let batch: ImportBatch | undefined;
+  try {
+    batch = await readBatch(file, dependencies, callbacks);
+    await saveBatch(batch, dependencies, callbacks);
+    const routeIds = batch.routes.map(({ summary }) => summary.id);
+    return { status: 'imported', routeIds, poiCount: batch.pois.length };
+  } catch (error) {
+    return error instanceof GpxError
+      ? { status: 'failed', cause: error.code, received: error.received }
+      : { status: 'failed', cause: batch ? 'notSaved' : 'unreadable', received: '' };
+  }
+}

@@ -1,0 +1,129 @@
+import { createGpxRoute, createGpxText, createGpxWaypoint } from '@forcella/test/builders/gpx';
+import { openLibrary } from '@forcella/test/builders/library';
+import { createIncomingFile } from '@forcella/test/fakes/fakeFiles';
+import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
+
+const ROUTE = createGpxRoute();
+const WAYPOINTS = ['Spring', 'Hut'].map((name) => createGpxWaypoint({ name }));
+
+const createFile = (content) => createIncomingFile('tour.gpx', createGpxText(content));
+const FILE = createFile({ routes: [ROUTE], waypoints: WAYPOINTS });
+
+function getNames({ routes, pois }) {
+  return [...routes.getState().summaries, ...pois.getState().pois].map(({ name }) => name);
+}
+
+function answerQuestions({ gpxImport }, answerQuestion) {
+  gpxImport.subscribe(({ running }) => running?.question && answerQuestion(running.question));
+}
+
+it("adds a route and the POIs in the file's order", async () => {
+  const library = await openLibrary();
+  await library.gpxImport.importFiles([FILE]);
+  expect(getNames(library)).toEqual(['Ridge loop', 'Spring', 'Hut']);
+});
+
+it('takes the activity from the default profile when the file names none', async () => {
+  const { gpxImport, routes, settings } = await openLibrary();
+  await settings.update({ defaultProfile: 'road' });
+  await gpxImport.importFiles([createFile({ routes: [{ ...ROUTE, activity: undefined }] })]);
+  expect(routes.getState().summaries).toMatchObject([
+    { type: 'imported', activity: 'roadCycling' },
+  ]);
+});
+
+it('imports a file that another app hands over', async () => {
+  const { gpxImport, files } = await openLibrary();
+  gpxImport.watchOpenedFiles();
+  files.openFile(FILE);
+  expect(await new Promise(gpxImport.subscribeToImportedItems)).toMatchObject({ poiCount: 2 });
+});
+
+describe('failures', () => {
+  it('imports the other files when one is not GPX', async () => {
+    const library = await openLibrary();
+    await library.gpxImport.importFiles([createIncomingFile('list.gpx', 'Milk'), FILE]);
+    expect(library.gpxImport.getState().failedFiles).toMatchObject([
+      { fileName: 'list.gpx', cause: 'notGpx' },
+    ]);
+    expect(getNames(library)).toHaveLength(3);
+  });
+
+  it.each([
+    ['tooLarge', 21 * 1024 * 1024],
+    ['unreadable', 100],
+  ])('reports %s for a file of %i bytes that cannot be read', async (cause, sizeBytes) => {
+    const { gpxImport } = await openLibrary();
+    await gpxImport.importFiles([
+      { ...FILE, sizeBytes, readBytes: () => Promise.reject(new Error()) },
+    ]);
+    expect(gpxImport.getState()).toMatchObject({ running: null, failedFiles: [{ cause }] });
+  });
+
+  it('releases the temporary copy of a refused file', async () => {
+    const file = { ...createIncomingFile('list.gpx', 'Milk'), release: jest.fn() };
+    await (await openLibrary()).gpxImport.importFiles([file]);
+    expect(file.release).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([0, 1, 2, 3, 4])('adds nothing when the disk is full after %i writes', async (count) => {
+    const records = createFakeKeyValueStorage();
+    const library = await openLibrary(records);
+    records.fillDiskAfterWrites(count);
+    await library.gpxImport.importFiles([FILE]);
+    expect(library.gpxImport.getState().failedFiles).toMatchObject([{ cause: 'notSaved' }]);
+    expect([...getNames(library), ...records.entries]).toEqual([]);
+  });
+
+  it('adds and reports nothing when it is cancelled between two writes', async () => {
+    const records = createFakeKeyValueStorage();
+    const library = await openLibrary(records);
+    library.gpxImport.subscribe(() => records.entries.size > 1 && library.gpxImport.cancelImport());
+    await library.gpxImport.importFiles([FILE, FILE]);
+    expect(library.gpxImport.getState()).toEqual({ running: null, failedFiles: [] });
+    expect([...getNames(library), ...records.entries]).toEqual([]);
+  });
+});
+
+describe('duplicates', () => {
+  const EXTENDED_FILE = createFile({
+    routes: [
+      { ...ROUTE, name: 'Copy' },
+      { name: 'Way back', track: [...ROUTE.track].reverse() },
+    ],
+    waypoints: [WAYPOINTS[0]],
+  });
+
+  async function importTwice(answerQuestion) {
+    const library = await openLibrary();
+    answerQuestions(library, (question) => answerQuestion(question, library.gpxImport));
+    await library.gpxImport.importFiles([FILE, EXTENDED_FILE]);
+    return getNames(library).sort();
+  }
+
+  it('asks with the name under which the same line is stored', async () => {
+    const answerQuestion = jest.fn(({ answer }) => answer('skip'));
+    await importTwice(answerQuestion);
+    expect(answerQuestion.mock.calls[0][0].duplicates).toEqual({
+      routeNames: ['Ridge loop'],
+      poiCount: 1,
+    });
+  });
+
+  it('adds only the new items after skip', async () => {
+    expect(await importTwice(({ answer }) => answer('skip'))).toEqual([
+      'Hut',
+      'Ridge loop',
+      'Spring',
+      'Way back',
+    ]);
+  });
+
+  it('adds every item after importAgain', async () => {
+    expect(await importTwice(({ answer }) => answer('importAgain'))).toHaveLength(6);
+  });
+
+  it('adds nothing from the file after cancel', async () => {
+    expect(await importTwice((_, gpxImport) => gpxImport.cancelImport())).toHaveLength(3);
+  });
+});

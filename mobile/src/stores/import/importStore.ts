@@ -1,0 +1,117 @@
+import type { IncomingFile } from '../../services/files/fileService';
+import type { Services } from '../../services/services';
+import { createSerialQueue } from '../../tasks/serialQueue';
+import { createEmitter, createObservable } from '../observable';
+import type { Duplicates } from './importBatch';
+import {
+  importFile,
+  type DuplicateChoice,
+  type ImportDependencies,
+  type ImportFailure,
+} from './importFile';
+
+/** Smaller changes of the progress cause no render. */
+const MIN_PROGRESS_STEP = 0.02;
+
+export interface DuplicateQuestion {
+  duplicates: Duplicates;
+  answer: (choice: DuplicateChoice) => void;
+}
+
+interface RunningImport {
+  fileName: string;
+  /** The finished share of all files, from 0 to 1. */
+  progress: number;
+  /** Set while the import waits for the user's choice. */
+  question?: DuplicateQuestion;
+}
+
+export type FailedFile = ImportFailure & { fileName: string };
+
+interface ImportState {
+  running: RunningImport | null;
+  /** Failures that the user has not dismissed yet. */
+  failedFiles: readonly FailedFile[];
+}
+
+/** What one call of `importFiles` has added. */
+export interface ImportedItems {
+  routeIds: string[];
+  poiCount: number;
+}
+
+export type ImportStore = ReturnType<typeof createImportStore>;
+
+/** Imports GPX files one after another. A file that fails does not stop the others. */
+export function createImportStore(dependencies: ImportDependencies & Pick<Services, 'files'>) {
+  const { getState, setState, subscribe } = createObservable<ImportState>({
+    running: null,
+    failedFiles: [],
+  });
+  const importedItems = createEmitter<ImportedItems>();
+  const queue = createSerialQueue();
+  let isCancelled = false;
+
+  const setRunning = (running: RunningImport | null) => setState({ ...getState(), running });
+  const addFailure = (failedFile: FailedFile) =>
+    setState({ ...getState(), failedFiles: [...getState().failedFiles, failedFile] });
+
+  function runImport(file: IncomingFile, fileIndex: number, fileCount: number) {
+    let running = { fileName: file.name, progress: fileIndex / fileCount };
+    setRunning(running);
+    return importFile(file, dependencies, {
+      onProgress(finishedShare) {
+        if (isCancelled) throw new Error(`import of ${file.name} was cancelled`);
+        const progress = (fileIndex + finishedShare) / fileCount;
+        if (progress - running.progress < MIN_PROGRESS_STEP) return;
+        running = { ...running, progress };
+        setRunning(running);
+      },
+      chooseForDuplicates: (duplicates) =>
+        new Promise<DuplicateChoice>((answer) =>
+          setRunning({ ...running, question: { duplicates, answer } }),
+        ).finally(() => setRunning(running)),
+    });
+  }
+
+  async function runImports(files: readonly IncomingFile[]): Promise<void> {
+    const items: ImportedItems = { routeIds: [], poiCount: 0 };
+    isCancelled = false;
+    for (let index = 0; index < files.length && !isCancelled; index++) {
+      const outcome = await runImport(files[index], index, files.length);
+      if (outcome.status === 'imported') {
+        items.routeIds = items.routeIds.concat(outcome.routeIds);
+        items.poiCount += outcome.poiCount;
+      } else if (!isCancelled) {
+        addFailure({ ...outcome, fileName: files[index].name });
+      }
+    }
+    // A temporary copy that cannot be deleted is left to the system's cache clean-up.
+    await Promise.allSettled(files.map((file) => file.release()));
+    setRunning(null);
+    if (items.routeIds.length + items.poiCount > 0) importedItems.emit(items);
+  }
+
+  const importFiles = (files: readonly IncomingFile[]) =>
+    queue.enqueue('import', () => runImports(files));
+  const reportUnreadableFile = () =>
+    addFailure({ status: 'failed', cause: 'unreadable', received: '', fileName: '' });
+
+  return {
+    getState,
+    subscribe,
+    subscribeToImportedItems: importedItems.subscribe,
+    importFiles,
+    /** Opens the file picker and imports what the user picks. Never rejects. */
+    pickFiles: () => dependencies.files.pickFiles().then(importFiles, reportUnreadableFile),
+    /** Imports what other apps hand over. */
+    watchOpenedFiles: () =>
+      dependencies.files.watchOpenedFiles((file) => void importFiles([file]), reportUnreadableFile),
+    /** Stops at the current file, which adds nothing. Files before it stay imported. */
+    cancelImport: () => {
+      isCancelled = true;
+      getState().running?.question?.answer('skip');
+    },
+    dismissFailures: () => setState({ ...getState(), failedFiles: [] }),
+  };
+}
