@@ -31,6 +31,7 @@ export type PoiInput = Omit<Poi, 'id' | 'createdAtMs'> & { id?: string };
 
 /** A change reaches the state once it is stored. When it rejects, nothing has changed. */
 export interface PoiStore extends Observable<PoiState> {
+  /** Does nothing once it has succeeded. */
   load: () => Promise<void>;
   /** Adds a POI, or replaces the one with `input.id`. */
   savePoi: (input: PoiInput) => Promise<Poi>;
@@ -62,6 +63,7 @@ export function createPoiStore({ storage, clock, createId }: PoiStoreDependencie
     getState,
     subscribe,
     async load() {
+      if (getState().isLoaded) return;
       const { documents, damagedNames } = await storage.readAll(POIS_PREFIX, poiSchema);
       const pois = sortNewestFirst(documents.map(({ value }) => value));
       setState({ isLoaded: true, pois, damagedCount: damagedNames.length });

@@ -6,7 +6,7 @@ import type { Coordinate, Track } from '@forcella/core/model/track';
 import { createStatisticsAccumulator } from '@forcella/core/statistics/trackStatistics';
 import { scaleProgress } from '@forcella/core/tasks/scaleProgress';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
-import { encodeTrack, UNITS_PER_DEGREE } from '../../storage/trackCodec';
+import { encodeTrack, storedTrackSchema, UNITS_PER_DEGREE } from '../../storage/trackCodec';
 import type { RouteContent, StoredSummary } from './routeDocuments';
 
 const POINTS_PER_SLICE = 2000;
@@ -41,7 +41,7 @@ function* measureTrack(track: Track) {
     ...distances,
     ...(durationSec > 0 && { durationSec }),
     bounds: getBounds(corners),
-    outline: createOutline(track),
+    encodedOutline: storedTrackSchema.encode(createOutline(track)),
     trackHash: `${track.length}-${(hash >>> 0).toString(16)}`,
   };
 }

@@ -1,8 +1,11 @@
+import { getBoundsCenter } from '@forcella/core/geometry/bounds';
 import { boundsSchema, coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES } from '@forcella/core/model/activity';
-import { ROUTE_TYPES } from '@forcella/core/model/route';
+import { ROUTE_TYPES, type Route } from '@forcella/core/model/route';
+import type { Track } from '@forcella/core/model/track';
 import { z } from 'zod';
 import type { DocumentKey } from '../../storage/documentKey';
+import { momentSchema } from '../../storage/momentSchema';
 import { encodedTrackSchema, storedTrackSchema } from '../../storage/trackCodec';
 
 export const ROUTES_PREFIX = 'routes/';
@@ -22,7 +25,8 @@ export const storedSummarySchema = z.object({
   durationSec: z.number().optional(),
   sourceTourId: z.string().optional(),
   bounds: boundsSchema,
-  outline: storedTrackSchema,
+  /** Decoded only for the rows on screen, which halves the time to load a long list. */
+  encodedOutline: encodedTrackSchema,
   isVisibleOnMap: z.boolean(),
   createdAtMs: z.number(),
   updatedAtMs: z.number(),
@@ -31,18 +35,12 @@ export const storedSummarySchema = z.object({
   trackHash: z.string(),
 });
 export type StoredSummary = z.infer<typeof storedSummarySchema>;
+export type StoredRoute = StoredSummary & Route;
 
 const routeContentSchema = z.object({
   track: encodedTrackSchema,
   waypoints: z.array(coordinateSchema.extend({ routed: z.boolean(), trackIndex: z.int() })),
-  moments: z.array(
-    coordinateSchema.extend({
-      id: z.string(),
-      timestampMs: z.number(),
-      photoFileName: z.string().optional(),
-      note: z.string(),
-    }),
-  ),
+  moments: z.array(momentSchema),
 });
 export type RouteContent = z.infer<typeof routeContentSchema>;
 
@@ -67,4 +65,10 @@ export function getContentRouteId(contentName: string): string {
 
 export function getDeletionKey(routeId: string): DocumentKey<Deletion> {
   return { name: DELETION_PREFIX + routeId, schema: deletionSchema };
+}
+
+/** A damaged outline becomes a dot, so that it does not hide its route. */
+export function decodeOutline({ encodedOutline, bounds }: StoredSummary): Track {
+  const outline = storedTrackSchema.safeParse(encodedOutline).data;
+  return outline?.length ? outline : [getBoundsCenter(bounds)];
 }

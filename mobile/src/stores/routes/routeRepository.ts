@@ -1,4 +1,4 @@
-import type { Moment, Route } from '@forcella/core/model/route';
+import type { Moment } from '@forcella/core/model/route';
 import type { PhotoService } from '../../services/photos/photoService';
 import type { ReadResult } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
@@ -16,6 +16,7 @@ import {
   storedSummarySchema,
   SUMMARY_PREFIX,
   type Deletion,
+  type StoredRoute,
   type StoredSummary,
 } from './routeDocuments';
 
@@ -42,7 +43,7 @@ export function createRouteRepository(
 
     readSummaries: () => storage.readAll(SUMMARY_PREFIX, storedSummarySchema),
 
-    async readRoute(summary: StoredSummary): Promise<ReadResult<Route>> {
+    async readRoute(summary: StoredSummary): Promise<ReadResult<StoredRoute>> {
       const content = await storage.read(getContentKey(summary));
       if (content.status !== 'found') return { status: 'damaged' };
       return runInSlices(decodeTrack(content.value.track)).then(

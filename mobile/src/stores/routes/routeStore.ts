@@ -1,5 +1,5 @@
 import { normalizeName } from '@forcella/core/model/name';
-import type { Route, RouteInput, RouteSummary } from '@forcella/core/model/route';
+import type { RouteInput, RouteSummary } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { PhotoService } from '../../services/photos/photoService';
@@ -11,7 +11,12 @@ import { createSerialQueue } from '../../tasks/serialQueue';
 import { createObservable, type Observable } from '../observable';
 import { sortNewestFirst } from '../sortNewestFirst';
 import { prepareRoute, type PreparedRoute } from './prepareRoute';
-import { getContentKey, getSummaryKey, type StoredSummary } from './routeDocuments';
+import {
+  getContentKey,
+  getSummaryKey,
+  type StoredRoute,
+  type StoredSummary,
+} from './routeDocuments';
 import { createRouteRepository } from './routeRepository';
 
 export interface RouteState {
@@ -26,14 +31,14 @@ export type RouteChanges = Partial<Pick<RouteSummary, 'name' | 'activity' | 'isV
 
 /** A change reaches the state once it is stored. When it rejects, nothing has changed. */
 export interface RouteStore extends Observable<RouteState> {
-  /** Reads the summaries and no track. */
+  /** Reads the summaries and no track. Does nothing once it has succeeded. */
   load: () => Promise<void>;
-  getRoute: (id: string) => Promise<ReadResult<Route>>;
+  getRoute: (id: string) => Promise<ReadResult<StoredRoute>>;
   /** Adds a route, or replaces the one with `input.id`, keeping omitted moments and tour id. */
   saveRoute: (input: RouteInput) => Promise<RouteSummary>;
   updateRoute: (id: string, changes: RouteChanges) => Promise<void>;
-  /** Does nothing when `route` was edited or deleted after it was read. */
-  replaceTrack: (route: Route, track: Track) => Promise<void>;
+  /** Does nothing when `route` was deleted or got another track after it was read. */
+  replaceTrack: (route: StoredRoute, track: Track) => Promise<void>;
   /** Deletes the route with its moments and their photos. */
   deleteRoute: (id: string) => Promise<void>;
   prepareInsert: (routes: readonly PreparedRoute[]) => SlicedTask<PendingInsert>;
@@ -76,6 +81,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   }
 
   async function load(): Promise<void> {
+    if (getState().isLoaded) return;
     const { documents, damagedNames } = await repository.readSummaries();
     const summaries = sortNewestFirst(documents.map(({ value }) => value));
     setState({ isLoaded: true, summaries, damagedCount: damagedNames.length });
@@ -83,7 +89,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   }
 
   async function saveRoute(input: RouteInput): Promise<RouteSummary> {
-    if (!getState().isLoaded) await load();
+    await load();
     const id = input.id ?? createId();
     const previous = findSummary(id);
     const moments = input.moments ?? (previous && (await repository.readMoments(previous)));
@@ -115,14 +121,15 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     updateRoute: (id, changes) => runExclusively(() => updateRoute(id, changes)),
     getRoute: (id) =>
       runExclusively(async () => {
-        if (!getState().isLoaded) await load();
+        await load();
         const summary = findSummary(id);
         return summary ? repository.readRoute(summary) : { status: 'missing' };
       }),
     replaceTrack: (route, track) =>
       runExclusively(async () => {
-        const isUnchanged = findSummary(route.id)?.updatedAtMs === route.updatedAtMs;
-        if (isUnchanged) await saveRoute({ ...route, track });
+        const summary = findSummary(route.id);
+        if (summary?.contentRevision !== route.contentRevision) return;
+        await saveRoute({ ...route, ...summary, track });
       }),
     deleteRoute: (id) =>
       runExclusively(async () => {

@@ -1,0 +1,142 @@
+import { killAtEveryWrite } from '@forcella/test/builders/killPoints';
+import { createRouteInput, openLibrary } from '@forcella/test/builders/library';
+import { createTrack, ORIGIN } from '@forcella/test/builders/track';
+import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
+import { decodeOutline } from './routeDocuments';
+
+const ID = 'ridge';
+const SUMMARY_RECORD_KEY = `document/routes/summaries/${ID}`;
+const CONTENT_RECORD_KEY = `document/routes/contents/${ID}/1`;
+const MOMENT = { ...ORIGIN, id: 'm', timestampMs: 1, note: 'Ibex', photoFileName: 'photo-1.jpg' };
+const SHORT_TRACK = createTrack([
+  [0, 0],
+  [0, 200],
+]);
+
+async function openLibraryWithRoute() {
+  const records = createFakeKeyValueStorage();
+  const library = await openLibrary(records);
+  await library.photos.addPhoto('camera');
+  const summary = await library.routes.saveRoute(createRouteInput({ id: ID, moments: [MOMENT] }));
+  return { ...library, records, summary };
+}
+
+it('derives the figures from the track', async () => {
+  const { summary } = await openLibraryWithRoute();
+  expect(summary).toMatchObject({ distanceM: expect.closeTo(1000), ascentM: 100, descentM: 0 });
+});
+
+it('lists the newest route first after a relaunch', async () => {
+  const { routes, records, clock } = await openLibraryWithRoute();
+  clock.advanceTime(1);
+  await routes.saveRoute(createRouteInput({ name: ' Newer ' }));
+  const { summaries } = (await openLibrary(records.relaunch())).routes.getState();
+  expect(summaries.map(({ name }) => name)).toEqual(['Newer', 'Ridge loop']);
+});
+
+it('reads no track at launch', async () => {
+  const records = (await openLibraryWithRoute()).records.relaunch();
+  const getMany = jest.spyOn(records, 'getMany');
+  await openLibrary(records);
+  expect(getMany.mock.calls.flat(2)).toEqual([SUMMARY_RECORD_KEY]);
+});
+
+it('saves a recording of one point', async () => {
+  const { routes } = await openLibrary();
+  const summary = await routes.saveRoute(createRouteInput({ track: [ORIGIN] }));
+  expect(decodeOutline(summary)).toEqual([ORIGIN]);
+});
+
+it('stores one route when the same id is saved twice at once', async () => {
+  const { routes } = await openLibrary();
+  await Promise.all([1, 2].map(() => routes.saveRoute(createRouteInput({ id: ID }))));
+  expect(routes.getState().summaries).toHaveLength(1);
+});
+
+it('keeps the moments, visibility and creation time of a replaced route', async () => {
+  const { routes, summary, clock } = await openLibraryWithRoute();
+  await routes.updateRoute(ID, { isVisibleOnMap: true });
+  clock.advanceTime(1000);
+  await routes.saveRoute(createRouteInput({ id: ID, track: SHORT_TRACK }));
+  expect((await routes.getRoute(ID)).value).toMatchObject({
+    distanceM: expect.closeTo(200),
+    moments: [MOMENT],
+    isVisibleOnMap: true,
+    createdAtMs: summary.createdAtMs,
+  });
+});
+
+it('rejects an empty name', async () => {
+  const { routes } = await openLibraryWithRoute();
+  await expect(routes.updateRoute(ID, { name: ' ' })).rejects.toThrow('name');
+});
+
+it('keeps the old name when the disk is full', async () => {
+  const { routes, records } = await openLibraryWithRoute();
+  records.setDiskFull(true);
+  await expect(routes.updateRoute(ID, { name: 'New' })).rejects.toThrow('full');
+  expect(routes.getState().summaries[0].name).toBe('Ridge loop');
+});
+
+describe('replaceTrack', () => {
+  it('keeps a rename that happened after the route was read', async () => {
+    const { routes } = await openLibraryWithRoute();
+    const { value } = await routes.getRoute(ID);
+    await routes.updateRoute(ID, { name: 'New' });
+    await routes.replaceTrack(value, SHORT_TRACK);
+    expect(routes.getState().summaries).toMatchObject([
+      { name: 'New', distanceM: expect.closeTo(200) },
+    ]);
+  });
+
+  it('does not restore a deleted route', async () => {
+    const { routes } = await openLibraryWithRoute();
+    const { value } = await routes.getRoute(ID);
+    await routes.deleteRoute(ID);
+    await routes.replaceTrack(value, SHORT_TRACK);
+    expect(routes.getState().summaries).toEqual([]);
+  });
+});
+
+describe('deleteRoute', () => {
+  it('removes every record and photo, also on a full disk', async () => {
+    const { routes, records, photos } = await openLibraryWithRoute();
+    records.setDiskFull(true);
+    await routes.deleteRoute(ID);
+    expect([...records.entries, ...(await photos.listPhotos())]).toEqual([]);
+  });
+
+  it('leaves the route with its photo, or neither, after a kill at any write', async () => {
+    const { records } = await openLibraryWithRoute();
+    records.entries.set(MOMENT.photoFileName, '');
+    const openWithPhotos = (copy) =>
+      openLibrary(copy, { deletePhoto: (name) => copy.removeMany([name]) });
+    const deleteRoute = async (copy) => (await openWithPhotos(copy)).routes.deleteRoute(ID);
+    for (const copy of await killAtEveryWrite(records, deleteRoute)) {
+      await openWithPhotos(copy);
+      expect([records.entries, new Map()]).toContainEqual(copy.entries);
+    }
+  });
+});
+
+describe('damage', () => {
+  it('counts a damaged summary and keeps its track in storage', async () => {
+    const { records } = await openLibraryWithRoute();
+    records.entries.set(SUMMARY_RECORD_KEY, '{');
+    const { routes } = await openLibrary(records);
+    expect(routes.getState()).toEqual({ isLoaded: true, summaries: [], damagedCount: 1 });
+    expect(records.entries.has(CONTENT_RECORD_KEY)).toBe(true);
+  });
+
+  it('reports a route whose track cannot be decoded', async () => {
+    const { routes, records } = await openLibraryWithRoute();
+    const text = records.entries.get(CONTENT_RECORD_KEY);
+    records.entries.set(CONTENT_RECORD_KEY, text.replace('"track":["', '"track":["!'));
+    expect(await routes.getRoute(ID)).toEqual({ status: 'damaged' });
+  });
+
+  it('draws a damaged outline as one point', async () => {
+    const { summary } = await openLibraryWithRoute();
+    expect(decodeOutline({ ...summary, encodedOutline: ['!'] })).toHaveLength(1);
+  });
+});
