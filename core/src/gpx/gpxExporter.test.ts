@@ -7,11 +7,13 @@ import { expect, it } from 'vitest';
 import { ACTIVITIES } from '../model/activity';
 import { POI_CATEGORIES } from '../model/poi';
 import { runToCompletion } from '../tasks/slicedTask';
-import { exportGpx } from './exportGpx';
+import { createGpxExporter } from './gpxExporter';
 import { importGpx } from './importGpx';
 
 function exportFiles({ routes = [], waypoints = [] }, title = 'Tour') {
-  const files = runToCompletion(exportGpx({ routes, waypoints }, title));
+  const exporter = createGpxExporter(title);
+  const files = runToCompletion(exporter.addContent({ routes, waypoints }));
+  files.push(runToCompletion(exporter.writeLastFile()));
   return files.map(({ name, parts }) => ({ name, text: parts.join('') }));
 }
 

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useServices, useStores } from '../context/AppContext';
+import { shareGpxFiles, type ExportRequest } from '../stores/export/shareGpxFiles';
+import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+
+/** Returns the action behind every Export control. It ends in the share sheet. */
+export function useGpxExport(onShared?: () => void): AsyncAction<[request: ExportRequest]> {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const { routes, prompts } = useStores();
+  return useAsyncAction(async (request: ExportRequest) => {
+    const { damagedCount } = await shareGpxFiles(request, routes, files);
+    if (damagedCount > 0) prompts.showError(t('routes.export.incomplete', { count: damagedCount }));
+    onShared?.();
+  }, t('routes.export.failed'));
+}

@@ -1,0 +1,129 @@
+import type { routes as english } from '../en/routes';
+
+export const routes: typeof english = {
+  routesTab: 'Routen',
+  poisTab: 'POIs',
+  search: 'Suchen',
+  noMatch: 'Keine Treffer für deine Suche',
+  empty: 'Noch keine Routen – plane eine, zeichne eine auf oder importiere eine',
+  plan: 'Route planen',
+  loadFailed: 'Deine gespeicherten Daten konnten nicht gelesen werden',
+  damagedItems_one:
+    '{{count}} Eintrag ist beschädigt oder braucht eine neuere Version von Forcella. Er bleibt auf deinem Handy.',
+  damagedItems_other:
+    '{{count}} Einträge sind beschädigt oder brauchen eine neuere Version von Forcella. Sie bleiben auf deinem Handy.',
+  moreActions: 'Weitere Aktionen für {{name}}',
+  showOnMap: 'Auf der Karte zeigen',
+  hideFromMap: 'Auf der Karte ausblenden',
+  onMap: 'Auf der Karte',
+  rename: 'Umbenennen',
+  renameHint: 'Name und Aktivität',
+  poi: {
+    edit: 'Umbenennen oder bearbeiten',
+    empty: 'Noch keine POIs',
+    emptyHint:
+      'Tippe lange auf die Karte, um eine Quelle, eine Hütte oder einen Parkplatz zu markieren.',
+    openMap: 'Karte öffnen',
+    newTitle: 'Neuer POI',
+    editTitle: 'POI bearbeiten',
+    categoryLabel: 'Kategorie',
+    category: {
+      viewpoint: 'Aussicht',
+      hut: 'Hütte',
+      water: 'Wasser',
+      parking: 'Parkplatz',
+      danger: 'Gefahr',
+      other: 'Sonstiges',
+    },
+    note: 'Notiz',
+    coordinates: 'Koordinaten',
+    invalidCoordinates: 'Gib Breite und Länge ein, zum Beispiel 46,5123 11,7612.',
+    discardTitle: 'Änderungen verwerfen?',
+    discardMessage: 'Deine Eingaben sind noch nicht gespeichert.',
+  },
+  sort: {
+    title: 'Sortieren nach',
+    date: 'Datum',
+    name: 'Name',
+    distance: 'Länge',
+    ascent: 'Aufstieg',
+    category: 'Kategorie',
+  },
+  type: {
+    planned: 'Geplant',
+    recorded: 'Aufgezeichnet',
+    imported: 'Importiert',
+    saved: 'Gespeichert',
+  },
+  delete: {
+    title: '„{{name}}“ löschen?',
+    message: 'Das lässt sich nicht rückgängig machen.',
+    recordingMessage:
+      'Die Momente und Fotos dazu werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
+  },
+  detail: {
+    title: 'Route',
+    estimatedTime: 'Geschätzte Zeit',
+    edit: 'Im Planer bearbeiten',
+    shadow: 'Sonne und Schatten',
+    missing: 'Diese Route wurde gelöscht',
+    damaged: 'Diese Route lässt sich nicht öffnen',
+    damagedHint:
+      'Ihr Track ist beschädigt oder braucht eine neuere Version von Forcella. Sie bleibt auf deinem Handy, bis du sie löschst.',
+  },
+  export: {
+    action: 'GPX exportieren',
+    title: 'Exportieren',
+    allPois: 'Alle POIs exportieren',
+    everything: 'Alles exportieren',
+    everythingHint:
+      'Alle Routen und POIs als GPX, zur Sicherung oder für ein neues Handy. Fotos sind nicht enthalten.',
+    failed:
+      'Der Export hat nicht geklappt. Prüfe den freien Speicher deines Handys und versuche es noch einmal.',
+    incomplete_one: '{{count}} beschädigte Route fehlt im Export.',
+    incomplete_other: '{{count}} beschädigte Routen fehlen im Export.',
+  },
+  import: {
+    action: 'GPX importieren',
+    running: 'Import läuft',
+    done: 'Importiert: {{items}}',
+    routeCount_one: '{{count}} Route',
+    routeCount_other: '{{count}} Routen',
+    poiCount_one: '{{count}} POI',
+    poiCount_other: '{{count}} POIs',
+    duplicates: {
+      title: 'Schon in deinen Routen',
+      message: 'Aus „{{fileName}}“ hast du schon:',
+      skip: 'Doppelte auslassen',
+      importAgain: 'Erneut importieren',
+    },
+    failed: 'Nicht importiert',
+    invalid: 'Die Datei ist kein gültiges GPX',
+    cause: {
+      tooLarge: 'Die Datei ist größer als 20 MB',
+      tooManyPoints: 'Die Datei hat mehr als 100.000 Punkte',
+      empty: 'Die Datei enthält keinen Track, keine Route und keinen Wegpunkt',
+      unreadable: 'Die Datei ließ sich nicht öffnen',
+      notSaved: 'Die Datei ließ sich nicht speichern',
+    },
+    remedy: {
+      notGpx: 'Exportiere die Tour in der App, aus der sie stammt, als GPX.',
+      truncated: 'Ihr Ende fehlt. Lade sie noch einmal herunter oder exportiere sie neu.',
+      malformed: 'Sie ist bei „{{received}}“ beschädigt. Exportiere sie neu.',
+      invalidEncoding:
+        'Sie ist kein Text in {{received}}. Entpacke sie, falls sie ein Archiv ist, oder speichere sie neu als GPX in UTF-8.',
+      invalidCoordinate:
+        'Ein Punkt hat keine gültige Position: {{received}}. Korrigiere oder entferne ihn.',
+      ambiguousElevation:
+        'Die Höhe „{{received}}“ ist mehrdeutig. Speichere die Datei mit Dezimalpunkt und ohne Tausenderzeichen.',
+      entityDeclaration:
+        'Sie definiert eigene XML-Entitäten, die GPX nicht kennt. Exportiere sie neu.',
+      tooDeep: 'Ihre Elemente sind zu tief verschachtelt. Exportiere sie neu.',
+      tooLarge: 'Exportiere die Tracks einzeln oder ohne Sensordaten.',
+      tooManyPoints: 'Teile sie in Etappen auf oder exportiere sie mit weniger Punkten.',
+      empty: 'Prüfe die Tour in der App, aus der sie stammt, und exportiere sie neu.',
+      unreadable: 'Lade sie auf dein Handy und versuche es noch einmal.',
+      notSaved: 'Gib Speicher auf deinem Handy frei und versuche es noch einmal.',
+    },
+  },
+};

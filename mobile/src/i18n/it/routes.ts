@@ -1,0 +1,127 @@
+import type { routes as english } from '../en/routes';
+
+export const routes: typeof english = {
+  routesTab: 'Percorsi',
+  poisTab: 'POI',
+  search: 'Cerca',
+  noMatch: 'Nessun risultato per la tua ricerca',
+  empty: 'Ancora nessun percorso – pianificane, registrane o importane uno',
+  plan: 'Pianifica un percorso',
+  loadFailed: 'Impossibile leggere i tuoi dati salvati',
+  damagedItems_one:
+    '{{count}} elemento è danneggiato o richiede una versione più recente di Forcella. Resta sul tuo telefono.',
+  damagedItems_other:
+    '{{count}} elementi sono danneggiati o richiedono una versione più recente di Forcella. Restano sul tuo telefono.',
+  moreActions: 'Altre azioni per {{name}}',
+  showOnMap: 'Mostra sulla mappa',
+  hideFromMap: 'Nascondi dalla mappa',
+  onMap: 'Sulla mappa',
+  rename: 'Rinomina',
+  renameHint: 'Nome e attività',
+  poi: {
+    edit: 'Rinomina o modifica',
+    empty: 'Ancora nessun POI',
+    emptyHint: 'Tieni premuto sulla mappa per segnare una sorgente, un rifugio o un parcheggio.',
+    openMap: 'Apri la mappa',
+    newTitle: 'Nuovo POI',
+    editTitle: 'Modifica POI',
+    categoryLabel: 'Categoria',
+    category: {
+      viewpoint: 'Belvedere',
+      hut: 'Rifugio',
+      water: 'Acqua',
+      parking: 'Parcheggio',
+      danger: 'Pericolo',
+      other: 'Altro',
+    },
+    note: 'Nota',
+    coordinates: 'Coordinate',
+    invalidCoordinates: 'Inserisci latitudine e longitudine, ad esempio 46,5123 11,7612.',
+    discardTitle: 'Scartare le modifiche?',
+    discardMessage: 'I dati che hai inserito non sono ancora salvati.',
+  },
+  sort: {
+    title: 'Ordina per',
+    date: 'Data',
+    name: 'Nome',
+    distance: 'Lunghezza',
+    ascent: 'Dislivello',
+    category: 'Categoria',
+  },
+  type: {
+    planned: 'Pianificato',
+    recorded: 'Registrato',
+    imported: 'Importato',
+    saved: 'Salvato',
+  },
+  delete: {
+    title: 'Eliminare “{{name}}”?',
+    message: 'L’operazione non si può annullare.',
+    recordingMessage:
+      'Verranno eliminati anche i suoi momenti e le foto. L’operazione non si può annullare.',
+  },
+  detail: {
+    title: 'Percorso',
+    estimatedTime: 'Tempo stimato',
+    edit: 'Modifica nel pianificatore',
+    shadow: 'Sole e ombra',
+    missing: 'Questo percorso è stato eliminato',
+    damaged: 'Impossibile aprire questo percorso',
+    damagedHint:
+      'La traccia è danneggiata o richiede una versione più recente di Forcella. Resta sul tuo telefono finché non la elimini.',
+  },
+  export: {
+    action: 'Esporta GPX',
+    title: 'Esporta',
+    allPois: 'Esporta tutti i POI',
+    everything: 'Esporta tutto',
+    everythingHint:
+      'Tutti i percorsi e i POI in GPX, per un backup o un nuovo telefono. Le foto non sono incluse.',
+    failed: 'Esportazione non riuscita. Controlla lo spazio libero sul telefono e riprova.',
+    incomplete_one: '{{count}} percorso danneggiato non è stato esportato.',
+    incomplete_other: '{{count}} percorsi danneggiati non sono stati esportati.',
+  },
+  import: {
+    action: 'Importa GPX',
+    running: 'Importazione in corso',
+    done: 'Importazione riuscita: {{items}}',
+    routeCount_one: '{{count}} percorso',
+    routeCount_other: '{{count}} percorsi',
+    poiCount_one: '{{count}} POI',
+    poiCount_other: '{{count}} POI',
+    duplicates: {
+      title: 'Già nei tuoi percorsi',
+      message: 'Di “{{fileName}}” hai già:',
+      skip: 'Salta i duplicati',
+      importAgain: 'Importa di nuovo',
+    },
+    failed: 'Importazione non riuscita',
+    invalid: 'Il file non è un GPX valido',
+    cause: {
+      tooLarge: 'Il file supera i 20 MB',
+      tooManyPoints: 'Il file ha più di 100.000 punti',
+      empty: 'Il file non contiene tracce, percorsi o waypoint',
+      unreadable: 'Impossibile aprire il file',
+      notSaved: 'Impossibile salvare il file',
+    },
+    remedy: {
+      notGpx: 'Esporta l’itinerario in formato GPX dall’app da cui proviene.',
+      truncated: 'Manca la parte finale. Scaricalo o esportalo di nuovo.',
+      malformed: 'È danneggiato in corrispondenza di “{{received}}”. Esportalo di nuovo.',
+      invalidEncoding:
+        'Non è un testo in {{received}}. Estrailo se è un archivio, oppure salvalo di nuovo come GPX in UTF-8.',
+      invalidCoordinate:
+        'Un punto non ha una posizione valida: {{received}}. Correggilo o rimuovilo.',
+      ambiguousElevation:
+        'La quota “{{received}}” è ambigua. Salva il file con il punto decimale e senza separatore delle migliaia.',
+      entityDeclaration:
+        'Definisce entità XML proprie, che il GPX non prevede. Esportalo di nuovo.',
+      tooDeep: 'I suoi elementi hanno troppi livelli. Esportalo di nuovo.',
+      tooLarge: 'Esporta le tracce una alla volta o senza i dati dei sensori.',
+      tooManyPoints: 'Dividilo in tappe o esportalo con meno punti.',
+      empty: 'Controlla l’itinerario nell’app da cui proviene ed esportalo di nuovo.',
+      unreadable: 'Scaricalo sul telefono e riprova.',
+      notSaved: 'Libera spazio sul telefono e riprova.',
+    },
+  },
+};
