@@ -1,0 +1,65 @@
+import { MAX_NAME_LENGTH, type RouteSummary } from '@forcella/core/model/route';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { ActivityPicker } from '../ActivityPicker';
+import { Button } from '../Button';
+import { ScreenFooter, ScrollContent } from '../Screen';
+import { Section } from '../Section';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
+
+interface RenameRouteSheetProps {
+  route: RouteSummary;
+  onClose: () => void;
+}
+
+export function RenameRouteSheet(props: RenameRouteSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet hasOwnScroll title={t('routes.rename')} onClose={props.onClose}>
+      <RenameForm {...props} />
+    </Sheet>
+  );
+}
+
+function RenameForm({ route, onClose }: RenameRouteSheetProps) {
+  const { t } = useTranslation();
+  const { routes } = useStores();
+  const [name, setName] = useState(route.name);
+  const [activity, setActivity] = useState(route.activity);
+  const isNameEmpty = name.trim() === '';
+  const save = useAsyncAction(async () => {
+    if (isNameEmpty) return;
+    await routes.updateRoute(route.id, { name, activity });
+    onClose();
+  });
+
+  return (
+    <>
+      <ScrollContent>
+        <TextField
+          label={t('common.name')}
+          value={name}
+          onChangeText={setName}
+          onSubmitEditing={() => save.run()}
+          maxLength={MAX_NAME_LENGTH}
+          enterKeyHint="done"
+          error={isNameEmpty ? t('common.nameRequired') : undefined}
+        />
+        <Section title={t('common.activityLabel')}>
+          <ActivityPicker role="radio" selectedActivities={[activity]} onPress={setActivity} />
+        </Section>
+      </ScrollContent>
+      <ScreenFooter>
+        <Button
+          label={t('common.save')}
+          isDisabled={isNameEmpty}
+          isLoading={save.isRunning}
+          onPress={save.run}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

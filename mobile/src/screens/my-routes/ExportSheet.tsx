@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ExportRow } from '../../components/library/ExportRow';
+import { ListSection } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { useServices, useStores } from '../../context/AppContext';
+import { useStoreState } from '../../hooks/useStoreState';
+import { useFormatter } from '../../i18n/useFormatter';
+
+export function ExportSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { routes, pois } = useStores();
+  const routeIds = useStoreState(routes).summaries.map(({ id }) => id);
+  const waypoints = useStoreState(pois).pois.slice();
+  const date = useFormatter().formatDate(useServices().clock.getTimestampMs());
+  return (
+    <Sheet title={t('routes.export.title')} onClose={onClose}>
+      <ListSection>
+        <ExportRow
+          title={t('routes.export.everything')}
+          subtitle={t('routes.export.everythingHint')}
+          request={{ title: `Forcella ${date}`, routeIds, waypoints }}
+          onShared={onClose}
+        />
+        {waypoints.length > 0 && (
+          <ExportRow
+            title={t('routes.export.allPois')}
+            request={{ title: `Forcella ${t('routes.poisTab')} ${date}`, waypoints }}
+            onShared={onClose}
+          />
+        )}
+      </ListSection>
+    </Sheet>
+  );
+}

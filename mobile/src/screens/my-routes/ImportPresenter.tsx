@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Sheet } from '../../components/Sheet';
+import { useStores } from '../../context/AppContext';
+import { useStoreState } from '../../hooks/useStoreState';
+import type { ImportedItems } from '../../stores/import/importStore';
+import { DuplicateSheet } from './DuplicateSheet';
+import { ImportFailureSheet } from './ImportFailureSheet';
+
+/** Shows an import above any screen, since another app can hand over a file at any time. */
+export function ImportPresenter() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { gpxImport, prompts } = useStores();
+  const { running, failedFiles } = useStoreState(gpxImport);
+  const { cancelImport, dismissFailures } = gpxImport;
+
+  const showImportedItems = useEffectEvent(({ routeIds, poiCount }: ImportedItems) => {
+    const counts = [
+      routeIds.length > 0 && t('routes.import.routeCount', { count: routeIds.length }),
+      poiCount > 0 && t('routes.import.poiCount', { count: poiCount }),
+    ];
+    prompts.showSuccess(t('routes.import.done', { items: counts.filter(Boolean).join(', ') }));
+    if (routeIds.length === 1) navigation.navigate('RouteDetail', { routeId: routeIds[0] });
+  });
+  useEffect(
+    () => gpxImport.subscribeToImportedItems((items) => showImportedItems(items)),
+    [gpxImport],
+  );
+
+  if (running?.question) {
+    return (
+      <DuplicateSheet
+        fileName={running.fileName}
+        question={running.question}
+        onClose={cancelImport}
+      />
+    );
+  }
+  if (running) {
+    return (
+      <Sheet title={t('routes.import.running')} onClose={cancelImport}>
+        <AppText numberOfLines={2}>{running.fileName}</AppText>
+        <ProgressBar label={t('routes.import.running')} progress={running.progress} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={cancelImport} />
+      </Sheet>
+    );
+  }
+  return (
+    failedFiles.length > 0 && (
+      <ImportFailureSheet failedFiles={failedFiles} onClose={dismissFailures} />
+    )
+  );
+}

@@ -1,0 +1,90 @@
+import { mdiAlertOutline, mdiExportVariant, mdiTrayArrowDown } from '@mdi/js';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { TabScreen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useStoreState } from '../../hooks/useStoreState';
+import { SPACING } from '../../styles/theme';
+import { ExportSheet } from './ExportSheet';
+import { PoiList } from './PoiList';
+import { RouteList } from './RouteList';
+
+const TABS = ['routes', 'pois'] as const;
+
+/** The selected list. It follows an import to what that has added. */
+function useSelectedTab() {
+  const { gpxImport } = useStores();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('routes');
+  useEffect(
+    () =>
+      gpxImport.subscribeToImportedItems(({ routeIds }) =>
+        setTab(routeIds.length > 0 ? 'routes' : 'pois'),
+      ),
+    [gpxImport],
+  );
+  return [tab, setTab] as const;
+}
+
+export function MyRoutesScreen() {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const states = { routes: useStoreState(stores.routes), pois: useStoreState(stores.pois) };
+  const [tab, setTab] = useSelectedTab();
+  const [isExporting, setIsExporting] = useState(false);
+  const pickFiles = useAsyncAction(stores.gpxImport.pickFiles);
+  const reload = useAsyncAction(stores[tab].load, t('routes.loadFailed'));
+  const { isLoaded, damagedCount } = states[tab];
+  const hasItems = states.routes.summaries.length + states.pois.pois.length > 0;
+  const List = tab === 'routes' ? RouteList : PoiList;
+
+  return (
+    <TabScreen
+      title={t('common.tabs.myRoutes')}
+      actions={
+        hasItems && (
+          <>
+            <IconButton
+              icon={mdiTrayArrowDown}
+              label={t('routes.import.action')}
+              onPress={pickFiles.run}
+            />
+            <IconButton
+              icon={mdiExportVariant}
+              label={t('routes.export.title')}
+              onPress={() => setIsExporting(true)}
+            />
+          </>
+        )
+      }
+    >
+      <View style={styles.header}>
+        <SegmentedControl
+          label={t('common.tabs.myRoutes')}
+          options={TABS.map((value) => ({ value, label: t(`routes.${value}Tab`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+        {damagedCount > 0 && (
+          <Notice tone="warning" message={t('routes.damagedItems', { count: damagedCount })} />
+        )}
+      </View>
+      {isLoaded ? (
+        <List onImport={pickFiles.run} />
+      ) : (
+        <EmptyState icon={mdiAlertOutline} title={t('routes.loadFailed')}>
+          <Button label={t('common.retry')} isLoading={reload.isRunning} onPress={reload.run} />
+        </EmptyState>
+      )}
+      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.md, gap: SPACING.sm } });
