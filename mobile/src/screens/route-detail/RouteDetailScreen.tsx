@@ -1,0 +1,106 @@
+import { getRoutingProfile } from '@forcella/core/model/activity';
+import type { Route } from '@forcella/core/model/route';
+import { estimateDurationSec } from '@forcella/core/statistics/duration';
+import { mdiAlertOutline, mdiCalendarBlankOutline, mdiNavigationVariant } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ACTIVITY_ICONS } from '../../components/activityIcons';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import type { Figure } from '../../components/FigureGrid';
+import { IconLabel } from '../../components/IconLabel';
+import { LineDetail } from '../../components/LineDetail';
+import { LoadingState } from '../../components/LoadingState';
+import { MomentStrip } from '../../components/moments/MomentStrip';
+import { StackScreen } from '../../components/Screen';
+import { useStartGuidance } from '../../hooks/useStartGuidance';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { StackScreenProps } from '../../navigation/screenParams';
+import { RouteActions } from './RouteActions';
+import { useStoredRoute } from './useStoredRoute';
+
+export function RouteDetailScreen({ route: { params } }: StackScreenProps<'RouteDetail'>) {
+  const { t } = useTranslation();
+  const result = useStoredRoute(params.routeId);
+  if (result?.status === 'found') return <RouteDetail route={result.value} />;
+  return (
+    <StackScreen title={t('routes.detail.title')}>
+      {result === null ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon={mdiAlertOutline}
+          title={t(`routes.detail.${result.status}`)}
+          message={result.status === 'damaged' ? t('routes.detail.damagedHint') : undefined}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+/** Only the user's own recording shows its time: planning apps write invented times into GPX. */
+function useRouteFigures({
+  type,
+  activity,
+  distanceM,
+  ascentM,
+  descentM,
+  durationSec,
+}: Route): Figure[] {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration, formatElevation } = useFormatter();
+  const estimatedSec = estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM);
+  return [
+    { label: t('common.distance'), value: formatDistance(distanceM) },
+    type === 'recorded'
+      ? { label: t('common.duration'), value: formatDuration(durationSec ?? 0) }
+      : { label: t('routes.detail.estimatedTime'), value: formatDuration(estimatedSec) },
+    { label: t('common.ascent'), value: formatElevation(ascentM) },
+    { label: t('common.descent'), value: formatElevation(descentM) },
+  ];
+}
+
+function RouteDetail({ route }: { route: Route }) {
+  const { id, name, type, activity, track, moments, createdAtMs } = route;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const navigation = useNavigation();
+  const startGuidance = useStartGuidance();
+  return (
+    <LineDetail
+      name={name}
+      track={track}
+      figures={useRouteFigures(route)}
+      moments={moments}
+      onMomentPress={(momentId) => navigation.navigate('MomentGallery', { routeId: id, momentId })}
+      tags={
+        <>
+          <Badge label={t(`routes.type.${type}`)} />
+          <IconLabel
+            icon={ACTIVITY_ICONS[activity]}
+            iconLabel={t('common.activityLabel')}
+            text={t(`common.activity.${activity}`)}
+          />
+          <IconLabel
+            icon={mdiCalendarBlankOutline}
+            iconLabel={t('routes.sort.date')}
+            text={formatDate(createdAtMs)}
+          />
+        </>
+      }
+      footer={
+        <Button
+          icon={mdiNavigationVariant}
+          label={t('common.navigate')}
+          isDisabled={track.length < 2}
+          isLoading={startGuidance.isRunning}
+          onPress={() => startGuidance.run({ name, activity, track })}
+        />
+      }
+    >
+      <MomentStrip routeId={id} moments={moments} />
+      <RouteActions route={route} />
+    </LineDetail>
+  );
+}

@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { useStores } from '../../context/AppContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStoreSelection } from '../../hooks/useStoreState';
+import type { ReadResult } from '../../storage/documentKey';
+import { fillRouteElevations } from '../../stores/routes/fillRouteElevations';
+import type { StoredRoute } from '../../stores/routes/routeDocuments';
+
+/**
+ * Reads a route, follows its changes and fills missing elevations. Returns `null` until the first
+ * read. The last track stays while a new one loads, so the map does not flicker.
+ */
+export function useStoredRoute(routeId: string): ReadResult<StoredRoute> | null {
+  const { routes, heights } = useStores();
+  const isOnline = useIsOnline();
+  const summary = useStoreSelection(routes, ({ summaries }) =>
+    summaries.find(({ id }) => id === routeId),
+  );
+  const [result, setResult] = useState<ReadResult<StoredRoute> | null>(null);
+
+  // The store answers in the order of the calls, so the last result is the current one.
+  useEffect(() => {
+    routes.getRoute(routeId).then(setResult, () => setResult({ status: 'damaged' }));
+  }, [routes, routeId, summary?.contentRevision]);
+
+  useEffect(() => {
+    if (result?.status === 'found') void fillRouteElevations({ routes, heights }, result.value);
+  }, [routes, heights, result, isOnline]);
+
+  if (result?.status !== 'found') return result;
+  return result.value.id === routeId ? { ...result, value: { ...result.value, ...summary } } : null;
+}
