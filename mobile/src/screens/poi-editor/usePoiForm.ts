@@ -1,0 +1,63 @@
+import { formatCoordinate, parseCoordinate } from '@forcella/core/geometry/coordinateText';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { PoiInput } from '../../stores/pois/poiStore';
+
+/** The editor's values and errors. Leaving the screen with unsaved changes asks first. */
+export function usePoiForm(poi: PoiInput) {
+  const { t } = useTranslation();
+  const { pois, prompts } = useStores();
+  const navigation = useNavigation();
+  const { id, name, category, note, lat, lon } = poi;
+  const initialValues = { name, category, note, coordinateText: formatCoordinate(poi) };
+  const [values, setValues] = useState(initialValues);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isClosingRef = useRef(false);
+
+  const hasName = values.name.trim() !== '';
+  // The text is rounded, so an untouched one must not move the POI.
+  const coordinate =
+    values.coordinateText === initialValues.coordinateText
+      ? { lat, lon }
+      : parseCoordinate(values.coordinateText);
+
+  function closeEditor(): void {
+    isClosingRef.current = true;
+    navigation.goBack();
+  }
+
+  async function confirmLeaving(): Promise<boolean> {
+    if (isClosingRef.current) return true;
+    return prompts.confirm({
+      title: t('routes.poi.discardTitle'),
+      message: t('routes.poi.discardMessage'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    });
+  }
+
+  usePreventRemove(JSON.stringify(values) !== JSON.stringify(initialValues), ({ data }) => {
+    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  const save = useAsyncAction(async () => {
+    setIsSubmitted(true);
+    if (!hasName || !coordinate) return;
+    await pois.savePoi({ id, ...values, ...coordinate });
+    closeEditor();
+  });
+
+  return {
+    values,
+    coordinate,
+    nameError: isSubmitted && !hasName ? t('common.nameRequired') : undefined,
+    coordinateError: isSubmitted && !coordinate ? t('routes.poi.invalidCoordinates') : undefined,
+    updateValues: (changes: Partial<typeof values>) =>
+      setValues((previous) => ({ ...previous, ...changes })),
+    save,
+    closeEditor,
+  };
+}
