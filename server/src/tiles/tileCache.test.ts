@@ -1,0 +1,75 @@
+import { readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
+import { describe, expect, it, vi } from 'vitest';
+import { createTileCache } from './tileCache';
+
+const ADDRESS = { z: 14, x: 1, y: 2 };
+const TILE = Buffer.alloc(1000, 1);
+
+const createSource = () => ({ contentType: 'image/png', getTile: vi.fn(async () => TILE) });
+const createDisk = async () => ({
+  importDirectory: await createTemporaryDirectory(),
+  onWriteFailed: vi.fn(),
+});
+
+describe('createTileCache', () => {
+  it('renders once for concurrent and later requests', async () => {
+    const source = createSource();
+    const { getTile } = createTileCache().cacheInMemory('base', source);
+    await Promise.all([getTile(ADDRESS), getTile(ADDRESS)]);
+    await getTile(ADDRESS);
+    expect(source.getTile).toHaveBeenCalledOnce();
+  });
+
+  it('renders again after a failure', async () => {
+    const source = createSource();
+    source.getTile.mockRejectedValueOnce(new Error('down'));
+    const { getTile } = createTileCache().cacheInMemory('base', source);
+    await expect(getTile(ADDRESS)).rejects.toThrow('down');
+    expect(await getTile(ADDRESS)).toEqual(TILE);
+  });
+
+  it('answers a request whose entry is evicted while it renders', async () => {
+    const source = createSource();
+    let finishRendering;
+    source.getTile.mockReturnValueOnce(new Promise((resolve) => (finishRendering = resolve)));
+    const { getTile } = createTileCache({ maxMemoryBytes: 2000 }).cacheInMemory('base', source);
+    const slowTile = getTile(ADDRESS);
+    for (const x of [2, 3, 4]) await getTile({ ...ADDRESS, x });
+    finishRendering(TILE);
+    expect(await slowTile).toEqual(TILE);
+  });
+
+  it('evicts the least recently used tile beyond its memory limit', async () => {
+    const source = createSource();
+    const { getTile } = createTileCache({ maxMemoryBytes: 2000 }).cacheInMemory('base', source);
+    for (const x of [1, 2, 1]) await getTile({ ...ADDRESS, x });
+    expect(source.getTile).toHaveBeenCalledTimes(3);
+  });
+
+  it('shares tiles on disk with another process', async () => {
+    const [source, disk] = [createSource(), await createDisk()];
+    await createTileCache({ disk }).cacheOnDisk('base', source).getTile(ADDRESS);
+    expect(await createTileCache({ disk }).cacheOnDisk('base', source).getTile(ADDRESS)).toEqual(
+      TILE,
+    );
+    expect(source.getTile).toHaveBeenCalledOnce();
+  });
+
+  it('writes no file for an empty tile', async () => {
+    const disk = await createDisk();
+    const source = { ...createSource(), getTile: async () => Buffer.alloc(0) };
+    await createTileCache({ disk }).cacheOnDisk('base', source).getTile(ADDRESS);
+    expect(await readdir(disk.importDirectory)).toEqual([]);
+  });
+
+  it('serves a tile that it cannot write', async () => {
+    const disk = await createDisk();
+    await writeFile(join(disk.importDirectory, 'tiles'), 'not a directory');
+    expect(
+      await createTileCache({ disk }).cacheOnDisk('base', createSource()).getTile(ADDRESS),
+    ).toEqual(TILE);
+    expect(disk.onWriteFailed).toHaveBeenCalledOnce();
+  });
+});
