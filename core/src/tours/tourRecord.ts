@@ -1,5 +1,6 @@
 import type { Tour } from '../api/tours';
 import { createOutline } from '../geometry/outline';
+import { roundPoint } from '../geometry/roundPoint';
 import { getRoutingProfile } from '../model/activity';
 import type { Language } from '../model/language';
 import type { Track, TrackPoint } from '../model/track';
@@ -27,15 +28,6 @@ type OptionalField =
 export type TourRecordInput = Pick<TourRecord, RequiredField> &
   Partial<Pick<TourRecord, OptionalField>> & { track: Track };
 
-type Position = Tour['geometry']['coordinates'][number];
-
-/** Keeps 10 cm. */
-function convertToPosition({ lat, lon, ele }: TrackPoint): Position {
-  const position: Position = [Math.round(lon * 1e6) / 1e6, Math.round(lat * 1e6) / 1e6];
-  if (ele !== undefined) position.push(Math.round(ele * 10) / 10);
-  return position;
-}
-
 export function getTourTrack({ geometry }: Pick<Tour, 'geometry'>): TrackPoint[] {
   return geometry.coordinates.map(([lon, lat, ele]) =>
     ele === undefined ? { lat, lon } : { lat, lon, ele },
@@ -44,11 +36,7 @@ export function getTourTrack({ geometry }: Pick<Tour, 'geometry'>): TrackPoint[]
 
 /** Derives the figures from the rounded line, so a route saved from the tour shows the same. */
 export function createTourRecord({ track, ...input }: TourRecordInput): TourRecord {
-  const geometry: Tour['geometry'] = {
-    type: 'LineString',
-    coordinates: track.map(convertToPosition),
-  };
-  const roundedTrack = getTourTrack({ geometry });
+  const roundedTrack = track.map(roundPoint);
   const { distanceM, ascentM, descentM } = getTrackStatistics(roundedTrack);
   const durationSec = estimateDurationSec(getRoutingProfile(input.activity), distanceM, ascentM);
   return {
@@ -64,7 +52,12 @@ export function createTourRecord({ track, ...input }: TourRecordInput): TourReco
     startLon: roundedTrack[0].lon,
     highlights: input.highlights ?? [],
     outline: createOutline(roundedTrack),
-    geometry,
+    geometry: {
+      type: 'LineString',
+      coordinates: roundedTrack.map(({ lat, lon, ele }) =>
+        ele === undefined ? [lon, lat] : [lon, lat, ele],
+      ),
+    },
   };
 }
 

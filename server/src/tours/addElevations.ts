@@ -1,4 +1,5 @@
-import { getDistanceM, interpolateCoordinate } from '@forcella/core/geometry/sphere';
+import { densifyLine } from '@forcella/core/geometry/densifyLine';
+import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Coordinate, TrackPoint } from '@forcella/core/model/track';
 import type { ElevationModel } from '../elevation/elevationModel';
 
@@ -10,19 +11,15 @@ interface LinePoint extends Coordinate {
   isOffGround?: boolean;
 }
 
-function subdivideLine(line: readonly LinePoint[]): LinePoint[] {
-  return line.flatMap((point, index) => {
-    if (index === 0 || point.isOffGround) return point;
-    const stepCount = Math.ceil(getDistanceM(line[index - 1], point) / MAX_POINT_SPACING_M);
-    return Array.from({ length: stepCount }, (_, step) =>
-      interpolateCoordinate(line[index - 1], point, (step + 1) / stepCount),
-    );
-  });
+function densifyOnGround(line: readonly LinePoint[]): LinePoint[] {
+  return line.flatMap((point, index) =>
+    index === 0 || point.isOffGround
+      ? point
+      : densifyLine([line[index - 1], point], MAX_POINT_SPACING_M).slice(1),
+  );
 }
 
-function interpolateElevations(
-  points: readonly Required<Pick<TrackPoint, 'lat' | 'lon' | 'ele'>>[],
-): void {
+function interpolateElevations(points: readonly (Coordinate & { ele: number })[]): void {
   let totalM = 0;
   const offsetsM = points.map(
     (point, index) => (totalM += getDistanceM(points[index - 1] ?? point, point)),
@@ -40,7 +37,7 @@ export async function addElevations(
   line: readonly LinePoint[],
   elevationModel: Pick<ElevationModel, 'getElevations'>,
 ): Promise<TrackPoint[] | undefined> {
-  const points = subdivideLine(line);
+  const points = densifyOnGround(line);
   const elevationsM = (await elevationModel.getElevations(points)).filter(
     (ele) => ele !== undefined,
   );

@@ -1,0 +1,131 @@
+import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
+import { createPoint, createTrack, ORIGIN } from '@forcella/test/builders/track';
+import { describe, expect, it } from 'vitest';
+import { convertRelation } from './convertRelation';
+
+const LANDMARKS = [
+  { ...createPoint([100, 0]), kind: 'town', name: 'Aldein', ele: null },
+  { ...createPoint([30, 2000]), kind: 'hut', name: 'Lärchenhütte', ele: 1400 },
+  { ...createPoint([0, 2500]), kind: 'saddle', name: 'Kreuzjoch', ele: null },
+  { ...createPoint([0, 3000]), kind: 'peak', name: 'Weißhorn', ele: 1612 },
+  { ...createPoint([400, 1500]), kind: 'peak', name: 'Schwarzhorn', ele: 1900 },
+];
+
+function createWay(fromNorthM, toNorthM, attributes) {
+  return {
+    role: '',
+    attributes,
+    line: createTrack(
+      [
+        [0, fromNorthM],
+        [0, toNorthM],
+      ],
+      500,
+    ),
+  };
+}
+
+const WAYS = [
+  createWay(0, 2000, { highway: 'track' }),
+  createWay(2000, 3000, { highway: 'path', sacGrade: 3 }),
+];
+
+function convertHike({
+  tags = {},
+  ways = WAYS,
+  getElevationM = (northM) => 1000 + northM / 5,
+} = {}) {
+  const getElevations = async (line) =>
+    line.map(({ lat }) => getElevationM((lat - ORIGIN.lat) * METERS_PER_DEGREE));
+  return convertRelation(
+    { id: '7', tags: { route: 'hiking', name: 'Gipfelweg', ...tags }, ways, landmarks: LANDMARKS },
+    { getElevations },
+  );
+}
+
+describe('convertRelation', () => {
+  it('computes the figures and invents no rating', async () => {
+    expect(await convertHike()).toMatchObject({
+      id: 'osm-7',
+      distanceM: 3000,
+      ascentM: 600,
+      descentM: 0,
+      ratingCount: 0,
+    });
+  });
+
+  it('lists the highlights on the line in their order', async () => {
+    expect((await convertHike()).highlights).toEqual(['Lärchenhütte', 'Kreuzjoch', 'Weißhorn']);
+  });
+
+  it('runs in the direction of its name', async () => {
+    expect(await convertHike({ tags: { name: 'Weisshorn - Aldein Post' } })).toMatchObject({
+      startName: 'Weißhorn',
+      descentM: 600,
+    });
+  });
+
+  it('uses translated names', async () => {
+    const { name } = await convertHike({ tags: { 'name:it': 'Via della cima' } });
+    expect(name).toEqual({ de: 'Gipfelweg', en: 'Gipfelweg', it: 'Via della cima' });
+  });
+
+  it('does not climb the mountain above a tunnel', async () => {
+    const ways = [createWay(0, 2000, { highway: 'cycleway', isOffGround: true })];
+    const { ascentM } = await convertHike({
+      ways,
+      getElevationM: (northM) => 2000 - Math.abs(northM - 1000),
+    });
+    expect(ascentM).toBe(0);
+  });
+
+  it.each([
+    [{ route: 'foot' }, 'walking'],
+    [{ route: 'mtb' }, 'mountainBiking'],
+    [{ route: 'bicycle' }, 'cycling'],
+    [{ route: 'bicycle', 'bicycle:type': 'road' }, 'roadCycling'],
+    [{ route: 'running' }, 'running'],
+    [{ route: 'nordic_walking' }, 'nordicWalking'],
+    [{ route: 'via_ferrata' }, 'climbing'],
+    [{ route: 'piste', 'piste:type': 'skitour' }, 'skiTouring'],
+    [{ route: 'ski', 'piste:type': 'nordic' }, 'crossCountrySkiing'],
+  ])('maps %j to %s', async (tags, expectedActivity) => {
+    expect((await convertHike({ tags })).activity).toBe(expectedActivity);
+  });
+
+  it.each([
+    { route: 'piste', 'piste:type': 'downhill' },
+    { name: '13' },
+    { name: 'Aldein - fixme' },
+    { fixme: 'continue' },
+    { state: 'proposed' },
+    { distance: '12' },
+    { 'network:type': 'node_network' },
+  ])('skips a route with %j', async (tags) => {
+    expect(await convertHike({ tags })).toBeUndefined();
+  });
+
+  it('skips a route that leaves the elevation data', async () => {
+    expect(
+      await convertHike({ getElevationM: (northM) => (northM < 2000 ? 1000 : undefined) }),
+    ).toBeUndefined();
+  });
+
+  it.each([
+    ['en', 'This 3 km hike starts in Aldein and ends on the summit of Weißhorn (1,612 m).'],
+    ['en', 'Expect 2 km on forest and farm tracks and 1 km on trails.'],
+    ['en', 'It applies to 1 km in all, beginning after 2 km.'],
+    ['de', 'Diese Wanderung beginnt in Aldein und endet nach 3 km auf dem Weißhorn (1.612 m).'],
+    ['de', 'Du kommst an der Lärchenhütte (1.400 m) vorbei. Die Route führt über das Kreuzjoch.'],
+    ['it', 'Questa escursione inizia ad Aldein e termina dopo 3 km sulla cima Weißhorn'],
+    ['it', 'La difficoltà massima rilevata è T3 sulla scala CAS'],
+  ])('writes in %s: %s', async (language, sentence) => {
+    const { description } = await convertHike();
+    expect(description[language].replaceAll('\u00a0', ' ')).toContain(sentence);
+  });
+
+  it('says that an ungraded trail may be harder', async () => {
+    const { description } = await convertHike({ ways: [createWay(0, 2000, { highway: 'path' })] });
+    expect(description.en).toContain('it may be harder than shown');
+  });
+});

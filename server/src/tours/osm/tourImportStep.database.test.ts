@@ -1,0 +1,97 @@
+import { writeElevationFile } from '@forcella/test/builders/elevationFile';
+import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
+import { createCatalogTour } from '@forcella/test/builders/tour';
+import { importFixture, writeOsmFile } from '@forcella/test/database/importFixture';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { elevationImportStep } from '../../elevation/elevationImportStep';
+import { importRegion } from '../../import/importRegion';
+import { createDatabaseTourRepository } from '../catalog/databaseTourRepository';
+import { publishStagedTours, stageTours } from '../catalog/writeTours';
+import { tourImportStep } from './tourImportStep';
+
+const NETWORK = {
+  nodes: [
+    { point: [0, 2400], tags: { natural: 'peak', name: 'Horn', ele: '1490 m' } },
+    { point: [20, 1200], tags: { tourism: 'alpine_hut', name: `L'Hütte "A" \\`, ele: '1.240' } },
+  ],
+  ways: [
+    {
+      points: [
+        [0, 0],
+        [0, 1200],
+      ],
+      tags: { highway: 'track' },
+    },
+    {
+      points: [
+        [0, 2400],
+        [0, 1200],
+      ],
+      tags: { highway: 'path', sac_scale: 'alpine_hiking' },
+    },
+    {
+      points: [
+        [0, 1200],
+        [2000, 1200],
+      ],
+      tags: { highway: 'path' },
+    },
+  ],
+};
+
+const createRoute = (name, members) => ({
+  members,
+  tags: { type: 'route', route: 'hiking', ...(name && { name }) },
+});
+
+async function importRoutes(relations) {
+  const demPath = await writeElevationFile(
+    await createTemporaryDirectory(),
+    (_eastM, northM) => 1000 + northM / 5,
+  );
+  const region = await importFixture(
+    { ...NETWORK, relations },
+    [elevationImportStep, tourImportStep],
+    [demPath],
+  );
+  onTestFinished(region.remove);
+  const repository = createDatabaseTourRepository(region.database);
+  const listNames = async () =>
+    (await repository.searchTours({ filters: {}, language: 'en' })).tours
+      .map(({ name }) => name)
+      .sort();
+  return { region, repository, listNames };
+}
+
+describe('tourImportStep', () => {
+  it('builds a tour from the main members, their grades and the landmarks', async () => {
+    const { repository } = await importRoutes([createRoute('Summit', [1, [3, 'alternative'], 2])]);
+    expect(await repository.findTour('osm-1', 'en')).toMatchObject({
+      distanceM: 2400,
+      difficulty: 'hard',
+      highlights: [`L'Hütte "A" \\`, 'Horn'],
+      description: expect.stringMatching(/Horn \(1,490\sm\).*You pass L'Hütte "A" \\\./s),
+    });
+  });
+
+  it('skips unnamed and incomplete relations', async () => {
+    const { listNames } = await importRoutes([
+      createRoute('Whole', [1]),
+      createRoute('', [1]),
+      createRoute('Cut', [1, 99]),
+    ]);
+    expect(await listNames()).toEqual(['Whole']);
+  });
+
+  it('replaces its earlier tours and keeps editorial ones', async () => {
+    const { region, listNames } = await importRoutes([
+      createRoute('Old', [1]),
+      createRoute('Removed', [2]),
+    ]);
+    await stageTours(region.database, [createCatalogTour({ name: 'Editorial' })]);
+    await publishStagedTours(region.database, 'editorial');
+    await writeOsmFile(region.dataDirectory, { ...NETWORK, relations: [createRoute('New', [1])] });
+    await importRegion(region);
+    expect(await listNames()).toEqual(['Editorial', 'New']);
+  });
+});
