@@ -1,0 +1,85 @@
+import { readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createOsmXml } from '@forcella/test/builders/osm';
+import { importFixture } from '@forcella/test/database/importFixture';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createImport } from './importRecords';
+import { importRegion } from './importRegion';
+
+const FIXTURE = {
+  ways: [
+    {
+      points: [
+        [0, 0],
+        [765, 1112],
+      ],
+      tags: { highway: 'path' },
+    },
+    {
+      points: [
+        [0, 0],
+        [50_000, 0],
+      ],
+      tags: { power: 'line' },
+    },
+  ],
+};
+
+async function importFirstRegion() {
+  const region = await importFixture(FIXTURE, []);
+  onTestFinished(region.remove);
+  return region;
+}
+
+async function listImports({ database, dataDirectory }) {
+  const { rows } = await database.query(
+    `SELECT nspname FROM pg_namespace WHERE nspname LIKE 'import%' ORDER BY 1`,
+  );
+  return {
+    schemas: rows.map(({ nspname }) => nspname),
+    directories: await readdir(join(dataDirectory, 'imports')),
+  };
+}
+
+describe('importRegion', () => {
+  it('removes what a killed import left', async () => {
+    const region = await importFirstRegion();
+    await createImport(region.database, region.dataDirectory);
+    await importRegion(region);
+    expect(await listImports(region)).toEqual({
+      schemas: ['import_1', 'import_3'],
+      directories: ['1', '3'],
+    });
+  });
+
+  it('removes an import that servers have switched away from', async () => {
+    const region = await importFirstRegion();
+    await importRegion(region);
+    await region.database.query(`UPDATE imports SET finished_at = now() - interval '1 hour'`);
+    await importRegion(region);
+    expect(await listImports(region)).toEqual({
+      schemas: ['import_2', 'import_3'],
+      directories: ['2', '3'],
+    });
+  });
+
+  it('publishes nothing when a later step fails to publish', async () => {
+    const region = await importFirstRegion();
+    const createStep = (sql) => ({
+      title: '',
+      run: async () => {},
+      publish: (transaction) => transaction.query(sql),
+    });
+    const steps = [createStep(`INSERT INTO tour_words VALUES ('new')`), createStep('SELECT 1 / 0')];
+    await expect(importRegion({ ...region, steps })).rejects.toThrow('division by zero');
+    expect((await region.database.query('SELECT * FROM tour_words')).rows).toEqual([]);
+  });
+
+  it('takes the bounds from the paths when the header has none', async () => {
+    const region = await importFirstRegion();
+    const osmPath = join(region.dataDirectory, 'unbounded.osm');
+    await writeFile(osmPath, createOsmXml(FIXTURE).replace(/<bounds.*/, ''));
+    const { bounds } = await importRegion({ ...region, osmPath });
+    expect(bounds).toEqual([11.5, 46.5, 11.51, 46.51].map((degrees) => expect.closeTo(degrees, 3)));
+  });
+});
