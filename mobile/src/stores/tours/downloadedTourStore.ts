@@ -1,0 +1,68 @@
+import {
+  tourSchema,
+  tourSummarySchema,
+  type Tour,
+  type TourSummary,
+} from '@forcella/core/api/tours';
+import { LANGUAGES, type Language } from '@forcella/core/model/language';
+import { z } from 'zod';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { createSerialQueue } from '../../tasks/serialQueue';
+import { createObservable, type Observable } from '../observable';
+
+export const TOURS_PREFIX = 'tours/';
+const SUMMARIES_PREFIX = `${TOURS_PREFIX}summaries/`;
+
+const downloadSchema = z.object({ tour: tourSchema, language: z.enum(LANGUAGES) });
+
+/** A change reaches the state once it is stored. */
+export interface DownloadedTourStore extends Observable<readonly TourSummary[]> {
+  /** Reads the summaries only. A damaged tour is not listed, and can be downloaded again. */
+  load: () => Promise<void>;
+  readTour: (id: string) => Promise<z.infer<typeof downloadSchema> | undefined>;
+  addTour: (tour: Tour, language: Language) => Promise<void>;
+  removeTour: (id: string) => Promise<void>;
+}
+
+function getKeys(id: string) {
+  return {
+    summary: { name: `${SUMMARIES_PREFIX}${id}`, schema: tourSummarySchema },
+    details: { name: `${TOURS_PREFIX}details/${id}`, schema: downloadSchema },
+  };
+}
+
+/** A tour's summary is written last and removed first, so a listed tour always has its details. */
+export function createDownloadedTourStore(storage: DocumentStorage): DownloadedTourStore {
+  const { getState, setState, subscribe } = createObservable<readonly TourSummary[]>([]);
+  const { enqueue } = createSerialQueue();
+  const getOtherTours = (id: string) => getState().filter((tour) => tour.id !== id);
+
+  return {
+    getState,
+    subscribe,
+    async load() {
+      const { documents } = await storage.readAll(SUMMARIES_PREFIX, tourSummarySchema);
+      setState(documents.map(({ value }) => value));
+    },
+    async readTour(id) {
+      if (!getState().some((tour) => tour.id === id)) return undefined;
+      const result = await storage.read(getKeys(id).details);
+      if (result.status === 'found') return result.value;
+      setState(getOtherTours(id));
+      return undefined;
+    },
+    addTour: (tour, language) =>
+      enqueue(tour.id, async () => {
+        const summary = tourSummarySchema.parse(tour);
+        await storage.write(getKeys(tour.id).details, { tour, language });
+        await storage.write(getKeys(tour.id).summary, summary);
+        setState([...getOtherTours(tour.id), summary]);
+      }),
+    removeTour: (id) =>
+      enqueue(id, async () => {
+        await storage.remove(getKeys(id).summary);
+        setState(getOtherTours(id));
+        await storage.remove(getKeys(id).details);
+      }),
+  };
+}

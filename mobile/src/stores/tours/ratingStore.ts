@@ -1,0 +1,44 @@
+import { MAX_RATING } from '@forcella/core/api/tours';
+import { z } from 'zod';
+import type { Clock } from '../../services/services';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { createObservable, type Observable } from '../observable';
+
+const RATINGS_PREFIX = 'ratings/';
+
+const ratingSchema = z.object({
+  tourId: z.string(),
+  stars: z.int().min(1).max(MAX_RATING),
+  updatedAtMs: z.number(),
+});
+
+/** The user's own stars by tour id. They never leave the phone. */
+export interface RatingStore extends Observable<ReadonlyMap<string, number>> {
+  load: () => Promise<void>;
+  /** `null` removes the rating. When it rejects, nothing has changed. */
+  setRating: (tourId: string, stars: number | null) => Promise<void>;
+}
+
+export function createRatingStore(storage: DocumentStorage, clock: Clock): RatingStore {
+  const { getState, setState, subscribe } = createObservable<ReadonlyMap<string, number>>(
+    new Map(),
+  );
+  return {
+    getState,
+    subscribe,
+    async load() {
+      const { documents } = await storage.readAll(RATINGS_PREFIX, ratingSchema);
+      setState(new Map(documents.map(({ value }) => [value.tourId, value.stars])));
+    },
+    async setRating(tourId, stars) {
+      const key = { name: `${RATINGS_PREFIX}${tourId}`, schema: ratingSchema };
+      if (stars === null) {
+        await storage.remove(key);
+        setState(new Map([...getState()].filter(([id]) => id !== tourId)));
+      } else {
+        await storage.write(key, { tourId, stars, updatedAtMs: clock.getTimestampMs() });
+        setState(new Map(getState()).set(tourId, stars));
+      }
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { tourSchema, type Tour } from '@forcella/core/api/tours';
+import type { Language } from '@forcella/core/model/language';
+import { getTourTrack } from '@forcella/core/tours/tourRecord';
+import type { HttpClient } from '../../api/httpClient';
+import type { Services } from '../../services/services';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import type { Observable } from '../observable';
+import { prefetchJunctionTiles } from '../tiles/junctionPrefetch';
+import type { TileCache } from '../tiles/tileCache';
+import { createDownloadedTourStore } from './downloadedTourStore';
+import { createRatingStore } from './ratingStore';
+import { createTourSearchStore } from './tourSearchStore';
+
+interface TourCatalogDependencies {
+  services: Pick<Services, 'clock' | 'connectivity'>;
+  storage: DocumentStorage;
+  http: HttpClient;
+  tileCache: TileCache;
+  localization: Observable<{ language: Language }>;
+}
+
+export function createTourCatalog(dependencies: TourCatalogDependencies) {
+  const { services, storage, http, tileCache, localization } = dependencies;
+  const { clock, connectivity } = services;
+  const downloads = createDownloadedTourStore(storage);
+  const ratings = createRatingStore(storage, clock);
+  const search = createTourSearchStore({ http, connectivity, localization, downloads });
+
+  async function load(): Promise<void> {
+    await Promise.all([downloads.load(), ratings.load()]);
+  }
+
+  /** A downloaded tour opens without a request, unless the user has since changed the language. */
+  async function getTour(id: string): Promise<Tour> {
+    const { language } = localization.getState();
+    const download = await downloads.readTour(id);
+    if (download?.language === language) return download.tour;
+    try {
+      return await http.getJson(`/tours/${encodeURIComponent(id)}?lang=${language}`, tourSchema);
+    } catch (error) {
+      if (download) return download.tour;
+      throw error;
+    }
+  }
+
+  /** Stores `tour`, then the junctions that guidance needs along it. */
+  async function downloadTour(tour: Tour): Promise<{ hasJunctions: boolean }> {
+    await downloads.addTour(tour, localization.getState().language);
+    return { hasJunctions: await prefetchJunctionTiles(tileCache, getTourTrack(tour)) };
+  }
+
+  return { search, downloads, ratings, load, getTour, downloadTour };
+}

@@ -1,0 +1,21 @@
+import { createFakeServices } from '../fakes/fakeServices';
+import { flushPromises, launchStores } from './stores';
+
+/** Launches the stores against a server whose tour responses the test sends by hand. */
+export async function launchTourCatalog(services = createFakeServices()) {
+  const requests = [];
+  const rejectRequest = services.fetch;
+  const fetch = (url, { signal }) => {
+    if (!url.includes('/tours')) return rejectRequest(url);
+    return new Promise((resolve, reject) => {
+      const respond = (body, status = 200) => {
+        resolve({ ok: status === 200, status, json: async () => body });
+        return flushPromises();
+      };
+      requests.push({ path: url.replace(services.config.serverUrl, ''), respond });
+      signal.addEventListener('abort', reject);
+    });
+  };
+  const { stores } = await launchStores({ ...services, fetch });
+  return { ...stores.tours, settings: stores.settings, services, requests };
+}
