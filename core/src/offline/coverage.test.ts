@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { containsCoordinate } from '../geometry/bounds';
+import { getTrackCoverage, getUncoveredAreas } from './coverage';
+
+const WEST_REGION = [0, 0, 5, 10];
+const EAST_REGION = [5, 0, 10, 10];
+
+describe('getUncoveredAreas', () => {
+  it('is empty when two regions cover the area together', () => {
+    expect(getUncoveredAreas([1, 1, 9, 9], [WEST_REGION, EAST_REGION])).toEqual([]);
+  });
+
+  it('holds each point outside overlapping regions once, and no point inside them', () => {
+    const degrees = fc.nat(9);
+    const region = fc
+      .tuple(degrees, degrees, degrees, degrees)
+      .map(([west, south, width, height]) => [west, south, west + width, south + height]);
+    const point = fc
+      .tuple(degrees, degrees)
+      .map(([lat, lon]) => ({ lat: lat + 0.5, lon: lon + 0.5 }));
+    fc.assert(
+      fc.property(fc.array(region), point, (regions, coordinate) => {
+        const containsPoint = (bounds) => containsCoordinate(bounds, coordinate);
+        expect(getUncoveredAreas([0, 0, 10, 10], regions).filter(containsPoint)).toHaveLength(
+          regions.some(containsPoint) ? 0 : 1,
+        );
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
+
+describe('getTrackCoverage', () => {
+  const track = [1, 4, 6, 9].map((lon) => ({ lat: 5, lon }));
+
+  it.each([
+    ['full', 'two regions cover it together', [WEST_REGION, EAST_REGION]],
+    ['partial', 'its end is outside', [WEST_REGION]],
+    ['partial', 'its start is outside', [EAST_REGION]],
+    ['none', 'there is no region', []],
+  ])('is %s when %s', (expectedCoverage, _condition, regions) => {
+    expect(getTrackCoverage(track, regions)).toBe(expectedCoverage);
+  });
+});

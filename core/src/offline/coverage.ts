@@ -1,0 +1,44 @@
+import { type Bounds, containsCoordinate } from '../geometry/bounds';
+import type { Track } from '../model/track';
+
+export type Coverage = 'full' | 'partial' | 'none';
+
+/** Returns the parts of `area` outside `hole`, as up to four rectangles. */
+function subtractRectangle(area: Bounds, hole: Bounds): Bounds[] {
+  const [west, south, east, north] = area;
+  const holeWest = Math.max(west, hole[0]);
+  const holeSouth = Math.max(south, hole[1]);
+  const holeEast = Math.min(east, hole[2]);
+  const holeNorth = Math.min(north, hole[3]);
+  if (holeWest >= holeEast || holeSouth >= holeNorth) return [area];
+  const parts: Bounds[] = [
+    [west, south, east, holeSouth],
+    [west, holeNorth, east, north],
+    [west, holeSouth, holeWest, holeNorth],
+    [holeEast, holeSouth, east, holeNorth],
+  ];
+  return parts.filter((part) => part[0] < part[2] && part[1] < part[3]);
+}
+
+/** Returns the parts of `area` that no region covers, as rectangles that do not overlap. */
+export function getUncoveredAreas(area: Bounds, regions: readonly Bounds[]): Bounds[] {
+  return regions.reduce(
+    (areas, region) => areas.flatMap((part) => subtractRectangle(part, region)),
+    [area],
+  );
+}
+
+export function getTrackCoverage(track: Track, regions: readonly Bounds[]): Coverage {
+  let coveredCount = 0;
+  // Consecutive points mostly lie in the same region, so that one is tested first.
+  let lastRegion: Bounds | undefined;
+  for (let index = 0; index < track.length; index++) {
+    const point = track[index];
+    if (!lastRegion || !containsCoordinate(lastRegion, point)) {
+      lastRegion = regions.find((region) => containsCoordinate(region, point));
+    }
+    if (lastRegion) coveredCount++;
+    if (coveredCount > 0 && coveredCount <= index) return 'partial';
+  }
+  return coveredCount > 0 ? 'full' : 'none';
+}

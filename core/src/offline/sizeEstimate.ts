@@ -1,0 +1,101 @@
+import type { ServerInfo } from '../api/serverInfo';
+import { getTilePath, TILE_SETS, type TileSet } from '../api/tileSets';
+import {
+  countTiles,
+  getTileRange,
+  listTiles,
+  type TileAddress,
+  type TileRange,
+} from '../geometry/tiles';
+import { HEIGHT_TILE_BYTES } from '../terrain/heightTile';
+import { getRegionTileRanges, type RegionDefinition } from './regionDefinition';
+
+export const MAX_REGION_BYTES = 2e9;
+export const RESERVED_SPACE_BYTES = 500e6;
+/** Stops a huge rectangle whose tiles are mostly empty. 2 GB of flat farmland has fewer tiles. */
+const MAX_REGION_TILE_COUNT = 500_000;
+
+/** The style, the sprites and all glyph ranges, compressed. */
+const STYLE_ASSET_BYTES = 2e6;
+/** Sampled tiles of a tile set's highest zoom. Each lower zoom has a quarter of the tiles. */
+const MAX_SAMPLE_COUNT = 12;
+const SAMPLE_DIVISOR_PER_ZOOM = 3;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+export interface SizeEstimate {
+  tileCount: number;
+  sizeBytes: number;
+}
+
+export type DownloadRefusal = 'tooLarge' | 'notEnoughSpace';
+
+/** Resolves to the transfer size of the tile at a server path. */
+type MeasureTile = (path: string) => Promise<number>;
+
+/** Spreads `sampleCount` tiles evenly over `range`, on a Fibonacci lattice. */
+function sampleTiles(range: TileRange, sampleCount: number): TileAddress[] {
+  if (countTiles(range) <= sampleCount) return listTiles(range);
+  const { z, minX, minY, maxX, maxY } = range;
+  return Array.from({ length: sampleCount }, (_, index) => ({
+    z,
+    x: minX + Math.floor(((index * GOLDEN_RATIO + 0.5) % 1) * (maxX - minX + 1)),
+    y: minY + Math.floor(((index + 0.5) / sampleCount) * (maxY - minY + 1)),
+  }));
+}
+
+function intersectRanges(first: TileRange, second: TileRange): TileRange | null {
+  const minX = Math.max(first.minX, second.minX);
+  const minY = Math.max(first.minY, second.minY);
+  const maxX = Math.min(first.maxX, second.maxX);
+  const maxY = Math.min(first.maxY, second.maxY);
+  return minX <= maxX && minY <= maxY ? { z: first.z, minX, minY, maxX, maxY } : null;
+}
+
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+async function estimateRangeBytes(
+  tileSet: TileSet,
+  range: TileRange,
+  sampleCount: number,
+  measureTile: MeasureTile,
+) {
+  const sizesBytes = await Promise.all(
+    sampleTiles(range, sampleCount).map(async (address) => {
+      const transferBytes = await measureTile(getTilePath(tileSet, address));
+      // The app stores height tiles uncompressed.
+      return tileSet === TILE_SETS.heights && transferBytes > 0 ? HEIGHT_TILE_BYTES : transferBytes;
+    }),
+  );
+  return (sum(sizesBytes) / sizesBytes.length) * countTiles(range);
+}
+
+/**
+ * Estimates the storage that a region takes from a sample of its own tiles. Fixed mean sizes would
+ * not do: a city, a plain and a mountain range differ by a factor of ten or more in each tile set.
+ */
+export async function estimateRegionSize(
+  definition: RegionDefinition,
+  server: Pick<ServerInfo, 'bounds' | 'premiumMaps'>,
+  measureTile: MeasureTile,
+): Promise<SizeEstimate> {
+  const tileSetRanges = getRegionTileRanges(definition, server.premiumMaps);
+  const rangeSizes = tileSetRanges.flatMap(({ tileSet, ranges }) =>
+    ranges.map(async (range, zoomOffset) => {
+      const coveredRange = intersectRanges(range, getTileRange(server.bounds, range.z));
+      const sampleCount = Math.ceil(MAX_SAMPLE_COUNT / SAMPLE_DIVISOR_PER_ZOOM ** zoomOffset);
+      return coveredRange ? estimateRangeBytes(tileSet, coveredRange, sampleCount, measureTile) : 0;
+    }),
+  );
+  return {
+    tileCount: sum(tileSetRanges.flatMap(({ ranges }) => ranges.map(countTiles))),
+    sizeBytes: Math.round(STYLE_ASSET_BYTES + sum(await Promise.all(rangeSizes))),
+  };
+}
+
+export function getDownloadRefusal(
+  { tileCount, sizeBytes }: SizeEstimate,
+  freeSpaceBytes: number,
+): DownloadRefusal | null {
+  if (sizeBytes > MAX_REGION_BYTES || tileCount > MAX_REGION_TILE_COUNT) return 'tooLarge';
+  return sizeBytes > freeSpaceBytes - RESERVED_SPACE_BYTES ? 'notEnoughSpace' : null;
+}
