@@ -1,0 +1,57 @@
+import {
+  OfflineManager,
+  type OfflinePack,
+  type OfflinePackStatus,
+} from '@maplibre/maplibre-react-native';
+import type { OfflinePackService, PackStatus } from './offlinePackService';
+
+/** MapLibre assigns its own pack ids, so ours is kept in the metadata. */
+async function findPack(id: string): Promise<OfflinePack | undefined> {
+  return (await OfflineManager.getPacks()).find(({ metadata }) => metadata.id === id);
+}
+
+function convertStatus(status: OfflinePackStatus): PackStatus {
+  const { state, completedResourceCount, requiredResourceCount, completedResourceSize } = status;
+  return {
+    // MapLibre skips a 404, so a missing style gives a complete pack with no resources.
+    isComplete: state === 'complete' && completedResourceCount > 1,
+    completedResourceCount,
+    requiredResourceCount,
+    // Android sends a signed 32-bit integer, which turns negative at 2 GiB.
+    sizeBytes: completedResourceSize < 0 ? completedResourceSize + 2 ** 32 : completedResourceSize,
+  };
+}
+
+async function pauseDownload(id: string): Promise<void> {
+  const pack = await findPack(id);
+  if (!pack) return;
+  OfflineManager.removeListener(pack.id);
+  await pack.pause();
+}
+
+export const phoneOfflinePackService: OfflinePackService = {
+  pauseDownload,
+
+  async startDownload({ id, styleUrl, ...region }, { onStatus, onRequestFailed }) {
+    const handleStatus = (_pack: OfflinePack, status: OfflinePackStatus) =>
+      onStatus(convertStatus(status));
+    let pack = await findPack(id);
+    if (pack) {
+      await OfflineManager.addListener(pack.id, handleStatus, onRequestFailed);
+      await pack.resume();
+    } else {
+      const options = { ...region, mapStyle: styleUrl, metadata: { id } };
+      pack = await OfflineManager.createPack(options, handleStatus, onRequestFailed);
+    }
+    // On iOS, a pack that is already complete sends no event.
+    handleStatus(pack, await pack.status());
+  },
+
+  async deletePack(id) {
+    await pauseDownload(id);
+    const pack = await findPack(id);
+    if (pack) await OfflineManager.deletePack(pack.id);
+    // A deleted pack's tiles become cache entries, and keep their space until they are evicted.
+    await OfflineManager.clearAmbientCache();
+  },
+};
