@@ -46,10 +46,14 @@ export const phoneFileService: FileService = {
     await deletePath(EXPORT_DIRECTORY);
     await RNFS.mkdir(EXPORT_DIRECTORY);
     const urls: string[] = [];
-    for (const file of files) urls.push(await writeExportFile(file));
+    let type: string | undefined;
+    for await (const file of files) {
+      urls.push(await writeExportFile(file));
+      type = file.mimeType;
+    }
     // On Android, `urls` is offered only to apps that accept several files.
     const content = urls.length === 1 ? { url: urls[0] } : { urls };
-    await Share.open({ ...content, type: files.at(0)?.mimeType, failOnCancel: false });
+    await Share.open({ ...content, type, failOnCancel: false });
   },
 
   getFreeSpaceBytes: async () => (await RNFS.getFSInfo()).freeSpace,

@@ -1,0 +1,47 @@
+// Provides `crypto.getRandomValues`, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
+import { v4 as createUuid } from 'uuid';
+import { phoneBilling } from './billing/phoneBilling';
+import { phoneClock } from './clock/phoneClock';
+import { createPhoneCompassService } from './compass/phoneCompassService';
+import { phoneBuildConfig } from './config/phoneBuildConfig';
+import { createPhoneConnectivity } from './connectivity/phoneConnectivity';
+import { phoneDeviceService } from './device/phoneDeviceService';
+import { phoneFileService } from './files/phoneFileService';
+import { createPhoneForegroundService } from './foreground/phoneForegroundService';
+import { createPhoneLocationService } from './location/phoneLocationService';
+import { phoneOfflinePackService } from './offline-packs/phoneOfflinePackService';
+import { phonePermissionService } from './permissions/phonePermissionService';
+import { createPhonePhotoService } from './photos/phonePhotoService';
+import type { Services } from './services';
+import { createPhoneSpeechService } from './speech/phoneSpeechService';
+import { phoneKeyValueStorage } from './storage/phoneKeyValueStorage';
+import { createPhoneTileFileStorage } from './tile-files/phoneTileFileStorage';
+import { phoneVibrationService } from './vibration/phoneVibrationService';
+import { createPhoneVisibility } from './visibility/phoneVisibility';
+
+export function createPhoneServices(): Services {
+  const createId = () => createUuid();
+  const visibility = createPhoneVisibility();
+  return {
+    config: phoneBuildConfig,
+    clock: phoneClock,
+    createId,
+    fetch,
+    connectivity: createPhoneConnectivity(visibility),
+    visibility,
+    billing: phoneBilling,
+    compass: createPhoneCompassService(),
+    device: phoneDeviceService,
+    files: phoneFileService,
+    foregroundService: createPhoneForegroundService(visibility),
+    location: createPhoneLocationService(),
+    offlinePacks: phoneOfflinePackService,
+    permissions: phonePermissionService,
+    photos: createPhonePhotoService(createId),
+    speech: createPhoneSpeechService(),
+    storage: phoneKeyValueStorage,
+    tileFiles: createPhoneTileFileStorage(),
+    vibration: phoneVibrationService,
+  };
+}
