@@ -9,15 +9,22 @@ const JUMP_SCALE_M = 300;
 const JUMP_SCALE_PER_UNOBSERVED_M = 1;
 /** People skip ahead more often than they skip back. */
 const BACKWARD_JUMP_FACTOR = 2;
-/** Cost per metre of new ground covered against the route's direction. */
-export const BACKTRACK_COST_PER_M = 1.6;
+/** Cost per metre of a change of direction, until it is complete. */
+export const REVERSAL_COST_PER_M = 0.7;
+/** Cost per metre of going backward on ground that another part of the route also covers. */
+export const BACKWARD_OVERLAP_COST_PER_M = 1.3;
 /** Each metre moved at this offset from the line costs 1. The cost grows with the square. */
-const UNIT_COST_OFFSET_M = 40;
+const UNIT_COST_OFFSET_M = 30;
 /**
  * Every candidate but the best pays this per metre. Otherwise the other lap of a recorded track
  * would win in the end wherever its line happens to lie a few metres closer.
  */
 export const HYSTERESIS_COST_PER_M = 0.35;
+/** Cost per metre moved while the snapped position stays where it is. */
+const DRIFT_COST_PER_M = 1.2;
+const MAX_DRIFT_M = 30;
+/** Candidates advance in steps of this length, or of the fix's accuracy: less is GPS noise. */
+export const MIN_STEP_M = 10;
 /** A longer step is no more evidence than this: only its end was observed. */
 export const MAX_STEP_WEIGHT_M = 25;
 
@@ -27,6 +34,15 @@ export function getAdvanceCost(advanceM: number, movedM: number, unmatchedM: num
   const mismatchM = Math.abs(Math.abs(advanceM) - movedM) * directionFactor;
   const scaleM = JUMP_SCALE_M + (movedM + unmatchedM) * JUMP_SCALE_PER_UNOBSERVED_M;
   return (MAX_JUMP_COST * mismatchM) / (mismatchM + scaleM);
+}
+
+/**
+ * GPS error drifts slowly, so the snapped position should move in parallel with the user.
+ * `driftM` is the length of the difference between the two moves.
+ */
+export function getDriftCost(driftM: number, movedM: number): number {
+  const cappedDriftM = Math.min(driftM, MAX_DRIFT_M);
+  return (DRIFT_COST_PER_M * cappedDriftM * cappedDriftM) / Math.max(movedM, MIN_STEP_M);
 }
 
 export function getOffsetCostPerM(offsetM: number): number {

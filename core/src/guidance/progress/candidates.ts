@@ -3,25 +3,29 @@ import { clamp } from '../../math/clamp';
 import type { Coordinate } from '../../model/track';
 import type { Projection } from '../route-index/projection';
 import {
-  BACKTRACK_COST_PER_M,
+  BACKWARD_OVERLAP_COST_PER_M,
   getAdvanceCost,
+  getDriftCost,
   getOffsetCostPerM,
   HYSTERESIS_COST_PER_M,
   MAX_JUMP_COST,
   MAX_STEP_WEIGHT_M,
+  REVERSAL_COST_PER_M,
 } from './candidateCost';
+import { FORWARD, updateDirection } from './direction';
 import type { Candidate } from './progressState';
 
 const MAX_CANDIDATE_COUNT = 8;
 /** Cost of joining at the route's end rather than at its start: the earliest pass is preferred. */
 const LATE_JOIN_COST = 50;
 /** Cost per metre of keeping a position that the user has left, in case they return to it. */
-const UNMATCHED_COST_PER_M = 1.5;
+const UNMATCHED_COST_PER_M = 2;
 /** An advance that exceeds the distance moved by more than this is a jump. */
 const MIN_JUMP_M = 120;
-const WRONG_DIRECTION_DISTANCE_M = 70;
-/** A wrong direction ends after this distance in the right one. */
-const CORRECTION_DISTANCE_M = 30;
+/** A winding path is up to this much longer than the straight line between two steps. */
+const MAX_DETOUR_FACTOR = 1.5;
+/** Two passes this close together cover the same ground. */
+const MAX_OVERLAP_SEPARATION_M = 15;
 
 /** The user's move since the candidates were last advanced. */
 export interface Step {
@@ -31,10 +35,6 @@ export interface Step {
   unobservedM: number;
   /** The passes of the route near `position`. */
   passes: Projection[];
-}
-
-export function isBacktracking({ furthestM, rearmostM }: Candidate): boolean {
-  return furthestM - rearmostM >= WRONG_DIRECTION_DISTANCE_M;
 }
 
 export function isJump(advanceM: number, movedM: number): boolean {
@@ -59,11 +59,26 @@ export function createCandidates({ position, passes }: Step, totalDistanceM: num
         getOffsetCostPerM(offsetM) * MAX_STEP_WEIGHT_M,
       matchedPosition: position,
       unmatchedM: 0,
-      furthestM: distanceAlongM,
-      rearmostM: distanceAlongM,
+      ...FORWARD,
       coveredM: 0,
     })),
   );
+}
+
+function isOverlapped(pass: Projection, passes: Projection[]): boolean {
+  return passes.some(
+    (other) =>
+      other.offsetM <= pass.offsetM + MAX_OVERLAP_SEPARATION_M &&
+      isJump(other.distanceAlongM - pass.distanceAlongM, 0),
+  );
+}
+
+function getDriftM({ snappedPosition, matchedPosition }: Candidate, pass: Projection, step: Step) {
+  if (snappedPosition === null) return 0;
+  return getDistanceM(pass, {
+    lat: snappedPosition.lat + step.position.lat - matchedPosition.lat,
+    lon: snappedPosition.lon + step.position.lon - matchedPosition.lon,
+  });
 }
 
 function moveCandidate(
@@ -72,30 +87,32 @@ function moveCandidate(
   step: Step,
   movedM: number,
 ): Candidate {
-  const { distanceAlongM } = pass;
-  const advanceM = distanceAlongM - previous.distanceAlongM;
+  const advanceM = pass.distanceAlongM - previous.distanceAlongM;
   const unmatchedM = previous.unmatchedM + step.unobservedM;
+  const maxTravelM = movedM * MAX_DETOUR_FACTOR + unmatchedM;
+  const travelM = clamp(advanceM, -maxTravelM, maxTravelM);
   const isDirectionUnknown = isJump(advanceM, movedM) || unmatchedM > MIN_JUMP_M;
-  const isForward =
-    distanceAlongM >= previous.furthestM ||
-    (isBacktracking(previous) && distanceAlongM - previous.rearmostM >= CORRECTION_DISTANCE_M);
-  const isReset = isDirectionUnknown || isForward;
-  const backtrackM = isReset ? 0 : Math.max(0, previous.rearmostM - distanceAlongM);
+  const direction = isDirectionUnknown ? FORWARD : updateDirection(previous, travelM);
+  const backwardOverlapM =
+    travelM < 0 && !isDirectionUnknown && isOverlapped(pass, step.passes) ? -travelM : 0;
   const costPerM =
     getOffsetCostPerM(pass.offsetM) + (previous.cost > 0 ? HYSTERESIS_COST_PER_M : 0);
   return {
-    distanceAlongM,
+    distanceAlongM: pass.distanceAlongM,
     snappedPosition: { lat: pass.lat, lon: pass.lon },
     cost:
       previous.cost +
       getAdvanceCost(advanceM, movedM, unmatchedM) +
-      backtrackM * BACKTRACK_COST_PER_M +
+      getDriftCost(getDriftM(previous, pass, step), movedM) +
+      Math.max(0, direction.reversalM - previous.reversalM) * REVERSAL_COST_PER_M +
+      backwardOverlapM * BACKWARD_OVERLAP_COST_PER_M +
       costPerM * Math.min(step.lengthM, MAX_STEP_WEIGHT_M),
     matchedPosition: step.position,
     unmatchedM: 0,
-    furthestM: isReset ? distanceAlongM : previous.furthestM,
-    rearmostM: isReset ? distanceAlongM : previous.rearmostM - backtrackM,
-    coveredM: Math.max(0, previous.coveredM + clamp(advanceM, -movedM, movedM + unmatchedM)),
+    isBackward: direction.isBackward,
+    reversalM: direction.reversalM,
+    recoveredM: direction.recoveredM,
+    coveredM: Math.max(0, previous.coveredM + travelM),
   };
 }
 

@@ -12,9 +12,11 @@ const candidateSchema = z.object({
   matchedPosition: coordinateSchema,
   /** Distance that the user may have covered since then, off the route or without a signal. */
   unmatchedM: z.number(),
-  /** The highest `distanceAlongM` reached, and the lowest since then. */
-  furthestM: z.number(),
-  rearmostM: z.number(),
+  /** Whether the user travels against the route's direction. */
+  isBackward: z.boolean(),
+  /** Distance gone against the direction of travel, and the part of it that was made up since. */
+  reversalM: z.number(),
+  recoveredM: z.number(),
   /** Distance followed in the route's direction, without jumps. */
   coveredM: z.number(),
 });

@@ -1,4 +1,5 @@
 import type { RouteIndex } from '../route-index/routeIndex';
+import { FORWARD } from './direction';
 import type { ProgressState } from './progressState';
 
 /**
@@ -12,13 +13,6 @@ export function reverseProgress(routeIndex: RouteIndex, state: ProgressState): P
     ...state,
     status: state.snappedPosition ? 'onRoute' : state.status,
     distanceAlongM,
-    candidates: [
-      {
-        ...state.candidates[0],
-        distanceAlongM,
-        furthestM: distanceAlongM,
-        rearmostM: distanceAlongM,
-      },
-    ],
+    candidates: [{ ...state.candidates[0], distanceAlongM, ...FORWARD }],
   };
 }

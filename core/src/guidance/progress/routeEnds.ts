@@ -22,6 +22,11 @@ export function isUnderway({ track, totalDistanceM }: RouteIndex, candidate: Can
 }
 
 export function hasArrived(routeIndex: RouteIndex, candidate: Candidate, fix: Fix): boolean {
-  const remainingM = routeIndex.totalDistanceM - candidate.distanceAlongM;
-  return remainingM <= ARRIVAL_DISTANCE_M + fix.accuracyM && isUnderway(routeIndex, candidate);
+  const { track, totalDistanceM, finishDistanceM } = routeIndex;
+  const radiusM = ARRIVAL_DISTANCE_M + fix.accuracyM;
+  const isAtEnd =
+    candidate.distanceAlongM >= totalDistanceM - radiusM ||
+    (candidate.distanceAlongM >= finishDistanceM &&
+      getDistanceM(fix, track[track.length - 1]) <= ARRIVAL_DISTANCE_M);
+  return isAtEnd && isUnderway(routeIndex, candidate);
 }

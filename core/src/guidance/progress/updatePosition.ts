@@ -1,0 +1,84 @@
+import { getDistanceM } from '../../geometry/sphere';
+import type { Fix } from '../../model/fix';
+import type { Projection } from '../route-index/projection';
+import type { RouteIndex } from '../route-index/routeIndex';
+import { MIN_STEP_M } from './candidateCost';
+import { advanceCandidates, createCandidates, isJump, type Step } from './candidates';
+import { isDirectionCertain } from './direction';
+import type { Candidate, ProgressState } from './progressState';
+import { hasArrived, isUnderway } from './routeEnds';
+
+/** Well below the off-route distance, so that the status cannot flap at either threshold. */
+const JOIN_DISTANCE_M = 30;
+
+/** An accepted fix and the passes of the route near it. */
+interface Observation {
+  fix: Fix;
+  passes: Projection[];
+  unobservedM: number;
+}
+
+function createStep(state: ProgressState, { fix, passes, unobservedM }: Observation): Step {
+  const isOnLine =
+    state.snappedPosition !== null || passes.some(({ offsetM }) => offsetM <= JOIN_DISTANCE_M);
+  return {
+    position: { lat: fix.lat, lon: fix.lon },
+    lengthM: state.stepPosition ? getDistanceM(state.stepPosition, fix) : Infinity,
+    unobservedM,
+    passes: isOnLine ? passes : [],
+  };
+}
+
+function isAtStart({ passes }: Step): boolean {
+  return (
+    passes.length > 0 && Math.max(passes[0].distanceAlongM, passes[0].offsetM) <= JOIN_DISTANCE_M
+  );
+}
+
+function matchStep(routeIndex: RouteIndex, previous: Candidate[], step: Step): Candidate[] {
+  if (previous.length > 0) {
+    const candidates = advanceCandidates(previous, step);
+    // Whatever part of the route the user touched on the way to its start, they begin there.
+    if (!isAtStart(step) || isUnderway(routeIndex, candidates[0])) return candidates;
+  }
+  return createCandidates(step, routeIndex.totalDistanceM);
+}
+
+/**
+ * Moves the position along the route with every fix. The candidates and the direction change only
+ * once the user has completed a step.
+ */
+export function updatePosition(
+  routeIndex: RouteIndex,
+  previous: ProgressState,
+  observation: Observation,
+): ProgressState {
+  const { fix } = observation;
+  const step = createStep(previous, observation);
+  if (previous.candidates.length === 0 && step.passes.length === 0) return previous;
+
+  const candidates = matchStep(routeIndex, previous.candidates, step);
+  const isStepComplete =
+    step.unobservedM > 0 || step.lengthM >= Math.max(MIN_STEP_M, fix.accuracyM);
+  const state = isStepComplete
+    ? { ...previous, candidates, stepPosition: step.position }
+    : previous;
+  const best = candidates.find(({ snappedPosition }) => snappedPosition !== null);
+  if (!best?.snappedPosition) return state;
+
+  // Leaving the line at an angle also moves the snapped position backward.
+  const isDirectionDecided =
+    isStepComplete &&
+    isDirectionCertain(candidates, best) &&
+    getDistanceM(fix, best.snappedPosition) <= JOIN_DISTANCE_M;
+  const isBackward = isDirectionDecided ? best.isBackward : state.status === 'wrongDirection';
+  const followingStatus = isBackward ? 'wrongDirection' : 'onRoute';
+  const hasJumped = isJump(best.distanceAlongM - state.distanceAlongM, step.lengthM);
+  return {
+    ...state,
+    status: !hasJumped && hasArrived(routeIndex, best, fix) ? 'arrived' : followingStatus,
+    distanceAlongM: best.distanceAlongM,
+    snappedPosition: best.snappedPosition,
+    directionToRoute: null,
+  };
+}
