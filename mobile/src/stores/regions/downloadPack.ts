@@ -1,0 +1,57 @@
+import type { PackDefinition, PackStatus } from '../../services/offline-packs/offlinePackService';
+import type { Services } from '../../services/services';
+
+const TICK_INTERVAL_SEC = 5;
+const STALL_TIMEOUT_AFTER_FAILURE_SEC = 30;
+/** Progress comes in steps of 64 tiles, which can take minutes on a slow connection. */
+const STALL_TIMEOUT_SEC = 300;
+
+/** Downloads a pack, and resolves to its size. Rejects when it stalls or `signal` aborts. */
+export async function downloadPack(
+  { offlinePacks, clock }: Pick<Services, 'offlinePacks' | 'clock'>,
+  definition: PackDefinition,
+  signal: AbortSignal,
+  onProgress: (finishedShare: number) => void,
+): Promise<number> {
+  let stopTicker: (() => void) | undefined;
+  let startRequest: Promise<void> | undefined;
+
+  const download = new Promise<number>((resolve, reject) => {
+    let completedCount = 0;
+    let remainingSec = STALL_TIMEOUT_SEC;
+
+    function onStatus(status: PackStatus): void {
+      if (status.isComplete) return resolve(status.sizeBytes);
+      // With the style alone, the required count is not known yet.
+      if (status.completedResourceCount <= Math.max(completedCount, 1)) return;
+      completedCount = status.completedResourceCount;
+      remainingSec = STALL_TIMEOUT_SEC;
+      onProgress(Math.min(completedCount / status.requiredResourceCount, 1));
+    }
+
+    function onRequestFailed(): void {
+      remainingSec = Math.min(remainingSec, STALL_TIMEOUT_AFTER_FAILURE_SEC);
+    }
+
+    const handleAbort = () => reject(new Error(`Pack ${definition.id} was aborted`));
+    if (signal.aborted) return handleAbort();
+    signal.addEventListener('abort', handleAbort);
+    stopTicker = clock.startTicker(TICK_INTERVAL_SEC * 1000, () => {
+      remainingSec -= TICK_INTERVAL_SEC;
+      if (remainingSec <= 0)
+        reject(new Error(`Pack ${definition.id} stalled at ${completedCount} resources`));
+    });
+    startRequest = offlinePacks
+      .startDownload(definition, { onStatus, onRequestFailed })
+      .catch(reject);
+  });
+
+  try {
+    return await download;
+  } finally {
+    stopTicker?.();
+    // A pack that is still being created cannot be paused.
+    await startRequest;
+    await offlinePacks.pauseDownload(definition.id);
+  }
+}

@@ -1,0 +1,90 @@
+import type { Services } from '../../services/services';
+import { createSerialQueue } from '../../tasks/serialQueue';
+import type { Observable } from '../observable';
+import type { TileCache } from '../tiles/tileCache';
+import { downloadRegion, type RegionDownload } from './downloadRegion';
+import type { RegionList } from './regionList';
+
+/** Progress is stored this many times during a download. */
+const CHECKPOINT_COUNT = 50;
+
+export interface DownloadQueueDependencies {
+  services: RegionDownload['services'] & Pick<Services, 'connectivity' | 'visibility'>;
+  tiles: TileCache;
+  entitlement: Observable<{ pro: boolean }>;
+}
+
+/** Downloads the queued regions one at a time, oldest first. */
+export function createDownloadQueue(
+  { services, tiles, entitlement }: DownloadQueueDependencies,
+  list: RegionList,
+) {
+  const { connectivity, visibility } = services;
+  const { enqueue } = createSerialQueue();
+  let activeDownload: { id: string; controller: AbortController } | null = null;
+  let waitingOperationCount = 0;
+
+  const isAllowed = () =>
+    connectivity.getState() && entitlement.getState().pro && waitingOperationCount === 0;
+
+  async function runDownload(id: string, signal: AbortSignal): Promise<void> {
+    const getRegion = () => list.getRegion(id);
+    const getCheckpoint = (progress: number) => Math.floor(progress * CHECKPOINT_COUNT);
+    const onProgress: RegionDownload['onProgress'] = (changes) => {
+      if (getCheckpoint(changes.progress) > getCheckpoint(getRegion().progress))
+        void list.saveRegion(id, changes);
+      else list.changeRegion(id, changes);
+    };
+
+    list.changeRegion(id, { state: 'downloading' });
+    try {
+      const sizeBytes = await downloadRegion({ services, tiles, signal, getRegion, onProgress });
+      await list.saveRegion(id, { state: 'complete', progress: 1, sizeBytes });
+    } catch {
+      if (getRegion().state !== 'downloading') return;
+      // The system cuts the network of an app in the background, which is no failure of the region.
+      const hasFailed = !signal.aborted && visibility.getState();
+      await list.saveRegion(id, { state: hasFailed ? 'failed' : 'queued' });
+    }
+  }
+
+  async function downloadQueuedRegions(): Promise<void> {
+    while (isAllowed() && visibility.getState()) {
+      const region = list
+        .getState()
+        .regions.filter(({ state }) => state === 'queued')
+        .at(-1);
+      if (!region) return;
+      activeDownload = { id: region.id, controller: new AbortController() };
+      await runDownload(region.id, activeDownload.controller.signal);
+      activeDownload = null;
+    }
+  }
+
+  /** Stops a download that may not go on, and starts the next one that may. */
+  function updateQueue(): void {
+    if (
+      activeDownload &&
+      !(isAllowed() && list.getRegion(activeDownload.id).state === 'downloading')
+    ) {
+      activeDownload.controller.abort();
+    }
+    void enqueue('regions', downloadQueuedRegions);
+  }
+
+  /** Runs `operation` while nothing is being downloaded. An interrupted download resumes after it. */
+  function runExclusively(operation: () => Promise<void>): Promise<void> {
+    waitingOperationCount++;
+    updateQueue();
+    return enqueue('regions', operation).finally(() => {
+      waitingOperationCount--;
+      updateQueue();
+    });
+  }
+
+  connectivity.subscribe(updateQueue);
+  visibility.subscribe(updateQueue);
+  entitlement.subscribe(updateQueue);
+
+  return { updateQueue, runExclusively };
+}

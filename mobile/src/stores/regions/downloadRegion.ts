@@ -1,0 +1,83 @@
+import { getOfflineStyleUrl } from '@forcella/core/map-style/offlineStyle';
+import { MIN_REGION_ZOOM, type RegionDefinition } from '@forcella/core/offline/regionDefinition';
+import type { Clock, Services } from '../../services/services';
+import type { TileCache } from '../tiles/tileCache';
+import { listDataTiles } from './dataTiles';
+import { downloadPack } from './downloadPack';
+import type { OfflineRegion } from './offlineRegion';
+
+const RETRY_DELAYS_MS = [2_000, 5_000, 15_000];
+const CONCURRENT_TILE_COUNT = 6;
+/** The part of the progress that the junction and height tiles stand for. */
+const DATA_TILE_SHARE = 0.25;
+
+export interface RegionDownload {
+  services: Pick<Services, 'offlinePacks' | 'clock' | 'config'>;
+  tiles: TileCache;
+  signal: AbortSignal;
+  getRegion: () => RegionDefinition & Pick<OfflineRegion, 'id' | 'progress' | 'dataTiles'>;
+  onProgress: (changes: Pick<OfflineRegion, 'progress' | 'dataTiles'>) => void;
+}
+
+async function downloadDataTiles({
+  tiles,
+  signal,
+  getRegion,
+  onProgress,
+}: RegionDownload): Promise<void> {
+  const allTiles = listDataTiles(getRegion().bounds);
+  let { count, sizeBytes } = getRegion().dataTiles;
+  while (count < allTiles.length && !signal.aborted) {
+    const batch = allTiles.slice(count, count + CONCURRENT_TILE_COUNT);
+    const sizesBytes = await Promise.all(
+      batch.map(({ kind, address }) => tiles.downloadTile(kind, address)),
+    );
+    count += batch.length;
+    for (const tileBytes of sizesBytes) sizeBytes += tileBytes;
+    onProgress({
+      progress: (DATA_TILE_SHARE * count) / allTiles.length,
+      dataTiles: { count, sizeBytes },
+    });
+  }
+}
+
+function downloadMap({ services, signal, getRegion, onProgress }: RegionDownload): Promise<number> {
+  const { id, bounds, layerIds, maxZoom, dataTiles } = getRegion();
+  const styleUrl = getOfflineStyleUrl(services.config.serverUrl, layerIds);
+  const definition = { id, styleUrl, bounds, minZoom: MIN_REGION_ZOOM, maxZoom };
+  return downloadPack(services, definition, signal, (finishedShare) => {
+    const progress = DATA_TILE_SHARE + (1 - DATA_TILE_SHARE) * finishedShare;
+    // A resumed pack counts its stored tiles again.
+    if (progress > getRegion().progress) onProgress({ progress, dataTiles });
+  });
+}
+
+function waitUnlessAborted(clock: Clock, delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const stopTicker = clock.startTicker(delayMs, finishWaiting);
+    signal.addEventListener('abort', finishWaiting);
+    function finishWaiting(): void {
+      stopTicker();
+      resolve();
+    }
+  });
+}
+
+/**
+ * Downloads what is missing of a region, and resolves to the region's size. Rejects when `signal`
+ * aborts, and after three retries in a row that made no progress.
+ */
+export async function downloadRegion(download: RegionDownload): Promise<number> {
+  const { services, signal, getRegion } = download;
+  for (let retryIndex = 0; ; retryIndex++) {
+    const progressAtStart = getRegion().progress;
+    try {
+      await downloadDataTiles(download);
+      return (await downloadMap(download)) + getRegion().dataTiles.sizeBytes;
+    } catch (error) {
+      if (getRegion().progress > progressAtStart) retryIndex = 0;
+      if (signal.aborted || retryIndex === RETRY_DELAYS_MS.length) throw error;
+      await waitUnlessAborted(services.clock, RETRY_DELAYS_MS[retryIndex], signal);
+    }
+  }
+}

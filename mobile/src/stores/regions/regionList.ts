@@ -1,0 +1,97 @@
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { createObservable } from '../observable';
+import { sortNewestFirst } from '../sortNewestFirst';
+import {
+  getRegionKey,
+  type OfflineRegion,
+  offlineRegionSchema,
+  REGIONS_PREFIX,
+} from './offlineRegion';
+
+interface RegionState {
+  /** Newest first. */
+  regions: readonly OfflineRegion[];
+  /** The regions that can be used. The array changes only when one is added or removed. */
+  completeRegions: readonly OfflineRegion[];
+  /** Regions whose record cannot be read. Their packs still take space. */
+  damagedIds: readonly string[];
+}
+
+export type RegionList = ReturnType<typeof createRegionList>;
+
+/** The regions' records, in memory and in storage. */
+export function createRegionList(storage: DocumentStorage) {
+  const { getState, setState, subscribe } = createObservable<RegionState>({
+    regions: [],
+    completeRegions: [],
+    damagedIds: [],
+  });
+
+  function setRegions(regions: readonly OfflineRegion[], damagedIds = getState().damagedIds): void {
+    const previous = getState().completeRegions;
+    const current = regions.filter(({ state }) => state === 'complete');
+    setState({
+      regions,
+      damagedIds,
+      completeRegions: current.length === previous.length ? previous : current,
+    });
+  }
+
+  function getRegion(id: string): OfflineRegion {
+    const region = getState().regions.find((candidate) => candidate.id === id);
+    if (!region) throw new RangeError(`No region has id ${id}`);
+    return region;
+  }
+
+  /** Changes a region in memory only. */
+  function changeRegion(id: string, changes: Partial<OfflineRegion>): void {
+    setRegions(
+      getState().regions.map((region) => (region.id === id ? { ...region, ...changes } : region)),
+    );
+  }
+
+  return {
+    getState,
+    subscribe,
+    getRegion,
+    changeRegion,
+
+    async load(): Promise<void> {
+      const { documents, damagedNames } = await storage.readAll(
+        REGIONS_PREFIX,
+        offlineRegionSchema,
+      );
+      // A download that a kill interrupted continues.
+      const regions = documents.map(({ value }): OfflineRegion =>
+        value.state === 'downloading' ? { ...value, state: 'queued' } : value,
+      );
+      setRegions(
+        sortNewestFirst(regions),
+        damagedNames.map((name) => name.slice(REGIONS_PREFIX.length)),
+      );
+    },
+
+    async addRegion(region: OfflineRegion): Promise<void> {
+      await storage.write(getRegionKey(region.id), region);
+      setRegions([region, ...getState().regions]);
+    },
+
+    /**
+     * Changes a region and stores it. On a full disk the user must still be able to pause and to
+     * delete, so a failed write does not reject: the older record resumes from what is stored.
+     */
+    async saveRegion(id: string, changes: Partial<OfflineRegion>): Promise<void> {
+      changeRegion(id, changes);
+      await Promise.allSettled([storage.write(getRegionKey(id), getRegion(id))]);
+    },
+
+    async removeRegion(id: string): Promise<void> {
+      await storage.remove(getRegionKey(id));
+      const { regions, damagedIds } = getState();
+      setRegions(
+        regions.filter((region) => region.id !== id),
+        damagedIds.filter((damagedId) => damagedId !== id),
+      );
+    },
+  };
+}

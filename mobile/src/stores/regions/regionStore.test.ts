@@ -1,0 +1,236 @@
+import { flushPromises } from '@forcella/test/builders/stores';
+import { createFakeServices, createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
+import { phone, resetPhone } from '../../../jest/nativeModules';
+import { phoneOfflinePackService } from '../../services/offline-packs/phoneOfflinePackService';
+import { createDocumentStorage } from '../../storage/documentStorage';
+import { createObservable } from '../observable';
+import { createTileCache } from '../tiles/tileCache';
+import { listDataTiles } from './dataTiles';
+import { createRegionStore } from './regionStore';
+
+const BOUNDS = [11.5, 46.5, 11.55, 46.53];
+const DATA_TILE_BYTES = listDataTiles(BOUNDS).length * 10;
+
+beforeEach(resetPhone);
+
+/** Launches the store on the phone's pack service and MapLibre's own `OfflineManager`. */
+async function launchStore(fakes = createFakeServices()) {
+  const services = { ...fakes, offlinePacks: phoneOfflinePackService };
+  const http = {
+    getJson: async () => ({ bounds: [5, 44, 16, 49], premiumMaps: [] }),
+    getContentLength: async () => 1e6,
+    getBytes: jest.fn(async () => new Uint8Array(10)),
+  };
+  const tiles = createTileCache(services, http);
+  const entitlement = createObservable({ pro: true });
+  const store = createRegionStore({
+    services,
+    http,
+    tiles,
+    entitlement,
+    storage: createDocumentStorage(services.storage),
+  });
+  await store.load();
+  await flushPromises();
+
+  const estimateRegion = (bounds = BOUNDS) =>
+    store.estimateRegion({ bounds, layerIds: [], maxZoom: 14 });
+  return {
+    services,
+    http,
+    tiles,
+    entitlement,
+    store,
+    estimateRegion,
+    getRegion: () => store.getState().regions[0],
+    getStates: () => store.getState().regions.map(({ state }) => state),
+    async addRegion() {
+      await store.addRegion('Region', await estimateRegion());
+      await flushPromises();
+      return store.getState().regions[0].id;
+    },
+    async passTime(durationSec, onSecond = () => {}) {
+      for (let second = 0; second < durationSec; second++) {
+        onSecond();
+        services.clock.advanceTime(1000);
+        await flushPromises();
+      }
+    },
+    relaunch() {
+      phone.packs.forEach((pack) => (pack.isActive = false));
+      return launchStore(createRelaunchedServices(fakes));
+    },
+  };
+}
+
+async function launchWithRegion() {
+  const app = await launchStore();
+  return { ...app, id: await app.addRegion() };
+}
+
+async function advancePack(completedCount) {
+  phone.advancePacks({ completedCount, requiredCount: 640, sizeBytes: completedCount * 1000 });
+  await flushPromises();
+}
+
+const completePack = () => advancePack(640);
+const countActivePacks = () => phone.packs.filter((pack) => pack.isActive).length;
+
+describe('downloading', () => {
+  it('completes with the size of the pack and the data tiles', async () => {
+    const { getRegion } = await launchWithRegion();
+    await completePack();
+    expect(getRegion()).toMatchObject({
+      state: 'complete',
+      progress: 1,
+      sizeBytes: 640_000 + DATA_TILE_BYTES,
+    });
+  });
+
+  it('downloads one region at a time, oldest first', async () => {
+    const { addRegion, getStates } = await launchWithRegion();
+    await addRegion();
+    expect(getStates()).toEqual(['queued', 'downloading']);
+    await completePack();
+    expect(getStates()).toEqual(['downloading', 'complete']);
+  });
+
+  it('stops the pack on pause', async () => {
+    const { store, id, getStates } = await launchWithRegion();
+    store.pauseRegion(id);
+    await flushPromises();
+    expect(getStates()).toEqual(['paused']);
+    expect(countActivePacks()).toBe(0);
+  });
+
+  it('keeps its progress when a resume follows a pause at once', async () => {
+    const { store, id, http, getRegion } = await launchWithRegion();
+    await advancePack(320);
+    const { progress } = getRegion();
+    http.getBytes.mockClear();
+    store.pauseRegion(id);
+    store.resumeRegion(id);
+    await flushPromises();
+    await advancePack(64);
+    expect(getRegion()).toMatchObject({ state: 'downloading', progress });
+    expect(http.getBytes).not.toHaveBeenCalled();
+  });
+
+  it('waits while offline and continues by itself', async () => {
+    const { services, getStates, passTime } = await launchWithRegion();
+    services.connectivity.setState(false);
+    await passTime(2000);
+    expect(getStates()).toEqual(['queued']);
+    services.connectivity.setState(true);
+    await flushPromises();
+    expect(countActivePacks()).toBe(1);
+  });
+
+  it('stops and deletes nothing when Pro is lost', async () => {
+    const { entitlement } = await launchWithRegion();
+    entitlement.setState({ pro: false });
+    await flushPromises();
+    expect(phone.packs).toMatchObject([{ isActive: false }]);
+  });
+});
+
+describe('failures', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('fails after three retries of a pack whose requests fail', async () => {
+    const { getStates, passTime } = await launchWithRegion();
+    const startDownload = jest.spyOn(phoneOfflinePackService, 'startDownload');
+    await passTime(180, phone.failPackRequest);
+    expect(startDownload).toHaveBeenCalledTimes(3);
+    expect(getStates()).toEqual(['failed']);
+    expect(countActivePacks()).toBe(0);
+  });
+
+  it('fails after three retries of a junction tile', async () => {
+    const { http, addRegion, getStates, passTime } = await launchStore();
+    http.getBytes.mockRejectedValue(new Error('Status 500'));
+    await addRegion();
+    await passTime(60);
+    const [[firstPath]] = http.getBytes.mock.calls;
+    expect(http.getBytes.mock.calls.filter(([path]) => path === firstPath)).toHaveLength(4);
+    expect(getStates()).toEqual(['failed']);
+  });
+
+  it('fails when a pack stalls with no error, and completes after Retry', async () => {
+    const { store, id, getStates, passTime } = await launchWithRegion();
+    await passTime(1300);
+    expect(getStates()).toEqual(['failed']);
+    store.resumeRegion(id);
+    await flushPromises();
+    await completePack();
+    expect(getStates()).toEqual(['complete']);
+  });
+
+  it('does not fail while each retry makes progress', async () => {
+    const { getStates, passTime } = await launchWithRegion();
+    for (let step = 1; step <= 6; step++) {
+      await advancePack(step * 64);
+      await passTime(40, phone.failPackRequest);
+    }
+    expect(getStates()).toEqual(['downloading']);
+  });
+
+  it('does not fail in the background', async () => {
+    const { services, getStates, passTime } = await launchWithRegion();
+    services.visibility.setState(false);
+    await passTime(180, phone.failPackRequest);
+    services.visibility.setState(true);
+    await flushPromises();
+    expect(getStates()).toEqual(['downloading']);
+  });
+});
+
+describe('after a kill', () => {
+  it('continues with the same pack', async () => {
+    const { getStates } = await (await launchWithRegion()).relaunch();
+    await completePack();
+    expect(getStates()).toEqual(['complete']);
+    expect(phone.packs).toHaveLength(1);
+  });
+
+  it('leaves a paused region paused', async () => {
+    const { store, id, relaunch } = await launchWithRegion();
+    store.pauseRegion(id);
+    await flushPromises();
+    expect((await relaunch()).getStates()).toEqual(['paused']);
+    expect(countActivePacks()).toBe(0);
+  });
+});
+
+describe('deleteRegion', () => {
+  it('deletes a running download with its pack and data tiles, also on a full disk', async () => {
+    const { services, store, id, tiles, relaunch } = await launchWithRegion();
+    services.storage.setDiskFull(true);
+    await store.deleteRegion(id);
+    expect(phone.packs).toEqual([]);
+    expect(await tiles.getSizeBytes()).toBe(0);
+    expect((await relaunch()).getStates()).toEqual([]);
+  });
+
+  it('keeps the data tiles that another region needs', async () => {
+    const { store, id, tiles, addRegion } = await launchWithRegion();
+    await completePack();
+    await addRegion();
+    await store.deleteRegion(id);
+    expect(await tiles.getSizeBytes()).toBe(DATA_TILE_BYTES);
+  });
+});
+
+describe('estimateRegion', () => {
+  it('counts unfinished downloads against the free space', async () => {
+    const { services, estimateRegion, addRegion } = await launchStore();
+    services.files.freeSpaceBytes = 500e6 + (await estimateRegion()).sizeBytes;
+    await addRegion();
+    await expect(addRegion()).rejects.toThrow('notEnoughSpace');
+  });
+
+  it("refuses an area outside the server's map", async () => {
+    const { estimateRegion } = await launchStore();
+    expect((await estimateRegion([-70, 40, -69.9, 40.1])).refusal).toBe('noMapData');
+  });
+});

@@ -1,0 +1,103 @@
+import { serverInfoSchema } from '@forcella/core/api/serverInfo';
+import { intersectsBounds } from '@forcella/core/geometry/bounds';
+import { normalizeName } from '@forcella/core/model/name';
+import type { RegionDefinition } from '@forcella/core/offline/regionDefinition';
+import {
+  type DownloadRefusal,
+  estimateRegionSize,
+  getDownloadRefusal,
+  type SizeEstimate,
+} from '@forcella/core/offline/sizeEstimate';
+import type { HttpClient } from '../../api/httpClient';
+import type { Services } from '../../services/services';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { deleteDataTiles } from './dataTiles';
+import { createDownloadQueue, type DownloadQueueDependencies } from './downloadQueue';
+import { NO_PROGRESS, type OfflineRegion } from './offlineRegion';
+import { createRegionList } from './regionList';
+
+export interface RegionEstimate extends SizeEstimate {
+  definition: RegionDefinition;
+  /** What is free once the other regions have been downloaded. */
+  freeSpaceBytes: number;
+  refusal: DownloadRefusal | 'noMapData' | null;
+}
+
+interface RegionStoreDependencies extends DownloadQueueDependencies {
+  services: DownloadQueueDependencies['services'] & Pick<Services, 'createId' | 'files'>;
+  storage: DocumentStorage;
+  http: HttpClient;
+}
+
+export type RegionStore = ReturnType<typeof createRegionStore>;
+
+export function createRegionStore(dependencies: RegionStoreDependencies) {
+  const { services, storage, http, tiles } = dependencies;
+  const list = createRegionList(storage);
+  const { updateQueue, runExclusively } = createDownloadQueue(dependencies, list);
+
+  async function getFreeSpaceBytes(): Promise<number> {
+    const { regions } = list.getState();
+    const outstandingBytes = regions.reduce(
+      (sum, { sizeBytes, progress }) => sum + sizeBytes * (1 - progress),
+      0,
+    );
+    return Math.max(0, (await services.files.getFreeSpaceBytes()) - outstandingBytes);
+  }
+
+  async function estimateRegion(definition: RegionDefinition): Promise<RegionEstimate> {
+    const server = await http.getJson('/info', serverInfoSchema);
+    const size = await estimateRegionSize(definition, server, http.getContentLength);
+    const freeSpaceBytes = await getFreeSpaceBytes();
+    const hasMapData = intersectsBounds(definition.bounds, server.bounds);
+    const refusal = hasMapData ? getDownloadRefusal(size, freeSpaceBytes) : 'noMapData';
+    return { ...size, definition, freeSpaceBytes, refusal };
+  }
+
+  async function addRegion(
+    name: string,
+    { definition, tileCount, sizeBytes, refusal }: RegionEstimate,
+  ): Promise<void> {
+    if (refusal) throw new RangeError(`estimate.refusal must be null, received ${refusal}`);
+    await list.addRegion({
+      ...definition,
+      ...NO_PROGRESS,
+      id: services.createId(),
+      name: normalizeName(name),
+      createdAtMs: services.clock.getTimestampMs(),
+      state: 'queued',
+      tileCount,
+      sizeBytes,
+    });
+    updateQueue();
+  }
+
+  function setRegionState(id: string, state: OfflineRegion['state']): void {
+    if (list.getRegion(id).state === 'complete') return;
+    void list.saveRegion(id, { state });
+    updateQueue();
+  }
+
+  /** The record goes last, so that a kill leaves no data that the user cannot see and delete. */
+  async function deleteRegionData(id: string): Promise<void> {
+    const { regions } = list.getState();
+    const region = regions.find((candidate) => candidate.id === id);
+    if (region) await list.saveRegion(id, { ...NO_PROGRESS, state: 'paused' });
+    await services.offlinePacks.deletePack(id);
+    const keptBounds = regions.filter((other) => other !== region).map(({ bounds }) => bounds);
+    if (region) await deleteDataTiles(tiles, region.bounds, keptBounds);
+    await list.removeRegion(id);
+  }
+
+  return {
+    getState: list.getState,
+    subscribe: list.subscribe,
+    load: () => list.load().then(updateQueue),
+    estimateRegion,
+    addRegion,
+    pauseRegion: (id: string) => setRegionState(id, 'paused'),
+    /** Resumes a paused region, or retries a failed one. */
+    resumeRegion: (id: string) => setRegionState(id, 'queued'),
+    deleteRegion: (id: string) => runExclusively(() => deleteRegionData(id)),
+  };
+}
