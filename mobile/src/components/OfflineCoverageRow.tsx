@@ -6,13 +6,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOfflineRegions } from '../hooks/useOfflineRegions';
 import { useProGate } from '../hooks/useProGate';
-import type { StackParams } from '../navigation/screenParams';
+import type { RouteReference } from '../hooks/useReferencedRoute';
 import { LinkRow } from './ListRow';
 import { ProBadge } from './ProBadge';
 
 interface OfflineCoverageRowProps {
   track: Track;
-  source: NonNullable<StackParams['OfflineRegionEditor']>;
+  source: RouteReference;
 }
 
 /** Says whether offline regions cover `track`, and leads to a download around it when they do not. */

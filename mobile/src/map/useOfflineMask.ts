@@ -1,0 +1,45 @@
+import type { Bounds } from '@forcella/core/geometry/bounds';
+import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
+import { getUncoveredAreas } from '@forcella/core/offline/coverage';
+import type { Feature } from 'geojson';
+import { useMemo } from 'react';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useOfflineRegions } from '../hooks/useOfflineRegions';
+import { useTheme } from '../styles/useTheme';
+import type { MapOverlay } from './mapDescription';
+import { createFeatureSource } from './overlays/features';
+
+const WORLD_BOUNDS: Bounds = [-180, -85, 180, 85];
+
+function createRectangleFeature([west, south, east, north]: Bounds): Feature {
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates: [ring] } };
+}
+
+/** Offline, covers the map outside the regions in gray: their low-zoom tiles reach far beyond them. */
+export function useOfflineMask(): MapOverlay | null {
+  const isOnline = useIsOnline();
+  const regions = useOfflineRegions();
+  const color = useTheme().colors.border;
+
+  return useMemo(() => {
+    if (isOnline) return null;
+    // One polygon with holes would not do: the holes of a polygon must not overlap.
+    const areas = getUncoveredAreas(
+      WORLD_BOUNDS,
+      regions.map(({ bounds }) => bounds),
+    );
+    return {
+      id: 'offline-mask',
+      source: createFeatureSource(areas.map(createRectangleFeature)),
+      layers: [{ id: 'offline-mask', type: 'fill', paint: { 'fill-color': color } }],
+      beforeLayerId: OVERLAY_SLOTS.mask,
+    };
+  }, [isOnline, regions, color]);
+}

@@ -1,0 +1,61 @@
+import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
+import { mdiAlertCircleOutline } from '@mdi/js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
+import { StackScreen } from '../../components/Screen';
+import { useStores } from '../../context/AppContext';
+import { type ReferencedRoute, useReferencedRoute } from '../../hooks/useReferencedRoute';
+import { createFittingCamera } from '../../map/createFittingCamera';
+import { createLineOverlay } from '../../map/overlays/lineOverlay';
+import { useDefaultCamera } from '../../map/useDefaultCamera';
+import type { StackScreenProps } from '../../navigation/screenParams';
+import { RegionEditor } from './RegionEditor';
+import { INITIAL_SELECTION } from './selection';
+
+/** Room for a wrong turn, and for the way down when the weather changes. */
+const ROUTE_MARGIN_M = 1500;
+
+export function OfflineRegionEditorScreen({
+  route: { params },
+}: StackScreenProps<'OfflineRegionEditor'>) {
+  const { t } = useTranslation();
+  const route = useReferencedRoute(params);
+  if (route.status === 'loaded')
+    return route.value ? <RouteRegionEditor route={route.value} /> : <MapRegionEditor />;
+
+  return (
+    <StackScreen title={t('offline.editor.title')}>
+      {route.status === 'loading' ? (
+        <LoadingState />
+      ) : (
+        <EmptyState icon={mdiAlertCircleOutline} title={t('offline.editor.routeFailed')}>
+          <Button label={t('common.retry')} onPress={route.retry} />
+        </EmptyState>
+      )}
+    </StackScreen>
+  );
+}
+
+function RouteRegionEditor({ route: { name, track } }: { route: ReferencedRoute }) {
+  const camera = useMemo(
+    () => createFittingCamera(expandBounds(getBounds(track), ROUTE_MARGIN_M), INITIAL_SELECTION),
+    [track],
+  );
+  const overlays = useMemo(() => [createLineOverlay('route', track)], [track]);
+  return <RegionEditor defaultName={name} camera={camera} overlays={overlays} />;
+}
+
+function MapRegionEditor() {
+  const { t } = useTranslation();
+  const { regions } = useStores();
+  const [number] = useState(() => regions.getState().regions.length + 1);
+  return (
+    <RegionEditor
+      defaultName={t('offline.editor.defaultName', { number })}
+      camera={useDefaultCamera()}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { TILE_SETS } from '@forcella/core/api/tileSets';
+import type { Bounds } from '@forcella/core/geometry/bounds';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { StackScreen } from '../../components/Screen';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { CameraTarget, MapOverlay } from '../../map/mapDescription';
+import { TrailMap } from '../../map/TrailMap';
+import { SPACING } from '../../styles/theme';
+import { DownloadSheet, type RegionOptions } from './DownloadSheet';
+import { EstimateFigures, EstimateNotice } from './EstimateSummary';
+import { getSelectionBounds, INITIAL_SELECTION } from './selection';
+import { SelectionFrame } from './SelectionFrame';
+import { useRegionEstimate } from './useRegionEstimate';
+
+const DEFAULT_OPTIONS: RegionOptions = { layerIds: [], maxZoom: TILE_SETS.base.maxZoom };
+
+interface RegionEditorProps {
+  defaultName: string;
+  camera: CameraTarget;
+  overlays?: MapOverlay[];
+}
+
+export function RegionEditor({ defaultName, camera, overlays }: RegionEditorProps) {
+  const { t } = useTranslation();
+  const [mapSize, handleLayout] = useLayoutSize();
+  const [mapBounds, setMapBounds] = useState<Bounds | null>(null);
+  const [selection, setSelection] = useState(INITIAL_SELECTION);
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  // Fixed while the sheet is open: its keyboard resizes the map, which would change the selection.
+  const [confirmedBounds, setConfirmedBounds] = useState<Bounds | null>(null);
+
+  const selectedBounds = useMemo(
+    () =>
+      mapBounds && mapSize.height > 0 ? getSelectionBounds(selection, mapSize, mapBounds) : null,
+    [selection, mapSize, mapBounds],
+  );
+  const bounds = confirmedBounds ?? selectedBounds;
+  const definition = useMemo(() => bounds && { ...options, bounds }, [options, bounds]);
+  const estimate = useRegionEstimate(definition);
+
+  const footer = (
+    <>
+      <EstimateFigures estimate={estimate} />
+      <Button
+        label={t('offline.editor.next')}
+        isDisabled={!bounds}
+        onPress={() => setConfirmedBounds(bounds)}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen title={t('offline.editor.title')} footer={footer}>
+      <View style={styles.map} onLayout={handleLayout}>
+        <TrailMap
+          camera={camera}
+          overlays={overlays}
+          isRotationLocked
+          onViewportChanged={(viewport) => setMapBounds(viewport.bounds)}
+        >
+          <SelectionFrame selection={selection} mapSize={mapSize} onChange={setSelection} />
+          <View style={styles.notice}>
+            <EstimateNotice
+              estimate={estimate}
+              hint={selection === INITIAL_SELECTION ? t('offline.editor.hint') : undefined}
+            />
+          </View>
+        </TrailMap>
+      </View>
+      {confirmedBounds && definition && (
+        <DownloadSheet
+          defaultName={defaultName}
+          definition={definition}
+          estimate={estimate}
+          onChange={setOptions}
+          onClose={() => setConfirmedBounds(null)}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  notice: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

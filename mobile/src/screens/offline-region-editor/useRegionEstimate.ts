@@ -1,0 +1,27 @@
+import type { RegionDefinition } from '@forcella/core/offline/regionDefinition';
+import { useCallback } from 'react';
+import { useStores } from '../../context/AppContext';
+import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { RegionEstimate } from '../../stores/regions/regionStore';
+
+/** An estimate takes some dozen requests, so it waits for a drag to end. */
+const ESTIMATE_DELAY_MS = 500;
+
+/** Estimates the memoized `definition`. The result is never that of an earlier definition. */
+export function useRegionEstimate(definition: RegionDefinition | null): AsyncValue<RegionEstimate> {
+  const { regions } = useStores();
+  const isOnline = useIsOnline();
+  const settledDefinition = useDebouncedValue(definition, ESTIMATE_DELAY_MS);
+  const estimate = useAsyncValue(
+    useCallback(
+      async () =>
+        settledDefinition && isOnline ? regions.estimateRegion(settledDefinition) : null,
+      [regions, settledDefinition, isOnline],
+    ),
+  );
+  if (settledDefinition !== definition) return { status: 'loading' };
+  if (estimate.status !== 'loaded') return estimate;
+  return estimate.value ? { status: 'loaded', value: estimate.value } : { status: 'loading' };
+}

@@ -1,0 +1,68 @@
+import { mdiCloudOffOutline, mdiDownloadOutline, mdiPlus } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { ScrollContent, StackScreen } from '../../components/Screen';
+import { useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsPro, useProGate } from '../../hooks/useProGate';
+import { useStoreState } from '../../hooks/useStoreState';
+import { RegionCard } from './RegionCard';
+
+export function OfflineRegionsScreen() {
+  const { t } = useTranslation();
+  const { regions, damagedIds } = useStoreState(useStores().regions);
+  const isPro = useIsPro();
+
+  return (
+    <StackScreen title={t('offline.title')} footer={<AddRegionButton />}>
+      {regions.length + damagedIds.length === 0 ? (
+        <EmptyState
+          icon={mdiDownloadOutline}
+          title={t('offline.empty.title')}
+          message={t('offline.empty.message')}
+        />
+      ) : (
+        <ScrollContent>
+          {!isPro && <Notice tone="warning" message={t('offline.needsPro')} />}
+          {damagedIds.map((id) => (
+            <DamagedRegionNotice key={id} id={id} />
+          ))}
+          {regions.map((region) => (
+            <RegionCard key={region.id} region={region} />
+          ))}
+        </ScrollContent>
+      )}
+    </StackScreen>
+  );
+}
+
+function AddRegionButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requirePro = useProGate();
+  if (!useIsOnline())
+    return <Notice icon={mdiCloudOffOutline} message={t('offline.needsConnection')} />;
+  return (
+    <Button
+      icon={mdiPlus}
+      label={t('offline.add')}
+      onPress={() => requirePro('offline', () => navigation.navigate('OfflineRegionEditor'))}
+    />
+  );
+}
+
+function DamagedRegionNotice({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const deletion = useAsyncAction(useStores().regions.deleteRegion, t('offline.delete.failed'));
+  return (
+    <Notice
+      tone="danger"
+      message={t('offline.damaged')}
+      action={{ label: t('common.delete'), onPress: () => deletion.run(id) }}
+    />
+  );
+}
