@@ -2,7 +2,7 @@ import { MAX_SNAP_DISTANCE_M } from '@forcella/core/api/route';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { getHardestGrades } from '@forcella/core/model/grades';
 import type { LegRequest, LegResult, Router } from '@forcella/server/routing/router';
-import { getWayGrades, isWayAllowed } from '@forcella/server/routing/wayRules';
+import { getGrades, getWayDifficulty, isWayAllowed } from '@forcella/server/routing/wayRules';
 import { findShortestPath } from './findShortestPath';
 import type { SampleGraph, WayFilter } from './sampleGraph';
 
@@ -18,7 +18,9 @@ function findLeg(graph: SampleGraph, { profile, from, to }: LegRequest): LegResu
   }
   const path = findShortestPath(start, goal, isUsable);
   if (!path) return { status: 'noConnection' };
-  const grades = getHardestGrades(path.ways.map((way) => getWayGrades(way, profile)));
+  const grades = getHardestGrades(
+    path.ways.map((way) => getGrades(getWayDifficulty(way), profile)),
+  );
   return { status: 'found', line: path.line, grades };
 }
 

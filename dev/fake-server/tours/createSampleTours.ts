@@ -2,7 +2,7 @@ import { getRoutingProfile } from '@forcella/core/model/activity';
 import { createTourRecord, type TourRecord } from '@forcella/core/tours/tourRecord';
 import type { ElevationModel } from '@forcella/server/elevation/elevationModel';
 import { addElevations } from '@forcella/server/tours/addElevations';
-import { getWayGrades } from '@forcella/server/routing/wayRules';
+import { getGrades, getWayDifficulty } from '@forcella/server/routing/wayRules';
 import { PLACES, type PlaceId } from '../../sample-region/network/places';
 import type { SampleGraph } from '../sampleGraph';
 import { traceItinerary } from '../traceItinerary';
@@ -32,7 +32,9 @@ export function createSampleTours(
         ...tour,
         id: `t${index + 1}`,
         track: (await addElevations(line, elevationModel)) ?? line,
-        hasUngradedSections: ways.some((way) => getWayGrades(way, profile).hasUngradedSections),
+        hasUngradedSections: ways.some(
+          (way) => getGrades(getWayDifficulty(way), profile).hasUngradedSections,
+        ),
         ratingAvg: rating?.[0],
         ratingCount: rating?.[1],
         startName: PLACES[via[0]][3],

@@ -11,7 +11,12 @@ export interface WayAttributes {
   isCyclingBanned: boolean;
 }
 
-const MAX_SAC_GRADE = 3;
+export interface WayDifficulty extends Omit<Grades, 'hasUngradedSections'> {
+  /** An unpaved path, which can be of any difficulty unless it has a grade. */
+  isTrail: boolean;
+}
+
+export const MAX_SAC_GRADE = 3;
 const MAX_MTB_GRADE = 3;
 /** A T3 path is exposed or needs hands. Only an explicit MTB grade shows that it can be ridden. */
 const MAX_SAC_GRADE_WITHOUT_MTB_GRADE = 2;
@@ -26,7 +31,7 @@ const PAVED_SURFACE = /^(paved|asphalt|chipseal|concrete(:plates)?|paving_stones
 /** Values of `trail_visibility` for terrain in which no path can be seen. */
 const PATHLESS_VISIBILITY = /^(horrible|no)$/;
 
-export function isPaved({ tags }: WayAttributes): boolean {
+function isPaved({ tags }: WayAttributes): boolean {
   if (tags.surface !== undefined) return PAVED_SURFACE.test(tags.surface);
   if (tags.tracktype !== undefined) return tags.tracktype === 'grade1';
   return ROAD_HIGHWAYS.has(tags.highway);
@@ -63,9 +68,15 @@ function isFitForRoadBikes(way: WayAttributes): boolean {
   return isPaved(way) && way.tags.highway !== 'steps' && !way.mtbGrade;
 }
 
-export function getWayGrades(way: WayAttributes, profile: RoutingProfile): Grades {
+export function getWayDifficulty(way: WayAttributes): WayDifficulty {
   const { sacGrade = null, mtbGrade = null } = way;
-  const needsGrade = TRAIL_HIGHWAYS.has(way.tags.highway) && !isPaved(way);
+  return { sacGrade, mtbGrade, isTrail: TRAIL_HIGHWAYS.has(way.tags.highway) && !isPaved(way) };
+}
+
+export function getGrades(
+  { sacGrade, mtbGrade, isTrail }: WayDifficulty,
+  profile: RoutingProfile,
+): Grades {
   const profileGrade = profile === 'hike' ? sacGrade : mtbGrade;
-  return { sacGrade, mtbGrade, hasUngradedSections: needsGrade && profileGrade === null };
+  return { sacGrade, mtbGrade, hasUngradedSections: isTrail && profileGrade === null };
 }
