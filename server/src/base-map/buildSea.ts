@@ -21,6 +21,7 @@ const PREPARE_COAST = `
 
   ANALYZE coast_segments, coast_ends`;
 
+// `cells` is a quadtree over the region: coarse on open sea, finer along the coast.
 const INSERT_SEA = `
   WITH RECURSIVE region AS (
     SELECT ST_Transform(ST_MakeEnvelope($1, greatest($2, -85.0), $3, least($4, 85.0), 4326), 3857) AS geom
@@ -58,7 +59,11 @@ const INSERT_SEA = `
     -- Beyond the end of a coastline, its side is unknown.
     AND NOT EXISTS (
       SELECT FROM coast_ends WHERE ST_DWithin(geom, ST_ClosestPoint(nearest.geom, faces.point), 0.01)
-    )`;
+    )
+    -- A reversed coastline must not flood the inhabited cells behind it.
+    AND (EXISTS (SELECT FROM coast_segments WHERE geom && faces.geom) OR NOT EXISTS (
+      SELECT FROM map_points WHERE geom && faces.geom AND kind IN ('village', 'town', 'city')
+    ))`;
 
 /**
  * Adds the sea within `bounds` to the areas. OpenStreetMap has only coastlines, with the water on

@@ -1,22 +1,27 @@
 import { TILE_SETS } from '@forcella/core/api/tileSets';
 import type { SourceLayer } from '@forcella/core/map-style/tileSchema';
-import { getPixelSize, getTableName, TILE_SIZE_PX } from './zoomLevels';
+import { getPixelSize, getTableName, getTileSize, TILE_SIZE_PX } from './zoomLevels';
 
 interface TileLayer {
   name: SourceLayer;
+  /** Features whose columns are equal become one feature. */
   columns: string[];
   /** How far geometry reaches beyond the tile: at least half the widest stroke. */
   bufferPx: number;
-  /** An aggregate over `geom` that joins the features whose columns are equal. */
-  mergeExpression?: string;
+  /** The feature's geometry, from `parts` in tile coordinates. */
+  geometry: string;
+  minZoom?: number;
 }
 
-const MIN_BUILDING_ZOOM = 13;
 /** No style labels a way below this zoom, and ways without names merge into longer lines. */
 const MIN_WAY_NAME_ZOOM = 14;
 const SIMPLIFY_TOLERANCE_PX = 0.35;
 /** Coordinate units per pixel. Tiles of the highest zoom are enlarged up to 32 times. */
 const UNITS_PER_PIXEL = { maxZoom: 16, lowerZooms: 4 };
+
+const POLYGONS = 'ST_ForcePolygonCCW(ST_CollectionExtract(parts, 3))';
+const LINES = 'ST_CollectionExtract(parts, 2)';
+const POINTS = 'ST_CollectionExtract(parts, 1)';
 
 function listLayers(zoom: number): TileLayer[] {
   const wayColumns = [
@@ -24,59 +29,48 @@ function listLayers(zoom: number): TileLayer[] {
     ...['hiking_rank', 'hiking_ref', 'cycling_rank', 'cycling_ref'],
     ...(zoom >= MIN_WAY_NAME_ZOOM ? ['name'] : []),
   ];
-  const collectPolygons = 'ST_CollectionExtract(ST_Collect(geom), 3)';
-  const collectLines = 'ST_CollectionExtract(ST_Collect(geom), 2)';
+  const pointColumns = ['kind', 'name', 'name_de', 'name_en', 'name_it', 'ele', 'rank', 'min_zoom'];
   const layers: TileLayer[] = [
-    { name: 'areas', columns: ['kind'], bufferPx: 2, mergeExpression: collectPolygons },
-    { name: 'buildings', columns: [], bufferPx: 2, mergeExpression: collectPolygons },
+    { name: 'areas', columns: ['kind'], bufferPx: 2, geometry: POLYGONS },
+    { name: 'buildings', columns: [], bufferPx: 2, geometry: POLYGONS, minZoom: 13 },
     // Merging these lines could reverse a cliff.
-    {
-      name: 'lines',
-      columns: ['kind', 'name', 'is_tunnel'],
-      bufferPx: 8,
-      mergeExpression: collectLines,
-    },
+    { name: 'lines', columns: ['kind', 'name', 'is_tunnel'], bufferPx: 8, geometry: LINES },
     // Dashes and labels run on across the joints of merged ways.
-    {
-      name: 'ways',
-      columns: wayColumns,
-      bufferPx: 8,
-      mergeExpression: `ST_LineMerge(${collectLines})`,
-    },
+    { name: 'ways', columns: wayColumns, bufferPx: 8, geometry: `ST_LineMerge(${LINES})` },
     // MapLibre draws a label across tile edges from the one tile that holds its point.
-    {
-      name: 'points',
-      columns: ['kind', 'name', 'name_de', 'name_en', 'name_it', 'ele', 'rank', 'min_zoom'],
-      bufferPx: 1,
-    },
+    { name: 'points', columns: pointColumns, bufferPx: 1, geometry: POINTS },
   ];
-  return layers.filter(({ name }) => name !== 'buildings' || zoom >= MIN_BUILDING_ZOOM);
+  return layers.filter(({ minZoom = 0 }) => zoom >= minZoom);
 }
 
-function buildLayerQuery(
-  { name, columns, bufferPx, mergeExpression }: TileLayer,
-  zoom: number,
-): string {
+/** Avoids `ST_AsMVTGeom`, which spends most of a town's tile on validating each polygon. */
+function buildLayerQuery({ name, columns, bufferPx, geometry }: TileLayer, zoom: number): string {
   const isMaxZoom = zoom === TILE_SETS.base.maxZoom;
   const pixelSize = getPixelSize(zoom);
-  const unitsPerPixel = isMaxZoom ? UNITS_PER_PIXEL.maxZoom : UNITS_PER_PIXEL.lowerZooms;
-  const extent = TILE_SIZE_PX * unitsPerPixel;
-  const geometry = isMaxZoom ? 'geom' : `ST_Simplify(geom, ${SIMPLIFY_TOLERANCE_PX * pixelSize})`;
-  // As a subquery, the envelope is computed once instead of once per row.
-  const envelope = `(SELECT ST_TileEnvelope(${zoom}, $1, $2))`;
+  const extent = TILE_SIZE_PX * (isMaxZoom ? UNITS_PER_PIXEL.maxZoom : UNITS_PER_PIXEL.lowerZooms);
+  const scale = extent / getTileSize(zoom);
+  const [offsetX, offsetY] = ['$1', '$2'].map(
+    (index) => `(${2 ** (zoom - 1)} - ${index}::int) * ${extent}`,
+  );
+  // As a subquery, the box is computed once instead of once per row.
+  const box = `(SELECT ST_Expand(ST_TileEnvelope(${zoom}, $1, $2), ${bufferPx * pixelSize}))`;
+  const clipped = `ST_ClipByBox2D(geom, ${box})`;
+  const part = isMaxZoom
+    ? clipped
+    : `ST_Simplify(${clipped}, ${SIMPLIFY_TOLERANCE_PX * pixelSize})`;
   const selectList = columns.map((column) => `${column}, `).join('');
   return `
     SELECT ST_AsMVT(features, '${name}', ${extent}) FROM (
-      SELECT ${selectList}${mergeExpression ?? 'geom'} AS geom FROM (
-        SELECT ${selectList}ST_AsMVTGeom(${geometry}, ${envelope}, ${extent}, ${bufferPx * unitsPerPixel}) AS geom
+      SELECT ${selectList}${geometry} AS geom FROM (
+        SELECT ${selectList}
+          ST_SnapToGrid(ST_Affine(ST_Collect(${part}), ${scale}, 0, 0, -${scale}, ${offsetX}, ${offsetY}), 1) AS parts
         FROM ${getTableName(name, zoom)}
-        WHERE geom && ST_Expand(${envelope}, ${bufferPx * pixelSize})
-          ${isMaxZoom ? '' : `AND min_zoom <= ${zoom}`}
-        OFFSET 0 -- Keeps the planner from computing each geometry again for the filter below.
-      ) clipped
-      WHERE geom IS NOT NULL
-      ${mergeExpression ? `GROUP BY (${columns.join(', ')})` : ''}
-    ) features`;
+        WHERE geom && ${box} ${isMaxZoom ? '' : `AND min_zoom <= ${zoom}`}
+        GROUP BY (${columns.join(', ')})
+      ) groups
+      OFFSET 0 -- Keeps the planner from computing each geometry again for the filter below.
+    ) features
+    WHERE NOT ST_IsEmpty(geom)`;
 }
 
 /** Returns the query for a tile at `zoom`. Its parameters are the tile's column and row. */
