@@ -8,8 +8,8 @@
  * - `ways`: `name`, `sac_grade` (1 to 6), `mtb_grade` (0 to 6), `is_tunnel`, `is_walking_banned`,
  *   `is_cycling_banned`, and for marked routes `hiking_rank` and `cycling_rank` (1 local, 2 regional,
  *   3 national) with their numbers in `hiking_ref` and `cycling_ref`.
- * - `points`: `name`, `name_de`, `name_en`, `name_it`, `ele` in metres, and `rank`, which is lower
- *   for the more important of two points of one kind.
+ * - `points`: `name`, `name_de`, `name_en`, `name_it`, `ele` in metres, `min_zoom`, and `rank`,
+ *   which is lower for the more important of two points of one kind.
  */
 export type SourceLayer = 'areas' | 'buildings' | 'lines' | 'ways' | 'points';
 
