@@ -40,24 +40,20 @@ export function RouteDetailScreen({ route: { params } }: StackScreenProps<'Route
 }
 
 /** Only the user's own recording shows its time: planning apps write invented times into GPX. */
-function useRouteFigures({
-  type,
-  activity,
-  distanceM,
-  ascentM,
-  descentM,
-  durationSec,
-}: Route): Figure[] {
+function useRouteFigures(route: Route): Figure[] {
+  const { type, activity, track, distanceM, ascentM, descentM, durationSec } = route;
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatElevation } = useFormatter();
   const estimatedSec = estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM);
+  const hasElevation = track.some(({ ele }) => ele !== undefined);
+  const formatClimb = (climbM: number) => (hasElevation ? formatElevation(climbM) : '–');
   return [
     { label: t('common.distance'), value: formatDistance(distanceM) },
     type === 'recorded'
       ? { label: t('common.duration'), value: formatDuration(durationSec ?? 0) }
       : { label: t('routes.detail.estimatedTime'), value: formatDuration(estimatedSec) },
-    { label: t('common.ascent'), value: formatElevation(ascentM) },
-    { label: t('common.descent'), value: formatElevation(descentM) },
+    { label: t('common.ascent'), value: formatClimb(ascentM) },
+    { label: t('common.descent'), value: formatClimb(descentM) },
   ];
 }
 
