@@ -113,3 +113,9 @@ export function applyTick(session: Session, durationSec: number): SessionUpdate 
     announcements: isNewLoss ? [{ type: 'signalLost' }] : [],
   };
 }
+
+/** While the signal is lost, the time since the last fix comes from `nowMs`. */
+export function getElapsedSec({ elapsedMs, signal, progress }: Session, nowMs: number): number {
+  const lastFixMs = progress.fixFilter?.timestampMs ?? nowMs;
+  return (elapsedMs + (signal.isLost ? Math.max(0, nowMs - lastFixMs) : 0)) / 1000;
+}

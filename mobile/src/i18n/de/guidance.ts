@@ -115,9 +115,10 @@ export const guidance: typeof english = {
     then: 'Dann',
     locating: 'Position wird gesucht',
     locatingHint: 'Unter freiem Himmel geht es am schnellsten.',
-    approaching: 'Zur Route, Richtung {{compass}}',
+    approaching: 'Bis zur Route',
+    approachingHint: 'Richtung {{compass}}',
     offRoute: 'Abseits der Route',
-    wayBack: 'Die Route liegt Richtung {{compass}}',
+    offRouteHint: 'Die Route liegt Richtung {{compass}}',
     wrongDirection: 'Falsche Richtung',
     wrongDirectionHint: 'Kehre um oder folge der Route andersherum.',
     atEnd: 'Ende der Route',
@@ -125,24 +126,30 @@ export const guidance: typeof english = {
     signalLost: 'Kein GPS-Signal',
     signalLostHint: 'Sobald es zurück ist, geht es weiter.',
     accessLostHint: 'Ohne Standort gibt es keine Ansagen.',
-    backgroundOff: 'Navigation pausiert',
     arrived: 'Du bist am Ziel',
+  },
+  notification: {
+    channel: 'Navigation und Aufzeichnung',
+    remaining: 'Noch {{distance}} · Ankunft {{time}}',
+    recording: 'Aufzeichnung läuft',
+    paused: 'Aufzeichnung pausiert',
   },
   warning: {
     afterSunset: 'Ankunft nach Sonnenuntergang ({{time}})',
     storage:
-      'Der Speicher ist voll. Die Navigation läuft weiter, lässt sich nach einem Neustart aber nicht fortsetzen.',
+      'Dein Fortschritt lässt sich nicht speichern. Gib Speicher frei und lass die App laufen.',
     speech: 'Die Sprachausgabe funktioniert nicht. Prüfe sie in den Einstellungen deines Handys.',
-    backgroundOff: 'Bei ausgeschaltetem Bildschirm pausiert die Navigation.',
-    allowBackground: 'Weiterlaufen lassen',
+    backgroundOff:
+      'Der Standort im Hintergrund ist aus. Bei ausgeschaltetem Bildschirm pausiert die Navigation.',
     foregroundService:
       'Forcella kann gerade nicht bei ausgeschaltetem Bildschirm laufen. Lass den Bildschirm an.',
   },
   figure: {
     remaining: 'Verbleibend',
     arrival: 'Ankunft',
-    timeLeft: 'Restzeit',
-    elapsed: 'Unterwegs',
+    timeLeft: 'noch {{duration}}',
+    elapsed: '{{duration}} unterwegs',
+    progress: 'Fortschritt auf der Route',
   },
   recenter: 'Zentrieren',
   orientation: {
@@ -156,7 +163,6 @@ export const guidance: typeof english = {
   instructions: 'Wegbeschreibung',
   options: 'Navigationsoptionen',
   mode: {
-    title: 'Ansagen',
     voice: 'Sprache',
     vibration: 'Nur Vibration',
     warnings: 'Nur Warnungen',
@@ -170,14 +176,12 @@ export const guidance: typeof english = {
   stop: {
     button: 'Beenden',
     title: 'Navigation beenden?',
+    confirm: 'Navigation beenden',
     saveMessage: 'Du kannst deine zurückgelegte Strecke als Aufzeichnung speichern.',
     emptyMessage: 'Es wurde noch nichts aufgezeichnet.',
     save: 'Beenden und speichern',
     keepRecording: 'Beenden, weiter aufzeichnen',
     discard: 'Beenden ohne Speichern',
-  },
-  arrival: {
-    save: 'Aufzeichnung speichern',
   },
   start: {
     failed: 'Die Navigation konnte nicht starten. Versuch es noch einmal.',
@@ -190,7 +194,7 @@ export const guidance: typeof english = {
     title: 'Navigation fortsetzen?',
     message: 'Die Navigation auf „{{name}}“ wurde unterbrochen. Dein Fortschritt ist gespeichert.',
     confirm: 'Navigation fortsetzen',
-    end: 'Navigation beenden',
+    failedTitle: 'Navigation unterbrochen',
     failed:
       'Die unterbrochene Navigation ließ sich nicht wiederherstellen. Starte sie noch einmal über die Route.',
   },

@@ -114,9 +114,10 @@ export const guidance: typeof english = {
     then: 'Poi',
     locating: 'Ricerca della posizione',
     locatingHint: 'A cielo aperto è più veloce.',
-    approaching: 'Al percorso, verso {{compass}}',
+    approaching: 'Al percorso',
+    approachingHint: 'Vai verso {{compass}}',
     offRoute: 'Fuori percorso',
-    wayBack: 'Il percorso è verso {{compass}}',
+    offRouteHint: 'Il percorso è verso {{compass}}',
     wrongDirection: 'Direzione sbagliata',
     wrongDirectionHint: 'Torna indietro o inverti il percorso.',
     atEnd: 'Fine del percorso',
@@ -124,24 +125,29 @@ export const guidance: typeof english = {
     signalLost: 'Segnale GPS assente',
     signalLostHint: 'Le indicazioni riprendono appena torna.',
     accessLostHint: 'Senza posizione non ci sono indicazioni.',
-    backgroundOff: 'Navigazione in pausa',
     arrived: 'Sei a destinazione',
+  },
+  notification: {
+    channel: 'Navigazione e registrazione',
+    remaining: 'Ancora {{distance}} · arrivo {{time}}',
+    recording: 'Registrazione in corso',
+    paused: 'Registrazione in pausa',
   },
   warning: {
     afterSunset: 'Arrivo dopo il tramonto ({{time}})',
-    storage:
-      'La memoria è piena. La navigazione continua, ma non potrà riprendere se l’app si chiude.',
+    storage: 'Impossibile salvare i progressi. Libera spazio e non chiudere l’app.',
     speech: 'La voce non funziona. Controlla la sintesi vocale nelle impostazioni del telefono.',
-    backgroundOff: 'A schermo spento la navigazione va in pausa.',
-    allowBackground: 'Lasciala attiva',
+    backgroundOff:
+      'La posizione in background è disattivata: a schermo spento la navigazione va in pausa.',
     foregroundService:
       'Al momento Forcella non funziona a schermo spento. Tieni lo schermo acceso.',
   },
   figure: {
     remaining: 'Mancano',
     arrival: 'Arrivo',
-    timeLeft: 'Tempo residuo',
-    elapsed: 'Trascorso',
+    timeLeft: 'ancora {{duration}}',
+    elapsed: 'in giro da {{duration}}',
+    progress: 'Avanzamento sul percorso',
   },
   recenter: 'Ricentra',
   orientation: {
@@ -155,7 +161,6 @@ export const guidance: typeof english = {
   instructions: 'Indicazioni',
   options: 'Opzioni di navigazione',
   mode: {
-    title: 'Avvisi',
     voice: 'Voce',
     vibration: 'Solo vibrazione',
     warnings: 'Solo allarmi',
@@ -169,14 +174,12 @@ export const guidance: typeof english = {
   stop: {
     button: 'Termina',
     title: 'Terminare la navigazione?',
+    confirm: 'Termina navigazione',
     saveMessage: 'Puoi salvare il tragitto fatto come registrazione.',
     emptyMessage: 'Non è stato ancora registrato nulla.',
     save: 'Termina e salva',
     keepRecording: 'Termina, continua a registrare',
     discard: 'Termina senza salvare',
-  },
-  arrival: {
-    save: 'Salva registrazione',
   },
   start: {
     failed: 'Impossibile avviare la navigazione. Riprova.',
@@ -188,7 +191,7 @@ export const guidance: typeof english = {
     title: 'Riprendere la navigazione?',
     message: 'La navigazione su «{{name}}» è stata interrotta. I tuoi progressi sono salvi.',
     confirm: 'Riprendi navigazione',
-    end: 'Termina navigazione',
+    failedTitle: 'Navigazione interrotta',
     failed: 'Impossibile ripristinare la navigazione interrotta. Avviala di nuovo dal percorso.',
   },
 };

@@ -1,0 +1,74 @@
+import { sessionSchema } from '@forcella/core/guidance/session/session';
+import { ACTIVITIES } from '@forcella/core/model/activity';
+import { z } from 'zod';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { decodeTrack, encodedTrackSchema, encodeTrack } from '../../storage/trackCodec';
+import { runInSlices } from '../../tasks/runInSlices';
+import { createSerialQueue } from '../../tasks/serialQueue';
+import type { GuidanceSnapshot, GuidanceState } from './guidanceState';
+
+/** The target is written once and the small session often. Their `id` ties them together. */
+const TARGET_KEY = {
+  name: 'guidance/target',
+  schema: z.object({
+    id: z.string(),
+    name: z.string(),
+    activity: z.enum(ACTIVITIES),
+    track: encodedTrackSchema.min(1),
+  }),
+};
+const SESSION_KEY = {
+  name: 'guidance/session',
+  schema: z.object({ id: z.string(), isReversed: z.boolean(), session: sessionSchema.nullable() }),
+};
+
+export interface GuidanceRepository {
+  /** Never rejects. */
+  read: () => Promise<GuidanceState>;
+  write: (snapshot: GuidanceSnapshot) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+export function createGuidanceRepository(storage: DocumentStorage): GuidanceRepository {
+  const { enqueue } = createSerialQueue();
+  let storedTargetId: string | null = null;
+
+  async function read(): Promise<GuidanceState> {
+    const target = await storage.read(TARGET_KEY);
+    if (target.status === 'missing') return { status: 'idle' };
+    if (target.status === 'damaged') return { status: 'damaged' };
+
+    const { id, name, activity } = target.value;
+    const track = await runInSlices(decodeTrack(target.value.track)).catch(() => null);
+    if (!track) return { status: 'damaged' };
+
+    storedTargetId = id;
+    const progress = await storage.read(SESSION_KEY);
+    const isCurrent = progress.status === 'found' && progress.value.id === id;
+    const { isReversed, session } = isCurrent
+      ? progress.value
+      : { isReversed: false, session: null };
+    return { status: 'interrupted', id, target: { name, activity, track }, isReversed, session };
+  }
+
+  async function write({ id, target, isReversed, session }: GuidanceSnapshot): Promise<void> {
+    if (storedTargetId !== id) {
+      const track = await runInSlices(encodeTrack(target.track));
+      await storage.write(TARGET_KEY, { id, name: target.name, activity: target.activity, track });
+      storedTargetId = id;
+    }
+    await storage.write(SESSION_KEY, { id, isReversed, session });
+  }
+
+  async function clear(): Promise<void> {
+    storedTargetId = null;
+    await storage.remove(TARGET_KEY);
+    await storage.remove(SESSION_KEY);
+  }
+
+  return {
+    read,
+    write: (snapshot) => enqueue('guidance', () => write(snapshot)),
+    clear: () => enqueue('guidance', clear),
+  };
+}

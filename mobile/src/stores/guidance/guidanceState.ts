@@ -1,0 +1,31 @@
+import type { GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
+import type { Session } from '@forcella/core/guidance/session/session';
+import type { Fix } from '@forcella/core/model/fix';
+import type { Route } from '@forcella/core/model/route';
+
+/** A route or a tour. Guidance keeps its own copy, so editing or deleting the source is safe. */
+export type GuidanceTarget = Pick<Route, 'name' | 'activity' | 'track'>;
+
+export interface GuidanceSnapshot {
+  /** Distinguishes this run of guidance from earlier ones. */
+  id: string;
+  target: GuidanceTarget;
+  isReversed: boolean;
+  /** `null` when the app was killed before the first session was stored. */
+  session: Session | null;
+}
+
+export interface ActiveGuidance extends GuidanceSnapshot {
+  status: 'active';
+  route: GuidedRoute;
+  session: Session;
+  fix: Fix | null;
+}
+
+export type GuidanceState =
+  | { status: 'idle' }
+  /** Guidance was found in storage at launch. */
+  | ({ status: 'interrupted' } & GuidanceSnapshot)
+  /** Guidance was found in storage at launch, but cannot be read. */
+  | { status: 'damaged' }
+  | ActiveGuidance;

@@ -1,0 +1,151 @@
+import type { Announcement } from '@forcella/core/guidance/announcements/announcement';
+import { applyFix } from '@forcella/core/guidance/session/applyFix';
+import {
+  applyTick,
+  resumeSession,
+  reverseSession,
+  startSession,
+  transferSession,
+  type SessionUpdate,
+} from '@forcella/core/guidance/session/session';
+import type { Services } from '../../services/services';
+import { createSerialQueue } from '../../tasks/serialQueue';
+import type { LocationStore } from '../location/locationStore';
+import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../observable';
+import type { RecordingStore } from '../recording/recordingTypes';
+import type { TileCache } from '../tiles/tileCache';
+import type { GuidanceRepository } from './guidanceRepository';
+import type {
+  ActiveGuidance,
+  GuidanceSnapshot,
+  GuidanceState,
+  GuidanceTarget,
+} from './guidanceState';
+import { createRouteBuilder, type RouteBuilder } from './routeBuilder';
+import { watchInputs } from './watchInputs';
+
+export interface GuidanceStore extends Observable<GuidanceState> {
+  load: () => Promise<void>;
+  /** Starts guidance and the recorder, replacing running guidance. It waits for no junction tile. */
+  start: (target: GuidanceTarget) => Promise<void>;
+  /** Continues interrupted guidance and its recording. */
+  resume: () => Promise<void>;
+  reverse: () => Promise<void>;
+  /** Leaves the recorder running: the user decides what becomes of the recording. */
+  stop: () => void;
+  /** Reports the announcements of each step, after the state has changed. */
+  watchAnnouncements: (listener: (announcements: readonly Announcement[]) => void) => Unsubscribe;
+}
+
+export interface GuidanceStoreDependencies {
+  services: Pick<Services, 'clock' | 'connectivity' | 'createId'>;
+  location: LocationStore;
+  recording: Pick<RecordingStore, 'start'>;
+  repository: Pick<GuidanceRepository, 'read'>;
+  tileCache: Pick<TileCache, 'getTile'>;
+}
+
+export function createGuidanceStore({
+  services,
+  location,
+  recording,
+  repository,
+  tileCache,
+}: GuidanceStoreDependencies): GuidanceStore {
+  const { getState, setState, subscribe } = createObservable<GuidanceState>({ status: 'idle' });
+  const announcementEmitter = createEmitter<readonly Announcement[]>();
+  const queue = createSerialQueue();
+  const runExclusively = (operation: () => Promise<void>) => queue.enqueue('route', operation);
+  let run: { builder: RouteBuilder; stopWatching: Unsubscribe } | null = null;
+
+  function updateGuidance(
+    getUpdate: (state: ActiveGuidance) => SessionUpdate & Partial<ActiveGuidance>,
+  ): void {
+    const state = getState();
+    if (state.status !== 'active') return;
+    const { announcements, ...changes } = getUpdate(state);
+    setState({ ...state, ...changes });
+    if (announcements.length > 0) announcementEmitter.emit(announcements);
+  }
+
+  async function rebuildRoute(
+    builder: RouteBuilder,
+    reason: 'tilesAdded' | 'reversed',
+  ): Promise<void> {
+    const state = getState();
+    if (state.status !== 'active' || run?.builder !== builder) return;
+    const isReversed = reason === 'reversed' ? !state.isReversed : state.isReversed;
+    const route = await builder.buildRoute(isReversed);
+    if (run?.builder !== builder) return;
+    updateGuidance(({ session, route: previousRoute }) =>
+      reason === 'reversed'
+        ? { route, isReversed, ...reverseSession(route, session) }
+        : { route, session: transferSession(session, previousRoute, route), announcements: [] },
+    );
+  }
+
+  function stopRun(): void {
+    run?.builder.cancel();
+    run?.stopWatching();
+    run = null;
+  }
+
+  function startRun(builder: RouteBuilder): void {
+    // When a rebuild fails, the maneuvers in use remain valid.
+    const loadTiles = () =>
+      void Promise.allSettled([
+        builder.loadTiles(() => runExclusively(() => rebuildRoute(builder, 'tilesAdded'))),
+      ]);
+    const stopWatching = watchInputs(services, location, {
+      onFix: (fix) =>
+        updateGuidance(({ route, session }) => ({ fix, ...applyFix(route, session, fix) })),
+      onSilence: (durationSec) => updateGuidance(({ session }) => applyTick(session, durationSec)),
+      onDownloadOpportunity: loadTiles,
+    });
+    stopRun();
+    run = { builder, stopWatching };
+    loadTiles();
+  }
+
+  async function activate({
+    id,
+    target,
+    isReversed,
+    session: storedSession,
+  }: GuidanceSnapshot): Promise<void> {
+    // The recorder starts the foreground service now, before the user can switch the screen off.
+    recording.start({ origin: 'guidance', activity: target.activity, name: target.name });
+    const builder = createRouteBuilder(target, tileCache);
+    const route = await builder.buildRoute(isReversed);
+    const { session, announcements } = storedSession
+      ? resumeSession(route, storedSession)
+      : startSession(route);
+    startRun(builder);
+    setState({ status: 'active', id, target, isReversed, route, session, fix: null });
+    announcementEmitter.emit(announcements);
+  }
+
+  return {
+    getState,
+    subscribe,
+    watchAnnouncements: announcementEmitter.subscribe,
+    load: async () => setState(await repository.read()),
+    start: (target) =>
+      runExclusively(() =>
+        activate({ id: services.createId(), target, isReversed: false, session: null }),
+      ),
+    resume: () =>
+      runExclusively(async () => {
+        const state = getState();
+        if (state.status === 'interrupted') await activate(state);
+      }),
+    reverse: () =>
+      runExclusively(async () => {
+        if (run) await rebuildRoute(run.builder, 'reversed');
+      }),
+    stop() {
+      stopRun();
+      setState({ status: 'idle' });
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers';
+import { createRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
+import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
+import type { TileAddress } from '@forcella/core/geometry/tiles';
+import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
+import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
+import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
+import { getRoutingProfile } from '@forcella/core/model/activity';
+import { reverseTrack } from '@forcella/core/model/track';
+import { runInSlices } from '../../tasks/runInSlices';
+import type { TileCache } from '../tiles/tileCache';
+import type { GuidanceTarget } from './guidanceState';
+
+const CONCURRENT_TILE_COUNT = 8;
+
+/** Builds the guided route of one target from the junction tiles that have arrived so far. */
+export interface RouteBuilder {
+  buildRoute: (isReversed: boolean) => Promise<GuidedRoute>;
+  /**
+   * Loads the missing tiles, unless that is already under way. `onTilesAdded` is awaited whenever
+   * the number of tiles has doubled and at the end, so a long route is rebuilt only a few times.
+   */
+  loadTiles: (onTilesAdded: () => Promise<void>) => Promise<void>;
+  cancel: () => void;
+}
+
+export function createRouteBuilder(
+  { track, activity }: GuidanceTarget,
+  tileCache: Pick<TileCache, 'getTile'>,
+): RouteBuilder {
+  const profile = getRoutingProfile(activity);
+  const tiles = new Map<TileAddress, JunctionTile>();
+  let addresses: TileAddress[] | undefined;
+  let indexed: { isReversed: boolean; routeIndex: RouteIndex } | undefined;
+  let isLoading = false;
+  let isCancelled = false;
+
+  async function addTile(address: TileAddress): Promise<void> {
+    const bytes = await tileCache.getTile('junctions', address);
+    if (bytes) tiles.set(address, decodeJunctionTile(bytes));
+  }
+
+  async function loadMissingTiles(onTilesAdded: () => Promise<void>): Promise<void> {
+    addresses ??= listJunctionTiles(track);
+    const missingAddresses = addresses.filter((address) => !tiles.has(address));
+    let reportedCount = tiles.size;
+    while (missingAddresses.length > 0 && !isCancelled) {
+      // A tile that is unreachable or damaged stays missing, and its stretch uses geometry.
+      await Promise.allSettled(missingAddresses.splice(0, CONCURRENT_TILE_COUNT).map(addTile));
+      const isReportDue = missingAddresses.length === 0 || tiles.size >= 2 * reportedCount;
+      if (tiles.size === reportedCount || !isReportDue) continue;
+      reportedCount = tiles.size;
+      await onTilesAdded();
+    }
+  }
+
+  return {
+    async buildRoute(isReversed) {
+      if (indexed?.isReversed !== isReversed) {
+        indexed = {
+          isReversed,
+          routeIndex: createRouteIndex(isReversed ? reverseTrack(track) : track),
+        };
+      }
+      const { routeIndex } = indexed;
+      const maneuvers = await runInSlices(buildManeuvers(routeIndex, [...tiles.values()], profile));
+      return createGuidedRoute(routeIndex, profile, maneuvers);
+    },
+    async loadTiles(onTilesAdded) {
+      if (isLoading) return;
+      isLoading = true;
+      await loadMissingTiles(onTilesAdded).finally(() => (isLoading = false));
+    },
+    cancel() {
+      isCancelled = true;
+    },
+  };
+}

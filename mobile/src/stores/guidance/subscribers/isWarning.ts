@@ -1,0 +1,20 @@
+import type { Announcement } from '@forcella/core/guidance/announcements/announcement';
+
+const WARNING_TYPES: readonly Announcement['type'][] = [
+  'offRoute',
+  'offRouteReminder',
+  'rejoined',
+  'wrongDirection',
+  'directionCorrected',
+  'joinedAtEnd',
+  'signalLost',
+  'signalRegained',
+  'arrivalAfterSunset',
+  'arrived',
+];
+
+/** Whether `announcement` is a warning, the end of one, or the end of all warnings at the arrival. */
+export function isWarning(announcement: Announcement): boolean {
+  if (announcement.type !== 'noticeAhead') return WARNING_TYPES.includes(announcement.type);
+  return announcement.notice.type === 'warning' || announcement.notice.type === 'gap';
+}

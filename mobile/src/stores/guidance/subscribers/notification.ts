@@ -1,0 +1,103 @@
+import { getRemainder } from '@forcella/core/guidance/session/remainder';
+import { formatHeadline, formatSituation } from '../../../i18n/instructions/situationText';
+import type { Localization } from '../../../i18n/localizationStore';
+import type { Services } from '../../../services/services';
+import type { LocationStore } from '../../location/locationStore';
+import type { Observable } from '../../observable';
+import type { RecordingSession, RecordingState } from '../../recording/recordingTypes';
+import type { ActiveGuidance, GuidanceState } from '../guidanceState';
+import { getSituation } from '../situation';
+import type { OutcomeReporter } from './faults';
+
+/** Figures are refreshed at most this often. A new subject is shown at once. */
+const REFRESH_INTERVAL_MS = 5000;
+
+interface NotificationDependencies {
+  services: Pick<Services, 'clock' | 'foregroundService'>;
+  localization: Observable<Localization>;
+  location: LocationStore;
+  recording: Observable<RecordingState>;
+}
+
+interface Content {
+  /** Compared by identity: a maneuver, or the name of a status. */
+  subject: unknown;
+  formatText: (localization: Localization, nowMs: number) => { title: string; body: string };
+}
+
+function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): Content {
+  const situation = getSituation(guidance, location.getState().access);
+  return {
+    subject: situation.kind === 'instruction' ? situation.maneuver : situation.kind,
+    formatText({ t, formatter }, nowMs) {
+      const text = formatSituation({ t, formatter }, situation);
+      const { distanceM, durationSec } = getRemainder(guidance.route, guidance.session);
+      const body =
+        text.hint ??
+        t('guidance.notification.remaining', {
+          distance: formatter.formatDistance(distanceM),
+          time: formatter.formatTime(nowMs + durationSec * 1000),
+        });
+      return { title: formatHeadline(text), body };
+    },
+  };
+}
+
+function getRecordingContent({ status, statistics }: RecordingSession): Content | null {
+  if (status === 'interrupted') return null;
+  return {
+    subject: status,
+    formatText: ({ t, formatter }) => ({
+      title: t(`guidance.notification.${status}`),
+      body: `${formatter.formatDistance(statistics.distanceM)} · ${formatter.formatDuration(statistics.durationSec)}`,
+    }),
+  };
+}
+
+/** Runs the one foreground service while guidance or a recording does. Guidance has precedence. */
+export function connectNotification(
+  guidance: Observable<GuidanceState>,
+  {
+    services: { clock, foregroundService },
+    localization,
+    location,
+    recording,
+  }: NotificationDependencies,
+  reportOutcome: OutcomeReporter,
+): void {
+  let shown: { subject: unknown; title: string; body: string; refreshedAtMs: number } | null = null;
+
+  function getContent(): Content | null {
+    const state = guidance.getState();
+    if (state.status === 'active') return getGuidanceContent(state, location);
+    const { session } = recording.getState();
+    return session && getRecordingContent(session);
+  }
+
+  function updateNotification(): void {
+    const content = getContent();
+    if (!content) {
+      if (shown) reportOutcome(foregroundService.stop());
+      shown = null;
+      return;
+    }
+    const nowMs = clock.getTimestampMs();
+    if (
+      shown &&
+      shown.subject === content.subject &&
+      Math.abs(nowMs - shown.refreshedAtMs) < REFRESH_INTERVAL_MS
+    )
+      return;
+
+    const { title, body } = content.formatText(localization.getState(), nowMs);
+    if (title !== shown?.title || body !== shown.body) {
+      const channelName = localization.getState().t('guidance.notification.channel');
+      reportOutcome(foregroundService.showNotification({ channelName, title, body }));
+    }
+    shown = { subject: content.subject, title, body, refreshedAtMs: nowMs };
+  }
+
+  guidance.subscribe(updateNotification);
+  recording.subscribe(updateNotification);
+  location.subscribe(updateNotification);
+}

@@ -1,0 +1,73 @@
+import type { Announcement } from '@forcella/core/guidance/announcements/announcement';
+import { formatAnnouncement } from '../../../i18n/instructions/announcementText';
+import type { Localization } from '../../../i18n/localizationStore';
+import type { SpeechService } from '../../../services/speech/speechService';
+import type { Observable } from '../../observable';
+import type { GuidanceMode, Settings } from '../../settings/settingsStore';
+import type { GuidanceStore } from '../guidanceStore';
+import type { OutcomeReporter } from './faults';
+import { isWarning } from './isWarning';
+
+interface SpeechDependencies {
+  speech: SpeechService;
+  localization: Observable<Localization>;
+  settings: Observable<Settings>;
+}
+
+function isSpoken(announcement: Announcement, mode: GuidanceMode): boolean {
+  return mode === 'voice' || (mode === 'warnings' && isWarning(announcement));
+}
+
+/** An urgent announcement would be late, or would follow outdated ones, at the end of the queue. */
+function isUrgent({ type }: Announcement): boolean {
+  return type === 'decisionReached' || type === 'offRoute' || type === 'reversed';
+}
+
+/** Nothing repeats these later, so they are queued again when an urgent announcement cuts them off. */
+function isIndispensable(announcement: Announcement): boolean {
+  return (
+    announcement.type === 'arrivalAfterSunset' ||
+    (announcement.type === 'noticeAhead' && isWarning(announcement))
+  );
+}
+
+export function connectSpeech(
+  guidance: GuidanceStore,
+  { speech, localization, settings }: SpeechDependencies,
+  reportOutcome: OutcomeReporter,
+): void {
+  const pendingUtterances = new Set<readonly Announcement[]>();
+
+  function stopSpeech(): void {
+    if (pendingUtterances.size === 0) return;
+    pendingUtterances.clear();
+    reportOutcome(speech.stop());
+  }
+
+  function speakAnnouncements(utterance: readonly Announcement[]): void {
+    const current = localization.getState();
+    const text = utterance
+      .map((announcement) => formatAnnouncement(current, announcement))
+      .join(' ');
+    pendingUtterances.add(utterance);
+    reportOutcome(
+      speech.speak(text, current.language).finally(() => pendingUtterances.delete(utterance)),
+    );
+  }
+
+  guidance.watchAnnouncements((announcements) => {
+    const { guidanceMode } = settings.getState();
+    const utterance = announcements.filter((announcement) => isSpoken(announcement, guidanceMode));
+    if (utterance.some(isUrgent)) {
+      utterance.push(...[...pendingUtterances].flat().filter(isIndispensable));
+      stopSpeech();
+    }
+    if (utterance.length > 0) speakAnnouncements(utterance);
+  });
+  guidance.subscribe(({ status }) => {
+    if (status === 'idle') stopSpeech();
+  });
+  settings.subscribe(({ guidanceMode }) => {
+    if (guidanceMode === 'vibration') stopSpeech();
+  });
+}
