@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import { getBounds } from '@forcella/core/geometry/bounds';
+import { writeGeoTiff } from '@forcella/dev/terrain/writeGeoTiff';
 import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
 import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
-import { writeGeoTiff } from '@forcella/server/elevation/geoTiffFile';
 import {
   cropGeometry,
   getCellRange,
   listCellLats,
   listCellLons,
 } from '@forcella/server/elevation/rasterGeometry';
-import { getBounds } from '@forcella/core/geometry/bounds';
 import { type Relief, sampleRelief } from './relief';
 import { createTemporaryDirectory } from './temporaryDirectory';
 import { createPoint, type LocalPoint, ORIGIN } from './track';

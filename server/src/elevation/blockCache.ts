@@ -1,15 +1,16 @@
 import { LRUCache } from 'lru-cache';
-import { type GeoTiffFile, readGeoTiffCells } from './geoTiffFile';
-import type { CellRange } from './rasterGeometry';
+import { readGeoTiffCells } from './geoTiffFile';
+import { OVERVIEW_EXTENSION, readOverviewFile } from './overviewFile';
+import type { CellRange, RasterFile } from './rasterGeometry';
 
 const MAX_CACHE_BYTES = 96 * 2 ** 20;
 
 export interface BlockCache {
   /** Returns a copy of the cells in `range`, which lies inside the file. */
-  readCells: (file: GeoTiffFile, range: CellRange) => Promise<Float32Array>;
+  readCells: (file: RasterFile, range: CellRange) => Promise<Float32Array>;
 }
 
-function listBlocks(file: GeoTiffFile, [left, top, right, bottom]: CellRange): CellRange[] {
+function listBlocks(file: RasterFile, [left, top, right, bottom]: CellRange): CellRange[] {
   const { blockWidth, blockHeight, width, height } = file;
   const blocks: CellRange[] = [];
   for (let row = top - (top % blockHeight); row < bottom; row += blockHeight) {
@@ -36,7 +37,8 @@ export function createBlockCache(): BlockCache {
     sizeCalculation: (values) => values.byteLength,
     // A block that is evicted while it loads must still reach its readers.
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _staleValues, { context }) => readGeoTiffCells(context.path, context.block),
+    fetchMethod: (_key, _staleValues, { context: { path, block } }) =>
+      path.endsWith(OVERVIEW_EXTENSION) ? readOverviewFile(path) : readGeoTiffCells(path, block),
   });
 
   return {

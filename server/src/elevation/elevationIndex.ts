@@ -1,14 +1,15 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { z } from 'zod';
-import { type GeoTiffFile, inspectGeoTiff } from './geoTiffFile';
+import { inspectGeoTiff } from './geoTiffFile';
+import type { RasterFile } from './rasterGeometry';
 
 const INDEX_FILE_NAME = 'index.json';
 
 /** The files of an elevation model, as plain data that a worker thread can receive. */
 export interface ElevationIndex {
   /** The source files first, then ever coarser overviews of them. */
-  levels: GeoTiffFile[][];
+  levels: RasterFile[][];
 }
 
 const fileSchema = z.object({
@@ -33,7 +34,7 @@ function mapPaths({ levels }: ElevationIndex, mapPath: (path: string) => string)
 /** Indexes files where they are. With no overviews, this suits a small area only. */
 export async function indexGeoTiffs(filePaths: readonly string[]): Promise<ElevationIndex> {
   if (filePaths.length === 0) throw new RangeError('filePaths must not be empty');
-  const files: GeoTiffFile[] = [];
+  const files: RasterFile[] = [];
   for (const path of filePaths) files.push(await inspectGeoTiff(path));
   return { levels: [files] };
 }

@@ -1,8 +1,8 @@
-import { stat, writeFile } from 'node:fs/promises';
-import { fromFile, type GeoTIFFImage, writeArrayBuffer } from 'geotiff';
+import { stat } from 'node:fs/promises';
+import { fromFile, type GeoTIFFImage } from 'geotiff';
 import { getErrorMessage } from '../errors/getErrorMessage';
-import type { CellRange, RasterGeometry } from './rasterGeometry';
-import { findUnsupportedFeature, MODEL_TYPE_GEOGRAPHIC, WGS_84_CODE } from './geoTiffSupport';
+import type { CellRange, RasterFile } from './rasterGeometry';
+import { findUnsupportedFeature } from './geoTiffSupport';
 
 /** Values outside this range are undeclared nodata, such as -9999 or -32768. */
 const MIN_ELEVATION_M = -500;
@@ -10,13 +10,6 @@ const MAX_ELEVATION_M = 9000;
 /** Strips of a few rows are joined, because each read opens the file. */
 const MIN_BLOCK_CELL_COUNT = 256 * 256;
 const RASTER_TYPE_POINT = 2;
-
-export interface GeoTiffFile extends RasterGeometry {
-  path: string;
-  /** The unit of reading and caching: one or more of the file's own tiles or strips. */
-  blockWidth: number;
-  blockHeight: number;
-}
 
 class ElevationFileError extends Error {
   constructor(path: string, problem: string, options?: ErrorOptions) {
@@ -59,11 +52,11 @@ async function assertComplete(
 }
 
 /** Reads and validates a file's header. */
-export function inspectGeoTiff(path: string): Promise<GeoTiffFile> {
+export function inspectGeoTiff(path: string): Promise<RasterFile> {
   return readImage(path, async (image) => {
-    await assertComplete(path, image);
     const problem = await findUnsupportedFeature(image);
     if (problem) throw new ElevationFileError(path, problem);
+    await assertComplete(path, image);
 
     const [originLon, originLat] = image.getOrigin();
     const [cellWidthDeg, cellHeightDeg] = image.getResolution().map(Math.abs);
@@ -96,20 +89,4 @@ export function readGeoTiffCells(path: string, range: CellRange): Promise<Float3
     }
     return values;
   });
-}
-
-export async function writeGeoTiff(
-  path: string,
-  geometry: RasterGeometry,
-  values: Float32Array,
-): Promise<void> {
-  const bytes = writeArrayBuffer(values, {
-    width: geometry.width,
-    height: geometry.height,
-    ModelPixelScale: [geometry.cellWidthDeg, geometry.cellHeightDeg, 0],
-    ModelTiepoint: [0, 0, 0, geometry.west, geometry.north, 0],
-    GTModelTypeGeoKey: MODEL_TYPE_GEOGRAPHIC,
-    GeographicTypeGeoKey: WGS_84_CODE,
-  });
-  await writeFile(path, new Uint8Array(bytes));
 }

@@ -1,12 +1,10 @@
 import type { GeoTIFFImage } from 'geotiff';
 
-export const MODEL_TYPE_GEOGRAPHIC = 2;
-export const WGS_84_CODE = 4326;
+const MODEL_TYPE_GEOGRAPHIC = 2;
 /** WGS 84 and ETRS89, in 2D and 3D. They differ by less than a metre. */
-const SUPPORTED_CRS_CODES: unknown[] = [WGS_84_CODE, 4979, 4258, 4937];
+const SUPPORTED_CRS_CODES: unknown[] = [4326, 4979, 4258, 4937];
 const METRE_CODE = 9001;
 const MIN_BITS_PER_SAMPLE = 16;
-const HORIZONTAL_PREDICTOR = 2;
 /** A tile or strip is decoded whole. This many cells take 64 MiB. */
 const MAX_TILE_CELL_COUNT = 4096 * 4096;
 
@@ -39,14 +37,15 @@ async function findValueProblem(image: GeoTIFFImage): Promise<string | undefined
     : `must be in metres, has unit EPSG:${String(unitCode)}`;
 }
 
-async function findLayoutProblem(image: GeoTIFFImage): Promise<string | undefined> {
-  // geotiff applies the predictor in the machine's byte order, which corrupts big-endian values.
+function findLayoutProblem(image: GeoTIFFImage): string | undefined {
+  const tileCellCount = image.getTileWidth() * image.getTileHeight();
+  const isOneStrip = !image.isTiled && image.getTileHeight() === image.getHeight();
+  // geotiff misreads a list of block offsets, and the predictor, in a big-endian file.
   const isDecodable =
-    image.littleEndian ||
-    (await image.fileDirectory.loadValue('Predictor')) !== HORIZONTAL_PREDICTOR;
-  return isDecodable && image.getTileWidth() * image.getTileHeight() <= MAX_TILE_CELL_COUNT
+    image.littleEndian || (isOneStrip && !image.fileDirectory.hasTag('Predictor'));
+  return isDecodable && tileCellCount <= MAX_TILE_CELL_COUNT
     ? undefined
-    : 'has an unsupported block layout; convert it with gdal_translate -co TILED=YES';
+    : 'is big-endian or has oversized blocks; convert it with gdal_translate -co TILED=YES';
 }
 
 /** Returns why `image` cannot serve as elevation data, as the predicate of a sentence. */

@@ -2,11 +2,11 @@ import { constants, copyFile, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createBlockCache } from './blockCache';
 import { indexGeoTiffs, writeElevationIndex } from './elevationIndex';
-import { type GeoTiffFile, inspectGeoTiff, writeGeoTiff } from './geoTiffFile';
 import { type Kernel, LINEAR_KERNEL } from './kernels';
 import { createMosaic } from './mosaic';
+import { OVERVIEW_EXTENSION, writeOverviewFile } from './overviewFile';
 import { planOverviews } from './overviewPlan';
-import { listCellLats, listCellLons } from './rasterGeometry';
+import { listCellLats, listCellLons, type RasterFile } from './rasterGeometry';
 
 const OVERVIEW_KERNEL: Kernel = { ...LINEAR_KERNEL, skipsUnknown: true };
 
@@ -36,22 +36,24 @@ export async function importElevation({
   const blockCache = createBlockCache();
   for (const geometries of plannedLevels) {
     const finerMosaic = createMosaic(levels[levels.length - 1], blockCache);
-    const files: GeoTiffFile[] = [];
+    const files: RasterFile[] = [];
     for (const geometry of geometries) {
-      const path = join(outputDirectory, `overview-${levels.length}-${files.length}.tif`);
+      const path = join(
+        outputDirectory,
+        `overview-${levels.length}-${files.length}${OVERVIEW_EXTENSION}`,
+      );
       const values = await finerMosaic.sampleGrid(
         listCellLons(geometry),
         listCellLats(geometry),
         OVERVIEW_KERNEL,
       );
-      await writeGeoTiff(path, geometry, values);
-      files.push(await inspectGeoTiff(path));
+      files.push(await writeOverviewFile(path, geometry, values));
       onProgress?.(++writtenCount / fileCount);
     }
     levels.push(files);
   }
 
-  const copies: GeoTiffFile[] = [];
+  const copies: RasterFile[] = [];
   for (const file of sourceFiles) {
     const path = join(outputDirectory, `source-${copies.length}.tif`);
     await copyFile(file.path, path, constants.COPYFILE_FICLONE);

@@ -2,7 +2,6 @@ import type { Bounds } from '@forcella/core/geometry/bounds';
 import { clamp } from '@forcella/core/math/clamp';
 import Flatbush from 'flatbush';
 import type { BlockCache } from './blockCache';
-import type { GeoTiffFile } from './geoTiffFile';
 import { type Kernel, LINEAR_KERNEL } from './kernels';
 import {
   cropGeometry,
@@ -13,6 +12,7 @@ import {
   getRasterRow,
   listCellLats,
   listCellLons,
+  type RasterFile,
   type RasterGeometry,
 } from './rasterGeometry';
 import { type Raster, resample } from './resample';
@@ -74,10 +74,7 @@ function fillUnknownCells(target: GeoRaster, source: GeoRaster): void {
   }
 }
 
-export function createMosaic(
-  unsortedFiles: readonly GeoTiffFile[],
-  blockCache: BlockCache,
-): Mosaic {
+export function createMosaic(unsortedFiles: readonly RasterFile[], blockCache: BlockCache): Mosaic {
   const files = unsortedFiles.toSorted((first, second) => first.cellWidthDeg - second.cellWidthDeg);
   const spatialIndex = new Flatbush(files.length);
   let marginDeg = 0;
@@ -90,7 +87,7 @@ export function createMosaic(
   }
   spatialIndex.finish();
 
-  async function readFileRaster(file: GeoTiffFile, bounds: Bounds): Promise<GeoRaster> {
+  async function readFileRaster(file: RasterFile, bounds: Bounds): Promise<GeoRaster> {
     const range = getCellRange(file, bounds, getRasterBounds(file));
     return { ...cropGeometry(file, range), values: await blockCache.readCells(file, range) };
   }

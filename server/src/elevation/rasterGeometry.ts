@@ -12,6 +12,13 @@ export interface RasterGeometry {
   height: number;
 }
 
+export interface RasterFile extends RasterGeometry {
+  path: string;
+  /** The unit of reading and caching: one or more of the file's own tiles or strips. */
+  blockWidth: number;
+  blockHeight: number;
+}
+
 /** A rectangle of a raster's cells. `right` and `bottom` are exclusive. */
 export type CellRange = [left: number, top: number, right: number, bottom: number];
 
