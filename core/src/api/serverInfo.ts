@@ -12,8 +12,6 @@ export const premiumMapSchema = z.object({
   bounds: boundsSchema,
   minZoom: z.int().min(0).max(22),
   maxZoom: z.int().min(0).max(22),
-  /** Mean size of a tile at `maxZoom`, for the estimate of an offline download. */
-  meanTileBytes: z.number().positive(),
 });
 export type PremiumMap = z.infer<typeof premiumMapSchema>;
 

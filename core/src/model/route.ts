@@ -37,7 +37,6 @@ export interface RouteSummary {
   durationSec?: number;
   sourceTourId?: string;
   bounds: Bounds;
-  outline: readonly Coordinate[];
   isVisibleOnMap: boolean;
   createdAtMs: number;
   updatedAtMs: number;

@@ -6,19 +6,23 @@ import type { Coordinate } from '../model/track';
 /** Each setting moves from its first to its second value as a rest goes on. */
 type RestRange = [moving: number, resting: number];
 
-const POSITION_TIME_CONSTANT_SEC: RestRange = [1.5, 20];
+const POSITION_TIME_CONSTANT_SEC: RestRange = [2.5, 20];
 /** In multiples of the fix's accuracy. */
 const HOLD_RADIUS_FACTOR: RestRange = [1, 4];
 const ELEVATION_DEAD_BAND_M: RestRange = [5, 20];
 
 const MIN_HOLD_RADIUS_M = 5;
 const MAX_HOLD_RADIUS_M = 60;
+/** After this time the hold center is fixed, so that even the slowest walker leaves its radius. */
+const HOLD_CENTER_SETTLING_SEC = 120;
 const ALTITUDE_TIME_CONSTANT_SEC = 25;
 const SPEED_TIME_CONSTANT_SEC = 4;
 const REST_START_SEC = 4;
 const FULL_REST_SEC = 40;
 /** The sensor measures speed by Doppler shift, which does not drift with the position. */
 const MIN_MOVING_SPEED_MPS = 0.25;
+/** From this speed, drift is small beside the movement, and filtering would only cut corners. */
+const MIN_UNFILTERED_SPEED_MPS = 3;
 
 /**
  * Keeps GPS drift out of a recording. The position is held until the low-passed fixes leave a
@@ -29,6 +33,8 @@ export interface DriftFilter {
   elevationM: number | null;
   speedMps: number;
   smoothedPosition: Coordinate;
+  /** Starts at `position` and settles in the middle of the drifting fixes. */
+  holdCenter: Coordinate;
   smoothedAltitudeM: number | null;
   /** Time since the last sign of movement. */
   stationarySec: number;
@@ -41,6 +47,7 @@ export function createDriftFilter({ lat, lon, altitudeM, speedMps }: Fix): Drift
     elevationM: altitudeM,
     speedMps: speedMps ?? 0,
     smoothedPosition: position,
+    holdCenter: position,
     smoothedAltitudeM: altitudeM,
     stationarySec: 0,
   };
@@ -48,6 +55,11 @@ export function createDriftFilter({ lat, lon, altitudeM, speedMps }: Fix): Drift
 
 function getSmoothingWeight(elapsedSec: number, timeConstantSec: number): number {
   return 1 - Math.exp(-elapsedSec / timeConstantSec);
+}
+
+/** Both the sensor's speed and its recent mean must agree, since single readings can spike. */
+function isAtLeastAsFast(filter: DriftFilter, fix: Fix, speedMps: number): boolean {
+  return Math.min(fix.speedMps ?? 0, filter.speedMps) >= speedMps;
 }
 
 function getRestSetting([moving, resting]: RestRange, stationarySec: number): number {
@@ -80,35 +92,41 @@ function filterAltitude(
   return { elevationM, smoothedAltitudeM };
 }
 
-export function advanceDriftFilter(filter: DriftFilter, fix: Fix, elapsedSec: number): DriftFilter {
-  const isMoving =
-    (fix.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS && filter.speedMps >= MIN_MOVING_SPEED_MPS;
-  const stationarySec = isMoving ? 0 : filter.stationarySec + elapsedSec;
-  // The interval that ends with this fix may be a signal gap, so it does not widen the limits yet.
-  const restSec = Math.min(stationarySec, filter.stationarySec);
-
-  const weight = getSmoothingWeight(
-    elapsedSec,
-    getRestSetting(POSITION_TIME_CONSTANT_SEC, restSec),
-  );
+function filterPosition(filter: DriftFilter, fix: Fix, elapsedSec: number, restSec: number) {
+  const isFast = isAtLeastAsFast(filter, fix, MIN_UNFILTERED_SPEED_MPS);
+  const timeConstantSec = getRestSetting(POSITION_TIME_CONSTANT_SEC, restSec);
+  const weight = isFast ? 1 : getSmoothingWeight(elapsedSec, timeConstantSec);
   const smoothedPosition = interpolateCoordinate(filter.smoothedPosition, fix, weight);
-  const holdRadiusM = Math.min(
-    MAX_HOLD_RADIUS_M,
-    Math.max(MIN_HOLD_RADIUS_M, fix.accuracyM) * getRestSetting(HOLD_RADIUS_FACTOR, restSec),
-  );
-  const hasLeftRadius = getDistanceM(filter.position, smoothedPosition) >= holdRadiusM;
+  const radiusM =
+    Math.max(MIN_HOLD_RADIUS_M, fix.accuracyM) * getRestSetting(HOLD_RADIUS_FACTOR, restSec);
+  if (
+    isFast ||
+    getDistanceM(filter.holdCenter, smoothedPosition) >= Math.min(MAX_HOLD_RADIUS_M, radiusM)
+  ) {
+    return { smoothedPosition, position: smoothedPosition, holdCenter: smoothedPosition };
+  }
+  const centerWeight =
+    restSec < HOLD_CENTER_SETTLING_SEC
+      ? getSmoothingWeight(elapsedSec, HOLD_CENTER_SETTLING_SEC)
+      : 0;
+  const holdCenter = interpolateCoordinate(filter.holdCenter, smoothedPosition, centerWeight);
+  return { smoothedPosition, position: filter.position, holdCenter };
+}
 
-  const derivedSpeedMps =
-    restSec >= FULL_REST_SEC
-      ? 0
-      : getDistanceM(filter.smoothedPosition, smoothedPosition) / elapsedSec;
-  const speedChangeMps = (fix.speedMps ?? derivedSpeedMps) - filter.speedMps;
+export function advanceDriftFilter(filter: DriftFilter, fix: Fix, elapsedSec: number): DriftFilter {
+  const isMoving = isAtLeastAsFast(filter, fix, MIN_MOVING_SPEED_MPS);
+  // The interval that ends with this fix may be a signal gap, so it does not count as rest yet.
+  const restSec = isMoving ? 0 : filter.stationarySec;
+  const positions = filterPosition(filter, fix, elapsedSec, restSec);
+  const isHeld = positions.position === filter.position;
+
+  const smoothedStepM = getDistanceM(filter.smoothedPosition, positions.smoothedPosition);
+  const speedMps = fix.speedMps ?? (restSec >= FULL_REST_SEC ? 0 : smoothedStepM / elapsedSec);
+  const speedWeight = getSmoothingWeight(elapsedSec, SPEED_TIME_CONSTANT_SEC);
   return {
+    ...positions,
     ...filterAltitude(filter, fix.altitudeM, elapsedSec, restSec),
-    position: hasLeftRadius ? smoothedPosition : filter.position,
-    speedMps:
-      filter.speedMps + speedChangeMps * getSmoothingWeight(elapsedSec, SPEED_TIME_CONSTANT_SEC),
-    smoothedPosition,
-    stationarySec: hasLeftRadius ? 0 : stationarySec,
+    speedMps: filter.speedMps + (speedMps - filter.speedMps) * speedWeight,
+    stationarySec: isHeld && !isMoving ? restSec + elapsedSec : 0,
   };
 }
