@@ -1,4 +1,5 @@
 import { type ComponentType, createContext, use } from 'react';
+import type { WebPageProps } from '../map/3d/webPage';
 import type { MapDescription } from '../map/mapDescription';
 import type { Services } from '../services/services';
 import type { Stores } from '../stores/createStores';
@@ -18,6 +19,7 @@ export interface DatePickerProps {
 /** Views with a native implementation. A composition root provides them. */
 export interface NativeViews {
   MapView: ComponentType<MapDescription>;
+  WebPage: ComponentType<WebPageProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

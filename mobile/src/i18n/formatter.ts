@@ -81,6 +81,18 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
     return formatQuantity(longValue, units.long, longValue < 99.95 ? 1 : 0);
   }
 
+  /** Returns the longest round distance (1, 2 or 5 times a power of ten) within `maxDistanceM`. */
+  function getScaleDistance(maxDistanceM: number): { distanceM: number; text: string } {
+    const [unit, unitM] =
+      maxDistanceM >= units.longM ? [units.long, units.longM] : [units.short, units.shortM];
+    const magnitude = 10 ** Math.floor(Math.log10(maxDistanceM / unitM));
+    const factor = [5, 2].find((candidate) => candidate * magnitude * unitM <= maxDistanceM) ?? 1;
+    return {
+      distanceM: factor * magnitude * unitM,
+      text: formatQuantity(factor * magnitude, unit),
+    };
+  }
+
   function formatBytes(sizeBytes: number): string {
     if (sizeBytes < 999_500) return formatQuantity(sizeBytes / 1e3, 'kB');
     if (sizeBytes < 999.5e6)
@@ -93,6 +105,7 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
     unitSystem,
     formatNumber,
     formatDistance,
+    getScaleDistance,
     formatBytes,
     formatDuration,
     formatStopwatch,

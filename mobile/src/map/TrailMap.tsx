@@ -1,9 +1,10 @@
 import { createMapStyle } from '@forcella/core/map-style/createMapStyle';
 import { type ReactNode, useMemo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useNativeViews, useServices } from '../context/AppContext';
+import { useServices } from '../context/AppContext';
 import { useLanguage } from '../i18n/useLanguage';
 import { useTheme } from '../styles/useTheme';
+import { MapRenderer } from './3d/MapRenderer';
 import { MapAttribution } from './MapAttribution';
 import type { MapDescription, MapOverlay } from './mapDescription';
 import { useBaseMap } from './useBaseMap';
@@ -13,6 +14,7 @@ interface TrailMapProps extends Partial<Omit<MapDescription, 'mapStyle' | 'camer
   camera: MapDescription['camera'];
   /** `null` entries are skipped. */
   overlays?: (MapOverlay | null)[];
+  is3d?: boolean;
   /** Height of whatever covers the bottom of the map. The attribution sits above it. */
   bottomInset?: number;
   style?: StyleProp<ViewStyle>;
@@ -25,12 +27,12 @@ export function TrailMap({
   overlays = [],
   markers = [],
   isInteractive = true,
+  is3d = false,
   bottomInset = 0,
   style = styles.filling,
   children,
   ...description
 }: TrailMapProps) {
-  const { MapView } = useNativeViews();
   const { serverUrl } = useServices().config;
   const { colorScheme } = useTheme();
   const language = useLanguage();
@@ -43,7 +45,8 @@ export function TrailMap({
 
   return (
     <View style={[styles.frame, style]}>
-      <MapView
+      <MapRenderer
+        is3d={is3d}
         {...description}
         mapStyle={mapStyle}
         overlays={[offlineMask, ...overlays].filter((overlay) => overlay !== null)}

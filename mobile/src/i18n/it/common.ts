@@ -4,7 +4,7 @@ export const common: typeof english = {
   tabs: {
     map: 'Mappa',
     tours: 'Itinerari',
-    myRoutes: 'I miei percorsi',
+    myRoutes: 'Percorsi',
     settings: 'Impostazioni',
   },
   back: 'Indietro',

@@ -1,17 +1,9 @@
 import { PREMIUM_MAP_IDS } from '@forcella/core/api/serverInfo';
-import { boundsSchema, coordinateSchema } from '@forcella/core/geometry/schemas';
 import { FREE_MAP_IDS } from '@forcella/core/map-style/styleVariants';
 import { z } from 'zod';
+import { viewportSchema } from '../../map/viewportSchema';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createPreferenceStore, type PreferenceStore } from '../createPreferenceStore';
-
-const viewportSchema = z.object({
-  center: coordinateSchema,
-  zoom: z.number(),
-  bearingDeg: z.number(),
-  pitchDeg: z.number(),
-  bounds: boundsSchema,
-});
 
 const mapStateSchema = z.object({
   baseMapId: z.enum([...FREE_MAP_IDS, ...PREMIUM_MAP_IDS]),

@@ -4,6 +4,7 @@ import type { HttpClient } from '../../api/httpClient';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createPreferenceStore } from '../createPreferenceStore';
+import { createObservable } from '../observable';
 
 const SERVER_INFO_KEY = {
   name: 'server-info',
@@ -20,19 +21,26 @@ export function createServerInfoStore(
 ) {
   const cache = createPreferenceStore(storage, SERVER_INFO_KEY, { info: null });
 
-  function refreshInfo(): void {
-    if (!connectivity.getState() || !visibility.getState()) return;
-    void Promise.allSettled([
-      http.getJson('/info', serverInfoSchema).then((info) => cache.update({ info })),
-    ]);
+  const isUnreachable = createObservable(false);
+
+  async function fetchInfo(): Promise<void> {
+    const info = await http.getJson('/info', serverInfoSchema).catch(() => null);
+    isUnreachable.setState(info === null);
+    // An equal answer keeps its identity, because a new premium map object reloads the map's style.
+    const isChanged = JSON.stringify(info) !== JSON.stringify(cache.getState().info);
+    if (info && isChanged) await Promise.allSettled([cache.update({ info })]);
+  }
+
+  function refresh(): void {
+    if (connectivity.getState() && visibility.getState()) void fetchInfo();
   }
 
   async function load(): Promise<void> {
     await cache.load();
-    connectivity.subscribe(refreshInfo);
-    visibility.subscribe(refreshInfo);
-    refreshInfo();
+    connectivity.subscribe(refresh);
+    visibility.subscribe(refresh);
+    refresh();
   }
 
-  return { getState: cache.getState, subscribe: cache.subscribe, load };
+  return { getState: cache.getState, subscribe: cache.subscribe, isUnreachable, load, refresh };
 }

@@ -1,0 +1,21 @@
+import type { map as english } from '../en/map';
+
+export const map: typeof english = {
+  locate: 'Meine Position zeigen',
+  resetNorth: 'Karte nach Norden drehen',
+  plan: 'Planen',
+  scale: 'Maßstab: {{distance}}',
+  serverUnreachable: 'Der Kartenserver antwortet nicht.',
+  layers: {
+    title: 'Kartenebenen',
+    hiking: 'Wandern',
+    mtb: 'MTB',
+    premium: 'Premium-Karten',
+    terrain: 'Gelände',
+    slope: 'Hangneigung',
+    shadow: 'Sonne und Schatten',
+    terrain3d: '3D-Ansicht',
+    legend: 'Legende',
+    offlineRegions: 'Offline-Gebiete',
+  },
+};

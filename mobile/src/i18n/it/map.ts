@@ -1,0 +1,21 @@
+import type { map as english } from '../en/map';
+
+export const map: typeof english = {
+  locate: 'Mostra la mia posizione',
+  resetNorth: 'Orienta la mappa a nord',
+  plan: 'Pianifica',
+  scale: 'Scala: {{distance}}',
+  serverUnreachable: 'Il server delle mappe non risponde.',
+  layers: {
+    title: 'Livelli della mappa',
+    hiking: 'Escursioni',
+    mtb: 'MTB',
+    premium: 'Mappe premium',
+    terrain: 'Terreno',
+    slope: 'Pendenza',
+    shadow: 'Sole e ombra',
+    terrain3d: 'Vista 3D',
+    legend: 'Legenda',
+    offlineRegions: 'Aree offline',
+  },
+};

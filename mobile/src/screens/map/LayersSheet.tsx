@@ -1,0 +1,119 @@
+import { FREE_MAP_IDS } from '@forcella/core/map-style/styleVariants';
+import {
+  mdiAngleAcute,
+  mdiDownloadOutline,
+  mdiMapLegend,
+  mdiVideo3d,
+  mdiWhiteBalanceSunny,
+} from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LinkRow, RadioRow, SwitchRow } from '../../components/ListRow';
+import { ProBadge } from '../../components/ProBadge';
+import { ListSection } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { useStores } from '../../context/AppContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOfflineRegions } from '../../hooks/useOfflineRegions';
+import { useIsPro, useProGate } from '../../hooks/useProGate';
+import { useStoreState } from '../../hooks/useStoreState';
+import { useBaseMap } from '../../map/useBaseMap';
+import type { ProFeature } from '../../stores/entitlement/entitlementStore';
+import type { MapState } from '../../stores/map/mapStore';
+import { BaseMapOption } from './BaseMapOption';
+
+const TERRAIN_LAYERS = [
+  { feature: 'slope', stateKey: 'isSlopeEnabled', icon: mdiAngleAcute },
+  { feature: 'shadow', stateKey: 'isShadowEnabled', icon: mdiWhiteBalanceSunny },
+  { feature: 'terrain3d', stateKey: 'is3dEnabled', icon: mdiVideo3d },
+] as const;
+
+export function LayersSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { map, serverInfo } = useStores();
+  const mapState = useStoreState(map);
+  const premiumMaps = useStoreState(serverInfo).info?.premiumMaps ?? [];
+  const baseMap = useBaseMap();
+  const isPro = useIsPro();
+  const requirePro = useProGate();
+  const isOnline = useIsOnline();
+  const offlineLayerIds: string[] = useOfflineRegions().flatMap((region) => region.layerIds);
+
+  function getOfflineHint(layerId: string): string | undefined {
+    return isOnline || offlineLayerIds.includes(layerId)
+      ? undefined
+      : t('common.notAvailableOffline');
+  }
+
+  function updateProLayer(feature: ProFeature, changes: Partial<MapState>): void {
+    onClose();
+    requirePro(feature, () => map.update(changes));
+  }
+
+  function openScreen(name: 'Legend' | 'OfflineRegions'): void {
+    onClose();
+    navigation.navigate(name);
+  }
+
+  return (
+    <Sheet title={t('map.layers.title')} onClose={onClose}>
+      <View style={styles.baseMaps}>
+        {FREE_MAP_IDS.map((id) => (
+          <BaseMapOption
+            key={id}
+            mapId={id}
+            isSelected={baseMap === id}
+            onPress={() => map.update({ baseMapId: id })}
+          />
+        ))}
+      </View>
+      <ListSection title={t('map.layers.terrain')}>
+        {TERRAIN_LAYERS.map(({ feature, stateKey, icon }) => (
+          <SwitchRow
+            key={feature}
+            icon={icon}
+            title={t(`map.layers.${feature}`)}
+            subtitle={getOfflineHint(feature)}
+            value={isPro && mapState[stateKey]}
+            onChange={(isEnabled) => updateProLayer(feature, { [stateKey]: isEnabled })}
+          >
+            <ProBadge />
+          </SwitchRow>
+        ))}
+      </ListSection>
+      {premiumMaps.length > 0 && (
+        <ListSection title={t('map.layers.premium')}>
+          {premiumMaps.map((premiumMap) => (
+            <RadioRow
+              key={premiumMap.id}
+              title={premiumMap.name}
+              subtitle={getOfflineHint(premiumMap.id)}
+              isSelected={baseMap === premiumMap}
+              onPress={() => updateProLayer('premiumMaps', { baseMapId: premiumMap.id })}
+            >
+              <ProBadge />
+            </RadioRow>
+          ))}
+        </ListSection>
+      )}
+      <ListSection>
+        <LinkRow
+          icon={mdiMapLegend}
+          title={t('map.layers.legend')}
+          onPress={() => openScreen('Legend')}
+        />
+        <LinkRow
+          icon={mdiDownloadOutline}
+          title={t('map.layers.offlineRegions')}
+          onPress={() => openScreen('OfflineRegions')}
+        >
+          <ProBadge />
+        </LinkRow>
+      </ListSection>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ baseMaps: { flexDirection: 'row', gap: 12 } });

@@ -1,0 +1,89 @@
+import { mdiLayersOutline } from '@mdi/js';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { useStores } from '../../context/AppContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStoreSelection, useStoreState } from '../../hooks/useStoreState';
+import type { CameraTarget } from '../../map/mapDescription';
+import { OfflineMapNotice } from '../../map/OfflineMapNotice';
+import { CAMERA_ANIMATION_MS } from '../../map/useFollowingCamera';
+import { SPACING } from '../../styles/theme';
+import { CompassButton } from './CompassButton';
+import { LayersSheet } from './LayersSheet';
+import { ScaleBar } from './ScaleBar';
+
+interface MapControlsProps {
+  onMoveCamera: (camera: CameraTarget) => void;
+  /** Legends of the active overlays. */
+  children: ReactNode;
+}
+
+/** The top of the Map tab: notices and legends, then the scale bar, layers button and compass. */
+export function MapControls({ onMoveCamera, children }: MapControlsProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { map, serverInfo } = useStores();
+  const viewport = useStoreSelection(map, (state) => state.viewport);
+  const isOnline = useIsOnline();
+  const isServerUnreachable = useStoreState(serverInfo.isUnreachable);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <View style={[styles.controls, { top: insets.top + SPACING.sm }]}>
+      <OfflineMapNotice bounds={viewport?.bounds} />
+      {isOnline && isServerUnreachable && (
+        <Notice
+          tone="warning"
+          message={t('map.serverUnreachable')}
+          action={{ label: t('common.retry'), onPress: serverInfo.refresh }}
+        />
+      )}
+      {children}
+      <View style={styles.row}>
+        <View>{viewport && <ScaleBar viewport={viewport} />}</View>
+        <View style={styles.buttons}>
+          <IconButton
+            variant="floating"
+            icon={mdiLayersOutline}
+            label={t('map.layers.title')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+          {viewport && (
+            <CompassButton
+              bearingDeg={viewport.bearingDeg}
+              onPress={() =>
+                onMoveCamera({
+                  center: viewport.center,
+                  bearingDeg: 0,
+                  durationMs: CAMERA_ANIMATION_MS,
+                })
+              }
+            />
+          )}
+        </View>
+      </View>
+      {isSheetOpen && <LayersSheet onClose={() => setIsSheetOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  buttons: { gap: 12 },
+});
