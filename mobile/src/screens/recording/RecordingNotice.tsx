@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useServices, useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useStoreState } from '../../hooks/useStoreState';
+
+/** Names the most urgent reason why the recording is missing points, or could. */
+export function RecordingNotice() {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+  const { location, recording, settings } = useStores();
+  const { session, hasFlushFailed } = useStoreState(recording);
+  const { access } = useStoreState(location);
+  const { backgroundLocation } = useStoreState(settings);
+  const openSettings = useAsyncAction(
+    () => permissions.openSettings(access),
+    t('common.location.failed'),
+  );
+  const enableBackground = useAsyncAction(() => settings.update({ backgroundLocation: true }));
+
+  if (hasFlushFailed) return <Notice tone="danger" message={t('recording.flushFailed')} />;
+  if (session?.status !== 'recording') return null;
+  if (access !== 'granted') {
+    return (
+      <Notice
+        tone="danger"
+        message={t(`common.location.title.${access}`)}
+        action={{ label: t('common.location.openSettings'), onPress: openSettings.run }}
+      />
+    );
+  }
+  if (session.speedMps === null)
+    return <Notice tone="warning" message={t('recording.waitingForSignal')} />;
+  if (backgroundLocation) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('recording.backgroundOff')}
+      action={{ label: t('recording.turnOn'), onPress: enableBackground.run }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { mdiCrosshairsGps } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { MapHeader } from '../../components/Screen';
+import { useStores } from '../../context/AppContext';
+import { useCurrentFix } from '../../hooks/usePosition';
+import { useStoreSelection } from '../../hooks/useStoreState';
+import { createMomentOverlay, MOMENT_LAYER_ID } from '../../map/overlays/momentOverlay';
+import { useSlopeOverlay } from '../../map/terrain/useSlopeOverlay';
+import { TrailMap } from '../../map/TrailMap';
+import { useDefaultCamera } from '../../map/useDefaultCamera';
+import { useFollowingCamera } from '../../map/useFollowingCamera';
+import { usePositionOverlay } from '../../map/usePositionOverlay';
+import { useRecordingOverlays } from '../../map/useRecordingOverlays';
+import { RADIUS } from '../../styles/theme';
+import { RecordingPanel } from './RecordingPanel';
+
+const FOLLOW_ZOOM = 15;
+
+export function RecordingScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const moments = useStoreSelection(useStores().recording, ({ session }) => session?.moments);
+  const fix = useCurrentFix();
+  const momentOverlay = useMemo(() => createMomentOverlay(moments ?? []), [moments]);
+  const overlays = [
+    useSlopeOverlay(),
+    ...useRecordingOverlays(),
+    momentOverlay,
+    usePositionOverlay(fix),
+  ];
+  const defaultCamera = useDefaultCamera();
+  const { camera, isFollowing, startFollowing, stopFollowing } = useFollowingCamera(fix, {
+    zoom: FOLLOW_ZOOM,
+  });
+
+  return (
+    <View style={styles.screen}>
+      <TrailMap
+        camera={camera ?? defaultCamera}
+        overlays={overlays}
+        bottomInset={RADIUS.panel}
+        pressableLayerIds={[MOMENT_LAYER_ID]}
+        onPress={({ featureProperties }) =>
+          featureProperties &&
+          navigation.navigate('MomentGallery', { momentId: String(featureProperties.momentId) })
+        }
+        onGestureStarted={stopFollowing}
+      >
+        <MapHeader>
+          {!isFollowing && (
+            <IconButton
+              variant="floating"
+              icon={mdiCrosshairsGps}
+              label={t('map.locate')}
+              onPress={() => startFollowing(FOLLOW_ZOOM)}
+            />
+          )}
+        </MapHeader>
+      </TrailMap>
+      <RecordingPanel />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

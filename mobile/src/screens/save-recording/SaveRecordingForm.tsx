@@ -1,0 +1,83 @@
+import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
+import { mdiTrashCanOutline } from '@mdi/js';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityPicker } from '../../components/ActivityPicker';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { MomentStrip } from '../../components/moments/MomentStrip';
+import { ScrollContent, StackScreen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { TextField } from '../../components/TextField';
+import { useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRecordingActions } from '../../hooks/useRecordingActions';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { RecordingSession } from '../../stores/recording/recordingTypes';
+import { RecordingSummary } from './RecordingSummary';
+
+export function SaveRecordingForm({ session }: { session: RecordingSession }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { recording } = useStores();
+  const { formatDate } = useFormatter();
+  const { discardRecording } = useRecordingActions();
+  const [activity, setActivity] = useState(session.activity);
+  const [typedName, setTypedName] = useState(session.name);
+  const name =
+    typedName ??
+    t('recording.save.defaultName', {
+      activity: t(`common.activity.${activity}`),
+      date: formatDate(session.startedAtMs),
+    });
+  const isNameMissing = name.trim() === '';
+
+  const saveAndOpen = useAsyncAction(async () => {
+    const { id } = await recording.save({ name, activity });
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'MyRoutes' }));
+    navigation.navigate('RouteDetail', { routeId: id });
+  });
+  const discardAndClose = useAsyncAction(async () => {
+    if (await discardRecording()) navigation.dispatch(StackActions.popToTop());
+  });
+
+  return (
+    <StackScreen
+      title={t('recording.save.title')}
+      actions={
+        <IconButton
+          icon={mdiTrashCanOutline}
+          color="danger"
+          label={t('common.discard')}
+          isDisabled={saveAndOpen.isRunning}
+          onPress={discardAndClose.run}
+        />
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={isNameMissing}
+          isLoading={saveAndOpen.isRunning}
+          onPress={saveAndOpen.run}
+        />
+      }
+    >
+      <ScrollContent>
+        <TextField
+          label={t('common.name')}
+          value={name}
+          onChangeText={setTypedName}
+          maxLength={MAX_NAME_LENGTH}
+          enterKeyHint="done"
+          error={isNameMissing ? t('common.nameRequired') : undefined}
+        />
+        <RecordingSummary statistics={session.statistics} />
+        <MomentStrip moments={session.moments} />
+        <Section title={t('common.activityLabel')}>
+          <ActivityPicker role="radio" selectedActivities={[activity]} onPress={setActivity} />
+        </Section>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,132 @@
+import { simulateWalk } from '@forcella/dev/simulation/simulateWalk';
+import { flushPromises, launchStores } from '@forcella/test/builders/stores';
+import { createTrack } from '@forcella/test/builders/track';
+import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
+
+const FIXES = simulateWalk(
+  createTrack([
+    [0, 0, 1000],
+    [0, 1000, 1200],
+  ]),
+  { speedMps: 1 },
+);
+const DETAILS = { name: 'Morning walk', activity: 'walking' };
+
+async function emitFixes({ services }, fromSec, toSec) {
+  for (const fix of FIXES.slice(fromSec, toSec + 1)) {
+    services.location.emitFix(fix);
+    await flushPromises();
+  }
+}
+
+async function recordWalk(durationSec) {
+  const app = await launchStores();
+  app.stores.recording.start({ origin: 'user', activity: 'hiking' });
+  await emitFixes(app, 0, durationSec);
+  return app;
+}
+
+async function addPhotoMoment({ services, stores }) {
+  const { fileName } = await services.photos.addPhoto('camera');
+  await stores.recording.addMoment({ note: 'Summit', photoFileName: fileName });
+}
+
+const relaunchApp = ({ services }) => launchStores(createRelaunchedServices(services));
+const getSession = ({ stores }) => stores.recording.getState().session;
+const listRecordingKeys = ({ services }) =>
+  [...services.storage.entries.keys()].filter((key) => key.includes('recording/'));
+
+it.each([29, 58, 120, 149])('loses at most 30 s in a kill after %i s', async (durationSec) => {
+  const relaunched = await relaunchApp(await recordWalk(durationSec));
+  expect(getSession(relaunched).statistics.durationSec).toBeGreaterThanOrEqual(durationSec - 30);
+});
+
+it('marks a recording found at launch as interrupted', async () => {
+  expect(getSession(await relaunchApp(await recordWalk(60))).status).toBe('interrupted');
+});
+
+it('keeps moments through a kill', async () => {
+  const app = await recordWalk(10);
+  await addPhotoMoment(app);
+  expect(getSession(await relaunchApp(app)).moments).toEqual(getSession(app).moments);
+});
+
+it('adds no distance for the movement between a kill and the resume', async () => {
+  const app = await relaunchApp(await recordWalk(100));
+  app.stores.recording.resume();
+  await emitFixes(app, 900, 950);
+  expect(getSession(app).statistics.distanceM).toBeLessThan(150);
+});
+
+it('leaves earlier blocks untouched in a flush', async () => {
+  const app = await recordWalk(100);
+  const earlierKeys = listRecordingKeys(app);
+  const setItem = jest.spyOn(app.services.storage, 'setItem');
+  await emitFixes(app, 101, 130);
+  expect(setItem.mock.calls.map(([key]) => earlierKeys.includes(key))).toEqual([false]);
+});
+
+it('reports a failed flush', async () => {
+  const app = await recordWalk(10);
+  app.services.storage.setDiskFull(true);
+  await emitFixes(app, 11, 60);
+  expect(app.stores.recording.getState().hasFlushFailed).toBe(true);
+});
+
+it('writes the points of a failed flush with the next one', async () => {
+  const app = await recordWalk(10);
+  app.services.storage.setDiskFull(true);
+  await emitFixes(app, 11, 100);
+  app.services.storage.setDiskFull(false);
+  app.stores.recording.pause();
+  await flushPromises();
+  expect(getSession(await relaunchApp(app)).pointCount).toBe(getSession(app).pointCount);
+});
+
+it('recovers the blocks after a damaged one', async () => {
+  const app = await recordWalk(120);
+  app.services.storage.entries.set(
+    listRecordingKeys(app).find((key) => key.endsWith('points/1')),
+    '{',
+  );
+  const track = (await relaunchApp(app)).stores.recording.getTrack();
+  expect(track.at(-1).timestampMs).toBeGreaterThanOrEqual(90_000);
+});
+
+it('saves a recorded route with the live figures', async () => {
+  const app = await recordWalk(300);
+  app.stores.recording.pause();
+  const { statistics } = getSession(app);
+  expect(await app.stores.recording.save(DETAILS)).toMatchObject({
+    ...DETAILS,
+    ...statistics,
+    type: 'recorded',
+  });
+});
+
+it('keeps the session when saving fails', async () => {
+  const app = await recordWalk(60);
+  app.services.storage.setDiskFull(true);
+  await expect(app.stores.recording.save(DETAILS)).rejects.toThrow('full');
+  expect(getSession(app).status).toBe('paused');
+});
+
+it('removes the blocks of a saved recording', async () => {
+  const app = await recordWalk(60);
+  await app.stores.recording.save(DETAILS);
+  await flushPromises();
+  expect(listRecordingKeys(app)).toEqual([]);
+});
+
+it('deletes the photos of a discarded recording', async () => {
+  const app = await recordWalk(10);
+  await addPhotoMoment(app);
+  await app.stores.recording.discard();
+  expect(await app.services.photos.listPhotos()).toEqual([]);
+});
+
+it('stops the sensor during a pause', async () => {
+  const app = await recordWalk(10);
+  app.stores.recording.pause();
+  expect(app.services.location.isWatching()).toBe(false);
+});
