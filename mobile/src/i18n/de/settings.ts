@@ -1,0 +1,91 @@
+import type { settings as english } from '../en/settings';
+
+export const settings: typeof english = {
+  pro: {
+    free: 'Offline-Karten, 3D, Sonne und Hangneigung',
+    active: 'Freigeschaltet. Danke!',
+  },
+  general: 'Allgemein',
+  language: 'Sprache',
+  systemLanguage: 'Systemsprache',
+  units: 'Einheiten',
+  unitSystem: {
+    metric: 'Metrisch (km, m)',
+    imperial: 'Imperial (mi, ft)',
+  },
+  defaultProfile: 'Standardprofil',
+  navigation: 'Navigation',
+  guidanceMode: 'Hinweise',
+  keepScreenOn: 'Display anlassen',
+  keepScreenOnHint: 'Während der Navigation',
+  backgroundLocation: 'Standort im Hintergrund',
+  backgroundLocationHint: 'Navigieren und aufzeichnen, wenn das Display aus ist',
+  data: 'Auf diesem Handy',
+  about: 'Hilfe und Info',
+  version: 'Forcella {{version}}',
+  mail: {
+    feedback: 'Feedback senden',
+    feedbackHint: 'Wünsche, Anmerkungen und Fehler',
+    feedbackSubject: 'Feedback zu Forcella',
+    noAppTitle: 'Keine Mail-App gefunden',
+    noAppMessage: 'Schreib an {{address}} und nenne die Version {{version}}.',
+    copy: 'Adresse kopieren',
+    copied: 'Adresse kopiert',
+  },
+  storage: {
+    title: 'Speicherplatz',
+    used: 'Von Forcella belegt',
+    free: 'Frei',
+    routes: 'Routen und POIs',
+    photos: 'Fotos',
+    tours: 'Geladene Touren',
+    regions: 'Offline-Karten',
+    guidance: 'Abzweige und Höhendaten',
+    failed: 'Der Speicherplatz ließ sich nicht ermitteln',
+  },
+  legacy: {
+    title: 'Alte Lizenz',
+    heading: 'Deine alte Lizenz zählt weiter',
+    intro:
+      'Hast du eine Lizenz für eine frühere Version, schickt dir der Support einen Gutschein für diese. Deine alte Version behältst du.',
+    request: {
+      title: 'Schreib dem Support',
+      text: 'Häng den Kaufbeleg oder Lizenzschlüssel deiner alten Version an.',
+    },
+    receive: {
+      title: 'Du bekommst einen Gutschein',
+      text: 'Die Antwort enthält einen Code für den Store deines Handys.',
+    },
+    redeem: {
+      title: 'Lös ihn ein',
+      text: 'Öffne Forcella Pro in den Einstellungen und tippe auf „Code einlösen“.',
+    },
+    action: 'Gutschein anfordern',
+    subject: 'Gutschein für meine alte Lizenz',
+  },
+  privacy: {
+    title: 'Datenschutz',
+    heading: 'Deine Daten bleiben bei dir',
+    intro: 'Forcella hat kein Konto, keine Werbung, keine Analyse und kein Tracking.',
+    device: {
+      title: 'Nur auf diesem Handy',
+      text: 'Routen, Aufzeichnungen, Fotos, POIs und Bewertungen. Sie sind auch in keinem Cloud-Backup: Exportiere sie, bevor du das Handy wechselst.',
+    },
+    server: {
+      title: 'An unseren Server',
+      text: 'Anfragen nach Kartenkacheln, Tourensuchen und die Punkte, zwischen denen du eine Route planst. Sie enthalten keine Kennung, und der Server protokolliert weder Adressen noch Positionen oder Suchtexte.',
+    },
+    store: {
+      title: 'Über den Store',
+      text: 'Deinen Kauf wickelt Apple oder Google ab. Forcella erfährt nur, ob du Pro hast.',
+    },
+  },
+  licences: {
+    title: 'Lizenzen und Quellen',
+    data: 'Kartendaten',
+    osm: 'Karten, Wege und kartierte Touren. Open Database License.',
+    elevation: 'Höhendaten',
+    software: 'Software, Schriften und Symbole',
+    linkFailed: 'Keine App auf diesem Handy öffnet Webseiten.',
+  },
+};

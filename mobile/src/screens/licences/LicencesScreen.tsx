@@ -1,0 +1,49 @@
+import { OSM_ATTRIBUTION } from '@forcella/core/map-style/sources';
+import { useTranslation } from 'react-i18next';
+import { LinkRow, ListRow } from '../../components/ListRow';
+import { ScrollContent, StackScreen } from '../../components/Screen';
+import { ListSection } from '../../components/Section';
+import { useServices, useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useStoreState } from '../../hooks/useStoreState';
+import { LIBRARIES } from './libraries';
+
+const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+
+export function LicencesScreen() {
+  const { t } = useTranslation();
+  const { info } = useStoreState(useStores().serverInfo);
+  const openUrl = useAsyncAction(useServices().device.openUrl, t('settings.licences.linkFailed'));
+  return (
+    <StackScreen title={t('settings.licences.title')}>
+      <ScrollContent>
+        <ListSection title={t('settings.licences.data')}>
+          <LinkRow
+            title={OSM_ATTRIBUTION}
+            subtitle={t('settings.licences.osm')}
+            onPress={() => openUrl.run(OSM_COPYRIGHT_URL)}
+          />
+          {info && info.elevationAttribution !== '' && (
+            <ListRow
+              title={t('settings.licences.elevation')}
+              subtitle={info.elevationAttribution}
+            />
+          )}
+          {info?.premiumMaps.map(({ id, name, attribution }) => (
+            <ListRow key={id} title={name} subtitle={attribution} />
+          ))}
+        </ListSection>
+        <ListSection title={t('settings.licences.software')}>
+          {LIBRARIES.map(([name, licence, repository]) => (
+            <LinkRow
+              key={name}
+              title={name}
+              subtitle={licence}
+              onPress={() => openUrl.run(`https://github.com/${repository}`)}
+            />
+          ))}
+        </ListSection>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

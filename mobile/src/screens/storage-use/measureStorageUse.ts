@@ -1,0 +1,36 @@
+import type { Services } from '../../services/services';
+import type { Stores } from '../../stores/createStores';
+import { POIS_PREFIX } from '../../stores/pois/poiStore';
+import { RECORDING_PREFIX } from '../../stores/recording/recordingRepository';
+import { ROUTES_PREFIX } from '../../stores/routes/routeDocuments';
+import { TOURS_PREFIX } from '../../stores/tours/downloadedTourStore';
+
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export async function measureStorageUse(
+  { files, photos }: Services,
+  { regions, storage, tileCache }: Stores,
+) {
+  const routePrefixes = [ROUTES_PREFIX, POIS_PREFIX, RECORDING_PREFIX];
+  const bytesByKind = {
+    routes: sumValues(await Promise.all(routePrefixes.map(storage.getSizeBytes))),
+    photos: sumValues((await photos.listPhotos()).map(({ sizeBytes }) => sizeBytes)),
+    tours: await storage.getSizeBytes(TOURS_PREFIX),
+    // A region's junction and height tiles are counted with the tile cache.
+    regions: sumValues(
+      regions
+        .getState()
+        .regions.map(({ sizeBytes, progress, dataTiles }) =>
+          Math.max(0, sizeBytes * progress - dataTiles.sizeBytes),
+        ),
+    ),
+    guidance: await tileCache.getSizeBytes(),
+  };
+  return {
+    bytesByKind,
+    totalBytes: sumValues(Object.values(bytesByKind)),
+    freeBytes: await files.getFreeSpaceBytes(),
+  };
+}
