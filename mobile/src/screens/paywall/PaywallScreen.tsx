@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Introduction } from '../../components/Introduction';
+import { Notice } from '../../components/Notice';
+import { ScrollContent, StackScreen } from '../../components/Screen';
+import { useStores } from '../../context/AppContext';
+import { useIsPro } from '../../hooks/useProGate';
+import type { StackScreenProps } from '../../navigation/screenParams';
+import { BenefitList } from './BenefitList';
+import { PurchaseButtons } from './PurchaseButtons';
+
+export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { entitlement, prompts } = useStores();
+  const isPro = useIsPro();
+  const [wasProAtOpening] = useState(isPro);
+
+  const openUnlockedFeature = useEffectEvent(() => {
+    const openFeature = entitlement.takePendingAction();
+    navigation.goBack();
+    if (openFeature) openFeature();
+    else prompts.showSuccess(t('pro.unlocked'));
+  });
+  useEffect(() => {
+    if (isPro && !wasProAtOpening) openUnlockedFeature();
+  }, [isPro, wasProAtOpening]);
+  useEffect(() => () => void entitlement.takePendingAction(), [entitlement]);
+
+  return (
+    <StackScreen
+      title={t('pro.title')}
+      footer={isPro ? <Notice tone="success" message={t('pro.unlocked')} /> : <PurchaseButtons />}
+    >
+      <ScrollContent>
+        <Introduction heading={t('pro.tagline')} text={t('pro.terms')} />
+        <BenefitList firstFeature={route.params?.feature} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}

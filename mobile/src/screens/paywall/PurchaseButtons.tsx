@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { useServices, useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useStoreState } from '../../hooks/useStoreState';
+
+export function PurchaseButtons() {
+  const { t } = useTranslation();
+  const { entitlement, prompts } = useStores();
+  const { isPending } = useStoreState(entitlement);
+  const price = useAsyncValue(useServices().billing.getPrice);
+
+  const buyPro = useAsyncAction(entitlement.buy, t('pro.purchaseFailed'));
+  const redeemCode = useAsyncAction(entitlement.redeem, t('pro.storeUnreachable'));
+  const restorePurchase = useAsyncAction(async () => {
+    const { state } = await entitlement.restore();
+    if (state === 'notPurchased') prompts.showError(t('pro.nothingToRestore'));
+  }, t('pro.storeUnreachable'));
+
+  return (
+    <>
+      {isPending && <Notice message={t('pro.pending')} />}
+      {!isPending && price.status === 'failed' && (
+        <Notice
+          tone="warning"
+          message={t('pro.storeUnreachable')}
+          action={{ label: t('common.retry'), onPress: price.retry }}
+        />
+      )}
+      {!isPending && (
+        <Button
+          label={price.status === 'loaded' ? t('pro.buyFor', { price: price.value }) : t('pro.buy')}
+          isDisabled={price.status === 'failed'}
+          isLoading={price.status === 'loading' || buyPro.isRunning}
+          onPress={buyPro.run}
+        />
+      )}
+      <Row isWrapping gap={0} style={styles.secondaryButtons}>
+        <Button
+          variant="plain"
+          label={t('pro.restore')}
+          isLoading={restorePurchase.isRunning}
+          onPress={restorePurchase.run}
+        />
+        <Button variant="plain" label={t('pro.redeem')} onPress={redeemCode.run} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryButtons: { justifyContent: 'space-evenly', marginBottom: -8 },
+});

@@ -1,0 +1,54 @@
+import { flushPromises, launchStores } from '@forcella/test/builders/stores';
+import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
+
+async function buyPro(outcome = 'purchased') {
+  const app = await launchStores();
+  app.services.billing.setPurchaseOutcome(outcome);
+  await Promise.allSettled([app.stores.entitlement.buy()]);
+  return app;
+}
+
+async function isProAfterLaunch(services) {
+  const { stores } = await launchStores(services);
+  await flushPromises();
+  return stores.entitlement.getState().pro;
+}
+
+it.each([
+  ['purchased', { pro: true, isPending: false }],
+  ['pending', { pro: false, isPending: true }],
+  ['cancelled', { pro: false, isPending: false }],
+  ['failed', { pro: false, isPending: false }],
+])('applies the purchase outcome %s', async (outcome, expected) => {
+  expect((await buyPro(outcome)).stores.entitlement.getState()).toMatchObject(expected);
+});
+
+it('keeps Pro at an offline launch', async () => {
+  const services = createRelaunchedServices((await buyPro()).services);
+  services.connectivity.setState(false);
+  expect(await isProAfterLaunch(services)).toBe(true);
+});
+
+it('keeps Pro when the store query fails', async () => {
+  const services = createRelaunchedServices((await buyPro()).services);
+  services.billing.status = () => Promise.reject(new Error('SERVICE_UNAVAILABLE'));
+  expect(await isProAfterLaunch(services)).toBe(true);
+});
+
+it('ends Pro when the store reports a refund at launch', async () => {
+  const services = createRelaunchedServices((await buyPro()).services);
+  services.billing.setPro(false);
+  expect(await isProAfterLaunch(services)).toBe(false);
+});
+
+it('grants Pro when a pending purchase is approved', async () => {
+  const { services, stores } = await buyPro('pending');
+  services.billing.setPro(true);
+  expect(stores.entitlement.getState()).toMatchObject({ pro: true, isPending: false });
+});
+
+it('completes a purchase on a full disk', async () => {
+  const { services, stores } = await launchStores();
+  services.storage.setDiskFull(true);
+  await expect(stores.entitlement.buy()).resolves.toMatchObject({ state: 'purchased' });
+});
