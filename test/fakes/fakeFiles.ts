@@ -1,4 +1,4 @@
-import type { IncomingFile, OutgoingFile } from '@forcella/mobile/src/services/files/fileService';
+import type { IncomingFile, OutgoingFiles } from '@forcella/mobile/src/services/files/fileService';
 import { createEmitter } from '@forcella/mobile/src/stores/observable';
 
 export function createIncomingFile(name: string, text: string): IncomingFile {
@@ -23,11 +23,9 @@ export function createFakeFiles() {
     watchOpenedFiles: openedFiles.subscribe,
     pickFiles: (): Promise<IncomingFile[]> => Promise.resolve(files.filesToPick.splice(0)),
     getFreeSpaceBytes: (): Promise<number> => Promise.resolve(files.freeSpaceBytes),
-    shareFiles(outgoingFiles: OutgoingFile[]) {
-      files.sharedFiles.push(
-        ...outgoingFiles.map(({ name, parts }) => ({ name, text: parts.join('') })),
-      );
-      return Promise.resolve();
+    async shareFiles(outgoingFiles: OutgoingFiles) {
+      for await (const { name, parts } of outgoingFiles)
+        files.sharedFiles.push({ name, text: parts.join('') });
     },
   };
   return files;

@@ -16,6 +16,8 @@ export interface OutgoingFile {
   parts: readonly string[];
 }
 
+export type OutgoingFiles = AsyncIterable<OutgoingFile> | Iterable<OutgoingFile>;
+
 export interface FileService {
   /** Opens the file picker. Resolves to an empty array when the user cancels. */
   pickFiles: () => Promise<IncomingFile[]>;
@@ -24,7 +26,7 @@ export interface FileService {
     onFile: (file: IncomingFile) => void,
     onFailure: (error: unknown) => void,
   ) => Unsubscribe;
-  /** Writes `files` and opens the share sheet. Cancelling the sheet is not an error. */
-  shareFiles: (files: OutgoingFile[]) => Promise<void>;
+  /** Writes `files` one at a time, then opens the share sheet. Cancelling it is not an error. */
+  shareFiles: (files: OutgoingFiles) => Promise<void>;
   getFreeSpaceBytes: () => Promise<number>;
 }

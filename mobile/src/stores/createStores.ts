@@ -1,0 +1,108 @@
+import { createHttpClient } from '../api/httpClient';
+import { createLocalizationStore } from '../i18n/localizationStore';
+import type { Services } from '../services/services';
+import { createDocumentStorage } from '../storage/documentStorage';
+import { createEntitlementStore } from './entitlement/entitlementStore';
+import { createGuidance } from './guidance/createGuidance';
+import { createImportStore } from './import/importStore';
+import { createLocationStore } from './location/locationStore';
+import { createMapStore } from './map/mapStore';
+import { createVisibleRouteStore } from './map/visibleRouteStore';
+import { createObservable } from './observable';
+import { createPoiStore } from './pois/poiStore';
+import { createPromptStore } from './prompts/promptStore';
+import { createRecordingStore } from './recording/recordingStore';
+import { createRegionStore } from './regions/regionStore';
+import { fillImportedElevations } from './routes/fillRouteElevations';
+import { createRouteStore } from './routes/routeStore';
+import { createServerInfoStore } from './server-info/serverInfoStore';
+import { createSettingsStore } from './settings/settingsStore';
+import { createHeightSource } from './terrain/heightSource';
+import { connectJunctionPrefetch } from './tiles/junctionPrefetch';
+import { createTileCache } from './tiles/tileCache';
+import { createTourCatalog } from './tours/tourCatalog';
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** Creates the app's state, outside React, and starts loading it from storage. */
+export function createStores(services: Services) {
+  const { clock, createId, files, photos } = services;
+  const storage = createDocumentStorage(services.storage);
+  const http = createHttpClient(services);
+  const tileCache = createTileCache(services, http);
+  const heights = createHeightSource(tileCache);
+
+  const settings = createSettingsStore(storage);
+  const localization = createLocalizationStore(settings, services.device);
+  const prompts = createPromptStore(localization);
+  const entitlement = createEntitlementStore(services, storage);
+  const serverInfo = createServerInfoStore(services, storage, http);
+  const map = createMapStore(storage);
+  const location = createLocationStore(services, settings);
+
+  const routes = createRouteStore({ storage, clock, createId, photos });
+  const visibleRoutes = createVisibleRouteStore(routes);
+  const pois = createPoiStore({ storage, clock, createId });
+  const recording = createRecordingStore({ services, storage, location, routes });
+  const guidance = createGuidance({
+    services,
+    storage,
+    tileCache,
+    settings,
+    localization,
+    location,
+    recording,
+  });
+  connectJunctionPrefetch(routes, tileCache, services.connectivity);
+  const gpxImport = createImportStore({ storage, clock, createId, files, settings, routes, pois });
+  gpxImport.subscribeToImportedItems(
+    ({ routeIds }) => void fillImportedElevations({ routes, heights }, routeIds),
+  );
+  const tours = createTourCatalog({ services, storage, http, tileCache, localization });
+  const regions = createRegionStore({ services, storage, http, tiles: tileCache, entitlement });
+
+  const isLoaded = createObservable(false);
+
+  /** A store that fails to load keeps its initial state and does not hold up the others. */
+  async function loadStores(): Promise<void> {
+    const independentStores = [
+      settings,
+      entitlement,
+      serverInfo,
+      map,
+      location,
+      routes,
+      pois,
+      tours,
+    ];
+    await Promise.allSettled(independentStores.map((store) => store.load()));
+    await Promise.allSettled([recording.load(), guidance.load(), regions.load()]);
+    gpxImport.watchOpenedFiles();
+    isLoaded.setState(true);
+    await Promise.allSettled([storage.collectGarbage()]);
+  }
+
+  return {
+    isLoaded,
+    loading: loadStores(),
+    storage,
+    http,
+    tileCache,
+    heights,
+    settings,
+    localization,
+    prompts,
+    entitlement,
+    serverInfo,
+    map,
+    location,
+    routes,
+    visibleRoutes,
+    pois,
+    recording,
+    guidance,
+    gpxImport,
+    tours,
+    regions,
+  };
+}

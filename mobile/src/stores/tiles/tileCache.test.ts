@@ -1,0 +1,52 @@
+import { flushPromises } from '@forcella/test/builders/stores';
+import { createFakeServices } from '@forcella/test/fakes/fakeServices';
+import { createTileCache } from './tileCache';
+
+const ADDRESS = { z: 14, x: 8715, y: 5795 };
+const BYTES = Uint8Array.of(1, 2, 3);
+
+function createCache(services = createFakeServices(), bytes = BYTES) {
+  const getBytes = jest.fn().mockResolvedValue(bytes);
+  const cache = createTileCache(services, { getBytes });
+  return { services, getBytes, cache, getTile: () => cache.getTile('junctions', ADDRESS) };
+}
+
+it('returns a stored tile offline after a relaunch', async () => {
+  const { services, getTile } = createCache();
+  await getTile();
+  services.connectivity.setState(false);
+  expect(await createCache(services).getTile()).toEqual(BYTES);
+});
+
+it('returns null for a tile that is neither stored nor reachable', async () => {
+  const { getBytes, getTile } = createCache();
+  getBytes.mockRejectedValue(new Error('Aborted'));
+  expect(await getTile()).toBeNull();
+});
+
+it('shares one request between concurrent calls', async () => {
+  const { getBytes, getTile } = createCache();
+  await Promise.all([getTile(), getTile()]);
+  expect(getBytes).toHaveBeenCalledTimes(1);
+});
+
+it('refreshes a stored tile in the background after a relaunch', async () => {
+  const { services, getTile } = createCache();
+  await getTile();
+  const relaunched = createCache(services, Uint8Array.of(9));
+  await relaunched.getTile();
+  await flushPromises();
+  expect(await relaunched.getTile()).toEqual(Uint8Array.of(9));
+});
+
+it('returns a downloaded tile that cannot be stored', async () => {
+  const { services, getTile } = createCache();
+  services.tileFiles.writeFile = () => Promise.reject(new Error('ENOSPC'));
+  expect(await getTile()).toEqual(BYTES);
+});
+
+it('rejects an explicit download that cannot be stored', async () => {
+  const { services, cache } = createCache();
+  services.tileFiles.writeFile = () => Promise.reject(new Error('ENOSPC'));
+  await expect(cache.downloadTile('junctions', ADDRESS)).rejects.toThrow('junctions/14-8715-5795');
+});
