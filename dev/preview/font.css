@@ -1,0 +1,4 @@
+@font-face {
+  font-family: 'Comfortaa-Bold';
+  src: url('../../mobile/src/assets/fonts/Comfortaa-Bold.ttf');
+}

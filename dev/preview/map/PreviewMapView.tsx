@@ -1,0 +1,59 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useIsOnline } from '@forcella/mobile/src/hooks/useIsOnline';
+import type { MapDescription, MapOverlay } from '@forcella/mobile/src/map/mapDescription';
+import { createGlMap, moveCamera } from '@forcella/mobile/webview/createGlMap';
+import { syncOverlays } from '@forcella/mobile/webview/syncOverlays';
+import type { Map as GlMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { toDeviceUrl } from './deviceProtocol';
+import { PreviewMarker } from './PreviewMarker';
+
+/** The map's container. End-to-end tests reach the map through it. */
+export interface MapElement extends HTMLDivElement {
+  map: GlMap;
+}
+
+/** The stand-in for the phone's map, on MapLibre GL JS. */
+export function PreviewMapView(description: MapDescription) {
+  const { mapStyle, overlays, markers, camera } = description;
+  const containerRef = useRef<MapElement>(null);
+  /** `null` while a style is loading. */
+  const drawnOverlaysRef = useRef<MapOverlay[] | null>(null);
+  const isOnline = useIsOnline();
+  const [map, setMap] = useState<GlMap>();
+  const getDescription = useEffectEvent(() => description);
+  const drawOverlays = useEffectEvent((glMap: GlMap) => {
+    if (!drawnOverlaysRef.current) return;
+    syncOverlays(glMap, drawnOverlaysRef.current, overlays);
+    drawnOverlaysRef.current = overlays;
+  });
+
+  useEffect(() => {
+    if (!containerRef.current) return undefined;
+    const glMap = createGlMap(containerRef.current, () => getDescription(), {
+      pitchWithRotate: false,
+      transformRequest: (url) => ({ url: toDeviceUrl(url) }),
+    });
+    containerRef.current.map = glMap;
+    glMap.on('style.load', () => {
+      drawnOverlaysRef.current = [];
+      drawOverlays(glMap);
+    });
+    setMap(glMap);
+    return () => glMap.remove();
+  }, []);
+
+  // MapLibre Native retries failed tiles when the network returns; here a new style does that.
+  useEffect(() => {
+    drawnOverlaysRef.current = null;
+    map?.setStyle(mapStyle, { diff: false, validate: false });
+  }, [map, mapStyle, isOnline]);
+  useEffect(() => map && drawOverlays(map), [map, overlays]);
+  useEffect(() => map && moveCamera(map, camera), [map, camera]);
+
+  return (
+    <div ref={containerRef} data-testid="map" style={{ position: 'absolute', inset: 0 }}>
+      {map && markers.map((marker) => <PreviewMarker key={marker.id} map={map} {...marker} />)}
+    </div>
+  );
+}
