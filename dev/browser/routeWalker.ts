@@ -1,0 +1,57 @@
+import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
+import { offsetCoordinate } from '@forcella/core/geometry/sphere';
+import { findNearestPoint } from '@forcella/core/guidance/route-index/projection';
+import {
+  createRouteIndex,
+  getCoordinateAt,
+  getElevationMAt,
+} from '@forcella/core/guidance/route-index/routeIndex';
+import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
+import type { Track, TrackPoint } from '@forcella/core/model/track';
+import type { Phone } from './phoneDriver';
+
+const DETOUR_DISTANCE_M = 100;
+const DETOUR_BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
+
+/** Moves a simulated phone along `track`, from its start. */
+export function createRouteWalker(phone: Phone, track: Track) {
+  const routeIndex = createRouteIndex(track);
+  let positionM = 0;
+
+  function getPointAt(distanceAlongM: number): TrackPoint {
+    const ele = getElevationMAt(routeIndex, distanceAlongM) ?? undefined;
+    return { ...getCoordinateAt(routeIndex, distanceAlongM), ele };
+  }
+
+  /** Returns the straight line from the current position that leads furthest from the route. */
+  function createDetour(): TrackPoint[] {
+    const start = getPointAt(positionM);
+    const ends = DETOUR_BEARINGS_DEG.map((bearingDeg) => {
+      const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
+      return offsetCoordinate(
+        start,
+        Math.sin(bearingRad) * DETOUR_DISTANCE_M,
+        Math.cos(bearingRad) * DETOUR_DISTANCE_M,
+      );
+    });
+    const getOffsetM = (point: TrackPoint) => findNearestPoint(routeIndex, point).offsetM;
+    ends.sort((first, second) => getOffsetM(second) - getOffsetM(first));
+    return [start, { ...start, ...ends[0] }];
+  }
+
+  /** Walks forwards or backwards along the route. */
+  function walkTo(targetM: number): Promise<void> {
+    const line = sliceRoute(routeIndex, Math.min(positionM, targetM), Math.max(positionM, targetM));
+    if (targetM < positionM) line.reverse();
+    const path = [getPointAt(positionM), ...line.slice(1, -1), getPointAt(targetM)];
+    positionM = targetM;
+    return phone.walk(path);
+  }
+
+  return {
+    walkTo,
+    walkToEnd: () => walkTo(routeIndex.totalDistanceM),
+    leaveRoute: () => phone.walk(createDetour()),
+    returnToRoute: () => phone.walk(createDetour().reverse()),
+  };
+}

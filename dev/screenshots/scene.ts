@@ -1,0 +1,17 @@
+import type { TFunction } from 'i18next';
+import type { PhoneOptions } from '../browser/openPhone';
+import type { Phone } from '../browser/phoneDriver';
+
+export interface SceneContext {
+  phone: Phone;
+  /** Translates into the language of the current variant. */
+  t: TFunction;
+  /** Waits for the maps, saves a screenshot and checks the screen's accessibility. */
+  capture: (name: string) => Promise<void>;
+}
+
+/** A path through the app, from a fresh install, that captures the states on its way. */
+export interface Scene {
+  phoneOptions?: PhoneOptions;
+  run: (context: SceneContext) => Promise<void>;
+}

@@ -1,0 +1,36 @@
+import { readSampleTrack } from '../../sample-region/readSampleTrack';
+import type { Scene } from '../scene';
+
+const track = readSampleTrack();
+const midIndex = Math.floor(track.length / 5);
+
+export const scene: Scene = {
+  phoneOptions: { position: track[0] },
+  async run({ phone, t, capture }) {
+    await phone.tap(t('recording.record'));
+    await phone.waitForText(t('recording.status.recording'));
+    await phone.walk(track.slice(0, midIndex + 1));
+    await phone.map.waitUntilIdle();
+    const photo = await phone.page.screenshot({ clip: { x: 0, y: 120, width: 320, height: 200 } });
+    await phone.tap(t('recording.moment.add'));
+    await capture('moment-empty');
+    await phone.pickFiles(t('recording.moment.library'), [{ name: 'photo.png', content: photo }]);
+    await phone.fillField(t('recording.moment.note'), 'Larches in the morning light');
+    await capture('moment');
+    await phone.tap(t('common.save'));
+    await phone.walk(track.slice(midIndex, midIndex * 1.3));
+    await capture('recording');
+    await phone.tap(t('recording.pause'));
+    await phone.tap(t('common.back'));
+    await capture('recording-bar');
+    await phone.relaunch();
+    await capture('recording-interrupted');
+    await phone.tap(t('common.save'));
+    await capture('recording-save');
+    await phone.tap(t('common.save'));
+    await phone.waitForText(t('common.navigate'));
+    await capture('recording-saved');
+    await phone.tap(t('recording.moment.position', { position: 1, total: 1 }));
+    await capture('moment-gallery');
+  },
+};
