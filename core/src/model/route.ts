@@ -1,5 +1,6 @@
 import type { Bounds } from '../geometry/bounds';
 import type { Activity } from './activity';
+import type { Grades } from './grades';
 import type { Coordinate, Track } from './track';
 
 export const ROUTE_TYPES = ['planned', 'recorded', 'imported', 'saved'] as const;
@@ -14,6 +15,8 @@ export interface Waypoint extends Coordinate {
   routed: boolean;
   /** Index of this waypoint's point in the route's track. */
   trackIndex: number;
+  /** Of the routed segment that ends at this waypoint. */
+  grades?: Grades;
 }
 
 export interface Moment extends Coordinate {

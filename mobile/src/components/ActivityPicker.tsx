@@ -8,15 +8,21 @@ import { Row } from './Row';
 interface ActivityPickerProps {
   /** `radio` for one activity, `checkbox` for several. */
   role: 'radio' | 'checkbox';
+  activities?: readonly Activity[];
   selectedActivities: readonly Activity[];
   onPress: (activity: Activity) => void;
 }
 
-export function ActivityPicker({ role, selectedActivities, onPress }: ActivityPickerProps) {
+export function ActivityPicker({
+  role,
+  activities = ACTIVITIES,
+  selectedActivities,
+  onPress,
+}: ActivityPickerProps) {
   const { t } = useTranslation();
   return (
     <Row isWrapping style={styles.chips}>
-      {ACTIVITIES.map((activity) => (
+      {activities.map((activity) => (
         <Chip
           key={activity}
           role={role}

@@ -6,13 +6,13 @@ import { useStoreSelection } from '../hooks/useStoreState';
 import type { CameraTarget } from './mapDescription';
 
 const ALPS_CAMERA = { center: { lat: 46.6, lon: 10.5 }, zoom: 5 };
-/** The height of a phone's map in 512 dp tiles. */
-const SCREEN_HEIGHT_TILES = 1.7;
+/** The coverage is drawn this many 512 dp tiles high, so a phone shows its middle half. */
+const COVERAGE_HEIGHT_TILES = 3;
 
 function getCoverageCamera(bounds: Bounds) {
   const [, south, , north] = bounds;
   const worldShare = convertLatToTileY(south, 0) - convertLatToTileY(north, 0);
-  const zoom = Math.log2(SCREEN_HEIGHT_TILES / worldShare);
+  const zoom = Math.log2(COVERAGE_HEIGHT_TILES / worldShare);
   return zoom > ALPS_CAMERA.zoom ? { center: getBoundsCenter(bounds), zoom } : ALPS_CAMERA;
 }
 

@@ -9,6 +9,7 @@ import { createLocationStore } from './location/locationStore';
 import { createMapStore } from './map/mapStore';
 import { createVisibleRouteStore } from './map/visibleRouteStore';
 import { createObservable } from './observable';
+import { createPlannerStore } from './planner/plannerStore';
 import { createPoiStore } from './pois/poiStore';
 import { createPromptStore } from './prompts/promptStore';
 import { createRecordingStore } from './recording/recordingStore';
@@ -59,6 +60,7 @@ export function createStores(services: Services) {
     ({ routeIds }) => void fillImportedElevations({ routes, heights }, routeIds),
   );
   const tours = createTourCatalog({ services, storage, http, tileCache, localization });
+  const planner = createPlannerStore({ services, storage, http, heights, routes, settings });
   const regions = createRegionStore({ services, storage, http, tiles: tileCache, entitlement });
 
   const isLoaded = createObservable(false);
@@ -103,6 +105,7 @@ export function createStores(services: Services) {
     guidance,
     gpxImport,
     tours,
+    planner,
     regions,
   };
 }
