@@ -1,6 +1,7 @@
 import { getBoundsCenter } from '@forcella/core/geometry/bounds';
 import { boundsSchema, coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES } from '@forcella/core/model/activity';
+import { gradesSchema } from '@forcella/core/model/grades';
 import { ROUTE_TYPES, type Route } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import { z } from 'zod';
@@ -39,7 +40,13 @@ export type StoredRoute = StoredSummary & Route;
 
 const routeContentSchema = z.object({
   track: encodedTrackSchema,
-  waypoints: z.array(coordinateSchema.extend({ routed: z.boolean(), trackIndex: z.int() })),
+  waypoints: z.array(
+    coordinateSchema.extend({
+      routed: z.boolean(),
+      trackIndex: z.int(),
+      grades: gradesSchema.optional(),
+    }),
+  ),
   moments: z.array(momentSchema),
 });
 export type RouteContent = z.infer<typeof routeContentSchema>;
