@@ -60,7 +60,7 @@ export function announceProgressEvents(
 }
 
 /** Tells a user who is away from the route where it lies. */
-export function announceWayToRoute(session: Session, isFixUsable: boolean): SessionUpdate {
+export function announceWayToRoute(session: Session): SessionUpdate {
   const { status, directionToRoute } = session.progress;
   const unchanged = { session, announcements: [] };
   if (!directionToRoute) return unchanged;
@@ -68,7 +68,7 @@ export function announceWayToRoute(session: Session, isFixUsable: boolean): Sess
   const { distanceM, bearingDeg } = directionToRoute;
   const direction = getDirection(session.motion, bearingDeg);
   if (status === 'approaching') {
-    if (session.isApproachAnnounced || !isFixUsable) return unchanged;
+    if (session.isApproachAnnounced) return unchanged;
     return {
       session: { ...session, isApproachAnnounced: true },
       announcements: [{ type: 'approaching', distanceM, direction }],

@@ -8,8 +8,10 @@ const MIN_INTERVAL_M = 25;
 const MAX_INTERVAL_M = 150;
 /** An interval holds a rest when it takes this much longer than twice its expected time. */
 const MIN_REST_SEC = 60;
+/** Beyond this multiple of the formula's speed, the user is in a lift or skiing downhill. */
+const MAX_SPEED_FACTOR = 5;
 /** The formula's pace weighs as much as this much measured moving time. */
-const PRIOR_WEIGHT_SEC = 15 * 60;
+const PRIOR_WEIGHT_SEC = 30 * 60;
 /** Older intervals decay with this time constant, so that the pace follows a tiring user. */
 const DECAY_TIME_SEC = 60 * 60;
 
@@ -62,7 +64,9 @@ export function updatePace(profile: RoutingProfile, pace: Pace, sample: PaceSamp
   const expectedSec = estimatePacedDurationSec(profile, pace, distanceM, ascentM);
   const isContinuous = distanceM > 0 && distanceM <= MAX_INTERVAL_M;
   const hasRest = durationSec > 2 * expectedSec + MIN_REST_SEC;
-  if (!isContinuous || hasRest) return { ...pace, intervalStart: sample };
+  const isTooFast =
+    durationSec * MAX_SPEED_FACTOR < estimateDurationSec(profile, distanceM, ascentM);
+  if (!isContinuous || hasRest || isTooFast) return { ...pace, intervalStart: sample };
 
   const decay = Math.exp(-durationSec / DECAY_TIME_SEC);
   return {

@@ -59,12 +59,10 @@ function trackArrivalTime(route: GuidedRoute, session: Session, fix: Fix): Sessi
 
 /** One step of guidance. Time comes from the fixes' timestamps alone. */
 export function applyFix(route: GuidedRoute, previous: Session, fix: Fix): SessionUpdate {
-  const { quality, intervalMs } = filterFix(previous.progress.fixFilter, fix);
   const announcements: Announcement[] = [];
-  if (previous.progress.status === 'arrived' || quality === 'stale') {
-    return { session: previous, announcements };
-  }
+  if (previous.progress.status === 'arrived') return { session: previous, announcements };
 
+  const { quality, intervalMs } = filterFix(previous.progress.fixFilter, fix);
   const { state: progress, events } = updateProgress(route.routeIndex, previous.progress, fix);
   let session: Session = {
     ...previous,
@@ -73,15 +71,15 @@ export function applyFix(route: GuidedRoute, previous: Session, fix: Fix): Sessi
     elapsedMs: previous.elapsedMs + intervalMs,
     passedM: updatePassedM(previous.passedM, progress.distanceAlongM),
   };
+  if (quality !== 'accepted') return { session, announcements };
+
   function applyUpdate(update: SessionUpdate): void {
     session = update.session;
     announcements.push(...update.announcements);
   }
-
-  const isFixUsable = quality === 'accepted';
-  if (isFixUsable) applyUpdate(trackReception(session, fix));
+  applyUpdate(trackReception(session, fix));
   applyUpdate(announceProgressEvents(route, session, events));
-  applyUpdate(announceWayToRoute(session, isFixUsable));
+  applyUpdate(announceWayToRoute(session));
   applyUpdate(trackManeuvers(route, session));
   applyUpdate(trackArrivalTime(route, session, fix));
   return { session, announcements };
