@@ -29,7 +29,8 @@ export function createRouteBuilder(
   tileCache: Pick<TileCache, 'getTile'>,
 ): RouteBuilder {
   const profile = getRoutingProfile(activity);
-  const tiles = new Map<TileAddress, JunctionTile>();
+  /** `null` stands for a tile outside the server's data. */
+  const tiles = new Map<TileAddress, JunctionTile | null>();
   let addresses: TileAddress[] | undefined;
   let indexed: { isReversed: boolean; routeIndex: RouteIndex } | undefined;
   let isLoading = false;
@@ -37,7 +38,7 @@ export function createRouteBuilder(
 
   async function addTile(address: TileAddress): Promise<void> {
     const bytes = await tileCache.getTile('junctions', address);
-    if (bytes) tiles.set(address, decodeJunctionTile(bytes));
+    if (bytes) tiles.set(address, bytes.length > 0 ? decodeJunctionTile(bytes) : null);
   }
 
   async function loadMissingTiles(onTilesAdded: () => Promise<void>): Promise<void> {
@@ -63,7 +64,8 @@ export function createRouteBuilder(
         };
       }
       const { routeIndex } = indexed;
-      const maneuvers = await runInSlices(buildManeuvers(routeIndex, [...tiles.values()], profile));
+      const junctionTiles = [...tiles.values()].filter((tile) => tile !== null);
+      const maneuvers = await runInSlices(buildManeuvers(routeIndex, junctionTiles, profile));
       return createGuidedRoute(routeIndex, profile, maneuvers);
     },
     async loadTiles(onTilesAdded) {

@@ -1,0 +1,65 @@
+import { mdiChevronUp } from '@mdi/js';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Touchable } from '../../components/Touchable';
+import { formatHeadline, formatSituation } from '../../i18n/instructions/situationText';
+import { useFormatter } from '../../i18n/useFormatter';
+import { createStyleHook } from '../../styles/createStyleHook';
+import { SPACING } from '../../styles/theme';
+import { useTheme } from '../../styles/useTheme';
+import { SITUATION_COLORS } from './banner/situationColors';
+import { SituationIcon } from './banner/SituationIcon';
+import { useActiveGuidance } from './useActiveGuidance';
+
+/** Shows running guidance above the tabs, and leads back to its screen. */
+export function GuidanceBar() {
+  // A screen that covers the tabs keeps them mounted, and each fix would render the bar unseen.
+  return useIsFocused() ? <SituationBar /> : null;
+}
+
+function SituationBar() {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const view = useActiveGuidance();
+  if (!view) return null;
+
+  const { situation, guidance } = view;
+  const { background, foreground } = SITUATION_COLORS[situation.kind];
+  const headline = formatHeadline(formatSituation({ t, formatter }, situation));
+  return (
+    <Touchable
+      aria-label={`${t('guidance.open')}: ${headline}`}
+      onPress={() => navigation.navigate('Guidance')}
+    >
+      <Row gap={12} style={[styles.bar, { backgroundColor: colors[background] }]}>
+        <SituationIcon
+          situation={situation}
+          headingDeg={guidance.session.motion.courseDeg ?? 0}
+          size={32}
+          color={foreground}
+        />
+        <AppText color={foreground} numberOfLines={2} style={styles.headline}>
+          {headline}
+        </AppText>
+        <Icon path={mdiChevronUp} color={foreground} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  bar: {
+    minHeight: 56,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  headline: { flex: 1, fontWeight: '700' },
+}));

@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useCompassHeadingDeg } from '../../hooks/usePosition';
+import { TrailMap } from '../../map/TrailMap';
+import { SPACING } from '../../styles/theme';
+import { Banner } from './banner/Banner';
+import { MapControls } from './map/MapControls';
+import { getShownPosition } from './map/shownPosition';
+import { useGuidanceCamera } from './map/useGuidanceCamera';
+import { useGuidanceOverlays } from './map/useGuidanceOverlays';
+import { GuidancePanel } from './panel/GuidancePanel';
+import { useActiveGuidance, type GuidanceView } from './useActiveGuidance';
+import { useKeepAwake } from './useKeepAwake';
+import { Warnings } from './Warnings';
+
+export function GuidanceScreen() {
+  const view = useActiveGuidance();
+  useKeepAwake();
+  return view && <RunningGuidance {...view} />;
+}
+
+/** The other direction is offered at the start, and at the destination for the way back. */
+function isReverseOffered({ guidance, situation: { kind } }: GuidanceView): boolean {
+  const isStarting = guidance.session.departure.stage !== 'underway';
+  return (
+    kind === 'arrived' || (isStarting && ['locating', 'approaching', 'instruction'].includes(kind))
+  );
+}
+
+function RunningGuidance({ guidance, situation }: GuidanceView) {
+  const insets = useSafeAreaInsets();
+  const [top, handleTopLayout] = useLayoutSize();
+  const [visible, handleVisibleLayout] = useLayoutSize();
+  const [bottom, handleBottomLayout] = useLayoutSize();
+  const compassHeadingDeg = useCompassHeadingDeg();
+  const headingDeg = compassHeadingDeg ?? guidance.session.motion.courseDeg;
+  const overlays = useGuidanceOverlays(guidance, getShownPosition(guidance), headingDeg);
+  const camera = useGuidanceCamera(guidance, compassHeadingDeg, {
+    top: top.height,
+    visible: visible.height,
+    bottom: bottom.height,
+  });
+
+  return (
+    <TrailMap
+      camera={camera.target}
+      overlays={overlays}
+      bottomInset={bottom.height}
+      onGestureStarted={camera.hold}
+      onViewportChanged={camera.adoptZoom}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.layer]}>
+        <View
+          onLayout={handleTopLayout}
+          style={[styles.edge, { paddingTop: insets.top + SPACING.sm }]}
+        >
+          <Banner situation={situation} headingDeg={headingDeg ?? 0} />
+          <Warnings missedSunsetMs={guidance.session.daylight?.missedSunsetMs ?? null} />
+        </View>
+        <MapControls
+          camera={camera}
+          isReverseOffered={isReverseOffered({ guidance, situation })}
+          onLayout={handleVisibleLayout}
+        />
+        <View
+          onLayout={handleBottomLayout}
+          style={[styles.edge, { paddingBottom: insets.bottom + SPACING.sm }]}
+        >
+          <GuidancePanel guidance={guidance} />
+        </View>
+      </View>
+    </TrailMap>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
+  edge: { paddingHorizontal: SPACING.sm, gap: SPACING.sm },
+});

@@ -1,0 +1,54 @@
+import { mdiWeatherSunsetDown } from '@mdi/js';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useStores } from '../../context/AppContext';
+import { useStoreSelection, useStoreState } from '../../hooks/useStoreState';
+import { useFormatter } from '../../i18n/useFormatter';
+
+const WARNING_KINDS = [
+  'foregroundService',
+  'backgroundOff',
+  'speech',
+  'storage',
+  'afterSunset',
+] as const;
+type WarningKind = (typeof WARNING_KINDS)[number];
+
+/** Shows one warning at a time, most urgent first, until the user has acknowledged it. */
+export const Warnings = memo(function Warnings({
+  missedSunsetMs,
+}: {
+  missedSunsetMs: number | null;
+}) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const { guidance, recording, settings } = useStores();
+  const faults = useStoreState(guidance.faults);
+  const hasFlushFailed = useStoreSelection(recording, (state) => state.hasFlushFailed);
+  const isRaised: Record<WarningKind, boolean> = {
+    ...faults,
+    storage: faults.storage || hasFlushFailed,
+    backgroundOff: useStoreSelection(settings, (state) => !state.backgroundLocation),
+    afterSunset: missedSunsetMs !== null,
+  };
+  const [acknowledgedKinds, setAcknowledgedKinds] = useState<WarningKind[]>([]);
+  const kind = WARNING_KINDS.find(
+    (candidate) => isRaised[candidate] && !acknowledgedKinds.includes(candidate),
+  );
+  if (!kind) return null;
+
+  return (
+    <Notice
+      tone="warning"
+      icon={kind === 'afterSunset' ? mdiWeatherSunsetDown : undefined}
+      message={t(`guidance.warning.${kind}`, {
+        time: missedSunsetMs && formatTime(missedSunsetMs),
+      })}
+      action={{
+        label: t('common.ok'),
+        onPress: () => setAcknowledgedKinds([...acknowledgedKinds, kind]),
+      }}
+    />
+  );
+});

@@ -1,0 +1,96 @@
+import {
+  mdiChevronDown,
+  mdiCompassOutline,
+  mdiCrosshairsGps,
+  mdiMapMarkerPath,
+  mdiNavigation,
+} from '@mdi/js';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { useStores } from '../../../context/AppContext';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useStoreSelection } from '../../../hooks/useStoreState';
+import { SPACING } from '../../../styles/theme';
+import { ReverseButton } from '../banner/RemedyButtons';
+import type { GuidanceCamera } from './useGuidanceCamera';
+
+interface MapControlsProps extends Pick<ViewProps, 'onLayout'> {
+  camera: GuidanceCamera;
+  isReverseOffered: boolean;
+}
+
+/** Fills the visible part of the map, between the banner and the panel. */
+export function MapControls({ camera, isReverseOffered, onLayout }: MapControlsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View onLayout={onLayout} style={styles.area}>
+      <Row style={styles.row}>
+        <IconButton
+          variant="floating"
+          icon={mdiChevronDown}
+          label={t('guidance.minimize')}
+          onPress={() => navigation.dispatch(StackActions.popToTop())}
+        />
+        <Row>
+          <IconButton
+            variant="floating"
+            icon={mdiMapMarkerPath}
+            label={t('guidance.overview')}
+            onPress={camera.showOverview}
+          />
+          <OrientationButton onChanged={camera.recenter} />
+        </Row>
+      </Row>
+      <View style={styles.offer}>
+        {!camera.isFollowing && (
+          <Button
+            icon={mdiCrosshairsGps}
+            label={t('guidance.recenter')}
+            onPress={camera.recenter}
+          />
+        )}
+        {camera.isFollowing && isReverseOffered && <ReverseButton />}
+      </View>
+    </View>
+  );
+}
+
+function OrientationButton({ onChanged }: { onChanged: () => void }) {
+  const { t } = useTranslation();
+  const { settings } = useStores();
+  const isHeadingUp = useStoreSelection(
+    settings,
+    (state) => state.guidanceOrientation === 'headingUp',
+  );
+  const guidanceOrientation = isHeadingUp ? 'northUp' : 'headingUp';
+  const updateSettings = useAsyncAction(settings.update);
+  return (
+    <IconButton
+      variant="floating"
+      icon={isHeadingUp ? mdiNavigation : mdiCompassOutline}
+      color="secondary"
+      label={t(`guidance.orientation.${guidanceOrientation}`)}
+      onPress={() => {
+        updateSettings.run({ guidanceOrientation });
+        onChanged();
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    flex: 1,
+    justifyContent: 'space-between',
+    padding: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  row: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  // The margin keeps the map's attribution visible.
+  offer: { alignSelf: 'flex-end', marginBottom: SPACING.md },
+});

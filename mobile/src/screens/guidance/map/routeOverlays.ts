@@ -1,0 +1,104 @@
+import type { RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
+import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
+import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
+import type { Coordinate } from '@forcella/core/model/track';
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { MapOverlay, OverlayLayer, OverlaySource } from '../../../map/mapDescription';
+import { createFeatureSource } from '../../../map/overlays/features';
+import { createLineLayers, createTrackFeature } from '../../../map/overlays/lineOverlay';
+import { MAP_COLORS } from '../../../styles/theme';
+
+// The route goes to the map once, in chunks, and an expression grays those that are walked. A fix
+// resends only the current chunk. A line gradient would not do: on the phone it has 256 steps.
+const MIN_CHUNK_LENGTH_M = 250;
+const MAX_CHUNK_COUNT = 2000;
+/** The chunks just ahead lie on top and carry the arrows, which settles overlaps and crossings. */
+const UPCOMING_CHUNK_COUNT = 4;
+
+const ROUTE_ID = 'guidance-route';
+const [, CURRENT_CHUNK_LAYER] = createLineLayers('guidance-chunk', {
+  'line-color': ['get', 'color'],
+});
+const CURRENT_CHUNK_LAYERS = [CURRENT_CHUNK_LAYER];
+const WAY_BACK_LAYERS: OverlayLayer[] = [
+  {
+    id: 'way-back-casing',
+    type: 'line',
+    layout: { 'line-cap': 'round' },
+    paint: { 'line-color': MAP_COLORS.casing, 'line-width': 7 },
+  },
+  {
+    id: 'way-back-line',
+    type: 'line',
+    paint: { 'line-color': MAP_COLORS.end, 'line-width': 3, 'line-dasharray': [2, 1.5] },
+  },
+];
+
+function getChunkLengthM({ totalDistanceM }: RouteIndex): number {
+  return Math.max(MIN_CHUNK_LENGTH_M, totalDistanceM / MAX_CHUNK_COUNT);
+}
+
+export function getChunkIndex(routeIndex: RouteIndex, distanceAlongM: number): number {
+  return Math.floor(distanceAlongM / getChunkLengthM(routeIndex));
+}
+
+export function createRouteSource(routeIndex: RouteIndex): OverlaySource {
+  const lengthM = getChunkLengthM(routeIndex);
+  const chunkCount = getChunkIndex(routeIndex, routeIndex.totalDistanceM) + 1;
+  return createFeatureSource(
+    Array.from({ length: chunkCount }, (_, index) =>
+      createTrackFeature(sliceRoute(routeIndex, index * lengthM, (index + 1) * lengthM), { index }),
+    ),
+  );
+}
+
+export function createRouteOverlay(source: OverlaySource, chunkIndex: number): MapOverlay {
+  const isWalked: ExpressionSpecification = ['<', ['get', 'index'], chunkIndex];
+  const isUpcoming: ExpressionSpecification = [
+    'all',
+    ['!', isWalked],
+    ['<', ['get', 'index'], chunkIndex + UPCOMING_CHUNK_COUNT],
+  ];
+  const [casing, line] = createLineLayers(ROUTE_ID, { 'line-color': MAP_COLORS.route });
+  const [, walkedLine] = createLineLayers(`${ROUTE_ID}-walked`, {
+    'line-color': MAP_COLORS.walked,
+  });
+  const [, ...upcomingLayers] = createLineLayers(`${ROUTE_ID}-upcoming`, {
+    'line-color': MAP_COLORS.route,
+  });
+  const layers = [
+    casing,
+    line,
+    { ...walkedLine, filter: isWalked },
+    ...upcomingLayers.map((layer) => ({ ...layer, filter: isUpcoming })),
+  ];
+  return { id: ROUTE_ID, source, layers, beforeLayerId: OVERLAY_SLOTS.lines };
+}
+
+export function createCurrentChunkOverlay(
+  routeIndex: RouteIndex,
+  distanceAlongM: number,
+): MapOverlay {
+  const lengthM = getChunkLengthM(routeIndex);
+  const startM = getChunkIndex(routeIndex, distanceAlongM) * lengthM;
+  const source = createFeatureSource([
+    createTrackFeature(sliceRoute(routeIndex, startM, distanceAlongM), {
+      color: MAP_COLORS.walked,
+    }),
+    createTrackFeature(sliceRoute(routeIndex, distanceAlongM, startM + lengthM), {
+      color: MAP_COLORS.route,
+    }),
+  ]);
+  return {
+    id: 'guidance-chunk',
+    source,
+    layers: CURRENT_CHUNK_LAYERS,
+    beforeLayerId: `${ROUTE_ID}-upcoming-arrows`,
+  };
+}
+
+/** A dashed line, because it is a direction and not a path. */
+export function createWayBackOverlay(line: Coordinate[]): MapOverlay {
+  const source = createFeatureSource(line.length > 0 ? [createTrackFeature(line)] : []);
+  return { id: 'way-back', source, layers: WAY_BACK_LAYERS, beforeLayerId: OVERLAY_SLOTS.points };
+}

@@ -1,0 +1,72 @@
+import { getBounds } from '@forcella/core/geometry/bounds';
+import { getCoordinateAt } from '@forcella/core/guidance/route-index/routeIndex';
+import { useMemo, useState } from 'react';
+import { useStores } from '../../../context/AppContext';
+import { useStoreSelection } from '../../../hooks/useStoreState';
+import { createFittingCamera } from '../../../map/createFittingCamera';
+import type { CameraTarget, MapViewport } from '../../../map/mapDescription';
+import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
+import { SPACING } from '../../../styles/theme';
+import { getShownPosition, getTravelBearingDeg } from './shownPosition';
+
+const FOLLOW_ZOOMS = { hike: 16, mtb: 15.3, road: 14.8 };
+/** Re-centring keeps the zoom that the user chose, unless the paths are too small at it. */
+const MIN_FOLLOW_ZOOM = 13;
+/** Shorter than the time between fixes, so the map rests and saves battery in between. */
+const FOLLOW_DURATION_MS = 500;
+/** Heading-up, this share of the visible map is added ahead of the user. */
+const LOOK_AHEAD_SHARE = 0.4;
+
+/** Heights of what covers the map's top and bottom, and of the part between them. */
+export interface MapLayout {
+  top: number;
+  visible: number;
+  bottom: number;
+}
+
+export type GuidanceCamera = ReturnType<typeof useGuidanceCamera>;
+
+/** Follows the user until they move the map or ask for the overview. */
+export function useGuidanceCamera(
+  guidance: ActiveGuidance,
+  compassHeadingDeg: number | null,
+  { top, visible, bottom }: MapLayout,
+) {
+  const { routeIndex, profile } = guidance.route;
+  const isHeadingUp = useStoreSelection(
+    useStores().settings,
+    (state) => state.guidanceOrientation === 'headingUp',
+  );
+  const [zoom, setZoom] = useState(FOLLOW_ZOOMS[profile]);
+  const [heldTarget, setHeldTarget] = useState<CameraTarget | null>(null);
+
+  const { lat, lon } =
+    getShownPosition(guidance) ??
+    getCoordinateAt(routeIndex, guidance.session.progress.distanceAlongM);
+  const bearingDeg = isHeadingUp ? getTravelBearingDeg(guidance, compassHeadingDeg) : 0;
+  const paddingTop = top + (isHeadingUp ? visible * LOOK_AHEAD_SHARE : 0);
+  const followTarget = useMemo(() => {
+    const padding = { top: paddingTop, right: 0, bottom, left: 0 };
+    return { center: { lat, lon }, zoom, bearingDeg, padding, durationMs: FOLLOW_DURATION_MS };
+  }, [lat, lon, zoom, bearingDeg, paddingTop, bottom]);
+  const target = heldTarget ?? followTarget;
+
+  return {
+    target,
+    isFollowing: heldTarget === null,
+    hold: () => setHeldTarget(target),
+    recenter: () => setHeldTarget(null),
+    showOverview: () =>
+      setHeldTarget(
+        createFittingCamera(getBounds(routeIndex.track), {
+          top: top + SPACING.sm,
+          bottom: bottom + SPACING.sm,
+        }),
+      ),
+    adoptZoom: (viewport: MapViewport) => {
+      const isUserZoom = heldTarget !== null && 'center' in heldTarget;
+      if (isUserZoom)
+        setZoom(viewport.zoom >= MIN_FOLLOW_ZOOM ? viewport.zoom : FOLLOW_ZOOMS[profile]);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { Fix } from '@forcella/core/model/fix';
+import { useMemo } from 'react';
+import type { MapOverlay } from '../../../map/mapDescription';
+import { createEndpointOverlay } from '../../../map/overlays/lineOverlay';
+import { createPositionOverlay } from '../../../map/overlays/positionOverlay';
+import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
+import {
+  createCurrentChunkOverlay,
+  createRouteOverlay,
+  createRouteSource,
+  createWayBackOverlay,
+  getChunkIndex,
+} from './routeOverlays';
+
+export function useGuidanceOverlays(
+  { route: { routeIndex }, session }: ActiveGuidance,
+  position: Fix | null,
+  headingDeg: number | null,
+): (MapOverlay | null)[] {
+  const { status, distanceAlongM, directionToRoute } = session.progress;
+  const chunkIndex = getChunkIndex(routeIndex, distanceAlongM);
+  const routeSource = useMemo(() => createRouteSource(routeIndex), [routeIndex]);
+  const wayBackStart = directionToRoute && position;
+  return [
+    useMemo(() => createRouteOverlay(routeSource, chunkIndex), [routeSource, chunkIndex]),
+    useMemo(
+      () => createCurrentChunkOverlay(routeIndex, distanceAlongM),
+      [routeIndex, distanceAlongM],
+    ),
+    useMemo(() => createEndpointOverlay('guidance-ends', routeIndex.track), [routeIndex]),
+    useMemo(
+      () => createWayBackOverlay(wayBackStart ? [wayBackStart, directionToRoute.target] : []),
+      [wayBackStart, directionToRoute],
+    ),
+    position &&
+      createPositionOverlay({ ...position, headingDeg, isOffRoute: status === 'offRoute' }),
+  ];
+}

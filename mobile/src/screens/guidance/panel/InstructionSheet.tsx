@@ -1,0 +1,81 @@
+import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
+import { findManeuverIndexAfter } from '@forcella/core/guidance/session/guidedRoute';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { formatRoundedDistance } from '../../../i18n/instructions/distanceText';
+import { formatManeuver } from '../../../i18n/instructions/maneuverText';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { createStyleHook } from '../../../styles/createStyleHook';
+import { SPACING } from '../../../styles/theme';
+import { ManeuverIcon } from '../banner/ManeuverIcon';
+import { useActiveGuidance } from '../useActiveGuidance';
+
+/** Lists every maneuver up to the destination, with its distance from the user. */
+export function InstructionSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const guidance = useActiveGuidance()?.guidance;
+  if (!guidance) return null;
+
+  const { maneuvers } = guidance.route;
+  const { passedM, progress } = guidance.session;
+  const firstIndex = Math.min(findManeuverIndexAfter(maneuvers, passedM), maneuvers.length - 1);
+  return (
+    <Sheet title={t('guidance.instructions')} onClose={onClose} hasOwnScroll>
+      <FlatList
+        tabIndex={0}
+        data={maneuvers.slice(firstIndex)}
+        keyExtractor={(_, index) => String(firstIndex + index)}
+        initialNumToRender={14}
+        renderItem={({ item }) => (
+          <InstructionRow
+            maneuver={item}
+            distance={formatRoundedDistance(
+              formatter,
+              item.distanceAlongM - progress.distanceAlongM,
+            )}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const InstructionRow = memo(function InstructionRow({
+  maneuver,
+  distance,
+}: {
+  maneuver: Maneuver;
+  distance: string;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row accessible gap={12} style={styles.row}>
+      <ManeuverIcon
+        maneuver={maneuver}
+        size={36}
+        color={maneuver.type === 'warning' ? 'danger' : 'secondary'}
+      />
+      <AppText style={styles.instruction}>{formatManeuver(t, maneuver)}</AppText>
+      <AppText variant="label" color="textMuted">
+        {distance}
+      </AppText>
+    </Row>
+  );
+});
+
+const useStyles = createStyleHook((colors) => ({
+  row: {
+    minHeight: 60,
+    marginHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  instruction: { flex: 1 },
+}));

@@ -1,0 +1,70 @@
+import { getRemainder } from '@forcella/core/guidance/session/remainder';
+import { getElapsedSec } from '@forcella/core/guidance/session/session';
+import { createElevationProfile } from '@forcella/core/statistics/elevationProfile';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { FigureGrid } from '../../../components/FigureGrid';
+import { ProfileChart } from '../../../components/profile/ProfileChart';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Row } from '../../../components/Row';
+import { useServices } from '../../../context/AppContext';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
+import { SPACING } from '../../../styles/theme';
+import { useIsCompact } from '../useIsCompact';
+
+export function RemainingFigures({ guidance: { route, session } }: { guidance: ActiveGuidance }) {
+  const { t } = useTranslation();
+  const nowMs = useServices().clock.getTimestampMs();
+  const { formatDistance, formatDuration, formatElevation, formatTime } = useFormatter();
+  const isCompact = useIsCompact();
+  const { track, totalDistanceM } = route.routeIndex;
+  const profile = useMemo(() => createElevationProfile(track), [track]);
+  const { distanceAlongM } = session.progress;
+  const { distanceM, ascentM, durationSec } = getRemainder(route, session);
+  return (
+    <>
+      <FigureGrid
+        figures={[
+          { label: t('guidance.figure.remaining'), value: formatDistance(distanceM) },
+          ...(profile ? [{ label: t('common.ascent'), value: formatElevation(ascentM) }] : []),
+          { label: t('guidance.figure.arrival'), value: formatTime(nowMs + durationSec * 1000) },
+        ]}
+      />
+      <View style={styles.timeline}>
+        {profile ? (
+          <ProfileChart
+            profile={profile}
+            progressM={distanceAlongM}
+            height={isCompact ? 28 : 48}
+            hasLabels={false}
+          />
+        ) : (
+          <ProgressBar
+            label={t('guidance.figure.progress')}
+            progress={distanceAlongM / Math.max(1, totalDistanceM)}
+          />
+        )}
+        <Row isWrapping gap={0} style={styles.times}>
+          <AppText variant={isCompact ? 'caption' : 'detail'}>
+            {t('guidance.figure.elapsed', {
+              duration: formatDuration(getElapsedSec(session, nowMs)),
+            })}
+          </AppText>
+          {!isCompact && (
+            <AppText variant="detail">
+              {t('guidance.figure.timeLeft', { duration: formatDuration(durationSec) })}
+            </AppText>
+          )}
+        </Row>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { gap: SPACING.xs },
+  times: { justifyContent: 'space-between' },
+});
