@@ -1,0 +1,55 @@
+import { containsCoordinate, getBounds, intersectsBounds, type Bounds } from '../geometry/bounds';
+import { simplifyLine } from '../geometry/simplifyLine';
+import type { Coordinate } from '../model/track';
+import type { PathEdge, PathProperties } from './junctionTile';
+
+/** Short edges keep the search for the edges near a position cheap. */
+const MAX_EDGE_NODE_COUNT = 24;
+const SIMPLIFICATION_TOLERANCE_M = 0.7;
+
+interface PathNode extends Coordinate {
+  id: number;
+}
+
+export interface PathWay {
+  properties: PathProperties;
+  nodes: PathNode[];
+}
+
+function findSharedNodeIds(ways: readonly PathWay[]): Set<number> {
+  const seenIds = new Set<number>();
+  const sharedIds = new Set<number>();
+  for (const { nodes } of ways) {
+    for (const { id } of nodes) (seenIds.has(id) ? sharedIds : seenIds).add(id);
+  }
+  return sharedIds;
+}
+
+function createEdge(properties: PathProperties, nodes: PathNode[]): PathEdge {
+  return {
+    ...properties,
+    fromNodeId: nodes[0].id,
+    toNodeId: nodes[nodes.length - 1].id,
+    line: simplifyLine(nodes, SIMPLIFICATION_TOLERANCE_M).map(({ lat, lon }) => ({ lat, lon })),
+  };
+}
+
+/** Cuts the edges of one tile from `ways`, which must include every way that touches `bounds`. */
+export function splitWays(ways: readonly PathWay[], bounds: Bounds): PathEdge[] {
+  const sharedIds = findSharedNodeIds(ways);
+  const edges: PathEdge[] = [];
+  for (const { properties, nodes } of ways) {
+    const isInside = nodes.map((node) => containsCoordinate(bounds, node));
+    let startIndex = 0;
+    for (let index = 1; index < nodes.length; index++) {
+      const isInterior = isInside[index - 1] && isInside[index] && isInside[index + 1];
+      const isFull = index - startIndex + 1 === MAX_EDGE_NODE_COUNT;
+      if (isInterior && !isFull && !sharedIds.has(nodes[index].id)) continue;
+      const edgeNodes = nodes.slice(startIndex, index + 1);
+      if (intersectsBounds(getBounds(edgeNodes), bounds))
+        edges.push(createEdge(properties, edgeNodes));
+      startIndex = index;
+    }
+  }
+  return edges;
+}
