@@ -1,5 +1,6 @@
 import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
 import type { Fix } from '../../model/fix';
+import type { Coordinate } from '../../model/track';
 import { findNearestPoint, type Projection } from '../route-index/projection';
 import type { RouteGap, RouteIndex } from '../route-index/routeIndex';
 import { MAX_ERROR_PER_ACCURACY } from './fixFilter';
@@ -26,8 +27,12 @@ function findCurrentGap({ gaps }: RouteIndex, state: ProgressState): RouteGap | 
 }
 
 /** Expects the user on the far side of `gap`, although crossing it adds no distance. */
-function enterGap(state: ProgressState, { distanceAlongM, to }: RouteGap): ProgressState {
-  const farSide = { ...state.candidates[0], distanceAlongM, matchedPosition: to };
+function enterGap(
+  state: ProgressState,
+  { distanceAlongM }: RouteGap,
+  matchedPosition: Coordinate,
+): ProgressState {
+  const farSide = { ...state.candidates[0], distanceAlongM, matchedPosition };
   const candidates = [farSide, ...state.candidates];
   return { ...state, status: 'approaching', snappedPosition: null, candidates };
 }
@@ -42,12 +47,14 @@ export function updateDeviation(
   if (isFollowing && (previous.deviationDurationMs ?? 0) < OFF_ROUTE_DURATION_MS) return previous;
 
   const gap = findCurrentGap(routeIndex, previous);
-  const { lat, lon } = gap?.to ?? findNearestPoint(routeIndex, fix);
+  const { lat, lon } = gap ? routeIndex.track[gap.pointIndex] : findNearestPoint(routeIndex, fix);
   const target = { lat, lon };
   const distanceM = getDistanceM(fix, target);
   const directionToRoute = { target, distanceM, bearingDeg: getBearingDeg(fix, target) };
   const state = { ...previous, directionToRoute };
   if (!isFollowing) return state;
   if (distanceM <= fix.accuracyM * MAX_ERROR_PER_ACCURACY) return previous;
-  return gap ? enterGap(state, gap) : { ...state, status: 'offRoute', snappedPosition: null };
+  return gap
+    ? enterGap(state, gap, target)
+    : { ...state, status: 'offRoute', snappedPosition: null };
 }

@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../../geometry/angles';
-import { METERS_PER_DEGREE } from '../../geometry/sphere';
-import { clamp } from '../../math/clamp';
+import { createSegmentProjector } from '../../geometry/segmentProjector';
+import { interpolateCoordinate, METERS_PER_DEGREE } from '../../geometry/sphere';
 import type { Coordinate } from '../../model/track';
 import type { RouteIndex } from './routeIndex';
 
@@ -19,30 +19,16 @@ export interface Projection extends Coordinate {
 function projectOntoSegments(
   { track, distancesM, segments }: RouteIndex,
   segmentIndexes: number[],
-  { lat, lon }: Coordinate,
+  position: Coordinate,
 ): Projection[] {
-  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
+  const project = createSegmentProjector(position);
   return segmentIndexes.map((segmentIndex) => {
     const fromIndex = segments.fromIndexes[segmentIndex];
     const toIndex = segments.toIndexes[segmentIndex];
-    const from = track[fromIndex];
-    const to = track[toIndex];
-    const segmentX = (to.lon - from.lon) * lonScale;
-    const segmentY = to.lat - from.lat;
-    const positionX = (lon - from.lon) * lonScale;
-    const positionY = lat - from.lat;
-    const squaredLength = segmentX * segmentX + segmentY * segmentY;
-    const dotProduct = positionX * segmentX + positionY * segmentY;
-    const fraction = squaredLength > 0 ? clamp(dotProduct / squaredLength, 0, 1) : 0;
-    const offsetX = positionX - segmentX * fraction;
-    const offsetY = positionY - segmentY * fraction;
-    const lengthM = distancesM[toIndex] - distancesM[fromIndex];
-    return {
-      lat: from.lat + segmentY * fraction,
-      lon: from.lon + (to.lon - from.lon) * fraction,
-      distanceAlongM: distancesM[fromIndex] + lengthM * fraction,
-      offsetM: Math.sqrt(offsetX * offsetX + offsetY * offsetY) * METERS_PER_DEGREE,
-    };
+    const { fraction, offsetM } = project(track[fromIndex], track[toIndex]);
+    const { lat, lon } = interpolateCoordinate(track[fromIndex], track[toIndex], fraction);
+    const distanceAlongM = distancesM[fromIndex] * (1 - fraction) + distancesM[toIndex] * fraction;
+    return { lat, lon, distanceAlongM, offsetM };
   });
 }
 

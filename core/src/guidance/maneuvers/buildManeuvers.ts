@@ -1,0 +1,96 @@
+import type { JunctionTile } from '../../junctions/junctionTile';
+import type { RoutingProfile } from '../../model/activity';
+import { scaleProgress } from '../../tasks/scaleProgress';
+import type { SlicedTask } from '../../tasks/slicedTask';
+import { createConnectionFinder } from '../map-matching/connectionFinder';
+import { listMappedStretches, type MappedStretch } from '../map-matching/mappedStretches';
+import { matchSamples } from '../map-matching/matchSamples';
+import { createPathNetwork, type PathNetwork } from '../map-matching/pathNetwork';
+import { splitRoute, type RoutePart } from '../map-matching/routeParts';
+import type { RouteIndex } from '../route-index/routeIndex';
+import { findBends, type Bend } from './bends';
+import { getBendPosition, isReversal, listGeometryManeuvers } from './geometryManeuvers';
+import { listJunctionManeuvers } from './junctionManeuvers';
+import { listLandmarkManeuvers } from './landmarkManeuvers';
+import type { Maneuver } from './maneuver';
+import { listWarningManeuvers } from './warningManeuvers';
+
+/** Separates the bends on mapped stretches from those before, between and after them. */
+function partitionBends(bends: Bend[], stretches: MappedStretch[]) {
+  const mappedBends: Bend[] = [];
+  const unmappedGroups = Array.from({ length: stretches.length + 1 }, (): Bend[] => []);
+  let index = 0;
+  for (const bend of bends) {
+    const { distanceAlongM } = bend.corner;
+    while (index < stretches.length && stretches[index].endM < distanceAlongM) index++;
+    const isMapped = index < stretches.length && stretches[index].startM <= distanceAlongM;
+    (isMapped ? mappedBends : unmappedGroups[index]).push(bend);
+  }
+  return { mappedBends, unmappedGroups };
+}
+
+function* buildPartManeuvers(
+  routeIndex: RouteIndex,
+  part: RoutePart,
+  network: PathNetwork,
+  profile: RoutingProfile,
+): SlicedTask<Maneuver[]> {
+  const findConnection = createConnectionFinder();
+  const matches = yield* scaleProgress(matchSamples(part.samples, network, findConnection), 0, 0.8);
+  const stretches = listMappedStretches(part.samples, matches);
+  const bends = yield* scaleProgress(findBends(part), 0.8, 1);
+  const { mappedBends, unmappedGroups } = partitionBends(bends, stretches);
+
+  // The two legs of a hairpin are connected only around the bend, those of a turnaround directly.
+  const turnarounds = mappedBends.filter(isReversal).filter(({ entryIndex, exitIndex }) => {
+    const entry = matches[entryIndex].position;
+    const exit = matches[exitIndex].position;
+    const aroundM =
+      part.samples[exitIndex].distanceAlongM - part.samples[entryIndex].distanceAlongM;
+    const connection = entry && exit && findConnection(entry, exit);
+    return connection && connection.lengthM < aroundM / 2;
+  });
+  return [
+    stretches.flatMap((stretch) => listJunctionManeuvers(stretch, profile)),
+    turnarounds.map((bend): Maneuver => ({ type: 'turnaround', ...getBendPosition(bend) })),
+    unmappedGroups.flatMap(listGeometryManeuvers),
+    listWarningManeuvers(routeIndex, stretches),
+  ].flat();
+}
+
+function listEndManeuvers({ track, distancesM, gaps }: RouteIndex): Maneuver[] {
+  const getPosition = (index: number) => ({
+    distanceAlongM: distancesM[index],
+    coordinate: { lat: track[index].lat, lon: track[index].lon },
+  });
+  return gaps
+    .map((gap): Maneuver => ({
+      type: 'gap',
+      ...getPosition(gap.pointIndex - 1),
+      gapDistanceM: gap.widthM,
+    }))
+    .concat({ type: 'arrival', ...getPosition(track.length - 1) });
+}
+
+/**
+ * Builds a route's maneuvers, in route order and ending with the arrival. Any of the route's tiles
+ * may be missing: a stretch with no mapped path gets its turns from the track's geometry.
+ * `profile` selects hiking or cycling route numbers.
+ */
+export function* buildManeuvers(
+  routeIndex: RouteIndex,
+  tiles: readonly JunctionTile[],
+  profile: RoutingProfile = 'hike',
+): SlicedTask<Maneuver[]> {
+  const parts = yield* scaleProgress(splitRoute(routeIndex), 0, 0.2);
+  const samples = parts.flatMap((part) => part.samples);
+  const network = yield* scaleProgress(createPathNetwork(tiles, samples), 0.2, 0.4);
+  const groups: Maneuver[][] = [listLandmarkManeuvers(routeIndex, tiles)];
+  const getShare = (partIndex: number) => 0.4 + (0.6 * partIndex) / parts.length;
+  for (let index = 0; index < parts.length; index++) {
+    const task = buildPartManeuvers(routeIndex, parts[index], network, profile);
+    groups.push(yield* scaleProgress(task, getShare(index), getShare(index + 1)));
+  }
+  groups.push(listEndManeuvers(routeIndex));
+  return groups.flat().sort((first, second) => first.distanceAlongM - second.distanceAlongM);
+}

@@ -1,0 +1,90 @@
+import { getTurnAngleDeg } from '../../geometry/angles';
+import { getBearingDeg } from '../../geometry/sphere';
+import type { PathProperties } from '../../junctions/junctionTile';
+import type { Coordinate } from '../../model/track';
+import type { NodeVisit } from '../map-matching/mappedStretches';
+import { followBranch, listContinuations, type Branch } from '../map-matching/pathGraph';
+
+/** A user sees nodes this close together as one junction, up to the total extent below. */
+const MAX_NODE_SPACING_M = 12;
+const MAX_JUNCTION_EXTENT_M = 24;
+/** A branch's direction is that of its first metres, as seen from the junction. */
+const BRANCH_BASELINE_M = 20;
+/** The end of a shorter branch is in sight. */
+const MIN_THROUGH_BRANCH_M = 30;
+
+export interface Exit {
+  /** Relative to the approach. Right is positive. */
+  angleDeg: number;
+  path: PathProperties;
+  isDeadEnd: boolean;
+}
+
+/** A junction as the user meets it. */
+export interface RouteJunction {
+  distanceAlongM: number;
+  coordinate: Coordinate;
+  approach: PathProperties;
+  taken: Exit;
+  others: Exit[];
+}
+
+function getBranchBearingDeg(branch: Branch): number {
+  return getBearingDeg(
+    branch.source.coordinate,
+    followBranch(branch, BRANCH_BASELINE_M).coordinate,
+  );
+}
+
+function getApproachBearingDeg(incoming: Branch): number {
+  const { source, target, isForward } = incoming;
+  return (
+    getBranchBearingDeg({ ...incoming, source: target, target: source, isForward: !isForward }) +
+    180
+  );
+}
+
+function groupVisits(visits: NodeVisit[]): NodeVisit[][] {
+  const groups: NodeVisit[][] = [];
+  for (const visit of visits) {
+    const group = groups.at(-1);
+    if (
+      group &&
+      visit.distanceAlongM - group[group.length - 1].distanceAlongM <= MAX_NODE_SPACING_M &&
+      visit.distanceAlongM - group[0].distanceAlongM <= MAX_JUNCTION_EXTENT_M
+    ) {
+      group.push(visit);
+    } else {
+      groups.push([visit]);
+    }
+  }
+  return groups;
+}
+
+function describeJunction(visits: NodeVisit[]): RouteJunction {
+  const { incoming, distanceAlongM } = visits[0];
+  const approachDeg = getApproachBearingDeg(incoming);
+  const describeExit = (branch: Branch): Exit => ({
+    angleDeg: getTurnAngleDeg(approachDeg, getBranchBearingDeg(branch)),
+    path: branch.edge,
+    isDeadEnd: followBranch(branch, MIN_THROUGH_BRANCH_M).isDeadEnd,
+  });
+  const isInternal = ({ target, lengthM }: Branch) =>
+    lengthM <= MAX_JUNCTION_EXTENT_M && visits.some(({ outgoing }) => outgoing.source === target);
+  const others = visits
+    .flatMap((visit) => listContinuations(visit.incoming).filter((next) => next !== visit.outgoing))
+    .filter((branch) => !isInternal(branch));
+  return {
+    distanceAlongM,
+    coordinate: incoming.target.coordinate,
+    approach: incoming.edge,
+    taken: describeExit(visits[visits.length - 1].outgoing),
+    others: others.map(describeExit),
+  };
+}
+
+/** Returns the junctions among `visits`. Nodes that lie a few metres apart are merged. */
+export function listRouteJunctions(visits: NodeVisit[]): RouteJunction[] {
+  const junctionVisits = visits.filter(({ incoming }) => listContinuations(incoming).length > 1);
+  return groupVisits(junctionVisits).map(describeJunction);
+}

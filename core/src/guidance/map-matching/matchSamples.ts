@@ -1,0 +1,84 @@
+// Map matching with a hidden Markov model. Costs are negative log-likelihoods.
+import { getDistanceM } from '../../geometry/sphere';
+import type { Coordinate } from '../../model/track';
+import type { SlicedTask } from '../../tasks/slicedTask';
+import type { ConnectionFinder } from './connectionFinder';
+import type { Branch } from './pathGraph';
+import { findEdgePositions, type EdgePosition, type PathNetwork } from './pathNetwork';
+
+/** Standard deviation of a track's offset from the path that it follows. */
+const OFFSET_DEVIATION_M = 7;
+/** Typical difference between the distances of two samples in a straight line and along the path. */
+const DETOUR_SCALE_M = 5;
+/** Following no mapped path costs as much as following one at this offset. */
+const UNMAPPED_OFFSET_M = 22;
+/** Cost of joining or leaving the mapped paths. Crossing a path does not make up for it. */
+const SWITCH_COST = 12;
+/** States that trail the best one by more than this are dropped. */
+const MAX_TRAILING_COST = 2 * SWITCH_COST;
+const SAMPLES_PER_SLICE = 100;
+
+export interface SampleMatch {
+  /** `null` where the route follows no mapped path. */
+  position: EdgePosition | null;
+  /** The way from the previous sample's position. */
+  branches: Branch[];
+}
+
+interface MatchState extends SampleMatch {
+  cost: number;
+  previous: MatchState | null;
+}
+
+function getOffsetCost(offsetM: number): number {
+  return (offsetM * offsetM) / (2 * OFFSET_DEVIATION_M * OFFSET_DEVIATION_M);
+}
+
+/** `previousStates` must be sorted by cost. */
+function reachPosition(
+  previousStates: MatchState[],
+  position: EdgePosition | null,
+  stepM: number,
+  findConnection: ConnectionFinder,
+): MatchState {
+  const cost = previousStates.length > 0 ? Infinity : 0;
+  const state: MatchState = { position, branches: [], cost, previous: null };
+  for (let index = 0; index < previousStates.length; index++) {
+    const previous = previousStates[index];
+    if (previous.cost >= state.cost) break;
+    let transitionCost = previous.position === position ? 0 : SWITCH_COST;
+    let branches: Branch[] = [];
+    if (previous.position && position) {
+      const connection = findConnection(previous.position, position);
+      if (!connection) continue;
+      transitionCost = Math.abs(connection.lengthM - stepM) / DETOUR_SCALE_M;
+      branches = connection.branches;
+    }
+    if (previous.cost + transitionCost >= state.cost) continue;
+    state.cost = previous.cost + transitionCost;
+    state.previous = previous;
+    state.branches = branches;
+  }
+  state.cost += getOffsetCost(position ? position.offsetM : UNMAPPED_OFFSET_M);
+  return state;
+}
+
+/** Returns the most likely position of each sample on the mapped paths (Viterbi algorithm). */
+export function* matchSamples(
+  samples: readonly Coordinate[],
+  network: PathNetwork,
+  findConnection: ConnectionFinder,
+): SlicedTask<SampleMatch[]> {
+  let states: MatchState[] = [];
+  for (let index = 0; index < samples.length; index++) {
+    if (index % SAMPLES_PER_SLICE === 0) yield index / samples.length;
+    const stepM = index > 0 ? getDistanceM(samples[index - 1], samples[index]) : 0;
+    states = [null, ...findEdgePositions(network, samples[index])]
+      .map((position) => reachPosition(states, position, stepM, findConnection))
+      .sort((first, second) => first.cost - second.cost)
+      .filter(({ cost }, _, sorted) => cost <= sorted[0].cost + MAX_TRAILING_COST);
+  }
+  const matches: SampleMatch[] = [];
+  for (let state: MatchState | null = states[0]; state; state = state.previous) matches.push(state);
+  return matches.reverse();
+}
