@@ -6,6 +6,7 @@ import { openDatabase } from './database/database';
 import { readImportedElevation } from './elevation/elevationImportStep';
 import { redactError } from './errors/redactError';
 import type { FinishedImport } from './import/importRecords';
+import { createJunctionTileSource } from './junctions/junctionTileSource';
 import { openValhallaRouter } from './routing/valhallaRouter';
 import { openTerrain } from './terrain/openTerrain';
 import { createTileCache } from './tiles/tileCache';
@@ -51,6 +52,7 @@ export async function openRegion(
       tileSources: {
         ...terrain.tileSources,
         base: tileCache.cacheOnDisk('base', createBaseTileSource(database)),
+        junctions: tileCache.cacheOnDisk('junctions', createJunctionTileSource(database)),
       },
       terrainOverlays: terrain.overlays,
       elevationModel,

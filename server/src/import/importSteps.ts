@@ -1,5 +1,6 @@
 import { baseMapImportStep } from '../base-map/baseMapImportStep';
 import { elevationImportStep } from '../elevation/elevationImportStep';
+import { junctionImportStep } from '../junctions/junctionImportStep';
 import { routingImportStep } from '../routing/routingImportStep';
 import { tourImportStep } from '../tours/osm/tourImportStep';
 import type { ImportStep } from './importStep';
@@ -8,6 +9,7 @@ import type { ImportStep } from './importStep';
 export const IMPORT_STEPS: readonly ImportStep[] = [
   elevationImportStep,
   baseMapImportStep,
+  junctionImportStep,
   routingImportStep,
   tourImportStep,
 ];
