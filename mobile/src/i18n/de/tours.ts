@@ -1,0 +1,78 @@
+import type { tours as english } from '../en/tours';
+
+export const tours: typeof english = {
+  search: 'Tour, Ort, Gipfel',
+  distanceToStart: 'Entfernung zum Start',
+  difficulty: {
+    easy: 'Leicht',
+    medium: 'Mittel',
+    hard: 'Schwer',
+  },
+  filters: {
+    title: 'Filter',
+    difficulty: 'Schwierigkeit',
+    area: 'Startpunkt',
+    nearMe: 'In meiner Nähe',
+    locating: 'Standort wird gesucht …',
+    inMapArea: 'Im Kartenausschnitt',
+    from: 'ab {{value}}',
+    upTo: 'bis {{value}}',
+    limit: {
+      min: '{{title}}, mindestens',
+      max: '{{title}}, höchstens',
+    },
+    unlimited: {
+      min: 'Kein Minimum',
+      max: 'Kein Maximum',
+    },
+    remove: 'Filter entfernen: {{label}}',
+    reset: 'Zurücksetzen',
+    resetAll: 'Filter zurücksetzen',
+    apply: 'Touren anzeigen',
+  },
+  list: {
+    noMatch: 'Keine passenden Touren – erweitere die Filter',
+    offline: 'Du bist offline und siehst nur heruntergeladene Touren.',
+    failed: 'Die Touren konnten nicht geladen werden. Du siehst nur deine Downloads.',
+    nextPageFailed: 'Weitere Touren konnten nicht geladen werden.',
+    noDownloads: 'Noch keine Downloads',
+    noDownloadsHint:
+      'Lade eine Tour herunter, solange du Empfang hast. Dann findest du sie hier auch ohne Netz.',
+  },
+  detail: {
+    title: 'Tour',
+    description: 'Über diese Tour',
+    partlyUngraded: 'Teils ohne Einstufung',
+    source: 'Quelle: {{attribution}}',
+    failed: 'Die Tour konnte nicht geladen werden',
+    failedHint: 'Prüfe deine Verbindung und versuche es noch einmal.',
+    removed: 'Diese Tour ist nicht mehr im Katalog',
+    save: 'In Meine Routen speichern',
+    saved: 'In Meine Routen gespeichert',
+    openSaved: 'In Meine Routen öffnen',
+  },
+  download: {
+    start: 'Herunterladen',
+    hint: 'Speichert Tour und Abbiegehinweise für unterwegs',
+    running: 'Wird geladen …',
+    done: 'Geladen',
+    finished: 'Tour heruntergeladen',
+    withoutJunctions:
+      'Die Tour ist gespeichert, aber nicht alle Abzweigungen. Offline sind die Hinweise dort ungenauer.',
+    remove: 'Download entfernen',
+    removeTitle: 'Download entfernen?',
+    removeMessage: '„{{name}}“ ist dann offline nicht mehr verfügbar.',
+  },
+  rating: {
+    title: 'Bewertung',
+    none: 'Nicht bewertet',
+    noAverage: 'Diese Tour hat noch keine Bewertungen.',
+    average_one: '{{average}} von 5 bei {{countText}} Bewertung',
+    average_other: '{{average}} von 5 bei {{countText}} Bewertungen',
+    own: 'Deine Bewertung',
+    stars_one: '{{count}} Stern',
+    stars_other: '{{count}} Sterne',
+    privacyHint: 'Sie bleibt auf diesem Handy.',
+    removalHint: 'Auf diesem Handy gespeichert. Zum Entfernen tippst du denselben Stern an.',
+  },
+};

@@ -1,0 +1,42 @@
+import type { TourSummary } from '@forcella/core/api/tours';
+import { getDistanceM } from '@forcella/core/geometry/sphere';
+import type { Coordinate } from '@forcella/core/model/track';
+import { getTourStart } from '@forcella/core/tours/searchTours';
+import { mdiCheck, mdiNearMe } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { IconLabel } from '../../components/IconLabel';
+import { LineCard } from '../../components/LineCard';
+import { DifficultyBadge } from '../../components/tours/DifficultyBadge';
+import { RatingLabel } from '../../components/tours/RatingLabel';
+import { useIsTourDownloaded } from '../../hooks/useIsTourDownloaded';
+import { useFormatter } from '../../i18n/useFormatter';
+
+interface TourCardProps {
+  tour: TourSummary;
+  /** When set, the card shows how far the start is from here. */
+  origin?: Coordinate;
+}
+
+export const TourCard = memo(function TourCard({ tour, origin }: TourCardProps) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const navigation = useNavigation();
+  const isDownloaded = useIsTourDownloaded(tour.id);
+  return (
+    <LineCard line={tour} onPress={() => navigation.navigate('TourDetail', { tourId: tour.id })}>
+      <DifficultyBadge difficulty={tour.difficulty} />
+      <RatingLabel tour={tour} />
+      {origin && (
+        <IconLabel
+          icon={mdiNearMe}
+          iconLabel={t('tours.distanceToStart')}
+          text={formatDistance(getDistanceM(origin, getTourStart(tour)))}
+        />
+      )}
+      {isDownloaded && <Badge icon={mdiCheck} label={t('tours.download.done')} />}
+    </LineCard>
+  );
+});

@@ -1,0 +1,50 @@
+import { MAX_SEARCH_TEXT_LENGTH } from '@forcella/core/api/tourQuery';
+import { mdiTuneVariant } from '@mdi/js';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { TabScreen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { SPACING } from '../../styles/theme';
+import { FilterChips } from './FilterChips';
+import { FilterSheet } from './FilterSheet';
+import { TourList } from './TourList';
+import { useTourSearch } from './useTourSearch';
+
+export function ToursScreen() {
+  const { t } = useTranslation();
+  const { filters, updateFilters, refresh } = useTourSearch();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useEffect(() => refresh(), [refresh]);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <TabScreen title={t('common.tabs.tours')}>
+      <Row style={styles.searchRow}>
+        <SearchField
+          label={t('tours.search')}
+          value={filters.text ?? ''}
+          maxLength={MAX_SEARCH_TEXT_LENGTH}
+          onChangeText={(text) => updateFilters({ text })}
+        />
+        <IconButton
+          icon={mdiTuneVariant}
+          label={t('tours.filters.title')}
+          variant="outlined"
+          onPress={openSheet}
+        />
+      </Row>
+      <FilterChips />
+      <TourList />
+      {isSheetOpen && <FilterSheet onClose={() => setIsSheetOpen(false)} />}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ searchRow: { paddingHorizontal: SPACING.md } });

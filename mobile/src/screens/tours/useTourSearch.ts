@@ -1,0 +1,7 @@
+import { useStores } from '../../context/AppContext';
+import { useStoreState } from '../../hooks/useStoreState';
+
+export function useTourSearch() {
+  const { search } = useStores().tours;
+  return { ...search, ...useStoreState(search) };
+}
