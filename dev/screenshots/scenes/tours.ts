@@ -1,0 +1,71 @@
+import type { Scene, SceneContext } from '../scene';
+
+async function captureFilters({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.tap(t('tours.filters.nearMe'));
+  await phone.getControl(t('tours.filters.remove', { label: t('tours.filters.nearMe') })).waitFor();
+  await phone.tap(t('tours.filters.title'));
+  await phone.tap(t('common.activity.mountainBiking'));
+  await capture('filters');
+  await phone.tap(t('tours.difficulty.hard'));
+  await phone.page.getByRole('slider').nth(2).click();
+  await phone.getControl(t('tours.filters.nearMe')).scrollIntoViewIfNeeded();
+  await capture('filters-end');
+  await phone.tap(t('tours.filters.apply'));
+  await waitForList({ phone, t, capture });
+  await capture('filtered');
+  await phone.fillField(t('tours.search'), 'Matterhorn');
+  await phone.waitForText(t('tours.list.noMatch'));
+  await capture('no-match');
+  await phone.tap(t('tours.filters.resetAll'));
+}
+
+async function captureDetail({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.tap(new RegExp(t('common.ascent')));
+  await phone.waitForText(t('tours.detail.description'));
+  await capture('detail');
+  await phone.getText(t('tours.download.hint')).scrollIntoViewIfNeeded();
+  await capture('detail-description');
+  await phone.tap(t('tours.download.start'));
+  await phone.waitForText(t('tours.download.remove'));
+  await phone.tap(t('tours.rating.stars', { count: 4 }));
+  await capture('detail-rating');
+  await phone.relaunch();
+}
+
+async function captureFailures({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.page.route(/\/tours[/?]/, (route) => route.abort());
+  await phone
+    .getControl(new RegExp(t('common.ascent')))
+    .nth(1)
+    .click();
+  await phone.waitForText(t('tours.detail.failed'));
+  await capture('detail-failed');
+  await phone.tap(t('common.back'));
+  await phone.updateDevice({ isOnline: false });
+  await capture('offline');
+  await phone.updateDevice({ isOnline: true });
+  await phone.waitForText(t('tours.list.failed'));
+  await capture('failed');
+}
+
+async function waitForList({ phone }: SceneContext): Promise<void> {
+  await phone.page.waitForFunction(
+    () => window.forcella.stores.tours.search.getState().status === 'loaded',
+  );
+}
+
+async function openList(context: SceneContext): Promise<void> {
+  await context.phone.tap(context.t('common.tabs.tours'));
+  await waitForList(context);
+}
+
+export const scene: Scene = {
+  async run(context) {
+    await openList(context);
+    await context.capture('list');
+    await captureFilters(context);
+    await captureDetail(context);
+    await openList(context);
+    await captureFailures(context);
+  },
+};

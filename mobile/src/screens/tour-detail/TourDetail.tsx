@@ -1,0 +1,101 @@
+import type { Tour } from '@forcella/core/api/tours';
+import { getTourTrack } from '@forcella/core/tours/tourRecord';
+import { mdiHelpCircleOutline, mdiNavigationVariant } from '@mdi/js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ACTIVITY_ICONS } from '../../components/activityIcons';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import type { Figure } from '../../components/FigureGrid';
+import { IconButton } from '../../components/IconButton';
+import { IconLabel } from '../../components/IconLabel';
+import { LineDetail } from '../../components/LineDetail';
+import { Section } from '../../components/Section';
+import { DifficultyBadge } from '../../components/tours/DifficultyBadge';
+import { RatingLabel } from '../../components/tours/RatingLabel';
+import { useStartGuidance } from '../../hooks/useStartGuidance';
+import { useFormatter } from '../../i18n/useFormatter';
+import { RatingSection } from './RatingSection';
+import { TourActionList } from './TourActionList';
+import { useDownloadAction, useSaveAction } from './useTourActions';
+
+function useTourFigures({ distanceM, durationMin, ascentM, descentM }: Tour): Figure[] {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration, formatElevation } = useFormatter();
+  return [
+    { label: t('common.distance'), value: formatDistance(distanceM) },
+    { label: t('common.duration'), value: formatDuration(durationMin * 60) },
+    { label: t('common.ascent'), value: formatElevation(ascentM) },
+    { label: t('common.descent'), value: formatElevation(descentM) },
+  ];
+}
+
+function TourTags({ tour }: { tour: Tour }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DifficultyBadge difficulty={tour.difficulty} />
+      {tour.hasUngradedSections && (
+        <Badge
+          tone="neutral"
+          icon={mdiHelpCircleOutline}
+          label={t('tours.detail.partlyUngraded')}
+        />
+      )}
+      <IconLabel
+        icon={ACTIVITY_ICONS[tour.activity]}
+        iconLabel={t('common.activityLabel')}
+        text={t(`common.activity.${tour.activity}`)}
+      />
+      <RatingLabel tour={tour} />
+    </>
+  );
+}
+
+function DescriptionSection({ tour: { description, attribution } }: { tour: Tour }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('tours.detail.description')}>
+      {description.split(/\n\s*\n/).map((paragraph, index) => (
+        <AppText key={index}>{paragraph}</AppText>
+      ))}
+      {attribution !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {t('tours.detail.source', { attribution })}
+        </AppText>
+      )}
+    </Section>
+  );
+}
+
+export function TourDetail({ tour }: { tour: Tour }) {
+  const { t } = useTranslation();
+  const { name, activity } = tour;
+  const track = useMemo(() => getTourTrack(tour), [tour]);
+  const actions = [useSaveAction(tour), useDownloadAction(tour)];
+  const startGuidance = useStartGuidance();
+  return (
+    <LineDetail
+      name={name}
+      track={track}
+      tags={<TourTags tour={tour} />}
+      figures={useTourFigures(tour)}
+      actions={actions.map(({ icon, label, onPress }, index) => (
+        <IconButton key={index} variant="floating" icon={icon} label={label} onPress={onPress} />
+      ))}
+      footer={
+        <Button
+          icon={mdiNavigationVariant}
+          label={t('common.navigate')}
+          isLoading={startGuidance.isRunning}
+          onPress={() => startGuidance.run({ name, activity, track })}
+        />
+      }
+    >
+      <DescriptionSection tour={tour} />
+      <TourActionList tour={tour} track={track} actions={actions} />
+      <RatingSection tour={tour} />
+    </LineDetail>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Tour } from '@forcella/core/api/tours';
+import { getTourTrack } from '@forcella/core/tours/tourRecord';
+import {
+  mdiBookmarkCheck,
+  mdiBookmarkPlusOutline,
+  mdiCheckCircle,
+  mdiDownloadOutline,
+} from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsTourDownloaded } from '../../hooks/useIsTourDownloaded';
+import { useStoreSelection } from '../../hooks/useStoreState';
+
+export interface TourAction {
+  icon: string;
+  label: string;
+  hint?: string;
+  onPress: () => void;
+}
+
+/** Saves the tour to My Routes, or opens the route that was saved from it. */
+export function useSaveAction(tour: Tour): TourAction {
+  const { t } = useTranslation();
+  const { routes, prompts } = useStores();
+  const navigation = useNavigation();
+  const { id, name, activity } = tour;
+  const routeId = useStoreSelection(
+    routes,
+    ({ summaries }) => summaries.find((route) => route.sourceTourId === id)?.id,
+  );
+  const save = useAsyncAction(async () => {
+    await routes.saveRoute({
+      name,
+      activity,
+      type: 'saved',
+      sourceTourId: id,
+      track: getTourTrack(tour),
+    });
+    prompts.showSuccess(t('tours.detail.saved'));
+  });
+
+  return routeId
+    ? {
+        icon: mdiBookmarkCheck,
+        label: t('tours.detail.openSaved'),
+        onPress: () => navigation.navigate('RouteDetail', { routeId }),
+      }
+    : { icon: mdiBookmarkPlusOutline, label: t('tours.detail.save'), onPress: save.run };
+}
+
+/** Downloads the tour, or removes its download. */
+export function useDownloadAction(tour: Tour): TourAction {
+  const { t } = useTranslation();
+  const { tours, prompts } = useStores();
+  const isDownloaded = useIsTourDownloaded(tour.id);
+  const download = useAsyncAction(async () => {
+    const { hasJunctions } = await tours.downloadTour(tour);
+    if (hasJunctions) prompts.showSuccess(t('tours.download.finished'));
+    else prompts.showError(t('tours.download.withoutJunctions'));
+  });
+  const removal = useAsyncAction(async () => {
+    const isConfirmed = await prompts.confirm({
+      title: t('tours.download.removeTitle'),
+      message: t('tours.download.removeMessage', { name: tour.name }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await tours.downloads.removeTour(tour.id);
+  });
+
+  if (isDownloaded && !download.isRunning) {
+    return { icon: mdiCheckCircle, label: t('tours.download.remove'), onPress: removal.run };
+  }
+  return {
+    icon: mdiDownloadOutline,
+    label: download.isRunning ? t('tours.download.running') : t('tours.download.start'),
+    hint: t('tours.download.hint'),
+    onPress: download.run,
+  };
+}
