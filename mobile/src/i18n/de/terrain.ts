@@ -13,7 +13,6 @@ export const terrain: typeof english = {
     opacity: 'Deckkraft',
     resolution: 'Raster {{resolution}}',
     caution: 'Kleinere Steilhänge und Abbrüche sind nicht zu sehen. Beurteile das Gelände vor Ort.',
-    offline: 'Offline siehst du die Hangneigung nur in Regionen, die du damit geladen hast.',
   },
   shadow: {
     title: 'Schattenplaner',

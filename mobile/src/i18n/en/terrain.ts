@@ -11,7 +11,6 @@ export const terrain = {
     opacity: 'Opacity',
     resolution: '{{resolution}} grid',
     caution: 'Smaller steep slopes and cliffs do not show. Judge the terrain on site.',
-    offline: 'Offline, slope shows only in regions that you downloaded with it.',
   },
   shadow: {
     title: 'Shadow planner',

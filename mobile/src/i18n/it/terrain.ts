@@ -13,7 +13,6 @@ export const terrain: typeof english = {
     opacity: 'Opacità',
     resolution: 'griglia di {{resolution}}',
     caution: 'I pendii ripidi e i salti più piccoli non si vedono. Valuta il terreno sul posto.',
-    offline: 'Offline vedi la pendenza solo nelle regioni in cui l’hai scaricata.',
   },
   shadow: {
     title: 'Sole e ombra',

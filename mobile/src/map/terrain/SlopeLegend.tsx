@@ -1,4 +1,5 @@
 import { TILE_SETS } from '@forcella/core/api/tileSets';
+import { containsCoordinate } from '@forcella/core/geometry/bounds';
 import { SLOPE_CLASSES } from '@forcella/core/terrain/slope';
 import { mdiChevronUp, mdiTuneVariant } from '@mdi/js';
 import { useState } from 'react';
@@ -9,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Slider } from '../../components/Slider';
 import { useStores } from '../../context/AppContext';
+import { useOfflineRegions } from '../../hooks/useOfflineRegions';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../styles/theme';
@@ -45,13 +47,22 @@ function OpacitySlider() {
   );
 }
 
+function SlopeStatusNotice() {
+  const viewport = useStoreSelection(useStores().map, (state) => state.viewport);
+  const tileStatus = useTileStatus(TILE_SETS.slope, viewport, 1);
+  const isDownloaded = useOfflineRegions().some(
+    ({ bounds, layerIds }) =>
+      layerIds.includes('slope') && viewport && containsCoordinate(bounds, viewport.center),
+  );
+  if (isDownloaded && tileStatus.status !== 'zoomedOut') return null;
+  return <TileStatusNotice tileStatus={tileStatus} />;
+}
+
 export function SlopeLegend() {
   const { t } = useTranslation();
   const { formatElevation } = useFormatter();
-  const { map, serverInfo } = useStores();
+  const { serverInfo } = useStores();
   const resolutionM = useStoreSelection(serverInfo, ({ info }) => info?.elevationResolutionM);
-  const viewport = useStoreSelection(map, (state) => state.viewport);
-  const tileStatus = useTileStatus(TILE_SETS.slope, viewport, 1);
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
@@ -77,7 +88,7 @@ export function SlopeLegend() {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </Row>
-      <TileStatusNotice tileStatus={tileStatus} offlineMessage={t('terrain.slope.offline')} />
+      <SlopeStatusNotice />
       {isExpanded && (
         <View style={styles.details}>
           <OpacitySlider />

@@ -3,13 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import type { TileStatus } from './useTileStatus';
 
-interface TileStatusNoticeProps {
-  tileStatus: TileStatus;
-  offlineMessage?: string;
-}
-
 /** Says why an overlay is missing, so that bare ground is not taken to be flat or sunny. */
-export function TileStatusNotice({ tileStatus, offlineMessage }: TileStatusNoticeProps) {
+export function TileStatusNotice({ tileStatus }: { tileStatus: TileStatus }) {
   const { t } = useTranslation();
   switch (tileStatus.status) {
     case 'offline':
@@ -17,7 +12,7 @@ export function TileStatusNotice({ tileStatus, offlineMessage }: TileStatusNotic
         <Notice
           tone="warning"
           icon={mdiCloudOffOutline}
-          message={offlineMessage ?? t('common.notAvailableOffline')}
+          message={t('common.notAvailableOffline')}
         />
       );
     case 'zoomedOut':

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { StackScreen } from '../../components/Screen';
+import { useReferencedRoute } from '../../hooks/useReferencedRoute';
 import type { MapViewport } from '../../map/mapDescription';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
 import type { StackScreenProps } from '../../navigation/screenParams';
@@ -13,14 +14,13 @@ import { ShadowMap } from './ShadowMap';
 import { SunPlanControls } from './SunPlanControls';
 import { TimeHeader } from './TimeHeader';
 import { TimeSlider } from './TimeSlider';
-import { usePlannedRoute } from './usePlannedRoute';
 import { usePlannerTime } from './usePlannerTime';
 import { useSunPlan } from './useSunPlan';
 
 export function ShadowPlannerScreen({ route: { params } }: StackScreenProps<'ShadowPlanner'>) {
   const { t } = useTranslation();
   const [reference, setReference] = useState(params);
-  const routeRequest = usePlannedRoute(reference);
+  const routeRequest = useReferencedRoute(reference);
   const route = routeRequest.status === 'loaded' ? routeRequest.value : null;
 
   const camera = useDefaultCamera();

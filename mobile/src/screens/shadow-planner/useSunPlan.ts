@@ -3,11 +3,14 @@ import { listDayStepsMs } from '@forcella/core/terrain/daySteps';
 import { useCallback } from 'react';
 import { useStores } from '../../context/AppContext';
 import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
+import type { ReferencedRoute } from '../../hooks/useReferencedRoute';
 import { computeSunPlan, loadRouteTerrain, type SunPlan } from '../../stores/terrain/sunPlan';
-import type { PlannedRoute } from './usePlannedRoute';
 
 /** Computes the plan for the day of `dayMs`. The terrain is loaded once per route. */
-export function useSunPlan(route: PlannedRoute | null, dayMs: number): AsyncValue<SunPlan | null> {
+export function useSunPlan(
+  route: ReferencedRoute | null,
+  dayMs: number,
+): AsyncValue<SunPlan | null> {
   const { heights } = useStores();
   const terrainRequest = useAsyncValue(
     useCallback(
