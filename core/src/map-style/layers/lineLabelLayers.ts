@@ -22,7 +22,12 @@ interface LineLabel {
 }
 
 const ABOVE_LINE: [number, number] = [0, -0.85];
-const BELOW_LINE: [number, number] = [0, 0.95];
+
+/** Upright text also fits on switchbacks, where text that follows the line finds no place. */
+export const UPRIGHT_ON_LINE = {
+  'text-rotation-alignment': 'viewport',
+  'text-max-angle': 360,
+} as const;
 
 const NAME_LABELS: LineLabel[] = [
   {
@@ -54,7 +59,12 @@ const NAME_LABELS: LineLabel[] = [
     filter: matchKinds('river'),
     minZoom: 10,
     color: 'waterText',
-    layout: { 'text-font': FONT_STACKS.italic, 'text-size': 12, 'text-letter-spacing': 0.12 },
+    layout: {
+      'text-font': FONT_STACKS.italic,
+      'text-offset': ABOVE_LINE,
+      'text-size': 12,
+      'text-letter-spacing': 0.12,
+    },
   },
   {
     id: 'landform-names',
@@ -119,8 +129,9 @@ export function createLineLabelLayers(
     layout: {
       'text-field': ['concat', prefix, ['to-string', ['get', property]]],
       'text-font': FONT_STACKS.bold,
-      'text-offset': BELOW_LINE,
-      'text-padding': 8,
+      ...UPRIGHT_ON_LINE,
+      'symbol-spacing': 190,
+      'text-padding': 12,
     },
   };
   return [...NAME_LABELS, gradeLabel].map((label) => createLineLabelLayer(label, palette));

@@ -10,6 +10,7 @@ import type { ColorScheme, FreeMapId } from '../styleVariants';
 import type { LineSymbol } from '../symbols/lineSymbol';
 import { MARKED_ROUTE_STROKE, WAY_PROPERTIES } from '../symbols/pathSymbols';
 import { getShieldNamePrefix } from '../symbols/shieldImages';
+import { UPRIGHT_ON_LINE } from './lineLabelLayers';
 import { createLineLayers, PATH_LINES } from './lineLayers';
 
 const ROUTE_NETWORKS = [
@@ -51,9 +52,7 @@ export function createRouteNumberLayer(
       'text-field': ref,
       'text-font': FONT_STACKS.bold,
       'text-size': 10,
-      'text-rotation-alignment': 'viewport',
-      // The shield stays upright, so it also fits on switchbacks.
-      'text-max-angle': 360,
+      ...UPRIGHT_ON_LINE,
       'text-padding': 14,
     },
     paint: { 'text-color': PALETTES[colorScheme].text },
