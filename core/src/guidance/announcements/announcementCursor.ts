@@ -9,14 +9,20 @@ const REWIND_DISTANCE_M = 50;
 /** A turn from geometry and the same turn at its junction lie at most this far apart. */
 const MAX_MANEUVER_SHIFT_M = 25;
 
-/** Positions along the route. They stay valid when the maneuver list is replaced. */
+/** Identifies an announced maneuver, also in a list that was built anew. */
+const markSchema = z.object({ distanceAlongM: z.number(), kind: z.string() });
+type Mark = z.infer<typeof markSchema>;
+
+const EMPTY_MARK: Mark = { distanceAlongM: -1, kind: 'none' };
+
 export const announcementCursorSchema = z.object({
   /** The last decision that was announced ahead, chained to another, and on the spot. */
-  aheadM: z.number(),
-  chainedM: z.number(),
-  reachedM: z.number(),
-  /** The last notice that was announced. */
-  noticeM: z.number(),
+  ahead: markSchema,
+  chained: markSchema,
+  reached: markSchema,
+  /** The last hazard warning, and the last other notice. */
+  warnings: markSchema,
+  notices: markSchema,
   isAdvancing: z.boolean(),
   /** The last extremum: a maximum while advancing, a minimum otherwise. */
   extremumM: z.number(),
@@ -26,12 +32,12 @@ export type AnnouncementCursor = z.infer<typeof announcementCursorSchema>;
 
 /** Creates a cursor at `distanceAlongM` for which nothing has been announced. */
 export function createAnnouncementCursor(distanceAlongM: number): AnnouncementCursor {
-  const beforeStartM = -1;
   return {
-    aheadM: beforeStartM,
-    chainedM: beforeStartM,
-    reachedM: beforeStartM,
-    noticeM: beforeStartM,
+    ahead: EMPTY_MARK,
+    chained: EMPTY_MARK,
+    reached: EMPTY_MARK,
+    warnings: EMPTY_MARK,
+    notices: EMPTY_MARK,
     isAdvancing: true,
     extremumM: distanceAlongM,
     furthestM: distanceAlongM,
@@ -52,33 +58,35 @@ export function moveCursor(cursor: AnnouncementCursor, distanceAlongM: number): 
   return { ...cursor, furthestM, extremumM: distanceAlongM, isAdvancing: !isAdvancing };
 }
 
-function getSideOrType(maneuver: Maneuver): string {
-  return 'side' in maneuver ? maneuver.side : maneuver.type;
+export function createMark(maneuver: Maneuver): Mark {
+  return {
+    distanceAlongM: maneuver.distanceAlongM,
+    kind: 'side' in maneuver ? maneuver.side : maneuver.type,
+  };
 }
 
-/** Carries `cursor` over to new maneuvers, so that it repeats no turn and skips no new one. */
-export function transferCursor(
+function alignMark(mark: Mark, maneuvers: readonly Maneuver[], positionM: number): Mark {
+  const getShiftM = ({ distanceAlongM }: Mark) => Math.abs(distanceAlongM - mark.distanceAlongM);
+  const equivalent = maneuvers
+    .map(createMark)
+    .filter((other) => other.kind === mark.kind && getShiftM(other) <= MAX_MANEUVER_SHIFT_M)
+    .sort((first, second) => getShiftM(first) - getShiftM(second))
+    .at(0);
+  return equivalent ?? { ...mark, distanceAlongM: Math.min(mark.distanceAlongM, positionM) };
+}
+
+/** Carries `cursor` over to rebuilt maneuvers, so that it repeats no turn and skips no new one. */
+export function alignCursor(
   cursor: AnnouncementCursor,
-  previousRoute: GuidedRoute,
   route: GuidedRoute,
+  positionM: number,
 ): AnnouncementCursor {
-  const emptyCursor = createAnnouncementCursor(0);
-  function transferPositionM(field: 'aheadM' | 'chainedM' | 'reachedM' | 'noticeM'): number {
-    const list = field === 'noticeM' ? 'notices' : 'decisions';
-    const announced = previousRoute[list].find((old) => old.distanceAlongM === cursor[field]);
-    const equivalent = route[list].find(
-      (maneuver) =>
-        announced !== undefined &&
-        getSideOrType(maneuver) === getSideOrType(announced) &&
-        Math.abs(maneuver.distanceAlongM - announced.distanceAlongM) <= MAX_MANEUVER_SHIFT_M,
-    );
-    return announced ? (equivalent?.distanceAlongM ?? emptyCursor[field]) : cursor[field];
-  }
   return {
     ...cursor,
-    aheadM: transferPositionM('aheadM'),
-    chainedM: transferPositionM('chainedM'),
-    reachedM: transferPositionM('reachedM'),
-    noticeM: transferPositionM('noticeM'),
+    ahead: alignMark(cursor.ahead, route.decisions, positionM),
+    chained: alignMark(cursor.chained, route.decisions, positionM),
+    reached: alignMark(cursor.reached, route.decisions, positionM),
+    warnings: alignMark(cursor.warnings, route.warnings, positionM),
+    notices: alignMark(cursor.notices, route.notices, positionM),
   };
 }

@@ -8,7 +8,7 @@ import {
 } from '@forcella/test/builders/guidedRoute';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { resumeSession, reverseSession, sessionSchema, transferSession } from '../session/session';
+import { alignSession, resumeSession, reverseSession, sessionSchema } from '../session/session';
 
 // prettier-ignore
 const LINE = [[0, 0], [0, 1000]];
@@ -161,11 +161,7 @@ describe('after an interruption', () => {
     const fixes = createWalk(LINE, { speedMps: 1 });
     const newRoute = createRouteWithManeuvers(LINE, maneuvers);
     const { session } = replaySession(route, fixes.slice(0, positionM));
-    return replaySession(
-      newRoute,
-      fixes.slice(positionM),
-      transferSession(session, route, newRoute),
-    );
+    return replaySession(newRoute, fixes.slice(positionM), alignSession(newRoute, session));
   }
 
   it('does not repeat a turn that junction data moves by a few metres', () => {

@@ -1,6 +1,6 @@
 import { findManeuverIndexAfter, type GuidedRoute } from '../session/guidedRoute';
 import type { Announcement, DecisionAhead, DecisionReached, Notice } from './announcement';
-import type { AnnouncementCursor } from './announcementCursor';
+import { createMark, type AnnouncementCursor } from './announcementCursor';
 import {
   getAheadPositionM,
   getJunctionOrdinal,
@@ -13,6 +13,7 @@ const MAX_OVERSHOOT_M = 3;
 /** A notice this close behind a decision need not wait until that is announced. */
 const NOTICE_TOLERANCE_M = 15;
 const MIN_CONTINUATION_M = { hike: 800, mtb: 2000, road: 3000 };
+const NOTICE_LISTS = ['warnings', 'notices'] as const;
 
 interface RoutePosition {
   route: GuidedRoute;
@@ -21,7 +22,7 @@ interface RoutePosition {
 }
 
 function findPendingDecisionIndex(position: RoutePosition, cursor: AnnouncementCursor): number {
-  const fromM = Math.max(cursor.reachedM, position.distanceAlongM - MAX_OVERSHOOT_M);
+  const fromM = Math.max(cursor.reached.distanceAlongM, position.distanceAlongM - MAX_OVERSHOOT_M);
   return findManeuverIndexAfter(position.route.decisions, fromM);
 }
 
@@ -40,14 +41,14 @@ function findDueDecision(
   const followingM = following?.distanceAlongM ?? route.routeIndex.totalDistanceM;
   const gapM = followingM - decision.distanceAlongM;
   const chainedDecision = following && gapM <= leads.chainM ? following : null;
-  const isRepetition = cursor.aheadM >= decision.distanceAlongM;
+  const isRepetition = cursor.ahead.distanceAlongM >= decision.distanceAlongM;
   const reachedPositionM = getReachedPositionM(decision, leads);
   if (distanceAlongM >= reachedPositionM) {
     const continuationM = gapM >= MIN_CONTINUATION_M[route.profile] ? gapM : null;
     return { type: 'decisionReached', decision, isRepetition, chainedDecision, continuationM };
   }
 
-  const wasChained = cursor.chainedM >= decision.distanceAlongM;
+  const wasChained = cursor.chained.distanceAlongM >= decision.distanceAlongM;
   const isDue = distanceAlongM >= getAheadPositionM(decision, leads);
   const hasTimeToSpeak = reachedPositionM - distanceAlongM >= leads.speechM;
   if (isRepetition || wasChained || !isDue || !hasTimeToSpeak) return null;
@@ -64,9 +65,12 @@ function markDecision(
   cursor: AnnouncementCursor,
   { type, decision, chainedDecision }: DecisionAhead | DecisionReached,
 ): AnnouncementCursor {
-  if (type === 'decisionAhead') return { ...cursor, aheadM: decision.distanceAlongM };
-  const chainedM = (chainedDecision ?? decision).distanceAlongM;
-  return { ...cursor, reachedM: decision.distanceAlongM, chainedM };
+  if (type === 'decisionAhead') return { ...cursor, ahead: createMark(decision) };
+  return {
+    ...cursor,
+    reached: createMark(decision),
+    chained: createMark(chainedDecision ?? decision),
+  };
 }
 
 /** A warning holds to the end of its section, so a user who joins within it is still warned. */
@@ -74,16 +78,20 @@ function getExpiryM(notice: Notice): number {
   return notice.distanceAlongM + (notice.type === 'warning' ? notice.lengthM : MAX_OVERSHOOT_M);
 }
 
-function findDueNotices(position: RoutePosition, cursor: AnnouncementCursor): Notice[] {
+function findDueNotices(
+  position: RoutePosition,
+  cursor: AnnouncementCursor,
+  list: (typeof NOTICE_LISTS)[number],
+): Notice[] {
   const { route, distanceAlongM, leads } = position;
   const pending = route.decisions.at(findPendingDecisionIndex(position, cursor));
   const limitM = Math.min(
     distanceAlongM + leads.noticeM,
     (pending?.distanceAlongM ?? Infinity) + NOTICE_TOLERANCE_M,
   );
-  return route.notices.slice(
-    findManeuverIndexAfter(route.notices, cursor.noticeM),
-    findManeuverIndexAfter(route.notices, limitM),
+  return route[list].slice(
+    findManeuverIndexAfter(route[list], cursor[list].distanceAlongM),
+    findManeuverIndexAfter(route[list], limitM),
   );
 }
 
@@ -101,11 +109,13 @@ export function announceManeuvers(
     cursor = markDecision(cursor, dueDecision);
     announcements.push(dueDecision);
   }
-  for (const notice of findDueNotices(position, cursor)) {
-    cursor = { ...cursor, noticeM: notice.distanceAlongM };
-    if (position.distanceAlongM > getExpiryM(notice)) continue;
-    const distanceM = Math.max(0, notice.distanceAlongM - position.distanceAlongM);
-    announcements.push({ type: 'noticeAhead', notice, distanceM });
+  for (const list of NOTICE_LISTS) {
+    for (const notice of findDueNotices(position, cursor, list)) {
+      cursor = { ...cursor, [list]: createMark(notice) };
+      if (position.distanceAlongM > getExpiryM(notice)) continue;
+      const distanceM = Math.max(0, notice.distanceAlongM - position.distanceAlongM);
+      announcements.push({ type: 'noticeAhead', notice, distanceM });
+    }
   }
   return { cursor, announcements };
 }

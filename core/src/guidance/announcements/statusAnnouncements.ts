@@ -4,7 +4,7 @@ import { findManeuverIndexAfter, type GuidedRoute } from '../session/guidedRoute
 import { getDirection } from '../session/motion';
 import { isStartingAtEnd } from '../session/departure';
 import type { Session, SessionUpdate } from '../session/session';
-import { createAnnouncementCursor } from './announcementCursor';
+import { createAnnouncementCursor, createMark } from './announcementCursor';
 import { scheduleReminder } from './offRouteReminder';
 
 /**
@@ -22,18 +22,17 @@ function announceJoin(
 ): SessionUpdate {
   const { distanceAlongM } = previous.progress;
   const isAtStart = distanceAlongM < JOIN_JUNCTION_RADIUS_M;
-  const reachedM = isAtStart ? distanceAlongM : distanceAlongM + JOIN_JUNCTION_RADIUS_M;
-  const session = {
-    ...previous,
-    cursor: { ...createAnnouncementCursor(distanceAlongM), reachedM },
-    offRouteReminder: null,
-    isApproachAnnounced: false,
-  };
+  const skippedCount = findManeuverIndexAfter(
+    route.decisions,
+    distanceAlongM + (isAtStart ? 0 : JOIN_JUNCTION_RADIUS_M),
+  );
+  const cursor = createAnnouncementCursor(distanceAlongM);
+  if (skippedCount > 0) cursor.reached = createMark(route.decisions[skippedCount - 1]);
+  const session = { ...previous, cursor, offRouteReminder: null, isApproachAnnounced: false };
   if (isStartingAtEnd(route, session)) return { session, announcements: [{ type: 'joinedAtEnd' }] };
 
-  const skippedCount = findManeuverIndexAfter(route.decisions, reachedM);
-  const skippedM = skippedCount > 0 ? route.decisions[skippedCount - 1].distanceAlongM : 0;
-  const continuationM = Math.max(distanceAlongM, skippedM) + CONTINUATION_OFFSET_M;
+  const continuationM =
+    Math.max(distanceAlongM, cursor.reached.distanceAlongM) + CONTINUATION_OFFSET_M;
   const direction = getDirection(session.motion, getBearingDegAt(route.routeIndex, continuationM));
   return { session, announcements: [{ type, direction }] };
 }

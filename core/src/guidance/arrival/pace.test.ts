@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { createPace, estimatePacedDurationSec, updatePace } from './pace';
+import { INITIAL_PACE, estimatePacedDurationSec, updatePace } from './pace';
 
 const HOUR_SEC = 3600;
 const FORMULA_SPEED_MPS = 4000 / HOUR_SEC;
 
 /** Feeds one sample per second through the phases, and returns the time for 4 flat kilometres. */
 function estimateAfter(...phases) {
-  let pace = createPace('hike');
+  let pace = INITIAL_PACE;
   const position = { timestampMs: 0, distanceRemainingM: 50_000, ascentRemainingM: 5000 };
   for (const { durationSec, speedMps = 0, gradient = 0, driftM = 0, isOffRoute } of phases) {
     for (let second = 0; second < durationSec; second++) {
@@ -24,11 +24,11 @@ const FORMULA_WALK = { durationSec: 1800, speedMps: FORMULA_SPEED_MPS };
 
 describe('estimatePacedDurationSec', () => {
   it('starts at 3 h 30 min for 4 km with 900 m of ascent', () => {
-    expect(estimatePacedDurationSec('hike', createPace('hike'), 4000, 900)).toBeCloseTo(12_600);
+    expect(estimatePacedDurationSec('hike', INITIAL_PACE, 4000, 900)).toBeCloseTo(12_600);
   });
 
   it('starts at the formula on a bike', () => {
-    expect(estimatePacedDurationSec('mtb', createPace('mtb'), 15_000, 600)).toBeCloseTo(7200);
+    expect(estimatePacedDurationSec('mtb', INITIAL_PACE, 15_000, 600)).toBeCloseTo(7200);
   });
 });
 

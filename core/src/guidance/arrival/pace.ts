@@ -24,21 +24,22 @@ export type PaceSample = z.infer<typeof paceSampleSchema>;
 
 /** Decayed sums over the intervals in which the user moved along the route. */
 export const paceSchema = z.object({
-  distanceM: z.number().positive(),
+  distanceM: z.number(),
   ascentM: z.number(),
-  movingSec: z.number().positive(),
+  movingSec: z.number(),
+  /** Time that counts as covered exactly at the formula's pace. */
+  priorSec: z.number(),
   intervalStart: paceSampleSchema.nullable(),
 });
 export type Pace = z.infer<typeof paceSchema>;
 
-export function createPace(profile: RoutingProfile): Pace {
-  return {
-    distanceM: PRIOR_WEIGHT_SEC / estimateDurationSec(profile, 1, 0),
-    ascentM: 0,
-    movingSec: PRIOR_WEIGHT_SEC,
-    intervalStart: null,
-  };
-}
+export const INITIAL_PACE: Pace = {
+  distanceM: 0,
+  ascentM: 0,
+  movingSec: 0,
+  priorSec: PRIOR_WEIGHT_SEC,
+  intervalStart: null,
+};
 
 /** Returns the formula's time for a distance and an ascent, scaled to the user's pace. */
 export function estimatePacedDurationSec(
@@ -47,7 +48,8 @@ export function estimatePacedDurationSec(
   distanceM: number,
   ascentM: number,
 ): number {
-  const paceFactor = pace.movingSec / estimateDurationSec(profile, pace.distanceM, pace.ascentM);
+  const formulaSec = estimateDurationSec(profile, pace.distanceM, pace.ascentM);
+  const paceFactor = (pace.movingSec + pace.priorSec) / (formulaSec + pace.priorSec);
   return estimateDurationSec(profile, distanceM, ascentM) * paceFactor;
 }
 
@@ -73,6 +75,7 @@ export function updatePace(profile: RoutingProfile, pace: Pace, sample: PaceSamp
     distanceM: pace.distanceM * decay + distanceM,
     ascentM: pace.ascentM * decay + ascentM,
     movingSec: pace.movingSec * decay + durationSec,
+    priorSec: pace.priorSec * decay,
     intervalStart: sample,
   };
 }

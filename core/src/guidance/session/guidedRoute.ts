@@ -9,6 +9,8 @@ export interface GuidedRoute {
   profile: RoutingProfile;
   maneuvers: readonly Maneuver[];
   decisions: readonly Decision[];
+  /** Hazard warnings are tracked apart from the other notices, so that none can mask them. */
+  warnings: readonly Notice[];
   notices: readonly Notice[];
 }
 
@@ -17,12 +19,14 @@ export function createGuidedRoute(
   profile: RoutingProfile,
   maneuvers: readonly Maneuver[],
 ): GuidedRoute {
+  const notices = maneuvers.filter((maneuver) => !isDecision(maneuver));
   return {
     routeIndex,
     profile,
     maneuvers,
     decisions: maneuvers.filter(isDecision),
-    notices: maneuvers.filter((maneuver) => !isDecision(maneuver)),
+    warnings: notices.filter(({ type }) => type === 'warning'),
+    notices: notices.filter(({ type }) => type !== 'warning'),
   };
 }
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import type { Announcement } from '../announcements/announcement';
 import {
+  alignCursor,
   announcementCursorSchema,
   createAnnouncementCursor,
-  transferCursor,
 } from '../announcements/announcementCursor';
 import { offRouteReminderSchema } from '../announcements/offRouteReminder';
 import { daylightSchema } from '../arrival/daylight';
-import { createPace, paceSchema } from '../arrival/pace';
+import { INITIAL_PACE, paceSchema } from '../arrival/pace';
 import { createProgressState, progressStateSchema } from '../progress/progressState';
 import { reverseProgress } from '../progress/reverseProgress';
 import { departureSchema } from './departure';
@@ -53,7 +53,7 @@ export function startSession(route: GuidedRoute): SessionUpdate {
     progress: createProgressState(),
     departure: { stage: 'approaching' },
     motion: INITIAL_MOTION,
-    pace: createPace(route.profile),
+    pace: INITIAL_PACE,
     signal: INITIAL_SIGNAL,
     daylight: null,
     cursor: createAnnouncementCursor(0),
@@ -66,7 +66,7 @@ export function startSession(route: GuidedRoute): SessionUpdate {
 
 export function resumeSession(route: GuidedRoute, session: Session): SessionUpdate {
   return announceRemainder('resumed', route, {
-    ...session,
+    ...alignSession(route, session),
     motion: INITIAL_MOTION,
     signal: INITIAL_SIGNAL,
     offRouteReminder: null,
@@ -94,13 +94,12 @@ export function reverseSession(reversedRoute: GuidedRoute, session: Session): Se
   });
 }
 
-/** Continues `session` with other maneuvers for the same track. */
-export function transferSession(
-  session: Session,
-  previousRoute: GuidedRoute,
-  route: GuidedRoute,
-): Session {
-  return { ...session, cursor: transferCursor(session.cursor, previousRoute, route) };
+/** Continues `session` with rebuilt maneuvers for the same track. */
+export function alignSession(route: GuidedRoute, session: Session): Session {
+  return {
+    ...session,
+    cursor: alignCursor(session.cursor, route, session.progress.distanceAlongM),
+  };
 }
 
 /** Lets time pass between fixes. Its one purpose is to notice that fixes have stopped. */

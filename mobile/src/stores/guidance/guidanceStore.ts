@@ -1,11 +1,11 @@
 import type { Announcement } from '@forcella/core/guidance/announcements/announcement';
 import { applyFix } from '@forcella/core/guidance/session/applyFix';
 import {
+  alignSession,
   applyTick,
   resumeSession,
   reverseSession,
   startSession,
-  transferSession,
   type SessionUpdate,
 } from '@forcella/core/guidance/session/session';
 import type { Services } from '../../services/services';
@@ -77,10 +77,10 @@ export function createGuidanceStore({
     const isReversed = reason === 'reversed' ? !state.isReversed : state.isReversed;
     const route = await builder.buildRoute(isReversed);
     if (run?.builder !== builder) return;
-    updateGuidance(({ session, route: previousRoute }) =>
+    updateGuidance(({ session }) =>
       reason === 'reversed'
         ? { route, isReversed, ...reverseSession(route, session) }
-        : { route, session: transferSession(session, previousRoute, route), announcements: [] },
+        : { route, session: alignSession(route, session), announcements: [] },
     );
   }
 
