@@ -1,0 +1,80 @@
+import { createTurn } from '@forcella/test/builders/guidedRoute';
+import { createFakeDevice } from '@forcella/test/fakes/fakeDevice';
+import { createObservable } from '../../stores/observable';
+import { createLocalizationStore } from '../localizationStore';
+import { formatAnnouncement } from './announcementText';
+
+function formatText(announcement, locale = 'en', units = 'metric') {
+  const device = { ...createFakeDevice(), getLanguageTags: () => ['de-CH'] };
+  const localization = createLocalizationStore(createObservable({ locale, units }), device);
+  return formatAnnouncement(localization.getState(), announcement);
+}
+
+function createDecisionAhead(overrides) {
+  return {
+    type: 'decisionAhead',
+    decision: createTurn(0, 'left'),
+    distanceM: 38,
+    junctionOrdinal: 1,
+    chainedDecision: null,
+    ...overrides,
+  };
+}
+
+describe('formatAnnouncement', () => {
+  it.each([
+    ['en', 'In 40 metres, at the second junction, turn left, then turn right.'],
+    ['de', 'In 40 Metern an der zweiten Abzweigung links abbiegen, dann rechts abbiegen.'],
+    ['it', 'Tra 40 metri, al secondo bivio svolta a sinistra, poi svolta a destra.'],
+  ])('counts junctions and chains turns in %s', (locale, expected) => {
+    const announcement = createDecisionAhead({
+      junctionOrdinal: 2,
+      chainedDecision: createTurn(20, 'right'),
+    });
+    expect(formatText(announcement, locale)).toBe(expected);
+  });
+
+  it.each([
+    ['en', 'The route is 80 metres behind you on your left, to the south-west.'],
+    ['de', 'Die Route liegt 80 Meter links hinter dir, Richtung Südwesten.'],
+    ['it', 'Il percorso è a 80 metri dietro di te sulla sinistra, verso sud-ovest.'],
+  ])('gives the way to the route by side and compass point in %s', (locale, expected) => {
+    const direction = { bearingDeg: 230, relativeDeg: -130 };
+    expect(formatText({ type: 'approaching', distanceM: 83, direction }, locale)).toBe(expected);
+  });
+
+  it.each([
+    [990, 'en', 'metric', 'one kilometre'],
+    [1240, 'de', 'metric', '1,2 Kilometer'],
+    [1_234_000, 'it', 'metric', '1234 chilometri'],
+    [25, 'en', 'imperial', '80 feet'],
+    [1609, 'de', 'imperial', 'eine Meile'],
+    [800, 'it', 'imperial', '0,5 miglia'],
+  ])('speaks %d m in %s and %s units as "%s"', (distanceM, locale, units, expected) => {
+    expect(formatText({ type: 'started', distanceM, ascentM: 0 }, locale, units)).toContain(
+      ` ${expected}`,
+    );
+  });
+
+  it.each([
+    ['path', 'onto route 401.'],
+    ['street', 'onto Bergweg.'],
+  ])('names a %s as its signs do', (kind, expected) => {
+    const branches = [{ angleDeg: -90, kind, isTaken: true }];
+    const decision = createTurn(0, 'left', { branches, pathName: 'Bergweg', routeNumber: '401' });
+    expect(formatText(createDecisionAhead({ decision }))).toContain(expected);
+  });
+
+  it('keeps a path name with template syntax as text', () => {
+    const pathName = '{{next}} $t(common.ok) $&';
+    const announcement = createDecisionAhead({ decision: createTurn(0, 'left', { pathName }) });
+    expect(formatText(announcement)).toBe(`In 40 metres, turn left onto ${pathName}.`);
+  });
+
+  it('gives the kind, distance and length of a hazard', () => {
+    const notice = { type: 'warning', hazard: 'viaFerrata', lengthM: 310 };
+    expect(formatText({ type: 'noticeAhead', notice, distanceM: 50 })).toBe(
+      'Caution: in 50 metres, via ferrata, for 300 metres.',
+    );
+  });
+});

@@ -1,0 +1,46 @@
+import { startGuidance } from '@forcella/test/builders/runningGuidance';
+import { flushPromises } from '@forcella/test/builders/stores';
+
+// prettier-ignore
+const ROUTE = [[0, 0], [0, 300], [-300, 300]];
+
+async function startWalking() {
+  const app = await startGuidance(ROUTE);
+  await app.walk([0, 0], [0, 100]);
+  return { ...app, getNotification: app.services.foregroundService.getNotification };
+}
+
+describe('the notification', () => {
+  it('shows the next instruction and what remains', async () => {
+    const { getNotification } = await startWalking();
+    expect(getNotification().title).toMatch(/^200\sm · Turn left$/);
+    expect(getNotification().body).toMatch(/^50\d\sm to go · arrival \d/);
+  });
+
+  it('is not updated for every fix', async () => {
+    const { services, walk } = await startWalking();
+    const showNotification = jest.spyOn(services.foregroundService, 'showNotification');
+    await walk([0, 100], [0, 210]);
+    expect(showNotification.mock.calls.length).toBeLessThanOrEqual(21);
+  });
+
+  it('says that the location permission was revoked', async () => {
+    const { services, getNotification } = await startWalking();
+    services.permissions.setLocationAccess('denied');
+    await flushPromises();
+    expect(getNotification().title).toBe('Location access is off');
+  });
+
+  it('shows the recording when that outlasts guidance', async () => {
+    const { stores, getNotification } = await startWalking();
+    stores.guidance.stop();
+    expect(getNotification().title).toBe('Recording');
+  });
+
+  it('ends when guidance and the recording have both ended', async () => {
+    const { stores, getNotification } = await startWalking();
+    stores.guidance.stop();
+    await stores.recording.discard();
+    expect(getNotification()).toBeNull();
+  });
+});

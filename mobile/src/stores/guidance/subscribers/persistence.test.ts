@@ -1,0 +1,101 @@
+import { getRemainder } from '@forcella/core/guidance/session/remainder';
+import { startGuidance } from '@forcella/test/builders/runningGuidance';
+import { flushPromises } from '@forcella/test/builders/stores';
+
+// prettier-ignore
+const ROUTES = {
+  outAndBack: [[0, 0], [0, 500], [0, 0]],
+  corner: [[0, 0], [0, 300], [-300, 300]],
+};
+
+async function relaunchAndResume(app) {
+  const relaunched = await app.relaunch();
+  await relaunched.stores.guidance.resume();
+  return relaunched;
+}
+
+async function getStatusAfterRelaunch(app) {
+  return (await app.relaunch()).stores.guidance.getState().status;
+}
+
+function getRemainingM({ stores }) {
+  const { route, session } = stores.guidance.getState();
+  return getRemainder(route, session).distanceM;
+}
+
+describe('after a kill', () => {
+  it('resumes on the return leg of an out-and-back', async () => {
+    const app = await startGuidance(ROUTES.outAndBack);
+    await app.walk([0, 0], [0, 500], [0, 300]);
+    const resumed = await relaunchAndResume(app);
+    await resumed.walk([0, 252], [0, 250]);
+    expect(getRemainingM(resumed)).toBeCloseTo(250, -1);
+  });
+
+  it('resumes a reversed route in its reversed direction', async () => {
+    const app = await startGuidance(ROUTES.corner);
+    await app.walk([0, 0], [0, 200]);
+    await app.stores.guidance.reverse();
+    await flushPromises();
+    const resumed = await relaunchAndResume(app);
+    await resumed.walk([0, 200], [0, 150]);
+    expect(getRemainingM(resumed)).toBeCloseTo(150, -1);
+  });
+
+  it('does not repeat the last instruction', async () => {
+    const app = await startGuidance(ROUTES.corner);
+    await app.walk([0, 0], [0, 292]);
+    const resumed = await relaunchAndResume(app);
+    await resumed.walk([0, 292], [0, 300]);
+    expect(resumed.getSpokenTexts()).toEqual(['Navigation resumed. You have 300 metres to go.']);
+  });
+
+  it('resumes the recording too', async () => {
+    const resumed = await relaunchAndResume(await startGuidance(ROUTES.corner));
+    expect(resumed.stores.recording.getState().session.status).toBe('recording');
+  });
+
+  it('offers nothing once guidance was stopped', async () => {
+    const app = await startGuidance(ROUTES.corner);
+    app.stores.guidance.stop();
+    await flushPromises();
+    expect(await getStatusAfterRelaunch(app)).toBe('idle');
+  });
+
+  it('offers nothing once the user has arrived', async () => {
+    const app = await startGuidance(ROUTES.corner);
+    await app.walk(...ROUTES.corner);
+    expect(await getStatusAfterRelaunch(app)).toBe('idle');
+  });
+
+  it('reports a stored route that cannot be read', async () => {
+    const app = await startGuidance(ROUTES.corner);
+    const keys = await app.services.storage.getAllKeys();
+    await app.services.storage.setItem(
+      keys.find((key) => key.includes('guidance/target')),
+      '{',
+    );
+    expect(await getStatusAfterRelaunch(app)).toBe('damaged');
+  });
+});
+
+describe('on a full disk', () => {
+  async function walkWithFullDisk() {
+    const app = await startGuidance(ROUTES.corner);
+    app.services.storage.setDiskFull(true);
+    await app.walk([0, 0], [0, 295]);
+    return app;
+  }
+
+  it('keeps guiding', async () => {
+    expect((await walkWithFullDisk()).getSpokenTexts()).toContain('Now turn left.');
+  });
+
+  it('reports the fault until a write succeeds', async () => {
+    const { services, stores, walk } = await walkWithFullDisk();
+    expect(stores.guidance.faults.getState().storage).toBe(true);
+    services.storage.setDiskFull(false);
+    await walk([0, 300], [-50, 300]);
+    expect(stores.guidance.faults.getState().storage).toBe(false);
+  });
+});

@@ -1,0 +1,51 @@
+import type { Fix } from '@forcella/core/model/fix';
+import type { Settings } from '@forcella/mobile/src/stores/settings/settingsStore';
+import {
+  createFakeServices,
+  createRelaunchedServices,
+  type FakeServices,
+} from '../fakes/fakeServices';
+import { createWalk } from './guidedRoute';
+import { flushPromises, launchStores } from './stores';
+import { createTrack, type LocalPoint } from './track';
+
+async function launchGuidance(fakeServices: FakeServices) {
+  const { services, stores } = await launchStores(fakeServices);
+
+  /** Sets the clock without firing a ticker, as on a phone whose timers have stopped. */
+  function emitFix(fix: Fix): void {
+    services.clock.setTimestampMs(fix.timestampMs);
+    services.location.emitFix(fix);
+  }
+
+  return {
+    services,
+    stores,
+    async walk(...vertices: LocalPoint[]) {
+      const startTimestampMs = services.clock.getTimestampMs() + 1000;
+      createWalk(vertices, { startTimestampMs }).forEach(emitFix);
+      await flushPromises();
+    },
+    getSpokenTexts: () => services.speech.utterances.map(({ text }) => text),
+    relaunch: () => launchGuidance(createRelaunchedServices(services)),
+  };
+}
+
+/** Launches the app's stores with no component mounted, and starts guidance through `vertices`. */
+export async function startGuidance(
+  vertices: LocalPoint[],
+  {
+    settings = {},
+    services = createFakeServices(),
+  }: { settings?: Partial<Settings>; services?: FakeServices } = {},
+) {
+  const app = await launchGuidance(services);
+  await app.stores.settings.update(settings);
+  await app.stores.guidance.start({
+    name: 'Test',
+    activity: 'hiking',
+    track: createTrack(vertices, 10),
+  });
+  await flushPromises();
+  return app;
+}
