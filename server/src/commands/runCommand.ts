@@ -10,7 +10,7 @@ export async function runCommand(main: () => Promise<void>): Promise<void> {
   try {
     await main();
   } catch (error) {
-    process.stderr.write(`Error: ${getErrorMessage(error)}\n`);
-    process.exitCode = 1;
+    // Work that is still running must end too: an import that has lost its lock must not publish.
+    process.stderr.write(`Error: ${getErrorMessage(error)}\n`, () => process.exit(1));
   }
 }
