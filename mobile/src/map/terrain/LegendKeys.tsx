@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { useTheme } from '../../styles/useTheme';
-import { SHADOW_OPACITY } from './useShadowOverlays';
+import { SHADOW_STYLES } from './shadowOverlay';
 
 const SWATCH_SIZE = 16;
 
@@ -44,10 +44,15 @@ function LegendKey({ label, isLoading, children }: LegendKeyProps & { children: 
 }
 
 export function ShadowKey(props: LegendKeyProps) {
-  const opacity = SHADOW_OPACITY[useTheme().colorScheme];
+  const { opacity, brightness } = SHADOW_STYLES[useTheme().colorScheme];
   return (
     <LegendKey {...props}>
-      <Rect width={SWATCH_SIZE} height={SWATCH_SIZE} fill={SHADOW_COLOR} opacity={opacity} />
+      <Rect
+        width={SWATCH_SIZE}
+        height={SWATCH_SIZE}
+        fill={SHADOW_COLOR}
+        opacity={opacity * brightness}
+      />
     </LegendKey>
   );
 }

@@ -1,36 +1,16 @@
 import { getShadowTileSet } from '@forcella/core/api/tileSets';
-import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
-import { createRasterSource } from '@forcella/core/map-style/sources';
 import { useMemo, useState } from 'react';
 import { useServices } from '../../context/AppContext';
 import { useTheme } from '../../styles/useTheme';
 import type { MapOverlay, MapViewport } from '../mapDescription';
-import { type TileStatus, useTileStatus } from './useTileStatus';
+import { createShadowOverlay, SUNLIGHT_OVERLAY } from './shadowOverlay';
+import { areTilesAvailable, type TileStatus, useTileStatus } from './useTileStatus';
 
-export const SHADOW_OPACITY = { light: 0.42, dark: 0.7 };
-/** MapLibre Native loads no tiles for a layer whose opacity is 0. */
-const LOADING_OPACITY = 0.001;
 const MAX_REQUESTED_TILE_COUNT = 12;
 
 export interface ShadowOverlays {
   overlays: MapOverlay[];
   tileStatus: TileStatus;
-}
-
-function createShadowOverlay(serverUrl: string, timestampMs: number, opacity: number): MapOverlay {
-  const id = `shadow-${timestampMs}`;
-  // Any fade would let the ground show through between two times.
-  const paint = {
-    'raster-opacity': opacity,
-    'raster-opacity-transition': { duration: 0, delay: 0 },
-    'raster-fade-duration': 0,
-  };
-  return {
-    id,
-    source: createRasterSource(serverUrl, getShadowTileSet(timestampMs)),
-    layers: [{ id, type: 'raster', paint }],
-    beforeLayerId: OVERLAY_SLOTS.terrain,
-  };
 }
 
 /**
@@ -42,7 +22,7 @@ export function useShadowOverlays(
   viewport: MapViewport | null,
 ): ShadowOverlays {
   const { serverUrl } = useServices().config;
-  const opacity = SHADOW_OPACITY[useTheme().colorScheme];
+  const { colorScheme } = useTheme();
   const [{ shownMs, requestedMs }, setTimes] = useState({
     shownMs: timestampMs,
     requestedMs: timestampMs,
@@ -53,15 +33,13 @@ export function useShadowOverlays(
     setTimes({ shownMs: requestedMs, requestedMs: timestampMs });
   }
 
-  const isHidden =
-    timestampMs === null || tileStatus.status === 'failed' || tileStatus.status === 'offline';
+  const isHidden = timestampMs === null || !areTilesAvailable(tileStatus);
   const overlays = useMemo(() => {
-    const timesMs = isHidden ? [] : [...new Set([shownMs, requestedMs])];
-    return timesMs
+    if (isHidden) return [];
+    const shadows = [...new Set([shownMs, requestedMs])]
       .filter((timeMs) => timeMs !== null)
-      .map((timeMs) =>
-        createShadowOverlay(serverUrl, timeMs, timeMs === shownMs ? opacity : LOADING_OPACITY),
-      );
-  }, [isHidden, shownMs, requestedMs, serverUrl, opacity]);
+      .map((timeMs) => createShadowOverlay(serverUrl, timeMs, colorScheme, timeMs === shownMs));
+    return colorScheme === 'dark' ? [SUNLIGHT_OVERLAY, ...shadows] : shadows;
+  }, [isHidden, shownMs, requestedMs, serverUrl, colorScheme]);
   return { overlays, tileStatus };
 }

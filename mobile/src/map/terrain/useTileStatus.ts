@@ -11,6 +11,10 @@ const DRAW_DELAY_MS = 120;
 
 export type TileStatus = AsyncValue<void> | { status: 'offline' | 'zoomedOut' };
 
+export function areTilesAvailable({ status }: TileStatus): boolean {
+  return status === 'loading' || status === 'loaded';
+}
+
 function listVisibleTilePaths(
   tileSet: TileSet,
   viewport: MapViewport,

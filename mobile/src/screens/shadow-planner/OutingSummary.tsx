@@ -7,25 +7,29 @@ import { useFormatter } from '../../i18n/useFormatter';
 /** A smaller share would read as 0%. */
 const MIN_SHOWN_SHARE = 0.005;
 
-export function OutingSummary({ outing, sunsetMs }: { outing?: Outing; sunsetMs: number | null }) {
+function OutingFigures({ outing: { sunlitShare, unknownShare, endMs } }: { outing: Outing }) {
   const { t } = useTranslation();
   const { formatPercent, formatTime } = useFormatter();
-  if (!outing)
-    return (
-      <AppText variant="label" color="textMuted">
-        {t('terrain.shadow.computing')}
-      </AppText>
-    );
+  const key = unknownShare >= MIN_SHOWN_SHARE ? 'partlyUnknownOuting' : 'outing';
+  return t(`terrain.shadow.${key}`, {
+    share: formatPercent(sunlitShare),
+    unknownShare: formatPercent(unknownShare),
+    end: formatTime(endMs),
+  });
+}
 
-  const share = formatPercent(outing.sunlitShare);
-  const isInTime = endsBeforeSunset(outing, sunsetMs);
+/** The two lines above the chart. They keep their height while the slider moves. */
+export function OutingSummary({ outing, sunsetMs }: { outing?: Outing; sunsetMs: number | null }) {
+  const { t } = useTranslation();
+  const isLate = outing && !endsBeforeSunset(outing, sunsetMs);
   return (
-    <AppText variant="label" color={isInTime ? 'text' : 'warning'}>
-      {isInTime
-        ? t('terrain.shadow.outing', { share, end: formatTime(outing.endMs) })
-        : t('terrain.shadow.outingAfterSunset', { share })}
-      {outing.unknownShare >= MIN_SHOWN_SHARE &&
-        ` (${t('terrain.shadow.unknownShare', { share: formatPercent(outing.unknownShare) })})`}
-    </AppText>
+    <>
+      <AppText variant="label">
+        {outing ? <OutingFigures outing={outing} /> : t('terrain.shadow.computing')}
+      </AppText>
+      <AppText variant="caption" color={isLate ? 'warning' : 'textMuted'}>
+        {t(isLate ? 'terrain.shadow.afterSunset' : 'terrain.shadow.chartTitle')}
+      </AppText>
+    </>
   );
 }

@@ -4,20 +4,21 @@ import { Row } from '../../components/Row';
 import { ShadowKey, UnknownTerrainKey } from '../../map/terrain/LegendKeys';
 import { LegendPanel } from '../../map/terrain/LegendPanel';
 import { TileStatusNotice } from '../../map/terrain/TileStatusNotice';
-import type { TileStatus } from '../../map/terrain/useTileStatus';
+import { areTilesAvailable, type TileStatus } from '../../map/terrain/useTileStatus';
 import { SPACING } from '../../styles/theme';
 
 /** Explains the shaded ground, or why there is none. */
 export function ShadowMapLegend({ tileStatus }: { tileStatus: TileStatus }) {
   const { t } = useTranslation();
-  const isLoading = tileStatus.status === 'loading';
-  if (!isLoading && tileStatus.status !== 'loaded')
-    return <TileStatusNotice tileStatus={tileStatus} />;
+  if (!areTilesAvailable(tileStatus)) return <TileStatusNotice tileStatus={tileStatus} />;
   return (
     <View style={styles.frame}>
       <LegendPanel>
         <Row gap={SPACING.md}>
-          <ShadowKey label={t('terrain.shadow.legend')} isLoading={isLoading} />
+          <ShadowKey
+            label={t('terrain.shadow.legend')}
+            isLoading={tileStatus.status === 'loading'}
+          />
           <UnknownTerrainKey />
         </Row>
       </LegendPanel>

@@ -37,46 +37,40 @@ export function StartTimeChart({ outings, time: { day, stepIndex } }: StartTimeC
     drawBars(outings.map((outing, index) => (isDrawn(outing, index) ? outing.sunlitShare : 0)));
   return (
     <View accessible role="img" aria-label={t('terrain.shadow.chartTitle')} style={styles.chart}>
-      <AppText variant="caption" color="textMuted">
-        {t('terrain.shadow.chartTitle')}
-      </AppText>
-      <View style={styles.plot}>
-        <View style={styles.axis}>
-          {[1, 0].map((share) => (
-            <AppText key={share} variant="caption" color="textMuted" allowFontScaling={false}>
-              {formatPercent(share)}
-            </AppText>
-          ))}
-        </View>
-        <Svg
-          width="100%"
-          height={CHART_HEIGHT_DP}
-          viewBox={`0 0 ${selectableStepsMs.length - 1 + BAR_WIDTH} 1`}
-          preserveAspectRatio="none"
-        >
-          <Path d={drawBars(selectableStepsMs.map(() => 1))} fill={colors.border} opacity={0.4} />
-          <Path
-            d={drawShares((outing) => endsBeforeSunset(outing, sunsetMs))}
-            fill={colors.warningFill}
-          />
-          <Path
-            d={drawShares((outing) => !endsBeforeSunset(outing, sunsetMs))}
-            fill={colors.textMuted}
-            opacity={0.6}
-          />
-          <Path
-            d={drawBars(outings.map((_, index) => Number(index === stepIndex)))}
-            fill={colors.primary}
-          />
-          <Path d={drawShares((_, index) => index === stepIndex)} fill={colors.secondary} />
-        </Svg>
+      <View style={styles.axis}>
+        {[1, 0].map((share) => (
+          <AppText key={share} variant="caption" color="textMuted" allowFontScaling={false}>
+            {formatPercent(share)}
+          </AppText>
+        ))}
       </View>
+      <Svg
+        width="100%"
+        height={CHART_HEIGHT_DP}
+        viewBox={`0 0 ${selectableStepsMs.length - 1 + BAR_WIDTH} 1`}
+        preserveAspectRatio="none"
+      >
+        <Path d={drawBars(selectableStepsMs.map(() => 1))} fill={colors.border} opacity={0.4} />
+        <Path
+          d={drawShares((outing) => endsBeforeSunset(outing, sunsetMs))}
+          fill={colors.warningFill}
+        />
+        <Path
+          d={drawShares((outing) => !endsBeforeSunset(outing, sunsetMs))}
+          fill={colors.textMuted}
+          opacity={0.6}
+        />
+        <Path
+          d={drawBars(outings.map((_, index) => Number(index === stepIndex)))}
+          fill={colors.primary}
+        />
+        <Path d={drawShares((_, index) => index === stepIndex)} fill={colors.secondary} />
+      </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: SPACING.xs },
-  plot: { paddingHorizontal: SLIDER_INSET_DP },
+  chart: { marginTop: SPACING.sm, paddingHorizontal: SLIDER_INSET_DP },
   axis: { position: 'absolute', left: 0, top: 0, bottom: 0, justifyContent: 'space-between' },
 });

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SunPlan } from '../../stores/terrain/sunPlan';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
@@ -9,6 +9,9 @@ import { SunniestStart } from './SunniestStart';
 import { TimeHeader } from './TimeHeader';
 import { TimeSlider } from './TimeSlider';
 import type { PlannerTime } from './usePlannerTime';
+
+/** On a lower screen the controls scroll, and the legend makes way for the sunniest start. */
+const MIN_REGULAR_HEIGHT_DP = 700;
 
 interface SunPlanControlsProps {
   /** `null` while it is computed. The layout stays the same, so the map does not jump. */
@@ -21,14 +24,15 @@ export function SunPlanControls({ plan, time }: SunPlanControlsProps) {
   const { colors } = useTheme();
   const { selectableStepsMs, sunsetMs } = time.day;
   const outings = plan?.outings.filter(({ startMs }) => selectableStepsMs.includes(startMs)) ?? [];
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT_DP;
+  const legend = <SunlitShareLegend dayMs={time.noonMs} />;
   return (
     <>
-      <SunlitShareLegend dayMs={time.noonMs} />
+      {!isCompact && legend}
       <View>
         <TimeHeader time={time} />
         <OutingSummary outing={outings.at(time.stepIndex)} sunsetMs={sunsetMs} />
-      </View>
-      <View>
         <StartTimeChart outings={outings} time={time} />
         <TimeSlider time={time} />
       </View>
@@ -37,6 +41,7 @@ export function SunPlanControls({ plan, time }: SunPlanControlsProps) {
       ) : (
         <ActivityIndicator aria-hidden color={colors.secondary} style={styles.spinner} />
       )}
+      {isCompact && legend}
     </>
   );
 }
