@@ -5,6 +5,8 @@ import type { LocalizedText } from './tourRecord';
 const MIN_LONG_TERM_LENGTH = 4;
 /** Further terms are ignored, which bounds the cost of a search. */
 const MAX_TERM_COUNT = 8;
+/** Folding removes this letter pair from every search text. */
+const UNMATCHED_TERM = 'ue';
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -43,8 +45,10 @@ export function createSearchText({ name, startName = '', highlights }: SearchedF
   return ` ${foldWords([...names, startName, ...highlights].join(' ')).join(' ')}`;
 }
 
+/** Blank text does not filter. Other text without a word, such as "%", finds nothing. */
 export function getSearchTerms(text = ''): string[] {
-  return foldWords(text).slice(0, MAX_TERM_COUNT);
+  const terms = foldWords(text).slice(0, MAX_TERM_COUNT);
+  return terms.length === 0 && text.trim() !== '' ? [UNMATCHED_TERM] : terms;
 }
 
 /** Returns what a search text must contain to match `term`. */

@@ -64,6 +64,10 @@ describe('text search', () => {
     expect(searchNames(['Steg', 'Steig'], 'steg')).toEqual(['Steg']);
   });
 
+  it.each(['%', '_', '東京'])('finds nothing from %s', (text) => {
+    expect(searchNames(['Uetliberg'], text)).toEqual([]);
+  });
+
   it('corrects no number', () => {
     expect(searchNames(['Weg 1234'], '1235')).toEqual([]);
   });

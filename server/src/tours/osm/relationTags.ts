@@ -1,7 +1,7 @@
 import type { Activity } from '@forcella/core/model/activity';
 import type { Language } from '@forcella/core/model/language';
 import { normalizeName } from '@forcella/core/model/name';
-import { getSearchTerms } from '@forcella/core/tours/searchText';
+import { foldWords } from '@forcella/core/tours/searchText';
 import type { LocalizedText } from '@forcella/core/tours/tourRecord';
 import type { Landmark, RouteRelation, Tags } from './routeRelation';
 
@@ -63,9 +63,9 @@ export function isUnusableRoute(tags: Tags, distanceM: number): boolean {
 }
 
 function findLandmarkByName(landmarks: readonly Landmark[], text = ''): Landmark | undefined {
-  const terms = getSearchTerms(text);
+  const terms = foldWords(text);
   return landmarks.find(({ name }) => {
-    const nameTerms = getSearchTerms(name);
+    const nameTerms = foldWords(name);
     return nameTerms.length > 0 && nameTerms.every((term) => terms.includes(term));
   });
 }
