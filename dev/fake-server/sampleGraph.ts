@@ -17,10 +17,11 @@ export interface Vertex {
 
 export type WayFilter = (way: WayAttributes) => boolean;
 
-export interface SampleGraph {
-  places: SampleNetwork['places'];
+export interface WayGraph {
   findNearestVertex: (coordinate: Coordinate, isUsable: WayFilter) => Vertex;
 }
+
+export type SampleGraph = WayGraph & Pick<SampleNetwork, 'places'>;
 
 function connectVertices(ways: SampleNetwork['ways']): Vertex[] {
   const verticesByKey = new Map<string, Vertex>();
@@ -49,16 +50,12 @@ function projectCoordinate({ lat, lon }: Coordinate): [x: number, y: number] {
   return [convertLonToTileX(lon, 0), convertLatToTileY(lat, 0)];
 }
 
-export async function readSampleGraph(): Promise<SampleGraph> {
-  const { places, ways } = JSON.parse(
-    await readFile(SAMPLE_FILES.network, 'utf8'),
-  ) as SampleNetwork;
+export function createWayGraph(ways: SampleNetwork['ways']): WayGraph {
   const vertices = connectVertices(ways);
   const vertexIndex = new Flatbush(vertices.length);
   for (const { coordinate } of vertices) vertexIndex.add(...projectCoordinate(coordinate));
   vertexIndex.finish();
   return {
-    places,
     findNearestVertex(coordinate, isUsable) {
       const hasUsableEdge = (index: number) =>
         vertices[index].edges.some(({ way }) => isUsable(way));
@@ -67,4 +64,11 @@ export async function readSampleGraph(): Promise<SampleGraph> {
       ];
     },
   };
+}
+
+export async function readSampleGraph(): Promise<SampleGraph> {
+  const { places, ways } = JSON.parse(
+    await readFile(SAMPLE_FILES.network, 'utf8'),
+  ) as SampleNetwork;
+  return { ...createWayGraph(ways), places };
 }

@@ -4,9 +4,9 @@ import { getHardestGrades } from '@forcella/core/model/grades';
 import type { LegRequest, LegResult, Router } from '@forcella/server/routing/router';
 import { getGrades, getWayDifficulty, isWayAllowed } from '@forcella/server/routing/wayRules';
 import { findShortestPath } from './findShortestPath';
-import type { SampleGraph, WayFilter } from './sampleGraph';
+import type { WayGraph, WayFilter } from './sampleGraph';
 
-function findLeg(graph: SampleGraph, { profile, from, to }: LegRequest): LegResult {
+function findLeg(graph: WayGraph, { profile, from, to }: LegRequest): LegResult {
   const isUsable: WayFilter = (way) => isWayAllowed(way, profile);
   const start = graph.findNearestVertex(from, isUsable);
   const goal = graph.findNearestVertex(to, isUsable);
@@ -24,6 +24,6 @@ function findLeg(graph: SampleGraph, { profile, from, to }: LegRequest): LegResu
   return { status: 'found', line: path.line, grades };
 }
 
-export function createSampleRouter(graph: SampleGraph): Router {
+export function createSampleRouter(graph: WayGraph): Router {
   return { findLeg: (request) => Promise.resolve(findLeg(graph, request)) };
 }

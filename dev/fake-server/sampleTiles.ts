@@ -12,7 +12,7 @@ export async function readSampleTiles(): Promise<SampleTileSources> {
   });
   return {
     base: createSource('base', VECTOR_TILE_CONTENT_TYPE),
-    junctions: createSource('junctions', 'application/json'),
+    junctions: createSource('junctions', 'application/octet-stream'),
     premium: createSource('premium', 'image/webp'),
   };
 }

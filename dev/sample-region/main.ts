@@ -4,6 +4,8 @@ import { printProgress, runCommand } from '@forcella/server/commands/runCommand'
 import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
 import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
 import type { ImportStep } from '@forcella/server/import/importStep';
+import { junctionImportStep } from '@forcella/server/junctions/junctionImportStep';
+import { createJunctionTileSource } from '@forcella/server/junctions/junctionTileSource';
 import { routingImportStep } from '@forcella/server/routing/routingImportStep';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { convertToFixture } from './osmData';
@@ -27,13 +29,13 @@ await runCommand(async () => {
     run: ({ database }) => writeNetwork(region, database),
   };
   printProgress('Importing');
-  const steps = [baseMapImportStep, networkStep];
+  const steps = [baseMapImportStep, junctionImportStep, networkStep];
   const { database, remove } = await importFixture(convertToFixture(region), steps);
   try {
     printProgress('Rendering tiles');
     await writeTileArchive({
       base: createBaseTileSource(database),
-      junctions: { contentType: '', getTile: () => Promise.resolve(null) },
+      junctions: createJunctionTileSource(database),
       premium: await createPremiumTileSource(region),
     });
   } finally {

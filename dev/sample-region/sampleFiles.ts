@@ -34,5 +34,4 @@ export const SAMPLE_PREMIUM_MAP: PremiumMap = {
   bounds: getSquareBounds(MAPPED_RADIUS_M),
   minZoom: 8,
   maxZoom: 13,
-  meanTileBytes: 35_000,
 };

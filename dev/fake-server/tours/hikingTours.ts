@@ -131,7 +131,7 @@ export const HIKING_TOURS: SampleTour[] = [
   },
   {
     activity: 'hiking',
-    difficulty: 'easy',
+    difficulty: 'medium',
     via: ['innerfald', 'faldChapel', 'pradellFarms', 'pradell'],
     name: {
       de: 'Alter Kirchsteig nach Pradell',

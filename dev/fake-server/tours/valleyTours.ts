@@ -31,7 +31,7 @@ export const VALLEY_TOURS: SampleTour[] = [
   },
   {
     activity: 'walking',
-    difficulty: 'easy',
+    difficulty: 'medium',
     via: ['innerfald', 'faldChapel', 'innerfald'],
     name: {
       de: 'Spaziergang nach Maria Fald',

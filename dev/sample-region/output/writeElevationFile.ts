@@ -1,5 +1,5 @@
 import { rm } from 'node:fs/promises';
-import { writeGeoTiff } from '@forcella/server/elevation/geoTiffFile';
+import { writeGeoTiff } from '../../terrain/writeGeoTiff';
 import { runTool } from '@forcella/server/import/runTool';
 import { getSquareBounds, TERRAIN_RADIUS_M } from '../plane';
 import { SAMPLE_FILES } from '../sampleFiles';
