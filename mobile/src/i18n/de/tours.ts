@@ -53,7 +53,7 @@ export const tours: typeof english = {
   },
   download: {
     start: 'Herunterladen',
-    hint: 'Speichert Tour und Abbiegehinweise für unterwegs',
+    hint: 'Speichert die Tour auf diesem Handy',
     running: 'Wird geladen …',
     done: 'Geladen',
     finished: 'Tour heruntergeladen',

@@ -51,7 +51,7 @@ export const tours = {
   },
   download: {
     start: 'Download',
-    hint: 'Keeps the tour and its directions for use offline',
+    hint: 'Keeps the tour on this phone',
     running: 'Downloading…',
     done: 'Downloaded',
     finished: 'Tour downloaded',

@@ -52,7 +52,7 @@ export const tours: typeof english = {
   },
   download: {
     start: 'Scarica',
-    hint: 'Salva itinerario e indicazioni per l’uso offline',
+    hint: 'Salva l’itinerario su questo telefono',
     running: 'Download in corso…',
     done: 'Scaricato',
     finished: 'Itinerario scaricato',

@@ -15,12 +15,12 @@ function coarsenDegrees(degrees: number, round = Math.round): number {
   return round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 }
 
-/** The map is often centred on the user. */
+/** The map is often centred on the user. Zoomed out, it reaches beyond the antimeridian. */
 function coarsenBounds([west, south, east, north]: Bounds): Bounds {
   return [
-    coarsenDegrees(west, Math.floor),
+    coarsenDegrees(Math.max(west, -180), Math.floor),
     coarsenDegrees(south, Math.floor),
-    coarsenDegrees(east, Math.ceil),
+    coarsenDegrees(Math.min(east, 180), Math.ceil),
     coarsenDegrees(north, Math.ceil),
   ];
 }

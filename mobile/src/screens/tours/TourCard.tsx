@@ -14,6 +14,16 @@ import { RatingLabel } from '../../components/tours/RatingLabel';
 import { useIsTourDownloaded } from '../../hooks/useIsTourDownloaded';
 import { useFormatter } from '../../i18n/useFormatter';
 
+/** The search position is coarse, so a shorter distance would be falsely precise. */
+const MIN_START_DISTANCE_M = 1000;
+
+function StartDistanceLabel({ distanceM }: { distanceM: number }) {
+  const { t } = useTranslation();
+  const distance = useFormatter().formatDistance(Math.max(distanceM, MIN_START_DISTANCE_M));
+  const text = distanceM < MIN_START_DISTANCE_M ? `< ${distance}` : distance;
+  return <IconLabel icon={mdiNearMe} iconLabel={t('tours.distanceToStart')} text={text} />;
+}
+
 interface TourCardProps {
   tour: TourSummary;
   /** When set, the card shows how far the start is from here. */
@@ -22,20 +32,13 @@ interface TourCardProps {
 
 export const TourCard = memo(function TourCard({ tour, origin }: TourCardProps) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
   const navigation = useNavigation();
   const isDownloaded = useIsTourDownloaded(tour.id);
   return (
     <LineCard line={tour} onPress={() => navigation.navigate('TourDetail', { tourId: tour.id })}>
       <DifficultyBadge difficulty={tour.difficulty} />
       <RatingLabel tour={tour} />
-      {origin && (
-        <IconLabel
-          icon={mdiNearMe}
-          iconLabel={t('tours.distanceToStart')}
-          text={formatDistance(getDistanceM(origin, getTourStart(tour)))}
-        />
-      )}
+      {origin && <StartDistanceLabel distanceM={getDistanceM(origin, getTourStart(tour))} />}
       {isDownloaded && <Badge icon={mdiCheck} label={t('tours.download.done')} />}
     </LineCard>
   );
