@@ -1,0 +1,105 @@
+import { ROUTING_PROFILES } from '@forcella/core/model/activity';
+import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
+import { createPoint } from '@forcella/test/builders/track';
+import { importFixture } from '@forcella/test/database/importFixture';
+import { afterAll, expect, it } from 'vitest';
+import { routingImportStep } from './routingImportStep';
+import { openValhallaRouter } from './valhallaRouter';
+
+const CASE_SPACING_M = 1500;
+const SHORTCUT_LENGTH_M = 200;
+const DETOUR_REACH_M = 6000;
+
+/** Each way is a shortcut between two streets, which a long, paved detour also connects. */
+const CASES = [
+  ['highway=residential', ['hike', 'mtb', 'road']],
+  ['highway=cycleway', ['hike', 'mtb', 'road']],
+  ['highway=track tracktype=grade1', ['hike', 'mtb', 'road']],
+  ['highway=footway bicycle=yes surface=asphalt', ['hike', 'mtb', 'road']],
+  ['highway=residential bridge=yes', ['hike', 'mtb', 'road']],
+  ['highway=service service=a,b%é@', ['hike', 'mtb', 'road']],
+  ['highway=unclassified surface=compacted', ['hike', 'mtb']],
+  ['highway=track', ['hike', 'mtb']],
+  ['highway=path', ['hike', 'mtb']],
+  ['highway=path sac_scale=mountain_hiking mtb:scale=3', ['hike', 'mtb']],
+  ['highway=path sac_scale=demanding_mountain_hiking', ['hike']],
+  ['highway=path mtb:scale=4-', ['hike']],
+  ['highway=path mtb:scale=6', ['hike']],
+  ['highway=path mtb:scale=1 bicycle=no', ['hike']],
+  ['highway=track vehicle=forestry', ['hike']],
+  ['highway=footway surface=asphalt', ['hike']],
+  ['highway=steps', ['hike']],
+  ['highway=residential oneway=-1', ['hike']],
+  ['highway=track access=private foot=yes', ['hike']],
+  ['highway=path sac_scale=alpine_hiking', []],
+  ['highway=path sac_scale=T3-T4', []],
+  ['highway=path sac_scale=difficult_alpine_hiking mtb:scale=2 bicycle=yes', []],
+  ['highway=path via_ferrata_scale=2 sac_scale=hiking', []],
+  ['highway=via_ferrata foot=yes', []],
+  ['highway=service access=private', []],
+  ['highway=path access=no', []],
+  ['highway=motorway', []],
+];
+
+const getNorthM = (tagText) => CASES.findIndex(([text]) => text === tagText) * CASE_SPACING_M;
+
+function createCaseWays([tagText]) {
+  const southM = getNorthM(tagText);
+  const northM = southM + SHORTCUT_LENGTH_M;
+  const tags = Object.fromEntries(tagText.split(' ').map((tag) => tag.split('=')));
+  const createStreet = (...points) => ({ points, tags: { highway: 'residential' } });
+  return [
+    {
+      points: [
+        [0, southM],
+        [0, northM],
+      ],
+      tags,
+    },
+    createStreet([-200, southM], [0, southM], [DETOUR_REACH_M, southM]),
+    createStreet([DETOUR_REACH_M, southM], [DETOUR_REACH_M, northM], [0, northM], [-200, northM]),
+  ];
+}
+
+const region = await importFixture({ ways: CASES.flatMap(createCaseWays) }, [routingImportStep]);
+afterAll(region.remove);
+const router = await openValhallaRouter(region.directory);
+
+function findLeg(tagText, profile, [goalEastM, goalNorthM] = [-100, SHORTCUT_LENGTH_M]) {
+  const from = createPoint([-100, getNorthM(tagText)]);
+  const to = createPoint([goalEastM, getNorthM(tagText) + goalNorthM]);
+  return router.findLeg({ profile, from, to });
+}
+
+it.each(CASES)('takes a way with %s for %j only', async (tagText, expectedProfiles) => {
+  const legs = await Promise.all(ROUTING_PROFILES.map((profile) => findLeg(tagText, profile)));
+  const isShortcutTaken = (_, index) =>
+    getTrackStatistics(legs[index].line).distanceM < DETOUR_REACH_M;
+  expect(ROUTING_PROFILES.filter(isShortcutTaken)).toEqual(expectedProfiles);
+});
+
+it.each([
+  ['highway=service access=private', 'hike'],
+  ['highway=path mtb:scale=1 bicycle=no', 'mtb'],
+  ['highway=track', 'road'],
+])(
+  'does not end on a way with %s for %s, even when the goal lies on it',
+  async (tagText, profile) => {
+    const { line } = await findLeg(tagText, profile, [0, 80]);
+    expect(getTrackStatistics(line).distanceM).toBeCloseTo(100, -1);
+  },
+);
+
+it('reports the grades of the ways that it takes', async () => {
+  const { grades } = await findLeg('highway=path sac_scale=mountain_hiking mtb:scale=3', 'mtb');
+  expect(grades).toEqual({ sacGrade: 2, mtbGrade: 3, hasUngradedSections: false });
+});
+
+it('reports an ungraded path', async () => {
+  expect((await findLeg('highway=path', 'hike')).grades.hasUngradedSections).toBe(true);
+});
+
+it('marks the segment on a bridge', async () => {
+  const { line } = await findLeg('highway=residential bridge=yes', 'road');
+  expect(line.map(({ isOffGround }) => isOffGround)).toEqual([false, false, true, false]);
+});
