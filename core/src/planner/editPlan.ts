@@ -1,0 +1,143 @@
+import type { RoutingProfile } from '../model/activity';
+import { reverseTrack, type Coordinate, type Track } from '../model/track';
+import {
+  copyCoordinate,
+  createSegment,
+  getSegmentMode,
+  isSamePosition,
+  listLinkedPointIndexes,
+  type Plan,
+  type Segment,
+  type SegmentMode,
+} from './plan';
+import { splitTrack } from './splitTrack';
+
+// Where an edit takes a `mode`, it applies to new segments and to original geometry that has to be
+// replaced. Every other segment keeps its own mode.
+
+function spliceItems<Item>(
+  items: readonly Item[],
+  start: number,
+  count: number,
+  replacements: Item[] = [],
+): Item[] {
+  return [...items.slice(0, start), ...replacements, ...items.slice(start + count)];
+}
+
+/** Recreates each segment for which `selectMode` returns a mode. */
+function rebuildSegments(
+  plan: Plan,
+  selectMode: (segment: Segment, index: number) => SegmentMode | false,
+): Plan {
+  const segments = plan.segments.map((segment, index) => {
+    const mode = selectMode(segment, index);
+    return mode ? createSegment(plan.points[index], plan.points[index + 1], mode) : segment;
+  });
+  return { ...plan, segments };
+}
+
+/** Returns `segment` with a part of its track, or with its reverse. */
+function deriveSegment(segment: Segment, track: Track): Segment {
+  // A part can be easier than the whole, and the reverse can run against a one-way street.
+  if (segment.kind === 'routed') return { ...segment, track, isStale: true };
+  return { kind: segment.kind === 'failed' ? 'pending' : segment.kind, track };
+}
+
+export function appendPoint(plan: Plan, coordinate: Coordinate, mode: SegmentMode): Plan {
+  const point = copyCoordinate(coordinate);
+  const lastPoint = plan.points.at(-1);
+  if (!lastPoint) return { ...plan, points: [point] };
+  if (isSamePosition(lastPoint, point)) return plan;
+  const segments = [...plan.segments, createSegment(lastPoint, point, mode)];
+  return { ...plan, points: [...plan.points, point], segments };
+}
+
+export function prependPoint(plan: Plan, coordinate: Coordinate, mode: SegmentMode): Plan {
+  const point = copyCoordinate(coordinate);
+  if (plan.points.length === 0) return { ...plan, points: [point] };
+  if (isSamePosition(plan.points[0], point)) return plan;
+  const segments = [createSegment(point, plan.points[0], mode), ...plan.segments];
+  return { ...plan, points: [point, ...plan.points], segments };
+}
+
+/** Adds a point on a segment, where it is nearest to `coordinate`. The line stays as it is. */
+export function insertPoint(plan: Plan, segmentIndex: number, coordinate: Coordinate): Plan {
+  const segment = plan.segments[segmentIndex];
+  const tracks = splitTrack(segment.track, coordinate);
+  return {
+    ...plan,
+    points: spliceItems(plan.points, segmentIndex + 1, 0, [copyCoordinate(tracks[1][0])]),
+    segments: spliceItems(
+      plan.segments,
+      segmentIndex,
+      1,
+      tracks.map((track) => deriveSegment(segment, track)),
+    ),
+  };
+}
+
+export function movePoint(
+  plan: Plan,
+  pointIndex: number,
+  coordinate: Coordinate,
+  mode: SegmentMode,
+): Plan {
+  const movedIndexes = listLinkedPointIndexes(plan, pointIndex);
+  const isMoved = (index: number) => movedIndexes.includes(index);
+  const points = plan.points.map((point, index) =>
+    isMoved(index) ? copyCoordinate(coordinate) : point,
+  );
+  return rebuildSegments(
+    { ...plan, points },
+    (segment, index) => (isMoved(index) || isMoved(index + 1)) && (getSegmentMode(segment) ?? mode),
+  );
+}
+
+/** The segment that closes the gap is routed if either of the two that it replaces was. */
+export function deletePoint(plan: Plan, pointIndex: number, mode: SegmentMode): Plan {
+  const points = spliceItems(plan.points, pointIndex, 1);
+  if (pointIndex === 0) return { ...plan, points, segments: plan.segments.slice(1) };
+  if (pointIndex === points.length)
+    return { ...plan, points, segments: plan.segments.slice(0, -1) };
+  const modes = plan.segments
+    .slice(pointIndex - 1, pointIndex + 1)
+    .map((segment) => getSegmentMode(segment) ?? mode);
+  const segment = createSegment(
+    points[pointIndex - 1],
+    points[pointIndex],
+    modes.includes('routed') ? 'routed' : 'hand',
+  );
+  return { ...plan, points, segments: spliceItems(plan.segments, pointIndex - 1, 2, [segment]) };
+}
+
+export function setSegmentMode(plan: Plan, segmentIndex: number, mode: SegmentMode): Plan {
+  if (getSegmentMode(plan.segments[segmentIndex]) === mode) return plan;
+  return rebuildSegments(plan, (_, index) => index === segmentIndex && mode);
+}
+
+export function setProfile(plan: Plan, profile: RoutingProfile): Plan {
+  if (profile === plan.profile) return plan;
+  return rebuildSegments(
+    { ...plan, profile },
+    (segment) => getSegmentMode(segment) === 'routed' && 'routed',
+  );
+}
+
+export function reversePlan(plan: Plan): Plan {
+  const segments = plan.segments.map((segment) =>
+    deriveSegment(segment, reverseTrack(segment.track)),
+  );
+  return { ...plan, points: [...plan.points].reverse(), segments: segments.reverse() };
+}
+
+export function closeLoop(plan: Plan, mode: SegmentMode): Plan {
+  return plan.points.length > 1 ? appendPoint(plan, plan.points[0], mode) : plan;
+}
+
+/** Requests again the segments for which the server gave no answer. A refusal would repeat. */
+export function retryUnanswered(plan: Plan): Plan {
+  return rebuildSegments(
+    plan,
+    (segment) => segment.kind === 'failed' && segment.failure.code === 'unavailable' && 'routed',
+  );
+}

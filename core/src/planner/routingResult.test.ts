@@ -1,0 +1,60 @@
+import { createPlan, listSegmentKinds, T2_GRADES } from '@forcella/test/builders/plan';
+import { createTrack } from '@forcella/test/builders/track';
+import { describe, expect, it } from 'vitest';
+import { reversePlan } from './editPlan';
+import { summarizePlan } from './planSummary';
+import { applyRoute, applyRoutingFailure } from './routingResult';
+
+/** Starts 10 m from the plan's first point and ends 200 m from its second. */
+const ROUTE = {
+  track: createTrack([
+    [0, 10],
+    [1000, 10],
+    [1000, 200],
+  ]),
+  grades: T2_GRADES,
+};
+
+const routeFirstSegment = (plan) => applyRoute(plan, plan.segments[0], ROUTE);
+
+describe('applyRoute', () => {
+  it('moves free points onto the path', () => {
+    expect(routeFirstSegment(createPlan('pending')).plan.points).toEqual([
+      ROUTE.track[0],
+      ROUTE.track[2],
+    ]);
+  });
+
+  it('reports only the point that was moved far', () => {
+    expect(routeFirstSegment(createPlan('pending')).offsets).toEqual([
+      { pointIndex: 1, distanceM: expect.closeTo(200), isMoved: true },
+    ]);
+  });
+
+  it('leads straight to a point at which original geometry starts', () => {
+    const { plan } = routeFirstSegment(createPlan('pending', 'original'));
+    expect(summarizePlan(plan).distanceM).toBeCloseTo(1190 + 200 + 1000, 0);
+  });
+
+  it('counts a straight stretch off the path as ungraded', () => {
+    expect(
+      routeFirstSegment(createPlan('pending', 'hand')).plan.segments[0].grades.hasUngradedSections,
+    ).toBe(true);
+  });
+});
+
+describe('applyRoutingFailure', () => {
+  const reversedPlan = reversePlan(createPlan('routed'));
+  const failSegment = (failure) =>
+    applyRoutingFailure(reversedPlan, reversedPlan.segments[0], failure);
+
+  it('keeps a reversed line when the server does not answer', () => {
+    expect(failSegment({ code: 'unavailable' })).toBe(reversedPlan);
+  });
+
+  it('drops a reversed line that the router refuses', () => {
+    expect(listSegmentKinds(failSegment({ code: 'noConnection', waypointIndex: 1 }))).toEqual([
+      'failed',
+    ]);
+  });
+});

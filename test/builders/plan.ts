@@ -1,0 +1,26 @@
+import type { Grades } from '@forcella/core/model/grades';
+import { appendPoint } from '@forcella/core/planner/editPlan';
+import { createEmptyPlan, type Plan } from '@forcella/core/planner/plan';
+import { createTrack, type LocalPoint } from './track';
+
+export const T2_GRADES: Grades = { sacGrade: 2, mtbGrade: null, hasUngradedSections: false };
+
+/** A plan that leads east from `ORIGIN`, with a 1 km segment of each of the given kinds. */
+export function createPlan(...kinds: ('hand' | 'pending' | 'routed' | 'original')[]): Plan {
+  const points = createTrack(
+    Array.from({ length: kinds.length + 1 }, (_, index): LocalPoint => [index * 1000, 0]),
+  );
+  const plan = points.reduce(
+    (result, point) => appendPoint(result, point, 'hand'),
+    createEmptyPlan('hike'),
+  );
+  const segments = kinds.map((kind, index) => {
+    const { track } = plan.segments[index];
+    return kind === 'routed' ? { kind, track, grades: T2_GRADES } : { kind, track };
+  });
+  return { ...plan, segments };
+}
+
+export function listSegmentKinds({ segments }: Plan) {
+  return segments.map(({ kind }) => kind);
+}
