@@ -1,0 +1,98 @@
+import { routeRefusalSchema } from '@forcella/core/api/route';
+import { coordinateSchema } from '@forcella/core/geometry/schemas';
+import { ACTIVITIES, ROUTING_PROFILES } from '@forcella/core/model/activity';
+import { gradesSchema } from '@forcella/core/model/grades';
+import { ROUTE_TYPES } from '@forcella/core/model/route';
+import type { Track } from '@forcella/core/model/track';
+import { SEGMENT_MODES, type Segment } from '@forcella/core/planner/plan';
+import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
+import { z } from 'zod';
+import type { ReadResult } from '../../storage/documentKey';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import {
+  decodeTrack,
+  type EncodedTrack,
+  encodedTrackSchema,
+  encodeTrack,
+} from '../../storage/trackCodec';
+import { runInSlices } from '../../tasks/runInSlices';
+import { createSerialQueue } from '../../tasks/serialQueue';
+import type { Draft } from './plannerState';
+
+const failureSchema = z.union([routeRefusalSchema, z.object({ code: z.literal('unavailable') })]);
+const lineSchema = z.object({ track: encodedTrackSchema });
+const segmentSchema = z.discriminatedUnion('kind', [
+  lineSchema.extend({ kind: z.enum(['hand', 'pending', 'original']) }),
+  lineSchema.extend({ kind: z.literal('failed'), failure: failureSchema }),
+  lineSchema.extend({
+    kind: z.literal('routed'),
+    grades: gradesSchema,
+    isStale: z.boolean().optional(),
+  }),
+]);
+const draftSchema = z.object({
+  plan: z.object({
+    profile: z.enum(ROUTING_PROFILES),
+    points: z.array(coordinateSchema),
+    segments: z.array(segmentSchema),
+  }),
+  mode: z.enum(SEGMENT_MODES),
+  source: z
+    .object({
+      id: z.string(),
+      name: z.string(),
+      type: z.enum(ROUTE_TYPES),
+      activity: z.enum(ACTIVITIES),
+    })
+    .nullable(),
+});
+type StoredDraft = z.infer<typeof draftSchema>;
+
+const DRAFT_KEY = { name: 'planner/draft', schema: draftSchema };
+
+/** An edit changes few segments, so the others are encoded only once. */
+const encodedTracks = new WeakMap<Track, EncodedTrack>();
+
+function* encodeDraft({ plan, mode, source }: Draft): SlicedTask<StoredDraft> {
+  const segments: StoredDraft['plan']['segments'] = [];
+  for (const segment of plan.segments) {
+    const track = encodedTracks.get(segment.track) ?? (yield* encodeTrack(segment.track));
+    encodedTracks.set(segment.track, track);
+    segments.push({ ...segment, track });
+  }
+  return { plan: { ...plan, points: [...plan.points], segments }, mode, source };
+}
+
+function* decodeDraft(draft: StoredDraft): SlicedTask<Draft> {
+  const segments: Segment[] = [];
+  for (const segment of draft.plan.segments) {
+    segments.push({ ...segment, track: yield* decodeTrack(segment.track) });
+  }
+  return { ...draft, plan: { ...draft.plan, segments } };
+}
+
+export function createDraftRepository(storage: DocumentStorage) {
+  const queue = createSerialQueue();
+  let latestDraft: Draft | null = null;
+
+  async function readDraft(): Promise<ReadResult<Draft>> {
+    const result = await storage.read(DRAFT_KEY);
+    if (result.status !== 'found') return result;
+    return runInSlices(decodeDraft(result.value)).then(
+      (value) => ({ status: 'found', value }),
+      () => ({ status: 'damaged' }),
+    );
+  }
+
+  /** `null` removes the draft. A write is skipped if a newer one is already waiting. */
+  function writeDraft(draft: Draft | null): Promise<void> {
+    latestDraft = draft;
+    return queue.enqueue(DRAFT_KEY.name, async () => {
+      if (draft !== latestDraft) return;
+      if (draft) await storage.write(DRAFT_KEY, await runInSlices(encodeDraft(draft)));
+      else await storage.remove(DRAFT_KEY);
+    });
+  }
+
+  return { readDraft: () => queue.enqueue(DRAFT_KEY.name, readDraft), writeDraft };
+}
