@@ -1,0 +1,84 @@
+import type { planner as english } from '../en/planner';
+
+export const planner: typeof english = {
+  title: 'Route planen',
+  openFailed: 'Diese Route lässt sich nicht öffnen',
+  draftRestored: 'Entwurf wiederhergestellt',
+  draftDamaged: 'Dein letzter Entwurf ließ sich nicht lesen.',
+  undo: 'Rückgängig',
+  redo: 'Wiederholen',
+  startAtPosition: 'Am Standort starten',
+  hint: {
+    start: 'Tippe auf der Karte deinen Start an',
+    next: 'Tippe jetzt dein nächstes Ziel an',
+    gestures:
+      'Tippe auf die Karte, um einen Punkt anzuhängen, oder auf die Linie, um einen einzufügen. Tippe einen Punkt an, um ihn zu verschieben oder zu löschen.',
+  },
+  mode: {
+    nextSegment: 'Nächster Abschnitt',
+    arrivingSegment: 'Weg zu diesem Punkt',
+    routed: 'Auf Wegen',
+    hand: 'Luftlinie',
+  },
+  profile: {
+    title: 'Routenprofil',
+    hike: 'Wege bis T3, keine Klettersteige',
+    mtb: 'Trails bis S3, ohne Fahrverbote und alpine Steige',
+    road: 'Nur befestigte Wege',
+  },
+  grade: {
+    hardest: 'Bis {{grade}}',
+    ungraded: 'Teils ohne Einstufung',
+    noTrails: 'Straßen und breite Wege',
+    paved: 'Befestigt',
+  },
+  point: {
+    name: 'Punkt {{number}}',
+    moveHint: 'Zum Verschieben auf die Karte tippen oder halten und ziehen.',
+    delete: 'Punkt löschen',
+    returnHere: 'Hierher zurück',
+  },
+  menu: {
+    title: 'Routenoptionen',
+    closeLoop: 'Runde schließen',
+    openLoop: 'Runde öffnen',
+    reverse: 'Richtung umkehren',
+    clear: 'Alle Punkte löschen',
+  },
+  notice: {
+    offline: 'Du bist offline. Punkte werden mit Luftlinien verbunden.',
+    pointMoved: 'Punkt {{number}} wurde um {{distance}} auf einen geeigneten Weg verschoben.',
+    pointOffPath:
+      'Punkt {{number}} liegt {{distance}} abseits geeigneter Wege. Dieses Stück ist eine Luftlinie.',
+    draftWriteFailed: 'Dein Entwurf lässt sich nicht sichern. Gib Speicherplatz frei.',
+  },
+  failure: {
+    unavailable: 'Keine Antwort vom Server. Die gepunktete Strecke ist eine Luftlinie.',
+    noPathNearby:
+      'Bei Punkt {{number}} gibt es im Umkreis von {{distance}} keinen geeigneten Weg. Verschiebe ihn oder wähle Luftlinie.',
+    noConnection:
+      'Keine Route von Punkt {{from}} zu Punkt {{to}}: Die Wege sind nicht verbunden, zu schwer oder nicht erlaubt.',
+    legTooLong:
+      'Punkt {{from}} und {{to}} liegen über {{distance}} auseinander. Tippe auf die Linie, um einen Punkt einzufügen.',
+  },
+  save: {
+    title: 'Route speichern',
+    copyName: '{{name}} (bearbeitet)',
+    originalKept: 'Daraus wird eine neue Route. „{{name}}“ bleibt unverändert.',
+    failedSegments_one:
+      'Für einen Abschnitt wurde kein Weg gefunden. Er wird als Luftlinie gespeichert.',
+    failedSegments_other:
+      'Für {{count}} Abschnitte wurde kein Weg gefunden. Sie werden als Luftlinien gespeichert.',
+  },
+  leave: {
+    title: 'Ohne Speichern verlassen?',
+    message: 'Du kannst die Planung als Entwurf behalten und später fortsetzen.',
+    keep: 'Entwurf behalten',
+  },
+  otherDraft: {
+    title: 'Du hast noch einen Entwurf',
+    message: 'Wenn du diese Route bearbeitest, geht der Entwurf verloren.',
+    continue: 'Entwurf fortsetzen',
+    discard: 'Entwurf verwerfen',
+  },
+};

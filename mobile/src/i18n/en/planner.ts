@@ -1,0 +1,80 @@
+export const planner = {
+  title: 'Plan a route',
+  openFailed: 'This route could not be opened',
+  draftRestored: 'Draft restored',
+  draftDamaged: 'Your last draft could not be read.',
+  undo: 'Undo',
+  redo: 'Redo',
+  startAtPosition: 'Start at my position',
+  hint: {
+    start: 'Tap the map to set your start',
+    next: 'Now tap where you want to go',
+    gestures:
+      'Tap the map to add a point, or the line to insert one. Tap a point to move or delete it.',
+  },
+  mode: {
+    nextSegment: 'Next segment',
+    arrivingSegment: 'Way to this point',
+    routed: 'Routed',
+    hand: 'Hand',
+  },
+  profile: {
+    title: 'Routing profile',
+    hike: 'Paths up to T3, no via ferratas',
+    mtb: 'Trails up to S3, no cycling bans or alpine paths',
+    road: 'Paved ways only',
+  },
+  grade: {
+    hardest: 'Up to {{grade}}',
+    ungraded: 'Ungraded sections',
+    noTrails: 'Roads and wide tracks',
+    paved: 'Paved',
+  },
+  point: {
+    name: 'Point {{number}}',
+    moveHint: 'To move it, tap the map or hold and drag it.',
+    delete: 'Delete point',
+    returnHere: 'Return to this point',
+  },
+  menu: {
+    title: 'Route options',
+    closeLoop: 'Close the loop',
+    openLoop: 'Open the loop',
+    reverse: 'Reverse direction',
+    clear: 'Delete all points',
+  },
+  notice: {
+    offline: 'You are offline. Points are joined by straight lines.',
+    pointMoved: 'Point {{number}} was moved {{distance}} onto a suitable path.',
+    pointOffPath:
+      'Point {{number}} is {{distance}} from a suitable path. That stretch is a straight line.',
+    draftWriteFailed: 'Your draft cannot be stored. Free up some storage.',
+  },
+  failure: {
+    unavailable: 'Routing did not respond, so the dotted line is straight.',
+    noPathNearby:
+      'Point {{number}} has no suitable path within {{distance}}. Move it, or draw this part by hand.',
+    noConnection:
+      'No route from point {{from}} to point {{to}}: the ways are not connected, too hard or not permitted.',
+    legTooLong:
+      'Points {{from}} and {{to}} are more than {{distance}} apart. Tap the line to add a point between them.',
+  },
+  save: {
+    title: 'Save route',
+    copyName: '{{name}} (edited)',
+    originalKept: 'This becomes a new route. “{{name}}” stays as it is.',
+    failedSegments_one: 'One segment could not be routed and is saved as a straight line.',
+    failedSegments_other: '{{count}} segments could not be routed and are saved as straight lines.',
+  },
+  leave: {
+    title: 'Leave without saving?',
+    message: 'You can keep this plan as a draft and continue it later.',
+    keep: 'Keep draft',
+  },
+  otherDraft: {
+    title: 'You have an unsaved draft',
+    message: 'Editing this route replaces the draft.',
+    continue: 'Continue draft',
+    discard: 'Discard draft',
+  },
+};

@@ -1,0 +1,83 @@
+import type { planner as english } from '../en/planner';
+
+export const planner: typeof english = {
+  title: 'Pianifica un percorso',
+  openFailed: 'Impossibile aprire questo percorso',
+  draftRestored: 'Bozza ripristinata',
+  draftDamaged: 'Impossibile leggere la tua ultima bozza.',
+  undo: 'Annulla modifica',
+  redo: 'Ripeti modifica',
+  startAtPosition: 'Parti dalla mia posizione',
+  hint: {
+    start: 'Tocca la mappa per scegliere la partenza',
+    next: 'Ora tocca dove vuoi andare',
+    gestures:
+      'Tocca la mappa per aggiungere un punto o la linea per inserirne uno. Tocca un punto per spostarlo o eliminarlo.',
+  },
+  mode: {
+    nextSegment: 'Prossimo tratto',
+    arrivingSegment: 'Tratto fino a questo punto',
+    routed: 'Assistito',
+    hand: 'A mano',
+  },
+  profile: {
+    title: 'Profilo del percorso',
+    hike: 'Sentieri fino a T3, senza ferrate',
+    mtb: 'Trail fino a S3, senza divieti né sentieri alpini',
+    road: 'Solo strade pavimentate',
+  },
+  grade: {
+    hardest: 'Fino a {{grade}}',
+    ungraded: 'Tratti non classificati',
+    noTrails: 'Strade e sterrate',
+    paved: 'Pavimentato',
+  },
+  point: {
+    name: 'Punto {{number}}',
+    moveHint: 'Per spostarlo tocca la mappa, o tienilo premuto e trascinalo.',
+    delete: 'Elimina punto',
+    returnHere: 'Ritorna a questo punto',
+  },
+  menu: {
+    title: 'Opzioni del percorso',
+    closeLoop: 'Chiudi l’anello',
+    openLoop: 'Apri l’anello',
+    reverse: 'Inverti la direzione',
+    clear: 'Elimina tutti i punti',
+  },
+  notice: {
+    offline: 'Sei offline. I punti vengono uniti da linee rette.',
+    pointMoved: 'Il punto {{number}} è stato spostato di {{distance}} su un percorso adatto.',
+    pointOffPath:
+      'Il punto {{number}} dista {{distance}} da un percorso adatto. Quel tratto è in linea retta.',
+    draftWriteFailed: 'Impossibile salvare la bozza. Libera un po’ di spazio.',
+  },
+  failure: {
+    unavailable: 'Il server non risponde: il tratto punteggiato è in linea retta.',
+    noPathNearby:
+      'Nessun percorso adatto entro {{distance}} dal punto {{number}}. Spostalo o traccia questo tratto a mano.',
+    noConnection:
+      'Nessun percorso dal punto {{from}} al punto {{to}}: le vie sono scollegate, troppo difficili o vietate.',
+    legTooLong:
+      'I punti {{from}} e {{to}} distano più di {{distance}}. Tocca la linea per inserire un punto intermedio.',
+  },
+  save: {
+    title: 'Salva percorso',
+    copyName: '{{name}} (modificato)',
+    originalKept: 'Verrà creato un nuovo percorso. «{{name}}» resta invariato.',
+    failedSegments_one: 'Un tratto non è stato calcolato e viene salvato in linea retta.',
+    failedSegments_other:
+      '{{count}} tratti non sono stati calcolati e vengono salvati in linea retta.',
+  },
+  leave: {
+    title: 'Uscire senza salvare?',
+    message: 'Puoi tenere questo percorso come bozza e continuare più tardi.',
+    keep: 'Tieni la bozza',
+  },
+  otherDraft: {
+    title: 'Hai una bozza non salvata',
+    message: 'Se modifichi questo percorso, la bozza andrà persa.',
+    continue: 'Continua la bozza',
+    discard: 'Scarta la bozza',
+  },
+};

@@ -1,0 +1,70 @@
+import { summarizePlan } from '@forcella/core/planner/planSummary';
+import type { ProfileSample } from '@forcella/core/statistics/elevationProfile';
+import { mdiDotsVertical } from '@mdi/js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { MapHeader } from '../../components/Screen';
+import { useStores } from '../../context/AppContext';
+import { useStoreSelection } from '../../hooks/useStoreState';
+import { FLOATING_SHADOW } from '../../styles/theme';
+import { PlanMap } from './PlanMap';
+import { PlanMenu } from './PlanMenu';
+import { PlanPanel } from './PlanPanel';
+import { PlanTools } from './PlanTools';
+import { SavePlanSheet } from './SavePlanSheet';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
+import { usePlanCamera } from './usePlanCamera';
+
+export function PlanEditor() {
+  const { t } = useTranslation();
+  const plan = useStoreSelection(useStores().planner, (state) => state.plan);
+  const summary = useMemo(() => summarizePlan(plan), [plan]);
+  const { camera, showPosition, startAtPosition } = usePlanCamera();
+  const [touchedSample, setTouchedSample] = useState<ProfileSample | null>(null);
+  const cursor =
+    summary.elevationProfile?.samples.find((sample) => sample === touchedSample) ?? null;
+  const [openSheet, setOpenSheet] = useState<'menu' | 'save' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  useLeaveConfirmation();
+
+  return (
+    <View style={styles.screen}>
+      <PlanMap camera={camera} cursor={cursor}>
+        <MapHeader>
+          {plan.segments.length > 0 && (
+            <Button
+              label={t('common.save')}
+              onPress={() => setOpenSheet('save')}
+              style={styles.save}
+            />
+          )}
+          <IconButton
+            variant="floating"
+            icon={mdiDotsVertical}
+            label={t('planner.menu.title')}
+            onPress={() => setOpenSheet('menu')}
+          />
+        </MapHeader>
+        <PlanTools onLocate={showPosition} />
+      </PlanMap>
+      <PlanPanel
+        summary={summary}
+        cursor={cursor}
+        onCursorChange={setTouchedSample}
+        onStartAtPosition={startAtPosition}
+      />
+      {openSheet === 'menu' && (
+        <PlanMenu onStartAtPosition={startAtPosition} onClose={closeSheet} />
+      )}
+      {openSheet === 'save' && <SavePlanSheet onClose={closeSheet} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  save: { flexShrink: 1, boxShadow: FLOATING_SHADOW },
+});

@@ -1,0 +1,63 @@
+import type { Coordinate } from '@forcella/core/model/track';
+import { appendPoint, insertPoint, movePoint } from '@forcella/core/planner/editPlan';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useStores } from '../../context/AppContext';
+import { useCurrentFix } from '../../hooks/usePosition';
+import { useStoreState } from '../../hooks/useStoreState';
+import type { CameraTarget, MapPress } from '../../map/mapDescription';
+import { createCursorOverlay } from '../../map/overlays/cursorOverlay';
+import { useSlopeOverlay } from '../../map/terrain/useSlopeOverlay';
+import { TrailMap } from '../../map/TrailMap';
+import { usePositionOverlay } from '../../map/usePositionOverlay';
+import { RADIUS } from '../../styles/theme';
+import { createPlanOverlays, PRESSABLE_LAYER_IDS } from './planOverlays';
+import { usePointMarkers } from './usePointMarkers';
+
+interface PlanMapProps {
+  camera: CameraTarget;
+  cursor: Coordinate | null;
+  children: ReactNode;
+}
+
+export function PlanMap({ camera, cursor, children }: PlanMapProps) {
+  const { planner } = useStores();
+  const { plan, selectedPointIndex } = useStoreState(planner);
+  const [mapCenter, setMapCenter] = useState<Coordinate | null>(null);
+  const markers = usePointMarkers(mapCenter);
+  const planOverlays = useMemo(() => createPlanOverlays(plan), [plan]);
+  const cursorOverlay = useMemo(() => createCursorOverlay(cursor), [cursor]);
+  const overlays = [
+    useSlopeOverlay(),
+    ...planOverlays,
+    usePositionOverlay(useCurrentFix()),
+    cursorOverlay,
+  ];
+
+  function handlePress({ coordinate, featureProperties }: MapPress): void {
+    const { pointIndex, segmentIndex } = featureProperties ?? {};
+    if (typeof pointIndex === 'number') {
+      planner.selectPoint(pointIndex);
+    } else if (selectedPointIndex !== null) {
+      planner.editPlan((current, mode) => movePoint(current, selectedPointIndex, coordinate, mode));
+    } else if (typeof segmentIndex === 'number') {
+      planner.editPlan((current) => insertPoint(current, segmentIndex, coordinate));
+      planner.selectPoint(segmentIndex + 1);
+    } else {
+      planner.editPlan((current, mode) => appendPoint(current, coordinate, mode));
+    }
+  }
+
+  return (
+    <TrailMap
+      camera={camera}
+      overlays={overlays}
+      markers={markers}
+      bottomInset={RADIUS.panel}
+      pressableLayerIds={PRESSABLE_LAYER_IDS}
+      onPress={handlePress}
+      onViewportChanged={({ center }) => setMapCenter(center)}
+    >
+      {children}
+    </TrailMap>
+  );
+}

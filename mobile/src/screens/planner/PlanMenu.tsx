@@ -1,0 +1,86 @@
+import { closeLoop, deletePoint, reversePlan } from '@forcella/core/planner/editPlan';
+import { createEmptyPlan, isLoop } from '@forcella/core/planner/plan';
+import {
+  mdiCrosshairsGps,
+  mdiRayStartEnd,
+  mdiRestore,
+  mdiSwapHorizontal,
+  mdiTrashCanOutline,
+} from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ActionRow } from '../../components/ListRow';
+import { ListSection } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { useStores } from '../../context/AppContext';
+import { useStoreState } from '../../hooks/useStoreState';
+import type { PlanEdit } from '../../stores/planner/plannerStore';
+
+interface PlanMenuProps {
+  onStartAtPosition: () => void;
+  onClose: () => void;
+}
+
+const openLoop: PlanEdit = (plan, mode) => deletePoint(plan, plan.points.length - 1, mode);
+const clearPlan: PlanEdit = ({ profile }) => createEmptyPlan(profile);
+
+export function PlanMenu({ onStartAtPosition, onClose }: PlanMenuProps) {
+  const { t } = useTranslation();
+  const { planner } = useStores();
+  const { plan } = useStoreState(planner);
+  const hasLine = plan.segments.length > 0;
+
+  function applyEdit(edit: PlanEdit): void {
+    onClose();
+    planner.editPlan(edit);
+  }
+
+  function startAtPosition(): void {
+    onClose();
+    onStartAtPosition();
+  }
+
+  return (
+    <Sheet title={t('planner.menu.title')} onClose={onClose}>
+      <ListSection>
+        <ActionRow
+          icon={mdiCrosshairsGps}
+          title={t('planner.startAtPosition')}
+          onPress={startAtPosition}
+        />
+        {hasLine && !isLoop(plan) && (
+          <ActionRow
+            icon={mdiRestore}
+            title={t('planner.menu.closeLoop')}
+            onPress={() => applyEdit(closeLoop)}
+          />
+        )}
+        {isLoop(plan) && (
+          <ActionRow
+            icon={mdiRayStartEnd}
+            title={t('planner.menu.openLoop')}
+            onPress={() => applyEdit(openLoop)}
+          />
+        )}
+        {hasLine && (
+          <ActionRow
+            icon={mdiSwapHorizontal}
+            title={t('planner.menu.reverse')}
+            onPress={() => applyEdit(reversePlan)}
+          />
+        )}
+        {plan.points.length > 0 && (
+          <ActionRow
+            isDestructive
+            icon={mdiTrashCanOutline}
+            title={t('planner.menu.clear')}
+            onPress={() => applyEdit(clearPlan)}
+          />
+        )}
+      </ListSection>
+      <AppText variant="detail" color="textMuted">
+        {t('planner.hint.gestures')}
+      </AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { mdiAlertCircleOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
+import { StackScreen } from '../../components/Screen';
+import type { StackScreenProps } from '../../navigation/screenParams';
+import { PlanEditor } from './PlanEditor';
+import { useOpenedPlan } from './useOpenedPlan';
+
+export function PlannerScreen({ route: { params } }: StackScreenProps<'Planner'>) {
+  const { t } = useTranslation();
+  const opening = useOpenedPlan(params?.routeId);
+  if (opening.status === 'loaded') return <PlanEditor />;
+
+  return (
+    <StackScreen title={t('planner.title')}>
+      {opening.status === 'loading' ? (
+        <LoadingState />
+      ) : (
+        <EmptyState icon={mdiAlertCircleOutline} title={t('planner.openFailed')}>
+          <Button label={t('common.retry')} onPress={opening.retry} />
+        </EmptyState>
+      )}
+    </StackScreen>
+  );
+}

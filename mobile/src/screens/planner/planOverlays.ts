@@ -1,0 +1,70 @@
+import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
+import type { Plan, Segment } from '@forcella/core/planner/plan';
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { MapOverlay, OverlayLayer } from '../../map/mapDescription';
+import { createFeatureSource, createPointFeature } from '../../map/overlays/features';
+import { createLineLayers, createTrackFeature } from '../../map/overlays/lineOverlay';
+import { MAP_COLORS } from '../../styles/theme';
+
+const IS_FAILED: ExpressionSpecification = [
+  '==',
+  ['get', 'kind'],
+  'failed' satisfies Segment['kind'],
+];
+const IS_PENDING: ExpressionSpecification = [
+  '==',
+  ['get', 'kind'],
+  'pending' satisfies Segment['kind'],
+];
+const IS_UNROUTED: ExpressionSpecification = ['any', IS_FAILED, IS_PENDING];
+
+const [CASING_LAYER, ...SOLID_LAYERS] = createLineLayers('plan', {
+  'line-color': MAP_COLORS.route,
+});
+const [, DASHED_LAYER] = createLineLayers('plan-unrouted', {
+  'line-color': ['case', IS_FAILED, MAP_COLORS.end, MAP_COLORS.route],
+  'line-dasharray': [0.6, 2],
+});
+const LINE_LAYERS: OverlayLayer[] = [
+  CASING_LAYER,
+  ...SOLID_LAYERS.map((layer): OverlayLayer => ({ ...layer, filter: ['!', IS_UNROUTED] })),
+  { ...DASHED_LAYER, filter: IS_UNROUTED },
+];
+const POINT_LAYERS: OverlayLayer[] = [
+  {
+    id: 'plan-points',
+    type: 'circle',
+    paint: {
+      'circle-radius': 4,
+      'circle-color': MAP_COLORS.casing,
+      'circle-stroke-width': 2,
+      'circle-stroke-color': MAP_COLORS.route,
+    },
+  },
+];
+
+/** Their features have a `pointIndex` or a `segmentIndex`. */
+export const PRESSABLE_LAYER_IDS = [POINT_LAYERS[0].id, CASING_LAYER.id];
+
+export function createPlanOverlays({ points, segments }: Plan): MapOverlay[] {
+  const lineFeatures = segments.map(({ kind, track }, segmentIndex) =>
+    createTrackFeature(track, { kind, segmentIndex }),
+  );
+  const pointFeatures = points.map((point, pointIndex) =>
+    createPointFeature(point, { pointIndex }),
+  );
+  return [
+    {
+      id: 'plan',
+      source: createFeatureSource(lineFeatures),
+      layers: LINE_LAYERS,
+      beforeLayerId: OVERLAY_SLOTS.lines,
+    },
+    {
+      id: 'plan-points',
+      source: createFeatureSource(pointFeatures),
+      layers: POINT_LAYERS,
+      beforeLayerId: OVERLAY_SLOTS.points,
+    },
+  ];
+}

@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import { useStores } from '../../context/AppContext';
+import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
+
+/** Loads a route or an empty plan into the planner. A draft is only replaced after a question. */
+export function useOpenedPlan(routeId: string | undefined): AsyncValue<void> {
+  const { planner, prompts, localization } = useStores();
+
+  const openPlan = useCallback(async () => {
+    const { t } = localization.getState();
+
+    async function shouldContinueDraft(): Promise<boolean> {
+      if (routeId === undefined || routeId === planner.getState().source?.id) return true;
+      const choice = await prompts.choose({
+        title: t('planner.otherDraft.title'),
+        message: t('planner.otherDraft.message'),
+        choices: [
+          { value: 'continue', label: t('planner.otherDraft.continue') },
+          { value: 'discard', label: t('planner.otherDraft.discard'), variant: 'plainDanger' },
+        ],
+      });
+      return choice !== 'discard';
+    }
+
+    const draftStatus = await planner.restoreDraft();
+    if (draftStatus === 'damaged') prompts.showError(t('planner.draftDamaged'));
+    if (draftStatus === 'found' && (await shouldContinueDraft()))
+      prompts.showSuccess(t('planner.draftRestored'));
+    else if (routeId === undefined) planner.startEmptyPlan();
+    else await planner.openRoute(routeId);
+  }, [planner, prompts, localization, routeId]);
+
+  return useAsyncValue(openPlan);
+}

@@ -1,0 +1,58 @@
+import { getBounds } from '@forcella/core/geometry/bounds';
+import { prependPoint } from '@forcella/core/planner/editPlan';
+import type { Plan } from '@forcella/core/planner/plan';
+import { getPlanTrack } from '@forcella/core/planner/planSummary';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLocationRequest } from '../../hooks/useLocationRequest';
+import { createFittingCamera } from '../../map/createFittingCamera';
+import type { CameraTarget } from '../../map/mapDescription';
+import { useDefaultCamera } from '../../map/useDefaultCamera';
+import { CAMERA_ANIMATION_MS } from '../../map/useFollowingCamera';
+import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
+
+const PLANNING_ZOOM = 13.5;
+const CONTROLS_MARGIN = MIN_TOUCH_SIZE + SPACING.xl;
+
+/** The camera opens on the plan. After that it moves only on request, never during an edit. */
+export function usePlanCamera() {
+  const { t } = useTranslation();
+  const { planner, location } = useStores();
+  const insets = useSafeAreaInsets();
+  const requestLocation = useLocationRequest();
+  const defaultCamera = useDefaultCamera();
+
+  function createPlanCamera(plan: Plan): CameraTarget | null {
+    if (plan.points.length === 0) return null;
+    if (plan.points.length === 1) return { center: plan.points[0], zoom: PLANNING_ZOOM };
+    const padding = {
+      top: insets.top + CONTROLS_MARGIN,
+      right: CONTROLS_MARGIN,
+      bottom: MIN_TOUCH_SIZE + SPACING.md,
+    };
+    return createFittingCamera(getBounds(getPlanTrack(plan)), padding);
+  }
+
+  const [camera, setCamera] = useState(() => createPlanCamera(planner.getState().plan));
+
+  const locate = useAsyncAction(async (purpose: 'show' | 'start') => {
+    if (!(await requestLocation('locate'))) return;
+    const fix = await location.waitForFix();
+    if (!fix) throw new Error('No fix arrived before the timeout');
+    if (purpose === 'start') planner.editPlan((plan, mode) => prependPoint(plan, fix, mode));
+    const target =
+      purpose === 'start'
+        ? createPlanCamera(planner.getState().plan)
+        : { center: fix, zoom: PLANNING_ZOOM };
+    setCamera(target && { ...target, durationMs: CAMERA_ANIMATION_MS });
+  }, t('common.location.failed'));
+
+  return {
+    camera: camera ?? defaultCamera,
+    showPosition: () => locate.run('show'),
+    startAtPosition: () => locate.run('start'),
+  };
+}
