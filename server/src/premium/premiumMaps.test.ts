@@ -18,7 +18,6 @@ async function serveAustrianMap(overrides = {}) {
   const directory = await createTemporaryDirectory();
   await mkdir(join(directory, 'austria/9/268'), { recursive: true });
   await writeFile(join(directory, 'austria/9/268/180.webp'), Buffer.alloc(100));
-  await writeFile(join(directory, 'austria/9/268/181.webp'), Buffer.alloc(300));
   await writeFile(
     join(directory, 'austria/metadata.json'),
     JSON.stringify({ ...MAP, format: 'webp', ...overrides }),
@@ -27,9 +26,9 @@ async function serveAustrianMap(overrides = {}) {
 }
 
 describe('premium maps', () => {
-  it('lists only the installed maps, with their mean tile size', async () => {
+  it('lists only the installed maps', async () => {
     const { body } = await (await serveAustrianMap()).get('/info');
-    expect(body.premiumMaps).toEqual([{ id: 'austria', ...MAP, meanTileBytes: 200 }]);
+    expect(body.premiumMaps).toEqual([{ id: 'austria', ...MAP }]);
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
   PREMIUM_MAP_IDS,
@@ -14,13 +14,10 @@ import { readTileFile } from '../tiles/tileFiles';
 import type { TileSource } from '../tiles/tileSource';
 import { formatIssue } from '../validation/formatIssue';
 
-/** The mean tile size is taken from this many columns, and as many tiles in each. */
-const SAMPLES_PER_AXIS = 20;
-
 const CONTENT_TYPES = { png: 'image/png', jpg: 'image/jpeg', webp: 'image/webp' };
 
 const metadataSchema = premiumMapSchema
-  .omit({ id: true, meanTileBytes: true })
+  .omit({ id: true })
   .extend({ format: z.enum(['png', 'jpg', 'webp']) })
   .refine(({ minZoom, maxZoom }) => minZoom <= maxZoom, 'minZoom must be at most maxZoom')
   .refine(
@@ -33,23 +30,14 @@ export interface PremiumMapSource {
   tileSource: TileSource;
 }
 
-async function sampleDirectory(directory: string, namePattern: RegExp): Promise<string[]> {
-  const names = (await readdir(directory)).filter((name) => namePattern.test(name));
-  const stride = Math.ceil(names.length / SAMPLES_PER_AXIS);
-  return names.filter((_, index) => index % stride === 0).map((name) => join(directory, name));
-}
-
-async function measureMeanTileBytes(zoomDirectory: string, format: string): Promise<number> {
-  let tileCount = 0;
-  let totalBytes = 0;
-  for (const columnDirectory of await sampleDirectory(zoomDirectory, /^\d+$/)) {
-    for (const path of await sampleDirectory(columnDirectory, new RegExp(`^\\d+\\.${format}$`))) {
-      tileCount++;
-      totalBytes += (await stat(path)).size;
-    }
+/** The app must not offer a map whose tiles are missing or have another format. */
+async function checkTiles(zoomDirectory: string, format: string): Promise<void> {
+  const columns = (await readdir(zoomDirectory)).filter((name) => /^\d+$/.test(name));
+  for (const column of columns) {
+    const fileNames = await readdir(join(zoomDirectory, column));
+    if (fileNames.some((name) => name.endsWith(`.${format}`))) return;
   }
-  if (totalBytes === 0) throw new Error(`${zoomDirectory} holds no <x>/<y>.${format} tile`);
-  return Math.ceil(totalBytes / tileCount);
+  throw new Error(`${zoomDirectory} holds no <x>/<y>.${format} tile`);
 }
 
 async function loadPremiumMap(id: PremiumMapId, directory: string): Promise<PremiumMapSource> {
@@ -57,9 +45,9 @@ async function loadPremiumMap(id: PremiumMapId, directory: string): Promise<Prem
   const result = metadataSchema.safeParse(json);
   if (!result.success) throw new Error(`metadata.json: ${formatIssue(result.error)}`);
   const { format, ...metadata } = result.data;
-  const meanTileBytes = await measureMeanTileBytes(join(directory, `${metadata.maxZoom}`), format);
+  await checkTiles(join(directory, `${metadata.maxZoom}`), format);
   return {
-    map: { id, ...metadata, meanTileBytes },
+    map: { id, ...metadata },
     tileSource: {
       contentType: CONTENT_TYPES[format],
       getTile: (address) =>
