@@ -21,22 +21,40 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-function findTextProblems(page: Page): Promise<string[]> {
-  return page
-    .locator('[dir="auto"]:not(input, textarea, [aria-hidden="true"] *)')
-    .evaluateAll((elements) =>
-      elements.flatMap((element) => {
-        const text = element.textContent;
-        if (/^[a-z]+(\.[a-zA-Z]\w*)+$|\{\{|\bNaN\b|\bundefined\b/.test(text))
-          return [`unresolved text: ${text}`];
-        const hasEllipsis = getComputedStyle(element).textOverflow === 'ellipsis';
-        return !hasEllipsis && element.scrollWidth > element.clientWidth + 1
-          ? [`clipped text: ${text}`]
-          : [];
-      }),
-    );
+/** Runs in the page. */
+function listTextProblems(elements: Element[]): string[] {
+  return elements.flatMap((element) => {
+    const text = element.textContent;
+    if (/^[a-z]+(\.[a-zA-Z]\w*)+$|\{\{|\bNaN\b|\bundefined\b/.test(text))
+      return [`unresolved text: ${text}`];
+    const hasEllipsis = getComputedStyle(element).textOverflow === 'ellipsis';
+    return !hasEllipsis && element.scrollWidth > element.clientWidth + 1
+      ? [`clipped text: ${text}`]
+      : [];
+  });
+}
+
+/** Runs in the page. Finds words that are too long for their line. */
+function listBrokenWords(elements: Element[]): string[] {
+  const textNodes = elements.flatMap((element) =>
+    [...element.childNodes].filter((node) => node instanceof Text),
+  );
+  return textNodes.flatMap((node) =>
+    [...node.data.matchAll(/\p{L}+/gu)].flatMap(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lineCount = new Set([...range.getClientRects()].map(({ top }) => top)).size;
+      return lineCount > 1 ? [`broken word: ${word}`] : [];
+    }),
+  );
 }
 
 export async function findScreenProblems(page: Page): Promise<string[]> {
-  return [...(await findAccessibilityViolations(page)), ...(await findTextProblems(page))];
+  const texts = page.locator('[dir="auto"]:not(input, textarea, [aria-hidden="true"] *)');
+  return [
+    ...(await findAccessibilityViolations(page)),
+    ...(await texts.evaluateAll(listTextProblems)),
+    ...(await texts.evaluateAll(listBrokenWords)),
+  ];
 }

@@ -57,7 +57,7 @@ it('shows a moment in the gallery of the saved route', async () => {
   await phone.tap('Stop');
   await phone.tap('Save');
   await phone.getControl('Navigate').waitFor();
-  await phone.tap('Moment 1 of 1');
+  await phone.tap(/^Chamois/);
   await phone.waitForText(/^Moment 1 of 1 · /);
   expect(await phone.getText('Chamois <3').count()).toBe(1);
 });

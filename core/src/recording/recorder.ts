@@ -69,9 +69,9 @@ export function recordFix(state: RecorderState | null, fix: Fix): RecorderStep {
 
 /** Returns the point that ends the segment at its last fix, unless that fix already gave one. */
 export function closeSegment({
-  filter,
+  lastPoint,
   lastFix,
   sinceLastPointSec,
 }: RecorderState): TrackPoint | null {
-  return sinceLastPointSec > 0 ? createPoint(filter, lastFix.timestampMs) : null;
+  return sinceLastPointSec > 0 ? { ...lastPoint, timestampMs: lastFix.timestampMs } : null;
 }

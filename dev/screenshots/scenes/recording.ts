@@ -30,7 +30,7 @@ export const scene: Scene = {
     await phone.tap(t('common.save'));
     await phone.waitForText(t('common.navigate'));
     await capture('recording-saved');
-    await phone.tap(t('recording.moment.position', { position: 1, total: 1 }));
+    await phone.tap(new RegExp(`^${t('recording.moment.photo')}`));
     await capture('moment-gallery');
   },
 };

@@ -45,5 +45,10 @@ const useStyles = createStyleHook((colors) => ({
   },
   plain: {},
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
-  floating: { backgroundColor: colors.elevated, boxShadow: FLOATING_SHADOW },
+  floating: {
+    backgroundColor: colors.elevated,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: FLOATING_SHADOW,
+  },
 }));

@@ -23,7 +23,7 @@ import { ProfileChart } from './profile/ProfileChart';
 import { Row } from './Row';
 import { MapHeader, ScreenFooter } from './Screen';
 
-const MAP_HEIGHT_SHARE = 0.38;
+const MAP_HEIGHT_SHARE = 0.4;
 
 interface LineDetailProps {
   name: string;
@@ -61,7 +61,7 @@ export function LineDetail({
   const camera = useMemo(
     () =>
       createFittingCamera(getBounds(track), {
-        top: insets.top + MIN_TOUCH_SIZE,
+        top: insets.top + MIN_TOUCH_SIZE + SPACING.md,
         bottom: 2 * RADIUS.panel,
       }),
     [track, insets.top],
@@ -89,28 +89,30 @@ export function LineDetail({
       >
         <MapHeader>{actions}</MapHeader>
       </TrailMap>
-      <ScrollView style={styles.sheet} contentContainerStyle={styles.content}>
-        <View style={styles.titleBlock}>
-          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
-            {name}
-          </AppText>
-          <Row isWrapping>{tags}</Row>
-        </View>
-        <Card style={styles.figures}>
-          <FigureGrid figures={figures} />
-          <ProfileChart
-            profile={profile}
-            cursor={cursor}
-            onCursorChange={setCursor}
-            markDistancesM={
-              profile
-                ? moments?.map(({ timestampMs }) => getDistanceAtTimeM(profile, timestampMs))
-                : []
-            }
-          />
-        </Card>
-        {children}
-      </ScrollView>
+      <View style={styles.sheet}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.titleBlock}>
+            <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+              {name}
+            </AppText>
+            <Row isWrapping>{tags}</Row>
+          </View>
+          <Card style={styles.figures}>
+            <FigureGrid figures={figures} />
+            <ProfileChart
+              profile={profile}
+              cursor={cursor}
+              onCursorChange={setCursor}
+              markDistancesM={
+                profile
+                  ? moments?.map(({ timestampMs }) => getDistanceAtTimeM(profile, timestampMs))
+                  : []
+              }
+            />
+          </Card>
+          {children}
+        </ScrollView>
+      </View>
       <ScreenFooter>{footer}</ScreenFooter>
     </View>
   );
@@ -121,11 +123,12 @@ const useStyles = createStyleHook((colors) => ({
   sheet: {
     flex: 1,
     marginTop: -RADIUS.panel,
+    paddingTop: SPACING.sm,
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
     backgroundColor: colors.background,
   },
-  content: { padding: SPACING.md, paddingTop: 20, gap: SPACING.md },
+  content: { padding: SPACING.md, paddingTop: 12, gap: SPACING.md },
   titleBlock: { gap: SPACING.sm },
   figures: { gap: SPACING.md },
 }));

@@ -4,19 +4,25 @@ import { createStyleHook } from '../styles/createStyleHook';
 import { SPACING } from '../styles/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { Row } from './Row';
 
 interface SectionProps {
   title?: string;
+  /** Shown after the title. */
+  badge?: ReactNode;
   children: ReactNode;
 }
 
-export function Section({ title, children }: SectionProps) {
+export function Section({ title, badge, children }: SectionProps) {
   return (
     <View style={useStyles().section}>
       {title !== undefined && (
-        <AppText role="heading" variant="subheading">
-          {title}
-        </AppText>
+        <Row isWrapping>
+          <AppText role="heading" variant="subheading">
+            {title}
+          </AppText>
+          {badge}
+        </Row>
       )}
       {children}
     </View>
@@ -24,10 +30,10 @@ export function Section({ title, children }: SectionProps) {
 }
 
 /** A section whose children are list rows, in one card with lines between them. */
-export function ListSection({ title, children }: SectionProps) {
+export function ListSection({ title, badge, children }: SectionProps) {
   const styles = useStyles();
   return (
-    <Section title={title}>
+    <Section title={title} badge={badge}>
       <Card style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <View key={index} style={index > 0 && styles.dividedRow}>

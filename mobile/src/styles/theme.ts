@@ -62,7 +62,7 @@ export const THEMES: Record<Theme['colorScheme'], Theme> = {
 export const MAP_COLORS = {
   route: '#9333EA',
   walked: '#8D949C',
-  recording: '#F4511E',
+  recording: '#E5177B',
   casing: '#FFFFFF',
   position: '#1A73E8',
   positionOffRoute: '#F59E0B',

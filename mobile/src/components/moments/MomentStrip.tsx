@@ -31,12 +31,8 @@ export function MomentStrip({ routeId, moments }: MomentStripProps) {
         data={moments}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
-        renderItem={({ item: { id, photoFileName, note, timestampMs }, index }) => (
+        renderItem={({ item: { id, photoFileName, note, timestampMs } }) => (
           <Touchable
-            aria-label={t('recording.moment.position', {
-              position: index + 1,
-              total: moments.length,
-            })}
             onPress={() => navigation.navigate('MomentGallery', { routeId, momentId: id })}
             style={styles.item}
           >

@@ -69,7 +69,7 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
           />
         ))}
       </View>
-      <ListSection title={t('map.layers.terrain')}>
+      <ListSection title={t('map.layers.terrain')} badge={<ProBadge />}>
         {TERRAIN_LAYERS.map(({ feature, stateKey, icon }) => (
           <SwitchRow
             key={feature}
@@ -78,13 +78,11 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
             subtitle={getOfflineHint(feature)}
             value={isPro && mapState[stateKey]}
             onChange={(isEnabled) => updateProLayer(feature, { [stateKey]: isEnabled })}
-          >
-            <ProBadge />
-          </SwitchRow>
+          />
         ))}
       </ListSection>
       {premiumMaps.length > 0 && (
-        <ListSection title={t('map.layers.premium')}>
+        <ListSection title={t('map.layers.premium')} badge={<ProBadge />}>
           {premiumMaps.map((premiumMap) => (
             <RadioRow
               key={premiumMap.id}
@@ -92,9 +90,7 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
               subtitle={getOfflineHint(premiumMap.id)}
               isSelected={baseMap === premiumMap}
               onPress={() => updateProLayer('premiumMaps', { baseMapId: premiumMap.id })}
-            >
-              <ProBadge />
-            </RadioRow>
+            />
           ))}
         </ListSection>
       )}

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  floating: { boxShadow: FLOATING_SHADOW, borderWidth: 0 },
+  floating: { boxShadow: FLOATING_SHADOW },
 });
