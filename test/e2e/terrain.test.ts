@@ -1,0 +1,94 @@
+import {
+  addValleyRoute,
+  VALLEY_ROUTE_NAME,
+  waitForShadow,
+} from '@forcella/dev/browser/shadowPlannerDriver';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { launchPhone } from './support/launchPhone';
+
+const MIN_BRIGHTNESS_DIFFERENCE = 25;
+
+async function captureMapBrightness({ map }) {
+  await map.waitUntilIdle();
+  return sharp(await map.element.screenshot())
+    .removeAlpha()
+    .greyscale()
+    .raw()
+    .toBuffer();
+}
+
+function getDarkerShare(pixels, otherPixels) {
+  return (
+    pixels.filter((value, index) => value < otherPixels[index] - MIN_BRIGHTNESS_DIFFERENCE).length /
+    pixels.length
+  );
+}
+
+/** Opens the planner for a valley route at 08:00 on 15 March. */
+async function openShadowPlanner() {
+  const phone = await launchPhone({
+    isPro: true,
+    timestampMs: Date.parse('2027-03-15T08:00+01:00'),
+  });
+  await addValleyRoute(phone);
+  await phone.tap('My Routes');
+  await phone.tap(new RegExp(VALLEY_ROUTE_NAME));
+  await phone.tap(/Sun and shad/);
+  await phone.waitForText('Sunniest start');
+  return phone;
+}
+
+describe('slope overlay', () => {
+  it('acceptance check 5: opens the paywall, and renders with its legend after a purchase', async () => {
+    const phone = await launchPhone();
+    const plainMap = await captureMapBrightness(phone);
+
+    await phone.tap('Map layers');
+    await phone.tap('Slope angle');
+    await phone.tap(/^Buy/);
+
+    await phone.waitForText(/^10°$/);
+    await phone.waitForText('50°+');
+    expect(getDarkerShare(await captureMapBrightness(phone), plainMap)).toBeGreaterThan(0.1);
+  });
+});
+
+describe('Shadow planner', () => {
+  it('acceptance check 10: shades less of a valley at 13:00 than at 08:00 in March', async () => {
+    const phone = await openShadowPlanner();
+    await waitForShadow(phone, '2027-03-15T08:00+01:00');
+    const morningMap = await captureMapBrightness(phone);
+
+    await phone.getControl('15 minutes later').click({ clickCount: 20 });
+    await waitForShadow(phone, '2027-03-15T13:00+01:00');
+    const middayMap = await captureMapBrightness(phone);
+
+    expect(getDarkerShare(morningMap, middayMap)).toBeGreaterThan(
+      getDarkerShare(middayMap, morningMap) + 0.2,
+    );
+  });
+
+  it('moves the time to the sunniest start', async () => {
+    const phone = await openShadowPlanner();
+    const [, time, share] = /(\d+:\d\d) \((\d+%)\)/.exec(
+      await phone.getText('Sunniest start').innerText(),
+    );
+
+    await phone.tap(/^Sunniest start/);
+
+    await phone.waitForText(new RegExp(`^${time}$`));
+    expect(await phone.getText('in the sun, finish at').innerText()).toContain(share);
+  });
+
+  it('keeps the clock time and names the zone on a date in summer time', async () => {
+    const phone = await openShadowPlanner();
+
+    await phone.tap(/^Date/);
+    await phone.page.locator('input[type="date"]').fill('2027-03-28');
+    await phone.tap('Done');
+
+    await waitForShadow(phone, '2027-03-28T08:00+02:00');
+    expect(await phone.getText('Europe/Rome').innerText()).toContain('UTC+2');
+  });
+});
