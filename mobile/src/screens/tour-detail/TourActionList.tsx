@@ -1,14 +1,10 @@
 import type { Tour } from '@forcella/core/api/tours';
 import type { Track } from '@forcella/core/model/track';
-import { mdiWeatherSunny } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ExportRow } from '../../components/library/ExportRow';
-import { ActionRow, LinkRow } from '../../components/ListRow';
+import { ActionRow } from '../../components/ListRow';
 import { OfflineCoverageRow } from '../../components/OfflineCoverageRow';
-import { ProBadge } from '../../components/ProBadge';
+import { ShadowPlannerRow } from '../../components/ShadowPlannerRow';
 import { ListSection } from '../../components/Section';
-import { useProGate } from '../../hooks/useProGate';
 import type { TourAction } from './useTourActions';
 
 interface TourActionListProps {
@@ -22,10 +18,6 @@ export function TourActionList({
   track,
   actions,
 }: TourActionListProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const requirePro = useProGate();
-  const openShadowPlanner = () => navigation.navigate('ShadowPlanner', { tourId });
   return (
     <>
       <ListSection>
@@ -36,13 +28,7 @@ export function TourActionList({
       </ListSection>
       <ListSection>
         <OfflineCoverageRow track={track} source={{ tourId }} />
-        <LinkRow
-          icon={mdiWeatherSunny}
-          title={t('routes.detail.shadow')}
-          onPress={() => requirePro('shadow', openShadowPlanner)}
-        >
-          <ProBadge />
-        </LinkRow>
+        <ShadowPlannerRow source={{ tourId }} />
       </ListSection>
     </>
   );
