@@ -16,10 +16,11 @@ export function ImportPresenter() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { gpxImport, prompts } = useStores();
-  const { running, failedFiles } = useStoreState(gpxImport);
+  const { running, failedFiles, importedItems } = useStoreState(gpxImport);
   const { cancelImport, dismissFailures } = gpxImport;
 
   const showImportedItems = useEffectEvent(({ routeIds, poiCount }: ImportedItems) => {
+    gpxImport.dismissImportedItems();
     const counts = [
       routeIds.length > 0 && t('routes.import.routeCount', { count: routeIds.length }),
       poiCount > 0 && t('routes.import.poiCount', { count: poiCount }),
@@ -27,10 +28,9 @@ export function ImportPresenter() {
     prompts.showSuccess(t('routes.import.done', { items: counts.filter(Boolean).join(', ') }));
     if (routeIds.length === 1) navigation.navigate('RouteDetail', { routeId: routeIds[0] });
   });
-  useEffect(
-    () => gpxImport.subscribeToImportedItems((items) => showImportedItems(items)),
-    [gpxImport],
-  );
+  useEffect(() => {
+    if (importedItems) showImportedItems(importedItems);
+  }, [importedItems]);
 
   if (running?.question) {
     return (

@@ -39,6 +39,12 @@ it('imports a file that another app hands over', async () => {
   expect(await new Promise(gpxImport.subscribeToImportedItems)).toMatchObject({ poiCount: 2 });
 });
 
+it('keeps its result for a screen that mounts after the import', async () => {
+  const { gpxImport } = await openLibrary();
+  await gpxImport.importFiles([FILE]);
+  expect(gpxImport.getState().importedItems).toMatchObject({ poiCount: 2 });
+});
+
 describe('failures', () => {
   it('imports the other files when one is not GPX', async () => {
     const library = await openLibrary();
@@ -80,7 +86,11 @@ describe('failures', () => {
     const library = await openLibrary(records);
     library.gpxImport.subscribe(() => records.entries.size > 1 && library.gpxImport.cancelImport());
     await library.gpxImport.importFiles([FILE, FILE]);
-    expect(library.gpxImport.getState()).toEqual({ running: null, failedFiles: [] });
+    expect(library.gpxImport.getState()).toEqual({
+      running: null,
+      failedFiles: [],
+      importedItems: null,
+    });
     expect([...getNames(library), ...records.entries]).toEqual([]);
   });
 });

@@ -32,6 +32,8 @@ interface ImportState {
   running: RunningImport | null;
   /** Failures that the user has not dismissed yet. */
   failedFiles: readonly FailedFile[];
+  /** Kept until it is shown: a file that launches the app is imported before any screen mounts. */
+  importedItems: ImportedItems | null;
 }
 
 /** What one call of `importFiles` has added. */
@@ -47,6 +49,7 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
   const { getState, setState, subscribe } = createObservable<ImportState>({
     running: null,
     failedFiles: [],
+    importedItems: null,
   });
   const importedItems = createEmitter<ImportedItems>();
   const queue = createSerialQueue();
@@ -89,7 +92,9 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
     // A temporary copy that cannot be deleted is left to the system's cache clean-up.
     await Promise.allSettled(files.map((file) => file.release()));
     setRunning(null);
-    if (items.routeIds.length + items.poiCount > 0) importedItems.emit(items);
+    if (items.routeIds.length + items.poiCount === 0) return;
+    setState({ ...getState(), importedItems: items });
+    importedItems.emit(items);
   }
 
   const importFiles = (files: readonly IncomingFile[]) =>
@@ -112,6 +117,7 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
       isCancelled = true;
       getState().running?.question?.answer('skip');
     },
+    dismissImportedItems: () => setState({ ...getState(), importedItems: null }),
     dismissFailures: () => setState({ ...getState(), failedFiles: [] }),
   };
 }
