@@ -54,7 +54,8 @@ export function PoiEditorScreen({ route: { params } }: StackScreenProps<'PoiEdit
       }
       footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
-      <ScrollContent>
+      {/* A new key scrolls to the top, where the fields with errors are. */}
+      <ScrollContent key={form.refusalCount}>
         <TextField
           label={t('common.name')}
           value={values.name}

@@ -14,10 +14,10 @@ export function usePoiForm(poi: PoiInput) {
   const { id, name, category, note, lat, lon } = poi;
   const initialValues = { name, category, note, coordinateText: formatCoordinate(poi) };
   const [values, setValues] = useState(initialValues);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [refusalCount, setRefusalCount] = useState(0);
   const isClosingRef = useRef(false);
 
-  const hasName = values.name.trim() !== '';
+  const nameError = values.name.trim() === '' ? t('common.nameRequired') : undefined;
   // The text is rounded, so an untouched one must not move the POI.
   const coordinate =
     values.coordinateText === initialValues.coordinateText
@@ -44,8 +44,10 @@ export function usePoiForm(poi: PoiInput) {
   });
 
   const save = useAsyncAction(async () => {
-    setIsSubmitted(true);
-    if (!hasName || !coordinate) return;
+    if (nameError || !coordinate) {
+      setRefusalCount(refusalCount + 1);
+      return;
+    }
     await pois.savePoi({ id, ...values, ...coordinate });
     closeEditor();
   });
@@ -53,8 +55,11 @@ export function usePoiForm(poi: PoiInput) {
   return {
     values,
     coordinate,
-    nameError: isSubmitted && !hasName ? t('common.nameRequired') : undefined,
-    coordinateError: isSubmitted && !coordinate ? t('routes.poi.invalidCoordinates') : undefined,
+    /** How often Save was pressed with an invalid value. */
+    refusalCount,
+    nameError: refusalCount > 0 ? nameError : undefined,
+    coordinateError:
+      refusalCount > 0 && !coordinate ? t('routes.poi.invalidCoordinates') : undefined,
     updateValues: (changes: Partial<typeof values>) =>
       setValues((previous) => ({ ...previous, ...changes })),
     save,
