@@ -4,7 +4,6 @@ import {
   mdiRenameOutline,
   mdiTrashCanOutline,
   mdiVectorPolylineEdit,
-  mdiWeatherSunny,
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -13,25 +12,22 @@ import { ExportRow } from '../../components/library/ExportRow';
 import { RenameRouteSheet } from '../../components/library/RenameRouteSheet';
 import { ActionRow, LinkRow, SwitchRow } from '../../components/ListRow';
 import { OfflineCoverageRow } from '../../components/OfflineCoverageRow';
-import { ProBadge } from '../../components/ProBadge';
 import { ListSection } from '../../components/Section';
+import { ShadowPlannerRow } from '../../components/ShadowPlannerRow';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
-import { useProGate } from '../../hooks/useProGate';
 
 export function RouteActions({ route }: { route: Route }) {
   const { t } = useTranslation();
   const { routes } = useStores();
   const navigation = useNavigation();
-  const requirePro = useProGate();
   const [isRenaming, setIsRenaming] = useState(false);
   const routeId = route.id;
   const setVisibility = useAsyncAction((isVisibleOnMap: boolean) =>
     routes.updateRoute(routeId, { isVisibleOnMap }),
   );
   const deletion = useConfirmedDeletion(() => navigation.goBack());
-  const openShadowPlanner = () => navigation.navigate('ShadowPlanner', { routeId });
 
   return (
     <>
@@ -43,13 +39,7 @@ export function RouteActions({ route }: { route: Route }) {
           onChange={setVisibility.run}
         />
         <OfflineCoverageRow track={route.track} source={{ routeId }} />
-        <LinkRow
-          icon={mdiWeatherSunny}
-          title={t('routes.detail.shadow')}
-          onPress={() => requirePro('shadow', openShadowPlanner)}
-        >
-          <ProBadge />
-        </LinkRow>
+        <ShadowPlannerRow source={{ routeId }} />
       </ListSection>
       <ListSection>
         <LinkRow
