@@ -1,0 +1,121 @@
+import { readFileSync } from 'node:fs';
+import { POI_CATEGORIES } from '@forcella/core/model/poi';
+import { createGpxText, createGpxWaypoint } from '@forcella/test/builders/gpx';
+import { readSampleTrack } from '../../sample-region/readSampleTrack';
+import { SAMPLE_FILES } from '../../sample-region/sampleFiles';
+import type { Scene, SceneContext } from '../scene';
+
+const track = readSampleTrack();
+const SAMPLE_FILE = { name: 'Lärchenhütte.gpx', content: readFileSync(SAMPLE_FILES.track) };
+const LONG_NAME = 'From St. Oswin through the larch forest and over the pastures to the hut';
+const POI_NAMES = [
+  'Sunset bench',
+  'Winter room',
+  'Last spring',
+  'Trailhead',
+  'Loose rock',
+  'Chanterelles',
+];
+
+async function captureImport({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.pickFiles(t('routes.import.action'), [
+    { name: 'Packing list.gpx', content: 'Boots, map, tea' },
+    { name: 'Alpine crossing.gpx', content: createGpxText({}) },
+  ]);
+  await phone.waitForText(t('routes.import.invalid'));
+  await capture('import-failed');
+  await phone.tap(t('common.ok'));
+  await phone.pickFiles(t('routes.import.action'), [SAMPLE_FILE, SAMPLE_FILE]);
+  await phone.waitForText(t('routes.import.duplicates.title'));
+  await capture('import-duplicate');
+  await phone.tap(t('routes.import.duplicates.skip'));
+}
+
+async function captureRouteDetail({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.waitForText(t('common.navigate'));
+  await capture('route-detail');
+  await phone.getControl(t('common.delete')).scrollIntoViewIfNeeded();
+  await capture('route-detail-actions');
+  await phone.tap(t('common.delete'));
+  await capture('route-delete');
+  await phone.tap(t('common.cancel'));
+  await phone.tap(t('common.back'));
+}
+
+async function captureRouteList({ phone, t, capture }: SceneContext): Promise<void> {
+  const getPart = (startShare: number, endShare: number) =>
+    track.slice(startShare * track.length, endShare * track.length);
+  await phone.addRoute({
+    name: LONG_NAME,
+    type: 'planned',
+    activity: 'skiTouring',
+    track: getPart(0, 0.5),
+  });
+  await phone.addRoute({
+    name: 'Evening ride',
+    type: 'recorded',
+    activity: 'mountainBiking',
+    track: getPart(0.3, 1),
+  });
+  await capture('my-routes');
+  await phone.tap(t('routes.moreActions', { name: LONG_NAME }));
+  await capture('route-menu');
+  await phone.tap(new RegExp(t('routes.rename')));
+  await capture('route-rename');
+  await phone.tap(t('common.save'));
+}
+
+async function capturePois({ phone, t, capture }: SceneContext): Promise<void> {
+  const waypoints = POI_CATEGORIES.map((category, index) =>
+    createGpxWaypoint({
+      ...track[index * 20],
+      name: POI_NAMES[index],
+      category,
+      note: index === 2 ? 'Runs all summer' : '',
+    }),
+  );
+  await phone.pickFiles(t('routes.import.action'), [
+    { name: 'POIs.gpx', content: createGpxText({ waypoints }) },
+  ]);
+  await phone.waitForText(POI_NAMES[0]);
+  await capture('pois');
+  await phone.tap(new RegExp(`^${POI_NAMES[2]}`));
+  await capture('poi-editor');
+  await phone.fillField(t('common.name'), '');
+  await phone.fillField(t('routes.poi.coordinates'), '46,5');
+  await phone.tap(t('common.save'));
+  await capture('poi-editor-errors');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('common.discard'));
+  await phone.tap(t('routes.export.title'));
+  await capture('export');
+}
+
+async function captureSlowImportAndDamage({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.page.evaluate(() =>
+    window.forcella.services.storage.setItem('document/routes/summaries/damaged', '{'),
+  );
+  await phone.relaunch();
+  await phone.tap(t('common.tabs.myRoutes'));
+  await phone.fillField(t('routes.search'), 'Matterhorn');
+  await capture('my-routes-no-match');
+  await phone.page.evaluate(
+    `forcella.services.files.openFile({ name: 'Alpine crossing.gpx', sizeBytes: 1, readBytes: () => new Promise(() => {}) })`,
+  );
+  await capture('import-running');
+}
+
+export const scene: Scene = {
+  async run(context) {
+    const { phone, t, capture } = context;
+    await phone.tap(t('common.tabs.myRoutes'));
+    await capture('my-routes-empty');
+    await phone.tap(t('routes.poisTab'));
+    await capture('pois-empty');
+    await captureImport(context);
+    await captureRouteDetail(context);
+    await captureRouteList(context);
+    await capturePois(context);
+    await captureSlowImportAndDamage(context);
+  },
+};
