@@ -4,6 +4,7 @@ import { mdiArrowTopRight } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useFormatter } from '../i18n/useFormatter';
 import { SPACING } from '../styles/theme';
 import { ACTIVITY_ICONS } from './activityIcons';
@@ -33,10 +34,11 @@ interface LineCardProps {
 export function LineCard({ line, onPress, action, children }: LineCardProps) {
   const { t } = useTranslation();
   const { formatDistance, formatElevation } = useFormatter();
+  const outlineSize = useIsNarrowScreen() ? 48 : 72;
   return (
     <Card style={styles.card}>
       <Touchable onPress={onPress} style={styles.content}>
-        <LineOutline outline={line.outline} />
+        <LineOutline outline={line.outline} size={outlineSize} />
         <View style={styles.texts}>
           <AppText variant="subheading" numberOfLines={2}>
             {line.name}

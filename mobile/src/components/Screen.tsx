@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { createStyleHook } from '../styles/createStyleHook';
 import { SPACING } from '../styles/theme';
 import { AppText } from './AppText';
@@ -21,10 +22,16 @@ interface TabScreenProps {
 export function TabScreen({ title, actions, children }: TabScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const titleVariant = useIsNarrowScreen() ? 'heading' : 'title';
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <Row gap={0} style={[styles.header, styles.tabHeader]}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
+        <AppText
+          role="heading"
+          variant={titleVariant}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {actions}

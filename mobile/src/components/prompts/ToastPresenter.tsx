@@ -8,9 +8,11 @@ import { useStoreSelection } from '../../hooks/useStoreState';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../styles/theme';
 import { Notice } from '../Notice';
 
-const SUCCESS_DURATION_MS = 3500;
+const DURATIONS_MS = { success: 3500, error: 15_000 };
+/** Keeps the back button and the header's actions free. */
+const HEADER_HEIGHT = 64;
 
-/** Shows the prompt store's toast. A success fades by itself; an error waits for the user. */
+/** Shows the prompt store's toast. */
 export function ToastPresenter() {
   const { t } = useTranslation();
   const { prompts } = useStores();
@@ -18,9 +20,9 @@ export function ToastPresenter() {
   const toast = useStoreSelection(prompts, (state) => state.toast);
 
   useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast?.kind !== 'success') return undefined;
-    const timer = setTimeout(prompts.dismissToast, SUCCESS_DURATION_MS);
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(prompts.dismissToast, DURATIONS_MS[toast.kind]);
     return () => clearTimeout(timer);
   }, [toast, prompts]);
 
@@ -30,7 +32,7 @@ export function ToastPresenter() {
       style={[
         styles.toast,
         toast.kind === 'success' && styles.untouchable,
-        { top: insets.top + SPACING.sm },
+        { top: insets.top + HEADER_HEIGHT },
       ]}
     >
       {toast.kind === 'success' ? (
