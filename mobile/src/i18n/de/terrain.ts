@@ -41,7 +41,7 @@ export const terrain: typeof english = {
     outing: '{{share}} Sonne, am Ziel um {{end}}',
     partlyUnknownOuting: '{{share}} Sonne, {{unknownShare}} unbekannt, am Ziel um {{end}}',
     afterSunset: 'Ankunft nach Sonnenuntergang',
-    sunniestStart: 'Sonnigster Start: {{time}} ({{share}})',
+    sunniestStart: 'Bester Start: {{time}} ({{share}})',
     noStartInTime: 'An diesem Tag bist du mit keinem Start vor Sonnenuntergang am Ziel.',
     noStartToday: 'Heute reicht die Sonne nicht mehr für diese Route.',
     noSun: 'Diese Route bekommt an diesem Tag keine Sonne.',

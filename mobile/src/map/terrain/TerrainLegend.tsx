@@ -1,11 +1,11 @@
-import { mdiChevronRight } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Row';
 import { useFormatter } from '../../i18n/useFormatter';
-import { ShadowKey } from './LegendKeys';
+import { SPACING } from '../../styles/theme';
+import { ShadowKey, UnknownTerrainKey } from './LegendKeys';
 import { LegendPanel } from './LegendPanel';
 import { SlopeLegend } from './SlopeLegend';
 import { TileStatusNotice } from './TileStatusNotice';
@@ -18,13 +18,16 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
   return (
     <>
       <Row isWrapping style={styles.shadowRow}>
-        <ShadowKey
-          label={t('terrain.shadow.atTime', { time: formatTime(timestampMs) })}
-          isLoading={tileStatus.status === 'loading'}
-        />
+        <View style={styles.keys}>
+          <ShadowKey
+            label={t('terrain.shadow.atTime', { time: formatTime(timestampMs) })}
+            isLoading={tileStatus.status === 'loading'}
+          />
+          <UnknownTerrainKey />
+        </View>
         <Chip
           label={t('terrain.shadow.title')}
-          trailingIcon={mdiChevronRight}
+
           onPress={() => navigation.navigate('ShadowPlanner')}
         />
       </Row>
@@ -44,4 +47,7 @@ export function TerrainLegend({ layers: { isSlopeShown, shadow } }: { layers: Te
   );
 }
 
-const styles = StyleSheet.create({ shadowRow: { justifyContent: 'space-between', rowGap: 0 } });
+const styles = StyleSheet.create({
+  shadowRow: { justifyContent: 'space-between', rowGap: 0 },
+  keys: { gap: SPACING.xs },
+});

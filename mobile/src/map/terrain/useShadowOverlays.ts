@@ -38,7 +38,7 @@ export function useShadowOverlays(
     if (isHidden) return [];
     const shadows = [...new Set([shownMs, requestedMs])]
       .filter((timeMs) => timeMs !== null)
-      .map((timeMs) => createShadowOverlay(serverUrl, timeMs, colorScheme, timeMs === shownMs));
+      .map((timeMs, index) => createShadowOverlay(serverUrl, timeMs, colorScheme, index === 0));
     return colorScheme === 'dark' ? [SUNLIGHT_OVERLAY, ...shadows] : shadows;
   }, [isHidden, shownMs, requestedMs, serverUrl, colorScheme]);
   return { overlays, tileStatus };

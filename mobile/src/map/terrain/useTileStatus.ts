@@ -7,12 +7,19 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MapViewport } from '../mapDescription';
 
 /** The map asks for the same tiles at the same time, and then needs this long to draw them. */
-const DRAW_DELAY_MS = 120;
+const DRAW_DELAY_MS = 100;
+const DRAW_FRAME_COUNT = 4;
 
 export type TileStatus = AsyncValue<void> | { status: 'offline' | 'zoomedOut' };
 
 export function areTilesAvailable({ status }: TileStatus): boolean {
   return status === 'loading' || status === 'loaded';
+}
+
+async function waitUntilDrawn(): Promise<void> {
+  await new Promise<void>((resolve) => setTimeout(resolve, DRAW_DELAY_MS));
+  // Frames take longer on a busy device, as the map does.
+  for (let frame = 0; frame < DRAW_FRAME_COUNT; frame++) await new Promise(requestAnimationFrame);
 }
 
 function listVisibleTilePaths(
@@ -47,7 +54,7 @@ export function useTileStatus(
     useCallback(async () => {
       if (joinedPaths === null) return;
       await Promise.all(joinedPaths.split(' ').map((path) => http.getBytes(path)));
-      await new Promise<void>((resolve) => setTimeout(resolve, DRAW_DELAY_MS));
+      await waitUntilDrawn();
     }, [http, joinedPaths]),
   );
   if (!isOnline) return { status: 'offline' };
