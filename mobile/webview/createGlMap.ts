@@ -110,6 +110,7 @@ export function createGlMap(
     dragRotate: !isRotationLocked,
     attributionControl: false,
     maxZoom: MAX_MAP_ZOOM,
+    ...(matchMedia('(prefers-reduced-motion)').matches && { fadeDuration: 0 }),
     ...options,
   });
   moveCamera(map, camera, 0);

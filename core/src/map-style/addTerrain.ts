@@ -1,10 +1,25 @@
-import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { OVERLAY_SLOTS } from './overlaySlots';
 import { PALETTES } from './palette';
 import { SOURCE_IDS } from './sources';
 import type { ColorScheme } from './styleVariants';
 
 // MapLibre loads a terrain source at lower zooms, which would blur a hillshade that shared it.
 const TERRAIN_SOURCE_ID = 'terrain-mesh';
+/** Half the tiles' real size. It doubles the mesh's resolution and quarters each draped texture. */
+const TERRAIN_TILE_SIZE_PX = 256;
+
+/** Contour lines are foreshortened in perspective, so the shading has to carry the relief. */
+const HILLSHADE_EXAGGERATION = 0.8;
+
+function strengthenHillshade(layer: LayerSpecification): LayerSpecification {
+  if (layer.type !== 'hillshade') return layer;
+  return { ...layer, paint: { ...layer.paint, 'hillshade-exaggeration': HILLSHADE_EXAGGERATION } };
+}
+
+function isUpright({ id, type }: LayerSpecification): boolean {
+  return type === 'symbol' || id === OVERLAY_SLOTS.points || id === OVERLAY_SLOTS.position;
+}
 
 /** Returns `style` draped on the elevation model, under a sky. Only MapLibre GL JS draws it. */
 export function addTerrain(
@@ -12,9 +27,15 @@ export function addTerrain(
   colorScheme: ColorScheme,
 ): StyleSpecification {
   const { sky, haze } = PALETTES[colorScheme];
+  const terrainSource = { ...style.sources[SOURCE_IDS.elevation], tileSize: TERRAIN_TILE_SIZE_PX };
   return {
     ...style,
-    sources: { ...style.sources, [TERRAIN_SOURCE_ID]: style.sources[SOURCE_IDS.elevation] },
+    sources: { ...style.sources, [TERRAIN_SOURCE_ID]: terrainSource },
+    // Each run of draped layers costs a texture per tile, so the user's lines go under the labels.
+    layers: [
+      ...style.layers.filter((layer) => !isUpright(layer)).map(strengthenHillshade),
+      ...style.layers.filter(isUpright),
+    ],
     terrain: { source: TERRAIN_SOURCE_ID },
     sky: {
       'sky-color': sky,
