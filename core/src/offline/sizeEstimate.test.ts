@@ -48,12 +48,21 @@ describe('estimateRegionSize', () => {
     );
   });
 
-  it("finds a server's small coverage inside a large region", async () => {
+  it("finds a server's small map inside a large region", async () => {
+    const range = getTileRange(BOUNDS, 14);
     const sizeBytes = await estimateTileBytes('/tiles/base/14/', {
       bounds: EUROPE,
       serverBounds: BOUNDS,
+      getTileBytes: (x) => (x >= range.minX && x <= range.maxX ? 1000 : 0),
     });
-    expect(sizeBytes).toBe(countTiles(getTileRange(BOUNDS, 14)) * 1000);
+    expect(sizeBytes).toBe(countTiles(range) * 1000);
+  });
+
+  it("counts elevation tiles beyond the server's map", async () => {
+    const sizeBytes = await estimateTileBytes('/tiles/elevation/12/', {
+      serverBounds: [11, 46, 11.5, 47],
+    });
+    expect(sizeBytes).toBe(countTiles(getTileRange(BOUNDS, 12)) * 1000);
   });
 
   it('measures fewer than 100 tiles for all of Europe', async () => {

@@ -1,5 +1,6 @@
 import type { ServerInfo } from '../api/serverInfo';
 import { getTilePath, TILE_SETS, type TileSet } from '../api/tileSets';
+import type { Bounds } from '../geometry/bounds';
 import {
   countTiles,
   getTileRange,
@@ -16,7 +17,7 @@ export const RESERVED_SPACE_BYTES = 500e6;
 const MAX_REGION_TILE_COUNT = 500_000;
 
 /** The style, the sprites and all glyph ranges, compressed. */
-const STYLE_ASSET_BYTES = 2e6;
+const STYLE_ASSET_BYTES = 2.5e6;
 /** Sampled tiles of a tile set's highest zoom. Each lower zoom has a quarter of the tiles. */
 const MAX_SAMPLE_COUNT = 12;
 const SAMPLE_DIVISOR_PER_ZOOM = 3;
@@ -28,6 +29,11 @@ export interface SizeEstimate {
 }
 
 export type DownloadRefusal = 'tooLarge' | 'notEnoughSpace';
+
+interface Stratum {
+  tileCount: number;
+  samples: TileAddress[];
+}
 
 /** Resolves to the transfer size of the tile at a server path. */
 type MeasureTile = (path: string) => Promise<number>;
@@ -51,22 +57,43 @@ function intersectRanges(first: TileRange, second: TileRange): TileRange | null 
   return minX <= maxX && minY <= maxY ? { z: first.z, minX, minY, maxX, maxY } : null;
 }
 
+function containsTile({ minX, minY, maxX, maxY }: TileRange, { x, y }: TileAddress): boolean {
+  return x >= minX && x <= maxX && y >= minY && y <= maxY;
+}
+
+/**
+ * Samples `range` inside and outside the server's map separately. Outside it, tiles are empty
+ * unless the elevation data or a premium map reaches further.
+ */
+function createStrata(range: TileRange, serverBounds: Bounds, sampleCount: number): Stratum[] {
+  const samples = sampleTiles(range, sampleCount);
+  const inside = intersectRanges(range, getTileRange(serverBounds, range.z));
+  if (!inside) return [{ tileCount: countTiles(range), samples }];
+  return [
+    { tileCount: countTiles(inside), samples: sampleTiles(inside, sampleCount) },
+    {
+      tileCount: countTiles(range) - countTiles(inside),
+      samples: samples.filter((tile) => !containsTile(inside, tile)),
+    },
+  ];
+}
+
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-async function estimateRangeBytes(
+async function estimateStratumBytes(
   tileSet: TileSet,
-  range: TileRange,
-  sampleCount: number,
+  { tileCount, samples }: Stratum,
   measureTile: MeasureTile,
 ) {
+  if (samples.length === 0) return 0;
   const sizesBytes = await Promise.all(
-    sampleTiles(range, sampleCount).map(async (address) => {
+    samples.map(async (address) => {
       const transferBytes = await measureTile(getTilePath(tileSet, address));
       // The app stores height tiles uncompressed.
       return tileSet === TILE_SETS.heights && transferBytes > 0 ? HEIGHT_TILE_BYTES : transferBytes;
     }),
   );
-  return (sum(sizesBytes) / sizesBytes.length) * countTiles(range);
+  return (sum(sizesBytes) / samples.length) * tileCount;
 }
 
 /**
@@ -79,16 +106,17 @@ export async function estimateRegionSize(
   measureTile: MeasureTile,
 ): Promise<SizeEstimate> {
   const tileSetRanges = getRegionTileRanges(definition, server.premiumMaps);
-  const rangeSizes = tileSetRanges.flatMap(({ tileSet, ranges }) =>
-    ranges.map(async (range, zoomOffset) => {
-      const coveredRange = intersectRanges(range, getTileRange(server.bounds, range.z));
+  const stratumSizes = tileSetRanges.flatMap(({ tileSet, ranges }) =>
+    ranges.flatMap((range, zoomOffset) => {
       const sampleCount = Math.ceil(MAX_SAMPLE_COUNT / SAMPLE_DIVISOR_PER_ZOOM ** zoomOffset);
-      return coveredRange ? estimateRangeBytes(tileSet, coveredRange, sampleCount, measureTile) : 0;
+      return createStrata(range, server.bounds, sampleCount).map((stratum) =>
+        estimateStratumBytes(tileSet, stratum, measureTile),
+      );
     }),
   );
   return {
     tileCount: sum(tileSetRanges.flatMap(({ ranges }) => ranges.map(countTiles))),
-    sizeBytes: Math.round(STYLE_ASSET_BYTES + sum(await Promise.all(rangeSizes))),
+    sizeBytes: Math.round(STYLE_ASSET_BYTES + sum(await Promise.all(stratumSizes))),
   };
 }
 
