@@ -1,8 +1,16 @@
 import type { TileAddress } from '../geometry/tiles';
 import type { Coordinate } from '../model/track';
 
-/** From the most to the least prominent. A `service` way is a driveway or an access road. */
-export const PATH_KINDS = ['road', 'street', 'service', 'track', 'path', 'steps'] as const;
+/** A `service` way is an access road. A `driveway` leads only to a building or to parking spaces. */
+export const PATH_KINDS = [
+  'road',
+  'street',
+  'service',
+  'track',
+  'path',
+  'steps',
+  'driveway',
+] as const;
 export type PathKind = (typeof PATH_KINDS)[number];
 
 /** The alpine grades of the SAC hiking scale, and via ferratas, by rising severity. */

@@ -29,6 +29,8 @@ local PATH_KINDS = {
   ladder = 'steps',
 }
 
+local DRIVEWAY_SERVICES = { driveway = true, parking_aisle = true, ['drive-through'] = true }
+
 local LANDMARK_RULES = {
   { 'tourism', { alpine_hut = 'hut', wilderness_hut = 'hut' } },
   { 'natural', { peak = 'peak', volcano = 'peak', saddle = 'saddle' } },
@@ -89,6 +91,7 @@ local function process_way(object)
   insert_landmark(tags, function() return object:as_polygon():centroid() end)
   local kind = PATH_KINDS[tags.highway]
   if not kind then return end
+  if kind == 'service' and DRIVEWAY_SERVICES[tags.service] then kind = 'driveway' end
   ways:insert({
     kind = kind,
     hazard = get_hazard(tags),

@@ -3,18 +3,21 @@ import { getBearingDeg, getDistanceM, interpolateCoordinate } from '../../geomet
 import { locateValue } from '../../math/locateValue';
 import type { Coordinate } from '../../model/track';
 import type { SlicedTask } from '../../tasks/slicedTask';
-import type { RoutePart, RoutePoint } from '../map-matching/routeParts';
+import type { RoutePart } from '../map-matching/routeParts';
+import type { RoutePoint } from '../route-index/routeIndex';
 
 /** A bend's angle is measured between the points where the route enters and leaves this circle. */
 const BEND_RADIUS_M = 25;
 const MIN_BEND_DEG = 40;
-/** Corners this close together are one bend, even if they turn to different sides. */
-const MIN_BEND_SPACING_M = 15;
-/** The route retraces itself if it enters and leaves one of these circles at nearly the same point. */
-const RETRACE_LIMITS = [
-  { radiusM: BEND_RADIUS_M, maxSeparationM: 1 },
-  { radiusM: 120, maxSeparationM: 15 },
-];
+/** Closer corners are one bend. If they turn to the same side, twice this distance applies. */
+const MIN_BEND_SPACING_M = 20;
+/** A bend that does not show in this wider circle is a wiggle of the path. */
+const COURSE_RADIUS_M = 70;
+/** The route retraces itself if both legs stay this close together in all of these circles. */
+const RETRACE_RADII_M = [BEND_RADIUS_M, COURSE_RADIUS_M, 120];
+const MAX_RETRACE_SEPARATION_M = 16;
+/** A planned route retraces itself exactly, which makes even a short spur certain. */
+const MAX_EXACT_RETRACE_SEPARATION_M = 0.5;
 /** Bounds the work per corner on a track that circles on one spot. */
 const MAX_SEARCHED_SAMPLE_COUNT = 100;
 const CORNERS_PER_SLICE = 200;
@@ -23,10 +26,8 @@ export interface Bend {
   corner: RoutePoint;
   /** Right is positive. */
   angleDeg: number;
-  isRetraced: boolean;
-  /** The first samples before and after the bend that lie outside of it. */
-  entryIndex: number;
-  exitIndex: number;
+  changesCourse: boolean;
+  isTurnaround: boolean;
 }
 
 /** Searches `samples` from `startIndex` for the point where they leave a circle. */
@@ -45,7 +46,7 @@ function findCrossing(
     const distanceM = getDistanceM(center, samples[index]);
     if (distanceM >= radiusM) {
       const fraction = (radiusM - insideM) / (distanceM - insideM);
-      return { index, coordinate: interpolateCoordinate(inside, samples[index], fraction) };
+      return interpolateCoordinate(inside, samples[index], fraction);
     }
     inside = samples[index];
     insideM = distanceM;
@@ -55,31 +56,33 @@ function findCrossing(
 
 function measureBend(samples: RoutePoint[], distancesM: number[], corner: RoutePoint): Bend | null {
   const { fromIndex, toIndex } = locateValue(distancesM, corner.distanceAlongM);
-  function findCrossings(radiusM: number) {
+  function measureInCircle(radiusM: number) {
     const entry = findCrossing(samples, fromIndex, -1, corner, radiusM);
     const exit = findCrossing(samples, toIndex, 1, corner, radiusM);
-    return entry && exit && { entry, exit };
+    if (!entry || !exit) return null;
+    const angleDeg = getTurnAngleDeg(getBearingDeg(entry, corner), getBearingDeg(corner, exit));
+    return { angleDeg, separationM: getDistanceM(entry, exit) };
   }
 
-  const crossings = findCrossings(BEND_RADIUS_M);
-  if (!crossings) return null;
-  const { entry, exit } = crossings;
-  const angleDeg = getTurnAngleDeg(
-    getBearingDeg(entry.coordinate, corner),
-    getBearingDeg(corner, exit.coordinate),
-  );
-  if (Math.abs(angleDeg) < MIN_BEND_DEG) return null;
-  const isRetraced = RETRACE_LIMITS.some(({ radiusM, maxSeparationM }) => {
-    const ends = findCrossings(radiusM);
-    return ends && getDistanceM(ends.entry.coordinate, ends.exit.coordinate) <= maxSeparationM;
-  });
-  return { corner, angleDeg, isRetraced, entryIndex: entry.index, exitIndex: exit.index };
+  const local = measureInCircle(BEND_RADIUS_M);
+  if (!local || Math.abs(local.angleDeg) < MIN_BEND_DEG) return null;
+  const course = measureInCircle(COURSE_RADIUS_M) ?? local;
+  const isRetraced = (radiusM: number) =>
+    (measureInCircle(radiusM)?.separationM ?? Infinity) <= MAX_RETRACE_SEPARATION_M;
+  return {
+    corner,
+    angleDeg: local.angleDeg,
+    changesCourse: Math.abs(course.angleDeg) >= MIN_BEND_DEG,
+    isTurnaround:
+      local.separationM <= MAX_EXACT_RETRACE_SEPARATION_M || RETRACE_RADII_M.every(isRetraced),
+  };
 }
 
 function areSameBend(first: Bend, second: Bend): boolean {
   const isSameSide = first.angleDeg * second.angleDeg > 0;
   return (
-    getDistanceM(first.corner, second.corner) < (isSameSide ? BEND_RADIUS_M : MIN_BEND_SPACING_M)
+    getDistanceM(first.corner, second.corner) <
+    (isSameSide ? 2 * MIN_BEND_SPACING_M : MIN_BEND_SPACING_M)
   );
 }
 

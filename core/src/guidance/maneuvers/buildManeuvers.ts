@@ -1,33 +1,21 @@
 import type { JunctionTile } from '../../junctions/junctionTile';
+import { locateValue } from '../../math/locateValue';
 import type { RoutingProfile } from '../../model/activity';
 import { scaleProgress } from '../../tasks/scaleProgress';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { createConnectionFinder } from '../map-matching/connectionFinder';
-import { listMappedStretches, type MappedStretch } from '../map-matching/mappedStretches';
+import { listMappedStretches } from '../map-matching/mappedStretches';
 import { matchSamples } from '../map-matching/matchSamples';
 import { createPathNetwork, type PathNetwork } from '../map-matching/pathNetwork';
 import { splitRoute, type RoutePart } from '../map-matching/routeParts';
 import type { RouteIndex } from '../route-index/routeIndex';
-import { findBends, type Bend } from './bends';
-import { getBendPosition, isReversal, listGeometryManeuvers } from './geometryManeuvers';
+import { findBends } from './bends';
+import { listGeometryManeuvers } from './geometryManeuvers';
 import { listJunctionManeuvers } from './junctionManeuvers';
 import { listLandmarkManeuvers } from './landmarkManeuvers';
 import type { Maneuver } from './maneuver';
+import { listTurnaroundManeuvers } from './turnaroundManeuvers';
 import { listWarningManeuvers } from './warningManeuvers';
-
-/** Separates the bends on mapped stretches from those before, between and after them. */
-function partitionBends(bends: Bend[], stretches: MappedStretch[]) {
-  const mappedBends: Bend[] = [];
-  const unmappedGroups = Array.from({ length: stretches.length + 1 }, (): Bend[] => []);
-  let index = 0;
-  for (const bend of bends) {
-    const { distanceAlongM } = bend.corner;
-    while (index < stretches.length && stretches[index].endM < distanceAlongM) index++;
-    const isMapped = index < stretches.length && stretches[index].startM <= distanceAlongM;
-    (isMapped ? mappedBends : unmappedGroups[index]).push(bend);
-  }
-  return { mappedBends, unmappedGroups };
-}
 
 function* buildPartManeuvers(
   routeIndex: RouteIndex,
@@ -38,22 +26,21 @@ function* buildPartManeuvers(
   const findConnection = createConnectionFinder();
   const matches = yield* scaleProgress(matchSamples(part.samples, network, findConnection), 0, 0.8);
   const stretches = listMappedStretches(part.samples, matches);
-  const bends = yield* scaleProgress(findBends(part), 0.8, 1);
-  const { mappedBends, unmappedGroups } = partitionBends(bends, stretches);
+  const startsM = stretches.map(({ startM }) => startM);
+  function isMapped({ distanceAlongM }: { distanceAlongM: number }): boolean {
+    if (stretches.length === 0) return false;
+    const { fromIndex, toIndex } = locateValue(startsM, distanceAlongM);
+    return [stretches[fromIndex], stretches[toIndex]].some(
+      ({ startM, endM }) => startM <= distanceAlongM && distanceAlongM <= endM,
+    );
+  }
 
-  // The two legs of a hairpin are connected only around the bend, those of a turnaround directly.
-  const turnarounds = mappedBends.filter(isReversal).filter(({ entryIndex, exitIndex }) => {
-    const entry = matches[entryIndex].position;
-    const exit = matches[exitIndex].position;
-    const aroundM =
-      part.samples[exitIndex].distanceAlongM - part.samples[entryIndex].distanceAlongM;
-    const connection = entry && exit && findConnection(entry, exit);
-    return connection && connection.lengthM < aroundM / 2;
-  });
+  const corners = part.corners.filter((corner) => !isMapped(corner));
+  const bends = yield* scaleProgress(findBends({ ...part, corners }), 0.8, 1);
   return [
     stretches.flatMap((stretch) => listJunctionManeuvers(stretch, profile)),
-    turnarounds.map((bend): Maneuver => ({ type: 'turnaround', ...getBendPosition(bend) })),
-    unmappedGroups.flatMap(listGeometryManeuvers),
+    listTurnaroundManeuvers(part.samples, matches, findConnection).filter(isMapped),
+    listGeometryManeuvers(bends),
     listWarningManeuvers(routeIndex, stretches),
   ].flat();
 }

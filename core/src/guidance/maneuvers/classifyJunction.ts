@@ -9,6 +9,9 @@ const MAX_STRAIGHT_DEG = 20;
 const MAX_AHEAD_DEG = 45;
 /** An exit that bends this much more than the one to take is not mistaken for the way on. */
 const DISTINCT_ANGLE_DEG = 35;
+/** An exit that bends this much more than the one to take joins from behind. */
+const MERGING_ANGLE_DEG = 85;
+const MAX_PARALLEL_DEG = 8;
 
 const PROMINENCE: Record<PathKind, number> = {
   road: 3,
@@ -17,6 +20,7 @@ const PROMINENCE: Record<PathKind, number> = {
   track: 1,
   path: 0,
   steps: 0,
+  driveway: 0,
 };
 
 type Instruction =
@@ -26,16 +30,36 @@ function haveSameName(first: PathProperties, second: PathProperties): boolean {
   return first.name !== null && first.name === second.name;
 }
 
-/** Returns whether nobody who follows the route would consider `exit`, such as a driveway. */
-export function isMinorExit(
-  { approach, taken }: RouteJunction,
-  { path, isDeadEnd }: Exit,
-): boolean {
-  const routeProminence = Math.min(PROMINENCE[approach.kind], PROMINENCE[taken.path.kind]);
-  // On a forest track, a hiker expects to be sent onto any path that branches off.
-  return (
-    isDeadEnd || (routeProminence >= PROMINENCE.street && PROMINENCE[path.kind] < routeProminence)
+function isStreet({ kind }: PathProperties): boolean {
+  return PROMINENCE[kind] >= PROMINENCE.street;
+}
+
+/** Many driveways are mapped as plain service ways. On a route that uses one, they all count. */
+export function isDriveway({ approach, taken }: RouteJunction, { path: { kind } }: Exit): boolean {
+  const routeKinds = [approach.kind, taken.path.kind];
+  if (routeKinds.includes(kind)) return false;
+  if (kind === 'service') return routeKinds.every((other) => PROMINENCE[other] >= PROMINENCE.track);
+  return kind === 'driveway';
+}
+
+/** Returns whether a user who follows the route might take `exit` instead. */
+function isAlternative(junction: RouteJunction, exit: Exit): boolean {
+  const { approach, taken } = junction;
+  const isSidewalkOrItsStreet =
+    isStreet(exit.path) !== isStreet(taken.path) &&
+    Math.abs(exit.angleDeg - taken.angleDeg) <= MAX_PARALLEL_DEG;
+  if (isSidewalkOrItsStreet) return false;
+
+  if (isDriveway(junction, exit)) return false;
+
+  const takenDeg = Math.abs(taken.angleDeg);
+  if (takenDeg > MAX_STRAIGHT_DEG && Math.abs(exit.angleDeg) < takenDeg) return true;
+
+  // On a street, lesser ways do not count. On a track, a hiker expects to be sent onto a path.
+  const isLesser = [approach, taken.path].every(
+    (path) => isStreet(path) && PROMINENCE[exit.path.kind] < PROMINENCE[path.kind],
   );
+  return !isLesser && !exit.isDeadEnd;
 }
 
 /** Rates how much `path` looks like the continuation of `approach`. */
@@ -49,13 +73,17 @@ function getContinuity(approach: PathProperties, path: PathProperties): number {
 /** Returns what to tell the user at `junction`, or `null` if the way on is obvious. */
 export function classifyJunction(junction: RouteJunction): Instruction | null {
   const { approach, taken } = junction;
-  const alternatives = junction.others.filter((exit) => !isMinorExit(junction, exit));
+  const alternatives = junction.others.filter((exit) => isAlternative(junction, exit));
   if (alternatives.length === 0) return null;
 
   const takenDeg = Math.abs(taken.angleDeg);
   const leavesMainPath = alternatives.some(
     ({ path }) => getContinuity(approach, path) > getContinuity(approach, taken.path),
   );
+  const isMerge = alternatives.every(
+    ({ angleDeg }) => Math.abs(angleDeg) > takenDeg + MERGING_ANGLE_DEG,
+  );
+  if (isMerge && !leavesMainPath) return null;
   if (takenDeg > MAX_AHEAD_DEG) return describeTurn(taken.angleDeg);
 
   const forkExits = alternatives.filter(

@@ -1,21 +1,12 @@
 import type { Bend } from './bends';
-import type { Maneuver } from './maneuver';
+import { getManeuverPosition, type Maneuver } from './maneuver';
 import { describeTurn, getSide } from './turnAngle';
 
-const MIN_TURNAROUND_DEG = 140;
 const MIN_HAIRPIN_DEG = 95;
 const MIN_SWITCHBACK_COUNT = 3;
 const MAX_SWITCHBACK_LEG_M = 300;
 
-export function isReversal({ angleDeg }: Bend): boolean {
-  return Math.abs(angleDeg) >= MIN_TURNAROUND_DEG;
-}
-
-export function getBendPosition({ corner: { lat, lon, distanceAlongM } }: Bend) {
-  return { distanceAlongM, coordinate: { lat, lon } };
-}
-
-/** Returns the indexes of the alternating hairpins that follow closely from `startIndex` on. */
+/** Returns the indexes of the zigzag of hairpins that begins at `startIndex`, if any. */
 function findHairpinSeries(bends: Bend[], startIndex: number): number[] {
   const isHairpin = ({ angleDeg }: Bend) => Math.abs(angleDeg) >= MIN_HAIRPIN_DEG;
   if (!isHairpin(bends[startIndex])) return [];
@@ -24,7 +15,7 @@ function findHairpinSeries(bends: Bend[], startIndex: number): number[] {
     const bend = bends[index];
     const last = bends[indexes[indexes.length - 1]];
     if (bend.corner.distanceAlongM - last.corner.distanceAlongM > MAX_SWITCHBACK_LEG_M) break;
-    if (isReversal(bend) && bend.isRetraced) break;
+    if (bend.isTurnaround) break;
     if (isHairpin(bend)) indexes.push(index);
   }
   const isZigzag = indexes.some((index) => bends[index].angleDeg * bends[startIndex].angleDeg < 0);
@@ -36,14 +27,15 @@ export function listGeometryManeuvers(bends: Bend[]): Maneuver[] {
   const maneuvers: Maneuver[] = [];
   for (let index = 0; index < bends.length; index++) {
     const bend = bends[index];
-    const position = getBendPosition(bend);
-    if (isReversal(bend) && bend.isRetraced) {
+    const position = getManeuverPosition(bend.corner);
+    if (bend.isTurnaround) {
       maneuvers.push({ type: 'turnaround', ...position });
       continue;
     }
     const series = findHairpinSeries(bends, index);
     if (series.length < MIN_SWITCHBACK_COUNT) {
-      maneuvers.push({ ...describeTurn(bend.angleDeg), ...position, junction: null });
+      const turn = { ...describeTurn(bend.angleDeg), ...position, junction: null };
+      if (bend.changesCourse) maneuvers.push(turn);
       continue;
     }
     index = series[series.length - 1];

@@ -1,12 +1,14 @@
 import type { RoutingProfile } from '../../model/activity';
 import type { MappedStretch } from '../map-matching/mappedStretches';
-import { classifyJunction } from './classifyJunction';
+import { classifyJunction, isDriveway } from './classifyJunction';
 import type { Maneuver, ManeuverBranch, Side } from './maneuver';
 import { listRouteJunctions, type RouteJunction } from './routeJunctions';
 import { getSide } from './turnAngle';
 
 /** No maneuver is announced from further away than this. */
 const MAX_PRECEDING_DISTANCE_M = 250;
+/** A branch that bends this much more than the announced one is not mistaken for it. */
+const MAX_MISTAKABLE_ANGLE_DEG = 60;
 
 function listBranches({ taken, others }: RouteJunction): ManeuverBranch[] {
   return [taken, ...others]
@@ -17,11 +19,13 @@ function listBranches({ taken, others }: RouteJunction): ManeuverBranch[] {
 /** Returns whether a user who is told to turn to `side` at `junction` could turn at `earlier`. */
 function isMistakable(earlier: RouteJunction, junction: RouteJunction, side: Side): boolean {
   if (junction.distanceAlongM - earlier.distanceAlongM > MAX_PRECEDING_DISTANCE_M) return false;
+  const maxAngleDeg = Math.abs(junction.taken.angleDeg) + MAX_MISTAKABLE_ANGLE_DEG;
   return earlier.others.some(
-    ({ angleDeg, path, isDeadEnd }) =>
-      getSide(angleDeg) === side &&
-      !isDeadEnd &&
-      (path.kind !== 'service' || junction.taken.path.kind === 'service'),
+    (exit) =>
+      getSide(exit.angleDeg) === side &&
+      Math.abs(exit.angleDeg) <= maxAngleDeg &&
+      !exit.isDeadEnd &&
+      !isDriveway(junction, exit),
   );
 }
 

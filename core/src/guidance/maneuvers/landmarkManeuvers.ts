@@ -1,7 +1,7 @@
 import type { JunctionTile, LandmarkKind } from '../../junctions/junctionTile';
 import { findPasses } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
-import type { LandmarkManeuver } from './maneuver';
+import { getManeuverPosition, type LandmarkManeuver } from './maneuver';
 
 /** A path that passes below a summit does not reach it, whereas huts and saddles are wide. */
 const MAX_OFFSET_M: Record<LandmarkKind, number> = { hut: 60, peak: 30, saddle: 50 };
@@ -28,14 +28,13 @@ export function listLandmarkManeuvers(
   const maneuvers: LandmarkManeuver[] = [];
   for (const { landmark, pass } of passes) {
     const { kind, name } = landmark;
-    const { lat, lon, distanceAlongM } = pass;
     const isAnnounced = maneuvers.some(
       (other) =>
         other.name === name &&
-        Math.abs(other.distanceAlongM - distanceAlongM) < MIN_REVISIT_DISTANCE_M,
+        Math.abs(other.distanceAlongM - pass.distanceAlongM) < MIN_REVISIT_DISTANCE_M,
     );
     if (!isAnnounced)
-      maneuvers.push({ type: 'landmark', distanceAlongM, coordinate: { lat, lon }, kind, name });
+      maneuvers.push({ type: 'landmark', ...getManeuverPosition(pass), kind, name });
   }
   return maneuvers.filter(({ distanceAlongM }) => distanceAlongM >= MIN_DISTANCE_FROM_START_M);
 }

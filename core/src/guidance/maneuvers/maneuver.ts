@@ -1,5 +1,6 @@
 import type { Hazard, LandmarkKind, PathKind } from '../../junctions/junctionTile';
 import type { Coordinate } from '../../model/track';
+import type { RoutePoint } from '../route-index/routeIndex';
 
 export type Side = 'left' | 'right';
 export type Sharpness = 'slight' | 'normal' | 'sharp';
@@ -98,3 +99,7 @@ export type Maneuver =
   | WarningManeuver
   | GapManeuver
   | ArrivalManeuver;
+
+export function getManeuverPosition({ lat, lon, distanceAlongM }: RoutePoint): ManeuverPosition {
+  return { distanceAlongM, coordinate: { lat, lon } };
+}

@@ -1,5 +1,5 @@
 import { getTurnAngleDeg } from '../../geometry/angles';
-import { getBearingDeg } from '../../geometry/sphere';
+import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
 import type { PathProperties } from '../../junctions/junctionTile';
 import type { Coordinate } from '../../model/track';
 import type { NodeVisit } from '../map-matching/mappedStretches';
@@ -44,19 +44,25 @@ function getApproachBearingDeg(incoming: Branch): number {
   );
 }
 
+/** The distance along the route is noisy. It only rules out a return to the same spot. */
+function isWithin(earlier: NodeVisit, later: NodeVisit, maxDistanceM: number): boolean {
+  return (
+    later.distanceAlongM - earlier.distanceAlongM <= 2 * MAX_JUNCTION_EXTENT_M &&
+    getDistanceM(earlier.outgoing.source.coordinate, later.outgoing.source.coordinate) <=
+      maxDistanceM
+  );
+}
+
 function groupVisits(visits: NodeVisit[]): NodeVisit[][] {
   const groups: NodeVisit[][] = [];
   for (const visit of visits) {
     const group = groups.at(-1);
-    if (
+    const isSameJunction =
       group &&
-      visit.distanceAlongM - group[group.length - 1].distanceAlongM <= MAX_NODE_SPACING_M &&
-      visit.distanceAlongM - group[0].distanceAlongM <= MAX_JUNCTION_EXTENT_M
-    ) {
-      group.push(visit);
-    } else {
-      groups.push([visit]);
-    }
+      isWithin(group[group.length - 1], visit, MAX_NODE_SPACING_M) &&
+      isWithin(group[0], visit, MAX_JUNCTION_EXTENT_M);
+    if (isSameJunction) group.push(visit);
+    else groups.push([visit]);
   }
   return groups;
 }

@@ -1,10 +1,10 @@
 import { createSegmentProjector } from '../../geometry/segmentProjector';
+import type { RoutePoint } from '../route-index/routeIndex';
 import type { SampleMatch } from './matchSamples';
 import { areOpposite, type Branch } from './pathGraph';
-import type { RoutePoint } from './routeParts';
 
 /** An excursion into a branch and back that is shorter than this is GPS error, or not worth a word. */
-const MIN_EXCURSION_M = 60;
+const MIN_EXCURSION_M = 50;
 /** Where the route joins or leaves the mapped paths, the match is uncertain for this distance. */
 const TRANSITION_MARGIN_M = 30;
 /** The first and last metres of a track say too little about the branch that they lie on. */

@@ -1,18 +1,13 @@
 import { sampleTrack } from '../../geometry/sampleTrack';
 import { simplifyLine } from '../../geometry/simplifyLine';
-import type { Coordinate } from '../../model/track';
 import type { SlicedTask } from '../../tasks/slicedTask';
-import type { RouteIndex } from '../route-index/routeIndex';
+import type { RouteIndex, RoutePoint } from '../route-index/routeIndex';
 
 const SAMPLE_SPACING_M = 12;
 /** Above the jitter of a recording. */
-const CORNER_TOLERANCE_M = 7;
+const CORNER_TOLERANCE_M = 10;
 /** Also bounds the simplification, whose worst case is quadratic. */
 const POINTS_PER_SLICE = 1000;
-
-export interface RoutePoint extends Coordinate {
-  distanceAlongM: number;
-}
 
 /** A part of the route with no gap. */
 export interface RoutePart {

@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from '../../geometry/angles';
 import { createSegmentProjector } from '../../geometry/segmentProjector';
 import { interpolateCoordinate, METERS_PER_DEGREE } from '../../geometry/sphere';
 import type { Coordinate } from '../../model/track';
-import type { RouteIndex } from './routeIndex';
+import type { RouteIndex, RoutePoint } from './routeIndex';
 
 /** Closest points less than this far apart along the route belong to the same pass. */
 const MIN_PASS_SEPARATION_M = 10;
@@ -10,8 +10,7 @@ const MIN_PASS_SEPARATION_M = 10;
 const NEAREST_BOX_COUNT = 16;
 
 /** The point of a stretch of the route that is closest to some position. */
-export interface Projection extends Coordinate {
-  distanceAlongM: number;
+export interface Projection extends RoutePoint {
   /** Distance from the projected position. */
   offsetM: number;
 }

@@ -11,6 +11,10 @@ const BEARING_RADIUS_M = 10;
 const MIN_GAP_M = 50;
 const FINISH_RADIUS_M = 30;
 
+export interface RoutePoint extends Coordinate {
+  distanceAlongM: number;
+}
+
 /** A break of the track whose two sides lie far apart, such as a cable car ride. */
 export interface RouteGap {
   distanceAlongM: number;
