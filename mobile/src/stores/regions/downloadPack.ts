@@ -13,7 +13,7 @@ export async function downloadPack(
   signal: AbortSignal,
   onProgress: (finishedShare: number) => void,
 ): Promise<number> {
-  let stopTicker: (() => void) | undefined;
+  let stopWatching: (() => void) | undefined;
   let startRequest: Promise<void> | undefined;
 
   const download = new Promise<number>((resolve, reject) => {
@@ -36,11 +36,15 @@ export async function downloadPack(
     const handleAbort = () => reject(new Error(`Pack ${definition.id} was aborted`));
     if (signal.aborted) return handleAbort();
     signal.addEventListener('abort', handleAbort);
-    stopTicker = clock.startTicker(TICK_INTERVAL_SEC * 1000, () => {
+    const stopTicker = clock.startTicker(TICK_INTERVAL_SEC * 1000, () => {
       remainingSec -= TICK_INTERVAL_SEC;
       if (remainingSec <= 0)
         reject(new Error(`Pack ${definition.id} stalled at ${completedCount} resources`));
     });
+    stopWatching = () => {
+      stopTicker();
+      signal.removeEventListener('abort', handleAbort);
+    };
     startRequest = offlinePacks
       .startDownload(definition, { onStatus, onRequestFailed })
       .catch(reject);
@@ -49,7 +53,7 @@ export async function downloadPack(
   try {
     return await download;
   } finally {
-    stopTicker?.();
+    stopWatching?.();
     // A pack that is still being created cannot be paused.
     await startRequest;
     await offlinePacks.pauseDownload(definition.id);

@@ -1,5 +1,5 @@
 import { getOfflineStyleUrl } from '@forcella/core/map-style/offlineStyle';
-import { MIN_REGION_ZOOM, type RegionDefinition } from '@forcella/core/offline/regionDefinition';
+import { MIN_REGION_ZOOM } from '@forcella/core/offline/regionDefinition';
 import type { Clock, Services } from '../../services/services';
 import type { TileCache } from '../tiles/tileCache';
 import { listDataTiles } from './dataTiles';
@@ -15,7 +15,7 @@ export interface RegionDownload {
   services: Pick<Services, 'offlinePacks' | 'clock' | 'config'>;
   tiles: TileCache;
   signal: AbortSignal;
-  getRegion: () => RegionDefinition & Pick<OfflineRegion, 'id' | 'progress' | 'dataTiles'>;
+  getRegion: () => OfflineRegion;
   onProgress: (changes: Pick<OfflineRegion, 'progress' | 'dataTiles'>) => void;
 }
 
@@ -58,6 +58,7 @@ function waitUnlessAborted(clock: Clock, delayMs: number, signal: AbortSignal): 
     signal.addEventListener('abort', finishWaiting);
     function finishWaiting(): void {
       stopTicker();
+      signal.removeEventListener('abort', finishWaiting);
       resolve();
     }
   });

@@ -11,10 +11,14 @@ import {
 import type { HttpClient } from '../../api/httpClient';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
+import { createSerialQueue } from '../../tasks/serialQueue';
 import { deleteDataTiles } from './dataTiles';
 import { createDownloadQueue, type DownloadQueueDependencies } from './downloadQueue';
 import { NO_PROGRESS, type OfflineRegion } from './offlineRegion';
 import { createRegionList } from './regionList';
+
+/** Further requests would wait in the system's queue while their timeout runs. */
+const MAX_CONCURRENT_REQUESTS = 6;
 
 export interface RegionEstimate extends SizeEstimate {
   definition: RegionDefinition;
@@ -35,6 +39,8 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
   const { services, storage, http, tiles } = dependencies;
   const list = createRegionList(storage);
   const { updateQueue, runExclusively } = createDownloadQueue(dependencies, list);
+  const requestQueues = createSerialQueue();
+  let latestDefinition: RegionDefinition | undefined;
 
   async function getFreeSpaceBytes(): Promise<number> {
     const { regions } = list.getState();
@@ -45,9 +51,17 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     return Math.max(0, (await services.files.getFreeSpaceBytes()) - outstandingBytes);
   }
 
+  /** A newer call cancels this one, which then rejects. */
   async function estimateRegion(definition: RegionDefinition): Promise<RegionEstimate> {
+    latestDefinition = definition;
     const server = await http.getJson('/info', serverInfoSchema);
-    const size = await estimateRegionSize(definition, server, http.getContentLength);
+    let requestCount = 0;
+    const size = await estimateRegionSize(definition, server, (path) =>
+      requestQueues.enqueue(String(requestCount++ % MAX_CONCURRENT_REQUESTS), () => {
+        if (definition !== latestDefinition) throw new Error('A newer estimate has started');
+        return http.getContentLength(path);
+      }),
+    );
     const freeSpaceBytes = await getFreeSpaceBytes();
     const hasMapData = intersectsBounds(definition.bounds, server.bounds);
     const refusal = hasMapData ? getDownloadRefusal(size, freeSpaceBytes) : 'noMapData';
