@@ -2,14 +2,15 @@ import { z } from 'zod';
 import type { RoutingProfile } from '../../model/activity';
 import { estimateDurationSec } from '../../statistics/duration';
 
-/** The pace is measured over intervals of this length, which GPS drift rarely covers. */
-const MIN_INTERVAL_M = 25;
+/** The pace is measured over intervals of this length, which GPS drift does not cover. */
+const MIN_INTERVAL_M = 50;
 /** A longer interval is a shortcut or a signal gap. */
-const MAX_INTERVAL_M = 150;
+const MAX_INTERVAL_M = 200;
 /** An interval holds a rest when it takes this much longer than twice its expected time. */
 const MIN_REST_SEC = 60;
 /** Beyond this multiple of the formula's speed, the user is in a lift or skiing downhill. */
 const MAX_SPEED_FACTOR = 5;
+const MIN_CLIMB_GRADIENT = 0.07;
 /** The formula's pace weighs as much as this much measured moving time. */
 const PRIOR_WEIGHT_SEC = 30 * 60;
 /** Older intervals decay with this time constant, so that the pace follows a tiring user. */
@@ -20,37 +21,43 @@ const paceSampleSchema = z.object({
   distanceRemainingM: z.number(),
   ascentRemainingM: z.number(),
 });
-export type PaceSample = z.infer<typeof paceSampleSchema>;
+type PaceSample = z.infer<typeof paceSampleSchema>;
 
-/** Decayed sums over the intervals in which the user moved along the route. */
+/** Decayed sums of the time that intervals took, and of the time that the formula gives them. */
+const timeSumsSchema = z.object({ movingSec: z.number(), formulaSec: z.number().positive() });
+type TimeSums = z.infer<typeof timeSumsSchema>;
+
+/** Climbs are measured apart: a hiker who climbs twice as fast does not descend twice as fast. */
 export const paceSchema = z.object({
-  distanceM: z.number(),
-  ascentM: z.number(),
-  movingSec: z.number(),
-  /** Time that counts as covered exactly at the formula's pace. */
-  priorSec: z.number(),
+  climbing: timeSumsSchema,
+  horizontal: timeSumsSchema,
   intervalStart: paceSampleSchema.nullable(),
 });
 export type Pace = z.infer<typeof paceSchema>;
 
+const PRIOR_SUMS: TimeSums = { movingSec: PRIOR_WEIGHT_SEC, formulaSec: PRIOR_WEIGHT_SEC };
 export const INITIAL_PACE: Pace = {
-  distanceM: 0,
-  ascentM: 0,
-  movingSec: 0,
-  priorSec: PRIOR_WEIGHT_SEC,
+  climbing: PRIOR_SUMS,
+  horizontal: PRIOR_SUMS,
   intervalStart: null,
 };
+
+function getPaceFactor({ movingSec, formulaSec }: TimeSums): number {
+  return movingSec / formulaSec;
+}
 
 /** Returns the formula's time for a distance and an ascent, scaled to the user's pace. */
 export function estimatePacedDurationSec(
   profile: RoutingProfile,
-  pace: Pace,
+  { climbing, horizontal }: Pace,
   distanceM: number,
   ascentM: number,
 ): number {
-  const formulaSec = estimateDurationSec(profile, pace.distanceM, pace.ascentM);
-  const paceFactor = (pace.movingSec + pace.priorSec) / (formulaSec + pace.priorSec);
-  return estimateDurationSec(profile, distanceM, ascentM) * paceFactor;
+  return estimateDurationSec(
+    profile,
+    distanceM * getPaceFactor(horizontal),
+    ascentM * getPaceFactor(climbing),
+  );
 }
 
 /** Adds a position to the pace. `sample` is `null` while the user does not follow the route. */
@@ -62,20 +69,19 @@ export function updatePace(profile: RoutingProfile, pace: Pace, sample: PaceSamp
   if (Math.abs(distanceM) < MIN_INTERVAL_M) return pace;
 
   const ascentM = start.ascentRemainingM - sample.ascentRemainingM;
-  const durationSec = (sample.timestampMs - start.timestampMs) / 1000;
+  const movingSec = (sample.timestampMs - start.timestampMs) / 1000;
+  const formulaSec = estimateDurationSec(profile, distanceM, ascentM);
   const expectedSec = estimatePacedDurationSec(profile, pace, distanceM, ascentM);
   const isContinuous = distanceM > 0 && distanceM <= MAX_INTERVAL_M;
-  const hasRest = durationSec > 2 * expectedSec + MIN_REST_SEC;
-  const isTooFast =
-    durationSec * MAX_SPEED_FACTOR < estimateDurationSec(profile, distanceM, ascentM);
+  const hasRest = movingSec > 2 * expectedSec + MIN_REST_SEC;
+  const isTooFast = movingSec * MAX_SPEED_FACTOR < formulaSec;
   if (!isContinuous || hasRest || isTooFast) return { ...pace, intervalStart: sample };
 
-  const decay = Math.exp(-durationSec / DECAY_TIME_SEC);
-  return {
-    distanceM: pace.distanceM * decay + distanceM,
-    ascentM: pace.ascentM * decay + ascentM,
-    movingSec: pace.movingSec * decay + durationSec,
-    priorSec: pace.priorSec * decay,
-    intervalStart: sample,
+  const terrain = ascentM / distanceM >= MIN_CLIMB_GRADIENT ? 'climbing' : 'horizontal';
+  const decay = Math.exp(-movingSec / DECAY_TIME_SEC);
+  const sums: TimeSums = {
+    movingSec: pace[terrain].movingSec * decay + movingSec,
+    formulaSec: pace[terrain].formulaSec * decay + formulaSec,
   };
+  return { ...pace, [terrain]: sums, intervalStart: sample };
 }
