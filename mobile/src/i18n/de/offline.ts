@@ -39,7 +39,7 @@ export const offline: typeof english = {
   },
   editor: {
     title: 'Neues Offline-Gebiet',
-    hint: 'Verschiebe die Karte und zieh an den Ecken.',
+    hint: 'Karte und Ecken verschieben',
     next: 'Weiter',
     optionsTitle: 'Gebiet herunterladen',
     defaultName: 'Gebiet {{number}}',
@@ -60,11 +60,11 @@ export const offline: typeof english = {
     noMapData: 'Für dieses Gebiet gibt es keine Karte.',
   },
   coverage: {
-    full: 'Offline verfügbar',
+    full: 'Offline-Karte geladen',
     fullHint: 'Karte und Navigation funktionieren ohne Empfang.',
-    partial: 'Teilweise offline verfügbar',
+    partial: 'Offline-Karte deckt nur einen Teil ab',
     partialHint: 'Lade die ganze Route herunter.',
-    none: 'Offline nicht verfügbar',
+    none: 'Keine Offline-Karte',
     noneHint: 'Lade die Karte rund um diese Route herunter.',
   },
   mapNotice: {

@@ -57,11 +57,11 @@ export const offline = {
     noMapData: 'There is no map of this area.',
   },
   coverage: {
-    full: 'Available offline',
+    full: 'Offline map downloaded',
     fullHint: 'Map and directions work without a signal.',
-    partial: 'Partly available offline',
+    partial: 'Offline map covers only a part',
     partialHint: 'Download the whole route.',
-    none: 'Not available offline',
+    none: 'No offline map',
     noneHint: 'Download the map around this route.',
   },
   mapNotice: {

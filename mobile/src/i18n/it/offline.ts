@@ -62,11 +62,11 @@ export const offline: typeof english = {
     noMapData: 'Per questa zona non c’è una mappa.',
   },
   coverage: {
-    full: 'Disponibile offline',
+    full: 'Mappa offline scaricata',
     fullHint: 'Mappa e indicazioni funzionano senza campo.',
-    partial: 'Disponibile offline in parte',
+    partial: 'La mappa offline copre solo una parte',
     partialHint: 'Scarica l’intero percorso.',
-    none: 'Non disponibile offline',
+    none: 'Nessuna mappa offline',
     noneHint: 'Scarica la mappa attorno a questo percorso.',
   },
   mapNotice: {

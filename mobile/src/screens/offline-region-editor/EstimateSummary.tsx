@@ -1,8 +1,10 @@
 import { MAX_REGION_BYTES, RESERVED_SPACE_BYTES } from '@forcella/core/offline/sizeEstimate';
 import { mdiCloudOffOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { FigureGrid } from '../../components/FigureGrid';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import type { AsyncValue } from '../../hooks/useAsyncValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -12,22 +14,34 @@ interface EstimateProps {
   estimate: AsyncValue<RegionEstimate>;
 }
 
+/** Its height is constant: a change would resize the map, and with it the estimated area. */
 export function EstimateFigures({ estimate }: EstimateProps) {
   const { t } = useTranslation();
-  const { formatBytes } = useFormatter();
   const value = estimate.status === 'loaded' ? estimate.value : null;
-  const figures = [
-    { label: t('offline.editor.size'), value: value ? formatBytes(value.sizeBytes) : '…' },
-    {
-      label: t('offline.editor.freeSpace'),
-      value: value ? formatBytes(value.freeSpaceBytes) : '…',
-    },
-  ];
-  return <FigureGrid figures={figures} />;
+  return (
+    <Row aria-live="polite">
+      <SizeFigure label={t('offline.editor.size')} sizeBytes={value?.sizeBytes} />
+      <SizeFigure label={t('offline.editor.freeSpace')} sizeBytes={value?.freeSpaceBytes} />
+    </Row>
+  );
 }
 
-/** Says why the region cannot be downloaded, or else shows `hint`. */
-export function EstimateNotice({ estimate, hint }: EstimateProps & { hint?: string }) {
+function SizeFigure({ label, sizeBytes }: { label: string; sizeBytes: number | undefined }) {
+  const { formatBytes } = useFormatter();
+  return (
+    <View accessible style={styles.figure}>
+      <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {sizeBytes === undefined ? '…' : formatBytes(sizeBytes)}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** Says why the region cannot be downloaded. */
+export function EstimateNotice({ estimate }: EstimateProps) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatter();
   if (!useIsOnline())
@@ -52,5 +66,7 @@ export function EstimateNotice({ estimate, hint }: EstimateProps & { hint?: stri
       <Notice tone="danger" message={t(`offline.refusal.${estimate.value.refusal}`, limits)} />
     );
   }
-  return hint ? <Notice message={hint} /> : null;
+  return null;
 }
+
+const styles = StyleSheet.create({ figure: { flex: 1, alignSelf: 'flex-start' } });

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/Screen';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { CameraTarget, MapOverlay } from '../../map/mapDescription';
@@ -62,11 +63,13 @@ export function RegionEditor({ defaultName, camera, overlays }: RegionEditorProp
           onViewportChanged={(viewport) => setMapBounds(viewport.bounds)}
         >
           <SelectionFrame selection={selection} mapSize={mapSize} onChange={setSelection} />
+          {selection === INITIAL_SELECTION && (
+            <View style={styles.hint}>
+              <Notice message={t('offline.editor.hint')} />
+            </View>
+          )}
           <View style={styles.notice}>
-            <EstimateNotice
-              estimate={estimate}
-              hint={selection === INITIAL_SELECTION ? t('offline.editor.hint') : undefined}
-            />
+            <EstimateNotice estimate={estimate} />
           </View>
         </TrailMap>
       </View>
@@ -85,11 +88,17 @@ export function RegionEditor({ defaultName, camera, overlays }: RegionEditorProp
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  notice: {
+  hint: {
     position: 'absolute',
     top: SPACING.sm,
     left: SPACING.sm,
     right: SPACING.sm,
+    pointerEvents: 'none',
+  },
+  notice: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
 });

@@ -93,6 +93,8 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     userSelect: 'none',
+    // Above the editor's notice.
+    zIndex: 1,
   },
   handle: {
     width: 24,

@@ -21,9 +21,9 @@ export function RegionCard({ region }: { region: OfflineRegion }) {
   const { id, name, bounds, layerIds, maxZoom } = region;
   const extraLayers = useExtraLayers(bounds).filter((layer) => layerIds.includes(layer.id));
   const contents = [
+    t('offline.zoomRange', { minZoom: MIN_REGION_ZOOM, maxZoom }),
     t('offline.layers.base'),
     ...extraLayers.map((layer) => layer.name),
-    t('offline.zoomRange', { minZoom: MIN_REGION_ZOOM, maxZoom }),
   ];
 
   const deletion = useAsyncAction(async () => {
@@ -48,7 +48,7 @@ export function RegionCard({ region }: { region: OfflineRegion }) {
   return (
     <Card>
       <Row gap={0} style={styles.header}>
-        <AppText role="heading" variant="subheading" style={styles.name}>
+        <AppText role="heading" variant="subheading" numberOfLines={3} style={styles.name}>
           {name}
         </AppText>
         <IconButton
