@@ -5,6 +5,7 @@ import type {
   TurnaroundManeuver,
   TurnManeuver,
 } from '../maneuvers/maneuver';
+import type { PathLabel } from './pathLabel';
 
 /** A maneuver at which the user can go wrong. It is announced ahead and again on the spot. */
 export type Decision = TurnManeuver | KeepManeuver | StraightManeuver | TurnaroundManeuver;
@@ -23,22 +24,23 @@ export interface Direction {
   relativeDeg: number | null;
 }
 
-export interface DecisionAhead {
-  type: 'decisionAhead';
+interface DecisionAnnouncement {
   decision: Decision;
-  distanceM: number;
-  /** 1 when the decision is at the next junction, 2 at the one after it, and so on. */
-  junctionOrdinal: number;
+  /** Set only in the first announcement of a decision that leads onto another path. */
+  pathLabel: PathLabel | null;
   /** A decision that follows too closely for an advance announcement of its own. */
   chainedDecision: Decision | null;
 }
 
-export interface DecisionReached {
+export interface DecisionAhead extends DecisionAnnouncement {
+  type: 'decisionAhead';
+  distanceM: number;
+  /** 1 when the decision is at the next junction, 2 at the one after it, and so on. */
+  junctionOrdinal: number;
+}
+
+export interface DecisionReached extends DecisionAnnouncement {
   type: 'decisionReached';
-  decision: Decision;
-  /** Whether the decision was announced ahead, with its path name. */
-  isRepetition: boolean;
-  chainedDecision: Decision | null;
   /** The distance to the following decision or the end, when that is far. */
   continuationM: number | null;
 }

@@ -1,6 +1,7 @@
 import { findManeuverIndexAfter, type GuidedRoute } from '../session/guidedRoute';
 import type { Announcement, DecisionAhead, DecisionReached, Notice } from './announcement';
 import { createMark, type AnnouncementCursor } from './announcementCursor';
+import { getNewPathLabel } from './pathLabel';
 import {
   getAheadPositionM,
   getJunctionOrdinal,
@@ -44,8 +45,9 @@ function findDueDecision(
   const isRepetition = cursor.ahead.distanceAlongM >= decision.distanceAlongM;
   const reachedPositionM = getReachedPositionM(decision, leads);
   if (distanceAlongM >= reachedPositionM) {
+    const pathLabel = isRepetition ? null : getNewPathLabel(route.decisions, index);
     const continuationM = gapM >= MIN_CONTINUATION_M[route.profile] ? gapM : null;
-    return { type: 'decisionReached', decision, isRepetition, chainedDecision, continuationM };
+    return { type: 'decisionReached', decision, pathLabel, chainedDecision, continuationM };
   }
 
   const wasChained = cursor.chained.distanceAlongM >= decision.distanceAlongM;
@@ -55,6 +57,7 @@ function findDueDecision(
   return {
     type: 'decisionAhead',
     decision,
+    pathLabel: getNewPathLabel(route.decisions, index),
     distanceM: decision.distanceAlongM - distanceAlongM,
     junctionOrdinal: getJunctionOrdinal(decision, distanceAlongM),
     chainedDecision,

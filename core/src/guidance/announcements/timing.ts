@@ -16,6 +16,9 @@ const BIKE_LEADS = {
   ahead: { durationSec: 25, minM: 60, maxM: 300 },
   reached: { durationSec: 6, minM: 15, maxM: 70 },
 };
+/** With less accurate fixes the position jumps, so every announcement comes that much earlier. */
+const GOOD_ACCURACY_M = 8;
+const MAX_ACCURACY_MARGIN_M = 10;
 const NOTICE_LEAD_FACTOR = 2;
 const SPEECH_DURATION_SEC = 4;
 /** Closer to a junction than this, the user cannot tell whether it counts as the first. */
@@ -33,11 +36,16 @@ export interface LeadDistances {
   speechM: number;
 }
 
-export function getLeadDistances(profile: RoutingProfile, speedMps: number): LeadDistances {
+export function getLeadDistances(
+  profile: RoutingProfile,
+  speedMps: number,
+  accuracyM: number,
+): LeadDistances {
   const leads = profile === 'hike' ? FOOT_LEADS : BIKE_LEADS;
   const getLeadM = ({ durationSec, minM, maxM }: Lead) => clamp(speedMps * durationSec, minM, maxM);
-  const aheadM = getLeadM(leads.ahead);
-  const reachedM = getLeadM(leads.reached);
+  const marginM = clamp(accuracyM - GOOD_ACCURACY_M, 0, MAX_ACCURACY_MARGIN_M);
+  const aheadM = getLeadM(leads.ahead) + marginM;
+  const reachedM = getLeadM(leads.reached) + marginM;
   return {
     aheadM,
     reachedM,

@@ -14,7 +14,7 @@ import { updateMotion } from './motion';
 import { getRemainder } from './remainder';
 import { isStartingAtEnd, updateDeparture } from './departure';
 import type { Session, SessionUpdate } from './session';
-import { addUsableFix } from './signal';
+import { addUsableFix, isClockJump } from './signal';
 
 function trackReception(session: Session, fix: Fix): SessionUpdate {
   const signal = addUsableFix(session.signal);
@@ -25,12 +25,12 @@ function trackReception(session: Session, fix: Fix): SessionUpdate {
   };
 }
 
-function trackManeuvers(route: GuidedRoute, session: Session): SessionUpdate {
+function trackManeuvers(route: GuidedRoute, session: Session, fix: Fix): SessionUpdate {
   const { distanceAlongM, snappedPosition, status } = session.progress;
   if (!snappedPosition || status === 'arrived' || isStartingAtEnd(route, session)) {
     return { session, announcements: [] };
   }
-  const leads = getLeadDistances(route.profile, session.motion.speedMps);
+  const leads = getLeadDistances(route.profile, session.motion.speedMps, fix.accuracyM);
   const { cursor, announcements } = announceManeuvers(
     { route, distanceAlongM, leads },
     moveCursor(session.cursor, distanceAlongM),
@@ -68,7 +68,7 @@ export function applyFix(route: GuidedRoute, previous: Session, fix: Fix): Sessi
     ...previous,
     progress,
     departure: updateDeparture(previous.departure, progress),
-    elapsedMs: previous.elapsedMs + intervalMs,
+    elapsedMs: previous.elapsedMs + (isClockJump(previous.signal, intervalMs) ? 0 : intervalMs),
     passedM: updatePassedM(previous.passedM, progress.distanceAlongM),
   };
   if (quality !== 'accepted') return { session, announcements };
@@ -80,7 +80,7 @@ export function applyFix(route: GuidedRoute, previous: Session, fix: Fix): Sessi
   applyUpdate(trackReception(session, fix));
   applyUpdate(announceProgressEvents(route, session, events));
   applyUpdate(announceWayToRoute(session));
-  applyUpdate(trackManeuvers(route, session));
+  applyUpdate(trackManeuvers(route, session, fix));
   applyUpdate(trackArrivalTime(route, session, fix));
   return { session, announcements };
 }

@@ -26,7 +26,7 @@ export const sessionSchema = z.object({
   daylight: daylightSchema.nullable(),
   cursor: announcementCursorSchema,
   offRouteReminder: offRouteReminderSchema.nullable(),
-  /** Time since the first fix, summed from fix to fix. A clock change never lowers it. */
+  /** Time since the first fix, summed from fix to fix without clock changes. */
   elapsedMs: z.number(),
   /** Trails the position along the route. The maneuvers up to here are passed. */
   passedM: z.number(),

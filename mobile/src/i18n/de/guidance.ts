@@ -22,8 +22,10 @@ export const guidance: typeof english = {
     },
     straight: 'geradeaus weiter',
     turnaround: 'umkehren',
-    ontoPath: '{{action}} auf {{name}}',
-    ontoRoute: '{{action}} auf Weg {{number}}',
+    onto: {
+      name: '{{action}} auf {{text}}',
+      routeNumber: '{{action}} auf Weg {{text}}',
+    },
     atSecondJunction: 'an der zweiten Abzweigung {{action}}',
     atThirdJunction: 'an der dritten Abzweigung {{action}}',
     chain: '{{action}}, dann {{next}}',

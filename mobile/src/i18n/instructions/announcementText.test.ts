@@ -14,6 +14,7 @@ function createDecisionAhead(overrides) {
   return {
     type: 'decisionAhead',
     decision: createTurn(0, 'left'),
+    pathLabel: null,
     distanceM: 38,
     junctionOrdinal: 1,
     chainedDecision: null,
@@ -56,18 +57,9 @@ describe('formatAnnouncement', () => {
     );
   });
 
-  it.each([
-    ['path', 'onto route 401.'],
-    ['street', 'onto Bergweg.'],
-  ])('names a %s as its signs do', (kind, expected) => {
-    const branches = [{ angleDeg: -90, kind, isTaken: true }];
-    const decision = createTurn(0, 'left', { branches, pathName: 'Bergweg', routeNumber: '401' });
-    expect(formatText(createDecisionAhead({ decision }))).toContain(expected);
-  });
-
   it('keeps a path name with template syntax as text', () => {
     const pathName = '{{next}} $t(common.ok) $&';
-    const announcement = createDecisionAhead({ decision: createTurn(0, 'left', { pathName }) });
+    const announcement = createDecisionAhead({ pathLabel: { kind: 'name', text: pathName } });
     expect(formatText(announcement)).toBe(`In 40 metres, turn left onto ${pathName}.`);
   });
 

@@ -8,7 +8,7 @@ import type { TFunction } from 'i18next';
 import type { Localization } from '../localizationStore';
 import { formatRouteCourse, formatRoutePosition } from './directionText';
 import { formatSpokenAscent, formatSpokenDistance, prependDistance } from './distanceText';
-import { capitalizeText, formatAction, formatActionWithPath } from './maneuverText';
+import { capitalizeText, formatAction } from './maneuverText';
 
 const MIN_SPOKEN_ASCENT_M = 50;
 /** A hazard that starts closer than this is announced with no distance. */
@@ -24,13 +24,13 @@ function appendChainedDecision(
   { chainedDecision }: DecisionAhead | DecisionReached,
 ): string {
   if (!chainedDecision) return action;
-  return t('guidance.action.chain', { action, next: formatAction(t, chainedDecision) });
+  return t('guidance.action.chain', { action, next: formatAction(t, chainedDecision, null) });
 }
 
 function formatDecisionAhead(localization: Localization, announcement: DecisionAhead): string {
   const { t } = localization;
-  const { decision, distanceM, junctionOrdinal } = announcement;
-  let action = formatActionWithPath(t, decision);
+  const { decision, pathLabel, distanceM, junctionOrdinal } = announcement;
+  let action = formatAction(t, decision, pathLabel);
   if (junctionOrdinal === 2) action = t('guidance.action.atSecondJunction', { action });
   if (junctionOrdinal === 3) action = t('guidance.action.atThirdJunction', { action });
   return formatSentence(
@@ -40,8 +40,8 @@ function formatDecisionAhead(localization: Localization, announcement: DecisionA
 
 function formatDecisionReached(localization: Localization, announcement: DecisionReached): string {
   const { t } = localization;
-  const { decision, isRepetition, continuationM } = announcement;
-  const action = isRepetition ? formatAction(t, decision) : formatActionWithPath(t, decision);
+  const { decision, pathLabel, continuationM } = announcement;
+  const action = formatAction(t, decision, pathLabel);
   const sentence = formatSentence(
     appendChainedDecision(t, t('guidance.speech.now', { action }), announcement),
   );

@@ -3,6 +3,7 @@ import {
   type Decision,
   type Notice,
 } from '@forcella/core/guidance/announcements/announcement';
+import { getPathLabel, type PathLabel } from '@forcella/core/guidance/announcements/pathLabel';
 import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
 
@@ -10,24 +11,23 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Returns a clause such as "turn left". */
-export function formatAction(t: TFunction, decision: Decision): string {
+function formatMovement(t: TFunction, decision: Decision): string {
   if (decision.type === 'turn')
     return t(`guidance.action.turn.${decision.sharpness}.${decision.side}`);
   if (decision.type === 'keep') return t(`guidance.action.keep.${decision.side}`);
   return t(`guidance.action.${decision.type}`);
 }
 
-/** Adds what the signs at the junction show: a street's name, or else a trail's number. */
-export function formatActionWithPath(t: TFunction, decision: Decision): string {
-  const action = formatAction(t, decision);
-  if (decision.type === 'turnaround' || !decision.junction) return action;
-  const { pathName: name, routeNumber: number, branches } = decision.junction;
-  const isStreet = branches.some(
-    ({ isTaken, kind }) => isTaken && (kind === 'road' || kind === 'street'),
-  );
-  if (name && (isStreet || !number)) return t('guidance.action.ontoPath', { action, name });
-  return number ? t('guidance.action.ontoRoute', { action, number }) : action;
+/** Returns a clause such as "turn left onto route 401". */
+export function formatAction(
+  t: TFunction,
+  decision: Decision,
+  pathLabel: PathLabel | null,
+): string {
+  const action = formatMovement(t, decision);
+  return pathLabel
+    ? t(`guidance.action.onto.${pathLabel.kind}`, { action, text: pathLabel.text })
+    : action;
 }
 
 function formatNotice(t: TFunction, notice: Notice): string {
@@ -41,6 +41,8 @@ function formatNotice(t: TFunction, notice: Notice): string {
 /** Returns the written instruction for the banner, the list and the notification. */
 export function formatManeuver(t: TFunction, maneuver: Maneuver): string {
   return capitalizeText(
-    isDecision(maneuver) ? formatActionWithPath(t, maneuver) : formatNotice(t, maneuver),
+    isDecision(maneuver)
+      ? formatAction(t, maneuver, getPathLabel(maneuver))
+      : formatNotice(t, maneuver),
   );
 }

@@ -22,8 +22,10 @@ export const guidance: typeof english = {
     },
     straight: 'prosegui dritto',
     turnaround: 'torna indietro',
-    ontoPath: '{{action}} su {{name}}',
-    ontoRoute: '{{action}}, segnavia {{number}}',
+    onto: {
+      name: '{{action}} su {{text}}',
+      routeNumber: '{{action}}, segnavia {{text}}',
+    },
     atSecondJunction: 'al secondo bivio {{action}}',
     atThirdJunction: 'al terzo bivio {{action}}',
     chain: '{{action}}, poi {{next}}',

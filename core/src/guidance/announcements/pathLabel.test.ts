@@ -1,0 +1,21 @@
+import { createTurn } from '@forcella/test/builders/guidedRoute';
+import { expect, it } from 'vitest';
+import { getNewPathLabel, getPathLabel } from './pathLabel';
+
+it.each([
+  ['path', '401'],
+  ['street', 'Bergweg'],
+])('labels a %s as its signs do', (kind, expected) => {
+  const branches = [{ angleDeg: -90, kind, isTaken: true }];
+  const turn = createTurn(0, 'left', { branches, pathName: 'Bergweg', routeNumber: '401' });
+  expect(getPathLabel(turn).text).toBe(expected);
+});
+
+it('gives a route number only where it changes', () => {
+  const turns = ['142', '142', '107'].map((routeNumber) => createTurn(0, 'left', { routeNumber }));
+  expect(turns.map((_, index) => getNewPathLabel(turns, index)?.text)).toEqual([
+    '142',
+    undefined,
+    '107',
+  ]);
+});

@@ -1,0 +1,23 @@
+import type { Decision } from './announcement';
+
+export interface PathLabel {
+  kind: 'name' | 'routeNumber';
+  text: string;
+}
+
+/** Returns what the signs show for the way to take: a street's name, or else a trail's number. */
+export function getPathLabel(decision: Decision): PathLabel | null {
+  if (decision.type === 'turnaround' || !decision.junction) return null;
+  const { pathName, routeNumber, branches } = decision.junction;
+  const isStreet = branches.some(
+    ({ isTaken, kind }) => isTaken && (kind === 'road' || kind === 'street'),
+  );
+  if (pathName && (isStreet || !routeNumber)) return { kind: 'name', text: pathName };
+  return routeNumber ? { kind: 'routeNumber', text: routeNumber } : null;
+}
+
+/** Returns the label of `decisions[index]`, unless the user is already following it. */
+export function getNewPathLabel(decisions: readonly Decision[], index: number): PathLabel | null {
+  const label = getPathLabel(decisions[index]);
+  return index > 0 && getPathLabel(decisions[index - 1])?.text === label?.text ? null : label;
+}
