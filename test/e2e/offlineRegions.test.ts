@@ -1,0 +1,104 @@
+import { getBoundsCenter } from '@forcella/core/geometry/bounds';
+import { offsetCoordinate } from '@forcella/core/geometry/sphere';
+import { waitForRegion } from '@forcella/dev/browser/offlineRegionDriver';
+import { readSampleTrack } from '@forcella/dev/sample-region/readSampleTrack';
+import sharp from 'sharp';
+import { expect, inject, it } from 'vitest';
+import { launchPhone } from './support/launchPhone';
+
+const OFFLINE_NOTICE = 'The map shows only in downloaded regions';
+const MASK_COLOR = 'd3d3d3';
+/** A part of the Map tab that no control covers. */
+const MAP_CENTER_CLIP = { x: 80, y: 250, width: 200, height: 200 };
+
+async function cutNetwork(phone) {
+  await phone.page.context().route(`${inject('serverUrl')}/**`, (route) => route.abort());
+  await phone.updateDevice({ isOnline: false });
+}
+
+async function listColorsAt({ map, page }, coordinate) {
+  await map.jumpTo(coordinate, 14);
+  await map.waitUntilIdle();
+  const pixels = await sharp(await page.screenshot({ clip: MAP_CENTER_CLIP }))
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  return [...new Set(pixels.toString('hex').match(/.{6}/g))];
+}
+
+async function listRenderedLayerTypes({ map }) {
+  await map.waitUntilIdle();
+  return map.element.evaluate((element) => {
+    const features = element.map.queryRenderedFeatures().filter(({ source }) => source === 'base');
+    return [...new Set(features.map(({ layer }) => layer.type))];
+  });
+}
+
+it('acceptance check 6: offline, shows tiles inside a region, and gray with a notice outside', async () => {
+  const phone = await launchPhone({ isPro: true });
+  await phone.tap('Settings');
+  await phone.tap('Offline regions');
+  await phone.tap('Add region');
+  await phone.page.getByTestId('corner-bottom-right').hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(340, 520, { steps: 4 });
+  await phone.page.mouse.up();
+  const draggedCorner = await phone.map.element.evaluate((element) =>
+    element.map.unproject([340, 520 - element.getBoundingClientRect().top]).toArray(),
+  );
+  await phone.tap('Continue');
+  await phone.waitForText('Zoom 8–14');
+  await phone.tap('Download');
+  const { bounds } = await waitForRegion(phone, 'complete');
+  await phone.waitForText('Available offline');
+  expect([bounds[2], bounds[1]]).toEqual(
+    draggedCorner.map((degrees) => expect.closeTo(degrees, 3)),
+  );
+
+  await cutNetwork(phone);
+  await phone.relaunch();
+
+  const center = getBoundsCenter(bounds);
+  expect((await listColorsAt(phone, center)).length).toBeGreaterThan(200);
+  expect(await listRenderedLayerTypes(phone)).toEqual(expect.arrayContaining(['line', 'symbol']));
+  expect(await phone.getText(OFFLINE_NOTICE).count()).toBe(0);
+
+  const outside = offsetCoordinate({ lat: bounds[1], lon: center.lon }, 0, -1500);
+  expect(await listColorsAt(phone, outside)).toEqual([MASK_COLOR]);
+  await phone.waitForText(OFFLINE_NOTICE);
+});
+
+it('guides with junction instructions after a cold start offline', async () => {
+  const track = readSampleTrack();
+  const route = { name: 'Planned at home', type: 'imported', activity: 'hiking', track };
+  const phone = await launchPhone({ isPro: true, position: track[0] });
+  // Saving a route prefetches its junction tiles. Only the region's tiles must be left.
+  await phone.updateDevice({ isOnline: false });
+  await phone.addRoute(route);
+  await phone.relaunch();
+  await phone.updateDevice({ isOnline: true });
+  await phone.tap('My Routes');
+  await phone.tap(/^Planned at home/);
+  await phone.tap(/^No offline map/);
+  await phone.tap('Continue');
+  expect(
+    await phone.page.evaluate(() => window.forcella.services.tileFiles.listFiles('junctions')),
+  ).toEqual([]);
+  await phone.tap('Download');
+  await waitForRegion(phone, 'complete');
+
+  await cutNetwork(phone);
+  await phone.relaunch();
+  await phone.tap('My Routes');
+  await phone.tap(/^Planned at home/);
+  await phone.waitForText('Offline map downloaded');
+  await phone.tap('Navigate');
+  await phone.getControl(/^Stop/).waitFor();
+  await phone.rest(2);
+  expect(await listRenderedLayerTypes(phone)).toContain('line');
+
+  await phone.updateDevice({ isScreenOn: false });
+  await phone.walk(track.slice(0, track.length / 3), { intervalSec: 4 });
+  // Only junction tiles know the name of a path.
+  expect(await phone.getSpokenTexts()).toContainEqual(expect.stringContaining(' onto '));
+});
