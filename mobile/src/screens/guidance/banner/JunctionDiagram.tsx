@@ -1,6 +1,5 @@
 import type { ManeuverBranch } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { PathKind } from '@forcella/core/junctions/junctionTile';
-import { clamp } from '@forcella/core/math/clamp';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { ColorName } from '../../../styles/theme';
@@ -12,12 +11,11 @@ const BRANCH_WIDTHS: Record<PathKind, number> = {
   road: 9,
   street: 8,
   service: 5,
+  driveway: 3,
   track: 6,
   path: 4,
   steps: 4,
 };
-/** A sharper branch would overlap the way in. */
-const MAX_DRAWN_ANGLE_DEG = 135;
 
 interface JunctionDiagramProps {
   branches: readonly ManeuverBranch[];
@@ -28,10 +26,7 @@ interface JunctionDiagramProps {
 /** Draws the ways out of a junction at their real angles, with an arrow along the one to take. */
 export function JunctionDiagram({ branches, size, color }: JunctionDiagramProps) {
   const stroke = useTheme().colors[color];
-  const takenAngleDeg = branches.find(({ isTaken }) => isTaken)?.angleDeg ?? 0;
-  const arrowAngleDeg = clamp(takenAngleDeg, -MAX_DRAWN_ANGLE_DEG, MAX_DRAWN_ANGLE_DEG);
-  // The other branches give way in proportion, so that their order around the junction is kept.
-  const angleScale = takenAngleDeg === 0 ? 1 : arrowAngleDeg / takenAngleDeg;
+  const arrowAngleDeg = branches.find(({ isTaken }) => isTaken)?.angleDeg ?? 0;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={VIEW_BOX}>
@@ -44,7 +39,7 @@ export function JunctionDiagram({ branches, size, color }: JunctionDiagramProps)
                   key={index}
                   d="M0 0V-27"
                   strokeWidth={BRANCH_WIDTHS[kind]}
-                  transform={`rotate(${angleDeg * angleScale})`}
+                  transform={`rotate(${angleDeg})`}
                 />
               ))}
           </G>

@@ -12,6 +12,7 @@ import { memo } from 'react';
 import { Icon } from '../../../components/Icon';
 import type { ColorName } from '../../../styles/theme';
 import { JunctionDiagram } from './JunctionDiagram';
+import { spreadBranches } from './spreadBranches';
 
 /** The icon set has no zigzag path. */
 const SWITCHBACKS_ICON =
@@ -46,10 +47,20 @@ export const ManeuverIcon = memo(function ManeuverIcon({
 }: ManeuverIconProps) {
   switch (maneuver.type) {
     case 'turn':
-      return <JunctionDiagram branches={getTurnBranches(maneuver)} {...iconProps} />;
+      return (
+        <JunctionDiagram
+          branches={spreadBranches(getTurnBranches(maneuver), maneuver.side)}
+          {...iconProps}
+        />
+      );
     case 'keep':
-    case 'straight':
-      return <JunctionDiagram branches={maneuver.junction.branches} {...iconProps} />;
+    case 'straight': {
+      const branches = spreadBranches(
+        maneuver.junction.branches,
+        maneuver.type === 'keep' ? maneuver.side : 'ahead',
+      );
+      return <JunctionDiagram branches={branches} {...iconProps} />;
+    }
     case 'landmark':
       return <Icon path={ICONS[maneuver.kind]} {...iconProps} />;
     default:
