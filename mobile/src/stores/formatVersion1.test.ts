@@ -1,0 +1,86 @@
+import { launchStores } from '@forcella/test/builders/stores';
+import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
+import { createFakeServices } from '@forcella/test/fakes/fakeServices';
+import records from '@forcella/test/fixtures/storage-version-1.json';
+
+let services;
+let stores;
+
+beforeAll(async () => {
+  services = {
+    ...createFakeServices(),
+    storage: createFakeKeyValueStorage(Object.entries(records)),
+  };
+  services.connectivity.setState(false);
+  await services.photos.addPhoto('camera');
+  ({ stores } = await launchStores(services));
+});
+
+it('lists the four committed routes', () => {
+  const types = stores.routes.getState().summaries.map(({ type }) => type);
+  expect(types.sort()).toEqual(['imported', 'planned', 'recorded', 'saved']);
+});
+
+it('opens a chunked track with its elevations, times and break', async () => {
+  const { track } = (await stores.routes.getRoute('recorded')).value;
+  expect(track).toHaveLength(501);
+  expect(track[100]).toEqual({
+    lat: 46.5044966,
+    lon: 11.5,
+    ele: 1100,
+    timestampMs: Date.UTC(2027, 5, 1, 0, 8, 20),
+    isAfterBreak: true,
+  });
+});
+
+it.each([
+  ['recorded', { name: 'Gipfel 🏔', moments: [{ note: 'Ibex', photoFileName: 'ibex.jpg' }] }],
+  ['planned', { waypoints: [{ routed: true, grades: { sacGrade: 2 } }] }],
+  ['saved', { sourceTourId: 't1' }],
+])('opens the %s route', async (id, expected) => {
+  expect((await stores.routes.getRoute(id)).value).toMatchObject(expected);
+});
+
+it.each([
+  ['settings', { locale: 'it', units: 'imperial' }],
+  ['entitlement', { pro: true }],
+  ['serverInfo', { info: { elevationResolutionM: 30 } }],
+  ['map', { baseMapId: 'mtb' }],
+  ['pois', { pois: [{ name: 'Spring', category: 'water', note: 'Cold', lat: 46.5, lon: 11.5 }] }],
+  ['regions', { regions: [{ name: 'Valley', state: 'paused' }] }],
+  [
+    'recording',
+    { session: { status: 'interrupted', origin: 'guidance', moments: [{ note: 'Marmot' }] } },
+  ],
+  [
+    'guidance',
+    { status: 'interrupted', target: { name: 'Test' }, session: { elapsedMs: expect.any(Number) } },
+  ],
+])('restores the %s store', (storeName, expected) => {
+  expect(stores[storeName].getState()).toMatchObject(expected);
+});
+
+it("restores the interrupted recording's points", () => {
+  expect(stores.recording.getState().session.statistics.distanceM).toBeGreaterThan(90);
+});
+
+it('opens the downloaded tour', async () => {
+  expect((await stores.tours.getTour('t1')).name).toBe('Lake trail');
+});
+
+it('restores the rating', () => {
+  expect(stores.tours.ratings.getState().get('t1')).toBe(4);
+});
+
+it("restores the planner's draft", async () => {
+  await stores.planner.restoreDraft();
+  expect(stores.planner.getState().plan.segments.map(({ kind }) => kind)).toEqual([
+    'routed',
+    'hand',
+    'original',
+  ]);
+});
+
+it('finishes the interrupted deletion', async () => {
+  expect(await services.photos.listPhotos()).toEqual([]);
+});
