@@ -51,6 +51,6 @@ export function Sheet({ title, onClose, footer, hasOwnScroll, children }: SheetP
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
   header: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingTop: SPACING.sm },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  title: { flex: 1, marginVertical: SPACING.sm },
   footer: { padding: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.sm },
 });
