@@ -10,6 +10,7 @@ async function bundleFile(entryPoint) {
     entryPoints: [entryPoint],
     bundle: true,
     minify: true,
+    target: 'es2019',
     write: false,
   });
   return outputFiles[0].text;

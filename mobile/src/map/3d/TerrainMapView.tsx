@@ -1,5 +1,5 @@
 import { addTerrain } from '@forcella/core/map-style/addTerrain';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
@@ -10,6 +10,9 @@ import { createPageHtml } from './createPageHtml';
 import { parsePageEvent } from './pageEvents';
 import { createPageUpdate, type PageState } from './pageUpdates';
 import type { WebPageHandle } from './webPage';
+
+/** A WebView that is too old to run the script reports nothing. */
+const START_TIMEOUT_MS = 15_000;
 
 interface TerrainMapViewProps extends Omit<MapDescription, 'markers'> {
   onFailed: () => void;
@@ -72,7 +75,15 @@ export function TerrainMapView({ onFailed, ...description }: TerrainMapViewProps
     }
   }
 
+  const failUnlessStarted = useEffectEvent(() => {
+    if (!sentStateRef.current) onFailed();
+  });
+
   useEffect(sendChanges);
+  useEffect(() => {
+    const timer = setTimeout(() => failUnlessStarted(), START_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <View style={StyleSheet.absoluteFill}>
