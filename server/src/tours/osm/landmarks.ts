@@ -2,6 +2,8 @@ import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Coordinate, Track } from '@forcella/core/model/track';
 import { HIGHLIGHT_KINDS, isHighlight, type Landmark } from './routeRelation';
 
+export const MAX_LANDMARK_DISTANCE_M = 1500;
+
 /** How far from its mapped point one is still at a landmark. */
 const RADII_M: Record<Landmark['kind'], number> = {
   peak: 50,
@@ -9,7 +11,7 @@ const RADII_M: Record<Landmark['kind'], number> = {
   hut: 120,
   hamlet: 400,
   town: 800,
-  locality: 1500,
+  locality: MAX_LANDMARK_DISTANCE_M,
 };
 
 function findNearest(landmarks: readonly Landmark[], coordinate: Coordinate): Landmark | undefined {

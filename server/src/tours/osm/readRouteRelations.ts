@@ -1,9 +1,10 @@
+import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import type { Database } from '../../database/database';
+import { MAX_LANDMARK_DISTANCE_M } from './landmarks';
 import { ROUTE_VALUES } from './relationTags';
 import type { Landmark, MemberWay, RouteRelation, Tags } from './routeRelation';
 
 const BATCH_SIZE = 200;
-const LANDMARK_MARGIN_DEG = 0.02;
 /** Members with another role are variants, approaches or excursions. */
 const MAIN_ROLES = ['', 'main', 'route', 'forward', 'backward'];
 
@@ -33,16 +34,17 @@ async function readWays(database: Database, members: RelationRow['members']): Pr
   }));
 }
 
-async function readLandmarks(database: Database, wayIds: number[]): Promise<Landmark[]> {
+async function readLandmarks(database: Database, ways: readonly MemberWay[]): Promise<Landmark[]> {
+  const boxes = ways.map(({ line }) => {
+    const [west, south, east, north] = expandBounds(getBounds(line), MAX_LANDMARK_DISTANCE_M);
+    return { west, south, east, north };
+  });
   const { rows } = await database.query<Landmark>(
-    `WITH cells AS (
-       SELECT DISTINCT ST_SnapToGrid((ST_DumpPoints(geom)).geom, $2::float8 / 2) AS center
-       FROM tour_ways WHERE way_id = ANY($1)
-     )
-     SELECT DISTINCT kind, name, ele, ST_Y(geom) AS lat, ST_X(geom) AS lon
-     FROM cells JOIN tour_landmarks ON geom && ST_Expand(center, $2)
+    `SELECT DISTINCT kind, name, ele, ST_Y(geom) AS lat, ST_X(geom) AS lon
+     FROM json_to_recordset($1) AS boxes (west float8, south float8, east float8, north float8)
+     JOIN tour_landmarks ON geom && ST_MakeEnvelope(west, south, east, north, 4326)
      ORDER BY name, lat`,
-    [wayIds, LANDMARK_MARGIN_DEG],
+    [JSON.stringify(boxes)],
   );
   return rows;
 }
@@ -63,8 +65,7 @@ export async function* readRouteRelations(database: Database): AsyncGenerator<Ro
       const mainMembers = members.filter(({ role }) => MAIN_ROLES.includes(role));
       const ways = await readWays(database, mainMembers);
       if (ways.length === 0 || ways.length < mainMembers.length) continue;
-      const wayIds = mainMembers.map(({ ref }) => ref);
-      yield { id, tags, ways, landmarks: await readLandmarks(database, wayIds) };
+      yield { id, tags, ways, landmarks: await readLandmarks(database, ways) };
     }
   }
 }

@@ -40,7 +40,7 @@ export interface RouteRelation {
   id: string;
   tags: Tags;
   ways: readonly MemberWay[];
-  /** Those within about a kilometre of a way. */
+  /** Those near one of the ways. */
   landmarks: readonly Landmark[];
 }
 
