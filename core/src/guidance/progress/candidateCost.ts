@@ -23,6 +23,12 @@ export const HYSTERESIS_COST_PER_M = 0.35;
 /** Cost per metre moved while the snapped position stays where it is. */
 const DRIFT_COST_PER_M = 1.2;
 const MAX_DRIFT_M = 30;
+/** Cost per metre of keeping a position that the user has left, in case they return to it. */
+export const UNMATCHED_COST_PER_M = 2;
+/** Cost of joining beyond `START_ZONE_M`, and the further cost of joining at the very end. */
+const MIDWAY_JOIN_COST = 30;
+const LATE_JOIN_COST = 40;
+const START_ZONE_M = 100;
 /** Candidates advance in steps of this length, or of the fix's accuracy: less is GPS noise. */
 export const MIN_STEP_M = 10;
 /** A longer step is no more evidence than this: only its end was observed. */
@@ -48,4 +54,12 @@ export function getDriftCost(driftM: number, movedM: number): number {
 export function getOffsetCostPerM(offsetM: number): number {
   const relativeOffset = offsetM / UNIT_COST_OFFSET_M;
   return relativeOffset * relativeOffset;
+}
+
+/** Prefers the start, and otherwise the earliest pass. */
+export function getJoinCost(distanceAlongM: number, totalDistanceM: number): number {
+  return (
+    MIDWAY_JOIN_COST * Math.min(1, distanceAlongM / START_ZONE_M) +
+    (LATE_JOIN_COST * distanceAlongM) / Math.max(START_ZONE_M, totalDistanceM)
+  );
 }

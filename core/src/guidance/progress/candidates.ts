@@ -6,20 +6,18 @@ import {
   BACKWARD_OVERLAP_COST_PER_M,
   getAdvanceCost,
   getDriftCost,
+  getJoinCost,
   getOffsetCostPerM,
   HYSTERESIS_COST_PER_M,
   MAX_JUMP_COST,
   MAX_STEP_WEIGHT_M,
   REVERSAL_COST_PER_M,
+  UNMATCHED_COST_PER_M,
 } from './candidateCost';
 import { FORWARD, updateDirection } from './direction';
 import type { Candidate } from './progressState';
 
 const MAX_CANDIDATE_COUNT = 8;
-/** Cost of joining at the route's end rather than at its start: the earliest pass is preferred. */
-const LATE_JOIN_COST = 50;
-/** Cost per metre of keeping a position that the user has left, in case they return to it. */
-const UNMATCHED_COST_PER_M = 2;
 /** An advance that exceeds the distance moved by more than this is a jump. */
 const MIN_JUMP_M = 120;
 /** A winding path is up to this much longer than the straight line between two steps. */
@@ -55,7 +53,7 @@ export function createCandidates({ position, passes }: Step, totalDistanceM: num
       distanceAlongM,
       snappedPosition: { lat, lon },
       cost:
-        (LATE_JOIN_COST * distanceAlongM) / Math.max(1, totalDistanceM) +
+        getJoinCost(distanceAlongM, totalDistanceM) +
         getOffsetCostPerM(offsetM) * MAX_STEP_WEIGHT_M,
       matchedPosition: position,
       unmatchedM: 0,

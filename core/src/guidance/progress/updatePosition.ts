@@ -35,11 +35,15 @@ function isAtStart({ passes }: Step): boolean {
   );
 }
 
+/** Returns whether the user has only touched a later part of the route, as on the way to its start. */
+function isFindingStart(routeIndex: RouteIndex, candidate: Candidate): boolean {
+  return isJump(candidate.distanceAlongM, candidate.coveredM) && !isUnderway(routeIndex, candidate);
+}
+
 function matchStep(routeIndex: RouteIndex, previous: Candidate[], step: Step): Candidate[] {
   if (previous.length > 0) {
     const candidates = advanceCandidates(previous, step);
-    // Whatever part of the route the user touched on the way to its start, they begin there.
-    if (!isAtStart(step) || isUnderway(routeIndex, candidates[0])) return candidates;
+    if (!isAtStart(step) || !isFindingStart(routeIndex, candidates[0])) return candidates;
   }
   return createCandidates(step, routeIndex.totalDistanceM);
 }

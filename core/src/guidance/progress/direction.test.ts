@@ -1,0 +1,86 @@
+import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
+import {
+  createRoute,
+  replayProgress,
+  replayWalk,
+  SHAPES,
+  walkAlong,
+} from '@forcella/test/builders/progress';
+import { describe, expect, it } from 'vitest';
+import { reverseTrack } from '../../model/track';
+import { createRouteIndex } from '../route-index/routeIndex';
+import { reverseProgress } from './reverseProgress';
+
+function replayReversal(routePoints: string, walkBefore: string, walkAfter: string) {
+  const routeIndex = createRoute(routePoints);
+  const fixes = walkAlong(walkBefore);
+  return replayProgress(
+    createRouteIndex(reverseTrack(routeIndex.track)),
+    walkAlong(walkAfter, { startTimestampMs: fixes.at(-1).timestampMs }),
+    reverseProgress(routeIndex, replayProgress(routeIndex, fixes).state),
+  );
+}
+
+describe('wrong direction', () => {
+  it.each([
+    { title: 'after turning around', route: SHAPES.straight, walk: '0,0 800,0 700,0' },
+    { title: 'when starting at the end', route: SHAPES.straight, walk: '2000,0 1900,0' },
+    { title: 'when starting a loop the other way', route: SHAPES.loop, walk: '0,0 0,150' },
+    {
+      title: 'when entering the loop of a lollipop the other way',
+      route: SHAPES.lollipop,
+      walk: '-500,0 0,0 0,150',
+    },
+    {
+      title: 'on the outward leg of an out-and-back',
+      route: SHAPES.outAndBack,
+      walk: '0,0 800,0 700,0',
+    },
+  ])('is detected within 150 m $title', ({ route, walk }) => {
+    expect(replayWalk(route, walk).eventTypes).toContain('wrongDirectionDetected');
+  });
+
+  it('ends when the user turns around again', () => {
+    const { eventTypes } = replayWalk(SHAPES.straight, '0,0 800,0 500,0 560,0');
+    expect(eventTypes).toEqual(['routeJoined', 'wrongDirectionDetected', 'directionCorrected']);
+  });
+
+  it('is reported once on the way down a series of switchbacks', () => {
+    const descent = SHAPES.switchbacks.split(' ').slice(3).reverse().join(' ');
+    expect(replayWalk(SHAPES.switchbacks, descent).eventTypes).toEqual([
+      'routeJoined',
+      'wrongDirectionDetected',
+    ]);
+  });
+
+  it('is not caused by GPS drift during an hour of rest', () => {
+    const { eventTypes } = replayWalk(SHAPES.outAndBack, '0,0 1000,0', {
+      rests: [{ distanceM: 600, durationSec: 3600 }],
+      addError: createGpsError(1, GPS_PROFILES.forest),
+    });
+    expect(eventTypes).toEqual(['routeJoined']);
+  });
+});
+
+describe('reverseProgress', () => {
+  it('turns a wrong direction into the right one', () => {
+    expect(replayReversal(SHAPES.straight, '2000,0 1800,0', '1800,0 0,0').eventTypes).toEqual([
+      'arrived',
+    ]);
+  });
+
+  it('keeps the lap', () => {
+    expect(
+      replayReversal(SHAPES.twoLaps, `${SHAPES.loop} 300,0`, '300,0 200,0').remainingM,
+    ).toBeCloseTo(2200, 0);
+  });
+
+  it('leaves the whole loop ahead when reversed at its start', () => {
+    expect(replayReversal(SHAPES.loop, '0,0', '0,0 0,20').remainingM).toBeCloseTo(1980, 0);
+  });
+
+  it('keeps the user off route without a second alarm', () => {
+    const { state, eventTypes } = replayReversal(SHAPES.straight, '0,0 300,200', '300,200 300,250');
+    expect([state.status, eventTypes]).toEqual(['offRoute', []]);
+  });
+});

@@ -1,0 +1,37 @@
+import { replayWalk, SHAPES } from '@forcella/test/builders/progress';
+import { describe, expect, it } from 'vitest';
+
+describe('arrival', () => {
+  it('fires once, although the user walks on and returns', () => {
+    expect(replayWalk(SHAPES.straight, '0,0 2300,0 2000,0').eventTypes).toEqual([
+      'routeJoined',
+      'arrived',
+    ]);
+  });
+
+  it('does not fire at the end of the first of two laps', () => {
+    expect(replayWalk(SHAPES.twoLaps, `${SHAPES.loop} 100,0`).state.status).toBe('onRoute');
+  });
+
+  it('does not fire for a user who starts at the end', () => {
+    expect(replayWalk(SHAPES.straight, '2000,0 1990,0 2000,0').state.status).toBe('onRoute');
+  });
+
+  it('does not fire for a user who returns to the start of a round trip after 250 m', () => {
+    const { state } = replayWalk(SHAPES.outAndBack, '0,0 250,0 0,0 100,0');
+    expect(state).toMatchObject({ status: 'onRoute', distanceAlongM: expect.closeTo(100, 0) });
+  });
+
+  it('fires after a shortcut to the end of a loop', () => {
+    expect(replayWalk(SHAPES.loop, '0,0 500,0 500,500 0,0').state.status).toBe('arrived');
+  });
+
+  it('fires where a recording was left running at the destination', () => {
+    const route = `0,0 500,0${' 512,5 505,-8'.repeat(20)}`;
+    expect(replayWalk(route, '0,0 505,0').state.status).toBe('arrived');
+  });
+
+  it.each(['0,0', '0,0 0,0 0,0'])('fires on reaching the zero-length track %s', (route) => {
+    expect(replayWalk(route, '100,0 0,0').eventTypes).toEqual(['routeJoined', 'arrived']);
+  });
+});

@@ -1,0 +1,99 @@
+import {
+  createRoute,
+  replayProgress,
+  replayWalk,
+  SHAPES,
+  walkAlong,
+} from '@forcella/test/builders/progress';
+import { describe, expect, it } from 'vitest';
+
+const HOUR_MS = 3_600_000;
+
+describe('position on a route that overlaps itself', () => {
+  it('has the full length remaining at the start of a loop', () => {
+    const { state, remainingM } = replayWalk(SHAPES.loop, '0,12 0,0');
+    expect([state.status, Math.round(remainingM)]).toEqual(['onRoute', 2000]);
+  });
+
+  it('has 3.9 km remaining 100 m into a 2 km + 2 km out-and-back', () => {
+    expect(replayWalk(SHAPES.outAndBack, '0,0 100,0').remainingM).toBeCloseTo(3900, 0);
+  });
+
+  it('skips no lobe at the crossing of a figure-eight', () => {
+    const { states } = replayWalk(SHAPES.figureEight, '-400,-12 200,-12');
+    expect(Math.max(...states.map(({ distanceAlongM }) => distanceAlongM))).toBeCloseTo(600, 0);
+  });
+
+  it('returns to where it was after a short wrong turn onto a later part', () => {
+    const { state } = replayWalk(SHAPES.figureEight, '-400,0 0,0 0,-120 0,0 60,0');
+    expect(state.distanceAlongM).toBeCloseTo(460, 0);
+  });
+
+  it.each([
+    { lap: 1, prefix: '0,0', expectedM: 450 },
+    { lap: 2, prefix: SHAPES.loop, expectedM: 2450 },
+  ])('stays on lap $lap after a detour', ({ prefix, expectedM }) => {
+    const { state } = replayWalk(SHAPES.twoLaps, `${prefix} 100,0 100,-400 400,-400 400,0 450,0`);
+    expect(state.distanceAlongM).toBeCloseTo(expectedM, 0);
+  });
+
+  it('stays on the first lap where the second was recorded closer to the user', () => {
+    const { state } = replayWalk('0,0 50,15 3000,15 3000,500 0,500 0,0 3000,0', '0,0 2900,0');
+    expect(state.distanceAlongM).toBeCloseTo(2900, -1);
+  });
+
+  it('moves to the return leg when the user turns back early', () => {
+    expect(replayWalk(SHAPES.outAndBack, '0,0 1000,0 750,0').remainingM).toBeCloseTo(750, 0);
+  });
+
+  it('moves to the return leg without an alarm when the user turns 40 m short', () => {
+    expect(replayWalk(SHAPES.outAndBack, '0,0 1960,0 0,0').eventTypes).not.toContain(
+      'wrongDirectionDetected',
+    );
+  });
+
+  it('finds the return leg without an alarm when resumed there hours later', () => {
+    const fixes = [
+      ...walkAlong('0,0 800,0'),
+      ...walkAlong('800,0 700,0', { startTimestampMs: 3 * HOUR_MS }),
+    ];
+    const { eventTypes, remainingM } = replayProgress(createRoute(SHAPES.outAndBack), fixes);
+    expect([eventTypes, Math.round(remainingM)]).toEqual([['routeJoined', 'positionJumped'], 700]);
+  });
+
+  it('stays on the outward leg when resumed there hours later', () => {
+    const fixes = [
+      ...walkAlong('0,0 800,0'),
+      ...walkAlong('800,0 900,0', { startTimestampMs: 3 * HOUR_MS }),
+    ];
+    expect(replayProgress(createRoute(SHAPES.outAndBack), fixes).eventTypes).toEqual([
+      'routeJoined',
+    ]);
+  });
+});
+
+describe('joining', () => {
+  it('gives distance and direction to the route, with no alarm, before it is reached', () => {
+    const { state, eventTypes } = replayWalk(SHAPES.straight, '300,-900 300,-700');
+    expect(eventTypes).toEqual([]);
+    expect(state).toMatchObject({
+      status: 'approaching',
+      directionToRoute: { distanceM: expect.closeTo(700, 0), bearingDeg: expect.closeTo(0, 0) },
+    });
+  });
+
+  it('joins midway', () => {
+    expect(replayWalk(SHAPES.straight, '800,-200 800,0 900,0').remainingM).toBeCloseTo(1100, 0);
+  });
+
+  it('begins a loop whose last stretch the user followed to its start', () => {
+    const { state } = replayWalk(SHAPES.loop, '-100,200 0,200 0,0 20,0');
+    expect(state).toMatchObject({ status: 'onRoute', distanceAlongM: expect.closeTo(20, 0) });
+  });
+
+  it('keeps its progress when the route soon passes its start again', () => {
+    const { states } = replayWalk('0,0 90,0 0,0 0,3000 500,0 0,0', '0,20 0,0 90,0 0,0 0,100');
+    const laterDistancesM = states.slice(170).map(({ distanceAlongM }) => distanceAlongM);
+    expect(Math.min(...laterDistancesM)).toBeGreaterThan(140);
+  });
+});
