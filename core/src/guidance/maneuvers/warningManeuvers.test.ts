@@ -1,0 +1,47 @@
+import { createJunctionTiles, listManeuvers } from '@forcella/test/builders/junctionTiles';
+import { describe, expect, it } from 'vitest';
+
+/** Returns the warnings on a straight path with one way of 200 m per entry of `hazards`. */
+function listWarnings(hazards) {
+  const ways = hazards.map((hazard, index) => ({
+    points: `${index * 200},0 ${index * 200 + 200},0`,
+    hazard,
+  }));
+  return listManeuvers(`0,0 ${hazards.length * 200},0`, createJunctionTiles(ways)).map(
+    ({ hazard, distanceAlongM, lengthM }) =>
+      `${hazard} at ${Math.round(distanceAlongM)} for ${Math.round(lengthM)}`,
+  );
+}
+
+describe('warnings', () => {
+  it('warns once for a section of several ways', () => {
+    expect(listWarnings([null, 'T4', 'T4', null])).toEqual(['T4 at 200 for 400']);
+  });
+
+  it('warns again where the section gets harder', () => {
+    expect(listWarnings([null, 'T4', 'viaFerrata', 'T4', null])).toEqual([
+      'T4 at 200 for 600',
+      'viaFerrata at 400 for 200',
+    ]);
+  });
+
+  it('continues a section across a short easy stretch', () => {
+    expect(listWarnings([null, 'T5', null, 'T5', null])).toEqual(['T5 at 200 for 600']);
+  });
+
+  it('warns again after a long easy stretch', () => {
+    expect(listWarnings([null, 'T5', null, null, 'T5', null])).toHaveLength(2);
+  });
+
+  it('warns on a route that begins in a hard section', () => {
+    expect(listWarnings(['T6', null])).toEqual(['T6 at 10 for 190']);
+  });
+
+  it('does not warn of a via ferrata that only branches off', () => {
+    const tiles = createJunctionTiles([
+      '0,0 200,0 400,0',
+      { points: '200,0 200,200', hazard: 'viaFerrata' },
+    ]);
+    expect(listManeuvers('0,0 190,0 200,15 210,0 400,0', tiles)).toEqual([]);
+  });
+});

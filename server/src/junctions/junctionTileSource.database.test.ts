@@ -1,0 +1,83 @@
+import { getTileAddress } from '@forcella/core/geometry/tiles';
+import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
+import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
+import { listManeuvers } from '@forcella/test/builders/junctionTiles';
+import { createRoute, parsePoints } from '@forcella/test/builders/progress';
+import { createPoint } from '@forcella/test/builders/track';
+import { importFixture } from '@forcella/test/database/importFixture';
+import { afterAll, describe, expect, it } from 'vitest';
+import { junctionImportStep } from './junctionImportStep';
+import { createJunctionTileSource } from './junctionTileSource';
+
+function createWay(points: string, tags = {}) {
+  return { points: parsePoints(points), tags: { highway: 'path', ...tags } };
+}
+
+function createHikingRoute(network: string, ref: string) {
+  return { members: [1], tags: { type: 'route', route: 'hiking', network, ref } };
+}
+
+const region = await importFixture(
+  {
+    nodes: [{ point: [600, 3000], tags: { natural: 'saddle', name: 'Forcella' } }],
+    ways: [
+      createWay('300,0 300,300', { name: 'Höhenweg' }),
+      createWay('0,0 300,0 600,0'),
+      createWay('0,1000 300,1000 300,1300', { bridge: 'yes' }),
+      createWay('200,1100 400,900'),
+      createWay('0,2000 300,2000', { sac_scale: 'demanding_mountain_hiking' }),
+      createWay('300,2000 600,2000', { sac_scale: 'alpine_hiking' }),
+      createWay('600,2000 900,2000', { via_ferrata_scale: '2' }),
+      createWay('0,3000 900,3000'),
+      {
+        points: parsePoints('300,3010 310,3010 310,3020 300,3010'),
+        tags: { tourism: 'alpine_hut', name: 'Rifugio' },
+      },
+      createWay('0,4000 300,4000 300,4300'),
+      createWay('300,4000 400,4000', { highway: 'service', service: 'driveway' }),
+    ],
+    relations: [createHikingRoute('iwn', 'E5'), createHikingRoute('lwn', 'O401')],
+  },
+  [junctionImportStep],
+);
+const source = createJunctionTileSource(region.database);
+afterAll(region.remove);
+
+async function fetchManeuvers(points: string) {
+  const tiles = await Promise.all(listJunctionTiles(createRoute(points).track).map(source.getTile));
+  return listManeuvers(points, tiles.filter(Boolean).map(decodeJunctionTile));
+}
+
+describe('junction tiles', () => {
+  it('give a turn at a shared node, with the name and the most local route number', async () => {
+    expect(await fetchManeuvers('0,0 300,0 300,300')).toMatchObject([
+      { side: 'left', junction: { pathName: 'Höhenweg', routeNumber: 'O401' } },
+    ]);
+  });
+
+  it('have no junction where a bridge crosses a path', async () => {
+    expect(await fetchManeuvers('0,1000 300,1000 300,1300')).toEqual([]);
+  });
+
+  it('mark T4 and via ferratas, but not T3', async () => {
+    expect(await fetchManeuvers('0,2000 900,2000')).toMatchObject([
+      { hazard: 'T4' },
+      { hazard: 'viaFerrata' },
+    ]);
+  });
+
+  it('hold landmarks that are mapped as buildings or as nodes', async () => {
+    expect(await fetchManeuvers('0,3000 900,3000')).toMatchObject([
+      { kind: 'hut', name: 'Rifugio' },
+      { kind: 'saddle', name: 'Forcella' },
+    ]);
+  });
+
+  it('tell a driveway from a way on', async () => {
+    expect(await fetchManeuvers('0,4000 300,4000 300,4300')).toEqual([]);
+  });
+
+  it('are absent where nothing is mapped', async () => {
+    expect(await source.getTile(getTileAddress(createPoint([50_000, 0]), 14))).toBeNull();
+  });
+});

@@ -1,0 +1,53 @@
+import { containsCoordinate, getBounds } from '@forcella/core/geometry/bounds';
+import { getTileBounds, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import { TILE_SETS } from '@forcella/core/api/tileSets';
+import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers';
+import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
+import type { JunctionTile, Landmark, PathProperties } from '@forcella/core/junctions/junctionTile';
+import { splitWays } from '@forcella/core/junctions/splitWays';
+import type { Track } from '@forcella/core/model/track';
+import { runToCompletion } from '@forcella/core/tasks/slicedTask';
+import { createRoute, parsePoints } from './progress';
+import { createPoint } from './track';
+
+/** A way's points, alone for an unnamed path. Ways that list the same point share its node. */
+export type WayFixture = string | (Partial<PathProperties> & { points: string });
+
+const PLAIN_PATH: PathProperties = {
+  kind: 'path',
+  hazard: null,
+  name: null,
+  hikingRouteNumber: null,
+  cyclingRouteNumber: null,
+};
+
+export function createJunctionTiles(
+  fixtures: WayFixture[],
+  landmarks: Landmark[] = [],
+): JunctionTile[] {
+  const nodeIds = new Map<string, number>();
+  const ways = fixtures.map((fixture) => {
+    const { points, ...properties } = typeof fixture === 'string' ? { points: fixture } : fixture;
+    const nodes = parsePoints(points).map((point) => {
+      const id = nodeIds.get(String(point)) ?? nodeIds.size + 1;
+      nodeIds.set(String(point), id);
+      return { id, ...createPoint(point) };
+    });
+    return { properties: { ...PLAIN_PATH, ...properties }, nodes };
+  });
+  const range = getTileRange(
+    getBounds(ways.flatMap(({ nodes }) => nodes)),
+    TILE_SETS.junctions.maxZoom,
+  );
+  return listTiles(range).map((address) => ({
+    address,
+    edges: splitWays(ways, getTileBounds(address)),
+    landmarks: landmarks.filter((landmark) => containsCoordinate(getTileBounds(address), landmark)),
+  }));
+}
+
+/** Returns the maneuvers of `route` before its arrival. */
+export function listManeuvers(route: string | Track, tiles: JunctionTile[] = []) {
+  const routeIndex = typeof route === 'string' ? createRoute(route) : createRouteIndex(route);
+  return runToCompletion(buildManeuvers(routeIndex, tiles)).slice(0, -1);
+}
