@@ -22,7 +22,7 @@ import {
   writeDocument,
 } from './writeRecords';
 
-export interface Collection<Value> {
+interface Collection<Value> {
   documents: { name: string; value: Value }[];
   damagedNames: string[];
 }

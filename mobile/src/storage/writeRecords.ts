@@ -5,7 +5,7 @@ import { getChunkKeys, getHeadKey, groupChunkKeysByName, serializeDocument } fro
 
 const QUARANTINE_PREFIX = 'quarantine/';
 
-export async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Promise<void> {
+async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Promise<void> {
   for (const batch of splitIntoBatches(keys)) await storage.removeMany(batch);
 }
 

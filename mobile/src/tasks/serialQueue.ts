@@ -1,4 +1,4 @@
-export interface SerialQueue {
+interface SerialQueue {
   /** Starts `operation` once all earlier operations with the same `key` have settled. */
   enqueue: <Result>(key: string, operation: () => Promise<Result>) => Promise<Result>;
 }

@@ -27,8 +27,7 @@ export interface ImportFailure {
   received: string;
 }
 
-export type ImportOutcome =
-  { status: 'imported'; routeIds: string[]; poiCount: number } | ImportFailure;
+type ImportOutcome = { status: 'imported'; routeIds: string[]; poiCount: number } | ImportFailure;
 
 export type DuplicateChoice = 'skip' | 'importAgain';
 

@@ -42,8 +42,6 @@ export interface ImportedItems {
   poiCount: number;
 }
 
-export type ImportStore = ReturnType<typeof createImportStore>;
-
 /** Imports GPX files one after another. A file that fails does not stop the others. */
 export function createImportStore(dependencies: ImportDependencies & Pick<Services, 'files'>) {
   const { getState, setState, subscribe } = createObservable<ImportState>({

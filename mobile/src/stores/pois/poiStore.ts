@@ -19,7 +19,7 @@ const poiSchema = coordinateSchema.extend({
   createdAtMs: z.number(),
 });
 
-export interface PoiState {
+interface PoiState {
   isLoaded: boolean;
   /** Newest first. */
   pois: readonly Poi[];

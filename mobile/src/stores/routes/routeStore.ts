@@ -19,7 +19,7 @@ import {
 } from './routeDocuments';
 import { createRouteRepository } from './routeRepository';
 
-export interface RouteState {
+interface RouteState {
   isLoaded: boolean;
   /** Newest first. */
   summaries: readonly StoredSummary[];
@@ -27,7 +27,7 @@ export interface RouteState {
   damagedCount: number;
 }
 
-export type RouteChanges = Partial<Pick<RouteSummary, 'name' | 'activity' | 'isVisibleOnMap'>>;
+type RouteChanges = Partial<Pick<RouteSummary, 'name' | 'activity' | 'isVisibleOnMap'>>;
 
 /** A change reaches the state once it is stored. When it rejects, nothing has changed. */
 export interface RouteStore extends Observable<RouteState> {
