@@ -28,13 +28,16 @@ export function addTerrain(
 ): StyleSpecification {
   const { sky, haze } = PALETTES[colorScheme];
   const terrainSource = { ...style.sources[SOURCE_IDS.elevation], tileSize: TERRAIN_TILE_SIZE_PX };
+  // A premium map has its own labels and covers ours.
+  const hasRaster = style.layers.some(({ type }) => type === 'raster');
+  const layers = style.layers.filter(({ type }) => !hasRaster || type !== 'symbol');
   return {
     ...style,
     sources: { ...style.sources, [TERRAIN_SOURCE_ID]: terrainSource },
     // Each run of draped layers costs a texture per tile, so the user's lines go under the labels.
     layers: [
-      ...style.layers.filter((layer) => !isUpright(layer)).map(strengthenHillshade),
-      ...style.layers.filter(isUpright),
+      ...layers.filter((layer) => !isUpright(layer)).map(strengthenHillshade),
+      ...layers.filter(isUpright),
     ],
     terrain: { source: TERRAIN_SOURCE_ID },
     sky: {

@@ -178,6 +178,19 @@ describe('createMapStyle', () => {
   });
 });
 
+describe('addTerrain', () => {
+  it('puts the lines of overlays directly under the labels', () => {
+    const { layers } = addTerrain(createStyle(), 'light');
+    const firstLabelIndex = layers.findIndex(({ type }) => type === 'symbol');
+    expect(layers[firstLabelIndex - 1].id).toBe(OVERLAY_SLOTS.lines);
+  });
+
+  it('does not label a premium map a second time', () => {
+    const { layers } = addTerrain(createStyle({ baseMap: PREMIUM_MAP }), 'light');
+    expect(layers.map(({ type }) => type)).not.toContain('symbol');
+  });
+});
+
 describe('the sprite', () => {
   it('holds the images of the overlays', () => {
     const imageNames = [...Object.values(OVERLAY_IMAGES), ...POI_CATEGORIES.map(getPoiImageName)];
