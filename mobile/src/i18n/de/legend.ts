@@ -82,7 +82,7 @@ export const legend: typeof english = {
     border: 'Staatsgrenze',
   },
   descriptions: {
-    T1: 'Gut gebahnter Weg ohne Absturzgefahr.',
+    T1: 'Gut gebahnter Weg. Ausgesetzte Stellen sind gesichert.',
     T2: 'Teils steil. Du brauchst etwas Trittsicherheit.',
     T3: 'Teils ausgesetzt, mit Geröll oder Seilen.',
     T4: 'Ausgesetzt, teils weglos. Du brauchst die Hände.',

@@ -80,7 +80,7 @@ export const legend = {
     border: 'National border',
   },
   descriptions: {
-    T1: 'A well-made path with no risk of falling.',
+    T1: 'A well-made path. Any drops are well secured.',
     T2: 'Steep in places. You need to be sure-footed.',
     T3: 'Exposed in places, with scree or fixed ropes.',
     T4: 'Exposed and partly pathless. You need your hands.',

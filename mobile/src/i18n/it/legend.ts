@@ -82,7 +82,7 @@ export const legend: typeof english = {
     border: 'Confine di Stato',
   },
   descriptions: {
-    T1: 'Sentiero ben tracciato, senza pericolo di caduta.',
+    T1: 'Sentiero ben tracciato. I punti esposti sono protetti.',
     T2: 'A tratti ripido. Serve passo sicuro.',
     T3: 'Tratti esposti, con ghiaioni o corde fisse.',
     T4: 'Esposto e a tratti senza traccia. Servono le mani.',
