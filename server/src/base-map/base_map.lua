@@ -22,9 +22,14 @@ local function define_table(name, geometry_type, columns_by_type)
 end
 
 local areas = define_table('map_areas', 'polygon', { text = { 'kind' } })
-local truncated_areas = define_table('map_truncated_areas', 'multilinestring', { text = { 'kind' } })
+local truncated_areas = define_table('map_truncated_areas', 'multilinestring', {
+  text = { 'kind' },
+})
 local buildings = define_table('map_buildings', 'polygon', {})
-local lines = define_table('map_lines', 'linestring', { text = { 'kind', 'name' }, bool = { 'is_tunnel' } })
+local lines = define_table('map_lines', 'linestring', {
+  text = { 'kind', 'name' },
+  bool = { 'is_tunnel' },
+})
 local coastlines = define_table('map_coastlines', 'linestring', {})
 local ways = define_table('map_ways', 'linestring', {
   int8 = { 'way_id' },
@@ -109,7 +114,7 @@ local function process_relation(object)
       route.way_id = member.ref
       if member.type == 'w' then route_members:insert(route) end
     end
-  elseif tags.type == 'boundary' and tags.boundary == 'administrative' and tags.admin_level == '2' then
+  elseif map_lines.is_national_border(tags) then
     for line in object:as_multilinestring():line_merge():geometries() do
       insert_feature(lines, { kind = 'border', min_zoom = 0 }, line)
     end
@@ -118,4 +123,8 @@ local function process_relation(object)
   end
 end
 
-return { process_node = process_node, process_way = process_way, process_relation = process_relation }
+return {
+  process_node = process_node,
+  process_way = process_way,
+  process_relation = process_relation,
+}

@@ -38,4 +38,8 @@ function map_lines.describe(tags)
   }
 end
 
+function map_lines.is_national_border(tags)
+  return tags.type == 'boundary' and tags.boundary == 'administrative' and tags.admin_level == '2'
+end
+
 return map_lines

@@ -6,10 +6,10 @@ local map_points = {}
 -- An entry is the kind and the lowest zoom. A point beyond the highest tile zoom is in that zoom's
 -- tiles, and the style hides it until its own.
 local PLACES = {
-  country = { 'country', 2 }, city = { 'city', 6 }, town = { 'town', 8 }, village = { 'village', 10 },
-  suburb = { 'hamlet', 12 }, hamlet = { 'hamlet', 12 }, quarter = { 'hamlet', 14 },
-  neighbourhood = { 'locality', 14 }, isolated_dwelling = { 'locality', 13 },
-  farm = { 'locality', 14 }, locality = { 'locality', 13 },
+  country = { 'country', 2 }, city = { 'city', 6 }, town = { 'town', 8 },
+  village = { 'village', 10 }, suburb = { 'hamlet', 12 }, hamlet = { 'hamlet', 12 },
+  quarter = { 'hamlet', 14 }, neighbourhood = { 'locality', 14 },
+  isolated_dwelling = { 'locality', 13 }, farm = { 'locality', 14 }, locality = { 'locality', 13 },
 }
 
 local ICON_RULES = {
@@ -33,7 +33,9 @@ local ICON_RULES = {
     parking = { 'parking', 16 }, drinking_water = { 'drinkingWater', 16 },
     restaurant = { 'restaurant', 16 },
   } },
-  { 'building', { church = { 'church', 14 }, cathedral = { 'church', 14 }, chapel = { 'church', 14 } } },
+  { 'building', {
+    church = { 'church', 14 }, cathedral = { 'church', 14 }, chapel = { 'church', 14 },
+  } },
 }
 
 local RESTRICTED_ACCESS = { no = true, private = true, customers = true, permit = true }
@@ -97,8 +99,9 @@ end
 function map_points.describe_area(tags, area_kind, size)
   local is_lake = area_kind == 'water' and not FLOWING_WATER[tags.water] and not tags.waterway
   if not (tags.name and (is_lake or area_kind == 'glacier')) then return describe_icon(tags) end
-  local point = create_point('waterName', map_areas.get_zoom_for_area(size, MIN_LABELED_AREA_PX), tags)
-  point.rank = point.min_zoom
+  local min_zoom = map_areas.get_zoom_for_area(size, MIN_LABELED_AREA_PX)
+  local point = create_point('waterName', min_zoom, tags)
+  point.rank = min_zoom
   return point
 end
 

@@ -18,8 +18,11 @@ function map_routes.describe(tags)
   local activity = tags.type == 'route' and ACTIVITIES[tags.route]
   if not activity or tags.state == 'proposed' then return nil end
   -- A link of a node network is tagged as regional, and its ref names the two nodes.
-  if tags['network:type'] == 'node_network' then return { activity = activity, rank = LOCAL_RANK } end
-  return { activity = activity, rank = NETWORK_RANKS[tags.network] or LOCAL_RANK, ref = parse_ref(tags.ref) }
+  if tags['network:type'] == 'node_network' then
+    return { activity = activity, rank = LOCAL_RANK }
+  end
+  local rank = NETWORK_RANKS[tags.network] or LOCAL_RANK
+  return { activity = activity, rank = rank, ref = parse_ref(tags.ref) }
 end
 
 return map_routes

@@ -77,9 +77,11 @@ function path_tags.is_via_ferrata(tags)
 end
 
 function path_tags.is_walking_banned(tags)
-  return find_ban(tags, { 'foot', 'access' }) == true
+  local is_banned = find_ban(tags, { 'foot' })
+  if is_banned ~= nil then return is_banned end
+  return find_ban(tags, { 'access' }) == true
     -- These values are mapped for signs that close a road to vehicles only.
-    and (tags.foot ~= nil or not (tags.access:find('agricultural') or tags.access:find('forestry')))
+    and not (tags.access:find('agricultural') or tags.access:find('forestry'))
 end
 
 -- Includes the bans that the highway type implies.
