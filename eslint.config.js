@@ -23,7 +23,14 @@ function restrictImports(files, ...patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['mobile/android/', 'mobile/ios/', 'coverage/', 'data/', 'screenshots/']),
+  globalIgnores([
+    'mobile/android/',
+    'mobile/ios/',
+    'mobile/webview/dist/',
+    'coverage/',
+    'data/',
+    'screenshots/',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   { rules: { eqeqeq: 'error', 'max-lines': ['error', { max: 400 }] } },
@@ -46,7 +53,7 @@ export default defineConfig(
   { files: ['{mobile,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   restrictImports(['server/src/**']),
   restrictImports(['mobile/src/**', 'mobile/index.js'], {
-    regex: '^(node:|@forcella/server|react-dom|react-native-web)',
+    regex: '^(node:|@forcella/server|react-dom|react-native-web$)',
     message: 'The phone app runs without Node and without a DOM.',
   }),
   restrictImports(['core/src/**'], {
