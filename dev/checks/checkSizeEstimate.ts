@@ -42,7 +42,7 @@ const services = {
   config: { ...fakes.config, serverUrl: server.url },
   offlinePacks: createFakeOfflinePacks(fetch),
 };
-setInterval(() => services.clock.advanceTime(1000), 1000).unref();
+const clockTimer = setInterval(() => services.clock.advanceTime(1000), 1000);
 const http = createHttpClient(services);
 const info = await http.getJson('/info', serverInfoSchema);
 const store = createRegionStore({
@@ -82,4 +82,5 @@ for (const [name, region] of Object.entries(REGIONS)) {
   );
   if (Math.abs(relativeError) > MAX_RELATIVE_ERROR) process.exitCode = 1;
 }
+clearInterval(clockTimer);
 await server.close();

@@ -1,4 +1,4 @@
-import { phone, resetPhone } from '../../../jest/nativeModules';
+import { resetPhone } from '../../../jest/nativeModules';
 import { createPhoneTileFileStorage } from './phoneTileFileStorage';
 
 const tileFiles = createPhoneTileFileStorage();
