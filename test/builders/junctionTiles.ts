@@ -5,6 +5,7 @@ import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers
 import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import type { JunctionTile, Landmark, PathProperties } from '@forcella/core/junctions/junctionTile';
 import { splitWays } from '@forcella/core/junctions/splitWays';
+import type { RoutingProfile } from '@forcella/core/model/activity';
 import type { Track } from '@forcella/core/model/track';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import { createRoute, parsePoints } from './progress';
@@ -47,7 +48,11 @@ export function createJunctionTiles(
 }
 
 /** Returns the maneuvers of `route` before its arrival. */
-export function listManeuvers(route: string | Track, tiles: JunctionTile[] = []) {
+export function listManeuvers(
+  route: string | Track,
+  tiles: JunctionTile[] = [],
+  profile?: RoutingProfile,
+) {
   const routeIndex = typeof route === 'string' ? createRoute(route) : createRouteIndex(route);
-  return runToCompletion(buildManeuvers(routeIndex, tiles)).slice(0, -1);
+  return runToCompletion(buildManeuvers(routeIndex, tiles, profile)).slice(0, -1);
 }

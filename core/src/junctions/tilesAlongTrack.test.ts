@@ -1,5 +1,5 @@
 import { createBrokenTrack } from '@forcella/test/builders/progress';
-import { createTrack } from '@forcella/test/builders/track';
+import { createTrack, ORIGIN } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { offsetCoordinate } from '../geometry/sphere';
@@ -27,6 +27,10 @@ describe('listJunctionTiles', () => {
       },
     );
     fc.assert(property, { seed: 1 });
+  });
+
+  it('lists no tiles on the way to a wild point', () => {
+    expect(listJunctionTiles([ORIGIN, { lat: 0, lon: 0 }, ORIGIN]).length).toBeLessThanOrEqual(8);
   });
 
   it('lists no tiles across a break', () => {

@@ -1,22 +1,38 @@
 import { TILE_SETS } from '../api/tileSets';
-import { expandBounds } from '../geometry/bounds';
-import { sampleTrack } from '../geometry/sampleTrack';
+import { containsCoordinate, expandBounds, type Bounds } from '../geometry/bounds';
+import { densifyLine } from '../geometry/densifyLine';
+import { getDistanceM } from '../geometry/sphere';
 import { formatTileAddress, getTileRange, listTiles, type TileAddress } from '../geometry/tiles';
-import { splitAtBreaks, type Track } from '../model/track';
+import type { Track } from '../model/track';
 
+/** A longer straight segment follows no path: it is a transfer, or leads to a wild point. */
+export const MAX_PATH_SEGMENT_M = 10_000;
 const SAMPLE_SPACING_M = 100;
-/** Covers the track between samples, its offset from the mapped path, and a junction's branches. */
-const MARGIN_M = SAMPLE_SPACING_M + 75;
+/** Covers a track's offset from the mapped path, and the branches of a junction. */
+const MARGIN_M = 75;
+/** Limits the list to the first 2,000 km or so of a track. */
+const MAX_SAMPLE_COUNT = 20_000;
 
 /** Lists the junction tiles that the maneuvers of `track` depend on, in the order of travel. */
 export function listJunctionTiles(track: Track): TileAddress[] {
   const tiles = new Map<string, TileAddress>();
-  for (const segment of splitAtBreaks(track)) {
-    for (const { lat, lon } of sampleTrack(segment, SAMPLE_SPACING_M)) {
-      const bounds = expandBounds([lon, lat, lon, lat], MARGIN_M);
-      for (const tile of listTiles(getTileRange(bounds, TILE_SETS.junctions.maxZoom))) {
-        tiles.set(formatTileAddress(tile), tile);
-      }
+  let sampleBounds: Bounds | undefined;
+  let sampleCount = 0;
+  for (let index = 0; index < track.length && sampleCount < MAX_SAMPLE_COUNT; index++) {
+    const point = track[index];
+    if (sampleBounds && containsCoordinate(sampleBounds, point)) continue;
+    const isOnPath =
+      index > 0 &&
+      !point.isAfterBreak &&
+      getDistanceM(track[index - 1], point) <= MAX_PATH_SEGMENT_M;
+    const samples = isOnPath
+      ? densifyLine([track[index - 1], point], SAMPLE_SPACING_M).slice(1)
+      : [point];
+    sampleCount += samples.length;
+    for (const { lat, lon } of samples) {
+      sampleBounds = expandBounds([lon, lat, lon, lat], SAMPLE_SPACING_M);
+      const range = getTileRange(expandBounds(sampleBounds, MARGIN_M), TILE_SETS.junctions.maxZoom);
+      for (const tile of listTiles(range)) tiles.set(formatTileAddress(tile), tile);
     }
   }
   return Array.from(tiles.values());

@@ -1,6 +1,6 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
 import { createJunctionTiles, listManeuvers } from '@forcella/test/builders/junctionTiles';
-import { createBrokenTrack, createRoute, walkAlong } from '@forcella/test/builders/progress';
+import { createBrokenTrack, walkAlong } from '@forcella/test/builders/progress';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { runToCompletion } from '../../tasks/slicedTask';
@@ -65,9 +65,7 @@ describe('buildManeuvers', () => {
       '0,0 300,0 600,0',
       { points: '300,0 300,300', hikingRouteNumber: '4', cyclingRouteNumber: '77' },
     ]);
-    const [{ junction }] = runToCompletion(
-      buildManeuvers(createRoute('0,0 300,0 300,300'), tiles, 'mtb'),
-    );
+    const [{ junction }] = listManeuvers('0,0 300,0 300,300', tiles, 'mtb');
     expect(junction.routeNumber).toBe('77');
   });
 

@@ -1,4 +1,5 @@
 import type { PathKind, PathProperties } from '../../junctions/junctionTile';
+import type { RoutingProfile } from '../../model/activity';
 import type { Side } from './maneuver';
 import type { Exit, RouteJunction } from './routeJunctions';
 import { describeTurn } from './turnAngle';
@@ -9,6 +10,8 @@ const MAX_STRAIGHT_DEG = 20;
 const MAX_AHEAD_DEG = 45;
 /** An exit that bends this much more than the one to take is not mistaken for the way on. */
 const DISTINCT_ANGLE_DEG = 35;
+/** Where the kind of way changes, the surface gives no hint. */
+const DISTINCT_ANGLE_AT_PATH_END_DEG = 55;
 /** An exit that bends this much more than the one to take joins from behind. */
 const MERGING_ANGLE_DEG = 85;
 const MAX_PARALLEL_DEG = 8;
@@ -43,7 +46,7 @@ export function isDriveway({ approach, taken }: RouteJunction, { path: { kind } 
 }
 
 /** Returns whether a user who follows the route might take `exit` instead. */
-function isAlternative(junction: RouteJunction, exit: Exit): boolean {
+function isAlternative(junction: RouteJunction, exit: Exit, profile: RoutingProfile): boolean {
   const { approach, taken } = junction;
   const isSidewalkOrItsStreet =
     isStreet(exit.path) !== isStreet(taken.path) &&
@@ -52,14 +55,16 @@ function isAlternative(junction: RouteJunction, exit: Exit): boolean {
 
   if (isDriveway(junction, exit)) return false;
 
-  const takenDeg = Math.abs(taken.angleDeg);
-  if (takenDeg > MAX_STRAIGHT_DEG && Math.abs(exit.angleDeg) < takenDeg) return true;
-
   // On a street, lesser ways do not count. On a track, a hiker expects to be sent onto a path.
   const isLesser = [approach, taken.path].every(
     (path) => isStreet(path) && PROMINENCE[exit.path.kind] < PROMINENCE[path.kind],
   );
-  return !isLesser && !exit.isDeadEnd;
+  if (isLesser && profile !== 'hike') return false;
+
+  // A walker who hears nothing goes straight on, even onto a lesser way or into a dead end.
+  const takenDeg = Math.abs(taken.angleDeg);
+  const isStraighter = takenDeg > MAX_STRAIGHT_DEG && Math.abs(exit.angleDeg) < takenDeg;
+  return isStraighter || !(isLesser || exit.isDeadEnd);
 }
 
 /** Rates how much `path` looks like the continuation of `approach`. */
@@ -71,9 +76,12 @@ function getContinuity(approach: PathProperties, path: PathProperties): number {
 }
 
 /** Returns what to tell the user at `junction`, or `null` if the way on is obvious. */
-export function classifyJunction(junction: RouteJunction): Instruction | null {
+export function classifyJunction(
+  junction: RouteJunction,
+  profile: RoutingProfile,
+): Instruction | null {
   const { approach, taken } = junction;
-  const alternatives = junction.others.filter((exit) => isAlternative(junction, exit));
+  const alternatives = junction.others.filter((exit) => isAlternative(junction, exit, profile));
   if (alternatives.length === 0) return null;
 
   const takenDeg = Math.abs(taken.angleDeg);
@@ -86,8 +94,10 @@ export function classifyJunction(junction: RouteJunction): Instruction | null {
   if (isMerge && !leavesMainPath) return null;
   if (takenDeg > MAX_AHEAD_DEG) return describeTurn(taken.angleDeg);
 
+  const distinctDeg =
+    approach.kind === taken.path.kind ? DISTINCT_ANGLE_DEG : DISTINCT_ANGLE_AT_PATH_END_DEG;
   const forkExits = alternatives.filter(
-    ({ angleDeg }) => Math.abs(angleDeg) < takenDeg + DISTINCT_ANGLE_DEG,
+    ({ angleDeg }) => Math.abs(angleDeg) < takenDeg + distinctDeg,
   );
   const hasLeftExit = forkExits.some(({ angleDeg }) => angleDeg < taken.angleDeg);
   const hasRightExit = forkExits.some(({ angleDeg }) => angleDeg >= taken.angleDeg);

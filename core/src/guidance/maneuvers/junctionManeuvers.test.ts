@@ -10,13 +10,13 @@ function getBranchEnd(angleDeg: number): string {
 }
 
 /** The route comes from the south and takes the first of `branches`. */
-function listManeuversAt(branches, approach = {}) {
+function listManeuversAt(branches, approach = {}, profile = 'hike') {
   const ways = branches.map(({ angleDeg, ...properties }) => ({
     points: `0,0 ${getBranchEnd(angleDeg)}`,
     ...properties,
   }));
   const tiles = createJunctionTiles([{ points: APPROACH, ...approach }, ...ways]);
-  return listManeuvers(`${APPROACH} ${getBranchEnd(branches[0].angleDeg)}`, tiles);
+  return listManeuvers(`${APPROACH} ${getBranchEnd(branches[0].angleDeg)}`, tiles, profile);
 }
 
 describe('instruction at a junction', () => {
@@ -40,6 +40,11 @@ describe('instruction at a junction', () => {
   it('is a turn where a path continues straight from the hairpin of a street', () => {
     const branches = [{ angleDeg: 140, kind: 'street' }, { angleDeg: 0 }];
     expect(listManeuversAt(branches, { kind: 'street' })).toMatchObject([{ side: 'right' }]);
+  });
+
+  it('is keep where a path ends on the apex of a bending track', () => {
+    const branches = [-27, 65].map((angleDeg) => ({ angleDeg, kind: 'track' }));
+    expect(listManeuversAt(branches)).toMatchObject([{ type: 'keep', side: 'left' }]);
   });
 
   it('lies at the junction', () => {
@@ -90,6 +95,11 @@ describe('no instruction', () => {
         { kind },
       ),
     ).toEqual([]);
+  });
+
+  it('for a cyclist at the hairpin of a street with a footpath', () => {
+    const branches = [{ angleDeg: 140, kind: 'street' }, { angleDeg: 0 }];
+    expect(listManeuversAt(branches, { kind: 'street' }, 'road')).toEqual([]);
   });
 
   it('where another path joins from behind', () => {

@@ -36,7 +36,7 @@ export function listJunctionManeuvers(
   const maneuvers: Maneuver[] = [];
   let unannounced: RouteJunction[] = [];
   for (const junction of listRouteJunctions(visits)) {
-    const instruction = classifyJunction(junction);
+    const instruction = classifyJunction(junction, profile);
     if (!instruction) {
       unannounced.push(junction);
       continue;

@@ -1,4 +1,5 @@
 import { getDistanceM } from '../../geometry/sphere';
+import { clamp } from '../../math/clamp';
 import type { Fix } from '../../model/fix';
 import type { Projection } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
@@ -10,12 +11,21 @@ import { hasArrived, isUnderway } from './routeEnds';
 
 /** Well below the off-route distance, so that the status cannot flap at either threshold. */
 const JOIN_DISTANCE_M = 30;
+/** A night's rest in a recording passes one spot thousands of times. The passes just ahead matter. */
+const MAX_PASS_COUNT = 64;
 
 /** An accepted fix and the passes of the route near it. */
 interface Observation {
   fix: Fix;
   passes: Projection[];
   unobservedM: number;
+}
+
+function limitPasses(passes: Projection[], distanceAlongM: number): Projection[] {
+  if (passes.length <= MAX_PASS_COUNT) return passes;
+  const behindCount = passes.filter((pass) => pass.distanceAlongM < distanceAlongM).length;
+  const startIndex = clamp(behindCount - MAX_PASS_COUNT / 4, 0, passes.length - MAX_PASS_COUNT);
+  return passes.slice(startIndex, startIndex + MAX_PASS_COUNT);
 }
 
 function createStep(state: ProgressState, { fix, passes, unobservedM }: Observation): Step {
@@ -25,7 +35,7 @@ function createStep(state: ProgressState, { fix, passes, unobservedM }: Observat
     position: { lat: fix.lat, lon: fix.lon },
     lengthM: state.stepPosition ? getDistanceM(state.stepPosition, fix) : Infinity,
     unobservedM,
-    passes: isOnLine ? passes : [],
+    passes: isOnLine ? limitPasses(passes, state.distanceAlongM) : [],
   };
 }
 

@@ -77,14 +77,11 @@ export function findPasses(
   return passes;
 }
 
-/** Returns the projection with the least offset. `projections` must not be empty. */
-export function selectNearest(projections: readonly Projection[]): Projection {
-  return projections.reduce((nearest, next) => (next.offsetM < nearest.offsetM ? next : nearest));
-}
-
 /** Returns the point of the route that is closest to `position`, however far away that is. */
 export function findNearestPoint(routeIndex: RouteIndex, position: Coordinate): Projection {
   const { tree, lonScale } = routeIndex.segments;
   const segmentIndexes = tree.neighbors(position.lon * lonScale, position.lat, NEAREST_BOX_COUNT);
-  return selectNearest(projectOntoSegments(routeIndex, segmentIndexes, position));
+  return projectOntoSegments(routeIndex, segmentIndexes, position).reduce((nearest, next) =>
+    next.offsetM < nearest.offsetM ? next : nearest,
+  );
 }
