@@ -11,7 +11,8 @@ const SHAPE_DECIMAL_COUNT = 6;
 const PRIVATE_GATE_PENALTY_SEC = 43_200;
 
 const COSTINGS: Record<RoutingProfile, [costing: string, options: Record<string, unknown>]> = {
-  hike: ['pedestrian', { walkway_factor: 0.7, use_tracks: 1, step_penalty: 0 }],
+  // This `use_lit` nearly doubles the cost of what `getGraphTags` marks as unlit: main roads.
+  hike: ['pedestrian', { use_lit: 0.45, step_penalty: 0 }],
   mtb: ['bicycle', { bicycle_type: 'Mountain', use_roads: 0.1, avoid_bad_surfaces: 0 }],
   // Exactly 1 forbids unpaved surfaces. Any lower value only penalizes them.
   road: ['bicycle', { bicycle_type: 'Road', use_roads: 0.5, avoid_bad_surfaces: 1 }],
@@ -42,13 +43,11 @@ export const OUTPUT_OPTIONS = {
 export function convertToLeg({ routes: [route] }: ValhallaResponse, profile: RoutingProfile): Leg {
   const segments = route.legs[0].annotation?.maxspeed.map(({ speed }) => decodeEdge(speed)) ?? [];
   return {
-    line: polyline
-      .decode(route.geometry, SHAPE_DECIMAL_COUNT)
-      .map(([lat, lon], index) => ({
-        lat,
-        lon,
-        isOffGround: index > 0 && segments[index - 1].isOffGround,
-      })),
+    line: polyline.decode(route.geometry, SHAPE_DECIMAL_COUNT).map(([lat, lon], index) => ({
+      lat,
+      lon,
+      isOffGround: index > 0 && segments[index - 1].isOffGround,
+    })),
     grades: getHardestGrades([...new Set(segments)].map((facts) => getGrades(facts, profile))),
   };
 }

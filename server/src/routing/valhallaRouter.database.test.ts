@@ -10,6 +10,16 @@ const CASE_SPACING_M = 1500;
 const SHORTCUT_LENGTH_M = 200;
 const DETOUR_REACH_M = 6000;
 
+const HIGHWAYS =
+  'trunk primary_link tertiary living_street service pedestrian cycleway track path footway bridleway steps';
+const PRESERVED_TAGS = 'service=driveway tunnel=yes cycleway=lane oneway:bicycle=no surface=gravel';
+
+/** No type of way and no tag that reaches Valhalla may lift a ban. */
+const BAN_CASES = HIGHWAYS.split(' ').flatMap((highway) => [
+  [`highway=${highway} foot=yes bicycle=no ${PRESERVED_TAGS}`, ['hike']],
+  [`highway=${highway} foot=no bicycle=yes ${PRESERVED_TAGS}`, ['mtb']],
+]);
+
 /** Each way is a shortcut between two streets, which a long, paved detour also connects. */
 const CASES = [
   ['highway=residential', ['hike', 'mtb', 'road']],
@@ -29,6 +39,9 @@ const CASES = [
   ['highway=track vehicle=forestry', ['hike']],
   ['highway=footway surface=asphalt', ['hike']],
   ['highway=steps', ['hike']],
+  ['highway=service service=driveway access=private foot=permissive', ['hike']],
+  ['highway=residential bicycle=no oneway=-1 oneway:bicycle=no cycleway=opposite', ['hike']],
+  ['highway=footway foot=no bicycle=yes', ['mtb']],
   ['highway=residential oneway=-1', ['hike']],
   ['highway=track access=private foot=yes', ['hike']],
   ['highway=path sac_scale=alpine_hiking', []],
@@ -39,6 +52,7 @@ const CASES = [
   ['highway=service access=private', []],
   ['highway=path access=no', []],
   ['highway=motorway', []],
+  ...BAN_CASES,
 ];
 
 const getNorthM = (tagText) => CASES.findIndex(([text]) => text === tagText) * CASE_SPACING_M;
@@ -61,7 +75,27 @@ function createCaseWays([tagText]) {
   ];
 }
 
-const region = await importFixture({ ways: CASES.flatMap(createCaseWays) }, [routingImportStep]);
+/** A main road of 1,000 m, and a path of 1,414 m between its ends. */
+const BYPASS_WAYS = [
+  {
+    points: [
+      [0, -3000],
+      [1000, -3000],
+    ],
+    tags: { highway: 'secondary' },
+  },
+  {
+    points: [
+      [0, -3000],
+      [500, -3500],
+      [1000, -3000],
+    ],
+    tags: { highway: 'path' },
+  },
+];
+
+const ways = [...CASES.flatMap(createCaseWays), ...BYPASS_WAYS];
+const region = await importFixture({ ways }, [routingImportStep]);
 afterAll(region.remove);
 const router = await openValhallaRouter(region.directory);
 
@@ -89,6 +123,12 @@ it.each([
     expect(getTrackStatistics(line).distanceM).toBeCloseTo(100, -1);
   },
 );
+
+it('prefers a longer path to a main road on foot', async () => {
+  const [from, to] = BYPASS_WAYS[0].points.map(createPoint);
+  const { line } = await router.findLeg({ profile: 'hike', from, to });
+  expect(getTrackStatistics(line).distanceM).toBeCloseTo(1414, -1);
+});
 
 it('reports the grades of the ways that it takes', async () => {
   const { grades } = await findLeg('highway=path sac_scale=mountain_hiking mtb:scale=3', 'mtb');
