@@ -46,7 +46,7 @@ export const planner: typeof english = {
     clear: 'Alle Punkte löschen',
   },
   notice: {
-    offline: 'Du bist offline. Punkte werden mit Luftlinien verbunden.',
+    offline: 'Offline gibt es nur Luftlinien und heruntergeladene Karten.',
     pointMoved: 'Punkt {{number}} wurde um {{distance}} auf einen geeigneten Weg verschoben.',
     pointOffPath:
       'Punkt {{number}} liegt {{distance}} abseits geeigneter Wege. Dieses Stück ist eine Luftlinie.',

@@ -44,7 +44,7 @@ export const planner = {
     clear: 'Delete all points',
   },
   notice: {
-    offline: 'You are offline. Points are joined by straight lines.',
+    offline: 'You are offline: lines are straight, and only downloaded maps show.',
     pointMoved: 'Point {{number}} was moved {{distance}} onto a suitable path.',
     pointOffPath:
       'Point {{number}} is {{distance}} from a suitable path. That stretch is a straight line.',

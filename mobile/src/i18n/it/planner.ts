@@ -46,7 +46,7 @@ export const planner: typeof english = {
     clear: 'Elimina tutti i punti',
   },
   notice: {
-    offline: 'Sei offline. I punti vengono uniti da linee rette.',
+    offline: 'Sei offline: solo linee rette e mappe già scaricate.',
     pointMoved: 'Il punto {{number}} è stato spostato di {{distance}} su un percorso adatto.',
     pointOffPath:
       'Il punto {{number}} dista {{distance}} da un percorso adatto. Quel tratto è in linea retta.',

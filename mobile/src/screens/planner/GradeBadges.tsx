@@ -4,10 +4,8 @@ import { mdiHelpCircleOutline, mdiImageFilterHdr } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Row } from '../../components/Row';
 import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
-import { SPACING } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 
 /** T3 and S3 need experience. */
@@ -26,7 +24,7 @@ export function GradeBadges({ grades }: { grades: Grades }) {
   const grade = getProfileGrade(grades, plan.profile);
 
   return (
-    <Row isWrapping gap={SPACING.xs}>
+    <>
       {grade && (
         <Badge
           icon={mdiImageFilterHdr}
@@ -45,6 +43,6 @@ export function GradeBadges({ grades }: { grades: Grades }) {
       {isResolving && (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.secondary} />
       )}
-    </Row>
+    </>
   );
 }

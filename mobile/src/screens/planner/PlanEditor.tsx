@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MapHeader } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { FLOATING_SHADOW } from '../../styles/theme';
 import { PlanMap } from './PlanMap';
@@ -28,11 +29,12 @@ export function PlanEditor() {
     summary.elevationProfile?.samples.find((sample) => sample === touchedSample) ?? null;
   const [openSheet, setOpenSheet] = useState<'menu' | 'save' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const [panelSize, handlePanelLayout] = useLayoutSize();
   useLeaveConfirmation();
 
   return (
     <View style={styles.screen}>
-      <PlanMap camera={camera} cursor={cursor}>
+      <PlanMap camera={camera} cursor={cursor} bottomInset={panelSize.height}>
         <MapHeader>
           {plan.segments.length > 0 && (
             <Button
@@ -51,6 +53,7 @@ export function PlanEditor() {
         <PlanTools onLocate={showPosition} />
       </PlanMap>
       <PlanPanel
+        onLayout={handlePanelLayout}
         summary={summary}
         cursor={cursor}
         onCursorChange={setTouchedSample}

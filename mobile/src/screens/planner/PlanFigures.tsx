@@ -10,6 +10,7 @@ import { Row } from '../../components/Row';
 import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../styles/theme';
 import { GradeBadges } from './GradeBadges';
+import { useIsNarrow } from './useIsNarrow';
 
 const CHART_HEIGHT = 44;
 
@@ -22,10 +23,25 @@ export interface PlanFiguresProps {
 export function PlanFigures({ summary, cursor, onCursorChange }: PlanFiguresProps) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatElevation } = useFormatter();
+  const isNarrow = useIsNarrow();
   const { distanceM, durationSec, ascentM, descentM, elevationProfile, lacksElevations } = summary;
   const lowerBoundSign = lacksElevations ? '≥' : '';
   const formatClimb = (climbM: number) =>
     elevationProfile ? lowerBoundSign + formatElevation(climbM) : '–';
+  const climbs = (
+    <>
+      <IconLabel
+        icon={mdiArrowTopRight}
+        iconLabel={t('common.ascent')}
+        text={formatClimb(ascentM)}
+      />
+      <IconLabel
+        icon={mdiArrowBottomRight}
+        iconLabel={t('common.descent')}
+        text={formatClimb(descentM)}
+      />
+    </>
+  );
 
   return (
     <View style={styles.container}>
@@ -38,20 +54,12 @@ export function PlanFigures({ summary, cursor, onCursorChange }: PlanFiguresProp
             ]}
           />
         </View>
-        <View style={styles.climbs}>
-          <IconLabel
-            icon={mdiArrowTopRight}
-            iconLabel={t('common.ascent')}
-            text={formatClimb(ascentM)}
-          />
-          <IconLabel
-            icon={mdiArrowBottomRight}
-            iconLabel={t('common.descent')}
-            text={formatClimb(descentM)}
-          />
-        </View>
+        {!isNarrow && <View style={styles.climbs}>{climbs}</View>}
       </Row>
-      <GradeBadges grades={summary.grades} />
+      <Row isWrapping>
+        {isNarrow && climbs}
+        <GradeBadges grades={summary.grades} />
+      </Row>
       <ProfileChart
         profile={elevationProfile}
         height={CHART_HEIGHT}

@@ -9,17 +9,18 @@ import { createCursorOverlay } from '../../map/overlays/cursorOverlay';
 import { useSlopeOverlay } from '../../map/terrain/useSlopeOverlay';
 import { TrailMap } from '../../map/TrailMap';
 import { usePositionOverlay } from '../../map/usePositionOverlay';
-import { RADIUS } from '../../styles/theme';
 import { createPlanOverlays, PRESSABLE_LAYER_IDS } from './planOverlays';
 import { usePointMarkers } from './usePointMarkers';
 
 interface PlanMapProps {
   camera: CameraTarget;
   cursor: Coordinate | null;
+  /** Height of the panel that covers the bottom of the map. */
+  bottomInset: number;
   children: ReactNode;
 }
 
-export function PlanMap({ camera, cursor, children }: PlanMapProps) {
+export function PlanMap({ camera, cursor, bottomInset, children }: PlanMapProps) {
   const { planner } = useStores();
   const { plan, selectedPointIndex } = useStoreState(planner);
   const [mapCenter, setMapCenter] = useState<Coordinate | null>(null);
@@ -52,7 +53,7 @@ export function PlanMap({ camera, cursor, children }: PlanMapProps) {
       camera={camera}
       overlays={overlays}
       markers={markers}
-      bottomInset={RADIUS.panel}
+      bottomInset={bottomInset}
       pressableLayerIds={PRESSABLE_LAYER_IDS}
       onPress={handlePress}
       onViewportChanged={({ center }) => setMapCenter(center)}

@@ -1,66 +1,82 @@
 import { mdiCrosshairsGps } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Panel } from '../../components/Panel';
 import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
-import { RADIUS, SPACING } from '../../styles/theme';
+import { SPACING } from '../../styles/theme';
 import { PlanFigures, type PlanFiguresProps } from './PlanFigures';
 import { PlanNotice } from './PlanNotice';
 import { PointActions } from './PointActions';
 import { RoutingControls } from './RoutingControls';
 
-export function PlanPanel({
-  onStartAtPosition,
-  ...figureProps
-}: PlanFiguresProps & { onStartAtPosition: () => void }) {
-  const { t } = useTranslation();
+export const MAX_PANEL_HEIGHT_SHARE = 0.55;
+
+interface PlanPanelProps extends PlanFiguresProps, Pick<ViewProps, 'onLayout'> {
+  onStartAtPosition: () => void;
+}
+
+/** Lies over the map, so that the map does not shift under a finger when the panel's height changes. */
+export function PlanPanel({ onLayout, ...overviewProps }: PlanPanelProps) {
   const insets = useSafeAreaInsets();
-  const { plan, selectedPointIndex } = useStoreState(useStores().planner);
-  const pointCount = plan.points.length;
+  const { selectedPointIndex } = useStoreState(useStores().planner);
 
   return (
-    <Panel style={[styles.panel, { paddingBottom: insets.bottom }]}>
+    <Panel
+      onLayout={onLayout}
+      style={[styles.panel, { paddingBottom: insets.bottom + SPACING.sm }]}
+    >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {selectedPointIndex === null ? (
-          <>
-            <PlanNotice />
-            {pointCount > 1 ? (
-              <PlanFigures {...figureProps} />
-            ) : (
-              <AppText role="heading" variant="subheading" style={styles.hint}>
-                {t(pointCount === 0 ? 'planner.hint.start' : 'planner.hint.next')}
-              </AppText>
-            )}
-            {pointCount === 0 && (
-              <Button
-                variant="secondary"
-                icon={mdiCrosshairsGps}
-                label={t('planner.startAtPosition')}
-                onPress={onStartAtPosition}
-              />
-            )}
-            <RoutingControls />
-          </>
+          <PlanOverview {...overviewProps} />
         ) : (
           <PointActions pointIndex={selectedPointIndex} />
         )}
       </ScrollView>
+      {selectedPointIndex === null && <RoutingControls />}
     </Panel>
+  );
+}
+
+function PlanOverview({ onStartAtPosition, ...figureProps }: Omit<PlanPanelProps, 'onLayout'>) {
+  const { t } = useTranslation();
+  const pointCount = useStoreState(useStores().planner).plan.points.length;
+
+  return (
+    <>
+      <PlanNotice />
+      {pointCount > 1 ? (
+        <PlanFigures {...figureProps} />
+      ) : (
+        <AppText role="heading" variant="subheading" style={styles.hint}>
+          {t(pointCount === 0 ? 'planner.hint.start' : 'planner.hint.next')}
+        </AppText>
+      )}
+      {pointCount === 0 && (
+        <Button
+          variant="secondary"
+          icon={mdiCrosshairsGps}
+          label={t('planner.startAtPosition')}
+          onPress={onStartAtPosition}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: '52%',
-    marginTop: -RADIUS.panel,
-    padding: 0,
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    maxHeight: `${MAX_PANEL_HEIGHT_SHARE * 100}%`,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
-  content: { padding: SPACING.md, paddingBottom: SPACING.sm, gap: 12 },
+  content: { gap: 12 },
   hint: { textAlign: 'center' },
 });

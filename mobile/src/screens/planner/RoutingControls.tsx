@@ -7,7 +7,7 @@ import { setProfile } from '@forcella/core/planner/editPlan';
 import { mdiChevronDown } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -17,9 +17,7 @@ import { useStores } from '../../context/AppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreState } from '../../hooks/useStoreState';
 import { ModeControl } from './ModeControl';
-
-/** Window width in dp at a font scale of 1. */
-const MIN_WIDTH_FOR_PROFILE_NAME = 370;
+import { useIsNarrow } from './useIsNarrow';
 
 function getProfileIcon(profile: RoutingProfile): string {
   return ACTIVITY_ICONS[DEFAULT_ACTIVITY_BY_PROFILE[profile]];
@@ -30,7 +28,7 @@ export function RoutingControls() {
   const { planner } = useStores();
   const { plan, mode } = useStoreState(planner);
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [isChoosingProfile, setIsChoosingProfile] = useState(false);
   const profileName = t(`common.profile.${plan.profile}`);
   const profileLabel = `${t('planner.profile.title')}: ${profileName}`;
@@ -48,7 +46,7 @@ export function RoutingControls() {
           onChange={planner.setMode}
         />
       </View>
-      {width / fontScale < MIN_WIDTH_FOR_PROFILE_NAME ? (
+      {isNarrow ? (
         <IconButton {...profileButton} variant="outlined" label={profileLabel} />
       ) : (
         <Chip

@@ -1,9 +1,11 @@
 import { getBounds } from '@forcella/core/geometry/bounds';
+import type { Coordinate } from '@forcella/core/model/track';
 import { prependPoint } from '@forcella/core/planner/editPlan';
 import type { Plan } from '@forcella/core/planner/plan';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -13,8 +15,11 @@ import type { CameraTarget } from '../../map/mapDescription';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
 import { CAMERA_ANIMATION_MS } from '../../map/useFollowingCamera';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
+import { MAX_PANEL_HEIGHT_SHARE } from './PlanPanel';
 
 const PLANNING_ZOOM = 13.5;
+/** The first camera is needed before the panel has been measured. */
+const TYPICAL_PANEL_HEIGHT = 290;
 const CONTROLS_MARGIN = MIN_TOUCH_SIZE + SPACING.xl;
 
 /** The camera opens on the plan. After that it moves only on request, never during an edit. */
@@ -24,15 +29,22 @@ export function usePlanCamera() {
   const insets = useSafeAreaInsets();
   const requestLocation = useLocationRequest();
   const defaultCamera = useDefaultCamera();
+  const { height, fontScale } = useWindowDimensions();
+  const panelHeight = Math.min(
+    TYPICAL_PANEL_HEIGHT * fontScale + insets.bottom,
+    height * MAX_PANEL_HEIGHT_SHARE,
+  );
+  const padding = {
+    top: insets.top + CONTROLS_MARGIN,
+    right: CONTROLS_MARGIN,
+    bottom: panelHeight + SPACING.xl,
+    left: SPACING.xl,
+  };
+  const createPointCamera = (center: Coordinate) => ({ center, zoom: PLANNING_ZOOM, padding });
 
   function createPlanCamera(plan: Plan): CameraTarget | null {
     if (plan.points.length === 0) return null;
-    if (plan.points.length === 1) return { center: plan.points[0], zoom: PLANNING_ZOOM };
-    const padding = {
-      top: insets.top + CONTROLS_MARGIN,
-      right: CONTROLS_MARGIN,
-      bottom: MIN_TOUCH_SIZE + SPACING.md,
-    };
+    if (plan.points.length === 1) return createPointCamera(plan.points[0]);
     return createFittingCamera(getBounds(getPlanTrack(plan)), padding);
   }
 
@@ -44,9 +56,7 @@ export function usePlanCamera() {
     if (!fix) throw new Error('No fix arrived before the timeout');
     if (purpose === 'start') planner.editPlan((plan, mode) => prependPoint(plan, fix, mode));
     const target =
-      purpose === 'start'
-        ? createPlanCamera(planner.getState().plan)
-        : { center: fix, zoom: PLANNING_ZOOM };
+      purpose === 'start' ? createPlanCamera(planner.getState().plan) : createPointCamera(fix);
     setCamera(target && { ...target, durationMs: CAMERA_ANIMATION_MS });
   }, t('common.location.failed'));
 

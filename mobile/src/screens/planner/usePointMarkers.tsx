@@ -27,7 +27,8 @@ export function usePointMarkers(mapCenter: Coordinate | null): MapMarker[] {
   const { t } = useTranslation();
   const { planner } = useStores();
   const { plan, selectedPointIndex } = useStoreState(planner);
-  const relevantCenter = plan.points.length > MAX_MARKER_COUNT ? mapCenter : null;
+  const focus = selectedPointIndex === null ? mapCenter : plan.points[selectedPointIndex];
+  const relevantCenter = plan.points.length > MAX_MARKER_COUNT ? focus : null;
 
   return useMemo(
     () =>
