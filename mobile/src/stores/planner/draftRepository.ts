@@ -74,14 +74,15 @@ function* decodeDraft(draft: StoredDraft): SlicedTask<Draft> {
 export function createDraftRepository(storage: DocumentStorage) {
   const queue = createSerialQueue();
   let latestDraft: Draft | null = null;
+  /** A draft that could not be read is never removed. A later write moves it to quarantine. */
+  let isRemovable = false;
 
   async function readDraft(): Promise<ReadResult<Draft>> {
     const result = await storage.read(DRAFT_KEY);
     if (result.status !== 'found') return result;
-    return runInSlices(decodeDraft(result.value)).then(
-      (value) => ({ status: 'found', value }),
-      () => ({ status: 'damaged' }),
-    );
+    const draft = await runInSlices(decodeDraft(result.value)).catch(() => null);
+    isRemovable = draft !== null;
+    return draft ? { status: 'found', value: draft } : { status: 'damaged' };
   }
 
   /** `null` removes the draft. A write is skipped if a newer one is already waiting. */
@@ -90,7 +91,8 @@ export function createDraftRepository(storage: DocumentStorage) {
     return queue.enqueue(DRAFT_KEY.name, async () => {
       if (draft !== latestDraft) return;
       if (draft) await storage.write(DRAFT_KEY, await runInSlices(encodeDraft(draft)));
-      else await storage.remove(DRAFT_KEY);
+      else if (isRemovable) await storage.remove(DRAFT_KEY);
+      isRemovable = draft !== null;
     });
   }
 
