@@ -3,7 +3,6 @@ import { getPremiumTileSet } from '@forcella/core/api/serverInfo';
 import { TILE_SETS, type TileSet } from '@forcella/core/api/tileSets';
 import type { Bounds } from '@forcella/core/geometry/bounds';
 import { formatTileAddress, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
-import type { TileSource } from '@forcella/server/tiles/tileSource';
 import { zipSync } from 'fflate';
 import { getSquareBounds, TERRAIN_RADIUS_M } from '../plane';
 import { SAMPLE_FILES, SAMPLE_PREMIUM_MAP, type SampleTileSources } from '../sampleFiles';
