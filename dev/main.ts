@@ -6,7 +6,12 @@ const DEFAULT_SERVER_PORT = 3000;
 
 const serverUrl =
   process.env.SERVER_URL ??
-  (await startFakeServer({ port: Number(process.env.PORT ?? DEFAULT_SERVER_PORT) })).url;
+  (
+    await startFakeServer({
+      host: process.env.HOST,
+      port: Number(process.env.PORT ?? DEFAULT_SERVER_PORT),
+    })
+  ).url;
 const previewServer = await createServer(createViteConfig(serverUrl));
 await previewServer.listen();
 
