@@ -2,131 +2,113 @@ import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
 import { clamp } from '../math/clamp';
 import type { Fix } from '../model/fix';
 import type { Coordinate } from '../model/track';
+import { getSmoothingWeight, smoothValue } from './lowPass';
+import { advanceMotion, createMotion, getErrorRadiusM, type Motion } from './motionDetector';
 
-/** Each setting moves from its first to its second value as a rest goes on. */
-type RestRange = [moving: number, resting: number];
-
-const POSITION_TIME_CONSTANT_SEC: RestRange = [2.5, 20];
-/** In multiples of the fix's accuracy. */
-const HOLD_RADIUS_FACTOR: RestRange = [1, 4];
-const ELEVATION_DEAD_BAND_M: RestRange = [5, 20];
-
-const MIN_HOLD_RADIUS_M = 5;
+/** How far the position may be from the smoothed fixes, in multiples of the error radius. */
+const HOLD_RADIUS_FACTORS = { measured: 2, inferred: 1, resting: 4 };
 const MAX_HOLD_RADIUS_M = 60;
-/** After this time the hold center is fixed, so that even the slowest walker leaves its radius. */
-const HOLD_CENTER_SETTLING_SEC = 120;
+/** Lets a position that has fallen behind catch up. It also limits what drift adds. */
+const CATCH_UP_FACTOR = 1.02;
+/** Positions are smoothed over this share of the error radius, whatever the speed. */
+const SMOOTHING_LENGTH_FACTOR = 0.15;
+const ASSUMED_SPEEDS_MPS = { inferred: 0.7, resting: 0.1 };
+const INFERRED_SPEED_TIME_CONSTANT_SEC = 15;
+
 const ALTITUDE_TIME_CONSTANT_SEC = 25;
-const SPEED_TIME_CONSTANT_SEC = 4;
-const REST_START_SEC = 4;
-const FULL_REST_SEC = 40;
-/** The sensor measures speed by Doppler shift, which does not drift with the position. */
-const MIN_MOVING_SPEED_MPS = 0.25;
-/** From this speed, drift is small beside the movement, and filtering would only cut corners. */
-const MIN_UNFILTERED_SPEED_MPS = 3;
+const ELEVATION_DEAD_BANDS_M = { measured: 5, inferred: 5, resting: 20 };
 
 /**
- * Keeps GPS drift out of a recording. The position is held until the low-passed fixes leave a
- * radius around it, and the elevation until they leave a dead band. Both widen during a rest.
+ * Keeps GPS drift out of a recording. The position follows the fixes no faster than the sensor's
+ * speed. With no such speed it is held until they leave a radius around it, and the elevation
+ * until they leave a dead band. Both are wider during a rest.
  */
 export interface DriftFilter {
   position: Coordinate;
   elevationM: number | null;
   speedMps: number;
+  motion: Motion;
   smoothedPosition: Coordinate;
-  /** Starts at `position` and settles in the middle of the drifting fixes. */
-  holdCenter: Coordinate;
   smoothedAltitudeM: number | null;
-  /** Time since the last sign of movement. */
-  stationarySec: number;
 }
 
-export function createDriftFilter({ lat, lon, altitudeM, speedMps }: Fix): DriftFilter {
-  const position = { lat, lon };
+interface FilterInput {
+  fix: Fix;
+  motion: Motion;
+  elapsedSec: number;
+}
+
+export function createDriftFilter(fix: Fix): DriftFilter {
+  const position = { lat: fix.lat, lon: fix.lon };
   return {
     position,
-    elevationM: altitudeM,
-    speedMps: speedMps ?? 0,
+    elevationM: fix.altitudeM,
+    speedMps: fix.speedMps ?? 0,
+    motion: createMotion(fix),
     smoothedPosition: position,
-    holdCenter: position,
-    smoothedAltitudeM: altitudeM,
-    stationarySec: 0,
+    smoothedAltitudeM: fix.altitudeM,
   };
 }
 
-function getSmoothingWeight(elapsedSec: number, timeConstantSec: number): number {
-  return 1 - Math.exp(-elapsedSec / timeConstantSec);
-}
-
-/** Both the sensor's speed and its recent mean must agree, since single readings can spike. */
-function isAtLeastAsFast(filter: DriftFilter, fix: Fix, speedMps: number): boolean {
-  return Math.min(fix.speedMps ?? 0, filter.speedMps) >= speedMps;
-}
-
-function getRestSetting([moving, resting]: RestRange, stationarySec: number): number {
-  const restShare = clamp(
-    (stationarySec - REST_START_SEC) / (FULL_REST_SEC - REST_START_SEC),
-    0,
-    1,
+function filterAltitude(filter: DriftFilter, { fix, motion, elapsedSec }: FilterInput) {
+  if (fix.altitudeM === null) return {};
+  const smoothedAltitudeM = smoothValue(
+    filter.smoothedAltitudeM ?? fix.altitudeM,
+    fix.altitudeM,
+    elapsedSec,
+    ALTITUDE_TIME_CONSTANT_SEC,
   );
-  return moving + (resting - moving) * restShare;
-}
-
-function filterAltitude(
-  filter: DriftFilter,
-  altitudeM: number | null,
-  elapsedSec: number,
-  stationarySec: number,
-) {
-  if (altitudeM === null)
-    return { elevationM: filter.elevationM, smoothedAltitudeM: filter.smoothedAltitudeM };
-  const previousM = filter.smoothedAltitudeM ?? altitudeM;
-  const smoothedAltitudeM =
-    previousM +
-    (altitudeM - previousM) * getSmoothingWeight(elapsedSec, ALTITUDE_TIME_CONSTANT_SEC);
-  const deadBandM = getRestSetting(ELEVATION_DEAD_BAND_M, stationarySec);
+  const deadBandM = ELEVATION_DEAD_BANDS_M[motion.kind];
   const elevationM = clamp(
-    filter.elevationM ?? altitudeM,
+    filter.elevationM ?? fix.altitudeM,
     smoothedAltitudeM - deadBandM,
     smoothedAltitudeM + deadBandM,
   );
   return { elevationM, smoothedAltitudeM };
 }
 
-function filterPosition(filter: DriftFilter, fix: Fix, elapsedSec: number, restSec: number) {
-  const isFast = isAtLeastAsFast(filter, fix, MIN_UNFILTERED_SPEED_MPS);
-  const timeConstantSec = getRestSetting(POSITION_TIME_CONSTANT_SEC, restSec);
-  const weight = isFast ? 1 : getSmoothingWeight(elapsedSec, timeConstantSec);
-  const smoothedPosition = interpolateCoordinate(filter.smoothedPosition, fix, weight);
-  const radiusM =
-    Math.max(MIN_HOLD_RADIUS_M, fix.accuracyM) * getRestSetting(HOLD_RADIUS_FACTOR, restSec);
-  if (
-    isFast ||
-    getDistanceM(filter.holdCenter, smoothedPosition) >= Math.min(MAX_HOLD_RADIUS_M, radiusM)
-  ) {
-    return { smoothedPosition, position: smoothedPosition, holdCenter: smoothedPosition };
+/** Returns how far the position moves toward a smoothed fix that is `gapM` away. */
+function getStepM(gapM: number, { fix, motion, elapsedSec }: FilterInput): number {
+  const radiusM = Math.min(
+    MAX_HOLD_RADIUS_M,
+    getErrorRadiusM(fix) * HOLD_RADIUS_FACTORS[motion.kind],
+  );
+  switch (motion.kind) {
+    case 'measured':
+      return clamp((fix.speedMps ?? 0) * CATCH_UP_FACTOR * elapsedSec, gapM - radiusM, gapM);
+    case 'inferred':
+      // Closing the whole gap would add drift, and closing none of the radius would cut hairpins.
+      return gapM > radiusM ? gapM - radiusM / 2 : 0;
+    case 'resting':
+      return Math.max(0, gapM - radiusM);
   }
-  const centerWeight =
-    restSec < HOLD_CENTER_SETTLING_SEC
-      ? getSmoothingWeight(elapsedSec, HOLD_CENTER_SETTLING_SEC)
-      : 0;
-  const holdCenter = interpolateCoordinate(filter.holdCenter, smoothedPosition, centerWeight);
-  return { smoothedPosition, position: filter.position, holdCenter };
+}
+
+function filterPosition(filter: DriftFilter, input: FilterInput) {
+  const { fix, motion, elapsedSec } = input;
+  const speedMps =
+    motion.kind === 'measured' ? motion.sensorSpeedMps : ASSUMED_SPEEDS_MPS[motion.kind];
+  const timeConstantSec = (SMOOTHING_LENGTH_FACTOR * getErrorRadiusM(fix)) / speedMps;
+  const weight = getSmoothingWeight(elapsedSec, timeConstantSec);
+  const smoothedPosition = interpolateCoordinate(filter.smoothedPosition, fix, weight);
+  const gapM = getDistanceM(filter.position, smoothedPosition);
+  const stepM = getStepM(gapM, input);
+  const position =
+    stepM > 0
+      ? interpolateCoordinate(filter.position, smoothedPosition, stepM / gapM)
+      : filter.position;
+  return { smoothedPosition, position, speedMps: getSpeedMps(filter, stepM, input) };
+}
+
+function getSpeedMps(filter: DriftFilter, stepM: number, { motion, elapsedSec }: FilterInput) {
+  if (motion.kind === 'resting') return 0;
+  if (motion.kind === 'measured') return motion.sensorSpeedMps;
+  const stepSpeedMps = stepM / elapsedSec;
+  return smoothValue(filter.speedMps, stepSpeedMps, elapsedSec, INFERRED_SPEED_TIME_CONSTANT_SEC);
 }
 
 export function advanceDriftFilter(filter: DriftFilter, fix: Fix, elapsedSec: number): DriftFilter {
-  const isMoving = isAtLeastAsFast(filter, fix, MIN_MOVING_SPEED_MPS);
-  // The interval that ends with this fix may be a signal gap, so it does not count as rest yet.
-  const restSec = isMoving ? 0 : filter.stationarySec;
-  const positions = filterPosition(filter, fix, elapsedSec, restSec);
-  const isHeld = positions.position === filter.position;
-
-  const smoothedStepM = getDistanceM(filter.smoothedPosition, positions.smoothedPosition);
-  const speedMps = fix.speedMps ?? (restSec >= FULL_REST_SEC ? 0 : smoothedStepM / elapsedSec);
-  const speedWeight = getSmoothingWeight(elapsedSec, SPEED_TIME_CONSTANT_SEC);
-  return {
-    ...positions,
-    ...filterAltitude(filter, fix.altitudeM, elapsedSec, restSec),
-    speedMps: filter.speedMps + (speedMps - filter.speedMps) * speedWeight,
-    stationarySec: isHeld && !isMoving ? restSec + elapsedSec : 0,
-  };
+  const motion = advanceMotion(filter.motion, fix, elapsedSec);
+  const input = { fix, motion, elapsedSec };
+  return { ...filter, motion, ...filterPosition(filter, input), ...filterAltitude(filter, input) };
 }

@@ -45,6 +45,19 @@ function removeSpeeds(fixes) {
   return fixes.map((fix) => ({ ...fix, speedMps: null }));
 }
 
+function zeroSpeeds(fixes) {
+  return fixes.map((fix) => ({ ...fix, speedMps: 0 }));
+}
+
+/** Returns the relative error of the distance on 20 switchbacks with legs of 60 m. */
+function measureSwitchbackError(options, adaptFixes = (fixes) => fixes) {
+  const path = createTrack(
+    Array.from({ length: 21 }, (_, index) => [(index % 2) * 60, index * 15]),
+  );
+  const { distanceM } = measureFixes(adaptFixes(simulateWalk(path, options)));
+  return Math.abs(distanceM / getTrackStatistics(path).distanceM - 1);
+}
+
 describe('sampling', () => {
   it('stores a point every 5 s at rest', () => {
     const { points } = recordFixes(createRestFixes(15));
@@ -91,6 +104,21 @@ describe('distance', () => {
     expect(Math.abs(measureFixes(fixes).distanceM - 2000)).toBeLessThan(100);
   });
 
+  describe.each([0.3, 0.5, 1.1])('on switchbacks at %d m/s', (speedMps) => {
+    it.each(['open', 'forest'])('is within 10 percent with %s drift', (profileName) => {
+      const addError = createGpsError(1, GPS_PROFILES[profileName]);
+      expect(measureSwitchbackError({ speedMps, addError })).toBeLessThan(0.1);
+    });
+
+    it.each([
+      ['no speed', removeSpeeds],
+      ['a speed of 0', zeroSpeeds],
+    ])('is within 15 percent with a sensor that gives %s', (_, adaptFixes) => {
+      const addError = createGpsError(1, GPS_PROFILES.open);
+      expect(measureSwitchbackError({ speedMps, addError }, adaptFixes)).toBeLessThan(0.15);
+    });
+  });
+
   it('ignores a single outlier', () => {
     const fixes = walkNorth(200);
     fixes[50] = { ...fixes[50], ...createPoint([150, 55]) };
@@ -123,6 +151,11 @@ describe('ascent', () => {
   it('does not grow during a rest', () => {
     expect(measureFixes(addAltitudeError(createRestFixes(3600), 1)).ascentM).toBe(0);
   });
+});
+
+it('derives the speed from the positions when the sensor always gives 0', () => {
+  const fixes = zeroSpeeds(walkNorth(1000, { speedMps: 5 })).slice(0, -1);
+  expect(recordFixes(fixes).getFigures().speedMps).toBeCloseTo(5, 0);
 });
 
 it('has live figures equal to those of the finished track', () => {

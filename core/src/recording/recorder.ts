@@ -39,9 +39,13 @@ function isReachable({ lastFix, filter }: RecorderState, fix: Fix, elapsedSec: n
   return getDistanceM(lastFix, fix) <= reachM + toleranceM;
 }
 
+export function isRecordable(fix: Fix): boolean {
+  return fix.accuracyM <= MAX_ACCURACY_M;
+}
+
 /** Turns fixes into a point every 5 m or 5 s. A `state` of `null` starts a segment. */
 export function recordFix(state: RecorderState | null, fix: Fix): RecorderStep {
-  if (fix.accuracyM > MAX_ACCURACY_M) return { state, point: null };
+  if (!isRecordable(fix)) return { state, point: null };
   if (!state) {
     const filter = createDriftFilter(fix);
     const point = createPoint(filter, fix.timestampMs);
