@@ -26,7 +26,7 @@ export default defineConfig(
   globalIgnores([
     'mobile/android/',
     'mobile/ios/',
-    'mobile/webview/dist/',
+    'mobile/*/dist/',
     'coverage/',
     'data/',
     'screenshots/',
