@@ -39,7 +39,16 @@ describe('getTrackCoverage', () => {
     ['partial', 'its end is outside', [WEST_REGION]],
     ['partial', 'its start is outside', [EAST_REGION]],
     ['none', 'there is no region', []],
-  ])('is %s when %s', (expectedCoverage, _condition, regions) => {
+  ])('is %s when %s', (expectedCoverage, _condition, areas) => {
+    const regions = areas.map((bounds) => ({ bounds, maxZoom: 14 }));
     expect(getTrackCoverage(track, regions)).toBe(expectedCoverage);
+  });
+
+  it('is coarse when a part is covered only at a low zoom', () => {
+    const regions = [
+      { bounds: WEST_REGION, maxZoom: 14 },
+      { bounds: EAST_REGION, maxZoom: 10 },
+    ];
+    expect(getTrackCoverage(track, regions)).toBe('coarse');
   });
 });

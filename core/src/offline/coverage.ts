@@ -1,7 +1,10 @@
+import { TILE_SETS } from '../api/tileSets';
 import { type Bounds, containsCoordinate } from '../geometry/bounds';
 import type { Track } from '../model/track';
+import type { RegionDefinition } from './regionDefinition';
 
-export type Coverage = 'full' | 'partial' | 'none';
+/** `coarse` is full coverage at zooms that leave out small paths. */
+type Coverage = 'full' | 'coarse' | 'partial' | 'none';
 
 /** Returns the parts of `area` outside `hole`, as up to four rectangles. */
 function subtractRectangle(area: Bounds, hole: Bounds): Bounds[] {
@@ -28,7 +31,8 @@ export function getUncoveredAreas(area: Bounds, regions: readonly Bounds[]): Bou
   );
 }
 
-export function getTrackCoverage(track: Track, regions: readonly Bounds[]): Coverage {
+function getAreaCoverage(track: Track, regions: readonly Bounds[]): Coverage {
+  if (regions.length === 0) return 'none';
   let coveredCount = 0;
   // Consecutive points mostly lie in the same region, so that one is tested first.
   let lastRegion: Bounds | undefined;
@@ -41,4 +45,15 @@ export function getTrackCoverage(track: Track, regions: readonly Bounds[]): Cove
     if (coveredCount > 0 && coveredCount <= index) return 'partial';
   }
   return coveredCount > 0 ? 'full' : 'none';
+}
+
+export function getTrackCoverage(track: Track, regions: readonly RegionDefinition[]): Coverage {
+  const getCoverageAtZoom = (zoom: number) =>
+    getAreaCoverage(
+      track,
+      regions.filter(({ maxZoom }) => maxZoom >= zoom).map(({ bounds }) => bounds),
+    );
+  if (getCoverageAtZoom(TILE_SETS.base.maxZoom) === 'full') return 'full';
+  const coverage = getCoverageAtZoom(0);
+  return coverage === 'full' ? 'coarse' : coverage;
 }

@@ -21,14 +21,7 @@ export function OfflineCoverageRow({ track, source }: OfflineCoverageRowProps) {
   const navigation = useNavigation();
   const requirePro = useProGate();
   const regions = useOfflineRegions();
-  const coverage = useMemo(
-    () =>
-      getTrackCoverage(
-        track,
-        regions.map(({ bounds }) => bounds),
-      ),
-    [track, regions],
-  );
+  const coverage = useMemo(() => getTrackCoverage(track, regions), [track, regions]);
 
   function handlePress(): void {
     if (coverage === 'full') navigation.navigate('OfflineRegions');

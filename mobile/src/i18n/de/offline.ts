@@ -62,6 +62,8 @@ export const offline: typeof english = {
   coverage: {
     full: 'Offline-Karte geladen',
     fullHint: 'Karte und Navigation funktionieren ohne Empfang.',
+    coarse: 'Offline-Karte ohne Details',
+    coarseHint: 'Lade sie mit allen Wegen und Namen herunter.',
     partial: 'Offline-Karte deckt nur einen Teil ab',
     partialHint: 'Lade die ganze Route herunter.',
     none: 'Keine Offline-Karte',

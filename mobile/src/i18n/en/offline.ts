@@ -59,6 +59,8 @@ export const offline = {
   coverage: {
     full: 'Offline map downloaded',
     fullHint: 'Map and directions work without a signal.',
+    coarse: 'Offline map lacks detail',
+    coarseHint: 'Download it with all paths and names.',
     partial: 'Offline map covers only a part',
     partialHint: 'Download the whole route.',
     none: 'No offline map',

@@ -64,6 +64,8 @@ export const offline: typeof english = {
   coverage: {
     full: 'Mappa offline scaricata',
     fullHint: 'Mappa e indicazioni funzionano senza campo.',
+    coarse: 'Mappa offline poco dettagliata',
+    coarseHint: 'Scaricala con tutti i sentieri e i nomi.',
     partial: 'La mappa offline copre solo una parte',
     partialHint: 'Scarica l’intero percorso.',
     none: 'Nessuna mappa offline',
