@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   notice: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: INITIAL_SELECTION.left + SPACING.sm,
     pointerEvents: 'box-none',
   },
 });

@@ -62,33 +62,13 @@ function DownloadControl({ region: { id, state } }: { region: OfflineRegion }) {
   const { regions } = useStores();
   const requirePro = useProGate();
   const resumeRegion = () => requirePro('offline', () => regions.resumeRegion(id));
-
-  if (state === 'failed')
-    return (
-      <Button
-        variant="secondary"
-        icon={mdiRefresh}
-        label={t('common.retry')}
-        onPress={resumeRegion}
-      />
-    );
-  if (state === 'paused')
-    return (
-      <Button
-        variant="secondary"
-        icon={mdiPlay}
-        label={t('offline.resume')}
-        onPress={resumeRegion}
-      />
-    );
-  return (
-    <Button
-      variant="secondary"
-      icon={mdiPause}
-      label={t('offline.pause')}
-      onPress={() => regions.pauseRegion(id)}
-    />
-  );
+  const controls = {
+    failed: { icon: mdiRefresh, label: t('common.retry'), onPress: resumeRegion },
+    paused: { icon: mdiPlay, label: t('offline.resume'), onPress: resumeRegion },
+    active: { icon: mdiPause, label: t('offline.pause'), onPress: () => regions.pauseRegion(id) },
+  };
+  const control = state === 'failed' || state === 'paused' ? controls[state] : controls.active;
+  return <Button variant="secondary" {...control} />;
 }
 
 const styles = StyleSheet.create({ summary: { justifyContent: 'space-between' } });
