@@ -179,6 +179,8 @@ Object.assign(ReactNative.NativeModules, {
       phone.notification = notification;
     },
     stopForegroundService: setPhoneState({ isServiceRunning: false, notification: null }),
+    // Android's cancel call does not remove the notification of a running service.
+    async cancelAllNotificationsWithIds() {},
     cancelDisplayedNotification: setPhoneState({ notification: null }),
   },
   CompassHeading: {

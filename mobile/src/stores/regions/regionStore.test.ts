@@ -212,6 +212,16 @@ describe('deleteRegion', () => {
     expect((await relaunch()).getStates()).toEqual([]);
   });
 
+  it('deletes the pack of a region whose record is damaged', async () => {
+    const { services, id, relaunch } = await launchWithRegion();
+    await completePack();
+    for (const key of await services.storage.getAllKeys()) await services.storage.setItem(key, '{');
+    const { store } = await relaunch();
+    expect(store.getState().damagedIds).toEqual([id]);
+    await store.deleteRegion(id);
+    expect(phone.packs).toEqual([]);
+  });
+
   it('keeps the data tiles that another region needs', async () => {
     const { store, id, tiles, addRegion } = await launchWithRegion();
     await completePack();
@@ -227,6 +237,12 @@ describe('estimateRegion', () => {
     services.files.freeSpaceBytes = 500e6 + (await estimateRegion()).sizeBytes;
     await addRegion();
     await expect(addRegion()).rejects.toThrow('notEnoughSpace');
+  });
+
+  it('cancels an estimate when a newer one starts', async () => {
+    const { estimateRegion } = await launchStore();
+    const results = await Promise.allSettled([estimateRegion(), estimateRegion()]);
+    expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
   });
 
   it("refuses an area outside the server's map", async () => {
