@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from './AppText';
 
 export interface Figure {
@@ -41,9 +41,9 @@ function FigureValue({ value }: { value: string }) {
     <AppText variant="heading">
       {value.split(UNIT_PATTERN).map((part, index) =>
         UNIT_PATTERN.test(part) ? (
-          <AppText key={index} variant="heading" style={styles.unit}>
+          <Text key={index} style={styles.unit}>
             {part}
-          </AppText>
+          </Text>
         ) : (
           part
         ),
