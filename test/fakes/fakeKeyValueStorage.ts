@@ -8,7 +8,7 @@ const SURROGATES_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 export interface FakeKeyValueStorage extends KeyValueStorage {
   /** The stored records, for a test to inspect or damage. */
   entries: Map<string, string>;
-  /** Returns the number of applied `setItem` and `removeMany` calls. */
+  /** Returns the number of applied `setItem`, `setMany` and `removeMany` calls. */
   getWriteCount: () => number;
   /**
    * Applies `writeCount` more writes. The next write and every call after it never settle, as in a
@@ -17,7 +17,7 @@ export interface FakeKeyValueStorage extends KeyValueStorage {
   killAfterWrites: (writeCount: number) => Promise<void>;
   /** Kills this storage, and returns the one that the next process opens on the same records. */
   relaunch: () => FakeKeyValueStorage;
-  /** While the disk is full, `setItem` rejects. Removals still work. */
+  /** While the disk is full, writes reject. Removals still work. */
   setDiskFull: (isFull: boolean) => void;
   /** Makes the disk full after `writeCount` more writes. */
   fillDiskAfterWrites: (writeCount: number) => void;
@@ -63,6 +63,16 @@ export function createFakeKeyValueStorage(
     });
   }
 
+  function setMany(valueByKey: Record<string, string>): Promise<void> {
+    return runWrite(() => {
+      if (appliedWriteCount >= diskFullWriteCount) {
+        throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+      }
+      for (const key of Object.keys(valueByKey))
+        entries.set(key, replaceLoneSurrogates(valueByKey[key]));
+    });
+  }
+
   function readValue(key: string): string | null {
     const value = entries.get(key) ?? null;
     if (value !== null && !isReadable(value)) {
@@ -80,13 +90,8 @@ export function createFakeKeyValueStorage(
         return Object.fromEntries(keys.map((key) => [key, readValue(key)]));
       }),
     getAllKeys: () => runOperation(() => Array.from(entries.keys())),
-    setItem: (key, value) =>
-      runWrite(() => {
-        if (appliedWriteCount >= diskFullWriteCount) {
-          throw new Error('database or disk is full (code 13 SQLITE_FULL)');
-        }
-        entries.set(key, replaceLoneSurrogates(value));
-      }),
+    setItem: (key, value) => setMany({ [key]: value }),
+    setMany,
     removeMany: (keys) =>
       runWrite(() => {
         checkParameterCount(keys);

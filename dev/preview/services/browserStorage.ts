@@ -1,13 +1,15 @@
 import type { KeyValueStorage } from '@forcella/mobile/src/services/storage/keyValueStorage';
 import type { TileFileStorage } from '@forcella/mobile/src/services/tile-files/tileFileStorage';
 import { listDirectory } from '@forcella/test/fakes/fakeTileFiles';
-import { createStore, del, delMany, entries, get, getMany, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, entries, get, getMany, keys, set, setMany } from 'idb-keyval';
 
 export function createBrowserKeyValueStorage(): KeyValueStorage & {
   setDiskFull: (isFull: boolean) => void;
 } {
   const store = createStore('forcella-storage', 'records');
   let isDiskFull = false;
+  const writeEntries = (newEntries: [key: string, value: string][]) =>
+    isDiskFull ? Promise.reject(new Error('The disk is full')) : setMany(newEntries, store);
   return {
     getItem: async (key) => (await get<string>(key, store)) ?? null,
     async getMany(requestedKeys) {
@@ -15,8 +17,8 @@ export function createBrowserKeyValueStorage(): KeyValueStorage & {
       return Object.fromEntries(requestedKeys.map((key, index) => [key, values[index] ?? null]));
     },
     getAllKeys: () => keys<string>(store),
-    setItem: (key, value) =>
-      isDiskFull ? Promise.reject(new Error('The disk is full')) : set(key, value, store),
+    setItem: (key, value) => writeEntries([[key, value]]),
+    setMany: (valueByKey) => writeEntries(Object.entries(valueByKey)),
     removeMany: (removedKeys) => delMany(removedKeys, store),
     setDiskFull(isFull) {
       isDiskFull = isFull;

@@ -171,7 +171,7 @@ describe('insertAll', () => {
 
   it('removes what it has written when the disk becomes full', async () => {
     const records = createFakeKeyValueStorage();
-    records.fillDiskAfterWrites(6);
+    records.fillDiskAfterWrites(3);
     await expect(createDocumentStorage(records).insertAll(documents)).rejects.toThrow('full');
     expect(records.entries.size).toBe(0);
   });

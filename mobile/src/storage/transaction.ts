@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import type { EncodedDocument } from './documentKey';
-import { readDocument } from './readRecords';
+import { readDocument, splitIntoBatches } from './readRecords';
 import { filterDocumentNames } from './recordFormat';
-import { removeDocument, removeDocuments, writeDocument } from './writeRecords';
+import { removeDocument, removeDocuments, writeDocument, writeNewDocuments } from './writeRecords';
 
 /** An undo log lists the documents of an open transaction. Removing it commits them. */
 const UNDO_LOG_PREFIX = 'undo-logs/';
@@ -32,9 +32,11 @@ export async function insertDocuments(
   const undoLogName = UNDO_LOG_PREFIX + names[0];
   await writeDocument(storage, { name: undoLogName, json: JSON.stringify(names) });
   try {
-    for (let index = 0; index < documents.length; index++) {
-      await writeDocument(storage, documents[index]);
-      onProgress?.((index + 1) / documents.length);
+    let writtenCount = 0;
+    for (const batch of splitIntoBatches(documents)) {
+      await writeNewDocuments(storage, batch);
+      writtenCount += batch.length;
+      onProgress?.(writtenCount / documents.length);
     }
     await removeDocument(storage, undoLogName);
   } catch (error) {

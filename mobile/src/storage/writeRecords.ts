@@ -46,6 +46,20 @@ export async function writeDocument(
   }
 }
 
+/** Writes one batch of documents with unused names. Each call of `storage` is a disk transaction. */
+export async function writeNewDocuments(
+  storage: KeyValueStorage,
+  documents: readonly EncodedDocument[],
+): Promise<void> {
+  const headTextByKey: Record<string, string> = {};
+  for (const { name, json } of documents) {
+    const { headText, chunkEntries } = serializeDocument(name, json, undefined);
+    for (const [key, text] of chunkEntries) await storage.setItem(key, text);
+    headTextByKey[getHeadKey(name)] = headText;
+  }
+  await storage.setMany(headTextByKey);
+}
+
 export async function removeDocument(storage: KeyValueStorage, name: string): Promise<void> {
   const chunkKeys = getChunkKeys(name, await readChunkSet(storage, name));
   await removeKeys(storage, [getHeadKey(name), ...chunkKeys]);

@@ -4,5 +4,6 @@ export interface KeyValueStorage {
   getMany: (keys: string[]) => Promise<Record<string, string | null>>;
   getAllKeys: () => Promise<string[]>;
   setItem: (key: string, value: string) => Promise<void>;
+  setMany: (valueByKey: Record<string, string>) => Promise<void>;
   removeMany: (keys: string[]) => Promise<void>;
 }
