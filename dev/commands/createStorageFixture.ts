@@ -5,7 +5,7 @@ import { getBounds } from '@forcella/core/geometry/bounds';
 import { encodeDocument } from '@forcella/mobile/src/storage/documentKey';
 import type { Stores } from '@forcella/mobile/src/stores/createStores';
 import { getRegionKey } from '@forcella/mobile/src/stores/regions/offlineRegion';
-import { getDeletionKey, getSummaryKey } from '@forcella/mobile/src/stores/routes/routeDocuments';
+import { getSummaryKey } from '@forcella/mobile/src/stores/routes/routeDocuments';
 import { createGpxWaypoint } from '@forcella/test/builders/gpx';
 import { createRouteInput } from '@forcella/test/builders/library';
 import { createPlan, T2_GRADES } from '@forcella/test/builders/plan';
@@ -68,12 +68,8 @@ async function addDownloads({ tours, storage }: Stores): Promise<void> {
   });
 }
 
-/** Leaves the records of a deletion and of an insertion that were both killed. */
-async function addInterruptedChanges({ routes, storage }: Stores): Promise<void> {
-  await storage.write(getDeletionKey('deleted'), {
-    routeId: 'deleted',
-    photoFileNames: ['photo-1.jpg'],
-  });
+/** Leaves the records of an insertion that was killed. */
+async function addInterruptedInsertion({ routes, storage }: Stores): Promise<void> {
   const summary = { ...routes.getState().summaries[0], id: 'uncommitted' };
   void storage.insertAll([encodeDocument(getSummaryKey(summary.id), summary)]);
   await services.storage.killAfterWrites(2);
@@ -96,5 +92,5 @@ stores.planner.editPlan(() => createPlan('routed', 'hand', 'original'));
 await addLibrary(stores);
 await addDownloads(stores);
 await flushPromises();
-await addInterruptedChanges(stores);
+await addInterruptedInsertion(stores);
 console.log(JSON.stringify(Object.fromEntries([...services.storage.entries].sort()), null, 2));

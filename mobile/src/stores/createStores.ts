@@ -9,6 +9,7 @@ import { createLocationStore } from './location/locationStore';
 import { createMapStore } from './map/mapStore';
 import { createVisibleRouteStore } from './map/visibleRouteStore';
 import { createObservable } from './observable';
+import { deleteOrphanedPhotos } from './photos/deleteOrphanedPhotos';
 import { createPlannerStore } from './planner/plannerStore';
 import { createPoiStore } from './pois/poiStore';
 import { createPromptStore } from './prompts/promptStore';
@@ -79,6 +80,7 @@ export function createStores(services: Services) {
     ];
     await Promise.allSettled(independentStores.map((store) => store.load()));
     await Promise.allSettled([recording.load(), guidance.load(), regions.load()]);
+    await Promise.allSettled([deleteOrphanedPhotos(photos, storage, routes)]);
     gpxImport.watchOpenedFiles();
     isLoaded.setState(true);
     await Promise.allSettled([storage.collectGarbage()]);

@@ -81,6 +81,6 @@ it("restores the planner's draft", async () => {
   ]);
 });
 
-it('finishes the interrupted deletion', async () => {
+it('deletes the photo that no record names', async () => {
   expect(await services.photos.listPhotos()).toEqual([]);
 });

@@ -79,6 +79,7 @@ export function createRecordingRepository(storage: DocumentStorage) {
 
   return {
     readRecording,
+    readMoments,
     removeContent,
     listIds: async () => [
       ...new Set((await storage.listNames(RECORDING_PREFIX)).map((name) => name.split('/')[1])),
@@ -90,6 +91,8 @@ export function createRecordingRepository(storage: DocumentStorage) {
         { name: `${getPointsPrefix(id)}${blockIndex}`, schema: storedTrackSchema },
         points,
       ),
+    removeMoment: (id: string, momentId: string) =>
+      storage.remove({ name: getMomentsPrefix(id) + momentId }),
     writeMoment: (id: string, moment: Moment) =>
       storage.write({ name: getMomentsPrefix(id) + moment.id, schema: momentSchema }, moment),
   };

@@ -31,6 +31,11 @@ async function addPhotoMoment({ services, stores }) {
   await stores.recording.addMoment({ note: 'Summit', photoFileName: fileName });
 }
 
+async function waitWithoutFixes({ services }, durationSec) {
+  for (let second = 0; second < durationSec; second++) services.clock.advanceTime(1000);
+  await flushPromises();
+}
+
 const relaunchApp = ({ services }) => launchStores(createRelaunchedServices(services));
 const getSession = ({ stores }) => stores.recording.getState().session;
 const listRecordingKeys = ({ services }) =>
@@ -62,7 +67,7 @@ it('leaves earlier blocks untouched in a flush', async () => {
   const app = await recordWalk(100);
   const earlierKeys = listRecordingKeys(app);
   const setItem = jest.spyOn(app.services.storage, 'setItem');
-  await emitFixes(app, 101, 130);
+  await emitFixes(app, 101, 125);
   expect(setItem.mock.calls.map(([key]) => earlierKeys.includes(key))).toEqual([false]);
 });
 
@@ -129,4 +134,33 @@ it('stops the sensor during a pause', async () => {
   const app = await recordWalk(10);
   app.stores.recording.pause();
   expect(app.services.location.isWatching()).toBe(false);
+});
+
+it('writes the last points when the fixes stop', async () => {
+  const app = await recordWalk(35);
+  await waitWithoutFixes(app, 10);
+  expect(getSession(await relaunchApp(app)).pointCount).toBe(getSession(app).pointCount);
+});
+
+it('reports a lost signal after 30 s with no accurate fix', async () => {
+  const app = await recordWalk(10);
+  await waitWithoutFixes(app, 20);
+  app.services.location.emitFix({ ...FIXES[30], accuracyM: 200 });
+  await waitWithoutFixes(app, 10);
+  expect(getSession(app).isSignalLost).toBe(true);
+});
+
+it('clears a lost signal with the next accurate fix', async () => {
+  const app = await recordWalk(10);
+  await waitWithoutFixes(app, 30);
+  await emitFixes(app, 40, 40);
+  expect(getSession(app).isSignalLost).toBe(false);
+});
+
+it('deletes a moment with its photo', async () => {
+  const app = await recordWalk(10);
+  await addPhotoMoment(app);
+  await app.stores.recording.deleteMoment(getSession(app).moments[0].id);
+  expect(await app.services.photos.listPhotos()).toEqual([]);
+  expect(getSession(await relaunchApp(app)).moments).toEqual([]);
 });

@@ -1,16 +1,16 @@
 import type { Fix } from '@forcella/core/model/fix';
 import { createLiveTrack, type LiveTrack } from '@forcella/core/recording/liveTrack';
+import { isRecordable } from '@forcella/core/recording/recorder';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import type { LocationStore } from '../location/locationStore';
 import { createObservable, type Unsubscribe } from '../observable';
+import { deletePhotos, getPhotoFileNames } from '../photos/photoFiles';
 import type { RouteStore } from '../routes/routeStore';
 import { createRecordingRepository, type StoredRecording } from './recordingRepository';
 import type { RecordingSession, RecordingState, RecordingStore } from './recordingTypes';
 import { createRecordingWriter, type RecordingWriter } from './recordingWriter';
-
-/** With a point at least every 5 s, no more than 30 s of a recording are ever unwritten. */
-const FLUSH_INTERVAL_MS = 25_000;
+import { watchRecordingInputs } from './watchRecordingInputs';
 
 interface RecordingStoreDependencies {
   services: Pick<Services, 'clock' | 'createId' | 'photos' | 'visibility'>;
@@ -33,7 +33,6 @@ export function createRecordingStore({
   });
   let active: { track: LiveTrack; writer: RecordingWriter } | null = null;
   let stopWatching: Unsubscribe | null = null;
-  let lastFlushTimestampMs = -Infinity;
 
   function requireSession() {
     const { session } = getState();
@@ -53,7 +52,7 @@ export function createRecordingStore({
       writer: createRecordingWriter(repository, recording),
     };
     setState({
-      session: { ...header, ...active.track.getFigures(), moments, status },
+      session: { ...header, ...active.track.getFigures(), moments, status, isSignalLost: false },
       hasFlushFailed: false,
     });
   }
@@ -70,20 +69,17 @@ export function createRecordingStore({
   }
 
   function handleFix(fix: Fix): void {
-    const { session, track } = requireSession();
-    track.addFix(fix);
-    updateSession();
-    const hasNewPoint = track.points.length > session.pointCount;
-    if (!hasNewPoint || Math.abs(fix.timestampMs - lastFlushTimestampMs) < FLUSH_INTERVAL_MS)
-      return;
-    lastFlushTimestampMs = fix.timestampMs;
-    void flushPoints();
+    requireSession().track.addFix(fix);
+    updateSession({ isSignalLost: false });
   }
 
   function resume(): void {
     if (!active) return;
-    stopWatching ??= location.watchFixes(handleFix);
-    lastFlushTimestampMs = -Infinity;
+    stopWatching ??= watchRecordingInputs(clock, location, {
+      onFix: handleFix,
+      onFlushDue: () => void flushPoints(),
+      onSignalLost: () => updateSession({ isSignalLost: true }),
+    });
     updateSession({ status: 'recording' });
   }
 
@@ -92,7 +88,7 @@ export function createRecordingStore({
     stopWatching?.();
     stopWatching = null;
     active.track.endSegment();
-    updateSession({ status: 'paused' });
+    updateSession({ status: 'paused', isSignalLost: false });
     void flushPoints();
   }
 
@@ -147,12 +143,12 @@ export function createRecordingStore({
       const { session, writer } = requireSession();
       await writer.remove();
       closeSession();
-      const fileNames = session.moments.flatMap(({ photoFileName }) => photoFileName ?? []);
-      await Promise.allSettled(fileNames.map((fileName) => photos.deletePhoto(fileName)));
+      await deletePhotos(photos, getPhotoFileNames(session.moments));
     },
     async addMoment(content) {
       const { session, track, writer } = requireSession();
-      const position = location.getRecentFix() ?? track.points.at(-1);
+      const fix = location.getRecentFix();
+      const position = fix && isRecordable(fix) ? fix : track.points.at(-1);
       if (!position) throw new Error('A moment needs a position, and the session has no point yet');
       const moment = {
         ...content,
@@ -164,6 +160,12 @@ export function createRecordingStore({
       await writer.flush();
       await repository.writeMoment(session.id, moment);
       updateSession({ moments: [...requireSession().session.moments, moment] });
+    },
+    async deleteMoment(momentId) {
+      await repository.removeMoment(requireSession().session.id, momentId);
+      const { moments } = requireSession().session;
+      updateSession({ moments: moments.filter(({ id }) => id !== momentId) });
+      await deletePhotos(photos, getPhotoFileNames(moments.filter(({ id }) => id === momentId)));
     },
   };
 }

@@ -20,6 +20,8 @@ export interface RecordingSession extends RecordingOptions {
   statistics: TrackStatistics;
   /** `null` while no usable fix has arrived since the start or the last pause. */
   speedMps: number | null;
+  /** Whether a running recording has had no usable fix for 30 s. */
+  isSignalLost: boolean;
   pointCount: number;
   moments: readonly Moment[];
 }
@@ -43,6 +45,8 @@ export interface RecordingStore extends Observable<RecordingState> {
   discard: () => Promise<void>;
   /** Adds a moment at the current position. Needs a session with at least one point. */
   addMoment: (content: Pick<Moment, 'note' | 'photoFileName'>) => Promise<void>;
+  /** Deletes the moment with its photo. */
+  deleteMoment: (momentId: string) => Promise<void>;
   /** Returns the live array of points, which grows in place. */
   getTrack: () => Track;
 }

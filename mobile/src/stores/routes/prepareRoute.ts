@@ -7,6 +7,7 @@ import { createStatisticsAccumulator } from '@forcella/core/statistics/trackStat
 import { scaleProgress } from '@forcella/core/tasks/scaleProgress';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { encodeTrack, storedTrackSchema, UNITS_PER_DEGREE } from '../../storage/trackCodec';
+import { getPhotoFileNames } from '../photos/photoFiles';
 import type { RouteContent, StoredSummary } from './routeDocuments';
 
 const POINTS_PER_SLICE = 2000;
@@ -66,6 +67,7 @@ export function* prepareRoute(
       createdAtMs: timestampMs,
       updatedAtMs: timestampMs,
       contentRevision: 1,
+      photoFileNames: getPhotoFileNames(moments),
     },
     content: { track: encodedTrack, waypoints: [...waypoints], moments: [...moments] },
   };

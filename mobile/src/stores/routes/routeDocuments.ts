@@ -12,7 +12,6 @@ import { encodedTrackSchema, storedTrackSchema } from '../../storage/trackCodec'
 export const ROUTES_PREFIX = 'routes/';
 export const SUMMARY_PREFIX = `${ROUTES_PREFIX}summaries/`;
 export const CONTENT_PREFIX = `${ROUTES_PREFIX}contents/`;
-export const DELETION_PREFIX = `${ROUTES_PREFIX}deletions/`;
 
 /** Written after the content whose revision it names, which commits a save. */
 export const storedSummarySchema = z.object({
@@ -34,6 +33,8 @@ export const storedSummarySchema = z.object({
   contentRevision: z.number(),
   /** Equal for tracks with the same positions. It finds duplicates without reading a track. */
   trackHash: z.string(),
+  /** Those of the moments. It finds orphaned photos without reading a track. */
+  photoFileNames: z.array(z.string()),
 });
 export type StoredSummary = z.infer<typeof storedSummarySchema>;
 export type StoredRoute = StoredSummary & Route;
@@ -51,13 +52,6 @@ const routeContentSchema = z.object({
 });
 export type RouteContent = z.infer<typeof routeContentSchema>;
 
-/** Exists while a route is deleted, so that the next launch can finish after a kill. */
-export const deletionSchema = z.object({
-  routeId: z.string(),
-  photoFileNames: z.array(z.string()),
-});
-export type Deletion = z.infer<typeof deletionSchema>;
-
 export function getSummaryKey(routeId: string): DocumentKey<StoredSummary> {
   return { name: SUMMARY_PREFIX + routeId, schema: storedSummarySchema };
 }
@@ -68,10 +62,6 @@ export function getContentKey({ id, contentRevision }: StoredSummary): DocumentK
 
 export function getContentRouteId(contentName: string): string {
   return contentName.slice(CONTENT_PREFIX.length, contentName.lastIndexOf('/'));
-}
-
-export function getDeletionKey(routeId: string): DocumentKey<Deletion> {
-  return { name: DELETION_PREFIX + routeId, schema: deletionSchema };
 }
 
 /** A damaged outline becomes a dot, so that it does not hide its route. */

@@ -4,33 +4,39 @@ import type { ReadResult } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { decodeTrack } from '../../storage/trackCodec';
 import { runInSlices } from '../../tasks/runInSlices';
+import { deletePhotos, getPhotoFileNames } from '../photos/photoFiles';
 import type { PreparedRoute } from './prepareRoute';
 import {
   CONTENT_PREFIX,
-  DELETION_PREFIX,
-  deletionSchema,
   getContentKey,
   getContentRouteId,
-  getDeletionKey,
   getSummaryKey,
   storedSummarySchema,
   SUMMARY_PREFIX,
-  type Deletion,
   type StoredRoute,
   type StoredSummary,
 } from './routeDocuments';
 
 /**
  * Orders the writes of a route's documents. Writing or removing the summary commits a change. The
- * steps after it only free space, so their failure is ignored and `cleanUp` repeats them.
+ * steps after it only free space, so their failure is ignored and the next launch repeats them.
  */
 export function createRouteRepository(
   storage: DocumentStorage,
   photos: Pick<PhotoService, 'deletePhoto'>,
 ) {
-  async function finishDeletion({ routeId, photoFileNames }: Deletion): Promise<void> {
-    for (const fileName of photoFileNames) await photos.deletePhoto(fileName);
-    await storage.remove(getDeletionKey(routeId));
+  async function writeRoute(
+    { summary, content }: PreparedRoute,
+    previous?: StoredSummary,
+  ): Promise<void> {
+    await storage.write(getContentKey(summary), content);
+    await storage.write(getSummaryKey(summary.id), summary);
+    if (!previous) return;
+    await Promise.allSettled([storage.remove(getContentKey(previous))]);
+    await deletePhotos(
+      photos,
+      previous.photoFileNames.filter((name) => !summary.photoFileNames.includes(name)),
+    );
   }
 
   async function readMoments(summary: StoredSummary): Promise<Moment[]> {
@@ -40,6 +46,7 @@ export function createRouteRepository(
 
   return {
     readMoments,
+    writeRoute,
 
     readSummaries: () => storage.readAll(SUMMARY_PREFIX, storedSummarySchema),
 
@@ -54,30 +61,29 @@ export function createRouteRepository(
 
     writeSummary: (summary: StoredSummary) => storage.write(getSummaryKey(summary.id), summary),
 
-    async writeRoute({ summary, content }: PreparedRoute, previous?: StoredSummary): Promise<void> {
-      await storage.write(getContentKey(summary), content);
-      await storage.write(getSummaryKey(summary.id), summary);
-      if (previous) await Promise.allSettled([storage.remove(getContentKey(previous))]);
+    async deleteMoment(previous: StoredSummary, momentId: string): Promise<StoredSummary> {
+      const content = await storage.read(getContentKey(previous));
+      if (content.status !== 'found')
+        throw new Error(`content of route ${previous.id} is ${content.status}`);
+      const moments = content.value.moments.filter(({ id }) => id !== momentId);
+      const summary = {
+        ...previous,
+        contentRevision: previous.contentRevision + 1,
+        photoFileNames: getPhotoFileNames(moments),
+      };
+      await writeRoute({ summary, content: { ...content.value, moments } }, previous);
+      return summary;
     },
 
     async deleteRoute(summary: StoredSummary): Promise<void> {
-      const moments = await readMoments(summary);
-      const photoFileNames = moments.flatMap(({ photoFileName }) => photoFileName ?? []);
-      const deletion = { routeId: summary.id, photoFileNames };
-      // Deleting is how the user frees a full disk, so it goes on without this record.
-      await Promise.allSettled([storage.write(getDeletionKey(summary.id), deletion)]);
       await storage.remove(getSummaryKey(summary.id));
-      await Promise.allSettled([storage.remove(getContentKey(summary)), finishDeletion(deletion)]);
+      await Promise.allSettled([storage.remove(getContentKey(summary))]);
+      await deletePhotos(photos, summary.photoFileNames);
     },
 
     /** Removes what interrupted changes left behind. A damaged summary keeps its contents. */
     async cleanUp(summaries: readonly StoredSummary[], damagedNames: string[]): Promise<void> {
       const isDamaged = (routeId: string) => damagedNames.includes(getSummaryKey(routeId).name);
-      const deletions = await storage.readAll(DELETION_PREFIX, deletionSchema);
-      for (const { name, value } of deletions.documents) {
-        const isKept = isDamaged(value.routeId) || summaries.some(({ id }) => id === value.routeId);
-        await (isKept ? storage.remove({ name }) : finishDeletion(value));
-      }
       const liveNames = new Set(summaries.map((summary) => getContentKey(summary).name));
       for (const name of await storage.listNames(CONTENT_PREFIX)) {
         if (!liveNames.has(name) && !isDamaged(getContentRouteId(name))) {

@@ -1,5 +1,5 @@
 import { normalizeName } from '@forcella/core/model/name';
-import type { RouteInput, RouteSummary } from '@forcella/core/model/route';
+import type { Moment, RouteInput, RouteSummary } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { PhotoService } from '../../services/photos/photoService';
@@ -34,6 +34,8 @@ export interface RouteStore extends Observable<RouteState> {
   /** Reads the summaries and no track. Does nothing once it has succeeded. */
   load: () => Promise<void>;
   getRoute: (id: string) => Promise<ReadResult<StoredRoute>>;
+  /** Decodes no track. A missing or damaged route has no moments. */
+  getMoments: (routeId: string) => Promise<Moment[]>;
   /** Adds a route, or replaces the one with `input.id`, keeping omitted moments and tour id. */
   saveRoute: (input: RouteInput) => Promise<RouteSummary>;
   updateRoute: (id: string, changes: RouteChanges) => Promise<void>;
@@ -41,6 +43,8 @@ export interface RouteStore extends Observable<RouteState> {
   replaceTrack: (route: StoredRoute, track: Track) => Promise<void>;
   /** Deletes the route with its moments and their photos. */
   deleteRoute: (id: string) => Promise<void>;
+  /** Deletes the moment with its photo. */
+  deleteMoment: (routeId: string, momentId: string) => Promise<void>;
   prepareInsert: (routes: readonly PreparedRoute[]) => SlicedTask<PendingInsert>;
 }
 
@@ -75,6 +79,12 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
 
   const findSummary = (id: string) => getState().summaries.find((summary) => summary.id === id);
 
+  function requireSummary(id: string): StoredSummary {
+    const summary = findSummary(id);
+    if (!summary) throw new RangeError(`id must name a stored route, received ${id}`);
+    return summary;
+  }
+
   function publishSummaries(added: readonly StoredSummary[], removedId?: string): void {
     const kept = getState().summaries.filter(({ id }) => id !== removedId);
     setState({ ...getState(), summaries: sortNewestFirst(kept.concat(added)) });
@@ -103,8 +113,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   }
 
   async function updateRoute(id: string, changes: RouteChanges): Promise<void> {
-    const previous = findSummary(id);
-    if (!previous) throw new RangeError(`id must name a stored route, received ${id}`);
+    const previous = requireSummary(id);
     const summary = { ...previous, ...changes, name: normalizeName(changes.name ?? previous.name) };
     if (summary.name !== previous.name || summary.activity !== previous.activity) {
       summary.updatedAtMs = Math.max(clock.getTimestampMs(), previous.updatedAtMs + 1);
@@ -124,6 +133,16 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
         await load();
         const summary = findSummary(id);
         return summary ? repository.readRoute(summary) : { status: 'missing' };
+      }),
+    getMoments: (routeId) =>
+      runExclusively(async () => {
+        const summary = findSummary(routeId);
+        return summary ? repository.readMoments(summary) : [];
+      }),
+    deleteMoment: (routeId, momentId) =>
+      runExclusively(async () => {
+        const summary = await repository.deleteMoment(requireSummary(routeId), momentId);
+        publishSummaries([summary], routeId);
       }),
     replaceTrack: (route, track) =>
       runExclusively(async () => {
