@@ -19,20 +19,37 @@ export interface ElevationProfile {
   maxElevationM: number;
 }
 
+/** Takes one pass with no callbacks, since it runs during a render on up to 100,000 points. */
+function measurePoints(track: Track) {
+  const distancesM = new Float64Array(track.length);
+  const elevationDistancesM = new Float64Array(track.length);
+  const elevationsM = new Float64Array(track.length);
+  let elevationCount = 0;
+  let distanceM = 0;
+  let minElevationM = Infinity;
+  let maxElevationM = -Infinity;
+  for (let index = 0; index < track.length; index++) {
+    const point = track[index];
+    if (index > 0 && !point.isAfterBreak) distanceM += getDistanceM(track[index - 1], point);
+    distancesM[index] = distanceM;
+    if (point.ele === undefined) continue;
+    if (point.ele < minElevationM) minElevationM = point.ele;
+    if (point.ele > maxElevationM) maxElevationM = point.ele;
+    elevationDistancesM[elevationCount] = distanceM;
+    elevationsM[elevationCount++] = point.ele;
+  }
+  return {
+    distancesM,
+    elevationDistancesM: elevationDistancesM.subarray(0, elevationCount),
+    elevationsM,
+    totals: { distanceM, minElevationM, maxElevationM },
+  };
+}
+
 /** Returns `null` for a track with no length, or with fewer than two elevations. */
 export function createElevationProfile(track: Track): ElevationProfile | null {
-  const distancesM: number[] = [];
-  const elevationDistancesM: number[] = [];
-  const elevationsM: number[] = [];
-  let totalDistanceM = 0;
-  track.forEach((point, index) => {
-    if (index > 0 && !point.isAfterBreak) totalDistanceM += getDistanceM(track[index - 1], point);
-    distancesM.push(totalDistanceM);
-    if (point.ele === undefined) return;
-    elevationDistancesM.push(totalDistanceM);
-    elevationsM.push(point.ele);
-  });
-  if (elevationsM.length < 2 || totalDistanceM === 0) return null;
+  const { distancesM, elevationDistancesM, elevationsM, totals } = measurePoints(track);
+  if (elevationDistancesM.length < 2 || totals.distanceM === 0) return null;
 
   function interpolateElevationM(distanceM: number): number {
     const { fromIndex, toIndex, fraction } = locateValue(elevationDistancesM, distanceM);
@@ -40,7 +57,7 @@ export function createElevationProfile(track: Track): ElevationProfile | null {
   }
 
   const samples = Array.from({ length: SAMPLE_COUNT }, (_, sampleIndex) => {
-    const distanceM = (totalDistanceM * sampleIndex) / (SAMPLE_COUNT - 1);
+    const distanceM = (totals.distanceM * sampleIndex) / (SAMPLE_COUNT - 1);
     const { fromIndex, toIndex, fraction } = locateValue(distancesM, distanceM);
     return {
       ...interpolateCoordinate(track[fromIndex], track[toIndex], fraction),
@@ -49,12 +66,7 @@ export function createElevationProfile(track: Track): ElevationProfile | null {
       timestampMs: track[toIndex].timestampMs,
     };
   });
-  return {
-    samples,
-    distanceM: totalDistanceM,
-    minElevationM: elevationsM.reduce((min, elevationM) => Math.min(min, elevationM)),
-    maxElevationM: elevationsM.reduce((max, elevationM) => Math.max(max, elevationM)),
-  };
+  return { samples, ...totals };
 }
 
 export function getNearestSample(

@@ -1,4 +1,5 @@
 import { getBounds } from '@forcella/core/geometry/bounds';
+import { thinTrack } from '@forcella/core/geometry/thinTrack';
 import type { Moment } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import {
@@ -11,7 +12,11 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createFittingCamera } from '../map/createFittingCamera';
 import { createCursorOverlay } from '../map/overlays/cursorOverlay';
-import { createEndpointOverlay, createLineOverlay } from '../map/overlays/lineOverlay';
+import {
+  createEndpointOverlay,
+  createLineOverlay,
+  MAX_DRAWN_POINT_COUNT,
+} from '../map/overlays/lineOverlay';
 import { createMomentOverlay, MOMENT_LAYER_ID } from '../map/overlays/momentOverlay';
 import { TrailMap } from '../map/TrailMap';
 import { createStyleHook } from '../styles/createStyleHook';
@@ -60,7 +65,7 @@ export function LineDetail({
   const profile = useMemo(() => createElevationProfile(track), [track]);
   const camera = useMemo(
     () =>
-      createFittingCamera(getBounds(track), {
+      createFittingCamera(getBounds(thinTrack(track, MAX_DRAWN_POINT_COUNT)), {
         top: insets.top + MIN_TOUCH_SIZE + SPACING.md,
         bottom: 2 * RADIUS.panel,
       }),

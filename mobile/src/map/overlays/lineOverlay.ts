@@ -1,3 +1,4 @@
+import { thinTrack } from '@forcella/core/geometry/thinTrack';
 import { OVERLAY_IMAGES } from '@forcella/core/map-style/mapAssets';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import { splitAtBreaks, type Track } from '@forcella/core/model/track';
@@ -10,6 +11,9 @@ import { MAP_COLORS } from '../../styles/theme';
 import type { MapOverlay, OverlayLayer } from '../mapDescription';
 import { toPosition } from '../positions';
 import { createFeatureSource, createPointFeature } from './features';
+
+/** Serializing this many points for the map blocks a phone for about 30 ms. */
+export const MAX_DRAWN_POINT_COUNT = 10_000;
 
 const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const LINE_WIDTH: ExpressionSpecification = [
@@ -35,11 +39,16 @@ const CASING_WIDTH: ExpressionSpecification = [
   12,
 ];
 
-/** Returns `track` as one feature with a gap at each break. */
-export function createTrackFeature(track: Track, properties: GeoJsonProperties = {}): Feature {
-  const segments = splitAtBreaks(track).filter((segment) => segment.length > 1);
-  const coordinates = segments.map((segment) => segment.map(toPosition));
+export function createLinesFeature(lines: Track[], properties: GeoJsonProperties): Feature {
+  const coordinates = lines.map((line) => line.map(toPosition));
   return { type: 'Feature', properties, geometry: { type: 'MultiLineString', coordinates } };
+}
+
+/** Returns `track` as one feature with a gap at each break. A very long one is thinned. */
+export function createTrackFeature(track: Track, properties: GeoJsonProperties = {}): Feature {
+  const points = thinTrack(track, MAX_DRAWN_POINT_COUNT);
+  const segments = splitAtBreaks(points).filter((segment) => segment.length > 1);
+  return createLinesFeature(segments, properties);
 }
 
 /** Returns the layers `{id}-casing`, `{id}-line` and `{id}-arrows`. `paint` goes to the line. */

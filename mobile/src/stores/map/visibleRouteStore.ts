@@ -1,27 +1,41 @@
-import type { Route } from '@forcella/core/model/route';
+import { createTrackSections, type TrackSection } from '@forcella/core/geometry/trackSections';
+import { runInSlices } from '../../tasks/runInSlices';
+import { createSerialQueue } from '../../tasks/serialQueue';
 import { createObservable, type Observable } from '../observable';
+import type { StoredSummary } from '../routes/routeDocuments';
 import type { RouteStore } from '../routes/routeStore';
 
-/** The routes that the user shows on the map, with their tracks. Each is read once per change. */
-export function createVisibleRouteStore(routes: RouteStore): Observable<readonly Route[]> {
-  const { getState, setState, subscribe } = createObservable<readonly Route[]>([]);
+export interface VisibleRoute extends Pick<StoredSummary, 'id' | 'trackHash'> {
+  sections: TrackSection[];
+}
 
-  async function loadVisibleRoutes(): Promise<void> {
-    const { summaries } = routes.getState();
-    const visibleRoutes: Route[] = [];
-    for (const { id, updatedAtMs } of summaries.filter((summary) => summary.isVisibleOnMap)) {
-      const loadedRoute = getState().find(
-        (route) => route.id === id && route.updatedAtMs === updatedAtMs,
-      );
-      const result = loadedRoute
-        ? ({ status: 'found', value: loadedRoute } as const)
-        : await routes.getRoute(id);
-      if (routes.getState().summaries !== summaries) return;
-      if (result.status === 'found') visibleRoutes.push(result.value);
-    }
-    setState(visibleRoutes);
+/** The lines of the routes that the user shows on the map. Each track is read once. */
+export function createVisibleRouteStore(routes: RouteStore): Observable<readonly VisibleRoute[]> {
+  const { getState, setState, subscribe } = createObservable<readonly VisibleRoute[]>([]);
+  const { enqueue } = createSerialQueue();
+
+  async function loadRoute({ id, trackHash }: StoredSummary): Promise<VisibleRoute> {
+    const result = await routes.getRoute(id);
+    const track = result.status === 'found' ? result.value.track : [];
+    return { id, trackHash, sections: await runInSlices(createTrackSections(track)) };
   }
 
-  routes.subscribe(() => void loadVisibleRoutes());
+  async function loadVisibleRoutes(): Promise<void> {
+    const previousRoutes = getState();
+    const previousById = new Map(previousRoutes.map((route) => [route.id, route]));
+    const nextRoutes: VisibleRoute[] = [];
+    for (const summary of routes.getState().summaries.filter((route) => route.isVisibleOnMap)) {
+      const previous = previousById.get(summary.id);
+      nextRoutes.push(
+        previous?.trackHash === summary.trackHash ? previous : await loadRoute(summary),
+      );
+    }
+    const isUnchanged =
+      nextRoutes.length === previousRoutes.length &&
+      nextRoutes.every((route, index) => route === previousRoutes[index]);
+    if (!isUnchanged) setState(nextRoutes);
+  }
+
+  routes.subscribe(() => void enqueue('routes', loadVisibleRoutes));
   return { getState, subscribe };
 }
