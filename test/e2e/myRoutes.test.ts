@@ -81,6 +81,17 @@ it('renames a route in the list and deletes it after a confirmation', async () =
   await expect.poll(() => phone.getText(EMPTY_STATE_TEXT).isVisible()).toBe(true);
 });
 
+it('keeps a typed name when the user declines to discard it', async () => {
+  const phone = await openMyRoutes();
+  await phone.addRoute(createRouteInput());
+  await phone.tap('More actions for Ridge loop');
+  await phone.tap(/^Rename/);
+  await phone.fillField('Name', 'Rock & Ice');
+  await phone.tap('Close');
+  await phone.tap('Cancel');
+  expect(await phone.page.getByRole('textbox', { name: 'Name' }).inputValue()).toBe('Rock & Ice');
+});
+
 it('saves a POI from a long press, with coordinates pasted with decimal commas', async () => {
   const phone = await launchPhone();
   await phone.map.jumpTo(ORIGIN, 14);

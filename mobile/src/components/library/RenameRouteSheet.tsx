@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { ActivityPicker } from '../ActivityPicker';
 import { Button } from '../Button';
-import { ScreenFooter, ScrollContent } from '../Screen';
 import { Section } from '../Section';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
@@ -15,18 +15,10 @@ interface RenameRouteSheetProps {
   onClose: () => void;
 }
 
-export function RenameRouteSheet(props: RenameRouteSheetProps) {
-  const { t } = useTranslation();
-  return (
-    <Sheet hasOwnScroll title={t('routes.rename')} onClose={props.onClose}>
-      <RenameForm {...props} />
-    </Sheet>
-  );
-}
-
-function RenameForm({ route, onClose }: RenameRouteSheetProps) {
+export function RenameRouteSheet({ route, onClose }: RenameRouteSheetProps) {
   const { t } = useTranslation();
   const { routes } = useStores();
+  const confirmDiscard = useDiscardConfirmation();
   const [name, setName] = useState(route.name);
   const [activity, setActivity] = useState(route.activity);
   const isNameEmpty = name.trim() === '';
@@ -35,31 +27,36 @@ function RenameForm({ route, onClose }: RenameRouteSheetProps) {
     await routes.updateRoute(route.id, { name, activity });
     onClose();
   });
+  const closeSheet = useAsyncAction(async () => {
+    const isChanged = name !== route.name || activity !== route.activity;
+    if (!isChanged || (await confirmDiscard())) onClose();
+  });
 
   return (
-    <>
-      <ScrollContent>
-        <TextField
-          label={t('common.name')}
-          value={name}
-          onChangeText={setName}
-          onSubmitEditing={() => save.run()}
-          maxLength={MAX_NAME_LENGTH}
-          enterKeyHint="done"
-          error={isNameEmpty ? t('common.nameRequired') : undefined}
-        />
-        <Section title={t('common.activityLabel')}>
-          <ActivityPicker role="radio" selectedActivities={[activity]} onPress={setActivity} />
-        </Section>
-      </ScrollContent>
-      <ScreenFooter>
+    <Sheet
+      title={t('routes.rename')}
+      onClose={closeSheet.run}
+      footer={
         <Button
           label={t('common.save')}
           isDisabled={isNameEmpty}
           isLoading={save.isRunning}
           onPress={save.run}
         />
-      </ScreenFooter>
-    </>
+      }
+    >
+      <TextField
+        label={t('common.name')}
+        defaultValue={route.name}
+        onChangeText={setName}
+        onSubmitEditing={() => save.run()}
+        maxLength={MAX_NAME_LENGTH}
+        enterKeyHint="done"
+        error={isNameEmpty ? t('common.nameRequired') : undefined}
+      />
+      <Section title={t('common.activityLabel')}>
+        <ActivityPicker role="radio" selectedActivities={[activity]} onPress={setActivity} />
+      </Section>
+    </Sheet>
   );
 }

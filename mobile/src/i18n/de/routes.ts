@@ -38,8 +38,10 @@ export const routes: typeof english = {
     note: 'Notiz',
     coordinates: 'Koordinaten',
     invalidCoordinates: 'Gib Breite und Länge ein, zum Beispiel 46,5123 11,7612.',
-    discardTitle: 'Änderungen verwerfen?',
-    discardMessage: 'Deine Eingaben sind noch nicht gespeichert.',
+  },
+  discardChanges: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
   },
   sort: {
     title: 'Sortieren nach',

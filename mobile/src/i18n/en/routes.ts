@@ -35,8 +35,10 @@ export const routes = {
     note: 'Note',
     coordinates: 'Coordinates',
     invalidCoordinates: 'Enter latitude and longitude, such as 46.5123, 11.7612.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you have entered is not saved yet.',
+  },
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: 'What you have entered is not saved yet.',
   },
   sort: {
     title: 'Sort by',

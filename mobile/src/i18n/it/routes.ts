@@ -37,8 +37,10 @@ export const routes: typeof english = {
     note: 'Nota',
     coordinates: 'Coordinate',
     invalidCoordinates: 'Inserisci latitudine e longitudine, ad esempio 46,5123 11,7612.',
-    discardTitle: 'Scartare le modifiche?',
-    discardMessage: 'I dati che hai inserito non sono ancora salvati.',
+  },
+  discardChanges: {
+    title: 'Scartare le modifiche?',
+    message: 'I dati che hai inserito non sono ancora salvati.',
   },
   sort: {
     title: 'Ordina per',

@@ -4,12 +4,14 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { PoiInput } from '../../stores/pois/poiStore';
 
 /** The editor's values and errors. Leaving the screen with unsaved changes asks first. */
 export function usePoiForm(poi: PoiInput) {
   const { t } = useTranslation();
-  const { pois, prompts } = useStores();
+  const { pois } = useStores();
+  const confirmDiscard = useDiscardConfirmation();
   const navigation = useNavigation();
   const { id, name, category, note, lat, lon } = poi;
   const initialValues = { name, category, note, coordinateText: formatCoordinate(poi) };
@@ -30,13 +32,7 @@ export function usePoiForm(poi: PoiInput) {
   }
 
   async function confirmLeaving(): Promise<boolean> {
-    if (isClosingRef.current) return true;
-    return prompts.confirm({
-      title: t('routes.poi.discardTitle'),
-      message: t('routes.poi.discardMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
+    return isClosingRef.current || confirmDiscard();
   }
 
   usePreventRemove(JSON.stringify(values) !== JSON.stringify(initialValues), ({ data }) => {
