@@ -49,15 +49,39 @@ it('asks for background access only when the first recording starts', async () =
   ).toBe(1);
 });
 
-it('shows a moment in the gallery of the saved route', async () => {
+it('says when the signal is lost midway', async () => {
   const phone = await startRecording();
-  await phone.tap('Add a moment');
-  await phone.fillField('Note', 'Chamois <3');
-  await phone.tap('Save');
+  await phone.updateDevice({ hasSignal: false });
+  await phone.rest(40);
+  await expect.poll(() => phone.getText(/^GPS signal lost/).count()).toBe(1);
+});
+
+async function saveRecordingWithNotes(notes) {
+  const phone = await startRecording();
+  for (const note of notes) {
+    await phone.tap('Add a moment');
+    await phone.fillField('Note', note);
+    await phone.tap('Save');
+  }
   await phone.tap('Stop');
   await phone.tap('Save');
   await phone.getControl('Navigate').waitFor();
+  return phone;
+}
+
+it('shows a moment in the gallery of the saved route', async () => {
+  const phone = await saveRecordingWithNotes(['Chamois <3']);
   await phone.tap(/^Chamois/);
   await phone.waitForText(/^Moment 1 of 1 · /);
   expect(await phone.getText('Chamois <3').count()).toBe(1);
+});
+
+it('deletes one moment of a saved route in the gallery', async () => {
+  const phone = await saveRecordingWithNotes(['Chamois', 'Ibex']);
+  for (const name of [/^Chamois/, 'Delete moment', 'Delete']) await phone.tap(name);
+  await phone.waitForText(/^Moment 1 of 1 · /);
+  await phone.tap('Back');
+  await expect
+    .poll(() => phone.getControl(/^(Chamois|Ibex)/).allInnerTexts())
+    .toEqual([expect.stringContaining('Ibex')]);
 });

@@ -20,6 +20,9 @@ export const scene: Scene = {
     await phone.tap(t('common.save'));
     await phone.walk(track.slice(midIndex, midIndex * 1.3));
     await capture('recording');
+    await phone.updateDevice({ hasSignal: false });
+    await phone.rest(40);
+    await capture('recording-signal-lost');
     await phone.tap(t('recording.pause'));
     await phone.tap(t('common.back'));
     await capture('recording-bar');
@@ -32,5 +35,7 @@ export const scene: Scene = {
     await capture('recording-saved');
     await phone.tap(new RegExp(`^${t('recording.moment.photo')}`));
     await capture('moment-gallery');
+    await phone.tap(t('recording.moment.delete'));
+    await capture('moment-delete');
   },
 };

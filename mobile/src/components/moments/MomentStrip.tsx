@@ -29,6 +29,9 @@ export function MomentStrip({ routeId, moments }: MomentStripProps) {
       <FlatList
         horizontal
         data={moments}
+        // iOS decodes a local photo at its full size, also for a thumbnail.
+        initialNumToRender={4}
+        windowSize={2}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
         renderItem={({ item: { id, photoFileName, note, timestampMs } }) => (

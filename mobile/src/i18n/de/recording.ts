@@ -8,6 +8,7 @@ export const recording: typeof english = {
     interrupted: 'Aufzeichnung unterbrochen',
   },
   waitingForSignal: 'Warte auf eine genaue GPS-Position. Freie Sicht zum Himmel hilft.',
+  signalLost: 'Kein GPS-Signal. Die Aufzeichnung geht weiter, sobald es wieder da ist.',
   flushFailed:
     'Der Speicher ist voll. Die Aufzeichnung läuft weiter, aber gib jetzt Platz frei, damit nichts verloren geht.',
   backgroundOff:
@@ -44,6 +45,9 @@ export const recording: typeof english = {
     saved: 'Moment gespeichert',
     discardTitle: 'Moment verwerfen?',
     discardMessage: 'Foto und Notiz sind noch nicht gespeichert.',
+    delete: 'Moment löschen',
+    deleteTitle: 'Moment löschen?',
+    deleteMessage: 'Foto und Notiz werden endgültig gelöscht.',
     permissionDenied: 'Erlaube den Zugriff auf Kamera und Fotos in den Systemeinstellungen.',
     cameraUnavailable: 'Die Kamera ist nicht verfügbar. Wähle stattdessen ein Foto aus.',
   },

@@ -6,6 +6,7 @@ export const recording = {
     interrupted: 'Recording interrupted',
   },
   waitingForSignal: 'Waiting for an accurate GPS position. A clear view of the sky helps.',
+  signalLost: 'GPS signal lost. Recording continues as soon as it is back.',
   flushFailed:
     'Your phone’s storage is full. Recording continues, but free up space now so that nothing is lost.',
   backgroundOff: 'Background location is off, so recording stops while the screen is off.',
@@ -41,6 +42,9 @@ export const recording = {
     saved: 'Moment saved',
     discardTitle: 'Discard this moment?',
     discardMessage: 'Its photo and note have not been saved.',
+    delete: 'Delete moment',
+    deleteTitle: 'Delete this moment?',
+    deleteMessage: 'Its photo and note will be deleted for good.',
     permissionDenied: 'Allow access to the camera and your photos in the system settings.',
     cameraUnavailable: 'The camera is not available. Choose a photo instead.',
   },

@@ -8,6 +8,7 @@ export const recording: typeof english = {
     interrupted: 'Registrazione interrotta',
   },
   waitingForSignal: 'In attesa di una posizione GPS precisa. Meglio a cielo aperto.',
+  signalLost: 'Segnale GPS perso. La registrazione riprende appena ritorna.',
   flushFailed:
     'La memoria è piena. La registrazione continua, ma libera subito spazio per non perdere nulla.',
   backgroundOff: 'La posizione in background è disattivata: a schermo spento non si registra.',
@@ -43,6 +44,9 @@ export const recording: typeof english = {
     saved: 'Momento salvato',
     discardTitle: 'Scartare questo momento?',
     discardMessage: 'La foto e la nota non sono state salvate.',
+    delete: 'Elimina il momento',
+    deleteTitle: 'Eliminare questo momento?',
+    deleteMessage: 'La foto e la nota saranno eliminate definitivamente.',
     permissionDenied: 'Consenti l’accesso a fotocamera e foto nelle impostazioni di sistema.',
     cameraUnavailable: 'La fotocamera non è disponibile. Scegli una foto.',
   },

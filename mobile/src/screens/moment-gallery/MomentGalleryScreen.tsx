@@ -1,56 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { StackScreenProps } from '../../navigation/screenParams';
-import { MomentPage } from './MomentPage';
+import { MomentPager } from './MomentPager';
 import { useMoments } from './useMoments';
 
-export function MomentGalleryScreen({ route }: StackScreenProps<'MomentGallery'>) {
+export function MomentGalleryScreen({ route: { params } }: StackScreenProps<'MomentGallery'>) {
   const { t } = useTranslation();
-  const { routeId, momentId } = route.params;
-  const moments = useMoments(routeId);
-  const [pageSize, handleLayout] = useLayoutSize();
+  const navigation = useNavigation();
+  const { moments, deleteMoment } = useMoments(params.routeId);
+  const [initialMomentId, setInitialMomentId] = useState(params.momentId);
+
+  const deleteAndShowNeighbour = useAsyncAction(async (momentId: string) => {
+    if (!moments || !(await deleteMoment(momentId))) return;
+    const index = moments.findIndex(({ id }) => id === momentId);
+    const neighbour = moments.at(index + 1) ?? moments.at(-2);
+    if (neighbour) setInitialMomentId(neighbour.id);
+    else navigation.goBack();
+  });
 
   return (
     <StackScreen title={t('recording.moment.title')}>
-      <View onLayout={handleLayout} style={styles.pager}>
-        {moments && pageSize.width > 0 ? (
-          <FlatList
-            horizontal
-            pagingEnabled
-            showsHorizontalScrollIndicator={false}
-            data={moments}
-            // A decoded photo takes tens of megabytes, so only the neighbouring pages are mounted.
-            initialNumToRender={1}
-            windowSize={3}
-            initialScrollIndex={Math.max(
-              0,
-              moments.findIndex(({ id }) => id === momentId),
-            )}
-            getItemLayout={(_, index) => ({
-              index,
-              length: pageSize.width,
-              offset: index * pageSize.width,
-            })}
-            renderItem={({ item, index }) => (
-              <MomentPage
-                moment={item}
-                size={pageSize}
-                caption={t('recording.moment.position', {
-                  position: index + 1,
-                  total: moments.length,
-                })}
-              />
-            )}
-          />
-        ) : (
-          <LoadingState />
-        )}
-      </View>
+      {moments ? (
+        <MomentPager
+          moments={moments}
+          initialMomentId={initialMomentId}
+          onDelete={deleteAndShowNeighbour.run}
+        />
+      ) : (
+        <LoadingState />
+      )}
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ pager: { flex: 1 } });

@@ -1,16 +1,35 @@
-import type { Moment } from '@forcella/core/model/route';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 
-/** Returns the moments of a route, or of the running recording. `null` while they load. */
-export function useMoments(routeId: string | undefined): readonly Moment[] | null {
-  const { recording, routes } = useStores();
+/** The moments of a route, or of the running recording. They are `null` while they load. */
+export function useMoments(routeId: string | undefined) {
+  const { t } = useTranslation();
+  const { prompts, recording, routes } = useStores();
+  const [deletedIds, setDeletedIds] = useState<string[]>([]);
   const loadMoments = useCallback(async () => {
-    if (routeId === undefined) return recording.getState().session?.moments ?? [];
-    const result = await routes.getRoute(routeId);
-    return result.status === 'found' ? result.value.moments : [];
+    if (routeId !== undefined) return routes.getMoments(routeId);
+    return recording.getState().session?.moments ?? [];
   }, [recording, routes, routeId]);
-  const moments = useAsyncValue(loadMoments);
-  return moments.status === 'loaded' ? moments.value : null;
+  const result = useAsyncValue(loadMoments);
+
+  /** Asks first, and resolves to whether the moment was deleted. */
+  async function deleteMoment(momentId: string): Promise<boolean> {
+    const isConfirmed = await prompts.confirm({
+      title: t('recording.moment.deleteTitle'),
+      message: t('recording.moment.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    if (routeId === undefined) await recording.deleteMoment(momentId);
+    else await routes.deleteMoment(routeId, momentId);
+    setDeletedIds((ids) => [...ids, momentId]);
+    return true;
+  }
+
+  const moments =
+    result.status === 'loaded' ? result.value.filter(({ id }) => !deletedIds.includes(id)) : null;
+  return { moments, deleteMoment };
 }

@@ -31,6 +31,7 @@ export function RecordingNotice() {
   }
   if (session.speedMps === null)
     return <Notice tone="warning" message={t('recording.waitingForSignal')} />;
+  if (session.isSignalLost) return <Notice tone="warning" message={t('recording.signalLost')} />;
   if (backgroundLocation) return null;
   return (
     <Notice
