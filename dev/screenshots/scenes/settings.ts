@@ -12,6 +12,11 @@ export const scene: Scene = {
       await capture(`settings-${page}`);
       await phone.tap(t('common.back'));
     }
+    await phone.tap(t('settings.licences.title'));
+    await phone.tap(/^flatbush/);
+    await capture('settings-licence-notice');
+    await phone.tap(t('common.close'));
+    await phone.tap(t('common.back'));
     await capture('settings-end');
     await phone.tap(new RegExp(`^${t('pro.title')}`));
     await capture('paywall');

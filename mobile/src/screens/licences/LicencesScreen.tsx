@@ -1,14 +1,28 @@
 import { OSM_ATTRIBUTION } from '@forcella/core/map-style/sources';
 import { useTranslation } from 'react-i18next';
+import notices from '../../../licences/dist/notices.json';
 import { LinkRow, ListRow } from '../../components/ListRow';
 import { ScrollContent, StackScreen } from '../../components/Screen';
 import { ListSection } from '../../components/Section';
 import { useServices, useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStoreState } from '../../hooks/useStoreState';
-import { LIBRARIES } from './libraries';
+import { NoticeRow } from './NoticeRow';
 
 const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+/** These do not come from npm, so their notices are linked. */
+const LINKED_NOTICES = [
+  {
+    name: 'MapLibre Native',
+    licence: 'BSD-2-Clause',
+    url: 'https://github.com/maplibre/maplibre-native',
+  },
+  {
+    name: 'Noto Sans',
+    licence: 'OFL-1.1',
+    url: 'https://github.com/notofonts/latin-greek-cyrillic',
+  },
+];
 
 export function LicencesScreen() {
   const { t } = useTranslation();
@@ -34,13 +48,11 @@ export function LicencesScreen() {
           ))}
         </ListSection>
         <ListSection title={t('settings.licences.software')}>
-          {LIBRARIES.map(([name, licence, repository]) => (
-            <LinkRow
-              key={name}
-              title={name}
-              subtitle={licence}
-              onPress={() => openUrl.run(`https://github.com/${repository}`)}
-            />
+          {LINKED_NOTICES.map(({ name, licence, url }) => (
+            <LinkRow key={name} title={name} subtitle={licence} onPress={() => openUrl.run(url)} />
+          ))}
+          {notices.map((notice) => (
+            <NoticeRow key={notice.name} {...notice} />
           ))}
         </ListSection>
       </ScrollContent>

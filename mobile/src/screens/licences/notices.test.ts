@@ -1,0 +1,15 @@
+import corePackage from '../../../../core/package.json';
+import notices from '../../../licences/dist/notices.json';
+import mobilePackage from '../../../package.json';
+
+it('has the licence terms of every runtime dependency of the app', () => {
+  const dependencyNames = Object.keys({
+    ...corePackage.dependencies,
+    ...mobilePackage.dependencies,
+  });
+  const externalNames = dependencyNames.filter((name) => !name.startsWith('@forcella/'));
+  const noticesWithTerms = notices.filter(({ paragraphs }) =>
+    /permission|redistribut|apache/i.test(paragraphs.join()),
+  );
+  expect(noticesWithTerms.map(({ name }) => name)).toEqual(expect.arrayContaining(externalNames));
+});
