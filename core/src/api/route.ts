@@ -3,7 +3,7 @@ import { coordinateSchema } from '../geometry/schemas';
 import { ROUTING_PROFILES, type RoutingProfile } from '../model/activity';
 import { gradesSchema } from '../model/grades';
 
-export const MAX_REQUEST_WAYPOINT_COUNT = 25;
+const MAX_REQUEST_WAYPOINT_COUNT = 25;
 /** A waypoint with no usable way within this distance is refused. */
 export const MAX_SNAP_DISTANCE_M = 500;
 /** Limits the straight line between two consecutive waypoints. */
@@ -34,7 +34,7 @@ export const routeResponseSchema = z.object({
 });
 export type RouteResponse = z.infer<typeof routeResponseSchema>;
 
-export const ROUTE_REFUSAL_CODES = ['noPathNearby', 'noConnection', 'legTooLong'] as const;
+const ROUTE_REFUSAL_CODES = ['noPathNearby', 'noConnection', 'legTooLong'] as const;
 
 /** The `error` of a 422 response. For a leg, `waypointIndex` is the waypoint at its end. */
 export const routeRefusalSchema = z.object({

@@ -1,4 +1,5 @@
 import { movePoint } from '@forcella/core/planner/editPlan';
+import { createEmptyPlan } from '@forcella/core/planner/plan';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { createRouteInput } from '@forcella/test/builders/library';
 import { listSegmentKinds } from '@forcella/test/builders/plan';
@@ -172,6 +173,16 @@ describe('saving', () => {
   it('replaces a planned route', async () => {
     const { routes, id } = await editAndSave({ type: 'planned' });
     expect(routes.getState().summaries).toMatchObject([{ id, name: 'Test' }]);
+  });
+
+  it('adds a route when all points of the edited one were deleted', async () => {
+    const { planner, routes, addPoints } = await openPlanner();
+    await planner.openRoute((await routes.saveRoute(createRouteInput())).id);
+    planner.editPlan(() => createEmptyPlan('hike'));
+    planner.setMode('hand');
+    addPoints(0, 1000);
+    await planner.savePlan(DETAILS);
+    expect(routes.getState().summaries).toHaveLength(2);
   });
 
   it('leaves a recording with its times and moments as it is', async () => {

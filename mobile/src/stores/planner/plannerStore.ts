@@ -25,7 +25,7 @@ import {
 /** `mode` is the chosen mode, or `hand` while the phone is offline. */
 export type PlanEdit = (plan: Plan, mode: SegmentMode) => Plan;
 
-export interface PlannerStore extends Observable<PlannerState> {
+interface PlannerStore extends Observable<PlannerState> {
   /** Continues unsaved work, from this launch or from an earlier one. */
   restoreDraft: () => Promise<'found' | 'missing' | 'damaged'>;
   /** Replaces the draft with an empty plan. */
@@ -97,6 +97,8 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
       undoStack,
       redoStack,
       hasUnsavedChanges,
+      // What is planned after deleting every point is another route, and must not replace this one.
+      source: hasUnsavedChanges ? getState().source : null,
       selectedPointIndex: null,
       pointOffsets: [],
     });
