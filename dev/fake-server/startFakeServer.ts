@@ -12,8 +12,11 @@ import { createSampleRouter } from './sampleRouter';
 import { readSampleTiles } from './sampleTiles';
 import { createSampleTours } from './tours/createSampleTours';
 
-/** Serves the sample region through the real app, with Node alone. Port 0 picks a free port. */
-export async function startFakeServer({ port = 0 } = {}): Promise<RunningServer> {
+/** Serves the sample region through the real app, with Node alone. It defaults to a free port. */
+export async function startFakeServer(address?: {
+  host?: string;
+  port?: number;
+}): Promise<RunningServer> {
   const terrain = openTerrain(await indexGeoTiffs([SAMPLE_FILES.elevation]), createTileCache());
   const { elevationModel } = terrain;
   const { premium, ...bundledSources } = await readSampleTiles();
@@ -34,6 +37,6 @@ export async function startFakeServer({ port = 0 } = {}): Promise<RunningServer>
     premiumMaps: [{ map: SAMPLE_PREMIUM_MAP, tileSource: premium }],
     checkHealth: () => Promise.resolve(),
   });
-  const server = await listen(app, { port });
+  const server = await listen(app, address);
   return { url: server.url, close: () => server.close().then(terrain.close) };
 }
