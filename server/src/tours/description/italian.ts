@@ -133,6 +133,6 @@ export const italian: Wording = {
     isOnBicycle
       ? `Secondo la mappa, per ${formatDistance(distanceM)} è vietato pedalare: rispetta la segnaletica sul posto.`
       : `Secondo la mappa, per ${formatDistance(distanceM)} il passaggio è privato o chiuso: rispetta la segnaletica sul posto.`,
-  builtWaysOnly: 'Resti sempre su strade, carrarecce e vialetti.',
+  builtWaysOnly: 'Non ci sono tratti su sentiero di montagna.',
   avalancheWarning: 'Consulta il bollettino valanghe e porta con te ARTVA, pala e sonda.',
 };
