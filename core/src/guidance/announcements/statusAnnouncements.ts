@@ -44,7 +44,9 @@ export function announceProgressEvents(
   events: readonly ProgressEvent[],
 ): SessionUpdate {
   const hasEvent = (type: ProgressEvent['type']) => events.some((event) => event.type === type);
-  if (hasEvent('arrived')) return { session, announcements: [{ type: 'arrived' }] };
+  if (hasEvent('arrived')) {
+    return { session: { ...session, daylight: null }, announcements: [{ type: 'arrived' }] };
+  }
   if (hasEvent('routeJoined')) return announceJoin('joined', route, session);
   if (hasEvent('routeRejoined')) return announceJoin('rejoined', route, session);
 

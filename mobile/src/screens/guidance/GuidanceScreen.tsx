@@ -38,7 +38,7 @@ function RunningGuidance({ guidance, situation }: GuidanceView) {
   const overlays = useGuidanceOverlays(guidance, getShownPosition(guidance), headingDeg);
   const camera = useGuidanceCamera(guidance, compassHeadingDeg, {
     top: top.height,
-    visible: visible.height,
+    visible,
     bottom: bottom.height,
   });
 

@@ -48,6 +48,7 @@ export function Banner({ situation, headingDeg }: BannerProps) {
           <AppText
             role="heading"
             aria-live="polite"
+            numberOfLines={3}
             {...textProps}
             style={isCompact ? styles.compactTitle : styles.title}
           >

@@ -5,14 +5,14 @@ import { useServices, useStores } from '../../../context/AppContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { LocationAccess } from '../../../services/permissions/permissionService';
 
-export function ReverseButton({ label }: { label?: string }) {
+export function ReverseButton() {
   const { t } = useTranslation();
   const reverse = useAsyncAction(useStores().guidance.reverse, t('guidance.start.failed'));
   return (
     <Button
       variant="secondary"
       icon={mdiSwapVertical}
-      label={label ?? t('guidance.reverse')}
+      label={t('guidance.reverse')}
       isLoading={reverse.isRunning}
       onPress={reverse.run}
     />

@@ -2,8 +2,10 @@ import { getBounds } from '@forcella/core/geometry/bounds';
 import { getCoordinateAt } from '@forcella/core/guidance/route-index/routeIndex';
 import { useMemo, useState } from 'react';
 import { useStores } from '../../../context/AppContext';
+import type { LayoutSize } from '../../../hooks/useLayoutSize';
 import { useStoreSelection } from '../../../hooks/useStoreState';
 import { createFittingCamera } from '../../../map/createFittingCamera';
+import { getMetersPerDp } from '../../../map/getMetersPerDp';
 import type { CameraTarget, MapViewport } from '../../../map/mapDescription';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
@@ -17,11 +19,18 @@ const FOLLOW_DURATION_MS = 500;
 /** Heading-up, this share of the visible map is added ahead of the user. */
 const LOOK_AHEAD_SHARE = 0.4;
 
-/** Heights of what covers the map's top and bottom, and of the part between them. */
-export interface MapLayout {
+/** Heights of what covers the map's top and bottom, and the size of the part between them. */
+interface MapLayout {
   top: number;
-  visible: number;
+  visible: LayoutSize;
   bottom: number;
+}
+
+/** Returns the zoom, in half steps, at which `radiusM` around the centre stays visible. */
+function getFittingZoom(lat: number, radiusM: number, { width, height }: LayoutSize): number {
+  const radiusDp = Math.max(SPACING.md, Math.min(width, height) / 2 - SPACING.md);
+  const zoom = Math.log2((getMetersPerDp(lat, 0) * radiusDp) / radiusM);
+  return Math.max(MIN_FOLLOW_ZOOM, Math.floor(zoom * 2) / 2);
 }
 
 export type GuidanceCamera = ReturnType<typeof useGuidanceCamera>;
@@ -37,14 +46,19 @@ export function useGuidanceCamera(
     useStores().settings,
     (state) => state.guidanceOrientation === 'headingUp',
   );
-  const [zoom, setZoom] = useState(FOLLOW_ZOOMS[profile]);
+  const [chosenZoom, setChosenZoom] = useState(FOLLOW_ZOOMS[profile]);
   const [heldTarget, setHeldTarget] = useState<CameraTarget | null>(null);
 
   const { lat, lon } =
     getShownPosition(guidance) ??
     getCoordinateAt(routeIndex, guidance.session.progress.distanceAlongM);
   const bearingDeg = isHeadingUp ? getTravelBearingDeg(guidance, compassHeadingDeg) : 0;
-  const paddingTop = top + (isHeadingUp ? visible * LOOK_AHEAD_SHARE : 0);
+  const { directionToRoute } = guidance.session.progress;
+  const paddingTop =
+    top + (isHeadingUp && !directionToRoute ? visible.height * LOOK_AHEAD_SHARE : 0);
+  const zoom = directionToRoute
+    ? Math.min(chosenZoom, getFittingZoom(lat, directionToRoute.distanceM, visible))
+    : chosenZoom;
   const followTarget = useMemo(() => {
     const padding = { top: paddingTop, right: 0, bottom, left: 0 };
     return { center: { lat, lon }, zoom, bearingDeg, padding, durationMs: FOLLOW_DURATION_MS };
@@ -66,7 +80,7 @@ export function useGuidanceCamera(
     adoptZoom: (viewport: MapViewport) => {
       const isUserZoom = heldTarget !== null && 'center' in heldTarget;
       if (isUserZoom)
-        setZoom(viewport.zoom >= MIN_FOLLOW_ZOOM ? viewport.zoom : FOLLOW_ZOOMS[profile]);
+        setChosenZoom(viewport.zoom >= MIN_FOLLOW_ZOOM ? viewport.zoom : FOLLOW_ZOOMS[profile]);
     },
   };
 }

@@ -17,7 +17,9 @@ export function useGuidanceOverlays(
   position: Fix | null,
   headingDeg: number | null,
 ): (MapOverlay | null)[] {
-  const { status, distanceAlongM, directionToRoute } = session.progress;
+  const { status, directionToRoute } = session.progress;
+  const distanceAlongM =
+    status === 'arrived' ? routeIndex.totalDistanceM : session.progress.distanceAlongM;
   const chunkIndex = getChunkIndex(routeIndex, distanceAlongM);
   const routeSource = useMemo(() => createRouteSource(routeIndex), [routeIndex]);
   const wayBackStart = directionToRoute && position;

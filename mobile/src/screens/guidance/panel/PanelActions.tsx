@@ -44,7 +44,7 @@ export const PanelActions = memo(function PanelActions({ hasArrived }: { hasArri
         />
       )}
       <Button
-        variant={hasArrived ? 'primary' : 'danger'}
+        variant={hasArrived ? 'primary' : 'secondary'}
         label={t(hasArrived ? 'common.done' : 'guidance.stop.button')}
         onPress={stopGuidance}
         style={styles.stop}
