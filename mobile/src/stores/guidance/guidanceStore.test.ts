@@ -92,6 +92,17 @@ describe('the guidance store', () => {
     expect(app.stores.recording.getState().session.statistics.distanceM).toBeGreaterThan(180);
   });
 
+  it('starts from a position that is already known', async () => {
+    const app = await startGuidance(ROUTE);
+    await app.walk(START, [0, 100]);
+    await app.stores.guidance.start({
+      name: 'Other',
+      activity: 'hiking',
+      track: createTrack(ROUTE),
+    });
+    expect(app.stores.guidance.getState().session.progress.distanceAlongM).toBeCloseTo(100, 0);
+  });
+
   it('speaks the mirrored turn on a reversed route', async () => {
     const app = await startGuidance(ROUTE);
     await app.walk(START, JUNCTION, [-100, 200]);

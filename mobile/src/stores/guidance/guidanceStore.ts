@@ -8,6 +8,7 @@ import {
   startSession,
   type SessionUpdate,
 } from '@forcella/core/guidance/session/session';
+import type { Fix } from '@forcella/core/model/fix';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { LocationStore } from '../location/locationStore';
@@ -68,6 +69,10 @@ export function createGuidanceStore({
     if (announcements.length > 0) announcementEmitter.emit(announcements);
   }
 
+  function handleFix(fix: Fix): void {
+    updateGuidance(({ route, session }) => ({ fix, ...applyFix(route, session, fix) }));
+  }
+
   async function rebuildRoute(
     builder: RouteBuilder,
     reason: 'tilesAdded' | 'reversed',
@@ -97,8 +102,7 @@ export function createGuidanceStore({
         builder.loadTiles(() => runExclusively(() => rebuildRoute(builder, 'tilesAdded'))),
       ]);
     const stopWatching = watchInputs(services, location, {
-      onFix: (fix) =>
-        updateGuidance(({ route, session }) => ({ fix, ...applyFix(route, session, fix) })),
+      onFix: handleFix,
       onSilence: (durationSec) => updateGuidance(({ session }) => applyTick(session, durationSec)),
       onDownloadOpportunity: loadTiles,
     });
@@ -123,6 +127,8 @@ export function createGuidanceStore({
     startRun(builder);
     setState({ status: 'active', id, target, isReversed, route, session, fix: null });
     announcementEmitter.emit(announcements);
+    const recentFix = location.getRecentFix();
+    if (recentFix) handleFix(recentFix);
   }
 
   return {
