@@ -30,7 +30,7 @@ import { LAND_COVER_KINDS } from './tileSchema';
 
 export type BaseMap = FreeMapId | PremiumMap;
 
-export interface MapStyleOptions {
+interface MapStyleOptions {
   /** Without a trailing slash. */
   serverUrl: string;
   baseMap: BaseMap;

@@ -28,7 +28,7 @@ const CENTER_X = SWATCH_SIZE.widthPx / 2;
 const CENTER_Y = SWATCH_SIZE.heightPx / 2;
 const EXAMPLE_ROUTE_REF = '12';
 
-export type LegendSection = ReturnType<typeof createLegend>[number];
+type LegendSection = ReturnType<typeof createLegend>[number];
 export type LegendEntry = LegendSection['entries'][number];
 
 function drawCentered(image: SvgImage, centerX = CENTER_X): string {

@@ -30,7 +30,7 @@ export const LAND_COVER_KINDS = [
 ] as const;
 export type AreaKind = (typeof LAND_COVER_KINDS)[number] | 'water' | 'sea';
 
-export type LineKind =
+type LineKind =
   | 'river'
   | 'stream'
   | 'shore'

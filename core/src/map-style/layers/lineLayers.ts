@@ -5,7 +5,7 @@ import { SOURCE_IDS } from '../sources';
 import type { LineSymbol, Stroke } from '../symbols/lineSymbol';
 import type { SourceLayer } from '../tileSchema';
 
-export interface LineGroup {
+interface LineGroup {
   sourceLayer: SourceLayer;
   /** The factor on each stroke's width, by zoom. */
   widthScale: ZoomStops;

@@ -37,7 +37,7 @@ const HALO_WIDTH_PX = 1.3;
 const MARGIN_PX = 2;
 const SIGN_PADDING_PX = 1.5;
 
-export type IconId = IconKind | 'ban';
+type IconId = IconKind | 'ban';
 
 const ICONS: Record<IconId, Icon> = {
   peak: { path: PEAK_PATH, color: 'text', sizePx: 10 },

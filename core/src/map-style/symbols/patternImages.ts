@@ -12,7 +12,7 @@ interface Pattern {
 }
 
 /** MapLibre repeats a pattern seamlessly across tiles only if its size is a power of two. */
-export const PATTERN_SIZE_PX = 32;
+const PATTERN_SIZE_PX = 32;
 
 /** Returns path data with a dot at each `x,y` of the space-separated `centers`. */
 function drawDots(centers: string): string {
