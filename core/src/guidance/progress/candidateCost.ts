@@ -3,32 +3,30 @@
 
 /** Cost of a jump across the whole route. */
 export const MAX_JUMP_COST = 220;
-/** A jump of this length costs half of `MAX_JUMP_COST`. */
+/** A jump of this length plus the distance that the user covered costs half as much. */
 const JUMP_SCALE_M = 300;
-/** Each metre that the user covered unobserved makes a longer jump plausible. */
-const JUMP_SCALE_PER_UNOBSERVED_M = 1;
 /** People skip ahead more often than they skip back. */
 const BACKWARD_JUMP_FACTOR = 2;
 /** Cost per metre of a change of direction, until it is complete. */
-export const REVERSAL_COST_PER_M = 0.7;
+export const REVERSAL_COST_PER_M = 1;
 /** Cost per metre of going backward on ground that another part of the route also covers. */
 export const BACKWARD_OVERLAP_COST_PER_M = 1.3;
 /** Each metre moved at this offset from the line costs 1. The cost grows with the square. */
-const UNIT_COST_OFFSET_M = 30;
+const UNIT_COST_OFFSET_M = 25;
 /**
  * Every candidate but the best pays this per metre. Otherwise the other lap of a recorded track
  * would win in the end wherever its line happens to lie a few metres closer.
  */
-export const HYSTERESIS_COST_PER_M = 0.35;
+export const HYSTERESIS_COST_PER_M = 0.4;
 /** Cost per metre moved while the snapped position stays where it is. */
 const DRIFT_COST_PER_M = 1.2;
 const MAX_DRIFT_M = 30;
 /** Cost per metre of keeping a position that the user has left, in case they return to it. */
 export const UNMATCHED_COST_PER_M = 2;
-/** Cost of joining beyond `START_ZONE_M`, and the further cost of joining at the very end. */
+/** Cost of joining away from both ends, and of joining at the end rather than at the start. */
 const MIDWAY_JOIN_COST = 30;
 const LATE_JOIN_COST = 40;
-const START_ZONE_M = 100;
+const END_ZONE_M = 100;
 /** Candidates advance in steps of this length, or of the fix's accuracy: less is GPS noise. */
 export const MIN_STEP_M = 10;
 /** A longer step is no more evidence than this: only its end was observed. */
@@ -38,7 +36,7 @@ export const MAX_STEP_WEIGHT_M = 25;
 export function getAdvanceCost(advanceM: number, movedM: number, unmatchedM: number): number {
   const directionFactor = advanceM < -movedM ? BACKWARD_JUMP_FACTOR : 1;
   const mismatchM = Math.abs(Math.abs(advanceM) - movedM) * directionFactor;
-  const scaleM = JUMP_SCALE_M + (movedM + unmatchedM) * JUMP_SCALE_PER_UNOBSERVED_M;
+  const scaleM = JUMP_SCALE_M + movedM + unmatchedM;
   return (MAX_JUMP_COST * mismatchM) / (mismatchM + scaleM);
 }
 
@@ -56,10 +54,11 @@ export function getOffsetCostPerM(offsetM: number): number {
   return relativeOffset * relativeOffset;
 }
 
-/** Prefers the start, and otherwise the earliest pass. */
+/** People mostly set out from one of a route's ends. Among equals, the earliest pass wins. */
 export function getJoinCost(distanceAlongM: number, totalDistanceM: number): number {
+  const nearestEndM = Math.min(distanceAlongM, totalDistanceM - distanceAlongM);
   return (
-    MIDWAY_JOIN_COST * Math.min(1, distanceAlongM / START_ZONE_M) +
-    (LATE_JOIN_COST * distanceAlongM) / Math.max(START_ZONE_M, totalDistanceM)
+    MIDWAY_JOIN_COST * Math.min(1, nearestEndM / END_ZONE_M) +
+    (LATE_JOIN_COST * distanceAlongM) / Math.max(END_ZONE_M, totalDistanceM)
   );
 }

@@ -23,7 +23,9 @@ const MIN_JUMP_M = 120;
 /** A winding path is up to this much longer than the straight line between two steps. */
 const MAX_DETOUR_FACTOR = 1.5;
 /** Two passes this close together cover the same ground. */
-const MAX_OVERLAP_SEPARATION_M = 15;
+const MAX_OVERLAP_SEPARATION_M = 20;
+/** Separation per metre along the route. The two legs of a switchback diverge faster. */
+const MAX_OVERLAP_DIVERGENCE = 0.025;
 
 /** The user's move since the candidates were last advanced. */
 export interface Step {
@@ -64,11 +66,11 @@ export function createCandidates({ position, passes }: Step, totalDistanceM: num
 }
 
 function isOverlapped(pass: Projection, passes: Projection[]): boolean {
-  return passes.some(
-    (other) =>
-      other.offsetM <= pass.offsetM + MAX_OVERLAP_SEPARATION_M &&
-      isJump(other.distanceAlongM - pass.distanceAlongM, 0),
-  );
+  return passes.some((other) => {
+    const apartM = Math.abs(other.distanceAlongM - pass.distanceAlongM);
+    const maxSeparationM = Math.min(MAX_OVERLAP_SEPARATION_M, apartM * MAX_OVERLAP_DIVERGENCE);
+    return apartM > 0 && getDistanceM(pass, other) <= maxSeparationM;
+  });
 }
 
 function getDriftM({ snappedPosition, matchedPosition }: Candidate, pass: Projection, step: Step) {

@@ -63,6 +63,19 @@ describe('gap in the track', () => {
     expect(state.directionToRoute.distanceM).toBeCloseTo(1500, 0);
   });
 
+  it('raises the alarm for a wrong turn just after it', () => {
+    expect(replayProgress(routeIndex, walkAlong('0,0 2000,0 2000,100')).state.status).toBe(
+      'offRoute',
+    );
+  });
+
+  it('raises the alarm for a user who heads far away from a short one', () => {
+    const shortGapIndex = createRouteIndex(createBrokenTrack('0,0 300,0', '380,0 900,0'));
+    expect(replayProgress(shortGapIndex, walkAlong('0,0 300,0 300,250')).state.status).toBe(
+      'offRoute',
+    );
+  });
+
   it('adds no distance', () => {
     expect(replayProgress(routeIndex, walkAlong('0,0 2010,0')).state.distanceAlongM).toBeCloseTo(
       310,

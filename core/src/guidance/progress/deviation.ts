@@ -10,6 +10,8 @@ const OFF_ROUTE_DISTANCE_M = 50;
 const OFF_ROUTE_DURATION_MS = 10_000;
 /** Leaving the line within this distance along the route from a gap means crossing that gap. */
 const GAP_RADIUS_M = 50;
+/** A user who is this many gap widths from the far side is not on the way there. */
+const MAX_GAP_DETOUR_FACTOR = 2;
 
 /** Returns the next value of `ProgressState.deviationDurationMs`. */
 export function getDeviationDurationMs(
@@ -21,9 +23,14 @@ export function getDeviationDurationMs(
   return previousMs === null ? 0 : previousMs + intervalMs;
 }
 
-function findCurrentGap({ gaps }: RouteIndex, state: ProgressState): RouteGap | undefined {
-  if (state.candidates.length === 0) return undefined;
-  return gaps.find((gap) => Math.abs(gap.distanceAlongM - state.distanceAlongM) <= GAP_RADIUS_M);
+function findCurrentGap({ track, gaps }: RouteIndex, state: ProgressState): RouteGap | undefined {
+  const { status, candidates, distanceAlongM, snappedPosition } = state;
+  if (status === 'offRoute' || candidates.length === 0) return undefined;
+  const isCrossed = ({ pointIndex }: RouteGap) =>
+    snappedPosition !== null && getDistanceM(snappedPosition, track[pointIndex]) <= GAP_RADIUS_M;
+  return gaps.find(
+    (gap) => Math.abs(gap.distanceAlongM - distanceAlongM) <= GAP_RADIUS_M && !isCrossed(gap),
+  );
 }
 
 /** Expects the user on the far side of `gap`, although crossing it adds no distance. */
@@ -52,9 +59,10 @@ export function updateDeviation(
   const distanceM = getDistanceM(fix, target);
   const directionToRoute = { target, distanceM, bearingDeg: getBearingDeg(fix, target) };
   const state = { ...previous, directionToRoute };
-  if (!isFollowing) return state;
-  if (distanceM <= fix.accuracyM * MAX_ERROR_PER_ACCURACY) return previous;
-  return gap
-    ? enterGap(state, gap, target)
-    : { ...state, status: 'offRoute', snappedPosition: null };
+  if (isFollowing && distanceM <= fix.accuracyM * MAX_ERROR_PER_ACCURACY) return previous;
+  if (gap && distanceM <= gap.widthM * MAX_GAP_DETOUR_FACTOR + OFF_ROUTE_DISTANCE_M) {
+    return isFollowing ? enterGap(state, gap, target) : state;
+  }
+  const hasJoined = state.candidates.length > 0;
+  return hasJoined ? { ...state, status: 'offRoute', snappedPosition: null } : state;
 }

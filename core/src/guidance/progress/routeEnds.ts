@@ -5,6 +5,9 @@ import type { Candidate } from './progressState';
 
 /** The end is reached at this remaining distance plus the fix's accuracy. */
 const ARRIVAL_DISTANCE_M = 15;
+/** The position can lag on final switchbacks, so standing at the last point counts as well. */
+const FINAL_STRETCH_M = 70;
+const LAST_POINT_RADIUS_M = 12;
 /** A route whose ends lie this close together is a round trip. */
 const MAX_ROUND_TRIP_OPENING_M = 150;
 /** Being at the end is an arrival only after this share of the route, or the distances below. */
@@ -23,10 +26,11 @@ export function isUnderway({ track, totalDistanceM }: RouteIndex, candidate: Can
 
 export function hasArrived(routeIndex: RouteIndex, candidate: Candidate, fix: Fix): boolean {
   const { track, totalDistanceM, finishDistanceM } = routeIndex;
-  const radiusM = ARRIVAL_DISTANCE_M + fix.accuracyM;
-  const isAtEnd =
-    candidate.distanceAlongM >= totalDistanceM - radiusM ||
-    (candidate.distanceAlongM >= finishDistanceM &&
-      getDistanceM(fix, track[track.length - 1]) <= ARRIVAL_DISTANCE_M);
-  return isAtEnd && isUnderway(routeIndex, candidate);
+  const { distanceAlongM } = candidate;
+  const isNearAlongRoute = totalDistanceM - distanceAlongM <= ARRIVAL_DISTANCE_M + fix.accuracyM;
+  const isOnFinalStretch =
+    distanceAlongM >= Math.min(finishDistanceM, totalDistanceM - FINAL_STRETCH_M);
+  const isAtLastPoint =
+    isOnFinalStretch && getDistanceM(fix, track[track.length - 1]) <= LAST_POINT_RADIUS_M;
+  return (isNearAlongRoute || isAtLastPoint) && isUnderway(routeIndex, candidate);
 }
