@@ -1,10 +1,9 @@
 import type { JunctionTile } from '../../junctions/junctionTile';
-import { locateValue } from '../../math/locateValue';
 import type { RoutingProfile } from '../../model/activity';
 import { scaleProgress } from '../../tasks/scaleProgress';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { createConnectionFinder } from '../map-matching/connectionFinder';
-import { listMappedStretches } from '../map-matching/mappedStretches';
+import { createMappedPredicate, listMappedStretches } from '../map-matching/mappedStretches';
 import { matchSamples } from '../map-matching/matchSamples';
 import { createPathNetwork, type PathNetwork } from '../map-matching/pathNetwork';
 import { splitRoute, type RoutePart } from '../map-matching/routeParts';
@@ -26,15 +25,7 @@ function* buildPartManeuvers(
   const findConnection = createConnectionFinder();
   const matches = yield* scaleProgress(matchSamples(part.samples, network, findConnection), 0, 0.8);
   const stretches = listMappedStretches(part.samples, matches);
-  const startsM = stretches.map(({ startM }) => startM);
-  function isMapped({ distanceAlongM }: { distanceAlongM: number }): boolean {
-    if (stretches.length === 0) return false;
-    const { fromIndex, toIndex } = locateValue(startsM, distanceAlongM);
-    return [stretches[fromIndex], stretches[toIndex]].some(
-      ({ startM, endM }) => startM <= distanceAlongM && distanceAlongM <= endM,
-    );
-  }
-
+  const isMapped = createMappedPredicate(stretches);
   const corners = part.corners.filter((corner) => !isMapped(corner));
   const bends = yield* scaleProgress(findBends({ ...part, corners }), 0.8, 1);
   return [

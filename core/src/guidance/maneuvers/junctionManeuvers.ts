@@ -1,6 +1,7 @@
 import type { RoutingProfile } from '../../model/activity';
 import type { MappedStretch } from '../map-matching/mappedStretches';
-import { classifyJunction, isDriveway } from './classifyJunction';
+import { isDriveway } from './alternatives';
+import { classifyJunction } from './classifyJunction';
 import type { Maneuver, ManeuverBranch, Side } from './maneuver';
 import { listRouteJunctions, type RouteJunction } from './routeJunctions';
 import { getSide } from './turnAngle';

@@ -1,5 +1,7 @@
 import type { Sharpness, Side } from './maneuver';
 
+/** Up to this angle, a path leads straight on. */
+export const MAX_STRAIGHT_DEG = 20;
 const MIN_NORMAL_TURN_DEG = 55;
 const MIN_SHARP_TURN_DEG = 125;
 

@@ -1,4 +1,5 @@
 import { createSegmentProjector } from '../../geometry/segmentProjector';
+import { locateValue } from '../../math/locateValue';
 import type { RoutePoint } from '../route-index/routeIndex';
 import type { SampleMatch } from './matchSamples';
 import { areOpposite, type Branch } from './pathGraph';
@@ -58,35 +59,52 @@ function listVisits(samples: RoutePoint[], matches: SampleMatch[]): NodeVisit[] 
   return visits;
 }
 
+/** `onlyBranch` is the path of a stretch that visits no node. */
+function createStretch(
+  visits: NodeVisit[],
+  onlyBranch: Branch,
+  startM: number,
+  endM: number,
+): MappedStretch {
+  const remainingVisits = visits.filter(({ distanceAlongM }) => distanceAlongM >= startM);
+  return {
+    startM,
+    endM,
+    firstBranch: remainingVisits.at(0)?.incoming ?? visits.at(-1)?.outgoing ?? onlyBranch,
+    visits: remainingVisits.filter(({ distanceAlongM }) => distanceAlongM <= endM),
+  };
+}
+
 /** Joins the matches of consecutive samples into stretches, in route order. */
 export function listMappedStretches(
   samples: RoutePoint[],
   matches: SampleMatch[],
 ): MappedStretch[] {
+  const getMarginM = (index: number) =>
+    index === 0 || index === samples.length ? END_MARGIN_M : TRANSITION_MARGIN_M;
   const stretches: MappedStretch[] = [];
   let startIndex = 0;
   for (let endIndex = 0; endIndex <= samples.length; endIndex++) {
-    if (endIndex < samples.length && matches[endIndex].position) continue;
+    if (matches.at(endIndex)?.position) continue;
     const firstPosition = matches.at(startIndex)?.position;
     if (firstPosition) {
-      const startMarginM = startIndex === 0 ? END_MARGIN_M : TRANSITION_MARGIN_M;
-      const endMarginM = endIndex === samples.length ? END_MARGIN_M : TRANSITION_MARGIN_M;
-      const startM = samples[startIndex].distanceAlongM + startMarginM;
-      const endM = samples[endIndex - 1].distanceAlongM - endMarginM;
-      const allVisits = listVisits(
+      const startM = samples[startIndex].distanceAlongM + getMarginM(startIndex);
+      const endM = samples[endIndex - 1].distanceAlongM - getMarginM(endIndex);
+      const visits = listVisits(
         samples.slice(startIndex, endIndex),
         matches.slice(startIndex, endIndex),
       );
-      const firstBranch =
-        allVisits.find(({ distanceAlongM }) => distanceAlongM >= startM)?.incoming ??
-        allVisits.at(-1)?.outgoing ??
-        firstPosition.pair[0];
-      const visits = allVisits.filter(
-        ({ distanceAlongM }) => distanceAlongM >= startM && distanceAlongM <= endM,
-      );
-      if (startM < endM) stretches.push({ startM, endM, firstBranch, visits });
+      if (startM < endM) stretches.push(createStretch(visits, firstPosition.pair[0], startM, endM));
     }
     startIndex = endIndex + 1;
   }
   return stretches;
+}
+
+/** Returns a function that tells whether a distance along the route lies on one of `stretches`. */
+export function createMappedPredicate(stretches: MappedStretch[]) {
+  const limitsM = [-Infinity, ...stretches.flatMap(({ startM, endM }) => [startM, endM]), Infinity];
+  // The ranges between the limits alternate, beginning with an unmapped one.
+  return ({ distanceAlongM }: { distanceAlongM: number }) =>
+    locateValue(limitsM, distanceAlongM).fromIndex % 2 === 1;
 }

@@ -1,0 +1,54 @@
+import type { PathKind, PathProperties } from '../../junctions/junctionTile';
+import type { RoutingProfile } from '../../model/activity';
+import type { Exit, RouteJunction } from './routeJunctions';
+import { MAX_STRAIGHT_DEG } from './turnAngle';
+
+/** A street and a path that leave within this angle of each other run side by side. */
+const MAX_PARALLEL_DEG = 8;
+
+/** How large a way looks on the ground. */
+export const PROMINENCE: Record<PathKind, number> = {
+  road: 3,
+  street: 2,
+  service: 1,
+  track: 1,
+  path: 0,
+  steps: 0,
+  driveway: 0,
+};
+
+function isStreet({ kind }: PathProperties): boolean {
+  return PROMINENCE[kind] >= PROMINENCE.street;
+}
+
+/** Many driveways are mapped as plain service ways. On a route that uses one, they all count. */
+export function isDriveway({ approach, taken }: RouteJunction, { path: { kind } }: Exit): boolean {
+  const routeKinds = [approach.kind, taken.path.kind];
+  if (routeKinds.includes(kind)) return false;
+  if (kind === 'service') return routeKinds.every((other) => PROMINENCE[other] >= PROMINENCE.track);
+  return kind === 'driveway';
+}
+
+/** Returns whether a user who follows the route might take `exit` instead. */
+export function isAlternative(
+  junction: RouteJunction,
+  exit: Exit,
+  profile: RoutingProfile,
+): boolean {
+  const { approach, taken } = junction;
+  const isSidewalkOrItsStreet =
+    isStreet(exit.path) !== isStreet(taken.path) &&
+    Math.abs(exit.angleDeg - taken.angleDeg) <= MAX_PARALLEL_DEG;
+  if (isSidewalkOrItsStreet || isDriveway(junction, exit)) return false;
+
+  // On a street, lesser ways do not count. On a track, a hiker expects to be sent onto a path.
+  const isLesser = [approach, taken.path].every(
+    (path) => isStreet(path) && PROMINENCE[exit.path.kind] < PROMINENCE[path.kind],
+  );
+  if (isLesser && profile !== 'hike') return false;
+
+  // A walker who hears nothing goes straight on, even onto a lesser way or into a dead end.
+  const takenDeg = Math.abs(taken.angleDeg);
+  const isStraighter = takenDeg > MAX_STRAIGHT_DEG && Math.abs(exit.angleDeg) < takenDeg;
+  return isStraighter || !(isLesser || exit.isDeadEnd);
+}
