@@ -1,0 +1,89 @@
+import { readFileSync } from 'node:fs';
+import { importGpx } from '@forcella/core/gpx/importGpx';
+import { runToCompletion } from '@forcella/core/tasks/slicedTask';
+import { createRouteWalker } from '../../browser/routeWalker';
+import { SAMPLE_FILES } from '../../sample-region/sampleFiles';
+import type { Scene, SceneContext } from '../scene';
+
+type Walker = ReturnType<typeof createRouteWalker>;
+
+const EVENING_MS = Date.parse('2027-07-10T20:50:00+02:00');
+const [{ name, activity, track }] = runToCompletion(
+  importGpx(readFileSync(SAMPLE_FILES.track), ''),
+).routes;
+
+async function captureInstructions(
+  { phone, t, capture }: SceneContext,
+  walker: Walker,
+): Promise<void> {
+  await walker.leaveRoute();
+  await phone.addRoute({ name, activity, track, type: 'imported' });
+  await phone.tap(t('common.tabs.myRoutes'));
+  await phone.tap(new RegExp(`^${name}`));
+  await phone.tap(t('common.navigate'));
+  await phone.rest(2);
+  await capture('approaching');
+
+  await walker.returnToRoute();
+  const turnM = await phone.page.evaluate(() => {
+    const state = window.forcella.stores.guidance.getState();
+    const decisions = state.status === 'active' ? state.route.decisions : [];
+    return decisions.find(({ distanceAlongM }) => distanceAlongM > 400)?.distanceAlongM ?? 400;
+  });
+  await walker.walkTo(turnM - 60);
+  await capture('instruction');
+  await phone.tap(t('guidance.instructions'));
+  await capture('instruction-list');
+  await phone.tap(t('common.close'));
+  await phone.tap(t('guidance.options'));
+  await capture('options');
+  await phone.tap(t('common.close'));
+  await phone.tap(t('guidance.minimize'));
+  await capture('bar');
+  await phone.tap(new RegExp(`^${t('guidance.open')}`));
+}
+
+async function captureWarnings({ phone, t, capture }: SceneContext, walker: Walker): Promise<void> {
+  await walker.walkTo(2000);
+  await walker.leaveRoute();
+  await capture('off-route');
+  await walker.returnToRoute();
+  await walker.walkTo(2600);
+  await walker.walkTo(2430);
+  await capture('wrong-direction');
+
+  await phone.updateDevice({ timestampMs: EVENING_MS });
+  await walker.walkTo(2800);
+  await capture('after-sunset');
+  await phone.tap(t('common.ok'));
+  await phone.tap(t('guidance.overview'));
+  await phone.updateDevice({ hasSignal: false });
+  await phone.rest(40);
+  await capture('signal-lost-overview');
+  await phone.updateDevice({ hasSignal: true, locationAccess: 'denied' });
+  await capture('access-lost');
+  await phone.updateDevice({ locationAccess: 'granted' });
+}
+
+async function captureEnd({ phone, t, capture }: SceneContext, walker: Walker): Promise<void> {
+  await phone.updateDevice({ hasSignal: false });
+  await phone.relaunch();
+  await capture('resume');
+  await phone.tap(t('guidance.resume.confirm'));
+  await phone.waitForText(t('guidance.status.locating'));
+  await capture('locating');
+  await phone.updateDevice({ hasSignal: true });
+  await walker.walkToEnd();
+  await capture('arrived');
+  await phone.tap(t('common.done'));
+  await capture('stop');
+}
+
+export const scene: Scene = {
+  async run(context) {
+    const walker = createRouteWalker(context.phone, track);
+    await captureInstructions(context, walker);
+    await captureWarnings(context, walker);
+    await captureEnd(context, walker);
+  },
+};
