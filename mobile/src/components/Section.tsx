@@ -14,11 +14,12 @@ interface SectionProps {
 }
 
 export function Section({ title, badge, children }: SectionProps) {
+  const styles = useStyles();
   return (
-    <View style={useStyles().section}>
+    <View style={styles.section}>
       {title !== undefined && (
         <Row isWrapping>
-          <AppText role="heading" variant="subheading">
+          <AppText role="heading" variant="subheading" style={styles.title}>
             {title}
           </AppText>
           {badge}
@@ -47,6 +48,7 @@ export function ListSection({ title, badge, children }: SectionProps) {
 
 const useStyles = createStyleHook((colors) => ({
   section: { gap: SPACING.sm },
+  title: { flexShrink: 1 },
   card: { padding: 0, gap: 0 },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },
 }));
