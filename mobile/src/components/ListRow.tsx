@@ -87,7 +87,7 @@ export function SwitchRow({ value, onChange, children, ...rowProps }: SwitchRowP
     <ListRow {...rowProps}>
       {children}
       <Switch
-        aria-label={rowProps.title}
+        accessibilityLabel={rowProps.title}
         value={value}
         onValueChange={onChange}
         hitSlop={12}

@@ -8,7 +8,8 @@ export function LoadingState() {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.secondary}
       style={styles.indicator}
