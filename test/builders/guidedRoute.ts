@@ -17,9 +17,7 @@ import { createTrack, ORIGIN, type LocalPoint } from './track';
 /** 08:00 in summer at `ORIGIN`, which leaves 13 hours of daylight. */
 export const MORNING_MS = Date.UTC(2026, 5, 21, 6);
 
-export function createManeuverJunction(
-  overrides: Partial<ManeuverJunction> = {},
-): ManeuverJunction {
+function createManeuverJunction(overrides: Partial<ManeuverJunction> = {}): ManeuverJunction {
   return {
     branches: [
       { angleDeg: -90, kind: 'path', isTaken: true },

@@ -174,6 +174,19 @@ describe('after an interruption', () => {
   });
 });
 
+it('speaks the first turn to a user who passed the end of a loop on the way to its start', () => {
+  // prettier-ignore
+  const loop = [[0, 0], [0, 500], [500, 500], [500, 0], [60, 0]];
+  const route = createRouteWithManeuvers(loop, [createTurn(30, 'left')]);
+  const fixes = createWalk([
+    [80, -20],
+    [60, 0],
+    [0, 0],
+    [0, 100],
+  ]);
+  expect(listDecisions(replaySession(route, fixes))).toContain('decisionReached 30');
+});
+
 describe('notices', () => {
   const warning = { type: 'warning', hazard: 'T4', lengthM: 300, distanceAlongM: 500 };
 

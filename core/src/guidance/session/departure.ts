@@ -27,8 +27,10 @@ export function updateDeparture(departure: Departure, progress: ProgressState): 
 /** Whether the user joined the route at its end, where only the other direction makes sense. */
 export function isStartingAtEnd(
   { routeIndex: { totalDistanceM } }: GuidedRoute,
-  { departure }: { departure: Departure },
+  { departure, progress }: { departure: Departure; progress: ProgressState },
 ): boolean {
-  const endM = Math.max(totalDistanceM - END_RADIUS_M, totalDistanceM / 2);
-  return departure.stage === 'joined' && departure.distanceAlongM > endM;
+  const hasJoinedAtEnd =
+    departure.stage === 'joined' && departure.distanceAlongM > totalDistanceM - END_RADIUS_M;
+  // On a loop, the user may walk on from the end to the start.
+  return hasJoinedAtEnd && progress.distanceAlongM > totalDistanceM / 2;
 }

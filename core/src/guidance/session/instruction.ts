@@ -17,7 +17,7 @@ export interface Instruction {
   following: Maneuver | null;
 }
 
-/** Moves like a gear with backlash, so that jitter around a turn does not switch the display. */
+/** Applies hysteresis, so that jitter around a turn does not switch the display. */
 export function updatePassedM(passedM: number, distanceAlongM: number): number {
   return clamp(passedM, distanceAlongM - PASS_DISTANCE_M, distanceAlongM);
 }
