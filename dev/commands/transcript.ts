@@ -48,8 +48,10 @@ const settings = createObservable({ locale: options.language, units: options.uni
 const localization = createLocalizationStore(settings, { getLanguageTags: () => [] }).getState();
 
 async function loadTargets(source: string): Promise<GuidanceTarget[]> {
-  if (existsSync(source))
-    return runToCompletion(importGpx(readFileSync(source), basename(source))).routes;
+  if (existsSync(source)) {
+    const { routes } = runToCompletion(importGpx(readFileSync(source), basename(source)));
+    return routes.map(({ name, track, activity = 'hiking' }) => ({ name, track, activity }));
+  }
   if (!serverUrl)
     throw new Error(`SOURCE must be a file when SERVER_URL is not set, received ${source}`);
   const response = await fetch(`${serverUrl}/tours/${encodeURIComponent(source)}`);
