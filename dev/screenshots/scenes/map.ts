@@ -1,3 +1,4 @@
+import { SAMPLE_PREMIUM_MAP } from '../../sample-region/sampleFiles';
 import type { Scene } from '../scene';
 
 export const scene: Scene = {
@@ -9,6 +10,12 @@ export const scene: Scene = {
     await phone.tap(t('common.close'));
     await phone.tap(t('map.locate'));
     await capture('map-mtb');
+    await phone.updateDevice({ isPro: true });
+    await phone.tap(t('map.layers.title'));
+    await phone.tap(SAMPLE_PREMIUM_MAP.name);
+    await capture('map-premium');
+    await phone.map.jumpTo({ lat: 48.2, lon: 16.4 }, 12);
+    await capture('map-premium-not-covered');
     await phone.updateDevice({ locationAccess: 'approximate' });
     await phone.tap(t('map.locate'));
     await capture('map-location-approximate');

@@ -1,9 +1,11 @@
 import { type Bounds, getBoundsCenter } from '@forcella/core/geometry/bounds';
+import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { convertLatToTileY } from '@forcella/core/geometry/tiles';
 import { useMemo, useState } from 'react';
 import { useStores } from '../context/AppContext';
 import { useStoreSelection } from '../hooks/useStoreState';
-import type { CameraTarget } from './mapDescription';
+import { getMetersPerDp } from './getMetersPerDp';
+import type { CameraTarget, MapViewport } from './mapDescription';
 
 const ALPS_CAMERA = { center: { lat: 46.6, lon: 10.5 }, zoom: 5 };
 /** The coverage is drawn this many 512 dp tiles high, so a phone shows its middle half. */
@@ -16,12 +18,24 @@ function getCoverageCamera(bounds: Bounds) {
   return zoom > ALPS_CAMERA.zoom ? { center: getBoundsCenter(bounds), zoom } : ALPS_CAMERA;
 }
 
+/** Whether the map is still where a first launch without the server left it. */
+function isFallbackView({ center, zoom }: MapViewport): boolean {
+  return (
+    Math.round(zoom) === ALPS_CAMERA.zoom &&
+    getDistanceM(center, ALPS_CAMERA.center) < getMetersPerDp(center.lat, zoom)
+  );
+}
+
 /** Where a map with no route opens: at the Map tab's last view, or else on the server's coverage. */
-export function useDefaultCamera(): CameraTarget {
+export function useDefaultCamera({ isBearingRestored = false } = {}): CameraTarget {
   const { map, serverInfo } = useStores();
-  const [viewport] = useState(() => map.getState().viewport);
+  const [viewport] = useState(() => {
+    const lastViewport = map.getState().viewport;
+    return lastViewport && isFallbackView(lastViewport) ? null : lastViewport;
+  });
   const coverage = useStoreSelection(serverInfo, ({ info }) => info?.bounds);
   const { center, zoom } = viewport ?? (coverage ? getCoverageCamera(coverage) : ALPS_CAMERA);
   const { lat, lon } = center;
-  return useMemo(() => ({ center: { lat, lon }, zoom }), [lat, lon, zoom]);
+  const bearingDeg = isBearingRestored ? viewport?.bearingDeg : undefined;
+  return useMemo(() => ({ center: { lat, lon }, zoom, bearingDeg }), [lat, lon, zoom, bearingDeg]);
 }

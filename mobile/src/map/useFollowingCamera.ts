@@ -5,7 +5,7 @@ import type { CameraTarget } from './mapDescription';
 export const CAMERA_ANIMATION_MS = 600;
 
 /** `null` while the camera does not follow the position. */
-type FollowOptions = { zoom: number } | null;
+type FollowOptions = { zoom: number; bearingDeg?: number } | null;
 
 /** A camera that follows `position` until the user moves the map. It is `null` before any move. */
 export function useFollowingCamera(position: Coordinate | null, initialFollowing: FollowOptions) {
@@ -20,7 +20,7 @@ export function useFollowingCamera(position: Coordinate | null, initialFollowing
     setShown({
       position,
       following,
-      camera: { center: position, zoom: following.zoom, durationMs: CAMERA_ANIMATION_MS },
+      camera: { center: position, ...following, durationMs: CAMERA_ANIMATION_MS },
     });
   }
 
@@ -32,6 +32,11 @@ export function useFollowingCamera(position: Coordinate | null, initialFollowing
     moveCamera: (camera: CameraTarget) => {
       setFollowing(null);
       setShown({ camera });
+    },
+    /** Turns the map to north around `center`. A following camera keeps following. */
+    resetBearing: (center: Coordinate) => {
+      if (following) setFollowing({ ...following, bearingDeg: 0 });
+      setShown({ camera: { center, bearingDeg: 0, durationMs: CAMERA_ANIMATION_MS } });
     },
   };
 }

@@ -6,6 +6,11 @@ export const map: typeof english = {
   plan: 'Planen',
   scale: 'Maßstab: {{distance}}',
   serverUnreachable: 'Der Kartenserver antwortet nicht.',
+  premium: {
+    notCovered: '{{name}} deckt dieses Gebiet nicht ab.',
+    zoomIn: '{{name}} erscheint, wenn du hineinzoomst.',
+    show: 'Anzeigen',
+  },
   layers: {
     title: 'Kartenebenen',
     hiking: 'Wandern',

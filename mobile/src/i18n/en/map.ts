@@ -4,6 +4,11 @@ export const map = {
   plan: 'Plan',
   scale: 'Scale: {{distance}}',
   serverUnreachable: 'The map server is not responding.',
+  premium: {
+    notCovered: '{{name}} does not cover this area.',
+    zoomIn: '{{name}} appears when you zoom in.',
+    show: 'Show',
+  },
   layers: {
     title: 'Map layers',
     hiking: 'Hiking',

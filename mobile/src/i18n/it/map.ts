@@ -6,6 +6,11 @@ export const map: typeof english = {
   plan: 'Pianifica',
   scale: 'Scala: {{distance}}',
   serverUnreachable: 'Il server delle mappe non risponde.',
+  premium: {
+    notCovered: '{{name}} non copre questa zona.',
+    zoomIn: '{{name}} compare se ingrandisci.',
+    show: 'Mostra',
+  },
   layers: {
     title: 'Livelli della mappa',
     hiking: 'Escursioni',

@@ -1,3 +1,4 @@
+import type { Coordinate } from '@forcella/core/model/track';
 import { mdiLayersOutline } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,20 +11,21 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreSelection, useStoreState } from '../../hooks/useStoreState';
 import type { CameraTarget } from '../../map/mapDescription';
 import { OfflineMapNotice } from '../../map/OfflineMapNotice';
-import { CAMERA_ANIMATION_MS } from '../../map/useFollowingCamera';
 import { SPACING } from '../../styles/theme';
 import { CompassButton } from './CompassButton';
 import { LayersSheet } from './LayersSheet';
+import { PremiumMapNotice } from './PremiumMapNotice';
 import { ScaleBar } from './ScaleBar';
 
 interface MapControlsProps {
   onMoveCamera: (camera: CameraTarget) => void;
+  onResetBearing: (center: Coordinate) => void;
   /** Legends of the active overlays. */
   children: ReactNode;
 }
 
 /** The top of the Map tab: notices and legends, then the scale bar, layers button and compass. */
-export function MapControls({ onMoveCamera, children }: MapControlsProps) {
+export function MapControls({ onMoveCamera, onResetBearing, children }: MapControlsProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { map, serverInfo } = useStores();
@@ -42,6 +44,7 @@ export function MapControls({ onMoveCamera, children }: MapControlsProps) {
           action={{ label: t('common.retry'), onPress: serverInfo.refresh }}
         />
       )}
+      {viewport && <PremiumMapNotice viewport={viewport} onMoveCamera={onMoveCamera} />}
       {children}
       <View style={styles.row}>
         <View>{viewport && <ScaleBar viewport={viewport} />}</View>
@@ -55,13 +58,7 @@ export function MapControls({ onMoveCamera, children }: MapControlsProps) {
           {viewport && (
             <CompassButton
               bearingDeg={viewport.bearingDeg}
-              onPress={() =>
-                onMoveCamera({
-                  center: viewport.center,
-                  bearingDeg: 0,
-                  durationMs: CAMERA_ANIMATION_MS,
-                })
-              }
+              onPress={() => onResetBearing(viewport.center)}
             />
           )}
         </View>

@@ -37,11 +37,9 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
     ...useRecordingOverlays(),
     usePositionOverlay(fix),
   ];
-  const defaultCamera = useDefaultCamera();
-  const { camera, isFollowing, startFollowing, stopFollowing, moveCamera } = useFollowingCamera(
-    fix,
-    null,
-  );
+  const defaultCamera = useDefaultCamera({ isBearingRestored: true });
+  const { camera, isFollowing, startFollowing, stopFollowing, moveCamera, resetBearing } =
+    useFollowingCamera(fix, null);
 
   const [handledCamera, setHandledCamera] = useState<CameraTarget>();
   if (route.params && route.params.camera !== handledCamera) {
@@ -63,6 +61,7 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
 
   return (
     <TrailMap
+      hasOfflineNotice
       is3d={isPro && is3dEnabled}
       camera={camera ?? defaultCamera}
       overlays={overlays}
@@ -72,7 +71,7 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
       onGestureStarted={stopFollowing}
       onViewportChanged={(viewport) => map.update({ viewport })}
     >
-      <MapControls onMoveCamera={moveCamera}>
+      <MapControls onMoveCamera={moveCamera} onResetBearing={resetBearing}>
         <TerrainLegend layers={terrain} />
       </MapControls>
       <MapActions isFollowing={isFollowing} onLocate={locateUser.run} />
