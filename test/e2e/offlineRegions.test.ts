@@ -16,6 +16,15 @@ async function cutNetwork(phone) {
   await phone.updateDevice({ isOnline: false });
 }
 
+async function openRouteDetail() {
+  const phone = await launchPhone();
+  const track = readSampleTrack();
+  await phone.addRoute({ name: 'Hut loop', type: 'imported', activity: 'hiking', track });
+  await phone.tap('My Routes');
+  await phone.tap(/^Hut loop/);
+  return phone;
+}
+
 async function listColorsAt({ map, page }, coordinate) {
   await map.jumpTo(coordinate, 14);
   await map.waitUntilIdle();
@@ -101,4 +110,24 @@ it('guides with junction instructions after a cold start offline', async () => {
   await phone.walk(track.slice(0, track.length / 3), { intervalSec: 4 });
   // Only junction tiles know the name of a path.
   expect(await phone.getSpokenTexts()).toContainEqual(expect.stringContaining(' onto '));
+});
+
+it("does not mask the map when a free user's guidance loses the signal", async () => {
+  const phone = await openRouteDetail();
+  await phone.tap('Navigate');
+  await phone.getControl(/^Stop/).waitFor();
+
+  await cutNetwork(phone);
+  await phone.map.waitUntilIdle();
+
+  expect(await phone.map.getLayerIds()).not.toContain('offline-mask');
+});
+
+it('labels the gray map on a screen with no offline notice', async () => {
+  const phone = await openRouteDetail();
+
+  await cutNetwork(phone);
+
+  await expect.poll(() => phone.getText('Not available offline').count()).toBe(1);
+  await expect.poll(phone.map.getLayerIds).toContain('offline-mask');
 });

@@ -52,6 +52,19 @@ describe('slope overlay', () => {
     await phone.waitForText('50°+');
     expect(getDarkerShare(await captureMapBrightness(phone), plainMap)).toBeGreaterThan(0.1);
   });
+
+  it('shows its legend on the recording map, and warns offline that it is missing', async () => {
+    const phone = await launchPhone({ isPro: true });
+    await phone.tap('Map layers');
+    await phone.tap('Slope angle');
+    await phone.tap('Record');
+    await phone.getControl('Pause').waitFor();
+    expect(await phone.getText('50°+').count()).toBe(1);
+
+    await phone.updateDevice({ isOnline: false });
+
+    await phone.waitForText('Slope may be missing here');
+  });
 });
 
 describe('Shadow planner', () => {

@@ -17,6 +17,9 @@ export const scene: Scene = {
     await capture('slope');
     await phone.tap(t('terrain.slope.showDetails'));
     await capture('slope-options');
+    await phone.tap(t('map.plan'));
+    await capture('slope-planner');
+    await phone.tap(t('common.back'));
     await toggleLayer('slope');
     await toggleLayer('shadow');
     await capture('shadow');

@@ -6,12 +6,7 @@ import { Touchable } from '../components/Touchable';
 import { createStyleHook } from '../styles/createStyleHook';
 import { SPACING } from '../styles/theme';
 
-interface MapAttributionProps {
-  baseMap: BaseMap;
-  bottomInset: number;
-}
-
-export function MapAttribution({ baseMap, bottomInset }: MapAttributionProps) {
+export function MapAttribution({ baseMap }: { baseMap: BaseMap }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -19,7 +14,7 @@ export function MapAttribution({ baseMap, bottomInset }: MapAttributionProps) {
       role="link"
       hitSlop={SPACING.sm}
       onPress={() => navigation.navigate('Licences')}
-      style={[styles.attribution, { bottom: bottomInset + SPACING.xs }]}
+      style={styles.attribution}
     >
       <AppText color="textMuted" allowFontScaling={false} style={styles.text}>
         {typeof baseMap === 'string'
@@ -32,8 +27,6 @@ export function MapAttribution({ baseMap, bottomInset }: MapAttributionProps) {
 
 const useStyles = createStyleHook((colors) => ({
   attribution: {
-    position: 'absolute',
-    left: SPACING.sm,
     maxWidth: '75%',
     paddingHorizontal: 6,
     borderRadius: 7,

@@ -1,12 +1,16 @@
 import { createMapStyle } from '@forcella/core/map-style/createMapStyle';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useServices } from '../context/AppContext';
 import { useLanguage } from '../i18n/useLanguage';
+import { SPACING } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
 import { MapRenderer } from './3d/MapRenderer';
 import { MapAttribution } from './MapAttribution';
-import type { MapDescription, MapOverlay } from './mapDescription';
+import type { MapDescription, MapOverlay, MapViewport } from './mapDescription';
+import { OfflineFootnote } from './OfflineFootnote';
+import { SlopeFootnote } from './terrain/SlopeFootnote';
+import { useSlopeOverlay } from './terrain/useSlopeOverlay';
 import { useBaseMap } from './useBaseMap';
 import { useOfflineMask } from './useOfflineMask';
 
@@ -15,7 +19,11 @@ interface TrailMapProps extends Partial<Omit<MapDescription, 'mapStyle' | 'camer
   /** `null` entries are skipped. */
   overlays?: (MapOverlay | null)[];
   is3d?: boolean;
-  /** Height of whatever covers the bottom of the map. The attribution sits above it. */
+  /** Draws the slope with a compact legend while the user has it switched on. */
+  isSlopeAllowed?: boolean;
+  /** Set by a screen that explains the offline mask itself. */
+  hasOfflineNotice?: boolean;
+  /** Height of whatever covers the bottom of the map. The footnotes sit above it. */
   bottomInset?: number;
   style?: StyleProp<ViewStyle>;
   /** Absolutely positioned controls and panels. */
@@ -28,6 +36,8 @@ export function TrailMap({
   markers = [],
   isInteractive = true,
   is3d = false,
+  isSlopeAllowed = false,
+  hasOfflineNotice = false,
   bottomInset = 0,
   style = styles.filling,
   children,
@@ -38,10 +48,17 @@ export function TrailMap({
   const language = useLanguage();
   const baseMap = useBaseMap();
   const offlineMask = useOfflineMask();
+  const slopeOverlay = useSlopeOverlay(isSlopeAllowed);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
   const mapStyle = useMemo(
     () => createMapStyle({ serverUrl, baseMap, colorScheme, language }),
     [serverUrl, baseMap, colorScheme, language],
   );
+
+  function handleViewportChanged(newViewport: MapViewport): void {
+    setViewport(newViewport);
+    description.onViewportChanged?.(newViewport);
+  }
 
   return (
     <View style={[styles.frame, style]}>
@@ -49,14 +66,32 @@ export function TrailMap({
         is3d={is3d}
         {...description}
         mapStyle={mapStyle}
-        overlays={[offlineMask, ...overlays].filter((overlay) => overlay !== null)}
+        overlays={[slopeOverlay, offlineMask, ...overlays].filter((overlay) => overlay !== null)}
         markers={markers}
         isInteractive={isInteractive}
+        onViewportChanged={handleViewportChanged}
       />
-      <MapAttribution baseMap={baseMap} bottomInset={bottomInset} />
+      <View style={[styles.footnotes, { bottom: bottomInset + SPACING.xs }]}>
+        {offlineMask && viewport && !hasOfflineNotice && (
+          <OfflineFootnote center={viewport.center} />
+        )}
+        {slopeOverlay && <SlopeFootnote viewport={viewport} />}
+        <MapAttribution baseMap={baseMap} />
+      </View>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' }, filling: { flex: 1 } });
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  filling: { flex: 1 },
+  footnotes: {
+    position: 'absolute',
+    left: SPACING.sm,
+    right: SPACING.sm,
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+});

@@ -3,8 +3,10 @@ import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import { getUncoveredAreas } from '@forcella/core/offline/coverage';
 import type { Feature } from 'geojson';
 import { useMemo } from 'react';
+import { useStores } from '../context/AppContext';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useOfflineRegions } from '../hooks/useOfflineRegions';
+import { useStoreSelection } from '../hooks/useStoreState';
 import { useTheme } from '../styles/useTheme';
 import type { MapOverlay } from './mapDescription';
 import { createFeatureSource } from './overlays/features';
@@ -22,14 +24,18 @@ function createRectangleFeature([west, south, east, north]: Bounds): Feature {
   return { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates: [ring] } };
 }
 
-/** Offline, covers the map outside the regions in gray: their low-zoom tiles reach far beyond them. */
+/**
+ * Offline, covers the map outside the regions in gray: their low-zoom tiles reach far beyond them.
+ * There is no mask during guidance, so that losing the signal hides no tile that the map has cached.
+ */
 export function useOfflineMask(): MapOverlay | null {
   const isOnline = useIsOnline();
+  const isGuiding = useStoreSelection(useStores().guidance, ({ status }) => status === 'active');
   const regions = useOfflineRegions();
   const color = useTheme().colors.border;
 
   return useMemo(() => {
-    if (isOnline) return null;
+    if (isOnline || isGuiding) return null;
     // One polygon with holes would not do: the holes of a polygon must not overlap.
     const areas = getUncoveredAreas(
       WORLD_BOUNDS,
@@ -41,5 +47,5 @@ export function useOfflineMask(): MapOverlay | null {
       layers: [{ id: 'offline-mask', type: 'fill', paint: { 'fill-color': color } }],
       beforeLayerId: OVERLAY_SLOTS.mask,
     };
-  }, [isOnline, regions, color]);
+  }, [isOnline, isGuiding, regions, color]);
 }

@@ -8,6 +8,7 @@ export const terrain: typeof english = {
     title: 'Hangneigung',
     scale:
       'Hangneigung von 10° bis über 50°: hellgrün, grün, gelb ab 30°, orange ab 35°, rot ab 40°, violett ab 45°',
+    missing: 'Hangneigung kann hier fehlen',
     showDetails: 'Optionen der Hangneigung anzeigen',
     hideDetails: 'Optionen der Hangneigung ausblenden',
     opacity: 'Deckkraft',

@@ -6,6 +6,7 @@ export const terrain = {
     title: 'Slope',
     scale:
       'Slope classes from 10° to over 50°: light green, green, yellow from 30°, orange from 35°, red from 40°, purple from 45°',
+    missing: 'Slope may be missing here',
     showDetails: 'Show slope options',
     hideDetails: 'Hide slope options',
     opacity: 'Opacity',

@@ -8,6 +8,7 @@ export const terrain: typeof english = {
     title: 'Pendenza',
     scale:
       'Pendenza da 10° a oltre 50°: verde chiaro, verde, giallo da 30°, arancione da 35°, rosso da 40°, viola da 45°',
+    missing: 'Qui la pendenza può mancare',
     showDetails: 'Mostra le opzioni della pendenza',
     hideDetails: 'Nascondi le opzioni della pendenza',
     opacity: 'Opacità',

@@ -1,6 +1,3 @@
-import { TILE_SETS } from '@forcella/core/api/tileSets';
-import { containsCoordinate } from '@forcella/core/geometry/bounds';
-import { SLOPE_CLASSES } from '@forcella/core/terrain/slope';
 import { mdiChevronUp, mdiTuneVariant } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +7,14 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Slider } from '../../components/Slider';
 import { useStores } from '../../context/AppContext';
-import { useOfflineRegions } from '../../hooks/useOfflineRegions';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../styles/theme';
-import { ColorScale } from './ColorScale';
 import { UnknownTerrainKey } from './LegendKeys';
+import { SlopeScale } from './SlopeScale';
 import { TileStatusNotice } from './TileStatusNotice';
-import { useTileStatus } from './useTileStatus';
+import { useSlopeStatus } from './useSlopeStatus';
 
-const CLASS_COLORS = SLOPE_CLASSES.map(({ color }) => color);
-const TICK_LABELS = [...SLOPE_CLASSES.map(({ minDeg }) => `${minDeg}°`), '50°+'];
 /** A fainter overlay would be mistaken for flat ground. */
 const MIN_OPACITY_PERCENT = 20;
 
@@ -47,21 +41,11 @@ function OpacitySlider() {
   );
 }
 
-function SlopeStatusNotice() {
-  const viewport = useStoreSelection(useStores().map, (state) => state.viewport);
-  const tileStatus = useTileStatus(TILE_SETS.slope, viewport, 1);
-  const isDownloaded = useOfflineRegions().some(
-    ({ bounds, layerIds }) =>
-      layerIds.includes('slope') && viewport && containsCoordinate(bounds, viewport.center),
-  );
-  if (isDownloaded && tileStatus.status !== 'zoomedOut') return null;
-  return <TileStatusNotice tileStatus={tileStatus} />;
-}
-
 export function SlopeLegend() {
   const { t } = useTranslation();
   const { formatElevation } = useFormatter();
-  const { serverInfo } = useStores();
+  const { map, serverInfo } = useStores();
+  const tileStatus = useSlopeStatus(useStoreSelection(map, (state) => state.viewport));
   const resolutionM = useStoreSelection(serverInfo, ({ info }) => info?.elevationResolutionM);
   const [isExpanded, setIsExpanded] = useState(false);
   return (
@@ -76,11 +60,7 @@ export function SlopeLegend() {
               </AppText>
             )}
           </Row>
-          <ColorScale
-            label={t('terrain.slope.scale')}
-            colors={CLASS_COLORS}
-            tickLabels={TICK_LABELS}
-          />
+          <SlopeScale />
         </View>
         <IconButton
           icon={isExpanded ? mdiChevronUp : mdiTuneVariant}
@@ -88,7 +68,7 @@ export function SlopeLegend() {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </Row>
-      <SlopeStatusNotice />
+      <TileStatusNotice tileStatus={tileStatus} />
       {isExpanded && (
         <View style={styles.details}>
           <OpacitySlider />

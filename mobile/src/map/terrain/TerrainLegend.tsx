@@ -27,7 +27,6 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
         </View>
         <Chip
           label={t('terrain.shadow.title')}
-
           onPress={() => navigation.navigate('ShadowPlanner')}
         />
       </Row>

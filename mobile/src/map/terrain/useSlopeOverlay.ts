@@ -7,8 +7,8 @@ import { useIsPro } from '../../hooks/useProGate';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import type { MapOverlay } from '../mapDescription';
 
-/** Returns the slope overlay while a Pro user has it switched on. */
-export function useSlopeOverlay(): MapOverlay | null {
+/** Returns the slope overlay while `isAllowed` and a Pro user has it switched on. */
+export function useSlopeOverlay(isAllowed = true): MapOverlay | null {
   const { serverUrl } = useServices().config;
   const { map } = useStores();
   const isPro = useIsPro();
@@ -24,5 +24,5 @@ export function useSlopeOverlay(): MapOverlay | null {
     }),
     [source, opacity],
   );
-  return isPro && isEnabled ? overlay : null;
+  return isAllowed && isPro && isEnabled ? overlay : null;
 }
