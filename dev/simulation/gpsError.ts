@@ -19,6 +19,8 @@ export const GPS_PROFILES = {
 const ACCURACY_PER_DEVIATION = 1.51;
 /** The reported accuracy varies by this share around the profile's. */
 const ACCURACY_VARIATION = 0.2;
+/** The generator's first values mirror its seed, which would make the first fix an outlier. */
+const DISCARDED_VALUE_COUNT = 16;
 
 export type GpsError = (
   position: Coordinate,
@@ -28,6 +30,7 @@ export type GpsError = (
 /** Returns a function that adds a slowly drifting error (Gauss-Markov) to true positions. */
 export function createGpsError(seed: number, { accuracyM, correlationSec }: GpsProfile): GpsError {
   const random = createRandom(seed);
+  for (let count = 0; count < DISCARDED_VALUE_COUNT; count++) random(0, 1);
   const sampleNormal = () =>
     Math.sqrt(-2 * Math.log(1 - random(0, 1))) * Math.cos(random(0, 2 * Math.PI));
   let eastM = 0;

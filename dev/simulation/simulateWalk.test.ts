@@ -18,6 +18,11 @@ describe('simulateWalk', () => {
     expect(createFixes()).toEqual(createFixes());
   });
 
+  it.each([1, 2, 3])('begins with an ordinary error for seed %i', (seed) => {
+    const fix = createGpsError(seed, GPS_PROFILES.forest)(ORIGIN, 0);
+    expect(getDistanceM(fix, ORIGIN)).toBeLessThan(2 * fix.accuracyM);
+  });
+
   it('keeps 68% of the errors within the reported accuracy', () => {
     const fixes = simulateWalk([ORIGIN], {
       intervalSec: 20,
