@@ -23,10 +23,10 @@ const DRIFT_COST_PER_M = 1.2;
 const MAX_DRIFT_M = 30;
 /** Cost per metre of keeping a position that the user has left, in case they return to it. */
 export const UNMATCHED_COST_PER_M = 2;
-/** Cost of joining away from both ends, and of joining at the end rather than at the start. */
+/** Cost of joining beyond `START_ZONE_M`, and the further cost of joining at the very end. */
 const MIDWAY_JOIN_COST = 30;
 const LATE_JOIN_COST = 40;
-const END_ZONE_M = 100;
+const START_ZONE_M = 100;
 /** Candidates advance in steps of this length, or of the fix's accuracy: less is GPS noise. */
 export const MIN_STEP_M = 10;
 /** A longer step is no more evidence than this: only its end was observed. */
@@ -54,11 +54,10 @@ export function getOffsetCostPerM(offsetM: number): number {
   return relativeOffset * relativeOffset;
 }
 
-/** People mostly set out from one of a route's ends. Among equals, the earliest pass wins. */
+/** Prefers the start, and otherwise the earliest pass. */
 export function getJoinCost(distanceAlongM: number, totalDistanceM: number): number {
-  const nearestEndM = Math.min(distanceAlongM, totalDistanceM - distanceAlongM);
   return (
-    MIDWAY_JOIN_COST * Math.min(1, nearestEndM / END_ZONE_M) +
-    (LATE_JOIN_COST * distanceAlongM) / Math.max(END_ZONE_M, totalDistanceM)
+    MIDWAY_JOIN_COST * Math.min(1, distanceAlongM / START_ZONE_M) +
+    (LATE_JOIN_COST * distanceAlongM) / Math.max(START_ZONE_M, totalDistanceM)
   );
 }

@@ -10,10 +10,13 @@ import { describe, expect, it } from 'vitest';
 const HOUR_MS = 3_600_000;
 
 describe('position on a route that overlaps itself', () => {
-  it('has the full length remaining at the start of a loop', () => {
-    const { state, remainingM } = replayWalk(SHAPES.loop, '0,12 0,0');
-    expect([state.status, Math.round(remainingM)]).toEqual(['onRoute', 2000]);
-  });
+  it.each([0, 12, 45])(
+    'has the full length remaining %i m before the start of a loop',
+    (northM) => {
+      const { state, remainingM } = replayWalk(SHAPES.loop, `0,${northM}`);
+      expect([state.status, Math.round(remainingM)]).toEqual(['onRoute', 2000]);
+    },
+  );
 
   it('has 3.9 km remaining 100 m into a 2 km + 2 km out-and-back', () => {
     expect(replayWalk(SHAPES.outAndBack, '0,0 100,0').remainingM).toBeCloseTo(3900, 0);

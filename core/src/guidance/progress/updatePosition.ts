@@ -11,6 +11,7 @@ import { hasArrived, isUnderway } from './routeEnds';
 
 /** Well below the off-route distance, so that the status cannot flap at either threshold. */
 const JOIN_DISTANCE_M = 30;
+const START_RADIUS_M = 50;
 /** A night's rest in a recording passes one spot thousands of times. The passes just ahead matter. */
 const MAX_PASS_COUNT = 64;
 
@@ -39,10 +40,8 @@ function createStep(state: ProgressState, { fix, passes, unobservedM }: Observat
   };
 }
 
-function isAtStart({ passes }: Step): boolean {
-  return (
-    passes.length > 0 && Math.max(passes[0].distanceAlongM, passes[0].offsetM) <= JOIN_DISTANCE_M
-  );
+function isAtStart({ distanceAlongM, offsetM }: Projection): boolean {
+  return Math.hypot(distanceAlongM, offsetM) <= START_RADIUS_M;
 }
 
 /** Returns whether the user has only touched a later part of the route, as on the way to its start. */
@@ -51,11 +50,14 @@ function isFindingStart(routeIndex: RouteIndex, candidate: Candidate): boolean {
 }
 
 function matchStep(routeIndex: RouteIndex, previous: Candidate[], step: Step): Candidate[] {
-  if (previous.length > 0) {
-    const candidates = advanceCandidates(previous, step);
-    if (!isAtStart(step) || !isFindingStart(routeIndex, candidates[0])) return candidates;
-  }
-  return createCandidates(step, routeIndex.totalDistanceM);
+  const { totalDistanceM } = routeIndex;
+  const candidates =
+    previous.length > 0
+      ? advanceCandidates(previous, step)
+      : createCandidates(step, totalDistanceM);
+  const startPasses = step.passes.filter(isAtStart);
+  if (startPasses.length === 0 || !isFindingStart(routeIndex, candidates[0])) return candidates;
+  return createCandidates({ ...step, passes: startPasses }, totalDistanceM);
 }
 
 /**
