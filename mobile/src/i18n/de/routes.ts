@@ -90,9 +90,9 @@ export const routes: typeof english = {
     running: 'Import läuft',
     done: 'Importiert: {{items}}',
     routeCount_one: '{{count}} Route',
-    routeCount_other: '{{count}} Routen',
+    routeCount_other: '{{count, number}} Routen',
     poiCount_one: '{{count}} POI',
-    poiCount_other: '{{count}} POIs',
+    poiCount_other: '{{count, number}} POIs',
     duplicates: {
       title: 'Schon in deinen Routen',
       message: 'Aus „{{fileName}}“ hast du schon:',

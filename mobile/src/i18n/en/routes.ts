@@ -85,9 +85,9 @@ export const routes = {
     running: 'Importing',
     done: 'Imported: {{items}}',
     routeCount_one: '{{count}} route',
-    routeCount_other: '{{count}} routes',
+    routeCount_other: '{{count, number}} routes',
     poiCount_one: '{{count}} POI',
-    poiCount_other: '{{count}} POIs',
+    poiCount_other: '{{count, number}} POIs',
     duplicates: {
       title: 'Already in My Routes',
       message: 'You already have this from “{{fileName}}”:',

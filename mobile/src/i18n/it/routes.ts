@@ -88,9 +88,9 @@ export const routes: typeof english = {
     running: 'Importazione in corso',
     done: 'Importazione riuscita: {{items}}',
     routeCount_one: '{{count}} percorso',
-    routeCount_other: '{{count}} percorsi',
+    routeCount_other: '{{count, number}} percorsi',
     poiCount_one: '{{count}} POI',
-    poiCount_other: '{{count}} POI',
+    poiCount_other: '{{count, number}} POI',
     duplicates: {
       title: 'Già nei tuoi percorsi',
       message: 'Di “{{fileName}}” hai già:',
