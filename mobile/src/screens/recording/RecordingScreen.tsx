@@ -9,7 +9,6 @@ import { useStores } from '../../context/AppContext';
 import { useCurrentFix } from '../../hooks/usePosition';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { createMomentOverlay, MOMENT_LAYER_ID } from '../../map/overlays/momentOverlay';
-import { useSlopeOverlay } from '../../map/terrain/useSlopeOverlay';
 import { TrailMap } from '../../map/TrailMap';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
 import { useFollowingCamera } from '../../map/useFollowingCamera';
@@ -26,12 +25,7 @@ export function RecordingScreen() {
   const moments = useStoreSelection(useStores().recording, ({ session }) => session?.moments);
   const fix = useCurrentFix();
   const momentOverlay = useMemo(() => createMomentOverlay(moments ?? []), [moments]);
-  const overlays = [
-    useSlopeOverlay(),
-    ...useRecordingOverlays(),
-    momentOverlay,
-    usePositionOverlay(fix),
-  ];
+  const overlays = [...useRecordingOverlays(), momentOverlay, usePositionOverlay(fix)];
   const defaultCamera = useDefaultCamera();
   const { camera, isFollowing, startFollowing, stopFollowing } = useFollowingCamera(fix, {
     zoom: FOLLOW_ZOOM,
@@ -40,6 +34,7 @@ export function RecordingScreen() {
   return (
     <View style={styles.screen}>
       <TrailMap
+        isSlopeAllowed
         camera={camera ?? defaultCamera}
         overlays={overlays}
         bottomInset={RADIUS.panel}
