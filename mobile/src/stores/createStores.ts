@@ -37,7 +37,9 @@ export function createStores(services: Services) {
   const settings = createSettingsStore(storage);
   const localization = createLocalizationStore(settings, services.device);
   const prompts = createPromptStore(localization);
-  const entitlement = createEntitlementStore(services, storage);
+  const entitlement = createEntitlementStore(services, storage, () =>
+    prompts.showError(localization.getState().t('pro.ended')),
+  );
   const serverInfo = createServerInfoStore(services, storage, http);
   const map = createMapStore(storage);
   const location = createLocationStore(services, settings);
