@@ -30,6 +30,7 @@ export const pro: typeof english = {
   restore: 'Wiederherstellen',
   redeem: 'Code einlösen',
   unlocked: 'Forcella Pro ist freigeschaltet.',
+  ended: 'Forcella Pro ist nicht mehr aktiv. Deine Routen und Gebiete bleiben erhalten.',
   pending: 'Deine Zahlung steht noch aus. Pro wird freigeschaltet, sobald der Store sie bestätigt.',
   nothingToRestore: 'Mit diesem Store-Konto wurde Forcella Pro nicht gekauft.',
   purchaseFailed:

@@ -28,6 +28,7 @@ export const pro = {
   restore: 'Restore',
   redeem: 'Redeem code',
   unlocked: 'Forcella Pro is unlocked.',
+  ended: 'Forcella Pro is no longer active. Your routes and regions are kept.',
   pending: 'Your payment is pending. Pro unlocks as soon as the store confirms it.',
   nothingToRestore: 'This store account has no purchase of Forcella Pro.',
   purchaseFailed:

@@ -30,6 +30,7 @@ export const pro: typeof english = {
   restore: 'Ripristina',
   redeem: 'Usa un codice',
   unlocked: 'Forcella Pro è attivo.',
+  ended: 'Forcella Pro non è più attivo. I tuoi percorsi e le tue aree restano salvati.',
   pending: 'Il pagamento è in sospeso. Pro si attiva appena lo store lo conferma.',
   nothingToRestore: 'Questo account dello store non ha acquistato Forcella Pro.',
   purchaseFailed:

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Introduction } from '../../components/Introduction';
 import { Notice } from '../../components/Notice';
 import { ScrollContent, StackScreen } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsPro } from '../../hooks/useProGate';
 import type { StackScreenProps } from '../../navigation/screenParams';
 import { BenefitList } from './BenefitList';
@@ -15,6 +16,8 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
   const navigation = useNavigation();
   const { entitlement, prompts } = useStores();
   const isPro = useIsPro();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const [wasProAtOpening] = useState(isPro);
 
   const openUnlockedFeature = useEffectEvent(() => {
@@ -24,14 +27,21 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
     else prompts.showSuccess(t('pro.unlocked'));
   });
   useEffect(() => {
-    if (isPro && !wasProAtOpening) openUnlockedFeature();
-  }, [isPro, wasProAtOpening]);
+    if (isPro && !wasProAtOpening && isFocused) openUnlockedFeature();
+  }, [isPro, wasProAtOpening, isFocused]);
   useEffect(() => () => void entitlement.takePendingAction(), [entitlement]);
 
   return (
     <StackScreen
       title={t('pro.title')}
-      footer={isPro ? <Notice tone="success" message={t('pro.unlocked')} /> : <PurchaseButtons />}
+      footer={
+        isPro ? (
+          <Notice tone="success" message={t('pro.unlocked')} />
+        ) : (
+          // The key loads the price again when the connection returns.
+          <PurchaseButtons key={String(isOnline)} />
+        )
+      }
     >
       <ScrollContent>
         <Introduction heading={t('pro.tagline')} text={t('pro.terms')} />

@@ -14,7 +14,10 @@ export function PurchaseButtons() {
   const { isPending } = useStoreState(entitlement);
   const price = useAsyncValue(useServices().billing.getPrice);
 
-  const buyPro = useAsyncAction(entitlement.buy, t('pro.purchaseFailed'));
+  const buyPro = useAsyncAction(async () => {
+    const { state } = await entitlement.buy();
+    if (state === 'notPurchased') prompts.showError(t('pro.purchaseFailed'));
+  }, t('pro.purchaseFailed'));
   const redeemCode = useAsyncAction(entitlement.redeem, t('pro.storeUnreachable'));
   const restorePurchase = useAsyncAction(async () => {
     const { state } = await entitlement.restore();

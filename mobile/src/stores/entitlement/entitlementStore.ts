@@ -34,6 +34,7 @@ export function createEntitlementStore(
     visibility,
   }: Pick<Services, 'billing' | 'clock' | 'connectivity' | 'visibility'>,
   storage: DocumentStorage,
+  onProEnded: () => void,
 ) {
   const cache = createPreferenceStore(
     storage,
@@ -45,6 +46,7 @@ export function createEntitlementStore(
   async function applyResult(result: PurchaseResult): Promise<PurchaseResult> {
     if (result.state === 'cancelled') return result;
     const purchase = result.state === 'purchased' ? result : null;
+    if (!purchase && cache.getState().pro) onProEnded();
     // A full disk must not fail a paid purchase. The next verification writes the cache again.
     await Promise.allSettled([
       cache.update({
