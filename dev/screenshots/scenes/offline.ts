@@ -9,12 +9,12 @@ const track = readSampleTrack();
 async function captureEditor({ phone, t, capture }: SceneContext): Promise<void> {
   await phone.tap(t('common.tabs.settings'));
   await phone.tap(t('map.layers.offlineRegions'));
-  await capture('empty');
+  await capture('offline-empty');
   await phone.tap(t('offline.add'));
   await phone.waitForText(/MB$/);
   await phone.map.jumpTo({ lat: 40, lon: -20 }, 12);
   await phone.waitForText(t('offline.refusal.noMapData'));
-  await capture('editor-refused');
+  await capture('offline-editor-refused');
   await phone.tap(t('common.back'));
   await phone.tap(t('common.back'));
 
@@ -23,9 +23,9 @@ async function captureEditor({ phone, t, capture }: SceneContext): Promise<void>
   await phone.tap(new RegExp(`^${ROUTE_NAME}`));
   await phone.tap(new RegExp(t('offline.coverage.noneHint')));
   await phone.waitForText(/MB$/);
-  await capture('editor');
+  await capture('offline-editor');
   await phone.tap(t('offline.editor.next'));
-  await capture('editor-options');
+  await capture('offline-editor-options');
   await phone.tap(t('offline.editor.download'));
   await waitForRegion(phone, 'complete');
 }
@@ -39,16 +39,18 @@ async function captureList({ phone, t, capture }: SceneContext): Promise<void> {
     ['slope', 'publisher'],
   );
   await phone.getControl(t('offline.pause')).waitFor();
-  await capture('downloading');
+  await capture('offline-downloading');
+  while ((await phone.getText(t('offline.retryingHint')).count()) === 0) await phone.rest(5);
+  await capture('offline-retrying');
   while (!(await phone.getControl(t('common.retry')).isVisible())) await phone.rest(15);
-  await capture('failed');
+  await capture('offline-failed');
   await phone.updateDevice({ isOnline: false });
   await phone.tap(t('common.retry'));
-  await capture('waiting');
+  await capture('offline-waiting');
 
   await phone.tap(t('offline.showOnMap', { name: ROUTE_NAME }));
   await phone.waitForText(t('offline.mapNotice.pro'));
-  await capture('map');
+  await capture('offline-map');
 }
 
 export const scene: Scene = {

@@ -19,6 +19,7 @@ export const offline: typeof english = {
     complete: 'Offline verfügbar',
     failed: 'Fehlgeschlagen',
   },
+  retryingHint: 'Der Download stockt. Neuer Versuch …',
   failedHint: 'Prüfe Verbindung und Speicherplatz. Was schon geladen ist, bleibt erhalten.',
   progress: '{{percent}} von etwa {{size}}',
   zoomRange: 'Zoom {{minZoom}}–{{maxZoom}}',

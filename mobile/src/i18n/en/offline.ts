@@ -17,6 +17,7 @@ export const offline = {
     complete: 'Available offline',
     failed: 'Download failed',
   },
+  retryingHint: 'The download has stalled. Trying again…',
   failedHint: 'Check your connection and free storage. What has been downloaded is kept.',
   progress: '{{percent}} of about {{size}}',
   zoomRange: 'Zoom {{minZoom}}–{{maxZoom}}',

@@ -19,6 +19,7 @@ export const offline: typeof english = {
     complete: 'Disponibile offline',
     failed: 'Download non riuscito',
   },
+  retryingHint: 'Il download si è fermato. Nuovo tentativo…',
   failedHint:
     'Controlla la connessione e lo spazio libero. Ciò che hai già scaricato resta salvato.',
   progress: '{{percent}} di circa {{size}}',

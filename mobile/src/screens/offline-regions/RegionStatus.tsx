@@ -19,6 +19,7 @@ import type { Tone } from '../../components/tones';
 import { useStores } from '../../context/AppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsPro, useProGate } from '../../hooks/useProGate';
+import { useStoreState } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { OfflineRegion } from '../../stores/regions/offlineRegion';
 
@@ -35,6 +36,7 @@ export function RegionStatus({ region }: { region: OfflineRegion }) {
   const { formatBytes, formatPercent } = useFormatter();
   const isOnline = useIsOnline();
   const isPro = useIsPro();
+  const isRetrying = useStoreState(useStores().regions.isRetrying);
   const { name, state, progress } = region;
   const isComplete = state === 'complete';
   const size = formatBytes(region.sizeBytes);
@@ -51,6 +53,9 @@ export function RegionStatus({ region }: { region: OfflineRegion }) {
         </AppText>
       </Row>
       {!isComplete && <ProgressBar label={name} progress={progress} />}
+      {state === 'downloading' && isRetrying && (
+        <AppText variant="detail">{t('offline.retryingHint')}</AppText>
+      )}
       {state === 'failed' && <AppText variant="detail">{t('offline.failedHint')}</AppText>}
       {!isComplete && <DownloadControl region={region} />}
     </>

@@ -3,29 +3,32 @@ import type { Services } from '../../services/services';
 
 const TICK_INTERVAL_SEC = 5;
 const STALL_TIMEOUT_AFTER_FAILURE_SEC = 30;
-/** Progress comes in steps of 64 tiles, which can take minutes on a slow connection. */
-const STALL_TIMEOUT_SEC = 300;
+
+interface PackDownload {
+  definition: PackDefinition;
+  stallTimeoutSec: number;
+  signal: AbortSignal;
+  onProgress: (finishedShare: number) => void;
+}
 
 /** Downloads a pack, and resolves to its size. Rejects when it stalls or `signal` aborts. */
 export async function downloadPack(
   { offlinePacks, clock }: Pick<Services, 'offlinePacks' | 'clock'>,
-  definition: PackDefinition,
-  signal: AbortSignal,
-  onProgress: (finishedShare: number) => void,
+  { definition, stallTimeoutSec, signal, onProgress }: PackDownload,
 ): Promise<number> {
   let stopWatching: (() => void) | undefined;
   let startRequest: Promise<void> | undefined;
 
   const download = new Promise<number>((resolve, reject) => {
     let completedCount = 0;
-    let remainingSec = STALL_TIMEOUT_SEC;
+    let remainingSec = stallTimeoutSec;
 
     function onStatus(status: PackStatus): void {
       if (status.isComplete) return resolve(status.sizeBytes);
       // With the style alone, the required count is not known yet.
       if (status.completedResourceCount <= Math.max(completedCount, 1)) return;
       completedCount = status.completedResourceCount;
-      remainingSec = STALL_TIMEOUT_SEC;
+      remainingSec = stallTimeoutSec;
       onProgress(Math.min(completedCount / status.requiredResourceCount, 1));
     }
 

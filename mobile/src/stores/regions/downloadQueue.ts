@@ -1,6 +1,6 @@
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
-import type { Observable } from '../observable';
+import { createObservable, type Observable } from '../observable';
 import type { TileCache } from '../tiles/tileCache';
 import { downloadRegion, type RegionDownload } from './downloadRegion';
 import type { RegionList } from './regionList';
@@ -21,6 +21,8 @@ export function createDownloadQueue(
 ) {
   const { connectivity, visibility } = services;
   const { enqueue } = createSerialQueue();
+  /** Whether the active download has made no progress since an attempt failed. */
+  const isRetrying = createObservable(false);
   let activeDownload: { id: string; controller: AbortController } | null = null;
   let waitingOperationCount = 0;
 
@@ -31,14 +33,24 @@ export function createDownloadQueue(
     const getRegion = () => list.getRegion(id);
     const getCheckpoint = (progress: number) => Math.floor(progress * CHECKPOINT_COUNT);
     const onProgress: RegionDownload['onProgress'] = (changes) => {
+      isRetrying.setState(false);
       if (getCheckpoint(changes.progress) > getCheckpoint(getRegion().progress))
         void list.saveRegion(id, changes);
       else list.changeRegion(id, changes);
     };
+    const onRetry = () => isRetrying.setState(true);
 
+    isRetrying.setState(false);
     list.changeRegion(id, { state: 'downloading' });
     try {
-      const sizeBytes = await downloadRegion({ services, tiles, signal, getRegion, onProgress });
+      const sizeBytes = await downloadRegion({
+        services,
+        tiles,
+        signal,
+        getRegion,
+        onProgress,
+        onRetry,
+      });
       await list.saveRegion(id, { state: 'complete', progress: 1, sizeBytes });
     } catch {
       if (getRegion().state !== 'downloading') return;
@@ -86,5 +98,5 @@ export function createDownloadQueue(
   visibility.subscribe(updateQueue);
   entitlement.subscribe(updateQueue);
 
-  return { updateQueue, runExclusively };
+  return { isRetrying, updateQueue, runExclusively };
 }

@@ -7,6 +7,12 @@ import { downloadPack } from './downloadPack';
 import type { OfflineRegion } from './offlineRegion';
 
 const RETRY_DELAYS_MS = [2_000, 5_000, 15_000];
+/**
+ * A pack reports progress in steps of 64 tiles, which can take minutes on a slow connection. So the
+ * timeout doubles with each attempt, and stays long when the download goes on.
+ */
+const MIN_STALL_TIMEOUT_SEC = 20;
+const MAX_STALL_TIMEOUT_SEC = 160;
 const CONCURRENT_TILE_COUNT = 6;
 /** The part of the progress that the junction and height tiles stand for. */
 const DATA_TILE_SHARE = 0.25;
@@ -17,6 +23,7 @@ export interface RegionDownload {
   signal: AbortSignal;
   getRegion: () => OfflineRegion;
   onProgress: (changes: Pick<OfflineRegion, 'progress' | 'dataTiles'>) => void;
+  onRetry: () => void;
 }
 
 async function downloadDataTiles({
@@ -41,14 +48,21 @@ async function downloadDataTiles({
   }
 }
 
-function downloadMap({ services, signal, getRegion, onProgress }: RegionDownload): Promise<number> {
+function downloadMap(
+  { services, signal, getRegion, onProgress }: RegionDownload,
+  stallTimeoutSec: number,
+): Promise<number> {
   const { id, bounds, layerIds, maxZoom, dataTiles } = getRegion();
   const styleUrl = getOfflineStyleUrl(services.config.serverUrl, layerIds);
-  const definition = { id, styleUrl, bounds, minZoom: MIN_REGION_ZOOM, maxZoom };
-  return downloadPack(services, definition, signal, (finishedShare) => {
-    const progress = DATA_TILE_SHARE + (1 - DATA_TILE_SHARE) * finishedShare;
-    // A resumed pack counts its stored tiles again.
-    if (progress > getRegion().progress) onProgress({ progress, dataTiles });
+  return downloadPack(services, {
+    definition: { id, styleUrl, bounds, minZoom: MIN_REGION_ZOOM, maxZoom },
+    stallTimeoutSec,
+    signal,
+    onProgress(finishedShare) {
+      const progress = DATA_TILE_SHARE + (1 - DATA_TILE_SHARE) * finishedShare;
+      // A resumed pack counts its stored tiles again.
+      if (progress > getRegion().progress) onProgress({ progress, dataTiles });
+    },
   });
 }
 
@@ -69,15 +83,18 @@ function waitUnlessAborted(clock: Clock, delayMs: number, signal: AbortSignal): 
  * aborts, and after three retries in a row that made no progress.
  */
 export async function downloadRegion(download: RegionDownload): Promise<number> {
-  const { services, signal, getRegion } = download;
+  const { services, signal, getRegion, onRetry } = download;
+  let stallTimeoutSec = MIN_STALL_TIMEOUT_SEC;
   for (let retryIndex = 0; ; retryIndex++) {
     const progressAtStart = getRegion().progress;
     try {
       await downloadDataTiles(download);
-      return (await downloadMap(download)) + getRegion().dataTiles.sizeBytes;
+      return (await downloadMap(download, stallTimeoutSec)) + getRegion().dataTiles.sizeBytes;
     } catch (error) {
       if (getRegion().progress > progressAtStart) retryIndex = 0;
       if (signal.aborted || retryIndex === RETRY_DELAYS_MS.length) throw error;
+      onRetry();
+      stallTimeoutSec = Math.min(2 * stallTimeoutSec, MAX_STALL_TIMEOUT_SEC);
       await waitUnlessAborted(services.clock, RETRY_DELAYS_MS[retryIndex], signal);
     }
   }

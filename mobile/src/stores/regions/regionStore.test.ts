@@ -156,14 +156,34 @@ describe('failures', () => {
     expect(getStates()).toEqual(['failed']);
   });
 
-  it('fails when a pack stalls with no error, and completes after Retry', async () => {
+  it('fails within 6 minutes when a pack stalls with no error, and completes after Retry', async () => {
     const { store, id, getStates, passTime } = await launchWithRegion();
-    await passTime(1300);
+    await passTime(360);
     expect(getStates()).toEqual(['failed']);
     store.resumeRegion(id);
     await flushPromises();
     await completePack();
     expect(getStates()).toEqual(['complete']);
+  });
+
+  it('reports a retry from 20 s of no progress until the next progress', async () => {
+    const { store, passTime } = await launchWithRegion();
+    await passTime(25);
+    expect(store.isRetrying.getState()).toBe(true);
+    await advancePack(64);
+    expect(store.isRetrying.getState()).toBe(false);
+  });
+
+  it('stops restarting a pack that needs 2 minutes for each step', async () => {
+    const { getStates, passTime } = await launchWithRegion();
+    await passTime(170);
+    const startDownload = jest.spyOn(phoneOfflinePackService, 'startDownload');
+    for (let step = 1; step <= 3; step++) {
+      await passTime(120);
+      await advancePack(step * 64);
+    }
+    expect(startDownload).not.toHaveBeenCalled();
+    expect(getStates()).toEqual(['downloading']);
   });
 
   it('does not fail while each retry makes progress', async () => {

@@ -38,7 +38,7 @@ export type RegionStore = ReturnType<typeof createRegionStore>;
 export function createRegionStore(dependencies: RegionStoreDependencies) {
   const { services, storage, http, tiles } = dependencies;
   const list = createRegionList(storage);
-  const { updateQueue, runExclusively } = createDownloadQueue(dependencies, list);
+  const { isRetrying, updateQueue, runExclusively } = createDownloadQueue(dependencies, list);
   const requestQueues = createSerialQueue();
   let latestDefinition: RegionDefinition | undefined;
 
@@ -106,6 +106,7 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
   return {
     getState: list.getState,
     subscribe: list.subscribe,
+    isRetrying,
     load: () => list.load().then(updateQueue),
     estimateRegion,
     addRegion,
