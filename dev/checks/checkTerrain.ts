@@ -3,22 +3,35 @@
  *
  * On DIRECTORY/dem.tif, compares the served slope classes with `gdaldem slope`, and the shadow
  * with plain 30 m sampling. Needs GDAL.
+ *
+ * Slope is compared twice. On the server's own cells, the classes must be equal. A UTM grid shares
+ * no projection or scale with the server, but any two grids sample different points and so differ
+ * along class limits. There the server must agree with GDAL as well as GDAL does with itself in the
+ * next UTM zone.
  */
 import { join } from 'node:path';
 import { expandBounds } from '@forcella/core/geometry/bounds';
-import { getTileBounds, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import {
+  getTileBounds,
+  getTileRange,
+  listTiles,
+  type TileAddress,
+} from '@forcella/core/geometry/tiles';
 import { getPixelWindow } from '@forcella/core/terrain/grid';
 import { HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
+import { listShadowCastingTiles, listSunwardTiles } from '@forcella/core/terrain/shadow';
 import { computeShadowMap } from '@forcella/core/terrain/shadowMap';
 import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
 import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
 import { getSlopePixel, renderSlopeTile } from '@forcella/server/terrain/slopeTile';
 import { createSurfaceReader } from '@forcella/server/terrain/surfaceReader';
 import sharp from 'sharp';
-import { computeGdalSlopes } from '../terrain/gdalSlopes';
+import { computeGdalSlopes, getTileGrid, getUtmGrid } from '../terrain/gdalSlopes';
 import { getPlainIllumination } from '../terrain/plainIllumination';
 
 const MIN_SLOPE_AGREEMENT = 0.98;
+/** Agreement varies by this much with the size and position of the cells. */
+const GRID_TOLERANCE = 0.005;
 /** More than a tile's width, so that every checked tile lies inside the data. */
 const EDGE_MARGIN_M = 8000;
 const SHADOW_SAMPLES_PER_SIDE = 64;
@@ -39,43 +52,73 @@ const addresses = listTiles(
   getTileRange(expandBounds(model.bounds, -EDGE_MARGIN_M), HEIGHT_TILE_ZOOM),
 );
 
-function createTally() {
+function getAgreement(actual: ArrayLike<number>[], expected: ArrayLike<number>[]): number {
   let equalCount = 0;
   let totalCount = 0;
-  return {
-    compareValues(actual: ArrayLike<number>, expected: ArrayLike<number>): void {
-      totalCount += expected.length;
-      for (let index = 0; index < expected.length; index++) {
-        if (Object.is(actual[index], expected[index])) equalCount++;
-      }
-    },
-    reportAgreement(title: string, minAgreement: number): void {
-      const agreement = totalCount === 0 ? 0 : equalCount / totalCount;
-      console.log(
-        `${title}: ${(agreement * 100).toFixed(2)}% of ${totalCount}, needs ${minAgreement * 100}%`,
-      );
-      if (agreement < minAgreement) process.exitCode = 1;
-    },
-  };
+  expected.forEach((values, tileIndex) => {
+    totalCount += values.length;
+    for (let index = 0; index < values.length; index++) {
+      if (Object.is(actual[tileIndex][index], values[index])) equalCount++;
+    }
+  });
+  return totalCount === 0 ? 0 : equalCount / totalCount;
 }
 
-const slopeTally = createTally();
-const shadowTally = createTally();
-for (const address of addresses) {
-  const bytes = await sharp(await renderSlopeTile(model, address))
-    .raw()
-    .toBuffer();
-  const expectedPixels = Uint32Array.from(await computeGdalSlopes(demPath, address), getSlopePixel);
-  slopeTally.compareValues(new Uint32Array(new Uint8Array(bytes).buffer), expectedPixels);
+function reportAgreement(title: string, agreement: number, minAgreement: number): void {
+  const formatPercent = (share: number) => `${(share * 100).toFixed(2)}%`;
+  console.log(`${title}: ${formatPercent(agreement)}, needs ${formatPercent(minAgreement)}`);
+  if (agreement < minAgreement) process.exitCode = 1;
+}
 
-  const surface = await readSurface(getTileBounds(address));
-  const window = getPixelWindow(address, SHADOW_SAMPLES_PER_SIDE);
-  for (const timestampMs of SHADOW_TIMES.map(Date.parse)) {
-    shadowTally.compareValues(
-      computeShadowMap(surface, window, timestampMs).values,
-      computeShadowMap(surface, window, timestampMs, getPlainIllumination).values,
-    );
+async function readServedPixels(address: TileAddress): Promise<Uint32Array> {
+  const image = sharp(await renderSlopeTile(model, address));
+  return new Uint32Array(new Uint8Array(await image.raw().toBuffer()).buffer);
+}
+
+function computeGdalPixels(getGrid: typeof getTileGrid): Promise<Uint32Array[]> {
+  return Promise.all(
+    addresses.map(async (address) =>
+      Uint32Array.from(await computeGdalSlopes(demPath, address, getGrid(address)), getSlopePixel),
+    ),
+  );
+}
+
+async function checkSlope(): Promise<void> {
+  const servedPixels = await Promise.all(addresses.map(readServedPixels));
+  reportAgreement(
+    'Slope classes equal to gdaldem on the same grid',
+    getAgreement(servedPixels, await computeGdalPixels(getTileGrid)),
+    MIN_SLOPE_AGREEMENT,
+  );
+  const utmPixels = await computeGdalPixels(getUtmGrid);
+  const nextZonePixels = await computeGdalPixels((address) => getUtmGrid(address, 1));
+  reportAgreement(
+    'Slope classes equal to gdaldem on a UTM grid',
+    getAgreement(servedPixels, utmPixels),
+    getAgreement(nextZonePixels, utmPixels) - GRID_TOLERANCE,
+  );
+}
+
+async function checkShadow(): Promise<void> {
+  const fastValues: Float32Array[] = [];
+  const plainValues: Float32Array[] = [];
+  for (const address of addresses) {
+    const bounds = getTileBounds(address);
+    const window = getPixelWindow(address, SHADOW_SAMPLES_PER_SIDE);
+    const surface = await readSurface(listShadowCastingTiles(bounds));
+    for (const timestampMs of SHADOW_TIMES.map(Date.parse)) {
+      const sunwardSurface = await readSurface(listSunwardTiles(bounds, timestampMs));
+      fastValues.push(computeShadowMap(sunwardSurface, window, timestampMs).values);
+      plainValues.push(computeShadowMap(surface, window, timestampMs, getPlainIllumination).values);
+    }
   }
+  reportAgreement(
+    'Shadow rays equal to plain 30 m sampling',
+    getAgreement(fastValues, plainValues),
+    1,
+  );
 }
-slopeTally.reportAgreement('Slope pixels in the class of gdaldem slope', MIN_SLOPE_AGREEMENT);
-shadowTally.reportAgreement('Shadow rays equal to plain 30 m sampling', 1);
+
+console.log(`Checking ${addresses.length} tiles of zoom ${HEIGHT_TILE_ZOOM}`);
+await checkSlope();
+await checkShadow();

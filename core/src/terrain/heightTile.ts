@@ -22,7 +22,8 @@ export function createHeightTile(elevationsM: Float32Array): HeightTile {
   const tile = new Int16Array(elevationsM.length);
   for (let index = 0; index < tile.length; index++) {
     const elevationM = elevationsM[index];
-    tile[index] = Number.isNaN(elevationM) ? UNKNOWN_HEIGHT : Math.round(elevationM);
+    // `Math.round` gives the same result, at several times the cost.
+    tile[index] = Number.isNaN(elevationM) ? UNKNOWN_HEIGHT : Math.floor(elevationM + 0.5);
   }
   return tile;
 }

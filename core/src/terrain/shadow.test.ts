@@ -3,9 +3,10 @@ import { createReliefSurface, MOUNTAINS } from '@forcella/test/builders/relief';
 import { ORIGIN } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { convertLatToRow, convertLonToColumn } from './grid';
+import { getTileAddress, getTileBounds } from '../geometry/tiles';
+import { convertColumnToLon, convertLatToRow, convertLonToColumn, convertRowToLat } from './grid';
 import { HEIGHT_TILE_ZOOM } from './heightTile';
-import { createSunRay, getIllumination } from './shadow';
+import { createSunRay, getIllumination, listSunwardTiles, RAY_STEP_COUNT } from './shadow';
 import { createSurface } from './surface';
 
 /** The sun is due south, 20° high. */
@@ -104,6 +105,41 @@ describe('getIllumination', () => {
         );
       }),
       { seed: 1, numRuns: 20_000 },
+    );
+  });
+});
+
+describe('listSunwardTiles', () => {
+  it('holds the end of every ray that starts within 2 cells of a tile', () => {
+    const coordinates = fc.record({
+      lat: fc.noBias(fc.integer({ min: 2700, max: 7100 })).map((value) => value / 100),
+      lon: fc.noBias(fc.integer({ min: -2500, max: 4500 })).map((value) => value / 100),
+    });
+    const zooms = fc.integer({ min: 9, max: HEIGHT_TILE_ZOOM });
+    const times = fc.noBias(fc.nat(525_600)).map((minute) => WINTER_NOON_MS + minute * 60_000);
+    const offsets = fc.constantFrom(-1.5, 257.5);
+
+    fc.assert(
+      fc.property(
+        coordinates,
+        zooms,
+        times,
+        offsets,
+        offsets,
+        (coordinate, zoom, timestampMs, left, top) => {
+          const address = getTileAddress(coordinate, zoom);
+          const scale = 2 ** (HEIGHT_TILE_ZOOM - zoom);
+          const [column, row] = [address.x * 256 + left, address.y * 256 + top];
+          const start = { lat: convertRowToLat(row, zoom), lon: convertColumnToLon(column, zoom) };
+          const { columnStep, rowStep } = createSunRay(start, timestampMs);
+          const endX = (column * scale + RAY_STEP_COUNT * columnStep) >> 8;
+          const endY = (row * scale + RAY_STEP_COUNT * rowStep) >> 8;
+          return listSunwardTiles(getTileBounds(address), timestampMs).some(
+            ({ x, y }) => x === endX && y === endY,
+          );
+        },
+      ),
+      { seed: 1, numRuns: 5000 },
     );
   });
 });

@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
-import { type Bounds, expandBounds } from '../geometry/bounds';
+import { type Bounds, expandBounds, getBounds } from '../geometry/bounds';
+import { offsetCoordinate } from '../geometry/sphere';
 import { getTileRange, listTiles, type TileAddress, type TileRange } from '../geometry/tiles';
 import type { Coordinate } from '../model/track';
 import { getCellSizeM } from './grid';
@@ -17,8 +18,8 @@ import {
 const RAY_LENGTH_M = 10_000;
 const RAY_STEP_M = 30;
 export const RAY_STEP_COUNT = Math.floor(RAY_LENGTH_M / RAY_STEP_M);
-/** A ray's length, and 5% for the change of the map's scale with latitude. */
-const CASTING_MARGIN_M = RAY_LENGTH_M * 1.05;
+/** Covers the change of the map's scale with latitude, and rays that start just outside a tile. */
+const CASTING_TOLERANCE_M = 500;
 /** Elbrus. Terrain of unknown height may block any ray that is lower than this. */
 export const MAX_TERRAIN_HEIGHT_M = 5642;
 /** Keeps a rounding error from skipping a sample that lies just beyond a block. */
@@ -48,11 +49,28 @@ export function createSunRay(coordinate: Coordinate, timestampMs: number): SunRa
 
 /** Returns the height tiles whose terrain can cast a shadow into `bounds`. */
 export function getShadowCastingRange(bounds: Bounds): TileRange {
-  return getTileRange(expandBounds(bounds, CASTING_MARGIN_M), HEIGHT_TILE_ZOOM);
+  return getTileRange(expandBounds(bounds, RAY_LENGTH_M + CASTING_TOLERANCE_M), HEIGHT_TILE_ZOOM);
 }
 
 export function listShadowCastingTiles(bounds: Bounds): TileAddress[] {
   return listTiles(getShadowCastingRange(bounds));
+}
+
+/** Returns the height tiles whose terrain can cast a shadow into `bounds` at `timestampMs`. */
+export function listSunwardTiles(bounds: Bounds, timestampMs: number): TileAddress[] {
+  const [west, south, east, north] = bounds;
+  const corners = [south, north].flatMap((lat) => [west, east].map((lon) => ({ lat, lon })));
+  const rayEnds = corners.map((corner) => {
+    const { azimuthDeg } = getSunPosition(corner, timestampMs);
+    const azimuthRad = azimuthDeg * RADIANS_PER_DEGREE;
+    return offsetCoordinate(
+      corner,
+      Math.sin(azimuthRad) * RAY_LENGTH_M,
+      Math.cos(azimuthRad) * RAY_LENGTH_M,
+    );
+  });
+  const castingBounds = expandBounds(getBounds([...corners, ...rayEnds]), CASTING_TOLERANCE_M);
+  return listTiles(getTileRange(castingBounds, HEIGHT_TILE_ZOOM));
 }
 
 /** Returns the fractional number of steps from `position` to its block's far edge, on one axis. */

@@ -3,6 +3,7 @@ import { getTileBounds, type TileAddress } from '@forcella/core/geometry/tiles';
 import { clamp } from '@forcella/core/math/clamp';
 import { CELLS_PER_TILE, expandWindow, getPixelWindow } from '@forcella/core/terrain/grid';
 import { SHADOW_COLOR } from '@forcella/core/terrain/overlayColors';
+import { listSunwardTiles } from '@forcella/core/terrain/shadow';
 import { computeShadowMap } from '@forcella/core/terrain/shadowMap';
 import { SPLINE_KERNEL } from '../elevation/kernels';
 import { resampleGrid } from '../elevation/resample';
@@ -26,7 +27,7 @@ export async function renderShadowTile(
   address: TileAddress,
   timestampMs: number,
 ): Promise<Uint8Array> {
-  const surface = await readSurface(getTileBounds(address));
+  const surface = await readSurface(listSunwardTiles(getTileBounds(address), timestampMs));
   const cellWindow = expandWindow(getPixelWindow(address, CELLS_PER_TILE), SPLINE_KERNEL.radius);
   const shadowMap = computeShadowMap(surface, cellWindow, timestampMs);
   const { values } = resampleGrid(

@@ -1,6 +1,5 @@
-import { type Bounds, intersectsBounds } from '@forcella/core/geometry/bounds';
+import { intersectsBounds } from '@forcella/core/geometry/bounds';
 import { formatTileAddress, getTileBounds, type TileAddress } from '@forcella/core/geometry/tiles';
-import { listShadowCastingTiles } from '@forcella/core/terrain/shadow';
 import {
   createSurface,
   createSurfaceTile,
@@ -14,8 +13,8 @@ import { readHeightTile } from './heightsTile';
 /** About 55 MB. One shadow tile at the lowest zoom needs up to 256. */
 const MAX_CACHED_TILE_COUNT = 384;
 
-/** Reads the terrain that can cast a shadow into `bounds`. */
-export type SurfaceReader = (bounds: Bounds) => Promise<Surface>;
+/** Joins the height tiles at `addresses` into one terrain. */
+export type SurfaceReader = (addresses: readonly TileAddress[]) => Promise<Surface>;
 
 /** Builds surfaces from the height tiles that the app gets, so both see the same shadows. */
 export function createSurfaceReader(model: ElevationModel): SurfaceReader {
@@ -28,9 +27,9 @@ export function createSurfaceReader(model: ElevationModel): SurfaceReader {
     },
   });
 
-  return async (bounds) => {
+  return async (addresses) => {
     const tiles: SurfaceTile[] = [];
-    for (const address of listShadowCastingTiles(bounds)) {
+    for (const address of addresses) {
       if (!intersectsBounds(model.bounds, getTileBounds(address))) continue;
       const tile = await cache.fetch(formatTileAddress(address), { context: address });
       if (tile) tiles.push(tile);
