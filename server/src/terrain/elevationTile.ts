@@ -50,6 +50,18 @@ async function readExtrapolatedGrid(model: ElevationModel, window: GridWindow): 
   return { ...window, values };
 }
 
+function encodeTerrarium(values: Float32Array, precisionM: number): Promise<Uint8Array> {
+  const bytes = new Uint8Array(values.length * 3);
+  for (let index = 0; index < values.length; index++) {
+    const elevationM = Math.round(values[index] / precisionM) * precisionM;
+    const code = (elevationM + TERRARIUM_OFFSET_M) * TERRARIUM_UNITS_PER_METER;
+    bytes[index * 3] = code >> 16;
+    bytes[index * 3 + 1] = code >> 8;
+    bytes[index * 3 + 2] = code;
+  }
+  return createTileImage(bytes, 3).png({ adaptiveFiltering: true }).toBuffer();
+}
+
 /** Renders a Terrarium PNG, for display only: unknown elevations are extrapolated. */
 export async function renderElevationTile(
   model: ElevationModel,
@@ -63,13 +75,9 @@ export async function renderElevationTile(
     getPixelWindow(address, RASTER_TILE_SIZE_PX),
   );
   const precisionM = Math.min(1, 2 ** (WHOLE_METER_ZOOM - address.z));
-  const bytes = new Uint8Array(values.length * 3);
-  for (let index = 0; index < values.length; index++) {
-    const elevationM = Math.round(values[index] / precisionM) * precisionM;
-    const code = (elevationM + TERRARIUM_OFFSET_M) * TERRARIUM_UNITS_PER_METER;
-    bytes[index * 3] = code >> 16;
-    bytes[index * 3 + 1] = code >> 8;
-    bytes[index * 3 + 2] = code;
-  }
-  return createTileImage(bytes, 3).png({ adaptiveFiltering: true }).toBuffer();
+  return encodeTerrarium(values, precisionM);
+}
+
+export function renderSeaLevelTile(): Promise<Uint8Array> {
+  return encodeTerrarium(new Float32Array(RASTER_TILE_SIZE_PX ** 2), 1);
 }

@@ -3,6 +3,7 @@ import type { ElevationModel } from '../elevation/elevationModel';
 import { createGeoTiffElevationModel } from '../elevation/geoTiffElevationModel';
 import type { TileCache } from '../tiles/tileCache';
 import { type TileSource, type TileSources, VECTOR_TILE_CONTENT_TYPE } from '../tiles/tileSource';
+import { renderSeaLevelTile } from './elevationTile';
 import { createRenderPool } from './renderPool';
 import type { TerrainOverlays } from './terrainRouter';
 import type { TerrainLayer } from './tileRenderer';
@@ -23,6 +24,12 @@ export interface Terrain {
   close: () => Promise<void>;
 }
 
+/** MapLibre GL JS drops an elevation tile whose neighbour is empty, as their sizes differ. */
+function fillWithSeaLevel(source: TileSource): TileSource {
+  const seaLevelTile = renderSeaLevelTile();
+  return { ...source, getTile: async (address) => (await source.getTile(address)) ?? seaLevelTile };
+}
+
 export function openTerrain(index: ElevationIndex, tileCache: TileCache): Terrain {
   const { renderTile, close } = createRenderPool(index);
 
@@ -40,7 +47,7 @@ export function openTerrain(index: ElevationIndex, tileCache: TileCache): Terrai
     elevationModel: createGeoTiffElevationModel(index),
     tileSources: {
       contours: createSource({ name: 'contours' }),
-      elevation: createSource({ name: 'elevation' }),
+      elevation: fillWithSeaLevel(createSource({ name: 'elevation' })),
       heights: createSource({ name: 'heights' }),
     },
     overlays: {
