@@ -1,4 +1,4 @@
-import { launchStores } from '@forcella/test/builders/stores';
+import { flushPromises, launchStores } from '@forcella/test/builders/stores';
 import { ORIGIN } from '@forcella/test/builders/track';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
@@ -18,6 +18,8 @@ const PITCHED_CAMERA = { center: VIEWPORT.center, zoom: 14, bearingDeg: 30, pitc
 
 async function renderTerrain() {
   const { services, stores } = await launchStores();
+  await flushPromises();
+  stores.serverInfo.isUnreachable.setState(false);
   const updates = [];
 
   function WebPage({ ref, ...props }) {
@@ -56,6 +58,12 @@ describe('MapRenderer in 3D', () => {
     await renderTerrain();
     act(() => jest.advanceTimersByTime(15_000));
     act(() => jest.advanceTimersByTime(15_000));
+    expect(screen.getByTestId('map').props.camera).toEqual(PITCHED_CAMERA);
+  });
+
+  it('shows the native map, which can read offline regions, while the server is down', async () => {
+    const { stores } = await renderTerrain();
+    act(() => stores.serverInfo.isUnreachable.setState(true));
     expect(screen.getByTestId('map').props.camera).toEqual(PITCHED_CAMERA);
   });
 

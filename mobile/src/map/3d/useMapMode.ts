@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../../context/AppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStoreState } from '../../hooks/useStoreState';
 
 /** `pitched` is the native map with pitch and hillshade. Only it can read offline regions. */
 export type MapMode = 'flat' | 'terrain' | 'pitched';
@@ -12,8 +13,9 @@ const REPEATED_FAILURE_INTERVAL_MS = 60_000;
 export function useMapMode(is3d: boolean) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { prompts } = useStores();
+  const { prompts, serverInfo } = useStores();
   const isOnline = useIsOnline();
+  const isServerUnreachable = useStoreState(serverInfo.isUnreachable);
   const lastFailureMsRef = useRef(-Infinity);
   const [restartCount, setRestartCount] = useState(0);
   const [hasTerrainFailed, setHasTerrainFailed] = useState(false);
@@ -30,7 +32,7 @@ export function useMapMode(is3d: boolean) {
     lastFailureMsRef.current = nowMs;
   }
 
-  const mode3d = isOnline && !hasTerrainFailed ? 'terrain' : 'pitched';
+  const mode3d = isOnline && !isServerUnreachable && !hasTerrainFailed ? 'terrain' : 'pitched';
   const mode: MapMode = is3d ? mode3d : 'flat';
   return { mode, restartCount, handleTerrainFailed };
 }
