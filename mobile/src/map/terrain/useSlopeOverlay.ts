@@ -5,7 +5,11 @@ import { useMemo } from 'react';
 import { useServices, useStores } from '../../context/AppContext';
 import { useIsPro } from '../../hooks/useProGate';
 import { useStoreSelection } from '../../hooks/useStoreState';
+import { useTheme } from '../../styles/useTheme';
 import type { MapOverlay } from '../mapDescription';
+
+/** The dark map's paths are light gray, and would vanish on the lightest classes. */
+const SLOPE_BRIGHTNESS = { light: 1, dark: 0.7 };
 
 /** Returns the slope overlay while `isAllowed` and a Pro user has it switched on. */
 export function useSlopeOverlay(isAllowed = true): MapOverlay | null {
@@ -14,15 +18,22 @@ export function useSlopeOverlay(isAllowed = true): MapOverlay | null {
   const isPro = useIsPro();
   const isEnabled = useStoreSelection(map, (state) => state.isSlopeEnabled);
   const opacity = useStoreSelection(map, (state) => state.slopeOpacity);
+  const brightness = SLOPE_BRIGHTNESS[useTheme().colorScheme];
   const source = useMemo(() => createRasterSource(serverUrl, TILE_SETS.slope), [serverUrl]);
   const overlay = useMemo(
     (): MapOverlay => ({
       id: 'slope',
       source,
-      layers: [{ id: 'slope', type: 'raster', paint: { 'raster-opacity': opacity } }],
+      layers: [
+        {
+          id: 'slope',
+          type: 'raster',
+          paint: { 'raster-opacity': opacity, 'raster-brightness-max': brightness },
+        },
+      ],
       beforeLayerId: OVERLAY_SLOTS.terrain,
     }),
-    [source, opacity],
+    [source, opacity, brightness],
   );
   return isAllowed && isPro && isEnabled ? overlay : null;
 }
