@@ -11,6 +11,14 @@ const LOCATION_PERMISSIONS = isAndroid
   ? ['android.permission.ACCESS_FINE_LOCATION', 'android.permission.ACCESS_COARSE_LOCATION']
   : ['ios.permission.LOCATION_WHEN_IN_USE'];
 
+const MAP_VIEW_STATE = {
+  center: [11, 46],
+  zoom: 12,
+  bearing: 0,
+  pitch: 0,
+  bounds: [10.95, 45.95, 11.05, 46.05],
+};
+
 /** A TurboModule event: a function that subscribes, with `emit` for the native side. */
 function createEvent() {
   const listeners = new Set();
@@ -32,10 +40,11 @@ const speechEvents = { onFinish: createEvent(), onStopped: createEvent(), onErro
 const phone = {
   isAndroid,
   emitPurchasesChanged: onPurchasesChanged.emit,
+  pressBackButton: () => emitLegacyEvent('hardwareBackPress'),
   openUrl: (url) => onUrlOpened.emit({ url }),
   emitHeading: (heading) =>
     phone.isCompassRunning && emitLegacyEvent('HeadingUpdated', { heading }),
-  emitPosition(coords) {
+  emitPosition(coords, ageMs = 0) {
     const missingValue = isAndroid ? null : -1;
     const defaults = {
       accuracy: 5,
@@ -44,7 +53,7 @@ const phone = {
       heading: missingValue,
     };
     if (!isAndroid) defaults.altitudeAccuracy = 'altitude' in coords ? 8 : -1;
-    const position = { coords: { ...defaults, ...coords }, timestamp: Date.now() };
+    const position = { coords: { ...defaults, ...coords }, timestamp: Date.now() - ageMs };
     if (phone.locationWatch) emitLegacyEvent('geolocationDidChange', position);
   },
   emitPositionError: (code) => emitLegacyEvent('geolocationError', { code, PERMISSION_DENIED: 1 }),
@@ -98,6 +107,8 @@ function resetPhone() {
     shareOptions: null,
     packs: [],
     ambientCacheBytes: 0,
+    cameraStops: [],
+    renderedFeatures: [],
   });
 }
 
@@ -256,9 +267,18 @@ Object.assign(ReactNative.NativeModules, {
     }),
   },
   RNCWebViewModule: {},
+  RNDatePicker: LEGACY_EMITTER,
 
   MLRNOfflineModule: createOfflineModule(phone, createEvent),
-  MLRNCameraModule: { async setStop() {} },
+  MLRNCameraModule: { setStop: async (_viewTag, stop) => void phone.cameraStops.push(stop) },
+  MLRNMapViewModule: {
+    getViewState: async () => MAP_VIEW_STATE,
+    // An empty layer list matches every layer.
+    queryRenderedFeaturesWithBounds: async (_viewTag, _bounds, layerIds) =>
+      phone.renderedFeatures.filter(
+        ({ layerId }) => layerIds.length === 0 || layerIds.includes(layerId),
+      ),
+  },
   MLRNLogModule: { onLog: createEvent(), setLogLevel() {} },
 });
 
@@ -266,7 +286,6 @@ for (const name of [
   'GeoJSONSource',
   'Images',
   'Location',
-  'MapView',
   'Network',
   'StaticMap',
   'TransformRequest',
@@ -282,4 +301,4 @@ ReactNative.Linking.getInitialURL = async () => phone.initialUrl;
 
 resetPhone();
 
-module.exports = { phone, resetPhone, LOCATION_PERMISSIONS };
+module.exports = { phone, resetPhone, LOCATION_PERMISSIONS, MAP_VIEW_STATE };

@@ -24,6 +24,18 @@ it('enables background updates with no permission prompt', () => {
   });
 });
 
+it('drops the cached position at the start of a watch', () => {
+  phone.emitPosition(POSITION, 60_000);
+  expect(onFix).not.toHaveBeenCalled();
+});
+
+it('keeps later fixes whose time lags behind the system clock', () => {
+  jest.useFakeTimers({ now: Date.now() + 6000 });
+  phone.emitPosition(POSITION, 60_000);
+  jest.useRealTimers();
+  expect(onFix).toHaveBeenCalled();
+});
+
 it('gives null for values that the sensor did not measure', () => {
   phone.emitPosition(POSITION);
   expect(onFix.mock.lastCall[0]).toMatchObject({

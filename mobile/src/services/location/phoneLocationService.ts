@@ -2,6 +2,16 @@ import type { Fix } from '@forcella/core/model/fix';
 import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
 import type { LocationService } from './locationService';
 
+const MAX_INITIAL_FIX_AGE_MS = 10_000;
+/** Only this early in a watch are old fixes dropped, so a wrong system clock cannot silence it. */
+const INITIAL_PHASE_MS = 5000;
+
+/** iOS starts a watch with its last known position, which can be hours old. */
+function isCachedPosition({ timestamp }: GeolocationResponse, startedAtMs: number): boolean {
+  const isInitial = Math.abs(Date.now() - startedAtMs) < INITIAL_PHASE_MS;
+  return isInitial && startedAtMs - timestamp > MAX_INITIAL_FIX_AGE_MS;
+}
+
 /** iOS reports a missing value as a negative number. The patched Android module reports `null`. */
 function discardNegative(value: number | null): number | null {
   return value !== null && value >= 0 ? value : null;
@@ -30,10 +40,12 @@ export function createPhoneLocationService(): LocationService {
 
   return {
     watchPosition(onFix, onFailure) {
+      const startedAtMs = Date.now();
       const watchId = Geolocation.watchPosition(
         (position) => {
           // On iOS a negative accuracy marks the coordinate as invalid.
-          if (position.coords.accuracy >= 0) onFix(convertToFix(position));
+          if (position.coords.accuracy < 0 || isCachedPosition(position, startedAtMs)) return;
+          onFix(convertToFix(position));
         },
         ({ code, PERMISSION_DENIED }) =>
           onFailure(code === PERMISSION_DENIED ? 'permissionDenied' : 'positionUnavailable'),
