@@ -1,14 +1,22 @@
+import { normalizeBearingDeg } from '@forcella/core/geometry/angles';
 import { Camera, type CameraRef, type InitialViewState } from '@maplibre/maplibre-react-native';
 import { useEffect, useRef, useState } from 'react';
-import { type CameraTarget, MAX_MAP_ZOOM } from '../mapDescription';
+import { type CameraTarget, type MapPadding, MAX_MAP_ZOOM } from '../mapDescription';
 import { toPosition } from '../positions';
+
+/** The native props are integers. */
+function roundPadding({ top, right, bottom, left }: MapPadding): MapPadding {
+  const { round } = Math;
+  return { top: round(top), right: round(right), bottom: round(bottom), left: round(left) };
+}
 
 /** Android reads every key that is present, so an omitted option must have no key. */
 function toViewState(target: CameraTarget): InitialViewState {
   const options = {
-    ...(target.bearingDeg !== undefined && { bearing: target.bearingDeg }),
+    // iOS ignores a negative bearing, which the 3D view reports.
+    ...(target.bearingDeg !== undefined && { bearing: normalizeBearingDeg(target.bearingDeg) }),
     ...(target.pitchDeg !== undefined && { pitch: target.pitchDeg }),
-    ...(target.padding && { padding: target.padding }),
+    ...(target.padding && { padding: roundPadding(target.padding) }),
   };
   if ('bounds' in target) return { ...options, bounds: target.bounds };
   return {

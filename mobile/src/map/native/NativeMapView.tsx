@@ -1,11 +1,22 @@
-import { Map, type MapRef, type PressEvent } from '@maplibre/maplibre-react-native';
-import { useMemo, useRef, useState } from 'react';
+import {
+  Map,
+  type MapRef,
+  type PressEvent,
+  type ViewStateChangeEvent,
+} from '@maplibre/maplibre-react-native';
+import { Fragment, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { type MapDescription, PRESS_TOLERANCE_DP } from '../mapDescription';
 import { toCoordinate } from '../positions';
 import { toViewport } from '../toViewport';
 import { NativeCamera } from './NativeCamera';
 import { NativeMarker } from './NativeMarker';
 import { NativeOverlay } from './NativeOverlay';
+
+function isGesture({ userInteraction, animated }: ViewStateChangeEvent): boolean {
+  // Android sets `userInteraction` for the app's animations too. iOS sets `animated` for a double tap.
+  return userInteraction && (Platform.OS === 'ios' || !animated);
+}
 
 /** Renders a map description with MapLibre Native. */
 export function NativeMapView(description: MapDescription) {
@@ -18,7 +29,8 @@ export function NativeMapView(description: MapDescription) {
     pressableLayerIds = [],
   } = description;
   const mapRef = useRef<MapRef>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [styleLoadCount, setStyleLoadCount] = useState(0);
+  const isLoaded = styleLoadCount > 0;
   // Given an object, `Map` would serialize the style again on every render.
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
@@ -41,7 +53,7 @@ export function NativeMapView(description: MapDescription) {
   }
 
   async function handleStyleLoaded(): Promise<void> {
-    setIsLoaded(true);
+    setStyleLoadCount((count) => count + 1);
     // The call rejects when the screen closes before it is answered.
     const viewState = await mapRef.current?.getViewState().catch(() => null);
     if (viewState) description.onViewportChanged?.(toViewport(viewState));
@@ -66,9 +78,7 @@ export function NativeMapView(description: MapDescription) {
       onPress={(event) => void reportPress(event.nativeEvent)}
       onLongPress={(event) => description.onLongPress?.(toCoordinate(event.nativeEvent.lngLat))}
       onRegionWillChange={(event) => {
-        // Android also reports an animation that the app started as a user interaction.
-        const { userInteraction, animated } = event.nativeEvent;
-        if (userInteraction && !animated) description.onGestureStarted?.();
+        if (isGesture(event.nativeEvent)) description.onGestureStarted?.();
       }}
       onRegionDidChange={(event) => {
         if (isLoaded) description.onViewportChanged?.(toViewport(event.nativeEvent));
@@ -76,12 +86,15 @@ export function NativeMapView(description: MapDescription) {
       onDidFinishLoadingStyle={() => void handleStyleLoaded()}
     >
       <NativeCamera target={camera} isMapLoaded={isLoaded} />
-      {overlays.map((overlay) => (
-        <NativeOverlay key={overlay.id} {...overlay} />
-      ))}
-      {markers.map((marker) => (
-        <NativeMarker key={marker.id} {...marker} />
-      ))}
+      {/* After a style change, Android restores sources in hash order and loses marker bitmaps. */}
+      <Fragment key={Math.max(1, styleLoadCount)}>
+        {overlays.map((overlay) => (
+          <NativeOverlay key={overlay.id} {...overlay} />
+        ))}
+        {markers.map((marker) => (
+          <NativeMarker key={marker.id} {...marker} />
+        ))}
+      </Fragment>
     </Map>
   );
 }

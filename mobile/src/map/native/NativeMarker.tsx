@@ -1,9 +1,9 @@
-import { ViewAnnotation, type ViewAnnotationRef } from '@maplibre/maplibre-react-native';
-import { useEffect, useRef } from 'react';
+import { ViewAnnotation } from '@maplibre/maplibre-react-native';
 import { View } from 'react-native';
 import type { MapMarker } from '../mapDescription';
 import { toCoordinate, toPosition } from '../positions';
 
+/** The props of `content` must be plain data. */
 export function NativeMarker({
   id,
   coordinate,
@@ -12,13 +12,10 @@ export function NativeMarker({
   onPress,
   onDragEnd,
 }: MapMarker) {
-  const annotationRef = useRef<ViewAnnotationRef>(null);
-  // Android draws the content into a bitmap, and again only on request.
-  useEffect(() => annotationRef.current?.refresh(), [content]);
-
   return (
     <ViewAnnotation
-      ref={annotationRef}
+      // Android draws `content` into a bitmap, and `refresh()` runs before new content is mounted.
+      key={JSON.stringify(content.props)}
       id={id}
       lngLat={toPosition(coordinate)}
       draggable={onDragEnd !== undefined}
