@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { createStyleHook } from '../styles/createStyleHook';
 import { SPACING } from '../styles/theme';
@@ -100,6 +101,7 @@ export function MapHeader({ children }: { children?: ReactNode }) {
 export function ScrollContent({ children }: { children: ReactNode }) {
   return (
     <ScrollView
+      ref={useFocusedInputScroll()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useStyles().scrollContent}
     >

@@ -7,7 +7,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 type SetModal = (id: string, content: ReactNode | null) => void;
 
@@ -52,6 +52,8 @@ export function ModalPortal({ children }: { children: ReactNode }) {
   const id = useId();
   const setModal = use(ModalContext);
   if (!setModal) throw new Error('ModalPortal has no ModalHost above it');
+  // `KeyboardAvoidingView` does not avoid a keyboard that is already open when it mounts.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => setModal(id, children), [setModal, id, children]);
   useLayoutEffect(() => () => setModal(id, null), [setModal, id]);
   return null;

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStores } from '../../context/AppContext';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { RADIUS, SPACING } from '../../styles/theme';
@@ -11,9 +10,6 @@ import { ModalPortal } from '../modal/ModalHost';
 /** Shows the prompt store's first dialog. */
 export function DialogPresenter() {
   const dialog = useStoreSelection(useStores().prompts, (state) => state.dialogs.at(0));
-  useEffect(() => {
-    if (dialog) Keyboard.dismiss();
-  }, [dialog]);
   if (!dialog) return null;
 
   return (
