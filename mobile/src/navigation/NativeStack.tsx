@@ -43,6 +43,8 @@ function StackItem({ routeKey, isFocused, onPop, children }: StackItemProps) {
       activityState={2}
       aria-hidden={!isFocused}
       headerConfig={{ hidden: true }}
+      // From iOS 26 a swipe anywhere goes back, also on the elevation profile and a region's corner.
+      fullScreenSwipeEnabled={false}
       // React Navigation handles Android's back button; the iOS swipe is reported here.
       nativeBackButtonDismissalEnabled={false}
       preventNativeDismiss={preventedRoutes[routeKey]?.preventRemove}
