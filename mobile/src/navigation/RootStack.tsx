@@ -1,3 +1,4 @@
+import { useIsPro } from '../hooks/useProGate';
 import { GuidanceScreen } from '../screens/guidance/GuidanceScreen';
 import { LegacyLicenceScreen } from '../screens/legacy-licence/LegacyLicenceScreen';
 import { LegendScreen } from '../screens/legend/LegendScreen';
@@ -19,6 +20,7 @@ import { MainTabs } from './MainTabs';
 import { NativeStack } from './NativeStack';
 
 export function RootStack() {
+  const isPro = useIsPro();
   return (
     <NativeStack.Navigator>
       <NativeStack.Screen name="Tabs" component={MainTabs} />
@@ -31,14 +33,19 @@ export function RootStack() {
       <NativeStack.Screen name="SaveRecording" component={SaveRecordingScreen} />
       <NativeStack.Screen name="MomentGallery" component={MomentGalleryScreen} />
       <NativeStack.Screen name="Legend" component={LegendScreen} />
-      <NativeStack.Screen name="ShadowPlanner" component={ShadowPlannerScreen} />
       <NativeStack.Screen name="OfflineRegions" component={OfflineRegionsScreen} />
-      <NativeStack.Screen name="OfflineRegionEditor" component={OfflineRegionEditorScreen} />
       <NativeStack.Screen name="Paywall" component={PaywallScreen} />
       <NativeStack.Screen name="StorageUse" component={StorageUseScreen} />
       <NativeStack.Screen name="LegacyLicence" component={LegacyLicenceScreen} />
       <NativeStack.Screen name="Privacy" component={PrivacyScreen} />
       <NativeStack.Screen name="Licences" component={LicencesScreen} />
+      {/* The navigator removes these routes when Pro ends. */}
+      {isPro && (
+        <>
+          <NativeStack.Screen name="ShadowPlanner" component={ShadowPlannerScreen} />
+          <NativeStack.Screen name="OfflineRegionEditor" component={OfflineRegionEditorScreen} />
+        </>
+      )}
     </NativeStack.Navigator>
   );
 }
