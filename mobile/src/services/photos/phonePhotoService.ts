@@ -11,7 +11,7 @@ import { convertUriToPath, deletePath, getFileName, listFiles } from '../files/p
 import type { PhotoService, PhotoSource } from './photoService';
 
 const PHOTO_DIRECTORY = `${RNFS.DocumentDirectoryPath}/photos`;
-const MAX_PHOTO_SIZE_PX = 4096;
+const MAX_PHOTO_SIZE_PX = 2560;
 
 const PICKER_OPTIONS: ImageLibraryOptions = {
   mediaType: 'photo',
