@@ -1,11 +1,9 @@
 import { flushPromises } from '@forcella/test/builders/stores';
 import { createTrack } from '@forcella/test/builders/track';
-import { act, fireEvent, render, screen } from '@testing-library/react-native/pure';
-import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native/pure';
+import { launchApp, layOutViews } from './jest/launchApp';
 import { phone } from './jest/nativeModules';
 
-const MAP_LAYOUT = { nativeEvent: { layout: { width: 390, height: 600 } } };
 const FIX_INTERVAL_MS = 2000;
 const FIX_SPACING_M = 3;
 
@@ -41,22 +39,12 @@ async function walkAlong(vertices) {
 
 // One outing. index.js creates the app once, so each test continues where the previous one ended.
 describe('the app from index.js, with only native modules stubbed', () => {
+  let app;
+
   beforeAll(async () => {
-    jest.useFakeTimers({
-      now: Date.parse('2027-07-10T07:00Z'),
-      doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
-    });
-    jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
-    jest.spyOn(AppRegistry, 'registerComponent');
     phone.files.set('/documents/Inbox/walk.gpx', Buffer.from(GPX));
     phone.initialUrl = 'file:///documents/Inbox/walk.gpx';
-
-    require('./index');
-    const [, getRoot] = AppRegistry.registerComponent.mock.calls.find(
-      ([name]) => name === 'Forcella',
-    );
-    render(createElement(getRoot()));
-    await act(flushPromises);
+    app = await launchApp();
   });
 
   beforeEach(() => Object.assign(phone, { utterances: [], vibrations: [] }));
@@ -67,7 +55,7 @@ describe('the app from index.js, with only native modules stubbed', () => {
 
   it('imports the file that launched it, and draws the route with MapLibre', async () => {
     await screen.findByRole('button', { name: 'Navigate' });
-    fireEvent(screen.getByTestId('map-view'), 'layout', MAP_LAYOUT);
+    await layOutViews();
     const layers = screen.UNSAFE_getAllByType('MLRNLayer');
     expect(layers.map(({ props }) => props.id)).toContain('route-line');
   });
@@ -83,11 +71,33 @@ describe('the app from index.js, with only native modules stubbed', () => {
     expect(phone).toMatchObject({ isServiceRunning: phone.isAndroid, isWakeLockHeld: true });
   });
 
+  it('shows the reload screen after a render error, and guidance goes on', async () => {
+    const { title } = phone.notification;
+    const spies = [
+      jest.spyOn(console, 'error').mockImplementation(),
+      jest.spyOn(app.views, 'MapView').mockImplementation(() => {
+        throw new Error('Render error');
+      }),
+    ];
+    await walkAlong([
+      [0, 30],
+      [0, 90],
+    ]);
+    spies.forEach((spy) => spy.mockRestore());
+    expect(screen.getByText('This screen stopped working')).toBeTruthy();
+    expect(phone.notification.title).not.toBe(title);
+  });
+
+  it('leads back to guidance after the reload', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Reload' }));
+    expect(await screen.findByRole('button', { name: /Turn right/ })).toBeTruthy();
+  });
+
   it('speaks, vibrates and shows the turn with the screen off and no component mounted', async () => {
     act(() => phone.setAppState('background'));
     screen.unmount();
     await walkAlong([
-      [0, 30],
+      [0, 90],
       [0, 398],
     ]);
     expect(getSpokenText()).toMatch(/turn right/i);
