@@ -8,16 +8,14 @@ import type { Scene, SceneContext } from '../scene';
 type Walker = ReturnType<typeof createRouteWalker>;
 
 const EVENING_MS = Date.parse('2027-07-10T20:50:00+02:00');
-const [{ name, activity, track }] = runToCompletion(
-  importGpx(readFileSync(SAMPLE_FILES.track), ''),
-).routes;
+const [{ name, track }] = runToCompletion(importGpx(readFileSync(SAMPLE_FILES.track), '')).routes;
 
 async function captureInstructions(
   { phone, t, capture }: SceneContext,
   walker: Walker,
 ): Promise<void> {
   await walker.leaveRoute();
-  await phone.addRoute({ name, activity, track, type: 'imported' });
+  await phone.addRoute({ name, track, activity: 'hiking', type: 'imported' });
   await phone.tap(t('common.tabs.myRoutes'));
   await phone.tap(new RegExp(`^${name}`));
   await phone.tap(t('common.navigate'));
@@ -77,9 +75,13 @@ async function captureEnd({ phone, t, capture }: SceneContext, walker: Walker): 
   await capture('arrived');
   await phone.tap(t('common.done'));
   await capture('stop');
+  await phone.tap(t('common.cancel'));
+  await phone.page.evaluate(() => window.forcella.stores.map.update({ isSlopeEnabled: true }));
+  await capture('slope');
 }
 
 export const scene: Scene = {
+  phoneOptions: { isPro: true },
   async run(context) {
     const walker = createRouteWalker(context.phone, track);
     await captureInstructions(context, walker);

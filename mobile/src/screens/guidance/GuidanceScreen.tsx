@@ -46,6 +46,7 @@ function RunningGuidance({ guidance, situation }: GuidanceView) {
     <TrailMap
       camera={camera.target}
       overlays={overlays}
+      isSlopeAllowed
       bottomInset={bottom.height}
       onGestureStarted={camera.hold}
       onViewportChanged={camera.adoptZoom}

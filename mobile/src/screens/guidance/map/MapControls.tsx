@@ -8,7 +8,6 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { useStores } from '../../../context/AppContext';
@@ -48,7 +47,9 @@ export function MapControls({ camera, isReverseOffered, onLayout }: MapControlsP
       </Row>
       <View style={styles.offer}>
         {!camera.isFollowing && (
-          <Button
+          <IconButton
+            variant="floating"
+            color="secondary"
             icon={mdiCrosshairsGps}
             label={t('guidance.recenter')}
             onPress={camera.recenter}
