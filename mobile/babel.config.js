@@ -9,6 +9,7 @@ module.exports = (api) => {
     plugins: [
       // zod uses `export * as`, which the preset does not transform.
       '@babel/plugin-transform-export-namespace-from',
+      require.resolve('./inlineIconsPlugin'),
     ],
     overrides: [
       {
