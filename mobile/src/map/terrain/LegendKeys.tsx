@@ -25,7 +25,8 @@ function LegendKey({ label, isLoading, children }: LegendKeyProps & { children: 
     <Row gap={6} style={styles.shrinking}>
       {isLoading ? (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
           color={colors.secondary}
           style={styles.spinner}
         />
