@@ -12,6 +12,8 @@ import {
 
 /** Valhalla runs on libuv's four threads, which file reads and compression need too. */
 const MAX_CONCURRENT_SEARCHES = 2;
+/** Nearer to a pole, the search for a way covers every longitude, and takes seconds or fails. */
+const MAX_LAT = 85;
 const ERROR_CODES = { unconnectedRegions: 170, noEdgeNearby: 171, noPath: 442 };
 
 const valhallaErrorSchema = z.object({ code: z.number() });
@@ -30,6 +32,7 @@ export async function openValhallaRouter(importDirectory: string): Promise<Route
   }
 
   async function findLeg(request: LegRequest): Promise<LegResult> {
+    if (Math.abs(request.from.lat) > MAX_LAT) return { status: 'noPathNearby', end: 'from' };
     try {
       const response = await actor.route({ ...createValhallaQuery(request), ...OUTPUT_OPTIONS });
       return { status: 'found', ...convertToLeg(response as ValhallaResponse, request.profile) };
