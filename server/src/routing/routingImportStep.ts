@@ -1,7 +1,9 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { readImportedElevation } from '../elevation/elevationImportStep';
 import type { ImportStep } from '../import/importStep';
 import { runTool } from '../import/runTool';
+import { writeGraphElevation } from './graphElevation';
 import { writeGraphInput } from './graphInput';
 import { loadValhalla, resolveValhallaFile } from './valhallaPackage';
 import { createValhallaConfig, getRoutingDirectory } from './valhallaConfig';
@@ -16,10 +18,18 @@ export const routingImportStep: ImportStep = {
     const workDirectory = join(getRoutingDirectory(context.directory), 'work');
     await mkdir(workDirectory, { recursive: true });
     const graphInputPath = await writeGraphInput(context, workDirectory);
-    await context.database.query('DROP TABLE routing_ways');
+    await context.database.query('DROP TABLE routing_ways, routing_barriers');
+
+    const elevationDirectory = join(workDirectory, 'elevation');
+    const elevationIndex = await readImportedElevation(context.directory);
+    await writeGraphElevation(elevationIndex, context.bounds, elevationDirectory);
 
     const configPath = join(workDirectory, 'valhalla.json');
-    await writeFile(configPath, JSON.stringify(createValhallaConfig(context.directory)));
+    const config = {
+      ...createValhallaConfig(context.directory),
+      additional_data: { elevation: elevationDirectory },
+    };
+    await writeFile(configPath, JSON.stringify(config));
     const runValhalla = (command: string, inputPath: string) =>
       runTool(resolveValhallaFile('bin/valhalla-cli.js'), [
         command,

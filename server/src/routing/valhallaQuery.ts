@@ -7,15 +7,20 @@ import type { Leg, LegRequest } from './router';
 import { getGrades } from './wayRules';
 
 const SHAPE_DECIMAL_COUNT = 6;
-/** Valhalla's maximum, in seconds. It applies to a private gate on a way that is not private. */
-const PRIVATE_GATE_PENALTY_SEC = 43_200;
 
+/** A lower `use_hills` trades mountain paths for long roads; a higher one sends bikes up trails. */
 const COSTINGS: Record<RoutingProfile, [costing: string, options: Record<string, unknown>]> = {
   // This `use_lit` nearly doubles the cost of what `getGraphTags` marks as unlit: main roads.
-  hike: ['pedestrian', { use_lit: 0.45, step_penalty: 0 }],
-  mtb: ['bicycle', { bicycle_type: 'Mountain', use_roads: 0.1, avoid_bad_surfaces: 0 }],
+  hike: ['pedestrian', { use_lit: 0.45, use_hills: 0.85, step_penalty: 0 }],
+  mtb: [
+    'bicycle',
+    { bicycle_type: 'Mountain', use_roads: 0, use_hills: 0.65, avoid_bad_surfaces: 0 },
+  ],
   // Exactly 1 forbids unpaved surfaces. Any lower value only penalizes them.
-  road: ['bicycle', { bicycle_type: 'Road', use_roads: 0.5, avoid_bad_surfaces: 1 }],
+  road: [
+    'bicycle',
+    { bicycle_type: 'Road', use_roads: 0.5, use_hills: 0.65, avoid_bad_surfaces: 1 },
+  ],
 };
 
 export interface ValhallaResponse {
@@ -26,9 +31,7 @@ export function createValhallaQuery({ profile, from, to }: LegRequest) {
   const [costing, options] = COSTINGS[profile];
   return {
     costing,
-    costing_options: {
-      [costing]: { ...options, private_access_penalty: PRIVATE_GATE_PENALTY_SEC },
-    },
+    costing_options: { [costing]: options },
     locations: [from, to].map(({ lat, lon }) => ({ lat, lon, search_cutoff: MAX_SNAP_DISTANCE_M })),
   };
 }

@@ -6,6 +6,7 @@ export interface WayAttributes {
   tags: { highway: string } & Partial<Record<string, string>>;
   sacGrade?: number;
   mtbGrade?: number;
+  tunnelLengthM?: number;
   isViaFerrata: boolean;
   isWalkingBanned: boolean;
   isCyclingBanned: boolean;
@@ -21,6 +22,11 @@ const MAX_MTB_GRADE = 3;
 /** A T3 path is exposed or needs hands. Only an explicit MTB grade shows that it can be ridden. */
 const MAX_SAC_GRADE_WITHOUT_MTB_GRADE = 2;
 
+/** A shorter tunnel is an underpass. */
+const MAX_UNDERPASS_LENGTH_M = 100;
+
+const MAIN_ROAD_HIGHWAY = /^(trunk|primary|secondary|tertiary)/;
+const SIDEWALK = /^(both|left|right|yes)$/;
 const ROAD_HIGHWAYS = new Set([
   ...['trunk', 'primary', 'secondary', 'tertiary'].flatMap((name) => [name, `${name}_link`]),
   ...['unclassified', 'residential', 'living_street', 'service', 'pedestrian', 'cycleway'],
@@ -47,8 +53,16 @@ function isSafe({ tags, sacGrade = 0, isViaFerrata }: WayAttributes): boolean {
   );
 }
 
-function isWalkable({ tags, isWalkingBanned }: WayAttributes): boolean {
-  return !isWalkingBanned && (!tags.highway.startsWith('trunk') || tags.foot !== undefined);
+export function isMainRoad({ tags }: WayAttributes): boolean {
+  return MAIN_ROAD_HIGHWAY.test(tags.highway);
+}
+
+function isWalkable(way: WayAttributes): boolean {
+  const { tags, isWalkingBanned, tunnelLengthM = 0 } = way;
+  if (isWalkingBanned) return false;
+  const hasDangerousTraffic =
+    tags.highway.startsWith('trunk') || (isMainRoad(way) && tunnelLengthM > MAX_UNDERPASS_LENGTH_M);
+  return !hasDangerousTraffic || tags.foot !== undefined || SIDEWALK.test(tags.sidewalk ?? '');
 }
 
 function isRideable({ sacGrade = 0, mtbGrade, isCyclingBanned }: WayAttributes): boolean {
