@@ -10,6 +10,7 @@ export const PATH_KINDS = [
   'path',
   'steps',
   'driveway',
+  'roundabout',
 ] as const;
 export type PathKind = (typeof PATH_KINDS)[number];
 

@@ -35,6 +35,12 @@ const region = await importFixture(
       },
       createWay('0,4000 300,4000 300,4300'),
       createWay('300,4000 400,4000', { highway: 'service', service: 'driveway' }),
+      createWay('300,5000 315,4985 330,5000 315,5015 300,5000', {
+        highway: 'tertiary',
+        junction: 'roundabout',
+      }),
+      createWay('0,5000 300,5000', { highway: 'tertiary' }),
+      createWay('330,5000 600,5000', { highway: 'tertiary' }),
     ],
     relations: [createHikingRoute('iwn', 'E5'), createHikingRoute('lwn', 'O401')],
   },
@@ -75,6 +81,12 @@ describe('junction tiles', () => {
 
   it('tell a driveway from a way on', async () => {
     expect(await fetchManeuvers('0,4000 300,4000 300,4300')).toEqual([]);
+  });
+
+  it('mark the ring of a roundabout', async () => {
+    expect(await fetchManeuvers('0,5000 300,5000 315,4985 330,5000 600,5000')).toMatchObject([
+      { type: 'straight', junction: { isRoundabout: true } },
+    ]);
   });
 
   it('are absent where nothing is mapped', async () => {

@@ -92,6 +92,7 @@ local function process_way(object)
   local kind = PATH_KINDS[tags.highway]
   if not kind then return end
   if kind == 'service' and DRIVEWAY_SERVICES[tags.service] then kind = 'driveway' end
+  if tags.junction == 'roundabout' then kind = 'roundabout' end
   ways:insert({
     kind = kind,
     hazard = get_hazard(tags),

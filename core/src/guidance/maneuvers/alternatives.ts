@@ -9,6 +9,7 @@ const MAX_PARALLEL_DEG = 8;
 /** How large a way looks on the ground. */
 export const PROMINENCE: Record<PathKind, number> = {
   road: 3,
+  roundabout: 3,
   street: 2,
   service: 1,
   track: 1,
@@ -29,26 +30,33 @@ export function isDriveway({ approach, taken }: RouteJunction, { path: { kind } 
   return kind === 'driveway';
 }
 
+function isSidewalkOrItsStreet(taken: Exit, exit: Exit): boolean {
+  return (
+    isStreet(exit.path) !== isStreet(taken.path) &&
+    Math.abs(exit.angleDeg - taken.angleDeg) <= MAX_PARALLEL_DEG
+  );
+}
+
+/** Returns whether `exit` is smaller than a route that is at least a `minKind` on both sides. */
+function isLesser({ approach, taken }: RouteJunction, exit: Exit, minKind: PathKind): boolean {
+  const routeProminence = Math.min(PROMINENCE[approach.kind], PROMINENCE[taken.path.kind]);
+  return routeProminence >= PROMINENCE[minKind] && PROMINENCE[exit.path.kind] < routeProminence;
+}
+
 /** Returns whether a user who follows the route might take `exit` instead. */
 export function isAlternative(
   junction: RouteJunction,
   exit: Exit,
   profile: RoutingProfile,
 ): boolean {
-  const { approach, taken } = junction;
-  const isSidewalkOrItsStreet =
-    isStreet(exit.path) !== isStreet(taken.path) &&
-    Math.abs(exit.angleDeg - taken.angleDeg) <= MAX_PARALLEL_DEG;
-  if (isSidewalkOrItsStreet || isDriveway(junction, exit)) return false;
+  const { taken } = junction;
+  if (isSidewalkOrItsStreet(taken, exit) || isDriveway(junction, exit)) return false;
+  if (profile !== 'hike' && isLesser(junction, exit, 'street')) return false;
 
-  // On a street, lesser ways do not count. On a track, a hiker expects to be sent onto a path.
-  const isLesser = [approach, taken.path].every(
-    (path) => isStreet(path) && PROMINENCE[exit.path.kind] < PROMINENCE[path.kind],
-  );
-  if (isLesser && profile !== 'hike') return false;
-
-  // A walker who hears nothing goes straight on, even onto a lesser way or into a dead end.
+  // A user who hears nothing goes straight on, even onto a lesser way or into a dead end.
   const takenDeg = Math.abs(taken.angleDeg);
-  const isStraighter = takenDeg > MAX_STRAIGHT_DEG && Math.abs(exit.angleDeg) < takenDeg;
-  return isStraighter || !(isLesser || exit.isDeadEnd);
+  if (takenDeg > MAX_STRAIGHT_DEG && Math.abs(exit.angleDeg) < takenDeg) return true;
+
+  // On a track, a hiker expects to be sent onto a path, whereas a cyclist expects to stay.
+  return !exit.isDeadEnd && !isLesser(junction, exit, profile === 'hike' ? 'street' : 'track');
 }

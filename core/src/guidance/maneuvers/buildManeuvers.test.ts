@@ -49,6 +49,16 @@ describe('buildManeuvers', () => {
     ]);
   });
 
+  it('finds the one turnaround of an out-and-back that was recorded with GPS error', () => {
+    const tiles = createJunctionTiles(['0,0 600,0']);
+    const property = fc.property(fc.nat(), (seed) => {
+      const addError = createGpsError(seed, GPS_PROFILES.bike);
+      const recording = walkAlong('0,0 400,0 0,0', { intervalSec: 5, addError });
+      expect(listManeuvers(recording, tiles)).toMatchObject([{ type: 'turnaround' }]);
+    });
+    fc.assert(property, { seed: 3, numRuns: 50 });
+  });
+
   it('takes a tight hairpin of a mapped path for no turnaround', () => {
     const route = '0,0 300,0 300,6 0,12';
     expect(listManeuvers(route, createJunctionTiles([route]))).toEqual([]);

@@ -2,7 +2,7 @@ import type { PathProperties } from '../../junctions/junctionTile';
 import type { RoutingProfile } from '../../model/activity';
 import { isAlternative, PROMINENCE } from './alternatives';
 import type { Side } from './maneuver';
-import type { RouteJunction } from './routeJunctions';
+import type { Exit, RouteJunction } from './routeJunctions';
 import { describeTurn, MAX_STRAIGHT_DEG } from './turnAngle';
 
 /** Up to this angle, an exit leads ahead. Beyond it, taking the exit is a turn. */
@@ -29,33 +29,48 @@ function getContinuity(approach: PathProperties, path: PathProperties): number {
   );
 }
 
+/** Returns the instruction that separates `taken` from `rivals`, if they all lie on one side of it. */
+function describeFork(taken: Exit, rivals: Exit[]): Instruction | null {
+  const hasLeftRival = rivals.some(({ angleDeg }) => angleDeg < taken.angleDeg);
+  const hasRightRival = rivals.some(({ angleDeg }) => angleDeg >= taken.angleDeg);
+  if (hasLeftRival === hasRightRival) return null;
+  return { type: 'keep', side: hasLeftRival ? 'right' : 'left' };
+}
+
+function describeExitAhead(
+  { approach, taken }: RouteJunction,
+  alternatives: Exit[],
+  leavesMainPath: boolean,
+): Instruction | null {
+  const looksAlike = PROMINENCE[approach.kind] === PROMINENCE[taken.path.kind];
+  const distinctDeg = looksAlike ? DISTINCT_ANGLE_DEG : DISTINCT_ANGLE_AT_PATH_END_DEG;
+  const takenDeg = Math.abs(taken.angleDeg);
+  const rivals = alternatives.filter(({ angleDeg }) => Math.abs(angleDeg) < takenDeg + distinctDeg);
+  if (rivals.length === 0 && !leavesMainPath) return null;
+  const fork = describeFork(taken, rivals);
+  if (fork) return fork;
+  if (takenDeg <= MAX_STRAIGHT_DEG) return { type: 'straight' };
+  // "Bear right" would mislead where every other way lies further right.
+  return describeFork(taken, alternatives) ?? describeTurn(taken.angleDeg);
+}
+
 /** Returns what to tell the user at `junction`, or `null` if the way on is obvious. */
 export function classifyJunction(
   junction: RouteJunction,
   profile: RoutingProfile,
 ): Instruction | null {
   const { approach, taken } = junction;
-  const alternatives = junction.others.filter((exit) => isAlternative(junction, exit, profile));
-  if (alternatives.length === 0) return null;
-
   const takenDeg = Math.abs(taken.angleDeg);
+  const turn = takenDeg > MAX_AHEAD_DEG ? describeTurn(taken.angleDeg) : null;
+  if (junction.isRoundabout) return turn ?? { type: 'straight' };
+
+  const alternatives = junction.others.filter((exit) => isAlternative(junction, exit, profile));
   const leavesMainPath = alternatives.some(
     ({ path }) => getContinuity(approach, path) > getContinuity(approach, taken.path),
   );
-  const isMerge = alternatives.every(
-    ({ angleDeg }) => Math.abs(angleDeg) > takenDeg + MERGING_ANGLE_DEG,
+  const hasChoice = alternatives.some(
+    ({ angleDeg }) => Math.abs(angleDeg) <= takenDeg + MERGING_ANGLE_DEG,
   );
-  if (isMerge && !leavesMainPath) return null;
-  if (takenDeg > MAX_AHEAD_DEG) return describeTurn(taken.angleDeg);
-
-  const looksAlike = PROMINENCE[approach.kind] === PROMINENCE[taken.path.kind];
-  const distinctDeg = looksAlike ? DISTINCT_ANGLE_DEG : DISTINCT_ANGLE_AT_PATH_END_DEG;
-  const forkExits = alternatives.filter(
-    ({ angleDeg }) => Math.abs(angleDeg) < takenDeg + distinctDeg,
-  );
-  const hasLeftExit = forkExits.some(({ angleDeg }) => angleDeg < taken.angleDeg);
-  const hasRightExit = forkExits.some(({ angleDeg }) => angleDeg >= taken.angleDeg);
-  if (hasLeftExit !== hasRightExit) return { type: 'keep', side: hasLeftExit ? 'right' : 'left' };
-  if (forkExits.length === 0 && !leavesMainPath) return null;
-  return takenDeg > MAX_STRAIGHT_DEG ? describeTurn(taken.angleDeg) : { type: 'straight' };
+  if (!hasChoice && !leavesMainPath) return null;
+  return turn ?? describeExitAhead(junction, alternatives, leavesMainPath);
 }

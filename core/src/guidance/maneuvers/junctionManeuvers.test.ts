@@ -47,6 +47,19 @@ describe('instruction at a junction', () => {
     expect(listManeuversAt(branches)).toMatchObject([{ type: 'keep', side: 'left' }]);
   });
 
+  it('is keep left, not bear right, where the main path bends further right', () => {
+    const branches = [{ angleDeg: 25 }, { angleDeg: 90, kind: 'street' }];
+    expect(listManeuversAt(branches, { kind: 'street' })).toMatchObject([
+      { type: 'keep', side: 'left' },
+    ]);
+  });
+
+  it('lists a street and its sidewalk as one branch', () => {
+    const branches = [{ angleDeg: 90 }, { angleDeg: -3 }, { angleDeg: 0, kind: 'street' }];
+    const [{ junction }] = listManeuversAt(branches);
+    expect(junction.branches.map(({ kind }) => kind)).toEqual(['street', 'path']);
+  });
+
   it('lies at the junction', () => {
     expect(listManeuversAt([{ angleDeg: 90 }, { angleDeg: 0 }])[0].distanceAlongM).toBeCloseTo(
       200,
@@ -100,6 +113,11 @@ describe('no instruction', () => {
   it('for a cyclist at the hairpin of a street with a footpath', () => {
     const branches = [{ angleDeg: 140, kind: 'street' }, { angleDeg: 0 }];
     expect(listManeuversAt(branches, { kind: 'street' }, 'road')).toEqual([]);
+  });
+
+  it('for a cyclist who stays on a track where a path forks off', () => {
+    const branches = [{ angleDeg: 5, kind: 'track' }, { angleDeg: 30 }];
+    expect(listManeuversAt(branches, { kind: 'track' }, 'mtb')).toEqual([]);
   });
 
   it('where another path joins from behind', () => {

@@ -14,6 +14,8 @@ export interface ManeuverBranch {
 }
 
 export interface ManeuverJunction {
+  /** The maneuver lies at the entry, and its direction is that of the exit to take. */
+  isRoundabout: boolean;
   /** From left to right. Exactly one is taken. */
   branches: ManeuverBranch[];
   /**

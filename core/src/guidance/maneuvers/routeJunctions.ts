@@ -3,7 +3,13 @@ import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
 import type { PathProperties } from '../../junctions/junctionTile';
 import type { Coordinate } from '../../model/track';
 import type { NodeVisit } from '../map-matching/mappedStretches';
-import { followBranch, listContinuations, type Branch } from '../map-matching/pathGraph';
+import {
+  followBranch,
+  listContinuations,
+  reverseBranch,
+  type Branch,
+} from '../map-matching/pathGraph';
+import { findRoundabout, isOnRing } from './roundabout';
 
 /** A user sees nodes this close together as one junction, up to the total extent below. */
 const MAX_NODE_SPACING_M = 12;
@@ -24,24 +30,14 @@ export interface Exit {
 export interface RouteJunction {
   distanceAlongM: number;
   coordinate: Coordinate;
+  isRoundabout: boolean;
   approach: PathProperties;
   taken: Exit;
   others: Exit[];
 }
 
-function getBranchBearingDeg(branch: Branch): number {
-  return getBearingDeg(
-    branch.source.coordinate,
-    followBranch(branch, BRANCH_BASELINE_M).coordinate,
-  );
-}
-
-function getApproachBearingDeg(incoming: Branch): number {
-  const { source, target, isForward } = incoming;
-  return (
-    getBranchBearingDeg({ ...incoming, source: target, target: source, isForward: !isForward }) +
-    180
-  );
+function getBranchBearingDeg(branch: Branch, origin = branch.source.coordinate): number {
+  return getBearingDeg(origin, followBranch(branch, BRANCH_BASELINE_M).coordinate);
 }
 
 /** The distance along the route is noisy. It only rules out a return to the same spot. */
@@ -53,43 +49,63 @@ function isWithin(earlier: NodeVisit, later: NodeVisit, maxDistanceM: number): b
   );
 }
 
+function belongsToGroup(visit: NodeVisit, group: NodeVisit[]): boolean {
+  return (
+    findRoundabout(visit.incoming) !== null ||
+    (isWithin(group[group.length - 1], visit, MAX_NODE_SPACING_M) &&
+      isWithin(group[0], visit, MAX_JUNCTION_EXTENT_M))
+  );
+}
+
 function groupVisits(visits: NodeVisit[]): NodeVisit[][] {
   const groups: NodeVisit[][] = [];
   for (const visit of visits) {
     const group = groups.at(-1);
-    const isSameJunction =
-      group &&
-      isWithin(group[group.length - 1], visit, MAX_NODE_SPACING_M) &&
-      isWithin(group[0], visit, MAX_JUNCTION_EXTENT_M);
-    if (isSameJunction) group.push(visit);
+    if (group && belongsToGroup(visit, group)) group.push(visit);
     else groups.push([visit]);
   }
   return groups;
 }
 
+/** Returns the branches that lead away from the nodes of `visits` and that the route does not use. */
+function listSideBranches(visits: NodeVisit[]): Branch[] {
+  const isInternal = ({ target, lengthM }: Branch) =>
+    lengthM <= MAX_JUNCTION_EXTENT_M && visits.some(({ outgoing }) => outgoing.source === target);
+  return visits
+    .flatMap((visit) => listContinuations(visit.incoming).filter((next) => next !== visit.outgoing))
+    .filter((branch) => !isInternal(branch));
+}
+
+/** Returns the roundabout that `visits` both enter and leave. */
+function findCrossedRoundabout(visits: NodeVisit[]) {
+  if (isOnRing(visits[0].incoming) || isOnRing(visits[visits.length - 1].outgoing)) return null;
+  const entry = visits.find(({ outgoing }) => isOnRing(outgoing));
+  return entry ? findRoundabout(entry.outgoing) : null;
+}
+
 function describeJunction(visits: NodeVisit[]): RouteJunction {
   const { incoming, distanceAlongM } = visits[0];
-  const approachDeg = getApproachBearingDeg(incoming);
+  // The arms of a roundabout curve into its ring, so only its center sees their real directions.
+  const roundabout = findCrossedRoundabout(visits);
+  const approachDeg = getBranchBearingDeg(reverseBranch(incoming), roundabout?.center) + 180;
   const describeExit = (branch: Branch): Exit => ({
-    angleDeg: getTurnAngleDeg(approachDeg, getBranchBearingDeg(branch)),
+    angleDeg: getTurnAngleDeg(approachDeg, getBranchBearingDeg(branch, roundabout?.center)),
     path: branch.edge,
     isDeadEnd: followBranch(branch, MIN_THROUGH_BRANCH_M).isDeadEnd,
   });
-  const isInternal = ({ target, lengthM }: Branch) =>
-    lengthM <= MAX_JUNCTION_EXTENT_M && visits.some(({ outgoing }) => outgoing.source === target);
-  const others = visits
-    .flatMap((visit) => listContinuations(visit.incoming).filter((next) => next !== visit.outgoing))
-    .filter((branch) => !isInternal(branch));
+  const isUnused = ({ edge }: Branch) =>
+    visits.every((visit) => visit.incoming.edge !== edge && visit.outgoing.edge !== edge);
   return {
     distanceAlongM,
     coordinate: incoming.target.coordinate,
+    isRoundabout: roundabout !== null,
     approach: incoming.edge,
     taken: describeExit(visits[visits.length - 1].outgoing),
-    others: others.map(describeExit),
+    others: (roundabout?.arms.filter(isUnused) ?? listSideBranches(visits)).map(describeExit),
   };
 }
 
-/** Returns the junctions among `visits`. Nodes that lie a few metres apart are merged. */
+/** Returns the junctions among `visits`. Nodes a few metres apart or on one roundabout are merged. */
 export function listRouteJunctions(visits: NodeVisit[]): RouteJunction[] {
   const junctionVisits = visits.filter(({ incoming }) => listContinuations(incoming).length > 1);
   return groupVisits(junctionVisits).map(describeJunction);

@@ -37,6 +37,23 @@ describe('warnings', () => {
     expect(listWarnings(['T6', null])).toEqual(['T6 at 10 for 190']);
   });
 
+  it('warns on a recording that runs 45 m beside a hard path', () => {
+    const tiles = createJunctionTiles(['0,0 300,0', { points: '300,0 700,0', hazard: 'T5' }]);
+    expect(listManeuvers('0,45 700,45', tiles)).toMatchObject([
+      { hazard: 'T5', distanceAlongM: expect.closeTo(300, -2), lengthM: expect.closeTo(400, -2) },
+    ]);
+  });
+
+  it('does not warn on a recording that is closer to an easy path than to a hard one', () => {
+    const tiles = createJunctionTiles(['0,80 700,80', { points: '0,0 700,0', hazard: 'T5' }]);
+    expect(listManeuvers('0,50 700,50', tiles)).toEqual([]);
+  });
+
+  it('does not warn on a route that crosses a hard path', () => {
+    const tiles = createJunctionTiles([{ points: '0,0 700,0', hazard: 'T5' }]);
+    expect(listManeuvers('250,-300 350,300', tiles)).toEqual([]);
+  });
+
   it('does not warn of a via ferrata that only branches off', () => {
     const tiles = createJunctionTiles([
       '0,0 200,0 400,0',

@@ -1,38 +1,19 @@
-import { HAZARDS, type Hazard } from '../../junctions/junctionTile';
-import type { MappedStretch } from '../map-matching/mappedStretches';
+import { HAZARDS } from '../../junctions/junctionTile';
 import { getCoordinateAt, type RouteIndex } from '../route-index/routeIndex';
+import type { HazardRange } from './hazardRanges';
 import type { WarningManeuver } from './maneuver';
 
 /** A hard section goes on across easier ground that is shorter than this. */
 const MAX_INTERRUPTION_M = 300;
 
-interface HazardRange {
-  hazard: Hazard;
-  startM: number;
-  endM: number;
-}
-
-function listHazardRanges({ startM, endM, firstBranch, visits }: MappedStretch): HazardRange[] {
-  const entries = [{ distanceAlongM: startM, outgoing: firstBranch }].concat(visits);
-  return entries.flatMap(({ distanceAlongM, outgoing: { edge } }, index) =>
-    edge.hazard
-      ? {
-          hazard: edge.hazard,
-          startM: distanceAlongM,
-          endM: entries.at(index + 1)?.distanceAlongM ?? endM,
-        }
-      : [],
-  );
-}
-
 /** Warns at the start of each hard section, and again only where it gets harder. */
 export function listWarningManeuvers(
   routeIndex: RouteIndex,
-  stretches: MappedStretch[],
+  ranges: HazardRange[],
 ): WarningManeuver[] {
   const sections: HazardRange[] = [];
   let openSections: HazardRange[] = [];
-  for (const range of stretches.flatMap(listHazardRanges)) {
+  for (const range of [...ranges].sort((first, second) => first.startM - second.startM)) {
     const compareSeverity = ({ hazard }: HazardRange) =>
       HAZARDS.indexOf(hazard) - HAZARDS.indexOf(range.hazard);
     openSections = openSections.filter(({ endM }) => range.startM - endM <= MAX_INTERRUPTION_M);

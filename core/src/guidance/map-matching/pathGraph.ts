@@ -21,6 +21,11 @@ export interface Branch {
 
 export type BranchPair = [forward: Branch, backward: Branch];
 
+export function reverseBranch(branch: Branch): Branch {
+  const { edge, isForward, source, target, lengthM, distancesM } = branch;
+  return { edge, isForward: !isForward, source: target, target: source, lengthM, distancesM };
+}
+
 /** Connects `edges` at their nodes. An edge that is listed twice, by two tiles or ways, counts once. */
 export function connectEdges(
   edges: readonly PathEdge[],
@@ -45,14 +50,7 @@ export function connectEdges(
     if (source.branches.some((other) => other.target === target && other.lengthM === lengthM))
       continue;
     const forward = { edge, isForward: true, source, target, lengthM, distancesM };
-    const backward = {
-      edge,
-      isForward: false,
-      source: target,
-      target: source,
-      lengthM,
-      distancesM,
-    };
+    const backward = reverseBranch(forward);
     source.branches.push(forward);
     target.branches.push(backward);
     pairs.push([forward, backward]);

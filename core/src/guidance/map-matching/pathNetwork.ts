@@ -6,8 +6,6 @@ import type { Coordinate } from '../../model/track';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { connectEdges, type BranchPair, type GraphNode } from './pathGraph';
 
-/** The combined error of a recording and of the map is rarely larger. */
-const SEARCH_RADIUS_M = 35;
 const MAX_POSITION_COUNT = 6;
 /** A cell is about 110 m high. */
 const CELLS_PER_DEGREE = 1000;
@@ -21,8 +19,12 @@ export interface EdgePosition {
   offsetM: number;
 }
 
-/** A grid of the paths near a route. It has a cell only where the route has a sample. */
-export type PathNetwork = Map<number, { pair: BranchPair; searchBounds: Bounds }[]>;
+/** A grid of the paths near a route. */
+export interface PathNetwork {
+  /** There is a cell only where the route has a sample. */
+  cells: Map<number, { pair: BranchPair; searchBounds: Bounds }[]>;
+  searchRadiusM: number;
+}
 
 function getCellKey(lat: number, lon: number): number {
   return (
@@ -37,7 +39,7 @@ function listCells(network: PathNetwork, bounds: Bounds) {
   const lastColumn = getCellKey(bounds[1], bounds[2]) - firstKey;
   for (let rowKey = firstKey; rowKey <= lastRowKey; rowKey += CELL_COLUMN_COUNT) {
     for (let column = 0; column <= lastColumn; column++) {
-      const cell = network.get(rowKey + column);
+      const cell = network.cells.get(rowKey + column);
       if (cell) cells.push(cell);
     }
   }
@@ -46,7 +48,7 @@ function listCells(network: PathNetwork, bounds: Bounds) {
 
 function addTile(network: PathNetwork, nodes: Map<number, GraphNode>, tile: JunctionTile): void {
   const tileBounds = getTileBounds(tile.address);
-  const margins = expandBounds(tileBounds, SEARCH_RADIUS_M).map(
+  const margins = expandBounds(tileBounds, network.searchRadiusM).map(
     (limit, side) => limit - tileBounds[side],
   );
   function getSearchBounds({ line }: PathEdge): Bounds {
@@ -67,10 +69,11 @@ function addTile(network: PathNetwork, nodes: Map<number, GraphNode>, tile: Junc
 export function* createPathNetwork(
   tiles: readonly JunctionTile[],
   samples: readonly Coordinate[],
+  searchRadiusM: number,
 ): SlicedTask<PathNetwork> {
-  const network: PathNetwork = new Map();
+  const network: PathNetwork = { cells: new Map(), searchRadiusM };
   const nodes = new Map<number, GraphNode>();
-  for (const { lat, lon } of samples) network.set(getCellKey(lat, lon), []);
+  for (const { lat, lon } of samples) network.cells.set(getCellKey(lat, lon), []);
   for (let index = 0; index < tiles.length; index++) {
     yield index / tiles.length;
     addTile(network, nodes, tiles[index]);
@@ -82,7 +85,7 @@ export function* createPathNetwork(
 export function findEdgePositions(network: PathNetwork, sample: Coordinate): EdgePosition[] {
   const project = createSegmentProjector(sample);
   const positions: EdgePosition[] = [];
-  network.get(getCellKey(sample.lat, sample.lon))?.forEach(({ pair, searchBounds }) => {
+  network.cells.get(getCellKey(sample.lat, sample.lon))?.forEach(({ pair, searchBounds }) => {
     if (!containsCoordinate(searchBounds, sample)) return;
     const { edge, distancesM } = pair[0];
     const nearest = { pair, distanceM: 0, offsetM: Infinity };
@@ -92,7 +95,7 @@ export function findEdgePositions(network: PathNetwork, sample: Coordinate): Edg
       nearest.offsetM = offsetM;
       nearest.distanceM = distancesM[index - 1] * (1 - fraction) + distancesM[index] * fraction;
     }
-    if (nearest.offsetM <= SEARCH_RADIUS_M) positions.push(nearest);
+    if (nearest.offsetM <= network.searchRadiusM) positions.push(nearest);
   });
   return positions
     .sort((first, second) => first.offsetM - second.offsetM)

@@ -1,0 +1,32 @@
+import { createJunctionTiles, listManeuvers } from '@forcella/test/builders/junctionTiles';
+import { describe, expect, it } from 'vitest';
+
+/** The arms to the east, north and west. The southern one splits around an island. */
+const ARMS = ['15,0 300,0', '0,15 0,300', '-15,0 -300,0', '0,-300 0,-45 6,-14', '0,-45 -6,-14'];
+const ENTRY = '0,-300 0,-45 6,-14 15,0';
+
+const tiles = createJunctionTiles([
+  { kind: 'roundabout', points: '6,-14 15,0 11,11 0,15 -11,11 -15,0 -6,-14 6,-14' },
+  ...ARMS.map((points) => ({ kind: 'road' as const, points })),
+]);
+
+describe('roundabout', () => {
+  it.each([
+    { exit: '300,0', expected: { side: 'right' } },
+    { exit: '11,11 0,15 0,300', expected: { type: 'straight' } },
+    { exit: '11,11 0,15 -11,11 -15,0 -300,0', expected: { side: 'left' } },
+  ])('gives the single instruction $expected', ({ exit, expected }) => {
+    expect(listManeuvers(`${ENTRY} ${exit}`, tiles, 'road')).toMatchObject([
+      { ...expected, junction: { isRoundabout: true } },
+    ]);
+  });
+
+  it('has an instruction at its entry and at its exit if it is too large to be seen whole', () => {
+    const largeTiles = createJunctionTiles([
+      { kind: 'roundabout', points: '0,-80 60,-60 80,0 0,80 -80,0 -60,-60 0,-80' },
+      { kind: 'road', points: '0,-300 0,-80' },
+      { kind: 'road', points: '80,0 300,0' },
+    ]);
+    expect(listManeuvers('0,-300 0,-80 60,-60 80,0 300,0', largeTiles, 'road')).toHaveLength(2);
+  });
+});
