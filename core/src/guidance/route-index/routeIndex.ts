@@ -3,13 +3,16 @@ import { clamp } from '../../math/clamp';
 import { locateValue } from '../../math/locateValue';
 import type { Coordinate, Track } from '../../model/track';
 import { createStatisticsAccumulator } from '../../statistics/trackStatistics';
-import { createSegmentIndex, type SegmentIndex } from './segmentIndex';
+import { scaleProgress } from '../../tasks/scaleProgress';
+import { runToCompletion, type SlicedTask } from '../../tasks/slicedTask';
+import { buildSegmentIndex, type SegmentIndex } from './segmentIndex';
 
 /** A bearing is taken over this distance before and after a position, to even out GPS jitter. */
 const BEARING_RADIUS_M = 10;
 /** The user crosses a narrower break without ever being off route. */
 const MIN_GAP_M = 50;
-const FINISH_RADIUS_M = 30;
+const FINISH_RADIUS_M = 60;
+const POINTS_PER_SLICE = 2000;
 
 export interface RoutePoint extends Coordinate {
   distanceAlongM: number;
@@ -59,12 +62,12 @@ function findFinishDistanceM(track: Track, distancesM: Float64Array): number {
   return distancesM[index];
 }
 
-export function createRouteIndex(track: Track): RouteIndex {
-  if (track.length === 0) throw new RangeError('track must have at least 1 point, received 0');
+function* accumulateTotals(track: Track): SlicedTask<Pick<RouteIndex, 'distancesM' | 'ascentsM'>> {
   const distancesM = new Float64Array(track.length);
   const ascentsM = new Float64Array(track.length);
   const accumulator = createStatisticsAccumulator();
   for (let index = 0; index < track.length; index++) {
+    if (index % POINTS_PER_SLICE === 0) yield index / track.length;
     accumulator.addPoint(track[index]);
     const { distanceM, ascentM } = accumulator.getStatistics();
     distancesM[index] = distanceM;
@@ -74,6 +77,13 @@ export function createRouteIndex(track: Track): RouteIndex {
   for (let index = track.length - 2; index >= 0; index--) {
     ascentsM[index] = Math.min(ascentsM[index], ascentsM[index + 1]);
   }
+  return { distancesM, ascentsM };
+}
+
+export function* buildRouteIndex(track: Track): SlicedTask<RouteIndex> {
+  if (track.length === 0) throw new RangeError('track must have at least 1 point, received 0');
+  const { distancesM, ascentsM } = yield* scaleProgress(accumulateTotals(track), 0, 0.5);
+  const segments = yield* scaleProgress(buildSegmentIndex(track, distancesM), 0.5, 1);
   return {
     track,
     distancesM,
@@ -82,8 +92,13 @@ export function createRouteIndex(track: Track): RouteIndex {
     totalAscentM: ascentsM[track.length - 1],
     finishDistanceM: findFinishDistanceM(track, distancesM),
     gaps: listGaps(track, distancesM),
-    segments: createSegmentIndex(track, distancesM),
+    segments,
   };
+}
+
+/** Blocks for about 3 ms per 1,000 points on Hermes. */
+export function createRouteIndex(track: Track): RouteIndex {
+  return runToCompletion(buildRouteIndex(track));
 }
 
 /** At the distance of a break, returns the point after the break. */

@@ -2,9 +2,11 @@ import Flatbush from 'flatbush';
 import { RADIANS_PER_DEGREE } from '../../geometry/angles';
 import { getDistanceM } from '../../geometry/sphere';
 import type { Track } from '../../model/track';
+import type { SlicedTask } from '../../tasks/slicedTask';
 
 /** No track point lies further than this from the segment that replaces it. */
 const MAX_DEVIATION_M = 0.5;
+const SEGMENTS_PER_SLICE = 100;
 
 /**
  * The straight segments of a track in an R-tree. A segment spans all consecutive points that lie in
@@ -34,10 +36,14 @@ function findSegmentEnd(track: Track, distancesM: Float64Array, fromIndex: numbe
 }
 
 /** No segment spans a break. A point between two breaks becomes a segment of length 0. */
-export function createSegmentIndex(track: Track, distancesM: Float64Array): SegmentIndex {
+export function* buildSegmentIndex(
+  track: Track,
+  distancesM: Float64Array,
+): SlicedTask<SegmentIndex> {
   const fromIndexes: number[] = [];
   const toIndexes: number[] = [];
   for (let fromIndex = 0; fromIndex < track.length;) {
+    if (fromIndexes.length % SEGMENTS_PER_SLICE === 0) yield fromIndex / track.length / 2;
     const toIndex = findSegmentEnd(track, distancesM, fromIndex);
     fromIndexes.push(fromIndex);
     toIndexes.push(toIndex);
@@ -48,6 +54,7 @@ export function createSegmentIndex(track: Track, distancesM: Float64Array): Segm
   const lonScale = Math.cos(track[track.length >> 1].lat * RADIANS_PER_DEGREE);
   const tree = new Flatbush(fromIndexes.length);
   for (let index = 0; index < fromIndexes.length; index++) {
+    if (index % SEGMENTS_PER_SLICE === 0) yield (1 + index / fromIndexes.length) / 2;
     const from = track[fromIndexes[index]];
     const to = track[toIndexes[index]];
     tree.add(
