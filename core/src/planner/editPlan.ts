@@ -4,6 +4,7 @@ import {
   copyCoordinate,
   createSegment,
   getSegmentMode,
+  isLoop,
   isSamePosition,
   listLinkedPointIndexes,
   type Plan,
@@ -93,20 +94,34 @@ export function movePoint(
   );
 }
 
-/** The segment that closes the gap is routed if either of the two that it replaces was. */
+/** The segment that closes a gap is routed if either of the two that it replaces was. */
+function getGapMode(replacedSegments: readonly Segment[], mode: SegmentMode): SegmentMode {
+  const modes = replacedSegments.map((segment) => getSegmentMode(segment) ?? mode);
+  return modes.includes('routed') ? 'routed' : 'hand';
+}
+
+/** The start is also the end. The loop then starts and ends at its second point. */
+function deleteLoopStart({ profile, points, segments }: Plan, mode: SegmentMode): Plan {
+  return closeLoop(
+    { profile, points: points.slice(1, -1), segments: segments.slice(1, -1) },
+    getGapMode([segments[0], segments[segments.length - 1]], mode),
+  );
+}
+
 export function deletePoint(plan: Plan, pointIndex: number, mode: SegmentMode): Plan {
+  if (pointIndex === 0 && isLoop(plan)) return deleteLoopStart(plan, mode);
   const points = spliceItems(plan.points, pointIndex, 1);
   if (pointIndex === 0) return { ...plan, points, segments: plan.segments.slice(1) };
   if (pointIndex === points.length)
     return { ...plan, points, segments: plan.segments.slice(0, -1) };
-  const modes = plan.segments
-    .slice(pointIndex - 1, pointIndex + 1)
-    .map((segment) => getSegmentMode(segment) ?? mode);
-  const segment = createSegment(
-    points[pointIndex - 1],
-    points[pointIndex],
-    modes.includes('routed') ? 'routed' : 'hand',
-  );
+  const [from, to] = points.slice(pointIndex - 1);
+  // The turning point of an out-and-back stretch leaves no gap.
+  if (isSamePosition(from, to)) {
+    const segments = spliceItems(plan.segments, pointIndex - 1, 2);
+    return { ...plan, points: spliceItems(points, pointIndex, 1), segments };
+  }
+  const replacedSegments = plan.segments.slice(pointIndex - 1, pointIndex + 1);
+  const segment = createSegment(from, to, getGapMode(replacedSegments, mode));
   return { ...plan, points, segments: spliceItems(plan.segments, pointIndex - 1, 2, [segment]) };
 }
 
