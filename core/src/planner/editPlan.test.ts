@@ -3,6 +3,7 @@ import { createPoint } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getDistanceM, offsetCoordinate } from '../geometry/sphere';
+import { runToCompletion } from '../tasks/slicedTask';
 import {
   appendPoint,
   closeLoop,
@@ -48,7 +49,9 @@ describe('insertPoint', () => {
   });
 
   it('keeps the length of the line', () => {
-    expect(summarizePlan(insertPoint(createPlan('routed'), 0, TARGET)).distanceM).toBeCloseTo(1000);
+    expect(
+      runToCompletion(summarizePlan(insertPoint(createPlan('routed'), 0, TARGET))).distanceM,
+    ).toBeCloseTo(1000);
   });
 });
 
@@ -87,6 +90,18 @@ describe('deletePoint', () => {
     expect(
       listSegmentKinds(deletePoint(createPlan('hand', 'hand', 'routed'), pointIndex, 'routed')),
     ).toEqual(expectedKinds);
+  });
+
+  it('closes a loop at its second point when its start is deleted', () => {
+    const loop = closeLoop(createPlan('hand', 'hand'), 'hand');
+    const [, second, third] = loop.points;
+    expect(deletePoint(loop, 0, 'hand').points).toEqual([second, third, second]);
+  });
+
+  it('leaves no empty segment in place of an out-and-back stretch', () => {
+    const plan = createPlan('hand', 'hand');
+    const outAndBack = appendPoint(plan, plan.points[1], 'hand');
+    expect(deletePoint(outAndBack, 2, 'hand')).toEqual(createPlan('hand'));
   });
 });
 
@@ -130,8 +145,10 @@ describe('any sequence of edits and router answers', () => {
     (plan, { point, mode }) => prependPoint(plan, point, mode),
     (plan, { point, choice }) => insertPoint(plan, choice % plan.segments.length, point),
     (plan, { point, choice, mode }) => movePoint(plan, choice % plan.points.length, point, mode),
-    (plan, { choice, mode }) =>
-      plan.points.length > 2 ? deletePoint(plan, choice % plan.points.length, mode) : plan,
+    (plan, { choice, mode }) => {
+      const editedPlan = deletePoint(plan, choice % plan.points.length, mode);
+      return editedPlan.segments.length > 0 ? editedPlan : plan;
+    },
     (plan, { choice, mode }) => setSegmentMode(plan, choice % plan.segments.length, mode),
     (plan, { mode }) => closeLoop(plan, mode),
     (plan, { choice }) => answerRequest(answerRequest(plan, choice), choice + 1),

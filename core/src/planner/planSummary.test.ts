@@ -1,6 +1,7 @@
 import { createPlan, T2_GRADES } from '@forcella/test/builders/plan';
 import { createTrack } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
+import { runToCompletion } from '../tasks/slicedTask';
 import { summarizePlan } from './planSummary';
 
 it.each([
@@ -16,16 +17,25 @@ it.each([
     100,
   );
   const plan = { profile, points: [track[0], track.at(-1)], segments: [{ kind: 'hand', track }] };
-  expect(summarizePlan(plan).durationSec / 60).toBeCloseTo(expectedMin);
+  expect(runToCompletion(summarizePlan(plan)).durationSec / 60).toBeCloseTo(expectedMin);
 });
 
 it('counts a hand segment as ungraded', () => {
-  expect(summarizePlan(createPlan('routed', 'hand')).grades).toEqual({
+  expect(runToCompletion(summarizePlan(createPlan('routed', 'hand'))).grades).toEqual({
     ...T2_GRADES,
     hasUngradedSections: true,
   });
 });
 
 it('reports a segment without elevations', () => {
-  expect(summarizePlan(createPlan('hand')).lacksElevations).toBe(true);
+  expect(runToCompletion(summarizePlan(createPlan('hand'))).lacksElevations).toBe(true);
+});
+
+it('gives the profile of a dense zigzag the distance of the whole line', () => {
+  const track = createTrack(
+    Array.from({ length: 50_001 }, (_, index) => [(index % 2) * 3, index * 4, 1000]),
+  );
+  const plan = { ...createPlan('original'), segments: [{ kind: 'original', track }] };
+  const { distanceM, elevationProfile } = runToCompletion(summarizePlan(plan));
+  expect(elevationProfile.samples.at(-1).distanceM).toBeCloseTo(distanceM);
 });

@@ -1,9 +1,15 @@
+import { thinTrack } from '../geometry/thinTrack';
 import { getHardestGrades, type Grades } from '../model/grades';
 import type { Track, TrackPoint } from '../model/track';
 import { estimateDurationSec } from '../statistics/duration';
 import { createElevationProfile, type ElevationProfile } from '../statistics/elevationProfile';
-import { getTrackStatistics, type TrackStatistics } from '../statistics/trackStatistics';
+import { createStatisticsAccumulator, type TrackStatistics } from '../statistics/trackStatistics';
+import type { SlicedTask } from '../tasks/slicedTask';
 import type { Plan } from './plan';
+
+const POINTS_PER_SLICE = 2000;
+/** The profile is measured in one slice. */
+const MAX_PROFILE_POINT_COUNT = 20_000;
 
 export const UNKNOWN_GRADES: Grades = { sacGrade: null, mtbGrade: null, hasUngradedSections: true };
 
@@ -22,14 +28,36 @@ export function getPlanTrack({ segments }: Plan): Track {
   return track;
 }
 
-export function summarizePlan(plan: Plan): PlanSummary {
+function* measureTrack(track: Track): SlicedTask<TrackStatistics> {
+  const accumulator = createStatisticsAccumulator();
+  for (let index = 0; index < track.length; index++) {
+    if (index % POINTS_PER_SLICE === 0) yield index / track.length;
+    accumulator.addPoint(track[index]);
+  }
+  return accumulator.getStatistics();
+}
+
+/** Thinning cuts corners, so the profile is stretched back to the track's `distanceM`. */
+function* createProfile(track: Track, distanceM: number): SlicedTask<ElevationProfile | null> {
+  const thinnedTrack = thinTrack(track, MAX_PROFILE_POINT_COUNT);
+  yield 1;
+  const profile = createElevationProfile(thinnedTrack);
+  if (!profile) return null;
+  const samples = profile.samples.map((sample) => ({
+    ...sample,
+    distanceM: (sample.distanceM * distanceM) / profile.distanceM,
+  }));
+  return { ...profile, samples, distanceM };
+}
+
+export function* summarizePlan(plan: Plan): SlicedTask<PlanSummary> {
   const track = getPlanTrack(plan);
-  const statistics = getTrackStatistics(track);
+  const statistics = yield* measureTrack(track);
   const settledSegments = plan.segments.filter(({ kind }) => kind !== 'pending');
   return {
     ...statistics,
     durationSec: estimateDurationSec(plan.profile, statistics.distanceM, statistics.ascentM),
-    elevationProfile: createElevationProfile(track),
+    elevationProfile: yield* createProfile(track, statistics.distanceM),
     lacksElevations: settledSegments.some((segment) =>
       segment.track.every(({ ele }) => ele === undefined),
     ),

@@ -1,6 +1,7 @@
 import { createPlan, listSegmentKinds, T2_GRADES } from '@forcella/test/builders/plan';
 import { createTrack } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
+import { runToCompletion } from '../tasks/slicedTask';
 import { reversePlan } from './editPlan';
 import { summarizePlan } from './planSummary';
 import { applyRoute, applyRoutingFailure } from './routingResult';
@@ -33,7 +34,7 @@ describe('applyRoute', () => {
 
   it('leads straight to a point at which original geometry starts', () => {
     const { plan } = routeFirstSegment(createPlan('pending', 'original'));
-    expect(summarizePlan(plan).distanceM).toBeCloseTo(1190 + 200 + 1000, 0);
+    expect(runToCompletion(summarizePlan(plan)).distanceM).toBeCloseTo(1190 + 200 + 1000, 0);
   });
 
   it('counts a straight stretch off the path as ungraded', () => {

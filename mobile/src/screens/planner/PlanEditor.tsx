@@ -1,7 +1,6 @@
-import { summarizePlan } from '@forcella/core/planner/planSummary';
 import type { ProfileSample } from '@forcella/core/statistics/elevationProfile';
 import { mdiDotsVertical } from '@mdi/js';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -18,15 +17,16 @@ import { PlanTools } from './PlanTools';
 import { SavePlanSheet } from './SavePlanSheet';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
 import { usePlanCamera } from './usePlanCamera';
+import { usePlanSummary } from './usePlanSummary';
 
 export function PlanEditor() {
   const { t } = useTranslation();
   const plan = useStoreSelection(useStores().planner, (state) => state.plan);
-  const summary = useMemo(() => summarizePlan(plan), [plan]);
+  const summary = usePlanSummary(plan);
   const { camera, showPosition, startAtPosition } = usePlanCamera();
   const [touchedSample, setTouchedSample] = useState<ProfileSample | null>(null);
   const cursor =
-    summary.elevationProfile?.samples.find((sample) => sample === touchedSample) ?? null;
+    summary?.elevationProfile?.samples.find((sample) => sample === touchedSample) ?? null;
   const [openSheet, setOpenSheet] = useState<'menu' | 'save' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const [panelSize, handlePanelLayout] = useLayoutSize();

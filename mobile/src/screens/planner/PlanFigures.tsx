@@ -15,7 +15,7 @@ import { useIsNarrow } from './useIsNarrow';
 const CHART_HEIGHT = 44;
 
 export interface PlanFiguresProps {
-  summary: PlanSummary;
+  summary: PlanSummary | null;
   cursor: ProfileSample | null;
   onCursorChange: (cursor: ProfileSample) => void;
 }
@@ -24,6 +24,8 @@ export function PlanFigures({ summary, cursor, onCursorChange }: PlanFiguresProp
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatElevation } = useFormatter();
   const isNarrow = useIsNarrow();
+  if (!summary) return null;
+
   const { distanceM, durationSec, ascentM, descentM, elevationProfile, lacksElevations } = summary;
   const lowerBoundSign = lacksElevations ? '≥' : '';
   const formatClimb = (climbM: number) =>

@@ -1,9 +1,14 @@
+import { thinTrack } from '@forcella/core/geometry/thinTrack';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Plan, Segment } from '@forcella/core/planner/plan';
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { MapOverlay, OverlayLayer } from '../../map/mapDescription';
 import { createFeatureSource, createPointFeature } from '../../map/overlays/features';
-import { createLineLayers, createTrackFeature } from '../../map/overlays/lineOverlay';
+import {
+  createLineLayers,
+  createTrackFeature,
+  MAX_DRAWN_POINT_COUNT,
+} from '../../map/overlays/lineOverlay';
 import { MAP_COLORS } from '../../styles/theme';
 
 const IS_FAILED: ExpressionSpecification = [
@@ -47,8 +52,10 @@ const POINT_LAYERS: OverlayLayer[] = [
 export const PRESSABLE_LAYER_IDS = [POINT_LAYERS[0].id, CASING_LAYER.id];
 
 export function createPlanOverlays({ points, segments }: Plan): MapOverlay[] {
+  const pointCount = segments.reduce((count, { track }) => count + track.length, 0);
+  const drawnShare = MAX_DRAWN_POINT_COUNT / pointCount;
   const lineFeatures = segments.map(({ kind, track }, segmentIndex) =>
-    createTrackFeature(track, { kind, segmentIndex }),
+    createTrackFeature(thinTrack(track, track.length * drawnShare), { kind, segmentIndex }),
   );
   const pointFeatures = points.map((point, pointIndex) =>
     createPointFeature(point, { pointIndex }),
