@@ -41,7 +41,11 @@ export function GradeBadges({ grades }: { grades: Grades }) {
         />
       )}
       {isResolving && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.secondary} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('common.loading')}
+          color={colors.secondary}
+        />
       )}
     </>
   );

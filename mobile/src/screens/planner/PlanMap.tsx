@@ -6,7 +6,6 @@ import { useCurrentFix } from '../../hooks/usePosition';
 import { useStoreState } from '../../hooks/useStoreState';
 import type { CameraTarget, MapPress } from '../../map/mapDescription';
 import { createCursorOverlay } from '../../map/overlays/cursorOverlay';
-import { useSlopeOverlay } from '../../map/terrain/useSlopeOverlay';
 import { TrailMap } from '../../map/TrailMap';
 import { usePositionOverlay } from '../../map/usePositionOverlay';
 import { createPlanOverlays, PRESSABLE_LAYER_IDS } from './planOverlays';
@@ -27,12 +26,7 @@ export function PlanMap({ camera, cursor, bottomInset, children }: PlanMapProps)
   const markers = usePointMarkers(mapCenter);
   const planOverlays = useMemo(() => createPlanOverlays(plan), [plan]);
   const cursorOverlay = useMemo(() => createCursorOverlay(cursor), [cursor]);
-  const overlays = [
-    useSlopeOverlay(),
-    ...planOverlays,
-    usePositionOverlay(useCurrentFix()),
-    cursorOverlay,
-  ];
+  const overlays = [...planOverlays, usePositionOverlay(useCurrentFix()), cursorOverlay];
 
   function handlePress({ coordinate, featureProperties }: MapPress): void {
     const { pointIndex, segmentIndex } = featureProperties ?? {};
@@ -53,6 +47,8 @@ export function PlanMap({ camera, cursor, bottomInset, children }: PlanMapProps)
       camera={camera}
       overlays={overlays}
       markers={markers}
+      isSlopeAllowed
+      hasOfflineNotice
       bottomInset={bottomInset}
       pressableLayerIds={PRESSABLE_LAYER_IDS}
       onPress={handlePress}
