@@ -94,7 +94,7 @@ export async function convertEditorialRecord(
   const result = recordSchema.safeParse(json);
   if (!result.success) throw new Error(formatIssue(result.error));
   const { gpx, rating, ...fields } = result.data;
-  const gpxTrack = await readGpxTrack(resolve(gpxDirectory, gpx));
+  const gpxTrack = await readGpxTrack(resolve(gpxDirectory, gpx.replaceAll('\\', '/')));
   const track = hasElevations(gpxTrack)
     ? gpxTrack
     : elevationModel && (await addElevations(gpxTrack, elevationModel));

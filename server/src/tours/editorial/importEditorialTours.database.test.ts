@@ -28,16 +28,17 @@ const writeDataFile = (name, content) => writeFile(join(storage.dataDirectory, n
 await migrateDatabase(database);
 await writeDataFile('tour.gpx', GPX);
 await writeDataFile('flat.gpx', GPX.replaceAll(/<ele>.*?<\/ele>/g, ''));
+await writeDataFile('point.gpx', GPX.replace(/<trkpt.*/, ''));
 await writeDataFile('text.gpx', 'plain text');
 
 beforeEach(() => deleteTours(database, 'editorial'));
 afterAll(() => database.end().then(storage.remove));
 
 /** A line is raw text, or the differences from `RECORD`. */
-async function importLines(lines, shouldPrune = false) {
+async function importLines(lines, shouldPrune = false, encoding = 'utf8') {
   const formatLine = (line) =>
     typeof line === 'string' ? line : JSON.stringify({ ...RECORD, ...line });
-  await writeDataFile('tours.jsonl', lines.map(formatLine).join('\n'));
+  await writeDataFile('tours.jsonl', Buffer.from(lines.map(formatLine).join('\n'), encoding));
   return importEditorialTours({
     ...storage,
     filePath: join(storage.dataDirectory, 'tours.jsonl'),
@@ -84,6 +85,7 @@ describe('importEditorialTours', () => {
     [{ ratings: 4 }, 'ratings'],
     [{ gpx: 'missing.gpx' }, 'missing.gpx'],
     [{ gpx: 'text.gpx' }, 'root element gpx'],
+    [{ gpx: 'point.gpx' }, 'two or more points'],
     [{ gpx: 'flat.gpx' }, 'elevations'],
     ['{"id": "north", ', 'JSON'],
   ])('names the rejected record %j and imports the rest', async (line, reason) => {
@@ -91,6 +93,29 @@ describe('importEditorialTours', () => {
       importedCount: 1,
       rejections: [expect.stringMatching(`^line 2 \\(north\\): .*${reason}`)],
     });
+  });
+
+  it('reads null and empty optional fields as unset', async () => {
+    await importLines([{ rating: null, startName: '', name: { de: 'Nordwand', it: '' } }]);
+    expect(await findTour('north', 'it')).toMatchObject({ name: 'Nordwand', ratingCount: 0 });
+  });
+
+  it('reads a Windows path', async () => {
+    expect((await importLines([{ gpx: '.\\tour.gpx' }])).importedCount).toBe(1);
+  });
+
+  it('rejects a Latin-1 record rather than garble its name', async () => {
+    expect((await importLines([{ name: 'Hütte' }], false, 'latin1')).rejections).toEqual([
+      'line 1 (north): text must be saved as UTF-8',
+    ]);
+  });
+
+  it('refuses a UTF-16 file', async () => {
+    await expect(importLines([{}], false, 'utf16le')).rejects.toThrow('saved as UTF-8');
+  });
+
+  it('refuses a JSON array', async () => {
+    await expect(importLines(['[', {}, ']'])).rejects.toThrow('one JSON object per line');
   });
 
   it('rejects a repeated id', async () => {

@@ -25,6 +25,24 @@ interface EditorialImportResult {
   rejections: string[];
 }
 
+/** Exports from databases and spreadsheets write `null` or "" for a field that is not set. */
+function parseRecord(json: string): unknown {
+  if (json.includes('\uFFFD')) throw new Error('text must be saved as UTF-8');
+  return JSON.parse(json, (_, value: unknown) =>
+    value === null || value === '' ? undefined : value,
+  );
+}
+
+/** Another format would have each of its lines rejected, with no hint at the cause. */
+function checkFileFormat(firstLine: string, filePath: string): void {
+  if (firstLine.includes('\0')) throw new Error(`${filePath} must be text that is saved as UTF-8`);
+  if (firstLine === '{' || firstLine.startsWith('[')) {
+    throw new Error(
+      `${filePath} must hold one JSON object per line; jq -c '.[]' converts an array`,
+    );
+  }
+}
+
 async function* readRecords(
   filePath: string,
   elevationModel: ElevationModel | undefined,
@@ -38,9 +56,10 @@ async function* readRecords(
     // This also removes a byte order mark.
     const json = line.trim();
     if (json === '') continue;
+    if (lineNumber === 1) checkFileFormat(json, filePath);
     try {
       const record = await convertEditorialRecord(
-        JSON.parse(json),
+        parseRecord(json),
         dirname(filePath),
         elevationModel,
       );
