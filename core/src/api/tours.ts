@@ -16,6 +16,8 @@ export const tourIdSchema = z
 export const tourSummarySchema = z.object({
   id: tourIdSchema,
   name: z.string().min(1),
+  /** The number on the signposts. */
+  routeNumber: z.string().optional(),
   activity: z.enum(ACTIVITIES),
   difficulty: z.enum(DIFFICULTIES),
   /** When set, the tour may be harder than `difficulty` says. */

@@ -35,14 +35,15 @@ export function foldWords(text: string): string[] {
   return [...new Set(words)];
 }
 
-type SearchedFields = Pick<TourSummary, 'startName' | 'highlights'> & {
+type SearchedFields = Pick<TourSummary, 'routeNumber' | 'startName' | 'highlights'> & {
   name: string | LocalizedText;
 };
 
 /** Returns the folded words that find a tour, each after a space. */
-export function createSearchText({ name, startName = '', highlights }: SearchedFields): string {
+export function createSearchText(fields: SearchedFields): string {
+  const { name, routeNumber = '', startName = '', highlights } = fields;
   const names = typeof name === 'string' ? [name] : Object.values(name);
-  return ` ${foldWords([...names, startName, ...highlights].join(' ')).join(' ')}`;
+  return ` ${foldWords([...names, routeNumber, startName, ...highlights].join(' ')).join(' ')}`;
 }
 
 /** Blank text does not filter. Other text without a word, such as "%", finds nothing. */

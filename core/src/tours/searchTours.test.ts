@@ -39,6 +39,11 @@ describe('text search', () => {
     expect(searchNames(['Almweg', 'Salmhof'], 'alm')).toEqual(['Almweg']);
   });
 
+  it('finds a tour by its route number', () => {
+    const tours = [createTour({ name: 'Predamala', routeNumber: '401A' })];
+    expect(findNames(tours, { text: '401' })).toEqual(['Predamala']);
+  });
+
   it('requires every term', () => {
     expect(searchNames(['Steg - Malbun', 'Steg - Vaduz'], 'steg vaduz')).toEqual(['Steg - Vaduz']);
   });

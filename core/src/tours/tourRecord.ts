@@ -18,6 +18,7 @@ export interface TourRecord extends Omit<Tour, 'name' | 'description'> {
 type RequiredField = 'id' | 'name' | 'description' | 'activity' | 'difficulty';
 type OptionalField =
   | 'hasUngradedSections'
+  | 'routeNumber'
   | 'durationMin'
   | 'ratingAvg'
   | 'ratingCount'

@@ -15,6 +15,8 @@ const MIN_SURFACE_SHARE = 0.07;
 const MAX_SURFACE_COUNT = 3;
 const MAX_HIGHLIGHTS_PER_KIND = 6;
 const MAX_START_OFFSET_M = 200;
+/** A grade that covers more of the route is that of the whole route, and not of a section. */
+const MAX_SECTION_SHARE = 0.9;
 
 function getRelief({ distanceM, ascentM, descentM }: TourFacts): Relief {
   const maxFlatM = Math.min(MAX_FLAT_ASCENT_M, distanceM * MAX_FLAT_GRADIENT);
@@ -42,10 +44,16 @@ function describeRoute(facts: TourFacts, wording: Wording): string[] {
 }
 
 function describeDemands(facts: TourFacts, wording: Wording): string[] {
-  const { activity, hardest, ungradedDistanceM, bannedDistanceM } = facts;
+  const { activity, distanceM, expertGrade, hardest, ungradedDistanceM, bannedDistanceM } = facts;
   const sentences: string[] = [];
-  if (hardest)
-    sentences.push(wording.describeHardest(hardest, hardest.offsetM < MAX_START_OFFSET_M));
+  if (expertGrade) sentences.push(wording.expertGrades[expertGrade]);
+  // An easier grade of the ways would contradict the grade of the route.
+  if (hardest && (!expertGrade || facts.difficulty === 'hard')) {
+    const isAtStart = hardest.offsetM < MAX_START_OFFSET_M;
+    const statesExtent =
+      hardest.grade.level > 1 && hardest.distanceM < distanceM * MAX_SECTION_SHARE;
+    sentences.push(wording.describeHardest(hardest, { isAtStart, statesExtent }));
+  }
   if (ungradedDistanceM > 0) sentences.push(wording.describeUngraded(ungradedDistanceM));
   if (sentences.length === 0) sentences.push(wording.builtWaysOnly);
   if (bannedDistanceM > 0)

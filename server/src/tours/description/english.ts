@@ -106,14 +106,17 @@ export const english: Wording = {
     );
     return `Expect ${formatList(parts)}.`;
   },
-  describeHardest({ grade, distanceM, offsetM }, isAtStart) {
+  expertGrades: {
+    EE: 'The Italian Alpine Club grades the route EE: for experienced hikers only.',
+    EEA: 'The Italian Alpine Club grades the route EEA: only for experienced hikers with via ferrata equipment.',
+  },
+  describeHardest({ grade, distanceM, offsetM }, { isAtStart, statesExtent }) {
     const position = isAtStart ? 'right at the start' : `after ${formatDistance(offsetM)}`;
     const distance = formatDistance(distanceM);
     if (grade.scale === 'viaFerrata') {
       return `The route includes ${distance} of via ferrata, beginning ${position}. You need a harness, a via ferrata set and a helmet.`;
     }
-    const extent =
-      grade.level > 1 ? ` It applies to ${distance} in all, beginning ${position}.` : '';
+    const extent = statesExtent ? ` It applies to ${distance} in all, beginning ${position}.` : '';
     return `The highest recorded grade is ${formatGrade(grade)}.${extent}`;
   },
   describeUngraded: (distanceM) =>

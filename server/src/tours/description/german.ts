@@ -130,15 +130,17 @@ export const german: Wording = {
     );
     return `Die Strecke verläuft ${formatList(parts)}.`;
   },
-  describeHardest({ grade, distanceM, offsetM }, isAtStart) {
-    const position = isAtStart
-      ? 'gleich vom Start weg'
-      : `erstmals nach ${formatDistance(offsetM)}`;
+  expertGrades: {
+    EE: 'Der italienische Alpenverein stuft die Route mit EE ein: nur für Geübte.',
+    EEA: 'Der italienische Alpenverein stuft die Route mit EEA ein: nur für Geübte mit Klettersteigausrüstung.',
+  },
+  describeHardest({ grade, distanceM, offsetM }, { isAtStart, statesExtent }) {
+    const position = isAtStart ? 'gleich ab dem Start' : `erstmals nach ${formatDistance(offsetM)}`;
     const distance = formatDistance(distanceM);
     if (grade.scale === 'viaFerrata') {
       return `Auf ${distance} folgt die Route einem Klettersteig, ${position}. Du brauchst Gurt, Klettersteigset und Helm.`;
     }
-    const extent = grade.level > 1 ? ` Das gilt für insgesamt ${distance}, ${position}.` : '';
+    const extent = statesExtent ? ` Das gilt für insgesamt ${distance}, ${position}.` : '';
     return `Die höchste erfasste Schwierigkeit ist ${formatGrade(grade)}.${extent}`;
   },
   describeUngraded: (distanceM) =>

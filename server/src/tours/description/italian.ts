@@ -104,7 +104,7 @@ export const italian: Wording = {
         landmarks.length > 1
           ? `Strada facendo tocchi le cime ${formatList(landmarks.map(formatLandmark))}.`
           : `Strada facendo arrivi ${locations}.`,
-      saddle: `Scollini ${locations}.`,
+      saddle: `Transiti ${locations}.`,
       hut: `Passi accanto ${locations}.`,
     }[kind];
   },
@@ -116,7 +116,11 @@ export const italian: Wording = {
     );
     return `Percorri ${formatList(parts)}.`;
   },
-  describeHardest({ grade, distanceM, offsetM }, isAtStart) {
+  expertGrades: {
+    EE: 'Il CAI classifica l’itinerario EE: per escursionisti esperti.',
+    EEA: 'Il CAI classifica l’itinerario EEA: per escursionisti esperti con attrezzatura.',
+  },
+  describeHardest({ grade, distanceM, offsetM }, { isAtStart, statesExtent }) {
     const position = isAtStart
       ? 'fin dalla partenza'
       : `con inizio dopo ${formatDistance(offsetM)}`;
@@ -124,7 +128,9 @@ export const italian: Wording = {
     if (grade.scale === 'viaFerrata') {
       return `L’itinerario comprende ${distance} di via ferrata, ${position}. Ti servono imbrago, set da ferrata e casco.`;
     }
-    const extent = grade.level > 1 ? ` Riguarda ${distance} in tutto, ${position}.` : '';
+    const extent = statesExtent
+      ? ` I tratti di questo grado misurano in tutto ${distance}, ${position}.`
+      : '';
     return `La difficoltà massima rilevata è ${formatGrade(grade)}.${extent}`;
   },
   describeUngraded: (distanceM) =>

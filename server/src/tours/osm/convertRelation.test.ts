@@ -129,3 +129,33 @@ describe('convertRelation', () => {
     expect(description.en).toContain('it may be harder than shown');
   });
 });
+
+describe('tags of the relation', () => {
+  const ways = [createWay(0, 3000, { highway: 'path', sacGrade: 1 })];
+
+  it.each([
+    ['E', 'easy'],
+    ['EE', 'hard'],
+    ['EEA:F', 'hard'],
+  ])('rates a T1 path with cai_scale=%s as %s', async (grade, expectedDifficulty) => {
+    const { difficulty } = await convertHike({ ways, tags: { cai_scale: grade } });
+    expect(difficulty).toBe(expectedDifficulty);
+  });
+
+  it('describes the CAI grade in place of an easier SAC grade', async () => {
+    const { description } = await convertHike({ ways, tags: { cai_scale: 'EEA:F' } });
+    expect(description.en).toMatch(/EEA: only for experienced hikers with via ferrata equipment.$/);
+  });
+
+  it.each([
+    ['401A', '401A'],
+    ['SV', undefined],
+  ])('reads ref=%s as the route number %s', async (ref, expectedNumber) => {
+    expect((await convertHike({ tags: { ref } })).routeNumber).toBe(expectedNumber);
+  });
+
+  it('cuts a long name after a word', async () => {
+    const { name } = await convertHike({ tags: { name: 'Sentiero lungo, '.repeat(6) } });
+    expect(name.it).toBe(`${'Sentiero lungo, '.repeat(4)}Sentiero…`);
+  });
+});

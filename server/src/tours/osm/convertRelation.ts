@@ -10,8 +10,15 @@ import type { TourFacts } from '../description/tourFacts';
 import { assessDifficulty, isOnBicycle, isOnSkis } from './assessDifficulty';
 import { findHighlights, findLandmarkAt } from './landmarks';
 import { orderMembers } from './orderMembers';
-import { findNamedEnds, getActivity, getTourName, isUnusableRoute } from './relationTags';
-import { sumDistanceM, type Landmark, type RouteRelation, type Segment } from './routeRelation';
+import {
+  findNamedEnds,
+  getActivity,
+  getExpertGrade,
+  getRouteNumber,
+  getTourName,
+  isUnusableRoute,
+} from './relationTags';
+import { sumDistanceM, type RouteRelation, type Segment } from './routeRelation';
 import { measureSurfaces } from './surfaces';
 
 export const OSM_TOUR_ID_PREFIX = 'osm-';
@@ -26,7 +33,7 @@ function collectFacts(
   activity: Activity,
   segments: readonly Segment[],
   track: Track,
-  landmarks: readonly Landmark[],
+  { tags, landmarks }: RouteRelation,
 ): TourFacts {
   const [start, end] = [track[0], track[track.length - 1]];
   const ban = isOnBicycle(activity) ? 'isCyclingBanned' : 'isWalkingBanned';
@@ -34,6 +41,7 @@ function collectFacts(
   return {
     ...getTrackStatistics(track),
     ...assessDifficulty(activity, segments),
+    expertGrade: getExpertGrade(tags),
     activity,
     isRoundTrip: getDistanceM(start, end) <= Math.min(MAX_LOOP_GAP_M, sumDistanceM(segments) / 10),
     start: findLandmarkAt(landmarks, start),
@@ -76,13 +84,14 @@ export async function convertRelation(
   const track = await addElevations([segments[0].from, ...line], elevationModel);
   if (!track) return undefined;
 
-  const facts = collectFacts(activity, segments, track, relation.landmarks);
+  const facts = collectFacts(activity, segments, track, relation);
   return createTourRecord({
     id: `${OSM_TOUR_ID_PREFIX}${relation.id}`,
     name: getTourName(relation.tags),
+    routeNumber: getRouteNumber(relation.tags),
     description: describeTour(facts),
     activity,
-    difficulty: facts.difficulty,
+    difficulty: facts.expertGrade ? 'hard' : facts.difficulty,
     hasUngradedSections: facts.ungradedDistanceM > 0,
     startName: facts.start?.name,
     highlights: facts.highlights.map(({ name }) => name),

@@ -1,6 +1,7 @@
 import type { Activity } from '@forcella/core/model/activity';
 import type { Language } from '@forcella/core/model/language';
-import { normalizeName } from '@forcella/core/model/name';
+import { truncateText } from '@forcella/core/model/name';
+import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
 import { foldWords } from '@forcella/core/tours/searchText';
 import type { LocalizedText } from '@forcella/core/tours/tourRecord';
 import type { Landmark, RouteRelation, Tags } from './routeRelation';
@@ -27,6 +28,10 @@ const ACTIVITIES_BY_PISTE_TYPE = new Map<string, Activity>([
 /** The values of the `route` tag that can give a tour. */
 export const ROUTE_VALUES = [...ACTIVITIES_BY_ROUTE.keys(), 'piste', 'ski'];
 
+/** The hard grades of the CAI scale: for experts with and without via ferrata equipment. */
+const EXPERT_GRADES = ['EEA', 'EE'] as const;
+export type ExpertGrade = (typeof EXPERT_GRADES)[number];
+
 /** Mappers' notes that a route goes on, in English, German and Italian. */
 const UNFINISHED_NOTE = /continu|incomplet|fortsetz|unvollst/i;
 /** A line that is shorter than this share of the `distance` tag is only a part of its route. */
@@ -41,11 +46,27 @@ export function getActivity({ tags, ways }: RouteRelation): Activity | undefined
   return ACTIVITIES_BY_PISTE_TYPE.get(tags['piste:type'] ?? [...wayTypes].join(';'));
 }
 
+/** Cuts a long name after a whole word. */
+function shortenName(text = ''): string {
+  const name = text.trim();
+  if (name.length <= MAX_NAME_LENGTH) return name;
+  return `${truncateText(name, MAX_NAME_LENGTH - 1).replace(/[\s,;–-]*\s\S*$/, '')}…`;
+}
+
 export function getTourName(tags: Tags): LocalizedText {
   const getName = (language: Language) =>
-    normalizeName(tags[`name:${language}`] ?? '') ||
-    normalizeName(tags.name ?? tags['piste:name'] ?? '');
+    shortenName(tags[`name:${language}`]) || shortenName(tags.name ?? tags['piste:name']);
   return { de: getName('de'), en: getName('en'), it: getName('it') };
+}
+
+/** Returns a `ref` such as "401A" or "E5". One with no digit only abbreviates the name. */
+export function getRouteNumber({ ref = '' }: Tags): string | undefined {
+  return /^(?=.*\d)[\w. /-]{1,10}$/.exec(ref)?.[0];
+}
+
+/** Italian routes carry the Alpine Club's grade, often where their ways have none. */
+export function getExpertGrade(tags: Tags): ExpertGrade | undefined {
+  return EXPERT_GRADES.find((grade) => tags.cai_scale?.toUpperCase().includes(grade));
 }
 
 /** Whether the tags say that the route is unfinished, unused or a link of a node network. */
