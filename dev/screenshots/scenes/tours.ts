@@ -24,6 +24,8 @@ async function captureDetail({ phone, t, capture }: SceneContext): Promise<void>
   await phone.waitForText(t('tours.detail.description'));
   await capture('detail');
   await phone.getText(t('tours.download.hint')).scrollIntoViewIfNeeded();
+  await capture('detail-actions');
+  await phone.getText(t('tours.detail.description')).evaluate((title) => title.scrollIntoView());
   await capture('detail-description');
   await phone.tap(t('tours.download.start'));
   await phone.waitForText(t('tours.download.remove'));

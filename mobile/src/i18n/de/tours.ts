@@ -42,6 +42,7 @@ export const tours: typeof english = {
   detail: {
     title: 'Tour',
     description: 'Über diese Tour',
+    routeNumber: 'Wegnummer',
     partlyUngraded: 'Teils ohne Einstufung',
     source: 'Quelle: {{attribution}}',
     failed: 'Die Tour konnte nicht geladen werden',

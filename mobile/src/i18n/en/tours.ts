@@ -40,6 +40,7 @@ export const tours = {
   detail: {
     title: 'Tour',
     description: 'About this tour',
+    routeNumber: 'Route number',
     partlyUngraded: 'Partly ungraded',
     source: 'Source: {{attribution}}',
     failed: 'This tour could not be loaded',

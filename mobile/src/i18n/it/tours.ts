@@ -41,6 +41,7 @@ export const tours: typeof english = {
   detail: {
     title: 'Itinerario',
     description: 'Descrizione',
+    routeNumber: 'Segnavia',
     partlyUngraded: 'In parte non classificato',
     source: 'Fonte: {{attribution}}',
     failed: 'Impossibile caricare l’itinerario',

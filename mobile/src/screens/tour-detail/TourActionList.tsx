@@ -2,8 +2,6 @@ import type { Tour } from '@forcella/core/api/tours';
 import type { Track } from '@forcella/core/model/track';
 import { ExportRow } from '../../components/library/ExportRow';
 import { ActionRow } from '../../components/ListRow';
-import { OfflineCoverageRow } from '../../components/OfflineCoverageRow';
-import { ShadowPlannerRow } from '../../components/ShadowPlannerRow';
 import { ListSection } from '../../components/Section';
 import type { TourAction } from './useTourActions';
 
@@ -13,23 +11,13 @@ interface TourActionListProps {
   actions: readonly TourAction[];
 }
 
-export function TourActionList({
-  tour: { id: tourId, name, activity },
-  track,
-  actions,
-}: TourActionListProps) {
+export function TourActionList({ tour: { name, activity }, track, actions }: TourActionListProps) {
   return (
-    <>
-      <ListSection>
-        {actions.map(({ icon, label, hint, onPress }) => (
-          <ActionRow key={label} icon={icon} title={label} subtitle={hint} onPress={onPress} />
-        ))}
-        <ExportRow request={{ title: name, routes: [{ name, activity, track }] }} />
-      </ListSection>
-      <ListSection>
-        <OfflineCoverageRow track={track} source={{ tourId }} />
-        <ShadowPlannerRow source={{ tourId }} />
-      </ListSection>
-    </>
+    <ListSection>
+      {actions.map(({ icon, label, hint, onPress }) => (
+        <ActionRow key={label} icon={icon} title={label} subtitle={hint} onPress={onPress} />
+      ))}
+      <ExportRow request={{ title: name, routes: [{ name, activity, track }] }} />
+    </ListSection>
   );
 }

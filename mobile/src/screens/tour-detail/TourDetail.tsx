@@ -1,6 +1,6 @@
 import type { Tour } from '@forcella/core/api/tours';
 import { getTourTrack } from '@forcella/core/tours/tourRecord';
-import { mdiHelpCircleOutline, mdiNavigationVariant } from '@mdi/js';
+import { mdiHelpCircleOutline, mdiNavigationVariant, mdiSignDirection } from '@mdi/js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
@@ -11,7 +11,9 @@ import type { Figure } from '../../components/FigureGrid';
 import { IconButton } from '../../components/IconButton';
 import { IconLabel } from '../../components/IconLabel';
 import { LineDetail } from '../../components/LineDetail';
-import { Section } from '../../components/Section';
+import { OfflineCoverageRow } from '../../components/OfflineCoverageRow';
+import { ListSection, Section } from '../../components/Section';
+import { ShadowPlannerRow } from '../../components/ShadowPlannerRow';
 import { DifficultyBadge } from '../../components/tours/DifficultyBadge';
 import { RatingLabel } from '../../components/tours/RatingLabel';
 import { useStartGuidance } from '../../hooks/useStartGuidance';
@@ -48,6 +50,13 @@ function TourTags({ tour }: { tour: Tour }) {
         iconLabel={t('common.activityLabel')}
         text={t(`common.activity.${tour.activity}`)}
       />
+      {tour.routeNumber !== undefined && (
+        <IconLabel
+          icon={mdiSignDirection}
+          iconLabel={t('tours.detail.routeNumber')}
+          text={tour.routeNumber}
+        />
+      )}
       <RatingLabel tour={tour} />
     </>
   );
@@ -71,7 +80,7 @@ function DescriptionSection({ tour: { description, attribution } }: { tour: Tour
 
 export function TourDetail({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
-  const { name, activity } = tour;
+  const { id: tourId, name, activity } = tour;
   const track = useMemo(() => getTourTrack(tour), [tour]);
   const actions = [useSaveAction(tour), useDownloadAction(tour)];
   const startGuidance = useStartGuidance();
@@ -93,8 +102,12 @@ export function TourDetail({ tour }: { tour: Tour }) {
         />
       }
     >
-      <DescriptionSection tour={tour} />
       <TourActionList tour={tour} track={track} actions={actions} />
+      <DescriptionSection tour={tour} />
+      <ListSection>
+        <OfflineCoverageRow track={track} source={{ tourId }} />
+        <ShadowPlannerRow source={{ tourId }} />
+      </ListSection>
       <RatingSection tour={tour} />
     </LineDetail>
   );

@@ -2,7 +2,7 @@ import { MAX_SEARCH_TEXT_LENGTH } from '@forcella/core/api/tourQuery';
 import { mdiTuneVariant } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { TabScreen } from '../../components/Screen';
@@ -19,11 +19,6 @@ export function ToursScreen() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useEffect(() => refresh(), [refresh]);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <TabScreen title={t('common.tabs.tours')}>
       <Row style={styles.searchRow}>
@@ -37,7 +32,7 @@ export function ToursScreen() {
           icon={mdiTuneVariant}
           label={t('tours.filters.title')}
           variant="outlined"
-          onPress={openSheet}
+          onPress={() => setIsSheetOpen(true)}
         />
       </Row>
       <FilterChips />
