@@ -107,5 +107,10 @@ export function describeRouteContract(title, openRouter) {
     ])('rejects a request with %s', async (_, body) => {
       expect(await postBody(body)).toMatchObject({ status: 400, code: 'invalidRequest' });
     });
+
+    it('names the content type that a body needs', async () => {
+      const response = await fetch(`${server.url}/route`, { method: 'POST', body: '{}' });
+      expect((await response.json()).error.message).toContain('application/json');
+    });
   });
 }

@@ -11,6 +11,8 @@ const USAGE = 'npm run import-region -- --osm FILE --dem FILE... [--dem-attribut
 function parseInput(): ImportInput {
   const { values, positionals } = parseArgs({
     options: {
+      // Accepted, so that it leads to the usage line.
+      help: { type: 'boolean' },
       osm: { type: 'string' },
       dem: { type: 'string', multiple: true },
       'dem-attribution': { type: 'string' },
