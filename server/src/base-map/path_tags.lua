@@ -15,6 +15,7 @@ local SAC_GRADES = {
 local IS_BANNED_BY_ACCESS_VALUE = {
   no = true,
   private = true,
+  permit = true,
   military = true,
   dismount = true,
   use_sidepath = true,

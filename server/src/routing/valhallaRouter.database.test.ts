@@ -51,6 +51,7 @@ const CASES = [
   ['highway=path via_ferrata_scale=2 sac_scale=hiking', []],
   ['highway=via_ferrata foot=yes', []],
   ['highway=service access=private', []],
+  ['highway=track access=permit', []],
   ['highway=path access=no', []],
   ['highway=motorway', []],
   ['highway=path oneway=-1', []],
