@@ -9,7 +9,7 @@ export async function launchTourCatalog(services = createFakeServices()) {
     if (!url.includes('/tours')) return rejectRequest(url);
     return new Promise((resolve, reject) => {
       const respond = (body, status = 200) => {
-        resolve({ ok: status === 200, status, json: async () => body });
+        resolve({ ok: status === 200, status, headers: new Headers(), json: async () => body });
         return flushPromises();
       };
       requests.push({ path: url.replace(services.config.serverUrl, ''), respond });

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { createHttpClient } from './httpClient';
 
+const createClient = (fetch) =>
+  createHttpClient({ config: { serverUrl: 'https://forcella.example' }, fetch });
+
 function requestCount(fetch, signal?) {
-  const client = createHttpClient({ config: { serverUrl: 'https://forcella.example' }, fetch });
-  return client.getJson('/count', z.object({ count: z.number() }), signal);
+  return createClient(fetch).getJson('/count', z.object({ count: z.number() }), signal);
 }
 
 function fetchUntilAborted(_, { signal }) {
@@ -29,6 +31,12 @@ it.each(['<html>Hotel Wi-Fi</html>', '{"count":"two"}', ''])(
     await expect(requestCount(respondWith(body))).rejects.toThrow();
   },
 );
+
+it('rejects an HTML page in response to a tile request', async () => {
+  const headers = { 'Content-Type': 'text/html; charset=utf-8' };
+  const client = createClient(async () => new Response('', { headers }));
+  await expect(client.getBytes('/tile')).rejects.toThrow('text/html');
+});
 
 it('rejects an error status with its JSON body', async () => {
   await expect(requestCount(respondWith('{"error":1}', 422))).rejects.toMatchObject({

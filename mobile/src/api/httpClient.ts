@@ -48,6 +48,9 @@ export function createHttpClient({
       const response = await fetch(config.serverUrl + path, { ...init, signal: controller.signal });
       if (!response.ok)
         throw new HttpStatusError(response.status, await response.json().catch(() => null));
+      // A captive portal answers every request with its login page and status 200.
+      if (response.headers.get('Content-Type')?.startsWith('text/html'))
+        throw new Error(`The response to ${path} has Content-Type text/html`);
       return await readBody(response);
     } finally {
       clearTimeout(timer);

@@ -1,3 +1,4 @@
+import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 import { flushPromises } from '@forcella/test/builders/stores';
 import { createFakeServices, createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
 import { phone, resetPhone } from '../../../jest/nativeModules';
@@ -9,7 +10,8 @@ import { listDataTiles } from './dataTiles';
 import { createRegionStore } from './regionStore';
 
 const BOUNDS = [11.5, 46.5, 11.55, 46.53];
-const DATA_TILE_BYTES = listDataTiles(BOUNDS).length * 10;
+const DATA_TILE_BYTES =
+  listDataTiles(BOUNDS).filter(({ kind }) => kind === 'heights').length * HEIGHT_TILE_BYTES;
 
 beforeEach(resetPhone);
 
@@ -19,7 +21,9 @@ async function launchStore(fakes = createFakeServices()) {
   const http = {
     getJson: async () => ({ bounds: [5, 44, 16, 49], premiumMaps: [] }),
     getContentLength: async () => 1e6,
-    getBytes: jest.fn(async () => new Uint8Array(10)),
+    getBytes: jest.fn(
+      async (path) => new Uint8Array(path.includes('heights') ? HEIGHT_TILE_BYTES : 0),
+    ),
   };
   const tiles = createTileCache(services, http);
   const entitlement = createObservable({ pro: true });

@@ -1,5 +1,7 @@
 import { getTilePath, TILE_SETS } from '@forcella/core/api/tileSets';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
+import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
+import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 import type { HttpClient } from '../../api/httpClient';
 import type { Services } from '../../services/services';
 
@@ -23,6 +25,14 @@ function getFilePath(kind: DataTileKind, { z, x, y }: TileAddress): string {
   return `${kind}/${z}-${x}-${y}`;
 }
 
+/** Throws unless `bytes` are a tile of `kind`, so that no invalid response replaces a stored tile. */
+function validateTile(kind: DataTileKind, bytes: Uint8Array): void {
+  if (bytes.length === 0) return;
+  if (kind === 'junctions') decodeJunctionTile(bytes);
+  else if (bytes.length !== HEIGHT_TILE_BYTES)
+    throw new RangeError(`bytes.length must be ${HEIGHT_TILE_BYTES}, received ${bytes.length}`);
+}
+
 export function createTileCache(
   { tileFiles, connectivity }: Pick<Services, 'tileFiles' | 'connectivity'>,
   http: HttpClient,
@@ -32,6 +42,7 @@ export function createTileCache(
 
   async function fetchAndStoreTile(kind: DataTileKind, address: TileAddress) {
     const bytes = await http.getBytes(getTilePath(TILE_SETS[kind], address));
+    validateTile(kind, bytes);
     const path = getFilePath(kind, address);
     const [write] = await Promise.allSettled([tileFiles.writeFile(path, bytes)]);
     refreshedPaths.add(path);
