@@ -198,9 +198,11 @@ describe('notices', () => {
     expect(listWarnings(replayLine([warning]))).toMatchObject([{ atM: expect.closeTo(450, -1) }]);
   });
 
-  it('warns a user who joins within a hard section', () => {
+  it('gives a user who joins within a hard section its remaining length', () => {
     const replay = replaySession(createRouteWithManeuvers(LINE, [warning]), walkLine(600, 700));
-    expect(listWarnings(replay)).toMatchObject([{ distanceM: 0 }]);
+    expect(listWarnings(replay)).toMatchObject([
+      { distanceM: 0, notice: { lengthM: expect.closeTo(200, -1) } },
+    ]);
   });
 
   it('does not warn a user who joins after a hard section', () => {

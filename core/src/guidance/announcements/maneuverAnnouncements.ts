@@ -76,9 +76,11 @@ function markDecision(
   };
 }
 
-/** A warning holds to the end of its section, so a user who joins within it is still warned. */
-function getExpiryM(notice: Notice): number {
-  return notice.distanceAlongM + (notice.type === 'warning' ? notice.lengthM : MAX_OVERSHOOT_M);
+/** Returns `null` for a passed notice. Within its section, a warning has the length that remains. */
+function getRemainingNotice(notice: Notice, distanceAlongM: number): Notice | null {
+  const passedM = Math.max(0, distanceAlongM - notice.distanceAlongM);
+  if (notice.type !== 'warning') return passedM > MAX_OVERSHOOT_M ? null : notice;
+  return passedM > notice.lengthM ? null : { ...notice, lengthM: notice.lengthM - passedM };
 }
 
 function findDueNotices(
@@ -113,9 +115,10 @@ export function announceManeuvers(
     announcements.push(dueDecision);
   }
   for (const list of NOTICE_LISTS) {
-    for (const notice of findDueNotices(position, cursor, list)) {
-      cursor = { ...cursor, [list]: createMark(notice) };
-      if (position.distanceAlongM > getExpiryM(notice)) continue;
+    for (const dueNotice of findDueNotices(position, cursor, list)) {
+      cursor = { ...cursor, [list]: createMark(dueNotice) };
+      const notice = getRemainingNotice(dueNotice, position.distanceAlongM);
+      if (!notice) continue;
       const distanceM = Math.max(0, notice.distanceAlongM - position.distanceAlongM);
       announcements.push({ type: 'noticeAhead', notice, distanceM });
     }
