@@ -7,6 +7,7 @@ import { getLeadDistances } from '../announcements/timing';
 import { updateDaylight } from '../arrival/daylight';
 import { updatePace } from '../arrival/pace';
 import { filterFix } from '../progress/fixFilter';
+import type { ProgressState } from '../progress/progressState';
 import { updateProgress } from '../progress/updateProgress';
 import type { GuidedRoute } from './guidedRoute';
 import { updatePassedM } from './instruction';
@@ -15,6 +16,13 @@ import { getRemainder } from './remainder';
 import { isStartingAtEnd, updateDeparture } from './departure';
 import type { Session, SessionUpdate } from './session';
 import { addUsableFix, isClockJump } from './signal';
+
+/** Moves the last fix onto a changed clock, so that no rule takes the change for elapsed time. */
+function removeClockJump({ progress, signal }: Session, { timestampMs }: Fix): ProgressState {
+  const { fixFilter } = progress;
+  if (!fixFilter || !isClockJump(signal, timestampMs - fixFilter.timestampMs)) return progress;
+  return { ...progress, fixFilter: { ...fixFilter, timestampMs } };
+}
 
 function trackReception(session: Session, fix: Fix): SessionUpdate {
   const signal = addUsableFix(session.signal);
@@ -62,13 +70,14 @@ export function applyFix(route: GuidedRoute, previous: Session, fix: Fix): Sessi
   const announcements: Announcement[] = [];
   if (previous.progress.status === 'arrived') return { session: previous, announcements };
 
-  const { quality, intervalMs } = filterFix(previous.progress.fixFilter, fix);
-  const { state: progress, events } = updateProgress(route.routeIndex, previous.progress, fix);
+  const previousProgress = removeClockJump(previous, fix);
+  const { quality, intervalMs } = filterFix(previousProgress.fixFilter, fix);
+  const { state: progress, events } = updateProgress(route.routeIndex, previousProgress, fix);
   let session: Session = {
     ...previous,
     progress,
     departure: updateDeparture(previous.departure, progress),
-    elapsedMs: previous.elapsedMs + (isClockJump(previous.signal, intervalMs) ? 0 : intervalMs),
+    elapsedMs: previous.elapsedMs + intervalMs,
     passedM: updatePassedM(previous.passedM, progress.distanceAlongM),
   };
   if (quality !== 'accepted') return { session, announcements };

@@ -4,6 +4,7 @@ import {
   MORNING_MS,
   replaySession,
 } from '@forcella/test/builders/guidedRoute';
+import { createPoint } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { getRemainder } from './remainder';
 import { applyTick, reverseSession, startSession } from './session';
@@ -98,6 +99,15 @@ it.each([-1, 1])(
     expect(session.elapsedMs / 1000).toBeCloseTo(2000, -1);
   },
 );
+
+it('rejects an outlier that arrives with a forward clock change', () => {
+  const fixes = createWalk(PATHS.halfClimb, { speedMps: 1 }).map((fix, second) => ({
+    ...fix,
+    ...(second >= 1000 && { timestampMs: fix.timestampMs + HOUR_SEC * 1000 }),
+    ...(second === 1000 && createPoint([0, 3990])),
+  }));
+  expect(replaySession(route, fixes).announcements.map(({ type }) => type)).toEqual(['joined']);
+});
 
 it('leaves the whole loop ahead when it is reversed at the start', () => {
   const { session } = replaySession(

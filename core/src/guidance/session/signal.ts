@@ -33,5 +33,5 @@ export function addUsableFix(signal: Signal): Signal {
 
 /** Whether `intervalMs` between two fixes cannot have passed, since the ticks saw no signal loss. */
 export function isClockJump({ isLost, consecutiveFixCount }: Signal, intervalMs: number): boolean {
-  return !isLost && consecutiveFixCount > 0 && intervalMs >= MIN_CLOCK_JUMP_MS;
+  return !isLost && consecutiveFixCount > 0 && Math.abs(intervalMs) >= MIN_CLOCK_JUMP_MS;
 }
