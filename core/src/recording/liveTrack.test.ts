@@ -125,6 +125,12 @@ describe('distance', () => {
     expect(measureFixes(fixes).distanceM).toBeLessThanOrEqual(200);
   });
 
+  it.each([500, 50_000])('excludes the jump from a first fix that is %i m off', (errorM) => {
+    const fixes = walkNorth(1000);
+    fixes[0] = { ...fixes[0], ...createPoint([errorM, 0]) };
+    expect(measureFixes(fixes).distanceM).toBeCloseTo(1000, -2);
+  });
+
   it('includes the straight line across a signal gap', () => {
     const fixes = walkNorth(1000).filter((_, index) => index < 100 || index > 700);
     expect(measureFixes(fixes).distanceM).toBeGreaterThan(990);

@@ -1,6 +1,6 @@
 import type { Fix } from '../model/fix';
 import type { TrackPoint } from '../model/track';
-import { closeSegment, type RecorderState, recordFix } from './recorder';
+import { closeSegment, MAX_OUTLIER_COUNT, type RecorderState, recordFix } from './recorder';
 import { createStatisticsAccumulator } from '../statistics/trackStatistics';
 
 export type LiveTrack = ReturnType<typeof createLiveTrack>;
@@ -18,6 +18,7 @@ export function createLiveTrack(points: TrackPoint[]) {
   }
 
   function addFix(fix: Fix): void {
+    if (recorder?.outlierCount === MAX_OUTLIER_COUNT) endSegment();
     const isResuming = recorder === null && points.length > 0;
     const { state, point } = recordFix(recorder, fix);
     recorder = state;

@@ -11,6 +11,8 @@ const MAX_REORDERING_SEC = 5;
 const NOMINAL_FIX_INTERVAL_SEC = 1;
 const MAX_ACCELERATION_MPS2 = 3;
 const OUTLIER_ACCURACY_FACTOR = 3;
+/** This many unreachable fixes in a row show that the position before them was the wrong one. */
+export const MAX_OUTLIER_COUNT = 10;
 
 /** The state of one uninterrupted segment of a recording. */
 export interface RecorderState {
@@ -18,6 +20,7 @@ export interface RecorderState {
   filter: DriftFilter;
   lastPoint: TrackPoint;
   sinceLastPointSec: number;
+  outlierCount: number;
 }
 
 export interface RecorderStep {
@@ -49,12 +52,17 @@ export function recordFix(state: RecorderState | null, fix: Fix): RecorderStep {
   if (!state) {
     const filter = createDriftFilter(fix);
     const point = createPoint(filter, fix.timestampMs);
-    return { state: { lastFix: fix, filter, lastPoint: point, sinceLastPointSec: 0 }, point };
+    return {
+      state: { lastFix: fix, filter, lastPoint: point, sinceLastPointSec: 0, outlierCount: 0 },
+      point,
+    };
   }
 
   const clockDeltaSec = (fix.timestampMs - state.lastFix.timestampMs) / 1000;
   const elapsedSec = clockDeltaSec < -MAX_REORDERING_SEC ? NOMINAL_FIX_INTERVAL_SEC : clockDeltaSec;
-  if (elapsedSec <= 0 || !isReachable(state, fix, elapsedSec)) return { state, point: null };
+  if (elapsedSec <= 0) return { state, point: null };
+  if (!isReachable(state, fix, elapsedSec))
+    return { state: { ...state, outlierCount: state.outlierCount + 1 }, point: null };
 
   const filter = advanceDriftFilter(state.filter, fix, elapsedSec);
   const next = {
@@ -62,6 +70,7 @@ export function recordFix(state: RecorderState | null, fix: Fix): RecorderStep {
     lastFix: fix,
     filter,
     sinceLastPointSec: state.sinceLastPointSec + elapsedSec,
+    outlierCount: 0,
   };
   const isDue =
     next.sinceLastPointSec >= SAMPLING_INTERVAL_SEC ||

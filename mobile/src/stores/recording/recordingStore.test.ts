@@ -12,9 +12,9 @@ const FIXES = simulateWalk(
 );
 const DETAILS = { name: 'Morning walk', activity: 'walking' };
 
-async function emitFixes({ services }, fromSec, toSec) {
+async function emitFixes({ services }, fromSec, toSec, clockOffsetSec = 0) {
   for (const fix of FIXES.slice(fromSec, toSec + 1)) {
-    services.location.emitFix(fix);
+    services.location.emitFix({ ...fix, timestampMs: fix.timestampMs + clockOffsetSec * 1000 });
     await flushPromises();
   }
 }
@@ -155,6 +155,32 @@ it('clears a lost signal with the next accurate fix', async () => {
   await waitWithoutFixes(app, 30);
   await emitFixes(app, 40, 40);
   expect(getSession(app).isSignalLost).toBe(false);
+});
+
+it.each([-3600, 600, 86_400])(
+  'keeps the duration when the clock changes by %i s',
+  async (offsetSec) => {
+    const app = await recordWalk(60);
+    await emitFixes(app, 61, 120, offsetSec);
+    expect((await app.stores.recording.save(DETAILS)).durationSec).toBeCloseTo(120, -1);
+  },
+);
+
+it('includes the time without a signal in the duration', async () => {
+  const app = await recordWalk(60);
+  await waitWithoutFixes(app, 600);
+  await emitFixes(app, 660, 720);
+  expect(getSession(app).statistics.durationSec).toBe(720);
+});
+
+it('continues when a revoked location permission is granted again', async () => {
+  const app = await recordWalk(60);
+  app.services.permissions.setLocationAccess('denied');
+  await waitWithoutFixes(app, 60);
+  app.services.permissions.setLocationAccess('granted');
+  await app.stores.location.requestAccess();
+  await emitFixes(app, 120, 200);
+  expect(getSession(app).statistics.distanceM).toBeCloseTo(200, -1);
 });
 
 it('deletes a moment with its photo', async () => {

@@ -77,6 +77,7 @@ export function createRecordingStore({
     if (!active) return;
     stopWatching ??= watchRecordingInputs(clock, location, {
       onFix: handleFix,
+      onClockChanged: active.track.endSegment,
       onFlushDue: () => void flushPoints(),
       onSignalLost: () => updateSession({ isSignalLost: true }),
     });

@@ -1,4 +1,10 @@
-import { SIGNAL_TIMEOUT_SEC } from '@forcella/core/guidance/session/signal';
+import {
+  addSilence,
+  addUsableFix,
+  INITIAL_SIGNAL,
+  isClockJump,
+  SIGNAL_TIMEOUT_SEC,
+} from '@forcella/core/guidance/session/signal';
 import type { Fix } from '@forcella/core/model/fix';
 import { isRecordable } from '@forcella/core/recording/recorder';
 import type { Clock } from '../../services/services';
@@ -12,6 +18,8 @@ const TICK_INTERVAL_SEC = 5;
 
 interface InputHandlers {
   onFix: (fix: Fix) => void;
+  /** Called before the first fix after a change of the system clock. */
+  onClockChanged: () => void;
   onFlushDue: () => void;
   onSignalLost: () => void;
 }
@@ -20,14 +28,17 @@ interface InputHandlers {
 export function watchRecordingInputs(
   clock: Clock,
   location: LocationStore,
-  { onFix, onFlushDue, onSignalLost }: InputHandlers,
+  { onFix, onClockChanged, onFlushDue, onSignalLost }: InputHandlers,
 ): Unsubscribe {
   let flushedAtMs = -Infinity;
-  let silenceSec = 0;
+  let lastFixMs = 0;
+  let signal = INITIAL_SIGNAL;
 
   function handleFix(fix: Fix): void {
     if (!isRecordable(fix)) return;
-    silenceSec = 0;
+    if (isClockJump(signal, fix.timestampMs - lastFixMs)) onClockChanged();
+    lastFixMs = fix.timestampMs;
+    signal = addUsableFix(signal);
     onFix(fix);
     if (Math.abs(fix.timestampMs - flushedAtMs) < FLUSH_INTERVAL_MS) return;
     flushedAtMs = fix.timestampMs;
@@ -35,9 +46,9 @@ export function watchRecordingInputs(
   }
 
   function handleTick(): void {
-    silenceSec += TICK_INTERVAL_SEC;
-    if (silenceSec >= FLUSH_SILENCE_SEC) onFlushDue();
-    if (silenceSec >= SIGNAL_TIMEOUT_SEC) onSignalLost();
+    signal = addSilence(signal, TICK_INTERVAL_SEC);
+    if (signal.silenceSec >= FLUSH_SILENCE_SEC) onFlushDue();
+    if (signal.silenceSec >= SIGNAL_TIMEOUT_SEC) onSignalLost();
   }
 
   const subscriptions = [
