@@ -21,6 +21,7 @@ import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { AsyncValue } from '../../hooks/useAsyncValue';
 import { useExtraLayers } from '../../hooks/useExtraLayers';
+import { useLanguage } from '../../i18n/useLanguage';
 import type { RegionEstimate } from '../../stores/regions/regionStore';
 import { EstimateFigures, EstimateNotice } from './EstimateSummary';
 
@@ -33,25 +34,30 @@ interface OptionProps {
 
 interface DownloadSheetProps extends OptionProps {
   defaultName: string;
+  /** The tour that the region is for. It is downloaded too, or it could not be opened offline. */
+  tourId?: string;
   estimate: AsyncValue<RegionEstimate>;
   onClose: () => void;
 }
 
 export function DownloadSheet({
   defaultName,
+  tourId,
   estimate,
   onClose,
   ...optionProps
 }: DownloadSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { regions } = useStores();
+  const { regions, tours } = useStores();
+  const language = useLanguage();
   const [name, setName] = useState(defaultName);
   const acceptedEstimate =
     estimate.status === 'loaded' && !estimate.value.refusal ? estimate.value : null;
 
   const download = useAsyncAction(async () => {
     if (!acceptedEstimate) return;
+    if (tourId) await tours.downloads.addTour(await tours.getTour(tourId), language);
     await regions.addRegion(name.trim() || defaultName, acceptedEstimate);
     // Replaces the editor when the list is not on the stack.
     navigation.dispatch(StackActions.popTo('OfflineRegions'));

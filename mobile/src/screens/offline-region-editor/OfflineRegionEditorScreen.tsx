@@ -23,8 +23,13 @@ export function OfflineRegionEditorScreen({
 }: StackScreenProps<'OfflineRegionEditor'>) {
   const { t } = useTranslation();
   const route = useReferencedRoute(params);
+  const tourId = params && 'tourId' in params ? params.tourId : undefined;
   if (route.status === 'loaded')
-    return route.value ? <RouteRegionEditor route={route.value} /> : <MapRegionEditor />;
+    return route.value ? (
+      <RouteRegionEditor route={route.value} tourId={tourId} />
+    ) : (
+      <MapRegionEditor />
+    );
 
   return (
     <StackScreen title={t('offline.editor.title')}>
@@ -39,13 +44,19 @@ export function OfflineRegionEditorScreen({
   );
 }
 
-function RouteRegionEditor({ route: { name, track } }: { route: ReferencedRoute }) {
+function RouteRegionEditor({
+  route: { name, track },
+  tourId,
+}: {
+  route: ReferencedRoute;
+  tourId?: string;
+}) {
   const camera = useMemo(
     () => createFittingCamera(expandBounds(getBounds(track), ROUTE_MARGIN_M), INITIAL_SELECTION),
     [track],
   );
   const overlays = useMemo(() => [createLineOverlay('route', track)], [track]);
-  return <RegionEditor defaultName={name} camera={camera} overlays={overlays} />;
+  return <RegionEditor defaultName={name} tourId={tourId} camera={camera} overlays={overlays} />;
 }
 
 function MapRegionEditor() {

@@ -20,11 +20,12 @@ const DEFAULT_OPTIONS: RegionOptions = { layerIds: [], maxZoom: TILE_SETS.base.m
 
 interface RegionEditorProps {
   defaultName: string;
+  tourId?: string;
   camera: CameraTarget;
   overlays?: MapOverlay[];
 }
 
-export function RegionEditor({ defaultName, camera, overlays }: RegionEditorProps) {
+export function RegionEditor({ defaultName, tourId, camera, overlays }: RegionEditorProps) {
   const { t } = useTranslation();
   const [mapSize, handleLayout] = useLayoutSize();
   const [mapBounds, setMapBounds] = useState<Bounds | null>(null);
@@ -76,6 +77,7 @@ export function RegionEditor({ defaultName, camera, overlays }: RegionEditorProp
       {confirmedBounds && definition && (
         <DownloadSheet
           defaultName={defaultName}
+          tourId={tourId}
           definition={definition}
           estimate={estimate}
           onChange={setOptions}
