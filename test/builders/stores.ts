@@ -1,6 +1,12 @@
 import { createStores } from '@forcella/mobile/src/stores/createStores';
 import { createFakeServices } from '../fakes/fakeServices';
 
+// A sliced task yields after 16 ms of real time. Resuming it in a microtask lets `flushPromises`
+// cover it on a slow machine too.
+Object.assign(globalThis, {
+  requestIdleCallback: (callback: () => void) => Promise.resolve().then(callback),
+});
+
 /** Launches the app's stores with no component mounted. */
 export async function launchStores(services = createFakeServices()) {
   const stores = createStores(services);
