@@ -1,5 +1,5 @@
 import { START_TIMESTAMP_MS } from '@forcella/test/fakes/fakeClock';
-import type { Browser } from 'playwright-core';
+import type { Browser, Request } from 'playwright-core';
 import { DEVICE_STATE_KEY, type DeviceState } from '../preview/simulator/deviceState';
 import { createPhoneDriver, type Phone } from './phoneDriver';
 
@@ -13,6 +13,8 @@ export interface PhoneOptions extends Partial<DeviceState> {
   safeAreaInsets?: { top: number; bottom: number };
   /** Whether the first recording or guidance still shows the background location disclosure. */
   isFirstTracking?: boolean;
+  /** Receives every network request, from the first launch on. */
+  onRequest?: (request: Request) => void;
 }
 
 /** Opens a fresh install of the app on a simulated phone. */
@@ -28,6 +30,7 @@ export async function openPhone(
     deviceScaleFactor = 1,
     safeAreaInsets,
     isFirstTracking,
+    onRequest,
     ...deviceState
   } = options;
   const context = await browser.newContext({
@@ -39,6 +42,7 @@ export async function openPhone(
     reducedMotion: 'reduce',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  if (onRequest) context.on('request', onRequest);
   await context.addInitScript(
     ([key, value]) => {
       if (window === window.top && !sessionStorage.getItem(key)) sessionStorage.setItem(key, value);
@@ -52,7 +56,7 @@ export async function openPhone(
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
   }
   const phone = createPhoneDriver(page, new URL('app.html', previewUrl).href);
-  await phone.relaunch();
+  await phone.launchApp();
   if (!isFirstTracking) {
     await page.evaluate(() =>
       window.forcella.stores.settings.update({ hasRequestedBackgroundAccess: true }),

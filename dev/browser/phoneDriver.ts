@@ -65,6 +65,16 @@ export function createPhoneDriver(page: Page, appUrl: string) {
 
   const tap = (name: TextPattern) => getControl(name).first().click();
 
+  async function launchApp(): Promise<void> {
+    await page.goto(appUrl);
+    await page
+      .locator('[role="tablist"]')
+      .waitFor()
+      .catch((error: unknown) => {
+        throw pageErrors.at(0) ?? error;
+      });
+  }
+
   return {
     page,
     pageErrors,
@@ -82,15 +92,12 @@ export function createPhoneDriver(page: Page, appUrl: string) {
         files.map(({ name, content }) => ({ name, mimeType: '', buffer: Buffer.from(content) })),
       );
     },
+    launchApp,
     /** Kills the app and starts it again. */
     async relaunch() {
-      await page.goto(appUrl);
-      await page
-        .locator('[role="tablist"]')
-        .waitFor()
-        .catch((error: unknown) => {
-          throw pageErrors.at(0) ?? error;
-        });
+      // Simulated time passes faster than the browser completes the writes that fall due in it.
+      await page.evaluate(() => window.forcella.services.storage.waitUntilIdle());
+      await launchApp();
     },
     updateDevice: (changes: Partial<DeviceState>) =>
       page.evaluate((state) => window.forcella.simulator.updateDevice(state), changes),
@@ -103,6 +110,7 @@ export function createPhoneDriver(page: Page, appUrl: string) {
       page.evaluate((seconds) => window.forcella.simulator.rest(seconds), durationSec),
     addRoute: (input: RouteInput) =>
       page.evaluate((route) => window.forcella.stores.routes.saveRoute(route), input),
+    getRoutes: () => page.evaluate(() => window.forcella.stores.routes.getState().summaries),
     getSpokenTexts: () =>
       page.evaluate(() => window.forcella.services.speech.utterances.map(({ text }) => text)),
     getVibrations: () => page.evaluate(() => window.forcella.services.vibration.signals),

@@ -18,4 +18,7 @@ window.forcella = { services, simulator, stores };
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('app.html has no element with id "root"');
-createRoot(rootElement).render(<App services={services} stores={stores} views={views} />);
+// An error that the app's error boundary catches must still fail an end-to-end test.
+createRoot(rootElement, { onCaughtError: (error) => reportError(error) }).render(
+  <App services={services} stores={stores} views={views} />,
+);

@@ -1,13 +1,32 @@
 import type { KeyValueStorage } from '@forcella/mobile/src/services/storage/keyValueStorage';
 import type { TileFileStorage } from '@forcella/mobile/src/services/tile-files/tileFileStorage';
 import { listDirectory } from '@forcella/test/fakes/fakeTileFiles';
-import { createStore, del, delMany, entries, get, getMany, keys, set, setMany } from 'idb-keyval';
+import {
+  createStore,
+  del,
+  delMany,
+  entries,
+  get,
+  getMany,
+  keys,
+  set,
+  setMany,
+  type UseStore,
+} from 'idb-keyval';
 
-export function createBrowserKeyValueStorage(): KeyValueStorage & {
+/** Longer than the interval between two operations of one write queue. */
+const IDLE_DURATION_MS = 100;
+
+interface BrowserKeyValueStorage extends KeyValueStorage {
   setDiskFull: (isFull: boolean) => void;
-} {
-  const store = createStore('forcella-storage', 'records');
+  waitUntilIdle: () => Promise<void>;
+}
+
+export function createBrowserKeyValueStorage(): BrowserKeyValueStorage {
+  const runTransaction = createStore('forcella-storage', 'records');
+  let lastTransaction: Promise<unknown> | undefined;
   let isDiskFull = false;
+  const store: UseStore = (mode, callback) => (lastTransaction = runTransaction(mode, callback));
   const writeEntries = (newEntries: [key: string, value: string][]) =>
     isDiskFull ? Promise.reject(new Error('The disk is full')) : setMany(newEntries, store);
   return {
@@ -22,6 +41,14 @@ export function createBrowserKeyValueStorage(): KeyValueStorage & {
     removeMany: (removedKeys) => delMany(removedKeys, store),
     setDiskFull(isFull) {
       isDiskFull = isFull;
+    },
+    async waitUntilIdle() {
+      let awaitedTransaction;
+      while (awaitedTransaction !== lastTransaction) {
+        awaitedTransaction = lastTransaction;
+        await Promise.allSettled([awaitedTransaction]);
+        await new Promise((resolve) => setTimeout(resolve, IDLE_DURATION_MS));
+      }
     },
   };
 }
