@@ -31,21 +31,6 @@ async function startGuidance() {
   return { phone, walker };
 }
 
-/** A simulated walk outruns the browser's storage, which a real one never does. */
-function waitUntilStorageIsIdle(phone) {
-  return phone.page.evaluate(async () => {
-    const { storage } = window.forcella.services;
-    const readAll = async () => JSON.stringify(await storage.getMany(await storage.getAllKeys()));
-    for (let previous, current = await readAll(); current !== previous; current = await readAll()) {
-      previous = current;
-      await new Promise((resolve) => setTimeout(resolve, 500));
-    }
-  });
-}
-
-const getRoutes = (phone) =>
-  phone.page.evaluate(() => window.forcella.stores.routes.getState().summaries);
-
 it('guides an imported route through a detour and a kill to a saved recording', async () => {
   const { phone, walker } = await startGuidance();
   await walker.walkTo(200);
@@ -57,7 +42,6 @@ it('guides an imported route through a detour and a kill to a saved recording', 
   await walker.walkTo(500);
   expect(await phone.getSpokenTexts()).toContain('Now turn left.');
 
-  await waitUntilStorageIsIdle(phone);
   await phone.relaunch();
   await phone.tap('Resume navigation');
   await phone.page.getByRole('group', { name: /^Remaining: 500\sm/ }).waitFor();
@@ -68,7 +52,7 @@ it('guides an imported route through a detour and a kill to a saved recording', 
   await phone.tap('Stop and save');
   await phone.tap('Save');
   await expect
-    .poll(() => getRoutes(phone))
+    .poll(phone.getRoutes)
     .toContainEqual(
       expect.objectContaining({ type: 'recorded', distanceM: expect.closeTo(1170, -2) }),
     );
@@ -108,7 +92,16 @@ it('keeps no recording after Stop without saving', async () => {
   await phone.tap('Stop');
   await phone.tap('Stop without saving');
   await expect.poll(phone.getNotification).toBeNull();
-  expect(await getRoutes(phone)).toHaveLength(1);
+  expect(await phone.getRoutes()).toHaveLength(1);
+});
+
+it('asks again before Stop without saving deletes moments', async () => {
+  const { phone, walker } = await startGuidance();
+  await walker.walkTo(100);
+  await phone.tap('Add a moment');
+  await phone.fillField('Note', 'Ibex');
+  for (const name of ['Save', 'Stop', 'Stop without saving']) await phone.tap(name);
+  await expect.poll(() => phone.getText('Discard this recording?').count()).toBe(1);
 });
 
 it('shows the paywall to a free user who starts offline', async () => {

@@ -19,16 +19,20 @@ export function useRecordingActions() {
     return true;
   }
 
-  async function discardRecording(): Promise<boolean> {
-    const isConfirmed = await prompts.confirm({
+  function confirmDiscard(): Promise<boolean> {
+    return prompts.confirm({
       title: t('recording.discard.title'),
       message: t('recording.discard.message'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
+  }
+
+  async function discardRecording(): Promise<boolean> {
+    const isConfirmed = await confirmDiscard();
     if (isConfirmed) await recording.discard();
     return isConfirmed;
   }
 
-  return { startRecording, discardRecording };
+  return { startRecording, confirmDiscard, discardRecording };
 }

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRecordingActions } from '../../hooks/useRecordingActions';
 import type { RecordingSession } from '../../stores/recording/recordingTypes';
 
 type RecordingOutcome = 'save' | 'keepRecording' | 'discard';
@@ -15,6 +16,7 @@ export function useStopGuidance(): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { guidance, prompts, recording } = useStores();
+  const { confirmDiscard } = useRecordingActions();
 
   function askForOutcome(): Promise<RecordingOutcome | null> {
     const { session } = recording.getState();
@@ -52,6 +54,9 @@ export function useStopGuidance(): () => void {
   return useAsyncAction(async () => {
     const outcome = await askForOutcome();
     if (!outcome) return;
+    // Photos taken in the app exist nowhere else, so one stray tap must not delete them.
+    const hasMoments = Boolean(recording.getState().session?.moments.length);
+    if (outcome === 'discard' && hasMoments && !(await confirmDiscard())) return;
     navigation.dispatch(
       outcome === 'save' ? StackActions.replace('SaveRecording') : StackActions.pop(),
     );
