@@ -1,22 +1,17 @@
 import { mdiSwapVertical } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { useServices, useStores } from '../../../context/AppContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { LocationAccess } from '../../../services/permissions/permissionService';
 
-export function ReverseButton() {
+export function ReverseButton({ isIconOnly = false }: { isIconOnly?: boolean }) {
   const { t } = useTranslation();
   const reverse = useAsyncAction(useStores().guidance.reverse, t('guidance.start.failed'));
-  return (
-    <Button
-      variant="secondary"
-      icon={mdiSwapVertical}
-      label={t('guidance.reverse')}
-      isLoading={reverse.isRunning}
-      onPress={reverse.run}
-    />
-  );
+  const props = { icon: mdiSwapVertical, label: t('guidance.reverse'), onPress: reverse.run };
+  if (isIconOnly) return <IconButton {...props} variant="floating" />;
+  return <Button {...props} variant="secondary" isLoading={reverse.isRunning} />;
 }
 
 export function OpenSettingsButton({ access }: { access: LocationAccess }) {

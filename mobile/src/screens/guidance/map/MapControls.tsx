@@ -13,6 +13,7 @@ import { Row } from '../../../components/Row';
 import { useStores } from '../../../context/AppContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useStoreSelection } from '../../../hooks/useStoreState';
+import { useSlopeOverlay } from '../../../map/terrain/useSlopeOverlay';
 import { SPACING } from '../../../styles/theme';
 import { ReverseButton } from '../banner/RemedyButtons';
 import type { GuidanceCamera } from './useGuidanceCamera';
@@ -26,6 +27,7 @@ interface MapControlsProps extends Pick<ViewProps, 'onLayout'> {
 export function MapControls({ camera, isReverseOffered, onLayout }: MapControlsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasSlopeLegend = useSlopeOverlay(true) !== null;
   return (
     <View onLayout={onLayout} style={styles.area}>
       <Row style={styles.row}>
@@ -55,7 +57,7 @@ export function MapControls({ camera, isReverseOffered, onLayout }: MapControlsP
             onPress={camera.recenter}
           />
         )}
-        {camera.isFollowing && isReverseOffered && <ReverseButton />}
+        {camera.isFollowing && isReverseOffered && <ReverseButton isIconOnly={hasSlopeLegend} />}
       </View>
     </View>
   );
