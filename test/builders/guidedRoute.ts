@@ -24,6 +24,7 @@ function createManeuverJunction(overrides: Partial<ManeuverJunction> = {}): Mane
       { angleDeg: 0, kind: 'track', isTaken: false },
     ],
     precedingJunctionsM: [],
+    isRoundabout: false,
     pathName: null,
     routeNumber: null,
     ...overrides,

@@ -19,3 +19,9 @@ it('gives a route number only where it changes', () => {
     '107',
   ]);
 });
+
+it('does not repeat a route number after a street that carried it', () => {
+  const branches = [{ angleDeg: -90, kind: 'street', isTaken: true }];
+  const street = createTurn(0, 'left', { branches, pathName: 'Dorfstrasse', routeNumber: '901' });
+  expect(getNewPathLabel([street, createTurn(100, 'left', { routeNumber: '901' })], 1)).toBeNull();
+});

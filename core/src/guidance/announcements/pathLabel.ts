@@ -19,5 +19,8 @@ export function getPathLabel(decision: Decision): PathLabel | null {
 /** Returns the label of `decisions[index]`, unless the user is already following it. */
 export function getNewPathLabel(decisions: readonly Decision[], index: number): PathLabel | null {
   const label = getPathLabel(decisions[index]);
-  return index > 0 && getPathLabel(decisions[index - 1])?.text === label?.text ? null : label;
+  if (!label || index === 0) return label;
+  const previous = decisions[index - 1];
+  const junction = previous.type === 'turnaround' ? null : previous.junction;
+  return [junction?.pathName, junction?.routeNumber].includes(label.text) ? null : label;
 }

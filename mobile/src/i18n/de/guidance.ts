@@ -24,8 +24,9 @@ export const guidance: typeof english = {
     turnaround: 'umkehren',
     onto: {
       name: '{{action}} auf {{text}}',
-      routeNumber: '{{action}} auf Weg {{text}}',
+      routeNumber: '{{action}} auf Weg\u00a0{{text}}',
     },
+    atRoundabout: 'am Kreisverkehr {{action}}',
     atSecondJunction: 'an der zweiten Abzweigung {{action}}',
     atThirdJunction: 'an der dritten Abzweigung {{action}}',
     chain: '{{action}}, dann {{next}}',
@@ -75,7 +76,7 @@ export const guidance: typeof english = {
     now: 'jetzt {{action}}',
     continuation: 'Dann {{distance}} dem Weg folgen.',
     switchbacks: 'Es folgen {{count}} Kehren.',
-    landmark: 'Gleich erreichst du: {{name}}.',
+    landmark: 'Vor dir: {{name}}.',
     hazard: 'Achtung: {{hazard}}, {{distance}} lang.',
     gap: 'hat die Route eine Lücke und geht {{distance}} entfernt weiter',
     arrival: 'erreichst du dein Ziel',
@@ -104,7 +105,7 @@ export const guidance: typeof english = {
     joinedAtEnd: 'Du bist am Ende der Route. Kehre sie um, wenn du hier starten möchtest.',
     offRoute: 'Du hast die Route verlassen.',
     offRouteReminder: 'Du bist noch abseits der Route.',
-    wrongDirection: 'Du bist in der falschen Richtung unterwegs. Kehre um.',
+    wrongDirection: 'Du bist in die falsche Richtung unterwegs. Kehre um.',
     directionCorrected: 'Die Richtung stimmt wieder.',
     signalLost: 'Kein GPS-Signal. Bis es zurück ist, gibt es keine Ansagen.',
     signalRegained: 'Das GPS-Signal ist wieder da.',
@@ -138,6 +139,8 @@ export const guidance: typeof english = {
   },
   warning: {
     afterSunset: 'Ankunft nach Sonnenuntergang ({{time}})',
+    missingJunctions:
+      'Die Wegdaten ließen sich nicht laden. Manche Abzweigung wird nicht angesagt.',
     storage:
       'Dein Fortschritt lässt sich nicht speichern. Gib Speicher frei und lass die App laufen.',
     speech: 'Die Sprachausgabe funktioniert nicht. Prüfe sie in den Einstellungen deines Handys.',
@@ -165,7 +168,7 @@ export const guidance: typeof english = {
   instructions: 'Wegbeschreibung',
   options: 'Navigationsoptionen',
   mode: {
-    voice: 'Sprache',
+    voice: 'Sprachansagen',
     vibration: 'Nur Vibration',
     warnings: 'Nur Warnungen',
   },

@@ -22,8 +22,9 @@ export const guidance = {
     turnaround: 'turn around',
     onto: {
       name: '{{action}} onto {{text}}',
-      routeNumber: '{{action}} onto route {{text}}',
+      routeNumber: '{{action}} onto route\u00a0{{text}}',
     },
+    atRoundabout: '{{action}} at the roundabout',
     atSecondJunction: 'at the second junction, {{action}}',
     atThirdJunction: 'at the third junction, {{action}}',
     chain: '{{action}}, then {{next}}',
@@ -135,6 +136,7 @@ export const guidance = {
   },
   warning: {
     afterSunset: 'Arrival after sunset ({{time}})',
+    missingJunctions: 'Path data could not be loaded, so some forks may not be announced.',
     storage: 'Your progress cannot be saved. Free up storage and keep the app running.',
     speech: 'The voice is not working. Check your phone’s text-to-speech settings.',
     backgroundOff:

@@ -57,6 +57,20 @@ describe('formatAnnouncement', () => {
     );
   });
 
+  it('counts the junctions between a turn and the one chained to it', () => {
+    const chainedDecision = createTurn(150, 'right', { precedingJunctionsM: [60] });
+    expect(formatText(createDecisionAhead({ chainedDecision }))).toBe(
+      'In 40 metres, turn left, then at the second junction, turn right.',
+    );
+  });
+
+  it('names a roundabout', () => {
+    const decision = createTurn(0, 'left', { isRoundabout: true });
+    expect(formatText(createDecisionAhead({ decision }))).toBe(
+      'In 40 metres, turn left at the roundabout.',
+    );
+  });
+
   it('keeps a path name with template syntax as text', () => {
     const pathName = '{{next}} $t(common.ok) $&';
     const announcement = createDecisionAhead({ pathLabel: { kind: 'name', text: pathName } });

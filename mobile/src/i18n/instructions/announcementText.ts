@@ -4,6 +4,7 @@ import type {
   DecisionReached,
   Notice,
 } from '@forcella/core/guidance/announcements/announcement';
+import { getJunctionOrdinal } from '@forcella/core/guidance/announcements/timing';
 import type { TFunction } from 'i18next';
 import type { Localization } from '../localizationStore';
 import { formatRouteCourse, formatRoutePosition } from './directionText';
@@ -18,21 +19,26 @@ function formatSentence(clause: string): string {
   return `${capitalizeText(clause)}.`;
 }
 
+function prependJunctionOrdinal(t: TFunction, ordinal: number, action: string): string {
+  if (ordinal === 2) return t('guidance.action.atSecondJunction', { action });
+  return ordinal === 3 ? t('guidance.action.atThirdJunction', { action }) : action;
+}
+
 function appendChainedDecision(
   t: TFunction,
   action: string,
-  { chainedDecision }: DecisionAhead | DecisionReached,
+  { decision, chainedDecision }: DecisionAhead | DecisionReached,
 ): string {
   if (!chainedDecision) return action;
-  return t('guidance.action.chain', { action, next: formatAction(t, chainedDecision, null) });
+  const ordinal = getJunctionOrdinal(chainedDecision, decision.distanceAlongM);
+  const next = prependJunctionOrdinal(t, ordinal, formatAction(t, chainedDecision, null));
+  return t('guidance.action.chain', { action, next });
 }
 
 function formatDecisionAhead(localization: Localization, announcement: DecisionAhead): string {
   const { t } = localization;
   const { decision, pathLabel, distanceM, junctionOrdinal } = announcement;
-  let action = formatAction(t, decision, pathLabel);
-  if (junctionOrdinal === 2) action = t('guidance.action.atSecondJunction', { action });
-  if (junctionOrdinal === 3) action = t('guidance.action.atThirdJunction', { action });
+  const action = prependJunctionOrdinal(t, junctionOrdinal, formatAction(t, decision, pathLabel));
   return formatSentence(
     prependDistance(localization, distanceM, appendChainedDecision(t, action, announcement)),
   );

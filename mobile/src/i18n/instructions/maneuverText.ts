@@ -24,7 +24,9 @@ export function formatAction(
   decision: Decision,
   pathLabel: PathLabel | null,
 ): string {
-  const action = formatMovement(t, decision);
+  const movement = formatMovement(t, decision);
+  const isRoundabout = decision.type !== 'turnaround' && decision.junction?.isRoundabout;
+  const action = isRoundabout ? t('guidance.action.atRoundabout', { action: movement }) : movement;
   return pathLabel
     ? t(`guidance.action.onto.${pathLabel.kind}`, { action, text: pathLabel.text })
     : action;

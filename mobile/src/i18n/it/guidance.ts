@@ -24,8 +24,9 @@ export const guidance: typeof english = {
     turnaround: 'torna indietro',
     onto: {
       name: '{{action}} su {{text}}',
-      routeNumber: '{{action}}, segnavia {{text}}',
+      routeNumber: '{{action}}, segnavia\u00a0{{text}}',
     },
+    atRoundabout: 'alla rotonda {{action}}',
     atSecondJunction: 'al secondo bivio {{action}}',
     atThirdJunction: 'al terzo bivio {{action}}',
     chain: '{{action}}, poi {{next}}',
@@ -78,7 +79,7 @@ export const guidance: typeof english = {
     landmark: 'Stai per raggiungere: {{name}}.',
     hazard: 'Attenzione: {{hazard}}, per {{distance}}.',
     gap: 'il percorso si interrompe e riprende a {{distance}} di distanza',
-    arrival: 'arrivi a destinazione',
+    arrival: 'arriverai a destinazione',
     routePosition: 'Il percorso è a {{distance}}, verso {{compass}}.',
     relativeRoutePosition: 'Il percorso è a {{distance}} {{side}}, verso {{compass}}.',
     side: {
@@ -137,6 +138,8 @@ export const guidance: typeof english = {
   },
   warning: {
     afterSunset: 'Arrivo dopo il tramonto ({{time}})',
+    missingJunctions:
+      'Dati dei sentieri non caricati: alcuni bivi potrebbero non essere annunciati.',
     storage: 'Impossibile salvare i progressi. Libera spazio e non chiudere l’app.',
     speech: 'La voce non funziona. Controlla la sintesi vocale nelle impostazioni del telefono.',
     backgroundOff:
@@ -148,7 +151,7 @@ export const guidance: typeof english = {
     remaining: 'Mancano',
     arrival: 'Arrivo',
     timeLeft: 'ancora {{duration}}',
-    elapsed: 'in giro da {{duration}}',
+    elapsed: 'in marcia da {{duration}}',
     progress: 'Avanzamento sul percorso',
   },
   recenter: 'Ricentra',
@@ -165,7 +168,7 @@ export const guidance: typeof english = {
   mode: {
     voice: 'Voce',
     vibration: 'Solo vibrazione',
-    warnings: 'Solo allarmi',
+    warnings: 'Solo avvisi',
   },
   modeHint: {
     voice: 'Tutte le indicazioni, a voce e con vibrazione',
@@ -191,7 +194,7 @@ export const guidance: typeof english = {
   },
   resume: {
     title: 'Riprendere la navigazione?',
-    message: 'La navigazione su «{{name}}» è stata interrotta. I tuoi progressi sono salvi.',
+    message: 'La navigazione su «{{name}}» è stata interrotta. I tuoi progressi sono al sicuro.',
     confirm: 'Riprendi navigazione',
     failedTitle: 'Navigazione interrotta',
     failed: 'Impossibile ripristinare la navigazione interrotta. Avviala di nuovo dal percorso.',

@@ -9,6 +9,7 @@ import { useTheme } from '../../../styles/useTheme';
 const VIEW_BOX = '-32 -32 64 64';
 const BRANCH_WIDTHS: Record<PathKind, number> = {
   road: 9,
+  roundabout: 9,
   street: 8,
   service: 5,
   driveway: 3,
