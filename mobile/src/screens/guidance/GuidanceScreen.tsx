@@ -57,7 +57,10 @@ function RunningGuidance({ guidance, situation }: GuidanceView) {
           style={[styles.edge, { paddingTop: insets.top + SPACING.sm }]}
         >
           <Banner situation={situation} headingDeg={headingDeg ?? 0} />
-          <Warnings missedSunsetMs={guidance.session.daylight?.missedSunsetMs ?? null} />
+          <Warnings
+            missedSunsetMs={guidance.session.daylight?.missedSunsetMs ?? null}
+            hasMissingTiles={guidance.hasMissingTiles && situation.kind !== 'arrived'}
+          />
         </View>
         <MapControls
           camera={camera}

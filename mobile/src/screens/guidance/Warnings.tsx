@@ -12,15 +12,17 @@ const WARNING_KINDS = [
   'speech',
   'storage',
   'afterSunset',
+  'missingJunctions',
 ] as const;
 type WarningKind = (typeof WARNING_KINDS)[number];
 
-/** Shows one warning at a time, most urgent first, until the user has acknowledged it. */
-export const Warnings = memo(function Warnings({
-  missedSunsetMs,
-}: {
+interface WarningsProps {
   missedSunsetMs: number | null;
-}) {
+  hasMissingTiles: boolean;
+}
+
+/** Shows one warning at a time, most urgent first, until the user has acknowledged it. */
+export const Warnings = memo(function Warnings({ missedSunsetMs, hasMissingTiles }: WarningsProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { guidance, recording, settings } = useStores();
@@ -31,6 +33,7 @@ export const Warnings = memo(function Warnings({
     storage: faults.storage || hasFlushFailed,
     backgroundOff: useStoreSelection(settings, (state) => !state.backgroundLocation),
     afterSunset: missedSunsetMs !== null,
+    missingJunctions: hasMissingTiles,
   };
   const [acknowledgedKinds, setAcknowledgedKinds] = useState<WarningKind[]>([]);
   const kind = WARNING_KINDS.find(

@@ -20,6 +20,8 @@ export interface ActiveGuidance extends GuidanceSnapshot {
   route: GuidedRoute;
   session: Session;
   fix: Fix | null;
+  /** Whether junction tiles failed to load, so that some maneuvers come from geometry. */
+  hasMissingTiles: boolean;
 }
 
 export type GuidanceState =

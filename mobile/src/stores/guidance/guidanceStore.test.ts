@@ -57,6 +57,16 @@ describe('junction tiles', () => {
     expect(await walkToJunction(app)).toContain(GEOMETRY_INSTRUCTION);
   });
 
+  it('are reported as missing until they have loaded', async () => {
+    const services = { ...createFakeServices(), fetch: serveJunctionTile };
+    services.connectivity.setState(false);
+    const { guidance } = (await startGuidance(ROUTE, { services })).stores;
+    expect(guidance.getState().hasMissingTiles).toBe(true);
+    services.connectivity.setState(true);
+    await flushPromises();
+    expect(guidance.getState().hasMissingTiles).toBe(false);
+  });
+
   it('are loaded when the connection returns', async () => {
     const services = { ...createFakeServices(), fetch: serveJunctionTile };
     services.connectivity.setState(false);

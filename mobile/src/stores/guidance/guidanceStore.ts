@@ -95,20 +95,25 @@ export function createGuidanceStore({
     run = null;
   }
 
-  function startRun(builder: RouteBuilder): void {
+  async function loadTiles(builder: RouteBuilder): Promise<void> {
     // When a rebuild fails, the maneuvers in use remain valid.
-    const loadTiles = () =>
-      void Promise.allSettled([
-        builder.loadTiles(() => runExclusively(() => rebuildRoute(builder, 'tilesAdded'))),
-      ]);
+    await Promise.allSettled([
+      builder.loadTiles(() => runExclusively(() => rebuildRoute(builder, 'tilesAdded'))),
+    ]);
+    const state = getState();
+    if (state.status === 'active' && run?.builder === builder)
+      setState({ ...state, hasMissingTiles: builder.hasMissingTiles() });
+  }
+
+  function startRun(builder: RouteBuilder): void {
     const stopWatching = watchInputs(services, location, {
       onFix: handleFix,
       onSilence: (durationSec) => updateGuidance(({ session }) => applyTick(session, durationSec)),
-      onDownloadOpportunity: loadTiles,
+      onDownloadOpportunity: () => void loadTiles(builder),
     });
     stopRun();
     run = { builder, stopWatching };
-    loadTiles();
+    void loadTiles(builder);
   }
 
   async function activate({
@@ -125,7 +130,16 @@ export function createGuidanceStore({
       ? resumeSession(route, storedSession)
       : startSession(route);
     startRun(builder);
-    setState({ status: 'active', id, target, isReversed, route, session, fix: null });
+    setState({
+      status: 'active',
+      id,
+      target,
+      isReversed,
+      route,
+      session,
+      fix: null,
+      hasMissingTiles: false,
+    });
     announcementEmitter.emit(announcements);
     const recentFix = location.getRecentFix();
     if (recentFix) handleFix(recentFix);

@@ -1,5 +1,5 @@
 import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers';
-import { createRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
+import { buildRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
 import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
@@ -17,10 +17,11 @@ const CONCURRENT_TILE_COUNT = 8;
 export interface RouteBuilder {
   buildRoute: (isReversed: boolean) => Promise<GuidedRoute>;
   /**
-   * Loads the missing tiles, unless that is already under way. `onTilesAdded` is awaited whenever
+   * Loads the missing tiles; concurrent calls share one run. `onTilesAdded` is awaited whenever
    * the number of tiles has doubled and at the end, so a long route is rebuilt only a few times.
    */
   loadTiles: (onTilesAdded: () => Promise<void>) => Promise<void>;
+  hasMissingTiles: () => boolean;
   cancel: () => void;
 }
 
@@ -33,7 +34,7 @@ export function createRouteBuilder(
   const tiles = new Map<TileAddress, JunctionTile | null>();
   let addresses: TileAddress[] | undefined;
   let indexed: { isReversed: boolean; routeIndex: RouteIndex } | undefined;
-  let isLoading = false;
+  let pendingLoad: Promise<void> | null = null;
   let isCancelled = false;
 
   async function addTile(address: TileAddress): Promise<void> {
@@ -60,7 +61,7 @@ export function createRouteBuilder(
       if (indexed?.isReversed !== isReversed) {
         indexed = {
           isReversed,
-          routeIndex: createRouteIndex(isReversed ? reverseTrack(track) : track),
+          routeIndex: await runInSlices(buildRouteIndex(isReversed ? reverseTrack(track) : track)),
         };
       }
       const { routeIndex } = indexed;
@@ -68,11 +69,11 @@ export function createRouteBuilder(
       const maneuvers = await runInSlices(buildManeuvers(routeIndex, junctionTiles, profile));
       return createGuidedRoute(routeIndex, profile, maneuvers);
     },
-    async loadTiles(onTilesAdded) {
-      if (isLoading) return;
-      isLoading = true;
-      await loadMissingTiles(onTilesAdded).finally(() => (isLoading = false));
+    loadTiles(onTilesAdded) {
+      pendingLoad ??= loadMissingTiles(onTilesAdded).finally(() => (pendingLoad = null));
+      return pendingLoad;
     },
+    hasMissingTiles: () => tiles.size !== addresses?.length,
     cancel() {
       isCancelled = true;
     },
