@@ -19,7 +19,7 @@ export async function launchApp(responseByPath = {}) {
   jest.spyOn(globalThis, 'fetch').mockImplementation(async (url) => {
     const body = responseByPath[new URL(url).pathname];
     if (!body) throw new TypeError('Network request failed');
-    return { ok: true, json: async () => body };
+    return new Response(JSON.stringify(body));
   });
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
