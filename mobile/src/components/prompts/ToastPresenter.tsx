@@ -11,13 +11,16 @@ import { Notice } from '../Notice';
 const DURATIONS_MS = { success: 3500, error: 15_000 };
 /** Keeps the back button and the header's actions free. */
 const HEADER_HEIGHT = 64;
+/** Keeps the next instruction readable. */
+const GUIDANCE_BANNER_HEIGHT = 216;
 
 /** Shows the prompt store's toast. */
 export function ToastPresenter() {
   const { t } = useTranslation();
-  const { prompts } = useStores();
+  const { guidance, prompts } = useStores();
   const insets = useSafeAreaInsets();
   const toast = useStoreSelection(prompts, (state) => state.toast);
+  const isGuiding = useStoreSelection(guidance, (state) => state.status === 'active');
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -32,7 +35,7 @@ export function ToastPresenter() {
       style={[
         styles.toast,
         toast.kind === 'success' && styles.untouchable,
-        { top: insets.top + HEADER_HEIGHT },
+        { top: insets.top + (isGuiding ? GUIDANCE_BANNER_HEIGHT : HEADER_HEIGHT) },
       ]}
     >
       {toast.kind === 'success' ? (
