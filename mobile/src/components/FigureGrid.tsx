@@ -54,7 +54,7 @@ function FigureValue({ value }: { value: string }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  figure: { flexGrow: 1 },
+  figure: { justifyContent: 'space-between', flexGrow: 1 },
   halfWidth: { flexGrow: 0, minWidth: '46%' },
   thirdWidth: { flexGrow: 0, minWidth: '30%' },
   unit: { fontSize: 14 },
