@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { clamp } from '@forcella/core/math/clamp';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import type { ElevationIndex } from '../elevation/elevationIndex';
 import { HttpError } from '../http/httpError';
@@ -33,14 +34,24 @@ export function createRenderPool(
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
+  // Overlays wait outside the pool and leave one thread free, so that base map tiles pass them.
+  const limitOverlays = pLimit(Math.max(1, threadCount - 1));
+
+  function checkQueueSize(queuedCount: number, servingThreadCount: number): void {
+    if (queuedCount >= servingThreadCount * queuedTilesPerThread) {
+      throw new HttpError(503, 'unavailable', 'Too many terrain tiles are queued');
+    }
+  }
 
   return {
     async renderTile(request) {
-      if (pool.queueSize >= threadCount * queuedTilesPerThread) {
-        throw new HttpError(503, 'unavailable', 'Too many terrain tiles are queued');
+      if (request.layer.name === 'shadow' || request.layer.name === 'slope') {
+        checkQueueSize(limitOverlays.pendingCount, limitOverlays.concurrency);
+        return limitOverlays(() => pool.run(request));
       }
+      checkQueueSize(pool.queueSize, threadCount);
       return pool.run(request);
     },
-    close: () => pool.close(),
+    close: () => limitOverlays(() => pool.close()),
   };
 }
