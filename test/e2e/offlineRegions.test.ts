@@ -116,10 +116,11 @@ it("does not mask the map when a free user's guidance loses the signal", async (
   const phone = await openRouteDetail();
   await phone.tap('Navigate');
   await phone.getControl(/^Stop/).waitFor();
-
-  await cutNetwork(phone);
   await phone.map.waitUntilIdle();
 
+  await cutNetwork(phone);
+
+  expect(await listRenderedLayerTypes(phone)).toContain('line');
   expect(await phone.map.getLayerIds()).not.toContain('offline-mask');
 });
 

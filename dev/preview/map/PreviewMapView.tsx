@@ -1,5 +1,5 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { useIsOnline } from '@forcella/mobile/src/hooks/useIsOnline';
+import { useServices } from '@forcella/mobile/src/context/AppContext';
 import type { MapDescription, MapOverlay } from '@forcella/mobile/src/map/mapDescription';
 import { createGlMap, moveCamera } from '@forcella/mobile/webview/createGlMap';
 import { syncOverlays } from '@forcella/mobile/webview/syncOverlays';
@@ -19,7 +19,7 @@ export function PreviewMapView(description: MapDescription) {
   const containerRef = useRef<MapElement>(null);
   /** `null` while a style is loading. */
   const drawnOverlaysRef = useRef<MapOverlay[] | null>(null);
-  const isOnline = useIsOnline();
+  const { connectivity } = useServices();
   const [map, setMap] = useState<GlMap>();
   const getDescription = useEffectEvent(() => description);
   const drawOverlays = useEffectEvent((glMap: GlMap) => {
@@ -43,11 +43,17 @@ export function PreviewMapView(description: MapDescription) {
     return () => glMap.remove();
   }, []);
 
-  // MapLibre Native retries failed tiles when the network returns; here a new style does that.
   useEffect(() => {
-    drawnOverlaysRef.current = null;
-    map?.setStyle(mapStyle, { diff: false, validate: false });
-  }, [map, mapStyle, isOnline]);
+    function loadStyle(): void {
+      drawnOverlaysRef.current = null;
+      map?.setStyle(mapStyle, { diff: false, validate: false });
+    }
+    loadStyle();
+    // MapLibre Native retries failed tiles when the network returns; here a new style does that.
+    return connectivity.subscribe((isOnline) => {
+      if (isOnline) loadStyle();
+    });
+  }, [map, mapStyle, connectivity]);
   useEffect(() => map && drawOverlays(map), [map, overlays]);
   useEffect(() => map && moveCamera(map, camera), [map, camera]);
 
