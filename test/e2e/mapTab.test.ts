@@ -6,6 +6,7 @@ import { ORIGIN } from '../builders/track';
 import { launchPhone } from './support/launchPhone';
 
 const NEARBY = offsetCoordinate(ORIGIN, 300, -200);
+const FAR_AWAY = { lat: 48.2, lon: 16.4 };
 
 function getViewport({ page }) {
   return page.evaluate(() => window.forcella.stores.map.getState().viewport);
@@ -104,10 +105,16 @@ describe('camera', () => {
 });
 
 describe('notices', () => {
+  it("explains the blank map outside the server's coverage", async () => {
+    const phone = await launchPhone({ position: FAR_AWAY });
+    await phone.tap('Show my position');
+    await expect.poll(() => phone.getText('The map does not cover this area').count()).toBe(1);
+  });
+
   it('leads to the coverage of a premium map that was chosen outside it', async () => {
     const phone = await launchPhone({ isPro: true });
     await phone.map.waitUntilIdle();
-    await phone.map.jumpTo({ lat: 48.2, lon: 16.4 }, 12);
+    await phone.map.jumpTo(FAR_AWAY, 12);
     await phone.tap('Map layers');
     await phone.tap(/\(sample\)/);
     await phone.waitForText('does not cover this area');

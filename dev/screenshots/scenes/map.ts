@@ -13,7 +13,7 @@ export const scene: Scene = {
     await phone.updateDevice({ isPro: true });
     await phone.tap(t('map.layers.title'));
     await phone.tap(SAMPLE_PREMIUM_MAP.name);
-    await capture('map-premium');
+    await phone.map.waitUntilIdle();
     await phone.map.jumpTo({ lat: 48.2, lon: 16.4 }, 12);
     await capture('map-premium-not-covered');
     await phone.updateDevice({ locationAccess: 'approximate' });

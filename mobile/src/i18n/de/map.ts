@@ -6,7 +6,8 @@ export const map: typeof english = {
   plan: 'Planen',
   scale: 'Maßstab: {{distance}}',
   serverUnreachable: 'Der Kartenserver antwortet nicht.',
-  premium: {
+  coverage: {
+    freeMap: 'Die Karte',
     notCovered: '{{name}} deckt dieses Gebiet nicht ab.',
     zoomIn: '{{name}} erscheint, wenn du hineinzoomst.',
     show: 'Anzeigen',

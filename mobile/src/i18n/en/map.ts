@@ -4,7 +4,8 @@ export const map = {
   plan: 'Plan',
   scale: 'Scale: {{distance}}',
   serverUnreachable: 'The map server is not responding.',
-  premium: {
+  coverage: {
+    freeMap: 'The map',
     notCovered: '{{name}} does not cover this area.',
     zoomIn: '{{name}} appears when you zoom in.',
     show: 'Show',

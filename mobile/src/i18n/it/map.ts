@@ -6,7 +6,8 @@ export const map: typeof english = {
   plan: 'Pianifica',
   scale: 'Scala: {{distance}}',
   serverUnreachable: 'Il server delle mappe non risponde.',
-  premium: {
+  coverage: {
+    freeMap: 'La mappa',
     notCovered: '{{name}} non copre questa zona.',
     zoomIn: '{{name}} compare se ingrandisci.',
     show: 'Mostra',

@@ -13,8 +13,8 @@ import type { CameraTarget } from '../../map/mapDescription';
 import { OfflineMapNotice } from '../../map/OfflineMapNotice';
 import { SPACING } from '../../styles/theme';
 import { CompassButton } from './CompassButton';
+import { CoverageNotice } from './CoverageNotice';
 import { LayersSheet } from './LayersSheet';
-import { PremiumMapNotice } from './PremiumMapNotice';
 import { ScaleBar } from './ScaleBar';
 
 interface MapControlsProps {
@@ -44,7 +44,7 @@ export function MapControls({ onMoveCamera, onResetBearing, children }: MapContr
           action={{ label: t('common.retry'), onPress: serverInfo.refresh }}
         />
       )}
-      {viewport && <PremiumMapNotice viewport={viewport} onMoveCamera={onMoveCamera} />}
+      {isOnline && viewport && <CoverageNotice viewport={viewport} onMoveCamera={onMoveCamera} />}
       {children}
       <View style={styles.row}>
         <View>{viewport && <ScaleBar viewport={viewport} />}</View>

@@ -5,21 +5,27 @@ import {
 } from '@forcella/core/geometry/bounds';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { useStores } from '../../context/AppContext';
+import { useStoreSelection } from '../../hooks/useStoreState';
 import type { CameraTarget, MapViewport } from '../../map/mapDescription';
 import { useBaseMap } from '../../map/useBaseMap';
 
-interface PremiumMapNoticeProps {
+interface CoverageNoticeProps {
   viewport: MapViewport;
   onMoveCamera: (camera: CameraTarget) => void;
 }
 
-/** Says why the hiking map shows in place of the chosen premium map, and leads to the latter. */
-export function PremiumMapNotice({ viewport, onMoveCamera }: PremiumMapNoticeProps) {
+/** Says why the chosen base map does not show in `viewport`, and leads to where it does. */
+export function CoverageNotice({ viewport, onMoveCamera }: CoverageNoticeProps) {
   const { t } = useTranslation();
   const baseMap = useBaseMap();
-  if (typeof baseMap === 'string') return null;
+  const serverBounds = useStoreSelection(useStores().serverInfo, ({ info }) => info?.bounds);
+  const { name, bounds, minZoom } =
+    typeof baseMap === 'string'
+      ? { name: t('map.coverage.freeMap'), bounds: serverBounds, minZoom: 0 }
+      : baseMap;
+  if (!bounds) return null;
 
-  const { name, bounds, minZoom } = baseMap;
   const isCovered = intersectsBounds(bounds, viewport.bounds);
   if (isCovered && Math.round(viewport.zoom) >= minZoom) return null;
 
@@ -29,8 +35,8 @@ export function PremiumMapNotice({ viewport, onMoveCamera }: PremiumMapNoticePro
   };
   return (
     <Notice
-      message={t(isCovered ? 'map.premium.zoomIn' : 'map.premium.notCovered', { name })}
-      action={{ label: t('map.premium.show'), onPress: () => onMoveCamera(camera) }}
+      message={t(isCovered ? 'map.coverage.zoomIn' : 'map.coverage.notCovered', { name })}
+      action={{ label: t('map.coverage.show'), onPress: () => onMoveCamera(camera) }}
     />
   );
 }
