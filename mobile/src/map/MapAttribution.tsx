@@ -27,7 +27,6 @@ export function MapAttribution({ baseMap }: { baseMap: BaseMap }) {
 
 const useStyles = createStyleHook((colors) => ({
   attribution: {
-    maxWidth: '75%',
     paddingHorizontal: 6,
     borderRadius: 7,
     backgroundColor: `${colors.elevated}E6`,

@@ -9,7 +9,7 @@ import { useTheme } from '../../styles/useTheme';
 import type { MapOverlay } from '../mapDescription';
 
 /** The dark map's paths are light gray, and would vanish on the lightest classes. */
-const SLOPE_BRIGHTNESS = { light: 1, dark: 0.7 };
+const SLOPE_BRIGHTNESS = { light: 1, dark: 0.8 };
 
 /** Returns the slope overlay while `isAllowed` and a Pro user has it switched on. */
 export function useSlopeOverlay(isAllowed = true): MapOverlay | null {

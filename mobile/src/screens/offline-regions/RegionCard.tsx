@@ -76,5 +76,5 @@ export function RegionCard({ region }: { region: OfflineRegion }) {
 const styles = StyleSheet.create({
   // The buttons' touch targets reach into the card's padding.
   header: { marginVertical: -10, marginRight: -12 },
-  name: { flex: 1, paddingVertical: 10 },
+  name: { flex: 1, marginVertical: 10 },
 });
