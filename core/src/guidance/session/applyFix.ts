@@ -18,10 +18,12 @@ import type { Session, SessionUpdate } from './session';
 import { addUsableFix, isClockJump } from './signal';
 
 /** Moves the last fix onto a changed clock, so that no rule takes the change for elapsed time. */
-function removeClockJump({ progress, signal }: Session, { timestampMs }: Fix): ProgressState {
+function removeClockJump({ progress, signal }: Session, fix: Fix): ProgressState {
   const { fixFilter } = progress;
-  if (!fixFilter || !isClockJump(signal, timestampMs - fixFilter.timestampMs)) return progress;
-  return { ...progress, fixFilter: { ...fixFilter, timestampMs } };
+  if (!fixFilter) return progress;
+  const { lat, lon } = fixFilter.lastFix;
+  if (!isClockJump(signal, { lat, lon, timestampMs: fixFilter.timestampMs }, fix)) return progress;
+  return { ...progress, fixFilter: { ...fixFilter, timestampMs: fix.timestampMs } };
 }
 
 function trackReception(session: Session, fix: Fix): SessionUpdate {

@@ -31,13 +31,13 @@ export function watchRecordingInputs(
   { onFix, onClockChanged, onFlushDue, onSignalLost }: InputHandlers,
 ): Unsubscribe {
   let flushedAtMs = -Infinity;
-  let lastFixMs = 0;
+  let lastFix: Fix | null = null;
   let signal = INITIAL_SIGNAL;
 
   function handleFix(fix: Fix): void {
     if (!isRecordable(fix)) return;
-    if (isClockJump(signal, fix.timestampMs - lastFixMs)) onClockChanged();
-    lastFixMs = fix.timestampMs;
+    if (lastFix && isClockJump(signal, lastFix, fix)) onClockChanged();
+    lastFix = fix;
     signal = addUsableFix(signal);
     onFix(fix);
     if (Math.abs(fix.timestampMs - flushedAtMs) < FLUSH_INTERVAL_MS) return;
