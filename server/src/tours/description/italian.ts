@@ -104,7 +104,7 @@ export const italian: Wording = {
         landmarks.length > 1
           ? `Strada facendo tocchi le cime ${formatList(landmarks.map(formatLandmark))}.`
           : `Strada facendo arrivi ${locations}.`,
-      saddle: `Transiti ${locations}.`,
+      saddle: `L’itinerario transita ${locations}.`,
       hut: `Passi accanto ${locations}.`,
     }[kind];
   },
