@@ -4,38 +4,44 @@
 /** Cost of a jump across the whole route. */
 export const MAX_JUMP_COST = 220;
 /** A jump of this length plus the distance that the user covered costs half as much. */
-const JUMP_SCALE_M = 300;
+const JUMP_SCALE_M = 240;
+/** A step around a bend advances this much further than its straight line, at no cost. */
+const BEND_ALLOWANCE_M = 10;
 /** People skip ahead more often than they skip back. */
 const BACKWARD_JUMP_FACTOR = 2;
 /** Cost per metre of a change of direction, until it is complete. */
-export const REVERSAL_COST_PER_M = 1;
+export const REVERSAL_COST_PER_M = 1.8;
 /** Cost per metre of going backward on ground that another part of the route also covers. */
-export const BACKWARD_OVERLAP_COST_PER_M = 1.3;
+export const BACKWARD_OVERLAP_COST_PER_M = 2.3;
 /** Each metre moved at this offset from the line costs 1. The cost grows with the square. */
 const UNIT_COST_OFFSET_M = 25;
 /**
  * Every candidate but the best pays this per metre. Otherwise the other lap of a recorded track
  * would win in the end wherever its line happens to lie a few metres closer.
  */
-export const HYSTERESIS_COST_PER_M = 0.4;
+export const HYSTERESIS_COST_PER_M = 0.6;
 /** Cost per metre moved while the snapped position stays where it is. */
 const DRIFT_COST_PER_M = 1.2;
-const MAX_DRIFT_M = 30;
+const MAX_DRIFT_M = 60;
 /** Cost per metre of keeping a position that the user has left, in case they return to it. */
 export const UNMATCHED_COST_PER_M = 2;
 /** Cost of joining beyond `START_ZONE_M`, and the further cost of joining at the very end. */
-const MIDWAY_JOIN_COST = 30;
+const MIDWAY_JOIN_COST = 50;
 const LATE_JOIN_COST = 40;
 const START_ZONE_M = 100;
+const END_ZONE_M = 30;
 /** Candidates advance in steps of this length, or of the fix's accuracy: less is GPS noise. */
 export const MIN_STEP_M = 10;
 /** A longer step is no more evidence than this: only its end was observed. */
 export const MAX_STEP_WEIGHT_M = 25;
+/** The mean position of a rest has little error, so its offset weighs as much as this distance. */
+export const REST_WEIGHT_M = 300;
 
 /** Returns the cost of advancing `advanceM` along the route while moving `movedM` in a straight line. */
 export function getAdvanceCost(advanceM: number, movedM: number, unmatchedM: number): number {
   const directionFactor = advanceM < -movedM ? BACKWARD_JUMP_FACTOR : 1;
-  const mismatchM = Math.abs(Math.abs(advanceM) - movedM) * directionFactor;
+  const excessM = Math.abs(advanceM) - movedM;
+  const mismatchM = Math.max(0, -excessM, excessM - BEND_ALLOWANCE_M) * directionFactor;
   const scaleM = JUMP_SCALE_M + movedM + unmatchedM;
   return (MAX_JUMP_COST * mismatchM) / (mismatchM + scaleM);
 }
@@ -54,8 +60,16 @@ export function getOffsetCostPerM(offsetM: number): number {
   return relativeOffset * relativeOffset;
 }
 
-/** Prefers the start, and otherwise the earliest pass. */
-export function getJoinCost(distanceAlongM: number, totalDistanceM: number): number {
+/**
+ * Prefers the start, then the end if it is a trailhead of its own, and otherwise the earliest pass.
+ * `firstPassM` is the distance along the route of the earliest pass near the user.
+ */
+export function getJoinCost(
+  distanceAlongM: number,
+  firstPassM: number,
+  totalDistanceM: number,
+): number {
+  if (firstPassM > START_ZONE_M && totalDistanceM - distanceAlongM <= END_ZONE_M) return 0;
   return (
     MIDWAY_JOIN_COST * Math.min(1, distanceAlongM / START_ZONE_M) +
     (LATE_JOIN_COST * distanceAlongM) / Math.max(START_ZONE_M, totalDistanceM)

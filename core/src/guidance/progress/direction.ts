@@ -1,7 +1,7 @@
 import type { Candidate } from './progressState';
 
-/** Well above the range of GPS drift during a rest under trees. */
-const WRONG_DIRECTION_DISTANCE_M = 70;
+/** Above the range of GPS drift under trees. */
+const WRONG_DIRECTION_DISTANCE_M = 60;
 const CORRECTION_DISTANCE_M = 40;
 /** A single step, which may stem from a wild fix, completes no reversal. */
 const MAX_STEP_TRAVEL_M = 36;

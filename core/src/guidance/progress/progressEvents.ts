@@ -1,4 +1,4 @@
-import { isJump } from './candidates';
+import { isJump } from './moveCandidate';
 import type { ProgressEvent, ProgressState } from './progressState';
 
 /** Returns what happened between two consecutive states, in the order in which it happened. */

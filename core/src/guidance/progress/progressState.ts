@@ -35,6 +35,16 @@ const fixFilterSchema = z.object({
 });
 export type FixFilter = z.infer<typeof fixFilterSchema>;
 
+/** The latest run of fixes that all lie on one spot. */
+const dwellSchema = z.object({
+  /** Their mean position. */
+  center: coordinateSchema,
+  durationMs: z.number(),
+  /** Whether the run is too long for a user who walks, and the last fix lies well within it. */
+  isRest: z.boolean(),
+});
+export type Dwell = z.infer<typeof dwellSchema>;
+
 export const progressStateSchema = z.object({
   /** `approaching` holds before the route is reached, and within a gap of the track. */
   status: z.enum(['approaching', 'onRoute', 'offRoute', 'wrongDirection', 'arrived']),
@@ -52,6 +62,7 @@ export const progressStateSchema = z.object({
   stepPosition: coordinateSchema.nullable(),
   /** How long the fixes have been beyond the off-route distance. `null` while they are within it. */
   deviationDurationMs: z.number().nullable(),
+  dwell: dwellSchema.nullable(),
   fixFilter: fixFilterSchema.nullable(),
 });
 export type ProgressState = z.infer<typeof progressStateSchema>;
@@ -81,6 +92,7 @@ export function createProgressState(): ProgressState {
     candidates: [],
     stepPosition: null,
     deviationDurationMs: null,
+    dwell: null,
     fixFilter: null,
   };
 }

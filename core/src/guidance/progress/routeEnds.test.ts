@@ -1,4 +1,10 @@
-import { replayWalk, SHAPES } from '@forcella/test/builders/progress';
+import {
+  createRoute,
+  replayProgress,
+  replayWalk,
+  SHAPES,
+  walkAlong,
+} from '@forcella/test/builders/progress';
 import { describe, expect, it } from 'vitest';
 
 describe('arrival', () => {
@@ -22,6 +28,14 @@ describe('arrival', () => {
     expect(state).toMatchObject({ status: 'onRoute', distanceAlongM: expect.closeTo(100, 0) });
   });
 
+  it('does not fire for one wild fix at the end after an hour without a signal', () => {
+    const fixes = [
+      ...walkAlong('0,0 500,0'),
+      ...walkAlong('1995,0', { startTimestampMs: 4_000_000 }),
+    ];
+    expect(replayProgress(createRoute(SHAPES.straight), fixes).state.status).toBe('onRoute');
+  });
+
   it('fires after a shortcut to the end of a loop', () => {
     expect(replayWalk(SHAPES.loop, '0,0 500,0 500,500 0,0').state.status).toBe('arrived');
   });
@@ -29,6 +43,27 @@ describe('arrival', () => {
   it('fires where a recording was left running at the destination', () => {
     const route = `0,0 500,0${' 512,5 505,-8'.repeat(20)}`;
     expect(replayWalk(route, '0,0 505,0').state.status).toBe('arrived');
+  });
+
+  it('fires where the recording wandered up to 50 m around the destination', () => {
+    const route = `0,0 500,0${' 545,10 505,-8'.repeat(5)}`;
+    expect(replayWalk(route, '0,0 505,0').state.status).toBe('arrived');
+  });
+
+  it.each([
+    { remainingM: 30, expected: 'arrived' },
+    { remainingM: 60, expected: 'onRoute' },
+  ])('is $expected after a rest $remainingM m before the end', ({ remainingM, expected }) => {
+    const distanceM = 2000 - remainingM;
+    const rests = [{ distanceM, durationSec: 180 }];
+    expect(replayWalk(SHAPES.straight, `0,0 ${distanceM},0`, { rests }).state.status).toBe(
+      expected,
+    );
+  });
+
+  it('does not fire for a user who starts backward from the end of a hairpin', () => {
+    const { state } = replayWalk('0,-900 0,0 80,0 80,6 0,6', '0,3 80,3 0,3 0,-100');
+    expect(state.status).toBe('wrongDirection');
   });
 
   it.each(['0,0', '0,0 0,0 0,0'])('fires on reaching the zero-length track %s', (route) => {

@@ -1,18 +1,17 @@
 import { getDistanceM } from '../../geometry/sphere';
 import type { Fix } from '../../model/fix';
 import type { RouteIndex } from '../route-index/routeIndex';
-import type { Candidate } from './progressState';
+import type { Candidate, Dwell } from './progressState';
 
 /** The end is reached at this remaining distance plus the fix's accuracy. */
 const ARRIVAL_DISTANCE_M = 15;
-/** The position can lag on final switchbacks, so standing at the last point counts as well. */
-const FINAL_STRETCH_M = 70;
-const LAST_POINT_RADIUS_M = 12;
+/** On the final stretch, being at the last point counts too, and so does stopping close to it. */
+const LAST_POINT_RADIUS_M = { moving: 12, resting: 40 };
 /** A route whose ends lie this close together is a round trip. */
 const MAX_ROUND_TRIP_OPENING_M = 150;
 /** Being at the end is an arrival only after this share of the route, or the distances below. */
 const MIN_COVERED_SHARE = 0.2;
-const SUFFICIENT_COVERED_M = { oneWay: 60, roundTrip: 600 };
+const SUFFICIENT_COVERED_M = { oneWay: 150, roundTrip: 600 };
 
 /** Tells a user who has followed the route from one who is still finding its start. */
 export function isUnderway({ track, totalDistanceM }: RouteIndex, candidate: Candidate): boolean {
@@ -24,13 +23,26 @@ export function isUnderway({ track, totalDistanceM }: RouteIndex, candidate: Can
   );
 }
 
-export function hasArrived(routeIndex: RouteIndex, candidate: Candidate, fix: Fix): boolean {
-  const { track, totalDistanceM, finishDistanceM } = routeIndex;
-  const { distanceAlongM } = candidate;
-  const isNearAlongRoute = totalDistanceM - distanceAlongM <= ARRIVAL_DISTANCE_M + fix.accuracyM;
-  const isOnFinalStretch =
-    distanceAlongM >= Math.min(finishDistanceM, totalDistanceM - FINAL_STRETCH_M);
-  const isAtLastPoint =
-    isOnFinalStretch && getDistanceM(fix, track[track.length - 1]) <= LAST_POINT_RADIUS_M;
-  return (isNearAlongRoute || isAtLastPoint) && isUnderway(routeIndex, candidate);
+function isAtEnd(
+  { track, totalDistanceM, finishDistanceM }: RouteIndex,
+  { distanceAlongM }: Candidate,
+  fix: Fix,
+  dwell: Dwell | null,
+): boolean {
+  if (totalDistanceM - distanceAlongM <= ARRIVAL_DISTANCE_M + fix.accuracyM) return true;
+  if (distanceAlongM < finishDistanceM) return false;
+  const lastPoint = track[track.length - 1];
+  if (getDistanceM(fix, lastPoint) <= LAST_POINT_RADIUS_M.moving) return true;
+  return (
+    dwell?.isRest === true && getDistanceM(dwell.center, lastPoint) <= LAST_POINT_RADIUS_M.resting
+  );
+}
+
+export function hasArrived(
+  routeIndex: RouteIndex,
+  candidate: Candidate,
+  fix: Fix,
+  dwell: Dwell | null,
+): boolean {
+  return isAtEnd(routeIndex, candidate, fix, dwell) && isUnderway(routeIndex, candidate);
 }

@@ -55,6 +55,19 @@ describe('position on a route that overlaps itself', () => {
     );
   });
 
+  it('takes a ski descent on the ascent track for the descent that was recorded beside it', () => {
+    const ascent = walkAlong('0,0 0,2000');
+    const startTimestampMs = ascent.at(-1).timestampMs;
+    const descent = walkAlong('0,2000 0,500', { speedMps: 15, startTimestampMs });
+    const routeIndex = createRoute('0,0 0,2000 35,1900 35,100 0,0');
+    expect(replayProgress(routeIndex, ascent.concat(descent)).remainingM).toBeCloseTo(500, -2);
+  });
+
+  it('moves past a summit spur that the user skips, with no alarm', () => {
+    const { eventTypes } = replayWalk('0,0 1000,0 1000,300 1000,0 2000,0', '0,0 1080,0');
+    expect(eventTypes).toEqual(['routeJoined', 'positionJumped']);
+  });
+
   it('finds the return leg without an alarm when resumed there hours later', () => {
     const fixes = [
       ...walkAlong('0,0 800,0'),

@@ -1,44 +1,15 @@
 import { getDistanceM } from '../../geometry/sphere';
-import { clamp } from '../../math/clamp';
 import type { Fix } from '../../model/fix';
 import type { Projection } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
-import { MIN_STEP_M } from './candidateCost';
-import { advanceCandidates, createCandidates, isJump, type Step } from './candidates';
+import { advanceCandidates, createCandidates } from './candidates';
 import { isDirectionCertain } from './direction';
+import { isJump } from './moveCandidate';
 import type { Candidate, ProgressState } from './progressState';
 import { hasArrived, isUnderway } from './routeEnds';
+import { createStep, isComplete, JOIN_DISTANCE_M, type Observation, type Step } from './step';
 
-/** Well below the off-route distance, so that the status cannot flap at either threshold. */
-const JOIN_DISTANCE_M = 30;
 const START_RADIUS_M = 50;
-/** A night's rest in a recording passes one spot thousands of times. The passes just ahead matter. */
-const MAX_PASS_COUNT = 64;
-
-/** An accepted fix and the passes of the route near it. */
-interface Observation {
-  fix: Fix;
-  passes: Projection[];
-  unobservedM: number;
-}
-
-function limitPasses(passes: Projection[], distanceAlongM: number): Projection[] {
-  if (passes.length <= MAX_PASS_COUNT) return passes;
-  const behindCount = passes.filter((pass) => pass.distanceAlongM < distanceAlongM).length;
-  const startIndex = clamp(behindCount - MAX_PASS_COUNT / 4, 0, passes.length - MAX_PASS_COUNT);
-  return passes.slice(startIndex, startIndex + MAX_PASS_COUNT);
-}
-
-function createStep(state: ProgressState, { fix, passes, unobservedM }: Observation): Step {
-  const isOnLine =
-    state.snappedPosition !== null || passes.some(({ offsetM }) => offsetM <= JOIN_DISTANCE_M);
-  return {
-    position: { lat: fix.lat, lon: fix.lon },
-    lengthM: state.stepPosition ? getDistanceM(state.stepPosition, fix) : Infinity,
-    unobservedM,
-    passes: isOnLine ? limitPasses(passes, state.distanceAlongM) : [],
-  };
-}
 
 function isAtStart({ distanceAlongM, offsetM }: Projection): boolean {
   return Math.hypot(distanceAlongM, offsetM) <= START_RADIUS_M;
@@ -74,8 +45,7 @@ export function updatePosition(
   if (previous.candidates.length === 0 && step.passes.length === 0) return previous;
 
   const candidates = matchStep(routeIndex, previous.candidates, step);
-  const isStepComplete =
-    step.unobservedM > 0 || step.lengthM >= Math.max(MIN_STEP_M, fix.accuracyM);
+  const isStepComplete = isComplete(step, fix);
   const state = isStepComplete
     ? { ...previous, candidates, stepPosition: step.position }
     : previous;
@@ -89,10 +59,13 @@ export function updatePosition(
     getDistanceM(fix, best.snappedPosition) <= JOIN_DISTANCE_M;
   const isBackward = isDirectionDecided ? best.isBackward : state.status === 'wrongDirection';
   const followingStatus = isBackward ? 'wrongDirection' : 'onRoute';
-  const hasJumped = isJump(best.distanceAlongM - state.distanceAlongM, step.lengthM);
+  // Arrival is final, so after a jump or a long signal gap it takes a second fix.
+  const observedM = step.unobservedM > 0 ? 0 : step.lengthM;
+  const hasJumped = isJump(best.distanceAlongM - state.distanceAlongM, observedM);
   return {
     ...state,
-    status: !hasJumped && hasArrived(routeIndex, best, fix) ? 'arrived' : followingStatus,
+    status:
+      !hasJumped && hasArrived(routeIndex, best, fix, state.dwell) ? 'arrived' : followingStatus,
     distanceAlongM: best.distanceAlongM,
     snappedPosition: best.snappedPosition,
     directionToRoute: null,

@@ -2,6 +2,7 @@ import type { Fix } from '../../model/fix';
 import { findPasses } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
 import { getDeviationDurationMs, updateDeviation } from './deviation';
+import { updateDwell } from './dwell';
 import { filterFix } from './fixFilter';
 import { listProgressEvents } from './progressEvents';
 import type { ProgressState, ProgressUpdate } from './progressState';
@@ -29,7 +30,14 @@ export function updateProgress(
   );
   let state: ProgressState = { ...previous, fixFilter, deviationDurationMs };
   if (quality === 'accepted') {
-    state = updatePosition(routeIndex, state, { fix, passes, unobservedM });
+    const dwell = updateDwell(previous.dwell, fix, intervalMs);
+    const observation = { fix, passes, unobservedM };
+    if (dwell.isRest) {
+      // The mean position stands still, whereas GPS drift would add up to steps and reversals.
+      observation.fix = { ...fix, ...dwell.center };
+      observation.passes = findPasses(routeIndex, dwell.center, SEARCH_RADIUS_M);
+    }
+    state = updatePosition(routeIndex, { ...state, dwell }, observation);
     state = updateDeviation(routeIndex, state, fix);
   }
   return { state, events: listProgressEvents(previous, state) };

@@ -36,8 +36,8 @@ export interface RouteIndex {
   totalDistanceM: number;
   totalAscentM: number;
   /**
-   * From this distance on, the route stays at its last point. A recording that was left running at
-   * the destination collects hundreds of metres there.
+   * From this distance on, the route stays near its last point. A recording that was left running
+   * at the destination collects hundreds of metres there.
    */
   finishDistanceM: number;
   gaps: RouteGap[];
@@ -59,7 +59,7 @@ function findFinishDistanceM(track: Track, distancesM: Float64Array): number {
   const end = track[track.length - 1];
   let index = track.length - 1;
   while (index > 0 && getDistanceM(track[index - 1], end) <= FINISH_RADIUS_M) index--;
-  return distancesM[index];
+  return Math.min(distancesM[index], distancesM[track.length - 1] - FINISH_RADIUS_M);
 }
 
 function* accumulateTotals(track: Track): SlicedTask<Pick<RouteIndex, 'distancesM' | 'ascentsM'>> {
