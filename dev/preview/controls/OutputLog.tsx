@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { PreviewServices } from '../services/createPreviewServices';
 import { Toggle } from './inputs';
 
-const SHOWN_UTTERANCE_COUNT = 4;
+const SHOWN_UTTERANCE_COUNT = 8;
 
 /** What the phone would say, vibrate and show in its notification. */
 export function OutputLog({

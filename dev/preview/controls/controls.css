@@ -96,3 +96,12 @@ p {
   margin: 0;
   color: light-dark(#666, #a9b1ba);
 }
+@media (width >= 1200px) {
+  aside {
+    display: grid;
+    grid-template-columns: 360px 300px;
+    align-items: start;
+    gap: 16px;
+    width: auto;
+  }
+}

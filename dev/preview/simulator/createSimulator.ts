@@ -50,7 +50,11 @@ export function createSimulator(services: PreviewServices) {
     services.storage.setDiskFull(state.isDiskFull);
     services.billing.setPurchaseOutcome(state.purchaseOutcome);
     if (changes.isPro !== undefined) services.billing.setPro(changes.isPro);
-    if (changes.locationAccess) services.permissions.setLocationAccess(changes.locationAccess);
+    if (changes.locationAccess) {
+      // The app is in the background while the user is in the system settings.
+      services.visibility.setState(false);
+      services.permissions.setLocationAccess(changes.locationAccess);
+    }
     services.connectivity.setState(state.isOnline);
     services.visibility.setState(state.isScreenOn);
     if (changes.position || !state.hasSignal) emitFix(createRestingFix(state.position));
