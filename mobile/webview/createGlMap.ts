@@ -118,6 +118,8 @@ export function createGlMap(
   const reportViewport = () => getDescription().onViewportChanged?.(readViewport(map));
   map.on('style.load', reportViewport);
   map.on('moveend', reportViewport);
+  // `load` and `idle` fire only in a frame, and a failed tile requests none.
+  map.on('error', () => map.triggerRepaint());
   map.on('movestart', ({ originalEvent }) => {
     if (originalEvent) getDescription().onGestureStarted?.();
   });

@@ -129,6 +129,7 @@ describe('notices', () => {
     const phone = await launchPhone({ isOnline: false });
     await phone.page.route(`${inject('serverUrl')}/**`, (route) => route.abort());
     await phone.updateDevice({ isOnline: true });
+    await expectViewport(phone, { zoom: 5 });
     await phone.map.waitUntilIdle();
     await phone.relaunch();
     await phone.waitForText('The map server is not responding');

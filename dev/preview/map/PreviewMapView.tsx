@@ -39,6 +39,7 @@ export function PreviewMapView(description: MapDescription) {
       drawnOverlaysRef.current = [];
       drawOverlays(glMap);
     });
+    glMap.on('error', ({ error }) => console.error(error));
     setMap(glMap);
     return () => glMap.remove();
   }, []);
