@@ -10,7 +10,7 @@ const BEND_ALLOWANCE_M = 10;
 /** People skip ahead more often than they skip back. */
 const BACKWARD_JUMP_FACTOR = 2;
 /** Cost per metre of a change of direction, until it is complete. */
-export const REVERSAL_COST_PER_M = 1.8;
+export const REVERSAL_COST_PER_M = 1.7;
 /** Cost per metre of going backward on ground that another part of the route also covers. */
 export const BACKWARD_OVERLAP_COST_PER_M = 2.3;
 /** Each metre moved at this offset from the line costs 1. The cost grows with the square. */
@@ -19,7 +19,7 @@ const UNIT_COST_OFFSET_M = 25;
  * Every candidate but the best pays this per metre. Otherwise the other lap of a recorded track
  * would win in the end wherever its line happens to lie a few metres closer.
  */
-export const HYSTERESIS_COST_PER_M = 0.6;
+export const HYSTERESIS_COST_PER_M = 0.4;
 /** Cost per metre moved while the snapped position stays where it is. */
 const DRIFT_COST_PER_M = 1.2;
 const MAX_DRIFT_M = 60;

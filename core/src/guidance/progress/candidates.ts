@@ -13,6 +13,9 @@ import type { Candidate } from './progressState';
 import { getWeightM, type Step } from './step';
 
 const MAX_CANDIDATE_COUNT = 8;
+/** The position jumps further than this only to a candidate that leads by the cost below. */
+const MAX_FREE_JUMP_M = 150;
+const MIN_JUMP_LEAD_COST = 25;
 
 function rankCandidates(candidates: Candidate[]): Candidate[] {
   const ranked = candidates.sort((first, second) => first.cost - second.cost);
@@ -70,4 +73,15 @@ export function advanceCandidates(candidates: readonly Candidate[], step: Step):
     if (!isContinued) heldCandidates.push(holdCandidate(candidate, step));
   }
   return rankCandidates(movedCandidates.concat(heldCandidates));
+}
+
+/** Returns the matched candidate to show to a user who was last shown `previousM`. */
+export function selectCandidate(candidates: Candidate[], previousM: number): Candidate | undefined {
+  const matched = candidates.filter(({ snappedPosition }) => snappedPosition !== null);
+  const continued = matched.find(
+    ({ cost, distanceAlongM }) =>
+      cost < matched[0].cost + MIN_JUMP_LEAD_COST &&
+      Math.abs(distanceAlongM - previousM) <= MAX_FREE_JUMP_M,
+  );
+  return continued ?? matched.at(0);
 }

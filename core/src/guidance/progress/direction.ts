@@ -1,8 +1,8 @@
 import type { Candidate } from './progressState';
 
 /** Above the range of GPS drift under trees. */
-const WRONG_DIRECTION_DISTANCE_M = 60;
-const CORRECTION_DISTANCE_M = 40;
+const WRONG_DIRECTION_DISTANCE_M = 65;
+const CORRECTION_DISTANCE_M = 50;
 /** A single step, which may stem from a wild fix, completes no reversal. */
 const MAX_STEP_TRAVEL_M = 36;
 /** A candidate that trails by more than this cost is no serious alternative. */

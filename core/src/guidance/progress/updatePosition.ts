@@ -2,7 +2,7 @@ import { getDistanceM } from '../../geometry/sphere';
 import type { Fix } from '../../model/fix';
 import type { Projection } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
-import { advanceCandidates, createCandidates } from './candidates';
+import { advanceCandidates, createCandidates, selectCandidate } from './candidates';
 import { isDirectionCertain } from './direction';
 import { isJump } from './moveCandidate';
 import type { Candidate, ProgressState } from './progressState';
@@ -49,7 +49,7 @@ export function updatePosition(
   const state = isStepComplete
     ? { ...previous, candidates, stepPosition: step.position }
     : previous;
-  const best = candidates.find(({ snappedPosition }) => snappedPosition !== null);
+  const best = selectCandidate(candidates, state.distanceAlongM);
   if (!best?.snappedPosition) return state;
 
   // Leaving the line at an angle also moves the snapped position backward.
