@@ -139,8 +139,7 @@ export const guidance: typeof english = {
   },
   warning: {
     afterSunset: 'Ankunft nach Sonnenuntergang ({{time}})',
-    missingJunctions:
-      'Die Wegdaten ließen sich nicht laden. Manche Abzweigung wird nicht angesagt.',
+    missingJunctions: 'Wegdaten fehlen. Ansagen können ausbleiben.',
     storage:
       'Dein Fortschritt lässt sich nicht speichern. Gib Speicher frei und lass die App laufen.',
     speech: 'Die Sprachausgabe funktioniert nicht. Prüfe sie in den Einstellungen deines Handys.',

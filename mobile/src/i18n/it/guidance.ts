@@ -138,8 +138,7 @@ export const guidance: typeof english = {
   },
   warning: {
     afterSunset: 'Arrivo dopo il tramonto ({{time}})',
-    missingJunctions:
-      'Dati dei sentieri non caricati: alcuni bivi potrebbero non essere annunciati.',
+    missingJunctions: 'Sentieri non caricati: può mancare qualche indicazione.',
     storage: 'Impossibile salvare i progressi. Libera spazio e non chiudere l’app.',
     speech: 'La voce non funziona. Controlla la sintesi vocale nelle impostazioni del telefono.',
     backgroundOff:
