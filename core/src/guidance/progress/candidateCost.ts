@@ -35,7 +35,9 @@ export const MIN_STEP_M = 10;
 /** A longer step is no more evidence than this: only its end was observed. */
 export const MAX_STEP_WEIGHT_M = 25;
 /** The mean position of a rest has little error, so its offset weighs as much as this distance. */
-export const REST_WEIGHT_M = 300;
+const REST_WEIGHT_M = 300;
+/** Less than a long jump: people rest beside the path, perhaps closer to another lap or leg. */
+const MAX_REST_COST = 80;
 
 /** Returns the cost of advancing `advanceM` along the route while moving `movedM` in a straight line. */
 export function getAdvanceCost(advanceM: number, movedM: number, unmatchedM: number): number {
@@ -58,6 +60,10 @@ export function getDriftCost(driftM: number, movedM: number): number {
 export function getOffsetCostPerM(offsetM: number): number {
   const relativeOffset = offsetM / UNIT_COST_OFFSET_M;
   return relativeOffset * relativeOffset;
+}
+
+export function getRestCost(offsetM: number): number {
+  return Math.min(MAX_REST_COST, getOffsetCostPerM(offsetM) * REST_WEIGHT_M);
 }
 
 /**

@@ -1,5 +1,11 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
-import { replayWalk, SHAPES } from '@forcella/test/builders/progress';
+import {
+  createRoute,
+  replayProgress,
+  replayWalk,
+  SHAPES,
+  walkAlong,
+} from '@forcella/test/builders/progress';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -9,9 +15,22 @@ describe('rest', () => {
     expect(states.some(({ dwell }) => dwell.isRest)).toBe(false);
   });
 
-  it('ends when the user walks on', () => {
+  it('ends within 20 m when the receiver reports no speed', () => {
     const rests = [{ distanceM: 100, durationSec: 600 }];
-    expect(replayWalk(SHAPES.straight, '0,0 120,0', { rests }).state.dwell.isRest).toBe(false);
+    const fixes = walkAlong('0,0 120,0', { rests }).map((fix) => ({ ...fix, speedMps: null }));
+    expect(replayProgress(createRoute(SHAPES.straight), fixes).state.dwell.isRest).toBe(false);
+  });
+
+  it('ends at once when the receiver reports a walking speed', () => {
+    const rests = [{ distanceM: 100, durationSec: 600 }];
+    const { state } = replayWalk(SHAPES.straight, '0,0 105,0', { rests });
+    expect(state.distanceAlongM).toBeCloseTo(105, 0);
+  });
+
+  it('keeps the outward leg on a bench that is closer to the recorded return leg', () => {
+    const rests = [{ distanceM: 530, durationSec: 600 }];
+    const { state } = replayWalk('0,0 2000,0 2000,15 0,15', '0,0 500,0 500,30', { rests });
+    expect(state.distanceAlongM).toBeCloseTo(500, 0);
   });
 
   it('holds the position more precisely than single fixes do', () => {

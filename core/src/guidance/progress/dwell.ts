@@ -9,6 +9,8 @@ const MIN_RADIUS_M = 15;
 const MIN_WALKING_SPEED_MPS = 0.14;
 /** A long dwell ends only this many radii away, so that one stray fix does not restart it. */
 const REST_EXIT_FACTOR = 1.5;
+/** The receiver's speed shows a departure sooner than the positions do. */
+const MAX_REPORTED_SPEED_MPS = 0.6;
 
 /** Adds `fix` to the dwell, or starts a new one if the user has moved on. */
 export function updateDwell(previous: Dwell | null, fix: Fix, intervalMs: number): Dwell {
@@ -23,6 +25,6 @@ export function updateDwell(previous: Dwell | null, fix: Fix, intervalMs: number
   return {
     center: interpolateCoordinate(previous.center, fix, intervalMs / Math.max(1, durationMs)),
     durationMs,
-    isRest: isLong && offsetM <= radiusM,
+    isRest: isLong && offsetM <= radiusM && (fix.speedMps ?? 0) < MAX_REPORTED_SPEED_MPS,
   };
 }

@@ -6,7 +6,7 @@ import {
   getAdvanceCost,
   getDriftCost,
   getOffsetCostPerM,
-  REST_WEIGHT_M,
+  getRestCost,
   REVERSAL_COST_PER_M,
 } from './candidateCost';
 import { FORWARD, updateDirection } from './direction';
@@ -44,9 +44,9 @@ function findOverlapOffsetM(pass: Projection, passes: Projection[]): number | nu
 function getPassCost(pass: Projection, step: Step, backwardM: number, reversalM: number): number {
   const overlapOffsetM = backwardM > 0 ? findOverlapOffsetM(pass, step.passes) : null;
   const overlapCost = overlapOffsetM === null ? 0 : backwardM * BACKWARD_OVERLAP_COST_PER_M;
-  const weightM = step.isRest ? REST_WEIGHT_M : getWeightM(step);
   return (
-    getOffsetCostPerM(Math.max(pass.offsetM, overlapOffsetM ?? 0)) * weightM +
+    getOffsetCostPerM(Math.max(pass.offsetM, overlapOffsetM ?? 0)) * getWeightM(step) +
+    (step.isRest ? getRestCost(pass.offsetM) : 0) +
     Math.max(overlapCost, reversalM * REVERSAL_COST_PER_M)
   );
 }

@@ -40,7 +40,7 @@ const dwellSchema = z.object({
   /** Their mean position. */
   center: coordinateSchema,
   durationMs: z.number(),
-  /** Whether the run is too long for a user who walks, and the last fix lies well within it. */
+  /** Whether the run is too long for a user who walks, and the last fix shows no departure. */
   isRest: z.boolean(),
 });
 export type Dwell = z.infer<typeof dwellSchema>;

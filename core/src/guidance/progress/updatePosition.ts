@@ -1,5 +1,4 @@
 import { getDistanceM } from '../../geometry/sphere';
-import type { Fix } from '../../model/fix';
 import type { Projection } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
 import { advanceCandidates, createCandidates, selectCandidate } from './candidates';
@@ -45,7 +44,7 @@ export function updatePosition(
   if (previous.candidates.length === 0 && step.passes.length === 0) return previous;
 
   const candidates = matchStep(routeIndex, previous.candidates, step);
-  const isStepComplete = isComplete(step, fix);
+  const isStepComplete = previous.candidates.length === 0 || isComplete(step, fix);
   const state = isStepComplete
     ? { ...previous, candidates, stepPosition: step.position }
     : previous;
