@@ -5,6 +5,8 @@ import type { MapElement } from '../preview/map/PreviewMapView';
 import type { DeviceState } from '../preview/simulator/deviceState';
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const;
+const CONTROL_SELECTOR = `button,input,${CONTROL_ROLES.map((role) => `[role=${role}]`).join()}`;
+const MAX_CLICK_COUNT = 3;
 const LONG_PRESS_DURATION_MS = 900;
 
 type TextPattern = string | RegExp;
@@ -50,6 +52,25 @@ function createMapDriver(page: Page, element: Locator) {
   };
 }
 
+/** Repeats a click that reached no control, as when the layout shifts between press and release. */
+async function clickControl(control: Locator): Promise<void> {
+  const clickState = await control.page().evaluateHandle((selector) => {
+    const state = { isReceived: false };
+    document.addEventListener(
+      'click',
+      ({ target }) =>
+        (state.isReceived ||= target instanceof Element && target.closest(selector) !== null),
+      { capture: true },
+    );
+    return state;
+  }, CONTROL_SELECTOR);
+  for (let clickCount = 0; clickCount < MAX_CLICK_COUNT; clickCount++) {
+    await control.click();
+    if ((await clickState.jsonValue()).isReceived) return;
+  }
+  throw new Error(`${control.toString()} received none of ${MAX_CLICK_COUNT} clicks`);
+}
+
 /** Operates the app as a user does. Lookups skip the screens that a screen, sheet or dialog covers. */
 export function createPhoneDriver(page: Page, appUrl: string) {
   const uncovered = page.locator(':not([aria-hidden="true"] *)').filter({ visible: true });
@@ -63,7 +84,7 @@ export function createPhoneDriver(page: Page, appUrl: string) {
     );
   }
 
-  const tap = (name: TextPattern) => getControl(name).first().click();
+  const tap = (name: TextPattern) => clickControl(getControl(name).first());
 
   async function launchApp(): Promise<void> {
     await page.goto(appUrl);
