@@ -39,7 +39,7 @@ export function createHazardNetwork(
   samples: RoutePoint[],
 ): SlicedTask<PathNetwork> {
   const hazardTiles = tiles.filter(({ edges }) => edges.some(({ hazard }) => hazard));
-  return createPathNetwork(hazardTiles, samples, MAX_NEARBY_OFFSET_M);
+  return createPathNetwork(hazardTiles, hazardTiles.length > 0 ? samples : [], MAX_NEARBY_OFFSET_M);
 }
 
 /**
@@ -51,6 +51,7 @@ export function* listNearbyHazards(
   isMapped: (sample: RoutePoint) => boolean,
   network: PathNetwork,
 ): SlicedTask<HazardRange[]> {
+  if (network.cells.size === 0) return [];
   const ranges: HazardRange[] = [];
   let pendingRanges: HazardRange[] = [];
   let alongsideM = 0;

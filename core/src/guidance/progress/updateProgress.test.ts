@@ -59,7 +59,7 @@ describe('updateProgress', () => {
       );
       // Switchback legs that lie closer together than the GPS error can be confused for a while.
       const maxErrorM =
-        walk.shape === SHAPES.switchbacks && walk.profile === GPS_PROFILES.forest ? 300 : 150;
+        walk.shape === SHAPES.switchbacks && walk.profile === GPS_PROFILES.forest ? 200 : 150;
       expect(Math.max(...errorsM)).toBeLessThan(maxErrorM);
     });
     fc.assert(property, { seed: 2, numRuns: 60 });
