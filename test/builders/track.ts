@@ -13,10 +13,10 @@ export function createPoint([eastM, northM, ele]: LocalPoint): TrackPoint {
 }
 
 function interpolateLocalPoint(from: LocalPoint, to: LocalPoint, fraction: number): LocalPoint {
-  const interpolate = (start: number, end: number) => start + (end - start) * fraction;
+  const interpolateValue = (start: number, end: number) => start + (end - start) * fraction;
   const ele =
-    from[2] === undefined || to[2] === undefined ? undefined : interpolate(from[2], to[2]);
-  return [interpolate(from[0], to[0]), interpolate(from[1], to[1]), ele];
+    from[2] === undefined || to[2] === undefined ? undefined : interpolateValue(from[2], to[2]);
+  return [interpolateValue(from[0], to[0]), interpolateValue(from[1], to[1]), ele];
 }
 
 /** Creates a track through `vertices`, with points at most `spacingM` apart. */

@@ -168,14 +168,15 @@ describe('activities', () => {
 
 describe('encodings', () => {
   const document = `<gpx>${createNamedTrack('Grünsee')}</gpx>`;
-  const declare = (encoding) => `<?xml version="1.0" encoding="${encoding}"?>\r\n${document}`;
+  const declareEncoding = (encoding) =>
+    `<?xml version="1.0" encoding="${encoding}"?>\r\n${document}`;
 
   it.each([
     ['UTF-8 with a BOM', Buffer.from(`\ufeff${document}`)],
-    ['UTF-16LE', Buffer.from(`\ufeff${declare('UTF-8')}`, 'utf16le')],
+    ['UTF-16LE', Buffer.from(`\ufeff${declareEncoding('UTF-8')}`, 'utf16le')],
     ['UTF-16BE', Buffer.from(`\ufeff${document}`, 'utf16le').swap16()],
-    ['declared Latin-1', Buffer.from(declare('ISO-8859-1'), 'latin1')],
-    ['leading blank lines and trailing NULs', Buffer.from(`\n\n${declare('UTF-8')}\0\0`)],
+    ['declared Latin-1', Buffer.from(declareEncoding('ISO-8859-1'), 'latin1')],
+    ['leading blank lines and trailing NULs', Buffer.from(`\n\n${declareEncoding('UTF-8')}\0\0`)],
   ])('reads %s', (_, bytes) => {
     expect(importBytes(bytes).routes[0].name).toBe('Grünsee');
   });

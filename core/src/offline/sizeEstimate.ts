@@ -8,6 +8,7 @@ import {
   type TileAddress,
   type TileRange,
 } from '../geometry/tiles';
+import { sumValues } from '../math/sumValues';
 import { HEIGHT_TILE_BYTES } from '../terrain/heightTile';
 import { getRegionTileRanges, type RegionDefinition } from './regionDefinition';
 
@@ -78,8 +79,6 @@ function createStrata(range: TileRange, serverBounds: Bounds, sampleCount: numbe
   ];
 }
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-
 async function estimateStratumBytes(
   tileSet: TileSet,
   { tileCount, samples }: Stratum,
@@ -93,7 +92,7 @@ async function estimateStratumBytes(
       return tileSet === TILE_SETS.heights && transferBytes > 0 ? HEIGHT_TILE_BYTES : transferBytes;
     }),
   );
-  return (sum(sizesBytes) / samples.length) * tileCount;
+  return (sumValues(sizesBytes) / samples.length) * tileCount;
 }
 
 /**
@@ -115,8 +114,8 @@ export async function estimateRegionSize(
     }),
   );
   return {
-    tileCount: sum(tileSetRanges.flatMap(({ ranges }) => ranges.map(countTiles))),
-    sizeBytes: Math.round(STYLE_ASSET_BYTES + sum(await Promise.all(stratumSizes))),
+    tileCount: sumValues(tileSetRanges.flatMap(({ ranges }) => ranges.map(countTiles))),
+    sizeBytes: Math.round(STYLE_ASSET_BYTES + sumValues(await Promise.all(stratumSizes))),
   };
 }
 

@@ -10,8 +10,8 @@ import {
 } from './heightTile';
 
 const address = getTileAddress(ORIGIN, HEIGHT_TILE_ZOOM);
-const ramp = (eastM, northM) => 100 + 0.3 * eastM - 0.1 * northM;
-const tile = createReliefTile(ramp, address);
+const getPlaneElevationM = (eastM, northM) => 100 + 0.3 * eastM - 0.1 * northM;
+const tile = createReliefTile(getPlaneElevationM, address);
 
 describe('height tile codec', () => {
   it('writes little-endian Int16 values', () => {
@@ -31,14 +31,21 @@ describe('height tile codec', () => {
 
 describe('sampleHeightTile', () => {
   it('interpolates between samples', () => {
-    expect(sampleHeightTile(tile, address, createPoint([-47, 13]))).toBeCloseTo(ramp(-47, 13), 0);
+    expect(sampleHeightTile(tile, address, createPoint([-47, 13]))).toBeCloseTo(
+      getPlaneElevationM(-47, 13),
+      0,
+    );
   });
 
   it('gives neighbouring tiles the same height on their shared edge', () => {
     const edge = { lat: ORIGIN.lat, lon: getTileBounds(address)[2] };
     const neighbor = { ...address, x: address.x + 1 };
 
-    const expectedM = sampleHeightTile(createReliefTile(ramp, neighbor), neighbor, edge);
+    const expectedM = sampleHeightTile(
+      createReliefTile(getPlaneElevationM, neighbor),
+      neighbor,
+      edge,
+    );
 
     expect(sampleHeightTile(tile, address, edge)).toBeCloseTo(expectedM, 3);
   });

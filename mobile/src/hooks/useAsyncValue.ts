@@ -13,13 +13,13 @@ export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Val
 
   useEffect(() => {
     let isCurrent = true;
-    const settle = (result: AsyncValue<Value>) => {
+    const storeResult = (result: AsyncValue<Value>) => {
       if (isCurrent) setSettled({ request, result });
     };
     const retry = () => setAttemptCount(request.attemptCount + 1);
     request.load().then(
-      (value) => settle({ status: 'loaded', value }),
-      (error: unknown) => settle({ status: 'failed', error, retry }),
+      (value) => storeResult({ status: 'loaded', value }),
+      (error: unknown) => storeResult({ status: 'failed', error, retry }),
     );
     return () => {
       isCurrent = false;

@@ -22,7 +22,7 @@ const NO_BREAK_SPACE = '\u00a0';
 export type Formatter = ReturnType<typeof createFormatter>;
 
 /** Constructing an `Intl` format takes milliseconds on Hermes, so each is built once, on demand. */
-function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
+function memoizeFactory<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
   const values = new Map<Key, Value>();
   return (key) => {
     const value = values.get(key) ?? createValue(key);
@@ -38,8 +38,8 @@ const DATE_FORMAT_OPTIONS = {
 
 /** Formats an elapsed time as `1:05:09`. */
 function formatStopwatch(durationSec: number): string {
-  const pad = (value: number) => String(Math.floor(value)).padStart(2, '0');
-  return `${Math.floor(durationSec / 3600)}:${pad((durationSec / 60) % 60)}:${pad(durationSec % 60)}`;
+  const padDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+  return `${Math.floor(durationSec / 3600)}:${padDigits((durationSec / 60) % 60)}:${padDigits(durationSec % 60)}`;
 }
 
 /** Formats a duration as `45 min` or `3 h 30 min`. */
@@ -53,14 +53,14 @@ function formatDuration(durationSec: number): string {
 
 export function createFormatter(locale: string, unitSystem: UnitSystem) {
   const units = UNITS[unitSystem];
-  const getNumberFormat = memoize(
+  const getNumberFormat = memoizeFactory(
     (digitCount: number) =>
       new Intl.NumberFormat(locale, {
         minimumFractionDigits: digitCount,
         maximumFractionDigits: digitCount,
       }),
   );
-  const getDateFormat = memoize(
+  const getDateFormat = memoizeFactory(
     (kind: keyof typeof DATE_FORMAT_OPTIONS) =>
       new Intl.DateTimeFormat(locale, DATE_FORMAT_OPTIONS[kind]),
   );

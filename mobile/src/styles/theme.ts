@@ -75,7 +75,7 @@ export const RADIUS = { input: 12, card: 16, panel: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 48;
 export const FLOATING_SHADOW = '0px 2px 10px rgba(0, 0, 0, 0.22)';
 
-export const HEADING_FONT = 'Comfortaa-Bold';
+const HEADING_FONT = 'Comfortaa-Bold';
 
 export const TEXT_VARIANTS = {
   display: { fontFamily: HEADING_FONT, fontSize: 40, lineHeight: 48 },

@@ -5,7 +5,7 @@ import { createPoint, createTrack, ORIGIN } from '@forcella/test/builders/track'
 import { describe, expect, it } from 'vitest';
 import { CUBIC_KERNEL } from './kernels';
 
-const ramp = (eastM, northM) => 1500 + 0.3 * eastM - 0.1 * northM;
+const getPlaneElevationM = (eastM, northM) => 1500 + 0.3 * eastM - 0.1 * northM;
 /** About 1 km around `ORIGIN`. */
 const WINDOW = expandWindow(
   {
@@ -29,11 +29,11 @@ async function getMaxErrorM(model, relief) {
 
 describe('getElevations', () => {
   it('interpolates every point of a line', async () => {
-    const model = await createElevationModel({ relief: ramp });
+    const model = await createElevationModel({ relief: getPlaneElevationM });
     const track = createTrack(
       [
-        [-2500, 900, ramp(-2500, 900)],
-        [2500, -2000, ramp(2500, -2000)],
+        [-2500, 900, getPlaneElevationM(-2500, 900)],
+        [2500, -2000, getPlaneElevationM(2500, -2000)],
       ],
       70,
     );
@@ -44,7 +44,7 @@ describe('getElevations', () => {
   });
 
   it.each([3010, 3080, 500_000])('is unknown %d m east, outside the file', async (eastM) => {
-    const model = await createElevationModel({ relief: ramp });
+    const model = await createElevationModel({ relief: getPlaneElevationM });
 
     expect(await model.getElevations([createPoint([eastM, 0])])).toEqual([undefined]);
   });
@@ -110,8 +110,8 @@ describe('readGrid', () => {
   });
 
   it('does not flatten the terrain at the edge of the data', async () => {
-    const model = await createElevationModel({ relief: ramp, northEast: [0, 3000] });
-    const expectedValues = createReliefGrid(ramp, WINDOW).values;
+    const model = await createElevationModel({ relief: getPlaneElevationM, northEast: [0, 3000] });
+    const expectedValues = createReliefGrid(getPlaneElevationM, WINDOW).values;
 
     const { values } = await model.readGrid(WINDOW, CUBIC_KERNEL);
 
@@ -123,5 +123,5 @@ describe('readGrid', () => {
 });
 
 it('reports the north-south cell size as its resolution', async () => {
-  expect((await createElevationModel({ relief: ramp })).resolutionM).toBe(31);
+  expect((await createElevationModel({ relief: getPlaneElevationM })).resolutionM).toBe(31);
 });

@@ -15,7 +15,7 @@ import {
   type RasterFile,
   type RasterGeometry,
 } from './rasterGeometry';
-import { type Raster, resample } from './resample';
+import { type Raster, resampleRaster } from './resample';
 
 export type GeoRaster = Raster & RasterGeometry;
 
@@ -58,7 +58,7 @@ function fillUnknownCells(target: GeoRaster, source: GeoRaster): void {
     getRasterBounds(target),
   );
   const overlap = cropGeometry(target, range);
-  const values = resample(
+  const values = resampleRaster(
     source,
     listCellLons(overlap).map((lon) => snapToEdgeCell(getRasterColumn(source, lon), source.width)),
     listCellLats(overlap).map((lat) => snapToEdgeCell(getRasterRow(source, lat), source.height)),
@@ -122,7 +122,7 @@ export function createMosaic(unsortedFiles: readonly RasterFile[], blockCache: B
     if (!raster) return new Float32Array(lons.length * lats.length).fill(NaN);
     const columns = lons.map((lon) => getRasterColumn(raster, lon));
     const rows = lats.map((lat) => getRasterRow(raster, lat));
-    return resample(raster, columns, rows, kernel);
+    return resampleRaster(raster, columns, rows, kernel);
   }
 
   return { cellWidthDeg: files[0].cellWidthDeg, readRaster, sampleGrid };

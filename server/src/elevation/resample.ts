@@ -1,3 +1,4 @@
+import { sumValues } from '@forcella/core/math/sumValues';
 import type { Grid, GridWindow } from '@forcella/core/terrain/grid';
 import type { Kernel } from './kernels';
 
@@ -37,12 +38,12 @@ function createTaps(positions: readonly number[], sourceCount: number, kernel: K
     for (let cell = firstIndex; cell <= lastIndex; cell++) {
       weights.push(kernel.getWeight(Math.abs(cell - position) / scale));
     }
-    const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
+    const weightSum = sumValues(weights);
     return { firstIndex, weights: weights.map((weight) => weight / weightSum) };
   });
 }
 
-function convolve(
+function convolveValues(
   values: Float32Array,
   start: number,
   stride: number,
@@ -61,7 +62,7 @@ function convolve(
 }
 
 /** Samples `source` at every pair of the fractional `columns` and `rows`, one axis at a time. */
-export function resample(
+export function resampleRaster(
   source: Raster,
   columns: readonly number[],
   rows: readonly number[],
@@ -74,7 +75,13 @@ export function resample(
     for (let column = 0; column < width; column++) {
       const { firstIndex, weights } = columnTaps[column];
       const start = row * source.width + firstIndex;
-      resampledRows[row * width + column] = convolve(source.values, start, 1, weights, kernel);
+      resampledRows[row * width + column] = convolveValues(
+        source.values,
+        start,
+        1,
+        weights,
+        kernel,
+      );
     }
   }
 
@@ -82,7 +89,7 @@ export function resample(
   createTaps(rows, source.height, kernel).forEach(({ firstIndex, weights }, row) => {
     for (let column = 0; column < width; column++) {
       const start = firstIndex * width + column;
-      values[row * width + column] = convolve(resampledRows, start, width, weights, kernel);
+      values[row * width + column] = convolveValues(resampledRows, start, width, weights, kernel);
     }
   });
   return values;
@@ -95,5 +102,5 @@ export function resampleGrid(source: Grid, window: GridWindow, kernel: Kernel): 
     (index) => (window.left + index) * scale - source.left,
   );
   const rows = createPositions(window.height, (index) => (window.top + index) * scale - source.top);
-  return { ...window, values: resample(source, columns, rows, kernel) };
+  return { ...window, values: resampleRaster(source, columns, rows, kernel) };
 }

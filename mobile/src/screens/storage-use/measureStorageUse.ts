@@ -1,13 +1,10 @@
+import { sumValues } from '@forcella/core/math/sumValues';
 import type { Services } from '../../services/services';
 import type { Stores } from '../../stores/createStores';
 import { POIS_PREFIX } from '../../stores/pois/poiStore';
 import { RECORDING_PREFIX } from '../../stores/recording/recordingRepository';
 import { ROUTES_PREFIX } from '../../stores/routes/routeDocuments';
 import { TOURS_PREFIX } from '../../stores/tours/downloadedTourStore';
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 export async function measureStorageUse(
   { files, photos }: Services,
