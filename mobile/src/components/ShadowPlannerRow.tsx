@@ -14,7 +14,7 @@ export function ShadowPlannerRow({ source }: { source: StackParams['ShadowPlanne
   return (
     <LinkRow
       icon={mdiWeatherSunny}
-      title={t('routes.detail.shadow')}
+      title={t('map.layers.shadow')}
       onPress={() => requirePro('shadow', openShadowPlanner)}
     >
       <ProBadge />

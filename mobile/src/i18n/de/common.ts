@@ -67,9 +67,9 @@ export const common: typeof english = {
       switchedOff: 'Schalte den Standort in den Systemeinstellungen ein.',
     },
     background: {
-      title: 'Standort bei ausgeschaltetem Display',
+      title: 'Standort bei ausgeschaltetem Bildschirm',
       message:
-        'Forcella nutzt deinen Standort zum Navigieren und Aufzeichnen, auch wenn die App nicht geöffnet oder das Display aus ist. Dein Weg bleibt auf diesem Handy.',
+        'Forcella nutzt deinen Standort zum Navigieren und Aufzeichnen, auch wenn die App nicht geöffnet oder der Bildschirm aus ist. Dein Weg bleibt auf diesem Handy.',
     },
     openSettings: 'Einstellungen öffnen',
     failed: 'Dein Standort ist gerade nicht verfügbar. Versuch es noch einmal.',

@@ -7,12 +7,12 @@ export const recording: typeof english = {
     paused: 'Pausiert',
     interrupted: 'Aufzeichnung unterbrochen',
   },
-  waitingForSignal: 'Warte auf eine genaue GPS-Position. Freie Sicht zum Himmel hilft.',
+  waitingForSignal: 'Genaue GPS-Position wird gesucht. Freie Sicht zum Himmel hilft.',
   signalLost: 'Kein GPS-Signal. Die Aufzeichnung geht weiter, sobald es wieder da ist.',
   flushFailed:
     'Der Speicher ist voll. Die Aufzeichnung läuft weiter, aber gib jetzt Platz frei, damit nichts verloren geht.',
   backgroundOff:
-    'Der Hintergrund-Standort ist aus: Bei ausgeschaltetem Display wird nicht aufgezeichnet.',
+    'Der Standort im Hintergrund ist aus. Bei ausgeschaltetem Bildschirm wird nicht aufgezeichnet.',
   turnOn: 'Einschalten',
   speed: 'Tempo',
   pause: 'Pause',

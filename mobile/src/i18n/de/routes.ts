@@ -5,7 +5,7 @@ export const routes: typeof english = {
   poisTab: 'POIs',
   search: 'Suchen',
   noMatch: 'Keine Treffer für deine Suche',
-  empty: 'Noch keine Routen – plane eine, zeichne eine auf oder importiere eine',
+  empty: 'Noch keine Routen – plane, importiere oder zeichne eine auf',
   plan: 'Route planen',
   loadFailed: 'Deine gespeicherten Daten konnten nicht gelesen werden',
   damagedItems_one:
@@ -47,7 +47,7 @@ export const routes: typeof english = {
     title: 'Sortieren nach',
     date: 'Datum',
     name: 'Name',
-    distance: 'Länge',
+    distance: 'Strecke',
     ascent: 'Aufstieg',
     category: 'Kategorie',
   },
@@ -67,7 +67,6 @@ export const routes: typeof english = {
     title: 'Route',
     estimatedTime: 'Geschätzte Zeit',
     edit: 'Im Planer bearbeiten',
-    shadow: 'Sonne und Schatten',
     missing: 'Diese Route wurde gelöscht',
     damaged: 'Diese Route lässt sich nicht öffnen',
     damagedHint:
@@ -81,7 +80,7 @@ export const routes: typeof english = {
     everythingHint:
       'Alle Routen und POIs als GPX, zur Sicherung oder für ein neues Handy. Fotos sind nicht enthalten.',
     failed:
-      'Der Export hat nicht geklappt. Prüfe den freien Speicher deines Handys und versuche es noch einmal.',
+      'Der Export hat nicht geklappt. Prüfe den freien Speicher deines Handys und versuch es noch einmal.',
     incomplete_one: '{{count}} beschädigte Route fehlt im Export.',
     incomplete_other: '{{count}} beschädigte Routen fehlen im Export.',
   },
@@ -96,7 +95,7 @@ export const routes: typeof english = {
     duplicates: {
       title: 'Schon in deinen Routen',
       message: 'Aus „{{fileName}}“ hast du schon:',
-      skip: 'Doppelte auslassen',
+      skip: 'Duplikate auslassen',
       importAgain: 'Erneut importieren',
     },
     failed: 'Nicht importiert',
@@ -124,8 +123,8 @@ export const routes: typeof english = {
       tooLarge: 'Exportiere die Tracks einzeln oder ohne Sensordaten.',
       tooManyPoints: 'Teile sie in Etappen auf oder exportiere sie mit weniger Punkten.',
       empty: 'Prüfe die Tour in der App, aus der sie stammt, und exportiere sie neu.',
-      unreadable: 'Lade sie auf dein Handy und versuche es noch einmal.',
-      notSaved: 'Gib Speicher auf deinem Handy frei und versuche es noch einmal.',
+      unreadable: 'Lade sie auf dein Handy und versuch es noch einmal.',
+      notSaved: 'Gib Speicher auf deinem Handy frei und versuch es noch einmal.',
     },
   },
 };

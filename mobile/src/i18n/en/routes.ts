@@ -63,7 +63,6 @@ export const routes = {
     title: 'Route',
     estimatedTime: 'Estimated time',
     edit: 'Edit in the planner',
-    shadow: 'Sun and shade',
     missing: 'This route was deleted',
     damaged: 'This route cannot be opened',
     damagedHint:

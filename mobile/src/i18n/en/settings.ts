@@ -14,7 +14,6 @@ export const settings = {
   defaultProfile: 'Default routing profile',
   navigation: 'Navigation',
   guidanceMode: 'Instructions',
-  keepScreenOn: 'Keep the screen on',
   keepScreenOnHint: 'While you navigate',
   backgroundLocation: 'Background location',
   backgroundLocationHint: 'Navigate and record with the screen off',

@@ -5,7 +5,7 @@ export const routes: typeof english = {
   poisTab: 'POI',
   search: 'Cerca',
   noMatch: 'Nessun risultato per la tua ricerca',
-  empty: 'Ancora nessun percorso – pianificane, registrane o importane uno',
+  empty: 'Ancora nessun percorso – pianifica, registra o importa il primo',
   plan: 'Pianifica un percorso',
   loadFailed: 'Impossibile leggere i tuoi dati salvati',
   damagedItems_one:
@@ -46,8 +46,8 @@ export const routes: typeof english = {
     title: 'Ordina per',
     date: 'Data',
     name: 'Nome',
-    distance: 'Lunghezza',
-    ascent: 'Dislivello',
+    distance: 'Distanza',
+    ascent: 'Salita',
     category: 'Categoria',
   },
   type: {
@@ -57,7 +57,7 @@ export const routes: typeof english = {
     saved: 'Salvato',
   },
   delete: {
-    title: 'Eliminare “{{name}}”?',
+    title: 'Eliminare «{{name}}»?',
     message: 'L’operazione non si può annullare.',
     recordingMessage:
       'Verranno eliminati anche i suoi momenti e le foto. L’operazione non si può annullare.',
@@ -65,8 +65,7 @@ export const routes: typeof english = {
   detail: {
     title: 'Percorso',
     estimatedTime: 'Tempo stimato',
-    edit: 'Modifica nel pianificatore',
-    shadow: 'Sole e ombra',
+    edit: 'Modifica il percorso',
     missing: 'Questo percorso è stato eliminato',
     damaged: 'Impossibile aprire questo percorso',
     damagedHint:
@@ -93,7 +92,7 @@ export const routes: typeof english = {
     poiCount_other: '{{count, number}} POI',
     duplicates: {
       title: 'Già nei tuoi percorsi',
-      message: 'Di “{{fileName}}” hai già:',
+      message: 'Di «{{fileName}}» hai già:',
       skip: 'Salta i duplicati',
       importAgain: 'Importa di nuovo',
     },
@@ -109,13 +108,13 @@ export const routes: typeof english = {
     remedy: {
       notGpx: 'Esporta l’itinerario in formato GPX dall’app da cui proviene.',
       truncated: 'Manca la parte finale. Scaricalo o esportalo di nuovo.',
-      malformed: 'È danneggiato in corrispondenza di “{{received}}”. Esportalo di nuovo.',
+      malformed: 'È danneggiato in corrispondenza di «{{received}}». Esportalo di nuovo.',
       invalidEncoding:
         'Non è un testo in {{received}}. Estrailo se è un archivio, oppure salvalo di nuovo come GPX in UTF-8.',
       invalidCoordinate:
         'Un punto non ha una posizione valida: {{received}}. Correggilo o rimuovilo.',
       ambiguousElevation:
-        'La quota “{{received}}” è ambigua. Salva il file con il punto decimale e senza separatore delle migliaia.',
+        'La quota «{{received}}» è ambigua. Salva il file con il punto decimale e senza separatore delle migliaia.',
       entityDeclaration:
         'Definisce entità XML proprie, che il GPX non prevede. Esportalo di nuovo.',
       tooDeep: 'I suoi elementi hanno troppi livelli. Esportalo di nuovo.',

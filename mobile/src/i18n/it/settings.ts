@@ -16,7 +16,6 @@ export const settings: typeof english = {
   defaultProfile: 'Profilo predefinito',
   navigation: 'Navigazione',
   guidanceMode: 'Indicazioni',
-  keepScreenOn: 'Schermo sempre acceso',
   keepScreenOnHint: 'Durante la navigazione',
   backgroundLocation: 'Posizione in background',
   backgroundLocationHint: 'Naviga e registra a schermo spento',
@@ -24,9 +23,9 @@ export const settings: typeof english = {
   about: 'Aiuto e informazioni',
   version: 'Forcella {{version}}',
   mail: {
-    feedback: 'Invia un commento',
-    feedbackHint: 'Desideri, osservazioni e problemi',
-    feedbackSubject: 'Commento su Forcella',
+    feedback: 'Invia un feedback',
+    feedbackHint: 'Suggerimenti, commenti e segnalazioni',
+    feedbackSubject: 'Feedback su Forcella',
     noAppTitle: 'Nessuna app di posta trovata',
     noAppMessage: 'Scrivi a {{address}} indicando la versione {{version}}.',
     copy: 'Copia l’indirizzo',
@@ -69,7 +68,7 @@ export const settings: typeof english = {
     intro: 'Forcella non ha account, pubblicità, analisi né tracciamento.',
     device: {
       title: 'Solo su questo telefono',
-      text: 'Percorsi, registrazioni, foto, POI e voti. Non finiscono nemmeno nei backup cloud: esportali prima di cambiare telefono.',
+      text: 'Percorsi, registrazioni, foto, POI e valutazioni. Non finiscono nemmeno nei backup cloud: esportali prima di cambiare telefono.',
     },
     server: {
       title: 'Inviato al nostro server',

@@ -2,7 +2,7 @@ import type { terrain as english } from '../en/terrain';
 
 export const terrain: typeof english = {
   unknown: 'Quota non disponibile',
-  loadFailed: 'Non è stato possibile caricare il livello.',
+  loadFailed: 'Impossibile caricare il livello.',
   zoomIn: 'Ingrandisci la mappa per vedere il livello.',
   slope: {
     title: 'Pendenza',
@@ -33,9 +33,9 @@ export const terrain: typeof english = {
     sunlitShare: 'Percorso al sole, {{from}}–{{to}}',
     sunlitShareScale: 'Dal blu scuro allo 0% al giallo al 100%',
     computing: 'Calcolo del sole lungo il percorso',
-    heightsFailed: 'Non è stato possibile caricare il terreno intorno al percorso.',
+    heightsFailed: 'Impossibile caricare il terreno intorno al percorso.',
     heightsOffline: 'Il terreno intorno al percorso non è sul telefono. Connettiti per caricarlo.',
-    routeFailed: 'Non è stato possibile aprire il percorso.',
+    routeFailed: 'Impossibile aprire il percorso.',
     routeTooLong: 'Il percorso è troppo lungo per calcolare il sole. Pianificalo a tappe.',
     chartTitle: 'Tempo al sole per ora di partenza',
     outing: '{{share}} al sole, arrivo alle {{end}}',

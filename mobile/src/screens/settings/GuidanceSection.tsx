@@ -31,7 +31,7 @@ export function GuidanceSection() {
       />
       <SwitchRow
         icon={mdiLightbulbOnOutline}
-        title={t('settings.keepScreenOn')}
+        title={t('guidance.keepScreenOn')}
         subtitle={t('settings.keepScreenOnHint')}
         value={settings.keepScreenOn}
         onChange={(keepScreenOn) => updateSettings({ keepScreenOn })}
