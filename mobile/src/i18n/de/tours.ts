@@ -46,7 +46,7 @@ export const tours: typeof english = {
     partlyUngraded: 'Teils ohne Einstufung',
     source: 'Quelle: {{attribution}}',
     failed: 'Die Tour konnte nicht geladen werden',
-    failedHint: 'Prüfe deine Verbindung und versuche es noch einmal.',
+    failedHint: 'Prüfe deine Verbindung und versuch es noch einmal.',
     removed: 'Diese Tour ist nicht mehr im Katalog',
     save: 'In Meine Routen speichern',
     saved: 'In Meine Routen gespeichert',
@@ -59,7 +59,7 @@ export const tours: typeof english = {
     done: 'Geladen',
     finished: 'Tour heruntergeladen',
     withoutJunctions:
-      'Die Tour ist gespeichert, aber nicht alle Abzweigungen. Offline sind die Hinweise dort ungenauer.',
+      'Die Tour ist gespeichert, aber nicht alle Abzweigungen. Offline sind die Ansagen dort ungenauer.',
     remove: 'Download entfernen',
     removeTitle: 'Download entfernen?',
     removeMessage: '„{{name}}“ ist dann offline nicht mehr verfügbar.',

@@ -45,7 +45,7 @@ export const tours = {
     source: 'Source: {{attribution}}',
     failed: 'This tour could not be loaded',
     failedHint: 'Check your connection and try again.',
-    removed: 'This tour is no longer in the catalog',
+    removed: 'This tour is no longer in the catalogue',
     save: 'Save to My Routes',
     saved: 'Saved to My Routes',
     openSaved: 'Open in My Routes',

@@ -24,13 +24,13 @@ export const planner: typeof english = {
     title: 'Profilo del percorso',
     hike: 'Sentieri fino a T3, senza ferrate',
     mtb: 'Trail fino a S3, senza divieti né sentieri alpini',
-    road: 'Solo strade pavimentate',
+    road: 'Solo strade asfaltate',
   },
   grade: {
     hardest: 'Fino a {{grade}}',
     ungraded: 'Tratti non classificati',
     noTrails: 'Strade e sterrate',
-    paved: 'Pavimentato',
+    paved: 'Asfaltato',
   },
   point: {
     name: 'Punto {{number}}',
