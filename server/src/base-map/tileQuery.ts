@@ -73,8 +73,15 @@ function buildLayerQuery({ name, columns, bufferPx, geometry }: TileLayer, zoom:
     WHERE NOT ST_IsEmpty(geom)`;
 }
 
-/** Returns the query for a tile at `zoom`. Its parameters are the tile's column and row. */
-export function buildTileQuery(zoom: number): string {
-  const layerQueries = listLayers(zoom).map((layer) => `(${buildLayerQuery(layer, zoom)})`);
-  return `SELECT ${layerQueries.join(' || ')} AS tile`;
+/**
+ * Returns two queries whose concatenated results are a tile at `zoom`. Their parameters are its
+ * column and row. The ways take about as long as all other layers, so the two can run in parallel.
+ */
+export function buildTileQueries(zoom: number): string[] {
+  return [false, true].map((isWayQuery) => {
+    const layerQueries = listLayers(zoom)
+      .filter(({ name }) => (name === 'ways') === isWayQuery)
+      .map((layer) => `(${buildLayerQuery(layer, zoom)})`);
+    return `SELECT ${layerQueries.join(' || ')} AS layers`;
+  });
 }

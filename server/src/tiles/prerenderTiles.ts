@@ -1,9 +1,10 @@
 import { availableParallelism } from 'node:os';
 import { TILE_SETS } from '@forcella/core/api/tileSets';
-import { getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import { formatTileAddress, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
 import pLimit from 'p-limit';
 import type { ImportContext } from '../import/importStep';
 import { createTileCache } from './tileCache';
+import { getTileFilePath, writeTileFile } from './tileFiles';
 import type { TileSource, TileSourceName } from './tileSource';
 
 /** Fills the import's disk cache up to `maxZoom`, for tiles too slow to render on request. */
@@ -13,19 +14,15 @@ export async function prerenderTiles(
   source: TileSource,
   maxZoom: number,
 ): Promise<void> {
-  const disk = {
-    importDirectory: directory,
-    onWriteFailed(error: unknown) {
-      throw error;
-    },
-  };
-  const cachedSource = createTileCache({ disk }).cacheOnDisk(name, source);
+  const compressedSource = createTileCache().cacheInMemory(name, source);
   const limit = pLimit(availableParallelism());
   reportProgress(`Rendering ${name} tiles up to zoom ${maxZoom}`);
   try {
     for (let zoom = maxZoom; zoom >= TILE_SETS[name].minZoom; zoom--) {
       await limit.map(listTiles(getTileRange(bounds, zoom)), async (address) => {
-        await cachedSource.getTile(address);
+        const tile = await compressedSource.getTile(address);
+        const path = getTileFilePath(directory, `${name}/${formatTileAddress(address)}`);
+        if (tile) await writeTileFile(path, tile);
       });
     }
   } finally {

@@ -1,4 +1,4 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { access, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
 import { describe, expect, it, vi } from 'vitest';
@@ -6,6 +6,7 @@ import { createTileCache } from './tileCache';
 
 const ADDRESS = { z: 14, x: 1, y: 2 };
 const TILE = Buffer.alloc(1000, 1);
+const WRITE_TIMEOUT_MS = 4000;
 
 const createSource = () => ({ contentType: 'image/png', getTile: vi.fn(async () => TILE) });
 const createDisk = async () => ({
@@ -51,6 +52,10 @@ describe('createTileCache', () => {
   it('shares tiles on disk with another process', async () => {
     const [source, disk] = [createSource(), await createDisk()];
     await createTileCache({ disk }).cacheOnDisk('base', source).getTile(ADDRESS);
+    await vi.waitFor(
+      () => access(join(disk.importDirectory, 'tiles/base/14/1/2')),
+      WRITE_TIMEOUT_MS,
+    );
     expect(await createTileCache({ disk }).cacheOnDisk('base', source).getTile(ADDRESS)).toEqual(
       TILE,
     );
@@ -70,6 +75,6 @@ describe('createTileCache', () => {
     expect(
       await createTileCache({ disk }).cacheOnDisk('base', createSource()).getTile(ADDRESS),
     ).toEqual(TILE);
-    expect(disk.onWriteFailed).toHaveBeenCalledOnce();
+    await vi.waitFor(() => expect(disk.onWriteFailed).toHaveBeenCalledOnce(), WRITE_TIMEOUT_MS);
   });
 });

@@ -1,9 +1,8 @@
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
 import { LRUCache } from 'lru-cache';
-import { readTileFile, writeTileFile } from './tileFiles';
+import { getTileFilePath, readTileFile, writeTileFile } from './tileFiles';
 import type { TileSource } from './tileSource';
 
 const DEFAULT_MAX_MEMORY_BYTES = 128 * 1024 * 1024;
@@ -45,11 +44,12 @@ async function renderTile(source: TileSource, address: TileAddress): Promise<Uin
 function addDiskCache(load: TileLoader, disk: TileCacheOptions['disk']): TileLoader {
   if (!disk) return load;
   return async (key) => {
-    const path = join(disk.importDirectory, 'tiles', key);
+    const path = getTileFilePath(disk.importDirectory, key);
     const storedTile = await readTileFile(path);
     if (storedTile) return storedTile;
     const tile = await load(key);
-    if (tile) await writeTileFile(path, tile).catch(disk.onWriteFailed);
+    // The response does not wait for the disk.
+    if (tile) writeTileFile(path, tile).catch(disk.onWriteFailed);
     return tile;
   };
 }

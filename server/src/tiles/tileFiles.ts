@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import { getErrorCode } from '../errors/getErrorCode';
+
+/** `key` is `<name>/<z>/<x>/<y>`. */
+export function getTileFilePath(importDirectory: string, key: string): string {
+  return join(importDirectory, 'tiles', key);
+}
 
 /** Resolves to `null` for a missing file, and for an empty one, which a power loss can leave. */
 export async function readTileFile(path: string): Promise<Uint8Array | null> {
