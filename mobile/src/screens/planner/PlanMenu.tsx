@@ -4,7 +4,7 @@ import {
   mdiCrosshairsGps,
   mdiRayStartEnd,
   mdiRestore,
-  mdiSwapHorizontal,
+  mdiSwapVertical,
   mdiTrashCanOutline,
 } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
@@ -64,7 +64,7 @@ export function PlanMenu({ onStartAtPosition, onClose }: PlanMenuProps) {
         )}
         {hasLine && (
           <ActionRow
-            icon={mdiSwapHorizontal}
+            icon={mdiSwapVertical}
             title={t('planner.menu.reverse')}
             onPress={() => applyEdit(reversePlan)}
           />

@@ -11,8 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityPicker } from '../../components/ActivityPicker';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { RadioField } from '../../components/RadioField';
 import { ScreenFooter, ScrollContent } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useStores } from '../../context/AppContext';
@@ -84,14 +84,14 @@ function SavePlanForm({ onSaved }: { onSaved: (routeId: string) => void }) {
         )}
         {original && <Notice message={t('planner.save.originalKept', { name: original.name })} />}
         {activities.length > 1 && (
-          <Section title={t('common.activityLabel')}>
+          <RadioField label={t('common.activityLabel')}>
             <ActivityPicker
               role="radio"
               activities={activities}
               selectedActivities={[activity]}
               onPress={setActivity}
             />
-          </Section>
+          </RadioField>
         )}
       </ScrollContent>
       <ScreenFooter>
