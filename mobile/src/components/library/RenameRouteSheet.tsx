@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { ActivityPicker } from '../ActivityPicker';
 import { Button } from '../Button';
-import { Section } from '../Section';
+import { RadioField } from '../RadioField';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 
@@ -54,9 +54,9 @@ export function RenameRouteSheet({ route, onClose }: RenameRouteSheetProps) {
         enterKeyHint="done"
         error={isNameEmpty ? t('common.nameRequired') : undefined}
       />
-      <Section title={t('common.activityLabel')}>
+      <RadioField label={t('common.activityLabel')}>
         <ActivityPicker role="radio" selectedActivities={[activity]} onPress={setActivity} />
-      </Section>
+      </RadioField>
     </Sheet>
   );
 }

@@ -5,11 +5,11 @@ import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
+import { RadioField } from '../../components/RadioField';
 import { Row } from '../../components/Row';
 import { ScrollContent, StackScreen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -97,10 +97,7 @@ interface CategoryPickerProps {
 function CategoryPicker({ value, onChange }: CategoryPickerProps) {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('routes.poi.categoryLabel')}>
-      <AppText variant="label" color="textMuted">
-        {t('routes.poi.categoryLabel')}
-      </AppText>
+    <RadioField label={t('routes.poi.categoryLabel')}>
       <Row isWrapping style={styles.chips}>
         {POI_CATEGORIES.map((category) => (
           <Chip
@@ -113,7 +110,7 @@ function CategoryPicker({ value, onChange }: CategoryPickerProps) {
           />
         ))}
       </Row>
-    </View>
+    </RadioField>
   );
 }
 

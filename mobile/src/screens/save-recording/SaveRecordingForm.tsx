@@ -7,8 +7,8 @@ import { ActivityPicker } from '../../components/ActivityPicker';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MomentStrip } from '../../components/moments/MomentStrip';
+import { RadioField } from '../../components/RadioField';
 import { ScrollContent, StackScreen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -74,9 +74,9 @@ export function SaveRecordingForm({ session }: { session: RecordingSession }) {
         />
         <RecordingSummary statistics={session.statistics} />
         <MomentStrip moments={session.moments} />
-        <Section title={t('common.activityLabel')}>
+        <RadioField label={t('common.activityLabel')}>
           <ActivityPicker role="radio" selectedActivities={[activity]} onPress={setActivity} />
-        </Section>
+        </RadioField>
       </ScrollContent>
     </StackScreen>
   );
