@@ -10,6 +10,12 @@ export function useCurrentFix(): Fix | null {
   const isGranted = useStoreSelection(location, (state) => state.access === 'granted');
   const isWatching = useIsScreenActive() && isGranted;
   const [fix, setFix] = useState(() => location.getRecentFix());
+  const [wasWatching, setWasWatching] = useState(isWatching);
+  if (isWatching !== wasWatching) {
+    setWasWatching(isWatching);
+    // The fix from before the screen was covered or switched off can be kilometres behind.
+    if (isWatching) setFix(location.getRecentFix());
+  }
   useEffect(() => (isWatching ? location.watchFixes(setFix) : undefined), [isWatching, location]);
   return isGranted ? fix : null;
 }
