@@ -161,6 +161,9 @@ export function createPointLayers(
     createPointLayer(labelClass, colorScheme, {
       'text-field': getLocalName(language),
       'text-padding': 4,
+      // Routes often start or pass at a place's center, and are drawn over its name.
+      'text-anchor': 'bottom',
+      'text-offset': [0, -0.9],
     });
   const createIconLayer = (iconClass: IconClass) =>
     createPointLayer(iconClass, colorScheme, {
