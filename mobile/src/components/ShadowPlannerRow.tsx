@@ -1,4 +1,4 @@
-import { mdiWeatherSunny } from '@mdi/js';
+import { mdiWhiteBalanceSunny } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProGate } from '../hooks/useProGate';
@@ -13,7 +13,7 @@ export function ShadowPlannerRow({ source }: { source: StackParams['ShadowPlanne
   const openShadowPlanner = () => navigation.navigate('ShadowPlanner', source);
   return (
     <LinkRow
-      icon={mdiWeatherSunny}
+      icon={mdiWhiteBalanceSunny}
       title={t('map.layers.shadow')}
       onPress={() => requirePro('shadow', openShadowPlanner)}
     >

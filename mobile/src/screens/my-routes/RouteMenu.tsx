@@ -1,5 +1,5 @@
 import type { RouteSummary } from '@forcella/core/model/route';
-import { mdiEyeOffOutline, mdiEyeOutline, mdiRenameOutline, mdiTrashCanOutline } from '@mdi/js';
+import { mdiEyeOffOutline, mdiEyeOutline, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +46,7 @@ export function RouteMenu({ route, onClose }: { route: RouteSummary; onClose: ()
           />
         )}
         <ActionRow
-          icon={mdiRenameOutline}
+          icon={mdiPencilOutline}
           title={t('routes.rename')}
           subtitle={t('routes.renameHint')}
           onPress={() => setIsRenaming(true)}

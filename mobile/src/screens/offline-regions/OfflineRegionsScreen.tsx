@@ -45,7 +45,9 @@ function AddRegionButton() {
   const navigation = useNavigation();
   const requirePro = useProGate();
   if (!useIsOnline())
-    return <Notice icon={mdiCloudOffOutline} message={t('offline.needsConnection')} />;
+    return (
+      <Notice tone="warning" icon={mdiCloudOffOutline} message={t('offline.needsConnection')} />
+    );
   return (
     <Button
       icon={mdiPlus}

@@ -27,7 +27,7 @@ export function PlanNotice() {
       {isOnline ? (
         <RoutingFailureNotice />
       ) : (
-        <Notice icon={mdiCloudOffOutline} message={t('planner.notice.offline')} />
+        <Notice tone="warning" icon={mdiCloudOffOutline} message={t('planner.notice.offline')} />
       )}
       {offsetMessages.length > 0 && <Notice message={offsetMessages.join(' ')} />}
     </>

@@ -1,7 +1,7 @@
 import type { Route } from '@forcella/core/model/route';
 import {
   mdiEyeOutline,
-  mdiRenameOutline,
+  mdiPencilOutline,
   mdiTrashCanOutline,
   mdiVectorPolylineEdit,
 } from '@mdi/js';
@@ -48,7 +48,7 @@ export function RouteActions({ route }: { route: Route }) {
           onPress={() => navigation.navigate('Planner', { routeId })}
         />
         <ActionRow
-          icon={mdiRenameOutline}
+          icon={mdiPencilOutline}
           title={t('routes.rename')}
           subtitle={t('routes.renameHint')}
           onPress={() => setIsRenaming(true)}

@@ -1,4 +1,4 @@
-import { mdiCalendarOutline } from '@mdi/js';
+import { mdiCalendarBlankOutline } from '@mdi/js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
@@ -19,7 +19,7 @@ export function DateChip({ dayMs, onChange }: DateChipProps) {
   return (
     <>
       <Chip
-        icon={mdiCalendarOutline}
+        icon={mdiCalendarBlankOutline}
         label={formatDate(dayMs)}
         accessibilityLabel={t('terrain.shadow.changeDate', { date: formatDate(dayMs) })}
         onPress={() => setIsOpen(true)}

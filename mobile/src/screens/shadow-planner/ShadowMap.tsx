@@ -48,6 +48,7 @@ export function ShadowMap({
 
   return (
     <TrailMap
+      hasOfflineNotice={shadow.tileStatus.status === 'offline'}
       camera={camera}
       overlays={[...shadow.overlays, ...routeOverlays]}
       onViewportChanged={onViewportChanged}

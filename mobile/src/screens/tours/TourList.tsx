@@ -17,7 +17,7 @@ function ConnectionNotice() {
   const { t } = useTranslation();
   const { status, refresh } = useTourSearch();
   if (status === 'offline')
-    return <Notice icon={mdiCloudOffOutline} message={t('tours.list.offline')} />;
+    return <Notice tone="warning" icon={mdiCloudOffOutline} message={t('tours.list.offline')} />;
   return (
     <Notice
       tone="warning"

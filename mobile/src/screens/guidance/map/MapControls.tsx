@@ -2,7 +2,7 @@ import {
   mdiChevronDown,
   mdiCompassOutline,
   mdiCrosshairsGps,
-  mdiMapMarkerPath,
+  mdiFitToScreenOutline,
   mdiNavigation,
 } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -40,7 +40,7 @@ export function MapControls({ camera, isReverseOffered, onLayout }: MapControlsP
         <Row>
           <IconButton
             variant="floating"
-            icon={mdiMapMarkerPath}
+            icon={mdiFitToScreenOutline}
             label={t('guidance.overview')}
             onPress={camera.showOverview}
           />

@@ -1,6 +1,6 @@
 import {
   mdiBellAlertOutline,
-  mdiCellphone,
+  mdiLightbulbOnOutline,
   mdiSwapVertical,
   mdiVibrate,
   mdiVolumeHigh,
@@ -45,7 +45,7 @@ export function OptionsSheet({ onClose }: { onClose: () => void }) {
       </ListSection>
       <ListSection>
         <SwitchRow
-          icon={mdiCellphone}
+          icon={mdiLightbulbOnOutline}
           title={t('guidance.keepScreenOn')}
           value={keepScreenOn}
           onChange={(isEnabled) => updateSettings({ keepScreenOn: isEnabled })}
