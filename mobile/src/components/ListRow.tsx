@@ -1,6 +1,7 @@
 import { mdiChevronRight, mdiRadioboxBlank, mdiRadioboxMarked } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { SPACING } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
 import { AppText } from './AppText';
@@ -49,10 +50,11 @@ export function ActionRow({ onPress, ...rowProps }: ActionRowProps) {
 
 /** A row that leads to a screen or a sheet. */
 export function LinkRow({ children, ...rowProps }: ActionRowProps) {
+  const hasChevron = !useIsNarrowScreen() || !children;
   return (
     <ActionRow {...rowProps}>
       {children}
-      <Icon path={mdiChevronRight} size={20} color="textMuted" />
+      {hasChevron && <Icon path={mdiChevronRight} size={20} color="textMuted" />}
     </ActionRow>
   );
 }
@@ -91,7 +93,7 @@ export function SwitchRow({ value, onChange, children, ...rowProps }: SwitchRowP
         value={value}
         onValueChange={onChange}
         hitSlop={12}
-        trackColor={{ false: colors.textMuted, true: colors.primary }}
+        trackColor={{ false: colors.inactiveTrack, true: colors.primary }}
       />
     </ListRow>
   );

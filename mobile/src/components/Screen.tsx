@@ -23,15 +23,15 @@ interface TabScreenProps {
 export function TabScreen({ title, actions, children }: TabScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const titleVariant = useIsNarrowScreen() ? 'heading' : 'title';
+  const isNarrow = useIsNarrowScreen();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <Row gap={0} style={[styles.header, styles.tabHeader]}>
         <AppText
           role="heading"
-          variant={titleVariant}
+          variant="title"
           maxFontSizeMultiplier={1.3}
-          style={styles.title}
+          style={[styles.title, isNarrow && styles.narrowTitle]}
         >
           {title}
         </AppText>
@@ -123,6 +123,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   mapActions: { flexShrink: 1 },
   title: { flex: 1 },
+  narrowTitle: { fontSize: 20, lineHeight: 27 },
   content: { flex: 1 },
   scrollContent: { padding: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.md },
   footer: {

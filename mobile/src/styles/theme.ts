@@ -6,6 +6,8 @@ const LIGHT_COLORS = {
   /** Panels, sheets and buttons that float over other content. */
   elevated: '#FFFFFF',
   border: '#D3D3D3',
+  /** The track of a switch that is off, at a contrast of 3:1 on a surface. */
+  inactiveTrack: '#8A8F96',
   text: '#111827',
   textMuted: '#666666',
   primary: '#40E0D0',
@@ -35,6 +37,7 @@ const DARK_COLORS: Colors = {
   surface: '#1A1F23',
   elevated: '#15191C',
   border: '#2B3137',
+  inactiveTrack: '#666E77',
   text: '#F9FAFB',
   textMuted: '#A9B1BA',
   primarySoft: '#0C2423',

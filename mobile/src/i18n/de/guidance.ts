@@ -121,7 +121,7 @@ export const guidance: typeof english = {
     approaching: 'Bis zur Route',
     approachingHint: 'Richtung {{compass}}',
     offRoute: 'Abseits der Route',
-    offRouteHint: 'Sie liegt Richtung {{compass}}',
+    offRouteHint: 'Route im {{compass}}',
     wrongDirection: 'Falsche Richtung',
     wrongDirectionHint: 'Dreh um oder kehre die Route um.',
     atEnd: 'Ende der Route',

@@ -37,7 +37,7 @@ export const routes: typeof english = {
     },
     note: 'Notiz',
     coordinates: 'Koordinaten',
-    invalidCoordinates: 'Gib Breite und Länge ein, zum Beispiel 46,5123 11,7612.',
+    invalidCoordinates: 'Gib Breite und Länge ein, zum Beispiel 46.5123, 11.7612.',
   },
   discardChanges: {
     title: 'Änderungen verwerfen?',
@@ -103,7 +103,7 @@ export const routes: typeof english = {
     cause: {
       tooLarge: 'Die Datei ist größer als 20 MB',
       tooManyPoints: 'Die Datei hat mehr als 100.000 Punkte',
-      empty: 'Die Datei enthält keinen Track, keine Route und keinen Wegpunkt',
+      empty: 'Die Datei hat keine Tracks, Routen oder Wegpunkte',
       unreadable: 'Die Datei ließ sich nicht öffnen',
       notSaved: 'Die Datei ließ sich nicht speichern',
     },

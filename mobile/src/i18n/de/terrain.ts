@@ -42,7 +42,7 @@ export const terrain: typeof english = {
     outing: '{{share}} Sonne, am Ziel um {{end}}',
     partlyUnknownOuting: '{{share}} Sonne, {{unknownShare}} unbekannt, am Ziel um {{end}}',
     afterSunset: 'Ankunft nach Sonnenuntergang',
-    sunniestStart: 'Bester Start: {{time}} ({{share}})',
+    sunniestStart: 'Ideal ab {{time}} ({{share}})',
     noStartInTime: 'An diesem Tag bist du mit keinem Start vor Sonnenuntergang am Ziel.',
     noStartToday: 'Heute reicht die Sonne nicht mehr für diese Route.',
     noSun: 'Diese Route bekommt an diesem Tag keine Sonne.',

@@ -85,7 +85,7 @@ export const legend = {
     T3: 'Exposed in places, with scree or fixed ropes.',
     T4: 'Exposed and partly pathless. You need your hands.',
     T5: 'Mostly pathless, with easy climbing or glaciers.',
-    T6: 'Very exposed, with climbing up to grade II.',
+    T6: 'Very exposed, with climbing up to grade\u00a0II.',
     S0: 'Firm ground with no obstacles.',
     S1: 'Small roots and stones.',
     S2: 'Loose ground, steps and tight turns.',

@@ -36,7 +36,7 @@ export const routes: typeof english = {
     },
     note: 'Nota',
     coordinates: 'Coordinate',
-    invalidCoordinates: 'Inserisci latitudine e longitudine, ad esempio 46,5123 11,7612.',
+    invalidCoordinates: 'Inserisci latitudine e longitudine, ad esempio 46.5123, 11.7612.',
   },
   discardChanges: {
     title: 'Scartare le modifiche?',

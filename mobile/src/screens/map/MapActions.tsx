@@ -1,4 +1,9 @@
-import { mdiCrosshairs, mdiCrosshairsGps, mdiMapMarkerPath, mdiRecordCircleOutline } from '@mdi/js';
+import {
+  mdiCrosshairs,
+  mdiCrosshairsGps,
+  mdiRecordCircleOutline,
+  mdiVectorPolylinePlus,
+} from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +11,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRecordingActions } from '../../hooks/useRecordingActions';
 import { FLOATING_SHADOW, SPACING } from '../../styles/theme';
 
@@ -19,11 +25,6 @@ export function MapActions({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { recording } = useStores();
-  const { startRecording } = useRecordingActions();
-  const openRecording = useAsyncAction(async () => {
-    if (recording.getState().session || (await startRecording())) navigation.navigate('Recording');
-  }, t('common.location.failed'));
 
   return (
     <View style={styles.actions}>
@@ -35,21 +36,35 @@ export function MapActions({
         onPress={onLocate}
       />
       <View style={styles.buttons}>
+        <RecordButton />
         <Button
-          variant="secondary"
-          icon={mdiRecordCircleOutline}
-          label={t('recording.record')}
-          onPress={openRecording.run}
-          style={styles.floating}
-        />
-        <Button
-          icon={mdiMapMarkerPath}
+          icon={mdiVectorPolylinePlus}
           label={t('map.plan')}
           onPress={() => navigation.navigate('Planner')}
           style={styles.floating}
         />
       </View>
     </View>
+  );
+}
+
+function RecordButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { recording } = useStores();
+  const { startRecording } = useRecordingActions();
+  const openRecording = useAsyncAction(async () => {
+    if (recording.getState().session || (await startRecording())) navigation.navigate('Recording');
+  }, t('common.location.failed'));
+  const buttonProps = {
+    icon: mdiRecordCircleOutline,
+    label: t('recording.record'),
+    onPress: openRecording.run,
+  };
+  return useIsNarrowScreen() ? (
+    <IconButton {...buttonProps} variant="floating" color="danger" />
+  ) : (
+    <Button {...buttonProps} variant="secondary" style={styles.floating} />
   );
 }
 
