@@ -54,7 +54,8 @@ function FigureValue({ value }: { value: string }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  figure: { justifyContent: 'space-between', flexGrow: 1 },
+  // The minimum keeps the columns still while live values change in length.
+  figure: { justifyContent: 'space-between', flexGrow: 1, minWidth: '25%' },
   halfWidth: { flexGrow: 0, minWidth: '46%' },
   thirdWidth: { flexGrow: 0, minWidth: '30%' },
   unit: { fontSize: 14 },

@@ -1,7 +1,7 @@
 import { mdiClose } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../styles/theme';
 import { AppText } from './AppText';
@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { ModalFrame } from './modal/ModalFrame';
 import { ModalPortal } from './modal/ModalHost';
 import { Row } from './Row';
-import { ScrollContent } from './Screen';
+import { ScreenFooter, ScrollContent } from './Screen';
 
 interface SheetProps {
   title: string;
@@ -42,7 +42,7 @@ export function Sheet({ title, onClose, footer, hasOwnScroll, children }: SheetP
           <IconButton icon={mdiClose} label={t('common.close')} onPress={onClose} />
         </Row>
         {hasOwnScroll ? children : <ScrollContent>{children}</ScrollContent>}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </ModalFrame>
     </ModalPortal>
   );
@@ -52,5 +52,4 @@ const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
   header: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingTop: SPACING.sm },
   title: { flex: 1, marginVertical: SPACING.sm },
-  footer: { padding: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.sm },
 });

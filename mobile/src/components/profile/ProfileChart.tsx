@@ -3,11 +3,13 @@ import {
   getNearestSample,
   type ProfileSample,
 } from '@forcella/core/statistics/elevationProfile';
+import { mdiArrowCollapseDown, mdiArrowCollapseUp } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useFormatter } from '../../i18n/useFormatter';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { ProfilePlot } from './ProfilePlot';
 
@@ -56,9 +58,7 @@ export function ProfileChart({
     <View accessible role="img" aria-label={t('common.elevationProfile', { lowest, highest })}>
       {hasLabels && (
         <Row style={styles.labels}>
-          <AppText variant="caption" color="textMuted">
-            {highest}
-          </AppText>
+          <ElevationLabel icon={mdiArrowCollapseUp} text={highest} />
           {cursor && (
             <AppText variant="caption">{`${formatDistance(cursor.distanceM)} · ${formatElevation(cursor.elevationM)}`}</AppText>
           )}
@@ -77,15 +77,25 @@ export function ProfileChart({
       </View>
       {hasLabels && (
         <Row style={styles.labels}>
-          <AppText variant="caption" color="textMuted">
-            {lowest}
-          </AppText>
+          <ElevationLabel icon={mdiArrowCollapseDown} text={lowest} />
           <AppText variant="caption" color="textMuted">
             {formatDistance(profile.distanceM)}
           </AppText>
         </Row>
       )}
     </View>
+  );
+}
+
+/** The icon keeps an elevation in metres from being read as a distance. */
+function ElevationLabel({ icon, text }: { icon: string; text: string }) {
+  return (
+    <Row gap={2}>
+      <Icon path={icon} size={12} color="textMuted" />
+      <AppText variant="caption" color="textMuted">
+        {text}
+      </AppText>
+    </Row>
   );
 }
 

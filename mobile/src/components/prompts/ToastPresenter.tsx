@@ -6,7 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores } from '../../context/AppContext';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../styles/theme';
+import { useTheme } from '../../styles/useTheme';
 import { Notice } from '../Notice';
+import { TONE_COLORS } from '../tones';
 
 const DURATIONS_MS = { success: 3500, error: 15_000 };
 /** Keeps the back button and the header's actions free. */
@@ -18,6 +20,7 @@ const GUIDANCE_BANNER_HEIGHT = 216;
 export function ToastPresenter() {
   const { t } = useTranslation();
   const { guidance, prompts } = useStores();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useStoreSelection(prompts, (state) => state.toast);
   const isGuiding = useStoreSelection(guidance, (state) => state.status === 'active');
@@ -30,11 +33,13 @@ export function ToastPresenter() {
   }, [toast, prompts]);
 
   if (!toast) return null;
+  const { foreground, background } = TONE_COLORS[toast.kind === 'success' ? 'success' : 'danger'];
   return (
     <View
       style={[
         styles.toast,
         toast.kind === 'success' && styles.untouchable,
+        { borderColor: colors[foreground], backgroundColor: colors[background] },
         { top: insets.top + (isGuiding ? GUIDANCE_BANNER_HEIGHT : HEADER_HEIGHT) },
       ]}
     >
@@ -56,6 +61,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
+    minHeight: 52,
+    justifyContent: 'center',
+    borderWidth: 1,
     borderRadius: RADIUS.input,
     boxShadow: FLOATING_SHADOW,
   },
