@@ -42,13 +42,14 @@ export function RegionEditor({ defaultName, tourId, camera, overlays }: RegionEd
   const bounds = confirmedBounds ?? selectedBounds;
   const definition = useMemo(() => bounds && { ...options, bounds }, [options, bounds]);
   const estimate = useRegionEstimate(definition);
+  const lacksMapData = estimate.status === 'loaded' && estimate.value.refusal === 'noMapData';
 
   const footer = (
     <>
       <EstimateFigures estimate={estimate} />
       <Button
         label={t('offline.editor.next')}
-        isDisabled={!bounds}
+        isDisabled={!bounds || lacksMapData}
         onPress={() => setConfirmedBounds(bounds)}
       />
     </>
