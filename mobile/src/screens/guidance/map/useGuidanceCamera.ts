@@ -18,6 +18,8 @@ const MIN_FOLLOW_ZOOM = 13;
 const FOLLOW_DURATION_MS = 500;
 /** Heading-up, this share of the visible map is added ahead of the user. */
 const LOOK_AHEAD_SHARE = 0.4;
+/** Keeps the nearest point of the route clear of the attribution. */
+const FITTING_MARGIN_DP = 32;
 
 /** Heights of what covers the map's top and bottom, and the size of the part between them. */
 interface MapLayout {
@@ -28,7 +30,7 @@ interface MapLayout {
 
 /** Returns the zoom, in half steps, at which `radiusM` around the centre stays visible. */
 function getFittingZoom(lat: number, radiusM: number, { width, height }: LayoutSize): number {
-  const radiusDp = Math.max(SPACING.md, Math.min(width, height) / 2 - SPACING.md);
+  const radiusDp = Math.max(SPACING.md, Math.min(width, height) / 2 - FITTING_MARGIN_DP);
   const zoom = Math.log2((getMetersPerDp(lat, 0) * radiusDp) / radiusM);
   return Math.max(MIN_FOLLOW_ZOOM, Math.floor(zoom * 2) / 2);
 }
