@@ -73,10 +73,10 @@ export function SaveRecordingForm({ session }: { session: RecordingSession }) {
           error={isNameMissing ? t('common.nameRequired') : undefined}
         />
         <RecordingSummary statistics={session.statistics} />
-        <MomentStrip moments={session.moments} />
         <RadioField label={t('common.activityLabel')}>
           <ActivityPicker role="radio" selectedActivities={[activity]} onPress={setActivity} />
         </RadioField>
+        <MomentStrip moments={session.moments} />
       </ScrollContent>
     </StackScreen>
   );
