@@ -52,6 +52,7 @@ export async function runScene(
     problems.push(
       ...(await findScreenProblems(phone.page)).map((problem) => `${name}: ${problem}`),
     );
+    await phone.page.evaluate(() => window.forcella.stores.prompts.dismissToast());
   }
 
   try {

@@ -36,6 +36,10 @@ async function captureInstructions(
   await phone.tap(t('guidance.options'));
   await capture('options');
   await phone.tap(t('common.close'));
+  await phone.tap(t('recording.moment.add'));
+  await phone.fillField(t('recording.moment.note'), 'Marmots');
+  await phone.tap(t('common.save'));
+  await capture('instruction-toast');
   await phone.tap(t('guidance.minimize'));
   await capture('bar');
   await phone.tap(new RegExp(`^${t('guidance.open')}`));
@@ -77,7 +81,7 @@ async function captureEnd({ phone, t, capture }: SceneContext, walker: Walker): 
   await capture('stop');
   await phone.tap(t('common.cancel'));
   await phone.page.evaluate(() => window.forcella.stores.map.update({ isSlopeEnabled: true }));
-  await capture('slope');
+  await capture('arrived-slope');
 }
 
 export const scene: Scene = {

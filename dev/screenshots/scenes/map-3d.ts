@@ -1,6 +1,10 @@
 import { showSampleRoute, waitForTerrain } from '../../browser/terrainViewDriver';
+import type { MapElement } from '../../preview/map/PreviewMapView';
 import { SAMPLE_PREMIUM_MAP } from '../../sample-region/sampleFiles';
 import type { Scene } from '../scene';
+
+/** Faces the slope that the sample route climbs, so that no ridge hides it. */
+const ROUTE_CAMERA = { bearing: 100, zoom: 13.6 };
 
 export const scene: Scene = {
   phoneOptions: { isPro: true },
@@ -11,6 +15,10 @@ export const scene: Scene = {
     }
 
     await showSampleRoute(phone);
+    await phone.map.element.evaluate(
+      ({ map }: MapElement, camera) => void map.jumpTo(camera),
+      ROUTE_CAMERA,
+    );
     await chooseLayer(t('map.layers.terrain3d'));
     await waitForTerrain(phone);
     await capture('map-3d');
@@ -19,6 +27,7 @@ export const scene: Scene = {
 
     await phone.page.evaluate(() => window.forcella.stores.map.update({ is3dEnabled: false }));
     await phone.updateDevice({ isOnline: true });
+    await phone.tap(t('map.resetNorth'));
     await chooseLayer(SAMPLE_PREMIUM_MAP.name);
     await capture('map-premium');
     await chooseLayer(t('map.layers.slope'));
