@@ -1,14 +1,28 @@
 import type { Fix } from '@forcella/core/model/fix';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useCompassHeadingDeg } from '../hooks/usePosition';
+import { MAX_RECENT_FIX_AGE_MS } from '../stores/location/locationStore';
 import type { MapOverlay } from './mapDescription';
 import { createPositionOverlay } from './overlays/positionOverlay';
 
-/** The position dot, pointing where the phone points, or with no compass where the user moves. */
+/**
+ * The position dot, pointing where the phone points, or with no compass where the user moves. It
+ * turns gray when no newer fix arrives.
+ */
 export function usePositionOverlay(fix: Fix | null): MapOverlay | null {
   const compassHeadingDeg = useCompassHeadingDeg();
-  return useMemo(
-    () => fix && createPositionOverlay({ ...fix, headingDeg: compassHeadingDeg ?? fix.headingDeg }),
-    [fix, compassHeadingDeg],
-  );
+  const isActive = useIsScreenActive();
+  const [expiredFix, setExpiredFix] = useState<Fix | null>(null);
+  useEffect(() => {
+    if (!fix || !isActive) return undefined;
+    const timer = setTimeout(() => setExpiredFix(fix), MAX_RECENT_FIX_AGE_MS);
+    return () => clearTimeout(timer);
+  }, [fix, isActive]);
+
+  return useMemo(() => {
+    if (!fix) return null;
+    const headingDeg = compassHeadingDeg ?? fix.headingDeg;
+    return createPositionOverlay({ ...fix, headingDeg, isExpired: fix === expiredFix });
+  }, [fix, compassHeadingDeg, expiredFix]);
 }

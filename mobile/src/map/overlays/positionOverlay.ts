@@ -53,13 +53,19 @@ interface PositionOptions extends Coordinate {
   accuracyM: number;
   headingDeg: number | null;
   isOffRoute?: boolean;
+  isExpired?: boolean;
+}
+
+function getDotColor({ isOffRoute, isExpired }: PositionOptions): string {
+  if (isExpired) return MAP_COLORS.walked;
+  return isOffRoute ? MAP_COLORS.positionOffRoute : MAP_COLORS.position;
 }
 
 /** The position dot with its accuracy circle and heading cone. */
 export function createPositionOverlay(position: PositionOptions): MapOverlay {
-  const { lat, accuracyM, headingDeg, isOffRoute } = position;
+  const { lat, accuracyM, headingDeg } = position;
   const feature = createPointFeature(position, {
-    color: isOffRoute ? MAP_COLORS.positionOffRoute : MAP_COLORS.position,
+    color: getDotColor(position),
     maxZoomRadiusDp: accuracyM / getMetersPerDp(lat, MAX_MAP_ZOOM),
     ...(headingDeg !== null && { headingDeg }),
   });

@@ -4,7 +4,7 @@ import type { Services } from '../../services/services';
 import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../observable';
 import type { SettingsStore } from '../settings/settingsStore';
 
-const MAX_RECENT_FIX_AGE_MS = 30_000;
+export const MAX_RECENT_FIX_AGE_MS = 30_000;
 const FIRST_FIX_TIMEOUT_MS = 20_000;
 
 /** `access` is read again when the sensor fails and when the app returns to the foreground. */
