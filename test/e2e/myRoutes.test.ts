@@ -25,14 +25,14 @@ async function readExportedContent(phone) {
   return runToCompletion(importGpx(Buffer.from(text), name));
 }
 
-it('acceptance 1: a fresh install shows the empty state with Import and Plan', async () => {
+it('acceptance check 1: a fresh install shows the empty state with Import and Plan', async () => {
   const phone = await openMyRoutes();
   await phone.waitForText(EMPTY_STATE_TEXT);
   expect(await phone.getControl('Import GPX').isVisible()).toBe(true);
   expect(await phone.getControl('Plan a route').isVisible()).toBe(true);
 });
 
-it('acceptance 3: a track with two waypoints imports and exports with the same points', async () => {
+it('acceptance check 3: a track with two waypoints imports and exports with the same points', async () => {
   const phone = await openMyRoutes();
   const route = createGpxRoute();
   const waypoints = ['Spring', 'Hut'].map((name) => createGpxWaypoint({ name }));
@@ -47,7 +47,7 @@ it('acceptance 3: a track with two waypoints imports and exports with the same p
   await expect.poll(() => countRows(phone)).toBe(2);
 });
 
-it('acceptance 4: a text file renamed to .gpx is refused and adds nothing', async () => {
+it('acceptance check 4: a text file renamed to .gpx is refused and adds nothing', async () => {
   const phone = await openMyRoutes();
   await phone.pickFiles('Import GPX', [{ name: 'list.gpx', content: 'Boots, map, tea' }]);
   await phone.waitForText('File is not valid GPX');

@@ -52,3 +52,14 @@ it('completes a purchase on a full disk', async () => {
   services.storage.setDiskFull(true);
   await expect(stores.entitlement.buy()).resolves.toMatchObject({ state: 'purchased' });
 });
+
+it('grants Pro when Restore finds a purchase', async () => {
+  const { services, stores } = await launchStores();
+  services.billing.restore = async () => ({
+    state: 'purchased',
+    productId: 'pro',
+    purchasedAtMs: 1,
+  });
+  await stores.entitlement.restore();
+  expect(stores.entitlement.getState()).toMatchObject({ pro: true, productId: 'pro' });
+});
