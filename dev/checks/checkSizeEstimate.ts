@@ -48,7 +48,7 @@ const info = await http.getJson('/info', serverInfoSchema);
 const store = createRegionStore({
   services,
   http,
-  storage: createDocumentStorage(services.storage),
+  storage: createDocumentStorage(services.storage, services.errorLog),
   tiles: createTileCache(services, http),
   entitlement: createObservable({ pro: true }),
 });

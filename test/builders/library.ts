@@ -6,6 +6,7 @@ import { createPoiStore } from '@forcella/mobile/src/stores/pois/poiStore';
 import { createRouteStore } from '@forcella/mobile/src/stores/routes/routeStore';
 import { createSettingsStore } from '@forcella/mobile/src/stores/settings/settingsStore';
 import { createFakeClock } from '../fakes/fakeClock';
+import { createFakeErrorLog } from '../fakes/fakeErrorLog';
 import { createFakeFiles } from '../fakes/fakeFiles';
 import { createFakeKeyValueStorage } from '../fakes/fakeKeyValueStorage';
 import { createFakePhotos } from '../fakes/fakePhotos';
@@ -25,9 +26,11 @@ export async function openLibrary(
   keyValueStorage: KeyValueStorage = createFakeKeyValueStorage(),
   photos = createFakePhotos(),
 ) {
-  const storage = createDocumentStorage(keyValueStorage);
+  const errorLog = createFakeErrorLog();
+  const storage = createDocumentStorage(keyValueStorage, errorLog);
   const services = {
     storage,
+    errorLog,
     photos,
     createId,
     clock: createFakeClock(),

@@ -3,6 +3,7 @@ import { createEmitter, createObservable } from '@forcella/mobile/src/stores/obs
 import { createFakeBilling } from './fakeBilling';
 import { createFakeClock } from './fakeClock';
 import { createFakeDevice } from './fakeDevice';
+import { createFakeErrorLog } from './fakeErrorLog';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
 import { createFakeLocation } from './fakeLocation';
@@ -31,6 +32,7 @@ export function createFakeServices() {
     billing: createFakeBilling(connectivity),
     compass: { watchHeading: headings.subscribe, emitHeading: headings.emit },
     device: createFakeDevice(),
+    errorLog: createFakeErrorLog(),
     files: createFakeFiles(),
     foregroundService: createFakeForegroundService(visibility),
     ...createFakeLocation(),

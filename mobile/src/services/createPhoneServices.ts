@@ -7,6 +7,7 @@ import { createPhoneCompassService } from './compass/phoneCompassService';
 import { phoneBuildConfig } from './config/phoneBuildConfig';
 import { createPhoneConnectivity } from './connectivity/phoneConnectivity';
 import { phoneDeviceService } from './device/phoneDeviceService';
+import { createErrorLog } from './error-log/errorLog';
 import { phoneFileService } from './files/phoneFileService';
 import { createPhoneForegroundService } from './foreground/phoneForegroundService';
 import { createPhoneLocationService } from './location/phoneLocationService';
@@ -33,6 +34,7 @@ export function createPhoneServices(): Services {
     billing: phoneBilling,
     compass: createPhoneCompassService(),
     device: phoneDeviceService,
+    errorLog: createErrorLog(phoneKeyValueStorage, phoneClock),
     files: phoneFileService,
     foregroundService: createPhoneForegroundService(visibility),
     location: createPhoneLocationService(),

@@ -2,6 +2,7 @@ import type { Observable, Unsubscribe } from '../stores/observable';
 import type { Billing } from './billing/billing';
 import type { CompassService } from './compass/compassService';
 import type { DeviceService } from './device/deviceService';
+import type { ErrorLog } from './error-log/errorLog';
 import type { FileService } from './files/fileService';
 import type { ForegroundService } from './foreground/foregroundService';
 import type { LocationService } from './location/locationService';
@@ -38,6 +39,7 @@ export interface Services {
   billing: Billing;
   compass: CompassService;
   device: DeviceService;
+  errorLog: ErrorLog;
   files: FileService;
   foregroundService: ForegroundService;
   location: LocationService;

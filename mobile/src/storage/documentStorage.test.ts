@@ -1,4 +1,5 @@
 import { killAtEveryWrite } from '@forcella/test/builders/killPoints';
+import { createFakeErrorLog } from '@forcella/test/fakes/fakeErrorLog';
 import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
 import { z } from 'zod';
 import { encodeDocument } from './documentKey';
@@ -10,10 +11,12 @@ const OTHER_KEY = { name: 'notes/b', schema };
 const LENGTHS = { small: 10, large: 400_000 };
 const LARGE_TEXT = 'a'.repeat(LENGTHS.large);
 
+const openStorage = (records) => createDocumentStorage(records, createFakeErrorLog());
+
 async function createStorageWith(value) {
   const records = createFakeKeyValueStorage();
-  await createDocumentStorage(records).write(KEY, value);
-  return { records, storage: createDocumentStorage(records) };
+  await openStorage(records).write(KEY, value);
+  return { records, storage: openStorage(records) };
 }
 
 describe('reading and writing', () => {
@@ -68,19 +71,19 @@ describe.each([
 
   async function killWrite() {
     const { records } = await createStorageWith(values[0]);
-    return killAtEveryWrite(records, (copy) => createDocumentStorage(copy).write(KEY, values[1]));
+    return killAtEveryWrite(records, (copy) => openStorage(copy).write(KEY, values[1]));
   }
 
   it('leaves the old value up to one write, and the new value from then on', async () => {
     const results = await Promise.all(
-      (await killWrite()).map((records) => createDocumentStorage(records).read(KEY)),
+      (await killWrite()).map((records) => openStorage(records).read(KEY)),
     );
     expect(results.map(({ value }) => values.indexOf(value)).join('')).toMatch(/^0+1+$/);
   });
 
   it('leaves no orphaned chunk after garbage collection', async () => {
     for (const records of await killWrite()) {
-      const storage = createDocumentStorage(records);
+      const storage = openStorage(records);
       await storage.collectGarbage();
       const expected = await createStorageWith((await storage.read(KEY)).value);
       expect(records.entries.size).toBe(expected.records.entries.size);
@@ -161,10 +164,10 @@ describe('insertAll', () => {
 
   it('lists none of the documents after a kill at any write', async () => {
     const storages = await killAtEveryWrite(createFakeKeyValueStorage(), (records) =>
-      createDocumentStorage(records).insertAll(documents),
+      openStorage(records).insertAll(documents),
     );
     const listings = await Promise.all(
-      storages.map((records) => createDocumentStorage(records).listNames('')),
+      storages.map((records) => openStorage(records).listNames('')),
     );
     expect(listings.map(({ length }) => length).join('')).toMatch(/^0{5,}3$/);
   });
@@ -172,7 +175,7 @@ describe('insertAll', () => {
   it('removes what it has written when the disk becomes full', async () => {
     const records = createFakeKeyValueStorage();
     records.fillDiskAfterWrites(3);
-    await expect(createDocumentStorage(records).insertAll(documents)).rejects.toThrow('full');
+    await expect(openStorage(records).insertAll(documents)).rejects.toThrow('full');
     expect(records.entries.size).toBe(0);
   });
 });

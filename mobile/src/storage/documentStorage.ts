@@ -1,3 +1,4 @@
+import type { ErrorLog } from '../services/error-log/errorLog';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import { createSerialQueue } from '../tasks/serialQueue';
 import {
@@ -54,7 +55,10 @@ export interface DocumentStorage {
   collectGarbage: () => Promise<void>;
 }
 
-export function createDocumentStorage(storage: KeyValueStorage): DocumentStorage {
+export function createDocumentStorage(
+  storage: KeyValueStorage,
+  errorLog: ErrorLog,
+): DocumentStorage {
   const { enqueue } = createSerialQueue();
   /** Whether a name was damaged when last read. A write need not validate a known one again. */
   const isDamagedByName = new Map<string, boolean>();
@@ -62,7 +66,7 @@ export function createDocumentStorage(storage: KeyValueStorage): DocumentStorage
 
   /** A failed rollback must not hide the user's data; the next launch repeats it. */
   function recoverOnce(): Promise<unknown> {
-    recovery ??= Promise.allSettled([rollBackOpenTransactions(storage)]);
+    recovery ??= errorLog.runBestEffort('storage.recover', () => rollBackOpenTransactions(storage));
     return recovery;
   }
 
@@ -80,7 +84,7 @@ export function createDocumentStorage(storage: KeyValueStorage): DocumentStorage
       if (!isDamagedByName.has(key.name)) await inspectDocument(key);
       if (isDamagedByName.get(key.name)) await quarantineDocument(storage, key.name);
       isDamagedByName.set(key.name, false);
-      await writeDocument(storage, document);
+      await writeDocument(storage, errorLog, document);
     });
   };
 
@@ -115,7 +119,7 @@ export function createDocumentStorage(storage: KeyValueStorage): DocumentStorage
     remove: ({ name }) => enqueue(name, () => removeDocument(storage, name)),
     async insertAll(documents, onProgress) {
       await recoverOnce();
-      await insertDocuments(storage, documents, onProgress);
+      await insertDocuments(storage, errorLog, documents, onProgress);
     },
     getSizeBytes: async (prefix) => measureDocumentsBytes(storage, await listNames(prefix)),
     async collectGarbage() {

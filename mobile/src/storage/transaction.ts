@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ErrorLog } from '../services/error-log/errorLog';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import type { EncodedDocument } from './documentKey';
 import { readDocument, splitIntoBatches } from './readRecords';
@@ -24,13 +25,14 @@ export async function rollBackOpenTransactions(storage: KeyValueStorage): Promis
 
 export async function insertDocuments(
   storage: KeyValueStorage,
+  errorLog: ErrorLog,
   documents: readonly EncodedDocument[],
   onProgress?: (finishedShare: number) => void,
 ): Promise<void> {
   if (documents.length === 0) return;
   const names = documents.map(({ name }) => name);
   const undoLogName = UNDO_LOG_PREFIX + names[0];
-  await writeDocument(storage, { name: undoLogName, json: JSON.stringify(names) });
+  await writeDocument(storage, errorLog, { name: undoLogName, json: JSON.stringify(names) });
   try {
     let writtenCount = 0;
     for (const batch of splitIntoBatches(documents)) {
@@ -41,7 +43,9 @@ export async function insertDocuments(
     await removeDocument(storage, undoLogName);
   } catch (error) {
     // A failed rollback leaves the undo log, and the next launch repeats it.
-    await Promise.allSettled([rollBackTransaction(storage, undoLogName)]);
+    await errorLog.runBestEffort('storage.rollBack', () =>
+      rollBackTransaction(storage, undoLogName),
+    );
     throw error;
   }
 }

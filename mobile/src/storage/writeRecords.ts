@@ -1,3 +1,4 @@
+import type { ErrorLog } from '../services/error-log/errorLog';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import type { EncodedDocument } from './documentKey';
 import { readHead, splitIntoBatches } from './readRecords';
@@ -32,6 +33,7 @@ async function readChunkSet(storage: KeyValueStorage, name: string) {
 
 export async function writeDocument(
   storage: KeyValueStorage,
+  errorLog: ErrorLog,
   { name, json }: EncodedDocument,
 ): Promise<void> {
   const previousChunks = await readChunkSet(storage, name);
@@ -42,7 +44,9 @@ export async function writeDocument(
   } finally {
     const chunkKeys = [...getChunkKeys(name, previousChunks), ...chunkEntries.map(([key]) => key)];
     // A failed clean-up does not change the outcome; garbage collection repeats it.
-    await Promise.allSettled([removeOrphanedChunks(storage, name, chunkKeys)]);
+    await errorLog.runBestEffort('storage.removeChunks', () =>
+      removeOrphanedChunks(storage, name, chunkKeys),
+    );
   }
 }
 

@@ -28,8 +28,8 @@ export type Stores = ReturnType<typeof createStores>;
 
 /** Creates the app's state, outside React, and starts loading it from storage. */
 export function createStores(services: Services) {
-  const { clock, createId, files, photos } = services;
-  const storage = createDocumentStorage(services.storage);
+  const { clock, createId, errorLog, files, photos } = services;
+  const storage = createDocumentStorage(services.storage, errorLog);
   const http = createHttpClient(services);
   const tileCache = createTileCache(services, http);
   const heights = createHeightSource(tileCache);
@@ -70,22 +70,28 @@ export function createStores(services: Services) {
 
   /** A store that fails to load keeps its initial state and does not hold up the others. */
   async function loadStores(): Promise<void> {
-    const independentStores = [
-      settings,
-      entitlement,
-      serverInfo,
-      map,
-      location,
-      routes,
-      pois,
-      tours,
-    ];
-    await Promise.allSettled(independentStores.map((store) => store.load()));
-    await Promise.allSettled([recording.load(), guidance.load(), regions.load()]);
-    await Promise.allSettled([deleteOrphanedPhotos(photos, storage, routes)]);
+    const { runBestEffort } = errorLog;
+    await Promise.all([
+      runBestEffort('settings.load', settings.load),
+      runBestEffort('entitlement.load', entitlement.load),
+      runBestEffort('serverInfo.load', serverInfo.load),
+      runBestEffort('map.load', map.load),
+      runBestEffort('location.load', location.load),
+      runBestEffort('routes.load', routes.load),
+      runBestEffort('pois.load', pois.load),
+      runBestEffort('tours.load', tours.load),
+    ]);
+    await Promise.all([
+      runBestEffort('recording.load', recording.load),
+      runBestEffort('guidance.load', guidance.load),
+      runBestEffort('regions.load', regions.load),
+    ]);
+    await runBestEffort('photos.deleteOrphans', () =>
+      deleteOrphanedPhotos(photos, storage, routes),
+    );
     gpxImport.watchOpenedFiles();
     isLoaded.setState(true);
-    await Promise.allSettled([storage.collectGarbage()]);
+    await runBestEffort('storage.collectGarbage', storage.collectGarbage);
   }
 
   return {

@@ -32,7 +32,7 @@ async function launchStore(fakes = createFakeServices()) {
     http,
     tiles,
     entitlement,
-    storage: createDocumentStorage(services.storage),
+    storage: createDocumentStorage(services.storage, services.errorLog),
   });
   await store.load();
   await flushPromises();
