@@ -1,0 +1,28 @@
+export const SIGNAL_TIMEOUT_SEC = 30;
+/** Indoors, single fixes arrive now and then. Only a run of them ends a signal loss. */
+const RECOVERY_FIX_COUNT = 3;
+const MAX_RECOVERY_GAP_SEC = 15;
+
+export interface Signal {
+  isLost: boolean;
+  /** Time since the last usable fix. It is summed from ticks, so a clock change has no effect. */
+  silenceSec: number;
+  consecutiveFixCount: number;
+}
+
+export const INITIAL_SIGNAL: Signal = { isLost: false, silenceSec: 0, consecutiveFixCount: 0 };
+
+export function addSilence(signal: Signal, durationSec: number): Signal {
+  const silenceSec = signal.silenceSec + durationSec;
+  return {
+    isLost: signal.isLost || silenceSec >= SIGNAL_TIMEOUT_SEC,
+    silenceSec,
+    consecutiveFixCount: silenceSec > MAX_RECOVERY_GAP_SEC ? 0 : signal.consecutiveFixCount,
+  };
+}
+
+export function addUsableFix(signal: Signal): Signal {
+  const consecutiveFixCount = signal.consecutiveFixCount + 1;
+  const isLost = signal.isLost && consecutiveFixCount < RECOVERY_FIX_COUNT;
+  return { isLost, silenceSec: 0, consecutiveFixCount };
+}
