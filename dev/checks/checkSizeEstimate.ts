@@ -11,7 +11,7 @@ import { createHttpClient } from '@forcella/mobile/src/api/httpClient';
 import { createDocumentStorage } from '@forcella/mobile/src/storage/documentStorage';
 import { createObservable } from '@forcella/mobile/src/stores/observable';
 import { createRegionStore } from '@forcella/mobile/src/stores/regions/regionStore';
-import { createTileCache } from '@forcella/mobile/src/stores/tiles/tileCache';
+import { createTileStore } from '@forcella/mobile/src/stores/tiles/tileStore';
 import { readConfig } from '@forcella/server/config';
 import { startServer } from '@forcella/server/startServer';
 import { createFakeOfflinePacks } from '@forcella/test/fakes/fakeOfflinePacks';
@@ -49,7 +49,7 @@ const store = createRegionStore({
   services,
   http,
   storage: createDocumentStorage(services.storage, services.errorLog),
-  tiles: createTileCache(services, http),
+  tiles: createTileStore(services, http),
   entitlement: createObservable({ pro: true }),
 });
 

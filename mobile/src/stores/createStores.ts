@@ -21,7 +21,7 @@ import { createServerInfoStore } from './server-info/serverInfoStore';
 import { createSettingsStore } from './settings/settingsStore';
 import { createHeightSource } from './terrain/heightSource';
 import { connectJunctionPrefetch } from './tiles/junctionPrefetch';
-import { createTileCache } from './tiles/tileCache';
+import { createTileStore } from './tiles/tileStore';
 import { createTourCatalog } from './tours/tourCatalog';
 
 export type Stores = ReturnType<typeof createStores>;
@@ -31,8 +31,8 @@ export function createStores(services: Services) {
   const { clock, createId, errorLog, files, photos } = services;
   const storage = createDocumentStorage(services.storage, errorLog);
   const http = createHttpClient(services);
-  const tileCache = createTileCache(services, http);
-  const heights = createHeightSource(tileCache);
+  const tileStore = createTileStore(services, http);
+  const heights = createHeightSource(tileStore);
 
   const settings = createSettingsStore(storage);
   const localization = createLocalizationStore(settings, services.device);
@@ -51,20 +51,20 @@ export function createStores(services: Services) {
   const guidance = createGuidance({
     services,
     storage,
-    tileCache,
+    tileStore,
     settings,
     localization,
     location,
     recording,
   });
-  connectJunctionPrefetch(routes, tileCache, services.connectivity);
+  connectJunctionPrefetch(routes, tileStore, services.connectivity);
   const gpxImport = createImportStore({ storage, clock, createId, files, settings, routes, pois });
   gpxImport.subscribeToImportedItems(
     ({ routeIds }) => void fillImportedElevations({ routes, heights }, routeIds),
   );
-  const tours = createTourCatalog({ services, storage, http, tileCache, localization });
+  const tours = createTourCatalog({ services, storage, http, tileStore, localization });
   const planner = createPlannerStore({ services, storage, http, heights, routes, settings });
-  const regions = createRegionStore({ services, storage, http, tiles: tileCache, entitlement });
+  const regions = createRegionStore({ services, storage, http, tiles: tileStore, entitlement });
 
   const isLoaded = createObservable(false);
 
@@ -99,7 +99,7 @@ export function createStores(services: Services) {
     loading: loadStores(),
     storage,
     http,
-    tileCache,
+    tileStore,
     heights,
     settings,
     localization,

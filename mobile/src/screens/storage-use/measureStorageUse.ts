@@ -8,7 +8,7 @@ import { TOURS_PREFIX } from '../../stores/tours/downloadedTourStore';
 
 export async function measureStorageUse(
   { files, photos }: Services,
-  { regions, storage, tileCache }: Stores,
+  { regions, storage, tileStore }: Stores,
 ) {
   const routePrefixes = [ROUTES_PREFIX, POIS_PREFIX, RECORDING_PREFIX];
   const bytesByKind = {
@@ -23,7 +23,7 @@ export async function measureStorageUse(
           Math.max(0, sizeBytes * progress - dataTiles.sizeBytes),
         ),
     ),
-    guidance: await tileCache.getSizeBytes(),
+    guidance: await tileStore.getSizeBytes(),
   };
   return {
     bytesByKind,

@@ -4,7 +4,7 @@ import type { DocumentStorage } from '../../storage/documentStorage';
 import type { LocationStore } from '../location/locationStore';
 import type { RecordingStore } from '../recording/recordingTypes';
 import type { SettingsStore } from '../settings/settingsStore';
-import type { TileCache } from '../tiles/tileCache';
+import type { TileStore } from '../tiles/tileStore';
 import { createGuidanceRepository } from './guidanceRepository';
 import { createGuidanceStore, type GuidanceStore } from './guidanceStore';
 import { createFaultStore, type FaultStore } from './subscribers/faults';
@@ -16,7 +16,7 @@ import { connectVibration } from './subscribers/vibration';
 interface GuidanceDependencies {
   services: Services;
   storage: DocumentStorage;
-  tileCache: TileCache;
+  tileStore: TileStore;
   settings: SettingsStore;
   localization: LocalizationStore;
   location: LocationStore;

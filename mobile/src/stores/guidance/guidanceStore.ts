@@ -14,7 +14,7 @@ import { createSerialQueue } from '../../tasks/serialQueue';
 import type { LocationStore } from '../location/locationStore';
 import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../observable';
 import type { RecordingStore } from '../recording/recordingTypes';
-import type { TileCache } from '../tiles/tileCache';
+import type { TileStore } from '../tiles/tileStore';
 import type { GuidanceRepository } from './guidanceRepository';
 import type {
   ActiveGuidance,
@@ -43,7 +43,7 @@ export interface GuidanceStoreDependencies {
   location: LocationStore;
   recording: Pick<RecordingStore, 'start'>;
   repository: Pick<GuidanceRepository, 'read'>;
-  tileCache: Pick<TileCache, 'getTile'>;
+  tileStore: Pick<TileStore, 'getTile'>;
 }
 
 export function createGuidanceStore({
@@ -51,7 +51,7 @@ export function createGuidanceStore({
   location,
   recording,
   repository,
-  tileCache,
+  tileStore,
 }: GuidanceStoreDependencies): GuidanceStore {
   const { getState, setState, subscribe } = createObservable<GuidanceState>({ status: 'idle' });
   const announcementEmitter = createEmitter<readonly Announcement[]>();
@@ -124,7 +124,7 @@ export function createGuidanceStore({
   }: GuidanceSnapshot): Promise<void> {
     // The recorder starts the foreground service now, before the user can switch the screen off.
     recording.start({ origin: 'guidance', activity: target.activity, name: target.name });
-    const builder = createRouteBuilder(target, tileCache);
+    const builder = createRouteBuilder(target, tileStore);
     const route = await builder.buildRoute(isReversed);
     const { session, announcements } = storedSession
       ? resumeSession(route, storedSession)

@@ -8,7 +8,7 @@ import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
 import { getRoutingProfile } from '@forcella/core/model/activity';
 import { reverseTrack } from '@forcella/core/model/track';
 import { runInSlices } from '../../tasks/runInSlices';
-import type { TileCache } from '../tiles/tileCache';
+import type { TileStore } from '../tiles/tileStore';
 import type { GuidanceTarget } from './guidanceState';
 
 const CONCURRENT_TILE_COUNT = 8;
@@ -27,7 +27,7 @@ export interface RouteBuilder {
 
 export function createRouteBuilder(
   { track, activity }: GuidanceTarget,
-  tileCache: Pick<TileCache, 'getTile'>,
+  tileStore: Pick<TileStore, 'getTile'>,
 ): RouteBuilder {
   const profile = getRoutingProfile(activity);
   /** `null` stands for a tile outside the server's data. */
@@ -38,7 +38,7 @@ export function createRouteBuilder(
   let isCancelled = false;
 
   async function addTile(address: TileAddress): Promise<void> {
-    const bytes = await tileCache.getTile('junctions', address);
+    const bytes = await tileStore.getTile('junctions', address);
     if (bytes) tiles.set(address, bytes.length > 0 ? decodeJunctionTile(bytes) : null);
   }
 

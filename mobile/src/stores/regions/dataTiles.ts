@@ -1,7 +1,7 @@
 import type { Bounds } from '@forcella/core/geometry/bounds';
 import { formatTileAddress, listTiles, type TileAddress } from '@forcella/core/geometry/tiles';
 import { getDataTileRanges } from '@forcella/core/offline/regionDefinition';
-import type { DataTileKind, TileCache } from '../tiles/tileCache';
+import type { DataTileKind, TileStore } from '../tiles/tileStore';
 
 interface DataTile {
   kind: DataTileKind;
@@ -17,7 +17,7 @@ export function listDataTiles(bounds: Bounds): DataTile[] {
 
 /** Deletes the data tiles of `bounds` that none of `keptBounds` needs. */
 export async function deleteDataTiles(
-  tiles: TileCache,
+  tiles: TileStore,
   bounds: Bounds,
   keptBounds: Bounds[],
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import { createObservable, type Observable } from '../observable';
-import type { TileCache } from '../tiles/tileCache';
+import type { TileStore } from '../tiles/tileStore';
 import { downloadRegion, type RegionDownload } from './downloadRegion';
 import type { RegionList } from './regionList';
 
@@ -10,7 +10,7 @@ const CHECKPOINT_COUNT = 50;
 
 export interface DownloadQueueDependencies {
   services: RegionDownload['services'] & Pick<Services, 'connectivity' | 'visibility'>;
-  tiles: TileCache;
+  tiles: TileStore;
   entitlement: Observable<{ pro: boolean }>;
 }
 

@@ -1,7 +1,7 @@
 import { getOfflineStyleUrl } from '@forcella/core/map-style/offlineStyle';
 import { MIN_REGION_ZOOM } from '@forcella/core/offline/regionDefinition';
 import type { Clock, Services } from '../../services/services';
-import type { TileCache } from '../tiles/tileCache';
+import type { TileStore } from '../tiles/tileStore';
 import { listDataTiles } from './dataTiles';
 import { downloadPack } from './downloadPack';
 import type { OfflineRegion } from './offlineRegion';
@@ -19,7 +19,7 @@ const DATA_TILE_SHARE = 0.25;
 
 export interface RegionDownload {
   services: Pick<Services, 'offlinePacks' | 'clock' | 'config'>;
-  tiles: TileCache;
+  tiles: TileStore;
   signal: AbortSignal;
   getRegion: () => OfflineRegion;
   onProgress: (changes: Pick<OfflineRegion, 'progress' | 'dataTiles'>) => void;

@@ -5,7 +5,7 @@ import { phone, resetPhone } from '../../../jest/nativeModules';
 import { phoneOfflinePackService } from '../../services/offline-packs/phoneOfflinePackService';
 import { createDocumentStorage } from '../../storage/documentStorage';
 import { createObservable } from '../observable';
-import { createTileCache } from '../tiles/tileCache';
+import { createTileStore } from '../tiles/tileStore';
 import { listDataTiles } from './dataTiles';
 import { createRegionStore } from './regionStore';
 
@@ -25,7 +25,7 @@ async function launchStore(fakes = createFakeServices()) {
       async (path) => new Uint8Array(path.includes('heights') ? HEIGHT_TILE_BYTES : 0),
     ),
   };
-  const tiles = createTileCache(services, http);
+  const tiles = createTileStore(services, http);
   const entitlement = createObservable({ pro: true });
   const store = createRegionStore({
     services,

@@ -15,7 +15,7 @@ import {
 import { groupPointsWithoutElevation, type PointGroup } from '@forcella/core/terrain/trackTiles';
 import { forEachConcurrently } from '../../tasks/forEachConcurrently';
 import { runInSlices } from '../../tasks/runInSlices';
-import type { TileCache } from '../tiles/tileCache';
+import type { TileStore } from '../tiles/tileStore';
 
 /** Limits one call to a download of about 20 MB. */
 export const MAX_HEIGHT_TILE_COUNT = 256;
@@ -68,14 +68,14 @@ function* decodeSurface(encodedTiles: EncodedTiles): SlicedTask<Surface> {
   return createSurface(tiles);
 }
 
-export function createHeightSource(tileCache: Pick<TileCache, 'getTile'>): HeightSource {
+export function createHeightSource(tileStore: Pick<TileStore, 'getTile'>): HeightSource {
   async function loadTiles(
     addresses: readonly TileAddress[],
     onMissing?: (address: TileAddress) => void,
   ): Promise<EncodedTiles> {
     const encodedTiles: EncodedTiles = new Map();
     await forEachConcurrently(addresses, CONCURRENT_TILE_COUNT, async (address) => {
-      const bytes = await tileCache.getTile('heights', address);
+      const bytes = await tileStore.getTile('heights', address);
       if (bytes?.length === 0 || bytes?.length === HEIGHT_TILE_BYTES)
         encodedTiles.set(address, bytes);
       else onMissing?.(address);

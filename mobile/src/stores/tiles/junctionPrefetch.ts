@@ -3,18 +3,18 @@ import type { Track } from '@forcella/core/model/track';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { Observable } from '../observable';
 import type { RouteStore } from '../routes/routeStore';
-import type { TileCache } from './tileCache';
+import type { TileStore } from './tileStore';
 
 /**
  * Stores the junction tiles along `track`, so that guidance has them without a signal. Gives up at
  * the first unreachable tile and then resolves to false.
  */
 export async function prefetchJunctionTiles(
-  tileCache: Pick<TileCache, 'getTile'>,
+  tileStore: Pick<TileStore, 'getTile'>,
   track: Track,
 ): Promise<boolean> {
   for (const address of listJunctionTiles(track)) {
-    if (!(await tileCache.getTile('junctions', address))) return false;
+    if (!(await tileStore.getTile('junctions', address))) return false;
   }
   return true;
 }
@@ -22,7 +22,7 @@ export async function prefetchJunctionTiles(
 /** Prefetches for each route that is saved or edited, and again when the connection returns. */
 export function connectJunctionPrefetch(
   routes: RouteStore,
-  tileCache: TileCache,
+  tileStore: TileStore,
   connectivity: Observable<boolean>,
 ): void {
   const { enqueue } = createSerialQueue();
@@ -33,7 +33,7 @@ export function connectJunctionPrefetch(
     for (const id of pendingRouteIds) {
       pendingRouteIds.delete(id);
       const route = await routes.getRoute(id);
-      if (route.status !== 'found' || (await prefetchJunctionTiles(tileCache, route.value.track)))
+      if (route.status !== 'found' || (await prefetchJunctionTiles(tileStore, route.value.track)))
         continue;
       pendingRouteIds.add(id);
       return;

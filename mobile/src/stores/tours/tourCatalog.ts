@@ -6,7 +6,7 @@ import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import type { Observable } from '../observable';
 import { prefetchJunctionTiles } from '../tiles/junctionPrefetch';
-import type { TileCache } from '../tiles/tileCache';
+import type { TileStore } from '../tiles/tileStore';
 import { createDownloadedTourStore } from './downloadedTourStore';
 import { createRatingStore } from './ratingStore';
 import { createTourSearchStore } from './tourSearchStore';
@@ -15,12 +15,12 @@ interface TourCatalogDependencies {
   services: Pick<Services, 'clock' | 'connectivity'>;
   storage: DocumentStorage;
   http: HttpClient;
-  tileCache: TileCache;
+  tileStore: TileStore;
   localization: Observable<{ language: Language }>;
 }
 
 export function createTourCatalog(dependencies: TourCatalogDependencies) {
-  const { services, storage, http, tileCache, localization } = dependencies;
+  const { services, storage, http, tileStore, localization } = dependencies;
   const { clock, connectivity } = services;
   const downloads = createDownloadedTourStore(storage);
   const ratings = createRatingStore(storage, clock);
@@ -46,7 +46,7 @@ export function createTourCatalog(dependencies: TourCatalogDependencies) {
   /** Stores `tour`, then the junctions that guidance needs along it. */
   async function downloadTour(tour: Tour): Promise<{ hasJunctions: boolean }> {
     await downloads.addTour(tour, localization.getState().language);
-    return { hasJunctions: await prefetchJunctionTiles(tileCache, getTourTrack(tour)) };
+    return { hasJunctions: await prefetchJunctionTiles(tileStore, getTourTrack(tour)) };
   }
 
   return { search, downloads, ratings, load, getTour, downloadTour };

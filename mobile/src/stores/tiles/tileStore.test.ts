@@ -2,7 +2,7 @@ import { encodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 import { flushPromises } from '@forcella/test/builders/stores';
 import { createFakeServices } from '@forcella/test/fakes/fakeServices';
-import { createTileCache } from './tileCache';
+import { createTileStore } from './tileStore';
 
 const ADDRESS = { z: 14, x: 8715, y: 5795 };
 const BYTES = encodeJunctionTile({ address: ADDRESS, edges: [], landmarks: [] });
@@ -10,7 +10,7 @@ const HTML_BYTES = new TextEncoder().encode('<html>Hotel Wi-Fi</html>');
 
 function createCache(services = createFakeServices(), bytes = BYTES) {
   const getBytes = jest.fn().mockResolvedValue(bytes);
-  const cache = createTileCache(services, { getBytes });
+  const cache = createTileStore(services, { getBytes });
   return { services, getBytes, cache, getTile: () => cache.getTile('junctions', ADDRESS) };
 }
 

@@ -4,17 +4,27 @@ import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 import type { HttpClient } from '../../api/httpClient';
 import type { Services } from '../../services/services';
+import { createEmitter, type Unsubscribe } from '../observable';
 
 const DATA_TILE_KINDS = ['junctions', 'heights'] as const;
 export type DataTileKind = (typeof DATA_TILE_KINDS)[number];
 
+export interface DataTile {
+  kind: DataTileKind;
+  address: TileAddress;
+}
+
 /** The junction and height tiles on the device. A tile with no data has zero bytes. */
-export interface TileCache {
+export interface TileStore {
   /**
    * Returns the stored tile, or else downloads and stores it. Resolves to `null` when it is neither
    * stored nor reachable. A stored tile is refreshed in the background once per launch.
    */
   getTile: (kind: DataTileKind, address: TileAddress) => Promise<Uint8Array | null>;
+  /** Never uses the network. Resolves to `null` when the tile is not stored or cannot be read. */
+  readStoredTile: (kind: DataTileKind, address: TileAddress) => Promise<Uint8Array | null>;
+  /** Reports each tile that is stored for the first time or with other content. */
+  watchTileChanges: (listener: (tile: DataTile) => void) => Unsubscribe;
   /** Downloads and stores a tile, and returns its size. Rejects when either step fails. */
   downloadTile: (kind: DataTileKind, address: TileAddress) => Promise<number>;
   deleteTile: (kind: DataTileKind, address: TileAddress) => Promise<void>;
@@ -33,19 +43,28 @@ function validateTile(kind: DataTileKind, bytes: Uint8Array): void {
     throw new RangeError(`bytes.length must be ${HEIGHT_TILE_BYTES}, received ${bytes.length}`);
 }
 
-export function createTileCache(
+export function createTileStore(
   { tileFiles, connectivity }: Pick<Services, 'tileFiles' | 'connectivity'>,
   http: HttpClient,
-): TileCache {
+): TileStore {
+  const changes = createEmitter<DataTile>();
   const refreshedPaths = new Set<string>();
   const pendingDownloads = new Map<string, Promise<{ bytes: Uint8Array; isStored: boolean }>>();
+
+  const readStoredTile: TileStore['readStoredTile'] = (kind, address) =>
+    tileFiles.readFile(getFilePath(kind, address)).catch(() => null);
 
   async function fetchAndStoreTile(kind: DataTileKind, address: TileAddress) {
     const bytes = await http.getBytes(getTilePath(TILE_SETS[kind], address));
     validateTile(kind, bytes);
     const path = getFilePath(kind, address);
+    const previousBytes = await readStoredTile(kind, address);
     const [write] = await Promise.allSettled([tileFiles.writeFile(path, bytes)]);
     refreshedPaths.add(path);
+    const isEqual =
+      previousBytes?.length === bytes.length &&
+      previousBytes.every((byte, index) => byte === bytes[index]);
+    if (write.status === 'fulfilled' && !isEqual) changes.emit({ kind, address });
     return { bytes, isStored: write.status === 'fulfilled' };
   }
 
@@ -60,9 +79,11 @@ export function createTileCache(
   }
 
   return {
+    readStoredTile,
+    watchTileChanges: changes.subscribe,
     async getTile(kind, address) {
       const path = getFilePath(kind, address);
-      const storedBytes = await tileFiles.readFile(path).catch(() => null);
+      const storedBytes = await readStoredTile(kind, address);
       if (!connectivity.getState() || (storedBytes && refreshedPaths.has(path))) return storedBytes;
       const freshBytes = refreshTile(kind, address).then(
         ({ bytes }) => bytes,
