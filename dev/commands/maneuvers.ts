@@ -5,7 +5,7 @@ import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers';
 import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
 import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
-import { ACTIVITIES, getRoutingProfile } from '@forcella/core/model/activity';
+import { ACTIVITIES } from '@forcella/core/model/activity';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import { z } from 'zod';
 import { fetchJunctionTiles } from './fetchJunctionTiles';
@@ -26,7 +26,7 @@ if (!serverUrl) {
 for (const path of process.argv.slice(2)) {
   const { activity, track } = routeSchema.parse(JSON.parse(await readFile(path, 'utf8')));
   const tiles = await fetchJunctionTiles(serverUrl, track);
-  const task = buildManeuvers(createRouteIndex(track), tiles, getRoutingProfile(activity));
+  const task = buildManeuvers(createRouteIndex(track), tiles, activity);
   const rows = runToCompletion(task).map((maneuver) => ({
     type: formatType(maneuver),
     ...maneuver.coordinate,

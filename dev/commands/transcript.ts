@@ -78,7 +78,7 @@ async function createTranscript({ name, activity, track }: GuidanceTarget): Prom
   const route = createGuidedRoute(
     routeIndex,
     profile,
-    runToCompletion(buildManeuvers(routeIndex, tiles, profile)),
+    runToCompletion(buildManeuvers(routeIndex, tiles, options.activity ?? activity)),
   );
   const fixes = simulateWalk(track, {
     speedMps: SPEEDS_MPS[profile],

@@ -5,7 +5,7 @@ import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers
 import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import type { JunctionTile, Landmark, PathProperties } from '@forcella/core/junctions/junctionTile';
 import { splitWays } from '@forcella/core/junctions/splitWays';
-import type { RoutingProfile } from '@forcella/core/model/activity';
+import type { Activity } from '@forcella/core/model/activity';
 import type { Track } from '@forcella/core/model/track';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import { createRoute, parsePoints } from './progress';
@@ -51,8 +51,8 @@ export function createJunctionTiles(
 export function listManeuvers(
   route: string | Track,
   tiles: JunctionTile[] = [],
-  profile?: RoutingProfile,
+  activity?: Activity,
 ) {
   const routeIndex = typeof route === 'string' ? createRoute(route) : createRouteIndex(route);
-  return runToCompletion(buildManeuvers(routeIndex, tiles, profile)).slice(0, -1);
+  return runToCompletion(buildManeuvers(routeIndex, tiles, activity)).slice(0, -1);
 }

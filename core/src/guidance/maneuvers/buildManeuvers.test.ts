@@ -75,7 +75,7 @@ describe('buildManeuvers', () => {
       '0,0 300,0 600,0',
       { points: '300,0 300,300', hikingRouteNumber: '4', cyclingRouteNumber: '77' },
     ]);
-    const [{ junction }] = listManeuvers('0,0 300,0 300,300', tiles, 'mtb');
+    const [{ junction }] = listManeuvers('0,0 300,0 300,300', tiles, 'mountainBiking');
     expect(junction.routeNumber).toBe('77');
   });
 

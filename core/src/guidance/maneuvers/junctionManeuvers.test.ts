@@ -10,13 +10,13 @@ function getBranchEnd(angleDeg: number): string {
 }
 
 /** The route comes from the south and takes the first of `branches`. */
-function listManeuversAt(branches, approach = {}, profile = 'hike') {
+function listManeuversAt(branches, approach = {}, activity = 'hiking') {
   const ways = branches.map(({ angleDeg, ...properties }) => ({
     points: `0,0 ${getBranchEnd(angleDeg)}`,
     ...properties,
   }));
   const tiles = createJunctionTiles([{ points: APPROACH, ...approach }, ...ways]);
-  return listManeuvers(`${APPROACH} ${getBranchEnd(branches[0].angleDeg)}`, tiles, profile);
+  return listManeuvers(`${APPROACH} ${getBranchEnd(branches[0].angleDeg)}`, tiles, activity);
 }
 
 describe('instruction at a junction', () => {
@@ -112,12 +112,12 @@ describe('no instruction', () => {
 
   it('for a cyclist at the hairpin of a street with a footpath', () => {
     const branches = [{ angleDeg: 140, kind: 'street' }, { angleDeg: 0 }];
-    expect(listManeuversAt(branches, { kind: 'street' }, 'road')).toEqual([]);
+    expect(listManeuversAt(branches, { kind: 'street' }, 'roadCycling')).toEqual([]);
   });
 
   it('for a cyclist who stays on a track where a path forks off', () => {
     const branches = [{ angleDeg: 5, kind: 'track' }, { angleDeg: 30 }];
-    expect(listManeuversAt(branches, { kind: 'track' }, 'mtb')).toEqual([]);
+    expect(listManeuversAt(branches, { kind: 'track' }, 'mountainBiking')).toEqual([]);
   });
 
   it('where another path joins from behind', () => {

@@ -16,7 +16,7 @@ describe('roundabout', () => {
     { exit: '11,11 0,15 0,300', expected: { type: 'straight' } },
     { exit: '11,11 0,15 -11,11 -15,0 -300,0', expected: { side: 'left' } },
   ])('gives the single instruction $expected', ({ exit, expected }) => {
-    expect(listManeuvers(`${ENTRY} ${exit}`, tiles, 'road')).toMatchObject([
+    expect(listManeuvers(`${ENTRY} ${exit}`, tiles, 'roadCycling')).toMatchObject([
       { ...expected, junction: { isRoundabout: true } },
     ]);
   });
@@ -27,6 +27,8 @@ describe('roundabout', () => {
       { kind: 'road', points: '0,-300 0,-80' },
       { kind: 'road', points: '80,0 300,0' },
     ]);
-    expect(listManeuvers('0,-300 0,-80 60,-60 80,0 300,0', largeTiles, 'road')).toHaveLength(2);
+    expect(listManeuvers('0,-300 0,-80 60,-60 80,0 300,0', largeTiles, 'roadCycling')).toHaveLength(
+      2,
+    );
   });
 });

@@ -66,7 +66,7 @@ export function createRouteBuilder(
       }
       const { routeIndex } = indexed;
       const junctionTiles = [...tiles.values()].filter((tile) => tile !== null);
-      const maneuvers = await runInSlices(buildManeuvers(routeIndex, junctionTiles, profile));
+      const maneuvers = await runInSlices(buildManeuvers(routeIndex, junctionTiles, activity));
       return createGuidedRoute(routeIndex, profile, maneuvers);
     },
     loadTiles(onTilesAdded) {
