@@ -77,7 +77,7 @@ async function createTranscript({ name, activity, track }: GuidanceTarget): Prom
   const profile = getRoutingProfile(options.activity ?? activity);
   const route = createGuidedRoute(
     routeIndex,
-    profile,
+    options.activity ?? activity,
     runToCompletion(buildManeuvers(routeIndex, tiles, options.activity ?? activity)),
   );
   const fixes = simulateWalk(track, {

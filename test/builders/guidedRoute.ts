@@ -9,7 +9,7 @@ import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex
 import { applyFix } from '@forcella/core/guidance/session/applyFix';
 import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import { startSession } from '@forcella/core/guidance/session/session';
-import type { RoutingProfile } from '@forcella/core/model/activity';
+import { DEFAULT_ACTIVITY_BY_PROFILE, type RoutingProfile } from '@forcella/core/model/activity';
 import type { Fix } from '@forcella/core/model/fix';
 import { simulateWalk, type WalkOptions } from '@forcella/dev/simulation/simulateWalk';
 import { createTrack, ORIGIN, type LocalPoint } from './track';
@@ -53,7 +53,7 @@ export function createRouteWithManeuvers(
   profile: RoutingProfile = 'hike',
 ): GuidedRoute {
   const routeIndex = createRouteIndex(createTrack(vertices, 10));
-  return createGuidedRoute(routeIndex, profile, [
+  return createGuidedRoute(routeIndex, DEFAULT_ACTIVITY_BY_PROFILE[profile], [
     ...maneuvers,
     { type: 'arrival', distanceAlongM: routeIndex.totalDistanceM, coordinate: ORIGIN },
   ]);

@@ -1,12 +1,12 @@
 import { createPoint, createTrack, ORIGIN } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { getDistanceM } from '../geometry/sphere';
-import { estimateDurationSec } from '../statistics/duration';
+import { sumValues } from '../math/sumValues';
 import { getTrackStatistics } from '../statistics/trackStatistics';
 import { runToCompletion } from '../tasks/slicedTask';
 import { RouteTooLongError, splitIntoSegments } from './routeSegments';
 
-const splitTrack = (track) => runToCompletion(splitIntoSegments(track, 'hike'));
+const splitTrack = (track) => runToCompletion(splitIntoSegments(track, 'hiking'));
 const listLengthsM = (track) =>
   splitTrack(track).map(({ line }) => Math.round(getTrackStatistics(line).distanceM));
 const FLAT_THEN_STEEP = createTrack(
@@ -57,21 +57,16 @@ describe('splitIntoSegments', () => {
     expect(splitTrack([ORIGIN, ORIGIN])).toEqual([]);
   });
 
-  it('adds up to the estimated time of the route', () => {
-    const { distanceM, ascentM } = getTrackStatistics(FLAT_THEN_STEEP);
+  it('adds up to three hours for 1,500 m of steep descent', () => {
+    const segments = splitTrack([createPoint([0, 0, 2000]), createPoint([0, 7500, 500])]);
 
-    const totalSec = splitTrack(FLAT_THEN_STEEP).reduce(
-      (sum, { durationSec }) => sum + durationSec,
-      0,
-    );
-
-    expect(totalSec).toBeCloseTo(estimateDurationSec('hike', distanceM, ascentM));
+    expect(sumValues(segments.map(({ durationSec }) => durationSec))).toBeCloseTo(3 * 3600);
   });
 
-  it('gives a climb more time than flat ground', () => {
+  it('gives each segment the time of its own gradient', () => {
     const segments = splitTrack(FLAT_THEN_STEEP);
 
-    expect(segments[15].durationSec).toBeGreaterThan(4 * segments[5].durationSec);
+    expect([5, 15].map((index) => Math.round(segments[index].durationSec))).toEqual([90, 316]);
   });
 
   it('refuses a track of over 400 km', () => {

@@ -1,8 +1,7 @@
 import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
-import type { RoutingProfile } from '../model/activity';
-import type { Coordinate, Track, TrackPoint } from '../model/track';
-import { estimateDurationSec } from '../statistics/duration';
-import { createStatisticsAccumulator } from '../statistics/trackStatistics';
+import type { Activity } from '../model/activity';
+import type { Coordinate, Track } from '../model/track';
+import { createTimeProfile, getDurationsSec, sumDurationsSec } from '../statistics/timeProfile';
 import type { SlicedTask } from '../tasks/slicedTask';
 
 const SEGMENT_LENGTH_M = 100;
@@ -14,7 +13,7 @@ export interface RouteSegment {
   line: Coordinate[];
   /** The point whose illumination stands for the segment. */
   center: Coordinate;
-  /** This segment's part of the route's estimated time. */
+  /** Moving time at an average pace for the gradient. */
   durationSec: number;
 }
 
@@ -22,18 +21,18 @@ export class RouteTooLongError extends RangeError {}
 
 interface Piece {
   line: Coordinate[];
+  /** Distance from the start of the route. */
+  startM: number;
   distanceM: number;
-  riseM: number;
 }
 
-function startPiece({ lat, lon }: Coordinate): Piece {
-  return { line: [{ lat, lon }], distanceM: 0, riseM: 0 };
+function startPiece({ lat, lon }: Coordinate, startM: number): Piece {
+  return { line: [{ lat, lon }], startM, distanceM: 0 };
 }
 
 /** Appends an edge to the last of `pieces`, and starts a new piece wherever one is full. */
-function appendEdge(pieces: Piece[], from: TrackPoint, to: TrackPoint): void {
+function appendEdge(pieces: Piece[], from: Coordinate, to: Coordinate): void {
   const edgeLengthM = getDistanceM(from, to);
-  const edgeRiseM = from.ele === undefined || to.ele === undefined ? 0 : to.ele - from.ele;
   for (let remainingM = edgeLengthM; remainingM > 0;) {
     const piece = pieces[pieces.length - 1];
     const freeM = SEGMENT_LENGTH_M - piece.distanceM;
@@ -42,8 +41,7 @@ function appendEdge(pieces: Piece[], from: TrackPoint, to: TrackPoint): void {
     const end = interpolateCoordinate(from, to, 1 - remainingM / edgeLengthM);
     piece.line.push(end);
     piece.distanceM += addedM;
-    piece.riseM += (edgeRiseM * addedM) / edgeLengthM;
-    if (addedM === freeM) pieces.push(startPiece(end));
+    if (addedM === freeM) pieces.push(startPiece(end, piece.startM + piece.distanceM));
   }
 }
 
@@ -59,37 +57,32 @@ function getCenter({ line, distanceM }: Piece): Coordinate {
   return line[0];
 }
 
-/** Cuts `track` every 100 m and at its breaks. The durations add up to the route's estimate. */
-export function* splitIntoSegments(
-  track: Track,
-  profile: RoutingProfile,
-): SlicedTask<RouteSegment[]> {
-  const accumulator = createStatisticsAccumulator();
+/** Cuts `track` every 100 m and at its breaks. The durations add up to guidance's estimate. */
+export function* splitIntoSegments(track: Track, activity: Activity): SlicedTask<RouteSegment[]> {
+  const distancesM: number[] = [];
   const pieces: Piece[] = [];
   for (let index = 0; index < track.length; index++) {
     const point = track[index];
-    accumulator.addPoint(point);
-    if (index === 0 || point.isAfterBreak) pieces.push(startPiece(point));
+    if (index === 0 || point.isAfterBreak)
+      pieces.push(startPiece(point, distancesM[index - 1] ?? 0));
     else appendEdge(pieces, track[index - 1], point);
+    const lastPiece = pieces[pieces.length - 1];
+    distancesM.push(lastPiece.startM + lastPiece.distanceM);
     if (pieces.length > MAX_SEGMENT_COUNT) {
       throw new RouteTooLongError(`track must have at most ${MAX_SEGMENT_COUNT} segments`);
     }
     if (index % POINTS_PER_SLICE === 0) yield index / track.length / 2;
   }
 
+  const timeProfile = createTimeProfile(activity, track, distancesM);
   const segments: RouteSegment[] = [];
-  let summedDurationSec = 0;
   for (const piece of pieces) {
     if (piece.distanceM === 0) continue;
-    const durationSec = estimateDurationSec(profile, piece.distanceM, Math.max(0, piece.riseM));
+    const durationSec = sumDurationsSec(
+      getDurationsSec(timeProfile, piece.startM, piece.startM + piece.distanceM),
+    );
     segments.push({ line: piece.line, center: getCenter(piece), durationSec });
-    summedDurationSec += durationSec;
     yield (1 + segments.length / pieces.length) / 2;
   }
-
-  // The hiking formula is not additive, so the segments' own estimates only give proportions.
-  const { distanceM, ascentM } = accumulator.getStatistics();
-  const scale = estimateDurationSec(profile, distanceM, ascentM) / summedDurationSec;
-  for (const segment of segments) segment.durationSec *= scale;
   return segments;
 }

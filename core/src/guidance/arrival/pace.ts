@@ -1,6 +1,14 @@
 import { z } from 'zod';
-import type { RoutingProfile } from '../../model/activity';
-import { estimateDurationSec } from '../../statistics/duration';
+import type { Activity } from '../../model/activity';
+import { estimateSlopeDurationSec } from '../../statistics/gradientPace';
+import {
+  classifyIncline,
+  getDurationsSec,
+  INCLINES,
+  sumDurationsSec,
+  type Incline,
+  type TimeProfile,
+} from '../../statistics/timeProfile';
 
 /** The pace is measured over intervals of this length, which GPS drift does not cover. */
 const MIN_INTERVAL_M = 50;
@@ -8,80 +16,108 @@ const MIN_INTERVAL_M = 50;
 const MAX_INTERVAL_M = 200;
 /** An interval holds a rest when it takes this much longer than twice its expected time. */
 const MIN_REST_SEC = 60;
-/** Beyond this multiple of the formula's speed, the user is in a lift or skiing downhill. */
+/** Beyond this multiple of an average user's speed, the user is in a lift or a vehicle. */
 const MAX_SPEED_FACTOR = 5;
-const MIN_CLIMB_GRADIENT = 0.07;
-/** The formula's pace weighs as much as this much measured moving time. */
+/** The pace that is assumed at the start weighs as much as this much measured moving time. */
 const PRIOR_WEIGHT_SEC = 30 * 60;
 /** Older intervals decay with this time constant, so that the pace follows a tiring user. */
 const DECAY_TIME_SEC = 60 * 60;
 
-const paceSampleSchema = z.object({
-  timestampMs: z.number(),
-  distanceRemainingM: z.number(),
-  ascentRemainingM: z.number(),
-});
+const paceSampleSchema = z.object({ timestampMs: z.number(), distanceAlongM: z.number() });
 type PaceSample = z.infer<typeof paceSampleSchema>;
 
-/** Decayed sums of the time that intervals took, and of the time that the formula gives them. */
-const timeSumsSchema = z.object({ movingSec: z.number(), formulaSec: z.number().positive() });
-type TimeSums = z.infer<typeof timeSumsSchema>;
+/** Decayed sums: the time that intervals took, an average user's time for them, and the prior. */
+const timeSumsSchema = z.object({
+  movingSec: z.number(),
+  averageSec: z.number(),
+  priorSec: z.number(),
+});
 
-/** Climbs are measured apart: a hiker who climbs twice as fast does not descend twice as fast. */
-export const paceSchema = z.object({
-  climbing: timeSumsSchema,
-  horizontal: timeSumsSchema,
+/** Inclines are measured apart: a hiker who climbs twice as fast does not descend twice as fast. */
+const measuredPaceSchema = z.object({
+  uphill: timeSumsSchema,
+  level: timeSumsSchema,
+  downhill: timeSumsSchema,
   intervalStart: paceSampleSchema.nullable(),
 });
-export type Pace = z.infer<typeof paceSchema>;
+export type Pace = z.infer<typeof measuredPaceSchema>;
 
-const PRIOR_SUMS: TimeSums = { movingSec: PRIOR_WEIGHT_SEC, formulaSec: PRIOR_WEIGHT_SEC };
+const INITIAL_SUMS = { movingSec: 0, averageSec: 0, priorSec: PRIOR_WEIGHT_SEC };
 export const INITIAL_PACE: Pace = {
-  climbing: PRIOR_SUMS,
-  horizontal: PRIOR_SUMS,
+  uphill: INITIAL_SUMS,
+  level: INITIAL_SUMS,
+  downhill: INITIAL_SUMS,
   intervalStart: null,
 };
 
-function getPaceFactor({ movingSec, formulaSec }: TimeSums): number {
-  return movingSec / formulaSec;
+/** A pace of format version 1 is relative to another formula, so it is measured afresh. */
+export const paceSchema = measuredPaceSchema.catch(INITIAL_PACE);
+
+/** Slowness on one incline is expected on the others too. Speed is not, which errs on the safe side. */
+function getPriorFactor({ uphill, level, downhill }: Pace): number {
+  const movingSec = PRIOR_WEIGHT_SEC + uphill.movingSec + level.movingSec + downhill.movingSec;
+  const averageSec = PRIOR_WEIGHT_SEC + uphill.averageSec + level.averageSec + downhill.averageSec;
+  return Math.max(1, movingSec / averageSec);
 }
 
-/** Returns the formula's time for a distance and an ascent, scaled to the user's pace. */
-export function estimatePacedDurationSec(
-  profile: RoutingProfile,
-  { climbing, horizontal }: Pace,
-  distanceM: number,
-  ascentM: number,
+/** Returns the user's time as a multiple of an average user's. */
+function getPaceFactor(pace: Pace, incline: Incline): number {
+  const { movingSec, averageSec, priorSec } = pace[incline];
+  return (movingSec + priorSec * getPriorFactor(pace)) / (averageSec + priorSec);
+}
+
+/** Returns the user's moving time between two distances along the route, by default to its end. */
+export function estimateRemainingSec(
+  timeProfile: TimeProfile,
+  pace: Pace,
+  fromM: number,
+  toM?: number,
 ): number {
-  return estimateDurationSec(
-    profile,
-    distanceM * getPaceFactor(horizontal),
-    ascentM * getPaceFactor(climbing),
+  const { uphill, level, downhill } = getDurationsSec(timeProfile, fromM, toM);
+  return (
+    uphill * getPaceFactor(pace, 'uphill') +
+    level * getPaceFactor(pace, 'level') +
+    downhill * getPaceFactor(pace, 'downhill')
   );
 }
 
+/** Returns the user's moving time for an even slope that is not part of the route. */
+export function estimateOffRouteSec(
+  activity: Activity,
+  pace: Pace,
+  distanceM: number,
+  riseM: number,
+): number {
+  const paceFactor = getPaceFactor(pace, classifyIncline(distanceM, riseM));
+  return estimateSlopeDurationSec(activity, distanceM, riseM) * paceFactor;
+}
+
 /** Adds a position to the pace. `sample` is `null` while the user does not follow the route. */
-export function updatePace(profile: RoutingProfile, pace: Pace, sample: PaceSample | null): Pace {
+export function updatePace(timeProfile: TimeProfile, pace: Pace, sample: PaceSample | null): Pace {
   const start = pace.intervalStart;
   if (!start || !sample) return { ...pace, intervalStart: sample };
 
-  const distanceM = start.distanceRemainingM - sample.distanceRemainingM;
-  if (Math.abs(distanceM) < MIN_INTERVAL_M) return pace;
+  const fromM = start.distanceAlongM;
+  const toM = sample.distanceAlongM;
+  if (Math.abs(toM - fromM) < MIN_INTERVAL_M) return pace;
 
-  const ascentM = start.ascentRemainingM - sample.ascentRemainingM;
   const movingSec = (sample.timestampMs - start.timestampMs) / 1000;
-  const formulaSec = estimateDurationSec(profile, distanceM, ascentM);
-  const expectedSec = estimatePacedDurationSec(profile, pace, distanceM, ascentM);
-  const isContinuous = distanceM > 0 && distanceM <= MAX_INTERVAL_M;
-  const hasRest = movingSec > 2 * expectedSec + MIN_REST_SEC;
-  const isTooFast = movingSec * MAX_SPEED_FACTOR < formulaSec;
+  const durationsSec = getDurationsSec(timeProfile, fromM, toM);
+  const averageSec = sumDurationsSec(durationsSec);
+  const isContinuous = toM > fromM && toM - fromM <= MAX_INTERVAL_M;
+  const hasRest =
+    movingSec > 2 * estimateRemainingSec(timeProfile, pace, fromM, toM) + MIN_REST_SEC;
+  const isTooFast = movingSec * MAX_SPEED_FACTOR < averageSec;
   if (!isContinuous || hasRest || isTooFast) return { ...pace, intervalStart: sample };
 
-  const terrain = ascentM / distanceM >= MIN_CLIMB_GRADIENT ? 'climbing' : 'horizontal';
+  const incline = INCLINES.reduce((longest, other) =>
+    durationsSec[other] > durationsSec[longest] ? other : longest,
+  );
   const decay = Math.exp(-movingSec / DECAY_TIME_SEC);
-  const sums: TimeSums = {
-    movingSec: pace[terrain].movingSec * decay + movingSec,
-    formulaSec: pace[terrain].formulaSec * decay + formulaSec,
+  const sums = {
+    movingSec: pace[incline].movingSec * decay + movingSec,
+    averageSec: pace[incline].averageSec * decay + averageSec,
+    priorSec: pace[incline].priorSec * decay,
   };
-  return { ...pace, [terrain]: sums, intervalStart: sample };
+  return { ...pace, [incline]: sums, intervalStart: sample };
 }

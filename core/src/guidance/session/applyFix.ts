@@ -50,14 +50,13 @@ function trackManeuvers(route: GuidedRoute, session: Session, fix: Fix): Session
 
 function trackArrivalTime(route: GuidedRoute, session: Session, fix: Fix): SessionUpdate {
   if (session.progress.status !== 'onRoute') {
-    const pace = updatePace(route.profile, session.pace, null);
+    const pace = updatePace(route.timeProfile, session.pace, null);
     return { session: { ...session, pace }, announcements: [] };
   }
-  const { distanceM, ascentM, durationSec } = getRemainder(route, session);
-  const pace = updatePace(route.profile, session.pace, {
+  const { durationSec } = getRemainder(route, session);
+  const pace = updatePace(route.timeProfile, session.pace, {
     timestampMs: session.elapsedMs,
-    distanceRemainingM: distanceM,
-    ascentRemainingM: ascentM,
+    distanceAlongM: session.progress.distanceAlongM,
   });
   const daylight = updateDaylight(session.daylight, fix, durationSec);
   const sunsetMs = session.daylight?.missedSunsetMs ? null : daylight.missedSunsetMs;

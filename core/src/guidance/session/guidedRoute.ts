@@ -1,4 +1,5 @@
-import type { RoutingProfile } from '../../model/activity';
+import { getRoutingProfile, type Activity, type RoutingProfile } from '../../model/activity';
+import { createTimeProfile, type TimeProfile } from '../../statistics/timeProfile';
 import { isDecision, type Decision, type Notice } from '../announcements/announcement';
 import type { Maneuver } from '../maneuvers/maneuver';
 import type { RouteIndex } from '../route-index/routeIndex';
@@ -6,7 +7,9 @@ import type { RouteIndex } from '../route-index/routeIndex';
 /** The part of guidance that does not change from fix to fix. All lists are in route order. */
 export interface GuidedRoute {
   routeIndex: RouteIndex;
+  activity: Activity;
   profile: RoutingProfile;
+  timeProfile: TimeProfile;
   maneuvers: readonly Maneuver[];
   decisions: readonly Decision[];
   /** Hazard warnings are tracked apart from the other notices, so that none can mask them. */
@@ -16,13 +19,15 @@ export interface GuidedRoute {
 
 export function createGuidedRoute(
   routeIndex: RouteIndex,
-  profile: RoutingProfile,
+  activity: Activity,
   maneuvers: readonly Maneuver[],
 ): GuidedRoute {
   const notices = maneuvers.filter((maneuver) => !isDecision(maneuver));
   return {
     routeIndex,
-    profile,
+    activity,
+    profile: getRoutingProfile(activity),
+    timeProfile: createTimeProfile(activity, routeIndex.track, routeIndex.distancesM),
     maneuvers,
     decisions: maneuvers.filter(isDecision),
     warnings: notices.filter(({ type }) => type === 'warning'),

@@ -1,4 +1,4 @@
-import { estimatePacedDurationSec, type Pace } from '../arrival/pace';
+import { estimateRemainingSec, type Pace } from '../arrival/pace';
 import type { ProgressState } from '../progress/progressState';
 import { getRemainingAscentM, getRemainingDistanceM } from '../route-index/routeIndex';
 import type { GuidedRoute } from './guidedRoute';
@@ -12,11 +12,11 @@ export interface Remainder {
 }
 
 export function getRemainder(
-  { routeIndex, profile }: GuidedRoute,
+  { routeIndex, timeProfile }: GuidedRoute,
   { progress, pace }: { progress: ProgressState; pace: Pace },
 ): Remainder {
   const distanceM = getRemainingDistanceM(routeIndex, progress.distanceAlongM);
   const ascentM = getRemainingAscentM(routeIndex, progress.distanceAlongM);
-  const durationSec = estimatePacedDurationSec(profile, pace, distanceM, ascentM);
+  const durationSec = estimateRemainingSec(timeProfile, pace, progress.distanceAlongM);
   return { distanceM, ascentM, durationSec };
 }

@@ -20,9 +20,9 @@ const route = createRouteWithManeuvers(PATHS.climb);
 const FORMULA_SPEED_MPS = 4000 / (3.5 * HOUR_SEC);
 
 describe('arrival time', () => {
-  it('is 3 h 30 min away for 4 km with 900 m of ascent', () => {
+  it('is 2 h 30 min away for 4 km with 900 m of ascent', () => {
     expect(getRemainder(route, startSession(route).session).durationSec / HOUR_SEC).toBeCloseTo(
-      3.5,
+      2.5,
       1,
     );
   });

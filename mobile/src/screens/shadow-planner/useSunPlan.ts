@@ -1,4 +1,3 @@
-import { getRoutingProfile } from '@forcella/core/model/activity';
 import { listDayStepsMs } from '@forcella/core/terrain/daySteps';
 import { useCallback } from 'react';
 import { useStores } from '../../context/AppContext';
@@ -14,8 +13,7 @@ export function useSunPlan(
   const { heights } = useStores();
   const terrainRequest = useAsyncValue(
     useCallback(
-      async () =>
-        route && loadRouteTerrain(heights, route.track, getRoutingProfile(route.activity)),
+      async () => route && loadRouteTerrain(heights, route.track, route.activity),
       [heights, route],
     ),
   );

@@ -5,7 +5,6 @@ import type { TileAddress } from '@forcella/core/geometry/tiles';
 import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
-import { getRoutingProfile } from '@forcella/core/model/activity';
 import { reverseTrack } from '@forcella/core/model/track';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { TileStore } from '../tiles/tileStore';
@@ -29,7 +28,6 @@ export function createRouteBuilder(
   { track, activity }: GuidanceTarget,
   tileStore: Pick<TileStore, 'getTile'>,
 ): RouteBuilder {
-  const profile = getRoutingProfile(activity);
   /** `null` stands for a tile outside the server's data. */
   const tiles = new Map<TileAddress, JunctionTile | null>();
   let addresses: TileAddress[] | undefined;
@@ -67,7 +65,7 @@ export function createRouteBuilder(
       const { routeIndex } = indexed;
       const junctionTiles = [...tiles.values()].filter((tile) => tile !== null);
       const maneuvers = await runInSlices(buildManeuvers(routeIndex, junctionTiles, activity));
-      return createGuidedRoute(routeIndex, profile, maneuvers);
+      return createGuidedRoute(routeIndex, activity, maneuvers);
     },
     loadTiles(onTilesAdded) {
       pendingLoad ??= loadMissingTiles(onTilesAdded).finally(() => (pendingLoad = null));

@@ -1,4 +1,4 @@
-import type { RoutingProfile } from '@forcella/core/model/activity';
+import type { Activity } from '@forcella/core/model/activity';
 import type { Track } from '@forcella/core/model/track';
 import { type Outing, simulateOutings } from '@forcella/core/terrain/outings';
 import {
@@ -31,9 +31,9 @@ export interface SunPlan {
 export async function loadRouteTerrain(
   heights: HeightSource,
   track: Track,
-  profile: RoutingProfile,
+  activity: Activity,
 ): Promise<RouteTerrain> {
-  const segments = await runInSlices(splitIntoSegments(track, profile));
+  const segments = await runInSlices(splitIntoSegments(track, activity));
   const addresses = await runInSlices(listRouteShadingTiles(segments));
   if (addresses.length > MAX_HEIGHT_TILE_COUNT) {
     throw new RouteTooLongError(
