@@ -1,3 +1,4 @@
+import { createPathSearch, listPathEdges, type SearchLabel } from '../../routing/pathSearch';
 import type { Branch, GraphNode } from './pathGraph';
 import type { EdgePosition } from './pathNetwork';
 
@@ -13,26 +14,27 @@ interface Connection {
 
 export type ConnectionFinder = (from: EdgePosition, to: EdgePosition) => Connection | null;
 
-function findShortestPaths(source: GraphNode): Map<GraphNode, Connection> {
-  const paths = new Map<GraphNode, Connection>();
-  const queue = [{ node: source, lengthM: 0, branches: new Array<Branch>() }];
-  for (let index = 0; index < queue.length; index++) {
-    const path = queue[index];
-    if (path.lengthM >= (paths.get(path.node)?.lengthM ?? Infinity)) continue;
-    paths.set(path.node, path);
-    for (const branch of path.node.branches) {
-      const lengthM = path.lengthM + branch.lengthM;
-      if (lengthM > MAX_CONNECTION_M) continue;
-      queue.push({ node: branch.target, lengthM, branches: path.branches.concat(branch) });
+/** `cost` is the length in metres. */
+type PathLabel = SearchLabel<GraphNode, Branch>;
+type ShortestPaths = ReadonlyMap<GraphNode, PathLabel>;
+
+function findShortestPaths(source: GraphNode): ShortestPaths {
+  const search = createPathSearch<PathLabel>();
+  search.addLabel({ node: source, cost: 0, edge: null, previous: null });
+  for (let label = search.settleNext(); label; label = search.settleNext()) {
+    for (const branch of label.node.branches) {
+      const cost = label.cost + branch.lengthM;
+      if (cost <= MAX_CONNECTION_M)
+        search.addLabel({ node: branch.target, cost, edge: branch, previous: label });
     }
   }
-  return paths;
+  return search.settledLabels;
 }
 
 /** The returned function caches the paths around each node that it has seen. */
 export function createConnectionFinder(): ConnectionFinder {
-  const pathsBySource = new Map<GraphNode, Map<GraphNode, Connection>>();
-  function getShortestPaths(source: GraphNode): Map<GraphNode, Connection> {
+  const pathsBySource = new Map<GraphNode, ShortestPaths>();
+  function getShortestPaths(source: GraphNode): ShortestPaths {
     let paths = pathsBySource.get(source);
     if (!paths) {
       paths = findShortestPaths(source);
@@ -55,9 +57,9 @@ export function createConnectionFinder(): ConnectionFinder {
         const path = paths.get(entry.source);
         if (!path) continue;
         const entryM = entry.isForward ? to.distanceM : entry.lengthM - to.distanceM;
-        const lengthM = exitM + path.lengthM + entryM;
+        const lengthM = exitM + path.cost + entryM;
         if (lengthM >= (shortest?.lengthM ?? MAX_CONNECTION_M)) continue;
-        shortest = { lengthM, branches: [exit].concat(path.branches, entry) };
+        shortest = { lengthM, branches: [exit].concat(listPathEdges(path), entry) };
       }
     }
     return shortest;

@@ -1,30 +1,27 @@
+import {
+  createPathSearch,
+  listPathEdges,
+  type SearchLabel,
+} from '@forcella/core/routing/pathSearch';
 import type { Edge, GraphNode } from './wayGraph';
 
 /** Makes a path take the other branch of a one-way pair. */
 const WRONG_WAY_COST_FACTOR = 10;
 
-interface PathEnd {
-  node: GraphNode;
-  cost: number;
-  previous?: { end: PathEnd; edge: Edge };
-}
+type PathEnd = SearchLabel<GraphNode, Edge>;
 
 function getDirectedCost({ distanceM, isWrongWay }: Edge): number {
   return isWrongWay ? distanceM * WRONG_WAY_COST_FACTOR : distanceM;
 }
 
-/** Dijkstra's algorithm. A route is mostly a chain, so its frontier is too short to need a heap. */
 function* visitNearestFirst(start: GraphNode, getCost: (edge: Edge) => number): Generator<PathEnd> {
-  const visitedNodes = new Set<GraphNode>();
-  const frontier: PathEnd[] = [{ node: start, cost: 0 }];
-  for (let end = frontier.pop(); end; end = frontier.pop()) {
-    if (visitedNodes.has(end.node)) continue;
-    visitedNodes.add(end.node);
+  const search = createPathSearch<PathEnd>();
+  search.addLabel({ node: start, cost: 0, edge: null, previous: null });
+  for (let end = search.settleNext(); end; end = search.settleNext()) {
     yield end;
     for (const edge of end.node.edges) {
-      frontier.push({ node: edge.to, cost: end.cost + getCost(edge), previous: { end, edge } });
+      search.addLabel({ node: edge.to, cost: end.cost + getCost(edge), edge, previous: end });
     }
-    frontier.sort((first, second) => second.cost - first.cost);
   }
 }
 
@@ -37,10 +34,7 @@ export function findFarthestNode(start: GraphNode): GraphNode {
 /** Returns the shortest path to the nearest of `targets`. */
 export function findShortestPath(start: GraphNode, targets: ReadonlySet<GraphNode>): Edge[] {
   for (const end of visitNearestFirst(start, getDirectedCost)) {
-    if (!targets.has(end.node)) continue;
-    const edges: Edge[] = [];
-    for (let link = end.previous; link; link = link.end.previous) edges.push(link.edge);
-    return edges.reverse();
+    if (targets.has(end.node)) return listPathEdges(end);
   }
   throw new RangeError('targets must hold a node that is connected to start');
 }

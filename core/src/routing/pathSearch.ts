@@ -1,0 +1,50 @@
+import FlatQueue from 'flatqueue';
+
+/** The end of a path from a start of the search. */
+export interface SearchLabel<Node, Edge> {
+  node: Node;
+  cost: number;
+  /** The last edge of the path and the label before it. `previous` is `null` at a start. */
+  edge: Edge | null;
+  previous: this | null;
+}
+
+export interface PathSearch<Label extends SearchLabel<unknown, unknown>> {
+  /** The cheapest label of each node that `settleNext` has returned. */
+  settledLabels: ReadonlyMap<Label['node'], Label>;
+  /** `remainingCost` is a consistent lower bound of the cost from the label to the goal. */
+  addLabel: (label: Label, remainingCost?: number) => void;
+  /** Returns the next node's cheapest label, unless its cost plus bound reaches `maxCost`. */
+  settleNext: (maxCost?: number) => Label | undefined;
+}
+
+/**
+ * Dijkstra's algorithm, or A* where labels are added with a remaining cost. The caller expands each
+ * settled label, and so decides on edges, limits and when to pause.
+ */
+export function createPathSearch<Label extends SearchLabel<unknown, unknown>>(): PathSearch<Label> {
+  const queue = new FlatQueue<Label>();
+  const settledLabels = new Map<Label['node'], Label>();
+  return {
+    settledLabels,
+    addLabel: (label, remainingCost) => queue.push(label, label.cost + (remainingCost ?? 0)),
+    settleNext(maxCost) {
+      while ((queue.peekValue() ?? Infinity) < (maxCost ?? Infinity)) {
+        const label = queue.pop();
+        if (!label || settledLabels.has(label.node)) continue;
+        settledLabels.set(label.node, label);
+        return label;
+      }
+      return undefined;
+    },
+  };
+}
+
+/** Returns the edges from the start to `label`. */
+export function listPathEdges<Edge>(label: SearchLabel<unknown, Edge>): Edge[] {
+  const edges: Edge[] = [];
+  for (let current: typeof label | null = label; current; current = current.previous) {
+    if (current.edge !== null) edges.push(current.edge);
+  }
+  return edges.reverse();
+}
