@@ -3,28 +3,29 @@ import { getTileBounds, getTileRange, listTiles } from '@forcella/core/geometry/
 import { TILE_SETS } from '@forcella/core/api/tileSets';
 import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers';
 import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
-import type { JunctionTile, Landmark, PathProperties } from '@forcella/core/junctions/junctionTile';
+import type { JunctionTile, Landmark, Sanctuary } from '@forcella/core/junctions/junctionTile';
 import { splitWays } from '@forcella/core/junctions/splitWays';
 import type { Activity } from '@forcella/core/model/activity';
 import type { Track } from '@forcella/core/model/track';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
+import { DEFAULT_WAY, type Way } from '@forcella/core/ways/way';
 import { createRoute, parsePoints } from './progress';
 import { createPoint } from './track';
 
 /** A way's points, alone for an unnamed path. Ways that list the same point share its node. */
-export type WayFixture = string | (Partial<PathProperties> & { points: string });
+export type WayFixture = string | (Partial<Way> & { points: string });
 
-const PLAIN_PATH: PathProperties = {
-  kind: 'path',
-  hazard: null,
-  name: null,
-  hikingRouteNumber: null,
-  cyclingRouteNumber: null,
-};
+/** An ungraded path that is open to everyone. Another `kind` is no trail, and paved unless a track. */
+export function createWay(overrides: Partial<Way> = {}): Way {
+  const { kind = 'path' } = overrides;
+  const surface = kind === 'path' || kind === 'track' ? null : 'paved';
+  return { ...DEFAULT_WAY, surface, isTrail: kind === 'path', ...overrides };
+}
 
 export function createJunctionTiles(
   fixtures: WayFixture[],
   landmarks: Landmark[] = [],
+  sanctuaries: Sanctuary[] = [],
 ): JunctionTile[] {
   const nodeIds = new Map<string, number>();
   const ways = fixtures.map((fixture) => {
@@ -34,7 +35,7 @@ export function createJunctionTiles(
       nodeIds.set(String(point), id);
       return { id, ...createPoint(point) };
     });
-    return { properties: { ...PLAIN_PATH, ...properties }, nodes };
+    return { way: createWay(properties), nodes };
   });
   const range = getTileRange(
     getBounds(ways.flatMap(({ nodes }) => nodes)),
@@ -43,7 +44,10 @@ export function createJunctionTiles(
   return listTiles(range).map((address) => ({
     address,
     edges: splitWays(ways, getTileBounds(address)),
-    landmarks: landmarks.filter((landmark) => containsCoordinate(getTileBounds(address), landmark)),
+    landmarks: landmarks
+      .filter((landmark) => containsCoordinate(getTileBounds(address), landmark))
+      .map((landmark) => ({ ...landmark, ele: landmark.ele ?? null })),
+    sanctuaries,
   }));
 }
 

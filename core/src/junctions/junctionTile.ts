@@ -1,40 +1,33 @@
 import type { TileAddress } from '../geometry/tiles';
 import type { Coordinate } from '../model/track';
+import type { Closure, Way } from '../ways/way';
 
-/** A `service` way is an access road. A `driveway` leads only to a building or to parking spaces. */
-export const PATH_KINDS = [
-  'road',
-  'street',
-  'service',
-  'track',
-  'path',
-  'steps',
-  'driveway',
-  'roundabout',
+/** `water` is a spring or a tap, `stop` a bus stop or a station, and `parking` a public car park. */
+export const LANDMARK_KINDS = [
+  'hut',
+  'peak',
+  'saddle',
+  'shelter',
+  'water',
+  'stop',
+  'parking',
+  'settlement',
+  'lake',
+  'waterfall',
+  'gorge',
+  'viewpoint',
+  'castle',
+  'restaurant',
 ] as const;
-export type PathKind = (typeof PATH_KINDS)[number];
-
-/** The alpine grades of the SAC hiking scale, and via ferratas, by rising severity. */
-export const HAZARDS = ['T4', 'T5', 'T6', 'viaFerrata'] as const;
-export type Hazard = (typeof HAZARDS)[number];
-
-export const LANDMARK_KINDS = ['hut', 'peak', 'saddle'] as const;
 export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
-
-/** What a user can see of a way, on the ground and on signposts. */
-export interface PathProperties {
-  kind: PathKind;
-  hazard: Hazard | null;
-  name: string | null;
-  hikingRouteNumber: string | null;
-  cyclingRouteNumber: string | null;
-}
 
 /**
  * A piece of a way with no junction between its ends. Edges meet only where they share a node id,
  * so a bridge does not meet the path below it. Three or more edge ends make a junction.
  */
-export interface PathEdge extends PathProperties {
+export interface PathEdge {
+  /** Equal ways in a decoded tile are one object. Its `forward` is the order of `line`. */
+  way: Way;
   fromNodeId: number;
   toNodeId: number;
   /** At least two points. */
@@ -43,7 +36,18 @@ export interface PathEdge extends PathProperties {
 
 export interface Landmark extends Coordinate {
   kind: LandmarkKind;
-  name: string;
+  name: string | null;
+  /** Whole metres, as mapped or else from the elevation model. */
+  ele: number | null;
+}
+
+/** The part of a wildlife sanctuary that lies in one tile. */
+export interface Sanctuary {
+  name: string | null;
+  /** Closed rings. A point is inside if an odd number of them contains it. */
+  rings: Coordinate[][];
+  /** Empty unless the season is mapped. */
+  closures: readonly Closure[];
 }
 
 /** A segment that crosses the tile's border is an edge of its own, in every tile that it touches. */
@@ -51,4 +55,5 @@ export interface JunctionTile {
   address: TileAddress;
   edges: PathEdge[];
   landmarks: Landmark[];
+  sanctuaries: Sanctuary[];
 }

@@ -4,7 +4,7 @@ import { splitWays } from './splitWays';
 /** Splits ways whose node `n` lies at longitude `n`, for a tile that holds the nodes 2 to 5. */
 function listEdgeEnds(...nodeIdLists: number[][]) {
   const ways = nodeIdLists.map((ids) => ({
-    properties: {},
+    way: {},
     nodes: ids.map((id) => ({ id, lat: 0, lon: id })),
   }));
   return splitWays(ways, [1.5, -1, 5.5, 1]).map(

@@ -1,18 +1,19 @@
 import { containsCoordinate, getBounds, intersectsBounds, type Bounds } from '../geometry/bounds';
 import { simplifyLine } from '../geometry/simplifyLine';
 import type { Coordinate } from '../model/track';
-import type { PathEdge, PathProperties } from './junctionTile';
+import type { Way } from '../ways/way';
+import type { PathEdge } from './junctionTile';
 
 /** Short edges keep the search for the edges near a position cheap. */
 const MAX_EDGE_NODE_COUNT = 24;
 const SIMPLIFICATION_TOLERANCE_M = 0.7;
 
-interface PathNode extends Coordinate {
+export interface PathNode extends Coordinate {
   id: number;
 }
 
 export interface PathWay {
-  properties: PathProperties;
+  way: Way;
   nodes: PathNode[];
 }
 
@@ -25,9 +26,9 @@ function findSharedNodeIds(ways: readonly PathWay[]): Set<number> {
   return sharedIds;
 }
 
-function createEdge(properties: PathProperties, nodes: PathNode[]): PathEdge {
+function createEdge(way: Way, nodes: PathNode[]): PathEdge {
   return {
-    ...properties,
+    way,
     fromNodeId: nodes[0].id,
     toNodeId: nodes[nodes.length - 1].id,
     line: simplifyLine(nodes, SIMPLIFICATION_TOLERANCE_M).map(({ lat, lon }) => ({ lat, lon })),
@@ -38,7 +39,7 @@ function createEdge(properties: PathProperties, nodes: PathNode[]): PathEdge {
 export function splitWays(ways: readonly PathWay[], bounds: Bounds): PathEdge[] {
   const sharedIds = findSharedNodeIds(ways);
   const edges: PathEdge[] = [];
-  for (const { properties, nodes } of ways) {
+  for (const { way, nodes } of ways) {
     const isInside = nodes.map((node) => containsCoordinate(bounds, node));
     let startIndex = 0;
     for (let index = 1; index < nodes.length; index++) {
@@ -46,8 +47,7 @@ export function splitWays(ways: readonly PathWay[], bounds: Bounds): PathEdge[] 
       const isFull = index - startIndex + 1 === MAX_EDGE_NODE_COUNT;
       if (isInterior && !isFull && !sharedIds.has(nodes[index].id)) continue;
       const edgeNodes = nodes.slice(startIndex, index + 1);
-      if (intersectsBounds(getBounds(edgeNodes), bounds))
-        edges.push(createEdge(properties, edgeNodes));
+      if (intersectsBounds(getBounds(edgeNodes), bounds)) edges.push(createEdge(way, edgeNodes));
       startIndex = index;
     }
   }

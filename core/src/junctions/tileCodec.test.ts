@@ -1,29 +1,71 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getTileAddress } from '../geometry/tiles';
-import { HAZARDS, LANDMARK_KINDS, PATH_KINDS } from './junctionTile';
+import {
+  ACCESS_VALUES,
+  CAI_GRADES,
+  DEFAULT_WAY,
+  SURFACES,
+  TRAFFIC_LEVELS,
+  TRAVEL_MODES,
+  VISIBILITIES,
+  WAY_KINDS,
+} from '../ways/way';
+import { LANDMARK_KINDS } from './junctionTile';
 import { decodeJunctionTile, encodeJunctionTile } from './tileCodec';
 
 const lat = fc.integer({ min: 46_490_000, max: 46_510_000 }).map((units) => units / 1e6);
 const lon = fc.integer({ min: -10_000, max: 10_000 }).map((units) => units / 1e6);
 const text = fc.string({ unit: 'grapheme' });
-const edge = fc.record({
-  fromNodeId: fc.maxSafeNat(),
-  toNodeId: fc.maxSafeNat(),
-  kind: fc.constantFrom(...PATH_KINDS),
-  hazard: fc.constantFrom(null, ...HAZARDS),
+const grade = (min, max) => fc.option(fc.integer({ min, max }));
+const closures = fc.array(
+  fc.record({
+    mode: fc.constantFrom(...TRAVEL_MODES),
+    firstDay: text,
+    lastDay: text,
+    weekdays: fc.option(fc.array(fc.nat(6), { minLength: 1 })),
+  }),
+  { maxLength: 2 },
+);
+const flagKeys = Object.keys(DEFAULT_WAY).filter((key) => typeof DEFAULT_WAY[key] === 'boolean');
+const way = fc.record({
+  ...Object.fromEntries(flagKeys.map((key) => [key, fc.boolean()])),
+  kind: fc.constantFrom(...WAY_KINDS),
   name: fc.option(text),
   hikingRouteNumber: fc.option(text),
   cyclingRouteNumber: fc.option(text),
-  line: fc.array(fc.record({ lat, lon }), { minLength: 2 }),
+  surface: fc.constantFrom(null, ...SURFACES),
+  traffic: fc.constantFrom(...TRAFFIC_LEVELS),
+  visibility: fc.constantFrom(null, ...VISIBILITIES),
+  sacGrade: grade(1, 6),
+  caiGrade: fc.constantFrom(null, ...CAI_GRADES),
+  mtbGrade: grade(0, 6),
+  mtbUphillGrade: grade(0, 5),
+  viaFerrataGrade: grade(0, 6),
+  uiaaGrade: grade(1, 12),
+  footAccess: fc.constantFrom(...ACCESS_VALUES),
+  bikeAccess: fc.constantFrom(...ACCESS_VALUES),
+  closures,
 });
+const nodeId = fc.integer({ min: 0, max: 2 ** 50 });
+const line = fc.array(fc.record({ lat, lon }), { minLength: 2 });
+const kind = fc.constantFrom(...LANDMARK_KINDS);
 const tileArbitrary = fc.record({
   address: fc.constant(getTileAddress({ lat: 46.5, lon: 0 }, 14)),
-  edges: fc.array(edge),
-  landmarks: fc.array(
-    fc.record({ kind: fc.constantFrom(...LANDMARK_KINDS), name: text, lat, lon }),
-  ),
+  edges: fc.array(fc.record({ way, fromNodeId: nodeId, toNodeId: nodeId, line })),
+  landmarks: fc.array(fc.record({ kind, name: fc.option(text), ele: grade(-400, 5000), lat, lon })),
+  sanctuaries: fc.array(fc.record({ name: fc.option(text), rings: fc.array(line), closures }), {
+    maxLength: 2,
+  }),
 });
+
+/** A T5 path named "A", a track with no grade, and a peak named "A". */
+const FORMAT_1_BYTES = Uint8Array.of(
+  ...[1, 14, 128, 64, 163, 45],
+  ...[1, 1, 65],
+  ...[2, ...[7, 8, 4, 2, 1, 0, 0, 2, 0, 0, 20, 20], ...[8, 9, 3, 0, 0, 0, 0, 2, 0, 0, 20, 20]],
+  ...[1, 1, 1, 0, 0],
+);
 
 describe('junction tile codec', () => {
   it('decodes what it encoded', () => {
@@ -31,6 +73,25 @@ describe('junction tile codec', () => {
       expect(decodeJunctionTile(encodeJunctionTile(tile))).toEqual(tile);
     });
     fc.assert(property, { seed: 1 });
+  });
+
+  it('decodes the names, hard grades and landmarks of format 1', () => {
+    expect(decodeJunctionTile(FORMAT_1_BYTES)).toMatchObject({
+      edges: [
+        { fromNodeId: 7, toNodeId: 8, way: { kind: 'path', name: 'A', sacGrade: 5 } },
+        { fromNodeId: 8, toNodeId: 9, way: { kind: 'track' } },
+      ],
+      landmarks: [{ kind: 'peak', name: 'A', ele: null }],
+    });
+  });
+
+  it('leaves unknown what format 1 does not hold', () => {
+    expect(decodeJunctionTile(FORMAT_1_BYTES).edges[1].way).toMatchObject({
+      sacGrade: null,
+      surface: null,
+      footAccess: 'unknown',
+      bikeAccess: 'unknown',
+    });
   });
 
   it('rejects a truncated tile', () => {
@@ -46,12 +107,12 @@ describe('junction tile codec', () => {
 
   it('rejects an HTML page', () => {
     const bytes = new TextEncoder().encode('<html>Log in to this network</html>');
-    expect(() => decodeJunctionTile(bytes)).toThrow('version must be 1');
+    expect(() => decodeJunctionTile(bytes)).toThrow('version must be 1 or 2');
   });
 
-  it('rejects random bytes after a valid version', () => {
+  it.each([1, 2])('rejects random bytes after version %i', (version) => {
     const property = fc.property(fc.uint8Array({ minLength: 200, maxLength: 400 }), (bytes) => {
-      expect(() => decodeJunctionTile(Uint8Array.of(1, ...bytes))).toThrow(RangeError);
+      expect(() => decodeJunctionTile(Uint8Array.of(version, ...bytes))).toThrow(RangeError);
     });
     fc.assert(property, { seed: 3 });
   });

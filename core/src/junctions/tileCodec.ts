@@ -1,150 +1,138 @@
-// The layout is described in docs/guidance.md.
-import { getBoundsCenter } from '../geometry/bounds';
-import { getTileBounds, type TileAddress } from '../geometry/tiles';
-import type { Coordinate } from '../model/track';
+// The layout is described in docs/ways.md.
+import { runToCompletion, type SlicedTask } from '../tasks/slicedTask';
+import type { Way } from '../ways/way';
+import { createFormat1Readers } from './format1';
 import {
-  HAZARDS,
   LANDMARK_KINDS,
-  PATH_KINDS,
   type JunctionTile,
   type Landmark,
   type PathEdge,
+  type Sanctuary,
 } from './junctionTile';
+import { createTileReader, createTileWriter, type TileReader } from './tileValues';
+import { createVarintReader, createVarintWriter } from './varint';
 import {
-  createVarintReader,
-  createVarintWriter,
-  type VarintReader,
-  type VarintWriter,
-} from './varint';
+  listClosureTexts,
+  listWayTexts,
+  readClosures,
+  readWay,
+  writeClosures,
+  writeWay,
+} from './wayCodec';
 
-const FORMAT_VERSION = 1;
-/** One unit is at most 11 cm. */
-const UNITS_PER_DEGREE = 1e6;
-/** No segment of a way is this long, so a point further from the tile's center is damage. */
-const MAX_OFFSET_UNITS = UNITS_PER_DEGREE / 2;
-const OPTIONAL_HAZARDS = [null, ...HAZARDS];
+const FORMAT_VERSION = 2;
+const EDGES_PER_SLICE = 250;
 
-function convertToUnits({ lat, lon }: Coordinate): Coordinate {
-  return { lat: Math.round(lat * UNITS_PER_DEGREE), lon: Math.round(lon * UNITS_PER_DEGREE) };
+/** Lists each distinct way of `edges` once, and gives every way object its index in that list. */
+function indexWays(edges: readonly PathEdge[]) {
+  const ways: Way[] = [];
+  const indexesByContent = new Map<string, number>();
+  const wayIndexes = new Map<Way, number>();
+  for (const way of new Set(edges.map((edge) => edge.way))) {
+    const content = JSON.stringify(way);
+    const index = indexesByContent.get(content) ?? ways.push(way) - 1;
+    indexesByContent.set(content, index);
+    wayIndexes.set(way, index);
+  }
+  return { ways, wayIndexes };
 }
 
-function getOriginUnits(address: TileAddress): Coordinate {
-  return convertToUnits(getBoundsCenter(getTileBounds(address)));
-}
-
-function createPointWriter({ writeSigned }: VarintWriter, address: TileAddress) {
-  let previous = getOriginUnits(address);
-  return (point: Coordinate) => {
-    const units = convertToUnits(point);
-    writeSigned(units.lat - previous.lat);
-    writeSigned(units.lon - previous.lon);
-    previous = units;
-  };
-}
-
-function createPointReader({ readSigned }: VarintReader, address: TileAddress) {
-  const origin = getOriginUnits(address);
-  let latOffset = 0;
-  let lonOffset = 0;
-  return (): Coordinate => {
-    latOffset += readSigned();
-    lonOffset += readSigned();
-    const lat = (origin.lat + latOffset) / UNITS_PER_DEGREE;
-    const lon = (origin.lon + lonOffset) / UNITS_PER_DEGREE;
-    if (latOffset * latOffset + lonOffset * lonOffset <= MAX_OFFSET_UNITS * MAX_OFFSET_UNITS)
-      return { lat, lon };
-    throw new RangeError(`A point must lie near its junction tile, received ${lat}, ${lon}`);
-  };
-}
-
-function listTexts({ edges, landmarks }: JunctionTile): string[] {
-  const texts = edges
-    .flatMap((edge) => [edge.name, edge.hikingRouteNumber, edge.cyclingRouteNumber])
-    .concat(landmarks.map(({ name }) => name));
+function listTexts(ways: Way[], { landmarks, sanctuaries }: JunctionTile): string[] {
+  const texts = ways.flatMap(listWayTexts).concat(
+    landmarks.map(({ name }) => name),
+    sanctuaries.flatMap(({ name, closures }) => [name, ...listClosureTexts(closures)]),
+  );
   return Array.from(new Set(texts)).filter((text) => text !== null);
 }
 
 export function encodeJunctionTile(tile: JunctionTile): Uint8Array {
-  const writer = createVarintWriter();
-  const { writeUnsigned } = writer;
-  const writePoint = createPointWriter(writer, tile.address);
-  const texts = listTexts(tile);
-  const textIndexes = new Map([null, ...texts].map((text, index) => [text, index]));
-  const writeText = (text: string | null) => writeUnsigned(textIndexes.get(text) ?? 0);
-  function writeList<Item>(items: readonly Item[], writeItem: (item: Item) => void): void {
-    writeUnsigned(items.length);
-    items.forEach(writeItem);
-  }
+  const { address } = tile;
+  const varintWriter = createVarintWriter();
+  [FORMAT_VERSION, address.z, address.x, address.y].forEach(varintWriter.writeUnsigned);
+  const { ways, wayIndexes } = indexWays(tile.edges);
+  const writer = createTileWriter(varintWriter, address, listTexts(ways, tile));
+  const { writeUnsigned, writeSigned, writeList, writeMember, writePoint, writeText } = writer;
 
-  [FORMAT_VERSION, tile.address.z, tile.address.x, tile.address.y].forEach(writeUnsigned);
-  writeList(texts, (text) =>
-    writeList(text.split(''), (unit) => writeUnsigned(unit.charCodeAt(0))),
-  );
-  writeList(tile.edges, (edge) => {
-    writeUnsigned(edge.fromNodeId);
-    writeUnsigned(edge.toNodeId);
-    writeUnsigned(PATH_KINDS.indexOf(edge.kind));
-    writeUnsigned(OPTIONAL_HAZARDS.indexOf(edge.hazard));
-    [edge.name, edge.hikingRouteNumber, edge.cyclingRouteNumber].forEach(writeText);
-    writeList(edge.line, writePoint);
+  writeList(ways, (way) => writeWay(writer, way));
+  let previousNodeId = 0;
+  writeList(tile.edges, ({ way, fromNodeId, toNodeId, line }) => {
+    writeUnsigned(wayIndexes.get(way) ?? 0);
+    writeSigned(fromNodeId - previousNodeId);
+    writeSigned(toNodeId - fromNodeId);
+    previousNodeId = toNodeId;
+    writeList(line, writePoint);
   });
   writeList(tile.landmarks, (landmark) => {
-    writeUnsigned(LANDMARK_KINDS.indexOf(landmark.kind));
+    writeMember(LANDMARK_KINDS, landmark.kind);
     writeText(landmark.name);
+    writeList(landmark.ele === null ? [] : [landmark.ele], writeSigned);
     writePoint(landmark);
   });
-  return writer.getBytes();
+  writeList(tile.sanctuaries, ({ name, rings, closures }) => {
+    writeText(name);
+    writeList(rings, (ring) => writeList(ring, writePoint));
+    writeClosures(writer, closures);
+  });
+  return varintWriter.getBytes();
 }
 
-function readList<Item>(reader: VarintReader, readItem: () => Item, minCount = 0): Item[] {
-  const count = reader.readUnsigned();
-  if (!(count >= minCount))
-    throw new RangeError(`count must be at least ${minCount}, received ${count}`);
-  const items: Item[] = [];
-  for (let index = 0; index < count; index++) items[index] = readItem();
-  return items;
-}
-
-function readMember<Value>(reader: VarintReader, values: readonly Value[]): Value {
-  const index = reader.readUnsigned();
-  if (index < values.length) return values[index];
-  throw new RangeError(`index must be below ${values.length}, received ${index}`);
+function createFormat2Readers(reader: TileReader) {
+  const { readSigned, readList, readMember, readPoint, readText } = reader;
+  const ways = readList(() => readWay(reader));
+  let nodeId = 0;
+  const readSanctuary = (): Sanctuary => ({
+    name: readText(),
+    rings: readList(() => readList(readPoint)),
+    closures: readClosures(reader),
+  });
+  return {
+    readEdge: (): PathEdge => ({
+      way: readMember(ways),
+      fromNodeId: (nodeId += readSigned()),
+      toNodeId: (nodeId += readSigned()),
+      line: readList(readPoint, 2),
+    }),
+    readLandmark: (): Landmark => ({
+      kind: readMember(LANDMARK_KINDS),
+      name: readText(),
+      ele: readList(readSigned).at(0) ?? null,
+      ...readPoint(),
+    }),
+    readSanctuaries: () => readList(readSanctuary),
+  };
 }
 
 /** Throws a `RangeError` unless `bytes` are exactly one junction tile. */
-export function decodeJunctionTile(bytes: Uint8Array): JunctionTile {
-  const reader = createVarintReader(bytes);
-  const { readUnsigned } = reader;
+export function* decodeJunctionTileInSlices(bytes: Uint8Array): SlicedTask<JunctionTile> {
+  const varintReader = createVarintReader(bytes);
+  const { readUnsigned } = varintReader;
   const version = readUnsigned();
-  if (version !== FORMAT_VERSION) {
-    throw new RangeError(`Junction tile version must be ${FORMAT_VERSION}, received ${version}`);
+  if (version !== 1 && version !== FORMAT_VERSION) {
+    throw new RangeError(
+      `Junction tile version must be 1 or ${FORMAT_VERSION}, received ${version}`,
+    );
   }
   const address = { z: readUnsigned(), x: readUnsigned(), y: readUnsigned() };
-  const readPoint = createPointReader(reader, address);
-  const readText = () => readList(reader, () => String.fromCharCode(readUnsigned())).join('');
-  const texts = [null, ...readList(reader, readText)];
-  const readEdge = (): PathEdge => ({
-    fromNodeId: readUnsigned(),
-    toNodeId: readUnsigned(),
-    kind: readMember(reader, PATH_KINDS),
-    hazard: readMember(reader, OPTIONAL_HAZARDS),
-    name: readMember(reader, texts),
-    hikingRouteNumber: readMember(reader, texts),
-    cyclingRouteNumber: readMember(reader, texts),
-    line: readList(reader, readPoint, 2),
-  });
-  const readLandmark = (): Landmark => ({
-    kind: readMember(reader, LANDMARK_KINDS),
-    name: readMember(reader, texts) ?? '',
-    ...readPoint(),
-  });
+  const reader = createTileReader(varintReader, address);
+  const { readEdge, readLandmark, readSanctuaries } =
+    version === 1 ? createFormat1Readers(reader) : createFormat2Readers(reader);
 
-  const tile = {
-    address,
-    edges: readList(reader, readEdge),
-    landmarks: readList(reader, readLandmark),
+  const edgeCount = readUnsigned();
+  const edges: PathEdge[] = [];
+  const readEdges = (endIndex: number) => {
+    for (let index = edges.length; index < endIndex; index++) edges[index] = readEdge();
   };
-  const excessByteCount = reader.getRemainingByteCount();
+  while (edges.length < edgeCount) {
+    yield edges.length / edgeCount;
+    readEdges(Math.min(edgeCount, edges.length + EDGES_PER_SLICE));
+  }
+  const landmarks = reader.readList(readLandmark);
+  const tile = { address, edges, landmarks, sanctuaries: readSanctuaries() };
+  const excessByteCount = varintReader.getRemainingByteCount();
   if (excessByteCount === 0) return tile;
   throw new RangeError(`bytes must end with the junction tile, received ${excessByteCount} more`);
+}
+
+export function decodeJunctionTile(bytes: Uint8Array): JunctionTile {
+  return runToCompletion(decodeJunctionTileInSlices(bytes));
 }

@@ -30,7 +30,7 @@ const WAYS_QUERY = {
 const LANDMARKS_QUERY = {
   name: 'junction-landmarks',
   text: `
-    SELECT kind, name, ST_Y(geometry) AS lat, ST_X(geometry) AS lon
+    SELECT kind, name, NULL AS ele, ST_Y(geometry) AS lat, ST_X(geometry) AS lon
     FROM junction_landmarks
     WHERE geometry && ST_MakeEnvelope($1, $2, $3, $4, 4326)
     ORDER BY osm_id`,
@@ -48,7 +48,7 @@ export function createJunctionTileSource(database: Database): TileSource {
       });
       const edges = splitWays(convertWayRows(ways.rows), bounds);
       if (edges.length === 0 && landmarks.length === 0) return null;
-      return encodeJunctionTile({ address, edges, landmarks });
+      return encodeJunctionTile({ address, edges, landmarks, sanctuaries: [] });
     },
   };
 }

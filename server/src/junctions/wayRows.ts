@@ -1,9 +1,10 @@
-import type { PathProperties } from '@forcella/core/junctions/junctionTile';
+import { DEFAULT_WAY, type Way } from '@forcella/core/ways/way';
 import type { PathWay } from '@forcella/core/junctions/splitWays';
 
 type Position = [lon: number, lat: number];
 
-export interface WayRow extends PathProperties {
+export interface WayRow extends Partial<Way> {
+  hazard: string | null;
   nodeIds: number[];
   positions: Position[];
 }
@@ -31,8 +32,15 @@ export function convertWayRows(rows: readonly WayRow[]): PathWay[] {
       .filter(({ nodeIds, positions }) => nodeIds.length !== positions.length)
       .flatMap(({ positions }) => positions.map(deriveNodeId)),
   );
-  return rows.map(({ nodeIds, positions, ...properties }) => ({
-    properties,
+  return rows.map(({ nodeIds, positions, hazard, ...properties }) => ({
+    way: {
+      ...DEFAULT_WAY,
+      ...properties,
+      footAccess: 'unknown',
+      bikeAccess: 'unknown',
+      isViaFerrata: hazard === 'viaFerrata',
+      sacGrade: Number(hazard?.[1]) || null,
+    },
     nodes: positions.map((position, index) => {
       const derivedId = deriveNodeId(position);
       const id = derivedIds.has(derivedId) ? derivedId : nodeIds[index];

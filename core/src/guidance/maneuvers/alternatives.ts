@@ -1,4 +1,4 @@
-import type { PathKind, PathProperties } from '../../junctions/junctionTile';
+import type { WayKind, Way } from '../../ways/way';
 import type { RoutingProfile } from '../../model/activity';
 import type { Exit, RouteJunction } from './routeJunctions';
 import { MAX_STRAIGHT_DEG } from './turnAngle';
@@ -7,7 +7,7 @@ import { MAX_STRAIGHT_DEG } from './turnAngle';
 const MAX_PARALLEL_DEG = 8;
 
 /** How large a way looks on the ground. */
-export const PROMINENCE: Record<PathKind, number> = {
+export const PROMINENCE: Record<WayKind, number> = {
   road: 3,
   roundabout: 3,
   street: 2,
@@ -18,7 +18,7 @@ export const PROMINENCE: Record<PathKind, number> = {
   driveway: 0,
 };
 
-function isStreet({ kind }: PathProperties): boolean {
+function isStreet({ kind }: Way): boolean {
   return PROMINENCE[kind] >= PROMINENCE.street;
 }
 
@@ -38,7 +38,7 @@ function isSidewalkOrItsStreet(taken: Exit, exit: Exit): boolean {
 }
 
 /** Returns whether `exit` is smaller than a route that is at least a `minKind` on both sides. */
-function isLesser({ approach, taken }: RouteJunction, exit: Exit, minKind: PathKind): boolean {
+function isLesser({ approach, taken }: RouteJunction, exit: Exit, minKind: WayKind): boolean {
   const routeProminence = Math.min(PROMINENCE[approach.kind], PROMINENCE[taken.path.kind]);
   return routeProminence >= PROMINENCE[minKind] && PROMINENCE[exit.path.kind] < routeProminence;
 }

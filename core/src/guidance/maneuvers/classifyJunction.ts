@@ -1,4 +1,4 @@
-import type { PathProperties } from '../../junctions/junctionTile';
+import type { Way } from '../../ways/way';
 import type { RoutingProfile } from '../../model/activity';
 import { isAlternative, PROMINENCE } from './alternatives';
 import type { Side } from './maneuver';
@@ -17,12 +17,12 @@ const MERGING_ANGLE_DEG = 85;
 type Instruction =
   ReturnType<typeof describeTurn> | { type: 'keep'; side: Side } | { type: 'straight' };
 
-function haveSameName(first: PathProperties, second: PathProperties): boolean {
+function haveSameName(first: Way, second: Way): boolean {
   return first.name !== null && first.name === second.name;
 }
 
 /** Rates how much `path` looks like the continuation of `approach`. */
-function getContinuity(approach: PathProperties, path: PathProperties): number {
+function getContinuity(approach: Way, path: Way): number {
   return (
     Number(haveSameName(approach, path)) +
     Number(PROMINENCE[path.kind] >= PROMINENCE[approach.kind])

@@ -1,5 +1,7 @@
 import { getDistanceM } from '../../geometry/sphere';
-import type { Hazard, JunctionTile } from '../../junctions/junctionTile';
+import type { JunctionTile, PathEdge } from '../../junctions/junctionTile';
+import { getHikeGrade } from '../../ways/difficulty';
+import type { WarningManeuver } from './maneuver';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import type { MappedStretch } from '../map-matching/mappedStretches';
 import {
@@ -16,8 +18,13 @@ const MAX_NEARBY_OFFSET_M = 60;
 const MIN_ALONGSIDE_M = 80;
 const SAMPLES_PER_SLICE = 500;
 
+function getHazard({ way }: PathEdge) {
+  const grade = getHikeGrade(way);
+  return grade === 'T1' || grade === 'T2' || grade === 'T3' ? null : grade;
+}
+
 export interface HazardRange {
-  hazard: Hazard;
+  hazard: WarningManeuver['hazard'];
   startM: number;
   endM: number;
 }
@@ -27,7 +34,7 @@ export function listMappedHazards(stretch: MappedStretch): HazardRange[] {
   const { startM, endM, firstBranch, visits } = stretch;
   const entries = [{ distanceAlongM: startM, outgoing: firstBranch }].concat(visits);
   return entries.flatMap(({ distanceAlongM, outgoing }, index) => {
-    const { hazard } = outgoing.edge;
+    const hazard = getHazard(outgoing.edge);
     const exitM = entries.at(index + 1)?.distanceAlongM ?? endM;
     return hazard ? { hazard, startM: distanceAlongM, endM: exitM } : [];
   });
@@ -38,7 +45,7 @@ export function createHazardNetwork(
   tiles: readonly JunctionTile[],
   samples: RoutePoint[],
 ): SlicedTask<PathNetwork> {
-  const hazardTiles = tiles.filter(({ edges }) => edges.some(({ hazard }) => hazard));
+  const hazardTiles = tiles.filter(({ edges }) => edges.some(getHazard));
   return createPathNetwork(hazardTiles, hazardTiles.length > 0 ? samples : [], MAX_NEARBY_OFFSET_M);
 }
 
@@ -60,7 +67,7 @@ export function* listNearbyHazards(
     if (index % SAMPLES_PER_SLICE === 0) yield index / samples.length;
     const sample = samples[index];
     const nearest = isMapped(sample) ? undefined : findEdgePositions(network, sample).at(0);
-    const hazard = nearest?.pair[0].edge.hazard;
+    const hazard = nearest && getHazard(nearest.pair[0].edge);
     if (!hazard) {
       pendingRanges = [];
       alongsideM = 0;

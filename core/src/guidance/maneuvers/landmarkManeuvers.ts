@@ -1,14 +1,20 @@
-import type { JunctionTile, LandmarkKind } from '../../junctions/junctionTile';
+import type { JunctionTile, Landmark } from '../../junctions/junctionTile';
 import { findPasses } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
 import { getManeuverPosition, type LandmarkManeuver } from './maneuver';
 
 /** A path that passes below a summit does not reach it, whereas huts and saddles are wide. */
-const MAX_OFFSET_M: Record<LandmarkKind, number> = { hut: 60, peak: 30, saddle: 50 };
+const MAX_OFFSET_M: Record<LandmarkManeuver['kind'], number> = { hut: 60, peak: 30, saddle: 50 };
 /** Passes within this distance along the route are one visit. */
 const MIN_REVISIT_DISTANCE_M = 400;
 /** Users know where they start. */
 const MIN_DISTANCE_FROM_START_M = 100;
+
+function isAnnounceable(
+  landmark: Landmark,
+): landmark is Landmark & Pick<LandmarkManeuver, 'kind' | 'name'> {
+  return landmark.kind in MAX_OFFSET_M && landmark.name !== null;
+}
 
 /** Announces each visit of a landmark once, where the route comes closest to it. */
 export function listLandmarkManeuvers(
@@ -17,6 +23,7 @@ export function listLandmarkManeuvers(
 ): LandmarkManeuver[] {
   const passes = tiles
     .flatMap(({ landmarks }) => landmarks)
+    .filter(isAnnounceable)
     .flatMap((landmark) =>
       findPasses(routeIndex, landmark, MAX_OFFSET_M[landmark.kind]).map((pass) => ({
         landmark,

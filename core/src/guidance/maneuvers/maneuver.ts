@@ -1,4 +1,5 @@
-import type { Hazard, LandmarkKind, PathKind } from '../../junctions/junctionTile';
+import type { HikeGrade } from '../../ways/difficulty';
+import type { WayKind } from '../../ways/way';
 import type { Coordinate } from '../../model/track';
 import type { RoutePoint } from '../route-index/routeIndex';
 
@@ -9,7 +10,7 @@ export type Sharpness = 'slight' | 'normal' | 'sharp';
 export interface ManeuverBranch {
   /** Relative to the approach: 0 is straight on, right is positive, in [-180, 180). */
   angleDeg: number;
-  kind: PathKind;
+  kind: WayKind;
   isTaken: boolean;
 }
 
@@ -70,14 +71,14 @@ export interface SwitchbacksManeuver extends ManeuverPosition {
 
 export interface LandmarkManeuver extends ManeuverPosition {
   type: 'landmark';
-  kind: LandmarkKind;
+  kind: 'hut' | 'peak' | 'saddle';
   name: string;
 }
 
 /** The start of a hard section. */
 export interface WarningManeuver extends ManeuverPosition {
   type: 'warning';
-  hazard: Hazard;
+  hazard: Exclude<HikeGrade, 'T1' | 'T2' | 'T3'>;
   lengthM: number;
 }
 

@@ -12,7 +12,7 @@ interface Roundabout {
 }
 
 export function isOnRing({ edge }: Branch): boolean {
-  return edge.kind === 'roundabout';
+  return edge.way.kind === 'roundabout';
 }
 
 /** Returns the roundabout whose ring contains `branch`, if there is one. */

@@ -1,6 +1,6 @@
 import { getTurnAngleDeg } from '../../geometry/angles';
 import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
-import type { PathProperties } from '../../junctions/junctionTile';
+import type { Way } from '../../ways/way';
 import type { Coordinate } from '../../model/track';
 import type { NodeVisit } from '../map-matching/mappedStretches';
 import {
@@ -22,7 +22,7 @@ const MIN_THROUGH_BRANCH_M = 30;
 export interface Exit {
   /** Relative to the approach. Right is positive. */
   angleDeg: number;
-  path: PathProperties;
+  path: Way;
   isDeadEnd: boolean;
 }
 
@@ -31,7 +31,7 @@ export interface RouteJunction {
   distanceAlongM: number;
   coordinate: Coordinate;
   isRoundabout: boolean;
-  approach: PathProperties;
+  approach: Way;
   taken: Exit;
   others: Exit[];
 }
@@ -90,7 +90,7 @@ function describeJunction(visits: NodeVisit[]): RouteJunction {
   const approachDeg = getBranchBearingDeg(reverseBranch(incoming), roundabout?.center) + 180;
   const describeExit = (branch: Branch): Exit => ({
     angleDeg: getTurnAngleDeg(approachDeg, getBranchBearingDeg(branch, roundabout?.center)),
-    path: branch.edge,
+    path: branch.edge.way,
     isDeadEnd: followBranch(branch, MIN_THROUGH_BRANCH_M).isDeadEnd,
   });
   const isUnused = ({ edge }: Branch) =>
@@ -99,7 +99,7 @@ function describeJunction(visits: NodeVisit[]): RouteJunction {
     distanceAlongM,
     coordinate: incoming.target.coordinate,
     isRoundabout: roundabout !== null,
-    approach: incoming.edge,
+    approach: incoming.edge.way,
     taken: describeExit(visits[visits.length - 1].outgoing),
     others: (roundabout?.arms.filter(isUnused) ?? listSideBranches(visits)).map(describeExit),
   };

@@ -5,7 +5,9 @@ import { describe, expect, it } from 'vitest';
 function listWarnings(hazards) {
   const ways = hazards.map((hazard, index) => ({
     points: `${index * 200},0 ${index * 200 + 200},0`,
-    hazard,
+    ...(hazard === 'viaFerrata'
+      ? { isViaFerrata: true }
+      : { sacGrade: hazard && Number(hazard[1]) }),
   }));
   return listManeuvers(`0,0 ${hazards.length * 200},0`, createJunctionTiles(ways)).map(
     ({ hazard, distanceAlongM, lengthM }) =>
@@ -38,26 +40,26 @@ describe('warnings', () => {
   });
 
   it('warns on a recording that runs 45 m beside a hard path', () => {
-    const tiles = createJunctionTiles(['0,0 300,0', { points: '300,0 700,0', hazard: 'T5' }]);
+    const tiles = createJunctionTiles(['0,0 300,0', { points: '300,0 700,0', sacGrade: 5 }]);
     expect(listManeuvers('0,45 700,45', tiles)).toMatchObject([
       { hazard: 'T5', distanceAlongM: expect.closeTo(300, -2), lengthM: expect.closeTo(400, -2) },
     ]);
   });
 
   it('does not warn on a recording that is closer to an easy path than to a hard one', () => {
-    const tiles = createJunctionTiles(['0,80 700,80', { points: '0,0 700,0', hazard: 'T5' }]);
+    const tiles = createJunctionTiles(['0,80 700,80', { points: '0,0 700,0', sacGrade: 5 }]);
     expect(listManeuvers('0,50 700,50', tiles)).toEqual([]);
   });
 
   it('does not warn on a route that crosses a hard path', () => {
-    const tiles = createJunctionTiles([{ points: '0,0 700,0', hazard: 'T5' }]);
+    const tiles = createJunctionTiles([{ points: '0,0 700,0', sacGrade: 5 }]);
     expect(listManeuvers('250,-300 350,300', tiles)).toEqual([]);
   });
 
   it('does not warn of a via ferrata that only branches off', () => {
     const tiles = createJunctionTiles([
       '0,0 200,0 400,0',
-      { points: '200,0 200,200', hazard: 'viaFerrata' },
+      { points: '200,0 200,200', isViaFerrata: true },
     ]);
     expect(listManeuvers('0,0 190,0 200,15 210,0 400,0', tiles)).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { HAZARDS } from '../../junctions/junctionTile';
+import { GRADE_LEVELS } from '../../ways/difficulty';
 import { getCoordinateAt, type RouteIndex } from '../route-index/routeIndex';
 import type { HazardRange } from './hazardRanges';
 import type { WarningManeuver } from './maneuver';
@@ -15,7 +15,7 @@ export function listWarningManeuvers(
   let openSections: HazardRange[] = [];
   for (const range of [...ranges].sort((first, second) => first.startM - second.startM)) {
     const compareSeverity = ({ hazard }: HazardRange) =>
-      HAZARDS.indexOf(hazard) - HAZARDS.indexOf(range.hazard);
+      GRADE_LEVELS[hazard] - GRADE_LEVELS[range.hazard];
     openSections = openSections.filter(({ endM }) => range.startM - endM <= MAX_INTERRUPTION_M);
     for (const section of openSections) {
       if (compareSeverity(section) <= 0) section.endM = range.endM;

@@ -1,5 +1,6 @@
 import { getTileAddress, formatTileAddress } from '@forcella/core/geometry/tiles';
 import { encodeJunctionTile } from '@forcella/core/junctions/tileCodec';
+import { DEFAULT_WAY } from '@forcella/core/ways/way';
 import { startGuidance } from '@forcella/test/builders/runningGuidance';
 import { flushPromises, launchStores } from '@forcella/test/builders/stores';
 import { createPoint, createTrack } from '@forcella/test/builders/track';
@@ -19,13 +20,9 @@ async function serveJunctionTile(url) {
     fromNodeId: 1,
     toNodeId: 2 + index,
     line: createTrack([JUNCTION, end]),
-    kind: 'path',
-    name: end === END ? 'Almweg' : null,
-    hazard: null,
-    hikingRouteNumber: null,
-    cyclingRouteNumber: null,
+    way: { ...DEFAULT_WAY, name: end === END ? 'Almweg' : null },
   }));
-  return new Response(encodeJunctionTile({ address, edges, landmarks: [] }));
+  return new Response(encodeJunctionTile({ address, edges, landmarks: [], sanctuaries: [] }));
 }
 
 async function walkToJunction(app) {

@@ -5,7 +5,7 @@ import { createFakeServices } from '@forcella/test/fakes/fakeServices';
 import { createTileStore } from './tileStore';
 
 const ADDRESS = { z: 14, x: 8715, y: 5795 };
-const BYTES = encodeJunctionTile({ address: ADDRESS, edges: [], landmarks: [] });
+const BYTES = encodeJunctionTile({ address: ADDRESS, edges: [], landmarks: [], sanctuaries: [] });
 const HTML_BYTES = new TextEncoder().encode('<html>Hotel Wi-Fi</html>');
 
 function createCache(services = createFakeServices(), bytes = BYTES) {

@@ -1,5 +1,5 @@
 import type { ManeuverBranch } from '@forcella/core/guidance/maneuvers/maneuver';
-import type { PathKind } from '@forcella/core/junctions/junctionTile';
+import type { WayKind } from '@forcella/core/ways/way';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { ColorName } from '../../../styles/theme';
@@ -7,7 +7,7 @@ import { useTheme } from '../../../styles/useTheme';
 
 /** The junction lies at the origin, and the user comes from below. */
 const VIEW_BOX = '-32 -32 64 64';
-const BRANCH_WIDTHS: Record<PathKind, number> = {
+const BRANCH_WIDTHS: Record<WayKind, number> = {
   road: 9,
   roundabout: 9,
   street: 8,

@@ -1,0 +1,29 @@
+import type { RoutingProfile } from '../model/activity';
+import type { Closure, Way } from './way';
+
+/** Returns the day as `YYYY-MM-DD` in the device's time zone. */
+export function formatLocalDate(timestampMs: number): string {
+  const offsetMs = new Date(timestampMs).getTimezoneOffset() * 60_000;
+  return new Date(timestampMs - offsetMs).toISOString().slice(0, 10);
+}
+
+/** Lists the closures that apply to `profile`, in any season. */
+export function listClosures({ closures }: Way, profile: RoutingProfile): Closure[] {
+  return closures.filter(({ mode }) => mode === (profile === 'hike' ? 'foot' : 'bike'));
+}
+
+/** `date` is `YYYY-MM-DD`. */
+export function isClosureActive({ firstDay, lastDay, weekdays }: Closure, date: string): boolean {
+  if (weekdays && !weekdays.includes(new Date(date).getUTCDay())) return false;
+  const day = date.slice(-firstDay.length);
+  return firstDay <= lastDay
+    ? day >= firstDay && day <= lastDay
+    : day >= firstDay || day <= lastDay;
+}
+
+export function isClosed(way: Way, profile: RoutingProfile, date: string): boolean {
+  return (
+    way.closures.length > 0 &&
+    listClosures(way, profile).some((closure) => isClosureActive(closure, date))
+  );
+}
