@@ -4,6 +4,7 @@ import { appendPoint } from '@forcella/core/planner/editPlan';
 import { createHttpClient } from '@forcella/mobile/src/api/httpClient';
 import { createObservable } from '@forcella/mobile/src/stores/observable';
 import { createPlannerStore } from '@forcella/mobile/src/stores/planner/plannerStore';
+import { createFakeErrorLog } from '../fakes/fakeErrorLog';
 import { createFakeKeyValueStorage } from '../fakes/fakeKeyValueStorage';
 import { openLibrary } from './library';
 import { T2_GRADES } from './plan';
@@ -36,7 +37,7 @@ export async function openPlanner(keyValueStorage = createFakeKeyValueStorage())
     });
   const planner = createPlannerStore({
     ...library,
-    services: { connectivity },
+    services: { connectivity, errorLog: createFakeErrorLog() },
     http: createHttpClient({ config: { serverUrl: '', supportEmail: '' }, fetch: holdRequest }),
     heights: {
       fillElevations: async (track: Track) =>

@@ -108,13 +108,30 @@ it('starts empty after the plan was discarded on leaving', async () => {
   await expect.poll(() => phone.getText('Tap the map to set your start').count()).toBe(1);
 });
 
-it('shows the edited route on its detail screen', async () => {
+async function shortenSavedRoute() {
   const phone = await planRoute('Hand', CORNERS);
   await savePlan(phone, 'Test');
   await phone.tap(/^Edit/);
   await phone.tap('Point 3');
   await phone.tap('Delete point');
-  await savePlan(phone, 'Shorter');
+  return phone;
+}
+
+it('shows the edited route on its detail screen', async () => {
+  const phone = await shortenSavedRoute();
+  await phone.tap('Save');
+  await phone.tap('Save changes');
   await phone.getControl('Navigate').waitFor();
   await expectDistance(phone, '1.0 km');
+});
+
+it('keeps the original when an edit is saved under a new name', async () => {
+  const phone = await shortenSavedRoute();
+  await phone.tap('Save');
+  await phone.fillField('Name', 'Shorter');
+  await phone.tap('Save as new');
+  await phone.getControl('Navigate').waitFor();
+  await phone.tap('Back');
+  await phone.tap('My Routes');
+  await expect.poll(() => phone.getControl(/^Test.*2\.0\skm/).count()).toBe(1);
 });

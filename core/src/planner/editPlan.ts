@@ -101,14 +101,21 @@ function getGapMode(replacedSegments: readonly Segment[], mode: SegmentMode): Se
 }
 
 /** The start is also the end. The loop then starts and ends at its second point. */
-function deleteLoopStart({ profile, points, segments }: Plan, mode: SegmentMode): Plan {
+function deleteLoopStart(plan: Plan, mode: SegmentMode): Plan {
+  const { points, segments } = plan;
   return closeLoop(
-    { profile, points: points.slice(1, -1), segments: segments.slice(1, -1) },
+    { ...plan, points: points.slice(1, -1), segments: segments.slice(1, -1) },
     getGapMode([segments[0], segments[segments.length - 1]], mode),
   );
 }
 
+/** What is planned afterwards is another route, so the plan loses its source. */
+export function clearPlan(plan: Plan): Plan {
+  return { ...plan, points: [], segments: [], source: undefined };
+}
+
 export function deletePoint(plan: Plan, pointIndex: number, mode: SegmentMode): Plan {
+  if (plan.points.length === 1) return clearPlan(plan);
   if (pointIndex === 0 && isLoop(plan)) return deleteLoopStart(plan, mode);
   const points = spliceItems(plan.points, pointIndex, 1);
   if (pointIndex === 0) return { ...plan, points, segments: plan.segments.slice(1) };

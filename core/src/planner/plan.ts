@@ -3,6 +3,7 @@ import { densifyLine } from '../geometry/densifyLine';
 import { getDistanceM } from '../geometry/sphere';
 import type { RoutingProfile } from '../model/activity';
 import type { Grades } from '../model/grades';
+import type { RouteSummary } from '../model/route';
 import type { Coordinate, Track } from '../model/track';
 
 /** The cell size of the elevation model, so that a straight line's profile misses no ridge. */
@@ -35,6 +36,8 @@ export interface Plan {
   points: readonly Coordinate[];
   /** `segments[index]` leads from `points[index]` to `points[index + 1]`. */
   segments: readonly Segment[];
+  /** The route that is being edited, with the activity that `profile` was derived from. */
+  source?: Pick<RouteSummary, 'id' | 'activity'>;
 }
 
 export function createEmptyPlan(profile: RoutingProfile): Plan {

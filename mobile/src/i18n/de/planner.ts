@@ -2,6 +2,7 @@ import type { planner as english } from '../en/planner';
 
 export const planner: typeof english = {
   title: 'Route planen',
+  editing: 'Du bearbeitest „{{name}}“',
   openFailed: 'Diese Route lässt sich nicht öffnen',
   draftRestored: 'Entwurf wiederhergestellt',
   draftDamaged: 'Dein letzter Entwurf ließ sich nicht lesen.',
@@ -63,6 +64,10 @@ export const planner: typeof english = {
   },
   save: {
     title: 'Route speichern',
+    saveChanges: 'Änderungen speichern',
+    saveAsNew: 'Als neue Route speichern',
+    replace: 'Original ersetzen',
+    stillRouting: 'Die Route wird noch berechnet. Gleich kannst du speichern.',
     copyName: '{{name}} (bearbeitet)',
     originalKept: 'Daraus wird eine neue Route. „{{name}}“ bleibt unverändert.',
     failedSegments_one:
@@ -70,14 +75,20 @@ export const planner: typeof english = {
     failedSegments_other:
       'Für {{count}} Abschnitte wurde kein Weg gefunden. Sie werden als Luftlinien gespeichert.',
   },
+  clear: {
+    title: 'Alle Punkte löschen?',
+    message: 'Du beginnst mit einer leeren Planung. Gespeicherte Routen bleiben unverändert.',
+  },
   leave: {
     title: 'Ohne Speichern verlassen?',
     message: 'Du kannst die Planung als Entwurf behalten und später fortsetzen.',
+    clearedMessage: 'Du kannst die gelöschten Punkte als Entwurf behalten.',
     keep: 'Entwurf behalten',
   },
   otherDraft: {
     title: 'Du hast noch einen Entwurf',
     message: 'Wenn du diese Route bearbeitest, geht der Entwurf verloren.',
+    editMessage: 'Er enthält deine Änderungen an „{{name}}“.',
     continue: 'Entwurf fortsetzen',
     discard: 'Entwurf verwerfen',
   },

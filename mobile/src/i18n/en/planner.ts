@@ -1,5 +1,6 @@
 export const planner = {
   title: 'Plan a route',
+  editing: 'Editing “{{name}}”',
   openFailed: 'This route could not be opened',
   draftRestored: 'Draft restored',
   draftDamaged: 'Your last draft could not be read.',
@@ -61,19 +62,29 @@ export const planner = {
   },
   save: {
     title: 'Save route',
+    saveChanges: 'Save changes',
+    saveAsNew: 'Save as new',
+    replace: 'Replace the original',
+    stillRouting: 'The route is still being calculated. You can save in a moment.',
     copyName: '{{name}} (edited)',
     originalKept: 'This becomes a new route. “{{name}}” stays as it is.',
     failedSegments_one: 'One segment could not be routed and is saved as a straight line.',
     failedSegments_other: '{{count}} segments could not be routed and are saved as straight lines.',
   },
+  clear: {
+    title: 'Delete all points?',
+    message: 'You start again with an empty plan. Your saved routes stay as they are.',
+  },
   leave: {
     title: 'Leave without saving?',
     message: 'You can keep this plan as a draft and continue it later.',
+    clearedMessage: 'You can keep the points that you deleted as a draft.',
     keep: 'Keep draft',
   },
   otherDraft: {
     title: 'You have an unsaved draft',
     message: 'Editing this route replaces the draft.',
+    editMessage: 'It holds your changes to “{{name}}”.',
     continue: 'Continue draft',
     discard: 'Discard draft',
   },

@@ -2,6 +2,7 @@ import type { planner as english } from '../en/planner';
 
 export const planner: typeof english = {
   title: 'Pianifica un percorso',
+  editing: 'Stai modificando «{{name}}»',
   openFailed: 'Impossibile aprire questo percorso',
   draftRestored: 'Bozza ripristinata',
   draftDamaged: 'Impossibile leggere la tua ultima bozza.',
@@ -63,20 +64,30 @@ export const planner: typeof english = {
   },
   save: {
     title: 'Salva percorso',
+    saveChanges: 'Salva le modifiche',
+    saveAsNew: 'Salva come nuovo',
+    replace: 'Sostituisci l’originale',
+    stillRouting: 'Il calcolo del percorso è ancora in corso. Potrai salvare tra un attimo.',
     copyName: '{{name}} (modificato)',
     originalKept: 'Verrà creato un nuovo percorso. «{{name}}» resta invariato.',
     failedSegments_one: 'Un tratto non è stato calcolato e viene salvato in linea retta.',
     failedSegments_other:
       '{{count}} tratti non sono stati calcolati e vengono salvati in linea retta.',
   },
+  clear: {
+    title: 'Eliminare tutti i punti?',
+    message: 'Ricominci da zero. I percorsi salvati restano invariati.',
+  },
   leave: {
     title: 'Uscire senza salvare?',
     message: 'Puoi tenere questo percorso come bozza e continuare più tardi.',
+    clearedMessage: 'Puoi tenere come bozza i punti che hai eliminato.',
     keep: 'Tieni la bozza',
   },
   otherDraft: {
     title: 'Hai una bozza non salvata',
     message: 'Se modifichi questo percorso, la bozza andrà persa.',
+    editMessage: 'Contiene le tue modifiche a «{{name}}».',
     continue: 'Continua la bozza',
     discard: 'Scarta la bozza',
   },

@@ -20,7 +20,7 @@ function getProfileGrade({ sacGrade, mtbGrade }: Grades, profile: RoutingProfile
 export function GradeBadges({ grades }: { grades: Grades }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { plan, isResolving } = useStoreState(useStores().planner);
+  const { plan, isRouting } = useStoreState(useStores().planner);
   const grade = getProfileGrade(grades, plan.profile);
 
   return (
@@ -35,12 +35,12 @@ export function GradeBadges({ grades }: { grades: Grades }) {
       {grades.hasUngradedSections && (
         <Badge icon={mdiHelpCircleOutline} tone="warning" label={t('planner.grade.ungraded')} />
       )}
-      {!grade && !grades.hasUngradedSections && !isResolving && (
+      {!grade && !grades.hasUngradedSections && !isRouting && (
         <Badge
           label={t(plan.profile === 'road' ? 'planner.grade.paved' : 'planner.grade.noTrails')}
         />
       )}
-      {isResolving && (
+      {isRouting && (
         <ActivityIndicator
           accessible
           accessibilityLabel={t('common.loading')}

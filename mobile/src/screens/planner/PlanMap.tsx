@@ -4,7 +4,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useStores } from '../../context/AppContext';
 import { useCurrentFix } from '../../hooks/usePosition';
 import { useStoreState } from '../../hooks/useStoreState';
-import type { CameraTarget, MapPress } from '../../map/mapDescription';
+import type { CameraTarget, MapPress, MapViewport } from '../../map/mapDescription';
 import { createCursorOverlay } from '../../map/overlays/cursorOverlay';
 import { TrailMap } from '../../map/TrailMap';
 import { usePositionOverlay } from '../../map/usePositionOverlay';
@@ -22,8 +22,8 @@ interface PlanMapProps {
 export function PlanMap({ camera, cursor, bottomInset, children }: PlanMapProps) {
   const { planner } = useStores();
   const { plan, selectedPointIndex } = useStoreState(planner);
-  const [mapCenter, setMapCenter] = useState<Coordinate | null>(null);
-  const markers = usePointMarkers(mapCenter);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const markers = usePointMarkers(viewport);
   const planOverlays = useMemo(() => createPlanOverlays(plan), [plan]);
   const cursorOverlay = useMemo(() => createCursorOverlay(cursor), [cursor]);
   const overlays = [...planOverlays, usePositionOverlay(useCurrentFix()), cursorOverlay];
@@ -52,7 +52,7 @@ export function PlanMap({ camera, cursor, bottomInset, children }: PlanMapProps)
       bottomInset={bottomInset}
       pressableLayerIds={PRESSABLE_LAYER_IDS}
       onPress={handlePress}
-      onViewportChanged={({ center }) => setMapCenter(center)}
+      onViewportChanged={setViewport}
     >
       {children}
     </TrailMap>

@@ -1,5 +1,5 @@
-import { closeLoop, deletePoint, reversePlan } from '@forcella/core/planner/editPlan';
-import { createEmptyPlan, isLoop } from '@forcella/core/planner/plan';
+import { clearPlan, closeLoop, deletePoint, reversePlan } from '@forcella/core/planner/editPlan';
+import { isLoop } from '@forcella/core/planner/plan';
 import {
   mdiCrosshairsGps,
   mdiRayStartEnd,
@@ -22,17 +22,27 @@ interface PlanMenuProps {
 }
 
 const openLoop: PlanEdit = (plan, mode) => deletePoint(plan, plan.points.length - 1, mode);
-const clearPlan: PlanEdit = ({ profile }) => createEmptyPlan(profile);
 
 export function PlanMenu({ onStartAtPosition, onClose }: PlanMenuProps) {
   const { t } = useTranslation();
-  const { planner } = useStores();
+  const { planner, prompts } = useStores();
   const { plan } = useStoreState(planner);
   const hasLine = plan.segments.length > 0;
 
   function applyEdit(edit: PlanEdit): void {
     onClose();
     planner.editPlan(edit);
+  }
+
+  async function confirmClearing(): Promise<void> {
+    onClose();
+    const isConfirmed = await prompts.confirm({
+      title: t('planner.clear.title'),
+      message: t('planner.clear.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) planner.editPlan(clearPlan);
   }
 
   function startAtPosition(): void {
@@ -74,7 +84,7 @@ export function PlanMenu({ onStartAtPosition, onClose }: PlanMenuProps) {
             isDestructive
             icon={mdiTrashCanOutline}
             title={t('planner.menu.clear')}
-            onPress={() => applyEdit(clearPlan)}
+            onPress={() => void confirmClearing()}
           />
         )}
       </ListSection>

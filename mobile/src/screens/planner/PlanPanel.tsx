@@ -12,6 +12,7 @@ import { PlanFigures, type PlanFiguresProps } from './PlanFigures';
 import { PlanNotice } from './PlanNotice';
 import { PointActions } from './PointActions';
 import { RoutingControls } from './RoutingControls';
+import { useSourceRoute } from './useSourceRoute';
 
 export const MAX_PANEL_HEIGHT_SHARE = 0.55;
 
@@ -44,9 +45,15 @@ export function PlanPanel({ onLayout, ...overviewProps }: PlanPanelProps) {
 function PlanOverview({ onStartAtPosition, ...figureProps }: Omit<PlanPanelProps, 'onLayout'>) {
   const { t } = useTranslation();
   const pointCount = useStoreState(useStores().planner).plan.points.length;
+  const source = useSourceRoute();
 
   return (
     <>
+      {source && (
+        <AppText variant="detail" color="textMuted" numberOfLines={1}>
+          {t('planner.editing', { name: source.name })}
+        </AppText>
+      )}
       <PlanNotice />
       {pointCount > 1 ? (
         <PlanFigures {...figureProps} />

@@ -19,6 +19,7 @@ import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStoreState } from '../../hooks/useStoreState';
 import { isReplaceable } from '../../stores/planner/plannerState';
+import { useSourceRoute } from './useSourceRoute';
 
 export function SavePlanSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -40,7 +41,8 @@ export function SavePlanSheet({ onClose }: { onClose: () => void }) {
 function SavePlanForm({ onSaved }: { onSaved: (routeId: string) => void }) {
   const { t } = useTranslation();
   const { planner } = useStores();
-  const { plan, source } = useStoreState(planner);
+  const { plan, isRouting } = useStoreState(planner);
+  const source = useSourceRoute();
   const original = isReplaceable(source) ? null : source;
   const activities = ACTIVITIES.filter(
     (candidate) => getRoutingProfile(candidate) === plan.profile,
@@ -59,10 +61,15 @@ function SavePlanForm({ onSaved }: { onSaved: (routeId: string) => void }) {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const hasName = name.trim() !== '';
 
-  const save = useAsyncAction(async () => {
+  const replaceable = isReplaceable(source) ? source : null;
+  // A new name most often means a new route, so replacing is then the second choice.
+  const isReplacingFirst = name.trim() === replaceable?.name;
+
+  const save = useAsyncAction(async (shouldReplaceSource: boolean) => {
     setIsSubmitted(true);
-    if (hasName) onSaved((await planner.savePlan({ name, activity })).id);
+    if (hasName) onSaved((await planner.savePlan({ name, activity, shouldReplaceSource })).id);
   });
+  const firstLabel = isReplacingFirst ? 'planner.save.saveChanges' : 'planner.save.saveAsNew';
 
   return (
     <>
@@ -76,13 +83,16 @@ function SavePlanForm({ onSaved }: { onSaved: (routeId: string) => void }) {
           enterKeyHint="done"
           error={isSubmitted && !hasName ? t('common.nameRequired') : undefined}
         />
+        {isRouting && <Notice message={t('planner.save.stillRouting')} />}
         {failedCount > 0 && (
           <Notice
             tone="warning"
             message={t('planner.save.failedSegments', { count: failedCount })}
           />
         )}
-        {original && <Notice message={t('planner.save.originalKept', { name: original.name })} />}
+        {source && !isReplacingFirst && (
+          <Notice message={t('planner.save.originalKept', { name: source.name })} />
+        )}
         {activities.length > 1 && (
           <RadioField label={t('common.activityLabel')}>
             <ActivityPicker
@@ -95,7 +105,20 @@ function SavePlanForm({ onSaved }: { onSaved: (routeId: string) => void }) {
         )}
       </ScrollContent>
       <ScreenFooter>
-        <Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />
+        <Button
+          label={t(replaceable ? firstLabel : 'common.save')}
+          isDisabled={isRouting}
+          isLoading={save.isRunning}
+          onPress={() => save.run(isReplacingFirst)}
+        />
+        {replaceable && (
+          <Button
+            variant="plain"
+            label={t(isReplacingFirst ? 'planner.save.saveAsNew' : 'planner.save.replace')}
+            isDisabled={isRouting || save.isRunning}
+            onPress={() => save.run(!isReplacingFirst)}
+          />
+        )}
       </ScreenFooter>
     </>
   );

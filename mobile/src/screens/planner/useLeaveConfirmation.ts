@@ -12,9 +12,10 @@ export function useLeaveConfirmation(): void {
   async function confirmLeaving(): Promise<boolean> {
     // A save navigates before this hook has rendered again.
     if (!planner.getState().hasUnsavedChanges) return true;
+    const isCleared = planner.getState().plan.points.length === 0;
     const choice = await prompts.choose({
       title: t('planner.leave.title'),
-      message: t('planner.leave.message'),
+      message: t(isCleared ? 'planner.leave.clearedMessage' : 'planner.leave.message'),
       choices: [
         { value: 'keep', label: t('planner.leave.keep') },
         { value: 'discard', label: t('common.discard'), variant: 'plainDanger' },

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useStores } from '../../context/AppContext';
 import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
 
-/** Loads a route or an empty plan into the planner. A draft is only replaced after a question. */
+/** Loads a route or an empty plan into the planner. A draft of another route leads to a question. */
 export function useOpenedPlan(routeId: string | undefined): AsyncValue<void> {
   const { planner, prompts, localization } = useStores();
 
@@ -10,10 +10,13 @@ export function useOpenedPlan(routeId: string | undefined): AsyncValue<void> {
     const { t } = localization.getState();
 
     async function shouldContinueDraft(): Promise<boolean> {
-      if (routeId === undefined || routeId === planner.getState().source?.id) return true;
+      const source = planner.getSourceRoute();
+      if (routeId === source?.id) return true;
       const choice = await prompts.choose({
         title: t('planner.otherDraft.title'),
-        message: t('planner.otherDraft.message'),
+        message: source
+          ? t('planner.otherDraft.editMessage', { name: source.name })
+          : t('planner.otherDraft.message'),
         choices: [
           { value: 'continue', label: t('planner.otherDraft.continue') },
           { value: 'discard', label: t('planner.otherDraft.discard'), variant: 'plainDanger' },

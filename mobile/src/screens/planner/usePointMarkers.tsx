@@ -1,38 +1,20 @@
-import { getDistanceM } from '@forcella/core/geometry/sphere';
-import type { Coordinate } from '@forcella/core/model/track';
 import { movePoint } from '@forcella/core/planner/editPlan';
-import { isLoop, type Plan } from '@forcella/core/planner/plan';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
 import type { MapMarker } from '../../map/mapDescription';
+import { listMarkedIndexes, type MarkerViewport } from './listMarkedIndexes';
 import { PointMarker } from './PointMarker';
 
-/** Each marker is a native view. The points furthest from the map's centre are only drawn as dots. */
-const MAX_MARKER_COUNT = 30;
-
-function listMarkedIndexes(plan: Plan, mapCenter: Coordinate | null): number[] {
-  // A loop's end lies on its start, whose marker moves both.
-  const points = isLoop(plan) ? plan.points.slice(0, -1) : plan.points;
-  return points
-    .map((point, index) => ({ index, distanceM: getDistanceM(point, mapCenter ?? point) }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(0, MAX_MARKER_COUNT)
-    .map(({ index }) => index)
-    .sort((first, second) => first - second);
-}
-
-export function usePointMarkers(mapCenter: Coordinate | null): MapMarker[] {
+export function usePointMarkers(viewport: MarkerViewport | null): MapMarker[] {
   const { t } = useTranslation();
   const { planner } = useStores();
   const { plan, selectedPointIndex } = useStoreState(planner);
-  const focus = selectedPointIndex === null ? mapCenter : plan.points[selectedPointIndex];
-  const relevantCenter = plan.points.length > MAX_MARKER_COUNT ? focus : null;
 
   return useMemo(
     () =>
-      listMarkedIndexes(plan, relevantCenter).map((index): MapMarker => {
+      listMarkedIndexes(plan, selectedPointIndex, viewport).map((index): MapMarker => {
         const isSelected = index === selectedPointIndex;
         const laterPosition = index === plan.points.length - 1 ? 'end' : 'via';
         return {
@@ -51,6 +33,6 @@ export function usePointMarkers(mapCenter: Coordinate | null): MapMarker[] {
             planner.editPlan((current, mode) => movePoint(current, index, coordinate, mode)),
         };
       }),
-    [plan, relevantCenter, selectedPointIndex, planner, t],
+    [plan, viewport, selectedPointIndex, planner, t],
   );
 }

@@ -2,11 +2,11 @@ import { routeRefusalSchema } from '@forcella/core/api/route';
 import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES, ROUTING_PROFILES } from '@forcella/core/model/activity';
 import { gradesSchema } from '@forcella/core/model/grades';
-import { ROUTE_TYPES } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import { SEGMENT_MODES, type Segment } from '@forcella/core/planner/plan';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { z } from 'zod';
+import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { ReadResult } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import {
@@ -37,14 +37,7 @@ const draftSchema = z.object({
     segments: z.array(segmentSchema),
   }),
   mode: z.enum(SEGMENT_MODES),
-  source: z
-    .object({
-      id: z.string(),
-      name: z.string(),
-      type: z.enum(ROUTE_TYPES),
-      activity: z.enum(ACTIVITIES),
-    })
-    .nullable(),
+  source: z.object({ id: z.string(), activity: z.enum(ACTIVITIES) }).nullable(),
 });
 type StoredDraft = z.infer<typeof draftSchema>;
 
@@ -53,25 +46,25 @@ const DRAFT_KEY = { name: 'planner/draft', schema: draftSchema };
 /** An edit changes few segments, so the others are encoded only once. */
 const encodedTracks = new WeakMap<Track, EncodedTrack>();
 
-function* encodeDraft({ plan, mode, source }: Draft): SlicedTask<StoredDraft> {
+function* encodeDraft({ plan: { source, ...plan }, mode }: Draft): SlicedTask<StoredDraft> {
   const segments: StoredDraft['plan']['segments'] = [];
   for (const segment of plan.segments) {
     const track = encodedTracks.get(segment.track) ?? (yield* encodeTrack(segment.track));
     encodedTracks.set(segment.track, track);
     segments.push({ ...segment, track });
   }
-  return { plan: { ...plan, points: [...plan.points], segments }, mode, source };
+  return { plan: { ...plan, points: [...plan.points], segments }, mode, source: source ?? null };
 }
 
-function* decodeDraft(draft: StoredDraft): SlicedTask<Draft> {
+function* decodeDraft({ plan, mode, source }: StoredDraft): SlicedTask<Draft> {
   const segments: Segment[] = [];
-  for (const segment of draft.plan.segments) {
+  for (const segment of plan.segments) {
     segments.push({ ...segment, track: yield* decodeTrack(segment.track) });
   }
-  return { ...draft, plan: { ...draft.plan, segments } };
+  return { plan: { ...plan, segments, source: source ?? undefined }, mode };
 }
 
-export function createDraftRepository(storage: DocumentStorage) {
+export function createDraftRepository(storage: DocumentStorage, errorLog: ErrorLog) {
   const queue = createSerialQueue();
   let latestDraft: Draft | null = null;
   /** A draft that could not be read is never removed. A later write moves it to quarantine. */
@@ -80,8 +73,10 @@ export function createDraftRepository(storage: DocumentStorage) {
   async function readDraft(): Promise<ReadResult<Draft>> {
     const result = await storage.read(DRAFT_KEY);
     if (result.status !== 'found') return result;
-    const draft = await runInSlices(decodeDraft(result.value)).catch(() => null);
-    isRemovable = draft !== null;
+    const draft = await errorLog.runBestEffort('planner.decodeDraft', () =>
+      runInSlices(decodeDraft(result.value)),
+    );
+    isRemovable = draft !== undefined;
     return draft ? { status: 'found', value: draft } : { status: 'damaged' };
   }
 

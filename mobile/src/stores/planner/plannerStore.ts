@@ -1,8 +1,10 @@
+import { getRoutingProfile } from '@forcella/core/model/activity';
 import type { RouteInput, RouteSummary } from '@forcella/core/model/route';
 import { retryUnanswered } from '@forcella/core/planner/editPlan';
 import { createEmptyPlan, type Plan, type SegmentMode } from '@forcella/core/planner/plan';
 import {
   createHistory,
+  findUnsavedPlan,
   recordEdit,
   redoEdit,
   undoEdit,
@@ -10,6 +12,7 @@ import {
 } from '@forcella/core/planner/planHistory';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { convertRouteToPlan, getPlanWaypoints } from '@forcella/core/planner/routeConversion';
+import type { ReadResult } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createObservable, type Observable } from '../observable';
 import type { RouteStore } from '../routes/routeStore';
@@ -25,6 +28,11 @@ import {
 /** `mode` is the chosen mode, or `hand` while the phone is offline. */
 export type PlanEdit = (plan: Plan, mode: SegmentMode) => Plan;
 
+interface SaveDetails extends Pick<RouteInput, 'name' | 'activity'> {
+  /** Without it, the plan becomes a new route. */
+  shouldReplaceSource?: boolean;
+}
+
 interface PlannerStore extends Observable<PlannerState> {
   /** Continues unsaved work, from this launch or from an earlier one. */
   restoreDraft: () => Promise<'found' | 'missing' | 'damaged'>;
@@ -39,37 +47,43 @@ interface PlannerStore extends Observable<PlannerState> {
   setMode: (mode: SegmentMode) => void;
   selectPoint: (pointIndex: number | null) => void;
   retryRequests: () => void;
-  /** Waits for running requests, then stores the route. A rejection keeps the draft. */
-  savePlan: (details: Pick<RouteInput, 'name' | 'activity'>) => Promise<RouteSummary>;
+  /** Returns the edited route as it is now. There is none once it has been deleted. */
+  getSourceRoute: () => RouteSummary | undefined;
+  /** Stores the plan as it is shown. Rejects while `isRouting`. A rejection keeps the draft. */
+  savePlan: (details: SaveDetails) => Promise<RouteSummary>;
 }
 
 interface PlannerDependencies extends ResolverDependencies {
   storage: DocumentStorage;
-  routes: Pick<RouteStore, 'getRoute' | 'saveRoute'>;
+  routes: Pick<RouteStore, 'getState' | 'getRoute' | 'saveRoute'>;
   settings: SettingsStore;
 }
 
-function createInitialState(draft: Draft): PlannerState {
+function createInitialState(draft: Draft, unsavedEditCount = 0): PlannerState {
   return {
     ...draft,
-    ...createHistory(draft.plan),
+    ...createHistory(draft.plan, unsavedEditCount),
     hasUnsavedChanges: false,
     hasDraftWriteFailed: false,
-    isResolving: false,
+    isRouting: false,
     selectedPointIndex: null,
     pointOffsets: [],
   };
 }
 
+function linkSource(plan: Plan, { id, activity }: RouteSummary): Plan {
+  return { ...plan, profile: getRoutingProfile(activity), source: { id, activity } };
+}
+
 export function createPlannerStore(dependencies: PlannerDependencies): PlannerStore {
   const { services, storage, routes, settings } = dependencies;
-  const repository = createDraftRepository(storage);
+  const repository = createDraftRepository(storage, services.errorLog);
   const { getState, setState, subscribe } = createObservable(createEmptyState());
   const resolver = createSegmentResolver(dependencies, () => getState().plan, applyResolution);
 
   function createEmptyState(): PlannerState {
     const plan = createEmptyPlan(settings.getState().defaultProfile);
-    return createInitialState({ plan, mode: 'routed', source: null });
+    return createInitialState({ plan, mode: 'routed' });
   }
 
   function updateState(changes: Partial<PlannerState>): void {
@@ -78,8 +92,9 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
 
   function updateDraft(changes: Partial<PlannerState>): void {
     updateState(changes);
-    updateState({ isResolving: resolver.updateJobs() });
-    repository.writeDraft(getState().hasUnsavedChanges ? getState() : null).then(
+    const plan = findUnsavedPlan(getState());
+    updateState({ isRouting: resolver.updateJobs(), hasUnsavedChanges: plan !== null });
+    repository.writeDraft(plan && { plan, mode: getState().mode }).then(
       () => updateState({ hasDraftWriteFailed: false }),
       () => updateState({ hasDraftWriteFailed: getState().hasUnsavedChanges }),
     );
@@ -89,34 +104,27 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     updateDraft({ plan, pointOffsets: [...getState().pointOffsets, ...offsets] });
   }
 
-  function applyHistory({ plan, undoStack, redoStack }: PlanHistory): void {
-    if (plan === getState().plan) return;
-    const hasUnsavedChanges = plan.points.length > 0;
-    updateDraft({
-      plan,
-      undoStack,
-      redoStack,
-      hasUnsavedChanges,
-      // What is planned after deleting every point is another route, and must not replace this one.
-      source: hasUnsavedChanges ? getState().source : null,
-      selectedPointIndex: null,
-      pointOffsets: [],
-    });
+  function applyHistory(history: PlanHistory): void {
+    if (history.plan === getState().plan) return;
+    updateDraft({ ...history, selectedPointIndex: null, pointOffsets: [] });
+  }
+
+  function findSourceRoute({ source }: Plan): RouteSummary | undefined {
+    return source && routes.getState().summaries.find(({ id }) => id === source.id);
+  }
+
+  /** An activity that the edited route was given after the draft was kept sets the profile. */
+  function continueDraft({ plan, mode }: Draft): void {
+    const route = findSourceRoute(plan);
+    const currentPlan =
+      route && route.activity !== plan.source?.activity ? linkSource(plan, route) : plan;
+    if (currentPlan !== getState().plan)
+      updateDraft(createInitialState({ plan: currentPlan, mode }, 1));
   }
 
   function retryRequests(): void {
     resolver.resetAttempts();
     updateDraft({ plan: retryUnanswered(getState().plan) });
-  }
-
-  function waitUntilResolved(): Promise<void> {
-    return new Promise((resolve) => {
-      const unsubscribe = subscribe(({ isResolving }) => {
-        if (isResolving) return;
-        unsubscribe();
-        resolve();
-      });
-    });
   }
 
   services.connectivity.subscribe((isOnline) => {
@@ -128,20 +136,20 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     subscribe,
     retryRequests,
     async restoreDraft() {
-      if (getState().hasUnsavedChanges) return 'found';
-      const result = await repository.readDraft();
-      if (result.status === 'found')
-        updateDraft({ ...createInitialState(result.value), hasUnsavedChanges: true });
+      const plan = findUnsavedPlan(getState());
+      const result: ReadResult<Draft> = plan
+        ? { status: 'found', value: { plan, mode: getState().mode } }
+        : await repository.readDraft();
+      if (result.status === 'found') continueDraft(result.value);
       return result.status;
     },
     startEmptyPlan: () => updateDraft(createEmptyState()),
     async openRoute(routeId) {
       const result = await routes.getRoute(routeId);
       if (result.status !== 'found') throw new Error(`Route ${routeId} is ${result.status}`);
-      const { id, name, type, activity } = result.value;
-      const plan = convertRouteToPlan(result.value);
+      const plan = linkSource(convertRouteToPlan(result.value), result.value);
       const mode = plan.segments.at(-1)?.kind === 'hand' ? 'hand' : 'routed';
-      updateDraft(createInitialState({ plan, mode, source: { id, name, type, activity } }));
+      updateDraft(createInitialState({ plan, mode }));
     },
     editPlan(edit) {
       const { plan, mode } = getState();
@@ -153,17 +161,20 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     redo: () => applyHistory(redoEdit(getState())),
     setMode: (mode) => updateDraft({ mode }),
     selectPoint: (selectedPointIndex) => updateState({ selectedPointIndex }),
-    async savePlan(details) {
-      if (getState().isResolving) await waitUntilResolved();
-      const { plan, source } = getState();
+    getSourceRoute: () => findSourceRoute(getState().plan),
+    async savePlan({ shouldReplaceSource, ...details }) {
+      const { plan, undoStack, isRouting } = getState();
+      if (isRouting) throw new Error('savePlan requires isRouting to be false');
+      const source = findSourceRoute(plan);
       const summary = await routes.saveRoute({
         ...details,
-        id: isReplaceable(source) ? source?.id : undefined,
+        id: shouldReplaceSource && isReplaceable(source) ? source?.id : undefined,
         type: 'planned',
         track: getPlanTrack(plan),
         waypoints: getPlanWaypoints(plan),
       });
-      updateDraft({ hasUnsavedChanges: false });
+      // An edit or a new plan that was begun during the write stays unsaved.
+      if (getState().undoStack === undoStack) updateDraft(createHistory(linkSource(plan, summary)));
       return summary;
     },
   };

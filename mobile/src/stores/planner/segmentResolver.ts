@@ -20,7 +20,7 @@ const MAX_CONCURRENT_JOB_COUNT = 4;
 const OFFLINE_FAILURE: RoutingFailure = { code: 'unavailable' };
 
 export interface ResolverDependencies {
-  services: Pick<Services, 'connectivity'>;
+  services: Pick<Services, 'connectivity' | 'errorLog'>;
   http: HttpClient;
   heights: Pick<HeightSource, 'fillElevations'>;
 }
@@ -83,7 +83,7 @@ export function createSegmentResolver(
   }
 
   return {
-    /** Starts and aborts jobs to match the current plan. Returns whether any is running. */
+    /** Starts and aborts jobs to match the current plan. Returns whether a route is awaited. */
     updateJobs(): boolean {
       const { segments } = getPlan();
       for (const [segment, controller] of runningJobs) {
@@ -94,7 +94,7 @@ export function createSegmentResolver(
       for (const segment of segments) {
         if (runningJobs.size < MAX_CONCURRENT_JOB_COUNT && needsJob(segment)) void runJob(segment);
       }
-      return runningJobs.size > 0;
+      return segments.some((segment) => needsRouting(segment) && !attemptedSegments.has(segment));
     },
     /** Lets the next `updateJobs` try again whatever is still missing. */
     resetAttempts(): void {
