@@ -25,6 +25,8 @@ export interface Moment extends Coordinate {
   /** File name in the app's photo directory, whose absolute path changes with iOS updates. */
   photoFileName?: string;
   note: string;
+  /** Set while the position is only the last one known before a loss of signal. */
+  isPositionUncertain?: true;
 }
 
 /** What a list needs of a route. It is read without the track. */

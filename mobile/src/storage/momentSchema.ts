@@ -6,4 +6,5 @@ export const momentSchema = coordinateSchema.extend({
   timestampMs: z.number(),
   photoFileName: z.string().optional(),
   note: z.string(),
+  isPositionUncertain: z.literal(true).optional(),
 });
