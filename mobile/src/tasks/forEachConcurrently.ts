@@ -1,16 +1,23 @@
-/** Calls `processItem` for every item, `concurrency` at a time. A rejection starts no further call. */
+import pLimit from 'p-limit';
+
+/** Queueing 20,000 calls in one go would block the JavaScript thread. */
+const MAX_QUEUED_COUNT = 256;
+
+/**
+ * Calls `processItem` for every item, `concurrency` at a time. After a rejection it starts no
+ * further call, and rejects once the running calls have settled.
+ */
 export async function forEachConcurrently<Item>(
   items: readonly Item[],
   concurrency: number,
-  processItem: (item: Item) => Promise<void>,
+  processItem: (item: Item) => Promise<unknown>,
 ): Promise<void> {
-  let nextIndex = 0;
-  async function processItems(): Promise<void> {
-    try {
-      while (nextIndex < items.length) await processItem(items[nextIndex++]);
-    } finally {
-      nextIndex = items.length;
-    }
+  const limit = pLimit(concurrency);
+  const errors: unknown[] = [];
+  for (let start = 0; start < items.length; start += MAX_QUEUED_COUNT) {
+    await limit.map(items.slice(start, start + MAX_QUEUED_COUNT), async (item) => {
+      if (errors.length === 0) await processItem(item).catch((error) => errors.push(error));
+    });
+    if (errors.length > 0) throw errors[0];
   }
-  await Promise.all(Array.from({ length: concurrency }, processItems));
 }
