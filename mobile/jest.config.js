@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@notifee',
   '@sayem314',
   'encoding-sniffer',
+  'entities',
   'flatbush',
   'flatqueue',
   'nanoid',
