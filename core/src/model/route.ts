@@ -40,9 +40,12 @@ export interface RouteSummary {
   descentM: number;
   /** Recorded time without pauses. Absent when the track has no timestamps. */
   durationSec?: number;
+  /** Set for an imported track whose times a device has measured. Planning apps invent theirs. */
+  hasMeasuredTimes?: true;
   sourceTourId?: string;
   bounds: Bounds;
   isVisibleOnMap: boolean;
+  /** The date that the route shows. For a recording, its start. */
   createdAtMs: number;
   updatedAtMs: number;
 }
@@ -55,4 +58,14 @@ export interface Route extends RouteSummary {
 
 /** The input for saving a route. The store derives the other fields. */
 export type RouteInput = Pick<Route, 'name' | 'type' | 'activity' | 'track'> &
-  Partial<Pick<Route, 'id' | 'waypoints' | 'moments' | 'sourceTourId'>>;
+  Partial<
+    Pick<
+      Route,
+      'id' | 'waypoints' | 'moments' | 'sourceTourId' | 'hasMeasuredTimes' | 'createdAtMs'
+    >
+  >;
+
+/** Whether `durationSec` is the time that an outing took, on this or on another device. */
+export function isRecording({ type, hasMeasuredTimes }: RouteSummary): boolean {
+  return type === 'recorded' || hasMeasuredTimes === true;
+}

@@ -23,6 +23,7 @@ export const storedSummarySchema = z.object({
   ascentM: z.number(),
   descentM: z.number(),
   durationSec: z.number().optional(),
+  hasMeasuredTimes: z.literal(true).optional(),
   sourceTourId: z.string().optional(),
   bounds: boundsSchema,
   /** Decoded only for the rows on screen, which halves the time to load a long list. */
