@@ -5,6 +5,7 @@ import type {
   TurnaroundManeuver,
   TurnManeuver,
 } from '../maneuvers/maneuver';
+import type { HardestSection } from './hardestSection';
 import type { PathLabel } from './pathLabel';
 
 /** A maneuver at which the user can go wrong. It is announced ahead and again on the spot. */
@@ -49,6 +50,7 @@ export interface DecisionReached extends DecisionAnnouncement {
 export type Announcement =
   | DecisionAhead
   | DecisionReached
+  | HardestSection
   | { type: 'started' | 'resumed' | 'reversed'; distanceM: number; ascentM: number }
   | { type: 'noticeAhead'; notice: Notice; distanceM: number }
   | { type: 'approaching'; distanceM: number; direction: Direction }

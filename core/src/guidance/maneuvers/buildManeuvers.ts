@@ -7,7 +7,6 @@ import { matchRoute, type MatchedPart, type RouteMatch } from '../map-matching/m
 import type { RouteIndex } from '../route-index/routeIndex';
 import { findBends } from './bends';
 import { listGeometryManeuvers } from './geometryManeuvers';
-import { createHazardNetwork, listMappedHazards, listNearbyHazards } from './hazardRanges';
 import { listJunctionManeuvers } from './junctionManeuvers';
 import { listLandmarkManeuvers } from './landmarkManeuvers';
 import type { Maneuver } from './maneuver';
@@ -16,21 +15,18 @@ import { listTurnaroundManeuvers } from './turnaroundManeuvers';
 import { listWarningManeuvers } from './warningManeuvers';
 
 function* buildPartManeuvers(
-  { routeIndex, tiles, findConnection }: RouteMatch,
+  { findConnection }: RouteMatch,
   { samples, corners, matches, stretches }: MatchedPart,
   activity: Activity,
 ): SlicedTask<Maneuver[]> {
   const profile = getRoutingProfile(activity);
   const isMapped = createMappedPredicate(stretches);
   const unmappedCorners = corners.filter((corner) => !isMapped(corner));
-  const bends = yield* scaleProgress(findBends({ samples, corners: unmappedCorners }), 0, 0.6);
-  const network = yield* scaleProgress(createHazardNetwork(tiles, samples), 0.6, 0.8);
-  const hazards = yield* scaleProgress(listNearbyHazards(samples, isMapped, network), 0.8, 1);
+  const bends = yield* findBends({ samples, corners: unmappedCorners });
   const maneuvers = [
     stretches.flatMap((stretch) => listJunctionManeuvers(stretch, profile)),
     listTurnaroundManeuvers(samples, matches, findConnection).filter(isMapped),
     listGeometryManeuvers(bends),
-    listWarningManeuvers(routeIndex, stretches.flatMap(listMappedHazards).concat(hazards)),
   ].flat();
   return activity === 'skiTouring' ? maneuvers.filter(isUsefulOnSkis) : maneuvers;
 }
@@ -58,13 +54,14 @@ export function* buildManeuvers(
   tiles: readonly JunctionTile[],
   activity: Activity = 'hiking',
 ): SlicedTask<Maneuver[]> {
-  const match = yield* scaleProgress(matchRoute(routeIndex, tiles), 0, 0.8);
+  const match = yield* scaleProgress(matchRoute(routeIndex, tiles), 0, 0.7);
+  const warnings = yield* scaleProgress(listWarningManeuvers(match, activity), 0.7, 0.8);
   const groups: Maneuver[][] = [listLandmarkManeuvers(routeIndex, tiles)];
   const getShare = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;
   for (const [index, part] of match.parts.entries()) {
     const task = buildPartManeuvers(match, part, activity);
     groups.push(yield* scaleProgress(task, getShare(index), getShare(index + 1)));
   }
-  groups.push(listEndManeuvers(routeIndex));
+  groups.push(warnings, listEndManeuvers(routeIndex));
   return groups.flat().sort((first, second) => first.distanceAlongM - second.distanceAlongM);
 }

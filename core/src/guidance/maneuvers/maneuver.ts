@@ -1,4 +1,4 @@
-import type { HikeGrade } from '../../ways/difficulty';
+import type { Hazard } from '../../analysis/hazard';
 import type { WayKind } from '../../ways/way';
 import type { Coordinate } from '../../model/track';
 import type { RoutePoint } from '../route-index/routeIndex';
@@ -78,8 +78,16 @@ export interface LandmarkManeuver extends ManeuverPosition {
 /** The start of a hard section. */
 export interface WarningManeuver extends ManeuverPosition {
   type: 'warning';
-  hazard: Exclude<HikeGrade, 'T1' | 'T2' | 'T3'>;
+  hazard: Hazard;
   lengthM: number;
+  /** The section begins at its last exit, which then has no maneuver of its own. */
+  isAtLastExit: boolean;
+}
+
+/** The last junction at which a section of the route's hardest grade can be avoided. */
+export interface LastExitManeuver extends ManeuverPosition {
+  type: 'lastExit';
+  hazard: Hazard;
 }
 
 /** The track has a break here and continues `gapDistanceM` away. */
@@ -100,6 +108,7 @@ export type Maneuver =
   | SwitchbacksManeuver
   | LandmarkManeuver
   | WarningManeuver
+  | LastExitManeuver
   | GapManeuver
   | ArrivalManeuver;
 

@@ -1,15 +1,15 @@
+import { createWayChain } from '@forcella/test/builders/analysis';
 import { createJunctionTiles, listManeuvers } from '@forcella/test/builders/junctionTiles';
 import { describe, expect, it } from 'vitest';
 
 /** Returns the warnings on a straight path with one way of 200 m per entry of `hazards`. */
 function listWarnings(hazards) {
-  const ways = hazards.map((hazard, index) => ({
-    points: `${index * 200},0 ${index * 200 + 200},0`,
-    ...(hazard === 'viaFerrata'
-      ? { isViaFerrata: true }
-      : { sacGrade: hazard && Number(hazard[1]) }),
-  }));
-  return listManeuvers(`0,0 ${hazards.length * 200},0`, createJunctionTiles(ways)).map(
+  const { points, tiles } = createWayChain(
+    hazards.map((hazard) =>
+      hazard === 'viaFerrata' ? { isViaFerrata: true } : { sacGrade: hazard && Number(hazard[1]) },
+    ),
+  );
+  return listManeuvers(points, tiles).map(
     ({ hazard, distanceAlongM, lengthM }) =>
       `${hazard} at ${Math.round(distanceAlongM)} for ${Math.round(lengthM)}`,
   );
@@ -18,6 +18,15 @@ function listWarnings(hazards) {
 describe('warnings', () => {
   it('warns once for a section of several ways', () => {
     expect(listWarnings([null, 'T4', 'T4', null])).toEqual(['T4 at 200 for 400']);
+  });
+
+  it('warns from T3 on', () => {
+    expect(listWarnings(['T2', 'T3', 'T2'])).toEqual(['T3 at 200 for 200']);
+  });
+
+  it('warns a cyclist from S3 on', () => {
+    const { points, tiles } = createWayChain([{ mtbGrade: 2 }, { mtbGrade: 3 }]);
+    expect(listManeuvers(points, tiles, 'mountainBiking')).toMatchObject([{ hazard: 'S3' }]);
   });
 
   it('warns again where the section gets harder', () => {
@@ -36,7 +45,7 @@ describe('warnings', () => {
   });
 
   it('warns on a route that begins in a hard section', () => {
-    expect(listWarnings(['T6', null])).toEqual(['T6 at 10 for 190']);
+    expect(listWarnings(['T6', null])).toEqual(['T6 at 0 for 200']);
   });
 
   it('warns on a recording that runs 45 m beside a hard path', () => {

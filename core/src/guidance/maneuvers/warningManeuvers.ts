@@ -1,35 +1,65 @@
+import { MAX_INTERRUPTION_M } from '../../analysis/finding';
+import { getHazard, isHarder, type Hazard } from '../../analysis/hazard';
+import type { DistanceRange } from '../../analysis/ranges';
+import { listRouteWays, type WayRange } from '../../analysis/wayRanges';
+import type { Activity } from '../../model/activity';
+import { scaleProgress } from '../../tasks/scaleProgress';
+import type { SlicedTask } from '../../tasks/slicedTask';
 import { GRADE_LEVELS } from '../../ways/difficulty';
-import { getCoordinateAt, type RouteIndex } from '../route-index/routeIndex';
-import type { HazardRange } from './hazardRanges';
-import type { WarningManeuver } from './maneuver';
+import type { RouteMatch } from '../map-matching/matchRoute';
+import { getCoordinateAt } from '../route-index/routeIndex';
+import { createLastExitFinder } from './lastExit';
+import type { Maneuver } from './maneuver';
 
-/** A hard section goes on across easier ground that is shorter than this. */
-const MAX_INTERRUPTION_M = 300;
+export interface HazardSection extends DistanceRange {
+  hazard: Hazard;
+}
 
-/** Warns at the start of each hard section, and again only where it gets harder. */
-export function listWarningManeuvers(
-  routeIndex: RouteIndex,
-  ranges: HazardRange[],
-): WarningManeuver[] {
-  const sections: HazardRange[] = [];
-  let openSections: HazardRange[] = [];
-  for (const range of [...ranges].sort((first, second) => first.startM - second.startM)) {
-    const compareSeverity = ({ hazard }: HazardRange) =>
-      GRADE_LEVELS[hazard] - GRADE_LEVELS[range.hazard];
-    openSections = openSections.filter(({ endM }) => range.startM - endM <= MAX_INTERRUPTION_M);
+/** A section begins with each hard stretch, and another within it only where it gets harder. */
+function listHazardSections(wayRanges: WayRange[], activity: Activity): HazardSection[] {
+  const sections: HazardSection[] = [];
+  let openSections: HazardSection[] = [];
+  for (const { startM, endM, branch } of wayRanges) {
+    const hazard = getHazard(branch.edge.way, activity);
+    if (!hazard) continue;
+    openSections = openSections.filter((section) => startM - section.endM <= MAX_INTERRUPTION_M);
     for (const section of openSections) {
-      if (compareSeverity(section) <= 0) section.endM = range.endM;
+      if (!isHarder(section.hazard, hazard)) section.endM = endM;
     }
-    if (openSections.every((section) => compareSeverity(section) < 0)) {
-      openSections.push(range);
-      sections.push(range);
+    if (openSections.every((section) => isHarder(hazard, section.hazard))) {
+      const section = { hazard, startM, endM };
+      openSections.push(section);
+      sections.push(section);
     }
   }
-  return sections.map(({ hazard, startM, endM }) => ({
-    type: 'warning',
-    distanceAlongM: startM,
-    coordinate: getCoordinateAt(routeIndex, startM),
-    hazard,
-    lengthM: endM - startM,
-  }));
+  return sections;
+}
+
+/** Warns of each hard section, and marks the last junction before those of the hardest grade. */
+export function* listWarningManeuvers(
+  match: RouteMatch,
+  activity: Activity,
+): SlicedTask<Maneuver[]> {
+  const { wayRanges } = yield* scaleProgress(listRouteWays(match, activity), 0, 0.5);
+  const sections = listHazardSections(wayRanges, activity);
+  const maxLevel = sections.reduce((level, { hazard }) => Math.max(level, GRADE_LEVELS[hazard]), 0);
+  const findLastExitM = createLastExitFinder(wayRanges, match.tiles, activity);
+  const getPosition = (distanceAlongM: number) => ({
+    distanceAlongM,
+    coordinate: getCoordinateAt(match.routeIndex, distanceAlongM),
+  });
+
+  const maneuvers: Maneuver[] = [];
+  for (const [index, section] of sections.entries()) {
+    yield 0.5 + (0.5 * index) / sections.length;
+    const { hazard, startM, endM } = section;
+    const exitM = GRADE_LEVELS[hazard] === maxLevel ? findLastExitM(section) : null;
+    const isAtLastExit = exitM === startM;
+    if (exitM !== null && !isAtLastExit) {
+      maneuvers.push({ type: 'lastExit', ...getPosition(exitM), hazard });
+    }
+    const lengthM = endM - startM;
+    maneuvers.push({ type: 'warning', ...getPosition(startM), hazard, lengthM, isAtLastExit });
+  }
+  return maneuvers;
 }

@@ -3,6 +3,7 @@ import { locateValue } from '../../math/locateValue';
 import type { RoutePoint } from '../route-index/routeIndex';
 import type { SampleMatch } from './matchSamples';
 import { areOpposite, type Branch } from './pathGraph';
+import type { EdgePosition } from './pathNetwork';
 
 /** An excursion into a branch and back that is shorter than this is GPS error, or not worth a word. */
 const MIN_EXCURSION_M = 50;
@@ -22,6 +23,9 @@ export interface NodeVisit {
 export interface MappedStretch {
   startM: number;
   endM: number;
+  /** The matched samples. They reach beyond `startM` and `endM`, into the uncertain margins. */
+  firstSampleIndex: number;
+  lastSampleIndex: number;
   /** The branch at `startM`. */
   firstBranch: Branch;
   visits: NodeVisit[];
@@ -59,17 +63,20 @@ function listVisits(samples: RoutePoint[], matches: SampleMatch[]): NodeVisit[] 
   return visits;
 }
 
+/** Returns the branch of `first` that leads towards `later`, a position on the same edge. */
+function getBranchTowards(first: EdgePosition, later: EdgePosition | null): Branch {
+  return first.pair[later && later.distanceM < first.distanceM ? 1 : 0];
+}
+
 /** `onlyBranch` is the path of a stretch that visits no node. */
-function createStretch(
+function trimVisits(
   visits: NodeVisit[],
   onlyBranch: Branch,
   startM: number,
   endM: number,
-): MappedStretch {
+): Pick<MappedStretch, 'firstBranch' | 'visits'> {
   const remainingVisits = visits.filter(({ distanceAlongM }) => distanceAlongM >= startM);
   return {
-    startM,
-    endM,
     firstBranch: remainingVisits.at(0)?.incoming ?? visits.at(-1)?.outgoing ?? onlyBranch,
     visits: remainingVisits.filter(({ distanceAlongM }) => distanceAlongM <= endM),
   };
@@ -94,7 +101,16 @@ export function listMappedStretches(
         samples.slice(startIndex, endIndex),
         matches.slice(startIndex, endIndex),
       );
-      if (startM < endM) stretches.push(createStretch(visits, firstPosition.pair[0], startM, endM));
+      const middlePosition = matches[(startIndex + endIndex) >> 1].position;
+      if (startM < endM) {
+        stretches.push({
+          startM,
+          endM,
+          firstSampleIndex: startIndex,
+          lastSampleIndex: endIndex - 1,
+          ...trimVisits(visits, getBranchTowards(firstPosition, middlePosition), startM, endM),
+        });
+      }
     }
     startIndex = endIndex + 1;
   }

@@ -1,6 +1,7 @@
 import type { Fix } from '../../model/fix';
 import type { Announcement } from '../announcements/announcement';
 import { moveCursor } from '../announcements/announcementCursor';
+import { findHardestSection } from '../announcements/hardestSection';
 import { announceManeuvers } from '../announcements/maneuverAnnouncements';
 import { announceProgressEvents, announceWayToRoute } from '../announcements/statusAnnouncements';
 import { getLeadDistances } from '../announcements/timing';
@@ -48,6 +49,16 @@ function trackManeuvers(route: GuidedRoute, session: Session, fix: Fix): Session
   return { session: { ...session, cursor }, announcements };
 }
 
+function trackHardestSection(route: GuidedRoute, session: Session): SessionUpdate {
+  const hardest = findHardestSection(
+    route,
+    session.progress.distanceAlongM,
+    session.announcedHazard,
+  );
+  if (!hardest) return { session, announcements: [] };
+  return { session: { ...session, announcedHazard: hardest.hazard }, announcements: [hardest] };
+}
+
 function trackArrivalTime(route: GuidedRoute, session: Session, fix: Fix): SessionUpdate {
   if (session.progress.status !== 'onRoute') {
     const pace = updatePace(route.timeProfile, session.pace, null);
@@ -90,6 +101,7 @@ export function applyFix(route: GuidedRoute, previous: Session, fix: Fix): Sessi
   applyUpdate(trackReception(session, fix));
   applyUpdate(announceProgressEvents(route, session, events));
   applyUpdate(announceWayToRoute(session));
+  applyUpdate(trackHardestSection(route, session));
   applyUpdate(trackManeuvers(route, session, fix));
   applyUpdate(trackArrivalTime(route, session, fix));
   return { session, announcements };

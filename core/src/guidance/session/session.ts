@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HAZARDS } from '../../analysis/hazard';
 import type { Announcement } from '../announcements/announcement';
 import {
   alignCursor,
@@ -31,6 +32,8 @@ export const sessionSchema = z.object({
   /** Trails the position along the route. The maneuvers up to here are passed. */
   passedM: z.number(),
   isApproachAnnounced: z.boolean(),
+  /** The hardest grade that the user has been told lies ahead. */
+  announcedHazard: z.enum(HAZARDS).nullable().default(null),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -60,6 +63,7 @@ export function startSession(route: GuidedRoute): SessionUpdate {
     offRouteReminder: null,
     elapsedMs: 0,
     passedM: 0,
+    announcedHazard: null,
     isApproachAnnounced: false,
   });
 }
@@ -91,6 +95,7 @@ export function reverseSession(reversedRoute: GuidedRoute, session: Session): Se
     daylight: null,
     cursor: createAnnouncementCursor(progress.distanceAlongM),
     passedM: progress.distanceAlongM,
+    announcedHazard: null,
   });
 }
 

@@ -33,12 +33,6 @@ export const guidance: typeof english = {
   },
   notice: {
     switchbacks: '{{count}} Kehren',
-    hazard: {
-      T4: 'alpine Passage, T4',
-      T5: 'anspruchsvolle alpine Passage, T5',
-      T6: 'schwierige alpine Passage, T6',
-      viaFerrata: 'Klettersteig',
-    },
     gap: 'Lücke in der Route',
     arrival: 'Ziel',
   },
@@ -77,7 +71,6 @@ export const guidance: typeof english = {
     continuation: 'Dann {{distance}} dem Weg folgen.',
     switchbacks: 'Es folgen {{count}} Kehren.',
     landmark: 'Vor dir: {{name}}.',
-    hazard: 'Achtung: {{hazard}}, {{distance}} lang.',
     gap: 'hat die Route eine Lücke und geht {{distance}} entfernt weiter',
     arrival: 'erreichst du dein Ziel',
     routePosition: 'Die Route liegt {{distance}} entfernt, Richtung {{compass}}.',

@@ -31,12 +31,6 @@ export const guidance = {
   },
   notice: {
     switchbacks: '{{count}} switchbacks',
-    hazard: {
-      T4: 'alpine section, T4',
-      T5: 'demanding alpine section, T5',
-      T6: 'difficult alpine section, T6',
-      viaFerrata: 'via ferrata',
-    },
     gap: 'gap in the route',
     arrival: 'destination',
   },
@@ -75,7 +69,6 @@ export const guidance = {
     continuation: 'Then carry on for {{distance}}.',
     switchbacks: 'The way continues in {{count}} switchbacks.',
     landmark: 'Coming up: {{name}}.',
-    hazard: 'Caution: {{hazard}}, for {{distance}}.',
     gap: 'the route has a gap and continues {{distance}} away',
     arrival: 'you will reach your destination',
     routePosition: 'The route is {{distance}} to the {{compass}}.',

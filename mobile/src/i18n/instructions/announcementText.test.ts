@@ -83,4 +83,17 @@ describe('formatAnnouncement', () => {
       'Caution: in 50 metres, via ferrata, for 300 metres.',
     );
   });
+
+  it('names the hardest section and how far ahead it lies', () => {
+    expect(formatText({ type: 'hardestSection', hazard: 'T4', distanceM: 6310 })).toBe(
+      'Hardest part of the route: alpine section, T4. It begins in 6.3 kilometres.',
+    );
+  });
+
+  it('names the hardest section again at its last exit', () => {
+    const notice = { type: 'lastExit', hazard: 'viaFerrata' };
+    expect(formatText({ type: 'noticeAhead', notice, distanceM: 50 })).toBe(
+      'Caution: in 50 metres, last junction to avoid the hardest part. Further on: via ferrata.',
+    );
+  });
 });

@@ -9,11 +9,10 @@ import type { TFunction } from 'i18next';
 import type { Localization } from '../localizationStore';
 import { formatRouteCourse, formatRoutePosition } from './directionText';
 import { formatSpokenAscent, formatSpokenDistance, prependDistance } from './distanceText';
+import { formatHardestSection, formatLastExit, formatWarning } from './hazardText';
 import { capitalizeText, formatAction } from './maneuverText';
 
 const MIN_SPOKEN_ASCENT_M = 50;
-/** A hazard that starts closer than this is announced with no distance. */
-const MIN_HAZARD_DISTANCE_M = 15;
 
 function formatSentence(clause: string): string {
   return `${capitalizeText(clause)}.`;
@@ -63,15 +62,10 @@ function formatNoticeAhead(localization: Localization, notice: Notice, distanceM
       return t('guidance.speech.switchbacks', { count: notice.count });
     case 'landmark':
       return t('guidance.speech.landmark', { name: notice.name });
-    case 'warning': {
-      const name = t(`guidance.notice.hazard.${notice.hazard}`);
-      const hazard =
-        distanceM < MIN_HAZARD_DISTANCE_M ? name : prependDistance(localization, distanceM, name);
-      return t('guidance.speech.hazard', {
-        hazard,
-        distance: formatSpokenDistance(localization, notice.lengthM),
-      });
-    }
+    case 'warning':
+      return formatWarning(localization, notice, distanceM);
+    case 'lastExit':
+      return formatLastExit(localization, notice, distanceM);
     case 'gap': {
       const distance = formatSpokenDistance(localization, notice.gapDistanceM);
       return formatSentence(
@@ -103,6 +97,8 @@ export function formatAnnouncement(localization: Localization, announcement: Ann
       return formatDecisionReached(localization, announcement);
     case 'noticeAhead':
       return formatNoticeAhead(localization, announcement.notice, announcement.distanceM);
+    case 'hardestSection':
+      return formatHardestSection(localization, announcement);
     case 'started':
     case 'resumed':
     case 'reversed': {

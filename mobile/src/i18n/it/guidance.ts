@@ -33,12 +33,6 @@ export const guidance: typeof english = {
   },
   notice: {
     switchbacks: '{{count}} tornanti',
-    hazard: {
-      T4: 'tratto alpino, T4',
-      T5: 'tratto alpino impegnativo, T5',
-      T6: 'tratto alpino difficile, T6',
-      viaFerrata: 'via ferrata',
-    },
     gap: 'interruzione del percorso',
     arrival: 'arrivo',
   },
@@ -77,7 +71,6 @@ export const guidance: typeof english = {
     continuation: 'Poi continua per {{distance}}.',
     switchbacks: 'Seguono {{count}} tornanti.',
     landmark: 'Stai per raggiungere: {{name}}.',
-    hazard: 'Attenzione: {{hazard}}, per {{distance}}.',
     gap: 'il percorso si interrompe e riprende a {{distance}} di distanza',
     arrival: 'arriverai a destinazione',
     routePosition: 'Il percorso è a {{distance}}, verso {{compass}}.',

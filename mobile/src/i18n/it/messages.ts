@@ -1,5 +1,6 @@
 import { common } from './common';
 import { guidance } from './guidance';
+import { hazards } from './hazards';
 import { legend } from './legend';
 import { map } from './map';
 import { offline } from './offline';
@@ -14,6 +15,7 @@ import { tours } from './tours';
 export const it = {
   common,
   guidance,
+  hazards,
   legend,
   map,
   offline,

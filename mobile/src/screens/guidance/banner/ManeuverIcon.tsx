@@ -6,6 +6,7 @@ import {
   mdiHome,
   mdiImageFilterHdr,
   mdiMapMarkerDistance,
+  mdiSignDirection,
   mdiSummit,
 } from '@mdi/js';
 import { memo } from 'react';
@@ -22,6 +23,7 @@ const ICONS = {
   turnaround: mdiArrowUDownLeftBold,
   switchbacks: SWITCHBACKS_ICON,
   warning: mdiAlert,
+  lastExit: mdiSignDirection,
   gap: mdiMapMarkerDistance,
   arrival: mdiFlagCheckered,
   hut: mdiHome,

@@ -9,6 +9,7 @@ const WARNING_TYPES: readonly Announcement['type'][] = [
   'joinedAtEnd',
   'signalLost',
   'signalRegained',
+  'hardestSection',
   'arrivalAfterSunset',
   'arrived',
 ];
@@ -16,5 +17,5 @@ const WARNING_TYPES: readonly Announcement['type'][] = [
 /** Whether `announcement` is a warning, the end of one, or the end of all warnings at the arrival. */
 export function isWarning(announcement: Announcement): boolean {
   if (announcement.type !== 'noticeAhead') return WARNING_TYPES.includes(announcement.type);
-  return announcement.notice.type === 'warning' || announcement.notice.type === 'gap';
+  return ['warning', 'lastExit', 'gap'].includes(announcement.notice.type);
 }

@@ -27,6 +27,7 @@ function isUrgent({ type }: Announcement): boolean {
 function isIndispensable(announcement: Announcement): boolean {
   return (
     announcement.type === 'arrivalAfterSunset' ||
+    announcement.type === 'hardestSection' ||
     (announcement.type === 'noticeAhead' && isWarning(announcement))
   );
 }

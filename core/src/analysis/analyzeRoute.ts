@@ -1,0 +1,86 @@
+import { matchRoute } from '../guidance/map-matching/matchRoute';
+import type { RouteIndex } from '../guidance/route-index/routeIndex';
+import type { JunctionTile } from '../junctions/junctionTile';
+import { getRoutingProfile, type Activity } from '../model/activity';
+import { scaleProgress } from '../tasks/scaleProgress';
+import type { SlicedTask } from '../tasks/slicedTask';
+import type { Surface } from '../terrain/surface';
+import type { Grade } from '../ways/difficulty';
+import { listBanFindings, listClosureFindings } from './accessFindings';
+import {
+  findHardestGrade,
+  getDifficultyBreakdown,
+  getSurfaceBreakdown,
+  lacksDetails,
+  type DifficultyClass,
+  type SurfaceClass,
+} from './breakdowns';
+import { compareFindings, type Finding } from './finding';
+import { isOnSnow } from './hazard';
+import type { Breakdown } from './ranges';
+import type { Slopes } from './slopes';
+import { analyzeBareTerrain, analyzeSnowTerrain } from './terrainAnalysis';
+import { createTileLookup } from './tileLookup';
+import { listConditionFindings, listGradeFindings } from './wayFindings';
+import { listRouteWays } from './wayRanges';
+
+export interface AnalysisOptions {
+  activity: Activity;
+  /** The day on which closures are judged, as `YYYY-MM-DD`. */
+  date: string;
+  /** The heights along the route. Without them, slopes are unknown. */
+  terrain?: Surface;
+}
+
+export interface RouteAnalysis {
+  routeIndex: RouteIndex;
+  activity: Activity;
+  difficulty: Breakdown<DifficultyClass>;
+  surface: Breakdown<SurfaceClass>;
+  /** Of the graded ways. A stretch that is `ungraded`, `offPath` or `unknown` may be harder. */
+  hardestGrade: Grade | null;
+  /** The most serious first. */
+  findings: Finding[];
+  /** Of the whole route, for activities on snow only. */
+  slopes: Slopes | null;
+  /** Whether path or height data is missing or of format 1, so that findings may be missing too. */
+  isIncomplete: boolean;
+}
+
+/** Tells what any line really is, from the path tiles along it. Any of them may be missing. */
+export function* analyzeRoute(
+  routeIndex: RouteIndex,
+  tiles: readonly JunctionTile[],
+  { activity, date, terrain }: AnalysisOptions,
+): SlicedTask<RouteAnalysis> {
+  const profile = getRoutingProfile(activity);
+  const findTile = createTileLookup(tiles);
+  const match = yield* scaleProgress(matchRoute(routeIndex, tiles), 0, 0.7);
+  const ways = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.8);
+  const { samples, wayRanges } = ways;
+  const difficulty = getDifficultyBreakdown(ways, findTile, activity);
+  const bans = yield* scaleProgress(listBanFindings(ways, match.network, profile), 0.8, 0.85);
+  const terrainTask = isOnSnow(activity)
+    ? analyzeSnowTerrain(samples, findTile, terrain)
+    : analyzeBareTerrain(samples, difficulty, terrain);
+  const { findings, slopes, lacksHeights } = yield* scaleProgress(terrainTask, 0.85, 1);
+  return {
+    routeIndex,
+    activity,
+    difficulty,
+    surface: getSurfaceBreakdown(ways),
+    hardestGrade: findHardestGrade(difficulty),
+    findings: [
+      ...listGradeFindings(wayRanges, activity),
+      ...listClosureFindings(wayRanges, profile, date),
+      ...listConditionFindings(routeIndex, wayRanges, activity),
+      ...bans,
+      ...findings,
+    ].sort(compareFindings),
+    slopes,
+    isIncomplete:
+      lacksHeights ||
+      difficulty.ranges.some(({ value }) => value === 'unknown') ||
+      wayRanges.some(({ branch }) => lacksDetails(branch.edge.way)),
+  };
+}

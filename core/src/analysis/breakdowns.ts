@@ -1,0 +1,71 @@
+import { getRoutingProfile, type Activity } from '../model/activity';
+import { getGrade, GRADE_LEVELS, gradeSchema, type Grade } from '../ways/difficulty';
+import { SURFACES, type Way } from '../ways/way';
+import { getHazard } from './hazard';
+import { createBreakdown, type Breakdown } from './ranges';
+import type { SampleRange } from './sampleRanges';
+import type { TileLookup } from './tileLookup';
+import type { RouteWays } from './wayRanges';
+
+/**
+ * `road` is any way that needs no grade, and `ungraded` a trail that lacks one. `offPath` follows
+ * no mapped way. `unknown` has no tile, or one of format 1.
+ */
+export type DifficultyClass = Grade | 'road' | 'ungraded' | 'offPath' | 'unknown';
+
+const GRADES_BY_LEVEL = gradeSchema.options
+  .slice()
+  .sort((first, second) => GRADE_LEVELS[first] - GRADE_LEVELS[second]);
+const DIFFICULTY_CLASSES = ['road', ...GRADES_BY_LEVEL, 'ungraded', 'offPath', 'unknown'] as const;
+
+const SURFACE_CLASSES = [...SURFACES, 'unknown'] as const;
+export type SurfaceClass = (typeof SURFACE_CLASSES)[number];
+
+/** A tile of format 1 has no surface, ban or closure, and no grade below T4. */
+export function lacksDetails(way: Way): boolean {
+  return way.footAccess === 'unknown';
+}
+
+function classifyDifficulty(way: Way, activity: Activity): DifficultyClass {
+  const grade = getHazard(way, activity) ?? getGrade(way, getRoutingProfile(activity));
+  if (grade) return grade;
+  if (lacksDetails(way)) return 'unknown';
+  return way.isTrail ? 'ungraded' : 'road';
+}
+
+function classifyRoute<Value>(
+  { wayRanges, unmappedSamples }: RouteWays,
+  classifyWay: (way: Way) => Value,
+  classifyUnmapped: (sample: SampleRange) => Value,
+) {
+  return wayRanges
+    .map(({ startM, endM, branch }) => ({ startM, endM, value: classifyWay(branch.edge.way) }))
+    .concat(unmappedSamples.map((sample) => ({ ...sample, value: classifyUnmapped(sample) })));
+}
+
+export function getDifficultyBreakdown(
+  ways: RouteWays,
+  findTile: TileLookup,
+  activity: Activity,
+): Breakdown<DifficultyClass> {
+  const pieces = classifyRoute(
+    ways,
+    (way) => classifyDifficulty(way, activity),
+    (sample) => (findTile(sample) ? 'offPath' : 'unknown'),
+  );
+  return createBreakdown(pieces, DIFFICULTY_CLASSES);
+}
+
+export function getSurfaceBreakdown(ways: RouteWays): Breakdown<SurfaceClass> {
+  const pieces = classifyRoute<SurfaceClass>(
+    ways,
+    ({ surface }) => surface ?? 'unknown',
+    () => 'unknown',
+  );
+  return createBreakdown(pieces, SURFACE_CLASSES);
+}
+
+export function findHardestGrade({ ranges }: Breakdown<DifficultyClass>): Grade | null {
+  const values = new Set(ranges.map(({ value }) => value));
+  return GRADES_BY_LEVEL.filter((grade) => values.has(grade)).at(-1) ?? null;
+}

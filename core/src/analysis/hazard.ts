@@ -1,0 +1,29 @@
+import { getRoutingProfile, type Activity } from '../model/activity';
+import { getGrade, getHikeGrade, GRADE_LEVELS, type Grade } from '../ways/difficulty';
+import type { Way } from '../ways/way';
+
+/** The grades that get a warning. */
+export const HAZARDS = ['T3', 'S3', 'T4', 'S4', 'T5', 'S5', 'T6', 'S6', 'viaFerrata'] as const;
+export type Hazard = (typeof HAZARDS)[number];
+
+export function isHazard(grade: Grade | null): grade is Hazard {
+  return grade !== null && GRADE_LEVELS[grade] >= GRADE_LEVELS.T3;
+}
+
+/** Whether snow covers the paths, so that their surface and their easier grades say nothing. */
+export function isOnSnow(activity: Activity): boolean {
+  return activity === 'skiTouring' || activity === 'crossCountrySkiing';
+}
+
+/** Any grade is harder than none. */
+export function isHarder(grade: Grade | null, other: Grade | null): boolean {
+  return grade !== null && (other === null || GRADE_LEVELS[grade] > GRADE_LEVELS[other]);
+}
+
+/** An exposed path is a hazard for a cyclist too, however easy it is to ride. */
+export function getHazard(way: Way, activity: Activity): Hazard | null {
+  const hikeGrade = getHikeGrade(way);
+  const ownGrade = getGrade(way, getRoutingProfile(activity));
+  const grade = isHarder(hikeGrade, ownGrade) ? hikeGrade : ownGrade;
+  return isHazard(grade) && !(grade === 'T3' && isOnSnow(activity)) ? grade : null;
+}

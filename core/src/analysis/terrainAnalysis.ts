@@ -1,0 +1,62 @@
+import { scaleProgress } from '../tasks/scaleProgress';
+import type { SlicedTask } from '../tasks/slicedTask';
+import type { Surface } from '../terrain/surface';
+import type { DifficultyClass } from './breakdowns';
+import { createFindings, type Finding } from './finding';
+import type { Breakdown } from './ranges';
+import { clipSamples, type SampleRange } from './sampleRanges';
+import { listSanctuaryFindings } from './sanctuaryFindings';
+import { measureSlopes, type Slopes } from './slopes';
+import type { TileLookup } from './tileLookup';
+
+/** On ground this steep, a slip is a fall. */
+export const VERY_STEEP_DEG = 35;
+/** About two cells of the elevation model. */
+const MIN_STEEP_RANGE_M = 50;
+
+interface TerrainAnalysis {
+  findings: Finding[];
+  slopes: Slopes | null;
+  lacksHeights: boolean;
+}
+
+function listVerySteepRanges({ steepTerrain }: Slopes) {
+  return steepTerrain
+    .filter(({ minDeg }) => minDeg === VERY_STEEP_DEG)
+    .flatMap(({ ranges }) => ranges)
+    .filter(({ startM, endM }) => endM - startM >= MIN_STEEP_RANGE_M);
+}
+
+/** Without snow, the terrain matters only where no grade speaks for the way. */
+export function* analyzeBareTerrain(
+  samples: readonly SampleRange[],
+  difficulty: Breakdown<DifficultyClass>,
+  terrain: Surface | undefined,
+): SlicedTask<TerrainAnalysis> {
+  function measureClass(difficultyClass: DifficultyClass): SlicedTask<Slopes> {
+    const ranges = difficulty.ranges.filter(({ value }) => value === difficultyClass);
+    return measureSlopes(clipSamples(samples, ranges), terrain);
+  }
+
+  const ungraded = yield* scaleProgress(measureClass('ungraded'), 0, 0.5);
+  const offPath = yield* scaleProgress(measureClass('offPath'), 0.5, 1);
+  return {
+    findings: [
+      ...createFindings({ kind: 'steepUngraded' }, listVerySteepRanges(ungraded)),
+      ...createFindings({ kind: 'steepOffPath' }, listVerySteepRanges(offPath)),
+    ],
+    slopes: null,
+    lacksHeights: ungraded.unknownM + offPath.unknownM > 0,
+  };
+}
+
+/** On snow, every slope can slide, and wildlife needs its rest. */
+export function* analyzeSnowTerrain(
+  samples: readonly SampleRange[],
+  findTile: TileLookup,
+  terrain: Surface | undefined,
+): SlicedTask<TerrainAnalysis> {
+  const slopes = yield* scaleProgress(measureSlopes(samples, terrain), 0, 0.5);
+  const findings = yield* scaleProgress(listSanctuaryFindings(samples, findTile), 0.5, 1);
+  return { findings, slopes, lacksHeights: slopes.unknownM > 0 };
+}

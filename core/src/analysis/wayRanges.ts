@@ -1,0 +1,65 @@
+import type { MappedStretch } from '../guidance/map-matching/mappedStretches';
+import type { RouteMatch } from '../guidance/map-matching/matchRoute';
+import { areOpposite, type Branch } from '../guidance/map-matching/pathGraph';
+import { clamp } from '../math/clamp';
+import type { Activity } from '../model/activity';
+import type { SlicedTask } from '../tasks/slicedTask';
+import { listNearbyHazards } from './nearbyHazards';
+import { compareStarts, listUncoveredRanges, type DistanceRange } from './ranges';
+import { clipSamples, listSampleRanges, type SampleRange } from './sampleRanges';
+
+/** Both ends of a gate or a ladder can project onto one point of a noisy track. */
+const MIN_RANGE_M = 1;
+
+/** A stretch of the route on one edge, in one direction. */
+export interface WayRange extends DistanceRange {
+  branch: Branch;
+}
+
+/** What a route lies on. All lists are in route order. */
+export interface RouteWays {
+  samples: SampleRange[];
+  wayRanges: WayRange[];
+  /** These cover all that `wayRanges` leave out. */
+  unmappedSamples: SampleRange[];
+}
+
+/** Lists where the stretch enters each branch. A turnaround lies midway between two visits. */
+function listEntries({ firstBranch, visits }: MappedStretch, startM: number) {
+  const entries = [{ startM, branch: firstBranch }];
+  for (const { distanceAlongM, incoming, outgoing } of visits) {
+    const last = entries[entries.length - 1];
+    if (areOpposite(last.branch, incoming)) {
+      entries.push({ startM: (last.startM + distanceAlongM) / 2, branch: incoming });
+    }
+    entries.push({ startM: distanceAlongM, branch: outgoing });
+  }
+  return entries;
+}
+
+function listStretchRanges(stretch: MappedStretch, samples: SampleRange[]): WayRange[] {
+  const stretchEndM = samples[stretch.lastSampleIndex].endM;
+  const entries = listEntries(stretch, samples[stretch.firstSampleIndex].startM);
+  let endM = entries[0].startM;
+  return entries.map(({ branch }, index) => {
+    const startM = endM;
+    endM = clamp(entries.at(index + 1)?.startM ?? Infinity, startM + MIN_RANGE_M, stretchEndM);
+    return { startM, endM, branch };
+  });
+}
+
+export function* listRouteWays(
+  { routeIndex, tiles, parts }: RouteMatch,
+  activity: Activity,
+): SlicedTask<RouteWays> {
+  const samplesByPart = parts.map(listSampleRanges);
+  const samples = samplesByPart.flat();
+  const listSamplesOutside = (ranges: WayRange[]) =>
+    clipSamples(samples, listUncoveredRanges(ranges, routeIndex.totalDistanceM));
+  const matchedRanges = parts.flatMap(({ stretches }, index) =>
+    stretches.flatMap((stretch) => listStretchRanges(stretch, samplesByPart[index])),
+  );
+  const nearbyRanges = yield* listNearbyHazards(listSamplesOutside(matchedRanges), tiles, activity);
+  const wayRanges = matchedRanges.concat(nearbyRanges).sort(compareStarts);
+  return { samples, wayRanges, unmappedSamples: listSamplesOutside(wayRanges) };
+}

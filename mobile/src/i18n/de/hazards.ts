@@ -1,0 +1,23 @@
+import type { hazards as english } from '../en/hazards';
+
+export const hazards: typeof english = {
+  names: {
+    T3: 'anspruchsvoller Bergweg, T3',
+    T4: 'alpine Passage, T4',
+    T5: 'anspruchsvolle alpine Passage, T5',
+    T6: 'schwierige alpine Passage, T6',
+    S3: 'schwerer Trail, S3',
+    S4: 'sehr schwerer Trail, S4',
+    S5: 'extremer Trail, S5',
+    S6: 'Tragepassage, S6',
+    viaFerrata: 'Klettersteig',
+  },
+  lastExit: 'letzte Abzweigung vor der Schlüsselstelle',
+  speech: {
+    warning: 'Achtung: {{hazard}}, {{distance}} lang.',
+    atLastExit: 'An der Abzweigung dort kannst du zum letzten Mal ausweichen.',
+    lastExit: 'Achtung: {{junction}}. Später folgt: {{hazard}}.',
+    hardest: 'Schlüsselstelle der Route: {{hazard}}.',
+    distance: 'Bis dahin hast du noch {{distance}}.',
+  },
+};

@@ -1,0 +1,23 @@
+import type { hazards as english } from '../en/hazards';
+
+export const hazards: typeof english = {
+  names: {
+    T3: 'sentiero impegnativo, T3',
+    T4: 'tratto alpino, T4',
+    T5: 'tratto alpino impegnativo, T5',
+    T6: 'tratto alpino difficile, T6',
+    S3: 'tratto difficile, S3',
+    S4: 'tratto molto difficile, S4',
+    S5: 'tratto estremo, S5',
+    S6: 'tratto non ciclabile, S6',
+    viaFerrata: 'via ferrata',
+  },
+  lastExit: 'ultimo bivio per evitare il tratto più difficile',
+  speech: {
+    warning: 'Attenzione: {{hazard}}, per {{distance}}.',
+    atLastExit: 'Il bivio al suo inizio è l’ultima occasione per cambiare strada.',
+    lastExit: 'Attenzione: {{junction}}. Più avanti: {{hazard}}.',
+    hardest: 'Parte più difficile del percorso: {{hazard}}.',
+    distance: 'Inizia tra {{distance}}.',
+  },
+};
