@@ -9,7 +9,8 @@ export function getBounds(coordinates: readonly Coordinate[]): Bounds {
   let south = Infinity;
   let east = -Infinity;
   let north = -Infinity;
-  for (const { lat, lon } of coordinates) {
+  for (let index = 0; index < coordinates.length; index++) {
+    const { lat, lon } = coordinates[index];
     if (lon < west) west = lon;
     if (lon > east) east = lon;
     if (lat < south) south = lat;

@@ -14,8 +14,8 @@ export interface PathSearch<Label extends SearchLabel<unknown, unknown>> {
   settledLabels: ReadonlyMap<Label['node'], Label>;
   /** `remainingCost` is a consistent lower bound of the cost from the label to the goal. */
   addLabel: (label: Label, remainingCost?: number) => void;
-  /** Returns the next node's cheapest label, unless its cost plus bound reaches `maxCost`. */
-  settleNext: (maxCost?: number) => Label | undefined;
+  /** Returns the cheapest label of the next node, or `undefined` when no node is left. */
+  settleNext: () => Label | undefined;
 }
 
 /**
@@ -28,10 +28,9 @@ export function createPathSearch<Label extends SearchLabel<unknown, unknown>>():
   return {
     settledLabels,
     addLabel: (label, remainingCost) => queue.push(label, label.cost + (remainingCost ?? 0)),
-    settleNext(maxCost) {
-      while ((queue.peekValue() ?? Infinity) < (maxCost ?? Infinity)) {
-        const label = queue.pop();
-        if (!label || settledLabels.has(label.node)) continue;
+    settleNext() {
+      for (let label = queue.pop(); label; label = queue.pop()) {
+        if (settledLabels.has(label.node)) continue;
         settledLabels.set(label.node, label);
         return label;
       }

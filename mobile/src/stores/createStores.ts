@@ -17,6 +17,7 @@ import { createRecordingStore } from './recording/recordingStore';
 import { createRegionStore } from './regions/regionStore';
 import { fillImportedElevations } from './routes/fillRouteElevations';
 import { createRouteStore } from './routes/routeStore';
+import { createRouter } from './routing/router';
 import { createServerInfoStore } from './server-info/serverInfoStore';
 import { createSettingsStore } from './settings/settingsStore';
 import { createHeightSource } from './terrain/heightSource';
@@ -33,6 +34,7 @@ export function createStores(services: Services) {
   const http = createHttpClient(services);
   const tileStore = createTileStore(services, http);
   const heights = createHeightSource(tileStore);
+  const router = createRouter(tileStore, heights);
 
   const settings = createSettingsStore(storage);
   const localization = createLocalizationStore(settings, services.device);
@@ -101,6 +103,7 @@ export function createStores(services: Services) {
     http,
     tileStore,
     heights,
+    router,
     settings,
     localization,
     prompts,

@@ -1,0 +1,46 @@
+import { RADIANS_PER_DEGREE } from '../geometry/angles';
+import { METERS_PER_DEGREE } from '../geometry/sphere';
+import type { Coordinate } from '../model/track';
+import { MIN_COST_FACTOR } from '../ways/cost';
+
+/** Targets are merged while that lowers the bound by at most this, so hundreds cost like a few. */
+const MERGE_TOLERANCE_COST = 200;
+
+interface Destination {
+  coordinate: Coordinate;
+  terminalCost: number;
+}
+
+/** Returns a lower bound of the cost from a coordinate to the best of `destinations`. */
+export function createCostEstimate(destinations: readonly Destination[]) {
+  const lonScale = Math.cos((destinations.at(0)?.coordinate.lat ?? 0) * RADIANS_PER_DEGREE);
+  const costPerDegree = METERS_PER_DEGREE * MIN_COST_FACTOR;
+  function getStraightCost(from: Coordinate, to: Coordinate): number {
+    const east = (to.lon - from.lon) * lonScale;
+    const north = to.lat - from.lat;
+    return Math.sqrt(east * east + north * north) * costPerDegree;
+  }
+
+  const anchors: (Destination & { minCost: number })[] = [];
+  const cheapestFirst = [...destinations].sort(
+    (first, second) => first.terminalCost - second.terminalCost,
+  );
+  for (const { coordinate, terminalCost } of cheapestFirst) {
+    const getMinCost = (anchor: Destination) =>
+      terminalCost - getStraightCost(anchor.coordinate, coordinate);
+    const anchor = anchors.find(
+      (other) => getMinCost(other) >= other.terminalCost - MERGE_TOLERANCE_COST,
+    );
+    if (anchor) anchor.minCost = Math.min(anchor.minCost, getMinCost(anchor));
+    else anchors.push({ coordinate, terminalCost, minCost: terminalCost });
+  }
+
+  return (coordinate: Coordinate): number => {
+    let minCost = Infinity;
+    for (let index = 0; index < anchors.length; index++) {
+      const cost = getStraightCost(coordinate, anchors[index].coordinate) + anchors[index].minCost;
+      if (cost < minCost) minCost = cost;
+    }
+    return minCost;
+  };
+}

@@ -1,0 +1,75 @@
+import type { WayPoint } from '../geometry/densifyOnGround';
+import { getBranchCoordinate, type Branch } from '../guidance/map-matching/pathGraph';
+import type { PathEdge } from '../junctions/junctionTile';
+import { listPathEdges } from './pathSearch';
+import type { GraphPosition } from './snapping';
+import { convertDistanceM, MIN_STEP_M, type TravelLabel } from './traversal';
+
+/** The part of an edge that a path covers. Only the first and the last step can be partial. */
+export interface PathStep {
+  edge: PathEdge;
+  isForward: boolean;
+  lengthM: number;
+}
+
+export interface FoundPath<Target> {
+  target: Target;
+  /** It lies wholly on ways. */
+  line: WayPoint[];
+  steps: PathStep[];
+  distanceM: number;
+  /** Includes the target's `terminalCost`. */
+  cost: number;
+  /** The straight distances from the start and from the target to the ends of `line`. */
+  startOffsetM: number;
+  endOffsetM: number;
+  /** Whether a way comes from a tile of format 1, and so may be forbidden or too hard. */
+  hasUnknownAccess: boolean;
+}
+
+/** Where a path to `target` ends on an edge. */
+export interface Arrival<Target> extends Omit<GraphPosition, 'branch'> {
+  target: Target;
+  terminalCost: number;
+}
+
+/** Returns the points of `branch` after `fromM`, up to and including the one at `toM`. */
+function listPoints(branch: Branch, fromM: number, toM: number): WayPoint[] {
+  const { line, way } = branch.edge;
+  const innerPoints = line.filter((_, index) => {
+    const distanceM = convertDistanceM(branch, branch.distancesM[index]);
+    return distanceM > fromM + MIN_STEP_M && distanceM < toM - MIN_STEP_M;
+  });
+  if (!branch.isForward) innerPoints.reverse();
+  const points = innerPoints.concat(getBranchCoordinate(branch, toM));
+  return way.isBridge || way.isTunnel
+    ? points.map((point) => ({ ...point, isOffGround: true }))
+    : points;
+}
+
+export function createFoundPath<Target>(
+  start: GraphPosition,
+  label: TravelLabel<unknown>,
+  arrival: Arrival<Target>,
+): FoundPath<Target> {
+  const line = [getBranchCoordinate(start.branch, start.distanceM)];
+  const steps: PathStep[] = [];
+  listPathEdges(label).forEach((branch, index, branches) => {
+    const isLast = index === branches.length - 1;
+    const fromM = index === 0 ? convertDistanceM(branch, start.distanceM) : 0;
+    const toM = isLast ? convertDistanceM(branch, arrival.distanceM) : branch.lengthM;
+    if (toM - fromM < MIN_STEP_M) return;
+    steps.push({ edge: branch.edge, isForward: branch.isForward, lengthM: toM - fromM });
+    listPoints(branch, fromM, toM).forEach((point) => line.push(point));
+  });
+  return {
+    target: arrival.target,
+    line,
+    steps,
+    distanceM: label.distanceM,
+    cost: label.cost,
+    startOffsetM: start.offsetM,
+    endOffsetM: arrival.offsetM,
+    hasUnknownAccess: steps.some(({ edge }) => edge.way.footAccess === 'unknown'),
+  };
+}

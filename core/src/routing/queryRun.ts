@@ -1,0 +1,58 @@
+import type { PathEdge } from '../junctions/junctionTile';
+import type { Coordinate } from '../model/track';
+import type { Arrival } from './foundPath';
+import { isEdgeUsable, type PathFailure, type PathQuery, type PathTarget } from './pathQuery';
+import { searchPaths, type Goal, type SearchGaps } from './searchPaths';
+import { snapCoordinate, type GraphPosition } from './snapping';
+import type { TileGraph } from './tileGraph';
+import type { TileTask } from './tileTask';
+
+/** The state of one query: its arrivals, and what it could not see. */
+export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
+  const gaps: SearchGaps = {
+    hasMissingTiles: false,
+    hasOutdatedTiles: false,
+    hasReachedLimit: false,
+  };
+  const arrivalsByEdge = new Map<PathEdge, Arrival<Target>[]>();
+
+  function* snap(coordinate: Coordinate): TileTask<GraphPosition | null> {
+    const { position, cells } = yield* snapCoordinate(
+      graph,
+      coordinate,
+      query.maxOffsetM,
+      (branch) => {
+        if (branch.edge.way.footAccess === 'unknown' && !query.acceptsUnknownAccess)
+          gaps.hasOutdatedTiles = true;
+        return isEdgeUsable(query, branch);
+      },
+    );
+    if (cells.some((cell) => cell.hasMissingTiles)) gaps.hasMissingTiles = true;
+    return position;
+  }
+
+  function* addTarget(target: Target & PathTarget): TileTask<GraphPosition | null> {
+    const position = yield* snap(target);
+    if (!position) return null;
+    const { edge } = position.branch;
+    const arrival = { ...position, target, terminalCost: target.terminalCost ?? 0 };
+    arrivalsByEdge.set(edge, [...(arrivalsByEdge.get(edge) ?? []), arrival]);
+    return position;
+  }
+
+  /** `failure` holds only if the query saw everything. */
+  function qualifyFailure(failure: PathFailure): PathFailure {
+    if (gaps.hasOutdatedTiles) return { status: 'tilesOutdated' };
+    if (gaps.hasMissingTiles) return { status: 'tilesMissing' };
+    return gaps.hasReachedLimit ? { status: 'limitReached' } : failure;
+  }
+
+  function* search(start: GraphPosition, goal: Goal<Target>, maxPathCount: number) {
+    const paths = yield* searchPaths(graph, { query, start, goal, maxPathCount }, gaps);
+    return paths.length > 0
+      ? ({ status: 'found', paths, hasMissingTiles: gaps.hasMissingTiles } as const)
+      : qualifyFailure({ status: 'noWay' });
+  }
+
+  return { gaps, arrivalsByEdge, snap, addTarget, qualifyFailure, search };
+}

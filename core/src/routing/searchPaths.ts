@@ -1,0 +1,121 @@
+import {
+  getBranchCoordinate,
+  reverseBranch,
+  type Branch,
+  type GraphNode,
+} from '../guidance/map-matching/pathGraph';
+import type { PathEdge } from '../junctions/junctionTile';
+import type { Coordinate } from '../model/track';
+import { createFoundPath, type Arrival, type FoundPath } from './foundPath';
+import { getHeightM } from './graphHeights';
+import type { PathQuery } from './pathQuery';
+import { createPathSearch } from './pathSearch';
+import { findEdgesAlong, type GraphPosition } from './snapping';
+import { getCellKey, openCell, type TileGraph } from './tileGraph';
+import type { TileTask } from './tileTask';
+import { convertDistanceM, createTraversal, type TravelLabel } from './traversal';
+
+/** Keeps the memory of one search on the phone below 150 MB. */
+const MAX_NODE_COUNT = 50_000;
+const NODES_PER_SLICE = 100;
+
+/** Where a search may end. */
+export interface Goal<Target> {
+  /** A consistent lower bound of the cost from `coordinate`, with the terminal cost. */
+  estimateCost: (coordinate: Coordinate) => number;
+  /** Runs before `listArrivals` is called for the edges of `branches`. */
+  loadArrivals?: (branches: readonly Branch[]) => TileTask<void>;
+  /** The search enters `edge` at `entryDistanceM` from its first point. */
+  listArrivals: (edge: PathEdge, entryDistanceM: number) => Arrival<Target>[] | undefined;
+}
+
+/** What kept a search from seeing the whole network. */
+export interface SearchGaps {
+  hasMissingTiles: boolean;
+  /** Ways from tiles of format 1 were left out. */
+  hasOutdatedTiles: boolean;
+  hasReachedLimit: boolean;
+}
+
+interface SearchRequest<Target> {
+  query: PathQuery;
+  start: GraphPosition;
+  goal: Goal<Target>;
+  maxPathCount: number;
+}
+
+/** Returns the cheapest path to each of the first arrivals, and records in `gaps` what it met. */
+export function* searchPaths<Target>(
+  graph: TileGraph,
+  { query, start, goal, maxPathCount }: SearchRequest<Target>,
+  gaps: SearchGaps,
+): TileTask<FoundPath<Target>[]> {
+  // An arrival is a node of its own, so it is settled in the order of its total cost.
+  type Label = TravelLabel<GraphNode | Arrival<Target>>;
+  const { settledLabels, addLabel, settleNext } = createPathSearch<Label>();
+  const blockedDistancesM = yield* findEdgesAlong(graph, query.blockedLines ?? []);
+  const traverse = createTraversal<Arrival<Target>>(query, graph.heights, blockedDistancesM);
+
+  function extendLabel(label: Label, branch: Branch, fromM: number, toM: number): Label | null {
+    const result = traverse(label, branch, fromM, toM);
+    if (typeof result === 'object') return result;
+    if (result === 'tooFar') gaps.hasReachedLimit = true;
+    if (result === 'unknownAccess') gaps.hasOutdatedTiles = true;
+    return null;
+  }
+
+  function addArrivals(label: Label, branch: Branch, fromM: number, arrivals: Arrival<Target>[]) {
+    for (const arrival of arrivals) {
+      const toM = convertDistanceM(branch, arrival.distanceM);
+      const next = toM >= fromM && extendLabel(label, branch, fromM, toM);
+      if (next) addLabel({ ...next, node: arrival, cost: next.cost + arrival.terminalCost });
+    }
+  }
+
+  /** `entryDistanceM` counts from the edge's first point. */
+  function expandBranch(label: Label, branch: Branch, entryDistanceM: number): void {
+    const fromM = convertDistanceM(branch, entryDistanceM);
+    const arrivals = goal.listArrivals(branch.edge, entryDistanceM);
+    if (arrivals) addArrivals(label, branch, fromM, arrivals);
+    if (settledLabels.has(branch.target)) return;
+    const next = extendLabel(label, branch, fromM, branch.lengthM);
+    if (next) addLabel(next, goal.estimateCost(branch.target.coordinate));
+  }
+
+  function expandNode(label: Label, { branches }: GraphNode): void {
+    for (let index = 0; index < branches.length; index++) {
+      const branch = branches[index];
+      expandBranch(label, branch, branch.isForward ? 0 : branch.lengthM);
+    }
+  }
+
+  const startLabel: Label = {
+    node: start.branch.source,
+    cost: 0,
+    edge: null,
+    previous: null,
+    distanceM: 0,
+    heightM: getHeightM(graph.heights, getBranchCoordinate(start.branch, start.distanceM)),
+    gradient: 0,
+  };
+  if (goal.loadArrivals) yield* goal.loadArrivals([start.branch]);
+  expandBranch(startLabel, start.branch, start.distanceM);
+  expandBranch(startLabel, reverseBranch(start.branch), start.distanceM);
+
+  const paths: FoundPath<Target>[] = [];
+  for (let nodeCount = 1; nodeCount <= MAX_NODE_COUNT; nodeCount++) {
+    const label = settleNext();
+    if (!label) return paths;
+    const { node } = label;
+    if ('branches' in node) {
+      const key = getCellKey(node.coordinate.lat, node.coordinate.lon);
+      const cell = graph.openCells.get(key) ?? (yield* openCell(graph, key));
+      if (cell.hasMissingTiles) gaps.hasMissingTiles = true;
+      if (goal.loadArrivals) yield* goal.loadArrivals(node.branches);
+      expandNode(label, node);
+    } else if (paths.push(createFoundPath(start, label, node)) === maxPathCount) return paths;
+    if (nodeCount % NODES_PER_SLICE === 0) yield nodeCount / MAX_NODE_COUNT;
+  }
+  gaps.hasReachedLimit = true;
+  return paths;
+}

@@ -1,0 +1,46 @@
+import { densifyOnGround } from '@forcella/core/geometry/densifyOnGround';
+import { roundPoint } from '@forcella/core/geometry/roundPoint';
+import type { Track } from '@forcella/core/model/track';
+import type { FoundPath } from '@forcella/core/routing/foundPath';
+import { createTileGraph, type TileGraph } from '@forcella/core/routing/tileGraph';
+import { runTileTask, type TileTask } from '@forcella/core/routing/tileTask';
+import { runInSlices } from '../../tasks/runInSlices';
+import type { HeightSource } from '../terrain/heightSource';
+import type { TileStore } from '../tiles/tileStore';
+
+interface SearchOptions {
+  /** Waits for no download. A tile that is not stored counts as missing. */
+  isStoredOnly?: boolean;
+  /** After an abort no further tile is read, so the search ends soon. Drop its result. */
+  signal?: AbortSignal;
+}
+
+/** Runs the searches of `core/routing` on the phone's tiles. */
+export interface Router {
+  /** The searches within one task share its graph, which is released when the task ends. */
+  runSearch: <Result>(
+    createTask: (graph: TileGraph) => TileTask<Result>,
+    options?: SearchOptions,
+  ) => Promise<Result>;
+  /** Returns the line of `path` with elevations, as far as height tiles are in reach. */
+  createTrack: (path: Pick<FoundPath<unknown>, 'line'>) => Promise<Track>;
+}
+
+export function createRouter(
+  tileStore: Pick<TileStore, 'getTile' | 'readStoredTile'>,
+  heights: Pick<HeightSource, 'fillElevations'>,
+): Router {
+  return {
+    runSearch(createTask, { isStoredOnly, signal } = {}) {
+      const readTile = isStoredOnly ? tileStore.readStoredTile : tileStore.getTile;
+      return runTileTask(
+        createTask(createTileGraph()),
+        (kind, address) => (signal?.aborted ? Promise.resolve(null) : readTile(kind, address)),
+        runInSlices,
+      );
+    },
+    async createTrack({ line }) {
+      return (await heights.fillElevations(densifyOnGround(line))).map(roundPoint);
+    },
+  };
+}
