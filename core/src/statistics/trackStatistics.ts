@@ -14,6 +14,7 @@ export interface TrackStatistics {
 
 export interface StatisticsAccumulator {
   addPoint: (point: TrackPoint) => void;
+  getDistanceM: () => number;
   /** Returns the statistics of the points added so far. */
   getStatistics: () => TrackStatistics;
 }
@@ -80,6 +81,7 @@ export function createStatisticsAccumulator(): StatisticsAccumulator {
       if (point.timestampMs !== undefined) addTimestamp(point.timestampMs);
       previousPoint = point;
     },
+    getDistanceM: () => distanceM,
     getStatistics() {
       const finalChangeM = getCountableChangeM(lastElevationM);
       return {

@@ -1,6 +1,6 @@
 import { getBounds } from '../geometry/bounds';
 import { formatTileAddress, getTileAddress, type TileAddress } from '../geometry/tiles';
-import type { Track } from '../model/track';
+import type { Coordinate } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { HEIGHT_TILE_ZOOM } from './heightTile';
 import type { RouteSegment } from './routeSegments';
@@ -8,22 +8,22 @@ import { listShadowCastingTiles } from './shadow';
 
 const POINTS_PER_SLICE = 500;
 
-export interface PointGroup {
+export interface CoordinateGroup {
   address: TileAddress;
-  pointIndexes: number[];
+  indexes: number[];
 }
 
-/** Groups the points that have no elevation by their height tile. */
-export function* groupPointsWithoutElevation(track: Track): SlicedTask<PointGroup[]> {
-  const groups = new Map<string, PointGroup>();
-  for (let index = 0; index < track.length; index++) {
-    if (index % POINTS_PER_SLICE === 0) yield index / track.length;
-    if (track[index].ele !== undefined) continue;
-    const address = getTileAddress(track[index], HEIGHT_TILE_ZOOM);
-    const key = formatTileAddress(address);
+export function* groupByHeightTile(
+  coordinates: readonly Coordinate[],
+): SlicedTask<CoordinateGroup[]> {
+  const groups = new Map<number, CoordinateGroup>();
+  for (let index = 0; index < coordinates.length; index++) {
+    if (index % POINTS_PER_SLICE === 0) yield index / coordinates.length;
+    const address = getTileAddress(coordinates[index], HEIGHT_TILE_ZOOM);
+    const key = (address.y << HEIGHT_TILE_ZOOM) + address.x;
     const group = groups.get(key);
-    if (group) group.pointIndexes.push(index);
-    else groups.set(key, { address, pointIndexes: [index] });
+    if (group) group.indexes.push(index);
+    else groups.set(key, { address, indexes: [index] });
   }
   return [...groups.values()];
 }

@@ -1,7 +1,7 @@
 import { getRoutingProfile } from '@forcella/core/model/activity';
 import { createTourRecord, type TourRecord } from '@forcella/core/tours/tourRecord';
 import type { ElevationModel } from '@forcella/server/elevation/elevationModel';
-import { addElevations } from '@forcella/server/tours/addElevations';
+import { addElevations } from '@forcella/server/elevation/addElevations';
 import { getGrades, getWayDifficulty } from '@forcella/server/routing/wayRules';
 import { PLACES, type PlaceId } from '../../sample-region/network/places';
 import type { SampleGraph } from '../sampleGraph';

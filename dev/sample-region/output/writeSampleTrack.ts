@@ -4,7 +4,7 @@ import type { GpxContent } from '@forcella/core/gpx/gpxModel';
 import { writeGpx } from '@forcella/core/gpx/writeGpx';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import type { ElevationModel } from '@forcella/server/elevation/elevationModel';
-import { addElevations } from '@forcella/server/tours/addElevations';
+import { addElevations } from '@forcella/server/elevation/addElevations';
 import { readSampleGraph } from '../../fake-server/sampleGraph';
 import { traceItinerary } from '../../fake-server/traceItinerary';
 import type { PlaceId } from '../network/places';

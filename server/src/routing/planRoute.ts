@@ -14,7 +14,7 @@ import { estimateDurationSec } from '@forcella/core/statistics/duration';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import type { ElevationModel } from '../elevation/elevationModel';
 import { HttpError } from '../http/httpError';
-import { addElevations } from '../tours/addElevations';
+import { addElevations } from '../elevation/addElevations';
 import type { Router } from './router';
 
 export interface RoutingDependencies {

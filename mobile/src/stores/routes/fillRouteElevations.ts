@@ -1,5 +1,3 @@
-import { fillElevationGaps, widenElevationGaps } from '@forcella/core/statistics/elevationGaps';
-import { runInSlices } from '../../tasks/runInSlices';
 import type { HeightSource } from '../terrain/heightSource';
 import type { StoredRoute } from './routeDocuments';
 import type { RouteStore } from './routeStore';
@@ -18,8 +16,7 @@ export async function fillRouteElevations(
   route: StoredRoute,
 ): Promise<void> {
   if (route.type === 'recorded' || route.track.every(({ ele }) => ele !== undefined)) return;
-  const terrain = await heights.fillElevations(widenElevationGaps(route.track));
-  const track = await runInSlices(fillElevationGaps(route.track, terrain));
+  const track = await heights.fillElevations(route.track);
   if (track !== route.track) await Promise.allSettled([routes.replaceTrack(route, track)]);
 }
 

@@ -1,5 +1,7 @@
+import { planSampling, type LinePoint } from '@forcella/core/elevation/samplingPlan';
+import { applyTerrainElevations } from '@forcella/core/elevation/terrainElevations';
 import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
-import type { Track, TrackPoint } from '@forcella/core/model/track';
+import type { Coordinate, Track } from '@forcella/core/model/track';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import {
   decodeHeightTile,
@@ -12,23 +14,24 @@ import {
   type Surface,
   type SurfaceTile,
 } from '@forcella/core/terrain/surface';
-import { groupPointsWithoutElevation, type PointGroup } from '@forcella/core/terrain/trackTiles';
+import { groupByHeightTile, type CoordinateGroup } from '@forcella/core/terrain/trackTiles';
 import { forEachConcurrently } from '../../tasks/forEachConcurrently';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { TileStore } from '../tiles/tileStore';
 
 /** Limits one call to a download of about 20 MB. */
 export const MAX_HEIGHT_TILE_COUNT = 256;
+const SAMPLES_PER_SLICE = 500;
 const CONCURRENT_TILE_COUNT = 4;
 
 /** Terrain heights on the device. Only tile addresses are sent to the server. */
 export interface HeightSource {
   /**
-   * Adds the terrain's elevation to the points that have none. A point whose tile is out of reach
+   * Gives the points with no elevation that of their way. A point whose tile is out of reach
    * or unknown stays as it is. Returns `track` itself if nothing was added, as it does for a track
    * across more than `MAX_HEIGHT_TILE_COUNT` tiles.
    */
-  fillElevations: (track: Track) => Promise<Track>;
+  fillElevations: (track: readonly LinePoint[]) => Promise<Track>;
   /** Rejects if a tile is neither stored nor reachable. */
   readSurface: (addresses: readonly TileAddress[]) => Promise<Surface>;
 }
@@ -36,27 +39,23 @@ export interface HeightSource {
 /** A tile that the server does not cover has zero bytes. One that is out of reach is absent. */
 type EncodedTiles = Map<TileAddress, Uint8Array>;
 
-function* addElevations(
-  track: Track,
-  groups: PointGroup[],
+function* sampleTiles(
+  coordinates: readonly Coordinate[],
+  groups: readonly CoordinateGroup[],
   encodedTiles: EncodedTiles,
-): SlicedTask<Track> {
-  const points: TrackPoint[] = track.slice();
-  let addedCount = 0;
-  for (const { address, pointIndexes } of groups) {
+): SlicedTask<(number | undefined)[]> {
+  const elevationsM = new Array<number | undefined>(coordinates.length).fill(undefined);
+  let sampledCount = 0;
+  for (const { address, indexes } of groups) {
     const bytes = encodedTiles.get(address);
     if (!bytes?.length) continue;
     const tile = decodeHeightTile(bytes);
-    for (const index of pointIndexes) {
-      const elevationM = sampleHeightTile(tile, address, track[index]);
-      if (elevationM !== undefined) {
-        points[index] = { ...track[index], ele: Math.round(elevationM * 10) / 10 };
-        addedCount++;
-      }
-      yield addedCount / track.length;
+    for (const index of indexes) {
+      if (sampledCount++ % SAMPLES_PER_SLICE === 0) yield sampledCount / coordinates.length;
+      elevationsM[index] = sampleHeightTile(tile, address, coordinates[index]);
     }
   }
-  return addedCount > 0 ? points : track;
+  return elevationsM;
 }
 
 function* decodeSurface(encodedTiles: EncodedTiles): SlicedTask<Surface> {
@@ -85,10 +84,12 @@ export function createHeightSource(tileStore: Pick<TileStore, 'getTile'>): Heigh
 
   return {
     async fillElevations(track) {
-      const groups = await runInSlices(groupPointsWithoutElevation(track));
+      const plan = await runInSlices(planSampling(track));
+      const groups = await runInSlices(groupByHeightTile(plan.coordinates));
       if (groups.length > MAX_HEIGHT_TILE_COUNT) return track;
       const encodedTiles = await loadTiles(groups.map(({ address }) => address));
-      return runInSlices(addElevations(track, groups, encodedTiles));
+      const elevationsM = await runInSlices(sampleTiles(plan.coordinates, groups, encodedTiles));
+      return runInSlices(applyTerrainElevations(plan, elevationsM));
     },
     async readSurface(addresses) {
       const encodedTiles = await loadTiles(addresses, (address) => {

@@ -16,7 +16,7 @@ import {
 import { z } from 'zod';
 import type { ElevationModel } from '../../elevation/elevationModel';
 import { formatIssue } from '../../validation/formatIssue';
-import { addElevations } from '../addElevations';
+import { addElevations } from '../../elevation/addElevations';
 import { OSM_TOUR_ID_PREFIX } from '../osm/convertRelation';
 
 const MAX_DESCRIPTION_LENGTH = 20_000;
@@ -97,7 +97,11 @@ export async function convertEditorialRecord(
   const gpxTrack = await readGpxTrack(resolve(gpxDirectory, gpx.replaceAll('\\', '/')));
   const track = hasElevations(gpxTrack)
     ? gpxTrack
-    : elevationModel && (await addElevations(gpxTrack, elevationModel));
+    : elevationModel &&
+      (await addElevations(
+        gpxTrack.map(({ lat, lon }) => ({ lat, lon })),
+        elevationModel,
+      ));
   if (!track)
     throw new Error('gpx must have elevations, or lie within the imported elevation data');
   return createTourRecord({

@@ -4,7 +4,7 @@ import type { Track } from '@forcella/core/model/track';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { createTourRecord, type TourRecord } from '@forcella/core/tours/tourRecord';
 import type { ElevationModel } from '../../elevation/elevationModel';
-import { addElevations } from '../addElevations';
+import { addElevations } from '../../elevation/addElevations';
 import { describeTour } from '../description/describeTour';
 import type { TourFacts } from '../description/tourFacts';
 import { assessDifficulty, isOnBicycle, isOnSkis } from './assessDifficulty';

@@ -1,0 +1,30 @@
+import { createPoint } from '@forcella/test/builders/track';
+import { expect, it } from 'vitest';
+import { runToCompletion } from '../tasks/slicedTask';
+import { measureLine } from './lineFigures';
+
+const HOUR_SEC = 3600;
+const measureSlope = (activity, distanceM, riseM) =>
+  runToCompletion(
+    measureLine([createPoint([0, 0, 2000]), createPoint([0, distanceM, 2000 + riseM])], activity),
+  );
+
+it('reports the longer time of a steep descent beside that of the formula', () => {
+  expect(measureSlope('hiking', 7500, -1500)).toMatchObject({
+    durationSec: expect.closeTo(1.875 * HOUR_SEC),
+    longerTime: { durationSec: expect.closeTo(3 * HOUR_SEC), reason: 'steepDescent' },
+  });
+});
+
+it('reports the longer time of a climb on which a bike is pushed', () => {
+  expect(measureSlope('mountainBiking', 2000, 600).longerTime.reason).toBe('steepAscent');
+});
+
+it.each([
+  ['a gentle descent', 'hiking', 8000, -800],
+  ['a steep climb on foot', 'hiking', 3000, 1200],
+  ['a descent on skis', 'skiTouring', 7500, -1500],
+  ['a flight of steps', 'hiking', 40, -15],
+])('reports no longer time for %s', (_title, activity, distanceM, riseM) => {
+  expect(measureSlope(activity, distanceM, riseM).longerTime).toBeNull();
+});

@@ -1,0 +1,65 @@
+import { getElevationCoverage, type ElevationCoverage } from '../elevation/elevationCoverage';
+import { getRoutingProfile, type Activity } from '../model/activity';
+import type { Track } from '../model/track';
+import type { SlicedTask } from '../tasks/slicedTask';
+import { estimateDurationSec } from './duration';
+import {
+  createTimeProfile,
+  getDurationsSec,
+  sumDurationsSec,
+  type DurationsByIncline,
+} from './timeProfile';
+import { createStatisticsAccumulator } from './trackStatistics';
+
+const POINTS_PER_SLICE = 2000;
+/** The time by gradient is reported when it exceeds the formula's by this share and this much. */
+const MIN_EXCESS_SHARE = 0.25;
+const MIN_EXCESS_SEC = 2 * 60;
+
+export interface LongerTime {
+  durationSec: number;
+  reason: 'steepDescent' | 'steepAscent';
+}
+
+/** What the planner and the route and tour pages say about a line. */
+export interface LineFigures {
+  distanceM: number;
+  ascentM: number;
+  descentM: number;
+  /** The estimated time, by the standard formula. */
+  durationSec: number;
+  elevationCoverage: ElevationCoverage;
+  /** The time by gradient, with which guidance starts, if the formula's is clearly too short. */
+  longerTime: LongerTime | null;
+}
+
+function findLongerTime(
+  activity: Activity,
+  formulaSec: number,
+  durationsSec: DurationsByIncline,
+): LongerTime | null {
+  const durationSec = sumDurationsSec(durationsSec);
+  if (durationSec - formulaSec <= Math.max(MIN_EXCESS_SEC, formulaSec * MIN_EXCESS_SHARE))
+    return null;
+  // On foot, the formula allows enough time for any climb.
+  const isAscentSlower =
+    getRoutingProfile(activity) !== 'hike' && durationsSec.uphill > durationsSec.downhill;
+  return { durationSec, reason: isAscentSlower ? 'steepAscent' : 'steepDescent' };
+}
+
+export function* measureLine(track: Track, activity: Activity): SlicedTask<LineFigures> {
+  const accumulator = createStatisticsAccumulator();
+  const distancesM = new Float64Array(track.length);
+  for (let index = 0; index < track.length; index++) {
+    if (index % POINTS_PER_SLICE === 0) yield index / track.length;
+    accumulator.addPoint(track[index]);
+    distancesM[index] = accumulator.getDistanceM();
+  }
+  const { distanceM, ascentM, descentM } = accumulator.getStatistics();
+  const durationSec = estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM);
+  const elevationCoverage = getElevationCoverage(track);
+  yield 1;
+  const durationsSec = getDurationsSec(createTimeProfile(activity, track, distancesM));
+  const longerTime = findLongerTime(activity, durationSec, durationsSec);
+  return { distanceM, ascentM, descentM, durationSec, elevationCoverage, longerTime };
+}
