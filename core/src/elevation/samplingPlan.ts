@@ -1,3 +1,4 @@
+import type { WayPoint } from '../geometry/densifyOnGround';
 import { getDistanceM, offsetCoordinate } from '../geometry/sphere';
 import type { Coordinate, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
@@ -10,10 +11,7 @@ const MIN_SAMPLE_SPACING_M = 20;
 const MIN_POINT_SPACING_M = 0.001;
 const POINTS_PER_SLICE = 500;
 
-export interface LinePoint extends TrackPoint {
-  /** Whether the segment that ends here is a bridge or a tunnel. */
-  isOffGround?: boolean;
-}
+export type LinePoint = TrackPoint & WayPoint;
 
 interface SampledPoint {
   pointIndex: number;

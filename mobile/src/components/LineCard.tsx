@@ -1,3 +1,4 @@
+import type { ElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
 import type { Activity } from '@forcella/core/model/activity';
 import type { Coordinate } from '@forcella/core/model/track';
 import { mdiArrowTopRight } from '@mdi/js';
@@ -5,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { formatClimb } from '../i18n/figureText';
 import { useFormatter } from '../i18n/useFormatter';
 import { SPACING } from '../styles/theme';
 import { ACTIVITY_ICONS } from './activityIcons';
@@ -21,6 +23,8 @@ interface LineCardProps {
     activity: Activity;
     distanceM: number;
     ascentM: number;
+    /** A tour always has all its elevations. */
+    elevationCoverage?: ElevationCoverage;
     outline: readonly Coordinate[];
   };
   onPress: () => void;
@@ -33,7 +37,7 @@ interface LineCardProps {
 /** A tour or a route in a list. */
 export function LineCard({ line, onPress, action, children }: LineCardProps) {
   const { t } = useTranslation();
-  const { formatDistance, formatElevation } = useFormatter();
+  const formatter = useFormatter();
   const outlineSize = useIsNarrowScreen() ? 48 : 72;
   return (
     <Card style={styles.card}>
@@ -47,12 +51,12 @@ export function LineCard({ line, onPress, action, children }: LineCardProps) {
             <IconLabel
               icon={ACTIVITY_ICONS[line.activity]}
               iconLabel={t(`common.activity.${line.activity}`)}
-              text={formatDistance(line.distanceM)}
+              text={formatter.formatDistance(line.distanceM)}
             />
             <IconLabel
               icon={mdiArrowTopRight}
               iconLabel={t('common.ascent')}
-              text={formatElevation(line.ascentM)}
+              text={formatClimb(formatter, line.ascentM, line.elevationCoverage ?? 'complete')}
             />
           </Row>
           <Row isWrapping style={styles.details}>

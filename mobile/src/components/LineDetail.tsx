@@ -23,7 +23,6 @@ import { createStyleHook } from '../styles/createStyleHook';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../styles/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { type Figure, FigureGrid } from './FigureGrid';
 import { ProfileChart } from './profile/ProfileChart';
 import { Row } from './Row';
 import { MapHeader, ScreenFooter } from './Screen';
@@ -36,7 +35,7 @@ interface LineDetailProps {
   track: Track;
   /** Badges and labels under the name. */
   tags: ReactNode;
-  figures: Figure[];
+  figures: ReactNode;
   moments?: readonly Moment[];
   onMomentPress?: (momentId: string) => void;
   /** Floating icon buttons over the map. */
@@ -103,7 +102,7 @@ export function LineDetail({
             <Row isWrapping>{tags}</Row>
           </View>
           <Card style={styles.figures}>
-            <FigureGrid figures={figures} />
+            {figures}
             <ProfileChart
               profile={profile}
               cursor={cursor}

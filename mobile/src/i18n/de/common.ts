@@ -29,6 +29,13 @@ export const common: typeof english = {
   ascent: 'Aufstieg',
   descent: 'Abstieg',
   duration: 'Dauer',
+  estimatedTime: 'Geschätzte Zeit',
+  partialElevations:
+    'Einige Höhen fehlen, daher sind Werte mit ≥ Mindestwerte. Sie werden ergänzt, sobald sich die Höhen laden lassen.',
+  longerTime: {
+    steepDescent: 'Rechne mit {{duration}}: Steil bergab dauert es länger als geschätzt.',
+    steepAscent: 'Rechne mit {{duration}}: Steil bergauf musst du wohl schieben.',
+  },
   elevationProfile: 'Höhenprofil von {{lowest}} bis {{highest}}',
   noElevation: 'Keine Höhendaten',
   activityLabel: 'Aktivität',

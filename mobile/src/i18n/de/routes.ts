@@ -65,7 +65,6 @@ export const routes: typeof english = {
   },
   detail: {
     title: 'Route',
-    estimatedTime: 'Geschätzte Zeit',
     edit: 'Im Planer bearbeiten',
     missing: 'Diese Route wurde gelöscht',
     damaged: 'Diese Route lässt sich nicht öffnen',

@@ -26,6 +26,13 @@ export const common = {
   ascent: 'Ascent',
   descent: 'Descent',
   duration: 'Time',
+  estimatedTime: 'Estimated time',
+  partialElevations:
+    'Some heights are missing, so figures marked ≥ are minimums. They update once the heights can be loaded.',
+  longerTime: {
+    steepDescent: 'Allow {{duration}}: the steep descent takes longer than estimated.',
+    steepAscent: 'Allow {{duration}}: you may have to push on the steep climbs.',
+  },
   elevationProfile: 'Elevation profile from {{lowest}} to {{highest}}',
   noElevation: 'No elevation data',
   activityLabel: 'Activity',

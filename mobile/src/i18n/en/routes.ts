@@ -61,7 +61,6 @@ export const routes = {
   },
   detail: {
     title: 'Route',
-    estimatedTime: 'Estimated time',
     edit: 'Edit in the planner',
     missing: 'This route was deleted',
     damaged: 'This route cannot be opened',

@@ -28,6 +28,13 @@ export const common: typeof english = {
   ascent: 'Salita',
   descent: 'Discesa',
   duration: 'Durata',
+  estimatedTime: 'Tempo stimato',
+  partialElevations:
+    'Mancano alcune quote, quindi i valori con ≥ sono minimi. Si aggiornano appena le quote sono disponibili.',
+  longerTime: {
+    steepDescent: 'Calcola {{duration}}: la discesa ripida richiede più tempo del previsto.',
+    steepAscent: 'Calcola {{duration}}: sulle salite ripide potresti dover spingere.',
+  },
   elevationProfile: 'Profilo altimetrico da {{lowest}} a {{highest}}',
   noElevation: 'Nessun dato di quota',
   activityLabel: 'Attività',

@@ -64,7 +64,6 @@ export const routes: typeof english = {
   },
   detail: {
     title: 'Percorso',
-    estimatedTime: 'Tempo stimato',
     edit: 'Modifica il percorso',
     missing: 'Questo percorso è stato eliminato',
     damaged: 'Impossibile aprire questo percorso',

@@ -1,6 +1,4 @@
-import { getRoutingProfile } from '@forcella/core/model/activity';
-import type { Route } from '@forcella/core/model/route';
-import { estimateDurationSec } from '@forcella/core/statistics/duration';
+import { isRecording, type Route } from '@forcella/core/model/route';
 import { mdiAlertOutline, mdiCalendarBlankOutline, mdiNavigationVariant } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +6,7 @@ import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import type { Figure } from '../../components/FigureGrid';
+import { LineFigureGrid } from '../../components/figures/LineFigureGrid';
 import { IconLabel } from '../../components/IconLabel';
 import { LineDetail } from '../../components/LineDetail';
 import { LoadingState } from '../../components/LoadingState';
@@ -39,35 +37,18 @@ export function RouteDetailScreen({ route: { params } }: StackScreenProps<'Route
   );
 }
 
-/** Only the user's own recording shows its time: planning apps write invented times into GPX. */
-function useRouteFigures(route: Route): Figure[] {
-  const { type, activity, track, distanceM, ascentM, descentM, durationSec } = route;
-  const { t } = useTranslation();
-  const { formatDistance, formatDuration, formatElevation } = useFormatter();
-  const estimatedSec = estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM);
-  const hasElevation = track.some(({ ele }) => ele !== undefined);
-  const formatClimb = (climbM: number) => (hasElevation ? formatElevation(climbM) : '–');
-  return [
-    { label: t('common.distance'), value: formatDistance(distanceM) },
-    type === 'recorded'
-      ? { label: t('common.duration'), value: formatDuration(durationSec ?? 0) }
-      : { label: t('routes.detail.estimatedTime'), value: formatDuration(estimatedSec) },
-    { label: t('common.ascent'), value: formatClimb(ascentM) },
-    { label: t('common.descent'), value: formatClimb(descentM) },
-  ];
-}
-
 function RouteDetail({ route }: { route: Route }) {
   const { id, name, type, activity, track, moments, createdAtMs } = route;
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
+  const recordedSec = isRecording(route) ? route.durationSec : undefined;
   const startGuidance = useStartGuidance();
   return (
     <LineDetail
       name={name}
       track={track}
-      figures={useRouteFigures(route)}
+      figures={<LineFigureGrid line={route} track={track} recordedSec={recordedSec} />}
       moments={moments}
       onMomentPress={(momentId) => navigation.navigate('MomentGallery', { routeId: id, momentId })}
       tags={

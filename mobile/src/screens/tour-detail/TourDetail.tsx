@@ -7,7 +7,7 @@ import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import type { Figure } from '../../components/FigureGrid';
+import { LineFigureGrid } from '../../components/figures/LineFigureGrid';
 import { IconButton } from '../../components/IconButton';
 import { IconLabel } from '../../components/IconLabel';
 import { LineDetail } from '../../components/LineDetail';
@@ -17,21 +17,9 @@ import { ShadowPlannerRow } from '../../components/ShadowPlannerRow';
 import { DifficultyBadge } from '../../components/tours/DifficultyBadge';
 import { RatingLabel } from '../../components/tours/RatingLabel';
 import { useStartGuidance } from '../../hooks/useStartGuidance';
-import { useFormatter } from '../../i18n/useFormatter';
 import { RatingSection } from './RatingSection';
 import { TourActionList } from './TourActionList';
 import { useDownloadAction, useSaveAction } from './useTourActions';
-
-function useTourFigures({ distanceM, durationMin, ascentM, descentM }: Tour): Figure[] {
-  const { t } = useTranslation();
-  const { formatDistance, formatDuration, formatElevation } = useFormatter();
-  return [
-    { label: t('common.distance'), value: formatDistance(distanceM) },
-    { label: t('common.duration'), value: formatDuration(durationMin * 60) },
-    { label: t('common.ascent'), value: formatElevation(ascentM) },
-    { label: t('common.descent'), value: formatElevation(descentM) },
-  ];
-}
 
 function TourTags({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
@@ -89,7 +77,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
       name={name}
       track={track}
       tags={<TourTags tour={tour} />}
-      figures={useTourFigures(tour)}
+      figures={<LineFigureGrid line={tour} track={track} />}
       actions={actions.map(({ icon, label, onPress }, index) => (
         <IconButton key={index} variant="floating" icon={icon} label={label} onPress={onPress} />
       ))}

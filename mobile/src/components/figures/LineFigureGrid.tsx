@@ -1,0 +1,58 @@
+import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
+import { getRoutingProfile } from '@forcella/core/model/activity';
+import type { RouteSummary } from '@forcella/core/model/route';
+import type { Track } from '@forcella/core/model/track';
+import { estimateDurationSec } from '@forcella/core/statistics/duration';
+import { measureLine } from '@forcella/core/statistics/lineFigures';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { formatClimb, markAsMinimum } from '../../i18n/figureText';
+import { useFormatter } from '../../i18n/useFormatter';
+import { runInSlices } from '../../tasks/runInSlices';
+import { FigureGrid } from '../FigureGrid';
+import { Notice } from '../Notice';
+import { LongerTimeNotice } from './LongerTimeNotice';
+
+interface LineFigureGridProps {
+  /** The stored totals of a route or tour, which show before a long track has been measured. */
+  line: Pick<RouteSummary, 'activity' | 'distanceM' | 'ascentM' | 'descentM'>;
+  track: Track;
+  /** A recording's own time, which replaces the estimates. */
+  recordedSec?: number;
+}
+
+/** The figures of a route or tour, and what to know about them. */
+export function LineFigureGrid({ line, track, recordedSec }: LineFigureGridProps) {
+  const { activity, distanceM, ascentM, descentM } = line;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const coverage = useMemo(() => getElevationCoverage(track), [track]);
+  const measurement = useAsyncValue(
+    useCallback(() => runInSlices(measureLine(track, activity)), [track, activity]),
+  );
+  const isEstimated = recordedSec === undefined;
+  const estimatedSec = estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM);
+  const time = isEstimated
+    ? {
+        label: t('common.estimatedTime'),
+        value: markAsMinimum(formatter.formatDuration(estimatedSec), coverage),
+      }
+    : { label: t('common.duration'), value: formatter.formatDuration(recordedSec) };
+  return (
+    <>
+      <FigureGrid
+        figures={[
+          { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
+          time,
+          { label: t('common.ascent'), value: formatClimb(formatter, ascentM, coverage) },
+          { label: t('common.descent'), value: formatClimb(formatter, descentM, coverage) },
+        ]}
+      />
+      {coverage === 'partial' && <Notice message={t('common.partialElevations')} />}
+      {isEstimated && measurement.status === 'loaded' && (
+        <LongerTimeNotice figures={measurement.value} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LineFigures } from '@forcella/core/statistics/lineFigures';
+import { mdiClockAlertOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { markAsMinimum } from '../../i18n/figureText';
+import { useFormatter } from '../../i18n/useFormatter';
+import { Notice } from '../Notice';
+
+/** Gives the time by gradient and its reason, where the estimated time is clearly too short. */
+export function LongerTimeNotice({ figures }: { figures: LineFigures }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const { longerTime, elevationCoverage } = figures;
+  if (!longerTime) return null;
+  const duration = markAsMinimum(formatDuration(longerTime.durationSec), elevationCoverage);
+  return (
+    <Notice
+      tone="warning"
+      icon={mdiClockAlertOutline}
+      message={t(`common.longerTime.${longerTime.reason}`, { duration })}
+    />
+  );
+}
