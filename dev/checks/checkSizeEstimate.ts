@@ -45,11 +45,12 @@ const services = {
 const clockTimer = setInterval(() => services.clock.advanceTime(1000), 1000);
 const http = createHttpClient(services);
 const info = await http.getJson('/info', serverInfoSchema);
+const storage = createDocumentStorage(services.storage, services.errorLog);
 const store = createRegionStore({
   services,
   http,
-  storage: createDocumentStorage(services.storage, services.errorLog),
-  tiles: createTileStore(services, http),
+  storage,
+  tiles: createTileStore(services, storage, http),
   entitlement: createObservable({ pro: true }),
 });
 

@@ -9,11 +9,20 @@ export function listDirectory(
     .map(([path, bytes]) => ({ name: path.slice(directory.length + 1), sizeBytes: bytes.length }));
 }
 
-export function createFakeTileFiles(): TileFileStorage {
+export function createFakeTileFiles(): TileFileStorage & {
+  setDiskFull: (isFull: boolean) => void;
+} {
   const files = new Map<string, Uint8Array>();
+  let isDiskFull = false;
   return {
+    setDiskFull(isFull) {
+      isDiskFull = isFull;
+    },
     readFile: (path) => Promise.resolve(files.get(path) ?? null),
-    writeFile: (path, bytes) => Promise.resolve(void files.set(path, bytes)),
+    writeFile: (path, bytes) =>
+      isDiskFull
+        ? Promise.reject(new Error(`ENOSPC: ${path}`))
+        : Promise.resolve(void files.set(path, bytes)),
     deleteFile: (path) => Promise.resolve(void files.delete(path)),
     listFiles: (directory) => Promise.resolve(listDirectory(files, directory)),
   };

@@ -20,7 +20,7 @@ import {
   writeWay,
 } from './wayCodec';
 
-const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 2;
 const EDGES_PER_SLICE = 250;
 
 /** Lists each distinct way of `edges` once, and gives every way object its index in that list. */

@@ -2,20 +2,26 @@ import { TILE_SETS } from '../api/tileSets';
 import { containsCoordinate, expandBounds, type Bounds } from '../geometry/bounds';
 import { densifyLine } from '../geometry/densifyLine';
 import { getDistanceM } from '../geometry/sphere';
-import { formatTileAddress, getTileRange, listTiles, type TileAddress } from '../geometry/tiles';
+import { getTileRange, listTiles, type TileAddress } from '../geometry/tiles';
 import type { Track } from '../model/track';
+import { runToCompletion, type SlicedTask } from '../tasks/slicedTask';
 
 /** A longer straight segment follows no path: it is a transfer, or leads to a wild point. */
 export const MAX_PATH_SEGMENT_M = 10_000;
-const SAMPLE_SPACING_M = 100;
 /** Covers a track's offset from the mapped path, and the branches of a junction. */
-const MARGIN_M = 75;
+export const JUNCTION_MARGIN_M = 75;
+const SAMPLE_SPACING_M = 100;
 /** Limits the list to the first 2,000 km or so of a track. */
 const MAX_SAMPLE_COUNT = 20_000;
 
-/** Lists the junction tiles that the maneuvers of `track` depend on, in the order of travel. */
-export function listJunctionTiles(track: Track): TileAddress[] {
-  const tiles = new Map<string, TileAddress>();
+/** Lists the tiles that reach to within `marginM` of `track`, in the order of travel. */
+export function* listTilesAlongTrack(
+  track: Track,
+  zoom: number,
+  marginM: number,
+): SlicedTask<TileAddress[]> {
+  const tilesByIndex = new Map<number, TileAddress>();
+  const columnCount = 2 ** zoom;
   let sampleBounds: Bounds | undefined;
   let sampleCount = 0;
   for (let index = 0; index < track.length && sampleCount < MAX_SAMPLE_COUNT; index++) {
@@ -31,9 +37,17 @@ export function listJunctionTiles(track: Track): TileAddress[] {
     sampleCount += samples.length;
     for (const { lat, lon } of samples) {
       sampleBounds = expandBounds([lon, lat, lon, lat], SAMPLE_SPACING_M);
-      const range = getTileRange(expandBounds(sampleBounds, MARGIN_M), TILE_SETS.junctions.maxZoom);
-      for (const tile of listTiles(range)) tiles.set(formatTileAddress(tile), tile);
+      const range = getTileRange(expandBounds(sampleBounds, marginM), zoom);
+      for (const tile of listTiles(range)) tilesByIndex.set(tile.y * columnCount + tile.x, tile);
     }
+    yield index / track.length;
   }
-  return Array.from(tiles.values());
+  return Array.from(tilesByIndex.values());
+}
+
+/** Lists the junction tiles that the maneuvers of `track` depend on, in the order of travel. */
+export function listJunctionTiles(track: Track): TileAddress[] {
+  return runToCompletion(
+    listTilesAlongTrack(track, TILE_SETS.junctions.maxZoom, JUNCTION_MARGIN_M),
+  );
 }

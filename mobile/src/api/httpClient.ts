@@ -2,6 +2,8 @@ import type { z } from 'zod';
 import type { Services } from '../services/services';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+/** Android sends five requests to a host at a time. A further one would time out in its queue. */
+export const MAX_CONCURRENT_REQUESTS = 5;
 
 /** The server answered with an error status. Any other rejection means that no usable answer came. */
 export class HttpStatusError extends Error {

@@ -30,17 +30,22 @@ export function Section({ title, badge, children }: SectionProps) {
   );
 }
 
+export function DividedRows({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return Children.toArray(children).map((row, index) => (
+    <View key={index} style={index > 0 && styles.dividedRow}>
+      {row}
+    </View>
+  ));
+}
+
 /** A section whose children are list rows, in one card with lines between them. */
 export function ListSection({ title, badge, children }: SectionProps) {
   const styles = useStyles();
   return (
     <Section title={title} badge={badge}>
       <Card style={styles.card}>
-        {Children.toArray(children).map((row, index) => (
-          <View key={index} style={index > 0 && styles.dividedRow}>
-            {row}
-          </View>
-        ))}
+        <DividedRows>{children}</DividedRows>
       </Card>
     </Section>
   );

@@ -21,7 +21,7 @@ import { createRouter } from './routing/router';
 import { createServerInfoStore } from './server-info/serverInfoStore';
 import { createSettingsStore } from './settings/settingsStore';
 import { createHeightSource } from './terrain/heightSource';
-import { connectJunctionPrefetch } from './tiles/junctionPrefetch';
+import { createTileOwners } from './tiles/tileOwners';
 import { createTileStore } from './tiles/tileStore';
 import { createTourCatalog } from './tours/tourCatalog';
 
@@ -32,7 +32,7 @@ export function createStores(services: Services) {
   const { clock, createId, errorLog, files, photos } = services;
   const storage = createDocumentStorage(services.storage, errorLog);
   const http = createHttpClient(services);
-  const tileStore = createTileStore(services, http);
+  const tileStore = createTileStore(services, storage, http);
   const heights = createHeightSource(tileStore);
   const router = createRouter(tileStore, heights);
 
@@ -59,7 +59,6 @@ export function createStores(services: Services) {
     location,
     recording,
   });
-  connectJunctionPrefetch(routes, tileStore, services.connectivity);
   const gpxImport = createImportStore({ storage, clock, createId, files, settings, routes, pois });
   gpxImport.subscribeToImportedItems(
     ({ routeIds }) => void fillImportedElevations({ routes, heights }, routeIds),
@@ -67,6 +66,15 @@ export function createStores(services: Services) {
   const tours = createTourCatalog({ services, storage, http, tileStore, localization });
   const planner = createPlannerStore({ services, storage, http, heights, routes, settings });
   const regions = createRegionStore({ services, storage, http, tiles: tileStore, entitlement });
+  const tileOwners = createTileOwners({
+    services,
+    storage,
+    tileStore,
+    guidance,
+    routes,
+    tours: tours.downloads,
+    regions,
+  });
 
   const isLoaded = createObservable(false);
 
@@ -93,6 +101,7 @@ export function createStores(services: Services) {
     );
     gpxImport.watchOpenedFiles();
     isLoaded.setState(true);
+    tileOwners.start();
     await runBestEffort('storage.collectGarbage', storage.collectGarbage);
   }
 
@@ -102,6 +111,7 @@ export function createStores(services: Services) {
     storage,
     http,
     tileStore,
+    tileOwners,
     heights,
     router,
     settings,

@@ -41,6 +41,15 @@ export const settings: typeof english = {
     regions: 'Offline-Karten',
     guidance: 'Abzweigungen und Höhendaten',
     failed: 'Der Speicherplatz ließ sich nicht ermitteln',
+    cache: {
+      clear: 'Cache leeren',
+      hint: 'Wege und Höhen, die keine Route braucht',
+      empty: 'Der Cache ist leer',
+      confirmTitle: 'Cache leeren?',
+      confirmMessage:
+        'Deine Routen, geladenen Touren und Offline-Regionen behalten alles, was sie brauchen.',
+      failed: 'Der Cache ließ sich nicht leeren. Versuch es noch einmal.',
+    },
   },
   legacy: {
     title: 'Alte Lizenz',

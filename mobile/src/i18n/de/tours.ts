@@ -58,8 +58,9 @@ export const tours: typeof english = {
     running: 'Wird geladen …',
     done: 'Geladen',
     finished: 'Tour heruntergeladen',
+    incomplete: 'Teilweise geladen',
     withoutJunctions:
-      'Die Tour ist gespeichert, aber nicht alle Abzweigungen. Offline sind die Ansagen dort ungenauer.',
+      'Die Tour ist gespeichert, aber nicht alle Wege. Forcella lädt den Rest, sobald es geht.',
     remove: 'Download entfernen',
     removeTitle: 'Download entfernen?',
     removeMessage: '„{{name}}“ ist dann offline nicht mehr verfügbar.',

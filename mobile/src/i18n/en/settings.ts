@@ -39,6 +39,14 @@ export const settings = {
     regions: 'Offline maps',
     guidance: 'Junction and elevation data',
     failed: 'Storage use could not be measured',
+    cache: {
+      clear: 'Clear cache',
+      hint: 'Paths and heights that no route needs',
+      empty: 'The cache is empty',
+      confirmTitle: 'Clear the cache?',
+      confirmMessage: 'Your routes, downloaded tours and offline regions keep all they need.',
+      failed: 'The cache could not be cleared. Try again.',
+    },
   },
   legacy: {
     title: 'Old licence',

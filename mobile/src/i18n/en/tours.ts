@@ -56,8 +56,9 @@ export const tours = {
     running: 'Downloading…',
     done: 'Downloaded',
     finished: 'Tour downloaded',
+    incomplete: 'Partly downloaded',
     withoutJunctions:
-      'The tour is saved, but not all of its junctions. Offline directions will be less precise there.',
+      'The tour is saved, but not all of its paths. Forcella loads the rest as soon as it can.',
     remove: 'Remove download',
     removeTitle: 'Remove this download?',
     removeMessage: '“{{name}}” will no longer be available offline.',

@@ -41,6 +41,15 @@ export const settings: typeof english = {
     regions: 'Mappe offline',
     guidance: 'Bivi e quote',
     failed: 'Impossibile calcolare lo spazio',
+    cache: {
+      clear: 'Svuota la cache',
+      hint: 'Sentieri e quote che nessun percorso usa',
+      empty: 'La cache è vuota',
+      confirmTitle: 'Svuotare la cache?',
+      confirmMessage:
+        'I tuoi percorsi, gli itinerari scaricati e le aree offline conservano tutto ciò che serve.',
+      failed: 'Impossibile svuotare la cache. Riprova.',
+    },
   },
   legacy: {
     title: 'Vecchia licenza',

@@ -57,8 +57,9 @@ export const tours: typeof english = {
     running: 'Download in corso…',
     done: 'Scaricato',
     finished: 'Itinerario scaricato',
+    incomplete: 'Scaricato in parte',
     withoutJunctions:
-      'L’itinerario è salvato, ma non tutti i bivi. Lì le indicazioni offline saranno meno precise.',
+      'L’itinerario è salvato, ma non tutti i sentieri. Forcella scarica il resto appena può.',
     remove: 'Rimuovi download',
     removeTitle: 'Rimuovere il download?',
     removeMessage: '«{{name}}» non sarà più disponibile offline.',

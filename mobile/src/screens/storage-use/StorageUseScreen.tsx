@@ -6,9 +6,8 @@ import {
   mdiMapMarkerPath,
   mdiMapOutline,
 } from '@mdi/js';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -20,7 +19,9 @@ import { ListSection } from '../../components/Section';
 import { useServices, useStores } from '../../context/AppContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useFormatter } from '../../i18n/useFormatter';
+import { ClearCacheRow } from './ClearCacheRow';
 import { measureStorageUse } from './measureStorageUse';
+import { SizeLabel } from './SizeLabel';
 
 const KINDS = [
   { kind: 'routes', icon: mdiMapMarkerPath },
@@ -32,6 +33,17 @@ const KINDS = [
 
 export function StorageUseScreen() {
   const { t } = useTranslation();
+  const [clearCount, setClearCount] = useState(0);
+  return (
+    <StackScreen title={t('settings.storage.title')}>
+      {/* The key measures again after the cache has been cleared. */}
+      <StorageUse key={clearCount} onCacheCleared={() => setClearCount(clearCount + 1)} />
+    </StackScreen>
+  );
+}
+
+function StorageUse({ onCacheCleared }: { onCacheCleared: () => void }) {
+  const { t } = useTranslation();
   const services = useServices();
   const stores = useStores();
   const { formatBytes } = useFormatter();
@@ -39,35 +51,35 @@ export function StorageUseScreen() {
     useCallback(() => measureStorageUse(services, stores), [services, stores]),
   );
 
+  if (usage.status === 'loading') return <LoadingState />;
+  if (usage.status === 'failed') {
+    return (
+      <EmptyState icon={mdiDatabaseAlertOutline} title={t('settings.storage.failed')}>
+        <Button label={t('common.retry')} onPress={usage.retry} />
+      </EmptyState>
+    );
+  }
+  const { totalBytes, freeBytes, bytesByKind } = usage.value;
   return (
-    <StackScreen title={t('settings.storage.title')}>
-      {usage.status === 'loading' && <LoadingState />}
-      {usage.status === 'failed' && (
-        <EmptyState icon={mdiDatabaseAlertOutline} title={t('settings.storage.failed')}>
-          <Button label={t('common.retry')} onPress={usage.retry} />
-        </EmptyState>
-      )}
-      {usage.status === 'loaded' && (
-        <ScrollContent>
-          <Card>
-            <FigureGrid
-              figures={[
-                { label: t('settings.storage.used'), value: formatBytes(usage.value.totalBytes) },
-                { label: t('settings.storage.free'), value: formatBytes(usage.value.freeBytes) },
-              ]}
-            />
-          </Card>
-          <ListSection>
-            {KINDS.map(({ kind, icon }) => (
-              <ListRow key={kind} icon={icon} title={t(`settings.storage.${kind}`)}>
-                <AppText variant="label" color="textMuted">
-                  {formatBytes(usage.value.bytesByKind[kind])}
-                </AppText>
-              </ListRow>
-            ))}
-          </ListSection>
-        </ScrollContent>
-      )}
-    </StackScreen>
+    <ScrollContent>
+      <Card>
+        <FigureGrid
+          figures={[
+            { label: t('settings.storage.used'), value: formatBytes(totalBytes) },
+            { label: t('settings.storage.free'), value: formatBytes(freeBytes) },
+          ]}
+        />
+      </Card>
+      <ListSection>
+        {KINDS.map(({ kind, icon }) => (
+          <ListRow key={kind} icon={icon} title={t(`settings.storage.${kind}`)}>
+            <SizeLabel sizeBytes={bytesByKind[kind]} />
+          </ListRow>
+        ))}
+      </ListSection>
+      <ListSection>
+        <ClearCacheRow sizeBytes={bytesByKind.cache} onCleared={onCacheCleared} />
+      </ListSection>
+    </ScrollContent>
   );
 }

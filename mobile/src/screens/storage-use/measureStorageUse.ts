@@ -8,14 +8,16 @@ import { TOURS_PREFIX } from '../../stores/tours/downloadedTourStore';
 
 export async function measureStorageUse(
   { files, photos }: Services,
-  { regions, storage, tileStore }: Stores,
+  { regions, storage, tileOwners, tileStore }: Stores,
 ) {
+  await tileOwners.waitUntilCurrent();
+  const { retainedBytes, cachedBytes } = await tileStore.measureTiles();
   const routePrefixes = [ROUTES_PREFIX, POIS_PREFIX, RECORDING_PREFIX];
   const bytesByKind = {
     routes: sumValues(await Promise.all(routePrefixes.map(storage.getSizeBytes))),
     photos: sumValues((await photos.listPhotos()).map(({ sizeBytes }) => sizeBytes)),
     tours: await storage.getSizeBytes(TOURS_PREFIX),
-    // A region's junction and height tiles are counted with the tile cache.
+    // A region's junction and height tiles are counted under `guidance`.
     regions: sumValues(
       regions
         .getState()
@@ -23,7 +25,8 @@ export async function measureStorageUse(
           Math.max(0, sizeBytes * progress - dataTiles.sizeBytes),
         ),
     ),
-    guidance: await tileStore.getSizeBytes(),
+    guidance: retainedBytes,
+    cache: cachedBytes,
   };
   return {
     bytesByKind,

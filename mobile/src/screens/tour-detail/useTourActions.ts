@@ -5,12 +5,13 @@ import {
   mdiBookmarkPlusOutline,
   mdiCheckCircle,
   mdiDownloadOutline,
+  mdiProgressDownload,
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsTourDownloaded } from '../../hooks/useIsTourDownloaded';
+import { useTourDownloadStatus } from '../../hooks/useTourDownloadStatus';
 import { useStoreSelection } from '../../hooks/useStoreState';
 
 export interface TourAction {
@@ -54,10 +55,10 @@ export function useSaveAction(tour: Tour): TourAction {
 export function useDownloadAction(tour: Tour): TourAction {
   const { t } = useTranslation();
   const { tours, prompts } = useStores();
-  const isDownloaded = useIsTourDownloaded(tour.id);
+  const status = useTourDownloadStatus(tour.id);
   const download = useAsyncAction(async () => {
-    const { hasJunctions } = await tours.downloadTour(tour);
-    if (hasJunctions) prompts.showSuccess(t('tours.download.finished'));
+    const { hasAllTiles } = await tours.downloadTour(tour);
+    if (hasAllTiles) prompts.showSuccess(t('tours.download.finished'));
     else prompts.showError(t('tours.download.withoutJunctions'));
   });
   const removal = useAsyncAction(async () => {
@@ -70,8 +71,9 @@ export function useDownloadAction(tour: Tour): TourAction {
     if (isConfirmed) await tours.downloads.removeTour(tour.id);
   });
 
-  if (isDownloaded && !download.isRunning) {
-    return { icon: mdiCheckCircle, label: t('tours.download.remove'), onPress: removal.run };
+  if (status !== 'none' && !download.isRunning) {
+    const icon = status === 'complete' ? mdiCheckCircle : mdiProgressDownload;
+    return { icon, label: t('tours.download.remove'), onPress: removal.run };
   }
   return {
     icon: mdiDownloadOutline,

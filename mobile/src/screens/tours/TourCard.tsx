@@ -2,7 +2,7 @@ import type { TourSummary } from '@forcella/core/api/tours';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Coordinate } from '@forcella/core/model/track';
 import { getTourStart } from '@forcella/core/tours/searchTours';
-import { mdiCheck, mdiNearMe } from '@mdi/js';
+import { mdiCheck, mdiNearMe, mdiProgressDownload } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { IconLabel } from '../../components/IconLabel';
 import { LineCard } from '../../components/LineCard';
 import { DifficultyBadge } from '../../components/tours/DifficultyBadge';
 import { RatingLabel } from '../../components/tours/RatingLabel';
-import { useIsTourDownloaded } from '../../hooks/useIsTourDownloaded';
+import { useTourDownloadStatus } from '../../hooks/useTourDownloadStatus';
 import { useFormatter } from '../../i18n/useFormatter';
 
 /** The search position is coarse, so a shorter distance would be falsely precise. */
@@ -33,13 +33,16 @@ interface TourCardProps {
 export const TourCard = memo(function TourCard({ tour, origin }: TourCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isDownloaded = useIsTourDownloaded(tour.id);
+  const downloadStatus = useTourDownloadStatus(tour.id);
   return (
     <LineCard line={tour} onPress={() => navigation.navigate('TourDetail', { tourId: tour.id })}>
       <DifficultyBadge difficulty={tour.difficulty} />
       <RatingLabel tour={tour} />
       {origin && <StartDistanceLabel distanceM={getDistanceM(origin, getTourStart(tour))} />}
-      {isDownloaded && <Badge icon={mdiCheck} label={t('tours.download.done')} />}
+      {downloadStatus === 'complete' && <Badge icon={mdiCheck} label={t('tours.download.done')} />}
+      {downloadStatus === 'incomplete' && (
+        <Badge icon={mdiProgressDownload} label={t('tours.download.incomplete')} />
+      )}
     </LineCard>
   );
 });

@@ -9,7 +9,7 @@ import type { RegionList } from './regionList';
 const CHECKPOINT_COUNT = 50;
 
 export interface DownloadQueueDependencies {
-  services: RegionDownload['services'] & Pick<Services, 'connectivity' | 'visibility'>;
+  services: RegionDownload['services'] & Pick<Services, 'connectivity' | 'errorLog' | 'visibility'>;
   tiles: TileStore;
   entitlement: Observable<{ pro: boolean }>;
 }
@@ -52,7 +52,8 @@ export function createDownloadQueue(
         onRetry,
       });
       await list.saveRegion(id, { state: 'complete', progress: 1, sizeBytes });
-    } catch {
+    } catch (error) {
+      if (!signal.aborted) services.errorLog.logError('regions.download', error);
       if (getRegion().state !== 'downloading') return;
       // The system cuts the network of an app in the background, which is no failure of the region.
       const hasFailed = !signal.aborted && visibility.getState();

@@ -1,8 +1,10 @@
 import { getOfflineStyleUrl } from '@forcella/core/map-style/offlineStyle';
+import { listRegionTileKeys } from '@forcella/core/offline/dataTiles';
 import { MIN_REGION_ZOOM } from '@forcella/core/offline/regionDefinition';
+import { MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
 import type { Clock, Services } from '../../services/services';
+import { forEachConcurrently } from '../../tasks/forEachConcurrently';
 import type { TileStore } from '../tiles/tileStore';
-import { listDataTiles } from './dataTiles';
 import { downloadPack } from './downloadPack';
 import type { OfflineRegion } from './offlineRegion';
 
@@ -13,7 +15,6 @@ const RETRY_DELAYS_MS = [2_000, 5_000, 15_000];
  */
 const MIN_STALL_TIMEOUT_SEC = 20;
 const MAX_STALL_TIMEOUT_SEC = 160;
-const CONCURRENT_TILE_COUNT = 6;
 /** The part of the progress that the junction and height tiles stand for. */
 const DATA_TILE_SHARE = 0.25;
 
@@ -32,20 +33,20 @@ async function downloadDataTiles({
   getRegion,
   onProgress,
 }: RegionDownload): Promise<void> {
-  const allTiles = listDataTiles(getRegion().bounds);
+  const keys = listRegionTileKeys(getRegion().bounds);
+  const sizeBytesByKey = new Map<string, number>();
   let { count, sizeBytes } = getRegion().dataTiles;
-  while (count < allTiles.length && !signal.aborted) {
-    const batch = allTiles.slice(count, count + CONCURRENT_TILE_COUNT);
-    const sizesBytes = await Promise.all(
-      batch.map(({ kind, address }) => tiles.downloadTile(kind, address)),
-    );
-    count += batch.length;
-    for (const tileBytes of sizesBytes) sizeBytes += tileBytes;
+  await forEachConcurrently(keys.slice(count), MAX_CONCURRENT_REQUESTS, async (key) => {
+    if (signal.aborted) throw new Error(`Region ${getRegion().id} was aborted`);
+    sizeBytesByKey.set(key, await tiles.downloadTile(key));
+    // A resumed download skips the first `count` tiles, so the count ends at the first gap.
+    if (key !== keys[count]) return;
+    while (sizeBytesByKey.has(keys[count])) sizeBytes += sizeBytesByKey.get(keys[count++]) ?? 0;
     onProgress({
-      progress: (DATA_TILE_SHARE * count) / allTiles.length,
+      progress: (DATA_TILE_SHARE * count) / keys.length,
       dataTiles: { count, sizeBytes },
     });
-  }
+  });
 }
 
 function downloadMap(

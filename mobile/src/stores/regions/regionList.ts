@@ -1,3 +1,4 @@
+import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createObservable } from '../observable';
 import { sortNewestFirst } from '../sortNewestFirst';
@@ -20,7 +21,7 @@ interface RegionState {
 export type RegionList = ReturnType<typeof createRegionList>;
 
 /** The regions' records, in memory and in storage. */
-export function createRegionList(storage: DocumentStorage) {
+export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
   const { getState, setState, subscribe } = createObservable<RegionState>({
     regions: [],
     completeRegions: [],
@@ -82,7 +83,9 @@ export function createRegionList(storage: DocumentStorage) {
      */
     async saveRegion(id: string, changes: Partial<OfflineRegion>): Promise<void> {
       changeRegion(id, changes);
-      await Promise.allSettled([storage.write(getRegionKey(id), getRegion(id))]);
+      await errorLog.runBestEffort('regions.save', () =>
+        storage.write(getRegionKey(id), getRegion(id)),
+      );
     },
 
     async removeRegion(id: string): Promise<void> {

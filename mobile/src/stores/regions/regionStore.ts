@@ -8,17 +8,13 @@ import {
   getDownloadRefusal,
   type SizeEstimate,
 } from '@forcella/core/offline/sizeEstimate';
-import type { HttpClient } from '../../api/httpClient';
+import pLimit from 'p-limit';
+import { type HttpClient, MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
-import { createSerialQueue } from '../../tasks/serialQueue';
-import { deleteDataTiles } from './dataTiles';
 import { createDownloadQueue, type DownloadQueueDependencies } from './downloadQueue';
 import { NO_PROGRESS, type OfflineRegion } from './offlineRegion';
 import { createRegionList } from './regionList';
-
-/** Further requests would wait in the system's queue while their timeout runs. */
-const MAX_CONCURRENT_REQUESTS = 6;
 
 export interface RegionEstimate extends SizeEstimate {
   definition: RegionDefinition;
@@ -36,10 +32,10 @@ interface RegionStoreDependencies extends DownloadQueueDependencies {
 export type RegionStore = ReturnType<typeof createRegionStore>;
 
 export function createRegionStore(dependencies: RegionStoreDependencies) {
-  const { services, storage, http, tiles } = dependencies;
-  const list = createRegionList(storage);
+  const { services, storage, http } = dependencies;
+  const list = createRegionList(storage, services.errorLog);
   const { isRetrying, updateQueue, runExclusively } = createDownloadQueue(dependencies, list);
-  const requestQueues = createSerialQueue();
+  const limitRequests = pLimit(MAX_CONCURRENT_REQUESTS);
   let latestDefinition: RegionDefinition | undefined;
 
   async function getFreeSpaceBytes(): Promise<number> {
@@ -55,9 +51,8 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
   async function estimateRegion(definition: RegionDefinition): Promise<RegionEstimate> {
     latestDefinition = definition;
     const server = await http.getJson('/info', serverInfoSchema);
-    let requestCount = 0;
     const size = await estimateRegionSize(definition, server, (path) =>
-      requestQueues.enqueue(String(requestCount++ % MAX_CONCURRENT_REQUESTS), () => {
+      limitRequests(() => {
         if (definition !== latestDefinition) throw new Error('A newer estimate has started');
         return http.getContentLength(path);
       }),
@@ -94,12 +89,9 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
 
   /** The record goes last, so that a kill leaves no data that the user cannot see and delete. */
   async function deleteRegionData(id: string): Promise<void> {
-    const { regions } = list.getState();
-    const region = regions.find((candidate) => candidate.id === id);
-    if (region) await list.saveRegion(id, { ...NO_PROGRESS, state: 'paused' });
+    const isReadable = list.getState().regions.some((region) => region.id === id);
+    if (isReadable) await list.saveRegion(id, { ...NO_PROGRESS, state: 'paused' });
     await services.offlinePacks.deletePack(id);
-    const keptBounds = regions.filter((other) => other !== region).map(({ bounds }) => bounds);
-    if (region) await deleteDataTiles(tiles, region.bounds, keptBounds);
     await list.removeRegion(id);
   }
 

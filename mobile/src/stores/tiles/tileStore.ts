@@ -1,18 +1,12 @@
-import { getTilePath, TILE_SETS } from '@forcella/core/api/tileSets';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
-import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
-import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
+import { type DataTile, type DataTileKind, getTileKey } from '@forcella/core/offline/dataTiles';
 import type { HttpClient } from '../../api/httpClient';
 import type { Services } from '../../services/services';
-import { createEmitter, type Unsubscribe } from '../observable';
-
-const DATA_TILE_KINDS = ['junctions', 'heights'] as const;
-export type DataTileKind = (typeof DATA_TILE_KINDS)[number];
-
-export interface DataTile {
-  kind: DataTileKind;
-  address: TileAddress;
-}
+import type { DocumentStorage } from '../../storage/documentStorage';
+import type { Observable, Unsubscribe } from '../observable';
+import { createTileIndex } from './tileIndex';
+import { createTileLoader } from './tileLoader';
+import { createTileRetention, type TileOwner } from './tileRetention';
 
 /** The junction and height tiles on the device. A tile with no data has zero bytes. */
 export interface TileStore {
@@ -26,80 +20,58 @@ export interface TileStore {
   /** Reports each tile that is stored for the first time or with other content. */
   watchTileChanges: (listener: (tile: DataTile) => void) => Unsubscribe;
   /** Downloads and stores a tile, and returns its size. Rejects when either step fails. */
-  downloadTile: (kind: DataTileKind, address: TileAddress) => Promise<number>;
-  deleteTile: (kind: DataTileKind, address: TileAddress) => Promise<void>;
-  getSizeBytes: () => Promise<number>;
-}
+  downloadTile: (key: string) => Promise<number>;
 
-function getFilePath(kind: DataTileKind, { z, x, y }: TileAddress): string {
-  return `${kind}/${z}-${x}-${y}`;
-}
+  /** Lists the files, which `hasTiles` and `needsDownload` depend on. Reading tiles does not. */
+  loadIndex: () => Promise<void>;
+  /** Stores the order of use and the progress of a refresh. Never rejects. */
+  saveIndex: () => Promise<void>;
+  /** Changes when a tile is stored or deleted. */
+  index: Observable<unknown>;
+  hasTiles: (keys: readonly string[]) => boolean;
+  /** Whether the tile is missing, or stored in an earlier format. */
+  needsDownload: (key: string) => boolean;
 
-/** Throws unless `bytes` are a tile of `kind`, so that no invalid response replaces a stored tile. */
-function validateTile(kind: DataTileKind, bytes: Uint8Array): void {
-  if (bytes.length === 0) return;
-  if (kind === 'junctions') decodeJunctionTile(bytes);
-  else if (bytes.length !== HEIGHT_TILE_BYTES)
-    throw new RangeError(`bytes.length must be ${HEIGHT_TILE_BYTES}, received ${bytes.length}`);
+  /** Protects the owner's tiles from eviction, in place of those that it retained before. */
+  retainTiles: (owner: TileOwner) => void;
+  releaseTiles: (owner: Pick<TileOwner, 'id'>) => void;
+  /** Nothing is evicted while this is false, as it is at launch. True applies the size limit. */
+  setAllOwnersKnown: (areKnown: boolean) => void;
+  /** Deletes the tiles that no owner retains. */
+  clearCache: () => Promise<void>;
+  measureTiles: () => Promise<{ retainedBytes: number; cachedBytes: number }>;
 }
 
 export function createTileStore(
-  { tileFiles, connectivity }: Pick<Services, 'tileFiles' | 'connectivity'>,
-  http: HttpClient,
+  services: Pick<Services, 'connectivity' | 'errorLog' | 'tileFiles' | 'visibility'>,
+  storage: DocumentStorage,
+  http: Pick<HttpClient, 'getBytes'>,
 ): TileStore {
-  const changes = createEmitter<DataTile>();
-  const refreshedPaths = new Set<string>();
-  const pendingDownloads = new Map<string, Promise<{ bytes: Uint8Array; isStored: boolean }>>();
+  const index = createTileIndex(services.tileFiles, storage);
+  const loader = createTileLoader(services, http, index);
+  const { isCached, listCachedKeys, trimCache, ...retention } = createTileRetention(
+    services,
+    index,
+  );
+  const saveIndex = () =>
+    services.errorLog.runBestEffort('tiles.saveIndex', () => index.save(listCachedKeys()));
 
-  const readStoredTile: TileStore['readStoredTile'] = (kind, address) =>
-    tileFiles.readFile(getFilePath(kind, address)).catch(() => null);
-
-  async function fetchAndStoreTile(kind: DataTileKind, address: TileAddress) {
-    const bytes = await http.getBytes(getTilePath(TILE_SETS[kind], address));
-    validateTile(kind, bytes);
-    const path = getFilePath(kind, address);
-    const previousBytes = await readStoredTile(kind, address);
-    const [write] = await Promise.allSettled([tileFiles.writeFile(path, bytes)]);
-    refreshedPaths.add(path);
-    const isEqual =
-      previousBytes?.length === bytes.length &&
-      previousBytes.every((byte, index) => byte === bytes[index]);
-    if (write.status === 'fulfilled' && !isEqual) changes.emit({ kind, address });
-    return { bytes, isStored: write.status === 'fulfilled' };
-  }
-
-  /** Concurrent calls for one tile share a request. */
-  function refreshTile(kind: DataTileKind, address: TileAddress) {
-    const path = getFilePath(kind, address);
-    const download =
-      pendingDownloads.get(path) ??
-      fetchAndStoreTile(kind, address).finally(() => pendingDownloads.delete(path));
-    pendingDownloads.set(path, download);
-    return download;
-  }
+  loader.watchTileChanges(({ kind, address }) => {
+    if (isCached(getTileKey(kind, address))) void trimCache();
+  });
+  services.visibility.subscribe((isVisible) => {
+    if (!isVisible) void saveIndex();
+  });
 
   return {
-    readStoredTile,
-    watchTileChanges: changes.subscribe,
-    async getTile(kind, address) {
-      const path = getFilePath(kind, address);
-      const storedBytes = await readStoredTile(kind, address);
-      if (!connectivity.getState() || (storedBytes && refreshedPaths.has(path))) return storedBytes;
-      const freshBytes = refreshTile(kind, address).then(
-        ({ bytes }) => bytes,
-        () => null,
-      );
-      return storedBytes ?? freshBytes;
-    },
-    async downloadTile(kind, address) {
-      const { bytes, isStored } = await refreshTile(kind, address);
-      if (!isStored) throw new Error(`Writing the tile file ${getFilePath(kind, address)} failed`);
-      return bytes.length;
-    },
-    deleteTile: (kind, address) => tileFiles.deleteFile(getFilePath(kind, address)),
-    async getSizeBytes() {
-      const files = await Promise.all(DATA_TILE_KINDS.map((kind) => tileFiles.listFiles(kind)));
-      return files.flat().reduce((sum, file) => sum + file.sizeBytes, 0);
-    },
+    ...loader,
+    ...retention,
+    getTile: (kind, address) => loader.getTile(getTileKey(kind, address)),
+    readStoredTile: (kind, address) => loader.readStoredTile(getTileKey(kind, address)),
+    loadIndex: index.load,
+    saveIndex,
+    index,
+    hasTiles: (keys) => keys.every((key) => index.getState().has(key)),
+    needsDownload: (key) => !index.getState().has(key) || index.isOutdated(key),
   };
 }

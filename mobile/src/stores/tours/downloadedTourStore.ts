@@ -11,7 +11,7 @@ import { createSerialQueue } from '../../tasks/serialQueue';
 import { createObservable, type Observable } from '../observable';
 
 export const TOURS_PREFIX = 'tours/';
-const SUMMARIES_PREFIX = `${TOURS_PREFIX}summaries/`;
+export const TOUR_SUMMARIES_PREFIX = `${TOURS_PREFIX}summaries/`;
 
 const downloadSchema = z.object({ tour: tourSchema, language: z.enum(LANGUAGES) });
 
@@ -26,7 +26,7 @@ export interface DownloadedTourStore extends Observable<readonly TourSummary[]> 
 
 function getKeys(id: string) {
   return {
-    summary: { name: `${SUMMARIES_PREFIX}${id}`, schema: tourSummarySchema },
+    summary: { name: `${TOUR_SUMMARIES_PREFIX}${id}`, schema: tourSummarySchema },
     details: { name: `${TOURS_PREFIX}details/${id}`, schema: downloadSchema },
   };
 }
@@ -41,7 +41,7 @@ export function createDownloadedTourStore(storage: DocumentStorage): DownloadedT
     getState,
     subscribe,
     async load() {
-      const { documents } = await storage.readAll(SUMMARIES_PREFIX, tourSummarySchema);
+      const { documents } = await storage.readAll(TOUR_SUMMARIES_PREFIX, tourSummarySchema);
       setState(documents.map(({ value }) => value));
     },
     async readTour(id) {

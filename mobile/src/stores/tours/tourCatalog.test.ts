@@ -13,9 +13,9 @@ describe('downloads', () => {
     expect([await getTour(TOUR.id), requests]).toEqual([TOUR, []]);
   });
 
-  it('reports junctions that could not be downloaded', async () => {
+  it('reports tiles that could not be downloaded', async () => {
     const { downloadTour } = await launchTourCatalog();
-    expect(await downloadTour(TOUR)).toEqual({ hasJunctions: false });
+    expect(await downloadTour(TOUR)).toEqual({ hasAllTiles: false });
   });
 
   it('lists no tour that could not be stored', async () => {
@@ -29,6 +29,7 @@ describe('downloads', () => {
     const { services, downloads, downloadTour } = await launchTourCatalog();
     await downloadTour(TOUR);
     await downloads.removeTour(TOUR.id);
+    await flushPromises();
     expect([...services.storage.entries.keys()].filter((key) => key.includes('tours/'))).toEqual(
       [],
     );

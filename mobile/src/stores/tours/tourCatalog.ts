@@ -5,14 +5,14 @@ import type { HttpClient } from '../../api/httpClient';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import type { Observable } from '../observable';
-import { prefetchJunctionTiles } from '../tiles/junctionPrefetch';
+import { downloadCorridor } from '../tiles/tilePrefetch';
 import type { TileStore } from '../tiles/tileStore';
 import { createDownloadedTourStore } from './downloadedTourStore';
 import { createRatingStore } from './ratingStore';
 import { createTourSearchStore } from './tourSearchStore';
 
 interface TourCatalogDependencies {
-  services: Pick<Services, 'clock' | 'connectivity'>;
+  services: Pick<Services, 'clock' | 'connectivity' | 'errorLog'>;
   storage: DocumentStorage;
   http: HttpClient;
   tileStore: TileStore;
@@ -21,10 +21,10 @@ interface TourCatalogDependencies {
 
 export function createTourCatalog(dependencies: TourCatalogDependencies) {
   const { services, storage, http, tileStore, localization } = dependencies;
-  const { clock, connectivity } = services;
+  const { clock, connectivity, errorLog } = services;
   const downloads = createDownloadedTourStore(storage);
   const ratings = createRatingStore(storage, clock);
-  const search = createTourSearchStore({ http, connectivity, localization, downloads });
+  const search = createTourSearchStore({ http, connectivity, errorLog, localization, downloads });
 
   async function load(): Promise<void> {
     await Promise.all([downloads.load(), ratings.load()]);
@@ -43,10 +43,13 @@ export function createTourCatalog(dependencies: TourCatalogDependencies) {
     }
   }
 
-  /** Stores `tour`, then the junctions that guidance needs along it. */
-  async function downloadTour(tour: Tour): Promise<{ hasJunctions: boolean }> {
+  /** Stores `tour`, then its tiles. The prefetch goes on with those that a failure leaves out. */
+  async function downloadTour(tour: Tour): Promise<{ hasAllTiles: boolean }> {
     await downloads.addTour(tour, localization.getState().language);
-    return { hasJunctions: await prefetchJunctionTiles(tileStore, getTourTrack(tour)) };
+    const hasAllTiles = await errorLog.runBestEffort('tours.downloadTiles', () =>
+      downloadCorridor(tileStore, getTourTrack(tour)).then(() => true),
+    );
+    return { hasAllTiles: hasAllTiles ?? false };
   }
 
   return { search, downloads, ratings, load, getTour, downloadTour };

@@ -4,6 +4,7 @@ import type { Language } from '@forcella/core/model/language';
 import { createSearchText } from '@forcella/core/tours/searchText';
 import { searchTours } from '@forcella/core/tours/searchTours';
 import type { HttpClient } from '../../api/httpClient';
+import type { ErrorLog } from '../../services/error-log/errorLog';
 import { createObservable, type Observable } from '../observable';
 
 /** Typing or sliding sends one request, after this pause. */
@@ -28,6 +29,7 @@ export interface TourSearchStore extends Observable<TourSearchState> {
 interface TourSearchDependencies {
   http: HttpClient;
   connectivity: Observable<boolean>;
+  errorLog: ErrorLog;
   localization: Observable<{ language: Language }>;
   downloads: Observable<readonly TourSummary[]>;
 }
@@ -44,7 +46,7 @@ function appendPage(tours: readonly TourSummary[], page: readonly TourSummary[])
 }
 
 export function createTourSearchStore(dependencies: TourSearchDependencies): TourSearchStore {
-  const { http, connectivity, localization, downloads } = dependencies;
+  const { http, connectivity, errorLog, localization, downloads } = dependencies;
   const { getState, setState, subscribe } = createObservable<TourSearchState>({
     filters: {},
     status: 'idle',
@@ -63,7 +65,11 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
     const { signal } = search;
     const { filters, tours } = getState();
     const query = formatTourQuery({ filters, language: localization.getState().language, cursor });
-    const page = await http.getJson(`/tours?${query}`, tourPageSchema, signal).catch(() => null);
+    const page = await http
+      .getJson(`/tours?${query}`, tourPageSchema, signal)
+      .catch((error: unknown) => {
+        if (!signal.aborted) errorLog.logError('tours.search', error);
+      });
     if (signal.aborted) return;
     if (page) {
       nextCursor = page.nextCursor;

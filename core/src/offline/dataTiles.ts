@@ -1,0 +1,63 @@
+import { TILE_SETS } from '../api/tileSets';
+import type { Bounds } from '../geometry/bounds';
+import { listTiles, type TileAddress } from '../geometry/tiles';
+import { JUNCTION_MARGIN_M, listTilesAlongTrack } from '../junctions/tilesAlongTrack';
+import type { Track } from '../model/track';
+import type { SlicedTask } from '../tasks/slicedTask';
+import { getDataTileRanges } from './regionDefinition';
+
+/** The tile sets that the app computes with, and so stores itself. */
+export const DATA_TILE_KINDS = ['junctions', 'heights'] as const;
+export type DataTileKind = (typeof DATA_TILE_KINDS)[number];
+
+export interface DataTile {
+  kind: DataTileKind;
+  address: TileAddress;
+}
+
+/** How far to each side of a route the phone can find a way back with no signal. */
+export const CORRIDOR_MARGIN_M = 1500;
+
+/** Returns a key such as `heights/12-2156-1438`, which is also the path of the tile's file. */
+export function getTileKey(kind: DataTileKind, { z, x, y }: TileAddress): string {
+  return `${kind}/${z}-${x}-${y}`;
+}
+
+/** `key` must be a result of `getTileKey`. */
+export function parseTileKey(key: string): DataTile {
+  const [kind, name] = key.split('/');
+  const [z, x, y] = name.split('-').map(Number);
+  return { kind: kind as DataTileKind, address: { z, x, y } };
+}
+
+/** The order must stay, since a stored region counts the tiles that it has downloaded. */
+export function listRegionTileKeys(bounds: Bounds): string[] {
+  return getDataTileRanges(bounds).flatMap(({ kind, range }) =>
+    listTiles(range).map((address) => getTileKey(kind, address)),
+  );
+}
+
+function* listKeysAlongTrack(
+  kind: DataTileKind,
+  track: Track,
+  marginM: number,
+): SlicedTask<string[]> {
+  const addresses = yield* listTilesAlongTrack(track, TILE_SETS[kind].maxZoom, marginM);
+  return addresses.map((address) => getTileKey(kind, address));
+}
+
+/** Lists the tiles that the instructions and warnings along `track` come from. */
+export function listInstructionTileKeys(track: Track): SlicedTask<string[]> {
+  return listKeysAlongTrack('junctions', track, JUNCTION_MARGIN_M);
+}
+
+/** Lists the tiles of every kind in the corridor of `track`, those for the instructions first. */
+export function* listCorridorTileKeys(track: Track): SlicedTask<string[]> {
+  let keys = yield* listInstructionTileKeys(track);
+  for (const kind of DATA_TILE_KINDS) {
+    keys = keys.concat(
+      yield* listKeysAlongTrack(kind, track, CORRIDOR_MARGIN_M + JUNCTION_MARGIN_M),
+    );
+  }
+  return Array.from(new Set(keys));
+}

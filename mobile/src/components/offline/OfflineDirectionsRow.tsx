@@ -1,0 +1,59 @@
+import {
+  mdiAlertCircleOutline,
+  mdiCheckCircleOutline,
+  mdiDownloadOutline,
+  mdiProgressDownload,
+} from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStoreState } from '../../hooks/useStoreState';
+import { useTourDownloadStatus } from '../../hooks/useTourDownloadStatus';
+import { downloadCorridor } from '../../stores/tiles/tilePrefetch';
+import { ActionRow, ListRow } from '../ListRow';
+import type { OfflineRowProps } from './OfflineMapRow';
+import { useStoredCorridor } from './useStoredCorridor';
+
+const ICONS = {
+  checking: mdiProgressDownload,
+  downloading: mdiProgressDownload,
+  ready: mdiCheckCircleOutline,
+  partial: mdiAlertCircleOutline,
+  missing: mdiAlertCircleOutline,
+  needsTour: mdiDownloadOutline,
+};
+
+/** Says whether guidance along `track` works with no signal. A tap downloads what is missing. */
+export function OfflineDirectionsRow({ track, source }: OfflineRowProps) {
+  const { t } = useTranslation();
+  const { tileStore, tileOwners, tours, prompts } = useStores();
+  const tourId = 'tourId' in source ? source.tourId : undefined;
+  const needsTour = useTourDownloadStatus(tourId) === 'none' && tourId !== undefined;
+  const corridorStatus = useStoredCorridor(track);
+  const isPrefetching = useStoreState(tileOwners.isPrefetching);
+  const isOnline = useIsOnline();
+  const download = useAsyncAction(async () => {
+    if (!needsTour) return downloadCorridor(tileStore, track);
+    const { hasAllTiles } = await tours.downloadTour(await tours.getTour(tourId));
+    if (!hasAllTiles) prompts.showError(t('offline.directions.failed'));
+  }, t('offline.directions.failed'));
+
+  function getStatus(): keyof typeof ICONS {
+    if (download.isRunning) return 'downloading';
+    if (needsTour) return 'needsTour';
+    if (corridorStatus === 'ready' || corridorStatus === 'checking') return corridorStatus;
+    return isPrefetching ? 'downloading' : corridorStatus;
+  }
+
+  const status = getStatus();
+  const row = {
+    icon: ICONS[status],
+    title: t(`offline.directions.${status}`),
+    subtitle: t(`offline.directions.${status}Hint`),
+  };
+  if (status === 'ready' || status === 'checking' || status === 'downloading')
+    return <ListRow {...row} />;
+  if (!isOnline) return <ListRow {...row} subtitle={t('offline.directions.needsConnection')} />;
+  return <ActionRow {...row} onPress={download.run} />;
+}

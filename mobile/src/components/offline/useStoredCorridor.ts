@@ -1,0 +1,29 @@
+import type { Track } from '@forcella/core/model/track';
+import { listCorridorTileKeys, listInstructionTileKeys } from '@forcella/core/offline/dataTiles';
+import { useCallback } from 'react';
+import { useStores } from '../../context/AppContext';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useStoreSelection } from '../../hooks/useStoreState';
+import { runInSlices } from '../../tasks/runInSlices';
+
+/** With `partial`, the tiles for the instructions are stored, but not all of those beside them. */
+type CorridorStatus = 'checking' | 'ready' | 'partial' | 'missing';
+
+/** Returns how much of the corridor of `track` is in tile files on the phone. */
+export function useStoredCorridor(track: Track): CorridorStatus {
+  const { tileStore } = useStores();
+  const keys = useAsyncValue(
+    useCallback(async () => {
+      await tileStore.loadIndex();
+      return {
+        instructions: await runInSlices(listInstructionTileKeys(track)),
+        corridor: await runInSlices(listCorridorTileKeys(track)),
+      };
+    }, [tileStore, track]),
+  );
+  return useStoreSelection(tileStore.index, () => {
+    if (keys.status === 'loading') return 'checking';
+    if (keys.status === 'failed' || !tileStore.hasTiles(keys.value.instructions)) return 'missing';
+    return tileStore.hasTiles(keys.value.corridor) ? 'ready' : 'partial';
+  });
+}

@@ -1,0 +1,10 @@
+import { AppText } from '../../components/AppText';
+import { useFormatter } from '../../i18n/useFormatter';
+
+export function SizeLabel({ sizeBytes }: { sizeBytes: number }) {
+  return (
+    <AppText variant="label" color="textMuted">
+      {useFormatter().formatBytes(sizeBytes)}
+    </AppText>
+  );
+}

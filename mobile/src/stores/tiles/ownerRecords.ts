@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import type { ErrorLog } from '../../services/error-log/errorLog';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { createEmitter } from '../observable';
+import type { OwnerDescription } from './ownerSources';
+import type { TileStore } from './tileStore';
+
+const RECORDS_PREFIX = 'tiles/owners/';
+
+const recordSchema = z.object({ revision: z.string(), tileKeys: z.array(z.string()) });
+
+interface OwnerRecord extends Pick<OwnerDescription, 'revision'> {
+  tileKeys: string[];
+}
+
+const getRecordKey = (id: string) => ({ name: RECORDS_PREFIX + id, schema: recordSchema });
+
+/**
+ * What each owner retains in `tileStore`. The stored records spare a launch from reading every
+ * track, and protect the tiles of an owner that has become unreadable. A lost one is derived again.
+ */
+export function createOwnerRecords(
+  tileStore: TileStore,
+  storage: DocumentStorage,
+  { runBestEffort }: ErrorLog,
+) {
+  const recordsById = new Map<string, OwnerRecord>();
+  const { emit, subscribe } = createEmitter<ReadonlyMap<string, OwnerRecord>>();
+  let isLoaded = false;
+
+  function setRecord(id: string, record: OwnerRecord): void {
+    recordsById.set(id, record);
+    tileStore.retainTiles({ id, tileKeys: record.tileKeys });
+    emit(recordsById);
+  }
+
+  return {
+    /** The map is changed in place. */
+    observable: { getState: (): ReadonlyMap<string, OwnerRecord> => recordsById, subscribe },
+
+    /** Does nothing once it has succeeded. */
+    async load(): Promise<void> {
+      if (isLoaded) return;
+      const { documents } = await storage.readAll(RECORDS_PREFIX, recordSchema);
+      for (const { name, value } of documents) setRecord(name.slice(RECORDS_PREFIX.length), value);
+      isLoaded = true;
+    },
+
+    listIds: () => Array.from(recordsById.keys()),
+
+    getRecord: (id: string) => recordsById.get(id),
+
+    /** Keeps the previous record when the owner cannot be read. */
+    async updateRecord({ id, revision, listTileKeys }: OwnerDescription): Promise<void> {
+      const tileKeys = await runBestEffort('tiles.listForOwner', listTileKeys);
+      if (!tileKeys) return;
+      setRecord(id, { revision, tileKeys });
+      if (typeof revision !== 'string') return;
+      await runBestEffort('tiles.saveOwner', () =>
+        storage.write(getRecordKey(id), { revision, tileKeys }),
+      );
+    },
+
+    async removeRecord(id: string): Promise<void> {
+      const isStored = typeof recordsById.get(id)?.revision === 'string';
+      recordsById.delete(id);
+      tileStore.releaseTiles({ id });
+      emit(recordsById);
+      if (isStored)
+        await runBestEffort('tiles.removeOwner', () => storage.remove(getRecordKey(id)));
+    },
+  };
+}

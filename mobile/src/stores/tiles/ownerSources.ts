@@ -1,0 +1,116 @@
+import type { Track } from '@forcella/core/model/track';
+import { listCorridorTileKeys, listRegionTileKeys } from '@forcella/core/offline/dataTiles';
+import { getTourTrack } from '@forcella/core/tours/tourRecord';
+import { runInSlices } from '../../tasks/runInSlices';
+import type { GuidanceState } from '../guidance/guidanceState';
+import type { Observable } from '../observable';
+import { REGIONS_PREFIX } from '../regions/offlineRegion';
+import type { RegionStore } from '../regions/regionStore';
+import { SUMMARY_PREFIX } from '../routes/routeDocuments';
+import type { RouteStore } from '../routes/routeStore';
+import { type DownloadedTourStore, TOUR_SUMMARIES_PREFIX } from '../tours/downloadedTourStore';
+
+/** An owner's id is the name of its document, which exists even while it cannot be read. */
+export const OWNER_DOCUMENT_PREFIXES = [SUMMARY_PREFIX, TOUR_SUMMARIES_PREFIX, REGIONS_PREFIX];
+export const GUIDANCE_OWNER_ID = 'guidance';
+
+export interface OwnerSources {
+  guidance: Observable<GuidanceState>;
+  routes: RouteStore;
+  tours: DownloadedTourStore;
+  regions: RegionStore;
+}
+
+/** An owner whose tiles have not been listed yet, since that can mean reading a long track. */
+export interface OwnerDescription {
+  id: string;
+  /** Changes with the tiles. With a string, the list of tiles is stored for the next launch. */
+  revision: string | object;
+  /** Resolves to `undefined` when the owner cannot be read. */
+  listTileKeys: () => Promise<string[] | undefined>;
+  isPrefetched: boolean;
+}
+
+export const getTourOwnerId = (tourId: string) => TOUR_SUMMARIES_PREFIX + tourId;
+
+const listCorridor = (track: Track) => runInSlices(listCorridorTileKeys(track));
+
+const getGuidedTrack = (state: GuidanceState) => ('target' in state ? state.target.track : null);
+
+function describeGuidance(state: GuidanceState): OwnerDescription[] {
+  const track = getGuidedTrack(state);
+  if (!track) return [];
+  return [
+    {
+      id: GUIDANCE_OWNER_ID,
+      revision: track,
+      isPrefetched: true,
+      listTileKeys: () => listCorridor(track),
+    },
+  ];
+}
+
+function describeTours(tours: DownloadedTourStore): OwnerDescription[] {
+  return tours.getState().map(({ id, distanceM }) => ({
+    id: getTourOwnerId(id),
+    revision: String(distanceM),
+    isPrefetched: true,
+    async listTileKeys() {
+      const download = await tours.readTour(id);
+      return download && listCorridor(getTourTrack(download.tour));
+    },
+  }));
+}
+
+function describeRoutes(routes: RouteStore): OwnerDescription[] {
+  return routes.getState().summaries.map(({ id, trackHash }) => ({
+    id: SUMMARY_PREFIX + id,
+    revision: trackHash,
+    isPrefetched: true,
+    async listTileKeys() {
+      const route = await routes.getRoute(id);
+      return route.status === 'found' ? listCorridor(route.value.track) : undefined;
+    },
+  }));
+}
+
+function describeRegions(regions: RegionStore): OwnerDescription[] {
+  return regions.getState().regions.map(({ id, bounds, state }) => ({
+    id: REGIONS_PREFIX + id,
+    revision: bounds,
+    // An unfinished region has its own download, which the user can pause.
+    isPrefetched: state === 'complete',
+    listTileKeys: () => Promise.resolve(listRegionTileKeys(bounds)),
+  }));
+}
+
+/** Lists the readable owners, the most urgent first. */
+export function describeOwners({
+  guidance,
+  tours,
+  routes,
+  regions,
+}: OwnerSources): OwnerDescription[] {
+  return describeGuidance(guidance.getState()).concat(
+    describeTours(tours),
+    describeRoutes(routes),
+    describeRegions(regions),
+  );
+}
+
+/** Calls `onChange` when the owners may have changed, but not for a fix or a download's progress. */
+export function watchOwners(sources: OwnerSources, onChange: () => void): void {
+  function watchSelection<State>(store: Observable<State>, select: (state: State) => unknown) {
+    let selection = select(store.getState());
+    store.subscribe((state) => {
+      if (select(state) === selection) return;
+      selection = select(state);
+      onChange();
+    });
+  }
+  watchSelection(sources.guidance, getGuidedTrack);
+  watchSelection(sources.tours, (tours) => tours);
+  watchSelection(sources.routes, ({ summaries }) => summaries);
+  watchSelection(sources.regions, ({ regions, damagedIds }) => regions.length + damagedIds.length);
+  watchSelection(sources.regions, ({ completeRegions }) => completeRegions);
+}

@@ -1,0 +1,99 @@
+import { FORMAT_VERSION as JUNCTION_FORMAT_VERSION } from '@forcella/core/junctions/tileCodec';
+import { DATA_TILE_KINDS } from '@forcella/core/offline/dataTiles';
+import { z } from 'zod';
+import type { TileFileStorage } from '../../services/tile-files/tileFileStorage';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { createSerialQueue } from '../../tasks/serialQueue';
+import { createEmitter } from '../observable';
+
+const INDEX_KEY = {
+  name: 'tiles/index',
+  schema: z.object({
+    junctionFormatVersion: z.int(),
+    /** The junction tiles of an earlier format that have not been downloaded again. */
+    outdatedKeys: z.array(z.string()),
+    /** The tiles that no owner retains, least recently used first. */
+    cachedKeys: z.array(z.string()),
+  }),
+};
+
+export type TileIndex = ReturnType<typeof createTileIndex>;
+
+/**
+ * Which tile files exist, in the order of their last use. The files are the truth: losing the
+ * index document costs only that order and a refresh.
+ */
+export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentStorage) {
+  const { enqueue } = createSerialQueue();
+  const { emit, subscribe } = createEmitter<ReadonlyMap<string, number>>();
+  /** Least recently used first. */
+  const sizeBytesByKey = new Map<string, number>();
+  const downloadedKeys = new Set<string>();
+  let outdatedKeys = new Set<string>();
+  let isLoaded = false;
+  let hasUnsavedChanges = false;
+
+  const isOutdated = (key: string) => outdatedKeys.has(key) && !downloadedKeys.has(key);
+
+  function appendEntry(key: string, sizeBytes: number | undefined): void {
+    sizeBytesByKey.delete(key);
+    if (sizeBytes !== undefined) sizeBytesByKey.set(key, sizeBytes);
+  }
+
+  async function listFileSizes(): Promise<Map<string, number>> {
+    const fileSizes = new Map<string, number>();
+    for (const kind of DATA_TILE_KINDS) {
+      for (const file of await tileFiles.listFiles(kind))
+        fileSizes.set(`${kind}/${file.name}`, file.sizeBytes);
+    }
+    return fileSizes;
+  }
+
+  async function load(): Promise<void> {
+    if (isLoaded) return;
+    const result = await storage.read(INDEX_KEY);
+    const stored = result.status === 'found' ? result.value : undefined;
+    const fileSizes = await listFileSizes();
+    const fileKeys = Array.from(fileSizes.keys());
+    const entriesOfThisLaunch = Array.from(sizeBytesByKey);
+    for (const key of fileKeys.concat(stored?.cachedKeys ?? []))
+      appendEntry(key, fileSizes.get(key));
+    for (const [key, sizeBytes] of entriesOfThisLaunch) appendEntry(key, sizeBytes);
+    outdatedKeys = new Set(
+      stored?.junctionFormatVersion === JUNCTION_FORMAT_VERSION
+        ? stored.outdatedKeys
+        : fileKeys.filter((key) => key.startsWith('junctions/')),
+    );
+    isLoaded = true;
+    emit(sizeBytesByKey);
+  }
+
+  /** Notes a use of the tile. A `sizeBytes` of `undefined` means that its file does not exist. */
+  function updateEntry(key: string, sizeBytes: number | undefined): void {
+    const previousSizeBytes = sizeBytesByKey.get(key);
+    appendEntry(key, sizeBytes);
+    if (sizeBytes !== undefined) hasUnsavedChanges = true;
+    if (sizeBytes !== previousSizeBytes) emit(sizeBytesByKey);
+  }
+
+  return {
+    /** The map is changed in place. */
+    getState: (): ReadonlyMap<string, number> => sizeBytesByKey,
+    subscribe,
+    /** Does nothing once it has succeeded. */
+    load: () => enqueue('load', load),
+    updateEntry,
+    isOutdated,
+    markDownloaded: (key: string) => void downloadedKeys.add(key),
+    isDownloadedSinceLaunch: (key: string) => downloadedKeys.has(key),
+    async save(cachedKeys: string[]): Promise<void> {
+      if (!isLoaded || !hasUnsavedChanges) return;
+      hasUnsavedChanges = false;
+      await storage.write(INDEX_KEY, {
+        junctionFormatVersion: JUNCTION_FORMAT_VERSION,
+        outdatedKeys: Array.from(sizeBytesByKey.keys()).filter(isOutdated),
+        cachedKeys,
+      });
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { createCoalescedTask } from '../../tasks/coalescedTask';
+import { createOwnerRecords } from './ownerRecords';
+import {
+  describeOwners,
+  GUIDANCE_OWNER_ID,
+  OWNER_DOCUMENT_PREFIXES,
+  type OwnerSources,
+  watchOwners,
+} from './ownerSources';
+import { createTilePrefetch, type PrefetchServices } from './tilePrefetch';
+import type { TileStore } from './tileStore';
+
+interface TileOwnerDependencies extends OwnerSources {
+  services: PrefetchServices;
+  storage: DocumentStorage;
+  tileStore: TileStore;
+}
+
+/**
+ * Retains and prefetches the tiles of every route, downloaded tour and region, and of guidance. The
+ * owners are derived from those stores, so neither a kill nor an upgrade can leave one out.
+ */
+export function createTileOwners({
+  services,
+  storage,
+  tileStore,
+  ...sources
+}: TileOwnerDependencies) {
+  const records = createOwnerRecords(tileStore, storage, services.errorLog);
+  const prefetch = createTilePrefetch(services, tileStore, () =>
+    describeOwners(sources)
+      .filter(({ isPrefetched }) => isPrefetched)
+      .map(({ id }) => records.getRecord(id)?.tileKeys ?? []),
+  );
+
+  async function listStoredOwnerIds(): Promise<string[]> {
+    const names = await storage.listNames('');
+    return names.filter((name) =>
+      OWNER_DOCUMENT_PREFIXES.some((prefix) => name.startsWith(prefix)),
+    );
+  }
+
+  async function reconcileOwners(isSuperseded: () => boolean): Promise<void> {
+    await Promise.all([tileStore.loadIndex(), records.load()]);
+    const owners = describeOwners(sources);
+    for (const owner of owners) {
+      if (isSuperseded()) return;
+      if (records.getRecord(owner.id)?.revision === owner.revision) continue;
+      await records.updateRecord(owner);
+      // Guidance does not wait while a whole library is being read.
+      if (owner.id === GUIDANCE_OWNER_ID) prefetch.start();
+    }
+    prefetch.start();
+
+    const ownerIds = new Set(owners.map(({ id }) => id).concat(await listStoredOwnerIds()));
+    for (const id of records.listIds()) if (!ownerIds.has(id)) await records.removeRecord(id);
+    if (!isSuperseded()) tileStore.setAllOwnersKnown(Array.from(ownerIds).every(records.getRecord));
+  }
+
+  const reconciliation = createCoalescedTask((isSuperseded) =>
+    services.errorLog.runBestEffort('tiles.reconcileOwners', () => reconcileOwners(isSuperseded)),
+  );
+
+  function updateOwners(): void {
+    tileStore.setAllOwnersKnown(false);
+    reconciliation.requestRun();
+  }
+
+  return {
+    /** Call once, after the sources have been loaded. */
+    start(): void {
+      watchOwners(sources, updateOwners);
+      updateOwners();
+    },
+    /** Resolves once the tile store knows of every change to the owners so far. */
+    waitUntilCurrent: reconciliation.waitUntilIdle,
+    isPrefetching: prefetch.isRunning,
+    recordsById: records.observable,
+  };
+}
