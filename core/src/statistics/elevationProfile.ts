@@ -76,6 +76,27 @@ export function getNearestSample(
   return samples[Math.round(clamp(targetDistanceM / distanceM, 0, 1) * (samples.length - 1))];
 }
 
+/** Returns the profile's line from `startM` to `endM`, with interpolated ends. */
+export function sliceProfile(
+  { samples, distanceM }: ElevationProfile,
+  startM: number,
+  endM: number,
+) {
+  const getPosition = (atM: number) => clamp(atM / distanceM, 0, 1) * (samples.length - 1);
+  function interpolatePoint(atM: number): Pick<ProfileSample, 'distanceM' | 'elevationM'> {
+    const position = getPosition(atM);
+    const fromM = samples[Math.floor(position)].elevationM;
+    const toM = samples[Math.ceil(position)].elevationM;
+    return { distanceM: atM, elevationM: fromM + (toM - fromM) * (position % 1) };
+  }
+
+  return [
+    interpolatePoint(startM),
+    ...samples.slice(Math.floor(getPosition(startM)) + 1, Math.ceil(getPosition(endM))),
+    interpolatePoint(endM),
+  ];
+}
+
 /** Returns how far a recording had come at `timestampMs`. Unlike a position, a time names one leg. */
 export function getDistanceAtTimeM(
   { samples, distanceM }: ElevationProfile,

@@ -28,6 +28,15 @@ export function* groupByHeightTile(
   return [...groups.values()];
 }
 
+/** Lists the height tiles that contain `tiles`, which are of the same zoom or a higher one. */
+export function listCoveringHeightTiles(tiles: readonly TileAddress[]): TileAddress[] {
+  const addresses = tiles.map(({ z, x, y }) => {
+    const shift = z - HEIGHT_TILE_ZOOM;
+    return { z: HEIGHT_TILE_ZOOM, x: x >> shift, y: y >> shift };
+  });
+  return [...new Map(addresses.map((address) => [formatTileAddress(address), address])).values()];
+}
+
 /** Lists the height tiles whose terrain can cast a shadow on any of `segments`. */
 export function* listRouteShadingTiles(
   segments: readonly RouteSegment[],

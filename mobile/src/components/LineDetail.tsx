@@ -1,5 +1,6 @@
-import { getBounds } from '@forcella/core/geometry/bounds';
+import { type Bounds, getBounds } from '@forcella/core/geometry/bounds';
 import { thinTrack } from '@forcella/core/geometry/thinTrack';
+import type { Activity } from '@forcella/core/model/activity';
 import type { Moment } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import {
@@ -21,6 +22,9 @@ import { createMomentOverlay, MOMENT_LAYER_ID } from '../map/overlays/momentOver
 import { TrailMap } from '../map/TrailMap';
 import { createStyleHook } from '../styles/createStyleHook';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../styles/theme';
+import { AnalysisBadges } from './analysis/AnalysisBadges';
+import { AnalysisSections } from './analysis/AnalysisSections';
+import { useAnalysisView } from './analysis/useAnalysisView';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { ProfileChart } from './profile/ProfileChart';
@@ -33,6 +37,7 @@ interface LineDetailProps {
   name: string;
   /** Not empty. */
   track: Track;
+  activity: Activity;
   /** Badges and labels under the name. */
   tags: ReactNode;
   figures: ReactNode;
@@ -41,14 +46,15 @@ interface LineDetailProps {
   /** Floating icon buttons over the map. */
   actions?: ReactNode;
   footer: ReactNode;
-  /** Sections below the figures and the profile. */
+  /** Sections below the figures, the profile and the analysis. */
   children: ReactNode;
 }
 
-/** The screen of a route or tour. The map stays in view, so that it shows the profile's cursor. */
+/** The screen of a route or tour. The map stays in view, to show the cursor and the findings. */
 export function LineDetail({
   name,
   track,
+  activity,
   tags,
   figures,
   moments,
@@ -61,21 +67,20 @@ export function LineDetail({
   const insets = useSafeAreaInsets();
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_SHARE;
   const [cursor, setCursor] = useState<ProfileSample | null>(null);
+  const [selectedBounds, setSelectedBounds] = useState<Bounds | null>(null);
+  const analysisView = useAnalysisView(track, activity, setSelectedBounds);
   const profile = useMemo(() => createElevationProfile(track), [track]);
   const camera = useMemo(
     () =>
-      createFittingCamera(getBounds(thinTrack(track, MAX_DRAWN_POINT_COUNT)), {
+      createFittingCamera(selectedBounds ?? getBounds(thinTrack(track, MAX_DRAWN_POINT_COUNT)), {
         top: insets.top + MIN_TOUCH_SIZE + SPACING.md,
         bottom: 2 * RADIUS.panel,
       }),
-    [track, insets.top],
+    [track, selectedBounds, insets.top],
   );
-  const lineOverlays = useMemo(
-    () => [
-      createLineOverlay('route', track),
-      createEndpointOverlay('endpoints', track),
-      createMomentOverlay(moments ?? []),
-    ],
+  const lineOverlay = useMemo(() => createLineOverlay('route', track), [track]);
+  const pointOverlays = useMemo(
+    () => [createEndpointOverlay('endpoints', track), createMomentOverlay(moments ?? [])],
     [track, moments],
   );
 
@@ -83,7 +88,13 @@ export function LineDetail({
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <TrailMap
         camera={camera}
-        overlays={[...lineOverlays, createCursorOverlay(cursor)]}
+        overlays={[
+          analysisView.highlightOverlay,
+          lineOverlay,
+          analysisView.coloredLineOverlay,
+          ...pointOverlays,
+          createCursorOverlay(cursor),
+        ]}
         pressableLayerIds={[MOMENT_LAYER_ID]}
         onPress={({ featureProperties }) =>
           featureProperties && onMomentPress?.(String(featureProperties.momentId))
@@ -100,11 +111,16 @@ export function LineDetail({
               {name}
             </AppText>
             <Row isWrapping>{tags}</Row>
+            <Row isWrapping>
+              <AnalysisBadges view={analysisView} />
+            </Row>
           </View>
           <Card style={styles.figures}>
             {figures}
             <ProfileChart
               profile={profile}
+              coloredRanges={analysisView.coloredRanges}
+              selectedRanges={analysisView.selectedRanges}
               cursor={cursor}
               onCursorChange={setCursor}
               markDistancesM={
@@ -114,6 +130,7 @@ export function LineDetail({
               }
             />
           </Card>
+          <AnalysisSections view={analysisView} />
           {children}
         </ScrollView>
       </View>

@@ -2,7 +2,7 @@ import { mdiChevronRight, mdiRadioboxBlank, mdiRadioboxMarked } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
-import { SPACING } from '../styles/theme';
+import { type ColorName, SPACING } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -13,15 +13,23 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: string;
+  iconColor?: ColorName;
   isDestructive?: boolean;
   /** Shown at the end of the row. */
   children?: ReactNode;
 }
 
-export function ListRow({ title, subtitle, icon, isDestructive, children }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconColor = 'secondary',
+  isDestructive,
+  children,
+}: ListRowProps) {
   return (
     <Row gap={12} style={styles.row}>
-      {icon && <Icon path={icon} color={isDestructive ? 'danger' : 'secondary'} />}
+      {icon && <Icon path={icon} color={isDestructive ? 'danger' : iconColor} />}
       <View style={styles.texts}>
         <AppText color={isDestructive ? 'danger' : 'text'}>{title}</AppText>
         {subtitle !== undefined && (

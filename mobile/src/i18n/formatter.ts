@@ -34,6 +34,8 @@ function memoizeFactory<Key, Value>(createValue: (key: Key) => Value): (key: Key
 const DATE_FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayOfYear: { day: 'numeric', month: 'long' },
+  weekday: { weekday: 'short' },
 } as const;
 
 /** Formats an elapsed time as `1:05:09`. */
@@ -117,5 +119,9 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
       locale.startsWith('de') ? formatQuantity(share * 100, '%') : `${formatNumber(share * 100)}%`,
     formatTime: (timestampMs: number) => getDateFormat('time').format(timestampMs),
     formatDate: (timestampMs: number) => getDateFormat('date').format(timestampMs),
+    formatDayOfYear: (timestampMs: number) => getDateFormat('dayOfYear').format(timestampMs),
+    /** `weekday` is 0 for Sunday, which 1 January 2023 was. */
+    formatWeekday: (weekday: number) =>
+      getDateFormat('weekday').format(new Date(2023, 0, 1 + weekday, 12)),
   };
 }

@@ -1,3 +1,4 @@
+import type { DistanceRange } from '@forcella/core/analysis/ranges';
 import {
   type ElevationProfile,
   getNearestSample,
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useFormatter } from '../../i18n/useFormatter';
+import type { ColoredRange } from '../../styles/analysisColors';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
@@ -23,6 +25,9 @@ interface ProfileChartProps {
   progressM?: number;
   /** Distances along the track to mark, such as those of moments. */
   markDistancesM?: readonly number[];
+  /** Memoized. Later ranges are drawn over earlier ones. */
+  coloredRanges?: readonly ColoredRange[];
+  selectedRanges?: readonly DistanceRange[];
   cursor?: ProfileSample | null;
   /** Lets the user drag the cursor. */
   onCursorChange?: (cursor: ProfileSample) => void;

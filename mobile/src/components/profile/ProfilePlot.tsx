@@ -1,65 +1,19 @@
+import type { DistanceRange } from '@forcella/core/analysis/ranges';
 import {
   type ElevationProfile,
   getNearestSample,
   type ProfileSample,
 } from '@forcella/core/statistics/elevationProfile';
-import { memo, useMemo } from 'react';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import { useMemo } from 'react';
+import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import type { ColoredRange } from '../../styles/analysisColors';
 import { MAP_COLORS } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
+import { createPlotScale } from './plotScale';
+import { ProfileAreas } from './ProfileAreas';
 
-/** Room for a dot at the plot's edges. */
-const MARGIN = 7;
-/** A flat route must not fill the plot's height and look like a mountain. */
-const MIN_ELEVATION_SPAN_M = 100;
-
-interface PlotScale {
-  baselineY: number;
-  getX: (sample: ProfileSample) => number;
-  getY: (sample: Pick<ProfileSample, 'elevationM'>) => number;
-}
-
-function createPlotScale(profile: ElevationProfile, width: number, height: number): PlotScale {
-  const spanM = Math.max(MIN_ELEVATION_SPAN_M, profile.maxElevationM - profile.minElevationM);
-  return {
-    baselineY: height,
-    getX: ({ distanceM }) => MARGIN + (distanceM / profile.distanceM) * (width - 2 * MARGIN),
-    getY: ({ elevationM }) =>
-      height - MARGIN - ((elevationM - profile.minElevationM) / spanM) * (height - 2 * MARGIN),
-  };
-}
-
-interface AreaProps {
-  profile: ElevationProfile;
-  scale: PlotScale;
-  fromM: number;
-  toM: number;
-  fill: string;
-  stroke: string;
-}
-
-const Area = memo(function Area({ profile, scale, fromM, toM, fill, stroke }: AreaProps) {
-  const samples = profile.samples.filter(({ distanceM }) => distanceM >= fromM && distanceM <= toM);
-  if (samples.length < 2) return null;
-  const line = `M${samples.map((sample) => `${scale.getX(sample).toFixed(1)} ${scale.getY(sample).toFixed(1)}`).join('L')}`;
-  return (
-    <>
-      <Path
-        d={`${line}V${scale.baselineY}H${scale.getX(samples[0])}Z`}
-        fill={fill}
-        fillOpacity={0.28}
-      />
-      <Path
-        d={line}
-        fill="none"
-        stroke={stroke}
-        strokeWidth={2}
-        strokeLinejoin="round"
-        strokeLinecap="round"
-      />
-    </>
-  );
-});
+/** Keeps the band of a selected spot wide enough to see. */
+const SELECTION_MARGIN = 2;
 
 interface ProfilePlotProps {
   profile: ElevationProfile;
@@ -67,6 +21,8 @@ interface ProfilePlotProps {
   height: number;
   progressM?: number;
   markDistancesM?: readonly number[];
+  coloredRanges?: readonly ColoredRange[];
+  selectedRanges?: readonly DistanceRange[];
   cursor?: ProfileSample | null;
 }
 
@@ -76,6 +32,8 @@ export function ProfilePlot({
   height,
   progressM,
   markDistancesM = [],
+  coloredRanges,
+  selectedRanges = [],
   cursor,
 }: ProfilePlotProps) {
   const { colors } = useTheme();
@@ -104,21 +62,26 @@ export function ProfilePlot({
         stroke={colors.border}
         strokeDasharray="3 4"
       />
-      <Area
+      {selectedRanges.map(({ startM, endM }) => (
+        <Rect
+          key={startM}
+          x={scale.getX({ distanceM: startM }) - SELECTION_MARGIN}
+          width={
+            scale.getX({ distanceM: endM }) -
+            scale.getX({ distanceM: startM }) +
+            2 * SELECTION_MARGIN
+          }
+          height={height}
+          rx={SELECTION_MARGIN}
+          fill={colors.primary}
+          fillOpacity={0.4}
+        />
+      ))}
+      <ProfileAreas
         profile={profile}
         scale={scale}
-        fromM={0}
-        toM={position.distanceM}
-        fill={MAP_COLORS.walked}
-        stroke={MAP_COLORS.walked}
-      />
-      <Area
-        profile={profile}
-        scale={scale}
-        fromM={position.distanceM}
-        toM={Infinity}
-        fill={colors.primary}
-        stroke={colors.secondary}
+        walkedM={position.distanceM}
+        coloredRanges={coloredRanges}
       />
       {markDistancesM.map((distanceM, index) =>
         renderDot(getNearestSample(profile, distanceM), MAP_COLORS.recording, index),

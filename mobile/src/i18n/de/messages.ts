@@ -1,3 +1,4 @@
+import { analysis } from './analysis';
 import { common } from './common';
 import { guidance } from './guidance';
 import { hazards } from './hazards';
@@ -13,6 +14,7 @@ import { terrain } from './terrain';
 import { tours } from './tours';
 
 export const de = {
+  analysis,
   common,
   guidance,
   hazards,

@@ -15,7 +15,7 @@ import { createFeatureSource, createPointFeature } from './features';
 /** Serializing this many points for the map blocks a phone for about 30 ms. */
 export const MAX_DRAWN_POINT_COUNT = 10_000;
 
-const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
+export const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const LINE_WIDTH: ExpressionSpecification = [
   'interpolate',
   ['linear'],
@@ -55,13 +55,14 @@ export function createTrackFeature(track: Track, properties: GeoJsonProperties =
 export function createLineLayers(
   id: string,
   paint: LineLayerSpecification['paint'],
+  casingColor = MAP_COLORS.casing,
 ): OverlayLayer[] {
   return [
     {
       id: `${id}-casing`,
       type: 'line',
       layout: LINE_LAYOUT,
-      paint: { 'line-color': MAP_COLORS.casing, 'line-width': CASING_WIDTH },
+      paint: { 'line-color': casingColor, 'line-width': CASING_WIDTH },
     },
     {
       id: `${id}-line`,

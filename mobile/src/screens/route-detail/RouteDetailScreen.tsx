@@ -48,6 +48,7 @@ function RouteDetail({ route }: { route: Route }) {
     <LineDetail
       name={name}
       track={track}
+      activity={activity}
       figures={<LineFigureGrid line={route} track={track} recordedSec={recordedSec} />}
       moments={moments}
       onMomentPress={(momentId) => navigation.navigate('MomentGallery', { routeId: id, momentId })}

@@ -1,3 +1,4 @@
+import { isOnSnow } from '@forcella/core/analysis/hazard';
 import type { Tour } from '@forcella/core/api/tours';
 import { getTourTrack } from '@forcella/core/tours/tourRecord';
 import { mdiHelpCircleOutline, mdiNavigationVariant, mdiSignDirection } from '@mdi/js';
@@ -26,7 +27,8 @@ function TourTags({ tour }: { tour: Tour }) {
   return (
     <>
       <DifficultyBadge difficulty={tour.difficulty} />
-      {tour.hasUngradedSections && (
+      {/* The analysis knows the grades of paths, but not those of ski routes. */}
+      {tour.hasUngradedSections && isOnSnow(tour.activity) && (
         <Badge
           tone="neutral"
           icon={mdiHelpCircleOutline}
@@ -76,6 +78,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
     <LineDetail
       name={name}
       track={track}
+      activity={activity}
       tags={<TourTags tour={tour} />}
       figures={<LineFigureGrid line={tour} track={track} />}
       actions={actions.map(({ icon, label, onPress }, index) => (

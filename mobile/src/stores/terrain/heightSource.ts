@@ -58,7 +58,7 @@ function* sampleTiles(
   return elevationsM;
 }
 
-function* decodeSurface(encodedTiles: EncodedTiles): SlicedTask<Surface> {
+export function* decodeSurface(encodedTiles: EncodedTiles): SlicedTask<Surface> {
   const tiles: SurfaceTile[] = [];
   for (const [address, bytes] of encodedTiles) {
     if (bytes.length > 0) tiles.push(createSurfaceTile(address, decodeHeightTile(bytes)));

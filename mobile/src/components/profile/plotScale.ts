@@ -1,0 +1,26 @@
+import type { ElevationProfile, ProfileSample } from '@forcella/core/statistics/elevationProfile';
+
+/** Room for a dot at the plot's edges. */
+const MARGIN = 7;
+/** A flat route must not fill the plot's height and look like a mountain. */
+const MIN_ELEVATION_SPAN_M = 100;
+
+export interface PlotScale {
+  baselineY: number;
+  getX: (sample: Pick<ProfileSample, 'distanceM'>) => number;
+  getY: (sample: Pick<ProfileSample, 'elevationM'>) => number;
+}
+
+export function createPlotScale(
+  profile: ElevationProfile,
+  width: number,
+  height: number,
+): PlotScale {
+  const spanM = Math.max(MIN_ELEVATION_SPAN_M, profile.maxElevationM - profile.minElevationM);
+  return {
+    baselineY: height,
+    getX: ({ distanceM }) => MARGIN + (distanceM / profile.distanceM) * (width - 2 * MARGIN),
+    getY: ({ elevationM }) =>
+      height - MARGIN - ((elevationM - profile.minElevationM) / spanM) * (height - 2 * MARGIN),
+  };
+}

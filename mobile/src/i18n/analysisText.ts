@@ -1,0 +1,151 @@
+import type { RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
+import type { DifficultyClass } from '@forcella/core/analysis/breakdowns';
+import type { Finding, MappedScales } from '@forcella/core/analysis/finding';
+import { VERY_STEEP_DEG } from '@forcella/core/analysis/terrainAnalysis';
+import { getRoutingProfile, type Activity } from '@forcella/core/model/activity';
+import type { Closure } from '@forcella/core/ways/way';
+import type { TFunction } from 'i18next';
+import type { Formatter } from './formatter';
+import { formatRoundedDistance } from './instructions/distanceText';
+import type { Localization } from './localizationStore';
+
+type TextTools = Pick<Localization, 't' | 'formatter'>;
+
+/** A shorter finding is a spot, such as a gate or a ladder, and is given with no length. */
+const MIN_STATED_LENGTH_M = 10;
+const MAX_START_DISTANCE_M = 50;
+/** A leap year, which has every day that a recurring closure can name. */
+const RECURRING_YEAR = '2000-';
+const UIAA_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X', 'XI', 'XII'];
+/** By `viaFerrataGrade`. Grade 0 is easier than A, and has no letter of its own. */
+const VIA_FERRATA_LETTERS = 'AABCDEF';
+
+export function formatDifficultyClass(t: TFunction, value: DifficultyClass): string {
+  switch (value) {
+    case 'viaFerrata':
+      return t('legend.names.viaFerrata');
+    case 'road':
+    case 'ungraded':
+    case 'offPath':
+    case 'unknown':
+      return t(`analysis.difficulty.${value}`);
+    default:
+      return value;
+  }
+}
+
+function formatClosure(
+  { t, formatter }: TextTools,
+  { firstDay, lastDay, weekdays }: Closure,
+): string {
+  const isRecurring = firstDay.length === 'MM-DD'.length;
+  function formatDay(text: string): string {
+    const [year, month, day] = (isRecurring ? RECURRING_YEAR + text : text).split('-').map(Number);
+    const timestampMs = new Date(year, month - 1, day, 12).getTime();
+    return isRecurring ? formatter.formatDayOfYear(timestampMs) : formatter.formatDate(timestampMs);
+  }
+
+  const period = { first: formatDay(firstDay), last: formatDay(lastDay) };
+  if (!weekdays) return t('analysis.closure.period', period);
+  const days = weekdays.map(formatter.formatWeekday).join(', ');
+  return firstDay === '01-01' && lastDay === '12-31'
+    ? t('analysis.closure.weekdays', { days })
+    : t('analysis.closure.weekdaysInPeriod', { ...period, days });
+}
+
+export function formatFindingTitle(tools: TextTools, finding: Finding, activity: Activity): string {
+  const { t } = tools;
+  switch (finding.kind) {
+    case 'grade':
+      return t(`legend.names.${finding.grade}`);
+    case 'closure':
+      return formatClosure(tools, finding.closure);
+    case 'ban':
+      return t(
+        `legend.names.${getRoutingProfile(activity) === 'hike' ? 'walkingBan' : 'cyclingBan'}`,
+      );
+    default:
+      return t(`analysis.titles.${finding.kind}`);
+  }
+}
+
+function formatScales(t: TFunction, { caiGrade, viaFerrataGrade, uiaaGrade }: MappedScales) {
+  if (viaFerrataGrade !== null)
+    return t('analysis.scales.viaFerrata', { grade: VIA_FERRATA_LETTERS[viaFerrataGrade] });
+  if (uiaaGrade !== null) return t('analysis.scales.uiaa', { grade: UIAA_NUMERALS[uiaaGrade - 1] });
+  return caiGrade === 'EE' || caiGrade === 'EEA' ? t(`analysis.scales.${caiGrade}`) : null;
+}
+
+function formatQualifier(t: TFunction, finding: Finding): string | null {
+  if (finding.kind === 'grade') return formatScales(t, finding.scales);
+  if (finding.kind === 'closure')
+    return t(finding.isActive ? 'analysis.closure.active' : 'analysis.closure.inactive');
+  return finding.kind === 'sanctuary' ? finding.name : null;
+}
+
+/** Rounds short lengths, which the map matching knows only to some metres. */
+export function formatLength(formatter: Formatter, lengthM: number): string {
+  return lengthM < 1000
+    ? formatRoundedDistance(formatter, lengthM)
+    : formatter.formatDistance(lengthM);
+}
+
+function formatExtent({ t, formatter }: TextTools, { sections, lengthM }: Finding): string {
+  const [{ startM }] = sections;
+  const count = sections.length;
+  const extent =
+    lengthM < MIN_STATED_LENGTH_M
+      ? t('analysis.extent.spots', { count })
+      : t('analysis.extent.sections', { count, length: formatLength(formatter, lengthM) });
+  return startM < MAX_START_DISTANCE_M
+    ? t('analysis.extent.fromStart', { extent })
+    : t('analysis.extent.fromDistance', {
+        extent,
+        count,
+        distance: formatLength(formatter, startM),
+      });
+}
+
+/** Returns one or two lines: what else is known of the finding, and where it lies. */
+export function formatFindingDetails(tools: TextTools, finding: Finding): string {
+  const qualifier = formatQualifier(tools.t, finding);
+  const extent = formatExtent(tools, finding);
+  return qualifier ? `${qualifier}\n${extent}` : extent;
+}
+
+export function formatFindingAdvice(tools: TextTools, finding: Finding): string {
+  const { t } = tools;
+  if (finding.kind === 'grade') return t(`legend.descriptions.${finding.grade}`);
+  const advice = t(`analysis.advice.${finding.kind}`, { degrees: VERY_STEEP_DEG });
+  if (finding.kind !== 'sanctuary') return advice;
+  return [...finding.closures.map((closure) => formatClosure(tools, closure)), advice].join('. ');
+}
+
+/** Sums up the difficulty. `isCertain` is false if a stretch could be harder than the text says. */
+export function summarizeDifficulty(
+  t: TFunction,
+  { difficulty, surface, hardestGrade, findings }: RouteAnalysis,
+): { text: string; isCertain: boolean } {
+  const doubt = (['unknown', 'offPath', 'ungraded'] as const).find((value) =>
+    difficulty.lengths.some((length) => length.value === value),
+  );
+  const isCertain = doubt === undefined;
+  if (hardestGrade === null) {
+    if (doubt) {
+      const isWhole = difficulty.lengths.length === 1;
+      return { text: t(`analysis.summary.${isWhole ? 'whole' : 'part'}.${doubt}`), isCertain };
+    }
+    const isPaved = surface.lengths.every(({ value }) => value === 'paved');
+    return { text: t(isPaved ? 'analysis.surface.paved' : 'analysis.summary.roads'), isCertain };
+  }
+
+  const isForExperts = findings.some(
+    (finding) => finding.kind === 'grade' && finding.scales.caiGrade === 'EE',
+  );
+  const grade =
+    hardestGrade === 'T3' && isForExperts
+      ? t('analysis.summary.experts')
+      : formatDifficultyClass(t, hardestGrade);
+  if (hardestGrade === 'viaFerrata') return { text: grade, isCertain };
+  return { text: t(`analysis.summary.grade.${doubt ?? 'certain'}`, { grade }), isCertain };
+}

@@ -1,0 +1,60 @@
+import { analyzeRoute, type RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
+import type { TileAddress } from '@forcella/core/geometry/tiles';
+import { buildRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
+import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
+import { decodeJunctionTileInSlices } from '@forcella/core/junctions/tileCodec';
+import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
+import type { Route } from '@forcella/core/model/route';
+import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
+import { listCoveringHeightTiles } from '@forcella/core/terrain/trackTiles';
+import { runInSlices } from '../../tasks/runInSlices';
+import { decodeSurface } from '../terrain/heightSource';
+import type { DataTileKind, TileStore } from '../tiles/tileStore';
+
+/** About 350 km. The rest of a longer route is unknown, since a page must not download a country. */
+const MAX_PATH_TILE_COUNT = 300;
+
+export type AnalysisTarget = Pick<Route, 'track' | 'activity'>;
+
+export interface LoadedAnalysis {
+  analysis: RouteAnalysis;
+  /** Whether a tile was neither stored nor reachable, so that a later attempt can tell more. */
+  hasMissingTiles: boolean;
+}
+
+function* decodePathTiles(encodedTiles: Iterable<Uint8Array>): SlicedTask<JunctionTile[]> {
+  const tiles: JunctionTile[] = [];
+  for (const bytes of encodedTiles) {
+    if (bytes.length > 0) tiles.push(yield* decodeJunctionTileInSlices(bytes));
+  }
+  return tiles;
+}
+
+/** `date` is `YYYY-MM-DD`. Only tile addresses leave the device. */
+export async function loadRouteAnalysis(
+  getTile: TileStore['getTile'],
+  { track, activity }: AnalysisTarget,
+  date: string,
+): Promise<LoadedAnalysis> {
+  let hasMissingTiles = false;
+  async function loadTiles(kind: DataTileKind, addresses: TileAddress[]) {
+    const results = await Promise.all(addresses.map((address) => getTile(kind, address)));
+    const encodedTiles = new Map<TileAddress, Uint8Array>();
+    results.forEach((bytes, index) => {
+      if (bytes) encodedTiles.set(addresses[index], bytes);
+      else hasMissingTiles = true;
+    });
+    return encodedTiles;
+  }
+
+  const routeIndex = await runInSlices(buildRouteIndex(track));
+  const addresses = listJunctionTiles(track).slice(0, MAX_PATH_TILE_COUNT);
+  const [pathTiles, heightTiles] = await Promise.all([
+    loadTiles('junctions', addresses),
+    loadTiles('heights', listCoveringHeightTiles(addresses)),
+  ]);
+  const tiles = await runInSlices(decodePathTiles(pathTiles.values()));
+  const terrain = await runInSlices(decodeSurface(heightTiles));
+  const analysis = await runInSlices(analyzeRoute(routeIndex, tiles, { activity, date, terrain }));
+  return { analysis, hasMissingTiles };
+}

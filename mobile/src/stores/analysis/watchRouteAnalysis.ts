@@ -1,0 +1,77 @@
+import { formatTileAddress } from '@forcella/core/geometry/tiles';
+import { formatLocalDate } from '@forcella/core/ways/closures';
+import type { Services } from '../../services/services';
+import type { Unsubscribe } from '../observable';
+import type { DataTile, TileStore } from '../tiles/tileStore';
+import { loadRouteAnalysis, type AnalysisTarget, type LoadedAnalysis } from './loadRouteAnalysis';
+
+export type AnalysisResult =
+  | ({ status: 'loaded'; retry: () => void } & LoadedAnalysis)
+  | { status: 'failed'; retry: () => void };
+
+interface AnalysisDependencies {
+  services: Pick<Services, 'clock' | 'connectivity' | 'errorLog'>;
+  tileStore: Pick<TileStore, 'getTile' | 'watchTileChanges'>;
+}
+
+function getTileKey({ kind, address }: DataTile): string {
+  return `${kind}/${formatTileAddress(address)}`;
+}
+
+/** Analyses `target`, and again when one of its tiles changes or a missing one comes within reach. */
+export function watchRouteAnalysis(
+  { services: { clock, connectivity, errorLog }, tileStore }: AnalysisDependencies,
+  target: AnalysisTarget,
+  onResult: (result: AnalysisResult) => void,
+): Unsubscribe {
+  const readTileKeys = new Set<string>();
+  let isRunning = false;
+  let isOutdated = false;
+  let isStopped = false;
+  let hasAllTiles = false;
+
+  const getTile: TileStore['getTile'] = async (kind, address) => {
+    const bytes = await tileStore.getTile(kind, address);
+    readTileKeys.add(getTileKey({ kind, address }));
+    return bytes;
+  };
+
+  async function runWhileOutdated(): Promise<void> {
+    isRunning = true;
+    while (isOutdated && !isStopped) {
+      isOutdated = false;
+      readTileKeys.clear();
+      const loaded = await errorLog.runBestEffort('analysis.load', () =>
+        loadRouteAnalysis(getTile, target, formatLocalDate(clock.getTimestampMs())),
+      );
+      hasAllTiles = loaded?.hasMissingTiles === false;
+      reportResult(loaded);
+    }
+    isRunning = false;
+  }
+
+  function reportResult(loaded: LoadedAnalysis | undefined): void {
+    if (isStopped) return;
+    const retry = refreshAnalysis;
+    onResult(loaded ? { status: 'loaded', ...loaded, retry } : { status: 'failed', retry });
+  }
+
+  function refreshAnalysis(): void {
+    isOutdated = true;
+    if (!isRunning) void runWhileOutdated();
+  }
+
+  const subscriptions = [
+    tileStore.watchTileChanges((tile) => {
+      if (readTileKeys.has(getTileKey(tile))) refreshAnalysis();
+    }),
+    connectivity.subscribe((isOnline) => {
+      if (isOnline && !hasAllTiles) refreshAnalysis();
+    }),
+  ];
+  refreshAnalysis();
+  return () => {
+    isStopped = true;
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}
