@@ -15,7 +15,7 @@ import {
   splitIntoBatches,
 } from './readRecords';
 import { filterDocumentNames, groupChunkKeysByName } from './recordFormat';
-import { insertDocuments, rollBackOpenTransactions } from './transaction';
+import { createTransactionManager, type TransactionBody } from './transaction';
 import {
   quarantineDocument,
   removeDocument,
@@ -38,7 +38,12 @@ export interface DocumentStorage {
    */
   write: <Value>(key: DocumentKey<Value>, value: NoInfer<Value>) => Promise<void>;
   remove: (key: { name: string }) => Promise<void>;
-  /** Adds documents with unused names. After a rejection or a kill, none of them is listed. */
+  /**
+   * Lets `body` add or replace the documents `names`, a few at a time. Readers see none of them
+   * before it resolves, and none after a rejection or a kill.
+   */
+  runTransaction: (names: readonly string[], body: TransactionBody) => Promise<void>;
+  /** Writes `documents` in one transaction. */
   insertAll: (
     documents: readonly EncodedDocument[],
     onProgress?: (finishedShare: number) => void,
@@ -56,19 +61,13 @@ export interface DocumentStorage {
 }
 
 export function createDocumentStorage(
-  storage: KeyValueStorage,
+  records: KeyValueStorage,
   errorLog: ErrorLog,
 ): DocumentStorage {
+  const { committedRecords: storage, runTransaction } = createTransactionManager(records, errorLog);
   const { enqueue } = createSerialQueue();
   /** Whether a name was damaged when last read. A write need not validate a known one again. */
   const isDamagedByName = new Map<string, boolean>();
-  let recovery: Promise<unknown> | undefined;
-
-  /** A failed rollback must not hide the user's data; the next launch repeats it. */
-  function recoverOnce(): Promise<unknown> {
-    recovery ??= errorLog.runBestEffort('storage.recover', () => rollBackOpenTransactions(storage));
-    return recovery;
-  }
 
   async function inspectDocument<Value>(key: DocumentKey<Value>): Promise<ReadResult<Value>> {
     const result = await readDocument(storage, key);
@@ -89,7 +88,6 @@ export function createDocumentStorage(
   };
 
   async function listNames(prefix: string): Promise<string[]> {
-    await recoverOnce();
     return filterDocumentNames(await storage.getAllKeys(), prefix);
   }
 
@@ -117,10 +115,19 @@ export function createDocumentStorage(
     listNames,
     readAll,
     remove: ({ name }) => enqueue(name, () => removeDocument(storage, name)),
-    async insertAll(documents, onProgress) {
-      await recoverOnce();
-      await insertDocuments(storage, errorLog, documents, onProgress);
-    },
+    runTransaction,
+    insertAll: (documents, onProgress) =>
+      runTransaction(
+        documents.map(({ name }) => name),
+        async (writeDocuments) => {
+          let writtenCount = 0;
+          for (const batch of splitIntoBatches(documents)) {
+            await writeDocuments(batch);
+            writtenCount += batch.length;
+            onProgress?.(writtenCount / documents.length);
+          }
+        },
+      ),
     getSizeBytes: async (prefix) => measureDocumentsBytes(storage, await listNames(prefix)),
     async collectGarbage() {
       for (const [name, chunkKeys] of groupChunkKeysByName(await storage.getAllKeys())) {

@@ -39,6 +39,11 @@ export function getHeadKey(name: string): string {
   return HEAD_PREFIX + name;
 }
 
+/** Returns the name of the document to which a head key or a chunk key belongs. */
+export function getDocumentName(key: string): string {
+  return CHUNK_KEY_PATTERN.exec(key)?.[1] ?? key.slice(HEAD_PREFIX.length);
+}
+
 export function filterDocumentNames(keys: readonly string[], namePrefix: string): string[] {
   const keyPrefix = getHeadKey(namePrefix);
   return keys

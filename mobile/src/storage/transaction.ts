@@ -1,51 +1,141 @@
 import { z } from 'zod';
 import type { ErrorLog } from '../services/error-log/errorLog';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
+import { createSerialQueue } from '../tasks/serialQueue';
 import type { EncodedDocument } from './documentKey';
 import { readDocument, splitIntoBatches } from './readRecords';
-import { filterDocumentNames } from './recordFormat';
-import { removeDocument, removeDocuments, writeDocument, writeNewDocuments } from './writeRecords';
+import { filterDocumentNames, getDocumentName, getHeadKey } from './recordFormat';
+import { removeDocument, restoreHeads, writeDocument, writeDocumentBatch } from './writeRecords';
 
 /** An undo log lists the documents of an open transaction. Removing it commits them. */
 const UNDO_LOG_PREFIX = 'undo-logs/';
-const undoLogSchema = z.array(z.string());
+/** An entry is the name of a new document, or a name with the head that is being replaced. */
+const undoLogSchema = z.array(z.string().or(z.tuple([z.string(), z.string()])));
 
-async function rollBackTransaction(storage: KeyValueStorage, undoLogName: string): Promise<void> {
-  const undoLog = await readDocument(storage, { name: undoLogName, schema: undoLogSchema });
-  if (undoLog.status !== 'found') return;
-  await removeDocuments(storage, undoLog.value);
-  await removeDocument(storage, undoLogName);
-}
+/** The head of each document before its transaction. `null` for a new document. */
+type PreviousHeads = Map<string, string | null>;
 
-export async function rollBackOpenTransactions(storage: KeyValueStorage): Promise<void> {
-  for (const name of filterDocumentNames(await storage.getAllKeys(), UNDO_LOG_PREFIX)) {
-    await rollBackTransaction(storage, name);
+export type TransactionBody = (
+  writeDocuments: (documents: readonly EncodedDocument[]) => Promise<void>,
+) => Promise<void>;
+
+/**
+ * Runs transactions on `storage`. `committedRecords` is the view for all other access: it shows the
+ * state before each transaction that is still running, was killed, or could not be rolled back.
+ */
+export function createTransactionManager(storage: KeyValueStorage, errorLog: ErrorLog) {
+  const queue = createSerialQueue();
+  const runExclusively = (operation: () => Promise<void>) => queue.enqueue('log', operation);
+  const openLogs = new Map<string, PreviousHeads>();
+  let recovery: Promise<void> | undefined;
+
+  /** Returns `undefined` for a document that no open transaction covers. */
+  function findPreviousHead(key: string): string | null | undefined {
+    if (openLogs.size === 0) return undefined;
+    const name = getDocumentName(key);
+    return [...openLogs.values()].find((heads) => heads.has(name))?.get(name);
   }
-}
 
-export async function insertDocuments(
-  storage: KeyValueStorage,
-  errorLog: ErrorLog,
-  documents: readonly EncodedDocument[],
-  onProgress?: (finishedShare: number) => void,
-): Promise<void> {
-  if (documents.length === 0) return;
-  const names = documents.map(({ name }) => name);
-  const undoLogName = UNDO_LOG_PREFIX + names[0];
-  await writeDocument(storage, errorLog, { name: undoLogName, json: JSON.stringify(names) });
-  try {
-    let writtenCount = 0;
-    for (const batch of splitIntoBatches(documents)) {
-      await writeNewDocuments(storage, batch);
-      writtenCount += batch.length;
-      onProgress?.(writtenCount / documents.length);
+  async function rollBackOpenLogs(): Promise<void> {
+    for (const [logName, previousHeads] of openLogs) {
+      await restoreHeads(storage, previousHeads);
+      await removeDocument(storage, logName);
+      openLogs.delete(logName);
     }
-    await removeDocument(storage, undoLogName);
-  } catch (error) {
-    // A failed rollback leaves the undo log, and the next launch repeats it.
-    await errorLog.runBestEffort('storage.rollBack', () =>
-      rollBackTransaction(storage, undoLogName),
-    );
-    throw error;
   }
+
+  /** The documents of an unreadable log cannot be hidden, so they must not vanish later either. */
+  async function loadLog(name: string): Promise<void> {
+    const readLog = () => readDocument(storage, { name, schema: undoLogSchema });
+    const firstResult = await readLog();
+    const log = firstResult.status === 'found' ? firstResult : await readLog();
+    if (log.status !== 'found') return removeDocument(storage, name);
+    const previousHeads: PreviousHeads = new Map();
+    for (const entry of log.value) {
+      if (typeof entry === 'string') previousHeads.set(entry, null);
+      else previousHeads.set(...entry);
+    }
+    openLogs.set(name, previousHeads);
+  }
+
+  async function recoverTransactions(): Promise<void> {
+    for (const name of filterDocumentNames(await storage.getAllKeys(), UNDO_LOG_PREFIX)) {
+      await loadLog(name);
+    }
+    await errorLog.runBestEffort('storage.recover', rollBackOpenLogs);
+  }
+
+  function recoverOnce(): Promise<void> {
+    recovery ??= recoverTransactions().catch((error: unknown) => {
+      recovery = undefined;
+      throw error;
+    });
+    return recovery;
+  }
+
+  /** A later rollback would undo a write to a covered document, so the rollback comes first. */
+  async function prepareWrite(keys: readonly string[]): Promise<void> {
+    await recoverOnce();
+    const isCovered = keys.some((key) => findPreviousHead(key) !== undefined);
+    if (isCovered) await runExclusively(rollBackOpenLogs);
+  }
+
+  async function readPreviousHeads(names: readonly string[]): Promise<PreviousHeads> {
+    const previousHeads: PreviousHeads = new Map();
+    for (const batch of splitIntoBatches(names)) {
+      const textByKey = await storage.getMany(batch.map(getHeadKey));
+      for (const name of batch) previousHeads.set(name, textByKey[getHeadKey(name)]);
+    }
+    return previousHeads;
+  }
+
+  async function runTransaction(names: readonly string[], body: TransactionBody): Promise<void> {
+    await recoverOnce();
+    await rollBackOpenLogs();
+    const previousHeads = await readPreviousHeads(names);
+    const entries = Array.from(previousHeads, (entry) => (entry[1] === null ? entry[0] : entry));
+    const logName = UNDO_LOG_PREFIX + names[0];
+    await writeDocument(storage, errorLog, { name: logName, json: JSON.stringify(entries) });
+    openLogs.set(logName, previousHeads);
+    try {
+      await body((documents) => writeDocumentBatch(storage, documents, previousHeads));
+      await removeDocument(storage, logName);
+      openLogs.delete(logName);
+    } catch (error) {
+      await errorLog.runBestEffort('storage.rollBack', rollBackOpenLogs);
+      throw error;
+    }
+  }
+
+  /** Documents read their heads with `getMany`, and only the chunks that those name otherwise. */
+  const committedRecords: KeyValueStorage = {
+    getItem: (key) => storage.getItem(key),
+    async getMany(keys) {
+      await recoverOnce();
+      const previousHeads = keys.map(findPreviousHead);
+      const textByKey = await storage.getMany(keys);
+      previousHeads.forEach((head, index) => {
+        if (head !== undefined) textByKey[keys[index]] = head;
+      });
+      return textByKey;
+    },
+    /** Lists no chunk of a covered document, so that garbage collection leaves those alone. */
+    async getAllKeys() {
+      await recoverOnce();
+      return (await storage.getAllKeys()).filter((key) => {
+        const head = findPreviousHead(key);
+        return head === undefined || (head !== null && key === getHeadKey(getDocumentName(key)));
+      });
+    },
+    setItem: (key, text) => prepareWrite([key]).then(() => storage.setItem(key, text)),
+    setMany: (textByKey) =>
+      prepareWrite(Object.keys(textByKey)).then(() => storage.setMany(textByKey)),
+    removeMany: (keys) => prepareWrite(keys).then(() => storage.removeMany(keys)),
+  };
+
+  return {
+    committedRecords,
+    runTransaction: (names: readonly string[], body: TransactionBody) =>
+      names.length === 0 ? Promise.resolve() : runExclusively(() => runTransaction(names, body)),
+  };
 }

@@ -50,18 +50,26 @@ export async function writeDocument(
   }
 }
 
-/** Writes one batch of documents with unused names. Each call of `storage` is a disk transaction. */
-export async function writeNewDocuments(
+/**
+ * Writes documents with few calls, since each is a disk transaction. The chunks that
+ * `previousHeads` name stay for a rollback, until garbage collection.
+ */
+export async function writeDocumentBatch(
   storage: KeyValueStorage,
   documents: readonly EncodedDocument[],
+  previousHeads: ReadonlyMap<string, string | null>,
 ): Promise<void> {
-  const headTextByKey: Record<string, string> = {};
-  for (const { name, json } of documents) {
-    const { headText, chunkEntries } = serializeDocument(name, json, undefined);
-    for (const [key, text] of chunkEntries) await storage.setItem(key, text);
-    headTextByKey[getHeadKey(name)] = headText;
+  for (const batch of splitIntoBatches(documents)) {
+    const headTextByKey: Record<string, string> = {};
+    for (const { name, json } of batch) {
+      if (!previousHeads.has(name)) throw new RangeError(`name must be declared, received ${name}`);
+      const previousChunks = previousHeads.get(name) ? await readChunkSet(storage, name) : undefined;
+      const { headText, chunkEntries } = serializeDocument(name, json, previousChunks);
+      for (const [key, text] of chunkEntries) await storage.setItem(key, text);
+      headTextByKey[getHeadKey(name)] = headText;
+    }
+    await storage.setMany(headTextByKey);
   }
-  await storage.setMany(headTextByKey);
 }
 
 export async function removeDocument(storage: KeyValueStorage, name: string): Promise<void> {
@@ -69,14 +77,22 @@ export async function removeDocument(storage: KeyValueStorage, name: string): Pr
   await removeKeys(storage, [getHeadKey(name), ...chunkKeys]);
 }
 
-/** Removes many documents with few calls. Heads go first, so a kill leaves only orphaned chunks. */
-export async function removeDocuments(
+/**
+ * Puts back the given heads, and removes the documents whose head is `null`. Removals come first and
+ * an unchanged head is not written, because the disk may be full. A kill leaves orphaned chunks.
+ */
+export async function restoreHeads(
   storage: KeyValueStorage,
-  names: readonly string[],
+  headByName: ReadonlyMap<string, string | null>,
 ): Promise<void> {
+  const newNames = [...headByName.keys()].filter((name) => headByName.get(name) === null);
   const chunkKeysByName = groupChunkKeysByName(await storage.getAllKeys());
-  const chunkKeys = names.flatMap((name) => chunkKeysByName.get(name) ?? []);
-  await removeKeys(storage, names.map(getHeadKey).concat(chunkKeys));
+  const chunkKeys = newNames.flatMap((name) => chunkKeysByName.get(name) ?? []);
+  await removeKeys(storage, newNames.map(getHeadKey).concat(chunkKeys));
+  for (const [name, head] of headByName) {
+    const key = getHeadKey(name);
+    if (head !== null && head !== (await storage.getItem(key))) await storage.setItem(key, head);
+  }
 }
 
 /** Copies all records of a damaged document to keys that nothing writes again or removes. */
