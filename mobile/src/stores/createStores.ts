@@ -29,7 +29,7 @@ export type Stores = ReturnType<typeof createStores>;
 
 /** Creates the app's state, outside React, and starts loading it from storage. */
 export function createStores(services: Services) {
-  const { clock, createId, errorLog, files, photos } = services;
+  const { clock, createId, errorLog, photos } = services;
   const storage = createDocumentStorage(services.storage, errorLog);
   const http = createHttpClient(services);
   const tileStore = createTileStore(services, storage, http);
@@ -46,7 +46,7 @@ export function createStores(services: Services) {
   const map = createMapStore(storage);
   const location = createLocationStore(services, settings);
 
-  const routes = createRouteStore({ storage, clock, createId, photos });
+  const routes = createRouteStore({ storage, clock, createId, errorLog, photos });
   const visibleRoutes = createVisibleRouteStore(routes);
   const pois = createPoiStore({ storage, clock, createId });
   const recording = createRecordingStore({ services, storage, location, routes });
@@ -59,7 +59,7 @@ export function createStores(services: Services) {
     location,
     recording,
   });
-  const gpxImport = createImportStore({ storage, clock, createId, files, settings, routes, pois });
+  const gpxImport = createImportStore({ ...services, storage, settings, routes, pois });
   gpxImport.subscribeToImportedItems(
     ({ routeIds }) => void fillImportedElevations({ routes, heights }, routeIds),
   );

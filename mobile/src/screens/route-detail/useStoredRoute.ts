@@ -21,7 +21,7 @@ export function useStoredRoute(routeId: string): ReadResult<StoredRoute> | null 
   // The store answers in the order of the calls, so the last result is the current one.
   useEffect(() => {
     routes.getRoute(routeId).then(setResult, () => setResult({ status: 'damaged' }));
-  }, [routes, routeId, summary?.contentRevision]);
+  }, [routes, routeId, summary?.contentRevision, summary?.momentIds]);
 
   useEffect(() => {
     if (result?.status === 'found') void fillRouteElevations({ routes, heights }, result.value);

@@ -5,10 +5,10 @@ export function getPhotoFileNames(moments: readonly Moment[]): string[] {
   return moments.flatMap(({ photoFileName }) => photoFileName ?? []);
 }
 
-/** Never rejects: the next launch finds a photo that is left as an orphan. */
+/** A caller can ignore a failure: the next launch deletes a photo that is left as an orphan. */
 export async function deletePhotos(
   photos: Pick<PhotoService, 'deletePhoto'>,
   fileNames: readonly string[],
 ): Promise<void> {
-  await Promise.allSettled(fileNames.map((fileName) => photos.deletePhoto(fileName)));
+  await Promise.all(fileNames.map((fileName) => photos.deletePhoto(fileName)));
 }

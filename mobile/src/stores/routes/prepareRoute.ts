@@ -1,14 +1,16 @@
 import { getBounds } from '@forcella/core/geometry/bounds';
 import { createOutline } from '@forcella/core/geometry/outline';
 import { normalizeName } from '@forcella/core/model/name';
-import type { RouteInput } from '@forcella/core/model/route';
+import type { Moment, RouteInput } from '@forcella/core/model/route';
 import type { Coordinate, Track } from '@forcella/core/model/track';
 import { createStatisticsAccumulator } from '@forcella/core/statistics/trackStatistics';
 import { scaleProgress } from '@forcella/core/tasks/scaleProgress';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
+import { encodeDocument, type EncodedDocument } from '../../storage/documentKey';
 import { encodeTrack, storedTrackSchema, UNITS_PER_DEGREE } from '../../storage/trackCodec';
-import { getPhotoFileNames } from '../photos/photoFiles';
-import type { RouteContent, StoredSummary } from './routeDocuments';
+import { getContentKey, getMomentKey, getSummaryKey, summarizeMoments, type RouteContent, type StoredSummary } from './routeDocuments';
+
+export const FIRST_CONTENT_REVISION = 1;
 
 const POINTS_PER_SLICE = 2000;
 const FNV_OFFSET_BASIS = 0x811c9dc5;
@@ -17,6 +19,7 @@ const FNV_PRIME = 0x01000193;
 export interface PreparedRoute {
   summary: StoredSummary;
   content: RouteContent;
+  moments: readonly Moment[];
 }
 
 function addToHash(hash: number, degrees: number): number {
@@ -67,9 +70,20 @@ export function* prepareRoute(
       isVisibleOnMap: false,
       createdAtMs: input.createdAtMs ?? timestampMs,
       updatedAtMs: timestampMs,
-      contentRevision: 1,
-      photoFileNames: getPhotoFileNames(moments),
+      contentRevision: FIRST_CONTENT_REVISION,
+      ...summarizeMoments(moments),
     },
-    content: { track: encodedTrack, waypoints: [...waypoints], moments: [...moments] },
+    content: { track: encodedTrack, waypoints: [...waypoints] },
+    moments,
   };
+}
+
+/** The summary comes last, since it refers to the others. */
+export function encodeRouteDocuments(route: PreparedRoute): EncodedDocument[] {
+  const { summary, content, moments } = route;
+  return [
+    ...moments.map((moment) => encodeDocument(getMomentKey(summary.id, moment.id), moment)),
+    encodeDocument(getContentKey(summary), content),
+    encodeDocument(getSummaryKey(summary.id), summary),
+  ];
 }

@@ -2,16 +2,18 @@ import { getBoundsCenter } from '@forcella/core/geometry/bounds';
 import { boundsSchema, coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES } from '@forcella/core/model/activity';
 import { gradesSchema } from '@forcella/core/model/grades';
-import { ROUTE_TYPES, type Route } from '@forcella/core/model/route';
+import { ROUTE_TYPES, type Moment, type Route } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import { z } from 'zod';
 import type { DocumentKey } from '../../storage/documentKey';
 import { momentSchema } from '../../storage/momentSchema';
 import { encodedTrackSchema, storedTrackSchema } from '../../storage/trackCodec';
+import { getPhotoFileNames } from '../photos/photoFiles';
 
 export const ROUTES_PREFIX = 'routes/';
 export const SUMMARY_PREFIX = `${ROUTES_PREFIX}summaries/`;
 export const CONTENT_PREFIX = `${ROUTES_PREFIX}contents/`;
+export const MOMENT_PREFIX = `${ROUTES_PREFIX}moments/`;
 
 /** Written after the content whose revision it names, which commits a save. */
 export const storedSummarySchema = z.object({
@@ -36,11 +38,14 @@ export const storedSummarySchema = z.object({
   trackHash: z.string(),
   /** Those of the moments. It finds orphaned photos without reading a track. */
   photoFileNames: z.array(z.string()),
+  /** In the store, a new array after each change of a moment. Absent in format version 1. */
+  momentIds: z.array(z.string()).optional(),
 });
 export type StoredSummary = z.infer<typeof storedSummarySchema>;
+type PartReferences = Pick<StoredSummary, 'id' | 'contentRevision' | 'momentIds'>;
 export type StoredRoute = StoredSummary & Route;
 
-const routeContentSchema = z.object({
+export const routeContentSchema = z.object({
   track: encodedTrackSchema,
   waypoints: z.array(
     coordinateSchema.extend({
@@ -49,7 +54,8 @@ const routeContentSchema = z.object({
       grades: gradesSchema.optional(),
     }),
   ),
-  moments: z.array(momentSchema),
+  /** Only in format version 1. */
+  moments: z.array(momentSchema).optional(),
 });
 export type RouteContent = z.infer<typeof routeContentSchema>;
 
@@ -57,12 +63,27 @@ export function getSummaryKey(routeId: string): DocumentKey<StoredSummary> {
   return { name: SUMMARY_PREFIX + routeId, schema: storedSummarySchema };
 }
 
-export function getContentKey({ id, contentRevision }: StoredSummary): DocumentKey<RouteContent> {
+export function getContentKey({ id, contentRevision }: PartReferences): DocumentKey<RouteContent> {
   return { name: `${CONTENT_PREFIX}${id}/${contentRevision}`, schema: routeContentSchema };
 }
 
-export function getContentRouteId(contentName: string): string {
-  return contentName.slice(CONTENT_PREFIX.length, contentName.lastIndexOf('/'));
+export function getMomentKey(routeId: string, momentId: string): DocumentKey<Moment> {
+  return { name: `${MOMENT_PREFIX}${routeId}/${momentId}`, schema: momentSchema };
+}
+
+/** Names the documents that a summary refers to. */
+export function listPartNames(summary: PartReferences): string[] {
+  const { id, momentIds = [] } = summary;
+  const momentNames = momentIds.map((momentId) => getMomentKey(id, momentId).name);
+  return [...momentNames, getContentKey(summary).name];
+}
+
+export function getPartRouteId(partName: string, prefix: string): string {
+  return partName.slice(prefix.length, partName.lastIndexOf('/'));
+}
+
+export function summarizeMoments(moments: readonly Moment[]) {
+  return { momentIds: moments.map(({ id }) => id), photoFileNames: getPhotoFileNames(moments) };
 }
 
 /** A damaged outline becomes a dot, so that it does not hide its route. */

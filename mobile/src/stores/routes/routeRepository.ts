@@ -1,92 +1,146 @@
 import type { Moment } from '@forcella/core/model/route';
-import type { PhotoService } from '../../services/photos/photoService';
+import type { Services } from '../../services/services';
 import type { ReadResult } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { decodeTrack } from '../../storage/trackCodec';
 import { runInSlices } from '../../tasks/runInSlices';
-import { deletePhotos, getPhotoFileNames } from '../photos/photoFiles';
+import { deletePhotos } from '../photos/photoFiles';
 import type { PreparedRoute } from './prepareRoute';
 import {
   CONTENT_PREFIX,
   getContentKey,
-  getContentRouteId,
+  getMomentKey,
+  getPartRouteId,
   getSummaryKey,
+  listPartNames,
+  MOMENT_PREFIX,
   storedSummarySchema,
+  summarizeMoments,
   SUMMARY_PREFIX,
   type StoredRoute,
   type StoredSummary,
 } from './routeDocuments';
 
+export interface RouteRepositoryDependencies extends Pick<Services, 'errorLog' | 'photos'> {
+  storage: DocumentStorage;
+}
+
 /**
  * Orders the writes of a route's documents. Writing or removing the summary commits a change. The
- * steps after it only free space, so their failure is ignored and the next launch repeats them.
+ * steps after it only free space, so their failure is logged and the next launch repeats them.
  */
-export function createRouteRepository(
-  storage: DocumentStorage,
-  photos: Pick<PhotoService, 'deletePhoto'>,
-) {
-  async function writeRoute(
-    { summary, content }: PreparedRoute,
-    previous?: StoredSummary,
-  ): Promise<void> {
-    await storage.write(getContentKey(summary), content);
-    await storage.write(getSummaryKey(summary.id), summary);
-    if (!previous) return;
-    await Promise.allSettled([storage.remove(getContentKey(previous))]);
-    await deletePhotos(
-      photos,
-      previous.photoFileNames.filter((name) => !summary.photoFileNames.includes(name)),
-    );
+export function createRouteRepository(dependencies: RouteRepositoryDependencies) {
+  const { storage, photos, errorLog } = dependencies;
+  const writeSummary = (summary: StoredSummary) =>
+    storage.write(getSummaryKey(summary.id), summary);
+
+  /** Removes the documents and photos that `previous` names and `summary` does not. */
+  async function removeUnusedParts(previous: StoredSummary, summary?: StoredSummary) {
+    const usedNames = new Set(summary && [...listPartNames(summary), ...summary.photoFileNames]);
+    const isUnused = (name: string) => !usedNames.has(name);
+    for (const name of listPartNames(previous).filter(isUnused)) {
+      await errorLog.runBestEffort('routes.removePart', () => storage.remove({ name }));
+    }
+    await errorLog.runBestEffort('routes.deletePhotos', () => deletePhotos(photos, previous.photoFileNames.filter(isUnused)));
   }
 
-  async function readMoments(summary: StoredSummary): Promise<Moment[]> {
-    const content = await storage.read(getContentKey(summary));
-    return content.status === 'found' ? content.value.moments : [];
+  async function writeRoute(route: PreparedRoute, previous?: StoredSummary): Promise<void> {
+    const { summary, content, moments } = route;
+    for (const moment of moments) await storage.write(getMomentKey(summary.id, moment.id), moment);
+    await storage.write(getContentKey(summary), content);
+    await writeSummary(summary);
+    if (previous) await removeUnusedParts(previous, summary);
+  }
+
+  /** Returns `null` when one of them is unreadable. A missing one has been deleted. */
+  async function readMoments(summary: StoredSummary): Promise<Moment[] | null> {
+    if (!summary.momentIds) {
+      const content = await storage.read(getContentKey(summary));
+      return content.status === 'found' ? (content.value.moments ?? []) : null;
+    }
+    const results = await Promise.all(
+      summary.momentIds.map((momentId) => storage.read(getMomentKey(summary.id, momentId))),
+    );
+    if (results.some(({ status }) => status === 'damaged')) return null;
+    return results.flatMap((result) => (result.status === 'found' ? [result.value] : []));
+  }
+
+  async function requireMoments(summary: StoredSummary): Promise<Moment[]> {
+    const moments = await readMoments(summary);
+    if (!moments) throw new Error(`moments of route ${summary.id} are unreadable`);
+    return moments;
+  }
+
+  /** Stores `moments` as documents of their own, for a route of format version 1. */
+  async function migrateMoments(previous: StoredSummary, moments: Moment[]) {
+    const content = await storage.read(getContentKey(previous));
+    if (content.status !== 'found') {
+      throw new Error(`content of route ${previous.id} is ${content.status}`);
+    }
+    const contentRevision = previous.contentRevision + 1;
+    const summary = { ...previous, ...summarizeMoments(moments), contentRevision };
+    const route = { summary, content: { ...content.value, moments: undefined }, moments };
+    await writeRoute(route, previous);
+    return summary;
   }
 
   return {
     readMoments,
+    requireMoments,
     writeRoute,
+    writeSummary,
 
     readSummaries: () => storage.readAll(SUMMARY_PREFIX, storedSummarySchema),
 
     async readRoute(summary: StoredSummary): Promise<ReadResult<StoredRoute>> {
       const content = await storage.read(getContentKey(summary));
       if (content.status !== 'found') return { status: 'damaged' };
-      return runInSlices(decodeTrack(content.value.track)).then(
-        (track) => ({ status: 'found', value: { ...summary, ...content.value, track } }),
-        () => ({ status: 'damaged' }),
+      const moments = content.value.moments ?? (await readMoments(summary));
+      const track = await errorLog.runBestEffort('routes.decodeTrack', () =>
+        runInSlices(decodeTrack(content.value.track)),
       );
+      if (!track || !moments) return { status: 'damaged' };
+      return { status: 'found', value: { ...summary, ...content.value, track, moments } };
     },
 
-    writeSummary: (summary: StoredSummary) => storage.write(getSummaryKey(summary.id), summary),
+    async writeMomentNote(previous: StoredSummary, momentId: string, note: string) {
+      const moments = await requireMoments(previous);
+      const moment = moments.find(({ id }) => id === momentId);
+      if (!moment) throw new RangeError(`momentId must name a moment, received ${momentId}`);
+      moment.note = note;
+      if (!previous.momentIds) return migrateMoments(previous, moments);
+      await storage.write(getMomentKey(previous.id, momentId), moment);
+      return { ...previous, ...summarizeMoments(moments) };
+    },
 
+    /** On a full disk, removing the moment's document commits the change. */
     async deleteMoment(previous: StoredSummary, momentId: string): Promise<StoredSummary> {
-      const content = await storage.read(getContentKey(previous));
-      if (content.status !== 'found')
-        throw new Error(`content of route ${previous.id} is ${content.status}`);
-      const moments = content.value.moments.filter(({ id }) => id !== momentId);
-      const summary = {
-        ...previous,
-        contentRevision: previous.contentRevision + 1,
-        photoFileNames: getPhotoFileNames(moments),
-      };
-      await writeRoute({ summary, content: { ...content.value, moments } }, previous);
-      return summary;
+      const moments = (await requireMoments(previous)).filter(({ id }) => id !== momentId);
+      const summary = { ...previous, ...summarizeMoments(moments) };
+      try {
+        if (!previous.momentIds) return await migrateMoments(previous, moments);
+        await writeSummary(summary);
+      } catch (error) {
+        errorLog.logError('routes.deleteMoment', error);
+        await storage.remove(getMomentKey(previous.id, momentId));
+      }
+      await removeUnusedParts(previous, summary);
+      // Format version 1 needs the write, for which the deleted photo has now made room.
+      return previous.momentIds ? summary : migrateMoments(previous, moments);
     },
 
     async deleteRoute(summary: StoredSummary): Promise<void> {
       await storage.remove(getSummaryKey(summary.id));
-      await Promise.allSettled([storage.remove(getContentKey(summary))]);
-      await deletePhotos(photos, summary.photoFileNames);
+      await removeUnusedParts(summary);
     },
 
-    /** Removes what interrupted changes left behind. A damaged summary keeps its contents. */
+    /** Removes what interrupted changes left behind. A damaged summary keeps its parts. */
     async cleanUp(summaries: readonly StoredSummary[], damagedNames: string[]): Promise<void> {
       const isDamaged = (routeId: string) => damagedNames.includes(getSummaryKey(routeId).name);
-      const liveNames = new Set(summaries.map((summary) => getContentKey(summary).name));
-      for (const name of await storage.listNames(CONTENT_PREFIX)) {
-        if (!liveNames.has(name) && !isDamaged(getContentRouteId(name))) {
+      const liveNames = new Set(summaries.flatMap(listPartNames));
+      for (const prefix of [CONTENT_PREFIX, MOMENT_PREFIX]) {
+        for (const name of await storage.listNames(prefix)) {
+          if (liveNames.has(name) || isDamaged(getPartRouteId(name, prefix))) continue;
           await storage.remove({ name });
         }
       }

@@ -2,6 +2,7 @@ import { killAtEveryWrite } from '@forcella/test/builders/killPoints';
 import { createRouteInput, openLibrary } from '@forcella/test/builders/library';
 import { createTrack, ORIGIN } from '@forcella/test/builders/track';
 import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
+import version1Records from '@forcella/test/fixtures/storage-version-1.json';
 import { decodeOutline } from './routeDocuments';
 
 const ID = 'ridge';
@@ -130,11 +131,39 @@ describe('deleteMoment', () => {
     expect([...(await routes.getMoments(ID)), ...(await photos.listPhotos())]).toEqual([]);
   });
 
-  it('keeps the photo when the change cannot be stored', async () => {
+  it('deletes the moment and its photo for good on a full disk', async () => {
     const { routes, records, photos } = await openLibraryWithRoute();
     records.setDiskFull(true);
-    await expect(routes.deleteMoment(ID, MOMENT.id)).rejects.toThrow('full');
-    expect(await photos.listPhotos()).toHaveLength(1);
+    await routes.deleteMoment(ID, MOMENT.id);
+    expect(await photos.listPhotos()).toEqual([]);
+    const relaunched = await openLibrary(records.relaunch());
+    expect((await relaunched.routes.getRoute(ID)).value.moments).toEqual([]);
+  });
+});
+
+describe.each([
+  ['today', ID, async () => (await openLibraryWithRoute()).records],
+  ['in format version 1', 'recorded', () => createFakeKeyValueStorage(Object.entries(version1Records))],
+])('a moment that was stored %s', (_, routeId, createRecords) => {
+  async function changeMoment(applyChange) {
+    const records = await createRecords();
+    const { routes } = await openLibrary(records);
+    const [moment] = await routes.getMoments(routeId);
+    await applyChange(routes, moment.id);
+    const { value } = await (await openLibrary(records.relaunch())).routes.getRoute(routeId);
+    return { moment, storedMoments: value.moments };
+  }
+
+  it('keeps an edited note', async () => {
+    const { moment, storedMoments } = await changeMoment((routes, id) =>
+      routes.updateMomentNote(routeId, id, 'Chamois'),
+    );
+    expect(storedMoments).toEqual([{ ...moment, note: 'Chamois' }]);
+  });
+
+  it('stays deleted', async () => {
+    const { storedMoments } = await changeMoment((routes, id) => routes.deleteMoment(routeId, id));
+    expect(storedMoments).toEqual([]);
   });
 });
 

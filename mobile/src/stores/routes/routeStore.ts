@@ -2,22 +2,16 @@ import { normalizeName } from '@forcella/core/model/name';
 import type { Moment, RouteInput, RouteSummary } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
-import type { PhotoService } from '../../services/photos/photoService';
 import type { Services } from '../../services/services';
-import { encodeDocument, type PendingInsert, type ReadResult } from '../../storage/documentKey';
+import type { PendingInsert, ReadResult } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { runInSlices } from '../../tasks/runInSlices';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import { createObservable, type Observable } from '../observable';
 import { sortNewestFirst } from '../sortNewestFirst';
-import { prepareRoute, type PreparedRoute } from './prepareRoute';
-import {
-  getContentKey,
-  getSummaryKey,
-  type StoredRoute,
-  type StoredSummary,
-} from './routeDocuments';
-import { createRouteRepository } from './routeRepository';
+import { encodeRouteDocuments, prepareRoute, type PreparedRoute } from './prepareRoute';
+import type { StoredRoute, StoredSummary } from './routeDocuments';
+import { createRouteRepository, type RouteRepositoryDependencies } from './routeRepository';
 
 interface RouteState {
   isLoaded: boolean;
@@ -43,15 +37,15 @@ export interface RouteStore extends Observable<RouteState> {
   replaceTrack: (route: StoredRoute, track: Track) => Promise<void>;
   /** Deletes the route with its moments and their photos. */
   deleteRoute: (id: string) => Promise<void>;
+  updateMomentNote: (routeId: string, momentId: string, note: string) => Promise<void>;
   /** Deletes the moment with its photo. */
   deleteMoment: (routeId: string, momentId: string) => Promise<void>;
   prepareInsert: (routes: readonly PreparedRoute[]) => SlicedTask<PendingInsert>;
+  /** Lists new routes whose documents a transaction has stored. */
+  publishSummaries: (summaries: readonly StoredSummary[]) => void;
 }
 
-interface RouteStoreDependencies extends Pick<Services, 'clock' | 'createId'> {
-  storage: DocumentStorage;
-  photos: Pick<PhotoService, 'deletePhoto'>;
-}
+type RouteStoreDependencies = RouteRepositoryDependencies & Pick<Services, 'clock' | 'createId'>;
 
 function createNextRevision(summary: StoredSummary, previous: StoredSummary): StoredSummary {
   return {
@@ -66,8 +60,8 @@ function createNextRevision(summary: StoredSummary, previous: StoredSummary): St
 }
 
 export function createRouteStore(dependencies: RouteStoreDependencies): RouteStore {
-  const { storage, photos, clock, createId } = dependencies;
-  const repository = createRouteRepository(storage, photos);
+  const { clock, createId, errorLog } = dependencies;
+  const repository = createRouteRepository(dependencies);
   const queue = createSerialQueue();
   const runExclusively = <Result>(operation: () => Promise<Result>) =>
     queue.enqueue('routes', operation);
@@ -95,14 +89,14 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     const { documents, damagedNames } = await repository.readSummaries();
     const summaries = sortNewestFirst(documents.map(({ value }) => value));
     setState({ isLoaded: true, summaries, damagedCount: damagedNames.length });
-    await Promise.allSettled([repository.cleanUp(summaries, damagedNames)]);
+    await errorLog.runBestEffort('routes.cleanUp', () => repository.cleanUp(summaries, damagedNames));
   }
 
   async function saveRoute(input: RouteInput): Promise<RouteSummary> {
     await load();
     const id = input.id ?? createId();
     const previous = findSummary(id);
-    const moments = input.moments ?? (previous && (await repository.readMoments(previous)));
+    const moments = input.moments ?? (previous && (await repository.requireMoments(previous)));
     const route = await runInSlices(
       prepareRoute({ ...input, id, moments }, clock.getTimestampMs()),
     );
@@ -125,6 +119,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   return {
     getState,
     subscribe,
+    publishSummaries,
     load: () => runExclusively(load),
     saveRoute: (input) => runExclusively(() => saveRoute(input)),
     updateRoute: (id, changes) => runExclusively(() => updateRoute(id, changes)),
@@ -137,7 +132,12 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     getMoments: (routeId) =>
       runExclusively(async () => {
         const summary = findSummary(routeId);
-        return summary ? repository.readMoments(summary) : [];
+        return (summary && (await repository.readMoments(summary))) ?? [];
+      }),
+    updateMomentNote: (routeId, momentId, note) =>
+      runExclusively(async () => {
+        const summary = await repository.writeMomentNote(requireSummary(routeId), momentId, note);
+        publishSummaries([summary], routeId);
       }),
     deleteMoment: (routeId, momentId) =>
       runExclusively(async () => {
@@ -148,7 +148,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
       runExclusively(async () => {
         const summary = findSummary(route.id);
         if (summary?.contentRevision !== route.contentRevision) return;
-        await saveRoute({ ...route, ...summary, track });
+        await saveRoute({ ...route, ...summary, track, moments: undefined });
       }),
     deleteRoute: (id) =>
       runExclusively(async () => {
@@ -160,9 +160,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
       const documents = [];
       for (let index = 0; index < routes.length; index++) {
         yield index / routes.length;
-        const { summary, content } = routes[index];
-        documents.push(encodeDocument(getContentKey(summary), content));
-        documents.push(encodeDocument(getSummaryKey(summary.id), summary));
+        for (const document of encodeRouteDocuments(routes[index])) documents.push(document);
       }
       return { documents, publish: () => publishSummaries(routes.map(({ summary }) => summary)) };
     },
