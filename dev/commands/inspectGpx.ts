@@ -4,21 +4,30 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { GpxError } from '@forcella/core/gpx/gpxError';
 import { importGpx } from '@forcella/core/gpx/importGpx';
+import { findRecordingStartMs } from '@forcella/core/gpx/measuredTimes';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
+
+function formatTime(timestampMs: number | undefined): string | undefined {
+  return timestampMs === undefined ? undefined : new Date(timestampMs).toISOString();
+}
 
 function inspectFile(path: string) {
   try {
     const content = runToCompletion(importGpx(readFileSync(path), basename(path)));
     return {
-      routes: content.routes.map(({ name, activity, track }) => ({
+      routes: content.routes.map(({ name, activity, track, moments }) => ({
         name,
         activity,
         pointCount: track.length,
+        momentCount: moments?.length,
+        recordedAt: formatTime(findRecordingStartMs(track)),
         ...getTrackStatistics(track),
       })),
       poiCount: content.waypoints.length,
-      skippedPointCount: content.skippedPointCount,
+      skippedPointCount: content.skipped.pointCount,
+      skippedElevationCount: content.skipped.elevationCount,
+      skippedTimeCount: content.skipped.timeCount,
     };
   } catch (error) {
     if (!(error instanceof GpxError)) throw error;

@@ -18,7 +18,8 @@ let idCount = 0;
 const createId = () => String(++idCount).padStart(36, '0');
 
 export function createRouteInput(overrides: Partial<RouteInput> = {}): RouteInput {
-  return { ...createGpxRoute(), type: 'planned', activity: 'hiking', ...overrides };
+  const { name, track } = createGpxRoute();
+  return { name, track, type: 'planned', activity: 'hiking', ...overrides };
 }
 
 /** Creates and loads the route, POI and import stores without the rest of the app. */

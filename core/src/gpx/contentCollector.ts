@@ -1,90 +1,120 @@
 import { normalizeName, truncateText } from '../model/name';
-import { MAX_NAME_LENGTH } from '../model/route';
-import type { TrackPoint } from '../model/track';
+import { MAX_MOMENT_NOTE_LENGTH } from '../model/route';
+import type { Coordinate, TrackPoint } from '../model/track';
 import type { ElementFields } from './elementFields';
 import type { GpxElement } from './elementReader';
 import { GpxError } from './gpxError';
 import {
+  GPX_CREATOR,
   MAX_GPX_POINT_COUNT,
   MAX_WAYPOINT_NOTE_LENGTH,
-  type GpxContent,
+  type GpxImport,
   type GpxWaypoint,
 } from './gpxModel';
-import { parsePoint } from './pointValues';
+import { attachMoments, type LinkedMoment } from './moments';
+import { convertHtmlToText } from './plainText';
+import { createCoordinateError, parsePoint, parsePosition } from './pointValues';
+import { parseTimestampMs } from './parseTime';
 import { findActivity, getPoiCategory } from './vocabulary';
 
-const MIN_ROUTE_POINT_COUNT = 2;
+type TextReader = (text: string | undefined) => string;
 
-export interface GpxImport extends GpxContent {
-  /** Points of tracks and routes that are too short to be a line. */
-  skippedPointCount: number;
-}
+/** What users typed into Forcella is never HTML. */
+const readOwnText: TextReader = (text = '') => text.trim();
+const readForeignText: TextReader = (text = '') =>
+  (/[<&]/.test(text) ? convertHtmlToText(text) : text).trim();
 
-function createWaypoint(fields: ElementFields): GpxWaypoint {
-  const { lat, lon, timestampMs } = parsePoint(fields);
-  const fullName = fields.name?.trim() ?? '';
-  const description = fields.desc?.trim() ?? '';
-  const comment = fields.cmt?.trim() ?? '';
+const formatName = (text: string) => normalizeName(text.replace(/[\n\r\t]\s*/g, ' '));
+
+function createWaypoint(
+  { lat, lon }: Coordinate,
+  fields: ElementFields,
+  readText: TextReader,
+): GpxWaypoint {
+  const fullName = readText(fields.name);
+  const description = readText(fields.desc);
+  const comment = readText(fields.cmt);
   const isCommentRedundant = comment === description || comment === fullName;
   const note = isCommentRedundant ? description : `${description}\n${comment}`.trim();
   return {
     lat,
     lon,
-    name: normalizeName(fullName || note.split('\n', 1)[0]),
+    name: formatName(fullName || note.split('\n', 1)[0]),
     category: getPoiCategory(fields.type, fields.sym),
     note: truncateText(note, MAX_WAYPOINT_NOTE_LENGTH),
-    ...(timestampMs !== undefined && { timestampMs }),
   };
 }
 
-/** Gives `baseName` to the items that have no name, with a number when there are several. */
-function assignMissingNames(items: { name: string }[], baseName: string): void {
-  const unnamedItems = items.filter(({ name }) => name === '');
-  unnamedItems.forEach((item, index) => {
-    const suffix = unnamedItems.length > 1 ? ` ${index + 1}` : '';
-    item.name = truncateText(baseName, MAX_NAME_LENGTH - suffix.length) + suffix;
-  });
-}
-
-/** Builds routes and waypoints from elements in the order in which they close. */
+/** Builds routes and waypoints from elements, with every point that has a valid position. */
 export function createContentCollector() {
-  const content: GpxImport = { routes: [], waypoints: [], skippedPointCount: 0 };
+  const skipped = { pointCount: 0, elevationCount: 0, timeCount: 0 };
+  const content: GpxImport = { routes: [], waypoints: [], skipped };
+  const moments: LinkedMoment[] = [];
+  /** The points that lead from the open route point to the next one. */
+  const shape: ElementFields[] = [];
+  let readText = readForeignText;
   let documentName = '';
   let track: TrackPoint[] = [];
   let isAfterBreak = false;
   let pointCount = 0;
+  let firstInvalidFields: ElementFields | undefined;
 
-  function countPoint(): void {
-    if (++pointCount > MAX_GPX_POINT_COUNT) throw new GpxError('tooManyPoints');
+  function skipInvalidPoint(fields: ElementFields): void {
+    firstInvalidFields ??= fields;
+    skipped.pointCount++;
   }
 
   function addPoint(fields: ElementFields): void {
-    const point = parsePoint(fields);
+    const point = parsePoint(fields, skipped);
+    if (!point) return skipInvalidPoint(fields);
     if (isAfterBreak && track.length > 0) point.isAfterBreak = true;
     isAfterBreak = false;
     track.push(point);
   }
 
-  function closeLine({ name = '', type }: ElementFields): void {
-    if (track.length < MIN_ROUTE_POINT_COUNT) content.skippedPointCount += track.length;
-    else content.routes.push({ name: normalizeName(name), activity: findActivity(type), track });
+  /** Forcella writes a time for a moment, and none for a POI. */
+  function addWaypoint(fields: ElementFields): void {
+    const position = parsePosition(fields);
+    if (!position) return skipInvalidPoint(fields);
+    const waypoint = createWaypoint(position, fields, readText);
+    const timestampMs = readText === readOwnText ? parseTimestampMs(fields.time ?? '') : NaN;
+    if (Number.isNaN(timestampMs)) return void content.waypoints.push(waypoint);
+    const note = truncateText(waypoint.note, MAX_MOMENT_NOTE_LENGTH);
+    const routeIndex = Number(fields.momentOfTrack) - 1;
+    moments.push({ moment: { ...position, timestampMs, note }, routeIndex, waypoint });
+  }
+
+  function closeLine({ name, type }: ElementFields): void {
+    content.routes.push({ name: formatName(readText(name)), activity: findActivity(type), track });
     track = [];
   }
 
+  function countPoint(): void {
+    if (++pointCount > MAX_GPX_POINT_COUNT) throw new GpxError('tooManyPoints');
+  }
+
+  function addElement({ kind, fields }: GpxElement): void {
+    if (kind === 'point' || kind === 'shapePoint' || kind === 'waypoint') countPoint();
+    if (kind === 'point') {
+      addPoint(fields);
+      if (shape.length > 0) shape.splice(0).forEach(addPoint);
+    } else if (kind === 'shapePoint') shape.push(fields);
+    else if (kind === 'waypoint') addWaypoint(fields);
+    else if (kind === 'segment') isAfterBreak = true;
+    else if (kind === 'line') closeLine(fields);
+    else if (kind !== 'header') documentName ||= formatName(readText(fields.name));
+    else if (fields.creator === GPX_CREATOR) readText = readOwnText;
+  }
+
   return {
-    addElement({ kind, fields }: GpxElement): void {
-      if (kind === 'point' || kind === 'waypoint') countPoint();
-      if (kind === 'point') addPoint(fields);
-      else if (kind === 'waypoint') content.waypoints.push(createWaypoint(fields));
-      else if (kind === 'segment') isAfterBreak = true;
-      else if (kind === 'line') closeLine(fields);
-      else documentName ||= normalizeName(fields.name ?? '');
-    },
-    finishContent(fallbackName: string): GpxImport {
-      if (content.routes.length + content.waypoints.length === 0) throw new GpxError('empty');
-      assignMissingNames(content.routes, documentName || fallbackName);
-      assignMissingNames(content.waypoints, documentName || fallbackName);
-      return content;
+    addElement,
+    /** A file in which most positions are invalid uses another notation, and is refused. */
+    finishContent(): { content: GpxImport; documentName: string } {
+      if (firstInvalidFields && skipped.pointCount > pointCount / 2) {
+        throw createCoordinateError(firstInvalidFields);
+      }
+      attachMoments(content, moments);
+      return { content, documentName };
     },
   };
 }

@@ -1,13 +1,24 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
-export const FIELD_NAMES = ['ele', 'time', 'name', 'cmt', 'desc', 'sym', 'type'] as const;
+export const FIELD_NAMES = [
+  'ele',
+  'time',
+  'name',
+  'cmt',
+  'desc',
+  'sym',
+  'type',
+  'momentOfTrack',
+] as const;
 
-/** The position attributes and the text of the direct children of a GPX element. */
-export type ElementFields = Partial<Record<'lat' | 'lon' | (typeof FIELD_NAMES)[number], string>>;
+/** The attributes of a GPX element and the text of its children. */
+export type ElementFields = Partial<
+  Record<'lat' | 'lon' | 'creator' | (typeof FIELD_NAMES)[number], string>
+>;
 
 const parser = new XMLParser({
-  ignoreAttributes: (name) => name !== 'lat' && name !== 'lon',
+  ignoreAttributes: (name) => name !== 'lat' && name !== 'lon' && name !== 'creator',
   attributeNamePrefix: '',
   removeNSPrefix: true,
   parseTagValue: false,

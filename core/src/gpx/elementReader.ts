@@ -6,7 +6,9 @@ import { createTagScanner, type TagHandler } from './tagScanner';
 /** Room for the longest note with every character escaped. Further text is not parsed. */
 const MAX_FIELD_XML_LENGTH = 100_000;
 
-type ElementKind = 'file' | 'metadata' | 'waypoint' | 'line' | 'segment' | 'point';
+/** `header` is the root's start tag, which is reported first. `shapePoint` is Garmin's `rpt`. */
+type ElementKind =
+  'header' | 'file' | 'metadata' | 'waypoint' | 'line' | 'segment' | 'point' | 'shapePoint';
 
 const CHILD_KINDS: Partial<Record<ElementKind, Map<string, ElementKind>>> = {
   file: new Map([
@@ -62,9 +64,12 @@ function createElementCutter(
       const kind = element ? CHILD_KINDS[element.kind]?.get(name) : 'file';
       if (kind && innerDepth === 0) {
         if (element) ancestors.push(element);
+        else onElement('header', formatElement(attributesXml, ''));
         element = { kind, attributesXml, fields: [] };
-      } else if (++innerDepth === 1 && element) {
+      } else if (element && (++innerDepth === 1 || name === 'momentOfTrack')) {
         openField(element, name);
+      } else if (name === 'rpt' && element?.kind === 'point') {
+        onElement('shapePoint', formatElement(attributesXml, ''));
       }
     },
     onElementClosed() {

@@ -9,6 +9,7 @@ import { POI_CATEGORIES } from '../model/poi';
 import { runToCompletion } from '../tasks/slicedTask';
 import { createGpxExporter } from './gpxExporter';
 import { importGpx } from './importGpx';
+import { readExactTrack } from './readExactTrack';
 
 function exportFiles({ routes = [], waypoints = [] }, title = 'Tour') {
   const exporter = createGpxExporter(title);
@@ -33,7 +34,8 @@ function createLongRoute(pointCount) {
 
 it('keeps points, elevations, times and breaks in a round trip', () => {
   const property = fc.property(trackArbitrary, (track) => {
-    expect(runRoundTrip({ routes: [createGpxRoute({ track })] }).routes[0].track).toEqual(track);
+    const [{ text }] = exportFiles({ routes: [createGpxRoute({ track })] });
+    expect(runToCompletion(readExactTrack(Buffer.from(text)))).toEqual(track);
   });
   fc.assert(property, { seed: 1 });
 });

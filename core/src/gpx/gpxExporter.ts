@@ -1,4 +1,5 @@
 import { truncateText } from '../model/name';
+import { MAX_MOMENT_NOTE_LENGTH, MAX_NAME_LENGTH } from '../model/route';
 import type { SlicedTask } from '../tasks/slicedTask';
 import {
   MAX_GPX_POINT_COUNT,
@@ -12,6 +13,7 @@ import { writeGpx } from './writeGpx';
 const MAX_BYTES_PER_TRACK_POINT = 140;
 const MAX_BYTES_PER_ELEMENT = 200;
 const MAX_BYTES_PER_CHARACTER = 6;
+const MAX_MOMENT_TEXT_LENGTH = 2 * MAX_NAME_LENGTH + MAX_MOMENT_NOTE_LENGTH;
 
 /** File systems allow 255 bytes, and a code point takes up to 4. */
 const MAX_BASE_NAME_LENGTH = 48;
@@ -26,7 +28,8 @@ export interface GpxFile {
   parts: string[];
 }
 
-function createBaseName(title: string): string {
+/** Returns a name, without extension, that is valid on every file system. */
+export function createBaseName(title: string): string {
   const safeTitle = truncateText(title, MAX_BASE_NAME_LENGTH).replace(
     RESERVED_CHARACTERS_PATTERN,
     '_',
@@ -34,13 +37,14 @@ function createBaseName(title: string): string {
   return safeTitle.replace(/^[\s.]+|[\s.]+$/g, '') || DEFAULT_BASE_NAME;
 }
 
-/** Consecutive pieces share one point, so that no distance is lost. */
+/** Consecutive pieces share one point, so that no distance is lost. The first has the moments. */
 function splitRoute(route: GpxRoute): GpxRoute[] {
-  const stride = MAX_GPX_POINT_COUNT - 1;
+  const stride = Math.max(1, MAX_GPX_POINT_COUNT - 1 - (route.moments?.length ?? 0));
   const pieceCount = Math.max(1, Math.ceil((route.track.length - 1) / stride));
   return Array.from({ length: pieceCount }, (_, index) => ({
     ...route,
-    track: route.track.slice(index * stride, index * stride + MAX_GPX_POINT_COUNT),
+    moments: index === 0 ? route.moments : [],
+    track: route.track.slice(index * stride, (index + 1) * stride + 1),
   }));
 }
 
@@ -81,7 +85,9 @@ export function createGpxExporter(title: string) {
     /** Returns the files that have become full. */
     *addContent({ routes, waypoints }: GpxContent): SlicedTask<GpxFile[]> {
       for (const route of routes.flatMap(splitRoute)) {
-        reserveSpace(route.track.length, route.name.length).routes.push(route);
+        const { name, track, moments = [] } = route;
+        const textLength = name.length + moments.length * MAX_MOMENT_TEXT_LENGTH;
+        reserveSpace(track.length + moments.length, textLength).routes.push(route);
       }
       for (const waypoint of waypoints) {
         reserveSpace(1, waypoint.name.length + waypoint.note.length).waypoints.push(waypoint);

@@ -1,5 +1,6 @@
 import type { Activity } from '../model/activity';
 import type { PoiCategory } from '../model/poi';
+import type { Moment } from '../model/route';
 import type { Coordinate, Track } from '../model/track';
 
 export const MAX_GPX_SIZE_BYTES = 20 * 1024 * 1024;
@@ -7,21 +8,41 @@ export const MAX_GPX_SIZE_BYTES = 20 * 1024 * 1024;
 export const MAX_GPX_POINT_COUNT = 100_000;
 export const MAX_WAYPOINT_NOTE_LENGTH = 10_000;
 
+export const GPX_CREATOR = 'Forcella';
+
+export type GpxMoment = Pick<Moment, 'lat' | 'lon' | 'timestampMs' | 'note'>;
+
 export interface GpxRoute {
   name: string;
   /** Absent when the file names no known activity. */
   activity?: Activity;
   track: Track;
+  moments?: readonly GpxMoment[];
 }
 
 export interface GpxWaypoint extends Coordinate {
   name: string;
   category: PoiCategory;
   note: string;
-  timestampMs?: number;
 }
 
 export interface GpxContent {
   routes: GpxRoute[];
   waypoints: GpxWaypoint[];
+}
+
+/** What an import has left out because it was faulty or unreadable. */
+export interface SkippedValues {
+  /** Includes the points of tracks and routes that are too short to be a line. */
+  pointCount: number;
+  elevationCount: number;
+  timeCount: number;
+}
+
+export interface GpxImport extends GpxContent {
+  skipped: SkippedValues;
+}
+
+export function isLine({ track }: GpxRoute): boolean {
+  return track.length >= 2;
 }

@@ -10,7 +10,7 @@ const importBytes = (bytes, fileName = 'tour.gpx') => runToCompletion(importGpx(
 const importBody = (body, fileName?) => importBytes(Buffer.from(`<gpx>${body}</gpx>`), fileName);
 const createNamedTrack = (nameXml) => `<trk><name>${nameXml}</name>${SEGMENT}</trk>`;
 const importPoint = (xml) =>
-  importBody(`<trk><trkseg>${xml}${POINTS}</trkseg></trk>`).routes[0].track[0];
+  importBody(`<trk><trkseg>${xml}${xml}</trkseg></trk>`).routes[0].track[0];
 const importFields = (xml) => importPoint(`<trkpt lat="1" lon="2">${xml}</trkpt>`);
 const importWaypoint = (xml) => importBody(`<wpt lat="1" lon="2">${xml}</wpt>`).waypoints[0];
 
@@ -33,7 +33,31 @@ describe('structure', () => {
 
   it('counts the point of a one-point track as skipped', () => {
     const content = importBody(`<trk><trkpt lat="1" lon="2"/></trk>${createNamedTrack('A')}`);
-    expect(content).toMatchObject({ routes: [{ name: 'A' }], skippedPointCount: 1 });
+    expect(content).toMatchObject({ routes: [{ name: 'A' }], skipped: { pointCount: 1 } });
+  });
+
+  it('follows the shape of a Garmin route between its points', () => {
+    const shape =
+      '<x:rpt lat="1.001" lon="2"><x:Subclass>0</x:Subclass></x:rpt><x:rpt lat="1.002" lon="2"/>';
+    const start = `<rtept lat="1" lon="2"><extensions><x:RoutePointExtension>${shape}</x:RoutePointExtension></extensions></rtept>`;
+    const { routes } = importBody(`<rte>${start}<rtept lat="1.003" lon="2"/></rte>`);
+    expect(routes[0].track.map(({ lat }) => lat)).toEqual([1, 1.001, 1.002, 1.003]);
+  });
+
+  it('counts the positions, elevations and times that it cannot read', () => {
+    const faulty =
+      '<trkpt lat="NaN" lon="2"/><trkpt lat="46.4" lon="11.4"><ele>high</ele><time>01/02/2024</time></trkpt>';
+    const { routes, skipped } = importBody(`<trk><trkseg>${faulty}${POINTS}</trkseg></trk>`);
+    expect(routes[0].track).toHaveLength(3);
+    expect(skipped).toEqual({ pointCount: 1, elevationCount: 1, timeCount: 1 });
+  });
+
+  it('finds the route of a moment by its time in an export of version 1.0', () => {
+    const getTime = (day) => `<time>2024-07-0${day}T08:00:00Z</time>`;
+    const getTrack = (day) => `<trk>${POINTS.replaceAll('/>', `>${getTime(day)}</trkpt>`)}</trk>`;
+    const text = `<gpx creator="Forcella"><wpt lat="1" lon="2">${getTime(2)}</wpt>${getTrack(1)}${getTrack(2)}</gpx>`;
+    const { routes } = importBytes(Buffer.from(text));
+    expect(routes.map(({ moments }) => moments?.length)).toEqual([undefined, 1]);
   });
 
   it('ignores points in comments, CDATA and extensions', () => {
@@ -96,8 +120,23 @@ describe('points', () => {
   );
 
   it.each([
+    ['1000 m', 1000],
+    ['1000ft', 304.8],
+    ["1'234.5", 1234.5],
+    ['1,234.5 m', 1234.5],
+    ['1.234,5', 1234.5],
+  ])('reads the elevation %s', (text, expected) => {
+    expect(importFields(`<ele>${text}</ele>`).ele).toBe(expected);
+  });
+
+  it.each([
     '2024-05-01T08:00:00Z',
     '2024-05-01T08:00:00',
+    '2024-5-1T8:00:00Z',
+    '20240501T080000Z',
+    '20240501T100000+0200',
+    '2024/05/01 10:00 GMT+2',
+    '1714550400',
     '2024-05-01 08:00:00',
     '2024-05-01T10:00:00+02:00',
     '2024-05-01T06:30:00-0130',
@@ -117,7 +156,9 @@ describe('names', () => {
     ['007', '007'],
     ['A &amp; B &lt;3 &#252; &#x1F3D4;', 'A & B <3 ü 🏔'],
     ['Rock & Ice', 'Rock & Ice'],
-    ['<![CDATA[A &amp; <b>]]> C', 'A &amp; <b> C'],
+    ['<![CDATA[A &amp; <b>B</b>]]> C', 'A & B C'],
+    ['H&uuml;tte &amp;amp; Caff&amp;egrave;', 'Hütte & Caffè'],
+    ['&lt;Start&gt; A &lt;-&gt; B', '<Start> A <-> B'],
     ['🏔'.repeat(81), '🏔'.repeat(80)],
   ])('reads the name %s', (xml, expected) => {
     expect(importBody(createNamedTrack(xml)).routes[0].name).toBe(expected);
@@ -137,6 +178,12 @@ describe('names', () => {
 describe('waypoints', () => {
   it('joins the description and a different comment into the note', () => {
     expect(importWaypoint('<cmt>Closed</cmt><desc>Hut</desc>').note).toBe('Hut\nClosed');
+  });
+
+  it('turns an HTML description into lines of text', () => {
+    const html =
+      '<style>p{}</style><p class="a">Open <a href="?a&b">daily</a></p> <p>20&euro;<br/>Cash</p>';
+    expect(importWaypoint(`<desc><![CDATA[${html}]]></desc>`).note).toBe('Open daily\n20€\nCash');
   });
 
   it('cuts a note of megabytes to 10,000 characters', () => {

@@ -1,13 +1,14 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { getEncoding } from 'encoding-sniffer/sniffer';
-import { normalizeName } from '../model/name';
+import { normalizeName, truncateText } from '../model/name';
+import { MAX_NAME_LENGTH } from '../model/route';
+import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { createContentCollector, type GpxImport } from './contentCollector';
-import { createElementReader } from './elementReader';
+import { cleanElevations } from './cleanElevations';
+import { cleanPositions } from './cleanPositions';
+import { createContentCollector } from './contentCollector';
 import { GpxError } from './gpxError';
-import { MAX_GPX_SIZE_BYTES } from './gpxModel';
+import { isLine, MAX_GPX_SIZE_BYTES, type GpxImport } from './gpxModel';
+import { readElements } from './readElements';
 
-const BYTES_PER_SLICE = 16_384;
 const DEFAULT_NAME = 'GPX';
 
 /** Lets a caller refuse a file before it reads the bytes. */
@@ -15,20 +16,25 @@ export function checkGpxSize(sizeBytes: number): void {
   if (sizeBytes > MAX_GPX_SIZE_BYTES) throw new GpxError('tooLarge', String(sizeBytes));
 }
 
-function* decodePieces(bytes: Uint8Array): Generator<{ text: string; endOffset: number }> {
-  const encoding = getEncoding(bytes, { defaultEncoding: 'UTF-8' });
-  try {
-    const decoder = new TextDecoder(encoding, { fatal: true });
-    for (let offset = 0; offset < bytes.length; offset += BYTES_PER_SLICE) {
-      const endOffset = Math.min(bytes.length, offset + BYTES_PER_SLICE);
-      yield {
-        text: decoder.decode(bytes.subarray(offset, endOffset), { stream: true }),
-        endOffset,
-      };
-    }
-  } catch {
-    throw new GpxError('invalidEncoding', encoding);
+/** Gives `baseName` to the items that have no name, with a number when there are several. */
+function assignMissingNames(items: { name: string }[], baseName: string): void {
+  const unnamedItems = items.filter(({ name }) => name === '');
+  unnamedItems.forEach((item, index) => {
+    const suffix = unnamedItems.length > 1 ? ` ${index + 1}` : '';
+    item.name = truncateText(baseName, MAX_NAME_LENGTH - suffix.length) + suffix;
+  });
+}
+
+/** Removes faulty values from the routes of `content`, and the routes that are no line then. */
+function* cleanRoutes(content: GpxImport): SlicedTask<void> {
+  for (const route of content.routes) {
+    const pointCount = route.track.length;
+    const { track, faultyCount } = yield* cleanElevations(yield* cleanPositions(route.track));
+    route.track = track;
+    content.skipped.pointCount += pointCount - (isLine(route) ? track.length : 0);
+    content.skipped.elevationCount += faultyCount;
   }
+  content.routes = content.routes.filter(isLine);
 }
 
 /**
@@ -38,13 +44,14 @@ function* decodePieces(bytes: Uint8Array): Generator<{ text: string; endOffset: 
 export function* importGpx(bytes: Uint8Array, fileName: string): SlicedTask<GpxImport> {
   checkGpxSize(bytes.length);
   if (bytes.length === 0) throw new GpxError('empty');
-  const reader = createElementReader();
   const collector = createContentCollector();
-  for (const { text, endOffset } of decodePieces(bytes)) {
-    reader.readPiece(text).forEach((element) => collector.addElement(element));
-    yield endOffset / bytes.length;
-  }
-  reader.checkComplete();
-  const baseName = normalizeName(fileName.replace(/(\.gpx|\.xml)+$/i, ''));
-  return collector.finishContent(baseName || DEFAULT_NAME);
+  yield* readElements(bytes, collector.addElement);
+  const { content, documentName } = collector.finishContent();
+  yield* scaleProgress(cleanRoutes(content), 1, 1);
+  if (content.routes.length + content.waypoints.length === 0) throw new GpxError('empty');
+  const baseName =
+    documentName || normalizeName(fileName.replace(/(\.gpx|\.xml)+$/i, '')) || DEFAULT_NAME;
+  assignMissingNames(content.routes, baseName);
+  assignMissingNames(content.waypoints, baseName);
+  return content;
 }

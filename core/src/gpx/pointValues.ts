@@ -1,6 +1,8 @@
 import type { TrackPoint } from '../model/track';
 import type { ElementFields } from './elementFields';
 import { GpxError } from './gpxError';
+import type { SkippedValues } from './gpxModel';
+import { parseTimestampMs } from './parseTime';
 
 /** Positions and elevations are rounded to 1 cm, as in storage and in exports. */
 const DEGREE_SCALE = 1e7;
@@ -9,12 +11,16 @@ const ELEVATION_SCALE = 100;
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
 
+const METERS_PER_FOOT = 0.3048;
+/** Before its first fix, a clock stands at 1970, at GPS's 1980 or at Garmin's last day of 1989. */
+const MIN_TIMESTAMP_MS = Date.UTC(1991, 0);
+
 const DECIMAL_COMMA_PATTERN = /^\s*[-+]?\d+,\d+\s*$/;
 /** `1,234` is 1.234 m with a decimal comma, and 1234 m with a thousands separator. */
-const AMBIGUOUS_ELEVATION_PATTERN = /^\s*[1-8],\d{3}\s*$/;
-const CANONICAL_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
-const TIME_PATTERN =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))? ?(?:Z|UTC|([-+]\d\d):?(\d\d)?)?$/i;
+const AMBIGUOUS_ELEVATION_PATTERN = /^[1-8],\d{3}$/;
+const UNIT_PATTERN = /(?:m|(ft))$/i;
+/** A space, a Swiss apostrophe, or the one of comma and point that the other follows. */
+const THOUSANDS_SEPARATOR_PATTERN = /[\s'’](?=\d{3}\b)|,(?=\d{3}\.)|\.(?=\d{3},)/;
 
 /** Returns NaN for text that is no number. Some programs write the locale's decimal comma. */
 function parseDecimal(text = ''): number {
@@ -29,42 +35,46 @@ function roundToScale(value: number, scale: number): number {
   return Math.round(value * scale) / scale + 0;
 }
 
-function parseElevationM({ ele, lat = '' }: ElementFields): number {
-  if (ele === undefined) return NaN;
-  if (ele.includes(',') && !lat.includes(',') && AMBIGUOUS_ELEVATION_PATTERN.test(ele)) {
+function parseElevationM(ele: string, lat = ''): number {
+  const plainValue = Number(ele);
+  if (plainValue) return plainValue;
+  const text = ele.trim();
+  const unit = UNIT_PATTERN.exec(text);
+  const numberText = text.slice(0, unit?.index).trimEnd().replace('\u2212', '-');
+  if (!lat.includes(',') && AMBIGUOUS_ELEVATION_PATTERN.test(numberText)) {
     throw new GpxError('ambiguousElevation', ele);
   }
-  return parseDecimal(ele);
+  const value = parseDecimal(numberText.replace(THOUSANDS_SEPARATOR_PATTERN, ''));
+  return unit?.[1] ? value * METERS_PER_FOOT : value;
 }
 
-/** Returns NaN for text that is no ISO 8601 time. GPX defines a time with no zone as UTC. */
-function parseTimestampMs(text: string | undefined): number {
-  if (text === undefined) return NaN;
-  if (CANONICAL_TIME_PATTERN.test(text)) return Date.parse(text);
-  const match = TIME_PATTERN.exec(text.trim());
-  if (!match) return NaN;
-  const [, date, minutes, seconds = ':00', fraction = '', zoneHours = '+00', zoneMinutes = '00'] =
-    match;
-  const milliseconds = fraction.padEnd(3, '0').slice(0, 3);
-  return Date.parse(`${date}T${minutes}${seconds}.${milliseconds}${zoneHours}:${zoneMinutes}`);
+export function createCoordinateError({ lat = '', lon = '' }: ElementFields): GpxError {
+  return new GpxError('invalidCoordinate', `lat="${lat}" lon="${lon}"`);
 }
 
-/** A position is required. An elevation or a time that is unusable counts as unknown. */
-export function parsePoint(fields: ElementFields): TrackPoint {
+/** Returns `null` when `lat` or `lon` is missing or impossible. */
+export function parsePosition(fields: ElementFields): TrackPoint | null {
   const lat = parseDecimal(fields.lat);
   const lon = parseDecimal(fields.lon);
-  if (!(lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180)) {
-    throw new GpxError('invalidCoordinate', `lat="${fields.lat ?? ''}" lon="${fields.lon ?? ''}"`);
+  if (!(lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180)) return null;
+  return { lat: roundToScale(lat, DEGREE_SCALE), lon: roundToScale(lon, DEGREE_SCALE) };
+}
+
+/** An unusable elevation or time is unknown, and is counted in `skipped` unless it is empty. */
+export function parsePoint(fields: ElementFields, skipped: SkippedValues): TrackPoint | null {
+  const point = parsePosition(fields);
+  if (!point) return null;
+  const { ele, time } = fields;
+  if (ele) {
+    const elevationM = parseElevationM(ele, fields.lat);
+    const isUsable = elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M;
+    if (isUsable) point.ele = roundToScale(elevationM, ELEVATION_SCALE);
+    else if (ele.trim()) skipped.elevationCount++;
   }
-  const point: TrackPoint = {
-    lat: roundToScale(lat, DEGREE_SCALE),
-    lon: roundToScale(lon, DEGREE_SCALE),
-  };
-  const ele = parseElevationM(fields);
-  if (ele >= MIN_ELEVATION_M && ele <= MAX_ELEVATION_M) {
-    point.ele = roundToScale(ele, ELEVATION_SCALE);
+  if (time) {
+    const timestampMs = parseTimestampMs(time);
+    if (timestampMs >= MIN_TIMESTAMP_MS) point.timestampMs = timestampMs;
+    else if (time.trim()) skipped.timeCount++;
   }
-  const timestampMs = parseTimestampMs(fields.time);
-  if (timestampMs >= 0) point.timestampMs = timestampMs;
   return point;
 }

@@ -1,12 +1,14 @@
 import { XMLBuilder } from 'fast-xml-parser';
+import { normalizeName } from '../model/name';
 import type { Coordinate, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
-import type { GpxContent, GpxRoute, GpxWaypoint } from './gpxModel';
+import { GPX_CREATOR, type GpxContent, type GpxRoute, type GpxWaypoint } from './gpxModel';
 import { SYMBOL_BY_CATEGORY } from './vocabulary';
 
 const HEADER =
   '<?xml version="1.0" encoding="UTF-8"?>\n' +
-  '<gpx version="1.1" creator="Forcella" xmlns="http://www.topografix.com/GPX/1/1">\n';
+  `<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1"` +
+  ' xmlns:forcella="urn:forcella:gpx:1">\n';
 const PART_LENGTH = 65_536;
 
 /** Control characters, noncharacters and lone surrogates have no form in XML 1.0. */
@@ -41,15 +43,22 @@ function formatTrackPoint(point: TrackPoint): string {
 }
 
 function formatWaypoint(waypoint: GpxWaypoint): string {
-  const { name, note, category, timestampMs } = waypoint;
-  const fieldsXml = formatTextFields({
-    time: timestampMs === undefined ? undefined : formatTime(timestampMs),
-    name,
-    desc: note,
-    sym: SYMBOL_BY_CATEGORY[category],
-    type: category,
+  const { name, note, category } = waypoint;
+  const fields = { name, desc: note, sym: SYMBOL_BY_CATEGORY[category], type: category };
+  return `<wpt ${formatPosition(waypoint)}>${formatTextFields(fields)}</wpt>\n`;
+}
+
+/** Other apps see waypoints. `trackNumber` counts the file's tracks from 1. */
+function formatMoments({ name, moments = [] }: GpxRoute, trackNumber: number): string[] {
+  const linkXml = `<extensions><forcella:momentOfTrack>${trackNumber}</forcella:momentOfTrack></extensions>`;
+  return moments.map((moment, index) => {
+    const fieldsXml = formatTextFields({
+      time: formatTime(moment.timestampMs),
+      name: normalizeName(moment.note.trim().split('\n', 1)[0]) || `${name} ${index + 1}`,
+      desc: moment.note,
+    });
+    return `<wpt ${formatPosition(moment)}>${fieldsXml}${linkXml}</wpt>\n`;
   });
-  return `<wpt ${formatPosition(waypoint)}>${fieldsXml}</wpt>\n`;
 }
 
 function* formatRoute({ name, activity, track }: GpxRoute): Generator<string> {
@@ -63,13 +72,15 @@ function* formatRoute({ name, activity, track }: GpxRoute): Generator<string> {
 
 function* formatContent({ routes, waypoints }: GpxContent): Generator<string> {
   for (const waypoint of waypoints) yield formatWaypoint(waypoint);
+  for (let index = 0; index < routes.length; index++)
+    yield* formatMoments(routes[index], index + 1);
   for (const route of routes) yield* formatRoute(route);
 }
 
 /** Returns a GPX 1.1 document in parts of whole lines. */
 export function* writeGpx(content: GpxContent): SlicedTask<string[]> {
   const lineCount = content.routes.reduce(
-    (count, { track }) => count + track.length + 2,
+    (count, { track, moments = [] }) => count + track.length + moments.length + 2,
     content.waypoints.length,
   );
   const parts: string[] = [];

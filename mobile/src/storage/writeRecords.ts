@@ -63,7 +63,9 @@ export async function writeDocumentBatch(
     const headTextByKey: Record<string, string> = {};
     for (const { name, json } of batch) {
       if (!previousHeads.has(name)) throw new RangeError(`name must be declared, received ${name}`);
-      const previousChunks = previousHeads.get(name) ? await readChunkSet(storage, name) : undefined;
+      const previousChunks = previousHeads.get(name)
+        ? await readChunkSet(storage, name)
+        : undefined;
       const { headText, chunkEntries } = serializeDocument(name, json, previousChunks);
       for (const [key, text] of chunkEntries) await storage.setItem(key, text);
       headTextByKey[getHeadKey(name)] = headText;

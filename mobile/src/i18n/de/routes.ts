@@ -91,6 +91,22 @@ export const routes: typeof english = {
     routeCount_other: '{{count, number}} Routen',
     poiCount_one: '{{count}} POI',
     poiCount_other: '{{count, number}} POIs',
+    skipped: {
+      title: 'Ohne fehlerhafte Werte importiert',
+      message:
+        'Diese Werte wurden weggelassen, damit Strecke und Zahlen stimmen. Deine Datei bleibt unverändert.',
+      pointCount_one: '{{count}} Punkt',
+      pointCount_other: '{{count, number}} Punkte',
+      elevationCount_one: '{{count}} Höhenangabe',
+      elevationCount_other: '{{count, number}} Höhenangaben',
+      timeCount_one: '{{count}} Zeitangabe',
+      timeCount_other: '{{count, number}} Zeitangaben',
+      reason: {
+        pointCount: 'Ohne gültige Position oder weit abseits der Strecke',
+        elevationCount: 'Unlesbar oder unplausibel. Geländehöhen füllen die Lücken.',
+        timeCount: 'Unlesbar oder unplausibel',
+      },
+    },
     duplicates: {
       title: 'Schon in deinen Routen',
       message: 'Aus „{{fileName}}“ hast du schon:',
@@ -113,7 +129,7 @@ export const routes: typeof english = {
       invalidEncoding:
         'Sie ist kein Text in {{received}}. Entpacke sie, falls sie ein Archiv ist, oder speichere sie neu als GPX in UTF-8.',
       invalidCoordinate:
-        'Ein Punkt hat keine gültige Position: {{received}}. Korrigiere oder entferne ihn.',
+        'Die meisten Punkte haben keine gültige Position, etwa {{received}}. Exportiere die Datei noch einmal in Dezimalgrad.',
       ambiguousElevation:
         'Die Höhe „{{received}}“ ist mehrdeutig. Speichere die Datei mit Dezimalpunkt und ohne Tausenderzeichen.',
       entityDeclaration:

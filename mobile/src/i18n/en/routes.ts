@@ -86,6 +86,22 @@ export const routes = {
     routeCount_other: '{{count, number}} routes',
     poiCount_one: '{{count}} POI',
     poiCount_other: '{{count, number}} POIs',
+    skipped: {
+      title: 'Imported without faulty values',
+      message:
+        'These values were left out, so that the line and its figures are right. Your file is unchanged.',
+      pointCount_one: '{{count}} point',
+      pointCount_other: '{{count, number}} points',
+      elevationCount_one: '{{count}} elevation',
+      elevationCount_other: '{{count, number}} elevations',
+      timeCount_one: '{{count}} time',
+      timeCount_other: '{{count, number}} times',
+      reason: {
+        pointCount: 'No valid position, or far from the track',
+        elevationCount: 'Unreadable or implausible. Terrain heights fill the gaps.',
+        timeCount: 'Unreadable or implausible',
+      },
+    },
     duplicates: {
       title: 'Already in My Routes',
       message: 'You already have this from “{{fileName}}”:',
@@ -107,7 +123,8 @@ export const routes = {
       malformed: 'It is damaged at “{{received}}”. Export it again.',
       invalidEncoding:
         'It is not text in {{received}}. Unpack it if it is an archive, or save it again as GPX in UTF-8.',
-      invalidCoordinate: 'A point has no valid position: {{received}}. Correct or remove it.',
+      invalidCoordinate:
+        'Most points have no valid position, such as {{received}}. Export it again in decimal degrees.',
       ambiguousElevation:
         'The elevation “{{received}}” is ambiguous. Save the file with decimal points and no thousands separators.',
       entityDeclaration:

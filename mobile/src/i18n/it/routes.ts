@@ -89,6 +89,22 @@ export const routes: typeof english = {
     routeCount_other: '{{count, number}} percorsi',
     poiCount_one: '{{count}} POI',
     poiCount_other: '{{count, number}} POI',
+    skipped: {
+      title: 'Importato senza i valori errati',
+      message:
+        'Questi valori sono stati esclusi, così traccia e dati sono corretti. Il tuo file resta invariato.',
+      pointCount_one: '{{count}} punto',
+      pointCount_other: '{{count, number}} punti',
+      elevationCount_one: '{{count}} quota',
+      elevationCount_other: '{{count, number}} quote',
+      timeCount_one: '{{count}} orario',
+      timeCount_other: '{{count, number}} orari',
+      reason: {
+        pointCount: 'Posizione non valida o lontana dalla traccia',
+        elevationCount: 'Valori illeggibili o inverosimili, sostituiti dalle quote del terreno',
+        timeCount: 'Valori illeggibili o inverosimili',
+      },
+    },
     duplicates: {
       title: 'Già nei tuoi percorsi',
       message: 'Di «{{fileName}}» hai già:',
@@ -111,7 +127,7 @@ export const routes: typeof english = {
       invalidEncoding:
         'Non è un testo in {{received}}. Estrailo se è un archivio, oppure salvalo di nuovo come GPX in UTF-8.',
       invalidCoordinate:
-        'Un punto non ha una posizione valida: {{received}}. Correggilo o rimuovilo.',
+        'La maggior parte dei punti non ha una posizione valida, ad esempio {{received}}. Esportalo di nuovo in gradi decimali.',
       ambiguousElevation:
         'La quota «{{received}}» è ambigua. Salva il file con il punto decimale e senza separatore delle migliaia.',
       entityDeclaration:

@@ -10,14 +10,15 @@ import { useStoreState } from '../../hooks/useStoreState';
 import type { ImportedItems } from '../../stores/import/importStore';
 import { DuplicateSheet } from './DuplicateSheet';
 import { ImportFailureSheet } from './ImportFailureSheet';
+import { SkippedValuesSheet } from './SkippedValuesSheet';
 
 /** Shows an import above any screen, since another app can hand over a file at any time. */
 export function ImportPresenter() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { gpxImport, prompts } = useStores();
-  const { running, failedFiles, importedItems } = useStoreState(gpxImport);
-  const { cancelImport, dismissFailures } = gpxImport;
+  const { running, failedFiles, importedItems, skipped } = useStoreState(gpxImport);
+  const { cancelImport, dismissFailures, dismissSkippedValues } = gpxImport;
 
   const showImportedItems = useEffectEvent(({ routeIds, poiCount }: ImportedItems) => {
     gpxImport.dismissImportedItems();
@@ -50,9 +51,8 @@ export function ImportPresenter() {
       </Sheet>
     );
   }
-  return (
-    failedFiles.length > 0 && (
-      <ImportFailureSheet failedFiles={failedFiles} onClose={dismissFailures} />
-    )
-  );
+  if (failedFiles.length > 0) {
+    return <ImportFailureSheet failedFiles={failedFiles} onClose={dismissFailures} />;
+  }
+  return skipped && <SkippedValuesSheet skipped={skipped} onClose={dismissSkippedValues} />;
 }

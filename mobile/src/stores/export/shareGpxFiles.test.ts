@@ -8,7 +8,7 @@ import { shareGpxFiles } from './shareGpxFiles';
 async function importOnNewPhone({ sharedFiles }) {
   const { gpxImport, routes, pois } = await openLibrary();
   await gpxImport.importFiles(sharedFiles.map(({ name, text }) => createIncomingFile(name, text)));
-  return { ...routes.getState(), ...pois.getState() };
+  return { ...routes.getState(), ...pois.getState(), getMoments: routes.getMoments };
 }
 
 async function openLibraryWithDamagedRoute() {
@@ -34,20 +34,21 @@ it('carries routes and POIs to a new phone', async () => {
   });
 });
 
-it('exports moments as waypoints, named after the note or the route', async () => {
+it('brings moments back on their own route, with their times', async () => {
   const { routes, files } = await openLibrary();
-  const moments = ['Ibex\non the ridge', ''].map((note) => ({
+  const moments = ['Ibex\non the ridge', ''].map((note, index) => ({
     ...ORIGIN,
-    id: note,
-    timestampMs: 1,
+    timestampMs: Date.UTC(2024, 6, 1, index),
     note,
   }));
-  const { id } = await routes.saveRoute(createRouteInput({ moments }));
-  await shareGpxFiles({ title: 'Tour', routeIds: [id] }, routes, files);
-  expect((await importOnNewPhone(files)).pois).toMatchObject([
-    { name: 'Ibex', note: 'Ibex\non the ridge' },
-    { name: 'Ridge loop 2' },
-  ]);
+  await routes.saveRoute(createRouteInput({ id: 'plain', name: 'Plain' }));
+  const storedMoments = moments.map((moment, index) => ({ ...moment, id: String(index) }));
+  await routes.saveRoute(createRouteInput({ id: 'outing', moments: storedMoments }));
+  await shareGpxFiles({ title: 'All', routeIds: ['plain', 'outing'] }, routes, files);
+
+  const { summaries, pois, getMoments } = await importOnNewPhone(files);
+  expect(await Promise.all(summaries.map(({ id }) => getMoments(id)))).toMatchObject([[], moments]);
+  expect(pois).toEqual([]);
 });
 
 it('exports the other routes when one is damaged, and counts it', async () => {

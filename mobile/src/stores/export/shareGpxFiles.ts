@@ -1,7 +1,5 @@
 import { createGpxExporter, type GpxFile } from '@forcella/core/gpx/gpxExporter';
-import type { GpxContent, GpxWaypoint } from '@forcella/core/gpx/gpxModel';
-import { normalizeName } from '@forcella/core/model/name';
-import type { Route } from '@forcella/core/model/route';
+import type { GpxContent } from '@forcella/core/gpx/gpxModel';
 import type { FileService } from '../../services/files/fileService';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { RouteStore } from '../routes/routeStore';
@@ -11,18 +9,6 @@ export interface ExportRequest extends Partial<GpxContent> {
   title: string;
   /** Stored routes. They are read one at a time, so a library of any size fits in memory. */
   routeIds?: readonly string[];
-}
-
-function convertRoute({ name, activity, track, moments }: Route): GpxContent {
-  const waypoints = moments.map(({ lat, lon, note, timestampMs }, index): GpxWaypoint => ({
-    lat,
-    lon,
-    name: normalizeName(note.trim().split('\n', 1)[0]) || `${name} ${index + 1}`,
-    category: 'other',
-    note,
-    timestampMs,
-  }));
-  return { routes: [{ name, activity, track }], waypoints };
 }
 
 /** Writes GPX files and opens the share sheet. A damaged route is left out and counted. */
@@ -40,7 +26,7 @@ export async function shareGpxFiles(
       const route = await routeStore.getRoute(id);
       if (route.status === 'damaged') damagedCount++;
       if (route.status !== 'found') continue;
-      yield* await runInSlices(exporter.addContent(convertRoute(route.value)));
+      yield* await runInSlices(exporter.addContent({ routes: [route.value], waypoints: [] }));
     }
     if (damagedCount === routes.length + waypoints.length + routeIds.length) {
       throw new Error(`request must hold a readable item, received ${damagedCount} damaged routes`);

@@ -1,4 +1,5 @@
 import { GpxError, type GpxErrorCode } from '@forcella/core/gpx/gpxError';
+import type { SkippedValues } from '@forcella/core/gpx/gpxModel';
 import { checkGpxSize } from '@forcella/core/gpx/importGpx';
 import { DEFAULT_ACTIVITY_BY_PROFILE } from '@forcella/core/model/activity';
 import type { IncomingFile } from '../../services/files/fileService';
@@ -8,12 +9,13 @@ import { runInSlices } from '../../tasks/runInSlices';
 import type { PoiStore } from '../pois/poiStore';
 import type { RouteStore } from '../routes/routeStore';
 import type { SettingsStore } from '../settings/settingsStore';
-import { findDuplicates, prepareBatch, type Duplicates, type ImportBatch } from './importBatch';
+import { findDuplicates, type Duplicates } from './findDuplicates';
+import { prepareBatch, type ImportBatch } from './importBatch';
 
 /** The share of the progress bar before the first write. */
 const READING_SHARE = 0.85;
 
-export interface ImportDependencies extends Pick<Services, 'clock' | 'createId'> {
+export interface ImportDependencies extends Pick<Services, 'clock' | 'createId' | 'errorLog'> {
   storage: DocumentStorage;
   settings: Pick<SettingsStore, 'getState'>;
   routes: RouteStore;
@@ -27,7 +29,9 @@ export interface ImportFailure {
   received: string;
 }
 
-type ImportOutcome = { status: 'imported'; routeIds: string[]; poiCount: number } | ImportFailure;
+type ImportOutcome =
+  | { status: 'imported'; routeIds: string[]; poiCount: number; skipped: SkippedValues }
+  | ImportFailure;
 
 export type DuplicateChoice = 'skip' | 'importAgain';
 
@@ -51,9 +55,7 @@ async function readBatch(
   });
   const batch = await runInSlices(task, (share) => onProgress(share * READING_SHARE));
   await Promise.all([routes.load(), pois.load()]);
-  const { duplicates, newItems } = await runInSlices(
-    findDuplicates(batch, routes.getState().summaries, pois.getState().pois),
-  );
+  const { duplicates, newItems } = await findDuplicates(batch, routes, pois.getState().pois);
   onProgress(READING_SHARE);
   if (duplicates.routeNames.length + duplicates.poiCount === 0) return batch;
   return (await chooseForDuplicates(duplicates)) === 'skip' ? newItems : batch;
@@ -85,10 +87,12 @@ export async function importFile(
     batch = await readBatch(file, dependencies, callbacks);
     await saveBatch(batch, dependencies, callbacks);
     const routeIds = batch.routes.map(({ summary }) => summary.id);
-    return { status: 'imported', routeIds, poiCount: batch.pois.length };
+    return { status: 'imported', routeIds, poiCount: batch.pois.length, skipped: batch.skipped };
   } catch (error) {
-    return error instanceof GpxError
-      ? { status: 'failed', cause: error.code, received: error.received }
-      : { status: 'failed', cause: batch ? 'notSaved' : 'unreadable', received: '' };
+    if (error instanceof GpxError) {
+      return { status: 'failed', cause: error.code, received: error.received };
+    }
+    dependencies.errorLog.logError('import.file', error);
+    return { status: 'failed', cause: batch ? 'notSaved' : 'unreadable', received: '' };
   }
 }

@@ -9,6 +9,12 @@ const WAYPOINTS = ['Spring', 'Hut'].map((name) => createGpxWaypoint({ name }));
 const createFile = (content) => createIncomingFile('tour.gpx', createGpxText(content));
 const FILE = createFile({ routes: [ROUTE], waypoints: WAYPOINTS });
 
+function createRecording(dayOfMonth) {
+  const startMs = Date.UTC(2024, 6, dayOfMonth);
+  const addTime = (point, index) => ({ ...point, timestampMs: startMs + index * 90_000 });
+  return { ...ROUTE, track: ROUTE.track.map(addTime) };
+}
+
 function getNames({ routes, pois }) {
   return [...routes.getState().summaries, ...pois.getState().pois].map(({ name }) => name);
 }
@@ -43,6 +49,21 @@ it('keeps its result for a screen that mounts after the import', async () => {
   const { gpxImport } = await openLibrary();
   await gpxImport.importFiles([FILE]);
   expect(gpxImport.getState().importedItems).toMatchObject({ poiCount: 2 });
+});
+
+it('reports what it has left out of all files together', async () => {
+  const { gpxImport } = await openLibrary();
+  const tracks = [ROUTE.track, ROUTE.track.slice(1)].map((track) => [...track, { lat: 0, lon: 0 }]);
+  await gpxImport.importFiles(tracks.map((track) => createFile({ routes: [{ ...ROUTE, track }] })));
+  expect(gpxImport.getState().skipped).toEqual({ pointCount: 2, elevationCount: 0, timeCount: 0 });
+});
+
+it('gives a recording its own date and duration', async () => {
+  const { gpxImport, routes } = await openLibrary();
+  await gpxImport.importFiles([createFile({ routes: [createRecording(1)] })]);
+  expect(routes.getState().summaries).toMatchObject([
+    { createdAtMs: Date.UTC(2024, 6, 1), durationSec: 900, hasMeasuredTimes: true },
+  ]);
 });
 
 describe('failures', () => {
@@ -91,6 +112,7 @@ describe('failures', () => {
       running: null,
       failedFiles: [],
       importedItems: null,
+      skipped: null,
     });
     expect([...getNames(library), ...records.entries]).toEqual([]);
   });
@@ -119,6 +141,22 @@ describe('duplicates', () => {
       routeNames: ['Ridge loop'],
       poiCount: 1,
     });
+  });
+
+  it.each([
+    ['imported', 'the same', 1, 1],
+    ['imported', 'another', 2, 2],
+    ['recorded', 'the same', 1, 1],
+    ['recorded', 'another', 2, 2],
+  ])('compares the date of an %s track with %s one', async (type, _, dayOfMonth, expectedCount) => {
+    const library = await openLibrary();
+    answerQuestions(library, ({ answer }) => answer('skip'));
+    const importRecording = (day) =>
+      library.gpxImport.importFiles([createFile({ routes: [createRecording(day)] })]);
+    if (type === 'imported') await importRecording(1);
+    else await library.routes.saveRoute({ ...createRecording(1), type });
+    await importRecording(dayOfMonth);
+    expect(getNames(library)).toHaveLength(expectedCount);
   });
 
   it('adds only the new items after skip', async () => {

@@ -1,8 +1,9 @@
+import type { SkippedValues } from '@forcella/core/gpx/gpxModel';
 import type { IncomingFile } from '../../services/files/fileService';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import { createEmitter, createObservable } from '../observable';
-import type { Duplicates } from './importBatch';
+import type { Duplicates } from './findDuplicates';
 import {
   importFile,
   type DuplicateChoice,
@@ -34,6 +35,8 @@ interface ImportState {
   failedFiles: readonly FailedFile[];
   /** Kept until it is shown: a file that launches the app is imported before any screen mounts. */
   importedItems: ImportedItems | null;
+  /** The faulty values of the imported files, until the user dismisses them. */
+  skipped: SkippedValues | null;
 }
 
 /** What one call of `importFiles` has added. */
@@ -48,6 +51,7 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
     running: null,
     failedFiles: [],
     importedItems: null,
+    skipped: null,
   });
   const importedItems = createEmitter<ImportedItems>();
   const queue = createSerialQueue();
@@ -56,6 +60,17 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
   const setRunning = (running: RunningImport | null) => setState({ ...getState(), running });
   const addFailure = (failedFile: FailedFile) =>
     setState({ ...getState(), failedFiles: [...getState().failedFiles, failedFile] });
+
+  function addSkippedValues({ pointCount, elevationCount, timeCount }: SkippedValues): void {
+    if (pointCount + elevationCount + timeCount === 0) return;
+    const previous = getState().skipped;
+    const skipped = {
+      pointCount: pointCount + (previous?.pointCount ?? 0),
+      elevationCount: elevationCount + (previous?.elevationCount ?? 0),
+      timeCount: timeCount + (previous?.timeCount ?? 0),
+    };
+    setState({ ...getState(), skipped });
+  }
 
   function runImport(file: IncomingFile, fileIndex: number, fileCount: number) {
     let running = { fileName: file.name, progress: fileIndex / fileCount };
@@ -83,12 +98,14 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
       if (outcome.status === 'imported') {
         items.routeIds = items.routeIds.concat(outcome.routeIds);
         items.poiCount += outcome.poiCount;
+        if (outcome.routeIds.length + outcome.poiCount > 0) addSkippedValues(outcome.skipped);
       } else if (!isCancelled) {
         addFailure({ ...outcome, fileName: files[index].name });
       }
     }
     // A temporary copy that cannot be deleted is left to the system's cache clean-up.
-    await Promise.allSettled(files.map((file) => file.release()));
+    for (const file of files)
+      await dependencies.errorLog.runBestEffort('import.release', file.release);
     setRunning(null);
     if (items.routeIds.length + items.poiCount === 0) return;
     setState({ ...getState(), importedItems: items });
@@ -97,8 +114,10 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
 
   const importFiles = (files: readonly IncomingFile[]) =>
     queue.enqueue('import', () => runImports(files));
-  const reportUnreadableFile = () =>
+  const reportUnreadableFile = (error: unknown) => {
+    dependencies.errorLog.logError('import.open', error);
     addFailure({ status: 'failed', cause: 'unreadable', received: '', fileName: '' });
+  };
 
   return {
     getState,
@@ -116,6 +135,7 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
       getState().running?.question?.answer('skip');
     },
     dismissImportedItems: () => setState({ ...getState(), importedItems: null }),
+    dismissSkippedValues: () => setState({ ...getState(), skipped: null }),
     dismissFailures: () => setState({ ...getState(), failedFiles: [] }),
   };
 }

@@ -8,7 +8,14 @@ import { scaleProgress } from '@forcella/core/tasks/scaleProgress';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { encodeDocument, type EncodedDocument } from '../../storage/documentKey';
 import { encodeTrack, storedTrackSchema, UNITS_PER_DEGREE } from '../../storage/trackCodec';
-import { getContentKey, getMomentKey, getSummaryKey, summarizeMoments, type RouteContent, type StoredSummary } from './routeDocuments';
+import {
+  getContentKey,
+  getMomentKey,
+  getSummaryKey,
+  summarizeMoments,
+  type RouteContent,
+  type StoredSummary,
+} from './routeDocuments';
 
 export const FIRST_CONTENT_REVISION = 1;
 

@@ -41,7 +41,9 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
     for (const name of listPartNames(previous).filter(isUnused)) {
       await errorLog.runBestEffort('routes.removePart', () => storage.remove({ name }));
     }
-    await errorLog.runBestEffort('routes.deletePhotos', () => deletePhotos(photos, previous.photoFileNames.filter(isUnused)));
+    await errorLog.runBestEffort('routes.deletePhotos', () =>
+      deletePhotos(photos, previous.photoFileNames.filter(isUnused)),
+    );
   }
 
   async function writeRoute(route: PreparedRoute, previous?: StoredSummary): Promise<void> {

@@ -143,7 +143,11 @@ describe('deleteMoment', () => {
 
 describe.each([
   ['today', ID, async () => (await openLibraryWithRoute()).records],
-  ['in format version 1', 'recorded', () => createFakeKeyValueStorage(Object.entries(version1Records))],
+  [
+    'in format version 1',
+    'recorded',
+    () => createFakeKeyValueStorage(Object.entries(version1Records)),
+  ],
 ])('a moment that was stored %s', (_, routeId, createRecords) => {
   async function changeMoment(applyChange) {
     const records = await createRecords();

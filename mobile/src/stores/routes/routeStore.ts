@@ -89,7 +89,9 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     const { documents, damagedNames } = await repository.readSummaries();
     const summaries = sortNewestFirst(documents.map(({ value }) => value));
     setState({ isLoaded: true, summaries, damagedCount: damagedNames.length });
-    await errorLog.runBestEffort('routes.cleanUp', () => repository.cleanUp(summaries, damagedNames));
+    await errorLog.runBestEffort('routes.cleanUp', () =>
+      repository.cleanUp(summaries, damagedNames),
+    );
   }
 
   async function saveRoute(input: RouteInput): Promise<RouteSummary> {

@@ -1,0 +1,95 @@
+import { getDistanceM, METERS_PER_DEGREE } from '../geometry/sphere';
+import type { Coordinate, Track, TrackPoint } from '../model/track';
+import type { SlicedTask } from '../tasks/slicedTask';
+import { findOutliers, type JumpSeverity, type Series } from './outliers';
+import { getLowerMedian, measureStep, sampleIndexes } from './trackSteps';
+
+/** A receiver that catches up after a gorge jumps by 100 m or so, and is right afterwards. */
+const MIN_JUMP_M = 200;
+const MIN_JUMP_SPEED_MPS = 25;
+/** Relative to the track's median speed, so that a drive or a flight has no jumps. */
+const JUMP_SPEED_FACTOR = 12;
+
+/** With no times, only a step far longer than the track's median step is a jump. */
+const MIN_LONG_STEP_M = 1000;
+const LONG_STEP_FACTOR = 100;
+const MIN_REMOTE_DISTANCE_M = 5000;
+
+const TOO_FAST: JumpSeverity = { maxExcursionLength: 60, maxTailLength: 10 };
+/** Longer than all of the track's ordinary steps together, such as a fix from the day before. */
+const REMOTE: JumpSeverity = { maxExcursionLength: 3, maxTailLength: 3 };
+/** At the end of a planned line, such a step can be a ferry or a lift. */
+const TOO_LONG: JumpSeverity = { maxExcursionLength: 3, maxTailLength: 0 };
+
+/** No land lies within this many degrees of 0,0. */
+const ORIGIN_RADIUS_DEG = 4;
+
+function createPositionSeries(track: Track): Series {
+  const steps = sampleIndexes(track)
+    .map((index) => measureStep(track[index - 1], track[index]))
+    .filter(({ distanceM }) => distanceM > 0);
+  const medianStepM = getLowerMedian(steps.map(({ distanceM }) => distanceM)) || 0;
+  const medianSpeedMps = getLowerMedian(steps.map(({ speedMps }) => speedMps)) || 0;
+  const maxSpeedMps = Math.max(MIN_JUMP_SPEED_MPS, JUMP_SPEED_FACTOR * medianSpeedMps);
+  const longStepM = Math.max(MIN_LONG_STEP_M, LONG_STEP_FACTOR * medianStepM);
+  const remoteDistanceM = Math.max(MIN_REMOTE_DISTANCE_M, longStepM, track.length * medianStepM);
+
+  const startsSegment = (index: number) => index === 0 || track[index].isAfterBreak === true;
+  const endsSegment = (index: number) => index === track.length - 1 || startsSegment(index + 1);
+  /** Two lines can lie anywhere. A segment of one point gets no such credit. */
+  const isBreakBetweenLines = (index: number) =>
+    startsSegment(index) && !endsSegment(index) && !startsSegment(index - 1);
+
+  return {
+    length: track.length,
+    isRepeated: (index) =>
+      track[index].lat === track[index - 1].lat && track[index].lon === track[index - 1].lon,
+    getSeparationM: (fromIndex, toIndex) => getDistanceM(track[fromIndex], track[toIndex]),
+    classifyJump(fromIndex, toIndex) {
+      const from = track[fromIndex];
+      const to = track[toIndex];
+      const upperBoundDeg = Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon);
+      if (upperBoundDeg * METERS_PER_DEGREE < MIN_JUMP_M) return null;
+      const { distanceM, speedMps } = measureStep(from, to);
+      if (distanceM < MIN_JUMP_M || isBreakBetweenLines(Math.max(fromIndex, toIndex))) return null;
+      if (speedMps > maxSpeedMps) return TOO_FAST;
+      if (distanceM > remoteDistanceM) return REMOTE;
+      return Number.isNaN(speedMps) && distanceM > longStepM ? TOO_LONG : null;
+    },
+  };
+}
+
+/** A break before a removed point moves to the next point that stays. */
+function removePoints(
+  track: Track,
+  isRemoved: (point: TrackPoint, index: number) => boolean,
+): Track {
+  const points: TrackPoint[] = [];
+  let isAfterBreak = false;
+  track.forEach((point, index) => {
+    isAfterBreak = points.length > 0 && (isAfterBreak || point.isAfterBreak === true);
+    if (isRemoved(point, index)) return;
+    const { isAfterBreak: hadBreak = false } = point;
+    if (isAfterBreak === hadBreak) points.push(point);
+    else points.push(setBreak(point, isAfterBreak));
+    isAfterBreak = false;
+  });
+  return points;
+}
+
+function setBreak(point: TrackPoint, isAfterBreak: boolean): TrackPoint {
+  const copy: TrackPoint = { ...point, isAfterBreak: true };
+  if (!isAfterBreak) delete copy.isAfterBreak;
+  return copy;
+}
+
+const isOrigin = ({ lat, lon }: Coordinate) => lat === 0 && lon === 0;
+const isFarFromOrigin = ({ lat, lon }: Coordinate) => Math.hypot(lat, lon) > ORIGIN_RADIUS_DEG;
+
+/** Removes the 0,0 that a receiver writes with no fix, and points that it placed far away. */
+export function* cleanPositions(rawTrack: Track): SlicedTask<Track> {
+  const hasPlaceholders = rawTrack.some(isOrigin) && rawTrack.some(isFarFromOrigin);
+  const track = hasPlaceholders ? removePoints(rawTrack, isOrigin) : rawTrack;
+  const outliers = yield* findOutliers(createPositionSeries(track));
+  return outliers.size === 0 ? track : removePoints(track, (_, index) => outliers.has(index));
+}

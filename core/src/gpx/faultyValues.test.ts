@@ -1,0 +1,151 @@
+import { createGpxText } from '@forcella/test/builders/gpx';
+import { createPoint } from '@forcella/test/builders/track';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { offsetCoordinate } from '../geometry/sphere';
+import { runToCompletion } from '../tasks/slicedTask';
+import { importGpx } from './importGpx';
+
+const START_MS = Date.UTC(2024, 6, 1, 8);
+const NOTHING_SKIPPED = { pointCount: 0, elevationCount: 0, timeCount: 0 };
+
+/** 200 points, 10 s apart, heading east. */
+function createWalk(getElevationM = (index) => 1200 + index, getEastM = (index) => index * 10) {
+  return Array.from({ length: 200 }, (_, index) => ({
+    ...createPoint([getEastM(index), 0, getElevationM(index)]),
+    timestampMs: START_MS + index * 10_000,
+  }));
+}
+
+const listIndexes = (start, count) => Array.from({ length: count }, (_, index) => start + index);
+const clampIndex = (index, start, count) => Math.min(count, Math.max(0, index - start));
+const omitTimes = (track) => track.map((point) => ({ ...point, timestampMs: undefined }));
+const changePoints = (track, indexes, getChanges) =>
+  track.map((point, index) =>
+    indexes.includes(index) ? { ...point, ...getChanges(point) } : point,
+  );
+const movePoints = (track, indexes, northM) =>
+  changePoints(track, indexes, (point) => offsetCoordinate(point, 0, northM));
+const raisePoints = (track, indexes, riseM) =>
+  changePoints(track, indexes, ({ ele }) => ({ ele: ele + riseM }));
+
+function importTrack(track) {
+  const bytes = Buffer.from(createGpxText({ routes: [{ name: 'Walk', track }] }));
+  const { routes, skipped } = runToCompletion(importGpx(bytes, 'walk.gpx'));
+  return { track: routes[0].track, skipped };
+}
+
+const WALK = createWalk();
+
+describe.each([
+  ['with times', WALK],
+  ['without times', omitTimes(WALK)],
+])('a walk %s', (_, walk) => {
+  const cleanTrack = importTrack(walk).track;
+
+  function expectPointsRemoved(track, indexes) {
+    expect(importTrack(track)).toEqual({
+      track: cleanTrack.filter((_, index) => !indexes.includes(index)),
+      skipped: { ...NOTHING_SKIPPED, pointCount: indexes.length },
+    });
+  }
+
+  function expectElevationsRemoved(track, indexes) {
+    expect(importTrack(track)).toEqual({
+      track: changePoints(cleanTrack, indexes, () => ({ ele: undefined })),
+      skipped: { ...NOTHING_SKIPPED, elevationCount: indexes.length },
+    });
+  }
+
+  it.each([[[0]], [[70]], [[199]], [listIndexes(0, 150)]])('loses its points at 0,0', (indexes) => {
+    expectPointsRemoved(
+      changePoints(walk, indexes, () => ({ lat: 0, lon: 0 })),
+      indexes,
+    );
+  });
+
+  it('loses up to three far points, wherever they are', () => {
+    const indexSets = fc.uniqueArray(fc.nat(199), { maxLength: 3 });
+    const property = fc.property(
+      indexSets,
+      fc.integer({ min: 6000, max: 2e6 }),
+      (indexes, northM) => expectPointsRemoved(movePoints(walk, indexes, northM), indexes),
+    );
+    fc.assert(property, { seed: 1 });
+  });
+
+  it('loses up to three altitude spikes, wherever they are', () => {
+    const indexSets = fc.uniqueArray(fc.nat(199), { maxLength: 3 });
+    const property = fc.property(
+      indexSets,
+      fc.constantFrom(-900, -150, 150, 3000),
+      (indexes, riseM) => expectElevationsRemoved(raisePoints(walk, indexes, riseM), indexes),
+    );
+    fc.assert(property, { seed: 1 });
+  });
+
+  it.each([
+    ['a small spike', [50], 40],
+    ['a spike that lasts 30 points', listIndexes(50, 30), 400],
+    ['a cold start', listIndexes(0, 15), -300],
+  ])('loses the elevations of %s', (_, indexes, riseM) => {
+    expectElevationsRemoved(raisePoints(walk, indexes, riseM), indexes);
+  });
+
+  it.each([[[0]], [[20, 60, 61]], [listIndexes(10, 180)]])(
+    'loses its zero elevations',
+    (indexes) => {
+      expectElevationsRemoved(
+        changePoints(walk, indexes, () => ({ ele: 0 })),
+        indexes,
+      );
+    },
+  );
+});
+
+it('removes 20 points at a cell tower 800 m away', () => {
+  expect(importTrack(movePoints(WALK, listIndexes(90, 20), 800)).skipped.pointCount).toBe(20);
+});
+
+it('removes a first point from the day before', () => {
+  const track = movePoints(WALK, [0], 30_000);
+  track[0].timestampMs -= 86_400_000;
+  expect(importTrack(track).track[0].timestampMs).toBe(START_MS + 10_000);
+});
+
+it('moves the break of a removed point to the next one', () => {
+  const track = changePoints(WALK, [50], () => ({ lat: 0, lon: 0, isAfterBreak: true }));
+  expect(importTrack(track).track[50].isAfterBreak).toBe(true);
+});
+
+it('treats a track of nothing but zeros as one without elevations', () => {
+  expect(importTrack(createWalk(() => 0))).toEqual(importTrack(createWalk(() => undefined)));
+});
+
+it.each([
+  ['a catch-up after a tunnel', movePoints(WALK, listIndexes(120, 80), 900)],
+  [
+    'a second segment far away',
+    changePoints(movePoints(WALK, [198, 199], 9e4), [198], () => ({ isAfterBreak: true })),
+  ],
+  ['a planned line that ends with a ferry', omitTimes(movePoints(WALK, [199], 3000))],
+  ['a drive home', createWalk(undefined, (index) => index * 10 + clampIndex(index, 150, 50) * 300)],
+  ['a walk along the shore', createWalk((index) => Math.max(0, 6 * Math.sin(index / 5)))],
+  [
+    'a cable car from the beach',
+    createWalk(
+      (index) => clampIndex(index, 50, 10) * 60,
+      (index) => index * 10 + clampIndex(index, 50, 10) * 70,
+    ),
+  ],
+  [
+    'a steep cable car, up and straight down',
+    createWalk(
+      (index) => 900 + (clampIndex(index, 50, 10) - clampIndex(index, 61, 10)) * 59,
+      (index) => index * 10 + clampIndex(index, 50, 21) * 27,
+    ),
+  ],
+  ['a barometer that is recalibrated', raisePoints(WALK, listIndexes(100, 100), 200)],
+])('leaves %s as it is', (_, track) => {
+  expect(importTrack(track).skipped).toEqual(NOTHING_SKIPPED);
+});

@@ -1,0 +1,45 @@
+import type { Track } from '../model/track';
+import { getLowerMedian, measureStep, sampleIndexes } from './trackSteps';
+
+/** Slower are the creation times of a route's points, faster one invented second per point. */
+const MIN_MEDIAN_SPEED_MPS = 0.02;
+const MAX_MEDIAN_SPEED_MPS = 20;
+/** Receiver noise changes the speed by several percent from one step to the next. */
+const MIN_SPEED_VARIATION_SHARE = 0.02;
+/** A receiver ticks in whole seconds. With other intervals, a smooth speed is a model. */
+const MAX_TICK_OFFSET_SEC = 0.15;
+const MIN_OFF_TICK_SPEED_VARIATION_SHARE = 0.1;
+const MIN_TIMED_STEP_SHARE = 0.5;
+
+/**
+ * Returns the start of the outing on which a device recorded `track`, or `undefined` when its times
+ * are missing or invented. A planning app derives times from distances, so its intervals are
+ * irregular while its speed is smooth. A device has a steady interval, or a noisy speed.
+ */
+export function findRecordingStartMs(track: Track): number | undefined {
+  const indexes = sampleIndexes(track);
+  const timedIndexes = indexes.filter(
+    (index) => (track[index].timestampMs ?? NaN) > (track[index - 1].timestampMs ?? NaN),
+  );
+  if (timedIndexes.length < indexes.length * MIN_TIMED_STEP_SHARE) return undefined;
+
+  const getStep = (index: number) => measureStep(track[index - 1], track[index]);
+  const stepPairs = timedIndexes
+    .map((index) => [getStep(index), getStep(Math.max(1, index - 1))])
+    .filter(([step]) => step.distanceM > 0);
+  const speedMps = getLowerMedian(stepPairs.map(([step]) => step.speedMps));
+  if (!(speedMps >= MIN_MEDIAN_SPEED_MPS && speedMps <= MAX_MEDIAN_SPEED_MPS)) return undefined;
+
+  const getVariationShare = (key: 'speedMps' | 'intervalSec') =>
+    getLowerMedian(stepPairs.map(([step, previous]) => Math.abs(previous[key] / step[key] - 1)));
+  const tickOffsetSec = getLowerMedian(
+    stepPairs.map(([{ intervalSec }]) => Math.abs(intervalSec - Math.round(intervalSec))),
+  );
+  const minVariationShare =
+    tickOffsetSec > MAX_TICK_OFFSET_SEC
+      ? MIN_OFF_TICK_SPEED_VARIATION_SHARE
+      : MIN_SPEED_VARIATION_SHARE;
+  const isMeasured =
+    getVariationShare('intervalSec') === 0 || getVariationShare('speedMps') >= minVariationShare;
+  return isMeasured ? track.find((point) => 'timestampMs' in point)?.timestampMs : undefined;
+}

@@ -1,0 +1,33 @@
+import { getDistanceM } from '../geometry/sphere';
+import type { Track, TrackPoint } from '../model/track';
+
+const MAX_SAMPLE_COUNT = 300;
+
+/** The move from one point of a track to another. */
+export interface Step {
+  distanceM: number;
+  /** NaN when a time is missing or both are equal, like `speedMps`. */
+  intervalSec: number;
+  speedMps: number;
+}
+
+export function measureStep(from: TrackPoint, to: TrackPoint): Step {
+  const distanceM = getDistanceM(from, to);
+  const intervalSec = Math.abs((to.timestampMs ?? NaN) - (from.timestampMs ?? NaN)) / 1000 || NaN;
+  return { distanceM, intervalSec, speedMps: distanceM / intervalSec };
+}
+
+/** Returns evenly spread indexes of points that have a predecessor. */
+export function sampleIndexes(track: Track): number[] {
+  const stepCount = Math.max(0, track.length - 1);
+  const length = Math.min(MAX_SAMPLE_COUNT, stepCount);
+  return Array.from({ length }, (_, index) => 1 + Math.floor((index * stepCount) / length));
+}
+
+/** Ignores NaN, and returns NaN when no other value is left. */
+export function getLowerMedian(values: readonly number[]): number {
+  const sortedValues = values
+    .filter((value) => !Number.isNaN(value))
+    .sort((first, second) => first - second);
+  return sortedValues[(sortedValues.length - 1) >> 1] ?? NaN;
+}
