@@ -30,14 +30,14 @@ function createRangeFeature(
   return createTrackFeature(thinTrack(line, line.length * drawnShare), properties);
 }
 
-/** Goes above the route's own line. */
+/** Goes above the route's own line, which stays uncovered where a range has its color. */
 export function createColoredLineOverlay(
   routeIndex: RouteIndex | undefined,
   ranges: readonly ColoredRange[],
   { colorScheme }: Theme,
 ): MapOverlay {
   const features = routeIndex
-    ? ranges.map((range) => createRangeFeature(routeIndex, range, { color: range.color }))
+    ? ranges.filter(({ color }) => color !== MAP_COLORS.route).map((range) => createRangeFeature(routeIndex, range, { color: range.color }))
     : [];
   return {
     id: 'analysis',
