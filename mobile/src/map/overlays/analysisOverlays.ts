@@ -6,7 +6,7 @@ import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import { PALETTES } from '@forcella/core/map-style/palette';
 import type { GeoJsonProperties } from 'geojson';
 import type { ColoredRange } from '../../styles/analysisColors';
-import type { Theme } from '../../styles/theme';
+import { MAP_COLORS, type Theme } from '../../styles/theme';
 import type { MapOverlay } from '../mapDescription';
 import { createFeatureSource, createPointFeature } from './features';
 import {
@@ -37,7 +37,9 @@ export function createColoredLineOverlay(
   { colorScheme }: Theme,
 ): MapOverlay {
   const features = routeIndex
-    ? ranges.filter(({ color }) => color !== MAP_COLORS.route).map((range) => createRangeFeature(routeIndex, range, { color: range.color }))
+    ? ranges
+        .filter(({ color }) => color !== MAP_COLORS.route)
+        .map((range) => createRangeFeature(routeIndex, range, { color: range.color }))
     : [];
   return {
     id: 'analysis',

@@ -1,15 +1,17 @@
 import { analyzeRoute, type RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
+import { TILE_SETS } from '@forcella/core/api/tileSets';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
 import { buildRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTileInSlices } from '@forcella/core/junctions/tileCodec';
-import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
+import { JUNCTION_MARGIN_M, listTilesAlongTrack } from '@forcella/core/junctions/tilesAlongTrack';
 import type { Route } from '@forcella/core/model/route';
+import type { DataTileKind } from '@forcella/core/offline/dataTiles';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { listCoveringHeightTiles } from '@forcella/core/terrain/trackTiles';
 import { runInSlices } from '../../tasks/runInSlices';
 import { decodeSurface } from '../terrain/heightSource';
-import type { DataTileKind, TileStore } from '../tiles/tileStore';
+import type { TileStore } from '../tiles/tileStore';
 
 /** About 350 km. The rest of a longer route is unknown, since a page must not download a country. */
 const MAX_PATH_TILE_COUNT = 300;
@@ -48,7 +50,8 @@ export async function loadRouteAnalysis(
   }
 
   const routeIndex = await runInSlices(buildRouteIndex(track));
-  const addresses = listJunctionTiles(track).slice(0, MAX_PATH_TILE_COUNT);
+  const listing = listTilesAlongTrack(track, TILE_SETS.junctions.maxZoom, JUNCTION_MARGIN_M);
+  const addresses = (await runInSlices(listing)).slice(0, MAX_PATH_TILE_COUNT);
   const [pathTiles, heightTiles] = await Promise.all([
     loadTiles('junctions', addresses),
     loadTiles('heights', listCoveringHeightTiles(addresses)),

@@ -1,8 +1,8 @@
-import { formatTileAddress } from '@forcella/core/geometry/tiles';
+import { getTileKey } from '@forcella/core/offline/dataTiles';
 import { formatLocalDate } from '@forcella/core/ways/closures';
 import type { Services } from '../../services/services';
 import type { Unsubscribe } from '../observable';
-import type { DataTile, TileStore } from '../tiles/tileStore';
+import type { TileStore } from '../tiles/tileStore';
 import { loadRouteAnalysis, type AnalysisTarget, type LoadedAnalysis } from './loadRouteAnalysis';
 
 export type AnalysisResult =
@@ -12,10 +12,6 @@ export type AnalysisResult =
 interface AnalysisDependencies {
   services: Pick<Services, 'clock' | 'connectivity' | 'errorLog'>;
   tileStore: Pick<TileStore, 'getTile' | 'watchTileChanges'>;
-}
-
-function getTileKey({ kind, address }: DataTile): string {
-  return `${kind}/${formatTileAddress(address)}`;
 }
 
 /** Analyses `target`, and again when one of its tiles changes or a missing one comes within reach. */
@@ -32,7 +28,7 @@ export function watchRouteAnalysis(
 
   const getTile: TileStore['getTile'] = async (kind, address) => {
     const bytes = await tileStore.getTile(kind, address);
-    readTileKeys.add(getTileKey({ kind, address }));
+    readTileKeys.add(getTileKey(kind, address));
     return bytes;
   };
 
@@ -62,8 +58,8 @@ export function watchRouteAnalysis(
   }
 
   const subscriptions = [
-    tileStore.watchTileChanges((tile) => {
-      if (readTileKeys.has(getTileKey(tile))) refreshAnalysis();
+    tileStore.watchTileChanges(({ kind, address }) => {
+      if (readTileKeys.has(getTileKey(kind, address))) refreshAnalysis();
     }),
     connectivity.subscribe((isOnline) => {
       if (isOnline && !hasAllTiles) refreshAnalysis();
