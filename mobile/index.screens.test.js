@@ -50,8 +50,8 @@ const SCREENS = [
 const GUIDANCE_SCREENS = [
   ['Guidance', undefined, /OpenStreetMap/],
   ['Recording', undefined, 'Pause'],
-  ['SaveRecording', undefined, 'Name'],
 ];
+const SAVE_SCREEN = ['SaveRecording', undefined, 'Name'];
 
 let stores;
 
@@ -108,7 +108,7 @@ afterEach(async () => {
 });
 
 it('has a test for every registered screen', () => {
-  const testedNames = [...SCREENS, ...GUIDANCE_SCREENS].map(([name]) => name);
+  const testedNames = [...SCREENS, ...GUIDANCE_SCREENS, SAVE_SCREEN].map(([name]) => name);
   expect(new Set(testedNames)).toEqual(new Set(getNavigation().getState().routeNames));
 });
 
@@ -172,4 +172,9 @@ describe('during guidance', () => {
   });
 
   it.each(GUIDANCE_SCREENS)('renders %s', checkScreen);
+
+  it('renders SaveRecording after a stop', async () => {
+    await runAction(stores.outing.stop);
+    await checkScreen(...SAVE_SCREEN);
+  });
 });

@@ -85,7 +85,7 @@ const app = await startGuidance(VERTICES, {
 });
 const { stores } = app;
 await app.walk([0, 0], [0, 100]);
-await stores.recording.addMoment({ note: 'Marmot' });
+await stores.recording.saveMoment({ note: 'Marmot' });
 await stores.entitlement.buy();
 stores.map.update({ baseMapId: 'mtb' });
 stores.planner.editPlan(() => createPlan('routed', 'hand', 'original'));

@@ -41,7 +41,7 @@ export async function startGuidance(
 ) {
   const app = await launchGuidance(services);
   await app.stores.settings.update(settings);
-  await app.stores.guidance.start({
+  await app.stores.outing.navigate({
     name: 'Test',
     activity: 'hiking',
     track: createTrack(vertices, 10),

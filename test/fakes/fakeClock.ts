@@ -12,7 +12,7 @@ export function createFakeClock() {
   const tickers = new Set<Ticker>();
   let timestampMs = START_TIMESTAMP_MS;
 
-  return {
+  const clock = {
     getTimestampMs: () => timestampMs,
     startTicker(intervalMs: number, onTick: () => void) {
       const ticker = { intervalMs, elapsedMs: 0, onTick };
@@ -33,5 +33,11 @@ export function createFakeClock() {
         ticker.onTick();
       }
     },
+    /** Lets time pass second by second, so that no ticker misses a tick. */
+    advanceTimeTo(nextTimestampMs: number) {
+      while (timestampMs < nextTimestampMs)
+        clock.advanceTime(Math.min(1000, nextTimestampMs - timestampMs));
+    },
   };
+  return clock;
 }

@@ -1,5 +1,6 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
 import { simulateWalk } from '@forcella/dev/simulation/simulateWalk';
+import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import { createFix, createPoint, createTrack, ORIGIN } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { METERS_PER_DEGREE } from '../geometry/sphere';
@@ -9,12 +10,13 @@ import { createLiveTrack } from './liveTrack';
 const SEEDS = [1, 2, 3, 4, 5];
 
 function recordFixes(fixes, liveTrack = createLiveTrack([])) {
-  fixes.forEach(liveTrack.addFix);
+  for (const filteredFix of filterFixes(fixes))
+    if (filteredFix.quality === 'usable') liveTrack.addFix(filteredFix, 0);
   return liveTrack;
 }
 
 function measureFixes(fixes) {
-  return recordFixes(fixes).getFigures().statistics;
+  return recordFixes(fixes).getFigures(0).statistics;
 }
 
 function walkNorth(distanceM, options = {}, climbM = 0) {
@@ -138,9 +140,9 @@ describe('distance', () => {
 
   it('excludes the movement during a pause', () => {
     const liveTrack = recordFixes(createRestFixes(10));
-    liveTrack.endSegment();
-    liveTrack.addFix(createFix({ ...createPoint([0, 500]), timestampMs: 600_000 }));
-    expect(liveTrack.getFigures().statistics).toMatchObject({ distanceM: 0, durationSec: 10 });
+    liveTrack.endSegment(0);
+    recordFixes([createFix({ ...createPoint([0, 500]), timestampMs: 600_000 })], liveTrack);
+    expect(liveTrack.getFigures(0).statistics).toMatchObject({ distanceM: 0, durationSec: 10 });
   });
 });
 
@@ -161,11 +163,11 @@ describe('ascent', () => {
 
 it('derives the speed from the positions when the sensor always gives 0', () => {
   const fixes = zeroSpeeds(walkNorth(1000, { speedMps: 5 })).slice(0, -1);
-  expect(recordFixes(fixes).getFigures().speedMps).toBeCloseTo(5, 0);
+  expect(recordFixes(fixes).getFigures(0).speedMps).toBeCloseTo(5, 0);
 });
 
 it('has live figures equal to those of the finished track', () => {
   const liveTrack = recordFixes(addAltitudeError(walkNorth(1500, {}, 300), 1));
-  liveTrack.endSegment();
-  expect(liveTrack.getFigures().statistics).toEqual(getTrackStatistics(liveTrack.points));
+  liveTrack.endSegment(0);
+  expect(liveTrack.getFigures(0).statistics).toEqual(getTrackStatistics(liveTrack.points));
 });

@@ -1,40 +1,86 @@
-import type { Fix } from '../model/fix';
+import type { FilteredFix } from '../location/locationFilter';
 import type { TrackPoint } from '../model/track';
-import { closeSegment, MAX_OUTLIER_COUNT, type RecorderState, recordFix } from './recorder';
-import { createStatisticsAccumulator } from '../statistics/trackStatistics';
+import { createSegmentRecorder, type SegmentRecorder } from './segmentRecorder';
+import { createTrackBuffer } from './trackBuffer';
 
 export type LiveTrack = ReturnType<typeof createLiveTrack>;
 
-/** Appends fixes to `points` in place and keeps its figures, in constant time per fix. */
+/** Also notices a change that was reported with an unusable fix in between. */
+function hasClockChanged(previous: FilteredFix, current: FilteredFix): boolean {
+  const clockStepSec = (current.fix.timestampMs - previous.fix.timestampMs) / 1000;
+  return Math.abs(clockStepSec - (current.timeSec - previous.timeSec)) >= 1;
+}
+
+/**
+ * Records usable fixes into `points`, in place, and keeps their figures. The points' timestamps are
+ * the recording's only clock. So that it also runs with no signal, the methods take `silenceSec`:
+ * the time since the last usable fix, or since the start or resume if there has been none.
+ */
 export function createLiveTrack(points: TrackPoint[]) {
-  const accumulator = createStatisticsAccumulator();
-  let recorder: RecorderState | null = null;
-  points.forEach(accumulator.addPoint);
+  const buffer = createTrackBuffer(points);
+  let segment: SegmentRecorder | null = null;
+  /** Time that was paused before there was a point to hold it. */
+  let carriedSec = 0;
 
-  function appendPoint(point: TrackPoint | null): void {
-    if (!point) return;
-    points.push(point);
-    accumulator.addPoint(point);
+  function getTimeSinceLastPointSec(silenceSec: number): number {
+    const lastPointMs = points.at(-1)?.timestampMs ?? 0;
+    const lastFixMs = segment?.getLastFix().fix.timestampMs ?? lastPointMs;
+    return (lastFixMs - lastPointMs) / 1000 + carriedSec + silenceSec;
   }
 
-  function addFix(fix: Fix): void {
-    if (recorder?.outlierCount === MAX_OUTLIER_COUNT) endSegment();
-    const isResuming = recorder === null && points.length > 0;
-    const { state, point } = recordFix(recorder, fix);
-    recorder = state;
-    appendPoint(point && isResuming ? { ...point, isAfterBreak: true } : point);
+  /** Returns the point that brings the track's time up to now, unless the last point does. */
+  function getClosingPoint(silenceSec: number): TrackPoint | null {
+    const lastPoint = points.at(-1);
+    const elapsedMs = Math.round(getTimeSinceLastPointSec(silenceSec) * 1000);
+    if (lastPoint?.timestampMs === undefined || elapsedMs === 0) return null;
+    const closingPoint = { ...lastPoint, timestampMs: lastPoint.timestampMs + elapsedMs };
+    delete closingPoint.isAfterBreak;
+    return closingPoint;
   }
 
-  function endSegment(): void {
-    appendPoint(recorder && closeSegment(recorder));
-    recorder = null;
+  function startSegment(first: FilteredFix, silenceSec: number): void {
+    segment = createSegmentRecorder(buffer, first, {
+      timestampMs: first.fix.timestampMs - Math.round((carriedSec + silenceSec) * 1000),
+      ...(points.length > 0 && { isAfterBreak: true }),
+    });
+    carriedSec = 0;
   }
 
-  function getFigures() {
-    const statistics = accumulator.getStatistics();
-    statistics.durationSec += recorder?.sinceLastPointSec ?? 0;
-    return { statistics, speedMps: recorder?.filter.speedMps ?? null, pointCount: points.length };
+  function endSegment(silenceSec: number): void {
+    segment?.finalize();
+    const closingPoint = getClosingPoint(silenceSec);
+    if (closingPoint) buffer.appendPoint(closingPoint);
+    if (points.length === 0) carriedSec += silenceSec;
+    buffer.finalizePoints(0);
+    segment = null;
   }
 
-  return { points, addFix, endSegment, getFigures };
+  function addFix(filteredFix: FilteredFix, silenceSec: number): void {
+    if (!segment) return startSegment(filteredFix, silenceSec);
+    const lastFix = segment.getLastFix();
+    const isJump = filteredFix.isAfterJump && !segment.isReacquiring();
+    if (!isJump && !hasClockChanged(lastFix, filteredFix)) return segment.addFix(filteredFix);
+    endSegment(0);
+    startSegment(filteredFix, filteredFix.timeSec - lastFix.timeSec);
+  }
+
+  function getFigures(silenceSec: number) {
+    const statistics = buffer.getStatistics();
+    statistics.durationSec += getTimeSinceLastPointSec(silenceSec);
+    return {
+      statistics,
+      speedMps: segment?.getLastFix().motion.speedMps ?? null,
+      pointCount: points.length,
+      finalPointCount: buffer.getFinalCount(),
+    };
+  }
+
+  return {
+    points,
+    addFix,
+    endSegment,
+    getClosingPoint,
+    getFigures,
+    finalizePoints: () => segment?.finalize(),
+  };
 }

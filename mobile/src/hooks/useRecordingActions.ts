@@ -1,38 +1,49 @@
 import { DEFAULT_ACTIVITY_BY_PROFILE } from '@forcella/core/model/activity';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../context/AppContext';
+import { useFormatter } from '../i18n/useFormatter';
+import type { RecordingSession } from '../stores/recording/recordingTypes';
 import { useLocationRequest } from './useLocationRequest';
 
-/** Recording commands that ask the user first. Each resolves to whether it took effect. */
+/** Recording commands for screens. Those that ask the user resolve to whether they took effect. */
 export function useRecordingActions() {
   const { t } = useTranslation();
-  const { prompts, recording, settings } = useStores();
+  const { formatDate } = useFormatter();
+  const navigation = useNavigation();
+  const { outing, prompts, settings } = useStores();
   const requestLocation = useLocationRequest();
 
   /** Starts a recording, or resumes the existing one. */
   async function startRecording(): Promise<boolean> {
     if (!(await requestLocation('record'))) return false;
-    recording.start({
-      origin: 'user',
-      activity: DEFAULT_ACTIVITY_BY_PROFILE[settings.getState().defaultProfile],
-    });
+    if (outing.getState().status !== 'idle') outing.resumeRecording();
+    else outing.record(DEFAULT_ACTIVITY_BY_PROFILE[settings.getState().defaultProfile]);
     return true;
   }
 
-  function confirmDiscard(): Promise<boolean> {
-    return prompts.confirm({
+  function stopForSaving(): void {
+    outing.stop();
+    navigation.navigate('SaveRecording');
+  }
+
+  async function discardRecording(): Promise<boolean> {
+    const isConfirmed = await prompts.confirm({
       title: t('recording.discard.title'),
       message: t('recording.discard.message'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-  }
-
-  async function discardRecording(): Promise<boolean> {
-    const isConfirmed = await confirmDiscard();
-    if (isConfirmed) await recording.discard();
+    if (isConfirmed) await outing.discard();
     return isConfirmed;
   }
 
-  return { startRecording, confirmDiscard, discardRecording };
+  function getDefaultName({ activity, startedAtMs }: RecordingSession): string {
+    return t('recording.save.defaultName', {
+      activity: t(`common.activity.${activity}`),
+      date: formatDate(startedAtMs),
+    });
+  }
+
+  return { startRecording, stopForSaving, discardRecording, getDefaultName };
 }

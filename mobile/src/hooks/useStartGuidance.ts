@@ -4,6 +4,7 @@ import { useServices, useStores } from '../context/AppContext';
 import type { GuidanceTarget } from '../stores/guidance/guidanceState';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 import { useLocationRequest } from './useLocationRequest';
+import { useOutingHandover } from './useOutingHandover';
 import { useProGate } from './useProGate';
 
 /** Storage rounds a track's coordinates to this precision. */
@@ -25,9 +26,13 @@ export function useStartGuidance(): AsyncAction<[target: GuidanceTarget]> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { connectivity } = useServices();
-  const { guidance, prompts } = useStores();
+  const { guidance, outing } = useStores();
   const requestLocation = useLocationRequest();
+  const handOverOuting = useOutingHandover();
   const requirePro = useProGate();
+
+  /** Returns to the Guidance screen when it is already on the stack. */
+  const showGuidance = () => navigation.navigate('Guidance', undefined, { pop: true });
 
   function getCurrentTarget(): GuidanceTarget | null {
     const state = guidance.getState();
@@ -36,25 +41,15 @@ export function useStartGuidance(): AsyncAction<[target: GuidanceTarget]> {
       : null;
   }
 
-  async function confirmReplacement(): Promise<boolean> {
-    const currentTarget = getCurrentTarget();
-    if (!currentTarget) return true;
-    return prompts.confirm({
-      title: t('guidance.start.replaceTitle'),
-      message: t('guidance.start.replaceMessage', { name: currentTarget.name }),
-      confirmLabel: t('guidance.start.replace'),
-    });
-  }
-
   const { run: start, isRunning } = useAsyncAction(async (target: GuidanceTarget) => {
-    if (!(await confirmReplacement()) || !(await requestLocation('navigate'))) return;
-    await guidance.start(target);
-    navigation.navigate('Guidance');
+    if (!(await requestLocation('navigate')) || !(await handOverOuting())) return;
+    await outing.navigate(target);
+    showGuidance();
   }, t('guidance.start.failed'));
 
   function run(target: GuidanceTarget): void {
     const currentTarget = getCurrentTarget();
-    if (currentTarget && isSameTarget(currentTarget, target)) navigation.navigate('Guidance');
+    if (currentTarget && isSameTarget(currentTarget, target)) showGuidance();
     else if (connectivity.getState()) start(target);
     else requirePro('offline', () => start(target));
   }

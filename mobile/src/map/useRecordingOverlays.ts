@@ -15,7 +15,10 @@ export function useRecordingOverlays(): MapOverlay[] {
   const pointCount = useStoreSelection(recording, ({ session }) =>
     isActive && session ? session.pointCount : 0,
   );
-  const tailIndex = Math.floor(Math.max(0, pointCount - 1) / TAIL_POINT_COUNT) * TAIL_POINT_COUNT;
+  const finalCount = useStoreSelection(recording, ({ session }) =>
+    isActive && session ? session.finalPointCount : 0,
+  );
+  const tailIndex = Math.floor(Math.max(0, finalCount - 1) / TAIL_POINT_COUNT) * TAIL_POINT_COUNT;
 
   const body = useMemo(
     () =>

@@ -3,17 +3,16 @@ import { createLocalizationStore } from '../i18n/localizationStore';
 import type { Services } from '../services/services';
 import { createDocumentStorage } from '../storage/documentStorage';
 import { createEntitlementStore } from './entitlement/entitlementStore';
-import { createGuidance } from './guidance/createGuidance';
 import { createImportStore } from './import/importStore';
 import { createLocationStore } from './location/locationStore';
 import { createMapStore } from './map/mapStore';
 import { createVisibleRouteStore } from './map/visibleRouteStore';
 import { createObservable } from './observable';
+import { createOuting } from './outing/createOuting';
 import { deleteOrphanedPhotos } from './photos/deleteOrphanedPhotos';
 import { createPlannerStore } from './planner/plannerStore';
 import { createPoiStore } from './pois/poiStore';
 import { createPromptStore } from './prompts/promptStore';
-import { createRecordingStore } from './recording/recordingStore';
 import { createRegionStore } from './regions/regionStore';
 import { fillImportedElevations } from './routes/fillRouteElevations';
 import { createRouteStore } from './routes/routeStore';
@@ -49,15 +48,14 @@ export function createStores(services: Services) {
   const routes = createRouteStore({ storage, clock, createId, errorLog, photos });
   const visibleRoutes = createVisibleRouteStore(routes);
   const pois = createPoiStore({ storage, clock, createId });
-  const recording = createRecordingStore({ services, storage, location, routes });
-  const guidance = createGuidance({
+  const { outing, guidance, recording } = createOuting({
     services,
     storage,
     tileStore,
     settings,
     localization,
     location,
-    recording,
+    routes,
   });
   const gpxImport = createImportStore({ ...services, storage, settings, routes, pois });
   gpxImport.subscribeToImportedItems(
@@ -92,8 +90,7 @@ export function createStores(services: Services) {
       runBestEffort('tours.load', tours.load),
     ]);
     await Promise.all([
-      runBestEffort('recording.load', recording.load),
-      runBestEffort('guidance.load', guidance.load),
+      runBestEffort('outing.load', outing.load),
       runBestEffort('regions.load', regions.load),
     ]);
     await runBestEffort('photos.deleteOrphans', () =>
@@ -124,6 +121,7 @@ export function createStores(services: Services) {
     routes,
     visibleRoutes,
     pois,
+    outing,
     recording,
     guidance,
     gpxImport,

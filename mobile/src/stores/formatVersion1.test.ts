@@ -45,13 +45,11 @@ it.each([
   ['settings', { locale: 'it', units: 'imperial' }],
   ['entitlement', { pro: true }],
   ['serverInfo', { info: { elevationResolutionM: 30 } }],
+  ['outing', { status: 'guidingInterrupted' }],
   ['map', { baseMapId: 'mtb' }],
   ['pois', { pois: [{ name: 'Spring', category: 'water', note: 'Cold', lat: 46.5, lon: 11.5 }] }],
   ['regions', { regions: [{ name: 'Valley', state: 'paused' }] }],
-  [
-    'recording',
-    { session: { status: 'interrupted', origin: 'guidance', moments: [{ note: 'Marmot' }] } },
-  ],
+  ['recording', { session: { origin: 'guidance', moments: [{ note: 'Marmot' }] } }],
   [
     'guidance',
     { status: 'interrupted', target: { name: 'Test' }, session: { elapsedMs: expect.any(Number) } },

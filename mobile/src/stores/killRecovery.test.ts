@@ -26,7 +26,7 @@ const getNewestRoute = ({ routes }) => routes.getState().summaries[0];
 
 const STEPS = {
   async record({ stores, services, progress }) {
-    stores.recording.start({ origin: 'user', activity: 'hiking' });
+    stores.outing.record('hiking');
     for (let second = 0; second < RECORDING_DURATION_SEC; second++) {
       await flushPromises();
       services.clock.advanceTime(1000);
@@ -38,11 +38,11 @@ const STEPS = {
   },
   async addMoment({ stores }, stepIndex) {
     if (stores.recording.getState().session)
-      await stores.recording.addMoment({ note: `Note ${stepIndex}` });
+      await stores.recording.saveMoment({ note: `Note ${stepIndex}` });
   },
   async save({ stores, progress }) {
     if (stores.recording.getState().session)
-      await stores.recording.save({ name: 'Walk', activity: 'hiking' });
+      await stores.outing.save({ name: 'Walk', activity: 'hiking' });
     progress.fixTimestampsMs = [];
   },
   async import({ stores }, stepIndex) {

@@ -58,6 +58,6 @@ export type Announcement =
   | { type: 'joinedAtEnd' }
   | { type: 'offRoute' | 'offRouteReminder'; distanceM: number; direction: Direction }
   | { type: 'wrongDirection' | 'directionCorrected' }
-  | { type: 'signalLost' | 'signalRegained' }
+  | { type: 'signalLost' | 'accessLost' | 'signalRegained' }
   | { type: 'arrivalAfterSunset'; sunsetMs: number }
   | { type: 'arrived' };

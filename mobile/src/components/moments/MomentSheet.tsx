@@ -1,40 +1,32 @@
 import { MAX_MOMENT_NOTE_LENGTH } from '@forcella/core/model/route';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useStoreSelection } from '../../hooks/useStoreState';
 import type { PhotoSource } from '../../services/photos/photoService';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { PhotoField } from './PhotoField';
+import { useMomentDraft } from './useMomentDraft';
 
 /** Adds a photo, a note or both to the running recording. */
 export function MomentSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { photos } = useServices();
-  const { prompts, recording } = useStores();
-  const hasPosition = useStoreSelection(recording, ({ session }) => (session?.pointCount ?? 0) > 0);
-  const [note, setNote] = useState('');
-  const [photoFileName, setPhotoFileName] = useState<string>();
-  const isEmpty = note.trim() === '' && photoFileName === undefined;
+  const { prompts } = useStores();
+  const draft = useMomentDraft();
+  const { isEmpty, photoFileName, positionQuality } = draft;
 
-  async function deletePhoto(): Promise<void> {
-    if (photoFileName !== undefined) await photos.deletePhoto(photoFileName);
-    setPhotoFileName(undefined);
-  }
-
-  const removePhoto = useAsyncAction(deletePhoto);
+  const removePhoto = useAsyncAction(draft.removePhoto);
   const addPhoto = useAsyncAction(async (source: PhotoSource) => {
     const result = await photos.addPhoto(source);
-    if (result.status === 'saved') setPhotoFileName(result.fileName);
+    if (result.status === 'saved') draft.setPhotoFileName(result.fileName);
     else if (result.status !== 'cancelled')
       prompts.showError(t(`recording.moment.${result.status}`));
   });
   const saveMoment = useAsyncAction(async () => {
-    await recording.addMoment({ note: note.trim(), photoFileName });
+    await draft.save();
     prompts.showSuccess(t('recording.moment.saved'));
     onClose();
   });
@@ -48,7 +40,7 @@ export function MomentSheet({ onClose }: { onClose: () => void }) {
     };
     if (!isEmpty && !(await prompts.confirm(question))) return;
     onClose();
-    await deletePhoto();
+    await draft.discard();
   });
 
   return (
@@ -58,20 +50,25 @@ export function MomentSheet({ onClose }: { onClose: () => void }) {
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={isEmpty || !hasPosition}
+          isDisabled={isEmpty || positionQuality === 'unknown'}
           isLoading={saveMoment.isRunning}
           onPress={saveMoment.run}
         />
       }
     >
-      {!hasPosition && <Notice tone="warning" message={t('recording.waitingForSignal')} />}
+      {positionQuality === 'uncertain' && (
+        <Notice tone="warning" message={t('recording.moment.noSignal')} />
+      )}
+      {positionQuality === 'unknown' && (
+        <Notice tone="warning" message={t('recording.waitingForSignal')} />
+      )}
       <PhotoField photoFileName={photoFileName} onAdd={addPhoto.run} onRemove={removePhoto.run} />
       <TextField
         label={t('recording.moment.note')}
         placeholder={t('recording.moment.notePlaceholder')}
         multiline
         maxLength={MAX_MOMENT_NOTE_LENGTH}
-        onChangeText={setNote}
+        onChangeText={draft.setNote}
       />
     </Sheet>
   );

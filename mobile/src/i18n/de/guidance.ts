@@ -101,6 +101,8 @@ export const guidance: typeof english = {
     wrongDirection: 'Du bist in die falsche Richtung unterwegs. Kehre um.',
     directionCorrected: 'Die Richtung stimmt wieder.',
     signalLost: 'Kein GPS-Signal. Bis es zurück ist, gibt es keine Ansagen.',
+    accessLost:
+      'Der Standortzugriff ist aus. Bis du ihn wieder einschaltest, gibt es keine Ansagen.',
     signalRegained: 'Das GPS-Signal ist wieder da.',
     arrivalAfterSunset:
       'Bei diesem Tempo kommst du erst nach Sonnenuntergang an. Der ist heute um {{time}} Uhr.',
@@ -132,6 +134,7 @@ export const guidance: typeof english = {
   },
   warning: {
     afterSunset: 'Ankunft nach Sonnenuntergang ({{time}})',
+    offline: 'Du bist offline. Die Navigation läuft weiter, die Karte kann aber Lücken haben.',
     missingJunctions: 'Wegdaten fehlen. Ansagen können ausbleiben.',
     storage:
       'Dein Fortschritt lässt sich nicht speichern. Gib Speicher frei und lass die App laufen.',

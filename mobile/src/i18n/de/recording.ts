@@ -5,6 +5,8 @@ export const recording: typeof english = {
   status: {
     recording: 'Aufzeichnung läuft',
     paused: 'Pausiert',
+    arrived: 'Aufzeichnung endet am Ziel',
+    stopped: 'Noch nicht gespeichert',
     interrupted: 'Aufzeichnung unterbrochen',
   },
   waitingForSignal: 'Genaue GPS-Position wird gesucht. Freie Sicht zum Himmel hilft.',
@@ -18,6 +20,17 @@ export const recording: typeof english = {
   pause: 'Pause',
   resume: 'Weiter',
   stop: 'Stopp',
+  keepRecording: 'Weiter aufzeichnen',
+  incomplete:
+    'Ein Teil dieser Aufzeichnung ist gerade nicht lesbar. Er bleibt auf dem Handy und wird ergänzt, sobald er wieder lesbar ist.',
+  unsaved: {
+    title: 'Offene Aufzeichnung',
+    message:
+      'Deine Aufzeichnung vom {{date}} ({{distance}} in {{duration}}) ist noch nicht gespeichert.',
+    save: 'Speichern und starten',
+    continue: 'Auf dieser Route fortsetzen',
+    saved: 'Aufzeichnung unter „Meine Routen“ gespeichert',
+  },
   resumePrompt: {
     message: '{{distance}} in {{duration}} sind auf diesem Handy gesichert.',
     resume: 'Aufzeichnung fortsetzen',
@@ -25,8 +38,11 @@ export const recording: typeof english = {
   save: {
     title: 'Aufzeichnung speichern',
     defaultName: '{{activity}}, {{date}}',
+    endAtDestination: 'Am Ziel beenden',
+    beyondLeftOut: 'Die {{distance}} danach entfallen',
+    beyondIncluded: 'Die {{distance}} danach zählen mit',
     emptyTitle: 'Noch nichts aufgezeichnet',
-    emptyMessage: 'Seit dem Start gab es keine genaue GPS-Position.',
+    emptyMessage: 'Du hast dich noch nicht bewegt, oder es gab keine genaue GPS-Position.',
   },
   discard: {
     title: 'Aufzeichnung verwerfen?',
@@ -43,6 +59,9 @@ export const recording: typeof english = {
     note: 'Notiz',
     notePlaceholder: 'Woran möchtest du dich erinnern?',
     saved: 'Moment gespeichert',
+    uncertain: 'Position unsicher',
+    noSignal:
+      'Kein GPS-Signal, die Position ist unsicher. Sie wird korrigiert, sobald es wieder da ist.',
     discardTitle: 'Moment verwerfen?',
     discardMessage: 'Foto und Notiz sind noch nicht gespeichert.',
     delete: 'Moment löschen',

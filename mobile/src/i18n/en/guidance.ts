@@ -99,6 +99,7 @@ export const guidance = {
     wrongDirection: 'You are going the wrong way. Turn around.',
     directionCorrected: 'You are going the right way again.',
     signalLost: 'No GPS signal. There are no instructions until it is back.',
+    accessLost: 'Location access is off. There are no instructions until you turn it back on.',
     signalRegained: 'The GPS signal is back.',
     arrivalAfterSunset: 'At this pace you will arrive after sunset, which is at {{time}}.',
     arrived: 'You have reached your destination.',
@@ -129,6 +130,7 @@ export const guidance = {
   },
   warning: {
     afterSunset: 'Arrival after sunset ({{time}})',
+    offline: 'You are offline. Navigation continues, but the map may have gaps.',
     missingJunctions: 'Path data could not be loaded, so some forks may not be announced.',
     storage: 'Your progress cannot be saved. Free up storage and keep the app running.',
     speech: 'The voice is not working. Check your phone’s text-to-speech settings.',

@@ -3,6 +3,8 @@ export const recording = {
   status: {
     recording: 'Recording',
     paused: 'Paused',
+    arrived: 'Recording ends at the destination',
+    stopped: 'Not saved yet',
     interrupted: 'Recording interrupted',
   },
   waitingForSignal: 'Waiting for an accurate GPS position. A clear view of the sky helps.',
@@ -15,6 +17,16 @@ export const recording = {
   pause: 'Pause',
   resume: 'Resume',
   stop: 'Stop',
+  keepRecording: 'Keep recording',
+  incomplete:
+    'Part of this recording cannot be read right now. It stays on this phone and is added as soon as it can be read.',
+  unsaved: {
+    title: 'Unsaved recording',
+    message: 'Your recording of {{date}} ({{distance}} in {{duration}}) has not been saved yet.',
+    save: 'Save it and start',
+    continue: 'Continue it on this route',
+    saved: 'Recording saved to My Routes',
+  },
   resumePrompt: {
     message: '{{distance}} in {{duration}} are safe on this phone.',
     resume: 'Resume recording',
@@ -22,8 +34,11 @@ export const recording = {
   save: {
     title: 'Save recording',
     defaultName: '{{activity}}, {{date}}',
+    endAtDestination: 'End at the destination',
+    beyondLeftOut: 'Leaves out the {{distance}} after it',
+    beyondIncluded: 'The {{distance}} after it are saved too',
     emptyTitle: 'Nothing recorded yet',
-    emptyMessage: 'No accurate GPS position has arrived since you started.',
+    emptyMessage: 'You have not moved yet, or there was no accurate GPS position.',
   },
   discard: {
     title: 'Discard this recording?',
@@ -40,6 +55,9 @@ export const recording = {
     note: 'Note',
     notePlaceholder: 'What do you want to remember?',
     saved: 'Moment saved',
+    uncertain: 'Position uncertain',
+    noSignal:
+      'No GPS signal, so the position is uncertain. It is corrected when the signal is back.',
     discardTitle: 'Discard this moment?',
     discardMessage: 'Its photo and note have not been saved.',
     delete: 'Delete moment',

@@ -101,6 +101,8 @@ export const guidance: typeof english = {
     wrongDirection: 'Stai andando nella direzione sbagliata. Torna indietro.',
     directionCorrected: 'Ora la direzione è giusta.',
     signalLost: 'Segnale GPS assente. Non ci saranno indicazioni finché non torna.',
+    accessLost:
+      'L’accesso alla posizione è disattivato. Niente indicazioni finché non lo riattivi.',
     signalRegained: 'Il segnale GPS è tornato.',
     arrivalAfterSunset: 'Con questo passo arriverai dopo il tramonto, che oggi è alle {{time}}.',
     arrived: 'Hai raggiunto la destinazione.',
@@ -131,6 +133,7 @@ export const guidance: typeof english = {
   },
   warning: {
     afterSunset: 'Arrivo dopo il tramonto ({{time}})',
+    offline: 'Sei offline. La navigazione continua, ma la mappa può essere incompleta.',
     missingJunctions: 'Sentieri non caricati: può mancare qualche indicazione.',
     storage: 'Impossibile salvare i progressi. Libera spazio e non chiudere l’app.',
     speech: 'La voce non funziona. Controlla la sintesi vocale nelle impostazioni del telefono.',

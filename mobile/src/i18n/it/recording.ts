@@ -5,6 +5,8 @@ export const recording: typeof english = {
   status: {
     recording: 'Registrazione in corso',
     paused: 'In pausa',
+    arrived: 'La registrazione termina all’arrivo',
+    stopped: 'Non ancora salvata',
     interrupted: 'Registrazione interrotta',
   },
   waitingForSignal: 'In attesa di una posizione GPS precisa. Meglio a cielo aperto.',
@@ -17,6 +19,17 @@ export const recording: typeof english = {
   pause: 'Pausa',
   resume: 'Riprendi',
   stop: 'Termina',
+  keepRecording: 'Continua a registrare',
+  incomplete:
+    'Una parte di questa registrazione al momento non è leggibile. Resta sul telefono e sarà aggiunta appena possibile.',
+  unsaved: {
+    title: 'Registrazione non salvata',
+    message:
+      'La tua registrazione ({{date}}, {{distance}} in {{duration}}) non è ancora stata salvata.',
+    save: 'Salvala e parti',
+    continue: 'Continuala su questo percorso',
+    saved: 'Registrazione salvata tra i tuoi percorsi',
+  },
   resumePrompt: {
     message: '{{distance}} in {{duration}} sono al sicuro su questo telefono.',
     resume: 'Riprendi la registrazione',
@@ -24,8 +37,11 @@ export const recording: typeof english = {
   save: {
     title: 'Salva la registrazione',
     defaultName: '{{activity}}, {{date}}',
+    endAtDestination: 'Termina all’arrivo',
+    beyondLeftOut: 'Esclude il tratto successivo di {{distance}}',
+    beyondIncluded: 'Include il tratto successivo di {{distance}}',
     emptyTitle: 'Ancora nulla di registrato',
-    emptyMessage: 'Dalla partenza non è arrivata una posizione GPS precisa.',
+    emptyMessage: 'Non c’è stato alcuno spostamento, oppure mancava una posizione GPS precisa.',
   },
   discard: {
     title: 'Scartare la registrazione?',
@@ -42,6 +58,8 @@ export const recording: typeof english = {
     note: 'Nota',
     notePlaceholder: 'Che cosa vuoi ricordare?',
     saved: 'Momento salvato',
+    uncertain: 'Posizione incerta',
+    noSignal: 'Senza segnale GPS la posizione è incerta. Sarà corretta appena il segnale ritorna.',
     discardTitle: 'Scartare questo momento?',
     discardMessage: 'La foto e la nota non sono state salvate.',
     delete: 'Elimina il momento',

@@ -40,7 +40,7 @@ function SituationBar() {
       <Row gap={12} style={[styles.bar, { backgroundColor: colors[background] }]}>
         <SituationIcon
           situation={situation}
-          headingDeg={guidance.session.motion.courseDeg ?? 0}
+          headingDeg={guidance.motion?.courseDeg ?? 0}
           size={32}
           color={foreground}
         />

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useCompassHeadingDeg } from '../../hooks/usePosition';
 import { TrailMap } from '../../map/TrailMap';
+import { useRemoveScreenWhen } from '../../navigation/useRemoveScreenWhen';
 import { SPACING } from '../../styles/theme';
 import { Banner } from './banner/Banner';
 import { MapControls } from './map/MapControls';
@@ -17,6 +18,7 @@ import { Warnings } from './Warnings';
 export function GuidanceScreen() {
   const view = useActiveGuidance();
   useKeepAwake();
+  useRemoveScreenWhen(view === null);
   return view && <RunningGuidance {...view} />;
 }
 
@@ -34,7 +36,7 @@ function RunningGuidance({ guidance, situation }: GuidanceView) {
   const [visible, handleVisibleLayout] = useLayoutSize();
   const [bottom, handleBottomLayout] = useLayoutSize();
   const compassHeadingDeg = useCompassHeadingDeg();
-  const headingDeg = compassHeadingDeg ?? guidance.session.motion.courseDeg;
+  const headingDeg = compassHeadingDeg ?? guidance.motion?.courseDeg ?? null;
   const overlays = useGuidanceOverlays(guidance, getShownPosition(guidance), headingDeg);
   const camera = useGuidanceCamera(guidance, compassHeadingDeg, {
     top: top.height,

@@ -1,8 +1,9 @@
-import { mdiWeatherSunsetDown } from '@mdi/js';
-import { memo, useState } from 'react';
+import { mdiCloudOffOutline, mdiWeatherSunsetDown } from '@mdi/js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useStores } from '../../context/AppContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreSelection, useStoreState } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 
@@ -13,8 +14,14 @@ const WARNING_KINDS = [
   'storage',
   'afterSunset',
   'missingJunctions',
+  'offline',
 ] as const;
 type WarningKind = (typeof WARNING_KINDS)[number];
+
+const WARNING_ICONS: Partial<Record<WarningKind, string>> = {
+  afterSunset: mdiWeatherSunsetDown,
+  offline: mdiCloudOffOutline,
+};
 
 interface WarningsProps {
   missedSunsetMs: number | null;
@@ -34,23 +41,26 @@ export const Warnings = memo(function Warnings({ missedSunsetMs, hasMissingTiles
     backgroundOff: useStoreSelection(settings, (state) => !state.backgroundLocation),
     afterSunset: missedSunsetMs !== null,
     missingJunctions: hasMissingTiles,
+    offline: !useIsOnline(),
   };
-  const [acknowledgedKinds, setAcknowledgedKinds] = useState<WarningKind[]>([]);
+  const dismissedKinds = useStoreSelection(guidance, (state) =>
+    state.status === 'active' ? state.dismissedWarnings : null,
+  );
   const kind = WARNING_KINDS.find(
-    (candidate) => isRaised[candidate] && !acknowledgedKinds.includes(candidate),
+    (candidate) => isRaised[candidate] && !dismissedKinds?.includes(candidate),
   );
   if (!kind) return null;
 
   return (
     <Notice
       tone="warning"
-      icon={kind === 'afterSunset' ? mdiWeatherSunsetDown : undefined}
+      icon={WARNING_ICONS[kind]}
       message={t(`guidance.warning.${kind}`, {
         time: missedSunsetMs && formatTime(missedSunsetMs),
       })}
       action={{
         label: t('common.ok'),
-        onPress: () => setAcknowledgedKinds([...acknowledgedKinds, kind]),
+        onPress: () => guidance.dismissWarning(kind),
       }}
     />
   );

@@ -1,11 +1,12 @@
 import { mdiChevronRight } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useStores } from '../../context/AppContext';
-import { useStoreSelection, useStoreState } from '../../hooks/useStoreState';
+import { useOutingStatus, useStopwatchSec } from '../../hooks/useOuting';
+import { useStoreSelection } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
@@ -13,20 +14,26 @@ import { RecordingStatus } from './RecordingStatus';
 
 /** Leads from any tab back to the unsaved recording, unless the guidance bar stands for it. */
 export function RecordingBar() {
+  const status = useOutingStatus();
+  // A screen that covers the tabs keeps them mounted, and each fix would render the bar unseen.
+  const isShown = useIsFocused() && !['idle', 'guiding', 'arrived'].includes(status);
+  return isShown ? <FigureBar /> : null;
+}
+
+function FigureBar() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { guidance, recording } = useStores();
-  const { session } = useStoreState(recording);
-  const isGuiding = useStoreSelection(guidance, ({ status }) => status === 'active');
+  const { recording } = useStores();
+  const distanceM = useStoreSelection(
+    recording,
+    ({ session }) => session?.statistics.distanceM ?? 0,
+  );
+  const durationSec = useStopwatchSec();
   const { formatDistance, formatStopwatch } = useFormatter();
-  if (!session || (isGuiding && session.origin === 'guidance' && session.status === 'recording'))
-    return null;
-
-  const { distanceM, durationSec } = session.statistics;
   return (
     <Touchable onPress={() => navigation.navigate('Recording')} style={styles.bar}>
       <View style={styles.texts}>
-        <RecordingStatus status={session.status} />
+        <RecordingStatus />
         <AppText variant="subheading">{`${formatStopwatch(durationSec)} · ${formatDistance(distanceM)}`}</AppText>
       </View>
       <Icon path={mdiChevronRight} color="textMuted" />

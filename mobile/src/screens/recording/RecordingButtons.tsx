@@ -1,27 +1,30 @@
+import { isGuided } from '@forcella/core/outing/outingStatus';
 import { mdiPause, mdiPlay, mdiStop } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOutingStatus } from '../../hooks/useOuting';
 import { useRecordingActions } from '../../hooks/useRecordingActions';
+import { useStopGuidance } from '../../hooks/useStopGuidance';
 
-export function RecordingButtons({ isRecording }: { isRecording: boolean }) {
+export function RecordingButtons() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { recording } = useStores();
-  const { startRecording } = useRecordingActions();
+  const { outing } = useStores();
+  const status = useOutingStatus();
+  const stopGuidance = useStopGuidance();
+  const { startRecording, stopForSaving } = useRecordingActions();
   const resumeRecording = useAsyncAction(startRecording, t('common.location.failed'));
   return (
     <Row isWrapping>
-      {isRecording ? (
+      {status === 'recording' || status === 'guiding' ? (
         <Button
           variant="secondary"
           icon={mdiPause}
           label={t('recording.pause')}
-          onPress={recording.pause}
+          onPress={outing.pauseRecording}
           style={styles.button}
         />
       ) : (
@@ -36,7 +39,7 @@ export function RecordingButtons({ isRecording }: { isRecording: boolean }) {
         variant="danger"
         icon={mdiStop}
         label={t('recording.stop')}
-        onPress={() => navigation.navigate('SaveRecording')}
+        onPress={isGuided(status) ? stopGuidance : stopForSaving}
         style={styles.button}
       />
     </Row>

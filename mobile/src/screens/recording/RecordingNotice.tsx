@@ -1,3 +1,4 @@
+import { isRecorderRunning } from '@forcella/core/outing/outingStatus';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useServices, useStores } from '../../context/AppContext';
@@ -8,8 +9,9 @@ import { useStoreState } from '../../hooks/useStoreState';
 export function RecordingNotice() {
   const { t } = useTranslation();
   const { permissions } = useServices();
-  const { location, recording, settings } = useStores();
+  const { location, outing, recording, settings } = useStores();
   const { session, hasFlushFailed } = useStoreState(recording);
+  const { status, reception } = useStoreState(outing);
   const { access } = useStoreState(location);
   const { backgroundLocation } = useStoreState(settings);
   const openSettings = useAsyncAction(
@@ -19,7 +21,7 @@ export function RecordingNotice() {
   const enableBackground = useAsyncAction(() => settings.update({ backgroundLocation: true }));
 
   if (hasFlushFailed) return <Notice tone="danger" message={t('recording.flushFailed')} />;
-  if (session?.status !== 'recording') return null;
+  if (!session || !isRecorderRunning(status)) return null;
   if (access !== 'granted') {
     return (
       <Notice
@@ -31,7 +33,9 @@ export function RecordingNotice() {
   }
   if (session.speedMps === null)
     return <Notice tone="warning" message={t('recording.waitingForSignal')} />;
-  if (session.isSignalLost) return <Notice tone="warning" message={t('recording.signalLost')} />;
+  if (reception === 'signalLost')
+    return <Notice tone="warning" message={t('recording.signalLost')} />;
+  if (session.isIncomplete) return <Notice tone="warning" message={t('recording.incomplete')} />;
   if (backgroundLocation) return null;
   return (
     <Notice

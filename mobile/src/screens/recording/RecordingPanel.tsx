@@ -10,6 +10,7 @@ import { MomentSheet } from '../../components/moments/MomentSheet';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { useStores } from '../../context/AppContext';
+import { useStopwatchSec } from '../../hooks/useOuting';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 import { RADIUS, SPACING } from '../../styles/theme';
@@ -20,19 +21,21 @@ import { RecordingStatus } from './RecordingStatus';
 export function RecordingPanel() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { recording } = useStores();
+  const { outing, recording } = useStores();
   const { session } = useStoreState(recording);
+  const { reception } = useStoreState(outing);
+  const durationSec = useStopwatchSec();
   const formatter = useFormatter();
   const [isAddingMoment, setIsAddingMoment] = useState(false);
   if (!session) return null;
 
-  const { distanceM, ascentM, durationSec } = session.statistics;
-  const speedMps = session.isSignalLost ? null : session.speedMps;
+  const { distanceM, ascentM } = session.statistics;
+  const speedMps = reception === 'available' ? session.speedMps : null;
   return (
     <Panel style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}>
       <Row>
         <View style={styles.time}>
-          <RecordingStatus status={session.status} />
+          <RecordingStatus />
           <AppText
             variant="display"
             aria-label={`${t('common.duration')}: ${formatter.formatDuration(durationSec)}`}
@@ -59,7 +62,7 @@ export function RecordingPanel() {
         ]}
       />
       <RecordingNotice />
-      <RecordingButtons isRecording={session.status === 'recording'} />
+      <RecordingButtons />
       {isAddingMoment && <MomentSheet onClose={() => setIsAddingMoment(false)} />}
     </Panel>
   );

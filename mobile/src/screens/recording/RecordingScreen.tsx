@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { MapHeader } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
+import { useOutingStatus } from '../../hooks/useOuting';
 import { useCurrentFix } from '../../hooks/usePosition';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { createMomentOverlay, MOMENT_LAYER_ID } from '../../map/overlays/momentOverlay';
@@ -14,6 +15,7 @@ import { useDefaultCamera } from '../../map/useDefaultCamera';
 import { useFollowingCamera } from '../../map/useFollowingCamera';
 import { usePositionOverlay } from '../../map/usePositionOverlay';
 import { useRecordingOverlays } from '../../map/useRecordingOverlays';
+import { useRemoveScreenWhen } from '../../navigation/useRemoveScreenWhen';
 import { RADIUS } from '../../styles/theme';
 import { RecordingPanel } from './RecordingPanel';
 
@@ -23,6 +25,7 @@ export function RecordingScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const moments = useStoreSelection(useStores().recording, ({ session }) => session?.moments);
+  useRemoveScreenWhen(useOutingStatus() === 'idle');
   const fix = useCurrentFix();
   const momentOverlay = useMemo(() => createMomentOverlay(moments ?? []), [moments]);
   const overlays = [...useRecordingOverlays(), momentOverlay, usePositionOverlay(fix)];

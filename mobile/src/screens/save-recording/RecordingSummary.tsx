@@ -1,29 +1,58 @@
 import { createElevationProfile } from '@forcella/core/statistics/elevationProfile';
-import type { TrackStatistics } from '@forcella/core/statistics/trackStatistics';
-import { useState } from 'react';
+import { mdiFlagCheckered } from '@mdi/js';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { FigureGrid } from '../../components/FigureGrid';
+import { SwitchRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { ProfileChart } from '../../components/profile/ProfileChart';
+import { RecordedFigures } from '../../components/RecordedFigures';
+import { ListSection } from '../../components/Section';
 import { useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../i18n/useFormatter';
+import type { RecordingSession } from '../../stores/recording/recordingTypes';
 
-export function RecordingSummary({ statistics }: { statistics: TrackStatistics }) {
+/** Less than this is a few steps around the destination, and not worth a choice. */
+const MIN_DISTANCE_BEYOND_M = 100;
+
+export function RecordingSummary({ session }: { session: RecordingSession }) {
   const { t } = useTranslation();
   const { recording } = useStores();
-  const { formatDistance, formatDuration, formatElevation } = useFormatter();
-  const [profile] = useState(() => createElevationProfile(recording.getTrack()));
+  const { formatDistance } = useFormatter();
+  const { destination, isIncomplete } = session;
+  const track = recording.getTrack();
+  const profile = useMemo(() => createElevationProfile(track), [track]);
+  const reload = useAsyncAction(recording.reload);
   return (
-    <Card>
-      <FigureGrid
-        figures={[
-          { label: t('common.distance'), value: formatDistance(statistics.distanceM) },
-          { label: t('common.duration'), value: formatDuration(statistics.durationSec) },
-          { label: t('common.ascent'), value: formatElevation(statistics.ascentM) },
-          { label: t('common.descent'), value: formatElevation(statistics.descentM) },
-        ]}
-      />
-      <ProfileChart profile={profile} height={64} />
-    </Card>
+    <>
+      {isIncomplete && (
+        <Notice
+          tone="warning"
+          message={t('recording.incomplete')}
+          action={{ label: t('common.retry'), onPress: reload.run }}
+        />
+      )}
+      {destination && destination.distanceBeyondM >= MIN_DISTANCE_BEYOND_M && (
+        <ListSection>
+          <SwitchRow
+            icon={mdiFlagCheckered}
+            title={t('recording.save.endAtDestination')}
+            subtitle={t(
+              `recording.save.${destination.isEnd ? 'beyondLeftOut' : 'beyondIncluded'}`,
+              {
+                distance: formatDistance(destination.distanceBeyondM),
+              },
+            )}
+            value={destination.isEnd}
+            onChange={recording.setEndsAtDestination}
+          />
+        </ListSection>
+      )}
+      <Card>
+        <RecordedFigures />
+        <ProfileChart profile={profile} height={64} />
+      </Card>
+    </>
   );
 }

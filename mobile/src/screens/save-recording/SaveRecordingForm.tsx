@@ -1,7 +1,6 @@
 import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityPicker } from '../../components/ActivityPicker';
 import { Button } from '../../components/Button';
@@ -13,34 +12,23 @@ import { TextField } from '../../components/TextField';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecordingActions } from '../../hooks/useRecordingActions';
-import { useFormatter } from '../../i18n/useFormatter';
 import type { RecordingSession } from '../../stores/recording/recordingTypes';
 import { RecordingSummary } from './RecordingSummary';
 
 export function SaveRecordingForm({ session }: { session: RecordingSession }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { recording } = useStores();
-  const { formatDate } = useFormatter();
-  const { discardRecording } = useRecordingActions();
-  const [activity, setActivity] = useState(session.activity);
-  const [typedName, setTypedName] = useState(session.name);
-  const name =
-    typedName ??
-    t('recording.save.defaultName', {
-      activity: t(`common.activity.${activity}`),
-      date: formatDate(session.startedAtMs),
-    });
+  const { outing, recording } = useStores();
+  const { discardRecording, getDefaultName } = useRecordingActions();
+  const { activity, name = getDefaultName(session) } = session;
   const isNameMissing = name.trim() === '';
 
   const saveAndOpen = useAsyncAction(async () => {
-    const { id } = await recording.save({ name, activity });
+    const { id } = await outing.save({ name, activity });
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'MyRoutes' }));
     navigation.navigate('RouteDetail', { routeId: id });
   });
-  const discardAndClose = useAsyncAction(async () => {
-    if (await discardRecording()) navigation.dispatch(StackActions.popToTop());
-  });
+  const discard = useAsyncAction(discardRecording);
 
   return (
     <StackScreen
@@ -51,7 +39,7 @@ export function SaveRecordingForm({ session }: { session: RecordingSession }) {
           color="danger"
           label={t('common.discard')}
           isDisabled={saveAndOpen.isRunning}
-          onPress={discardAndClose.run}
+          onPress={discard.run}
         />
       }
       footer={
@@ -67,14 +55,18 @@ export function SaveRecordingForm({ session }: { session: RecordingSession }) {
         <TextField
           label={t('common.name')}
           value={name}
-          onChangeText={setTypedName}
+          onChangeText={(text) => recording.updateDetails({ name: text })}
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
           error={isNameMissing ? t('common.nameRequired') : undefined}
         />
-        <RecordingSummary statistics={session.statistics} />
+        <RecordingSummary session={session} />
         <RadioField label={t('common.activityLabel')}>
-          <ActivityPicker role="radio" selectedActivities={[activity]} onPress={setActivity} />
+          <ActivityPicker
+            role="radio"
+            selectedActivities={[activity]}
+            onPress={(choice) => recording.updateDetails({ activity: choice })}
+          />
         </RadioField>
         <MomentStrip moments={session.moments} />
       </ScrollContent>

@@ -1,28 +1,25 @@
 import { mdiCrosshairsQuestion } from '@mdi/js';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOutingStatus } from '../../hooks/useOuting';
 import { useStoreState } from '../../hooks/useStoreState';
+import { useRemoveScreenWhen } from '../../navigation/useRemoveScreenWhen';
+import { hasContent } from '../../stores/recording/hasContent';
 import { SaveRecordingForm } from './SaveRecordingForm';
 
 export function SaveRecordingScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { recording } = useStores();
+  const { outing, recording } = useStores();
   const { session } = useStoreState(recording);
-  const discardRecording = useAsyncAction(async () => {
-    await recording.discard();
-    navigation.dispatch(StackActions.popToTop());
-  });
-  useEffect(() => recording.pause(), [recording]);
+  const discardRecording = useAsyncAction(outing.discard);
+  useRemoveScreenWhen(useOutingStatus() !== 'stopped');
 
   if (!session) return null;
-  if (session.pointCount > 0) return <SaveRecordingForm session={session} />;
+  if (hasContent(session)) return <SaveRecordingForm session={session} />;
   return (
     <StackScreen title={t('recording.save.title')}>
       <EmptyState

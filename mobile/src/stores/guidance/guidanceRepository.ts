@@ -1,6 +1,7 @@
 import { sessionSchema } from '@forcella/core/guidance/session/session';
 import { ACTIVITIES } from '@forcella/core/model/activity';
 import { z } from 'zod';
+import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { decodeTrack, encodedTrackSchema, encodeTrack } from '../../storage/trackCodec';
 import { runInSlices } from '../../tasks/runInSlices';
@@ -29,7 +30,10 @@ export interface GuidanceRepository {
   clear: () => Promise<void>;
 }
 
-export function createGuidanceRepository(storage: DocumentStorage): GuidanceRepository {
+export function createGuidanceRepository(
+  storage: DocumentStorage,
+  errorLog: ErrorLog,
+): GuidanceRepository {
   const { enqueue } = createSerialQueue();
   let storedTargetId: string | null = null;
 
@@ -39,7 +43,9 @@ export function createGuidanceRepository(storage: DocumentStorage): GuidanceRepo
     if (target.status === 'damaged') return { status: 'damaged' };
 
     const { id, name, activity } = target.value;
-    const track = await runInSlices(decodeTrack(target.value.track)).catch(() => null);
+    const track = await errorLog.runBestEffort('guidance.decodeTrack', () =>
+      runInSlices(decodeTrack(target.value.track)),
+    );
     if (!track) return { status: 'damaged' };
 
     storedTargetId = id;

@@ -1,7 +1,9 @@
 import type { GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import type { Session } from '@forcella/core/guidance/session/session';
+import type { Motion } from '@forcella/core/location/motion';
 import type { Fix } from '@forcella/core/model/fix';
 import type { Route } from '@forcella/core/model/route';
+import type { Reception } from '../location/watchFilteredFixes';
 
 /** A route or a tour. Guidance keeps its own copy, so editing or deleting the source is safe. */
 export type GuidanceTarget = Pick<Route, 'name' | 'activity' | 'track'>;
@@ -20,8 +22,12 @@ export interface ActiveGuidance extends GuidanceSnapshot {
   route: GuidedRoute;
   session: Session;
   fix: Fix | null;
+  motion: Motion | null;
+  reception: Reception;
   /** Whether junction tiles failed to load, so that some maneuvers come from geometry. */
   hasMissingTiles: boolean;
+  /** The kinds of warning that the user has acknowledged on this route. */
+  dismissedWarnings: readonly string[];
 }
 
 export type GuidanceState =

@@ -102,7 +102,7 @@ describe('the guidance store', () => {
   it('starts from a position that is already known', async () => {
     const app = await startGuidance(ROUTE);
     await app.walk(START, [0, 100]);
-    await app.stores.guidance.start({
+    await app.stores.outing.navigate({
       name: 'Other',
       activity: 'hiking',
       track: createTrack(ROUTE),
@@ -113,7 +113,7 @@ describe('the guidance store', () => {
   it('speaks the mirrored turn on a reversed route', async () => {
     const app = await startGuidance(ROUTE);
     await app.walk(START, JUNCTION, [-100, 200]);
-    await app.stores.guidance.reverse();
+    await app.stores.outing.reverseRoute();
     await app.walk([-100, 200], JUNCTION);
     expect(app.getSpokenTexts().at(-1)).toBe('Now turn right.');
   });
@@ -121,14 +121,14 @@ describe('the guidance store', () => {
   it('leads back from the destination', async () => {
     const app = await startGuidance(ROUTE);
     await app.walk(...ROUTE);
-    await app.stores.guidance.reverse();
+    await app.stores.outing.reverseRoute();
     await app.walk(END, JUNCTION);
     expect(app.getSpokenTexts().at(-1)).toBe('Now turn right.');
   });
 
   it('announces each turn once after running guidance is replaced', async () => {
     const app = await startGuidance([START, BRANCH_END]);
-    await app.stores.guidance.start({
+    await app.stores.outing.navigate({
       name: 'Other',
       activity: 'hiking',
       track: createTrack(ROUTE),
@@ -145,18 +145,18 @@ describe('the guidance store', () => {
   });
 
   it('stays stopped when it is stopped during a reversal', async () => {
-    const { guidance } = (await startGuidance(ROUTE)).stores;
-    const reversal = guidance.reverse();
+    const { guidance, outing } = (await startGuidance(ROUTE)).stores;
+    const reversal = outing.reverseRoute();
     await Promise.resolve();
-    guidance.stop();
+    outing.endGuidance();
     await reversal;
     expect(guidance.getState().status).toBe('idle');
   });
 
   it('releases the sensor when it stops', async () => {
     const { services, stores } = await startGuidance(ROUTE);
-    stores.guidance.stop();
-    await stores.recording.discard();
+    stores.outing.endGuidance();
+    await stores.outing.discard();
     expect(services.location.isWatching()).toBe(false);
   });
 });

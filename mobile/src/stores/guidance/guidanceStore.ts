@@ -2,18 +2,16 @@ import type { Announcement } from '@forcella/core/guidance/announcements/announc
 import { applyFix } from '@forcella/core/guidance/session/applyFix';
 import {
   alignSession,
-  applyTick,
   resumeSession,
   reverseSession,
   startSession,
   type SessionUpdate,
 } from '@forcella/core/guidance/session/session';
-import type { Fix } from '@forcella/core/model/fix';
+import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
-import type { LocationStore } from '../location/locationStore';
+import type { FilteredFixWatch, Reception } from '../location/watchFilteredFixes';
 import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../observable';
-import type { RecordingStore } from '../recording/recordingTypes';
 import type { TileStore } from '../tiles/tileStore';
 import type { GuidanceRepository } from './guidanceRepository';
 import type {
@@ -22,55 +20,73 @@ import type {
   GuidanceState,
   GuidanceTarget,
 } from './guidanceState';
+import { announceReception } from './receptionAnnouncements';
 import { createRouteBuilder, type RouteBuilder } from './routeBuilder';
-import { watchInputs } from './watchInputs';
 
+/** A weak connection counts as online while requests fail, so they are also retried by time. */
+const DOWNLOAD_RETRY_INTERVAL_MS = 5 * 60_000;
+
+/** The guidance of the current outing. */
 export interface GuidanceStore extends Observable<GuidanceState> {
-  load: () => Promise<void>;
-  /** Starts guidance and the recorder, replacing running guidance. It waits for no junction tile. */
-  start: (target: GuidanceTarget) => Promise<void>;
-  /** Continues interrupted guidance and its recording. */
-  resume: () => Promise<void>;
-  reverse: () => Promise<void>;
-  /** Leaves the recorder running: the user decides what becomes of the recording. */
-  stop: () => void;
   /** Reports the announcements of each step, after the state has changed. */
   watchAnnouncements: (listener: (announcements: readonly Announcement[]) => void) => Unsubscribe;
+  dismissWarning: (kind: string) => void;
 }
 
-export interface GuidanceStoreDependencies {
-  services: Pick<Services, 'clock' | 'connectivity' | 'createId'>;
-  location: LocationStore;
-  recording: Pick<RecordingStore, 'start'>;
+type FixSource = Pick<FilteredFixWatch, 'getReception' | 'getRecentFix'>;
+
+/** What only the outing does with its guidance. */
+export interface GuidanceEngine extends GuidanceStore {
+  load: () => Promise<void>;
+  /** Replaces running guidance once the new route is built. It waits for no junction tile. */
+  start: (target: GuidanceTarget, source: FixSource) => Promise<void>;
+  resume: (source: FixSource) => Promise<void>;
+  reverse: () => Promise<void>;
+  /** Also cancels a start that is under way. */
+  stop: () => void;
+  applyFix: (filteredFix: FilteredFix) => void;
+  applyReception: (reception: Reception) => void;
+}
+
+interface GuidanceStoreDependencies {
+  services: Pick<Services, 'clock' | 'connectivity' | 'createId' | 'errorLog'>;
   repository: Pick<GuidanceRepository, 'read'>;
   tileStore: Pick<TileStore, 'getTile'>;
 }
 
 export function createGuidanceStore({
-  services,
-  location,
-  recording,
+  services: { clock, connectivity, createId, errorLog },
   repository,
   tileStore,
-}: GuidanceStoreDependencies): GuidanceStore {
+}: GuidanceStoreDependencies): GuidanceEngine {
   const { getState, setState, subscribe } = createObservable<GuidanceState>({ status: 'idle' });
   const announcementEmitter = createEmitter<readonly Announcement[]>();
   const queue = createSerialQueue();
   const runExclusively = (operation: () => Promise<void>) => queue.enqueue('route', operation);
-  let run: { builder: RouteBuilder; stopWatching: Unsubscribe } | null = null;
+  let activeBuilder: RouteBuilder | null = null;
+  /** The builder of the latest start. It becomes the active one when its route is ready. */
+  let nextBuilder: RouteBuilder | null = null;
+  let tilesRequestedAtMs = 0;
 
   function updateGuidance(
-    getUpdate: (state: ActiveGuidance) => SessionUpdate & Partial<ActiveGuidance>,
+    getUpdate: (state: ActiveGuidance) => Partial<SessionUpdate & ActiveGuidance>,
   ): void {
     const state = getState();
     if (state.status !== 'active') return;
-    const { announcements, ...changes } = getUpdate(state);
+    const { announcements = [], ...changes } = getUpdate(state);
     setState({ ...state, ...changes });
     if (announcements.length > 0) announcementEmitter.emit(announcements);
   }
 
-  function handleFix(fix: Fix): void {
-    updateGuidance(({ route, session }) => ({ fix, ...applyFix(route, session, fix) }));
+  function handleFix(filteredFix: FilteredFix): void {
+    const { fix, motion } = filteredFix;
+    updateGuidance(({ route, session }) => ({ fix, motion, ...applyFix(route, session, fix) }));
+    if (Math.abs(clock.getTimestampMs() - tilesRequestedAtMs) >= DOWNLOAD_RETRY_INTERVAL_MS)
+      void loadTiles();
+  }
+
+  function applyReception(reception: Reception): void {
+    updateGuidance((state) => ({ reception, announcements: announceReception(state, reception) }));
   }
 
   async function rebuildRoute(
@@ -78,58 +94,42 @@ export function createGuidanceStore({
     reason: 'tilesAdded' | 'reversed',
   ): Promise<void> {
     const state = getState();
-    if (state.status !== 'active' || run?.builder !== builder) return;
+    if (state.status !== 'active' || activeBuilder !== builder) return;
     const isReversed = reason === 'reversed' ? !state.isReversed : state.isReversed;
     const route = await builder.buildRoute(isReversed);
-    if (run?.builder !== builder) return;
+    if (activeBuilder !== builder) return;
     updateGuidance(({ session }) =>
       reason === 'reversed'
         ? { route, isReversed, ...reverseSession(route, session) }
-        : { route, session: alignSession(route, session), announcements: [] },
+        : { route, session: alignSession(route, session) },
     );
   }
 
-  function stopRun(): void {
-    run?.builder.cancel();
-    run?.stopWatching();
-    run = null;
-  }
-
-  async function loadTiles(builder: RouteBuilder): Promise<void> {
+  async function loadTiles(): Promise<void> {
+    const builder = activeBuilder;
+    tilesRequestedAtMs = clock.getTimestampMs();
+    if (!builder) return;
     // When a rebuild fails, the maneuvers in use remain valid.
-    await Promise.allSettled([
+    await errorLog.runBestEffort('guidance.loadTiles', () =>
       builder.loadTiles(() => runExclusively(() => rebuildRoute(builder, 'tilesAdded'))),
-    ]);
-    const state = getState();
-    if (state.status === 'active' && run?.builder === builder)
-      setState({ ...state, hasMissingTiles: builder.hasMissingTiles() });
+    );
+    if (activeBuilder === builder)
+      updateGuidance(() => ({ hasMissingTiles: builder.hasMissingTiles() }));
   }
 
-  function startRun(builder: RouteBuilder): void {
-    const stopWatching = watchInputs(services, location, {
-      onFix: handleFix,
-      onSilence: (durationSec) => updateGuidance(({ session }) => applyTick(session, durationSec)),
-      onDownloadOpportunity: () => void loadTiles(builder),
-    });
-    stopRun();
-    run = { builder, stopWatching };
-    void loadTiles(builder);
-  }
-
-  async function activate({
-    id,
-    target,
-    isReversed,
-    session: storedSession,
-  }: GuidanceSnapshot): Promise<void> {
-    // The recorder starts the foreground service now, before the user can switch the screen off.
-    recording.start({ origin: 'guidance', activity: target.activity, name: target.name });
-    const builder = createRouteBuilder(target, tileStore);
+  async function activate(
+    { id, target, isReversed, session: storedSession }: GuidanceSnapshot,
+    source: FixSource,
+  ): Promise<void> {
+    const builder = createRouteBuilder(target, tileStore, errorLog);
+    nextBuilder = builder;
     const route = await builder.buildRoute(isReversed);
+    if (nextBuilder !== builder) return;
     const { session, announcements } = storedSession
       ? resumeSession(route, storedSession)
       : startSession(route);
-    startRun(builder);
+    activeBuilder?.cancel();
+    activeBuilder = builder;
     setState({
       status: 'active',
       id,
@@ -138,34 +138,46 @@ export function createGuidanceStore({
       route,
       session,
       fix: null,
+      motion: null,
+      reception: 'available',
       hasMissingTiles: false,
+      dismissedWarnings: [],
     });
+    void loadTiles();
     announcementEmitter.emit(announcements);
-    const recentFix = location.getRecentFix();
+    applyReception(source.getReception());
+    const recentFix = source.getRecentFix();
     if (recentFix) handleFix(recentFix);
   }
+
+  connectivity.subscribe((isOnline) => {
+    if (isOnline) void loadTiles();
+  });
 
   return {
     getState,
     subscribe,
+    applyReception,
+    applyFix: handleFix,
     watchAnnouncements: announcementEmitter.subscribe,
+    dismissWarning: (kind) =>
+      updateGuidance((state) => ({ dismissedWarnings: [...state.dismissedWarnings, kind] })),
     load: async () => setState(await repository.read()),
-    start: (target) =>
-      runExclusively(() =>
-        activate({ id: services.createId(), target, isReversed: false, session: null }),
-      ),
-    resume: () =>
-      runExclusively(async () => {
-        const state = getState();
-        if (state.status === 'interrupted') await activate(state);
-      }),
+    start: (target, source) =>
+      activate({ id: createId(), target, isReversed: false, session: null }, source),
+    async resume(source) {
+      const state = getState();
+      if (state.status === 'interrupted') await activate(state, source);
+    },
     reverse: () =>
       runExclusively(async () => {
-        if (run) await rebuildRoute(run.builder, 'reversed');
+        if (activeBuilder) await rebuildRoute(activeBuilder, 'reversed');
       }),
     stop() {
-      stopRun();
-      setState({ status: 'idle' });
+      activeBuilder?.cancel();
+      activeBuilder = null;
+      nextBuilder = null;
+      if (getState().status !== 'idle') setState({ status: 'idle' });
     },
   };
 }

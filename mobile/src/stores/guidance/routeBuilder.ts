@@ -6,18 +6,19 @@ import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
 import { reverseTrack } from '@forcella/core/model/track';
+import type { ErrorLog } from '../../services/error-log/errorLog';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { TileStore } from '../tiles/tileStore';
 import type { GuidanceTarget } from './guidanceState';
 
-const CONCURRENT_TILE_COUNT = 8;
+const FIRST_BATCH_TILE_COUNT = 8;
 
 /** Builds the guided route of one target from the junction tiles that have arrived so far. */
 export interface RouteBuilder {
   buildRoute: (isReversed: boolean) => Promise<GuidedRoute>;
   /**
-   * Loads the missing tiles; concurrent calls share one run. `onTilesAdded` is awaited whenever
-   * the number of tiles has doubled and at the end, so a long route is rebuilt only a few times.
+   * Loads the missing tiles; concurrent calls share one run. `onTilesAdded` is awaited after each
+   * batch. A batch doubles the number of tiles, so a long route is rebuilt only a few times.
    */
   loadTiles: (onTilesAdded: () => Promise<void>) => Promise<void>;
   hasMissingTiles: () => boolean;
@@ -27,6 +28,7 @@ export interface RouteBuilder {
 export function createRouteBuilder(
   { track, activity }: GuidanceTarget,
   tileStore: Pick<TileStore, 'getTile'>,
+  errorLog: ErrorLog,
 ): RouteBuilder {
   /** `null` stands for a tile outside the server's data. */
   const tiles = new Map<TileAddress, JunctionTile | null>();
@@ -43,14 +45,14 @@ export function createRouteBuilder(
   async function loadMissingTiles(onTilesAdded: () => Promise<void>): Promise<void> {
     addresses ??= listJunctionTiles(track);
     const missingAddresses = addresses.filter((address) => !tiles.has(address));
-    let reportedCount = tiles.size;
     while (missingAddresses.length > 0 && !isCancelled) {
+      const loadedCount = tiles.size;
+      const batch = missingAddresses.splice(0, Math.max(FIRST_BATCH_TILE_COUNT, loadedCount));
       // A tile that is unreachable or damaged stays missing, and its stretch uses geometry.
-      await Promise.allSettled(missingAddresses.splice(0, CONCURRENT_TILE_COUNT).map(addTile));
-      const isReportDue = missingAddresses.length === 0 || tiles.size >= 2 * reportedCount;
-      if (tiles.size === reportedCount || !isReportDue) continue;
-      reportedCount = tiles.size;
-      await onTilesAdded();
+      await Promise.all(
+        batch.map((address) => errorLog.runBestEffort('guidance.addTile', () => addTile(address))),
+      );
+      if (tiles.size > loadedCount) await onTilesAdded();
     }
   }
 

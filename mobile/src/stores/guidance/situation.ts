@@ -12,13 +12,13 @@ export type Situation =
   | { kind: 'arrived'; name: string };
 
 export function getSituation(
-  { route, session, target, fix }: ActiveGuidance,
+  { route, session, target, fix, reception }: ActiveGuidance,
   access: LocationAccess,
 ): Situation {
   const { status, directionToRoute, snappedPosition } = session.progress;
   if (status === 'arrived') return { kind: 'arrived', name: target.name };
   if (access !== 'granted') return { kind: 'accessLost', access };
-  if (session.signal.isLost) return { kind: 'signalLost' };
+  if (reception === 'signalLost') return { kind: 'signalLost' };
   if (!fix || (!directionToRoute && !snappedPosition)) return { kind: 'locating' };
   if (directionToRoute) {
     const { distanceM, bearingDeg } = directionToRoute;

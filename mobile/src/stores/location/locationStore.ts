@@ -13,7 +13,7 @@ export interface LocationStore extends Observable<{ access: LocationAccess }> {
   requestAccess: () => Promise<LocationAccess>;
   /** The sensor runs while there is a listener. All listeners share one watch. */
   watchFixes: (onFix: (fix: Fix) => void) => Unsubscribe;
-  getRecentFix: () => Fix | null;
+  getRecentFix: (maxAgeMs?: number) => Fix | null;
   /** Resolves to a recent or the next fix, or to `null` after a timeout. For the foreground. */
   waitForFix: () => Promise<Fix | null>;
 }
@@ -24,7 +24,8 @@ export function createLocationStore(
     permissions,
     visibility,
     clock,
-  }: Pick<Services, 'location' | 'permissions' | 'visibility' | 'clock'>,
+    errorLog,
+  }: Pick<Services, 'location' | 'permissions' | 'visibility' | 'clock' | 'errorLog'>,
   settings: SettingsStore,
 ): LocationStore {
   const { getState, setState, subscribe } = createObservable<{ access: LocationAccess }>({
@@ -63,7 +64,11 @@ export function createLocationStore(
   }
 
   async function refreshAccess(): Promise<void> {
-    setAccess(await permissions.getLocationAccess().catch(() => getState().access));
+    const access = await errorLog.runBestEffort(
+      'location.getAccess',
+      permissions.getLocationAccess,
+    );
+    if (access) setAccess(access);
   }
 
   function watchFixes(onFix: (fix: Fix) => void): Unsubscribe {
@@ -77,10 +82,10 @@ export function createLocationStore(
     };
   }
 
-  function getRecentFix(): Fix | null {
+  function getRecentFix(maxAgeMs = MAX_RECENT_FIX_AGE_MS): Fix | null {
     if (!latest) return null;
     const ageMs = Math.abs(clock.getTimestampMs() - latest.receivedAtMs);
-    return ageMs <= MAX_RECENT_FIX_AGE_MS ? latest.fix : null;
+    return ageMs <= maxAgeMs ? latest.fix : null;
   }
 
   function waitForNextFix(): Promise<Fix | null> {

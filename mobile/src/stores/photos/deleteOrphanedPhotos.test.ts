@@ -4,16 +4,16 @@ import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
 
 async function recordPhotoMoment() {
   const { services, stores } = await launchStores();
-  stores.recording.start({ origin: 'user', activity: 'hiking' });
+  stores.outing.record('hiking');
   services.location.emitFix(createFix());
   const { fileName } = await services.photos.addPhoto('camera');
-  await stores.recording.addMoment({ note: '', photoFileName: fileName });
+  await stores.recording.saveMoment({ note: '', photoFileName: fileName });
   return { services, stores, fileName };
 }
 
 async function savePhotoMoment() {
   const app = await recordPhotoMoment();
-  await app.stores.recording.save({ name: 'Walk', activity: 'hiking' });
+  await app.stores.outing.save({ name: 'Walk', activity: 'hiking' });
   return app;
 }
 

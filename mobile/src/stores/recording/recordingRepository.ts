@@ -1,6 +1,6 @@
 import { ACTIVITIES } from '@forcella/core/model/activity';
-import type { Moment } from '@forcella/core/model/route';
 import type { Track, TrackPoint } from '@forcella/core/model/track';
+import type { RecordedMoment } from '@forcella/core/recording/momentPosition';
 import { z } from 'zod';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { momentSchema } from '../../storage/momentSchema';
@@ -15,14 +15,33 @@ const headerSchema = z.object({
   activity: z.enum(ACTIVITIES),
   name: z.string().optional(),
   startedAtMs: z.number(),
+  /** `timestampMs` is that of the point at which guidance arrived. */
+  destination: z.object({ timestampMs: z.number(), isEnd: z.boolean() }).optional(),
+  /** Set when it was saved while some records were unreadable: the moments that the route got. */
+  savedMomentIds: z.array(z.string()).optional(),
 });
 export type RecordingHeader = z.infer<typeof headerSchema>;
+
+/** New points, which take the place of the last `replacedCount` points before them. */
+interface Block {
+  replacedCount: number;
+  points: Track;
+}
+
+/** A block that replaces nothing is stored as its points alone. */
+const blockSchema = z.union([
+  z.object({ replacedCount: z.number(), points: storedTrackSchema }),
+  storedTrackSchema,
+]);
+const recordedMomentSchema = momentSchema.extend({ lastFixAtMs: z.number().optional() });
 
 export interface StoredRecording {
   header: RecordingHeader;
   points: TrackPoint[];
-  moments: Moment[];
-  blockCount: number;
+  moments: readonly RecordedMoment[];
+  /** `null` for a recording of which nothing is stored yet. */
+  blockCount: number | null;
+  isIncomplete: boolean;
 }
 
 export type RecordingRepository = ReturnType<typeof createRecordingRepository>;
@@ -36,38 +55,48 @@ const getMomentsPrefix = (id: string) => `${RECORDING_PREFIX}${id}/moments/`;
 const parseBlockIndex = (name: string) => Number(name.slice(name.lastIndexOf('/') + 1));
 
 /** Joins the blocks in order, with a break where one is missing. */
-function joinBlocks(documents: { name: string; value: Track }[]): TrackPoint[] {
+function joinBlocks(documents: { name: string; value: Track | Block }[]): TrackPoint[] {
   const blocks = documents
-    .map(({ name, value }) => ({ index: parseBlockIndex(name), points: value }))
+    .map(({ name, value }) => ({
+      index: parseBlockIndex(name),
+      ...('points' in value ? value : { replacedCount: 0, points: value }),
+    }))
     .sort((first, second) => first.index - second.index);
-  return blocks.flatMap(({ index, points }, position) => {
-    const isAfterGap = position > 0 && blocks[position - 1].index !== index - 1;
-    return isAfterGap
-      ? [{ ...points[0], isAfterBreak: true as const }, ...points.slice(1)]
-      : points;
+  const runs: TrackPoint[][] = [];
+  blocks.forEach(({ index, replacedCount, points }, position) => {
+    if (position === 0 || blocks[position - 1].index !== index - 1) runs.push([]);
+    const run = runs[runs.length - 1];
+    run.length = Math.max(0, run.length - replacedCount);
+    points.forEach((point) => run.push(point));
   });
+  for (const run of runs.slice(1)) run[0] = { ...run[0], isAfterBreak: true };
+  return runs.flat();
 }
 
 /** The unsaved recording in storage. It exists for as long as its header does. */
 export function createRecordingRepository(storage: DocumentStorage) {
-  const readBlocks = (id: string) => storage.readAll(getPointsPrefix(id), storedTrackSchema);
-  const readMoments = (id: string) => storage.readAll(getMomentsPrefix(id), momentSchema);
+  const readBlocks = (id: string) => storage.readAll(getPointsPrefix(id), blockSchema);
+  const readMoments = (id: string) => storage.readAll(getMomentsPrefix(id), recordedMomentSchema);
 
   async function readRecording(id: string): Promise<StoredRecording | null> {
     const header = await storage.read(getHeaderKey(id));
     if (header.status === 'missing') return null;
     const blocks = await readBlocks(id);
+    const moments = await readMoments(id);
     const points = joinBlocks(blocks.documents);
     const blockNames = [...blocks.documents.map(({ name }) => name), ...blocks.damagedNames];
-    const moments = (await readMoments(id)).documents.map(({ value }) => value);
     return {
       header:
         header.status === 'found'
           ? header.value
           : { id, origin: 'user', activity: 'hiking', startedAtMs: points.at(0)?.timestampMs ?? 0 },
       points,
-      moments: moments.sort((first, second) => first.timestampMs - second.timestampMs),
+      moments: moments.documents
+        .map(({ value }) => value)
+        .sort((first, second) => first.timestampMs - second.timestampMs),
       blockCount: blockNames.reduce((count, name) => Math.max(count, parseBlockIndex(name) + 1), 0),
+      isIncomplete:
+        header.status === 'damaged' || blocks.damagedNames.length + moments.damagedNames.length > 0,
     };
   }
 
@@ -86,14 +115,17 @@ export function createRecordingRepository(storage: DocumentStorage) {
     ],
     writeHeader: (header: RecordingHeader) => storage.write(getHeaderKey(header.id), header),
     removeHeader: (id: string) => storage.remove(getHeaderKey(id)),
-    writeBlock: (id: string, blockIndex: number, points: Track) =>
+    writeBlock: (id: string, blockIndex: number, block: Block) =>
       storage.write(
-        { name: `${getPointsPrefix(id)}${blockIndex}`, schema: storedTrackSchema },
-        points,
+        { name: `${getPointsPrefix(id)}${blockIndex}`, schema: blockSchema },
+        block.replacedCount > 0 ? block : block.points,
       ),
     removeMoment: (id: string, momentId: string) =>
       storage.remove({ name: getMomentsPrefix(id) + momentId }),
-    writeMoment: (id: string, moment: Moment) =>
-      storage.write({ name: getMomentsPrefix(id) + moment.id, schema: momentSchema }, moment),
+    writeMoment: (id: string, moment: RecordedMoment) =>
+      storage.write(
+        { name: getMomentsPrefix(id) + moment.id, schema: recordedMomentSchema },
+        moment,
+      ),
   };
 }

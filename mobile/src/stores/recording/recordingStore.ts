@@ -1,19 +1,19 @@
-import type { Fix } from '@forcella/core/model/fix';
-import { createLiveTrack, type LiveTrack } from '@forcella/core/recording/liveTrack';
-import { isRecordable } from '@forcella/core/recording/recorder';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import type { LocationStore } from '../location/locationStore';
-import { createObservable, type Unsubscribe } from '../observable';
+import { createObservable } from '../observable';
 import { deletePhotos, getPhotoFileNames } from '../photos/photoFiles';
 import type { RouteStore } from '../routes/routeStore';
+import { findUnsavedRecording } from './findUnsavedRecording';
+import { openRecording, type OpenRecording } from './openRecording';
 import { createRecordingRepository, type StoredRecording } from './recordingRepository';
-import type { RecordingSession, RecordingState, RecordingStore } from './recordingTypes';
-import { createRecordingWriter, type RecordingWriter } from './recordingWriter';
-import { watchRecordingInputs } from './watchRecordingInputs';
+import type { Recorder, RecordingState } from './recordingTypes';
+
+/** With the wait for the next fix or tick, flushes are less than 30 s apart. */
+const FLUSH_INTERVAL_MS = 20_000;
 
 interface RecordingStoreDependencies {
-  services: Pick<Services, 'clock' | 'createId' | 'photos' | 'visibility'>;
+  services: Pick<Services, 'clock' | 'createId' | 'errorLog' | 'photos' | 'visibility'>;
   storage: DocumentStorage;
   location: LocationStore;
   routes: RouteStore;
@@ -24,149 +24,150 @@ export function createRecordingStore({
   storage,
   location,
   routes,
-}: RecordingStoreDependencies): RecordingStore {
-  const { clock, createId, photos, visibility } = services;
+}: RecordingStoreDependencies): Recorder {
+  const { clock, createId, errorLog, photos, visibility } = services;
   const repository = createRecordingRepository(storage);
   const { getState, setState, subscribe } = createObservable<RecordingState>({
     session: null,
     hasFlushFailed: false,
   });
-  let active: { track: LiveTrack; writer: RecordingWriter } | null = null;
-  let stopWatching: Unsubscribe | null = null;
+  let recording: OpenRecording | null = null;
+  let flushedAtMs = -Infinity;
 
-  function requireSession() {
-    const { session } = getState();
-    if (!session || !active) throw new Error('No recording session exists');
-    return { session, ...active };
+  function requireRecording(): OpenRecording {
+    if (!recording) throw new Error('No recording is open');
+    return recording;
   }
 
-  function updateSession(changes: Partial<RecordingSession> = {}): void {
-    const { session, track } = requireSession();
-    setState({ ...getState(), session: { ...session, ...track.getFigures(), ...changes } });
+  function publishSession(): void {
+    const hasFlushFailed = recording !== null && getState().hasFlushFailed;
+    setState({ session: recording?.getSession() ?? null, hasFlushFailed });
   }
 
-  function openSession(recording: StoredRecording, status: RecordingSession['status']): void {
-    const { header, moments, points } = recording;
-    active = {
-      track: createLiveTrack(points),
-      writer: createRecordingWriter(repository, recording),
-    };
-    setState({
-      session: { ...header, ...active.track.getFigures(), moments, status, isSignalLost: false },
-      hasFlushFailed: false,
+  function setRecording(stored: StoredRecording | null): void {
+    recording = stored && openRecording({ services, location, repository }, stored);
+    recording?.moments.subscribe(publishSession);
+    publishSession();
+  }
+
+  async function flushRecording(): Promise<void> {
+    const isFlushed = await errorLog.runBestEffort('recording.flush', async () => {
+      await recording?.writer.flush();
+      return true;
     });
-  }
-
-  function closeSession(): void {
-    active = null;
-    setState({ session: null, hasFlushFailed: false });
-  }
-
-  async function flushPoints(): Promise<void> {
-    const [result] = await Promise.allSettled([active?.writer.flush()]);
-    const hasFlushFailed = active !== null && result.status === 'rejected';
+    const hasFlushFailed = recording !== null && !isFlushed;
     if (hasFlushFailed !== getState().hasFlushFailed) setState({ ...getState(), hasFlushFailed });
   }
 
-  function handleFix(fix: Fix): void {
-    requireSession().track.addFix(fix);
-    updateSession({ isSignalLost: false });
+  function commitChange(): void {
+    publishSession();
+    void flushRecording();
   }
 
-  function resume(): void {
-    if (!active) return;
-    stopWatching ??= watchRecordingInputs(clock, location, {
-      onFix: handleFix,
-      onClockChanged: active.track.endSegment,
-      onFlushDue: () => void flushPoints(),
-      onSignalLost: () => updateSession({ isSignalLost: true }),
-    });
-    updateSession({ status: 'recording' });
+  function commitProgress(): void {
+    publishSession();
+    if (Math.abs(clock.getTimestampMs() - flushedAtMs) < FLUSH_INTERVAL_MS) return;
+    flushedAtMs = clock.getTimestampMs();
+    void flushRecording();
   }
 
-  function pause(): void {
-    if (!active) return;
-    stopWatching?.();
-    stopWatching = null;
-    active.track.endSegment();
-    updateSession({ status: 'paused', isSignalLost: false });
-    void flushPoints();
+  async function reload(): Promise<void> {
+    const previous = requireRecording();
+    if (!previous.getSession().isIncomplete) return;
+    await previous.writer.flush();
+    const stored = await repository.readRecording(previous.getHeader().id);
+    if (stored && !stored.isIncomplete && recording === previous && !previous.isRunning())
+      setRecording(stored);
   }
 
-  async function load(): Promise<void> {
-    for (const id of await repository.listIds()) {
-      const isSaved = routes.getState().summaries.some((summary) => summary.id === id);
-      if (isSaved) await repository.removeHeader(id);
-      const recording = await repository.readRecording(id);
-      if (!recording) await repository.removeContent(id);
-      else if (!active) openSession(recording, 'interrupted');
-    }
+  async function removeRecords({ writer, getHeader }: OpenRecording): Promise<void> {
+    await writer.removeHeader();
+    // A long recording has thousands of blocks. The next launch removes any that are left.
+    void errorLog.runBestEffort('recording.cleanUp', () =>
+      repository.removeContent(getHeader().id),
+    );
   }
 
   // The system can kill the app at any time once it is in the background.
-  visibility.subscribe(() => void flushPoints());
+  visibility.subscribe(() => void flushRecording());
 
   return {
     getState,
     subscribe,
-    load,
-    pause,
-    resume,
-    getTrack: () => active?.track.points ?? [],
-    start(options) {
-      if (!active) {
-        const header = { ...options, id: createId(), startedAtMs: clock.getTimestampMs() };
-        openSession({ header, points: [], moments: [], blockCount: 0 }, 'recording');
-        void flushPoints();
-      }
-      resume();
+    reload,
+    load: async () => setRecording(await findUnsavedRecording(repository, routes, errorLog)),
+    getTrack: () => recording?.getTrack() ?? [],
+    getDurationSec: () => recording?.getSession().statistics.durationSec ?? 0,
+    saveMoment: async (input) => requireRecording().moments.saveMoment(input),
+    deleteMoment: async (momentId) => requireRecording().moments.deleteMoment(momentId),
+    getPositionQuality() {
+      const position = recording?.moments.getPosition();
+      if (!position) return 'unknown';
+      return position.isPositionUncertain ? 'uncertain' : 'current';
+    },
+    create(details) {
+      const header = { ...details, id: createId(), startedAtMs: clock.getTimestampMs() };
+      setRecording({ header, points: [], moments: [], blockCount: null, isIncomplete: false });
+    },
+    setRunning(isRunning) {
+      if (!recording || recording.isRunning() === isRunning) return;
+      recording.setRunning(isRunning);
+      commitChange();
+    },
+    addFix(filteredFix) {
+      if (filteredFix.quality !== 'usable') return;
+      requireRecording().addFix(filteredFix);
+      commitProgress();
+    },
+    applyTick() {
+      if (recording?.isRunning()) commitProgress();
+    },
+    markDestination() {
+      requireRecording().markDestination();
+      commitChange();
+    },
+    setEndsAtDestination(isEnd) {
+      const { destination } = requireRecording().getHeader();
+      if (!destination || destination.isEnd === isEnd) return;
+      requireRecording().updateHeader({ destination: { ...destination, isEnd } });
+      commitChange();
+    },
+    updateDetails(details) {
+      requireRecording().updateHeader(details);
+      commitChange();
     },
     async save({ name, activity }) {
-      pause();
-      const { session, track, writer } = requireSession();
-      const { id, moments } = session;
+      await reload();
+      const saved = requireRecording();
+      const { id, moments, startedAtMs, isIncomplete } = saved.getSession();
+      if (isIncomplete) {
+        // The records stay, and a later launch that can read them completes the route.
+        saved.updateHeader({ savedMomentIds: moments.map((moment) => moment.id) });
+        await saved.writer.flush();
+      }
       const summary = await routes.saveRoute({
         id,
         name,
         activity,
         moments,
         type: 'recorded',
-        track: track.points,
+        track: saved.getTrack(),
+        createdAtMs: startedAtMs,
       });
       // The route is stored, so a failure here is not one of saving. `load` repeats the removal.
-      await Promise.allSettled([writer.remove()]);
-      closeSession();
+      if (!isIncomplete)
+        await errorLog.runBestEffort('recording.remove', () => removeRecords(saved));
+      setRecording(null);
       return summary;
     },
     async discard() {
-      if (!active) return;
-      pause();
-      const { session, writer } = requireSession();
-      await writer.remove();
-      closeSession();
-      await deletePhotos(photos, getPhotoFileNames(session.moments));
-    },
-    async addMoment(content) {
-      const { session, track, writer } = requireSession();
-      const fix = location.getRecentFix();
-      const position = fix && isRecordable(fix) ? fix : track.points.at(-1);
-      if (!position) throw new Error('A moment needs a position, and the session has no point yet');
-      const moment = {
-        ...content,
-        id: createId(),
-        lat: position.lat,
-        lon: position.lon,
-        timestampMs: clock.getTimestampMs(),
-      };
-      await writer.flush();
-      await repository.writeMoment(session.id, moment);
-      updateSession({ moments: [...requireSession().session.moments, moment] });
-    },
-    async deleteMoment(momentId) {
-      await repository.removeMoment(requireSession().session.id, momentId);
-      const { moments } = requireSession().session;
-      updateSession({ moments: moments.filter(({ id }) => id !== momentId) });
-      await deletePhotos(photos, getPhotoFileNames(moments.filter(({ id }) => id === momentId)));
+      if (!recording) return;
+      const { moments } = recording.getSession();
+      await removeRecords(recording);
+      setRecording(null);
+      await errorLog.runBestEffort('recording.deletePhotos', () =>
+        deletePhotos(photos, getPhotoFileNames(moments)),
+      );
     },
   };
 }

@@ -1,29 +1,36 @@
+import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Activity } from '@forcella/core/model/activity';
 import type { Moment, RouteSummary } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import type { TrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import type { Observable } from '../observable';
 
-export interface RecordingOptions {
+export interface RecordingDetails {
+  /** `guidance` while all of it was recorded as a by-product of guidance. */
   origin: 'user' | 'guidance';
   activity: Activity;
-  /** The name that Save suggests. */
+  /** The name that Save suggests, or that the user has typed. */
   name?: string;
 }
 
-export interface RecordingSession extends RecordingOptions {
-  /** Also the id of the route that saving creates. */
+export type MomentInput = Pick<Moment, 'note' | 'photoFileName'> & { id?: string };
+
+/** Its figures and counts are those of the route that saving creates. */
+export interface RecordingSession extends RecordingDetails {
+  /** Also the id of that route. */
   id: string;
-  /** `interrupted` is a recording that was found in storage at launch. */
-  status: 'recording' | 'paused' | 'interrupted';
   startedAtMs: number;
   statistics: TrackStatistics;
   /** `null` while no usable fix has arrived since the start or the last pause. */
   speedMps: number | null;
-  /** Whether a running recording has had no usable fix for 30 s. */
-  isSignalLost: boolean;
   pointCount: number;
+  /** The points after these can still move. */
+  finalPointCount: number;
   moments: readonly Moment[];
+  /** Set once guidance has arrived. With `isEnd`, the way beyond the destination is left out. */
+  destination: { isEnd: boolean; distanceBeyondM: number } | null;
+  /** Whether some of its stored records could not be read. They stay in storage. */
+  isIncomplete: boolean;
 }
 
 export interface RecordingState {
@@ -32,21 +39,33 @@ export interface RecordingState {
   hasFlushFailed: boolean;
 }
 
-/** The one recorder, shared by the record button and guidance. */
+/** The recording of the current outing. All that is entered here survives a kill. */
 export interface RecordingStore extends Observable<RecordingState> {
-  load: () => Promise<void>;
-  /** Starts a session. An existing one is resumed instead, and keeps its options. */
-  start: (options: RecordingOptions) => void;
-  pause: () => void;
-  resume: () => void;
-  /** Saves the session as a recorded route and ends it. After a rejection the session remains. */
-  save: (details: { name: string; activity: Activity }) => Promise<RouteSummary>;
-  /** Ends the session and deletes its points, moments and photos. */
-  discard: () => Promise<void>;
-  /** Adds a moment at the current position. Needs a session with at least one point. */
-  addMoment: (content: Pick<Moment, 'note' | 'photoFileName'>) => Promise<void>;
+  updateDetails: (details: Partial<RecordingDetails>) => void;
+  setEndsAtDestination: (isEnd: boolean) => void;
+  /** Adds a moment here and now, or replaces the note and the photo of the one with `input.id`. */
+  saveMoment: (input: MomentInput) => Promise<void>;
   /** Deletes the moment with its photo. */
   deleteMoment: (momentId: string) => Promise<void>;
-  /** Returns the live array of points, which grows in place. */
+  /** Tells how well a new moment could be placed. With `unknown`, `saveMoment` rejects it. */
+  getPositionQuality: () => 'current' | 'uncertain' | 'unknown';
+  /** Unlike the session's figures, this is up to date between two fixes or ticks. */
+  getDurationSec: () => number;
+  /** The array can change in place. */
   getTrack: () => Track;
+  /** Tries again to read all of an incomplete recording that is not running. */
+  reload: () => Promise<void>;
+}
+
+/** What only the outing does with its recording. */
+export interface Recorder extends RecordingStore {
+  load: () => Promise<void>;
+  create: (details: RecordingDetails) => void;
+  setRunning: (isRunning: boolean) => void;
+  addFix: (filteredFix: FilteredFix) => void;
+  applyTick: () => void;
+  /** Makes the current position the recording's end. */
+  markDestination: () => void;
+  save: (details: { name: string; activity: Activity }) => Promise<RouteSummary>;
+  discard: () => Promise<void>;
 }

@@ -1,37 +1,56 @@
+import type { Track, TrackPoint } from '@forcella/core/model/track';
 import { createSerialQueue } from '../../tasks/serialQueue';
-import type { RecordingRepository, StoredRecording } from './recordingRepository';
+import type { RecordingHeader, RecordingRepository, StoredRecording } from './recordingRepository';
 
-export type RecordingWriter = ReturnType<typeof createRecordingWriter>;
+interface RecordingContent {
+  header: RecordingHeader;
+  /** A revision replaces the objects of all points from the first changed one on. */
+  points: Track;
+  /** Holds the time since the last point. The next flush replaces it. */
+  closingPoint: TrackPoint | null;
+}
 
-/** Writes what is appended to `recording.points`. Its present points count as written. */
-export function createRecordingWriter(repository: RecordingRepository, recording: StoredRecording) {
-  const { header, points } = recording;
+/** Writes what has changed since `stored`, each time as a new block. */
+export function createRecordingWriter(
+  repository: RecordingRepository,
+  stored: StoredRecording,
+  getContent: () => RecordingContent,
+) {
+  const { id } = stored.header;
   const { enqueue } = createSerialQueue();
-  let { blockCount } = recording;
-  let writtenPointCount = points.length;
-  let isHeaderWritten = blockCount > 0;
+  const writtenPoints = stored.points.slice();
+  let writtenHeader = stored.blockCount === null ? null : stored.header;
+  let blockCount = stored.blockCount ?? 0;
   let isRemoved = false;
 
-  async function writeNewPoints(): Promise<void> {
-    if (isRemoved) return;
-    if (!isHeaderWritten) await repository.writeHeader(header);
-    isHeaderWritten = true;
-    const newPoints = points.slice(writtenPointCount);
+  async function writePoints({ points, closingPoint }: RecordingContent): Promise<void> {
+    let keptCount = Math.min(writtenPoints.length, points.length);
+    while (keptCount > 0 && writtenPoints[keptCount - 1] !== points[keptCount - 1]) keptCount--;
+    const newPoints = points.slice(keptCount).concat(closingPoint ?? []);
     if (newPoints.length === 0) return;
-    await repository.writeBlock(header.id, blockCount, newPoints);
+    const replacedCount = writtenPoints.length - keptCount;
+    await repository.writeBlock(id, blockCount, { replacedCount, points: newPoints });
     blockCount++;
-    writtenPointCount += newPoints.length;
+    writtenPoints.length = keptCount;
+    newPoints.forEach((point) => writtenPoints.push(point));
   }
 
-  async function removeRecording(): Promise<void> {
-    await repository.removeHeader(header.id);
+  async function writeChanges(): Promise<void> {
+    if (isRemoved) return;
+    const { header } = getContent();
+    if (header !== writtenHeader) await repository.writeHeader(header);
+    writtenHeader = header;
+    await writePoints(getContent());
+  }
+
+  async function removeHeader(): Promise<void> {
+    await repository.removeHeader(id);
     isRemoved = true;
-    // A long recording has thousands of blocks. The next launch removes any that are left.
-    void Promise.allSettled([repository.removeContent(header.id)]);
   }
 
   return {
-    flush: () => enqueue(header.id, writeNewPoints),
-    remove: () => enqueue(header.id, removeRecording),
+    flush: () => enqueue(id, writeChanges),
+    /** Ends the recording's existence in storage. Later flushes write nothing. */
+    removeHeader: () => enqueue(id, removeHeader),
   };
 }

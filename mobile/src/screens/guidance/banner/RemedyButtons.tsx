@@ -8,7 +8,7 @@ import type { LocationAccess } from '../../../services/permissions/permissionSer
 
 export function ReverseButton({ isIconOnly = false }: { isIconOnly?: boolean }) {
   const { t } = useTranslation();
-  const reverse = useAsyncAction(useStores().guidance.reverse, t('guidance.start.failed'));
+  const reverse = useAsyncAction(useStores().outing.reverseRoute, t('guidance.start.failed'));
   const props = { icon: mdiSwapVertical, label: t('guidance.reverse'), onPress: reverse.run };
   if (isIconOnly) return <IconButton {...props} variant="floating" />;
   return <Button {...props} variant="secondary" isLoading={reverse.isRunning} />;

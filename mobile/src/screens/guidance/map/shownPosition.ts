@@ -16,11 +16,11 @@ export function getShownPosition({ fix, session }: ActiveGuidance): Fix | null {
 
 /** The route's bearing is the steadiest while the user follows it; the compass serves at a rest. */
 export function getTravelBearingDeg(
-  { route, session }: ActiveGuidance,
+  { route, session, motion }: ActiveGuidance,
   compassHeadingDeg: number | null,
 ): number {
   const { status, distanceAlongM } = session.progress;
-  const { courseDeg } = session.motion;
+  const courseDeg = motion?.courseDeg ?? null;
   if (courseDeg === null && compassHeadingDeg !== null) return compassHeadingDeg;
   const isFollowing = status === 'onRoute' && session.cursor.isAdvancing;
   return isFollowing ? getBearingDegAt(route.routeIndex, distanceAlongM) : (courseDeg ?? 0);

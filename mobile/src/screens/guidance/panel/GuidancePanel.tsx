@@ -1,21 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { Panel } from '../../../components/Panel';
+import { RecordedFigures } from '../../../components/RecordedFigures';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
 import { useIsCompact } from '../useIsCompact';
-import { ArrivalSummary } from './ArrivalSummary';
 import { PanelActions } from './PanelActions';
+import { RecordingHint } from './RecordingHint';
 import { RemainingFigures } from './RemainingFigures';
 
 export function GuidancePanel({ guidance }: { guidance: ActiveGuidance }) {
   const hasArrived = guidance.session.progress.status === 'arrived';
   return (
     <Panel style={useIsCompact() && styles.compact}>
-      {hasArrived ? (
-        <ArrivalSummary session={guidance.session} />
-      ) : (
-        <RemainingFigures guidance={guidance} />
-      )}
+      {hasArrived ? <RecordedFigures /> : <RemainingFigures guidance={guidance} />}
+      <RecordingHint />
       <PanelActions hasArrived={hasArrived} />
     </Panel>
   );

@@ -22,11 +22,11 @@ export const MODE_ICONS: Record<GuidanceMode, string> = {
 
 export function OptionsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { guidance, settings } = useStores();
+  const { outing, settings } = useStores();
   const { guidanceMode, keepScreenOn } = useStoreState(settings);
   const updateSettings = useAsyncAction(settings.update).run;
   const reverse = useAsyncAction(
-    () => guidance.reverse().then(onClose),
+    () => outing.reverseRoute().then(onClose),
     t('guidance.start.failed'),
   );
   return (

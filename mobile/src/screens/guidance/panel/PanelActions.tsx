@@ -7,17 +7,16 @@ import { IconButton } from '../../../components/IconButton';
 import { MomentSheet } from '../../../components/moments/MomentSheet';
 import { Row } from '../../../components/Row';
 import { useStores } from '../../../context/AppContext';
+import { useStopGuidance } from '../../../hooks/useStopGuidance';
 import { useStoreSelection } from '../../../hooks/useStoreState';
 import { SPACING } from '../../../styles/theme';
-import { useStopGuidance } from '../useStopGuidance';
 import { InstructionSheet } from './InstructionSheet';
 import { MODE_ICONS, OptionsSheet } from './OptionsSheet';
 
 export const PanelActions = memo(function PanelActions({ hasArrived }: { hasArrived: boolean }) {
   const { t } = useTranslation();
-  const { recording, settings } = useStores();
+  const { settings } = useStores();
   const mode = useStoreSelection(settings, (state) => state.guidanceMode);
-  const isRecording = useStoreSelection(recording, (state) => state.session !== null);
   const stopGuidance = useStopGuidance();
   const [sheet, setSheet] = useState<'instructions' | 'options' | 'moment' | null>(null);
   const closeSheet = () => setSheet(null);
@@ -35,14 +34,12 @@ export const PanelActions = memo(function PanelActions({ hasArrived }: { hasArri
         label={t('guidance.options')}
         onPress={() => setSheet('options')}
       />
-      {isRecording && (
-        <IconButton
-          variant="outlined"
-          icon={mdiCameraPlusOutline}
-          label={t('recording.moment.add')}
-          onPress={() => setSheet('moment')}
-        />
-      )}
+      <IconButton
+        variant="outlined"
+        icon={mdiCameraPlusOutline}
+        label={t('recording.moment.add')}
+        onPress={() => setSheet('moment')}
+      />
       <Button
         variant={hasArrived ? 'primary' : 'secondary'}
         label={t(hasArrived ? 'common.done' : 'guidance.stop.button')}

@@ -1,5 +1,4 @@
 import { getRemainder } from '@forcella/core/guidance/session/remainder';
-import { getElapsedSec } from '@forcella/core/guidance/session/session';
 import { createElevationProfile } from '@forcella/core/statistics/elevationProfile';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,8 @@ import { FigureGrid } from '../../../components/FigureGrid';
 import { ProfileChart } from '../../../components/profile/ProfileChart';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
-import { useServices } from '../../../context/AppContext';
+import { useServices, useStores } from '../../../context/AppContext';
+import { useStoreSelection } from '../../../hooks/useStoreState';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
@@ -19,6 +19,10 @@ export function RemainingFigures({ guidance: { route, session } }: { guidance: A
   const { t } = useTranslation();
   const nowMs = useServices().clock.getTimestampMs();
   const { formatDistance, formatDuration, formatElevation, formatTime } = useFormatter();
+  const elapsedSec = useStoreSelection(
+    useStores().recording,
+    (state) => state.session?.statistics.durationSec ?? 0,
+  );
   const isCompact = useIsCompact();
   const { track, totalDistanceM } = route.routeIndex;
   const profile = useMemo(() => createElevationProfile(track), [track]);
@@ -50,7 +54,7 @@ export function RemainingFigures({ guidance: { route, session } }: { guidance: A
         <Row isWrapping gap={0} style={styles.times}>
           <AppText variant={isCompact ? 'caption' : 'detail'}>
             {t('guidance.figure.elapsed', {
-              duration: formatDuration(getElapsedSec(session, nowMs)),
+              duration: formatDuration(elapsedSec),
             })}
           </AppText>
           {!isCompact && (

@@ -1,3 +1,4 @@
+import type { ErrorLog } from '../../../services/error-log/errorLog';
 import { createObservable, type Observable } from '../../observable';
 
 type FaultKind = 'storage' | 'speech' | 'foregroundService';
@@ -10,7 +11,7 @@ export interface FaultStore extends Observable<Record<FaultKind, boolean>> {
   createReporter: (kind: FaultKind) => OutcomeReporter;
 }
 
-export function createFaultStore(): FaultStore {
+export function createFaultStore(errorLog: ErrorLog): FaultStore {
   const { getState, setState, subscribe } = createObservable({
     storage: false,
     speech: false,
@@ -27,7 +28,10 @@ export function createFaultStore(): FaultStore {
     createReporter: (kind) => (operation) => {
       operation.then(
         () => setFault(kind, false),
-        () => setFault(kind, true),
+        (error: unknown) => {
+          errorLog.logError(`guidance.${kind}`, error);
+          setFault(kind, true);
+        },
       );
     },
   };

@@ -8,6 +8,7 @@ const WARNING_TYPES: readonly Announcement['type'][] = [
   'directionCorrected',
   'joinedAtEnd',
   'signalLost',
+  'accessLost',
   'signalRegained',
   'hardestSection',
   'arrivalAfterSunset',

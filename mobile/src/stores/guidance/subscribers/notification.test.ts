@@ -33,14 +33,14 @@ describe('the notification', () => {
 
   it('shows the recording when that outlasts guidance', async () => {
     const { stores, getNotification } = await startWalking();
-    stores.guidance.stop();
+    stores.outing.endGuidance();
     expect(getNotification().title).toBe('Recording');
   });
 
   it('ends when guidance and the recording have both ended', async () => {
     const { stores, getNotification } = await startWalking();
-    stores.guidance.stop();
-    await stores.recording.discard();
+    stores.outing.endGuidance();
+    await stores.outing.discard();
     expect(getNotification()).toBeNull();
   });
 });

@@ -1,9 +1,11 @@
 import { getRemainder } from '@forcella/core/guidance/session/remainder';
+import { isGuided, isRecorderRunning } from '@forcella/core/outing/outingStatus';
 import { formatHeadline, formatSituation } from '../../../i18n/instructions/situationText';
 import type { Localization } from '../../../i18n/localizationStore';
 import type { Services } from '../../../services/services';
 import type { LocationStore } from '../../location/locationStore';
 import type { Observable } from '../../observable';
+import type { OutingStore } from '../../outing/outingStore';
 import type { RecordingSession, RecordingState } from '../../recording/recordingTypes';
 import type { ActiveGuidance, GuidanceState } from '../guidanceState';
 import { getSituation } from '../situation';
@@ -16,6 +18,8 @@ interface NotificationDependencies {
   services: Pick<Services, 'clock' | 'foregroundService'>;
   localization: Observable<Localization>;
   location: LocationStore;
+  outing: OutingStore;
+  guidance: Observable<GuidanceState>;
   recording: Observable<RecordingState>;
 }
 
@@ -43,8 +47,10 @@ function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): 
   };
 }
 
-function getRecordingContent({ status, statistics }: RecordingSession): Content | null {
-  if (status === 'interrupted') return null;
+function getRecordingContent(
+  { statistics }: RecordingSession,
+  status: 'recording' | 'paused',
+): Content {
   return {
     subject: status,
     formatText: ({ t, formatter }) => ({
@@ -54,13 +60,14 @@ function getRecordingContent({ status, statistics }: RecordingSession): Content 
   };
 }
 
-/** Runs the one foreground service while guidance or a recording does. Guidance has precedence. */
+/** Runs the one foreground service while an outing is under way. Guidance has precedence. */
 export function connectNotification(
-  guidance: Observable<GuidanceState>,
   {
     services: { clock, foregroundService },
     localization,
     location,
+    outing,
+    guidance,
     recording,
   }: NotificationDependencies,
   reportOutcome: OutcomeReporter,
@@ -68,10 +75,14 @@ export function connectNotification(
   let shown: { subject: unknown; title: string; body: string; refreshedAtMs: number } | null = null;
 
   function getContent(): Content | null {
+    const { status } = outing.getState();
+    if (!isGuided(status) && status !== 'recording' && status !== 'paused') return null;
     const state = guidance.getState();
     if (state.status === 'active') return getGuidanceContent(state, location);
     const { session } = recording.getState();
-    return session && getRecordingContent(session);
+    return (
+      session && getRecordingContent(session, isRecorderRunning(status) ? 'recording' : 'paused')
+    );
   }
 
   function updateNotification(): void {
@@ -81,6 +92,8 @@ export function connectNotification(
       shown = null;
       return;
     }
+    // From Android 14, starting the service without the permission crashes the app in native code.
+    if (!shown && location.getState().access !== 'granted') return;
     const nowMs = clock.getTimestampMs();
     if (
       shown &&
@@ -97,6 +110,7 @@ export function connectNotification(
     shown = { subject: content.subject, title, body, refreshedAtMs: nowMs };
   }
 
+  outing.subscribe(updateNotification);
   guidance.subscribe(updateNotification);
   recording.subscribe(updateNotification);
   location.subscribe(updateNotification);

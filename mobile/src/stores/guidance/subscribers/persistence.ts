@@ -1,30 +1,41 @@
+import type { Clock } from '../../../services/services';
 import type { GuidanceRepository } from '../guidanceRepository';
 import type { GuidanceStore } from '../guidanceStore';
 import type { OutcomeReporter } from './faults';
 
 const WRITE_INTERVAL_MS = 15_000;
 
-/** Stores the session regularly, and after each announcement so that a resume does not repeat it. */
+/**
+ * Stores guidance when it starts, regularly, and after each announcement so that a resume does not
+ * repeat it. While the user is at the destination there is nothing to resume.
+ */
 export function connectPersistence(
   guidance: GuidanceStore,
   repository: GuidanceRepository,
+  clock: Clock,
   reportOutcome: OutcomeReporter,
 ): void {
-  let writtenAtElapsedMs = 0;
+  /** `null` once the storage is cleared. */
+  let written: { id: string; isReversed: boolean; atMs: number } | null | undefined;
 
-  function writeSnapshot(): void {
+  function updateStorage(hasAnnounced: boolean): void {
     const state = guidance.getState();
-    if (state.status !== 'active') return;
-    writtenAtElapsedMs = state.session.elapsedMs;
-    // After the arrival there is nothing to resume.
-    const hasArrived = state.session.progress.status === 'arrived';
-    reportOutcome(hasArrived ? repository.clear() : repository.write(state));
+    if (state.status === 'interrupted' || state.status === 'damaged') return;
+    if (state.status === 'idle' || state.session.progress.status === 'arrived') {
+      if (written !== null) reportOutcome(repository.clear());
+      written = null;
+      return;
+    }
+    const nowMs = clock.getTimestampMs();
+    const isCurrent =
+      written?.id === state.id &&
+      written.isReversed === state.isReversed &&
+      Math.abs(nowMs - written.atMs) < WRITE_INTERVAL_MS;
+    if (isCurrent && !hasAnnounced) return;
+    written = { id: state.id, isReversed: state.isReversed, atMs: nowMs };
+    reportOutcome(repository.write(state));
   }
 
-  guidance.watchAnnouncements(writeSnapshot);
-  guidance.subscribe((state) => {
-    if (state.status === 'idle') reportOutcome(repository.clear());
-    if (state.status !== 'active') return;
-    if (state.session.elapsedMs - writtenAtElapsedMs >= WRITE_INTERVAL_MS) writeSnapshot();
-  });
+  guidance.watchAnnouncements(() => updateStorage(true));
+  guidance.subscribe(() => updateStorage(false));
 }

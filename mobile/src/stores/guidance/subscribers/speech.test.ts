@@ -69,7 +69,7 @@ describe('speech', () => {
   it('ends when guidance stops', async () => {
     const { services, queue } = createServicesWithSlowVoice();
     const app = await startGuidance(ROUTE, { services });
-    app.stores.guidance.stop();
+    app.stores.outing.endGuidance();
     expect(queue).toEqual([]);
   });
 

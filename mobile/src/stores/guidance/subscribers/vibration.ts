@@ -28,6 +28,7 @@ function getSignal(announcement: Announcement, mode: GuidanceMode): VibrationSig
     case 'offRouteReminder':
       return mode === 'vibration' ? 'offRoute' : null;
     case 'signalLost':
+    case 'accessLost':
       return 'signalLost';
     default:
       return isWarning(announcement) ? 'notice' : null;

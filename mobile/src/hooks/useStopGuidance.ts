@@ -1,22 +1,16 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStores } from '../../context/AppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useRecordingActions } from '../../hooks/useRecordingActions';
-import type { RecordingSession } from '../../stores/recording/recordingTypes';
+import { useStores } from '../context/AppContext';
+import { hasContent } from '../stores/recording/hasContent';
+import { useAsyncAction } from './useAsyncAction';
+import { useRecordingActions } from './useRecordingActions';
 
 type RecordingOutcome = 'save' | 'keepRecording' | 'discard';
-
-function hasContent({ pointCount, moments }: RecordingSession): boolean {
-  return pointCount > 1 || moments.length > 0;
-}
 
 /** Returns the action that asks what becomes of the recording, and then ends guidance. */
 export function useStopGuidance(): () => void {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { guidance, prompts, recording } = useStores();
-  const { confirmDiscard } = useRecordingActions();
+  const { outing, prompts, recording } = useStores();
+  const { discardRecording, stopForSaving } = useRecordingActions();
 
   function askForOutcome(): Promise<RecordingOutcome | null> {
     const { session } = recording.getState();
@@ -53,14 +47,11 @@ export function useStopGuidance(): () => void {
 
   return useAsyncAction(async () => {
     const outcome = await askForOutcome();
-    if (!outcome) return;
+    if (outcome === 'save') stopForSaving();
+    if (outcome === 'keepRecording') outing.endGuidance();
+    if (outcome !== 'discard') return;
     // Photos taken in the app exist nowhere else, so one stray tap must not delete them.
-    const hasMoments = Boolean(recording.getState().session?.moments.length);
-    if (outcome === 'discard' && hasMoments && !(await confirmDiscard())) return;
-    navigation.dispatch(
-      outcome === 'save' ? StackActions.replace('SaveRecording') : StackActions.pop(),
-    );
-    guidance.stop();
-    if (outcome === 'discard') await recording.discard();
+    if (recording.getState().session?.moments.length) await discardRecording();
+    else await outing.discard();
   }).run;
 }

@@ -1,0 +1,25 @@
+import { getRoutingProfile, type Activity, type RoutingProfile } from '../model/activity';
+import type { OutingEvent } from './outingStatus';
+
+/** Whoever leaves the destination faster than this sits in a car, even if it follows the route. */
+const MAX_DEPARTURE_SPEEDS_MPS: Record<RoutingProfile, number> = { hike: 5, mtb: 9, road: 12 };
+
+interface ArrivalChange {
+  wasArrived: boolean;
+  isArrived: boolean;
+  activity: Activity;
+  speedMps: number;
+}
+
+/** Returns what it means for the outing when guidance reports an arrival, or revokes one. */
+export function getArrivalEvent({
+  wasArrived,
+  isArrived,
+  activity,
+  speedMps,
+}: ArrivalChange): OutingEvent | null {
+  if (isArrived === wasArrived) return null;
+  if (isArrived) return 'destinationReached';
+  const isDriving = speedMps > MAX_DEPARTURE_SPEEDS_MPS[getRoutingProfile(activity)];
+  return isDriving ? null : 'recordingStarted';
+}

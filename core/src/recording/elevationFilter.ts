@@ -1,0 +1,104 @@
+import type { FilteredFix } from '../location/locationFilter';
+import { clamp } from '../math/clamp';
+import { smoothValue } from './lowPass';
+
+/** A median over this time removes spikes, and the wrong altitudes of a receiver's first fixes. */
+const MEDIAN_WINDOW_SEC = 6;
+/** A faster change, beyond this tolerance, is a correction by the receiver and no climb. */
+const MAX_VERTICAL_SPEED_MPS = 10;
+const SHIFT_TOLERANCE_M = 10;
+/** Altitudes are smoothed over this much of the way, so a rider keeps the hills that a walker does. */
+const SMOOTHING_LENGTH_M = 30;
+const MAX_SMOOTHING_SEC = 60;
+/** Time in which the altitude error's autocorrelation falls to 1/e. */
+const DRIFT_TIME_SEC = 30;
+/** Limits of the error's standard deviation. A receiver that smooths its output still drifts. */
+const MIN_ERROR_M = 1.5;
+const MAX_ERROR_M = 8;
+const INITIAL_ERROR_M = 4;
+const ERROR_ESTIMATION_SEC = 120;
+/** A climb or descent counts once it exceeds this many standard deviations of the smoothed error. */
+const REVERSAL_DEVIATIONS = { measured: 4.7, inferred: 4.7, resting: 8 };
+
+interface Altitude {
+  altitudeM: number;
+  timeSec: number;
+}
+
+function getMedianM(altitudes: readonly Altitude[]): number {
+  const sortedM = altitudes.map(({ altitudeM }) => altitudeM).sort((low, high) => low - high);
+  return sortedM[sortedM.length >> 1];
+}
+
+/** Estimates the error's standard deviation from how far three altitudes are from a steady climb. */
+function estimateErrorM([first, second, third]: readonly Altitude[]): number {
+  const stepSec = third.timeSec - second.timeSec;
+  const rateMps = (second.altitudeM - first.altitudeM) / (second.timeSec - first.timeSec);
+  const residualM = Math.abs(third.altitudeM - second.altitudeM - rateMps * stepSec);
+  // The mean residual of a Gauss-Markov error with a standard deviation of 1.
+  return residualM / Math.sqrt((8 * stepSec) / (Math.PI * DRIFT_TIME_SEC));
+}
+
+/**
+ * Keeps drift out of the elevations. The elevation follows a climb to its very top, and stays there
+ * until the altitude has fallen by more than drift explains; the same holds for a descent. So the
+ * threshold decides whether a hill counts, and takes nothing off its height.
+ */
+export function createElevationFilter() {
+  const window: Altitude[] = [];
+  let errorM = INITIAL_ERROR_M;
+  let level: {
+    timeSec: number;
+    medianM: number;
+    smoothedM: number;
+    /** The highest smoothed altitude of the current climb, or the lowest of the descent. */
+    extremeM: number;
+    /** 1 in a climb, -1 in a descent, and 0 before the first of them. */
+    trend: number;
+  } | null = null;
+
+  function updateWindow(altitude: Altitude): void {
+    window.push(altitude);
+    while (altitude.timeSec - window[0].timeSec > MEDIAN_WINDOW_SEC) window.shift();
+    if (window.length < 3) return;
+    const stepSec = altitude.timeSec - window[window.length - 2].timeSec;
+    const sampleM = Math.min(3 * MAX_ERROR_M, estimateErrorM(window.slice(-3)));
+    errorM = smoothValue(errorM, sampleM, stepSec, ERROR_ESTIMATION_SEC);
+  }
+
+  /** Returns `shifted`, and changes no elevation, when no movement explains the new altitude. */
+  function addFix({ fix: { altitudeM }, motion, timeSec }: FilteredFix): 'accepted' | 'shifted' {
+    if (altitudeM === null) return 'accepted';
+    const isWindowFull = window.length > 0 && timeSec - window[0].timeSec >= MEDIAN_WINDOW_SEC;
+    updateWindow({ altitudeM, timeSec });
+    const medianM = getMedianM(window);
+    if (!level) {
+      if (isWindowFull)
+        level = { timeSec, medianM, smoothedM: medianM, extremeM: medianM, trend: 0 };
+      return 'accepted';
+    }
+    const stepSec = timeSec - level.timeSec;
+    if (Math.abs(medianM - level.medianM) > SHIFT_TOLERANCE_M + MAX_VERTICAL_SPEED_MPS * stepSec)
+      return 'shifted';
+
+    const smoothingSec = Math.min(MAX_SMOOTHING_SEC, SMOOTHING_LENGTH_M / motion.speedMps);
+    const smoothedErrorM =
+      clamp(errorM, MIN_ERROR_M, MAX_ERROR_M) *
+      Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
+    level.timeSec = timeSec;
+    level.medianM = medianM;
+    level.smoothedM = smoothValue(level.smoothedM, medianM, stepSec, smoothingSec);
+    const changeM = level.smoothedM - level.extremeM;
+    const isReversal = Math.abs(changeM) > REVERSAL_DEVIATIONS[motion.kind] * smoothedErrorM;
+    if (isReversal) level.trend = Math.sign(changeM);
+    if (changeM * level.trend > 0) level.extremeM = level.smoothedM;
+    return 'accepted';
+  }
+
+  /** Adds the part of the current climb or descent by which the smoothing lags behind. */
+  function removeLag(): void {
+    if (level && (level.medianM - level.extremeM) * level.trend > 0) level.extremeM = level.medianM;
+  }
+
+  return { addFix, removeLag, getElevationM: () => level?.extremeM };
+}

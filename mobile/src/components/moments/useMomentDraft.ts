@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { useServices, useStores } from '../../context/AppContext';
+import { useStoreSelection } from '../../hooks/useStoreState';
+
+/** The moment that is being entered. Each change is stored at once, so a kill loses nothing. */
+export function useMomentDraft() {
+  const { createId, errorLog, photos } = useServices();
+  const { recording } = useStores();
+  const [id] = useState(createId);
+  const [note, setNote] = useState('');
+  const [photoFileName, setPhotoFileName] = useState<string>();
+  const isEmpty = note.trim() === '' && photoFileName === undefined;
+  const positionQuality = useStoreSelection(recording, ({ session }) => {
+    const moment = session?.moments.find((other) => other.id === id);
+    if (!moment) return recording.getPositionQuality();
+    return moment.isPositionUncertain ? 'uncertain' : 'current';
+  });
+  const hasPosition = positionQuality !== 'unknown';
+
+  useEffect(() => {
+    if (!hasPosition) return;
+    // Save repeats the write, and tells the user when it fails.
+    void errorLog.runBestEffort('moment.storeDraft', () =>
+      isEmpty
+        ? recording.deleteMoment(id)
+        : recording.saveMoment({ id, note: note.trim(), photoFileName }),
+    );
+  }, [errorLog, recording, hasPosition, id, isEmpty, note, photoFileName]);
+
+  async function removePhoto(): Promise<void> {
+    setPhotoFileName(undefined);
+    if (photoFileName !== undefined) await photos.deletePhoto(photoFileName);
+  }
+
+  return {
+    photoFileName,
+    isEmpty,
+    positionQuality,
+    setNote,
+    setPhotoFileName,
+    removePhoto,
+    save: () => recording.saveMoment({ id, note: note.trim(), photoFileName }),
+    async discard() {
+      await recording.deleteMoment(id);
+      if (photoFileName !== undefined) await photos.deletePhoto(photoFileName);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../context/AppContext';
+import { useFormatter } from '../i18n/useFormatter';
+import { hasContent } from '../stores/recording/hasContent';
+import type { RecordingSession } from '../stores/recording/recordingTypes';
+import { useRecordingActions } from './useRecordingActions';
+
+/**
+ * Returns a function that settles the current outing before guidance starts on another route. One
+ * that is under way takes the route; about any other, the user decides. It resolves to whether to go on.
+ */
+export function useOutingHandover(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const { formatDate, formatDistance, formatDuration } = useFormatter();
+  const { guidance, outing, prompts, recording } = useStores();
+  const { discardRecording, getDefaultName } = useRecordingActions();
+
+  async function settleRecording(session: RecordingSession): Promise<boolean> {
+    const choice = await prompts.choose({
+      title: t('recording.unsaved.title'),
+      message: t('recording.unsaved.message', {
+        date: formatDate(session.startedAtMs),
+        distance: formatDistance(session.statistics.distanceM),
+        duration: formatDuration(session.statistics.durationSec),
+      }),
+      choices: [
+        { label: t('recording.unsaved.save'), value: 'save' },
+        { label: t('recording.unsaved.continue'), value: 'continue', variant: 'secondary' },
+        { label: t('common.discard'), value: 'discard', variant: 'plainDanger' },
+        { label: t('common.cancel'), value: null, variant: 'plain' },
+      ],
+    });
+    if (choice === 'discard') return discardRecording();
+    if (choice === 'continue') {
+      recording.updateDetails({ origin: 'user' });
+      outing.resumeRecording();
+    }
+    if (choice === 'save') {
+      const name = session.name?.trim() || getDefaultName(session);
+      await outing.save({ name, activity: session.activity });
+      prompts.showSuccess(t('recording.unsaved.saved'));
+    }
+    return choice !== null;
+  }
+
+  return async function handOverOuting() {
+    const { status } = outing.getState();
+    const { session } = recording.getState();
+    const current = guidance.getState();
+    if (current.status === 'active' && status !== 'arrived') {
+      return prompts.confirm({
+        title: t('guidance.start.replaceTitle'),
+        message: t('guidance.start.replaceMessage', { name: current.target.name }),
+        confirmLabel: t('guidance.start.replace'),
+      });
+    }
+    if (!session || status === 'recording') return true;
+    if (hasContent(session)) return settleRecording(session);
+    await outing.discard();
+    return true;
+  };
+}

@@ -1,0 +1,56 @@
+import type { LocalizationStore } from '../../i18n/localizationStore';
+import type { Services } from '../../services/services';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { createGuidanceRepository } from '../guidance/guidanceRepository';
+import { createGuidanceStore, type GuidanceStore } from '../guidance/guidanceStore';
+import { createFaultStore, type FaultStore } from '../guidance/subscribers/faults';
+import { connectNotification } from '../guidance/subscribers/notification';
+import { connectPersistence } from '../guidance/subscribers/persistence';
+import { connectSpeech } from '../guidance/subscribers/speech';
+import { connectVibration } from '../guidance/subscribers/vibration';
+import type { LocationStore } from '../location/locationStore';
+import { createRecordingStore } from '../recording/recordingStore';
+import type { RecordingStore } from '../recording/recordingTypes';
+import type { RouteStore } from '../routes/routeStore';
+import type { SettingsStore } from '../settings/settingsStore';
+import type { TileStore } from '../tiles/tileStore';
+import { createOutingStore, type OutingStore } from './outingStore';
+
+interface OutingDependencies {
+  services: Services;
+  storage: DocumentStorage;
+  tileStore: TileStore;
+  settings: SettingsStore;
+  localization: LocalizationStore;
+  location: LocationStore;
+  routes: RouteStore;
+}
+
+interface OutingStores {
+  outing: OutingStore;
+  guidance: GuidanceStore & { faults: FaultStore };
+  recording: RecordingStore;
+}
+
+/** Creates the outing with its two parts and their subscribers. All run with no component mounted. */
+export function createOuting(dependencies: OutingDependencies): OutingStores {
+  const { services, storage, settings, localization, location } = dependencies;
+  const repository = createGuidanceRepository(storage, services.errorLog);
+  const guidance = createGuidanceStore({ ...dependencies, repository });
+  const recording = createRecordingStore(dependencies);
+  const outing = createOutingStore({ services, location, guidance, recorder: recording });
+  const faults = createFaultStore(services.errorLog);
+
+  connectVibration(guidance, services.vibration, settings);
+  connectSpeech(
+    guidance,
+    { speech: services.speech, localization, settings },
+    faults.createReporter('speech'),
+  );
+  connectNotification(
+    { ...dependencies, outing, guidance, recording },
+    faults.createReporter('foregroundService'),
+  );
+  connectPersistence(guidance, repository, services.clock, faults.createReporter('storage'));
+  return { outing, guidance: { ...guidance, faults }, recording };
+}

@@ -1,0 +1,204 @@
+import type { FilteredFix } from '@forcella/core/location/locationFilter';
+import type { Activity } from '@forcella/core/model/activity';
+import type { RouteSummary } from '@forcella/core/model/route';
+import { getArrivalEvent } from '@forcella/core/outing/arrivalEvent';
+import {
+  getNextStatus,
+  isGuided,
+  isRecorderRunning,
+  type OutingEvent,
+  type OutingStatus,
+} from '@forcella/core/outing/outingStatus';
+import type { Services } from '../../services/services';
+import type { GuidanceTarget } from '../guidance/guidanceState';
+import type { GuidanceEngine } from '../guidance/guidanceStore';
+import type { LocationStore } from '../location/locationStore';
+import {
+  watchFilteredFixes,
+  type FilteredFixWatch,
+  type Reception,
+} from '../location/watchFilteredFixes';
+import { createObservable, type Observable } from '../observable';
+import type { Recorder } from '../recording/recordingTypes';
+
+interface OutingState {
+  status: OutingStatus;
+  reception: Reception;
+}
+
+/**
+ * One guided or recorded trip, from its start until it is saved or discarded. It alone starts and
+ * ends guidance and the recorder, and feeds both. Every status but `idle` has a recording, whose
+ * figures are those of the outing.
+ */
+export interface OutingStore extends Observable<OutingState> {
+  load: () => Promise<void>;
+  /** Starts an outing with no guidance. Does nothing while there is one. */
+  record: (activity: Activity) => void;
+  /**
+   * Guides along `target`: in a new outing, or in the current one, whose recording runs on. Rejects
+   * while a stopped or interrupted recording waits for the user's decision.
+   */
+  navigate: (target: GuidanceTarget) => Promise<void>;
+  reverseRoute: () => Promise<void>;
+  /** Continues guidance that a kill interrupted, with its recording. */
+  resumeGuidance: () => Promise<void>;
+  /** The recording goes on, or stays as it is. */
+  endGuidance: () => void;
+  pauseRecording: () => void;
+  /** Continues a recording that is paused, stopped, interrupted or at its destination. */
+  resumeRecording: () => void;
+  /** Ends guidance and the recording, which then waits for `save` or `discard`. */
+  stop: () => void;
+  /** Stops, and saves the recording as a route. After a rejection it is still there. */
+  save: (details: { name: string; activity: Activity }) => Promise<RouteSummary>;
+  /** Stops, and deletes the recording with its moments and photos. */
+  discard: () => Promise<void>;
+}
+
+interface OutingDependencies {
+  services: Pick<Services, 'clock' | 'errorLog'>;
+  location: LocationStore;
+  guidance: GuidanceEngine;
+  recorder: Recorder;
+}
+
+export function createOutingStore({
+  services: { clock, errorLog },
+  location,
+  guidance,
+  recorder,
+}: OutingDependencies): OutingStore {
+  const { getState, setState, subscribe } = createObservable<OutingState>({
+    status: 'idle',
+    reception: 'available',
+  });
+  let watch: FilteredFixWatch | null = null;
+
+  function handleFix(filteredFix: FilteredFix): void {
+    if (isRecorderRunning(getState().status)) recorder.addFix(filteredFix);
+    const before = guidance.getState();
+    guidance.applyFix(filteredFix);
+    const after = guidance.getState();
+    if (before.status !== 'active' || after.status !== 'active') return;
+    const event = getArrivalEvent({
+      wasArrived: before.session.progress.status === 'arrived',
+      isArrived: after.session.progress.status === 'arrived',
+      activity: after.target.activity,
+      speedMps: filteredFix.motion.speedMps,
+    });
+    if (event) dispatch(event);
+  }
+
+  function handleReceptionChanged(reception: Reception): void {
+    setState({ ...getState(), reception });
+    guidance.applyReception(reception);
+  }
+
+  function startWatch(): FilteredFixWatch {
+    watch ??= watchFilteredFixes(clock, location, {
+      onFix: handleFix,
+      onTick: recorder.applyTick,
+      onReceptionChanged: handleReceptionChanged,
+    });
+    return watch;
+  }
+
+  function stopWatch(): void {
+    watch?.stop();
+    watch = null;
+  }
+
+  /** Brings guidance, the recorder and the sensor in line with the status that `event` leads to. */
+  function dispatch(event: OutingEvent): void {
+    const status = getNextStatus(getState().status, event);
+    if (!status) return;
+    recorder.setRunning(isRecorderRunning(status));
+    if (status === 'arrived') recorder.markDestination();
+    else if (isRecorderRunning(status)) recorder.setEndsAtDestination(false);
+    // What was recorded without guidance is the user's own, and no Stop dialog may discard it.
+    if (status === 'recording') recorder.updateDetails({ origin: 'user' });
+    if (isGuided(status) || isRecorderRunning(status)) startWatch();
+    else stopWatch();
+    setState({ status, reception: watch?.getReception() ?? 'available' });
+    if (!isGuided(status) && status !== 'guidingInterrupted') guidance.stop();
+  }
+
+  function openGuidedRecording({ activity, name }: GuidanceTarget): void {
+    if (!recorder.getState().session) recorder.create({ origin: 'guidance', activity, name });
+  }
+
+  async function navigate(target: GuidanceTarget): Promise<void> {
+    const { status } = getState();
+    if (!getNextStatus(status, 'routeSet'))
+      throw new Error(`status must allow a route, received ${status}`);
+    openGuidedRecording(target);
+    // This starts the foreground service now, before the user can switch the screen off.
+    dispatch('routeSet');
+    try {
+      await guidance.start(target, startWatch());
+    } catch (error) {
+      if (status === 'idle') await discard();
+      else if (!isGuided(status)) dispatch('guidanceEnded');
+      throw error;
+    }
+  }
+
+  async function discard(): Promise<void> {
+    dispatch('stopped');
+    await recorder.discard();
+    dispatch('closed');
+  }
+
+  return {
+    getState,
+    subscribe,
+    navigate,
+    discard,
+    pauseRecording: () => dispatch('recordingPaused'),
+    stop: () => dispatch('stopped'),
+    async load() {
+      await Promise.all([errorLog.runBestEffort('recording.load', recorder.load), guidance.load()]);
+      const storedGuidance = guidance.getState();
+      if (storedGuidance.status === 'interrupted') {
+        openGuidedRecording(storedGuidance.target);
+        setState({ ...getState(), status: 'guidingInterrupted' });
+      } else if (recorder.getState().session) {
+        setState({ ...getState(), status: 'interrupted' });
+      }
+    },
+    endGuidance() {
+      dispatch('guidanceEnded');
+      // Stored guidance that cannot be read belongs to no outing.
+      guidance.stop();
+    },
+    record(activity) {
+      if (getState().status !== 'idle') return;
+      recorder.create({ origin: 'user', activity });
+      dispatch('recordingStarted');
+    },
+    resumeRecording() {
+      if (getState().status !== 'idle') dispatch('recordingStarted');
+    },
+    async reverseRoute() {
+      await guidance.reverse();
+      if (getState().status === 'arrived') dispatch('routeSet');
+    },
+    async resumeGuidance() {
+      if (getState().status !== 'guidingInterrupted') return;
+      dispatch('routeSet');
+      try {
+        await guidance.resume(startWatch());
+      } catch (error) {
+        dispatch('guidanceEnded');
+        throw error;
+      }
+    },
+    async save(details) {
+      dispatch('stopped');
+      const summary = await recorder.save(details);
+      dispatch('closed');
+      return summary;
+    },
+  };
+}

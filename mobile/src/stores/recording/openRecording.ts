@@ -1,0 +1,96 @@
+import type { FilteredFix } from '@forcella/core/location/locationFilter';
+import type { Track } from '@forcella/core/model/track';
+import { cutTrackAfter } from '@forcella/core/recording/cutTrack';
+import { createLiveTrack } from '@forcella/core/recording/liveTrack';
+import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
+import { createMomentList, type RecordingDependencies } from './momentList';
+import type { RecordingHeader, StoredRecording } from './recordingRepository';
+import type { RecordingSession } from './recordingTypes';
+import { createRecordingWriter } from './recordingWriter';
+
+export type OpenRecording = ReturnType<typeof openRecording>;
+
+function measureWayToDestination({ header: { destination }, points }: StoredRecording) {
+  if (!destination) return null;
+  const track = cutTrackAfter(points, destination.timestampMs);
+  return { track, statistics: getTrackStatistics(track) };
+}
+
+/** One recording in memory: its header, track, clock and moments, with the writer that stores them. */
+export function openRecording(dependencies: RecordingDependencies, stored: StoredRecording) {
+  const { clock } = dependencies.services;
+  const track = createLiveTrack(stored.points);
+  let { header } = stored;
+  let wayToDestination = measureWayToDestination(stored);
+  /** When the last usable fix arrived, or else the recording was set running. `null` while it is not. */
+  let silenceStartMs: number | null = null;
+  const writer = createRecordingWriter(dependencies.repository, stored, () => ({
+    header,
+    points: track.points,
+    closingPoint: track.getClosingPoint(getSilenceSec()),
+  }));
+  const moments = createMomentList(dependencies, stored, writer.flush);
+
+  function getSilenceSec(): number {
+    return silenceStartMs === null
+      ? 0
+      : Math.max(0, clock.getTimestampMs() - silenceStartMs) / 1000;
+  }
+
+  function getSession(): RecordingSession {
+    const { id, origin, activity, name, startedAtMs, destination } = header;
+    const { statistics, speedMps, pointCount, finalPointCount } = track.getFigures(getSilenceSec());
+    const cutWay = destination?.isEnd ? wayToDestination : null;
+    return {
+      id,
+      origin,
+      activity,
+      name,
+      startedAtMs,
+      speedMps,
+      statistics: cutWay?.statistics ?? statistics,
+      pointCount: cutWay?.track.length ?? pointCount,
+      finalPointCount: cutWay?.track.length ?? finalPointCount,
+      moments: moments.getState(),
+      destination: wayToDestination && {
+        isEnd: cutWay !== null,
+        distanceBeyondM: statistics.distanceM - wayToDestination.statistics.distanceM,
+      },
+      isIncomplete: stored.isIncomplete,
+    };
+  }
+
+  function updateHeader(changes: Partial<RecordingHeader>): void {
+    header = { ...header, ...changes };
+  }
+
+  return {
+    writer,
+    moments,
+    getSession,
+    updateHeader,
+    getHeader: () => header,
+    isRunning: () => silenceStartMs !== null,
+    getTrack: (): Track =>
+      header.destination?.isEnd && wayToDestination ? wayToDestination.track : track.points,
+    setRunning(isRunning: boolean) {
+      if (!isRunning) track.endSegment(getSilenceSec());
+      silenceStartMs = isRunning ? clock.getTimestampMs() : null;
+    },
+    addFix(filteredFix: FilteredFix) {
+      track.addFix(filteredFix, getSilenceSec());
+      silenceStartMs = clock.getTimestampMs();
+      if (!filteredFix.isSignalLost) moments.updatePosition(filteredFix.fix);
+    },
+    markDestination() {
+      track.finalizePoints();
+      const timestampMs = track.points.at(-1)?.timestampMs;
+      if (timestampMs === undefined) return;
+      wayToDestination = {
+        track: track.points.slice(),
+        statistics: track.getFigures(0).statistics,
+      };
+      updateHeader({ destination: { timestampMs, isEnd: true } });
+    },
+  };
+}
