@@ -25,6 +25,7 @@ function createManeuverJunction(overrides: Partial<ManeuverJunction> = {}): Mane
     ],
     precedingJunctionsM: [],
     isRoundabout: false,
+    exitNumber: null,
     pathName: null,
     routeNumber: null,
     ...overrides,

@@ -31,7 +31,7 @@ export interface Bend {
 }
 
 /** Searches `samples` from `startIndex` for the point where they leave a circle. */
-function findCrossing(
+export function findCrossing(
   samples: RoutePoint[],
   startIndex: number,
   step: 1 | -1,

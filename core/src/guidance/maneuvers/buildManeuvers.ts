@@ -10,9 +10,14 @@ import { listGeometryManeuvers } from './geometryManeuvers';
 import { listJunctionManeuvers } from './junctionManeuvers';
 import { listLandmarkManeuvers } from './landmarkManeuvers';
 import type { Maneuver } from './maneuver';
+import { mergeTurnarounds } from './mergeTurnarounds';
 import { isUsefulOnSkis } from './skiManeuvers';
 import { listTurnaroundManeuvers } from './turnaroundManeuvers';
 import { listWarningManeuvers } from './warningManeuvers';
+
+function sortInRouteOrder(maneuvers: Maneuver[]): Maneuver[] {
+  return maneuvers.sort((first, second) => first.distanceAlongM - second.distanceAlongM);
+}
 
 function* buildPartManeuvers(
   { findConnection }: RouteMatch,
@@ -23,11 +28,12 @@ function* buildPartManeuvers(
   const isMapped = createMappedPredicate(stretches);
   const unmappedCorners = corners.filter((corner) => !isMapped(corner));
   const bends = yield* findBends({ samples, corners: unmappedCorners });
-  const maneuvers = [
+  const candidates = [
     stretches.flatMap((stretch) => listJunctionManeuvers(stretch, profile)),
     listTurnaroundManeuvers(samples, matches, findConnection).filter(isMapped),
     listGeometryManeuvers(bends),
   ].flat();
+  const maneuvers = mergeTurnarounds(sortInRouteOrder(candidates), samples);
   return activity === 'skiTouring' ? maneuvers.filter(isUsefulOnSkis) : maneuvers;
 }
 
@@ -63,5 +69,5 @@ export function* buildManeuvers(
     groups.push(yield* scaleProgress(task, getShare(index), getShare(index + 1)));
   }
   groups.push(warnings, listEndManeuvers(routeIndex));
-  return groups.flat().sort((first, second) => first.distanceAlongM - second.distanceAlongM);
+  return sortInRouteOrder(groups.flat());
 }

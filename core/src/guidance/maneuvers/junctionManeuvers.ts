@@ -80,6 +80,7 @@ export function listJunctionManeuvers(
       coordinate: junction.coordinate,
       junction: {
         isRoundabout: junction.isRoundabout,
+        exitNumber: junction.exitNumber,
         branches: listBranches(junction),
         precedingJunctionsM: preceding.map(({ distanceAlongM }) => distanceAlongM),
         pathName: path.name,

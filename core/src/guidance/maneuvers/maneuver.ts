@@ -17,6 +17,8 @@ export interface ManeuverBranch {
 export interface ManeuverJunction {
   /** The maneuver lies at the entry, and its direction is that of the exit to take. */
   isRoundabout: boolean;
+  /** Of a roundabout, from 1. `null` where a number could mislead. */
+  exitNumber: number | null;
   /** From left to right. Exactly one is taken. */
   branches: ManeuverBranch[];
   /**

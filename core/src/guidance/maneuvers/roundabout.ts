@@ -1,6 +1,8 @@
 import { getBounds, getBoundsCenter } from '../../geometry/bounds';
 import type { Coordinate } from '../../model/track';
+import type { NodeVisit } from '../map-matching/mappedStretches';
 import { listContinuations, type Branch } from '../map-matching/pathGraph';
+import { PROMINENCE } from './alternatives';
 
 /** A larger ring is not seen as a whole, so each of its junctions stands alone. */
 const MAX_CIRCUMFERENCE_M = 250;
@@ -30,4 +32,32 @@ export function findRoundabout(branch: Branch): Roundabout | null {
     center: getBoundsCenter(getBounds(ring.flatMap(({ edge }) => edge.line))),
     arms: ring.flatMap(({ target }) => target.branches).filter((arm) => !isOnRing(arm)),
   };
+}
+
+/** Nobody counts a footpath, a driveway, or a one-way street that only leads in. */
+function isCountedExit(arm: Branch): boolean {
+  const { kind, bikeAccess } = arm.edge.way;
+  const isEntryOnly = bikeAccess === (arm.isForward ? 'backward' : 'forward');
+  return !isOnRing(arm) && PROMINENCE[kind] >= PROMINENCE.service && !isEntryOnly;
+}
+
+function hasKnownDirection({ edge: { way } }: Branch): boolean {
+  return way.bikeAccess !== 'unknown' && way.bikeAccess !== 'none';
+}
+
+/**
+ * Counts the exits up to the one by which `visits` leave a roundabout. Returns `null` if they go
+ * against its traffic, leave by a way that nobody counts, or pass an arm that may only lead in.
+ */
+export function getExitNumber(visits: readonly NodeVisit[]): number | null {
+  const ringVisits = visits.filter(({ incoming }) => isOnRing(incoming));
+  const exit = ringVisits.at(-1)?.outgoing;
+  if (!exit || !isCountedExit(exit) || !ringVisits[0].incoming.isForward) return null;
+  const passedExits = ringVisits
+    .slice(0, -1)
+    .flatMap(({ incoming }) => listContinuations(incoming))
+    .filter(isCountedExit);
+  if (!passedExits.every(hasKnownDirection)) return null;
+  // The two lanes around a traffic island meet at one node, and are one exit.
+  return new Set([...passedExits, exit].map(({ target }) => target)).size;
 }

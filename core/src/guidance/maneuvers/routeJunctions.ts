@@ -9,7 +9,7 @@ import {
   reverseBranch,
   type Branch,
 } from '../map-matching/pathGraph';
-import { findRoundabout, isOnRing } from './roundabout';
+import { findRoundabout, getExitNumber, isOnRing } from './roundabout';
 
 /** A user sees nodes this close together as one junction, up to the total extent below. */
 const MAX_NODE_SPACING_M = 12;
@@ -31,6 +31,7 @@ export interface RouteJunction {
   distanceAlongM: number;
   coordinate: Coordinate;
   isRoundabout: boolean;
+  exitNumber: number | null;
   approach: Way;
   taken: Exit;
   others: Exit[];
@@ -99,6 +100,7 @@ function describeJunction(visits: NodeVisit[]): RouteJunction {
     distanceAlongM,
     coordinate: incoming.target.coordinate,
     isRoundabout: roundabout !== null,
+    exitNumber: roundabout && getExitNumber(visits),
     approach: incoming.edge.way,
     taken: describeExit(visits[visits.length - 1].outgoing),
     others: (roundabout?.arms.filter(isUnused) ?? listSideBranches(visits)).map(describeExit),

@@ -73,8 +73,9 @@ export function listTurnaroundManeuvers(
     const [tip] = samples
       .slice(index, exitIndex)
       .sort((first, second) => getDepthM(second) - getDepthM(first));
+    const previousTipM = maneuvers.at(-1)?.distanceAlongM ?? -Infinity;
+    if (tip.distanceAlongM - previousTipM < MIN_LEG_M) continue;
     maneuvers.push({ type: 'turnaround', ...getManeuverPosition(tip) });
-    index = exitIndex;
   }
   return maneuvers;
 }

@@ -64,7 +64,16 @@ describe('formatAnnouncement', () => {
     );
   });
 
-  it('names a roundabout', () => {
+  it.each([
+    ['en', 'In 40 metres, take the third exit at the roundabout.'],
+    ['de', 'In 40 Metern im Kreisverkehr die dritte Ausfahrt nehmen.'],
+    ['it', 'Tra 40 metri, alla rotonda prendi la terza uscita.'],
+  ])("gives a roundabout's exit number in %s", (locale, expected) => {
+    const decision = createTurn(0, 'left', { isRoundabout: true, exitNumber: 3 });
+    expect(formatText(createDecisionAhead({ decision }), locale)).toBe(expected);
+  });
+
+  it('gives the direction at a roundabout with no exit number', () => {
     const decision = createTurn(0, 'left', { isRoundabout: true });
     expect(formatText(createDecisionAhead({ decision }))).toBe(
       'In 40 metres, turn left at the roundabout.',

@@ -7,6 +7,8 @@ import { getPathLabel, type PathLabel } from '@forcella/core/guidance/announceme
 import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
 
+const EXIT_ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'] as const;
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -18,6 +20,13 @@ function formatMovement(t: TFunction, decision: Decision): string {
   return t(`guidance.action.${decision.type}`);
 }
 
+function formatRoundabout(t: TFunction, exitNumber: number | null, movement: string): string {
+  const ordinal = exitNumber === null ? undefined : EXIT_ORDINALS.at(exitNumber - 1);
+  return ordinal
+    ? t('guidance.action.takeExit', { exit: t(`guidance.action.exit.${ordinal}`) })
+    : t('guidance.action.atRoundabout', { action: movement });
+}
+
 /** Returns a clause such as "turn left onto route 401". */
 export function formatAction(
   t: TFunction,
@@ -25,8 +34,10 @@ export function formatAction(
   pathLabel: PathLabel | null,
 ): string {
   const movement = formatMovement(t, decision);
-  const isRoundabout = decision.type !== 'turnaround' && decision.junction?.isRoundabout;
-  const action = isRoundabout ? t('guidance.action.atRoundabout', { action: movement }) : movement;
+  const junction = decision.type === 'turnaround' ? null : decision.junction;
+  const action = junction?.isRoundabout
+    ? formatRoundabout(t, junction.exitNumber, movement)
+    : movement;
   return pathLabel
     ? t(`guidance.action.onto.${pathLabel.kind}`, { action, text: pathLabel.text })
     : action;

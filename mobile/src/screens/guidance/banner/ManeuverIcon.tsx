@@ -13,6 +13,7 @@ import { memo } from 'react';
 import { Icon } from '../../../components/Icon';
 import type { ColorName } from '../../../styles/theme';
 import { JunctionDiagram } from './JunctionDiagram';
+import { RoundaboutDiagram } from './RoundaboutDiagram';
 import { spreadBranches } from './spreadBranches';
 
 /** The icon set has no zigzag path. */
@@ -47,6 +48,9 @@ export const ManeuverIcon = memo(function ManeuverIcon({
   maneuver,
   ...iconProps
 }: ManeuverIconProps) {
+  if ('junction' in maneuver && maneuver.junction?.isRoundabout) {
+    return <RoundaboutDiagram junction={maneuver.junction} {...iconProps} />;
+  }
   switch (maneuver.type) {
     case 'turn':
       return (
