@@ -1,12 +1,12 @@
 import { MAX_SNAP_DISTANCE_M } from '@forcella/core/api/route';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
-import { getHardestGrades } from '@forcella/core/model/grades';
+import { DEFAULT_WAY } from '@forcella/core/ways/way';
 import type { LegRequest, LegResult, Router } from '@forcella/server/routing/router';
-import { getGrades, getWayDifficulty, isWayAllowed } from '@forcella/server/routing/wayRules';
+import { getWayDifficulty, isWayAllowed } from '@forcella/server/routing/wayRules';
 import { findShortestPath } from './findShortestPath';
 import type { WayGraph, WayFilter } from './sampleGraph';
 
-function findLeg(graph: WayGraph, { profile, from, to }: LegRequest): LegResult {
+function findLeg(graph: WayGraph, { rules: { profile }, from, to }: LegRequest): LegResult {
   const isUsable: WayFilter = (way) => isWayAllowed(way, profile);
   const start = graph.findNearestVertex(from, isUsable);
   const goal = graph.findNearestVertex(to, isUsable);
@@ -18,10 +18,8 @@ function findLeg(graph: WayGraph, { profile, from, to }: LegRequest): LegResult 
   }
   const path = findShortestPath(start, goal, isUsable);
   if (!path) return { status: 'noConnection' };
-  const grades = getHardestGrades(
-    path.ways.map((way) => getGrades(getWayDifficulty(way), profile)),
-  );
-  return { status: 'found', line: path.line, grades };
+  const ways = path.ways.map((way) => ({ ...DEFAULT_WAY, ...getWayDifficulty(way) }));
+  return { status: 'found', line: path.line, ways };
 }
 
 export function createSampleRouter(graph: WayGraph): Router {

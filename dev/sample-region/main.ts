@@ -3,15 +3,14 @@ import { baseMapImportStep } from '@forcella/server/base-map/baseMapImportStep';
 import { printProgress, runCommand } from '@forcella/server/commands/runCommand';
 import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
 import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
-import type { ImportStep } from '@forcella/server/import/importStep';
 import { junctionImportStep } from '@forcella/server/junctions/junctionImportStep';
 import { createJunctionTileSource } from '@forcella/server/junctions/junctionTileSource';
-import { routingImportStep } from '@forcella/server/routing/routingImportStep';
+import { wayImportStep } from '@forcella/server/ways/wayImportStep';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { convertToFixture } from './osmData';
 import { createPremiumTileSource } from './output/premiumTiles';
 import { writeElevationFile } from './output/writeElevationFile';
-import { writeNetwork } from './output/writeNetwork';
+import { writePlaces } from './output/writePlaces';
 import { writeSampleTrack } from './output/writeSampleTrack';
 import { writeTileArchive } from './output/writeTileArchive';
 import { generateRegion } from './region';
@@ -22,27 +21,22 @@ await runCommand(async () => {
   printProgress('Generating terrain, paths and land cover');
   const region = generateRegion();
   await writeElevationFile(region.elevation);
+  const elevationModel = createGeoTiffElevationModel(await indexGeoTiffs([SAMPLE_FILES.elevation]));
+  await writePlaces(region.places);
 
-  const networkStep: ImportStep = {
-    title: 'Writing the path network',
-    luaModule: routingImportStep.luaModule,
-    run: ({ database }) => writeNetwork(region, database),
-  };
   printProgress('Importing');
-  const steps = [baseMapImportStep, junctionImportStep, networkStep];
+  const steps = [wayImportStep, baseMapImportStep, junctionImportStep];
   const { database, remove } = await importFixture(convertToFixture(region), steps);
   try {
     printProgress('Rendering tiles');
     await writeTileArchive({
       base: createBaseTileSource(database),
-      junctions: createJunctionTileSource(database),
+      junctions: createJunctionTileSource(database, elevationModel),
       premium: await createPremiumTileSource(region),
     });
   } finally {
     await remove();
   }
-  await writeSampleTrack(
-    createGeoTiffElevationModel(await indexGeoTiffs([SAMPLE_FILES.elevation])),
-  );
+  await writeSampleTrack(elevationModel);
   printProgress('Finished');
 });

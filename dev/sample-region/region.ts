@@ -3,6 +3,7 @@ import { createLandCover } from './features/landCover';
 import { createGondola, createLandmarkNodes } from './features/landmarks';
 import { createMarkedRoutes } from './features/markedRoutes';
 import { createWaterWays } from './features/water';
+import { createSanctuary, createWaysideNodes } from './features/wayside';
 import { layOutWays } from './network/layOutWays';
 import { locatePlaces, type Places } from './network/locatePlaces';
 import type { OsmData } from './osmData';
@@ -26,8 +27,8 @@ export function generateRegion(): Region {
   return {
     elevation,
     places,
-    nodes: createLandmarkNodes(placeList, elevation),
-    ways: [...highways, ...waterways, ...buildings, createGondola(places)],
+    nodes: [...createLandmarkNodes(placeList, elevation), ...createWaysideNodes(highways, places)],
+    ways: [...highways, ...waterways, ...buildings, createGondola(places), createSanctuary(places)],
     relations: [...createMarkedRoutes(highways), ...createLandCover(elevation, placeList)],
   };
 }

@@ -15,6 +15,8 @@ export const SAMPLE_FILES = {
   elevation: getDataPath('elevation.tif'),
   /** A `SampleNetwork`. */
   network: getDataPath('network.json'),
+  /** The coordinate of each `PlaceId`. */
+  places: getDataPath('places.json'),
   /** Entries are named `<tile set>/<z>/<x>/<y>`. */
   tiles: getDataPath('tiles.zip'),
   track: getDataPath('sample-track.gpx'),

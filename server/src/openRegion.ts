@@ -1,17 +1,17 @@
-import { existsSync } from 'node:fs';
 import type { Logger } from 'pino';
 import { createBaseTileSource } from './base-map/baseTileSource';
 import type { AppDependencies } from './createApp';
 import { openDatabase } from './database/database';
 import { readImportedElevation } from './elevation/elevationImportStep';
 import { redactError } from './errors/redactError';
+import { assertImportReadable } from './import/importFormat';
 import type { FinishedImport } from './import/importRecords';
 import { createJunctionTileSource } from './junctions/junctionTileSource';
 import { openValhallaRouter } from './routing/valhallaRouter';
 import { openTerrain } from './terrain/openTerrain';
 import { createTileCache } from './tiles/tileCache';
 
-const TILE_STATEMENT_TIMEOUT_MS = 20_000;
+const STATEMENT_TIMEOUT_MS = 20_000;
 
 /** The app's dependencies that read one import. */
 interface OpenRegion {
@@ -27,16 +27,14 @@ export async function openRegion(
   { schema, directory, bounds, elevationAttribution }: FinishedImport,
   logger: Logger,
 ): Promise<OpenRegion> {
-  if (!existsSync(directory)) {
-    throw new Error(`${directory} is missing: DATA_DIRECTORY must be the one that the import used`);
-  }
-  // These two can fail, so they precede what has to be closed.
-  const elevationIndex = await readImportedElevation(directory);
-  const router = await openValhallaRouter(directory);
+  assertImportReadable(directory);
+  // A pool connects on first use, so it needs no closing if one of the next two calls fails.
   const database = openDatabase(databaseUrl, {
     schema,
-    statementTimeoutMs: TILE_STATEMENT_TIMEOUT_MS,
+    statementTimeoutMs: STATEMENT_TIMEOUT_MS,
   });
+  const elevationIndex = await readImportedElevation(directory);
+  const router = await openValhallaRouter(directory, database);
   const tileCache = createTileCache({
     disk: {
       importDirectory: directory,
@@ -52,7 +50,10 @@ export async function openRegion(
       tileSources: {
         ...terrain.tileSources,
         base: tileCache.cacheOnDisk('base', createBaseTileSource(database)),
-        junctions: tileCache.cacheOnDisk('junctions', createJunctionTileSource(database)),
+        junctions: tileCache.cacheOnDisk(
+          'junctions',
+          createJunctionTileSource(database, elevationModel),
+        ),
       },
       terrainOverlays: terrain.overlays,
       elevationModel,

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { elevationImportStep } from '@forcella/server/elevation/elevationImportStep';
 import { routingImportStep } from '@forcella/server/routing/routingImportStep';
 import { openValhallaRouter } from '@forcella/server/routing/valhallaRouter';
+import { wayImportStep } from '@forcella/server/ways/wayImportStep';
 import { afterAll } from 'vitest';
 import { writeElevationFile } from '../builders/elevationFile';
 import type { OsmFixture } from '../builders/osm';
@@ -15,7 +16,11 @@ export async function importRouter(fixture: OsmFixture, relief: Relief = () => 1
   const demDirectory = await mkdtemp(join(tmpdir(), 'forcella-'));
   afterAll(() => rm(demDirectory, { recursive: true }));
   const demPath = await writeElevationFile(demDirectory, relief);
-  const region = await importFixture(fixture, [elevationImportStep, routingImportStep], [demPath]);
+  const region = await importFixture(
+    fixture,
+    [elevationImportStep, wayImportStep, routingImportStep],
+    [demPath],
+  );
   afterAll(region.remove);
-  return openValhallaRouter(region.directory);
+  return openValhallaRouter(region.directory, region.database);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { coordinateSchema } from '../geometry/schemas';
 import { ROUTING_PROFILES, type RoutingProfile } from '../model/activity';
 import { gradesSchema } from '../model/grades';
+import { gradeSchema, LIMITS } from '../ways/difficulty';
 
 const MAX_REQUEST_WAYPOINT_COUNT = 25;
 /** A waypoint with no usable way within this distance is refused. */
@@ -16,10 +17,20 @@ export const MAX_LEG_DISTANCE_M: Record<RoutingProfile, number> = {
 export const MAX_REQUEST_DISTANCE_M = 300_000;
 
 /** The body of `POST /route`. */
-export const routeRequestSchema = z.object({
-  profile: z.enum(ROUTING_PROFILES),
-  waypoints: z.array(coordinateSchema).min(2).max(MAX_REQUEST_WAYPOINT_COUNT),
-});
+export const routeRequestSchema = z
+  .object({
+    profile: z.enum(ROUTING_PROFILES),
+    waypoints: z.array(coordinateSchema).min(2).max(MAX_REQUEST_WAYPOINT_COUNT),
+    /** The hardest grade that the route may have. Defaults to the profile's `DEFAULT_LIMITS`. */
+    limit: gradeSchema.optional(),
+    /** The day whose closures the route avoids. Defaults to the server's today. */
+    date: z.iso.date().optional(),
+  })
+  .superRefine(({ profile, limit }, context) => {
+    if (limit === undefined || LIMITS[profile].includes(limit)) return;
+    const message = `must be one of ${LIMITS[profile].join(', ')} for ${profile}, received ${limit}`;
+    context.addIssue({ code: 'custom', path: ['limit'], message });
+  });
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
 export const routeResponseSchema = z.object({
@@ -29,6 +40,7 @@ export const routeResponseSchema = z.object({
   descentM: z.number(),
   durationSec: z.number(),
   grades: gradesSchema,
+  gradeDistancesM: z.partialRecord(gradeSchema, z.number()),
   /** Where each requested waypoint joins the track, and how far it was moved to get there. */
   waypoints: z.array(z.object({ trackIndex: z.int().min(0), snapDistanceM: z.number() })),
 });

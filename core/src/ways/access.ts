@@ -41,11 +41,17 @@ function isRideable(way: Way): boolean {
   return hikeLevel <= (way.mtbGrade >= GRADE_LEVELS.S4 ? GRADE_LEVELS.T4 : GRADE_LEVELS.T3);
 }
 
+/** A street is paved unless its tags say otherwise. */
+function isPaved({ kind, surface }: Way): boolean {
+  if (kind === 'steps') return false;
+  return surface === null ? kind !== 'track' && kind !== 'path' : surface === 'paved';
+}
+
 function isSuitable(way: Way, profile: RoutingProfile): boolean {
   if (way.isAbandoned) return false;
   if (profile === 'hike') return isWalkable(way);
   if (profile === 'mtb') return isRideable(way);
-  return isRideable(way) && way.surface === 'paved' && way.kind !== 'steps' && !way.mtbGrade;
+  return isRideable(way) && isPaved(way) && !way.mtbGrade;
 }
 
 /** Returns the restriction that holds on every date and under every limit, if there is one. */

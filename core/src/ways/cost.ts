@@ -6,7 +6,7 @@ import type { TrafficLevel, Way } from './way';
 export const MIN_COST_FACTOR = 1;
 
 const TRAFFIC_FACTORS: Record<RoutingProfile, Record<TrafficLevel, number>> = {
-  hike: { none: 1, light: 1.05, moderate: 1.4, heavy: 1.7, dangerous: 2 },
+  hike: { none: 1, light: 1.05, moderate: 1.6, heavy: 1.9, dangerous: 2.2 },
   mtb: { none: 1, light: 1.05, moderate: 1.3, heavy: 1.7, dangerous: 4 },
   road: { none: 1, light: 1, moderate: 1, heavy: 1.25, dangerous: 3 },
 };

@@ -123,3 +123,8 @@ export const DEFAULT_WAY: Way = {
   hasFord: false,
   hasBarrier: false,
 };
+
+/** Whether the way's elevation is unrelated to that of the terrain. */
+export function isOffGround({ isBridge, isTunnel }: Way): boolean {
+  return isBridge || isTunnel;
+}

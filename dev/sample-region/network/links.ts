@@ -10,6 +10,7 @@ import {
   PRIVATE_ROAD,
   PROMENADE,
   SIDE_ROAD,
+  SUMMER_PATH,
   UNGRADED_PATH,
   type WayType,
 } from './wayTypes';
@@ -150,7 +151,7 @@ export const LINKS: Link[] = [
     via: ['pradell', 'pradellFarms', 'faldChapel', 'innerfald'],
   },
   { type: defineSingletrack(2), ref: '12A', via: ['oberlarch', 'forestFork'] },
-  { type: UNGRADED_PATH, via: ['waterfall', 'horseAlp'] },
+  { type: SUMMER_PATH, via: ['waterfall', 'horseAlp'] },
   { type: UNGRADED_PATH, via: ['coldSpring', 'faldAlp'] },
 
   { type: defineSingletrack(1), ref: '13', via: ['sunAlp', 'highPasture', 'larchhornHut'] },

@@ -51,6 +51,12 @@ export const UNGRADED_PATH: WayType = {
   switchbackReachM: 35,
 };
 
+export const WINTER_CLOSURE: Tags = { 'access:conditional': 'no @ (Dec 15-Apr 30)' };
+export const SUMMER_PATH: WayType = {
+  ...UNGRADED_PATH,
+  tags: { highway: 'path', ...WINTER_CLOSURE },
+};
+
 export function definePath(sacGrade: number, tags: Tags = {}): WayType {
   return {
     tags: {

@@ -1,6 +1,7 @@
 import { createSquare, readAreaKinds } from '@forcella/test/database/readBaseFeatures';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { afterAll, describe, expect, it } from 'vitest';
+import { wayImportStep } from '../ways/wayImportStep';
 import { baseMapImportStep } from './baseMapImportStep';
 
 const FOREST_TAGS = { landuse: 'forest' };
@@ -58,7 +59,7 @@ const { database, remove } = await importFixture(
       },
     ],
   },
-  [baseMapImportStep],
+  [wayImportStep, baseMapImportStep],
 );
 afterAll(remove);
 

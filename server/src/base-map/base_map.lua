@@ -4,7 +4,6 @@ local schema = ...
 local map_areas = require('map_areas')
 local map_lines = require('map_lines')
 local map_points = require('map_points')
-local map_routes = require('map_routes')
 local map_ways = require('map_ways')
 
 local function define_table(name, geometry_type, columns_by_type)
@@ -40,11 +39,6 @@ local ways = define_table('map_ways', 'linestring', {
 local points = define_table('map_points', 'point', {
   text = { 'kind', 'name', 'name_de', 'name_en', 'name_it' },
   int4 = { 'ele', 'rank' },
-})
-local route_members = define_table('map_route_members', nil, {
-  int8 = { 'way_id' },
-  text = { 'activity', 'ref' },
-  int2 = { 'rank' },
 })
 
 local function insert_feature(target, row, geometry)
@@ -108,13 +102,7 @@ end
 
 local function process_relation(object)
   local tags = object.tags
-  local route = map_routes.describe(tags)
-  if route then
-    for _, member in ipairs(object.members) do
-      route.way_id = member.ref
-      if member.type == 'w' then route_members:insert(route) end
-    end
-  elseif map_lines.is_national_border(tags) then
+  if map_lines.is_national_border(tags) then
     for line in object:as_multilinestring():line_merge():geometries() do
       insert_feature(lines, { kind = 'border', min_zoom = 0 }, line)
     end

@@ -1,6 +1,7 @@
 import { createSquare, readAreaKinds } from '@forcella/test/database/readBaseFeatures';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { wayImportStep } from '../ways/wayImportStep';
 import { baseMapImportStep } from './baseMapImportStep';
 
 function createCoastline(pointsKm) {
@@ -35,7 +36,7 @@ const { database, remove } = await importFixture(
       createCoastline(createSquare([200, 150], 20)),
     ],
   },
-  [baseMapImportStep],
+  [wayImportStep, baseMapImportStep],
 );
 afterAll(remove);
 
@@ -52,7 +53,7 @@ describe('a reversed coastline', () => {
           ]),
         ],
       },
-      [baseMapImportStep],
+      [wayImportStep, baseMapImportStep],
     );
     onTestFinished(region.remove);
     expect(await readAreaKinds(region.database, village)).toEqual([]);

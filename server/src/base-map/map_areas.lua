@@ -1,4 +1,4 @@
-local tag_values = require('tag_values')
+local tag_values = require('base-map.tag_values')
 
 local map_areas = {}
 

@@ -1,5 +1,5 @@
-local map_areas = require('map_areas')
-local tag_values = require('tag_values')
+local map_areas = require('base-map.map_areas')
+local tag_values = require('base-map.tag_values')
 
 local map_points = {}
 

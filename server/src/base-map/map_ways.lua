@@ -1,6 +1,4 @@
-local path_tags = require('path_tags')
-local tag_values = require('tag_values')
-
+-- Says how a way is drawn. Its grades and bans come from its classification, in prepareFeatures.sql.
 local map_ways = {}
 
 -- An entry is the kind and the lowest zoom.
@@ -36,18 +34,13 @@ local PAVED_SURFACES = { asphalt = true, concrete = true, paved = true, paving_s
 local MINOR_SERVICES = { driveway = true, parking_aisle = true, ['drive-through'] = true }
 local ROADSIDE_FOOTWAYS = { sidewalk = true, crossing = true, traffic_island = true }
 
-local GRADED_PATH_ZOOM = 11
 local MINOR_SERVICE_ZOOM = 14
 -- Above every tile's zoom. Such a way shows only as part of a marked route.
 local HIDDEN_ZOOM = 99
 
-local function classify_way(tags, is_graded)
-  if path_tags.is_via_ferrata(tags) then return HIGHWAYS.via_ferrata end
+local function find_entry(tags)
   local entry = HIGHWAYS[tags.highway]
   local kind = entry[1]
-  if is_graded then
-    return { kind == 'footway' and 'path' or kind, math.min(entry[2], GRADED_PATH_ZOOM) }
-  end
   if ROADSIDE_FOOTWAYS[tags.footway] then return { kind, HIDDEN_ZOOM } end
   if MINOR_SERVICES[tags.service] then return { kind, MINOR_SERVICE_ZOOM } end
   if kind == 'path' and tags.bicycle == 'designated' and PAVED_SURFACES[tags.surface] then
@@ -58,19 +51,8 @@ end
 
 function map_ways.describe(tags)
   if not HIGHWAYS[tags.highway] or tags.area == 'yes' or tags.indoor == 'yes' then return nil end
-  local sac_grade = path_tags.parse_sac_grade(tags)
-  local mtb_grade = path_tags.parse_mtb_grade(tags)
-  local entry = classify_way(tags, sac_grade or mtb_grade)
-  return {
-    kind = entry[1],
-    min_zoom = entry[2],
-    name = tags.name,
-    sac_grade = sac_grade,
-    mtb_grade = mtb_grade,
-    is_tunnel = tag_values.is_tunnel(tags) or nil,
-    is_walking_banned = path_tags.is_walking_banned(tags) or nil,
-    is_cycling_banned = path_tags.is_cycling_banned(tags) or nil,
-  }
+  local entry = find_entry(tags)
+  return { kind = entry[1], min_zoom = entry[2], name = tags.name }
 end
 
 return map_ways

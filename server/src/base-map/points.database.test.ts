@@ -1,6 +1,7 @@
 import { createSquare, readBaseFeatures } from '@forcella/test/database/readBaseFeatures';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { afterAll, describe, expect, it } from 'vitest';
+import { wayImportStep } from '../ways/wayImportStep';
 import { baseMapImportStep } from './baseMapImportStep';
 
 const ELEVATION_CASES = [
@@ -45,7 +46,7 @@ const region = await importFixture(
     ],
     ways: [{ points: createSquare(HUT, 20), tags: { building: 'yes', tourism: 'alpine_hut' } }],
   },
-  [baseMapImportStep],
+  [wayImportStep, baseMapImportStep],
 );
 afterAll(region.remove);
 

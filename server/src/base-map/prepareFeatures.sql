@@ -1,3 +1,28 @@
+-- A graded way shows from zoom 11. Level 7 is a via ferrata.
+UPDATE map_ways
+SET kind = CASE
+    WHEN class.hike_level = 7 THEN 'viaFerrata'
+    WHEN class.is_graded AND kind = 'footway' THEN 'path'
+    ELSE kind
+  END,
+  min_zoom = CASE WHEN class.is_graded THEN least(min_zoom, 11) ELSE min_zoom END,
+  sac_grade = nullif(class.hike_level, 7),
+  mtb_grade = class.mtb_grade,
+  is_tunnel = nullif(class.is_tunnel, false),
+  is_walking_banned = nullif(class.is_walking_banned, false),
+  is_cycling_banned = nullif(class.is_cycling_banned, false)
+FROM (
+  SELECT way_id, hike_level,
+    (attributes -> 'mtbGrade')::int2 AS mtb_grade,
+    hike_level IS NOT NULL OR attributes ? 'mtbGrade' AS is_graded,
+    attributes @> '{"isTunnel": true}' AS is_tunnel,
+    attributes @> '{"footAccess": "none"}' AS is_walking_banned,
+    attributes @> '{"bikeAccess": "none"}' AS is_cycling_banned
+  FROM way_classes
+) class
+WHERE class.way_id = map_ways.way_id
+  AND (class.is_graded OR class.is_tunnel OR class.is_walking_banned OR class.is_cycling_banned);
+
 -- A way shows the most important marked route of each activity, from that route's zoom.
 UPDATE map_ways
 SET hiking_rank = routes.hiking_rank,
@@ -9,16 +34,14 @@ FROM (
   SELECT way_id,
     max(rank) AS rank,
     max(rank) FILTER (WHERE activity = 'hiking') AS hiking_rank,
-    max(rank) FILTER (WHERE activity = 'cycling') AS cycling_rank,
+    max(rank) FILTER (WHERE activity <> 'hiking') AS cycling_rank,
     -- The local number comes first, because it is the one on the signposts.
     array_agg(ref ORDER BY ref IS NULL, rank, ref) FILTER (WHERE activity = 'hiking') AS hiking_refs,
-    array_agg(ref ORDER BY ref IS NULL, rank, ref) FILTER (WHERE activity = 'cycling') AS cycling_refs
-  FROM map_route_members
+    array_agg(ref ORDER BY ref IS NULL, rank, ref) FILTER (WHERE activity <> 'hiking') AS cycling_refs
+  FROM way_route_members
   GROUP BY way_id
 ) routes
 WHERE routes.way_id = map_ways.way_id;
-
-DROP TABLE map_route_members;
 
 -- These ways show only as part of a marked route.
 DELETE FROM map_ways WHERE min_zoom > 14;

@@ -1,6 +1,7 @@
 import { readBaseFeatures } from '@forcella/test/database/readBaseFeatures';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { afterAll, describe, expect, it } from 'vitest';
+import { wayImportStep } from '../ways/wayImportStep';
 import { baseMapImportStep } from './baseMapImportStep';
 
 /** More than a tile at zoom 13, so that each way has a tile to itself. */
@@ -71,7 +72,7 @@ const region = await importFixture(
       createRoute(2, { ref: 'Panoramaweg' }),
     ],
   },
-  [baseMapImportStep],
+  [wayImportStep, baseMapImportStep],
 );
 afterAll(region.remove);
 

@@ -5,7 +5,7 @@
 
 local schema = os.getenv('FORCELLA_SCHEMA')
 
--- Lets a module `require` another feature's file, such as 'base-map.path_tags'.
+-- Lets a module `require` another feature's file, such as 'base-map.tag_values'.
 package.path = osm2pgsql.config_dir .. '/../?.lua;' .. package.path
 
 local modules = {}

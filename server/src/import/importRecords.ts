@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Bounds } from '@forcella/core/geometry/bounds';
 import type { Database, Queryable } from '../database/database';
 import { getErrorCode } from '../errors/getErrorCode';
+import { markImportFormat } from './importFormat';
 
 const UNDEFINED_TABLE = '42P01';
 /** Running servers have switched to a finished import within this time. */
@@ -37,6 +38,7 @@ export async function createImport(
   // A recreated database counts from 1 again, and must not inherit cached tiles.
   await rm(location.directory, { recursive: true, force: true });
   await mkdir(location.directory, { recursive: true });
+  await markImportFormat(location.directory);
   return location;
 }
 

@@ -3,11 +3,13 @@ import { elevationImportStep } from '../elevation/elevationImportStep';
 import { junctionImportStep } from '../junctions/junctionImportStep';
 import { routingImportStep } from '../routing/routingImportStep';
 import { tourImportStep } from '../tours/osm/tourImportStep';
+import { wayImportStep } from '../ways/wayImportStep';
 import type { ImportStep } from './importStep';
 
 /** The steps of a region import, in order. */
 export const IMPORT_STEPS: readonly ImportStep[] = [
   elevationImportStep,
+  wayImportStep,
   baseMapImportStep,
   junctionImportStep,
   routingImportStep,

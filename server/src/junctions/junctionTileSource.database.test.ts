@@ -6,6 +6,7 @@ import { createRoute, parsePoints } from '@forcella/test/builders/progress';
 import { createPoint } from '@forcella/test/builders/track';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { afterAll, describe, expect, it } from 'vitest';
+import { wayImportStep } from '../ways/wayImportStep';
 import { junctionImportStep } from './junctionImportStep';
 import { createJunctionTileSource } from './junctionTileSource';
 
@@ -44,9 +45,11 @@ const region = await importFixture(
     ],
     relations: [createHikingRoute('iwn', 'E5'), createHikingRoute('lwn', 'O401')],
   },
-  [junctionImportStep],
+  [wayImportStep, junctionImportStep],
 );
-const source = createJunctionTileSource(region.database);
+const source = createJunctionTileSource(region.database, {
+  getElevations: async (points) => points.map(() => 1000),
+});
 afterAll(region.remove);
 
 async function fetchManeuvers(points: string) {
@@ -65,8 +68,9 @@ describe('junction tiles', () => {
     expect(await fetchManeuvers('0,1000 300,1000 300,1300')).toEqual([]);
   });
 
-  it('mark T4 and via ferratas, but not T3', async () => {
+  it('mark hard paths and via ferratas', async () => {
     expect(await fetchManeuvers('0,2000 900,2000')).toMatchObject([
+      { hazard: 'T3' },
       { hazard: 'T4' },
       { hazard: 'viaFerrata' },
     ]);

@@ -1,54 +1,73 @@
+import type { Bounds } from '@forcella/core/geometry/bounds';
 import { getTileBounds } from '@forcella/core/geometry/tiles';
-import type { Landmark } from '@forcella/core/junctions/junctionTile';
+import type { Landmark, Sanctuary } from '@forcella/core/junctions/junctionTile';
 import { splitWays } from '@forcella/core/junctions/splitWays';
 import { encodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import type { Database } from '../database/database';
+import type { ElevationModel } from '../elevation/elevationModel';
 import type { TileSource } from '../tiles/tileSource';
-import { convertWayRows, type WayRow } from './wayRows';
+import { readWaysWithin } from '../ways/wayTable';
 
-/** The most local route comes first: its number is the one on the signposts. */
-function selectRouteNumber(activity: 'hiking' | 'cycling'): string {
-  return `(
-    SELECT member.route_number FROM junction_route_members member
-    WHERE member.way_id = way.way_id AND activity = '${activity}'
-    ORDER BY rank, member.route_number LIMIT 1)`;
-}
-
-const WAYS_QUERY = {
-  name: 'junction-ways',
-  text: `
-    SELECT kind, hazard, name,
-      COALESCE(route_number, ${selectRouteNumber('hiking')}) AS "hikingRouteNumber",
-      ${selectRouteNumber('cycling')} AS "cyclingRouteNumber",
-      to_json(node_ids) AS "nodeIds",
-      ST_AsGeoJSON(geometry, 7)::json -> 'coordinates' AS positions
-    FROM junction_ways way
-    WHERE geometry && ST_MakeEnvelope($1, $2, $3, $4, 4326)
-    ORDER BY way_id`,
-};
+type ElevationReader = Pick<ElevationModel, 'getElevations'>;
 
 const LANDMARKS_QUERY = {
   name: 'junction-landmarks',
   text: `
-    SELECT kind, name, NULL AS ele, ST_Y(geometry) AS lat, ST_X(geometry) AS lon
-    FROM junction_landmarks
-    WHERE geometry && ST_MakeEnvelope($1, $2, $3, $4, 4326)
-    ORDER BY osm_id`,
+    SELECT kind, name, ele, ST_Y(geometry) AS lat, ST_X(geometry) AS lon
+    FROM landmarks
+    WHERE ST_Intersects(geometry, ST_MakeEnvelope($1, $2, $3, $4, 4326))
+    ORDER BY osm_id, osm_type`,
 };
 
-export function createJunctionTileSource(database: Database): TileSource {
+const SANCTUARIES_QUERY = {
+  name: 'junction-sanctuaries',
+  text: `
+    SELECT tags ->> 'name' AS name, closures,
+      ST_AsGeoJSON(ST_Multi(ST_CollectionExtract(ST_Intersection(geometry, tile), 3)), 6)::json
+        -> 'coordinates' AS polygons
+    FROM sanctuaries, ST_MakeEnvelope($1, $2, $3, $4, 4326) tile
+    WHERE ST_Intersects(geometry, tile)
+    ORDER BY area_id`,
+};
+
+interface SanctuaryRow extends Omit<Sanctuary, 'rings'> {
+  polygons: [lon: number, lat: number][][][];
+}
+
+async function readLandmarks(
+  database: Database,
+  elevationModel: ElevationReader,
+  bounds: Bounds,
+): Promise<Landmark[]> {
+  const { rows } = await database.query<Landmark>({ ...LANDMARKS_QUERY, values: bounds });
+  const elevationsM = await elevationModel.getElevations(rows);
+  return rows.map((landmark, index) => {
+    const ele = landmark.ele ?? elevationsM[index];
+    return { ...landmark, ele: ele === undefined ? null : Math.round(ele) };
+  });
+}
+
+async function readSanctuaries(database: Database, bounds: Bounds): Promise<Sanctuary[]> {
+  const { rows } = await database.query<SanctuaryRow>({ ...SANCTUARIES_QUERY, values: bounds });
+  return rows.map(({ polygons, ...sanctuary }) => ({
+    ...sanctuary,
+    rings: polygons.flat().map((ring) => ring.map(([lon, lat]) => ({ lat, lon }))),
+  }));
+}
+
+export function createJunctionTileSource(
+  database: Database,
+  elevationModel: ElevationReader,
+): TileSource {
   return {
     contentType: 'application/octet-stream',
     async getTile(address) {
       const bounds = getTileBounds(address);
-      const ways = await database.query<WayRow>({ ...WAYS_QUERY, values: bounds });
-      const { rows: landmarks } = await database.query<Landmark>({
-        ...LANDMARKS_QUERY,
-        values: bounds,
-      });
-      const edges = splitWays(convertWayRows(ways.rows), bounds);
-      if (edges.length === 0 && landmarks.length === 0) return null;
-      return encodeJunctionTile({ address, edges, landmarks, sanctuaries: [] });
+      const edges = splitWays(await readWaysWithin(database, bounds), bounds);
+      const landmarks = await readLandmarks(database, elevationModel, bounds);
+      const sanctuaries = await readSanctuaries(database, bounds);
+      if (edges.length + landmarks.length + sanctuaries.length === 0) return null;
+      return encodeJunctionTile({ address, edges, landmarks, sanctuaries });
     },
   };
 }

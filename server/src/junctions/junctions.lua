@@ -1,123 +1,92 @@
+-- Loads what junction tiles hold beside the ways: landmarks and wildlife sanctuaries.
 local schema = ...
 
-local map_routes = require('base-map.map_routes')
-local path_tags = require('base-map.path_tags')
+local map_areas = require('base-map.map_areas')
+local map_points = require('base-map.map_points')
 local tag_values = require('base-map.tag_values')
 
-local PATH_KINDS = {
-  trunk = 'road',
-  trunk_link = 'road',
-  primary = 'road',
-  primary_link = 'road',
-  secondary = 'road',
-  secondary_link = 'road',
-  tertiary = 'road',
-  tertiary_link = 'road',
-  unclassified = 'street',
-  residential = 'street',
-  living_street = 'street',
-  pedestrian = 'street',
-  road = 'street',
-  service = 'service',
-  track = 'track',
-  cycleway = 'track',
-  path = 'path',
-  footway = 'path',
-  bridleway = 'path',
-  via_ferrata = 'path',
-  steps = 'steps',
-  ladder = 'steps',
+local KINDS_BY_MAP_KIND = {
+  hut = 'hut', peak = 'peak', saddle = 'saddle', shelter = 'shelter',
+  spring = 'water', drinkingWater = 'water', busStop = 'stop', station = 'stop', parking = 'parking',
+  city = 'settlement', town = 'settlement', village = 'settlement', hamlet = 'settlement',
+  waterName = 'lake', waterfall = 'waterfall', viewpoint = 'viewpoint', castle = 'castle',
+  restaurant = 'restaurant',
 }
 
-local DRIVEWAY_SERVICES = { driveway = true, parking_aisle = true, ['drive-through'] = true }
-
-local LANDMARK_RULES = {
-  { 'tourism', { alpine_hut = 'hut', wilderness_hut = 'hut' } },
-  { 'natural', { peak = 'peak', volcano = 'peak', saddle = 'saddle' } },
-  { 'mountain_pass', { yes = 'saddle' } },
+local SANCTUARY_TITLES = {
+  'wildruhe', 'wildschutz', 'schongebiet', 'ruhezone', 'jagdbann', 'tranquillit', 'zona di quiete',
 }
-
-local MIN_HAZARD_GRADE = 4
-
-local ways = osm2pgsql.define_way_table('junction_ways', {
-  { column = 'kind', type = 'text', not_null = true },
-  { column = 'hazard', type = 'text' },
-  { column = 'name', type = 'text' },
-  { column = 'route_number', type = 'text' },
-  { column = 'node_ids', sql_type = 'int8[]', not_null = true },
-  { column = 'geometry', type = 'linestring', projection = 4326, not_null = true },
-}, { schema = schema })
-
-local route_members = osm2pgsql.define_relation_table('junction_route_members', {
-  { column = 'way_id', type = 'int8', not_null = true },
-  { column = 'activity', type = 'text', not_null = true },
-  { column = 'rank', type = 'int2', not_null = true },
-  { column = 'route_number', type = 'text', not_null = true },
-}, { schema = schema })
+local WILDLIFE_PROTECT_CLASS = '14'
 
 local landmarks = osm2pgsql.define_table({
-  name = 'junction_landmarks',
+  name = 'landmarks',
   schema = schema,
-  ids = { type = 'any', id_column = 'osm_id' },
+  ids = { type = 'any', id_column = 'osm_id', type_column = 'osm_type' },
   columns = {
     { column = 'kind', type = 'text', not_null = true },
-    { column = 'name', type = 'text', not_null = true },
+    { column = 'name', type = 'text' },
+    { column = 'ele', type = 'int4' },
     { column = 'geometry', type = 'point', projection = 4326, not_null = true },
   },
 })
 
-local function get_hazard(tags)
-  if path_tags.is_via_ferrata(tags) then return 'viaFerrata' end
-  local grade = path_tags.parse_sac_grade(tags)
-  return grade and grade >= MIN_HAZARD_GRADE and ('T%d'):format(grade) or nil
+local sanctuaries = osm2pgsql.define_area_table('sanctuaries', {
+  { column = 'tags', type = 'jsonb', not_null = true },
+  { column = 'closures', type = 'jsonb' },
+  { column = 'geometry', type = 'geometry', projection = 4326, not_null = true },
+}, { schema = schema })
+
+local function get_landmark_kind(tags, map_point)
+  local kind = map_point and KINDS_BY_MAP_KIND[map_point.kind]
+  if kind == 'shelter' and tags.tourism == 'wilderness_hut' then return 'hut' end
+  if kind == 'water' and tags.drinking_water == 'no' then return nil end
+  if kind == 'lake' and tags.natural == 'glacier' then return nil end
+  return kind or (tags.natural == 'gorge' and 'gorge' or nil)
 end
 
--- A ref without a digit is a mapper's abbreviation, which no signpost shows.
-local function get_route_number(route)
-  return route and route.ref and route.ref:find('%d') and route.ref or nil
-end
-
-local function insert_landmark(tags, get_geometry)
-  local kind = tags.name and tag_values.find_entry(tags, LANDMARK_RULES)
-  if kind then landmarks:insert({ kind = kind, name = tags.name, geometry = get_geometry() }) end
-end
-
-local function process_node(object)
-  insert_landmark(object.tags, function() return object:as_point() end)
-end
-
-local function process_way(object)
+local function insert_landmark(object, map_point, build_geometry)
   local tags = object.tags
-  insert_landmark(tags, function() return object:as_polygon():centroid() end)
-  local kind = PATH_KINDS[tags.highway]
+  local kind = get_landmark_kind(tags, map_point)
   if not kind then return end
-  if kind == 'service' and DRIVEWAY_SERVICES[tags.service] then kind = 'driveway' end
-  if tags.junction == 'roundabout' then kind = 'roundabout' end
-  ways:insert({
+  landmarks:insert({
     kind = kind,
-    hazard = get_hazard(tags),
     name = tags.name,
-    route_number = kind == 'path'
-        and get_route_number(map_routes.describe({ type = 'route', route = 'hiking', ref = tags.ref }))
-      or nil,
-    node_ids = '{' .. table.concat(object.nodes, ',') .. '}',
-    geometry = object:as_linestring(),
+    ele = tag_values.parse_elevation(tags.ele),
+    geometry = build_geometry(object):centroid(),
   })
 end
 
+local function is_sanctuary(tags)
+  if tags.boundary ~= 'protected_area' and tags.leisure ~= 'nature_reserve' then return false end
+  local title = ((tags.protection_title or '') .. ' ' .. (tags.name or '')):lower()
+  for _, word in ipairs(SANCTUARY_TITLES) do
+    if title:find(word, 1, true) then return true end
+  end
+  return tags.protect_class == WILDLIFE_PROTECT_CLASS or tags['access:conditional'] ~= nil
+end
+
+local function process_area(object, build_geometry)
+  local tags = object.tags
+  -- The size only sets the zoom of the map's label.
+  insert_landmark(object, map_points.describe_area(tags, map_areas.get_kind(tags), 1), build_geometry)
+  if is_sanctuary(tags) then sanctuaries:insert({ tags = tags, geometry = build_geometry(object) }) end
+end
+
+local function process_node(object)
+  insert_landmark(object, map_points.describe(object.tags), object.as_point)
+end
+
+local function process_way(object)
+  if object.is_closed then
+    process_area(object, object.as_polygon)
+  elseif object.tags.natural == 'gorge' then
+    insert_landmark(object, nil, object.as_linestring)
+  end
+end
+
 local function process_relation(object)
-  local route = map_routes.describe(object.tags)
-  local route_number = get_route_number(route)
-  if not route_number then return end
-  for _, member in ipairs(object.members) do
-    if member.type == 'w' then
-      route_members:insert({
-        way_id = member.ref,
-        activity = route.activity,
-        rank = route.rank,
-        route_number = route_number,
-      })
-    end
+  if object.tags.type == 'multipolygon' or object.tags.type == 'boundary' then
+    process_area(object, object.as_multipolygon)
   end
 end
 

@@ -8,14 +8,18 @@ import {
 } from '@forcella/core/api/route';
 import { roundPoint } from '@forcella/core/geometry/roundPoint';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
-import { getHardestGrades, type Grades } from '@forcella/core/model/grades';
-import type { TrackPoint } from '@forcella/core/model/track';
+import type { Coordinate, TrackPoint } from '@forcella/core/model/track';
 import { estimateDurationSec } from '@forcella/core/statistics/duration';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
+import type { TravelRules } from '@forcella/core/ways/access';
+import { formatLocalDate } from '@forcella/core/ways/closures';
+import { DEFAULT_LIMITS } from '@forcella/core/ways/difficulty';
+import { measureGrades } from '@forcella/core/ways/lineGrades';
+import { isOffGround } from '@forcella/core/ways/way';
 import type { ElevationModel } from '../elevation/elevationModel';
 import { HttpError } from '../http/httpError';
 import { addElevations } from '../elevation/addElevations';
-import type { Router } from './router';
+import type { Leg, Router } from './router';
 
 export interface RoutingDependencies {
   router: Router;
@@ -41,9 +45,15 @@ function assertWithinLimits({ profile, waypoints }: RouteRequest): void {
   }
 }
 
-async function findLeg(router: Router, { profile, waypoints }: RouteRequest, endIndex: number) {
+async function findLeg(
+  router: Router,
+  rules: TravelRules,
+  waypoints: Coordinate[],
+  endIndex: number,
+) {
+  const { profile } = rules;
   const leg = await router.findLeg({
-    profile,
+    rules,
     from: waypoints[endIndex - 1],
     to: waypoints[endIndex],
   });
@@ -57,21 +67,29 @@ async function findLeg(router: Router, { profile, waypoints }: RouteRequest, end
   throw createRefusal({ code: leg.status, waypointIndex }, reason);
 }
 
+function markOffGround({ line, ways }: Leg) {
+  return line.map((point, index) => ({
+    ...point,
+    isOffGround: index > 0 && isOffGround(ways[index - 1]),
+  }));
+}
+
 /** Answers `POST /route`. Throws a 422 error that names the waypoint that cannot be reached. */
 export async function planRoute(
   request: RouteRequest,
   { router, elevationModel }: RoutingDependencies,
 ): Promise<RouteResponse> {
   assertWithinLimits(request);
+  const { profile, limit = DEFAULT_LIMITS[profile], date = formatLocalDate(Date.now()) } = request;
   let track: TrackPoint[] = [];
   const trackIndexes = [0];
-  const legGrades: Grades[] = [];
+  const legs: Leg[] = [];
   for (let endIndex = 1; endIndex < request.waypoints.length; endIndex++) {
-    const leg = await findLeg(router, request, endIndex);
-    const legTrack = (await addElevations(leg.line, elevationModel)) ?? leg.line;
+    const leg = await findLeg(router, { profile, limit, date }, request.waypoints, endIndex);
+    const legTrack = (await addElevations(markOffGround(leg), elevationModel)) ?? leg.line;
     track = track.slice(0, -1).concat(legTrack.map(roundPoint));
     trackIndexes.push(track.length - 1);
-    legGrades.push(leg.grades);
+    legs.push(leg);
   }
 
   const { distanceM, ascentM, descentM } = getTrackStatistics(track);
@@ -80,8 +98,12 @@ export async function planRoute(
     distanceM: Math.round(distanceM),
     ascentM: Math.round(ascentM),
     descentM: Math.round(descentM),
-    durationSec: Math.round(estimateDurationSec(request.profile, distanceM, ascentM)),
-    grades: getHardestGrades(legGrades),
+    durationSec: Math.round(estimateDurationSec(profile, distanceM, ascentM)),
+    ...measureGrades(
+      [legs[0].line[0], ...legs.flatMap(({ line }) => line.slice(1))],
+      legs.flatMap(({ ways }) => ways),
+      profile,
+    ),
     waypoints: trackIndexes.map((trackIndex, index) => ({
       trackIndex,
       snapDistanceM: Math.round(getDistanceM(request.waypoints[index], track[trackIndex])),

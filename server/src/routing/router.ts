@@ -1,17 +1,17 @@
-import type { RoutingProfile } from '@forcella/core/model/activity';
-import type { Grades } from '@forcella/core/model/grades';
 import type { Coordinate } from '@forcella/core/model/track';
+import type { TravelRules } from '@forcella/core/ways/access';
+import type { Way } from '@forcella/core/ways/way';
 
 export interface LegRequest {
-  profile: RoutingProfile;
+  rules: TravelRules;
   from: Coordinate;
   to: Coordinate;
 }
 
 export interface Leg {
-  /** `isOffGround` marks the end of each segment on a bridge or in a tunnel. */
-  line: (Coordinate & { isOffGround?: boolean })[];
-  grades: Grades;
+  line: Coordinate[];
+  /** The way of each segment of `line`. */
+  ways: Way[];
 }
 
 export type LegResult =

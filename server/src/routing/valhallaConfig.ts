@@ -1,7 +1,10 @@
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { RoutingProfile } from '@forcella/core/model/activity';
 
-/** Each of the four worker threads has a cache of its own. */
-const TILE_CACHE_BYTES = 256 * 1024 ** 2;
+export const MAX_EXCLUDED_POINT_COUNT = 1000;
+/** Each of the four worker threads has a cache of its own for each graph. */
+const TILE_CACHE_BYTES = 96 * 1024 ** 2;
 /** Valhalla reserves 2 million labels per search by default, far more than a leg needs. */
 const RESERVED_LABEL_COUNT = 100_000;
 /** Requests are limited before they reach Valhalla. It only requires that these keys exist. */
@@ -17,22 +20,19 @@ export function getRoutingDirectory(importDirectory: string): string {
 }
 
 /** Replaces `getConfig` of the Valhalla package, which needs Python. */
-export function createValhallaConfig(importDirectory: string) {
-  const directory = getRoutingDirectory(importDirectory);
+export function createValhallaConfig(importDirectory: string, profile: RoutingProfile) {
   return {
     // Valhalla's log would hold coordinates.
     logging: { type: '' },
     mjolnir: {
-      tile_dir: join(directory, 'tiles'),
-      admin: join(directory, 'admins.sqlite'),
+      tile_dir: join(getRoutingDirectory(importDirectory), profile),
+      graph_lua_name: fileURLToPath(new URL('graph.lua', import.meta.url)),
       max_cache_size: TILE_CACHE_BYTES,
       use_lru_mem_cache: true,
-      // Only motor vehicles use the road hierarchy and its shortcuts.
-      include_driving: false,
+      // The road hierarchy would draw long legs onto main roads.
       hierarchy: false,
       shortcuts: false,
-      // A country's default access must not replace what `getGraphTags` has decided.
-      data_processing: { apply_country_overrides: false },
+      data_processing: { use_admin_db: false, infer_internal_intersections: false },
     },
     loki: {
       actions: ['route'],
@@ -76,7 +76,7 @@ export function createValhallaConfig(importDirectory: string) {
         min_multimodal_walking_distance: 1,
         max_multimodal_walking_distance: 1,
       },
-      bicycle: COSTING_LIMITS,
+      auto: COSTING_LIMITS,
       status: { allow_verbose: false },
       skadi: { max_shape: 0, min_resample: 10 },
       isochrone: {
@@ -94,7 +94,7 @@ export function createValhallaConfig(importDirectory: string) {
         max_alternates: 0,
         max_alternates_shape: 0,
       },
-      max_exclude_locations: 0,
+      max_exclude_locations: MAX_EXCLUDED_POINT_COUNT,
       max_exclude_polygons_length: 0,
       max_exclude_polygons_vertices: 0,
       max_reachability: 100,

@@ -1,53 +1,76 @@
+import { getDistanceM, interpolateCoordinate } from '@forcella/core/geometry/sphere';
+import type { Coordinate } from '@forcella/core/model/track';
+import type { Way } from '@forcella/core/ways/way';
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import type { Queryable } from '../database/database';
+import { readWaysById } from '../ways/wayTable';
 import type { LegRequest, LegResult, Router } from './router';
-import { createValhallaConfig } from './valhallaConfig';
-import { loadValhalla } from './valhallaPackage';
-import {
-  convertToLeg,
-  createValhallaQuery,
-  OUTPUT_OPTIONS,
-  type ValhallaResponse,
-} from './valhallaQuery';
+import { isAllowedInAnyDirection, snapToAllowedWay } from './snapToAllowedWay';
+import { MAX_EXCLUDED_POINT_COUNT } from './valhallaConfig';
+import { openValhallaSearch, type SearchRequest } from './valhallaSearch';
 
 /** Valhalla runs on libuv's four threads, which file reads and compression need too. */
 const MAX_CONCURRENT_SEARCHES = 2;
 /** Nearer to a pole, the search for a way covers every longitude, and takes seconds or fails. */
 const MAX_LAT = 85;
-const ERROR_CODES = { unconnectedRegions: 170, noEdgeNearby: 171, noPath: 442 };
+/** Each search rules out every closed edge that the previous one took. */
+const MAX_DETOUR_SEARCH_COUNT = 25;
 
-const valhallaErrorSchema = z.object({ code: z.number() });
+/** Returns the middle of the longest segment, which is the point least likely to be on another way. */
+function findInnerPoint(line: Coordinate[]): Coordinate {
+  const lengthsM = line.slice(1).map((point, index) => getDistanceM(line[index], point));
+  const index = lengthsM.indexOf(Math.max(...lengthsM));
+  return interpolateCoordinate(line[index], line[index + 1], 0.5);
+}
 
-export async function openValhallaRouter(importDirectory: string): Promise<Router> {
-  const { Actor } = await loadValhalla();
-  const actor = new Actor(createValhallaConfig(importDirectory));
+/**
+ * The graphs know no dates, and Valhalla ignores the limit when it moves an end onto a way. So each
+ * path is checked against the rules, and one that breaks them is searched again from allowed ends.
+ */
+export async function openValhallaRouter(
+  importDirectory: string,
+  database: Queryable,
+): Promise<Router> {
+  const searchGraph = await openValhallaSearch(importDirectory);
   const limitConcurrency = pLimit(MAX_CONCURRENT_SEARCHES);
 
-  /** Valhalla's error does not say which location it means. */
-  async function findEndWithoutPath(request: LegRequest): Promise<'from' | 'to'> {
-    const [start] = (await actor.locate(createValhallaQuery(request))) as {
-      edges: unknown[] | null;
-    }[];
-    return start.edges?.length ? 'to' : 'from';
-  }
-
-  async function findLeg(request: LegRequest): Promise<LegResult> {
-    if (Math.abs(request.from.lat) > MAX_LAT) return { status: 'noPathNearby', end: 'from' };
-    try {
-      const response = await actor.route({ ...createValhallaQuery(request), ...OUTPUT_OPTIONS });
-      return { status: 'found', ...convertToLeg(response as ValhallaResponse, request.profile) };
-    } catch (error) {
-      switch (valhallaErrorSchema.safeParse(error).data?.code) {
-        case ERROR_CODES.noEdgeNearby:
-          return { status: 'noPathNearby', end: await findEndWithoutPath(request) };
-        case ERROR_CODES.unconnectedRegions:
-        case ERROR_CODES.noPath:
-          return { status: 'noConnection' };
-        default:
-          throw error;
-      }
+  async function findCheckedPath(request: SearchRequest) {
+    const path = await limitConcurrency(searchGraph, request);
+    if (!path) return undefined;
+    const { line, edges } = path;
+    const waysById = await readWaysById(database, [...new Set(edges.map(({ wayId }) => wayId))]);
+    const ways: Way[] = [];
+    const forbiddenPoints: Coordinate[] = [];
+    for (const { wayId, startIndex, endIndex } of edges) {
+      const way = waysById.get(wayId);
+      if (!way) throw new Error(`wayId must be in the table ways, received ${wayId}`);
+      while (ways.length < endIndex) ways.push(way);
+      if (!isAllowedInAnyDirection(way, request.rules))
+        forbiddenPoints.push(findInnerPoint(line.slice(startIndex, endIndex + 1)));
     }
+    return { leg: { line, ways }, forbiddenPoints };
   }
 
-  return { findLeg: (request) => limitConcurrency(findLeg, request) };
+  async function findDetour({ rules, ...ends }: LegRequest): Promise<LegResult> {
+    const [from, to] = await Promise.all(
+      [ends.from, ends.to].map((end) => snapToAllowedWay(database, end, rules)),
+    );
+    if (!from || !to) return { status: 'noPathNearby', end: from ? 'to' : 'from' };
+    const excludedPoints: Coordinate[] = [];
+    for (let searchCount = 0; searchCount < MAX_DETOUR_SEARCH_COUNT; searchCount++) {
+      const path = await findCheckedPath({ rules, from, to, isSnapped: true, excludedPoints });
+      if (path?.forbiddenPoints.length === 0) return { status: 'found', ...path.leg };
+      if (!path || excludedPoints.push(...path.forbiddenPoints) > MAX_EXCLUDED_POINT_COUNT) break;
+    }
+    return { status: 'noConnection' };
+  }
+
+  return {
+    async findLeg(request) {
+      if (Math.abs(request.from.lat) > MAX_LAT) return { status: 'noPathNearby', end: 'from' };
+      const path = await findCheckedPath(request);
+      if (path?.forbiddenPoints.length === 0) return { status: 'found', ...path.leg };
+      return findDetour(request);
+    },
+  };
 }

@@ -1,3 +1,4 @@
+import { createWay } from '@forcella/test/builders/junctionTiles';
 import { describe, expect, it } from 'vitest';
 import { assessDifficulty } from './assessDifficulty';
 
@@ -5,17 +6,18 @@ import { assessDifficulty } from './assessDifficulty';
 function assessWays(activity, ways) {
   const segments = ways.map((attributes) => ({
     distanceM: 100,
-    way: { attributes: { highway: 'path', ...attributes } },
+    way: { attributes: createWay(attributes) },
   }));
   return assessDifficulty(activity, segments);
 }
 
 describe('assessDifficulty', () => {
   it.each([
-    ['hiking', [{ sacGrade: 1 }, { highway: 'track' }, { surface: 'asphalt' }], 'easy'],
+    ['hiking', [{ sacGrade: 1 }, { kind: 'track' }, { isTrail: false }], 'easy'],
     ['hiking', [{ sacGrade: 1 }, { sacGrade: 2 }], 'medium'],
     ['hiking', [{ sacGrade: 1 }, { sacGrade: 3 }, {}], 'hard'],
     ['hiking', [{ sacGrade: 1, isViaFerrata: true }], 'hard'],
+    ['hiking', [{ sacGrade: 2, caiGrade: 'EE' }], 'hard'],
     ['mountainBiking', [{ mtbGrade: 0 }, { mtbGrade: 1 }], 'easy'],
     ['mountainBiking', [{ mtbGrade: 3 }], 'hard'],
     ['mountainBiking', [{ mtbGrade: 1, sacGrade: 4 }], 'hard'],
@@ -27,10 +29,10 @@ describe('assessDifficulty', () => {
 
   it.each([
     ['hiking', [{ sacGrade: 1 }, {}]],
-    ['hiking', [{ highway: 'footway', surface: 'rock' }]],
+    ['hiking', [{ surface: 'rock' }]],
     ['mountainBiking', [{ sacGrade: 1 }]],
-    ['skiTouring', [{ highway: 'track' }]],
-    ['climbing', [{ highway: 'footway' }]],
+    ['skiTouring', [{ kind: 'track' }]],
+    ['climbing', [{ isTrail: false }]],
   ])('does not call %s on %j easy, for lack of a grade', (activity, ways) => {
     expect(assessWays(activity, ways)).toMatchObject({
       difficulty: 'medium',

@@ -1,7 +1,7 @@
 import type { Difficulty } from '@forcella/core/api/tours';
 import { getRoutingProfile, type Activity } from '@forcella/core/model/activity';
+import { getHikeGrade, GRADE_LEVELS } from '@forcella/core/ways/difficulty';
 import { sumDistanceM, type Segment, type WayAttributes } from './routeRelation';
-import { getSurface } from './surfaces';
 
 const PISTE_LEVELS = new Map([
   ['novice', 1],
@@ -15,8 +15,6 @@ const PISTE_LEVELS = new Map([
 
 /** T2, S2 and an intermediate piste. Lower levels are easy, higher ones hard. */
 const MEDIUM_LEVEL = 2;
-/** Above the top of every other scale. */
-const VIA_FERRATA_LEVEL = 7;
 
 export interface Grade {
   scale: 'sac' | 'mtb' | 'piste' | 'viaFerrata';
@@ -40,17 +38,19 @@ export function isOnBicycle(activity: Activity): boolean {
 }
 
 function getGrade(activity: Activity, attributes: WayAttributes): Grade | undefined {
-  const { sacGrade, mtbGrade, pisteDifficulty = '', isViaFerrata } = attributes;
-  if (isViaFerrata) return { scale: 'viaFerrata', level: VIA_FERRATA_LEVEL };
+  const { mtbGrade, pisteDifficulty = '' } = attributes;
+  const hikeGrade = getHikeGrade(attributes);
+  if (hikeGrade === 'viaFerrata') return { scale: hikeGrade, level: GRADE_LEVELS[hikeGrade] };
   if (isOnSkis(activity)) {
     const level = PISTE_LEVELS.get(pisteDifficulty);
     return level ? { scale: 'piste', level } : undefined;
   }
+  const sacGrade = hikeGrade && GRADE_LEVELS[hikeGrade];
   const hikingGrade: Grade | undefined = sacGrade ? { scale: 'sac', level: sacGrade } : undefined;
   if (!isOnBicycle(activity)) return hikingGrade;
   // What is hard on foot is hard with a bike, but an easy walk says nothing about riding it.
   if (sacGrade && sacGrade > Math.max(MEDIUM_LEVEL, mtbGrade ?? 0)) return hikingGrade;
-  return mtbGrade === undefined ? undefined : { scale: 'mtb', level: mtbGrade };
+  return mtbGrade === null ? undefined : { scale: 'mtb', level: mtbGrade };
 }
 
 function getDifficulty(level: number, ungradedDistanceM: number): Difficulty {
@@ -59,7 +59,7 @@ function getDifficulty(level: number, ungradedDistanceM: number): Difficulty {
 }
 
 function needsGrade(activity: Activity, attributes: WayAttributes): boolean {
-  return isOnSkis(activity) || activity === 'climbing' || getSurface(attributes) === 'trail';
+  return isOnSkis(activity) || activity === 'climbing' || attributes.isTrail;
 }
 
 /** Takes the difficulty from the hardest section. A tour with an ungraded one is never easy. */

@@ -1,4 +1,5 @@
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
+import { createWay } from '@forcella/test/builders/junctionTiles';
 import { createPoint, createTrack, ORIGIN } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { convertRelation } from './convertRelation';
@@ -11,10 +12,10 @@ const LANDMARKS = [
   { ...createPoint([400, 1500]), kind: 'peak', name: 'Schwarzhorn', ele: 1900 },
 ];
 
-function createWay(fromNorthM, toNorthM, attributes) {
+function createMember(fromNorthM, toNorthM, attributes) {
   return {
     role: '',
-    attributes,
+    attributes: createWay(attributes),
     line: createTrack(
       [
         [0, fromNorthM],
@@ -26,8 +27,8 @@ function createWay(fromNorthM, toNorthM, attributes) {
 }
 
 const WAYS = [
-  createWay(0, 2000, { highway: 'track' }),
-  createWay(2000, 3000, { highway: 'path', sacGrade: 3 }),
+  createMember(0, 2000, { kind: 'track' }),
+  createMember(2000, 3000, { kind: 'path', sacGrade: 3 }),
 ];
 
 function convertHike({
@@ -71,7 +72,7 @@ describe('convertRelation', () => {
   });
 
   it('does not climb the mountain above a tunnel', async () => {
-    const ways = [createWay(0, 2000, { highway: 'cycleway', isOffGround: true })];
+    const ways = [createMember(0, 2000, { kind: 'track', isTunnel: true })];
     const { ascentM } = await convertHike({
       ways,
       getElevationM: (northM) => 2000 - Math.abs(northM - 1000),
@@ -125,13 +126,13 @@ describe('convertRelation', () => {
   });
 
   it('says that an ungraded trail may be harder', async () => {
-    const { description } = await convertHike({ ways: [createWay(0, 2000, { highway: 'path' })] });
+    const { description } = await convertHike({ ways: [createMember(0, 2000, { kind: 'path' })] });
     expect(description.en).toContain('it may be harder than shown');
   });
 });
 
 describe('tags of the relation', () => {
-  const ways = [createWay(0, 3000, { highway: 'path', sacGrade: 1 })];
+  const ways = [createMember(0, 3000, { kind: 'path', sacGrade: 1 })];
 
   it.each([
     ['E', 'easy'],

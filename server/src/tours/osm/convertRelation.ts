@@ -3,6 +3,7 @@ import type { Activity } from '@forcella/core/model/activity';
 import type { Track } from '@forcella/core/model/track';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { createTourRecord, type TourRecord } from '@forcella/core/tours/tourRecord';
+import { isOffGround } from '@forcella/core/ways/way';
 import type { ElevationModel } from '../../elevation/elevationModel';
 import { addElevations } from '../../elevation/addElevations';
 import { describeTour } from '../description/describeTour';
@@ -36,7 +37,7 @@ function collectFacts(
   { tags, landmarks }: RouteRelation,
 ): TourFacts {
   const [start, end] = [track[0], track[track.length - 1]];
-  const ban = isOnBicycle(activity) ? 'isCyclingBanned' : 'isWalkingBanned';
+  const accessKey = isOnBicycle(activity) ? 'bikeAccess' : 'footAccess';
   const highlights = findHighlights(landmarks, track);
   return {
     ...getTrackStatistics(track),
@@ -55,7 +56,7 @@ function collectFacts(
     surfaces: isOnSkis(activity) ? [] : measureSurfaces(segments),
     bannedDistanceM: isOnSkis(activity)
       ? 0
-      : sumDistanceM(segments.filter(({ way }) => way?.attributes[ban])),
+      : sumDistanceM(segments.filter(({ way }) => way?.attributes[accessKey] === 'none')),
   };
 }
 
@@ -80,7 +81,10 @@ export async function convertRelation(
   const activity = getActivity(relation);
   const segments = activity && findTourSegments(relation, activity);
   if (!activity || !segments) return undefined;
-  const line = segments.map(({ to, way }) => ({ ...to, isOffGround: way?.attributes.isOffGround }));
+  const line = segments.map(({ to, way }) => ({
+    ...to,
+    isOffGround: way && isOffGround(way.attributes),
+  }));
   const track = await addElevations([segments[0].from, ...line], elevationModel);
   if (!track) return undefined;
 

@@ -75,6 +75,6 @@ describe('orderMembers', () => {
   });
 
   it('does not send a cyclist against one-way streets', () => {
-    expect(getOrder('BA CB', { followsOneways: true }, { isOneway: true })).toBe('CBA');
+    expect(getOrder('BA CB', { followsOneways: true }, { bikeAccess: 'forward' })).toBe('CBA');
   });
 });

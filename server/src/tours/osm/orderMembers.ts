@@ -25,7 +25,8 @@ interface OrderOptions {
 
 function getWayDirection({ role, attributes }: MemberWay, followsOneways = false): WayDirection {
   if (role === 'forward' || role === 'backward') return role;
-  return followsOneways && attributes.isOneway ? 'forward' : 'both';
+  const access = followsOneways ? attributes.bikeAccess : 'both';
+  return access === 'forward' || access === 'backward' ? access : 'both';
 }
 
 function chooseDirection(preferredPath: Edge[], oppositePath: Edge[]): Edge[] {

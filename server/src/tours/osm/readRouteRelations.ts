@@ -1,8 +1,10 @@
 import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import type { Database } from '../../database/database';
+import type { Tags } from '../../ways/tags/tags';
+import { unpackWay, type PackedWay } from '../../ways/wayTable';
 import { MAX_LANDMARK_DISTANCE_M } from './landmarks';
 import { ROUTE_VALUES } from './relationTags';
-import type { Landmark, MemberWay, RouteRelation, Tags } from './routeRelation';
+import type { Landmark, MemberWay, RouteRelation } from './routeRelation';
 
 const BATCH_SIZE = 200;
 /** Members with another role are variants, approaches or excursions. */
@@ -14,22 +16,29 @@ interface RelationRow {
   members: { ref: number; role: string }[];
 }
 
-interface WayRow extends Omit<MemberWay, 'line'> {
+interface WayRow {
+  role: string;
+  attributes: PackedWay;
   coordinates: [lon: number, lat: number][];
 }
 
 /** Leaves out a way that the extract lacks in whole or in part. */
 async function readWays(database: Database, members: RelationRow['members']): Promise<MemberWay[]> {
   const { rows } = await database.query<WayRow>(
-    `SELECT role, attributes, ST_AsGeoJSON(geom, 7)::json -> 'coordinates' AS coordinates
+    `SELECT role, ST_AsGeoJSON(geom, 7)::json -> 'coordinates' AS coordinates,
+       attributes || jsonb_strip_nulls(
+         jsonb_build_object('pisteType', piste_type, 'pisteDifficulty', piste_difficulty)
+       ) AS attributes
      FROM unnest($1::bigint[], $2::text[]) WITH ORDINALITY AS members (way_id, role, index)
      JOIN tour_ways USING (way_id)
+     JOIN way_classes USING (way_id)
      WHERE ST_NPoints(geom) = node_count
      ORDER BY index`,
     [members.map(({ ref }) => ref), members.map(({ role }) => role)],
   );
-  return rows.map(({ coordinates, ...way }) => ({
-    ...way,
+  return rows.map(({ role, attributes, coordinates }) => ({
+    role,
+    attributes: unpackWay(attributes),
     line: coordinates.map(([lon, lat]) => ({ lat, lon })),
   }));
 }

@@ -4,7 +4,9 @@ import { truncateText } from '@forcella/core/model/name';
 import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
 import { foldWords } from '@forcella/core/tours/searchText';
 import type { LocalizedText } from '@forcella/core/tours/tourRecord';
-import type { Landmark, RouteRelation, Tags } from './routeRelation';
+import type { Tags } from '../../ways/tags/tags';
+import { parseCaiGrade } from '../../ways/tags/grades';
+import type { Landmark, RouteRelation } from './routeRelation';
 
 const ACTIVITIES_BY_ROUTE = new Map<string, Activity>([
   ['hiking', 'hiking'],
@@ -66,7 +68,7 @@ export function getRouteNumber({ ref = '' }: Tags): string | undefined {
 
 /** Italian routes carry the Alpine Club's grade, often where their ways have none. */
 export function getExpertGrade(tags: Tags): ExpertGrade | undefined {
-  return EXPERT_GRADES.find((grade) => tags.cai_scale?.toUpperCase().includes(grade));
+  return EXPERT_GRADES.find((grade) => grade === parseCaiGrade(tags.cai_scale));
 }
 
 /** Whether the tags say that the route is unfinished, unused or a link of a node network. */

@@ -1,24 +1,10 @@
 import type { Coordinate } from '@forcella/core/model/track';
+import type { Way } from '@forcella/core/ways/way';
+import type { Tags } from '../../ways/tags/tags';
 
-export type Tags = Partial<Record<string, string>>;
-
-/** The `attributes` column that tours.lua writes. */
-export interface WayAttributes {
-  highway?: string;
-  surface?: string;
-  trackType?: string;
+export interface WayAttributes extends Way {
   pisteType?: string;
   pisteDifficulty?: string;
-  /** 1 to 6 for T1 to T6. */
-  sacGrade?: number;
-  /** 0 to 6 for S0 to S6. */
-  mtbGrade?: number;
-  isViaFerrata?: true;
-  isWalkingBanned?: true;
-  isCyclingBanned?: true;
-  isOneway?: true;
-  /** A bridge or a tunnel. */
-  isOffGround?: true;
 }
 
 export interface MemberWay {

@@ -1,11 +1,5 @@
 import type { Segment, WayAttributes } from './routeRelation';
 
-const PAVED_SURFACE =
-  /^(asphalt|paved|concrete|paving_stones|sett|cobblestone|chipseal|metal|wood)/;
-const GRAVEL_SURFACE = /^(compacted|fine_gravel)$/;
-const ROAD_HIGHWAY =
-  /^(trunk|primary|secondary|tertiary|residential|living_street|unclassified|service|pedestrian|cycleway)/;
-
 /** Only a `trail` can be hard: every other kind is built for vehicles or for walking in town. */
 export type Surface = 'paved' | 'gravel' | 'road' | 'track' | 'footway' | 'trail';
 
@@ -14,13 +8,12 @@ export interface SurfaceDistance {
   distanceM: number;
 }
 
-export function getSurface({ highway = '', surface = '', trackType }: WayAttributes): Surface {
-  if (PAVED_SURFACE.test(surface) || (!surface && trackType === 'grade1')) return 'paved';
-  if (highway === 'track') return 'track';
-  if (GRAVEL_SURFACE.test(surface)) return 'gravel';
-  if (ROAD_HIGHWAY.test(highway)) return surface ? 'gravel' : 'road';
-  const isFootway = highway === 'footway' || highway === 'steps';
-  return isFootway && /^(|gravel|pebblestone)$/.test(surface) ? 'footway' : 'trail';
+function getSurface({ kind, surface, isTrail }: WayAttributes): Surface {
+  if (isTrail) return 'trail';
+  if (surface === 'paved' || surface === 'cobbles') return 'paved';
+  if (kind === 'track') return 'track';
+  if (surface) return 'gravel';
+  return kind === 'path' || kind === 'steps' ? 'footway' : 'road';
 }
 
 /** Returns the distance on each surface, longest first. */

@@ -7,6 +7,7 @@ import { elevationImportStep } from '../../elevation/elevationImportStep';
 import { importRegion } from '../../import/importRegion';
 import { createDatabaseTourRepository } from '../catalog/databaseTourRepository';
 import { publishStagedTours, stageTours } from '../catalog/writeTours';
+import { wayImportStep } from '../../ways/wayImportStep';
 import { tourImportStep } from './tourImportStep';
 
 const NETWORK = {
@@ -51,7 +52,7 @@ async function importRoutes(relations) {
   );
   const region = await importFixture(
     { ...NETWORK, relations },
-    [elevationImportStep, tourImportStep],
+    [elevationImportStep, wayImportStep, tourImportStep],
     [demPath],
   );
   onTestFinished(region.remove);

@@ -1,6 +1,5 @@
 -- Loads route relations, the ways that can be their members, and the landmarks that describe them.
 local schema = ...
-local path_tags = require('base-map.path_tags')
 
 local relations = osm2pgsql.define_relation_table('tour_relations', {
   { column = 'tags', type = 'jsonb' },
@@ -8,7 +7,8 @@ local relations = osm2pgsql.define_relation_table('tour_relations', {
 }, { schema = schema })
 
 local ways = osm2pgsql.define_way_table('tour_ways', {
-  { column = 'attributes', type = 'jsonb' },
+  { column = 'piste_type', type = 'text' },
+  { column = 'piste_difficulty', type = 'text' },
   { column = 'node_count', type = 'int' },
   { column = 'geom', type = 'linestring', projection = 4326, not_null = true },
 }, { schema = schema, cluster = 'no', indexes = { { column = 'way_id', method = 'btree' } } })
@@ -47,11 +47,6 @@ local function insert_landmark(kind, tags, point)
   landmarks:insert({ kind = kind, name = tags.name, ele = meters and tonumber(meters), geom = point })
 end
 
-local function is_oneway_for_bicycles(tags)
-  local oneway = tags['oneway:bicycle'] or tags.oneway
-  return oneway == 'yes' or (oneway == nil and tags.junction == 'roundabout')
-end
-
 local function process_node(object)
   local kind = get_landmark_kind(object.tags)
   if kind then insert_landmark(kind, object.tags, object:as_point()) end
@@ -66,20 +61,8 @@ local function process_way(object)
     return
   end
   ways:insert({
-    attributes = {
-      highway = tags.highway,
-      surface = tags.surface,
-      trackType = tags.tracktype,
-      pisteType = tags['piste:type'],
-      pisteDifficulty = tags['piste:difficulty'],
-      sacGrade = path_tags.parse_sac_grade(tags),
-      mtbGrade = path_tags.parse_mtb_grade(tags),
-      isViaFerrata = path_tags.is_via_ferrata(tags) or nil,
-      isWalkingBanned = path_tags.is_walking_banned(tags) or nil,
-      isCyclingBanned = path_tags.is_cycling_banned(tags) or nil,
-      isOneway = is_oneway_for_bicycles(tags) or nil,
-      isOffGround = (tags.tunnel or tags.bridge or 'no') ~= 'no' or nil,
-    },
+    piste_type = tags['piste:type'],
+    piste_difficulty = tags['piste:difficulty'],
     node_count = #object.nodes,
     geom = object:as_linestring(),
   })

@@ -1,5 +1,6 @@
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { createPoint } from '@forcella/test/builders/track';
+import { createRules } from '@forcella/test/builders/travelRules';
 import { importRouter } from '@forcella/test/database/importRouter';
 import { expect, it } from 'vitest';
 
@@ -25,7 +26,8 @@ const getElevationM = (eastM, northM) =>
 const router = await importRouter({ ways: [...HILL.ways, ...SLOPE.ways] }, getElevationM);
 
 async function getLegDistanceM(profile, from, to) {
-  return getTrackStatistics((await router.findLeg({ profile, from, to })).line).distanceM;
+  return getTrackStatistics((await router.findLeg({ rules: createRules(profile), from, to })).line)
+    .distanceM;
 }
 
 it.each(['hike', 'mtb', 'road'])('leads %s around a hill', async (profile) => {

@@ -1,0 +1,54 @@
+import type { NetworkWay } from '../network/layOutWays';
+import type { Places } from '../network/locatePlaces';
+import type { PlaceId } from '../network/places';
+import { WINTER_CLOSURE } from '../network/wayTypes';
+import type { OsmNode, OsmWay, Tags } from '../osmData';
+
+/** Each lies on the way from one place to the next, at this fraction of its nodes. */
+const WAYSIDE_FEATURES: [from: PlaceId, to: PlaceId, fraction: number, tags: Tags][] = [
+  ['oberlarch', 'valleyStation', 0.1, { highway: 'bus_stop', name: 'Oberlarch Post' }],
+  ['stOswin', 'oswinSouth', 0.1, { highway: 'bus_stop', name: 'St. Oswin Kirche' }],
+  ['pradell', 'southEnd', 0.1, { highway: 'bus_stop', name: 'Pradell Dorf' }],
+  ['faldFork', 'innerfald', 0.98, { highway: 'bus_stop', name: 'Innerfald' }],
+  ['gorgeMouth', 'lakeParking', 0.98, { highway: 'bus_stop', name: 'Zirmsee' }],
+  ['chapel', 'pulpit', 0.5, { amenity: 'shelter', shelter_type: 'weather_shelter' }],
+  ['lakeSaddle', 'oxSaddle', 0.5, { shelter_type: 'basic_hut', name: 'Falkenbiwak' }],
+  ['stOswin', 'forestEdge', 0.5, { amenity: 'drinking_water' }],
+  ['forcella', 'larchhorn', 0.8, { ladder: 'yes' }],
+  ['zirmHut', 'zirmkofel', 0.7, { safety_rope: 'yes' }],
+];
+
+const SANCTUARY_RADIUS_M = 280;
+const SANCTUARY_CORNER_COUNT = 9;
+
+export function createWaysideNodes(ways: NetworkWay[], places: Places): OsmNode[] {
+  const isAt = ({ x, y }: OsmNode['point'], id: PlaceId) =>
+    Math.hypot(x - places[id].point.x, y - places[id].point.y) < 1;
+  return WAYSIDE_FEATURES.map(([from, to, fraction, tags]) => {
+    const way = ways.find(
+      ({ points }) => isAt(points[0], from) && isAt(points[points.length - 1], to),
+    );
+    if (!way) throw new Error(`from and to must be the ends of a way, received ${from} and ${to}`);
+    return { point: way.points[1 + Math.floor(fraction * (way.points.length - 2))], tags };
+  });
+}
+
+/** Surrounds the path that is closed in winter. */
+export function createSanctuary({ waterfall, horseAlp }: Places): OsmWay {
+  const corners = Array.from({ length: SANCTUARY_CORNER_COUNT }, (_, index) => {
+    const angleRad = (2 * Math.PI * index) / SANCTUARY_CORNER_COUNT;
+    return {
+      x: (waterfall.point.x + horseAlp.point.x) / 2 + SANCTUARY_RADIUS_M * Math.cos(angleRad),
+      y: (waterfall.point.y + horseAlp.point.y) / 2 + SANCTUARY_RADIUS_M * Math.sin(angleRad),
+    };
+  });
+  return {
+    points: [...corners, corners[0]],
+    tags: {
+      boundary: 'protected_area',
+      protect_class: '14',
+      name: 'Wildruhezone Rossboden',
+      ...WINTER_CLOSURE,
+    },
+  };
+}

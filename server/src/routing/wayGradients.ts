@@ -1,0 +1,56 @@
+import { densifyLine } from '@forcella/core/geometry/densifyLine';
+import { getDistanceM } from '@forcella/core/geometry/sphere';
+import type { Coordinate } from '@forcella/core/model/track';
+import type { ElevationModel } from '../elevation/elevationModel';
+
+/** Over a shorter distance, the error of the elevation model outweighs the rise. */
+const MIN_BASELINE_M = 100;
+const MAX_SAMPLE_SPACING_M = 200;
+
+export interface Slope {
+  lengthM: number;
+  /** The rise per metre, in the way's forward direction. 0 where elevations are unknown. */
+  gradient: number;
+}
+
+/** The slopes from the end of the previous section to a node of the way. */
+export interface SlopeSection {
+  slopes: Slope[];
+  endNodeIndex: number;
+}
+
+/** Lists points along `line` that are at least the baseline apart, and both its ends. */
+function listSamples(line: readonly Coordinate[]) {
+  const points = densifyLine(line, MAX_SAMPLE_SPACING_M);
+  const samples = [{ point: points[0], distanceM: 0 }];
+  let distanceM = 0;
+  for (let index = 1; index < points.length; index++) {
+    distanceM += getDistanceM(points[index - 1], points[index]);
+    const isTooClose = distanceM - samples[samples.length - 1].distanceM < MIN_BASELINE_M;
+    if (isTooClose && index < points.length - 1) continue;
+    if (isTooClose && samples.length > 1) samples.pop();
+    samples.push({ point: points[index], distanceM });
+  }
+  return samples;
+}
+
+export async function measureSlopes(
+  nodes: readonly Coordinate[],
+  elevationModel: Pick<ElevationModel, 'getElevations'>,
+): Promise<SlopeSection[]> {
+  const samples = listSamples(nodes);
+  const elevationsM = await elevationModel.getElevations(samples.map(({ point }) => point));
+  const sections: SlopeSection[] = [];
+  let slopes: Slope[] = [];
+  for (let index = 1; index < samples.length; index++) {
+    const lengthM = samples[index].distanceM - samples[index - 1].distanceM;
+    const [fromM, toM] = [elevationsM[index - 1], elevationsM[index]];
+    const riseM = fromM === undefined || toM === undefined ? 0 : toM - fromM;
+    slopes.push({ lengthM, gradient: riseM / Math.max(lengthM, MIN_BASELINE_M / 2) });
+    const endNodeIndex = nodes.indexOf(samples[index].point);
+    if (endNodeIndex < 0) continue;
+    sections.push({ slopes, endNodeIndex });
+    slopes = [];
+  }
+  return sections;
+}

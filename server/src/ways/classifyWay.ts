@@ -1,0 +1,152 @@
+import {
+  CAI_GRADES,
+  type CaiGrade,
+  type Surface,
+  type TrafficLevel,
+  type Way,
+  type WayKind,
+} from '@forcella/core/ways/way';
+import { parseCaiGrade, parseGrades } from './tags/grades';
+import { parseSurface } from './tags/surface';
+import { isPresent, listValues, type Tags } from './tags/tags';
+import { parseWayAccess } from './tags/wayAccess';
+
+/** A signposted route that a way belongs to. */
+export interface MarkedRoute {
+  activity: 'hiking' | 'mtb' | 'cycling';
+  ref?: string;
+  caiScale?: string;
+}
+
+export interface WayInput {
+  tags: Tags;
+  /** The most local route first: its number is the one on the signposts. */
+  routes: readonly MarkedRoute[];
+  lengthM: number;
+}
+
+const KINDS_BY_HIGHWAY: [RegExp, WayKind][] = [
+  [/^(path|footway|bridleway|via_ferrata|scramble)$/, 'path'],
+  [/^service$/, 'service'],
+  [/^(track|cycleway)$/, 'track'],
+  [/^(unclassified|residential|living_street|pedestrian|road)$/, 'street'],
+  [/^(trunk|primary|secondary|tertiary)(_link)?$/, 'road'],
+  [/^(steps|ladder)$/, 'steps'],
+];
+const DRIVEWAY_SERVICE = /^(driveway|parking_aisle|drive-through)$/;
+const SIDEWALK_KEYS = ['sidewalk', 'sidewalk:both', 'sidewalk:left', 'sidewalk:right'];
+/** A shorter tunnel is an underpass. */
+const MAX_UNDERPASS_LENGTH_M = 100;
+/** A ref without a digit is a mapper's abbreviation, which no signpost shows. */
+const ROUTE_NUMBER = /^(?=.*\d).{1,6}$/u;
+
+/** Returns `undefined` for a way outside the path network, such as a motorway or a piste. */
+export function findWayKind({ highway = '', service = '', junction }: Tags): WayKind | undefined {
+  const kind = KINDS_BY_HIGHWAY.find(([pattern]) => pattern.test(highway))?.[1];
+  if (kind && junction === 'roundabout') return 'roundabout';
+  return kind === 'service' && DRIVEWAY_SERVICE.test(service) ? 'driveway' : kind;
+}
+
+function getTraffic({ highway = '' }: Tags, tunnelLengthM: number): TrafficLevel {
+  if (/^(motorway|trunk)/.test(highway)) return 'dangerous';
+  if (/^(primary|secondary|tertiary)/.test(highway)) {
+    if (tunnelLengthM > MAX_UNDERPASS_LENGTH_M) return 'dangerous';
+    return highway.startsWith('primary') ? 'heavy' : 'moderate';
+  }
+  return /^(unclassified|residential|road)$/.test(highway) ? 'light' : 'none';
+}
+
+function parseVisibility(tags: Tags): Way['visibility'] {
+  const hasValue = (pattern: RegExp) =>
+    listValues(tags.trail_visibility).some((value) => pattern.test(value));
+  if (hasValue(/^(horrible|no|none)$/)) return 'pathless';
+  if (hasValue(/^((very_)?bad|poor)$/)) return 'faint';
+  return hasValue(/^(excellent|good|intermediate)$/) ? 'clear' : null;
+}
+
+function isBuiltPath({ highway, surface: surfaceText = '' }: Tags, surface: Surface | null) {
+  if (surface === 'paved' || surface === 'cobbles') return true;
+  if (/^(compacted|fine_gravel)$/.test(surfaceText)) return true;
+  return (highway === 'footway' || highway === 'steps') && (!surface || surface === 'gravel');
+}
+
+/** A route has the grade of its hardest part, so the easiest route on a way bounds that way. */
+function getRouteCaiGrade(routes: readonly MarkedRoute[]): CaiGrade | null {
+  const grades = routes.map(({ caiScale }) => parseCaiGrade(caiScale));
+  return CAI_GRADES.find((grade) => grades.includes(grade)) ?? null;
+}
+
+function isForMountainBikes(
+  tags: Tags,
+  { mtbGrade, sacGrade }: Pick<Way, 'mtbGrade' | 'sacGrade'>,
+) {
+  return (
+    tags.mtb === 'designated' ||
+    tags['mtb:scale:imba'] !== undefined ||
+    /downhill|freeride|flow/.test(tags['mtb:type'] ?? '') ||
+    (mtbGrade !== null && (isPresent(tags.oneway) || tags['mtb:name'] !== undefined)) ||
+    // A technical trail that only riders have graded.
+    ((mtbGrade ?? 0) >= 2 && sacGrade === null)
+  );
+}
+
+function findRouteNumber(refs: (string | undefined)[]): string | null {
+  return refs.find((ref) => ROUTE_NUMBER.test(ref ?? '')) ?? null;
+}
+
+export function parseAids(tags: Tags): Pick<Way, 'hasLadder' | 'hasRope' | 'hasFord'> {
+  return {
+    hasLadder: tags.highway === 'ladder' || isPresent(tags.ladder) || isPresent(tags.rungs),
+    hasRope: isPresent(tags.safety_rope) || isPresent(tags.assisted_trail),
+    hasFord: tags.highway === 'ford' || isPresent(tags.ford),
+  };
+}
+
+/** The one reading of a way's tags, for the map, the catalog, both routers and guidance. */
+export function classifyWay({ tags, routes, lengthM }: WayInput): Way {
+  const kind = findWayKind(tags) ?? 'path';
+  const surface = parseSurface(tags);
+  const grades = parseGrades(tags);
+  const isPath = kind === 'path' || kind === 'steps';
+  const isViaFerrata =
+    tags.highway === 'via_ferrata' || isPresent(tags.via_ferrata ?? tags.via_ferrata_scale);
+  const isTrail =
+    isViaFerrata || (isPath && (!isBuiltPath(tags, surface) || (grades.sacGrade ?? 1) > 1));
+  const isTunnel = isPresent(tags.tunnel) && tags.tunnel !== 'building_passage';
+  const hikingRoutes = routes.filter(({ activity }) => activity === 'hiking');
+  const bikeRoutes = routes.filter(({ activity }) => activity !== 'hiking');
+  const hasHikingWaymark =
+    hikingRoutes.length > 0 || isPresent(tags.trailblazed ?? tags['osmc:symbol']);
+  const ownRef = kind === 'path' ? tags.ref?.split(';')[0].trim() : undefined;
+  return {
+    ...grades,
+    ...parseAids(tags),
+    ...parseWayAccess(tags, isTrail),
+    kind,
+    name: tags.name ?? null,
+    hikingRouteNumber: findRouteNumber([ownRef, ...hikingRoutes.map(({ ref }) => ref)]),
+    cyclingRouteNumber: findRouteNumber(bikeRoutes.map(({ ref }) => ref)),
+    surface,
+    traffic: getTraffic(tags, isTunnel ? lengthM : 0),
+    visibility: parseVisibility(tags),
+    caiGrade: grades.caiGrade ?? (isTrail ? getRouteCaiGrade(hikingRoutes) : null),
+    isTrail,
+    isViaFerrata,
+    isBikeTrail:
+      isTrail &&
+      !hasHikingWaymark &&
+      tags.foot !== 'designated' &&
+      isForMountainBikes(tags, grades),
+    isAbandoned: tags.abandoned === 'yes' || (tags.disused === 'yes' && routes.length === 0),
+    isBridge: isPresent(tags.bridge),
+    isTunnel,
+    hasHikingWaymark,
+    hasMtbWaymark: routes.some(({ activity }) => activity === 'mtb'),
+    hasCyclingWaymark:
+      tags.highway === 'cycleway' || routes.some(({ activity }) => activity === 'cycling'),
+    hasSidewalk:
+      SIDEWALK_KEYS.some((key) => /^(both|left|right|yes)$/.test(tags[key] ?? '')) ||
+      (kind === 'road' && /^(yes|designated)$/.test(tags.foot ?? '')),
+    hasBarrier: false,
+  };
+}

@@ -1,0 +1,52 @@
+import type { Access, Way } from '@forcella/core/ways/way';
+import { parsePermission } from './permissions';
+import type { Tags } from './tags';
+
+const HIGHWAY_WITHOUT_CYCLING =
+  /^(bridleway|footway|pedestrian|steps|via_ferrata|ladder|scramble)$/;
+const CYCLEWAY_KEYS = ['cycleway', 'cycleway:left', 'cycleway:right', 'cycleway:both'];
+
+function parseOneway(value = ''): Access | undefined {
+  if (/^(yes|true|1)$/.test(value)) return 'forward';
+  if (/^(-1|reverse)$/.test(value)) return 'backward';
+  return value === 'no' ? 'both' : undefined;
+}
+
+/** Reads the tags that name the mode, such as `oneway:foot` and `bicycle:backward`. */
+function parseOwnDirection(tags: Tags, key: 'foot' | 'bicycle'): Access | undefined {
+  if (tags[`${key}:backward`] === 'no') return 'forward';
+  if (tags[`${key}:forward`] === 'no') return 'backward';
+  return tags[`${key}:backward`] === 'yes' ? 'both' : parseOneway(tags[`oneway:${key}`]);
+}
+
+function getBikeDirection(tags: Tags): Access {
+  const hasContraflow = CYCLEWAY_KEYS.some(
+    (key) => /^opposite/.test(tags[key] ?? '') || /^(-1|no)$/.test(tags[`${key}:oneway`] ?? ''),
+  );
+  return (
+    parseOwnDirection(tags, 'bicycle') ??
+    (hasContraflow ? 'both' : parseOneway(tags.oneway)) ??
+    (tags.junction === 'roundabout' ? 'forward' : 'both')
+  );
+}
+
+/** A one-way trail is a gorge path or a downhill run. Elsewhere the sign is for vehicles. */
+function getFootDirection(tags: Tags, isTrail: boolean): Access {
+  const isBinding = isTrail || tags.highway === 'steps';
+  return parseOwnDirection(tags, 'foot') ?? parseOneway(isBinding ? tags.oneway : 'no') ?? 'both';
+}
+
+export function parseWayAccess(
+  tags: Tags,
+  isTrail: boolean,
+): Pick<Way, 'footAccess' | 'bikeAccess' | 'closures'> {
+  const { highway = '' } = tags;
+  const isForMotors = highway.startsWith('motorway') || tags.motorroad === 'yes';
+  const foot = parsePermission(tags, 'foot', isForMotors);
+  const bike = parsePermission(tags, 'bike', isForMotors || HIGHWAY_WITHOUT_CYCLING.test(highway));
+  return {
+    footAccess: foot.isBanned ? 'none' : getFootDirection(tags, isTrail),
+    bikeAccess: bike.isBanned || (isTrail && tags.mtb === 'no') ? 'none' : getBikeDirection(tags),
+    closures: [...foot.closures, ...bike.closures],
+  };
+}

@@ -1,0 +1,63 @@
+-- Loads what a way's classification needs beside its own tags: its routes and its obstacles.
+local schema = ...
+
+local ACTIVITIES = { hiking = 'hiking', foot = 'hiking', mtb = 'mtb', bicycle = 'cycling' }
+local UNUSED_STATES = { proposed = true, abandoned = true, disused = true }
+local NETWORK_RANKS = { rwn = 2, rcn = 2, nwn = 3, ncn = 3, iwn = 3, icn = 3 }
+local LOCAL_RANK = 1
+
+-- The length that fits the sprite's widest shield.
+local MAX_REF_LENGTH = 6
+
+local OBSTACLE_KEYS = {
+  'barrier', 'entrance', 'ford', 'ladder', 'rungs', 'safety_rope', 'assisted_trail',
+}
+local OBSTACLE_HIGHWAYS = { ford = true, ladder = true }
+
+local route_members = osm2pgsql.define_relation_table('way_route_members', {
+  { column = 'way_id', type = 'int8', not_null = true },
+  { column = 'activity', type = 'text', not_null = true },
+  { column = 'rank', type = 'int2', not_null = true },
+  { column = 'ref', type = 'text' },
+  { column = 'cai_scale', type = 'text' },
+}, { schema = schema, indexes = { { column = 'way_id', method = 'btree' } } })
+
+local obstacles = osm2pgsql.define_node_table('way_obstacles', {
+  { column = 'tags', type = 'jsonb', not_null = true },
+}, { schema = schema, indexes = { { column = 'node_id', method = 'btree' } } })
+
+local function parse_ref(text)
+  local ref = text and text:match('^%s*([^;]*[^;%s])')
+  if not ref then return nil end
+  local _, character_count = ref:gsub('[^\128-\191]', '')
+  return character_count <= MAX_REF_LENGTH and ref or nil
+end
+
+local function is_obstacle(tags)
+  for _, key in ipairs(OBSTACLE_KEYS) do
+    if tags[key] then return true end
+  end
+  return OBSTACLE_HIGHWAYS[tags.highway]
+end
+
+local function process_node(object)
+  if is_obstacle(object.tags) then obstacles:insert({ tags = object.tags }) end
+end
+
+local function process_relation(object)
+  local tags = object.tags
+  local activity = tags.type == 'route' and ACTIVITIES[tags.route]
+  if not activity or UNUSED_STATES[tags.state] then return end
+  local row = { activity = activity, rank = LOCAL_RANK, cai_scale = tags.cai_scale }
+  -- A link of a node network is tagged as regional, and its ref names the two nodes.
+  if tags['network:type'] ~= 'node_network' then
+    row.rank = NETWORK_RANKS[tags.network] or LOCAL_RANK
+    row.ref = parse_ref(tags.ref)
+  end
+  for _, member in ipairs(object.members) do
+    row.way_id = member.ref
+    if member.type == 'w' then route_members:insert(row) end
+  end
+end
+
+return { process_node = process_node, process_relation = process_relation }
