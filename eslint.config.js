@@ -11,6 +11,26 @@ const DEVELOPMENT_IMPORTS = {
   message: 'Shipped code must not import dev/ or test/.',
 };
 
+const ALL_SETTLED = "MemberExpression[object.name='Promise'][property.name='allSettled']";
+
+/** Handlers that cannot log a failure, since they do not receive it. */
+const PARAMETERLESS_HANDLERS = [
+  'CatchClause[param=null]',
+  "CallExpression[callee.property.name='catch'] > :function[params.length=0]",
+  "CallExpression[callee.property.name='then'] > :function:nth-child(2)[params.length=0]",
+];
+
+function forbidDiscardedErrors(files, selectors) {
+  const message = 'Log or rethrow the error. In the app, use errorLog.runBestEffort or logError.';
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': ['error', ...selectors.map((selector) => ({ selector, message }))],
+    },
+  };
+}
+
 function restrictImports(files, ...patterns) {
   return {
     files,
@@ -51,6 +71,8 @@ export default defineConfig(
   },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   { files: ['{mobile,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  forbidDiscardedErrors(['{core,server}/src/**'], [ALL_SETTLED]),
+  forbidDiscardedErrors(['mobile/src/**'], [ALL_SETTLED, ...PARAMETERLESS_HANDLERS]),
   restrictImports(['server/src/**']),
   restrictImports(['mobile/src/**', 'mobile/index.js'], {
     regex: '^(node:|@forcella/server|react-dom|react-native-web$)',

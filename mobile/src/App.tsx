@@ -25,7 +25,7 @@ export function App({ services, stores, views }: AppDependencies) {
           style={{ backgroundColor: colors.background }}
         >
           <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-          <ErrorBoundary>
+          <ErrorBoundary onError={(error) => services.errorLog.logError('screen.render', error)}>
             <Screens />
           </ErrorBoundary>
         </SafeAreaProvider>

@@ -49,6 +49,7 @@ export function createHttpClient({
     try {
       const response = await fetch(config.serverUrl + path, { ...init, signal: controller.signal });
       if (!response.ok)
+        // eslint-disable-next-line no-restricted-syntax -- A proxy's error page has no JSON body.
         throw new HttpStatusError(response.status, await response.json().catch(() => null));
       // A captive portal answers every request with its login page and status 200.
       if (response.headers.get('Content-Type')?.startsWith('text/html'))

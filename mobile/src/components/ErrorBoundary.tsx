@@ -6,12 +6,21 @@ import { createStyleHook } from '../styles/createStyleHook';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
+interface ErrorBoundaryProps {
+  onError: (error: unknown) => void;
+  children: ReactNode;
+}
+
 /** Replaces the screens after a render error. Guidance and recording go on in their stores. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    this.props.onError(error);
   }
 
   override render() {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStores } from '../context/AppContext';
+import { useServices, useStores } from '../context/AppContext';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   run: (...args: Arguments) => void;
@@ -9,7 +9,7 @@ export interface AsyncAction<Arguments extends unknown[]> {
 
 /**
  * Makes an event handler of `action`. A second call while it runs is ignored, and a rejection is
- * shown as `failureMessage`, by default that of a failed save.
+ * shown as `failureMessage`, by default that of a failed save, until the next attempt.
  */
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<unknown>,
@@ -17,6 +17,8 @@ export function useAsyncAction<Arguments extends unknown[]>(
 ): AsyncAction<Arguments> {
   const { t } = useTranslation();
   const { prompts } = useStores();
+  const { errorLog } = useServices();
+  const message = failureMessage ?? t('common.saveFailed');
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
 
@@ -24,8 +26,12 @@ export function useAsyncAction<Arguments extends unknown[]>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
+    prompts.dismissError(message);
     action(...args)
-      .catch(() => prompts.showError(failureMessage ?? t('common.saveFailed')))
+      .catch((error: unknown) => {
+errorLog.logError('screen.action', error);
+prompts.showError(message);
+})
       .finally(() => {
         isRunningRef.current = false;
         setIsRunning(false);

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useServices } from '../context/AppContext';
 
 export type AsyncValue<Value> =
   | { status: 'loading' }
@@ -7,6 +8,7 @@ export type AsyncValue<Value> =
 
 /** Runs the memoized `load` whenever it changes. The result of an outdated call is dropped. */
 export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Value> {
+  const { errorLog } = useServices();
   const [attemptCount, setAttemptCount] = useState(0);
   const request = useMemo(() => ({ load, attemptCount }), [load, attemptCount]);
   const [settled, setSettled] = useState<{ request: object; result: AsyncValue<Value> }>();
@@ -19,12 +21,15 @@ export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Val
     const retry = () => setAttemptCount(request.attemptCount + 1);
     request.load().then(
       (value) => storeResult({ status: 'loaded', value }),
-      (error: unknown) => storeResult({ status: 'failed', error, retry }),
+      (error: unknown) => {
+if (isCurrent) errorLog.logError('screen.load', error);
+storeResult({ status: 'failed', error, retry });
+},
     );
     return () => {
       isCurrent = false;
     };
-  }, [request]);
+  }, [request, errorLog]);
 
   return settled?.request === request ? settled.result : { status: 'loading' };
 }

@@ -10,7 +10,7 @@ type LocationPurpose = 'locate' | 'record' | 'navigate';
  */
 export function useLocationRequest(): (purpose: LocationPurpose) => Promise<boolean> {
   const { t } = useTranslation();
-  const { permissions } = useServices();
+  const { errorLog, permissions } = useServices();
   const { location, prompts, settings } = useStores();
 
   async function explainMissingAccess(
@@ -34,9 +34,9 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
       message: t('common.location.background.message'),
     });
     // Neither a failed prompt nor a full disk may keep guidance from starting.
-    await Promise.allSettled([
-      permissions.requestBackgroundAccess(),
-      settings.update({ hasRequestedBackgroundAccess: true }),
+    await Promise.all([
+errorLog.runBestEffort('permissions.requestBackground', permissions.requestBackgroundAccess),
+errorLog.runBestEffort('settings.save', () => settings.update({ hasRequestedBackgroundAccess: true })),
     ]);
   }
 

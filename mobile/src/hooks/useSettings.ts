@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useStores } from '../context/AppContext';
+import { useServices, useStores } from '../context/AppContext';
 import type { Settings } from '../stores/settings/settingsStore';
 import { useStoreState } from './useStoreState';
 
@@ -10,9 +10,15 @@ export function useSettings(): [
 ] {
   const { t } = useTranslation();
   const { prompts, settings } = useStores();
-  return [
-    useStoreState(settings),
-    (changes) =>
-      void settings.update(changes).catch(() => prompts.showError(t('common.saveFailed'))),
-  ];
+  const { errorLog } = useServices();
+
+  function updateSettings(changes: Partial<Settings>): void {
+    prompts.dismissError(t('common.saveFailed'));
+    settings.update(changes).catch((error: unknown) => {
+      errorLog.logError('settings.save', error);
+      prompts.showError(t('common.saveFailed'));
+    });
+  }
+
+  return [useStoreState(settings), updateSettings];
 }

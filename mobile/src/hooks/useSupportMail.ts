@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../context/AppContext';
 
 /** Returns a function that composes an e-mail to support, with the app version in its body. */
-export function useSupportMail(): (subject: string) => void {
+export function useSupportMail(): (subject: string, logEntries?: string[]) => void {
   const { t } = useTranslation();
   const { config, device } = useServices();
   const { prompts } = useStores();
@@ -21,8 +21,9 @@ export function useSupportMail(): (subject: string) => void {
     prompts.showSuccess(t('settings.mail.copied'));
   }
 
-  return function composeMail(subject) {
-    const body = `\r\n\r\n${t('settings.version', { version: device.appVersion })}, ${device.systemDescription}`;
+  return function composeMail(subject, logEntries = []) {
+    const version = `${t('settings.version', { version: device.appVersion })}, ${device.systemDescription}`;
+    const body = ['', '', version, ...logEntries].join('\r\n');
     const query = `subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
     void device.openUrl(`mailto:${config.supportEmail}?${query}`).catch(offerAddress);
   };

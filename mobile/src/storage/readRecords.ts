@@ -1,3 +1,4 @@
+/* eslint-disable no-restricted-syntax -- A failure becomes `damaged`, which monitoredStorage logs. */
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import type { DocumentKey, ReadResult } from './documentKey';
 import { getChunkKeys, getHeadKey, parseHead, type ChunkSet, type Head } from './recordFormat';

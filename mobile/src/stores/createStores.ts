@@ -1,7 +1,7 @@
 import { createHttpClient } from '../api/httpClient';
 import { createLocalizationStore } from '../i18n/localizationStore';
 import type { Services } from '../services/services';
-import { createDocumentStorage } from '../storage/documentStorage';
+import { createMonitoredStorage } from '../storage/monitoredStorage';
 import { createEntitlementStore } from './entitlement/entitlementStore';
 import { createImportStore } from './import/importStore';
 import { createLocationStore } from './location/locationStore';
@@ -29,7 +29,7 @@ export type Stores = ReturnType<typeof createStores>;
 /** Creates the app's state, outside React, and starts loading it from storage. */
 export function createStores(services: Services) {
   const { clock, createId, errorLog, photos } = services;
-  const storage = createDocumentStorage(services.storage, errorLog);
+  const storage = createMonitoredStorage(services.storage, errorLog);
   const http = createHttpClient(services);
   const tileStore = createTileStore(services, storage, http);
   const heights = createHeightSource(tileStore);
@@ -42,7 +42,7 @@ export function createStores(services: Services) {
     prompts.showError(localization.getState().t('pro.ended')),
   );
   const serverInfo = createServerInfoStore(services, storage, http);
-  const map = createMapStore(storage);
+  const map = createMapStore(storage, errorLog);
   const location = createLocationStore(services, settings);
 
   const routes = createRouteStore({ storage, clock, createId, errorLog, photos });

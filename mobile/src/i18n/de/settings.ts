@@ -30,7 +30,11 @@ export const settings: typeof english = {
     noAppMessage: 'Schreib an {{address}} und nenne die Version {{version}}.',
     copy: 'Adresse kopieren',
     copied: 'Adresse kopiert',
+    log: {
+title: 'Fehlerprotokoll anhängen?', message: 'Es hilft uns bei der Fehlersuche. Es nennt Zeit und Art technischer Fehler, aber keine Standorte, Namen oder Notizen. Du kannst es vor dem Senden in der E-Mail lesen.', attach: 'Protokoll anhängen', omit: 'Ohne Protokoll' },
   },
+  unreadable: {
+settings: 'Deine Einstellungen ließen sich nicht lesen. Es gelten die Standardwerte.', tours: 'Einige deiner geladenen Touren oder Bewertungen ließen sich nicht lesen.', regions: 'Deine Offline-Gebiete ließen sich nicht lesen. Sie bleiben auf deinem Handy.' },
   storage: {
     title: 'Speicherplatz',
     used: 'Von Forcella belegt',
@@ -47,7 +51,7 @@ export const settings: typeof english = {
       empty: 'Der Cache ist leer',
       confirmTitle: 'Cache leeren?',
       confirmMessage:
-        'Deine Routen, geladenen Touren und Offline-Regionen behalten alles, was sie brauchen.',
+        'Deine Routen, geladenen Touren und Offline-Gebiete behalten alles, was sie brauchen.',
       failed: 'Der Cache ließ sich nicht leeren. Versuch es noch einmal.',
     },
   },

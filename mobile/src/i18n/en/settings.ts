@@ -28,7 +28,11 @@ export const settings = {
     noAppMessage: 'Write to {{address}} and mention version {{version}}.',
     copy: 'Copy address',
     copied: 'Address copied',
+    log: {
+title: 'Attach the error log?', message: 'It helps us find faults. It lists the times and kinds of technical errors, with no positions, names or notes. You can read it in the e-mail before you send it.', attach: 'Attach log', omit: 'Write without log' },
   },
+  unreadable: {
+settings: 'Your settings could not be read, so the defaults apply.', tours: 'Some of your downloaded tours or ratings could not be read.', regions: 'Your offline regions could not be read. They stay on your phone.' },
   storage: {
     title: 'Storage use',
     used: 'Used by Forcella',

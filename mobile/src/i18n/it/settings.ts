@@ -30,7 +30,11 @@ export const settings: typeof english = {
     noAppMessage: 'Scrivi a {{address}} indicando la versione {{version}}.',
     copy: 'Copia l’indirizzo',
     copied: 'Indirizzo copiato',
+    log: {
+title: 'Allegare il registro degli errori?', message: 'Ci aiuta a trovare i problemi. Elenca ora e tipo degli errori tecnici, senza posizioni, nomi o note. Puoi leggerlo nell’e-mail prima di inviarla.', attach: 'Allega il registro', omit: 'Scrivi senza registro' },
   },
+  unreadable: {
+settings: 'Impossibile leggere le tue impostazioni. Valgono quelle predefinite.', tours: 'Impossibile leggere alcuni itinerari scaricati o alcune valutazioni.', regions: 'Impossibile leggere le tue aree offline. Restano sul tuo telefono.' },
   storage: {
     title: 'Spazio occupato',
     used: 'Usato da Forcella',

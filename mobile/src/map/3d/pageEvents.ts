@@ -22,6 +22,7 @@ export type PageEvent = z.infer<typeof pageEventSchema>;
 export function parsePageEvent(message: string): PageEvent | null {
   try {
     return pageEventSchema.parse(JSON.parse(message));
+    // eslint-disable-next-line no-restricted-syntax -- The WebView can post messages of its own.
   } catch {
     return null;
   }

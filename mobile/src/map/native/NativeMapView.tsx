@@ -18,6 +18,9 @@ function isGesture({ userInteraction, animated }: ViewStateChangeEvent): boolean
   return userInteraction && (Platform.OS === 'ios' || !animated);
 }
 
+/** A call to the map rejects when the screen closes before it is answered. */
+const ignoreClosedMap = () => null;
+
 /** Renders a map description with MapLibre Native. */
 export function NativeMapView(description: MapDescription) {
   const {
@@ -48,14 +51,13 @@ export function NativeMapView(description: MapDescription) {
   }
 
   async function reportPress({ lngLat, point }: PressEvent): Promise<void> {
-    const featureProperties = await findFeatureProperties(point).catch(() => null);
+    const featureProperties = await findFeatureProperties(point).catch(ignoreClosedMap);
     description.onPress?.({ coordinate: toCoordinate(lngLat), featureProperties });
   }
 
   async function handleStyleLoaded(): Promise<void> {
     setStyleLoadCount((count) => count + 1);
-    // The call rejects when the screen closes before it is answered.
-    const viewState = await mapRef.current?.getViewState().catch(() => null);
+    const viewState = await mapRef.current?.getViewState().catch(ignoreClosedMap);
     if (viewState) description.onViewportChanged?.(toViewport(viewState));
   }
 

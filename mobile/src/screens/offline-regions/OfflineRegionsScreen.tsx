@@ -5,21 +5,26 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { ScrollContent, StackScreen } from '../../components/Screen';
+import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsPro, useProGate } from '../../hooks/useProGate';
 import { useStoreState } from '../../hooks/useStoreState';
+import { REGIONS_PREFIX } from '../../stores/regions/offlineRegion';
 import { RegionCard } from './RegionCard';
 
 export function OfflineRegionsScreen() {
   const { t } = useTranslation();
-  const { regions, damagedIds } = useStoreState(useStores().regions);
+  const store = useStores().regions;
+  const { regions, damagedIds } = useStoreState(store);
+  const isUnreadable = useHasUnreadableData(REGIONS_PREFIX);
   const isPro = useIsPro();
 
   return (
     <StackScreen title={t('offline.title')} footer={<AddRegionButton />}>
-      {regions.length + damagedIds.length === 0 ? (
+      {regions.length === 0 && !isUnreadable ? (
         <EmptyState
           icon={mdiDownloadOutline}
           title={t('offline.empty.title')}
@@ -28,7 +33,8 @@ export function OfflineRegionsScreen() {
       ) : (
         <ScrollContent>
           {!isPro && <Notice tone="warning" message={t('offline.needsPro')} />}
-          {damagedIds.map((id) => (
+{isUnreadable && damagedIds.length === 0 && <UnreadableDataNotice kind="regions" load={store.load} />}
+{damagedIds.map((id) => (
             <DamagedRegionNotice key={id} id={id} />
           ))}
           {regions.map((region) => (

@@ -22,6 +22,7 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
 
   const openUnlockedFeature = useEffectEvent(() => {
     const openFeature = entitlement.takePendingAction();
+    prompts.dismissToast();
     navigation.goBack();
     if (openFeature) openFeature();
     else prompts.showSuccess(t('pro.unlocked'));

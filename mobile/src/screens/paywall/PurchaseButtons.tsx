@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -20,9 +21,13 @@ export function PurchaseButtons() {
   }, t('pro.purchaseFailed'));
   const redeemCode = useAsyncAction(entitlement.redeem, t('pro.storeUnreachable'));
   const restorePurchase = useAsyncAction(async () => {
+    prompts.dismissError(t('pro.nothingToRestore'));
     const { state } = await entitlement.restore();
     if (state === 'notPurchased') prompts.showError(t('pro.nothingToRestore'));
   }, t('pro.storeUnreachable'));
+  useEffect(() => {
+    if (price.status === 'loaded') prompts.dismissError(t('pro.storeUnreachable'));
+  }, [price.status, prompts, t]);
 
   return (
     <>

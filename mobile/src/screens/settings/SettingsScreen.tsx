@@ -1,7 +1,6 @@
 import {
   mdiDatabaseOutline,
   mdiDownloadOutline,
-  mdiEmailOutline,
   mdiScriptTextOutline,
   mdiShieldCheckOutline,
   mdiTicketConfirmationOutline,
@@ -14,8 +13,10 @@ import { LinkRow } from '../../components/ListRow';
 import { ProBadge } from '../../components/ProBadge';
 import { ScrollContent, TabScreen } from '../../components/Screen';
 import { ListSection } from '../../components/Section';
-import { useServices } from '../../context/AppContext';
-import { useSupportMail } from '../../hooks/useSupportMail';
+import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
+import { useServices, useStores } from '../../context/AppContext';
+import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
+import { FeedbackRow } from './FeedbackRow';
 import { GeneralSection } from './GeneralSection';
 import { GuidanceSection } from './GuidanceSection';
 import { ProCard } from './ProCard';
@@ -24,11 +25,13 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { appVersion } = useServices().device;
-  const composeMail = useSupportMail();
+  const { settings } = useStores();
+  const isUnreadable = useHasUnreadableData('settings');
   return (
     <TabScreen title={t('common.tabs.settings')}>
       <ScrollContent>
-        <ProCard />
+{isUnreadable && <UnreadableDataNotice kind="settings" load={settings.load} />}
+<ProCard />
         <GeneralSection />
         <GuidanceSection />
         <ListSection title={t('settings.data')}>
@@ -46,12 +49,7 @@ export function SettingsScreen() {
           />
         </ListSection>
         <ListSection title={t('settings.about')}>
-          <LinkRow
-            icon={mdiEmailOutline}
-            title={t('settings.mail.feedback')}
-            subtitle={t('settings.mail.feedbackHint')}
-            onPress={() => composeMail(t('settings.mail.feedbackSubject'))}
-          />
+<FeedbackRow />
           <LinkRow
             icon={mdiTicketConfirmationOutline}
             title={t('settings.legacy.title')}

@@ -2,11 +2,16 @@ import { MAX_SEARCH_TEXT_LENGTH } from '@forcella/core/api/tourQuery';
 import { mdiTuneVariant } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { TabScreen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
+import { useStores } from '../../context/AppContext';
+import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
+import { TOURS_PREFIX } from '../../stores/tours/downloadedTourStore';
+import { RATINGS_PREFIX } from '../../stores/tours/ratingStore';
 import { SPACING } from '../../styles/theme';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
@@ -16,6 +21,8 @@ import { useTourSearch } from './useTourSearch';
 export function ToursScreen() {
   const { t } = useTranslation();
   const { filters, updateFilters, refresh } = useTourSearch();
+  const { tours } = useStores();
+  const isUnreadable = useHasUnreadableData(TOURS_PREFIX, RATINGS_PREFIX);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useEffect(() => refresh(), [refresh]);
 
@@ -36,10 +43,11 @@ export function ToursScreen() {
         />
       </Row>
       <FilterChips />
-      <TourList />
+{isUnreadable && <View style={styles.notice}><UnreadableDataNotice kind="tours" load={tours.load} /></View>}
+<TourList />
       {isSheetOpen && <FilterSheet onClose={() => setIsSheetOpen(false)} />}
     </TabScreen>
   );
 }
 
-const styles = StyleSheet.create({ searchRow: { paddingHorizontal: SPACING.md } });
+const styles = StyleSheet.create({ searchRow: { paddingHorizontal: SPACING.md }, notice: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm } });

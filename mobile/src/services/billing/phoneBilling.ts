@@ -23,7 +23,7 @@ export const phoneBilling: Billing = {
   getPrice: () => NativeBilling.getPrice(PRODUCT_ID),
   watchStatus(onStatus) {
     const subscription = NativeBilling.onPurchasesChanged(async () => {
-      // With no answer the last known status holds until the query at the next resume.
+      // eslint-disable-next-line no-restricted-syntax -- The next resume asks again, and logs a failure.
       const status = await phoneBilling.status().catch(() => null);
       if (status) onStatus(status);
     });

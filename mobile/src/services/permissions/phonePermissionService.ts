@@ -44,7 +44,7 @@ const iosPermissions: PlatformPermissions = {
   },
   requestAccess: (currentAccess) =>
     currentAccess === 'approximate'
-      ? // iOS rejects when it declines to show the prompt. The accuracy then stays reduced.
+      ? // eslint-disable-next-line no-restricted-syntax -- iOS rejects when it shows no prompt.
         requestLocationAccuracy({ purposeKey: PRECISE_LOCATION_PURPOSE_KEY }).catch(() => 'reduced')
       : request(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE),
   backgroundPermission: PERMISSIONS.IOS.LOCATION_ALWAYS,

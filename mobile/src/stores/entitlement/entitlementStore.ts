@@ -31,8 +31,9 @@ export function createEntitlementStore(
     billing,
     clock,
     connectivity,
+    errorLog,
     visibility,
-  }: Pick<Services, 'billing' | 'clock' | 'connectivity' | 'visibility'>,
+  }: Pick<Services, 'billing' | 'clock' | 'connectivity' | 'errorLog' | 'visibility'>,
   storage: DocumentStorage,
   onProEnded: () => void,
 ) {
@@ -48,7 +49,7 @@ export function createEntitlementStore(
     const purchase = result.state === 'purchased' ? result : null;
     if (!purchase && cache.getState().pro) onProEnded();
     // A full disk must not fail a paid purchase. The next verification writes the cache again.
-    await Promise.allSettled([
+    await errorLog.runBestEffort('entitlement.save', () =>
       cache.update({
         pro: purchase !== null,
         isPending: result.state === 'pending',
@@ -56,7 +57,7 @@ export function createEntitlementStore(
         purchasedAtMs: purchase?.purchasedAtMs ?? null,
         lastVerifiedAtMs: clock.getTimestampMs(),
       }),
-    ]);
+    );
     return result;
   }
 
@@ -64,7 +65,7 @@ export function createEntitlementStore(
     // Offline, the stores answer from a local cache that can be empty, which looks like a refund.
     if (!connectivity.getState() || !visibility.getState()) return;
     const stateBeforeQuery = cache.getState();
-    const status = await billing.status().catch(() => null);
+    const status = await errorLog.runBestEffort('billing.status', billing.status);
     // A purchase that finished during the query is newer than the query's answer.
     const isOutdated = cache.getState().pro && !stateBeforeQuery.pro;
     if (status && !isOutdated) await applyResult(status);

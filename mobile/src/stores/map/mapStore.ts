@@ -2,6 +2,7 @@ import { PREMIUM_MAP_IDS } from '@forcella/core/api/serverInfo';
 import { FREE_MAP_IDS } from '@forcella/core/map-style/styleVariants';
 import { z } from 'zod';
 import { viewportSchema } from '../../map/viewportSchema';
+import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createPreferenceStore, type PreferenceStore } from '../createPreferenceStore';
 
@@ -31,12 +32,12 @@ const DEFAULT_MAP_STATE: MapState = {
 };
 
 /** The user's choice of layers, kept also without Pro, and the Map tab's last camera. */
-export function createMapStore(storage: DocumentStorage): MapStore {
+export function createMapStore(storage: DocumentStorage, errorLog: ErrorLog): MapStore {
   const store = createPreferenceStore(
     storage,
     { name: 'map', schema: mapStateSchema },
     DEFAULT_MAP_STATE,
   );
-  // Every pan writes this view state, so a full disk is not reported here.
-  return { ...store, update: (changes) => void Promise.allSettled([store.update(changes)]) };
+  // Every pan writes this view state, so a full disk is only logged.
+  return { ...store, update: (changes) => void errorLog.runBestEffort('map.save', () => store.update(changes)) };
 }

@@ -91,5 +91,9 @@ export function createPromptStore(localization: LocalizationStore) {
     showSuccess: (message: string) => setToast({ kind: 'success', message }),
     showError: (message: string) => setToast({ kind: 'error', message }),
     dismissToast: () => setToast(null),
+    /** Withdraws the error `message` if it is on screen, and leaves any other toast. */
+    dismissError: (message: string) => {
+      if (getState().toast?.message === message) setToast(null);
+    },
   };
 }

@@ -15,7 +15,7 @@ export type ServerInfoStore = ReturnType<typeof createServerInfoStore>;
 
 /** What the server offers. The last answer holds while the server is out of reach. */
 export function createServerInfoStore(
-  { connectivity, visibility }: Pick<Services, 'connectivity' | 'visibility'>,
+  { connectivity, errorLog, visibility }: Pick<Services, 'connectivity' | 'errorLog' | 'visibility'>,
   storage: DocumentStorage,
   http: HttpClient,
 ) {
@@ -24,11 +24,11 @@ export function createServerInfoStore(
   const isUnreachable = createObservable(false);
 
   async function fetchInfo(): Promise<void> {
-    const info = await http.getJson('/info', serverInfoSchema).catch(() => null);
-    isUnreachable.setState(info === null);
+    const info = await errorLog.runBestEffort('serverInfo.fetch', () => http.getJson('/info', serverInfoSchema));
+    isUnreachable.setState(info === undefined);
     // An equal answer keeps its identity, because a new premium map object reloads the map's style.
     const isChanged = JSON.stringify(info) !== JSON.stringify(cache.getState().info);
-    if (info && isChanged) await Promise.allSettled([cache.update({ info })]);
+    if (info && isChanged) await errorLog.runBestEffort('serverInfo.save', () => cache.update({ info }));
   }
 
   function refresh(): void {

@@ -4,7 +4,7 @@ import type { Clock } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createObservable, type Observable } from '../observable';
 
-const RATINGS_PREFIX = 'ratings/';
+export const RATINGS_PREFIX = 'ratings/';
 
 const ratingSchema = z.object({
   tourId: z.string(),

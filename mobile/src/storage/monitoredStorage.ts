@@ -1,0 +1,67 @@
+import type { ErrorLog } from '../services/error-log/errorLog';
+import type { KeyValueStorage } from '../services/storage/keyValueStorage';
+import { createEmitter, type Observable } from '../stores/observable';
+import { createDocumentStorage, type DocumentStorage } from './documentStorage';
+
+interface MonitoredStorage extends DocumentStorage {
+  /**
+   * The documents that were damaged when last read, and the prefixes whose `readAll` rejected. The
+   * set is changed in place.
+   */
+  unreadableNames: Observable<ReadonlySet<string>>;
+}
+
+/** The document storage reports a failed read only as `damaged`, so its cause is logged here. */
+function logReadFailures(records: KeyValueStorage, { logError }: ErrorLog): KeyValueStorage {
+  function logAndRethrow(error: unknown): never {
+    logError('storage.read', error);
+    throw error;
+  }
+  return {
+    getItem: (key) => records.getItem(key).catch(logAndRethrow),
+    getMany: (keys) => records.getMany(keys).catch(logAndRethrow),
+    getAllKeys: () => records.getAllKeys(),
+    setItem: (key, value) => records.setItem(key, value),
+    setMany: (valueByKey) => records.setMany(valueByKey),
+    removeMany: (keys) => records.removeMany(keys),
+  };
+}
+
+/** A document storage that logs what it cannot read, and names it for the screens to show. */
+export function createMonitoredStorage(records: KeyValueStorage, errorLog: ErrorLog): MonitoredStorage {
+  const storage = createDocumentStorage(logReadFailures(records, errorLog), errorLog);
+  const { emit, subscribe } = createEmitter<ReadonlySet<string>>();
+  const names = new Set<string>();
+
+  function markReadable(name: string): void {
+    if (names.delete(name)) emit(names);
+  }
+
+  function markUnreadable(name: string): void {
+    errorLog.logError('storage.unreadableDocument');
+    emit(names.add(name));
+  }
+
+  return {
+    ...storage,
+    unreadableNames: { getState: () => names, subscribe },
+    async read(key) {
+      const result = await storage.read(key);
+      if (result.status === 'damaged') markUnreadable(key.name);
+      else markReadable(key.name);
+      return result;
+    },
+    async readAll(prefix, schema) {
+      const collection = await storage.readAll(prefix, schema).catch((error: unknown) => {
+        markUnreadable(prefix);
+        throw error;
+      });
+      markReadable(prefix);
+      for (const { name } of collection.documents) markReadable(name);
+      collection.damagedNames.forEach(markUnreadable);
+      return collection;
+    },
+    write: (key, value) => storage.write(key, value).then(() => markReadable(key.name)),
+    remove: (key) => storage.remove(key).then(() => markReadable(key.name)),
+  };
+}
