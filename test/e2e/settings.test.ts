@@ -29,6 +29,17 @@ it('composes the feedback e-mail with the app version', async () => {
   ]);
 });
 
+it('puts the error log into the feedback e-mail only when the user chooses so', async () => {
+  const phone = await openSettings();
+  await phone.page.evaluate(() => window.forcella.services.errorLog.logError('routes.load'));
+  for (const choice of ['Write without log', 'Attach log']) {
+    await phone.tap(/^Send feedback/);
+    await phone.tap(choice);
+  }
+  const openedUrls = await phone.page.evaluate(() => window.forcella.services.device.openedUrls);
+  expect(openedUrls.map((url) => url.includes('routes.load'))).toEqual([false, true]);
+});
+
 it('offers the support address to copy when no mail app exists', async () => {
   const phone = await openSettings();
   await phone.page.evaluate(() => (window.forcella.services.device.hasMailApp = false));

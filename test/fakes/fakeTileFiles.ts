@@ -9,21 +9,28 @@ export function listDirectory(
     .map(([path, bytes]) => ({ name: path.slice(directory.length + 1), sizeBytes: bytes.length }));
 }
 
-export function createFakeTileFiles(): TileFileStorage & {
+export interface FakeTileFiles extends TileFileStorage {
   setDiskFull: (isFull: boolean) => void;
-} {
-  const files = new Map<string, Uint8Array>();
+}
+
+export function addDiskFullControl(tileFiles: TileFileStorage): FakeTileFiles {
   let isDiskFull = false;
   return {
+    ...tileFiles,
+    writeFile: (path, bytes) =>
+      isDiskFull ? Promise.reject(new Error(`ENOSPC: ${path}`)) : tileFiles.writeFile(path, bytes),
     setDiskFull(isFull) {
       isDiskFull = isFull;
     },
+  };
+}
+
+export function createFakeTileFiles(): FakeTileFiles {
+  const files = new Map<string, Uint8Array>();
+  return addDiskFullControl({
     readFile: (path) => Promise.resolve(files.get(path) ?? null),
-    writeFile: (path, bytes) =>
-      isDiskFull
-        ? Promise.reject(new Error(`ENOSPC: ${path}`))
-        : Promise.resolve(void files.set(path, bytes)),
+    writeFile: (path, bytes) => Promise.resolve(void files.set(path, bytes)),
     deleteFile: (path) => Promise.resolve(void files.delete(path)),
     listFiles: (directory) => Promise.resolve(listDirectory(files, directory)),
-  };
+  });
 }

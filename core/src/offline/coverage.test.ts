@@ -38,6 +38,7 @@ describe('getTrackCoverage', () => {
     ['full', 'two regions cover it together', [WEST_REGION, EAST_REGION]],
     ['partial', 'its end is outside', [WEST_REGION]],
     ['partial', 'its start is outside', [EAST_REGION]],
+    ['partial', 'a segment crosses a gap between two regions', [WEST_REGION, [5.5, 0, 10, 10]]],
     ['none', 'there is no region', []],
   ])('is %s when %s', (expectedCoverage, _condition, areas) => {
     const regions = areas.map((bounds) => ({ bounds, maxZoom: 14 }));

@@ -1,7 +1,11 @@
 import { TILE_SETS } from '../api/tileSets';
 import { type Bounds, containsCoordinate } from '../geometry/bounds';
-import type { Track } from '../model/track';
+import { densifyLine } from '../geometry/densifyLine';
+import type { Coordinate, Track } from '../model/track';
 import type { RegionDefinition } from './regionDefinition';
+
+/** A narrower gap between two regions can go unnoticed. */
+const MAX_GAP_M = 100;
 
 /** `coarse` is full coverage at zooms that leave out small paths. */
 type Coverage = 'full' | 'coarse' | 'partial' | 'none';
@@ -31,6 +35,14 @@ export function getUncoveredAreas(area: Bounds, regions: readonly Bounds[]): Bou
   );
 }
 
+function findRegion(regions: readonly Bounds[], point: Coordinate): Bounds | undefined {
+  return regions.find((region) => containsCoordinate(region, point));
+}
+
+function isSegmentCovered(start: Coordinate, end: Coordinate, regions: readonly Bounds[]): boolean {
+  return densifyLine([start, end], MAX_GAP_M).every((point) => findRegion(regions, point));
+}
+
 function getAreaCoverage(track: Track, regions: readonly Bounds[]): Coverage {
   if (regions.length === 0) return 'none';
   let coveredCount = 0;
@@ -39,7 +51,9 @@ function getAreaCoverage(track: Track, regions: readonly Bounds[]): Coverage {
   for (let index = 0; index < track.length; index++) {
     const point = track[index];
     if (!lastRegion || !containsCoordinate(lastRegion, point)) {
-      lastRegion = regions.find((region) => containsCoordinate(region, point));
+      const isLeavingRegion = lastRegion !== undefined && !point.isAfterBreak;
+      if (isLeavingRegion && !isSegmentCovered(track[index - 1], point, regions)) return 'partial';
+      lastRegion = findRegion(regions, point);
     }
     if (lastRegion) coveredCount++;
     if (coveredCount > 0 && coveredCount <= index) return 'partial';

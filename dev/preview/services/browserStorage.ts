@@ -1,6 +1,5 @@
 import type { KeyValueStorage } from '@forcella/mobile/src/services/storage/keyValueStorage';
-import type { TileFileStorage } from '@forcella/mobile/src/services/tile-files/tileFileStorage';
-import { listDirectory } from '@forcella/test/fakes/fakeTileFiles';
+import { addDiskFullControl, type FakeTileFiles, listDirectory } from '@forcella/test/fakes/fakeTileFiles';
 import {
   createStore,
   del,
@@ -53,13 +52,13 @@ export function createBrowserKeyValueStorage(): BrowserKeyValueStorage {
   };
 }
 
-export function createBrowserTileFiles(): TileFileStorage {
+export function createBrowserTileFiles(): FakeTileFiles {
   const store = createStore('forcella-tile-files', 'files');
-  return {
+  return addDiskFullControl({
     readFile: async (path) => (await get<Uint8Array>(path, store)) ?? null,
     writeFile: (path, bytes) => set(path, bytes, store),
     deleteFile: (path) => del(path, store),
     listFiles: async (directory) =>
       listDirectory(await entries<string, Uint8Array>(store), directory),
-  };
+  });
 }

@@ -48,6 +48,7 @@ export function createSimulator(services: PreviewServices) {
     storeState(changes);
     services.clock.setTimestampMs(state.timestampMs);
     services.storage.setDiskFull(state.isDiskFull);
+    services.tileFiles.setDiskFull(state.isDiskFull);
     services.billing.setPurchaseOutcome(state.purchaseOutcome);
     if (changes.isPro !== undefined) services.billing.setPro(changes.isPro);
     if (changes.locationAccess) {

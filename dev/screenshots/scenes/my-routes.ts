@@ -58,6 +58,13 @@ async function captureRouteList({ phone, t, capture }: SceneContext): Promise<vo
     track: getPart(0.3, 1),
   });
   await capture('my-routes');
+  const activityChip = new RegExp(`^${t('common.activityLabel')}:`);
+  await phone.tap(activityChip);
+  await capture('my-routes-filter');
+  await phone.tap(t('common.activity.skiTouring'));
+  await capture('my-routes-filtered');
+  await phone.tap(activityChip);
+  await phone.tap(t('routes.filter.all'));
   await phone.tap(t('routes.moreActions', { name: LONG_NAME }));
   await capture('route-menu');
   await phone.tap(new RegExp(t('routes.rename')));

@@ -43,6 +43,11 @@ export const routes: typeof english = {
     title: 'Änderungen verwerfen?',
     message: 'Deine Eingaben sind noch nicht gespeichert.',
   },
+  filter: {
+    type: 'Art',
+    all: 'Alle',
+    reset: 'Alle anzeigen',
+  },
   sort: {
     title: 'Sortieren nach',
     date: 'Datum',

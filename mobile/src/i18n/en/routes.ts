@@ -40,6 +40,11 @@ export const routes = {
     title: 'Discard your changes?',
     message: 'What you have entered is not saved yet.',
   },
+  filter: {
+    type: 'Type',
+    all: 'All',
+    reset: 'Show all',
+  },
   sort: {
     title: 'Sort by',
     date: 'Date',

@@ -42,6 +42,11 @@ export const routes: typeof english = {
     title: 'Scartare le modifiche?',
     message: 'I dati che hai inserito non sono ancora salvati.',
   },
+  filter: {
+    type: 'Tipo',
+    all: 'Qualsiasi',
+    reset: 'Mostra tutto',
+  },
   sort: {
     title: 'Ordina per',
     date: 'Data',

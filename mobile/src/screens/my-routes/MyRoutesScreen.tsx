@@ -1,5 +1,5 @@
 import { mdiAlertOutline, mdiExportVariant, mdiTrayArrowDown } from '@mdi/js';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -15,28 +15,13 @@ import { SPACING } from '../../styles/theme';
 import { ExportSheet } from './ExportSheet';
 import { PoiList } from './PoiList';
 import { RouteList } from './RouteList';
-
-const TABS = ['routes', 'pois'] as const;
-
-/** The selected list. It follows an import to what that has added. */
-function useSelectedTab() {
-  const { gpxImport } = useStores();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('routes');
-  useEffect(
-    () =>
-      gpxImport.subscribeToImportedItems(({ routeIds }) =>
-        setTab(routeIds.length > 0 ? 'routes' : 'pois'),
-      ),
-    [gpxImport],
-  );
-  return [tab, setTab] as const;
-}
+import { TABS, useLibraryTabs } from './useLibraryTabs';
 
 export function MyRoutesScreen() {
   const { t } = useTranslation();
   const stores = useStores();
   const states = { routes: useStoreState(stores.routes), pois: useStoreState(stores.pois) };
-  const [tab, setTab] = useSelectedTab();
+  const { tab, setTab, queryControl } = useLibraryTabs();
   const [isExporting, setIsExporting] = useState(false);
   const pickFiles = useAsyncAction(stores.gpxImport.pickFiles);
   const reload = useAsyncAction(stores[tab].load, t('routes.loadFailed'));
@@ -76,7 +61,7 @@ export function MyRoutesScreen() {
         )}
       </View>
       {isLoaded ? (
-        <List onImport={pickFiles.run} />
+        <List queryControl={queryControl} onImport={pickFiles.run} />
       ) : (
         <EmptyState icon={mdiAlertOutline} title={t('routes.loadFailed')}>
           <Button label={t('common.retry')} isLoading={reload.isRunning} onPress={reload.run} />

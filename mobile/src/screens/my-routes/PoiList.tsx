@@ -12,12 +12,12 @@ import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
-import { POI_SORT_ORDERS } from './listQuery';
+import { definePoiList } from './listDefinitions';
 import { PoiBadge } from './PoiBadge';
 import { PoiMenu } from './PoiMenu';
-import { SearchableList } from './SearchableList';
+import { type LibraryListProps, SearchableList } from './SearchableList';
 
-export function PoiList({ onImport }: { onImport: () => void }) {
+export function PoiList({ queryControl, onImport }: LibraryListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pois } = useStoreState(useStores().pois);
@@ -48,8 +48,9 @@ export function PoiList({ onImport }: { onImport: () => void }) {
   return (
     <>
       <SearchableList
+{...queryControl}
         items={pois}
-        sortOrders={POI_SORT_ORDERS}
+        defineList={definePoiList}
         renderItem={(poi) => <PoiListItem poi={poi} onMenuOpened={setMenuPoiId} />}
       />
       {menuPoi && <PoiMenu poi={menuPoi} onClose={() => setMenuPoiId(null)} />}

@@ -18,11 +18,11 @@ import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 import { decodeOutline, type StoredSummary } from '../../stores/routes/routeDocuments';
-import { ROUTE_SORT_ORDERS } from './listQuery';
+import { defineRouteList } from './listDefinitions';
 import { RouteMenu } from './RouteMenu';
-import { SearchableList } from './SearchableList';
+import { type LibraryListProps, SearchableList } from './SearchableList';
 
-export function RouteList({ onImport }: { onImport: () => void }) {
+export function RouteList({ queryControl, onImport }: LibraryListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { summaries } = useStoreState(useStores().routes);
@@ -45,8 +45,9 @@ export function RouteList({ onImport }: { onImport: () => void }) {
   return (
     <>
       <SearchableList
+{...queryControl}
         items={summaries}
-        sortOrders={ROUTE_SORT_ORDERS}
+        defineList={defineRouteList}
         renderItem={(summary) => <RouteListItem summary={summary} onMenuOpened={setMenuRouteId} />}
       />
       {menuRoute && <RouteMenu route={menuRoute} onClose={() => setMenuRouteId(null)} />}

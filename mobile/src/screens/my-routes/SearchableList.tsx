@@ -1,41 +1,49 @@
 import { mdiMagnify, mdiSortVariant } from '@mdi/js';
+import type { TFunction } from 'i18next';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { ChipBar } from '../../components/ChipBar';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../styles/theme';
-import { type ListItem, queryItems, type SortOrder } from './listQuery';
+import { FilterChip } from './FilterChip';
+import { getSortOrder, type ListDefinition, type ListItem, queryItems, UNFILTERED_QUERY } from './listQuery';
+import type { QueryControl } from './useLibraryTabs';
 
-interface SearchableListProps<Item> {
+export interface LibraryListProps {
+  queryControl: QueryControl;
+  onImport: () => void;
+}
+
+interface SearchableListProps<Item> extends QueryControl {
   items: readonly Item[];
-  /** The first is the default. */
-  sortOrders: SortOrder<NoInfer<Item>>[];
+  defineList: (t: TFunction) => ListDefinition<NoInfer<Item>>;
   renderItem: (item: Item) => ReactElement;
 }
 
 export function SearchableList<Item extends ListItem>({
   items,
-  sortOrders,
+  defineList,
+  query,
+  updateQuery,
   renderItem,
 }: SearchableListProps<Item>) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const [sortOrder, setSortOrder] = useState(sortOrders[0]);
+  const definition = useMemo(() => defineList(t), [defineList, t]);
   const [isChoosingOrder, setIsChoosingOrder] = useState(false);
-  const deferredText = useDeferredValue(searchText);
-  const matches = useMemo(
-    () => queryItems(items, deferredText, sortOrder),
-    [items, deferredText, sortOrder],
-  );
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => queryItems(items, definition, deferredQuery), [items, definition, deferredQuery]);
+  const { searchText, valueByFilterId } = query;
 
   return (
     <>
       <Row style={styles.toolbar}>
-        <SearchField label={t('routes.search')} value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t('routes.search')} value={searchText} onChangeText={(text) => updateQuery({ searchText: text })} />
         <IconButton
           variant="outlined"
           icon={mdiSortVariant}
@@ -43,11 +51,25 @@ export function SearchableList<Item extends ListItem>({
           onPress={() => setIsChoosingOrder(true)}
         />
       </Row>
+      <ChipBar>
+        {definition.filters.map((filter) => (
+          <FilterChip
+            key={filter.id}
+            filter={filter}
+            items={items}
+            value={valueByFilterId[filter.id]}
+            onChange={(value) => updateQuery({ valueByFilterId: { ...valueByFilterId, [filter.id]: value } })}
+          />
+        ))}
+      </ChipBar>
       {matches.length === 0 ? (
-        <EmptyState icon={mdiMagnify} title={t('routes.noMatch')} />
+        <EmptyState icon={mdiMagnify} title={t('routes.noMatch')}>
+          <Button variant="secondary" label={t('routes.filter.reset')} onPress={() => updateQuery(UNFILTERED_QUERY)} />
+        </EmptyState>
       ) : (
         <FlatList
-          key={sortOrder.id}
+          // Another order or filter starts at the top.
+          key={JSON.stringify([deferredQuery.sortOrderId, deferredQuery.valueByFilterId])}
           data={matches}
           renderItem={({ item }) => renderItem(item)}
           keyboardShouldPersistTaps="handled"
@@ -58,9 +80,9 @@ export function SearchableList<Item extends ListItem>({
       {isChoosingOrder && (
         <OptionSheet
           title={t('routes.sort.title')}
-          options={sortOrders.map((value) => ({ value, label: t(`routes.sort.${value.id}`) }))}
-          value={sortOrder}
-          onChange={setSortOrder}
+          options={definition.sortOrders.map(({ id }) => ({ value: id, label: t(`routes.sort.${id}`) }))}
+          value={getSortOrder(definition, query).id}
+          onChange={(sortOrderId) => updateQuery({ sortOrderId })}
           onClose={() => setIsChoosingOrder(false)}
         />
       )}
@@ -69,6 +91,6 @@ export function SearchableList<Item extends ListItem>({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  list: { padding: SPACING.md, paddingTop: SPACING.xs, gap: SPACING.sm },
+  toolbar: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  list: { padding: SPACING.md, paddingTop: 0, gap: SPACING.sm },
 });

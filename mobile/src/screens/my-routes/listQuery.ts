@@ -1,5 +1,3 @@
-import { POI_CATEGORIES, type Poi } from '@forcella/core/model/poi';
-import type { RouteSummary } from '@forcella/core/model/route';
 import { foldWords } from '@forcella/core/tours/searchText';
 
 export interface ListItem {
@@ -15,32 +13,26 @@ export interface SortOrder<Item> {
   getKey: (item: Item) => number | string;
 }
 
-const SORTED_DIGIT_COUNT = 12;
-
-/** Puts "Stage 2" before "Stage 10", and "Ö" with "O". `Intl.Collator` calls Java per comparison. */
-function getNameKey({ name }: ListItem): string {
-  return name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\d+/g, (digits) => digits.padStart(SORTED_DIGIT_COUNT, '0'));
+export interface ListFilter<Item> {
+  id: 'activity' | 'type' | 'category';
+  title: string;
+  options: { value: string; label: string; icon?: string }[];
+  getValue: (item: Item) => string;
 }
 
-const COMMON_SORT_ORDERS: SortOrder<ListItem>[] = [
-  { id: 'date', getKey: ({ createdAtMs }) => -createdAtMs },
-  { id: 'name', getKey: getNameKey },
-];
+export interface ListDefinition<Item> {
+  /** The first is the default. */
+  sortOrders: SortOrder<Item>[];
+  filters: ListFilter<Item>[];
+}
 
-export const ROUTE_SORT_ORDERS: SortOrder<RouteSummary>[] = [
-  ...COMMON_SORT_ORDERS,
-  { id: 'distance', getKey: ({ distanceM }) => -distanceM },
-  { id: 'ascent', getKey: ({ ascentM }) => -ascentM },
-];
+export interface ListQuery {
+  searchText: string;
+  valueByFilterId: Partial<Record<ListFilter<never>['id'], string>>;
+  sortOrderId?: SortOrder<never>['id'];
+}
 
-export const POI_SORT_ORDERS: SortOrder<Poi>[] = [
-  ...COMMON_SORT_ORDERS,
-  { id: 'category', getKey: ({ category }) => POI_CATEGORIES.indexOf(category) },
-];
+export const UNFILTERED_QUERY: ListQuery = { searchText: '', valueByFilterId: {} };
 
 /** Items are immutable, so each is folded once and not on every keystroke. */
 const foldedTextByItem = new WeakMap<ListItem, string>();
@@ -51,21 +43,48 @@ function getFoldedText(item: ListItem): string {
   return text;
 }
 
-function filterItems<Item extends ListItem>(items: readonly Item[], searchText: string): Item[] {
-  const terms = foldWords(searchText);
-  // Folding drops emoji and punctuation, so a search for only those is literal.
-  if (terms.length === 0) return items.filter(({ name }) => name.includes(searchText.trim()));
-  return items.filter((item) => terms.every((term) => getFoldedText(item).includes(term)));
+/** A value's own English words count too, so that "ski" also finds "Langlauf". */
+function findNamedValues<Item>({ options }: ListFilter<Item>, term: string): string[] {
+  return options
+    .filter(({ value, label }) =>
+      foldWords(`${label} ${value.replace(/[A-Z]/g, ' $&')}`).some((word) => word.startsWith(term)),
+    )
+    .map(({ value }) => value);
 }
 
-/** Returns the items whose name or note holds every word of `searchText`, in `sortOrder`. */
+function createTermMatcher<Item extends ListItem>(filters: ListFilter<Item>[], term: string) {
+  const namedValues = filters.map((filter) => findNamedValues(filter, term));
+  return (item: Item) =>
+    getFoldedText(item).includes(term) ||
+    filters.some(({ getValue }, index) => namedValues[index].includes(getValue(item)));
+}
+
+function searchItems<Item extends ListItem>(items: readonly Item[], filters: ListFilter<Item>[], searchText: string): Item[] {
+  const matchers = foldWords(searchText).map((term) => createTermMatcher(filters, term));
+  // Folding drops emoji and punctuation, so a search for only those is literal.
+  if (matchers.length === 0) return items.filter(({ name }) => name.includes(searchText.trim()));
+  return items.filter((item) => matchers.every((isMatch) => isMatch(item)));
+}
+
+export function getSortOrder<Item>({ sortOrders }: ListDefinition<Item>, query: ListQuery) {
+  return sortOrders.find(({ id }) => id === query.sortOrderId) ?? sortOrders[0];
+}
+
+/**
+ * Returns the sorted items that pass the filters and match every word of the search text, by their
+ * name, their note, or a value such as their activity.
+ */
 export function queryItems<Item extends ListItem>(
   items: readonly Item[],
-  searchText: string,
-  sortOrder: SortOrder<Item>,
+  definition: ListDefinition<Item>,
+  query: ListQuery,
 ): Item[] {
-  return filterItems(items, searchText)
-    .map((item, index) => ({ item, index, key: sortOrder.getKey(item) }))
+  const { searchText, valueByFilterId } = query;
+  const activeFilters = definition.filters.filter(({ id }) => valueByFilterId[id] !== undefined);
+  const { getKey } = getSortOrder(definition, query);
+  return searchItems(items, definition.filters, searchText)
+    .filter((item) => activeFilters.every(({ id, getValue }) => getValue(item) === valueByFilterId[id]))
+    .map((item, index) => ({ item, index, key: getKey(item) }))
     .sort((first, second) => {
       if (first.key === second.key) return first.index - second.index;
       return first.key < second.key ? -1 : 1;

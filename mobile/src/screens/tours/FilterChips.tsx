@@ -1,9 +1,8 @@
 import { mdiClose } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { ChipBar } from '../../components/ChipBar';
 import { useFormatter } from '../../i18n/useFormatter';
-import { SPACING } from '../../styles/theme';
 import { listActiveFilters } from './activeFilters';
 import { AreaChips } from './AreaChips';
 import { useTourSearch } from './useTourSearch';
@@ -14,13 +13,7 @@ export function FilterChips() {
   const formatter = useFormatter();
   const { filters, updateFilters } = useTourSearch();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
+<ChipBar>
       {listActiveFilters(filters, t, formatter).map(({ icon, label, removal }) => (
         <Chip
           key={`${Object.keys(removal).join()} ${label}`}
@@ -33,11 +26,6 @@ export function FilterChips() {
         />
       ))}
       {!filters.near && !filters.bounds && <AreaChips />}
-    </ScrollView>
+    </ChipBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, gap: SPACING.sm },
-});

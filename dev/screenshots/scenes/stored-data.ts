@@ -1,0 +1,58 @@
+import { readSampleTrack } from '../../sample-region/readSampleTrack';
+import type { Scene, SceneContext } from '../scene';
+
+const ROUTE = { id: 'trail', name: 'Larchtal high trail', track: readSampleTrack() };
+
+async function captureOfflineDirections({ phone, t, capture }: SceneContext): Promise<void> {
+  async function captureStatus(status: 'missing' | 'partial' | 'ready'): Promise<void> {
+    await phone.waitForText(t(`offline.directions.${status}`));
+    await phone.getText(t('offline.coverage.noneHint')).scrollIntoViewIfNeeded();
+    await capture(`offline-directions-${status}`);
+  }
+  await phone.tap(t('common.tabs.myRoutes'));
+  await phone.updateDevice({ isOnline: false });
+  await phone.addRoute({ ...ROUTE, type: 'imported', activity: 'hiking' });
+  await phone.tap(new RegExp(`^${ROUTE.name}`));
+  await captureStatus('missing');
+  await phone.page.route('**/tiles/heights/**', (route) => route.abort());
+  await phone.updateDevice({ isOnline: true });
+  await captureStatus('partial');
+  await phone.page.unroute('**/tiles/heights/**');
+  await phone.tap(new RegExp(t('offline.directions.partial')));
+  await captureStatus('ready');
+  await phone.tap(t('common.back'));
+}
+
+async function captureCache({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.page.evaluate((id) => window.forcella.stores.routes.deleteRoute(id), ROUTE.id);
+  await phone.tap(t('common.tabs.settings'));
+  await phone.tap(t('settings.storage.title'));
+  await capture('storage-cache');
+  await phone.tap(new RegExp(t('settings.storage.cache.hint')));
+  await capture('storage-cache-confirmation');
+  await phone.tap(t('settings.storage.cache.clear'));
+  await phone.waitForText(t('settings.storage.cache.empty'));
+  await phone.tap(t('common.back'));
+}
+
+async function captureUnreadableData({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.page.evaluate(() =>
+    window.forcella.services.storage.setMany({ 'document/settings': '{', 'document/tours/summaries/damaged': '{' }),
+  );
+  await phone.relaunch();
+  await phone.tap(t('common.tabs.tours'));
+  await phone.waitForText(t('settings.unreadable.tours'));
+  await capture('tours-unreadable');
+  await phone.tap(t('common.tabs.settings'));
+  await capture('settings-unreadable');
+  await phone.tap(new RegExp(`^${t('settings.mail.feedback')}`));
+  await capture('feedback-error-log');
+}
+
+export const scene: Scene = {
+  async run(context) {
+    await captureOfflineDirections(context);
+    await captureCache(context);
+    await captureUnreadableData(context);
+  },
+};
