@@ -22,7 +22,8 @@ async function openMyRoutes() {
 
 it('filters by activity and type', async () => {
   const { phone, listNames } = await openMyRoutes();
-  for (const label of ['Activity: All', 'Ski touring', 'Type: All', 'Planned']) await phone.tap(label);
+  for (const label of ['Activity: All', 'Ski touring', 'Type: All', 'Planned'])
+    await phone.tap(label);
   await expect.poll(listNames).toEqual(['Col']);
 });
 

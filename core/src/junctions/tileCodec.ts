@@ -136,3 +136,8 @@ export function* decodeJunctionTileInSlices(bytes: Uint8Array): SlicedTask<Junct
 export function decodeJunctionTile(bytes: Uint8Array): JunctionTile {
   return runToCompletion(decodeJunctionTileInSlices(bytes));
 }
+
+/** `bytes` must be a valid junction tile, or empty. */
+export function hasEarlierFormat(bytes: Uint8Array): boolean {
+  return bytes.length > 0 && createVarintReader(bytes).readUnsigned() < FORMAT_VERSION;
+}

@@ -1,5 +1,9 @@
 import type { KeyValueStorage } from '@forcella/mobile/src/services/storage/keyValueStorage';
-import { addDiskFullControl, type FakeTileFiles, listDirectory } from '@forcella/test/fakes/fakeTileFiles';
+import {
+  addDiskFullControl,
+  type FakeTileFiles,
+  listDirectory,
+} from '@forcella/test/fakes/fakeTileFiles';
 import {
   createStore,
   del,

@@ -37,7 +37,10 @@ async function captureCache({ phone, t, capture }: SceneContext): Promise<void> 
 
 async function captureUnreadableData({ phone, t, capture }: SceneContext): Promise<void> {
   await phone.page.evaluate(() =>
-    window.forcella.services.storage.setMany({ 'document/settings': '{', 'document/tours/summaries/damaged': '{' }),
+    window.forcella.services.storage.setMany({
+      'document/settings': '{',
+      'document/tours/summaries/damaged': '{',
+    }),
   );
   await phone.relaunch();
   await phone.tap(t('common.tabs.tours'));

@@ -29,9 +29,9 @@ export function useAsyncAction<Arguments extends unknown[]>(
     prompts.dismissError(message);
     action(...args)
       .catch((error: unknown) => {
-errorLog.logError('screen.action', error);
-prompts.showError(message);
-})
+        errorLog.logError('screen.action', error);
+        prompts.showError(message);
+      })
       .finally(() => {
         isRunningRef.current = false;
         setIsRunning(false);

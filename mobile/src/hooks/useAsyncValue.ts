@@ -22,9 +22,9 @@ export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Val
     request.load().then(
       (value) => storeResult({ status: 'loaded', value }),
       (error: unknown) => {
-if (isCurrent) errorLog.logError('screen.load', error);
-storeResult({ status: 'failed', error, retry });
-},
+        if (isCurrent) errorLog.logError('screen.load', error);
+        storeResult({ status: 'failed', error, retry });
+      },
     );
     return () => {
       isCurrent = false;

@@ -35,8 +35,10 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
     });
     // Neither a failed prompt nor a full disk may keep guidance from starting.
     await Promise.all([
-errorLog.runBestEffort('permissions.requestBackground', permissions.requestBackgroundAccess),
-errorLog.runBestEffort('settings.save', () => settings.update({ hasRequestedBackgroundAccess: true })),
+      errorLog.runBestEffort('permissions.requestBackground', permissions.requestBackgroundAccess),
+      errorLog.runBestEffort('settings.save', () =>
+        settings.update({ hasRequestedBackgroundAccess: true }),
+      ),
     ]);
   }
 

@@ -28,7 +28,10 @@ function logReadFailures(records: KeyValueStorage, { logError }: ErrorLog): KeyV
 }
 
 /** A document storage that logs what it cannot read, and names it for the screens to show. */
-export function createMonitoredStorage(records: KeyValueStorage, errorLog: ErrorLog): MonitoredStorage {
+export function createMonitoredStorage(
+  records: KeyValueStorage,
+  errorLog: ErrorLog,
+): MonitoredStorage {
   const storage = createDocumentStorage(logReadFailures(records, errorLog), errorLog);
   const { emit, subscribe } = createEmitter<ReadonlySet<string>>();
   const names = new Set<string>();

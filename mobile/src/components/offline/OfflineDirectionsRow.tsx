@@ -15,13 +15,14 @@ import { ActionRow, ListRow } from '../ListRow';
 import type { OfflineRowProps } from './OfflineMapRow';
 import { useStoredCorridor } from './useStoredCorridor';
 
-const ICONS = {
-  checking: mdiProgressDownload,
-  downloading: mdiProgressDownload,
-  ready: mdiCheckCircleOutline,
-  partial: mdiAlertCircleOutline,
-  missing: mdiAlertCircleOutline,
-  needsTour: mdiDownloadOutline,
+const WARNING_ICON = { icon: mdiAlertCircleOutline, iconColor: 'warning' } as const;
+const ICON_PROPS = {
+  checking: { icon: mdiProgressDownload },
+  downloading: { icon: mdiProgressDownload },
+  ready: { icon: mdiCheckCircleOutline },
+  partial: WARNING_ICON,
+  missing: WARNING_ICON,
+  needsTour: { icon: mdiDownloadOutline },
 };
 
 /** Says whether guidance along `track` works with no signal. A tap downloads what is missing. */
@@ -39,7 +40,7 @@ export function OfflineDirectionsRow({ track, source }: OfflineRowProps) {
     if (!hasAllTiles) prompts.showError(t('offline.directions.failed'));
   }, t('offline.directions.failed'));
 
-  function getStatus(): keyof typeof ICONS {
+  function getStatus(): keyof typeof ICON_PROPS {
     if (download.isRunning) return 'downloading';
     if (needsTour) return 'needsTour';
     if (corridorStatus === 'ready' || corridorStatus === 'checking') return corridorStatus;
@@ -48,7 +49,7 @@ export function OfflineDirectionsRow({ track, source }: OfflineRowProps) {
 
   const status = getStatus();
   const row = {
-    icon: ICONS[status],
+    ...ICON_PROPS[status],
     title: t(`offline.directions.${status}`),
     subtitle: t(`offline.directions.${status}Hint`),
   };

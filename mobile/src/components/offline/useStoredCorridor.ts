@@ -6,7 +6,7 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { runInSlices } from '../../tasks/runInSlices';
 
-/** With `partial`, the tiles for the instructions are stored, but not all of those beside them. */
+/** With `partial`, the tiles for the instructions are stored, but some tile is missing or outdated. */
 type CorridorStatus = 'checking' | 'ready' | 'partial' | 'missing';
 
 /** Returns how much of the corridor of `track` is in tile files on the phone. */
@@ -24,6 +24,6 @@ export function useStoredCorridor(track: Track): CorridorStatus {
   return useStoreSelection(tileStore.index, () => {
     if (keys.status === 'loading') return 'checking';
     if (keys.status === 'failed' || !tileStore.hasTiles(keys.value.instructions)) return 'missing';
-    return tileStore.hasTiles(keys.value.corridor) ? 'ready' : 'partial';
+    return keys.value.corridor.some(tileStore.needsDownload) ? 'partial' : 'ready';
   });
 }

@@ -68,7 +68,7 @@ export const offline: typeof english = {
     downloading: 'Navigation wird vorbereitet',
     downloadingHint: 'Die Wege entlang der Route werden geladen …',
     partial: 'Navigation offline eingeschränkt',
-    partialHint: 'Wege neben der Route fehlen. Tippe, um sie zu laden.',
+    partialHint: 'Daten für den Weg zurück fehlen. Tippe, um sie zu laden.',
     missing: 'Navigation nicht offline bereit',
     missingHint: 'Ansagen und Warnungen würden fehlen. Tippe, um sie zu laden.',
     needsTour: 'Tour offline nicht verfügbar',

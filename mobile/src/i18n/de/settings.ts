@@ -31,10 +31,18 @@ export const settings: typeof english = {
     copy: 'Adresse kopieren',
     copied: 'Adresse kopiert',
     log: {
-title: 'Fehlerprotokoll anhängen?', message: 'Es hilft uns bei der Fehlersuche. Es nennt Zeit und Art technischer Fehler, aber keine Standorte, Namen oder Notizen. Du kannst es vor dem Senden in der E-Mail lesen.', attach: 'Protokoll anhängen', omit: 'Ohne Protokoll' },
+      title: 'Fehlerprotokoll anhängen?',
+      message:
+        'Es hilft uns bei der Fehlersuche. Es nennt Zeit und Art technischer Fehler, aber keine Standorte, Namen oder Notizen. Du kannst es vor dem Senden in der E-Mail lesen.',
+      attach: 'Protokoll anhängen',
+      omit: 'Ohne Protokoll',
+    },
   },
   unreadable: {
-settings: 'Deine Einstellungen ließen sich nicht lesen. Es gelten die Standardwerte.', tours: 'Einige deiner geladenen Touren oder Bewertungen ließen sich nicht lesen.', regions: 'Deine Offline-Gebiete ließen sich nicht lesen. Sie bleiben auf deinem Handy.' },
+    settings: 'Deine Einstellungen ließen sich nicht lesen. Es gelten die Standardwerte.',
+    tours: 'Einige deiner geladenen Touren oder Bewertungen ließen sich nicht lesen.',
+    regions: 'Deine Offline-Gebiete ließen sich nicht lesen. Sie bleiben auf deinem Handy.',
+  },
   storage: {
     title: 'Speicherplatz',
     used: 'Von Forcella belegt',
@@ -47,7 +55,7 @@ settings: 'Deine Einstellungen ließen sich nicht lesen. Es gelten die Standardw
     failed: 'Der Speicherplatz ließ sich nicht ermitteln',
     cache: {
       clear: 'Cache leeren',
-      hint: 'Wege und Höhen, die keine Route braucht',
+      hint: 'Daten, die keine Route braucht',
       empty: 'Der Cache ist leer',
       confirmTitle: 'Cache leeren?',
       confirmMessage:

@@ -65,7 +65,7 @@ export const offline = {
     downloading: 'Preparing offline directions',
     downloadingHint: 'Loading the paths along the route…',
     partial: 'Directions partly work offline',
-    partialHint: 'Paths beside the route are missing. Tap to download them.',
+    partialHint: 'Data for the way back is missing. Tap to download it.',
     missing: 'Directions not ready offline',
     missingHint: 'Turns and warnings would be missing. Tap to download them.',
     needsTour: 'Tour not available offline',

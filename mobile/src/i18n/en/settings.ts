@@ -29,10 +29,18 @@ export const settings = {
     copy: 'Copy address',
     copied: 'Address copied',
     log: {
-title: 'Attach the error log?', message: 'It helps us find faults. It lists the times and kinds of technical errors, with no positions, names or notes. You can read it in the e-mail before you send it.', attach: 'Attach log', omit: 'Write without log' },
+      title: 'Attach the error log?',
+      message:
+        'It helps us find faults. It lists the times and kinds of technical errors, with no positions, names or notes. You can read it in the e-mail before you send it.',
+      attach: 'Attach log',
+      omit: 'Write without log',
+    },
   },
   unreadable: {
-settings: 'Your settings could not be read, so the defaults apply.', tours: 'Some of your downloaded tours or ratings could not be read.', regions: 'Your offline regions could not be read. They stay on your phone.' },
+    settings: 'Your settings could not be read, so the defaults apply.',
+    tours: 'Some of your downloaded tours or ratings could not be read.',
+    regions: 'Your offline regions could not be read. They stay on your phone.',
+  },
   storage: {
     title: 'Storage use',
     used: 'Used by Forcella',
@@ -45,7 +53,7 @@ settings: 'Your settings could not be read, so the defaults apply.', tours: 'Som
     failed: 'Storage use could not be measured',
     cache: {
       clear: 'Clear cache',
-      hint: 'Paths and heights that no route needs',
+      hint: 'Data that no route needs',
       empty: 'The cache is empty',
       confirmTitle: 'Clear the cache?',
       confirmMessage: 'Your routes, downloaded tours and offline regions keep all they need.',

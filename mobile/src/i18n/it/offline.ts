@@ -70,7 +70,7 @@ export const offline: typeof english = {
     downloading: 'Indicazioni offline in preparazione',
     downloadingHint: 'Download dei sentieri lungo il percorso…',
     partial: 'Indicazioni offline parziali',
-    partialHint: 'Mancano i sentieri attorno al percorso. Tocca per scaricarli.',
+    partialHint: 'Mancano dei dati per il rientro. Tocca per scaricarli.',
     missing: 'Indicazioni non pronte offline',
     missingHint: 'Mancherebbero svolte e avvisi. Tocca per scaricarli.',
     needsTour: 'Itinerario non disponibile offline',

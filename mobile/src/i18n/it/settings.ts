@@ -31,10 +31,18 @@ export const settings: typeof english = {
     copy: 'Copia l’indirizzo',
     copied: 'Indirizzo copiato',
     log: {
-title: 'Allegare il registro degli errori?', message: 'Ci aiuta a trovare i problemi. Elenca ora e tipo degli errori tecnici, senza posizioni, nomi o note. Puoi leggerlo nell’e-mail prima di inviarla.', attach: 'Allega il registro', omit: 'Scrivi senza registro' },
+      title: 'Allegare il registro degli errori?',
+      message:
+        'Ci aiuta a trovare i problemi. Elenca ora e tipo degli errori tecnici, senza posizioni, nomi o note. Puoi leggerlo nell’e-mail prima di inviarla.',
+      attach: 'Allega il registro',
+      omit: 'Scrivi senza registro',
+    },
   },
   unreadable: {
-settings: 'Impossibile leggere le tue impostazioni. Valgono quelle predefinite.', tours: 'Impossibile leggere alcuni itinerari scaricati o alcune valutazioni.', regions: 'Impossibile leggere le tue aree offline. Restano sul tuo telefono.' },
+    settings: 'Impossibile leggere le tue impostazioni. Valgono quelle predefinite.',
+    tours: 'Impossibile leggere alcuni itinerari scaricati o alcune valutazioni.',
+    regions: 'Impossibile leggere le tue aree offline. Restano sul tuo telefono.',
+  },
   storage: {
     title: 'Spazio occupato',
     used: 'Usato da Forcella',
@@ -47,7 +55,7 @@ settings: 'Impossibile leggere le tue impostazioni. Valgono quelle predefinite.'
     failed: 'Impossibile calcolare lo spazio',
     cache: {
       clear: 'Svuota la cache',
-      hint: 'Sentieri e quote che nessun percorso usa',
+      hint: 'Dati che nessun percorso usa',
       empty: 'La cache è vuota',
       confirmTitle: 'Svuotare la cache?',
       confirmMessage:

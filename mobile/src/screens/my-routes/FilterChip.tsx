@@ -1,4 +1,4 @@
-import { mdiMenuDown } from '@mdi/js';
+import { mdiMenuDown, mdiViewGridOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
@@ -17,7 +17,11 @@ export function FilterChip<Item>({ filter, items, value, onChange }: FilterChipP
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const selectedOption = filter.options.find((option) => option.value === value);
-  const anyOption = { value: undefined, label: t('routes.filter.all') };
+  const anyOption = {
+    value: undefined,
+    label: t('routes.filter.all'),
+    icon: filter.options[0].icon && mdiViewGridOutline,
+  };
 
   function listOptions() {
     const usedValues = new Set([value, ...items.map(filter.getValue)]);

@@ -48,7 +48,7 @@ export function PoiList({ queryControl, onImport }: LibraryListProps) {
   return (
     <>
       <SearchableList
-{...queryControl}
+        {...queryControl}
         items={pois}
         defineList={definePoiList}
         renderItem={(poi) => <PoiListItem poi={poi} onMenuOpened={setMenuPoiId} />}

@@ -45,7 +45,7 @@ export function RouteList({ queryControl, onImport }: LibraryListProps) {
   return (
     <>
       <SearchableList
-{...queryControl}
+        {...queryControl}
         items={summaries}
         defineList={defineRouteList}
         renderItem={(summary) => <RouteListItem summary={summary} onMenuOpened={setMenuRouteId} />}

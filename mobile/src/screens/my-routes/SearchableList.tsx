@@ -12,7 +12,13 @@ import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../styles/theme';
 import { FilterChip } from './FilterChip';
-import { getSortOrder, type ListDefinition, type ListItem, queryItems, UNFILTERED_QUERY } from './listQuery';
+import {
+  getSortOrder,
+  type ListDefinition,
+  type ListItem,
+  queryItems,
+  UNFILTERED_QUERY,
+} from './listQuery';
 import type { QueryControl } from './useLibraryTabs';
 
 export interface LibraryListProps {
@@ -37,13 +43,20 @@ export function SearchableList<Item extends ListItem>({
   const definition = useMemo(() => defineList(t), [defineList, t]);
   const [isChoosingOrder, setIsChoosingOrder] = useState(false);
   const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => queryItems(items, definition, deferredQuery), [items, definition, deferredQuery]);
+  const matches = useMemo(
+    () => queryItems(items, definition, deferredQuery),
+    [items, definition, deferredQuery],
+  );
   const { searchText, valueByFilterId } = query;
 
   return (
     <>
       <Row style={styles.toolbar}>
-        <SearchField label={t('routes.search')} value={searchText} onChangeText={(text) => updateQuery({ searchText: text })} />
+        <SearchField
+          label={t('routes.search')}
+          value={searchText}
+          onChangeText={(text) => updateQuery({ searchText: text })}
+        />
         <IconButton
           variant="outlined"
           icon={mdiSortVariant}
@@ -58,13 +71,19 @@ export function SearchableList<Item extends ListItem>({
             filter={filter}
             items={items}
             value={valueByFilterId[filter.id]}
-            onChange={(value) => updateQuery({ valueByFilterId: { ...valueByFilterId, [filter.id]: value } })}
+            onChange={(value) =>
+              updateQuery({ valueByFilterId: { ...valueByFilterId, [filter.id]: value } })
+            }
           />
         ))}
       </ChipBar>
       {matches.length === 0 ? (
         <EmptyState icon={mdiMagnify} title={t('routes.noMatch')}>
-          <Button variant="secondary" label={t('routes.filter.reset')} onPress={() => updateQuery(UNFILTERED_QUERY)} />
+          <Button
+            variant="secondary"
+            label={t('routes.filter.reset')}
+            onPress={() => updateQuery(UNFILTERED_QUERY)}
+          />
         </EmptyState>
       ) : (
         <FlatList
@@ -80,7 +99,10 @@ export function SearchableList<Item extends ListItem>({
       {isChoosingOrder && (
         <OptionSheet
           title={t('routes.sort.title')}
-          options={definition.sortOrders.map(({ id }) => ({ value: id, label: t(`routes.sort.${id}`) }))}
+          options={definition.sortOrders.map(({ id }) => ({
+            value: id,
+            label: t(`routes.sort.${id}`),
+          }))}
           value={getSortOrder(definition, query).id}
           onChange={(sortOrderId) => updateQuery({ sortOrderId })}
           onClose={() => setIsChoosingOrder(false)}

@@ -32,7 +32,11 @@ export function defineRouteList(t: TFunction): ListDefinition<RouteSummary> {
       {
         id: 'activity',
         title: t('common.activityLabel'),
-        options: ACTIVITIES.map((value) => ({ value, label: t(`common.activity.${value}`), icon: ACTIVITY_ICONS[value] })),
+        options: ACTIVITIES.map((value) => ({
+          value,
+          label: t(`common.activity.${value}`),
+          icon: ACTIVITY_ICONS[value],
+        })),
         getValue: ({ activity }) => activity,
       },
       {
@@ -55,7 +59,10 @@ export function definePoiList(t: TFunction): ListDefinition<Poi> {
       {
         id: 'category',
         title: t('routes.poi.categoryLabel'),
-        options: POI_CATEGORIES.map((value) => ({ value, label: t(`routes.poi.category.${value}`) })),
+        options: POI_CATEGORIES.map((value) => ({
+          value,
+          label: t(`routes.poi.category.${value}`),
+        })),
         getValue: ({ category }) => category,
       },
     ],

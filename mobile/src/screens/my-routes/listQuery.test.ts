@@ -5,13 +5,21 @@ import { queryItems } from './listQuery';
 const ITEMS = [
   { name: 'Stage 10', activity: 'hiking', type: 'planned', distanceM: 40 },
   { name: 'Ötztaler Hütte', activity: 'skiTouring', type: 'planned', distanceM: 10 },
-  { name: 'stage 2 🏔', activity: 'crossCountrySkiing', type: 'recorded', distanceM: 20, note: 'Steep scree' },
+  {
+    name: 'stage 2 🏔',
+    activity: 'crossCountrySkiing',
+    type: 'recorded',
+    distanceM: 20,
+    note: 'Steep scree',
+  },
 ].map((item, index) => ({ ...item, createdAtMs: -index }));
 
 const GERMAN_LIST = defineRouteList((key) => common.activity[key.split('.').at(-1)] ?? '');
 
 function queryNames(searchText, sortOrderId = 'date', valueByFilterId = {}) {
-  return queryItems(ITEMS, GERMAN_LIST, { searchText, sortOrderId, valueByFilterId }).map(({ name }) => name);
+  return queryItems(ITEMS, GERMAN_LIST, { searchText, sortOrderId, valueByFilterId }).map(
+    ({ name }) => name,
+  );
 }
 
 it.each([

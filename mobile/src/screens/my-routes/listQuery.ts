@@ -59,7 +59,11 @@ function createTermMatcher<Item extends ListItem>(filters: ListFilter<Item>[], t
     filters.some(({ getValue }, index) => namedValues[index].includes(getValue(item)));
 }
 
-function searchItems<Item extends ListItem>(items: readonly Item[], filters: ListFilter<Item>[], searchText: string): Item[] {
+function searchItems<Item extends ListItem>(
+  items: readonly Item[],
+  filters: ListFilter<Item>[],
+  searchText: string,
+): Item[] {
   const matchers = foldWords(searchText).map((term) => createTermMatcher(filters, term));
   // Folding drops emoji and punctuation, so a search for only those is literal.
   if (matchers.length === 0) return items.filter(({ name }) => name.includes(searchText.trim()));
@@ -83,7 +87,9 @@ export function queryItems<Item extends ListItem>(
   const activeFilters = definition.filters.filter(({ id }) => valueByFilterId[id] !== undefined);
   const { getKey } = getSortOrder(definition, query);
   return searchItems(items, definition.filters, searchText)
-    .filter((item) => activeFilters.every(({ id, getValue }) => getValue(item) === valueByFilterId[id]))
+    .filter((item) =>
+      activeFilters.every(({ id, getValue }) => getValue(item) === valueByFilterId[id]),
+    )
     .map((item, index) => ({ item, index, key: getKey(item) }))
     .sort((first, second) => {
       if (first.key === second.key) return first.index - second.index;

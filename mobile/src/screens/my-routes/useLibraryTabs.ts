@@ -33,7 +33,10 @@ export function useLibraryTabs() {
   );
 
   const query = useMemo(
-    () => ({ sortOrderId: queries.routes.sortOrderId ?? queries.pois.sortOrderId, ...queries[tab] }),
+    () => ({
+      sortOrderId: queries.routes.sortOrderId ?? queries.pois.sortOrderId,
+      ...queries[tab],
+    }),
     [queries, tab],
   );
   const queryControl: QueryControl = { query, updateQuery: (changes) => changeQuery(tab, changes) };

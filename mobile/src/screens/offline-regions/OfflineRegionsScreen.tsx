@@ -33,8 +33,10 @@ export function OfflineRegionsScreen() {
       ) : (
         <ScrollContent>
           {!isPro && <Notice tone="warning" message={t('offline.needsPro')} />}
-{isUnreadable && damagedIds.length === 0 && <UnreadableDataNotice kind="regions" load={store.load} />}
-{damagedIds.map((id) => (
+          {isUnreadable && damagedIds.length === 0 && (
+            <UnreadableDataNotice kind="regions" load={store.load} />
+          )}
+          {damagedIds.map((id) => (
             <DamagedRegionNotice key={id} id={id} />
           ))}
           {regions.map((region) => (

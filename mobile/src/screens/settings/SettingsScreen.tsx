@@ -30,8 +30,8 @@ export function SettingsScreen() {
   return (
     <TabScreen title={t('common.tabs.settings')}>
       <ScrollContent>
-{isUnreadable && <UnreadableDataNotice kind="settings" load={settings.load} />}
-<ProCard />
+        {isUnreadable && <UnreadableDataNotice kind="settings" load={settings.load} />}
+        <ProCard />
         <GeneralSection />
         <GuidanceSection />
         <ListSection title={t('settings.data')}>
@@ -49,7 +49,7 @@ export function SettingsScreen() {
           />
         </ListSection>
         <ListSection title={t('settings.about')}>
-<FeedbackRow />
+          <FeedbackRow />
           <LinkRow
             icon={mdiTicketConfirmationOutline}
             title={t('settings.legacy.title')}

@@ -13,7 +13,7 @@ export function FilterChips() {
   const formatter = useFormatter();
   const { filters, updateFilters } = useTourSearch();
   return (
-<ChipBar>
+    <ChipBar>
       {listActiveFilters(filters, t, formatter).map(({ icon, label, removal }) => (
         <Chip
           key={`${Object.keys(removal).join()} ${label}`}

@@ -43,11 +43,18 @@ export function ToursScreen() {
         />
       </Row>
       <FilterChips />
-{isUnreadable && <View style={styles.notice}><UnreadableDataNotice kind="tours" load={tours.load} /></View>}
-<TourList />
+      {isUnreadable && (
+        <View style={styles.notice}>
+          <UnreadableDataNotice kind="tours" load={tours.load} />
+        </View>
+      )}
+      <TourList />
       {isSheetOpen && <FilterSheet onClose={() => setIsSheetOpen(false)} />}
     </TabScreen>
   );
 }
 
-const styles = StyleSheet.create({ searchRow: { paddingHorizontal: SPACING.md }, notice: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  searchRow: { paddingHorizontal: SPACING.md },
+  notice: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+});

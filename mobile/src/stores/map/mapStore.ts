@@ -39,5 +39,8 @@ export function createMapStore(storage: DocumentStorage, errorLog: ErrorLog): Ma
     DEFAULT_MAP_STATE,
   );
   // Every pan writes this view state, so a full disk is only logged.
-  return { ...store, update: (changes) => void errorLog.runBestEffort('map.save', () => store.update(changes)) };
+  return {
+    ...store,
+    update: (changes) => void errorLog.runBestEffort('map.save', () => store.update(changes)),
+  };
 }

@@ -15,7 +15,11 @@ export type ServerInfoStore = ReturnType<typeof createServerInfoStore>;
 
 /** What the server offers. The last answer holds while the server is out of reach. */
 export function createServerInfoStore(
-  { connectivity, errorLog, visibility }: Pick<Services, 'connectivity' | 'errorLog' | 'visibility'>,
+  {
+    connectivity,
+    errorLog,
+    visibility,
+  }: Pick<Services, 'connectivity' | 'errorLog' | 'visibility'>,
   storage: DocumentStorage,
   http: HttpClient,
 ) {
@@ -24,11 +28,14 @@ export function createServerInfoStore(
   const isUnreachable = createObservable(false);
 
   async function fetchInfo(): Promise<void> {
-    const info = await errorLog.runBestEffort('serverInfo.fetch', () => http.getJson('/info', serverInfoSchema));
+    const info = await errorLog.runBestEffort('serverInfo.fetch', () =>
+      http.getJson('/info', serverInfoSchema),
+    );
     isUnreachable.setState(info === undefined);
     // An equal answer keeps its identity, because a new premium map object reloads the map's style.
     const isChanged = JSON.stringify(info) !== JSON.stringify(cache.getState().info);
-    if (info && isChanged) await errorLog.runBestEffort('serverInfo.save', () => cache.update({ info }));
+    if (info && isChanged)
+      await errorLog.runBestEffort('serverInfo.save', () => cache.update({ info }));
   }
 
   function refresh(): void {

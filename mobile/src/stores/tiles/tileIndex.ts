@@ -10,7 +10,7 @@ const INDEX_KEY = {
   name: 'tiles/index',
   schema: z.object({
     junctionFormatVersion: z.int(),
-    /** The junction tiles of an earlier format that have not been downloaded again. */
+    /** The junction tiles that are stored in an earlier format. */
     outdatedKeys: z.array(z.string()),
     /** The tiles that no owner retains, least recently used first. */
     cachedKeys: z.array(z.string()),
@@ -28,12 +28,13 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
   const { emit, subscribe } = createEmitter<ReadonlyMap<string, number>>();
   /** Least recently used first. */
   const sizeBytesByKey = new Map<string, number>();
-  const downloadedKeys = new Set<string>();
+  /** A server that is not updated yet, or an HTTP cache, can answer with an earlier format. */
+  const isOutdatedByDownloadedKey = new Map<string, boolean>();
   let outdatedKeys = new Set<string>();
   let isLoaded = false;
   let hasUnsavedChanges = false;
 
-  const isOutdated = (key: string) => outdatedKeys.has(key) && !downloadedKeys.has(key);
+  const isOutdated = (key: string) => isOutdatedByDownloadedKey.get(key) ?? outdatedKeys.has(key);
 
   function appendEntry(key: string, sizeBytes: number | undefined): void {
     sizeBytesByKey.delete(key);
@@ -83,9 +84,13 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
     /** Does nothing once it has succeeded. */
     load: () => enqueue('load', load),
     updateEntry,
-    isOutdated,
-    markDownloaded: (key: string) => void downloadedKeys.add(key),
-    isDownloadedSinceLaunch: (key: string) => downloadedKeys.has(key),
+    needsDownload: (key: string) =>
+      !sizeBytesByKey.has(key) || (outdatedKeys.has(key) && !isOutdatedByDownloadedKey.has(key)),
+    markDownloaded(key: string, isStillOutdated: boolean): void {
+      isOutdatedByDownloadedKey.set(key, isStillOutdated);
+      emit(sizeBytesByKey);
+    },
+    isDownloadedSinceLaunch: (key: string) => isOutdatedByDownloadedKey.has(key),
     async save(cachedKeys: string[]): Promise<void> {
       if (!isLoaded || !hasUnsavedChanges) return;
       hasUnsavedChanges = false;

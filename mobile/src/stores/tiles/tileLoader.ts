@@ -1,5 +1,5 @@
 import { getTilePath, TILE_SETS } from '@forcella/core/api/tileSets';
-import { decodeJunctionTileInSlices } from '@forcella/core/junctions/tileCodec';
+import { decodeJunctionTileInSlices, hasEarlierFormat } from '@forcella/core/junctions/tileCodec';
 import { type DataTile, type DataTileKind, parseTileKey } from '@forcella/core/offline/dataTiles';
 import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 import pLimit from 'p-limit';
@@ -68,7 +68,7 @@ export function createTileLoader(
     const bytes = await limitRequests(http.getBytes, getTilePath(TILE_SETS[kind], address));
     if (bytes.length > 0) await VALIDATORS[kind](bytes);
     const isStored = await storeTile(key, bytes);
-    if (isStored) index.markDownloaded(key);
+    if (isStored) index.markDownloaded(key, kind === 'junctions' && hasEarlierFormat(bytes));
     return { bytes, isStored };
   }
 

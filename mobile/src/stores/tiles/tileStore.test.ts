@@ -87,6 +87,16 @@ describe('reading', () => {
   });
 });
 
+it('asks again at the next launch for a tile that arrived in format 1', async () => {
+  const { store, relaunch } = createStore(Uint8Array.of(1, 14, 0, 0, 0, 0, 0));
+  await store.loadIndex();
+  await store.downloadTile(KEY);
+  await store.saveIndex();
+  const relaunched = relaunch().store;
+  await relaunched.loadIndex();
+  expect([store.needsDownload(KEY), relaunched.needsDownload(KEY)]).toEqual([false, true]);
+});
+
 describe('on a full disk', () => {
   it('returns a downloaded tile, and does not report it as stored', async () => {
     const { services, store, getTile } = createStore();

@@ -29,7 +29,7 @@ export interface TileStore {
   /** Changes when a tile is stored or deleted. */
   index: Observable<unknown>;
   hasTiles: (keys: readonly string[]) => boolean;
-  /** Whether the tile is missing, or stored in an earlier format. */
+  /** Whether the tile is missing, or has an earlier format and no request since the launch. */
   needsDownload: (key: string) => boolean;
 
   /** Protects the owner's tiles from eviction, in place of those that it retained before. */
@@ -72,6 +72,6 @@ export function createTileStore(
     saveIndex,
     index,
     hasTiles: (keys) => keys.every((key) => index.getState().has(key)),
-    needsDownload: (key) => !index.getState().has(key) || index.isOutdated(key),
+    needsDownload: index.needsDownload,
   };
 }
