@@ -5,6 +5,7 @@ import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { tourSchema } from '@forcella/core/api/tours';
 import { importGpx } from '@forcella/core/gpx/importGpx';
+import { isSilent } from '@forcella/core/guidance/announcements/announcement';
 import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers';
 import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { applyFix } from '@forcella/core/guidance/session/applyFix';
@@ -61,12 +62,13 @@ async function loadTargets(source: string): Promise<GuidanceTarget[]> {
 }
 
 function formatLine({ session, announcements }: SessionUpdate, { lat, lon }: Coordinate): string {
-  if (announcements.length === 0) return '';
+  const spoken = announcements.filter((announcement) => !isSilent(announcement));
+  if (spoken.length === 0) return '';
   const columns = [
     localization.formatter.formatStopwatch(session.elapsedMs / 1000),
     `${(session.progress.distanceAlongM / 1000).toFixed(2).padStart(6)} km`,
     `${lat.toFixed(5)},${lon.toFixed(5)}`,
-    announcements.map((announcement) => formatAnnouncement(localization, announcement)).join(' '),
+    spoken.map((announcement) => formatAnnouncement(localization, announcement)).join(' '),
   ];
   return `${columns.join('  ')}\n`;
 }

@@ -23,7 +23,12 @@ async function launchGuidance(fakeServices: FakeServices) {
     stores,
     async walk(...vertices: LocalPoint[]) {
       const startTimestampMs = services.clock.getTimestampMs() + 1000;
-      createWalk(vertices, { startTimestampMs }).forEach(emitFix);
+      for (const fix of createWalk(vertices, { startTimestampMs })) {
+        const utteranceCount = services.speech.utterances.length;
+        emitFix(fix);
+        // The voice finishes an utterance while the user walks on.
+        if (services.speech.utterances.length > utteranceCount) await flushPromises();
+      }
       await flushPromises();
     },
     getSpokenTexts: () => services.speech.utterances.map(({ text }) => text),

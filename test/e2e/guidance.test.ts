@@ -40,7 +40,7 @@ it('guides an imported route through a detour and a kill to a saved recording', 
 
   await walker.returnToRoute();
   await walker.walkTo(500);
-  expect(await phone.getSpokenTexts()).toContain('Now turn left.');
+  expect(await phone.getSpokenTexts()).toContain('In 25 metres, turn left.');
 
   await phone.relaunch();
   await phone.tap('Resume navigation');

@@ -8,7 +8,7 @@ import type {
 import type { HardestSection } from './hardestSection';
 import type { PathLabel } from './pathLabel';
 
-/** A maneuver at which the user can go wrong. It is announced ahead and again on the spot. */
+/** A maneuver at which the user can go wrong. It is announced ahead and signalled on the spot. */
 export type Decision = TurnManeuver | KeepManeuver | StraightManeuver | TurnaroundManeuver;
 /** A maneuver that only informs. It is announced once. */
 export type Notice = Exclude<Maneuver, Decision>;
@@ -31,6 +31,8 @@ interface DecisionAnnouncement {
   pathLabel: PathLabel | null;
   /** A decision that follows too closely for an advance announcement of its own. */
   chainedDecision: Decision | null;
+  /** The distance to the following decision or the end, when that is far. It is said once. */
+  continuationM: number | null;
 }
 
 export interface DecisionAhead extends DecisionAnnouncement {
@@ -42,8 +44,8 @@ export interface DecisionAhead extends DecisionAnnouncement {
 
 export interface DecisionReached extends DecisionAnnouncement {
   type: 'decisionReached';
-  /** The distance to the following decision or the end, when that is far. */
-  continuationM: number | null;
+  /** A walker has just heard all of it, so it only vibrates. */
+  isSilent: boolean;
 }
 
 /** What guidance tells the user, before it is put into words or vibrations. */
@@ -61,3 +63,7 @@ export type Announcement =
   | { type: 'signalLost' | 'accessLost' | 'signalRegained' }
   | { type: 'arrivalAfterSunset'; sunsetMs: number }
   | { type: 'arrived' };
+
+export function isSilent(announcement: Announcement): boolean {
+  return announcement.type === 'decisionReached' && announcement.isSilent;
+}

@@ -20,6 +20,8 @@ export const announcementCursorSchema = z.object({
   ahead: markSchema,
   chained: markSchema,
   reached: markSchema,
+  /** The decisions of the last spoken instruction that need no second call on foot. */
+  spoken: z.object({ timestampMs: z.number(), decisionsM: z.array(z.number()) }).optional(),
   /** The last hazard warning, and the last other notice. */
   warnings: markSchema,
   notices: markSchema,
@@ -83,6 +85,7 @@ export function alignCursor(
 ): AnnouncementCursor {
   return {
     ...cursor,
+    spoken: undefined,
     ahead: alignMark(cursor.ahead, route.decisions, positionM),
     chained: alignMark(cursor.chained, route.decisions, positionM),
     reached: alignMark(cursor.reached, route.decisions, positionM),

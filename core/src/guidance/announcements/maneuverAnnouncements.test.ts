@@ -68,11 +68,6 @@ describe('timing', () => {
     expect(replay.filterByType('decisionReached')[1].atM).toBeGreaterThan(500);
   });
 
-  it('gives the length of a long stretch after a turn', () => {
-    const [announcement] = replayLine([createTurn(100, 'left')]).filterByType('decisionReached');
-    expect(announcement.continuationM).toBeCloseTo(900, 0);
-  });
-
   it('stays silent about a turn that was passed without a signal', () => {
     const route = createRouteWithManeuvers(LINE, [createTurn(500, 'left')]);
     const fixes = createWalk(LINE, { speedMps: 1 }).filter(

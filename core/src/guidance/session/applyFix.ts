@@ -43,7 +43,7 @@ function trackManeuvers(route: GuidedRoute, session: Session, fix: Fix): Session
   }
   const leads = getLeadDistances(route.profile, session.motion.speedMps, fix.accuracyM);
   const { cursor, announcements } = announceManeuvers(
-    { route, distanceAlongM, leads },
+    { route, distanceAlongM, timestampMs: fix.timestampMs, leads },
     moveCursor(session.cursor, distanceAlongM),
   );
   return { session: { ...session, cursor }, announcements };

@@ -18,6 +18,7 @@ function createDecisionAhead(overrides) {
     distanceM: 38,
     junctionOrdinal: 1,
     chainedDecision: null,
+    continuationM: null,
     ...overrides,
   };
 }

@@ -34,25 +34,35 @@ function appendChainedDecision(
   return t('guidance.action.chain', { action, next });
 }
 
+function appendContinuation(
+  localization: Localization,
+  clause: string,
+  continuationM: number | null,
+): string {
+  const sentence = formatSentence(clause);
+  if (continuationM === null) return sentence;
+  const distance = formatSpokenDistance(localization, continuationM);
+  return `${sentence} ${localization.t('guidance.speech.continuation', { distance })}`;
+}
+
 function formatDecisionAhead(localization: Localization, announcement: DecisionAhead): string {
   const { t } = localization;
-  const { decision, pathLabel, distanceM, junctionOrdinal } = announcement;
+  const { decision, pathLabel, distanceM, junctionOrdinal, continuationM } = announcement;
   const action = prependJunctionOrdinal(t, junctionOrdinal, formatAction(t, decision, pathLabel));
-  return formatSentence(
-    prependDistance(localization, distanceM, appendChainedDecision(t, action, announcement)),
+  const clause = prependDistance(
+    localization,
+    distanceM,
+    appendChainedDecision(t, action, announcement),
   );
+  return appendContinuation(localization, clause, continuationM);
 }
 
 function formatDecisionReached(localization: Localization, announcement: DecisionReached): string {
   const { t } = localization;
   const { decision, pathLabel, continuationM } = announcement;
   const action = formatAction(t, decision, pathLabel);
-  const sentence = formatSentence(
-    appendChainedDecision(t, t('guidance.speech.now', { action }), announcement),
-  );
-  if (continuationM === null) return sentence;
-  const distance = formatSpokenDistance(localization, continuationM);
-  return `${sentence} ${t('guidance.speech.continuation', { distance })}`;
+  const clause = appendChainedDecision(t, t('guidance.speech.now', { action }), announcement);
+  return appendContinuation(localization, clause, continuationM);
 }
 
 function formatNoticeAhead(localization: Localization, notice: Notice, distanceM: number): string {

@@ -115,7 +115,7 @@ describe('the guidance store', () => {
     await app.walk(START, JUNCTION, [-100, 200]);
     await app.stores.outing.reverseRoute();
     await app.walk([-100, 200], JUNCTION);
-    expect(app.getSpokenTexts().at(-1)).toBe('Now turn right.');
+    expect(app.getSpokenTexts().at(-1)).toBe('In 25 metres, turn right.');
   });
 
   it('leads back from the destination', async () => {
@@ -123,7 +123,7 @@ describe('the guidance store', () => {
     await app.walk(...ROUTE);
     await app.stores.outing.reverseRoute();
     await app.walk(END, JUNCTION);
-    expect(app.getSpokenTexts().at(-1)).toBe('Now turn right.');
+    expect(app.getSpokenTexts().at(-1)).toBe('In 25 metres, turn right.');
   });
 
   it('announces each turn once after running guidance is replaced', async () => {

@@ -88,7 +88,7 @@ describe('on a full disk', () => {
   }
 
   it('keeps guiding', async () => {
-    expect((await walkWithFullDisk()).getSpokenTexts()).toContain('Now turn left.');
+    expect((await walkWithFullDisk()).getSpokenTexts()).toContain('In 25 metres, turn left.');
   });
 
   it('reports the fault until a write succeeds', async () => {

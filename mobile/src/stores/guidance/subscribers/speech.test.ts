@@ -21,7 +21,6 @@ describe('speech', () => {
       'Navigation started. You have 600 metres to go.',
       'You are on the route. It heads north.',
       'In 25 metres, turn left.',
-      'Now turn left.',
       'In 50 metres, you will reach your destination.',
       'You have reached your destination.',
     ]);
@@ -32,7 +31,7 @@ describe('speech', () => {
     await app.stores.settings.update({ locale: 'it' });
     await app.walk([0, 0], [0, 295]);
     expect(app.services.speech.utterances.at(-1)).toEqual({
-      text: 'Ora svolta a sinistra.',
+      text: 'Tra 25 metri, svolta a sinistra.',
       language: 'it',
     });
   });

@@ -1,4 +1,4 @@
-import type { Announcement } from '@forcella/core/guidance/announcements/announcement';
+import { isSilent, type Announcement } from '@forcella/core/guidance/announcements/announcement';
 import { formatAnnouncement } from '../../../i18n/instructions/announcementText';
 import type { Localization } from '../../../i18n/localizationStore';
 import type { SpeechService } from '../../../services/speech/speechService';
@@ -56,9 +56,19 @@ export function connectSpeech(
     );
   }
 
+  /** A turn has not been heard while its advance announcement still waits in the queue. */
+  function isRedundant(announcement: Announcement): boolean {
+    return (
+      isSilent(announcement) &&
+      ![...pendingUtterances].flat().some((pending) => 'decision' in pending)
+    );
+  }
+
   guidance.watchAnnouncements((announcements) => {
     const { guidanceMode } = settings.getState();
-    const utterance = announcements.filter((announcement) => isSpoken(announcement, guidanceMode));
+    const utterance = announcements.filter(
+      (announcement) => isSpoken(announcement, guidanceMode) && !isRedundant(announcement),
+    );
     if (utterance.some(isUrgent)) {
       utterance.push(...[...pendingUtterances].flat().filter(isIndispensable));
       stopSpeech();
