@@ -11,7 +11,7 @@ import type { Localization } from './localizationStore';
 
 type TextTools = Pick<Localization, 't' | 'formatter'>;
 
-/** A shorter finding is a spot, such as a gate or a ladder, and is given with no length. */
+/** A shorter section is a spot, such as a gate or a ladder, and is given with no length. */
 const MIN_STATED_LENGTH_M = 10;
 const MAX_START_DISTANCE_M = 50;
 /** A leap year, which has every day that a recurring closure can name. */
@@ -94,7 +94,7 @@ function formatExtent({ t, formatter }: TextTools, { sections, lengthM }: Findin
   const [{ startM }] = sections;
   const count = sections.length;
   const extent =
-    lengthM < MIN_STATED_LENGTH_M
+    lengthM < count * MIN_STATED_LENGTH_M
       ? t('analysis.extent.spots', { count })
       : t('analysis.extent.sections', { count, length: formatLength(formatter, lengthM) });
   return startM < MAX_START_DISTANCE_M
