@@ -1,4 +1,3 @@
-import { getElevationCoverage, type ElevationCoverage } from '../elevation/elevationCoverage';
 import { getRoutingProfile, type Activity } from '../model/activity';
 import type { Track } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
@@ -9,7 +8,7 @@ import {
   sumDurationsSec,
   type DurationsByIncline,
 } from './timeProfile';
-import { createStatisticsAccumulator } from './trackStatistics';
+import { createStatisticsAccumulator, type TrackStatistics } from './trackStatistics';
 
 const POINTS_PER_SLICE = 2000;
 /** The time by gradient is reported when it exceeds the formula's by this share and this much. */
@@ -22,13 +21,9 @@ export interface LongerTime {
 }
 
 /** What the planner and the route and tour pages say about a line. */
-export interface LineFigures {
-  distanceM: number;
-  ascentM: number;
-  descentM: number;
+export interface LineFigures extends TrackStatistics {
   /** The estimated time, by the standard formula. */
   durationSec: number;
-  elevationCoverage: ElevationCoverage;
   /** The time by gradient, with which guidance starts, if the formula's is clearly too short. */
   longerTime: LongerTime | null;
 }
@@ -55,11 +50,14 @@ export function* measureLine(track: Track, activity: Activity): SlicedTask<LineF
     accumulator.addPoint(track[index]);
     distancesM[index] = accumulator.getDistanceM();
   }
-  const { distanceM, ascentM, descentM } = accumulator.getStatistics();
-  const durationSec = estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM);
-  const elevationCoverage = getElevationCoverage(track);
+  const statistics = accumulator.getStatistics();
+  const durationSec = estimateDurationSec(
+    getRoutingProfile(activity),
+    statistics.distanceM,
+    statistics.ascentM,
+  );
   yield 1;
   const durationsSec = getDurationsSec(createTimeProfile(activity, track, distancesM));
   const longerTime = findLongerTime(activity, durationSec, durationsSec);
-  return { distanceM, ascentM, descentM, durationSec, elevationCoverage, longerTime };
+  return { ...statistics, durationSec, longerTime };
 }

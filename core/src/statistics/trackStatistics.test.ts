@@ -50,6 +50,7 @@ it('adds no distance, ascent or time across a break', () => {
     distanceM: 0,
     ascentM: 0,
     descentM: 0,
+    elevationCoverage: 'complete',
     durationSec: 0,
   });
 });

@@ -1,3 +1,4 @@
+import { createCoverageAccumulator, type ElevationCoverage } from '../elevation/elevationCoverage';
 import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 
@@ -8,6 +9,7 @@ export interface TrackStatistics {
   distanceM: number;
   ascentM: number;
   descentM: number;
+  elevationCoverage: ElevationCoverage;
   /** Time between the points' timestamps, without breaks. 0 for a track with no timestamps. */
   durationSec: number;
 }
@@ -24,6 +26,7 @@ export interface StatisticsAccumulator {
  * average; the first and last elevation of a segment have no two neighbours and stay as they are.
  */
 export function createStatisticsAccumulator(): StatisticsAccumulator {
+  const coverage = createCoverageAccumulator();
   let distanceM = 0;
   let ascentM = 0;
   let descentM = 0;
@@ -79,6 +82,7 @@ export function createStatisticsAccumulator(): StatisticsAccumulator {
       if (previousPoint) distanceM += getDistanceM(previousPoint, point);
       if (point.ele !== undefined) addElevation(point.ele);
       if (point.timestampMs !== undefined) addTimestamp(point.timestampMs);
+      coverage.addPoint(point);
       previousPoint = point;
     },
     getDistanceM: () => distanceM,
@@ -88,6 +92,7 @@ export function createStatisticsAccumulator(): StatisticsAccumulator {
         distanceM,
         ascentM: ascentM + Math.max(0, finalChangeM),
         descentM: descentM + Math.max(0, -finalChangeM),
+        elevationCoverage: coverage.getCoverage(),
         durationSec: durationMs / 1000,
       };
     },

@@ -14,7 +14,7 @@ import { createPlannerStore } from './planner/plannerStore';
 import { createPoiStore } from './pois/poiStore';
 import { createPromptStore } from './prompts/promptStore';
 import { createRegionStore } from './regions/regionStore';
-import { fillImportedElevations } from './routes/fillRouteElevations';
+import { createElevationRepair } from './routes/elevationRepair';
 import { createRouteStore } from './routes/routeStore';
 import { createRouter } from './routing/router';
 import { createServerInfoStore } from './server-info/serverInfoStore';
@@ -58,9 +58,7 @@ export function createStores(services: Services) {
     routes,
   });
   const gpxImport = createImportStore({ ...services, storage, settings, routes, pois });
-  gpxImport.subscribeToImportedItems(
-    ({ routeIds }) => void fillImportedElevations({ routes, heights }, routeIds),
-  );
+  const elevationRepair = createElevationRepair({ services, routes, heights, tileStore });
   const tours = createTourCatalog({ services, storage, http, tileStore, localization });
   const planner = createPlannerStore({ services, storage, http, heights, routes, settings });
   const regions = createRegionStore({ services, storage, http, tiles: tileStore, entitlement });
@@ -119,6 +117,7 @@ export function createStores(services: Services) {
     map,
     location,
     routes,
+    elevationRepair,
     visibleRoutes,
     pois,
     outing,

@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStores } from '../../context/AppContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import type { ReadResult } from '../../storage/documentKey';
-import { fillRouteElevations } from '../../stores/routes/fillRouteElevations';
 import type { StoredRoute } from '../../stores/routes/routeDocuments';
 
 /**
@@ -11,8 +9,7 @@ import type { StoredRoute } from '../../stores/routes/routeDocuments';
  * read. The last track stays while a new one loads, so the map does not flicker.
  */
 export function useStoredRoute(routeId: string): ReadResult<StoredRoute> | null {
-  const { routes, heights } = useStores();
-  const isOnline = useIsOnline();
+  const { routes, elevationRepair } = useStores();
   const summary = useStoreSelection(routes, ({ summaries }) =>
     summaries.find(({ id }) => id === routeId),
   );
@@ -24,8 +21,8 @@ export function useStoredRoute(routeId: string): ReadResult<StoredRoute> | null 
   }, [routes, routeId, summary?.contentRevision, summary?.momentIds]);
 
   useEffect(() => {
-    if (result?.status === 'found') void fillRouteElevations({ routes, heights }, result.value);
-  }, [routes, heights, result, isOnline]);
+    if (summary?.elevationCoverage !== 'complete') elevationRepair.requestRepair(routeId);
+  }, [elevationRepair, routeId, summary?.elevationCoverage]);
 
   if (result?.status !== 'found') return result;
   return result.value.id === routeId ? { ...result, value: { ...result.value, ...summary } } : null;

@@ -1,3 +1,4 @@
+import { ELEVATION_COVERAGES } from '@forcella/core/elevation/elevationCoverage';
 import { getBoundsCenter } from '@forcella/core/geometry/bounds';
 import { boundsSchema, coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES } from '@forcella/core/model/activity';
@@ -24,6 +25,8 @@ export const storedSummarySchema = z.object({
   distanceM: z.number(),
   ascentM: z.number(),
   descentM: z.number(),
+  /** Absent in format version 1. */
+  elevationCoverage: z.enum(ELEVATION_COVERAGES).optional(),
   durationSec: z.number().optional(),
   hasMeasuredTimes: z.literal(true).optional(),
   sourceTourId: z.string().optional(),

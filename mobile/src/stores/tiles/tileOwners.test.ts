@@ -19,8 +19,8 @@ import { MAX_CACHE_BYTES } from './tileRetention';
 
 const TOUR = createTour();
 const VERTICES = [
-  [30_000, 0],
-  [34_000, 0],
+  [30_000, 0, 500],
+  [34_000, 0, 500],
 ];
 const TRACK = createTrack(VERTICES, 10);
 const OTHER_TRACK = createTrack(
