@@ -1,6 +1,6 @@
 import type { Bounds } from '../geometry/bounds';
+import type { Grade } from '../ways/difficulty';
 import type { Activity } from './activity';
-import type { Grades } from './grades';
 import type { Coordinate, Track } from './track';
 
 export const ROUTE_TYPES = ['planned', 'recorded', 'imported', 'saved'] as const;
@@ -15,8 +15,8 @@ export interface Waypoint extends Coordinate {
   routed: boolean;
   /** Index of this waypoint's point in the route's track. */
   trackIndex: number;
-  /** Of the routed segment that ends at this waypoint. */
-  grades?: Grades;
+  /** That segment is straight only because routing failed. */
+  isUnrouted?: boolean;
 }
 
 export interface Moment extends Coordinate {
@@ -53,6 +53,8 @@ export interface RouteSummary {
 export interface Route extends RouteSummary {
   track: Track;
   waypoints: readonly Waypoint[];
+  /** The hardest grade that the user allowed the planner, if not the profile's default. */
+  limit?: Grade;
   moments: readonly Moment[];
 }
 
@@ -61,7 +63,7 @@ export type RouteInput = Pick<Route, 'name' | 'type' | 'activity' | 'track'> &
   Partial<
     Pick<
       Route,
-      'id' | 'waypoints' | 'moments' | 'sourceTourId' | 'hasMeasuredTimes' | 'createdAtMs'
+      'id' | 'waypoints' | 'limit' | 'moments' | 'sourceTourId' | 'hasMeasuredTimes' | 'createdAtMs'
     >
   >;
 

@@ -1,11 +1,12 @@
-import type { RoutingProfile } from '../model/activity';
 import { reverseTrack, type Coordinate, type Track } from '../model/track';
 import {
   copyCoordinate,
   createSegment,
+  getPlanLimit,
   getSegmentMode,
   isLoop,
   isSamePosition,
+  isUnanswered,
   listLinkedPointIndexes,
   type Plan,
   type Segment,
@@ -39,9 +40,13 @@ function rebuildSegments(
 
 /** Returns `segment` with a part of its track, or with its reverse. */
 function deriveSegment(segment: Segment, track: Track): Segment {
-  // A part can be easier than the whole, and the reverse can run against a one-way street.
-  if (segment.kind === 'routed') return { ...segment, track, isStale: true };
-  return { kind: segment.kind === 'failed' ? 'pending' : segment.kind, track };
+  return segment.kind === 'failed' ? { kind: 'pending', track } : { ...segment, track };
+}
+
+function reverseSegment(segment: Segment): Segment {
+  const reversed = deriveSegment(segment, reverseTrack(segment.track));
+  // The reverse can run against a one-way street.
+  return reversed.kind === 'routed' ? { ...reversed, isStale: true } : reversed;
 }
 
 export function appendPoint(plan: Plan, coordinate: Coordinate, mode: SegmentMode): Plan {
@@ -137,18 +142,28 @@ export function setSegmentMode(plan: Plan, segmentIndex: number, mode: SegmentMo
   return rebuildSegments(plan, (_, index) => index === segmentIndex && mode);
 }
 
-export function setProfile(plan: Plan, profile: RoutingProfile): Plan {
-  if (profile === plan.profile) return plan;
+/** Returns a point that the router has moved to where the user placed it. */
+export function restorePoint(plan: Plan, pointIndex: number): Plan {
+  const { requested } = plan.points[pointIndex];
+  return requested ? movePoint(plan, pointIndex, requested, 'routed') : plan;
+}
+
+export type RuleChanges = Partial<Pick<Plan, 'profile' | 'limit' | 'date'>>;
+
+/** Routes again, between the points as the user placed them. A new profile has its default limit. */
+export function setRules(plan: Plan, changes: RuleChanges): Plan {
+  const { profile = plan.profile, date = plan.date } = changes;
+  const limit = changes.limit ?? (profile === plan.profile ? plan.limit : undefined);
+  const changedPlan: Plan = { ...plan, profile, limit, date };
+  if (profile === plan.profile && date === plan.date && getPlanLimit(changedPlan) === getPlanLimit(plan)) return plan;
   return rebuildSegments(
-    { ...plan, profile },
+    plan.points.reduce((result, _, index) => restorePoint(result, index), changedPlan),
     (segment) => getSegmentMode(segment) === 'routed' && 'routed',
   );
 }
 
 export function reversePlan(plan: Plan): Plan {
-  const segments = plan.segments.map((segment) =>
-    deriveSegment(segment, reverseTrack(segment.track)),
-  );
+  const segments = plan.segments.map(reverseSegment);
   return { ...plan, points: [...plan.points].reverse(), segments: segments.reverse() };
 }
 
@@ -156,10 +171,21 @@ export function closeLoop(plan: Plan, mode: SegmentMode): Plan {
   return plan.points.length > 1 ? appendPoint(plan, plan.points[0], mode) : plan;
 }
 
-/** Requests again the segments for which the server gave no answer. A refusal would repeat. */
-export function retryUnanswered(plan: Plan): Plan {
+/**
+ * Requests again the segments for which the server gave no answer, and those that were routed on
+ * outdated tiles. A refusal would repeat.
+ */
+export function retryUnavailable(plan: Plan): Plan {
+  const segments = plan.segments.map((segment) =>
+    segment.kind === 'routed' && segment.hasUnknownAccess ? { ...segment, isStale: true } : segment,
+  );
   return rebuildSegments(
-    plan,
+    { ...plan, segments },
     (segment) => segment.kind === 'failed' && segment.failure.code === 'unavailable' && 'routed',
   );
+}
+
+/** Routes every segment that fell back to a straight line. */
+export function routeUnanswered(plan: Plan): Plan {
+  return rebuildSegments(plan, (segment) => isUnanswered(segment) && 'routed');
 }

@@ -2,9 +2,10 @@ import type { RouteRefusal } from '../api/route';
 import { densifyLine } from '../geometry/densifyLine';
 import { getDistanceM } from '../geometry/sphere';
 import type { RoutingProfile } from '../model/activity';
-import type { Grades } from '../model/grades';
 import type { RouteSummary } from '../model/route';
 import type { Coordinate, Track } from '../model/track';
+import type { TravelRules } from '../ways/access';
+import { DEFAULT_LIMITS, LIMITS, type Grade } from '../ways/difficulty';
 
 /** The cell size of the elevation model, so that a straight line's profile misses no ridge. */
 const STRAIGHT_POINT_SPACING_M = 30;
@@ -14,8 +15,19 @@ const SAME_POSITION_TOLERANCE_M = 1;
 export const SEGMENT_MODES = ['routed', 'hand'] as const;
 export type SegmentMode = (typeof SEGMENT_MODES)[number];
 
+/**
+ * Failures that say nothing about the ways. The server was `unavailable`; routing was `deferred`
+ * for lack of a connection; or the stored tiles did not suffice.
+ */
+export const UNANSWERED_CODES = ['unavailable', 'deferred', 'notFoundOffline'] as const;
+
 /** `waypointIndex` is 0 for the segment's start and 1 for its end. */
-export type RoutingFailure = RouteRefusal | { code: 'unavailable' };
+export type RoutingFailure = RouteRefusal | { code: (typeof UNANSWERED_CODES)[number] };
+
+export interface PlanPoint extends Coordinate {
+  /** Where the user placed the point, if the router has moved it far. */
+  requested?: Coordinate;
+}
 
 /** The line between two consecutive points of a plan. */
 export type Segment = { track: Track } & (
@@ -24,8 +36,13 @@ export type Segment = { track: Track } & (
   | { kind: 'pending' }
   /** Straight, because the router gave no line. */
   | { kind: 'failed'; failure: RoutingFailure }
-  /** `isStale` marks a line that was split or reversed: it serves until the router answers. */
-  | { kind: 'routed'; grades: Grades; isStale?: boolean }
+  | {
+      kind: 'routed';
+      /** Marks a line that was reversed: it serves until the router answers. */
+      isStale?: boolean;
+      /** It was found on tiles of format 1, so its ways may be forbidden or too hard. */
+      hasUnknownAccess?: boolean;
+    }
   /** Untouched geometry of an imported, recorded or saved route. */
   | { kind: 'original' }
 );
@@ -33,7 +50,11 @@ export type Segment = { track: Track } & (
 /** Immutable. An edit keeps the identity of every segment that it does not change. */
 export interface Plan {
   profile: RoutingProfile;
-  points: readonly Coordinate[];
+  /** Read it with `getPlanLimit`. */
+  limit?: Grade;
+  /** The day of the outing as `YYYY-MM-DD`, if it is not today. */
+  date?: string;
+  points: readonly PlanPoint[];
   /** `segments[index]` leads from `points[index]` to `points[index + 1]`. */
   segments: readonly Segment[];
   /** The route that is being edited, with the activity that `profile` was derived from. */
@@ -44,12 +65,23 @@ export function createEmptyPlan(profile: RoutingProfile): Plan {
   return { profile, points: [], segments: [] };
 }
 
+/** Returns the hardest grade that routed segments may have. */
+export function getPlanLimit({ profile, limit }: Plan): Grade {
+  return limit && LIMITS[profile].includes(limit) ? limit : DEFAULT_LIMITS[profile];
+}
+
+/** A date that has passed counts as `today`. */
+export function getPlanRules(plan: Plan, today: string): TravelRules {
+  const date = plan.date !== undefined && plan.date > today ? plan.date : today;
+  return { profile: plan.profile, limit: getPlanLimit(plan), date };
+}
+
 export function createStraightTrack(from: Coordinate, to: Coordinate): Track {
   const spacingM = Math.max(
     STRAIGHT_POINT_SPACING_M,
     getDistanceM(from, to) / MAX_STRAIGHT_POINT_COUNT,
   );
-  return densifyLine([from, to], spacingM);
+  return densifyLine([from, to].map(copyCoordinate), spacingM);
 }
 
 export function createSegment(from: Coordinate, to: Coordinate, mode: SegmentMode): Segment {
@@ -64,6 +96,15 @@ export function getSegmentMode({ kind }: Segment): SegmentMode | undefined {
 
 export function needsRouting(segment: Segment): boolean {
   return segment.kind === 'pending' || (segment.kind === 'routed' && segment.isStale === true);
+}
+
+export function isRefusal(failure: RoutingFailure): failure is RouteRefusal {
+  return 'waypointIndex' in failure;
+}
+
+/** Whether the segment is straight although a way may exist. */
+export function isUnanswered(segment: Segment): boolean {
+  return segment.kind === 'failed' && !isRefusal(segment.failure);
 }
 
 /** Drops the other fields of a track point or a fix. */

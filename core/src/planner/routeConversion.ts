@@ -4,14 +4,13 @@ import type { Route, Waypoint } from '../model/route';
 import type { Track, TrackPoint } from '../model/track';
 import { getTrackStatistics } from '../statistics/trackStatistics';
 import { copyCoordinate, type Plan, type Segment } from './plan';
-import { UNKNOWN_GRADES } from './planSummary';
 
 /** Moving a handle replaces the line up to its two neighbours, so handles limit what is lost. */
 const MIN_HANDLE_SPACING_M = 500;
 const MAX_HANDLE_INTERVAL_COUNT = 16;
 const STRAIGHT_LENGTH_TOLERANCE_SHARE = 1e-4;
 
-type EditableRoute = Pick<Route, 'activity' | 'track' | 'waypoints' | 'distanceM'>;
+type EditableRoute = Pick<Route, 'activity' | 'track' | 'waypoints' | 'distanceM' | 'limit'>;
 
 /** Returns waypoints at even distances along a line that has none. */
 function createHandles({ track, distanceM }: EditableRoute): Waypoint[] {
@@ -50,15 +49,17 @@ export function convertRouteToPlan(route: EditableRoute): Plan {
   const waypoints = isPlanned ? route.waypoints : createHandles(route);
   const segments = waypoints
     .slice(1)
-    .map(({ trackIndex, routed, grades = UNKNOWN_GRADES }, index): Segment => {
+    .map(({ trackIndex, routed, isUnrouted }, index): Segment => {
       const track = route.track
         .slice(waypoints[index].trackIndex, trackIndex + 1)
         .map(omitTimestamp);
-      if (routed) return { kind: 'routed', track, grades };
+      if (routed) return { kind: 'routed', track };
+      if (isUnrouted) return { kind: 'failed', track, failure: { code: 'deferred' } };
       return { kind: isPlanned && isStraight(track) ? 'hand' : 'original', track };
     });
   return {
     profile: getRoutingProfile(route.activity),
+    limit: route.limit,
     points: waypoints.map(copyCoordinate),
     segments,
   };
@@ -67,12 +68,11 @@ export function convertRouteToPlan(route: EditableRoute): Plan {
 /** Returns the waypoints that belong to the result of `getPlanTrack`. */
 export function getPlanWaypoints({ points, segments }: Plan): Waypoint[] {
   let trackIndex = 0;
-  return points.map((point, index) => {
+  return points.map(copyCoordinate).map((point, index) => {
     if (index === 0) return { ...point, trackIndex, routed: false };
     const segment = segments[index - 1];
     trackIndex += segment.track.length - 1;
-    return segment.kind === 'routed'
-      ? { ...point, trackIndex, routed: true, grades: segment.grades }
-      : { ...point, trackIndex, routed: false };
+    const waypoint = { ...point, trackIndex, routed: segment.kind === 'routed' };
+    return segment.kind === 'failed' ? { ...waypoint, isUnrouted: true } : waypoint;
   });
 }

@@ -4,16 +4,24 @@ import type { Coordinate, Track } from '../model/track';
 import {
   copyCoordinate,
   createStraightTrack,
+  isRefusal,
   isSamePosition,
   listLinkedPointIndexes,
   replaceSegment,
   type Plan,
+  type PlanPoint,
   type RoutingFailure,
   type Segment,
 } from './plan';
 
 /** A smaller distance between a point and its path is within the precision of a tap. */
-const MIN_REPORTED_OFFSET_M = 50;
+export const MIN_REPORTED_OFFSET_M = 50;
+
+/** The answer of the server's router or of the phone's. */
+export interface RoutedLeg extends Pick<RouteResponse, 'gradeDistancesM'> {
+  track: Track;
+  hasUnknownAccess?: boolean;
+}
 
 /** A point that was placed far from the path that the router took. */
 export interface PointOffset {
@@ -34,8 +42,11 @@ function isAnchored(plan: Plan, pointIndex: number): boolean {
 function snapPoint(plan: Plan, pointIndex: number, pathPoint: Coordinate): Plan {
   if (isAnchored(plan, pointIndex)) return plan;
   const movedIndexes = listLinkedPointIndexes(plan, pointIndex);
+  const requested = plan.points[pointIndex].requested ?? plan.points[pointIndex];
+  const movedPoint: PlanPoint = copyCoordinate(pathPoint);
+  if (getDistanceM(requested, pathPoint) >= MIN_REPORTED_OFFSET_M) movedPoint.requested = requested;
   const points = plan.points.map((point, index) =>
-    movedIndexes.includes(index) ? copyCoordinate(pathPoint) : point,
+    movedIndexes.includes(index) ? movedPoint : point,
   );
   const segments = plan.segments.map((segment, index) =>
     segment.kind === 'failed' && (movedIndexes.includes(index) || movedIndexes.includes(index + 1))
@@ -56,7 +67,7 @@ function extendTrack(from: Coordinate, track: Track, to: Coordinate): Track {
 export function applyRoute(
   plan: Plan,
   segment: Segment,
-  { track, grades }: Pick<RouteResponse, 'track' | 'grades'>,
+  { track, hasUnknownAccess }: RoutedLeg,
 ): { plan: Plan; offsets: PointOffset[] } {
   const segmentIndex = plan.segments.indexOf(segment);
   const pathPoints = [track[0], track[track.length - 1]];
@@ -71,7 +82,6 @@ export function applyRoute(
     (result, pathPoint, end) => snapPoint(result, segmentIndex + end, pathPoint),
     plan,
   );
-  const leavesPaths = offsets.some(({ isMoved }) => !isMoved);
   const routedSegment: Segment = {
     kind: 'routed',
     track: extendTrack(
@@ -79,14 +89,14 @@ export function applyRoute(
       track,
       snappedPlan.points[segmentIndex + 1],
     ),
-    grades: { ...grades, hasUngradedSections: grades.hasUngradedSections || leavesPaths },
+    ...(hasUnknownAccess && { hasUnknownAccess }),
   };
   return { plan: replaceSegment(snappedPlan, segment, routedSegment), offsets };
 }
 
 /** Leaves the segment straight. A stale line is kept unless the router has refused it. */
 export function applyRoutingFailure(plan: Plan, segment: Segment, failure: RoutingFailure): Plan {
-  if (segment.kind === 'routed' && failure.code === 'unavailable') return plan;
+  if (segment.kind === 'routed' && !isRefusal(failure)) return plan;
   const segmentIndex = plan.segments.indexOf(segment);
   const track = createStraightTrack(plan.points[segmentIndex], plan.points[segmentIndex + 1]);
   return replaceSegment(plan, segment, { kind: 'failed', failure, track });

@@ -12,7 +12,7 @@ import type { TileTask } from './tileTask';
 const MAX_ISLAND_NODE_COUNT = 50;
 const MAX_SKIPPED_ISLAND_COUNT = 8;
 
-interface LegQuery extends Omit<EdgeRules, 'getPenaltyFactor'> {
+export interface LegQuery extends Omit<EdgeRules, 'getPenaltyFactor'> {
   from: Coordinate;
   to: Coordinate;
 }

@@ -1,6 +1,7 @@
 import type { WayPoint } from '../geometry/densifyOnGround';
 import { getBranchCoordinate, type Branch } from '../guidance/map-matching/pathGraph';
 import type { PathEdge } from '../junctions/junctionTile';
+import type { Way } from '../ways/way';
 import { listPathEdges } from './pathSearch';
 import type { GraphPosition } from './snapping';
 import { convertDistanceM, MIN_STEP_M, type TravelLabel } from './traversal';
@@ -16,6 +17,8 @@ export interface FoundPath<Target> {
   target: Target;
   /** It lies wholly on ways. */
   line: WayPoint[];
+  /** The way of each segment of `line`. */
+  ways: Way[];
   steps: PathStep[];
   distanceM: number;
   /** Includes the target's `terminalCost`. */
@@ -53,6 +56,7 @@ export function createFoundPath<Target>(
   arrival: Arrival<Target>,
 ): FoundPath<Target> {
   const line = [getBranchCoordinate(start.branch, start.distanceM)];
+  const ways: Way[] = [];
   const steps: PathStep[] = [];
   listPathEdges(label).forEach((branch, index, branches) => {
     const isLast = index === branches.length - 1;
@@ -60,11 +64,15 @@ export function createFoundPath<Target>(
     const toM = isLast ? convertDistanceM(branch, arrival.distanceM) : branch.lengthM;
     if (toM - fromM < MIN_STEP_M) return;
     steps.push({ edge: branch.edge, isForward: branch.isForward, lengthM: toM - fromM });
-    listPoints(branch, fromM, toM).forEach((point) => line.push(point));
+    for (const point of listPoints(branch, fromM, toM)) {
+      line.push(point);
+      ways.push(branch.edge.way);
+    }
   });
   return {
     target: arrival.target,
     line,
+    ways,
     steps,
     distanceM: label.distanceM,
     cost: label.cost,

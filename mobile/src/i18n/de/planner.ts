@@ -23,15 +23,21 @@ export const planner: typeof english = {
   },
   profile: {
     title: 'Routenprofil',
-    hike: 'Wege bis T3, keine Klettersteige',
-    mtb: 'Trails bis S3, ohne Fahrverbote und alpine Steige',
-    road: 'Nur befestigte Wege',
+    hike: 'Bevorzugt markierte Wege.',
+    mtb: 'Forstwege bergauf, Trails bergab, ohne Fahrverbote.',
+    road: 'Nur befestigte Wege.',
   },
-  grade: {
-    hardest: 'Bis {{grade}}',
-    ungraded: 'Teils ohne Einstufung',
-    noTrails: 'Straßen und breite Wege',
-    paved: 'Befestigt',
+  rules: {
+    limit: 'Höchste Schwierigkeit',
+    upTo: 'Max. {{grade}}',
+    viaFerrata: 'Klettersteig',
+    date: 'Tag der Tour',
+    dateHint: 'Wege, die an diesem Tag gesperrt sind, werden gemieden.',
+  },
+  harderWay: {
+    grade: 'Der direkte Weg ({{distance}}) ist auf {{gradeDistance}} {{grade}}. Willst du ihn nehmen?',
+    viaFerrata: 'Der direkte Weg ({{distance}}) ist auf {{gradeDistance}} ein Klettersteig, für den du Set und Helm brauchst. Willst du ihn nehmen?',
+    accept: 'Weg nehmen',
   },
   point: {
     name: 'Punkt {{number}}',
@@ -47,7 +53,11 @@ export const planner: typeof english = {
     clear: 'Alle Punkte löschen',
   },
   notice: {
-    offline: 'Offline gibt es nur Luftlinien und heruntergeladene Karten.',
+    offline: 'Du bist offline. Außerhalb geladener Regionen gibt es nur Luftlinien.',
+    unknownAccess: 'Diese Region stammt aus einer älteren Version. Verbote, Sperren und Schwierigkeiten sind unbekannt, bis du online bist.',
+    unrouted_one: 'Ein Abschnitt ist eine Luftlinie und folgt keinem Weg.',
+    unrouted_other: '{{count}} Abschnitte sind Luftlinien und folgen keinem Weg.',
+    routeNow: 'Wege suchen',
     pointMoved: 'Punkt {{number}} wurde um {{distance}} auf einen geeigneten Weg verschoben.',
     pointOffPath:
       'Punkt {{number}} liegt {{distance}} abseits geeigneter Wege. Dieses Stück ist eine Luftlinie.',
@@ -55,6 +65,7 @@ export const planner: typeof english = {
   },
   failure: {
     unavailable: 'Keine Antwort vom Server. Die gepunktete Strecke ist eine Luftlinie.',
+    notFoundOffline: 'In deinen geladenen Regionen wurde kein Weg gefunden. Die gepunktete Strecke ist eine Luftlinie. Versuche es mit einem Zwischenpunkt.',
     noPathNearby:
       'Bei Punkt {{number}} gibt es im Umkreis von {{distance}} keinen geeigneten Weg. Verschiebe ihn oder wähle Luftlinie.',
     noConnection:

@@ -19,8 +19,6 @@ export const terrain: typeof english = {
     title: 'Schattenplaner',
     legend: 'Schatten',
     atTime: 'Schatten um {{time}}',
-    date: 'Datum',
-    changeDate: 'Datum: {{date}}',
     time: 'Uhrzeit',
     earlier: '15 Minuten früher',
     later: '15 Minuten später',

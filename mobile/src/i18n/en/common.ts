@@ -22,6 +22,8 @@ export const common = {
   save: 'Save',
   saveFailed: 'This could not be saved. Free up some storage on your phone and try again.',
   notAvailableOffline: 'Not available offline',
+    date: 'Date',
+    changeDate: 'Date: {{date}}',
   distance: 'Distance',
   ascent: 'Ascent',
   descent: 'Descent',

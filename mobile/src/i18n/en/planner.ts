@@ -21,15 +21,21 @@ export const planner = {
   },
   profile: {
     title: 'Routing profile',
-    hike: 'Paths up to T3, no via ferratas',
-    mtb: 'Trails up to S3, no cycling bans or alpine paths',
-    road: 'Paved ways only',
+    hike: 'Prefers waymarked paths.',
+    mtb: 'Tracks uphill, trails downhill, and no cycling bans.',
+    road: 'Paved ways only.',
   },
-  grade: {
-    hardest: 'Up to {{grade}}',
-    ungraded: 'Ungraded sections',
-    noTrails: 'Roads and wide tracks',
-    paved: 'Paved',
+  rules: {
+    limit: 'Hardest grade allowed',
+    upTo: 'Max. {{grade}}',
+    viaFerrata: 'Via ferrata',
+    date: 'Day of the outing',
+    dateHint: 'Ways that are closed on this day are avoided.',
+  },
+  harderWay: {
+    grade: 'The direct way ({{distance}}) has {{gradeDistance}} of {{grade}}. Use it?',
+    viaFerrata: 'The direct way ({{distance}}) has {{gradeDistance}} of via ferrata, for which you need a set and a helmet. Use it?',
+    accept: 'Use it',
   },
   point: {
     name: 'Point {{number}}',
@@ -45,7 +51,11 @@ export const planner = {
     clear: 'Delete all points',
   },
   notice: {
-    offline: 'You are offline: lines are straight, and only downloaded maps show.',
+    offline: 'You are offline. Outside downloaded regions, lines are straight.',
+    unknownAccess: 'This region was downloaded with an older version. Its bans, closures and grades are unknown until you are online.',
+    unrouted_one: 'One segment is a straight line and follows no path.',
+    unrouted_other: '{{count}} segments are straight lines and follow no path.',
+    routeNow: 'Find paths',
     pointMoved: 'Point {{number}} was moved {{distance}} onto a suitable path.',
     pointOffPath:
       'Point {{number}} is {{distance}} from a suitable path. That stretch is a straight line.',
@@ -53,6 +63,7 @@ export const planner = {
   },
   failure: {
     unavailable: 'Routing did not respond, so the dotted line is straight.',
+    notFoundOffline: 'No way was found in your downloaded regions, so the dotted line is straight. Try a point in between.',
     noPathNearby:
       'Point {{number}} has no suitable path within {{distance}}. Move it, or draw this part by hand.',
     noConnection:

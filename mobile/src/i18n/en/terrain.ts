@@ -17,8 +17,6 @@ export const terrain = {
     title: 'Shadow planner',
     legend: 'Shadow',
     atTime: 'Shadow at {{time}}',
-    date: 'Date',
-    changeDate: 'Date: {{date}}',
     time: 'Time of day',
     earlier: '15 minutes earlier',
     later: '15 minutes later',

@@ -24,6 +24,8 @@ export const common: typeof english = {
   save: 'Salva',
   saveFailed: 'Salvataggio non riuscito. Libera spazio sul telefono e riprova.',
   notAvailableOffline: 'Non disponibile offline',
+    date: 'Data',
+    changeDate: 'Data: {{date}}',
   distance: 'Distanza',
   ascent: 'Salita',
   descent: 'Discesa',

@@ -23,15 +23,21 @@ export const planner: typeof english = {
   },
   profile: {
     title: 'Profilo del percorso',
-    hike: 'Sentieri fino a T3, senza ferrate',
-    mtb: 'Trail fino a S3, senza divieti né sentieri alpini',
-    road: 'Solo strade asfaltate',
+    hike: 'Preferisce i sentieri segnati.',
+    mtb: 'Sterrate in salita, trail in discesa, senza divieti.',
+    road: 'Solo strade asfaltate.',
   },
-  grade: {
-    hardest: 'Fino a {{grade}}',
-    ungraded: 'Tratti non classificati',
-    noTrails: 'Strade e sterrate',
-    paved: 'Asfaltato',
+  rules: {
+    limit: 'Difficoltà massima',
+    upTo: 'Max {{grade}}',
+    viaFerrata: 'Ferrata',
+    date: 'Giorno dell’uscita',
+    dateHint: 'Le vie chiuse in quel giorno vengono evitate.',
+  },
+  harderWay: {
+    grade: 'La via diretta ({{distance}}) ha {{gradeDistance}} di {{grade}}. Vuoi usarla?',
+    viaFerrata: 'La via diretta ({{distance}}) ha {{gradeDistance}} di ferrata, per cui servono set e casco. Vuoi usarla?',
+    accept: 'Usala',
   },
   point: {
     name: 'Punto {{number}}',
@@ -47,7 +53,11 @@ export const planner: typeof english = {
     clear: 'Elimina tutti i punti',
   },
   notice: {
-    offline: 'Sei offline: solo linee rette e mappe già scaricate.',
+    offline: 'Sei offline. Fuori dalle aree scaricate le linee sono rette.',
+    unknownAccess: 'Quest’area è stata scaricata con una versione precedente. Divieti, chiusure e difficoltà restano ignoti finché non sei online.',
+    unrouted_one: 'Un tratto è in linea retta e non segue alcun sentiero.',
+    unrouted_other: '{{count}} tratti sono in linea retta e non seguono alcun sentiero.',
+    routeNow: 'Cerca sentieri',
     pointMoved: 'Il punto {{number}} è stato spostato di {{distance}} su un percorso adatto.',
     pointOffPath:
       'Il punto {{number}} dista {{distance}} da un percorso adatto. Quel tratto è in linea retta.',
@@ -55,6 +65,7 @@ export const planner: typeof english = {
   },
   failure: {
     unavailable: 'Il server non risponde: il tratto punteggiato è in linea retta.',
+    notFoundOffline: 'Nessun percorso trovato nelle aree scaricate: il tratto punteggiato è in linea retta. Prova con un punto intermedio.',
     noPathNearby:
       'Nessun percorso adatto entro {{distance}} dal punto {{number}}. Spostalo o traccia questo tratto a mano.',
     noConnection:

@@ -19,8 +19,6 @@ export const terrain: typeof english = {
     title: 'Sole e ombra',
     legend: 'Ombra',
     atTime: 'Ombra alle {{time}}',
-    date: 'Data',
-    changeDate: 'Data: {{date}}',
     time: 'Ora del giorno',
     earlier: '15 minuti prima',
     later: '15 minuti dopo',

@@ -1,75 +1,51 @@
-import {
-  DEFAULT_ACTIVITY_BY_PROFILE,
-  ROUTING_PROFILES,
-  type RoutingProfile,
-} from '@forcella/core/model/activity';
-import { setProfile } from '@forcella/core/planner/editPlan';
+import { getPlanLimit, type SegmentMode } from '@forcella/core/planner/plan';
+import { LIMITS } from '@forcella/core/ways/difficulty';
 import { mdiChevronDown } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
-import { OptionSheet } from '../../components/OptionSheet';
 import { Row } from '../../components/Row';
 import { useStores } from '../../context/AppContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreState } from '../../hooks/useStoreState';
 import { ModeControl } from './ModeControl';
+import { getProfileIcon, RoutingRulesSheet } from './RoutingRulesSheet';
+import { useCanRoute } from './useCanRoute';
 import { useIsNarrow } from './useIsNarrow';
-
-function getProfileIcon(profile: RoutingProfile): string {
-  return ACTIVITY_ICONS[DEFAULT_ACTIVITY_BY_PROFILE[profile]];
-}
 
 export function RoutingControls() {
   const { t } = useTranslation();
-  const { planner } = useStores();
+  const { planner, prompts } = useStores();
   const { plan, mode } = useStoreState(planner);
-  const isOnline = useIsOnline();
+  const canRoute = useCanRoute();
   const isNarrow = useIsNarrow();
-  const [isChoosingProfile, setIsChoosingProfile] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const limit = getPlanLimit(plan);
   const profileName = t(`common.profile.${plan.profile}`);
-  const profileLabel = `${t('planner.profile.title')}: ${profileName}`;
-  const profileButton = {
-    icon: getProfileIcon(plan.profile),
-    onPress: () => setIsChoosingProfile(true),
-  };
+  const limitName = limit === 'viaFerrata' ? t('planner.rules.viaFerrata') : t('planner.rules.upTo', { grade: limit });
+  const names = LIMITS[plan.profile].length > 1 ? [profileName, limitName] : [profileName];
+  const description = `${t('planner.profile.title')}: ${names.join(', ')}`;
+  const rulesButton = { icon: getProfileIcon(plan.profile), onPress: () => setIsSheetOpen(true) };
+
+  function handleModeChange(chosenMode: SegmentMode): void {
+    planner.setMode(chosenMode);
+    if (chosenMode === 'routed' && !canRoute) prompts.showError(t('common.notAvailableOffline'));
+    else prompts.dismissToast();
+  }
 
   return (
     <Row>
       <View style={styles.mode}>
-        <ModeControl
-          label={t('planner.mode.nextSegment')}
-          mode={isOnline ? mode : 'hand'}
-          onChange={planner.setMode}
-        />
+        <ModeControl label={t('planner.mode.nextSegment')} mode={canRoute ? mode : 'hand'} onChange={handleModeChange} />
       </View>
       {isNarrow ? (
-        <IconButton {...profileButton} variant="outlined" label={profileLabel} />
+        <IconButton {...rulesButton} variant="outlined" label={description} />
       ) : (
-        <Chip
-          {...profileButton}
-          label={profileName}
-          accessibilityLabel={profileLabel}
-          trailingIcon={mdiChevronDown}
-        />
+        <Chip {...rulesButton} label={names[names.length - 1]} accessibilityLabel={description} trailingIcon={mdiChevronDown} />
       )}
-      {isChoosingProfile && (
-        <OptionSheet
-          title={t('planner.profile.title')}
-          options={ROUTING_PROFILES.map((value) => ({
-            value,
-            icon: getProfileIcon(value),
-            label: t(`common.profile.${value}`),
-            description: t(`planner.profile.${value}`),
-          }))}
-          value={plan.profile}
-          onChange={(profile) => planner.editPlan((current) => setProfile(current, profile))}
-          onClose={() => setIsChoosingProfile(false)}
-        />
-      )}
+      {isSheetOpen && <RoutingRulesSheet onClose={() => setIsSheetOpen(false)} />}
     </Row>
   );
 }

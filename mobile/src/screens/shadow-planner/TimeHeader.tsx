@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { useFormatter } from '../../i18n/useFormatter';
-import { DateChip } from './DateChip';
+import { DateChip } from '../../components/DateChip';
 import type { PlannerTime } from './usePlannerTime';
 
 export function TimeHeader({ time }: { time: PlannerTime }) {

@@ -1,10 +1,10 @@
 import { routeRefusalSchema } from '@forcella/core/api/route';
 import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES, ROUTING_PROFILES } from '@forcella/core/model/activity';
-import { gradesSchema } from '@forcella/core/model/grades';
 import type { Track } from '@forcella/core/model/track';
-import { SEGMENT_MODES, type Segment } from '@forcella/core/planner/plan';
+import { SEGMENT_MODES, UNANSWERED_CODES, type Segment } from '@forcella/core/planner/plan';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
+import { gradeSchema } from '@forcella/core/ways/difficulty';
 import { z } from 'zod';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { ReadResult } from '../../storage/documentKey';
@@ -19,21 +19,23 @@ import { runInSlices } from '../../tasks/runInSlices';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { Draft } from './plannerState';
 
-const failureSchema = z.union([routeRefusalSchema, z.object({ code: z.literal('unavailable') })]);
+const failureSchema = z.union([routeRefusalSchema, z.object({ code: z.enum(UNANSWERED_CODES) })]);
 const lineSchema = z.object({ track: encodedTrackSchema });
 const segmentSchema = z.discriminatedUnion('kind', [
   lineSchema.extend({ kind: z.enum(['hand', 'pending', 'original']) }),
   lineSchema.extend({ kind: z.literal('failed'), failure: failureSchema }),
   lineSchema.extend({
     kind: z.literal('routed'),
-    grades: gradesSchema,
     isStale: z.boolean().optional(),
+    hasUnknownAccess: z.boolean().optional(),
   }),
 ]);
 const draftSchema = z.object({
   plan: z.object({
     profile: z.enum(ROUTING_PROFILES),
-    points: z.array(coordinateSchema),
+    limit: gradeSchema.optional(),
+    date: z.iso.date().optional(),
+    points: z.array(coordinateSchema.extend({ requested: coordinateSchema.optional() })),
     segments: z.array(segmentSchema),
   }),
   mode: z.enum(SEGMENT_MODES),

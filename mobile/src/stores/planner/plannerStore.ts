@@ -1,7 +1,7 @@
 import { getRoutingProfile } from '@forcella/core/model/activity';
 import type { RouteInput, RouteSummary } from '@forcella/core/model/route';
-import { retryUnanswered } from '@forcella/core/planner/editPlan';
-import { createEmptyPlan, type Plan, type SegmentMode } from '@forcella/core/planner/plan';
+import { retryUnavailable } from '@forcella/core/planner/editPlan';
+import { createEmptyPlan, getPlanRules, type Plan, type SegmentMode } from '@forcella/core/planner/plan';
 import {
   createHistory,
   findUnsavedPlan,
@@ -12,20 +12,25 @@ import {
 } from '@forcella/core/planner/planHistory';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { convertRouteToPlan, getPlanWaypoints } from '@forcella/core/planner/routeConversion';
+import type { TravelRules } from '@forcella/core/ways/access';
+import { formatLocalDate } from '@forcella/core/ways/closures';
+import type { Services } from '../../services/services';
 import type { ReadResult } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createObservable, type Observable } from '../observable';
 import type { RouteStore } from '../routes/routeStore';
 import type { SettingsStore } from '../settings/settingsStore';
+import type { HeightSource } from '../terrain/heightSource';
 import { createDraftRepository } from './draftRepository';
+import { createHarderWayFinder } from './harderWayFinder';
+import { createLegRouter, type LegRouterDependencies } from './legRouter';
 import { isReplaceable, type Draft, type PlannerState } from './plannerState';
 import {
   createSegmentResolver,
   type Resolution,
-  type ResolverDependencies,
 } from './segmentResolver';
 
-/** `mode` is the chosen mode, or `hand` while the phone is offline. */
+/** `mode` is the one that the user has chosen. */
 export type PlanEdit = (plan: Plan, mode: SegmentMode) => Plan;
 
 interface SaveDetails extends Pick<RouteInput, 'name' | 'activity'> {
@@ -47,13 +52,18 @@ interface PlannerStore extends Observable<PlannerState> {
   setMode: (mode: SegmentMode) => void;
   selectPoint: (pointIndex: number | null) => void;
   retryRequests: () => void;
+  /** Whether the next segment can be routed. If not, it falls back to a straight line. */
+  canRoute: () => boolean;
+  getRules: () => TravelRules;
   /** Returns the edited route as it is now. There is none once it has been deleted. */
   getSourceRoute: () => RouteSummary | undefined;
   /** Stores the plan as it is shown. Rejects while `isRouting`. A rejection keeps the draft. */
   savePlan: (details: SaveDetails) => Promise<RouteSummary>;
 }
 
-interface PlannerDependencies extends ResolverDependencies {
+interface PlannerDependencies extends LegRouterDependencies {
+  services: Pick<Services, 'clock' | 'connectivity' | 'errorLog'>;
+  heights: Pick<HeightSource, 'fillElevations'>;
   storage: DocumentStorage;
   routes: Pick<RouteStore, 'getState' | 'getRoute' | 'saveRoute'>;
   settings: SettingsStore;
@@ -76,10 +86,14 @@ function linkSource(plan: Plan, { id, activity }: RouteSummary): Plan {
 }
 
 export function createPlannerStore(dependencies: PlannerDependencies): PlannerStore {
-  const { services, storage, routes, settings } = dependencies;
+  const { services, storage, heights, routes, settings } = dependencies;
   const repository = createDraftRepository(storage, services.errorLog);
   const { getState, setState, subscribe } = createObservable(createEmptyState());
-  const resolver = createSegmentResolver(dependencies, () => getState().plan, applyResolution);
+  const getPlan = () => getState().plan;
+  const getRules = () => getPlanRules(getPlan(), formatLocalDate(services.clock.getTimestampMs()));
+  const legRouter = createLegRouter(dependencies);
+  const resolver = createSegmentResolver({ legRouter, heights, getPlan, getRules }, applyResolution);
+  const harderWayFinder = createHarderWayFinder(legRouter, (harderWay) => updateState({ harderWay }));
 
   function createEmptyState(): PlannerState {
     const plan = createEmptyPlan(settings.getState().defaultProfile);
@@ -91,9 +105,11 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
   }
 
   function updateDraft(changes: Partial<PlannerState>): void {
-    updateState(changes);
+    harderWayFinder.cancelCheck();
+    updateState({ ...changes, harderWay: null });
     const plan = findUnsavedPlan(getState());
     updateState({ isRouting: resolver.updateJobs(), hasUnsavedChanges: plan !== null });
+    if (plan && !getState().isRouting) harderWayFinder.startCheck(getPlan(), getRules());
     repository.writeDraft(plan && { plan, mode: getState().mode }).then(
       () => updateState({ hasDraftWriteFailed: false }),
       () => updateState({ hasDraftWriteFailed: getState().hasUnsavedChanges }),
@@ -124,7 +140,7 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
 
   function retryRequests(): void {
     resolver.resetAttempts();
-    updateDraft({ plan: retryUnanswered(getState().plan) });
+    updateDraft({ plan: retryUnavailable(getState().plan) });
   }
 
   services.connectivity.subscribe((isOnline) => {
@@ -135,6 +151,8 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     getState,
     subscribe,
     retryRequests,
+    getRules,
+    canRoute: () => legRouter.canRoute(getPlan().points.slice(-1)),
     async restoreDraft() {
       const plan = findUnsavedPlan(getState());
       const result: ReadResult<Draft> = plan
@@ -151,12 +169,7 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
       const mode = plan.segments.at(-1)?.kind === 'hand' ? 'hand' : 'routed';
       updateDraft(createInitialState({ plan, mode }));
     },
-    editPlan(edit) {
-      const { plan, mode } = getState();
-      applyHistory(
-        recordEdit(getState(), edit(plan, services.connectivity.getState() ? mode : 'hand')),
-      );
-    },
+    editPlan: (edit) => applyHistory(recordEdit(getState(), edit(getPlan(), getState().mode))),
     undo: () => applyHistory(undoEdit(getState())),
     redo: () => applyHistory(redoEdit(getState())),
     setMode: (mode) => updateDraft({ mode }),

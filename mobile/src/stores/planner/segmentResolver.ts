@@ -2,7 +2,6 @@ import {
   needsRouting,
   replaceSegment,
   type Plan,
-  type RoutingFailure,
   type Segment,
 } from '@forcella/core/planner/plan';
 import {
@@ -10,19 +9,19 @@ import {
   applyRoutingFailure,
   type PointOffset,
 } from '@forcella/core/planner/routingResult';
-import type { HttpClient } from '../../api/httpClient';
-import { requestRoute } from '../../api/requestRoute';
-import type { Services } from '../../services/services';
+import type { TravelRules } from '@forcella/core/ways/access';
+import pLimit from 'p-limit';
 import type { HeightSource } from '../terrain/heightSource';
+import type { LegRouter } from './legRouter';
 
 /** Android queues further requests to a host, and their timeouts would run while they wait. */
 const MAX_CONCURRENT_JOB_COUNT = 4;
-const OFFLINE_FAILURE: RoutingFailure = { code: 'unavailable' };
 
-export interface ResolverDependencies {
-  services: Pick<Services, 'connectivity' | 'errorLog'>;
-  http: HttpClient;
+interface ResolverDependencies {
+  legRouter: LegRouter;
   heights: Pick<HeightSource, 'fillElevations'>;
+  getPlan: () => Plan;
+  getRules: () => TravelRules;
 }
 
 export interface Resolution {
@@ -32,20 +31,17 @@ export interface Resolution {
 
 /** Loads routes and elevations for a plan's segments. A result for a removed segment is dropped. */
 export function createSegmentResolver(
-  { services, http, heights }: ResolverDependencies,
-  getPlan: () => Plan,
+  { legRouter, heights, getPlan, getRules }: ResolverDependencies,
   onResolved: (resolution: Resolution) => void,
 ) {
+  const runLimited = pLimit(MAX_CONCURRENT_JOB_COUNT);
   const runningJobs = new Map<Segment, AbortController>();
   let attemptedSegments = new WeakSet<Segment>();
 
   async function loadRoute(segment: Segment, signal: AbortSignal) {
-    const { profile, points, segments } = getPlan();
-    const index = segments.indexOf(segment);
-    const request = { profile, waypoints: points.slice(index, index + 2) };
-    const result = services.connectivity.getState()
-      ? await requestRoute(http, request, signal)
-      : OFFLINE_FAILURE;
+    const { points, segments } = getPlan();
+    const [from, to] = points.slice(segments.indexOf(segment));
+    const result = await legRouter.routeLeg({ from, to, rules: getRules() }, signal);
     return (plan: Plan): Resolution =>
       'track' in result
         ? applyRoute(plan, segment, result)
@@ -61,13 +57,10 @@ export function createSegmentResolver(
     });
   }
 
-  async function runJob(segment: Segment): Promise<void> {
-    const controller = new AbortController();
-    runningJobs.set(segment, controller);
-    const applyResult = await (needsRouting(segment)
-      ? loadRoute(segment, controller.signal)
-      : loadElevations(segment));
-    if (controller.signal.aborted) return;
+  async function runJob(segment: Segment, signal: AbortSignal): Promise<void> {
+    if (signal.aborted) return;
+    const applyResult = await (needsRouting(segment) ? loadRoute(segment, signal) : loadElevations(segment));
+    if (signal.aborted) return;
     runningJobs.delete(segment);
     const resolution = applyResult(getPlan());
     // A replaced segment is not marked, because an undo can bring it back.
@@ -91,8 +84,10 @@ export function createSegmentResolver(
         controller.abort();
         runningJobs.delete(segment);
       }
-      for (const segment of segments) {
-        if (runningJobs.size < MAX_CONCURRENT_JOB_COUNT && needsJob(segment)) void runJob(segment);
+      for (const segment of segments.filter(needsJob)) {
+        const controller = new AbortController();
+        runningJobs.set(segment, controller);
+        void runLimited(runJob, segment, controller.signal);
       }
       return segments.some((segment) => needsRouting(segment) && !attemptedSegments.has(segment));
     },

@@ -1,9 +1,9 @@
 import { mdiCalendarBlankOutline } from '@mdi/js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
-import { useNativeViews } from '../../context/AppContext';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useNativeViews } from '../context/AppContext';
+import { useFormatter } from '../i18n/useFormatter';
+import { Chip } from './Chip';
 
 interface DateChipProps {
   dayMs: number;
@@ -21,14 +21,14 @@ export function DateChip({ dayMs, onChange }: DateChipProps) {
       <Chip
         icon={mdiCalendarBlankOutline}
         label={formatDate(dayMs)}
-        accessibilityLabel={t('terrain.shadow.changeDate', { date: formatDate(dayMs) })}
+        accessibilityLabel={t('common.changeDate', { date: formatDate(dayMs) })}
         onPress={() => setIsOpen(true)}
       />
       <DatePicker
         isOpen={isOpen}
         date={date}
         locale={locale}
-        title={t('terrain.shadow.date')}
+        title={t('common.date')}
         confirmLabel={t('common.done')}
         cancelLabel={t('common.cancel')}
         onConfirm={(pickedDate) => {
