@@ -6,12 +6,20 @@ import { MIN_COST_FACTOR } from '../ways/cost';
 /** Targets are merged while that lowers the bound by at most this, so hundreds cost like a few. */
 const MERGE_TOLERANCE_COST = 200;
 
+/**
+ * Real ways wind and climb, so beyond this cost the estimate grows faster than the straight line.
+ * Shorter searches are exact. Longer ones visit far fewer nodes, for a path that can cost a few
+ * percent more than the best.
+ */
+const MAX_EXACT_COST = 2000;
+const DISTANT_SURCHARGE = 0.5;
+
 interface Destination {
   coordinate: Coordinate;
   terminalCost: number;
 }
 
-/** Returns a lower bound of the cost from a coordinate to the best of `destinations`. */
+/** Returns an estimate of the cost from a coordinate to the best of `destinations`. */
 export function createCostEstimate(destinations: readonly Destination[]) {
   const lonScale = Math.cos((destinations.at(0)?.coordinate.lat ?? 0) * RADIANS_PER_DEGREE);
   const costPerDegree = METERS_PER_DEGREE * MIN_COST_FACTOR;
@@ -38,7 +46,9 @@ export function createCostEstimate(destinations: readonly Destination[]) {
   return (coordinate: Coordinate): number => {
     let minCost = Infinity;
     for (let index = 0; index < anchors.length; index++) {
-      const cost = getStraightCost(coordinate, anchors[index].coordinate) + anchors[index].minCost;
+      const straightCost = getStraightCost(coordinate, anchors[index].coordinate);
+      const distantCost = straightCost > MAX_EXACT_COST ? straightCost - MAX_EXACT_COST : 0;
+      const cost = straightCost + distantCost * DISTANT_SURCHARGE + anchors[index].minCost;
       if (cost < minCost) minCost = cost;
     }
     return minCost;

@@ -12,7 +12,7 @@ export interface SearchLabel<Node, Edge> {
 export interface PathSearch<Label extends SearchLabel<unknown, unknown>> {
   /** The cheapest label of each node that `settleNext` has returned. */
   settledLabels: ReadonlyMap<Label['node'], Label>;
-  /** `remainingCost` is a consistent lower bound of the cost from the label to the goal. */
+  /** Paths are the cheapest as long as `remainingCost` never overestimates the cost to the goal. */
   addLabel: (label: Label, remainingCost?: number) => void;
   /** Returns the cheapest label of the next node, or `undefined` when no node is left. */
   settleNext: () => Label | undefined;

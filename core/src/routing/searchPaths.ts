@@ -21,7 +21,7 @@ const NODES_PER_SLICE = 100;
 
 /** Where a search may end. */
 export interface Goal<Target> {
-  /** A consistent lower bound of the cost from `coordinate`, with the terminal cost. */
+  /** Estimates the cost from `coordinate`, with the terminal cost. */
   estimateCost: (coordinate: Coordinate) => number;
   /** Runs before `listArrivals` is called for the edges of `branches`. */
   loadArrivals?: (branches: readonly Branch[]) => TileTask<void>;

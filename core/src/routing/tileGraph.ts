@@ -2,7 +2,6 @@ import { TILE_SETS } from '../api/tileSets';
 import { expandBounds, getBounds, type Bounds } from '../geometry/bounds';
 import {
   formatTileAddress,
-  getTileBounds,
   getTileRange,
   listTiles,
   type TileAddress,
@@ -112,12 +111,7 @@ function* loadTiles(graph: TileGraph, addresses: readonly TileAddress[]): TileTa
   for (const [index, bytes] of contents.entries()) {
     const tile = bytes && (yield* decodeTile(bytes));
     graph.tileStates.set(formatTileAddress(addresses[index]), tile ? 'loaded' : 'missing');
-    if (!tile || bytes.length === 0) continue;
-    // The margin adds the neighbours of a height tile, into which edges at its border lead.
-    yield* loadHeights(
-      graph.heights,
-      expandBounds(getTileBounds(addresses[index]), ROUNDING_MARGIN_M),
-    );
+    if (!tile) continue;
     const { edges, landmarks } = tile;
     for (let start = 0; start < edges.length; start += EDGES_PER_SLICE) {
       yield 0;
@@ -129,7 +123,7 @@ function* loadTiles(graph: TileGraph, addresses: readonly TileAddress[]): TileTa
   }
 }
 
-/** Afterwards, every node in the cell has all its branches. */
+/** Afterwards, every node in the cell has all its branches, and their heights are loaded. */
 export function* openCell(graph: TileGraph, key: number): TileTask<GraphCell> {
   const openedCell = graph.openCells.get(key);
   if (openedCell) return openedCell;
@@ -145,6 +139,8 @@ export function* openCell(graph: TileGraph, key: number): TileTask<GraphCell> {
     landmarks,
     hasMissingTiles: addresses.some((address) => getState(address) === 'missing'),
   };
+  const reachM = cell.branches.reduce((maxM, { lengthM }) => (lengthM > maxM ? lengthM : maxM), 0);
+  if (reachM > 0) yield* loadHeights(graph.heights, expandBounds(bounds, reachM));
   graph.unopenedCells.delete(key);
   graph.openCells.set(key, cell);
   yield 0;

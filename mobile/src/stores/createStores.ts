@@ -33,7 +33,7 @@ export function createStores(services: Services) {
   const http = createHttpClient(services);
   const tileStore = createTileStore(services, storage, http);
   const heights = createHeightSource(tileStore);
-  const router = createRouter(tileStore, heights);
+  const router = createRouter(tileStore);
 
   const settings = createSettingsStore(storage);
   const localization = createLocalizationStore(settings, services.device);

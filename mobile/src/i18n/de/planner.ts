@@ -53,8 +53,8 @@ export const planner: typeof english = {
     clear: 'Alle Punkte löschen',
   },
   notice: {
-    offline: 'Du bist offline. Außerhalb geladener Regionen gibt es nur Luftlinien.',
-    unknownAccess: 'Diese Region stammt aus einer älteren Version. Verbote, Sperren und Schwierigkeiten sind unbekannt, bis du online bist.',
+    offline: 'Du bist offline. Außerhalb deiner Offline-Gebiete gibt es nur Luftlinien.',
+    unknownAccess: 'Dieses Offline-Gebiet stammt aus einer älteren Version. Verbote, Sperren und Schwierigkeiten sind unbekannt, bis du online bist.',
     unrouted_one: 'Ein Abschnitt ist eine Luftlinie und folgt keinem Weg.',
     unrouted_other: '{{count}} Abschnitte sind Luftlinien und folgen keinem Weg.',
     routeNow: 'Wege suchen',
@@ -65,7 +65,7 @@ export const planner: typeof english = {
   },
   failure: {
     unavailable: 'Keine Antwort vom Server. Die gepunktete Strecke ist eine Luftlinie.',
-    notFoundOffline: 'In deinen geladenen Regionen wurde kein Weg gefunden. Die gepunktete Strecke ist eine Luftlinie. Versuche es mit einem Zwischenpunkt.',
+    notFoundOffline: 'In deinen Offline-Gebieten wurde kein Weg gefunden. Die gepunktete Strecke ist eine Luftlinie. Versuche es mit einem Zwischenpunkt.',
     noPathNearby:
       'Bei Punkt {{number}} gibt es im Umkreis von {{distance}} keinen geeigneten Weg. Verschiebe ihn oder wähle Luftlinie.',
     noConnection:

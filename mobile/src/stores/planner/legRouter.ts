@@ -7,6 +7,9 @@ import { copyCoordinate, isRefusal, type RoutingFailure } from '@forcella/core/p
 import type { RoutedLeg } from '@forcella/core/planner/routingResult';
 import { findLeg, type LegQuery } from '@forcella/core/routing/findLeg';
 import type { PathFailure } from '@forcella/core/routing/pathQuery';
+import { createPathTrack } from '@forcella/core/routing/pathTrack';
+import type { TileGraph } from '@forcella/core/routing/tileGraph';
+import type { TileTask } from '@forcella/core/routing/tileTask';
 import { measureGrades } from '@forcella/core/ways/lineGrades';
 import pLimit from 'p-limit';
 import type { HttpClient } from '../../api/httpClient';
@@ -35,6 +38,16 @@ function convertFailure(failure: PathFailure): RoutingFailure {
   return failure.status === 'noWay' ? { code: 'noConnection', waypointIndex: 1 } : { code: 'notFoundOffline' };
 }
 
+function* routeOnPhone(graph: TileGraph, query: LegQuery): TileTask<RoutedLeg | RoutingFailure> {
+  const { profile } = query.rules;
+  if (getDistanceM(query.from, query.to) > MAX_LEG_DISTANCE_M[profile]) return { code: 'legTooLong', waypointIndex: 1 };
+  const result = yield* findLeg(graph, { ...query, acceptsUnknownAccess: true });
+  if (result.status !== 'found') return convertFailure(result);
+  const { line, ways, hasUnknownAccess } = result.path;
+  const { gradeDistancesM } = measureGrades(line, ways, profile);
+  return { track: yield* createPathTrack(graph, result.path), gradeDistancesM, hasUnknownAccess };
+}
+
 export function createLegRouter({ services, http, router, listOfflineRegions }: LegRouterDependencies): LegRouter {
   const { connectivity, errorLog } = services;
   /** Each search holds its own graph in memory. */
@@ -46,19 +59,6 @@ export function createLegRouter({ services, http, router, listOfflineRegions }: 
     return regions.length > 0 && points.every(isCovered);
   }
 
-  async function routeOnPhone(query: LegQuery, signal: AbortSignal): Promise<RoutedLeg | RoutingFailure> {
-    const { profile } = query.rules;
-    if (getDistanceM(query.from, query.to) > MAX_LEG_DISTANCE_M[profile]) return { code: 'legTooLong', waypointIndex: 1 };
-    const result = await router.runSearch(
-      (graph) => findLeg(graph, { ...query, acceptsUnknownAccess: true }),
-      { isStoredOnly: true, signal },
-    );
-    if (result.status !== 'found') return convertFailure(result);
-    const { line, ways, hasUnknownAccess } = result.path;
-    const { gradeDistancesM } = measureGrades(line, ways, profile);
-    return { track: await router.createTrack(result.path), gradeDistancesM, hasUnknownAccess };
-  }
-
   return {
     canRoute: (points) => connectivity.getState() || isDownloaded(points),
     async routeLeg(query, signal) {
@@ -67,8 +67,8 @@ export function createLegRouter({ services, http, router, listOfflineRegions }: 
         ? await requestRoute(http, { ...query.rules, waypoints }, signal)
         : { code: 'deferred' };
       if ('track' in answer || isRefusal(answer) || !isDownloaded(waypoints)) return answer;
-      const routeAlone = () => runAlone(routeOnPhone, query, signal);
-      return (await errorLog.runBestEffort('planner.routeOnPhone', routeAlone)) ?? answer;
+      const runSearch = () => router.runSearch((graph) => routeOnPhone(graph, query), { isStoredOnly: true, signal });
+      return (await errorLog.runBestEffort('planner.routeOnPhone', () => runAlone(runSearch))) ?? answer;
     },
   };
 }

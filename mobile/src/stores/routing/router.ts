@@ -1,11 +1,6 @@
-import { densifyOnGround } from '@forcella/core/geometry/densifyOnGround';
-import { roundPoint } from '@forcella/core/geometry/roundPoint';
-import type { Track } from '@forcella/core/model/track';
-import type { FoundPath } from '@forcella/core/routing/foundPath';
 import { createTileGraph, type TileGraph } from '@forcella/core/routing/tileGraph';
 import { runTileTask, type TileTask } from '@forcella/core/routing/tileTask';
 import { runInSlices } from '../../tasks/runInSlices';
-import type { HeightSource } from '../terrain/heightSource';
 import type { TileStore } from '../tiles/tileStore';
 
 interface SearchOptions {
@@ -22,13 +17,10 @@ export interface Router {
     createTask: (graph: TileGraph) => TileTask<Result>,
     options?: SearchOptions,
   ) => Promise<Result>;
-  /** Returns the line of `path` with elevations, as far as height tiles are in reach. */
-  createTrack: (path: Pick<FoundPath<unknown>, 'line'>) => Promise<Track>;
 }
 
 export function createRouter(
   tileStore: Pick<TileStore, 'getTile' | 'readStoredTile'>,
-  heights: Pick<HeightSource, 'fillElevations'>,
 ): Router {
   return {
     runSearch(createTask, { isStoredOnly, signal } = {}) {
@@ -38,9 +30,6 @@ export function createRouter(
         (kind, address) => (signal?.aborted ? Promise.resolve(null) : readTile(kind, address)),
         runInSlices,
       );
-    },
-    async createTrack({ line }) {
-      return (await heights.fillElevations(densifyOnGround(line))).map(roundPoint);
     },
   };
 }
