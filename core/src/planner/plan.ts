@@ -1,7 +1,7 @@
 import type { RouteRefusal } from '../api/route';
 import { densifyLine } from '../geometry/densifyLine';
 import { getDistanceM } from '../geometry/sphere';
-import type { RoutingProfile } from '../model/activity';
+import { DEFAULT_ACTIVITY_BY_PROFILE, getRoutingProfile, type Activity, type RoutingProfile } from '../model/activity';
 import type { RouteSummary } from '../model/route';
 import type { Coordinate, Track } from '../model/track';
 import type { TravelRules } from '../ways/access';
@@ -63,6 +63,11 @@ export interface Plan {
 
 export function createEmptyPlan(profile: RoutingProfile): Plan {
   return { profile, points: [], segments: [] };
+}
+
+/** Returns the activity of the edited route, unless the user has chosen another profile. */
+export function getPlanActivity({ profile, source }: Plan): Activity {
+  return source && getRoutingProfile(source.activity) === profile ? source.activity : DEFAULT_ACTIVITY_BY_PROFILE[profile];
 }
 
 /** Returns the hardest grade that routed segments may have. */

@@ -66,6 +66,7 @@ export const MAP_COLORS = {
   route: '#9333EA',
   walked: '#8D949C',
   recording: '#E5177B',
+  steepGround: '#DC143C',
   casing: '#FFFFFF',
   position: '#1A73E8',
   positionOffRoute: '#F59E0B',

@@ -58,6 +58,7 @@ export const planner: typeof english = {
     unrouted_one: 'Ein Abschnitt ist eine Luftlinie und folgt keinem Weg.',
     unrouted_other: '{{count}} Abschnitte sind Luftlinien und folgen keinem Weg.',
     routeNow: 'Wege suchen',
+    steep: 'Rot markiert: {{distance}} weglos in Hängen über 35°.',
     pointMoved: 'Punkt {{number}} wurde um {{distance}} auf einen geeigneten Weg verschoben.',
     pointOffPath:
       'Punkt {{number}} liegt {{distance}} abseits geeigneter Wege. Dieses Stück ist eine Luftlinie.',

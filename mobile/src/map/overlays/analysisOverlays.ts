@@ -20,7 +20,7 @@ const HIGHLIGHT_WIDTH = 20;
 /** The map drops a line that is shorter than a pixel, so a shorter range is marked by a dot. */
 const MIN_LINE_LENGTH_M = 30;
 
-function createRangeFeature(
+export function createRangeFeature(
   routeIndex: RouteIndex,
   { startM, endM }: DistanceRange,
   properties?: GeoJsonProperties,

@@ -16,6 +16,7 @@ import { PlanPanel } from './PlanPanel';
 import { PlanTools } from './PlanTools';
 import { SavePlanSheet } from './SavePlanSheet';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
+import { usePlanAnalysis } from './usePlanAnalysis';
 import { usePlanCamera } from './usePlanCamera';
 import { usePlanSummary } from './usePlanSummary';
 
@@ -23,7 +24,8 @@ export function PlanEditor() {
   const { t } = useTranslation();
   const plan = useStoreSelection(useStores().planner, (state) => state.plan);
   const summary = usePlanSummary(plan);
-  const { camera, showPosition, startAtPosition } = usePlanCamera();
+  const { camera, showBounds, showPosition, startAtPosition } = usePlanCamera();
+  const analysis = usePlanAnalysis(plan, showBounds);
   const [touchedSample, setTouchedSample] = useState<ProfileSample | null>(null);
   const cursor =
     summary?.elevationProfile?.samples.find((sample) => sample === touchedSample) ?? null;
@@ -34,7 +36,7 @@ export function PlanEditor() {
 
   return (
     <View style={styles.screen}>
-      <PlanMap camera={camera} cursor={cursor} bottomInset={panelSize.height}>
+      <PlanMap camera={camera} analysis={analysis} cursor={cursor} bottomInset={panelSize.height}>
         <MapHeader>
           {plan.segments.length > 0 && (
             <Button
@@ -55,6 +57,7 @@ export function PlanEditor() {
       <PlanPanel
         onLayout={handlePanelLayout}
         summary={summary}
+        analysis={analysis}
         cursor={cursor}
         onCursorChange={setTouchedSample}
         onStartAtPosition={startAtPosition}

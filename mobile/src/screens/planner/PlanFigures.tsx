@@ -3,44 +3,45 @@ import type { ProfileSample } from '@forcella/core/statistics/elevationProfile';
 import { mdiArrowBottomRight, mdiArrowTopRight } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AnalysisSummary } from '../../components/analysis/AnalysisSummary';
 import { FigureGrid } from '../../components/FigureGrid';
+import { LongerTimeNotice } from '../../components/figures/LongerTimeNotice';
 import { IconLabel } from '../../components/IconLabel';
 import { ProfileChart } from '../../components/profile/ProfileChart';
 import { Row } from '../../components/Row';
+import { formatClimb, markAsMinimum } from '../../i18n/figureText';
 import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../styles/theme';
-import { GradeBadges } from './GradeBadges';
 import { useIsNarrow } from './useIsNarrow';
+import type { PlanAnalysis } from './usePlanAnalysis';
 
 const CHART_HEIGHT = 44;
 
 export interface PlanFiguresProps {
   summary: PlanSummary | null;
+  analysis: PlanAnalysis;
   cursor: ProfileSample | null;
   onCursorChange: (cursor: ProfileSample) => void;
 }
 
-export function PlanFigures({ summary, cursor, onCursorChange }: PlanFiguresProps) {
+export function PlanFigures({ summary, analysis, cursor, onCursorChange }: PlanFiguresProps) {
   const { t } = useTranslation();
-  const { formatDistance, formatDuration, formatElevation } = useFormatter();
+  const formatter = useFormatter();
   const isNarrow = useIsNarrow();
   if (!summary) return null;
 
-  const { distanceM, durationSec, ascentM, descentM, elevationProfile, lacksElevations } = summary;
-  const lowerBoundSign = lacksElevations ? '≥' : '';
-  const formatClimb = (climbM: number) =>
-    elevationProfile ? lowerBoundSign + formatElevation(climbM) : '–';
+  const { distanceM, durationSec, ascentM, descentM, elevationProfile, elevationCoverage } = summary;
   const climbs = (
     <>
       <IconLabel
         icon={mdiArrowTopRight}
         iconLabel={t('common.ascent')}
-        text={formatClimb(ascentM)}
+        text={formatClimb(formatter, ascentM, elevationCoverage)}
       />
       <IconLabel
         icon={mdiArrowBottomRight}
         iconLabel={t('common.descent')}
-        text={formatClimb(descentM)}
+        text={formatClimb(formatter, descentM, elevationCoverage)}
       />
     </>
   );
@@ -51,19 +52,20 @@ export function PlanFigures({ summary, cursor, onCursorChange }: PlanFiguresProp
         <View style={styles.mainFigures}>
           <FigureGrid
             figures={[
-              { label: t('common.distance'), value: formatDistance(distanceM) },
-              { label: t('common.duration'), value: lowerBoundSign + formatDuration(durationSec) },
+              { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
+              { label: t('common.duration'), value: markAsMinimum(formatter.formatDuration(durationSec), elevationCoverage) },
             ]}
           />
         </View>
         {!isNarrow && <View style={styles.climbs}>{climbs}</View>}
       </Row>
-      <Row isWrapping>
-        {isNarrow && climbs}
-        <GradeBadges grades={summary.grades} />
-      </Row>
+      {isNarrow && <Row isWrapping>{climbs}</Row>}
+      <LongerTimeNotice figures={summary} />
+      <AnalysisSummary view={analysis} />
       <ProfileChart
         profile={elevationProfile}
+        coloredRanges={analysis.coloredRanges}
+        selectedRanges={analysis.selectedRanges}
         height={CHART_HEIGHT}
         cursor={cursor}
         onCursorChange={onCursorChange}

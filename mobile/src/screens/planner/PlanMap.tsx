@@ -9,24 +9,26 @@ import { createCursorOverlay } from '../../map/overlays/cursorOverlay';
 import { TrailMap } from '../../map/TrailMap';
 import { usePositionOverlay } from '../../map/usePositionOverlay';
 import { createPlanOverlays, PRESSABLE_LAYER_IDS } from './planOverlays';
+import type { PlanAnalysis } from './usePlanAnalysis';
 import { usePointMarkers } from './usePointMarkers';
 
 interface PlanMapProps {
   camera: CameraTarget;
+  analysis: PlanAnalysis;
   cursor: Coordinate | null;
   /** Height of the panel that covers the bottom of the map. */
   bottomInset: number;
   children: ReactNode;
 }
 
-export function PlanMap({ camera, cursor, bottomInset, children }: PlanMapProps) {
+export function PlanMap({ camera, analysis, cursor, bottomInset, children }: PlanMapProps) {
   const { planner } = useStores();
   const { plan, selectedPointIndex } = useStoreState(planner);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const markers = usePointMarkers(viewport);
-  const planOverlays = useMemo(() => createPlanOverlays(plan), [plan]);
+  const [lineOverlay, pointOverlay] = useMemo(() => createPlanOverlays(plan), [plan]);
   const cursorOverlay = useMemo(() => createCursorOverlay(cursor), [cursor]);
-  const overlays = [...planOverlays, usePositionOverlay(useCurrentFix()), cursorOverlay];
+  const overlays = [analysis.highlightOverlay, analysis.steepOverlay, lineOverlay, analysis.coloredLineOverlay, pointOverlay, usePositionOverlay(useCurrentFix()), cursorOverlay];
 
   function handlePress({ coordinate, featureProperties }: MapPress): void {
     const { pointIndex, segmentIndex } = featureProperties ?? {};

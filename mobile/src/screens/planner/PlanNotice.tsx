@@ -2,7 +2,7 @@ import { MAX_LEG_DISTANCE_M, MAX_SNAP_DISTANCE_M } from '@forcella/core/api/rout
 import { routeUnanswered } from '@forcella/core/planner/editPlan';
 import type { HarderWay } from '@forcella/core/planner/harderWay';
 import { isRefusal, isUnanswered } from '@forcella/core/planner/plan';
-import { mdiCloudOffOutline, mdiImageFilterHdr } from '@mdi/js';
+import { mdiCloudOffOutline, mdiImageFilterHdr, mdiSlopeDownhill } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useStores } from '../../context/AppContext';
@@ -11,14 +11,16 @@ import { useStoreState } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useCanRoute } from './useCanRoute';
 
-export function PlanNotice() {
+export function PlanNotice({ steepLengthM }: { steepLengthM: number }) {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
   const { plan, harderWay, hasDraftWriteFailed } = useStoreState(useStores().planner);
   const hasUnknownAccess = plan.segments.some((segment) => segment.kind === 'routed' && segment.hasUnknownAccess);
 
   return (
     <>
       {hasDraftWriteFailed && <Notice tone="danger" message={t('planner.notice.draftWriteFailed')} />}
+      {steepLengthM > 0 && <Notice tone="danger" icon={mdiSlopeDownhill} message={t('planner.notice.steep', { distance: formatDistance(steepLengthM) })} />}
       {hasUnknownAccess && <Notice tone="warning" message={t('planner.notice.unknownAccess')} />}
       <FallbackNotice />
       {/* A harder way is the cause of the refusal or of the moved point. */}

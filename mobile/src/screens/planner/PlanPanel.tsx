@@ -54,7 +54,7 @@ function PlanOverview({ onStartAtPosition, ...figureProps }: Omit<PlanPanelProps
           {t('planner.editing', { name: source.name })}
         </AppText>
       )}
-      <PlanNotice />
+      <PlanNotice steepLengthM={figureProps.analysis.steepLengthM} />
       {pointCount > 1 ? (
         <PlanFigures {...figureProps} />
       ) : (

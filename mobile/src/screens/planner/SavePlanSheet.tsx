@@ -1,10 +1,10 @@
 import {
   ACTIVITIES,
-  DEFAULT_ACTIVITY_BY_PROFILE,
   getRoutingProfile,
 } from '@forcella/core/model/activity';
 import { truncateText } from '@forcella/core/model/name';
 import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
+import { getPlanActivity } from '@forcella/core/planner/plan';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,10 +54,7 @@ function SavePlanForm({ onSaved }: { onSaved: (routeId: string) => void }) {
       ? truncateText(t('planner.save.copyName', { name: original.name }), MAX_NAME_LENGTH)
       : (source?.name ?? ''),
   );
-  const [activity, setActivity] = useState(
-    activities.find((candidate) => candidate === source?.activity) ??
-      DEFAULT_ACTIVITY_BY_PROFILE[plan.profile],
-  );
+  const [activity, setActivity] = useState(getPlanActivity(plan));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const hasName = name.trim() !== '';
 

@@ -1,12 +1,16 @@
+import type { DistanceRange } from '@forcella/core/analysis/ranges';
 import { thinTrack } from '@forcella/core/geometry/thinTrack';
+import type { RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Plan, Segment } from '@forcella/core/planner/plan';
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { MapOverlay, OverlayLayer } from '../../map/mapDescription';
+import { createRangeFeature } from '../../map/overlays/analysisOverlays';
 import { createFeatureSource, createPointFeature } from '../../map/overlays/features';
 import {
   createLineLayers,
   createTrackFeature,
+  LINE_LAYOUT,
   MAX_DRAWN_POINT_COUNT,
 } from '../../map/overlays/lineOverlay';
 import { MAP_COLORS } from '../../styles/theme';
@@ -47,6 +51,14 @@ const POINT_LAYERS: OverlayLayer[] = [
     },
   },
 ];
+const STEEP_LAYERS: OverlayLayer[] = [
+  {
+    id: 'plan-steep',
+    type: 'line',
+    layout: LINE_LAYOUT,
+    paint: { 'line-color': MAP_COLORS.steepGround, 'line-width': 20, 'line-opacity': 0.7 },
+  },
+];
 
 /** Their features have a `pointIndex` or a `segmentIndex`. */
 export const PRESSABLE_LAYER_IDS = [POINT_LAYERS[0].id, CASING_LAYER.id];
@@ -74,4 +86,13 @@ export function createPlanOverlays({ points, segments }: Plan): MapOverlay[] {
       beforeLayerId: OVERLAY_SLOTS.points,
     },
   ];
+}
+
+export function createSteepOverlay(routeIndex: RouteIndex | undefined, ranges: readonly DistanceRange[]): MapOverlay {
+  return {
+    id: 'plan-steep',
+    source: createFeatureSource(routeIndex ? ranges.map((range) => createRangeFeature(routeIndex, range)) : []),
+    layers: STEEP_LAYERS,
+    beforeLayerId: OVERLAY_SLOTS.lines,
+  };
 }

@@ -183,6 +183,7 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
         ...details,
         id: shouldReplaceSource && isReplaceable(source) ? source?.id : undefined,
         type: 'planned',
+        limit: plan.limit,
         track: getPlanTrack(plan),
         waypoints: getPlanWaypoints(plan),
       });

@@ -1,0 +1,31 @@
+import type { Bounds } from '@forcella/core/geometry/bounds';
+import { getPlanActivity, type Plan } from '@forcella/core/planner/plan';
+import { getPlanTrack } from '@forcella/core/planner/planSummary';
+import { useMemo } from 'react';
+import { useAnalysisView, type AnalysisView } from '../../components/analysis/useAnalysisView';
+import type { MapOverlay } from '../../map/mapDescription';
+import { createSteepOverlay } from './planOverlays';
+
+export interface PlanAnalysis extends AnalysisView {
+  /** The length that leaves the paths on ground steeper than 35 degrees. */
+  steepLengthM: number;
+  /** Marks that length. It goes below the plan's line. */
+  steepOverlay: MapOverlay;
+}
+
+/** Analyses the plan once no segment is pending. */
+export function usePlanAnalysis(plan: Plan, onSelectionChanged: (bounds: Bounds | null) => void): PlanAnalysis {
+  const { segments } = plan;
+  const track = useMemo(
+    () => (segments.some(({ kind }) => kind === 'pending') ? null : getPlanTrack({ segments })),
+    [segments],
+  );
+  const view = useAnalysisView(track, getPlanActivity(plan), onSelectionChanged);
+  const analysis = view.result?.status === 'loaded' ? view.result.analysis : undefined;
+  const steepFinding = analysis?.findings.find(({ kind }) => kind === 'steepOffPath');
+  const steepOverlay = useMemo(
+    () => createSteepOverlay(analysis?.routeIndex, steepFinding?.sections ?? []),
+    [analysis, steepFinding],
+  );
+  return { ...view, steepLengthM: steepFinding?.lengthM ?? 0, steepOverlay };
+}
