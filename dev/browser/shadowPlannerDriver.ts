@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import type { PlaceId } from '../sample-region/network/places';
-import { readSampleGraph } from '../fake-server/sampleGraph';
+import { readSampleTiles } from '../fake-server/sampleTiles';
 import { traceItinerary } from '../fake-server/traceItinerary';
 import type { Phone } from './phoneDriver';
 
@@ -10,7 +10,7 @@ const VALLEY_PLACE_IDS: PlaceId[] = ['stOswin', 'gorgeMouth', 'waterfall', 'lake
 
 /** Saves a hike through the sample region's gorge. */
 export async function addValleyRoute(phone: Phone): Promise<void> {
-  const { line } = traceItinerary(await readSampleGraph(), VALLEY_PLACE_IDS, 'hike');
+  const { line } = await traceItinerary(await readSampleTiles(), VALLEY_PLACE_IDS, 'hike');
   const track = await phone.page.evaluate(
     (points) => window.forcella.stores.heights.fillElevations(points),
     line,

@@ -8,7 +8,7 @@ import { getRegionKey } from '@forcella/mobile/src/stores/regions/offlineRegion'
 import { getSummaryKey } from '@forcella/mobile/src/stores/routes/routeDocuments';
 import { createGpxWaypoint } from '@forcella/test/builders/gpx';
 import { createRouteInput } from '@forcella/test/builders/library';
-import { createPlan, T2_GRADES } from '@forcella/test/builders/plan';
+import { createPlan } from '@forcella/test/builders/plan';
 import { startGuidance } from '@forcella/test/builders/runningGuidance';
 import { flushPromises } from '@forcella/test/builders/stores';
 import { createTour } from '@forcella/test/builders/tour';
@@ -35,7 +35,7 @@ async function addLibrary({ routes, pois }: Stores): Promise<void> {
     ...(index === 100 && { isAfterBreak: true as const }),
   }));
   const moments = [{ ...track[50], id: 'ibex', note: 'Ibex', photoFileName: 'ibex.jpg' }];
-  const waypoints = [{ ...ORIGIN, routed: true, trackIndex: 0, grades: T2_GRADES }];
+  const waypoints = [{ ...ORIGIN, routed: true, trackIndex: 0 }];
   await routes.saveRoute({
     id: 'recorded',
     name: 'Gipfel 🏔',

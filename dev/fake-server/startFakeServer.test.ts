@@ -1,19 +1,21 @@
-import { readFileSync } from 'node:fs';
 import { getPremiumTileSet } from '@forcella/core/api/serverInfo';
 import { getTilePath, TILE_SETS } from '@forcella/core/api/tileSets';
-import { getTileAddress } from '@forcella/core/geometry/tiles';
+import { getTileAddress, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import { connectEdges } from '@forcella/core/guidance/map-matching/pathGraph';
+import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { ACTIVITIES, getRoutingProfile } from '@forcella/core/model/activity';
 import { ORIGIN } from '@forcella/test/builders/track';
 import { afterAll, describe, expect, it } from 'vitest';
-import { SAMPLE_FILES, SAMPLE_PREMIUM_MAP } from '../sample-region/sampleFiles';
-import { readSampleGraph } from './sampleGraph';
+import { getSquareBounds, MAPPED_RADIUS_M } from '../sample-region/plane';
+import { SAMPLE_PREMIUM_MAP } from '../sample-region/sampleFiles';
+import { readSampleTiles } from './sampleTiles';
 import { startFakeServer } from './startFakeServer';
 import { SAMPLE_TOURS } from './tours/createSampleTours';
 import { traceItinerary } from './traceItinerary';
 
 const server = await startFakeServer();
 afterAll(server.close);
-const graph = await readSampleGraph();
+const sources = await readSampleTiles();
 
 it.each(Object.entries({ ...TILE_SETS, premium: getPremiumTileSet(SAMPLE_PREMIUM_MAP) }))(
   'serves a %s tile at the centre of the sample region',
@@ -26,24 +28,23 @@ it.each(Object.entries({ ...TILE_SETS, premium: getPremiumTileSet(SAMPLE_PREMIUM
   },
 );
 
-describe('the sample paths', () => {
-  const { ways } = JSON.parse(readFileSync(SAMPLE_FILES.network, 'utf8'));
+describe('the sample paths', async () => {
+  const range = getTileRange(getSquareBounds(MAPPED_RADIUS_M), TILE_SETS.junctions.maxZoom);
+  const contents = await Promise.all(listTiles(range).map(sources.junctions.getTile));
+  const edges = contents.flatMap((bytes) => (bytes ? decodeJunctionTile(bytes).edges : []));
 
   it.each([
     ['sacGrade', [1, 2, 3, 4, 5, 6]],
     ['mtbGrade', [0, 1, 2, 3, 4, 5, 6]],
     ['isViaFerrata', [true]],
   ])('include %s %j', (key, values) => {
-    expect(ways.map(({ attributes }) => attributes[key])).toEqual(expect.arrayContaining(values));
+    expect(edges.map(({ way }) => way[key])).toEqual(expect.arrayContaining(values));
   });
 
   it('meet in at least 40 junctions', () => {
-    const vertices = ways
-      .flatMap(({ positions }) => positions)
-      .map(([lon, lat]) => graph.findNearestVertex({ lat, lon }, () => true));
-    expect(new Set(vertices.filter(({ edges }) => edges.length > 2)).size).toBeGreaterThanOrEqual(
-      40,
-    );
+    const nodes = new Map();
+    connectEdges(edges, nodes);
+    expect([...nodes.values()].filter(({ branches }) => branches.length > 2).length).toBeGreaterThanOrEqual(40);
   });
 });
 
@@ -52,13 +53,10 @@ describe('the sample tours', () => {
     expect(new Set(SAMPLE_TOURS.map(({ activity }) => activity))).toEqual(new Set(ACTIVITIES));
   });
 
-  it('are easy only on ways up to T1 and S1', () => {
-    const hasHarderWay = ({ via, activity }) =>
-      traceItinerary(graph, via, getRoutingProfile(activity)).ways.some(
-        (way) => way.sacGrade > 1 || way.mtbGrade > 1,
-      );
-    expect(
-      SAMPLE_TOURS.filter(({ difficulty }) => difficulty === 'easy').filter(hasHarderWay),
-    ).toEqual([]);
+  it('are easy only on ways up to T1 and S1', async () => {
+    for (const { via, activity } of SAMPLE_TOURS.filter(({ difficulty }) => difficulty === 'easy')) {
+      const { ways } = await traceItinerary(sources, via, getRoutingProfile(activity));
+      expect(ways.filter((way) => way.sacGrade > 1 || way.mtbGrade > 1)).toEqual([]);
+    }
   });
 });

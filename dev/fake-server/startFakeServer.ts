@@ -7,9 +7,8 @@ import { pino } from 'pino';
 import { getSquareBounds, MAPPED_RADIUS_M } from '../sample-region/plane';
 import { SAMPLE_FILES, SAMPLE_PREMIUM_MAP } from '../sample-region/sampleFiles';
 import { createMemoryTourRepository } from './memoryTourRepository';
-import { readSampleGraph } from './sampleGraph';
-import { createSampleRouter } from './sampleRouter';
 import { readSampleTiles } from './sampleTiles';
+import { createTileReader, createTileRouter } from './tileRouter';
 import { createSampleTours } from './tours/createSampleTours';
 
 /** Serves the sample region through the real app, with Node alone. It defaults to a free port. */
@@ -20,7 +19,7 @@ export async function startFakeServer(address?: {
   const terrain = openTerrain(await indexGeoTiffs([SAMPLE_FILES.elevation]), createTileCache());
   const { elevationModel } = terrain;
   const { premium, ...bundledSources } = await readSampleTiles();
-  const graph = await readSampleGraph();
+  const tileSources = { ...bundledSources, ...terrain.tileSources };
 
   const app = createApp({
     logger: pino({ level: 'error' }),
@@ -29,10 +28,10 @@ export async function startFakeServer(address?: {
       elevationResolutionM: elevationModel.resolutionM,
       elevationAttribution: '',
     },
-    tourRepository: createMemoryTourRepository(await createSampleTours(graph, elevationModel)),
-    router: createSampleRouter(graph),
+    tourRepository: createMemoryTourRepository(await createSampleTours(bundledSources, elevationModel)),
+    router: createTileRouter(createTileReader(tileSources)),
     elevationModel,
-    tileSources: { ...bundledSources, ...terrain.tileSources },
+    tileSources,
     terrainOverlays: terrain.overlays,
     premiumMaps: [{ map: SAMPLE_PREMIUM_MAP, tileSource: premium }],
     checkHealth: () => Promise.resolve(),

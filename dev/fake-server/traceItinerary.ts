@@ -1,26 +1,50 @@
+import type { PathEdge } from '@forcella/core/junctions/junctionTile';
 import type { RoutingProfile } from '@forcella/core/model/activity';
-import { isWayAllowed } from '@forcella/server/routing/wayRules';
+import type { Coordinate } from '@forcella/core/model/track';
+import { findPath } from '@forcella/core/routing/findPath';
+import type { FoundPath } from '@forcella/core/routing/foundPath';
+import { createTileGraph, type TileGraph } from '@forcella/core/routing/tileGraph';
+import { runTileTask, type TileTask } from '@forcella/core/routing/tileTask';
+import { getCostFactor } from '@forcella/core/ways/cost';
+import { DEFAULT_LIMITS } from '@forcella/core/ways/difficulty';
 import type { PlaceId } from '../sample-region/network/places';
-import { findShortestPath, type GraphPath } from './findShortestPath';
-import type { SampleGraph, WayFilter } from './sampleGraph';
+import { readSamplePlaces } from '../sample-region/readSamplePlaces';
+import type { SampleTileSources } from '../sample-region/sampleFiles';
+import { createTileReader } from './tileRouter';
 
-/** Unlike the planner, a written tour on foot may lead over alpine paths and via ferratas. */
+const SUMMER_DATE = '2027-07-01';
+const MAX_PLACE_OFFSET_M = 500;
+/** Above the cost factor of every level way. */
+const UNIFORM_COST_FACTOR = 100;
+
+type Itinerary = Pick<FoundPath<unknown>, 'line' | 'ways'>;
+
+function* joinPoints(graph: TileGraph, points: Coordinate[], profile: RoutingProfile): TileTask<Itinerary> {
+  const query = {
+    rules: { profile, limit: profile === 'hike' ? 'viaFerrata' : DEFAULT_LIMITS[profile], date: SUMMER_DATE },
+    maxOffsetM: MAX_PLACE_OFFSET_M,
+    getPenaltyFactor: ({ way }: PathEdge) => UNIFORM_COST_FACTOR / getCostFactor(way, profile, 0),
+  } as const;
+  const itinerary: Itinerary = { line: [], ways: [] };
+  for (let index = 1; index < points.length; index++) {
+    const result = yield* findPath(graph, { ...query, from: points[index - 1] }, [points[index]]);
+    if (result.status !== 'found') throw new Error(`points[${index}] must be reachable by ${profile}, received ${result.status}`);
+    itinerary.line = itinerary.line.slice(0, -1).concat(result.path.line);
+    itinerary.ways = itinerary.ways.concat(result.path.ways);
+  }
+  return itinerary;
+}
+
+/**
+ * Joins places by the shortest ways. Unlike the planner, a written tour prefers no kind of way, and
+ * on foot it may lead over alpine paths and via ferratas.
+ */
 export function traceItinerary(
-  graph: SampleGraph,
+  { junctions }: Pick<SampleTileSources, 'junctions'>,
   placeIds: PlaceId[],
   profile: RoutingProfile,
-): GraphPath {
-  const isUsable: WayFilter = (way) =>
-    profile === 'hike' ? !way.isWalkingBanned : isWayAllowed(way, profile);
-  const vertices = placeIds.map((id) => graph.findNearestVertex(graph.places[id], isUsable));
-  const legs = vertices.slice(1).map((goal, index) => {
-    const leg = findShortestPath(vertices[index], goal, isUsable);
-    if (!leg)
-      throw new Error(`No ${profile} way leads from ${placeIds[index]} to ${placeIds[index + 1]}`);
-    return leg;
-  });
-  return {
-    line: [vertices[0].coordinate, ...legs.flatMap(({ line }) => line.slice(1))],
-    ways: legs.flatMap(({ ways }) => ways),
-  };
+): Promise<Itinerary> {
+  const places = readSamplePlaces();
+  const points = placeIds.map((id) => places[id]);
+  return runTileTask(joinPoints(createTileGraph(), points, profile), createTileReader({ junctions }));
 }

@@ -1,9 +1,6 @@
-import type { Grades } from '@forcella/core/model/grades';
 import { appendPoint } from '@forcella/core/planner/editPlan';
 import { createEmptyPlan, type Plan } from '@forcella/core/planner/plan';
 import { createTrack, type LocalPoint } from './track';
-
-export const T2_GRADES: Grades = { sacGrade: 2, mtbGrade: null, hasUngradedSections: false };
 
 /** A plan that leads east from `ORIGIN`, with a 1 km segment of each of the given kinds. */
 export function createPlan(...kinds: ('hand' | 'pending' | 'routed' | 'original')[]): Plan {
@@ -14,10 +11,7 @@ export function createPlan(...kinds: ('hand' | 'pending' | 'routed' | 'original'
     (result, point) => appendPoint(result, point, 'hand'),
     createEmptyPlan('hike'),
   );
-  const segments = kinds.map((kind, index) => {
-    const { track } = plan.segments[index];
-    return kind === 'routed' ? { kind, track, grades: T2_GRADES } : { kind, track };
-  });
+  const segments = kinds.map((kind, index) => ({ kind, track: plan.segments[index].track }));
   return { ...plan, segments };
 }
 

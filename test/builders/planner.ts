@@ -1,14 +1,16 @@
 import type { RouteRequest } from '@forcella/core/api/route';
+import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import type { Track } from '@forcella/core/model/track';
 import { appendPoint } from '@forcella/core/planner/editPlan';
 import { createHttpClient } from '@forcella/mobile/src/api/httpClient';
 import { createObservable } from '@forcella/mobile/src/stores/observable';
 import { createPlannerStore } from '@forcella/mobile/src/stores/planner/plannerStore';
-import { createFakeErrorLog } from '../fakes/fakeErrorLog';
+import { createRouter } from '@forcella/mobile/src/stores/routing/router';
 import { createFakeKeyValueStorage } from '../fakes/fakeKeyValueStorage';
+import type { WayFixture } from './junctionTiles';
 import { openLibrary } from './library';
-import { T2_GRADES } from './plan';
-import { createPoint } from './track';
+import { createTileReader } from './routing';
+import { createPoint, ORIGIN } from './track';
 
 export const TERRAIN_ELEVATION_M = 1200;
 
@@ -17,8 +19,11 @@ interface HeldRequest extends RouteRequest {
   respond: (status?: number, body?: unknown) => void;
 }
 
-/** Creates the planner store on flat terrain, with a server that holds each request. */
-export async function openPlanner(keyValueStorage = createFakeKeyValueStorage()) {
+/**
+ * Creates the planner store on flat terrain, with a server that holds each request. With
+ * `downloadedWays`, the phone has a region that reaches 5 km from `ORIGIN`.
+ */
+export async function openPlanner(keyValueStorage = createFakeKeyValueStorage(), downloadedWays?: WayFixture[]) {
   const library = await openLibrary(keyValueStorage);
   const connectivity = createObservable(true);
   const requests: HeldRequest[] = [];
@@ -27,7 +32,8 @@ export async function openPlanner(keyValueStorage = createFakeKeyValueStorage())
     new Promise((resolve, reject) => {
       const request = JSON.parse(init?.body as string) as RouteRequest;
       const figures = { distanceM: 0, ascentM: 0, descentM: 0, durationSec: 0 };
-      const route = { ...figures, track: request.waypoints, grades: T2_GRADES, waypoints: [] };
+      const grades = { sacGrade: 2, mtbGrade: null, hasUngradedSections: false };
+      const route = { ...figures, track: request.waypoints, grades, gradeDistancesM: {}, waypoints: [] };
       init?.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
       requests.push({
         ...request,
@@ -35,9 +41,12 @@ export async function openPlanner(keyValueStorage = createFakeKeyValueStorage())
           resolve(new Response(JSON.stringify(body), { status })),
       });
     });
+  const readTile = downloadedWays ? createTileReader(downloadedWays) : async () => null;
   const planner = createPlannerStore({
     ...library,
-    services: { connectivity, errorLog: createFakeErrorLog() },
+    services: { ...library, connectivity },
+    router: createRouter({ getTile: readTile, readStoredTile: readTile }),
+    listOfflineRegions: () => (downloadedWays ? [{ bounds: expandBounds(getBounds([ORIGIN]), 5000) }] : []),
     http: createHttpClient({ config: { serverUrl: '', supportEmail: '' }, fetch: holdRequest }),
     heights: {
       fillElevations: async (track: Track) =>

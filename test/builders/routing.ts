@@ -4,11 +4,8 @@ import { encodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import type { FoundPath } from '@forcella/core/routing/foundPath';
 import type { ReadTile } from '@forcella/core/routing/tileTask';
 import { encodeHeightTile } from '@forcella/core/terrain/heightTile';
-import type { TravelRules } from '@forcella/core/ways/access';
 import { createJunctionTiles, type WayFixture } from './junctionTiles';
 import { createReliefTile, type Relief } from './relief';
-
-export const HIKE_RULES: TravelRules = { profile: 'hike', limit: 'T3', date: '2027-07-01' };
 
 interface NetworkOptions {
   landmarks?: Landmark[];

@@ -1,14 +1,11 @@
-import { createWayGraph } from '@forcella/dev/fake-server/sampleGraph';
-import { createSampleRouter } from '@forcella/dev/fake-server/sampleRouter';
-import { createTrack } from '../builders/track';
-import { createWay } from '../builders/way';
+import { createTileRouter } from '@forcella/dev/fake-server/tileRouter';
+import { createTileReader } from '../builders/routing';
 import { CONTRACT_WAYS, describeRouteContract } from './routeContract';
 
-const ways = CONTRACT_WAYS.map(({ points, highway, sacGrade }) => ({
-  positions: createTrack(points).map(({ lat, lon }) => [lon, lat]),
-  attributes: createWay({ tags: { highway }, sacGrade }),
+const ways = CONTRACT_WAYS.map(({ points, highway, sacGrade = null }) => ({
+  points: points.join(' '),
+  kind: highway === 'path' ? 'path' : 'street',
+  sacGrade,
 }));
 
-describeRouteContract('routing API of the fake server', () =>
-  createSampleRouter(createWayGraph(ways)),
-);
+describeRouteContract("routing API with the phone's router", () => createTileRouter(createTileReader(ways)));

@@ -1,9 +1,9 @@
-import { readSampleGraph } from '@forcella/dev/fake-server/sampleGraph';
+import { readSamplePlaces } from '@forcella/dev/sample-region/readSamplePlaces';
 import { expect, it } from 'vitest';
 import { createPoint, createTrack } from '../builders/track';
 import { launchPhone } from './support/launchPhone';
 
-const { stOswin, chapel } = (await readSampleGraph()).places;
+const { stOswin, chapel } = readSamplePlaces();
 const CORNERS = createTrack([
   [-500, 0],
   [500, 0],

@@ -1,4 +1,4 @@
-import { createPlan, listSegmentKinds, T2_GRADES } from '@forcella/test/builders/plan';
+import { createPlan, listSegmentKinds } from '@forcella/test/builders/plan';
 import { createPoint } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -11,12 +11,12 @@ import {
   insertPoint,
   movePoint,
   prependPoint,
-  retryUnanswered,
   reversePlan,
-  setProfile,
+  routeUnanswered,
+  setRules,
   setSegmentMode,
 } from './editPlan';
-import { isLoop, needsRouting } from './plan';
+import { getPlanLimit, getPlanRules, isLoop, needsRouting } from './plan';
 import { summarizePlan } from './planSummary';
 import { applyRoute, applyRoutingFailure } from './routingResult';
 
@@ -112,8 +112,29 @@ it('changes the mode of one segment', () => {
   ]);
 });
 
+it('gives a new profile its default limit', () => {
+  const plan = setRules(createPlan('routed'), { limit: 'T5' });
+  expect(getPlanLimit(setRules(plan, { profile: 'mtb' }))).toBe('S3');
+});
+
+it('changes nothing when the current limit is chosen again', () => {
+  const plan = createPlan('routed');
+  expect(setRules(plan, { limit: 'T3' })).toBe(plan);
+});
+
+it('routes for today once the chosen date has passed', () => {
+  const plan = setRules(createPlan('routed'), { date: '2026-07-01' });
+  expect(getPlanRules(plan, '2026-12-24').date).toBe('2026-12-24');
+});
+
+it('returns a moved point to where it was placed when the limit changes', () => {
+  const plan = createPlan('pending');
+  const routedPlan = applyRoute(plan, plan.segments[0], { track: [plan.points[0], TARGET] }).plan;
+  expect(setRules(routedPlan, { limit: 'T4' }).points).toEqual(plan.points);
+});
+
 it('reroutes only routed segments for a new profile', () => {
-  expect(listSegmentKinds(setProfile(createPlan('routed', 'hand', 'original'), 'mtb'))).toEqual([
+  expect(listSegmentKinds(setRules(createPlan('routed', 'hand', 'original'), { profile: 'mtb' }))).toEqual([
     'pending',
     'hand',
     'original',
@@ -137,7 +158,7 @@ describe('any sequence of edits and router answers', () => {
     const track = plan.points
       .slice(index, index + 2)
       .map((point) => offsetCoordinate(point, choice, 20));
-    return applyRoute(plan, segment, { track, grades: T2_GRADES }).plan;
+    return applyRoute(plan, segment, { track }).plan;
   }
 
   const edits = [
@@ -153,7 +174,8 @@ describe('any sequence of edits and router answers', () => {
     (plan, { mode }) => closeLoop(plan, mode),
     (plan, { choice }) => answerRequest(answerRequest(plan, choice), choice + 1),
     reversePlan,
-    retryUnanswered,
+    routeUnanswered,
+    (plan, { choice }) => setRules(plan, { limit: `T${1 + (choice % 6)}` }),
   ];
   const offsetM = fc.integer({ min: -900, max: 900 });
   const step = fc.record({

@@ -1,4 +1,4 @@
-import { createPlan, T2_GRADES } from '@forcella/test/builders/plan';
+import { createPlan } from '@forcella/test/builders/plan';
 import { createTrack } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
 import { runToCompletion } from '../tasks/slicedTask';
@@ -20,15 +20,16 @@ it.each([
   expect(runToCompletion(summarizePlan(plan)).durationSec / 60).toBeCloseTo(expectedMin);
 });
 
-it('counts a hand segment as ungraded', () => {
-  expect(runToCompletion(summarizePlan(createPlan('routed', 'hand'))).grades).toEqual({
-    ...T2_GRADES,
-    hasUngradedSections: true,
-  });
+it('adds no step where a recording meets a routed segment', () => {
+  const segments = [
+    { kind: 'original', track: createTrack([[0, 0, 950], [1000, 0, 950]], 100) },
+    { kind: 'routed', track: createTrack([[1000, 0, 1000], [2000, 0, 1000]], 100) },
+  ];
+  expect(runToCompletion(summarizePlan({ profile: 'hike', segments })).ascentM).toBe(0);
 });
 
 it('reports a segment without elevations', () => {
-  expect(runToCompletion(summarizePlan(createPlan('hand'))).lacksElevations).toBe(true);
+  expect(runToCompletion(summarizePlan(createPlan('hand'))).elevationCoverage).toBe('none');
 });
 
 it('gives the profile of a dense zigzag the distance of the whole line', () => {

@@ -3,8 +3,10 @@ import { createPoint, createTrack } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
 import { getTrackStatistics } from '../statistics/trackStatistics';
 import { movePoint, reversePlan } from './editPlan';
+import { isUnanswered } from './plan';
 import { getPlanTrack } from './planSummary';
 import { convertRouteToPlan, getPlanWaypoints } from './routeConversion';
+import { applyRoutingFailure } from './routingResult';
 
 /** A zigzag of 4 km with a break before every seventh point. */
 const LINE = createTrack(
@@ -52,11 +54,17 @@ it('opens a line of one point', () => {
   });
 });
 
-it('restores the modes and grades of a saved plan', () => {
+it('restores the modes of a saved plan', () => {
   const plan = createPlan('hand', 'routed', 'hand');
   expect(reopenPlan(plan)).toEqual(plan);
 });
 
 it('does not take saved original geometry for hand segments', () => {
   expect(reopenPlan(openRoute(LINE))).toEqual(openRoute(LINE));
+});
+
+it('reopens a segment that could not be routed as one that still can be', () => {
+  const plan = createPlan('pending');
+  const failedPlan = applyRoutingFailure(plan, plan.segments[0], { code: 'unavailable' });
+  expect(reopenPlan(failedPlan).segments.map(isUnanswered)).toEqual([true]);
 });

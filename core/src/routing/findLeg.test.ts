@@ -1,5 +1,6 @@
-import { createTileReader, HIKE_RULES } from '@forcella/test/builders/routing';
+import { createTileReader } from '@forcella/test/builders/routing';
 import { createPoint, ORIGIN } from '@forcella/test/builders/track';
+import { createRules } from '@forcella/test/builders/travelRules';
 import { expect, it } from 'vitest';
 import { findLeg } from './findLeg';
 import { createTileGraph } from './tileGraph';
@@ -8,7 +9,7 @@ import { runTileTask } from './tileTask';
 const VALLEY_PATH = '0,0 1000,0 2000,0 3000,0 4000,0 20000,0';
 
 function findLegTo(point, ways, options) {
-  const query = { rules: HIKE_RULES, from: ORIGIN, to: createPoint(point) };
+  const query = { rules: createRules('hike'), from: ORIGIN, to: createPoint(point) };
   return runTileTask(findLeg(createTileGraph(), query), createTileReader(ways, options));
 }
 

@@ -1,5 +1,6 @@
-import { createTileReader, HIKE_RULES, listWayNames } from '@forcella/test/builders/routing';
+import { createTileReader, listWayNames } from '@forcella/test/builders/routing';
 import { createPoint, createTrack, ORIGIN } from '@forcella/test/builders/track';
+import { createRules } from '@forcella/test/builders/travelRules';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { getTileAddress } from '../geometry/tiles';
@@ -9,7 +10,7 @@ import { findPath, findPaths, findPathToNearest } from './findPath';
 import { createTileGraph } from './tileGraph';
 import { runTileTask } from './tileTask';
 
-const QUERY = { from: ORIGIN, rules: HIKE_RULES, maxOffsetM: 50 };
+const QUERY = { from: ORIGIN, rules: createRules('hike'), maxOffsetM: 50 };
 const GOAL = createPoint([1000, 0]);
 const DIRECT = { name: 'Direct', points: '0,0 1000,0' };
 const DETOUR = { name: 'Detour', points: '0,0 500,300 1000,0' };
@@ -292,7 +293,7 @@ describe('on a random grid across tile borders', () => {
           countLinks(properties, fromIndex, toIndex),
         );
         for (const { edge, isForward } of path?.steps ?? []) {
-          expect(isWayAllowed(edge.way, isForward ? 'forward' : 'backward', HIKE_RULES)).toBe(true);
+          expect(isWayAllowed(edge.way, isForward ? 'forward' : 'backward', createRules('hike'))).toBe(true);
         }
       },
     );

@@ -1,7 +1,7 @@
 import type { WayPoint } from '../geometry/densifyOnGround';
 import { getBranchCoordinate, type Branch } from '../guidance/map-matching/pathGraph';
 import type { PathEdge } from '../junctions/junctionTile';
-import type { Way } from '../ways/way';
+import { isOffGround, type Way } from '../ways/way';
 import { listPathEdges } from './pathSearch';
 import type { GraphPosition } from './snapping';
 import { convertDistanceM, MIN_STEP_M, type TravelLabel } from './traversal';
@@ -45,7 +45,7 @@ function listPoints(branch: Branch, fromM: number, toM: number): WayPoint[] {
   });
   if (!branch.isForward) innerPoints.reverse();
   const points = innerPoints.concat(getBranchCoordinate(branch, toM));
-  return way.isBridge || way.isTunnel
+  return isOffGround(way)
     ? points.map((point) => ({ ...point, isOffGround: true }))
     : points;
 }

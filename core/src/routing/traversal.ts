@@ -5,6 +5,7 @@ import {
 } from '../guidance/map-matching/pathGraph';
 import type { PathEdge } from '../junctions/junctionTile';
 import { getCostFactor } from '../ways/cost';
+import { isOffGround } from '../ways/way';
 import { getHeightM, type GraphHeights } from './graphHeights';
 import { findEdgeRestriction, type PathQuery } from './pathQuery';
 import type { SearchLabel } from './pathSearch';
@@ -60,13 +61,12 @@ export function createTraversal<Node>(
 
       const pieceCount = ((lengthM / GRADIENT_WINDOW_M) | 0) + 1;
       const pieceM = lengthM / pieceCount;
-      const isOffGround = edge.way.isBridge || edge.way.isTunnel;
       for (let remainingCount = pieceCount - 1; remainingCount >= 0; remainingCount--) {
         const nextHeightM = getHeightM(
           heights,
           getBranchCoordinate(branch, toM - remainingCount * pieceM),
         );
-        const riseM = isOffGround ? 0 : nextHeightM - heightM || 0;
+        const riseM = isOffGround(edge.way) ? 0 : nextHeightM - heightM || 0;
         gradient += (riseM - gradient * pieceM) / GRADIENT_WINDOW_M;
         heightM = nextHeightM;
         cost += pieceM * penaltyFactor * getCostFactor(edge.way, rules.profile, gradient);

@@ -1,10 +1,10 @@
 import { getRoutingProfile } from '@forcella/core/model/activity';
 import { createTourRecord, type TourRecord } from '@forcella/core/tours/tourRecord';
+import { isUngraded } from '@forcella/core/ways/difficulty';
 import type { ElevationModel } from '@forcella/server/elevation/elevationModel';
 import { addElevations } from '@forcella/server/elevation/addElevations';
-import { getGrades, getWayDifficulty } from '@forcella/server/routing/wayRules';
 import { PLACES, type PlaceId } from '../../sample-region/network/places';
-import type { SampleGraph } from '../sampleGraph';
+import type { SampleTileSources } from '../../sample-region/sampleFiles';
 import { traceItinerary } from '../traceItinerary';
 import { ALPINE_TOURS } from './alpineTours';
 import { BIKE_TOURS } from './bikeTours';
@@ -21,19 +21,19 @@ function listHighlights(via: PlaceId[]): string[] {
 }
 
 export function createSampleTours(
-  graph: SampleGraph,
+  tileSources: Pick<SampleTileSources, 'junctions'>,
   elevationModel: ElevationModel,
 ): Promise<TourRecord[]> {
   return Promise.all(
     SAMPLE_TOURS.map(async ({ via, rating, ...tour }, index) => {
       const profile = getRoutingProfile(tour.activity);
-      const { line, ways } = traceItinerary(graph, via, profile);
+      const { line, ways } = await traceItinerary(tileSources, via, profile);
       return createTourRecord({
         ...tour,
         id: `t${index + 1}`,
         track: (await addElevations(line, elevationModel)) ?? line,
         hasUngradedSections: ways.some(
-          (way) => getGrades(getWayDifficulty(way), profile).hasUngradedSections,
+          (way) => isUngraded(way, profile),
         ),
         ratingAvg: rating?.[0],
         ratingCount: rating?.[1],

@@ -5,9 +5,10 @@ import { writeGpx } from '@forcella/core/gpx/writeGpx';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import type { ElevationModel } from '@forcella/server/elevation/elevationModel';
 import { addElevations } from '@forcella/server/elevation/addElevations';
-import { readSampleGraph } from '../../fake-server/sampleGraph';
+import { readSampleTiles } from '../../fake-server/sampleTiles';
 import { traceItinerary } from '../../fake-server/traceItinerary';
 import type { PlaceId } from '../network/places';
+import { readSamplePlaces } from '../readSamplePlaces';
 import { SAMPLE_FILES } from '../sampleFiles';
 
 const ITINERARY: PlaceId[] = [
@@ -22,10 +23,9 @@ const ITINERARY: PlaceId[] = [
 export async function writeSampleTrack(
   elevationModel: Pick<ElevationModel, 'getElevations'>,
 ): Promise<void> {
-  const graph = await readSampleGraph();
-  const { line } = traceItinerary(graph, ITINERARY, 'hike');
+  const { line } = await traceItinerary(await readSampleTiles(), ITINERARY, 'hike');
   const track = ((await addElevations(line, elevationModel)) ?? line).map(roundPoint);
-  const { larchHut, oswinView } = graph.places;
+  const { larchHut, oswinView } = readSamplePlaces();
   const content: GpxContent = {
     routes: [{ name: 'Lärchenhütte loop', activity: 'hiking', track }],
     waypoints: [

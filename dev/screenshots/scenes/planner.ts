@@ -1,5 +1,5 @@
 import { createPoint } from '@forcella/test/builders/track';
-import { readSampleGraph } from '../../fake-server/sampleGraph';
+import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
 import { readSampleTrack } from '../../sample-region/readSampleTrack';
 import type { Scene } from '../scene';
 
@@ -8,7 +8,7 @@ const PATHLESS_SLOPE = createPoint([-1750, -250]);
 
 export const scene: Scene = {
   async run({ phone, t, capture }) {
-    const { places } = await readSampleGraph();
+    const places = readSamplePlaces();
     await phone.tap(t('map.plan'));
     await capture('planner-empty');
     await phone.map.jumpTo(MAP_CENTER, 12.4);

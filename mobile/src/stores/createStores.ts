@@ -60,8 +60,8 @@ export function createStores(services: Services) {
   const gpxImport = createImportStore({ ...services, storage, settings, routes, pois });
   const elevationRepair = createElevationRepair({ services, routes, heights, tileStore });
   const tours = createTourCatalog({ services, storage, http, tileStore, localization });
-  const planner = createPlannerStore({ services, storage, http, heights, routes, settings });
   const regions = createRegionStore({ services, storage, http, tiles: tileStore, entitlement });
+  const planner = createPlannerStore({ services, storage, http, heights, router, routes, settings, listOfflineRegions: () => (entitlement.getState().pro ? regions.getState().completeRegions : []) });
   const tileOwners = createTileOwners({
     services,
     storage,

@@ -76,6 +76,7 @@ function createInitialState(draft: Draft, unsavedEditCount = 0): PlannerState {
     hasUnsavedChanges: false,
     hasDraftWriteFailed: false,
     isRouting: false,
+    harderWay: null,
     selectedPointIndex: null,
     pointOffsets: [],
   };
@@ -121,7 +122,7 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
   }
 
   function applyHistory(history: PlanHistory): void {
-    if (history.plan === getState().plan) return;
+    if (history.plan === getPlan()) return;
     updateDraft({ ...history, selectedPointIndex: null, pointOffsets: [] });
   }
 
@@ -134,17 +135,17 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     const route = findSourceRoute(plan);
     const currentPlan =
       route && route.activity !== plan.source?.activity ? linkSource(plan, route) : plan;
-    if (currentPlan !== getState().plan)
+    if (currentPlan !== getPlan())
       updateDraft(createInitialState({ plan: currentPlan, mode }, 1));
   }
 
   function retryRequests(): void {
     resolver.resetAttempts();
-    updateDraft({ plan: retryUnavailable(getState().plan) });
+    updateDraft({ plan: retryUnavailable(getPlan()) });
   }
 
   services.connectivity.subscribe((isOnline) => {
-    if (isOnline && getState().hasUnsavedChanges) retryRequests();
+    if (isOnline && getPlan().segments.length > 0) retryRequests();
   });
 
   return {
@@ -174,7 +175,7 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     redo: () => applyHistory(redoEdit(getState())),
     setMode: (mode) => updateDraft({ mode }),
     selectPoint: (selectedPointIndex) => updateState({ selectedPointIndex }),
-    getSourceRoute: () => findSourceRoute(getState().plan),
+    getSourceRoute: () => findSourceRoute(getPlan()),
     async savePlan({ shouldReplaceSource, ...details }) {
       const { plan, undoStack, isRouting } = getState();
       if (isRouting) throw new Error('savePlan requires isRouting to be false');

@@ -80,7 +80,7 @@ export function* prepareRoute(
       contentRevision: FIRST_CONTENT_REVISION,
       ...summarizeMoments(moments),
     },
-    content: { track: encodedTrack, waypoints: [...waypoints] },
+    content: { track: encodedTrack, waypoints: [...waypoints], limit: input.limit },
     moments,
   };
 }

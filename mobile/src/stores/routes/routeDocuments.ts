@@ -2,9 +2,9 @@ import { ELEVATION_COVERAGES } from '@forcella/core/elevation/elevationCoverage'
 import { getBoundsCenter } from '@forcella/core/geometry/bounds';
 import { boundsSchema, coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES } from '@forcella/core/model/activity';
-import { gradesSchema } from '@forcella/core/model/grades';
 import { ROUTE_TYPES, type Moment, type Route } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
+import { gradeSchema } from '@forcella/core/ways/difficulty';
 import { z } from 'zod';
 import type { DocumentKey } from '../../storage/documentKey';
 import { momentSchema } from '../../storage/momentSchema';
@@ -54,9 +54,10 @@ export const routeContentSchema = z.object({
     coordinateSchema.extend({
       routed: z.boolean(),
       trackIndex: z.int(),
-      grades: gradesSchema.optional(),
+      isUnrouted: z.boolean().optional(),
     }),
   ),
+  limit: gradeSchema.optional(),
   /** Only in format version 1. */
   moments: z.array(momentSchema).optional(),
 });

@@ -1,0 +1,78 @@
+import { routeUnanswered } from '@forcella/core/planner/editPlan';
+import { getPlanTrack } from '@forcella/core/planner/planSummary';
+import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
+import { openPlanner } from '@forcella/test/builders/planner';
+
+const ARC = '0,0 0,500 1000,500 1000,0';
+
+const runPendingWork = () => jest.advanceTimersByTimeAsync(1000);
+
+/** Plans 1 km to the east, or to `endEastM`, in a downloaded region with `ways`. */
+async function planLeg({ ways = [ARC], endEastM = 1000, isOnline = false } = {}) {
+  const context = await openPlanner(undefined, ways);
+  context.connectivity.setState(isOnline);
+  context.addPoints(0, endEastM);
+  await runPendingWork();
+  return { ...context, getSegment: () => context.planner.getState().plan.segments[0] };
+}
+
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+describe('inside a downloaded region', () => {
+  it('follows the paths offline', async () => {
+    const { planner } = await planLeg();
+    expect(getTrackStatistics(getPlanTrack(planner.getState().plan)).distanceM).toBeCloseTo(2000, -1);
+  });
+
+  it('routes on the phone when the server fails', async () => {
+    const { requests, getSegment } = await planLeg({ isOnline: true });
+    requests[0].respond(503, {});
+    await runPendingWork();
+    expect(getSegment().kind).toBe('routed');
+  });
+
+  it('refuses a point with no path nearby, as the server does', async () => {
+    const { getSegment } = await planLeg({ endEastM: 3000 });
+    expect(getSegment().failure).toEqual({ code: 'noPathNearby', waypointIndex: 1 });
+  });
+});
+
+describe('a line from tiles of format 1', () => {
+  const ways = [{ points: ARC, footAccess: 'unknown', bikeAccess: 'unknown' }];
+
+  it('is marked as unknown', async () => {
+    expect((await planLeg({ ways })).getSegment().hasUnknownAccess).toBe(true);
+  });
+
+  it('is routed again when the connection returns', async () => {
+    const { connectivity, requests } = await planLeg({ ways });
+    connectivity.setState(true);
+    await runPendingWork();
+    expect(requests).toMatchObject([{ limit: 'T3' }]);
+  });
+});
+
+describe('offline outside the downloaded regions', () => {
+  const planBeyondRegion = () => planLeg({ endEastM: 9000 });
+
+  it('falls back to hand mode', async () => {
+    const { planner, getSegment } = await planBeyondRegion();
+    expect([planner.canRoute(), getSegment().failure]).toEqual([false, { code: 'deferred' }]);
+  });
+
+  it('leaves the line straight when the connection returns', async () => {
+    const { connectivity, requests } = await planBeyondRegion();
+    connectivity.setState(true);
+    await runPendingWork();
+    expect(requests).toEqual([]);
+  });
+
+  it('routes the line once the user accepts the offer', async () => {
+    const { planner, connectivity, requests } = await planBeyondRegion();
+    connectivity.setState(true);
+    planner.editPlan(routeUnanswered);
+    await runPendingWork();
+    expect(requests).toHaveLength(1);
+  });
+});
