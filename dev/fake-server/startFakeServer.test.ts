@@ -44,7 +44,9 @@ describe('the sample paths', async () => {
   it('meet in at least 40 junctions', () => {
     const nodes = new Map();
     connectEdges(edges, nodes);
-    expect([...nodes.values()].filter(({ branches }) => branches.length > 2).length).toBeGreaterThanOrEqual(40);
+    expect(
+      [...nodes.values()].filter(({ branches }) => branches.length > 2).length,
+    ).toBeGreaterThanOrEqual(40);
   });
 });
 
@@ -54,7 +56,9 @@ describe('the sample tours', () => {
   });
 
   it('are easy only on ways up to T1 and S1', async () => {
-    for (const { via, activity } of SAMPLE_TOURS.filter(({ difficulty }) => difficulty === 'easy')) {
+    for (const { via, activity } of SAMPLE_TOURS.filter(
+      ({ difficulty }) => difficulty === 'easy',
+    )) {
       const { ways } = await traceItinerary(sources, via, getRoutingProfile(activity));
       expect(ways.filter((way) => way.sacGrade > 1 || way.mtbGrade > 1)).toEqual([]);
     }

@@ -28,7 +28,9 @@ export async function startFakeServer(address?: {
       elevationResolutionM: elevationModel.resolutionM,
       elevationAttribution: '',
     },
-    tourRepository: createMemoryTourRepository(await createSampleTours(bundledSources, elevationModel)),
+    tourRepository: createMemoryTourRepository(
+      await createSampleTours(bundledSources, elevationModel),
+    ),
     router: createTileRouter(createTileReader(tileSources)),
     elevationModel,
     tileSources,

@@ -19,7 +19,8 @@ export function createTileRouter(readTile: ReadTile): Router {
   return {
     async findLeg(request) {
       const result = await runTileTask(findLeg(createTileGraph(), request), readTile);
-      if (result.status === 'found') return { status: 'found', line: result.path.line, ways: result.path.ways };
+      if (result.status === 'found')
+        return { status: 'found', line: result.path.line, ways: result.path.ways };
       return result.status === 'noPathNearby' ? result : { status: 'noConnection' };
     },
   };

@@ -19,16 +19,27 @@ const UNIFORM_COST_FACTOR = 100;
 
 type Itinerary = Pick<FoundPath<unknown>, 'line' | 'ways'>;
 
-function* joinPoints(graph: TileGraph, points: Coordinate[], profile: RoutingProfile): TileTask<Itinerary> {
+function* joinPoints(
+  graph: TileGraph,
+  points: Coordinate[],
+  profile: RoutingProfile,
+): TileTask<Itinerary> {
   const query = {
-    rules: { profile, limit: profile === 'hike' ? 'viaFerrata' : DEFAULT_LIMITS[profile], date: SUMMER_DATE },
+    rules: {
+      profile,
+      limit: profile === 'hike' ? 'viaFerrata' : DEFAULT_LIMITS[profile],
+      date: SUMMER_DATE,
+    },
     maxOffsetM: MAX_PLACE_OFFSET_M,
     getPenaltyFactor: ({ way }: PathEdge) => UNIFORM_COST_FACTOR / getCostFactor(way, profile, 0),
   } as const;
   const itinerary: Itinerary = { line: [], ways: [] };
   for (let index = 1; index < points.length; index++) {
     const result = yield* findPath(graph, { ...query, from: points[index - 1] }, [points[index]]);
-    if (result.status !== 'found') throw new Error(`points[${index}] must be reachable by ${profile}, received ${result.status}`);
+    if (result.status !== 'found')
+      throw new Error(
+        `points[${index}] must be reachable by ${profile}, received ${result.status}`,
+      );
     itinerary.line = itinerary.line.slice(0, -1).concat(result.path.line);
     itinerary.ways = itinerary.ways.concat(result.path.ways);
   }
@@ -46,5 +57,8 @@ export function traceItinerary(
 ): Promise<Itinerary> {
   const places = readSamplePlaces();
   const points = placeIds.map((id) => places[id]);
-  return runTileTask(joinPoints(createTileGraph(), points, profile), createTileReader({ junctions }));
+  return runTileTask(
+    joinPoints(createTileGraph(), points, profile),
+    createTileReader({ junctions }),
+  );
 }

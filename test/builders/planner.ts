@@ -23,7 +23,10 @@ interface HeldRequest extends RouteRequest {
  * Creates the planner store on flat terrain, with a server that holds each request. With
  * `downloadedWays`, the phone has a region that reaches 5 km from `ORIGIN`.
  */
-export async function openPlanner(keyValueStorage = createFakeKeyValueStorage(), downloadedWays?: WayFixture[]) {
+export async function openPlanner(
+  keyValueStorage = createFakeKeyValueStorage(),
+  downloadedWays?: WayFixture[],
+) {
   const library = await openLibrary(keyValueStorage);
   const connectivity = createObservable(true);
   const requests: HeldRequest[] = [];
@@ -33,7 +36,13 @@ export async function openPlanner(keyValueStorage = createFakeKeyValueStorage(),
       const request = JSON.parse(init?.body as string) as RouteRequest;
       const figures = { distanceM: 0, ascentM: 0, descentM: 0, durationSec: 0 };
       const grades = { sacGrade: 2, mtbGrade: null, hasUngradedSections: false };
-      const route = { ...figures, track: request.waypoints, grades, gradeDistancesM: {}, waypoints: [] };
+      const route = {
+        ...figures,
+        track: request.waypoints,
+        grades,
+        gradeDistancesM: {},
+        waypoints: [],
+      };
       init?.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
       requests.push({
         ...request,
@@ -46,7 +55,8 @@ export async function openPlanner(keyValueStorage = createFakeKeyValueStorage(),
     ...library,
     services: { ...library, connectivity },
     router: createRouter({ getTile: readTile, readStoredTile: readTile }),
-    listOfflineRegions: () => (downloadedWays ? [{ bounds: expandBounds(getBounds([ORIGIN]), 5000) }] : []),
+    listOfflineRegions: () =>
+      downloadedWays ? [{ bounds: expandBounds(getBounds([ORIGIN]), 5000) }] : [],
     http: createHttpClient({ config: { serverUrl: '', supportEmail: '' }, fetch: holdRequest }),
     heights: {
       fillElevations: async (track: Track) =>

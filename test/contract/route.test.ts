@@ -8,4 +8,6 @@ const ways = CONTRACT_WAYS.map(({ points, highway, sacGrade = null }) => ({
   sacGrade,
 }));
 
-describeRouteContract("routing API with the phone's router", () => createTileRouter(createTileReader(ways)));
+describeRouteContract("routing API with the phone's router", () =>
+  createTileRouter(createTileReader(ways)),
+);

@@ -134,11 +134,9 @@ it('returns a moved point to where it was placed when the limit changes', () => 
 });
 
 it('reroutes only routed segments for a new profile', () => {
-  expect(listSegmentKinds(setRules(createPlan('routed', 'hand', 'original'), { profile: 'mtb' }))).toEqual([
-    'pending',
-    'hand',
-    'original',
-  ]);
+  expect(
+    listSegmentKinds(setRules(createPlan('routed', 'hand', 'original'), { profile: 'mtb' })),
+  ).toEqual(['pending', 'hand', 'original']);
 });
 
 it('checks routed segments again after reversing', () => {

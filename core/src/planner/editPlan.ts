@@ -155,7 +155,12 @@ export function setRules(plan: Plan, changes: RuleChanges): Plan {
   const { profile = plan.profile, date = plan.date } = changes;
   const limit = changes.limit ?? (profile === plan.profile ? plan.limit : undefined);
   const changedPlan: Plan = { ...plan, profile, limit, date };
-  if (profile === plan.profile && date === plan.date && getPlanLimit(changedPlan) === getPlanLimit(plan)) return plan;
+  if (
+    profile === plan.profile &&
+    date === plan.date &&
+    getPlanLimit(changedPlan) === getPlanLimit(plan)
+  )
+    return plan;
   return rebuildSegments(
     plan.points.reduce((result, _, index) => restorePoint(result, index), changedPlan),
     (segment) => getSegmentMode(segment) === 'routed' && 'routed',

@@ -46,7 +46,8 @@ function getCandidateLeg({ points, segments }: Plan, index: number): CandidateLe
 function isImprovement({ segment, from, to }: CandidateLeg, track: Track): boolean {
   if (segment.kind === 'failed') return isRefusal(segment.failure);
   if (segment.kind !== 'routed') return false;
-  const getOffsetM = (line: Track) => getDistanceM(from, line[0]) + getDistanceM(to, line[line.length - 1]);
+  const getOffsetM = (line: Track) =>
+    getDistanceM(from, line[0]) + getDistanceM(to, line[line.length - 1]);
   const lengthM = getLengthM(segment.track);
   return (
     getOffsetM(segment.track) - getOffsetM(track) >= MIN_REPORTED_OFFSET_M ||
@@ -62,7 +63,11 @@ async function listImprovements(plan: Plan, grades: Grade[], routeAlternative: R
     // No way does better than the straight line, so most legs need no request.
     if (!isImprovement(candidate, [candidate.from, candidate.to])) continue;
     const leg = await routeAlternative(candidate, grades[0]);
-    if (leg && grades.some((grade) => leg.gradeDistancesM[grade]) && isImprovement(candidate, leg.track))
+    if (
+      leg &&
+      grades.some((grade) => leg.gradeDistancesM[grade]) &&
+      isImprovement(candidate, leg.track)
+    )
       improvements.push({ segmentIndex, leg });
   }
   return improvements;
@@ -86,13 +91,17 @@ function applyImprovements(plan: Plan, improvements: readonly Improvement[]): Pl
  * Finds out whether the plan's limit causes a refusal, a missed point or a long detour. If so, it
  * returns the way with the lowest grade that does better.
  */
-export async function findHarderWay(plan: Plan, routeAlternative: RouteAlternative): Promise<HarderWay | null> {
+export async function findHarderWay(
+  plan: Plan,
+  routeAlternative: RouteAlternative,
+): Promise<HarderWay | null> {
   const limitLevel = GRADE_LEVELS[getPlanLimit(plan)];
   let grades = LIMITS[plan.profile].filter((grade) => GRADE_LEVELS[grade] > limitLevel).reverse();
   let harderWay: HarderWay | null = null;
   while (grades.length > 0) {
     const improvements = await listImprovements(plan, grades, routeAlternative);
-    const getGradeDistanceM = (grade: Grade) => sumValues(improvements.map(({ leg }) => leg.gradeDistancesM[grade] ?? 0));
+    const getGradeDistanceM = (grade: Grade) =>
+      sumValues(improvements.map(({ leg }) => leg.gradeDistancesM[grade] ?? 0));
     const grade = grades.find((candidate) => getGradeDistanceM(candidate) > 0);
     if (!grade) break;
     const harderPlan = applyImprovements({ ...plan, limit: grade }, improvements);

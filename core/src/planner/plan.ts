@@ -1,7 +1,12 @@
 import type { RouteRefusal } from '../api/route';
 import { densifyLine } from '../geometry/densifyLine';
 import { getDistanceM } from '../geometry/sphere';
-import { DEFAULT_ACTIVITY_BY_PROFILE, getRoutingProfile, type Activity, type RoutingProfile } from '../model/activity';
+import {
+  DEFAULT_ACTIVITY_BY_PROFILE,
+  getRoutingProfile,
+  type Activity,
+  type RoutingProfile,
+} from '../model/activity';
 import type { RouteSummary } from '../model/route';
 import type { Coordinate, Track } from '../model/track';
 import type { TravelRules } from '../ways/access';
@@ -67,7 +72,9 @@ export function createEmptyPlan(profile: RoutingProfile): Plan {
 
 /** Returns the activity of the edited route, unless the user has chosen another profile. */
 export function getPlanActivity({ profile, source }: Plan): Activity {
-  return source && getRoutingProfile(source.activity) === profile ? source.activity : DEFAULT_ACTIVITY_BY_PROFILE[profile];
+  return source && getRoutingProfile(source.activity) === profile
+    ? source.activity
+    : DEFAULT_ACTIVITY_BY_PROFILE[profile];
 }
 
 /** Returns the hardest grade that routed segments may have. */

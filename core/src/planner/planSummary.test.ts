@@ -22,8 +22,26 @@ it.each([
 
 it('adds no step where a recording meets a routed segment', () => {
   const segments = [
-    { kind: 'original', track: createTrack([[0, 0, 950], [1000, 0, 950]], 100) },
-    { kind: 'routed', track: createTrack([[1000, 0, 1000], [2000, 0, 1000]], 100) },
+    {
+      kind: 'original',
+      track: createTrack(
+        [
+          [0, 0, 950],
+          [1000, 0, 950],
+        ],
+        100,
+      ),
+    },
+    {
+      kind: 'routed',
+      track: createTrack(
+        [
+          [1000, 0, 1000],
+          [2000, 0, 1000],
+        ],
+        100,
+      ),
+    },
   ];
   expect(runToCompletion(summarizePlan({ profile: 'hike', segments })).ascentM).toBe(0);
 });

@@ -47,16 +47,12 @@ function isStraight(track: Track): boolean {
 export function convertRouteToPlan(route: EditableRoute): Plan {
   const isPlanned = route.waypoints.length > 1;
   const waypoints = isPlanned ? route.waypoints : createHandles(route);
-  const segments = waypoints
-    .slice(1)
-    .map(({ trackIndex, routed, isUnrouted }, index): Segment => {
-      const track = route.track
-        .slice(waypoints[index].trackIndex, trackIndex + 1)
-        .map(omitTimestamp);
-      if (routed) return { kind: 'routed', track };
-      if (isUnrouted) return { kind: 'failed', track, failure: { code: 'deferred' } };
-      return { kind: isPlanned && isStraight(track) ? 'hand' : 'original', track };
-    });
+  const segments = waypoints.slice(1).map(({ trackIndex, routed, isUnrouted }, index): Segment => {
+    const track = route.track.slice(waypoints[index].trackIndex, trackIndex + 1).map(omitTimestamp);
+    if (routed) return { kind: 'routed', track };
+    if (isUnrouted) return { kind: 'failed', track, failure: { code: 'deferred' } };
+    return { kind: isPlanned && isStraight(track) ? 'hand' : 'original', track };
+  });
   return {
     profile: getRoutingProfile(route.activity),
     limit: route.limit,

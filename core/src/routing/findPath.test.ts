@@ -293,7 +293,9 @@ describe('on a random grid across tile borders', () => {
           countLinks(properties, fromIndex, toIndex),
         );
         for (const { edge, isForward } of path?.steps ?? []) {
-          expect(isWayAllowed(edge.way, isForward ? 'forward' : 'backward', createRules('hike'))).toBe(true);
+          expect(
+            isWayAllowed(edge.way, isForward ? 'forward' : 'backward', createRules('hike')),
+          ).toBe(true);
         }
       },
     );

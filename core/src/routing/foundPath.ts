@@ -45,9 +45,7 @@ function listPoints(branch: Branch, fromM: number, toM: number): WayPoint[] {
   });
   if (!branch.isForward) innerPoints.reverse();
   const points = innerPoints.concat(getBranchCoordinate(branch, toM));
-  return isOffGround(way)
-    ? points.map((point) => ({ ...point, isOffGround: true }))
-    : points;
+  return isOffGround(way) ? points.map((point) => ({ ...point, isOffGround: true })) : points;
 }
 
 export function createFoundPath<Target>(

@@ -12,7 +12,10 @@ import type { TileTask } from './tileTask';
 const SAMPLES_PER_SLICE = 300;
 
 /** Returns the line of a path with elevations, as far as height tiles are in reach. */
-export function* createPathTrack({ heights }: TileGraph, { line }: Pick<FoundPath<unknown>, 'line'>): TileTask<Track> {
+export function* createPathTrack(
+  { heights }: TileGraph,
+  { line }: Pick<FoundPath<unknown>, 'line'>,
+): TileTask<Track> {
   const plan = yield* planSampling(densifyOnGround(line));
   const elevationsM: (number | undefined)[] = [];
   for (let start = 0; start < plan.coordinates.length; start += SAMPLES_PER_SLICE) {

@@ -1,11 +1,6 @@
 import { TILE_SETS } from '../api/tileSets';
 import { expandBounds, getBounds, type Bounds } from '../geometry/bounds';
-import {
-  formatTileAddress,
-  getTileRange,
-  listTiles,
-  type TileAddress,
-} from '../geometry/tiles';
+import { formatTileAddress, getTileRange, listTiles, type TileAddress } from '../geometry/tiles';
 import { connectEdge, type Branch, type GraphNode } from '../guidance/map-matching/pathGraph';
 import type { JunctionTile, Landmark, PathEdge } from '../junctions/junctionTile';
 import { decodeJunctionTileInSlices } from '../junctions/tileCodec';

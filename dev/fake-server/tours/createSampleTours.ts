@@ -32,9 +32,7 @@ export function createSampleTours(
         ...tour,
         id: `t${index + 1}`,
         track: (await addElevations(line, elevationModel)) ?? line,
-        hasUngradedSections: ways.some(
-          (way) => isUngraded(way, profile),
-        ),
+        hasUngradedSections: ways.some((way) => isUngraded(way, profile)),
         ratingAvg: rating?.[0],
         ratingCount: rating?.[1],
         startName: PLACES[via[0]][3],

@@ -61,7 +61,17 @@ export function createStores(services: Services) {
   const elevationRepair = createElevationRepair({ services, routes, heights, tileStore });
   const tours = createTourCatalog({ services, storage, http, tileStore, localization });
   const regions = createRegionStore({ services, storage, http, tiles: tileStore, entitlement });
-  const planner = createPlannerStore({ services, storage, http, heights, router, routes, settings, listOfflineRegions: () => (entitlement.getState().pro ? regions.getState().completeRegions : []) });
+  const planner = createPlannerStore({
+    services,
+    storage,
+    http,
+    heights,
+    router,
+    routes,
+    settings,
+    listOfflineRegions: () =>
+      entitlement.getState().pro ? regions.getState().completeRegions : [],
+  });
   const tileOwners = createTileOwners({
     services,
     storage,

@@ -35,7 +35,7 @@ it('opens a chunked track with its elevations, times and break', async () => {
 
 it.each([
   ['recorded', { name: 'Gipfel 🏔', moments: [{ note: 'Ibex', photoFileName: 'ibex.jpg' }] }],
-  ['planned', { waypoints: [{ routed: true, grades: { sacGrade: 2 } }] }],
+  ['planned', { waypoints: [{ routed: true }] }],
   ['saved', { sourceTourId: 't1' }],
 ])('opens the %s route', async (id, expected) => {
   expect((await stores.routes.getRoute(id)).value).toMatchObject(expected);

@@ -25,8 +25,8 @@ export const common: typeof english = {
   saveFailed:
     'Das konnte nicht gespeichert werden. Gib Speicherplatz frei und versuch es noch einmal.',
   notAvailableOffline: 'Offline nicht verfügbar',
-    date: 'Datum',
-    changeDate: 'Datum: {{date}}',
+  date: 'Datum',
+  changeDate: 'Datum: {{date}}',
   distance: 'Strecke',
   ascent: 'Aufstieg',
   descent: 'Abstieg',

@@ -35,8 +35,10 @@ export const planner: typeof english = {
     dateHint: 'Wege, die an diesem Tag gesperrt sind, werden gemieden.',
   },
   harderWay: {
-    grade: 'Der direkte Weg ({{distance}}) ist auf {{gradeDistance}} {{grade}}. Willst du ihn nehmen?',
-    viaFerrata: 'Der direkte Weg ({{distance}}) ist auf {{gradeDistance}} ein Klettersteig, für den du Set und Helm brauchst. Willst du ihn nehmen?',
+    grade:
+      'Der direkte Weg ({{distance}}) ist auf {{gradeDistance}} {{grade}}. Willst du ihn nehmen?',
+    viaFerrata:
+      'Der direkte Weg ({{distance}}) ist auf {{gradeDistance}} ein Klettersteig, für den du Set und Helm brauchst. Willst du ihn nehmen?',
     accept: 'Weg nehmen',
   },
   point: {
@@ -54,7 +56,8 @@ export const planner: typeof english = {
   },
   notice: {
     offline: 'Du bist offline. Außerhalb deiner Offline-Gebiete gibt es nur Luftlinien.',
-    unknownAccess: 'Dieses Offline-Gebiet stammt aus einer älteren Version. Verbote, Sperren und Schwierigkeiten sind unbekannt, bis du online bist.',
+    unknownAccess:
+      'Dieses Offline-Gebiet stammt aus einer älteren Version. Verbote, Sperren und Schwierigkeiten sind unbekannt, bis du online bist.',
     unrouted_one: 'Ein Abschnitt ist eine Luftlinie und folgt keinem Weg.',
     unrouted_other: '{{count}} Abschnitte sind Luftlinien und folgen keinem Weg.',
     routeNow: 'Wege suchen',
@@ -66,7 +69,8 @@ export const planner: typeof english = {
   },
   failure: {
     unavailable: 'Keine Antwort vom Server. Die gepunktete Strecke ist eine Luftlinie.',
-    notFoundOffline: 'In deinen Offline-Gebieten wurde kein Weg gefunden. Die gepunktete Strecke ist eine Luftlinie. Versuche es mit einem Zwischenpunkt.',
+    notFoundOffline:
+      'In deinen Offline-Gebieten wurde kein Weg gefunden. Die gepunktete Strecke ist eine Luftlinie. Versuche es mit einem Zwischenpunkt.',
     noPathNearby:
       'Bei Punkt {{number}} gibt es im Umkreis von {{distance}} keinen geeigneten Weg. Verschiebe ihn oder wähle Luftlinie.',
     noConnection:

@@ -34,7 +34,8 @@ export const planner = {
   },
   harderWay: {
     grade: 'The direct way ({{distance}}) has {{gradeDistance}} of {{grade}}. Use it?',
-    viaFerrata: 'The direct way ({{distance}}) has {{gradeDistance}} of via ferrata, for which you need a set and a helmet. Use it?',
+    viaFerrata:
+      'The direct way ({{distance}}) has {{gradeDistance}} of via ferrata, for which you need a set and a helmet. Use it?',
     accept: 'Use it',
   },
   point: {
@@ -52,7 +53,8 @@ export const planner = {
   },
   notice: {
     offline: 'You are offline. Outside downloaded regions, lines are straight.',
-    unknownAccess: 'This region was downloaded with an older version. Its bans, closures and grades are unknown until you are online.',
+    unknownAccess:
+      'This region was downloaded with an older version. Its bans, closures and grades are unknown until you are online.',
     unrouted_one: 'One segment is a straight line and follows no path.',
     unrouted_other: '{{count}} segments are straight lines and follow no path.',
     routeNow: 'Find paths',
@@ -64,7 +66,8 @@ export const planner = {
   },
   failure: {
     unavailable: 'Routing did not respond, so the dotted line is straight.',
-    notFoundOffline: 'No way was found in your downloaded regions, so the dotted line is straight. Try a point in between.',
+    notFoundOffline:
+      'No way was found in your downloaded regions, so the dotted line is straight. Try a point in between.',
     noPathNearby:
       'Point {{number}} has no suitable path within {{distance}}. Move it, or draw this part by hand.',
     noConnection:

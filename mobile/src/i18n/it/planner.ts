@@ -36,7 +36,8 @@ export const planner: typeof english = {
   },
   harderWay: {
     grade: 'La via diretta ({{distance}}) ha {{gradeDistance}} di {{grade}}. Vuoi usarla?',
-    viaFerrata: 'La via diretta ({{distance}}) ha {{gradeDistance}} di ferrata, per cui servono set e casco. Vuoi usarla?',
+    viaFerrata:
+      'La via diretta ({{distance}}) ha {{gradeDistance}} di ferrata, per cui servono set e casco. Vuoi usarla?',
     accept: 'Usala',
   },
   point: {
@@ -54,7 +55,8 @@ export const planner: typeof english = {
   },
   notice: {
     offline: 'Sei offline. Fuori dalle aree scaricate le linee sono rette.',
-    unknownAccess: 'Quest’area è stata scaricata con una versione precedente. Divieti, chiusure e difficoltà restano ignoti finché non sei online.',
+    unknownAccess:
+      'Quest’area è stata scaricata con una versione precedente. Divieti, chiusure e difficoltà restano ignoti finché non sei online.',
     unrouted_one: 'Un tratto è in linea retta e non segue alcun sentiero.',
     unrouted_other: '{{count}} tratti sono in linea retta e non seguono alcun sentiero.',
     routeNow: 'Cerca sentieri',
@@ -66,7 +68,8 @@ export const planner: typeof english = {
   },
   failure: {
     unavailable: 'Il server non risponde: il tratto punteggiato è in linea retta.',
-    notFoundOffline: 'Nessun percorso trovato nelle aree scaricate: il tratto punteggiato è in linea retta. Prova con un punto intermedio.',
+    notFoundOffline:
+      'Nessun percorso trovato nelle aree scaricate: il tratto punteggiato è in linea retta. Prova con un punto intermedio.',
     noPathNearby:
       'Nessun percorso adatto entro {{distance}} dal punto {{number}}. Spostalo o traccia questo tratto a mano.',
     noConnection:

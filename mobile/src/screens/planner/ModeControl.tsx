@@ -11,5 +11,12 @@ interface ModeControlProps {
 export function ModeControl({ label, mode, onChange }: ModeControlProps) {
   const { t } = useTranslation();
   const options = SEGMENT_MODES.map((value) => ({ value, label: t(`planner.mode.${value}`) }));
-  return <SegmentedControl label={label} options={options} value={mode} onChange={(value) => value && onChange(value)} />;
+  return (
+    <SegmentedControl
+      label={label}
+      options={options}
+      value={mode}
+      onChange={(value) => value && onChange(value)}
+    />
+  );
 }

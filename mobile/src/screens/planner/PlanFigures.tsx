@@ -30,7 +30,8 @@ export function PlanFigures({ summary, analysis, cursor, onCursorChange }: PlanF
   const isNarrow = useIsNarrow();
   if (!summary) return null;
 
-  const { distanceM, durationSec, ascentM, descentM, elevationProfile, elevationCoverage } = summary;
+  const { distanceM, durationSec, ascentM, descentM, elevationProfile, elevationCoverage } =
+    summary;
   const climbs = (
     <>
       <IconLabel
@@ -53,7 +54,10 @@ export function PlanFigures({ summary, analysis, cursor, onCursorChange }: PlanF
           <FigureGrid
             figures={[
               { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
-              { label: t('common.duration'), value: markAsMinimum(formatter.formatDuration(durationSec), elevationCoverage) },
+              {
+                label: t('common.duration'),
+                value: markAsMinimum(formatter.formatDuration(durationSec), elevationCoverage),
+              },
             ]}
           />
         </View>

@@ -28,7 +28,15 @@ export function PlanMap({ camera, analysis, cursor, bottomInset, children }: Pla
   const markers = usePointMarkers(viewport);
   const [lineOverlay, pointOverlay] = useMemo(() => createPlanOverlays(plan), [plan]);
   const cursorOverlay = useMemo(() => createCursorOverlay(cursor), [cursor]);
-  const overlays = [analysis.highlightOverlay, analysis.steepOverlay, lineOverlay, analysis.coloredLineOverlay, pointOverlay, usePositionOverlay(useCurrentFix()), cursorOverlay];
+  const overlays = [
+    analysis.highlightOverlay,
+    analysis.steepOverlay,
+    lineOverlay,
+    analysis.coloredLineOverlay,
+    pointOverlay,
+    usePositionOverlay(useCurrentFix()),
+    cursorOverlay,
+  ];
 
   function handlePress({ coordinate, featureProperties }: MapPress): void {
     const { pointIndex, segmentIndex } = featureProperties ?? {};

@@ -15,12 +15,22 @@ export function PlanNotice({ steepLengthM }: { steepLengthM: number }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const { plan, harderWay, hasDraftWriteFailed } = useStoreState(useStores().planner);
-  const hasUnknownAccess = plan.segments.some((segment) => segment.kind === 'routed' && segment.hasUnknownAccess);
+  const hasUnknownAccess = plan.segments.some(
+    (segment) => segment.kind === 'routed' && segment.hasUnknownAccess,
+  );
 
   return (
     <>
-      {hasDraftWriteFailed && <Notice tone="danger" message={t('planner.notice.draftWriteFailed')} />}
-      {steepLengthM > 0 && <Notice tone="danger" icon={mdiSlopeDownhill} message={t('planner.notice.steep', { distance: formatDistance(steepLengthM) })} />}
+      {hasDraftWriteFailed && (
+        <Notice tone="danger" message={t('planner.notice.draftWriteFailed')} />
+      )}
+      {steepLengthM > 0 && (
+        <Notice
+          tone="danger"
+          icon={mdiSlopeDownhill}
+          message={t('planner.notice.steep', { distance: formatDistance(steepLengthM) })}
+        />
+      )}
       {hasUnknownAccess && <Notice tone="warning" message={t('planner.notice.unknownAccess')} />}
       <FallbackNotice />
       {/* A harder way is the cause of the refusal or of the moved point. */}
@@ -47,7 +57,9 @@ function FallbackNotice() {
   if (canRoute && segments.length === 0) return null;
 
   if (!isOnline) {
-    const key = codes.includes('notFoundOffline') ? 'planner.failure.notFoundOffline' : 'planner.notice.offline';
+    const key = codes.includes('notFoundOffline')
+      ? 'planner.failure.notFoundOffline'
+      : 'planner.notice.offline';
     return <Notice tone="warning" icon={mdiCloudOffOutline} message={t(key)} />;
   }
   return codes.includes('unavailable') ? (
@@ -60,7 +72,10 @@ function FallbackNotice() {
     <Notice
       tone="warning"
       message={t('planner.notice.unrouted', { count: segments.length })}
-      action={{ label: t('planner.notice.routeNow'), onPress: () => planner.editPlan(routeUnanswered) }}
+      action={{
+        label: t('planner.notice.routeNow'),
+        onPress: () => planner.editPlan(routeUnanswered),
+      }}
     />
   );
 }
@@ -73,11 +88,14 @@ function HarderWayNotice({ plan, grade, gradeDistanceM, distanceM }: HarderWay) 
     <Notice
       tone="warning"
       icon={mdiImageFilterHdr}
-      message={t(grade === 'viaFerrata' ? 'planner.harderWay.viaFerrata' : 'planner.harderWay.grade', {
-        grade,
-        distance: formatDistance(distanceM),
-        gradeDistance: formatDistance(gradeDistanceM),
-      })}
+      message={t(
+        grade === 'viaFerrata' ? 'planner.harderWay.viaFerrata' : 'planner.harderWay.grade',
+        {
+          grade,
+          distance: formatDistance(distanceM),
+          gradeDistance: formatDistance(gradeDistanceM),
+        },
+      )}
       action={{ label: t('planner.harderWay.accept'), onPress: () => planner.editPlan(() => plan) }}
     />
   );
@@ -88,24 +106,32 @@ function RefusalNotice() {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const { profile, segments } = useStoreState(useStores().planner).plan;
-  const segment = segments.find((candidate) => candidate.kind === 'failed' && !isUnanswered(candidate));
+  const segment = segments.find(
+    (candidate) => candidate.kind === 'failed' && !isUnanswered(candidate),
+  );
   if (segment?.kind !== 'failed' || !isRefusal(segment.failure)) return null;
 
   const { code, waypointIndex } = segment.failure;
   const from = segments.indexOf(segment) + 1;
   const limitM = code === 'legTooLong' ? MAX_LEG_DISTANCE_M[profile] : MAX_SNAP_DISTANCE_M;
-  const values = { from, to: from + 1, number: from + waypointIndex, distance: formatDistance(limitM) };
+  const values = {
+    from,
+    to: from + 1,
+    number: from + waypointIndex,
+    distance: formatDistance(limitM),
+  };
   return <Notice tone="warning" message={t(`planner.failure.${code}`, values)} />;
 }
 
 function PointOffsetNotice() {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const messages = useStoreState(useStores().planner).pointOffsets.map(({ pointIndex, distanceM, isMoved }) =>
-    t(isMoved ? 'planner.notice.pointMoved' : 'planner.notice.pointOffPath', {
-      number: pointIndex + 1,
-      distance: formatDistance(distanceM),
-    }),
+  const messages = useStoreState(useStores().planner).pointOffsets.map(
+    ({ pointIndex, distanceM, isMoved }) =>
+      t(isMoved ? 'planner.notice.pointMoved' : 'planner.notice.pointOffPath', {
+        number: pointIndex + 1,
+        distance: formatDistance(distanceM),
+      }),
   );
   return messages.length > 0 && <Notice message={messages.join(' ')} />;
 }

@@ -24,7 +24,10 @@ export function RoutingControls() {
 
   const limit = getPlanLimit(plan);
   const profileName = t(`common.profile.${plan.profile}`);
-  const limitName = limit === 'viaFerrata' ? t('planner.rules.viaFerrata') : t('planner.rules.upTo', { grade: limit });
+  const limitName =
+    limit === 'viaFerrata'
+      ? t('planner.rules.viaFerrata')
+      : t('planner.rules.upTo', { grade: limit });
   const names = LIMITS[plan.profile].length > 1 ? [profileName, limitName] : [profileName];
   const description = `${t('planner.profile.title')}: ${names.join(', ')}`;
   const rulesButton = { icon: getProfileIcon(plan.profile), onPress: () => setIsSheetOpen(true) };
@@ -38,12 +41,21 @@ export function RoutingControls() {
   return (
     <Row>
       <View style={styles.mode}>
-        <ModeControl label={t('planner.mode.nextSegment')} mode={canRoute ? mode : 'hand'} onChange={handleModeChange} />
+        <ModeControl
+          label={t('planner.mode.nextSegment')}
+          mode={canRoute ? mode : 'hand'}
+          onChange={handleModeChange}
+        />
       </View>
       {isNarrow ? (
         <IconButton {...rulesButton} variant="outlined" label={description} />
       ) : (
-        <Chip {...rulesButton} label={names[names.length - 1]} accessibilityLabel={description} trailingIcon={mdiChevronDown} />
+        <Chip
+          {...rulesButton}
+          label={names[names.length - 1]}
+          accessibilityLabel={description}
+          trailingIcon={mdiChevronDown}
+        />
       )}
       {isSheetOpen && <RoutingRulesSheet onClose={() => setIsSheetOpen(false)} />}
     </Row>

@@ -1,4 +1,8 @@
-import { DEFAULT_ACTIVITY_BY_PROFILE, ROUTING_PROFILES, type RoutingProfile } from '@forcella/core/model/activity';
+import {
+  DEFAULT_ACTIVITY_BY_PROFILE,
+  ROUTING_PROFILES,
+  type RoutingProfile,
+} from '@forcella/core/model/activity';
 import { setRules, type RuleChanges } from '@forcella/core/planner/editPlan';
 import { formatLocalDate } from '@forcella/core/ways/closures';
 import { LIMITS, type Grade } from '@forcella/core/ways/difficulty';
@@ -26,13 +30,18 @@ export function RoutingRulesSheet({ onClose }: { onClose: () => void }) {
   const { profile } = useStoreState(planner).plan;
   const { limit, date } = planner.getRules();
   const changeRules = (changes: RuleChanges) => planner.editPlan((plan) => setRules(plan, changes));
-  const getGradeLabel = (grade: Grade) => (grade === 'viaFerrata' ? t('planner.rules.viaFerrata') : grade);
+  const getGradeLabel = (grade: Grade) =>
+    grade === 'viaFerrata' ? t('planner.rules.viaFerrata') : grade;
 
   return (
     <Sheet title={t('planner.profile.title')} onClose={onClose}>
       <ChoiceField
         label={t('common.activityLabel')}
-        options={ROUTING_PROFILES.map((value) => ({ value, icon: getProfileIcon(value), label: t(`common.profile.${value}`) }))}
+        options={ROUTING_PROFILES.map((value) => ({
+          value,
+          icon: getProfileIcon(value),
+          label: t(`common.profile.${value}`),
+        }))}
         value={profile}
         description={t(`planner.profile.${profile}`)}
         onChange={(value) => changeRules({ profile: value })}
@@ -47,12 +56,16 @@ export function RoutingRulesSheet({ onClose }: { onClose: () => void }) {
         />
       )}
       <View style={styles.date}>
-        <AppText variant="label" color="textMuted">{t('planner.rules.date')}</AppText>
+        <AppText variant="label" color="textMuted">
+          {t('planner.rules.date')}
+        </AppText>
         <DateChip
           dayMs={new Date(`${date}T12:00:00`).getTime()}
           onChange={(dayMs) => changeRules({ date: formatLocalDate(dayMs) })}
         />
-        <AppText variant="detail" color="textMuted">{t('planner.rules.dateHint')}</AppText>
+        <AppText variant="detail" color="textMuted">
+          {t('planner.rules.dateHint')}
+        </AppText>
       </View>
     </Sheet>
   );
@@ -67,15 +80,30 @@ interface ChoiceFieldProps<Value> {
   onChange: (value: Value) => void;
 }
 
-function ChoiceField<Value>({ label, options, value, description, onChange }: ChoiceFieldProps<Value>) {
+function ChoiceField<Value>({
+  label,
+  options,
+  value,
+  description,
+  onChange,
+}: ChoiceFieldProps<Value>) {
   return (
     <RadioField label={label}>
       <Row isWrapping style={styles.chips}>
         {options.map((option) => (
-          <Chip key={option.label} role="radio" icon={option.icon} label={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+          <Chip
+            key={option.label}
+            role="radio"
+            icon={option.icon}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
         ))}
       </Row>
-      <AppText variant="detail" color="textMuted">{description}</AppText>
+      <AppText variant="detail" color="textMuted">
+        {description}
+      </AppText>
     </RadioField>
   );
 }

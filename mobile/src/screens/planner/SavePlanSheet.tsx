@@ -1,7 +1,4 @@
-import {
-  ACTIVITIES,
-  getRoutingProfile,
-} from '@forcella/core/model/activity';
+import { ACTIVITIES, getRoutingProfile } from '@forcella/core/model/activity';
 import { truncateText } from '@forcella/core/model/name';
 import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
 import { getPlanActivity } from '@forcella/core/planner/plan';

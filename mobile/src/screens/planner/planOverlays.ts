@@ -88,10 +88,15 @@ export function createPlanOverlays({ points, segments }: Plan): MapOverlay[] {
   ];
 }
 
-export function createSteepOverlay(routeIndex: RouteIndex | undefined, ranges: readonly DistanceRange[]): MapOverlay {
+export function createSteepOverlay(
+  routeIndex: RouteIndex | undefined,
+  ranges: readonly DistanceRange[],
+): MapOverlay {
   return {
     id: 'plan-steep',
-    source: createFeatureSource(routeIndex ? ranges.map((range) => createRangeFeature(routeIndex, range)) : []),
+    source: createFeatureSource(
+      routeIndex ? ranges.map((range) => createRangeFeature(routeIndex, range)) : [],
+    ),
     layers: STEEP_LAYERS,
     beforeLayerId: OVERLAY_SLOTS.lines,
   };

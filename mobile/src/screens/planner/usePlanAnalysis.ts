@@ -14,7 +14,10 @@ export interface PlanAnalysis extends AnalysisView {
 }
 
 /** Analyses the plan once no segment is pending. */
-export function usePlanAnalysis(plan: Plan, onSelectionChanged: (bounds: Bounds | null) => void): PlanAnalysis {
+export function usePlanAnalysis(
+  plan: Plan,
+  onSelectionChanged: (bounds: Bounds | null) => void,
+): PlanAnalysis {
   const { segments } = plan;
   const track = useMemo(
     () => (segments.some(({ kind }) => kind === 'pending') ? null : getPlanTrack({ segments })),

@@ -49,21 +49,26 @@ export function usePlanCamera() {
   }
 
   const [camera, setCamera] = useState(() => createPlanCamera(planner.getState().plan));
-  const animateTo = (target: CameraTarget | null) => setCamera(target && { ...target, durationMs: CAMERA_ANIMATION_MS });
+  const animateTo = (target: CameraTarget | null) =>
+    setCamera(target && { ...target, durationMs: CAMERA_ANIMATION_MS });
 
   const locate = useAsyncAction(async (purpose: 'show' | 'start') => {
     if (!(await requestLocation('locate'))) return;
     const fix = await location.waitForFix();
     if (!fix) throw new Error('No fix arrived before the timeout');
     if (purpose === 'start') planner.editPlan((plan, mode) => prependPoint(plan, fix, mode));
-    animateTo(purpose === 'start' ? createPlanCamera(planner.getState().plan) : createPointCamera(fix));
+    animateTo(
+      purpose === 'start' ? createPlanCamera(planner.getState().plan) : createPointCamera(fix),
+    );
   }, t('common.location.failed'));
 
   return {
     camera: camera ?? defaultCamera,
     /** `null` shows the whole plan. */
     showBounds: (bounds: Bounds | null) =>
-      animateTo(bounds ? createFittingCamera(bounds, padding) : createPlanCamera(planner.getState().plan)),
+      animateTo(
+        bounds ? createFittingCamera(bounds, padding) : createPlanCamera(planner.getState().plan),
+      ),
     showPosition: () => locate.run('show'),
     startAtPosition: () => locate.run('start'),
   };

@@ -6,7 +6,10 @@ import type { Grade } from '@forcella/core/ways/difficulty';
 import type { LegRouter } from './legRouter';
 
 /** Checks one plan at a time for a harder way. Answers are kept as long as their segment. */
-export function createHarderWayFinder(legRouter: LegRouter, onFound: (harderWay: HarderWay) => void) {
+export function createHarderWayFinder(
+  legRouter: LegRouter,
+  onFound: (harderWay: HarderWay) => void,
+) {
   const answers = new WeakMap<Segment, Partial<Record<Grade, RoutedLeg | null>>>();
   let controller = new AbortController();
 

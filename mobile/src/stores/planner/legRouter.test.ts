@@ -22,7 +22,10 @@ afterEach(() => jest.useRealTimers());
 describe('inside a downloaded region', () => {
   it('follows the paths offline', async () => {
     const { planner } = await planLeg();
-    expect(getTrackStatistics(getPlanTrack(planner.getState().plan)).distanceM).toBeCloseTo(2000, -1);
+    expect(getTrackStatistics(getPlanTrack(planner.getState().plan)).distanceM).toBeCloseTo(
+      2000,
+      -1,
+    );
   });
 
   it('routes on the phone when the server fails', async () => {

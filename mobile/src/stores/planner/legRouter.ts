@@ -35,12 +35,15 @@ export interface LegRouter {
 function convertFailure(failure: PathFailure): RoutingFailure {
   if (failure.status === 'noPathNearby')
     return { code: 'noPathNearby', waypointIndex: failure.end === 'from' ? 0 : 1 };
-  return failure.status === 'noWay' ? { code: 'noConnection', waypointIndex: 1 } : { code: 'notFoundOffline' };
+  return failure.status === 'noWay'
+    ? { code: 'noConnection', waypointIndex: 1 }
+    : { code: 'notFoundOffline' };
 }
 
 function* routeOnPhone(graph: TileGraph, query: LegQuery): TileTask<RoutedLeg | RoutingFailure> {
   const { profile } = query.rules;
-  if (getDistanceM(query.from, query.to) > MAX_LEG_DISTANCE_M[profile]) return { code: 'legTooLong', waypointIndex: 1 };
+  if (getDistanceM(query.from, query.to) > MAX_LEG_DISTANCE_M[profile])
+    return { code: 'legTooLong', waypointIndex: 1 };
   const result = yield* findLeg(graph, { ...query, acceptsUnknownAccess: true });
   if (result.status !== 'found') return convertFailure(result);
   const { line, ways, hasUnknownAccess } = result.path;
@@ -48,14 +51,20 @@ function* routeOnPhone(graph: TileGraph, query: LegQuery): TileTask<RoutedLeg | 
   return { track: yield* createPathTrack(graph, result.path), gradeDistancesM, hasUnknownAccess };
 }
 
-export function createLegRouter({ services, http, router, listOfflineRegions }: LegRouterDependencies): LegRouter {
+export function createLegRouter({
+  services,
+  http,
+  router,
+  listOfflineRegions,
+}: LegRouterDependencies): LegRouter {
   const { connectivity, errorLog } = services;
   /** Each search holds its own graph in memory. */
   const runAlone = pLimit(1);
 
   function isDownloaded(points: readonly Coordinate[]): boolean {
     const regions = listOfflineRegions();
-    const isCovered = (point: Coordinate) => regions.some(({ bounds }) => containsCoordinate(bounds, point));
+    const isCovered = (point: Coordinate) =>
+      regions.some(({ bounds }) => containsCoordinate(bounds, point));
     return regions.length > 0 && points.every(isCovered);
   }
 
@@ -67,8 +76,11 @@ export function createLegRouter({ services, http, router, listOfflineRegions }: 
         ? await requestRoute(http, { ...query.rules, waypoints }, signal)
         : { code: 'deferred' };
       if ('track' in answer || isRefusal(answer) || !isDownloaded(waypoints)) return answer;
-      const runSearch = () => router.runSearch((graph) => routeOnPhone(graph, query), { isStoredOnly: true, signal });
-      return (await errorLog.runBestEffort('planner.routeOnPhone', () => runAlone(runSearch))) ?? answer;
+      const runSearch = () =>
+        router.runSearch((graph) => routeOnPhone(graph, query), { isStoredOnly: true, signal });
+      return (
+        (await errorLog.runBestEffort('planner.routeOnPhone', () => runAlone(runSearch))) ?? answer
+      );
     },
   };
 }

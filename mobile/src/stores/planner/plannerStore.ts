@@ -1,7 +1,12 @@
 import { getRoutingProfile } from '@forcella/core/model/activity';
 import type { RouteInput, RouteSummary } from '@forcella/core/model/route';
 import { retryUnavailable } from '@forcella/core/planner/editPlan';
-import { createEmptyPlan, getPlanRules, type Plan, type SegmentMode } from '@forcella/core/planner/plan';
+import {
+  createEmptyPlan,
+  getPlanRules,
+  type Plan,
+  type SegmentMode,
+} from '@forcella/core/planner/plan';
 import {
   createHistory,
   findUnsavedPlan,
@@ -25,10 +30,7 @@ import { createDraftRepository } from './draftRepository';
 import { createHarderWayFinder } from './harderWayFinder';
 import { createLegRouter, type LegRouterDependencies } from './legRouter';
 import { isReplaceable, type Draft, type PlannerState } from './plannerState';
-import {
-  createSegmentResolver,
-  type Resolution,
-} from './segmentResolver';
+import { createSegmentResolver, type Resolution } from './segmentResolver';
 
 /** `mode` is the one that the user has chosen. */
 export type PlanEdit = (plan: Plan, mode: SegmentMode) => Plan;
@@ -93,8 +95,13 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
   const getPlan = () => getState().plan;
   const getRules = () => getPlanRules(getPlan(), formatLocalDate(services.clock.getTimestampMs()));
   const legRouter = createLegRouter(dependencies);
-  const resolver = createSegmentResolver({ legRouter, heights, getPlan, getRules }, applyResolution);
-  const harderWayFinder = createHarderWayFinder(legRouter, (harderWay) => updateState({ harderWay }));
+  const resolver = createSegmentResolver(
+    { legRouter, heights, getPlan, getRules },
+    applyResolution,
+  );
+  const harderWayFinder = createHarderWayFinder(legRouter, (harderWay) =>
+    updateState({ harderWay }),
+  );
 
   function createEmptyState(): PlannerState {
     const plan = createEmptyPlan(settings.getState().defaultProfile);
@@ -135,8 +142,7 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     const route = findSourceRoute(plan);
     const currentPlan =
       route && route.activity !== plan.source?.activity ? linkSource(plan, route) : plan;
-    if (currentPlan !== getPlan())
-      updateDraft(createInitialState({ plan: currentPlan, mode }, 1));
+    if (currentPlan !== getPlan()) updateDraft(createInitialState({ plan: currentPlan, mode }, 1));
   }
 
   function retryRequests(): void {

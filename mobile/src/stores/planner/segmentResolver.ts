@@ -1,9 +1,4 @@
-import {
-  needsRouting,
-  replaceSegment,
-  type Plan,
-  type Segment,
-} from '@forcella/core/planner/plan';
+import { needsRouting, replaceSegment, type Plan, type Segment } from '@forcella/core/planner/plan';
 import {
   applyRoute,
   applyRoutingFailure,
@@ -59,7 +54,9 @@ export function createSegmentResolver(
 
   async function runJob(segment: Segment, signal: AbortSignal): Promise<void> {
     if (signal.aborted) return;
-    const applyResult = await (needsRouting(segment) ? loadRoute(segment, signal) : loadElevations(segment));
+    const applyResult = await (needsRouting(segment)
+      ? loadRoute(segment, signal)
+      : loadElevations(segment));
     if (signal.aborted) return;
     runningJobs.delete(segment);
     const resolution = applyResult(getPlan());

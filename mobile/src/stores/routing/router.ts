@@ -19,9 +19,7 @@ export interface Router {
   ) => Promise<Result>;
 }
 
-export function createRouter(
-  tileStore: Pick<TileStore, 'getTile' | 'readStoredTile'>,
-): Router {
+export function createRouter(tileStore: Pick<TileStore, 'getTile' | 'readStoredTile'>): Router {
   return {
     runSearch(createTask, { isStoredOnly, signal } = {}) {
       const readTile = isStoredOnly ? tileStore.readStoredTile : tileStore.getTile;
