@@ -1,3 +1,4 @@
+import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
 import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers';
 import { buildRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
@@ -5,19 +6,20 @@ import type { TileAddress } from '@forcella/core/geometry/tiles';
 import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
-import { reverseTrack } from '@forcella/core/model/track';
+import { reverseTrack, type Track } from '@forcella/core/model/track';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import { runInSlices } from '../../tasks/runInSlices';
+import { createHeightSource } from '../terrain/heightSource';
 import type { TileStore } from '../tiles/tileStore';
 import type { GuidanceTarget } from './guidanceState';
 
 const FIRST_BATCH_TILE_COUNT = 8;
 
-/** Builds the guided route of one target from the junction tiles that have arrived so far. */
+/** Builds the guided route of one target from the tiles that have arrived so far. */
 export interface RouteBuilder {
   buildRoute: (isReversed: boolean) => Promise<GuidedRoute>;
   /**
-   * Loads the missing tiles; concurrent calls share one run. `onTilesAdded` is awaited after each
+   * Loads the missing tiles and elevations; concurrent calls share one run. `onTilesAdded` is awaited after each
    * batch. A batch doubles the number of tiles, so a long route is rebuilt only a few times.
    */
   loadTiles: (onTilesAdded: () => Promise<void>) => Promise<void>;
@@ -26,20 +28,30 @@ export interface RouteBuilder {
 }
 
 export function createRouteBuilder(
-  { track, activity }: GuidanceTarget,
+  target: GuidanceTarget,
   tileStore: Pick<TileStore, 'getTile'>,
   errorLog: ErrorLog,
 ): RouteBuilder {
+  const { activity } = target;
+  let { track } = target;
   /** `null` stands for a tile outside the server's data. */
   const tiles = new Map<TileAddress, JunctionTile | null>();
   let addresses: TileAddress[] | undefined;
-  let indexed: { isReversed: boolean; routeIndex: RouteIndex } | undefined;
+  let indexed: { track: Track; isReversed: boolean; routeIndex: RouteIndex } | undefined;
   let pendingLoad: Promise<void> | null = null;
   let isCancelled = false;
 
   async function addTile(address: TileAddress): Promise<void> {
     const bytes = await tileStore.getTile('junctions', address);
     if (bytes) tiles.set(address, bytes.length > 0 ? decodeJunctionTile(bytes) : null);
+  }
+
+  /** Resolves to whether the track has changed. */
+  async function addMissingElevations(): Promise<boolean> {
+    if (getElevationCoverage(track) === 'complete') return false;
+    const previousTrack = track;
+    track = await createHeightSource(tileStore).fillElevations(track);
+    return track !== previousTrack;
   }
 
   async function loadMissingTiles(onTilesAdded: () => Promise<void>): Promise<void> {
@@ -54,12 +66,14 @@ export function createRouteBuilder(
       );
       if (tiles.size > loadedCount) await onTilesAdded();
     }
+    if (!isCancelled && (await addMissingElevations())) await onTilesAdded();
   }
 
   return {
     async buildRoute(isReversed) {
-      if (indexed?.isReversed !== isReversed) {
+      if (indexed?.track !== track || indexed.isReversed !== isReversed) {
         indexed = {
+          track,
           isReversed,
           routeIndex: await runInSlices(buildRouteIndex(isReversed ? reverseTrack(track) : track)),
         };

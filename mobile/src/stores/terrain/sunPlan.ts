@@ -1,3 +1,4 @@
+import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
 import type { Activity } from '@forcella/core/model/activity';
 import type { Track } from '@forcella/core/model/track';
 import { type Outing, simulateOutings } from '@forcella/core/terrain/outings';
@@ -40,7 +41,10 @@ export async function loadRouteTerrain(
       `track must need at most ${MAX_HEIGHT_TILE_COUNT} height tiles, needs ${addresses.length}`,
     );
   }
-  return { segments, surface: await heights.readSurface(addresses) };
+  const surface = await heights.readSurface(addresses);
+  if (getElevationCoverage(track) === 'complete') return { segments, surface };
+  const filledTrack = await heights.fillElevations(track);
+  return { segments: await runInSlices(splitIntoSegments(filledTrack, activity)), surface };
 }
 
 export async function computeSunPlan(

@@ -1,3 +1,4 @@
+import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
 import { getRemainder } from '@forcella/core/guidance/session/remainder';
 import { createElevationProfile } from '@forcella/core/statistics/elevationProfile';
 import { useMemo } from 'react';
@@ -10,6 +11,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
 import { useServices, useStores } from '../../../context/AppContext';
 import { useStoreSelection } from '../../../hooks/useStoreState';
+import { markAsMinimum } from '../../../i18n/figureText';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
@@ -26,15 +28,19 @@ export function RemainingFigures({ guidance: { route, session } }: { guidance: A
   const isCompact = useIsCompact();
   const { track, totalDistanceM } = route.routeIndex;
   const profile = useMemo(() => createElevationProfile(track), [track]);
+  const coverage = useMemo(() => getElevationCoverage(track), [track]);
   const { distanceAlongM } = session.progress;
   const { distanceM, ascentM, durationSec } = getRemainder(route, session);
+  const ascent = markAsMinimum(formatElevation(ascentM), coverage);
+  const arrival = markAsMinimum(formatTime(nowMs + durationSec * 1000), coverage);
+  const timeLeft = markAsMinimum(formatDuration(durationSec), coverage);
   return (
     <>
       <FigureGrid
         figures={[
           { label: t('guidance.figure.remaining'), value: formatDistance(distanceM) },
-          ...(profile ? [{ label: t('common.ascent'), value: formatElevation(ascentM) }] : []),
-          { label: t('guidance.figure.arrival'), value: formatTime(nowMs + durationSec * 1000) },
+          ...(profile ? [{ label: t('common.ascent'), value: ascent }] : []),
+          { label: t('guidance.figure.arrival'), value: arrival },
         ]}
       />
       <View style={styles.timeline}>
@@ -59,7 +65,7 @@ export function RemainingFigures({ guidance: { route, session } }: { guidance: A
           </AppText>
           {!isCompact && (
             <AppText variant="detail">
-              {t('guidance.figure.timeLeft', { duration: formatDuration(durationSec) })}
+              {t('guidance.figure.timeLeft', { duration: timeLeft })}
             </AppText>
           )}
         </Row>
