@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ExportRow } from '../../components/library/ExportRow';
 import { RenameRouteSheet } from '../../components/library/RenameRouteSheet';
 import { ActionRow, LinkRow, SwitchRow } from '../../components/ListRow';
-import { OfflineCoverageRow } from '../../components/OfflineCoverageRow';
+import { OfflineRows } from '../../components/offline/OfflineRows';
 import { ListSection } from '../../components/Section';
 import { ShadowPlannerRow } from '../../components/ShadowPlannerRow';
 import { useStores } from '../../context/AppContext';
@@ -38,7 +38,7 @@ export function RouteActions({ route }: { route: Route }) {
           value={route.isVisibleOnMap}
           onChange={setVisibility.run}
         />
-        <OfflineCoverageRow track={route.track} source={{ routeId }} />
+        <OfflineRows track={route.track} source={{ routeId }} />
         <ShadowPlannerRow source={{ routeId }} />
       </ListSection>
       <ListSection>

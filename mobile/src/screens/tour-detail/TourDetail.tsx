@@ -12,7 +12,7 @@ import { LineFigureGrid } from '../../components/figures/LineFigureGrid';
 import { IconButton } from '../../components/IconButton';
 import { IconLabel } from '../../components/IconLabel';
 import { LineDetail } from '../../components/LineDetail';
-import { OfflineCoverageRow } from '../../components/OfflineCoverageRow';
+import { OfflineRows } from '../../components/offline/OfflineRows';
 import { ListSection, Section } from '../../components/Section';
 import { ShadowPlannerRow } from '../../components/ShadowPlannerRow';
 import { DifficultyBadge } from '../../components/tours/DifficultyBadge';
@@ -96,7 +96,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
       <TourActionList tour={tour} track={track} actions={actions} />
       <DescriptionSection tour={tour} />
       <ListSection>
-        <OfflineCoverageRow track={track} source={{ tourId }} />
+        <OfflineRows track={track} source={{ tourId }} />
         <ShadowPlannerRow source={{ tourId }} />
       </ListSection>
       <RatingSection tour={tour} />

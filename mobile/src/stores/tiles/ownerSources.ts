@@ -1,5 +1,10 @@
 import type { Track } from '@forcella/core/model/track';
-import { listCorridorTileKeys, listRegionTileKeys } from '@forcella/core/offline/dataTiles';
+import {
+  CORRIDOR_MARGIN_M,
+  DATA_TILE_KINDS,
+  listCorridorTileKeys,
+  listRegionTileKeys,
+} from '@forcella/core/offline/dataTiles';
 import { getTourTrack } from '@forcella/core/tours/tourRecord';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { GuidanceState } from '../guidance/guidanceState';
@@ -35,6 +40,10 @@ export const getTourOwnerId = (tourId: string) => TOUR_SUMMARIES_PREFIX + tourId
 
 const listCorridor = (track: Track) => runInSlices(listCorridorTileKeys(track));
 
+/** A further kind of tile or another margin outdates every stored list. */
+const getCorridorRevision = (trackRevision: string | number) =>
+  [trackRevision, CORRIDOR_MARGIN_M, ...DATA_TILE_KINDS].join();
+
 const getGuidedTrack = (state: GuidanceState) => ('target' in state ? state.target.track : null);
 
 function describeGuidance(state: GuidanceState): OwnerDescription[] {
@@ -53,7 +62,7 @@ function describeGuidance(state: GuidanceState): OwnerDescription[] {
 function describeTours(tours: DownloadedTourStore): OwnerDescription[] {
   return tours.getState().map(({ id, distanceM }) => ({
     id: getTourOwnerId(id),
-    revision: String(distanceM),
+    revision: getCorridorRevision(distanceM),
     isPrefetched: true,
     async listTileKeys() {
       const download = await tours.readTour(id);
@@ -65,7 +74,7 @@ function describeTours(tours: DownloadedTourStore): OwnerDescription[] {
 function describeRoutes(routes: RouteStore): OwnerDescription[] {
   return routes.getState().summaries.map(({ id, trackHash }) => ({
     id: SUMMARY_PREFIX + id,
-    revision: trackHash,
+    revision: getCorridorRevision(trackHash),
     isPrefetched: true,
     async listTileKeys() {
       const route = await routes.getRoute(id);
