@@ -59,6 +59,6 @@ describe('formatFindingTitle', () => {
 it('tells how long a finding is and where it begins', () => {
   const [finding] = analyzeWayChain([{}, { sacGrade: 4 }, {}, {}, { sacGrade: 4 }]).findings;
   expect(formatFindingDetails(createLocalization(), finding)).toBe(
-    '400\u00a0m in 2 sections, the first after 200\u00a0m',
+    'After 200\u00a0m · 400\u00a0m in 2 parts',
   );
 });

@@ -101,7 +101,6 @@ function formatExtent({ t, formatter }: TextTools, { sections, lengthM }: Findin
     ? t('analysis.extent.fromStart', { extent })
     : t('analysis.extent.fromDistance', {
         extent,
-        count,
         distance: formatLength(formatter, startM),
       });
 }

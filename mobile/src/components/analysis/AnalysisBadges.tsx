@@ -1,5 +1,5 @@
 import type { RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
-import { getSeverity } from '@forcella/core/analysis/finding';
+import { getSeverity, type Finding } from '@forcella/core/analysis/finding';
 import { mdiHelpCircleOutline, mdiImageFilterHdr } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { formatFindingTitle, summarizeDifficulty } from '../../i18n/analysisText';
@@ -7,6 +7,24 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { Badge } from '../Badge';
 import { getFindingAppearance } from './findingAppearance';
 import type { AnalysisView } from './useAnalysisView';
+
+/** These decide whether the route is possible at all, whatever its grade. */
+const DECISIVE_KINDS: Finding['kind'][] = [
+  'closure',
+  'ban',
+  'sanctuary',
+  'unpaved',
+  'dangerousRoad',
+];
+
+/** Beside a hard grade, a ladder or a steep slope is no news. On snow, no other badge gives the grade. */
+function findMainFinding({ findings, slopes }: RouteAnalysis): Finding | undefined {
+  const hasGradeBadge = slopes === null && findings.some(({ kind }) => kind === 'grade');
+  return findings.find(
+    (finding) =>
+      DECISIVE_KINDS.includes(finding.kind) || (!hasGradeBadge && getSeverity(finding) !== 'info'),
+  );
+}
 
 function DifficultySummary({ analysis }: { analysis: RouteAnalysis }) {
   const { t } = useTranslation();
@@ -32,11 +50,7 @@ export function AnalysisBadges({ view: { result } }: { view: AnalysisView }) {
 
   const { analysis } = result;
   const hasSummary = analysis.slopes === null && analysis.difficulty.lengths.length > 0;
-  const mainFinding = analysis.findings.find((finding) =>
-    finding.kind === 'grade'
-      ? !hasSummary
-      : finding.kind === 'closure' || getSeverity(finding) !== 'info',
-  );
+  const mainFinding = findMainFinding(analysis);
   return (
     <>
       {hasSummary && <DifficultySummary analysis={analysis} />}

@@ -32,7 +32,7 @@ export function BreakdownBar<Value extends string>({
           />
         ))}
       </Row>
-      <Row isWrapping style={styles.keys}>
+      <View style={styles.keys}>
         {lengths.map(({ value, lengthM }) => (
           <Row key={value} accessible gap={6} style={styles.key}>
             <View style={[styles.dot, { backgroundColor: colors[value] }]} />
@@ -44,7 +44,7 @@ export function BreakdownBar<Value extends string>({
             </AppText>
           </Row>
         ))}
-      </Row>
+      </View>
     </View>
   );
 }
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   bar: { borderRadius: RADIUS.pill, overflow: 'hidden' },
   share: { height: 10, flexBasis: 4 },
-  keys: { columnGap: SPACING.md, rowGap: SPACING.xs },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: 6 },
   key: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
 });

@@ -92,13 +92,12 @@ export const analysis: typeof english = {
     inactive: 'Gilt heute nicht',
   },
   extent: {
-    spots_one: 'Eine Stelle',
+    spots_one: 'eine Stelle',
     spots_other: '{{count}} Stellen',
-    sections_one: '{{length}}',
-    sections_other: '{{length}} in {{count}} Abschnitten',
-    fromStart: '{{extent}}, ab dem Start',
-    fromDistance_one: '{{extent}}, nach {{distance}}',
-    fromDistance_other: '{{extent}}, erstmals nach {{distance}}',
+    sections_one: '{{length}} lang',
+    sections_other: '{{length}} in {{count}} Teilen',
+    fromStart: 'Am Start · {{extent}}',
+    fromDistance: 'Nach {{distance}} · {{extent}}',
   },
   slopes: {
     title: 'Steilhänge',
