@@ -13,6 +13,12 @@ export interface OsmFixture {
 
 const BOUNDS_MARGIN_M = 100;
 
+/** Parses a text such as "highway=path access:conditional=no @ (Nov-Apr)". */
+export function parseTags(text = ''): Tags {
+  const tagTexts = text.split(/ (?=[\w:]+=)/).filter(Boolean);
+  return Object.fromEntries(tagTexts.map((tagText) => tagText.split('='))) as Tags;
+}
+
 function formatTags(tags: Tags): string {
   const escapeXml = (text: string) =>
     text.replace(/[&<>"]/g, (match) => `&#${match.charCodeAt(0)};`);

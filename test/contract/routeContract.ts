@@ -67,6 +67,13 @@ export function describeRouteContract(title, openRouter) {
       expect((await postRoute('hike', HUT, TRAILHEAD, VILLAGE)).grades.sacGrade).toBe(2);
     });
 
+    it('takes a harder way under a higher limit, and gives the length of each grade', async () => {
+      const waypoints = [TRAILHEAD, SUMMIT].map(createPoint);
+      const { gradeDistancesM } = await postBody({ profile: 'hike', waypoints, limit: 'T4' });
+      const expectedM = expect.closeTo(2000, -1);
+      expect(gradeDistancesM).toEqual({ T2: expectedM, T3: expectedM, T4: expectedM });
+    });
+
     it('gives the index of each waypoint in the track', async () => {
       const { track, waypoints } = await postRoute('hike', VILLAGE, HUT, TRAILHEAD);
       expect(waypoints.map(({ trackIndex }) => track[trackIndex].ele)).toEqual([1000, 1300, 1000]);
@@ -103,6 +110,8 @@ export function describeRouteContract(title, openRouter) {
       ['26 waypoints', { profile: 'hike', waypoints: Array(26).fill(ORIGIN) }],
       ['an unknown profile', { profile: 'car', waypoints: [ORIGIN, ORIGIN] }],
       ['a latitude of 91', { profile: 'hike', waypoints: [ORIGIN, { lat: 91, lon: 0 }] }],
+      ['a limit of another scale', { profile: 'mtb', waypoints: [ORIGIN, ORIGIN], limit: 'T4' }],
+      ['30 February', { profile: 'hike', waypoints: [ORIGIN, ORIGIN], date: '2027-02-30' }],
       ['no body', undefined],
     ])('rejects a request with %s', async (_, body) => {
       expect(await postBody(body)).toMatchObject({ status: 400, code: 'invalidRequest' });

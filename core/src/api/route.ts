@@ -3,6 +3,7 @@ import { coordinateSchema } from '../geometry/schemas';
 import { ROUTING_PROFILES, type RoutingProfile } from '../model/activity';
 import { gradesSchema } from '../model/grades';
 import { gradeSchema, LIMITS } from '../ways/difficulty';
+import { closureSchema } from '../ways/way';
 
 const MAX_REQUEST_WAYPOINT_COUNT = 25;
 /** A waypoint with no usable way within this distance is refused. */
@@ -24,7 +25,7 @@ export const routeRequestSchema = z
     /** The hardest grade that the route may have. Defaults to the profile's `DEFAULT_LIMITS`. */
     limit: gradeSchema.optional(),
     /** The day whose closures the route avoids. Defaults to the server's today. */
-    date: z.iso.date().optional(),
+    date: z.iso.date().nullish(),
   })
   .superRefine(({ profile, limit }, context) => {
     if (limit === undefined || LIMITS[profile].includes(limit)) return;
@@ -52,5 +53,7 @@ const ROUTE_REFUSAL_CODES = ['noPathNearby', 'noConnection', 'legTooLong'] as co
 export const routeRefusalSchema = z.object({
   code: z.enum(ROUTE_REFUSAL_CODES),
   waypointIndex: z.int().min(0),
+  /** Present if the leg exists on days without this closure. */
+  closure: closureSchema.optional(),
 });
 export type RouteRefusal = z.infer<typeof routeRefusalSchema>;

@@ -1,59 +1,31 @@
+import {
+  closuresArbitrary as closures,
+  wayArbitrary as way,
+} from '@forcella/test/builders/wayArbitrary';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getTileAddress } from '../geometry/tiles';
-import {
-  ACCESS_VALUES,
-  CAI_GRADES,
-  DEFAULT_WAY,
-  SURFACES,
-  TRAFFIC_LEVELS,
-  TRAVEL_MODES,
-  VISIBILITIES,
-  WAY_KINDS,
-} from '../ways/way';
 import { LANDMARK_KINDS } from './junctionTile';
 import { decodeJunctionTile, encodeJunctionTile } from './tileCodec';
 
 const lat = fc.integer({ min: 46_490_000, max: 46_510_000 }).map((units) => units / 1e6);
 const lon = fc.integer({ min: -10_000, max: 10_000 }).map((units) => units / 1e6);
 const text = fc.string({ unit: 'grapheme' });
-const grade = (min, max) => fc.option(fc.integer({ min, max }));
-const closures = fc.array(
-  fc.record({
-    mode: fc.constantFrom(...TRAVEL_MODES),
-    firstDay: text,
-    lastDay: text,
-    weekdays: fc.option(fc.array(fc.nat(6), { minLength: 1 })),
-  }),
-  { maxLength: 2 },
-);
-const flagKeys = Object.keys(DEFAULT_WAY).filter((key) => typeof DEFAULT_WAY[key] === 'boolean');
-const way = fc.record({
-  ...Object.fromEntries(flagKeys.map((key) => [key, fc.boolean()])),
-  kind: fc.constantFrom(...WAY_KINDS),
-  name: fc.option(text),
-  hikingRouteNumber: fc.option(text),
-  cyclingRouteNumber: fc.option(text),
-  surface: fc.constantFrom(null, ...SURFACES),
-  traffic: fc.constantFrom(...TRAFFIC_LEVELS),
-  visibility: fc.constantFrom(null, ...VISIBILITIES),
-  sacGrade: grade(1, 6),
-  caiGrade: fc.constantFrom(null, ...CAI_GRADES),
-  mtbGrade: grade(0, 6),
-  mtbUphillGrade: grade(0, 5),
-  viaFerrataGrade: grade(0, 6),
-  uiaaGrade: grade(1, 12),
-  footAccess: fc.constantFrom(...ACCESS_VALUES),
-  bikeAccess: fc.constantFrom(...ACCESS_VALUES),
-  closures,
-});
 const nodeId = fc.integer({ min: 0, max: 2 ** 50 });
 const line = fc.array(fc.record({ lat, lon }), { minLength: 2 });
 const kind = fc.constantFrom(...LANDMARK_KINDS);
 const tileArbitrary = fc.record({
   address: fc.constant(getTileAddress({ lat: 46.5, lon: 0 }, 14)),
   edges: fc.array(fc.record({ way, fromNodeId: nodeId, toNodeId: nodeId, line })),
-  landmarks: fc.array(fc.record({ kind, name: fc.option(text), ele: grade(-400, 5000), lat, lon })),
+  landmarks: fc.array(
+    fc.record({
+      kind,
+      name: fc.option(text),
+      ele: fc.option(fc.integer({ min: -400, max: 5000 })),
+      lat,
+      lon,
+    }),
+  ),
   sanctuaries: fc.array(fc.record({ name: fc.option(text), rings: fc.array(line), closures }), {
     maxLength: 2,
   }),

@@ -8,8 +8,8 @@ export interface TravelRules {
   profile: RoutingProfile;
   /** One of `LIMITS[profile]`. */
   limit: Grade;
-  /** `YYYY-MM-DD`. */
-  date: string;
+  /** `YYYY-MM-DD`. `null` ignores closures. */
+  date: string | null;
 }
 
 /** An `unsuitable` way is legal, but no limit admits it: a rock climb, or gravel for a road bike. */
@@ -75,7 +75,7 @@ export function findRestriction(
 ): Restriction | null {
   const restriction = findPermanentRestriction(way, direction, profile);
   if (restriction) return restriction;
-  if (isClosed(way, profile, date)) return 'closed';
+  if (date !== null && isClosed(way, profile, date)) return 'closed';
   const grade = getGrade(way, profile);
   return grade !== null && GRADE_LEVELS[grade] > GRADE_LEVELS[limit] ? 'tooHard' : null;
 }

@@ -27,3 +27,14 @@ export function isClosed(way: Way, profile: RoutingProfile, date: string): boole
     listClosures(way, profile).some((closure) => isClosureActive(closure, date))
   );
 }
+
+/** Returns the first closure along `ways` that holds on `date`. */
+export function findActiveClosure(
+  ways: readonly Way[],
+  profile: RoutingProfile,
+  date: string,
+): Closure | undefined {
+  return ways
+    .flatMap((way) => listClosures(way, profile))
+    .find((closure) => isClosureActive(closure, date));
+}

@@ -11,16 +11,22 @@ const TRAFFIC_FACTORS: Record<RoutingProfile, Record<TrafficLevel, number>> = {
   road: { none: 1, light: 1, moderate: 1, heavy: 1.25, dangerous: 3 },
 };
 
-const UNMARKED_FACTORS: Record<RoutingProfile, number> = { hike: 1.8, mtb: 1.25, road: 1.15 };
+const UNMARKED_FACTORS: Record<RoutingProfile, number> = { hike: 2, mtb: 1.25, road: 1.15 };
 
 const HIKE_GRADE_FACTORS: Record<HikeGrade, number> = {
-  ...{ T1: 1, T2: 1, T3: 1.05, T4: 1.3, T5: 1.8, T6: 2.5, viaFerrata: 2.5 },
+  T1: 1,
+  T2: 1,
+  T3: 1.05,
+  T4: 1.3,
+  T5: 1.8,
+  T6: 2.5,
+  viaFerrata: 2.5,
 };
 const FAINT_TRAIL_FACTOR = 1.4;
 /** Hikers on a downhill trail endanger themselves and the riders. */
 const BIKE_TRAIL_FACTOR = 3;
 /** Level metres that a hiker would walk to save one metre of ascent, or of descent. */
-const HIKE_ASCENT_WEIGHT = 3;
+const HIKE_ASCENT_WEIGHT = 4;
 const HIKE_DESCENT_WEIGHT = 1;
 
 /** Level metres that a cyclist would ride to save one metre of ascent. */

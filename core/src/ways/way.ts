@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /** A `service` way is an access road. A `driveway` leads only to a building or to parking spaces. */
 export const WAY_KINDS = [
   'road',
@@ -35,15 +37,16 @@ export type Access = (typeof ACCESS_VALUES)[number];
 export const TRAVEL_MODES = ['foot', 'bike'] as const;
 export type TravelMode = (typeof TRAVEL_MODES)[number];
 
-export interface Closure {
-  mode: TravelMode;
+export const closureSchema = z.object({
+  mode: z.enum(TRAVEL_MODES),
   /** `MM-DD` if it recurs every year, possibly across New Year. Otherwise `YYYY-MM-DD`. */
-  firstDay: string;
+  firstDay: z.string(),
   /** Inclusive, in the format of `firstDay`. */
-  lastDay: string;
+  lastDay: z.string(),
   /** The closed days of each week in that period, with 0 for Sunday. `null` for every day. */
-  weekdays: number[] | null;
-}
+  weekdays: z.array(z.int()).nullable(),
+});
+export type Closure = z.infer<typeof closureSchema>;
 
 /**
  * The one classification of an OpenStreetMap way. `null` means not mapped. A barrier, ford, ladder

@@ -14,6 +14,10 @@ const TAG_CASES = [
   [{ sac_scale: 'mountain_hiking; alpine_hiking' }, { kind: 'path', sac_grade: 4 }],
   [{ sac_scale: 'Demanding mountain hiking' }, { kind: 'path', sac_grade: 3 }],
   [{ sac_scale: 'T2-T3' }, { kind: 'path', sac_grade: 3 }],
+  [
+    { sac_scale: 'hiking', cai_scale: 'EE' },
+    { kind: 'path', sac_grade: 3 },
+  ],
   [{ sac_scale: 'yes' }, { kind: 'path' }],
   [{ 'mtb:scale': '0' }, { kind: 'path', mtb_grade: 0 }],
   [{ 'mtb:scale': '2+' }, { kind: 'path', mtb_grade: 2 }],

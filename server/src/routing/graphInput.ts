@@ -9,10 +9,11 @@ import { runTool } from '../import/runTool';
 import { MIN_ADDED_NODE_ID, readAllWays } from '../ways/wayTable';
 import { listGraphWays } from './graphWays';
 import { measureSlopes, type SlopeSection } from './wayGradients';
+import { createWayIndex } from './wayIndex';
 
 // The formatters write OPL, osmium's format with one object per line.
 
-function formatWay({ id, tags, nodes }: ReturnType<typeof listGraphWays>[number]): string {
+function formatWay(id: number, { tags, nodes }: ReturnType<typeof listGraphWays>[number]): string {
   const tagTexts = Object.entries(tags).map((entry) => entry.join('='));
   return `w${id} T${tagTexts.join()} N${nodes.map((node) => `n${node.id}`).join()}\n`;
 }
@@ -28,6 +29,7 @@ export async function writeGraphInputs(
 ): Promise<Map<RoutingProfile, string>> {
   const elevationModel = createGeoTiffElevationModel(await readImportedElevation(directory));
   const addedNodesPath = join(workDirectory, 'added-nodes.opl');
+  const wayIndex = createWayIndex(directory);
   const wayPaths = new Map<RoutingProfile, string>();
   for await (const ways of readAllWays(database)) {
     // Each added node starts exactly one way, so they come out once each and by rising id.
@@ -42,9 +44,13 @@ export async function writeGraphInputs(
       if (graphWays.length === 0) continue;
       const waysPath = join(workDirectory, `${profile}.opl`);
       wayPaths.set(profile, waysPath);
-      await appendFile(waysPath, graphWays.map(formatWay).join(''));
+      const lines = graphWays.map((graphWay) =>
+        formatWay(wayIndex.createGraphWayId(graphWay.way), graphWay),
+      );
+      await appendFile(waysPath, lines.join(''));
     }
   }
+  await wayIndex.save();
 
   async function runOsmium(outputName: string, commandArguments: string[]): Promise<string> {
     const outputPath = join(workDirectory, `${outputName}.osm.pbf`);

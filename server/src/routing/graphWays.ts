@@ -1,22 +1,15 @@
+import type { PathWay } from '@forcella/core/junctions/splitWays';
 import type { RoutingProfile } from '@forcella/core/model/activity';
 import { getCostFactor } from '@forcella/core/ways/cost';
-import type { Way } from '@forcella/core/ways/way';
-import type { StoredWay } from '../ways/wayTable';
+import { isOffGround, type Way } from '@forcella/core/ways/way';
 import { encodeCostFactor, getGraphTags } from './costing';
 import type { Slope, SlopeSection } from './wayGradients';
-
-/** An OpenStreetMap way has at most 2,000 nodes. */
-const MAX_SECTIONS_PER_WAY = 2048;
-
-export function getStoredWayId(graphWayId: number): number {
-  return Math.floor(graphWayId / MAX_SECTIONS_PER_WAY);
-}
 
 function getSpeed(way: Way, profile: RoutingProfile, slopes: Slope[], sign: 1 | -1): number {
   let cost = 0;
   let totalM = 0;
   for (const { lengthM, gradient } of slopes) {
-    cost += lengthM * getCostFactor(way, profile, sign * gradient);
+    cost += lengthM * getCostFactor(way, profile, isOffGround(way) ? 0 : sign * gradient);
     totalM += lengthM;
   }
   return encodeCostFactor(totalM > 0 ? cost / totalM : 1, profile);
@@ -24,7 +17,7 @@ function getSpeed(way: Way, profile: RoutingProfile, slopes: Slope[], sign: 1 | 
 
 /** Cuts a way where its cost changes. Returns nothing if the profile can never use it. */
 export function listGraphWays(
-  { id, way, nodes }: StoredWay,
+  { way, nodes }: PathWay,
   sections: readonly SlopeSection[],
   profile: RoutingProfile,
 ) {
@@ -39,7 +32,7 @@ export function listGraphWays(
       return next?.forward !== forward || next.backward !== backward;
     })
     .map(({ endNodeIndex, ...speeds }, index, all) => ({
-      id: id * MAX_SECTIONS_PER_WAY + index,
+      way,
       tags: getGraphTags(way, profile, speeds),
       nodes: nodes.slice(index > 0 ? all[index - 1].endNodeIndex : 0, endNodeIndex + 1),
     }))

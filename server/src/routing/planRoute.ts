@@ -8,11 +8,10 @@ import {
 } from '@forcella/core/api/route';
 import { roundPoint } from '@forcella/core/geometry/roundPoint';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
-import type { Coordinate, TrackPoint } from '@forcella/core/model/track';
+import type { TrackPoint } from '@forcella/core/model/track';
 import { estimateDurationSec } from '@forcella/core/statistics/duration';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
-import type { TravelRules } from '@forcella/core/ways/access';
-import { formatLocalDate } from '@forcella/core/ways/closures';
+import { findActiveClosure, formatLocalDate } from '@forcella/core/ways/closures';
 import { DEFAULT_LIMITS } from '@forcella/core/ways/difficulty';
 import { measureGrades } from '@forcella/core/ways/lineGrades';
 import { isOffGround } from '@forcella/core/ways/way';
@@ -26,8 +25,8 @@ export interface RoutingDependencies {
   elevationModel: Pick<ElevationModel, 'getElevations'>;
 }
 
-function createRefusal({ code, waypointIndex }: RouteRefusal, reason: string): HttpError {
-  return new HttpError(422, code, `waypoints[${waypointIndex}] ${reason}`, { waypointIndex });
+function createRefusal({ code, ...details }: RouteRefusal, reason: string): HttpError {
+  return new HttpError(422, code, `waypoints[${details.waypointIndex}] ${reason}`, details);
 }
 
 function assertWithinLimits({ profile, waypoints }: RouteRequest): void {
@@ -45,26 +44,23 @@ function assertWithinLimits({ profile, waypoints }: RouteRequest): void {
   }
 }
 
-async function findLeg(
-  router: Router,
-  rules: TravelRules,
-  waypoints: Coordinate[],
-  endIndex: number,
-) {
-  const { profile } = rules;
-  const leg = await router.findLeg({
-    rules,
-    from: waypoints[endIndex - 1],
-    to: waypoints[endIndex],
-  });
+async function findLeg(router: Router, request: RouteRequest, endIndex: number): Promise<Leg> {
+  const { profile, limit = DEFAULT_LIMITS[profile], waypoints } = request;
+  const date = request.date ?? formatLocalDate(Date.now());
+  const ends = { from: waypoints[endIndex - 1], to: waypoints[endIndex] };
+  const leg = await router.findLeg({ ...ends, rules: { profile, limit, date } });
   if (leg.status === 'found') return leg;
+
+  const undatedLeg = await router.findLeg({ ...ends, rules: { profile, limit, date: null } });
+  const closure =
+    undatedLeg.status === 'found' ? findActiveClosure(undatedLeg.ways, profile, date) : undefined;
   if (leg.status === 'noConnection') {
     const reason = `cannot be reached from the previous waypoint with profile ${profile}`;
-    throw createRefusal({ code: leg.status, waypointIndex: endIndex }, reason);
+    throw createRefusal({ code: leg.status, waypointIndex: endIndex, closure }, reason);
   }
   const waypointIndex = leg.end === 'from' ? endIndex - 1 : endIndex;
   const reason = `has no way for profile ${profile} within ${MAX_SNAP_DISTANCE_M} m`;
-  throw createRefusal({ code: leg.status, waypointIndex }, reason);
+  throw createRefusal({ code: leg.status, waypointIndex, closure }, reason);
 }
 
 function markOffGround({ line, ways }: Leg) {
@@ -80,12 +76,12 @@ export async function planRoute(
   { router, elevationModel }: RoutingDependencies,
 ): Promise<RouteResponse> {
   assertWithinLimits(request);
-  const { profile, limit = DEFAULT_LIMITS[profile], date = formatLocalDate(Date.now()) } = request;
+  const { profile } = request;
   let track: TrackPoint[] = [];
   const trackIndexes = [0];
   const legs: Leg[] = [];
   for (let endIndex = 1; endIndex < request.waypoints.length; endIndex++) {
-    const leg = await findLeg(router, { profile, limit, date }, request.waypoints, endIndex);
+    const leg = await findLeg(router, request, endIndex);
     const legTrack = (await addElevations(markOffGround(leg), elevationModel)) ?? leg.line;
     track = track.slice(0, -1).concat(legTrack.map(roundPoint));
     trackIndexes.push(track.length - 1);

@@ -3,11 +3,11 @@ import type { Coordinate } from '@forcella/core/model/track';
 import type { Way } from '@forcella/core/ways/way';
 import pLimit from 'p-limit';
 import type { Queryable } from '../database/database';
-import { readWaysById } from '../ways/wayTable';
 import type { LegRequest, LegResult, Router } from './router';
 import { isAllowedInAnyDirection, snapToAllowedWay } from './snapToAllowedWay';
 import { MAX_EXCLUDED_POINT_COUNT } from './valhallaConfig';
 import { openValhallaSearch, type SearchRequest } from './valhallaSearch';
+import { readWayIndex } from './wayIndex';
 
 /** Valhalla runs on libuv's four threads, which file reads and compression need too. */
 const MAX_CONCURRENT_SEARCHES = 2;
@@ -32,18 +32,17 @@ export async function openValhallaRouter(
   database: Queryable,
 ): Promise<Router> {
   const searchGraph = await openValhallaSearch(importDirectory);
+  const getWay = await readWayIndex(importDirectory);
   const limitConcurrency = pLimit(MAX_CONCURRENT_SEARCHES);
 
   async function findCheckedPath(request: SearchRequest) {
     const path = await limitConcurrency(searchGraph, request);
     if (!path) return undefined;
     const { line, edges } = path;
-    const waysById = await readWaysById(database, [...new Set(edges.map(({ wayId }) => wayId))]);
     const ways: Way[] = [];
     const forbiddenPoints: Coordinate[] = [];
-    for (const { wayId, startIndex, endIndex } of edges) {
-      const way = waysById.get(wayId);
-      if (!way) throw new Error(`wayId must be in the table ways, received ${wayId}`);
+    for (const { graphWayId, startIndex, endIndex } of edges) {
+      const way = getWay(graphWayId);
       while (ways.length < endIndex) ways.push(way);
       if (!isAllowedInAnyDirection(way, request.rules))
         forbiddenPoints.push(findInnerPoint(line.slice(startIndex, endIndex + 1)));

@@ -3,7 +3,6 @@ import type { RoutingProfile } from '@forcella/core/model/activity';
 import type { Coordinate } from '@forcella/core/model/track';
 import { z } from 'zod';
 import { createCosting } from './costing';
-import { getStoredWayId } from './graphWays';
 import type { LegRequest } from './router';
 import { createValhallaConfig } from './valhallaConfig';
 import { loadValhalla } from './valhallaPackage';
@@ -27,8 +26,8 @@ export interface SearchRequest extends LegRequest {
 
 export interface GraphPath {
   line: Coordinate[];
-  /** `wayId` is an id in the table `ways`. The indexes are those of the edge's ends in `line`. */
-  edges: { wayId: number; startIndex: number; endIndex: number }[];
+  /** The indexes are those of the edge's ends in `line`. */
+  edges: { graphWayId: number; startIndex: number; endIndex: number }[];
 }
 
 export function createValhallaQuery(request: SearchRequest) {
@@ -51,7 +50,7 @@ function parsePath(gpx: string): GraphPath {
   const starts = Array.from(gpx.matchAll(EDGE_START_PATTERN), ([, lon, lat, graphWayId]) => {
     while (line[startIndex].lat !== Number(lat) || line[startIndex].lon !== Number(lon))
       startIndex++;
-    return { wayId: getStoredWayId(Number(graphWayId)), startIndex };
+    return { graphWayId: Number(graphWayId), startIndex };
   }).slice(0, -1);
   const edges = starts.map((start, index) => ({
     ...start,

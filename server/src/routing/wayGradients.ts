@@ -5,7 +5,7 @@ import type { ElevationModel } from '../elevation/elevationModel';
 
 /** Over a shorter distance, the error of the elevation model outweighs the rise. */
 const MIN_BASELINE_M = 100;
-const MAX_SAMPLE_SPACING_M = 200;
+const MAX_SAMPLE_SPACING_M = 150;
 
 export interface Slope {
   lengthM: number;

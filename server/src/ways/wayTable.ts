@@ -23,7 +23,7 @@ const SELECT_WAYS = `
 /** Holds only what differs from `DEFAULT_WAY`. */
 export type PackedWay = Partial<Way>;
 
-export interface StoredWay extends PathWay {
+interface StoredWay extends PathWay {
   id: number;
 }
 
@@ -71,15 +71,6 @@ export async function readWaysWithin(database: Queryable, bounds: Bounds): Promi
     values: bounds,
   });
   return rows.map(convertRow);
-}
-
-export async function readWaysById(database: Queryable, ids: number[]): Promise<Map<number, Way>> {
-  const { rows } = await database.query<Pick<WayRow, 'id' | 'attributes'>>({
-    name: 'ways-by-id',
-    text: 'SELECT id, attributes FROM ways WHERE id = ANY($1)',
-    values: [ids],
-  });
-  return new Map(rows.map(({ id, attributes }) => [id, unpackWay(attributes)]));
 }
 
 /** Yields all ways in batches, by rising id. */

@@ -2,26 +2,36 @@ import type { Closure } from '@forcella/core/ways/way';
 import OpeningHours from 'opening_hours';
 
 export type Period = Omit<Closure, 'mode'>;
+type Rewrite = [pattern: string, replace: (...groups: string[]) => string];
 type TimeTest = (time: Date) => boolean;
+type DayTest = (times: Date[]) => boolean;
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const MONTH = `(${MONTHS.join('|')})`;
+/** How each month's name starts in English, German and Italian. */
+const MONTH_SPELLINGS =
+  'j[aä]n|gen feb m[aä]r apr ma[yig] jun|giu jul|lug aug|ago se[pt] o[ckt]t nov de[cz]|dic'.split(
+    ' ',
+  );
 const YEAR = /\b20\d\d\b/g;
-/** A day is closed if most of these hours are, so a ban at night closes none. */
-const DAYTIME_HOURS = [10, 13, 16];
-/** Between them, these leap years have every day of the year on every day of the week. */
-const LEAP_YEARS = [2000, 2004, 2008, 2012, 2016, 2020, 2024];
+/** Conditions are tested at these hours, so a ban at night closes no day. */
+const DAYTIME_HOURS = [11, 13, 15];
+/** No tag names these leap years. Between them, every date falls on every day of the week. */
+const LEAP_YEARS = [1972, 1976, 1980, 1984, 1988, 1992, 1996];
 
 const formatMonth = (number: string) => MONTHS[Number(number) - 1];
 const countDays = (month: string) => new Date(2000, MONTHS.indexOf(month) + 1, 0).getDate();
 
 /** Rewrites the dates that mappers commonly use into the syntax of `opening_hours`. */
-const REWRITES: [pattern: string, replace: (...groups: string[]) => string][] = [
+const REWRITES: Rewrite[] = [
   ['\\bwinter\\b', () => 'Nov-Apr'],
   ['\\bsummer\\b', () => 'May-Oct'],
   // Holidays differ by country.
   [', ?[PS]H\\b|\\b[PS]H ?,', () => ''],
-  [`\\b${MONTH}[a-z]*`, (month) => month[0].toUpperCase() + month.slice(1).toLowerCase()],
+  ...MONTH_SPELLINGS.map((spelling, index): Rewrite => [
+    `\\b(?:${spelling})[a-z]*`,
+    () => MONTHS[index],
+  ]),
   ['(\\d{4})-(\\d\\d)-(\\d\\d)', (year, month, day) => `${year} ${formatMonth(month)} ${day}`],
   ['\\b(\\d\\d?)\\.(\\d\\d?)\\.', (day, month) => `${formatMonth(month)} ${day} `],
   [`(?<![\\d:])(\\d\\d?)\\.? ?${MONTH}`, (day, month) => `${month} ${day}`],
@@ -53,23 +63,22 @@ function parseCondition(condition: string): TimeTest | undefined {
   }
 }
 
-export function isTimeCondition(condition: string): boolean {
-  return parseCondition(condition) !== undefined;
+export function isRecurringTime(condition: string): boolean {
+  return !condition.match(YEAR) && parseCondition(condition) !== undefined;
 }
 
 export function isSeasonal(condition: string): boolean {
   return new RegExp(MONTH).test(normalizeCondition(condition));
 }
 
-function listDays(firstYear: number, lastYear: number, isClosedAt: TimeTest) {
+function listDays(firstYear: number, lastYear: number, isClosedOn: DayTest) {
   const days = [];
   for (let dayNumber = 1; ; dayNumber++) {
     const day = new Date(Date.UTC(firstYear, 0, dayNumber));
     if (day.getUTCFullYear() > lastYear) return days;
-    const closedHours = DAYTIME_HOURS.filter((hour) =>
-      isClosedAt(new Date(firstYear, 0, dayNumber, hour)),
+    const isClosed = isClosedOn(
+      DAYTIME_HOURS.map((hour) => new Date(firstYear, 0, dayNumber, hour)),
     );
-    const isClosed = closedHours.length > DAYTIME_HOURS.length / 2;
     days.push({ date: day.toISOString().slice(0, 10), weekday: day.getUTCDay(), isClosed });
   }
 }
@@ -90,8 +99,8 @@ function joinAtNewYear(periods: Period[]): Period[] {
   return [...periods.slice(1, -1), { ...last, lastDay: first.lastDay }];
 }
 
-function listYearlyPeriods(isClosedAt: TimeTest): Period[] {
-  const days = LEAP_YEARS.flatMap((year) => listDays(year, year, isClosedAt))
+function listYearlyPeriods(isClosedOn: DayTest): Period[] {
+  const days = LEAP_YEARS.flatMap((year) => listDays(year, year, isClosedOn))
     .map((day) => ({ ...day, date: day.date.slice('YYYY-'.length) }))
     .sort((first, second) => first.date.localeCompare(second.date));
   const periodsByRange = new Map<string, Period>();
@@ -106,15 +115,16 @@ function listYearlyPeriods(isClosedAt: TimeTest): Period[] {
   return [...periodsByRange.values()];
 }
 
-/** Lists the periods in which the condition `ban` holds and none of `exceptions` does. */
+/** Lists the days for most of which the condition `ban` holds, and on which no exception does. */
 export function listClosedPeriods(ban: string, exceptions: readonly string[]): Period[] {
   const isBannedAt = parseCondition(ban);
   if (!isBannedAt) return [];
   const exceptionTests = exceptions.flatMap((exception) => parseCondition(exception) ?? []);
-  const isClosedAt: TimeTest = (time) =>
-    isBannedAt(time) && !exceptionTests.some((isExceptedAt) => isExceptedAt(time));
+  const isClosedOn: DayTest = (times) =>
+    times.filter(isBannedAt).length > times.length / 2 &&
+    !exceptionTests.some((isExceptedAt) => times.some(isExceptedAt));
   const years = ban.match(YEAR)?.map(Number);
   return years
-    ? groupClosedDays(listDays(Math.min(...years), Math.max(...years) + 1, isClosedAt))
-    : listYearlyPeriods(isClosedAt);
+    ? groupClosedDays(listDays(Math.min(...years), Math.max(...years) + 1, isClosedOn))
+    : listYearlyPeriods(isClosedOn);
 }

@@ -5,16 +5,18 @@ import type { Tags } from './tags';
 const SAC_GRADES = new Map([
   ['strolling', 1],
   ['hiking', 1],
-  ['mountain_hiking', 2],
-  ['demanding_mountain_hiking', 3],
-  ['alpine_hiking', 4],
-  ['demanding_alpine_hiking', 5],
-  ['difficult_alpine_hiking', 6],
+  ['mountain', 2],
+  ['demanding_mountain', 3],
+  ['alpine', 4],
+  ['demanding_alpine', 5],
+  ['difficult_alpine', 6],
 ]);
-const indexFromOne = (words: string) =>
+/** A scramble needs hands, which is what defines T4. */
+const SCRAMBLE_SAC_GRADE = 4;
+const numberWords = (words: string) =>
   new Map(words.split(' ').map((word, index) => [word, index + 1]));
-const UIAA_GRADES = indexFromOne('i ii iii iv v vi vii viii ix x xi xii');
-const VIA_FERRATA_GRADES = indexFromOne('a b c d e f');
+const UIAA_GRADES = numberWords('i ii iii iv v vi vii viii ix x xi xii');
+const VIA_FERRATA_GRADES = numberWords('a b c d e f');
 
 /** Reads numbers and the words of `gradesByWord`. "2+" gives 2. */
 function parseGrade(
@@ -26,6 +28,7 @@ function parseGrade(
     .join(';')
     .toLowerCase()
     .replace(/(?<=demanding|difficult|mountain|alpine)[ -]+/g, '_')
+    .replaceAll('_hiking', '')
     .match(/\d+(\.\d+)?|[a-z_]+/g);
   const grades = (tokens ?? [])
     .map((token) => gradesByWord?.get(token) ?? Math.ceil(Number(token)))
@@ -42,7 +45,9 @@ export function parseCaiGrade(text = ''): CaiGrade | null {
 export function parseGrades(tags: Tags) {
   const uiaaTexts = ['', ':max', ':mean', ':min'].map((end) => tags[`climbing:grade:uiaa${end}`]);
   return {
-    sacGrade: parseGrade([tags.sac_scale], [1, 6], SAC_GRADES),
+    sacGrade:
+      parseGrade([tags.sac_scale], [1, 6], SAC_GRADES) ??
+      (tags.highway === 'scramble' ? SCRAMBLE_SAC_GRADE : null),
     caiGrade: parseCaiGrade(tags.cai_scale),
     // The scale of bike parks, 0 to 4, is close to S0 to S4.
     mtbGrade: parseGrade([tags['mtb:scale'] ?? tags['mtb:scale:imba']], [0, 6]),

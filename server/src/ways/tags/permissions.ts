@@ -1,6 +1,6 @@
 import type { Closure, TravelMode } from '@forcella/core/ways/way';
 import { LRUCache } from 'lru-cache';
-import { isSeasonal, isTimeCondition, listClosedPeriods, type Period } from './conditions';
+import { isSeasonal, isRecurringTime, listClosedPeriods, type Period } from './conditions';
 import { listValues, type Tags } from './tags';
 
 /** From the most specific key to the most general. */
@@ -23,7 +23,7 @@ const periodCache = new LRUCache<string, Period[]>({
   },
 });
 
-export interface Permission {
+interface Permission {
   isBanned: boolean;
   closures: Closure[];
 }
@@ -65,7 +65,7 @@ function listBans(tags: Tags, mode: TravelMode, isBannedByDefault: boolean): str
     if (isBanned === false) isPermitted = true;
   }
   const openingHours = tags.opening_hours;
-  return openingHours && isTimeCondition(openingHours) ? [...bans, [ALWAYS, openingHours]] : bans;
+  return openingHours && isRecurringTime(openingHours) ? [...bans, [ALWAYS, openingHours]] : bans;
 }
 
 /** Reads the access tags of a way or a barrier. Only the mode's own key lifts a default ban. */

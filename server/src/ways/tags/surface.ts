@@ -2,7 +2,8 @@ import { SURFACES, type Surface } from '@forcella/core/ways/way';
 import { listValues, type Tags } from './tags';
 
 const SURFACE_PATTERNS: Record<Surface, RegExp> = {
-  paved: /^(paved|asphalt|chipseal|concrete(:plates)?|paving_stones|bricks?|sett|metal|wood)$/,
+  paved:
+    /^(paved|asphalt|chipseal|concrete(:plates)?|paving_stones|bricks?|sett|metal|steel|wood)$/,
   cobbles: /cobblestone|^(concrete:lanes|grass_paver|metal_grid)$/,
   gravel: /^(compacted|(fine_)?gravel|pebblestone)$/,
   ground: /^(ground|unpaved|dirt|earth|soil|grass|mud|clay|sand|woodchips|roots)$/,
