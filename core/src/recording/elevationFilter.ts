@@ -7,8 +7,8 @@ const MEDIAN_WINDOW_SEC = 6;
 /** A faster change, beyond this tolerance, is a correction by the receiver and no climb. */
 const MAX_VERTICAL_SPEED_MPS = 10;
 const SHIFT_TOLERANCE_M = 10;
-/** Altitudes are smoothed over this much of the way, so a rider keeps the hills that a walker does. */
-const SMOOTHING_LENGTH_M = 30;
+/** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
+const SMOOTHING_LENGTH_PER_ERROR = 8;
 const MAX_SMOOTHING_SEC = 60;
 /** Time in which the altitude error's autocorrelation falls to 1/e. */
 const DRIFT_TIME_SEC = 30;
@@ -18,7 +18,7 @@ const MAX_ERROR_M = 8;
 const INITIAL_ERROR_M = 4;
 const ERROR_ESTIMATION_SEC = 120;
 /** A climb or descent counts once it exceeds this many standard deviations of the smoothed error. */
-const REVERSAL_DEVIATIONS = { measured: 4.7, inferred: 4.7, resting: 8 };
+const REVERSAL_DEVIATIONS = { measured: 4.4, inferred: 4.4, resting: 8 };
 
 interface Altitude {
   altitudeM: number;
@@ -81,9 +81,11 @@ export function createElevationFilter() {
     if (Math.abs(medianM - level.medianM) > SHIFT_TOLERANCE_M + MAX_VERTICAL_SPEED_MPS * stepSec)
       return 'shifted';
 
-    const smoothingSec = Math.min(MAX_SMOOTHING_SEC, SMOOTHING_LENGTH_M / motion.speedMps);
+    const deviationM = clamp(errorM, MIN_ERROR_M, MAX_ERROR_M);
+    const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * deviationM;
+    const smoothingSec = Math.min(MAX_SMOOTHING_SEC, smoothingLengthM / motion.speedMps);
     const smoothedErrorM =
-      clamp(errorM, MIN_ERROR_M, MAX_ERROR_M) *
+      deviationM *
       Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
     level.timeSec = timeSec;
     level.medianM = medianM;

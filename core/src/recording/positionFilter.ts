@@ -11,9 +11,10 @@ const MIN_ERROR_RADIUS_M = 5;
 const ERROR_DECAY_SEC = 30;
 /** Fixes are smoothed over this many error radii of the way, and over no more than this time. */
 const SMOOTHING_RADII = 0.15;
-const MAX_SMOOTHING_SEC = 6;
+const MAX_SMOOTHING_SEC = 4;
 /** At climbing pace a sensor alternates between the true speed and 0. The speed is kept this long. */
-const MAX_SPEED_DROPOUT_SEC = 5;
+const MAX_SPEED_DROPOUT_SEC = 8;
+const MIN_WALKING_SPEED_MPS = 0.2;
 /** Lets a position that has fallen behind catch up. It also limits what drift adds. */
 const CATCH_UP_FACTOR = 1.02;
 /** The position lags no further behind the fixes, in error radii, when the sensor's speed is too low. */
@@ -21,7 +22,7 @@ const MAX_LAG_RADII = 2.5;
 /** Drift does not carry the fixes this many error radii away. */
 const DEPARTURE_RADII = 4;
 /** A user who does not cover the departure distance at this speed is resting. */
-const MIN_DEPARTURE_SPEED_MPS = 0.08;
+const MIN_DEPARTURE_SPEED_MPS = 0.06;
 
 export interface PathRevision {
   /** New positions for the last points. Empty when all stay where they are. */
@@ -77,7 +78,9 @@ export function createPositionFilter(first: FilteredFix) {
       fix,
       getSmoothingWeight(stepSec, smoothingSec),
     );
-    if (motion.kind === 'measured') measured = { speedMps: fix.speedMps ?? 0, timeSec };
+    const speedMps = fix.speedMps ?? 0;
+    if (motion.kind === 'measured' || (hasMeasuredSpeed() && speedMps >= MIN_WALKING_SPEED_MPS))
+ measured = { speedMps, timeSec };
     if (hasMeasuredSpeed())
       followFixes(measured.speedMps * CATCH_UP_FACTOR * stepSec, MAX_LAG_RADII * errorRadiusM);
   }
