@@ -91,6 +91,7 @@ function resetPhone() {
     isConnected: true,
     isWakeLockHeld: false,
     isServiceRunning: false,
+    nativeCrash: null,
     notification: null,
     delays: [],
     vibrations: [],
@@ -185,6 +186,11 @@ Object.assign(ReactNative.NativeModules, {
         isAndroid && notification.android.asForegroundService && !phone.isServiceRunning;
       if (isServiceStart && ReactNative.AppState.currentState === 'background') {
         throw new Error('ForegroundServiceStartNotAllowedException');
+      }
+      if (isServiceStart && !LOCATION_PERMISSIONS.some((name) => phone.grantedPermissions.has(name))) {
+        // From Android 14, `startForeground` throws inside the service, where no JavaScript catches it.
+        phone.nativeCrash = new Error('SecurityException: Starting FGS with type location');
+        throw phone.nativeCrash;
       }
       phone.isServiceRunning ||= isServiceStart;
       phone.notification = notification;

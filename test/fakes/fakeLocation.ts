@@ -37,6 +37,7 @@ export function createFakeLocation() {
   const permissions = {
     backgroundRequestCount: 0,
     openedSettings: [] as LocationAccess[],
+    hasLocationPermission: () => access !== 'denied',
     getLocationAccess: () => Promise.resolve(access),
     requestLocationAccess: () => Promise.resolve(access),
     requestBackgroundAccess() {

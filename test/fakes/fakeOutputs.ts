@@ -20,13 +20,17 @@ export function createFakeVibration() {
   return { signals, vibrate: (signal: VibrationSignal) => void signals.push(signal) };
 }
 
-export function createFakeForegroundService(visibility: Observable<boolean>) {
+export function createFakeForegroundService(visibility: Observable<boolean>, hasLocationPermission: () => boolean) {
   let currentNotification: TrackingNotification | null = null;
   return {
     getNotification: () => currentNotification,
     showNotification(notification: TrackingNotification) {
       if (!currentNotification && !visibility.getState()) {
         return Promise.reject(new Error('ForegroundServiceStartNotAllowedException'));
+      }
+      if (!currentNotification && !hasLocationPermission()) {
+        // Android 14 crashes here, so this is no rejection that the app could handle.
+        throw new Error('SecurityException: Starting FGS with type location');
       }
       currentNotification = notification;
       return Promise.resolve();

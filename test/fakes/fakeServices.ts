@@ -21,6 +21,7 @@ const rejectRequest: Services['fetch'] = () =>
 export function createFakeServices() {
   const connectivity = createObservable(true);
   const visibility = createObservable(true);
+  const { location, permissions } = createFakeLocation();
   const headings = createEmitter<number>();
   const services = {
     config: { serverUrl: 'https://forcella.example', supportEmail: 'support@forcella.example' },
@@ -34,8 +35,9 @@ export function createFakeServices() {
     device: createFakeDevice(),
     errorLog: createFakeErrorLog(),
     files: createFakeFiles(),
-    foregroundService: createFakeForegroundService(visibility),
-    ...createFakeLocation(),
+    foregroundService: createFakeForegroundService(visibility, permissions.hasLocationPermission),
+    location,
+    permissions,
     offlinePacks: createFakeOfflinePacks(rejectRequest),
     photos: createFakePhotos(),
     speech: createFakeSpeech(),

@@ -81,11 +81,10 @@ export function createElevationFilter() {
     if (Math.abs(medianM - level.medianM) > SHIFT_TOLERANCE_M + MAX_VERTICAL_SPEED_MPS * stepSec)
       return 'shifted';
 
-    const deviationM = clamp(errorM, MIN_ERROR_M, MAX_ERROR_M);
-    const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * deviationM;
+    const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * Math.min(errorM, MAX_ERROR_M);
     const smoothingSec = Math.min(MAX_SMOOTHING_SEC, smoothingLengthM / motion.speedMps);
     const smoothedErrorM =
-      deviationM *
+      clamp(errorM, MIN_ERROR_M, MAX_ERROR_M) *
       Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
     level.timeSec = timeSec;
     level.medianM = medianM;

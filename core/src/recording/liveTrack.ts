@@ -60,7 +60,9 @@ export function createLiveTrack(points: TrackPoint[]) {
     const lastFix = segment.getLastFix();
     const isJump = filteredFix.isAfterJump && !segment.isReacquiring();
     if (!isJump && !hasClockChanged(lastFix, filteredFix)) return segment.addFix(filteredFix);
-    endSegment(0);
+    // A wrong first fix would stay on the map as a point far from the track.
+    if (isJump && points.length === 1) buffer.revisePoints([filteredFix.fix]);
+    else endSegment(0);
     startSegment(filteredFix, filteredFix.timeSec - lastFix.timeSec);
   }
 

@@ -25,7 +25,7 @@ export function createTrackBuffer(points: TrackPoint[]) {
     provisionalDistanceM += getStepM(points.length - 1);
   }
 
-  /** Replaces the last points with new objects at `positions`. `finalizePoints` must follow. */
+  /** Replaces the last points with new objects at `positions`. The distance follows at `finalizePoints`. */
   function revisePoints(positions: readonly Coordinate[]): void {
     const startIndex = points.length - positions.length;
     positions.forEach(({ lat, lon }, offset) => {

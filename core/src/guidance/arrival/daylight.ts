@@ -8,7 +8,7 @@ const CLEARANCE_MS = 15 * 60_000;
 
 export const daylightSchema = z.object({
   checkedAtMs: z.number(),
-  /** Today's sunset while the arrival falls after it, otherwise `null`. */
+  /** Today's sunset while it lies between now and the arrival, otherwise `null`. */
   missedSunsetMs: z.number().nullable(),
 });
 export type Daylight = z.infer<typeof daylightSchema>;
@@ -24,6 +24,6 @@ export function updateDaylight(
   const { sunsetMs } = getSunTimes(fix, checkedAtMs);
   const clearanceMs = previous?.missedSunsetMs ? CLEARANCE_MS : 0;
   const arrivalMs = checkedAtMs + durationRemainingSec * 1000;
-  const isMissed = sunsetMs !== null && arrivalMs + clearanceMs > sunsetMs;
+  const isMissed = sunsetMs !== null && checkedAtMs < sunsetMs && arrivalMs + clearanceMs > sunsetMs;
   return { checkedAtMs, missedSunsetMs: isMissed ? sunsetMs : null };
 }

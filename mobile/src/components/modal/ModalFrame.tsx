@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -12,6 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
+import { IsTopModalContext } from './ModalHost';
+import { TapShield } from './TapShield';
 
 const ENTRANCE_DURATION_MS = 180;
 const ENTRANCE_OFFSET = 32;
@@ -30,7 +32,8 @@ export function ModalFrame({ label, position, onClose, style, children }: ModalF
   const insets = useSafeAreaInsets();
   const [opacity] = useState(() => new Animated.Value(0));
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [ENTRANCE_OFFSET, 0] });
-  useBackHandler(onClose);
+  const isTopModal = use(IsTopModalContext);
+  useBackHandler(onClose, isTopModal);
   useEffect(() => {
     Animated.timing(opacity, {
       toValue: 1,
@@ -57,6 +60,7 @@ export function ModalFrame({ label, position, onClose, style, children }: ModalF
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
+      {isTopModal && <TapShield key={label} />}
     </Animated.View>
   );
 }

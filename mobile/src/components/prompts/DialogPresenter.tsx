@@ -17,7 +17,7 @@ export function DialogPresenter() {
   if (!dialog) return null;
 
   return (
-    <ModalPortal>
+    <ModalPortal isDialog>
       <ModalFrame
         label={dialog.title}
         position="center"

@@ -13,6 +13,7 @@ import { useTerrainLayers } from '../../map/terrain/useTerrainLayers';
 import { TrailMap } from '../../map/TrailMap';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
 import { useFollowingCamera } from '../../map/useFollowingCamera';
+import { useGuidedRouteOverlays } from '../../map/useGuidedRouteOverlays';
 import { usePositionOverlay } from '../../map/usePositionOverlay';
 import { useRecordingOverlays } from '../../map/useRecordingOverlays';
 import type { TabParams } from '../../navigation/screenParams';
@@ -34,6 +35,7 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
   const overlays = [
     ...terrain.overlays,
     ...useUserOverlays(),
+    ...useGuidedRouteOverlays(),
     ...useRecordingOverlays(),
     usePositionOverlay(fix),
   ];

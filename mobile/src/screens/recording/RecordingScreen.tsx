@@ -13,6 +13,7 @@ import { createMomentOverlay, MOMENT_LAYER_ID } from '../../map/overlays/momentO
 import { TrailMap } from '../../map/TrailMap';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
 import { useFollowingCamera } from '../../map/useFollowingCamera';
+import { useGuidedRouteOverlays } from '../../map/useGuidedRouteOverlays';
 import { usePositionOverlay } from '../../map/usePositionOverlay';
 import { useRecordingOverlays } from '../../map/useRecordingOverlays';
 import { useRemoveScreenWhen } from '../../navigation/useRemoveScreenWhen';
@@ -28,7 +29,7 @@ export function RecordingScreen() {
   useRemoveScreenWhen(useOutingStatus() === 'idle');
   const fix = useCurrentFix();
   const momentOverlay = useMemo(() => createMomentOverlay(moments ?? []), [moments]);
-  const overlays = [...useRecordingOverlays(), momentOverlay, usePositionOverlay(fix)];
+  const overlays = [...useGuidedRouteOverlays(), ...useRecordingOverlays(), momentOverlay, usePositionOverlay(fix)];
   const defaultCamera = useDefaultCamera();
   const { camera, isFollowing, startFollowing, stopFollowing } = useFollowingCamera(fix, {
     zoom: FOLLOW_ZOOM,

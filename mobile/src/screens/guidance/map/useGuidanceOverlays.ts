@@ -13,7 +13,7 @@ import {
 } from './routeOverlays';
 
 export function useGuidanceOverlays(
-  { route: { routeIndex }, session }: ActiveGuidance,
+  { route: { routeIndex }, session, reception }: ActiveGuidance,
   position: Fix | null,
   headingDeg: number | null,
 ): (MapOverlay | null)[] {
@@ -35,6 +35,6 @@ export function useGuidanceOverlays(
       [wayBackStart, directionToRoute],
     ),
     position &&
-      createPositionOverlay({ ...position, headingDeg, isOffRoute: status === 'offRoute' }),
+      createPositionOverlay({ ...position, headingDeg, isOffRoute: status === 'offRoute', isExpired: reception !== 'available' }),
   ];
 }

@@ -1,0 +1,227 @@
+import { launchOuting } from '@forcella/test/builders/runningOuting';
+import { flushPromises } from '@forcella/test/builders/stores';
+import { START_TIMESTAMP_MS } from '@forcella/test/fakes/fakeClock';
+import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
+
+// prettier-ignore
+const [START, MIDDLE, END, HUT, HOME] = [[0, 0], [0, 300], [0, 600], [400, 300], [3000, 600]];
+const ROUTE = [START, END];
+const DRIVING = { speedMps: 15 };
+
+async function recordHalfway() {
+  const app = await launchOuting();
+  app.outing.record('hiking');
+  await app.move([START, MIDDLE]);
+  return app;
+}
+
+async function guideTo(position) {
+  const app = await launchOuting();
+  await app.navigate(ROUTE);
+  await app.move([START, position]);
+  return app;
+}
+
+async function arriveAndDriveHome() {
+  const app = await guideTo(END);
+  await app.move([END, HOME], DRIVING);
+  return app;
+}
+
+describe('the clock', () => {
+  it('runs with no signal', async () => {
+    const app = await recordHalfway();
+    const beforeSec = app.recording.getDurationSec();
+    await app.passSeconds(92);
+    expect(app.recording.getDurationSec()).toBe(beforeSec + 92);
+  });
+
+  it('saves the time before the first fix and after the last', async () => {
+    const app = await launchOuting();
+    app.outing.record('hiking');
+    await app.passSeconds(60);
+    await app.move([START, MIDDLE]);
+    await app.passSeconds(900);
+    const elapsedSec = (app.services.clock.getTimestampMs() - START_TIMESTAMP_MS) / 1000;
+    expect((await app.save()).durationSec).toBe(elapsedSec);
+  });
+
+  it('saves the time with no signal around a pause, and not the pause', async () => {
+    const app = await recordHalfway();
+    const beforeSec = app.recording.getDurationSec();
+    await app.passSeconds(100);
+    app.outing.pauseRecording();
+    await app.passSeconds(500);
+    app.outing.resumeRecording();
+    await app.passSeconds(50);
+    expect((await app.save()).durationSec).toBe(beforeSec + 150);
+  });
+
+  it('loses at most 30 s in a kill with no signal', async () => {
+    const app = await recordHalfway();
+    await app.passSeconds(600);
+    const lostSec = app.recording.getDurationSec() - (await app.relaunch()).recording.getDurationSec();
+    expect(lostSec).toBeLessThanOrEqual(30);
+  });
+
+  it('dates the route by its start', async () => {
+    const app = await recordHalfway();
+    app.outing.stop();
+    app.services.clock.advanceTime(3 * 86_400_000);
+    expect((await app.save()).createdAtMs).toBe(START_TIMESTAMP_MS);
+  });
+});
+
+describe('after the arrival', () => {
+  it('saves the figures that the summary showed, without the drive home', async () => {
+    const app = await guideTo(END);
+    const { statistics } = app.getSession();
+    await app.move([END, HOME], DRIVING);
+    expect(statistics.distanceM).toBeCloseTo(600, -2);
+    expect(await app.save()).toMatchObject(statistics);
+  });
+
+  it('leaves out the drive home after a kill too', async () => {
+    const app = await (await arriveAndDriveHome()).relaunch();
+    expect((await app.save()).distanceM).toBeCloseTo(600, -2);
+  });
+
+  it('saves the whole way when the user asks for it', async () => {
+    const app = await arriveAndDriveHome();
+    app.outing.stop();
+    app.recording.setEndsAtDestination(false);
+    expect((await app.save()).distanceM).toBeCloseTo(3600, -2);
+  });
+
+  it('keeps a moment that is added at the destination', async () => {
+    const app = await guideTo(END);
+    await app.recording.saveMoment({ note: 'Summit' });
+    expect(await app.routes.getMoments((await app.save()).id)).toHaveLength(1);
+  });
+
+  it.each([
+    ['keeps recording', (app) => app.outing.resumeRecording()],
+    ['reverses the route', (app) => app.outing.reverseRoute()],
+    ['takes another route', (app) => app.navigate([END, START])],
+  ])('records on with no gap when the user %s', async (_, continueOuting) => {
+    const app = await guideTo(END);
+    await continueOuting(app);
+    await app.move([END, MIDDLE]);
+    expect((await app.save()).distanceM).toBeCloseTo(900, -2);
+  });
+});
+
+describe.each([
+  ['guidance', () => guideTo(MIDDLE)],
+  ['a plain recording', recordHalfway],
+])('a new route during %s', (_, startOuting) => {
+  it('continues the same recording with no break', async () => {
+    const app = await startOuting();
+    await app.navigate([MIDDLE, HUT]);
+    await app.move([MIDDLE, HUT]);
+    expect(app.getSession().statistics.distanceM).toBeCloseTo(700, -2);
+    expect(app.recording.getTrack().filter((point) => point.isAfterBreak)).toEqual([]);
+  });
+
+  it('survives a kill', async () => {
+    const app = await startOuting();
+    await app.navigate([MIDDLE, HUT], 'To the hut');
+    const relaunched = await app.relaunch();
+    await relaunched.outing.resumeGuidance();
+    expect(relaunched.guidance.getState().target.name).toBe('To the hut');
+    expect(relaunched.getSession().id).toBe(app.getSession().id);
+  });
+
+  it('changes nothing when it cannot be built', async () => {
+    const app = await startOuting();
+    const status = app.getStatus();
+    await expect(app.outing.navigate({ name: '', activity: 'hiking', track: [] })).rejects.toThrow();
+    expect(app.getStatus()).toBe(status);
+  });
+});
+
+it('leaves no outing behind when its first route cannot be built', async () => {
+  const app = await launchOuting();
+  await expect(app.outing.navigate({ name: '', activity: 'hiking', track: [] })).rejects.toThrow();
+  expect([app.getStatus(), app.getSession()]).toEqual(['idle', null]);
+});
+
+it('starts no guidance that was stopped while its route was being built', async () => {
+  const app = await launchOuting();
+  const start = app.navigate(ROUTE);
+  app.outing.stop();
+  await start;
+  expect(app.guidance.getState().status).toBe('idle');
+});
+
+describe('an unsaved recording', () => {
+  it.each([
+    ['stopped', (app) => (app.outing.stop(), app)],
+    ['interrupted', (app) => app.relaunch()],
+  ])('takes no new route while it is %s', async (status, leaveRecording) => {
+    const app = await leaveRecording(await recordHalfway());
+    await expect(app.navigate(ROUTE)).rejects.toThrow(status);
+  });
+
+  it("becomes the user's own once it runs without guidance", async () => {
+    const app = await guideTo(MIDDLE);
+    app.outing.stop();
+    app.outing.resumeRecording();
+    await app.navigate([MIDDLE, HUT]);
+    expect(app.getSession().origin).toBe('user');
+  });
+
+  it('keeps the name and the activity being entered through a kill', async () => {
+    const app = await recordHalfway();
+    const details = { name: 'Up the Kuhg', activity: 'running' };
+    app.outing.stop();
+    app.recording.updateDetails(details);
+    expect((await app.relaunch()).getSession()).toMatchObject(details);
+  });
+});
+
+it('guides on while the recording is paused', async () => {
+  const app = await guideTo(MIDDLE);
+  app.outing.pauseRecording();
+  await app.move([MIDDLE, END]);
+  expect(app.guidance.getState().session.progress.status).toBe('arrived');
+  expect(app.getSession().statistics.distanceM).toBeCloseTo(300, -1);
+});
+
+it('says that the permission is missing, and not the signal', async () => {
+  const app = await guideTo(MIDDLE);
+  app.services.speech.utterances.length = 0;
+  app.services.permissions.setLocationAccess('denied');
+  await app.passSeconds(60);
+  expect(app.services.speech.utterances.map(({ text }) => text)).toEqual([
+    expect.stringMatching(/^Location access is off/),
+  ]);
+});
+
+describe('when the location permission has expired with a kill', () => {
+  async function relaunchWithoutPermission() {
+    const services = createRelaunchedServices((await guideTo(MIDDLE)).services);
+    services.permissions.setLocationAccess('denied');
+    jest.spyOn(services.foregroundService, 'showNotification');
+    return launchOuting(services);
+  }
+
+  it.each([
+    ['Save', (app) => app.save()],
+    ['Discard', (app) => app.outing.discard()],
+    ['Resume', (app) => app.outing.resumeGuidance()],
+  ])('%s starts no foreground service', async (_, runCommand) => {
+    const app = await relaunchWithoutPermission();
+    await runCommand(app);
+    expect(app.services.foregroundService.showNotification).not.toHaveBeenCalled();
+  });
+
+  it('starts the service once the permission is granted', async () => {
+    const { services, outing, location } = await relaunchWithoutPermission();
+    await outing.resumeGuidance();
+    services.permissions.setLocationAccess('granted');
+    await location.requestAccess();
+    await flushPromises();
+    expect(services.foregroundService.getNotification()).not.toBeNull();
+  });
+});

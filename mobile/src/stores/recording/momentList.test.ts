@@ -1,0 +1,62 @@
+import { getDistanceM } from '@forcella/core/geometry/sphere';
+import { launchOuting } from '@forcella/test/builders/runningOuting';
+import { createPoint } from '@forcella/test/builders/track';
+
+// prettier-ignore
+const [BEFORE_GAP, AFTER_GAP] = [[[0, 0], [0, 100]], [[0, 1300], [0, 1320]]];
+const getMoment = (app) => app.getSession().moments[0];
+
+async function startRecording() {
+  const app = await launchOuting();
+  app.outing.record('hiking');
+  await app.move(BEFORE_GAP);
+  return app;
+}
+
+/** At 2 m/s, the moment lies 900 m into a gap of 1,200 m. */
+async function addMomentInGap() {
+  const app = await startRecording();
+  await app.passSeconds(450);
+  await app.recording.saveMoment({ note: 'Gorge' });
+  await app.passSeconds(150);
+  return app;
+}
+
+describe('a moment with no signal', () => {
+  it('is saved as uncertain when no fix follows', async () => {
+    const app = await addMomentInGap();
+    const [moment] = await app.routes.getMoments((await app.save()).id);
+    expect(moment.isPositionUncertain).toBe(true);
+  });
+
+  it.each([
+    ['once fixes return', async (app) => app],
+    ['after a kill too', (app) => app.relaunch()],
+  ])('is corrected %s', async (_, interrupt) => {
+    const app = await interrupt(await addMomentInGap());
+    app.outing.resumeRecording();
+    await app.move(AFTER_GAP);
+    const moment = getMoment(await app.relaunch());
+    expect(getDistanceM(moment, createPoint([0, 1000]))).toBeLessThan(20);
+    expect(moment.isPositionUncertain).toBeUndefined();
+  });
+});
+
+it('keeps the place and the time of a moment whose note changes', async () => {
+  const app = await startRecording();
+  await app.recording.saveMoment({ id: 'draft', note: 'Ib' });
+  const draft = getMoment(app);
+  await app.passSeconds(60);
+  await app.recording.saveMoment({ id: 'draft', note: 'Ibex' });
+  expect(app.getSession().moments).toEqual([{ ...draft, note: 'Ibex' }]);
+});
+
+it('deletes a moment with its photo on a full disk', async () => {
+  const app = await startRecording();
+  const { fileName } = await app.services.photos.addPhoto('camera');
+  await app.recording.saveMoment({ note: '', photoFileName: fileName });
+  app.services.storage.setDiskFull(true);
+  await app.recording.deleteMoment(getMoment(app).id);
+  expect(await app.services.photos.listPhotos()).toEqual([]);
+  expect((await app.relaunch()).getSession().moments).toEqual([]);
+});
