@@ -187,7 +187,10 @@ Object.assign(ReactNative.NativeModules, {
       if (isServiceStart && ReactNative.AppState.currentState === 'background') {
         throw new Error('ForegroundServiceStartNotAllowedException');
       }
-      if (isServiceStart && !LOCATION_PERMISSIONS.some((name) => phone.grantedPermissions.has(name))) {
+      if (
+        isServiceStart &&
+        !LOCATION_PERMISSIONS.some((name) => phone.grantedPermissions.has(name))
+      ) {
         // From Android 14, `startForeground` throws inside the service, where no JavaScript catches it.
         phone.nativeCrash = new Error('SecurityException: Starting FGS with type location');
         throw phone.nativeCrash;

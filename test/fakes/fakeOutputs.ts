@@ -20,7 +20,10 @@ export function createFakeVibration() {
   return { signals, vibrate: (signal: VibrationSignal) => void signals.push(signal) };
 }
 
-export function createFakeForegroundService(visibility: Observable<boolean>, hasLocationPermission: () => boolean) {
+export function createFakeForegroundService(
+  visibility: Observable<boolean>,
+  hasLocationPermission: () => boolean,
+) {
   let currentNotification: TrackingNotification | null = null;
   return {
     getNotification: () => currentNotification,

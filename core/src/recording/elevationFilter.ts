@@ -1,4 +1,5 @@
 import type { FilteredFix } from '../location/locationFilter';
+import type { Motion } from '../location/motion';
 import { clamp } from '../math/clamp';
 import { smoothValue } from './lowPass';
 
@@ -10,15 +11,32 @@ const SHIFT_TOLERANCE_M = 10;
 /** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
 const SMOOTHING_LENGTH_PER_ERROR = 8;
 const MAX_SMOOTHING_SEC = 60;
+const MIN_SPEED_MPS = 0.1;
 /** Time in which the altitude error's autocorrelation falls to 1/e. */
 const DRIFT_TIME_SEC = 30;
 /** Limits of the error's standard deviation. A receiver that smooths its output still drifts. */
 const MIN_ERROR_M = 1.5;
 const MAX_ERROR_M = 8;
 const INITIAL_ERROR_M = 4;
-const ERROR_ESTIMATION_SEC = 120;
+/** The error is a mean over this time. The initial value weighs like the shorter one. */
+const INITIAL_ESTIMATION_SEC = 20;
+const MAX_ESTIMATION_SEC = 120;
 /** A climb or descent counts once it exceeds this many standard deviations of the smoothed error. */
 const REVERSAL_DEVIATIONS = { measured: 4.4, inferred: 4.4, resting: 8 };
+/** The elevation makes up for the wait at a reversal over this length of the way, and not in a step. */
+const CATCH_UP_LENGTH_M = 40;
+
+interface Level {
+  timeSec: number;
+  medianM: number;
+  smoothedM: number;
+  /** The highest smoothed altitude of the current climb, or the lowest of the descent. */
+  extremeM: number;
+  /** 1 in a climb, -1 in a descent, and 0 before the first of them. */
+  trend: number;
+  /** How far the elevation still is behind `extremeM` since the last reversal. */
+  backlogM: number;
+}
 
 interface Altitude {
   altitudeM: number;
@@ -39,6 +57,41 @@ function estimateErrorM([first, second, third]: readonly Altitude[]): number {
   return residualM / Math.sqrt((8 * stepSec) / (Math.PI * DRIFT_TIME_SEC));
 }
 
+interface LevelInput {
+  timeSec: number;
+  medianM: number;
+  errorM: number;
+  motion: Motion;
+}
+
+function advanceLevel(level: Level, { timeSec, medianM, errorM, motion }: LevelInput): Level {
+  const stepSec = timeSec - level.timeSec;
+  const getTimeConstantSec = (lengthM: number) =>
+    Math.min(MAX_SMOOTHING_SEC, lengthM / Math.max(MIN_SPEED_MPS, motion.speedMps));
+  const smoothingSec = getTimeConstantSec(
+    SMOOTHING_LENGTH_PER_ERROR * Math.min(errorM, MAX_ERROR_M),
+  );
+  const smoothedM = smoothValue(level.smoothedM, medianM, stepSec, smoothingSec);
+  const smoothedErrorM =
+    clamp(errorM, MIN_ERROR_M, MAX_ERROR_M) *
+    Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
+
+  const changeM = smoothedM - level.extremeM;
+  const isReversal =
+    changeM * level.trend <= 0 &&
+    Math.abs(changeM) > REVERSAL_DEVIATIONS[motion.kind] * smoothedErrorM;
+  const trend = isReversal ? Math.sign(changeM) : level.trend;
+  const backlogM = level.backlogM + (isReversal ? changeM : 0);
+  return {
+    timeSec,
+    medianM,
+    smoothedM,
+    trend,
+    extremeM: changeM * trend > 0 ? smoothedM : level.extremeM,
+    backlogM: smoothValue(backlogM, 0, stepSec, getTimeConstantSec(CATCH_UP_LENGTH_M)),
+  };
+}
+
 /**
  * Keeps drift out of the elevations. The elevation follows a climb to its very top, and stays there
  * until the altitude has fallen by more than drift explains; the same holds for a descent. So the
@@ -47,15 +100,8 @@ function estimateErrorM([first, second, third]: readonly Altitude[]): number {
 export function createElevationFilter() {
   const window: Altitude[] = [];
   let errorM = INITIAL_ERROR_M;
-  let level: {
-    timeSec: number;
-    medianM: number;
-    smoothedM: number;
-    /** The highest smoothed altitude of the current climb, or the lowest of the descent. */
-    extremeM: number;
-    /** 1 in a climb, -1 in a descent, and 0 before the first of them. */
-    trend: number;
-  } | null = null;
+  let estimatedSec = INITIAL_ESTIMATION_SEC;
+  let level: Level | null = null;
 
   function updateWindow(altitude: Altitude): void {
     window.push(altitude);
@@ -63,7 +109,8 @@ export function createElevationFilter() {
     if (window.length < 3) return;
     const stepSec = altitude.timeSec - window[window.length - 2].timeSec;
     const sampleM = Math.min(3 * MAX_ERROR_M, estimateErrorM(window.slice(-3)));
-    errorM = smoothValue(errorM, sampleM, stepSec, ERROR_ESTIMATION_SEC);
+    errorM = smoothValue(errorM, sampleM, stepSec, estimatedSec);
+    estimatedSec = Math.min(MAX_ESTIMATION_SEC, estimatedSec + stepSec);
   }
 
   /** Returns `shifted`, and changes no elevation, when no movement explains the new altitude. */
@@ -74,32 +121,22 @@ export function createElevationFilter() {
     const medianM = getMedianM(window);
     if (!level) {
       if (isWindowFull)
-        level = { timeSec, medianM, smoothedM: medianM, extremeM: medianM, trend: 0 };
+        level = { timeSec, medianM, smoothedM: medianM, extremeM: medianM, trend: 0, backlogM: 0 };
       return 'accepted';
     }
     const stepSec = timeSec - level.timeSec;
     if (Math.abs(medianM - level.medianM) > SHIFT_TOLERANCE_M + MAX_VERTICAL_SPEED_MPS * stepSec)
       return 'shifted';
-
-    const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * Math.min(errorM, MAX_ERROR_M);
-    const smoothingSec = Math.min(MAX_SMOOTHING_SEC, smoothingLengthM / motion.speedMps);
-    const smoothedErrorM =
-      clamp(errorM, MIN_ERROR_M, MAX_ERROR_M) *
-      Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
-    level.timeSec = timeSec;
-    level.medianM = medianM;
-    level.smoothedM = smoothValue(level.smoothedM, medianM, stepSec, smoothingSec);
-    const changeM = level.smoothedM - level.extremeM;
-    const isReversal = Math.abs(changeM) > REVERSAL_DEVIATIONS[motion.kind] * smoothedErrorM;
-    if (isReversal) level.trend = Math.sign(changeM);
-    if (changeM * level.trend > 0) level.extremeM = level.smoothedM;
+    level = advanceLevel(level, { timeSec, medianM, errorM, motion });
     return 'accepted';
   }
 
-  /** Adds the part of the current climb or descent by which the smoothing lags behind. */
+  /** Adds the part of the current climb or descent by which the elevation lags behind. */
   function removeLag(): void {
-    if (level && (level.medianM - level.extremeM) * level.trend > 0) level.extremeM = level.medianM;
+    if (!level) return;
+    const isAhead = (level.medianM - level.extremeM) * level.trend > 0;
+    level = { ...level, extremeM: isAhead ? level.medianM : level.extremeM, backlogM: 0 };
   }
 
-  return { addFix, removeLag, getElevationM: () => level?.extremeM };
+  return { addFix, removeLag, getElevationM: () => level && level.extremeM - level.backlogM };
 }

@@ -2,6 +2,7 @@ import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
 import type { FilteredFix } from '../location/locationFilter';
 import { clamp } from '../math/clamp';
 import type { Coordinate } from '../model/track';
+import { findStandstill } from './findStandstill';
 import { getSmoothingWeight, smoothValue } from './lowPass';
 import { findBendIndices, straightenPath, type Sample } from './straightenPath';
 
@@ -21,7 +22,7 @@ const CATCH_UP_FACTOR = 1.02;
 const MAX_LAG_RADII = 2.5;
 /** Drift does not carry the fixes this many error radii away. */
 const DEPARTURE_RADII = 4;
-/** A user who does not cover the departure distance at this speed is resting. */
+/** Points stay provisional no longer than the departure takes at this speed. */
 const MIN_DEPARTURE_SPEED_MPS = 0.06;
 
 export interface PathRevision {
@@ -80,7 +81,7 @@ export function createPositionFilter(first: FilteredFix) {
     );
     const speedMps = fix.speedMps ?? 0;
     if (motion.kind === 'measured' || (hasMeasuredSpeed() && speedMps >= MIN_WALKING_SPEED_MPS))
- measured = { speedMps, timeSec };
+      measured = { speedMps, timeSec };
     if (hasMeasuredSpeed())
       followFixes(measured.speedMps * CATCH_UP_FACTOR * stepSec, MAX_LAG_RADII * errorRadiusM);
   }
@@ -103,14 +104,29 @@ export function createPositionFilter(first: FilteredFix) {
     const path = samples.slice(departureIndex);
     path[0] = { ...samples[0], timeSec: path[0].timeSec };
     const bendIndices = findBendIndices(path, errorRadiusM);
-    const positions = Array<Coordinate>(departureIndex)
-      .fill(samples[0])
-      .concat(straightenPath(path, bendIndices).slice(1));
-    // The leg after the last bend stays provisional, since the next bend may lie just ahead.
-    samples = path.slice(bendIndices[Math.max(1, bendIndices.length - 2)]);
-    position = smoothedFix;
-    reachM = getOffsetM(smoothedFix);
+    const line = straightenPath(path, bendIndices);
+    // The last leg, or half of the only one, stays provisional: the next bend may lie just ahead.
+    const finalIndex =
+      bendIndices.length > 2 ? bendIndices[bendIndices.length - 2] : path.length >> 1;
+    const positions = Array<Coordinate>(departureIndex).fill(path[0]).concat(line.slice(1));
+    samples = [{ ...path[finalIndex], ...line[finalIndex] }, ...path.slice(finalIndex + 1)];
+    position = line[line.length - 1];
+    reachM = getOffsetM(position);
     return { positions, provisionalCount: samples.length - 1 };
+  }
+
+  /** Gathers the samples from `startIndex` on at `center`, unless the position is held near it. */
+  function endPathAt(center: Coordinate, startIndex: number): PathRevision {
+    if (reachM === null && getOffsetM(center) < MAX_LAG_RADII * errorRadiusM) return holdPosition();
+    samples = samples.map((sample, index) =>
+      index > 0 && index >= startIndex ? { ...sample, ...center } : sample,
+    );
+    return endPath();
+  }
+
+  function endPath(): PathRevision {
+    const { positions } = revisePath();
+    return { ...holdPosition(), positions };
   }
 
   /** To be called after each point that is stored at `getPosition()`. */
@@ -120,6 +136,8 @@ export function createPositionFilter(first: FilteredFix) {
     const offsetM = getOffsetM(smoothedFix);
     const departureM = DEPARTURE_RADII * errorRadiusM;
     if (offsetM >= departureM) return revisePath();
+    const standstill = findStandstill(samples, errorRadiusM);
+    if (standstill) return endPathAt(standstill.center, standstill.startIndex);
     if (timeSec - samples[0].timeSec > departureM / MIN_DEPARTURE_SPEED_MPS) return holdPosition();
     if (reachM !== null && offsetM > reachM) {
       followFixes(offsetM - reachM);
@@ -130,9 +148,7 @@ export function createPositionFilter(first: FilteredFix) {
 
   /** Decides the provisional points with no further hindsight. */
   function finalizePath(): PathRevision {
-    if (reachM === null || samples.length === 1) return holdPosition();
-    const { positions } = revisePath();
-    return { ...holdPosition(), positions };
+    return reachM === null || samples.length === 1 ? holdPosition() : endPath();
   }
 
   /** Returns the distance covered since the last sample. */

@@ -33,7 +33,7 @@ export function createSegmentRecorder(
     const { lat, lon } = positions.getPosition();
     const point: TrackPoint = { lat, lon, timestampMs: recordedFix.fix.timestampMs, ...changes };
     const elevationM = elevations.getElevationM();
-    if (elevationM !== undefined) point.ele = elevationM;
+    if (elevationM !== null) point.ele = elevationM;
     buffer.appendPoint(point);
     sampledAtSec = recordedFix.timeSec;
   }

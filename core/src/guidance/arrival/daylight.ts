@@ -24,6 +24,7 @@ export function updateDaylight(
   const { sunsetMs } = getSunTimes(fix, checkedAtMs);
   const clearanceMs = previous?.missedSunsetMs ? CLEARANCE_MS : 0;
   const arrivalMs = checkedAtMs + durationRemainingSec * 1000;
-  const isMissed = sunsetMs !== null && checkedAtMs < sunsetMs && arrivalMs + clearanceMs > sunsetMs;
+  const isMissed =
+    sunsetMs !== null && checkedAtMs < sunsetMs && arrivalMs + clearanceMs > sunsetMs;
   return { checkedAtMs, missedSunsetMs: isMissed ? sunsetMs : null };
 }

@@ -57,13 +57,22 @@ export function ModalHost({ children }: { children: ReactNode }) {
 }
 
 /** Renders `children` in the `ModalHost`, outside the context of the current screen. */
-export function ModalPortal({ children, isDialog = false }: { children: ReactNode; isDialog?: boolean }) {
+export function ModalPortal({
+  children,
+  isDialog = false,
+}: {
+  children: ReactNode;
+  isDialog?: boolean;
+}) {
   const id = useId();
   const setModal = use(ModalContext);
   if (!setModal) throw new Error('ModalPortal has no ModalHost above it');
   // `KeyboardAvoidingView` does not avoid a keyboard that is already open when it mounts.
   useLayoutEffect(() => Keyboard.dismiss(), []);
-  useLayoutEffect(() => setModal(id, { content: children, isDialog }), [setModal, id, children, isDialog]);
+  useLayoutEffect(
+    () => setModal(id, { content: children, isDialog }),
+    [setModal, id, children, isDialog],
+  );
   useLayoutEffect(() => () => setModal(id, null), [setModal, id]);
   return null;
 }

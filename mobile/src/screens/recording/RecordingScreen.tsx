@@ -29,7 +29,12 @@ export function RecordingScreen() {
   useRemoveScreenWhen(useOutingStatus() === 'idle');
   const fix = useCurrentFix();
   const momentOverlay = useMemo(() => createMomentOverlay(moments ?? []), [moments]);
-  const overlays = [...useGuidedRouteOverlays(), ...useRecordingOverlays(), momentOverlay, usePositionOverlay(fix)];
+  const overlays = [
+    ...useGuidedRouteOverlays(),
+    ...useRecordingOverlays(),
+    momentOverlay,
+    usePositionOverlay(fix),
+  ];
   const defaultCamera = useDefaultCamera();
   const { camera, isFollowing, startFollowing, stopFollowing } = useFollowingCamera(fix, {
     zoom: FOLLOW_ZOOM,

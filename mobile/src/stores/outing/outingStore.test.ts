@@ -60,7 +60,8 @@ describe('the clock', () => {
   it('loses at most 30 s in a kill with no signal', async () => {
     const app = await recordHalfway();
     await app.passSeconds(600);
-    const lostSec = app.recording.getDurationSec() - (await app.relaunch()).recording.getDurationSec();
+    const lostSec =
+      app.recording.getDurationSec() - (await app.relaunch()).recording.getDurationSec();
     expect(lostSec).toBeLessThanOrEqual(30);
   });
 
@@ -135,7 +136,9 @@ describe.each([
   it('changes nothing when it cannot be built', async () => {
     const app = await startOuting();
     const status = app.getStatus();
-    await expect(app.outing.navigate({ name: '', activity: 'hiking', track: [] })).rejects.toThrow();
+    await expect(
+      app.outing.navigate({ name: '', activity: 'hiking', track: [] }),
+    ).rejects.toThrow();
     expect(app.getStatus()).toBe(status);
   });
 });

@@ -20,11 +20,13 @@ async function relaunchWithFailingReads() {
 
   const services = createRelaunchedServices(first.services);
   const { getMany } = services.storage;
-  const failingReads = jest.spyOn(services.storage, 'getMany').mockImplementation((keys) =>
-    keys.some((key) => FAILING_KEY_PATTERN.test(key))
-      ? Promise.reject(new Error('disk I/O error'))
-      : getMany(keys),
-  );
+  const failingReads = jest
+    .spyOn(services.storage, 'getMany')
+    .mockImplementation((keys) =>
+      keys.some((key) => FAILING_KEY_PATTERN.test(key))
+        ? Promise.reject(new Error('disk I/O error'))
+        : getMany(keys),
+    );
   return { ...(await launchOuting(services)), restoreReads: () => failingReads.mockRestore() };
 }
 

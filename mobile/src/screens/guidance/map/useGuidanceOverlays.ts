@@ -35,6 +35,11 @@ export function useGuidanceOverlays(
       [wayBackStart, directionToRoute],
     ),
     position &&
-      createPositionOverlay({ ...position, headingDeg, isOffRoute: status === 'offRoute', isExpired: reception !== 'available' }),
+      createPositionOverlay({
+        ...position,
+        headingDeg,
+        isOffRoute: status === 'offRoute',
+        isExpired: reception !== 'available',
+      }),
   ];
 }

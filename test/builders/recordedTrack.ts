@@ -1,0 +1,47 @@
+import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
+import type { Fix } from '@forcella/core/model/fix';
+import { createLiveTrack } from '@forcella/core/recording/liveTrack';
+import { createGpsError } from '@forcella/dev/simulation/gpsError';
+import { simulateWalk, type WalkOptions } from '@forcella/dev/simulation/simulateWalk';
+import { filterFixes } from './filteredFixes';
+import { createTrack, ORIGIN } from './track';
+
+/** What different sensors make of the true speed. */
+export const SPEED_SENSORS = {
+  'a speed': (fix: Fix) => fix,
+  'no speed': (fix: Fix) => ({ ...fix, speedMps: null }),
+  'a speed of 0': (fix: Fix) => ({ ...fix, speedMps: 0 }),
+  'a speed that drops out': (fix: Fix, index: number) =>
+    index % 10 < 6 ? fix : { ...fix, speedMps: 0 },
+};
+
+/** Passes `fixes` through the location filter to the recorder. */
+export function recordFixes(fixes: Fix[], liveTrack = createLiveTrack([])) {
+  for (const filteredFix of filterFixes(fixes))
+    if (filteredFix.quality === 'usable') liveTrack.addFix(filteredFix, 0);
+  return liveTrack;
+}
+
+/** Returns the figures of a recording that is stopped after `fixes`. */
+export function measureFixes(fixes: Fix[]) {
+  const liveTrack = recordFixes(fixes);
+  liveTrack.endSegment(0);
+  return liveTrack.getFigures(0).statistics;
+}
+
+export function walkNorth(distanceM: number, options: WalkOptions = {}, climbM = 0): Fix[] {
+  const path = createTrack([
+    [0, 0, 1000],
+    [0, distanceM, 1000 + climbM],
+  ]);
+  return simulateWalk(path, options);
+}
+
+/** Adds an error with a standard deviation of 4 m that drifts over 30 s. */
+export function addAltitudeError(fixes: Fix[], seed: number): Fix[] {
+  const addError = createGpsError(seed, { accuracyM: 6, correlationSec: 30 });
+  return fixes.map((fix) => {
+    const errorM = (addError(ORIGIN, fix.timestampMs).lat - ORIGIN.lat) * METERS_PER_DEGREE;
+    return { ...fix, altitudeM: (fix.altitudeM ?? 0) + errorM };
+  });
+}
