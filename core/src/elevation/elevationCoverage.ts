@@ -2,7 +2,7 @@ import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 
 /** A shorter stretch with no elevations, such as a recording's first fixes, hides no real climb. */
-const MAX_IGNORED_GAP_M = 100;
+export const MAX_IGNORED_GAP_M = 100;
 
 /** Unless it is `complete`, a line's ascent, descent and estimated time are minimums. */
 export const ELEVATION_COVERAGES = ['complete', 'partial', 'none'] as const;

@@ -1,3 +1,4 @@
+import { MAX_IGNORED_GAP_M } from '../elevation/elevationCoverage';
 import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
 import { clamp } from '../math/clamp';
 import { locateValue } from '../math/locateValue';
@@ -8,6 +9,8 @@ const SAMPLE_COUNT = 240;
 export interface ProfileSample extends Coordinate {
   distanceM: number;
   elevationM: number;
+  /** Whether the track has no elevations here, so that `elevationM` is only a guess. */
+  isUnknown: boolean;
   timestampMs?: number;
 }
 
@@ -56,13 +59,22 @@ export function createElevationProfile(track: Track): ElevationProfile | null {
     return elevationsM[fromIndex] + (elevationsM[toIndex] - elevationsM[fromIndex]) * fraction;
   }
 
+  function isFarFromElevations(distanceM: number): boolean {
+    const { fromIndex, toIndex } = locateValue(elevationDistancesM, distanceM);
+    return [fromIndex, toIndex].every(
+      (index) => Math.abs(elevationDistancesM[index] - distanceM) > MAX_IGNORED_GAP_M / 2,
+    );
+  }
+
   const samples = Array.from({ length: SAMPLE_COUNT }, (_, sampleIndex) => {
     const distanceM = (totals.distanceM * sampleIndex) / (SAMPLE_COUNT - 1);
     const { fromIndex, toIndex, fraction } = locateValue(distancesM, distanceM);
+    const isInGap = track[fromIndex].ele === undefined || track[toIndex].ele === undefined;
     return {
       ...interpolateCoordinate(track[fromIndex], track[toIndex], fraction),
       distanceM,
       elevationM: interpolateElevationM(distanceM),
+      isUnknown: isInGap && isFarFromElevations(distanceM),
       timestampMs: track[toIndex].timestampMs,
     };
   });

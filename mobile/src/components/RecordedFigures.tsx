@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../context/AppContext';
 import { useStoreSelection } from '../hooks/useStoreState';
+import { formatClimb } from '../i18n/figureText';
 import { useFormatter } from '../i18n/useFormatter';
 import { FigureGrid } from './FigureGrid';
 
 /** The figures that the outing's recording would be saved with. */
 export function RecordedFigures() {
   const { t } = useTranslation();
-  const { formatDistance, formatDuration, formatElevation } = useFormatter();
+  const formatter = useFormatter();
   const statistics = useStoreSelection(useStores().recording, ({ session }) => session?.statistics);
   if (!statistics) return null;
+  const { distanceM, durationSec, ascentM, descentM, elevationCoverage } = statistics;
   return (
     <FigureGrid
       figures={[
-        { label: t('common.distance'), value: formatDistance(statistics.distanceM) },
-        { label: t('common.duration'), value: formatDuration(statistics.durationSec) },
-        { label: t('common.ascent'), value: formatElevation(statistics.ascentM) },
-        { label: t('common.descent'), value: formatElevation(statistics.descentM) },
+        { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
+        { label: t('common.duration'), value: formatter.formatDuration(durationSec) },
+        { label: t('common.ascent'), value: formatClimb(formatter, ascentM, elevationCoverage) },
+        { label: t('common.descent'), value: formatClimb(formatter, descentM, elevationCoverage) },
       ]}
     />
   );

@@ -10,6 +10,7 @@ import { Path } from 'react-native-svg';
 import type { ColoredRange } from '../../styles/analysisColors';
 import { MAP_COLORS } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
+import { clipToKnownRanges } from './knownRanges';
 import type { PlotScale } from './plotScale';
 
 interface PlotProps {
@@ -27,7 +28,7 @@ interface AreaProps extends PlotProps {
 function Area({ profile, scale, ranges, fill, stroke }: AreaProps) {
   let linePath = '';
   let areaPath = '';
-  for (const { startM, endM } of ranges) {
+  for (const { startM, endM } of clipToKnownRanges(profile, ranges)) {
     const points = sliceProfile(profile, startM, endM);
     const line = `M${points.map((point) => `${scale.getX(point).toFixed(1)} ${scale.getY(point).toFixed(1)}`).join('L')}`;
     linePath += line;

@@ -65,7 +65,7 @@ export function ProfileChart({
         <Row style={styles.labels}>
           <ElevationLabel icon={mdiArrowCollapseUp} text={highest} />
           {cursor && (
-            <AppText variant="caption">{`${formatDistance(cursor.distanceM)} · ${formatElevation(cursor.elevationM)}`}</AppText>
+            <AppText variant="caption">{`${formatDistance(cursor.distanceM)} · ${cursor.isUnknown ? '–' : formatElevation(cursor.elevationM)}`}</AppText>
           )}
         </Row>
       )}

@@ -27,7 +27,10 @@ export const guidance: typeof english = {
       routeNumber: '{{action}} auf Weg\u00a0{{text}}',
     },
     atRoundabout: 'am Kreisverkehr {{action}}',
-    takeExit: 'im Kreisverkehr die {{exit}} Ausfahrt nehmen',
+    takeExit: {
+      spoken: 'im Kreisverkehr die {{exit}} Ausfahrt nehmen',
+      written: 'Kreisverkehr: {{exit}} Ausfahrt',
+    },
     exit: {
       first: 'erste',
       second: 'zweite',

@@ -25,7 +25,10 @@ export const guidance = {
       routeNumber: '{{action}} onto route\u00a0{{text}}',
     },
     atRoundabout: '{{action}} at the roundabout',
-    takeExit: 'take the {{exit}} exit at the roundabout',
+    takeExit: {
+      spoken: 'take the {{exit}} exit at the roundabout',
+      written: 'roundabout: {{exit}} exit',
+    },
     exit: {
       first: 'first',
       second: 'second',

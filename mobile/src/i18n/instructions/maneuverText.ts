@@ -7,6 +7,9 @@ import { getPathLabel, type PathLabel } from '@forcella/core/guidance/announceme
 import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
 
+/** A written instruction has to fit the banner of a small phone. */
+type Wording = 'spoken' | 'written';
+
 const EXIT_ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'] as const;
 
 export function capitalizeText(text: string): string {
@@ -20,10 +23,15 @@ function formatMovement(t: TFunction, decision: Decision): string {
   return t(`guidance.action.${decision.type}`);
 }
 
-function formatRoundabout(t: TFunction, exitNumber: number | null, movement: string): string {
+function formatRoundabout(
+  t: TFunction,
+  exitNumber: number | null,
+  movement: string,
+  wording: Wording,
+): string {
   const ordinal = exitNumber === null ? undefined : EXIT_ORDINALS.at(exitNumber - 1);
   return ordinal
-    ? t('guidance.action.takeExit', { exit: t(`guidance.action.exit.${ordinal}`) })
+    ? t(`guidance.action.takeExit.${wording}`, { exit: t(`guidance.action.exit.${ordinal}`) })
     : t('guidance.action.atRoundabout', { action: movement });
 }
 
@@ -32,11 +40,12 @@ export function formatAction(
   t: TFunction,
   decision: Decision,
   pathLabel: PathLabel | null,
+  wording: Wording = 'spoken',
 ): string {
   const movement = formatMovement(t, decision);
   const junction = decision.type === 'turnaround' ? null : decision.junction;
   const action = junction?.isRoundabout
-    ? formatRoundabout(t, junction.exitNumber, movement)
+    ? formatRoundabout(t, junction.exitNumber, movement, wording)
     : movement;
   return pathLabel
     ? t(`guidance.action.onto.${pathLabel.kind}`, { action, text: pathLabel.text })
@@ -56,7 +65,7 @@ function formatNotice(t: TFunction, notice: Notice): string {
 export function formatManeuver(t: TFunction, maneuver: Maneuver): string {
   return capitalizeText(
     isDecision(maneuver)
-      ? formatAction(t, maneuver, getPathLabel(maneuver))
+      ? formatAction(t, maneuver, getPathLabel(maneuver), 'written')
       : formatNotice(t, maneuver),
   );
 }

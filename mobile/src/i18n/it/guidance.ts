@@ -27,7 +27,10 @@ export const guidance: typeof english = {
       routeNumber: '{{action}}, segnavia\u00a0{{text}}',
     },
     atRoundabout: 'alla rotonda {{action}}',
-    takeExit: 'alla rotonda prendi la {{exit}} uscita',
+    takeExit: {
+      spoken: 'alla rotonda prendi la {{exit}} uscita',
+      written: 'rotonda: {{exit}} uscita',
+    },
     exit: {
       first: 'prima',
       second: 'seconda',

@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { useStores } from '../../context/AppContext';
 import { useStopwatchSec } from '../../hooks/useOuting';
 import { useStoreState } from '../../hooks/useStoreState';
+import { formatClimb } from '../../i18n/figureText';
 import { useFormatter } from '../../i18n/useFormatter';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { RecordingButtons } from './RecordingButtons';
@@ -29,7 +30,7 @@ export function RecordingPanel() {
   const [isAddingMoment, setIsAddingMoment] = useState(false);
   if (!session) return null;
 
-  const { distanceM, ascentM } = session.statistics;
+  const { distanceM, ascentM, elevationCoverage } = session.statistics;
   const speedMps = reception === 'available' ? session.speedMps : null;
   return (
     <Panel style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}>
@@ -54,7 +55,7 @@ export function RecordingPanel() {
       <FigureGrid
         figures={[
           { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
-          { label: t('common.ascent'), value: formatter.formatElevation(ascentM) },
+          { label: t('common.ascent'), value: formatClimb(formatter, ascentM, elevationCoverage) },
           {
             label: t('recording.speed'),
             value: speedMps === null ? '–' : formatter.formatSpeed(speedMps),
