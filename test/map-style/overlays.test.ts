@@ -11,7 +11,7 @@ import {
   createRouteOverlay,
   createWayBackOverlay,
 } from '@forcella/mobile/src/screens/guidance/map/routeOverlays';
-import { createPlanOverlays } from '@forcella/mobile/src/screens/planner/planOverlays';
+import { createPlanOverlays, createSteepOverlay } from '@forcella/mobile/src/screens/planner/planOverlays';
 import { createSunlitOverlay } from '@forcella/mobile/src/screens/shadow-planner/sunlitOverlay';
 import { expect, it } from 'vitest';
 import { createFix, ORIGIN } from '../builders/track';
@@ -30,6 +30,7 @@ it("draws the app's lines and points only with what MapLibre Native supports", (
     createRouteOverlay(line.source, 0),
     createWayBackOverlay([]),
     createSunlitOverlay([]),
+    createSteepOverlay(undefined, []),
     ...createPlanOverlays({ points: [], segments: [] }),
   ];
 

@@ -26,9 +26,6 @@ export const scene: Scene = {
     await phone.map.jumpTo(createPoint([-700, -1700]), 12);
     await phone.map.tapAt(PATHLESS_SLOPE);
     await capture('planner-no-path');
-    await phone.tap(new RegExp(t('planner.profile.title')));
-    await capture('planner-profile');
-    await phone.tap(t('common.close'));
     await phone.updateDevice({ isOnline: false });
     await capture('planner-offline');
     await phone.updateDevice({ isOnline: true });

@@ -32,12 +32,11 @@ export function PlanTools({ onLocate }: { onLocate: () => void }) {
           onPress={planner.undo}
         />
       )}
-      {hasHistory && (
+      {redoStack.length > 0 && (
         <IconButton
           variant="floating"
           icon={mdiRedo}
           label={t('planner.redo')}
-          isDisabled={redoStack.length === 0}
           onPress={planner.redo}
         />
       )}
