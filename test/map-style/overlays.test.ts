@@ -11,7 +11,10 @@ import {
   createRouteOverlay,
   createWayBackOverlay,
 } from '@forcella/mobile/src/screens/guidance/map/routeOverlays';
-import { createPlanOverlays, createSteepOverlay } from '@forcella/mobile/src/screens/planner/planOverlays';
+import {
+  createPlanOverlays,
+  createSteepOverlay,
+} from '@forcella/mobile/src/screens/planner/planOverlays';
 import { createSunlitOverlay } from '@forcella/mobile/src/screens/shadow-planner/sunlitOverlay';
 import { expect, it } from 'vitest';
 import { createFix, ORIGIN } from '../builders/track';

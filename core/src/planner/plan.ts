@@ -66,6 +66,8 @@ export interface Plan {
   source?: Pick<RouteSummary, 'id' | 'activity'>;
 }
 
+export type PlanRules = TravelRules & { date: string };
+
 export function createEmptyPlan(profile: RoutingProfile): Plan {
   return { profile, points: [], segments: [] };
 }
@@ -83,7 +85,7 @@ export function getPlanLimit({ profile, limit }: Plan): Grade {
 }
 
 /** A date that has passed counts as `today`. */
-export function getPlanRules(plan: Plan, today: string): TravelRules {
+export function getPlanRules(plan: Plan, today: string): PlanRules {
   const date = plan.date !== undefined && plan.date > today ? plan.date : today;
   return { profile: plan.profile, limit: getPlanLimit(plan), date };
 }

@@ -34,7 +34,7 @@ export function formatDifficultyClass(t: TFunction, value: DifficultyClass): str
   }
 }
 
-function formatClosure(
+export function formatClosure(
   { t, formatter }: TextTools,
   { firstDay, lastDay, weekdays }: Closure,
 ): string {

@@ -75,6 +75,8 @@ export const planner: typeof english = {
       'Bei Punkt {{number}} gibt es im Umkreis von {{distance}} keinen geeigneten Weg. Verschiebe ihn oder wähle Luftlinie.',
     noConnection:
       'Keine Route von Punkt {{from}} zu Punkt {{to}}: Die Wege sind nicht verbunden, zu schwer oder nicht erlaubt.',
+    closed:
+      '{{closure}}: Von Punkt {{from}} zu Punkt {{to}} führt kein anderer Weg. Wähle einen anderen Tag oder Punkt.',
     legTooLong:
       'Punkt {{from}} und {{to}} liegen über {{distance}} auseinander. Tippe auf die Linie, um einen Punkt einzufügen.',
   },

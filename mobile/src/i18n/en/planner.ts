@@ -72,6 +72,8 @@ export const planner = {
       'Point {{number}} has no suitable path within {{distance}}. Move it, or draw this part by hand.',
     noConnection:
       'No route from point {{from}} to point {{to}}: the ways are not connected, too hard or not permitted.',
+    closed:
+      '{{closure}}: no other way leads from point {{from}} to point {{to}}. Choose another day or another point.',
     legTooLong:
       'Points {{from}} and {{to}} are more than {{distance}} apart. Tap the line to add a point between them.',
   },

@@ -74,6 +74,8 @@ export const planner: typeof english = {
       'Nessun percorso adatto entro {{distance}} dal punto {{number}}. Spostalo o traccia questo tratto a mano.',
     noConnection:
       'Nessun percorso dal punto {{from}} al punto {{to}}: le vie sono scollegate, troppo difficili o vietate.',
+    closed:
+      '{{closure}}: nessun’altra via porta dal punto {{from}} al punto {{to}}. Scegli un altro giorno o un altro punto.',
     legTooLong:
       'I punti {{from}} e {{to}} distano più di {{distance}}. Tocca la linea per inserire un punto intermedio.',
   },

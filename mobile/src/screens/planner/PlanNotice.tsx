@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { useStores } from '../../context/AppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreState } from '../../hooks/useStoreState';
+import { formatClosure } from '../../i18n/analysisText';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useCanRoute } from './useCanRoute';
 
@@ -104,21 +105,25 @@ function HarderWayNotice({ plan, grade, gradeDistanceM, distanceM }: HarderWay) 
 /** Explains the first segment that the router has refused. */
 function RefusalNotice() {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
+  const formatter = useFormatter();
   const { profile, segments } = useStoreState(useStores().planner).plan;
   const segment = segments.find(
     (candidate) => candidate.kind === 'failed' && !isUnanswered(candidate),
   );
   if (segment?.kind !== 'failed' || !isRefusal(segment.failure)) return null;
 
-  const { code, waypointIndex } = segment.failure;
+  const { code, waypointIndex, closure } = segment.failure;
   const from = segments.indexOf(segment) + 1;
+  if (closure) {
+    const values = { from, to: from + 1, closure: formatClosure({ t, formatter }, closure) };
+    return <Notice tone="warning" message={t('planner.failure.closed', values)} />;
+  }
   const limitM = code === 'legTooLong' ? MAX_LEG_DISTANCE_M[profile] : MAX_SNAP_DISTANCE_M;
   const values = {
     from,
     to: from + 1,
     number: from + waypointIndex,
-    distance: formatDistance(limitM),
+    distance: formatter.formatDistance(limitM),
   };
   return <Notice tone="warning" message={t(`planner.failure.${code}`, values)} />;
 }

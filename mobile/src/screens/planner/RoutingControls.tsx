@@ -1,7 +1,7 @@
 import { getPlanLimit, type SegmentMode } from '@forcella/core/planner/plan';
 import { LIMITS } from '@forcella/core/ways/difficulty';
 import { mdiChevronDown } from '@mdi/js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -32,10 +32,13 @@ export function RoutingControls() {
   const description = `${t('planner.profile.title')}: ${names.join(', ')}`;
   const rulesButton = { icon: getProfileIcon(plan.profile), onPress: () => setIsSheetOpen(true) };
 
+  useEffect(() => {
+    if (canRoute) prompts.dismissError(t('common.notAvailableOffline'));
+  }, [canRoute, prompts, t]);
+
   function handleModeChange(chosenMode: SegmentMode): void {
     planner.setMode(chosenMode);
     if (chosenMode === 'routed' && !canRoute) prompts.showError(t('common.notAvailableOffline'));
-    else prompts.dismissToast();
   }
 
   return (

@@ -35,6 +35,15 @@ describe('inside a downloaded region', () => {
     expect(getSegment().kind).toBe('routed');
   });
 
+  it.each([
+    ['cuts the leg', ['0,0 200,0', '800,0 1000,0'], '200,0 800,0'],
+    ['would make it miss its end', ['0,0 700,0'], '700,0 1000,0'],
+  ])('names the closure that %s', async (_, openWays, points) => {
+    const closure = { mode: 'foot', firstDay: '01-01', lastDay: '12-31', weekdays: null };
+    const { getSegment } = await planLeg({ ways: [...openWays, { points, closures: [closure] }] });
+    expect(getSegment().failure.closure).toEqual(closure);
+  });
+
   it('refuses a point with no path nearby, as the server does', async () => {
     const { getSegment } = await planLeg({ endEastM: 3000 });
     expect(getSegment().failure).toEqual({ code: 'noPathNearby', waypointIndex: 1 });

@@ -1,16 +1,10 @@
-import { MAX_LEG_DISTANCE_M } from '@forcella/core/api/route';
 import { containsCoordinate } from '@forcella/core/geometry/bounds';
-import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { RegionDefinition } from '@forcella/core/offline/regionDefinition';
 import { copyCoordinate, isRefusal, type RoutingFailure } from '@forcella/core/planner/plan';
+import { routeOnTiles } from '@forcella/core/planner/routeOnTiles';
 import type { RoutedLeg } from '@forcella/core/planner/routingResult';
-import { findLeg, type LegQuery } from '@forcella/core/routing/findLeg';
-import type { PathFailure } from '@forcella/core/routing/pathQuery';
-import { createPathTrack } from '@forcella/core/routing/pathTrack';
-import type { TileGraph } from '@forcella/core/routing/tileGraph';
-import type { TileTask } from '@forcella/core/routing/tileTask';
-import { measureGrades } from '@forcella/core/ways/lineGrades';
+import type { LegQuery } from '@forcella/core/routing/findLeg';
 import pLimit from 'p-limit';
 import type { HttpClient } from '../../api/httpClient';
 import { requestRoute } from '../../api/requestRoute';
@@ -30,25 +24,6 @@ export interface LegRouter {
   canRoute: (points: readonly Coordinate[]) => boolean;
   /** Asks the server, and the phone's router if the server gives no answer. Never rejects. */
   routeLeg: (query: LegQuery, signal: AbortSignal) => Promise<RoutedLeg | RoutingFailure>;
-}
-
-function convertFailure(failure: PathFailure): RoutingFailure {
-  if (failure.status === 'noPathNearby')
-    return { code: 'noPathNearby', waypointIndex: failure.end === 'from' ? 0 : 1 };
-  return failure.status === 'noWay'
-    ? { code: 'noConnection', waypointIndex: 1 }
-    : { code: 'notFoundOffline' };
-}
-
-function* routeOnPhone(graph: TileGraph, query: LegQuery): TileTask<RoutedLeg | RoutingFailure> {
-  const { profile } = query.rules;
-  if (getDistanceM(query.from, query.to) > MAX_LEG_DISTANCE_M[profile])
-    return { code: 'legTooLong', waypointIndex: 1 };
-  const result = yield* findLeg(graph, { ...query, acceptsUnknownAccess: true });
-  if (result.status !== 'found') return convertFailure(result);
-  const { line, ways, hasUnknownAccess } = result.path;
-  const { gradeDistancesM } = measureGrades(line, ways, profile);
-  return { track: yield* createPathTrack(graph, result.path), gradeDistancesM, hasUnknownAccess };
 }
 
 export function createLegRouter({
@@ -77,9 +52,9 @@ export function createLegRouter({
         : { code: 'deferred' };
       if ('track' in answer || isRefusal(answer) || !isDownloaded(waypoints)) return answer;
       const runSearch = () =>
-        router.runSearch((graph) => routeOnPhone(graph, query), { isStoredOnly: true, signal });
+        router.runSearch((graph) => routeOnTiles(graph, query), { isStoredOnly: true, signal });
       return (
-        (await errorLog.runBestEffort('planner.routeOnPhone', () => runAlone(runSearch))) ?? answer
+        (await errorLog.runBestEffort('planner.routeOnTiles', () => runAlone(runSearch))) ?? answer
       );
     },
   };

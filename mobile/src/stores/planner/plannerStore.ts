@@ -5,6 +5,7 @@ import {
   createEmptyPlan,
   getPlanRules,
   type Plan,
+  type PlanRules,
   type SegmentMode,
 } from '@forcella/core/planner/plan';
 import {
@@ -17,7 +18,6 @@ import {
 } from '@forcella/core/planner/planHistory';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { convertRouteToPlan, getPlanWaypoints } from '@forcella/core/planner/routeConversion';
-import type { TravelRules } from '@forcella/core/ways/access';
 import { formatLocalDate } from '@forcella/core/ways/closures';
 import type { Services } from '../../services/services';
 import type { ReadResult } from '../../storage/documentKey';
@@ -56,7 +56,7 @@ interface PlannerStore extends Observable<PlannerState> {
   retryRequests: () => void;
   /** Whether the next segment can be routed. If not, it falls back to a straight line. */
   canRoute: () => boolean;
-  getRules: () => TravelRules;
+  getRules: () => PlanRules;
   /** Returns the edited route as it is now. There is none once it has been deleted. */
   getSourceRoute: () => RouteSummary | undefined;
   /** Stores the plan as it is shown. Rejects while `isRouting`. A rejection keeps the draft. */

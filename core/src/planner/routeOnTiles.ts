@@ -1,0 +1,57 @@
+import { MAX_LEG_DISTANCE_M } from '../api/route';
+import { getDistanceM } from '../geometry/sphere';
+import { findLeg, type LegQuery } from '../routing/findLeg';
+import type { FoundPath } from '../routing/foundPath';
+import type { PathFailure } from '../routing/pathQuery';
+import { createPathTrack } from '../routing/pathTrack';
+import type { TileGraph } from '../routing/tileGraph';
+import type { TileTask } from '../routing/tileTask';
+import { findActiveClosure } from '../ways/closures';
+import { measureGrades } from '../ways/lineGrades';
+import { isRefusal, type RoutingFailure } from './plan';
+import { MIN_REPORTED_OFFSET_M, type RoutedLeg } from './routingResult';
+
+const NO_CONNECTION = { code: 'noConnection', waypointIndex: 1 } as const;
+
+const getOffsetM = (path: FoundPath<unknown>) => path.startOffsetM + path.endOffsetM;
+
+function convertFailure(failure: PathFailure): RoutingFailure {
+  if (failure.status === 'noPathNearby')
+    return { code: 'noPathNearby', waypointIndex: failure.end === 'from' ? 0 : 1 };
+  return failure.status === 'noWay' ? NO_CONNECTION : { code: 'notFoundOffline' };
+}
+
+/** Returns the closure without which the leg would miss its points by clearly less than `offsetM`. */
+function* findBlockingClosure(graph: TileGraph, query: LegQuery, offsetM: number) {
+  const { profile, date } = query.rules;
+  if (date === null || offsetM < MIN_REPORTED_OFFSET_M) return undefined;
+  const result = yield* findLeg(graph, { ...query, rules: { ...query.rules, date: null } });
+  return result.status === 'found' && offsetM - getOffsetM(result.path) >= MIN_REPORTED_OFFSET_M
+    ? findActiveClosure(result.path.ways, profile, date)
+    : undefined;
+}
+
+/** Answers the request for one segment with the phone's router. */
+export function* routeOnTiles(
+  graph: TileGraph,
+  legQuery: LegQuery,
+): TileTask<RoutedLeg | RoutingFailure> {
+  const query = { ...legQuery, acceptsUnknownAccess: true };
+  const { profile } = query.rules;
+  if (getDistanceM(query.from, query.to) > MAX_LEG_DISTANCE_M[profile])
+    return { code: 'legTooLong', waypointIndex: 1 };
+
+  const result = yield* findLeg(graph, query);
+  if (result.status !== 'found') {
+    const failure = convertFailure(result);
+    return isRefusal(failure)
+      ? { ...failure, closure: yield* findBlockingClosure(graph, query, Infinity) }
+      : failure;
+  }
+  const closure = yield* findBlockingClosure(graph, query, getOffsetM(result.path));
+  if (closure) return { ...NO_CONNECTION, closure };
+
+  const { line, ways, hasUnknownAccess } = result.path;
+  const { gradeDistancesM } = measureGrades(line, ways, profile);
+  return { track: yield* createPathTrack(graph, result.path), gradeDistancesM, hasUnknownAccess };
+}
