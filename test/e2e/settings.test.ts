@@ -50,6 +50,15 @@ it('offers the support address to copy when no mail app exists', async () => {
   );
 });
 
+it('withdraws the message of a failed purchase when the retry goes through', async () => {
+  const phone = await openSettings({ purchaseOutcome: 'failed' });
+  for (const name of [/^Forcella Pro/, /^Buy for/]) await phone.tap(name);
+  await phone.waitForText('The purchase did not go through');
+  await phone.updateDevice({ purchaseOutcome: 'pending' });
+  await phone.tap(/^Buy for/);
+  await expect.poll(() => phone.getText('The purchase did not go through').count()).toBe(0);
+});
+
 it('reports a failed purchase on the paywall', async () => {
   const phone = await openSettings({ purchaseOutcome: 'failed' });
   await phone.tap(/^Forcella Pro/);

@@ -73,6 +73,19 @@ it('lists only the downloaded tour while offline', async () => {
     .toEqual([expect.stringContaining(SHORT_TOUR.name)]);
 });
 
+it('lists a tour as downloaded only once its tiles are stored', async () => {
+  const phone = await openTours();
+  await phone.page.route('**/tiles/junctions/**', (route) => route.abort());
+  await phone.tap(TOUR_ROW);
+  await phone.tap(/^Tour not available offline/);
+  await phone.waitForText('Directions not ready offline');
+  await phone.tap('Back');
+  await phone.waitForText('Partly downloaded');
+  await phone.page.unroute('**/tiles/junctions/**');
+  await phone.rest(120);
+  await expect.poll(() => phone.getText(/^Downloaded$/).count()).toBe(1);
+});
+
 it('saves a tour to My Routes', async () => {
   const phone = await openShortTour();
   await phone.tap('Save to My Routes');

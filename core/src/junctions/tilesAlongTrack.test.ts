@@ -4,12 +4,17 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { offsetCoordinate } from '../geometry/sphere';
 import { formatTileAddress, getTileAddress } from '../geometry/tiles';
-import { listJunctionTiles } from './tilesAlongTrack';
+import { runToCompletion } from '../tasks/slicedTask';
+import { listJunctionTiles, listTilesAlongTrack } from './tilesAlongTrack';
 
-describe('listJunctionTiles', () => {
-  it('covers every position within 50 m of the track', () => {
+describe('listTilesAlongTrack', () => {
+  it.each([
+    [50, 14],
+    [1500, 14],
+    [1500, 12],
+  ])('covers every position within %i m of the track at zoom %i', (offsetM, zoom) => {
     const vertices = fc.array(fc.tuple(fc.nat(5000), fc.nat(5000)), { minLength: 1, maxLength: 4 });
-    const offset = fc.constantFrom(-50, 50);
+    const offset = fc.constantFrom(-offsetM, offsetM);
     const spacing = fc.integer({ min: 20, max: 400 });
     const property = fc.property(
       vertices,
@@ -17,10 +22,11 @@ describe('listJunctionTiles', () => {
       offset,
       offset,
       (points, spacingM, eastM, northM) => {
-        const keys = listJunctionTiles(createTrack(points, spacingM)).map(formatTileAddress);
+        const listing = listTilesAlongTrack(createTrack(points, spacingM), zoom, offsetM + 25);
+        const keys = runToCompletion(listing).map(formatTileAddress);
         const missingKeys = createTrack(points, 20)
           .map((point) =>
-            formatTileAddress(getTileAddress(offsetCoordinate(point, eastM, northM), 14)),
+            formatTileAddress(getTileAddress(offsetCoordinate(point, eastM, northM), zoom)),
           )
           .filter((key) => !keys.includes(key));
         expect(missingKeys).toEqual([]);
@@ -28,7 +34,9 @@ describe('listJunctionTiles', () => {
     );
     fc.assert(property, { seed: 1 });
   });
+});
 
+describe('listJunctionTiles', () => {
   it('lists no tiles on the way to a wild point', () => {
     expect(listJunctionTiles([ORIGIN, { lat: 0, lon: 0 }, ORIGIN]).length).toBeLessThanOrEqual(8);
   });

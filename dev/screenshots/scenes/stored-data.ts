@@ -5,8 +5,7 @@ const ROUTE = { id: 'trail', name: 'Larchtal high trail', track: readSampleTrack
 
 async function captureOfflineDirections({ phone, t, capture }: SceneContext): Promise<void> {
   async function captureStatus(status: 'missing' | 'partial' | 'ready'): Promise<void> {
-    await phone.waitForText(t(`offline.directions.${status}`));
-    await phone.getText(t('offline.coverage.noneHint')).scrollIntoViewIfNeeded();
+    await phone.getText(t(`offline.directions.${status}`)).scrollIntoViewIfNeeded();
     await capture(`offline-directions-${status}`);
   }
   await phone.tap(t('common.tabs.myRoutes'));
@@ -21,6 +20,19 @@ async function captureOfflineDirections({ phone, t, capture }: SceneContext): Pr
   await phone.tap(new RegExp(t('offline.directions.partial')));
   await captureStatus('ready');
   await phone.tap(t('common.back'));
+}
+
+async function captureIncompleteTour({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.page.route('**/tiles/junctions/**', (route) => route.abort());
+  await phone.tap(t('common.tabs.tours'));
+  await phone.tap(new RegExp(t('common.ascent')));
+  await phone.getText(t('offline.directions.needsTourHint')).scrollIntoViewIfNeeded();
+  await capture('offline-directions-tour');
+  await phone.tap(new RegExp(t('offline.directions.needsTour')));
+  await phone.waitForText(t('offline.directions.missing'));
+  await capture('offline-directions-failed');
+  await phone.tap(t('common.back'));
+  await capture('tours-partly-downloaded');
 }
 
 async function captureCache({ phone, t, capture }: SceneContext): Promise<void> {
@@ -56,6 +68,7 @@ export const scene: Scene = {
   async run(context) {
     await captureOfflineDirections(context);
     await captureCache(context);
+    await captureIncompleteTour(context);
     await captureUnreadableData(context);
   },
 };

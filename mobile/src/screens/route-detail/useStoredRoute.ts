@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useStores } from '../../context/AppContext';
+import { useServices, useStores } from '../../context/AppContext';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import type { ReadResult } from '../../storage/documentKey';
 import type { StoredRoute } from '../../stores/routes/routeDocuments';
@@ -10,6 +10,7 @@ import type { StoredRoute } from '../../stores/routes/routeDocuments';
  */
 export function useStoredRoute(routeId: string): ReadResult<StoredRoute> | null {
   const { routes, elevationRepair } = useStores();
+  const { errorLog } = useServices();
   const summary = useStoreSelection(routes, ({ summaries }) =>
     summaries.find(({ id }) => id === routeId),
   );
@@ -17,8 +18,10 @@ export function useStoredRoute(routeId: string): ReadResult<StoredRoute> | null 
 
   // The store answers in the order of the calls, so the last result is the current one.
   useEffect(() => {
-    routes.getRoute(routeId).then(setResult, () => setResult({ status: 'damaged' }));
-  }, [routes, routeId, summary?.contentRevision, summary?.momentIds]);
+    void errorLog
+      .runBestEffort('routes.read', () => routes.getRoute(routeId))
+      .then((route) => setResult(route ?? { status: 'damaged' }));
+  }, [errorLog, routes, routeId, summary?.contentRevision, summary?.momentIds]);
 
   useEffect(() => {
     if (summary?.elevationCoverage !== 'complete') elevationRepair.requestRepair(routeId);

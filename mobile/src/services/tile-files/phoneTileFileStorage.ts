@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import {
@@ -20,8 +21,8 @@ async function writeFile(path: string, bytes: Uint8Array) {
   const temporaryPath = `${RNFS.CachesDirectoryPath}/${path.replaceAll('/', '-')}.partial`;
   await writeBytes(temporaryPath, bytes);
   await RNFS.mkdir(getParentDirectory(resolvePath(path)));
-  // On iOS a move does not replace an existing file.
-  await deletePath(resolvePath(path));
+  // Android replaces the file in one step, so a kill cannot lose it. On iOS such a move fails.
+  if (Platform.OS === 'ios') await deletePath(resolvePath(path));
   await RNFS.moveFile(temporaryPath, resolvePath(path));
 }
 

@@ -120,7 +120,10 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     if (plan && !getState().isRouting) harderWayFinder.startCheck(getPlan(), getRules());
     repository.writeDraft(plan && { plan, mode: getState().mode }).then(
       () => updateState({ hasDraftWriteFailed: false }),
-      () => updateState({ hasDraftWriteFailed: getState().hasUnsavedChanges }),
+      (error: unknown) => {
+        services.errorLog.logError('planner.writeDraft', error);
+        updateState({ hasDraftWriteFailed: getState().hasUnsavedChanges });
+      },
     );
   }
 
