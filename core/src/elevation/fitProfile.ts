@@ -29,6 +29,11 @@ export function interpolateElevationM(from: Vertex, to: Vertex, distanceM: numbe
   return from.elevationM + (distanceM - from.distanceM) * getGradient(from, to);
 }
 
+/** Whether an upper (`sign` 1) limit lies below the line through two others, or a lower one above. */
+function isInside(limit: Vertex, sign: 1 | -1, from: Vertex, to: Vertex): boolean {
+  return sign * getGradient(from, limit) < sign * getGradient(from, to);
+}
+
 /**
  * Returns the corners of the shortest profile within all tolerances, which is also the one with the
  * least ascent. This is the funnel algorithm: it keeps the convex hulls of the lower and the upper
@@ -43,14 +48,12 @@ function* findShortestProfile(samples: readonly UncertainVertex[]): SlicedTask<L
     const { distanceM, elevationM, toleranceM } = samples[sampleIndex];
     const offsetM = sampleIndex === samples.length - 1 ? 0 : sign * toleranceM;
     const limit = { distanceM, elevationM: elevationM + offsetM, sampleIndex };
-    const isInside = (from: Limit, to: Limit) =>
-      sign * getGradient(from, limit) < sign * getGradient(from, to);
-
-    while (hull.length > 1 && isInside(hull[hull.length - 2], hull[hull.length - 1])) hull.pop();
+    while (hull.length > 1 && isInside(limit, sign, hull[hull.length - 2], hull[hull.length - 1]))
+      hull.pop();
     while (
       hull.length === 1 &&
       oppositeHull.length > 1 &&
-      isInside(oppositeHull[0], oppositeHull[1])
+      isInside(limit, sign, oppositeHull[0], oppositeHull[1])
     ) {
       oppositeHull.shift();
       hull[0] = oppositeHull[0];

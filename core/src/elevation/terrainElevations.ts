@@ -18,10 +18,9 @@ interface TerrainSample extends UncertainVertex {
 
 /** The terrain is level on a summit, in a saddle and on a valley floor, so those stay in place. */
 function getToleranceM(elevationsM: TerrainElevations, index: number, centerM: number): number {
-  const getRiseM = (fromIndex: number) =>
-    (elevationsM[fromIndex + 1] ?? centerM) - (elevationsM[fromIndex] ?? centerM);
-  const gradient =
-    Math.hypot(getRiseM(index + 1), getRiseM(index + 3)) / (2 * NEIGHBOUR_DISTANCE_M);
+  const eastRiseM = (elevationsM[index + 2] ?? centerM) - (elevationsM[index + 1] ?? centerM);
+  const northRiseM = (elevationsM[index + 4] ?? centerM) - (elevationsM[index + 3] ?? centerM);
+  const gradient = Math.hypot(eastRiseM, northRiseM) / (2 * NEIGHBOUR_DISTANCE_M);
   return gradient * (POSITION_ERROR_M + CLIFF_ERROR_M * gradient);
 }
 
