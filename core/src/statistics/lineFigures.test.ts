@@ -4,9 +4,13 @@ import { runToCompletion } from '../tasks/slicedTask';
 import { measureLine } from './lineFigures';
 
 const HOUR_SEC = 3600;
-const measureSlope = (activity, distanceM, riseM) =>
+const measureSlope = (activity, distanceM, riseM, catalogSec) =>
   runToCompletion(
-    measureLine([createPoint([0, 0, 2000]), createPoint([0, distanceM, 2000 + riseM])], activity),
+    measureLine(
+      [createPoint([0, 0, 2000]), createPoint([0, distanceM, 2000 + riseM])],
+      activity,
+      catalogSec,
+    ),
   );
 
 it('reports the longer time of a steep descent beside that of the formula', () => {
@@ -18,6 +22,10 @@ it('reports the longer time of a steep descent beside that of the formula', () =
 
 it('reports the longer time of a climb on which a bike is pushed', () => {
   expect(measureSlope('mountainBiking', 2000, 600).longerTime.reason).toBe('steepAscent');
+});
+
+it("reports no longer time when a tour's own time allows for the descent", () => {
+  expect(measureSlope('hiking', 7500, -1500, 2.75 * HOUR_SEC).longerTime).toBeNull();
 });
 
 it.each([

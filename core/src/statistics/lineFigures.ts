@@ -30,11 +30,11 @@ export interface LineFigures extends TrackStatistics {
 
 function findLongerTime(
   activity: Activity,
-  formulaSec: number,
+  estimatedSec: number,
   durationsSec: DurationsByIncline,
 ): LongerTime | null {
   const durationSec = sumDurationsSec(durationsSec);
-  if (durationSec - formulaSec <= Math.max(MIN_EXCESS_SEC, formulaSec * MIN_EXCESS_SHARE))
+  if (durationSec - estimatedSec <= Math.max(MIN_EXCESS_SEC, estimatedSec * MIN_EXCESS_SHARE))
     return null;
   // On foot, the formula allows enough time for any climb.
   const isAscentSlower =
@@ -42,7 +42,12 @@ function findLongerTime(
   return { durationSec, reason: isAscentSlower ? 'steepAscent' : 'steepDescent' };
 }
 
-export function* measureLine(track: Track, activity: Activity): SlicedTask<LineFigures> {
+/** `catalogSec` is a tour's own time, which may already allow for the gradient. */
+export function* measureLine(
+  track: Track,
+  activity: Activity,
+  catalogSec = 0,
+): SlicedTask<LineFigures> {
   const accumulator = createStatisticsAccumulator();
   const distancesM = new Float64Array(track.length);
   for (let index = 0; index < track.length; index++) {
@@ -58,6 +63,6 @@ export function* measureLine(track: Track, activity: Activity): SlicedTask<LineF
   );
   yield 1;
   const durationsSec = getDurationsSec(createTimeProfile(activity, track, distancesM));
-  const longerTime = findLongerTime(activity, durationSec, durationsSec);
+  const longerTime = findLongerTime(activity, Math.max(durationSec, catalogSec), durationsSec);
   return { ...statistics, durationSec, longerTime };
 }

@@ -20,19 +20,25 @@ interface LineFigureGridProps {
   track: Track;
   /** A recording's own time, which replaces the estimates. */
   recordedSec?: number;
+  /** A tour's estimated time, which its editor may have set. */
+  catalogSec?: number;
 }
 
 /** The figures of a route or tour, and what to know about them. */
-export function LineFigureGrid({ line, track, recordedSec }: LineFigureGridProps) {
+export function LineFigureGrid({ line, track, recordedSec, catalogSec }: LineFigureGridProps) {
   const { activity, distanceM, ascentM, descentM } = line;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const coverage = useMemo(() => getElevationCoverage(track), [track]);
   const measurement = useAsyncValue(
-    useCallback(() => runInSlices(measureLine(track, activity)), [track, activity]),
+    useCallback(
+      () => runInSlices(measureLine(track, activity, catalogSec)),
+      [track, activity, catalogSec],
+    ),
   );
   const isEstimated = recordedSec === undefined;
-  const estimatedSec = estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM);
+  const estimatedSec =
+    catalogSec ?? estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM);
   const time = isEstimated
     ? {
         label: t('common.estimatedTime'),

@@ -80,7 +80,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
       track={track}
       activity={activity}
       tags={<TourTags tour={tour} />}
-      figures={<LineFigureGrid line={tour} track={track} />}
+      figures={<LineFigureGrid line={tour} track={track} catalogSec={tour.durationMin * 60} />}
       actions={actions.map(({ icon, label, onPress }, index) => (
         <IconButton key={index} variant="floating" icon={icon} label={label} onPress={onPress} />
       ))}
