@@ -8,6 +8,7 @@ import {
   createRouteIndex,
   getRemainingDistanceM,
 } from '@forcella/core/guidance/route-index/routeIndex';
+import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import { z } from 'zod';
 
 const replaySchema = z.object({
@@ -17,12 +18,20 @@ const replaySchema = z.object({
 
 function replayFixes({ track, fixes }: z.infer<typeof replaySchema>) {
   const routeIndex = createRouteIndex(track);
-  let state = createProgressState();
-  return fixes.map((position) => {
-    const fix = { ...position, altitudeM: null, speedMps: null, headingDeg: null };
-    state = updateProgress(routeIndex, state, fix).state;
-    const distanceRemainingM = getRemainingDistanceM(routeIndex, state.distanceAlongM);
-    return { status: state.status, distanceRemainingM };
+  const sensorFixes = fixes.map((fix) => ({
+    ...fix,
+    altitudeM: null,
+    speedMps: null,
+    headingDeg: null,
+  }));
+  let state = createProgressState(routeIndex);
+  return filterFixes(sensorFixes).map((filteredFix) => {
+    state = updateProgress(routeIndex, state, filteredFix);
+    return {
+      // With no usable fix so far, the user has not reached the route.
+      status: state.status === 'locating' ? 'approaching' : state.status,
+      distanceRemainingM: getRemainingDistanceM(routeIndex, state.distanceAlongM),
+    };
   });
 }
 

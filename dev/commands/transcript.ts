@@ -21,6 +21,7 @@ import { formatAnnouncement } from '@forcella/mobile/src/i18n/instructions/annou
 import { createLocalizationStore } from '@forcella/mobile/src/i18n/localizationStore';
 import type { GuidanceTarget } from '@forcella/mobile/src/stores/guidance/guidanceState';
 import { createObservable } from '@forcella/mobile/src/stores/observable';
+import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import { START_TIMESTAMP_MS } from '@forcella/test/fakes/fakeClock';
 import { z } from 'zod';
 import { createGpsError, GPS_PROFILES } from '../simulation/gpsError';
@@ -61,11 +62,15 @@ async function loadTargets(source: string): Promise<GuidanceTarget[]> {
   return [{ ...tour, track: getTourTrack(tour) }];
 }
 
-function formatLine({ session, announcements }: SessionUpdate, { lat, lon }: Coordinate): string {
+function formatLine(
+  { session, announcements }: SessionUpdate,
+  { lat, lon }: Coordinate,
+  timeSec: number,
+): string {
   const spoken = announcements.filter((announcement) => !isSilent(announcement));
   if (spoken.length === 0) return '';
   const columns = [
-    localization.formatter.formatStopwatch(session.elapsedMs / 1000),
+    localization.formatter.formatStopwatch(timeSec),
     `${(session.progress.distanceAlongM / 1000).toFixed(2).padStart(6)} km`,
     `${lat.toFixed(5)},${lon.toFixed(5)}`,
     spoken.map((announcement) => formatAnnouncement(localization, announcement)).join(' '),
@@ -89,10 +94,10 @@ async function createTranscript({ name, activity, track }: GuidanceTarget): Prom
   });
 
   let update = startSession(route);
-  let transcript = `# ${name} (${profile})\n${formatLine(update, track[0])}`;
-  for (const fix of fixes) {
-    update = applyFix(route, update.session, fix);
-    transcript += formatLine(update, fix);
+  let transcript = `# ${name} (${profile})\n${formatLine(update, track[0], 0)}`;
+  for (const filteredFix of filterFixes(fixes)) {
+    update = applyFix(route, update.session, filteredFix);
+    transcript += formatLine(update, filteredFix.fix, filteredFix.timeSec);
   }
   return transcript;
 }

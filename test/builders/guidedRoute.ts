@@ -12,6 +12,7 @@ import { startSession } from '@forcella/core/guidance/session/session';
 import { DEFAULT_ACTIVITY_BY_PROFILE, type RoutingProfile } from '@forcella/core/model/activity';
 import type { Fix } from '@forcella/core/model/fix';
 import { simulateWalk, type WalkOptions } from '@forcella/dev/simulation/simulateWalk';
+import { filterFixes } from './filteredFixes';
 import { createTrack, ORIGIN, type LocalPoint } from './track';
 
 /** 08:00 in summer at `ORIGIN`, which leaves 13 hours of daylight. */
@@ -72,10 +73,10 @@ export function replaySession(
 ) {
   let session = initialSession;
   const announcements: (Announcement & { atM: number; atSec: number })[] = [];
-  for (const fix of fixes) {
-    const update = applyFix(route, session, fix);
+  for (const filteredFix of filterFixes(fixes)) {
+    const update = applyFix(route, session, filteredFix);
     session = update.session;
-    const position = { atM: session.progress.distanceAlongM, atSec: session.elapsedMs / 1000 };
+    const position = { atM: session.progress.distanceAlongM, atSec: filteredFix.timeSec };
     announcements.push(...update.announcements.map((entry) => ({ ...entry, ...position })));
   }
   const filterByType = (...types: Announcement['type'][]) =>

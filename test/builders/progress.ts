@@ -1,12 +1,14 @@
 import {
-  createProgressState,
+  listProgressEvents,
   type ProgressEvent,
-} from '@forcella/core/guidance/progress/progressState';
+} from '@forcella/core/guidance/progress/progressEvents';
+import { createProgressState } from '@forcella/core/guidance/progress/progressState';
 import { updateProgress } from '@forcella/core/guidance/progress/updateProgress';
 import { createRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import type { Fix } from '@forcella/core/model/fix';
 import type { TrackPoint } from '@forcella/core/model/track';
 import { simulateWalk, type WalkOptions } from '@forcella/dev/simulation/simulateWalk';
+import { filterFixes } from './filteredFixes';
 import { createTrack, type LocalPoint } from './track';
 
 /** Parses points in metres from `ORIGIN`, written as in an SVG polyline: `'0,0 500,0 500,200'`. */
@@ -38,14 +40,14 @@ export function createRoute(points: string): RouteIndex {
 export function replayProgress(
   routeIndex: RouteIndex,
   fixes: Fix[],
-  initialState = createProgressState(),
+  initialState = createProgressState(routeIndex),
 ) {
   let state = initialState;
-  const eventTypes: ProgressEvent['type'][] = [];
-  const states = fixes.map((fix) => {
-    const update = updateProgress(routeIndex, state, fix);
-    eventTypes.push(...update.events.map(({ type }) => type));
-    state = update.state;
+  const eventTypes: ProgressEvent[] = [];
+  const states = filterFixes(fixes).map((filteredFix) => {
+    const previous = state;
+    state = updateProgress(routeIndex, previous, filteredFix);
+    eventTypes.push(...listProgressEvents(previous, state));
     return state;
   });
   return {

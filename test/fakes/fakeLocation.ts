@@ -1,6 +1,6 @@
+import type { LocationAccess } from '@forcella/core/location/availability';
 import type { Fix } from '@forcella/core/model/fix';
 import type { LocationFailure } from '@forcella/mobile/src/services/location/locationService';
-import type { LocationAccess } from '@forcella/mobile/src/services/permissions/permissionService';
 
 interface Watch {
   onFix: (fix: Fix) => void;

@@ -11,6 +11,7 @@ function filterWithLastFixes(count, overrides) {
   const fixes = walkAlong('0,0 300,0').slice(0, 301);
   return filterFixes(
     fixes.map((fix, index) => (index > 300 - count ? { ...fix, ...overrides } : fix)),
+    { hasTicks: false },
   ).at(-1);
 }
 

@@ -1,5 +1,5 @@
+import type { LocationAccess } from '@forcella/core/location/availability';
 import type { TrackPoint } from '@forcella/core/model/track';
-import type { LocationAccess } from '@forcella/mobile/src/services/permissions/permissionService';
 import type { PurchaseOutcome } from '@forcella/test/fakes/fakeBilling';
 
 /** The simulated phone and its surroundings. It outlives a kill of the app, in session storage. */

@@ -1,6 +1,6 @@
+import type { LocationAccess } from '@forcella/core/location/availability';
 import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../context/AppContext';
-import type { LocationAccess } from '../services/permissions/permissionService';
 
 type LocationPurpose = 'locate' | 'record' | 'navigate';
 

@@ -52,7 +52,11 @@ it.each([
   ['recording', { session: { origin: 'guidance', moments: [{ note: 'Marmot' }] } }],
   [
     'guidance',
-    { status: 'interrupted', target: { name: 'Test' }, session: { elapsedMs: expect.any(Number) } },
+    {
+      status: 'interrupted',
+      target: { name: 'Test' },
+      checkpoint: { progress: { distanceAlongM: expect.closeTo(99) } },
+    },
   ],
 ])('restores the %s store', (storeName, expected) => {
   expect(stores[storeName].getState()).toMatchObject(expected);

@@ -53,7 +53,8 @@ export type Announcement =
   | DecisionAhead
   | DecisionReached
   | HardestSection
-  | { type: 'started' | 'resumed' | 'reversed'; distanceM: number; ascentM: number }
+  | { type: 'started' | 'resumed' | 'reversed' | 'turnedAround' }
+  | { type: 'remainder'; distanceM: number; ascentM: number }
   | { type: 'noticeAhead'; notice: Notice; distanceM: number }
   | { type: 'approaching'; distanceM: number; direction: Direction }
   | { type: 'joined' | 'rejoined'; direction: Direction }

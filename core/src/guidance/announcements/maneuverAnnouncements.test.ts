@@ -8,7 +8,8 @@ import {
 } from '@forcella/test/builders/guidedRoute';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { alignSession, resumeSession, reverseSession, sessionSchema } from '../session/session';
+import { checkpointSchema, createCheckpoint } from '../session/checkpoint';
+import { alignSession, resumeSession, reverseSession } from '../session/session';
 
 // prettier-ignore
 const LINE = [[0, 0], [0, 1000]];
@@ -145,8 +146,10 @@ describe('after an interruption', () => {
 
   it('continues between the two announcements of a turn after a resume', () => {
     const fixes = createWalk(LINE, { speedMps: 1 });
-    const json = JSON.stringify(replaySession(route, fixes.slice(0, 480)).session);
-    const { session } = resumeSession(route, sessionSchema.parse(JSON.parse(json)));
+    const json = JSON.stringify(
+      createCheckpoint(replaySession(route, fixes.slice(0, 480)).session),
+    );
+    const { session } = resumeSession(route, checkpointSchema.parse(JSON.parse(json)));
     expect(listDecisions(replaySession(route, fixes.slice(480), session))).toEqual([
       'decisionReached 500',
     ]);

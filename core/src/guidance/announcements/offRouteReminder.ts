@@ -1,18 +1,19 @@
-import { z } from 'zod';
+const FIRST_INTERVAL_SEC = 60;
+const MAX_INTERVAL_SEC = 16 * 60;
 
-const FIRST_INTERVAL_MS = 60_000;
-const MAX_INTERVAL_MS = 16 * 60_000;
-
-export const offRouteReminderSchema = z.object({ dueAtMs: z.number(), intervalMs: z.number() });
-export type OffRouteReminder = z.infer<typeof offRouteReminderSchema>;
+export interface OffRouteReminder {
+  /** On the location filter's clock. */
+  dueAtSec: number;
+  intervalSec: number;
+}
 
 /** The interval doubles with each reminder, since a long detour is likely to be deliberate. */
 export function scheduleReminder(
   previous: OffRouteReminder | null,
-  elapsedMs: number,
+  timeSec: number,
 ): OffRouteReminder {
-  const intervalMs = previous
-    ? Math.min(2 * previous.intervalMs, MAX_INTERVAL_MS)
-    : FIRST_INTERVAL_MS;
-  return { dueAtMs: elapsedMs + intervalMs, intervalMs };
+  const intervalSec = previous
+    ? Math.min(2 * previous.intervalSec, MAX_INTERVAL_SEC)
+    : FIRST_INTERVAL_SEC;
+  return { dueAtSec: timeSec + intervalSec, intervalSec };
 }

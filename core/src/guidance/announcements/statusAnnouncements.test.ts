@@ -4,7 +4,17 @@ import {
   createWalk,
   replaySession,
 } from '@forcella/test/builders/guidedRoute';
+import {
+  createBrokenTrack,
+  parsePoints,
+  SHAPES,
+  walkAlong,
+} from '@forcella/test/builders/progress';
 import { describe, expect, it } from 'vitest';
+import { runToCompletion } from '../../tasks/slicedTask';
+import { buildManeuvers } from '../maneuvers/buildManeuvers';
+import { createRouteIndex } from '../route-index/routeIndex';
+import { createGuidedRoute } from '../session/guidedRoute';
 
 // prettier-ignore
 const PATHS = {
@@ -78,4 +88,23 @@ it('announces the wrong direction and its correction', () => {
 it('announces the arrival once, as the last announcement', () => {
   const { announcements, filterByType } = replayPath(PATHS.route);
   expect(filterByType('arrived')).toEqual([announcements.at(-1)]);
+});
+
+it('announces a gap once, and not again on its far side', () => {
+  const routeIndex = createRouteIndex(createBrokenTrack('0,0 300,0', '800,0 1200,0'));
+  const maneuvers = runToCompletion(buildManeuvers(routeIndex, [], 'hiking'));
+  const { filterByType } = replaySession(
+    createGuidedRoute(routeIndex, 'hiking', maneuvers),
+    walkAlong('0,0 900,0'),
+  );
+  expect(filterByType('noticeAhead')).toMatchObject([{ notice: { type: 'gap' } }]);
+});
+
+it('tells a user who turns back early on an out-and-back so, and how far it is now', () => {
+  const outAndBack = createRouteWithManeuvers(parsePoints(SHAPES.outAndBack));
+  const { announcements } = replaySession(outAndBack, createWalk(parsePoints('0,0 1000,0 850,0')));
+  expect(announcements.slice(-2)).toMatchObject([
+    { type: 'turnedAround' },
+    { type: 'remainder', distanceM: expect.closeTo(900, -2) },
+  ]);
 });

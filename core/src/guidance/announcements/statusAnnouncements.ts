@@ -1,10 +1,19 @@
-import type { ProgressEvent } from '../progress/progressState';
+import { getTurnAngleDeg } from '../../geometry/angles';
+import type { FilteredFix } from '../../location/locationFilter';
+import type { Motion } from '../../location/motion';
+import type { ProgressEvent } from '../progress/progressEvents';
+import { isPositionKnown, isStartingAtEnd } from '../progress/progressQueries';
+import { getWayToRoute } from '../progress/progressState';
 import { getBearingDegAt } from '../route-index/routeIndex';
 import { findManeuverIndexAfter, type GuidedRoute } from '../session/guidedRoute';
-import { getDirection } from '../session/motion';
-import { isStartingAtEnd } from '../session/departure';
+import { getRemainder } from '../session/remainder';
 import type { Session, SessionUpdate } from '../session/session';
-import { createAnnouncementCursor, createMark } from './announcementCursor';
+import type { Announcement, Direction } from './announcement';
+import {
+  createAnnouncementCursor,
+  createMark,
+  type AnnouncementCursor,
+} from './announcementCursor';
 import { scheduleReminder } from './offRouteReminder';
 
 /**
@@ -15,60 +24,115 @@ const JOIN_JUNCTION_RADIUS_M = 15;
 /** The direction in which the route continues is taken this far ahead. */
 const CONTINUATION_OFFSET_M = 10;
 
-function announceJoin(
-  type: 'joined' | 'rejoined',
-  route: GuidedRoute,
-  previous: Session,
-): SessionUpdate {
-  const { distanceAlongM } = previous.progress;
+function getDirection({ courseDeg }: Motion, bearingDeg: number): Direction {
+  const relativeDeg = courseDeg === null ? null : getTurnAngleDeg(courseDeg, bearingDeg);
+  return { bearingDeg, relativeDeg };
+}
+
+/** Skips the decision at which the user joins, and the notice of a gap that they have just crossed. */
+function createJoinCursor(route: GuidedRoute, distanceAlongM: number): AnnouncementCursor {
   const isAtStart = distanceAlongM < JOIN_JUNCTION_RADIUS_M;
-  const skippedCount = findManeuverIndexAfter(
+  const decisionCount = findManeuverIndexAfter(
     route.decisions,
     distanceAlongM + (isAtStart ? 0 : JOIN_JUNCTION_RADIUS_M),
   );
+  const noticeCount = findManeuverIndexAfter(route.notices, distanceAlongM);
   const cursor = createAnnouncementCursor(distanceAlongM);
-  if (skippedCount > 0) cursor.reached = createMark(route.decisions[skippedCount - 1]);
-  const session = { ...previous, cursor, offRouteReminder: null, isApproachAnnounced: false };
-  if (isStartingAtEnd(route, session)) return { session, announcements: [{ type: 'joinedAtEnd' }] };
-
-  const continuationM =
-    Math.max(distanceAlongM, cursor.reached.distanceAlongM) + CONTINUATION_OFFSET_M;
-  const direction = getDirection(session.motion, getBearingDegAt(route.routeIndex, continuationM));
-  return { session, announcements: [{ type, direction }] };
+  if (decisionCount > 0) cursor.reached = createMark(route.decisions[decisionCount - 1]);
+  if (noticeCount > 0) cursor.notices = createMark(route.notices[noticeCount - 1]);
+  return cursor;
 }
 
-/** Announces a change of the progress status, and re-arms the maneuvers at a new position. */
+function announceJoin(
+  type: 'joined' | 'rejoined',
+  route: GuidedRoute,
+  { progress, cursor }: Session,
+  motion: Motion,
+): Announcement {
+  if (isStartingAtEnd(route.routeIndex, progress)) return { type: 'joinedAtEnd' };
+  const continuationM =
+    Math.max(progress.distanceAlongM, cursor.reached.distanceAlongM) + CONTINUATION_OFFSET_M;
+  return {
+    type,
+    direction: getDirection(motion, getBearingDegAt(route.routeIndex, continuationM)),
+  };
+}
+
+function describeRemainder(route: GuidedRoute, session: Session): Announcement {
+  const { distanceM, ascentM } = getRemainder(route, session);
+  return { type: 'remainder', distanceM, ascentM };
+}
+
+function applyEvent(route: GuidedRoute, session: Session, event: ProgressEvent): Session {
+  const { distanceAlongM } = session.progress;
+  switch (event) {
+    case 'routeJoined':
+    case 'routeRejoined': {
+      const cursor = createJoinCursor(route, distanceAlongM);
+      return { ...session, cursor, isApproachAnnounced: false };
+    }
+    case 'routeLeft':
+      return { ...session, offRouteReminder: null };
+    case 'positionJumped':
+      return { ...session, cursor: createAnnouncementCursor(distanceAlongM) };
+    case 'arrived':
+      return { ...session, daylight: null, announcedHazard: null, isRemainderAnnounced: false };
+    default:
+      return session;
+  }
+}
+
+/** Announces the last of `events`, and re-arms the maneuvers at a new position. */
 export function announceProgressEvents(
   route: GuidedRoute,
-  session: Session,
+  previous: Session,
   events: readonly ProgressEvent[],
+  motion: Motion,
 ): SessionUpdate {
-  const hasEvent = (type: ProgressEvent['type']) => events.some((event) => event.type === type);
-  if (hasEvent('arrived')) {
-    return { session: { ...session, daylight: null }, announcements: [{ type: 'arrived' }] };
+  const session = events.reduce((current, event) => applyEvent(route, current, event), previous);
+  const event = events.at(-1);
+  switch (event) {
+    case 'routeJoined':
+      return { session, announcements: [announceJoin('joined', route, session, motion)] };
+    case 'routeRejoined':
+      return { session, announcements: [announceJoin('rejoined', route, session, motion)] };
+    case 'wrongDirectionDetected':
+      return { session, announcements: [{ type: 'wrongDirection' }] };
+    case 'turnedAround':
+      // While the position was not known, this corrects a guess and the user has not turned.
+      if (!session.isRemainderAnnounced) return { session, announcements: [] };
+      return { session, announcements: [{ type: event }, describeRemainder(route, session)] };
+    case 'directionCorrected':
+    case 'arrived':
+      return { session, announcements: [{ type: event }] };
+    default:
+      return { session, announcements: [] };
   }
-  if (hasEvent('routeJoined')) return announceJoin('joined', route, session);
-  if (hasEvent('routeRejoined')) return announceJoin('rejoined', route, session);
+}
 
-  const update: SessionUpdate = { session, announcements: [] };
-  if (hasEvent('positionJumped')) {
-    const cursor = createAnnouncementCursor(session.progress.distanceAlongM);
-    update.session = { ...session, cursor };
+/** Says how far there is to go, as soon as the position is known. */
+export function announceRemainder(route: GuidedRoute, session: Session): SessionUpdate {
+  if (session.isRemainderAnnounced || !isPositionKnown(route.routeIndex, session.progress)) {
+    return { session, announcements: [] };
   }
-  if (hasEvent('wrongDirectionDetected')) update.announcements.push({ type: 'wrongDirection' });
-  if (hasEvent('directionCorrected')) update.announcements.push({ type: 'directionCorrected' });
-  return update;
+  return {
+    session: { ...session, isRemainderAnnounced: true },
+    announcements: [describeRemainder(route, session)],
+  };
 }
 
 /** Tells a user who is away from the route where it lies. */
-export function announceWayToRoute(session: Session): SessionUpdate {
-  const { status, directionToRoute } = session.progress;
+export function announceWayToRoute(
+  session: Session,
+  { motion, timeSec }: FilteredFix,
+): SessionUpdate {
+  const wayToRoute = getWayToRoute(session.progress);
   const unchanged = { session, announcements: [] };
-  if (!directionToRoute) return unchanged;
+  if (!wayToRoute) return unchanged;
 
-  const { distanceM, bearingDeg } = directionToRoute;
-  const direction = getDirection(session.motion, bearingDeg);
-  if (status === 'approaching') {
+  const { distanceM, bearingDeg } = wayToRoute;
+  const direction = getDirection(motion, bearingDeg);
+  if (session.progress.status === 'approaching') {
     if (session.isApproachAnnounced) return unchanged;
     return {
       session: { ...session, isApproachAnnounced: true },
@@ -76,10 +140,10 @@ export function announceWayToRoute(session: Session): SessionUpdate {
     };
   }
 
-  const { offRouteReminder: reminder, elapsedMs } = session;
-  if (reminder && elapsedMs < reminder.dueAtMs) return unchanged;
+  const reminder = session.offRouteReminder;
+  if (reminder && timeSec < reminder.dueAtSec) return unchanged;
   return {
-    session: { ...session, offRouteReminder: scheduleReminder(reminder, elapsedMs) },
+    session: { ...session, offRouteReminder: scheduleReminder(reminder, timeSec) },
     announcements: [{ type: reminder ? 'offRouteReminder' : 'offRoute', distanceM, direction }],
   };
 }

@@ -1,87 +1,124 @@
-import { getDistanceM } from '../../geometry/sphere';
+import type { Pass } from '../route-index/projection';
 import {
-  getJoinCost,
-  getOffsetCostPerM,
-  HYSTERESIS_COST_PER_M,
-  MAX_JUMP_COST,
-  MAX_STEP_WEIGHT_M,
-  UNMATCHED_COST_PER_M,
-} from './candidateCost';
-import { FORWARD } from './direction';
-import { isJump, moveCandidate } from './moveCandidate';
-import type { Candidate } from './progressState';
-import { getWeightM, type Step } from './step';
+  getAdvanceNats,
+  getDriftNats,
+  getOffsetNats,
+  getPassNats,
+  getSkipNats,
+  isOverlap,
+  type Step,
+  type TravelDirection,
+} from './costs';
+import { PARAMETERS } from './parameters';
 
-const MAX_CANDIDATE_COUNT = 8;
-/** The position jumps further than this only to a candidate that leads by the cost below. */
-const MAX_FREE_JUMP_M = 150;
-const MIN_JUMP_LEAD_COST = 25;
-
-function rankCandidates(candidates: Candidate[]): Candidate[] {
-  const ranked = candidates.sort((first, second) => first.cost - second.cost);
-  const minCost = ranked[0].cost;
-  for (const candidate of ranked) candidate.cost -= minCost;
-  return ranked.filter(({ cost }, rank) => rank < MAX_CANDIDATE_COUNT && cost <= 2 * MAX_JUMP_COST);
+/** The hypothesis that the user follows `pass` in `direction`. */
+export interface Match {
+  pass: Pass;
+  direction: TravelDirection;
+  /** How badly the hypothesis explains the steps so far, relative to the best one. */
+  costNats: number;
 }
 
-/** Starts one candidate on each pass. `step.passes` must not be empty. */
-export function createCandidates({ position, passes }: Step, totalDistanceM: number): Candidate[] {
-  return rankCandidates(
-    passes.map(({ lat, lon, distanceAlongM, offsetM }) => ({
-      distanceAlongM,
-      snappedPosition: { lat, lon },
-      cost:
-        getJoinCost(distanceAlongM, passes[0].distanceAlongM, totalDistanceM) +
-        getOffsetCostPerM(offsetM) * MAX_STEP_WEIGHT_M,
-      matchedPosition: position,
-      unmatchedM: 0,
-      ...FORWARD,
-      coveredM: 0,
-    })),
+/** The hypothesis that the user left the line at `leftAtM` and has moved `movedM` since. */
+export interface Absence {
+  leftAtM: number;
+  movedM: number;
+  costNats: number;
+}
+
+export interface Candidates {
+  /** Sorted by cost. */
+  matches: Match[];
+  absence: Absence;
+}
+
+/** A point and a direction in which the user may begin the route, whatever they did before. */
+export interface Entry {
+  distanceAlongM: number;
+  direction: TravelDirection;
+}
+
+function getEntryNats(entries: readonly Entry[], pass: Pass, direction: TravelDirection): number {
+  const isAtEntry = entries.some(
+    (entry) =>
+      entry.direction === direction &&
+      Math.abs(entry.distanceAlongM - pass.distanceAlongM) <= PARAMETERS.proximityM,
   );
+  return isAtEntry ? PARAMETERS.correctionNats : Infinity;
 }
 
-function holdCandidate(candidate: Candidate, step: Step): Candidate {
+/** Returns the total cost of the cheapest way from any candidate onto `pass`, for each direction. */
+function getTransitionNats({ matches, absence }: Candidates, pass: Pass, step: Step) {
+  const { turnNats, correctionNats, leaveNats } = PARAMETERS;
+  const toM = pass.distanceAlongM;
+  let rejoinNats =
+    absence.costNats + getSkipNats(absence.leftAtM, toM, absence.movedM + step.lengthM);
+  let forward = Infinity;
+  let backward = Infinity;
+  for (const { pass: previousPass, direction, costNats } of matches) {
+    // The matches are sorted, so no later one can be cheaper.
+    if (costNats >= Math.min(Math.max(forward, backward), rejoinNats + turnNats)) break;
+    const fromM = previousPass.distanceAlongM;
+    const followNats = costNats + getDriftNats(previousPass, pass, step);
+    const forwardNats = followNats + getAdvanceNats(fromM, pass, 1, step);
+    const backwardNats = followNats + getAdvanceNats(fromM, pass, -1, step);
+    forward = Math.min(forward, forwardNats + (direction > 0 ? 0 : correctionNats));
+    backward = Math.min(backward, backwardNats + (direction < 0 ? 0 : turnNats));
+    // Going backward ends by itself where the route uses the same path forward.
+    if (direction < 0 && isOverlap(previousPass, pass))
+      forward = Math.min(forward, costNats + correctionNats);
+    // With no fixes, the user can get ahead without leaving the line.
+    const isWithinReach = direction > 0 && toM >= fromM && toM - fromM <= step.unobservedM;
+    const skipNats = getSkipNats(fromM, toM, step.lengthM);
+    rejoinNats = Math.min(
+      rejoinNats,
+      skipNats + (isWithinReach ? followNats : costNats + leaveNats),
+    );
+  }
   return {
-    ...candidate,
-    snappedPosition: null,
-    cost: candidate.cost + UNMATCHED_COST_PER_M * getWeightM(step),
-    unmatchedM: candidate.unmatchedM + step.lengthM + step.unobservedM,
+    forward: Math.min(forward, rejoinNats),
+    backward: Math.min(backward, rejoinNats + turnNats),
+  };
+}
+
+function advanceAbsence({ matches, absence }: Candidates, step: Step): Absence {
+  const best = matches.at(0);
+  const leaveNats = (best?.costNats ?? Infinity) + PARAMETERS.leaveNats;
+  const { leftAtM, movedM, costNats } =
+    best && leaveNats < absence.costNats
+      ? { leftAtM: best.pass.distanceAlongM, movedM: 0, costNats: leaveNats }
+      : absence;
+  return {
+    leftAtM,
+    movedM: movedM + step.lengthM,
+    costNats: costNats + getOffsetNats(PARAMETERS.offRouteDistanceM, step),
   };
 }
 
 /**
- * One step of the Viterbi algorithm: each pass continues the candidate that reaches it at the least
- * cost. A candidate whose stretch of the route is out of reach keeps its position.
+ * One step of the Viterbi algorithm: each pass, in each direction, continues the candidate that
+ * reaches it at the least cost.
  */
-export function advanceCandidates(candidates: readonly Candidate[], step: Step): Candidate[] {
-  const movedCandidates: Candidate[] = [];
-  const heldCandidates: Candidate[] = [];
-  // A leader that is changing direction may have missed a hairpin, so it gets no advantage.
-  const hysteresisCost = candidates[0].reversalM > 0 ? 0 : HYSTERESIS_COST_PER_M * getWeightM(step);
-  for (const candidate of candidates) {
-    const movedM = getDistanceM(candidate.matchedPosition, step.position);
-    let isContinued = false;
-    step.passes.forEach((pass, index) => {
-      const moved = moveCandidate(candidate, pass, step, movedM);
-      if (candidate.cost > 0) moved.cost += hysteresisCost;
-      if (index === movedCandidates.length || moved.cost < movedCandidates[index].cost) {
-        movedCandidates[index] = moved;
-      }
-      isContinued ||= !isJump(pass.distanceAlongM - candidate.distanceAlongM, 0);
-    });
-    if (!isContinued) heldCandidates.push(holdCandidate(candidate, step));
+export function advanceCandidates(
+  previous: Candidates,
+  step: Step,
+  entries: readonly Entry[],
+): Candidates {
+  const matches: Match[] = [];
+  for (const pass of step.passes) {
+    const transitionNats = getTransitionNats(previous, pass, step);
+    const passNats = getPassNats(pass, step);
+    const forward = Math.min(transitionNats.forward, getEntryNats(entries, pass, 1));
+    const backward = Math.min(transitionNats.backward, getEntryNats(entries, pass, -1));
+    matches.push(
+      { pass, direction: 1, costNats: forward + passNats.forward },
+      { pass, direction: -1, costNats: backward + passNats.backward },
+    );
   }
-  return rankCandidates(movedCandidates.concat(heldCandidates));
-}
-
-/** Returns the matched candidate to show to a user who was last shown `previousM`. */
-export function selectCandidate(candidates: Candidate[], previousM: number): Candidate | undefined {
-  const matched = candidates.filter(({ snappedPosition }) => snappedPosition !== null);
-  const continued = matched.find(
-    ({ cost, distanceAlongM }) =>
-      cost < matched[0].cost + MIN_JUMP_LEAD_COST &&
-      Math.abs(distanceAlongM - previousM) <= MAX_FREE_JUMP_M,
-  );
-  return continued ?? matched.at(0);
+  matches.sort((first, second) => first.costNats - second.costNats);
+  const absence = advanceAbsence(previous, step);
+  const minNats = Math.min(absence.costNats, matches.at(0)?.costNats ?? Infinity);
+  for (const match of matches) match.costNats -= minNats;
+  absence.costNats -= minNats;
+  return { matches, absence };
 }

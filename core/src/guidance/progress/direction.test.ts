@@ -9,15 +9,16 @@ import {
 import { describe, expect, it } from 'vitest';
 import { reverseTrack } from '../../model/track';
 import { createRouteIndex } from '../route-index/routeIndex';
-import { reverseProgress } from './reverseProgress';
+import { reverseProgress } from './progressState';
 
 function replayReversal(routePoints: string, walkBefore: string, walkAfter: string) {
   const routeIndex = createRoute(routePoints);
   const fixes = walkAlong(walkBefore);
+  const reversedIndex = createRouteIndex(reverseTrack(routeIndex.track));
   return replayProgress(
-    createRouteIndex(reverseTrack(routeIndex.track)),
+    reversedIndex,
     walkAlong(walkAfter, { startTimestampMs: fixes.at(-1).timestampMs }),
-    reverseProgress(routeIndex, replayProgress(routeIndex, fixes).state),
+    reverseProgress(reversedIndex, replayProgress(routeIndex, fixes).state),
   );
 }
 
@@ -32,10 +33,16 @@ describe('wrong direction', () => {
       walk: '-500,0 0,0 0,150',
     },
     {
-      title: 'on the outward leg of an out-and-back',
-      route: SHAPES.outAndBack,
-      walk: '0,0 800,0 700,0',
+      title: 'after rejoining backward',
+      route: SHAPES.straight,
+      walk: '0,0 300,0 300,200 1200,200 1200,0 1100,0',
     },
+    {
+      title: 'when the two arms of a loop part at 30°',
+      route: '0,0 1000,0 870,500 0,0',
+      walk: '0,0 130,75',
+    },
+    { title: 'on the first of two laps', route: SHAPES.twoLaps, walk: '0,0 500,0 500,400 500,300' },
   ])('is detected within 150 m $title', ({ route, walk }) => {
     expect(replayWalk(route, walk).eventTypes).toContain('wrongDirectionDetected');
   });
@@ -67,6 +74,10 @@ describe('reverseProgress', () => {
     expect(replayReversal(SHAPES.straight, '2000,0 1800,0', '1800,0 0,0').eventTypes).toEqual([
       'arrived',
     ]);
+  });
+
+  it.each(['straight', 'loop'])('arrives after a reversal 90 m into the %s route', (shape) => {
+    expect(replayReversal(SHAPES[shape], '0,0 90,0', '90,0 0,0').eventTypes).toEqual(['arrived']);
   });
 
   it('keeps the lap', () => {

@@ -1,22 +1,46 @@
-import { isJump } from './moveCandidate';
-import type { ProgressEvent, ProgressState } from './progressState';
+import { isOnStretch } from '../route-index/projection';
+import { isAlongPass, isOverlap } from './costs';
+import { isJump } from './matcher';
+import { getSnappedPosition, type ProgressState } from './progressState';
+
+export type ProgressEvent =
+  | 'routeJoined'
+  | 'routeLeft'
+  | 'routeRejoined'
+  | 'wrongDirectionDetected'
+  | 'directionCorrected'
+  /** The position moved to another part of the route, as after a shortcut. */
+  | 'positionJumped'
+  /** That part is the same path in the other direction: the user has turned back early. */
+  | 'turnedAround'
+  | 'arrived';
+
+function hasTurnedAround(previous: ProgressState, next: ProgressState): boolean {
+  const from = previous.matcher.match?.pass;
+  const to = next.matcher.match?.pass;
+  if (!from || !to || previous.status !== 'onRoute' || next.status !== 'onRoute') return false;
+  return isOverlap(from, to) && !isAlongPass(from, to) && !isOnStretch(to, from.distanceAlongM);
+}
+
+function listPositionEvents(previous: ProgressState, next: ProgressState): ProgressEvent[] {
+  if (!getSnappedPosition(next)) return [];
+  if (previous.status === 'offRoute') return ['routeRejoined'];
+  const isNewTrip = previous.trip === null || previous.status === 'arrived';
+  if (isNewTrip || previous.status === 'approaching') return ['routeJoined'];
+  if (!isJump(previous.distanceAlongM, next.distanceAlongM)) return [];
+  return hasTurnedAround(previous, next) ? ['positionJumped', 'turnedAround'] : ['positionJumped'];
+}
 
 /** Returns what happened between two consecutive states, in the order in which it happened. */
 export function listProgressEvents(previous: ProgressState, next: ProgressState): ProgressEvent[] {
-  const events: ProgressEvent[] = [];
-  if (previous.snappedPosition === null && next.snappedPosition !== null) {
-    events.push({ type: previous.status === 'offRoute' ? 'routeRejoined' : 'routeJoined' });
-  }
-  if (previous.candidates.length > 0 && isJump(next.distanceAlongM - previous.distanceAlongM, 0)) {
-    events.push({ type: 'positionJumped' });
-  }
+  const events = listPositionEvents(previous, next);
   if (next.status === previous.status) return events;
 
-  if (next.status === 'offRoute') events.push({ type: 'routeLeft' });
-  if (next.status === 'wrongDirection') events.push({ type: 'wrongDirectionDetected' });
-  if (next.status === 'arrived') events.push({ type: 'arrived' });
+  if (next.status === 'offRoute' && previous.status !== 'locating') events.push('routeLeft');
+  if (next.status === 'wrongDirection') events.push('wrongDirectionDetected');
+  if (next.status === 'arrived') events.push('arrived');
   if (next.status === 'onRoute' && previous.status === 'wrongDirection') {
-    events.push({ type: 'directionCorrected' });
+    events.push('directionCorrected');
   }
   return events;
 }

@@ -1,98 +1,76 @@
 import { z } from 'zod';
-import { coordinateSchema } from '../../geometry/schemas';
+import type { Coordinate } from '../../model/track';
+import type { RouteIndex } from '../route-index/routeIndex';
+import { createMatcher, type Matcher } from './matcher';
+import { PARAMETERS } from './parameters';
+import { findTrailhead, type Trailhead } from './trailhead';
+import { tripSchema, type Trip } from './trip';
+import type { WayToRoute } from './wayToRoute';
 
-/** One hypothesis of where along the route the user is. */
-const candidateSchema = z.object({
+/**
+ * No status is final. `distanceAlongM` is 0 before the route is reached, and keeps its value while
+ * the user is away from it. `trip` is `null` before the route is reached.
+ */
+export type StatusState = { distanceAlongM: number } & (
+  | { status: 'locating'; trip: Trip | null }
+  /** Before the route is reached, and within a gap of the track. */
+  | { status: 'approaching'; trip: Trip | null; wayToRoute: WayToRoute }
+  | {
+      status: 'onRoute' | 'wrongDirection';
+      trip: Trip;
+      snappedPosition: Coordinate;
+      /** Since when the fixes are beyond the off-route distance, on the location filter's clock. */
+      deviatingSinceSec: number | null;
+    }
+  | { status: 'offRoute'; trip: Trip; wayToRoute: WayToRoute }
+  | { status: 'arrived'; trip: Trip }
+);
+
+export type ProgressState = StatusState & { matcher: Matcher; trailhead: Trailhead | null };
+
+/** All that is stored of progress. It holds no costs, so the model can change between versions. */
+export const progressCheckpointSchema = z.object({
   distanceAlongM: z.number(),
-  /** The point of the route that matched the last step. `null` if none did. */
-  snappedPosition: coordinateSchema.nullable(),
-  /** How badly the hypothesis explains the fixes so far, relative to the best one. */
-  cost: z.number(),
-  /** The user's position when the hypothesis last matched a fix. */
-  matchedPosition: coordinateSchema,
-  /** Distance that the user may have covered since then, off the route or without a signal. */
-  unmatchedM: z.number(),
-  /** Whether the user travels against the route's direction. */
-  isBackward: z.boolean(),
-  /** Distance gone against the direction of travel, and the part of it that was made up since. */
-  reversalM: z.number(),
-  recoveredM: z.number(),
-  /** Distance followed in the route's direction, without jumps. */
-  coveredM: z.number(),
+  trip: tripSchema.nullable(),
 });
-export type Candidate = z.infer<typeof candidateSchema>;
+type ProgressCheckpoint = z.infer<typeof progressCheckpointSchema>;
 
-const fixFilterSchema = z.object({
-  /** The last accepted fix. */
-  lastFix: coordinateSchema.extend({ accuracyM: z.number() }),
-  speedMps: z.number(),
-  /** Timestamp of the last fix, accepted or not. */
-  timestampMs: z.number(),
-  sinceLastFixMs: z.number(),
-  /** The current run of fixes that lie too far from `lastFix`. */
-  outlierCount: z.number(),
-  outlierDurationMs: z.number(),
-});
-export type FixFilter = z.infer<typeof fixFilterSchema>;
+const START: ProgressCheckpoint = { distanceAlongM: 0, trip: null };
 
-/** The latest run of fixes that all lie on one spot. */
-const dwellSchema = z.object({
-  /** Their mean position. */
-  center: coordinateSchema,
-  durationMs: z.number(),
-  /** Whether the run is too long for a user who walks, and the last fix shows no departure. */
-  isRest: z.boolean(),
-});
-export type Dwell = z.infer<typeof dwellSchema>;
-
-export const progressStateSchema = z.object({
-  /** `approaching` holds before the route is reached, and within a gap of the track. */
-  status: z.enum(['approaching', 'onRoute', 'offRoute', 'wrongDirection', 'arrived']),
-  /** 0 before the route is reached. Keeps its value while the user is away from the route. */
-  distanceAlongM: z.number(),
-  /** The user's position on the line. `null` while `approaching` or `offRoute`. */
-  snappedPosition: coordinateSchema.nullable(),
-  /** The straight line to the route. Set only while `approaching` or `offRoute`, after a fix. */
-  directionToRoute: z
-    .object({ target: coordinateSchema, distanceM: z.number(), bearingDeg: z.number() })
-    .nullable(),
-  /** Sorted by cost. Empty before the route is reached. */
-  candidates: z.array(candidateSchema),
-  /** The user's position when `candidates` were last advanced. */
-  stepPosition: coordinateSchema.nullable(),
-  /** How long the fixes have been beyond the off-route distance. `null` while they are within it. */
-  deviationDurationMs: z.number().nullable(),
-  dwell: dwellSchema.nullable(),
-  fixFilter: fixFilterSchema.nullable(),
-});
-export type ProgressState = z.infer<typeof progressStateSchema>;
-export type ProgressStatus = ProgressState['status'];
-
-export type ProgressEvent =
-  | { type: 'routeJoined' }
-  | { type: 'routeLeft' }
-  | { type: 'routeRejoined' }
-  | { type: 'wrongDirectionDetected' }
-  | { type: 'directionCorrected' }
-  /** The position moved to another part of the route, as after a shortcut. */
-  | { type: 'positionJumped' }
-  | { type: 'arrived' };
-
-export interface ProgressUpdate {
-  state: ProgressState;
-  events: ProgressEvent[];
+export function createProgressState(
+  routeIndex: RouteIndex,
+  { distanceAlongM, trip } = START,
+): ProgressState {
+  return {
+    status: 'locating',
+    trip,
+    distanceAlongM,
+    matcher: createMatcher(distanceAlongM),
+    trailhead: findTrailhead(routeIndex),
+  };
 }
 
-export function createProgressState(): ProgressState {
-  return {
-    status: 'approaching',
-    distanceAlongM: 0,
-    snappedPosition: null,
-    directionToRoute: null,
-    candidates: [],
-    stepPosition: null,
-    deviationDurationMs: null,
-    dwell: null,
-    fixFilter: null,
-  };
+/** Returns the user's position on the line while they follow it, in either direction. */
+export function getSnappedPosition(state: StatusState): Coordinate | null {
+  return state.status === 'onRoute' || state.status === 'wrongDirection'
+    ? state.snappedPosition
+    : null;
+}
+
+export function getWayToRoute(state: StatusState): WayToRoute | null {
+  return state.status === 'approaching' || state.status === 'offRoute' ? state.wayToRoute : null;
+}
+
+/**
+ * Continues `state` on the reversed track: the distance that lay behind the user now remains. A user
+ * who is still at the start, or has arrived, begins anew, so that a whole round trip lies ahead.
+ */
+export function reverseProgress(reversedIndex: RouteIndex, state: ProgressState): ProgressState {
+  const { totalDistanceM } = reversedIndex;
+  const distanceAlongM = totalDistanceM - state.distanceAlongM;
+  if (Math.min(distanceAlongM, state.distanceAlongM) <= PARAMETERS.proximityM) {
+    return createProgressState(reversedIndex);
+  }
+  const trip = { joinedAtM: 0, finishM: totalDistanceM, hasDeparted: true };
+  return createProgressState(reversedIndex, { distanceAlongM, trip });
 }

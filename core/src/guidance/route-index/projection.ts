@@ -15,73 +15,109 @@ export interface Projection extends RoutePoint {
   offsetM: number;
 }
 
-function projectOntoSegments(
-  { track, distancesM, segments }: RouteIndex,
-  segmentIndexes: number[],
-  position: Coordinate,
-): Projection[] {
-  const project = createSegmentProjector(position);
-  return segmentIndexes.map((segmentIndex) => {
-    const fromIndex = segments.fromIndexes[segmentIndex];
-    const toIndex = segments.toIndexes[segmentIndex];
-    const { fraction, offsetM } = project(track[fromIndex], track[toIndex]);
-    const { lat, lon } = interpolateCoordinate(track[fromIndex], track[toIndex], fraction);
-    const distanceAlongM = distancesM[fromIndex] * (1 - fraction) + distancesM[toIndex] * fraction;
-    return { lat, lon, distanceAlongM, offsetM };
-  });
+/** A point where the route comes closest to some position before it moves away again. */
+export interface Pass extends Projection {
+  /** The ends of the segment that holds the point, in route order. */
+  from: Coordinate;
+  to: Coordinate;
+  /**
+   * The run of segments around the point whose joints all lie within the search radius. Passes share
+   * it at a hairpin, and where a recording drifted during a rest.
+   */
+  stretch: { startM: number; endM: number };
 }
 
-/** Returns the closest point of each pass of the route within `radiusM`, in route order. */
-export function findPasses(
-  routeIndex: RouteIndex,
-  position: Coordinate,
-  radiusM: number,
-): Projection[] {
-  const { tree, lonScale, fromIndexes, toIndexes } = routeIndex.segments;
+export function isOnStretch({ stretch }: Pass, distanceAlongM: number): boolean {
+  return distanceAlongM >= stretch.startM && distanceAlongM <= stretch.endM;
+}
+
+function getRoutePoint(
+  { track, distancesM, segments }: RouteIndex,
+  segmentIndex: number,
+  fraction: number,
+): RoutePoint {
+  const fromIndex = segments.fromIndexes[segmentIndex];
+  const toIndex = segments.toIndexes[segmentIndex];
+  const { lat, lon } = interpolateCoordinate(track[fromIndex], track[toIndex], fraction);
+  const distanceAlongM = distancesM[fromIndex] * (1 - fraction) + distancesM[toIndex] * fraction;
+  return { lat, lon, distanceAlongM };
+}
+
+/** Returns the indexes of the segments whose bounding boxes lie within `radiusM`, ascending. */
+function findSegments({ segments }: RouteIndex, position: Coordinate, radiusM: number): number[] {
   const latRadius = radiusM / METERS_PER_DEGREE;
   const lonRadius = latRadius / Math.cos(position.lat * RADIANS_PER_DEGREE);
-  const segmentIndexes = tree
+  return segments.tree
     .search(
-      (position.lon - lonRadius) * lonScale,
+      (position.lon - lonRadius) * segments.lonScale,
       position.lat - latRadius,
-      (position.lon + lonRadius) * lonScale,
+      (position.lon + lonRadius) * segments.lonScale,
       position.lat + latRadius,
     )
     .sort((first, second) => first - second);
-  const projections = projectOntoSegments(routeIndex, segmentIndexes, position);
-  const isJoinedToNext = (index: number) =>
-    index >= 0 &&
-    index + 1 < segmentIndexes.length &&
-    toIndexes[segmentIndexes[index]] === fromIndexes[segmentIndexes[index + 1]];
+}
 
-  const passes: Projection[] = [];
-  projections.forEach((projection, index) => {
-    const { offsetM, distanceAlongM } = projection;
-    if (offsetM > radiusM) return;
-    // A projection onto a segment's end is no closest point if the adjoining segment comes closer.
-    const isAtStart = distanceAlongM <= routeIndex.distancesM[fromIndexes[segmentIndexes[index]]];
-    const isAtEnd = distanceAlongM >= routeIndex.distancesM[toIndexes[segmentIndexes[index]]];
-    if (isAtStart && isJoinedToNext(index - 1) && projections[index - 1].offsetM < offsetM) return;
-    if (isAtEnd && isJoinedToNext(index) && projections[index + 1].offsetM < offsetM) return;
+function addPass(passes: Pass[], pass: Pass): void {
+  const last = passes.at(-1);
+  if (!last || pass.distanceAlongM - last.distanceAlongM >= MIN_PASS_SEPARATION_M) {
+    passes.push(pass);
+  } else if (pass.offsetM < last.offsetM) {
+    passes[passes.length - 1] = pass;
+  }
+}
 
-    const lastIndex = passes.length - 1;
-    if (
-      lastIndex < 0 ||
-      distanceAlongM - passes[lastIndex].distanceAlongM >= MIN_PASS_SEPARATION_M
-    ) {
-      passes.push(projection);
-    } else if (offsetM < passes[lastIndex].offsetM) {
-      passes[lastIndex] = projection;
+/** Returns the passes of the route within `radiusM`, in route order. */
+export function findPasses(routeIndex: RouteIndex, position: Coordinate, radiusM: number): Pass[] {
+  const { track, distancesM } = routeIndex;
+  const { fromIndexes, toIndexes } = routeIndex.segments;
+  const segmentIndexes = findSegments(routeIndex, position, radiusM);
+  const project = createSegmentProjector(position);
+  const projections = segmentIndexes.map((segmentIndex) =>
+    project(track[fromIndexes[segmentIndex]], track[toIndexes[segmentIndex]]),
+  );
+  const passes: Pass[] = [];
+  let stretch = { startM: 0, endM: 0 };
+  let isJoinedToNext = false;
+  for (let index = 0; index < segmentIndexes.length; index++) {
+    const segmentIndex = segmentIndexes[index];
+    const fromIndex = fromIndexes[segmentIndex];
+    const toIndex = toIndexes[segmentIndex];
+    const from = track[fromIndex];
+    const isJoinedToPrevious = isJoinedToNext;
+    isJoinedToNext =
+      index + 1 < segmentIndexes.length && fromIndexes[segmentIndexes[index + 1]] === toIndex;
+    if (!isJoinedToPrevious || project(from, from).offsetM > radiusM) {
+      stretch = { startM: distancesM[fromIndex], endM: 0 };
     }
-  });
+    stretch.endM = distancesM[toIndex];
+
+    const { fraction, offsetM } = projections[index];
+    if (offsetM > radiusM) continue;
+    // A projection onto a segment's end is no closest point if the adjoining segment comes closer.
+    if (fraction === 0 && isJoinedToPrevious && projections[index - 1].offsetM < offsetM) continue;
+    if (fraction === 1 && isJoinedToNext && projections[index + 1].offsetM < offsetM) continue;
+    const { lat, lon, distanceAlongM } = getRoutePoint(routeIndex, segmentIndex, fraction);
+    addPass(passes, { lat, lon, distanceAlongM, offsetM, from, to: track[toIndex], stretch });
+  }
   return passes;
 }
 
 /** Returns the point of the route that is closest to `position`, however far away that is. */
 export function findNearestPoint(routeIndex: RouteIndex, position: Coordinate): Projection {
-  const { tree, lonScale } = routeIndex.segments;
-  const segmentIndexes = tree.neighbors(position.lon * lonScale, position.lat, NEAREST_BOX_COUNT);
-  return projectOntoSegments(routeIndex, segmentIndexes, position).reduce((nearest, next) =>
-    next.offsetM < nearest.offsetM ? next : nearest,
-  );
+  const { track } = routeIndex;
+  const { tree, lonScale, fromIndexes, toIndexes } = routeIndex.segments;
+  const project = createSegmentProjector(position);
+  const { segmentIndex, projection } = tree
+    .neighbors(position.lon * lonScale, position.lat, NEAREST_BOX_COUNT)
+    .map((index) => ({
+      segmentIndex: index,
+      projection: project(track[fromIndexes[index]], track[toIndexes[index]]),
+    }))
+    .reduce((nearest, next) =>
+      next.projection.offsetM < nearest.projection.offsetM ? next : nearest,
+    );
+  return {
+    ...getRoutePoint(routeIndex, segmentIndex, projection.fraction),
+    offsetM: projection.offsetM,
+  };
 }

@@ -11,7 +11,6 @@ import { buildSegmentIndex, type SegmentIndex } from './segmentIndex';
 const BEARING_RADIUS_M = 10;
 /** The user crosses a narrower break without ever being off route. */
 const MIN_GAP_M = 50;
-const FINISH_RADIUS_M = 60;
 const POINTS_PER_SLICE = 2000;
 
 export interface RoutePoint extends Coordinate {
@@ -35,11 +34,6 @@ export interface RouteIndex {
   ascentsM: Float64Array;
   totalDistanceM: number;
   totalAscentM: number;
-  /**
-   * From this distance on, the route stays near its last point. A recording that was left running
-   * at the destination collects hundreds of metres there.
-   */
-  finishDistanceM: number;
   gaps: RouteGap[];
   segments: SegmentIndex;
 }
@@ -53,13 +47,6 @@ function listGaps(track: Track, distancesM: Float64Array): RouteGap[] {
       gaps.push({ distanceAlongM: distancesM[index], widthM, pointIndex: index });
   }
   return gaps;
-}
-
-function findFinishDistanceM(track: Track, distancesM: Float64Array): number {
-  const end = track[track.length - 1];
-  let index = track.length - 1;
-  while (index > 0 && getDistanceM(track[index - 1], end) <= FINISH_RADIUS_M) index--;
-  return Math.min(distancesM[index], distancesM[track.length - 1] - FINISH_RADIUS_M);
 }
 
 function* accumulateTotals(track: Track): SlicedTask<Pick<RouteIndex, 'distancesM' | 'ascentsM'>> {
@@ -90,7 +77,6 @@ export function* buildRouteIndex(track: Track): SlicedTask<RouteIndex> {
     ascentsM,
     totalDistanceM: distancesM[track.length - 1],
     totalAscentM: ascentsM[track.length - 1],
-    finishDistanceM: findFinishDistanceM(track, distancesM),
     gaps: listGaps(track, distancesM),
     segments,
   };

@@ -1,6 +1,8 @@
 import { clamp } from '../../math/clamp';
 import { isDecision } from '../announcements/announcement';
 import type { Maneuver } from '../maneuvers/maneuver';
+import { getFinishM } from '../progress/trip';
+import { getCoordinateAt } from '../route-index/routeIndex';
 import { findManeuverIndexAfter, type GuidedRoute } from './guidedRoute';
 import type { Session } from './session';
 
@@ -39,9 +41,20 @@ function findNextManeuverIndex({ maneuvers }: GuidedRoute, { passedM, progress }
 /** Returns what the banner and the notification show while the user follows the route. */
 export function getInstruction(route: GuidedRoute, session: Session): Instruction {
   const index = findNextManeuverIndex(route, session);
-  const maneuver = route.maneuvers[index];
+  const finishM = getFinishM(route.routeIndex, session.progress.trip);
+  const maneuver: Maneuver =
+    route.maneuvers[index].distanceAlongM <= finishM
+      ? route.maneuvers[index]
+      : {
+          type: 'arrival',
+          distanceAlongM: finishM,
+          coordinate: getCoordinateAt(route.routeIndex, finishM),
+        };
   const following = route.maneuvers.at(index + 1);
-  const maxFollowingM = maneuver.distanceAlongM + MAX_FOLLOWING_GAP_M[route.profile];
+  const maxFollowingM = Math.min(
+    maneuver.distanceAlongM + MAX_FOLLOWING_GAP_M[route.profile],
+    finishM,
+  );
   return {
     maneuver,
     distanceM: Math.max(0, maneuver.distanceAlongM - session.progress.distanceAlongM),

@@ -1,9 +1,10 @@
-import { estimateRemainingSec, type Pace } from '../arrival/pace';
-import type { ProgressState } from '../progress/progressState';
-import { getRemainingAscentM, getRemainingDistanceM } from '../route-index/routeIndex';
+import { estimateOffRouteSec, estimateRemainingSec, type Pace } from '../arrival/pace';
+import { getWayToRoute, type ProgressState } from '../progress/progressState';
+import { getFinishM } from '../progress/trip';
+import { getRemainingAscentM } from '../route-index/routeIndex';
 import type { GuidedRoute } from './guidedRoute';
 
-/** What is left of the route. */
+/** What lies between the user and the finish. */
 export interface Remainder {
   distanceM: number;
   ascentM: number;
@@ -11,12 +12,23 @@ export interface Remainder {
   durationSec: number;
 }
 
+/** Away from the route, this is the way to it plus the route from where that way ends. */
 export function getRemainder(
-  { routeIndex, timeProfile }: GuidedRoute,
+  { routeIndex, timeProfile, activity }: GuidedRoute,
   { progress, pace }: { progress: ProgressState; pace: Pace },
 ): Remainder {
-  const distanceM = getRemainingDistanceM(routeIndex, progress.distanceAlongM);
-  const ascentM = getRemainingAscentM(routeIndex, progress.distanceAlongM);
-  const durationSec = estimateRemainingSec(timeProfile, pace, progress.distanceAlongM);
-  return { distanceM, ascentM, durationSec };
+  // A gap of the track, such as a cable car ride, counts in none of the route's figures.
+  const isInGap = progress.status === 'approaching' && progress.trip !== null;
+  const way = isInGap ? null : getWayToRoute(progress);
+  const finishM = getFinishM(routeIndex, progress.trip);
+  const fromM = Math.min((way?.target ?? progress).distanceAlongM, finishM);
+  const distanceM = finishM - fromM;
+  const ascentM = getRemainingAscentM(routeIndex, fromM) - getRemainingAscentM(routeIndex, finishM);
+  const durationSec = estimateRemainingSec(timeProfile, pace, fromM, finishM);
+  if (!way) return { distanceM, ascentM, durationSec };
+  return {
+    distanceM: distanceM + way.distanceM,
+    ascentM: ascentM + Math.max(0, way.riseM),
+    durationSec: durationSec + estimateOffRouteSec(activity, pace, way.distanceM, way.riseM),
+  };
 }

@@ -112,6 +112,7 @@ export const guidance: typeof english = {
     offRouteReminder: 'Du bist noch abseits der Route.',
     wrongDirection: 'Du bist in die falsche Richtung unterwegs. Kehre um.',
     directionCorrected: 'Die Richtung stimmt wieder.',
+    turnedAround: 'Du bist umgekehrt.',
     signalLost: 'Kein GPS-Signal. Bis es zurück ist, gibt es keine Ansagen.',
     accessLost:
       'Der Standortzugriff ist aus. Bis du ihn wieder einschaltest, gibt es keine Ansagen.',

@@ -110,6 +110,7 @@ export const guidance = {
     offRouteReminder: 'You are still off route.',
     wrongDirection: 'You are going the wrong way. Turn around.',
     directionCorrected: 'You are going the right way again.',
+    turnedAround: 'You have turned around.',
     signalLost: 'No GPS signal. There are no instructions until it is back.',
     accessLost: 'Location access is off. There are no instructions until you turn it back on.',
     signalRegained: 'The GPS signal is back.',

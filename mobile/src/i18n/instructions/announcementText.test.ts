@@ -53,7 +53,7 @@ describe('formatAnnouncement', () => {
     [1609, 'de', 'imperial', 'eine Meile'],
     [800, 'it', 'imperial', '0,5 miglia'],
   ])('speaks %d m in %s and %s units as "%s"', (distanceM, locale, units, expected) => {
-    expect(formatText({ type: 'started', distanceM, ascentM: 0 }, locale, units)).toContain(
+    expect(formatText({ type: 'remainder', distanceM, ascentM: 0 }, locale, units)).toContain(
       ` ${expected}`,
     );
   });

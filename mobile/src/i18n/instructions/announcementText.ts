@@ -109,12 +109,8 @@ export function formatAnnouncement(localization: Localization, announcement: Ann
       return formatNoticeAhead(localization, announcement.notice, announcement.distanceM);
     case 'hardestSection':
       return formatHardestSection(localization, announcement);
-    case 'started':
-    case 'resumed':
-    case 'reversed': {
-      const { type, distanceM, ascentM } = announcement;
-      return `${t(`guidance.speech.${type}`)} ${formatRemainder(localization, distanceM, ascentM)}`;
-    }
+    case 'remainder':
+      return formatRemainder(localization, announcement.distanceM, announcement.ascentM);
     case 'approaching':
     case 'offRoute':
     case 'offRouteReminder': {

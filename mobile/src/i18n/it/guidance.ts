@@ -112,6 +112,7 @@ export const guidance: typeof english = {
     offRouteReminder: 'Sei ancora fuori percorso.',
     wrongDirection: 'Stai andando nella direzione sbagliata. Torna indietro.',
     directionCorrected: 'Ora la direzione è giusta.',
+    turnedAround: 'Hai invertito la marcia.',
     signalLost: 'Segnale GPS assente. Non ci saranno indicazioni finché non torna.',
     accessLost:
       'L’accesso alla posizione è disattivato. Niente indicazioni finché non lo riattivi.',

@@ -5,22 +5,22 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
-import { formatHeadline, formatSituation } from '../../i18n/instructions/situationText';
+import { formatHeadline, formatDisplayState } from '../../i18n/instructions/displayStateText';
 import { useFormatter } from '../../i18n/useFormatter';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
-import { SITUATION_COLORS } from './banner/situationColors';
-import { SituationIcon } from './banner/SituationIcon';
+import { DISPLAY_STATE_COLORS } from './banner/displayStateColors';
+import { DisplayStateIcon } from './banner/DisplayStateIcon';
 import { useActiveGuidance } from './useActiveGuidance';
 
 /** Shows running guidance above the tabs, and leads back to its screen. */
 export function GuidanceBar() {
   // A screen that covers the tabs keeps them mounted, and each fix would render the bar unseen.
-  return useIsFocused() ? <SituationBar /> : null;
+  return useIsFocused() ? <DisplayStateBar /> : null;
 }
 
-function SituationBar() {
+function DisplayStateBar() {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
@@ -29,17 +29,17 @@ function SituationBar() {
   const view = useActiveGuidance();
   if (!view) return null;
 
-  const { situation, guidance } = view;
-  const { background, foreground } = SITUATION_COLORS[situation.kind];
-  const headline = formatHeadline(formatSituation({ t, formatter }, situation));
+  const { displayState, guidance } = view;
+  const { background, foreground } = DISPLAY_STATE_COLORS[displayState.kind];
+  const headline = formatHeadline(formatDisplayState({ t, formatter }, displayState));
   return (
     <Touchable
       aria-label={`${t('guidance.open')}: ${headline}`}
       onPress={() => navigation.navigate('Guidance')}
     >
       <Row gap={12} style={[styles.bar, { backgroundColor: colors[background] }]}>
-        <SituationIcon
-          situation={situation}
+        <DisplayStateIcon
+          displayState={displayState}
           headingDeg={guidance.motion?.courseDeg ?? 0}
           size={32}
           color={foreground}

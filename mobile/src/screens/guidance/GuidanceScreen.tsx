@@ -1,3 +1,4 @@
+import { isStarting } from '@forcella/core/guidance/progress/progressQueries';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -23,14 +24,15 @@ export function GuidanceScreen() {
 }
 
 /** The other direction is offered at the start, and at the destination for the way back. */
-function isReverseOffered({ guidance, situation: { kind } }: GuidanceView): boolean {
-  const isStarting = guidance.session.departure.stage !== 'underway';
+function isReverseOffered({ guidance, displayState: { kind } }: GuidanceView): boolean {
   return (
-    kind === 'arrived' || (isStarting && ['locating', 'approaching', 'instruction'].includes(kind))
+    kind === 'arrived' ||
+    (isStarting(guidance.session.progress) &&
+      ['locating', 'approaching', 'instruction'].includes(kind))
   );
 }
 
-function RunningGuidance({ guidance, situation }: GuidanceView) {
+function RunningGuidance({ guidance, displayState }: GuidanceView) {
   const insets = useSafeAreaInsets();
   const [top, handleTopLayout] = useLayoutSize();
   const [visible, handleVisibleLayout] = useLayoutSize();
@@ -58,15 +60,15 @@ function RunningGuidance({ guidance, situation }: GuidanceView) {
           onLayout={handleTopLayout}
           style={[styles.edge, { paddingTop: insets.top + SPACING.sm }]}
         >
-          <Banner situation={situation} headingDeg={headingDeg ?? 0} />
+          <Banner displayState={displayState} headingDeg={headingDeg ?? 0} />
           <Warnings
             missedSunsetMs={guidance.session.daylight?.missedSunsetMs ?? null}
-            hasMissingTiles={guidance.hasMissingTiles && situation.kind !== 'arrived'}
+            hasMissingTiles={guidance.hasMissingTiles && displayState.kind !== 'arrived'}
           />
         </View>
         <MapControls
           camera={camera}
-          isReverseOffered={isReverseOffered({ guidance, situation })}
+          isReverseOffered={isReverseOffered({ guidance, displayState })}
           onLayout={handleVisibleLayout}
         />
         <View

@@ -1,11 +1,14 @@
+import {
+  getDisplayState,
+  type GuidanceDisplayState,
+} from '@forcella/core/guidance/session/displayState';
 import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
 import type { ActiveGuidance } from '../../stores/guidance/guidanceState';
-import { getSituation, type Situation } from '../../stores/guidance/situation';
 
 export interface GuidanceView {
   guidance: ActiveGuidance;
-  situation: Situation;
+  displayState: GuidanceDisplayState;
 }
 
 /** Returns `null` while guidance is not running. */
@@ -14,6 +17,6 @@ export function useActiveGuidance(): GuidanceView | null {
   const guidance = useStoreState(stores.guidance);
   const { access } = useStoreState(stores.location);
   return guidance.status === 'active'
-    ? { guidance, situation: getSituation(guidance, access) }
+    ? { guidance, displayState: getDisplayState(guidance, access) }
     : null;
 }

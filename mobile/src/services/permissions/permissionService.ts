@@ -1,4 +1,4 @@
-export type LocationAccess = 'granted' | 'approximate' | 'denied' | 'switchedOff';
+import type { LocationAccess } from '@forcella/core/location/availability';
 
 export interface PermissionService {
   /** Reads the state without a prompt. A permission that was never requested is `denied`. */

@@ -1,3 +1,4 @@
+import type { LocationAccess } from '@forcella/core/location/availability';
 import { Linking, Platform } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
 import {
@@ -10,7 +11,7 @@ import {
   requestNotifications,
   type Permission,
 } from 'react-native-permissions';
-import type { LocationAccess, PermissionService } from './permissionService';
+import type { PermissionService } from './permissionService';
 
 /** The key in Info.plist's `NSLocationTemporaryUsageDescriptionDictionary`. */
 const PRECISE_LOCATION_PURPOSE_KEY = 'PreciseGuidance';

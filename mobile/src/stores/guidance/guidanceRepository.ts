@@ -1,4 +1,4 @@
-import { sessionSchema } from '@forcella/core/guidance/session/session';
+import { checkpointSchema } from '@forcella/core/guidance/session/checkpoint';
 import { ACTIVITIES } from '@forcella/core/model/activity';
 import { z } from 'zod';
 import type { ErrorLog } from '../../services/error-log/errorLog';
@@ -8,7 +8,7 @@ import { runInSlices } from '../../tasks/runInSlices';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { GuidanceSnapshot, GuidanceState } from './guidanceState';
 
-/** The target is written once and the small session often. Their `id` ties them together. */
+/** The target is written once and the small checkpoint often. Their `id` ties them together. */
 const TARGET_KEY = {
   name: 'guidance/target',
   schema: z.object({
@@ -20,7 +20,11 @@ const TARGET_KEY = {
 };
 const SESSION_KEY = {
   name: 'guidance/session',
-  schema: z.object({ id: z.string(), isReversed: z.boolean(), session: sessionSchema.nullable() }),
+  schema: z.object({
+    id: z.string(),
+    isReversed: z.boolean(),
+    session: checkpointSchema.nullable(),
+  }),
 };
 
 export interface GuidanceRepository {
@@ -54,16 +58,22 @@ export function createGuidanceRepository(
     const { isReversed, session } = isCurrent
       ? progress.value
       : { isReversed: false, session: null };
-    return { status: 'interrupted', id, target: { name, activity, track }, isReversed, session };
+    return {
+      status: 'interrupted',
+      id,
+      target: { name, activity, track },
+      isReversed,
+      checkpoint: session,
+    };
   }
 
-  async function write({ id, target, isReversed, session }: GuidanceSnapshot): Promise<void> {
+  async function write({ id, target, isReversed, checkpoint }: GuidanceSnapshot): Promise<void> {
     if (storedTargetId !== id) {
       const track = await runInSlices(encodeTrack(target.track));
       await storage.write(TARGET_KEY, { id, name: target.name, activity: target.activity, track });
       storedTargetId = id;
     }
-    await storage.write(SESSION_KEY, { id, isReversed, session });
+    await storage.write(SESSION_KEY, { id, isReversed, session: checkpoint });
   }
 
   async function clear(): Promise<void> {

@@ -1,9 +1,10 @@
+import type { Reception } from '@forcella/core/location/availability';
+import type { Checkpoint } from '@forcella/core/guidance/session/checkpoint';
 import type { GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import type { Session } from '@forcella/core/guidance/session/session';
 import type { Motion } from '@forcella/core/location/motion';
 import type { Fix } from '@forcella/core/model/fix';
 import type { Route } from '@forcella/core/model/route';
-import type { Reception } from '../location/watchFilteredFixes';
 
 /** A route or a tour. Guidance keeps its own copy, so editing or deleting the source is safe. */
 export type GuidanceTarget = Pick<Route, 'name' | 'activity' | 'track'>;
@@ -13,11 +14,11 @@ export interface GuidanceSnapshot {
   id: string;
   target: GuidanceTarget;
   isReversed: boolean;
-  /** `null` when the app was killed before the first session was stored. */
-  session: Session | null;
+  /** `null` when the app was killed before the first checkpoint was stored. */
+  checkpoint: Checkpoint | null;
 }
 
-export interface ActiveGuidance extends GuidanceSnapshot {
+export interface ActiveGuidance extends Omit<GuidanceSnapshot, 'checkpoint'> {
   status: 'active';
   route: GuidedRoute;
   session: Session;

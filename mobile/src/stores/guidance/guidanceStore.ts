@@ -7,10 +7,11 @@ import {
   startSession,
   type SessionUpdate,
 } from '@forcella/core/guidance/session/session';
+import type { Reception } from '@forcella/core/location/availability';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
-import type { FilteredFixWatch, Reception } from '../location/watchFilteredFixes';
+import type { FilteredFixWatch } from '../location/watchFilteredFixes';
 import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../observable';
 import type { TileStore } from '../tiles/tileStore';
 import type { GuidanceRepository } from './guidanceRepository';
@@ -80,7 +81,11 @@ export function createGuidanceStore({
 
   function handleFix(filteredFix: FilteredFix): void {
     const { fix, motion } = filteredFix;
-    updateGuidance(({ route, session }) => ({ fix, motion, ...applyFix(route, session, fix) }));
+    updateGuidance(({ route, session }) => ({
+      fix,
+      motion,
+      ...applyFix(route, session, filteredFix),
+    }));
     if (Math.abs(clock.getTimestampMs() - tilesRequestedAtMs) >= DOWNLOAD_RETRY_INTERVAL_MS)
       void loadTiles();
   }
@@ -118,15 +123,15 @@ export function createGuidanceStore({
   }
 
   async function activate(
-    { id, target, isReversed, session: storedSession }: GuidanceSnapshot,
+    { id, target, isReversed, checkpoint }: GuidanceSnapshot,
     source: FixSource,
   ): Promise<void> {
     const builder = createRouteBuilder(target, tileStore, errorLog);
     nextBuilder = builder;
     const route = await builder.buildRoute(isReversed);
     if (nextBuilder !== builder) return;
-    const { session, announcements } = storedSession
-      ? resumeSession(route, storedSession)
+    const { session, announcements } = checkpoint
+      ? resumeSession(route, checkpoint)
       : startSession(route);
     activeBuilder?.cancel();
     activeBuilder = builder;
@@ -164,7 +169,7 @@ export function createGuidanceStore({
       updateGuidance((state) => ({ dismissedWarnings: [...state.dismissedWarnings, kind] })),
     load: async () => setState(await repository.read()),
     start: (target, source) =>
-      activate({ id: createId(), target, isReversed: false, session: null }, source),
+      activate({ id: createId(), target, isReversed: false, checkpoint: null }, source),
     async resume(source) {
       const state = getState();
       if (state.status === 'interrupted') await activate(state, source);

@@ -1,5 +1,5 @@
+import type { Reception } from '@forcella/core/location/availability';
 import type { Announcement } from '@forcella/core/guidance/announcements/announcement';
-import type { Reception } from '../location/watchFilteredFixes';
 import type { ActiveGuidance } from './guidanceState';
 
 /** Returns what to say when the reception of `guidance` becomes `reception`. */

@@ -1,5 +1,5 @@
+import type { LocationAccess } from '@forcella/core/location/availability';
 import type { Fix } from '@forcella/core/model/fix';
-import type { LocationAccess } from '../../services/permissions/permissionService';
 import type { Services } from '../../services/services';
 import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../observable';
 import type { SettingsStore } from '../settings/settingsStore';

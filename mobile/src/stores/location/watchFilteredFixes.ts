@@ -1,3 +1,4 @@
+import type { Reception } from '@forcella/core/location/availability';
 import {
   applyTick,
   filterFix,
@@ -9,9 +10,6 @@ import type { Clock } from '../../services/services';
 import type { LocationStore } from './locationStore';
 
 const TICK_INTERVAL_SEC = 5;
-
-/** Whether usable fixes arrive, or why they do not. */
-export type Reception = 'available' | 'signalLost' | 'accessLost';
 
 interface FixHandlers {
   onFix: (filteredFix: FilteredFix) => void;

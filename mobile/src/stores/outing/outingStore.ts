@@ -1,3 +1,4 @@
+import type { Reception } from '@forcella/core/location/availability';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Activity } from '@forcella/core/model/activity';
 import type { RouteSummary } from '@forcella/core/model/route';
@@ -13,11 +14,7 @@ import type { Services } from '../../services/services';
 import type { GuidanceTarget } from '../guidance/guidanceState';
 import type { GuidanceEngine } from '../guidance/guidanceStore';
 import type { LocationStore } from '../location/locationStore';
-import {
-  watchFilteredFixes,
-  type FilteredFixWatch,
-  type Reception,
-} from '../location/watchFilteredFixes';
+import { watchFilteredFixes, type FilteredFixWatch } from '../location/watchFilteredFixes';
 import { createObservable, type Observable } from '../observable';
 import type { Recorder } from '../recording/recordingTypes';
 

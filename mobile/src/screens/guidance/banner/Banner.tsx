@@ -1,40 +1,43 @@
+import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Row';
 import { formatManeuver } from '../../../i18n/instructions/maneuverText';
-import { formatSituation } from '../../../i18n/instructions/situationText';
+import { formatDisplayState } from '../../../i18n/instructions/displayStateText';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { Situation } from '../../../stores/guidance/situation';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../styles/theme';
 import { useTheme } from '../../../styles/useTheme';
 import { useIsCompact } from '../useIsCompact';
 import { ManeuverIcon } from './ManeuverIcon';
 import { OpenSettingsButton, ReverseButton } from './RemedyButtons';
-import { SITUATION_COLORS } from './situationColors';
-import { SituationIcon } from './SituationIcon';
+import { DISPLAY_STATE_COLORS } from './displayStateColors';
+import { DisplayStateIcon } from './DisplayStateIcon';
 
 /** The banner's type is large already. Scaled further, it would leave no room for the map. */
 const MAX_FONT_SCALE = 1.15;
 
 interface BannerProps {
-  situation: Situation;
+  displayState: GuidanceDisplayState;
   headingDeg: number;
 }
 
-export function Banner({ situation, headingDeg }: BannerProps) {
+export function Banner({ displayState, headingDeg }: BannerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
-  const { distance, title, hint } = formatSituation({ t, formatter: useFormatter() }, situation);
-  const { background, foreground } = SITUATION_COLORS[situation.kind];
+  const { distance, title, hint } = formatDisplayState(
+    { t, formatter: useFormatter() },
+    displayState,
+  );
+  const { background, foreground } = DISPLAY_STATE_COLORS[displayState.kind];
   const textProps = { color: foreground, maxFontSizeMultiplier: MAX_FONT_SCALE };
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Row gap={12}>
-        <SituationIcon
-          situation={situation}
+        <DisplayStateIcon
+          displayState={displayState}
           headingDeg={headingDeg}
           size={distance && !isCompact ? 88 : 56}
           color={foreground}
@@ -61,11 +64,13 @@ export function Banner({ situation, headingDeg }: BannerProps) {
           )}
         </View>
       </Row>
-      {situation.kind === 'instruction' && situation.following && (
-        <FollowingManeuver maneuver={situation.following} />
+      {displayState.kind === 'instruction' && displayState.following && (
+        <FollowingManeuver maneuver={displayState.following} />
       )}
-      {(situation.kind === 'wrongDirection' || situation.kind === 'atEnd') && <ReverseButton />}
-      {situation.kind === 'accessLost' && <OpenSettingsButton access={situation.access} />}
+      {(displayState.kind === 'wrongDirection' || displayState.kind === 'atEnd') && (
+        <ReverseButton />
+      )}
+      {displayState.kind === 'accessLost' && <OpenSettingsButton access={displayState.access} />}
     </View>
   );
 }

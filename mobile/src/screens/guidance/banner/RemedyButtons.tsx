@@ -1,10 +1,10 @@
+import type { LocationAccess } from '@forcella/core/location/availability';
 import { mdiSwapVertical } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { useServices, useStores } from '../../../context/AppContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import type { LocationAccess } from '../../../services/permissions/permissionService';
 
 export function ReverseButton({ isIconOnly = false }: { isIconOnly?: boolean }) {
   const { t } = useTranslation();

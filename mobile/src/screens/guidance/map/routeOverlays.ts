@@ -12,12 +12,12 @@ import { MAP_COLORS } from '../../../styles/theme';
 // resends only the current chunk. A line gradient would not do: on the phone it has 256 steps.
 const MIN_CHUNK_LENGTH_M = 250;
 const MAX_CHUNK_COUNT = 2000;
-/** The chunks just ahead lie on top and carry the arrows, which settles overlaps and crossings. */
+/** Only the chunks just ahead carry arrows, which settles overlaps and crossings. */
 const UPCOMING_CHUNK_COUNT = 4;
 
 const ROUTE_ID = 'guidance-route';
 const [, CURRENT_CHUNK_LAYER] = createLineLayers('guidance-chunk', {
-  'line-color': ['get', 'color'],
+  'line-color': MAP_COLORS.route,
 });
 const CURRENT_CHUNK_LAYERS = [CURRENT_CHUNK_LAYER];
 const WAY_BACK_LAYERS: OverlayLayer[] = [
@@ -52,48 +52,42 @@ export function createRouteSource(routeIndex: RouteIndex): OverlaySource {
   );
 }
 
+/** What remains lies on top of what is walked, since the way home may use the same path. */
 export function createRouteOverlay(source: OverlaySource, chunkIndex: number): MapOverlay {
-  const isWalked: ExpressionSpecification = ['<', ['get', 'index'], chunkIndex];
+  const isRemaining: ExpressionSpecification = ['>', ['get', 'index'], chunkIndex];
   const isUpcoming: ExpressionSpecification = [
     'all',
-    ['!', isWalked],
+    ['>=', ['get', 'index'], chunkIndex],
     ['<', ['get', 'index'], chunkIndex + UPCOMING_CHUNK_COUNT],
   ];
-  const [casing, line] = createLineLayers(ROUTE_ID, { 'line-color': MAP_COLORS.route });
+  const [casing, line, arrows] = createLineLayers(ROUTE_ID, { 'line-color': MAP_COLORS.route });
   const [, walkedLine] = createLineLayers(`${ROUTE_ID}-walked`, {
     'line-color': MAP_COLORS.walked,
   });
-  const [, ...upcomingLayers] = createLineLayers(`${ROUTE_ID}-upcoming`, {
-    'line-color': MAP_COLORS.route,
-  });
   const layers = [
     casing,
-    line,
-    { ...walkedLine, filter: isWalked },
-    ...upcomingLayers.map((layer) => ({ ...layer, filter: isUpcoming })),
+    { ...walkedLine, filter: ['!', isRemaining] satisfies ExpressionSpecification },
+    { ...line, filter: isRemaining },
+    { ...arrows, filter: isUpcoming },
   ];
   return { id: ROUTE_ID, source, layers, beforeLayerId: OVERLAY_SLOTS.lines };
 }
 
+/** Draws the part of the current chunk that lies ahead. */
 export function createCurrentChunkOverlay(
   routeIndex: RouteIndex,
   distanceAlongM: number,
 ): MapOverlay {
   const lengthM = getChunkLengthM(routeIndex);
-  const startM = getChunkIndex(routeIndex, distanceAlongM) * lengthM;
+  const endM = (getChunkIndex(routeIndex, distanceAlongM) + 1) * lengthM;
   const source = createFeatureSource([
-    createTrackFeature(sliceRoute(routeIndex, startM, distanceAlongM), {
-      color: MAP_COLORS.walked,
-    }),
-    createTrackFeature(sliceRoute(routeIndex, distanceAlongM, startM + lengthM), {
-      color: MAP_COLORS.route,
-    }),
+    createTrackFeature(sliceRoute(routeIndex, distanceAlongM, endM)),
   ]);
   return {
     id: 'guidance-chunk',
     source,
     layers: CURRENT_CHUNK_LAYERS,
-    beforeLayerId: `${ROUTE_ID}-upcoming-arrows`,
+    beforeLayerId: `${ROUTE_ID}-arrows`,
   };
 }
 

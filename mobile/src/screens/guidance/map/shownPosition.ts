@@ -1,4 +1,5 @@
 import { getDistanceM } from '@forcella/core/geometry/sphere';
+import { getSnappedPosition } from '@forcella/core/guidance/progress/progressState';
 import { getBearingDegAt } from '@forcella/core/guidance/route-index/routeIndex';
 import type { Fix } from '@forcella/core/model/fix';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
@@ -7,7 +8,7 @@ import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 const MAX_SNAP_DISTANCE_M = 12;
 
 export function getShownPosition({ fix, session }: ActiveGuidance): Fix | null {
-  const { snappedPosition } = session.progress;
+  const snappedPosition = getSnappedPosition(session.progress);
   if (!fix || !snappedPosition) return fix;
   return getDistanceM(fix, snappedPosition) <= MAX_SNAP_DISTANCE_M
     ? { ...fix, ...snappedPosition }

@@ -1,3 +1,4 @@
+import { getWayToRoute } from '@forcella/core/guidance/progress/progressState';
 import { getBounds } from '@forcella/core/geometry/bounds';
 import { getCoordinateAt } from '@forcella/core/guidance/route-index/routeIndex';
 import { useMemo, useState } from 'react';
@@ -55,11 +56,10 @@ export function useGuidanceCamera(
     getShownPosition(guidance) ??
     getCoordinateAt(routeIndex, guidance.session.progress.distanceAlongM);
   const bearingDeg = isHeadingUp ? getTravelBearingDeg(guidance, compassHeadingDeg) : 0;
-  const { directionToRoute } = guidance.session.progress;
-  const paddingTop =
-    top + (isHeadingUp && !directionToRoute ? visible.height * LOOK_AHEAD_SHARE : 0);
-  const zoom = directionToRoute
-    ? Math.min(chosenZoom, getFittingZoom(lat, directionToRoute.distanceM, visible))
+  const wayToRoute = getWayToRoute(guidance.session.progress);
+  const paddingTop = top + (isHeadingUp && !wayToRoute ? visible.height * LOOK_AHEAD_SHARE : 0);
+  const zoom = wayToRoute
+    ? Math.min(chosenZoom, getFittingZoom(lat, wayToRoute.distanceM, visible))
     : chosenZoom;
   const followTarget = useMemo(() => {
     const padding = { top: paddingTop, right: 0, bottom, left: 0 };

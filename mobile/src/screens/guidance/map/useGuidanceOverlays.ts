@@ -1,3 +1,4 @@
+import { getWayToRoute } from '@forcella/core/guidance/progress/progressState';
 import type { Fix } from '@forcella/core/model/fix';
 import { useMemo } from 'react';
 import type { MapOverlay } from '../../../map/mapDescription';
@@ -17,12 +18,11 @@ export function useGuidanceOverlays(
   position: Fix | null,
   headingDeg: number | null,
 ): (MapOverlay | null)[] {
-  const { status, directionToRoute } = session.progress;
-  const distanceAlongM =
-    status === 'arrived' ? routeIndex.totalDistanceM : session.progress.distanceAlongM;
+  const { status, distanceAlongM } = session.progress;
+  const wayToRoute = getWayToRoute(session.progress);
   const chunkIndex = getChunkIndex(routeIndex, distanceAlongM);
   const routeSource = useMemo(() => createRouteSource(routeIndex), [routeIndex]);
-  const wayBackStart = directionToRoute && position;
+  const wayBackStart = wayToRoute && position;
   return [
     useMemo(() => createRouteOverlay(routeSource, chunkIndex), [routeSource, chunkIndex]),
     useMemo(
@@ -31,8 +31,8 @@ export function useGuidanceOverlays(
     ),
     useMemo(() => createEndpointOverlay('guidance-ends', routeIndex.track), [routeIndex]),
     useMemo(
-      () => createWayBackOverlay(wayBackStart ? [wayBackStart, directionToRoute.target] : []),
-      [wayBackStart, directionToRoute],
+      () => createWayBackOverlay(wayBackStart ? [wayBackStart, wayToRoute.target] : []),
+      [wayBackStart, wayToRoute],
     ),
     position &&
       createPositionOverlay({

@@ -6,6 +6,7 @@ const WARNING_TYPES: readonly Announcement['type'][] = [
   'rejoined',
   'wrongDirection',
   'directionCorrected',
+  'turnedAround',
   'joinedAtEnd',
   'signalLost',
   'accessLost',

@@ -1,6 +1,7 @@
+import { getDisplayState } from '@forcella/core/guidance/session/displayState';
 import { getRemainder } from '@forcella/core/guidance/session/remainder';
 import { isGuided, isRecorderRunning } from '@forcella/core/outing/outingStatus';
-import { formatHeadline, formatSituation } from '../../../i18n/instructions/situationText';
+import { formatHeadline, formatDisplayState } from '../../../i18n/instructions/displayStateText';
 import type { Localization } from '../../../i18n/localizationStore';
 import type { Services } from '../../../services/services';
 import type { LocationStore } from '../../location/locationStore';
@@ -8,7 +9,6 @@ import type { Observable } from '../../observable';
 import type { OutingStore } from '../../outing/outingStore';
 import type { RecordingSession, RecordingState } from '../../recording/recordingTypes';
 import type { ActiveGuidance, GuidanceState } from '../guidanceState';
-import { getSituation } from '../situation';
 import type { OutcomeReporter } from './faults';
 
 /** Figures are refreshed at most this often. A new subject is shown at once. */
@@ -30,11 +30,11 @@ interface Content {
 }
 
 function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): Content {
-  const situation = getSituation(guidance, location.getState().access);
+  const displayState = getDisplayState(guidance, location.getState().access);
   return {
-    subject: situation.kind === 'instruction' ? situation.maneuver : situation.kind,
+    subject: displayState.kind === 'instruction' ? displayState.maneuver : displayState.kind,
     formatText({ t, formatter }, nowMs) {
-      const text = formatSituation({ t, formatter }, situation);
+      const text = formatDisplayState({ t, formatter }, displayState);
       const { distanceM, durationSec } = getRemainder(guidance.route, guidance.session);
       const body =
         text.hint ??

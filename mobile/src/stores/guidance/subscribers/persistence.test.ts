@@ -47,7 +47,7 @@ describe('after a kill', () => {
     await app.walk([0, 0], [0, 292]);
     const resumed = await relaunchAndResume(app);
     await resumed.walk([0, 292], [0, 300]);
-    expect(resumed.getSpokenTexts()).toEqual(['Navigation resumed. You have 300 metres to go.']);
+    expect(resumed.getSpokenTexts()).toEqual(['Navigation resumed.', 'You have 300 metres to go.']);
   });
 
   it('resumes the recording too', async () => {

@@ -1,3 +1,4 @@
+import { createCheckpoint } from '@forcella/core/guidance/session/checkpoint';
 import type { Clock } from '../../../services/services';
 import type { GuidanceRepository } from '../guidanceRepository';
 import type { GuidanceStore } from '../guidanceStore';
@@ -33,7 +34,7 @@ export function connectPersistence(
       Math.abs(nowMs - written.atMs) < WRITE_INTERVAL_MS;
     if (isCurrent && !hasAnnounced) return;
     written = { id: state.id, isReversed: state.isReversed, atMs: nowMs };
-    reportOutcome(repository.write(state));
+    reportOutcome(repository.write({ ...state, checkpoint: createCheckpoint(state.session) }));
   }
 
   guidance.watchAnnouncements(() => updateStorage(true));

@@ -18,8 +18,8 @@ describe('speech', () => {
     const app = await startGuidance(ROUTE);
     await app.walk(...ROUTE);
     expect(app.getSpokenTexts()).toEqual([
-      'Navigation started. You have 600 metres to go.',
-      'You are on the route. It heads north.',
+      'Navigation started.',
+      'You are on the route. It heads north. You have 600 metres to go.',
       'In 25 metres, turn left.',
       'In 50 metres, you will reach your destination.',
       'You have reached your destination.',

@@ -1,3 +1,4 @@
+import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import {
   mdiArrowUDownLeftBold,
   mdiCrosshairsGps,
@@ -8,7 +9,6 @@ import {
 } from '@mdi/js';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import type { Situation } from '../../../stores/guidance/situation';
 import type { ColorName } from '../../../styles/theme';
 import { ManeuverIcon } from './ManeuverIcon';
 
@@ -21,26 +21,30 @@ const ICONS = {
   arrived: mdiFlagCheckered,
 };
 
-interface SituationIconProps {
-  situation: Situation;
+interface DisplayStateIconProps {
+  displayState: GuidanceDisplayState;
   /** Where the user faces. The arrow to the route is drawn relative to it. */
   headingDeg: number;
   size: number;
   color: ColorName;
 }
 
-export function SituationIcon({ situation, headingDeg, ...iconProps }: SituationIconProps) {
-  switch (situation.kind) {
+export function DisplayStateIcon({
+  displayState,
+  headingDeg,
+  ...iconProps
+}: DisplayStateIconProps) {
+  switch (displayState.kind) {
     case 'instruction':
-      return <ManeuverIcon maneuver={situation.maneuver} {...iconProps} />;
+      return <ManeuverIcon maneuver={displayState.maneuver} {...iconProps} />;
     case 'approaching':
     case 'offRoute':
       return (
-        <View style={{ transform: [{ rotate: `${situation.bearingDeg - headingDeg}deg` }] }}>
+        <View style={{ transform: [{ rotate: `${displayState.bearingDeg - headingDeg}deg` }] }}>
           <Icon path={mdiNavigation} {...iconProps} />
         </View>
       );
     default:
-      return <Icon path={ICONS[situation.kind]} {...iconProps} />;
+      return <Icon path={ICONS[displayState.kind]} {...iconProps} />;
   }
 }

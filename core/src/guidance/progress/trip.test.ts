@@ -36,6 +36,23 @@ describe('arrival', () => {
     expect(replayProgress(createRoute(SHAPES.straight), fixes).state.status).toBe('onRoute');
   });
 
+  it.each([140, 50])('fires for a user who joins %i m before the end', (remainingM) => {
+    const eastM = 2000 - remainingM;
+    expect(replayWalk(SHAPES.straight, `${eastM},200 ${eastM},0 2000,0`).state.status).toBe(
+      'arrived',
+    );
+  });
+
+  it('fires for a skier who descends the ascent track of a round trip', () => {
+    const { state } = replayWalk('0,0 0,2000 600,1000 80,0', '0,0 0,2000 0,0', { speedMps: 8 });
+    expect(state.status).toBe('arrived');
+  });
+
+  it('does not fire two switchbacks below the end', () => {
+    const climb = SHAPES.switchbacks.split(' ').slice(0, -1).join(' ');
+    expect(replayWalk(SHAPES.switchbacks, climb).eventTypes).toEqual(['routeJoined']);
+  });
+
   it('fires after a shortcut to the end of a loop', () => {
     expect(replayWalk(SHAPES.loop, '0,0 500,0 500,500 0,0').state.status).toBe('arrived');
   });
@@ -67,6 +84,45 @@ describe('arrival', () => {
   });
 
   it.each(['0,0', '0,0 0,0 0,0'])('fires on reaching the zero-length track %s', (route) => {
-    expect(replayWalk(route, '100,0 0,0').eventTypes).toEqual(['routeJoined', 'arrived']);
+    expect(replayWalk(route, '100,0 0,0').eventTypes).toEqual(['arrived']);
+  });
+});
+
+describe('after an arrival', () => {
+  it.each(['loop', 'outAndBack'])(
+    'guides a user who went back to the car along the %s',
+    (shape) => {
+      const { states, eventTypes } = replayWalk(SHAPES[shape], `0,0 500,0 ${SHAPES[shape]}`);
+      expect(states[1150]).toMatchObject({
+        status: 'onRoute',
+        distanceAlongM: expect.closeTo(150, 0),
+      });
+      expect(eventTypes.at(-1)).toBe('arrived');
+    },
+  );
+
+  it('guides a user who joined a loop midway round to where they joined', () => {
+    const { state, eventTypes } = replayWalk(
+      SHAPES.loop,
+      '500,200 500,500 0,500 0,0 500,0 500,200',
+    );
+    expect(eventTypes).toEqual(['routeJoined', 'arrived', 'routeJoined', 'arrived']);
+    expect(state.distanceAlongM).toBeCloseTo(700, 0);
+  });
+
+  it('guides that user to the end again if they walk on from there', () => {
+    const { state } = replayWalk(SHAPES.loop, '500,200 500,500 0,500 0,0 500,0 500,400');
+    expect(state).toMatchObject({ status: 'onRoute', trip: { finishM: null } });
+  });
+
+  it('raises no alarm on the drive home', () => {
+    const { eventTypes } = replayWalk(SHAPES.loop, `${SHAPES.loop} 0,150 -3000,150`, {
+      speedMps: 5,
+    });
+    expect(eventTypes).toEqual(['routeJoined', 'arrived']);
+  });
+
+  it('reports the wrong direction to a user who walks the route back', () => {
+    expect(replayWalk(SHAPES.straight, '0,0 2000,0 1850,0').state.status).toBe('wrongDirection');
   });
 });

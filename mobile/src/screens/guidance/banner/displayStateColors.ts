@@ -1,4 +1,4 @@
-import type { Situation } from '../../../stores/guidance/situation';
+import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import type { ColorName } from '../../../styles/theme';
 
 interface ColorPair {
@@ -11,7 +11,7 @@ const PRIMARY: ColorPair = { background: 'primary', foreground: 'onPrimary' };
 const WARNING: ColorPair = { background: 'warningFill', foreground: 'onWarning' };
 const DANGER: ColorPair = { background: 'dangerFill', foreground: 'onDanger' };
 
-export const SITUATION_COLORS: Record<Situation['kind'], ColorPair> = {
+export const DISPLAY_STATE_COLORS: Record<GuidanceDisplayState['kind'], ColorPair> = {
   locating: NEUTRAL,
   approaching: NEUTRAL,
   atEnd: NEUTRAL,

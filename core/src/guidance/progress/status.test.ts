@@ -34,7 +34,7 @@ describe('off route', () => {
   });
 
   it('points back to the nearest point of the route', () => {
-    expect(replayWalk(SHAPES.straight, '0,0 300,200').state.directionToRoute).toMatchObject({
+    expect(replayWalk(SHAPES.straight, '0,0 300,200').state.wayToRoute).toMatchObject({
       distanceM: expect.closeTo(200, 0),
       bearingDeg: expect.closeTo(180, 0),
     });
@@ -42,7 +42,7 @@ describe('off route', () => {
 
   it('rejoins where the user meets the route again', () => {
     const { state, eventTypes } = replayWalk(SHAPES.loop, '0,0 200,0 200,500 150,500');
-    expect(eventTypes).toEqual(['routeJoined', 'routeLeft', 'routeRejoined', 'positionJumped']);
+    expect(eventTypes).toEqual(['routeJoined', 'routeLeft', 'routeRejoined']);
     expect(state.distanceAlongM).toBeCloseTo(1350, 0);
   });
 });
@@ -60,7 +60,7 @@ describe('gap in the track', () => {
 
   it('points to the far side, although the near side is closer', () => {
     const { state } = replayProgress(routeIndex, walkAlong('0,0 500,0'));
-    expect(state.directionToRoute.distanceM).toBeCloseTo(1500, 0);
+    expect(state.wayToRoute.distanceM).toBeCloseTo(1500, 0);
   });
 
   it('raises the alarm for a wrong turn just after it', () => {

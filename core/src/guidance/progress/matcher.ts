@@ -1,0 +1,116 @@
+import { getDistanceM } from '../../geometry/sphere';
+import type { FilteredFix } from '../../location/locationFilter';
+import { findMinimum } from '../../math/findMinimum';
+import type { Coordinate } from '../../model/track';
+import { findPasses, type Pass } from '../route-index/projection';
+import type { RouteIndex } from '../route-index/routeIndex';
+import { advanceCandidates, type Candidates, type Entry, type Match } from './candidates';
+import { getAdvanceNats, getDriftNats, type Step } from './costs';
+import { PARAMETERS } from './parameters';
+
+/** Decides where on the route the user is, and in which direction they travel. */
+export interface Matcher {
+  /** The result. `null` while the user is away from the line. */
+  match: Match | null;
+  /** Where the result last jumped to. From there the user has followed the route. */
+  followedFromM: number;
+  /** Distance to the nearest part of the route. `Infinity` beyond the search radius. */
+  offsetM: number;
+  candidates: Candidates;
+  /** The user's position when `candidates` were last advanced. */
+  stepStart: Coordinate | null;
+  lastFix: FilteredFix | null;
+}
+
+/** Creates a matcher that expects the user at or after `distanceAlongM`. */
+export function createMatcher(distanceAlongM: number): Matcher {
+  return {
+    match: null,
+    followedFromM: distanceAlongM,
+    offsetM: Infinity,
+    candidates: { matches: [], absence: { leftAtM: distanceAlongM, movedM: 0, costNats: 0 } },
+    stepStart: null,
+    lastFix: null,
+  };
+}
+
+/** Discards all evidence, and expects the user at or after `distanceAlongM`. */
+export function resetMatcher({ lastFix }: Matcher, distanceAlongM: number): Matcher {
+  return { ...createMatcher(distanceAlongM), lastFix };
+}
+
+/** Whether two distances along the route are too far apart to lie on one pass. */
+export function isJump(fromM: number, toM: number): boolean {
+  return Math.abs(toM - fromM) > 2 * PARAMETERS.searchRadiusM;
+}
+
+/** The mean position of a rest stands still, whereas its fixes would add up to steps. */
+export function getPosition({ fix, motion }: FilteredFix): Coordinate {
+  return motion.kind === 'resting' ? motion.center : fix;
+}
+
+function createStep(routeIndex: RouteIndex, matcher: Matcher, filteredFix: FilteredFix): Step {
+  const to = getPosition(filteredFix);
+  const from = matcher.stepStart ?? to;
+  const lastFix = matcher.lastFix ?? filteredFix;
+  const speedMps = Math.max(PARAMETERS.unobservedSpeedMps, lastFix.motion.speedMps);
+  return {
+    from,
+    to,
+    lengthM: getDistanceM(from, to),
+    accuracyM: filteredFix.fix.accuracyM,
+    unobservedM: (filteredFix.timeSec - lastFix.timeSec) * speedMps,
+    passes: findPasses(routeIndex, to, PARAMETERS.searchRadiusM)
+      .sort((first, second) => first.offsetM - second.offsetM)
+      .slice(0, PARAMETERS.maxCandidateCount),
+  };
+}
+
+/** The previous result continues, unless another match is at the line and leads decisively. */
+function selectMatch(matches: Match[], previous: Match | null): Match | null {
+  const maxOffsetM = previous ? PARAMETERS.maxOverlapSeparationM : PARAMETERS.proximityM;
+  return findMinimum(matches, ({ pass, direction, costNats }) => {
+    const isContinuation =
+      direction === previous?.direction &&
+      !isJump(previous.pass.distanceAlongM, pass.distanceAlongM);
+    if (isContinuation) return costNats;
+    return pass.offsetM <= maxOffsetM ? costNats + PARAMETERS.decisiveNats : Infinity;
+  });
+}
+
+/** Moves `match` along its own pass, for a move that is too short to be evidence. */
+function slideMatch(match: Match, move: Step): Match | null {
+  const { direction, costNats } = match;
+  const fromM = match.pass.distanceAlongM;
+  const pass = findMinimum(move.passes, (next: Pass) =>
+    isJump(fromM, next.distanceAlongM)
+      ? Infinity
+      : getDriftNats(match.pass, next, move) + getAdvanceNats(fromM, next, direction, move),
+  );
+  return pass && { pass, direction, costNats };
+}
+
+/** Applies a usable fix. */
+export function updateMatcher(
+  routeIndex: RouteIndex,
+  previous: Matcher,
+  filteredFix: FilteredFix,
+  entries: readonly Entry[],
+): Matcher {
+  const step = createStep(routeIndex, previous, filteredFix);
+  const minStepM = Math.max(PARAMETERS.minStepM, step.accuracyM);
+  const offsetM = step.passes.at(0)?.offsetM ?? Infinity;
+  let { match, candidates, stepStart, followedFromM } = previous;
+  const isJoining = !match && offsetM <= PARAMETERS.proximityM;
+  if (!previous.lastFix || isJoining || step.lengthM >= minStepM || isJump(0, step.unobservedM)) {
+    candidates = advanceCandidates(candidates, step, entries);
+    stepStart = step.to;
+    match = selectMatch(candidates.matches, match);
+  } else if (match) {
+    match = slideMatch(match, { ...step, from: getPosition(previous.lastFix) });
+  }
+  if (match && isJump(previous.match?.pass.distanceAlongM ?? Infinity, match.pass.distanceAlongM)) {
+    followedFromM = match.pass.distanceAlongM;
+  }
+  return { match, followedFromM, offsetM, candidates, stepStart, lastFix: filteredFix };
+}

@@ -1,0 +1,32 @@
+import type { RouteIndex } from '../route-index/routeIndex';
+import { isJump } from './matcher';
+import { PARAMETERS } from './parameters';
+import type { ProgressState } from './progressState';
+
+/** Whether the user has yet to set out, so that either direction of the route may suit them. */
+export function isStarting({ trip, distanceAlongM }: ProgressState): boolean {
+  return trip === null || Math.abs(distanceAlongM - trip.joinedAtM) < PARAMETERS.commitmentM;
+}
+
+/** Whether the user joined the route at its end, where only the other direction makes sense. */
+export function isStartingAtEnd(routeIndex: RouteIndex, state: ProgressState): boolean {
+  return (
+    state.status === 'onRoute' &&
+    !state.trip.hasDeparted &&
+    routeIndex.totalDistanceM - state.trip.joinedAtM <= PARAMETERS.proximityM
+  );
+}
+
+/** Where the route passes the user several times, they first have to follow one pass for a while. */
+export function isPositionKnown(routeIndex: RouteIndex, state: ProgressState): boolean {
+  const { status, distanceAlongM, matcher } = state;
+  if (status !== 'onRoute' || isStartingAtEnd(routeIndex, state)) return false;
+  const isAmbiguous = matcher.candidates.matches.some(
+    ({ pass }) =>
+      pass.offsetM <= PARAMETERS.proximityM && isJump(distanceAlongM, pass.distanceAlongM),
+  );
+  const isAtStart = distanceAlongM <= PARAMETERS.proximityM;
+  return (
+    !isAmbiguous || isAtStart || distanceAlongM - matcher.followedFromM >= PARAMETERS.proximityM
+  );
+}

@@ -1,0 +1,114 @@
+import type { FilteredFix } from '../../location/locationFilter';
+import { MAX_ERROR_PER_ACCURACY } from '../../location/outlierGate';
+import { findNearestPoint } from '../route-index/projection';
+import type { RouteIndex } from '../route-index/routeIndex';
+import { isJump, type Matcher } from './matcher';
+import { PARAMETERS } from './parameters';
+import { getSnappedPosition, type ProgressState, type StatusState } from './progressState';
+import { isOnLastStretch } from './trailhead';
+import {
+  findNextTrip,
+  getFinishM,
+  isArrival,
+  isHeadingForStart,
+  updateTrip,
+  type MatchContext,
+  type Trip,
+} from './trip';
+import { createStraightWay, findShortestWay, findWayAcrossGap } from './wayToRoute';
+
+/** `matcher` has already seen `filteredFix`. */
+interface StatusInput {
+  routeIndex: RouteIndex;
+  previous: ProgressState;
+  matcher: Matcher;
+  filteredFix: FilteredFix;
+}
+
+function getDeviatingSinceSec({ previous, matcher, filteredFix }: StatusInput): number | null {
+  if (matcher.offsetM <= PARAMETERS.offRouteDistanceM) return null;
+  // The location filter passes a jump only once it has lasted.
+  if (filteredFix.isAfterJump) return filteredFix.timeSec - PARAMETERS.offRouteDurationSec;
+  return (
+    ('deviatingSinceSec' in previous ? previous.deviatingSinceSec : null) ?? filteredFix.timeSec
+  );
+}
+
+function approachStart({ routeIndex, filteredFix }: StatusInput): StatusState {
+  const wayToRoute = createStraightWay(routeIndex, filteredFix.fix, {
+    ...routeIndex.track[0],
+    distanceAlongM: 0,
+  });
+  return { status: 'approaching', distanceAlongM: 0, trip: null, wayToRoute };
+}
+
+function getAwayStatus(input: StatusInput): StatusState {
+  const { routeIndex, previous, filteredFix } = input;
+  const { distanceAlongM, trip, trailhead } = previous;
+  const { fix } = filteredFix;
+  if (trip && previous.status !== 'offRoute') {
+    const leftAtPosition = getSnappedPosition(previous) ?? fix;
+    const wayToRoute = findWayAcrossGap(routeIndex, fix, distanceAlongM, leftAtPosition);
+    if (wayToRoute) return { status: 'approaching', distanceAlongM, trip, wayToRoute };
+  }
+  const wayToRoute = findShortestWay(routeIndex, fix, distanceAlongM);
+  if (trip) return { status: 'offRoute', distanceAlongM, trip, wayToRoute };
+  return isOnLastStretch(trailhead, wayToRoute.target.distanceAlongM)
+    ? approachStart(input)
+    : { status: 'approaching', distanceAlongM, trip, wayToRoute };
+}
+
+function getMatchedStatus(
+  input: StatusInput,
+  context: MatchContext,
+  lastTrip: Trip | null,
+): StatusState {
+  if (!lastTrip?.hasDeparted && isHeadingForStart(context)) return approachStart(input);
+  const { pass, direction } = context.match;
+  const trip = updateTrip(context, lastTrip);
+  // One wild fix after a signal gap is no arrival.
+  if (isArrival(context, trip) && !isJump(input.previous.distanceAlongM, pass.distanceAlongM)) {
+    return { status: 'arrived', distanceAlongM: getFinishM(input.routeIndex, trip), trip };
+  }
+  return {
+    status: direction > 0 ? 'onRoute' : 'wrongDirection',
+    distanceAlongM: pass.distanceAlongM,
+    trip,
+    snappedPosition: { lat: pass.lat, lon: pass.lon },
+    deviatingSinceSec: getDeviatingSinceSec(input),
+  };
+}
+
+/** Leaving: beyond the off-route distance for long enough, and beyond the error of the fix. */
+function hasLeftRoute(input: StatusInput): boolean {
+  const { routeIndex, filteredFix } = input;
+  const { fix, timeSec } = filteredFix;
+  return (
+    timeSec - (getDeviatingSinceSec(input) ?? timeSec) >= PARAMETERS.offRouteDurationSec &&
+    findNearestPoint(routeIndex, fix).offsetM > fix.accuracyM * MAX_ERROR_PER_ACCURACY
+  );
+}
+
+/** The status machine. */
+export function getNextStatus(input: StatusInput): StatusState {
+  const { routeIndex, previous, matcher, filteredFix } = input;
+  const { match, followedFromM } = matcher;
+  const { trailhead } = previous;
+  const context = match && { routeIndex, trailhead, filteredFix, match, followedFromM };
+  switch (previous.status) {
+    case 'locating':
+    case 'approaching':
+    case 'offRoute':
+      return context ? getMatchedStatus(input, context, previous.trip) : getAwayStatus(input);
+    case 'onRoute':
+    case 'wrongDirection':
+      if (hasLeftRoute(input)) return getAwayStatus(input);
+      return context
+        ? getMatchedStatus(input, context, previous.trip)
+        : { ...previous, deviatingSinceSec: getDeviatingSinceSec(input) };
+    case 'arrived': {
+      const trip = context && findNextTrip(context, previous.trip);
+      return trip ? getMatchedStatus(input, context, trip) : previous;
+    }
+  }
+}

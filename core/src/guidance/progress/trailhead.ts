@@ -1,0 +1,37 @@
+import { findMinimum } from '../../math/findMinimum';
+import { findPasses } from '../route-index/projection';
+import type { RouteIndex } from '../route-index/routeIndex';
+import { PARAMETERS } from './parameters';
+
+/** The first and the last stretch of a round trip, as distances along it. */
+export interface Trailhead {
+  firstStretchEndM: number;
+  lastStretchStartM: number;
+  /** Where the route is back at its start. A recording that was begun late goes on from there. */
+  returnM: number;
+}
+
+/** Returns `null` for a route that is no round trip. */
+export function findTrailhead(routeIndex: RouteIndex): Trailhead | null {
+  const { track, totalDistanceM } = routeIndex;
+  const maxLengthM = totalDistanceM * PARAMETERS.maxTrailheadShare;
+  const radiusM = Math.min(PARAMETERS.trailheadRadiusM, maxLengthM);
+  const latePasses = findPasses(routeIndex, track[0], radiusM).filter(
+    ({ distanceAlongM }) => distanceAlongM > totalDistanceM - maxLengthM,
+  );
+  // Of several passes at the start, the last one counts.
+  const pass = findMinimum(latePasses.reverse(), ({ offsetM }) =>
+    Math.max(offsetM, PARAMETERS.proximityM),
+  );
+  if (!pass) return null;
+  const returnM = pass.distanceAlongM;
+  return { firstStretchEndM: radiusM, lastStretchStartM: returnM - radiusM, returnM };
+}
+
+export function isOnLastStretch(trailhead: Trailhead | null, distanceAlongM: number): boolean {
+  return trailhead !== null && distanceAlongM >= trailhead.lastStretchStartM;
+}
+
+export function isAtTrailhead(trailhead: Trailhead, distanceAlongM: number): boolean {
+  return distanceAlongM <= trailhead.firstStretchEndM || isOnLastStretch(trailhead, distanceAlongM);
+}

@@ -1,0 +1,70 @@
+import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
+import { findMinimum } from '../../math/findMinimum';
+import type { Fix } from '../../model/fix';
+import type { Coordinate } from '../../model/track';
+import { findNearestPoint, findPasses } from '../route-index/projection';
+import { getElevationMAt, type RouteIndex, type RoutePoint } from '../route-index/routeIndex';
+import { getSkipNats } from './costs';
+import { PARAMETERS } from './parameters';
+
+/** How a user who is away from the route gets to it. The figures, voice and map all read this. */
+export interface WayToRoute {
+  /** Where the user goes on along the route. */
+  target: RoutePoint;
+  distanceM: number;
+  bearingDeg: number;
+  /** Negative downhill, and 0 where a height is unknown. */
+  riseM: number;
+}
+
+export function createStraightWay(
+  routeIndex: RouteIndex,
+  fix: Fix,
+  { lat, lon, distanceAlongM }: RoutePoint,
+): WayToRoute {
+  const target = { lat, lon, distanceAlongM };
+  const elevationM = getElevationMAt(routeIndex, distanceAlongM);
+  return {
+    target,
+    distanceM: getDistanceM(fix, target),
+    bearingDeg: getBearingDeg(fix, target),
+    riseM: elevationM === null || fix.altitudeM === null ? 0 : elevationM - fix.altitudeM,
+  };
+}
+
+/** Where the route passes its nearest point several times, leads to the pass that follows `leftAtM`. */
+export function findShortestWay(routeIndex: RouteIndex, fix: Fix, leftAtM: number): WayToRoute {
+  const nearest = findNearestPoint(routeIndex, fix);
+  const pass = findMinimum(
+    findPasses(routeIndex, nearest, PARAMETERS.proximityM),
+    ({ distanceAlongM }) => getSkipNats(leftAtM, distanceAlongM, 0),
+  );
+  return createStraightWay(routeIndex, fix, {
+    ...nearest,
+    distanceAlongM: (pass ?? nearest).distanceAlongM,
+  });
+}
+
+/** Returns the way across the gap of the track at whose near side the user left the line, if any. */
+export function findWayAcrossGap(
+  routeIndex: RouteIndex,
+  fix: Fix,
+  leftAtM: number,
+  leftAtPosition: Coordinate,
+): WayToRoute | null {
+  const { track, gaps } = routeIndex;
+  const { offRouteDistanceM, proximityM } = PARAMETERS;
+  const gap = gaps.find(({ distanceAlongM, pointIndex, widthM }) => {
+    if (Math.abs(distanceAlongM - leftAtM) > offRouteDistanceM) return false;
+    const farSide = track[pointIndex];
+    const isCrossed =
+      leftAtM > distanceAlongM || getDistanceM(leftAtPosition, farSide) <= proximityM;
+    // A user who is more than twice the gap's width from its far side is not on the way there.
+    return !isCrossed && getDistanceM(fix, farSide) <= 2 * widthM + offRouteDistanceM;
+  });
+  if (!gap) return null;
+  return createStraightWay(routeIndex, fix, {
+    ...track[gap.pointIndex],
+    distanceAlongM: gap.distanceAlongM,
+  });
+}

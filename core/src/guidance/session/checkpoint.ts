@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { HAZARDS } from '../../analysis/hazard';
+import { announcementCursorSchema } from '../announcements/announcementCursor';
+import { daylightSchema } from '../arrival/daylight';
+import { paceSchema } from '../arrival/pace';
+import { progressCheckpointSchema } from '../progress/progressState';
+import type { Session } from './session';
+
+const currentSchema = z.object({
+  progress: progressCheckpointSchema,
+  pace: paceSchema,
+  /** These three record what was said, so that a resume does not repeat it. */
+  cursor: announcementCursorSchema,
+  daylight: daylightSchema.nullable(),
+  announcedHazard: z.enum(HAZARDS).nullable(),
+});
+
+/** What guidance needs to resume after a kill. All else is rebuilt from the next fixes. */
+export type Checkpoint = z.infer<typeof currentSchema>;
+
+/** Format version 1 stored the whole session. */
+const version1Schema = currentSchema
+  .pick({ pace: true, cursor: true, daylight: true })
+  .extend({
+    progress: z.object({ distanceAlongM: z.number() }),
+    departure: z.object({ stage: z.enum(['approaching', 'joined', 'underway']) }),
+  })
+  .transform(({ progress, departure: { stage }, ...rest }): Checkpoint => {
+    const trip = { joinedAtM: 0, finishM: null, hasDeparted: stage === 'underway' };
+    return {
+      ...rest,
+      progress: { ...progress, trip: stage === 'approaching' ? null : trip },
+      announcedHazard: null,
+    };
+  });
+
+export const checkpointSchema = z.union([currentSchema, version1Schema]);
+
+export function createCheckpoint(session: Session): Checkpoint {
+  const { progress, pace, cursor, daylight, announcedHazard } = session;
+  const { distanceAlongM, trip } = progress;
+  return { progress: { distanceAlongM, trip }, pace, cursor, daylight, announcedHazard };
+}

@@ -1,0 +1,44 @@
+import type { LocationAccess, Reception } from '../../location/availability';
+import { isStartingAtEnd } from '../progress/progressQueries';
+import type { GuidedRoute } from './guidedRoute';
+import { getInstruction, type Instruction } from './instruction';
+import type { Session } from './session';
+
+/** The one thing that the user most needs to know now. The banner and the notification show it. */
+export type GuidanceDisplayState =
+  | ({ kind: 'instruction' } & Instruction)
+  | { kind: 'approaching' | 'offRoute'; distanceM: number; bearingDeg: number }
+  | { kind: 'accessLost'; access: Exclude<LocationAccess, 'granted'> }
+  | { kind: 'locating' | 'signalLost' | 'wrongDirection' | 'atEnd' }
+  | { kind: 'arrived'; name: string };
+
+interface RunningGuidance {
+  route: GuidedRoute;
+  session: Session;
+  target: { name: string };
+  reception: Reception;
+}
+
+export function getDisplayState(
+  { route, session, target, reception }: RunningGuidance,
+  access: LocationAccess,
+): GuidanceDisplayState {
+  const { progress } = session;
+  if (progress.status === 'arrived') return { kind: 'arrived', name: target.name };
+  if (access !== 'granted') return { kind: 'accessLost', access };
+  if (reception === 'signalLost') return { kind: 'signalLost' };
+  switch (progress.status) {
+    case 'locating':
+    case 'wrongDirection':
+      return { kind: progress.status };
+    case 'approaching':
+    case 'offRoute': {
+      const { distanceM, bearingDeg } = progress.wayToRoute;
+      return { kind: progress.status, distanceM, bearingDeg };
+    }
+    case 'onRoute':
+      return isStartingAtEnd(route.routeIndex, progress)
+        ? { kind: 'atEnd' }
+        : { kind: 'instruction', ...getInstruction(route, session) };
+  }
+}
