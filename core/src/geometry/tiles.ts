@@ -19,7 +19,7 @@ export interface TileRange {
   maxY: number;
 }
 
-const MAX_MERCATOR_LAT = 85.0511287798;
+export const MAX_MERCATOR_LAT = 85.0511287798;
 
 /** Returns the fractional tile column of `lon`. */
 export function convertLonToTileX(lon: number, zoom: number): number {

@@ -187,6 +187,7 @@ describe('a failure', () => {
   it.each([
     ['noWay', 'unconnected ways', ['0,0 400,0', '600,0 1000,0'], {}],
     ['noPathNearby', 'a start far from any way', ['500,0 1000,0'], {}],
+    ['noPathNearby', 'a start at the pole', [DIRECT], { from: { lat: 90, lon: 180 } }],
     ['tilesMissing', 'a start with no tile', [DIRECT], { network: { isMissing: () => true } }],
     [
       'tilesMissing',
@@ -229,6 +230,11 @@ describe('a graph', () => {
         ([kind, address]) => kind === 'junctions' && isEastOf(1500)(address),
       ),
     ).toEqual([]);
+  });
+
+  it('takes a damaged tile for a missing one', async () => {
+    const readTile = async () => Uint8Array.of(2, 14, 255);
+    expect(await runTileTask(findPath(createTileGraph(), QUERY, [GOAL]), readTile)).toEqual({ status: 'tilesMissing' });
   });
 
   it('reads nothing for a repeated search', async () => {

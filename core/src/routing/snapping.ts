@@ -2,6 +2,7 @@ import { expandBounds, getBounds } from '../geometry/bounds';
 import { densifyLine } from '../geometry/densifyLine';
 import { createSegmentProjector } from '../geometry/segmentProjector';
 import { interpolateCoordinate } from '../geometry/sphere';
+import { MAX_MERCATOR_LAT } from '../geometry/tiles';
 import type { Branch } from '../guidance/map-matching/pathGraph';
 import type { PathEdge } from '../junctions/junctionTile';
 import type { Coordinate } from '../model/track';
@@ -45,6 +46,8 @@ function* snapWithin(
 ): TileTask<SnapResult> {
   const project = createSegmentProjector(coordinate);
   const result: SnapResult = { position: null, cells: [] };
+  // No tile reaches the poles, where a radius would span every longitude.
+  if (!(Math.abs(coordinate.lat) <= MAX_MERCATOR_LAT)) return result;
   let bestRankM = radiusM;
 
   function visitBranch(branch: Branch): void {
