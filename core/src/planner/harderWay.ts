@@ -4,7 +4,14 @@ import type { Coordinate, Track } from '../model/track';
 import { getTrackStatistics } from '../statistics/trackStatistics';
 import { GRADE_LEVELS, LIMITS, type Grade } from '../ways/difficulty';
 import { restorePoint } from './editPlan';
-import { getPlanLimit, isRefusal, isSamePosition, type Plan, type Segment } from './plan';
+import {
+  getPlanLimit,
+  isRefusal,
+  isSamePosition,
+  replaceSegment,
+  type Plan,
+  type Segment,
+} from './plan';
 import { applyRoute, MIN_REPORTED_OFFSET_M, type RoutedLeg } from './routingResult';
 
 /** A harder leg is offered if it is shorter by both of these. */
@@ -42,33 +49,43 @@ function getCandidateLeg({ points, segments }: Plan, index: number): CandidateLe
   return { segment: segments[index], from, to };
 }
 
+function getOffsetM({ from, to }: CandidateLeg, track: Track): number {
+  return getDistanceM(from, track[0]) + getDistanceM(to, track[track.length - 1]);
+}
+
+function isClearlyCloser(candidate: CandidateLeg, track: Track, otherTrack: Track): boolean {
+  return getOffsetM(candidate, otherTrack) - getOffsetM(candidate, track) >= MIN_REPORTED_OFFSET_M;
+}
+
 /** Whether `track` avoids a refusal, a missed point or a long detour. */
-function isImprovement({ segment, from, to }: CandidateLeg, track: Track): boolean {
+function isImprovement(candidate: CandidateLeg, track: Track): boolean {
+  const { segment } = candidate;
   if (segment.kind === 'failed') return isRefusal(segment.failure);
   if (segment.kind !== 'routed') return false;
-  const getOffsetM = (line: Track) =>
-    getDistanceM(from, line[0]) + getDistanceM(to, line[line.length - 1]);
   const lengthM = getLengthM(segment.track);
   return (
-    getOffsetM(segment.track) - getOffsetM(track) >= MIN_REPORTED_OFFSET_M ||
+    isClearlyCloser(candidate, track, segment.track) ||
     lengthM - getLengthM(track) >= Math.max(MIN_SAVED_DISTANCE_M, lengthM * MIN_SAVED_SHARE)
   );
 }
 
 /** `grades` are those above the plan's limit that may be used, the hardest first. */
-async function listImprovements(plan: Plan, grades: Grade[], routeAlternative: RouteAlternative) {
+async function listImprovements(
+  plan: Plan,
+  grades: Grade[],
+  harderImprovements: readonly Improvement[],
+  routeAlternative: RouteAlternative,
+) {
   const improvements: Improvement[] = [];
   for (let segmentIndex = 0; segmentIndex < plan.segments.length; segmentIndex++) {
     const candidate = getCandidateLeg(plan, segmentIndex);
     // No way does better than the straight line, so most legs need no request.
     if (!isImprovement(candidate, [candidate.from, candidate.to])) continue;
     const leg = await routeAlternative(candidate, grades[0]);
-    if (
-      leg &&
-      grades.some((grade) => leg.gradeDistancesM[grade]) &&
-      isImprovement(candidate, leg.track)
-    )
-      improvements.push({ segmentIndex, leg });
+    if (!leg || !grades.some((grade) => leg.gradeDistancesM[grade])) continue;
+    const harderLeg = harderImprovements.find((other) => other.segmentIndex === segmentIndex)?.leg;
+    if (harderLeg && isClearlyCloser(candidate, harderLeg.track, leg.track)) continue;
+    if (isImprovement(candidate, leg.track)) improvements.push({ segmentIndex, leg });
   }
   return improvements;
 }
@@ -82,14 +99,19 @@ function applyImprovements(plan: Plan, improvements: readonly Improvement[]): Pl
     });
   }
   for (const { segmentIndex, leg } of improvements) {
-    result = applyRoute(result, result.segments[segmentIndex], leg).plan;
+    const segment: Segment = { kind: 'pending', track: leg.track };
+    result = applyRoute(
+      replaceSegment(result, result.segments[segmentIndex], segment),
+      segment,
+      leg,
+    ).plan;
   }
   return result;
 }
 
 /**
  * Finds out whether the plan's limit causes a refusal, a missed point or a long detour. If so, it
- * returns the way with the lowest grade that does better.
+ * returns the way with the lowest grade that does better and reaches the points.
  */
 export async function findHarderWay(
   plan: Plan,
@@ -98,8 +120,9 @@ export async function findHarderWay(
   const limitLevel = GRADE_LEVELS[getPlanLimit(plan)];
   let grades = LIMITS[plan.profile].filter((grade) => GRADE_LEVELS[grade] > limitLevel).reverse();
   let harderWay: HarderWay | null = null;
+  let improvements: Improvement[] = [];
   while (grades.length > 0) {
-    const improvements = await listImprovements(plan, grades, routeAlternative);
+    improvements = await listImprovements(plan, grades, improvements, routeAlternative);
     const getGradeDistanceM = (grade: Grade) =>
       sumValues(improvements.map(({ leg }) => leg.gradeDistancesM[grade] ?? 0));
     const grade = grades.find((candidate) => getGradeDistanceM(candidate) > 0);

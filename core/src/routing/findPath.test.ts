@@ -234,7 +234,9 @@ describe('a graph', () => {
 
   it('takes a damaged tile for a missing one', async () => {
     const readTile = async () => Uint8Array.of(2, 14, 255);
-    expect(await runTileTask(findPath(createTileGraph(), QUERY, [GOAL]), readTile)).toEqual({ status: 'tilesMissing' });
+    expect(await runTileTask(findPath(createTileGraph(), QUERY, [GOAL]), readTile)).toEqual({
+      status: 'tilesMissing',
+    });
   });
 
   it('reads nothing for a repeated search', async () => {

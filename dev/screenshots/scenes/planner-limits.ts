@@ -8,7 +8,7 @@ export const scene: Scene = {
   async run({ phone, t, capture }) {
     const { larchhornHut, sassFurcia } = readSamplePlaces();
     await phone.tap(t('map.plan'));
-    await phone.map.jumpTo(createPoint([3900, 0]), 11.7);
+    await phone.map.jumpTo(createPoint([3900, -200]), 11.7);
     await phone.map.tapAt(larchhornHut);
     await phone.map.tapAt(sassFurcia);
     await phone.getControl(t('planner.harderWay.accept')).waitFor();

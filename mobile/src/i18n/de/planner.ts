@@ -61,7 +61,7 @@ export const planner: typeof english = {
     unrouted_one: 'Ein Abschnitt ist eine Luftlinie und folgt keinem Weg.',
     unrouted_other: '{{count}} Abschnitte sind Luftlinien und folgen keinem Weg.',
     routeNow: 'Wege suchen',
-    steep: 'Rot markiert: {{distance}} weglos in Hängen über 35°.',
+    steep: 'Rot markiert: {{distance}} weglos in Hängen über\u00a035°.',
     pointMoved: 'Punkt {{number}} wurde um {{distance}} auf einen geeigneten Weg verschoben.',
     pointOffPath:
       'Punkt {{number}} liegt {{distance}} abseits geeigneter Wege. Dieses Stück ist eine Luftlinie.',
@@ -82,8 +82,8 @@ export const planner: typeof english = {
   },
   save: {
     title: 'Route speichern',
-    saveChanges: 'Änderungen speichern',
-    saveAsNew: 'Als neue Route speichern',
+    saveChanges: 'Speichern',
+    saveAsNew: 'Als neue Route',
     replace: 'Original ersetzen',
     stillRouting: 'Die Route wird noch berechnet. Gleich kannst du speichern.',
     copyName: '{{name}} (bearbeitet)',

@@ -58,7 +58,7 @@ export const planner = {
     unrouted_one: 'One segment is a straight line and follows no path.',
     unrouted_other: '{{count}} segments are straight lines and follow no path.',
     routeNow: 'Find paths',
-    steep: 'Marked red: {{distance}} with no path on slopes over 35°.',
+    steep: 'Marked red: {{distance}} off path on slopes over\u00a035°.',
     pointMoved: 'Point {{number}} was moved {{distance}} onto a suitable path.',
     pointOffPath:
       'Point {{number}} is {{distance}} from a suitable path. That stretch is a straight line.',

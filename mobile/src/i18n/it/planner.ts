@@ -60,7 +60,7 @@ export const planner: typeof english = {
     unrouted_one: 'Un tratto è in linea retta e non segue alcun sentiero.',
     unrouted_other: '{{count}} tratti sono in linea retta e non seguono alcun sentiero.',
     routeNow: 'Cerca sentieri',
-    steep: 'In rosso: {{distance}} senza sentiero su pendii oltre i 35°.',
+    steep: 'In rosso: {{distance}} senza sentiero su pendii oltre i\u00a035°.',
     pointMoved: 'Il punto {{number}} è stato spostato di {{distance}} su un percorso adatto.',
     pointOffPath:
       'Il punto {{number}} dista {{distance}} da un percorso adatto. Quel tratto è in linea retta.',

@@ -1,0 +1,128 @@
+import { MAX_LEG_DISTANCE_M, MAX_SNAP_DISTANCE_M } from '@forcella/core/api/route';
+import { routeUnanswered } from '@forcella/core/planner/editPlan';
+import { isRefusal, isUnanswered, type Plan } from '@forcella/core/planner/plan';
+import { mdiCloudOffOutline, mdiImageFilterHdr, mdiSlopeDownhill } from '@mdi/js';
+import type { ComponentProps } from 'react';
+import type { Notice } from '../../components/Notice';
+import { formatClosure } from '../../i18n/analysisText';
+import type { Localization } from '../../i18n/localizationStore';
+import type { Stores } from '../../stores/createStores';
+import type { PlannerState } from '../../stores/planner/plannerState';
+
+type NoticeContent = ComponentProps<typeof Notice> | null;
+
+interface NoticeContext extends PlannerState, Pick<Localization, 't' | 'formatter'> {
+  planner: Pick<Stores['planner'], 'editPlan' | 'retryRequests'>;
+  isOnline: boolean;
+  canRoute: boolean;
+  steepLengthM: number;
+}
+
+const OFFLINE_STYLE = { tone: 'warning', icon: mdiCloudOffOutline } as const;
+
+const countFailures = ({ segments }: Plan) =>
+  segments.filter(({ kind }) => kind === 'failed').length;
+
+function describeHarderWay({
+  t,
+  formatter,
+  planner,
+  harderWay,
+  plan: currentPlan,
+}: NoticeContext): NoticeContent {
+  if (!harderWay) return null;
+  // An offer that the user ignores must not hide why another segment is straight.
+  const failureCount = countFailures(currentPlan);
+  if (failureCount > 0 && countFailures(harderWay.plan) === failureCount) return null;
+  const { plan, grade, gradeDistanceM, distanceM } = harderWay;
+  const key = grade === 'viaFerrata' ? 'planner.harderWay.viaFerrata' : 'planner.harderWay.grade';
+  return {
+    tone: 'warning',
+    icon: mdiImageFilterHdr,
+    message: t(key, {
+      grade,
+      distance: formatter.formatDistance(distanceM),
+      gradeDistance: formatter.formatDistance(gradeDistanceM),
+    }),
+    action: { label: t('planner.harderWay.accept'), onPress: () => planner.editPlan(() => plan) },
+  };
+}
+
+/** Explains the first segment that the router has refused. */
+function describeRefusal({
+  t,
+  formatter,
+  plan: { profile, segments },
+}: NoticeContext): NoticeContent {
+  const segment = segments.find(
+    (candidate) => candidate.kind === 'failed' && !isUnanswered(candidate),
+  );
+  if (segment?.kind !== 'failed' || !isRefusal(segment.failure)) return null;
+  const { code, waypointIndex, closure } = segment.failure;
+  const from = segments.indexOf(segment) + 1;
+  const limitM = code === 'legTooLong' ? MAX_LEG_DISTANCE_M[profile] : MAX_SNAP_DISTANCE_M;
+  const values = {
+    from,
+    to: from + 1,
+    number: from + waypointIndex,
+    distance: formatter.formatDistance(limitM),
+  };
+  const message = closure
+    ? t('planner.failure.closed', { ...values, closure: formatClosure({ t, formatter }, closure) })
+    : t(`planner.failure.${code}`, values);
+  return { tone: 'warning', message };
+}
+
+/** Explains the segments that are straight for lack of an answer, and offers to route them. */
+function describeUnanswered({ t, planner, plan, isOnline }: NoticeContext): NoticeContent {
+  const codes = plan.segments
+    .filter(isUnanswered)
+    .map((segment) => segment.kind === 'failed' && segment.failure.code);
+  if (codes.length === 0) return null;
+  if (!isOnline) {
+    const key = codes.includes('notFoundOffline')
+      ? 'planner.failure.notFoundOffline'
+      : 'planner.notice.offline';
+    return { ...OFFLINE_STYLE, message: t(key) };
+  }
+  if (codes.includes('unavailable')) {
+    const action = { label: t('common.retry'), onPress: planner.retryRequests };
+    return { tone: 'warning', message: t('planner.failure.unavailable'), action };
+  }
+  return {
+    tone: 'warning',
+    message: t('planner.notice.unrouted', { count: codes.length }),
+    action: {
+      label: t('planner.notice.routeNow'),
+      onPress: () => planner.editPlan(routeUnanswered),
+    },
+  };
+}
+
+function describeSteepGround({ t, formatter, steepLengthM }: NoticeContext): NoticeContent {
+  if (steepLengthM === 0) return null;
+  const message = t('planner.notice.steep', { distance: formatter.formatDistance(steepLengthM) });
+  return { tone: 'danger', icon: mdiSlopeDownhill, message };
+}
+
+function describePointOffsets({ t, formatter, pointOffsets }: NoticeContext): NoticeContent {
+  const messages = pointOffsets.map(({ pointIndex, distanceM, isMoved }) =>
+    t(isMoved ? 'planner.notice.pointMoved' : 'planner.notice.pointOffPath', {
+      number: pointIndex + 1,
+      distance: formatter.formatDistance(distanceM),
+    }),
+  );
+  return messages.length > 0 ? { message: messages.join(' ') } : null;
+}
+
+/** The panel has room for one notice. A cause comes before its effects. */
+export function selectPlanNotice(context: NoticeContext): NoticeContent {
+  return (
+    describeHarderWay(context) ??
+    describeRefusal(context) ??
+    describeUnanswered(context) ??
+    describeSteepGround(context) ??
+    describePointOffsets(context) ??
+    (context.canRoute ? null : { ...OFFLINE_STYLE, message: context.t('planner.notice.offline') })
+  );
+}
