@@ -40,7 +40,7 @@ export const PARAMETERS = {
   /** Turning around. With `decisiveNats`, it takes about 65 m, which is above the drift under trees. */
   turnNats: 7,
   /** Mending a mistake, which is likely: turning forward again, or going to the start to begin. */
-  correctionNats: 4.5,
+  correctionNats: 4,
   /** Cutting a hairpin or the drift of a recorded rest, without leaving the line. */
   shortcutNats: 6,
   /** Leaving the line, whether for open ground or for another part of the route. */
