@@ -29,6 +29,9 @@ function createFileSystemModule(phone) {
     stat: async (filePath) => ({ size: getFile(filePath).length }),
     getFSInfo: async () => ({ freeSpace: 32e9, totalSpace: 64e9 }),
     readFile: async (filePath) => getFile(getStreamPath(filePath)).toString('base64'),
+    read: async (filePath, length, position) =>
+      getFile(getStreamPath(filePath)).toString('base64', position, position + length),
+    copyFile: async (source, destination) => setFile(destination, getFile(source)),
     writeFile: async (filePath, base64) =>
       setFile(getStreamPath(filePath), Buffer.from(base64, 'base64')),
     async appendFile(filePath, base64) {

@@ -1,21 +1,36 @@
+import { collectBytes } from '@forcella/mobile/src/services/files/memoryFile';
 import type { PhotoService } from '@forcella/mobile/src/services/photos/photoService';
 
 const PHOTO_SIZE_BYTES = 800_000;
 
 export function createFakePhotos(): PhotoService {
-  const fileNames = new Set<string>();
+  const bytesByName = new Map<string, Uint8Array>();
   let photoCount = 0;
+
+  function readPhoto(fileName: string): Promise<Uint8Array> {
+    const bytes = bytesByName.get(fileName);
+    return bytes ? Promise.resolve(bytes) : Promise.reject(new Error(`ENOENT: ${fileName}`));
+  }
+
   return {
     addPhoto() {
       const fileName = `photo-${++photoCount}.jpg`;
-      fileNames.add(fileName);
+      bytesByName.set(fileName, new Uint8Array(PHOTO_SIZE_BYTES));
       return Promise.resolve({ status: 'saved', fileName });
     },
     getPhotoUri: (fileName) => `file:///photos/${fileName}`,
-    deletePhoto: (fileName) => Promise.resolve(void fileNames.delete(fileName)),
+    readPhotoRange: async (fileName, offset, length) =>
+      (await readPhoto(fileName)).slice(offset, offset + length),
+    /** As on a phone, an interrupted write leaves an incomplete file. */
+    async writePhoto(fileName, writeContent) {
+      bytesByName.set(fileName, new Uint8Array(0));
+      bytesByName.set(fileName, await collectBytes(writeContent));
+    },
+    sharePhoto: async (fileName) => void (await readPhoto(fileName)),
+    deletePhoto: (fileName) => Promise.resolve(void bytesByName.delete(fileName)),
     listPhotos: () =>
       Promise.resolve(
-        [...fileNames].map((fileName) => ({ fileName, sizeBytes: PHOTO_SIZE_BYTES })),
+        Array.from(bytesByName, ([fileName, bytes]) => ({ fileName, sizeBytes: bytes.length })),
       ),
   };
 }

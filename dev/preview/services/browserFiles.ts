@@ -1,9 +1,12 @@
 import type {
   IncomingFile,
-  OutgoingFile,
   OutgoingFiles,
+  PickedArchive,
+  WriteContent,
 } from '@forcella/mobile/src/services/files/fileService';
+import { collectBytes } from '@forcella/mobile/src/services/files/memoryFile';
 import { createFakeFiles } from '@forcella/test/fakes/fakeFiles';
+import { downloadFile, readBlobRange } from './blobs';
 import { openFileDialog } from './openFileDialog';
 
 function toIncomingFile(file: File): IncomingFile {
@@ -15,21 +18,24 @@ function toIncomingFile(file: File): IncomingFile {
   };
 }
 
-function downloadFile({ name, mimeType, parts }: OutgoingFile): void {
-  const href = URL.createObjectURL(new File([...parts], name, { type: mimeType }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  URL.revokeObjectURL(href);
-}
-
 /** Picks with the browser's file dialog, and shares by downloading. */
 export function createBrowserFiles() {
   const files = createFakeFiles();
   const recordSharedFiles = files.shareFiles.bind(files);
   return Object.assign(files, {
     pickFiles: async () => (await openFileDialog({ multiple: true })).map(toIncomingFile),
+    async pickArchive(): Promise<PickedArchive | null> {
+      const file = (await openFileDialog({})).at(0);
+      if (!file) return null;
+      return { ...toIncomingFile(file), readRange: (offset, length) => readBlobRange(file, offset, length) };
+    },
+    async saveArchive(name: string, writeContent: WriteContent) {
+      downloadFile(new File([await collectBytes(writeContent)], name));
+      return true;
+    },
     async shareFiles(outgoingFiles: OutgoingFiles) {
       for await (const file of outgoingFiles) {
-        downloadFile(file);
+        downloadFile(new File([...file.parts], file.name, { type: file.mimeType }));
         await recordSharedFiles([file]);
       }
     },

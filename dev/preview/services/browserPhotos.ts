@@ -1,5 +1,7 @@
+import { collectBytes } from '@forcella/mobile/src/services/files/memoryFile';
 import type { PhotoService } from '@forcella/mobile/src/services/photos/photoService';
-import { createStore, del, entries, set } from 'idb-keyval';
+import { createStore, del, entries, get, set } from 'idb-keyval';
+import { downloadFile, readBlobRange } from './blobs';
 import { openFileDialog } from './openFileDialog';
 
 export async function createBrowserPhotos(): Promise<PhotoService> {
@@ -9,16 +11,29 @@ export async function createBrowserPhotos(): Promise<PhotoService> {
     (await readPhotos()).map(([fileName, file]) => [fileName, URL.createObjectURL(file)]),
   );
 
+  async function storePhoto(fileName: string, file: File): Promise<void> {
+    await set(fileName, file, store);
+    uris.set(fileName, URL.createObjectURL(file));
+  }
+
+  async function readPhoto(fileName: string): Promise<File> {
+    const file = await get<File>(fileName, store);
+    if (!file) throw new Error(`fileName must name a stored photo, received ${fileName}`);
+    return file;
+  }
+
   return {
     async addPhoto() {
       const file = (await openFileDialog({ accept: 'image/*' })).at(0);
       if (!file) return { status: 'cancelled' };
       const fileName = crypto.randomUUID();
-      await set(fileName, file, store);
-      uris.set(fileName, URL.createObjectURL(file));
+      await storePhoto(fileName, file);
       return { status: 'saved', fileName };
     },
     getPhotoUri: (fileName) => uris.get(fileName) ?? '',
+    readPhotoRange: async (fileName, offset, length) => readBlobRange(await readPhoto(fileName), offset, length),
+    writePhoto: async (fileName, writeContent) => storePhoto(fileName, new File([await collectBytes(writeContent)], fileName)),
+    sharePhoto: async (fileName) => downloadFile(await readPhoto(fileName)),
     deletePhoto: (fileName) => del(fileName, store),
     listPhotos: async () =>
       (await readPhotos()).map(([fileName, file]) => ({ fileName, sizeBytes: file.size })),

@@ -18,6 +18,19 @@ export interface OutgoingFile {
 
 export type OutgoingFiles = AsyncIterable<OutgoingFile> | Iterable<OutgoingFile>;
 
+/** A file of any size, read in pieces. */
+export interface SeekableFile {
+  sizeBytes: number;
+  /** The range must not be empty, and must lie within the file. */
+  readRange: (offset: number, length: number) => Promise<Uint8Array>;
+}
+
+export type PickedArchive = SeekableFile & Pick<IncomingFile, 'release'>;
+
+export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
+/** Produces the content of a file in pieces. */
+export type WriteContent = (append: AppendBytes) => Promise<void>;
+
 export interface FileService {
   /** Opens the file picker. Resolves to an empty array when the user cancels. */
   pickFiles: () => Promise<IncomingFile[]>;
@@ -28,5 +41,12 @@ export interface FileService {
   ) => Unsubscribe;
   /** Writes `files` one at a time, then opens the share sheet. Cancelling it is not an error. */
   shareFiles: (files: OutgoingFiles) => Promise<void>;
+  /** Opens the file picker for one file. Resolves to `null` when the user cancels. */
+  pickArchive: () => Promise<PickedArchive | null>;
+  /**
+   * Writes a ZIP file, then lets the user choose where to keep it. Resolves to false when the user
+   * cancels. `fileName` must need no escaping in a URI.
+   */
+  saveArchive: (fileName: string, writeContent: WriteContent) => Promise<boolean>;
   getFreeSpaceBytes: () => Promise<number>;
 }

@@ -11,18 +11,17 @@ import {
 } from './phoneFileSystem';
 
 /** Copies the file into a cache directory of its own. On iOS this moves the system's copy. */
-async function createLocalCopy(uri: string, name: string): Promise<IncomingFile> {
+export async function createLocalCopy(uri: string) {
   const [copy] = await keepLocalCopy({
-    // `name` comes from another app, so it is no part of the path.
+    // The file's name comes from another app, so it is no part of the path.
     files: [{ uri, fileName: 'incoming' }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(`Copying uri ${uri} failed: ${copy.copyError}`);
   const path = convertUriToPath(copy.localUri);
   return {
-    name,
+    path,
     sizeBytes: (await RNFS.stat(path)).size,
-    readBytes: () => readBytes(path),
     release: () => deletePath(getParentDirectory(path)),
   };
 }
@@ -32,7 +31,10 @@ export async function openIncomingFile(uri: string): Promise<IncomingFile> {
   const metadata = uri.startsWith('content:') ? await NativeContentAndroid?.getMetadata(uri) : null;
   const name = metadata?.name ?? getFileName(convertUriToPath(uri));
   // Cloud providers give no size, or 0, for a file that they have not downloaded yet.
-  if (!metadata?.size) return createLocalCopy(uri, name);
+  if (!metadata?.size) {
+ const { path, sizeBytes, release } = await createLocalCopy(uri);
+ return { name, sizeBytes, release, readBytes: () => readBytes(path) };
+}
   // Without a copy, an oversized file is refused before any of it is read.
   return {
     name,

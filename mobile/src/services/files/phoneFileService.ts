@@ -1,14 +1,20 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { errorCodes, isErrorWithCode, pick, saveDocuments, types } from '@react-native-documents/picker';
 import { Linking } from 'react-native';
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
+import { clearExportDirectory, EXPORT_DIRECTORY } from './exportDirectory';
 import type { FileService, OutgoingFile } from './fileService';
-import { openIncomingFile } from './openIncomingFile';
-import { appendBytes, deletePath, getFileName } from './phoneFileSystem';
+import { createLocalCopy, openIncomingFile } from './openIncomingFile';
+import { appendBytes, deletePath, getFileName, readRange, writeInPieces } from './phoneFileSystem';
 
-/** react-native-share gives other apps access to the cache directory only. */
-const EXPORT_DIRECTORY = `${RNFS.CachesDirectoryPath}/exports`;
+/** Resolves to `null` when the user cancels the system's dialog. */
+function allowCancellation<Result>(dialog: Promise<Result>): Promise<Result | null> {
+  return dialog.catch((error: unknown) => {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    throw error;
+  });
+}
 
 /** Returns the URL of the written file. */
 async function writeExportFile({ name, parts }: OutgoingFile): Promise<string> {
@@ -22,13 +28,31 @@ async function writeExportFile({ name, parts }: OutgoingFile): Promise<string> {
 
 export const phoneFileService: FileService = {
   async pickFiles() {
+    // GPX has no dependable MIME type.
+    const files = await allowCancellation(pick({ type: types.allFiles, allowMultiSelection: true }));
+    return Promise.all((files ?? []).map(({ uri }) => openIncomingFile(uri)));
+  },
+
+  async pickArchive() {
+    // Cloud providers give a ZIP file several MIME types.
+    const files = await allowCancellation(pick({ type: types.allFiles }));
+    if (!files) return null;
+    // A content provider may serve a pipe, in which a reader cannot seek.
+    const { path, sizeBytes, release } = await createLocalCopy(files[0].uri);
+    return { sizeBytes, release, readRange: (offset, length) => readRange(path, offset, length) };
+  },
+
+  async saveArchive(fileName, writeContent) {
+    const path = `${EXPORT_DIRECTORY}/${fileName}`;
+    await clearExportDirectory();
     try {
-      // GPX has no dependable MIME type.
-      const files = await pick({ type: types.allFiles, allowMultiSelection: true });
-      return await Promise.all(files.map(({ uri }) => openIncomingFile(uri)));
-    } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
-      throw error;
+      await writeInPieces(path, writeContent);
+      const options = { sourceUris: [`file://${path}`], fileName, mimeType: 'application/zip' };
+      const results = await allowCancellation(saveDocuments({ ...options, copy: true }));
+      if (results?.[0].error) throw new Error(`Saving ${fileName} failed: ${results[0].error}`);
+      return results !== null;
+    } finally {
+      await deletePath(path);
     }
   },
 
@@ -42,9 +66,7 @@ export const phoneFileService: FileService = {
   },
 
   async shareFiles(files) {
-    // The receiving app reads the files after the sheet has closed, so the next export deletes them.
-    await deletePath(EXPORT_DIRECTORY);
-    await RNFS.mkdir(EXPORT_DIRECTORY);
+    await clearExportDirectory();
     const urls: string[] = [];
     let type: string | undefined;
     for await (const file of files) {

@@ -2,6 +2,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import RNFS from 'react-native-fs';
 import { runInSlices } from '../../tasks/runInSlices';
+import type { WriteContent } from './fileService';
 
 // react-native-fs converts every other encoding in JavaScript: 26 s and 2 GB for a 20 MB file.
 const ENCODING = 'base64';
@@ -20,9 +21,13 @@ function* decodeBase64(text: string): SlicedTask<Uint8Array> {
   return bytes.subarray(0, byteCount);
 }
 
-/** Reads the whole file: on iOS the New Architecture cannot call the ranged `RNFS.read`. */
 export async function readBytes(path: string): Promise<Uint8Array> {
   return runInSlices(decodeBase64(await RNFS.readFile(path, ENCODING)));
+}
+
+/** Needs our patch of react-native-fs, whose `read` fails on iOS and ends at 2 GB on Android. */
+export async function readRange(path: string, offset: number, length: number): Promise<Uint8Array> {
+  return runInSlices(decodeBase64(await RNFS.read(path, length, offset, ENCODING)));
 }
 
 export function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
@@ -31,6 +36,13 @@ export function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
 
 export function appendBytes(path: string, bytes: Uint8Array): Promise<void> {
   return RNFS.appendFile(path, toBase64(bytes), ENCODING);
+}
+
+/** Creates or replaces a file, in a directory that need not exist. */
+export async function writeInPieces(path: string, writeContent: WriteContent): Promise<void> {
+  await RNFS.mkdir(getParentDirectory(path));
+  await writeBytes(path, new Uint8Array(0));
+  await writeContent((bytes) => appendBytes(path, bytes));
 }
 
 /** Deletes a file, or a directory with its content. A missing path is not an error. */

@@ -7,7 +7,9 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
-import { convertUriToPath, deletePath, getFileName, listFiles } from '../files/phoneFileSystem';
+import Share from 'react-native-share';
+import { clearExportDirectory, EXPORT_DIRECTORY } from '../files/exportDirectory';
+import { convertUriToPath, deletePath, getFileName, listFiles, readRange, writeInPieces } from '../files/phoneFileSystem';
 import type { PhotoService, PhotoSource } from './photoService';
 
 const PHOTO_DIRECTORY = `${RNFS.DocumentDirectoryPath}/photos`;
@@ -47,6 +49,14 @@ export function createPhonePhotoService(createId: () => string): PhotoService {
       return { status: 'saved', fileName };
     },
     getPhotoUri: (fileName) => `file://${getPhotoPath(fileName)}`,
+    readPhotoRange: (fileName, offset, length) => readRange(getPhotoPath(fileName), offset, length),
+    writePhoto: (fileName, writeContent) => writeInPieces(getPhotoPath(fileName), writeContent),
+    async sharePhoto(fileName) {
+      const sharedPath = `${EXPORT_DIRECTORY}/${getFileName(fileName)}`;
+      await clearExportDirectory();
+      await RNFS.copyFile(getPhotoPath(fileName), sharedPath);
+      await Share.open({ url: `file://${sharedPath}`, failOnCancel: false });
+    },
     deletePhoto: (fileName) => deletePath(getPhotoPath(fileName)),
     async listPhotos() {
       const files = await listFiles(PHOTO_DIRECTORY);

@@ -1,3 +1,5 @@
+import type { WriteContent } from '../files/fileService';
+
 export type PhotoSource = 'camera' | 'library';
 
 export type PhotoResult =
@@ -8,6 +10,12 @@ export interface PhotoService {
   /** Takes or picks a photo and copies it into the app's photo directory. */
   addPhoto: (source: PhotoSource) => Promise<PhotoResult>;
   getPhotoUri: (fileName: string) => string;
+  /** The range must not be empty, and must lie within the file. */
+  readPhotoRange: (fileName: string, offset: number, length: number) => Promise<Uint8Array>;
+  /** When it rejects, a part of the file can remain. */
+  writePhoto: (fileName: string, writeContent: WriteContent) => Promise<void>;
+  /** Opens the share sheet. Cancelling it is not an error. */
+  sharePhoto: (fileName: string) => Promise<void>;
   /** Deletes a photo. A missing file is not an error. */
   deletePhoto: (fileName: string) => Promise<void>;
   listPhotos: () => Promise<{ fileName: string; sizeBytes: number }[]>;

@@ -11,7 +11,7 @@ import { sortNewestFirst } from '../sortNewestFirst';
 
 export const POIS_PREFIX = 'pois/';
 
-const poiSchema = coordinateSchema.extend({
+export const poiSchema = coordinateSchema.extend({
   id: z.string().min(1),
   name: z.string().min(1),
   category: z.enum(POI_CATEGORIES),

@@ -8,7 +8,7 @@ import { createPreferenceStore, type PreferenceStore } from '../createPreference
 export const GUIDANCE_MODES = ['voice', 'vibration', 'warnings'] as const;
 export type GuidanceMode = (typeof GUIDANCE_MODES)[number];
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   locale: z.enum(['system', ...LANGUAGES]),
   units: z.enum(UNIT_SYSTEMS),
   defaultProfile: z.enum(ROUTING_PROFILES),
@@ -22,7 +22,9 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type SettingsStore = PreferenceStore<Settings>;
 
-const DEFAULT_SETTINGS: Settings = {
+export const SETTINGS_KEY = { name: 'settings', schema: settingsSchema };
+
+export const DEFAULT_SETTINGS: Settings = {
   locale: 'system',
   units: 'metric',
   defaultProfile: 'hike',
@@ -36,7 +38,7 @@ const DEFAULT_SETTINGS: Settings = {
 export function createSettingsStore(storage: DocumentStorage): SettingsStore {
   return createPreferenceStore(
     storage,
-    { name: 'settings', schema: settingsSchema },
+    SETTINGS_KEY,
     DEFAULT_SETTINGS,
   );
 }

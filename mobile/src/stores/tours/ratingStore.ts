@@ -6,13 +6,17 @@ import { createObservable, type Observable } from '../observable';
 
 export const RATINGS_PREFIX = 'ratings/';
 
-const ratingSchema = z.object({
+export const ratingSchema = z.object({
   tourId: z.string(),
   stars: z.int().min(1).max(MAX_RATING),
   updatedAtMs: z.number(),
 });
 
-/** The user's own stars by tour id. They never leave the phone. */
+export function getRatingKey(tourId: string) {
+  return { name: RATINGS_PREFIX + tourId, schema: ratingSchema };
+}
+
+/** The user's own stars by tour id. They never reach the server. */
 export interface RatingStore extends Observable<ReadonlyMap<string, number>> {
   load: () => Promise<void>;
   /** `null` removes the rating. When it rejects, nothing has changed. */
@@ -31,7 +35,7 @@ export function createRatingStore(storage: DocumentStorage, clock: Clock): Ratin
       setState(new Map(documents.map(({ value }) => [value.tourId, value.stars])));
     },
     async setRating(tourId, stars) {
-      const key = { name: `${RATINGS_PREFIX}${tourId}`, schema: ratingSchema };
+      const key = getRatingKey(tourId);
       if (stars === null) {
         await storage.remove(key);
         setState(new Map([...getState()].filter(([id]) => id !== tourId)));

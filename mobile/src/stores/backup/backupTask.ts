@@ -1,0 +1,60 @@
+import type { FileService } from '../../services/files/fileService';
+import type { Services } from '../../services/services';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import type { PoiStore } from '../pois/poiStore';
+import type { RouteStore } from '../routes/routeStore';
+import type { SettingsStore } from '../settings/settingsStore';
+import type { RatingStore } from '../tours/ratingStore';
+import { BackupError } from './backupError';
+
+/** Stays free, so that a running recording can still be written. */
+const RESERVED_SPACE_BYTES = 50e6;
+/** In the progress, a route counts like a photo of this size. */
+export const ROUTE_WORK_BYTES = 2e6;
+export const POI_WORK_BYTES = 1000;
+
+export interface BackupDependencies
+  extends Pick<Services, 'clock' | 'createId' | 'errorLog' | 'files' | 'photos'> {
+  storage: DocumentStorage;
+  routes: RouteStore;
+  pois: PoiStore;
+  ratings: RatingStore;
+  settings: SettingsStore;
+}
+
+export interface ItemCounts {
+  routeCount: number;
+  photoCount: number;
+  poiCount: number;
+  ratingCount: number;
+}
+
+export interface TaskOptions {
+  /** Receives the finished share from 0 to 1, in whole percent. */
+  onProgress?: (finishedShare: number) => void;
+  signal?: AbortSignal;
+}
+
+export type ReportWork = (workBytes: number) => void;
+
+/** The returned function throws once `signal` is aborted. */
+export function createProgressReporter(
+  totalWorkBytes: number,
+  { onProgress, signal }: TaskOptions,
+): ReportWork {
+  let finishedBytes = 0;
+  let reportedPercent = 0;
+  return (workBytes) => {
+    if (signal?.aborted) throw new BackupError('cancelled');
+    finishedBytes += workBytes;
+    const percent = Math.floor((100 * finishedBytes) / totalWorkBytes);
+    if (!(percent > reportedPercent)) return;
+    reportedPercent = percent;
+    onProgress?.(percent / 100);
+  };
+}
+
+export async function checkFreeSpace(files: FileService, requiredBytes: number): Promise<void> {
+  const missingBytes = requiredBytes + RESERVED_SPACE_BYTES - (await files.getFreeSpaceBytes());
+  if (missingBytes > 0) throw new BackupError('noSpace', { missingBytes });
+}

@@ -1,0 +1,131 @@
+import { createGpxExporter } from '@forcella/core/gpx/gpxExporter';
+import { writeGpx } from '@forcella/core/gpx/writeGpx';
+import { sumValues } from '@forcella/core/math/sumValues';
+import type { Poi } from '@forcella/core/model/poi';
+import { formatLocalDate } from '@forcella/core/ways/closures';
+import type { PhotoService } from '../../services/photos/photoService';
+import { runInSlices } from '../../tasks/runInSlices';
+import { getPhotoFileNames } from '../photos/photoFiles';
+import type { StoredRoute, StoredSummary } from '../routes/routeDocuments';
+import { RATINGS_PREFIX, ratingSchema } from '../tours/ratingStore';
+import { BACKUP_VERSION, getPhotoPath, getPoiListPath, getRouteRecordPath, getTrackPath, MANIFEST_PATH, manifestSchema, poiListSchema, POIS_PER_ENTRY, routeRecordSchema } from './backupFormat';
+import { checkFreeSpace, createProgressReporter, POI_WORK_BYTES, ROUTE_WORK_BYTES, type BackupDependencies, type ItemCounts, type ReportWork, type TaskOptions } from './backupTask';
+import { createBackupWriter, type BackupWriter } from './backupWriter';
+
+export interface BackupResult extends ItemCounts {
+  /** Items that are not in the backup because they cannot be read on this phone. */
+  unreadableCount: number;
+}
+
+interface WritingContext {
+  writer: BackupWriter;
+  reportWork: ReportWork;
+}
+
+/** Returns the sizes of the photos that `summaries` name and that exist, by file name. */
+export async function getPhotoSizesBytes(photos: PhotoService, summaries: readonly StoredSummary[]) {
+  const usedNames = new Set(summaries.flatMap(({ photoFileNames }) => photoFileNames));
+  const files = (await photos.listPhotos()).filter(({ fileName }) => usedNames.has(fileName));
+  return new Map(files.map(({ fileName, sizeBytes }) => [fileName, sizeBytes]));
+}
+
+async function writeRoute(writer: BackupWriter, route: StoredRoute, index: number, photoFileNames: string[]) {
+  const { name, track, moments } = route;
+  const gpxParts = await runInSlices(writeGpx({ routes: [route], waypoints: [] }));
+  await writer.addText(getTrackPath(index, name), gpxParts);
+  const record = { summary: route, content: route, moments, photoFileNames, pointCount: track.length };
+  // The schema picks the fields of the summary and of the content.
+  await writer.addJson(getRouteRecordPath(index), routeRecordSchema, routeRecordSchema.parse(record));
+}
+
+async function writeRoutes(
+  { writer, reportWork }: WritingContext,
+  routes: BackupDependencies['routes'],
+  photoSizesBytes: ReadonlyMap<string, number>,
+) {
+  const { summaries, damagedCount } = routes.getState();
+  const counts = { routeCount: 0, unreadableCount: damagedCount };
+  for (const { id } of summaries) {
+    const route = await routes.getRoute(id);
+    if (route.status === 'damaged') counts.unreadableCount++;
+    if (route.status === 'found') {
+      const namedPhotos = getPhotoFileNames(route.value.moments);
+      const existingPhotos = namedPhotos.filter((fileName) => photoSizesBytes.has(fileName));
+      counts.unreadableCount += namedPhotos.length - existingPhotos.length;
+      await writeRoute(writer, route.value, counts.routeCount++, existingPhotos);
+    }
+    reportWork(ROUTE_WORK_BYTES);
+  }
+  return counts;
+}
+
+/** The GPX files are for other apps. A restore reads the JSON. */
+async function writePois({ writer, reportWork }: WritingContext, pois: readonly Poi[]) {
+  const exporter = createGpxExporter('POIs');
+  for (let index = 0; index * POIS_PER_ENTRY < pois.length; index++) {
+    const endIndex = (index + 1) * POIS_PER_ENTRY;
+    const waypoints = pois.slice(index * POIS_PER_ENTRY, endIndex);
+    await writer.addJson(getPoiListPath(index), poiListSchema, waypoints);
+    const gpxFiles = await runInSlices(exporter.addContent({ routes: [], waypoints }));
+    if (endIndex >= pois.length) gpxFiles.push(await runInSlices(exporter.writeLastFile()));
+    for (const { name, parts } of gpxFiles) await writer.addText(name, parts);
+    reportWork(waypoints.length * POI_WORK_BYTES);
+  }
+}
+
+async function writePhotos(
+  { writer, reportWork }: WritingContext,
+  photos: PhotoService,
+  photoSizesBytes: ReadonlyMap<string, number>,
+) {
+  for (const [fileName, sizeBytes] of photoSizesBytes) {
+    await writer.addPhoto(getPhotoPath(fileName), {
+      sizeBytes,
+      async readRange(offset, length) {
+        const bytes = await photos.readPhotoRange(fileName, offset, length);
+        reportWork(bytes.length);
+        return bytes;
+      },
+    });
+  }
+}
+
+/** Writes the library into one ZIP file. Resolves to `null` when the user does not save that. */
+export async function saveBackup(
+  { storage, routes, pois, settings, photos, files, clock }: BackupDependencies,
+  options: TaskOptions = {},
+): Promise<BackupResult | null> {
+  await Promise.all([routes.load(), pois.load()]);
+  const { summaries } = routes.getState();
+  const poiState = pois.getState();
+  const poiCount = poiState.pois.length;
+  const storedRatings = await storage.readAll(RATINGS_PREFIX, ratingSchema);
+  const ratings = storedRatings.documents.map(({ value }) => value);
+  const photoSizesBytes = await getPhotoSizesBytes(photos, summaries);
+  const photoBytes = sumValues([...photoSizesBytes.values()]);
+  await checkFreeSpace(files, photoBytes);
+
+  const workBytes = photoBytes + summaries.length * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
+  const createdAtMs = clock.getTimestampMs();
+  const result: BackupResult = {
+    routeCount: 0,
+    photoCount: photoSizesBytes.size,
+    poiCount,
+    ratingCount: ratings.length,
+    unreadableCount: poiState.damagedCount + storedRatings.damagedNames.length,
+  };
+  const fileName = `Forcella-${formatLocalDate(createdAtMs)}.zip`;
+  const isSaved = await files.saveArchive(fileName, async (append) => {
+    const writer = createBackupWriter(append, createdAtMs);
+    const context = { writer, reportWork: createProgressReporter(workBytes, options) };
+    const { routeCount, unreadableCount } = await writeRoutes(context, routes, photoSizesBytes);
+    await writePois(context, poiState.pois);
+    await writePhotos(context, photos, photoSizesBytes);
+    const manifest = { version: BACKUP_VERSION, createdAtMs, routeCount, poiCount, ratings };
+    await writer.addJson(MANIFEST_PATH, manifestSchema, { ...manifest, settings: settings.getState() });
+    await writer.close();
+    result.routeCount = routeCount;
+    result.unreadableCount += unreadableCount;
+  });
+  return isSaved ? result : null;
+}
