@@ -78,6 +78,8 @@ const phone = {
   },
 };
 
+const createCancellationError = () => Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
+
 function resetPhone() {
   ReactNative.AppState.currentState = 'active';
   Object.assign(phone, {
@@ -104,6 +106,7 @@ function resetPhone() {
     contentMetadata: { name: null, size: null },
     initialUrl: null,
     pickedUris: [],
+    saveTarget: null,
     photoResponse: { didCancel: true },
     shareOptions: null,
     packs: [],
@@ -225,8 +228,14 @@ Object.assign(ReactNative.NativeModules, {
   RNDocumentPicker: {
     async pick() {
       if (phone.pickedUris.length === 0)
-        throw Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
+        throw createCancellationError();
       return phone.pickedUris.map((uri) => ({ uri }));
+    },
+    saveDocument: async (options) => options,
+    async writeDocuments({ sourceUris: [sourceUri] }) {
+      if (!phone.saveTarget) throw createCancellationError();
+      phone.files.set(phone.saveTarget.uri, phone.files.get(new URL(sourceUri).pathname));
+      return [phone.saveTarget];
     },
     async keepLocalCopy({ files: [{ uri, fileName }] }) {
       const source = uri.startsWith('file:') ? decodeURIComponent(new URL(uri).pathname) : uri;

@@ -1,4 +1,5 @@
 import { useIsPro } from '../hooks/useProGate';
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { GuidanceScreen } from '../screens/guidance/GuidanceScreen';
 import { LegacyLicenceScreen } from '../screens/legacy-licence/LegacyLicenceScreen';
 import { LegendScreen } from '../screens/legend/LegendScreen';
@@ -35,6 +36,7 @@ export function RootStack() {
       <NativeStack.Screen name="Legend" component={LegendScreen} />
       <NativeStack.Screen name="OfflineRegions" component={OfflineRegionsScreen} />
       <NativeStack.Screen name="Paywall" component={PaywallScreen} />
+      <NativeStack.Screen name="Backup" component={BackupScreen} />
       <NativeStack.Screen name="StorageUse" component={StorageUseScreen} />
       <NativeStack.Screen name="LegacyLicence" component={LegacyLicenceScreen} />
       <NativeStack.Screen name="Privacy" component={PrivacyScreen} />

@@ -26,6 +26,7 @@ export type StackParams = {
   OfflineRegions: undefined;
   OfflineRegionEditor: { routeId: string } | { tourId: string } | undefined;
   Paywall: { feature: ProFeature } | undefined;
+  Backup: undefined;
   StorageUse: undefined;
   LegacyLicence: undefined;
   Privacy: undefined;

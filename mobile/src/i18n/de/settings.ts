@@ -89,7 +89,7 @@ export const settings: typeof english = {
     intro: 'Forcella hat kein Konto, keine Werbung, keine Analyse und kein Tracking.',
     device: {
       title: 'Nur auf diesem Handy',
-      text: 'Routen, Aufzeichnungen, Fotos, POIs und Bewertungen. Sie sind auch in keinem Cloud-Backup: Exportiere sie, bevor du das Handy wechselst.',
+      text: 'Routen, Aufzeichnungen, Fotos, POIs und Bewertungen. Sie sind auch in keinem Cloud-Backup: Speichere in den Einstellungen ein Backup, bevor du das Handy wechselst.',
     },
     server: {
       title: 'An unseren Server',

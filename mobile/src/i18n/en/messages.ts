@@ -1,4 +1,5 @@
 import { analysis } from './analysis';
+import { backup } from './backup';
 import { common } from './common';
 import { guidance } from './guidance';
 import { hazards } from './hazards';
@@ -15,6 +16,7 @@ import { tours } from './tours';
 
 export const en = {
   analysis,
+  backup,
   common,
   guidance,
   hazards,

@@ -72,13 +72,17 @@ export const routes = {
     damagedHint:
       'Its track is damaged or needs a newer version of Forcella. It stays on your phone until you delete it.',
   },
+  moment: {
+ editNote: 'Edit note',
+ sharePhoto: 'Share photo',
+ shareFailed: 'The photo could not be shared. Try again.',
+},
   export: {
     action: 'Export GPX',
     title: 'Export',
     allPois: 'Export all POIs',
     everything: 'Export everything',
-    everythingHint:
-      'All routes and POIs as GPX, for a backup or a new phone. Photos are not included.',
+    everythingHint: 'All routes, moments and POIs as GPX, for other apps. Photos are not included.',
     failed: 'The export failed. Check your phone’s free storage and try again.',
     incomplete_one: '{{count}} damaged route is not in the export.',
     incomplete_other: '{{count}} damaged routes are not in the export.',

@@ -86,7 +86,7 @@ export const settings = {
     intro: 'Forcella has no account, no advertising, no analytics and no tracking.',
     device: {
       title: 'Only on this phone',
-      text: 'Routes, recordings, photos, POIs and ratings. They are not in cloud backups either, so export them before you change phones.',
+      text: 'Routes, recordings, photos, POIs and ratings. They are not in cloud backups either, so save a backup in Settings before you change phones.',
     },
     server: {
       title: 'Sent to our server',

@@ -89,7 +89,7 @@ export const settings: typeof english = {
     intro: 'Forcella non ha account, pubblicità, analisi né tracciamento.',
     device: {
       title: 'Solo su questo telefono',
-      text: 'Percorsi, registrazioni, foto, POI e valutazioni. Non finiscono nemmeno nei backup cloud: esportali prima di cambiare telefono.',
+      text: 'Percorsi, registrazioni, foto, POI e valutazioni. Non finiscono nemmeno nei backup cloud: salva un backup dalle impostazioni prima di cambiare telefono.',
     },
     server: {
       title: 'Inviato al nostro server',

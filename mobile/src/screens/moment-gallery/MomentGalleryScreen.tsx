@@ -1,3 +1,4 @@
+import type { Moment } from '@forcella/core/model/route';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,14 +6,16 @@ import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { StackScreenProps } from '../../navigation/screenParams';
+import { MomentNoteSheet } from './MomentNoteSheet';
 import { MomentPager } from './MomentPager';
 import { useMoments } from './useMoments';
 
 export function MomentGalleryScreen({ route: { params } }: StackScreenProps<'MomentGallery'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { moments, deleteMoment } = useMoments(params.routeId);
+  const { moments, deleteMoment, updateNote } = useMoments(params.routeId);
   const [initialMomentId, setInitialMomentId] = useState(params.momentId);
+  const [editedMoment, setEditedMoment] = useState<Moment | null>(null);
 
   const deleteAndShowNeighbour = useAsyncAction(async (momentId: string) => {
     if (!moments || !(await deleteMoment(momentId))) return;
@@ -28,11 +31,13 @@ export function MomentGalleryScreen({ route: { params } }: StackScreenProps<'Mom
         <MomentPager
           moments={moments}
           initialMomentId={initialMomentId}
+          onEdit={setEditedMoment}
           onDelete={deleteAndShowNeighbour.run}
         />
       ) : (
         <LoadingState />
       )}
+      {editedMoment && <MomentNoteSheet moment={editedMoment} onSave={updateNote} onClose={() => setEditedMoment(null)} />}
     </StackScreen>
   );
 }

@@ -1,11 +1,13 @@
 import type { Moment } from '@forcella/core/model/route';
-import { mdiTrashCanOutline } from '@mdi/js';
+import { mdiPencilOutline, mdiShareVariantOutline, mdiTrashCanOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { MomentPhoto } from '../../components/moments/MomentPhoto';
 import { Row } from '../../components/Row';
+import { useServices } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { LayoutSize } from '../../hooks/useLayoutSize';
 import { useFormatter } from '../../i18n/useFormatter';
 import { createStyleHook } from '../../styles/createStyleHook';
@@ -15,18 +17,21 @@ interface MomentPageProps {
   moment: Moment;
   caption: string;
   size: LayoutSize;
+  onEdit: () => void;
   onDelete: () => void;
 }
 
 export function MomentPage({
-  moment: { photoFileName, note, timestampMs },
+  moment: { photoFileName, note, timestampMs, isPositionUncertain },
   caption,
   size,
+  onEdit,
   onDelete,
 }: MomentPageProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatTime } = useFormatter();
+  const sharePhoto = useAsyncAction(useServices().photos.sharePhoto, t('routes.moment.shareFailed'));
   return (
     <View style={size}>
       {photoFileName === undefined ? (
@@ -41,10 +46,13 @@ export function MomentPage({
           <AppText>{note}</AppText>
         </ScrollView>
       )}
-      <Row style={styles.footer}>
+      <Row gap={0} style={styles.footer}>
         <AppText variant="detail" color="textMuted" style={styles.caption}>
-          {`${caption} · ${formatDate(timestampMs)}, ${formatTime(timestampMs)}`}
+          {`${caption}\n${formatDate(timestampMs)}, ${formatTime(timestampMs)}`}
+{isPositionUncertain && `\n${t('recording.moment.uncertain')}`}
         </AppText>
+        {photoFileName !== undefined && <IconButton icon={mdiShareVariantOutline} label={t('routes.moment.sharePhoto')} onPress={() => sharePhoto.run(photoFileName)} />}
+        <IconButton icon={mdiPencilOutline} label={t('routes.moment.editNote')} onPress={onEdit} />
         <IconButton
           icon={mdiTrashCanOutline}
           color="danger"

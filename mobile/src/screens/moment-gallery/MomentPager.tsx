@@ -7,10 +7,11 @@ import { MomentPage } from './MomentPage';
 interface MomentPagerProps {
   moments: readonly Moment[];
   initialMomentId: string;
+  onEdit: (moment: Moment) => void;
   onDelete: (momentId: string) => void;
 }
 
-export function MomentPager({ moments, initialMomentId, onDelete }: MomentPagerProps) {
+export function MomentPager({ moments, initialMomentId, onEdit, onDelete }: MomentPagerProps) {
   const { t } = useTranslation();
   const [pageSize, handleLayout] = useLayoutSize();
   const { width } = pageSize;
@@ -38,6 +39,7 @@ export function MomentPager({ moments, initialMomentId, onDelete }: MomentPagerP
                 position: index + 1,
                 total: moments.length,
               })}
+              onEdit={() => onEdit(item)}
               onDelete={() => onDelete(item.id)}
             />
           )}

@@ -1,3 +1,4 @@
+import type { Moment } from '@forcella/core/model/route';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
@@ -7,12 +8,13 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 export function useMoments(routeId: string | undefined) {
   const { t } = useTranslation();
   const { prompts, recording, routes } = useStores();
-  const [deletedIds, setDeletedIds] = useState<string[]>([]);
+  const [changedMoments, setChangedMoments] = useState<readonly Moment[]>();
   const loadMoments = useCallback(async () => {
     if (routeId !== undefined) return routes.getMoments(routeId);
     return recording.getState().session?.moments ?? [];
   }, [recording, routes, routeId]);
   const result = useAsyncValue(loadMoments);
+  const moments = changedMoments ?? (result.status === 'loaded' ? result.value : null);
 
   /** Asks first, and resolves to whether the moment was deleted. */
   async function deleteMoment(momentId: string): Promise<boolean> {
@@ -25,11 +27,15 @@ export function useMoments(routeId: string | undefined) {
     if (!isConfirmed) return false;
     if (routeId === undefined) await recording.deleteMoment(momentId);
     else await routes.deleteMoment(routeId, momentId);
-    setDeletedIds((ids) => [...ids, momentId]);
+    setChangedMoments(moments?.filter(({ id }) => id !== momentId));
     return true;
   }
 
-  const moments =
-    result.status === 'loaded' ? result.value.filter(({ id }) => !deletedIds.includes(id)) : null;
-  return { moments, deleteMoment };
+  async function updateNote({ id: momentId, photoFileName }: Moment, note: string): Promise<void> {
+    if (routeId === undefined) await recording.saveMoment({ id: momentId, note, photoFileName });
+    else await routes.updateMomentNote(routeId, momentId, note);
+    setChangedMoments(moments?.map((moment) => (moment.id === momentId ? { ...moment, note } : moment)));
+  }
+
+  return { moments, deleteMoment, updateNote };
 }

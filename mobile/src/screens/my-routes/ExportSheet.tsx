@@ -1,5 +1,8 @@
+import { mdiBackupRestore } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ExportRow } from '../../components/library/ExportRow';
+import { LinkRow } from '../../components/ListRow';
 import { ListSection } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { useServices, useStores } from '../../context/AppContext';
@@ -8,6 +11,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 
 export function ExportSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { routes, pois } = useStores();
   const routeIds = useStoreState(routes).summaries.map(({ id }) => id);
   const waypoints = useStoreState(pois).pois.slice();
@@ -28,6 +32,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
             onShared={onClose}
           />
         )}
+        <LinkRow icon={mdiBackupRestore} title={t('backup.title')} subtitle={t('backup.hint')} onPress={() => { onClose(); navigation.navigate('Backup'); }} />
       </ListSection>
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import {
+  mdiBackupRestore,
   mdiDatabaseOutline,
   mdiDownloadOutline,
   mdiScriptTextOutline,
@@ -42,6 +43,7 @@ export function SettingsScreen() {
           >
             <ProBadge />
           </LinkRow>
+          <LinkRow icon={mdiBackupRestore} title={t('backup.title')} subtitle={t('backup.hint')} onPress={() => navigation.navigate('Backup')} />
           <LinkRow
             icon={mdiDatabaseOutline}
             title={t('settings.storage.title')}

@@ -84,3 +84,32 @@ describe('shareFiles', () => {
     ]);
   });
 });
+
+describe('archives', () => {
+  const writeContent = async (append) => {
+    for (const text of ['ab', 'cde']) await append(new Uint8Array(Buffer.from(text)));
+  };
+
+  it('reads a range of the picked file, and deletes its copy afterwards', async () => {
+    phone.pickedUris = [provideFile('backup.zip', 'abcde')];
+    const file = await files.pickArchive();
+    expect([file.sizeBytes, Buffer.from(await file.readRange(1, 3)).toString()]).toEqual([5, 'bcd']);
+    await file.release();
+    expect([...phone.files.keys()].filter((path) => path.startsWith('/cache'))).toEqual([]);
+  });
+
+  it('saves the pieces where the user chooses, and keeps no copy', async () => {
+    phone.saveTarget = { uri: '/downloads/backup.zip' };
+    expect(await files.saveArchive('backup.zip', writeContent)).toBe(true);
+    expect([...phone.files]).toEqual([['/downloads/backup.zip', Buffer.from('abcde')]]);
+  });
+
+  it('reports that the user has cancelled saving', async () => {
+    expect(await files.saveArchive('backup.zip', writeContent)).toBe(false);
+  });
+
+  it('rejects when the copy to the chosen location fails', async () => {
+    phone.saveTarget = { uri: '/downloads/backup.zip', error: 'No data was copied' };
+    await expect(files.saveArchive('backup.zip', writeContent)).rejects.toThrow('No data');
+  });
+});

@@ -34,3 +34,15 @@ it('needs the camera permission on iOS only', async () => {
 it('accepts the deletion of a missing photo', async () => {
   await expect(photos.deletePhoto('missing.jpg')).resolves.toBeUndefined();
 });
+
+it('reads a range of a photo that was written in pieces', async () => {
+  await photos.writePhoto('a.jpg', (append) => append(Uint8Array.of(1, 2)).then(() => append(Uint8Array.of(3))));
+  expect([...(await photos.readPhotoRange('a.jpg', 1, 2))]).toEqual([2, 3]);
+});
+
+it('shares a copy in the cache directory, which other apps may read', async () => {
+  await photos.writePhoto('a.jpg', (append) => append(Uint8Array.of(1)));
+  await photos.sharePhoto('a.jpg');
+  expect(phone.shareOptions.url).toBe('file:///cache/exports/a.jpg');
+  expect(phone.files.get('/cache/exports/a.jpg')).toEqual(Buffer.of(1));
+});

@@ -1,5 +1,5 @@
-export type BackupErrorCode =
-  | 'cancelled'
+type BackupErrorCode =
+  | 'notWritten'
   | 'noSpace'
   | 'tooLarge'
   | 'unreadable'

@@ -14,7 +14,7 @@ export const ROUTE_WORK_BYTES = 2e6;
 export const POI_WORK_BYTES = 1000;
 
 export interface BackupDependencies
-  extends Pick<Services, 'clock' | 'createId' | 'errorLog' | 'files' | 'photos'> {
+  extends Pick<Services, 'clock' | 'createId' | 'errorLog' | 'files' | 'photos' | 'visibility'> {
   storage: DocumentStorage;
   routes: RouteStore;
   pois: PoiStore;
@@ -37,6 +37,10 @@ export interface TaskOptions {
 
 export type ReportWork = (workBytes: number) => void;
 
+export function checkNotAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('signal was aborted');
+}
+
 /** The returned function throws once `signal` is aborted. */
 export function createProgressReporter(
   totalWorkBytes: number,
@@ -45,7 +49,7 @@ export function createProgressReporter(
   let finishedBytes = 0;
   let reportedPercent = 0;
   return (workBytes) => {
-    if (signal?.aborted) throw new BackupError('cancelled');
+    checkNotAborted(signal);
     finishedBytes += workBytes;
     const percent = Math.floor((100 * finishedBytes) / totalWorkBytes);
     if (!(percent > reportedPercent)) return;

@@ -9,7 +9,7 @@ import { DEFAULT_SETTINGS, type Settings } from '../settings/settingsStore';
 import { RATINGS_PREFIX } from '../tours/ratingStore';
 import { getPhotoPath, getPoiListPath, getRouteRecordPath, getTrackPath, poiListSchema, POIS_PER_ENTRY, routeRecordSchema, type RouteRecord } from './backupFormat';
 import type { BackupReader } from './backupReader';
-import type { BackupDependencies } from './backupTask';
+import { checkNotAborted, type BackupDependencies } from './backupTask';
 import type { ArchiveEntry } from './zipArchive';
 
 export interface NewRoute {
@@ -54,13 +54,14 @@ async function hasReadableCopy(record: RouteRecord, routes: RouteStore): Promise
   return false;
 }
 
-async function planRoutes(backup: BackupReader, dependencies: BackupDependencies) {
+async function planRoutes(backup: BackupReader, dependencies: BackupDependencies, signal?: AbortSignal) {
   const { routes, photos, createId } = dependencies;
   const allocateId = createNameAllocator(await listIds(dependencies, SUMMARY_PREFIX), createId);
   const storedPhotoNames = (await photos.listPhotos()).map(({ fileName }) => fileName);
   const allocatePhotoName = createNameAllocator(storedPhotoNames, createId);
   const newRoutes: NewRoute[] = [];
   for (let index = 0; index < backup.manifest.routeCount; index++) {
+    checkNotAborted(signal);
     const record = await backup.readJson(getRouteRecordPath(index), routeRecordSchema);
     if (await hasReadableCopy(record, routes)) continue;
     record.summary.id = allocateId(record.summary.id);
@@ -101,11 +102,11 @@ function planSettings(archivedSettings: Partial<Settings>, settings: Settings): 
 }
 
 /** Finds what the backup has and this phone lacks. It writes nothing. */
-export async function planRestore(backup: BackupReader, dependencies: BackupDependencies) {
+export async function planRestore(backup: BackupReader, dependencies: BackupDependencies, signal?: AbortSignal) {
   await Promise.all([dependencies.routes.load(), dependencies.pois.load()]);
   const ratedTourIds = new Set(await listIds(dependencies, RATINGS_PREFIX));
   return {
-    routes: await planRoutes(backup, dependencies),
+    routes: await planRoutes(backup, dependencies, signal),
     pois: await planPois(backup, dependencies),
     ratings: backup.manifest.ratings.filter(({ tourId }) => !ratedTourIds.has(tourId)),
     settings: planSettings(backup.manifest.settings, dependencies.settings.getState()),

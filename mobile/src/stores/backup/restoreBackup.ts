@@ -92,7 +92,7 @@ async function restoreFile(
 ): Promise<RestoreResult> {
   const { ratings, settings, photos, files, errorLog } = dependencies;
   const backup = await openBackup(file);
-  const plan = await planRestore(backup, dependencies);
+  const plan = await planRestore(backup, dependencies, options.signal);
   const photoFiles = plan.routes.flatMap((route) => route.photoFiles);
   const photoBytes = sumValues(photoFiles.map(({ entry }) => entry.sizeBytes));
   const pointCount = sumValues(plan.routes.map(({ record }) => record.pointCount));

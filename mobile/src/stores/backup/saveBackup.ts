@@ -33,9 +33,10 @@ async function writeRoute(writer: BackupWriter, route: StoredRoute, index: numbe
   const { name, track, moments } = route;
   const gpxParts = await runInSlices(writeGpx({ routes: [route], waypoints: [] }));
   await writer.addText(getTrackPath(index, name), gpxParts);
-  const record = { summary: route, content: route, moments, photoFileNames, pointCount: track.length };
+  const content = { ...route, waypoints: [...route.waypoints] };
+  const record = { summary: route, content, moments: [...moments], photoFileNames, pointCount: track.length };
   // The schema picks the fields of the summary and of the content.
-  await writer.addJson(getRouteRecordPath(index), routeRecordSchema, routeRecordSchema.parse(record));
+  await writer.addJson(getRouteRecordPath(index), routeRecordSchema, record);
 }
 
 async function writeRoutes(
@@ -90,9 +91,21 @@ async function writePhotos(
   }
 }
 
+/** Android lets no app in the background open a system dialog. */
+function waitUntilVisible(visibility: BackupDependencies['visibility']): Promise<void> {
+  return new Promise((resolve) => {
+    if (visibility.getState()) return resolve();
+    const unsubscribe = visibility.subscribe((isVisible) => {
+      if (!isVisible) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 /** Writes the library into one ZIP file. Resolves to `null` when the user does not save that. */
 export async function saveBackup(
-  { storage, routes, pois, settings, photos, files, clock }: BackupDependencies,
+  { storage, routes, pois, settings, photos, files, clock, visibility }: BackupDependencies,
   options: TaskOptions = {},
 ): Promise<BackupResult | null> {
   await Promise.all([routes.load(), pois.load()]);
@@ -126,6 +139,7 @@ export async function saveBackup(
     await writer.close();
     result.routeCount = routeCount;
     result.unreadableCount += unreadableCount;
+    await waitUntilVisible(visibility);
   });
   return isSaved ? result : null;
 }

@@ -1,0 +1,63 @@
+import { readFile } from 'node:fs/promises';
+import { createGpxText, createGpxWaypoint } from '@forcella/test/builders/gpx';
+import { readSampleTrack } from '../../sample-region/readSampleTrack';
+import type { Scene } from '../scene';
+
+const track = readSampleTrack();
+const faultyTrack = track.map((point, index) => {
+  if (index === 40) return { lat: 0, lon: 0 };
+  return index % 50 === 0 ? { ...point, ele: 0 } : point;
+});
+const LIBRARY_TEXT = createGpxText({
+  routes: [
+    { name: 'Lärchenhütte', track: faultyTrack },
+    { name: 'Evening walk', track: track.slice(0, 100) },
+  ],
+  waypoints: [createGpxWaypoint()],
+});
+
+export const scene: Scene = {
+  async run({ phone, t, capture }) {
+    const openBackupScreen = async () => {
+      await phone.tap(t('common.tabs.settings'));
+      await phone.tap(new RegExp(t('backup.hint')));
+    };
+    const restoreFile = (content: string | Buffer) =>
+      phone.pickFiles(new RegExp(`^${t('backup.restore.action')}`), [{ name: 'backup.zip', content }]);
+
+    await phone.tap(t('common.tabs.myRoutes'));
+    await phone.pickFiles(t('routes.import.action'), [{ name: 'Tours.gpx', content: LIBRARY_TEXT }]);
+    await phone.waitForText(t('routes.import.skipped.title'));
+    await capture('import-skipped-values');
+    await phone.tap(t('common.ok'));
+
+    await openBackupScreen();
+    await capture('backup');
+    const download = phone.page.waitForEvent('download');
+    await phone.tap(t('backup.save.action'));
+    const archive = await readFile(await (await download).path());
+    await phone.waitForText(t('backup.save.finished'));
+    await capture('backup-saved');
+    await phone.tap(t('common.ok'));
+
+    await restoreFile(archive.subarray(0, -100));
+    await phone.waitForText(t('backup.restore.failed'));
+    await capture('backup-not-restored');
+    await phone.tap(t('common.ok'));
+
+    await phone.page.evaluate(() => {
+      const { routes } = window.forcella.stores;
+      return Promise.all(routes.getState().summaries.map(({ id }) => routes.deleteRoute(id)));
+    });
+    await restoreFile(archive);
+    await phone.waitForText(t('backup.restore.finished'));
+    await capture('backup-restored');
+    await phone.tap(t('common.ok'));
+
+    await phone.page.evaluate(
+      `forcella.services.files.saveArchive = (_, write, count = 0) => write(() => new Promise((done) => ++count < 12 && done())); 0`,
+    );
+    await phone.tap(t('backup.save.action'));
+    await capture('backup-running');
+  },
+};

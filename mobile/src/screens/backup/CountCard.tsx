@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { FigureGrid } from '../../components/FigureGrid';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { ItemCounts } from '../../stores/backup/backupTask';
+
+const COUNT_KEYS = ['routeCount', 'photoCount', 'poiCount', 'ratingCount'] as const;
+
+export function CountCard({ counts, photoBytes = 0 }: { counts: ItemCounts; photoBytes?: number }) {
+  const { t } = useTranslation();
+  const { formatBytes, formatNumber } = useFormatter();
+  const figures = COUNT_KEYS.map((key) => {
+    const size = key === 'photoCount' && photoBytes > 0 ? ` · ${formatBytes(photoBytes)}` : '';
+    return { label: t(`backup.${key}`, { count: counts[key] }) + size, value: formatNumber(counts[key]) };
+  });
+  return (
+    <Card>
+      <FigureGrid figures={figures} />
+    </Card>
+  );
+}

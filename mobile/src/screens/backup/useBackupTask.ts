@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices, useStores } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { BackupError } from '../../stores/backup/backupError';
+import { restoreBackup, type RestoreResult } from '../../stores/backup/restoreBackup';
+import { saveBackup, type BackupResult } from '../../stores/backup/saveBackup';
+
+export type TaskKind = 'save' | 'restore';
+
+export type SettledTask = { kind: TaskKind } & (
+  | { status: 'finished'; result: BackupResult | RestoreResult }
+  | { status: 'failed'; error: unknown }
+);
+type Task = SettledTask | { kind: TaskKind; status: 'running'; progress: number };
+
+/** Runs one backup or restore at a time. `task` is `null` again after a cancellation. */
+export function useBackupTask() {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { storage, routes, pois, settings, tours, prompts } = useStores();
+  const [task, setTask] = useState<Task | null>(null);
+  const abortControllerRef = useRef<AbortController>(null);
+
+  const start = useAsyncAction(async (kind: TaskKind) => {
+    const dependencies = { ...services, storage, routes, pois, settings, ratings: tours.ratings };
+    const onProgress = (progress: number) => setTask({ kind, status: 'running', progress });
+    const runTask = kind === 'save' ? saveBackup : restoreBackup;
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    onProgress(0);
+    try {
+      const result = await runTask(dependencies, { onProgress, signal });
+      setTask(result && { kind, status: 'finished', result });
+    } catch (error) {
+      if (signal.aborted) return setTask(null);
+      const cause = error instanceof BackupError ? error.details.cause : undefined;
+      services.errorLog.logError('backup.run', cause ?? error);
+      setTask({ kind, status: 'failed', error });
+    }
+  });
+
+  // A tap beside the sheet must not throw away minutes of work.
+  const cancel = useAsyncAction(async () => {
+    const isConfirmed = await prompts.confirm({
+      title: t('backup.stop.title'),
+      message: t('backup.stop.message'),
+      confirmLabel: t('backup.stop.action'),
+    });
+    if (isConfirmed) abortControllerRef.current?.abort();
+  });
+
+  return { task, startTask: start.run, cancelTask: cancel.run, dismissTask: () => setTask(null) };
+}

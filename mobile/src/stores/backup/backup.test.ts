@@ -1,0 +1,316 @@
+import { ACTIVITIES } from '@forcella/core/model/activity';
+import { POI_CATEGORIES } from '@forcella/core/model/poi';
+import { ROUTE_TYPES } from '@forcella/core/model/route';
+import { openBackupLibrary } from '@forcella/test/builders/backup';
+import { createGpxWaypoint } from '@forcella/test/builders/gpx';
+import { killAtEveryWrite } from '@forcella/test/builders/killPoints';
+import { createRouteInput } from '@forcella/test/builders/library';
+import { flushPromises, launchStores } from '@forcella/test/builders/stores';
+import { createTrack, ORIGIN } from '@forcella/test/builders/track';
+import { trackArbitrary } from '@forcella/test/builders/trackArbitrary';
+import { createIncomingFile } from '@forcella/test/fakes/fakeFiles';
+import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
+import { createFakePhotos } from '@forcella/test/fakes/fakePhotos';
+import { createFakeServices } from '@forcella/test/fakes/fakeServices';
+import version1Records from '@forcella/test/fixtures/storage-version-1.json';
+import { configure } from '@zip.js/zip.js';
+import fc from 'fast-check';
+import { unzipSync, zipSync } from 'fflate';
+import { restoreBackup } from './restoreBackup';
+import { saveBackup } from './saveBackup';
+
+// A killed restore never frees its slot in zip.js's pool, which all simulated processes share.
+configure({ maxWorkers: 10_000 });
+
+const LONG_TRACK = createTrack([[0, 0, 1000], [0, 1000, 1100]], 1);
+const CONTENT = {
+  routes: [
+    createRouteInput({ id: 'plan', name: 'Plan' }),
+    createRouteInput({
+      id: 'outing',
+      name: 'Hütte / 🏔',
+      type: 'recorded',
+      track: LONG_TRACK,
+      moments: [{ note: 'Ibex', photoBytes: Buffer.from('photo of an ibex') }],
+    }),
+  ],
+  pois: [createGpxWaypoint()],
+  ratings: [['t1', 4]],
+  settings: { units: 'imperial', locale: 'it' },
+};
+const MANIFEST_PATH = 'forcella-backup.json';
+const TRACK_PATH = 'routes/0001 Hütte _ 🏔.gpx';
+const RECORD_PATH = 'data/route-0001.json';
+const PHOTO_PATH = 'photos/photo-1.jpg';
+
+async function createLibrary({ routes = [], pois = [], ratings = [], settings = {} }, records?) {
+  const library = await openBackupLibrary(records);
+  let momentCount = 0;
+  for (const route of routes) {
+    const moments = [];
+    for (const { photoBytes, note } of route.moments ?? []) {
+      const id = String(++momentCount);
+      const photoFileName = photoBytes ? `photo-${id}.jpg` : undefined;
+      if (photoBytes) await library.photos.writePhoto(photoFileName, (append) => append(photoBytes));
+      moments.push({ ...ORIGIN, id, timestampMs: momentCount, note, photoFileName });
+    }
+    library.clock.setTimestampMs(library.clock.getTimestampMs() + 60_000);
+    const { id } = await library.routes.saveRoute({ ...route, moments });
+    if (route.isVisibleOnMap) await library.routes.updateRoute(id, { isVisibleOnMap: true });
+  }
+  for (const poi of pois) await library.pois.savePoi(poi);
+  for (const [tourId, stars] of ratings) await library.ratings.setRating(tourId, stars);
+  await library.settings.update(settings);
+  return library;
+}
+
+/** Returns all that the user can see, without the fields that only describe the storage. */
+async function readLibrary({ routes, pois, ratings, settings, photos }) {
+  const readRoute = async ({ id }) => ({ ...(await routes.getRoute(id)).value, contentRevision: 0, momentIds: [] });
+  const readPhoto = async ({ fileName, sizeBytes }) => [
+    fileName,
+    Buffer.from(await photos.readPhotoRange(fileName, 0, sizeBytes)).toString('latin1'),
+  ];
+  return {
+    routes: await Promise.all(routes.getState().summaries.map(readRoute)),
+    pois: pois.getState().pois,
+    ratings: ratings.getState(),
+    settings: { ...settings.getState(), hasRequestedBackgroundAccess: false },
+    photos: new Map(await Promise.all((await photos.listPhotos()).map(readPhoto))),
+  };
+}
+
+async function readAfterLaunch(storage, photos) {
+  const services = { ...createFakeServices(), storage, photos };
+  services.connectivity.setState(false);
+  const { stores } = await launchStores(services);
+  return readLibrary({ ...stores, ratings: stores.tours.ratings, photos });
+}
+
+async function createArchive(library) {
+  await saveBackup(library);
+  return library.files.savedArchives.at(-1).bytes;
+}
+
+function restoreArchive(library, bytes, options?) {
+  library.files.archiveToPick = bytes;
+  return restoreBackup(library, options);
+}
+
+/** Expects an empty library after a kill at any write, and the whole of `source` after no kill. */
+async function expectAtomicRoundTrip(source) {
+  const bytes = await createArchive(source);
+  const photoServices = [];
+  const storages = await killAtEveryWrite(createFakeKeyValueStorage(), async (records) => {
+    const photos = createFakePhotos();
+    photoServices.push(photos);
+    // An empty removal makes each piece of a photo a kill point too.
+    const writePhoto = (fileName, writeContent) =>
+      photos.writePhoto(fileName, (append) => writeContent((piece) => records.removeMany([]).then(() => append(piece))));
+    await restoreArchive(await openBackupLibrary(records, { ...photos, writePhoto }), bytes);
+  });
+  const empty = await readLibrary(await openBackupLibrary());
+  for (const [index, storage] of storages.entries()) {
+    const expected = index === storages.length - 1 ? await readLibrary(source) : empty;
+    expect(await readAfterLaunch(storage, photoServices[index])).toEqual(expected);
+  }
+}
+
+let source;
+let archive;
+
+beforeAll(async () => {
+  source = await createLibrary(CONTENT);
+  archive = await createArchive(source);
+});
+
+const mapEntries = (convertEntry) => zipSync(Object.fromEntries(Object.entries(unzipSync(archive)).flatMap(convertEntry)));
+const removeEntry = (path) => mapEntries((entry) => (entry[0] === path ? [] : [entry]));
+const replaceText = (editedPath, pattern, replacement) =>
+  mapEntries(([path, bytes]) => [
+    [path, path === editedPath ? Buffer.from(Buffer.from(bytes).toString().replace(pattern, replacement)) : bytes],
+  ]);
+
+describe('onto an empty phone, with a kill at every write', () => {
+  it('restores any library whole or not at all', async () => {
+    const note = fc.string({ unit: 'binary', maxLength: 12 });
+    const name = note.map((text) => `A${text}`);
+    const listOf = (fields) => fc.array(fc.record(fields), { maxLength: 3 });
+    const position = { lat: fc.nat(90), lon: fc.nat(180) };
+    const content = fc.record({
+      routes: listOf({
+        name,
+        type: fc.constantFrom(...ROUTE_TYPES),
+        activity: fc.constantFrom(...ACTIVITIES),
+        track: trackArbitrary,
+        sourceTourId: fc.option(name, { nil: undefined }),
+        isVisibleOnMap: fc.boolean(),
+        waypoints: listOf({ ...position, routed: fc.boolean(), trackIndex: fc.nat(1) }),
+        moments: listOf({ note, photoBytes: fc.option(fc.uint8Array()) }),
+      }),
+      pois: listOf({ ...position, name, note, category: fc.constantFrom(...POI_CATEGORIES) }),
+      ratings: fc.array(fc.tuple(fc.uuid(), fc.integer({ min: 1, max: 5 })), { maxLength: 3 }),
+      settings: fc.record({ locale: fc.constantFrom('system', 'de'), keepScreenOn: fc.boolean() }),
+    });
+    const property = fc.asyncProperty(content, async (value) => expectAtomicRoundTrip(await createLibrary(value)));
+    await fc.assert(property, { seed: 1, numRuns: 15 });
+  });
+
+  it('restores the library of format version 1 whole or not at all', async () => {
+    const library = await openBackupLibrary(createFakeKeyValueStorage(Object.entries(version1Records)));
+    await library.photos.writePhoto('ibex.jpg', (append) => append(new Uint8Array(300_000).fill(7)));
+    await expectAtomicRoundTrip(library);
+  });
+});
+
+describe('saving', () => {
+  it('writes tracks and POIs as GPX that imports without the backup', async () => {
+    const { gpxImport } = await openBackupLibrary();
+    const entries = unzipSync(archive);
+    const toFile = (path) => createIncomingFile(path, Buffer.from(entries[path]).toString());
+    await gpxImport.importFiles([TRACK_PATH, 'POIs.gpx'].map(toFile));
+    expect(gpxImport.getState().importedItems).toEqual({ routeIds: [expect.any(String)], poiCount: 1 });
+  });
+
+  it('counts a damaged route and a missing photo, and saves the rest', async () => {
+    const records = createFakeKeyValueStorage();
+    const library = await createLibrary(CONTENT, records);
+    records.entries.set('document/routes/contents/plan/1', '{');
+    await library.photos.deletePhoto('photo-1.jpg');
+    expect(await saveBackup(library)).toMatchObject({ routeCount: 1, unreadableCount: 2 });
+    const result = await restoreArchive(await openBackupLibrary(), library.files.savedArchives[0].bytes);
+    expect(result).toMatchObject({ routeCount: 1, photoCount: 0, poiCount: 1 });
+  });
+
+  it('refuses to start without room for the photos', async () => {
+    const library = await createLibrary(CONTENT);
+    library.files.freeSpaceBytes = 1e6;
+    await expect(saveBackup(library)).rejects.toMatchObject({ code: 'noSpace' });
+  });
+
+  it('opens the save dialog only once the app is visible', async () => {
+    const library = await openBackupLibrary();
+    library.visibility.setState(false);
+    const saving = saveBackup(library);
+    await flushPromises();
+    expect(library.files.savedArchives).toEqual([]);
+    library.visibility.setState(true);
+    expect(await saving).toMatchObject({ routeCount: 0 });
+  });
+});
+
+describe('merging', () => {
+  it('adds nothing twice, and keeps later edits', async () => {
+    const library = await openBackupLibrary();
+    await restoreArchive(library, archive);
+    await library.routes.updateRoute('plan', { name: 'Renamed' });
+    await library.ratings.setRating('t1', 2);
+    const expected = await readLibrary(library);
+    expect(Object.values(await restoreArchive(library, archive))).toEqual([0, 0, 0, 0, 0]);
+    expect(await readLibrary(library)).toEqual(expected);
+  });
+
+  it('recognizes a route and a POI that have other ids on this phone', async () => {
+    const library = await createLibrary({ routes: [createRouteInput({ name: 'Plan' })], pois: CONTENT.pois });
+    expect(await restoreArchive(library, archive)).toMatchObject({ routeCount: 1, poiCount: 0 });
+  });
+
+  it('keeps a setting that was changed on this phone, and takes the others', async () => {
+    const library = await createLibrary({ settings: { locale: 'de' } });
+    await restoreArchive(library, archive);
+    expect(library.settings.getState()).toMatchObject({ locale: 'de', units: 'imperial' });
+  });
+
+  it('overwrites no photo of the same name', async () => {
+    const moments = [{ note: '', photoBytes: Buffer.from('own photo') }];
+    const library = await createLibrary({ routes: [createRouteInput({ moments })] });
+    await restoreArchive(library, archive);
+    const { photos } = await readLibrary(library);
+    const [{ photoFileName }] = await library.routes.getMoments('outing');
+    expect([photos.get('photo-1.jpg'), photos.get(photoFileName)]).toEqual(['own photo', 'photo of an ibex']);
+  });
+
+  it.each(['summaries/plan', 'contents/plan/1'])('brings back once a route whose %s is damaged', async (name) => {
+    const records = createFakeKeyValueStorage();
+    await createLibrary(CONTENT, records);
+    records.entries.set(`document/routes/${name}`, '{');
+    const library = await openBackupLibrary(records);
+    expect(await restoreArchive(library, archive)).toMatchObject({ routeCount: 1 });
+    expect(await restoreArchive(library, archive)).toMatchObject({ routeCount: 0 });
+  });
+});
+
+it.each([
+  ['Finder', (path) => [`Backup/${path.normalize('NFD')}`, `__MACOSX/Backup/._${path}`]],
+  ['PowerShell', (path) => [`Backup\\${path.replace('/', '\\').replace('🏔', '??')}`]],
+])('restores a backup that was unpacked and zipped again with %s', async (_, getPaths) => {
+  const library = await openBackupLibrary();
+  await restoreArchive(library, mapEntries(([path, bytes]) => getPaths(path).map((name) => [name, bytes])));
+  expect(await readLibrary(library)).toEqual(await readLibrary(source));
+});
+
+describe('a restore that fails', () => {
+  async function expectNoChange(runRestore, expectedError) {
+    const records = createFakeKeyValueStorage();
+    const library = await createLibrary({ settings: { keepScreenOn: true } }, records);
+    const expected = [await readLibrary(library), new Map(records.entries)];
+    await expect(runRestore(library, records)).rejects.toMatchObject(expectedError);
+    expect([await readLibrary(library), records.entries]).toEqual(expected);
+  }
+
+  /** Sets the uncompressed size in the central directory, which precedes the name by 22 bytes. */
+  function declareSize(path, sizeBytes) {
+    const bytes = Buffer.from(archive);
+    bytes.writeUInt32LE(sizeBytes, bytes.lastIndexOf(path) - 22);
+    return new Uint8Array(bytes);
+  }
+
+  function changePhotoByte() {
+    const bytes = archive.slice();
+    bytes[Buffer.from(archive).indexOf('of an ibex')]++;
+    return bytes;
+  }
+
+  it.each([
+    ['a text file', 'notZip', () => new Uint8Array(100).fill(65)],
+    ['a cut-off archive', 'notZip', () => archive.slice(0, -40)],
+    ['another ZIP file', 'notBackup', () => removeEntry(MANIFEST_PATH)],
+    ['a path outside the archive', 'notBackup', () => mapEntries(([path, bytes]) => [[`../${path}`, bytes]])],
+    ['a newer format', 'newerVersion', () => replaceText(MANIFEST_PATH, '"version":1', '"version":2')],
+    ['a changed byte in a photo', 'damaged', changePhotoByte],
+    ['a missing photo', 'damaged', () => removeEntry(PHOTO_PATH)],
+    ['a missing second track', 'damaged', () => removeEntry('routes/0002 Plan.gpx')],
+    ['a track that has lost a point', 'damaged', () => replaceText(TRACK_PATH, /<trkpt.*/, '')],
+    ['a photo name with a directory', 'damaged', () => replaceText(RECORD_PATH, /photo-1/g, '../photo-1')],
+    ['an entry that inflates past its size', 'damaged', () => declareSize(TRACK_PATH, 100)],
+    ['a track of a gigabyte', 'tooLarge', () => declareSize(TRACK_PATH, 1e9)],
+  ])('refuses %s as %s and changes nothing', (_, code, createBytes) =>
+    expectNoChange((library) => restoreArchive(library, createBytes()), { code }),
+  );
+
+  it.each([0, 1, 2, 3, 4])('changes nothing when the disk is full after %i writes', (writeCount) =>
+    expectNoChange(
+      (library, records) => {
+        records.fillDiskAfterWrites(writeCount);
+        return restoreArchive(library, archive);
+      },
+      { message: expect.stringContaining('SQLITE_FULL') },
+    ),
+  );
+
+  it('does not blame the archive for a photo that cannot be written', () =>
+    expectNoChange(
+      ({ photos, ...library }) => {
+        const writePhoto = (fileName, writeContent) =>
+          photos.writePhoto(fileName, () => writeContent(() => Promise.reject(new Error('ENOSPC'))));
+        return restoreArchive({ ...library, photos: { ...photos, writePhoto } }, archive);
+      },
+      { message: 'ENOSPC' },
+    ));
+
+  it('changes nothing when it is stopped halfway', () => {
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    return expectNoChange((library) => restoreArchive(library, archive, options), { message: 'signal was aborted' });
+  });
+});
