@@ -78,7 +78,8 @@ const phone = {
   },
 };
 
-const createCancellationError = () => Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
+const createCancellationError = () =>
+  Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
 
 function resetPhone() {
   ReactNative.AppState.currentState = 'active';
@@ -227,8 +228,7 @@ Object.assign(ReactNative.NativeModules, {
   RNFSManager: { ...LEGACY_EMITTER, ...createFileSystemModule(phone) },
   RNDocumentPicker: {
     async pick() {
-      if (phone.pickedUris.length === 0)
-        throw createCancellationError();
+      if (phone.pickedUris.length === 0) throw createCancellationError();
       return phone.pickedUris.map((uri) => ({ uri }));
     },
     saveDocument: async (options) => options,

@@ -1,4 +1,9 @@
-import type { IncomingFile, OutgoingFiles, PickedArchive, WriteContent } from '@forcella/mobile/src/services/files/fileService';
+import type {
+  IncomingFile,
+  OutgoingFiles,
+  PickedArchive,
+  WriteContent,
+} from '@forcella/mobile/src/services/files/fileService';
 import { collectBytes, createMemoryFile } from '@forcella/mobile/src/services/files/memoryFile';
 import { createEmitter } from '@forcella/mobile/src/stores/observable';
 
@@ -27,7 +32,12 @@ export function createFakeFiles() {
     watchOpenedFiles: openedFiles.subscribe,
     pickFiles: (): Promise<IncomingFile[]> => Promise.resolve(files.filesToPick.splice(0)),
     pickArchive: (): Promise<PickedArchive | null> =>
-      Promise.resolve(files.archiveToPick && { ...createMemoryFile(files.archiveToPick), release: () => Promise.resolve() }),
+      Promise.resolve(
+        files.archiveToPick && {
+          ...createMemoryFile(files.archiveToPick),
+          release: () => Promise.resolve(),
+        },
+      ),
     async saveArchive(name: string, writeContent: WriteContent) {
       files.savedArchives.push({ name, bytes: await collectBytes(writeContent) });
       return true;

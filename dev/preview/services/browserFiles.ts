@@ -27,7 +27,10 @@ export function createBrowserFiles() {
     async pickArchive(): Promise<PickedArchive | null> {
       const file = (await openFileDialog({})).at(0);
       if (!file) return null;
-      return { ...toIncomingFile(file), readRange: (offset, length) => readBlobRange(file, offset, length) };
+      return {
+        ...toIncomingFile(file),
+        readRange: (offset, length) => readBlobRange(file, offset, length),
+      };
     },
     async saveArchive(name: string, writeContent: WriteContent) {
       downloadFile(new File([await collectBytes(writeContent)], name));

@@ -31,8 +31,10 @@ export async function createBrowserPhotos(): Promise<PhotoService> {
       return { status: 'saved', fileName };
     },
     getPhotoUri: (fileName) => uris.get(fileName) ?? '',
-    readPhotoRange: async (fileName, offset, length) => readBlobRange(await readPhoto(fileName), offset, length),
-    writePhoto: async (fileName, writeContent) => storePhoto(fileName, new File([await collectBytes(writeContent)], fileName)),
+    readPhotoRange: async (fileName, offset, length) =>
+      readBlobRange(await readPhoto(fileName), offset, length),
+    writePhoto: async (fileName, writeContent) =>
+      storePhoto(fileName, new File([await collectBytes(writeContent)], fileName)),
     sharePhoto: async (fileName) => downloadFile(await readPhoto(fileName)),
     deletePhoto: (fileName) => del(fileName, store),
     listPhotos: async () =>

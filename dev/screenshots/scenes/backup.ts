@@ -23,10 +23,14 @@ export const scene: Scene = {
       await phone.tap(new RegExp(t('backup.hint')));
     };
     const restoreFile = (content: string | Buffer) =>
-      phone.pickFiles(new RegExp(`^${t('backup.restore.action')}`), [{ name: 'backup.zip', content }]);
+      phone.pickFiles(new RegExp(`^${t('backup.restore.action')}`), [
+        { name: 'backup.zip', content },
+      ]);
 
     await phone.tap(t('common.tabs.myRoutes'));
-    await phone.pickFiles(t('routes.import.action'), [{ name: 'Tours.gpx', content: LIBRARY_TEXT }]);
+    await phone.pickFiles(t('routes.import.action'), [
+      { name: 'Tours.gpx', content: LIBRARY_TEXT },
+    ]);
     await phone.waitForText(t('routes.import.skipped.title'));
     await capture('import-skipped-values');
     await phone.tap(t('common.ok'));

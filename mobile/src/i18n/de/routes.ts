@@ -77,16 +77,17 @@ export const routes: typeof english = {
       'Ihr Track ist beschädigt oder braucht eine neuere Version von Forcella. Sie bleibt auf deinem Handy, bis du sie löschst.',
   },
   moment: {
- editNote: 'Notiz bearbeiten',
- sharePhoto: 'Foto teilen',
- shareFailed: 'Das Foto ließ sich nicht teilen. Versuch es noch einmal.',
-},
+    editNote: 'Notiz bearbeiten',
+    sharePhoto: 'Foto teilen',
+    shareFailed: 'Das Foto ließ sich nicht teilen. Versuch es noch einmal.',
+  },
   export: {
     action: 'GPX exportieren',
     title: 'Exportieren',
     allPois: 'Alle POIs exportieren',
     everything: 'Alles exportieren',
-    everythingHint: 'Alle Routen, Momente und POIs als GPX, für andere Apps. Fotos sind nicht enthalten.',
+    everythingHint:
+      'Alle Routen, Momente und POIs als GPX, für andere Apps. Fotos sind nicht enthalten.',
     failed:
       'Der Export hat nicht geklappt. Prüfe den freien Speicher deines Handys und versuch es noch einmal.',
     incomplete_one: '{{count}} beschädigte Route fehlt im Export.',

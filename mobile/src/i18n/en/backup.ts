@@ -2,12 +2,18 @@ export const backup = {
   title: 'Backup',
   hint: 'Save or restore everything, with photos',
   heading: 'Everything in one file',
-  intro: 'Forcella has no account and no cloud. Save a backup now and then, and keep it somewhere other than this phone.',
-  footnote: 'A backup is a ZIP file whose GPX tracks and photos also open without Forcella. It includes your settings, but no offline maps.',
-  routeCount_one: 'Route', routeCount_other: 'Routes',
-  photoCount_one: 'Photo', photoCount_other: 'Photos',
-  poiCount_one: 'POI', poiCount_other: 'POIs',
-  ratingCount_one: 'Rating', ratingCount_other: 'Ratings',
+  intro:
+    'Forcella has no account and no cloud. Save a backup now and then, and keep it somewhere other than this phone.',
+  footnote:
+    'A backup is a ZIP file whose GPX tracks and photos also open without Forcella. It includes your settings, but no offline maps.',
+  routeCount_one: 'Route',
+  routeCount_other: 'Routes',
+  photoCount_one: 'Photo',
+  photoCount_other: 'Photos',
+  poiCount_one: 'POI',
+  poiCount_other: 'POIs',
+  ratingCount_one: 'Rating',
+  ratingCount_other: 'Ratings',
   keepOpen: 'Keep Forcella open. With many photos this takes a few minutes.',
   unchanged: 'Nothing on this phone has changed.',
   save: {
@@ -16,8 +22,10 @@ export const backup = {
     finished: 'Backup saved',
     failed: 'Backup not saved',
     result: 'Keep a copy on a computer or in your cloud storage.',
-    incomplete_one: '{{count}} item cannot be read on this phone and is not in the backup. Keep your older backups.',
-    incomplete_other: '{{count}} items cannot be read on this phone and are not in the backup. Keep your older backups.',
+    incomplete_one:
+      '{{count}} item cannot be read on this phone and is not in the backup. Keep your older backups.',
+    incomplete_other:
+      '{{count}} items cannot be read on this phone and are not in the backup. Keep your older backups.',
   },
   restore: {
     action: 'Restore a backup',
@@ -38,11 +46,13 @@ export const backup = {
     noSpace: 'There is not enough storage. Free up {{size}} on your phone and try again.',
     notWritten: 'The data could not be written. Free up some storage and try again.',
     tooLarge: 'The backup is too large for Forcella at “{{path}}”. Please write to support.',
-    unreadable: 'The file could not be opened. Download it to your phone, check your free storage and try again.',
+    unreadable:
+      'The file could not be opened. Download it to your phone, check your free storage and try again.',
     notZip: 'This is not a complete ZIP file. Choose your backup, or copy it to this phone again.',
     notBackup: 'This ZIP file is not a Forcella backup. Import single GPX files in My Routes.',
     encrypted: 'This ZIP file has a password. Unpack it and zip it again without one.',
     newerVersion: 'This backup comes from a newer version of Forcella. Update the app first.',
-    damaged: '“{{path}}” in this backup is damaged or missing. Copy the backup again, or use an older one.',
+    damaged:
+      '“{{path}}” in this backup is damaged or missing. Copy the backup again, or use an older one.',
   },
 };

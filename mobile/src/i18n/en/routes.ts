@@ -73,10 +73,10 @@ export const routes = {
       'Its track is damaged or needs a newer version of Forcella. It stays on your phone until you delete it.',
   },
   moment: {
- editNote: 'Edit note',
- sharePhoto: 'Share photo',
- shareFailed: 'The photo could not be shared. Try again.',
-},
+    editNote: 'Edit note',
+    sharePhoto: 'Share photo',
+    shareFailed: 'The photo could not be shared. Try again.',
+  },
   export: {
     action: 'Export GPX',
     title: 'Export',

@@ -4,12 +4,18 @@ export const backup: typeof english = {
   title: 'Backup',
   hint: 'Salva o ripristina tutto, foto comprese',
   heading: 'Tutto in un solo file',
-  intro: 'Forcella non ha account né cloud. Ogni tanto salva un backup e conservalo anche fuori da questo telefono.',
-  footnote: 'Il backup è un file ZIP: le tracce GPX e le foto si aprono anche senza Forcella. Contiene le tue impostazioni, ma non le mappe offline.',
-  routeCount_one: 'Percorso', routeCount_other: 'Percorsi',
-  photoCount_one: 'Foto', photoCount_other: 'Foto',
-  poiCount_one: 'POI', poiCount_other: 'POI',
-  ratingCount_one: 'Valutazione', ratingCount_other: 'Valutazioni',
+  intro:
+    'Forcella non ha account né cloud. Ogni tanto salva un backup e conservalo anche fuori da questo telefono.',
+  footnote:
+    'Il backup è un file ZIP: le tracce GPX e le foto si aprono anche senza Forcella. Contiene le tue impostazioni, ma non le mappe offline.',
+  routeCount_one: 'Percorso',
+  routeCount_other: 'Percorsi',
+  photoCount_one: 'Foto',
+  photoCount_other: 'Foto',
+  poiCount_one: 'POI',
+  poiCount_other: 'POI',
+  ratingCount_one: 'Valutazione',
+  ratingCount_other: 'Valutazioni',
   keepOpen: 'Tieni aperta Forcella. Con molte foto ci vuole qualche minuto.',
   unchanged: 'Su questo telefono non è cambiato nulla.',
   save: {
@@ -18,8 +24,10 @@ export const backup: typeof english = {
     finished: 'Backup salvato',
     failed: 'Backup non salvato',
     result: 'Conservane una copia su un computer o nel tuo spazio cloud.',
-    incomplete_one: '{{count}} elemento non è leggibile su questo telefono e manca nel backup. Conserva i backup precedenti.',
-    incomplete_other: '{{count}} elementi non sono leggibili su questo telefono e mancano nel backup. Conserva i backup precedenti.',
+    incomplete_one:
+      '{{count}} elemento non è leggibile su questo telefono e manca nel backup. Conserva i backup precedenti.',
+    incomplete_other:
+      '{{count}} elementi non sono leggibili su questo telefono e mancano nel backup. Conserva i backup precedenti.',
   },
   restore: {
     action: 'Ripristina un backup',
@@ -40,11 +48,16 @@ export const backup: typeof english = {
     noSpace: 'Lo spazio non basta. Libera {{size}} sul telefono e riprova.',
     notWritten: 'Impossibile scrivere i dati. Libera un po’ di spazio e riprova.',
     tooLarge: 'Con «{{path}}» il backup è troppo grande per Forcella. Scrivi all’assistenza.',
-    unreadable: 'Impossibile aprire il file. Scaricalo sul telefono, controlla lo spazio libero e riprova.',
-    notZip: 'Questo non è un file ZIP completo. Scegli il tuo backup o copialo di nuovo sul telefono.',
-    notBackup: 'Questo file ZIP non è un backup di Forcella. I singoli file GPX si importano dai tuoi percorsi.',
+    unreadable:
+      'Impossibile aprire il file. Scaricalo sul telefono, controlla lo spazio libero e riprova.',
+    notZip:
+      'Questo non è un file ZIP completo. Scegli il tuo backup o copialo di nuovo sul telefono.',
+    notBackup:
+      'Questo file ZIP non è un backup di Forcella. I singoli file GPX si importano dai tuoi percorsi.',
     encrypted: 'Questo file ZIP ha una password. Estrailo e comprimilo di nuovo senza.',
-    newerVersion: 'Questo backup proviene da una versione più recente di Forcella. Prima aggiorna l’app.',
-    damaged: 'In questo backup «{{path}}» è danneggiato o manca. Copia di nuovo il backup o usane uno precedente.',
+    newerVersion:
+      'Questo backup proviene da una versione più recente di Forcella. Prima aggiorna l’app.',
+    damaged:
+      'In questo backup «{{path}}» è danneggiato o manca. Copia di nuovo il backup o usane uno precedente.',
   },
 };

@@ -76,16 +76,17 @@ export const routes: typeof english = {
       'La traccia è danneggiata o richiede una versione più recente di Forcella. Resta sul tuo telefono finché non la elimini.',
   },
   moment: {
- editNote: 'Modifica la nota',
- sharePhoto: 'Condividi la foto',
- shareFailed: 'Impossibile condividere la foto. Riprova.',
-},
+    editNote: 'Modifica la nota',
+    sharePhoto: 'Condividi la foto',
+    shareFailed: 'Impossibile condividere la foto. Riprova.',
+  },
   export: {
     action: 'Esporta GPX',
     title: 'Esporta',
     allPois: 'Esporta tutti i POI',
     everything: 'Esporta tutto',
-    everythingHint: 'Tutti i percorsi, i momenti e i POI in GPX, per altre app. Le foto non sono incluse.',
+    everythingHint:
+      'Tutti i percorsi, i momenti e i POI in GPX, per altre app. Le foto non sono incluse.',
     failed: 'Esportazione non riuscita. Controlla lo spazio libero sul telefono e riprova.',
     incomplete_one: '{{count}} percorso danneggiato non è stato esportato.',
     incomplete_other: '{{count}} percorsi danneggiati non sono stati esportati.',

@@ -18,7 +18,11 @@ export function BackupScreen() {
     <StackScreen
       title={t('backup.title')}
       footer={
-        <Button icon={mdiContentSaveOutline} label={t('backup.save.action')} onPress={() => startTask('save')} />
+        <Button
+          icon={mdiContentSaveOutline}
+          label={t('backup.save.action')}
+          onPress={() => startTask('save')}
+        />
       }
     >
       <ScrollContent>

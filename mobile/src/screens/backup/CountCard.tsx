@@ -11,7 +11,10 @@ export function CountCard({ counts, photoBytes = 0 }: { counts: ItemCounts; phot
   const { formatBytes, formatNumber } = useFormatter();
   const figures = COUNT_KEYS.map((key) => {
     const size = key === 'photoCount' && photoBytes > 0 ? ` · ${formatBytes(photoBytes)}` : '';
-    return { label: t(`backup.${key}`, { count: counts[key] }) + size, value: formatNumber(counts[key]) };
+    return {
+      label: t(`backup.${key}`, { count: counts[key] }) + size,
+      value: formatNumber(counts[key]),
+    };
   });
   return (
     <Card>

@@ -17,7 +17,9 @@ export function LibraryFigures() {
     poiCount: useStoreState(pois).pois.length,
     ratingCount: useStoreState(tours.ratings).size,
   };
-  const sizes = useAsyncValue(useCallback(() => getPhotoSizesBytes(photos, summaries), [photos, summaries]));
+  const sizes = useAsyncValue(
+    useCallback(() => getPhotoSizesBytes(photos, summaries), [photos, summaries]),
+  );
   const photoBytes = sizes.status === 'loaded' ? sumValues([...sizes.value.values()]) : 0;
   return <CountCard counts={counts} photoBytes={photoBytes} />;
 }

@@ -33,9 +33,14 @@ function Result({ kind, result }: { kind: TaskKind; result: BackupResult | Resto
       <AppText>{t(`backup.${kind}.result`)}</AppText>
       <CountCard counts={result} />
       {'unreadableCount' in result && result.unreadableCount > 0 && (
-        <Notice tone="warning" message={t('backup.save.incomplete', { count: result.unreadableCount })} />
+        <Notice
+          tone="warning"
+          message={t('backup.save.incomplete', { count: result.unreadableCount })}
+        />
       )}
-      {'settingCount' in result && result.settingCount > 0 && <Notice message={t('backup.restore.settings')} />}
+      {'settingCount' in result && result.settingCount > 0 && (
+        <Notice message={t('backup.restore.settings')} />
+      )}
     </>
   );
 }

@@ -37,7 +37,13 @@ export function MomentGalleryScreen({ route: { params } }: StackScreenProps<'Mom
       ) : (
         <LoadingState />
       )}
-      {editedMoment && <MomentNoteSheet moment={editedMoment} onSave={updateNote} onClose={() => setEditedMoment(null)} />}
+      {editedMoment && (
+        <MomentNoteSheet
+          moment={editedMoment}
+          onSave={updateNote}
+          onClose={() => setEditedMoment(null)}
+        />
+      )}
     </StackScreen>
   );
 }

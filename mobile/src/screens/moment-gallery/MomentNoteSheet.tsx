@@ -27,7 +27,12 @@ export function MomentNoteSheet({ moment, onSave, onClose }: MomentNoteSheetProp
       title={t('routes.moment.editNote')}
       onClose={discardNote.run}
       footer={
-        <Button label={t('common.save')} isDisabled={isEmpty} isLoading={saveNote.isRunning} onPress={saveNote.run} />
+        <Button
+          label={t('common.save')}
+          isDisabled={isEmpty}
+          isLoading={saveNote.isRunning}
+          onPress={saveNote.run}
+        />
       }
     >
       <TextField

@@ -31,7 +31,10 @@ export function MomentPage({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatTime } = useFormatter();
-  const sharePhoto = useAsyncAction(useServices().photos.sharePhoto, t('routes.moment.shareFailed'));
+  const sharePhoto = useAsyncAction(
+    useServices().photos.sharePhoto,
+    t('routes.moment.shareFailed'),
+  );
   return (
     <View style={size}>
       {photoFileName === undefined ? (
@@ -49,9 +52,15 @@ export function MomentPage({
       <Row gap={0} style={styles.footer}>
         <AppText variant="detail" color="textMuted" style={styles.caption}>
           {`${caption}\n${formatDate(timestampMs)}, ${formatTime(timestampMs)}`}
-{isPositionUncertain && `\n${t('recording.moment.uncertain')}`}
+          {isPositionUncertain && `\n${t('recording.moment.uncertain')}`}
         </AppText>
-        {photoFileName !== undefined && <IconButton icon={mdiShareVariantOutline} label={t('routes.moment.sharePhoto')} onPress={() => sharePhoto.run(photoFileName)} />}
+        {photoFileName !== undefined && (
+          <IconButton
+            icon={mdiShareVariantOutline}
+            label={t('routes.moment.sharePhoto')}
+            onPress={() => sharePhoto.run(photoFileName)}
+          />
+        )}
         <IconButton icon={mdiPencilOutline} label={t('routes.moment.editNote')} onPress={onEdit} />
         <IconButton
           icon={mdiTrashCanOutline}

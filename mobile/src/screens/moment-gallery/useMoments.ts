@@ -34,7 +34,9 @@ export function useMoments(routeId: string | undefined) {
   async function updateNote({ id: momentId, photoFileName }: Moment, note: string): Promise<void> {
     if (routeId === undefined) await recording.saveMoment({ id: momentId, note, photoFileName });
     else await routes.updateMomentNote(routeId, momentId, note);
-    setChangedMoments(moments?.map((moment) => (moment.id === momentId ? { ...moment, note } : moment)));
+    setChangedMoments(
+      moments?.map((moment) => (moment.id === momentId ? { ...moment, note } : moment)),
+    );
   }
 
   return { moments, deleteMoment, updateNote };

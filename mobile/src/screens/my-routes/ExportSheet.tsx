@@ -32,7 +32,15 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
             onShared={onClose}
           />
         )}
-        <LinkRow icon={mdiBackupRestore} title={t('backup.title')} subtitle={t('backup.hint')} onPress={() => { onClose(); navigation.navigate('Backup'); }} />
+        <LinkRow
+          icon={mdiBackupRestore}
+          title={t('backup.title')}
+          subtitle={t('backup.hint')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('Backup');
+          }}
+        />
       </ListSection>
     </Sheet>
   );

@@ -43,7 +43,12 @@ export function SettingsScreen() {
           >
             <ProBadge />
           </LinkRow>
-          <LinkRow icon={mdiBackupRestore} title={t('backup.title')} subtitle={t('backup.hint')} onPress={() => navigation.navigate('Backup')} />
+          <LinkRow
+            icon={mdiBackupRestore}
+            title={t('backup.title')}
+            subtitle={t('backup.hint')}
+            onPress={() => navigation.navigate('Backup')}
+          />
           <LinkRow
             icon={mdiDatabaseOutline}
             title={t('settings.storage.title')}

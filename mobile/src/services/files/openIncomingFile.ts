@@ -32,9 +32,9 @@ export async function openIncomingFile(uri: string): Promise<IncomingFile> {
   const name = metadata?.name ?? getFileName(convertUriToPath(uri));
   // Cloud providers give no size, or 0, for a file that they have not downloaded yet.
   if (!metadata?.size) {
- const { path, sizeBytes, release } = await createLocalCopy(uri);
- return { name, sizeBytes, release, readBytes: () => readBytes(path) };
-}
+    const { path, sizeBytes, release } = await createLocalCopy(uri);
+    return { name, sizeBytes, release, readBytes: () => readBytes(path) };
+  }
   // Without a copy, an oversized file is refused before any of it is read.
   return {
     name,

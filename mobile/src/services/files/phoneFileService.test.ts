@@ -93,7 +93,10 @@ describe('archives', () => {
   it('reads a range of the picked file, and deletes its copy afterwards', async () => {
     phone.pickedUris = [provideFile('backup.zip', 'abcde')];
     const file = await files.pickArchive();
-    expect([file.sizeBytes, Buffer.from(await file.readRange(1, 3)).toString()]).toEqual([5, 'bcd']);
+    expect([file.sizeBytes, Buffer.from(await file.readRange(1, 3)).toString()]).toEqual([
+      5,
+      'bcd',
+    ]);
     await file.release();
     expect([...phone.files.keys()].filter((path) => path.startsWith('/cache'))).toEqual([]);
   });

@@ -1,5 +1,11 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { errorCodes, isErrorWithCode, pick, saveDocuments, types } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
 import { Linking } from 'react-native';
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
@@ -29,7 +35,9 @@ async function writeExportFile({ name, parts }: OutgoingFile): Promise<string> {
 export const phoneFileService: FileService = {
   async pickFiles() {
     // GPX has no dependable MIME type.
-    const files = await allowCancellation(pick({ type: types.allFiles, allowMultiSelection: true }));
+    const files = await allowCancellation(
+      pick({ type: types.allFiles, allowMultiSelection: true }),
+    );
     return Promise.all((files ?? []).map(({ uri }) => openIncomingFile(uri)));
   },
 

@@ -36,7 +36,9 @@ it('accepts the deletion of a missing photo', async () => {
 });
 
 it('reads a range of a photo that was written in pieces', async () => {
-  await photos.writePhoto('a.jpg', (append) => append(Uint8Array.of(1, 2)).then(() => append(Uint8Array.of(3))));
+  await photos.writePhoto('a.jpg', (append) =>
+    append(Uint8Array.of(1, 2)).then(() => append(Uint8Array.of(3))),
+  );
   expect([...(await photos.readPhotoRange('a.jpg', 1, 2))]).toEqual([2, 3]);
 });
 

@@ -9,7 +9,14 @@ import {
 import { PERMISSIONS, request } from 'react-native-permissions';
 import Share from 'react-native-share';
 import { clearExportDirectory, EXPORT_DIRECTORY } from '../files/exportDirectory';
-import { convertUriToPath, deletePath, getFileName, listFiles, readRange, writeInPieces } from '../files/phoneFileSystem';
+import {
+  convertUriToPath,
+  deletePath,
+  getFileName,
+  listFiles,
+  readRange,
+  writeInPieces,
+} from '../files/phoneFileSystem';
 import type { PhotoService, PhotoSource } from './photoService';
 
 const PHOTO_DIRECTORY = `${RNFS.DocumentDirectoryPath}/photos`;

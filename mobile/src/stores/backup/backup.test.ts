@@ -22,7 +22,13 @@ import { saveBackup } from './saveBackup';
 // A killed restore never frees its slot in zip.js's pool, which all simulated processes share.
 configure({ maxWorkers: 10_000 });
 
-const LONG_TRACK = createTrack([[0, 0, 1000], [0, 1000, 1100]], 1);
+const LONG_TRACK = createTrack(
+  [
+    [0, 0, 1000],
+    [0, 1000, 1100],
+  ],
+  1,
+);
 const CONTENT = {
   routes: [
     createRouteInput({ id: 'plan', name: 'Plan' }),
@@ -51,7 +57,8 @@ async function createLibrary({ routes = [], pois = [], ratings = [], settings = 
     for (const { photoBytes, note } of route.moments ?? []) {
       const id = String(++momentCount);
       const photoFileName = photoBytes ? `photo-${id}.jpg` : undefined;
-      if (photoBytes) await library.photos.writePhoto(photoFileName, (append) => append(photoBytes));
+      if (photoBytes)
+        await library.photos.writePhoto(photoFileName, (append) => append(photoBytes));
       moments.push({ ...ORIGIN, id, timestampMs: momentCount, note, photoFileName });
     }
     library.clock.setTimestampMs(library.clock.getTimestampMs() + 60_000);
@@ -66,7 +73,11 @@ async function createLibrary({ routes = [], pois = [], ratings = [], settings = 
 
 /** Returns all that the user can see, without the fields that only describe the storage. */
 async function readLibrary({ routes, pois, ratings, settings, photos }) {
-  const readRoute = async ({ id }) => ({ ...(await routes.getRoute(id)).value, contentRevision: 0, momentIds: [] });
+  const readRoute = async ({ id }) => ({
+    ...(await routes.getRoute(id)).value,
+    contentRevision: 0,
+    momentIds: [],
+  });
   const readPhoto = async ({ fileName, sizeBytes }) => [
     fileName,
     Buffer.from(await photos.readPhotoRange(fileName, 0, sizeBytes)).toString('latin1'),
@@ -106,7 +117,9 @@ async function expectAtomicRoundTrip(source) {
     photoServices.push(photos);
     // An empty removal makes each piece of a photo a kill point too.
     const writePhoto = (fileName, writeContent) =>
-      photos.writePhoto(fileName, (append) => writeContent((piece) => records.removeMany([]).then(() => append(piece))));
+      photos.writePhoto(fileName, (append) =>
+        writeContent((piece) => records.removeMany([]).then(() => append(piece))),
+      );
     await restoreArchive(await openBackupLibrary(records, { ...photos, writePhoto }), bytes);
   });
   const empty = await readLibrary(await openBackupLibrary());
@@ -124,11 +137,17 @@ beforeAll(async () => {
   archive = await createArchive(source);
 });
 
-const mapEntries = (convertEntry) => zipSync(Object.fromEntries(Object.entries(unzipSync(archive)).flatMap(convertEntry)));
+const mapEntries = (convertEntry) =>
+  zipSync(Object.fromEntries(Object.entries(unzipSync(archive)).flatMap(convertEntry)));
 const removeEntry = (path) => mapEntries((entry) => (entry[0] === path ? [] : [entry]));
 const replaceText = (editedPath, pattern, replacement) =>
   mapEntries(([path, bytes]) => [
-    [path, path === editedPath ? Buffer.from(Buffer.from(bytes).toString().replace(pattern, replacement)) : bytes],
+    [
+      path,
+      path === editedPath
+        ? Buffer.from(Buffer.from(bytes).toString().replace(pattern, replacement))
+        : bytes,
+    ],
   ]);
 
 describe('onto an empty phone, with a kill at every write', () => {
@@ -152,13 +171,19 @@ describe('onto an empty phone, with a kill at every write', () => {
       ratings: fc.array(fc.tuple(fc.uuid(), fc.integer({ min: 1, max: 5 })), { maxLength: 3 }),
       settings: fc.record({ locale: fc.constantFrom('system', 'de'), keepScreenOn: fc.boolean() }),
     });
-    const property = fc.asyncProperty(content, async (value) => expectAtomicRoundTrip(await createLibrary(value)));
+    const property = fc.asyncProperty(content, async (value) =>
+      expectAtomicRoundTrip(await createLibrary(value)),
+    );
     await fc.assert(property, { seed: 1, numRuns: 15 });
   });
 
   it('restores the library of format version 1 whole or not at all', async () => {
-    const library = await openBackupLibrary(createFakeKeyValueStorage(Object.entries(version1Records)));
-    await library.photos.writePhoto('ibex.jpg', (append) => append(new Uint8Array(300_000).fill(7)));
+    const library = await openBackupLibrary(
+      createFakeKeyValueStorage(Object.entries(version1Records)),
+    );
+    await library.photos.writePhoto('ibex.jpg', (append) =>
+      append(new Uint8Array(300_000).fill(7)),
+    );
     await expectAtomicRoundTrip(library);
   });
 });
@@ -169,7 +194,10 @@ describe('saving', () => {
     const entries = unzipSync(archive);
     const toFile = (path) => createIncomingFile(path, Buffer.from(entries[path]).toString());
     await gpxImport.importFiles([TRACK_PATH, 'POIs.gpx'].map(toFile));
-    expect(gpxImport.getState().importedItems).toEqual({ routeIds: [expect.any(String)], poiCount: 1 });
+    expect(gpxImport.getState().importedItems).toEqual({
+      routeIds: [expect.any(String)],
+      poiCount: 1,
+    });
   });
 
   it('counts a damaged route and a missing photo, and saves the rest', async () => {
@@ -178,7 +206,10 @@ describe('saving', () => {
     records.entries.set('document/routes/contents/plan/1', '{');
     await library.photos.deletePhoto('photo-1.jpg');
     expect(await saveBackup(library)).toMatchObject({ routeCount: 1, unreadableCount: 2 });
-    const result = await restoreArchive(await openBackupLibrary(), library.files.savedArchives[0].bytes);
+    const result = await restoreArchive(
+      await openBackupLibrary(),
+      library.files.savedArchives[0].bytes,
+    );
     expect(result).toMatchObject({ routeCount: 1, photoCount: 0, poiCount: 1 });
   });
 
@@ -211,7 +242,10 @@ describe('merging', () => {
   });
 
   it('recognizes a route and a POI that have other ids on this phone', async () => {
-    const library = await createLibrary({ routes: [createRouteInput({ name: 'Plan' })], pois: CONTENT.pois });
+    const library = await createLibrary({
+      routes: [createRouteInput({ name: 'Plan' })],
+      pois: CONTENT.pois,
+    });
     expect(await restoreArchive(library, archive)).toMatchObject({ routeCount: 1, poiCount: 0 });
   });
 
@@ -227,17 +261,23 @@ describe('merging', () => {
     await restoreArchive(library, archive);
     const { photos } = await readLibrary(library);
     const [{ photoFileName }] = await library.routes.getMoments('outing');
-    expect([photos.get('photo-1.jpg'), photos.get(photoFileName)]).toEqual(['own photo', 'photo of an ibex']);
+    expect([photos.get('photo-1.jpg'), photos.get(photoFileName)]).toEqual([
+      'own photo',
+      'photo of an ibex',
+    ]);
   });
 
-  it.each(['summaries/plan', 'contents/plan/1'])('brings back once a route whose %s is damaged', async (name) => {
-    const records = createFakeKeyValueStorage();
-    await createLibrary(CONTENT, records);
-    records.entries.set(`document/routes/${name}`, '{');
-    const library = await openBackupLibrary(records);
-    expect(await restoreArchive(library, archive)).toMatchObject({ routeCount: 1 });
-    expect(await restoreArchive(library, archive)).toMatchObject({ routeCount: 0 });
-  });
+  it.each(['summaries/plan', 'contents/plan/1'])(
+    'brings back once a route whose %s is damaged',
+    async (name) => {
+      const records = createFakeKeyValueStorage();
+      await createLibrary(CONTENT, records);
+      records.entries.set(`document/routes/${name}`, '{');
+      const library = await openBackupLibrary(records);
+      expect(await restoreArchive(library, archive)).toMatchObject({ routeCount: 1 });
+      expect(await restoreArchive(library, archive)).toMatchObject({ routeCount: 0 });
+    },
+  );
 });
 
 it.each([
@@ -245,7 +285,10 @@ it.each([
   ['PowerShell', (path) => [`Backup\\${path.replace('/', '\\').replace('🏔', '??')}`]],
 ])('restores a backup that was unpacked and zipped again with %s', async (_, getPaths) => {
   const library = await openBackupLibrary();
-  await restoreArchive(library, mapEntries(([path, bytes]) => getPaths(path).map((name) => [name, bytes])));
+  await restoreArchive(
+    library,
+    mapEntries(([path, bytes]) => getPaths(path).map((name) => [name, bytes])),
+  );
   expect(await readLibrary(library)).toEqual(await readLibrary(source));
 });
 
@@ -275,13 +318,25 @@ describe('a restore that fails', () => {
     ['a text file', 'notZip', () => new Uint8Array(100).fill(65)],
     ['a cut-off archive', 'notZip', () => archive.slice(0, -40)],
     ['another ZIP file', 'notBackup', () => removeEntry(MANIFEST_PATH)],
-    ['a path outside the archive', 'notBackup', () => mapEntries(([path, bytes]) => [[`../${path}`, bytes]])],
-    ['a newer format', 'newerVersion', () => replaceText(MANIFEST_PATH, '"version":1', '"version":2')],
+    [
+      'a path outside the archive',
+      'notBackup',
+      () => mapEntries(([path, bytes]) => [[`../${path}`, bytes]]),
+    ],
+    [
+      'a newer format',
+      'newerVersion',
+      () => replaceText(MANIFEST_PATH, '"version":1', '"version":2'),
+    ],
     ['a changed byte in a photo', 'damaged', changePhotoByte],
     ['a missing photo', 'damaged', () => removeEntry(PHOTO_PATH)],
     ['a missing second track', 'damaged', () => removeEntry('routes/0002 Plan.gpx')],
     ['a track that has lost a point', 'damaged', () => replaceText(TRACK_PATH, /<trkpt.*/, '')],
-    ['a photo name with a directory', 'damaged', () => replaceText(RECORD_PATH, /photo-1/g, '../photo-1')],
+    [
+      'a photo name with a directory',
+      'damaged',
+      () => replaceText(RECORD_PATH, /photo-1/g, '../photo-1'),
+    ],
     ['an entry that inflates past its size', 'damaged', () => declareSize(TRACK_PATH, 100)],
     ['a track of a gigabyte', 'tooLarge', () => declareSize(TRACK_PATH, 1e9)],
   ])('refuses %s as %s and changes nothing', (_, code, createBytes) =>
@@ -302,7 +357,9 @@ describe('a restore that fails', () => {
     expectNoChange(
       ({ photos, ...library }) => {
         const writePhoto = (fileName, writeContent) =>
-          photos.writePhoto(fileName, () => writeContent(() => Promise.reject(new Error('ENOSPC'))));
+          photos.writePhoto(fileName, () =>
+            writeContent(() => Promise.reject(new Error('ENOSPC'))),
+          );
         return restoreArchive({ ...library, photos: { ...photos, writePhoto } }, archive);
       },
       { message: 'ENOSPC' },
@@ -311,6 +368,8 @@ describe('a restore that fails', () => {
   it('changes nothing when it is stopped halfway', () => {
     const controller = new AbortController();
     const options = { signal: controller.signal, onProgress: () => controller.abort() };
-    return expectNoChange((library) => restoreArchive(library, archive, options), { message: 'signal was aborted' });
+    return expectNoChange((library) => restoreArchive(library, archive, options), {
+      message: 'signal was aborted',
+    });
   });
 });

@@ -22,7 +22,9 @@ export class BackupError extends Error {
   readonly details: BackupErrorDetails;
 
   constructor(code: BackupErrorCode, details: BackupErrorDetails = {}) {
-    super(`backup or restore stopped with code ${code}${details.path ? ` at ${details.path}` : ''}`);
+    super(
+      `backup or restore stopped with code ${code}${details.path ? ` at ${details.path}` : ''}`,
+    );
     this.name = 'BackupError';
     this.code = code;
     this.details = details;

@@ -6,7 +6,14 @@ import type { SeekableFile } from '../../services/files/fileService';
 import { collectBytes } from '../../services/files/memoryFile';
 import { runInSlices } from '../../tasks/runInSlices';
 import { BackupError } from './backupError';
-import { BACKUP_VERSION, createTextSizeCheck, MANIFEST_PATH, manifestSchema, removeTrackLabel, versionSchema } from './backupFormat';
+import {
+  BACKUP_VERSION,
+  createTextSizeCheck,
+  MANIFEST_PATH,
+  manifestSchema,
+  removeTrackLabel,
+  versionSchema,
+} from './backupFormat';
 import { listArchiveEntries, type ArchiveEntry } from './zipArchive';
 
 export type BackupReader = Awaited<ReturnType<typeof openBackup>>;

@@ -13,8 +13,10 @@ const RESERVED_SPACE_BYTES = 50e6;
 export const ROUTE_WORK_BYTES = 2e6;
 export const POI_WORK_BYTES = 1000;
 
-export interface BackupDependencies
-  extends Pick<Services, 'clock' | 'createId' | 'errorLog' | 'files' | 'photos' | 'visibility'> {
+export interface BackupDependencies extends Pick<
+  Services,
+  'clock' | 'createId' | 'errorLog' | 'files' | 'photos' | 'visibility'
+> {
   storage: DocumentStorage;
   routes: RouteStore;
   pois: PoiStore;

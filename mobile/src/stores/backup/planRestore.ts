@@ -7,7 +7,16 @@ import { SUMMARY_PREFIX, type StoredSummary } from '../routes/routeDocuments';
 import type { RouteStore } from '../routes/routeStore';
 import { DEFAULT_SETTINGS, type Settings } from '../settings/settingsStore';
 import { RATINGS_PREFIX } from '../tours/ratingStore';
-import { getPhotoPath, getPoiListPath, getRouteRecordPath, getTrackPath, poiListSchema, POIS_PER_ENTRY, routeRecordSchema, type RouteRecord } from './backupFormat';
+import {
+  getPhotoPath,
+  getPoiListPath,
+  getRouteRecordPath,
+  getTrackPath,
+  poiListSchema,
+  POIS_PER_ENTRY,
+  routeRecordSchema,
+  type RouteRecord,
+} from './backupFormat';
 import type { BackupReader } from './backupReader';
 import { checkNotAborted, type BackupDependencies } from './backupTask';
 import type { ArchiveEntry } from './zipArchive';
@@ -48,13 +57,19 @@ function isSameRoute({ summary, moments }: RouteRecord, stored: StoredSummary): 
 }
 
 async function hasReadableCopy(record: RouteRecord, routes: RouteStore): Promise<boolean> {
-  for (const { id } of routes.getState().summaries.filter((stored) => isSameRoute(record, stored))) {
+  for (const { id } of routes
+    .getState()
+    .summaries.filter((stored) => isSameRoute(record, stored))) {
     if ((await routes.getRoute(id)).status === 'found') return true;
   }
   return false;
 }
 
-async function planRoutes(backup: BackupReader, dependencies: BackupDependencies, signal?: AbortSignal) {
+async function planRoutes(
+  backup: BackupReader,
+  dependencies: BackupDependencies,
+  signal?: AbortSignal,
+) {
   const { routes, photos, createId } = dependencies;
   const allocateId = createNameAllocator(await listIds(dependencies, SUMMARY_PREFIX), createId);
   const storedPhotoNames = (await photos.listPhotos()).map(({ fileName }) => fileName);
@@ -82,7 +97,10 @@ async function planRoutes(backup: BackupReader, dependencies: BackupDependencies
 async function planPois(backup: BackupReader, dependencies: BackupDependencies): Promise<Poi[]> {
   const storedPois = dependencies.pois.getState().pois;
   const readableIds = new Set(storedPois.map(({ id }) => id));
-  const allocateId = createNameAllocator(await listIds(dependencies, POIS_PREFIX), dependencies.createId);
+  const allocateId = createNameAllocator(
+    await listIds(dependencies, POIS_PREFIX),
+    dependencies.createId,
+  );
   const pois: Poi[] = [];
   for (let index = 0; index * POIS_PER_ENTRY < backup.manifest.poiCount; index++) {
     for (const poi of await backup.readJson(getPoiListPath(index), poiListSchema)) {
@@ -94,15 +112,22 @@ async function planPois(backup: BackupReader, dependencies: BackupDependencies):
 
 /** A setting that the user has changed on this phone stays. */
 function planSettings(archivedSettings: Partial<Settings>, settings: Settings): Partial<Settings> {
-  const isEqual = (first: unknown, second: unknown) => JSON.stringify(first) === JSON.stringify(second);
+  const isEqual = (first: unknown, second: unknown) =>
+    JSON.stringify(first) === JSON.stringify(second);
   const keys = (Object.keys(archivedSettings) as (keyof Settings)[]).filter(
-    (key) => isEqual(settings[key], DEFAULT_SETTINGS[key]) && !isEqual(settings[key], archivedSettings[key]),
+    (key) =>
+      isEqual(settings[key], DEFAULT_SETTINGS[key]) &&
+      !isEqual(settings[key], archivedSettings[key]),
   );
   return Object.fromEntries(keys.map((key) => [key, archivedSettings[key]]));
 }
 
 /** Finds what the backup has and this phone lacks. It writes nothing. */
-export async function planRestore(backup: BackupReader, dependencies: BackupDependencies, signal?: AbortSignal) {
+export async function planRestore(
+  backup: BackupReader,
+  dependencies: BackupDependencies,
+  signal?: AbortSignal,
+) {
   await Promise.all([dependencies.routes.load(), dependencies.pois.load()]);
   const ratedTourIds = new Set(await listIds(dependencies, RATINGS_PREFIX));
   return {

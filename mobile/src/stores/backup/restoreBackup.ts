@@ -4,13 +4,32 @@ import type { PhotoService } from '../../services/photos/photoService';
 import { encodeDocument, type EncodedDocument } from '../../storage/documentKey';
 import { runInSlices } from '../../tasks/runInSlices';
 import { deletePhotos } from '../photos/photoFiles';
-import { encodeRouteDocuments, FIRST_CONTENT_REVISION, prepareRoute, type PreparedRoute } from '../routes/prepareRoute';
-import { getSummaryKey, listPartNames, summarizeMoments, type StoredSummary } from '../routes/routeDocuments';
+import {
+  encodeRouteDocuments,
+  FIRST_CONTENT_REVISION,
+  prepareRoute,
+  type PreparedRoute,
+} from '../routes/prepareRoute';
+import {
+  getSummaryKey,
+  listPartNames,
+  summarizeMoments,
+  type StoredSummary,
+} from '../routes/routeDocuments';
 import { SETTINGS_KEY, type Settings } from '../settings/settingsStore';
 import { getRatingKey } from '../tours/ratingStore';
 import { BackupError } from './backupError';
 import { openBackup, type BackupReader } from './backupReader';
-import { checkFreeSpace, createProgressReporter, POI_WORK_BYTES, ROUTE_WORK_BYTES, type BackupDependencies, type ItemCounts, type ReportWork, type TaskOptions } from './backupTask';
+import {
+  checkFreeSpace,
+  createProgressReporter,
+  POI_WORK_BYTES,
+  ROUTE_WORK_BYTES,
+  type BackupDependencies,
+  type ItemCounts,
+  type ReportWork,
+  type TaskOptions,
+} from './backupTask';
 import { planRestore, type NewRoute, type RestorePlan } from './planRestore';
 
 const STORED_BYTES_PER_POINT = 12;
@@ -26,10 +45,15 @@ function listDocumentNames({ record: { summary, moments } }: NewRoute): string[]
 }
 
 /** The archived figures stay, so a route reads the same as on the phone that it comes from. */
-async function readRoute(backup: BackupReader, { record, trackPath }: NewRoute): Promise<PreparedRoute> {
+async function readRoute(
+  backup: BackupReader,
+  { record, trackPath }: NewRoute,
+): Promise<PreparedRoute> {
   const { summary, content, moments, pointCount } = record;
   const track = await backup.readTrack(trackPath, pointCount);
-  const route = await runInSlices(prepareRoute({ ...summary, track, moments }, summary.updatedAtMs));
+  const route = await runInSlices(
+    prepareRoute({ ...summary, track, moments }, summary.updatedAtMs),
+  );
   return {
     summary: { ...route.summary, ...summary },
     content: { ...route.content, ...content },
@@ -49,7 +73,9 @@ async function writePhotos(photos: PhotoService, { photoFiles }: NewRoute, repor
 }
 
 function encodePreferences(plan: RestorePlan, settings: Settings): EncodedDocument[] {
-  const documents = plan.ratings.map((rating) => encodeDocument(getRatingKey(rating.tourId), rating));
+  const documents = plan.ratings.map((rating) =>
+    encodeDocument(getRatingKey(rating.tourId), rating),
+  );
   if (Object.keys(plan.settings).length === 0) return documents;
   return [...documents, encodeDocument(SETTINGS_KEY, { ...settings, ...plan.settings })];
 }
@@ -66,7 +92,9 @@ async function storePlan(
 ): Promise<() => void> {
   const poiInsert = await runInSlices(pois.prepareInsert(plan.pois));
   const smallDocuments = poiInsert.documents.concat(encodePreferences(plan, settings.getState()));
-  const names = plan.routes.flatMap(listDocumentNames).concat(smallDocuments.map(({ name }) => name));
+  const names = plan.routes
+    .flatMap(listDocumentNames)
+    .concat(smallDocuments.map(({ name }) => name));
   const summaries: StoredSummary[] = [];
   await storage.runTransaction(names, async (writeDocuments) => {
     for (const newRoute of plan.routes) {
@@ -80,9 +108,9 @@ async function storePlan(
     reportWork(plan.pois.length * POI_WORK_BYTES);
   });
   return () => {
-  routes.publishSummaries(summaries);
-  poiInsert.publish();
-};
+    routes.publishSummaries(summaries);
+    poiInsert.publish();
+  };
 }
 
 async function restoreFile(
@@ -102,13 +130,17 @@ async function restoreFile(
   const poiCount = plan.pois.length;
   const workBytes = photoBytes + routeCount * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
   const reportWork = createProgressReporter(workBytes, options);
-  const publish = await storePlan(backup, plan, dependencies, reportWork).catch(async (error: unknown) => {
-    const fileNames = photoFiles.map(({ fileName }) => fileName);
-    await errorLog.runBestEffort('restore.deletePhotos', () => deletePhotos(photos, fileNames));
-    throw error;
-  });
+  const publish = await storePlan(backup, plan, dependencies, reportWork).catch(
+    async (error: unknown) => {
+      const fileNames = photoFiles.map(({ fileName }) => fileName);
+      await errorLog.runBestEffort('restore.deletePhotos', () => deletePhotos(photos, fileNames));
+      throw error;
+    },
+  );
   publish();
-  await errorLog.runBestEffort('restore.reload', () => Promise.all([ratings.load(), settings.load()]));
+  await errorLog.runBestEffort('restore.reload', () =>
+    Promise.all([ratings.load(), settings.load()]),
+  );
   return {
     routeCount,
     photoCount: photoFiles.length,

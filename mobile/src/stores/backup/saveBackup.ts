@@ -8,8 +8,28 @@ import { runInSlices } from '../../tasks/runInSlices';
 import { getPhotoFileNames } from '../photos/photoFiles';
 import type { StoredRoute, StoredSummary } from '../routes/routeDocuments';
 import { RATINGS_PREFIX, ratingSchema } from '../tours/ratingStore';
-import { BACKUP_VERSION, getPhotoPath, getPoiListPath, getRouteRecordPath, getTrackPath, MANIFEST_PATH, manifestSchema, poiListSchema, POIS_PER_ENTRY, routeRecordSchema } from './backupFormat';
-import { checkFreeSpace, createProgressReporter, POI_WORK_BYTES, ROUTE_WORK_BYTES, type BackupDependencies, type ItemCounts, type ReportWork, type TaskOptions } from './backupTask';
+import {
+  BACKUP_VERSION,
+  getPhotoPath,
+  getPoiListPath,
+  getRouteRecordPath,
+  getTrackPath,
+  MANIFEST_PATH,
+  manifestSchema,
+  poiListSchema,
+  POIS_PER_ENTRY,
+  routeRecordSchema,
+} from './backupFormat';
+import {
+  checkFreeSpace,
+  createProgressReporter,
+  POI_WORK_BYTES,
+  ROUTE_WORK_BYTES,
+  type BackupDependencies,
+  type ItemCounts,
+  type ReportWork,
+  type TaskOptions,
+} from './backupTask';
 import { createBackupWriter, type BackupWriter } from './backupWriter';
 
 export interface BackupResult extends ItemCounts {
@@ -23,18 +43,32 @@ interface WritingContext {
 }
 
 /** Returns the sizes of the photos that `summaries` name and that exist, by file name. */
-export async function getPhotoSizesBytes(photos: PhotoService, summaries: readonly StoredSummary[]) {
+export async function getPhotoSizesBytes(
+  photos: PhotoService,
+  summaries: readonly StoredSummary[],
+) {
   const usedNames = new Set(summaries.flatMap(({ photoFileNames }) => photoFileNames));
   const files = (await photos.listPhotos()).filter(({ fileName }) => usedNames.has(fileName));
   return new Map(files.map(({ fileName, sizeBytes }) => [fileName, sizeBytes]));
 }
 
-async function writeRoute(writer: BackupWriter, route: StoredRoute, index: number, photoFileNames: string[]) {
+async function writeRoute(
+  writer: BackupWriter,
+  route: StoredRoute,
+  index: number,
+  photoFileNames: string[],
+) {
   const { name, track, moments } = route;
   const gpxParts = await runInSlices(writeGpx({ routes: [route], waypoints: [] }));
   await writer.addText(getTrackPath(index, name), gpxParts);
   const content = { ...route, waypoints: [...route.waypoints] };
-  const record = { summary: route, content, moments: [...moments], photoFileNames, pointCount: track.length };
+  const record = {
+    summary: route,
+    content,
+    moments: [...moments],
+    photoFileNames,
+    pointCount: track.length,
+  };
   // The schema picks the fields of the summary and of the content.
   await writer.addJson(getRouteRecordPath(index), routeRecordSchema, record);
 }
@@ -135,7 +169,10 @@ export async function saveBackup(
     await writePois(context, poiState.pois);
     await writePhotos(context, photos, photoSizesBytes);
     const manifest = { version: BACKUP_VERSION, createdAtMs, routeCount, poiCount, ratings };
-    await writer.addJson(MANIFEST_PATH, manifestSchema, { ...manifest, settings: settings.getState() });
+    await writer.addJson(MANIFEST_PATH, manifestSchema, {
+      ...manifest,
+      settings: settings.getState(),
+    });
     await writer.close();
     result.routeCount = routeCount;
     result.unreadableCount += unreadableCount;

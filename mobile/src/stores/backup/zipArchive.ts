@@ -1,5 +1,13 @@
 import './installZipGlobals';
-import { configure, ERR_UNSAFE_FILENAME, Reader, Writer, ZipReader, ZipWriter, type FileEntry } from '@zip.js/zip.js';
+import {
+  configure,
+  ERR_UNSAFE_FILENAME,
+  Reader,
+  Writer,
+  ZipReader,
+  ZipWriter,
+  type FileEntry,
+} from '@zip.js/zip.js';
 import type { AppendBytes, SeekableFile } from '../../services/files/fileService';
 import { BackupError } from './backupError';
 

@@ -36,9 +36,5 @@ export const DEFAULT_SETTINGS: Settings = {
 };
 
 export function createSettingsStore(storage: DocumentStorage): SettingsStore {
-  return createPreferenceStore(
-    storage,
-    SETTINGS_KEY,
-    DEFAULT_SETTINGS,
-  );
+  return createPreferenceStore(storage, SETTINGS_KEY, DEFAULT_SETTINGS);
 }
