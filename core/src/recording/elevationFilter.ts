@@ -1,6 +1,7 @@
 import type { FilteredFix } from '../location/locationFilter';
 import type { Motion } from '../location/motion';
 import { clamp } from '../math/clamp';
+import { DRIFT_TIME_SEC } from './drift';
 import { smoothValue } from './lowPass';
 
 /** A median over this time removes spikes, and the wrong altitudes of a receiver's first fixes. */
@@ -12,8 +13,6 @@ const SHIFT_TOLERANCE_M = 10;
 const SMOOTHING_LENGTH_PER_ERROR = 8;
 const MAX_SMOOTHING_SEC = 60;
 const MIN_SPEED_MPS = 0.1;
-/** Time in which the altitude error's autocorrelation falls to 1/e. */
-const DRIFT_TIME_SEC = 30;
 /** Limits of the error's standard deviation. A receiver that smooths its output still drifts. */
 const MIN_ERROR_M = 1.5;
 const MAX_ERROR_M = 8;

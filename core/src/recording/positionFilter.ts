@@ -2,14 +2,13 @@ import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
 import type { FilteredFix } from '../location/locationFilter';
 import { clamp } from '../math/clamp';
 import type { Coordinate } from '../model/track';
+import { DRIFT_TIME_SEC } from './drift';
 import { findStandstill } from './findStandstill';
 import { getSmoothingWeight, smoothValue } from './lowPass';
 import { findBendIndices, straightenPath, type Sample } from './straightenPath';
 
 /** Receivers that report a better accuracy drift no less. */
 const MIN_ERROR_RADIUS_M = 5;
-/** The drift of inaccurate fixes outlasts them by about this time. */
-const ERROR_DECAY_SEC = 30;
 /** Fixes are smoothed over this many error radii of the way, and over no more than this time. */
 const SMOOTHING_RADII = 0.15;
 const MAX_SMOOTHING_SEC = 4;
@@ -67,7 +66,7 @@ export function createPositionFilter(first: FilteredFix) {
   function addFix({ fix, motion, timeSec: fixTimeSec }: FilteredFix): void {
     const stepSec = fixTimeSec - timeSec;
     const fixRadiusM = Math.max(MIN_ERROR_RADIUS_M, fix.accuracyM);
-    const decayedRadiusM = smoothValue(errorRadiusM, fixRadiusM, stepSec, ERROR_DECAY_SEC);
+    const decayedRadiusM = smoothValue(errorRadiusM, fixRadiusM, stepSec, DRIFT_TIME_SEC);
     const smoothingSec = Math.min(
       MAX_SMOOTHING_SEC,
       (SMOOTHING_RADII * fixRadiusM) / motion.speedMps,

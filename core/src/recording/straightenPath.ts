@@ -1,16 +1,17 @@
 import { simplifyLine } from '../geometry/simplifyLine';
 import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
 import type { Coordinate } from '../model/track';
+import { getDriftM } from './drift';
 
-/** A bend counts once it leaves the straight line by this many error radii. */
-const BEND_RADII = 1.15;
+/** A bend counts once it leaves the straight line by this multiple of the drift. */
+const BEND_FACTOR = 1.25;
 /**
  * Tight switchbacks stay near the straight line, but run ahead of a steady walk along it and fall
  * behind again. That counts from this many error radii.
  */
-const HAIRPIN_RADII = 1.8;
-/** Drift during a halt also bends the line, but in legs shorter than this many error radii. */
-const MIN_LEG_RADII = 2;
+const HAIRPIN_RADII = 1.9;
+/** Drift during a halt also bends the line, but in legs shorter than this multiple of the drift. */
+const MIN_LEG_FACTOR = 2;
 
 export interface Sample extends Coordinate {
   timeSec: number;
@@ -57,7 +58,8 @@ function removeShortLegs(bends: readonly Sample[], minLegM: number): readonly Sa
 
 /** Returns the indices of the first sample, of the bends that drift cannot explain, and of the last. */
 export function findBendIndices(samples: readonly Sample[], errorRadiusM: number): number[] {
-  const cornerIndices = simplifyLine(samples, BEND_RADII * errorRadiusM).map((corner) =>
+  const driftM = getDriftM(errorRadiusM, samples[samples.length - 1].timeSec - samples[0].timeSec);
+  const cornerIndices = simplifyLine(samples, BEND_FACTOR * driftM).map((corner) =>
     samples.indexOf(corner),
   );
   const candidates = cornerIndices
@@ -65,7 +67,10 @@ export function findBendIndices(samples: readonly Sample[], errorRadiusM: number
     .flatMap((endIndex, legIndex) =>
       findHairpins(samples.slice(cornerIndices[legIndex], endIndex + 1), errorRadiusM),
     );
-  const bends = removeShortLegs([samples[0], ...candidates], MIN_LEG_RADII * errorRadiusM);
+  const bends = removeShortLegs(
+    [samples[0], ...candidates],
+    MIN_LEG_FACTOR * Math.min(driftM, errorRadiusM),
+  );
   return bends.map((bend) => samples.indexOf(bend));
 }
 

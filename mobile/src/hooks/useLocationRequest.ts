@@ -28,11 +28,12 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
   async function requestBackgroundAccessOnce(): Promise<void> {
     const { backgroundLocation, hasRequestedBackgroundAccess } = settings.getState();
     if (!backgroundLocation || hasRequestedBackgroundAccess) return;
-    // Google Play requires this disclosure before the system prompt.
-    await prompts.showMessage({
+    // Google Play requires this disclosure before the system prompt, and a tap on its button.
+    const isAccepted = await prompts.showMessage({
       title: t('common.location.background.title'),
       message: t('common.location.background.message'),
     });
+    if (!isAccepted) return;
     // Neither a failed prompt nor a full disk may keep guidance from starting.
     await Promise.all([
       errorLog.runBestEffort('permissions.requestBackground', permissions.requestBackgroundAccess),

@@ -75,11 +75,10 @@ export function createPromptStore(localization: LocalizationStore) {
     return (await choose({ ...text, choices })) === true;
   }
 
-  async function showMessage(text: DialogText): Promise<void> {
-    await choose({
-      ...text,
-      choices: [{ label: localization.getState().t('common.ok'), value: true }],
-    });
+  /** Resolves to false when the user dismisses the dialog without its button. */
+  async function showMessage(text: DialogText): Promise<boolean> {
+    const choices = [{ label: localization.getState().t('common.ok'), value: true }];
+    return (await choose({ ...text, choices })) === true;
   }
 
   return {
