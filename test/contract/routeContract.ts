@@ -117,6 +117,11 @@ export function describeRouteContract(title, openRouter) {
       expect(await postBody(body)).toMatchObject({ status: 400, code: 'invalidRequest' });
     });
 
+    it('finds no path at the pole', async () => {
+      const waypoints = [180, -180].map((lon) => ({ lat: 90, lon }));
+      expect(await postBody({ profile: 'hike', waypoints })).toMatchObject({ code: 'noPathNearby' });
+    });
+
     it('names the content type that a body needs', async () => {
       const response = await fetch(`${server.url}/route`, { method: 'POST', body: '{}' });
       expect((await response.json()).error.message).toContain('application/json');

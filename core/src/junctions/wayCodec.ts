@@ -6,7 +6,6 @@ import {
   TRAVEL_MODES,
   VISIBILITIES,
   WAY_KINDS,
-  DEFAULT_WAY,
   type Closure,
   type Way,
 } from '../ways/way';
@@ -22,7 +21,7 @@ function listGrades(minGrade: number, maxGrade: number): (number | null)[] {
 
 const TEXT_KEYS = ['name', 'hikingRouteNumber', 'cyclingRouteNumber'] as const;
 
-const VALUES_BY_KEY = Object.entries({
+const VALUES = {
   kind: WAY_KINDS,
   surface: [null, ...SURFACES],
   traffic: TRAFFIC_LEVELS,
@@ -35,7 +34,7 @@ const VALUES_BY_KEY = Object.entries({
   uiaaGrade: listGrades(1, 12),
   footAccess: ACCESS_VALUES,
   bikeAccess: ACCESS_VALUES,
-} satisfies { [Key in keyof Way]?: readonly Way[Key][] }) as [keyof Way, readonly unknown[]][];
+} satisfies { [Key in keyof Way]?: readonly Way[Key][] };
 
 const FLAG_KEYS = [
   'isTrail',
@@ -83,17 +82,43 @@ export function readClosures({ readList, readMember, readText }: TileReader): Cl
 
 export function writeWay(writer: TileWriter, way: Way): void {
   for (const key of TEXT_KEYS) writer.writeText(way[key]);
-  for (const [key, values] of VALUES_BY_KEY) writer.writeMember(values, way[key]);
+  for (const [key, values] of Object.entries(VALUES)) writer.writeMember<unknown>(values, way[key as keyof Way]);
   writer.writeUnsigned(FLAG_KEYS.reduce((flags, key, bit) => flags | (+way[key] << bit), 0));
   writeClosures(writer, way.closures);
 }
 
+/** One literal, in the order of the lists above: Hermes builds that several times faster than a loop. */
 export function readWay(reader: TileReader): Way {
-  const way: Record<keyof Way, unknown> = { ...DEFAULT_WAY };
-  for (const key of TEXT_KEYS) way[key] = reader.readText();
-  for (const entry of VALUES_BY_KEY) way[entry[0]] = reader.readMember(entry[1]);
-  const flags = reader.readUnsigned();
-  for (let bit = 0; bit < FLAG_KEYS.length; bit++) way[FLAG_KEYS[bit]] = (flags & (1 << bit)) !== 0;
-  way.closures = readClosures(reader);
-  return way as Way;
+  const { readText, readMember, readUnsigned } = reader;
+  let flags: number;
+  return {
+    name: readText(), hikingRouteNumber: readText(), cyclingRouteNumber: readText(),
+    kind: readMember(VALUES.kind),
+    surface: readMember(VALUES.surface),
+    traffic: readMember(VALUES.traffic),
+    visibility: readMember(VALUES.visibility),
+    sacGrade: readMember(VALUES.sacGrade),
+    caiGrade: readMember(VALUES.caiGrade),
+    mtbGrade: readMember(VALUES.mtbGrade),
+    mtbUphillGrade: readMember(VALUES.mtbUphillGrade),
+    viaFerrataGrade: readMember(VALUES.viaFerrataGrade),
+    uiaaGrade: readMember(VALUES.uiaaGrade),
+    footAccess: readMember(VALUES.footAccess),
+    bikeAccess: readMember(VALUES.bikeAccess),
+    isTrail: ((flags = readUnsigned()) & 1) === 1,
+    hasHikingWaymark: ((flags >>= 1) & 1) === 1,
+    hasMtbWaymark: ((flags >>= 1) & 1) === 1,
+    hasCyclingWaymark: ((flags >>= 1) & 1) === 1,
+    hasSidewalk: ((flags >>= 1) & 1) === 1,
+    isBridge: ((flags >>= 1) & 1) === 1,
+    isTunnel: ((flags >>= 1) & 1) === 1,
+    hasBarrier: ((flags >>= 1) & 1) === 1,
+    hasFord: ((flags >>= 1) & 1) === 1,
+    hasLadder: ((flags >>= 1) & 1) === 1,
+    hasRope: ((flags >>= 1) & 1) === 1,
+    isViaFerrata: ((flags >>= 1) & 1) === 1,
+    isBikeTrail: ((flags >>= 1) & 1) === 1,
+    isAbandoned: ((flags >>= 1) & 1) === 1,
+    closures: readClosures(reader),
+  };
 }

@@ -4,6 +4,8 @@ import type { TrafficLevel, Way } from './way';
 
 /** The cost of a level way that the profile likes best. A search can use it as its lower bound. */
 export const MIN_COST_FACTOR = 1;
+/** A bike that has to be pushed or carried gets no slower. */
+const MAX_BIKE_COST_FACTOR = 27;
 
 const TRAFFIC_FACTORS: Record<RoutingProfile, Record<TrafficLevel, number>> = {
   hike: { none: 1, light: 1.05, moderate: 1.6, heavy: 1.9, dangerous: 2.2 },
@@ -99,5 +101,6 @@ function getRoadFactor(way: Way, gradient: number): number {
  */
 export function getCostFactor(way: Way, profile: RoutingProfile, gradient: number): number {
   if (profile === 'hike') return getHikeFactor(way, gradient);
-  return profile === 'mtb' ? getMtbFactor(way, gradient) : getRoadFactor(way, gradient);
+  const factor = profile === 'mtb' ? getMtbFactor(way, gradient) : getRoadFactor(way, gradient);
+  return Math.min(factor, MAX_BIKE_COST_FACTOR);
 }

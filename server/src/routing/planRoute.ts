@@ -20,6 +20,9 @@ import { HttpError } from '../http/httpError';
 import { addElevations } from '../elevation/addElevations';
 import type { Leg, Router } from './router';
 
+/** Nearer to a pole, the search for a way covers every longitude, and takes seconds or fails. */
+const MAX_LAT = 85;
+
 export interface RoutingDependencies {
   router: Router;
   elevationModel: Pick<ElevationModel, 'getElevations'>;
@@ -30,6 +33,10 @@ function createRefusal({ code, ...details }: RouteRefusal, reason: string): Http
 }
 
 function assertWithinLimits({ profile, waypoints }: RouteRequest): void {
+  if (Math.abs(waypoints[0].lat) > MAX_LAT) {
+    const reason = `must lie within ${MAX_LAT}° of the equator, received ${waypoints[0].lat}`;
+    throw createRefusal({ code: 'noPathNearby', waypointIndex: 0 }, reason);
+  }
   let remainingM = MAX_REQUEST_DISTANCE_M;
   for (let waypointIndex = 1; waypointIndex < waypoints.length; waypointIndex++) {
     const distanceM = Math.round(

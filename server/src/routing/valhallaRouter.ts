@@ -11,8 +11,6 @@ import { readWayIndex } from './wayIndex';
 
 /** Valhalla runs on libuv's four threads, which file reads and compression need too. */
 const MAX_CONCURRENT_SEARCHES = 2;
-/** Nearer to a pole, the search for a way covers every longitude, and takes seconds or fails. */
-const MAX_LAT = 85;
 /** Each search rules out every closed edge that the previous one took. */
 const MAX_DETOUR_SEARCH_COUNT = 25;
 
@@ -66,7 +64,6 @@ export async function openValhallaRouter(
 
   return {
     async findLeg(request) {
-      if (Math.abs(request.from.lat) > MAX_LAT) return { status: 'noPathNearby', end: 'from' };
       const path = await findCheckedPath(request);
       if (path?.forbiddenPoints.length === 0) return { status: 'found', ...path.leg };
       return findDetour(request);
