@@ -82,6 +82,7 @@ export const CONDITIONAL_CASES = [
   ['highway=via_ferrata', 'hike', { limit: 'viaFerrata' }, { limit: 'T6' }],
   ['highway=path sac_scale=T1 / ladder=yes', 'hike', { limit: 'T3' }, { limit: 'T2' }],
   ['highway=path mtb:scale=1', 'mtb', { limit: 'S1' }, { limit: 'S0' }],
+  ['highway=path cai_scale=E', 'mtb', { limit: 'S2' }, { limit: 'S1' }],
   ['highway=path mtb:scale=5', 'mtb', { limit: 'S5' }, { limit: 'S4' }],
   [
     'highway=path access:conditional=no @ (Nov 01-Mar 14)',

@@ -1,6 +1,6 @@
 import type { RoutingProfile } from '../model/activity';
 import { isClosed } from './closures';
-import { getGrade, getHikeGrade, GRADE_LEVELS, type Grade } from './difficulty';
+import { getHikeGrade, getRequiredLimit, GRADE_LEVELS, type Grade } from './difficulty';
 import type { Access, Direction, Way } from './way';
 
 /** Who travels, and when. */
@@ -76,7 +76,7 @@ export function findRestriction(
   const restriction = findPermanentRestriction(way, direction, profile);
   if (restriction) return restriction;
   if (date !== null && isClosed(way, profile, date)) return 'closed';
-  const grade = getGrade(way, profile);
+  const grade = getRequiredLimit(way, profile);
   return grade !== null && GRADE_LEVELS[grade] > GRADE_LEVELS[limit] ? 'tooHard' : null;
 }
 

@@ -49,10 +49,18 @@ export function getHikeGrade(way: Way): HikeGrade | null {
   return level === 0 ? null : HIKE_GRADES[level - 1];
 }
 
-/** Returns the grade on the profile's scale, which is the lowest limit that admits `way`. */
+/** Returns the grade on the profile's scale. */
 export function getGrade(way: Way, profile: RoutingProfile): Grade | null {
   if (profile === 'hike') return getHikeGrade(way);
   return way.mtbGrade === null ? null : MTB_GRADES[way.mtbGrade];
+}
+
+/** Returns the lowest limit that admits `way`, or `null` if every limit does. */
+export function getRequiredLimit(way: Way, profile: RoutingProfile): Grade | null {
+  const grade = getGrade(way, profile);
+  if (grade !== null || profile !== 'mtb' || !way.isTrail) return grade;
+  // A mountain path with no MTB grade is not for beginners.
+  return (getHikeGrade(way) ?? 'T1') === 'T1' ? null : 'S2';
 }
 
 /** Whether `way` could be hard, and nothing says how hard. */

@@ -4,7 +4,7 @@
 // expresses the cost factor, and it keeps to height limits, which express the grade.
 import type { RoutingProfile } from '@forcella/core/model/activity';
 import { findPermanentRestriction, type TravelRules } from '@forcella/core/ways/access';
-import { getGrade, GRADE_LEVELS, type Grade } from '@forcella/core/ways/difficulty';
+import { getRequiredLimit, GRADE_LEVELS, type Grade } from '@forcella/core/ways/difficulty';
 import type { Direction, Way } from '@forcella/core/ways/way';
 
 /** The lowest `top_speed` and the highest edge speed that Valhalla accepts. */
@@ -30,7 +30,7 @@ function encodeGrade(grade: Grade): number {
 
 /** `speeds` are results of `encodeCostFactor`. */
 export function getGraphTags(way: Way, profile: RoutingProfile, speeds: Record<Direction, number>) {
-  const grade = getGrade(way, profile);
+  const grade = getRequiredLimit(way, profile);
   return {
     ...NEUTRAL_TAGS,
     auto_forward: !findPermanentRestriction(way, 'forward', profile),

@@ -71,8 +71,9 @@ async function findLeg(router: Router, request: RouteRequest, endIndex: number):
 }
 
 function markOffGround({ line, ways }: Leg) {
-  return line.map((point, index) => ({
-    ...point,
+  return line.map(({ lat, lon }, index) => ({
+    lat,
+    lon,
     isOffGround: index > 0 && isOffGround(ways[index - 1]),
   }));
 }

@@ -30,6 +30,10 @@ export interface GraphPath {
   edges: { graphWayId: number; startIndex: number; endIndex: number }[];
 }
 
+export function isNoPathError(error: unknown): boolean {
+  return noPathErrorSchema.safeParse(error).success;
+}
+
 export function createValhallaQuery(request: SearchRequest) {
   const { rules, from, to, isSnapped, excludedPoints = [] } = request;
   const options = isSnapped ? EXACT_LOCATION : { search_cutoff: MAX_SNAP_DISTANCE_M };
@@ -42,10 +46,8 @@ export function createValhallaQuery(request: SearchRequest) {
 
 /** Valhalla writes the line as waypoints, then each edge's start and the line's end as route points. */
 function parsePath(gpx: string): GraphPath {
-  const line = Array.from(gpx.matchAll(POINT_PATTERN), ([, lon, lat]) => ({
-    lat: Number(lat),
-    lon: Number(lon),
-  }));
+  const line: Coordinate[] = [];
+  for (const match of gpx.matchAll(POINT_PATTERN)) line.push({ lat: Number(match[2]), lon: Number(match[1]) });
   let startIndex = 0;
   const starts = Array.from(gpx.matchAll(EDGE_START_PATTERN), ([, lon, lat, graphWayId]) => {
     while (line[startIndex].lat !== Number(lat) || line[startIndex].lon !== Number(lon))
@@ -71,7 +73,7 @@ export async function openValhallaSearch(importDirectory: string) {
       const query = { ...createValhallaQuery(request), ...OUTPUT_OPTIONS };
       return parsePath(await actors[request.rules.profile].route(JSON.stringify(query)));
     } catch (error) {
-      if (noPathErrorSchema.safeParse(error).success) return undefined;
+      if (isNoPathError(error)) return undefined;
       throw error;
     }
   };

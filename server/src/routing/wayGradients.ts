@@ -4,8 +4,8 @@ import type { Coordinate } from '@forcella/core/model/track';
 import type { ElevationModel } from '../elevation/elevationModel';
 
 /** Over a shorter distance, the error of the elevation model outweighs the rise. */
-const MIN_BASELINE_M = 100;
-const MAX_SAMPLE_SPACING_M = 150;
+const MIN_BASELINE_M = 160;
+const MAX_SAMPLE_SPACING_M = 180;
 
 export interface Slope {
   lengthM: number;
