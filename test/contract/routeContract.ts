@@ -119,7 +119,9 @@ export function describeRouteContract(title, openRouter) {
 
     it('finds no path at the pole', async () => {
       const waypoints = [180, -180].map((lon) => ({ lat: 90, lon }));
-      expect(await postBody({ profile: 'hike', waypoints })).toMatchObject({ code: 'noPathNearby' });
+      expect(await postBody({ profile: 'hike', waypoints })).toMatchObject({
+        code: 'noPathNearby',
+      });
     });
 
     it('names the content type that a body needs', async () => {

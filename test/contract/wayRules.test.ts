@@ -19,7 +19,11 @@ function classifyNetwork({ nodes, ways }) {
     .filter(({ tags }) => findWayKind(tags))
     .flatMap(({ points, tags }) => {
       const wayNodes = points.map((point) => ({ id: String(point), ...createPoint(point) }));
-      const way = classifyWay({ tags, routes: [], lengthM: getTrackStatistics(wayNodes).distanceM });
+      const way = classifyWay({
+        tags,
+        routes: [],
+        lengthM: getTrackStatistics(wayNodes).distanceM,
+      });
       return cutAtObstacles({ way, nodes: wayNodes }, tagsByNodeId, () => 0);
     })
     .map((section) => ({ ...section.way, points: section.nodes.map(formatLocalPoint).join(' ') }));

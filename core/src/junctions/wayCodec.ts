@@ -82,7 +82,8 @@ export function readClosures({ readList, readMember, readText }: TileReader): Cl
 
 export function writeWay(writer: TileWriter, way: Way): void {
   for (const key of TEXT_KEYS) writer.writeText(way[key]);
-  for (const [key, values] of Object.entries(VALUES)) writer.writeMember<unknown>(values, way[key as keyof Way]);
+  for (const [key, values] of Object.entries(VALUES))
+    writer.writeMember<unknown>(values, way[key as keyof Way]);
   writer.writeUnsigned(FLAG_KEYS.reduce((flags, key, bit) => flags | (+way[key] << bit), 0));
   writeClosures(writer, way.closures);
 }
@@ -92,7 +93,9 @@ export function readWay(reader: TileReader): Way {
   const { readText, readMember, readUnsigned } = reader;
   let flags: number;
   return {
-    name: readText(), hikingRouteNumber: readText(), cyclingRouteNumber: readText(),
+    name: readText(),
+    hikingRouteNumber: readText(),
+    cyclingRouteNumber: readText(),
     kind: readMember(VALUES.kind),
     surface: readMember(VALUES.surface),
     traffic: readMember(VALUES.traffic),

@@ -47,7 +47,8 @@ export function createValhallaQuery(request: SearchRequest) {
 /** Valhalla writes the line as waypoints, then each edge's start and the line's end as route points. */
 function parsePath(gpx: string): GraphPath {
   const line: Coordinate[] = [];
-  for (const match of gpx.matchAll(POINT_PATTERN)) line.push({ lat: Number(match[2]), lon: Number(match[1]) });
+  for (const match of gpx.matchAll(POINT_PATTERN))
+    line.push({ lat: Number(match[2]), lon: Number(match[1]) });
   let startIndex = 0;
   const starts = Array.from(gpx.matchAll(EDGE_START_PATTERN), ([, lon, lat, graphWayId]) => {
     while (line[startIndex].lat !== Number(lat) || line[startIndex].lon !== Number(lon))
