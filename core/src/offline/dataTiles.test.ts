@@ -1,7 +1,6 @@
 import { createTrack } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
 import { TILE_SETS } from '../api/tileSets';
-import { offsetCoordinate } from '../geometry/sphere';
 import { getTileAddress } from '../geometry/tiles';
 import { runToCompletion } from '../tasks/slicedTask';
 import {

@@ -4,7 +4,7 @@ import type { Scene, SceneContext } from '../scene';
 const ROUTE = { id: 'trail', name: 'Larchtal high trail', track: readSampleTrack() };
 
 async function captureOfflineDirections({ phone, t, capture }: SceneContext): Promise<void> {
-  async function captureStatus(status: 'missing' | 'partial' | 'ready'): Promise<void> {
+  async function captureStatus(status: 'missing' | 'partial' | 'readyOnceStarted'): Promise<void> {
     await phone.getText(t(`offline.directions.${status}`)).scrollIntoViewIfNeeded();
     await capture(`offline-directions-${status}`);
   }
@@ -18,7 +18,7 @@ async function captureOfflineDirections({ phone, t, capture }: SceneContext): Pr
   await captureStatus('partial');
   await phone.page.unroute('**/tiles/heights/**');
   await phone.tap(new RegExp(t('offline.directions.partial')));
-  await captureStatus('ready');
+  await captureStatus('readyOnceStarted');
   await phone.tap(t('common.back'));
 }
 

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsPro } from '../../hooks/useProGate';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useTourDownloadStatus } from '../../hooks/useTourDownloadStatus';
 import { downloadCorridor } from '../../stores/tiles/tilePrefetch';
@@ -20,6 +21,7 @@ const ICON_PROPS = {
   checking: { icon: mdiProgressDownload },
   downloading: { icon: mdiProgressDownload },
   ready: { icon: mdiCheckCircleOutline },
+  readyOnceStarted: { icon: mdiCheckCircleOutline },
   partial: WARNING_ICON,
   missing: WARNING_ICON,
   needsTour: { icon: mdiDownloadOutline },
@@ -33,6 +35,7 @@ export function OfflineDirectionsRow({ track, source }: OfflineRowProps) {
   const needsTour = useTourDownloadStatus(tourId) === 'none' && tourId !== undefined;
   const corridorStatus = useStoredCorridor(track);
   const isPrefetching = useStoreState(tileOwners.isPrefetching);
+  const isPro = useIsPro();
   const isOnline = useIsOnline();
   const download = useAsyncAction(async () => {
     if (!needsTour) return downloadCorridor(tileStore, track);
@@ -43,7 +46,9 @@ export function OfflineDirectionsRow({ track, source }: OfflineRowProps) {
   function getStatus(): keyof typeof ICON_PROPS {
     if (download.isRunning) return 'downloading';
     if (needsTour) return 'needsTour';
-    if (corridorStatus === 'ready' || corridorStatus === 'checking') return corridorStatus;
+    if (corridorStatus === 'checking') return corridorStatus;
+    // Starting guidance with no connection needs Pro.
+    if (corridorStatus === 'ready') return isPro ? 'ready' : 'readyOnceStarted';
     return isPrefetching ? 'downloading' : corridorStatus;
   }
 
@@ -53,8 +58,8 @@ export function OfflineDirectionsRow({ track, source }: OfflineRowProps) {
     title: t(`offline.directions.${status}`),
     subtitle: t(`offline.directions.${status}Hint`),
   };
-  if (status === 'ready' || status === 'checking' || status === 'downloading')
-    return <ListRow {...row} />;
+  const needsDownload = status === 'partial' || status === 'missing' || status === 'needsTour';
+  if (!needsDownload) return <ListRow {...row} />;
   if (!isOnline) return <ListRow {...row} subtitle={t('offline.directions.needsConnection')} />;
   return <ActionRow {...row} onPress={download.run} />;
 }

@@ -65,6 +65,8 @@ export const offline: typeof english = {
     checkingHint: 'Gespeicherte Daten werden geprüft …',
     ready: 'Navigation offline bereit',
     readyHint: 'Ansagen, Warnungen und der Weg zurück zur Route.',
+    readyOnceStarted: 'Navigation läuft offline weiter',
+    readyOnceStartedHint: 'Starte, solange du Empfang hast. Offline starten geht nur mit Pro.',
     downloading: 'Navigation wird vorbereitet',
     downloadingHint: 'Die Wege entlang der Route werden geladen …',
     partial: 'Navigation offline eingeschränkt',

@@ -67,6 +67,8 @@ export const offline: typeof english = {
     checkingHint: 'Verifica dei dati sul telefono…',
     ready: 'Indicazioni pronte offline',
     readyHint: 'Svolte, avvisi e rientro sul percorso.',
+    readyOnceStarted: 'Le indicazioni continuano offline',
+    readyOnceStartedHint: 'Avvia finché hai campo. Per avviare offline serve Pro.',
     downloading: 'Indicazioni offline in preparazione',
     downloadingHint: 'Download dei sentieri lungo il percorso…',
     partial: 'Indicazioni offline parziali',

@@ -3,6 +3,7 @@ import { useStores } from '../../context/AppContext';
 import { type ListQuery, UNFILTERED_QUERY } from './listQuery';
 
 export const TABS = ['routes', 'pois'] as const;
+type Tab = (typeof TABS)[number];
 
 export interface QueryControl {
   query: ListQuery;
@@ -15,10 +16,10 @@ export interface QueryControl {
  */
 export function useLibraryTabs() {
   const { gpxImport } = useStores();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('routes');
+  const [tab, setTab] = useState<Tab>('routes');
   const [queries, setQueries] = useState({ routes: UNFILTERED_QUERY, pois: UNFILTERED_QUERY });
 
-  function changeQuery(changedTab: typeof tab, changes: Partial<ListQuery>): void {
+  function changeQuery(changedTab: Tab, changes: Partial<ListQuery>): void {
     setQueries((current) => ({ ...current, [changedTab]: { ...current[changedTab], ...changes } }));
   }
 
