@@ -6,7 +6,7 @@ import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';
 import type { Surface } from '../terrain/surface';
 import type { Grade } from '../ways/difficulty';
-import { listBanFindings, listClosureFindings } from './accessFindings';
+import { listBanFindings } from './banFindings';
 import {
   findHardestGrade,
   getDifficultyBreakdown,
@@ -15,6 +15,7 @@ import {
   type DifficultyClass,
   type SurfaceClass,
 } from './breakdowns';
+import { listClosureFindings } from './closureFindings';
 import { compareFindings, type Finding } from './finding';
 import { isOnSnow } from './hazard';
 import type { Breakdown } from './ranges';
@@ -55,11 +56,11 @@ export function* analyzeRoute(
 ): SlicedTask<RouteAnalysis> {
   const profile = getRoutingProfile(activity);
   const findTile = createTileLookup(tiles);
-  const match = yield* scaleProgress(matchRoute(routeIndex, tiles), 0, 0.7);
+  const match = yield* scaleProgress(matchRoute(routeIndex, tiles, profile), 0, 0.7);
   const ways = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.8);
   const { samples, wayRanges } = ways;
   const difficulty = getDifficultyBreakdown(ways, findTile, activity);
-  const bans = yield* scaleProgress(listBanFindings(ways, match.network, profile), 0.8, 0.85);
+  const bans = yield* scaleProgress(listBanFindings(ways, match), 0.8, 0.85);
   const terrainTask = isOnSnow(activity)
     ? analyzeSnowTerrain(samples, findTile, terrain)
     : analyzeBareTerrain(samples, difficulty, terrain);

@@ -33,7 +33,7 @@ export type MappedScales = Pick<Way, 'caiGrade' | 'viaFerrataGrade' | 'uiaaGrade
 export type FindingSubject =
   | { kind: PlainFindingKind }
   | { kind: 'grade'; grade: Hazard; scales: MappedScales }
-  | { kind: 'closure'; closure: Closure; isActive: boolean }
+  | { kind: 'closure'; closure: Closure; date: string; isActive: boolean }
   | { kind: 'sanctuary'; name: string | null; closures: readonly Closure[] };
 
 /** Something to know before setting off, with every section of the route that it applies to. */

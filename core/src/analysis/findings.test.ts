@@ -110,6 +110,11 @@ describe('bans', () => {
     expect(analyses.map(listKinds)).toEqual([[], ['oneWay']]);
   });
 
+  it('reports no one-way street for a ride that was recorded on the other carriageway', () => {
+    const tiles = createJunctionTiles([ONE_WAY, { ...ONE_WAY, points: '300,18 0,18' }]);
+    expect(analyzePoints('20,18 280,18', tiles, BIKE).findings).toEqual([]);
+  });
+
   it('reports no ban for a ride that was recorded on the sidewalk beside its street', () => {
     const tiles = createJunctionTiles([ONE_WAY, { points: '0,8 300,8', bikeAccess: 'none' }]);
     expect(analyzePoints('20,8 280,8', tiles, BIKE).findings).toEqual([]);

@@ -1,3 +1,4 @@
+import { findFirstIndex } from '../math/findFirstIndex';
 import { sumValues } from '../math/sumValues';
 
 /** A stretch of a route, in distances from its start. */
@@ -40,6 +41,33 @@ export function mergeRanges(ranges: readonly DistanceRange[], maxGapM = 0): Dist
     else mergedRanges.push({ startM, endM });
   }
   return mergedRanges;
+}
+
+/** Adds `marginM` to both ends of the sorted `ranges`, and joins those that then touch. */
+export function expandRanges(ranges: readonly DistanceRange[], marginM: number): DistanceRange[] {
+  return mergeRanges(
+    ranges.map(({ startM, endM }) => ({ startM: startM - marginM, endM: endM + marginM })),
+  );
+}
+
+/** Returns the parts of `ranges` that lie within `limits`. Both are sorted and do not overlap. */
+export function intersectRanges<Range extends DistanceRange>(
+  ranges: readonly Range[],
+  limits: readonly DistanceRange[],
+): Range[] {
+  const parts: Range[] = [];
+  for (const limit of limits) {
+    let index = findFirstIndex(ranges, ({ endM }) => endM > limit.startM);
+    for (; index < ranges.length && ranges[index].startM < limit.endM; index++) {
+      const range = ranges[index];
+      const startM = Math.max(range.startM, limit.startM);
+      const endM = Math.min(range.endM, limit.endM);
+      parts.push(
+        startM === range.startM && endM === range.endM ? range : { ...range, startM, endM },
+      );
+    }
+  }
+  return parts;
 }
 
 /** `pieces` cover the route in any order. The lengths follow the order of `values`. */

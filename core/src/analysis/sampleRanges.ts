@@ -1,5 +1,4 @@
 import type { RoutePart } from '../guidance/map-matching/routeParts';
-import { locateValue } from '../math/locateValue';
 import type { Coordinate } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 import type { DistanceRange } from './ranges';
@@ -19,25 +18,6 @@ export function listSampleRanges({ samples, corners }: RoutePart): SampleRange[]
     endM = isLast ? partEndM : (distanceAlongM + samples[index + 1].distanceAlongM) / 2;
     return { lat, lon, startM, endM };
   });
-}
-
-/** Returns the samples within `ranges`, cut to their limits. */
-export function clipSamples(
-  samples: readonly SampleRange[],
-  ranges: readonly DistanceRange[],
-): SampleRange[] {
-  const startsM = samples.map(({ startM }) => startM);
-  const clippedSamples: SampleRange[] = [];
-  for (const range of ranges) {
-    let index = locateValue(startsM, range.startM).fromIndex;
-    for (; index < samples.length && startsM[index] < range.endM; index++) {
-      const { lat, lon } = samples[index];
-      const startM = Math.max(samples[index].startM, range.startM);
-      const endM = Math.min(samples[index].endM, range.endM);
-      if (startM < endM) clippedSamples.push({ lat, lon, startM, endM });
-    }
-  }
-  return clippedSamples;
 }
 
 export function* mapSamples<Result>(

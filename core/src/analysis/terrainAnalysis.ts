@@ -3,8 +3,8 @@ import type { SlicedTask } from '../tasks/slicedTask';
 import type { Surface } from '../terrain/surface';
 import type { DifficultyClass } from './breakdowns';
 import { createFindings, type Finding } from './finding';
-import type { Breakdown } from './ranges';
-import { clipSamples, type SampleRange } from './sampleRanges';
+import { intersectRanges, type Breakdown } from './ranges';
+import type { SampleRange } from './sampleRanges';
 import { listSanctuaryFindings } from './sanctuaryFindings';
 import { measureSlopes, type Slopes } from './slopes';
 import type { TileLookup } from './tileLookup';
@@ -35,7 +35,7 @@ export function* analyzeBareTerrain(
 ): SlicedTask<TerrainAnalysis> {
   function measureClass(difficultyClass: DifficultyClass): SlicedTask<Slopes> {
     const ranges = difficulty.ranges.filter(({ value }) => value === difficultyClass);
-    return measureSlopes(clipSamples(samples, ranges), terrain);
+    return measureSlopes(intersectRanges(samples, ranges), terrain);
   }
 
   const ungraded = yield* scaleProgress(measureClass('ungraded'), 0, 0.5);

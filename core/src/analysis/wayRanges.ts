@@ -5,8 +5,8 @@ import { clamp } from '../math/clamp';
 import type { Activity } from '../model/activity';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { listNearbyHazards } from './nearbyHazards';
-import { compareStarts, listUncoveredRanges, type DistanceRange } from './ranges';
-import { clipSamples, listSampleRanges, type SampleRange } from './sampleRanges';
+import { compareStarts, intersectRanges, listUncoveredRanges, type DistanceRange } from './ranges';
+import { listSampleRanges, type SampleRange } from './sampleRanges';
 
 /** Both ends of a gate or a ladder can project onto one point of a noisy track. */
 const MIN_RANGE_M = 1;
@@ -55,7 +55,7 @@ export function* listRouteWays(
   const samplesByPart = parts.map(listSampleRanges);
   const samples = samplesByPart.flat();
   const listSamplesOutside = (ranges: WayRange[]) =>
-    clipSamples(samples, listUncoveredRanges(ranges, routeIndex.totalDistanceM));
+    intersectRanges(samples, listUncoveredRanges(ranges, routeIndex.totalDistanceM));
   const matchedRanges = parts.flatMap(({ stretches }, index) =>
     stretches.flatMap((stretch) => listStretchRanges(stretch, samplesByPart[index])),
   );

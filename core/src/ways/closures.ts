@@ -7,6 +7,12 @@ export function formatLocalDate(timestampMs: number): string {
   return new Date(timestampMs - offsetMs).toISOString().slice(0, 10);
 }
 
+/** Returns noon of a day, given as `YYYY-MM-DD`, in the device's time zone. */
+export function getLocalNoonMs(date: string): number {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day, 12).getTime();
+}
+
 /** Lists the closures that apply to `profile`, in any season. */
 export function listClosures({ closures }: Way, profile: RoutingProfile): Closure[] {
   return closures.filter(({ mode }) => mode === (profile === 'hike' ? 'foot' : 'bike'));

@@ -68,7 +68,7 @@ export function LineDetail({
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_SHARE;
   const [cursor, setCursor] = useState<ProfileSample | null>(null);
   const [selectedBounds, setSelectedBounds] = useState<Bounds | null>(null);
-  const analysisView = useAnalysisView(track, activity, setSelectedBounds);
+  const analysisView = useAnalysisView({ track, activity }, setSelectedBounds);
   const profile = useMemo(() => createElevationProfile(track), [track]);
   const camera = useMemo(
     () =>

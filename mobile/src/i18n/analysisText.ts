@@ -3,6 +3,7 @@ import type { DifficultyClass } from '@forcella/core/analysis/breakdowns';
 import type { Finding, MappedScales } from '@forcella/core/analysis/finding';
 import { VERY_STEEP_DEG } from '@forcella/core/analysis/terrainAnalysis';
 import { getRoutingProfile, type Activity } from '@forcella/core/model/activity';
+import { getLocalNoonMs } from '@forcella/core/ways/closures';
 import type { Closure } from '@forcella/core/ways/way';
 import type { TFunction } from 'i18next';
 import type { Formatter } from './formatter';
@@ -39,12 +40,10 @@ export function formatClosure(
   { firstDay, lastDay, weekdays }: Closure,
 ): string {
   const isRecurring = firstDay.length === 'MM-DD'.length;
-  function formatDay(text: string): string {
-    const [year, month, day] = (isRecurring ? RECURRING_YEAR + text : text).split('-').map(Number);
-    const timestampMs = new Date(year, month - 1, day, 12).getTime();
-    return isRecurring ? formatter.formatDayOfYear(timestampMs) : formatter.formatDate(timestampMs);
-  }
-
+  const formatDay = (day: string) =>
+    isRecurring
+      ? formatter.formatDayOfYear(getLocalNoonMs(RECURRING_YEAR + day))
+      : formatter.formatDate(getLocalNoonMs(day));
   const period = { first: formatDay(firstDay), last: formatDay(lastDay) };
   if (!weekdays) return t('analysis.closure.period', period);
   const days = weekdays.map(formatter.formatWeekday).join(', ');
@@ -76,10 +75,12 @@ function formatScales(t: TFunction, { caiGrade, viaFerrataGrade, uiaaGrade }: Ma
   return caiGrade === 'EE' || caiGrade === 'EEA' ? t(`analysis.scales.${caiGrade}`) : null;
 }
 
-function formatQualifier(t: TFunction, finding: Finding): string | null {
+function formatQualifier({ t, formatter }: TextTools, finding: Finding): string | null {
   if (finding.kind === 'grade') return formatScales(t, finding.scales);
-  if (finding.kind === 'closure')
-    return t(finding.isActive ? 'analysis.closure.active' : 'analysis.closure.inactive');
+  if (finding.kind === 'closure') {
+    const date = formatter.formatDayOfYear(getLocalNoonMs(finding.date));
+    return t(`analysis.closure.${finding.isActive ? 'active' : 'inactive'}`, { date });
+  }
   return finding.kind === 'sanctuary' ? finding.name : null;
 }
 
@@ -107,7 +108,7 @@ function formatExtent({ t, formatter }: TextTools, { sections, lengthM }: Findin
 
 /** Returns one or two lines: what else is known of the finding, and where it lies. */
 export function formatFindingDetails(tools: TextTools, finding: Finding): string {
-  const qualifier = formatQualifier(tools.t, finding);
+  const qualifier = formatQualifier(tools, finding);
   const extent = formatExtent(tools, finding);
   return qualifier ? `${qualifier}\n${extent}` : extent;
 }

@@ -20,7 +20,7 @@ function sortInRouteOrder(maneuvers: Maneuver[]): Maneuver[] {
 }
 
 function* buildPartManeuvers(
-  { findConnection }: RouteMatch,
+  { matcher: { findConnection } }: RouteMatch,
   { samples, corners, matches, stretches }: MatchedPart,
   activity: Activity,
 ): SlicedTask<Maneuver[]> {
@@ -60,7 +60,11 @@ export function* buildManeuvers(
   tiles: readonly JunctionTile[],
   activity: Activity = 'hiking',
 ): SlicedTask<Maneuver[]> {
-  const match = yield* scaleProgress(matchRoute(routeIndex, tiles), 0, 0.7);
+  const match = yield* scaleProgress(
+    matchRoute(routeIndex, tiles, getRoutingProfile(activity)),
+    0,
+    0.7,
+  );
   const warnings = yield* scaleProgress(listWarningManeuvers(match, activity), 0.7, 0.8);
   const groups: Maneuver[][] = [listLandmarkManeuvers(routeIndex, tiles)];
   const getShare = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;

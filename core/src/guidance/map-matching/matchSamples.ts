@@ -1,7 +1,9 @@
 // Map matching with a hidden Markov model. Costs are negative log-likelihoods.
 import { getDistanceM } from '../../geometry/sphere';
+import type { RoutingProfile } from '../../model/activity';
 import type { Coordinate } from '../../model/track';
 import type { SlicedTask } from '../../tasks/slicedTask';
+import { getAccess } from '../../ways/access';
 import type { ConnectionFinder } from './connectionFinder';
 import type { Branch } from './pathGraph';
 import { findEdgePositions, type EdgePosition, type PathNetwork } from './pathNetwork';
@@ -17,6 +19,16 @@ const SWITCH_COST = 12;
 /** States that trail the best one by more than this are dropped. */
 const MAX_TRAILING_COST = 2 * SWITCH_COST;
 const SAMPLES_PER_SLICE = 100;
+
+export interface Matcher {
+  network: PathNetwork;
+  findConnection: ConnectionFinder;
+  profile: RoutingProfile;
+  /** Cost of a step on a way that `profile` may not take in that direction. */
+  illegalStepCost: number;
+  /** Limits the candidates of a sample, whose cost is quadratic. */
+  maxPositionCount: number;
+}
 
 export interface SampleMatch {
   /** `null` where the route follows no mapped path. */
@@ -34,12 +46,28 @@ function getOffsetCost(offsetM: number): number {
   return (offsetM * offsetM) / (2 * OFFSET_DEVIATION_M * OFFSET_DEVIATION_M);
 }
 
+export function isIllegal({ edge, isForward }: Branch, profile: RoutingProfile): boolean {
+  const access = getAccess(edge.way, profile);
+  return access === 'none' || access === (isForward ? 'backward' : 'forward');
+}
+
+/** `branches` lead from `from` to `to`, and are empty if both lie on one edge. */
+function isIllegalStep(
+  from: EdgePosition,
+  to: EdgePosition,
+  branches: Branch[],
+  profile: RoutingProfile,
+): boolean {
+  if (branches.length > 0) return branches.some((branch) => isIllegal(branch, profile));
+  return isIllegal(to.pair[to.distanceM < from.distanceM ? 1 : 0], profile);
+}
+
 /** `previousStates` must be sorted by cost. */
 function reachPosition(
   previousStates: MatchState[],
   position: EdgePosition | null,
   stepM: number,
-  findConnection: ConnectionFinder,
+  { findConnection, profile, illegalStepCost }: Matcher,
 ): MatchState {
   const cost = previousStates.length > 0 ? Infinity : 0;
   const state: MatchState = { position, branches: [], cost, previous: null };
@@ -53,6 +81,8 @@ function reachPosition(
       if (!connection) continue;
       transitionCost = Math.abs(connection.lengthM - stepM) / DETOUR_SCALE_M;
       branches = connection.branches;
+      if (isIllegalStep(previous.position, position, branches, profile))
+        transitionCost += illegalStepCost;
     }
     if (previous.cost + transitionCost >= state.cost) continue;
     state.cost = previous.cost + transitionCost;
@@ -66,15 +96,15 @@ function reachPosition(
 /** Returns the most likely position of each sample on the mapped paths (Viterbi algorithm). */
 export function* matchSamples(
   samples: readonly Coordinate[],
-  network: PathNetwork,
-  findConnection: ConnectionFinder,
+  matcher: Matcher,
 ): SlicedTask<SampleMatch[]> {
   let states: MatchState[] = [];
   for (let index = 0; index < samples.length; index++) {
     if (index % SAMPLES_PER_SLICE === 0) yield index / samples.length;
     const stepM = index > 0 ? getDistanceM(samples[index - 1], samples[index]) : 0;
-    states = [null, ...findEdgePositions(network, samples[index])]
-      .map((position) => reachPosition(states, position, stepM, findConnection))
+    const positions = findEdgePositions(matcher.network, samples[index]);
+    states = [null, ...positions.slice(0, matcher.maxPositionCount)]
+      .map((position) => reachPosition(states, position, stepM, matcher))
       .sort((first, second) => first.cost - second.cost)
       .filter(({ cost }, _, sorted) => cost <= sorted[0].cost + MAX_TRAILING_COST);
   }

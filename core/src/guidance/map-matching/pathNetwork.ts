@@ -6,10 +6,10 @@ import type { Coordinate } from '../../model/track';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { connectEdges, type BranchPair, type GraphNode } from './pathGraph';
 
-const MAX_POSITION_COUNT = 6;
 /** A cell is about 110 m high. */
 const CELLS_PER_DEGREE = 1000;
 const CELL_COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
+const EDGES_PER_SLICE = 1000;
 
 /** The point of an edge that is closest to a sample of the route. */
 export interface EdgePosition {
@@ -46,23 +46,20 @@ function listCells(network: PathNetwork, bounds: Bounds) {
   return cells;
 }
 
-function addTile(network: PathNetwork, nodes: Map<number, GraphNode>, tile: JunctionTile): void {
-  const tileBounds = getTileBounds(tile.address);
-  const margins = expandBounds(tileBounds, network.searchRadiusM).map(
-    (limit, side) => limit - tileBounds[side],
-  );
-  function getSearchBounds({ line }: PathEdge): Bounds {
-    const bounds = getBounds(line);
-    for (let side = 0; side < bounds.length; side++) bounds[side] += margins[side];
-    return bounds;
-  }
-
-  const nearbyEdges = tile.edges.filter(
-    (edge) => listCells(network, getSearchBounds(edge)).length > 0,
-  );
-  for (const pair of connectEdges(nearbyEdges, nodes)) {
-    const entry = { pair, searchBounds: getSearchBounds(pair[0].edge) };
-    for (const cell of listCells(network, entry.searchBounds)) cell.push(entry);
+/** `margins` widen each side of an edge's bounds by the search radius. */
+function addEdges(
+  network: PathNetwork,
+  nodes: Map<number, GraphNode>,
+  edges: readonly PathEdge[],
+  margins: number[],
+): void {
+  for (let index = 0; index < edges.length; index++) {
+    const searchBounds = getBounds(edges[index].line);
+    for (let side = 0; side < searchBounds.length; side++) searchBounds[side] += margins[side];
+    const cells = listCells(network, searchBounds);
+    if (cells.length === 0) continue;
+    const pair = connectEdges([edges[index]], nodes).at(0);
+    if (pair) cells.forEach((cell) => cell.push({ pair, searchBounds }));
   }
 }
 
@@ -74,9 +71,15 @@ export function* createPathNetwork(
   const network: PathNetwork = { cells: new Map(), searchRadiusM };
   const nodes = new Map<number, GraphNode>();
   for (const { lat, lon } of samples) network.cells.set(getCellKey(lat, lon), []);
-  for (let index = 0; index < tiles.length; index++) {
-    yield index / tiles.length;
-    addTile(network, nodes, tiles[index]);
+  for (const [index, { address, edges }] of tiles.entries()) {
+    const tileBounds = getTileBounds(address);
+    const searchBounds = expandBounds(tileBounds, searchRadiusM);
+    if (listCells(network, searchBounds).length === 0) continue;
+    const margins = searchBounds.map((limit, side) => limit - tileBounds[side]);
+    for (let start = 0; start < edges.length; start += EDGES_PER_SLICE) {
+      yield index / tiles.length;
+      addEdges(network, nodes, edges.slice(start, start + EDGES_PER_SLICE), margins);
+    }
   }
   return network;
 }
@@ -97,7 +100,5 @@ export function findEdgePositions(network: PathNetwork, sample: Coordinate): Edg
     }
     if (nearest.offsetM <= network.searchRadiusM) positions.push(nearest);
   });
-  return positions
-    .sort((first, second) => first.offsetM - second.offsetM)
-    .slice(0, MAX_POSITION_COUNT);
+  return positions.sort((first, second) => first.offsetM - second.offsetM);
 }

@@ -1,3 +1,4 @@
+import { findFirstIndex } from '../../math/findFirstIndex';
 import { getRoutingProfile, type Activity, type RoutingProfile } from '../../model/activity';
 import { createTimeProfile, type TimeProfile } from '../../statistics/timeProfile';
 import { isDecision, type Decision, type Notice } from '../announcements/announcement';
@@ -40,12 +41,5 @@ export function findManeuverIndexAfter(
   maneuvers: readonly Maneuver[],
   distanceAlongM: number,
 ): number {
-  let lowIndex = 0;
-  let highIndex = maneuvers.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >> 1;
-    if (maneuvers[middleIndex].distanceAlongM > distanceAlongM) highIndex = middleIndex;
-    else lowIndex = middleIndex + 1;
-  }
-  return lowIndex;
+  return findFirstIndex(maneuvers, (maneuver) => maneuver.distanceAlongM > distanceAlongM);
 }

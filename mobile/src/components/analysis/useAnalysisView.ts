@@ -2,11 +2,9 @@ import type { RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
 import type { DistanceRange } from '@forcella/core/analysis/ranges';
 import { getBounds, type Bounds } from '@forcella/core/geometry/bounds';
 import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
-import type { Activity } from '@forcella/core/model/activity';
-import type { Track } from '@forcella/core/model/track';
 import { useMemo, useState } from 'react';
 import { useIsPro } from '../../hooks/useProGate';
-import { useRouteAnalysis } from '../../hooks/useRouteAnalysis';
+import { useRouteAnalysis, type AnalysisRequest } from '../../hooks/useRouteAnalysis';
 import type { MapOverlay } from '../../map/mapDescription';
 import {
   createColoredLineOverlay,
@@ -32,17 +30,16 @@ export interface AnalysisView {
 }
 
 /**
- * Analyses a memoized `track` for a screen with a map. `onSelectionChanged` receives the bounds of
+ * Analyses a line for a screen with a map. `onSelectionChanged` receives the bounds of
  * what the user wants to see, or `null` for the whole line.
  */
 export function useAnalysisView(
-  track: Track | null,
-  activity: Activity,
+  request: AnalysisRequest,
   onSelectionChanged: (bounds: Bounds | null) => void,
 ): AnalysisView {
   const theme = useTheme();
   const isPro = useIsPro();
-  const result = useRouteAnalysis(track, activity);
+  const result = useRouteAnalysis(request);
   const analysis = result?.status === 'loaded' ? result.analysis : null;
   const [selection, setSelection] = useState<{
     analysis: RouteAnalysis;

@@ -88,8 +88,8 @@ export const analysis: typeof english = {
     period: 'Gesperrt vom {{first}} bis {{last}}',
     weekdays: 'Gesperrt am {{days}}',
     weekdaysInPeriod: 'Gesperrt am {{days}} vom {{first}} bis {{last}}',
-    active: 'Gilt heute',
-    inactive: 'Gilt heute nicht',
+    active: 'Gilt am {{date}}',
+    inactive: 'Gilt nicht am {{date}}',
   },
   extent: {
     spots_one: 'eine Stelle',

@@ -84,8 +84,8 @@ export const analysis = {
     period: 'Closed from {{first}} to {{last}}',
     weekdays: 'Closed on {{days}}',
     weekdaysInPeriod: 'Closed on {{days}} from {{first}} to {{last}}',
-    active: 'Applies today',
-    inactive: 'Does not apply today',
+    active: 'Applies on {{date}}',
+    inactive: 'Does not apply on {{date}}',
   },
   extent: {
     spots_one: 'one spot',

@@ -87,8 +87,8 @@ export const analysis: typeof english = {
     period: 'Chiuso dal {{first}} al {{last}}',
     weekdays: 'Chiuso: {{days}}',
     weekdaysInPeriod: 'Chiuso dal {{first}} al {{last}}: {{days}}',
-    active: 'In vigore oggi',
-    inactive: 'Oggi non in vigore',
+    active: '{{date}}: in vigore',
+    inactive: '{{date}}: non in vigore',
   },
   extent: {
     spots_one: 'un punto',

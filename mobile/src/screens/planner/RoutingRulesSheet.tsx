@@ -4,7 +4,7 @@ import {
   type RoutingProfile,
 } from '@forcella/core/model/activity';
 import { setRules, type RuleChanges } from '@forcella/core/planner/editPlan';
-import { formatLocalDate } from '@forcella/core/ways/closures';
+import { formatLocalDate, getLocalNoonMs } from '@forcella/core/ways/closures';
 import { LIMITS, type Grade } from '@forcella/core/ways/difficulty';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -60,7 +60,7 @@ export function RoutingRulesSheet({ onClose }: { onClose: () => void }) {
           {t('planner.rules.date')}
         </AppText>
         <DateChip
-          dayMs={new Date(`${date}T12:00:00`).getTime()}
+          dayMs={getLocalNoonMs(date)}
           onChange={(dayMs) => changeRules({ date: formatLocalDate(dayMs) })}
         />
         <AppText variant="detail" color="textMuted">

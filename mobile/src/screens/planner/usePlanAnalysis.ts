@@ -3,6 +3,7 @@ import { getPlanActivity, type Plan } from '@forcella/core/planner/plan';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { useMemo } from 'react';
 import { useAnalysisView, type AnalysisView } from '../../components/analysis/useAnalysisView';
+import { useStores } from '../../context/AppContext';
 import type { MapOverlay } from '../../map/mapDescription';
 import { createSteepOverlay } from './planOverlays';
 
@@ -23,7 +24,11 @@ export function usePlanAnalysis(
     () => (segments.some(({ kind }) => kind === 'pending') ? null : getPlanTrack({ segments })),
     [segments],
   );
-  const view = useAnalysisView(track, getPlanActivity(plan), onSelectionChanged);
+  const { date } = useStores().planner.getRules();
+  const view = useAnalysisView(
+    { track, activity: getPlanActivity(plan), date },
+    onSelectionChanged,
+  );
   const analysis = view.result?.status === 'loaded' ? view.result.analysis : undefined;
   const steepFinding = analysis?.findings.find(({ kind }) => kind === 'steepOffPath');
   const steepOverlay = useMemo(

@@ -1,11 +1,15 @@
-import { analyzeRoute, type RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
+import {
+  analyzeRoute,
+  type AnalysisOptions,
+  type RouteAnalysis,
+} from '@forcella/core/analysis/analyzeRoute';
 import { TILE_SETS } from '@forcella/core/api/tileSets';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
 import { buildRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTileInSlices } from '@forcella/core/junctions/tileCodec';
 import { JUNCTION_MARGIN_M, listTilesAlongTrack } from '@forcella/core/junctions/tilesAlongTrack';
-import type { Route } from '@forcella/core/model/route';
+import type { Track } from '@forcella/core/model/track';
 import type { DataTileKind } from '@forcella/core/offline/dataTiles';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { listCoveringHeightTiles } from '@forcella/core/terrain/trackTiles';
@@ -16,7 +20,9 @@ import type { TileStore } from '../tiles/tileStore';
 /** About 350 km. The rest of a longer route is unknown, since a page must not download a country. */
 const MAX_PATH_TILE_COUNT = 300;
 
-export type AnalysisTarget = Pick<Route, 'track' | 'activity'>;
+export interface AnalysisTarget extends Pick<AnalysisOptions, 'activity' | 'date'> {
+  track: Track;
+}
 
 export interface LoadedAnalysis {
   analysis: RouteAnalysis;
@@ -32,11 +38,10 @@ function* decodePathTiles(encodedTiles: Iterable<Uint8Array>): SlicedTask<Juncti
   return tiles;
 }
 
-/** `date` is `YYYY-MM-DD`. Only tile addresses leave the device. */
+/** Only tile addresses leave the device. */
 export async function loadRouteAnalysis(
   getTile: TileStore['getTile'],
-  { track, activity }: AnalysisTarget,
-  date: string,
+  { track, activity, date }: AnalysisTarget,
 ): Promise<LoadedAnalysis> {
   let hasMissingTiles = false;
   async function loadTiles(kind: DataTileKind, addresses: TileAddress[]) {

@@ -35,6 +35,7 @@ async function watchWay(way, isOnline = true) {
       [200, 0],
     ]),
     activity: 'hiking',
+    date: '2027-07-10',
   };
   const stopWatching = watchRouteAnalysis({ services, tileStore }, target, (result) =>
     results.push(result),
@@ -45,7 +46,7 @@ async function watchWay(way, isOnline = true) {
 }
 
 describe('watchRouteAnalysis', () => {
-  it('judges closures by the date of the phone', async () => {
+  it('judges closures on the given date', async () => {
     const closure = { mode: 'foot', firstDay: '07-10', lastDay: '07-10', weekdays: null };
     const { results } = await watchWay({ closures: [closure] });
     expect(results).toMatchObject([{ analysis: { findings: [{ isActive: true }] } }]);

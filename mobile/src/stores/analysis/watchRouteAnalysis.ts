@@ -1,5 +1,4 @@
 import { getTileKey } from '@forcella/core/offline/dataTiles';
-import { formatLocalDate } from '@forcella/core/ways/closures';
 import type { Services } from '../../services/services';
 import type { Unsubscribe } from '../observable';
 import type { TileStore } from '../tiles/tileStore';
@@ -10,13 +9,13 @@ export type AnalysisResult =
   | { status: 'failed'; retry: () => void };
 
 interface AnalysisDependencies {
-  services: Pick<Services, 'clock' | 'connectivity' | 'errorLog'>;
+  services: Pick<Services, 'connectivity' | 'errorLog'>;
   tileStore: Pick<TileStore, 'getTile' | 'watchTileChanges'>;
 }
 
 /** Analyses `target`, and again when one of its tiles changes or a missing one comes within reach. */
 export function watchRouteAnalysis(
-  { services: { clock, connectivity, errorLog }, tileStore }: AnalysisDependencies,
+  { services: { connectivity, errorLog }, tileStore }: AnalysisDependencies,
   target: AnalysisTarget,
   onResult: (result: AnalysisResult) => void,
 ): Unsubscribe {
@@ -38,7 +37,7 @@ export function watchRouteAnalysis(
       isOutdated = false;
       readTileKeys.clear();
       const loaded = await errorLog.runBestEffort('analysis.load', () =>
-        loadRouteAnalysis(getTile, target, formatLocalDate(clock.getTimestampMs())),
+        loadRouteAnalysis(getTile, target),
       );
       hasAllTiles = loaded?.hasMissingTiles === false;
       reportResult(loaded);
