@@ -1,7 +1,7 @@
 import { getPremiumTileSet } from '@forcella/core/api/serverInfo';
 import { getTilePath, TILE_SETS } from '@forcella/core/api/tileSets';
 import { getTileAddress, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
-import { connectEdges } from '@forcella/core/guidance/map-matching/pathGraph';
+import { connectEdge } from '@forcella/core/guidance/map-matching/pathGraph';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { ACTIVITIES, getRoutingProfile } from '@forcella/core/model/activity';
 import { ORIGIN } from '@forcella/test/builders/track';
@@ -43,7 +43,7 @@ describe('the sample paths', async () => {
 
   it('meet in at least 40 junctions', () => {
     const nodes = new Map();
-    connectEdges(edges, nodes);
+    edges.forEach((edge) => connectEdge(edge, nodes));
     expect(
       [...nodes.values()].filter(({ branches }) => branches.length > 2).length,
     ).toBeGreaterThanOrEqual(40);

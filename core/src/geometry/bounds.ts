@@ -29,11 +29,9 @@ export function expandBounds([west, south, east, north]: Bounds, marginM: number
   return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
 }
 
-export function containsCoordinate(
-  [west, south, east, north]: Bounds,
-  { lat, lon }: Coordinate,
-): boolean {
-  return lon >= west && lon <= east && lat >= south && lat <= north;
+/** Reads `bounds` by index, since destructuring an array costs several times as much on Hermes. */
+export function containsCoordinate(bounds: Bounds, { lat, lon }: Coordinate): boolean {
+  return lon >= bounds[0] && lon <= bounds[2] && lat >= bounds[1] && lat <= bounds[3];
 }
 
 export function intersectsBounds(first: Bounds, second: Bounds): boolean {

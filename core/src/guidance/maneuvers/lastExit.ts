@@ -7,7 +7,7 @@ import { getRoutingProfile, type Activity } from '../../model/activity';
 import { findPermanentRestriction } from '../../ways/access';
 import {
   areOpposite,
-  connectEdges,
+  connectEdge,
   reverseBranch,
   type Branch,
   type GraphNode,
@@ -30,7 +30,7 @@ function createBranchLookup(tiles: readonly JunctionTile[]) {
   return (branch: Branch): Branch[] | null => {
     const tile = findTile(branch.target.coordinate);
     if (!tile) return null;
-    if (!connectedTiles.has(tile)) connectEdges(tile.edges, nodes);
+    if (!connectedTiles.has(tile)) tile.edges.forEach((edge) => connectEdge(edge, nodes));
     connectedTiles.add(tile);
     return nodes.get(getTargetId(branch))?.branches ?? [];
   };

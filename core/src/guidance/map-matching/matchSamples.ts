@@ -93,6 +93,22 @@ function reachPosition(
   return state;
 }
 
+function advanceStates(
+  previousStates: MatchState[],
+  sample: Coordinate,
+  stepM: number,
+  matcher: Matcher,
+): MatchState[] {
+  const positions = findEdgePositions(matcher.network, sample);
+  const states = [reachPosition(previousStates, null, stepM, matcher)];
+  for (let index = 0; index < positions.length && index < matcher.maxPositionCount; index++) {
+    states.push(reachPosition(previousStates, positions[index], stepM, matcher));
+  }
+  states.sort((first, second) => first.cost - second.cost);
+  while (states[states.length - 1].cost > states[0].cost + MAX_TRAILING_COST) states.pop();
+  return states;
+}
+
 /** Returns the most likely position of each sample on the mapped paths (Viterbi algorithm). */
 export function* matchSamples(
   samples: readonly Coordinate[],
@@ -102,11 +118,7 @@ export function* matchSamples(
   for (let index = 0; index < samples.length; index++) {
     if (index % SAMPLES_PER_SLICE === 0) yield index / samples.length;
     const stepM = index > 0 ? getDistanceM(samples[index - 1], samples[index]) : 0;
-    const positions = findEdgePositions(matcher.network, samples[index]);
-    states = [null, ...positions.slice(0, matcher.maxPositionCount)]
-      .map((position) => reachPosition(states, position, stepM, matcher))
-      .sort((first, second) => first.cost - second.cost)
-      .filter(({ cost }, _, sorted) => cost <= sorted[0].cost + MAX_TRAILING_COST);
+    states = advanceStates(states, samples[index], stepM, matcher);
   }
   const matches: SampleMatch[] = [];
   for (let state: MatchState | null = states[0]; state; state = state.previous) matches.push(state);

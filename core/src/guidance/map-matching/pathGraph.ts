@@ -70,18 +70,11 @@ export function connectEdge(edge: PathEdge, nodes: Map<number, GraphNode>): Bran
   return forward;
 }
 
-/** Connects `edges`, and returns the branches of those that are not duplicates. */
-export function connectEdges(
-  edges: readonly PathEdge[],
-  nodes: Map<number, GraphNode>,
-): BranchPair[] {
-  const pairs: BranchPair[] = [];
-  for (const edge of edges) {
-    const forward = connectEdge(edge, nodes);
-    const { branches } = forward.target;
-    if (forward.edge === edge) pairs.push([forward, branches[branches.length - 1]]);
-  }
-  return pairs;
+/** Connects `edge`, and returns its two branches, or `null` if it is a duplicate. */
+export function connectNewEdge(edge: PathEdge, nodes: Map<number, GraphNode>): BranchPair | null {
+  const forward = connectEdge(edge, nodes);
+  const { branches } = forward.target;
+  return forward.edge === edge ? [forward, branches[branches.length - 1]] : null;
 }
 
 /** Returns the point at `distanceM` from the source of `branch`. */
