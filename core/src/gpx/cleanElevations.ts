@@ -1,6 +1,7 @@
 import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
+import { omitValues, type CleanedTrack } from './omitValues';
 import { findOutliers, type JumpSeverity, type Series } from './outliers';
 import { measureStep } from './trackSteps';
 
@@ -23,6 +24,9 @@ const IMPOSSIBLE_JUMP: JumpRule = {
   maxTailLength: 30,
 };
 
+/** Only times tell this from a long step on a steep slope. */
+const FAST_JUMP: JumpRule = { ...IMPOSSIBLE_JUMP, noiseM: 100, gradient: 0.5, verticalSpeedMps: 10 };
+
 /** A lift can do this, but does not return within a few points. */
 const ABRUPT_JUMP: JumpRule = {
   noiseM: 15,
@@ -38,18 +42,19 @@ const SHORE_GRADIENT = 0.3;
 const SHORE_STEP_FACTOR = 3;
 
 function createElevationSeries(points: readonly ElevatedPoint[]): Series {
-  const getSeparationM = (fromIndex: number, toIndex: number) =>
+  const getSeparation = (fromIndex: number, toIndex: number) =>
     Math.abs(points[toIndex].ele - points[fromIndex].ele);
   return {
     length: points.length,
     isRepeated: (index) => points[index].ele === points[index - 1].ele,
-    getSeparationM,
+    getSeparation,
     classifyJump(fromIndex, toIndex) {
-      const changeM = getSeparationM(fromIndex, toIndex);
+      const changeM = getSeparation(fromIndex, toIndex);
       if (changeM <= ABRUPT_JUMP.noiseM) return null;
       const { distanceM, intervalSec } = measureStep(points[fromIndex], points[toIndex]);
       const isExceeded = ({ noiseM, gradient, verticalSpeedMps }: JumpRule) =>
         changeM > noiseM + gradient * distanceM && changeM > verticalSpeedMps * (intervalSec || 0);
+      if (intervalSec > 0 && isExceeded(FAST_JUMP)) return FAST_JUMP;
       return [IMPOSSIBLE_JUMP, ABRUPT_JUMP].find(isExceeded) ?? null;
     },
   };
@@ -76,30 +81,17 @@ function findZeroPlaceholders(points: readonly ElevatedPoint[]): Set<TrackPoint>
   return placeholders;
 }
 
-function omitElevation(point: TrackPoint): TrackPoint {
-  const copy = { ...point };
-  delete copy.ele;
-  return copy;
-}
-
 /**
  * Makes placeholder and outlier elevations unknown, so that terrain heights can replace them. A
  * track with nothing but zeros never had elevations, so they do not count as faulty.
  */
-export function* cleanElevations(track: Track): SlicedTask<{ track: Track; faultyCount: number }> {
+export function* cleanElevations(track: Track): SlicedTask<CleanedTrack> {
   const elevatedPoints = track.filter((point): point is ElevatedPoint => point.ele !== undefined);
   const faultyPoints = findZeroPlaceholders(elevatedPoints);
   yield 0;
   const points = elevatedPoints.filter((point) => !faultyPoints.has(point));
   const outliers = yield* findOutliers(createElevationSeries(points));
   outliers.forEach((index) => faultyPoints.add(points[index]));
-  if (faultyPoints.size === 0) return { track, faultyCount: 0 };
-
-  const cleanTrack = track.slice();
-  for (let index = 0; index < track.length; index++) {
-    if (!faultyPoints.has(track[index])) continue;
-    cleanTrack[index] = omitElevation(track[index]);
-    yield 1;
-  }
-  return { track: cleanTrack, faultyCount: points.length === 0 ? 0 : faultyPoints.size };
+  const cleaned = yield* omitValues(track, 'ele', faultyPoints);
+  return points.length === 0 ? { ...cleaned, faultyCount: 0 } : cleaned;
 }

@@ -44,7 +44,7 @@ function createPositionSeries(track: Track): Series {
     length: track.length,
     isRepeated: (index) =>
       track[index].lat === track[index - 1].lat && track[index].lon === track[index - 1].lon,
-    getSeparationM: (fromIndex, toIndex) => getDistanceM(track[fromIndex], track[toIndex]),
+    getSeparation: (fromIndex, toIndex) => getDistanceM(track[fromIndex], track[toIndex]),
     classifyJump(fromIndex, toIndex) {
       const from = track[fromIndex];
       const to = track[toIndex];

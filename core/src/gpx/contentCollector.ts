@@ -85,6 +85,7 @@ export function createContentCollector() {
   }
 
   function closeLine({ name, type }: ElementFields): void {
+    if (track.length === 0) return;
     content.routes.push({ name: formatName(readText(name)), activity: findActivity(type), track });
     track = [];
   }

@@ -113,6 +113,18 @@ it('removes a first point from the day before', () => {
   expect(importTrack(track).track[0].timestampMs).toBe(START_MS + 10_000);
 });
 
+it.each([0, 80, 199])('removes the time of a stale clock at point %i', (index) => {
+  const { track, skipped } = importTrack(changePoints(WALK, [index], () => ({ timestampMs: Date.UTC(2004, 10) })));
+  expect(track[index].timestampMs).toBeUndefined();
+  expect(skipped).toEqual({ ...NOTHING_SKIPPED, timeCount: 1 });
+});
+
+it('removes the peak of a spike that decays', () => {
+  const risesM = { 50: 190, 51: 60, 52: 40, 53: 20 };
+  const { track } = importTrack(createWalk((index) => 300 + index / 10 + (risesM[index] ?? 0)));
+  expect(track[50].ele).toBeUndefined();
+});
+
 it('moves the break of a removed point to the next one', () => {
   const track = changePoints(WALK, [50], () => ({ lat: 0, lon: 0, isAfterBreak: true }));
   expect(importTrack(track).track[50].isAfterBreak).toBe(true);
@@ -145,6 +157,7 @@ it.each([
       (index) => index * 10 + clampIndex(index, 50, 21) * 27,
     ),
   ],
+  ['a night in a hut', changePoints(WALK, listIndexes(150, 50), ({ timestampMs }) => ({ timestampMs: timestampMs + 5e7 }))],
   ['a barometer that is recalibrated', raisePoints(WALK, listIndexes(100, 100), 200)],
 ])('leaves %s as it is', (_, track) => {
   expect(importTrack(track).skipped).toEqual(NOTHING_SKIPPED);

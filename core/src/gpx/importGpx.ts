@@ -4,6 +4,7 @@ import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { cleanElevations } from './cleanElevations';
 import { cleanPositions } from './cleanPositions';
+import { cleanTimes } from './cleanTimes';
 import { createContentCollector } from './contentCollector';
 import { GpxError } from './gpxError';
 import { isLine, MAX_GPX_SIZE_BYTES, type GpxImport } from './gpxModel';
@@ -29,10 +30,12 @@ function assignMissingNames(items: { name: string }[], baseName: string): void {
 function* cleanRoutes(content: GpxImport): SlicedTask<void> {
   for (const route of content.routes) {
     const pointCount = route.track.length;
-    const { track, faultyCount } = yield* cleanElevations(yield* cleanPositions(route.track));
+    const elevations = yield* cleanElevations(yield* cleanPositions(route.track));
+    const { track, faultyCount: faultyTimeCount } = yield* cleanTimes(elevations.track);
     route.track = track;
     content.skipped.pointCount += pointCount - (isLine(route) ? track.length : 0);
-    content.skipped.elevationCount += faultyCount;
+    content.skipped.elevationCount += elevations.faultyCount;
+    content.skipped.timeCount += faultyTimeCount;
   }
   content.routes = content.routes.filter(isLine);
 }

@@ -1,9 +1,11 @@
 import type { Track } from '../model/track';
 import { getLowerMedian, measureStep, sampleIndexes } from './trackSteps';
 
-/** Slower are the creation times of a route's points, faster one invented second per point. */
+/** The times at which a route's points were created give a speed outside this range. */
 const MIN_MEDIAN_SPEED_MPS = 0.02;
-const MAX_MEDIAN_SPEED_MPS = 20;
+const MAX_MEDIAN_SPEED_MPS = 60;
+/** Converters invent one second per point, whatever the distance. */
+const MAX_ONE_SECOND_STEP_M = 20;
 /** Receiver noise changes the speed by several percent from one step to the next. */
 const MIN_SPEED_VARIATION_SHARE = 0.02;
 /** A receiver ticks in whole seconds. With other intervals, a smooth speed is a model. */
@@ -28,12 +30,14 @@ export function findRecordingStartMs(track: Track): number | undefined {
     .map((index) => [getStep(index), getStep(Math.max(1, index - 1))])
     .filter(([step]) => step.distanceM > 0);
   const speedMps = getLowerMedian(stepPairs.map(([step]) => step.speedMps));
-  if (!(speedMps >= MIN_MEDIAN_SPEED_MPS && speedMps <= MAX_MEDIAN_SPEED_MPS)) return undefined;
+  const intervalSec = getLowerMedian(stepPairs.map(([step]) => step.intervalSec));
+  const maxSpeedMps = intervalSec === 1 ? MAX_ONE_SECOND_STEP_M : MAX_MEDIAN_SPEED_MPS;
+  if (!(speedMps >= MIN_MEDIAN_SPEED_MPS && speedMps <= maxSpeedMps)) return undefined;
 
   const getVariationShare = (key: 'speedMps' | 'intervalSec') =>
     getLowerMedian(stepPairs.map(([step, previous]) => Math.abs(previous[key] / step[key] - 1)));
   const tickOffsetSec = getLowerMedian(
-    stepPairs.map(([{ intervalSec }]) => Math.abs(intervalSec - Math.round(intervalSec))),
+    stepPairs.map(([step]) => Math.abs(step.intervalSec - Math.round(step.intervalSec))),
   );
   const minVariationShare =
     tickOffsetSec > MAX_TICK_OFFSET_SEC

@@ -16,12 +16,13 @@ export interface JumpSeverity {
   maxTailLength: number;
 }
 
-/** The positions or the elevations of a track, addressed by index. */
+/** The positions, elevations or times of a track, addressed by index. */
 export interface Series {
   length: number;
   /** Whether the value at `index` equals the one before it. */
   isRepeated: (index: number) => boolean;
-  getSeparationM: (fromIndex: number, toIndex: number) => number;
+  /** In the unit of the values. */
+  getSeparation: (fromIndex: number, toIndex: number) => number;
   /** Returns `null` for a change that real movement explains. Either index can be the lower one. */
   classifyJump: (fromIndex: number, toIndex: number) => JumpSeverity | null;
 }
@@ -34,18 +35,18 @@ interface Run {
 }
 
 /** Whether the step to `index` is one of several like steps in one direction, as in a vehicle. */
-function isSteadyStep({ length, getSeparationM }: Series, index: number): boolean {
-  const stepM = getSeparationM(index - 1, index);
+function isSteadyStep({ length, getSeparation }: Series, index: number): boolean {
+  const stepSize = getSeparation(index - 1, index);
   const isSimilar = (otherIndex: number) => {
-    const ratio = getSeparationM(otherIndex - 1, otherIndex) / stepM;
+    const ratio = getSeparation(otherIndex - 1, otherIndex) / stepSize;
     return Math.max(ratio, 1 / ratio) <= MAX_STEADY_STEP_RATIO;
   };
   let start = index - 1;
   let end = index;
   while (end - start < STEADY_STEP_COUNT && start > 0 && isSimilar(start)) start--;
   while (end - start < STEADY_STEP_COUNT && end + 1 < length && isSimilar(end + 1)) end++;
-  const minAdvanceM = MIN_STEADY_DIRECTNESS_SHARE * STEADY_STEP_COUNT * stepM;
-  return end - start === STEADY_STEP_COUNT && getSeparationM(start, end) >= minAdvanceM;
+  const minAdvance = MIN_STEADY_DIRECTNESS_SHARE * STEADY_STEP_COUNT * stepSize;
+  return end - start === STEADY_STEP_COUNT && getSeparation(start, end) >= minAdvance;
 }
 
 function extendRuns(series: Series, runs: Run[], startIndex: number, endIndex: number): void {
@@ -65,20 +66,23 @@ function countOutlierRuns(series: Series, runs: readonly Run[], trustedIndex: nu
   const { exitIndex } = runs[trustedIndex];
   const { entryIndex } = runs[trustedIndex + 1];
   const severity = series.classifyJump(exitIndex, entryIndex);
-  const jumpM = series.getSeparationM(exitIndex, entryIndex);
+  const jumpSize = series.getSeparation(exitIndex, entryIndex);
   let distinctCount = 0;
+  /** A spike that decays comes more than halfway back in a jump, and the rest of the way gently. */
+  let decayingRunCount = 0;
   for (let runCount = 1; severity && runCount <= MAX_JUMPS_PER_EXCURSION; runCount++) {
     distinctCount += runs[trustedIndex + runCount].distinctCount;
     if (distinctCount > severity.maxExcursionLength) break;
     const nextRun = runs.at(trustedIndex + runCount + 1);
     if (!nextRun) {
       const isShorter = distinctCount < runs[0].distinctCount;
-      return isShorter && distinctCount <= severity.maxTailLength ? runCount : 0;
+      return isShorter && distinctCount <= severity.maxTailLength ? runCount : decayingRunCount;
     }
-    const isBack = series.getSeparationM(exitIndex, nextRun.entryIndex) < jumpM / 2;
-    if (isBack && !series.classifyJump(exitIndex, nextRun.entryIndex)) return runCount;
+    if (series.getSeparation(exitIndex, nextRun.entryIndex) >= jumpSize / 2) continue;
+    if (!series.classifyJump(exitIndex, nextRun.entryIndex)) return runCount;
+    decayingRunCount ||= runCount;
   }
-  return 0;
+  return decayingRunCount;
 }
 
 /** `runs` lead away from the trusted `runs[0]`. */
