@@ -35,6 +35,9 @@ export const scene: Scene = {
     await capture('recording-saved');
     await phone.tap(new RegExp(`^${t('recording.moment.photo')}`));
     await capture('moment-gallery');
+    await phone.tap(t('routes.moment.editNote'));
+    await capture('moment-note');
+    await phone.tap(t('common.save'));
     await phone.tap(t('recording.moment.delete'));
     await capture('moment-delete');
   },

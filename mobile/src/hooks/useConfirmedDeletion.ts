@@ -1,5 +1,5 @@
 import type { Poi } from '@forcella/core/model/poi';
-import type { RouteSummary } from '@forcella/core/model/route';
+import { isRecording, type RouteSummary } from '@forcella/core/model/route';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../context/AppContext';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
@@ -12,10 +12,10 @@ export function useConfirmedDeletion(
   const { routes, pois, prompts } = useStores();
   return useAsyncAction(async (item: RouteSummary | Poi) => {
     const isRoute = 'type' in item;
-    const isRecording = isRoute && item.type === 'recorded';
+    const canHaveMoments = isRoute && isRecording(item);
     const isConfirmed = await prompts.confirm({
       title: t('routes.delete.title', { name: item.name }),
-      message: t(isRecording ? 'routes.delete.recordingMessage' : 'routes.delete.message'),
+      message: t(canHaveMoments ? 'routes.delete.recordingMessage' : 'routes.delete.message'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -15,7 +15,7 @@ export type StackParams = {
   RouteDetail: { routeId: string };
   TourDetail: { tourId: string };
   PoiEditor: { poiId: string } | { coordinate: Coordinate };
-  Planner: { routeId: string } | undefined;
+  Planner: { routeId: string; shouldFollowPaths?: boolean } | undefined;
   Guidance: undefined;
   Recording: undefined;
   SaveRecording: undefined;

@@ -10,7 +10,7 @@ import { useOpenedPlan } from './useOpenedPlan';
 
 export function PlannerScreen({ route: { params } }: StackScreenProps<'Planner'>) {
   const { t } = useTranslation();
-  const opening = useOpenedPlan(params?.routeId);
+  const opening = useOpenedPlan(params?.routeId, params?.shouldFollowPaths);
   if (opening.status === 'loaded') return <PlanEditor />;
 
   return (

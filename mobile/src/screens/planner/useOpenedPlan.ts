@@ -1,9 +1,10 @@
+import { routeBetweenTurnPoints } from '@forcella/core/planner/turnPoints';
 import { useCallback } from 'react';
 import { useStores } from '../../context/AppContext';
 import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
 
 /** Loads a route or an empty plan into the planner. A draft of another route leads to a question. */
-export function useOpenedPlan(routeId: string | undefined): AsyncValue<void> {
+export function useOpenedPlan(routeId: string | undefined, shouldFollowPaths = false): AsyncValue<void> {
   const { planner, prompts, localization } = useStores();
 
   const openPlan = useCallback(async () => {
@@ -30,8 +31,11 @@ export function useOpenedPlan(routeId: string | undefined): AsyncValue<void> {
     if (draftStatus === 'found' && (await shouldContinueDraft()))
       prompts.showSuccess(t('planner.draftRestored'));
     else if (routeId === undefined) planner.startEmptyPlan();
-    else await planner.openRoute(routeId);
-  }, [planner, prompts, localization, routeId]);
+    else {
+await planner.openRoute(routeId);
+if (shouldFollowPaths) planner.editPlan(routeBetweenTurnPoints);
+}
+  }, [planner, prompts, localization, routeId, shouldFollowPaths]);
 
   return useAsyncValue(openPlan);
 }

@@ -16,6 +16,7 @@ import { useStartGuidance } from '../../hooks/useStartGuidance';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { StackScreenProps } from '../../navigation/screenParams';
 import { RouteActions } from './RouteActions';
+import { TurnPointNotice } from './TurnPointNotice';
 import { useStoredRoute } from './useStoredRoute';
 
 export function RouteDetailScreen({ route: { params } }: StackScreenProps<'RouteDetail'>) {
@@ -49,7 +50,7 @@ function RouteDetail({ route }: { route: Route }) {
       name={name}
       track={track}
       activity={activity}
-      figures={<LineFigureGrid line={route} track={track} recordedSec={recordedSec} />}
+      figures={<><TurnPointNotice route={route} /><LineFigureGrid line={route} track={track} recordedSec={recordedSec} /></>}
       moments={moments}
       onMomentPress={(momentId) => navigation.navigate('MomentGallery', { routeId: id, momentId })}
       tags={
