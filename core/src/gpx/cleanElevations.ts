@@ -25,7 +25,12 @@ const IMPOSSIBLE_JUMP: JumpRule = {
 };
 
 /** Only times tell this from a long step on a steep slope. */
-const FAST_JUMP: JumpRule = { ...IMPOSSIBLE_JUMP, noiseM: 100, gradient: 0.5, verticalSpeedMps: 10 };
+const FAST_JUMP: JumpRule = {
+  ...IMPOSSIBLE_JUMP,
+  noiseM: 100,
+  gradient: 0.5,
+  verticalSpeedMps: 10,
+};
 
 /** A lift can do this, but does not return within a few points. */
 const ABRUPT_JUMP: JumpRule = {

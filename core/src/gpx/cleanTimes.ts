@@ -21,7 +21,8 @@ export function* cleanTimes(track: Track): SlicedTask<CleanedTrack> {
     length: points.length,
     isRepeated: (index) => points[index].timestampMs === points[index - 1].timestampMs,
     getSeparation,
-    classifyJump: (fromIndex, toIndex) => (getSeparation(fromIndex, toIndex) > MIN_JUMP_MS ? CLOCK_JUMP : null),
+    classifyJump: (fromIndex, toIndex) =>
+      getSeparation(fromIndex, toIndex) > MIN_JUMP_MS ? CLOCK_JUMP : null,
   });
   const faultyPoints = new Set(Array.from(outliers, (index) => points[index]));
   return yield* omitValues(track, 'timestampMs', faultyPoints);

@@ -114,7 +114,9 @@ it('removes a first point from the day before', () => {
 });
 
 it.each([0, 80, 199])('removes the time of a stale clock at point %i', (index) => {
-  const { track, skipped } = importTrack(changePoints(WALK, [index], () => ({ timestampMs: Date.UTC(2004, 10) })));
+  const { track, skipped } = importTrack(
+    changePoints(WALK, [index], () => ({ timestampMs: Date.UTC(2004, 10) })),
+  );
   expect(track[index].timestampMs).toBeUndefined();
   expect(skipped).toEqual({ ...NOTHING_SKIPPED, timeCount: 1 });
 });
@@ -157,7 +159,12 @@ it.each([
       (index) => index * 10 + clampIndex(index, 50, 21) * 27,
     ),
   ],
-  ['a night in a hut', changePoints(WALK, listIndexes(150, 50), ({ timestampMs }) => ({ timestampMs: timestampMs + 5e7 }))],
+  [
+    'a night in a hut',
+    changePoints(WALK, listIndexes(150, 50), ({ timestampMs }) => ({
+      timestampMs: timestampMs + 5e7,
+    })),
+  ],
   ['a barometer that is recalibrated', raisePoints(WALK, listIndexes(100, 100), 200)],
 ])('leaves %s as it is', (_, track) => {
   expect(importTrack(track).skipped).toEqual(NOTHING_SKIPPED);

@@ -3,8 +3,20 @@ import { expect, it } from 'vitest';
 import { convertRouteToPlan } from './routeConversion';
 import { hasOnlyTurnPoints, routeBetweenTurnPoints } from './turnPoints';
 
-const VERTICES = [[0, 0], [0, 200], [0, 200], [300, 200], [300, 1200]];
-const ROUTE = { type: 'imported', activity: 'hiking', track: createTrack(VERTICES), waypoints: [], distanceM: 1500 };
+const VERTICES = [
+  [0, 0],
+  [0, 200],
+  [0, 200],
+  [300, 200],
+  [300, 1200],
+];
+const ROUTE = {
+  type: 'imported',
+  activity: 'hiking',
+  track: createTrack(VERTICES),
+  waypoints: [],
+  distanceM: 1500,
+};
 
 it.each([
   ['a few distant points', {}, true],

@@ -10,7 +10,8 @@ const MAX_TURN_POINT_COUNT = 100;
 /** Whether an imported route lists only its turns, so that its straight lines are no paths. */
 export function hasOnlyTurnPoints(route: Route): boolean {
   const { type, track, distanceM } = route;
-  if (type !== 'imported' || isRecording(route) || track.length > MAX_TURN_POINT_COUNT) return false;
+  if (type !== 'imported' || isRecording(route) || track.length > MAX_TURN_POINT_COUNT)
+    return false;
   return distanceM / (track.length - 1) >= MIN_MEAN_SPACING_M;
 }
 
@@ -19,6 +20,8 @@ export function routeBetweenTurnPoints(plan: Plan): Plan {
   const points = getPlanTrack(plan)
     .filter((point, index, track) => index === 0 || !isSamePosition(track[index - 1], point))
     .map(copyCoordinate);
-  const segments = points.slice(1).map((point, index) => createSegment(points[index], point, 'routed'));
+  const segments = points
+    .slice(1)
+    .map((point, index) => createSegment(points[index], point, 'routed'));
   return { ...plan, points, segments };
 }

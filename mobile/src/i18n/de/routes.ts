@@ -77,9 +77,10 @@ export const routes: typeof english = {
       'Ihr Track ist beschädigt oder braucht eine neuere Version von Forcella. Sie bleibt auf deinem Handy, bis du sie löschst.',
   },
   turnPoints: {
- message: 'Diese Route hat nur {{pointCount}} Punkte, dazwischen Luftlinien. Auf dem echten Weg bekämst du Warnungen, dass du die Route verlassen hast.',
- action: 'Wegen folgen',
-},
+    message:
+      'Diese Route hat nur {{pointCount}} Punkte, dazwischen Luftlinien. Auf dem echten Weg bekämst du Warnungen, dass du die Route verlassen hast.',
+    action: 'Wegen folgen',
+  },
   moment: {
     editNote: 'Notiz bearbeiten',
     sharePhoto: 'Foto teilen',

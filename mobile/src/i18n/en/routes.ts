@@ -73,9 +73,10 @@ export const routes = {
       'Its track is damaged or needs a newer version of Forcella. It stays on your phone until you delete it.',
   },
   turnPoints: {
- message: 'This route has only {{pointCount}} points, joined by straight lines. On the real path you would get off-route warnings.',
- action: 'Follow paths',
-},
+    message:
+      'This route has only {{pointCount}} points, joined by straight lines. On the real path you would get off-route warnings.',
+    action: 'Follow paths',
+  },
   moment: {
     editNote: 'Edit note',
     sharePhoto: 'Share photo',

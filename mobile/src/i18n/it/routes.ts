@@ -76,9 +76,10 @@ export const routes: typeof english = {
       'La traccia è danneggiata o richiede una versione più recente di Forcella. Resta sul tuo telefono finché non la elimini.',
   },
   turnPoints: {
- message: 'Questo percorso ha solo {{pointCount}} punti, uniti in linea d’aria. Sul sentiero vero riceveresti avvisi di fuori percorso.',
- action: 'Segui i sentieri',
-},
+    message:
+      'Questo percorso ha solo {{pointCount}} punti, uniti in linea d’aria. Sul sentiero vero riceveresti avvisi di fuori percorso.',
+    action: 'Segui i sentieri',
+  },
   moment: {
     editNote: 'Modifica la nota',
     sharePhoto: 'Condividi la foto',

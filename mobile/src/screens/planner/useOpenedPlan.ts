@@ -4,7 +4,10 @@ import { useStores } from '../../context/AppContext';
 import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
 
 /** Loads a route or an empty plan into the planner. A draft of another route leads to a question. */
-export function useOpenedPlan(routeId: string | undefined, shouldFollowPaths = false): AsyncValue<void> {
+export function useOpenedPlan(
+  routeId: string | undefined,
+  shouldFollowPaths = false,
+): AsyncValue<void> {
   const { planner, prompts, localization } = useStores();
 
   const openPlan = useCallback(async () => {
@@ -32,9 +35,9 @@ export function useOpenedPlan(routeId: string | undefined, shouldFollowPaths = f
       prompts.showSuccess(t('planner.draftRestored'));
     else if (routeId === undefined) planner.startEmptyPlan();
     else {
-await planner.openRoute(routeId);
-if (shouldFollowPaths) planner.editPlan(routeBetweenTurnPoints);
-}
+      await planner.openRoute(routeId);
+      if (shouldFollowPaths) planner.editPlan(routeBetweenTurnPoints);
+    }
   }, [planner, prompts, localization, routeId, shouldFollowPaths]);
 
   return useAsyncValue(openPlan);

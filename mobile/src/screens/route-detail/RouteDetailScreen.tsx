@@ -50,7 +50,12 @@ function RouteDetail({ route }: { route: Route }) {
       name={name}
       track={track}
       activity={activity}
-      figures={<><TurnPointNotice route={route} /><LineFigureGrid line={route} track={track} recordedSec={recordedSec} /></>}
+      figures={
+        <>
+          <TurnPointNotice route={route} />
+          <LineFigureGrid line={route} track={track} recordedSec={recordedSec} />
+        </>
+      }
       moments={moments}
       onMomentPress={(momentId) => navigation.navigate('MomentGallery', { routeId: id, momentId })}
       tags={

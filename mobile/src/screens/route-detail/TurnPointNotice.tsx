@@ -17,7 +17,8 @@ export function TurnPointNotice({ route }: { route: Route }) {
       message={t('routes.turnPoints.message', { pointCount: route.track.length })}
       action={{
         label: t('routes.turnPoints.action'),
-        onPress: () => navigation.navigate('Planner', { routeId: route.id, shouldFollowPaths: true }),
+        onPress: () =>
+          navigation.navigate('Planner', { routeId: route.id, shouldFollowPaths: true }),
       }}
     />
   );

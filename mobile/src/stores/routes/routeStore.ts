@@ -4,7 +4,6 @@ import type { Track } from '@forcella/core/model/track';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { Services } from '../../services/services';
 import type { PendingInsert, ReadResult } from '../../storage/documentKey';
-import type { DocumentStorage } from '../../storage/documentStorage';
 import { runInSlices } from '../../tasks/runInSlices';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import { createObservable, type Observable } from '../observable';
