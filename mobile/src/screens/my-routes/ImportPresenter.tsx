@@ -26,7 +26,9 @@ export function ImportPresenter() {
       routeIds.length > 0 && t('routes.import.routeCount', { count: routeIds.length }),
       poiCount > 0 && t('routes.import.poiCount', { count: poiCount }),
     ];
-    prompts.showSuccess(t('routes.import.done', { items: counts.filter(Boolean).join(', ') }));
+    const items = counts.filter(Boolean).join(', ');
+    // A toast would cover the sheet that lists the skipped values.
+    if (!skipped) prompts.showSuccess(t('routes.import.done', { items }));
     if (routeIds.length === 1) navigation.navigate('RouteDetail', { routeId: routeIds[0] });
   });
   useEffect(() => {
