@@ -4,7 +4,6 @@ import { formatTileAddress, getTileRange, listTiles, type TileAddress } from '..
 import { connectEdge, type Branch, type GraphNode } from '../guidance/map-matching/pathGraph';
 import type { JunctionTile, Landmark, PathEdge } from '../junctions/junctionTile';
 import { decodeJunctionTileInSlices } from '../junctions/tileCodec';
-import type { Coordinate } from '../model/track';
 import { loadHeights, type GraphHeights } from './graphHeights';
 import { requestTiles, type TileTask } from './tileTask';
 
