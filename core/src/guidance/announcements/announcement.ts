@@ -54,7 +54,7 @@ export type Announcement =
   | DecisionReached
   | HardestSection
   | { type: 'started' | 'resumed' | 'reversed' | 'turnedAround' }
-  | { type: 'remainder'; distanceM: number; ascentM: number }
+  | { type: 'remainder'; distanceM: number; ascentM: number; isAscentMinimum: boolean }
   | { type: 'noticeAhead'; notice: Notice; distanceM: number }
   | { type: 'approaching'; distanceM: number; direction: Direction }
   | { type: 'joined' | 'rejoined'; direction: Direction }

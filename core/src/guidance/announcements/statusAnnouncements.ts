@@ -1,3 +1,4 @@
+import { getElevationCoverage } from '../../elevation/elevationCoverage';
 import { getTurnAngleDeg } from '../../geometry/angles';
 import type { FilteredFix } from '../../location/locationFilter';
 import type { Motion } from '../../location/motion';
@@ -60,7 +61,8 @@ function announceJoin(
 
 function describeRemainder(route: GuidedRoute, session: Session): Announcement {
   const { distanceM, ascentM } = getRemainder(route, session);
-  return { type: 'remainder', distanceM, ascentM };
+  const isAscentMinimum = getElevationCoverage(route.routeIndex.track) !== 'complete';
+  return { type: 'remainder', distanceM, ascentM, isAscentMinimum };
 }
 
 function applyEvent(route: GuidedRoute, session: Session, event: ProgressEvent): Session {

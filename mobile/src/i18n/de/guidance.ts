@@ -78,6 +78,7 @@ export const guidance: typeof english = {
     resumed: 'Navigation fortgesetzt.',
     reversed: 'Route umgekehrt.',
     remaining: 'Du hast {{distance}} vor dir.',
+    minimumAscent: 'mindestens {{ascent}}',
     remainingWithAscent: 'Du hast {{distance}} und {{ascent}} vor dir.',
     now: 'jetzt {{action}}',
     continuation: 'Dann {{distance}} dem Weg folgen.',

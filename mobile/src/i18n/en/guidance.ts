@@ -76,6 +76,7 @@ export const guidance = {
     resumed: 'Navigation resumed.',
     reversed: 'Route reversed.',
     remaining: 'You have {{distance}} to go.',
+    minimumAscent: 'at least {{ascent}}',
     remainingWithAscent: 'You have {{distance}} and {{ascent}} to go.',
     now: 'now {{action}}',
     continuation: 'Then carry on for {{distance}}.',

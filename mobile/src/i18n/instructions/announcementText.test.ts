@@ -58,6 +58,12 @@ describe('formatAnnouncement', () => {
     );
   });
 
+  it('speaks the ascent as a minimum when heights are missing', () => {
+    expect(
+      formatText({ type: 'remainder', distanceM: 5000, ascentM: 300, isAscentMinimum: true }),
+    ).toBe('You have 5 kilometres and at least 300 metres of ascent to go.');
+  });
+
   it('counts the junctions between a turn and the one chained to it', () => {
     const chainedDecision = createTurn(150, 'right', { precedingJunctionsM: [60] });
     expect(formatText(createDecisionAhead({ chainedDecision }))).toBe(

@@ -87,13 +87,17 @@ function formatNoticeAhead(localization: Localization, notice: Notice, distanceM
   }
 }
 
-function formatRemainder(localization: Localization, distanceM: number, ascentM: number): string {
+function formatRemainder(
+  localization: Localization,
+  { distanceM, ascentM, isAscentMinimum }: Extract<Announcement, { type: 'remainder' }>,
+): string {
   const { t } = localization;
   const distance = formatSpokenDistance(localization, distanceM);
   if (ascentM < MIN_SPOKEN_ASCENT_M) return t('guidance.speech.remaining', { distance });
+  const ascent = formatSpokenAscent(localization, ascentM);
   return t('guidance.speech.remainingWithAscent', {
     distance,
-    ascent: formatSpokenAscent(localization, ascentM),
+    ascent: isAscentMinimum ? t('guidance.speech.minimumAscent', { ascent }) : ascent,
   });
 }
 
@@ -110,7 +114,7 @@ export function formatAnnouncement(localization: Localization, announcement: Ann
     case 'hardestSection':
       return formatHardestSection(localization, announcement);
     case 'remainder':
-      return formatRemainder(localization, announcement.distanceM, announcement.ascentM);
+      return formatRemainder(localization, announcement);
     case 'approaching':
     case 'offRoute':
     case 'offRouteReminder': {

@@ -78,6 +78,7 @@ export const guidance: typeof english = {
     resumed: 'Navigazione ripresa.',
     reversed: 'Percorso invertito.',
     remaining: 'Hai davanti {{distance}}.',
+    minimumAscent: 'almeno {{ascent}}',
     remainingWithAscent: 'Hai davanti {{distance}} e {{ascent}}.',
     now: 'ora {{action}}',
     continuation: 'Poi continua per {{distance}}.',
