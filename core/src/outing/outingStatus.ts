@@ -22,7 +22,7 @@ export type OutingEvent =
   | 'destinationReached'
   | 'guidanceEnded'
   | 'stopped'
-  /** The recording was saved or discarded. */
+  /** The recording was saved or discarded. It ends the outing in any status. */
   | 'closed';
 
 const TRANSITIONS: Record<OutingStatus, Partial<Record<OutingEvent, OutingStatus>>> = {
@@ -50,13 +50,14 @@ const TRANSITIONS: Record<OutingStatus, Partial<Record<OutingEvent, OutingStatus
     stopped: 'stopped',
   },
   // These two take no route, so that a new outing never joins an unsaved one by itself.
-  stopped: { recordingStarted: 'recording', closed: 'idle' },
+  stopped: { recordingStarted: 'recording' },
   interrupted: { recordingStarted: 'recording', stopped: 'stopped' },
   guidingInterrupted: { routeSet: 'guiding', guidanceEnded: 'interrupted', stopped: 'stopped' },
 };
 
 /** Returns `null` when `event` does not apply in `status`. */
 export function getNextStatus(status: OutingStatus, event: OutingEvent): OutingStatus | null {
+  if (event === 'closed') return 'idle';
   return TRANSITIONS[status][event] ?? null;
 }
 

@@ -148,7 +148,7 @@ export const guidance: typeof english = {
   },
   warning: {
     afterSunset: 'Ankunft nach Sonnenuntergang ({{time}})',
-    offline: 'Du bist offline. Die Navigation läuft weiter, die Karte kann aber Lücken haben.',
+    offline: 'Offline. Die Navigation läuft weiter.',
     missingJunctions: 'Wegdaten fehlen. Ansagen können ausbleiben.',
     storage:
       'Dein Fortschritt lässt sich nicht speichern. Gib Speicher frei und lass die App laufen.',

@@ -144,7 +144,7 @@ export const guidance = {
   },
   warning: {
     afterSunset: 'Arrival after sunset ({{time}})',
-    offline: 'You are offline. Navigation continues, but the map may have gaps.',
+    offline: 'Offline. Navigation continues.',
     missingJunctions: 'Path data could not be loaded, so some forks may not be announced.',
     storage: 'Your progress cannot be saved. Free up storage and keep the app running.',
     speech: 'The voice is not working. Check your phone’s text-to-speech settings.',

@@ -147,7 +147,7 @@ export const guidance: typeof english = {
   },
   warning: {
     afterSunset: 'Arrivo dopo il tramonto ({{time}})',
-    offline: 'Sei offline. La navigazione continua, ma la mappa può essere incompleta.',
+    offline: 'Sei offline. La navigazione continua.',
     missingJunctions: 'Sentieri non caricati: può mancare qualche indicazione.',
     storage: 'Impossibile salvare i progressi. Libera spazio e non chiudere l’app.',
     speech: 'La voce non funziona. Controlla la sintesi vocale nelle impostazioni del telefono.',

@@ -112,6 +112,38 @@ describe('after the arrival', () => {
   });
 });
 
+describe('back at the start of a loop', () => {
+  // prettier-ignore
+  const LOOP = [START, END, [600, 600], [600, 0], START];
+
+  async function finishLoop() {
+    const app = await launchOuting();
+    await app.navigate(LOOP);
+    await app.move(LOOP, { intervalSec: 4 });
+    expect(app.getStatus()).toBe('arrived');
+    return app;
+  }
+
+  it('records on for a walker who sets off along the route again', async () => {
+    const app = await finishLoop();
+    await app.move([START, END]);
+    expect((await app.save()).distanceM).toBeCloseTo(3000, -2);
+  });
+
+  it('leaves out a drive home that follows the route', async () => {
+    const app = await finishLoop();
+    await app.move([START, END, HOME], DRIVING);
+    expect((await app.save()).distanceM).toBeLessThan(2400);
+  });
+});
+
+it('remembers a dismissed warning for the rest of the route', async () => {
+  const app = await guideTo(MIDDLE);
+  app.guidance.dismissWarning('afterSunset');
+  await app.outing.reverseRoute();
+  expect(app.guidance.getState().dismissedWarnings).toEqual(['afterSunset']);
+});
+
 describe.each([
   ['guidance', () => guideTo(MIDDLE)],
   ['a plain recording', recordHalfway],
