@@ -9,7 +9,11 @@ const VALLEY_PLACE_IDS: PlaceId[] = ['stOswin', 'gorgeMouth', 'waterfall', 'lake
 
 /** Saves a hike through the sample region's gorge. */
 export function addValleyRoute(phone: Phone): Promise<void> {
-  return addSampleRoute(phone, { name: VALLEY_ROUTE_NAME, activity: 'hiking', via: VALLEY_PLACE_IDS });
+  return addSampleRoute(phone, {
+    name: VALLEY_ROUTE_NAME,
+    activity: 'hiking',
+    via: VALLEY_PLACE_IDS,
+  });
 }
 
 /** Waits until the map shows the shadow at `isoTime` and no other. */

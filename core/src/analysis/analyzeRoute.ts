@@ -19,6 +19,7 @@ import { listClosureFindings } from './closureFindings';
 import { compareFindings, type Finding } from './finding';
 import { isOnSnow } from './hazard';
 import type { Breakdown } from './ranges';
+import { listSanctuaryFindings } from './sanctuaryFindings';
 import type { Slopes } from './slopes';
 import { analyzeBareTerrain, analyzeSnowTerrain } from './terrainAnalysis';
 import { createTileLookup } from './tileLookup';
@@ -55,16 +56,17 @@ export function* analyzeRoute(
   { activity, date, terrain }: AnalysisOptions,
 ): SlicedTask<RouteAnalysis> {
   const profile = getRoutingProfile(activity);
-  const findTile = createTileLookup(tiles);
   const match = yield* scaleProgress(matchRoute(routeIndex, tiles, profile), 0, 0.7);
   const ways = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.8);
   const { samples, wayRanges } = ways;
-  const difficulty = getDifficultyBreakdown(ways, findTile, activity);
+  const difficulty = getDifficultyBreakdown(ways, createTileLookup(tiles), activity);
   const bans = yield* scaleProgress(listBanFindings(ways, match), 0.8, 0.85);
+  const sanctuaryTask = listSanctuaryFindings(samples, tiles, activity, date);
+  const sanctuaries = yield* scaleProgress(sanctuaryTask, 0.85, 0.9);
   const terrainTask = isOnSnow(activity)
-    ? analyzeSnowTerrain(samples, findTile, terrain)
+    ? analyzeSnowTerrain(samples, terrain)
     : analyzeBareTerrain(samples, difficulty, terrain);
-  const { findings, slopes, lacksHeights } = yield* scaleProgress(terrainTask, 0.85, 1);
+  const { findings, slopes, lacksHeights } = yield* scaleProgress(terrainTask, 0.9, 1);
   return {
     routeIndex,
     activity,
@@ -76,6 +78,7 @@ export function* analyzeRoute(
       ...listClosureFindings(wayRanges, profile, date),
       ...listConditionFindings(routeIndex, wayRanges, activity),
       ...bans,
+      ...sanctuaries,
       ...findings,
     ].sort(compareFindings),
     slopes,

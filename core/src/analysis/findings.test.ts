@@ -53,8 +53,9 @@ describe('conditions', () => {
     ['bikeTrail', 'hiking', { isBikeTrail: true }],
     ['dangerousRoad', 'cycling', { kind: 'road', traffic: 'dangerous' }],
     ['unpaved', 'roadCycling', { kind: 'track', surface: 'gravel' }],
+    ['unpaved', 'roadCycling', { sacGrade: 2 }],
     ['pushing', 'cycling', { kind: 'steps' }],
-  ])('reports %s for %s', (kind, activity, way) => {
+  ])('reports %s for %s on %j', (kind, activity, way) => {
     expect(listKinds(analyzeWayChain([way], { activity }))).toEqual([kind]);
   });
 

@@ -1,28 +1,36 @@
 import { isInsideRings } from '../geometry/rings';
+import type { JunctionTile, Sanctuary } from '../junctions/junctionTile';
+import type { Activity } from '../model/activity';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { groupFindings, type Finding } from './finding';
+import { isClosureActive } from '../ways/closures';
+import { groupFindings, type Finding, type FindingSubject } from './finding';
+import { isOnSnow } from './hazard';
 import { mapSamples, type SampleRange } from './sampleRanges';
-import type { TileLookup } from './tileLookup';
+import { createTileLookup } from './tileLookup';
 
 /** A border often follows a path, and a line along it dips in by its own error. */
 const MIN_CROSSING_M = 30;
 
-/** Lists the wildlife sanctuaries that the route crosses. */
+/** An entry ban is listed once for each travel mode, with the same period. */
+function createSubject({ name, closures }: Sanctuary): FindingSubject {
+  return { kind: 'sanctuary', name, closures: closures.filter(({ mode }) => mode === 'foot') };
+}
+
+/** Lists the wildlife sanctuaries that the route crosses: all on snow, else those closed on `date`. */
 export function* listSanctuaryFindings(
   samples: readonly SampleRange[],
-  findTile: TileLookup,
+  tiles: readonly JunctionTile[],
+  activity: Activity,
+  date: string,
 ): SlicedTask<Finding[]> {
+  const isRelevant = ({ closures }: Sanctuary) =>
+    isOnSnow(activity) || closures.some((closure) => isClosureActive(closure, date));
+  if (!tiles.some(({ sanctuaries }) => sanctuaries.some(isRelevant))) return [];
+  const findTile = createTileLookup(tiles);
   const entries = yield* mapSamples(samples, (sample) =>
     (findTile(sample)?.sanctuaries ?? [])
-      .filter(({ rings }) => isInsideRings(rings, sample))
-      .map(({ name, closures }) => ({
-        subject: {
-          kind: 'sanctuary' as const,
-          name,
-          closures: closures.filter(({ mode }) => mode === 'foot'),
-        },
-        range: sample,
-      })),
+      .filter((sanctuary) => isRelevant(sanctuary) && isInsideRings(sanctuary.rings, sample))
+      .map((sanctuary) => ({ subject: createSubject(sanctuary), range: sample })),
   );
   return groupFindings(entries.flat()).filter(({ lengthM }) => lengthM >= MIN_CROSSING_M);
 }

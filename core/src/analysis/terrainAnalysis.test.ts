@@ -56,7 +56,7 @@ describe('ski tours', () => {
     const sanctuary = {
       name: 'Gamswald',
       rings: rings.map((ring) => parsePoints(ring).map(createPoint)),
-      closures: [],
+      closures: [{ mode: 'foot', firstDay: '11-15', lastDay: '04-15', weekdays: null }],
     };
     return createJunctionTiles(['0,-300 1000,-300', '0,300 1000,300'], [], [sanctuary]);
   }
@@ -79,6 +79,14 @@ describe('ski tours', () => {
     expect(analyzePoints('0,0 1000,0', createSanctuaryTiles(SQUARE), SKIS).findings).toMatchObject([
       { kind: 'sanctuary', name: 'Gamswald', lengthM: expect.closeTo(400, -2) },
     ]);
+  });
+
+  it.each([
+    ['2026-01-10', 1],
+    ['2026-07-01', 0],
+  ])('gives a hike through a winter sanctuary on %s %i findings', (date, count) => {
+    const { findings } = analyzePoints('0,0 1000,0', createSanctuaryTiles(SQUARE), { date });
+    expect(findings).toHaveLength(count);
   });
 
   it('does not report a tour that stays in a hole of the sanctuary', () => {

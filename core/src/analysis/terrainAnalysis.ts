@@ -5,9 +5,7 @@ import type { DifficultyClass } from './breakdowns';
 import { createFindings, type Finding } from './finding';
 import { intersectRanges, type Breakdown } from './ranges';
 import type { SampleRange } from './sampleRanges';
-import { listSanctuaryFindings } from './sanctuaryFindings';
 import { measureSlopes, type Slopes } from './slopes';
-import type { TileLookup } from './tileLookup';
 
 /** On ground this steep, a slip is a fall. */
 export const VERY_STEEP_DEG = 35;
@@ -50,13 +48,11 @@ export function* analyzeBareTerrain(
   };
 }
 
-/** On snow, every slope can slide, and wildlife needs its rest. */
+/** On snow, every slope can slide. */
 export function* analyzeSnowTerrain(
   samples: readonly SampleRange[],
-  findTile: TileLookup,
   terrain: Surface | undefined,
 ): SlicedTask<TerrainAnalysis> {
-  const slopes = yield* scaleProgress(measureSlopes(samples, terrain), 0, 0.5);
-  const findings = yield* scaleProgress(listSanctuaryFindings(samples, findTile), 0.5, 1);
-  return { findings, slopes, lacksHeights: slopes.unknownM > 0 };
+  const slopes = yield* measureSlopes(samples, terrain);
+  return { findings: [], slopes, lacksHeights: slopes.unknownM > 0 };
 }

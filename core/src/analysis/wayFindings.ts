@@ -1,6 +1,7 @@
 import { getElevationMAt, type RouteIndex } from '../guidance/route-index/routeIndex';
 import { getRoutingProfile, type Activity } from '../model/activity';
 import { CAI_GRADES, type Way } from '../ways/way';
+import { lacksDetails } from './breakdowns';
 import { createFindings, type Finding, type MappedScales, type PlainFindingKind } from './finding';
 import { getHazard, HAZARDS, isOnSnow } from './hazard';
 import type { WayRange } from './wayRanges';
@@ -30,7 +31,10 @@ export function listGradeFindings(wayRanges: WayRange[], activity: Activity): Fi
   });
 }
 
-function isUnpaved(surface: Way['surface']): boolean {
+/** A trail or a track is unpaved unless its tags say otherwise. */
+function isUnpaved(way: Way): boolean {
+  const { surface } = way;
+  if (surface === null) return (way.isTrail || way.kind === 'track') && !lacksDetails(way);
   return surface === 'gravel' || surface === 'ground' || surface === 'rock';
 }
 
@@ -55,7 +59,7 @@ export function listConditionFindings(
       'dangerousRoad',
       (way) => way.traffic === 'dangerous' && (profile !== 'hike' || !way.hasSidewalk),
     ],
-    ['unpaved', ({ surface }) => profile === 'road' && isUnpaved(surface)],
+    ['unpaved', (way) => profile === 'road' && isUnpaved(way)],
     ['ladder', (way) => way.hasLadder],
     ['rope', (way) => way.hasRope && !way.isViaFerrata],
     ['abandoned', (way) => way.isAbandoned],

@@ -1,4 +1,6 @@
+import { densifyLine } from '@forcella/core/geometry/densifyLine';
 import { addSampleRoute, type SampleRoute } from '../../browser/addSampleRoute';
+import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
 import type { Scene, SceneContext } from '../scene';
 
 const RIDGE_HIKE: SampleRoute = {
@@ -6,19 +8,12 @@ const RIDGE_HIKE: SampleRoute = {
   activity: 'hiking',
   via: ['topStation', 'larchhornHut', 'forcella', 'larchhorn', 'sheepNotch'],
 };
-const SKI_TOUR: SampleRoute = {
-  name: 'Falkenkofel',
-  activity: 'skiTouring',
-  via: ['waterfall', 'horseAlp', 'falkenkofel'],
-};
-
-async function openRoute({ phone }: SceneContext, route: SampleRoute): Promise<void> {
-  await addSampleRoute(phone, route);
-  await phone.tap(new RegExp(`^${route.name}`));
-}
 
 function scrollToText({ phone }: SceneContext, text: string): Promise<void> {
-  return phone.getText(text).first().evaluate((element) => element.scrollIntoView());
+  return phone
+    .getText(text)
+    .first()
+    .evaluate((element) => element.scrollIntoView());
 }
 
 export const scene: Scene = {
@@ -26,7 +21,8 @@ export const scene: Scene = {
   async run(context) {
     const { phone, t, capture } = context;
     await phone.tap(t('common.tabs.myRoutes'));
-    await openRoute(context, RIDGE_HIKE);
+    await addSampleRoute(phone, RIDGE_HIKE);
+    await phone.tap(/^Larchhorn/);
     await phone.waitForText(t('analysis.findings'));
     await capture('analysis-overview');
     await scrollToText(context, t('analysis.findings'));
@@ -36,7 +32,10 @@ export const scene: Scene = {
     await capture('analysis-ways');
     await phone.tap(t('common.back'));
 
-    await openRoute(context, SKI_TOUR);
+    const { waterfall, horseAlp, falkenkofel } = readSamplePlaces();
+    const track = densifyLine([waterfall, horseAlp, falkenkofel], 50);
+    await phone.addRoute({ name: 'Falkenkofel', type: 'planned', activity: 'skiTouring', track });
+    await phone.tap(/^Falkenkofel/);
     await scrollToText(context, t('analysis.findings'));
     await capture('analysis-ski-tour');
   },

@@ -34,9 +34,13 @@ describe('summarizeDifficulty', () => {
 
 describe('formatFindingTitle', () => {
   it.each([
-    ['en-GB', {}, 'Closed from 15 March to 15 September'],
-    ['de-DE', {}, 'Gesperrt vom 15. März bis 15. September'],
-    ['it-IT', { firstDay: '12-15', lastDay: '02-29' }, 'Chiuso dal 15 dicembre al 29 febbraio'],
+    ['en-GB', {}, 'Closed from 15\u00a0March to 15\u00a0September'],
+    ['de-DE', {}, 'Gesperrt vom 15.\u00a0März bis 15.\u00a0September'],
+    [
+      'it-IT',
+      { firstDay: '12-15', lastDay: '02-29' },
+      'Chiuso dal 15\u00a0dicembre al 29\u00a0febbraio',
+    ],
     [
       'en-GB',
       { firstDay: '2026-05-04', lastDay: '2027-04-30' },

@@ -7,7 +7,6 @@ import { getLocalNoonMs } from '@forcella/core/ways/closures';
 import type { Closure } from '@forcella/core/ways/way';
 import type { TFunction } from 'i18next';
 import type { Formatter } from './formatter';
-import { formatRoundedDistance } from './instructions/distanceText';
 import type { Localization } from './localizationStore';
 
 type TextTools = Pick<Localization, 't' | 'formatter'>;
@@ -84,25 +83,18 @@ function formatQualifier({ t, formatter }: TextTools, finding: Finding): string 
   return finding.kind === 'sanctuary' ? finding.name : null;
 }
 
-/** Rounds short lengths, which the map matching knows only to some metres. */
-export function formatLength(formatter: Formatter, lengthM: number): string {
-  return lengthM < 1000
-    ? formatRoundedDistance(formatter, lengthM)
-    : formatter.formatDistance(lengthM);
-}
-
 function formatExtent({ t, formatter }: TextTools, { sections, lengthM }: Finding): string {
   const [{ startM }] = sections;
   const count = sections.length;
   const extent =
     lengthM < count * MIN_STATED_LENGTH_M
       ? t('analysis.extent.spots', { count })
-      : t('analysis.extent.sections', { count, length: formatLength(formatter, lengthM) });
+      : t('analysis.extent.sections', { count, length: formatter.formatDistance(lengthM) });
   return startM < MAX_START_DISTANCE_M
     ? t('analysis.extent.fromStart', { extent })
     : t('analysis.extent.fromDistance', {
         extent,
-        distance: formatLength(formatter, startM),
+        distance: formatter.formatDistance(startM),
       });
 }
 

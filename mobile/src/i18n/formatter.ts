@@ -119,7 +119,8 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
       locale.startsWith('de') ? formatQuantity(share * 100, '%') : `${formatNumber(share * 100)}%`,
     formatTime: (timestampMs: number) => getDateFormat('time').format(timestampMs),
     formatDate: (timestampMs: number) => getDateFormat('date').format(timestampMs),
-    formatDayOfYear: (timestampMs: number) => getDateFormat('dayOfYear').format(timestampMs),
+    formatDayOfYear: (timestampMs: number) =>
+      getDateFormat('dayOfYear').format(timestampMs).replace(' ', NO_BREAK_SPACE),
     /** `weekday` is 0 for Sunday, which 1 January 2023 was. */
     formatWeekday: (weekday: number) =>
       getDateFormat('weekday').format(new Date(2023, 0, 1 + weekday, 12)),

@@ -1,6 +1,5 @@
 import type { ClassLength } from '@forcella/core/analysis/ranges';
 import { StyleSheet, View } from 'react-native';
-import { formatLength } from '../../i18n/analysisText';
 import { useFormatter } from '../../i18n/useFormatter';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { AppText } from '../AppText';
@@ -20,7 +19,7 @@ export function BreakdownBar<Value extends string>({
   colors,
   formatValue,
 }: BreakdownBarProps<Value>) {
-  const formatter = useFormatter();
+  const { formatDistance } = useFormatter();
   return (
     <View style={styles.container}>
       <AppText variant="label">{title}</AppText>
@@ -40,7 +39,7 @@ export function BreakdownBar<Value extends string>({
               {formatValue(value)}
             </AppText>
             <AppText variant="detail" color="textMuted">
-              {formatLength(formatter, lengthM)}
+              {formatDistance(lengthM)}
             </AppText>
           </Row>
         ))}

@@ -3,7 +3,6 @@ import { mdiAngleAcute } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsPro, useProGate } from '../../hooks/useProGate';
-import { formatLength } from '../../i18n/analysisText';
 import { useFormatter } from '../../i18n/useFormatter';
 import { getSlopeColor } from '../../styles/analysisColors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/theme';
@@ -34,13 +33,13 @@ function LockedSlopes() {
 
 export function SlopeSection({ view, slopes }: { view: AnalysisView; slopes: Slopes }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { formatDistance } = useFormatter();
   if (!useIsPro()) return <LockedSlopes />;
 
   function formatSteepLength(lengthM: number): string {
     const isMinimum = slopes.unknownM > 0;
     if (lengthM === 0) return t(isMinimum ? 'analysis.slopes.unknown' : 'analysis.slopes.none');
-    const length = formatLength(formatter, lengthM);
+    const length = formatDistance(lengthM);
     return isMinimum ? t('analysis.slopes.atLeast', { length }) : length;
   }
 

@@ -48,7 +48,7 @@ export const analysis: typeof english = {
   titles: {
     sanctuary: 'Wildruhezone',
     dangerousRoad: 'Gefährlicher Verkehr',
-    unpaved: 'Unbefestigt',
+    unpaved: 'Nichts fürs Rennrad',
     steepOffPath: 'Sehr steil und weglos',
     steepUngraded: 'Pfad ohne Einstufung im Steilhang',
     ladder: 'Leiter',
@@ -65,7 +65,7 @@ export const analysis: typeof english = {
     ban: 'Diesen Weg darfst du nicht benutzen. Plane eine Umgehung.',
     sanctuary: 'Bleib auf den erlaubten Routen und beachte die Schilder vor Ort.',
     dangerousRoad: 'Eine Schnellstraße oder ein langer Straßentunnel.',
-    unpaved: 'Schotter, Erde oder Fels. Dafür ist ein Rennrad nicht gebaut.',
+    unpaved: 'Schotter, Erde, Fels oder ein Pfad oder Feldweg mit unbekanntem Belag.',
     steepOffPath: 'Die Linie folgt keinem erfassten Weg, in einem Hang von {{degrees}}° oder mehr.',
     steepUngraded:
       'Der Hang hat {{degrees}}° oder mehr. Der Pfad kann schwer oder ausgesetzt sein.',

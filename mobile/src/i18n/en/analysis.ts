@@ -45,7 +45,7 @@ export const analysis = {
   titles: {
     sanctuary: 'Wildlife sanctuary',
     dangerousRoad: 'Dangerous traffic',
-    unpaved: 'Unpaved',
+    unpaved: 'Not for road bikes',
     steepOffPath: 'Off path, on very steep ground',
     steepUngraded: 'Ungraded, on very steep ground',
     ladder: 'Ladder',
@@ -62,7 +62,7 @@ export const analysis = {
     ban: 'You may not use this way. Plan around it.',
     sanctuary: 'Keep to the permitted routes, and follow the signs on site.',
     dangerousRoad: 'A fast main road or a long road tunnel.',
-    unpaved: 'Gravel, earth or rock, which a road bike is not made for.',
+    unpaved: 'Gravel, earth or rock, or a trail or track that is not known to be paved.',
     steepOffPath: 'The line follows no mapped path, on a slope of {{degrees}}° or more.',
     steepUngraded: 'The slope is {{degrees}}° or more, and the path may be hard or exposed.',
     ladder: 'You need both hands and a head for heights.',

@@ -48,7 +48,7 @@ export const analysis: typeof english = {
   titles: {
     sanctuary: 'Zona di tranquillità per la fauna',
     dangerousRoad: 'Traffico pericoloso',
-    unpaved: 'Non asfaltato',
+    unpaved: 'Non adatto alla bici da corsa',
     steepOffPath: 'Molto ripido, senza sentiero',
     steepUngraded: 'Non classificato, su pendio ripido',
     ladder: 'Scala',
@@ -65,7 +65,7 @@ export const analysis: typeof english = {
     ban: 'Qui non puoi passare. Pianifica un’alternativa.',
     sanctuary: 'Resta sugli itinerari consentiti e rispetta i cartelli sul posto.',
     dangerousRoad: 'Una strada a scorrimento veloce o una lunga galleria.',
-    unpaved: 'Ghiaia, terra o roccia, non adatte a una bici da corsa.',
+    unpaved: 'Ghiaia, terra o roccia, oppure un sentiero o una sterrata dal fondo sconosciuto.',
     steepOffPath: 'La linea non segue sentieri mappati, su un pendio di {{degrees}}° o più.',
     steepUngraded: 'Il pendio è di {{degrees}}° o più: il sentiero può essere difficile o esposto.',
     ladder: 'Servono entrambe le mani e assenza di vertigini.',
