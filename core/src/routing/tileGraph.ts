@@ -34,6 +34,8 @@ export interface TileGraph {
   unopenedCells: Map<number, TileContent>;
   /** By `formatTileAddress`. */
   tileStates: Map<string, 'loaded' | 'missing'>;
+  /** The loaded tiles that have data, so that a path's maneuvers need no second decoding. */
+  tiles: JunctionTile[];
   heights: GraphHeights;
 }
 
@@ -44,6 +46,7 @@ export function createTileGraph(): TileGraph {
     openCells: new Map(),
     unopenedCells: new Map(),
     tileStates: new Map(),
+    tiles: [],
     heights: new Map(),
   };
 }
@@ -90,8 +93,7 @@ function addEdge(graph: TileGraph, edge: PathEdge): void {
 }
 
 /** A damaged tile gives `null`, so that the search goes around it as around a missing one. */
-function* decodeTile(bytes: Uint8Array): TileTask<TileContent | null> {
-  if (bytes.length === 0) return { edges: [], landmarks: [] };
+function* decodeTile(bytes: Uint8Array): TileTask<JunctionTile | null> {
   try {
     return yield* decodeJunctionTileInSlices(bytes);
   } catch (error) {
@@ -100,12 +102,18 @@ function* decodeTile(bytes: Uint8Array): TileTask<TileContent | null> {
   }
 }
 
-function* loadTiles(graph: TileGraph, addresses: readonly TileAddress[]): TileTask<void> {
+/** Requests each tile at most once per graph. */
+export function* loadTiles(graph: TileGraph, allAddresses: readonly TileAddress[]): TileTask<void> {
+  const addresses = allAddresses.filter(
+    (address) => !graph.tileStates.has(formatTileAddress(address)),
+  );
   const contents = yield* requestTiles('junctions', addresses);
   for (const [index, bytes] of contents.entries()) {
-    const tile = bytes && (yield* decodeTile(bytes));
-    graph.tileStates.set(formatTileAddress(addresses[index]), tile ? 'loaded' : 'missing');
+    const tile = bytes?.length ? yield* decodeTile(bytes) : null;
+    const isLoaded = tile !== null || bytes?.length === 0;
+    graph.tileStates.set(formatTileAddress(addresses[index]), isLoaded ? 'loaded' : 'missing');
     if (!tile) continue;
+    graph.tiles.push(tile);
     const { edges, landmarks } = tile;
     for (let start = 0; start < edges.length; start += EDGES_PER_SLICE) {
       yield 0;
@@ -124,8 +132,7 @@ export function* openCell(graph: TileGraph, key: number): TileTask<GraphCell> {
   const bounds = expandBounds(getCellBounds(key), ROUNDING_MARGIN_M);
   const addresses = listTiles(getTileRange(bounds, TILE_SETS.junctions.maxZoom));
   const getState = (address: TileAddress) => graph.tileStates.get(formatTileAddress(address));
-  const newAddresses = addresses.filter((address) => !getState(address));
-  if (newAddresses.length > 0) yield* loadTiles(graph, newAddresses);
+  yield* loadTiles(graph, addresses);
 
   const { edges, landmarks } = getUnopenedCell(graph, key);
   const cell = {

@@ -1,3 +1,4 @@
+import { listRouteWays, type WayRange } from '../../analysis/wayRanges';
 import type { JunctionTile } from '../../junctions/junctionTile';
 import { getRoutingProfile, type Activity } from '../../model/activity';
 import { scaleProgress } from '../../tasks/scaleProgress';
@@ -51,6 +52,33 @@ function listEndManeuvers({ track, distancesM, gaps }: RouteIndex): Maneuver[] {
     .concat({ type: 'arrival', ...getPosition(track.length - 1) });
 }
 
+/** Builds a route's maneuvers, and lists the ways that it lies on. */
+export function* buildManeuversAndWays(
+  routeIndex: RouteIndex,
+  tiles: readonly JunctionTile[],
+  activity: Activity,
+): SlicedTask<{ maneuvers: Maneuver[]; wayRanges: WayRange[] }> {
+  const match = yield* scaleProgress(
+    matchRoute(routeIndex, tiles, getRoutingProfile(activity)),
+    0,
+    0.7,
+  );
+  const { wayRanges } = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.75);
+  const warnings = yield* scaleProgress(
+    listWarningManeuvers(match, wayRanges, activity),
+    0.75,
+    0.8,
+  );
+  const groups: Maneuver[][] = [listLandmarkManeuvers(routeIndex, tiles)];
+  const getShare = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;
+  for (const [index, part] of match.parts.entries()) {
+    const task = buildPartManeuvers(match, part, activity);
+    groups.push(yield* scaleProgress(task, getShare(index), getShare(index + 1)));
+  }
+  groups.push(warnings, listEndManeuvers(routeIndex));
+  return { maneuvers: sortInRouteOrder(groups.flat()), wayRanges };
+}
+
 /**
  * Builds a route's maneuvers, in route order and ending with the arrival. Any of the route's tiles
  * may be missing: a stretch with no mapped path gets its turns from the track's geometry.
@@ -60,18 +88,5 @@ export function* buildManeuvers(
   tiles: readonly JunctionTile[],
   activity: Activity = 'hiking',
 ): SlicedTask<Maneuver[]> {
-  const match = yield* scaleProgress(
-    matchRoute(routeIndex, tiles, getRoutingProfile(activity)),
-    0,
-    0.7,
-  );
-  const warnings = yield* scaleProgress(listWarningManeuvers(match, activity), 0.7, 0.8);
-  const groups: Maneuver[][] = [listLandmarkManeuvers(routeIndex, tiles)];
-  const getShare = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;
-  for (const [index, part] of match.parts.entries()) {
-    const task = buildPartManeuvers(match, part, activity);
-    groups.push(yield* scaleProgress(task, getShare(index), getShare(index + 1)));
-  }
-  groups.push(warnings, listEndManeuvers(routeIndex));
-  return sortInRouteOrder(groups.flat());
+  return (yield* buildManeuversAndWays(routeIndex, tiles, activity)).maneuvers;
 }

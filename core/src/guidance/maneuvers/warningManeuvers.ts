@@ -1,9 +1,8 @@
 import { MAX_INTERRUPTION_M } from '../../analysis/finding';
 import { getHazard, isHarder, type Hazard } from '../../analysis/hazard';
 import type { DistanceRange } from '../../analysis/ranges';
-import { listRouteWays, type WayRange } from '../../analysis/wayRanges';
+import type { WayRange } from '../../analysis/wayRanges';
 import type { Activity } from '../../model/activity';
-import { scaleProgress } from '../../tasks/scaleProgress';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { GRADE_LEVELS } from '../../ways/difficulty';
 import type { RouteMatch } from '../map-matching/matchRoute';
@@ -38,9 +37,9 @@ function listHazardSections(wayRanges: WayRange[], activity: Activity): HazardSe
 /** Warns of each hard section, and marks the last junction before those of the hardest grade. */
 export function* listWarningManeuvers(
   match: RouteMatch,
+  wayRanges: WayRange[],
   activity: Activity,
 ): SlicedTask<Maneuver[]> {
-  const { wayRanges } = yield* scaleProgress(listRouteWays(match, activity), 0, 0.5);
   const sections = listHazardSections(wayRanges, activity);
   const maxLevel = sections.reduce((level, { hazard }) => Math.max(level, GRADE_LEVELS[hazard]), 0);
   const findLastExitM = createLastExitFinder(wayRanges, match.tiles, activity);
@@ -51,7 +50,7 @@ export function* listWarningManeuvers(
 
   const maneuvers: Maneuver[] = [];
   for (const [index, section] of sections.entries()) {
-    yield 0.5 + (0.5 * index) / sections.length;
+    yield index / sections.length;
     const { hazard, startM, endM } = section;
     const exitM = GRADE_LEVELS[hazard] === maxLevel ? findLastExitM(section) : null;
     const isAtLastExit = exitM === startM;

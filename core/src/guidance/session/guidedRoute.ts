@@ -1,3 +1,4 @@
+import type { WayRange } from '../../analysis/wayRanges';
 import { findFirstIndex } from '../../math/findFirstIndex';
 import { getRoutingProfile, type Activity, type RoutingProfile } from '../../model/activity';
 import { createTimeProfile, type TimeProfile } from '../../statistics/timeProfile';
@@ -16,12 +17,15 @@ export interface GuidedRoute {
   /** Hazard warnings are tracked apart from the other notices, so that none can mask them. */
   warnings: readonly Notice[];
   notices: readonly Notice[];
+  /** The mapped ways that the route lies on, as far as its tiles are loaded. */
+  wayRanges: readonly WayRange[];
 }
 
 export function createGuidedRoute(
   routeIndex: RouteIndex,
   activity: Activity,
   maneuvers: readonly Maneuver[],
+  wayRanges: readonly WayRange[] = [],
 ): GuidedRoute {
   const notices = maneuvers.filter((maneuver) => !isDecision(maneuver));
   return {
@@ -30,6 +34,7 @@ export function createGuidedRoute(
     profile: getRoutingProfile(activity),
     timeProfile: createTimeProfile(activity, routeIndex.track, routeIndex.distancesM),
     maneuvers,
+    wayRanges,
     decisions: maneuvers.filter(isDecision),
     warnings: notices.filter(({ type }) => type === 'warning'),
     notices: notices.filter(({ type }) => type !== 'warning'),

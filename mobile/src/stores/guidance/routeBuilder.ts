@@ -1,5 +1,5 @@
 import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
-import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers';
+import { buildManeuversAndWays } from '@forcella/core/guidance/maneuvers/buildManeuvers';
 import { buildRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
@@ -80,8 +80,10 @@ export function createRouteBuilder(
       }
       const { routeIndex } = indexed;
       const junctionTiles = [...tiles.values()].filter((tile) => tile !== null);
-      const maneuvers = await runInSlices(buildManeuvers(routeIndex, junctionTiles, activity));
-      return createGuidedRoute(routeIndex, activity, maneuvers);
+      const { maneuvers, wayRanges } = await runInSlices(
+        buildManeuversAndWays(routeIndex, junctionTiles, activity),
+      );
+      return createGuidedRoute(routeIndex, activity, maneuvers, wayRanges);
     },
     loadTiles(onTilesAdded) {
       pendingLoad ??= loadMissingTiles(onTilesAdded).finally(() => (pendingLoad = null));
