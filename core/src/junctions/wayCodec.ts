@@ -121,7 +121,7 @@ export function readWay(reader: TileReader): Way {
     hasRope: ((flags >>= 1) & 1) === 1,
     isViaFerrata: ((flags >>= 1) & 1) === 1,
     isBikeTrail: ((flags >>= 1) & 1) === 1,
-    isAbandoned: ((flags >>= 1) & 1) === 1,
+    isAbandoned: ((flags >> 1) & 1) === 1,
     closures: readClosures(reader),
   };
 }

@@ -3,7 +3,7 @@ import type { RoutingProfile } from '../model/activity';
 import type { CaiGrade, Way } from './way';
 
 /** Each scale rises in difficulty. */
-export const HIKE_GRADES = ['T1', 'T2', 'T3', 'T4', 'T5', 'T6', 'viaFerrata'] as const;
+const HIKE_GRADES = ['T1', 'T2', 'T3', 'T4', 'T5', 'T6', 'viaFerrata'] as const;
 const MTB_GRADES = ['S0', 'S1', 'S2', 'S3', 'S4', 'S5', 'S6'] as const;
 export type HikeGrade = (typeof HIKE_GRADES)[number];
 

@@ -24,7 +24,7 @@ export interface SearchRequest extends LegRequest {
   excludedPoints?: readonly Coordinate[];
 }
 
-export interface GraphPath {
+interface GraphPath {
   line: Coordinate[];
   /** The indexes are those of the edge's ends in `line`. */
   edges: { graphWayId: number; startIndex: number; endIndex: number }[];

@@ -18,7 +18,7 @@ export interface MarkedRoute {
   caiScale?: string;
 }
 
-export interface WayInput {
+interface WayInput {
   tags: Tags;
   /** The most local route first: its number is the one on the signposts. */
   routes: readonly MarkedRoute[];
