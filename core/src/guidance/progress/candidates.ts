@@ -104,10 +104,11 @@ export function advanceCandidates(
   step: Step,
   entries: readonly Entry[],
 ): Candidates {
+  const leaderM = previous.matches.at(0)?.pass.distanceAlongM ?? previous.absence.leftAtM;
   const matches: Match[] = [];
   for (const pass of step.passes) {
     const transitionNats = getTransitionNats(previous, pass, step);
-    const passNats = getPassNats(pass, step);
+    const passNats = getPassNats(pass, step, leaderM);
     const forward = Math.min(transitionNats.forward, getEntryNats(entries, pass, 1));
     const backward = Math.min(transitionNats.backward, getEntryNats(entries, pass, -1));
     matches.push(

@@ -37,6 +37,11 @@ export function isAlongPass(pass: Pass, { from, to }: Pick<Step, 'from' | 'to'>)
   return eastProduct + (pass.to.lat - pass.from.lat) * (to.lat - from.lat) > 0;
 }
 
+/** Whether two distances along the route are too far apart to lie on one pass. */
+export function isJump(fromM: number, toM: number): boolean {
+  return Math.abs(toM - fromM) > 2 * PARAMETERS.searchRadiusM;
+}
+
 /** Whether two passes are the same path on the ground, which the route uses twice. */
 export function isOverlap(first: Pass, second: Pass): boolean {
   const routeDistanceM = Math.abs(first.distanceAlongM - second.distanceAlongM);
@@ -46,23 +51,26 @@ export function isOverlap(first: Pass, second: Pass): boolean {
 
 /**
  * Returns the cost of being on `pass` in each direction. Lines that overlap differ only by their
- * author's GPS error, so the nearest one counts for all. A move that follows one of them is not a
- * move backward on another.
+ * author's GPS error, so the nearest one counts for all. A move that follows one of them is no move
+ * backward on another, and one that follows the leading pass at `leaderM` is none on another lap.
  */
-export function getPassNats(pass: Pass, step: Step): { forward: number; backward: number } {
+export function getPassNats(pass: Pass, step: Step, leaderM: number): { forward: number; backward: number } {
   let { offsetM } = pass;
   let followsOverlap = false;
+  let followsLeader = false;
   for (const other of step.passes) {
     if (other === pass || !isOverlap(pass, other)) continue;
     offsetM = Math.min(offsetM, other.offsetM);
-    followsOverlap ||=
-      other.offsetM <= PARAMETERS.maxOverlapSeparationM && isAlongPass(other, step);
+    if (other.offsetM > PARAMETERS.maxOverlapSeparationM || !isAlongPass(other, step)) continue;
+    followsOverlap = true;
+    followsLeader ||= isJump(leaderM, pass.distanceAlongM) && !isJump(leaderM, other.distanceAlongM);
   }
-  const forward = getOffsetNats(offsetM, step);
-  const contradictionNats = followsOverlap
-    ? PARAMETERS.mismatchNatsPerM * 2 * getEvidenceM(step)
-    : 0;
-  return { forward, backward: forward + contradictionNats };
+  const offsetNats = getOffsetNats(offsetM, step);
+  const mismatchNats = PARAMETERS.mismatchNatsPerM * getEvidenceM(step);
+  return {
+    forward: offsetNats + (followsLeader ? mismatchNats : 0),
+    backward: offsetNats + (followsOverlap ? 2 * mismatchNats : 0),
+  };
 }
 
 /** Returns the cost of the difference between the user's move and that from `previous` to `pass`. */

@@ -1,3 +1,4 @@
+import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
 import {
   createRoute,
   replayProgress,
@@ -5,7 +6,9 @@ import {
   SHAPES,
   walkAlong,
 } from '@forcella/test/builders/progress';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { createRouteIndex } from '../route-index/routeIndex';
 
 const HOUR_MS = 3_600_000;
 
@@ -42,6 +45,18 @@ describe('position on a route that overlaps itself', () => {
   it('stays on the first lap where the second was recorded closer to the user', () => {
     const { state } = replayWalk('0,0 50,15 3000,15 3000,500 0,500 0,0 3000,0', '0,0 2900,0');
     expect(state.distanceAlongM).toBeCloseTo(2900, -1);
+  });
+
+  it('keeps each lap where the two were recorded with different errors', () => {
+    const property = fc.property(fc.nat(), (seed) => {
+      const [noisyLap, cleanLap] = [GPS_PROFILES.forest, GPS_PROFILES.open].map((profile) =>
+        walkAlong(SHAPES.loop, { intervalSec: 8, addError: createGpsError(seed, profile) }),
+      );
+      const fixes = walkAlong(SHAPES.twoLaps, { intervalSec: 5 });
+      const { eventTypes } = replayProgress(createRouteIndex([...noisyLap, ...cleanLap]), fixes);
+      expect(eventTypes).toEqual(['routeJoined', 'arrived']);
+    });
+    fc.assert(property, { seed: 1, numRuns: 10 });
   });
 
   it('moves to the return leg when the user turns back early', () => {

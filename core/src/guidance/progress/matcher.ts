@@ -2,10 +2,10 @@ import { getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
 import { findMinimum } from '../../math/findMinimum';
 import type { Coordinate } from '../../model/track';
-import { findPasses, type Pass } from '../route-index/projection';
+import { findPasses } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
 import { advanceCandidates, type Candidates, type Entry, type Match } from './candidates';
-import { getAdvanceNats, getDriftNats, type Step } from './costs';
+import { getAdvanceNats, getDriftNats, isJump, type Step } from './costs';
 import { PARAMETERS } from './parameters';
 
 /** Decides where on the route the user is, and in which direction they travel. */
@@ -39,11 +39,6 @@ export function resetMatcher({ lastFix }: Matcher, distanceAlongM: number): Matc
   return { ...createMatcher(distanceAlongM), lastFix };
 }
 
-/** Whether two distances along the route are too far apart to lie on one pass. */
-export function isJump(fromM: number, toM: number): boolean {
-  return Math.abs(toM - fromM) > 2 * PARAMETERS.searchRadiusM;
-}
-
 /** The mean position of a rest stands still, whereas its fixes would add up to steps. */
 export function getPosition({ fix, motion }: FilteredFix): Coordinate {
   return motion.kind === 'resting' ? motion.center : fix;
@@ -62,7 +57,7 @@ function createStep(routeIndex: RouteIndex, matcher: Matcher, filteredFix: Filte
     unobservedM: (filteredFix.timeSec - lastFix.timeSec) * speedMps,
     passes: findPasses(routeIndex, to, PARAMETERS.searchRadiusM)
       .sort((first, second) => first.offsetM - second.offsetM)
-      .slice(0, PARAMETERS.maxCandidateCount),
+      .slice(0, PARAMETERS.maxPassCount),
   };
 }
 
@@ -82,7 +77,7 @@ function selectMatch(matches: Match[], previous: Match | null): Match | null {
 function slideMatch(match: Match, move: Step): Match | null {
   const { direction, costNats } = match;
   const fromM = match.pass.distanceAlongM;
-  const pass = findMinimum(move.passes, (next: Pass) =>
+  const pass = findMinimum(move.passes, (next) =>
     isJump(fromM, next.distanceAlongM)
       ? Infinity
       : getDriftNats(match.pass, next, move) + getAdvanceNats(fromM, next, direction, move),
@@ -102,7 +97,8 @@ export function updateMatcher(
   const offsetM = step.passes.at(0)?.offsetM ?? Infinity;
   let { match, candidates, stepStart, followedFromM } = previous;
   const isJoining = !match && offsetM <= PARAMETERS.proximityM;
-  if (!previous.lastFix || isJoining || step.lengthM >= minStepM || isJump(0, step.unobservedM)) {
+  const isAfterGap = !previous.lastFix || isJump(0, step.unobservedM);
+  if (step.lengthM >= minStepM || isJoining || isAfterGap) {
     candidates = advanceCandidates(candidates, step, entries);
     stepStart = step.to;
     match = selectMatch(candidates.matches, match);

@@ -25,7 +25,7 @@ export const PARAMETERS = {
   /** With no fixes, the user may cover ground at this speed, or at their last one if higher. */
   unobservedSpeedMps: 1.5,
   /** Limits the work per step. A night's rest in a recording passes one spot thousands of times. */
-  maxCandidateCount: 24,
+  maxPassCount: 24,
   /** Two passes are one path up to this separation per metre of route. Switchbacks diverge faster. */
   maxOverlapDivergence: 0.025,
   /** Covers a ski descent beside the ascent. More would delay the alarm on a loop's wrong arm. */

@@ -1,6 +1,5 @@
 import { isOnStretch } from '../route-index/projection';
-import { isAlongPass, isOverlap } from './costs';
-import { isJump } from './matcher';
+import { isAlongPass, isJump, isOverlap } from './costs';
 import { getSnappedPosition, type ProgressState } from './progressState';
 
 export type ProgressEvent =

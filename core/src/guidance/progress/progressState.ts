@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { Coordinate } from '../../model/track';
 import type { RouteIndex } from '../route-index/routeIndex';
+import type { Entry } from './candidates';
 import { createMatcher, type Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
-import { findTrailhead, type Trailhead } from './trailhead';
+import { findTrailhead, listEntries, type Trailhead } from './trailhead';
 import { tripSchema, type Trip } from './trip';
 import type { WayToRoute } from './wayToRoute';
 
@@ -26,7 +27,10 @@ export type StatusState = { distanceAlongM: number } & (
   | { status: 'arrived'; trip: Trip }
 );
 
-export type ProgressState = StatusState & { matcher: Matcher; trailhead: Trailhead | null };
+export type ProgressState = StatusState & {
+ matcher: Matcher;
+ /** These two depend on the route alone. */
+ trailhead: Trailhead | null; entries: readonly Entry[] };
 
 /** All that is stored of progress. It holds no costs, so the model can change between versions. */
 export const progressCheckpointSchema = z.object({
@@ -41,12 +45,14 @@ export function createProgressState(
   routeIndex: RouteIndex,
   { distanceAlongM, trip } = START,
 ): ProgressState {
+  const trailhead = findTrailhead(routeIndex);
   return {
     status: 'locating',
     trip,
     distanceAlongM,
     matcher: createMatcher(distanceAlongM),
-    trailhead: findTrailhead(routeIndex),
+    trailhead,
+    entries: listEntries(routeIndex, trailhead),
   };
 }
 

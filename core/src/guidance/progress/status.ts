@@ -1,8 +1,9 @@
 import type { FilteredFix } from '../../location/locationFilter';
 import { MAX_ERROR_PER_ACCURACY } from '../../location/outlierGate';
-import { findNearestPoint } from '../route-index/projection';
+import { findNearestPoints } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
-import { isJump, type Matcher } from './matcher';
+import { isJump } from './costs';
+import type { Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
 import { getSnappedPosition, type ProgressState, type StatusState } from './progressState';
 import { isOnLastStretch } from './trailhead';
@@ -85,7 +86,7 @@ function hasLeftRoute(input: StatusInput): boolean {
   const { fix, timeSec } = filteredFix;
   return (
     timeSec - (getDeviatingSinceSec(input) ?? timeSec) >= PARAMETERS.offRouteDurationSec &&
-    findNearestPoint(routeIndex, fix).offsetM > fix.accuracyM * MAX_ERROR_PER_ACCURACY
+    findNearestPoints(routeIndex, fix, 0)[0].offsetM > fix.accuracyM * MAX_ERROR_PER_ACCURACY
   );
 }
 

@@ -1,6 +1,7 @@
 import { findMinimum } from '../../math/findMinimum';
 import { findPasses } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
+import type { Entry } from './candidates';
 import { PARAMETERS } from './parameters';
 
 /** The first and the last stretch of a round trip, as distances along it. */
@@ -26,6 +27,16 @@ export function findTrailhead(routeIndex: RouteIndex): Trailhead | null {
   if (!pass) return null;
   const returnM = pass.distanceAlongM;
   return { firstStretchEndM: radiusM, lastStretchStartM: returnM - radiusM, returnM };
+}
+
+/** People begin a round trip on either arm, and another route at its start or at a separate end. */
+export function listEntries(routeIndex: RouteIndex, trailhead: Trailhead | null): Entry[] {
+  const start: Entry = { distanceAlongM: 0, direction: 1 };
+  if (trailhead) return [start, { distanceAlongM: trailhead.returnM, direction: -1 }];
+  const { track, totalDistanceM } = routeIndex;
+  const [firstPass] = findPasses(routeIndex, track[track.length - 1], PARAMETERS.searchRadiusM);
+  const end: Entry = { distanceAlongM: totalDistanceM, direction: 1 };
+  return firstPass.distanceAlongM > totalDistanceM / 2 ? [start, end] : [start];
 }
 
 export function isOnLastStretch(trailhead: Trailhead | null, distanceAlongM: number): boolean {

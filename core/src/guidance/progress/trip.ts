@@ -10,6 +10,7 @@ import { isAtTrailhead, isOnLastStretch, type Trailhead } from './trailhead';
 
 /** One traversal of the route, from joining it to the arrival. */
 export const tripSchema = z.object({
+  /** Where the user began to follow the route. */
   joinedAtM: z.number(),
   /** The point of a round trip where the user first joined it. `null` is the route's end. */
   finishM: z.number().nullable(),

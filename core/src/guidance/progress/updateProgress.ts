@@ -1,9 +1,7 @@
 import { getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
 import type { Fix } from '../../model/fix';
-import { findPasses } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
-import type { Entry } from './candidates';
 import { resetMatcher, updateMatcher, type Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
 import { getWayToRoute, type ProgressState } from './progressState';
@@ -19,20 +17,6 @@ function prepareMatcher(routeIndex: RouteIndex, state: ProgressState, fix: Fix):
   return isAtStart ? resetMatcher(matcher, 0) : matcher;
 }
 
-/**
- * A user who is not underway may begin a round trip on either arm, and another route at its end,
- * unless that lies on its first half too.
- */
-function listEntries(routeIndex: RouteIndex, { trailhead, trip, status }: ProgressState): Entry[] {
-  if (trip?.hasDeparted && status !== 'arrived') return [];
-  const start: Entry = { distanceAlongM: 0, direction: 1 };
-  if (trailhead) return [start, { distanceAlongM: trailhead.returnM, direction: -1 }];
-  const { track, totalDistanceM } = routeIndex;
-  const [firstPass] = findPasses(routeIndex, track[track.length - 1], PARAMETERS.searchRadiusM);
-  const end: Entry = { distanceAlongM: totalDistanceM, direction: 1 };
-  return firstPass.distanceAlongM > totalDistanceM / 2 ? [start, end] : [start];
-}
-
 /** Applies one fix: first the matcher, then the status machine. */
 export function updateProgress(
   routeIndex: RouteIndex,
@@ -40,12 +24,13 @@ export function updateProgress(
   filteredFix: FilteredFix,
 ): ProgressState {
   if (filteredFix.quality !== 'usable') return previous;
-  const { trailhead } = previous;
+  const { trailhead, entries } = previous;
+  const isUnderway = previous.trip?.hasDeparted === true && previous.status !== 'arrived';
   let matcher = prepareMatcher(routeIndex, previous, filteredFix.fix);
-  matcher = updateMatcher(routeIndex, matcher, filteredFix, listEntries(routeIndex, previous));
+  matcher = updateMatcher(routeIndex, matcher, filteredFix, isUnderway ? [] : entries);
   const next = getNextStatus({ routeIndex, previous, matcher, filteredFix });
   if (next.status === 'arrived' && previous.status !== 'arrived') {
     matcher = resetMatcher(matcher, trailhead ? 0 : next.distanceAlongM);
   }
-  return { ...next, matcher, trailhead };
+  return { ...next, matcher, trailhead, entries };
 }

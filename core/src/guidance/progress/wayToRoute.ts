@@ -2,9 +2,9 @@ import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
 import { findMinimum } from '../../math/findMinimum';
 import type { Fix } from '../../model/fix';
 import type { Coordinate } from '../../model/track';
-import { findNearestPoint, findPasses } from '../route-index/projection';
+import { findNearestPoints } from '../route-index/projection';
 import { getElevationMAt, type RouteIndex, type RoutePoint } from '../route-index/routeIndex';
-import { getSkipNats } from './costs';
+import { getSkipNats, isJump } from './costs';
 import { PARAMETERS } from './parameters';
 
 /** How a user who is away from the route gets to it. The figures, voice and map all read this. */
@@ -32,17 +32,12 @@ export function createStraightWay(
   };
 }
 
-/** Where the route passes its nearest point several times, leads to the pass that follows `leftAtM`. */
+/** Where several parts of the route are about equally near, leads to the one that follows `leftAtM`. */
 export function findShortestWay(routeIndex: RouteIndex, fix: Fix, leftAtM: number): WayToRoute {
-  const nearest = findNearestPoint(routeIndex, fix);
-  const pass = findMinimum(
-    findPasses(routeIndex, nearest, PARAMETERS.proximityM),
-    ({ distanceAlongM }) => getSkipNats(leftAtM, distanceAlongM, 0),
-  );
-  return createStraightWay(routeIndex, fix, {
-    ...nearest,
-    distanceAlongM: (pass ?? nearest).distanceAlongM,
-  });
+  const [nearest, ...others] = findNearestPoints(routeIndex, fix, PARAMETERS.proximityM);
+  const otherPasses = others.filter((point) => isJump(nearest.distanceAlongM, point.distanceAlongM));
+  const target = findMinimum([nearest, ...otherPasses], ({ distanceAlongM }) => getSkipNats(leftAtM, distanceAlongM, 0));
+  return createStraightWay(routeIndex, fix, target ?? nearest);
 }
 
 /** Returns the way across the gap of the track at whose near side the user left the line, if any. */

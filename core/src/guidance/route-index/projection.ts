@@ -102,22 +102,25 @@ export function findPasses(routeIndex: RouteIndex, position: Coordinate, radiusM
   return passes;
 }
 
-/** Returns the point of the route that is closest to `position`, however far away that is. */
-export function findNearestPoint(routeIndex: RouteIndex, position: Coordinate): Projection {
+/**
+ * Returns the point of the route that is closest to `position`, however far away that is, followed by
+ * the closest points of other segments that are at most `toleranceM` further.
+ */
+export function findNearestPoints(routeIndex: RouteIndex, position: Coordinate, toleranceM: number): Projection[] {
   const { track } = routeIndex;
   const { tree, lonScale, fromIndexes, toIndexes } = routeIndex.segments;
   const project = createSegmentProjector(position);
-  const { segmentIndex, projection } = tree
+  const projections = tree
     .neighbors(position.lon * lonScale, position.lat, NEAREST_BOX_COUNT)
-    .map((index) => ({
-      segmentIndex: index,
-      projection: project(track[fromIndexes[index]], track[toIndexes[index]]),
-    }))
-    .reduce((nearest, next) =>
-      next.projection.offsetM < nearest.projection.offsetM ? next : nearest,
-    );
-  return {
-    ...getRoutePoint(routeIndex, segmentIndex, projection.fraction),
-    offsetM: projection.offsetM,
-  };
+    .map((index) => {
+      const { fraction, offsetM } = project(track[fromIndexes[index]], track[toIndexes[index]]);
+      return { index, fraction, offsetM };
+    })
+    .sort((first, second) => first.offsetM - second.offsetM);
+  return projections
+    .filter(({ offsetM }) => offsetM <= projections[0].offsetM + toleranceM)
+    .map(({ index, fraction, offsetM }) => {
+      const { lat, lon, distanceAlongM } = getRoutePoint(routeIndex, index, fraction);
+      return { lat, lon, distanceAlongM, offsetM };
+    });
 }
