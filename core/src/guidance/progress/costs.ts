@@ -54,7 +54,11 @@ export function isOverlap(first: Pass, second: Pass): boolean {
  * author's GPS error, so the nearest one counts for all. A move that follows one of them is no move
  * backward on another, and one that follows the leading pass at `leaderM` is none on another lap.
  */
-export function getPassNats(pass: Pass, step: Step, leaderM: number): { forward: number; backward: number } {
+export function getPassNats(
+  pass: Pass,
+  step: Step,
+  leaderM: number,
+): { forward: number; backward: number } {
   let { offsetM } = pass;
   let followsOverlap = false;
   let followsLeader = false;
@@ -63,7 +67,8 @@ export function getPassNats(pass: Pass, step: Step, leaderM: number): { forward:
     offsetM = Math.min(offsetM, other.offsetM);
     if (other.offsetM > PARAMETERS.maxOverlapSeparationM || !isAlongPass(other, step)) continue;
     followsOverlap = true;
-    followsLeader ||= isJump(leaderM, pass.distanceAlongM) && !isJump(leaderM, other.distanceAlongM);
+    followsLeader ||=
+      isJump(leaderM, pass.distanceAlongM) && !isJump(leaderM, other.distanceAlongM);
   }
   const offsetNats = getOffsetNats(offsetM, step);
   const mismatchNats = PARAMETERS.mismatchNatsPerM * getEvidenceM(step);

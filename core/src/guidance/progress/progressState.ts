@@ -28,9 +28,11 @@ export type StatusState = { distanceAlongM: number } & (
 );
 
 export type ProgressState = StatusState & {
- matcher: Matcher;
- /** These two depend on the route alone. */
- trailhead: Trailhead | null; entries: readonly Entry[] };
+  matcher: Matcher;
+  /** These two depend on the route alone. */
+  trailhead: Trailhead | null;
+  entries: readonly Entry[];
+};
 
 /** All that is stored of progress. It holds no costs, so the model can change between versions. */
 export const progressCheckpointSchema = z.object({

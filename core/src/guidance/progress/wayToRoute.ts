@@ -35,8 +35,12 @@ export function createStraightWay(
 /** Where several parts of the route are about equally near, leads to the one that follows `leftAtM`. */
 export function findShortestWay(routeIndex: RouteIndex, fix: Fix, leftAtM: number): WayToRoute {
   const [nearest, ...others] = findNearestPoints(routeIndex, fix, PARAMETERS.proximityM);
-  const otherPasses = others.filter((point) => isJump(nearest.distanceAlongM, point.distanceAlongM));
-  const target = findMinimum([nearest, ...otherPasses], ({ distanceAlongM }) => getSkipNats(leftAtM, distanceAlongM, 0));
+  const otherPasses = others.filter((point) =>
+    isJump(nearest.distanceAlongM, point.distanceAlongM),
+  );
+  const target = findMinimum([nearest, ...otherPasses], ({ distanceAlongM }) =>
+    getSkipNats(leftAtM, distanceAlongM, 0),
+  );
   return createStraightWay(routeIndex, fix, target ?? nearest);
 }
 

@@ -32,7 +32,11 @@ describe('findNearestPoints', () => {
       (vertices, local) => {
         const position = createPoint(local);
         const distancesM = createTrack(vertices, 1).map((other) => getDistanceM(position, other));
-        const [{ offsetM }] = findNearestPoints(createRouteIndex(createTrack(vertices, 20)), position, 0);
+        const [{ offsetM }] = findNearestPoints(
+          createRouteIndex(createTrack(vertices, 20)),
+          position,
+          0,
+        );
         expect(Math.abs(offsetM - Math.min(...distancesM))).toBeLessThan(1);
       },
     );

@@ -106,7 +106,11 @@ export function findPasses(routeIndex: RouteIndex, position: Coordinate, radiusM
  * Returns the point of the route that is closest to `position`, however far away that is, followed by
  * the closest points of other segments that are at most `toleranceM` further.
  */
-export function findNearestPoints(routeIndex: RouteIndex, position: Coordinate, toleranceM: number): Projection[] {
+export function findNearestPoints(
+  routeIndex: RouteIndex,
+  position: Coordinate,
+  toleranceM: number,
+): Projection[] {
   const { track } = routeIndex;
   const { tree, lonScale, fromIndexes, toIndexes } = routeIndex.segments;
   const project = createSegmentProjector(position);

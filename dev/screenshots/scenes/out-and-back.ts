@@ -1,0 +1,30 @@
+import { offsetCoordinate } from '@forcella/core/geometry/sphere';
+import { createRouteIndex, getCoordinateAt } from '@forcella/core/guidance/route-index/routeIndex';
+import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
+import { reverseTrack } from '@forcella/core/model/track';
+import { createRouteWalker } from '../../browser/routeWalker';
+import { readSampleTrack } from '../../sample-region/readSampleTrack';
+import type { Scene } from '../scene';
+
+const NAME = 'There and back';
+const sampleIndex = createRouteIndex(readSampleTrack());
+const outwardLeg = sliceRoute(sampleIndex, 0, 1500);
+const track = [...outwardLeg, ...reverseTrack(outwardLeg)];
+
+export const scene: Scene = {
+  async run({ phone, t, capture }) {
+    const walker = createRouteWalker(phone, track);
+    await walker.walkTo(5);
+    await phone.addRoute({ name: NAME, track, activity: 'hiking', type: 'imported' });
+    await phone.tap(t('common.tabs.myRoutes'));
+    await phone.tap(new RegExp(`^${NAME}`));
+    await phone.tap(t('common.navigate'));
+    await walker.walkTo(700);
+    await capture('way-home-ahead');
+    await walker.walkTo(1700);
+    await capture('return-leg');
+    const exit = getCoordinateAt(sampleIndex, 1300);
+    await phone.walk([exit, offsetCoordinate(exit, -500, 300)]);
+    await capture('far-off-route');
+  },
+};
