@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
 import { offsetCoordinate } from '@forcella/core/geometry/sphere';
-import { findNearestPoints } from '@forcella/core/guidance/route-index/projection';
+import { findNearestPoint } from '@forcella/core/guidance/route-index/projection';
 import {
   createRouteIndex,
   getCoordinateAt,
@@ -34,7 +34,7 @@ export function createRouteWalker(phone: Phone, track: Track) {
         Math.cos(bearingRad) * DETOUR_DISTANCE_M,
       );
     });
-    const getOffsetM = (point: TrackPoint) => findNearestPoints(routeIndex, point, 0)[0].offsetM;
+    const getOffsetM = (point: TrackPoint) => findNearestPoint(routeIndex, point).offsetM;
     ends.sort((first, second) => getOffsetM(second) - getOffsetM(first));
     return [start, { ...start, ...ends[0] }];
   }

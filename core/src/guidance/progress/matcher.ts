@@ -74,13 +74,16 @@ function selectMatch(matches: Match[], previous: Match | null): Match | null {
 }
 
 /** Moves `match` along its own pass, for a move that is too short to be evidence. */
-function slideMatch(match: Match, move: Step): Match | null {
+function slideMatch(match: Match, step: Step, lastFix: FilteredFix): Match | null {
   const { direction, costNats } = match;
   const fromM = match.pass.distanceAlongM;
-  const pass = findMinimum(move.passes, (next) =>
-    isJump(fromM, next.distanceAlongM)
-      ? Infinity
-      : getDriftNats(match.pass, next, move) + getAdvanceNats(fromM, next, direction, move),
+  const passes = step.passes.filter(({ distanceAlongM }) => !isJump(fromM, distanceAlongM));
+  if (passes.length === 1) return { pass: passes[0], direction, costNats };
+
+  const move = { ...step, from: getPosition(lastFix) };
+  const pass = findMinimum(
+    passes,
+    (next) => getDriftNats(match.pass, next, move) + getAdvanceNats(fromM, next, direction, move),
   );
   return pass && { pass, direction, costNats };
 }
@@ -95,15 +98,16 @@ export function updateMatcher(
   const step = createStep(routeIndex, previous, filteredFix);
   const minStepM = Math.max(PARAMETERS.minStepM, step.accuracyM);
   const offsetM = step.passes.at(0)?.offsetM ?? Infinity;
+  const { lastFix } = previous;
   let { match, candidates, stepStart, followedFromM } = previous;
   const isJoining = !match && offsetM <= PARAMETERS.proximityM;
-  const isAfterGap = !previous.lastFix || isJump(0, step.unobservedM);
+  const isAfterGap = !lastFix || isJump(0, step.unobservedM);
   if (step.lengthM >= minStepM || isJoining || isAfterGap) {
     candidates = advanceCandidates(candidates, step, entries);
     stepStart = step.to;
     match = selectMatch(candidates.matches, match);
   } else if (match) {
-    match = slideMatch(match, { ...step, from: getPosition(previous.lastFix) });
+    match = slideMatch(match, step, lastFix);
   }
   if (match && isJump(previous.match?.pass.distanceAlongM ?? Infinity, match.pass.distanceAlongM)) {
     followedFromM = match.pass.distanceAlongM;

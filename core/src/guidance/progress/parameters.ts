@@ -49,6 +49,8 @@ export const PARAMETERS = {
   skipNats: 2,
   /** A skip back counts as this many times longer, since people mostly skip ahead. */
   backwardSkipFactor: 4,
+  /** The way to the route may be this much longer to reach a likelier leg of the same path. */
+  detourMPerNat: 4,
   /** Another position or direction is shown once it leads by this much: odds of 20 to 1. */
   decisiveNats: 3,
 };

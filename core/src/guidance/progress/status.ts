@@ -1,6 +1,6 @@
 import type { FilteredFix } from '../../location/locationFilter';
 import { MAX_ERROR_PER_ACCURACY } from '../../location/outlierGate';
-import { findNearestPoints } from '../route-index/projection';
+import { findNearestPoint } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
 import { isJump } from './costs';
 import type { Matcher } from './matcher';
@@ -36,10 +36,8 @@ function getDeviatingSinceSec({ previous, matcher, filteredFix }: StatusInput): 
 }
 
 function approachStart({ routeIndex, filteredFix }: StatusInput): StatusState {
-  const wayToRoute = createStraightWay(routeIndex, filteredFix.fix, {
-    ...routeIndex.track[0],
-    distanceAlongM: 0,
-  });
+  const start = { ...routeIndex.track[0], distanceAlongM: 0 };
+  const wayToRoute = createStraightWay(routeIndex, filteredFix.fix, start);
   return { status: 'approaching', distanceAlongM: 0, trip: null, wayToRoute };
 }
 
@@ -86,7 +84,7 @@ function hasLeftRoute(input: StatusInput): boolean {
   const { fix, timeSec } = filteredFix;
   return (
     timeSec - (getDeviatingSinceSec(input) ?? timeSec) >= PARAMETERS.offRouteDurationSec &&
-    findNearestPoints(routeIndex, fix, 0)[0].offsetM > fix.accuracyM * MAX_ERROR_PER_ACCURACY
+    findNearestPoint(routeIndex, fix).offsetM > fix.accuracyM * MAX_ERROR_PER_ACCURACY
   );
 }
 

@@ -12,7 +12,7 @@ function prepareMatcher(routeIndex: RouteIndex, state: ProgressState, fix: Fix):
   const { matcher, trip } = state;
   if (!getWayToRoute(state)) return matcher;
   // A user who has left the route has to come back to the line, so that the status cannot flap.
-  if (trip) return { ...matcher, match: null };
+  if (trip) return matcher.match ? { ...matcher, match: null } : matcher;
   const isAtStart = getDistanceM(fix, routeIndex.track[0]) <= PARAMETERS.proximityM;
   return isAtStart ? resetMatcher(matcher, 0) : matcher;
 }

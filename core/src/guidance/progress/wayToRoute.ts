@@ -1,10 +1,9 @@
 import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
-import { findMinimum } from '../../math/findMinimum';
 import type { Fix } from '../../model/fix';
 import type { Coordinate } from '../../model/track';
-import { findNearestPoints } from '../route-index/projection';
+import { findNearestPoint } from '../route-index/projection';
 import { getElevationMAt, type RouteIndex, type RoutePoint } from '../route-index/routeIndex';
-import { getSkipNats, isJump } from './costs';
+import { getSkipNats } from './costs';
 import { PARAMETERS } from './parameters';
 
 /** How a user who is away from the route gets to it. The figures, voice and map all read this. */
@@ -34,14 +33,8 @@ export function createStraightWay(
 
 /** Where several parts of the route are about equally near, leads to the one that follows `leftAtM`. */
 export function findShortestWay(routeIndex: RouteIndex, fix: Fix, leftAtM: number): WayToRoute {
-  const [nearest, ...others] = findNearestPoints(routeIndex, fix, PARAMETERS.proximityM);
-  const otherPasses = others.filter((point) =>
-    isJump(nearest.distanceAlongM, point.distanceAlongM),
-  );
-  const target = findMinimum([nearest, ...otherPasses], ({ distanceAlongM }) =>
-    getSkipNats(leftAtM, distanceAlongM, 0),
-  );
-  return createStraightWay(routeIndex, fix, target ?? nearest);
+  const getPenaltyM = (toM: number) => PARAMETERS.detourMPerNat * getSkipNats(leftAtM, toM, 0);
+  return createStraightWay(routeIndex, fix, findNearestPoint(routeIndex, fix, getPenaltyM));
 }
 
 /** Returns the way across the gap of the track at whose near side the user left the line, if any. */

@@ -3,7 +3,7 @@ import { createPoint, createTrack } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getDistanceM } from '../../geometry/sphere';
-import { findNearestPoints, findPasses } from './projection';
+import { findNearestPoint, findPasses } from './projection';
 import { createRouteIndex } from './routeIndex';
 
 describe('findPasses', () => {
@@ -22,7 +22,7 @@ describe('findPasses', () => {
   });
 });
 
-describe('findNearestPoints', () => {
+describe('findNearestPoint', () => {
   it('agrees with a search through every metre of the track', () => {
     const metres = fc.integer({ min: -300, max: 300 });
     const point = fc.tuple(metres, metres);
@@ -32,11 +32,7 @@ describe('findNearestPoints', () => {
       (vertices, local) => {
         const position = createPoint(local);
         const distancesM = createTrack(vertices, 1).map((other) => getDistanceM(position, other));
-        const [{ offsetM }] = findNearestPoints(
-          createRouteIndex(createTrack(vertices, 20)),
-          position,
-          0,
-        );
+        const { offsetM } = findNearestPoint(createRouteIndex(createTrack(vertices, 20)), position);
         expect(Math.abs(offsetM - Math.min(...distancesM))).toBeLessThan(1);
       },
     );

@@ -86,13 +86,14 @@ export function findPasses(routeIndex: RouteIndex, position: Coordinate, radiusM
     const isJoinedToPrevious = isJoinedToNext;
     isJoinedToNext =
       index + 1 < segmentIndexes.length && fromIndexes[segmentIndexes[index + 1]] === toIndex;
-    if (!isJoinedToPrevious || project(from, from).offsetM > radiusM) {
+    const { fraction, offsetM } = projections[index];
+    if (offsetM > radiusM) continue;
+    const jointOffsetM = fraction === 0 ? offsetM : project(from, from).offsetM;
+    if (!isJoinedToPrevious || jointOffsetM > radiusM) {
       stretch = { startM: distancesM[fromIndex], endM: 0 };
     }
     stretch.endM = distancesM[toIndex];
 
-    const { fraction, offsetM } = projections[index];
-    if (offsetM > radiusM) continue;
     // A projection onto a segment's end is no closest point if the adjoining segment comes closer.
     if (fraction === 0 && isJoinedToPrevious && projections[index - 1].offsetM < offsetM) continue;
     if (fraction === 1 && isJoinedToNext && projections[index + 1].offsetM < offsetM) continue;
@@ -103,28 +104,25 @@ export function findPasses(routeIndex: RouteIndex, position: Coordinate, radiusM
 }
 
 /**
- * Returns the point of the route that is closest to `position`, however far away that is, followed by
- * the closest points of other segments that are at most `toleranceM` further.
+ * Returns the point of the route that is closest to `position`, however far away that is.
+ * `getPenaltyM` makes a point count as further away, by its distance along the route.
  */
-export function findNearestPoints(
+export function findNearestPoint(
   routeIndex: RouteIndex,
   position: Coordinate,
-  toleranceM: number,
-): Projection[] {
+  getPenaltyM: (distanceAlongM: number) => number = () => 0,
+): Projection {
   const { track } = routeIndex;
   const { tree, lonScale, fromIndexes, toIndexes } = routeIndex.segments;
   const project = createSegmentProjector(position);
-  const projections = tree
-    .neighbors(position.lon * lonScale, position.lat, NEAREST_BOX_COUNT)
-    .map((index) => {
-      const { fraction, offsetM } = project(track[fromIndexes[index]], track[toIndexes[index]]);
-      return { index, fraction, offsetM };
-    })
-    .sort((first, second) => first.offsetM - second.offsetM);
-  return projections
-    .filter(({ offsetM }) => offsetM <= projections[0].offsetM + toleranceM)
-    .map(({ index, fraction, offsetM }) => {
-      const { lat, lon, distanceAlongM } = getRoutePoint(routeIndex, index, fraction);
-      return { lat, lon, distanceAlongM, offsetM };
-    });
+  let nearest = { index: 0, fraction: 0, offsetM: 0, weightM: Infinity };
+  tree.neighbors(position.lon * lonScale, position.lat, NEAREST_BOX_COUNT).forEach((index) => {
+    const { fraction, offsetM } = project(track[fromIndexes[index]], track[toIndexes[index]]);
+    if (offsetM >= nearest.weightM) return;
+    const weightM =
+      offsetM + getPenaltyM(getRoutePoint(routeIndex, index, fraction).distanceAlongM);
+    if (weightM < nearest.weightM) nearest = { index, fraction, offsetM, weightM };
+  });
+  const { lat, lon, distanceAlongM } = getRoutePoint(routeIndex, nearest.index, nearest.fraction);
+  return { lat, lon, distanceAlongM, offsetM: nearest.offsetM };
 }
