@@ -42,6 +42,7 @@ const SCREENS = [
   ['OfflineRegions', undefined, 'Offline regions'],
   ['OfflineRegionEditor', { routeId: ROUTE.id }, /OpenStreetMap/],
   ['Paywall', undefined, /Pro/],
+  ['Backup', undefined, /Everything in one file/],
   ['StorageUse', undefined, /Photos/],
   ['LegacyLicence', undefined, /voucher/],
   ['Privacy', undefined, 'Privacy'],

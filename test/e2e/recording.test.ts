@@ -72,14 +72,14 @@ async function saveRecordingWithNotes(notes) {
 it('shows a moment in the gallery of the saved route', async () => {
   const phone = await saveRecordingWithNotes(['Chamois <3']);
   await phone.tap(/^Chamois/);
-  await phone.waitForText(/^Moment 1 of 1 · /);
+  await phone.waitForText(/^Moment 1 of 1\s/);
   expect(await phone.getText('Chamois <3').count()).toBe(1);
 });
 
 it('deletes one moment of a saved route in the gallery', async () => {
   const phone = await saveRecordingWithNotes(['Chamois', 'Ibex']);
   for (const name of [/^Chamois/, 'Delete moment', 'Delete']) await phone.tap(name);
-  await phone.waitForText(/^Moment 1 of 1 · /);
+  await phone.waitForText(/^Moment 1 of 1\s/);
   await phone.tap('Back');
   await expect
     .poll(() => phone.getControl(/^(Chamois|Ibex)/).allInnerTexts())
