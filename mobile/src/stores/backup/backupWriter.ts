@@ -7,6 +7,12 @@ import { runInSlices } from '../../tasks/runInSlices';
 import { createTextSizeCheck } from './backupFormat';
 import { createArchiveWriter } from './zipArchive';
 
+/**
+ * Each deflated entry allocates about 1 MB of buffers, which Hermes frees only in a full garbage
+ * collection. Hundreds of small entries would fit between two of those.
+ */
+const MIN_DEFLATED_BYTES = 64 * 1024;
+
 export type BackupWriter = ReturnType<typeof createBackupWriter>;
 
 function* encodeText(parts: readonly string[]): SlicedTask<Uint8Array> {
@@ -22,7 +28,7 @@ export function createBackupWriter(append: AppendBytes, timestampMs: number) {
   async function addText(path: string, parts: readonly string[]): Promise<void> {
     const file = createMemoryFile(await runInSlices(encodeText(parts)));
     checkTextSize(path, file.sizeBytes);
-    await archive.addEntry(path, file, 'deflate');
+    await archive.addEntry(path, file, file.sizeBytes < MIN_DEFLATED_BYTES ? 'store' : 'deflate');
   }
 
   return {

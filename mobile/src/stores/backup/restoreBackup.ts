@@ -54,8 +54,9 @@ async function readRoute(
   const route = await runInSlices(
     prepareRoute({ ...summary, track, moments }, summary.updatedAtMs),
   );
+  const { encodedOutline, contentRevision, momentIds, photoFileNames } = route.summary;
   return {
-    summary: { ...route.summary, ...summary },
+    summary: { ...summary, encodedOutline, contentRevision, momentIds, photoFileNames },
     content: { ...route.content, ...content },
     moments,
   };
