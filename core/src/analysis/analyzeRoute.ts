@@ -57,9 +57,10 @@ export function* analyzeRoute(
 ): SlicedTask<RouteAnalysis> {
   const profile = getRoutingProfile(activity);
   const match = yield* scaleProgress(matchRoute(routeIndex, tiles, profile), 0, 0.7);
-  const ways = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.8);
+  const ways = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.75);
   const { samples, wayRanges } = ways;
-  const difficulty = getDifficultyBreakdown(ways, createTileLookup(tiles), activity);
+  const difficultyTask = getDifficultyBreakdown(ways, createTileLookup(tiles), activity);
+  const difficulty = yield* scaleProgress(difficultyTask, 0.75, 0.8);
   const bans = yield* scaleProgress(listBanFindings(ways, match), 0.8, 0.85);
   const sanctuaryTask = listSanctuaryFindings(samples, tiles, activity, date);
   const sanctuaries = yield* scaleProgress(sanctuaryTask, 0.85, 0.9);

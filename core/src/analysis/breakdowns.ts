@@ -1,11 +1,18 @@
 import { getRoutingProfile, type Activity } from '../model/activity';
+import type { SlicedTask } from '../tasks/slicedTask';
 import { getGrade, GRADE_LEVELS, gradeSchema, type Grade } from '../ways/difficulty';
 import { SURFACES, type Way } from '../ways/way';
 import { getHazard } from './hazard';
-import { createBreakdown, type Breakdown } from './ranges';
-import type { SampleRange } from './sampleRanges';
+import {
+  createBreakdown,
+  mergeRanges,
+  type Breakdown,
+  type ClassRange,
+  type DistanceRange,
+} from './ranges';
+import { mapSamples } from './sampleRanges';
 import type { TileLookup } from './tileLookup';
-import type { RouteWays } from './wayRanges';
+import type { RouteWays, WayRange } from './wayRanges';
 
 /**
  * `road` is any way that needs no grade, and `ungraded` a trail that lacks one. `offPath` follows
@@ -33,36 +40,42 @@ function classifyDifficulty(way: Way, activity: Activity): DifficultyClass {
   return way.isTrail ? 'ungraded' : 'road';
 }
 
-function classifyRoute<Value>(
-  { wayRanges, unmappedSamples }: RouteWays,
+function classifyWays<Value>(
+  wayRanges: WayRange[],
   classifyWay: (way: Way) => Value,
-  classifyUnmapped: (sample: SampleRange) => Value,
-) {
-  return wayRanges
-    .map(({ startM, endM, branch }) => ({ startM, endM, value: classifyWay(branch.edge.way) }))
-    .concat(unmappedSamples.map((sample) => ({ ...sample, value: classifyUnmapped(sample) })));
+): ClassRange<Value>[] {
+  return wayRanges.map(({ startM, endM, branch }) => ({
+    startM,
+    endM,
+    value: classifyWay(branch.edge.way),
+  }));
 }
 
-export function getDifficultyBreakdown(
-  ways: RouteWays,
+function assignClass<Value>(ranges: readonly DistanceRange[], value: Value): ClassRange<Value>[] {
+  return mergeRanges(ranges).map((range) => ({ ...range, value }));
+}
+
+export function* getDifficultyBreakdown(
+  { wayRanges, unmappedSamples }: RouteWays,
   findTile: TileLookup,
   activity: Activity,
-): Breakdown<DifficultyClass> {
-  const pieces = classifyRoute(
-    ways,
-    (way) => classifyDifficulty(way, activity),
-    (sample) => (findTile(sample) ? 'offPath' : 'unknown'),
+): SlicedTask<Breakdown<DifficultyClass>> {
+  const tiles = yield* mapSamples(unmappedSamples, findTile);
+  const offPathSamples = unmappedSamples.filter((_, index) => tiles[index]);
+  const unknownSamples = unmappedSamples.filter((_, index) => !tiles[index]);
+  const pieces = classifyWays(wayRanges, (way) => classifyDifficulty(way, activity)).concat(
+    assignClass(offPathSamples, 'offPath'),
+    assignClass(unknownSamples, 'unknown'),
   );
   return createBreakdown(pieces, DIFFICULTY_CLASSES);
 }
 
-export function getSurfaceBreakdown(ways: RouteWays): Breakdown<SurfaceClass> {
-  const pieces = classifyRoute<SurfaceClass>(
-    ways,
-    ({ surface }) => surface ?? 'unknown',
-    () => 'unknown',
-  );
-  return createBreakdown(pieces, SURFACE_CLASSES);
+export function getSurfaceBreakdown({
+  wayRanges,
+  unmappedSamples,
+}: RouteWays): Breakdown<SurfaceClass> {
+  const pieces = classifyWays<SurfaceClass>(wayRanges, ({ surface }) => surface ?? 'unknown');
+  return createBreakdown(pieces.concat(assignClass(unmappedSamples, 'unknown')), SURFACE_CLASSES);
 }
 
 export function findHardestGrade({ ranges }: Breakdown<DifficultyClass>): Grade | null {

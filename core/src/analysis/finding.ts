@@ -7,7 +7,7 @@ import { mergeRanges, sumLengthsM, type DistanceRange } from './ranges';
 export const MAX_INTERRUPTION_M = 300;
 
 const SEVERITIES = ['danger', 'warning', 'info'] as const;
-export type Severity = (typeof SEVERITIES)[number];
+type Severity = (typeof SEVERITIES)[number];
 
 /** Findings of one severity are listed in this order, after the closures and grades. */
 const PLAIN_SEVERITIES = {

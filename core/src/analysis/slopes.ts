@@ -7,7 +7,7 @@ import { mapSamples, type SampleRange } from './sampleRanges';
 /** The limits by which avalanche bulletins call a slope steep, very steep and extremely steep. */
 const SLOPE_LIMITS_DEG = [30, 35, 40] as const;
 
-export interface SteepTerrain {
+interface SteepTerrain {
   minDeg: (typeof SLOPE_LIMITS_DEG)[number];
   /** Where the terrain is at least that steep, so they include those of the higher limits. */
   ranges: DistanceRange[];

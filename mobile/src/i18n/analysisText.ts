@@ -6,7 +6,6 @@ import { getRoutingProfile, type Activity } from '@forcella/core/model/activity'
 import { getLocalNoonMs } from '@forcella/core/ways/closures';
 import type { Closure } from '@forcella/core/ways/way';
 import type { TFunction } from 'i18next';
-import type { Formatter } from './formatter';
 import type { Localization } from './localizationStore';
 
 type TextTools = Pick<Localization, 't' | 'formatter'>;

@@ -12,8 +12,12 @@ export const hazards: typeof english = {
     S6: 'Tragepassage, S6',
     viaFerrata: 'Klettersteig',
   },
-  lastExit: 'letzte Abzweigung vor der Schlüsselstelle',
+  lastExit: {
+    grade: 'kein Abzweig mehr vor {{grade}}',
+    viaFerrata: 'kein Abzweig vor dem Klettersteig',
+  },
   speech: {
+    lastJunction: 'letzte Abzweigung vor der Schlüsselstelle',
     warning: 'Achtung: {{hazard}}, {{distance}} lang.',
     atLastExit: 'An der Abzweigung dort kannst du zum letzten Mal ausweichen.',
     lastExit: 'Achtung: {{junction}}. Später folgt: {{hazard}}.',

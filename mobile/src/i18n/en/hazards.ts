@@ -10,8 +10,12 @@ export const hazards = {
     S6: 'unrideable trail, S6',
     viaFerrata: 'via ferrata',
   },
-  lastExit: 'last junction to avoid the hardest part',
+  lastExit: {
+    grade: 'no more turn-offs before {{grade}}',
+    viaFerrata: 'no turn-off before the ferrata',
+  },
   speech: {
+    lastJunction: 'last junction to avoid the hardest part',
     warning: 'Caution: {{hazard}}, for {{distance}}.',
     atLastExit: 'The junction at its start is your last chance to avoid it.',
     lastExit: 'Caution: {{junction}}. Further on: {{hazard}}.',

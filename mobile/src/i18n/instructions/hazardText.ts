@@ -30,7 +30,7 @@ export function formatLastExit(
 ): string {
   const { t } = localization;
   return t('hazards.speech.lastExit', {
-    junction: prependFarDistance(localization, distanceM, t('hazards.lastExit')),
+    junction: prependFarDistance(localization, distanceM, t('hazards.speech.lastJunction')),
     hazard: t(`hazards.names.${hazard}`),
   });
 }

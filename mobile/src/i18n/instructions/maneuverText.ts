@@ -55,7 +55,11 @@ export function formatAction(
 function formatNotice(t: TFunction, notice: Notice): string {
   if (notice.type === 'landmark') return notice.name;
   if (notice.type === 'warning') return t(`hazards.names.${notice.hazard}`);
-  if (notice.type === 'lastExit') return t('hazards.lastExit');
+  if (notice.type === 'lastExit') {
+    return notice.hazard === 'viaFerrata'
+      ? t('hazards.lastExit.viaFerrata')
+      : t('hazards.lastExit.grade', { grade: notice.hazard });
+  }
   if (notice.type === 'switchbacks')
     return t('guidance.notice.switchbacks', { count: notice.count });
   return t(`guidance.notice.${notice.type}`);

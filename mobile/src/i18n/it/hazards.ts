@@ -12,8 +12,12 @@ export const hazards: typeof english = {
     S6: 'tratto non ciclabile, S6',
     viaFerrata: 'via ferrata',
   },
-  lastExit: 'ultimo bivio per evitare il tratto più difficile',
+  lastExit: {
+    grade: 'nessun bivio prima del {{grade}}',
+    viaFerrata: 'nessun bivio prima della ferrata',
+  },
   speech: {
+    lastJunction: 'ultimo bivio per evitare il tratto più difficile',
     warning: 'Attenzione: {{hazard}}, per {{distance}}.',
     atLastExit: 'Il bivio al suo inizio è l’ultima occasione per cambiare strada.',
     lastExit: 'Attenzione: {{junction}}. Più avanti: {{hazard}}.',

@@ -26,6 +26,7 @@ export function watchRouteAnalysis(
   let hasAllTiles = false;
 
   const getTile: TileStore['getTile'] = async (kind, address) => {
+    if (isStopped) return null;
     const bytes = await tileStore.getTile(kind, address);
     readTileKeys.add(getTileKey(kind, address));
     return bytes;
