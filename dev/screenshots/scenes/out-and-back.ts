@@ -25,6 +25,6 @@ export const scene: Scene = {
     await capture('return-leg');
     const exit = getCoordinateAt(sampleIndex, 1300);
     await phone.walk([exit, offsetCoordinate(exit, -500, 300)]);
-    await capture('far-off-route');
+    await capture('off-return-leg');
   },
 };

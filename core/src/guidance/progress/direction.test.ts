@@ -6,6 +6,7 @@ import {
   SHAPES,
   walkAlong,
 } from '@forcella/test/builders/progress';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { reverseTrack } from '../../model/track';
 import { createRouteIndex } from '../route-index/routeIndex';
@@ -45,6 +46,15 @@ describe('wrong direction', () => {
     { title: 'on the first of two laps', route: SHAPES.twoLaps, walk: '0,0 500,0 500,400 500,300' },
   ])('is detected within 150 m $title', ({ route, walk }) => {
     expect(replayWalk(route, walk).eventTypes).toContain('wrongDirectionDetected');
+  });
+
+  it('is reported once on the wrong arm of a loop, whatever the GPS error', () => {
+    const property = fc.property(fc.nat(), (seed) => {
+      const addError = createGpsError(seed, GPS_PROFILES.forest);
+      const { eventTypes } = replayWalk(SHAPES.loop, '0,0 0,400', { addError });
+      expect(eventTypes.filter((type) => type === 'wrongDirectionDetected')).toHaveLength(1);
+    });
+    fc.assert(property, { seed: 1, numRuns: 30 });
   });
 
   it('ends when the user turns around again', () => {

@@ -62,15 +62,20 @@ function getMatchedStatus(
   context: MatchContext,
   lastTrip: Trip | null,
 ): StatusState {
-  if (!lastTrip?.hasDeparted && isHeadingForStart(context)) return approachStart(input);
   const { pass, direction } = context.match;
+  const status = direction > 0 ? 'onRoute' : 'wrongDirection';
+  const hasJumped = isJump(input.previous.distanceAlongM, pass.distanceAlongM);
+  const isContinued = status === input.previous.status && !hasJumped;
+  if (!isContinued && !lastTrip?.hasDeparted && isHeadingForStart(context))
+    return approachStart(input);
+
   const trip = updateTrip(context, lastTrip);
   // One wild fix after a signal gap is no arrival.
-  if (isArrival(context, trip) && !isJump(input.previous.distanceAlongM, pass.distanceAlongM)) {
+  if (!hasJumped && isArrival(context, trip)) {
     return { status: 'arrived', distanceAlongM: getFinishM(input.routeIndex, trip), trip };
   }
   return {
-    status: direction > 0 ? 'onRoute' : 'wrongDirection',
+    status,
     distanceAlongM: pass.distanceAlongM,
     trip,
     snappedPosition: { lat: pass.lat, lon: pass.lon },

@@ -59,14 +59,15 @@ function isDeparture(context: MatchContext): boolean {
  */
 function isAtPoint({ routeIndex, filteredFix, match }: MatchContext, pointM: number): boolean {
   if (!isOnStretch(match.pass, pointM)) return false;
-  const { offRouteDistanceM, proximityM, searchRadiusM } = PARAMETERS;
+  const { offRouteDistanceM, arrivalRadiusM, searchRadiusM } = PARAMETERS;
   const point = getCoordinateAt(routeIndex, pointM);
   const distanceM = Math.min(
     getDistanceM(match.pass, point),
     getDistanceM(getPosition(filteredFix), point),
   );
-  if (distanceM > (filteredFix.motion.kind === 'resting' ? offRouteDistanceM : proximityM))
-    return false;
+  const { fix, motion } = filteredFix;
+  const radiusM = motion.kind === 'resting' ? offRouteDistanceM : arrivalRadiusM + fix.accuracyM;
+  if (distanceM > radiusM) return false;
   return findPasses(routeIndex, point, searchRadiusM).some(
     (pass) => isOnStretch(pass, pointM) && isOnStretch(pass, match.pass.distanceAlongM),
   );
