@@ -7,6 +7,7 @@ import {
   walkNorth,
 } from '@forcella/test/builders/recordedTrack';
 import { createFix, createPoint, ORIGIN } from '@forcella/test/builders/track';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getDistanceM } from '../geometry/sphere';
 import { getTrackStatistics } from '../statistics/trackStatistics';
@@ -106,4 +107,31 @@ it('keeps the time that was paused before the first fix', () => {
   const liveTrack = recordFixes([]);
   liveTrack.endSegment(40);
   expect(recordFixes(createRestFixes(10), liveTrack).getFigures(0).statistics.durationSec).toBe(50);
+});
+
+it('keeps finite figures, equal to those of its points, on any sequence of fixes', () => {
+  const stepArbitrary = fc.record({
+    intervalSec: fc.constantFrom(1, 1, 1, 0.2, 0, 5, 20, 400, -3, -3600),
+    eastM: fc.constantFrom(0, 1, -1, 4, -6, 25, 900),
+    northM: fc.integer({ min: -3, max: 3 }),
+    accuracyM: fc.constantFrom(0, 3, 15, 50, 200),
+    altitudeM: fc.option(fc.constantFrom(1000, 1003, 1100, 0)),
+    speedMps: fc.option(fc.constantFrom(0, 0.15, 1, 30), { freq: 2 }),
+  });
+  const property = fc.property(fc.array(stepArbitrary, { minLength: 150 }), (steps) => {
+    let [timeSec, eastM, northM] = [1e6, 0, 0];
+    const fixes = steps.map((step) => {
+      const position = createPoint([(eastM += step.eastM), (northM += step.northM)]);
+      const timestampMs = Math.round((timeSec += step.intervalSec) * 1000);
+      return createFix({ ...step, ...position, timestampMs });
+    });
+    const liveTrack = recordFixes(fixes);
+    liveTrack.endSegment(3);
+    const { statistics } = liveTrack.getFigures(0);
+    expect(statistics).toEqual(getTrackStatistics(liveTrack.points));
+    expect(statistics.distanceM + statistics.ascentM + statistics.durationSec).toBeLessThan(
+      Infinity,
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 100, endOnFailure: true });
 });

@@ -42,8 +42,9 @@ export function createTrackBuffer(points: TrackPoint[]) {
   }
 
   function getStatistics(): TrackStatistics {
+    if (finalCount === points.length) return finalPoints.getStatistics();
     const statistics = allPoints.getStatistics();
-    statistics.distanceM = finalPoints.getStatistics().distanceM + provisionalDistanceM;
+    statistics.distanceM = finalPoints.getDistanceM() + provisionalDistanceM;
     return statistics;
   }
 

@@ -28,11 +28,9 @@ interface Block {
   points: Track;
 }
 
+const revisionSchema = z.object({ replacedCount: z.number(), points: storedTrackSchema });
 /** A block that replaces nothing is stored as its points alone. */
-const blockSchema = z.union([
-  z.object({ replacedCount: z.number(), points: storedTrackSchema }),
-  storedTrackSchema,
-]);
+const blockSchema = z.union([storedTrackSchema, revisionSchema]);
 const recordedMomentSchema = momentSchema.extend({ lastFixAtMs: z.number().optional() });
 
 export interface StoredRecording {
@@ -115,11 +113,12 @@ export function createRecordingRepository(storage: DocumentStorage) {
     ],
     writeHeader: (header: RecordingHeader) => storage.write(getHeaderKey(header.id), header),
     removeHeader: (id: string) => storage.remove(getHeaderKey(id)),
-    writeBlock: (id: string, blockIndex: number, block: Block) =>
-      storage.write(
-        { name: `${getPointsPrefix(id)}${blockIndex}`, schema: blockSchema },
-        block.replacedCount > 0 ? block : block.points,
-      ),
+    writeBlock(id: string, blockIndex: number, block: Block) {
+      const name = `${getPointsPrefix(id)}${blockIndex}`;
+      return block.replacedCount > 0
+        ? storage.write({ name, schema: revisionSchema }, block)
+        : storage.write({ name, schema: storedTrackSchema }, block.points);
+    },
     removeMoment: (id: string, momentId: string) =>
       storage.remove({ name: getMomentsPrefix(id) + momentId }),
     writeMoment: (id: string, moment: RecordedMoment) =>
