@@ -63,7 +63,7 @@ describe('a day out, offline and with the screen off', () => {
 
   it('keeps the photo and its note through the kill', async () => {
     expect(await phone.getRoutes()).toMatchObject([{ photoFileNames: [expect.any(String)] }]);
-    expect((await readExportedGpx()).waypoints).toMatchObject([{ name: MOMENT_NOTE }]);
+    expect((await readExportedGpx()).routes[0].moments).toMatchObject([{ note: MOMENT_NOTE }]);
   });
 
   it('exports the whole walk with its detour', async () => {

@@ -1,17 +1,11 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { z } from 'zod';
-import type { AppendBytes, SeekableFile } from '../../services/files/fileService';
+import type { AppendBytes } from '../../services/files/fileService';
 import { createMemoryFile, joinBytes } from '../../services/files/memoryFile';
 import { runInSlices } from '../../tasks/runInSlices';
 import { createTextSizeCheck } from './backupFormat';
 import { createArchiveWriter } from './zipArchive';
-
-/**
- * Each deflated entry allocates about 1 MB of buffers, which Hermes frees only in a full garbage
- * collection. Hundreds of small entries would fit between two of those.
- */
-const MIN_DEFLATED_BYTES = 64 * 1024;
 
 export type BackupWriter = ReturnType<typeof createBackupWriter>;
 
@@ -28,15 +22,14 @@ export function createBackupWriter(append: AppendBytes, timestampMs: number) {
   async function addText(path: string, parts: readonly string[]): Promise<void> {
     const file = createMemoryFile(await runInSlices(encodeText(parts)));
     checkTextSize(path, file.sizeBytes);
-    await archive.addEntry(path, file, file.sizeBytes < MIN_DEFLATED_BYTES ? 'store' : 'deflate');
+    await archive.addEntry(path, file);
   }
 
   return {
     addText,
     addJson: <Value>(path: string, schema: z.ZodType<Value>, value: NoInfer<Value>) =>
       addText(path, [JSON.stringify(schema.encode(value))]),
-    /** A photo is compressed already. */
-    addPhoto: (path: string, file: SeekableFile) => archive.addEntry(path, file, 'store'),
+    addPhoto: archive.addEntry,
     close: archive.close,
   };
 }

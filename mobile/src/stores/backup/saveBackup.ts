@@ -6,7 +6,7 @@ import { formatLocalDate } from '@forcella/core/ways/closures';
 import type { PhotoService } from '../../services/photos/photoService';
 import { runInSlices } from '../../tasks/runInSlices';
 import { getPhotoFileNames } from '../photos/photoFiles';
-import type { StoredRoute, StoredSummary } from '../routes/routeDocuments';
+import { CONTENT_PREFIX, type StoredRoute, type StoredSummary } from '../routes/routeDocuments';
 import { RATINGS_PREFIX, ratingSchema } from '../tours/ratingStore';
 import {
   BACKUP_VERSION,
@@ -31,6 +31,9 @@ import {
   type TaskOptions,
 } from './backupTask';
 import { createBackupWriter, type BackupWriter } from './backupWriter';
+
+/** A point takes about 110 bytes as GPX, and 10 in storage. */
+const GPX_SIZE_FACTOR = 11;
 
 export interface BackupResult extends ItemCounts {
   /** Items that are not in the backup because they cannot be read on this phone. */
@@ -150,7 +153,8 @@ export async function saveBackup(
   const ratings = storedRatings.documents.map(({ value }) => value);
   const photoSizesBytes = await getPhotoSizesBytes(photos, summaries);
   const photoBytes = sumValues([...photoSizesBytes.values()]);
-  await checkFreeSpace(files, photoBytes);
+  const trackBytes = GPX_SIZE_FACTOR * (await storage.getSizeBytes(CONTENT_PREFIX));
+  await checkFreeSpace(files, photoBytes + trackBytes);
 
   const workBytes = photoBytes + summaries.length * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
   const createdAtMs = clock.getTimestampMs();

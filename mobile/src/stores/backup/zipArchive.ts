@@ -14,7 +14,6 @@ import { BackupError } from './backupError';
 /** One call of the file API. Its checksum and base64 take about 30 ms on Hermes. */
 const CHUNK_SIZE_BYTES = 128 * 1024;
 const MAX_ENTRY_COUNT = 100_000;
-const FASTEST_DEFLATE_LEVEL = 1;
 
 configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: CHUNK_SIZE_BYTES });
 
@@ -46,15 +45,17 @@ class AppendingWriter extends Writer<void> {
   }
 }
 
-/** Writes entries one after another, and switches to ZIP64 past 4 GB. */
+/**
+ * Writes entries one after another, and switches to ZIP64 past 4 GB. It compresses none: deflating
+ * allocates large buffers per entry, of which hundreds pile up before Hermes collects them.
+ */
 export function createArchiveWriter(append: AppendBytes, timestampMs: number) {
   const writer = new ZipWriter(new AppendingWriter(append), { lastModDate: new Date(timestampMs) });
   let entryCount = 0;
   return {
-    async addEntry(path: string, file: SeekableFile, method: 'store' | 'deflate'): Promise<void> {
+    async addEntry(path: string, file: SeekableFile): Promise<void> {
       if (++entryCount > MAX_ENTRY_COUNT) throw new BackupError('tooLarge', { path });
-      const level = method === 'store' ? 0 : FASTEST_DEFLATE_LEVEL;
-      await writer.add(path, new SeekableFileReader(file), { level });
+      await writer.add(path, new SeekableFileReader(file), { level: 0 });
     },
     close: () => writer.close(),
   };
