@@ -33,7 +33,7 @@ export function createWaysideNodes(ways: NetworkWay[], places: Places): OsmNode[
   });
 }
 
-/** Surrounds the path that is closed in winter. */
+/** Lies between the ends of the path that is closed in winter. */
 export function createSanctuary({ waterfall, horseAlp }: Places): OsmWay {
   const corners = Array.from({ length: SANCTUARY_CORNER_COUNT }, (_, index) => {
     const angleRad = (2 * Math.PI * index) / SANCTUARY_CORNER_COUNT;
