@@ -1,4 +1,5 @@
 import type { Fix } from '@forcella/core/model/fix';
+import type { GuidanceTarget } from '@forcella/mobile/src/stores/guidance/guidanceState';
 import type { Settings } from '@forcella/mobile/src/stores/settings/settingsStore';
 import {
   createFakeServices,
@@ -26,8 +27,10 @@ async function launchGuidance(fakeServices: FakeServices) {
       for (const fix of createWalk(vertices, { startTimestampMs })) {
         const utteranceCount = services.speech.utterances.length;
         emitFix(fix);
-        // The voice finishes an utterance while the user walks on.
-        if (services.speech.utterances.length > utteranceCount) await flushPromises();
+        // An utterance or a search ends while the user walks on.
+        const hasSpoken = services.speech.utterances.length > utteranceCount;
+        const state = stores.guidance.getState();
+        if (hasSpoken || (state.status === 'active' && state.rerouting?.isSearchDue)) await flushPromises();
       }
       await flushPromises();
     },
@@ -42,7 +45,8 @@ export async function startGuidance(
   {
     settings = {},
     services = createFakeServices(),
-  }: { settings?: Partial<Settings>; services?: FakeServices } = {},
+    target = {},
+  }: { settings?: Partial<Settings>; services?: FakeServices; target?: Partial<GuidanceTarget> } = {},
 ) {
   const app = await launchGuidance(services);
   await app.stores.settings.update(settings);
@@ -50,6 +54,7 @@ export async function startGuidance(
     name: 'Test',
     activity: 'hiking',
     track: createTrack(vertices, 10),
+    ...target,
   });
   await flushPromises();
   return app;

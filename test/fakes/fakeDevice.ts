@@ -1,3 +1,5 @@
+import type { Coordinate } from '@forcella/core/model/track';
+
 export function createFakeDevice() {
   const device = {
     appVersion: '1.0.0',
@@ -11,6 +13,7 @@ export function createFakeDevice() {
     setKeepAwake(isEnabled: boolean) {
       device.isKeptAwake = isEnabled;
     },
+    getMapsUrl: ({ lat, lon }: Coordinate) => `geo:${lat},${lon}`,
     copyText(text: string) {
       device.clipboardText = text;
     },

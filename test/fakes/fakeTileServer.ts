@@ -1,10 +1,18 @@
 import { encodeJunctionTile } from '@forcella/core/junctions/tileCodec';
+import type { ReadTile } from '@forcella/core/routing/tileTask';
 import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 
 const TILE_URL_PATTERN = /\/tiles\/(junctions|heights)\/(\d+)\/(\d+)\/(\d+)/;
 
-/** A server with flat terrain and no paths, which answers only requests for data tiles. */
-export function createFakeTileServer() {
+const readEmptyTile: ReadTile = (kind, address) =>
+  Promise.resolve(
+    kind === 'heights'
+      ? new Uint8Array(HEIGHT_TILE_BYTES)
+      : encodeJunctionTile({ address, edges: [], landmarks: [], sanctuaries: [] }),
+  );
+
+/** A server that answers only requests for data tiles, by default with flat terrain and no paths. */
+export function createFakeTileServer(readTile = readEmptyTile) {
   const server = {
     /** The key of each requested tile, in the order of the requests. */
     requestedKeys: [] as string[],
@@ -16,10 +24,8 @@ export function createFakeTileServer() {
       const key = `${match[1]}/${z}-${x}-${y}`;
       server.requestedKeys.push(key);
       const status = await server.getStatus(key);
-      const bytes =
-        match[1] === 'heights'
-          ? new Uint8Array(HEIGHT_TILE_BYTES)
-          : encodeJunctionTile({ address: { z, x, y }, edges: [], landmarks: [], sanctuaries: [] });
+      const kind = match[1] === 'heights' ? 'heights' : 'junctions';
+      const bytes = (await readTile(kind, { z, x, y })) ?? new Uint8Array();
       return {
         status,
         ok: status === 200,

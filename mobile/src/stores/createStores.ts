@@ -48,10 +48,11 @@ export function createStores(services: Services) {
   const routes = createRouteStore({ storage, clock, createId, errorLog, photos });
   const visibleRoutes = createVisibleRouteStore(routes);
   const pois = createPoiStore({ storage, clock, createId });
-  const { outing, guidance, recording } = createOuting({
+  const { outing, guidance, recording, rerouting } = createOuting({
     services,
     storage,
     tileStore,
+    router,
     settings,
     localization,
     location,
@@ -96,6 +97,7 @@ export function createStores(services: Services) {
       runBestEffort('routes.load', routes.load),
       runBestEffort('pois.load', pois.load),
       runBestEffort('tours.load', tours.load),
+      runBestEffort('rerouting.load', rerouting.load),
     ]);
     await Promise.all([
       runBestEffort('outing.load', outing.load),
@@ -133,6 +135,7 @@ export function createStores(services: Services) {
     outing,
     recording,
     guidance,
+    rerouting,
     gpxImport,
     tours,
     planner,

@@ -66,6 +66,8 @@ export const MAP_COLORS = {
   route: '#9333EA',
   walked: '#8D949C',
   recording: '#E5177B',
+  connector: '#EA7A00',
+  blocked: '#DC143C',
   steepGround: '#DC143C',
   casing: '#FFFFFF',
   position: '#1A73E8',

@@ -5,6 +5,7 @@ import type {
   TurnaroundManeuver,
   TurnManeuver,
 } from '../maneuvers/maneuver';
+import type { FailureReason } from '../rerouting/searchRules';
 import type { HardestSection } from './hardestSection';
 import type { PathLabel } from './pathLabel';
 
@@ -48,18 +49,34 @@ export interface DecisionReached extends DecisionAnnouncement {
   isSilent: boolean;
 }
 
+/** A way onto the route has been found. Its turns follow as decisions. */
+export interface ConnectorAnnouncement {
+  type: 'connector';
+  distanceM: number;
+  direction: Direction;
+  /** Whether the user has to turn back. */
+  isBehind: boolean;
+  /** Whether another was announced since the user left the route. */
+  isRepeated: boolean;
+  skippedLandmarks: string[];
+  hasUnknownAccess: boolean;
+}
+
 /** What guidance tells the user, before it is put into words or vibrations. */
 export type Announcement =
   | DecisionAhead
   | DecisionReached
   | HardestSection
+  | ConnectorAnnouncement
   | { type: 'started' | 'resumed' | 'reversed' | 'turnedAround' }
   | { type: 'remainder'; distanceM: number; ascentM: number; isAscentMinimum: boolean }
   | { type: 'noticeAhead'; notice: Notice; distanceM: number }
   | { type: 'approaching'; distanceM: number; direction: Direction }
   | { type: 'joined' | 'rejoined'; direction: Direction }
   | { type: 'joinedAtEnd' }
-  | { type: 'offRoute' | 'offRouteReminder'; distanceM: number; direction: Direction }
+  | { type: 'offRoute' }
+  | { type: 'offRouteReminder'; distanceM: number; direction: Direction }
+  | { type: 'noConnector'; reason: FailureReason; distanceM: number; direction: Direction }
   | { type: 'wrongDirection' | 'directionCorrected' }
   | { type: 'signalLost' | 'accessLost' | 'signalRegained' }
   | { type: 'arrivalAfterSunset'; sunsetMs: number }

@@ -25,7 +25,7 @@ const JOIN_JUNCTION_RADIUS_M = 15;
 /** The direction in which the route continues is taken this far ahead. */
 const CONTINUATION_OFFSET_M = 10;
 
-function getDirection({ courseDeg }: Motion, bearingDeg: number): Direction {
+export function getDirection({ courseDeg }: Motion, bearingDeg: number): Direction {
   const relativeDeg = courseDeg === null ? null : getTurnAngleDeg(courseDeg, bearingDeg);
   return { bearingDeg, relativeDeg };
 }
@@ -146,6 +146,6 @@ export function announceWayToRoute(
   if (reminder && timeSec < reminder.dueAtSec) return unchanged;
   return {
     session: { ...session, offRouteReminder: scheduleReminder(reminder, timeSec) },
-    announcements: [{ type: reminder ? 'offRouteReminder' : 'offRoute', distanceM, direction }],
+    announcements: [reminder ? { type: 'offRouteReminder', distanceM, direction } : { type: 'offRoute' }],
   };
 }

@@ -93,6 +93,10 @@ export function getCoordinateAt(routeIndex: RouteIndex, distanceAlongM: number):
   return interpolateCoordinate(routeIndex.track[fromIndex], routeIndex.track[toIndex], fraction);
 }
 
+export function getRoutePointAt(routeIndex: RouteIndex, distanceAlongM: number): RoutePoint {
+  return { ...getCoordinateAt(routeIndex, distanceAlongM), distanceAlongM };
+}
+
 /** Returns the route's direction of travel. It is never measured across a break. */
 export function getBearingDegAt(routeIndex: RouteIndex, distanceAlongM: number): number {
   const { track, distancesM } = routeIndex;

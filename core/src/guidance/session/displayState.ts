@@ -1,26 +1,24 @@
 import type { LocationAccess, Reception } from '../../location/availability';
 import { isStartingAtEnd } from '../progress/progressQueries';
-import type { GuidedRoute } from './guidedRoute';
+import { getAwayDisplayState, type AwayDisplayState } from '../rerouting/awayDisplayState';
+import type { ReroutedGuidance } from '../rerouting/reroutingState';
 import { getInstruction, type Instruction } from './instruction';
-import type { Session } from './session';
 
 /** The one thing that the user most needs to know now. The banner and the notification show it. */
 export type GuidanceDisplayState =
   | ({ kind: 'instruction' } & Instruction)
-  | { kind: 'approaching' | 'offRoute'; distanceM: number; bearingDeg: number }
+  | AwayDisplayState
   | { kind: 'accessLost'; access: Exclude<LocationAccess, 'granted'> }
   | { kind: 'locating' | 'signalLost' | 'wrongDirection' | 'atEnd' }
   | { kind: 'arrived'; name: string };
 
-interface RunningGuidance {
-  route: GuidedRoute;
-  session: Session;
+interface RunningGuidance extends ReroutedGuidance {
   target: { name: string };
   reception: Reception;
 }
 
 export function getDisplayState(
-  { route, session, target, reception }: RunningGuidance,
+  { route, session, rerouting, target, reception }: RunningGuidance,
   access: LocationAccess,
 ): GuidanceDisplayState {
   const { progress } = session;
@@ -32,10 +30,8 @@ export function getDisplayState(
     case 'wrongDirection':
       return { kind: progress.status };
     case 'approaching':
-    case 'offRoute': {
-      const { distanceM, bearingDeg } = progress.wayToRoute;
-      return { kind: progress.status, distanceM, bearingDeg };
-    }
+    case 'offRoute':
+      return getAwayDisplayState(route.routeIndex, progress, rerouting);
     case 'onRoute':
       return isStartingAtEnd(route.routeIndex, progress)
         ? { kind: 'atEnd' }

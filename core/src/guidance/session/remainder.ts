@@ -12,23 +12,37 @@ export interface Remainder {
   durationSec: number;
 }
 
-/** Away from the route, this is the way to it plus the route from where that way ends. */
-export function getRemainder(
-  { routeIndex, timeProfile, activity }: GuidedRoute,
-  { progress, pace }: { progress: ProgressState; pace: Pace },
+interface PacedProgress {
+  progress: ProgressState;
+  pace: Pace;
+}
+
+/** Returns what the route alone holds from `distanceAlongM` on. */
+export function getRemainderFrom(
+  { routeIndex, timeProfile }: GuidedRoute,
+  { progress, pace }: PacedProgress,
+  distanceAlongM: number,
 ): Remainder {
+  const finishM = getFinishM(routeIndex, progress.trip);
+  const fromM = Math.min(distanceAlongM, finishM);
+  return {
+    distanceM: finishM - fromM,
+    ascentM: getRemainingAscentM(routeIndex, fromM) - getRemainingAscentM(routeIndex, finishM),
+    durationSec: estimateRemainingSec(timeProfile, pace, fromM, finishM),
+  };
+}
+
+/** Away from the route, this is the straight line to it plus the route from where that ends. */
+export function getRemainder(route: GuidedRoute, session: PacedProgress): Remainder {
+  const { progress, pace } = session;
   // A gap of the track, such as a cable car ride, counts in none of the route's figures.
   const isInGap = progress.status === 'approaching' && progress.trip !== null;
   const way = isInGap ? null : getWayToRoute(progress);
-  const finishM = getFinishM(routeIndex, progress.trip);
-  const fromM = Math.min((way?.target ?? progress).distanceAlongM, finishM);
-  const distanceM = finishM - fromM;
-  const ascentM = getRemainingAscentM(routeIndex, fromM) - getRemainingAscentM(routeIndex, finishM);
-  const durationSec = estimateRemainingSec(timeProfile, pace, fromM, finishM);
-  if (!way) return { distanceM, ascentM, durationSec };
+  const remainder = getRemainderFrom(route, session, (way?.target ?? progress).distanceAlongM);
+  if (!way) return remainder;
   return {
-    distanceM: distanceM + way.distanceM,
-    ascentM: ascentM + Math.max(0, way.riseM),
-    durationSec: durationSec + estimateOffRouteSec(activity, pace, way.distanceM, way.riseM),
+    distanceM: remainder.distanceM + way.distanceM,
+    ascentM: remainder.ascentM + Math.max(0, way.riseM),
+    durationSec: remainder.durationSec + estimateOffRouteSec(route.activity, pace, way.distanceM, way.riseM),
   };
 }

@@ -37,7 +37,7 @@ export interface SessionUpdate {
   announcements: Announcement[];
 }
 
-function createSession(progress: ProgressState, pace: Pace): Session {
+export function createSession(progress: ProgressState, pace: Pace): Session {
   return {
     progress,
     pace: { ...pace, intervalStart: null },
@@ -51,8 +51,8 @@ function createSession(progress: ProgressState, pace: Pace): Session {
   };
 }
 
-export function startSession({ routeIndex }: GuidedRoute): SessionUpdate {
-  const session = createSession(createProgressState(routeIndex), INITIAL_PACE);
+export function startSession({ routeIndex }: GuidedRoute, pace = INITIAL_PACE): SessionUpdate {
+  const session = createSession(createProgressState(routeIndex), pace);
   return { session, announcements: [{ type: 'started' }] };
 }
 

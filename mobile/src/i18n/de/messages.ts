@@ -9,6 +9,7 @@ import { offline } from './offline';
 import { planner } from './planner';
 import { pro } from './pro';
 import { recording } from './recording';
+import { rerouting } from './rerouting';
 import { routes } from './routes';
 import { settings } from './settings';
 import { terrain } from './terrain';
@@ -26,6 +27,7 @@ export const de = {
   planner,
   pro,
   recording,
+  rerouting,
   routes,
   settings,
   terrain,

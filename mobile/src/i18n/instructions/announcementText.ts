@@ -11,6 +11,7 @@ import { formatRouteCourse, formatRoutePosition } from './directionText';
 import { formatSpokenAscent, formatSpokenDistance, prependDistance } from './distanceText';
 import { formatHardestSection, formatLastExit, formatWarning } from './hazardText';
 import { capitalizeText, formatAction } from './maneuverText';
+import { formatConnector } from './reroutingText';
 
 const MIN_SPOKEN_ASCENT_M = 50;
 
@@ -115,16 +116,20 @@ export function formatAnnouncement(localization: Localization, announcement: Ann
       return formatHardestSection(localization, announcement);
     case 'remainder':
       return formatRemainder(localization, announcement);
+    case 'connector':
+      return formatConnector(localization, announcement);
     case 'approaching':
-    case 'offRoute':
+    case 'noConnector':
     case 'offRouteReminder': {
-      const { type, distanceM, direction } = announcement;
+      const { distanceM, direction } = announcement;
       const position = formatRoutePosition(
         t,
         formatSpokenDistance(localization, distanceM),
         direction,
       );
-      return type === 'approaching' ? position : `${t(`guidance.speech.${type}`)} ${position}`;
+      if (announcement.type === 'noConnector')
+        return t(`rerouting.speech.${announcement.reason}`, { position });
+      return announcement.type === 'approaching' ? position : `${t('guidance.speech.offRouteReminder')} ${position}`;
     }
     case 'joined':
     case 'rejoined':

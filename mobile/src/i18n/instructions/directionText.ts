@@ -47,9 +47,13 @@ export function formatRoutePosition(
   return t('guidance.speech.relativeRoutePosition', { distance, side, compass });
 }
 
+export function getCourse(relativeDeg: number): (typeof COURSES)[number] {
+  return getSector(COURSES, relativeDeg);
+}
+
 export function formatRouteCourse(t: TFunction, { bearingDeg, relativeDeg }: Direction): string {
   const compass = formatCompassPoint(t, bearingDeg);
   if (relativeDeg === null) return t('guidance.speech.routeCourse', { compass });
-  const course = t(`guidance.speech.course.${getSector(COURSES, relativeDeg)}`);
+  const course = t(`guidance.speech.course.${getCourse(relativeDeg)}`);
   return t('guidance.speech.relativeRouteCourse', { course, compass });
 }

@@ -1,8 +1,10 @@
+import type { ConnectorStep } from '@forcella/core/guidance/rerouting/awayDisplayState';
 import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import type { Localization } from '../localizationStore';
 import { formatCompassPoint } from './directionText';
 import { formatRoundedDistance } from './distanceText';
 import { formatManeuver } from './maneuverText';
+import { listCaveats } from './reroutingText';
 
 /** A maneuver closer than this is shown as due now. */
 const MIN_SHOWN_DISTANCE_M = 8;
@@ -14,27 +16,48 @@ export interface DisplayStateText {
   hint?: string;
 }
 
+type TextTools = Pick<Localization, 't' | 'formatter'>;
+
+function formatStep({ t, formatter }: TextTools, step: ConnectorStep): DisplayStateText {
+  if (step.kind === 'turnBack') return { title: t('rerouting.status.turnBack') };
+  if (step.kind === 'departure') {
+    return { title: t('rerouting.status.departure', { compass: formatCompassPoint(t, step.bearingDeg) }) };
+  }
+  const distance =
+    step.distanceM < MIN_SHOWN_DISTANCE_M
+      ? t('guidance.status.now')
+      : formatRoundedDistance(formatter, step.distanceM);
+  return { distance, title: step.kind === 'join' ? t('rerouting.status.join') : formatManeuver(t, step.maneuver) };
+}
+
 export function formatDisplayState(
-  { t, formatter }: Pick<Localization, 't' | 'formatter'>,
+  { t, formatter }: TextTools,
   displayState: GuidanceDisplayState,
 ): DisplayStateText {
   switch (displayState.kind) {
-    case 'instruction': {
-      const { maneuver, distanceM } = displayState;
-      const distance =
-        distanceM < MIN_SHOWN_DISTANCE_M
-          ? t('guidance.status.now')
-          : formatRoundedDistance(formatter, distanceM);
-      return { distance, title: formatManeuver(t, maneuver) };
+    case 'instruction':
+      return formatStep({ t, formatter }, displayState);
+    case 'connecting':
+    case 'returning': {
+      const distance = formatRoundedDistance(formatter, displayState.distanceM);
+      const lines = [t(`rerouting.status.${displayState.kind}`, { distance }), ...listCaveats(t, displayState)];
+      return { ...formatStep({ t, formatter }, displayState.step), hint: lines.join('\n') };
     }
     case 'approaching':
-    case 'offRoute':
+    case 'offRoute': {
+      const { kind, distanceM, bearingDeg, problem } = displayState;
+      const direction = t('rerouting.status.straightLine', { compass: formatCompassPoint(t, bearingDeg) });
+      return {
+        distance: formatRoundedDistance(formatter, distanceM),
+        title: t(`guidance.status.${kind}`),
+        hint: problem ? `${direction} ${t(`rerouting.problem.${problem}`)}` : direction,
+      };
+    }
+    case 'distant':
       return {
         distance: formatRoundedDistance(formatter, displayState.distanceM),
-        title: t(`guidance.status.${displayState.kind}`),
-        hint: t(`guidance.status.${displayState.kind}Hint`, {
-          compass: formatCompassPoint(t, displayState.bearingDeg),
-        }),
+        title: t('rerouting.status.distant'),
+        hint: t('rerouting.status.distantHint'),
       };
     case 'accessLost':
       return {

@@ -1,4 +1,3 @@
-import { isStarting } from '@forcella/core/guidance/progress/progressQueries';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -21,15 +20,6 @@ export function GuidanceScreen() {
   useKeepAwake();
   useRemoveScreenWhen(view === null);
   return view && <RunningGuidance {...view} />;
-}
-
-/** The other direction is offered at the start, and at the destination for the way back. */
-function isReverseOffered({ guidance, displayState: { kind } }: GuidanceView): boolean {
-  return (
-    kind === 'arrived' ||
-    (isStarting(guidance.session.progress) &&
-      ['locating', 'approaching', 'instruction'].includes(kind))
-  );
 }
 
 function RunningGuidance({ guidance, displayState }: GuidanceView) {
@@ -68,7 +58,8 @@ function RunningGuidance({ guidance, displayState }: GuidanceView) {
         </View>
         <MapControls
           camera={camera}
-          isReverseOffered={isReverseOffered({ guidance, displayState })}
+          guidance={guidance}
+ displayState={displayState}
           onLayout={handleVisibleLayout}
         />
         <View

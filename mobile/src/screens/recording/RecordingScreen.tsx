@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { PlanChangeButton } from '../../components/plan-change/PlanChangeButton';
 import { MapHeader } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useOutingStatus } from '../../hooks/useOuting';
@@ -63,6 +64,7 @@ export function RecordingScreen() {
               onPress={() => startFollowing(FOLLOW_ZOOM)}
             />
           )}
+          <PlanChangeButton fix={fix} />
         </MapHeader>
       </TrailMap>
       <RecordingPanel />

@@ -1,3 +1,5 @@
+import type { Coordinate } from '@forcella/core/model/track';
+
 export interface DeviceService {
   appVersion: string;
   /** Operating system and version, such as `Android 15`. */
@@ -7,5 +9,7 @@ export interface DeviceService {
   setKeepAwake: (isEnabled: boolean) => void;
   /** Opens `url` in another app. Rejects when no app handles it. */
   openUrl: (url: string) => Promise<void>;
+  /** Returns the URL that opens `destination` in the phone's own maps app. */
+  getMapsUrl: (destination: Coordinate) => string;
   copyText: (text: string) => void;
 }

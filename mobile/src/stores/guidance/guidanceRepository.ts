@@ -1,5 +1,6 @@
 import { checkpointSchema } from '@forcella/core/guidance/session/checkpoint';
 import { ACTIVITIES } from '@forcella/core/model/activity';
+import { gradeSchema } from '@forcella/core/ways/difficulty';
 import { z } from 'zod';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { DocumentStorage } from '../../storage/documentStorage';
@@ -15,6 +16,7 @@ const TARGET_KEY = {
     id: z.string(),
     name: z.string(),
     activity: z.enum(ACTIVITIES),
+    limit: gradeSchema.optional(),
     track: encodedTrackSchema.min(1),
   }),
 };
@@ -46,7 +48,7 @@ export function createGuidanceRepository(
     if (target.status === 'missing') return { status: 'idle' };
     if (target.status === 'damaged') return { status: 'damaged' };
 
-    const { id, name, activity } = target.value;
+    const { id, name, activity, limit } = target.value;
     const track = await errorLog.runBestEffort('guidance.decodeTrack', () =>
       runInSlices(decodeTrack(target.value.track)),
     );
@@ -61,7 +63,7 @@ export function createGuidanceRepository(
     return {
       status: 'interrupted',
       id,
-      target: { name, activity, track },
+      target: { name, activity, limit, track },
       isReversed,
       checkpoint: session,
     };
@@ -70,7 +72,8 @@ export function createGuidanceRepository(
   async function write({ id, target, isReversed, checkpoint }: GuidanceSnapshot): Promise<void> {
     if (storedTargetId !== id) {
       const track = await runInSlices(encodeTrack(target.track));
-      await storage.write(TARGET_KEY, { id, name: target.name, activity: target.activity, track });
+      const { name, activity, limit } = target;
+      await storage.write(TARGET_KEY, { id, name, activity, limit, track });
       storedTargetId = id;
     }
     await storage.write(SESSION_KEY, { id, isReversed, session: checkpoint });

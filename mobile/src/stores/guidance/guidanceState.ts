@@ -1,13 +1,12 @@
 import type { Reception } from '@forcella/core/location/availability';
+import type { ReroutedGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
 import type { Checkpoint } from '@forcella/core/guidance/session/checkpoint';
-import type { GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
-import type { Session } from '@forcella/core/guidance/session/session';
 import type { Motion } from '@forcella/core/location/motion';
 import type { Fix } from '@forcella/core/model/fix';
 import type { Route } from '@forcella/core/model/route';
 
 /** A route or a tour. Guidance keeps its own copy, so editing or deleting the source is safe. */
-export type GuidanceTarget = Pick<Route, 'name' | 'activity' | 'track'>;
+export type GuidanceTarget = Pick<Route, 'name' | 'activity' | 'track' | 'limit'>;
 
 export interface GuidanceSnapshot {
   /** Distinguishes this run of guidance from earlier ones. */
@@ -18,13 +17,13 @@ export interface GuidanceSnapshot {
   checkpoint: Checkpoint | null;
 }
 
-export interface ActiveGuidance extends Omit<GuidanceSnapshot, 'checkpoint'> {
+export interface ActiveGuidance extends Omit<GuidanceSnapshot, 'checkpoint'>, ReroutedGuidance {
   status: 'active';
-  route: GuidedRoute;
-  session: Session;
   fix: Fix | null;
   motion: Motion | null;
   reception: Reception;
+  /** True until the first attempt to load the route's tiles has ended. */
+  isLoadingTiles: boolean;
   /** Whether junction tiles failed to load, so that some maneuvers come from geometry. */
   hasMissingTiles: boolean;
   /** The kinds of warning that the user has acknowledged on this route. */

@@ -1,5 +1,6 @@
 import type { Announcement } from '@forcella/core/guidance/announcements/announcement';
-import { applyFix } from '@forcella/core/guidance/session/applyFix';
+import type { ReroutingUpdate } from '@forcella/core/guidance/rerouting/reroutingState';
+import { applyFixWithRerouting } from '@forcella/core/guidance/rerouting/updateRerouting';
 import {
   alignSession,
   resumeSession,
@@ -47,6 +48,7 @@ export interface GuidanceEngine extends GuidanceStore {
   stop: () => void;
   applyFix: (filteredFix: FilteredFix) => void;
   applyReception: (reception: Reception) => void;
+  updateRerouting: (getUpdate: (state: ActiveGuidance) => Partial<ReroutingUpdate>) => void;
 }
 
 interface GuidanceStoreDependencies {
@@ -81,11 +83,7 @@ export function createGuidanceStore({
 
   function handleFix(filteredFix: FilteredFix): void {
     const { fix, motion } = filteredFix;
-    updateGuidance(({ route, session }) => ({
-      fix,
-      motion,
-      ...applyFix(route, session, filteredFix),
-    }));
+    updateGuidance((state) => ({ fix, motion, ...applyFixWithRerouting(state, filteredFix) }));
     if (Math.abs(clock.getTimestampMs() - tilesRequestedAtMs) >= DOWNLOAD_RETRY_INTERVAL_MS)
       void loadTiles();
   }
@@ -105,7 +103,7 @@ export function createGuidanceStore({
     if (activeBuilder !== builder) return;
     updateGuidance(({ session }) =>
       reason === 'reversed'
-        ? { route, isReversed, ...reverseSession(route, session) }
+        ? { route, isReversed, rerouting: null, ...reverseSession(route, session) }
         : { route, session: alignSession(route, session) },
     );
   }
@@ -119,7 +117,7 @@ export function createGuidanceStore({
       builder.loadTiles(() => runExclusively(() => rebuildRoute(builder, 'tilesAdded'))),
     );
     if (activeBuilder === builder)
-      updateGuidance(() => ({ hasMissingTiles: builder.hasMissingTiles() }));
+      updateGuidance(() => ({ isLoadingTiles: false, hasMissingTiles: builder.hasMissingTiles() }));
   }
 
   async function activate(
@@ -130,9 +128,11 @@ export function createGuidanceStore({
     nextBuilder = builder;
     const route = await builder.buildRoute(isReversed);
     if (nextBuilder !== builder) return;
+    const previous = getState();
+    const isSameActivity = previous.status === 'active' && previous.target.activity === target.activity;
     const { session, announcements } = checkpoint
       ? resumeSession(route, checkpoint)
-      : startSession(route);
+      : startSession(route, isSameActivity ? previous.session.pace : undefined);
     activeBuilder?.cancel();
     activeBuilder = builder;
     setState({
@@ -142,9 +142,11 @@ export function createGuidanceStore({
       isReversed,
       route,
       session,
+      rerouting: null,
       fix: null,
       motion: null,
       reception: 'available',
+      isLoadingTiles: true,
       hasMissingTiles: false,
       dismissedWarnings: [],
     });
@@ -164,6 +166,7 @@ export function createGuidanceStore({
     subscribe,
     applyReception,
     applyFix: handleFix,
+    updateRerouting: updateGuidance,
     watchAnnouncements: announcementEmitter.subscribe,
     dismissWarning: (kind) =>
       updateGuidance((state) => ({ dismissedWarnings: [...state.dismissedWarnings, kind] })),

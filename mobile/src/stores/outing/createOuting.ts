@@ -11,7 +11,9 @@ import { connectVibration } from '../guidance/subscribers/vibration';
 import type { LocationStore } from '../location/locationStore';
 import { createRecordingStore } from '../recording/recordingStore';
 import type { RecordingStore } from '../recording/recordingTypes';
+import { createReroutingStore, type ReroutingStore } from '../rerouting/reroutingStore';
 import type { RouteStore } from '../routes/routeStore';
+import type { Router } from '../routing/router';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { TileStore } from '../tiles/tileStore';
 import { createOutingStore, type OutingStore } from './outingStore';
@@ -20,6 +22,7 @@ interface OutingDependencies {
   services: Services;
   storage: DocumentStorage;
   tileStore: TileStore;
+  router: Router;
   settings: SettingsStore;
   localization: LocalizationStore;
   location: LocationStore;
@@ -30,6 +33,7 @@ interface OutingStores {
   outing: OutingStore;
   guidance: GuidanceStore & { faults: FaultStore };
   recording: RecordingStore;
+  rerouting: ReroutingStore;
 }
 
 /** Creates the outing with its two parts and their subscribers. All run with no component mounted. */
@@ -39,6 +43,7 @@ export function createOuting(dependencies: OutingDependencies): OutingStores {
   const guidance = createGuidanceStore({ ...dependencies, repository });
   const recording = createRecordingStore(dependencies);
   const outing = createOutingStore({ services, location, guidance, recorder: recording });
+  const rerouting = createReroutingStore({ ...dependencies, outing, guidance, recording });
   const faults = createFaultStore(services.errorLog);
 
   connectVibration(guidance, services.vibration, settings);
@@ -52,5 +57,5 @@ export function createOuting(dependencies: OutingDependencies): OutingStores {
     faults.createReporter('foregroundService'),
   );
   connectPersistence(guidance, repository, services.clock, faults.createReporter('storage'));
-  return { outing, guidance: { ...guidance, faults }, recording };
+  return { outing, guidance: { ...guidance, faults }, recording, rerouting };
 }

@@ -11,7 +11,7 @@ import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../styles/theme';
 import { useTheme } from '../../../styles/useTheme';
 import { useIsCompact } from '../useIsCompact';
 import { ManeuverIcon } from './ManeuverIcon';
-import { OpenSettingsButton, ReverseButton } from './RemedyButtons';
+import { RemedyButton } from './RemedyButtons';
 import { DISPLAY_STATE_COLORS } from './displayStateColors';
 import { DisplayStateIcon } from './DisplayStateIcon';
 
@@ -33,13 +33,15 @@ export function Banner({ displayState, headingDeg }: BannerProps) {
   );
   const { background, foreground } = DISPLAY_STATE_COLORS[displayState.kind];
   const textProps = { color: foreground, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const step = 'step' in displayState ? displayState.step : displayState;
+  const hasLargeIcon = (distance !== undefined || step !== displayState) && !isCompact;
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Row gap={12}>
         <DisplayStateIcon
           displayState={displayState}
           headingDeg={headingDeg}
-          size={distance && !isCompact ? 88 : 56}
+          size={hasLargeIcon ? 88 : 56}
           color={foreground}
         />
         <View style={styles.texts}>
@@ -64,13 +66,8 @@ export function Banner({ displayState, headingDeg }: BannerProps) {
           )}
         </View>
       </Row>
-      {displayState.kind === 'instruction' && displayState.following && (
-        <FollowingManeuver maneuver={displayState.following} />
-      )}
-      {(displayState.kind === 'wrongDirection' || displayState.kind === 'atEnd') && (
-        <ReverseButton />
-      )}
-      {displayState.kind === 'accessLost' && <OpenSettingsButton access={displayState.access} />}
+      {step.kind === 'instruction' && step.following && <FollowingManeuver maneuver={step.following} />}
+      <RemedyButton displayState={displayState} />
     </View>
   );
 }

@@ -1,10 +1,13 @@
+import type { ConnectorStep } from '@forcella/core/guidance/rerouting/awayDisplayState';
 import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import {
   mdiArrowUDownLeftBold,
+  mdiCallMerge,
   mdiCrosshairsGps,
   mdiCrosshairsOff,
   mdiCrosshairsQuestion,
   mdiFlagCheckered,
+  mdiMapMarkerDistance,
   mdiNavigation,
 } from '@mdi/js';
 import { View } from 'react-native';
@@ -17,12 +20,15 @@ const ICONS = {
   signalLost: mdiCrosshairsQuestion,
   accessLost: mdiCrosshairsOff,
   wrongDirection: mdiArrowUDownLeftBold,
+  turnBack: mdiArrowUDownLeftBold,
+  join: mdiCallMerge,
+  distant: mdiMapMarkerDistance,
   atEnd: mdiFlagCheckered,
   arrived: mdiFlagCheckered,
 };
 
 interface DisplayStateIconProps {
-  displayState: GuidanceDisplayState;
+  displayState: GuidanceDisplayState | ConnectorStep;
   /** Where the user faces. The arrow to the route is drawn relative to it. */
   headingDeg: number;
   size: number;
@@ -37,6 +43,10 @@ export function DisplayStateIcon({
   switch (displayState.kind) {
     case 'instruction':
       return <ManeuverIcon maneuver={displayState.maneuver} {...iconProps} />;
+    case 'connecting':
+    case 'returning':
+      return <DisplayStateIcon displayState={displayState.step} headingDeg={headingDeg} {...iconProps} />;
+    case 'departure':
     case 'approaching':
     case 'offRoute':
       return (

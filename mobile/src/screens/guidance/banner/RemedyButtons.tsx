@@ -1,5 +1,7 @@
+import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import type { LocationAccess } from '@forcella/core/location/availability';
-import { mdiSwapVertical } from '@mdi/js';
+import type { Coordinate } from '@forcella/core/model/track';
+import { mdiDirections, mdiShoePrint, mdiSwapVertical } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -14,7 +16,7 @@ export function ReverseButton({ isIconOnly = false }: { isIconOnly?: boolean }) 
   return <Button {...props} variant="secondary" isLoading={reverse.isRunning} />;
 }
 
-export function OpenSettingsButton({ access }: { access: LocationAccess }) {
+function OpenSettingsButton({ access }: { access: LocationAccess }) {
   const { t } = useTranslation();
   const openSettings = useAsyncAction(
     useServices().permissions.openSettings,
@@ -27,4 +29,34 @@ export function OpenSettingsButton({ access }: { access: LocationAccess }) {
       onPress={() => openSettings.run(access)}
     />
   );
+}
+
+function RetraceButton() {
+  const { t } = useTranslation();
+  const { retraceToRoute } = useStores().rerouting;
+  return <Button variant="secondary" icon={mdiShoePrint} label={t('rerouting.retrace')} onPress={retraceToRoute} />;
+}
+
+function OpenMapsButton({ destination }: { destination: Coordinate }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const openMaps = useAsyncAction(() => device.openUrl(device.getMapsUrl(destination)), t('rerouting.noMapsApp'));
+  return <Button icon={mdiDirections} label={t('rerouting.openMaps')} onPress={openMaps.run} />;
+}
+
+/** The one action that resolves what the banner shows, if there is one. */
+export function RemedyButton({ displayState }: { displayState: GuidanceDisplayState }) {
+  switch (displayState.kind) {
+    case 'wrongDirection':
+    case 'atEnd':
+      return <ReverseButton />;
+    case 'accessLost':
+      return <OpenSettingsButton access={displayState.access} />;
+    case 'offRoute':
+      return displayState.problem && displayState.problem !== 'noTrack' ? <RetraceButton /> : null;
+    case 'distant':
+      return <OpenMapsButton destination={displayState.destination} />;
+    default:
+      return null;
+  }
 }

@@ -14,9 +14,12 @@ const DANGER: ColorPair = { background: 'dangerFill', foreground: 'onDanger' };
 export const DISPLAY_STATE_COLORS: Record<GuidanceDisplayState['kind'], ColorPair> = {
   locating: NEUTRAL,
   approaching: NEUTRAL,
+  distant: NEUTRAL,
   atEnd: NEUTRAL,
+  connecting: PRIMARY,
   instruction: PRIMARY,
   arrived: PRIMARY,
+  returning: WARNING,
   wrongDirection: WARNING,
   signalLost: WARNING,
   accessLost: DANGER,

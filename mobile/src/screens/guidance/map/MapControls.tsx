@@ -1,3 +1,4 @@
+import { isStarting } from '@forcella/core/guidance/progress/progressQueries';
 import {
   mdiChevronDown,
   mdiCompassOutline,
@@ -9,6 +10,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { PlanChangeButton } from '../../../components/plan-change/PlanChangeButton';
 import { Row } from '../../../components/Row';
 import { useStores } from '../../../context/AppContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -16,18 +18,29 @@ import { useStoreSelection } from '../../../hooks/useStoreState';
 import { useSlopeOverlay } from '../../../map/terrain/useSlopeOverlay';
 import { SPACING } from '../../../styles/theme';
 import { ReverseButton } from '../banner/RemedyButtons';
+import type { GuidanceView } from '../useActiveGuidance';
+import { useIsCompact } from '../useIsCompact';
 import type { GuidanceCamera } from './useGuidanceCamera';
 
-interface MapControlsProps extends Pick<ViewProps, 'onLayout'> {
+interface MapControlsProps extends GuidanceView, Pick<ViewProps, 'onLayout'> {
   camera: GuidanceCamera;
-  isReverseOffered: boolean;
+}
+
+/** At the start, the other direction may suit the user better. */
+function isReverseOffered({ guidance, displayState: { kind } }: GuidanceView): boolean {
+  return (
+    isStarting(guidance.session.progress) &&
+    ['locating', 'distant', 'approaching', 'connecting', 'instruction'].includes(kind)
+  );
 }
 
 /** Fills the visible part of the map, between the banner and the panel. */
-export function MapControls({ camera, isReverseOffered, onLayout }: MapControlsProps) {
+export function MapControls({ camera, onLayout, ...view }: MapControlsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasSlopeLegend = useSlopeOverlay(true) !== null;
+  const isCompact = useIsCompact();
+  const hasReverseButton = camera.isFollowing && isReverseOffered(view);
   return (
     <View onLayout={onLayout} style={styles.area}>
       <Row style={styles.row}>
@@ -47,7 +60,7 @@ export function MapControls({ camera, isReverseOffered, onLayout }: MapControlsP
           <OrientationButton onChanged={camera.recenter} />
         </Row>
       </Row>
-      <View style={styles.offer}>
+      <Row style={styles.offer}>
         {!camera.isFollowing && (
           <IconButton
             variant="floating"
@@ -57,8 +70,11 @@ export function MapControls({ camera, isReverseOffered, onLayout }: MapControlsP
             onPress={camera.recenter}
           />
         )}
-        {camera.isFollowing && isReverseOffered && <ReverseButton isIconOnly={hasSlopeLegend} />}
-      </View>
+        {hasReverseButton && <ReverseButton isIconOnly={hasSlopeLegend || isCompact} />}
+        {view.displayState.kind !== 'distant' && (
+          <PlanChangeButton fix={view.guidance.fix} isIconOnly={hasSlopeLegend || isCompact || hasReverseButton} />
+        )}
+      </Row>
     </View>
   );
 }

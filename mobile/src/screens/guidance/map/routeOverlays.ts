@@ -1,9 +1,8 @@
 import type { RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
-import type { Coordinate } from '@forcella/core/model/track';
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { MapOverlay, OverlayLayer, OverlaySource } from '../../../map/mapDescription';
+import type { MapOverlay, OverlaySource } from '../../../map/mapDescription';
 import { createFeatureSource } from '../../../map/overlays/features';
 import { createLineLayers, createTrackFeature } from '../../../map/overlays/lineOverlay';
 import { MAP_COLORS } from '../../../styles/theme';
@@ -20,19 +19,6 @@ const [, CURRENT_CHUNK_LAYER] = createLineLayers('guidance-chunk', {
   'line-color': MAP_COLORS.route,
 });
 const CURRENT_CHUNK_LAYERS = [CURRENT_CHUNK_LAYER];
-const WAY_BACK_LAYERS: OverlayLayer[] = [
-  {
-    id: 'way-back-casing',
-    type: 'line',
-    layout: { 'line-cap': 'round' },
-    paint: { 'line-color': MAP_COLORS.casing, 'line-width': 7 },
-  },
-  {
-    id: 'way-back-line',
-    type: 'line',
-    paint: { 'line-color': MAP_COLORS.end, 'line-width': 3, 'line-dasharray': [2, 1.5] },
-  },
-];
 
 function getChunkLengthM({ totalDistanceM }: RouteIndex): number {
   return Math.max(MIN_CHUNK_LENGTH_M, totalDistanceM / MAX_CHUNK_COUNT);
@@ -89,10 +75,4 @@ export function createCurrentChunkOverlay(
     layers: CURRENT_CHUNK_LAYERS,
     beforeLayerId: `${ROUTE_ID}-arrows`,
   };
-}
-
-/** A dashed line, because it is a direction and not a path. */
-export function createWayBackOverlay(line: Coordinate[]): MapOverlay {
-  const source = createFeatureSource(line.length > 0 ? [createTrackFeature(line)] : []);
-  return { id: 'way-back', source, layers: WAY_BACK_LAYERS, beforeLayerId: OVERLAY_SLOTS.points };
 }

@@ -1,5 +1,6 @@
 import { getWayToRoute } from '@forcella/core/guidance/progress/progressState';
 import { getBounds } from '@forcella/core/geometry/bounds';
+import { getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
 import { getCoordinateAt } from '@forcella/core/guidance/route-index/routeIndex';
 import { useMemo, useState } from 'react';
 import { useStores } from '../../../context/AppContext';
@@ -56,7 +57,8 @@ export function useGuidanceCamera(
     getShownPosition(guidance) ??
     getCoordinateAt(routeIndex, guidance.session.progress.distanceAlongM);
   const bearingDeg = isHeadingUp ? getTravelBearingDeg(guidance, compassHeadingDeg) : 0;
-  const wayToRoute = getWayToRoute(guidance.session.progress);
+  // With no way to follow, the map shows where the route lies.
+  const wayToRoute = getConnectorGuidance(guidance.rerouting) ? null : getWayToRoute(guidance.session.progress);
   const paddingTop = top + (isHeadingUp && !wayToRoute ? visible.height * LOOK_AHEAD_SHARE : 0);
   const zoom = wayToRoute
     ? Math.min(chosenZoom, getFittingZoom(lat, wayToRoute.distanceM, visible))

@@ -1,4 +1,3 @@
-import { getWayToRoute } from '@forcella/core/guidance/progress/progressState';
 import type { Fix } from '@forcella/core/model/fix';
 import { useMemo } from 'react';
 import type { MapOverlay } from '../../../map/mapDescription';
@@ -9,20 +8,18 @@ import {
   createCurrentChunkOverlay,
   createRouteOverlay,
   createRouteSource,
-  createWayBackOverlay,
   getChunkIndex,
 } from './routeOverlays';
+import { useReroutingOverlays } from './useReroutingOverlays';
 
 export function useGuidanceOverlays(
-  { route: { routeIndex }, session, reception }: ActiveGuidance,
+  { route: { routeIndex }, session, rerouting, reception }: ActiveGuidance,
   position: Fix | null,
   headingDeg: number | null,
 ): (MapOverlay | null)[] {
   const { status, distanceAlongM } = session.progress;
-  const wayToRoute = getWayToRoute(session.progress);
   const chunkIndex = getChunkIndex(routeIndex, distanceAlongM);
   const routeSource = useMemo(() => createRouteSource(routeIndex), [routeIndex]);
-  const wayBackStart = wayToRoute && position;
   return [
     useMemo(() => createRouteOverlay(routeSource, chunkIndex), [routeSource, chunkIndex]),
     useMemo(
@@ -30,10 +27,7 @@ export function useGuidanceOverlays(
       [routeIndex, distanceAlongM],
     ),
     useMemo(() => createEndpointOverlay('guidance-ends', routeIndex.track), [routeIndex]),
-    useMemo(
-      () => createWayBackOverlay(wayBackStart ? [wayBackStart, wayToRoute.target] : []),
-      [wayBackStart, wayToRoute],
-    ),
+    ...useReroutingOverlays(rerouting),
     position &&
       createPositionOverlay({
         ...position,

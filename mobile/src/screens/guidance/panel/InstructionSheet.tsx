@@ -1,5 +1,5 @@
 import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
-import { findManeuverIndexAfter } from '@forcella/core/guidance/session/guidedRoute';
+import { listUpcomingManeuvers } from '@forcella/core/guidance/rerouting/upcomingManeuvers';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -21,22 +21,20 @@ export function InstructionSheet({ onClose }: { onClose: () => void }) {
   const guidance = useActiveGuidance()?.guidance;
   if (!guidance) return null;
 
-  const { maneuvers } = guidance.route;
-  const { passedM, progress } = guidance.session;
-  const firstIndex = Math.min(findManeuverIndexAfter(maneuvers, passedM), maneuvers.length - 1);
+  const entries = listUpcomingManeuvers(guidance);
   return (
     <Sheet title={t('guidance.instructions')} onClose={onClose} hasOwnScroll>
       <FlatList
         tabIndex={0}
-        data={maneuvers.slice(firstIndex)}
-        keyExtractor={(_, index) => String(firstIndex + index)}
+        data={entries}
+        keyExtractor={(_, index) => String(entries.length - index)}
         initialNumToRender={14}
         renderItem={({ item }) => (
           <InstructionRow
-            maneuver={item}
+            maneuver={item.maneuver}
             distance={formatRoundedDistance(
               formatter,
-              item.distanceAlongM - progress.distanceAlongM,
+              item.distanceM,
             )}
           />
         )}

@@ -1,5 +1,5 @@
 import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
-import { getRemainder } from '@forcella/core/guidance/session/remainder';
+import { getReroutedRemainder } from '@forcella/core/guidance/rerouting/reroutedRemainder';
 import { createElevationProfile } from '@forcella/core/statistics/elevationProfile';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
 import { useIsCompact } from '../useIsCompact';
 
-export function RemainingFigures({ guidance: { route, session } }: { guidance: ActiveGuidance }) {
+export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
   const { t } = useTranslation();
   const nowMs = useServices().clock.getTimestampMs();
   const { formatDistance, formatDuration, formatElevation, formatTime } = useFormatter();
@@ -26,11 +26,14 @@ export function RemainingFigures({ guidance: { route, session } }: { guidance: A
     (state) => state.session?.statistics.durationSec ?? 0,
   );
   const isCompact = useIsCompact();
-  const { track, totalDistanceM } = route.routeIndex;
+  const { track, totalDistanceM } = guidance.route.routeIndex;
   const profile = useMemo(() => createElevationProfile(track), [track]);
-  const coverage = useMemo(() => getElevationCoverage(track), [track]);
-  const { distanceAlongM } = session.progress;
-  const { distanceM, ascentM, durationSec } = getRemainder(route, session);
+  const elevationCoverage = useMemo(() => getElevationCoverage(track), [track]);
+  const { distanceAlongM } = guidance.session.progress;
+  const { distanceM, ascentM, durationSec, basis } = getReroutedRemainder(guidance);
+  const distanceCoverage = basis === 'straightLine' ? 'partial' : 'complete';
+  const coverage = basis === 'straightLine' ? 'partial' : elevationCoverage;
+  const distance = markAsMinimum(formatDistance(distanceM), distanceCoverage);
   const ascent = markAsMinimum(formatElevation(ascentM), coverage);
   const arrival = markAsMinimum(formatTime(nowMs + durationSec * 1000), coverage);
   const timeLeft = markAsMinimum(formatDuration(durationSec), coverage);
@@ -38,9 +41,9 @@ export function RemainingFigures({ guidance: { route, session } }: { guidance: A
     <>
       <FigureGrid
         figures={[
-          { label: t('guidance.figure.remaining'), value: formatDistance(distanceM) },
+          { label: t('guidance.figure.remaining'), value: distance },
           ...(profile ? [{ label: t('common.ascent'), value: ascent }] : []),
-          { label: t('guidance.figure.arrival'), value: arrival },
+          basis === 'routeOnly' ? { label: t('common.duration'), value: timeLeft } : { label: t('guidance.figure.arrival'), value: arrival },
         ]}
       />
       <View style={styles.timeline}>
@@ -63,7 +66,7 @@ export function RemainingFigures({ guidance: { route, session } }: { guidance: A
               duration: formatDuration(elapsedSec),
             })}
           </AppText>
-          {!isCompact && (
+          {!isCompact && basis !== 'routeOnly' && (
             <AppText variant="detail">
               {t('guidance.figure.timeLeft', { duration: timeLeft })}
             </AppText>

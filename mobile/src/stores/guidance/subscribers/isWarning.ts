@@ -3,6 +3,8 @@ import type { Announcement } from '@forcella/core/guidance/announcements/announc
 const WARNING_TYPES: readonly Announcement['type'][] = [
   'offRoute',
   'offRouteReminder',
+  'connector',
+  'noConnector',
   'rejoined',
   'wrongDirection',
   'directionCorrected',

@@ -1,5 +1,5 @@
+import { getReroutedRemainder } from '@forcella/core/guidance/rerouting/reroutedRemainder';
 import { getDisplayState } from '@forcella/core/guidance/session/displayState';
-import { getRemainder } from '@forcella/core/guidance/session/remainder';
 import { isGuided, isRecorderRunning } from '@forcella/core/outing/outingStatus';
 import { formatHeadline, formatDisplayState } from '../../../i18n/instructions/displayStateText';
 import type { Localization } from '../../../i18n/localizationStore';
@@ -31,11 +31,12 @@ interface Content {
 
 function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): Content {
   const displayState = getDisplayState(guidance, location.getState().access);
+  const step = 'step' in displayState ? displayState.step : displayState;
   return {
-    subject: displayState.kind === 'instruction' ? displayState.maneuver : displayState.kind,
+    subject: step.kind === 'instruction' ? step.maneuver : step.kind,
     formatText({ t, formatter }, nowMs) {
       const text = formatDisplayState({ t, formatter }, displayState);
-      const { distanceM, durationSec } = getRemainder(guidance.route, guidance.session);
+      const { distanceM, durationSec } = getReroutedRemainder(guidance);
       const body =
         text.hint ??
         t('guidance.notification.remaining', {

@@ -27,6 +27,11 @@ function getSignal(announcement: Announcement, mode: GuidanceMode): VibrationSig
       return 'offRoute';
     case 'offRouteReminder':
       return mode === 'vibration' ? 'offRoute' : null;
+    // A search ends right after the off-route warning, whose pattern must not be cut off.
+    case 'connector':
+      return mode === 'vibration' && announcement.isRepeated ? 'offRoute' : null;
+    case 'noConnector':
+      return null;
     case 'signalLost':
     case 'accessLost':
       return 'signalLost';

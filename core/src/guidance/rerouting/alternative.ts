@@ -1,0 +1,68 @@
+import { lacksDetails } from '../../analysis/breakdowns';
+import { getHazard, isHarder } from '../../analysis/hazard';
+import { getElevationCoverage, type ElevationCoverage } from '../../elevation/elevationCoverage';
+import { getRoutingProfile, type Activity } from '../../model/activity';
+import type { Track } from '../../model/track';
+import { createTimeProfile } from '../../statistics/timeProfile';
+import type { SlicedTask } from '../../tasks/slicedTask';
+import { getGrade, isUngraded, type Grade } from '../../ways/difficulty';
+import type { Way } from '../../ways/way';
+import { estimateRemainingSec, type Pace } from '../arrival/pace';
+import { PARAMETERS } from '../progress/parameters';
+import { buildRouteIndex } from '../route-index/routeIndex';
+import type { Remainder } from '../session/remainder';
+import type { SearchFailure } from './searchRules';
+
+/** In the order in which they are offered. `start` is the quickest way there, `retrace` the way the user came. */
+export const ALTERNATIVE_KINDS = ['detour', 'start', 'retrace', 'shelter', 'road'] as const;
+export type AlternativeKind = (typeof ALTERNATIVE_KINDS)[number];
+
+export interface Destination {
+  kind: 'hut' | 'shelter' | 'stop' | 'road';
+  name: string | null;
+}
+
+export interface AlternativeLine {
+  status: 'found';
+  track: Track;
+  /** The mapped ways under `track`. */
+  ways: readonly Way[];
+  hasUnmappedSections?: boolean;
+  destination?: Destination;
+  skippedLandmarks?: string[];
+}
+
+/** A line that can replace the route, with all that the user needs to decide on it. */
+export interface Alternative extends Omit<AlternativeLine, 'ways'>, Remainder {
+  elevationCoverage: ElevationCoverage;
+  hardestGrade: Grade | null;
+  hasUngradedSections: boolean;
+  /** Whether it uses tiles of format 1, which tell no bans or closures. */
+  hasUnknownAccess: boolean;
+}
+
+/** With `reached`, the user is already at the destination. */
+export type AlternativeResult = Alternative | SearchFailure | { status: 'reached' };
+
+export function* measureAlternative(
+  { ways, ...line }: AlternativeLine,
+  activity: Activity,
+  pace: Pace,
+): SlicedTask<AlternativeResult> {
+  const { track, distancesM, totalDistanceM, totalAscentM } = yield* buildRouteIndex(line.track);
+  if (totalDistanceM < PARAMETERS.offRouteDistanceM) return { status: 'reached' };
+  const profile = getRoutingProfile(activity);
+  return {
+    ...line,
+    distanceM: totalDistanceM,
+    ascentM: totalAscentM,
+    durationSec: estimateRemainingSec(createTimeProfile(activity, track, distancesM), pace, 0),
+    elevationCoverage: getElevationCoverage(track),
+    hardestGrade: ways.reduce<Grade | null>((hardest, way) => {
+      const grade = getHazard(way, activity) ?? getGrade(way, profile);
+      return isHarder(grade, hardest) ? grade : hardest;
+    }, null),
+    hasUngradedSections: ways.some((way) => isUngraded(way, profile)),
+    hasUnknownAccess: ways.some(lacksDetails),
+  };
+}

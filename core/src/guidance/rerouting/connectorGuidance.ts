@@ -1,0 +1,110 @@
+import { getTurnAngleDeg } from '../../geometry/angles';
+import { getBearingDeg } from '../../geometry/sphere';
+import type { FilteredFix } from '../../location/locationFilter';
+import type { Announcement } from '../announcements/announcement';
+import { INITIAL_PACE } from '../arrival/pace';
+import { PARAMETERS } from '../progress/parameters';
+import { createProgressState } from '../progress/progressState';
+import { getCoordinateAt } from '../route-index/routeIndex';
+import { applyFix } from '../session/applyFix';
+import { createSession, type Session } from '../session/session';
+import type { Connector } from './connector';
+
+/** The route takes over this far after the join, when the user has made the turn onto it. */
+const HANDOVER_DISTANCE_M = 10;
+/** The direction in which to set out is that to the point this far ahead. */
+const DEPARTURE_LENGTH_M = 20;
+/** A course within this angle of the connector follows it. Within it of the opposite, it leads away. */
+const MAX_COURSE_ERROR_DEG = 60;
+
+/** How to set out on a connector. */
+export interface Departure {
+  bearingDeg: number;
+  /** Whether the user was last seen moving the other way. */
+  isBehind: boolean;
+}
+
+/** A connector is followed with a session of its own, as a route is. */
+export interface ConnectorGuidance {
+  connector: Connector;
+  session: Session;
+  /** `null` once the user has set out. */
+  departure: Departure | null;
+  /** Where the user first has to leave their own course: at the first decision, or at once. */
+  firstTurnM: number;
+}
+
+export function getBearingAheadDeg({ connector, session }: Pick<ConnectorGuidance, 'connector' | 'session'>): number {
+  const { routeIndex } = connector.route;
+  const { distanceAlongM } = session.progress;
+  return getBearingDeg(
+    getCoordinateAt(routeIndex, distanceAlongM),
+    getCoordinateAt(routeIndex, distanceAlongM + DEPARTURE_LENGTH_M),
+  );
+}
+
+function updateDeparture(
+  departure: Departure | null,
+  { progress }: Session,
+  { motion: { courseDeg } }: FilteredFix,
+): Departure | null {
+  if (!departure || progress.distanceAlongM >= DEPARTURE_LENGTH_M) return null;
+  if (courseDeg === null) return departure;
+  const errorDeg = Math.abs(getTurnAngleDeg(courseDeg, departure.bearingDeg));
+  if (errorDeg <= MAX_COURSE_ERROR_DEG) return null;
+  return { ...departure, isBehind: departure.isBehind || errorDeg >= 180 - MAX_COURSE_ERROR_DEG };
+}
+
+/** The route's session speaks of the status, the remainder and the arrival. */
+function isAboutManeuver(announcement: Announcement): boolean {
+  if (announcement.type === 'noticeAhead') return announcement.notice.type !== 'arrival';
+  return 'decision' in announcement || announcement.type === 'hardestSection';
+}
+
+export function trackConnector(
+  previous: ConnectorGuidance,
+  filteredFix: FilteredFix,
+): { guidance: ConnectorGuidance; announcements: Announcement[] } {
+  const { session, announcements } = applyFix(previous.connector.route, previous.session, filteredFix);
+  const departure = updateDeparture(previous.departure, session, filteredFix);
+  const firstTurnM = departure?.isBehind ? 0 : previous.firstTurnM;
+  return {
+    guidance: { connector: previous.connector, session, departure, firstTurnM },
+    announcements: announcements.filter(isAboutManeuver),
+  };
+}
+
+export function startConnectorGuidance(connector: Connector): ConnectorGuidance {
+  const { routeIndex, decisions } = connector.route;
+  // The user is known to be at its start, and it is no round trip even if it ends close by.
+  const trip = { joinedAtM: 0, finishM: null, hasDeparted: true };
+  const progress = { ...createProgressState(routeIndex, { distanceAlongM: 0, trip }), trailhead: null };
+  const session = createSession(progress, INITIAL_PACE);
+  return {
+    connector,
+    session,
+    departure: { bearingDeg: getBearingAheadDeg({ connector, session }), isBehind: false },
+    firstTurnM: decisions.at(0)?.distanceAlongM ?? Infinity,
+  };
+}
+
+export function getDistanceToJoinM({ connector, session }: ConnectorGuidance): number {
+  return Math.max(0, connector.lengthM - session.progress.distanceAlongM);
+}
+
+/** A user who has taken a turn of the connector follows it on purpose. */
+export function hasTakenTurn({ session, firstTurnM }: ConnectorGuidance): boolean {
+  return session.progress.distanceAlongM >= firstTurnM + PARAMETERS.offRouteDistanceM;
+}
+
+/** A user who is `straying` is not clearly on the connector, but may yet follow it. */
+export function getConnectorStatus({
+  connector,
+  session: { progress },
+}: ConnectorGuidance): 'following' | 'straying' | 'abandoned' | 'completed' {
+  const { status, distanceAlongM, matcher } = progress;
+  if (status === 'arrived') return 'completed';
+  if (status !== 'onRoute') return 'abandoned';
+  if (matcher.offsetM > PARAMETERS.proximityM) return 'straying';
+  return distanceAlongM < connector.lengthM + HANDOVER_DISTANCE_M ? 'following' : 'completed';
+}

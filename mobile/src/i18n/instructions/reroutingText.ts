@@ -1,0 +1,37 @@
+import type { ConnectorAnnouncement } from '@forcella/core/guidance/announcements/announcement';
+import type { Alternative, Destination } from '@forcella/core/guidance/rerouting/alternative';
+import type { TFunction } from 'i18next';
+import type { Localization } from '../localizationStore';
+import { formatCompassPoint, getCourse } from './directionText';
+import { formatSpokenDistance } from './distanceText';
+
+/** Returns one sentence for each thing that the user has to know before taking a way. */
+export function listCaveats(
+  t: TFunction,
+  { skippedLandmarks = [], hasUnknownAccess }: Pick<Alternative, 'skippedLandmarks' | 'hasUnknownAccess'>,
+): string[] {
+  const caveats: string[] = [];
+  if (skippedLandmarks.length > 0) caveats.push(t('rerouting.skips', { names: skippedLandmarks.join(', ') }));
+  if (hasUnknownAccess) caveats.push(t('rerouting.oldData'));
+  return caveats;
+}
+
+function formatDeparture(t: TFunction, { isBehind, direction }: ConnectorAnnouncement): string {
+  const course = direction.relativeDeg === null ? 'unknown' : getCourse(direction.relativeDeg);
+  const compass = formatCompassPoint(t, direction.bearingDeg);
+  return t(`rerouting.speech.departure.${isBehind ? 'behind' : course}`, { compass });
+}
+
+export function formatConnector(localization: Localization, announcement: ConnectorAnnouncement): string {
+  const { t } = localization;
+  const distance = formatSpokenDistance(localization, announcement.distanceM);
+  return [formatDeparture(t, announcement), t('rerouting.speech.length', { distance }), ...listCaveats(t, announcement)].join(' ');
+}
+
+/** An alternative with no `destination` leads to the start. */
+export function formatAlternativeName(t: TFunction, destination: Destination | undefined): string {
+  if (!destination) return t('rerouting.plan.startName');
+  const { kind, name } = destination;
+  if (name === null) return t(`rerouting.plan.unnamed.${kind}`);
+  return kind === 'stop' ? t('rerouting.plan.namedStop', { name }) : name;
+}

@@ -1,0 +1,58 @@
+import type { rerouting as english } from '../en/rerouting';
+
+export const rerouting: typeof english = {
+  speech: {
+    departure: {
+      behind: 'Torna indietro.',
+      ahead: 'Prosegui dritto.',
+      left: 'Vai a sinistra, verso {{compass}}.',
+      right: 'Vai a destra, verso {{compass}}.',
+      unknown: 'Parti verso {{compass}}.',
+    },
+    length: 'Ancora {{distance}} per raggiungere il percorso.',
+    offPath: 'Qui non c’è un sentiero adatto. {{position}} È più sicuro tornare sui tuoi passi.',
+    noWay: 'Nessun sentiero adatto riporta al percorso. {{position}} È più sicuro tornare sui tuoi passi.',
+    noData: 'Mancano i dati dei sentieri per il rientro. {{position}} È più sicuro tornare sui tuoi passi.',
+  },
+  status: {
+    turnBack: 'Torna indietro',
+    departure: 'Parti verso {{compass}}',
+    join: 'Raggiungi il percorso',
+    connecting: '{{distance}} al percorso',
+    returning: 'Fuori percorso · rientro tra {{distance}}',
+    straightLine: 'In linea d’aria, verso {{compass}}.',
+    distant: 'Lontano dal percorso',
+    distantHint: 'Le indicazioni iniziano quando sei nei pressi.',
+  },
+  problem: {
+    offPath: 'Qui nessun sentiero adatto.',
+    noWay: 'Nessuna via adatta trovata.',
+    noData: 'Mancano i dati dei sentieri.',
+    noTrack: 'La tua traccia non riporta al percorso.',
+  },
+  skips: 'Così salti {{names}}.',
+  oldData: 'I dati dei sentieri sono vecchi: divieti e difficoltà non sono verificati.',
+  retrace: 'Ripercorri la traccia',
+  openMaps: 'Apri nell’app di mappe',
+  noMapsApp: 'Impossibile aprire un’app di mappe. Installane una e riprova.',
+  plan: {
+    title: 'Cambia programma',
+    kind: {
+      detour: 'Sentiero chiuso: deviazione',
+      start: 'Alla partenza: via sicura più rapida',
+      retrace: 'Alla partenza: per la via dell’andata',
+      shelter: 'Rifugio o riparo più vicino',
+      road: 'Strada o fermata più vicina',
+    },
+    searching: 'Ricerca in corso…',
+    reached: 'Sei già qui.',
+    failed: 'La ricerca non è riuscita.',
+    block: 'Evita il tratto davanti a me',
+    blocked: 'Ora tutte le proposte evitano il tratto davanti a te.',
+    onSnow: 'Con gli sci le proposte seguono solo la tua traccia, forestali e strade. Valuta tu il pericolo di valanghe.',
+    accept: 'Prendi questa via',
+    startName: 'Ritorno alla partenza',
+    namedStop: 'Fermata {{name}}',
+    unnamed: { hut: 'Rifugio', shelter: 'Riparo', stop: 'Fermata', road: 'Strada' },
+  },
+};

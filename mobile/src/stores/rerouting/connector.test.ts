@@ -1,0 +1,160 @@
+import { getReroutedRemainder } from '@forcella/core/guidance/rerouting/reroutedRemainder';
+import { listUpcomingManeuvers } from '@forcella/core/guidance/rerouting/upcomingManeuvers';
+import { createLandmark, startNetworkGuidance } from '@forcella/test/builders/networkGuidance';
+import { flushPromises } from '@forcella/test/builders/stores';
+import { createPoint } from '@forcella/test/builders/track';
+
+/** The route turns right at 0,300. The side path goes straight on, and meets it again at 600,900. */
+const ROUTE = '0,0 0,300 600,300 600,900 600,1500';
+const SIDE_PATH = '0,300 0,900 600,900';
+const WAYS = [ROUTE, SIDE_PATH, '0,900 0,2400'];
+const MISSED_FORK = '0,0 0,375';
+
+const getRemainder = (app) => getReroutedRemainder(app.stores.guidance.getState());
+
+describe('after a missed fork', () => {
+  it('says to turn back, right after the warning', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    await app.walk(MISSED_FORK);
+    expect(app.getSpokenTexts().slice(-2)).toEqual(['You have left the route.', 'Turn back. The way to the route is 60 metres long.']);
+    expect(app.services.foregroundService.getNotification().title).toBe('Turn back');
+  });
+
+  it('announces the turn onto the route, and then that the user is back', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    await app.walk(`${MISSED_FORK} 0,300 50,300`);
+    expect(app.getSpeech()).toMatch(/Turn back.*turn left.*back on the route\. It heads east/);
+    expect(app.getBanner().kind).toBe('instruction');
+  });
+
+  it('leads all the way to a shallow fork', async () => {
+    const app = await startNetworkGuidance('0,0 0,1200', ['0,0 0,300 0,1200', '0,300 150,900']);
+    await app.walk('0,0 0,300 60,540 15,360');
+    expect(app.getBanner()).toMatchObject({ kind: 'returning', step: { maneuver: { sharpness: 'sharp' } } });
+  });
+
+  it('lists the turn onto the route before the route’s own maneuvers', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    await app.walk(MISSED_FORK);
+    const entries = listUpcomingManeuvers(app.stores.guidance.getState());
+    expect([entries[0], entries.at(-1)]).toMatchObject([
+      { maneuver: { side: 'left' }, distanceM: expect.closeTo(60, -1) },
+      { maneuver: { type: 'arrival' }, distanceM: expect.closeTo(1860, -1) },
+    ]);
+  });
+});
+
+describe('further on', () => {
+  it('rejoins ahead, and counts the real way', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    await app.walk('0,0 0,800');
+    expect(getRemainder(app)).toMatchObject({ basis: 'way', distanceM: expect.closeTo(1300, -1) });
+  });
+
+  it('says which summit that skips', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS, { landmarks: [createLandmark('peak', 'Kofel', '600,300')] });
+    await app.walk('0,0 0,900 100,900');
+    expect(app.getSpeech()).toContain('This skips Kofel.');
+  });
+
+  it('keeps the route', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    const { target } = app.stores.guidance.getState();
+    await app.walk('0,0 0,900 600,900 600,1000');
+    expect(app.stores.guidance.getState().target).toBe(target);
+    expect(getRemainder(app).distanceM).toBeCloseTo(500, -1);
+  });
+
+  it('speaks ever less to a user who keeps their own course for half an hour', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    await app.walk(MISSED_FORK);
+    const spokenCount = app.getSpokenTexts().length;
+    await app.walk('0,375 0,2350');
+    expect(app.getSpokenTexts().length - spokenCount).toBeLessThanOrEqual(6);
+    expect(app.getBanner()).toMatchObject({ step: { kind: 'turnBack' } });
+  });
+});
+
+describe('on a round trip', () => {
+  it('does not rejoin at the finish of a loop that was just begun', async () => {
+    const loop = '0,0 0,300 0,1500 900,1500 900,0 300,0 0,0';
+    const app = await startNetworkGuidance(loop, [loop, '0,300 300,300 300,0']);
+    await app.walk('0,0 0,300 300,300 300,80');
+    expect(getRemainder(app).distanceM).toBeGreaterThan(4500);
+  });
+
+  it('rejoins the outward leg of an out-and-back', async () => {
+    const app = await startNetworkGuidance(`${ROUTE} 600,300 0,300 0,0`, WAYS);
+    await app.walk('0,0 0,900 600,900 600,950');
+    expect(app.stores.guidance.getState().session.progress.distanceAlongM).toBeCloseTo(1550, -1);
+  });
+});
+
+describe('the limit', () => {
+  const alpinePath = { points: SIDE_PATH, sacGrade: 4 };
+
+  it.each([
+    ['is the default', [ROUTE, alpinePath], {}, 'offRoute'],
+    ['rises to the user’s', [ROUTE, alpinePath], { limit: 'T4' }, 'returning'],
+    ['rises to the route’s hardest section', [{ points: ROUTE, sacGrade: 4 }, alpinePath], {}, 'returning'],
+    ['does not rise for a via ferrata', [{ points: ROUTE, isViaFerrata: true }, alpinePath], {}, 'offRoute'],
+    ['admits no trail on skis', WAYS, { activity: 'skiTouring' }, 'offRoute'],
+    ['admits a forest track on skis', [ROUTE, { points: SIDE_PATH, kind: 'track' }], { activity: 'skiTouring' }, 'returning'],
+  ])('%s', async (_, ways, target, expected) => {
+    const app = await startNetworkGuidance(ROUTE, ways, { target });
+    await app.walk(MISSED_FORK);
+    expect(app.getBanner().kind).toBe(expected);
+  });
+});
+
+describe('with no way', () => {
+  it('says so, and marks the figures as minimums', async () => {
+    const app = await startNetworkGuidance(ROUTE, [ROUTE]);
+    await app.walk(MISSED_FORK);
+    expect(app.getSpokenTexts().at(-1)).toMatch(/^There is no suitable path here\..*retrace/);
+    expect(getRemainder(app).basis).toBe('straightLine');
+  });
+
+  it('tells missing tiles from missing paths', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS, { isMissing: true });
+    await app.walk(MISSED_FORK);
+    expect(app.getBanner().problem).toBe('noData');
+  });
+
+  it('leads back along the user’s track on request', async () => {
+    const app = await startNetworkGuidance(ROUTE, [ROUTE]);
+    await app.walk('0,0 0,500 200,500');
+    app.stores.rerouting.retraceToRoute();
+    await flushPromises();
+    await app.walk('200,500 0,500 0,300 50,300');
+    expect(app.getSpeech()).toMatch(/Turn back\. The way to the route is 400 metres long.*turn left.*back on the route/);
+  });
+
+  it('finds one as soon as the user reaches a path', async () => {
+    const app = await startNetworkGuidance(ROUTE, [ROUTE, '0,500 0,900 600,900']);
+    await app.walk('0,0 0,550');
+    expect(app.getSpokenTexts().at(-1)).toContain('Carry on straight ahead.');
+  });
+
+  it('offers no long way round to a route that follows no path', async () => {
+    const app = await startNetworkGuidance(ROUTE, ['0,340 0,900 600,900 600,1500']);
+    await app.walk(MISSED_FORK);
+    expect(app.getBanner()).toMatchObject({ kind: 'offRoute', problem: 'noWay' });
+  });
+});
+
+describe('before the start', () => {
+  it('guides to the route along paths', async () => {
+    const app = await startNetworkGuidance(ROUTE, [ROUTE, '-400,0 -400,-300 0,-300 0,0', '-400,-300 -400,-900']);
+    await app.walk('-400,0 -400,-300 0,-300 0,30');
+    expect(app.getSpeech()).toMatch(/The way to the route is one kilometre long.*turn left.*You are on the route/);
+  });
+
+  it('offers the trailhead, and no time of arrival, from far away', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    await app.walk('0,40000 0,40010');
+    expect(app.getBanner()).toMatchObject({ kind: 'distant', destination: createPoint([0, 0]) });
+    expect(getRemainder(app)).toMatchObject({ basis: 'routeOnly', distanceM: expect.closeTo(2100, -1) });
+    expect(app.services.foregroundService.getNotification().body).not.toContain('arrival');
+  });
+});

@@ -1,0 +1,131 @@
+import { isOnSnow } from '@forcella/core/analysis/hazard';
+import {
+  ALTERNATIVE_KINDS,
+  type Alternative,
+  type AlternativeKind,
+  type AlternativeResult,
+} from '@forcella/core/guidance/rerouting/alternative';
+import {
+  findAlternatives,
+  findReportedClosure,
+  isFollowingLine,
+  type AlternativeRequest,
+} from '@forcella/core/guidance/rerouting/findAlternatives';
+import { requestSearch } from '@forcella/core/guidance/rerouting/reroutingState';
+import type { Traveller } from '@forcella/core/guidance/rerouting/searchRules';
+import { MAX_ACCURACY_M } from '@forcella/core/location/locationFilter';
+import type { Fix } from '@forcella/core/model/fix';
+import { formatLocalDate } from '@forcella/core/ways/closures';
+import { formatAlternativeName } from '../../i18n/instructions/reroutingText';
+import type { Localization } from '../../i18n/localizationStore';
+import type { Services } from '../../services/services';
+import type { DocumentStorage } from '../../storage/documentStorage';
+import { runInSlices } from '../../tasks/runInSlices';
+import type { GuidanceTarget } from '../guidance/guidanceState';
+import type { GuidanceEngine } from '../guidance/guidanceStore';
+import type { Observable } from '../observable';
+import type { OutingStore } from '../outing/outingStore';
+import type { RecordingStore } from '../recording/recordingTypes';
+import type { Router } from '../routing/router';
+import { connectConnectorSearch } from './connectorSearch';
+import { createOutingContext, type OutingContextState } from './outingContext';
+
+/** The changes of plan that are possible from one position. */
+export interface PlanChange {
+  kinds: readonly AlternativeKind[];
+  /** On snow, no alternative uses a trail. */
+  isOnSnow: boolean;
+  /** Reports each kind's result as soon as it is known. */
+  search: (onResult: (kind: AlternativeKind, result: AlternativeResult) => void, signal?: AbortSignal) => Promise<void>;
+  /** Guides along `alternative` in place of the route. The recording runs on. */
+  accept: (kind: AlternativeKind, alternative: Alternative) => Promise<void>;
+  /** Keeps every later way of this outing off the path ahead. Accepting a detour does so too. */
+  blockPathAhead: () => Promise<void>;
+}
+
+/** Ways onto the route and changes of plan. None needs Pro, or a connection where tiles are stored. */
+export interface ReroutingStore extends Observable<Pick<OutingContextState, 'blockedLines'>> {
+  load: () => Promise<void>;
+  /** Leads a user who is off route back along their own track. */
+  retraceToRoute: () => void;
+  /** Throws when there is no outing. */
+  createPlanChange: (fix: Fix) => PlanChange;
+}
+
+interface ReroutingDependencies {
+  services: Pick<Services, 'clock' | 'connectivity' | 'errorLog'>;
+  storage: DocumentStorage;
+  localization: Observable<Localization>;
+  router: Router;
+  outing: OutingStore;
+  guidance: GuidanceEngine;
+  recording: RecordingStore;
+}
+
+export function createReroutingStore(dependencies: ReroutingDependencies): ReroutingStore {
+  const { services, localization, router, outing, guidance, recording } = dependencies;
+  const context = createOutingContext(dependencies);
+
+  function getTraveller({ activity, limit }: Pick<GuidanceTarget, 'activity' | 'limit'>): Traveller {
+    const date = formatLocalDate(services.clock.getTimestampMs());
+    return { activity, limit, date, blockedLines: context.getState().blockedLines };
+  }
+
+  /** Stored tiles answer first, so that a weak connection delays only what they cannot answer. */
+  async function searchAlternatives(
+    request: AlternativeRequest,
+    kinds: readonly AlternativeKind[],
+    ...[onResult, signal]: Parameters<PlanChange['search']>
+  ): Promise<void> {
+    const deferredKinds: AlternativeKind[] = [];
+    function handleStoredResult(kind: AlternativeKind, result: AlternativeResult): void {
+      const lacksTiles = result.status === 'failed' && result.reason === 'noData';
+      if (lacksTiles && services.connectivity.getState()) deferredKinds.push(kind);
+      else onResult(kind, result);
+    }
+    await router.runSearch((graph) => findAlternatives(graph, request, kinds, handleStoredResult), { isStoredOnly: true, signal });
+    if (deferredKinds.length === 0) return;
+    await router.runSearch((graph) => findAlternatives(graph, request, deferredKinds, onResult), { signal });
+  }
+
+  function createPlanChange(fix: Fix): PlanChange {
+    const state = guidance.getState();
+    const active = state.status === 'active' ? state : null;
+    const source = active?.target ?? recording.getState().session;
+    if (!source) throw new Error(`outing must have a recording, received status ${outing.getState().status}`);
+    const traveller = getTraveller(source);
+    const recordedTrack = context.getTrackFromStart();
+    const position = fix.accuracyM <= MAX_ACCURACY_M ? fix : (recordedTrack.at(-1) ?? fix);
+    const request = { position, traveller, guidance: active, recordedTrack };
+    const kinds = ALTERNATIVE_KINDS.filter((kind) => kind !== 'detour' || (active && isFollowingLine(active)));
+
+    async function storeClosure(): Promise<void> {
+      if (active) context.addBlockedLine((await runInSlices(findReportedClosure(active))).line);
+    }
+
+    return {
+      kinds,
+      isOnSnow: isOnSnow(traveller.activity),
+      search: (...args) => searchAlternatives(request, kinds, ...args),
+      async accept(kind, { track, destination }) {
+        if (kind === 'detour') await storeClosure();
+        const name = kind === 'detour' && active ? active.target.name : formatAlternativeName(localization.getState().t, destination);
+        await outing.navigate({ name, track, activity: traveller.activity, limit: traveller.limit });
+      },
+      async blockPathAhead() {
+        await storeClosure();
+        guidance.updateRerouting(({ rerouting }) => ({ rerouting: requestSearch(rerouting) }));
+      },
+    };
+  }
+
+  connectConnectorSearch({ ...dependencies, context, getTraveller });
+  return {
+    getState: context.getState,
+    subscribe: context.subscribe,
+    load: context.load,
+    createPlanChange,
+    retraceToRoute: () =>
+      guidance.updateRerouting(({ rerouting }) => ({ rerouting: requestSearch(rerouting, { isRetracing: true }) })),
+  };
+}
