@@ -54,10 +54,17 @@ function goOffline(app: App) {
 }
 
 /** Starts guidance along `route` on a network of `ways`, and goes offline once its tiles are stored. */
-export async function startNetworkGuidance(route: string, ways: WayFixture[], { landmarks = [], target = {}, isMissing = false } = {}) {
+export async function startNetworkGuidance(
+  route: string,
+  ways: WayFixture[],
+  { landmarks = [], target = {}, isMissing = false } = {},
+) {
   const server = createFakeTileServer(createTileReader(ways, { landmarks, relief: () => 1000 }));
   if (isMissing) server.getStatus = () => 503;
-  const app = await startGuidance(parsePoints(route), { services: { ...createFakeServices(), fetch: server.fetch }, target });
+  const app = await startGuidance(parsePoints(route), {
+    services: { ...createFakeServices(), fetch: server.fetch },
+    target,
+  });
   server.getStatus = () => 503;
   return goOffline(app);
 }

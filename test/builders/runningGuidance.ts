@@ -30,7 +30,8 @@ async function launchGuidance(fakeServices: FakeServices) {
         // An utterance or a search ends while the user walks on.
         const hasSpoken = services.speech.utterances.length > utteranceCount;
         const state = stores.guidance.getState();
-        if (hasSpoken || (state.status === 'active' && state.rerouting?.isSearchDue)) await flushPromises();
+        if (hasSpoken || (state.status === 'active' && state.rerouting?.isSearchDue))
+          await flushPromises();
       }
       await flushPromises();
     },
@@ -46,7 +47,11 @@ export async function startGuidance(
     settings = {},
     services = createFakeServices(),
     target = {},
-  }: { settings?: Partial<Settings>; services?: FakeServices; target?: Partial<GuidanceTarget> } = {},
+  }: {
+    settings?: Partial<Settings>;
+    services?: FakeServices;
+    target?: Partial<GuidanceTarget>;
+  } = {},
 ) {
   const app = await launchGuidance(services);
   await app.stores.settings.update(settings);

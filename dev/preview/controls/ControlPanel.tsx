@@ -46,9 +46,14 @@ export function ControlPanel({
               onChange={(isWalking) => updateWalk({ isWalking })}
             />
             <Toggle
-              label="Leave the route"
-              value={walk.isLeavingRoute}
-              onChange={(isLeavingRoute) => updateWalk({ isLeavingRoute })}
+              label="Miss the next fork"
+              value={walk.isMissingFork}
+              onChange={(isMissingFork) => updateWalk({ isMissingFork })}
+            />
+            <Toggle
+              label="Leave the paths"
+              value={walk.isLeavingPaths}
+              onChange={(isLeavingPaths) => updateWalk({ isLeavingPaths })}
             />
             <Toggle
               label="Turn back"
@@ -56,6 +61,10 @@ export function ControlPanel({
               onChange={(isTurnedBack) => updateWalk({ isTurnedBack })}
             />
           </div>
+          <p>
+            Switch a mistake off again, and the walker follows the app’s way back. For a closed path
+            or a hut, tap Change of plan.
+          </p>
           <Select
             label="Speed"
             options={[1, 5, 20, 60].map((factor) => [factor, `${factor}×`])}

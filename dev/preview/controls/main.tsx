@@ -36,6 +36,6 @@ function renderPanel(): void {
 
 setInterval(() => {
   const app = getApp();
-  if (app) walker.advance(app);
+  if (app) void walker.advance(app);
   renderPanel();
 }, TICK_INTERVAL_MS);

@@ -1,67 +1,130 @@
 import { RADIANS_PER_DEGREE, normalizeBearingDeg } from '@forcella/core/geometry/angles';
-import { offsetCoordinate } from '@forcella/core/geometry/sphere';
+import { getDistanceM, offsetCoordinate } from '@forcella/core/geometry/sphere';
+import type { Connector } from '@forcella/core/guidance/rerouting/connector';
+import { getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
 import {
   createRouteIndex,
   getBearingDegAt,
   getCoordinateAt,
   getElevationMAt,
+  type RouteIndex,
 } from '@forcella/core/guidance/route-index/routeIndex';
 import { clamp } from '@forcella/core/math/clamp';
-import { getRoutingProfile } from '@forcella/core/model/activity';
-import type { Track } from '@forcella/core/model/track';
+import type { Track, TrackPoint } from '@forcella/core/model/track';
 import type { ActiveGuidance } from '@forcella/mobile/src/stores/guidance/guidanceState';
 import { createFix } from '@forcella/test/builders/track';
+import { findWrongTurn } from '../../simulation/findWrongTurn';
 
 const SPEEDS_MPS = { hike: 1.1, mtb: 4, road: 7 };
-const DETOUR_LENGTH_M = 140;
+const CROSS_COUNTRY_LENGTH_M = 140;
+const ON_ROUTE = { isMissingFork: false, isLeavingPaths: false, isTurnedBack: false };
 
 export type Walker = ReturnType<typeof createWalker>;
 
-/** Moves the simulated phone along the guided route, or with no guidance along `sampleTrack`. */
+interface LinePosition {
+  line: RouteIndex;
+  distanceAlongM: number;
+}
+
+/** A line that meets the route: a deviation at its start, and a connector at its `lengthM`. */
+interface SideLine extends LinePosition {
+  routeM: number;
+  connector?: Connector;
+}
+
+function getPoint({ line, distanceAlongM }: LinePosition): TrackPoint {
+  return {
+    ...getCoordinateAt(line, distanceAlongM),
+    ele: getElevationMAt(line, distanceAlongM) ?? undefined,
+  };
+}
+
+function createCrossCountryTrack(position: LinePosition): Track {
+  const start = getPoint(position);
+  const bearingRad =
+    (getBearingDegAt(position.line, position.distanceAlongM) + 90) * RADIANS_PER_DEGREE;
+  const [eastM, northM] = [Math.sin(bearingRad), Math.cos(bearingRad)].map(
+    (share) => share * CROSS_COUNTRY_LENGTH_M,
+  );
+  return [start, { ...start, ...offsetCoordinate(start, eastM, northM) }];
+}
+
+/**
+ * Moves the simulated phone along the guided route, or with no guidance along `sampleTrack`. After a
+ * deviation it follows the app's way back or, where there is none, its own steps.
+ */
 export function createWalker(sampleTrack: Track) {
-  let settings = { isWalking: false, isLeavingRoute: false, isTurnedBack: false, timeFactor: 5 };
-  let routeIndex = createRouteIndex(sampleTrack);
+  let settings = { ...ON_ROUTE, isWalking: false, timeFactor: 5 };
+  let main: LinePosition = { line: createRouteIndex(sampleTrack), distanceAlongM: 0 };
+  let side: SideLine | null = null;
+  let wrongTurn: { forkM: number; track: Track } | null = null;
   let followed: Pick<ActiveGuidance, 'id' | 'isReversed'> | null = null;
   let speedMps = SPEEDS_MPS.hike;
-  let distanceAlongM = 0;
-  let detourM = 0;
+  const isStraying = () => settings.isMissingFork || settings.isLeavingPaths;
 
-  function followGuidance({ id, isReversed, route, target }: ActiveGuidance): void {
+  function followRoute({ id, isReversed, route }: ActiveGuidance): void {
     if (id === followed?.id && isReversed === followed.isReversed) return;
-    const isReversedOnTheWay = id === followed?.id && distanceAlongM > 0;
-    distanceAlongM = isReversedOnTheWay ? routeIndex.totalDistanceM - distanceAlongM : 0;
+    const isReversedOnTheWay = id === followed?.id && main.distanceAlongM > 0;
+    const distanceAlongM = isReversedOnTheWay ? main.line.totalDistanceM - main.distanceAlongM : 0;
+    main = { line: route.routeIndex, distanceAlongM };
+    side = null;
     followed = { id, isReversed };
-    routeIndex = route.routeIndex;
-    speedMps = SPEEDS_MPS[getRoutingProfile(target.activity)];
-    settings = { ...settings, isWalking: true, isLeavingRoute: false, isTurnedBack: false };
+    speedMps = SPEEDS_MPS[route.profile];
+    settings = { ...settings, ...ON_ROUTE, isWalking: true };
+  }
+
+  function followConnector({ rerouting }: ActiveGuidance): void {
+    const guidance = getConnectorGuidance(rerouting);
+    if (!guidance || !side || side.connector || isStraying()) return;
+    const { connector, session } = guidance;
+    const position = {
+      line: connector.route.routeIndex,
+      distanceAlongM: session.progress.distanceAlongM,
+    };
+    // A walker who has gone past the connector's start first walks back to it.
+    if (getDistanceM(getPoint(side), getPoint(position)) <= 2 * speedMps)
+      side = { ...position, connector, routeM: connector.joinM };
+  }
+
+  function startDueDeviation(): void {
+    if (settings.isLeavingPaths) {
+      side = {
+        line: createRouteIndex(createCrossCountryTrack(main)),
+        distanceAlongM: 0,
+        routeM: main.distanceAlongM,
+      };
+    } else if (wrongTurn && main.distanceAlongM >= wrongTurn.forkM) {
+      side = {
+        line: createRouteIndex(wrongTurn.track),
+        distanceAlongM: 0,
+        routeM: wrongTurn.forkM,
+      };
+    }
   }
 
   function moveOneSecond() {
+    if (!side) startDueDeviation();
+    const position = side ?? main;
+    const isBackward = side ? !side.connector && !isStraying() : settings.isTurnedBack;
+    const previousM = position.distanceAlongM;
     const stepM = settings.isWalking ? speedMps : 0;
-    const previousSumM = distanceAlongM + detourM;
-    let turnDeg;
-    if (settings.isLeavingRoute || detourM > 0) {
-      detourM = clamp(detourM + (settings.isLeavingRoute ? stepM : -stepM), 0, DETOUR_LENGTH_M);
-      turnDeg = settings.isLeavingRoute ? 90 : -90;
-    } else {
-      distanceAlongM = clamp(
-        distanceAlongM + (settings.isTurnedBack ? -stepM : stepM),
-        0,
-        routeIndex.totalDistanceM,
-      );
-      turnDeg = settings.isTurnedBack ? 180 : 0;
+    position.distanceAlongM = clamp(
+      previousM + (isBackward ? -stepM : stepM),
+      0,
+      side?.connector?.lengthM ?? position.line.totalDistanceM,
+    );
+    if (side && !isStraying() && side.distanceAlongM === (side.connector?.lengthM ?? 0)) {
+      main.distanceAlongM = side.routeM;
+      side = null;
     }
-    const routeBearingDeg = getBearingDegAt(routeIndex, distanceAlongM);
-    const detourRad = (routeBearingDeg + 90) * RADIANS_PER_DEGREE;
+    const { ele, ...coordinate } = getPoint(position);
     return createFix({
-      ...offsetCoordinate(
-        getCoordinateAt(routeIndex, distanceAlongM),
-        detourM * Math.sin(detourRad),
-        detourM * Math.cos(detourRad),
+      ...coordinate,
+      altitudeM: ele ?? null,
+      speedMps: Math.abs(position.distanceAlongM - previousM),
+      headingDeg: normalizeBearingDeg(
+        getBearingDegAt(position.line, position.distanceAlongM) + (isBackward ? 180 : 0),
       ),
-      altitudeM: getElevationMAt(routeIndex, distanceAlongM),
-      speedMps: Math.abs(distanceAlongM + detourM - previousSumM),
-      headingDeg: normalizeBearingDeg(routeBearingDeg + turnDeg),
     });
   }
 
@@ -71,11 +134,23 @@ export function createWalker(sampleTrack: Track) {
       settings = { ...settings, ...changes };
     },
     /** Simulates one second of real time. */
-    advance({ simulator, stores }: Window['forcella']) {
-      const guidance = stores.guidance.getState();
-      if (guidance.status === 'active') followGuidance(guidance);
+    async advance({ simulator, stores }: Window['forcella']) {
       const secondCount = settings.isWalking ? settings.timeFactor : 1;
-      for (let second = 0; second < secondCount; second++) simulator.stepTo(moveOneSecond());
+      for (let second = 0; second < secondCount; second++) {
+        const guidance = stores.guidance.getState();
+        if (guidance.status === 'active') {
+          followRoute(guidance);
+          followConnector(guidance);
+          if (settings.isMissingFork && !wrongTurn) {
+            wrongTurn = await stores.router.runSearch((graph) =>
+              findWrongTurn(graph, guidance.route, main.distanceAlongM),
+            );
+            settings = { ...settings, isMissingFork: wrongTurn !== null };
+          }
+        }
+        if (!settings.isMissingFork) wrongTurn = null;
+        simulator.stepTo(moveOneSecond());
+      }
     },
   };
 }

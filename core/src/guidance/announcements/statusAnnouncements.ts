@@ -146,6 +146,8 @@ export function announceWayToRoute(
   if (reminder && timeSec < reminder.dueAtSec) return unchanged;
   return {
     session: { ...session, offRouteReminder: scheduleReminder(reminder, timeSec) },
-    announcements: [reminder ? { type: 'offRouteReminder', distanceM, direction } : { type: 'offRoute' }],
+    announcements: [
+      reminder ? { type: 'offRouteReminder', distanceM, direction } : { type: 'offRoute' },
+    ],
   };
 }

@@ -33,11 +33,19 @@ export type AwayDisplayState =
 function getConnectorStep(guidance: ConnectorGuidance): ConnectorStep {
   const { connector, session, departure } = guidance;
   if (departure) {
-    return { kind: departure.isBehind ? 'turnBack' : 'departure', bearingDeg: departure.bearingDeg };
+    return {
+      kind: departure.isBehind ? 'turnBack' : 'departure',
+      bearingDeg: departure.bearingDeg,
+    };
   }
   const { maneuver, distanceM, following } = getInstruction(connector.route, session);
   if (maneuver.type === 'arrival') return { kind: 'join', distanceM: getDistanceToJoinM(guidance) };
-  return { kind: 'instruction', maneuver, distanceM, following: following?.type === 'arrival' ? null : following };
+  return {
+    kind: 'instruction',
+    maneuver,
+    distanceM,
+    following: following?.type === 'arrival' ? null : following,
+  };
 }
 
 export function getAwayDisplayState(
@@ -61,10 +69,17 @@ export function getAwayDisplayState(
     }
     case 'distant': {
       const destination = trip ? target : track[0];
-      return { kind: 'distant', destination, distanceM: getDistanceM(rerouting.lastFix.fix, destination) };
+      return {
+        kind: 'distant',
+        destination,
+        distanceM: getDistanceM(rerouting.lastFix.fix, destination),
+      };
     }
     case 'failed':
-      return { ...straightLine, problem: rerouting.isRetracing ? 'noTrack' : rerouting.result.reason };
+      return {
+        ...straightLine,
+        problem: rerouting.isRetracing ? 'noTrack' : rerouting.result.reason,
+      };
     default:
       return { ...straightLine, problem: null };
   }

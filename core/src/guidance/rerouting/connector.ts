@@ -48,9 +48,14 @@ export function* createConnector(
   );
   const lengthM = routeIndex.distancesM[lastIndex];
   yield* loadTiles(graph, listJunctionTiles(track));
-  const { maneuvers, wayRanges } = yield* buildManeuversAndWays(routeIndex, graph.tiles, route.activity);
+  const { maneuvers, wayRanges } = yield* buildManeuversAndWays(
+    routeIndex,
+    graph.tiles,
+    route.activity,
+  );
   const ownManeuvers = maneuvers.filter(
-    ({ type, distanceAlongM }) => type === 'arrival' || distanceAlongM <= lengthM + MANEUVER_OVERLAP_M,
+    ({ type, distanceAlongM }) =>
+      type === 'arrival' || distanceAlongM <= lengthM + MANEUVER_OVERLAP_M,
   );
   return {
     route: createGuidedRoute(routeIndex, route.activity, ownManeuvers, wayRanges),

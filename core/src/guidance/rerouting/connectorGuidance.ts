@@ -34,7 +34,10 @@ export interface ConnectorGuidance {
   firstTurnM: number;
 }
 
-export function getBearingAheadDeg({ connector, session }: Pick<ConnectorGuidance, 'connector' | 'session'>): number {
+export function getBearingAheadDeg({
+  connector,
+  session,
+}: Pick<ConnectorGuidance, 'connector' | 'session'>): number {
   const { routeIndex } = connector.route;
   const { distanceAlongM } = session.progress;
   return getBearingDeg(
@@ -65,7 +68,11 @@ export function trackConnector(
   previous: ConnectorGuidance,
   filteredFix: FilteredFix,
 ): { guidance: ConnectorGuidance; announcements: Announcement[] } {
-  const { session, announcements } = applyFix(previous.connector.route, previous.session, filteredFix);
+  const { session, announcements } = applyFix(
+    previous.connector.route,
+    previous.session,
+    filteredFix,
+  );
   const departure = updateDeparture(previous.departure, session, filteredFix);
   const firstTurnM = departure?.isBehind ? 0 : previous.firstTurnM;
   return {
@@ -78,7 +85,10 @@ export function startConnectorGuidance(connector: Connector): ConnectorGuidance 
   const { routeIndex, decisions } = connector.route;
   // The user is known to be at its start, and it is no round trip even if it ends close by.
   const trip = { joinedAtM: 0, finishM: null, hasDeparted: true };
-  const progress = { ...createProgressState(routeIndex, { distanceAlongM: 0, trip }), trailhead: null };
+  const progress = {
+    ...createProgressState(routeIndex, { distanceAlongM: 0, trip }),
+    trailhead: null,
+  };
   const session = createSession(progress, INITIAL_PACE);
   return {
     connector,

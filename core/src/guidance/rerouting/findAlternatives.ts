@@ -54,7 +54,11 @@ function* findDetourLine(
 ): TileTask<EscapeResult> {
   if (!guidance || !isFollowingLine(guidance)) return { status: 'failed', reason: 'offPath' };
   const closure = yield* findReportedClosure(guidance);
-  const { route, session: { progress }, rerouting } = guidance;
+  const {
+    route,
+    session: { progress },
+    rerouting,
+  } = guidance;
   // The fix itself may lie beyond the start of the closure.
   const from = getSnappedPosition(getActiveLeg(guidance).session.progress) ?? query.from;
   return yield* findDetour(
@@ -75,7 +79,10 @@ function startAt({ lat, lon }: Coordinate, track: Track): Track {
   const first = track.at(0);
   if (!first) return [{ lat, lon }];
   if (getDistanceM({ lat, lon }, first) <= PARAMETERS.offRouteDistanceM) return track;
-  const gap: Track = [{ lat, lon }, { ...first, isAfterBreak: true }];
+  const gap: Track = [
+    { lat, lon },
+    { ...first, isAfterBreak: true },
+  ];
   return gap.concat(track.slice(1));
 }
 
@@ -93,12 +100,19 @@ export function* findAlternatives(
   const retracedTrack = startAt(position, yield* retraceTrack(recordedTrack));
   let trackToWay: Track | undefined;
 
-  function* findEscape(search: (graph: TileGraph, query: PathQuery) => TileTask<EscapeResult>): TileTask<EscapeResult> {
+  function* findEscape(
+    search: (graph: TileGraph, query: PathQuery) => TileTask<EscapeResult>,
+  ): TileTask<EscapeResult> {
     trackToWay ??= yield* findTrackToWay(graph, query, retracedTrack);
     const escape = yield* search(graph, { ...query, from: trackToWay.at(-1) ?? position });
     if (escape.status === 'failed' || trackToWay.length === 0) return escape;
     const lead = yield* matchOwnTrack(graph, trackToWay, activity);
-    return { ...escape, ...lead, track: lead.track.concat(escape.track), ways: lead.ways.concat(escape.ways) };
+    return {
+      ...escape,
+      ...lead,
+      track: lead.track.concat(escape.track),
+      ways: lead.ways.concat(escape.ways),
+    };
   }
 
   const searches: Record<AlternativeKind, () => TileTask<EscapeResult>> = {
@@ -111,6 +125,9 @@ export function* findAlternatives(
   const pace = guidance?.session.pace ?? INITIAL_PACE;
   for (const kind of SEARCH_ORDER.filter((other) => kinds.includes(other))) {
     const line = yield* searches[kind]();
-    onResult(kind, line.status === 'found' ? yield* measureAlternative(line, activity, pace) : line);
+    onResult(
+      kind,
+      line.status === 'found' ? yield* measureAlternative(line, activity, pace) : line,
+    );
   }
 }

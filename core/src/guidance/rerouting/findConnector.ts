@@ -79,7 +79,12 @@ export function* findConnector(
   traveller: Traveller,
 ): TileTask<ConnectorResult> {
   const anchorM = getAnchorM(progress);
-  const joinPoints = selectJoinPoints(route.routeIndex, progress, yield* listRouteNodes(route), anchorM);
+  const joinPoints = selectJoinPoints(
+    route.routeIndex,
+    progress,
+    yield* listRouteNodes(route),
+    anchorM,
+  );
   const straightM = getDistanceM(position, joinPoints.anchor);
   const isOnPaths = isMappedAt(route, anchorM) && !isOnSnow(route.activity);
   const { factor, marginM } = MAX_LENGTHS[isOnPaths ? 'onPaths' : 'offPaths'];
@@ -97,7 +102,11 @@ export function* findConnector(
   });
   if (path.status === 'failed') return path;
   const track = yield* createPathTrack(graph, path);
-  const connector = yield* createConnector(graph, route, { track, leftAtM: anchorM, joinM: path.joinM });
+  const connector = yield* createConnector(graph, route, {
+    track,
+    leftAtM: anchorM,
+    joinM: path.joinM,
+  });
   return { status: 'found', connector };
 }
 
@@ -126,5 +135,9 @@ export function* findRetracingConnector(
     if (pass.offsetM <= SAME_PATH_OFFSET_M) break;
   }
   if (!join) return null;
-  return yield* createConnector(graph, route, { track: track.slice(0, join.index + 1), leftAtM, joinM: join.joinM });
+  return yield* createConnector(graph, route, {
+    track: track.slice(0, join.index + 1),
+    leftAtM,
+    joinM: join.joinM,
+  });
 }

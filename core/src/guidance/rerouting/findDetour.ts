@@ -49,7 +49,10 @@ interface Bypass extends DistanceRange {
 }
 
 /** Returns the stretch that "the path ahead is closed" means at `distanceAlongM`. */
-export function* findClosureAhead(route: GuidedRoute, distanceAlongM: number): SlicedTask<ReportedClosure> {
+export function* findClosureAhead(
+  route: GuidedRoute,
+  distanceAlongM: number,
+): SlicedTask<ReportedClosure> {
   const junctionsM = (yield* listRouteNodes(route))
     .filter((node) => node.isJunction && node.distanceAlongM > distanceAlongM)
     .map((node) => node.distanceAlongM);
@@ -68,7 +71,10 @@ export function* findClosureAhead(route: GuidedRoute, distanceAlongM: number): S
 }
 
 /** Lists where the route runs through one of `lines`, in route order. */
-function listBlockedDistancesM(routeIndex: RouteIndex, lines: PathQuery['blockedLines'] = []): number[] {
+function listBlockedDistancesM(
+  routeIndex: RouteIndex,
+  lines: PathQuery['blockedLines'] = [],
+): number[] {
   return lines
     .flatMap((line) => {
       const index = line.length >> 1;
@@ -80,7 +86,11 @@ function listBlockedDistancesM(routeIndex: RouteIndex, lines: PathQuery['blocked
 }
 
 /** A path that begins by going back along `passedNodes` leaves the route at the last one it meets. */
-function trimBacktracking(path: JoiningPath, passedNodes: readonly RouteNode[], startM: number): Bypass {
+function trimBacktracking(
+  path: JoiningPath,
+  passedNodes: readonly RouteNode[],
+  startM: number,
+): Bypass {
   const distancesM = new Map(passedNodes.map(({ id, distanceAlongM }) => [id, distanceAlongM]));
   let exit = { startM, stepCount: 0 };
   for (const { edge, isForward } of path.steps) {
@@ -88,7 +98,11 @@ function trimBacktracking(path: JoiningPath, passedNodes: readonly RouteNode[], 
     if (nodeM === undefined || nodeM > exit.startM) break;
     exit = { startM: nodeM, stepCount: exit.stepCount + 1 };
   }
-  return { startM: exit.startM, endM: path.joinM, path: { ...path, ...splitPath(path, exit.stepCount)[1] } };
+  return {
+    startM: exit.startM,
+    endM: path.joinM,
+    path: { ...path, ...splitPath(path, exit.stepCount)[1] },
+  };
 }
 
 function sliceWithElevations(routeIndex: RouteIndex, { startM, endM }: DistanceRange): Track {
@@ -99,14 +113,24 @@ function sliceWithElevations(routeIndex: RouteIndex, { startM, endM }: DistanceR
   return points;
 }
 
-function* joinBypasses(graph: TileGraph, route: GuidedRoute, bypasses: Bypass[], finishM: number): TileTask<Detour> {
+function* joinBypasses(
+  graph: TileGraph,
+  route: GuidedRoute,
+  bypasses: Bypass[],
+  finishM: number,
+): TileTask<Detour> {
   const tracks: Track[] = [];
   const edges = [];
   for (const [index, { path, endM }] of bypasses.entries()) {
     const kept = { startM: endM, endM: bypasses.at(index + 1)?.startM ?? finishM };
-    const keptRanges = route.wayRanges.filter((range) => range.endM > kept.startM && range.startM < kept.endM);
+    const keptRanges = route.wayRanges.filter(
+      (range) => range.endM > kept.startM && range.startM < kept.endM,
+    );
     tracks.push(yield* createPathTrack(graph, path), sliceWithElevations(route.routeIndex, kept));
-    edges.push(path.steps.map(({ edge }) => edge), keptRanges.map(({ branch }) => branch.edge));
+    edges.push(
+      path.steps.map(({ edge }) => edge),
+      keptRanges.map(({ branch }) => branch.edge),
+    );
   }
   return {
     status: 'found',
@@ -123,7 +147,11 @@ function* joinBypasses(graph: TileGraph, route: GuidedRoute, bypasses: Bypass[],
 export function* findDetour(
   graph: TileGraph,
   query: PathQuery,
-  { route, progress, openFromM }: { route: GuidedRoute; progress: ProgressState; openFromM: number },
+  {
+    route,
+    progress,
+    openFromM,
+  }: { route: GuidedRoute; progress: ProgressState; openFromM: number },
 ): TileTask<Detour | SearchFailure> {
   const { routeIndex } = route;
   const finishM = getFinishM(routeIndex, progress.trip);
@@ -131,11 +159,15 @@ export function* findDetour(
 
   function findPathFrom(from: Coordinate, minJoinM: number) {
     const openNodes = nodes.filter(({ distanceAlongM }) => distanceAlongM >= minJoinM);
-    return findJoiningPath(graph, { ...query, from }, {
-      ...selectJoinPoints(routeIndex, progress, openNodes, Math.min(minJoinM, finishM)),
-      maxSavingM: MAX_SAVING_M,
-      excursionCostPerM: EXCURSION_COST_PER_M,
-    });
+    return findJoiningPath(
+      graph,
+      { ...query, from },
+      {
+        ...selectJoinPoints(routeIndex, progress, openNodes, Math.min(minJoinM, finishM)),
+        maxSavingM: MAX_SAVING_M,
+        excursionCostPerM: EXCURSION_COST_PER_M,
+      },
+    );
   }
 
   const firstPath = yield* findPathFrom(query.from, openFromM);
@@ -144,8 +176,12 @@ export function* findDetour(
   for (const blockedM of listBlockedDistancesM(routeIndex, query.blockedLines)) {
     const joinM = bypasses[bypasses.length - 1].endM;
     if (blockedM <= joinM || blockedM >= finishM) continue;
-    const passedNodes = nodes.filter((node) => node.distanceAlongM >= joinM && node.distanceAlongM < blockedM);
-    const exit = passedNodes.filter(({ isJunction }) => isJunction).at(-1) ?? getRoutePointAt(routeIndex, joinM);
+    const passedNodes = nodes.filter(
+      (node) => node.distanceAlongM >= joinM && node.distanceAlongM < blockedM,
+    );
+    const exit =
+      passedNodes.filter(({ isJunction }) => isJunction).at(-1) ??
+      getRoutePointAt(routeIndex, joinM);
     const entry = nodes.find((node) => node.isJunction && node.distanceAlongM > blockedM);
     const path = yield* findPathFrom(exit, entry?.distanceAlongM ?? finishM);
     if (path.status === 'failed') return path;

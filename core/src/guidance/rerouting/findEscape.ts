@@ -31,7 +31,11 @@ export type EscapeResult = AlternativeLine | SearchFailure;
 
 function* createLine(graph: TileGraph, result: PathResult<unknown>): TileTask<EscapeResult> {
   if (result.status !== 'found') return createFailure(result);
-  return { status: 'found', track: yield* createPathTrack(graph, result.path), ways: result.path.ways };
+  return {
+    status: 'found',
+    track: yield* createPathTrack(graph, result.path),
+    ways: result.path.ways,
+  };
 }
 
 function describeDestination(target: Landmark | PathEdge): Destination {
@@ -40,17 +44,26 @@ function describeDestination(target: Landmark | PathEdge): Destination {
   return { kind: kind === 'hut' || kind === 'stop' ? kind : 'shelter', name };
 }
 
-function* createNamedLine(graph: TileGraph, result: PathResult<Landmark | PathEdge>): TileTask<EscapeResult> {
+function* createNamedLine(
+  graph: TileGraph,
+  result: PathResult<Landmark | PathEdge>,
+): TileTask<EscapeResult> {
   if (result.status !== 'found') return createFailure(result);
   const line = yield* createLine(graph, result);
-  return line.status === 'found' ? { ...line, destination: describeDestination(result.path.target) } : line;
+  return line.status === 'found'
+    ? { ...line, destination: describeDestination(result.path.target) }
+    : line;
 }
 
 function limitQuery(query: PathQuery): PathQuery {
   return { ...query, maxDistanceM: MAX_ESCAPE_DISTANCES_M[query.rules.profile] };
 }
 
-export function* findWayToPoint(graph: TileGraph, query: PathQuery, { lat, lon }: Coordinate): TileTask<EscapeResult> {
+export function* findWayToPoint(
+  graph: TileGraph,
+  query: PathQuery,
+  { lat, lon }: Coordinate,
+): TileTask<EscapeResult> {
   return yield* createLine(graph, yield* findPath(graph, query, [{ lat, lon }]));
 }
 
@@ -75,7 +88,11 @@ export function* findWayToRoad(graph: TileGraph, query: PathQuery): TileTask<Esc
 }
 
 /** Tells which ways a part of the user's own track lies on. */
-export function* matchOwnTrack(graph: TileGraph, track: Track, activity: Activity): TileTask<AlternativeLine> {
+export function* matchOwnTrack(
+  graph: TileGraph,
+  track: Track,
+  activity: Activity,
+): TileTask<AlternativeLine> {
   const routeIndex = yield* buildRouteIndex(track);
   yield* loadTiles(graph, listJunctionTiles(track));
   const match = yield* matchRoute(routeIndex, graph.tiles, getRoutingProfile(activity));
@@ -85,7 +102,8 @@ export function* matchOwnTrack(graph: TileGraph, track: Track, activity: Activit
     status: 'found',
     track,
     ways: wayRanges.map(({ branch }) => branch.edge.way),
-    hasUnmappedSections: unmappedM >= Math.min(MIN_UNMAPPED_LENGTH_M, routeIndex.totalDistanceM / 2),
+    hasUnmappedSections:
+      unmappedM >= Math.min(MIN_UNMAPPED_LENGTH_M, routeIndex.totalDistanceM / 2),
   };
 }
 
@@ -93,9 +111,15 @@ export function* matchOwnTrack(graph: TileGraph, track: Track, activity: Activit
  * Returns the start of `retracedTrack` up to the first usable way, for a user who is on none. It is
  * the only ground that is known to be passable. It is empty if the user is on a way, or came from none.
  */
-export function* findTrackToWay(graph: TileGraph, query: PathQuery, retracedTrack: Track): TileTask<Track> {
+export function* findTrackToWay(
+  graph: TileGraph,
+  query: PathQuery,
+  retracedTrack: Track,
+): TileTask<Track> {
   function* isAtWay(point: Coordinate, maxOffsetM: number): TileTask<boolean> {
-    const { position } = yield* snapCoordinate(graph, point, maxOffsetM, (branch) => isEdgeUsable(query, branch));
+    const { position } = yield* snapCoordinate(graph, point, maxOffsetM, (branch) =>
+      isEdgeUsable(query, branch),
+    );
     return position !== null;
   }
 

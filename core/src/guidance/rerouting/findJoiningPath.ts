@@ -43,7 +43,10 @@ export function sumLengthsM(steps: readonly PathStep[]): number {
 }
 
 /** Splits a path after `stepCount` steps. */
-export function splitPath({ line, steps }: PathSection, stepCount: number): [PathSection, PathSection] {
+export function splitPath(
+  { line, steps }: PathSection,
+  stepCount: number,
+): [PathSection, PathSection] {
   let remainingM = sumLengthsM(steps.slice(0, stepCount));
   let index = 0;
   for (; remainingM > MIN_STEP_M && index + 1 < line.length; index++) {
@@ -105,7 +108,8 @@ export function* findJoiningPath(
   const destinations: RoutePoint[] = Array.from(passages.values());
   // These two can lie within an edge. Nodes need no snapping, so their tiles stay unread.
   for (const point of [anchor].concat(finish ?? []).filter(isWithin(request.maxSavingM))) {
-    if (yield* run.addTarget({ ...point, terminalCost: getJoinCost(point) })) destinations.push(point);
+    if (yield* run.addTarget({ ...point, terminalCost: getJoinCost(point) }))
+      destinations.push(point);
   }
   if (destinations.length === 0) return createFailure(run.qualifyFailure({ status: 'noWay' }));
   yield 0;

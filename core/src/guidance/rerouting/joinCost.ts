@@ -41,7 +41,8 @@ export function createJoinCost(
     const skippedM = point.distanceAlongM - anchor.distanceAlongM;
     if (skippedM <= 0) return anchorCost - getRouteCost(point.distanceAlongM);
     const directM = Math.min(skippedM, MAX_SINUOSITY * getDistanceM(anchor, point));
-    const savedCost = getRouteCost(anchor.distanceAlongM + Math.min(directM, maxSavingM)) - anchorCost;
+    const savedCost =
+      getRouteCost(anchor.distanceAlongM + Math.min(directM, maxSavingM)) - anchorCost;
     return (skippedM - directM) * excursionCostPerM - savedCost * SAVING_SHARE;
   };
 }

@@ -17,7 +17,10 @@ export function getReroutedRemainder({
   rerouting,
 }: ReroutedGuidance): Remainder & { basis: RemainderBasis } {
   if (rerouting?.result.status === 'distant') {
-    return { ...getRemainderFrom(route, session, session.progress.distanceAlongM), basis: 'routeOnly' };
+    return {
+      ...getRemainderFrom(route, session, session.progress.distanceAlongM),
+      basis: 'routeOnly',
+    };
   }
   if (rerouting?.result.status !== 'found') {
     return { ...getRemainder(route, session), basis: rerouting ? 'straightLine' : 'way' };
@@ -30,6 +33,7 @@ export function getReroutedRemainder({
     basis: 'way',
     distanceM: distanceM + getDistanceToJoinM(guidance),
     ascentM: ascentM + getRemainingAscentM(connectorRoute.routeIndex, fromM),
-    durationSec: durationSec + estimateRemainingSec(connectorRoute.timeProfile, session.pace, fromM, lengthM),
+    durationSec:
+      durationSec + estimateRemainingSec(connectorRoute.timeProfile, session.pace, fromM, lengthM),
   };
 }

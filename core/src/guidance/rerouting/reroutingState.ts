@@ -56,7 +56,13 @@ export function requestSearch(
   changes: Partial<Pick<Rerouting, 'isRetracing'>> = {},
 ): Rerouting | null {
   return (
-    rerouting && { ...rerouting, ...changes, result: { status: 'searching' }, isSearchDue: true, reminder: null }
+    rerouting && {
+      ...rerouting,
+      ...changes,
+      result: { status: 'searching' },
+      isSearchDue: true,
+      reminder: null,
+    }
   );
 }
 

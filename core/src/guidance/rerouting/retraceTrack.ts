@@ -21,7 +21,9 @@ function findIndexAfterLoop(trackIndex: RouteIndex, index: number): number {
     .filter(({ distanceAlongM }) => {
       if (distanceAlongM - distancesM[index] < MIN_LOOP_LENGTH_M) return false;
       const returnEle = getElevationMAt(trackIndex, distanceAlongM);
-      return ele === undefined || returnEle === null || Math.abs(returnEle - ele) <= MAX_LOOP_RISE_M;
+      return (
+        ele === undefined || returnEle === null || Math.abs(returnEle - ele) <= MAX_LOOP_RISE_M
+      );
     })
     .at(-1);
   return lastReturn ? locateValue(distancesM, lastReturn.distanceAlongM).toIndex : index + 1;
@@ -34,7 +36,7 @@ export function* retraceTrack(recordedTrack: Track): SlicedTask<TrackPoint[]> {
   const { track, distancesM } = trackIndex;
   const points: TrackPoint[] = [];
   let checkedM = -Infinity;
-  for (let index = 0; index < track.length; ) {
+  for (let index = 0; index < track.length;) {
     if (points.push(track[index]) % POINTS_PER_SLICE === 0) yield index / track.length;
     if (distancesM[index] - checkedM < CHECK_SPACING_M) {
       index++;

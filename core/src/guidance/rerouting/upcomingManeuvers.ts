@@ -10,19 +10,33 @@ interface UpcomingManeuver {
 }
 
 /** The result always ends with the arrival. */
-function listManeuversAfter(maneuvers: readonly Maneuver[], passedM: number, positionM: number): UpcomingManeuver[] {
+function listManeuversAfter(
+  maneuvers: readonly Maneuver[],
+  passedM: number,
+  positionM: number,
+): UpcomingManeuver[] {
   return maneuvers
     .slice(Math.min(findManeuverIndexAfter(maneuvers, passedM), maneuvers.length - 1))
     .map((maneuver) => ({ maneuver, distanceM: maneuver.distanceAlongM - positionM }));
 }
 
 /** Lists the maneuvers up to the destination: those of the connector, and then those of the route. */
-export function listUpcomingManeuvers({ route, session, rerouting }: ReroutedGuidance): UpcomingManeuver[] {
+export function listUpcomingManeuvers({
+  route,
+  session,
+  rerouting,
+}: ReroutedGuidance): UpcomingManeuver[] {
   const guidance = getConnectorGuidance(rerouting);
   const { passedM, progress } = guidance?.session ?? session;
   if (!guidance) return listManeuversAfter(route.maneuvers, passedM, progress.distanceAlongM);
   const { route: connectorRoute, joinM } = guidance.connector;
   return listManeuversAfter(connectorRoute.maneuvers, passedM, progress.distanceAlongM)
     .slice(0, -1)
-    .concat(listManeuversAfter(route.maneuvers, joinM + MANEUVER_OVERLAP_M, joinM - getDistanceToJoinM(guidance)));
+    .concat(
+      listManeuversAfter(
+        route.maneuvers,
+        joinM + MANEUVER_OVERLAP_M,
+        joinM - getDistanceToJoinM(guidance),
+      ),
+    );
 }

@@ -33,14 +33,20 @@ const MAX_OFF_ROUTE_DISTANCE_M = 10_000;
 /** A connector may lead this much further away before the user counts as distant again. */
 const DISTANT_HYSTERESIS_FACTOR = 1.5;
 /** A search is repeated after this move or this time. One that finds no way has visited every path. */
-const RETRY_INTERVALS: Record<FailureReason | 'abandoned', { distanceM: number; durationSec: number }> = {
+const RETRY_INTERVALS: Record<
+  FailureReason | 'abandoned',
+  { distanceM: number; durationSec: number }
+> = {
   abandoned: { distanceM: 20, durationSec: 30 },
   offPath: { distanceM: 20, durationSec: 60 },
   noWay: { distanceM: 100, durationSec: 600 },
   noData: { distanceM: 100, durationSec: 600 },
 };
 
-function describeConnector(guidance: ConnectorGuidance, { lastFix, reminder }: Rerouting): Announcement {
+function describeConnector(
+  guidance: ConnectorGuidance,
+  { lastFix, reminder }: Rerouting,
+): Announcement {
   const { skippedLandmarks, hasUnknownAccess } = guidance.connector;
   return {
     type: 'connector',
@@ -89,20 +95,27 @@ function advanceConnector(rerouting: Rerouting): ReroutingUpdate & { rerouting: 
 
 function isRetryDue({ result, lastFix, resultFix }: Rerouting): boolean {
   if (result.status === 'searching' || result.status === 'distant') return true;
-  if (result.status === 'found' && result.guidance.session.progress.status === 'onRoute') return false;
-  const { distanceM, durationSec } = RETRY_INTERVALS[result.status === 'found' ? 'abandoned' : result.reason];
+  if (result.status === 'found' && result.guidance.session.progress.status === 'onRoute')
+    return false;
+  const { distanceM, durationSec } =
+    RETRY_INTERVALS[result.status === 'found' ? 'abandoned' : result.reason];
   return (
     getDistanceM(resultFix.fix, lastFix.fix) >= distanceM ||
     lastFix.timeSec - resultFix.timeSec >= durationSec
   );
 }
 
-function scheduleSearch({ route, session: { progress } }: Omit<ReroutedGuidance, 'rerouting'>, rerouting: Rerouting): Rerouting | null {
+function scheduleSearch(
+  { route, session: { progress } }: Omit<ReroutedGuidance, 'rerouting'>,
+  rerouting: Rerouting,
+): Rerouting | null {
   const way = getWayToRoute(progress);
   const isInGap = progress.status === 'approaching' && progress.trip !== null;
   if (!way || isInGap) return null;
   const { status } = rerouting.result;
-  const maxDistanceM = progress.trip ? MAX_OFF_ROUTE_DISTANCE_M : MAX_APPROACH_DISTANCES_M[route.profile];
+  const maxDistanceM = progress.trip
+    ? MAX_OFF_ROUTE_DISTANCE_M
+    : MAX_APPROACH_DISTANCES_M[route.profile];
   if (way.distanceM > maxDistanceM * (status === 'found' ? DISTANT_HYSTERESIS_FACTOR : 1)) {
     return { ...rerouting, result: { status: 'distant' }, isSearchDue: false };
   }
@@ -110,7 +123,12 @@ function scheduleSearch({ route, session: { progress } }: Omit<ReroutedGuidance,
 }
 
 /** Applies the fix of a user who has completed a connector to the route's session. */
-function applyFixAtJoin(route: GuidedRoute, session: Session, filteredFix: FilteredFix, joinM: number): SessionUpdate {
+function applyFixAtJoin(
+  route: GuidedRoute,
+  session: Session,
+  filteredFix: FilteredFix,
+  joinM: number,
+): SessionUpdate {
   // The route may pass the join several times.
   const progress = { ...session.progress, matcher: resetMatcher(session.progress.matcher, joinM) };
   // The course lags behind the turn that the user has just made, so left and right would mislead.
@@ -146,19 +164,34 @@ export function applyFixWithRerouting(
   const connectorStatus = guidance && getConnectorStatus(guidance);
   if (connectorStatus === 'following') return { ...advanced, session };
 
-  const update = guidance && connectorStatus === 'completed' ? applyFixAtJoin(route, session, filteredFix, guidance.connector.joinM) : applyFix(route, session, filteredFix);
+  const update =
+    guidance && connectorStatus === 'completed'
+      ? applyFixAtJoin(route, session, filteredFix, guidance.connector.joinM)
+      : applyFix(route, session, filteredFix);
   const rerouting = scheduleSearch({ route, session: update.session }, advanced.rerouting);
   if (!rerouting) return { ...update, rerouting };
   const announcements = update.announcements.filter((entry) => !isSuperseded(entry, rerouting));
   return { ...update, rerouting, announcements: announcements.concat(advanced.announcements) };
 }
 
-function announceFailure({ progress }: Session, { result, lastFix }: Rerouting, reason: FailureReason): Announcement[] {
+function announceFailure(
+  { progress }: Session,
+  { result, lastFix }: Rerouting,
+  reason: FailureReason,
+): Announcement[] {
   const way = getWayToRoute(progress);
-  const isNews = result.status === 'searching' || (result.status === 'found' && hasTakenTurn(result.guidance));
+  const isNews =
+    result.status === 'searching' || (result.status === 'found' && hasTakenTurn(result.guidance));
   if (!way || !isNews) return [];
-  const position = { distanceM: way.distanceM, direction: getDirection(lastFix.motion, way.bearingDeg) };
-  return [progress.trip ? { type: 'noConnector', reason, ...position } : { type: 'approaching', ...position }];
+  const position = {
+    distanceM: way.distanceM,
+    direction: getDirection(lastFix.motion, way.bearingDeg),
+  };
+  return [
+    progress.trip
+      ? { type: 'noConnector', reason, ...position }
+      : { type: 'approaching', ...position },
+  ];
 }
 
 /** Takes the result of the search that `isSearchDue` asked for. */
@@ -169,7 +202,10 @@ export function applySearchResult(
   if (!previous?.isSearchDue) return { rerouting: previous, announcements: [] };
   const rerouting = { ...previous, resultFix: previous.lastFix, isSearchDue: false };
   if (result.status === 'failed') {
-    return { rerouting: { ...rerouting, result }, announcements: announceFailure(session, previous, result.reason) };
+    return {
+      rerouting: { ...rerouting, result },
+      announcements: announceFailure(session, previous, result.reason),
+    };
   }
   const guidance = startConnectorGuidance(result.connector);
   return advanceConnector({ ...rerouting, result: { status: 'found', guidance, isMuted: true } });

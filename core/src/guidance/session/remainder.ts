@@ -43,6 +43,7 @@ export function getRemainder(route: GuidedRoute, session: PacedProgress): Remain
   return {
     distanceM: remainder.distanceM + way.distanceM,
     ascentM: remainder.ascentM + Math.max(0, way.riseM),
-    durationSec: remainder.durationSec + estimateOffRouteSec(route.activity, pace, way.distanceM, way.riseM),
+    durationSec:
+      remainder.durationSec + estimateOffRouteSec(route.activity, pace, way.distanceM, way.riseM),
   };
 }

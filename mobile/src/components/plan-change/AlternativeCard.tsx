@@ -1,5 +1,9 @@
 import { isHazard } from '@forcella/core/analysis/hazard';
-import type { Alternative, AlternativeKind, AlternativeResult } from '@forcella/core/guidance/rerouting/alternative';
+import type {
+  Alternative,
+  AlternativeKind,
+  AlternativeResult,
+} from '@forcella/core/guidance/rerouting/alternative';
 import {
   mdiBus,
   mdiCheckCircle,
@@ -29,16 +33,22 @@ const ICONS: Record<AlternativeKind, string> = {
   road: mdiBus,
 };
 
-function formatDifficulty(t: TFunction, { hardestGrade, hasUngradedSections, hasUnmappedSections }: Alternative): string {
+function formatDifficulty(
+  t: TFunction,
+  { hardestGrade, hasUngradedSections, hasUnmappedSections }: Alternative,
+): string {
   const doubt = hasUnmappedSections ? 'offPath' : hasUngradedSections && 'ungraded';
   if (!hardestGrade) return t(doubt ? `analysis.summary.part.${doubt}` : 'analysis.summary.roads');
-  return t(`analysis.summary.grade.${doubt || 'certain'}`, { grade: formatDifficultyClass(t, hardestGrade) });
+  return t(`analysis.summary.grade.${doubt || 'certain'}`, {
+    grade: formatDifficultyClass(t, hardestGrade),
+  });
 }
 
 function AlternativeDetails({ alternative }: { alternative: Alternative }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { distanceM, ascentM, durationSec, elevationCoverage, destination, hardestGrade } = alternative;
+  const { distanceM, ascentM, durationSec, elevationCoverage, destination, hardestGrade } =
+    alternative;
   const distance = formatter.formatDistance(distanceM);
   const ascent = formatClimb(formatter, ascentM, elevationCoverage);
   const duration = markAsMinimum(formatter.formatDuration(durationSec), elevationCoverage);
@@ -61,9 +71,14 @@ function AlternativeDetails({ alternative }: { alternative: Alternative }) {
   );
 }
 
-function formatStatus(t: TFunction, result: Exclude<AlternativeResult, Alternative> | undefined): string {
+function formatStatus(
+  t: TFunction,
+  result: Exclude<AlternativeResult, Alternative> | undefined,
+): string {
   if (!result) return t('rerouting.plan.searching');
-  return result.status === 'reached' ? t('rerouting.plan.reached') : t(`rerouting.problem.${result.reason}`);
+  return result.status === 'reached'
+    ? t('rerouting.plan.reached')
+    : t(`rerouting.problem.${result.reason}`);
 }
 
 interface AlternativeCardProps {
@@ -80,7 +95,11 @@ export function AlternativeCard({ kind, result, isSelected, onSelect }: Alternat
   const isFound = result?.status === 'found';
   const content = (
     <>
-      <Icon path={isSelected ? mdiCheckCircle : ICONS[kind]} size={32} color={isFound ? 'secondary' : 'textMuted'} />
+      <Icon
+        path={isSelected ? mdiCheckCircle : ICONS[kind]}
+        size={32}
+        color={isFound ? 'secondary' : 'textMuted'}
+      />
       <View style={styles.texts}>
         <AppText color={isFound ? 'text' : 'textMuted'} style={styles.title}>
           {t(`rerouting.plan.kind.${kind}`)}
@@ -103,7 +122,12 @@ export function AlternativeCard({ kind, result, isSelected, onSelect }: Alternat
     );
   }
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={[styles.card, isSelected ? styles.selected : styles.found]}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onSelect}
+      style={[styles.card, isSelected ? styles.selected : styles.found]}
+    >
       {content}
     </Touchable>
   );

@@ -12,7 +12,11 @@ import { PlanChangeSheet } from './PlanChangeSheet';
 export function PlanChangeButton({ fix, isIconOnly }: { fix: Fix | null; isIconOnly?: boolean }) {
   const { t } = useTranslation();
   const [openedAtFix, setOpenedAtFix] = useState<Fix | null>(null);
-  const props = { icon: mdiSignDirection, label: t('rerouting.plan.title'), onPress: () => setOpenedAtFix(fix) };
+  const props = {
+    icon: mdiSignDirection,
+    label: t('rerouting.plan.title'),
+    onPress: () => setOpenedAtFix(fix),
+  };
   return (
     <>
       {fix && isIconOnly && <IconButton {...props} variant="floating" />}

@@ -55,16 +55,28 @@ export function PlanChangeSheet({ fix, onClose }: PlanChangeSheetProps) {
       }
     >
       {hasFailed && (
-        <Notice tone="danger" message={t('rerouting.plan.failed')} action={{ label: t('common.retry'), onPress: repeatSearch }} />
+        <Notice
+          tone="danger"
+          message={t('rerouting.plan.failed')}
+          action={{ label: t('common.retry'), onPress: repeatSearch }}
+        />
       )}
       {planChange.isOnSnow && <Notice tone="warning" message={t('rerouting.plan.onSnow')} />}
       {isPathBlocked && <Notice message={t('rerouting.plan.blocked')} />}
       <View role="radiogroup" aria-label={t('rerouting.plan.title')} style={styles.cards}>
         {planChange.kinds.map((kind) => (
-          <AlternativeCard key={kind} kind={kind} result={results[kind]} isSelected={kind === selectedKind} onSelect={() => setSelectedKind(kind)} />
+          <AlternativeCard
+            key={kind}
+            kind={kind}
+            result={results[kind]}
+            isSelected={kind === selectedKind}
+            onSelect={() => setSelectedKind(kind)}
+          />
         ))}
       </View>
-      {isBlockOffered && <Button variant="secondary" label={t('rerouting.plan.block')} onPress={block.run} />}
+      {isBlockOffered && (
+        <Button variant="secondary" label={t('rerouting.plan.block')} onPress={block.run} />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,7 @@
-import type { AlternativeKind, AlternativeResult } from '@forcella/core/guidance/rerouting/alternative';
+import type {
+  AlternativeKind,
+  AlternativeResult,
+} from '@forcella/core/guidance/rerouting/alternative';
 import type { Fix } from '@forcella/core/model/fix';
 import { useEffect, useState } from 'react';
 import { useServices, useStores } from '../../context/AppContext';

@@ -10,9 +10,12 @@ export const rerouting: typeof english = {
       unknown: 'Starte Richtung {{compass}}.',
     },
     length: 'Noch {{distance}} Weg bis zur Route.',
-    offPath: 'Hier gibt es keinen geeigneten Weg. {{position}} Sicherer ist es auf deiner eigenen Spur zurück.',
-    noWay: 'Kein geeigneter Weg führt zurück. {{position}} Sicherer ist es auf deiner eigenen Spur zurück.',
-    noData: 'Für einen Rückweg fehlen die Wegdaten. {{position}} Sicherer ist es auf deiner eigenen Spur zurück.',
+    offPath:
+      'Hier gibt es keinen geeigneten Weg. {{position}} Sicherer ist es auf deiner eigenen Spur zurück.',
+    noWay:
+      'Kein geeigneter Weg führt zurück. {{position}} Sicherer ist es auf deiner eigenen Spur zurück.',
+    noData:
+      'Für einen Rückweg fehlen die Wegdaten. {{position}} Sicherer ist es auf deiner eigenen Spur zurück.',
   },
   status: {
     turnBack: 'Umkehren',
@@ -49,7 +52,8 @@ export const rerouting: typeof english = {
     failed: 'Die Suche ist fehlgeschlagen.',
     block: 'Weg vor mir meiden',
     blocked: 'Alle Vorschläge meiden jetzt den Weg vor dir.',
-    onSnow: 'Auf Ski folgen die Vorschläge nur deiner Spur, Forstwegen und Straßen. Beurteile die Lawinengefahr selbst.',
+    onSnow:
+      'Auf Ski folgen die Vorschläge nur deiner Spur, Forstwegen und Straßen. Beurteile die Lawinengefahr selbst.',
     accept: 'Diesen Weg nehmen',
     startName: 'Zurück zum Start',
     namedStop: 'Haltestelle {{name}}',

@@ -10,7 +10,8 @@ export const rerouting = {
     length: 'The way to the route is {{distance}} long.',
     offPath: 'There is no suitable path here. {{position}} It is safer to retrace your own track.',
     noWay: 'No suitable path leads back. {{position}} It is safer to retrace your own track.',
-    noData: 'There is no path data for a way back. {{position}} It is safer to retrace your own track.',
+    noData:
+      'There is no path data for a way back. {{position}} It is safer to retrace your own track.',
   },
   status: {
     turnBack: 'Turn back',
@@ -47,7 +48,8 @@ export const rerouting = {
     failed: 'The search failed.',
     block: 'Avoid the path ahead',
     blocked: 'All choices now avoid the path ahead.',
-    onSnow: 'On skis, these follow only your own track, forest tracks and roads. Judge the avalanche danger yourself.',
+    onSnow:
+      'On skis, these follow only your own track, forest tracks and roads. Judge the avalanche danger yourself.',
     accept: 'Go this way',
     startName: 'Back to the start',
     namedStop: '{{name}} stop',

@@ -129,7 +129,9 @@ export function formatAnnouncement(localization: Localization, announcement: Ann
       );
       if (announcement.type === 'noConnector')
         return t(`rerouting.speech.${announcement.reason}`, { position });
-      return announcement.type === 'approaching' ? position : `${t('guidance.speech.offRouteReminder')} ${position}`;
+      return announcement.type === 'approaching'
+        ? position
+        : `${t('guidance.speech.offRouteReminder')} ${position}`;
     }
     case 'joined':
     case 'rejoined':

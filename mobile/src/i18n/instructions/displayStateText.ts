@@ -21,13 +21,18 @@ type TextTools = Pick<Localization, 't' | 'formatter'>;
 function formatStep({ t, formatter }: TextTools, step: ConnectorStep): DisplayStateText {
   if (step.kind === 'turnBack') return { title: t('rerouting.status.turnBack') };
   if (step.kind === 'departure') {
-    return { title: t('rerouting.status.departure', { compass: formatCompassPoint(t, step.bearingDeg) }) };
+    return {
+      title: t('rerouting.status.departure', { compass: formatCompassPoint(t, step.bearingDeg) }),
+    };
   }
   const distance =
     step.distanceM < MIN_SHOWN_DISTANCE_M
       ? t('guidance.status.now')
       : formatRoundedDistance(formatter, step.distanceM);
-  return { distance, title: step.kind === 'join' ? t('rerouting.status.join') : formatManeuver(t, step.maneuver) };
+  return {
+    distance,
+    title: step.kind === 'join' ? t('rerouting.status.join') : formatManeuver(t, step.maneuver),
+  };
 }
 
 export function formatDisplayState(
@@ -40,13 +45,18 @@ export function formatDisplayState(
     case 'connecting':
     case 'returning': {
       const distance = formatRoundedDistance(formatter, displayState.distanceM);
-      const lines = [t(`rerouting.status.${displayState.kind}`, { distance }), ...listCaveats(t, displayState)];
+      const lines = [
+        t(`rerouting.status.${displayState.kind}`, { distance }),
+        ...listCaveats(t, displayState),
+      ];
       return { ...formatStep({ t, formatter }, displayState.step), hint: lines.join('\n') };
     }
     case 'approaching':
     case 'offRoute': {
       const { kind, distanceM, bearingDeg, problem } = displayState;
-      const direction = t('rerouting.status.straightLine', { compass: formatCompassPoint(t, bearingDeg) });
+      const direction = t('rerouting.status.straightLine', {
+        compass: formatCompassPoint(t, bearingDeg),
+      });
       return {
         distance: formatRoundedDistance(formatter, distanceM),
         title: t(`guidance.status.${kind}`),

@@ -8,10 +8,14 @@ import { formatSpokenDistance } from './distanceText';
 /** Returns one sentence for each thing that the user has to know before taking a way. */
 export function listCaveats(
   t: TFunction,
-  { skippedLandmarks = [], hasUnknownAccess }: Pick<Alternative, 'skippedLandmarks' | 'hasUnknownAccess'>,
+  {
+    skippedLandmarks = [],
+    hasUnknownAccess,
+  }: Pick<Alternative, 'skippedLandmarks' | 'hasUnknownAccess'>,
 ): string[] {
   const caveats: string[] = [];
-  if (skippedLandmarks.length > 0) caveats.push(t('rerouting.skips', { names: skippedLandmarks.join(', ') }));
+  if (skippedLandmarks.length > 0)
+    caveats.push(t('rerouting.skips', { names: skippedLandmarks.join(', ') }));
   if (hasUnknownAccess) caveats.push(t('rerouting.oldData'));
   return caveats;
 }
@@ -22,10 +26,17 @@ function formatDeparture(t: TFunction, { isBehind, direction }: ConnectorAnnounc
   return t(`rerouting.speech.departure.${isBehind ? 'behind' : course}`, { compass });
 }
 
-export function formatConnector(localization: Localization, announcement: ConnectorAnnouncement): string {
+export function formatConnector(
+  localization: Localization,
+  announcement: ConnectorAnnouncement,
+): string {
   const { t } = localization;
   const distance = formatSpokenDistance(localization, announcement.distanceM);
-  return [formatDeparture(t, announcement), t('rerouting.speech.length', { distance }), ...listCaveats(t, announcement)].join(' ');
+  return [
+    formatDeparture(t, announcement),
+    t('rerouting.speech.length', { distance }),
+    ...listCaveats(t, announcement),
+  ].join(' ');
 }
 
 /** An alternative with no `destination` leads to the start. */

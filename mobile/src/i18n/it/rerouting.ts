@@ -11,8 +11,10 @@ export const rerouting: typeof english = {
     },
     length: 'Ancora {{distance}} per raggiungere il percorso.',
     offPath: 'Qui non c’è un sentiero adatto. {{position}} È più sicuro tornare sui tuoi passi.',
-    noWay: 'Nessun sentiero adatto riporta al percorso. {{position}} È più sicuro tornare sui tuoi passi.',
-    noData: 'Mancano i dati dei sentieri per il rientro. {{position}} È più sicuro tornare sui tuoi passi.',
+    noWay:
+      'Nessun sentiero adatto riporta al percorso. {{position}} È più sicuro tornare sui tuoi passi.',
+    noData:
+      'Mancano i dati dei sentieri per il rientro. {{position}} È più sicuro tornare sui tuoi passi.',
   },
   status: {
     turnBack: 'Torna indietro',
@@ -49,7 +51,8 @@ export const rerouting: typeof english = {
     failed: 'La ricerca non è riuscita.',
     block: 'Evita il tratto davanti a me',
     blocked: 'Ora tutte le proposte evitano il tratto davanti a te.',
-    onSnow: 'Con gli sci le proposte seguono solo la tua traccia, forestali e strade. Valuta tu il pericolo di valanghe.',
+    onSnow:
+      'Con gli sci le proposte seguono solo la tua traccia, forestali e strade. Valuta tu il pericolo di valanghe.',
     accept: 'Prendi questa via',
     startName: 'Ritorno alla partenza',
     namedStop: 'Fermata {{name}}',

@@ -59,7 +59,7 @@ function RunningGuidance({ guidance, displayState }: GuidanceView) {
         <MapControls
           camera={camera}
           guidance={guidance}
- displayState={displayState}
+          displayState={displayState}
           onLayout={handleVisibleLayout}
         />
         <View

@@ -16,7 +16,9 @@ export const phoneDeviceService: DeviceService = {
   getMapsUrl({ lat, lon }) {
     const point = `${lat.toFixed(6)},${lon.toFixed(6)}`;
     // Without `q`, Android's maps apps only centre the map and offer no directions.
-    return Platform.OS === 'ios' ? `https://maps.apple.com/?daddr=${point}` : `geo:${point}?q=${point}`;
+    return Platform.OS === 'ios'
+      ? `https://maps.apple.com/?daddr=${point}`
+      : `geo:${point}?q=${point}`;
   },
   copyText: (text) => Clipboard.setString(text),
 };

@@ -129,7 +129,8 @@ export function createGuidanceStore({
     const route = await builder.buildRoute(isReversed);
     if (nextBuilder !== builder) return;
     const previous = getState();
-    const isSameActivity = previous.status === 'active' && previous.target.activity === target.activity;
+    const isSameActivity =
+      previous.status === 'active' && previous.target.activity === target.activity;
     const { session, announcements } = checkpoint
       ? resumeSession(route, checkpoint)
       : startSession(route, isSameActivity ? previous.session.pace : undefined);

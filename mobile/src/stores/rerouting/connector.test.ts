@@ -16,7 +16,10 @@ describe('after a missed fork', () => {
   it('says to turn back, right after the warning', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
     await app.walk(MISSED_FORK);
-    expect(app.getSpokenTexts().slice(-2)).toEqual(['You have left the route.', 'Turn back. The way to the route is 60 metres long.']);
+    expect(app.getSpokenTexts().slice(-2)).toEqual([
+      'You have left the route.',
+      'Turn back. The way to the route is 60 metres long.',
+    ]);
     expect(app.services.foregroundService.getNotification().title).toBe('Turn back');
   });
 
@@ -30,7 +33,10 @@ describe('after a missed fork', () => {
   it('leads all the way to a shallow fork', async () => {
     const app = await startNetworkGuidance('0,0 0,1200', ['0,0 0,300 0,1200', '0,300 150,900']);
     await app.walk('0,0 0,300 60,540 15,360');
-    expect(app.getBanner()).toMatchObject({ kind: 'returning', step: { maneuver: { sharpness: 'sharp' } } });
+    expect(app.getBanner()).toMatchObject({
+      kind: 'returning',
+      step: { maneuver: { sharpness: 'sharp' } },
+    });
   });
 
   it('lists the turn onto the route before the route’s own maneuvers', async () => {
@@ -52,7 +58,9 @@ describe('further on', () => {
   });
 
   it('says which summit that skips', async () => {
-    const app = await startNetworkGuidance(ROUTE, WAYS, { landmarks: [createLandmark('peak', 'Kofel', '600,300')] });
+    const app = await startNetworkGuidance(ROUTE, WAYS, {
+      landmarks: [createLandmark('peak', 'Kofel', '600,300')],
+    });
     await app.walk('0,0 0,900 100,900');
     expect(app.getSpeech()).toContain('This skips Kofel.');
   });
@@ -96,10 +104,25 @@ describe('the limit', () => {
   it.each([
     ['is the default', [ROUTE, alpinePath], {}, 'offRoute'],
     ['rises to the user’s', [ROUTE, alpinePath], { limit: 'T4' }, 'returning'],
-    ['rises to the route’s hardest section', [{ points: ROUTE, sacGrade: 4 }, alpinePath], {}, 'returning'],
-    ['does not rise for a via ferrata', [{ points: ROUTE, isViaFerrata: true }, alpinePath], {}, 'offRoute'],
+    [
+      'rises to the route’s hardest section',
+      [{ points: ROUTE, sacGrade: 4 }, alpinePath],
+      {},
+      'returning',
+    ],
+    [
+      'does not rise for a via ferrata',
+      [{ points: ROUTE, isViaFerrata: true }, alpinePath],
+      {},
+      'offRoute',
+    ],
     ['admits no trail on skis', WAYS, { activity: 'skiTouring' }, 'offRoute'],
-    ['admits a forest track on skis', [ROUTE, { points: SIDE_PATH, kind: 'track' }], { activity: 'skiTouring' }, 'returning'],
+    [
+      'admits a forest track on skis',
+      [ROUTE, { points: SIDE_PATH, kind: 'track' }],
+      { activity: 'skiTouring' },
+      'returning',
+    ],
   ])('%s', async (_, ways, target, expected) => {
     const app = await startNetworkGuidance(ROUTE, ways, { target });
     await app.walk(MISSED_FORK);
@@ -127,7 +150,9 @@ describe('with no way', () => {
     app.stores.rerouting.retraceToRoute();
     await flushPromises();
     await app.walk('200,500 0,500 0,300 50,300');
-    expect(app.getSpeech()).toMatch(/Turn back\. The way to the route is 400 metres long.*turn left.*back on the route/);
+    expect(app.getSpeech()).toMatch(
+      /Turn back\. The way to the route is 400 metres long.*turn left.*back on the route/,
+    );
   });
 
   it('finds one as soon as the user reaches a path', async () => {
@@ -145,16 +170,25 @@ describe('with no way', () => {
 
 describe('before the start', () => {
   it('guides to the route along paths', async () => {
-    const app = await startNetworkGuidance(ROUTE, [ROUTE, '-400,0 -400,-300 0,-300 0,0', '-400,-300 -400,-900']);
+    const app = await startNetworkGuidance(ROUTE, [
+      ROUTE,
+      '-400,0 -400,-300 0,-300 0,0',
+      '-400,-300 -400,-900',
+    ]);
     await app.walk('-400,0 -400,-300 0,-300 0,30');
-    expect(app.getSpeech()).toMatch(/The way to the route is one kilometre long.*turn left.*You are on the route/);
+    expect(app.getSpeech()).toMatch(
+      /The way to the route is one kilometre long.*turn left.*You are on the route/,
+    );
   });
 
   it('offers the trailhead, and no time of arrival, from far away', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
     await app.walk('0,40000 0,40010');
     expect(app.getBanner()).toMatchObject({ kind: 'distant', destination: createPoint([0, 0]) });
-    expect(getRemainder(app)).toMatchObject({ basis: 'routeOnly', distanceM: expect.closeTo(2100, -1) });
+    expect(getRemainder(app)).toMatchObject({
+      basis: 'routeOnly',
+      distanceM: expect.closeTo(2100, -1),
+    });
     expect(app.services.foregroundService.getNotification().body).not.toContain('arrival');
   });
 });

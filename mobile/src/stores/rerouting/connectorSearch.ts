@@ -5,7 +5,10 @@ import {
   isMappedAt,
   type ConnectorResult,
 } from '@forcella/core/guidance/rerouting/findConnector';
-import { retryFailedSearch, type Rerouting } from '@forcella/core/guidance/rerouting/reroutingState';
+import {
+  retryFailedSearch,
+  type Rerouting,
+} from '@forcella/core/guidance/rerouting/reroutingState';
 import type { Traveller } from '@forcella/core/guidance/rerouting/searchRules';
 import { applySearchResult } from '@forcella/core/guidance/rerouting/updateRerouting';
 import type { TileGraph } from '@forcella/core/routing/tileGraph';
@@ -54,17 +57,26 @@ export function connectConnectorSearch({
 
   /** A result is dropped when one of these has changed during its search. */
   function listInputs({ id, isReversed, rerouting }: ActiveGuidance): unknown[] {
-    return [id, isReversed, rerouting?.resultFix, rerouting?.isRetracing, context.getState().blockedLines];
+    return [
+      id,
+      isReversed,
+      rerouting?.resultFix,
+      rerouting?.isRetracing,
+      context.getState().blockedLines,
+    ];
   }
 
   async function runDueSearch(): Promise<void> {
     const state = guidance.getState();
     if (isSearching || state.status !== 'active' || !state.rerouting?.isSearchDue) return;
-    if (state.isLoadingTiles && !isMappedAt(state.route, getAnchorM(state.session.progress))) return;
+    if (state.isLoadingTiles && !isMappedAt(state.route, getAnchorM(state.session.progress)))
+      return;
     const { rerouting } = state;
     const inputs = listInputs(state);
     isSearching = true;
-    const result = await errorLog.runBestEffort('rerouting.search', () => searchConnector(state, rerouting));
+    const result = await errorLog.runBestEffort('rerouting.search', () =>
+      searchConnector(state, rerouting),
+    );
     isSearching = false;
     guidance.updateRerouting((current) =>
       listInputs(current).every((input, index) => input === inputs[index])
@@ -75,6 +87,7 @@ export function connectConnectorSearch({
 
   guidance.subscribe(() => void runDueSearch());
   connectivity.subscribe((isOnline) => {
-    if (isOnline) guidance.updateRerouting(({ rerouting }) => ({ rerouting: retryFailedSearch(rerouting) }));
+    if (isOnline)
+      guidance.updateRerouting(({ rerouting }) => ({ rerouting: retryFailedSearch(rerouting) }));
   });
 }

@@ -35,7 +35,12 @@ interface OutingContextDependencies {
   recording: RecordingStore;
 }
 
-export function createOutingContext({ services, storage, guidance, recording }: OutingContextDependencies): OutingContext {
+export function createOutingContext({
+  services,
+  storage,
+  guidance,
+  recording,
+}: OutingContextDependencies): OutingContext {
   const store = createPreferenceStore(storage, CONTEXT_KEY, EMPTY_CONTEXT);
   const getOutingId = () => recording.getState().session?.id ?? null;
 
@@ -58,7 +63,11 @@ export function createOutingContext({ services, storage, guidance, recording }: 
     const hasJoined = state.session.progress.trip !== null;
     if (startPointIndex === null && hasJoined) {
       updateContext({ startPointIndex: Math.max(0, session.pointCount - 1) });
-    } else if (startPointIndex === 0 && session.pointCount <= 1 && state.rerouting?.result.status === 'distant') {
+    } else if (
+      startPointIndex === 0 &&
+      session.pointCount <= 1 &&
+      state.rerouting?.result.status === 'distant'
+    ) {
       updateContext({ startPointIndex: null });
     }
   });
@@ -67,7 +76,8 @@ export function createOutingContext({ services, storage, guidance, recording }: 
     getState: store.getState,
     subscribe: store.subscribe,
     load: store.load,
-    addBlockedLine: (line) => updateContext({ blockedLines: [...store.getState().blockedLines, line] }),
+    addBlockedLine: (line) =>
+      updateContext({ blockedLines: [...store.getState().blockedLines, line] }),
     getTrackFromStart: () => recording.getTrack().slice(store.getState().startPointIndex ?? 0),
   };
 }

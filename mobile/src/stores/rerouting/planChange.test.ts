@@ -32,7 +32,9 @@ describe('a detour', () => {
 
   it('avoids the closure on the return of an out-and-back too', async () => {
     const app = await walkTo('0,500', { route: '0,0 0,1500 0,0' });
-    expect(await app.findAlternative('detour')).toMatchObject({ distanceM: expectDistance(1800 + 1900) });
+    expect(await app.findAlternative('detour')).toMatchObject({
+      distanceM: expectDistance(1800 + 1900),
+    });
   });
 
   it('names the hut that it skips', async () => {
@@ -42,7 +44,9 @@ describe('a detour', () => {
 
   it('avoids a closure on the way back to the route', async () => {
     const app = await walkTo('0,300 200,300 200,800');
-    expect(await app.findAlternative('detour')).toMatchObject({ distanceM: expectDistance(700 + 1200) });
+    expect(await app.findAlternative('detour')).toMatchObject({
+      distanceM: expectDistance(700 + 1200),
+    });
   });
 
   it('uses no forbidden way', async () => {
@@ -62,7 +66,10 @@ describe('a detour', () => {
     await app.changePlan('detour');
     const resumed = await app.killAndResume();
     await resumed.walk('0,500 0,300 200,300');
-    expect(resumed.stores.guidance.getState().session.progress).toMatchObject({ status: 'onRoute', distanceAlongM: expectDistance(400) });
+    expect(resumed.stores.guidance.getState().session.progress).toMatchObject({
+      status: 'onRoute',
+      distanceAlongM: expectDistance(400),
+    });
   });
 });
 
@@ -72,11 +79,16 @@ describe('a reported closure', () => {
     await app.changePlan('detour');
     const resumed = await app.killAndResume();
     await resumed.walk('0,500 0,300 200,300 200,900 0,900');
-    expect(await resumed.findAlternative('start')).toMatchObject({ distanceM: expectDistance(1300) });
+    expect(await resumed.findAlternative('start')).toMatchObject({
+      distanceM: expectDistance(1300),
+    });
   });
 
   it('can be avoided with no detour', async () => {
-    const landmarks = [createLandmark('hut', 'Ahead', '0,700'), createLandmark('shelter', 'Behind', '0,100')];
+    const landmarks = [
+      createLandmark('hut', 'Ahead', '0,700'),
+      createLandmark('shelter', 'Behind', '0,100'),
+    ];
     const app = await walkTo('0,500', { ways: [ROUTE], landmarks });
     await (await app.openPlanChange()).planChange.blockPathAhead();
     expect((await app.findAlternative('shelter')).destination.name).toBe('Behind');
@@ -92,7 +104,10 @@ describe('a reported closure', () => {
 });
 
 describe('back to the start', () => {
-  const bothWays = { start: { distanceM: expectDistance(1500) }, retrace: { distanceM: expect.closeTo(1900, -2) } };
+  const bothWays = {
+    start: { distanceM: expectDistance(1500) },
+    retrace: { distanceM: expect.closeTo(1900, -2) },
+  };
 
   it('offers both ways after a one-way arrival', async () => {
     const app = await walkTo(`${BYPASS.points} 0,1500`);
@@ -110,7 +125,9 @@ describe('back to the start', () => {
 
   it('leaves out a dead end that the user tried', async () => {
     const app = await walkTo('0,300 150,300 0,300 0,600');
-    expect(await app.findAlternative('retrace')).toMatchObject({ distanceM: expect.closeTo(600, -2) });
+    expect(await app.findAlternative('retrace')).toMatchObject({
+      distanceM: expect.closeTo(600, -2),
+    });
   });
 
   it('leads to the trailhead, not to where the journey there began', async () => {
@@ -130,7 +147,10 @@ describe('an escape', () => {
   const ways = [...WAYS, '200,300 600,300', street];
 
   it('leads to the hut that is nearest along paths', async () => {
-    const landmarks = [createLandmark('hut', 'Across', '200,600'), createLandmark('hut', 'Along', '0,1000')];
+    const landmarks = [
+      createLandmark('hut', 'Across', '200,600'),
+      createLandmark('hut', 'Along', '0,1000'),
+    ];
     const app = await walkTo('0,600', { landmarks });
     await app.changePlan('shelter');
     await app.walk('0,600 0,1000');
@@ -147,6 +167,9 @@ describe('an escape', () => {
 
   it('begins on the user’s own track where they are on no path', async () => {
     const app = await walkTo('0,200 -300,200', { ways });
-    expect(await app.findAlternative('road')).toMatchObject({ distanceM: expectDistance(1000), hasUnmappedSections: true });
+    expect(await app.findAlternative('road')).toMatchObject({
+      distanceM: expectDistance(1000),
+      hasUnmappedSections: true,
+    });
   });
 });

@@ -36,7 +36,10 @@ export interface PlanChange {
   /** On snow, no alternative uses a trail. */
   isOnSnow: boolean;
   /** Reports each kind's result as soon as it is known. */
-  search: (onResult: (kind: AlternativeKind, result: AlternativeResult) => void, signal?: AbortSignal) => Promise<void>;
+  search: (
+    onResult: (kind: AlternativeKind, result: AlternativeResult) => void,
+    signal?: AbortSignal,
+  ) => Promise<void>;
   /** Guides along `alternative` in place of the route. The recording runs on. */
   accept: (kind: AlternativeKind, alternative: Alternative) => Promise<void>;
   /** Keeps every later way of this outing off the path ahead. Accepting a detour does so too. */
@@ -66,7 +69,10 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
   const { services, localization, router, outing, guidance, recording } = dependencies;
   const context = createOutingContext(dependencies);
 
-  function getTraveller({ activity, limit }: Pick<GuidanceTarget, 'activity' | 'limit'>): Traveller {
+  function getTraveller({
+    activity,
+    limit,
+  }: Pick<GuidanceTarget, 'activity' | 'limit'>): Traveller {
     const date = formatLocalDate(services.clock.getTimestampMs());
     return { activity, limit, date, blockedLines: context.getState().blockedLines };
   }
@@ -83,21 +89,29 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
       if (lacksTiles && services.connectivity.getState()) deferredKinds.push(kind);
       else onResult(kind, result);
     }
-    await router.runSearch((graph) => findAlternatives(graph, request, kinds, handleStoredResult), { isStoredOnly: true, signal });
+    await router.runSearch((graph) => findAlternatives(graph, request, kinds, handleStoredResult), {
+      isStoredOnly: true,
+      signal,
+    });
     if (deferredKinds.length === 0) return;
-    await router.runSearch((graph) => findAlternatives(graph, request, deferredKinds, onResult), { signal });
+    await router.runSearch((graph) => findAlternatives(graph, request, deferredKinds, onResult), {
+      signal,
+    });
   }
 
   function createPlanChange(fix: Fix): PlanChange {
     const state = guidance.getState();
     const active = state.status === 'active' ? state : null;
     const source = active?.target ?? recording.getState().session;
-    if (!source) throw new Error(`outing must have a recording, received status ${outing.getState().status}`);
+    if (!source)
+      throw new Error(`outing must have a recording, received status ${outing.getState().status}`);
     const traveller = getTraveller(source);
     const recordedTrack = context.getTrackFromStart();
     const position = fix.accuracyM <= MAX_ACCURACY_M ? fix : (recordedTrack.at(-1) ?? fix);
     const request = { position, traveller, guidance: active, recordedTrack };
-    const kinds = ALTERNATIVE_KINDS.filter((kind) => kind !== 'detour' || (active && isFollowingLine(active)));
+    const kinds = ALTERNATIVE_KINDS.filter(
+      (kind) => kind !== 'detour' || (active && isFollowingLine(active)),
+    );
 
     async function storeClosure(): Promise<void> {
       if (active) context.addBlockedLine((await runInSlices(findReportedClosure(active))).line);
@@ -109,8 +123,16 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
       search: (...args) => searchAlternatives(request, kinds, ...args),
       async accept(kind, { track, destination }) {
         if (kind === 'detour') await storeClosure();
-        const name = kind === 'detour' && active ? active.target.name : formatAlternativeName(localization.getState().t, destination);
-        await outing.navigate({ name, track, activity: traveller.activity, limit: traveller.limit });
+        const name =
+          kind === 'detour' && active
+            ? active.target.name
+            : formatAlternativeName(localization.getState().t, destination);
+        await outing.navigate({
+          name,
+          track,
+          activity: traveller.activity,
+          limit: traveller.limit,
+        });
       },
       async blockPathAhead() {
         await storeClosure();
@@ -126,6 +148,8 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
     load: context.load,
     createPlanChange,
     retraceToRoute: () =>
-      guidance.updateRerouting(({ rerouting }) => ({ rerouting: requestSearch(rerouting, { isRetracing: true }) })),
+      guidance.updateRerouting(({ rerouting }) => ({
+        rerouting: requestSearch(rerouting, { isRetracing: true }),
+      })),
   };
 }

@@ -66,7 +66,9 @@ export function Banner({ displayState, headingDeg }: BannerProps) {
           )}
         </View>
       </Row>
-      {step.kind === 'instruction' && step.following && <FollowingManeuver maneuver={step.following} />}
+      {step.kind === 'instruction' && step.following && (
+        <FollowingManeuver maneuver={step.following} />
+      )}
       <RemedyButton displayState={displayState} />
     </View>
   );

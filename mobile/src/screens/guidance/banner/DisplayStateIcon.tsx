@@ -45,7 +45,9 @@ export function DisplayStateIcon({
       return <ManeuverIcon maneuver={displayState.maneuver} {...iconProps} />;
     case 'connecting':
     case 'returning':
-      return <DisplayStateIcon displayState={displayState.step} headingDeg={headingDeg} {...iconProps} />;
+      return (
+        <DisplayStateIcon displayState={displayState.step} headingDeg={headingDeg} {...iconProps} />
+      );
     case 'departure':
     case 'approaching':
     case 'offRoute':

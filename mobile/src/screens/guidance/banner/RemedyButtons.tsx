@@ -34,13 +34,23 @@ function OpenSettingsButton({ access }: { access: LocationAccess }) {
 function RetraceButton() {
   const { t } = useTranslation();
   const { retraceToRoute } = useStores().rerouting;
-  return <Button variant="secondary" icon={mdiShoePrint} label={t('rerouting.retrace')} onPress={retraceToRoute} />;
+  return (
+    <Button
+      variant="secondary"
+      icon={mdiShoePrint}
+      label={t('rerouting.retrace')}
+      onPress={retraceToRoute}
+    />
+  );
 }
 
 function OpenMapsButton({ destination }: { destination: Coordinate }) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const openMaps = useAsyncAction(() => device.openUrl(device.getMapsUrl(destination)), t('rerouting.noMapsApp'));
+  const openMaps = useAsyncAction(
+    () => device.openUrl(device.getMapsUrl(destination)),
+    t('rerouting.noMapsApp'),
+  );
   return <Button icon={mdiDirections} label={t('rerouting.openMaps')} onPress={openMaps.run} />;
 }
 

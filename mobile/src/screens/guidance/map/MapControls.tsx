@@ -72,7 +72,10 @@ export function MapControls({ camera, onLayout, ...view }: MapControlsProps) {
         )}
         {hasReverseButton && <ReverseButton isIconOnly={hasSlopeLegend || isCompact} />}
         {view.displayState.kind !== 'distant' && (
-          <PlanChangeButton fix={view.guidance.fix} isIconOnly={hasSlopeLegend || isCompact || hasReverseButton} />
+          <PlanChangeButton
+            fix={view.guidance.fix}
+            isIconOnly={hasSlopeLegend || isCompact || hasReverseButton}
+          />
         )}
       </Row>
     </View>

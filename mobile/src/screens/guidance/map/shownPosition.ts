@@ -1,6 +1,9 @@
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { getSnappedPosition } from '@forcella/core/guidance/progress/progressState';
-import { getActiveLeg, getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
+import {
+  getActiveLeg,
+  getConnectorGuidance,
+} from '@forcella/core/guidance/rerouting/reroutingState';
 import { getBearingDegAt } from '@forcella/core/guidance/route-index/routeIndex';
 import type { Fix } from '@forcella/core/model/fix';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';

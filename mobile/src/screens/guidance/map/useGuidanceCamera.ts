@@ -58,7 +58,9 @@ export function useGuidanceCamera(
     getCoordinateAt(routeIndex, guidance.session.progress.distanceAlongM);
   const bearingDeg = isHeadingUp ? getTravelBearingDeg(guidance, compassHeadingDeg) : 0;
   // With no way to follow, the map shows where the route lies.
-  const wayToRoute = getConnectorGuidance(guidance.rerouting) ? null : getWayToRoute(guidance.session.progress);
+  const wayToRoute = getConnectorGuidance(guidance.rerouting)
+    ? null
+    : getWayToRoute(guidance.session.progress);
   const paddingTop = top + (isHeadingUp && !wayToRoute ? visible.height * LOOK_AHEAD_SHARE : 0);
   const zoom = wayToRoute
     ? Math.min(chosenZoom, getFittingZoom(lat, wayToRoute.distanceM, visible))

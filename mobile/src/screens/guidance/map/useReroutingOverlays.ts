@@ -1,5 +1,8 @@
 import type { Connector } from '@forcella/core/guidance/rerouting/connector';
-import { getConnectorGuidance, type Rerouting } from '@forcella/core/guidance/rerouting/reroutingState';
+import {
+  getConnectorGuidance,
+  type Rerouting,
+} from '@forcella/core/guidance/rerouting/reroutingState';
 import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Coordinate } from '@forcella/core/model/track';
@@ -14,7 +17,11 @@ import { MAP_COLORS } from '../../../styles/theme';
 const CONNECTOR_LAYERS = createLineLayers('connector', { 'line-color': MAP_COLORS.connector });
 /** Red and white, as barrier tape is. */
 const BLOCKED_LAYERS: OverlayLayer[] = [
-  { id: 'blocked-casing', type: 'line', paint: { 'line-color': MAP_COLORS.blocked, 'line-width': 10 } },
+  {
+    id: 'blocked-casing',
+    type: 'line',
+    paint: { 'line-color': MAP_COLORS.blocked, 'line-width': 10 },
+  },
   {
     id: 'blocked-line',
     type: 'line',
@@ -37,6 +44,9 @@ export function useReroutingOverlays(rerouting: Rerouting | null): MapOverlay[] 
   const connector = getConnectorGuidance(rerouting)?.connector;
   return [
     useMemo(() => createOverlay('blocked', BLOCKED_LAYERS, blockedLines), [blockedLines]),
-    useMemo(() => createOverlay('connector', CONNECTOR_LAYERS, listConnectorLines(connector)), [connector]),
+    useMemo(
+      () => createOverlay('connector', CONNECTOR_LAYERS, listConnectorLines(connector)),
+      [connector],
+    ),
   ];
 }

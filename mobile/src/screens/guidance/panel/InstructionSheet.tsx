@@ -32,10 +32,7 @@ export function InstructionSheet({ onClose }: { onClose: () => void }) {
         renderItem={({ item }) => (
           <InstructionRow
             maneuver={item.maneuver}
-            distance={formatRoundedDistance(
-              formatter,
-              item.distanceM,
-            )}
+            distance={formatRoundedDistance(formatter, item.distanceM)}
           />
         )}
       />

@@ -43,7 +43,9 @@ export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
         figures={[
           { label: t('guidance.figure.remaining'), value: distance },
           ...(profile ? [{ label: t('common.ascent'), value: ascent }] : []),
-          basis === 'routeOnly' ? { label: t('common.duration'), value: timeLeft } : { label: t('guidance.figure.arrival'), value: arrival },
+          basis === 'routeOnly'
+            ? { label: t('common.duration'), value: timeLeft }
+            : { label: t('guidance.figure.arrival'), value: arrival },
         ]}
       />
       <View style={styles.timeline}>

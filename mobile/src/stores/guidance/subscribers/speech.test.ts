@@ -47,7 +47,7 @@ describe('speech', () => {
     await app.walk([0, 0], [0, 400]);
     expect(app.getSpokenTexts()).toEqual([
       'You have left the route.',
- expect.stringContaining('The route is 60 metres behind you, to the south.'),
+      expect.stringContaining('The route is 60 metres behind you, to the south.'),
     ]);
   });
 

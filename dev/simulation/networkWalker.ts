@@ -1,0 +1,97 @@
+import { getTurnAngleDeg } from '@forcella/core/geometry/angles';
+import { getBearingDeg, getDistanceM } from '@forcella/core/geometry/sphere';
+import type { Announcement, Decision } from '@forcella/core/guidance/announcements/announcement';
+import {
+  followBranch,
+  getBranchCoordinate,
+  listContinuations,
+  reverseBranch,
+  type Branch,
+} from '@forcella/core/guidance/map-matching/pathGraph';
+import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
+import { findMinimum } from '@forcella/core/math/findMinimum';
+import type { Coordinate } from '@forcella/core/model/track';
+
+/** A branch's direction is judged over this distance. */
+const SIGHT_DISTANCE_M = 20;
+/** An instruction is taken to mean a junction that lies this close to where it was placed. */
+const JUNCTION_TOLERANCE_M = 6;
+/** With no instruction, changing to another kind of way is as unlikely as a turn of this angle. */
+const WAY_CHANGE_DEG = 40;
+
+function getBranchBearingDeg(branch: Branch): number {
+  return getBearingDeg(branch.source.coordinate, followBranch(branch, SIGHT_DISTANCE_M).coordinate);
+}
+
+function getInstructedAngleDeg(decision: Decision): number {
+  if (decision.type === 'turnaround') return 180;
+  const taken = decision.junction?.branches.find(({ isTaken }) => isTaken);
+  return taken?.angleDeg ?? ('side' in decision && decision.side === 'left' ? -90 : 90);
+}
+
+/**
+ * A walker on the real ways, forbidden ones included, who never sees the map. They set out as the
+ * banner says, take each turn that was spoken, and with no instruction the way that leads most nearly straight on.
+ */
+export function createNetworkWalker(firstBranch: Branch, startM: number) {
+  let branch = firstBranch;
+  let distanceM = startM;
+  let decisions: Decision[] = [];
+  const getPosition = (): Coordinate => getBranchCoordinate(branch, distanceM);
+
+  function turnTowards(bearingDeg: number): void {
+    const getErrorDeg = (option: Branch, fromM: number) =>
+      Math.abs(
+        getTurnAngleDeg(
+          bearingDeg,
+          getBearingDeg(
+            getBranchCoordinate(option, fromM - 1),
+            followBranch(option, fromM + SIGHT_DISTANCE_M).coordinate,
+          ),
+        ),
+      );
+    const [opposite, oppositeM] = [reverseBranch(branch), branch.lengthM - distanceM];
+    if (getErrorDeg(opposite, oppositeM) < getErrorDeg(branch, distanceM))
+      [branch, distanceM] = [opposite, oppositeM];
+  }
+
+  function chooseBranch(): Branch {
+    const decision = decisions.find(
+      ({ coordinate }) =>
+        getDistanceM(coordinate, branch.target.coordinate) <= JUNCTION_TOLERANCE_M,
+    );
+    const options = listContinuations(branch);
+    const approachDeg = getBranchBearingDeg(reverseBranch(branch)) + 180;
+    const targetDeg = approachDeg + (decision ? getInstructedAngleDeg(decision) : 0);
+    if (options.length > 1) decisions = decisions.filter((other) => other !== decision);
+    return (
+      findMinimum(options, (option) => {
+        const isChange = !decision && option.edge.way.kind !== branch.edge.way.kind;
+        return (
+          Math.abs(getTurnAngleDeg(targetDeg, getBranchBearingDeg(option))) +
+          (isChange ? WAY_CHANGE_DEG : 0)
+        );
+      }) ?? reverseBranch(branch)
+    );
+  }
+
+  return {
+    handleAnnouncement(announcement: Announcement): void {
+      if ('decision' in announcement)
+        decisions = decisions.concat(announcement.decision, announcement.chainedDecision ?? []);
+      if (announcement.type === 'connector') decisions = [];
+      if (announcement.type === 'connector' || announcement.type === 'rejoined')
+        turnTowards(announcement.direction.bearingDeg);
+    },
+    readBanner(displayState: GuidanceDisplayState): void {
+      const step = 'step' in displayState ? displayState.step : displayState;
+      if (step.kind === 'turnBack' || step.kind === 'departure') turnTowards(step.bearingDeg);
+    },
+    /** Returns the new position. */
+    advance(stepM: number): Coordinate {
+      for (distanceM += stepM; distanceM > branch.lengthM; branch = chooseBranch())
+        distanceM -= branch.lengthM;
+      return getPosition();
+    },
+  };
+}
