@@ -6,7 +6,7 @@ import type { Way } from '../ways/way';
 export const HAZARDS = ['T3', 'S3', 'T4', 'S4', 'T5', 'S5', 'T6', 'S6', 'viaFerrata'] as const;
 export type Hazard = (typeof HAZARDS)[number];
 
-function isHazard(grade: Grade | null): grade is Hazard {
+export function isHazard(grade: Grade | null): grade is Hazard {
   return grade !== null && GRADE_LEVELS[grade] >= GRADE_LEVELS.T3;
 }
 
