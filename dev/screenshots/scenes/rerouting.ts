@@ -1,0 +1,53 @@
+import { offsetCoordinate } from '@forcella/core/geometry/sphere';
+import { createGuidedWalker, FORKED_ROUTE } from '../../browser/forkedRoute';
+import { createRouteWalker } from '../../browser/routeWalker';
+import type { Scene, SceneContext } from '../scene';
+
+const { route, forkM, wrongTurn } = FORKED_ROUTE;
+
+async function captureWayBack({ phone, t, capture }: SceneContext): Promise<void> {
+  const walker = createRouteWalker(phone, route.track);
+  await phone.updateDevice({ isScreenOn: false });
+  await walker.walkTo(forkM);
+  await phone.walk(wrongTurn);
+  await phone.updateDevice({ isScreenOn: true });
+  await phone.waitForText(t('rerouting.status.turnBack'));
+  await capture('turn-back');
+  const wayBack = [...wrongTurn].reverse();
+  const middleIndex = wayBack.length >> 1;
+  await phone.walk(wayBack.slice(0, middleIndex + 1));
+  await capture('way-back');
+  await phone.walk(wayBack.slice(middleIndex));
+  await walker.walkTo(forkM + 250);
+  await walker.leaveRoute();
+  await phone.getControl(t('rerouting.retrace')).waitFor();
+  await capture('no-way');
+  await walker.returnToRoute();
+}
+
+async function capturePlanChange({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.tap(t('rerouting.plan.title'));
+  await phone.getControl(new RegExp(`^${t('rerouting.plan.kind.shelter')}`)).waitFor();
+  await phone.tap(new RegExp(`^${t('rerouting.plan.kind.detour')}`));
+  await capture('plan-change');
+  await phone.tap(t('rerouting.plan.accept'));
+  await phone.getControl(t('guidance.stop.button')).waitFor();
+  await (await createGuidedWalker(phone)).walkTo(30);
+  await capture('detour');
+}
+
+export const scene: Scene = {
+  phoneOptions: { position: offsetCoordinate(route.track[0], 0, 4500) },
+  async run(context) {
+    const { phone, t, capture } = context;
+    await phone.addRoute(route);
+    await phone.tap(t('common.tabs.myRoutes'));
+    await phone.tap(new RegExp(`^${route.name}`));
+    await phone.tap(t('common.navigate'));
+    await phone.getControl(t('guidance.stop.button')).waitFor();
+    await phone.rest(2);
+    await capture('distant');
+    await captureWayBack(context);
+    await capturePlanChange(context);
+  },
+};
