@@ -28,7 +28,7 @@ export interface HarderWay {
 }
 
 /** Resolves to `null` if there is no answer or no way. */
-export type RouteAlternative = (leg: CandidateLeg, limit: Grade) => Promise<RoutedLeg | null>;
+type RouteAlternative = (leg: CandidateLeg, limit: Grade) => Promise<RoutedLeg | null>;
 
 interface CandidateLeg {
   segment: Segment;

@@ -9,7 +9,7 @@ export interface SearchLabel<Node, Edge> {
   previous: this | null;
 }
 
-export interface PathSearch<Label extends SearchLabel<unknown, unknown>> {
+interface PathSearch<Label extends SearchLabel<unknown, unknown>> {
   /** The cheapest label of each node that `settleNext` has returned. */
   settledLabels: ReadonlyMap<Label['node'], Label>;
   /** Paths are the cheapest as long as `remainingCost` never overestimates the cost to the goal. */

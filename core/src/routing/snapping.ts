@@ -26,7 +26,7 @@ export interface GraphPosition {
   offsetM: number;
 }
 
-export interface SnapResult {
+interface SnapResult {
   position: GraphPosition | null;
   /** The cells that were searched. */
   cells: GraphCell[];

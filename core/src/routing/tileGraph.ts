@@ -7,8 +7,8 @@ import { decodeJunctionTileInSlices } from '../junctions/tileCodec';
 import { loadHeights, type GraphHeights } from './graphHeights';
 import { requestTiles, type TileTask } from './tileTask';
 
-/** A cell is about 370 m high. */
-const CELLS_PER_DEGREE = 300;
+/** A cell is about 220 m high. */
+const CELLS_PER_DEGREE = 500;
 const CELL_COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 const EDGES_PER_SLICE = 500;
 /** Tiles round their coordinates, which can move a node across a tile's border. */
@@ -86,7 +86,14 @@ function getUnopenedCell({ unopenedCells }: TileGraph, key: number) {
 }
 
 function addEdge(graph: TileGraph, edge: PathEdge): void {
-  const keys = listCellKeys(getBounds(edge.line));
+  const { line } = edge;
+  const firstKey = getCellKey(line[0].lat, line[0].lon);
+  // Most edges in a town are one short segment.
+  if (line.length === 2 && getCellKey(line[1].lat, line[1].lon) === firstKey) {
+    getUnopenedCell(graph, firstKey).edges.push(edge);
+    return;
+  }
+  const keys = listCellKeys(getBounds(line));
   for (let index = 0; index < keys.length; index++) {
     getUnopenedCell(graph, keys[index]).edges.push(edge);
   }
