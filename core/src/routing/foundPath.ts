@@ -7,7 +7,7 @@ import type { GraphPosition } from './snapping';
 import { convertDistanceM, MIN_STEP_M, type TravelLabel } from './traversal';
 
 /** The part of an edge that a path covers. Only the first and the last step can be partial. */
-interface PathStep {
+export interface PathStep {
   edge: PathEdge;
   isForward: boolean;
   lengthM: number;
