@@ -1,4 +1,4 @@
-export const SIGNAL_TIMEOUT_SEC = 30;
+const SIGNAL_TIMEOUT_SEC = 30;
 /** Indoors, single fixes arrive now and then. Only a run of them ends a signal loss. */
 const RECOVERY_FIX_COUNT = 3;
 const MAX_RECOVERY_GAP_SEC = 15;

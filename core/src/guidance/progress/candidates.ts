@@ -20,7 +20,7 @@ export interface Match {
 }
 
 /** The hypothesis that the user left the line at `leftAtM` and has moved `movedM` since. */
-export interface Absence {
+interface Absence {
   leftAtM: number;
   movedM: number;
   costNats: number;
