@@ -9,6 +9,7 @@ export function createFakeDevice() {
     hasMailApp: true,
     openedUrls: [] as string[],
     clipboardText: '',
+    sharedTexts: [] as string[],
     getLanguageTags: (): string[] => device.languageTags,
     setKeepAwake(isEnabled: boolean) {
       device.isKeptAwake = isEnabled;
@@ -16,6 +17,10 @@ export function createFakeDevice() {
     getMapsUrl: ({ lat, lon }: Coordinate) => `geo:${lat},${lon}`,
     copyText(text: string) {
       device.clipboardText = text;
+    },
+    shareText(text: string): Promise<void> {
+      device.sharedTexts.push(text);
+      return Promise.resolve();
     },
     openUrl(url: string): Promise<void> {
       if (url.startsWith('mailto:') && !device.hasMailApp)

@@ -38,3 +38,12 @@ export function parseCoordinate(text: string): Coordinate | null {
 export function formatCoordinate({ lat, lon }: Coordinate): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
+
+/** Returns the latitude and the longitude as they are read out, such as `47.16667° N`. */
+export function formatCoordinateAxes({ lat, lon }: Coordinate): [lat: string, lon: string] {
+  const formatAngle = (degrees: number) => `${Math.abs(degrees).toFixed(5)}°`;
+  return [
+    `${formatAngle(lat)} ${lat < 0 ? 'S' : 'N'}`,
+    `${formatAngle(lon)} ${lon < 0 ? 'W' : 'E'}`,
+  ];
+}

@@ -36,7 +36,7 @@ export function FigureGrid({ figures }: { figures: Figure[] }) {
 /** Matches a unit with the no-break space that the formatter puts before it. */
 const UNIT_PATTERN = /([\u00a0\u202f][^\d\s]+)/;
 
-function FigureValue({ value }: { value: string }) {
+export function FigureValue({ value }: { value: string }) {
   return (
     <AppText variant="heading">
       {value.split(UNIT_PATTERN).map((part, index) =>

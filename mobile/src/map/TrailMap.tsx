@@ -7,8 +7,9 @@ import { SPACING } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
 import { MapRenderer } from './3d/MapRenderer';
 import { MapAttribution } from './MapAttribution';
-import type { MapDescription, MapOverlay, MapViewport } from './mapDescription';
+import type { MapDescription, MapOverlay, MapPress, MapViewport } from './mapDescription';
 import { OfflineFootnote } from './OfflineFootnote';
+import { POSITION_LAYER_ID } from './overlays/positionOverlay';
 import { SlopeFootnote } from './terrain/SlopeFootnote';
 import { useSlopeOverlay } from './terrain/useSlopeOverlay';
 import { useBaseMap } from './useBaseMap';
@@ -25,6 +26,8 @@ interface TrailMapProps extends Partial<Omit<MapDescription, 'mapStyle' | 'camer
   hasOfflineNotice?: boolean;
   /** Height of whatever covers the bottom of the map. The footnotes sit above it. */
   bottomInset?: number;
+  /** Makes the position dot pressable. */
+  onPositionPress?: () => void;
   style?: StyleProp<ViewStyle>;
   /** Absolutely positioned controls and panels. */
   children?: ReactNode;
@@ -39,6 +42,8 @@ export function TrailMap({
   isSlopeAllowed = false,
   hasOfflineNotice = false,
   bottomInset = 0,
+  pressableLayerIds = [],
+  onPositionPress,
   style = styles.filling,
   children,
   ...description
@@ -60,6 +65,11 @@ export function TrailMap({
     description.onViewportChanged?.(newViewport);
   }
 
+  function handlePress(press: MapPress): void {
+    if (press.featureProperties?.isPosition) onPositionPress?.();
+    else description.onPress?.(press);
+  }
+
   return (
     <View style={[styles.frame, style]}>
       <MapRenderer
@@ -69,6 +79,10 @@ export function TrailMap({
         overlays={[slopeOverlay, offlineMask, ...overlays].filter((overlay) => overlay !== null)}
         markers={markers}
         isInteractive={isInteractive}
+        pressableLayerIds={
+          onPositionPress ? [POSITION_LAYER_ID, ...pressableLayerIds] : pressableLayerIds
+        }
+        onPress={handlePress}
         onViewportChanged={handleViewportChanged}
       />
       <View style={[styles.footnotes, { bottom: bottomInset + SPACING.xs }]}>

@@ -5,6 +5,7 @@ import { LegacyLicenceScreen } from '../screens/legacy-licence/LegacyLicenceScre
 import { LegendScreen } from '../screens/legend/LegendScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import { MomentGalleryScreen } from '../screens/moment-gallery/MomentGalleryScreen';
+import { MyPositionScreen } from '../screens/my-position/MyPositionScreen';
 import { OfflineRegionEditorScreen } from '../screens/offline-region-editor/OfflineRegionEditorScreen';
 import { OfflineRegionsScreen } from '../screens/offline-regions/OfflineRegionsScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
@@ -30,6 +31,7 @@ export function RootStack() {
       <NativeStack.Screen name="PoiEditor" component={PoiEditorScreen} />
       <NativeStack.Screen name="Planner" component={PlannerScreen} />
       <NativeStack.Screen name="Guidance" component={GuidanceScreen} />
+      <NativeStack.Screen name="MyPosition" component={MyPositionScreen} />
       <NativeStack.Screen name="Recording" component={RecordingScreen} />
       <NativeStack.Screen name="SaveRecording" component={SaveRecordingScreen} />
       <NativeStack.Screen name="MomentGallery" component={MomentGalleryScreen} />

@@ -17,6 +17,7 @@ export type StackParams = {
   PoiEditor: { poiId: string } | { coordinate: Coordinate };
   Planner: { routeId: string; shouldFollowPaths?: boolean } | undefined;
   Guidance: undefined;
+  MyPosition: undefined;
   Recording: undefined;
   SaveRecording: undefined;
   /** Without `routeId`, the moments are those of the running recording. */

@@ -57,6 +57,7 @@ export function createStores(services: Services) {
     localization,
     location,
     routes,
+    pois,
   });
   const gpxImport = createImportStore({ ...services, storage, settings, routes, pois });
   const elevationRepair = createElevationRepair({ services, routes, heights, tileStore });

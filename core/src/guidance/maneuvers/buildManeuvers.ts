@@ -1,6 +1,7 @@
 import { listRouteWays, type WayRange } from '../../analysis/wayRanges';
 import type { JunctionTile } from '../../junctions/junctionTile';
 import { getRoutingProfile, type Activity } from '../../model/activity';
+import type { Poi } from '../../model/poi';
 import { scaleProgress } from '../../tasks/scaleProgress';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { createMappedPredicate } from '../map-matching/mappedStretches';
@@ -12,6 +13,7 @@ import { listJunctionManeuvers } from './junctionManeuvers';
 import { listLandmarkManeuvers } from './landmarkManeuvers';
 import type { Maneuver } from './maneuver';
 import { mergeTurnarounds } from './mergeTurnarounds';
+import { listPoiManeuvers } from './poiManeuvers';
 import { isUsefulOnSkis } from './skiManeuvers';
 import { listTurnaroundManeuvers } from './turnaroundManeuvers';
 import { listWarningManeuvers } from './warningManeuvers';
@@ -57,6 +59,7 @@ export function* buildManeuversAndWays(
   routeIndex: RouteIndex,
   tiles: readonly JunctionTile[],
   activity: Activity,
+  pois: readonly Poi[] = [],
 ): SlicedTask<{ maneuvers: Maneuver[]; wayRanges: WayRange[] }> {
   const match = yield* scaleProgress(
     matchRoute(routeIndex, tiles, getRoutingProfile(activity)),
@@ -69,7 +72,10 @@ export function* buildManeuversAndWays(
     0.75,
     0.8,
   );
-  const groups: Maneuver[][] = [listLandmarkManeuvers(routeIndex, tiles)];
+  const groups: Maneuver[][] = [
+    listLandmarkManeuvers(routeIndex, tiles),
+    yield* scaleProgress(listPoiManeuvers(routeIndex, pois), 0.8, 0.8),
+  ];
   const getShare = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;
   for (const [index, part] of match.parts.entries()) {
     const task = buildPartManeuvers(match, part, activity);

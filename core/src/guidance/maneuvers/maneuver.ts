@@ -1,5 +1,6 @@
 import type { Hazard } from '../../analysis/hazard';
 import type { WayKind } from '../../ways/way';
+import type { PoiCategory } from '../../model/poi';
 import type { Coordinate } from '../../model/track';
 import type { RoutePoint } from '../route-index/routeIndex';
 
@@ -77,6 +78,13 @@ export interface LandmarkManeuver extends ManeuverPosition {
   name: string;
 }
 
+/** One of the user's own POIs beside the route. */
+export interface PoiManeuver extends ManeuverPosition {
+  type: 'poi';
+  category: PoiCategory;
+  name: string;
+}
+
 /** The start of a hard section. */
 export interface WarningManeuver extends ManeuverPosition {
   type: 'warning';
@@ -109,10 +117,16 @@ export type Maneuver =
   | TurnaroundManeuver
   | SwitchbacksManeuver
   | LandmarkManeuver
+  | PoiManeuver
   | WarningManeuver
   | LastExitManeuver
   | GapManeuver
   | ArrivalManeuver;
+
+/** Whether `maneuver` is a hard section or a danger that the user has marked. */
+export function isDanger(maneuver: Maneuver): boolean {
+  return maneuver.type === 'warning' || (maneuver.type === 'poi' && maneuver.category === 'danger');
+}
 
 export function getManeuverPosition({ lat, lon, distanceAlongM }: RoutePoint): ManeuverPosition {
   return { distanceAlongM, coordinate: { lat, lon } };

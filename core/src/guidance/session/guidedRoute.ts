@@ -3,8 +3,9 @@ import { findFirstIndex } from '../../math/findFirstIndex';
 import { getRoutingProfile, type Activity, type RoutingProfile } from '../../model/activity';
 import { createTimeProfile, type TimeProfile } from '../../statistics/timeProfile';
 import { isDecision, type Decision, type Notice } from '../announcements/announcement';
-import type { Maneuver } from '../maneuvers/maneuver';
+import { isDanger, type Maneuver } from '../maneuvers/maneuver';
 import type { RouteIndex } from '../route-index/routeIndex';
+import type { Milestone } from './milestones';
 
 /** The part of guidance that does not change from fix to fix. All lists are in route order. */
 export interface GuidedRoute {
@@ -14,11 +15,12 @@ export interface GuidedRoute {
   timeProfile: TimeProfile;
   maneuvers: readonly Maneuver[];
   decisions: readonly Decision[];
-  /** Hazard warnings are tracked apart from the other notices, so that none can mask them. */
+  /** Dangers are tracked apart from the other notices, so that none can mask them. */
   warnings: readonly Notice[];
   notices: readonly Notice[];
   /** The mapped ways that the route lies on, as far as its tiles are loaded. */
   wayRanges: readonly WayRange[];
+  milestones: readonly Milestone[];
 }
 
 export function createGuidedRoute(
@@ -26,6 +28,7 @@ export function createGuidedRoute(
   activity: Activity,
   maneuvers: readonly Maneuver[],
   wayRanges: readonly WayRange[] = [],
+  milestones: readonly Milestone[] = [],
 ): GuidedRoute {
   const notices = maneuvers.filter((maneuver) => !isDecision(maneuver));
   return {
@@ -35,9 +38,10 @@ export function createGuidedRoute(
     timeProfile: createTimeProfile(activity, routeIndex.track, routeIndex.distancesM),
     maneuvers,
     wayRanges,
+    milestones,
     decisions: maneuvers.filter(isDecision),
-    warnings: notices.filter(({ type }) => type === 'warning'),
-    notices: notices.filter(({ type }) => type !== 'warning'),
+    warnings: notices.filter(isDanger),
+    notices: notices.filter((notice) => !isDanger(notice)),
   };
 }
 

@@ -16,8 +16,10 @@ export const hazards: typeof english = {
     grade: 'kein Abzweig mehr vor {{grade}}',
     viaFerrata: 'kein Abzweig vor dem Klettersteig',
   },
+  poi: 'Gefahr: {{name}}',
   speech: {
     lastJunction: 'letzte Abzweigung vor der Schlüsselstelle',
+    poi: 'Achtung: {{name}}.',
     warning: 'Achtung: {{hazard}}, {{distance}} lang.',
     atLastExit: 'An der Abzweigung dort kannst du zum letzten Mal ausweichen.',
     lastExit: 'Achtung: {{junction}}. Später folgt: {{hazard}}.',

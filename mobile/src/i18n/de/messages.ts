@@ -6,7 +6,9 @@ import { hazards } from './hazards';
 import { legend } from './legend';
 import { map } from './map';
 import { offline } from './offline';
+import { places } from './places';
 import { planner } from './planner';
+import { position } from './position';
 import { pro } from './pro';
 import { recording } from './recording';
 import { rerouting } from './rerouting';
@@ -24,7 +26,9 @@ export const de = {
   legend,
   map,
   offline,
+  places,
   planner,
+  position,
   pro,
   recording,
   rerouting,

@@ -14,8 +14,10 @@ export const hazards = {
     grade: 'no more turn-offs before {{grade}}',
     viaFerrata: 'no turn-off before the ferrata',
   },
+  poi: 'danger: {{name}}',
   speech: {
     lastJunction: 'last junction to avoid the hardest part',
+    poi: 'Caution: {{name}}.',
     warning: 'Caution: {{hazard}}, for {{distance}}.',
     atLastExit: 'The junction at its start is your last chance to avoid it.',
     lastExit: 'Caution: {{junction}}. Further on: {{hazard}}.',

@@ -5,11 +5,12 @@ import type {
   Notice,
 } from '@forcella/core/guidance/announcements/announcement';
 import { getJunctionOrdinal } from '@forcella/core/guidance/announcements/timing';
+import { isDanger } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
 import type { Localization } from '../localizationStore';
 import { formatRouteCourse, formatRoutePosition } from './directionText';
 import { formatSpokenAscent, formatSpokenDistance, prependDistance } from './distanceText';
-import { formatHardestSection, formatLastExit, formatWarning } from './hazardText';
+import { formatDangerPoi, formatHardestSection, formatLastExit, formatWarning } from './hazardText';
 import { capitalizeText, formatAction } from './maneuverText';
 import { formatConnector } from './reroutingText';
 
@@ -72,7 +73,10 @@ function formatNoticeAhead(localization: Localization, notice: Notice, distanceM
     case 'switchbacks':
       return t('guidance.speech.switchbacks', { count: notice.count });
     case 'landmark':
-      return t('guidance.speech.landmark', { name: notice.name });
+    case 'poi':
+      return isDanger(notice)
+        ? formatDangerPoi(localization, notice.name, distanceM)
+        : t('guidance.speech.landmark', { name: notice.name });
     case 'warning':
       return formatWarning(localization, notice, distanceM);
     case 'lastExit':

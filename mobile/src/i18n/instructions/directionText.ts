@@ -35,6 +35,11 @@ export function formatCompassPoint(t: TFunction, bearingDeg: number): string {
   return t(`guidance.compass.${getSector(COMPASS_POINTS, bearingDeg)}`);
 }
 
+/** Returns a phrase such as "north-east of". */
+export function formatCompassRelation(t: TFunction, bearingDeg: number): string {
+  return t(`position.relation.${getSector(COMPASS_POINTS, bearingDeg)}`);
+}
+
 /** In fog, "behind you" helps more than a compass point, so it comes first when it is known. */
 export function formatRoutePosition(
   t: TFunction,

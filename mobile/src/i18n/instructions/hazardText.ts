@@ -23,6 +23,16 @@ export function formatWarning(
   return isAtLastExit ? `${sentence} ${t('hazards.speech.atLastExit')}` : sentence;
 }
 
+export function formatDangerPoi(
+  localization: Localization,
+  name: string,
+  distanceM: number,
+): string {
+  return localization.t('hazards.speech.poi', {
+    name: prependFarDistance(localization, distanceM, name),
+  });
+}
+
 export function formatLastExit(
   localization: Localization,
   { hazard }: LastExitManeuver,

@@ -53,7 +53,9 @@ export function formatAction(
 }
 
 function formatNotice(t: TFunction, notice: Notice): string {
-  if (notice.type === 'landmark') return notice.name;
+  if (notice.type === 'poi' && notice.category === 'danger')
+    return t('hazards.poi', { name: notice.name });
+  if (notice.type === 'landmark' || notice.type === 'poi') return notice.name;
   if (notice.type === 'warning') return t(`hazards.names.${notice.hazard}`);
   if (notice.type === 'lastExit') {
     return notice.hazard === 'viaFerrata'

@@ -16,8 +16,10 @@ export const hazards: typeof english = {
     grade: 'nessun bivio prima del {{grade}}',
     viaFerrata: 'nessun bivio prima della ferrata',
   },
+  poi: 'pericolo: {{name}}',
   speech: {
     lastJunction: 'ultimo bivio per evitare il tratto più difficile',
+    poi: 'Attenzione: {{name}}.',
     warning: 'Attenzione: {{hazard}}, per {{distance}}.',
     atLastExit: 'Il bivio al suo inizio è l’ultima occasione per cambiare strada.',
     lastExit: 'Attenzione: {{junction}}. Più avanti: {{hazard}}.',

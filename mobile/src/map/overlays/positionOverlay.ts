@@ -6,6 +6,9 @@ import { getMetersPerDp } from '../getMetersPerDp';
 import { type MapOverlay, MAX_MAP_ZOOM, type OverlayLayer } from '../mapDescription';
 import { createFeatureSource, createPointFeature } from './features';
 
+/** Its feature has the property `isPosition`. */
+export const POSITION_LAYER_ID = 'position-dot';
+
 const LAYERS: OverlayLayer[] = [
   {
     id: 'position-accuracy',
@@ -38,7 +41,7 @@ const LAYERS: OverlayLayer[] = [
     },
   },
   {
-    id: 'position-dot',
+    id: POSITION_LAYER_ID,
     type: 'circle',
     paint: {
       'circle-radius': 8,
@@ -65,6 +68,7 @@ function getDotColor({ isOffRoute, isExpired }: PositionOptions): string {
 export function createPositionOverlay(position: PositionOptions): MapOverlay {
   const { lat, accuracyM, headingDeg } = position;
   const feature = createPointFeature(position, {
+    isPosition: true,
     color: getDotColor(position),
     maxZoomRadiusDp: accuracyM / getMetersPerDp(lat, MAX_MAP_ZOOM),
     ...(headingDeg !== null && { headingDeg }),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -23,6 +24,7 @@ export function GuidanceScreen() {
 }
 
 function RunningGuidance({ guidance, displayState }: GuidanceView) {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [top, handleTopLayout] = useLayoutSize();
   const [visible, handleVisibleLayout] = useLayoutSize();
@@ -42,6 +44,7 @@ function RunningGuidance({ guidance, displayState }: GuidanceView) {
       overlays={overlays}
       isSlopeAllowed
       bottomInset={bottom.height}
+      onPositionPress={() => navigation.navigate('MyPosition')}
       onGestureStarted={camera.hold}
       onViewportChanged={camera.adoptZoom}
     >

@@ -70,6 +70,7 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
       pressableLayerIds={USER_LAYER_IDS}
       onPress={openFeature}
       onLongPress={(coordinate) => navigation.navigate('PoiEditor', { coordinate })}
+      onPositionPress={() => navigation.navigate('MyPosition')}
       onGestureStarted={stopFollowing}
       onViewportChanged={(viewport) => map.update({ viewport })}
     >

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AltitudeButton } from '../../components/AltitudeButton';
 import { AppText } from '../../components/AppText';
 import { FigureGrid } from '../../components/FigureGrid';
 import { IconButton } from '../../components/IconButton';
@@ -34,7 +35,7 @@ export function RecordingPanel() {
   const speedMps = reception === 'available' ? session.speedMps : null;
   return (
     <Panel style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}>
-      <Row>
+      <Row isWrapping>
         <View style={styles.time}>
           <RecordingStatus />
           <AppText
@@ -45,12 +46,15 @@ export function RecordingPanel() {
             {formatter.formatStopwatch(durationSec)}
           </AppText>
         </View>
-        <IconButton
-          variant="outlined"
-          icon={mdiCameraPlusOutline}
-          label={t('recording.moment.add')}
-          onPress={() => setIsAddingMoment(true)}
-        />
+        <Row>
+          <AltitudeButton />
+          <IconButton
+            variant="outlined"
+            icon={mdiCameraPlusOutline}
+            label={t('recording.moment.add')}
+            onPress={() => setIsAddingMoment(true)}
+          />
+        </Row>
       </Row>
       <FigureGrid
         figures={[
@@ -71,5 +75,5 @@ export function RecordingPanel() {
 
 const styles = StyleSheet.create({
   panel: { marginTop: -RADIUS.panel, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  time: { flex: 1 },
+  time: { flexGrow: 1 },
 });

@@ -53,6 +53,7 @@ export function RecordingScreen() {
           featureProperties &&
           navigation.navigate('MomentGallery', { momentId: String(featureProperties.momentId) })
         }
+        onPositionPress={() => navigation.navigate('MyPosition')}
         onGestureStarted={stopFollowing}
       >
         <MapHeader>

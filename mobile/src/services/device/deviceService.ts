@@ -12,4 +12,6 @@ export interface DeviceService {
   /** Returns the URL that opens `destination` in the phone's own maps app. */
   getMapsUrl: (destination: Coordinate) => string;
   copyText: (text: string) => void;
+  /** Opens the share sheet. Also resolves when the user cancels it. */
+  shareText: (text: string) => Promise<void>;
 }

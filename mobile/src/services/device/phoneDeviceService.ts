@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { getSystemName, getSystemVersion, getVersion } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 import type { DeviceService } from './deviceService';
@@ -21,4 +21,7 @@ export const phoneDeviceService: DeviceService = {
       : `geo:${point}?q=${point}`;
   },
   copyText: (text) => Clipboard.setString(text),
+  async shareText(message) {
+    await Share.share({ message });
+  },
 };

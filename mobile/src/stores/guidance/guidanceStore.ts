@@ -14,6 +14,7 @@ import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { FilteredFixWatch } from '../location/watchFilteredFixes';
 import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../observable';
+import type { PoiStore } from '../pois/poiStore';
 import type { TileStore } from '../tiles/tileStore';
 import type { GuidanceRepository } from './guidanceRepository';
 import type {
@@ -54,12 +55,14 @@ export interface GuidanceEngine extends GuidanceStore {
 interface GuidanceStoreDependencies {
   services: Pick<Services, 'clock' | 'connectivity' | 'createId' | 'errorLog'>;
   repository: Pick<GuidanceRepository, 'read'>;
+  pois: Pick<PoiStore, 'getState' | 'subscribe'>;
   tileStore: Pick<TileStore, 'getTile'>;
 }
 
 export function createGuidanceStore({
   services: { clock, connectivity, createId, errorLog },
   repository,
+  pois,
   tileStore,
 }: GuidanceStoreDependencies): GuidanceEngine {
   const { getState, setState, subscribe } = createObservable<GuidanceState>({ status: 'idle' });
@@ -94,12 +97,12 @@ export function createGuidanceStore({
 
   async function rebuildRoute(
     builder: RouteBuilder,
-    reason: 'tilesAdded' | 'reversed',
+    reason: 'dataChanged' | 'reversed',
   ): Promise<void> {
     const state = getState();
     if (state.status !== 'active' || activeBuilder !== builder) return;
     const isReversed = reason === 'reversed' ? !state.isReversed : state.isReversed;
-    const route = await builder.buildRoute(isReversed);
+    const route = await builder.buildRoute(isReversed, pois.getState().pois);
     if (activeBuilder !== builder) return;
     updateGuidance(({ session }) =>
       reason === 'reversed'
@@ -114,7 +117,7 @@ export function createGuidanceStore({
     if (!builder) return;
     // When a rebuild fails, the maneuvers in use remain valid.
     await errorLog.runBestEffort('guidance.loadTiles', () =>
-      builder.loadTiles(() => runExclusively(() => rebuildRoute(builder, 'tilesAdded'))),
+      builder.loadTiles(() => runExclusively(() => rebuildRoute(builder, 'dataChanged'))),
     );
     if (activeBuilder === builder)
       updateGuidance(() => ({ isLoadingTiles: false, hasMissingTiles: builder.hasMissingTiles() }));
@@ -126,7 +129,7 @@ export function createGuidanceStore({
   ): Promise<void> {
     const builder = createRouteBuilder(target, tileStore, errorLog);
     nextBuilder = builder;
-    const route = await builder.buildRoute(isReversed);
+    const route = await builder.buildRoute(isReversed, pois.getState().pois);
     if (nextBuilder !== builder) return;
     const previous = getState();
     const isSameActivity =
@@ -158,6 +161,13 @@ export function createGuidanceStore({
     if (recentFix) handleFix(recentFix);
   }
 
+  pois.subscribe(() => {
+    const builder = activeBuilder;
+    if (!builder) return;
+    void errorLog.runBestEffort('guidance.updatePois', () =>
+      runExclusively(() => rebuildRoute(builder, 'dataChanged')),
+    );
+  });
   connectivity.subscribe((isOnline) => {
     if (isOnline) void loadTiles();
   });

@@ -14,6 +14,8 @@ export interface LocationStore extends Observable<{ access: LocationAccess }> {
   /** The sensor runs while there is a listener. All listeners share one watch. */
   watchFixes: (onFix: (fix: Fix) => void) => Unsubscribe;
   getRecentFix: (maxAgeMs?: number) => Fix | null;
+  /** Returns the last fix of this launch, however old. */
+  getLastFix: () => { fix: Fix; ageMs: number } | null;
   /** Resolves to a recent or the next fix, or to `null` after a timeout. For the foreground. */
   waitForFix: () => Promise<Fix | null>;
 }
@@ -88,6 +90,14 @@ export function createLocationStore(
     return ageMs <= maxAgeMs ? latest.fix : null;
   }
 
+  function getLastFix() {
+    if (!latest) return null;
+    const { fix, receivedAtMs } = latest;
+    const nowMs = clock.getTimestampMs();
+    // A sensor that starts can deliver a cached fix.
+    return { fix, ageMs: Math.max(Math.abs(nowMs - receivedAtMs), nowMs - fix.timestampMs) };
+  }
+
   function waitForNextFix(): Promise<Fix | null> {
     return new Promise((resolve) => {
       const timer = setTimeout(() => finishWaiting(null), FIRST_FIX_TIMEOUT_MS);
@@ -111,6 +121,7 @@ export function createLocationStore(
     subscribe,
     watchFixes,
     getRecentFix,
+    getLastFix,
     load: refreshAccess,
     waitForFix: async () => getRecentFix() ?? (await waitForNextFix()),
     requestAccess: async () => setAccess(await permissions.requestLocationAccess()),

@@ -9,6 +9,7 @@ import { connectPersistence } from '../guidance/subscribers/persistence';
 import { connectSpeech } from '../guidance/subscribers/speech';
 import { connectVibration } from '../guidance/subscribers/vibration';
 import type { LocationStore } from '../location/locationStore';
+import type { PoiStore } from '../pois/poiStore';
 import { createRecordingStore } from '../recording/recordingStore';
 import type { RecordingStore } from '../recording/recordingTypes';
 import { createReroutingStore, type ReroutingStore } from '../rerouting/reroutingStore';
@@ -27,6 +28,7 @@ interface OutingDependencies {
   localization: LocalizationStore;
   location: LocationStore;
   routes: RouteStore;
+  pois: PoiStore;
 }
 
 interface OutingStores {

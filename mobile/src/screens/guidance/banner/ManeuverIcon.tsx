@@ -1,4 +1,5 @@
 import type { Maneuver, TurnManeuver } from '@forcella/core/guidance/maneuvers/maneuver';
+import { POI_BADGES } from '@forcella/core/map-style/symbols/overlayImages';
 import {
   mdiAlert,
   mdiArrowUDownLeftBold,
@@ -69,6 +70,8 @@ export const ManeuverIcon = memo(function ManeuverIcon({
     }
     case 'landmark':
       return <Icon path={ICONS[maneuver.kind]} {...iconProps} />;
+    case 'poi':
+      return <Icon path={POI_BADGES[maneuver.category].path} {...iconProps} />;
     default:
       return <Icon path={ICONS[maneuver.type]} {...iconProps} />;
   }

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Panel } from '../../../components/Panel';
-import { RecordedFigures } from '../../../components/RecordedFigures';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
 import { useIsCompact } from '../useIsCompact';
+import { ArrivalFigures } from './ArrivalFigures';
 import { PanelActions } from './PanelActions';
 import { RecordingHint } from './RecordingHint';
 import { RemainingFigures } from './RemainingFigures';
@@ -12,7 +12,7 @@ export function GuidancePanel({ guidance }: { guidance: ActiveGuidance }) {
   const hasArrived = guidance.session.progress.status === 'arrived';
   return (
     <Panel style={useIsCompact() && styles.compact}>
-      {hasArrived ? <RecordedFigures /> : <RemainingFigures guidance={guidance} />}
+      {hasArrived ? <ArrivalFigures /> : <RemainingFigures guidance={guidance} />}
       <RecordingHint />
       <PanelActions hasArrived={hasArrived} />
     </Panel>

@@ -1,4 +1,4 @@
-import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
+import { isDanger, type Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
 import { listUpcomingManeuvers } from '@forcella/core/guidance/rerouting/upcomingManeuvers';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,7 @@ const InstructionRow = memo(function InstructionRow({
       <ManeuverIcon
         maneuver={maneuver}
         size={36}
-        color={maneuver.type === 'warning' ? 'danger' : 'secondary'}
+        color={isDanger(maneuver) ? 'danger' : 'secondary'}
       />
       <AppText style={styles.instruction}>{formatManeuver(t, maneuver)}</AppText>
       <AppText variant="label" color="textMuted">

@@ -4,6 +4,7 @@ import { createElevationProfile } from '@forcella/core/statistics/elevationProfi
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AltitudeButton } from '../../../components/AltitudeButton';
 import { AppText } from '../../../components/AppText';
 import { FigureGrid } from '../../../components/FigureGrid';
 import { ProfileChart } from '../../../components/profile/ProfileChart';
@@ -16,6 +17,7 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
 import { useIsCompact } from '../useIsCompact';
+import { NextMilestone } from './NextMilestone';
 
 export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
   const { t } = useTranslation();
@@ -37,6 +39,7 @@ export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
   const ascent = markAsMinimum(formatElevation(ascentM), coverage);
   const arrival = markAsMinimum(formatTime(nowMs + durationSec * 1000), coverage);
   const timeLeft = markAsMinimum(formatDuration(durationSec), coverage);
+  const elapsed = t('guidance.figure.elapsed', { duration: formatDuration(elapsedSec) });
   return (
     <>
       <FigureGrid
@@ -48,38 +51,37 @@ export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
             : { label: t('guidance.figure.arrival'), value: arrival },
         ]}
       />
-      <View style={styles.timeline}>
-        {profile ? (
-          <ProfileChart
-            profile={profile}
-            progressM={distanceAlongM}
-            height={isCompact ? 28 : 48}
-            hasLabels={false}
-          />
-        ) : (
-          <ProgressBar
-            label={t('guidance.figure.progress')}
-            progress={distanceAlongM / Math.max(1, totalDistanceM)}
-          />
-        )}
-        <Row isWrapping gap={0} style={styles.times}>
-          <AppText variant={isCompact ? 'caption' : 'detail'}>
-            {t('guidance.figure.elapsed', {
-              duration: formatDuration(elapsedSec),
-            })}
-          </AppText>
-          {!isCompact && basis !== 'routeOnly' && (
-            <AppText variant="detail">
-              {t('guidance.figure.timeLeft', { duration: timeLeft })}
-            </AppText>
+      <Row gap={12}>
+        <View style={styles.timeline}>
+          {profile ? (
+            <ProfileChart
+              profile={profile}
+              progressM={distanceAlongM}
+              height={isCompact ? 28 : 48}
+              hasLabels={false}
+            />
+          ) : (
+            <ProgressBar
+              label={t('guidance.figure.progress')}
+              progress={distanceAlongM / Math.max(1, totalDistanceM)}
+            />
           )}
+          {isCompact && <AppText variant="caption">{elapsed}</AppText>}
+        </View>
+        <AltitudeButton />
+      </Row>
+      {!isCompact && (
+        <Row isWrapping gap={0} style={styles.times}>
+          <AppText variant="detail">{elapsed}</AppText>
+{basis !== 'routeOnly' && <AppText variant="detail">{t('guidance.figure.timeLeft', { duration: timeLeft })}</AppText>}
         </Row>
-      </View>
+      )}
+      {!guidance.rerouting && <NextMilestone route={route} session={session} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  timeline: { gap: SPACING.xs },
-  times: { justifyContent: 'space-between' },
+  timeline: { flex: 1, gap: SPACING.xs },
+  times: { justifyContent: 'space-between', marginTop: -SPACING.xs },
 });

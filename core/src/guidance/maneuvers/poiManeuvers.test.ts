@@ -1,0 +1,33 @@
+import { parsePoints, SHAPES } from '@forcella/test/builders/progress';
+import { createPoint, createTrack } from '@forcella/test/builders/track';
+import { expect, it } from 'vitest';
+import { runToCompletion } from '../../tasks/slicedTask';
+import { createRouteIndex } from '../route-index/routeIndex';
+import { listPoiManeuvers } from './poiManeuvers';
+
+function listDistancesM(route, category, point) {
+  const pois = [{ name: 'Mark', category, ...createPoint(point) }];
+  return runToCompletion(listPoiManeuvers(createRouteIndex(createTrack(parsePoints(route), 10)), pois))
+    .map(({ distanceAlongM }) => Math.round(distanceAlongM))
+    .sort((first, second) => first - second);
+}
+
+it('lists a POI 49 m from the route', () => {
+  expect(listDistancesM(SHAPES.straight, 'other', [700, 49])).toEqual([700]);
+});
+
+it('omits a POI 51 m from the route', () => {
+  expect(listDistancesM(SHAPES.straight, 'danger', [700, 51])).toEqual([]);
+});
+
+it('omits the car park at the start', () => {
+  expect(listDistancesM(SHAPES.straight, 'parking', [30, 10])).toEqual([]);
+});
+
+it('lists a danger at the start', () => {
+  expect(listDistancesM(SHAPES.straight, 'danger', [30, 10])).toEqual([30]);
+});
+
+it('lists a danger again soon after a turnaround', () => {
+  expect(listDistancesM(SHAPES.outAndBack, 'danger', [1900, 5])).toEqual([1900, 2100]);
+});

@@ -1,0 +1,32 @@
+import type { Poi } from '../../model/poi';
+import type { SlicedTask } from '../../tasks/slicedTask';
+import type { RouteIndex } from '../route-index/routeIndex';
+import { listVisits, MIN_DISTANCE_FROM_START_M } from '../route-index/visits';
+import { getManeuverPosition, type PoiManeuver } from './maneuver';
+
+const MAX_OFFSET_M = 50;
+const DANGER_REVISIT_DISTANCE_M = 100;
+const POIS_PER_SLICE = 100;
+
+/** A danger is also announced at the start, and sooner again when the route returns to it. */
+function listPoiVisits(routeIndex: RouteIndex, poi: Poi) {
+  if (poi.category === 'danger')
+    return listVisits(routeIndex, [poi], () => MAX_OFFSET_M, DANGER_REVISIT_DISTANCE_M);
+  return listVisits(routeIndex, [poi], () => MAX_OFFSET_M).filter(
+    ({ pass }) => pass.distanceAlongM >= MIN_DISTANCE_FROM_START_M,
+  );
+}
+
+export function* listPoiManeuvers(
+  routeIndex: RouteIndex,
+  pois: readonly Poi[],
+): SlicedTask<PoiManeuver[]> {
+  const maneuvers: PoiManeuver[] = [];
+  for (const [index, poi] of pois.entries()) {
+    if (index % POIS_PER_SLICE === 0) yield index / pois.length;
+    const { category, name } = poi;
+    for (const { pass } of listPoiVisits(routeIndex, poi))
+      maneuvers.push({ type: 'poi', ...getManeuverPosition(pass), category, name });
+  }
+  return maneuvers;
+}

@@ -1,0 +1,32 @@
+import type { places as english } from '../en/places';
+
+export const places: typeof english = {
+  kind: {
+    city: 'Stadt',
+    town: 'Stadt',
+    village: 'Dorf',
+    hamlet: 'Ortsteil',
+    settlement: 'Ort',
+    locality: 'Flur',
+    peak: 'Gipfel',
+    saddle: 'Sattel',
+    hut: 'Hütte',
+    shelter: 'Unterstand',
+    lake: 'See',
+    glacier: 'Gletscher',
+    waterfall: 'Wasserfall',
+    gorge: 'Klamm',
+    cave: 'Höhle',
+    water: 'Wasser',
+    viewpoint: 'Aussichtspunkt',
+    castle: 'Burg',
+    church: 'Kirche',
+    restaurant: 'Gasthaus',
+    campsite: 'Campingplatz',
+    path: 'Weg',
+    lift: 'Bergbahn',
+    station: 'Bahnhof',
+    stop: 'Haltestelle',
+    parking: 'Parkplatz',
+  },
+};

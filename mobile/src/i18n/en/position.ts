@@ -1,0 +1,32 @@
+export const position = {
+  title: 'My position',
+  lastKnown: 'My last known position',
+  latitude: 'Latitude',
+  longitude: 'Longitude',
+  altitude: 'Altitude',
+  accuracy: 'Accuracy',
+  age: 'Age of fix',
+  oldFix:
+    'This position is from {{time}}. You may have moved since. A new one comes quickest under open sky.',
+  atLandmark: 'At {{name}}',
+  relation: {
+    north: 'north of',
+    northEast: 'north-east of',
+    east: 'east of',
+    southEast: 'south-east of',
+    south: 'south of',
+    southWest: 'south-west of',
+    west: 'west of',
+    northWest: 'north-west of',
+  },
+  copy: 'Copy',
+  copied: 'Coordinates copied',
+  share: 'Share',
+  shareFailed: 'Sharing did not work. Copy the coordinates instead.',
+  call: 'Call 112',
+  callFailed: 'The dialer did not open. Dial 112 yourself.',
+  callHint:
+    '112 is free all over Europe and uses any network in reach. Say where you are, what happened and how many are hurt.',
+  turnOn: 'Turn on',
+  nextMilestone: 'Next: {{name}}, {{distance}}, {{duration}}',
+};

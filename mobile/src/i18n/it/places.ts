@@ -1,0 +1,32 @@
+import type { places as english } from '../en/places';
+
+export const places: typeof english = {
+  kind: {
+    city: 'Città',
+    town: 'Cittadina',
+    village: 'Paese',
+    hamlet: 'Frazione',
+    settlement: 'Centro abitato',
+    locality: 'Località',
+    peak: 'Cima',
+    saddle: 'Valico',
+    hut: 'Rifugio',
+    shelter: 'Ricovero',
+    lake: 'Lago',
+    glacier: 'Ghiacciaio',
+    waterfall: 'Cascata',
+    gorge: 'Gola',
+    cave: 'Grotta',
+    water: 'Acqua',
+    viewpoint: 'Punto panoramico',
+    castle: 'Castello',
+    church: 'Chiesa',
+    restaurant: 'Ristorante',
+    campsite: 'Campeggio',
+    path: 'Sentiero',
+    lift: 'Impianto di risalita',
+    station: 'Stazione',
+    stop: 'Fermata',
+    parking: 'Parcheggio',
+  },
+};
