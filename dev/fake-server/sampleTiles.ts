@@ -13,6 +13,7 @@ export async function readSampleTiles(): Promise<SampleTileSources> {
   return {
     base: createSource('base', VECTOR_TILE_CONTENT_TYPE),
     junctions: createSource('junctions', 'application/octet-stream'),
+    places: createSource('places', 'application/json'),
     premium: createSource('premium', 'image/webp'),
   };
 }

@@ -6,6 +6,7 @@ import { createTileCache } from '@forcella/server/tiles/tileCache';
 import { pino } from 'pino';
 import { getSquareBounds, MAPPED_RADIUS_M } from '../sample-region/plane';
 import { SAMPLE_FILES, SAMPLE_PREMIUM_MAP } from '../sample-region/sampleFiles';
+import { createMemoryPlaceRepository, readPlaceRecords } from './memoryPlaceRepository';
 import { createMemoryTourRepository } from './memoryTourRepository';
 import { readSampleTiles } from './sampleTiles';
 import { createTileReader, createTileRouter } from './tileRouter';
@@ -20,16 +21,20 @@ export async function startFakeServer(address?: {
   const { elevationModel } = terrain;
   const { premium, ...bundledSources } = await readSampleTiles();
   const tileSources = { ...bundledSources, ...terrain.tileSources };
+  const bounds = getSquareBounds(MAPPED_RADIUS_M);
 
   const app = createApp({
     logger: pino({ level: 'error' }),
     region: {
-      bounds: getSquareBounds(MAPPED_RADIUS_M),
+      bounds,
       elevationResolutionM: elevationModel.resolutionM,
       elevationAttribution: '',
     },
     tourRepository: createMemoryTourRepository(
       await createSampleTours(bundledSources, elevationModel),
+    ),
+    placeRepository: createMemoryPlaceRepository(
+      await readPlaceRecords(bundledSources.places, bounds),
     ),
     router: createTileRouter(createTileReader(tileSources)),
     elevationModel,

@@ -1,10 +1,13 @@
 import { createBaseTileSource } from '@forcella/server/base-map/baseTileSource';
 import { baseMapImportStep } from '@forcella/server/base-map/baseMapImportStep';
 import { printProgress, runCommand } from '@forcella/server/commands/runCommand';
+import { elevationImportStep } from '@forcella/server/elevation/elevationImportStep';
 import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
 import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
 import { junctionImportStep } from '@forcella/server/junctions/junctionImportStep';
 import { createJunctionTileSource } from '@forcella/server/junctions/junctionTileSource';
+import { placeImportStep } from '@forcella/server/places/placeImportStep';
+import { createPlaceTileSource } from '@forcella/server/places/placeTileSource';
 import { wayImportStep } from '@forcella/server/ways/wayImportStep';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { convertToFixture } from './osmData';
@@ -25,13 +28,22 @@ await runCommand(async () => {
   await writePlaces(region.places);
 
   printProgress('Importing');
-  const steps = [wayImportStep, baseMapImportStep, junctionImportStep];
-  const { database, remove } = await importFixture(convertToFixture(region), steps);
+  const steps = [
+    elevationImportStep,
+    wayImportStep,
+    baseMapImportStep,
+    junctionImportStep,
+    placeImportStep,
+  ];
+  const { database, remove } = await importFixture(convertToFixture(region), steps, [
+    SAMPLE_FILES.elevation,
+  ]);
   try {
     printProgress('Rendering tiles');
     await writeTileArchive({
       base: createBaseTileSource(database),
       junctions: createJunctionTileSource(database, elevationModel),
+      places: createPlaceTileSource(database),
       premium: await createPremiumTileSource(region),
     });
   } finally {

@@ -17,7 +17,7 @@ export const SAMPLE_FILES = {
   track: getDataPath('sample-track.gpx'),
 };
 
-export type SampleTileSources = Record<'base' | 'junctions' | 'premium', TileSource>;
+export type SampleTileSources = Record<'base' | 'junctions' | 'places' | 'premium', TileSource>;
 
 export const SAMPLE_PREMIUM_MAP: PremiumMap = {
   id: 'publisher',

@@ -10,6 +10,8 @@ import { HttpError } from './http/httpError';
 import { createRateLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimiter';
 import { createMapAssetRouter } from './map-assets/mapAssetRouter';
 import { createStyleRouter } from './map-assets/styleRouter';
+import type { PlaceRepository } from './places/placeRepository';
+import { createPlaceRouter } from './places/placeRouter';
 import type { PremiumMapSource } from './premium/premiumMaps';
 import type { RoutingDependencies } from './routing/planRoute';
 import { createRouteEndpoint } from './routing/routeEndpoint';
@@ -25,6 +27,7 @@ export interface AppDependencies extends RoutingDependencies {
   logger: Logger;
   region: Omit<ServerInfo, 'premiumMaps'>;
   tourRepository: TourRepository;
+  placeRepository: PlaceRepository;
   tileSources: TileSources;
   terrainOverlays: TerrainOverlays;
   premiumMaps: readonly PremiumMapSource[];
@@ -48,10 +51,11 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createTileRouter(tileSources, premiumMaps));
   app.use(createTerrainRouter(dependencies.terrainOverlays));
 
-  app.use(['/tours', '/route'], createRateLimiter(rateLimits.queriesPerMinute));
+  app.use(['/tours', '/places', '/route'], createRateLimiter(rateLimits.queriesPerMinute));
   app.use(compression(), express.json({ limit: MAX_BODY_BYTES }));
   app.use(createMapAssetRouter(), createStyleRouter(serverInfo.premiumMaps));
   app.use(createTourRouter(dependencies.tourRepository));
+  app.use(createPlaceRouter(dependencies.placeRepository));
   app.use(createRouteEndpoint(dependencies));
   app.get('/info', (_request, response) => {
     response.set('Cache-Control', CACHE_CONTROL.shortLived).json(serverInfo);

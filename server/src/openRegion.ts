@@ -7,6 +7,8 @@ import { redactError } from './errors/redactError';
 import { assertImportReadable } from './import/importFormat';
 import type { FinishedImport } from './import/importRecords';
 import { createJunctionTileSource } from './junctions/junctionTileSource';
+import { createDatabasePlaceRepository } from './places/databasePlaceRepository';
+import { createPlaceTileSource } from './places/placeTileSource';
 import { openValhallaRouter } from './routing/valhallaRouter';
 import { openTerrain } from './terrain/openTerrain';
 import { createTileCache } from './tiles/tileCache';
@@ -17,7 +19,7 @@ const STATEMENT_TIMEOUT_MS = 20_000;
 interface OpenRegion {
   dependencies: Pick<
     AppDependencies,
-    'region' | 'tileSources' | 'terrainOverlays' | 'elevationModel' | 'router'
+    'region' | 'tileSources' | 'terrainOverlays' | 'elevationModel' | 'router' | 'placeRepository'
   >;
   close: () => Promise<void>;
 }
@@ -50,6 +52,7 @@ export async function openRegion(
       tileSources: {
         ...terrain.tileSources,
         base: tileCache.cacheOnDisk('base', createBaseTileSource(database)),
+        places: tileCache.cacheOnDisk('places', createPlaceTileSource(database)),
         junctions: tileCache.cacheOnDisk(
           'junctions',
           createJunctionTileSource(database, elevationModel),
@@ -58,6 +61,7 @@ export async function openRegion(
       terrainOverlays: terrain.overlays,
       elevationModel,
       router,
+      placeRepository: createDatabasePlaceRepository(database),
     },
     async close() {
       await Promise.all([database.end(), terrain.close()]);

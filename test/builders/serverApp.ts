@@ -1,3 +1,4 @@
+import { createMemoryPlaceRepository } from '@forcella/dev/fake-server/memoryPlaceRepository';
 import { createMemoryTourRepository } from '@forcella/dev/fake-server/memoryTourRepository';
 import { createApp, type AppDependencies } from '@forcella/server/createApp';
 import type { TileSource } from '@forcella/server/tiles/tileSource';
@@ -11,6 +12,7 @@ export function createTestApp(overrides: Partial<AppDependencies> = {}) {
     logger: pino({ enabled: false }),
     region: { bounds: [11, 46, 12, 47], elevationResolutionM: 30, elevationAttribution: '' },
     tourRepository: createMemoryTourRepository([]),
+    placeRepository: createMemoryPlaceRepository([]),
     tileSources: {},
     terrainOverlays: { slope: EMPTY_TILE_SOURCE, getShadowSource: () => EMPTY_TILE_SOURCE },
     premiumMaps: [],

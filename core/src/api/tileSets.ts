@@ -18,6 +18,8 @@ export const TILE_SETS = {
   /** Raw Int16 grids for computations on the device. */
   heights: { path: '/tiles/heights/{z}/{x}/{y}', minZoom: 12, maxZoom: 12 },
   junctions: { path: '/tiles/junctions/{z}/{x}/{y}', minZoom: 14, maxZoom: 14 },
+  /** JSON arrays of `PlaceRecord`, for the place card and for the search with no connection. */
+  places: { path: '/tiles/places/{z}/{x}/{y}', minZoom: 12, maxZoom: 12 },
   slope: { path: '/terrain/{z}/{x}/{y}?layer=slope', minZoom: 9, maxZoom: 13 },
 } as const satisfies Record<string, TileSet>;
 

@@ -75,3 +75,19 @@ export function getTypoPatterns(term: string): string[] {
   });
   return [...new Set(patterns)].filter((pattern) => pattern.length >= MIN_LONG_TERM_LENGTH);
 }
+
+/** Returns `term`, or its corrections if `allSearchText` lacks it. Folded terms are safe in a RegExp. */
+export function findSpellings(term: string, allSearchText: string): string[] {
+  if (allSearchText.includes(getTermSubstring(term))) return [term];
+  const matches = getTypoPatterns(term).flatMap(
+    (pattern) => allSearchText.match(new RegExp(` ${pattern.replace('_', '\\S')}`, 'g')) ?? [],
+  );
+  return [...new Set(matches)].map((match) => match.trim());
+}
+
+/** Whether `searchText` contains one spelling of each group. */
+export function matchesSpellings(searchText: string, spellingGroups: readonly string[][]): boolean {
+  return spellingGroups.every((spellings) =>
+    spellings.some((spelling) => searchText.includes(getTermSubstring(spelling))),
+  );
+}

@@ -3,7 +3,7 @@ import type { TourSummary } from '../api/tours';
 import { containsCoordinate } from '../geometry/bounds';
 import { getDistanceM } from '../geometry/sphere';
 import type { Coordinate } from '../model/track';
-import { getSearchTerms, getTermSubstring, getTypoPatterns } from './searchText';
+import { findSpellings, getSearchTerms, matchesSpellings } from './searchText';
 import { getTourRank, type SortPosition } from './tourOrder';
 
 interface SearchableTour {
@@ -36,15 +36,6 @@ function matchesFilters(tour: TourSummary, filters: TourFilters): boolean {
   );
 }
 
-/** Returns `term`, or its corrections if no tour contains it. Folded terms are safe in a RegExp. */
-function findSpellings(term: string, allSearchText: string): string[] {
-  if (allSearchText.includes(getTermSubstring(term))) return [term];
-  const matches = getTypoPatterns(term).flatMap(
-    (pattern) => allSearchText.match(new RegExp(` ${pattern.replace('_', '\\S')}`, 'g')) ?? [],
-  );
-  return [...new Set(matches)].map((match) => match.trim());
-}
-
 function comparePositions(first: SortPosition, second: SortPosition): number {
   if (first.sortKey !== second.sortKey) return first.sortKey - second.sortKey;
   return Number(first.id > second.id) - Number(first.id < second.id);
@@ -57,14 +48,12 @@ export function searchTours(
   after?: SortPosition,
 ): (SortPosition & { tour: TourSummary })[] {
   const allSearchText = candidates.map(({ searchText }) => searchText).join('');
-  const substringGroups = getSearchTerms(filters.text).map((term) =>
-    findSpellings(term, allSearchText).map(getTermSubstring),
+  const spellingGroups = getSearchTerms(filters.text).map((term) =>
+    findSpellings(term, allSearchText),
   );
   return candidates
     .filter(({ tour }) => matchesFilters(tour, filters))
-    .filter(({ searchText }) =>
-      substringGroups.every((group) => group.some((substring) => searchText.includes(substring))),
-    )
+    .filter(({ searchText }) => matchesSpellings(searchText, spellingGroups))
     .map(({ tour }) => ({
       tour,
       id: tour.id,

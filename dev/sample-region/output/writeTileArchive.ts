@@ -29,6 +29,7 @@ export async function writeTileArchive(sources: SampleTileSources): Promise<void
   const terrainBounds = getSquareBounds(TERRAIN_RADIUS_M);
   await addTiles('base', TILE_SETS.base, terrainBounds);
   await addTiles('junctions', TILE_SETS.junctions, terrainBounds);
+  await addTiles('places', TILE_SETS.places, terrainBounds);
   await addTiles('premium', getPremiumTileSet(SAMPLE_PREMIUM_MAP), SAMPLE_PREMIUM_MAP.bounds);
   await writeFile(SAMPLE_FILES.tiles, zipSync(entries, { level: 9, mtime: ENTRY_DATE }));
 }

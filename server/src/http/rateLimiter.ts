@@ -6,7 +6,7 @@ const WINDOW_MS = 60_000;
 
 /** Requests per minute from one client address. */
 export interface RateLimits {
-  /** Tour searches and routing. */
+  /** Searches and routing. */
   queriesPerMinute: number;
   /** All requests. An offline download sends some hundred per second. */
   requestsPerMinute: number;

@@ -1,6 +1,7 @@
 import { baseMapImportStep } from '../base-map/baseMapImportStep';
 import { elevationImportStep } from '../elevation/elevationImportStep';
 import { junctionImportStep } from '../junctions/junctionImportStep';
+import { placeImportStep } from '../places/placeImportStep';
 import { routingImportStep } from '../routing/routingImportStep';
 import { tourImportStep } from '../tours/osm/tourImportStep';
 import { wayImportStep } from '../ways/wayImportStep';
@@ -12,6 +13,7 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
   wayImportStep,
   baseMapImportStep,
   junctionImportStep,
+  placeImportStep,
   routingImportStep,
   tourImportStep,
 ];

@@ -11,6 +11,13 @@ export interface TileSource {
 }
 
 /** The members of `TILE_SETS` that are served under `/tiles`. */
-export const TILE_SOURCE_NAMES = ['base', 'contours', 'elevation', 'heights', 'junctions'] as const;
+export const TILE_SOURCE_NAMES = [
+  'base',
+  'contours',
+  'elevation',
+  'heights',
+  'junctions',
+  'places',
+] as const;
 export type TileSourceName = (typeof TILE_SOURCE_NAMES)[number];
 export type TileSources = Partial<Record<TileSourceName, TileSource>>;

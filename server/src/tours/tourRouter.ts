@@ -1,4 +1,5 @@
-import { languageParameterSchema, tourQuerySchema } from '@forcella/core/api/tourQuery';
+import { languageParameterSchema } from '@forcella/core/api/queryParameters';
+import { tourQuerySchema } from '@forcella/core/api/tourQuery';
 import { tourIdSchema } from '@forcella/core/api/tours';
 import { Router } from 'express';
 import { z } from 'zod';
@@ -16,7 +17,8 @@ export function createTourRouter(tourRepository: TourRepository): Router {
     const query = parseRequest(tourQuerySchema, request.query);
     const page = await tourRepository.searchTours(query);
     const { text, near, bounds } = query.filters;
-    const cacheControl = text || near || bounds ? CACHE_CONTROL.never : CACHE_CONTROL.shortLived;
+    const cacheControl =
+      text || near || bounds || query.through ? CACHE_CONTROL.never : CACHE_CONTROL.shortLived;
     response.set('Cache-Control', cacheControl).json(page);
   });
 

@@ -1,4 +1,4 @@
-import { MAX_SEARCH_TEXT_LENGTH } from '@forcella/core/api/tourQuery';
+import { MAX_SEARCH_TEXT_LENGTH } from '@forcella/core/api/queryParameters';
 import { mdiTuneVariant } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,0 +1,28 @@
+import { TILE_SETS } from '@forcella/core/api/tileSets';
+import type { Bounds } from '@forcella/core/geometry/bounds';
+import { getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import {
+  localizePlace,
+  type PlaceRecord,
+  placeRecordSchema,
+} from '@forcella/core/places/placeRecord';
+import { searchPlaces } from '@forcella/core/places/rankPlaces';
+import type { PlaceRepository } from '@forcella/server/places/placeRepository';
+import type { TileSource } from '@forcella/server/tiles/tileSource';
+
+export async function readPlaceRecords(source: TileSource, bounds: Bounds): Promise<PlaceRecord[]> {
+  const addresses = listTiles(getTileRange(bounds, TILE_SETS.places.maxZoom));
+  const tiles = await Promise.all(addresses.map(source.getTile));
+  return tiles
+    .filter((tile) => tile !== null)
+    .flatMap((tile) => placeRecordSchema.array().parse(JSON.parse(Buffer.from(tile).toString())));
+}
+
+export function createMemoryPlaceRepository(records: readonly PlaceRecord[]): PlaceRepository {
+  return {
+    searchPlaces: ({ text, near, language }) =>
+      Promise.resolve(
+        searchPlaces(records, text, near).map((record) => localizePlace(record, language)),
+      ),
+  };
+}

@@ -1,0 +1,56 @@
+import { localizePlace, type PlaceRecord } from '@forcella/core/places/placeRecord';
+import { rankPlaces, type RankedFields } from '@forcella/core/places/rankPlaces';
+import { getSearchTerms, getTermSubstring, getTypoPatterns } from '@forcella/core/tours/searchText';
+import type { Database } from '../database/database';
+import { createCandidateStatement, getPrefixCondition } from './candidateStatement';
+import type { PlaceRepository } from './placeRepository';
+
+/** The letters of folded text, by script. */
+const ALPHABETS = [
+  'abcdefghijklmnopqrstuvwxyz',
+  'αβγδεζηθικλμνξοπρστυφχψω',
+  'абвгдежзиклмнопрстуфхцчшщъыьэюяђєѕіјљњћџґ',
+];
+
+/** Resolves to those of `substrings` that some search text contains. */
+async function filterKnownSubstrings(database: Database, substrings: string[]): Promise<string[]> {
+  const { rows } = await database.query<{ candidate: string }>(
+    `SELECT candidate FROM unnest($1::text[]) candidate, LATERAL (
+       SELECT FROM place_suffixes WHERE ${getPrefixCondition('suffix', 'candidate')} ORDER BY suffix LIMIT 1
+     ) found`,
+    [substrings],
+  );
+  return rows.map(({ candidate }) => candidate);
+}
+
+/** Resolves to `term`, or to its corrections if no place contains it. */
+async function findSpellings(database: Database, term: string): Promise<string[]> {
+  if ((await filterKnownSubstrings(database, [getTermSubstring(term)])).length > 0) return [term];
+  // A wildcard cannot use the index, whereas each letter in its position is one look-up.
+  const letters = [...(ALPHABETS.find((alphabet) => alphabet.includes(term[0])) ?? '')];
+  const candidates = getTypoPatterns(term).flatMap((pattern) =>
+    letters.map((letter) => ` ${pattern.replace('_', letter)}`),
+  );
+  const corrections = await filterKnownSubstrings(database, [...new Set(candidates)]);
+  return corrections.map((correction) => correction.trim());
+}
+
+export function createDatabasePlaceRepository(database: Database): PlaceRepository {
+  return {
+    async searchPlaces({ text, near, language }) {
+      const spellingGroups = await Promise.all(
+        getSearchTerms(text).map((term) => findSpellings(database, term)),
+      );
+      if (spellingGroups.length === 0 || spellingGroups.some(({ length }) => length === 0))
+        return [];
+      const candidates = await database.query<RankedFields & { id: number }>(
+        createCandidateStatement(spellingGroups, near),
+      );
+      const { rows } = await database.query<{ record: PlaceRecord }>(
+        'SELECT record FROM places WHERE id = ANY($1) ORDER BY array_position($1, id)',
+        [rankPlaces(candidates.rows, spellingGroups, near).map(({ id }) => id)],
+      );
+      return rows.map(({ record }) => localizePlace(record, language));
+    },
+  };
+}
