@@ -25,6 +25,6 @@ FROM (
 ) merged;
 
 ALTER TABLE merged_places ADD PRIMARY KEY (id);
-CREATE INDEX ON merged_places USING gist (geom) WHERE kind IN ('city', 'town', 'village');
+CREATE INDEX ON merged_places USING gist (geom) WHERE kind IN ('city', 'town', 'village', 'hamlet');
 ANALYZE merged_places;
 DROP TABLE place_features;

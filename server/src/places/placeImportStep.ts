@@ -18,10 +18,16 @@ async function readFeatures(database: Database, afterId: number): Promise<PlaceF
      FROM merged_places place
      CROSS JOIN ST_Transform(geom, 4326) coordinate
      LEFT JOIN LATERAL (
-       SELECT tags, geom <-> place.geom AS distance FROM merged_places
-       WHERE kind IN ('city', 'town', 'village') AND id <> place.id
-       ORDER BY distance LIMIT 1
-     ) settlement ON distance < ${MAX_SETTLEMENT_DISTANCE} AND kind <> 'city'
+       SELECT tags FROM (
+         SELECT kind, tags, geom <-> place.geom AS distance FROM merged_places
+         WHERE kind IN ('city', 'town', 'village', 'hamlet') AND id <> place.id
+         ORDER BY distance LIMIT 12
+       ) nearest
+       WHERE distance < ${MAX_SETTLEMENT_DISTANCE}
+       -- A larger settlement reaches further from its centre, and is better known.
+       ORDER BY distance / CASE kind WHEN 'city' THEN 10 WHEN 'town' THEN 6 WHEN 'village' THEN 4 ELSE 1 END
+       LIMIT 1
+     ) settlement ON kind <> 'city'
      WHERE id > $1 AND id <= $1 + ${BATCH_SIZE}
      ORDER BY id`,
     [afterId],

@@ -52,6 +52,7 @@ export function* createConnector(
     routeIndex,
     graph.tiles,
     route.activity,
+    route.pois,
   );
   const ownManeuvers = maneuvers.filter(
     ({ type, distanceAlongM }) =>

@@ -1,6 +1,7 @@
 import type { WayRange } from '../../analysis/wayRanges';
 import { findFirstIndex } from '../../math/findFirstIndex';
 import { getRoutingProfile, type Activity, type RoutingProfile } from '../../model/activity';
+import type { Poi } from '../../model/poi';
 import { createTimeProfile, type TimeProfile } from '../../statistics/timeProfile';
 import { isDecision, type Decision, type Notice } from '../announcements/announcement';
 import { isDanger, type Maneuver } from '../maneuvers/maneuver';
@@ -21,6 +22,8 @@ export interface GuidedRoute {
   /** The mapped ways that the route lies on, as far as its tiles are loaded. */
   wayRanges: readonly WayRange[];
   milestones: readonly Milestone[];
+  /** All of the user's POIs, so that a way back to the route can announce those that it passes. */
+  pois: readonly Poi[];
 }
 
 export function createGuidedRoute(
@@ -28,7 +31,7 @@ export function createGuidedRoute(
   activity: Activity,
   maneuvers: readonly Maneuver[],
   wayRanges: readonly WayRange[] = [],
-  milestones: readonly Milestone[] = [],
+  { milestones = [], pois = [] }: Partial<Pick<GuidedRoute, 'milestones' | 'pois'>> = {},
 ): GuidedRoute {
   const notices = maneuvers.filter((maneuver) => !isDecision(maneuver));
   return {
@@ -39,6 +42,7 @@ export function createGuidedRoute(
     maneuvers,
     wayRanges,
     milestones,
+    pois,
     decisions: maneuvers.filter(isDecision),
     warnings: notices.filter(isDanger),
     notices: notices.filter((notice) => !isDanger(notice)),

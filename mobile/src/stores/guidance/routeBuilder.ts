@@ -86,7 +86,7 @@ export function createRouteBuilder(
         buildManeuversAndWays(routeIndex, junctionTiles, activity, pois),
       );
       const milestones = listMilestones(routeIndex, junctionTiles, maneuvers);
-      return createGuidedRoute(routeIndex, activity, maneuvers, wayRanges, milestones);
+      return createGuidedRoute(routeIndex, activity, maneuvers, wayRanges, { milestones, pois });
     },
     loadTiles(onTilesAdded) {
       pendingLoad ??= loadMissingTiles(onTilesAdded).finally(() => (pendingLoad = null));
