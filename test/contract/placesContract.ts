@@ -13,12 +13,19 @@ export const CONTRACT_PLACES = [
   createPlaceRecord('peak', 'Schönberg', [90_000, 0]),
   createPlaceRecord('stop', 'Schönberg', [500, 0]),
   createPlaceRecord('hut', 'Schönberghaus', [100, 0]),
-  createPlaceRecord('city', 'Bolzano - Bozen', [0, 500_000], 'name:de=Bozen name:it=Bolzano name:lld=Bulsan'),
+  createPlaceRecord(
+    'city',
+    'Bolzano - Bozen',
+    [0, 500_000],
+    'name:de=Bozen name:it=Bolzano name:lld=Bulsan',
+  ),
   createPlaceRecord('peak', 'Όλυμπος', [900_000, -600_000]),
   createPlaceRecord('village', 'Au', [30_000, 0]),
   createPlaceRecord('hut', 'Auzzo', [200, 0]),
   // More than one search reads of the keys, and all before "Auzzo" in their order.
-  ...Array.from({ length: 3000 }, (_, index) => createPlaceRecord('stop', `Auweg ${index}`, [1000 + index * 50, 1000])),
+  ...Array.from({ length: 3000 }, (_, index) =>
+    createPlaceRecord('stop', `Auweg ${index}`, [1000 + index * 50, 1000]),
+  ),
 ];
 
 /** What the app expects of the places API. `openRepository` must provide `CONTRACT_PLACES`. */
@@ -26,7 +33,9 @@ export function describePlacesContract(title, openRepository) {
   let server;
 
   async function searchPlaces(text, query = {}) {
-    const response = await fetch(server.url + getPlacesPath({ text, near: ORIGIN, language: 'en', ...query }));
+    const response = await fetch(
+      server.url + getPlacesPath({ text, near: ORIGIN, language: 'en', ...query }),
+    );
     return placeListSchema.parse(await response.json()).places;
   }
 
@@ -53,9 +62,12 @@ export function describePlacesContract(title, openRepository) {
       expect((await searchPlaces(text))[0].name).toBe(name);
     });
 
-    it.each(['', ' ', '%', '_', '|', "'; --", 'erg', 'matterhorn', 'rosskopf hutte'])('finds nothing for %j', async (text) => {
-      expect(await searchPlaces(text)).toEqual([]);
-    });
+    it.each(['', ' ', '%', '_', '|', "'; --", 'erg', 'matterhorn', 'rosskopf hutte'])(
+      'finds nothing for %j',
+      async (text) => {
+        expect(await searchPlaces(text)).toEqual([]);
+      },
+    );
 
     it('weighs the match against importance and distance', async () => {
       const places = await searchPlaces('schonberg');
@@ -84,15 +96,30 @@ export function describePlacesContract(title, openRepository) {
     it('gives what is mapped, and no field of the index', async () => {
       const response = await fetch(`${server.url}/places?q=pfalzer&near=&lang=`);
       expect((await response.json()).places).toEqual([
-        { name: 'Pfälzer Hütte', kind: 'hut', ...createPoint([3000, 0]), phone: '+423 000 00 00', bedCount: 60 },
+        {
+          name: 'Pfälzer Hütte',
+          kind: 'hut',
+          ...createPoint([3000, 0]),
+          phone: '+423 000 00 00',
+          bedCount: 60,
+        },
       ]);
     });
 
     it('forbids caching', async () => {
-      expect((await fetch(`${server.url}/places?q=au`)).headers.get('Cache-Control')).toBe('no-store');
+      expect((await fetch(`${server.url}/places?q=au`)).headers.get('Cache-Control')).toBe(
+        'no-store',
+      );
     });
 
-    it.each(['q=a&near=91,0', 'q=a&near=46', 'q=a&lang=fr', 'q=a&q=b', 'text=a', `q=${'a'.repeat(101)}`])('refuses %s', async (query) => {
+    it.each([
+      'q=a&near=91,0',
+      'q=a&near=46',
+      'q=a&lang=fr',
+      'q=a&q=b',
+      'text=a',
+      `q=${'a'.repeat(101)}`,
+    ])('refuses %s', async (query) => {
       expect((await fetch(`${server.url}/places?${query}`)).status).toBe(400);
     });
   });

@@ -17,10 +17,16 @@ it('takes the first of several phone numbers', () => {
   expect(describeHut('phone=+39 0000 111111; +39 0000 222222').phone).toBe('+39 0000 111111');
 });
 
-it.each([['winter_room=yes', true], ['winter_room=no', false], ['', undefined]])('reads %j as hasWinterRoom %s', (tagText, expected) => {
+it.each([
+  ['winter_room=yes', true],
+  ['winter_room=no', false],
+  ['', undefined],
+])('reads %j as hasWinterRoom %s', (tagText, expected) => {
   expect(describeHut(tagText).hasWinterRoom).toBe(expected);
 });
 
 it('searches other names, but not tags about the name', () => {
-  expect(describeHut('alt_name=Baita;Cabane name:etymology=Smith').searchText).toBe('| hut | baita | cabane |');
+  expect(describeHut('alt_name=Baita;Cabane name:etymology=Smith').searchText).toBe(
+    '| hut | baita | cabane |',
+  );
 });

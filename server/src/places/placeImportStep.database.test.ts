@@ -29,8 +29,14 @@ const WAYS = {
 };
 const { database, bounds, remove } = await importFixture(
   {
-    nodes: Object.entries(NODES).map(([point, tags]) => ({ point: parsePoints(point)[0], tags: parseTags(tags) })),
-    ways: Object.entries(WAYS).map(([points, tags]) => ({ points: parsePoints(points), tags: parseTags(tags) })),
+    nodes: Object.entries(NODES).map(([point, tags]) => ({
+      point: parsePoints(point)[0],
+      tags: parseTags(tags),
+    })),
+    ways: Object.entries(WAYS).map(([points, tags]) => ({
+      points: parsePoints(points),
+      tags: parseTags(tags),
+    })),
   },
   [elevationImportStep, placeImportStep],
   [SAMPLE_FILES.elevation],
@@ -40,7 +46,12 @@ const records = await readPlaceRecords(createPlaceTileSource(database), bounds);
 const filterByName = (name) => records.filter((record) => record.name.local === name);
 
 it('lists each named place once, and no street', () => {
-  expect(records.map(({ name }) => name.local).sort().join()).toBe('Bahn,Dorf,Haus,Horn,Post,Post,Steig,Weiler');
+  expect(
+    records
+      .map(({ name }) => name.local)
+      .sort()
+      .join(),
+  ).toBe('Bahn,Dorf,Haus,Horn,Post,Post,Steig,Weiler');
 });
 
 it("keeps the details of a hut's building", () => {
@@ -51,6 +62,9 @@ it('gives a summit its mapped height and the nearest village', () => {
   expect(filterByName('Horn')).toMatchObject([{ ele: 2345, settlement: { local: 'Dorf' } }]);
 });
 
-it.each([['Steig', 'its middle', [0, 1100]], ['Bahn', 'its valley station', [-500, 0]]])('puts %s at %s', (name, _, point) => {
+it.each([
+  ['Steig', 'its middle', [0, 1100]],
+  ['Bahn', 'its valley station', [-500, 0]],
+])('puts %s at %s', (name, _, point) => {
   expect(getDistanceM(filterByName(name)[0], createPoint(point))).toBeLessThan(5);
 });

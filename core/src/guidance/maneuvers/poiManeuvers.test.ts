@@ -7,7 +7,9 @@ import { listPoiManeuvers } from './poiManeuvers';
 
 function listDistancesM(route, category, point) {
   const pois = [{ name: 'Mark', category, ...createPoint(point) }];
-  return runToCompletion(listPoiManeuvers(createRouteIndex(createTrack(parsePoints(route), 10)), pois))
+  return runToCompletion(
+    listPoiManeuvers(createRouteIndex(createTrack(parsePoints(route), 10)), pois),
+  )
     .map(({ distanceAlongM }) => Math.round(distanceAlongM))
     .sort((first, second) => first - second);
 }

@@ -73,10 +73,14 @@ export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
       {!isCompact && (
         <Row isWrapping gap={0} style={styles.times}>
           <AppText variant="detail">{elapsed}</AppText>
-{basis !== 'routeOnly' && <AppText variant="detail">{t('guidance.figure.timeLeft', { duration: timeLeft })}</AppText>}
+          {basis !== 'routeOnly' && (
+            <AppText variant="detail">
+              {t('guidance.figure.timeLeft', { duration: timeLeft })}
+            </AppText>
+          )}
         </Row>
       )}
-      {!guidance.rerouting && <NextMilestone route={route} session={session} />}
+      {!guidance.rerouting && <NextMilestone route={guidance.route} session={guidance.session} />}
     </>
   );
 }
