@@ -1,5 +1,4 @@
 import { tourSummarySchema } from '@forcella/core/api/tours';
-import { passesCoordinate } from '@forcella/core/tours/passingTours';
 import { createSearchText } from '@forcella/core/tours/searchText';
 import { searchTours } from '@forcella/core/tours/searchTours';
 import { createTourPage, parseCursor } from '@forcella/core/tours/tourOrder';
@@ -8,13 +7,11 @@ import type { TourRepository } from '@forcella/server/tours/tourRepository';
 
 export function createMemoryTourRepository(records: readonly TourRecord[]): TourRepository {
   return {
-    searchTours({ filters, through, language, cursor }) {
-      const candidates = records
-        .filter((record) => !through || passesCoordinate(record, through))
-        .map((record) => ({
-          tour: tourSummarySchema.parse(localizeTour(record, language)),
-          searchText: createSearchText(record),
-        }));
+    searchTours({ filters, language, cursor }) {
+      const candidates = records.map((record) => ({
+        tour: tourSummarySchema.parse(localizeTour(record, language)),
+        searchText: createSearchText(record),
+      }));
       const matches = searchTours(candidates, filters, cursor ? parseCursor(cursor) : undefined);
       return Promise.resolve(createTourPage(matches));
     },

@@ -113,14 +113,6 @@ export function describeToursContract(title, openRepository) {
       expect(getSortedIds(await getAllPages(query))).toEqual(expectedIds);
     });
 
-    it.each([
-      [150, ['Tour_13']],
-      [250, []],
-    ])('lists the tours through a point %i m beside a line', async (offsetM, ids) => {
-      const [{ lat, lon }] = createTrack([[900 + offsetM, 1760]]);
-      expect(getSortedIds((await getJson(`/tours?through=${lat},${lon}`)).tours)).toEqual(ids);
-    });
-
     it('orders by rank', async () => {
       const ranks = (await getAllPages('difficulty=easy')).map(getTourRank);
       expect(ranks).toEqual(sortNumbers(ranks));

@@ -37,8 +37,6 @@ export interface TourFilters {
 
 export interface TourQuery {
   filters: TourFilters;
-  /** A point that a tour must pass. It is no filter, because a summary cannot answer it. */
-  through?: Coordinate;
   language: Language;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
@@ -58,7 +56,6 @@ export const tourQuerySchema = z
     durMax: limitSchema,
     ratingMin: createParameterSchema(numberSchema.pipe(z.number().min(0).max(MAX_RATING))),
     near: coordinateParameterSchema,
-    through: coordinateParameterSchema,
     bbox: createParameterSchema(
       numberListSchema
         .pipe(boundsSchema)
@@ -85,13 +82,12 @@ export const tourQuerySchema = z
       near: parameters.near,
       bounds: parameters.bbox,
     },
-    through: parameters.through,
     language: parameters.lang,
     cursor: parameters.cursor,
   }));
 
 /** Returns the query string that `tourQuerySchema` parses, without the question mark. */
-export function formatTourQuery({ filters, through, language, cursor }: TourQuery): string {
+export function formatTourQuery({ filters, language, cursor }: TourQuery): string {
   return formatQueryString({
     activity: filters.activities?.join(),
     difficulty: filters.difficulties?.join(),
@@ -102,7 +98,6 @@ export function formatTourQuery({ filters, through, language, cursor }: TourQuer
     durMax: filters.maxDurationMin,
     ratingMin: filters.minRating,
     near: formatCoordinateParameter(filters.near),
-    through: formatCoordinateParameter(through),
     bbox: filters.bounds?.join(),
     q: formatTextParameter(filters.text),
     lang: language,

@@ -17,8 +17,7 @@ export function createTourRouter(tourRepository: TourRepository): Router {
     const query = parseRequest(tourQuerySchema, request.query);
     const page = await tourRepository.searchTours(query);
     const { text, near, bounds } = query.filters;
-    const cacheControl =
-      text || near || bounds || query.through ? CACHE_CONTROL.never : CACHE_CONTROL.shortLived;
+    const cacheControl = text || near || bounds ? CACHE_CONTROL.never : CACHE_CONTROL.shortLived;
     response.set('Cache-Control', cacheControl).json(page);
   });
 

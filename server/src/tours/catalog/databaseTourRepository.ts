@@ -25,7 +25,7 @@ async function findSpellings(database: Database, term: string): Promise<string[]
 }
 
 async function searchTours(database: Database, query: TourQuery): Promise<TourPage> {
-  const { filters, through, language, cursor } = query;
+  const { filters, language, cursor } = query;
   const spellingGroups: string[][] = [];
   for (const term of getSearchTerms(filters.text)) {
     const spellings = await findSpellings(database, term);
@@ -35,7 +35,7 @@ async function searchTours(database: Database, query: TourQuery): Promise<TourPa
 
   const after = cursor ? parseCursor(cursor) : undefined;
   let rows: SearchRow[] = [];
-  for (const statement of createSearchStatements({ filters, through, after, spellingGroups })) {
+  for (const statement of createSearchStatements({ filters, after, spellingGroups })) {
     ({ rows } = await database.query<SearchRow>(statement));
     if (rows.length > TOUR_PAGE_SIZE) break;
   }

@@ -4,7 +4,6 @@ import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
 import type { Bounds } from '@forcella/core/geometry/bounds';
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
 import type { Coordinate } from '@forcella/core/model/track';
-import { MAX_PASSING_DISTANCE_M } from '@forcella/core/tours/passingTours';
 import { getTermSubstring } from '@forcella/core/tours/searchText';
 import type { SortPosition } from '@forcella/core/tours/tourOrder';
 import type { QueryConfig } from 'pg';
@@ -16,7 +15,6 @@ const RADIUS_FACTORS = [1.05, 1.5];
 
 interface TourSearch {
   filters: TourFilters;
-  through?: Coordinate;
   after?: SortPosition;
   /** A tour must contain one spelling of each group. */
   spellingGroups: readonly string[][];
@@ -58,11 +56,6 @@ function getTextCondition(spellings: readonly string[], bindValue: BindValue): s
   return `search_text LIKE ANY(${bindValue(patterns)})`;
 }
 
-function getPassingCondition({ lat, lon }: Coordinate, bindValue: BindValue): string {
-  const point = `ST_MakePoint(${bindValue(lon)}, ${bindValue(lat)})::geography`;
-  return `id = ANY(ARRAY(SELECT id FROM tours WHERE ST_DWithin(line, ${point}, ${MAX_PASSING_DISTANCE_M})))`;
-}
-
 /** Returns the box around a circle, or `undefined` if it holds a pole or the antimeridian. */
 function getCircleBounds({ lat, lon }: Coordinate, radiusM: number): Bounds | undefined {
   const latRadiusDeg = radiusM / METERS_PER_DEGREE;
@@ -72,7 +65,7 @@ function getCircleBounds({ lat, lon }: Coordinate, radiusM: number): Bounds | un
   return [lon - lonRadiusDeg, lat - latRadiusDeg, lon + lonRadiusDeg, lat + latRadiusDeg];
 }
 
-function createClauses({ filters, through, after, spellingGroups }: TourSearch) {
+function createClauses({ filters, after, spellingGroups }: TourSearch) {
   const values: unknown[] = [];
   const bindValue: BindValue = (value) => `$${values.push(value)}`;
   const { near } = filters;
@@ -83,7 +76,6 @@ function createClauses({ filters, through, after, spellingGroups }: TourSearch) 
   const filterConditions = [
     ...getFilterConditions(filters, bindValue),
     ...spellingGroups.map((spellings) => getTextCondition(spellings, bindValue)),
-    ...(through ? [getPassingCondition(through, bindValue)] : []),
   ];
   return {
     values,
