@@ -17,6 +17,7 @@ export function createCatalogTour({
 }: TourOverrides = {}): TourRecord {
   return createTourRecord({
     id: 't1',
+    source: 'editorial',
     name: typeof name === 'string' ? { de: name, en: name, it: name } : name,
     description: { de: 'Zum See.', en: 'To the lake.', it: 'Al lago.' },
     activity: 'hiking',

@@ -17,5 +17,12 @@ export async function launchTourCatalog(services = createFakeServices()) {
     });
   };
   const { stores } = await launchStores({ ...services, fetch });
-  return { ...stores.tours, settings: stores.settings, services, requests };
+  return {
+    ...stores.tours,
+    settings: stores.settings,
+    map: stores.map,
+    location: stores.location,
+    services,
+    requests,
+  };
 }

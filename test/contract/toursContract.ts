@@ -1,15 +1,20 @@
 import { apiErrorSchema } from '@forcella/core/api/apiError';
-import { DIFFICULTIES, tourPageSchema, tourSchema } from '@forcella/core/api/tours';
+import {
+  DIFFICULTIES,
+  TOUR_CATEGORIES,
+  tourPageSchema,
+  tourSchema,
+} from '@forcella/core/api/tours';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { ACTIVITIES } from '@forcella/core/model/activity';
 import { getTourStart } from '@forcella/core/tours/searchTours';
-import { getTourRank } from '@forcella/core/tours/tourOrder';
+import { getCategoryIndex, getTourRank } from '@forcella/core/tours/tourOrder';
 import { localizeTour } from '@forcella/core/tours/tourRecord';
 import { listen } from '@forcella/server/http/listen';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTestApp } from '../builders/serverApp';
 import { createCatalogTour } from '../builders/tour';
-import { createTrack, ORIGIN } from '../builders/track';
+import { createPoint, createTrack, ORIGIN } from '../builders/track';
 
 /** Groups of seven share a start, and many share a rank, so ties span pages. */
 function createNumberedTour(index) {
@@ -17,6 +22,7 @@ function createNumberedTour(index) {
   return createCatalogTour({
     id: `Tour_${index}`,
     name: `Route ${index}`,
+    category: TOUR_CATEGORIES[index % 17] ?? 'dayTour',
     activity: ACTIVITIES[index % ACTIVITIES.length],
     difficulty: DIFFICULTIES[index % DIFFICULTIES.length],
     ratingAvg: index % 4 && 1.5 + (index % 4),
@@ -33,6 +39,7 @@ const HUT_TOUR = createCatalogTour({
   name: { de: 'Zur Pfälzerhütte', en: 'Palatinate hut', it: 'Al rifugio' },
   startName: 'Malbun',
   highlights: ['Augstenberg'],
+  keywords: ['Fürstensteig'],
   attribution: 'Editors',
 });
 
@@ -41,6 +48,10 @@ export const CONTRACT_TOURS = [
   HUT_TOUR,
   ...Array.from({ length: 640 }, (_, index) => createNumberedTour(index)),
 ];
+
+/** 100 m beside the lines of the tours 70 to 76. Those of 77 to 83 are 800 m away. */
+const VIA = createPoint([9100, 2000]);
+const isNumbered = ({ id }, min, max) => id.slice(5) >= min && id.slice(5) <= max;
 
 const FILTER_CASES = [
   ['', () => true],
@@ -62,6 +73,9 @@ const FILTER_CASES = [
   ['bbox=11.6,46.4,11.7,46.6', (tour) => tour.startLon >= 11.6 && tour.startLon <= 11.7],
   ['near=46.5,11.5', () => true],
   ['near=-46,-170&activity=hiking', (tour) => tour.activity === 'hiking'],
+  ['near=46.5,11.5&radius=5000', (tour) => getDistanceM(ORIGIN, getTourStart(tour)) <= 5000],
+  [`via=${VIA.lat},${VIA.lon}`, (tour) => isNumbered(tour, 70, 76)],
+  [`via=${VIA.lat},${VIA.lon}&radius=900`, (tour) => isNumbered(tour, 70, 83)],
   ['q=route+63', (tour) => tour.name.en.startsWith('Route 63')],
 ];
 
@@ -75,6 +89,9 @@ const INVALID_QUERIES = [
   'near=46.5',
   'bbox=12,46,11,47',
   'near=46,11&bbox=11,46,12,47',
+  'near=46,11&via=46,11',
+  'radius=1000',
+  'via=46,11&radius=5001',
   'lang=fr',
   'cursor=1;DROP',
   'unknown=1',
@@ -118,18 +135,27 @@ export function describeToursContract(title, openRepository) {
       expect(ranks).toEqual(sortNumbers(ranks));
     });
 
-    it('orders by distance with near', async () => {
+    it('orders by category, then by distance, with near', async () => {
       const tours = await getAllPages(`near=${ORIGIN.lat},${ORIGIN.lon}`);
-      const distancesM = tours.map((tour) => getDistanceM(ORIGIN, getTourStart(tour)));
-      expect(distancesM).toEqual(sortNumbers(distancesM));
+      const sortKeys = tours.map(
+        (tour) => getCategoryIndex(tour) * 1e6 + getDistanceM(ORIGIN, getTourStart(tour)),
+      );
+      expect(sortKeys).toEqual(sortNumbers(sortKeys));
     });
 
-    it.each(['huette', 'PFÄLZ', 'pf', 'rifugio', 'malbun', 'augstenberg', 'pfalzre', 'mlabun hut'])(
-      'finds the hut tour from "%s"',
-      async (text) => {
-        expect(getSortedIds(await getAllPages(`q=${text}`))).toEqual(['hut']);
-      },
-    );
+    it.each([
+      'huette',
+      'PFÄLZ',
+      'pf',
+      'rifugio',
+      'malbun',
+      'augstenberg',
+      'fürstensteig',
+      'pfalzre',
+      'mlabun hut',
+    ])('finds the hut tour from "%s"', async (text) => {
+      expect(getSortedIds(await getAllPages(`q=${text}`))).toEqual(['hut']);
+    });
 
     it.each([
       'q=zzzzzz',

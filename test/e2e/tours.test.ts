@@ -58,7 +58,7 @@ it('loads further pages while scrolling', async () => {
 
 it('sends only a coarse position for "Near me"', async () => {
   const phone = await openTours({ position: { lat: 46.50123, lon: 11.50456 } });
-  const [request] = await Promise.all([phone.page.waitForRequest(/near=/), phone.tap('Near me')]);
+  const [request] = await Promise.all([phone.page.waitForRequest(/radius=/), phone.tap('Near me')]);
   expect(new URL(request.url()).searchParams.get('near')).toBe('46.5,11.505');
 });
 

@@ -18,6 +18,9 @@ import {
 } from './queryParameters';
 import { DIFFICULTIES, MAX_RATING, type Difficulty } from './tours';
 
+export const DEFAULT_VIA_RADIUS_M = 150;
+const MAX_VIA_RADIUS_M = 5000;
+
 /** Limits are inclusive. An absent value or an empty list does not filter. */
 export interface TourFilters {
   text?: string;
@@ -29,10 +32,14 @@ export interface TourFilters {
   maxAscentM?: number;
   maxDurationMin?: number;
   minRating?: number;
-  /** Orders tours by the distance of their start, instead of by rank. Excludes `bounds`. */
+  /** Orders each category by the distance of the start. Excludes `bounds` and `via`. */
   near?: Coordinate;
   /** The area in which a tour must start. */
   bounds?: Bounds;
+  /** A point that the tour must pass. */
+  via?: Coordinate;
+  /** How far the start may lie from `near`, or the line from `via`. */
+  radiusM?: number;
 }
 
 export interface TourQuery {
@@ -56,6 +63,8 @@ export const tourQuerySchema = z
     durMax: limitSchema,
     ratingMin: createParameterSchema(numberSchema.pipe(z.number().min(0).max(MAX_RATING))),
     near: coordinateParameterSchema,
+    via: coordinateParameterSchema,
+    radius: limitSchema,
     bbox: createParameterSchema(
       numberListSchema
         .pipe(boundsSchema)
@@ -68,6 +77,15 @@ export const tourQuerySchema = z
     ),
   })
   .refine(({ near, bbox }) => !near || !bbox, 'near and bbox must not be combined')
+  .refine(({ near, via }) => !near || !via, 'near and via must not be combined')
+  .refine(
+    ({ near, via, radius }) => radius === undefined || near || via,
+    'radius needs near or via',
+  )
+  .refine(
+    ({ via, radius = 0 }) => !via || radius <= MAX_VIA_RADIUS_M,
+    `radius must be at most ${MAX_VIA_RADIUS_M} with via`,
+  )
   .transform((parameters): TourQuery => ({
     filters: {
       text: parameters.q,
@@ -80,6 +98,8 @@ export const tourQuerySchema = z
       maxDurationMin: parameters.durMax,
       minRating: parameters.ratingMin,
       near: parameters.near,
+      via: parameters.via,
+      radiusM: parameters.radius,
       bounds: parameters.bbox,
     },
     language: parameters.lang,
@@ -98,6 +118,8 @@ export function formatTourQuery({ filters, language, cursor }: TourQuery): strin
     durMax: filters.maxDurationMin,
     ratingMin: filters.minRating,
     near: formatCoordinateParameter(filters.near),
+    via: formatCoordinateParameter(filters.via),
+    radius: filters.radiusM,
     bbox: filters.bounds?.join(),
     q: formatTextParameter(filters.text),
     lang: language,

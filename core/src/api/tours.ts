@@ -6,6 +6,10 @@ import { ACTIVITIES } from '../model/activity';
 export const DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
 export type Difficulty = (typeof DIFFICULTIES)[number];
 
+/** In the order of the list. A `duplicate` is a mapped route that runs along another tour. */
+export const TOUR_CATEGORIES = ['dayTour', 'route', 'segment', 'duplicate'] as const;
+export type TourCategory = (typeof TOUR_CATEGORIES)[number];
+
 export const MAX_RATING = 5;
 export const TOUR_PAGE_SIZE = 20;
 
@@ -16,6 +20,10 @@ export const tourIdSchema = z
 export const tourSummarySchema = z.object({
   id: tourIdSchema,
   name: z.string().min(1),
+  /** Only a download from format version 1 has none. */
+  source: z.enum(['editorial', 'mapped', 'suggested']).optional(),
+  /** A tour without one counts as a `dayTour`. */
+  category: z.enum(TOUR_CATEGORIES).optional(),
   /** The number on the signposts. */
   routeNumber: z.string().optional(),
   activity: z.enum(ACTIVITIES),
@@ -33,8 +41,10 @@ export const tourSummarySchema = z.object({
   startLon: lonSchema,
   /** The village or landmark at the start. */
   startName: z.string().optional(),
-  /** Names of the summits, saddles and huts on the way. */
+  /** Names of the summits, huts, lakes and other sights on the way. */
   highlights: z.array(z.string()),
+  /** What else finds the tour: its names in other languages, and the paths and places on it. */
+  keywords: z.array(z.string()).optional(),
   outline: z.array(coordinateSchema).min(1),
 });
 export type TourSummary = z.infer<typeof tourSummarySchema>;

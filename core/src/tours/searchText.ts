@@ -35,15 +35,16 @@ export function foldWords(text: string): string[] {
   return [...new Set(words)];
 }
 
-type SearchedFields = Pick<TourSummary, 'routeNumber' | 'startName' | 'highlights'> & {
+type SearchedFields = Pick<TourSummary, 'routeNumber' | 'startName' | 'highlights' | 'keywords'> & {
   name: string | LocalizedText;
 };
 
 /** Returns the folded words that find a tour, each after a space. */
 export function createSearchText(fields: SearchedFields): string {
-  const { name, routeNumber = '', startName = '', highlights } = fields;
+  const { name, routeNumber = '', startName = '', highlights, keywords = [] } = fields;
   const names = typeof name === 'string' ? [name] : Object.values(name);
-  return ` ${foldWords([...names, routeNumber, startName, ...highlights].join(' ')).join(' ')}`;
+  const texts = [...names, routeNumber, startName, ...highlights, ...keywords];
+  return ` ${foldWords(texts.join(' ')).join(' ')}`;
 }
 
 /** Blank text does not filter. Other text without a word, such as "%", finds nothing. */

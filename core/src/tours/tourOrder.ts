@@ -1,9 +1,12 @@
-import { TOUR_PAGE_SIZE, type TourPage, type TourSummary } from '../api/tours';
+import { TOUR_CATEGORIES, TOUR_PAGE_SIZE, type TourPage, type TourSummary } from '../api/tours';
 
 /** A rating counts as if it had this many more votes of `PRIOR_RATING`. */
 const PRIOR_RATING_COUNT = 5;
 const PRIOR_RATING = 3;
 const MAX_COUNTED_HIGHLIGHTS = 9;
+/** What one category adds to a rank, or to a distance. Each exceeds every value within a category. */
+export const CATEGORY_RANK_OFFSET = 100_000;
+export const CATEGORY_DISTANCE_OFFSET_M = 100_000_000;
 
 /** Results are ordered by ascending `sortKey`, then `id`. The key is a rank or a distance. */
 export interface SortPosition {
@@ -11,16 +14,21 @@ export interface SortPosition {
   id: string;
 }
 
-/** Returns an integer that is lowest for the best rated tour. More highlights break a tie. */
+export function getCategoryIndex({ category = 'dayTour' }: Pick<TourSummary, 'category'>): number {
+  return TOUR_CATEGORIES.indexOf(category);
+}
+
+/** Returns an integer that orders by category, then by best rating, then by most highlights. */
 export function getTourRank(
-  tour: Pick<TourSummary, 'ratingAvg' | 'ratingCount' | 'highlights'>,
+  tour: Pick<TourSummary, 'category' | 'ratingAvg' | 'ratingCount' | 'highlights'>,
 ): number {
   const { ratingAvg, ratingCount, highlights } = tour;
   const weightedRating =
     (ratingAvg * ratingCount + PRIOR_RATING * PRIOR_RATING_COUNT) /
     (ratingCount + PRIOR_RATING_COUNT);
   const ratingScore = Math.round(weightedRating * 1000) * (MAX_COUNTED_HIGHLIGHTS + 1);
-  return -ratingScore - Math.min(highlights.length, MAX_COUNTED_HIGHLIGHTS);
+  const highlightScore = Math.min(highlights.length, MAX_COUNTED_HIGHLIGHTS);
+  return getCategoryIndex(tour) * CATEGORY_RANK_OFFSET - ratingScore - highlightScore;
 }
 
 /** Reads a cursor that `tourQuerySchema` has accepted. */

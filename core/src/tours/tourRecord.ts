@@ -15,18 +15,20 @@ export interface TourRecord extends Omit<Tour, 'name' | 'description'> {
   description: LocalizedText;
 }
 
-type RequiredField = 'id' | 'name' | 'description' | 'activity' | 'difficulty';
+type RequiredField = 'id' | 'source' | 'name' | 'description' | 'activity' | 'difficulty';
 type OptionalField =
   | 'hasUngradedSections'
+  | 'category'
   | 'routeNumber'
   | 'durationMin'
   | 'ratingAvg'
   | 'ratingCount'
   | 'startName'
   | 'highlights'
+  | 'keywords'
   | 'attribution';
 
-export type TourRecordInput = Pick<TourRecord, RequiredField> &
+export type TourRecordInput = Required<Pick<TourRecord, RequiredField>> &
   Partial<Pick<TourRecord, OptionalField>> & { track: Track };
 
 export function getTourTrack({ geometry }: Pick<Tour, 'geometry'>): TrackPoint[] {
@@ -62,6 +64,19 @@ export function createTourRecord({ track, ...input }: TourRecordInput): TourReco
   };
 }
 
+/** The names in the other languages become keywords, so that they find a downloaded tour too. */
+export function localizeName(
+  { name, keywords = [] }: Pick<TourRecord, 'name' | 'keywords'>,
+  language: Language,
+): Pick<Tour, 'name' | 'keywords'> {
+  const otherNames = Object.values(name).filter((text) => text !== name[language]);
+  return { name: name[language], keywords: [...new Set([...otherNames, ...keywords])] };
+}
+
 export function localizeTour(record: TourRecord, language: Language): Tour {
-  return { ...record, name: record.name[language], description: record.description[language] };
+  return {
+    ...record,
+    ...localizeName(record, language),
+    description: record.description[language],
+  };
 }

@@ -31,12 +31,14 @@ export function createSampleTours(
       return createTourRecord({
         ...tour,
         id: `t${index + 1}`,
+        source: 'editorial',
         track: (await addElevations(line, elevationModel)) ?? line,
         hasUngradedSections: ways.some((way) => isUngraded(way, profile)),
         ratingAvg: rating?.[0],
         ratingCount: rating?.[1],
         startName: PLACES[via[0]][3],
         highlights: listHighlights(via),
+        keywords: [...new Set(ways.flatMap(({ name }) => name ?? []))],
       });
     }),
   );

@@ -1,7 +1,7 @@
 import type { ElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
 import type { Activity } from '@forcella/core/model/activity';
 import type { Coordinate } from '@forcella/core/model/track';
-import { mdiArrowTopRight } from '@mdi/js';
+import { mdiArrowTopRight, mdiClockOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +27,7 @@ interface LineCardProps {
     elevationCoverage?: ElevationCoverage;
     outline: readonly Coordinate[];
   };
+  durationSec?: number;
   onPress: () => void;
   /** A button beside the card's content. */
   action?: ReactNode;
@@ -35,7 +36,7 @@ interface LineCardProps {
 }
 
 /** A tour or a route in a list. */
-export function LineCard({ line, onPress, action, children }: LineCardProps) {
+export function LineCard({ line, durationSec, onPress, action, children }: LineCardProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const outlineSize = useIsNarrowScreen() ? 48 : 72;
@@ -58,6 +59,13 @@ export function LineCard({ line, onPress, action, children }: LineCardProps) {
               iconLabel={t('common.ascent')}
               text={formatClimb(formatter, line.ascentM, line.elevationCoverage ?? 'complete')}
             />
+            {durationSec !== undefined && (
+              <IconLabel
+                icon={mdiClockOutline}
+                iconLabel={t('common.duration')}
+                text={formatter.formatDuration(durationSec)}
+              />
+            )}
           </Row>
           <Row isWrapping style={styles.details}>
             {children}

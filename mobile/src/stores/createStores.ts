@@ -61,7 +61,15 @@ export function createStores(services: Services) {
   });
   const gpxImport = createImportStore({ ...services, storage, settings, routes, pois });
   const elevationRepair = createElevationRepair({ services, routes, heights, tileStore });
-  const tours = createTourCatalog({ services, storage, http, tileStore, localization });
+  const tours = createTourCatalog({
+    services,
+    storage,
+    http,
+    tileStore,
+    localization,
+    location,
+    map,
+  });
   const regions = createRegionStore({ services, storage, http, tiles: tileStore, entitlement });
   const planner = createPlannerStore({
     services,

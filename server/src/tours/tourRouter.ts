@@ -16,8 +16,9 @@ export function createTourRouter(tourRepository: TourRepository): Router {
   router.get('/tours', async (request, response) => {
     const query = parseRequest(tourQuerySchema, request.query);
     const page = await tourRepository.searchTours(query);
-    const { text, near, bounds } = query.filters;
-    const cacheControl = text || near || bounds ? CACHE_CONTROL.never : CACHE_CONTROL.shortLived;
+    const { text, near, bounds, via } = query.filters;
+    const cacheControl =
+      text || near || bounds || via ? CACHE_CONTROL.never : CACHE_CONTROL.shortLived;
     response.set('Cache-Control', cacheControl).json(page);
   });
 

@@ -15,6 +15,8 @@ export const tours: typeof english = {
     nearMe: 'In meiner Nähe',
     locating: 'Standort wird gesucht …',
     inMapArea: 'Im Kartenausschnitt',
+    within: 'Im Umkreis von {{distance}}',
+    via: 'Über {{name}}',
     from: 'ab {{value}}',
     upTo: 'bis {{value}}',
     limit: {
@@ -30,7 +32,19 @@ export const tours: typeof english = {
     resetAll: 'Filter zurücksetzen',
     apply: 'Touren anzeigen',
   },
+  source: {
+    editorial: 'Tipp der Redaktion',
+    mapped: 'Kartierte Route',
+    suggested: 'Vorschlag aus Kartendaten',
+  },
   list: {
+    suggested: 'Vorschlag',
+    widen: 'Im Umkreis von {{distance}} suchen',
+    showMap: 'Auf der Karte zeigen',
+    showList: 'Als Liste zeigen',
+    mapHint_one: '{{count}} Tour. Tippe sie an.',
+    mapHint_other: '{{count}} Touren. Tippe eine an.',
+    more: 'Mehr',
     noMatch: 'Keine passenden Touren – erweitere die Filter',
     offline: 'Du bist offline und siehst nur heruntergeladene Touren.',
     failed: 'Die Touren konnten nicht geladen werden. Du siehst nur deine Downloads.',

@@ -13,6 +13,8 @@ export const tours = {
     nearMe: 'Near me',
     locating: 'Finding you…',
     inMapArea: 'In map area',
+    within: 'Within {{distance}}',
+    via: 'Via {{name}}',
     from: 'from {{value}}',
     upTo: 'up to {{value}}',
     limit: {
@@ -28,7 +30,19 @@ export const tours = {
     resetAll: 'Reset filters',
     apply: 'Show tours',
   },
+  source: {
+    editorial: 'Chosen by our editors',
+    mapped: 'Mapped route',
+    suggested: 'Suggested from map data',
+  },
   list: {
+    suggested: 'Suggested',
+    widen: 'Search within {{distance}}',
+    showMap: 'Show on the map',
+    showList: 'Show as a list',
+    mapHint_one: '{{count}} tour. Tap it for details.',
+    mapHint_other: '{{count}} tours. Tap one for details.',
+    more: 'More',
     noMatch: 'No tours match – widen filters',
     offline: 'You are offline. Only downloaded tours are shown.',
     failed: 'Tours could not be loaded. Only downloaded ones are shown.',

@@ -15,6 +15,8 @@ export const tours: typeof english = {
     nearMe: 'Vicino a me',
     locating: 'Ricerca della posizione…',
     inMapArea: 'Nell’area della mappa',
+    within: 'Nel raggio di {{distance}}',
+    via: 'Passa per {{name}}',
     from: 'da {{value}}',
     upTo: 'fino a {{value}}',
     limit: {
@@ -30,7 +32,19 @@ export const tours: typeof english = {
     resetAll: 'Azzera i filtri',
     apply: 'Mostra itinerari',
   },
+  source: {
+    editorial: 'Scelto dalla redazione',
+    mapped: 'Itinerario mappato',
+    suggested: 'Suggerito dai dati della mappa',
+  },
   list: {
+    suggested: 'Suggerito',
+    widen: 'Cerca nel raggio di {{distance}}',
+    showMap: 'Mostra sulla mappa',
+    showList: 'Mostra come elenco',
+    mapHint_one: '{{count}} itinerario. Toccalo per i dettagli.',
+    mapHint_other: '{{count}} itinerari. Toccane uno per i dettagli.',
+    more: 'Altri',
     noMatch: 'Nessun itinerario trovato – allarga i filtri',
     offline: 'Sei offline: vedi solo gli itinerari scaricati.',
     failed: 'Impossibile caricare gli itinerari. Vedi solo quelli scaricati.',

@@ -47,7 +47,8 @@ function TourTags({ tour }: { tour: Tour }) {
           text={tour.routeNumber}
         />
       )}
-      <RatingLabel tour={tour} />
+      {tour.source !== 'suggested' && <RatingLabel tour={tour} />}
+      {tour.source && <Badge tone="neutral" label={t(`tours.source.${tour.source}`)} />}
     </>
   );
 }

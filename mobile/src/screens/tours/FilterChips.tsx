@@ -5,6 +5,7 @@ import { ChipBar } from '../../components/ChipBar';
 import { useFormatter } from '../../i18n/useFormatter';
 import { listActiveFilters } from './activeFilters';
 import { AreaChips } from './AreaChips';
+import { RadiusChip } from './RadiusControls';
 import { useTourSearch } from './useTourSearch';
 
 /** The active filters, each removed by a tap, then shortcuts to the area filters. */
@@ -25,7 +26,7 @@ export function FilterChips() {
           onPress={() => updateFilters(removal)}
         />
       ))}
-      {!filters.near && !filters.bounds && <AreaChips />}
+      {filters.area ? <RadiusChip /> : <AreaChips />}
     </ChipBar>
   );
 }

@@ -6,6 +6,7 @@ import { mdiCheck, mdiNearMe, mdiProgressDownload } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconLabel } from '../../components/IconLabel';
 import { LineCard } from '../../components/LineCard';
@@ -35,9 +36,19 @@ export const TourCard = memo(function TourCard({ tour, origin }: TourCardProps) 
   const navigation = useNavigation();
   const downloadStatus = useTourDownloadStatus(tour.id);
   return (
-    <LineCard line={tour} onPress={() => navigation.navigate('TourDetail', { tourId: tour.id })}>
+    <LineCard
+      line={tour}
+      durationSec={tour.durationMin * 60}
+      onPress={() => navigation.navigate('TourDetail', { tourId: tour.id })}
+    >
       <DifficultyBadge difficulty={tour.difficulty} />
-      <RatingLabel tour={tour} />
+      {tour.source === 'suggested' ? (
+        <AppText variant="detail" color="textMuted">
+          {t('tours.list.suggested')}
+        </AppText>
+      ) : (
+        <RatingLabel tour={tour} />
+      )}
       {origin && <StartDistanceLabel distanceM={getDistanceM(origin, getTourStart(tour))} />}
       {downloadStatus === 'complete' && <Badge icon={mdiCheck} label={t('tours.download.done')} />}
       {downloadStatus === 'incomplete' && (

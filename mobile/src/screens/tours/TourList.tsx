@@ -1,44 +1,25 @@
 import type { TourSummary } from '@forcella/core/api/tours';
-import { mdiCloudOffOutline, mdiDownloadOutline, mdiMapSearchOutline } from '@mdi/js';
+import { mdiDownloadOutline, mdiMapSearchOutline } from '@mdi/js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
-import { Notice } from '../../components/Notice';
 import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
 import { SPACING } from '../../styles/theme';
+import { WidenRadiusButton } from './RadiusControls';
+import { SearchNotice } from './SearchNotice';
 import { TourCard } from './TourCard';
 import { useTourSearch } from './useTourSearch';
 
-function ConnectionNotice() {
-  const { t } = useTranslation();
-  const { status, refresh } = useTourSearch();
-  if (status === 'offline')
-    return <Notice tone="warning" icon={mdiCloudOffOutline} message={t('tours.list.offline')} />;
-  return (
-    <Notice
-      tone="warning"
-      message={t('tours.list.failed')}
-      action={{ label: t('common.retry'), onPress: refresh }}
-    />
-  );
-}
-
 function PagingFooter() {
-  const { t } = useTranslation();
-  const { status, tours, loadNextPage } = useTourSearch();
-  if (status === 'loading' && tours.length > 0) return <LoadingState />;
-  if (status !== 'nextPageFailed') return null;
-  return (
-    <Notice
-      tone="warning"
-      message={t('tours.list.nextPageFailed')}
-      action={{ label: t('common.retry'), onPress: loadNextPage }}
-    />
-  );
+  const { status, tours, nextCursor } = useTourSearch();
+  if (tours.length === 0) return null;
+  if (status === 'loading') return <LoadingState />;
+  if (status === 'nextPageFailed') return <SearchNotice />;
+  return nextCursor === null && <WidenRadiusButton />;
 }
 
 function EmptyList() {
@@ -58,23 +39,24 @@ function EmptyList() {
   return (
     <EmptyState icon={mdiMapSearchOutline} title={t('tours.list.noMatch')}>
       <Button label={t('tours.filters.resetAll')} onPress={() => resetFilters()} />
+      <WidenRadiusButton />
     </EmptyState>
   );
 }
 
 export function TourList() {
-  const { filters, status, tours, loadNextPage } = useTourSearch();
+  const { query, status, tours, userPosition, loadNextPage } = useTourSearch();
   const listRef = useRef<FlatList<TourSummary>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters]);
+  }, [query]);
 
   return (
     <FlatList
       ref={listRef}
       data={tours}
-      renderItem={({ item }) => <TourCard tour={item} origin={filters.near} />}
-      ListHeaderComponent={status === 'offline' || status === 'failed' ? ConnectionNotice : null}
+      renderItem={({ item }) => <TourCard tour={item} origin={userPosition} />}
+      ListHeaderComponent={status === 'offline' || status === 'failed' ? SearchNotice : null}
       ListEmptyComponent={EmptyList}
       ListFooterComponent={PagingFooter}
       // After a failed page, only its Retry button asks again.

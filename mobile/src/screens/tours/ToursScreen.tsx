@@ -1,6 +1,6 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '@forcella/core/api/queryParameters';
-import { mdiTuneVariant } from '@mdi/js';
-import { useEffect, useState } from 'react';
+import { mdiFormatListBulleted, mdiMapOutline, mdiTuneVariant } from '@mdi/js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -16,18 +16,29 @@ import { SPACING } from '../../styles/theme';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { TourList } from './TourList';
+import { TourMap } from './TourMap';
+import { useAreaUpdates } from './useAreaUpdates';
 import { useTourSearch } from './useTourSearch';
 
 export function ToursScreen() {
   const { t } = useTranslation();
-  const { filters, updateFilters, refresh } = useTourSearch();
+  const { filters, updateFilters, tours: results } = useTourSearch();
   const { tours } = useStores();
   const isUnreadable = useHasUnreadableData(TOURS_PREFIX, RATINGS_PREFIX);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  useEffect(() => refresh(), [refresh]);
+  const [isMapShown, setIsMapShown] = useState(false);
+  useAreaUpdates();
+
+  const viewButton = (
+    <IconButton
+      icon={isMapShown ? mdiFormatListBulleted : mdiMapOutline}
+      label={isMapShown ? t('tours.list.showList') : t('tours.list.showMap')}
+      onPress={() => setIsMapShown(!isMapShown)}
+    />
+  );
 
   return (
-    <TabScreen title={t('common.tabs.tours')}>
+    <TabScreen title={t('common.tabs.tours')} actions={viewButton}>
       <Row style={styles.searchRow}>
         <SearchField
           label={t('tours.search')}
@@ -48,7 +59,7 @@ export function ToursScreen() {
           <UnreadableDataNotice kind="tours" load={tours.load} />
         </View>
       )}
-      <TourList />
+      {isMapShown && results.length > 0 ? <TourMap /> : <TourList />}
       {isSheetOpen && <FilterSheet onClose={() => setIsSheetOpen(false)} />}
     </TabScreen>
   );

@@ -1,8 +1,8 @@
-import type { TourFilters } from '@forcella/core/api/tourQuery';
 import {
   mdiArrowLeftRight,
   mdiArrowTopRight,
   mdiClockOutline,
+  mdiMapMarkerPath,
   mdiMapOutline,
   mdiNearMe,
   mdiStar,
@@ -11,12 +11,14 @@ import type { TFunction } from 'i18next';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { DIFFICULTY_ICONS } from '../../components/tours/DifficultyBadge';
 import type { Formatter } from '../../i18n/formatter';
+import type { SearchArea } from '../../stores/tours/searchArea';
+import type { ListFilters } from '../../stores/tours/tourSearchStore';
 
 interface ActiveFilter {
   icon: string;
   label: string;
   /** The change that removes this filter. */
-  removal: TourFilters;
+  removal: ListFilters;
 }
 
 export function toggleValue<Value>(selection: readonly Value[] = [], value: Value): Value[] {
@@ -37,7 +39,7 @@ export function formatRange(
 }
 
 function listLimitFilters(
-  filters: TourFilters,
+  filters: ListFilters,
   t: TFunction,
   formatter: Formatter,
 ): ActiveFilter[] {
@@ -71,20 +73,20 @@ function listLimitFilters(
   ].flatMap(({ label, ...filter }) => (label ? { ...filter, label } : []));
 }
 
+function describeArea(area: SearchArea, t: TFunction): Omit<ActiveFilter, 'removal'> {
+  if (area.kind === 'nearMe') return { icon: mdiNearMe, label: t('tours.filters.nearMe') };
+  if (area.kind === 'mapArea') return { icon: mdiMapOutline, label: t('tours.filters.inMapArea') };
+  return { icon: mdiMapMarkerPath, label: t('tours.filters.via', { name: area.name }) };
+}
+
 /** Lists every filter but the search text, which has its own field. */
 export function listActiveFilters(
-  filters: TourFilters,
+  filters: ListFilters,
   t: TFunction,
   formatter: Formatter,
 ): ActiveFilter[] {
-  const { activities = [], difficulties = [], near, bounds } = filters;
-  const areaFilter = {
-    icon: near ? mdiNearMe : mdiMapOutline,
-    label: near ? t('tours.filters.nearMe') : t('tours.filters.inMapArea'),
-    removal: { near: undefined, bounds: undefined },
-  };
+  const { activities = [], difficulties = [], area } = filters;
   return [
-    ...(near || bounds ? [areaFilter] : []),
     ...activities.map((activity) => ({
       icon: ACTIVITY_ICONS[activity],
       label: t(`common.activity.${activity}`),
@@ -96,5 +98,6 @@ export function listActiveFilters(
       removal: { difficulties: toggleValue(difficulties, difficulty) },
     })),
     ...listLimitFilters(filters, t, formatter),
+    ...(area ? [{ ...describeArea(area, t), removal: { area: undefined } }] : []),
   ];
 }

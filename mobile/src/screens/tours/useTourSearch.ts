@@ -3,5 +3,7 @@ import { useStoreState } from '../../hooks/useStoreState';
 
 export function useTourSearch() {
   const { search } = useStores().tours;
-  return { ...search, ...useStoreState(search) };
+  const state = useStoreState(search);
+  const userPosition = state.filters.area?.kind === 'nearMe' ? state.query.near : undefined;
+  return { ...search, ...state, userPosition };
 }

@@ -9,9 +9,9 @@ import { downloadCorridor } from '../tiles/tilePrefetch';
 import type { TileStore } from '../tiles/tileStore';
 import { createDownloadedTourStore } from './downloadedTourStore';
 import { createRatingStore } from './ratingStore';
-import { createTourSearchStore } from './tourSearchStore';
+import { createTourSearchStore, type TourSearchDependencies } from './tourSearchStore';
 
-interface TourCatalogDependencies {
+interface TourCatalogDependencies extends Pick<TourSearchDependencies, 'location' | 'map'> {
   services: Pick<Services, 'clock' | 'connectivity' | 'errorLog'>;
   storage: DocumentStorage;
   http: HttpClient;
@@ -24,7 +24,7 @@ export function createTourCatalog(dependencies: TourCatalogDependencies) {
   const { clock, connectivity, errorLog } = services;
   const downloads = createDownloadedTourStore(storage);
   const ratings = createRatingStore(storage, clock);
-  const search = createTourSearchStore({ http, connectivity, errorLog, localization, downloads });
+  const search = createTourSearchStore({ ...dependencies, connectivity, errorLog, downloads });
 
   async function load(): Promise<void> {
     await Promise.all([downloads.load(), ratings.load()]);

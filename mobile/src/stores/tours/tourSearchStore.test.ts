@@ -1,5 +1,6 @@
 import { createTour } from '@forcella/test/builders/tour';
 import { launchTourCatalog } from '@forcella/test/builders/tourCatalog';
+import { createFix, createPoint } from '@forcella/test/builders/track';
 
 const EASY_TOUR = createTour({ id: 'easy' });
 const HARD_TOUR = createTour({ id: 'hard', difficulty: 'hard' });
@@ -105,4 +106,59 @@ it('searches again in a new language', async () => {
   await settings.update({ locale: 'it' });
   jest.advanceTimersByTime(0);
   expect(requests.at(-1).path).toBe('/tours?lang=it');
+});
+
+it('finds a download offline by its name in another language', async () => {
+  const { services, search, downloads, getResult } = await startSearch();
+  const name = { de: 'Seerunde', en: 'Lake loop', it: 'Giro del lago' };
+  await downloads.addTour(createTour({ id: 'lake', name }), 'en');
+  services.connectivity.setState(false);
+  search.updateFilters({ text: 'seerunde' });
+  expect(getResult()).toEqual(['offline', 'lake']);
+});
+
+describe('area', () => {
+  const NEAR_ME = { kind: 'nearMe', radiusM: 20_000 };
+
+  /** Each step moves the user or the map. Returns the query of each request that follows. */
+  async function listQueries(area, steps) {
+    const { services, search, location, map, requests } = await startSearch({ area });
+    location.watchFixes(search.updateArea);
+    for (const { userPoint, mapLat } of steps) {
+      if (userPoint) services.location.emitFix(createFix(createPoint(userPoint)));
+      if (mapLat) {
+        const bounds = [11, mapLat - 0.25, 12, mapLat + 0.25];
+        const center = { lat: mapLat, lon: 11.5 };
+        map.update({ viewport: { center, bounds, zoom: 9, bearingDeg: 0, pitchDeg: 0 } });
+      }
+      await jest.advanceTimersByTimeAsync(0);
+      search.updateArea();
+      jest.advanceTimersByTime(0);
+    }
+    return requests.slice(1).map(({ path }) => decodeURIComponent(/\?(.*)&lang/.exec(path)[1]));
+  }
+
+  it('follows the user with "Near me", but not GPS jitter', async () => {
+    const steps = [
+      [0, 270],
+      [0, 290],
+      [0, 11_100],
+    ].map((userPoint) => ({ userPoint }));
+    expect(await listQueries(NEAR_ME, steps)).toEqual([
+      'near=46.5,11.5&radius=20000',
+      'near=46.6,11.5&radius=20000',
+    ]);
+  });
+
+  it('follows the map with "In map area"', async () => {
+    expect(await listQueries({ kind: 'mapArea' }, [{ mapLat: 46 }, { mapLat: 47 }])).toEqual([
+      'bbox=11,45.75,12,46.25',
+      'bbox=11,46.75,12,47.25',
+    ]);
+  });
+
+  it('begins around the user with no filter, until the map shows another region', async () => {
+    const steps = [{ userPoint: [300, 700] }, { mapLat: 46.6 }, { mapLat: 48 }];
+    expect(await listQueries(undefined, steps)).toEqual(['near=46.5,11.5', 'near=48,11.5']);
+  });
 });

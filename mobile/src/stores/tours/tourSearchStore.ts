@@ -1,32 +1,45 @@
 import { formatTourQuery, type TourFilters } from '@forcella/core/api/tourQuery';
 import { TOUR_PAGE_SIZE, tourPageSchema, type TourSummary } from '@forcella/core/api/tours';
 import type { Language } from '@forcella/core/model/language';
+import type { Coordinate } from '@forcella/core/model/track';
 import { createSearchText } from '@forcella/core/tours/searchText';
 import { searchTours } from '@forcella/core/tours/searchTours';
 import type { HttpClient } from '../../api/httpClient';
 import type { ErrorLog } from '../../services/error-log/errorLog';
+import type { LocationStore } from '../location/locationStore';
+import type { MapState } from '../map/mapStore';
 import { createObservable, type Observable } from '../observable';
+import { resolveArea, type AreaFilters, type SearchArea } from './searchArea';
 
 /** Typing or sliding sends one request, after this pause. */
 const DEBOUNCE_DELAY_MS = 250;
 
+export type ListFilters = Omit<TourFilters, keyof AreaFilters> & { area?: SearchArea };
+
 export interface TourSearchState {
-  filters: TourFilters;
+  filters: ListFilters;
+  /** `filters`, with the area as it was when the search started. */
+  query: TourFilters;
   /** With `offline` and `failed`, `tours` are the downloaded tours that match `filters`. */
   status: 'idle' | 'loading' | 'loaded' | 'nextPageFailed' | 'failed' | 'offline';
   tours: readonly TourSummary[];
+  nextCursor: string | null;
 }
 
 export interface TourSearchStore extends Observable<TourSearchState> {
   /** Searches from the first page. Nothing is requested before the first call or change. */
   refresh: () => void;
-  updateFilters: (changes: TourFilters) => void;
+  /** Searches if no search has started, or if the user or the map has moved since. */
+  updateArea: () => void;
+  updateFilters: (changes: ListFilters) => void;
   /** Removes every filter but `keptFilters`. */
-  resetFilters: (keptFilters?: TourFilters) => void;
+  resetFilters: (keptFilters?: ListFilters) => void;
   loadNextPage: () => void;
 }
 
-interface TourSearchDependencies {
+export interface TourSearchDependencies {
+  location: Pick<LocationStore, 'getRecentFix'>;
+  map: Observable<MapState>;
   http: HttpClient;
   connectivity: Observable<boolean>;
   errorLog: ErrorLog;
@@ -46,24 +59,34 @@ function appendPage(tours: readonly TourSummary[], page: readonly TourSummary[])
 }
 
 export function createTourSearchStore(dependencies: TourSearchDependencies): TourSearchStore {
-  const { http, connectivity, errorLog, localization, downloads } = dependencies;
+  const { http, connectivity, errorLog, localization, downloads, location, map } = dependencies;
   const { getState, setState, subscribe } = createObservable<TourSearchState>({
     filters: {},
+    query: {},
     status: 'idle',
     tours: [],
+    nextCursor: null,
   });
   const update = (changes: Partial<TourSearchState>) => setState({ ...getState(), ...changes });
   let search = new AbortController();
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
-  let nextCursor: string | null = null;
 
-  function showDownloads(status: 'failed' | 'offline', filters = getState().filters): void {
-    setState({ filters, status, tours: filterTours(downloads.getState(), filters) });
+  function showDownloads(status: 'failed' | 'offline'): void {
+    update({ status, tours: filterTours(downloads.getState(), getState().query) });
+  }
+
+  function createQuery({ area, ...filters }: ListFilters): TourFilters {
+    const context = {
+      position: location.getRecentFix(Infinity),
+      viewport: map.getState().viewport,
+      previousNear: getState().query.near,
+    };
+    return { ...filters, ...resolveArea(area, context) };
   }
 
   async function loadPage(cursor?: string): Promise<void> {
     const { signal } = search;
-    const { filters, tours } = getState();
+    const { query: filters, tours } = getState();
     const query = formatTourQuery({ filters, language: localization.getState().language, cursor });
     const page = await http
       .getJson(`/tours?${query}`, tourPageSchema, signal)
@@ -72,28 +95,32 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
       });
     if (signal.aborted) return;
     if (page) {
-      nextCursor = page.nextCursor;
-      update({ status: 'loaded', tours: appendPage(cursor ? tours : [], page.tours) });
+      const { nextCursor } = page;
+      update({ status: 'loaded', nextCursor, tours: appendPage(cursor ? tours : [], page.tours) });
     } else if (cursor) update({ status: 'nextPageFailed' });
     else showDownloads('failed');
   }
 
-  function startSearch(filters: TourFilters, delayMs: number): void {
+  function startSearch(filters: ListFilters, delayMs: number): void {
     search.abort();
     search = new AbortController();
     clearTimeout(debounceTimer);
-    nextCursor = null;
-    if (!connectivity.getState()) {
-      showDownloads('offline', filters);
-      return;
-    }
+    const query = createQuery(filters);
+    const isOnline = connectivity.getState();
     // Until the response, the rows that match the new filters stay, so the list does not flicker.
-    const tours = filterTours(getState().tours.slice(0, TOUR_PAGE_SIZE), filters);
-    setState({ filters, status: 'loading', tours });
-    debounceTimer = setTimeout(() => void loadPage(), delayMs);
+    const candidates = isOnline ? getState().tours.slice(0, TOUR_PAGE_SIZE) : downloads.getState();
+    const tours = filterTours(candidates, query);
+    setState({ filters, query, status: isOnline ? 'loading' : 'offline', tours, nextCursor: null });
+    if (isOnline) debounceTimer = setTimeout(() => void loadPage(), delayMs);
   }
 
   const refresh = () => startSearch(getState().filters, 0);
+
+  function updateArea(): void {
+    const { status, filters, query } = getState();
+    if (status === 'idle' || JSON.stringify(createQuery(filters)) !== JSON.stringify(query))
+      refresh();
+  }
 
   function refreshIfStarted(): void {
     if (getState().status !== 'idle') refresh();
@@ -110,11 +137,13 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
     getState,
     subscribe,
     refresh,
+    updateArea,
     updateFilters: (changes) =>
       startSearch({ ...getState().filters, ...changes }, DEBOUNCE_DELAY_MS),
     resetFilters: (keptFilters = {}) => startSearch(keptFilters, 0),
     loadNextPage() {
-      if (nextCursor === null || getState().status === 'loading') return;
+      const { nextCursor, status } = getState();
+      if (nextCursor === null || status === 'loading') return;
       update({ status: 'loading' });
       void loadPage(nextCursor);
     },

@@ -2,7 +2,7 @@ import type { TourQuery } from '@forcella/core/api/tourQuery';
 import { TOUR_PAGE_SIZE, type TourPage } from '@forcella/core/api/tours';
 import { getSearchTerms, getTermSubstring, getTypoPatterns } from '@forcella/core/tours/searchText';
 import { createTourPage, parseCursor, type SortPosition } from '@forcella/core/tours/tourOrder';
-import { localizeTour } from '@forcella/core/tours/tourRecord';
+import { localizeName, localizeTour } from '@forcella/core/tours/tourRecord';
 import type { Database } from '../../database/database';
 import type { TourRepository } from '../tourRepository';
 import { createSearchStatements } from './searchStatements';
@@ -42,7 +42,7 @@ async function searchTours(database: Database, query: TourQuery): Promise<TourPa
   return createTourPage(
     rows.map(({ summary, ...position }) => ({
       ...position,
-      tour: { ...summary, name: summary.name[language] },
+      tour: { ...summary, ...localizeName(summary, language) },
     })),
   );
 }

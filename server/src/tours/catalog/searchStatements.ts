@@ -1,17 +1,23 @@
-import type { TourFilters } from '@forcella/core/api/tourQuery';
+import { DEFAULT_VIA_RADIUS_M, type TourFilters } from '@forcella/core/api/tourQuery';
 import { TOUR_PAGE_SIZE } from '@forcella/core/api/tours';
 import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
 import type { Bounds } from '@forcella/core/geometry/bounds';
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
 import type { Coordinate } from '@forcella/core/model/track';
 import { getTermSubstring } from '@forcella/core/tours/searchText';
-import type { SortPosition } from '@forcella/core/tours/tourOrder';
+import {
+  CATEGORY_DISTANCE_OFFSET_M,
+  CATEGORY_RANK_OFFSET,
+  type SortPosition,
+} from '@forcella/core/tours/tourOrder';
 import type { QueryConfig } from 'pg';
 
 /** Fills a page for filters that 1 tour in 25 passes. */
 const ORDER_FIRST_ROW_COUNT = 500;
 /** Radii, relative to the cursor's distance, within which the next nearest page is sought. */
 const RADIUS_FACTORS = [1.05, 1.5];
+/** Within a category, `getTourRank` counts down from a multiple of the offset. */
+const CATEGORY_INDEX = `((rank + ${CATEGORY_RANK_OFFSET}) / ${CATEGORY_RANK_OFFSET})`;
 
 interface TourSearch {
   filters: TourFilters;
@@ -65,21 +71,48 @@ function getCircleBounds({ lat, lon }: Coordinate, radiusM: number): Bounds | un
   return [lon - lonRadiusDeg, lat - latRadiusDeg, lon + lonRadiusDeg, lat + latRadiusDeg];
 }
 
+function getViaConditions(filters: TourFilters, bindValue: BindValue): string[] {
+  const { via, radiusM = DEFAULT_VIA_RADIUS_M } = filters;
+  if (!via) return [];
+  const isPassing = `ST_DWithin(line, ${bindPoint(via, bindValue)}, ${bindValue(radiusM)}, false)`;
+  return [`id = ANY(ARRAY(SELECT id FROM tours WHERE ${isPassing}))`];
+}
+
+function bindPoint({ lat, lon }: Coordinate, bindValue: BindValue): string {
+  return `ST_MakePoint(${bindValue(lon)}, ${bindValue(lat)})::geography`;
+}
+
+/** Splits the sort key of a search with `near`. A search with no cursor starts at 0. */
+function splitSortKey(after?: SortPosition) {
+  const sortKey = Math.max(0, after?.sortKey ?? 0);
+  return {
+    categoryIndex: Math.floor(sortKey / CATEGORY_DISTANCE_OFFSET_M),
+    distanceM: sortKey % CATEGORY_DISTANCE_OFFSET_M,
+  };
+}
+
 function createClauses({ filters, after, spellingGroups }: TourSearch) {
   const values: unknown[] = [];
   const bindValue: BindValue = (value) => `$${values.push(value)}`;
-  const { near } = filters;
-  const sortKey = near
-    ? `start_point <-> ST_MakePoint(${bindValue(near.lon)}, ${bindValue(near.lat)})::geography`
-    : 'rank';
+  const { near, radiusM } = filters;
+  const distance = near && `(start_point <-> ${bindPoint(near, bindValue)})`;
+  const sortKey = near ? `${distance} + ${CATEGORY_INDEX} * ${CATEGORY_DISTANCE_OFFSET_M}` : 'rank';
   const afterKey = after && bindValue(near ? after.sortKey : Math.round(after.sortKey));
   const filterConditions = [
     ...getFilterConditions(filters, bindValue),
+    ...getViaConditions(filters, bindValue),
     ...spellingGroups.map((spellings) => getTextCondition(spellings, bindValue)),
   ];
+  if (near && radiusM !== undefined) {
+    filterConditions.push(
+      ...getFilterConditions({ bounds: getCircleBounds(near, radiusM) }, bindValue),
+      `${distance} <= ${bindValue(radiusM)}`,
+    );
+  }
   return {
     values,
     bindValue,
+    distance,
     selectAll: `SELECT *, ${sortKey} AS sort_key FROM tour_search`,
     isAfterCursor: after ? `(${sortKey}, id) > (${afterKey}, ${bindValue(after.id)})` : 'true',
     isMatch: filterConditions.join(' AND ') || 'true',
@@ -98,25 +131,27 @@ function selectPage(matches: string, values: unknown[]): QueryConfig {
 
 /** Filters the first tours of the result order. */
 function createOrderFirstStatement(search: TourSearch): QueryConfig {
-  const { values, selectAll, isAfterCursor, isMatch } = createClauses(search);
-  // A nearest-neighbour scan cannot start at a cursor, and many tours share a start.
+  const { values, distance, selectAll, isAfterCursor, isMatch } = createClauses(search);
+  const maxRank = splitSortKey(search.after).categoryIndex * CATEGORY_RANK_OFFSET;
+  // A nearest-neighbour scan reads one category and cannot start at a cursor. Tours share starts.
   const candidates = search.filters.near
-    ? `${selectAll} ORDER BY sort_key FETCH FIRST ${ORDER_FIRST_ROW_COUNT} ROWS WITH TIES`
+    ? `${selectAll} WHERE rank BETWEEN ${maxRank - CATEGORY_RANK_OFFSET} AND ${maxRank}
+       ORDER BY ${distance} FETCH FIRST ${ORDER_FIRST_ROW_COUNT} ROWS WITH TIES`
     : `${selectAll} WHERE ${isAfterCursor} ORDER BY sort_key, id LIMIT ${ORDER_FIRST_ROW_COUNT}`;
   return selectPage(`(${candidates}) candidates WHERE ${isMatch} AND ${isAfterCursor}`, values);
 }
 
-/** Sorts every match, or those that start within `circle`. */
+/** Sorts every match, or those within `circle`. */
 function createFilterFirstStatement(
   search: TourSearch,
-  circle?: { bounds: Bounds; radiusM: number },
+  circle?: { bounds: Bounds; maxSortKey: number },
 ): QueryConfig {
   const filters = circle ? { ...search.filters, bounds: circle.bounds } : search.filters;
   const { values, bindValue, selectAll, isAfterCursor, isMatch } = createClauses({
     ...search,
     filters,
   });
-  const isInCircle = circle ? `sort_key < ${bindValue(circle.radiusM)}` : 'true';
+  const isInCircle = circle ? `sort_key < ${bindValue(circle.maxSortKey)}` : 'true';
   // OFFSET 0 keeps the planner from merging the subquery with the outer ORDER BY.
   const matches = `${selectAll} WHERE ${isMatch} AND ${isAfterCursor} OFFSET 0`;
   return selectPage(`(${matches}) matches WHERE ${isInCircle}`, values);
@@ -128,13 +163,15 @@ function createFilterFirstStatement(
  * expects matches where there are none, and scans the whole catalog in result order.
  */
 export function* createSearchStatements(search: TourSearch): Generator<QueryConfig> {
-  yield createOrderFirstStatement(search);
   const { filters, after } = search;
+  if (!filters.via) yield createOrderFirstStatement(search);
   if (filters.near && after) {
+    const { categoryIndex, distanceM } = splitSortKey(after);
     for (const factor of RADIUS_FACTORS) {
-      const radiusM = after.sortKey * factor;
+      const radiusM = distanceM * factor;
+      const maxSortKey = categoryIndex * CATEGORY_DISTANCE_OFFSET_M + radiusM;
       const bounds = getCircleBounds(filters.near, radiusM);
-      if (bounds) yield createFilterFirstStatement(search, { bounds, radiusM });
+      if (bounds) yield createFilterFirstStatement(search, { bounds, maxSortKey });
     }
   }
   yield createFilterFirstStatement(search);

@@ -106,6 +106,7 @@ export async function convertEditorialRecord(
     throw new Error('gpx must have elevations, or lie within the imported elevation data');
   return createTourRecord({
     ...fields,
+    source: 'editorial',
     ratingAvg: rating?.average,
     ratingCount: rating?.count,
     track,

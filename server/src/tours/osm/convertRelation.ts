@@ -91,6 +91,7 @@ export async function convertRelation(
   const facts = collectFacts(activity, segments, track, relation);
   return createTourRecord({
     id: `${OSM_TOUR_ID_PREFIX}${relation.id}`,
+    source: 'mapped',
     name: getTourName(relation.tags),
     routeNumber: getRouteNumber(relation.tags),
     description: describeTour(facts),
