@@ -117,12 +117,13 @@ function describePointOffsets({ t, formatter, pointOffsets }: NoticeContext): No
 
 /** The panel has room for one notice. A cause comes before its effects. */
 export function selectPlanNotice(context: NoticeContext): NoticeContent {
+  // This also explains the empty map.
+  if (!context.canRoute) return { ...OFFLINE_STYLE, message: context.t('planner.notice.offline') };
   return (
     describeHarderWay(context) ??
     describeRefusal(context) ??
     describeUnanswered(context) ??
     describeSteepGround(context) ??
-    describePointOffsets(context) ??
-    (context.canRoute ? null : { ...OFFLINE_STYLE, message: context.t('planner.notice.offline') })
+    describePointOffsets(context)
   );
 }
