@@ -52,6 +52,7 @@ const store = createRegionStore({
   storage,
   tiles: createTileStore(services, storage, http),
   entitlement: createObservable({ pro: true }),
+  premiumToken: { refreshToken: () => Promise.resolve(null) },
 });
 
 function scaleBounds([left, bottom, right, top]: Bounds): Bounds {

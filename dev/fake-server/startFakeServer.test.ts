@@ -5,6 +5,7 @@ import { connectEdge } from '@forcella/core/guidance/map-matching/pathGraph';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { ACTIVITIES, getRoutingProfile } from '@forcella/core/model/activity';
 import { ORIGIN } from '@forcella/test/builders/track';
+import { FAKE_PURCHASE_PROOF } from '@forcella/test/fakes/fakePurchaseProof';
 import { afterAll, describe, expect, it } from 'vitest';
 import { getSquareBounds, MAPPED_RADIUS_M } from '../sample-region/plane';
 import { SAMPLE_PREMIUM_MAP } from '../sample-region/sampleFiles';
@@ -15,6 +16,12 @@ import { traceItinerary } from './traceItinerary';
 
 const server = await startFakeServer();
 afterAll(server.close);
+const tokenResponse = await fetch(`${server.url}/premium-token`, {
+  method: 'POST',
+  headers: { 'Content-Type': 'application/json' },
+  body: JSON.stringify(FAKE_PURCHASE_PROOF),
+});
+const { token } = await tokenResponse.json();
 const sources = await readSampleTiles();
 
 it.each(Object.entries({ ...TILE_SETS, premium: getPremiumTileSet(SAMPLE_PREMIUM_MAP) }))(
@@ -22,6 +29,7 @@ it.each(Object.entries({ ...TILE_SETS, premium: getPremiumTileSet(SAMPLE_PREMIUM
   async (_, tileSet) => {
     const response = await fetch(
       server.url + getTilePath(tileSet, getTileAddress(ORIGIN, tileSet.maxZoom)),
+      { headers: { Authorization: `Bearer ${token}` } },
     );
     await response.arrayBuffer();
     expect(response.status).toBe(200);

@@ -1,8 +1,12 @@
 import { createApp } from '@forcella/server/createApp';
 import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
 import { listen, type RunningServer } from '@forcella/server/http/listen';
+import { APPLE_ROOT_FINGERPRINT } from '@forcella/server/premium/appStorePurchase';
+import { parsePlayLicenseKey } from '@forcella/server/premium/playPurchase';
+import { createTokenSecret } from '@forcella/server/premium/premiumToken';
 import { openTerrain } from '@forcella/server/terrain/openTerrain';
 import { createTileCache } from '@forcella/server/tiles/tileCache';
+import { FAKE_PLAY_LICENSE_KEY } from '@forcella/test/fakes/fakePurchaseProof';
 import { pino } from 'pino';
 import { getSquareBounds, MAPPED_RADIUS_M } from '../sample-region/plane';
 import { SAMPLE_FILES, SAMPLE_PREMIUM_MAP } from '../sample-region/sampleFiles';
@@ -40,7 +44,12 @@ export async function startFakeServer(address?: {
     elevationModel,
     tileSources,
     terrainOverlays: terrain.overlays,
-    premiumMaps: [{ map: SAMPLE_PREMIUM_MAP, tileSource: premium }],
+    premium: {
+      maps: [{ map: SAMPLE_PREMIUM_MAP, tileSource: premium }],
+      tokenSecret: createTokenSecret(),
+      appleRootFingerprint: APPLE_ROOT_FINGERPRINT,
+      playLicenseKey: parsePlayLicenseKey(FAKE_PLAY_LICENSE_KEY),
+    },
     checkHealth: () => Promise.resolve(),
   });
   const server = await listen(app, address);

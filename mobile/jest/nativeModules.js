@@ -113,6 +113,7 @@ function resetPhone() {
     packs: [],
     ambientCacheBytes: 0,
     cameraStops: [],
+    mapHeaders: new Map(),
     renderedFeatures: [],
   });
 }
@@ -297,6 +298,9 @@ Object.assign(ReactNative.NativeModules, {
         ({ layerId }) => layerIds.length === 0 || layerIds.includes(layerId),
       ),
   },
+  MLRNTransformRequestModule: {
+    addHeader: (id, match, name, value) => void phone.mapHeaders.set(id, { match, name, value }),
+  },
   MLRNLogModule: { onLog: createEvent(), setLogLevel() {} },
 });
 
@@ -306,7 +310,6 @@ for (const name of [
   'Location',
   'Network',
   'StaticMap',
-  'TransformRequest',
   'VectorSource',
 ]) {
   ReactNative.NativeModules[`MLRN${name}Module`] = {};

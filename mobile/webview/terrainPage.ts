@@ -1,4 +1,5 @@
 // The script of the 3D view's WebView. It is the only shipped code that runs in a DOM.
+import { getPremiumHeaders } from '@forcella/core/api/premiumHeaders';
 import type { Map as GlMap } from 'maplibre-gl';
 import type { PageEvent } from '../src/map/3d/pageEvents';
 import { applyOverlayUpdates, type PageUpdate } from '../src/map/3d/pageUpdates';
@@ -17,6 +18,7 @@ let overlays: MapOverlay[] = [];
 /** `null` while a style is loading. */
 let drawnOverlays: MapOverlay[] | null = null;
 let pressableLayerIds: string[] = [];
+let premiumToken: string | null = null;
 
 function postEvent(event: PageEvent): void {
   ReactNativeWebView.postMessage(JSON.stringify(event));
@@ -42,6 +44,7 @@ function createTerrainMap(camera: CameraTarget): GlMap {
     maxPitch: MAX_PITCH_DEG,
     pixelRatio: Math.min(devicePixelRatio, MAX_PIXEL_RATIO),
     locale: { 'Map.Title': document.title },
+    transformRequest: (url) => ({ url, headers: getPremiumHeaders(url, premiumToken) }),
   });
   terrainMap.on('style.load', () => {
     drawnOverlays = [];
@@ -55,6 +58,7 @@ function createTerrainMap(camera: CameraTarget): GlMap {
 function applyUpdate(update: PageUpdate): void {
   document.title = update.accessibilityLabel ?? document.title;
   pressableLayerIds = update.pressableLayerIds ?? pressableLayerIds;
+  premiumToken = update.premiumToken ?? premiumToken;
   if (update.camera) {
     if (map) moveCamera(map, update.camera);
     else map = createTerrainMap(update.camera);

@@ -14,6 +14,7 @@ describe('readConfig', () => {
     ['DATA_DIRECTORY', ''],
     ['PORT', 'http'],
     ['PORT', '70000'],
+    ['PLAY_LICENSE_KEY', 'MIIB'],
   ])('names %s when it is %j', (name, value) => {
     expect(() => readConfig({ ...ENVIRONMENT, [name]: value })).toThrow(
       `Environment variable ${name}`,

@@ -1,6 +1,8 @@
+import type { KeyObject } from 'node:crypto';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimiter';
+import { parsePlayLicenseKey } from './premium/playPurchase';
 import { formatIssue } from './validation/formatIssue';
 
 /** Where the imported data is stored. */
@@ -13,7 +15,8 @@ export interface ServerConfig extends StorageConfig {
   host: string;
   port: number;
   rateLimits: RateLimits;
-  trustedProxyCount: number;
+  trustedProxyCount?: number;
+  playLicenseKey?: KeyObject;
 }
 
 const countSchema = z.coerce.number('must be a number').int().min(0);
@@ -27,7 +30,8 @@ const environmentSchema = z.object({
   PORT: countSchema.max(65_535).default(8080),
   QUERIES_PER_MINUTE: countSchema.min(1).default(DEFAULT_RATE_LIMITS.queriesPerMinute),
   REQUESTS_PER_MINUTE: countSchema.min(1).default(DEFAULT_RATE_LIMITS.requestsPerMinute),
-  TRUSTED_PROXY_COUNT: countSchema.default(0),
+  TRUSTED_PROXY_COUNT: countSchema.optional(),
+  PLAY_LICENSE_KEY: z.string().transform(parsePlayLicenseKey).optional(),
 });
 
 /** Reads environment variables. An empty one counts as unset. */
@@ -45,5 +49,6 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
       requestsPerMinute: data.REQUESTS_PER_MINUTE,
     },
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
+    playLicenseKey: data.PLAY_LICENSE_KEY,
   };
 }

@@ -129,11 +129,19 @@ describe('rate limits', () => {
     expect((await client.get(TILE_PATH)).status).toBe(200);
   });
 
+  it('ignores an address that a client puts before its own', async () => {
+    const client = createTileClient(undefined, { rateLimits });
+    await client.get('/tours').set('X-Forwarded-For', '192.0.2.1');
+    const { status } = await client.get('/tours').set('X-Forwarded-For', '192.0.2.2, 192.0.2.1');
+    expect(status).toBe(429);
+  });
+
   it.each([
     [0, 429],
     [1, 200],
+    [undefined, 200],
   ])(
-    'with %i trusted proxies, answers another forwarded address with %i',
+    'with trustedProxyCount %s, answers another forwarded address with %i',
     async (trustedProxyCount, expectedStatus) => {
       const client = createTileClient(undefined, { rateLimits, trustedProxyCount });
       await client.get('/tours').set('X-Forwarded-For', '192.0.2.1');

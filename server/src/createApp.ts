@@ -1,3 +1,4 @@
+import { PREMIUM_TOKEN_PATH } from '@forcella/core/api/premiumAccess';
 import type { ServerInfo } from '@forcella/core/api/serverInfo';
 import compression from 'compression';
 import cors from 'cors';
@@ -12,7 +13,7 @@ import { createMapAssetRouter } from './map-assets/mapAssetRouter';
 import { createStyleRouter } from './map-assets/styleRouter';
 import type { PlaceRepository } from './places/placeRepository';
 import { createPlaceRouter } from './places/placeRouter';
-import type { PremiumMapSource } from './premium/premiumMaps';
+import { createPremiumRouter, type Premium } from './premium/premiumRouter';
 import type { RoutingDependencies } from './routing/planRoute';
 import { createRouteEndpoint } from './routing/routeEndpoint';
 import { createTerrainRouter, type TerrainOverlays } from './terrain/terrainRouter';
@@ -22,6 +23,8 @@ import type { TourRepository } from './tours/tourRepository';
 import { createTourRouter } from './tours/tourRouter';
 
 const MAX_BODY_BYTES = 32 * 1024;
+/** A client on the internet has none of these addresses, so it cannot choose its rate limit. */
+const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
 
 export interface AppDependencies extends RoutingDependencies {
   logger: Logger;
@@ -30,30 +33,35 @@ export interface AppDependencies extends RoutingDependencies {
   placeRepository: PlaceRepository;
   tileSources: TileSources;
   terrainOverlays: TerrainOverlays;
-  premiumMaps: readonly PremiumMapSource[];
+  premium?: Premium;
   /** Rejects while the server cannot answer requests. */
   checkHealth: () => Promise<unknown>;
   rateLimits?: RateLimits;
-  /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
+  /** The number of reverse proxies that add to `X-Forwarded-For`. By default, all private ones. */
   trustedProxyCount?: number;
 }
 
 export function createApp(dependencies: AppDependencies): Express {
-  const { logger, region, tileSources, premiumMaps, checkHealth } = dependencies;
-  const { rateLimits = DEFAULT_RATE_LIMITS, trustedProxyCount = 0 } = dependencies;
-  const serverInfo: ServerInfo = { ...region, premiumMaps: premiumMaps.map(({ map }) => map) };
+  const { logger, region, tileSources, premium, checkHealth } = dependencies;
+  const { rateLimits = DEFAULT_RATE_LIMITS, trustedProxyCount } = dependencies;
+  const premiumMaps = premium?.maps.map(({ map }) => map) ?? [];
+  const serverInfo: ServerInfo = { ...region, premiumMaps };
 
   const app = express();
-  app.set('trust proxy', trustedProxyCount);
-  // The 3D view's WebView loads tiles from another origin. No response depends on credentials.
+  app.set('trust proxy', trustedProxyCount ?? PRIVATE_NETWORKS);
+  // The 3D view's WebView loads tiles from another origin. No response depends on a cookie.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }), cors());
   app.use(createRateLimiter(rateLimits.requestsPerMinute));
-  app.use(createTileRouter(tileSources, premiumMaps));
+  app.use(createTileRouter(tileSources));
   app.use(createTerrainRouter(dependencies.terrainOverlays));
 
-  app.use(['/tours', '/places', '/route'], createRateLimiter(rateLimits.queriesPerMinute));
+  app.use(
+    ['/tours', '/places', '/route', PREMIUM_TOKEN_PATH],
+    createRateLimiter(rateLimits.queriesPerMinute),
+  );
   app.use(compression(), express.json({ limit: MAX_BODY_BYTES }));
-  app.use(createMapAssetRouter(), createStyleRouter(serverInfo.premiumMaps));
+  if (premium) app.use(createPremiumRouter(premium));
+  app.use(createMapAssetRouter(), createStyleRouter(premiumMaps));
   app.use(createTourRouter(dependencies.tourRepository));
   app.use(createPlaceRouter(dependencies.placeRepository));
   app.use(createRouteEndpoint(dependencies));

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { ServerConfig } from './config';
 import { createApp } from './createApp';
@@ -7,24 +6,25 @@ import { getErrorCode } from './errors/getErrorCode';
 import { listen, type RunningServer } from './http/listen';
 import { findCurrentImport } from './import/importRecords';
 import { openRegion } from './openRegion';
-import { loadPremiumMaps } from './premium/premiumMaps';
+import { loadPremium } from './premium/loadPremium';
 import { serveCurrentImport, type ClosableListener } from './serveCurrentImport';
 import { createDatabaseTourRepository } from './tours/catalog/databaseTourRepository';
 
 const STATEMENT_TIMEOUT_MS = 10_000;
 
 async function createListener(
-  { databaseUrl, dataDirectory, rateLimits, trustedProxyCount }: ServerConfig,
+  config: ServerConfig,
   database: Database,
   logger: Logger,
 ): Promise<ClosableListener> {
+  const { databaseUrl, dataDirectory, rateLimits, trustedProxyCount } = config;
   await checkConnection(database);
   const sharedDependencies = {
     logger,
     rateLimits,
     trustedProxyCount,
     tourRepository: createDatabaseTourRepository(database),
-    premiumMaps: await loadPremiumMaps(join(dataDirectory, 'premium')),
+    premium: await loadPremium(config, logger),
     checkHealth: () => database.query('SELECT 1'),
   };
   return serveCurrentImport({

@@ -15,7 +15,6 @@ export function createTestApp(overrides: Partial<AppDependencies> = {}) {
     placeRepository: createMemoryPlaceRepository([]),
     tileSources: {},
     terrainOverlays: { slope: EMPTY_TILE_SOURCE, getShadowSource: () => EMPTY_TILE_SOURCE },
-    premiumMaps: [],
     router: { findLeg: async () => ({ status: 'noConnection' }) },
     elevationModel: { getElevations: async (coordinates) => coordinates.map(() => undefined) },
     checkHealth: async () => {},

@@ -1,6 +1,7 @@
 import type { PurchaseResult, PurchaseStatus } from '@forcella/mobile/src/services/billing/billing';
 import { createObservable, type Observable } from '@forcella/mobile/src/stores/observable';
 import { START_TIMESTAMP_MS } from './fakeClock';
+import { FAKE_PURCHASE_PROOF } from './fakePurchaseProof';
 
 export type PurchaseOutcome = PurchaseResult['state'] | 'failed';
 
@@ -28,11 +29,17 @@ export function createFakeBilling(connectivity: Observable<boolean>) {
     return account.getState();
   }
 
+  function getProof() {
+    if (account.getState() !== PURCHASE) throw new Error('The account has no purchase');
+    return FAKE_PURCHASE_PROOF;
+  }
+
   return {
     buy: () => callStore(completePurchase),
     restore: () => callStore(account.getState),
     redeem: () => callStore(() => account.setState(PURCHASE)),
     status: () => callStore(account.getState),
+    getProof: () => callStore(getProof),
     getPrice: () => callStore(() => '29,99\u00a0€'),
     watchStatus: account.subscribe,
     /** Grants or refunds Pro outside the app. */

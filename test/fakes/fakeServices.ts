@@ -7,6 +7,7 @@ import { createFakeErrorLog } from './fakeErrorLog';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
 import { createFakeLocation } from './fakeLocation';
+import { createFakeMapRequests } from './fakeMapRequests';
 import { createFakeOfflinePacks } from './fakeOfflinePacks';
 import { createFakeForegroundService, createFakeSpeech, createFakeVibration } from './fakeOutputs';
 import { createFakePhotos } from './fakePhotos';
@@ -38,6 +39,7 @@ export function createFakeServices() {
     foregroundService: createFakeForegroundService(visibility, permissions.hasLocationPermission),
     location,
     permissions,
+    mapRequests: createFakeMapRequests(),
     offlinePacks: createFakeOfflinePacks(rejectRequest),
     photos: createFakePhotos(),
     speech: createFakeSpeech(),

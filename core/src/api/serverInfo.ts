@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { boundsSchema } from '../geometry/schemas';
+import { PREMIUM_TILES_PATH } from './premiumHeaders';
 import type { TileSet } from './tileSets';
 
 export const PREMIUM_MAP_IDS = ['switzerland', 'austria', 'france', 'publisher'] as const;
@@ -27,5 +28,5 @@ export const serverInfoSchema = z.object({
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 
 export function getPremiumTileSet({ id, minZoom, maxZoom }: PremiumMap): TileSet {
-  return { path: `/tiles/premium/${id}/{z}/{x}/{y}`, minZoom, maxZoom };
+  return { path: `${PREMIUM_TILES_PATH}/${id}/{z}/{x}/{y}`, minZoom, maxZoom };
 }

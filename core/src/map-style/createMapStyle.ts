@@ -34,6 +34,8 @@ interface MapStyleOptions {
   /** Without a trailing slash. */
   serverUrl: string;
   baseMap: BaseMap;
+  /** Part of a premium map's source id: MapLibre requests refused tiles again only for a new source. */
+  authorizationCount?: number;
   colorScheme: ColorScheme;
   language: Language;
 }
@@ -99,11 +101,12 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   if (typeof baseMap === 'string') {
     layers.push(createSlotLayer(terrainSlot), ...createFeatureLayers(baseMap, options));
   } else {
-    sources[baseMap.id] = createPremiumSource(serverUrl, baseMap);
+    const sourceId = [baseMap.id, options.authorizationCount].filter(Boolean).join('-');
+    sources[sourceId] = createPremiumSource(serverUrl, baseMap);
     const paint = { 'raster-brightness-max': PREMIUM_BRIGHTNESS[colorScheme] };
     layers.push(
       ...createFeatureLayers('hiking', options),
-      { id: 'premium-map', type: 'raster', source: baseMap.id, paint },
+      { id: 'premium-map', type: 'raster', source: sourceId, paint },
       createSlotLayer(terrainSlot),
     );
   }

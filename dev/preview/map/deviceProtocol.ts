@@ -8,9 +8,14 @@ export function toDeviceUrl(url: string): string {
 }
 
 /** Loads map resources as the phone does: from the network, or offline from the downloaded packs. */
-export function registerDeviceProtocol({ connectivity, offlinePacks }: PreviewServices): void {
+export function registerDeviceProtocol({
+  connectivity,
+  mapRequests,
+  offlinePacks,
+}: PreviewServices): void {
   async function fetchResource(url: string, signal: AbortSignal): Promise<Response> {
-    if (connectivity.getState()) return fetch(url, { signal });
+    if (connectivity.getState())
+      return fetch(url, { signal, headers: mapRequests.getHeaders(url) });
     const bytes = await offlinePacks.readResource(url);
     return bytes ? new Response(bytes.slice()) : new Response(null, { status: 404 });
   }

@@ -18,7 +18,9 @@ export async function createPreviewServices(serverUrl: string) {
     config: { ...fakes.config, serverUrl },
     fetch: fetchWhileOnline,
     files: createBrowserFiles(),
-    offlinePacks: createBrowserOfflinePacks(fetchWhileOnline),
+    offlinePacks: createBrowserOfflinePacks((url) =>
+      fetchWhileOnline(url, { headers: fakes.mapRequests.getHeaders(url) }),
+    ),
     photos: await createBrowserPhotos(),
     storage: createBrowserKeyValueStorage(),
     tileFiles: createBrowserTileFiles(),

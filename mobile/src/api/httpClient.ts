@@ -29,7 +29,7 @@ export interface HttpClient {
   ) => Promise<Value>;
   getBytes: (path: string) => Promise<Uint8Array>;
   /** Returns the transfer size, from a HEAD request. */
-  getContentLength: (path: string) => Promise<number>;
+  getContentLength: (path: string, headers?: Record<string, string>) => Promise<number>;
 }
 
 export function createHttpClient({
@@ -82,8 +82,8 @@ export function createHttpClient({
         },
         schema,
       ),
-    getContentLength: (path) =>
-      sendRequest(path, { method: 'HEAD' }, (response) =>
+    getContentLength: (path, headers) =>
+      sendRequest(path, { method: 'HEAD', headers }, (response) =>
         Promise.resolve(Number(response.headers.get('Content-Length'))),
       ),
     getBytes: (path) =>

@@ -12,6 +12,7 @@ import { OfflineFootnote } from './OfflineFootnote';
 import { POSITION_LAYER_ID } from './overlays/positionOverlay';
 import { SlopeFootnote } from './terrain/SlopeFootnote';
 import { useSlopeOverlay } from './terrain/useSlopeOverlay';
+import { useAuthorizationCount } from './useAuthorizationCount';
 import { useBaseMap } from './useBaseMap';
 import { useOfflineMask } from './useOfflineMask';
 
@@ -52,12 +53,13 @@ export function TrailMap({
   const { colorScheme } = useTheme();
   const language = useLanguage();
   const baseMap = useBaseMap();
+  const authorizationCount = useAuthorizationCount(baseMap);
   const offlineMask = useOfflineMask();
   const slopeOverlay = useSlopeOverlay(isSlopeAllowed);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const mapStyle = useMemo(
-    () => createMapStyle({ serverUrl, baseMap, colorScheme, language }),
-    [serverUrl, baseMap, colorScheme, language],
+    () => createMapStyle({ serverUrl, baseMap, authorizationCount, colorScheme, language }),
+    [serverUrl, baseMap, authorizationCount, colorScheme, language],
   );
 
   function handleViewportChanged(newViewport: MapViewport): void {

@@ -11,6 +11,7 @@ import { createErrorLog } from './error-log/errorLog';
 import { phoneFileService } from './files/phoneFileService';
 import { createPhoneForegroundService } from './foreground/phoneForegroundService';
 import { createPhoneLocationService } from './location/phoneLocationService';
+import { phoneMapRequestService } from './map-requests/phoneMapRequestService';
 import { phoneOfflinePackService } from './offline-packs/phoneOfflinePackService';
 import { phonePermissionService } from './permissions/phonePermissionService';
 import { createPhonePhotoService } from './photos/phonePhotoService';
@@ -38,6 +39,7 @@ export function createPhoneServices(): Services {
     files: phoneFileService,
     foregroundService: createPhoneForegroundService(visibility),
     location: createPhoneLocationService(),
+    mapRequests: phoneMapRequestService,
     offlinePacks: phoneOfflinePackService,
     permissions: phonePermissionService,
     photos: createPhonePhotoService(createId),

@@ -6,6 +6,7 @@ import type { ErrorLog } from './error-log/errorLog';
 import type { FileService } from './files/fileService';
 import type { ForegroundService } from './foreground/foregroundService';
 import type { LocationService } from './location/locationService';
+import type { MapRequestService } from './map-requests/mapRequestService';
 import type { OfflinePackService } from './offline-packs/offlinePackService';
 import type { PermissionService } from './permissions/permissionService';
 import type { PhotoService } from './photos/photoService';
@@ -43,6 +44,7 @@ export interface Services {
   files: FileService;
   foregroundService: ForegroundService;
   location: LocationService;
+  mapRequests: MapRequestService;
   offlinePacks: OfflinePackService;
   permissions: PermissionService;
   photos: PhotoService;

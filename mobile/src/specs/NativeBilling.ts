@@ -4,6 +4,8 @@ type NativePurchase = {
   /** `purchased`, `pending`, `notPurchased` or `cancelled`. */
   state: string;
   purchasedAtMs?: number;
+  /** A `PurchaseProof`. */
+  proof?: { store: string; jws?: string; data?: string; signature?: string };
 };
 
 /** Play Billing on Android and StoreKit 2 on iOS, for one non-consumable product. */

@@ -3,6 +3,7 @@ import { createLocalizationStore } from '../i18n/localizationStore';
 import type { Services } from '../services/services';
 import { createMonitoredStorage } from '../storage/monitoredStorage';
 import { createEntitlementStore } from './entitlement/entitlementStore';
+import { createPremiumTokenStore } from './entitlement/premiumTokenStore';
 import { createImportStore } from './import/importStore';
 import { createLocationStore } from './location/locationStore';
 import { createMapStore } from './map/mapStore';
@@ -42,6 +43,7 @@ export function createStores(services: Services) {
     prompts.showError(localization.getState().t('pro.ended')),
   );
   const serverInfo = createServerInfoStore(services, storage, http);
+  const premiumToken = createPremiumTokenStore({ services, http, entitlement, serverInfo });
   const map = createMapStore(storage, errorLog);
   const location = createLocationStore(services, settings);
 
@@ -70,7 +72,14 @@ export function createStores(services: Services) {
     location,
     map,
   });
-  const regions = createRegionStore({ services, storage, http, tiles: tileStore, entitlement });
+  const regions = createRegionStore({
+    services,
+    storage,
+    http,
+    tiles: tileStore,
+    entitlement,
+    premiumToken,
+  });
   const planner = createPlannerStore({
     services,
     storage,
@@ -134,6 +143,7 @@ export function createStores(services: Services) {
     localization,
     prompts,
     entitlement,
+    premiumToken,
     serverInfo,
     map,
     location,

@@ -5,6 +5,10 @@ import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirec
 import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { loadPremiumMaps } from './premiumMaps';
+import { createTokenSecret, issueToken } from './premiumToken';
+
+const tokenSecret = createTokenSecret();
+const { token } = await issueToken(tokenSecret);
 
 const MAP = {
   name: 'National map',
@@ -22,7 +26,9 @@ async function serveAustrianMap(overrides = {}) {
     join(directory, 'austria/metadata.json'),
     JSON.stringify({ ...MAP, format: 'webp', ...overrides }),
   );
-  return request(createTestApp({ premiumMaps: await loadPremiumMaps(directory) }));
+  return request(
+    createTestApp({ premium: { maps: await loadPremiumMaps(directory), tokenSecret } }),
+  );
 }
 
 describe('premium maps', () => {
@@ -37,7 +43,11 @@ describe('premium maps', () => {
     ['austria/10/1/1', 400],
     ['france/9/268/180', 404],
   ])('answers the tile %s with %i', async (path, expectedStatus) => {
-    const { status } = await (await serveAustrianMap()).get(`/tiles/premium/${path}`);
+    const { status } = await (
+      await serveAustrianMap()
+    )
+      .get(`/tiles/premium/${path}`)
+      .auth(token, { type: 'bearer' });
     expect(status).toBe(expectedStatus);
   });
 

@@ -31,6 +31,10 @@ function parseTileAddress(parameters: unknown, { minZoom, maxZoom }: TileSet): T
   return address;
 }
 
+export function getRoutePath({ path }: TileSet): string {
+  return path.replace('{z}/{x}/{y}', ':z/:x/:y');
+}
+
 /**
  * Answers a request whose route has `:z/:x/:y`. An empty tile is a cacheable 204, which MapLibre
  * Native stores in an offline pack as a finished resource.
@@ -40,9 +44,10 @@ export async function sendTile(
   response: Response,
   tileSet: TileSet,
   source: TileSource,
+  cacheControl: string = CACHE_CONTROL.mapData,
 ): Promise<void> {
   let tile = await source.getTile(parseTileAddress(request.params, tileSet));
-  response.set('Cache-Control', CACHE_CONTROL.mapData);
+  response.set('Cache-Control', cacheControl);
   if (tile === null) {
     response.status(204).end();
     return;

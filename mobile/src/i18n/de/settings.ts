@@ -97,7 +97,7 @@ export const settings: typeof english = {
     },
     store: {
       title: 'Über den Store',
-      text: 'Deinen Kauf wickelt Apple oder Google ab. Forcella erfährt nur, ob du Pro hast.',
+      text: 'Deinen Kauf wickelt Apple oder Google ab. Für Premium-Karten prüft unser Server den Kaufbeleg und speichert nichts.',
     },
   },
   licences: {

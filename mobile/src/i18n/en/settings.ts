@@ -94,7 +94,7 @@ export const settings = {
     },
     store: {
       title: 'Handled by the store',
-      text: 'Apple or Google handles your purchase. Forcella learns only whether you have Pro.',
+      text: 'Apple or Google handles your purchase. For premium maps, our server checks the store’s receipt and keeps nothing.',
     },
   },
   licences: {

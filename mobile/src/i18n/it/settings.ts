@@ -97,7 +97,7 @@ export const settings: typeof english = {
     },
     store: {
       title: 'Gestito dallo store',
-      text: 'L’acquisto è gestito da Apple o Google. Forcella sa solo se hai Pro.',
+      text: 'L’acquisto è gestito da Apple o Google. Per le mappe premium il nostro server verifica la ricevuta e non conserva nulla.',
     },
   },
   licences: {

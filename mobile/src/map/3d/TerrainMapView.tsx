@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
-import { useNativeViews, useServices } from '../../context/AppContext';
+import { useNativeViews, useServices, useStores } from '../../context/AppContext';
+import { useStoreSelection } from '../../hooks/useStoreState';
 import { useTheme } from '../../styles/useTheme';
 import type { MapDescription } from '../mapDescription';
 import { createPageHtml } from './createPageHtml';
@@ -24,6 +25,7 @@ export function TerrainMapView({ onFailed, ...description }: TerrainMapViewProps
   const { WebPage } = useNativeViews();
   const { serverUrl } = useServices().config;
   const { colorScheme } = useTheme();
+  const premiumToken = useStoreSelection(useStores().premiumToken, ({ token }) => token);
   const pageRef = useRef<WebPageHandle>(null);
   /** `null` until the page listens. */
   const sentStateRef = useRef<PageState>(null);
@@ -40,6 +42,7 @@ export function TerrainMapView({ onFailed, ...description }: TerrainMapViewProps
   const state: PageState = {
     ...description,
     mapStyle,
+    premiumToken,
     accessibilityLabel: t('legend.terrain.label'),
   };
 

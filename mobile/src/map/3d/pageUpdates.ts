@@ -5,6 +5,7 @@ export interface PageState extends Pick<
   'mapStyle' | 'camera' | 'overlays' | 'pressableLayerIds'
 > {
   accessibilityLabel: string;
+  premiumToken: string | null;
 }
 
 /** `source` is absent while it is unchanged, so that a route crosses the bridge only once. */
@@ -40,6 +41,7 @@ export function createPageUpdate(
     state[key] === previousState?.[key] ? undefined : state[key];
   const update: PageUpdate = {
     accessibilityLabel: getChange('accessibilityLabel'),
+    premiumToken: getChange('premiumToken'),
     mapStyle: getChange('mapStyle'),
     camera: getChange('camera'),
     pressableLayerIds: getChange('pressableLayerIds'),

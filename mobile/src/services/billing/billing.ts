@@ -1,3 +1,4 @@
+import type { PurchaseProof } from '@forcella/core/api/premiumAccess';
 import type { Unsubscribe } from '../../stores/observable';
 
 export type PurchaseStatus =
@@ -14,6 +15,8 @@ export interface Billing {
   /** Opens the store's code redemption. The result arrives through `watchStatus` or `status`. */
   redeem: () => Promise<void>;
   status: () => Promise<PurchaseStatus>;
+  /** Returns the purchase as the store signed it. Rejects if there is none. */
+  getProof: () => Promise<PurchaseProof>;
   /** Returns the price as the store formats it. */
   getPrice: () => Promise<string>;
   /** Reports changes outside a call: an approved pending purchase, a redeemed code, a refund. */

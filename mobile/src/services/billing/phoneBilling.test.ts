@@ -13,6 +13,12 @@ it('returns a purchase with its product id and time', async () => {
   });
 });
 
+it('returns the signed proof of a purchase unchanged', async () => {
+  const proof = { store: 'googlePlay', data: '{ "purchaseState": 0 }', signature: 'AA==' };
+  phone.purchase = { state: 'purchased', purchasedAtMs: 1000, proof };
+  expect(await phoneBilling.getProof()).toEqual(proof);
+});
+
 it.each(['pending', 'cancelled'])('returns a %s purchase as a result', async (state) => {
   phone.purchase = { state };
   expect(await phoneBilling.buy()).toEqual({ state });

@@ -1,14 +1,12 @@
+import { PRO_PRODUCT_ID, purchaseProofSchema } from '@forcella/core/api/premiumAccess';
 import { z } from 'zod';
 import NativeBilling from '../../specs/NativeBilling';
 import type { Billing } from './billing';
 
-/** The id of the non-consumable product in both stores. */
-const PRODUCT_ID = 'app.forcella.pro';
-
 const statusSchema = z.union([
   z.object({
     state: z.literal('purchased'),
-    productId: z.string().default(PRODUCT_ID),
+    productId: z.string().default(PRO_PRODUCT_ID),
     purchasedAtMs: z.number(),
   }),
   z.object({ state: z.enum(['pending', 'notPurchased']) }),
@@ -16,11 +14,13 @@ const statusSchema = z.union([
 const resultSchema = statusSchema.or(z.object({ state: z.literal('cancelled') }));
 
 export const phoneBilling: Billing = {
-  buy: async () => resultSchema.parse(await NativeBilling.buy(PRODUCT_ID)),
-  restore: async () => resultSchema.parse(await NativeBilling.restore(PRODUCT_ID)),
+  buy: async () => resultSchema.parse(await NativeBilling.buy(PRO_PRODUCT_ID)),
+  restore: async () => resultSchema.parse(await NativeBilling.restore(PRO_PRODUCT_ID)),
   redeem: () => NativeBilling.redeem(),
-  status: async () => statusSchema.parse(await NativeBilling.status(PRODUCT_ID)),
-  getPrice: () => NativeBilling.getPrice(PRODUCT_ID),
+  status: async () => statusSchema.parse(await NativeBilling.status(PRO_PRODUCT_ID)),
+  getProof: async () =>
+    purchaseProofSchema.parse((await NativeBilling.status(PRO_PRODUCT_ID)).proof),
+  getPrice: () => NativeBilling.getPrice(PRO_PRODUCT_ID),
   watchStatus(onStatus) {
     const subscription = NativeBilling.onPurchasesChanged(async () => {
       // eslint-disable-next-line no-restricted-syntax -- The next resume asks again, and logs a failure.

@@ -12,11 +12,12 @@ export interface DownloadQueueDependencies {
   services: RegionDownload['services'] & Pick<Services, 'connectivity' | 'errorLog' | 'visibility'>;
   tiles: TileStore;
   entitlement: Observable<{ pro: boolean }>;
+  premiumToken: RegionDownload['premiumToken'];
 }
 
 /** Downloads the queued regions one at a time, oldest first. */
 export function createDownloadQueue(
-  { services, tiles, entitlement }: DownloadQueueDependencies,
+  { services, tiles, entitlement, premiumToken }: DownloadQueueDependencies,
   list: RegionList,
 ) {
   const { connectivity, visibility } = services;
@@ -46,6 +47,7 @@ export function createDownloadQueue(
       const sizeBytes = await downloadRegion({
         services,
         tiles,
+        premiumToken,
         signal,
         getRegion,
         onProgress,

@@ -4,6 +4,7 @@ import { MIN_REGION_ZOOM } from '@forcella/core/offline/regionDefinition';
 import { MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
 import type { Clock, Services } from '../../services/services';
 import { forEachConcurrently } from '../../tasks/forEachConcurrently';
+import type { PremiumTokenStore } from '../entitlement/premiumTokenStore';
 import type { TileStore } from '../tiles/tileStore';
 import { downloadPack } from './downloadPack';
 import type { OfflineRegion } from './offlineRegion';
@@ -21,6 +22,7 @@ const DATA_TILE_SHARE = 0.25;
 export interface RegionDownload {
   services: Pick<Services, 'offlinePacks' | 'clock' | 'config'>;
   tiles: TileStore;
+  premiumToken: Pick<PremiumTokenStore, 'refreshToken'>;
   signal: AbortSignal;
   getRegion: () => OfflineRegion;
   onProgress: (changes: Pick<OfflineRegion, 'progress' | 'dataTiles'>) => void;
@@ -90,6 +92,8 @@ export async function downloadRegion(download: RegionDownload): Promise<number> 
     const progressAtStart = getRegion().progress;
     try {
       await downloadDataTiles(download);
+      // A pack never repeats a request that was refused.
+      await download.premiumToken.refreshToken();
       return (await downloadMap(download, stallTimeoutSec)) + getRegion().dataTiles.sizeBytes;
     } catch (error) {
       if (getRegion().progress > progressAtStart) retryIndex = 0;

@@ -33,6 +33,7 @@ async function launchStore(fakes = createFakeServices()) {
     http,
     tiles,
     entitlement,
+    premiumToken: { refreshToken: async () => null },
     storage,
   });
   await store.load();

@@ -1,3 +1,4 @@
+import { getPremiumHeaders } from '@forcella/core/api/premiumHeaders';
 import { serverInfoSchema } from '@forcella/core/api/serverInfo';
 import { intersectsBounds } from '@forcella/core/geometry/bounds';
 import { normalizeName } from '@forcella/core/model/name';
@@ -51,10 +52,11 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
   async function estimateRegion(definition: RegionDefinition): Promise<RegionEstimate> {
     latestDefinition = definition;
     const server = await http.getJson('/info', serverInfoSchema);
+    const token = await dependencies.premiumToken.refreshToken();
     const size = await estimateRegionSize(definition, server, (path) =>
       limitRequests(() => {
         if (definition !== latestDefinition) throw new Error('A newer estimate has started');
-        return http.getContentLength(path);
+        return http.getContentLength(path, getPremiumHeaders(path, token));
       }),
     );
     const freeSpaceBytes = await getFreeSpaceBytes();

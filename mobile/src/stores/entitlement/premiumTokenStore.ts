@@ -1,0 +1,94 @@
+import { PREMIUM_TOKEN_PATH, premiumTokenSchema } from '@forcella/core/api/premiumAccess';
+import type { ServerInfo } from '@forcella/core/api/serverInfo';
+import type { HttpClient } from '../../api/httpClient';
+import type { Services } from '../../services/services';
+import { createObservable, type Observable, type Unsubscribe } from '../observable';
+
+/** Also the delay before a failed request is repeated. */
+const CHECK_INTERVAL_MS = 30_000;
+/** A token is renewed after this share of its lifetime. */
+const RENEWAL_SHARE = 0.5;
+
+interface PremiumTokenState {
+  token: string | null;
+  /** How often a token has followed a time without a valid one, in which tiles were refused. */
+  authorizationCount: number;
+}
+
+interface PremiumTokenDependencies {
+  services: Pick<
+    Services,
+    'billing' | 'clock' | 'connectivity' | 'errorLog' | 'mapRequests' | 'visibility'
+  >;
+  http: HttpClient;
+  entitlement: Observable<{ pro: boolean }>;
+  serverInfo: Observable<{ info: ServerInfo | null }>;
+}
+
+export type PremiumTokenStore = ReturnType<typeof createPremiumTokenStore>;
+
+/** Exchanges the store's proof of purchase for the token that premium tiles need. Neither is stored. */
+export function createPremiumTokenStore({
+  services,
+  http,
+  entitlement,
+  serverInfo,
+}: PremiumTokenDependencies) {
+  const { billing, clock, connectivity, errorLog, mapRequests, visibility } = services;
+  const { getState, setState, subscribe } = createObservable<PremiumTokenState>({
+    token: null,
+    authorizationCount: 0,
+  });
+  let validity: { startMs: number; durationMs: number } | undefined;
+  let renewal: Promise<void> | undefined;
+  let stopTicker: Unsubscribe | undefined;
+
+  function isTokenNeeded(): boolean {
+    const hasPremiumMaps = Boolean(serverInfo.getState().info?.premiumMaps.length);
+    return hasPremiumMaps && entitlement.getState().pro && connectivity.getState();
+  }
+
+  /** A clock that was set back leaves the token's age unknown, which counts as expired. */
+  function getUsedLifetimeShare(): number {
+    if (!validity || clock.getTimestampMs() < validity.startMs) return Infinity;
+    return (clock.getTimestampMs() - validity.startMs) / validity.durationMs;
+  }
+
+  async function renewToken(): Promise<void> {
+    const startMs = clock.getTimestampMs();
+    const proof = await billing.getProof();
+    const { token, expiresInSec } = await http.postJson(
+      PREMIUM_TOKEN_PATH,
+      proof,
+      premiumTokenSchema,
+    );
+    const hasExpired = getUsedLifetimeShare() >= 1;
+    validity = { startMs, durationMs: expiresInSec * 1000 };
+    mapRequests.setPremiumToken(token);
+    setState({ token, authorizationCount: getState().authorizationCount + (hasExpired ? 1 : 0) });
+  }
+
+  /** Renews the token if that is due, and resolves to the newest one. Never rejects. */
+  async function refreshToken(): Promise<string | null> {
+    if (isTokenNeeded() && getUsedLifetimeShare() >= RENEWAL_SHARE) {
+      renewal ??= errorLog
+        .runBestEffort('premiumToken.renew', renewToken)
+        .finally(() => (renewal = undefined));
+      await renewal;
+    }
+    return getState().token;
+  }
+
+  function scheduleRenewals(): void {
+    stopTicker?.();
+    stopTicker = undefined;
+    if (!isTokenNeeded() || !visibility.getState()) return;
+    stopTicker = clock.startTicker(CHECK_INTERVAL_MS, () => void refreshToken());
+    void refreshToken();
+  }
+
+  for (const input of [entitlement, serverInfo, connectivity, visibility])
+    input.subscribe(scheduleRenewals);
+
+  return { getState, subscribe, refreshToken };
+}

@@ -1,0 +1,23 @@
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import type { ServerConfig } from '../config';
+import { APPLE_ROOT_FINGERPRINT } from './appStorePurchase';
+import { loadPremiumMaps } from './premiumMaps';
+import type { Premium } from './premiumRouter';
+import { loadTokenSecret } from './premiumToken';
+
+/** Resolves to `undefined` if no premium map is installed. */
+export async function loadPremium(
+  { dataDirectory, playLicenseKey }: ServerConfig,
+  logger: Logger,
+): Promise<Premium | undefined> {
+  const maps = await loadPremiumMaps(join(dataDirectory, 'premium'));
+  if (maps.length === 0) return undefined;
+  if (!playLicenseKey) logger.warn('PLAY_LICENSE_KEY is not set: Android gets no premium tiles');
+  return {
+    maps,
+    playLicenseKey,
+    appleRootFingerprint: APPLE_ROOT_FINGERPRINT,
+    tokenSecret: await loadTokenSecret(dataDirectory),
+  };
+}
