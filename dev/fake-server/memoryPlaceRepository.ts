@@ -7,6 +7,7 @@ import {
   placeRecordSchema,
 } from '@forcella/core/places/placeRecord';
 import { searchPlaces } from '@forcella/core/places/rankPlaces';
+import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import type { PlaceRepository } from '@forcella/server/places/placeRepository';
 import type { TileSource } from '@forcella/server/tiles/tileSource';
 
@@ -22,7 +23,9 @@ export function createMemoryPlaceRepository(records: readonly PlaceRecord[]): Pl
   return {
     searchPlaces: ({ text, near, language }) =>
       Promise.resolve(
-        searchPlaces(records, text, near).map((record) => localizePlace(record, language)),
+        runToCompletion(searchPlaces(records, text, near)).map((record) =>
+          localizePlace(record, language),
+        ),
       ),
   };
 }

@@ -1,4 +1,5 @@
 import { Map as GlMap, type MapMouseEvent, type MapOptions, type MapTouchEvent } from 'maplibre-gl';
+import { createMapPress } from '../src/map/createMapPress';
 import {
   type CameraTarget,
   type MapDescription,
@@ -54,18 +55,14 @@ function readViewport(map: GlMap) {
   });
 }
 
-function findFeatureProperties(
-  { target: map, point: { x, y } }: MapMouseEvent,
-  layerIds: string[] = [],
-) {
-  const features = map.queryRenderedFeatures(
+function queryFeatures({ target: map, point: { x, y } }: MapMouseEvent, layerIds: string[] = []) {
+  return map.queryRenderedFeatures(
     [
       [x - PRESS_TOLERANCE_DP, y - PRESS_TOLERANCE_DP],
       [x + PRESS_TOLERANCE_DP, y + PRESS_TOLERANCE_DP],
     ],
     { layers: layerIds.filter((id) => map.getLayer(id)) },
   );
-  return features.at(0)?.properties ?? null;
 }
 
 function listenForPresses(map: GlMap, getDescription: () => GlMapDescription): void {
@@ -90,10 +87,9 @@ function listenForPresses(map: GlMap, getDescription: () => GlMapDescription): v
   map.on('click', (event) => {
     if (isLongPress) return;
     const { onPress, pressableLayerIds } = getDescription();
-    onPress?.({
-      coordinate: toCoordinate(event.lngLat.toArray()),
-      featureProperties: findFeatureProperties(event, pressableLayerIds),
-    });
+    onPress?.(
+      createMapPress(toCoordinate(event.lngLat.toArray()), queryFeatures(event, pressableLayerIds)),
+    );
   });
 }
 

@@ -2,7 +2,7 @@ import { encodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import type { ReadTile } from '@forcella/core/routing/tileTask';
 import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 
-const TILE_URL_PATTERN = /\/tiles\/(junctions|heights)\/(\d+)\/(\d+)\/(\d+)/;
+const TILE_URL_PATTERN = /\/tiles\/(junctions|heights|places)\/(\d+)\/(\d+)\/(\d+)/;
 
 const readEmptyTile: ReadTile = (kind, address) =>
   Promise.resolve(
@@ -25,7 +25,8 @@ export function createFakeTileServer(readTile = readEmptyTile) {
       server.requestedKeys.push(key);
       const status = await server.getStatus(key);
       const kind = match[1] === 'heights' ? 'heights' : 'junctions';
-      const bytes = (await readTile(kind, { z, x, y })) ?? new Uint8Array();
+      const bytes =
+        (match[1] === 'places' ? null : await readTile(kind, { z, x, y })) ?? new Uint8Array();
       return {
         status,
         ok: status === 200,

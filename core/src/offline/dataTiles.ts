@@ -6,8 +6,10 @@ import type { Track } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { getDataTileRanges } from './regionDefinition';
 
+/** What guidance needs along a route. */
+export const CORRIDOR_TILE_KINDS = ['junctions', 'heights'] as const;
 /** The tile sets that the app computes with, and so stores itself. */
-export const DATA_TILE_KINDS = ['junctions', 'heights'] as const;
+export const DATA_TILE_KINDS = [...CORRIDOR_TILE_KINDS, 'places'] as const;
 export type DataTileKind = (typeof DATA_TILE_KINDS)[number];
 
 export interface DataTile {
@@ -51,10 +53,10 @@ export function listInstructionTileKeys(track: Track): SlicedTask<string[]> {
   return listKeysAlongTrack('junctions', track, JUNCTION_MARGIN_M);
 }
 
-/** Lists the tiles of every kind in the corridor of `track`, those for the instructions first. */
+/** Lists the tiles in the corridor of `track`, those for the instructions first. */
 export function* listCorridorTileKeys(track: Track): SlicedTask<string[]> {
   let keys = yield* listInstructionTileKeys(track);
-  for (const kind of DATA_TILE_KINDS) {
+  for (const kind of CORRIDOR_TILE_KINDS) {
     keys = keys.concat(
       yield* listKeysAlongTrack(kind, track, CORRIDOR_MARGIN_M + JUNCTION_MARGIN_M),
     );

@@ -21,11 +21,12 @@ export interface TileSetRanges {
   ranges: TileRange[];
 }
 
-/** Returns the tiles for guidance, profiles and the shadow planner, which no map style holds. */
+/** Returns the tiles for guidance, profiles, shadows and the search, which no map style holds. */
 export function getDataTileRanges(bounds: Bounds) {
   return [
     { kind: 'junctions', range: getTileRange(bounds, TILE_SETS.junctions.maxZoom) },
     { kind: 'heights', range: getShadowCastingRange(bounds) },
+    { kind: 'places', range: getTileRange(bounds, TILE_SETS.places.maxZoom) },
   ] as const;
 }
 

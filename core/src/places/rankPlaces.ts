@@ -1,6 +1,7 @@
 import { MAX_PLACE_COUNT } from '../api/places';
 import { getDistanceM } from '../geometry/sphere';
 import type { Coordinate } from '../model/track';
+import type { SlicedTask } from '../tasks/slicedTask';
 import { findSpellings, getSearchTerms, matchesSpellings } from '../tours/searchText';
 import type { PlaceRecord } from './placeRecord';
 
@@ -9,6 +10,7 @@ const MATCH_SCORES = { wholeName: 60, nameStart: 25, wordStarts: 20, other: 0 };
 const PENALTY_PER_DISTANCE_DOUBLING = 12;
 /** Within a walk's length, distance hardly counts. */
 const DISTANCE_SCALE_M = 5000;
+const CANDIDATES_PER_SLICE = 500;
 
 export type RankedFields = Pick<PlaceRecord, 'lat' | 'lon' | 'importance' | 'searchText'>;
 
@@ -53,17 +55,46 @@ export function rankPlaces<Match extends RankedFields>(
     .map(({ place }) => place);
 }
 
+interface Batch<Candidate> {
+  places: Candidate[];
+  /** That of all its places. */
+  searchText: string;
+}
+
+function* findBatchSpellings(term: string, batches: Batch<unknown>[]): SlicedTask<string[]> {
+  if (batches.some(({ searchText }) => matchesSpellings(searchText, [[term]]))) return [term];
+  const spellings = new Set<string>();
+  for (const { searchText } of batches) {
+    findSpellings(term, searchText).forEach((spelling) => spellings.add(spelling));
+    yield 0;
+  }
+  return [...spellings];
+}
+
 /** Searches in memory, with the catalog's text rules. Blank text finds nothing. */
-export function searchPlaces<Candidate extends RankedFields>(
+export function* searchPlaces<Candidate extends RankedFields>(
   candidates: readonly Candidate[],
   text: string,
   near?: Coordinate,
-): Candidate[] {
-  const allSearchText = candidates.map(({ searchText }) => searchText).join('');
-  const spellingGroups = getSearchTerms(text).map((term) => findSpellings(term, allSearchText));
-  if (spellingGroups.length === 0) return [];
-  const matches = candidates.filter(({ searchText }) =>
-    matchesSpellings(searchText, spellingGroups),
-  );
-  return rankPlaces(matches, spellingGroups, near);
+): SlicedTask<Candidate[]> {
+  const terms = getSearchTerms(text);
+  if (terms.length === 0) return [];
+  const batches: Batch<Candidate>[] = [];
+  for (let start = 0; start < candidates.length; start += CANDIDATES_PER_SLICE) {
+    const places = candidates.slice(start, start + CANDIDATES_PER_SLICE);
+    batches.push({ places, searchText: places.map(({ searchText }) => searchText).join('') });
+    yield 0;
+  }
+  const spellingGroups: string[][] = [];
+  for (const term of terms) spellingGroups.push(yield* findBatchSpellings(term, batches));
+
+  const isMatch = ({ searchText }: { searchText: string }) =>
+    matchesSpellings(searchText, spellingGroups);
+  let best: Candidate[] = [];
+  for (const [index, batch] of batches.entries()) {
+    yield index / batches.length;
+    if (isMatch(batch))
+      best = rankPlaces(best.concat(batch.places.filter(isMatch)), spellingGroups, near);
+  }
+  return best;
 }

@@ -68,7 +68,7 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
   );
 }
 
-function BackButton({ variant }: { variant?: 'floating' }) {
+export function BackButton({ variant }: { variant?: 'floating' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

@@ -14,10 +14,17 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   maxLength?: number;
+  autoFocus?: boolean;
 }
 
 /** A search input that fills the free width of a `Row`. */
-export function SearchField({ label, value, onChangeText, maxLength }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  maxLength,
+  autoFocus,
+}: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -32,6 +39,7 @@ export function SearchField({ label, value, onChangeText, maxLength }: SearchFie
         value={value}
         onChangeText={onChangeText}
         maxLength={maxLength}
+        autoFocus={autoFocus}
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}

@@ -71,8 +71,10 @@ export interface MapViewport {
 
 export interface MapPress {
   coordinate: Coordinate;
-  /** The topmost feature of `pressableLayerIds` within `PRESS_TOLERANCE_DP` of the press. */
+  /** Of one feature of `pressableLayerIds` within `PRESS_TOLERANCE_DP` of the press. */
   featureProperties: Record<string, unknown> | null;
+  /** Set if that feature is a point. */
+  featureCoordinate?: Coordinate;
 }
 
 export const PRESS_TOLERANCE_DP = 16;

@@ -9,6 +9,7 @@ import { MyPositionScreen } from '../screens/my-position/MyPositionScreen';
 import { OfflineRegionEditorScreen } from '../screens/offline-region-editor/OfflineRegionEditorScreen';
 import { OfflineRegionsScreen } from '../screens/offline-regions/OfflineRegionsScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PlaceSearchScreen } from '../screens/place-search/PlaceSearchScreen';
 import { PlannerScreen } from '../screens/planner/PlannerScreen';
 import { PoiEditorScreen } from '../screens/poi-editor/PoiEditorScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
@@ -29,6 +30,7 @@ export function RootStack() {
       <NativeStack.Screen name="RouteDetail" component={RouteDetailScreen} />
       <NativeStack.Screen name="TourDetail" component={TourDetailScreen} />
       <NativeStack.Screen name="PoiEditor" component={PoiEditorScreen} />
+      <NativeStack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
       <NativeStack.Screen name="Planner" component={PlannerScreen} />
       <NativeStack.Screen name="Guidance" component={GuidanceScreen} />
       <NativeStack.Screen name="MyPosition" component={MyPositionScreen} />

@@ -11,6 +11,7 @@ import { createVisibleRouteStore } from './map/visibleRouteStore';
 import { createObservable } from './observable';
 import { createOuting } from './outing/createOuting';
 import { deleteOrphanedPhotos } from './photos/deleteOrphanedPhotos';
+import { createPlaceStore } from './places/placeStore';
 import { createPlannerStore } from './planner/plannerStore';
 import { createPoiStore } from './pois/poiStore';
 import { createPromptStore } from './prompts/promptStore';
@@ -79,6 +80,16 @@ export function createStores(services: Services) {
     tiles: tileStore,
     entitlement,
     premiumToken,
+  const regions = createRegionStore({ services, storage, http, tiles: tileStore, entitlement });
+  const listOfflineRegions = () =>
+    entitlement.getState().pro ? regions.getState().completeRegions : [];
+  const places = createPlaceStore({
+    services,
+    http,
+    tileStore,
+    pois,
+    localization,
+    listOfflineRegions,
   });
   const planner = createPlannerStore({
     services,
@@ -88,8 +99,7 @@ export function createStores(services: Services) {
     router,
     routes,
     settings,
-    listOfflineRegions: () =>
-      entitlement.getState().pro ? regions.getState().completeRegions : [],
+    listOfflineRegions,
   });
   const tileOwners = createTileOwners({
     services,
@@ -157,6 +167,7 @@ export function createStores(services: Services) {
     rerouting,
     gpxImport,
     tours,
+    places,
     planner,
     regions,
   };

@@ -1,3 +1,5 @@
+DROP TABLE IF EXISTS merged_places;
+
 -- One place is often several features: the ways of a path, a hut's node and building, a stop on
 -- each side of the road. Distances are in Web Mercator units, which are 0.7 m in the Alps.
 CREATE TABLE merged_places AS
@@ -27,4 +29,3 @@ FROM (
 ALTER TABLE merged_places ADD PRIMARY KEY (id);
 CREATE INDEX ON merged_places USING gist (geom) WHERE kind IN ('city', 'town', 'village', 'hamlet');
 ANALYZE merged_places;
-DROP TABLE place_features;

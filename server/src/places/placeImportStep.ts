@@ -55,4 +55,7 @@ export const placeImportStep: ImportStep = {
     await database.query('DROP TABLE merged_places');
     await indexPlaces(database);
   },
+  async afterPublish(database) {
+    await database.query('DROP TABLE place_features');
+  },
 };

@@ -18,6 +18,7 @@ export function getBandExpression(lat: string, bandDeg: number): string {
 
 export async function createPlaceTable(database: Database): Promise<void> {
   await database.query(`
+    DROP TABLE IF EXISTS places, place_keys, place_suffixes;
     CREATE TABLE places (
       lat float8 NOT NULL,
       lon float8 NOT NULL,

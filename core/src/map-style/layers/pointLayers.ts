@@ -110,6 +110,10 @@ const SETTLEMENT_LABELS: PointClass<LabelKind>[] = [
   },
 ];
 
+function getLayerId({ kinds }: PointClass<IconKind | LabelKind>): string {
+  return `${kinds[0]}-points`;
+}
+
 function getLocalName(language: Language): ExpressionSpecification {
   return ['coalesce', ['get', `name_${language}`], ['get', 'name'], ''];
 }
@@ -134,7 +138,7 @@ function createPointLayer(
 ): SymbolLayerSpecification {
   const { kinds, color, font, textSize, minZoom = 0, maxZoom } = pointClass;
   return {
-    id: `${kinds[0]}-points`,
+    id: getLayerId(pointClass),
     type: 'symbol',
     source: SOURCE_IDS.base,
     'source-layer': 'points',
@@ -188,3 +192,13 @@ export function createPointLayers(
     ...SETTLEMENT_LABELS.map(createLabelLayer),
   ];
 }
+
+/** The layers whose features open a place card. */
+export const PLACE_LAYER_IDS = [
+  ...MINOR_ICONS,
+  ...MINOR_LABELS,
+  ...MOUNTAIN_ICONS,
+  ...SETTLEMENT_LABELS,
+]
+  .filter(({ kinds }) => kinds[0] !== 'country')
+  .map(getLayerId);

@@ -1,4 +1,6 @@
 import type { Landmark } from '@forcella/core/junctions/junctionTile';
+import { POI_BADGES } from '@forcella/core/map-style/symbols/overlayImages';
+import type { FoundPlace } from '@forcella/core/places/foundPlace';
 import type { PlaceKind } from '@forcella/core/places/placeKind';
 import {
   mdiBinoculars,
@@ -53,3 +55,8 @@ export const PLACE_ICONS: Record<PlaceKind | Landmark['kind'], string> = {
   stop: mdiBus,
   parking: mdiParking,
 };
+
+export function getPlaceIcon(place: FoundPlace): string {
+  if (place.kind === 'poi') return POI_BADGES[place.category].path;
+  return place.kind === 'point' ? mdiMapMarkerOutline : PLACE_ICONS[place.kind];
+}

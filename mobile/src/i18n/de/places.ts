@@ -1,7 +1,36 @@
 import type { places as english } from '../en/places';
 
 export const places: typeof english = {
+  search: {
+    label: 'Ort suchen',
+    intro: 'Wohin soll es gehen?',
+    introHint:
+      'Such nach Gipfeln, Hütten, Orten oder deinen POIs, oder füge Koordinaten oder einen Kartenlink ein.',
+    empty: 'Kein Ort gefunden',
+    emptyHint: 'Versuch es mit einem Teil des Namens oder einer anderen Schreibweise.',
+    offline: 'Du bist offline. Gesucht wird nur in deinen POIs und geladenen Regionen.',
+    failed: 'Der Server antwortet nicht. Gesucht wurde nur in deinen POIs und geladenen Regionen.',
+  },
+  ownPoi: 'Dein POI',
+  nearSettlement: 'bei {{name}}',
+  direction: '{{distance}} Luftlinie Richtung {{compass}}',
+  season: 'Geöffnet',
+  lodging: 'Übernachtung',
+  beds_one: '1 Schlafplatz',
+  beds_other: '{{count}} Schlafplätze',
+  winterRoom: 'Winterraum',
+  noWinterRoom: 'Kein Winterraum',
+  call: '{{phone}} anrufen',
+  website: 'Website',
+  linkFailed: 'Keine App auf diesem Telefon kann das öffnen.',
+  routeHere: 'Route hierher',
+  addToPlan: 'Zur Planung hinzufügen',
+  saveAsPoi: 'Als POI speichern',
+  passingTours: 'Touren hier entlang',
+  replacesDraft: 'Eine Route zu diesem Ort ersetzt den Entwurf.',
+  plannedRoute: 'Geplante Route',
   kind: {
+    point: 'Punkt auf der Karte',
     city: 'Stadt',
     town: 'Stadt',
     village: 'Dorf',

@@ -1,7 +1,36 @@
 import type { places as english } from '../en/places';
 
 export const places: typeof english = {
+  search: {
+    label: 'Cerca un luogo',
+    intro: 'Dove vuoi andare?',
+    introHint:
+      'Cerca una cima, un rifugio, un paese o un tuo POI, oppure incolla le coordinate o il link di una mappa.',
+    empty: 'Nessun luogo trovato',
+    emptyHint: 'Prova con una parte del nome o con un’altra grafia.',
+    offline: 'Sei offline. La ricerca copre solo i tuoi POI e le aree scaricate.',
+    failed: 'Il server non risponde. La ricerca copre solo i tuoi POI e le aree scaricate.',
+  },
+  ownPoi: 'Tuo POI',
+  nearSettlement: 'presso {{name}}',
+  direction: '{{distance}} in linea d’aria verso {{compass}}',
+  season: 'Apertura',
+  lodging: 'Pernottamento',
+  beds_one: '1 posto letto',
+  beds_other: '{{count}} posti letto',
+  winterRoom: 'Locale invernale',
+  noWinterRoom: 'Nessun locale invernale',
+  call: 'Chiama {{phone}}',
+  website: 'Sito web',
+  linkFailed: 'Nessuna app su questo telefono può aprirlo.',
+  routeHere: 'Portami qui',
+  addToPlan: 'Aggiungi al percorso',
+  saveAsPoi: 'Salva come POI',
+  passingTours: 'Itinerari che passano qui',
+  replacesDraft: 'Un percorso verso questo luogo sostituisce la bozza.',
+  plannedRoute: 'Percorso pianificato',
   kind: {
+    point: 'Punto sulla mappa',
     city: 'Città',
     town: 'Cittadina',
     village: 'Paese',

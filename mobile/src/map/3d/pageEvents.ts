@@ -11,6 +11,7 @@ const pageEventSchema = z.discriminatedUnion('type', [
     press: z.object({
       coordinate: coordinateSchema,
       featureProperties: z.record(z.string(), z.unknown()).nullable(),
+      featureCoordinate: coordinateSchema.optional(),
     }),
   }),
 ]);

@@ -135,13 +135,26 @@ describe('overlays', () => {
       const onPress = jest.fn();
       phone.renderedFeatures = [
         { layerId: 'forest', properties: {} },
-        { layerId: 'route-line', properties: { routeId: 'route' } },
+        {
+          layerId: 'route-line',
+          geometry: { type: 'LineString' },
+          properties: { routeId: 'route' },
+        },
       ];
       renderMap({ pressableLayerIds, onPress });
       await emitMapEvent('onPress', PRESS);
       expect(onPress).toHaveBeenCalledWith({ coordinate: CENTER, featureProperties });
     },
   );
+
+  it('reports where a pressed point of the base map lies', async () => {
+    const onPress = jest.fn();
+    const geometry = { type: 'Point', coordinates: [11.25, 46.75] };
+    phone.renderedFeatures = [{ layerId: 'hut-points', geometry, properties: { kind: 'hut' } }];
+    renderMap({ pressableLayerIds: ['hut-points'], onPress });
+    await emitMapEvent('onPress', PRESS);
+    expect(onPress.mock.calls[0][0].featureCoordinate).toEqual({ lat: 46.75, lon: 11.25 });
+  });
 });
 
 describe('markers', () => {

@@ -6,6 +6,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { Fragment, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
+import { createMapPress } from '../createMapPress';
 import { type MapDescription, PRESS_TOLERANCE_DP } from '../mapDescription';
 import { toCoordinate } from '../positions';
 import { toViewport } from '../toViewport';
@@ -37,22 +38,21 @@ export function NativeMapView(description: MapDescription) {
   // Given an object, `Map` would serialize the style again on every render.
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
-  async function findFeatureProperties([x, y]: PressEvent['point']) {
+  async function queryFeatures([x, y]: PressEvent['point']) {
     // An empty layer list would query every layer.
     if (!mapRef.current || pressableLayerIds.length === 0) return null;
-    const features = await mapRef.current.queryRenderedFeatures(
+    return mapRef.current.queryRenderedFeatures(
       [
         [x - PRESS_TOLERANCE_DP, y - PRESS_TOLERANCE_DP],
         [x + PRESS_TOLERANCE_DP, y + PRESS_TOLERANCE_DP],
       ],
       { layers: pressableLayerIds },
     );
-    return features.at(0)?.properties ?? null;
   }
 
   async function reportPress({ lngLat, point }: PressEvent): Promise<void> {
-    const featureProperties = await findFeatureProperties(point).catch(ignoreClosedMap);
-    description.onPress?.({ coordinate: toCoordinate(lngLat), featureProperties });
+    const features = await queryFeatures(point).catch(ignoreClosedMap);
+    description.onPress?.(createMapPress(toCoordinate(lngLat), features ?? []));
   }
 
   async function handleStyleLoaded(): Promise<void> {

@@ -16,6 +16,7 @@ import { CompassButton } from './CompassButton';
 import { CoverageNotice } from './CoverageNotice';
 import { LayersSheet } from './LayersSheet';
 import { ScaleBar } from './ScaleBar';
+import { SearchButton } from './SearchButton';
 
 interface MapControlsProps {
   onMoveCamera: (camera: CameraTarget) => void;
@@ -24,7 +25,7 @@ interface MapControlsProps {
   children: ReactNode;
 }
 
-/** The top of the Map tab: notices and legends, then the scale bar, layers button and compass. */
+/** The top of the Map tab: search, notices and legends, then scale bar, layers button and compass. */
 export function MapControls({ onMoveCamera, onResetBearing, children }: MapControlsProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -36,6 +37,7 @@ export function MapControls({ onMoveCamera, onResetBearing, children }: MapContr
 
   return (
     <View style={[styles.controls, { top: insets.top + SPACING.sm }]}>
+      <SearchButton />
       <OfflineMapNotice bounds={viewport?.bounds} />
       {isOnline && isServerUnreachable && (
         <Notice

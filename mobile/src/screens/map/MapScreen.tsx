@@ -1,13 +1,15 @@
+import { PLACE_LAYER_IDS } from '@forcella/core/map-style/layers/pointLayers';
 import { type RouteProp, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLocationRequest } from '../../hooks/useLocationRequest';
 import { useCurrentFix } from '../../hooks/usePosition';
 import { useIsPro } from '../../hooks/useProGate';
 import { useStoreSelection } from '../../hooks/useStoreState';
-import type { CameraTarget, MapPress } from '../../map/mapDescription';
+import type { MapPress } from '../../map/mapDescription';
 import { TerrainLegend } from '../../map/terrain/TerrainLegend';
 import { useTerrainLayers } from '../../map/terrain/useTerrainLayers';
 import { TrailMap } from '../../map/TrailMap';
@@ -19,9 +21,12 @@ import { useRecordingOverlays } from '../../map/useRecordingOverlays';
 import type { TabParams } from '../../navigation/screenParams';
 import { MapActions } from './MapActions';
 import { MapControls } from './MapControls';
+import { MapPlaceCard } from './MapPlaceCard';
+import { useSelectedPlace } from './useSelectedPlace';
 import { USER_LAYER_IDS, useUserOverlays } from './useUserOverlays';
 
 const MIN_LOCATE_ZOOM = 14;
+const PRESSABLE_LAYER_IDS = [...USER_LAYER_IDS, ...PLACE_LAYER_IDS];
 
 export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
   const { t } = useTranslation();
@@ -32,21 +37,28 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
   const is3dEnabled = useStoreSelection(map, (state) => state.is3dEnabled);
   const fix = useCurrentFix();
   const terrain = useTerrainLayers();
+  const defaultCamera = useDefaultCamera({ isBearingRestored: true });
+  const { camera, isFollowing, startFollowing, stopFollowing, moveCamera, resetBearing } =
+    useFollowingCamera(fix, null);
+  const selection = useSelectedPlace(moveCamera);
+  const [cardSize, handleCardLayout] = useLayoutSize();
   const overlays = [
     ...terrain.overlays,
     ...useUserOverlays(),
     ...useGuidedRouteOverlays(),
     ...useRecordingOverlays(),
+    selection.overlay,
     usePositionOverlay(fix),
   ];
-  const defaultCamera = useDefaultCamera({ isBearingRestored: true });
-  const { camera, isFollowing, startFollowing, stopFollowing, moveCamera, resetBearing } =
-    useFollowingCamera(fix, null);
 
-  const [handledCamera, setHandledCamera] = useState<CameraTarget>();
-  if (route.params && route.params.camera !== handledCamera) {
-    setHandledCamera(route.params.camera);
-    moveCamera(route.params.camera);
+  const [handledParams, setHandledParams] = useState<typeof route.params>();
+  if (route.params && route.params !== handledParams) {
+    setHandledParams(route.params);
+    if ('place' in route.params) selection.selectResult(route.params.place);
+    else {
+      selection.clearPlace();
+      moveCamera(route.params.camera);
+    }
   }
 
   const locateUser = useAsyncAction(async () => {
@@ -55,10 +67,11 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
     if (!(await location.waitForFix())) prompts.showError(t('common.location.failed'));
   }, t('common.location.failed'));
 
-  function openFeature({ featureProperties }: MapPress): void {
-    const { poiId, routeId } = featureProperties ?? {};
+  function openFeature(press: MapPress): void {
+    const { poiId, routeId } = press.featureProperties ?? {};
     if (typeof poiId === 'string') navigation.navigate('PoiEditor', { poiId });
     else if (typeof routeId === 'string') navigation.navigate('RouteDetail', { routeId });
+    else selection.selectFeature(press);
   }
 
   return (
@@ -67,7 +80,8 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
       is3d={isPro && is3dEnabled}
       camera={camera ?? defaultCamera}
       overlays={overlays}
-      pressableLayerIds={USER_LAYER_IDS}
+      pressableLayerIds={PRESSABLE_LAYER_IDS}
+      bottomInset={selection.place ? cardSize.height : 0}
       onPress={openFeature}
       onLongPress={(coordinate) => navigation.navigate('PoiEditor', { coordinate })}
       onPositionPress={() => navigation.navigate('MyPosition')}
@@ -77,7 +91,15 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
       <MapControls onMoveCamera={moveCamera} onResetBearing={resetBearing}>
         <TerrainLegend layers={terrain} />
       </MapControls>
-      <MapActions isFollowing={isFollowing} onLocate={locateUser.run} />
+      {selection.place ? (
+        <MapPlaceCard
+          place={selection.place}
+          onLayout={handleCardLayout}
+          onClose={selection.clearPlace}
+        />
+      ) : (
+        <MapActions isFollowing={isFollowing} onLocate={locateUser.run} />
+      )}
     </TrailMap>
   );
 }

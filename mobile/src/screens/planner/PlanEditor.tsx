@@ -1,5 +1,6 @@
 import type { ProfileSample } from '@forcella/core/statistics/elevationProfile';
-import { mdiDotsVertical } from '@mdi/js';
+import { mdiDotsVertical, mdiMagnify } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,22 +10,28 @@ import { MapHeader } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStoreSelection } from '../../hooks/useStoreState';
+import type { MapViewport } from '../../map/mapDescription';
+import type { PlannerParams } from '../../navigation/screenParams';
 import { FLOATING_SHADOW } from '../../styles/theme';
+import { NavigateButton } from './NavigateButton';
 import { PlanMap } from './PlanMap';
 import { PlanMenu } from './PlanMenu';
 import { PlanPanel } from './PlanPanel';
+import { PlanPlaceCard } from './PlanPlaceCard';
 import { PlanTools } from './PlanTools';
 import { SavePlanSheet } from './SavePlanSheet';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
+import { usePlaceCard } from './usePlaceCard';
 import { usePlanAnalysis } from './usePlanAnalysis';
 import { usePlanCamera } from './usePlanCamera';
 import { usePlanSummary } from './usePlanSummary';
 
-export function PlanEditor() {
+export function PlanEditor({ trip, place: foundPlace }: Pick<PlannerParams, 'trip' | 'place'>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const plan = useStoreSelection(useStores().planner, (state) => state.plan);
   const summary = usePlanSummary(plan);
-  const { camera, showBounds, showPosition, startAtPosition } = usePlanCamera();
+  const { camera, showBounds, showPlace, showPosition, startAtPosition } = usePlanCamera();
   const analysis = usePlanAnalysis(plan, showBounds);
   const [touchedSample, setTouchedSample] = useState<ProfileSample | null>(null);
   const cursor =
@@ -32,19 +39,38 @@ export function PlanEditor() {
   const [openSheet, setOpenSheet] = useState<'menu' | 'save' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const [panelSize, handlePanelLayout] = useLayoutSize();
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const { place, closeCard } = usePlaceCard(foundPlace, showPlace);
   useLeaveConfirmation();
 
   return (
     <View style={styles.screen}>
-      <PlanMap camera={camera} analysis={analysis} cursor={cursor} bottomInset={panelSize.height}>
+      <PlanMap
+        camera={camera}
+        analysis={analysis}
+        cursor={place ?? cursor}
+        bottomInset={panelSize.height}
+        viewport={viewport}
+        onViewportChanged={setViewport}
+        onDismiss={place && closeCard}
+      >
         <MapHeader>
           {plan.segments.length > 0 && (
             <Button
+              variant={trip ? 'secondary' : 'primary'}
               label={t('common.save')}
               onPress={() => setOpenSheet('save')}
               style={styles.save}
             />
           )}
+          <IconButton
+            variant="floating"
+            icon={mdiMagnify}
+            label={t('places.search.label')}
+            onPress={() =>
+              navigation.navigate('PlaceSearch', { origin: 'Planner', near: viewport?.center })
+            }
+          />
           <IconButton
             variant="floating"
             icon={mdiDotsVertical}
@@ -54,14 +80,24 @@ export function PlanEditor() {
         </MapHeader>
         <PlanTools onLocate={showPosition} />
       </PlanMap>
-      <PlanPanel
-        onLayout={handlePanelLayout}
-        summary={summary}
-        analysis={analysis}
-        cursor={cursor}
-        onCursorChange={setTouchedSample}
-        onStartAtPosition={startAtPosition}
-      />
+      {place ? (
+        <PlanPlaceCard
+          place={place}
+          onLayout={handlePanelLayout}
+          onAdded={() => showBounds(null)}
+          onClose={closeCard}
+        />
+      ) : (
+        <PlanPanel
+          onLayout={handlePanelLayout}
+          summary={summary}
+          analysis={analysis}
+          cursor={cursor}
+          onCursorChange={setTouchedSample}
+          onStartAtPosition={startAtPosition}
+          footer={trip && <NavigateButton trip={trip} />}
+        />
+      )}
       {openSheet === 'menu' && (
         <PlanMenu onStartAtPosition={startAtPosition} onClose={closeSheet} />
       )}

@@ -1,6 +1,6 @@
 import type { Coordinate } from '@forcella/core/model/track';
 import { appendPoint, insertPoint, movePoint } from '@forcella/core/planner/editPlan';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useStores } from '../../context/AppContext';
 import { useCurrentFix } from '../../hooks/usePosition';
 import { useStoreState } from '../../hooks/useStoreState';
@@ -18,13 +18,25 @@ interface PlanMapProps {
   cursor: Coordinate | null;
   /** Height of the panel that covers the bottom of the map. */
   bottomInset: number;
+  viewport: MapViewport | null;
+  onViewportChanged: (viewport: MapViewport) => void;
+  /** Set while a place card is open. A press then closes it and edits nothing. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
-export function PlanMap({ camera, analysis, cursor, bottomInset, children }: PlanMapProps) {
+export function PlanMap({
+  camera,
+  analysis,
+  cursor,
+  bottomInset,
+  viewport,
+  onViewportChanged,
+  onDismiss,
+  children,
+}: PlanMapProps) {
   const { planner } = useStores();
   const { plan, selectedPointIndex } = useStoreState(planner);
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
   const markers = usePointMarkers(viewport);
   const [lineOverlay, pointOverlay] = useMemo(() => createPlanOverlays(plan), [plan]);
   const cursorOverlay = useMemo(() => createCursorOverlay(cursor), [cursor]);
@@ -61,8 +73,8 @@ export function PlanMap({ camera, analysis, cursor, bottomInset, children }: Pla
       hasOfflineNotice
       bottomInset={bottomInset}
       pressableLayerIds={PRESSABLE_LAYER_IDS}
-      onPress={handlePress}
-      onViewportChanged={setViewport}
+      onPress={onDismiss ?? handlePress}
+      onViewportChanged={onViewportChanged}
     >
       {children}
     </TrailMap>

@@ -1,4 +1,5 @@
 import { mdiCrosshairsGps } from '@mdi/js';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,10 +19,11 @@ export const MAX_PANEL_HEIGHT_SHARE = 0.55;
 
 interface PlanPanelProps extends PlanFiguresProps, Pick<ViewProps, 'onLayout'> {
   onStartAtPosition: () => void;
+  footer?: ReactNode;
 }
 
 /** Lies over the map, so that the map does not shift under a finger when the panel's height changes. */
-export function PlanPanel({ onLayout, ...overviewProps }: PlanPanelProps) {
+export function PlanPanel({ onLayout, footer, ...overviewProps }: PlanPanelProps) {
   const insets = useSafeAreaInsets();
   const { selectedPointIndex } = useStoreState(useStores().planner);
 
@@ -38,6 +40,7 @@ export function PlanPanel({ onLayout, ...overviewProps }: PlanPanelProps) {
         )}
       </ScrollView>
       {selectedPointIndex === null && <RoutingControls />}
+      {selectedPointIndex === null && footer}
     </Panel>
   );
 }

@@ -8,10 +8,10 @@ import type { StackScreenProps } from '../../navigation/screenParams';
 import { PlanEditor } from './PlanEditor';
 import { useOpenedPlan } from './useOpenedPlan';
 
-export function PlannerScreen({ route: { params } }: StackScreenProps<'Planner'>) {
+export function PlannerScreen({ route: { params = {} } }: StackScreenProps<'Planner'>) {
   const { t } = useTranslation();
-  const opening = useOpenedPlan(params?.routeId, params?.shouldFollowPaths);
-  if (opening.status === 'loaded') return <PlanEditor />;
+  const opening = useOpenedPlan(params);
+  if (opening.status === 'loaded') return <PlanEditor trip={params.trip} place={params.place} />;
 
   return (
     <StackScreen title={t('planner.title')}>

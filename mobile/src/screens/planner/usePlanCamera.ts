@@ -1,5 +1,6 @@
 import { getBounds, type Bounds } from '@forcella/core/geometry/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
+import type { FoundPlace } from '@forcella/core/places/foundPlace';
 import { prependPoint } from '@forcella/core/planner/editPlan';
 import type { Plan } from '@forcella/core/planner/plan';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
@@ -11,6 +12,7 @@ import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocationRequest } from '../../hooks/useLocationRequest';
 import { createFittingCamera } from '../../map/createFittingCamera';
+import { createPlaceCamera } from '../../map/createPlaceCamera';
 import type { CameraTarget } from '../../map/mapDescription';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
 import { CAMERA_ANIMATION_MS } from '../../map/useFollowingCamera';
@@ -69,6 +71,7 @@ export function usePlanCamera() {
       animateTo(
         bounds ? createFittingCamera(bounds, padding) : createPlanCamera(planner.getState().plan),
       ),
+    showPlace: (place: FoundPlace) => setCamera(createPlaceCamera(place)),
     showPosition: () => locate.run('show'),
     startAtPosition: () => locate.run('start'),
   };

@@ -23,8 +23,10 @@ import { usePoiForm } from './usePoiForm';
 const MAX_COORDINATE_TEXT_LENGTH = 80;
 
 function getEditedPoi(params: StackParams['PoiEditor'], pois: readonly Poi[]): Poi | PoiInput {
-  if ('coordinate' in params)
-    return { ...params.coordinate, name: '', category: 'other', note: '' };
+  if ('coordinate' in params) {
+    const { coordinate, name = '', category = 'other' } = params;
+    return { ...coordinate, name, category, note: '' };
+  }
   const poi = pois.find(({ id }) => id === params.poiId);
   if (!poi) throw new RangeError(`poiId must name a stored POI, received ${params.poiId}`);
   return poi;

@@ -1,6 +1,7 @@
 import { getRoutingProfile } from '@forcella/core/model/activity';
 import type { RouteInput, RouteSummary } from '@forcella/core/model/route';
-import { retryUnavailable } from '@forcella/core/planner/editPlan';
+import type { Coordinate } from '@forcella/core/model/track';
+import { appendPoint, retryUnavailable } from '@forcella/core/planner/editPlan';
 import {
   createEmptyPlan,
   getPlanRules,
@@ -45,6 +46,8 @@ interface PlannerStore extends Observable<PlannerState> {
   restoreDraft: () => Promise<'found' | 'missing' | 'damaged'>;
   /** Replaces the draft with an empty plan. */
   startEmptyPlan: () => void;
+  /** Replaces the draft with a routed leg. Until it is edited, it is no unsaved work. */
+  startTrip: (from: Coordinate, to: Coordinate) => void;
   /** Replaces the draft with a stored route. Rejects, and keeps the draft, if it is unreadable. */
   openRoute: (routeId: string) => Promise<void>;
   /** Applies an edit that can be undone. */
@@ -117,7 +120,8 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     updateState({ ...changes, harderWay: null });
     const plan = findUnsavedPlan(getState());
     updateState({ isRouting: resolver.updateJobs(), hasUnsavedChanges: plan !== null });
-    if (plan && !getState().isRouting) harderWayFinder.startCheck(getPlan(), getRules());
+    const isSavedRoute = !plan && getPlan().source !== undefined;
+    if (!isSavedRoute && !getState().isRouting) harderWayFinder.startCheck(getPlan(), getRules());
     repository.writeDraft(plan && { plan, mode: getState().mode }).then(
       () => updateState({ hasDraftWriteFailed: false }),
       (error: unknown) => {
@@ -172,6 +176,12 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
       return result.status;
     },
     startEmptyPlan: () => updateDraft(createEmptyState()),
+    startTrip(from, to) {
+      const { plan, mode } = createEmptyState();
+      updateDraft(
+        createInitialState({ plan: appendPoint(appendPoint(plan, from, mode), to, mode), mode }),
+      );
+    },
     async openRoute(routeId) {
       const result = await routes.getRoute(routeId);
       if (result.status !== 'found') throw new Error(`Route ${routeId} is ${result.status}`);

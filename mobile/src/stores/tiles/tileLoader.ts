@@ -7,11 +7,13 @@ import { type HttpClient, MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
 import type { Services } from '../../services/services';
 import { runInSlices } from '../../tasks/runInSlices';
 import { createEmitter } from '../observable';
+import { validatePlaceTile } from './placeTile';
 import type { TileIndex } from './tileIndex';
 
 /** Each throws unless the bytes are a tile, so that no invalid response replaces a stored one. */
 const VALIDATORS: Record<DataTileKind, (bytes: Uint8Array) => unknown> = {
   junctions: (bytes) => runInSlices(decodeJunctionTileInSlices(bytes)),
+  places: (bytes) => runInSlices(validatePlaceTile(bytes)),
   heights({ length }) {
     if (length !== HEIGHT_TILE_BYTES)
       throw new RangeError(`bytes.length must be ${HEIGHT_TILE_BYTES}, received ${length}`);

@@ -8,7 +8,7 @@ import { createTileIndex } from './tileIndex';
 import { createTileLoader } from './tileLoader';
 import { createTileRetention, type TileOwner } from './tileRetention';
 
-/** The junction and height tiles on the device. A tile with no data has zero bytes. */
+/** The junction, height and place tiles on the device. A tile with no data has zero bytes. */
 export interface TileStore {
   /**
    * Returns the stored tile, or else downloads and stores it. Resolves to `null` when it is neither

@@ -46,9 +46,9 @@ export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
         figures={[
           { label: t('guidance.figure.remaining'), value: distance },
           ...(profile ? [{ label: t('common.ascent'), value: ascent }] : []),
-          basis === 'routeOnly'
-            ? { label: t('common.duration'), value: timeLeft }
-            : { label: t('guidance.figure.arrival'), value: arrival },
+          ...(basis === 'routeOnly'
+            ? []
+            : [{ label: t('guidance.figure.arrival'), value: arrival }]),
         ]}
       />
       <Row gap={12}>

@@ -1,0 +1,39 @@
+import { offsetCoordinate } from '@forcella/core/geometry/sphere';
+import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
+import type { Scene } from '../scene';
+
+const { zirmHut, zirmkofel } = readSamplePlaces();
+
+export const scene: Scene = {
+  phoneOptions: { position: zirmkofel },
+  async run({ phone, t, capture }) {
+    const searchLabel = t('places.search.label');
+    await phone.tap(searchLabel);
+    await capture('places-search-start');
+    await phone.fillField(searchLabel, 'zirm');
+    await phone.waitForText('Zirmhütte');
+    await capture('places-search');
+    await phone.tap(/^Zirmhütte/);
+    await capture('places-card');
+    await phone.tap(t('places.routeHere'));
+    await phone.waitForText(t('common.ascent'));
+    await capture('places-trip');
+
+    await phone.tap(searchLabel);
+    await phone.fillField(searchLabel, '46°30′N 11°30′E');
+    await phone.tap(/^46.50000/);
+    await capture('places-planner-card');
+    await phone.tap(t('common.close'));
+
+    await phone.tap(t('common.navigate'));
+    await phone.getControl(t('guidance.instructions')).waitFor();
+    await phone.walk([zirmkofel, offsetCoordinate(zirmkofel, 15, 0)]);
+    await capture('places-guidance');
+    await phone.tap(new RegExp(`${t('position.title')}$`));
+    await phone.waitForText('Zirmkofel');
+    await capture('my-position');
+    await phone.updateDevice({ hasSignal: false });
+    await phone.rest(300);
+    await capture('my-position-old');
+  },
+};

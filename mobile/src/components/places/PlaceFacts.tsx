@@ -1,0 +1,63 @@
+import type { FoundPlace } from '@forcella/core/places/foundPlace';
+import { mdiBedOutline, mdiCalendarClock, mdiPhone, mdiSnowflake, mdiWeb } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { SPACING } from '../../styles/theme';
+import { Chip } from '../Chip';
+import { IconLabel } from '../IconLabel';
+import { Row } from '../Row';
+
+/** What is mapped of a place. */
+export function PlaceFacts({ place }: { place: FoundPlace }) {
+  const { t } = useTranslation();
+  const openUrl = useAsyncAction(useServices().device.openUrl, t('places.linkFailed')).run;
+  const { season, bedCount, hasWinterRoom, phone, website } = place;
+  return (
+    <>
+      <Row isWrapping gap={SPACING.xs} style={styles.facts}>
+        {season !== undefined && (
+          <IconLabel icon={mdiCalendarClock} iconLabel={t('places.season')} text={season} />
+        )}
+        {bedCount !== undefined && (
+          <IconLabel
+            icon={mdiBedOutline}
+            iconLabel={t('places.lodging')}
+            text={t('places.beds', { count: bedCount })}
+          />
+        )}
+        {hasWinterRoom !== undefined && (
+          <IconLabel
+            icon={mdiSnowflake}
+            iconLabel={t('places.lodging')}
+            text={t(hasWinterRoom ? 'places.winterRoom' : 'places.noWinterRoom')}
+          />
+        )}
+      </Row>
+      <Row isWrapping gap={0} style={styles.links}>
+        {phone !== undefined && (
+          <Chip
+            icon={mdiPhone}
+            label={phone}
+            accessibilityLabel={t('places.call', { phone })}
+            onPress={() => openUrl(getDialerUrl(phone))}
+          />
+        )}
+        {website !== undefined && (
+          <Chip icon={mdiWeb} label={t('places.website')} onPress={() => openUrl(website)} />
+        )}
+      </Row>
+    </>
+  );
+}
+
+/** The zero of "+43 (0)512" is dialled only without the country code. */
+function getDialerUrl(phone: string): string {
+  return `tel:${phone.replace(/(\d) ?\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
+}
+
+const styles = StyleSheet.create({
+  facts: { columnGap: SPACING.md },
+  links: { columnGap: SPACING.sm },
+});

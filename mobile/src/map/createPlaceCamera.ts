@@ -1,0 +1,20 @@
+import type { FoundPlace } from '@forcella/core/places/foundPlace';
+import type { CameraTarget } from './mapDescription';
+
+const DEFAULT_ZOOM = 14;
+const ZOOMS: Partial<Record<FoundPlace['kind'], number>> = {
+  city: 12,
+  town: 13,
+  stop: 15.5,
+  parking: 15.5,
+};
+/** The camera is needed before the place card has been measured. */
+const PADDING = { top: 80, right: 0, bottom: 300, left: 0 };
+
+/** Shows `place` above its card. */
+export function createPlaceCamera(
+  { kind, lat, lon }: FoundPlace,
+  zoom = ZOOMS[kind] ?? DEFAULT_ZOOM,
+): CameraTarget {
+  return { center: { lat, lon }, zoom, padding: PADDING };
+}
