@@ -54,5 +54,7 @@ it('opens the card of a tapped hut, with what is mapped of it', async () => {
 
   await phone.waitForText('48 beds');
   await phone.tap('Save as POI');
-  expect(await phone.page.getByRole('textbox', { name: 'Name' }).inputValue()).toBe('Zirmhütte');
+  expect(await phone.page.getByRole('textbox', { name: 'Name' }).inputValue()).toBe(
+    'Zirmkofelhütte',
+  );
 });

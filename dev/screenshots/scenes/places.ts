@@ -11,12 +11,12 @@ export const scene: Scene = {
     await phone.tap(searchLabel);
     await capture('places-search-start');
     await phone.fillField(searchLabel, 'zirm');
-    await phone.waitForText('Zirmhütte');
+    await phone.waitForText('Zirmkofelhütte');
     await capture('places-search');
-    await phone.tap(/^Zirmhütte/);
+    await phone.tap(/^Zirmkofelhütte/);
     await capture('places-card');
     await phone.tap(t('places.routeHere'));
-    await phone.waitForText(t('common.ascent'));
+    await phone.getControl(t('common.navigate')).click({ trial: true });
     await capture('places-trip');
 
     await phone.tap(searchLabel);

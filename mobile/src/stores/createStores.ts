@@ -80,7 +80,7 @@ export function createStores(services: Services) {
     tiles: tileStore,
     entitlement,
     premiumToken,
-  const regions = createRegionStore({ services, storage, http, tiles: tileStore, entitlement });
+  });
   const listOfflineRegions = () =>
     entitlement.getState().pro ? regions.getState().completeRegions : [];
   const places = createPlaceStore({

@@ -5,12 +5,14 @@ import type { QueryConfig } from 'pg';
 import { getBandExpression, IMPORTANCE_TIERS } from './placeTables';
 
 /** The keys that one search reads by prefix. They are shared among its prefixes. */
-const MAX_KEY_COUNT = 2400;
+const MAX_KEY_COUNT = 800;
+/** One or two letters match far too much for further keys to help. */
+const MAX_KEYS_PER_LETTER = 80;
 /** For a term inside a word: the words per term, and the keys per word. */
-const MAX_COMPOUND_COUNT = 24;
-const MAX_KEYS_PER_COMPOUND = 20;
+const MAX_COMPOUND_COUNT = 12;
+const MAX_KEYS_PER_COMPOUND = 10;
 /** What each source passes on to the ranking. */
-const CANDIDATE_COUNT = 40;
+const CANDIDATE_COUNT = 30;
 
 const COLUMNS = 'id, lat, lon, importance, search_text';
 
@@ -26,7 +28,7 @@ function selectAround(
   lonScale: string,
 ): string {
   const band = getBandExpression(lat, bandDeg);
-  const lonRadius = `${1.5 * bandDeg} / ${lonScale}`;
+  const lonRadius = `${bandDeg} / ${lonScale}`;
   return `SELECT ${COLUMNS} FROM places WHERE ${condition}
     AND ${getBandExpression('lat', bandDeg)} IN (${band} - 1, ${band}, ${band} + 1)
     AND lon BETWEEN ${lon} - ${lonRadius} AND ${lon} + ${lonRadius}`;
@@ -46,6 +48,8 @@ export function createCandidateStatement(
   const spellings = spellingGroups.flat();
   const phrase = spellingGroups.map(([spelling]) => spelling).join(' ');
   const prefixes = [...new Set([phrase, ...spellings])];
+  const keyCount = Math.min(MAX_KEY_COUNT, MAX_KEYS_PER_LETTER * phrase.length);
+  const infixes = spellings.filter((spelling) => getTermSubstring(spelling) === spelling);
   const isMatch = spellingGroups
     .map((group) => group.map((spelling) => `%${getTermSubstring(spelling)}%`))
     .map((patterns) => `search_text LIKE ANY(${bindValue(patterns, 'text[]')})`)
@@ -74,10 +78,10 @@ export function createCandidateStatement(
     WITH key_matches AS (
       SELECT found.* FROM unnest(${bindValue(prefixes, 'text[]')}) prefix, LATERAL (
         SELECT ${COLUMNS} FROM place_keys WHERE ${getPrefixCondition('key', 'prefix')}
-        ORDER BY key, importance DESC LIMIT ${Math.ceil(MAX_KEY_COUNT / prefixes.length)}
+        ORDER BY key, importance DESC LIMIT ${Math.ceil(keyCount / prefixes.length)}
       ) found WHERE ${isMatch}
       UNION
-      SELECT found.* FROM unnest(${bindValue(spellings.map(getTermSubstring), 'text[]')}) infix, LATERAL (
+      SELECT found.* FROM unnest(${bindValue(infixes, 'text[]')}) infix, LATERAL (
         SELECT word FROM place_suffixes WHERE ${getPrefixCondition('suffix', 'infix')}
         ORDER BY suffix LIMIT ${Math.ceil((MAX_COMPOUND_COUNT * spellingGroups.length) / spellings.length)}
       ) compounds, LATERAL (

@@ -1,13 +1,12 @@
 import type { FoundPlace } from '@forcella/core/places/foundPlace';
 import { mdiBedOutline, mdiCalendarClock, mdiPhone, mdiSnowflake, mdiWeb } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { SPACING } from '../../styles/theme';
 import { Chip } from '../Chip';
 import { IconLabel } from '../IconLabel';
-import { Row } from '../Row';
 
 /** What is mapped of a place. */
 export function PlaceFacts({ place }: { place: FoundPlace }) {
@@ -16,7 +15,7 @@ export function PlaceFacts({ place }: { place: FoundPlace }) {
   const { season, bedCount, hasWinterRoom, phone, website } = place;
   return (
     <>
-      <Row isWrapping gap={SPACING.xs} style={styles.facts}>
+      <View style={styles.facts}>
         {season !== undefined && (
           <IconLabel icon={mdiCalendarClock} iconLabel={t('places.season')} text={season} />
         )}
@@ -34,8 +33,8 @@ export function PlaceFacts({ place }: { place: FoundPlace }) {
             text={t(hasWinterRoom ? 'places.winterRoom' : 'places.noWinterRoom')}
           />
         )}
-      </Row>
-      <Row isWrapping gap={0} style={styles.links}>
+      </View>
+      <View style={styles.links}>
         {phone !== undefined && (
           <Chip
             icon={mdiPhone}
@@ -47,7 +46,7 @@ export function PlaceFacts({ place }: { place: FoundPlace }) {
         {website !== undefined && (
           <Chip icon={mdiWeb} label={t('places.website')} onPress={() => openUrl(website)} />
         )}
-      </Row>
+      </View>
     </>
   );
 }
@@ -58,6 +57,6 @@ function getDialerUrl(phone: string): string {
 }
 
 const styles = StyleSheet.create({
-  facts: { columnGap: SPACING.md },
-  links: { columnGap: SPACING.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, columnGap: SPACING.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

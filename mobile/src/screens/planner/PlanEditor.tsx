@@ -31,7 +31,9 @@ export function PlanEditor({ trip, place: foundPlace }: Pick<PlannerParams, 'tri
   const navigation = useNavigation();
   const plan = useStoreSelection(useStores().planner, (state) => state.plan);
   const summary = usePlanSummary(plan);
-  const { camera, showBounds, showPlace, showPosition, startAtPosition } = usePlanCamera();
+  const { camera, showBounds, showPlace, showPosition, startAtPosition } = usePlanCamera({
+    isTrip: trip !== undefined,
+  });
   const analysis = usePlanAnalysis(plan, showBounds);
   const [touchedSample, setTouchedSample] = useState<ProfileSample | null>(null);
   const cursor =

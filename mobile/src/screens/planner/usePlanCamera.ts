@@ -22,10 +22,11 @@ import { MAX_PANEL_HEIGHT_SHARE } from './PlanPanel';
 const PLANNING_ZOOM = 13.5;
 /** The first camera is needed before the panel has been measured. */
 const TYPICAL_PANEL_HEIGHT = 290;
+const TYPICAL_TRIP_PANEL_HEIGHT = 430;
 const CONTROLS_MARGIN = MIN_TOUCH_SIZE + SPACING.xl;
 
 /** The camera opens on the plan. After that it moves only on request, never during an edit. */
-export function usePlanCamera() {
+export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
   const { t } = useTranslation();
   const { planner, location } = useStores();
   const insets = useSafeAreaInsets();
@@ -33,7 +34,7 @@ export function usePlanCamera() {
   const defaultCamera = useDefaultCamera();
   const { height, fontScale } = useWindowDimensions();
   const panelHeight = Math.min(
-    TYPICAL_PANEL_HEIGHT * fontScale + insets.bottom,
+    (isTrip ? TYPICAL_TRIP_PANEL_HEIGHT : TYPICAL_PANEL_HEIGHT) * fontScale + insets.bottom,
     height * MAX_PANEL_HEIGHT_SHARE,
   );
   const padding = {

@@ -1,7 +1,6 @@
 import { createTileGraph, type TileGraph } from '@forcella/core/routing/tileGraph';
-import { runTileTask, type TileTask } from '@forcella/core/routing/tileTask';
+import { runTileTask, type ReadTile, type TileTask } from '@forcella/core/routing/tileTask';
 import { runInSlices } from '../../tasks/runInSlices';
-import type { TileStore } from '../tiles/tileStore';
 
 interface SearchOptions {
   /** Waits for no download. A tile that is not stored counts as missing. */
@@ -19,7 +18,7 @@ export interface Router {
   ) => Promise<Result>;
 }
 
-export function createRouter(tileStore: Pick<TileStore, 'getTile' | 'readStoredTile'>): Router {
+export function createRouter(tileStore: Record<'getTile' | 'readStoredTile', ReadTile>): Router {
   return {
     runSearch(createTask, { isStoredOnly, signal } = {}) {
       const readTile = isStoredOnly ? tileStore.readStoredTile : tileStore.getTile;

@@ -194,7 +194,8 @@ describe('the tile files of format version 1', () => {
   const OLD_BYTES = new Uint8Array(MAX_CACHE_BYTES);
   const REGION_BOUNDS = getBounds(TRACK);
   const TOUR_KEYS = runToCompletion(listInstructionTileKeys(getTourTrack(TOUR)));
-  const OWNED_KEYS = [...TOUR_KEYS, ...listRegionTileKeys(REGION_BOUNDS)].sort();
+  const REGION_KEYS = listRegionTileKeys(REGION_BOUNDS).filter((key) => !key.startsWith('places/'));
+  const OWNED_KEYS = [...TOUR_KEYS, ...REGION_KEYS].sort();
   const UNOWNED_KEYS = ['junctions/14-0-0', 'junctions/14-0-1'];
 
   async function launchOffline({ regionState = 'complete', damagedRecords = {} } = {}) {
@@ -248,6 +249,12 @@ describe('the tile files of format version 1', () => {
     await app.tileStore.readStoredTile('junctions', { z: 14, x: 0, y: 1 });
     await app.tileStore.saveIndex();
     expect(await listOldJunctionKeys(await app.relaunch())).toEqual([]);
+  });
+
+  it("are joined by the region's place tiles when the phone is online", async () => {
+    const app = await launchOffline();
+    await app.setOnline(true);
+    expect(app.tileStore.hasTiles(listRegionTileKeys(REGION_BOUNDS))).toBe(true);
   });
 
   it('are refreshed only once', async () => {
