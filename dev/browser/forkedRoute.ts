@@ -15,13 +15,10 @@ const track = await traceLine('forestEdge', 'chapel', 'larchHut', 'oswinView');
 const routeIndex = createRouteIndex(track);
 const sidePath = await traceLine('chapel', 'pulpit');
 
-/** A route in the sample valley with a fork at the chapel. The side path there is also a detour. */
+/** A route in the sample valley with a fork at the chapel. */
 export const FORKED_ROUTE = {
   route: { name: 'Oswinblick', activity: 'hiking', type: 'imported', track } as const,
   forkM: findPasses(routeIndex, sidePath[0], 30)[0].distanceAlongM,
-  /** The length of the detour from the fork to the hut. */
-  detourM: createRouteIndex(await traceLine('chapel', 'pulpit', 'coldSpring', 'larchHut'))
-    .totalDistanceM,
   wrongTurn: sidePath.slice(
     0,
     1 +

@@ -2,7 +2,7 @@
 // Walks seeded deviations through the app's stores, offline, with the tiles that the app has stored.
 import { getBearingDeg } from '@forcella/core/geometry/sphere';
 import type { Connector } from '@forcella/core/guidance/rerouting/connector';
-import { getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
+import { getActiveLeg, getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
 import { findPasses } from '@forcella/core/guidance/route-index/projection';
 import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { getDisplayState } from '@forcella/core/guidance/session/displayState';
@@ -30,7 +30,7 @@ const MAX_RETURN_DISTANCE_M = 8000;
 /** The walker is on the route's own way, and not merely near it. */
 const MAX_ROUTE_OFFSET_M = 3;
 
-type Outcome = 'rejoined' | 'noWay' | 'lost';
+type Outcome = 'rejoined' | 'rejoinedByMap' | 'noWay' | 'lost';
 
 async function walkDeviation(
   { routeIndex, strayLine, lastBranch }: Deviation,
@@ -56,7 +56,7 @@ async function walkDeviation(
   }
 
   async function followInstructions(): Promise<Outcome> {
-    const walker = createNetworkWalker(lastBranch, lastBranch.lengthM);
+    const walker = createNetworkWalker(lastBranch, () => getActiveLeg(app.getGuidance()).route.routeIndex);
     app.stores.guidance.watchAnnouncements((announcements) =>
       announcements.forEach(walker.handleAnnouncement),
     );
@@ -65,7 +65,7 @@ async function walkDeviation(
       const { session, rerouting } = app.getGuidance();
       const isOnRoute =
         lastPosition && findPasses(routeIndex, lastPosition, MAX_ROUTE_OFFSET_M).length > 0;
-      if (session.progress.status === 'arrived' || (!rerouting && isOnRoute)) return 'rejoined';
+      if (session.progress.status === 'arrived' || (!rerouting && isOnRoute)) return walker.hasNeededMap() ? 'rejoinedByMap' : 'rejoined';
       if (rerouting?.result.status === 'failed') return 'noWay';
       walker.readBanner(getDisplayState(app.getGuidance(), 'granted'));
       await moveTo(walker.advance(stepM));
@@ -83,7 +83,7 @@ const [deviationCount = 200, seed = 1] = process.argv.slice(2).map(Number);
 const { readTile } = createTileCache(serverUrl);
 const createDeviation = await createDeviationSource({ serverUrl, readTile, rules: RULES, seed });
 const findForbiddenPoint = createForbiddenWayFinder(readTile, RULES);
-const counts = { rejoined: 0, noWay: 0, lost: 0, connectors: 0, forbidden: 0 };
+const counts = { rejoined: 0, rejoinedByMap: 0, noWay: 0, lost: 0, connectors: 0, forbidden: 0 };
 
 for (let index = 0; index < deviationCount; index++) {
   const deviation = await createDeviation(DEVIATION_LENGTHS_M[index % DEVIATION_LENGTHS_M.length]);
@@ -106,7 +106,9 @@ for (let index = 0; index < deviationCount; index++) {
 }
 
 console.log(
-  `${deviationCount} deviations: ${counts.rejoined} led back onto the route, ${counts.noWay} told that there is no way, ${counts.lost} lost. ` +
+  `${deviationCount} deviations: ${counts.rejoined + counts.rejoinedByMap} led back onto the route ` +
+ `(${counts.rejoinedByMap} of them needed a look at the map), ` +
+ `${counts.noWay} told that there is no way, ${counts.lost} lost. ` +
     `${counts.forbidden} of ${counts.connectors} ways back use a forbidden way.`,
 );
 if (counts.lost > 0 || counts.forbidden > 0) process.exitCode = 1;

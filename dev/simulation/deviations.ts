@@ -85,6 +85,7 @@ export async function createDeviationSource({
 
     const isNearRoute = (node: GraphNode, radiusM: number) =>
       findPasses(routeIndex, node.coordinate, radiusM).length > 0;
+    const finish = routeIndex.track[routeIndex.track.length - 1];
     const visitedNodes = new Set([fork]);
     const branches: Branch[] = [];
     let options = fork.branches;
@@ -94,6 +95,8 @@ export async function createDeviationSource({
       );
       if (options.length === 0) return null;
       const branch = pickItem(random, options);
+      // Guidance would end there with an arrival.
+      if (branch.edge.line.some((point) => getDistanceM(point, finish) < MIN_FINAL_OFFSET_M)) return null;
       branches.push(branch);
       visitedNodes.add(branch.target);
       walkedM += branch.lengthM;

@@ -7,7 +7,10 @@ import {
   listContinuations,
   reverseBranch,
   type Branch,
+  type GraphNode,
 } from '@forcella/core/guidance/map-matching/pathGraph';
+import { findPasses } from '@forcella/core/guidance/route-index/projection';
+import type { RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import { findMinimum } from '@forcella/core/math/findMinimum';
 import type { Coordinate } from '@forcella/core/model/track';
@@ -18,6 +21,7 @@ const SIGHT_DISTANCE_M = 20;
 const JUNCTION_TOLERANCE_M = 6;
 /** With no instruction, changing to another kind of way is as unlikely as a turn of this angle. */
 const WAY_CHANGE_DEG = 40;
+const MAP_TOLERANCE_M = 1.5;
 
 function getBranchBearingDeg(branch: Branch): number {
   return getBearingDeg(branch.source.coordinate, followBranch(branch, SIGHT_DISTANCE_M).coordinate);
@@ -29,13 +33,25 @@ function getInstructedAngleDeg(decision: Decision): number {
   return taken?.angleDeg ?? ('side' in decision && decision.side === 'left' ? -90 : 90);
 }
 
+/** Returns the branch that the line on the map takes from a junction, if it passes there. */
+function findMappedBranch(line: RouteIndex, options: Branch[]): Branch | undefined {
+  const locate = (point: Coordinate) => findPasses(line, point, MAP_TOLERANCE_M).at(0)?.distanceAlongM ?? NaN;
+  return options.find((option) => {
+    const ahead = getBranchCoordinate(option, SIGHT_DISTANCE_M);
+    return locate(ahead) - locate(option.source.coordinate) > Math.min(option.lengthM, SIGHT_DISTANCE_M) / 2;
+  });
+}
+
 /**
- * A walker on the real ways, forbidden ones included, who never sees the map. They set out as the
- * banner says, take each turn that was spoken, and with no instruction the way that leads most nearly straight on.
+ * A walker on the real ways, forbidden ones included. They set out as the banner says, take each turn
+ * that was spoken, and otherwise go most nearly straight on. They look at the line on the map only at
+ * a junction where they have been before, and so have gone wrong.
  */
-export function createNetworkWalker(firstBranch: Branch, startM: number) {
+export function createNetworkWalker(firstBranch: Branch, getShownLine: () => RouteIndex) {
+  const visitedNodes = new Set<GraphNode>();
+  let hasNeededMap = false;
   let branch = firstBranch;
-  let distanceM = startM;
+  let distanceM = firstBranch.lengthM;
   let decisions: Decision[] = [];
   const getPosition = (): Coordinate => getBranchCoordinate(branch, distanceM);
 
@@ -55,7 +71,7 @@ export function createNetworkWalker(firstBranch: Branch, startM: number) {
       [branch, distanceM] = [opposite, oppositeM];
   }
 
-  function chooseBranch(): Branch {
+  function chooseByVoice(): Branch {
     const decision = decisions.find(
       ({ coordinate }) =>
         getDistanceM(coordinate, branch.target.coordinate) <= JUNCTION_TOLERANCE_M,
@@ -75,7 +91,17 @@ export function createNetworkWalker(firstBranch: Branch, startM: number) {
     );
   }
 
+  function chooseBranch(): Branch {
+    const node = branch.target;
+    const spokenBranch = chooseByVoice();
+    const mappedBranch = visitedNodes.has(node) ? findMappedBranch(getShownLine(), listContinuations(branch)) : undefined;
+    visitedNodes.add(node);
+    hasNeededMap ||= mappedBranch !== undefined && mappedBranch !== spokenBranch;
+    return mappedBranch ?? spokenBranch;
+  }
+
   return {
+    hasNeededMap: () => hasNeededMap,
     handleAnnouncement(announcement: Announcement): void {
       if ('decision' in announcement)
         decisions = decisions.concat(announcement.decision, announcement.chainedDecision ?? []);

@@ -66,7 +66,7 @@ export const MAP_COLORS = {
   route: '#9333EA',
   walked: '#8D949C',
   recording: '#E5177B',
-  connector: '#EA7A00',
+  connector: '#4C1D95',
   blocked: '#DC143C',
   steepGround: '#DC143C',
   casing: '#FFFFFF',

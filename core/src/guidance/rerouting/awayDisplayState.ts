@@ -8,6 +8,9 @@ import { getDistanceToJoinM, type ConnectorGuidance } from './connectorGuidance'
 import type { Rerouting } from './reroutingState';
 import type { FailureReason } from './searchRules';
 
+/** Early on a connector that is this much longer than the straight line, the user's track may be better. */
+const LONG_CONNECTOR = { factor: 4, marginM: 500, offeredUntilM: 200 };
+
 /** What comes next on a connector. With `join`, it meets the route with no further maneuver. */
 export type ConnectorStep =
   | { kind: 'turnBack'; bearingDeg: number }
@@ -17,7 +20,7 @@ export type ConnectorStep =
 
 export type AwayDisplayState =
   /** On a connector, before the route is reached and after it was left. */
-  | ({ kind: 'connecting' | 'returning'; step: ConnectorStep; distanceM: number } & Pick<
+  | ({ kind: 'connecting' | 'returning'; step: ConnectorStep; distanceM: number; isRetraceOffered: boolean } & Pick<
       Connector,
       'skippedLandmarks' | 'hasUnknownAccess'
     >)
@@ -58,11 +61,15 @@ export function getAwayDisplayState(
   switch (rerouting?.result.status) {
     case 'found': {
       const { guidance } = rerouting.result;
-      const { skippedLandmarks, hasUnknownAccess } = guidance.connector;
+      const { lengthM, skippedLandmarks, hasUnknownAccess } = guidance.connector;
+      const { factor, marginM, offeredUntilM } = LONG_CONNECTOR;
+      const isLong = lengthM > distanceM * factor + marginM;
+      const isEarly = guidance.session.progress.distanceAlongM < offeredUntilM;
       return {
         kind: trip ? 'returning' : 'connecting',
         step: getConnectorStep(guidance),
         distanceM: getDistanceToJoinM(guidance),
+        isRetraceOffered: trip !== null && !rerouting.isRetracing && isLong && isEarly,
         skippedLandmarks,
         hasUnknownAccess,
       };

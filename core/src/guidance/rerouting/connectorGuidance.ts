@@ -99,7 +99,10 @@ export function startConnectorGuidance(connector: Connector): ConnectorGuidance 
 }
 
 export function getDistanceToJoinM({ connector, session }: ConnectorGuidance): number {
-  return Math.max(0, connector.lengthM - session.progress.distanceAlongM);
+  const { distanceAlongM, matcher } = session.progress;
+  // A user who has walked on is beyond the connector's start.
+  const isBeforeStart = distanceAlongM === 0 && Number.isFinite(matcher.offsetM);
+  return Math.max(0, connector.lengthM - distanceAlongM) + (isBeforeStart ? matcher.offsetM : 0);
 }
 
 /** A user who has taken a turn of the connector follows it on purpose. */
@@ -111,10 +114,12 @@ export function hasTakenTurn({ session, firstTurnM }: ConnectorGuidance): boolea
 export function getConnectorStatus({
   connector,
   session: { progress },
+  departure,
 }: ConnectorGuidance): 'following' | 'straying' | 'abandoned' | 'completed' {
   const { status, distanceAlongM, matcher } = progress;
   if (status === 'arrived') return 'completed';
-  if (status !== 'onRoute') return 'abandoned';
+  const isNearStart = departure !== null && matcher.offsetM <= PARAMETERS.offRouteDistanceM;
+  if (status !== 'onRoute') return isNearStart ? 'straying' : 'abandoned';
   if (matcher.offsetM > PARAMETERS.proximityM) return 'straying';
   return distanceAlongM < connector.lengthM + HANDOVER_DISTANCE_M ? 'following' : 'completed';
 }

@@ -19,6 +19,7 @@ import { findJoiningPath, type JoinRequest } from './findJoiningPath';
 import { retraceTrack } from './retraceTrack';
 import { listRouteNodes, type RouteNode } from './routeNodes';
 import { createSearchRules, type SearchFailure, type Traveller } from './searchRules';
+import { findSnapRadiusM } from './snapRadius';
 
 /** Up to this far from where they left the route, the user has missed a fork: nothing counts as saved. */
 const MISSED_FORK_DISTANCE_M = 150;
@@ -32,6 +33,8 @@ const MAX_LENGTHS = {
   /** Where the route itself follows no path, a long way round on paths is no help. */
   offPaths: { factor: 2, marginM: 200 },
 };
+/** Of the distance to the route. The rest allows for a route that lies beside its path. */
+const MAX_OFFSET_SHARE = 0.6;
 const POINTS_PER_SLICE = 100;
 /** A recording this close to the route's line is on the same path. */
 const SAME_PATH_OFFSET_M = 8;
@@ -54,7 +57,7 @@ export function isMappedAt({ wayRanges }: GuidedRoute, distanceAlongM: number): 
   return wayRanges.some(({ startM, endM }) => startM <= distanceAlongM && distanceAlongM <= endM);
 }
 
-/** Returns where the route may be joined. In its first half, a round trip's last stretch is no place. */
+/** Returns where the route may be joined. In its first half, a round trip's last stretch is left out. */
 export function selectJoinPoints(
   routeIndex: RouteIndex,
   progress: ProgressState,
@@ -70,6 +73,13 @@ export function selectJoinPoints(
     nodes: nodes.filter(({ distanceAlongM }) => distanceAlongM <= maxM),
     finish: maxM === finishM ? getRoutePointAt(routeIndex, finishM) : null,
   };
+}
+
+/** The route's own path is out of reach, or the straight line to it would count as a way. */
+function getMaxOffsetM(progress: ProgressState, { accuracyM }: Fix): number {
+  const { proximityM, offRouteDistanceM } = PARAMETERS;
+  const routeDistanceM = getWayToRoute(progress)?.distanceM ?? Infinity;
+  return Math.min(proximityM + accuracyM, offRouteDistanceM, routeDistanceM * MAX_OFFSET_SHARE);
 }
 
 /** Finds a way along paths for a user who has left the route, or has yet to reach it. */
@@ -91,7 +101,7 @@ export function* findConnector(
   const query = {
     ...createSearchRules(traveller, route.wayRanges),
     from: position,
-    maxOffsetM: Math.min(PARAMETERS.proximityM + position.accuracyM, PARAMETERS.offRouteDistanceM),
+    maxOffsetM: yield* findSnapRadiusM(graph, position, getMaxOffsetM(progress, position)),
     maxDistanceM: straightM * factor + marginM,
   };
   const savingM = progress.trip ? (straightM - MISSED_FORK_DISTANCE_M) * SAVING_PER_DISTANCE : 0;
@@ -100,7 +110,11 @@ export function* findConnector(
     maxSavingM: clamp(savingM, 0, MAX_SAVING_M),
     excursionCostPerM: EXCURSION_COST_PER_M,
   });
-  if (path.status === 'failed') return path;
+  if (path.status === 'failed') {
+    // With tiles missing, it is unknown whether the route follows a path.
+    const isPathless = isOnSnow(route.activity) || (!isOnPaths && path.reason !== 'noData');
+    return isPathless ? { ...path, reason: 'pathlessRoute' } : path;
+  }
   const track = yield* createPathTrack(graph, path);
   const connector = yield* createConnector(graph, route, {
     track,

@@ -16,6 +16,7 @@ import { PARAMETERS } from '../progress/parameters';
 import { buildRouteIndex } from '../route-index/routeIndex';
 import type { AlternativeLine, Destination } from './alternative';
 import { createFailure, type SearchFailure } from './searchRules';
+import { findSnapRadiusM } from './snapRadius';
 
 /** Limits a search that has no known target, and so spreads in all directions. */
 const MAX_ESCAPE_DISTANCES_M = { hike: 12_000, mtb: 20_000, road: 20_000 };
@@ -123,7 +124,8 @@ export function* findTrackToWay(
     return position !== null;
   }
 
-  if (yield* isAtWay(query.from, PARAMETERS.proximityM)) return [];
+  const radiusM = yield* findSnapRadiusM(graph, query.from, PARAMETERS.proximityM);
+  if (yield* isAtWay(query.from, radiusM)) return [];
   let sample = query.from;
   for (const [index, point] of retracedTrack.entries()) {
     if (getDistanceM(sample, point) < TRACK_SAMPLE_SPACING_M) continue;

@@ -22,8 +22,11 @@ export interface Traveller {
 
 export type SearchRules = EdgeRules & Pick<Traveller, 'blockedLines'>;
 
-/** `offPath`: no usable way is near the user. `noData`: a way may lead through missing tiles. */
-export type FailureReason = 'offPath' | 'noWay' | 'noData';
+/**
+ * `offPath`: no usable way is near the user. `noData`: a way may lead through missing tiles.
+ * `pathlessRoute`: the route itself crosses snow or open ground, so no way was to be expected.
+ */
+export type FailureReason = 'offPath' | 'noWay' | 'noData' | 'pathlessRoute';
 export interface SearchFailure {
   status: 'failed';
   reason: FailureReason;

@@ -39,6 +39,7 @@ const RETRY_INTERVALS: Record<
 > = {
   abandoned: { distanceM: 20, durationSec: 30 },
   offPath: { distanceM: 20, durationSec: 60 },
+  pathlessRoute: { distanceM: 50, durationSec: 600 },
   noWay: { distanceM: 100, durationSec: 600 },
   noData: { distanceM: 100, durationSec: 600 },
 };
@@ -79,12 +80,14 @@ function advanceConnector(rerouting: Rerouting): ReroutingUpdate & { rerouting: 
     lastFix,
   );
   const isFollowing = getConnectorStatus(guidance) === 'following';
-  const isMuted = result.isMuted && !(isUnmuting && isFollowing);
+  const isCurrent = isFollowing || lastFix === rerouting.resultFix;
+  const isMuted = result.isMuted && !(isUnmuting && isCurrent);
   let { reminder } = rerouting;
   if (isMuted !== result.isMuted) {
     announcements.unshift(describeConnector(guidance, rerouting));
     reminder = scheduleReminder(reminder?.intervalSec ? reminder : null, lastFix.timeSec);
   } else if (isFollowing && hasTakenTurn(guidance)) {
+    // An interval of 0 starts the doubling anew.
     reminder = { dueAtSec: lastFix.timeSec, intervalSec: 0 };
   }
   return {
@@ -95,8 +98,7 @@ function advanceConnector(rerouting: Rerouting): ReroutingUpdate & { rerouting: 
 
 function isRetryDue({ result, lastFix, resultFix }: Rerouting): boolean {
   if (result.status === 'searching' || result.status === 'distant') return true;
-  if (result.status === 'found' && result.guidance.session.progress.status === 'onRoute')
-    return false;
+  if (result.status === 'found' && getConnectorStatus(result.guidance) === 'straying') return false;
   const { distanceM, durationSec } =
     RETRY_INTERVALS[result.status === 'found' ? 'abandoned' : result.reason];
   return (
@@ -181,7 +183,7 @@ function announceFailure(
 ): Announcement[] {
   const way = getWayToRoute(progress);
   const isNews =
-    result.status === 'searching' || (result.status === 'found' && hasTakenTurn(result.guidance));
+    result.status === 'searching' || (result.status === 'found' && !result.isMuted);
   if (!way || !isNews) return [];
   const position = {
     distanceM: way.distanceM,

@@ -52,10 +52,11 @@ function AlternativeDetails({ alternative }: { alternative: Alternative }) {
   const distance = formatter.formatDistance(distanceM);
   const ascent = formatClimb(formatter, ascentM, elevationCoverage);
   const duration = markAsMinimum(formatter.formatDuration(durationSec), elevationCoverage);
+  const figures = [distance, `↑ ${ascent}`, duration].map((text) => text.replace(/ /g, '\u00a0'));
   const name = destination && formatAlternativeName(t, destination);
   return (
     <>
-      <AppText>{`${distance} · ↑\u00a0${ascent} · ${duration}`}</AppText>
+      <AppText>{figures.join(' · ')}</AppText>
       <AppText variant="detail" color="textMuted">
         {name && `${name} · `}
         <AppText variant="detail" color={isHazard(hardestGrade) ? 'warning' : 'textMuted'}>

@@ -16,6 +16,7 @@ export const rerouting: typeof english = {
       'Kein geeigneter Weg führt zurück. {{position}} Sicherer ist es auf deiner eigenen Spur zurück.',
     noData:
       'Für einen Rückweg fehlen die Wegdaten. {{position}} Sicherer ist es auf deiner eigenen Spur zurück.',
+    pathlessRoute: '{{position}}',
   },
   status: {
     turnBack: 'Umkehren',
@@ -24,19 +25,20 @@ export const rerouting: typeof english = {
     connecting: '{{distance}} bis zur Route',
     returning: 'Abseits · {{distance}} bis zur Route',
     straightLine: 'Luftlinie, Richtung {{compass}}.',
-    distant: 'Weit weg von der Route',
-    distantHint: 'Die Ansagen beginnen in ihrer Nähe.',
+    distant: 'Route weit entfernt',
+    distantHint: 'Ansagen erst in der Nähe.',
   },
   problem: {
     offPath: 'Kein geeigneter Weg hier.',
     noWay: 'Kein geeigneter Weg gefunden.',
     noData: 'Wegdaten fehlen.',
+    pathlessRoute: 'Wege helfen hier nicht.',
     noTrack: 'Deine Spur führt nicht zurück.',
   },
   skips: 'Ausgelassen: {{names}}.',
   oldData: 'Die Wegdaten sind alt: Verbote und Schwierigkeit sind ungeprüft.',
-  retrace: 'Auf meiner Spur zurück',
-  openMaps: 'In Karten-App öffnen',
+  retrace: 'Auf Spur zurück',
+  openMaps: 'Zur Karten-App',
   noMapsApp: 'Keine Karten-App ließ sich öffnen. Installiere eine und versuche es erneut.',
   plan: {
     title: 'Plan ändern',
@@ -50,7 +52,7 @@ export const rerouting: typeof english = {
     searching: 'Suche läuft …',
     reached: 'Du bist schon dort.',
     failed: 'Die Suche ist fehlgeschlagen.',
-    block: 'Weg vor mir meiden',
+    block: 'Weg vor mir als gesperrt markieren',
     blocked: 'Alle Vorschläge meiden jetzt den Weg vor dir.',
     onSnow:
       'Auf Ski folgen die Vorschläge nur deiner Spur, Forstwegen und Straßen. Beurteile die Lawinengefahr selbst.',

@@ -12,6 +12,7 @@ export const rerouting = {
     noWay: 'No suitable path leads back. {{position}} It is safer to retrace your own track.',
     noData:
       'There is no path data for a way back. {{position}} It is safer to retrace your own track.',
+    pathlessRoute: '{{position}}',
   },
   status: {
     turnBack: 'Turn back',
@@ -21,12 +22,13 @@ export const rerouting = {
     returning: 'Off route · {{distance}} to rejoin',
     straightLine: 'Straight line, to the {{compass}}.',
     distant: 'Far from the route',
-    distantHint: 'Directions begin when you are near.',
+    distantHint: 'Directions begin nearby.',
   },
   problem: {
     offPath: 'No suitable path here.',
     noWay: 'No suitable way found.',
     noData: 'Path data is missing.',
+    pathlessRoute: 'Paths are no guide here.',
     noTrack: 'Your track does not lead back.',
   },
   skips: 'This skips {{names}}.',
@@ -46,7 +48,7 @@ export const rerouting = {
     searching: 'Searching…',
     reached: 'You are already there.',
     failed: 'The search failed.',
-    block: 'Avoid the path ahead',
+    block: 'Mark the path ahead as closed',
     blocked: 'All choices now avoid the path ahead.',
     onSnow:
       'On skis, these follow only your own track, forest tracks and roads. Judge the avalanche danger yourself.',

@@ -19,15 +19,17 @@ export interface DisplayStateText {
 type TextTools = Pick<Localization, 't' | 'formatter'>;
 
 function formatStep({ t, formatter }: TextTools, step: ConnectorStep): DisplayStateText {
-  if (step.kind === 'turnBack') return { title: t('rerouting.status.turnBack') };
+  const now = t('guidance.status.now');
+  if (step.kind === 'turnBack') return { distance: now, title: t('rerouting.status.turnBack') };
   if (step.kind === 'departure') {
     return {
+      distance: now,
       title: t('rerouting.status.departure', { compass: formatCompassPoint(t, step.bearingDeg) }),
     };
   }
   const distance =
     step.distanceM < MIN_SHOWN_DISTANCE_M
-      ? t('guidance.status.now')
+      ? now
       : formatRoundedDistance(formatter, step.distanceM);
   return {
     distance,

@@ -15,6 +15,7 @@ export const rerouting: typeof english = {
       'Nessun sentiero adatto riporta al percorso. {{position}} È più sicuro tornare sui tuoi passi.',
     noData:
       'Mancano i dati dei sentieri per il rientro. {{position}} È più sicuro tornare sui tuoi passi.',
+    pathlessRoute: '{{position}}',
   },
   status: {
     turnBack: 'Torna indietro',
@@ -30,6 +31,7 @@ export const rerouting: typeof english = {
     offPath: 'Qui nessun sentiero adatto.',
     noWay: 'Nessuna via adatta trovata.',
     noData: 'Mancano i dati dei sentieri.',
+    pathlessRoute: 'Qui i sentieri non aiutano.',
     noTrack: 'La tua traccia non riporta al percorso.',
   },
   skips: 'Così salti {{names}}.',
@@ -49,7 +51,7 @@ export const rerouting: typeof english = {
     searching: 'Ricerca in corso…',
     reached: 'Sei già qui.',
     failed: 'La ricerca non è riuscita.',
-    block: 'Evita il tratto davanti a me',
+    block: 'Segna come chiuso il tratto davanti',
     blocked: 'Ora tutte le proposte evitano il tratto davanti a te.',
     onSnow:
       'Con gli sci le proposte seguono solo la tua traccia, forestali e strade. Valuta tu il pericolo di valanghe.',

@@ -6,7 +6,10 @@ import type { Fix } from '@forcella/core/model/fix';
 import type { Route } from '@forcella/core/model/route';
 
 /** A route or a tour. Guidance keeps its own copy, so editing or deleting the source is safe. */
-export type GuidanceTarget = Pick<Route, 'name' | 'activity' | 'track' | 'limit'>;
+export type GuidanceTarget = Pick<Route, 'name' | 'activity' | 'track' | 'limit'> & {
+  /** Set for a change of plan, whose direction is not in question. */
+  startsAtUser?: true;
+};
 
 export interface GuidanceSnapshot {
   /** Distinguishes this run of guidance from earlier ones. */

@@ -131,7 +131,7 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
           name,
           track,
           activity: traveller.activity,
-          limit: traveller.limit,
+          limit: traveller.limit, startsAtUser: true,
         });
       },
       async blockPathAhead() {

@@ -34,14 +34,13 @@ export function Banner({ displayState, headingDeg }: BannerProps) {
   const { background, foreground } = DISPLAY_STATE_COLORS[displayState.kind];
   const textProps = { color: foreground, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const step = 'step' in displayState ? displayState.step : displayState;
-  const hasLargeIcon = (distance !== undefined || step !== displayState) && !isCompact;
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Row gap={12}>
         <DisplayStateIcon
           displayState={displayState}
           headingDeg={headingDeg}
-          size={hasLargeIcon ? 88 : 56}
+          size={distance && !isCompact ? 88 : 56}
           color={foreground}
         />
         <View style={styles.texts}>

@@ -64,6 +64,8 @@ export function RemedyButton({ displayState }: { displayState: GuidanceDisplaySt
       return <OpenSettingsButton access={displayState.access} />;
     case 'offRoute':
       return displayState.problem && displayState.problem !== 'noTrack' ? <RetraceButton /> : null;
+    case 'returning':
+      return displayState.isRetraceOffered ? <RetraceButton /> : null;
     case 'distant':
       return <OpenMapsButton destination={displayState.destination} />;
     default:

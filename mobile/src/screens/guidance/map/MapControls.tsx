@@ -29,6 +29,7 @@ interface MapControlsProps extends GuidanceView, Pick<ViewProps, 'onLayout'> {
 /** At the start, the other direction may suit the user better. */
 function isReverseOffered({ guidance, displayState: { kind } }: GuidanceView): boolean {
   return (
+    !guidance.target.startsAtUser &&
     isStarting(guidance.session.progress) &&
     ['locating', 'distant', 'approaching', 'connecting', 'instruction'].includes(kind)
   );

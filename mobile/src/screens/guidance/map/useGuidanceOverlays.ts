@@ -1,3 +1,4 @@
+import { getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
 import type { Fix } from '@forcella/core/model/fix';
 import { useMemo } from 'react';
 import type { MapOverlay } from '../../../map/mapDescription';
@@ -17,7 +18,9 @@ export function useGuidanceOverlays(
   position: Fix | null,
   headingDeg: number | null,
 ): (MapOverlay | null)[] {
-  const { status, distanceAlongM } = session.progress;
+  const { status } = session.progress;
+  // What a connector skips is gray like what is walked, so that one coloured line leads on.
+  const distanceAlongM = getConnectorGuidance(rerouting)?.connector.joinM ?? session.progress.distanceAlongM;
   const chunkIndex = getChunkIndex(routeIndex, distanceAlongM);
   const routeSource = useMemo(() => createRouteSource(routeIndex), [routeIndex]);
   return [
