@@ -2,7 +2,10 @@
 // Walks seeded deviations through the app's stores, offline, with the tiles that the app has stored.
 import { getBearingDeg } from '@forcella/core/geometry/sphere';
 import type { Connector } from '@forcella/core/guidance/rerouting/connector';
-import { getActiveLeg, getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
+import {
+  getActiveLeg,
+  getConnectorGuidance,
+} from '@forcella/core/guidance/rerouting/reroutingState';
 import { findPasses } from '@forcella/core/guidance/route-index/projection';
 import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { getDisplayState } from '@forcella/core/guidance/session/displayState';
@@ -56,7 +59,10 @@ async function walkDeviation(
   }
 
   async function followInstructions(): Promise<Outcome> {
-    const walker = createNetworkWalker(lastBranch, () => getActiveLeg(app.getGuidance()).route.routeIndex);
+    const walker = createNetworkWalker(
+      lastBranch,
+      () => getActiveLeg(app.getGuidance()).route.routeIndex,
+    );
     app.stores.guidance.watchAnnouncements((announcements) =>
       announcements.forEach(walker.handleAnnouncement),
     );
@@ -65,7 +71,8 @@ async function walkDeviation(
       const { session, rerouting } = app.getGuidance();
       const isOnRoute =
         lastPosition && findPasses(routeIndex, lastPosition, MAX_ROUTE_OFFSET_M).length > 0;
-      if (session.progress.status === 'arrived' || (!rerouting && isOnRoute)) return walker.hasNeededMap() ? 'rejoinedByMap' : 'rejoined';
+      if (session.progress.status === 'arrived' || (!rerouting && isOnRoute))
+        return walker.hasNeededMap() ? 'rejoinedByMap' : 'rejoined';
       if (rerouting?.result.status === 'failed') return 'noWay';
       walker.readBanner(getDisplayState(app.getGuidance(), 'granted'));
       await moveTo(walker.advance(stepM));
@@ -107,8 +114,8 @@ for (let index = 0; index < deviationCount; index++) {
 
 console.log(
   `${deviationCount} deviations: ${counts.rejoined + counts.rejoinedByMap} led back onto the route ` +
- `(${counts.rejoinedByMap} of them needed a look at the map), ` +
- `${counts.noWay} told that there is no way, ${counts.lost} lost. ` +
+    `(${counts.rejoinedByMap} of them needed a look at the map), ` +
+    `${counts.noWay} told that there is no way, ${counts.lost} lost. ` +
     `${counts.forbidden} of ${counts.connectors} ways back use a forbidden way.`,
 );
 if (counts.lost > 0 || counts.forbidden > 0) process.exitCode = 1;

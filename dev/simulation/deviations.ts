@@ -96,7 +96,8 @@ export async function createDeviationSource({
       if (options.length === 0) return null;
       const branch = pickItem(random, options);
       // Guidance would end there with an arrival.
-      if (branch.edge.line.some((point) => getDistanceM(point, finish) < MIN_FINAL_OFFSET_M)) return null;
+      if (branch.edge.line.some((point) => getDistanceM(point, finish) < MIN_FINAL_OFFSET_M))
+        return null;
       branches.push(branch);
       visitedNodes.add(branch.target);
       walkedM += branch.lengthM;

@@ -35,10 +35,14 @@ function getInstructedAngleDeg(decision: Decision): number {
 
 /** Returns the branch that the line on the map takes from a junction, if it passes there. */
 function findMappedBranch(line: RouteIndex, options: Branch[]): Branch | undefined {
-  const locate = (point: Coordinate) => findPasses(line, point, MAP_TOLERANCE_M).at(0)?.distanceAlongM ?? NaN;
+  const locate = (point: Coordinate) =>
+    findPasses(line, point, MAP_TOLERANCE_M).at(0)?.distanceAlongM ?? NaN;
   return options.find((option) => {
     const ahead = getBranchCoordinate(option, SIGHT_DISTANCE_M);
-    return locate(ahead) - locate(option.source.coordinate) > Math.min(option.lengthM, SIGHT_DISTANCE_M) / 2;
+    return (
+      locate(ahead) - locate(option.source.coordinate) >
+      Math.min(option.lengthM, SIGHT_DISTANCE_M) / 2
+    );
   });
 }
 
@@ -94,7 +98,9 @@ export function createNetworkWalker(firstBranch: Branch, getShownLine: () => Rou
   function chooseBranch(): Branch {
     const node = branch.target;
     const spokenBranch = chooseByVoice();
-    const mappedBranch = visitedNodes.has(node) ? findMappedBranch(getShownLine(), listContinuations(branch)) : undefined;
+    const mappedBranch = visitedNodes.has(node)
+      ? findMappedBranch(getShownLine(), listContinuations(branch))
+      : undefined;
     visitedNodes.add(node);
     hasNeededMap ||= mappedBranch !== undefined && mappedBranch !== spokenBranch;
     return mappedBranch ?? spokenBranch;

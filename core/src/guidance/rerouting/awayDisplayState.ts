@@ -20,10 +20,12 @@ export type ConnectorStep =
 
 export type AwayDisplayState =
   /** On a connector, before the route is reached and after it was left. */
-  | ({ kind: 'connecting' | 'returning'; step: ConnectorStep; distanceM: number; isRetraceOffered: boolean } & Pick<
-      Connector,
-      'skippedLandmarks' | 'hasUnknownAccess'
-    >)
+  | ({
+      kind: 'connecting' | 'returning';
+      step: ConnectorStep;
+      distanceM: number;
+      isRetraceOffered: boolean;
+    } & Pick<Connector, 'skippedLandmarks' | 'hasUnknownAccess'>)
   /** Only the straight line is known. With `noTrack`, not even the user's track leads back. */
   | {
       kind: 'approaching' | 'offRoute';

@@ -29,14 +29,9 @@ export function listUpcomingManeuvers({
   const guidance = getConnectorGuidance(rerouting);
   const { passedM, progress } = guidance?.session ?? session;
   if (!guidance) return listManeuversAfter(route.maneuvers, passedM, progress.distanceAlongM);
-  const { route: connectorRoute, joinM } = guidance.connector;
-  return listManeuversAfter(connectorRoute.maneuvers, passedM, progress.distanceAlongM)
+  const { route: connectorRoute, lengthM, joinM } = guidance.connector;
+  const remainingM = getDistanceToJoinM(guidance);
+  return listManeuversAfter(connectorRoute.maneuvers, passedM, lengthM - remainingM)
     .slice(0, -1)
-    .concat(
-      listManeuversAfter(
-        route.maneuvers,
-        joinM + MANEUVER_OVERLAP_M,
-        joinM - getDistanceToJoinM(guidance),
-      ),
-    );
+    .concat(listManeuversAfter(route.maneuvers, joinM + MANEUVER_OVERLAP_M, joinM - remainingM));
 }

@@ -182,8 +182,7 @@ function announceFailure(
   reason: FailureReason,
 ): Announcement[] {
   const way = getWayToRoute(progress);
-  const isNews =
-    result.status === 'searching' || (result.status === 'found' && !result.isMuted);
+  const isNews = result.status === 'searching' || (result.status === 'found' && !result.isMuted);
   if (!way || !isNews) return [];
   const position = {
     distanceM: way.distanceM,

@@ -28,9 +28,7 @@ function formatStep({ t, formatter }: TextTools, step: ConnectorStep): DisplaySt
     };
   }
   const distance =
-    step.distanceM < MIN_SHOWN_DISTANCE_M
-      ? now
-      : formatRoundedDistance(formatter, step.distanceM);
+    step.distanceM < MIN_SHOWN_DISTANCE_M ? now : formatRoundedDistance(formatter, step.distanceM);
   return {
     distance,
     title: step.kind === 'join' ? t('rerouting.status.join') : formatManeuver(t, step.maneuver),

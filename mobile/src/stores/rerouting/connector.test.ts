@@ -162,7 +162,11 @@ describe('with no way', () => {
   });
 
   it('does not take a user on a ridge to be on the path below it', async () => {
-    const app = await startNetworkGuidance(ROUTE, ['0,0 0,300 25,300 600,300 600,1500', { points: SIDE_PATH, sacGrade: 5 }, '25,300 25,600']);
+    const app = await startNetworkGuidance(ROUTE, [
+      '0,0 0,300 25,300 600,300 600,1500',
+      { points: SIDE_PATH, sacGrade: 5 },
+      '25,300 25,600',
+    ]);
     await app.walk(MISSED_FORK);
     expect(app.getBanner().problem).toBe('offPath');
   });

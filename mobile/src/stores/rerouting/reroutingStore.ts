@@ -131,7 +131,8 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
           name,
           track,
           activity: traveller.activity,
-          limit: traveller.limit, startsAtUser: true,
+          limit: traveller.limit,
+          startsAtUser: true,
         });
       },
       async blockPathAhead() {

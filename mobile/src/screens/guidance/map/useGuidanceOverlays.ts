@@ -20,7 +20,8 @@ export function useGuidanceOverlays(
 ): (MapOverlay | null)[] {
   const { status } = session.progress;
   // What a connector skips is gray like what is walked, so that one coloured line leads on.
-  const distanceAlongM = getConnectorGuidance(rerouting)?.connector.joinM ?? session.progress.distanceAlongM;
+  const distanceAlongM =
+    getConnectorGuidance(rerouting)?.connector.joinM ?? session.progress.distanceAlongM;
   const chunkIndex = getChunkIndex(routeIndex, distanceAlongM);
   const routeSource = useMemo(() => createRouteSource(routeIndex), [routeIndex]);
   return [
