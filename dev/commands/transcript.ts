@@ -16,7 +16,7 @@ import { LANGUAGES } from '@forcella/core/model/language';
 import type { Coordinate } from '@forcella/core/model/track';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import { getTourTrack } from '@forcella/core/tours/tourRecord';
-import { UNIT_SYSTEMS } from '@forcella/mobile/src/i18n/formatter';
+import { UNIT_SYSTEMS } from '@forcella/core/model/units';
 import { formatAnnouncement } from '@forcella/mobile/src/i18n/instructions/announcementText';
 import { createLocalizationStore } from '@forcella/mobile/src/i18n/localizationStore';
 import type { GuidanceTarget } from '@forcella/mobile/src/stores/guidance/guidanceState';

@@ -1,3 +1,4 @@
+import { METERS_PER_FOOT } from '../model/units';
 import type { TrackPoint } from '../model/track';
 import type { ElementFields } from './elementFields';
 import { GpxError } from './gpxError';
@@ -11,7 +12,6 @@ const ELEVATION_SCALE = 100;
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
 
-const METERS_PER_FOOT = 0.3048;
 /** Before its first fix, a clock stands at 1970, at GPS's 1980 or at Garmin's last day of 1989. */
 const MIN_TIMESTAMP_MS = Date.UTC(1991, 0);
 

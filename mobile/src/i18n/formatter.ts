@@ -1,7 +1,5 @@
-export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
-export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+import { METERS_PER_FOOT, type UnitSystem } from '@forcella/core/model/units';
 
-export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
 
 const UNITS = {

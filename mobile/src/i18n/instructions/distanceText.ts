@@ -1,4 +1,5 @@
-import { METERS_PER_FOOT, METERS_PER_MILE, type Formatter, type UnitSystem } from '../formatter';
+import { METERS_PER_FOOT, type UnitSystem } from '@forcella/core/model/units';
+import { METERS_PER_MILE, type Formatter } from '../formatter';
 import type { Localization } from '../localizationStore';
 
 type RoundingStep = [belowValue: number, step: number];

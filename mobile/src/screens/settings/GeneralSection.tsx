@@ -1,10 +1,10 @@
+import { UNIT_SYSTEMS } from '@forcella/core/model/units';
 import { DEFAULT_ACTIVITY_BY_PROFILE, ROUTING_PROFILES } from '@forcella/core/model/activity';
 import { mdiRoutes, mdiRuler, mdiTranslate } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { ListSection } from '../../components/Section';
 import { useSettings } from '../../hooks/useSettings';
-import { UNIT_SYSTEMS } from '../../i18n/formatter';
 import { ChoiceRow } from './ChoiceRow';
 
 /** Each language is named in itself, so that its speakers find it from any other. */

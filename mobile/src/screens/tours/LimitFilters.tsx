@@ -1,7 +1,8 @@
+import { METERS_PER_FOOT } from '@forcella/core/model/units';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { METERS_PER_FOOT, METERS_PER_MILE } from '../../i18n/formatter';
+import { METERS_PER_MILE } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../styles/theme';
 import { LimitSlider } from './LimitSlider';

@@ -1,7 +1,7 @@
+import { UNIT_SYSTEMS } from '@forcella/core/model/units';
 import { ROUTING_PROFILES } from '@forcella/core/model/activity';
 import { LANGUAGES } from '@forcella/core/model/language';
 import { z } from 'zod';
-import { UNIT_SYSTEMS } from '../../i18n/formatter';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createPreferenceStore, type PreferenceStore } from '../createPreferenceStore';
 

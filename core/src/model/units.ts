@@ -1,0 +1,4 @@
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+export const METERS_PER_FOOT = 0.3048;
