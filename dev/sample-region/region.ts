@@ -3,7 +3,8 @@ import { createLandCover } from './features/landCover';
 import { createGondola, createLandmarkNodes } from './features/landmarks';
 import { createMarkedRoutes } from './features/markedRoutes';
 import { createWaterWays } from './features/water';
-import { createSanctuary, createWaysideNodes } from './features/wayside';
+import { createFord, createSanctuary, createWaysideNodes } from './features/wayside';
+import { createWinterWays } from './features/winter';
 import { layOutWays } from './network/layOutWays';
 import { locatePlaces, type Places } from './network/locatePlaces';
 import type { OsmData } from './osmData';
@@ -27,8 +28,8 @@ export function generateRegion(): Region {
   return {
     elevation,
     places,
-    nodes: [...createLandmarkNodes(placeList, elevation), ...createWaysideNodes(highways, places)],
-    ways: [...highways, ...waterways, ...buildings, createGondola(places), createSanctuary(places)],
+    nodes: [...createLandmarkNodes(placeList, elevation), ...createWaysideNodes(highways, places), createFord(highways, waterways)],
+    ways: [...highways, ...waterways, ...buildings, createGondola(places), createSanctuary(places), ...createWinterWays(places)],
     relations: [...createMarkedRoutes(highways), ...createLandCover(elevation, placeList)],
   };
 }

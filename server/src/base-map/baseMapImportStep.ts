@@ -7,6 +7,12 @@ import { buildSea } from './buildSea';
 import { rankPoints } from './rankPoints';
 
 const MAX_PRERENDERED_ZOOM = 9;
+const SQL_FILE_NAMES = [
+  'closeTruncatedAreas.sql',
+  'prepareFeatures.sql',
+  'prepareWinterFeatures.sql',
+  'addWayHazards.sql',
+];
 
 export const baseMapImportStep: ImportStep = {
   title: 'Building the base map',
@@ -14,12 +20,12 @@ export const baseMapImportStep: ImportStep = {
   async run(context) {
     const { database, bounds } = context;
     await buildSea(database, bounds);
-    for (const fileName of ['closeTruncatedAreas.sql', 'prepareFeatures.sql']) {
+    for (const fileName of SQL_FILE_NAMES) {
       await database.query(await readFile(new URL(fileName, import.meta.url), 'utf8'));
     }
     await rankPoints(database);
     await database.query(
-      'VACUUM ANALYZE map_areas, map_buildings, map_lines, map_ways, map_points',
+      'VACUUM ANALYZE map_areas, map_buildings, map_lines, map_ways, map_points, map_winter_lines',
     );
     await buildOverviews(context);
     await prerenderTiles(context, 'base', createBaseTileSource(database), MAX_PRERENDERED_ZOOM);

@@ -5,6 +5,10 @@ local map_areas = require('map_areas')
 local map_lines = require('map_lines')
 local map_points = require('map_points')
 local map_ways = require('map_ways')
+local map_wayside = require('map_wayside')
+local map_winter = require('map_winter')
+
+local SANCTUARY_LABEL_ZOOM = 13
 
 local function define_table(name, geometry_type, columns_by_type)
   local columns = {}
@@ -40,6 +44,11 @@ local points = define_table('map_points', 'point', {
   text = { 'kind', 'name', 'name_de', 'name_en', 'name_it' },
   int4 = { 'ele', 'rank' },
 })
+local winter_lines = define_table('map_winter_lines', 'linestring', {
+  text = { 'kind', 'name' },
+  bool = { 'is_from_relation' },
+})
+local sanctuaries = define_table('map_sanctuaries', 'polygon', {})
 
 local function insert_feature(target, row, geometry)
   row.geom = geometry
@@ -51,6 +60,29 @@ local function has_inner_ring(object)
     if member.role == 'inner' then return true end
   end
   return false
+end
+
+local function insert_winter_lines(object, build_geometry)
+  for _, row in ipairs(map_winter.describe_lines(object.tags)) do
+    row.is_from_relation = object.type == 'relation'
+    for line in build_geometry(object):geometries() do
+      insert_feature(winter_lines, row, line)
+    end
+  end
+end
+
+local function insert_sanctuary(object, build_geometry)
+  if not map_winter.is_sanctuary(object.tags) then return end
+  for polygon in build_geometry(object):geometries() do
+    insert_feature(sanctuaries, { min_zoom = map_winter.MIN_ZOOM }, polygon)
+    local label = map_points.create_point('sanctuary', SANCTUARY_LABEL_ZOOM, object.tags)
+    insert_feature(points, label, polygon:centroid())
+  end
+end
+
+local function insert_wayside_point(object, build_geometry)
+  local point = map_wayside.describe(object.tags)
+  if point then insert_feature(points, point, build_geometry(object):centroid()) end
 end
 
 local function process_area(object, build_geometry)
@@ -83,6 +115,7 @@ end
 local function process_node(object)
   local point = map_points.describe(object.tags)
   if point then insert_feature(points, point, object:as_point()) end
+  insert_wayside_point(object, object.as_point)
 end
 
 local function process_way(object)
@@ -97,7 +130,12 @@ local function process_way(object)
   if tags.natural == 'coastline' then
     insert_feature(coastlines, { min_zoom = 0 }, object:as_linestring())
   end
-  if object.is_closed then process_area(object, object.as_polygon) end
+  if not map_winter.is_outline(object) then insert_winter_lines(object, object.as_linestring) end
+  if object.is_closed then
+    process_area(object, object.as_polygon)
+    insert_sanctuary(object, object.as_polygon)
+    insert_wayside_point(object, object.as_polygon)
+  end
 end
 
 local function process_relation(object)
@@ -108,6 +146,11 @@ local function process_relation(object)
     end
   elseif tags.type == 'multipolygon' then
     process_area(object, object.as_multipolygon)
+    insert_sanctuary(object, object.as_multipolygon)
+  elseif tags.type == 'boundary' then
+    insert_sanctuary(object, object.as_multipolygon)
+  elseif tags.type == 'route' then
+    insert_winter_lines(object, object.as_multilinestring)
   end
 end
 

@@ -9,7 +9,7 @@ local RULES = {
     ditch = { 'stream', 14 }, drain = { 'stream', 14 },
   } },
   { 'natural', {
-    cliff = { 'cliff', 13 }, coastline = { 'shore', 11 },
+    cliff = { 'cliff', 12 }, coastline = { 'shore', 11 },
     valley = { 'landform', 12 }, ridge = { 'landform', 13 }, arete = { 'landform', 13 },
   } },
   { 'railway', {

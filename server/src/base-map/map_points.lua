@@ -56,7 +56,7 @@ local function is_unusable(kind, tags)
     or (kind == 'station' and tags.station == 'subway')
 end
 
-local function create_point(kind, min_zoom, tags)
+function map_points.create_point(kind, min_zoom, tags)
   local point = { kind = kind, min_zoom = min_zoom, name = tags.name, rank = 0 }
   for _, language in ipairs(LANGUAGES) do
     local name = tags['name:' .. language]
@@ -68,7 +68,7 @@ end
 local function describe_icon(tags)
   local entry = tag_values.find_entry(tags, ICON_RULES)
   if not entry or is_unusable(entry[1], tags) then return nil end
-  local point = create_point(entry[1], entry[2], tags)
+  local point = map_points.create_point(entry[1], entry[2], tags)
   if KINDS_WITH_ELEVATION[point.kind] then
     point.ele = tag_values.parse_elevation(tags.ele)
     point.rank = -(point.ele or 0)
@@ -79,7 +79,7 @@ end
 local function describe_place(tags)
   local entry = tags.name and PLACES[tags.place]
   if not entry then return nil end
-  local point = create_point(entry[1], entry[2], tags)
+  local point = map_points.create_point(entry[1], entry[2], tags)
   local population = tag_values.parse_population(tags.population)
   if tags.capital == 'yes' or tags.capital == '2' then
     population = math.max(population, LARGE_CITY_POPULATION)
@@ -100,7 +100,7 @@ function map_points.describe_area(tags, area_kind, size)
   local is_lake = area_kind == 'water' and not FLOWING_WATER[tags.water] and not tags.waterway
   if not (tags.name and (is_lake or area_kind == 'glacier')) then return describe_icon(tags) end
   local min_zoom = map_areas.get_zoom_for_area(size, MIN_LABELED_AREA_PX)
-  local point = create_point('waterName', min_zoom, tags)
+  local point = map_points.create_point('waterName', min_zoom, tags)
   point.rank = min_zoom
   return point
 end

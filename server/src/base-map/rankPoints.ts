@@ -37,6 +37,15 @@ const ISOLATION_RULES: IsolationRule[] = [
     competition: 'neighbor.row_id < point.row_id',
     spacingPx: 110,
   },
+  // A stop has a node on each side of the road.
+  {
+    ...AMENITY_RULE,
+    kind: 'busStop',
+    competition: 'neighbor.row_id < point.row_id',
+    spacingPx: 110,
+    maxZoom: 15,
+  },
+  { ...AMENITY_RULE, kind: 'guidepost', minZoom: 14, maxZoom: 15 },
   { ...AMENITY_RULE, kind: 'restaurant' },
   { ...AMENITY_RULE, kind: 'drinkingWater' },
 ];

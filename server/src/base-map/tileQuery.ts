@@ -1,5 +1,5 @@
 import { TILE_SETS } from '@forcella/core/api/tileSets';
-import type { SourceLayer } from '@forcella/core/map-style/tileSchema';
+import { MIN_WINTER_ZOOM, type SourceLayer } from '@forcella/core/map-style/tileSchema';
 import { getPixelSize, getTableName, getTileSize, TILE_SIZE_PX } from './zoomLevels';
 
 interface TileLayer {
@@ -21,6 +21,7 @@ const UNITS_PER_PIXEL = { maxZoom: 16, lowerZooms: 4 };
 
 const POLYGONS = 'ST_ForcePolygonCCW(ST_CollectionExtract(parts, 3))';
 const LINES = 'ST_CollectionExtract(parts, 2)';
+const MERGED_LINES = `ST_LineMerge(${LINES})`;
 const POINTS = 'ST_CollectionExtract(parts, 1)';
 
 function listLayers(zoom: number): TileLayer[] {
@@ -36,7 +37,15 @@ function listLayers(zoom: number): TileLayer[] {
     // Merging these lines could reverse a cliff.
     { name: 'lines', columns: ['kind', 'name', 'is_tunnel'], bufferPx: 8, geometry: LINES },
     // Dashes and labels run on across the joints of merged ways.
-    { name: 'ways', columns: wayColumns, bufferPx: 8, geometry: `ST_LineMerge(${LINES})` },
+    { name: 'ways', columns: wayColumns, bufferPx: 8, geometry: MERGED_LINES },
+    {
+      name: 'winter_lines',
+      columns: ['kind', 'name'],
+      bufferPx: 8,
+      geometry: MERGED_LINES,
+      minZoom: MIN_WINTER_ZOOM,
+    },
+    { name: 'sanctuaries', columns: [], bufferPx: 8, geometry: POLYGONS, minZoom: MIN_WINTER_ZOOM },
     // MapLibre draws a label across tile edges from the one tile that holds its point.
     { name: 'points', columns: pointColumns, bufferPx: 1, geometry: POINTS },
   ];

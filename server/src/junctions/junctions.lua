@@ -3,6 +3,7 @@ local schema = ...
 
 local map_areas = require('base-map.map_areas')
 local map_points = require('base-map.map_points')
+local map_winter = require('base-map.map_winter')
 local tag_values = require('base-map.tag_values')
 
 local KINDS_BY_MAP_KIND = {
@@ -12,11 +13,6 @@ local KINDS_BY_MAP_KIND = {
   waterName = 'lake', waterfall = 'waterfall', viewpoint = 'viewpoint', castle = 'castle',
   restaurant = 'restaurant',
 }
-
-local SANCTUARY_TITLES = {
-  'wildruhe', 'wildschutz', 'schongebiet', 'ruhezone', 'jagdbann', 'tranquillit', 'zona di quiete',
-}
-local WILDLIFE_PROTECT_CLASS = '14'
 
 local landmarks = osm2pgsql.define_table({
   name = 'landmarks',
@@ -56,20 +52,13 @@ local function insert_landmark(object, map_point, build_geometry)
   })
 end
 
-local function is_sanctuary(tags)
-  if tags.boundary ~= 'protected_area' and tags.leisure ~= 'nature_reserve' then return false end
-  local title = ((tags.protection_title or '') .. ' ' .. (tags.name or '')):lower()
-  for _, word in ipairs(SANCTUARY_TITLES) do
-    if title:find(word, 1, true) then return true end
-  end
-  return tags.protect_class == WILDLIFE_PROTECT_CLASS or tags['access:conditional'] ~= nil
-end
-
 local function process_area(object, build_geometry)
   local tags = object.tags
   -- The size only sets the zoom of the map's label.
   insert_landmark(object, map_points.describe_area(tags, map_areas.get_kind(tags), 1), build_geometry)
-  if is_sanctuary(tags) then sanctuaries:insert({ tags = tags, geometry = build_geometry(object) }) end
+  if map_winter.is_sanctuary(tags) then
+    sanctuaries:insert({ tags = tags, geometry = build_geometry(object) })
+  end
 end
 
 local function process_node(object)

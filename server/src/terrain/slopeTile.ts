@@ -26,20 +26,24 @@ export function getSlopePixel(slopeDeg: number): number {
 }
 
 /**
- * Renders a PNG of the slope classes. The gradient is taken at the model's own resolution at every
- * zoom, because coarser cells would make steep faces look gentle.
+ * Reads the slopes in degrees of a tile and a margin around it. The gradient is taken at the model's
+ * own resolution at every zoom, because coarser cells would make steep faces look gentle.
  */
-export async function renderSlopeTile(
-  model: ElevationModel,
-  address: TileAddress,
-): Promise<Uint8Array> {
+export async function readSlopes(model: ElevationModel, address: TileAddress) {
   const modelZoom = Math.round(Math.log2(getCellSizeM(0, 0) / model.resolutionM));
   const gridWidth =
     CELLS_PER_TILE * 2 ** clamp(modelZoom - address.z, -MAX_ZOOM_DIFFERENCE, MAX_ZOOM_DIFFERENCE);
   const window = expandWindow(getPixelWindow(address, gridWidth), MARGIN_CELL_COUNT);
-  const slopes = computeSlopes(await model.readGrid(window, CUBIC_KERNEL));
+  return computeSlopes(await model.readGrid(window, CUBIC_KERNEL));
+}
+
+/** Renders a PNG of the slope classes. */
+export async function renderSlopeTile(
+  model: ElevationModel,
+  address: TileAddress,
+): Promise<Uint8Array> {
   const { values } = resampleGrid(
-    slopes,
+    await readSlopes(model, address),
     getPixelWindow(address, RASTER_TILE_SIZE_PX),
     LINEAR_KERNEL,
   );
