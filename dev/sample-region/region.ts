@@ -28,8 +28,19 @@ export function generateRegion(): Region {
   return {
     elevation,
     places,
-    nodes: [...createLandmarkNodes(placeList, elevation), ...createWaysideNodes(highways, places), createFord(highways, waterways)],
-    ways: [...highways, ...waterways, ...buildings, createGondola(places), createSanctuary(places), ...createWinterWays(places)],
+    nodes: [
+      ...createLandmarkNodes(placeList, elevation),
+      ...createWaysideNodes(highways, places),
+      createFord(highways, waterways),
+    ],
+    ways: [
+      ...highways,
+      ...waterways,
+      ...buildings,
+      createGondola(places),
+      createSanctuary(places),
+      ...createWinterWays(places),
+    ],
     relations: [...createMarkedRoutes(highways), ...createLandCover(elevation, placeList)],
   };
 }

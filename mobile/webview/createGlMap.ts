@@ -1,4 +1,10 @@
-import { Map as GlMap, type MapMouseEvent, type MapOptions, type MapTouchEvent } from 'maplibre-gl';
+import {
+  Map as GlMap,
+  type MapMouseEvent,
+  type MapOptions,
+  type MapTouchEvent,
+  type Tile,
+} from 'maplibre-gl';
 import { createMapPress } from '../src/map/createMapPress';
 import {
   type CameraTarget,
@@ -10,6 +16,13 @@ import { toCoordinate, toPosition } from '../src/map/positions';
 import { toViewport } from '../src/map/toViewport';
 
 export type GlMapDescription = Omit<MapDescription, 'mapStyle' | 'overlays' | 'markers'>;
+
+/** The library's type leaves out what a source adds to the event. */
+interface TileErrorEvent {
+  error: { message: string; status?: number };
+  sourceId?: string;
+  tile?: Tile;
+}
 
 const LONG_PRESS_DURATION_MS = 500;
 const LONG_PRESS_END_EVENTS = [
@@ -116,6 +129,16 @@ export function createGlMap(
   map.on('moveend', reportViewport);
   // `load` and `idle` fire only in a frame, and a failed tile requests none.
   map.on('error', () => map.triggerRepaint());
+  map.on('error', ({ error, sourceId, tile }: TileErrorEvent) => {
+    if (sourceId === undefined || !tile) return;
+    const { z, x, y } = tile.tileID.canonical;
+    getDescription().onTileFailed?.({
+      sourceId,
+      address: { z, x, y },
+      status: error.status ?? null,
+    });
+  });
+  map.on('idle', () => getDescription().onTilesLoaded?.());
   map.on('movestart', ({ originalEvent }) => {
     if (originalEvent) getDescription().onGestureStarted?.();
   });

@@ -23,6 +23,11 @@ function updateOverlay(map: GlMap, previous: MapOverlay, overlay: MapOverlay): v
   }
 }
 
+/** An overlay that moves to another slot is added anew. */
+function isSameOverlay(first: MapOverlay, second: MapOverlay): boolean {
+  return first.id === second.id && first.beforeLayerId === second.beforeLayerId;
+}
+
 /** Changes the map from showing `previousOverlays` to showing `overlays`. */
 export function syncOverlays(
   map: GlMap,
@@ -30,12 +35,12 @@ export function syncOverlays(
   overlays: MapOverlay[],
 ): void {
   for (const previous of previousOverlays) {
-    if (overlays.some(({ id }) => id === previous.id)) continue;
+    if (overlays.some((overlay) => isSameOverlay(overlay, previous))) continue;
     previous.layers.forEach(({ id }) => map.removeLayer(id));
     map.removeSource(previous.id);
   }
   for (const overlay of overlays) {
-    const previous = previousOverlays.find(({ id }) => id === overlay.id);
+    const previous = previousOverlays.find((candidate) => isSameOverlay(candidate, overlay));
     if (previous) {
       updateOverlay(map, previous, overlay);
     } else {

@@ -4,8 +4,9 @@ import type { Map as GlMap } from 'maplibre-gl';
 import type { PageEvent } from '../src/map/3d/pageEvents';
 import { applyOverlayUpdates, type PageUpdate } from '../src/map/3d/pageUpdates';
 import type { CameraTarget, MapOverlay } from '../src/map/mapDescription';
-import { createGlMap, type GlMapDescription, moveCamera } from './createGlMap';
+import { createGlMap, type GlMapDescription } from './createGlMap';
 import { syncOverlays } from './syncOverlays';
+import { createTerrainCamera } from './terrainCamera';
 
 declare const ReactNativeWebView: { postMessage: (data: string) => void };
 
@@ -14,6 +15,7 @@ const MAX_PITCH_DEG = 75;
 const MAX_PIXEL_RATIO = 2;
 
 let map: GlMap | undefined;
+let moveCamera: ((target: CameraTarget) => void) | undefined;
 let overlays: MapOverlay[] = [];
 /** `null` while a style is loading. */
 let drawnOverlays: MapOverlay[] | null = null;
@@ -39,6 +41,8 @@ function createTerrainMap(camera: CameraTarget): GlMap {
     onLongPress: (coordinate) => postEvent({ type: 'longPressed', coordinate }),
     onGestureStarted: () => postEvent({ type: 'gestureStarted' }),
     onViewportChanged: (viewport) => postEvent({ type: 'viewportChanged', viewport }),
+    onTilesLoaded: () => postEvent({ type: 'tilesLoaded' }),
+    onTileFailed: (failure) => postEvent({ type: 'tileFailed', failure }),
   });
   const terrainMap = createGlMap(document.body, getDescription, {
     maxPitch: MAX_PITCH_DEG,
@@ -52,6 +56,7 @@ function createTerrainMap(camera: CameraTarget): GlMap {
   });
   terrainMap.on('load', () => postEvent({ type: 'rendered' }));
   terrainMap.on('webglcontextlost', () => postEvent({ type: 'failed' }));
+  moveCamera = createTerrainCamera(terrainMap);
   return terrainMap;
 }
 
@@ -60,7 +65,7 @@ function applyUpdate(update: PageUpdate): void {
   pressableLayerIds = update.pressableLayerIds ?? pressableLayerIds;
   premiumToken = update.premiumToken ?? premiumToken;
   if (update.camera) {
-    if (map) moveCamera(map, update.camera);
+    if (moveCamera) moveCamera(update.camera);
     else map = createTerrainMap(update.camera);
   }
   if (update.mapStyle) {

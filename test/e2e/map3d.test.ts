@@ -70,7 +70,7 @@ describe('3D view', () => {
     await phone.page.mouse.move(220, 370, { steps: 2 });
     await phone.page.mouse.up({ button: 'right' });
     await expect.poll(async () => (await getViewport()).pitchDeg).toBeLessThan(55);
-    const { center, bearingDeg } = await getViewport();
+    const { center, bearingDeg, pitchDeg } = await getViewport();
     expect(Math.abs(bearingDeg)).toBeGreaterThan(10);
 
     await phone.updateDevice({ isOnline: false });
@@ -79,7 +79,7 @@ describe('3D view', () => {
     await expect.poll(getViewport).toMatchObject({
       center: { lat: expect.closeTo(center.lat, 4), lon: expect.closeTo(center.lon, 4) },
       bearingDeg: expect.closeTo(bearingDeg),
-      pitchDeg: expect.closeTo(60),
+      pitchDeg: expect.closeTo(pitchDeg),
     });
   });
 

@@ -28,6 +28,6 @@ export function getShadowTileSet(timestampMs: number): TileSet {
   return { path: `/terrain/{z}/{x}/{y}?layer=shadow&time=${time}`, minZoom: 9, maxZoom: 12 };
 }
 
-export function getTilePath({ path }: TileSet, { z, x, y }: TileAddress): string {
+export function getTilePath({ path }: Pick<TileSet, 'path'>, { z, x, y }: TileAddress): string {
   return path.replace('{z}/{x}/{y}', `${z}/${x}/${y}`);
 }

@@ -17,10 +17,6 @@ function strengthenHillshade(layer: LayerSpecification): LayerSpecification {
   return { ...layer, paint: { ...layer.paint, 'hillshade-exaggeration': HILLSHADE_EXAGGERATION } };
 }
 
-function isUpright({ id, type }: LayerSpecification): boolean {
-  return type === 'symbol' || id === OVERLAY_SLOTS.points || id === OVERLAY_SLOTS.position;
-}
-
 /** Returns `style` draped on the elevation model, under a sky. Only MapLibre GL JS draws it. */
 export function addTerrain(
   style: StyleSpecification,
@@ -29,16 +25,12 @@ export function addTerrain(
   const { sky, haze } = PALETTES[colorScheme];
   const terrainSource = { ...style.sources[SOURCE_IDS.elevation], tileSize: TERRAIN_TILE_SIZE_PX };
   // A premium map has its own labels and covers ours.
-  const hasRaster = style.layers.some(({ type }) => type === 'raster');
-  const layers = style.layers.filter(({ type }) => !hasRaster || type !== 'symbol');
+  const rasterIndex = style.layers.findIndex(({ type }) => type === 'raster');
+  const layers = style.layers.filter(({ type }, index) => index > rasterIndex || type !== 'symbol');
   return {
     ...style,
     sources: { ...style.sources, [TERRAIN_SOURCE_ID]: terrainSource },
-    // Each run of draped layers costs a texture per tile, so the user's lines go under the labels.
-    layers: [
-      ...layers.filter((layer) => !isUpright(layer)).map(strengthenHillshade),
-      ...layers.filter(isUpright),
-    ],
+    layers: layers.map(strengthenHillshade),
     terrain: { source: TERRAIN_SOURCE_ID },
     sky: {
       'sky-color': sky,

@@ -1,4 +1,5 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { METERS_PER_FOOT, type UnitSystem } from '../model/units';
 import type { FeatureKind } from './tileSchema';
 
 /** Values by zoom. The zooms are integers, which JavaScript enumerates in ascending order. */
@@ -18,4 +19,14 @@ export function matchKinds(...kinds: FeatureKind[]): ExpressionSpecification {
 
 export function matchAbsent(property: string): ExpressionSpecification {
   return ['!', ['has', property]];
+}
+
+/** Heights in feet carry their unit, since signs and premium maps are metric. */
+export const FEET_SUFFIX = '\u00a0ft';
+
+/** Formats the property `ele`, which is in metres. */
+export function formatElevation(units: UnitSystem): ExpressionSpecification {
+  if (units === 'metric') return ['to-string', ['get', 'ele']];
+  const feet: ExpressionSpecification = ['round', ['/', ['get', 'ele'], METERS_PER_FOOT]];
+  return ['case', ['has', 'ele'], ['concat', ['to-string', feet], FEET_SUFFIX], ''];
 }

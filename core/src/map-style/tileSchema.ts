@@ -66,7 +66,12 @@ type LineKind =
   | 'border';
 
 export type WinterLineKind =
-  'skiRoute' | 'easyPiste' | 'intermediatePiste' | 'difficultPiste' | 'ungradedPiste' | 'nordicTrail';
+  | 'skiRoute'
+  | 'easyPiste'
+  | 'intermediatePiste'
+  | 'difficultPiste'
+  | 'ungradedPiste'
+  | 'nordicTrail';
 
 export type WayKind =
   | 'motorway'

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { containsCoordinate } from '../geometry/bounds';
-import { getTrackCoverage, getUncoveredAreas } from './coverage';
+import { findLayerRegion, getTrackCoverage, getUncoveredAreas } from './coverage';
 
 const WEST_REGION = [0, 0, 5, 10];
 const EAST_REGION = [5, 0, 10, 10];
@@ -51,5 +51,22 @@ describe('getTrackCoverage', () => {
       { bounds: EAST_REGION, maxZoom: 10 },
     ];
     expect(getTrackCoverage(track, regions)).toBe('coarse');
+  });
+});
+
+describe('findLayerRegion', () => {
+  const tileSet = { minZoom: 8, maxZoom: 16 };
+  const premiumRegion = { bounds: WEST_REGION, layerIds: ['austria'], maxZoom: 14 };
+  const plainRegion = { bounds: EAST_REGION, layerIds: [], maxZoom: 16 };
+  const coarseRegion = { bounds: [0, 0, 20, 10], layerIds: ['austria'], maxZoom: 10 };
+
+  it.each([
+    ['the region that holds the layer', 2, premiumRegion],
+    ['no region where a sharper one lacks the layer', 7, undefined],
+    ['a coarse region where no sharper one exists', 15, coarseRegion],
+    ['no region outside all of them', 25, undefined],
+  ])('finds %s', (_title, lon, expected) => {
+    const regions = [coarseRegion, plainRegion, premiumRegion];
+    expect(findLayerRegion(regions, 'austria', tileSet, { lat: 5, lon })).toBe(expected);
   });
 });

@@ -1,8 +1,10 @@
-import { TILE_SETS } from '../api/tileSets';
-import { type Bounds, containsCoordinate } from '../geometry/bounds';
+import { TILE_SETS, type TileSet } from '../api/tileSets';
+import { type Bounds, containsCoordinate, intersectsBounds } from '../geometry/bounds';
 import { densifyLine } from '../geometry/densifyLine';
+import { getTileBounds, type TileAddress } from '../geometry/tiles';
+import type { ExtraLayerId } from '../map-style/offlineStyle';
 import type { Coordinate, Track } from '../model/track';
-import type { RegionDefinition } from './regionDefinition';
+import { MIN_REGION_ZOOM, type RegionDefinition } from './regionDefinition';
 
 /** A narrower gap between two regions can go unnoticed. */
 const MAX_GAP_M = 100;
@@ -70,4 +72,37 @@ export function getTrackCoverage(track: Track, regions: readonly RegionDefinitio
   if (getCoverageAtZoom(TILE_SETS.base.maxZoom) === 'full') return 'full';
   const coverage = getCoverageAtZoom(0);
   return coverage === 'full' ? 'coarse' : coverage;
+}
+
+/**
+ * Returns the region from which a raster layer may be drawn at `point`. A region's low-zoom tiles
+ * reach far beyond it, and would be stretched over a sharper region that lacks the layer.
+ */
+export function findLayerRegion(
+  regions: readonly RegionDefinition[],
+  layerId: ExtraLayerId,
+  tileSet: TileSet,
+  point: Coordinate,
+): RegionDefinition | undefined {
+  const localRegions = regions.filter(({ bounds }) => containsCoordinate(bounds, point));
+  const sharpestZoom = Math.max(tileSet.minZoom, ...localRegions.map(({ maxZoom }) => maxZoom));
+  const requiredZoom = Math.min(sharpestZoom, tileSet.maxZoom, TILE_SETS.base.maxZoom);
+  return localRegions.find(
+    ({ layerIds, maxZoom }) => layerIds.includes(layerId) && maxZoom >= requiredZoom,
+  );
+}
+
+/** Whether a region holds a tile of the free maps, or of the raster layer `layerId`. */
+export function isTileDownloaded(
+  regions: readonly RegionDefinition[],
+  address: TileAddress,
+  layerId: string | null,
+): boolean {
+  return regions.some(
+    ({ bounds, layerIds, maxZoom }) =>
+      address.z >= MIN_REGION_ZOOM &&
+      address.z <= maxZoom &&
+      (layerId === null || layerIds.some((id) => id === layerId)) &&
+      intersectsBounds(bounds, getTileBounds(address)),
+  );
 }

@@ -52,7 +52,10 @@ export function createFord(ways: NetworkWay[], waterways: OsmWay[]): OsmNode {
     link.type === UNGRADED_PATH ? points.slice(FORD_MARGIN_POINTS, -FORD_MARGIN_POINTS) : [],
   );
   const point = findMinimum(pathPoints, ({ x, y }) =>
-    waterPoints.reduce((min, water) => Math.min(min, Math.hypot(water.x - x, water.y - y)), Infinity),
+    waterPoints.reduce(
+      (min, water) => Math.min(min, Math.hypot(water.x - x, water.y - y)),
+      Infinity,
+    ),
   );
   return { point, tags: { ford: 'yes' } };
 }

@@ -13,7 +13,10 @@ const WINTER_LINES: [via: PlaceId[], tags: Tags][] = [
   [['topStation', 'forestFork', 'oberlarch'], definePiste('easy', 'Familienabfahrt')],
   [['topStation', 'valleyStation'], definePiste('intermediate', 'Talabfahrt')],
   [['topStation', 'pulpit', 'valleyStation'], definePiste('advanced', 'Kanzelhang')],
-  [['innerfald', 'faldAlp', 'faldSaddle'], { 'piste:type': 'skitour', name: 'Skitour Falder Joch' }],
+  [
+    ['innerfald', 'faldAlp', 'faldSaddle'],
+    { 'piste:type': 'skitour', name: 'Skitour Falder Joch' },
+  ],
   [['sportsGround', 'millBridge', 'narrows'], { 'piste:type': 'nordic', name: 'Auenloipe' }],
 ];
 

@@ -1,20 +1,20 @@
-import { createMapStyle } from '@forcella/core/map-style/createMapStyle';
-import { type ReactNode, useMemo, useState } from 'react';
+import { getBoundsCenter } from '@forcella/core/geometry/bounds';
+import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useServices } from '../context/AppContext';
-import { useLanguage } from '../i18n/useLanguage';
 import { SPACING } from '../styles/theme';
-import { useTheme } from '../styles/useTheme';
 import { MapRenderer } from './3d/MapRenderer';
 import { MapAttribution } from './MapAttribution';
 import type { MapDescription, MapOverlay, MapPress, MapViewport } from './mapDescription';
-import { OfflineFootnote } from './OfflineFootnote';
+import { AvailabilityFootnote } from './notices/AvailabilityFootnote';
+import { OfflineFootnote } from './notices/OfflineFootnote';
 import { POSITION_LAYER_ID } from './overlays/positionOverlay';
 import { SlopeFootnote } from './terrain/SlopeFootnote';
-import { useSlopeOverlay } from './terrain/useSlopeOverlay';
-import { useAuthorizationCount } from './useAuthorizationCount';
-import { useBaseMap } from './useBaseMap';
-import { useOfflineMask } from './useOfflineMask';
+import { useIsSlopeEnabled, useSlopeOverlay } from './terrain/useSlopeOverlay';
+import { useAvailableBaseMap } from './useAvailableBaseMap';
+import { useMapStyle } from './useMapStyle';
+import { useMaskedOverlays, useOfflineMask } from './useOfflineMask';
+import { useTileFailureHandler } from './useTileFailureHandler';
+import { useServerRecovery } from './useTileFailures';
 
 interface TrailMapProps extends Partial<Omit<MapDescription, 'mapStyle' | 'camera' | 'overlays'>> {
   camera: MapDescription['camera'];
@@ -25,6 +25,8 @@ interface TrailMapProps extends Partial<Omit<MapDescription, 'mapStyle' | 'camer
   isSlopeAllowed?: boolean;
   /** Set by a screen that explains the offline mask itself. */
   hasOfflineNotice?: boolean;
+  /** Set by a screen that itself reports a failing server and a missing premium map. */
+  hasAvailabilityNotice?: boolean;
   /** Height of whatever covers the bottom of the map. The footnotes sit above it. */
   bottomInset?: number;
   /** Makes the position dot pressable. */
@@ -42,6 +44,7 @@ export function TrailMap({
   is3d = false,
   isSlopeAllowed = false,
   hasOfflineNotice = false,
+  hasAvailabilityNotice = false,
   bottomInset = 0,
   pressableLayerIds = [],
   onPositionPress,
@@ -49,18 +52,20 @@ export function TrailMap({
   children,
   ...description
 }: TrailMapProps) {
-  const { serverUrl } = useServices().config;
-  const { colorScheme } = useTheme();
-  const language = useLanguage();
-  const baseMap = useBaseMap();
-  const authorizationCount = useAuthorizationCount(baseMap);
-  const offlineMask = useOfflineMask();
-  const slopeOverlay = useSlopeOverlay(isSlopeAllowed);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const mapStyle = useMemo(
-    () => createMapStyle({ serverUrl, baseMap, authorizationCount, colorScheme, language }),
-    [serverUrl, baseMap, authorizationCount, colorScheme, language],
+  const view = viewport ?? description.camera;
+  const center = 'center' in view ? view.center : getBoundsCenter(view.bounds);
+  const { baseMap, missingMapName } = useAvailableBaseMap(center);
+  const mapStyle = useMapStyle(baseMap);
+  const offlineMask = useOfflineMask();
+  const isSlopeShown = useIsSlopeEnabled() && isSlopeAllowed;
+  const drawnOverlays = useMaskedOverlays(
+    [useSlopeOverlay(isSlopeShown, viewport), ...overlays].filter((overlay) => overlay !== null),
+    offlineMask,
+    viewport,
   );
+  const handleTileFailed = useTileFailureHandler(baseMap, mapStyle, drawnOverlays);
+  useServerRecovery();
 
   function handleViewportChanged(newViewport: MapViewport): void {
     setViewport(newViewport);
@@ -78,7 +83,7 @@ export function TrailMap({
         is3d={is3d}
         {...description}
         mapStyle={mapStyle}
-        overlays={[slopeOverlay, offlineMask, ...overlays].filter((overlay) => overlay !== null)}
+        overlays={drawnOverlays}
         markers={markers}
         isInteractive={isInteractive}
         pressableLayerIds={
@@ -86,12 +91,15 @@ export function TrailMap({
         }
         onPress={handlePress}
         onViewportChanged={handleViewportChanged}
+        onTilesLoaded={() => drawnOverlays.forEach(({ onLoaded }) => onLoaded?.())}
+        onTileFailed={handleTileFailed}
       />
       <View style={[styles.footnotes, { bottom: bottomInset + SPACING.xs }]}>
         {offlineMask && viewport && !hasOfflineNotice && (
           <OfflineFootnote center={viewport.center} />
         )}
-        {slopeOverlay && <SlopeFootnote viewport={viewport} />}
+        {!hasAvailabilityNotice && <AvailabilityFootnote missingMapName={missingMapName} />}
+        {isSlopeShown && <SlopeFootnote viewport={viewport} />}
         <MapAttribution baseMap={baseMap} />
       </View>
       {children}

@@ -1,4 +1,5 @@
 import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { TileAddress } from '@forcella/core/geometry/tiles';
 import type { Coordinate } from '@forcella/core/model/track';
 import type {
   CircleLayerSpecification,
@@ -33,6 +34,8 @@ export interface MapOverlay {
   layers: OverlayLayer[];
   /** Id of the base style's layer under which the overlay is drawn. */
   beforeLayerId: string;
+  /** Called whenever the map has loaded all its visible tiles, those of this overlay included. */
+  onLoaded?: () => void;
 }
 
 /** A view that is centred on a coordinate. Use an overlay for more than a few dozen points. */
@@ -77,6 +80,13 @@ export interface MapPress {
   featureCoordinate?: Coordinate;
 }
 
+export interface TileFailure {
+  sourceId: string;
+  address: TileAddress;
+  /** The HTTP status, or `null` when no response came. */
+  status: number | null;
+}
+
 export const PRESS_TOLERANCE_DP = 16;
 export const MAX_MAP_ZOOM = 19;
 
@@ -96,4 +106,8 @@ export interface MapDescription {
   onGestureStarted?: () => void;
   /** Called once the map has its size, and after every camera movement. */
   onViewportChanged?: (viewport: MapViewport) => void;
+  /** Called when the last pending tile has loaded or failed. */
+  onTilesLoaded?: () => void;
+  /** Can also receive the failures of other mounted maps. */
+  onTileFailed?: (failure: TileFailure) => void;
 }

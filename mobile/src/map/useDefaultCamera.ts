@@ -27,7 +27,7 @@ function isFallbackView({ center, zoom }: MapViewport): boolean {
 }
 
 /** Where a map with no route opens: at the Map tab's last view, or else on the server's coverage. */
-export function useDefaultCamera({ isBearingRestored = false } = {}): CameraTarget {
+export function useDefaultCamera({ isOrientationRestored = false } = {}): CameraTarget {
   const { map, serverInfo } = useStores();
   const [viewport] = useState(() => {
     const lastViewport = map.getState().viewport;
@@ -36,6 +36,9 @@ export function useDefaultCamera({ isBearingRestored = false } = {}): CameraTarg
   const coverage = useStoreSelection(serverInfo, ({ info }) => info?.bounds);
   const { center, zoom } = viewport ?? (coverage ? getCoverageCamera(coverage) : ALPS_CAMERA);
   const { lat, lon } = center;
-  const bearingDeg = isBearingRestored ? viewport?.bearingDeg : undefined;
-  return useMemo(() => ({ center: { lat, lon }, zoom, bearingDeg }), [lat, lon, zoom, bearingDeg]);
+  const { bearingDeg, pitchDeg } = (isOrientationRestored ? viewport : null) ?? {};
+  return useMemo(
+    () => ({ center: { lat, lon }, zoom, bearingDeg, pitchDeg }),
+    [lat, lon, zoom, bearingDeg, pitchDeg],
+  );
 }

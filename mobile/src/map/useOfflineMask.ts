@@ -8,7 +8,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useOfflineRegions } from '../hooks/useOfflineRegions';
 import { useStoreSelection } from '../hooks/useStoreState';
 import { useTheme } from '../styles/useTheme';
-import type { MapOverlay } from './mapDescription';
+import type { MapOverlay, MapViewport } from './mapDescription';
 import { createFeatureSource } from './overlays/features';
 
 const WORLD_BOUNDS: Bounds = [-180, -85, 180, 85];
@@ -48,4 +48,20 @@ export function useOfflineMask(): MapOverlay | null {
       beforeLayerId: OVERLAY_SLOTS.mask,
     };
   }, [isOnline, isGuiding, regions, color]);
+}
+
+/** Adds `mask`. Lines lie below the labels that it covers, so they move up while it is in view. */
+export function useMaskedOverlays(
+  overlays: MapOverlay[],
+  mask: MapOverlay | null,
+  viewport: MapViewport | null,
+): MapOverlay[] {
+  const regionBounds = useOfflineRegions().map(({ bounds }) => bounds);
+  if (!mask) return overlays;
+  const isInView = !viewport || getUncoveredAreas(viewport.bounds, regionBounds).length > 0;
+  const raiseLines = (overlay: MapOverlay) =>
+    isInView && overlay.beforeLayerId === OVERLAY_SLOTS.lines
+      ? { ...overlay, beforeLayerId: OVERLAY_SLOTS.linesOverMask }
+      : overlay;
+  return [mask, ...overlays.map(raiseLines)];
 }

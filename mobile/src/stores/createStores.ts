@@ -7,6 +7,7 @@ import { createPremiumTokenStore } from './entitlement/premiumTokenStore';
 import { createImportStore } from './import/importStore';
 import { createLocationStore } from './location/locationStore';
 import { createMapStore } from './map/mapStore';
+import { createMapTileStore } from './map/mapTileStore';
 import { createVisibleRouteStore } from './map/visibleRouteStore';
 import { createObservable } from './observable';
 import { createOuting } from './outing/createOuting';
@@ -45,7 +46,8 @@ export function createStores(services: Services) {
   );
   const serverInfo = createServerInfoStore(services, storage, http);
   const premiumToken = createPremiumTokenStore({ services, http, entitlement, serverInfo });
-  const map = createMapStore(storage, errorLog);
+  const map = createMapStore(services, storage);
+  const mapTiles = createMapTileStore(services, http, serverInfo);
   const location = createLocationStore(services, settings);
 
   const routes = createRouteStore({ storage, clock, createId, errorLog, photos });
@@ -156,6 +158,7 @@ export function createStores(services: Services) {
     premiumToken,
     serverInfo,
     map,
+    mapTiles,
     location,
     routes,
     elevationRepair,

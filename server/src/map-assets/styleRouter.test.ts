@@ -15,7 +15,13 @@ describe('GET /styles', () => {
     const response = await request(app).get('/styles/mtb.json?colorScheme=dark&language=it');
     const serverUrl = new URL(response.request.url).origin;
     expect(response.body).toEqual(
-      createMapStyle({ serverUrl, baseMap: 'mtb', colorScheme: 'dark', language: 'it' }),
+      createMapStyle({
+        serverUrl,
+        baseMap: 'mtb',
+        colorScheme: 'dark',
+        language: 'it',
+        units: 'metric',
+      }),
     );
   });
 
@@ -27,6 +33,7 @@ describe('GET /styles', () => {
       baseMap: PREMIUM_MAP,
       colorScheme: 'dark',
       language: 'de',
+      units: 'metric',
     });
     expect((await request(app).get(path)).body.sources).toEqual({
       ...sources,

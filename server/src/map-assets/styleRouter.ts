@@ -5,6 +5,7 @@ import { EXTRA_LAYER_IDS } from '@forcella/core/map-style/offlineStyle';
 import { createPremiumSource, createRasterSource } from '@forcella/core/map-style/sources';
 import { COLOR_SCHEMES, FREE_MAP_IDS } from '@forcella/core/map-style/styleVariants';
 import { LANGUAGES } from '@forcella/core/model/language';
+import { UNIT_SYSTEMS } from '@forcella/core/model/units';
 import { Router } from 'express';
 import { z } from 'zod';
 import { CACHE_CONTROL } from '../http/cacheControl';
@@ -18,6 +19,7 @@ const querySchema = z.object({
   serverUrl: z.url({ protocol: /^https?$/ }).optional(),
   colorScheme: z.enum(COLOR_SCHEMES).default('light'),
   language: z.enum(LANGUAGES).default('en'),
+  units: z.enum(UNIT_SYSTEMS).default('metric'),
   layers: z
     .string()
     .default('')

@@ -1,5 +1,8 @@
 import type { TileAddress } from '@forcella/core/geometry/tiles';
-import { type ContourSourceLayer, FINEST_CONTOUR_INTERVALS } from '@forcella/core/map-style/tileSchema';
+import {
+  type ContourSourceLayer,
+  FINEST_CONTOUR_INTERVALS,
+} from '@forcella/core/map-style/tileSchema';
 import { METERS_PER_FOOT } from '@forcella/core/model/units';
 import { expandWindow, getCornerWindow, type Grid } from '@forcella/core/terrain/grid';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';

@@ -102,18 +102,25 @@ describe('heights', () => {
 
 describe('contours', () => {
   async function renderFeatures(file, layerName) {
-    const layer = new VectorTile(new Pbf(await renderTile(file, { name: 'contours' }, 14))).layers[layerName];
+    const layer = new VectorTile(new Pbf(await renderTile(file, { name: 'contours' }, 14))).layers[
+      layerName
+    ];
     const { x, y, z } = getTileAddress(ORIGIN, 14);
-    return Array.from({ length: layer?.length ?? 0 }, (_, index) => layer.feature(index).toGeoJSON(x, y, z));
+    return Array.from({ length: layer?.length ?? 0 }, (_, index) =>
+      layer.feature(index).toGeoJSON(x, y, z),
+    );
   }
 
   async function renderContour(elevation, layerName = 'contours') {
-    return (await renderFeatures(RAMP, layerName)).find(({ properties }) => properties.ele === elevation);
+    return (await renderFeatures(RAMP, layerName)).find(
+      ({ properties }) => properties.ele === elevation,
+    );
   }
 
   /** A face that rises to the east, from 100 m west of the origin to 100 m east of it. */
   const createFace = (slopeDeg) => ({
-    relief: (eastM) => 1500 + Math.tan((slopeDeg * Math.PI) / 180) * Math.min(100, Math.max(-100, eastM)),
+    relief: (eastM) =>
+      1500 + Math.tan((slopeDeg * Math.PI) / 180) * Math.min(100, Math.max(-100, eastM)),
   });
 
   it('draws a line where the terrain has its elevation', async () => {
@@ -147,7 +154,9 @@ describe('contours', () => {
     const [{ geometry }] = await renderFeatures(createFace(55), 'hachures');
 
     expect(geometry.coordinates.length).toBeGreaterThan(100);
-    expect(geometry.coordinates.filter(([start, end]) => Math.abs(start[1] - end[1]) > 1e-5)).toEqual([]);
+    expect(
+      geometry.coordinates.filter(([start, end]) => Math.abs(start[1] - end[1]) > 1e-5),
+    ).toEqual([]);
   });
 
   it.each(['steep_areas', 'hachures'])('has no %s on a face of 38°', async (layerName) => {

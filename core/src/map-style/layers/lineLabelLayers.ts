@@ -6,9 +6,8 @@ import { interpolateByZoom, matchKinds } from '../expressions';
 import { FONT_STACKS } from '../mapAssets';
 import type { ColorName, Palette } from '../palette';
 import { SOURCE_IDS } from '../sources';
-import type { ColorScheme, FreeMapId } from '../styleVariants';
-import { GRADE_SCALES, matchGradedWays, WAY_PROPERTIES } from '../symbols/pathSymbols';
-import { getImageName } from '../symbols/svgImage';
+import type { FreeMapId } from '../styleVariants';
+import { GRADE_SCALES, matchGradedWays } from '../symbols/pathSymbols';
 import type { SourceLayer } from '../tileSchema';
 import { createTextPaint } from './textPaint';
 
@@ -29,6 +28,13 @@ export const UPRIGHT_ON_LINE = {
   'text-max-angle': 360,
 } as const;
 
+const IS_MOUNTAIN_PATH: ExpressionSpecification = [
+  'any',
+  matchKinds('viaFerrata'),
+  ['all', matchKinds('path'), ['>=', ['coalesce', ['get', 'sac_grade'], 0], 2]],
+];
+
+/** A later label wins where two collide. */
 const NAME_LABELS: LineLabel[] = [
   {
     id: 'road-names',
@@ -36,14 +42,6 @@ const NAME_LABELS: LineLabel[] = [
     filter: matchKinds('mainRoad', 'secondaryRoad', 'street'),
     minZoom: 14.5,
     color: 'secondaryText',
-  },
-  {
-    id: 'path-names',
-    sourceLayer: 'ways',
-    filter: matchKinds('track', 'path', 'cycleway', 'footway', 'viaFerrata'),
-    minZoom: 14,
-    color: 'secondaryText',
-    layout: { 'text-offset': ABOVE_LINE },
   },
   {
     id: 'stream-names',
@@ -82,19 +80,30 @@ const NAME_LABELS: LineLabel[] = [
     color: 'service',
     layout: { 'text-offset': ABOVE_LINE },
   },
-];
-
-// Most footways and many side streets have a ban, which would clutter a town at lower zooms.
-const BAN_MARKS = [
-  { id: 'path-bans', filter: matchKinds('path', 'track', 'viaFerrata'), minZoom: 13 },
   {
-    id: 'road-bans',
-    filter: matchKinds('footway', 'cycleway', 'serviceRoad', 'street', 'secondaryRoad', 'mainRoad'),
-    minZoom: 16,
+    id: 'path-names',
+    sourceLayer: 'ways',
+    filter: ['all', matchKinds('track', 'path', 'cycleway', 'footway'), ['!', IS_MOUNTAIN_PATH]],
+    minZoom: 14,
+    color: 'secondaryText',
+    layout: { 'text-offset': [0, -1], 'text-max-angle': 40, 'symbol-spacing': 280 },
+  },
+  {
+    id: 'mountain-path-names',
+    sourceLayer: 'ways',
+    filter: IS_MOUNTAIN_PATH,
+    minZoom: 14,
+    color: 'text',
+    layout: {
+      ...UPRIGHT_ON_LINE,
+      'text-offset': ABOVE_LINE,
+      'symbol-spacing': 280,
+      'text-padding': 6,
+    },
   },
 ];
 
-function createLineLabelLayer(label: LineLabel, palette: Palette): SymbolLayerSpecification {
+export function createLineLabelLayer(label: LineLabel, palette: Palette): SymbolLayerSpecification {
   return {
     id: label.id,
     type: 'symbol',
@@ -115,10 +124,14 @@ function createLineLabelLayer(label: LineLabel, palette: Palette): SymbolLayerSp
   };
 }
 
-export function createLineLabelLayers(
+export function createLineNameLayers(palette: Palette): SymbolLayerSpecification[] {
+  return NAME_LABELS.map((label) => createLineLabelLayer(label, palette));
+}
+
+export function createGradeLabelLayer(
   mapId: FreeMapId,
   palette: Palette,
-): SymbolLayerSpecification[] {
+): SymbolLayerSpecification {
   const { prefix, property } = GRADE_SCALES[mapId];
   const gradeLabel: LineLabel = {
     id: 'grade-labels',
@@ -134,25 +147,5 @@ export function createLineLabelLayers(
       'text-padding': 12,
     },
   };
-  return [...NAME_LABELS, gradeLabel].map((label) => createLineLabelLayer(label, palette));
-}
-
-export function createBanLayers(
-  mapId: FreeMapId,
-  colorScheme: ColorScheme,
-): SymbolLayerSpecification[] {
-  return BAN_MARKS.map(({ id, filter, minZoom }) => ({
-    id,
-    type: 'symbol',
-    source: SOURCE_IDS.base,
-    'source-layer': 'ways',
-    minzoom: minZoom,
-    filter: ['all', ['has', WAY_PROPERTIES[mapId].ban], filter],
-    layout: {
-      'symbol-placement': 'line',
-      'symbol-spacing': 44,
-      'icon-image': getImageName('ban', colorScheme),
-      'icon-size': interpolateByZoom({ 13: 0.75, 15: 1 }),
-    },
-  }));
+  return createLineLabelLayer(gradeLabel, palette);
 }

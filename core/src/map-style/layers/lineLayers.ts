@@ -39,7 +39,7 @@ function createStrokeLayer(
     source: SOURCE_IDS.base,
     'source-layer': sourceLayer,
     minzoom: minZoom,
-    filter: symbol.filter,
+    filter: stroke.filter ? ['all', symbol.filter, stroke.filter] : symbol.filter,
     // Round caps would close the gaps between dashes, and darken where translucent lines meet.
     layout: { 'line-join': 'round', 'line-cap': dashes || opacity < 1 ? 'butt' : 'round' },
     paint: {

@@ -3,11 +3,12 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { Language } from '../../model/language';
-import { interpolateByZoom, matchKinds, type ZoomStops } from '../expressions';
+import { formatElevation, interpolateByZoom, matchKinds, type ZoomStops } from '../expressions';
 import { FONT_STACKS } from '../mapAssets';
 import { PALETTES, type ColorName } from '../palette';
 import { SOURCE_IDS } from '../sources';
-import type { ColorScheme } from '../styleVariants';
+import type { ColorScheme, FreeMapId, LabelOptions } from '../styleVariants';
+import { WAY_PROPERTIES } from '../symbols/pathSymbols';
 import { getImageName } from '../symbols/svgImage';
 import type { IconKind, LabelKind } from '../tileSchema';
 import { createTextPaint } from './textPaint';
@@ -19,7 +20,6 @@ interface PointClass<Kind> {
   color: ColorName;
   font: keyof typeof FONT_STACKS;
   textSize: ZoomStops;
-  minZoom?: number;
   maxZoom?: number;
 }
 
@@ -33,7 +33,7 @@ const ELEVATION_FONT_SCALE = 0.88;
 
 // In each list, a later class wins where two labels collide.
 const MINOR_ICONS: IconClass[] = [
-  { ...SMALL_TEXT, kinds: ['busStop'], color: 'service', minZoom: 15, nameMinZoom: 16 },
+  { ...SMALL_TEXT, kinds: ['guidepost'], color: 'landmark', nameMinZoom: 16, hasElevation: true },
   { ...SMALL_TEXT, kinds: ['church', 'restaurant'], color: 'landmark', nameMinZoom: 15 },
   { ...SMALL_TEXT, kinds: ['parking'], color: 'service', nameMinZoom: 17 },
   {
@@ -48,6 +48,9 @@ const MINOR_ICONS: IconClass[] = [
     color: 'landmark',
     nameMinZoom: 14,
   },
+  { ...SMALL_TEXT, kinds: ['busStop'], color: 'service', nameMinZoom: 15 },
+  { ...SMALL_TEXT, kinds: ['rescuePoint'], color: 'rescue', nameMinZoom: 15 },
+  { ...SMALL_TEXT, kinds: ['liftStation'], color: 'service', nameMinZoom: 15, hasElevation: true },
   { ...SMALL_TEXT, kinds: ['station'], color: 'service', nameMinZoom: 14 },
   { ...SMALL_TEXT, kinds: ['shelter'], color: 'hut', nameMinZoom: 14 },
 ];
@@ -118,7 +121,10 @@ function getLocalName(language: Language): ExpressionSpecification {
   return ['coalesce', ['get', `name_${language}`], ['get', 'name'], ''];
 }
 
-function formatIconLabel(iconClass: IconClass, language: Language): ExpressionSpecification {
+function formatIconLabel(
+  iconClass: IconClass,
+  { language, units }: LabelOptions,
+): ExpressionSpecification {
   if (!iconClass.hasElevation) return ['format', getLocalName(language), {}];
   return [
     'format',
@@ -126,7 +132,7 @@ function formatIconLabel(iconClass: IconClass, language: Language): ExpressionSp
     {},
     ['case', ['all', ['has', 'name'], ['has', 'ele']], '\n', ''],
     {},
-    ['to-string', ['get', 'ele']],
+    formatElevation(units),
     { 'font-scale': ELEVATION_FONT_SCALE },
   ];
 }
@@ -136,13 +142,12 @@ function createPointLayer(
   colorScheme: ColorScheme,
   layout: SymbolLayout,
 ): SymbolLayerSpecification {
-  const { kinds, color, font, textSize, minZoom = 0, maxZoom } = pointClass;
+  const { kinds, color, font, textSize, maxZoom } = pointClass;
   return {
     id: getLayerId(pointClass),
     type: 'symbol',
     source: SOURCE_IDS.base,
     'source-layer': 'points',
-    minzoom: minZoom,
     ...(maxZoom && { maxzoom: maxZoom }),
     filter: ['all', matchKinds(...kinds), ['>=', ['zoom'], ['get', 'min_zoom']]],
     layout: {
@@ -157,39 +162,52 @@ function createPointLayer(
   };
 }
 
+export function createLabelLayer(
+  labelClass: PointClass<LabelKind>,
+  { colorScheme, language }: LabelOptions,
+): SymbolLayerSpecification {
+  return createPointLayer(labelClass, colorScheme, {
+    'text-field': getLocalName(language),
+    'text-padding': 4,
+    // Routes often start at a place's center, and their marker is drawn over its name.
+    'text-anchor': 'bottom',
+    'text-offset': [0, -0.9],
+  });
+}
+
+function createIconLayer(iconClass: IconClass, options: LabelOptions): SymbolLayerSpecification {
+  return createPointLayer(iconClass, options.colorScheme, {
+    'icon-image': ['concat', ['get', 'kind'], getImageName('', options.colorScheme)],
+    'text-field': [
+      'step',
+      ['zoom'],
+      ['format', '', {}],
+      iconClass.nameMinZoom,
+      formatIconLabel(iconClass, options),
+    ],
+    'icon-size': interpolateByZoom({ 10: 0.7, 13: 0.9, 15: 1 }),
+    'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+    'text-radial-offset': 0.85,
+    'text-justify': 'auto',
+    'text-optional': true,
+  });
+}
+
 export function createPointLayers(
-  colorScheme: ColorScheme,
-  language: Language,
+  mapId: FreeMapId,
+  options: LabelOptions,
 ): SymbolLayerSpecification[] {
-  const createLabelLayer = (labelClass: PointClass<LabelKind>) =>
-    createPointLayer(labelClass, colorScheme, {
-      'text-field': getLocalName(language),
-      'text-padding': 4,
-      // Routes often start or pass at a place's center, and are drawn over its name.
-      'text-anchor': 'bottom',
-      'text-offset': [0, -0.9],
-    });
-  const createIconLayer = (iconClass: IconClass) =>
-    createPointLayer(iconClass, colorScheme, {
-      'icon-image': ['concat', ['get', 'kind'], getImageName('', colorScheme)],
-      'text-field': [
-        'step',
-        ['zoom'],
-        ['format', '', {}],
-        iconClass.nameMinZoom,
-        formatIconLabel(iconClass, language),
-      ],
-      'icon-size': interpolateByZoom({ 10: 0.7, 13: 0.9, 15: 1 }),
-      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-      'text-radial-offset': 0.85,
-      'text-justify': 'auto',
-      'text-optional': true,
-    });
+  const obstacles: IconClass = {
+    ...SMALL_TEXT,
+    kinds: ['ladder', 'ford', WAY_PROPERTIES[mapId].barrier],
+    color: 'text',
+    nameMinZoom: 16,
+  };
   return [
-    ...MINOR_ICONS.map(createIconLayer),
-    ...MINOR_LABELS.map(createLabelLayer),
-    ...MOUNTAIN_ICONS.map(createIconLayer),
-    ...SETTLEMENT_LABELS.map(createLabelLayer),
+    ...[...MINOR_ICONS, obstacles].map((iconClass) => createIconLayer(iconClass, options)),
+    ...MINOR_LABELS.map((labelClass) => createLabelLayer(labelClass, options)),
+    ...MOUNTAIN_ICONS.map((iconClass) => createIconLayer(iconClass, options)),
+    ...SETTLEMENT_LABELS.map((labelClass) => createLabelLayer(labelClass, options)),
   ];
 }
 

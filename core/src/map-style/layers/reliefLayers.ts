@@ -1,17 +1,43 @@
 import type {
   ExpressionSpecification,
   HillshadeLayerSpecification,
+  LayerSpecification,
   LineLayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { interpolateByZoom } from '../expressions';
+import type { UnitSystem } from '../../model/units';
+import { FEET_SUFFIX, formatElevation, interpolateByZoom, matchAbsent } from '../expressions';
 import { FONT_STACKS } from '../mapAssets';
 import type { Palette } from '../palette';
 import { SOURCE_IDS } from '../sources';
 import { CONTOUR_STROKES } from '../symbols/featureLineSymbols';
+import type { ContourSourceLayer } from '../tileSchema';
 import { createTextPaint } from './textPaint';
 
 const IS_INDEX_CONTOUR: ExpressionSpecification = ['>', ['get', 'level'], 0];
+
+interface ContourSet {
+  sourceLayer: ContourSourceLayer;
+  filter: ExpressionSpecification;
+  label: ExpressionSpecification;
+}
+
+const CONTOUR_SETS: Record<UnitSystem, ContourSet[]> = {
+  metric: [{ sourceLayer: 'contours', filter: ['has', 'ele'], label: formatElevation('metric') }],
+  imperial: [
+    {
+      sourceLayer: 'contours_ft',
+      filter: ['has', 'ele'],
+      label: ['concat', ['to-string', ['get', 'ele']], FEET_SUFFIX],
+    },
+    // A downloaded tile of format 1 has only metric lines.
+    {
+      sourceLayer: 'contours',
+      filter: matchAbsent('has_feet'),
+      label: formatElevation('imperial'),
+    },
+  ],
+};
 
 export function createHillshadeLayer(palette: Palette): HillshadeLayerSpecification {
   return {
@@ -35,12 +61,36 @@ export function createHillshadeLayer(palette: Palette): HillshadeLayerSpecificat
   };
 }
 
-export function createContourLayer(palette: Palette): LineLayerSpecification {
-  return {
-    id: 'contours',
+export function createSteepGroundLayers(palette: Palette): LayerSpecification[] {
+  return [
+    {
+      id: 'steep-areas',
+      type: 'fill',
+      source: SOURCE_IDS.contours,
+      'source-layer': 'steep_areas',
+      paint: { 'fill-color': palette.steepGround, 'fill-antialias': false },
+    },
+    {
+      id: 'hachures',
+      type: 'line',
+      source: SOURCE_IDS.contours,
+      'source-layer': 'hachures',
+      paint: {
+        'line-color': palette.cliff,
+        'line-width': interpolateByZoom({ 13: 0.6, 15: 0.9, 18: 2 }),
+        'line-opacity': interpolateByZoom({ 13: 0.45, 15: 0.6 }),
+      },
+    },
+  ];
+}
+
+export function createContourLayers(palette: Palette, units: UnitSystem): LineLayerSpecification[] {
+  return CONTOUR_SETS[units].map(({ sourceLayer, filter }) => ({
+    id: sourceLayer,
     type: 'line',
     source: SOURCE_IDS.contours,
-    'source-layer': 'contours',
+    'source-layer': sourceLayer,
+    filter,
     layout: { 'line-join': 'round' },
     paint: {
       'line-color': palette.contour,
@@ -52,26 +102,29 @@ export function createContourLayer(palette: Palette): LineLayerSpecification {
       ],
       'line-opacity': interpolateByZoom({ 10: 0.2, 12: 0.34, 13: 0.38, 15: 0.62 }),
     },
-  };
+  }));
 }
 
-export function createContourLabelLayer(palette: Palette): SymbolLayerSpecification {
-  return {
-    id: 'contour-labels',
+export function createContourLabelLayers(
+  palette: Palette,
+  units: UnitSystem,
+): SymbolLayerSpecification[] {
+  return CONTOUR_SETS[units].map(({ sourceLayer, filter, label }) => ({
+    id: `${sourceLayer}-labels`,
     type: 'symbol',
     source: SOURCE_IDS.contours,
-    'source-layer': 'contours',
+    'source-layer': sourceLayer,
     minzoom: 11,
-    filter: IS_INDEX_CONTOUR,
+    filter: ['all', filter, IS_INDEX_CONTOUR],
     layout: {
       'symbol-placement': 'line',
       'symbol-spacing': 320,
-      'text-field': ['to-string', ['get', 'ele']],
+      'text-field': label,
       'text-font': FONT_STACKS.italic,
       'text-size': interpolateByZoom({ 12: 9.5, 16: 11 }),
       'text-max-angle': 30,
       'text-padding': 12,
     },
     paint: { ...createTextPaint(palette, 'contourText'), 'text-halo-width': 1 },
-  };
+  }));
 }

@@ -20,9 +20,9 @@ export const CLIFF_SYMBOLS = defineLineSymbols([
     id: 'cliff',
     filter: matchKinds('cliff'),
     strokes: [
-      { color: 'cliff', widthPx: 1 },
+      { color: 'cliff', widthPx: 1.4 },
       // OpenStreetMap has the foot of a cliff on the right of its line.
-      { color: 'cliff', widthPx: 4, offsetPx: 2, dashes: [0.25, 0.75] },
+      { color: 'cliff', widthPx: 5, offsetPx: 2.5, dashes: [0.28, 0.52] },
     ],
   },
 ]);

@@ -11,6 +11,8 @@ export interface Stroke {
   offsetPx?: number;
   opacity?: number;
   minZoom?: number;
+  /** Limits the stroke to some of its symbol's lines. */
+  filter?: ExpressionSpecification;
 }
 
 /** How one class of lines looks, on the map and in the legend. */

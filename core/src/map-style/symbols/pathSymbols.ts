@@ -3,19 +3,33 @@ import { matchAbsent, matchKinds } from '../expressions';
 import type { FreeMapId } from '../styleVariants';
 import { defineLineSymbols, type Stroke } from './lineSymbol';
 
-/** The properties of `ways` that each map reads. */
+/** The properties of `ways`, and the kinds of restrictions, that each map reads. */
 export const WAY_PROPERTIES = {
-  hiking: { ban: 'is_walking_banned', routeRank: 'hiking_rank', routeRef: 'hiking_ref' },
-  mtb: { ban: 'is_cycling_banned', routeRank: 'cycling_rank', routeRef: 'cycling_ref' },
-} satisfies Record<FreeMapId, unknown>;
+  hiking: {
+    ban: 'is_walking_banned',
+    routeRank: 'hiking_rank',
+    routeRef: 'hiking_ref',
+    closure: 'walkingClosure',
+    barrier: 'walkingBarrier',
+  },
+  mtb: {
+    ban: 'is_cycling_banned',
+    routeRank: 'cycling_rank',
+    routeRef: 'cycling_ref',
+    closure: 'cyclingClosure',
+    barrier: 'cyclingBarrier',
+  },
+} as const satisfies Record<FreeMapId, unknown>;
 
 export const GRADE_SCALES = {
   hiking: { property: 'sac_grade', prefix: 'T' },
   mtb: { property: 'mtb_grade', prefix: 'S' },
 } satisfies Record<FreeMapId, unknown>;
 
+/** A wider way has edges of its own, which a casing would cover. */
 function addCasing(...strokes: Stroke[]): Stroke[] {
-  return [{ color: 'pathCasing', widthPx: 3.8, minZoom: 12 }, ...strokes];
+  const filter = matchKinds('path', 'footway', 'viaFerrata');
+  return [{ color: 'pathCasing', widthPx: 4.2, minZoom: 12, filter }, ...strokes];
 }
 
 // Each grade has its own dashes, so that color is never the only signal.
@@ -83,13 +97,24 @@ export const UNGRADED_PATH_STROKE: Stroke = {
   dashes: [3.5, 2],
 };
 
+function listTrackStrokes(fillWidthPx: number): Stroke[] {
+  return [
+    { color: 'track', widthPx: fillWidthPx + 1.8 },
+    { color: 'trackFill', widthPx: fillWidthPx },
+  ];
+}
+
 export function createUngradedSymbols(mapId: FreeMapId) {
   const isUngraded: ExpressionSpecification = ['!', matchGradedWays(mapId)];
   return defineLineSymbols([
     {
       id: 'ungradedPath',
       filter: ['all', matchKinds('path'), isUngraded],
-      strokes: [UNGRADED_PATH_STROKE],
+      // The casing sets it apart from the hachures of a rock face.
+      strokes: [
+        { color: 'pathCasing', widthPx: 3, opacity: 0.7, minZoom: 13 },
+        UNGRADED_PATH_STROKE,
+      ],
     },
     {
       id: 'footway',
@@ -99,7 +124,7 @@ export function createUngradedSymbols(mapId: FreeMapId) {
     {
       id: 'track',
       filter: ['all', matchKinds('track'), isUngraded],
-      strokes: [{ color: 'track', widthPx: 1.4 }],
+      strokes: listTrackStrokes(1.6),
     },
     {
       id: 'cycleway',
@@ -112,4 +137,29 @@ export function createUngradedSymbols(mapId: FreeMapId) {
   ]);
 }
 
-export const MARKED_ROUTE_STROKE: Stroke = { color: 'markedRoute', widthPx: 7.5, opacity: 0.6 };
+/** The edges of a graded track or cycleway, which are wide enough for the grade between them. */
+export function createGradedWaySymbols(mapId: FreeMapId) {
+  return defineLineSymbols([
+    {
+      id: 'gradedTrack',
+      filter: ['all', matchKinds('track'), matchGradedWays(mapId)],
+      strokes: listTrackStrokes(4),
+    },
+    {
+      id: 'gradedCycleway',
+      filter: ['all', matchKinds('cycleway'), matchGradedWays(mapId)],
+      strokes: [
+        { color: 'cycleway', widthPx: 5.8 },
+        { color: 'halo', widthPx: 4 },
+      ],
+    },
+  ]);
+}
+
+export const MARKED_ROUTE_STROKE: Stroke = { color: 'markedRoute', widthPx: 9, opacity: 0.55 };
+export const CLOSURE_STROKE: Stroke = {
+  color: 'ban',
+  widthPx: 10,
+  dashes: [0.3, 0.4],
+  opacity: 0.5,
+};

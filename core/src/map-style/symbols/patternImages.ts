@@ -35,8 +35,8 @@ const PATTERNS: Partial<Record<AreaKind, Pattern>> = {
       'M21 15l3-4 2 5M30 14l-1 5M2 25l2-4M8 20l2 5M13 23l3-4 2 4M23 20l-2 5M26 26l2-4 2 4' +
       'M4 30l2-3 2 3M14 27l-1 3M18 27l2 3M25 29l-1 2',
     color: 'rockPattern',
-    strokeWidthPx: 0.7,
-    opacity: 0.45,
+    strokeWidthPx: 0.8,
+    opacity: 0.6,
   },
   orchard: {
     path: drawDots('4,4 20,4 12,12 28,12 4,20 20,20 12,28 28,28'),

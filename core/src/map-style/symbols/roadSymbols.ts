@@ -22,7 +22,7 @@ function createRoadSymbol<Kind extends WayKind>(
 
 /** In drawing order. */
 export const ROAD_SYMBOLS = [
-  createRoadSymbol('serviceRoad', 'street', 1.8),
+  createRoadSymbol('serviceRoad', 'street', 2.4),
   createRoadSymbol('street', 'street', 3.6),
   createRoadSymbol('secondaryRoad', 'secondaryRoad', 5.4),
   createRoadSymbol('mainRoad', 'mainRoad', 6.6),

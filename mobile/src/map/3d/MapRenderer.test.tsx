@@ -11,10 +11,10 @@ const VIEWPORT = {
   center: { lat: 47, lon: 9.5 },
   zoom: 14,
   bearingDeg: 30,
-  pitchDeg: 70,
+  pitchDeg: 45,
   bounds: [9, 46, 10, 48],
 };
-const PITCHED_CAMERA = { center: VIEWPORT.center, zoom: 14, bearingDeg: 30, pitchDeg: 60 };
+const PITCHED_CAMERA = { center: VIEWPORT.center, zoom: 14, bearingDeg: 30, pitchDeg: 45 };
 
 async function renderTerrain() {
   const { services, stores } = await launchStores();

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { useNativeViews } from '../../context/AppContext';
+import { useNativeViews, useStores } from '../../context/AppContext';
+import { useStoreSelection } from '../../hooks/useStoreState';
 import type { CameraTarget, MapDescription, MapViewport } from '../mapDescription';
 import { TerrainMapView } from './TerrainMapView';
 import { type MapMode, useMapMode } from './useMapMode';
@@ -13,14 +14,16 @@ interface ModeViewProps extends MapDescription {
   onTerrainFailed: () => void;
 }
 
+/** A 3D view keeps the user's tilt. A camera with none comes from the flat map. */
+function applyModePitch({ pitchDeg = 0, ...camera }: CameraTarget, mode: MapMode): CameraTarget {
+  if (mode === 'flat') return camera;
+  return { ...camera, pitchDeg: pitchDeg > 0 ? pitchDeg : INITIAL_3D_PITCH_DEG };
+}
+
 function ModeView({ mode, getCurrentCamera, onTerrainFailed, ...description }: ModeViewProps) {
   const { MapView } = useNativeViews();
   const [cameraAtMount] = useState(description.camera);
-  const [initialCamera] = useState(() =>
-    mode === 'flat'
-      ? getCurrentCamera()
-      : { ...getCurrentCamera(), pitchDeg: INITIAL_3D_PITCH_DEG },
-  );
+  const [initialCamera] = useState(() => applyModePitch(getCurrentCamera(), mode));
   const camera = description.camera === cameraAtMount ? initialCamera : description.camera;
 
   if (mode === 'terrain')
@@ -28,20 +31,26 @@ function ModeView({ mode, getCurrentCamera, onTerrainFailed, ...description }: M
   return <MapView {...description} camera={camera} />;
 }
 
-/** Shows a map description flat or in 3D. The camera stays in place when the renderer changes. */
+/**
+ * Shows a map description flat or in 3D. The camera stays in place when the renderer changes. A
+ * reload mounts a new renderer, since MapLibre Native has no call that requests failed tiles again.
+ */
 export function MapRenderer({ is3d, ...description }: MapDescription & { is3d: boolean }) {
   const { mode, restartCount, handleTerrainFailed } = useMapMode(is3d);
+  const reloadCount = useStoreSelection(useStores().mapTiles, (state) => state.reloadCount);
   const currentCameraRef = useRef<CameraTarget>(null);
 
   function handleViewportChanged(viewport: MapViewport): void {
-    const { center, zoom, bearingDeg } = viewport;
-    currentCameraRef.current = { center, zoom, bearingDeg };
+    const { center, zoom, bearingDeg, pitchDeg } = viewport;
+    // Padding shifts a centre, but only sizes the view of bounds.
+    const padding = 'center' in description.camera ? description.camera.padding : undefined;
+    currentCameraRef.current = { center, zoom, bearingDeg, pitchDeg, padding };
     description.onViewportChanged?.(viewport);
   }
 
   return (
     <ModeView
-      key={`${mode}-${restartCount}`}
+      key={`${mode}-${restartCount}-${reloadCount}`}
       {...description}
       mode={mode}
       getCurrentCamera={() => currentCameraRef.current ?? description.camera}

@@ -75,6 +75,10 @@ export function TerrainMapView({ onFailed, ...description }: TerrainMapViewProps
         return description.onGestureStarted?.();
       case 'viewportChanged':
         return description.onViewportChanged?.(event.viewport);
+      case 'tilesLoaded':
+        return description.onTilesLoaded?.();
+      case 'tileFailed':
+        return description.onTileFailed?.(event.failure);
     }
   }
 

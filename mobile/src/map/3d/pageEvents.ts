@@ -3,7 +3,15 @@ import { z } from 'zod';
 import { viewportSchema } from '../viewportSchema';
 
 const pageEventSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.enum(['started', 'rendered', 'failed', 'gestureStarted']) }),
+  z.object({ type: z.enum(['started', 'rendered', 'failed', 'gestureStarted', 'tilesLoaded']) }),
+  z.object({
+    type: z.literal('tileFailed'),
+    failure: z.object({
+      sourceId: z.string(),
+      address: z.object({ z: z.int(), x: z.int(), y: z.int() }),
+      status: z.int().nullable(),
+    }),
+  }),
   z.object({ type: z.literal('viewportChanged'), viewport: viewportSchema }),
   z.object({ type: z.literal('longPressed'), coordinate: coordinateSchema }),
   z.object({

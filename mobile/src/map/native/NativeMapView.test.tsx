@@ -1,6 +1,6 @@
 import { flushPromises } from '@forcella/test/builders/stores';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Text, TurboModuleRegistry } from 'react-native';
 import { MAP_VIEW_STATE, phone, resetPhone } from '../../../jest/nativeModules';
 import { createLineOverlay } from '../overlays/lineOverlay';
 import { createShadowOverlay } from '../terrain/shadowOverlay';
@@ -181,5 +181,29 @@ describe('markers', () => {
     expect(getView('MLRNPointAnnotation') === initialView).toBe(true);
     updateMap({ markers: [{ ...MARKER, content: <Text>2</Text> }] });
     expect(getView('MLRNPointAnnotation') === initialView).toBe(false);
+  });
+});
+
+describe('tiles', () => {
+  it('reports a failed tile from the native log', () => {
+    const onTileFailed = jest.fn();
+    renderMap({ onTileFailed });
+    TurboModuleRegistry.getEnforcing('MLRNLogModule').onLog.emit({
+      level: 'error',
+      tag: 'Mbgl',
+      message:
+        '{TextureViewRend}[Style]: Failed to load tile 14/8627/5753=>16 for source base: HTTP status code 502',
+    });
+    expect(onTileFailed.mock.calls).toEqual([
+      [{ sourceId: 'base', address: { z: 14, x: 8627, y: 5753 }, status: 502 }],
+    ]);
+  });
+
+  it('reports loaded tiles once after an incomplete frame', async () => {
+    const onTilesLoaded = jest.fn();
+    renderMap({ onTilesLoaded });
+    for (const suffix of ['', 'Fully', 'Fully'])
+      await emitMapEvent(`onDidFinishRenderingFrame${suffix}`);
+    expect(onTilesLoaded).toHaveBeenCalledTimes(1);
   });
 });

@@ -4,15 +4,16 @@ import {
   type PressEvent,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import { Fragment, useMemo, useRef, useState } from 'react';
+import { Fragment, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { createMapPress } from '../createMapPress';
-import { type MapDescription, PRESS_TOLERANCE_DP } from '../mapDescription';
+import { type MapDescription, PRESS_TOLERANCE_DP, type TileFailure } from '../mapDescription';
 import { toCoordinate } from '../positions';
 import { toViewport } from '../toViewport';
 import { NativeCamera } from './NativeCamera';
 import { NativeMarker } from './NativeMarker';
 import { NativeOverlay } from './NativeOverlay';
+import { watchTileFailures } from './watchTileFailures';
 
 function isGesture({ userInteraction, animated }: ViewStateChangeEvent): boolean {
   // Android sets `userInteraction` for the app's animations too. iOS sets `animated` for a double tap.
@@ -37,6 +38,17 @@ export function NativeMapView(description: MapDescription) {
   const isLoaded = styleLoadCount > 0;
   // Given an object, `Map` would serialize the style again on every render.
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+  const hasPendingTilesRef = useRef(true);
+
+  const reportTileFailure = useEffectEvent((failure: TileFailure) =>
+    description.onTileFailed?.(failure),
+  );
+  useEffect(() => watchTileFailures((failure) => reportTileFailure(failure)), []);
+
+  function handleFrameRendered(isComplete: boolean): void {
+    if (isComplete && hasPendingTilesRef.current) description.onTilesLoaded?.();
+    hasPendingTilesRef.current = !isComplete;
+  }
 
   async function queryFeatures([x, y]: PressEvent['point']) {
     // An empty layer list would query every layer.
@@ -86,12 +98,14 @@ export function NativeMapView(description: MapDescription) {
         if (isLoaded) description.onViewportChanged?.(toViewport(event.nativeEvent));
       }}
       onDidFinishLoadingStyle={() => void handleStyleLoaded()}
+      onDidFinishRenderingFrame={() => handleFrameRendered(false)}
+      onDidFinishRenderingFrameFully={() => handleFrameRendered(true)}
     >
       <NativeCamera target={camera} isMapLoaded={isLoaded} />
       {/* After a style change, Android restores sources in hash order and loses marker bitmaps. */}
       <Fragment key={Math.max(1, styleLoadCount)}>
         {overlays.map((overlay) => (
-          <NativeOverlay key={overlay.id} {...overlay} />
+          <NativeOverlay key={`${overlay.id}/${overlay.beforeLayerId}`} {...overlay} />
         ))}
         {markers.map((marker) => (
           <NativeMarker key={marker.id} {...marker} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { MapViewport } from '../mapDescription';
-import { MapFootnote } from '../MapFootnote';
+import { MapFootnote } from '../notices/MapFootnote';
 import { SlopeScale } from './SlopeScale';
 import { useSlopeStatus } from './useSlopeStatus';
 import { areTilesAvailable } from './useTileStatus';

@@ -68,7 +68,7 @@ export function SlopeLegend() {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </Row>
-      <TileStatusNotice tileStatus={tileStatus} />
+      <TileStatusNotice isCompact tileStatus={tileStatus} />
       {isExpanded && (
         <View style={styles.details}>
           <OpacitySlider />

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Row';
+import { useStores } from '../../context/AppContext';
+import { useStoreSelection } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../styles/theme';
+import { WinterLegend } from '../layers/WinterLegend';
 import { ShadowKey, UnknownTerrainKey } from './LegendKeys';
 import { LegendPanel } from './LegendPanel';
 import { SlopeLegend } from './SlopeLegend';
@@ -21,7 +24,7 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
         <View style={styles.keys}>
           <ShadowKey
             label={t('terrain.shadow.atTime', { time: formatTime(timestampMs) })}
-            isLoading={tileStatus.status === 'loading'}
+            isLoading={tileStatus === 'loading'}
           />
           <UnknownTerrainKey />
         </View>
@@ -30,18 +33,20 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
           onPress={() => navigation.navigate('ShadowPlanner')}
         />
       </Row>
-      <TileStatusNotice tileStatus={tileStatus} />
+      <TileStatusNotice isCompact tileStatus={tileStatus} />
     </>
   );
 }
 
-/** Explains the terrain layers that are shown, if any. */
+/** Explains the terrain and winter layers that are shown, if any. */
 export function TerrainLegend({ layers: { isSlopeShown, shadow } }: { layers: TerrainLayers }) {
-  if (!isSlopeShown && !shadow) return null;
+  const isWinterShown = useStoreSelection(useStores().map, (state) => state.isWinterEnabled);
+  if (!isSlopeShown && !shadow && !isWinterShown) return null;
   return (
     <LegendPanel>
       {isSlopeShown && <SlopeLegend />}
       {shadow && <ShadowLegend {...shadow} />}
+      {isWinterShown && <WinterLegend />}
     </LegendPanel>
   );
 }

@@ -1,31 +1,31 @@
-import { mdiCloudOffOutline, mdiMagnifyPlusOutline } from '@mdi/js';
+import { mdiAlertCircleOutline, mdiCloudOffOutline, mdiMagnifyPlusOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import type { TileStatus } from './useTileStatus';
+import { useStores } from '../../context/AppContext';
+import { WarningLine } from '../notices/WarningLine';
+import { areTilesAvailable, type TileStatus } from './useTileStatus';
+
+const REASONS = {
+  offline: { icon: mdiCloudOffOutline, textKey: 'common.notAvailableOffline', tone: 'warning' },
+  zoomedOut: { icon: mdiMagnifyPlusOutline, textKey: 'terrain.zoomIn', tone: 'info' },
+  failed: { icon: mdiAlertCircleOutline, textKey: 'terrain.loadFailed', tone: 'warning' },
+} as const;
+
+interface TileStatusNoticeProps {
+  tileStatus: TileStatus;
+  /** One line with no action, for a legend below the map's own notice. */
+  isCompact?: boolean;
+}
 
 /** Says why an overlay is missing, so that bare ground is not taken to be flat or sunny. */
-export function TileStatusNotice({ tileStatus }: { tileStatus: TileStatus }) {
+export function TileStatusNotice({ tileStatus, isCompact }: TileStatusNoticeProps) {
   const { t } = useTranslation();
-  switch (tileStatus.status) {
-    case 'offline':
-      return (
-        <Notice
-          tone="warning"
-          icon={mdiCloudOffOutline}
-          message={t('common.notAvailableOffline')}
-        />
-      );
-    case 'zoomedOut':
-      return <Notice icon={mdiMagnifyPlusOutline} message={t('terrain.zoomIn')} />;
-    case 'failed':
-      return (
-        <Notice
-          tone="warning"
-          message={t('terrain.loadFailed')}
-          action={{ label: t('common.retry'), onPress: tileStatus.retry }}
-        />
-      );
-    default:
-      return null;
-  }
+  const { mapTiles } = useStores();
+  if (areTilesAvailable(tileStatus)) return null;
+
+  const { icon, textKey, tone } = REASONS[tileStatus];
+  if (isCompact) return <WarningLine icon={icon} message={t(textKey)} />;
+  const retry = { label: t('common.retry'), onPress: mapTiles.reloadTiles };
+  const action = tileStatus === 'failed' ? retry : undefined;
+  return <Notice tone={tone} icon={icon} message={t(textKey)} action={action} />;
 }

@@ -30,13 +30,17 @@ export const SUNLIGHT_OVERLAY: MapOverlay = {
   beforeLayerId: OVERLAY_SLOTS.terrain,
 };
 
+export function getShadowOverlayId(timestampMs: number): string {
+  return `shadow-${timestampMs}`;
+}
+
 export function createShadowOverlay(
   serverUrl: string,
   timestampMs: number,
   colorScheme: Theme['colorScheme'],
   isVisible: boolean,
 ): MapOverlay {
-  const id = `shadow-${timestampMs}`;
+  const id = getShadowOverlayId(timestampMs);
   const { opacity, brightness } = SHADOW_STYLES[colorScheme];
   const paint = {
     'raster-brightness-max': brightness,

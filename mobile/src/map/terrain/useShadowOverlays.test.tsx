@@ -1,22 +1,15 @@
 import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
+import { launchStores } from '@forcella/test/builders/stores';
 import { ORIGIN } from '@forcella/test/builders/track';
-import { createFakeServices } from '@forcella/test/fakes/fakeServices';
 import { act, renderHook } from '@testing-library/react-native';
 import { AppContext } from '../../context/AppContext';
 import { useShadowOverlays } from './useShadowOverlays';
 
 const VIEWPORT = { center: ORIGIN, zoom: 13, bounds: expandBounds(getBounds([ORIGIN]), 1000) };
-const RESPONSE_TIME_MS = 1000;
-
-jest.useFakeTimers();
-
-const waitForTiles = () => act(() => jest.advanceTimersByTimeAsync(1.5 * RESPONSE_TIME_MS));
 
 /** Renders the hook with the shadow at time 1 loaded. */
 async function renderShadow({ viewport = VIEWPORT } = {}) {
-  const services = createFakeServices();
-  const getBytes = jest.fn(() => new Promise((resolve) => setTimeout(resolve, RESPONSE_TIME_MS)));
-  const dependencies = { services, stores: { http: { getBytes } } };
+  const dependencies = await launchStores();
   const { result, rerender } = renderHook(
     (timestampMs) => useShadowOverlays(timestampMs, viewport),
     {
@@ -24,41 +17,41 @@ async function renderShadow({ viewport = VIEWPORT } = {}) {
       wrapper: ({ children }) => <AppContext value={dependencies}>{children}</AppContext>,
     },
   );
-  await waitForTiles();
+  const loadTiles = () => act(() => result.current.overlays.forEach(({ onLoaded }) => onLoaded()));
+  loadTiles();
   const listVisibleIds = () =>
     result.current.overlays
       .filter(({ layers }) => layers[0].paint['raster-opacity'] > 0.1)
       .map(({ id }) => id);
-  return { services, getBytes, result, selectTime: rerender, listVisibleIds };
+  return { ...dependencies, loadTiles, result, selectTime: rerender, listVisibleIds };
 }
 
 it('keeps the old shadow until the new one has loaded', async () => {
-  const { selectTime, listVisibleIds } = await renderShadow();
+  const { loadTiles, selectTime, listVisibleIds } = await renderShadow();
 
   selectTime(2);
   expect(listVisibleIds()).toEqual(['shadow-1']);
 
-  await waitForTiles();
+  loadTiles();
   expect(listVisibleIds()).toEqual(['shadow-2']);
 });
 
 it('skips the times that the slider passes during a load', async () => {
-  const { selectTime, result } = await renderShadow();
+  const { loadTiles, selectTime, result } = await renderShadow();
 
   [2, 3, 4].forEach((timestampMs) => selectTime(timestampMs));
-  await waitForTiles();
+  loadTiles();
 
   expect(result.current.overlays.map(({ id }) => id)).toEqual(['shadow-2', 'shadow-4']);
 });
 
 it('never shows the shadow of another time after a failure', async () => {
-  const { getBytes, selectTime, result } = await renderShadow();
-  getBytes.mockRejectedValue(new Error('Network request failed'));
+  const { stores, selectTime, result } = await renderShadow();
 
   selectTime(2);
-  await waitForTiles();
+  act(() => stores.mapTiles.reportFailure('shadow-2', '/terrain/12/1/1'));
 
-  expect(result.current).toMatchObject({ overlays: [], tileStatus: { status: 'failed' } });
+  expect(result.current).toMatchObject({ overlays: [], tileStatus: 'failed' });
 });
 
 it('reports offline and shows nothing without a connection', async () => {
@@ -66,11 +59,11 @@ it('reports offline and shows nothing without a connection', async () => {
 
   await act(async () => services.connectivity.setState(false));
 
-  expect(result.current).toEqual({ overlays: [], tileStatus: { status: 'offline' } });
+  expect(result.current).toEqual({ overlays: [], tileStatus: 'offline' });
 });
 
 it('reports zoomedOut below the lowest zoom of the tiles', async () => {
   const { result } = await renderShadow({ viewport: { ...VIEWPORT, zoom: 7 } });
 
-  expect(result.current.tileStatus.status).toBe('zoomedOut');
+  expect(result.current.tileStatus).toBe('zoomedOut');
 });

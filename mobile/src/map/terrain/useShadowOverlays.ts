@@ -3,10 +3,8 @@ import { useMemo, useState } from 'react';
 import { useServices } from '../../context/AppContext';
 import { useTheme } from '../../styles/useTheme';
 import type { MapOverlay, MapViewport } from '../mapDescription';
-import { createShadowOverlay, SUNLIGHT_OVERLAY } from './shadowOverlay';
+import { createShadowOverlay, getShadowOverlayId, SUNLIGHT_OVERLAY } from './shadowOverlay';
 import { areTilesAvailable, type TileStatus, useTileStatus } from './useTileStatus';
-
-const MAX_REQUESTED_TILE_COUNT = 12;
 
 export interface ShadowOverlays {
   overlays: MapOverlay[];
@@ -28,8 +26,12 @@ export function useShadowOverlays(
     requestedMs: timestampMs,
   });
   const tileSet = requestedMs === null ? null : getShadowTileSet(requestedMs);
-  const tileStatus = useTileStatus(tileSet, viewport, MAX_REQUESTED_TILE_COUNT);
-  if (tileStatus.status !== 'loading' && (shownMs !== requestedMs || requestedMs !== timestampMs)) {
+  const sourceId = requestedMs === null ? null : getShadowOverlayId(requestedMs);
+  const sourceStatus = useTileStatus(sourceId, tileSet, viewport);
+  const [loadedMs, setLoadedMs] = useState<number | null>(null);
+  const isPending = timestampMs !== null && requestedMs !== null && loadedMs !== requestedMs;
+  const tileStatus = sourceStatus === 'loaded' && isPending ? 'loading' : sourceStatus;
+  if (tileStatus !== 'loading' && (shownMs !== requestedMs || requestedMs !== timestampMs)) {
     setTimes({ shownMs: requestedMs, requestedMs: timestampMs });
   }
 
@@ -38,7 +40,10 @@ export function useShadowOverlays(
     if (isHidden) return [];
     const shadows = [...new Set([shownMs, requestedMs])]
       .filter((timeMs) => timeMs !== null)
-      .map((timeMs, index) => createShadowOverlay(serverUrl, timeMs, colorScheme, index === 0));
+      .map((timeMs, index) => ({
+        ...createShadowOverlay(serverUrl, timeMs, colorScheme, index === 0),
+        onLoaded: () => setLoadedMs(requestedMs),
+      }));
     return colorScheme === 'dark' ? [SUNLIGHT_OVERLAY, ...shadows] : shadows;
   }, [isHidden, shownMs, requestedMs, serverUrl, colorScheme]);
   return { overlays, tileStatus };

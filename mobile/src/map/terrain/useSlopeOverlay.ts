@@ -6,17 +6,23 @@ import { useServices, useStores } from '../../context/AppContext';
 import { useIsPro } from '../../hooks/useProGate';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { useTheme } from '../../styles/useTheme';
-import type { MapOverlay } from '../mapDescription';
+import type { MapOverlay, MapViewport } from '../mapDescription';
+import { useSlopeStatus } from './useSlopeStatus';
+import { areTilesAvailable } from './useTileStatus';
 
 /** The dark map's paths are light gray, and would vanish on the lightest classes. */
 const SLOPE_BRIGHTNESS = { light: 1, dark: 0.8 };
 
-/** Returns the slope overlay while `isAllowed` and a Pro user has it switched on. */
-export function useSlopeOverlay(isAllowed = true): MapOverlay | null {
+export function useIsSlopeEnabled(): boolean {
+  const isEnabled = useStoreSelection(useStores().map, (state) => state.isSlopeEnabled);
+  return useIsPro() && isEnabled;
+}
+
+/** Returns `null` where the tiles are missing, since the map would stretch distant ones instead. */
+export function useSlopeOverlay(isShown: boolean, viewport: MapViewport | null): MapOverlay | null {
   const { serverUrl } = useServices().config;
   const { map } = useStores();
-  const isPro = useIsPro();
-  const isEnabled = useStoreSelection(map, (state) => state.isSlopeEnabled);
+  const tileStatus = useSlopeStatus(viewport);
   const opacity = useStoreSelection(map, (state) => state.slopeOpacity);
   const brightness = SLOPE_BRIGHTNESS[useTheme().colorScheme];
   const source = useMemo(() => createRasterSource(serverUrl, TILE_SETS.slope), [serverUrl]);
@@ -35,5 +41,5 @@ export function useSlopeOverlay(isAllowed = true): MapOverlay | null {
     }),
     [source, opacity, brightness],
   );
-  return isAllowed && isPro && isEnabled ? overlay : null;
+  return isShown && areTilesAvailable(tileStatus) ? overlay : null;
 }

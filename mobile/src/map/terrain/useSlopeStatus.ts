@@ -1,20 +1,13 @@
 import { TILE_SETS } from '@forcella/core/api/tileSets';
-import { containsCoordinate } from '@forcella/core/geometry/bounds';
+import { findLayerRegion } from '@forcella/core/offline/coverage';
 import { useOfflineRegions } from '../../hooks/useOfflineRegions';
 import type { MapViewport } from '../mapDescription';
 import { type TileStatus, useTileStatus } from './useTileStatus';
 
-/** Returns the status of the slope tile at the centre of `viewport`, from a region or the server. */
+/** Returns the status of the slope tiles at the centre of `viewport`, from a region or the server. */
 export function useSlopeStatus(viewport: MapViewport | null): TileStatus {
-  const tileStatus = useTileStatus(TILE_SETS.slope, viewport, 1);
-  const isDownloaded = useOfflineRegions().some(
-    ({ bounds, layerIds, maxZoom }) =>
-      layerIds.includes('slope') &&
-      maxZoom >= TILE_SETS.slope.minZoom &&
-      viewport &&
-      containsCoordinate(bounds, viewport.center),
-  );
-  return isDownloaded && tileStatus.status !== 'zoomedOut'
-    ? { status: 'loaded', value: undefined }
-    : tileStatus;
+  const tileStatus = useTileStatus('slope', TILE_SETS.slope, viewport);
+  const regions = useOfflineRegions();
+  const region = viewport && findLayerRegion(regions, 'slope', TILE_SETS.slope, viewport.center);
+  return region && tileStatus !== 'zoomedOut' ? 'loaded' : tileStatus;
 }

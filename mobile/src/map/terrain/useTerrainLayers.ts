@@ -6,7 +6,7 @@ import { useIsPro } from '../../hooks/useProGate';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import type { MapOverlay } from '../mapDescription';
 import { useShadowOverlays } from './useShadowOverlays';
-import { useSlopeOverlay } from './useSlopeOverlay';
+import { useIsSlopeEnabled, useSlopeOverlay } from './useSlopeOverlay';
 import type { TileStatus } from './useTileStatus';
 
 const CLOCK_POLL_INTERVAL_MS = 60_000;
@@ -35,14 +35,17 @@ function useCurrentStepMs(isEnabled: boolean): number | null {
 export function useTerrainLayers(): TerrainLayers {
   const { map } = useStores();
   const isPro = useIsPro();
+  const isSlopeShown = useIsSlopeEnabled();
   const isShadowShown = useStoreSelection(map, (state) => isPro && state.isShadowEnabled);
-  const viewport = useStoreSelection(map, (state) => (isShadowShown ? state.viewport : null));
+  const viewport = useStoreSelection(map, (state) =>
+    isSlopeShown || isShadowShown ? state.viewport : null,
+  );
   const timestampMs = useCurrentStepMs(isShadowShown);
   const { overlays, tileStatus } = useShadowOverlays(timestampMs, viewport);
-  const slopeOverlay = useSlopeOverlay();
+  const slopeOverlay = useSlopeOverlay(isSlopeShown, viewport);
   return {
     overlays: [slopeOverlay, ...overlays],
-    isSlopeShown: slopeOverlay !== null,
+    isSlopeShown,
     shadow: timestampMs === null ? null : { timestampMs, tileStatus },
   };
 }

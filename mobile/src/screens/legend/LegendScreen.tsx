@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollContent, StackScreen } from '../../components/Screen';
 import { ListSection } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useStores } from '../../context/AppContext';
+import { useStoreSelection } from '../../hooks/useStoreState';
 import { useBaseMap } from '../../map/useBaseMap';
 import { useTheme } from '../../styles/useTheme';
 import { LegendRow } from './LegendRow';
@@ -14,7 +16,11 @@ export function LegendScreen() {
   const { colorScheme } = useTheme();
   const baseMap = useBaseMap();
   const [mapId, setMapId] = useState<FreeMapId>(baseMap === 'mtb' ? 'mtb' : 'hiking');
-  const sections = useMemo(() => createLegend(mapId, colorScheme), [mapId, colorScheme]);
+  const isWinterShown = useStoreSelection(useStores().map, (state) => state.isWinterEnabled);
+  const sections = useMemo(
+    () => createLegend(mapId, colorScheme, isWinterShown),
+    [mapId, colorScheme, isWinterShown],
+  );
   const mapOptions = FREE_MAP_IDS.map((id) => ({ value: id, label: t(`legend.maps.${id}`) }));
 
   return (

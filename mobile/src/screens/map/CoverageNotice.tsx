@@ -10,7 +10,7 @@ import { useStoreSelection } from '../../hooks/useStoreState';
 import type { CameraTarget, MapViewport } from '../../map/mapDescription';
 import { useBaseMap } from '../../map/useBaseMap';
 
-interface CoverageNoticeProps {
+export interface CoverageNoticeProps {
   viewport: MapViewport;
   onMoveCamera: (camera: CameraTarget) => void;
 }

@@ -1,20 +1,14 @@
 import type { Coordinate } from '@forcella/core/model/track';
-import { mdiLayersOutline } from '@mdi/js';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { useStores } from '../../context/AppContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useStoreSelection, useStoreState } from '../../hooks/useStoreState';
+import { useStoreSelection } from '../../hooks/useStoreState';
+import { LayersButton } from '../../map/layers/LayersButton';
 import type { CameraTarget } from '../../map/mapDescription';
-import { OfflineMapNotice } from '../../map/OfflineMapNotice';
 import { SPACING } from '../../styles/theme';
 import { CompassButton } from './CompassButton';
-import { CoverageNotice } from './CoverageNotice';
-import { LayersSheet } from './LayersSheet';
+import { MapNotice } from './MapNotice';
 import { ScaleBar } from './ScaleBar';
 import { SearchButton } from './SearchButton';
 
@@ -25,38 +19,22 @@ interface MapControlsProps {
   children: ReactNode;
 }
 
-/** The top of the Map tab: search, notices and legends, then scale bar, layers button and compass. */
+/** The top of the Map tab. The buttons stand beside the notice and legends, so they never move. */
 export function MapControls({ onMoveCamera, onResetBearing, children }: MapControlsProps) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { map, serverInfo } = useStores();
-  const viewport = useStoreSelection(map, (state) => state.viewport);
-  const isOnline = useIsOnline();
-  const isServerUnreachable = useStoreState(serverInfo.isUnreachable);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const viewport = useStoreSelection(useStores().map, (state) => state.viewport);
 
   return (
     <View style={[styles.controls, { top: insets.top + SPACING.sm }]}>
       <SearchButton />
-      <OfflineMapNotice bounds={viewport?.bounds} />
-      {isOnline && isServerUnreachable && (
-        <Notice
-          tone="warning"
-          message={t('map.serverUnreachable')}
-          action={{ label: t('common.retry'), onPress: serverInfo.refresh }}
-        />
-      )}
-      {isOnline && viewport && <CoverageNotice viewport={viewport} onMoveCamera={onMoveCamera} />}
-      {children}
       <View style={styles.row}>
-        <View>{viewport && <ScaleBar viewport={viewport} />}</View>
+        <View style={styles.information}>
+          {viewport && <MapNotice viewport={viewport} onMoveCamera={onMoveCamera} />}
+          {children}
+          <View style={styles.scale}>{viewport && <ScaleBar viewport={viewport} />}</View>
+        </View>
         <View style={styles.buttons}>
-          <IconButton
-            variant="floating"
-            icon={mdiLayersOutline}
-            label={t('map.layers.title')}
-            onPress={() => setIsSheetOpen(true)}
-          />
+          <LayersButton isMapTab />
           {viewport && (
             <CompassButton
               bearingDeg={viewport.bearingDeg}
@@ -65,7 +43,6 @@ export function MapControls({ onMoveCamera, onResetBearing, children }: MapContr
           )}
         </View>
       </View>
-      {isSheetOpen && <LayersSheet onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }
@@ -81,8 +58,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
+    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  information: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
+  scale: { alignSelf: 'flex-start', pointerEvents: 'none' },
   buttons: { gap: 12 },
 });

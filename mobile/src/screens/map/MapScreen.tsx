@@ -37,7 +37,7 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
   const is3dEnabled = useStoreSelection(map, (state) => state.is3dEnabled);
   const fix = useCurrentFix();
   const terrain = useTerrainLayers();
-  const defaultCamera = useDefaultCamera({ isBearingRestored: true });
+  const defaultCamera = useDefaultCamera({ isOrientationRestored: true });
   const { camera, isFollowing, startFollowing, stopFollowing, moveCamera, resetBearing } =
     useFollowingCamera(fix, null);
   const selection = useSelectedPlace(moveCamera);
@@ -77,6 +77,7 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
   return (
     <TrailMap
       hasOfflineNotice
+      hasAvailabilityNotice
       is3d={isPro && is3dEnabled}
       camera={camera ?? defaultCamera}
       overlays={overlays}
@@ -86,7 +87,7 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
       onLongPress={(coordinate) => navigation.navigate('PoiEditor', { coordinate })}
       onPositionPress={() => navigation.navigate('MyPosition')}
       onGestureStarted={stopFollowing}
-      onViewportChanged={(viewport) => map.update({ viewport })}
+      onViewportChanged={map.setViewport}
     >
       <MapControls onMoveCamera={moveCamera} onResetBearing={resetBearing}>
         <TerrainLegend layers={terrain} />

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
 import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
+import { LayersButton } from '../../map/layers/LayersButton';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
 
 /** The floating buttons below the header. */
@@ -17,12 +19,15 @@ export function PlanTools({ onLocate }: { onLocate: () => void }) {
 
   return (
     <View style={[styles.column, { top: insets.top + MIN_TOUCH_SIZE + 2 * SPACING.sm }]}>
-      <IconButton
-        variant="floating"
-        icon={mdiCrosshairsGps}
-        label={t('map.locate')}
-        onPress={onLocate}
-      />
+      <Row>
+        <LayersButton />
+        <IconButton
+          variant="floating"
+          icon={mdiCrosshairsGps}
+          label={t('map.locate')}
+          onPress={onLocate}
+        />
+      </Row>
       {hasHistory && (
         <IconButton
           variant="floating"
@@ -45,5 +50,11 @@ export function PlanTools({ onLocate }: { onLocate: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', right: 12, gap: SPACING.sm },
+  column: {
+    position: 'absolute',
+    right: 12,
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
 });

@@ -48,7 +48,8 @@ export function ShadowMap({
 
   return (
     <TrailMap
-      hasOfflineNotice={shadow.tileStatus.status === 'offline'}
+      hasOfflineNotice={shadow.tileStatus === 'offline'}
+      hasAvailabilityNotice={shadow.tileStatus === 'failed'}
       camera={camera}
       overlays={[...shadow.overlays, ...routeOverlays]}
       onViewportChanged={onViewportChanged}

@@ -15,10 +15,7 @@ export function ShadowMapLegend({ tileStatus }: { tileStatus: TileStatus }) {
     <View style={styles.frame}>
       <LegendPanel>
         <Row gap={SPACING.md}>
-          <ShadowKey
-            label={t('terrain.shadow.legend')}
-            isLoading={tileStatus.status === 'loading'}
-          />
+          <ShadowKey label={t('terrain.shadow.legend')} isLoading={tileStatus === 'loading'} />
           <UnknownTerrainKey />
         </Row>
       </LegendPanel>

@@ -1,10 +1,12 @@
 import { PREMIUM_MAP_IDS } from '@forcella/core/api/serverInfo';
+import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { FREE_MAP_IDS } from '@forcella/core/map-style/styleVariants';
 import { z } from 'zod';
 import { viewportSchema } from '../../map/viewportSchema';
-import type { ErrorLog } from '../../services/error-log/errorLog';
+import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createPreferenceStore, type PreferenceStore } from '../createPreferenceStore';
+import { createObservable } from '../observable';
 
 const mapStateSchema = z.object({
   baseMapId: z.enum([...FREE_MAP_IDS, ...PREMIUM_MAP_IDS]),
@@ -12,14 +14,18 @@ const mapStateSchema = z.object({
   slopeOpacity: z.number().min(0).max(1),
   isShadowEnabled: z.boolean(),
   is3dEnabled: z.boolean(),
+  isWinterEnabled: z.boolean().default(false),
   /** What the Map tab last showed. */
   viewport: viewportSchema.nullable(),
 });
 
 export type MapState = z.infer<typeof mapStateSchema>;
+type Viewport = z.infer<typeof viewportSchema>;
 
 export interface MapStore extends Omit<PreferenceStore<MapState>, 'update'> {
+  /** Slope and shadow exclude each other, since shadow changes the colors of the slope classes. */
   update: (changes: Partial<MapState>) => void;
+  setViewport: (viewport: Viewport) => void;
 }
 
 const DEFAULT_MAP_STATE: MapState = {
@@ -28,19 +34,64 @@ const DEFAULT_MAP_STATE: MapState = {
   slopeOpacity: 0.6,
   isShadowEnabled: false,
   is3dEnabled: false,
+  isWinterEnabled: false,
   viewport: null,
 };
 
-/** The user's choice of layers, kept also without Pro, and the Map tab's last camera. */
-export function createMapStore(storage: DocumentStorage, errorLog: ErrorLog): MapStore {
-  const store = createPreferenceStore(
-    storage,
-    { name: 'map', schema: mapStateSchema },
-    DEFAULT_MAP_STATE,
+/** Smaller changes of the camera are saved when the app leaves the foreground. */
+const MIN_SAVED_CHANGE = { zoom: 0.1, angleDeg: 1, shareOfHeight: 0.25 };
+
+function isSimilarView(first: Viewport, second: Viewport): boolean {
+  const [west, south, , north] = first.bounds;
+  const heightM = getDistanceM({ lat: south, lon: west }, { lat: north, lon: west });
+  return (
+    Math.abs(first.zoom - second.zoom) < MIN_SAVED_CHANGE.zoom &&
+    Math.abs(first.bearingDeg - second.bearingDeg) < MIN_SAVED_CHANGE.angleDeg &&
+    Math.abs(first.pitchDeg - second.pitchDeg) < MIN_SAVED_CHANGE.angleDeg &&
+    getDistanceM(first.center, second.center) < MIN_SAVED_CHANGE.shareOfHeight * heightM
   );
-  // Every pan writes this view state, so a full disk is only logged.
+}
+
+/** The user's choice of layers, kept also without Pro, and the Map tab's last camera. */
+export function createMapStore(
+  { errorLog, visibility }: Pick<Services, 'errorLog' | 'visibility'>,
+  storage: DocumentStorage,
+): MapStore {
+  const key = { name: 'map', schema: mapStateSchema };
+  const saved = createPreferenceStore(storage, key, DEFAULT_MAP_STATE);
+  const { getState, setState, subscribe } = createObservable(DEFAULT_MAP_STATE);
+
+  function applyChanges(changes: Partial<MapState>): void {
+    const state = { ...getState(), ...changes };
+    if (changes.isSlopeEnabled) state.isShadowEnabled = false;
+    else if (changes.isShadowEnabled) state.isSlopeEnabled = false;
+    setState(state);
+  }
+
+  /** This is view state, so a full disk is only logged. */
+  function saveState(): void {
+    void errorLog.runBestEffort('map.save', () => saved.update(getState()));
+  }
+
   return {
-    ...store,
-    update: (changes) => void errorLog.runBestEffort('map.save', () => store.update(changes)),
+    getState,
+    subscribe,
+    async load() {
+      await saved.load();
+      applyChanges(saved.getState());
+      visibility.subscribe((isVisible) => {
+        if (!isVisible && getState().viewport !== saved.getState().viewport) saveState();
+      });
+    },
+    update(changes) {
+      applyChanges(changes);
+      saveState();
+    },
+    // A camera that follows the position moves at every fix.
+    setViewport(viewport) {
+      applyChanges({ viewport });
+      const savedViewport = saved.getState().viewport;
+      if (!savedViewport || !isSimilarView(savedViewport, viewport)) saveState();
+    },
   };
 }

@@ -15,7 +15,8 @@ import { Row } from '../../../components/Row';
 import { useStores } from '../../../context/AppContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useStoreSelection } from '../../../hooks/useStoreState';
-import { useSlopeOverlay } from '../../../map/terrain/useSlopeOverlay';
+import { LayersButton } from '../../../map/layers/LayersButton';
+import { useIsSlopeEnabled } from '../../../map/terrain/useSlopeOverlay';
 import { SPACING } from '../../../styles/theme';
 import { ReverseButton } from '../banner/RemedyButtons';
 import type { GuidanceView } from '../useActiveGuidance';
@@ -39,7 +40,7 @@ function isReverseOffered({ guidance, displayState: { kind } }: GuidanceView): b
 export function MapControls({ camera, onLayout, ...view }: MapControlsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasSlopeLegend = useSlopeOverlay(true) !== null;
+  const hasSlopeLegend = useIsSlopeEnabled();
   const isCompact = useIsCompact();
   const hasReverseButton = camera.isFollowing && isReverseOffered(view);
   return (
@@ -52,6 +53,7 @@ export function MapControls({ camera, onLayout, ...view }: MapControlsProps) {
           onPress={() => navigation.dispatch(StackActions.popToTop())}
         />
         <Row>
+          <LayersButton />
           <IconButton
             variant="floating"
             icon={mdiFitToScreenOutline}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyleHook } from '../styles/createStyleHook';
-import { SPACING } from '../styles/theme';
+import { createStyleHook } from '../../styles/createStyleHook';
+import { SPACING } from '../../styles/theme';
 
 /** A small label above the attribution. Touches pass through it to the map. */
 export function MapFootnote({ children }: { children: ReactNode }) {
@@ -10,6 +10,7 @@ export function MapFootnote({ children }: { children: ReactNode }) {
 
 const useStyles = createStyleHook((colors) => ({
   footnote: {
+    maxWidth: 194,
     paddingHorizontal: 6,
     paddingVertical: SPACING.xs,
     borderRadius: 7,

@@ -3,6 +3,8 @@ import {
   mdiAngleAcute,
   mdiDownloadOutline,
   mdiMapLegend,
+  mdiSnowflake,
+  mdiSunClockOutline,
   mdiVideo3d,
   mdiWhiteBalanceSunny,
 } from '@mdi/js';
@@ -18,7 +20,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOfflineRegions } from '../../hooks/useOfflineRegions';
 import { useIsPro, useProGate } from '../../hooks/useProGate';
 import { useStoreState } from '../../hooks/useStoreState';
-import { useBaseMap } from '../../map/useBaseMap';
+import { useBaseMap } from '../useBaseMap';
 import type { ProFeature } from '../../stores/entitlement/entitlementStore';
 import type { MapState } from '../../stores/map/mapStore';
 import { BaseMapOption } from './BaseMapOption';
@@ -29,7 +31,13 @@ const TERRAIN_LAYERS = [
   { feature: 'terrain3d', stateKey: 'is3dEnabled', icon: mdiVideo3d },
 ] as const;
 
-export function LayersSheet({ onClose }: { onClose: () => void }) {
+interface LayersSheetProps {
+  /** Only the Map tab draws shadow and 3D. */
+  isMapTab: boolean;
+  onClose: () => void;
+}
+
+export function LayersSheet({ isMapTab, onClose }: LayersSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { map, serverInfo } = useStores();
@@ -40,6 +48,7 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
   const requirePro = useProGate();
   const isOnline = useIsOnline();
   const offlineLayerIds: string[] = useOfflineRegions().flatMap((region) => region.layerIds);
+  const terrainLayers = TERRAIN_LAYERS.filter(({ feature }) => isMapTab || feature === 'slope');
 
   function getOfflineHint(layerId: string): string | undefined {
     return isOnline || offlineLayerIds.includes(layerId)
@@ -57,6 +66,11 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
     navigation.navigate(name);
   }
 
+  function openShadowPlanner(): void {
+    onClose();
+    requirePro('shadow', () => navigation.navigate('ShadowPlanner'));
+  }
+
   return (
     <Sheet title={t('map.layers.title')} onClose={onClose}>
       <View style={styles.baseMaps}>
@@ -69,8 +83,17 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
           />
         ))}
       </View>
+      <ListSection>
+        <SwitchRow
+          icon={mdiSnowflake}
+          title={t('map.layers.winter')}
+          subtitle={t('map.layers.winterHint')}
+          value={mapState.isWinterEnabled}
+          onChange={(isWinterEnabled) => map.update({ isWinterEnabled })}
+        />
+      </ListSection>
       <ListSection title={t('map.layers.terrain')} badge={<ProBadge />}>
-        {TERRAIN_LAYERS.map(({ feature, stateKey, icon }) => (
+        {terrainLayers.map(({ feature, stateKey, icon }) => (
           <SwitchRow
             key={feature}
             icon={icon}
@@ -80,6 +103,13 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
             onChange={(isEnabled) => updateProLayer(feature, { [stateKey]: isEnabled })}
           />
         ))}
+        {isMapTab && (
+          <LinkRow
+            icon={mdiSunClockOutline}
+            title={t('map.layers.shadowPlanner')}
+            onPress={openShadowPlanner}
+          />
+        )}
       </ListSection>
       {premiumMaps.length > 0 && (
         <ListSection title={t('map.layers.premium')} badge={<ProBadge />}>

@@ -1,0 +1,21 @@
+import { mdiLayersOutline } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { LayersSheet } from './LayersSheet';
+
+export function LayersButton({ isMapTab = false }: { isMapTab?: boolean }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="floating"
+        icon={mdiLayersOutline}
+        label={t('map.layers.title')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <LayersSheet isMapTab={isMapTab} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { mdiAlertCircleOutline, mdiCloudOffOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import { useStores } from '../../context/AppContext';
+import { MIN_TOUCH_SIZE } from '../../styles/theme';
+import { useIsServerFailing } from '../useTileFailures';
+import { MapFootnote } from './MapFootnote';
+import { WarningLine } from './WarningLine';
+
+/** Reports a failing server or a missing premium map, on screens with no room for a notice. */
+export function AvailabilityFootnote({ missingMapName }: { missingMapName: string | null }) {
+  const { t } = useTranslation();
+  const { mapTiles } = useStores();
+  if (useIsServerFailing()) {
+    return (
+      <Touchable onPress={mapTiles.reloadTiles} style={styles.button}>
+        <MapFootnote>
+          <WarningLine icon={mdiAlertCircleOutline} message={t('map.serverUnreachable')} />
+          <AppText
+            variant="label"
+            color="secondary"
+            maxFontSizeMultiplier={1.3}
+            style={styles.action}
+          >
+            {t('common.retry')}
+          </AppText>
+        </MapFootnote>
+      </Touchable>
+    );
+  }
+  if (missingMapName === null) return null;
+  return (
+    <MapFootnote>
+      <WarningLine
+        icon={mdiCloudOffOutline}
+        message={t('map.notDownloaded', { name: missingMapName })}
+      />
+    </MapFootnote>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end' },
+  action: { marginLeft: 22 },
+});
