@@ -18,15 +18,22 @@ describe('GET /glyphs', () => {
     expect(response.headers['content-encoding']).toBe('gzip');
   });
 
-  it('serves a range without glyphs, which an offline pack also requests', async () => {
-    expect((await request(app).get('/glyphs/NotoSans-Bold/55296-55551.pbf')).status).toBe(200);
+  // After a failed range, MapLibre Native never lays out the symbols of the tile that needs it.
+  it.each([
+    ['its high surrogate, for MapLibre Native', '🏔'.charCodeAt(0)],
+    ['its low surrogate, for MapLibre Native', '🏔'.charCodeAt(1)],
+    ['its code point, for MapLibre GL JS', '🏔'.codePointAt(0)],
+  ])("serves an emoji's range by %s", async (_title, code) => {
+    const start = code - (code % 256);
+    const response = await request(app).get(`/glyphs/NotoSans-Bold/${start}-${start + 255}.pbf`);
+    expect(response.status).toBe(200);
   });
 
   it.each([
     'Arial/0-255',
     'NotoSans-Bold/1-256',
     'NotoSans-Bold/0-65535',
-    'NotoSans-Bold/65536-65791',
+    'NotoSans-Bold/1114112-1114367',
   ])('refuses %s', async (path) => {
     expect((await request(app).get(`/glyphs/${path}.pbf`)).status).toBe(400);
   });

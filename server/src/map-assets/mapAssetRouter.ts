@@ -8,7 +8,9 @@ import { parseRequest } from '../http/parseRequest';
 import { GLYPHS_PER_RANGE, renderGlyphs } from './glyphs';
 import { createSpriteIndex, renderSpriteSheet } from './sprite';
 
-const MAX_CODE_POINT = 0xffff;
+const MAX_CODE_POINT = 0x10ffff;
+/** fontnik's limit. MapLibre GL JS also asks for the ranges above it, for an emoji in a label. */
+const MAX_RENDERED_CODE_POINT = 0xffff;
 /** More than all glyph ranges and sprite sheets together. */
 const MAX_CACHED_ASSETS = 1024;
 const PIXEL_RATIO_BY_SUFFIX = { '': 1, '@2x': 2 };
@@ -47,9 +49,13 @@ export function createMapAssetRouter(): Router {
 
   router.get('/glyphs/:font/:start-:end.pbf', compressGlyphs, async (request, response) => {
     const { font, start } = parseRequest(glyphRequestSchema, request.params);
-    const glyphs = await assetCache.forceFetch(`${font}/${start}`, {
-      context: () => renderGlyphs(font, start),
-    });
+    // An empty message is a range with no glyphs.
+    const glyphs =
+      start > MAX_RENDERED_CODE_POINT
+        ? Buffer.alloc(0)
+        : await assetCache.forceFetch(`${font}/${start}`, {
+            context: () => renderGlyphs(font, start),
+          });
     response
       .set('Cache-Control', CACHE_CONTROL.mapData)
       .type('application/x-protobuf')
