@@ -4,6 +4,7 @@ const { randomBytes, randomUUID } = require('node:crypto');
 const ReactNative = require('react-native');
 const { createFileSystemModule } = require('./nativeFileSystem');
 const { createOfflineModule } = require('./nativeOfflineModule');
+const { createPowerModules, createPowerState } = require('./nativePowerModules');
 
 const isAndroid = ReactNative.Platform.OS === 'android';
 const LEGACY_EMITTER = { addListener() {}, removeListeners() {} };
@@ -84,6 +85,7 @@ const createCancellationError = () =>
 function resetPhone() {
   ReactNative.AppState.currentState = 'active';
   Object.assign(phone, {
+    ...createPowerState(),
     grantedPermissions: new Set(LOCATION_PERMISSIONS),
     grantablePermissions: new Set(),
     requestedPermissions: [],
@@ -140,7 +142,10 @@ async function getPurchase() {
 
 const setPhoneState = (changes) => async () => void Object.assign(phone, changes);
 
+const power = createPowerModules(phone);
+
 Object.assign(ReactNative.NativeModules, {
+  ...(isAndroid && power.androidModules),
   Background: {
     waitFor: (remainingMs) => new Promise((resolve) => phone.delays.push({ remainingMs, resolve })),
     setWakeLock: (isHeld) => (phone.isWakeLockHeld = isHeld),
@@ -184,9 +189,11 @@ Object.assign(ReactNative.NativeModules, {
   },
   NotifeeApiModule: {
     ...LEGACY_EMITTER,
+    ...power.notifeeMethods,
     ANDROID_API_LEVEL: 36,
     async createChannel() {},
     async displayNotification(notification) {
+      power.requireIosAuthorization();
       const isServiceStart =
         isAndroid && notification.android.asForegroundService && !phone.isServiceRunning;
       if (isServiceStart && ReactNative.AppState.currentState === 'background') {
@@ -206,7 +213,9 @@ Object.assign(ReactNative.NativeModules, {
     stopForegroundService: setPhoneState({ isServiceRunning: false, notification: null }),
     // Android's cancel call does not remove the notification of a running service.
     async cancelAllNotificationsWithIds() {},
-    cancelDisplayedNotification: setPhoneState({ notification: null }),
+    async cancelDisplayedNotification(id) {
+      if (phone.notification?.id === id) phone.notification = null;
+    },
   },
   CompassHeading: {
     ...LEGACY_EMITTER,
@@ -271,6 +280,7 @@ Object.assign(ReactNative.NativeModules, {
     appVersion: '1.0.0',
     systemName: 'iOS',
     systemVersion: '18',
+    getPowerState: async () => phone.battery,
     isLocationEnabled: async () => phone.isLocationEnabled,
   },
   RNLocalize: { getLocales: () => [{ languageTag: 'en-GB' }] },

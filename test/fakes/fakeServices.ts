@@ -11,6 +11,7 @@ import { createFakeMapRequests } from './fakeMapRequests';
 import { createFakeOfflinePacks } from './fakeOfflinePacks';
 import { createFakeForegroundService, createFakeSpeech, createFakeVibration } from './fakeOutputs';
 import { createFakePhotos } from './fakePhotos';
+import { createFakePower } from './fakePower';
 import { createFakeTileFiles } from './fakeTileFiles';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -42,7 +43,9 @@ export function createFakeServices() {
     mapRequests: createFakeMapRequests(),
     offlinePacks: createFakeOfflinePacks(rejectRequest),
     photos: createFakePhotos(),
+    power: createFakePower(),
     speech: createFakeSpeech(),
+    stopAlert: { schedule: () => Promise.resolve(), cancel: () => Promise.resolve() },
     storage: createFakeKeyValueStorage(),
     tileFiles: createFakeTileFiles(),
     vibration: createFakeVibration(),

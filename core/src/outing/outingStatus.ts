@@ -69,3 +69,11 @@ export function isGuided(status: OutingStatus): boolean {
 export function isRecorderRunning(status: OutingStatus): boolean {
   return status === 'recording' || status === 'guiding' || status === 'arrived';
 }
+
+export type BackgroundTask = 'guidance' | 'recording';
+
+/** Returns what the user relies on with the screen off. After the arrival they expect silence. */
+export function getBackgroundTask(status: OutingStatus): BackgroundTask | null {
+  if (status === 'guiding' || status === 'guidingPaused') return 'guidance';
+  return status === 'recording' ? 'recording' : null;
+}

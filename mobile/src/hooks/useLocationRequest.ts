@@ -7,10 +7,11 @@ type LocationPurpose = 'locate' | 'record' | 'navigate';
 /**
  * Returns a function that asks for the permissions that `purpose` needs. When the precise location
  * is not available, it explains why it is needed, offers the system settings and resolves to false.
+ * It also warns of a power setting that would stop guidance or a recording with the screen off.
  */
 export function useLocationRequest(): (purpose: LocationPurpose) => Promise<boolean> {
   const { t } = useTranslation();
-  const { errorLog, permissions } = useServices();
+  const { errorLog, permissions, power } = useServices();
   const { location, prompts, settings } = useStores();
 
   async function explainMissingAccess(
@@ -43,10 +44,31 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
     ]);
   }
 
+  /** Resolves to true with no restriction, or when the user wants to start in spite of it. */
+  async function confirmPowerRestriction(): Promise<boolean> {
+    if (!settings.getState().backgroundLocation) return true;
+    const restriction = await errorLog.runBestEffort('power.getRestriction', power.getRestriction);
+    if (!restriction) return true;
+    const choice = await prompts.choose({
+      title: t(`power.${restriction}.title`),
+      message: t(`power.${restriction}.message`),
+      choices: [
+        { label: t('common.location.openSettings'), value: 'openSettings' },
+        { label: t('power.startAnyway'), value: 'start', variant: 'plain' },
+      ],
+    });
+    if (choice === 'openSettings') await power.openSettings(restriction);
+    return choice === 'start';
+  }
+
   return async function requestLocation(purpose) {
     const access = await location.requestAccess();
-    if (access !== 'granted') await explainMissingAccess(access, purpose);
-    else if (purpose !== 'locate') await requestBackgroundAccessOnce();
-    return access === 'granted';
+    if (access !== 'granted') {
+      await explainMissingAccess(access, purpose);
+      return false;
+    }
+    if (purpose === 'locate') return true;
+    await requestBackgroundAccessOnce();
+    return confirmPowerRestriction();
   };
 }

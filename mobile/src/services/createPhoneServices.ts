@@ -10,11 +10,13 @@ import { phoneDeviceService } from './device/phoneDeviceService';
 import { createErrorLog } from './error-log/errorLog';
 import { phoneFileService } from './files/phoneFileService';
 import { createPhoneForegroundService } from './foreground/phoneForegroundService';
+import { createPhoneStopAlertService } from './foreground/phoneStopAlertService';
 import { createPhoneLocationService } from './location/phoneLocationService';
 import { phoneMapRequestService } from './map-requests/phoneMapRequestService';
 import { phoneOfflinePackService } from './offline-packs/phoneOfflinePackService';
 import { phonePermissionService } from './permissions/phonePermissionService';
 import { createPhonePhotoService } from './photos/phonePhotoService';
+import { phonePowerService } from './power/phonePowerService';
 import type { Services } from './services';
 import { createPhoneSpeechService } from './speech/phoneSpeechService';
 import { phoneKeyValueStorage } from './storage/phoneKeyValueStorage';
@@ -43,7 +45,9 @@ export function createPhoneServices(): Services {
     offlinePacks: phoneOfflinePackService,
     permissions: phonePermissionService,
     photos: createPhonePhotoService(createId),
+    power: phonePowerService,
     speech: createPhoneSpeechService(),
+    stopAlert: createPhoneStopAlertService(),
     storage: phoneKeyValueStorage,
     tileFiles: createPhoneTileFileStorage(),
     vibration: phoneVibrationService,

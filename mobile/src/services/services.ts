@@ -5,11 +5,13 @@ import type { DeviceService } from './device/deviceService';
 import type { ErrorLog } from './error-log/errorLog';
 import type { FileService } from './files/fileService';
 import type { ForegroundService } from './foreground/foregroundService';
+import type { StopAlertService } from './foreground/stopAlertService';
 import type { LocationService } from './location/locationService';
 import type { MapRequestService } from './map-requests/mapRequestService';
 import type { OfflinePackService } from './offline-packs/offlinePackService';
 import type { PermissionService } from './permissions/permissionService';
 import type { PhotoService } from './photos/photoService';
+import type { PowerService } from './power/powerService';
 import type { SpeechService } from './speech/speechService';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 import type { TileFileStorage } from './tile-files/tileFileStorage';
@@ -23,7 +25,7 @@ export interface BuildConfig {
 
 export interface Clock {
   getTimestampMs: () => number;
-  /** Unlike `setInterval`, keeps firing with the screen off while the location is watched. */
+  /** Unlike `setInterval`, keeps firing with the screen off. On Android it waits while the CPU sleeps. */
   startTicker: (intervalMs: number, onTick: () => void) => Unsubscribe;
 }
 
@@ -48,7 +50,9 @@ export interface Services {
   offlinePacks: OfflinePackService;
   permissions: PermissionService;
   photos: PhotoService;
+  power: PowerService;
   speech: SpeechService;
+  stopAlert: StopAlertService;
   storage: KeyValueStorage;
   tileFiles: TileFileStorage;
   vibration: VibrationService;

@@ -4,7 +4,7 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 export interface Spec extends TurboModule {
   /** Resolves after `delayMs`. On Android, JavaScript timers depend on display frames. */
   waitFor(delayMs: number): Promise<void>;
-  /** Keeps the Android CPU running between fixes. On iOS, location updates do that. */
+  /** Keeps the Android CPU running while no fix arrives. On iOS, location updates do that. */
   setWakeLock(isHeld: boolean): void;
   /**
    * Plays alternating pulse and pause durations. React Native's `Vibration` is ignored under

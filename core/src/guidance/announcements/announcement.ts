@@ -1,3 +1,4 @@
+import type { PowerRestriction } from '../../power/powerRestriction';
 import type {
   KeepManeuver,
   Maneuver,
@@ -80,6 +81,8 @@ export type Announcement =
   | { type: 'wrongDirection' | 'directionCorrected' }
   | { type: 'signalLost' | 'accessLost' | 'signalRegained' }
   | { type: 'arrivalAfterSunset'; sunsetMs: number }
+  | { type: 'powerRestricted'; restriction: PowerRestriction }
+  | { type: 'batteryInsufficient'; level: number }
   | { type: 'arrived' };
 
 export function isSilent(announcement: Announcement): boolean {

@@ -145,6 +145,9 @@ export const guidance: typeof english = {
     paused: 'Aufzeichnung pausiert',
   },
   warning: {
+    batterySaver: 'Energiesparmodus: kein GPS, wenn der Bildschirm aus ist.',
+    backgroundRestricted: 'Die Akkunutzung ist eingeschränkt. Lass den Bildschirm an.',
+    batteryInsufficient: 'Der Akku reicht wohl nicht bis zum Ziel',
     afterSunset: 'Ankunft nach Sonnenuntergang ({{time}})',
     offline: 'Offline. Die Navigation läuft weiter.',
     missingJunctions: 'Wegdaten fehlen. Ansagen können ausbleiben.',

@@ -141,6 +141,9 @@ export const guidance = {
     paused: 'Recording paused',
   },
   warning: {
+    batterySaver: 'Battery saver turns GPS off with the screen. Turn it off.',
+    backgroundRestricted: 'Battery use is restricted for Forcella. Keep the screen on.',
+    batteryInsufficient: 'The battery may not last until you arrive',
     afterSunset: 'Arrival after sunset ({{time}})',
     offline: 'Offline. Navigation continues.',
     missingJunctions: 'Path data could not be loaded, so some forks may not be announced.',

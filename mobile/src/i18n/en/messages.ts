@@ -9,6 +9,7 @@ import { offline } from './offline';
 import { places } from './places';
 import { planner } from './planner';
 import { position } from './position';
+import { power } from './power';
 import { pro } from './pro';
 import { recording } from './recording';
 import { rerouting } from './rerouting';
@@ -29,6 +30,7 @@ export const en = {
   places,
   planner,
   position,
+  power,
   pro,
   recording,
   rerouting,

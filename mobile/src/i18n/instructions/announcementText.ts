@@ -140,6 +140,10 @@ export function formatAnnouncement(localization: Localization, announcement: Ann
     case 'joined':
     case 'rejoined':
       return `${t(`guidance.speech.${announcement.type}`)} ${formatRouteCourse(t, announcement.direction)}`;
+    case 'powerRestricted':
+      return t(`power.${announcement.restriction}.speech`);
+    case 'batteryInsufficient':
+      return t('power.batteryInsufficient', { percent: Math.round(announcement.level * 100) });
     case 'arrivalAfterSunset':
       return t('guidance.speech.arrivalAfterSunset', {
         time: localization.formatter.formatTime(announcement.sunsetMs),

@@ -144,6 +144,9 @@ export const guidance: typeof english = {
     paused: 'Registrazione in pausa',
   },
   warning: {
+    batterySaver: 'Risparmio energetico: a schermo spento manca il GPS.',
+    backgroundRestricted: 'L’uso della batteria è limitato. Tieni lo schermo acceso.',
+    batteryInsufficient: 'La batteria potrebbe non bastare fino all’arrivo',
     afterSunset: 'Arrivo dopo il tramonto ({{time}})',
     offline: 'Sei offline. La navigazione continua.',
     missingJunctions: 'Sentieri non caricati: può mancare qualche indicazione.',

@@ -1,4 +1,4 @@
-import { mdiCloudOffOutline, mdiWeatherSunsetDown } from '@mdi/js';
+import { mdiBatteryAlertVariantOutline, mdiCloudOffOutline, mdiWeatherSunsetDown } from '@mdi/js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
@@ -8,10 +8,13 @@ import { useStoreSelection, useStoreState } from '../../hooks/useStoreState';
 import { useFormatter } from '../../i18n/useFormatter';
 
 const WARNING_KINDS = [
+  'batterySaver',
+  'backgroundRestricted',
   'foregroundService',
   'backgroundOff',
   'speech',
   'storage',
+  'batteryInsufficient',
   'afterSunset',
   'missingJunctions',
   'offline',
@@ -19,6 +22,7 @@ const WARNING_KINDS = [
 type WarningKind = (typeof WARNING_KINDS)[number];
 
 const WARNING_ICONS: Partial<Record<WarningKind, string>> = {
+  batteryInsufficient: mdiBatteryAlertVariantOutline,
   afterSunset: mdiWeatherSunsetDown,
   offline: mdiCloudOffOutline,
 };
@@ -37,6 +41,7 @@ export const Warnings = memo(function Warnings({ missedSunsetMs, hasMissingTiles
   const hasFlushFailed = useStoreSelection(recording, (state) => state.hasFlushFailed);
   const isRaised: Record<WarningKind, boolean> = {
     ...faults,
+    ...useStoreState(guidance.powerWarnings),
     storage: faults.storage || hasFlushFailed,
     backgroundOff: useStoreSelection(settings, (state) => !state.backgroundLocation),
     afterSunset: missedSunsetMs !== null,

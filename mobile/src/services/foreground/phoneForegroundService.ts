@@ -8,26 +8,31 @@ import { Platform } from 'react-native';
 import NativeBackground from '../../specs/NativeBackground';
 import type { Observable } from '../../stores/observable';
 import { createSerialQueue } from '../../tasks/serialQueue';
+import { canPostNotifications } from './canPostNotifications';
 import type { ForegroundService, TrackingNotification } from './foregroundService';
 
 const NOTIFICATION_ID = 'tracking';
 
-/** On iOS this is a silent notification that each call replaces; location updates keep the app alive. */
-async function displayNotification({ channelName, title, body }: TrackingNotification) {
-  // A lower importance would hide the instruction on the lock screen. The channel has no sound.
-  const channelId = await notifee.createChannel({
+/** A lower importance would hide the instruction on the lock screen. The channel has no sound. */
+async function createChannel(name: string): Promise<void> {
+  await notifee.createChannel({
     id: NOTIFICATION_ID,
-    name: channelName,
+    name,
     importance: AndroidImportance.DEFAULT,
     badge: false,
     vibration: false,
   });
+}
+
+/** On iOS this is a silent notification that each call replaces; location updates keep the app alive. */
+async function displayNotification({ title, body }: TrackingNotification) {
+  if (!(await canPostNotifications())) return;
   await notifee.displayNotification({
     id: NOTIFICATION_ID,
     title: escapeNotificationText(title),
     body: escapeNotificationText(body),
     android: {
-      channelId,
+      channelId: NOTIFICATION_ID,
       asForegroundService: true,
       foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
       category: AndroidCategory.NAVIGATION,
@@ -60,6 +65,7 @@ function escapeNotificationText(text: string): string {
 export function createPhoneForegroundService(visibility: Observable<boolean>): ForegroundService {
   const queue = createSerialQueue();
   let notification: TrackingNotification | null = null;
+  let channelName: string | undefined;
   let isRunning = false;
   let finishTask: (() => void) | undefined;
 
@@ -67,12 +73,13 @@ export function createPhoneForegroundService(visibility: Observable<boolean>): F
     if (notification) {
       // Android throws when a location service starts in the background.
       if (!isRunning && !visibility.getState()) return;
-      NativeBackground.setWakeLock(true);
-      await displayNotification(notification);
+      const current = notification;
+      if (current.channelName !== channelName) await createChannel(current.channelName);
+      channelName = current.channelName;
+      await displayNotification(current);
       isRunning = true;
       return;
     }
-    NativeBackground.setWakeLock(false);
     finishTask?.();
     if (isRunning) await notifee.stopForegroundService();
     isRunning = false;
@@ -100,5 +107,9 @@ export function createPhoneForegroundService(visibility: Observable<boolean>): F
   // On iOS the notification outlives a killed app.
   void setNotification(null);
 
-  return { showNotification: setNotification, stop: () => setNotification(null) };
+  return {
+    showNotification: setNotification,
+    stop: () => setNotification(null),
+    setWakeLock: (isHeld) => NativeBackground.setWakeLock(isHeld),
+  };
 }

@@ -66,7 +66,7 @@ export const phonePermissionService: PermissionService = {
     return getLocationAccess();
   },
   async requestBackgroundAccess() {
-    await requestNotifications(['alert']);
+    await requestNotifications(['alert', 'sound']);
     await request(platformPermissions.backgroundPermission);
   },
   openSettings: (access) =>

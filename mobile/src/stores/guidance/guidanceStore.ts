@@ -49,6 +49,7 @@ export interface GuidanceEngine extends GuidanceStore {
   stop: () => void;
   applyFix: (filteredFix: FilteredFix) => void;
   applyReception: (reception: Reception) => void;
+  announce: (announcement: Announcement) => void;
   updateRerouting: (getUpdate: (state: ActiveGuidance) => Partial<ReroutingUpdate>) => void;
 }
 
@@ -177,6 +178,7 @@ export function createGuidanceStore({
     subscribe,
     applyReception,
     applyFix: handleFix,
+    announce: (announcement) => announcementEmitter.emit([announcement]),
     updateRerouting: updateGuidance,
     watchAnnouncements: announcementEmitter.subscribe,
     dismissWarning: (kind) =>

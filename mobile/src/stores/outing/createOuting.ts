@@ -10,6 +10,7 @@ import { connectSpeech } from '../guidance/subscribers/speech';
 import { connectVibration } from '../guidance/subscribers/vibration';
 import type { LocationStore } from '../location/locationStore';
 import type { PoiStore } from '../pois/poiStore';
+import type { Observable } from '../observable';
 import { createRecordingStore } from '../recording/recordingStore';
 import type { RecordingStore } from '../recording/recordingTypes';
 import { createReroutingStore, type ReroutingStore } from '../rerouting/reroutingStore';
@@ -18,6 +19,8 @@ import type { Router } from '../routing/router';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { TileStore } from '../tiles/tileStore';
 import { createOutingStore, type OutingStore } from './outingStore';
+import { createPowerMonitor, type PowerWarnings } from './powerMonitor';
+import { connectWatchdog } from './watchdog';
 
 interface OutingDependencies {
   services: Services;
@@ -33,7 +36,7 @@ interface OutingDependencies {
 
 interface OutingStores {
   outing: OutingStore;
-  guidance: GuidanceStore & { faults: FaultStore };
+  guidance: GuidanceStore & { faults: FaultStore; powerWarnings: Observable<PowerWarnings> };
   recording: RecordingStore;
   rerouting: ReroutingStore;
 }
@@ -47,7 +50,9 @@ export function createOuting(dependencies: OutingDependencies): OutingStores {
   const outing = createOutingStore({ services, location, guidance, recorder: recording });
   const rerouting = createReroutingStore({ ...dependencies, outing, guidance, recording });
   const faults = createFaultStore(services.errorLog);
+  const powerWarnings = createPowerMonitor({ ...dependencies, outing, guidance });
 
+  connectWatchdog({ ...dependencies, outing });
   connectVibration(guidance, services.vibration, settings);
   connectSpeech(
     guidance,
@@ -59,5 +64,5 @@ export function createOuting(dependencies: OutingDependencies): OutingStores {
     faults.createReporter('foregroundService'),
   );
   connectPersistence(guidance, repository, services.clock, faults.createReporter('storage'));
-  return { outing, guidance: { ...guidance, faults }, recording, rerouting };
+  return { outing, guidance: { ...guidance, faults, powerWarnings }, recording, rerouting };
 }

@@ -60,6 +60,8 @@
             </intent-filter>
         </activity>
 
+        <receiver android:name=".stopalert.StopAlertReceiver" android:exported="false" />
+
         <service
             android:name="app.notifee.core.ForegroundService"
             android:exported="false"

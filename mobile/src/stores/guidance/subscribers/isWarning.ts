@@ -16,6 +16,8 @@ const WARNING_TYPES: readonly Announcement['type'][] = [
   'signalRegained',
   'hardestSection',
   'arrivalAfterSunset',
+  'powerRestricted',
+  'batteryInsufficient',
   'arrived',
 ];
 

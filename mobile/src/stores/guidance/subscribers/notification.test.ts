@@ -12,7 +12,9 @@ async function startWalking() {
 
 describe('the notification', () => {
   it('shows the next instruction and what remains', async () => {
-    const { getNotification } = await startWalking();
+    const { services, walk, getNotification } = await startWalking();
+    services.clock.setTimestampMs(services.clock.getTimestampMs() + 60_000);
+    await walk([0, 100], [0, 101]);
     expect(getNotification().title).toMatch(/^200\sm · Turn left$/);
     expect(getNotification().body).toMatch(/^50\d\sm to go · arrival \d/);
   });
@@ -21,7 +23,15 @@ describe('the notification', () => {
     const { services, walk } = await startWalking();
     const showNotification = jest.spyOn(services.foregroundService, 'showNotification');
     await walk([0, 100], [0, 210]);
-    expect(showNotification.mock.calls.length).toBeLessThanOrEqual(21);
+    expect(showNotification.mock.calls.length).toBeLessThanOrEqual(5);
+  });
+
+  it('overstates the distance to a turn by at most a fifth and its rounding', async () => {
+    const { walk, getNotification } = await startWalking();
+    for (let northM = 110; northM <= 260; northM += 10) {
+      await walk([0, northM - 10], [0, northM]);
+      expect(parseInt(getNotification().title)).toBeLessThanOrEqual((300 - northM) * 1.2 + 10);
+    }
   });
 
   it('says that the location permission was revoked', async () => {

@@ -11,8 +11,11 @@ import type { RecordingSession, RecordingState } from '../../recording/recording
 import type { ActiveGuidance, GuidanceState } from '../guidanceState';
 import type { OutcomeReporter } from './faults';
 
-/** Figures are refreshed at most this often. A new subject is shown at once. */
-const REFRESH_INTERVAL_MS = 5000;
+/** Each update wakes the system's own UI, and on Android starts a background task. */
+const REFRESH_INTERVAL_MS = 60_000;
+/** The distance in the title is refreshed earlier, once it is wrong by this share. */
+const MAX_DISTANCE_ERROR_SHARE = 0.2;
+const MIN_REFRESH_INTERVAL_MS = 5000;
 
 interface NotificationDependencies {
   services: Pick<Services, 'clock' | 'foregroundService'>;
@@ -26,7 +29,22 @@ interface NotificationDependencies {
 interface Content {
   /** Compared by identity: a maneuver, or the name of a status. */
   subject: unknown;
+  /** The distance in the title, or 0. */
+  distanceM: number;
   formatText: (localization: Localization, nowMs: number) => { title: string; body: string };
+}
+
+interface ShownContent extends Content {
+  title: string;
+  body: string;
+  refreshedAtMs: number;
+}
+
+function isOutdated(shown: ShownContent, { subject, distanceM }: Content, nowMs: number): boolean {
+  if (subject !== shown.subject) return true;
+  const hasMoved = Math.abs(distanceM - shown.distanceM) > distanceM * MAX_DISTANCE_ERROR_SHARE;
+  const ageMs = Math.abs(nowMs - shown.refreshedAtMs);
+  return ageMs >= (hasMoved ? MIN_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS);
 }
 
 function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): Content {
@@ -34,6 +52,7 @@ function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): 
   const step = 'step' in displayState ? displayState.step : displayState;
   return {
     subject: step.kind === 'instruction' ? step.maneuver : step.kind,
+    distanceM: 'distanceM' in step ? step.distanceM : 0,
     formatText({ t, formatter }, nowMs) {
       const text = formatDisplayState({ t, formatter }, displayState);
       const { distanceM, durationSec } = getReroutedRemainder(guidance);
@@ -54,6 +73,7 @@ function getRecordingContent(
 ): Content {
   return {
     subject: status,
+    distanceM: 0,
     formatText: ({ t, formatter }) => ({
       title: t(`guidance.notification.${status}`),
       body: `${formatter.formatDistance(statistics.distanceM)} · ${formatter.formatDuration(statistics.durationSec)}`,
@@ -73,7 +93,7 @@ export function connectNotification(
   }: NotificationDependencies,
   reportOutcome: OutcomeReporter,
 ): void {
-  let shown: { subject: unknown; title: string; body: string; refreshedAtMs: number } | null = null;
+  let shown: ShownContent | null = null;
 
   function getContent(): Content | null {
     const { status } = outing.getState();
@@ -96,19 +116,14 @@ export function connectNotification(
     // From Android 14, starting the service without the permission crashes the app in native code.
     if (!shown && location.getState().access !== 'granted') return;
     const nowMs = clock.getTimestampMs();
-    if (
-      shown &&
-      shown.subject === content.subject &&
-      Math.abs(nowMs - shown.refreshedAtMs) < REFRESH_INTERVAL_MS
-    )
-      return;
+    if (shown && !isOutdated(shown, content, nowMs)) return;
 
     const { title, body } = content.formatText(localization.getState(), nowMs);
     if (title !== shown?.title || body !== shown.body) {
       const channelName = localization.getState().t('guidance.notification.channel');
       reportOutcome(foregroundService.showNotification({ channelName, title, body }));
     }
-    shown = { subject: content.subject, title, body, refreshedAtMs: nowMs };
+    shown = { ...content, title, body, refreshedAtMs: nowMs };
   }
 
   outing.subscribe(updateNotification);

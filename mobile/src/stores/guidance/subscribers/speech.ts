@@ -27,6 +27,8 @@ function isUrgent({ type }: Announcement): boolean {
 function isIndispensable(announcement: Announcement): boolean {
   return (
     announcement.type === 'arrivalAfterSunset' ||
+    announcement.type === 'powerRestricted' ||
+    announcement.type === 'batteryInsufficient' ||
     announcement.type === 'hardestSection' ||
     (announcement.type === 'noticeAhead' && isWarning(announcement))
   );

@@ -34,6 +34,7 @@ function getSignal(announcement: Announcement, mode: GuidanceMode): VibrationSig
       return null;
     case 'signalLost':
     case 'accessLost':
+    case 'powerRestricted':
       return 'signalLost';
     default:
       return isWarning(announcement) ? 'notice' : null;

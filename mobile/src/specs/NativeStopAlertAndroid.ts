@@ -1,0 +1,20 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+/** A notification with sound that an alarm shows, also after the process has died. */
+export interface Spec extends TurboModule {
+  /**
+   * Replaces the alert. With `isSleepAllowed`, the alarm repeats in silence for as long as this
+   * process lives: a sleeping CPU runs no JavaScript that could move it.
+   */
+  schedule(
+    channelName: string,
+    title: string,
+    body: string,
+    delayMs: number,
+    isSleepAllowed: boolean,
+  ): void;
+  /** Also removes an alert that is on display. */
+  cancel(): void;
+}
+
+export default TurboModuleRegistry.get<Spec>('StopAlertAndroid');

@@ -1,0 +1,96 @@
+import { flushPromises, launchStores } from '@forcella/test/builders/stores';
+import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
+import { addPhonePowerServices, launchOuting } from '../../../jest/launchOuting';
+import { phone, resetPhone } from '../../../jest/nativeModules';
+
+beforeEach(resetPhone);
+
+/** Lets three minutes pass in which no code of the app runs. */
+async function suspendApp({ services: { clock } }) {
+  await flushPromises();
+  await flushPromises();
+  clock.setTimestampMs(clock.getTimestampMs() + 3 * 60_000);
+}
+
+async function getAlertAfterKill(app) {
+  await suspendApp(app);
+  return phone.getDueAlert({ isProcessAlive: false })?.title;
+}
+
+describe('the stop alert', () => {
+  it('stays silent while guidance lives', async () => {
+    const { passMinutes } = await launchOuting();
+    for (let minute = 0; minute < 20; minute++) {
+      await passMinutes(1);
+      expect(phone.getDueAlert({ isProcessAlive: true })).toBeNull();
+    }
+  });
+
+  it('sounds within three minutes of a kill during guidance', async () => {
+    const app = await launchOuting();
+    await app.passMinutes(10);
+    expect(await getAlertAfterKill(app)).toBe('Navigation has stopped');
+  });
+
+  it('sounds after a kill during a recording', async () => {
+    const app = await launchOuting();
+    app.stores.outing.endGuidance();
+    expect(await getAlertAfterKill(app)).toBe('Recording has stopped');
+  });
+
+  it("does not take Android's sleep during a recording for a kill", async () => {
+    const app = await launchOuting();
+    app.stores.outing.endGuidance();
+    await suspendApp(app);
+    expect(phone.getDueAlert({ isProcessAlive: true }) === null).toBe(phone.isAndroid);
+  });
+
+  it('is cancelled by Stop', async () => {
+    const app = await launchOuting();
+    app.stores.outing.stop();
+    expect(await getAlertAfterKill(app)).toBeUndefined();
+  });
+
+  it('is cancelled by a pause that follows a renewal at once', async () => {
+    const app = await launchOuting();
+    app.stores.outing.endGuidance();
+    app.stores.outing.pauseRecording();
+    expect(await getAlertAfterKill(app)).toBeUndefined();
+  });
+
+  it('is not scheduled with background location switched off', async () => {
+    const app = await launchOuting({ backgroundLocation: false });
+    expect(await getAlertAfterKill(app)).toBeUndefined();
+  });
+
+  it.each([
+    ['is cancelled when the user opens the app again', true, undefined],
+    ['survives a launch in the background', false, 'Navigation has stopped'],
+  ])('%s', async (_title, isVisible, expectedAlert) => {
+    const fakes = createRelaunchedServices((await launchOuting()).services);
+    fakes.visibility.setState(isVisible);
+    const app = await launchStores(addPhonePowerServices(fakes));
+    expect(await getAlertAfterKill(app)).toBe(expectedAlert);
+  });
+});
+
+describe('the wake lock', () => {
+  it.each([
+    ['held during guidance', [], true],
+    ['held during guidance with a paused recording', ['pauseRecording'], true],
+    ['released during a recording', ['endGuidance'], false],
+    ['released during a pause', ['endGuidance', 'pauseRecording'], false],
+    ['released after Stop', ['stop'], false],
+  ])('is %s', async (_title, commandNames, isHeld) => {
+    const { stores } = await launchOuting();
+    commandNames.forEach((name) => stores.outing[name]());
+    expect(phone.isWakeLockHeld).toBe(isHeld);
+  });
+});
+
+it('raises no fault and logs no error when notifications are refused', async () => {
+  phone.areNotificationsRefused = true;
+  const { stores, services } = await launchOuting();
+  expect(stores.guidance.faults.getState().foregroundService).toBe(false);
+  expect(JSON.stringify(await services.errorLog.readEntries())).not.toContain('watchdog');
+});

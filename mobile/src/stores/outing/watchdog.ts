@@ -1,0 +1,68 @@
+import { type BackgroundTask, getBackgroundTask } from '@forcella/core/outing/outingStatus';
+import type { Localization } from '../../i18n/localizationStore';
+import type { Services } from '../../services/services';
+import type { Observable, Unsubscribe } from '../observable';
+import type { Settings } from '../settings/settingsStore';
+import type { OutingStore } from './outingStore';
+
+const ALERT_DELAY_MS = 3 * 60_000;
+const RENEWAL_INTERVAL_MS = 60_000;
+
+interface WatchdogDependencies {
+  services: Pick<Services, 'clock' | 'errorLog' | 'foregroundService' | 'stopAlert' | 'visibility'>;
+  localization: Observable<Localization>;
+  settings: Observable<Settings>;
+  outing: OutingStore;
+}
+
+/**
+ * Keeps silence from passing for "carry on". An alert stays scheduled a few minutes ahead, so it
+ * sounds only once the app has died. Guidance also holds the wake lock, to notice a lost signal.
+ */
+export function connectWatchdog({
+  services: { clock, errorLog, foregroundService, stopAlert, visibility },
+  localization,
+  settings,
+  outing,
+}: WatchdogDependencies): void {
+  let task: BackgroundTask | null = null;
+  let stopTicker: Unsubscribe | null = null;
+
+  function updateAlert(): void {
+    const { t } = localization.getState();
+    void errorLog.runBestEffort('watchdog.updateAlert', () =>
+      task
+        ? stopAlert.schedule({
+            channelName: t('power.stopAlert.channel'),
+            title: t(`power.stopAlert.${task}.title`),
+            body: t(`power.stopAlert.${task}.body`),
+            delayMs: ALERT_DELAY_MS,
+            isSleepAllowed: task !== 'guidance',
+          })
+        : stopAlert.cancel(),
+    );
+  }
+
+  function updateTask(): void {
+    // With background location off, the user has chosen that everything stops with the screen.
+    const nextTask = settings.getState().backgroundLocation
+      ? getBackgroundTask(outing.getState().status)
+      : null;
+    if (nextTask === task) return;
+    task = nextTask;
+    foregroundService.setWakeLock(task === 'guidance');
+    stopTicker?.();
+    stopTicker = task && clock.startTicker(RENEWAL_INTERVAL_MS, updateAlert);
+    updateAlert();
+  }
+
+  // The alert of a killed process stays until the app is seen: Android can launch it unseen.
+  function updateAlertIfVisible(): void {
+    if (visibility.getState()) updateAlert();
+  }
+
+  outing.subscribe(updateTask);
+  settings.subscribe(updateTask);
+  visibility.subscribe(updateAlertIfVisible);
+  updateAlertIfVisible();
+}
