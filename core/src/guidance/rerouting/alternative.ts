@@ -13,7 +13,10 @@ import { buildRouteIndex } from '../route-index/routeIndex';
 import type { Remainder } from '../session/remainder';
 import type { SearchFailure } from './searchRules';
 
-/** In the order in which they are offered. `start` is the quickest way there, `retrace` the way the user came. */
+/** Less than this of a track off the mapped ways is GPS error. */
+const MIN_UNMAPPED_LENGTH_M = 100;
+
+/** `start` is the quickest way there, and `retrace` the way that the user came. */
 export const ALTERNATIVE_KINDS = ['detour', 'start', 'retrace', 'shelter', 'road'] as const;
 export type AlternativeKind = (typeof ALTERNATIVE_KINDS)[number];
 
@@ -27,16 +30,21 @@ export interface AlternativeLine {
   track: Track;
   /** The mapped ways under `track`. */
   ways: readonly Way[];
-  hasUnmappedSections?: boolean;
+  /** How much of `track` lies on none of them. */
+  unmappedM?: number;
+  /** Whether that may be for lack of path data. */
+  hasMissingTiles?: boolean;
   destination?: Destination;
   skippedLandmarks?: string[];
 }
 
 /** A line that can replace the route, with all that the user needs to decide on it. */
-export interface Alternative extends Omit<AlternativeLine, 'ways'>, Remainder {
+export interface Alternative
+  extends Omit<AlternativeLine, 'ways' | 'unmappedM' | 'hasMissingTiles'>, Remainder {
   elevationCoverage: ElevationCoverage;
   hardestGrade: Grade | null;
-  hasUngradedSections: boolean;
+  /** Why a part may be harder than `hardestGrade`. */
+  doubt: 'unknown' | 'offPath' | 'ungraded' | null;
   /** Whether it uses tiles of format 1, which tell no bans or closures. */
   hasUnknownAccess: boolean;
 }
@@ -45,15 +53,21 @@ export interface Alternative extends Omit<AlternativeLine, 'ways'>, Remainder {
 export type AlternativeResult = Alternative | SearchFailure | { status: 'reached' };
 
 export function* measureAlternative(
-  { ways, ...line }: AlternativeLine,
+  { ways, unmappedM = 0, hasMissingTiles, ...line }: AlternativeLine,
   activity: Activity,
   pace: Pace,
 ): SlicedTask<AlternativeResult> {
   const { track, distancesM, totalDistanceM, totalAscentM } = yield* buildRouteIndex(line.track);
   if (totalDistanceM < PARAMETERS.offRouteDistanceM) return { status: 'reached' };
   const profile = getRoutingProfile(activity);
+  let doubt: Alternative['doubt'] = ways.some((way) => isUngraded(way, profile))
+    ? 'ungraded'
+    : null;
+  if (unmappedM >= Math.min(MIN_UNMAPPED_LENGTH_M, totalDistanceM / 2))
+    doubt = hasMissingTiles ? 'unknown' : 'offPath';
   return {
     ...line,
+    doubt,
     distanceM: totalDistanceM,
     ascentM: totalAscentM,
     durationSec: estimateRemainingSec(createTimeProfile(activity, track, distancesM), pace, 0),
@@ -62,7 +76,6 @@ export function* measureAlternative(
       const grade = getHazard(way, activity) ?? getGrade(way, profile);
       return isHarder(grade, hardest) ? grade : hardest;
     }, null),
-    hasUngradedSections: ways.some((way) => isUngraded(way, profile)),
     hasUnknownAccess: ways.some(lacksDetails),
   };
 }

@@ -41,7 +41,7 @@ const SAME_PATH_OFFSET_M = 8;
 
 export type ConnectorResult = { status: 'found'; connector: Connector } | SearchFailure;
 
-export interface ConnectorRequest {
+interface ConnectorRequest {
   route: GuidedRoute;
   progress: ProgressState;
   position: Fix;

@@ -6,13 +6,13 @@ import { createPathTrack } from '../../routing/pathTrack';
 import type { TileGraph } from '../../routing/tileGraph';
 import type { TileTask } from '../../routing/tileTask';
 import type { SlicedTask } from '../../tasks/slicedTask';
-import type { Way } from '../../ways/way';
 import type { ProgressState } from '../progress/progressState';
 import { getFinishM } from '../progress/trip';
 import { findPasses } from '../route-index/projection';
 import { getElevationMAt, getRoutePointAt, type RouteIndex } from '../route-index/routeIndex';
 import { sliceRoute } from '../route-index/sliceRoute';
 import type { GuidedRoute } from '../session/guidedRoute';
+import type { AlternativeLine } from './alternative';
 import { MAX_SAVING_M, selectJoinPoints } from './findConnector';
 import { findJoiningPath, splitPath, type JoiningPath } from './findJoiningPath';
 import { getEndNodeId, listRouteNodes, type RouteNode } from './routeNodes';
@@ -33,14 +33,6 @@ export interface ReportedClosure {
   line: Coordinate[];
   /** The next junction, from which the line that the user follows is open again. */
   endM: number;
-}
-
-export interface Detour {
-  status: 'found';
-  /** From the user to the route's finish. */
-  track: Track;
-  ways: Way[];
-  skippedLandmarks: string[];
 }
 
 /** A path that replaces a range of the route. */
@@ -118,13 +110,19 @@ function* joinBypasses(
   route: GuidedRoute,
   bypasses: Bypass[],
   finishM: number,
-): TileTask<Detour> {
+): TileTask<AlternativeLine> {
   const tracks: Track[] = [];
   const edges = [];
+  let unmappedM = 0;
   for (const [index, { path, endM }] of bypasses.entries()) {
     const kept = { startM: endM, endM: bypasses.at(index + 1)?.startM ?? finishM };
     const keptRanges = route.wayRanges.filter(
       (range) => range.endM > kept.startM && range.startM < kept.endM,
+    );
+    unmappedM += keptRanges.reduce(
+      (sumM, range) =>
+        sumM - (Math.min(range.endM, kept.endM) - Math.max(range.startM, kept.startM)),
+      kept.endM - kept.startM,
     );
     tracks.push(yield* createPathTrack(graph, path), sliceWithElevations(route.routeIndex, kept));
     edges.push(
@@ -136,6 +134,7 @@ function* joinBypasses(
     status: 'found',
     track: tracks.flat(),
     ways: edges.flat().map(({ way }) => way),
+    unmappedM,
     skippedLandmarks: listSkippedLandmarks(route, bypasses),
   };
 }
@@ -152,7 +151,7 @@ export function* findDetour(
     progress,
     openFromM,
   }: { route: GuidedRoute; progress: ProgressState; openFromM: number },
-): TileTask<Detour | SearchFailure> {
+): TileTask<AlternativeLine | SearchFailure> {
   const { routeIndex } = route;
   const finishM = getFinishM(routeIndex, progress.trip);
   const nodes = yield* listRouteNodes(route);

@@ -1,5 +1,6 @@
 import { listRouteWays } from '../../analysis/wayRanges';
 import { getDistanceM } from '../../geometry/sphere';
+import { formatTileAddress } from '../../geometry/tiles';
 import type { Landmark, PathEdge } from '../../junctions/junctionTile';
 import { listJunctionTiles } from '../../junctions/tilesAlongTrack';
 import { getRoutingProfile, type Activity } from '../../model/activity';
@@ -25,8 +26,6 @@ const MAX_STOP_SURPLUS_M = 1000;
 /** A point of the user's track this close to a way lies on it. */
 const MAX_TRACK_OFFSET_M = 12;
 const TRACK_SAMPLE_SPACING_M = 25;
-/** Less than this of a track off the mapped ways is GPS error. */
-const MIN_UNMAPPED_LENGTH_M = 100;
 
 export type EscapeResult = AlternativeLine | SearchFailure;
 
@@ -95,7 +94,8 @@ export function* matchOwnTrack(
   activity: Activity,
 ): TileTask<AlternativeLine> {
   const routeIndex = yield* buildRouteIndex(track);
-  yield* loadTiles(graph, listJunctionTiles(track));
+  const addresses = listJunctionTiles(track);
+  yield* loadTiles(graph, addresses);
   const match = yield* matchRoute(routeIndex, graph.tiles, getRoutingProfile(activity));
   const { wayRanges, unmappedSamples } = yield* listRouteWays(match, activity);
   const unmappedM = unmappedSamples.reduce((sumM, { startM, endM }) => sumM + endM - startM, 0);
@@ -103,8 +103,10 @@ export function* matchOwnTrack(
     status: 'found',
     track,
     ways: wayRanges.map(({ branch }) => branch.edge.way),
-    hasUnmappedSections:
-      unmappedM >= Math.min(MIN_UNMAPPED_LENGTH_M, routeIndex.totalDistanceM / 2),
+    unmappedM,
+    hasMissingTiles: addresses.some(
+      (address) => graph.tileStates.get(formatTileAddress(address)) === 'missing',
+    ),
   };
 }
 

@@ -27,7 +27,7 @@ export interface JoinRequest extends JoinPreference {
   finish: RoutePoint | null;
 }
 
-export interface PathSection {
+interface PathSection {
   line: WayPoint[];
   steps: PathStep[];
 }

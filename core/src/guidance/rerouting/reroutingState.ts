@@ -6,7 +6,7 @@ import type { Session } from '../session/session';
 import type { ConnectorGuidance } from './connectorGuidance';
 import type { SearchFailure } from './searchRules';
 
-export type ReroutingResult =
+type ReroutingResult =
   | { status: 'searching' }
   /** The user is too far from the route to be on foot or on a bike. */
   | { status: 'distant' }

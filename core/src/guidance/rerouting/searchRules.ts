@@ -20,7 +20,7 @@ export interface Traveller {
   blockedLines: readonly (readonly Coordinate[])[];
 }
 
-export type SearchRules = EdgeRules & Pick<Traveller, 'blockedLines'>;
+type SearchRules = EdgeRules & Pick<Traveller, 'blockedLines'>;
 
 /**
  * `offPath`: no usable way is near the user. `noData`: a way may lead through missing tiles.

@@ -33,13 +33,9 @@ const ICONS: Record<AlternativeKind, string> = {
   road: mdiBus,
 };
 
-function formatDifficulty(
-  t: TFunction,
-  { hardestGrade, hasUngradedSections, hasUnmappedSections }: Alternative,
-): string {
-  const doubt = hasUnmappedSections ? 'offPath' : hasUngradedSections && 'ungraded';
+function formatDifficulty(t: TFunction, { hardestGrade, doubt }: Alternative): string {
   if (!hardestGrade) return t(doubt ? `analysis.summary.part.${doubt}` : 'analysis.summary.roads');
-  return t(`analysis.summary.grade.${doubt || 'certain'}`, {
+  return t(`analysis.summary.grade.${doubt ?? 'certain'}`, {
     grade: formatDifficultyClass(t, hardestGrade),
   });
 }

@@ -21,7 +21,7 @@ describe('a detour', () => {
       ascentM: 0,
       durationSec: expect.closeTo(1500, -3),
       hardestGrade: 'T2',
-      hasUngradedSections: true,
+      doubt: 'ungraded',
     });
   });
 
@@ -136,6 +136,14 @@ describe('back to the start', () => {
     expect((await app.findAlternative('retrace')).distanceM).toBeLessThan(560);
   });
 
+  it('retraces with no tiles, and calls the difficulty unknown', async () => {
+    const app = await walkTo('0,300', { isMissing: true });
+    expect((await app.openPlanChange()).results).toMatchObject({
+      retrace: { doubt: 'unknown' },
+      start: { reason: 'noData' },
+    });
+  });
+
   it('is reached while the user is still there', async () => {
     const app = await walkTo('0,20');
     expect(await app.findAlternative('start')).toEqual({ status: 'reached' });
@@ -169,7 +177,7 @@ describe('an escape', () => {
     const app = await walkTo('0,200 -300,200', { ways });
     expect(await app.findAlternative('road')).toMatchObject({
       distanceM: expectDistance(1000),
-      hasUnmappedSections: true,
+      doubt: 'offPath',
     });
   });
 });

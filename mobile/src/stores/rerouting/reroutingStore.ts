@@ -31,7 +31,7 @@ import { connectConnectorSearch } from './connectorSearch';
 import { createOutingContext, type OutingContextState } from './outingContext';
 
 /** The changes of plan that are possible from one position. */
-export interface PlanChange {
+interface PlanChange {
   kinds: readonly AlternativeKind[];
   /** On snow, no alternative uses a trail. */
   isOnSnow: boolean;
