@@ -8,9 +8,10 @@ import { createPoiOverlay } from '@forcella/mobile/src/map/overlays/poiOverlay';
 import { createPositionOverlay } from '@forcella/mobile/src/map/overlays/positionOverlay';
 import { createVisibleRouteOverlay } from '@forcella/mobile/src/map/overlays/visibleRouteOverlay';
 import {
-  createRouteOverlay,
-  createWayBackOverlay,
-} from '@forcella/mobile/src/screens/guidance/map/routeOverlays';
+  createBlockedOverlay,
+  createConnectorOverlay,
+} from '@forcella/mobile/src/screens/guidance/map/reroutingOverlays';
+import { createRouteOverlay } from '@forcella/mobile/src/screens/guidance/map/routeOverlays';
 import {
   createPlanOverlays,
   createSteepOverlay,
@@ -31,7 +32,8 @@ it("draws the app's lines and points only with what MapLibre Native supports", (
     createPositionOverlay(createFix({ headingDeg: 90 })),
     createVisibleRouteOverlay([], [0, 0, 1, 1]),
     createRouteOverlay(line.source, 0),
-    createWayBackOverlay([]),
+    createBlockedOverlay([]),
+    createConnectorOverlay(undefined),
     createSunlitOverlay([]),
     createSteepOverlay(undefined, []),
     ...createPlanOverlays({ points: [], segments: [] }),

@@ -1,17 +1,19 @@
 import { getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
 import type { Fix } from '@forcella/core/model/fix';
 import { useMemo } from 'react';
+import { useStores } from '../../../context/AppContext';
+import { useStoreSelection } from '../../../hooks/useStoreState';
 import type { MapOverlay } from '../../../map/mapDescription';
 import { createEndpointOverlay } from '../../../map/overlays/lineOverlay';
 import { createPositionOverlay } from '../../../map/overlays/positionOverlay';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
+import { createBlockedOverlay, createConnectorOverlay } from './reroutingOverlays';
 import {
   createCurrentChunkOverlay,
   createRouteOverlay,
   createRouteSource,
   getChunkIndex,
 } from './routeOverlays';
-import { useReroutingOverlays } from './useReroutingOverlays';
 
 export function useGuidanceOverlays(
   { route: { routeIndex }, session, rerouting, reception }: ActiveGuidance,
@@ -19,9 +21,10 @@ export function useGuidanceOverlays(
   headingDeg: number | null,
 ): (MapOverlay | null)[] {
   const { status } = session.progress;
+  const blockedLines = useStoreSelection(useStores().rerouting, (state) => state.blockedLines);
+  const connector = getConnectorGuidance(rerouting)?.connector;
   // What a connector skips is gray like what is walked, so that one coloured line leads on.
-  const distanceAlongM =
-    getConnectorGuidance(rerouting)?.connector.joinM ?? session.progress.distanceAlongM;
+  const distanceAlongM = connector?.joinM ?? session.progress.distanceAlongM;
   const chunkIndex = getChunkIndex(routeIndex, distanceAlongM);
   const routeSource = useMemo(() => createRouteSource(routeIndex), [routeIndex]);
   return [
@@ -31,7 +34,8 @@ export function useGuidanceOverlays(
       [routeIndex, distanceAlongM],
     ),
     useMemo(() => createEndpointOverlay('guidance-ends', routeIndex.track), [routeIndex]),
-    ...useReroutingOverlays(rerouting),
+    useMemo(() => createBlockedOverlay(blockedLines), [blockedLines]),
+    useMemo(() => createConnectorOverlay(connector), [connector]),
     position &&
       createPositionOverlay({
         ...position,

@@ -1,14 +1,7 @@
 import type { Connector } from '@forcella/core/guidance/rerouting/connector';
-import {
-  getConnectorGuidance,
-  type Rerouting,
-} from '@forcella/core/guidance/rerouting/reroutingState';
 import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Coordinate } from '@forcella/core/model/track';
-import { useMemo } from 'react';
-import { useStores } from '../../../context/AppContext';
-import { useStoreSelection } from '../../../hooks/useStoreState';
 import type { MapOverlay, OverlayLayer } from '../../../map/mapDescription';
 import { createFeatureSource } from '../../../map/overlays/features';
 import { createLineLayers, createTrackFeature } from '../../../map/overlays/lineOverlay';
@@ -34,19 +27,12 @@ function createOverlay(id: string, layers: OverlayLayer[], lines: Coordinate[][]
   return { id, source, layers, beforeLayerId: OVERLAY_SLOTS.lines };
 }
 
-function listConnectorLines(connector: Connector | undefined): Coordinate[][] {
-  return connector ? [sliceRoute(connector.route.routeIndex, 0, connector.lengthM)] : [];
+export function createBlockedOverlay(lines: Coordinate[][]): MapOverlay {
+  return createOverlay('blocked', BLOCKED_LAYERS, lines);
 }
 
-/** Draws the connector and the reported closures. No straight line is drawn: it would look like a way. */
-export function useReroutingOverlays(rerouting: Rerouting | null): MapOverlay[] {
-  const blockedLines = useStoreSelection(useStores().rerouting, (state) => state.blockedLines);
-  const connector = getConnectorGuidance(rerouting)?.connector;
-  return [
-    useMemo(() => createOverlay('blocked', BLOCKED_LAYERS, blockedLines), [blockedLines]),
-    useMemo(
-      () => createOverlay('connector', CONNECTOR_LAYERS, listConnectorLines(connector)),
-      [connector],
-    ),
-  ];
+/** With no connector nothing is drawn, since a straight line would look like a way. */
+export function createConnectorOverlay(connector: Connector | undefined): MapOverlay {
+  const lines = connector ? [sliceRoute(connector.route.routeIndex, 0, connector.lengthM)] : [];
+  return createOverlay('connector', CONNECTOR_LAYERS, lines);
 }
