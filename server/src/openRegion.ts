@@ -31,10 +31,10 @@ export async function openRegion(
 ): Promise<OpenRegion> {
   assertImportReadable(directory);
   // A pool connects on first use, so it needs no closing if one of the next two calls fails.
-  const database = openDatabase(databaseUrl, {
-    schema,
-    statementTimeoutMs: STATEMENT_TIMEOUT_MS,
-  });
+  const openPool = () => openDatabase(databaseUrl, { schema, statementTimeoutMs: STATEMENT_TIMEOUT_MS });
+  const database = openPool();
+  // A search must not wait behind tiles.
+  const searchDatabase = openPool();
   const elevationIndex = await readImportedElevation(directory);
   const router = await openValhallaRouter(directory, database);
   const tileCache = createTileCache({
@@ -61,10 +61,10 @@ export async function openRegion(
       terrainOverlays: terrain.overlays,
       elevationModel,
       router,
-      placeRepository: createDatabasePlaceRepository(database),
+      placeRepository: createDatabasePlaceRepository(searchDatabase),
     },
     async close() {
-      await Promise.all([database.end(), terrain.close()]);
+      await Promise.all([database.end(), searchDatabase.end(), terrain.close()]);
     },
   };
 }

@@ -2,7 +2,7 @@ import { offsetCoordinate } from '@forcella/core/geometry/sphere';
 import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
 import type { Scene } from '../scene';
 
-const { zirmHut, zirmkofel } = readSamplePlaces();
+const { zirmkofel } = readSamplePlaces();
 
 export const scene: Scene = {
   phoneOptions: { position: zirmkofel },

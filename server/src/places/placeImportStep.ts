@@ -24,6 +24,7 @@ async function readFeatures(database: Database, afterId: number): Promise<PlaceF
          ORDER BY distance LIMIT 12
        ) nearest
        WHERE distance < ${MAX_SETTLEMENT_DISTANCE}
+         AND (kind <> 'hamlet' OR place.kind NOT IN ('town', 'village'))
        -- A larger settlement reaches further from its centre, and is better known.
        ORDER BY distance / CASE kind WHEN 'city' THEN 10 WHEN 'town' THEN 6 WHEN 'village' THEN 4 ELSE 1 END
        LIMIT 1
