@@ -31,7 +31,8 @@ export async function openRegion(
 ): Promise<OpenRegion> {
   assertImportReadable(directory);
   // A pool connects on first use, so it needs no closing if one of the next two calls fails.
-  const openPool = () => openDatabase(databaseUrl, { schema, statementTimeoutMs: STATEMENT_TIMEOUT_MS });
+  const openPool = () =>
+    openDatabase(databaseUrl, { schema, statementTimeoutMs: STATEMENT_TIMEOUT_MS });
   const database = openPool();
   // A search must not wait behind tiles.
   const searchDatabase = openPool();

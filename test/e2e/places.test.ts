@@ -37,11 +37,28 @@ it.each([
   await phone.updateDevice({ isScreenOn: true });
   await phone.waitForText('You have arrived');
 
-  await phone.tap(/My position$/);
+  await phone.tap(/Altitude$/);
   await phone.waitForText('At Zirmkofel');
   await phone.tap('Call 112');
   expect(await phone.page.evaluate(() => window.forcella.services.device.openedUrls)).toEqual([
     'tel:112',
+  ]);
+});
+
+it('opens My position from the dot, and shares an old fix as old', async () => {
+  const phone = await launchPhone({ position: zirmHut });
+  await phone.map.waitUntilIdle();
+  await phone.map.jumpTo(zirmHut, 15);
+  await phone.map.tapAt(zirmHut);
+  await phone.waitForText('At Zirmkofelhütte');
+
+  await phone.updateDevice({ hasSignal: false, isOnline: false });
+  await phone.rest(60);
+  await phone.tap('Share');
+
+  const texts = await phone.page.evaluate(() => window.forcella.services.device.sharedTexts);
+  expect(texts).toEqual([
+    expect.stringMatching(/^My last known position: 46\.\d{5}, 11\.\d{5}\nAt Zirm/),
   ]);
 });
 

@@ -29,7 +29,7 @@ export const scene: Scene = {
     await phone.getControl(t('guidance.instructions')).waitFor();
     await phone.walk([zirmkofel, offsetCoordinate(zirmkofel, 15, 0)]);
     await capture('places-guidance');
-    await phone.tap(new RegExp(`${t('position.title')}$`));
+    await phone.tap(new RegExp(`${t('position.altitude')}$`));
     await phone.waitForText('Zirmkofel');
     await capture('my-position');
     await phone.updateDevice({ hasSignal: false });

@@ -27,7 +27,7 @@ export function AltitudeButton() {
   const altitude = hasSignal && altitudeM !== null ? formatElevation(altitudeM) : '–';
   return (
     <Touchable
-      aria-label={`${t('position.altitude')}: ${altitude}. ${t('position.title')}`}
+      accessibilityHint={t('position.title')}
       onPress={() => navigation.navigate('MyPosition')}
       style={useStyles().button}
     >

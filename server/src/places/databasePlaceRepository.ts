@@ -25,10 +25,12 @@ async function filterKnownSubstrings(database: Database, substrings: string[]): 
 
 /** Resolves to `term`, or to its corrections if no place contains it. */
 async function findSpellings(database: Database, term: string): Promise<string[]> {
+  const patterns = getTypoPatterns(term);
+  if (patterns.length === 0) return [term];
   if ((await filterKnownSubstrings(database, [getTermSubstring(term)])).length > 0) return [term];
   // A wildcard cannot use the index, whereas each letter in its position is one look-up.
   const letters = [...(ALPHABETS.find((alphabet) => alphabet.includes(term[0])) ?? '')];
-  const candidates = getTypoPatterns(term).flatMap((pattern) =>
+  const candidates = patterns.flatMap((pattern) =>
     letters.map((letter) => ` ${pattern.replace('_', letter)}`),
   );
   const corrections = await filterKnownSubstrings(database, [...new Set(candidates)]);

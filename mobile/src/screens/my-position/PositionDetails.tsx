@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { useServices, useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useStoreState } from '../../hooks/useStoreState';
 import { formatFixAge, formatPositionMessage, type PositionReport } from '../../i18n/positionText';
 import { NearestLandmarkCard } from './NearestLandmarkCard';
@@ -51,12 +52,17 @@ export function PositionDetails({ report }: { report: PositionReport }) {
 }
 
 function Axis({ label, value, isOld }: { label: string; value: string; isOld: boolean }) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
       <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
-      <AppText variant="display" color={isOld ? 'textMuted' : 'text'} maxFontSizeMultiplier={1}>
+      <AppText
+        variant={isNarrow ? 'title' : 'display'}
+        color={isOld ? 'textMuted' : 'text'}
+        maxFontSizeMultiplier={isNarrow ? 1.4 : 1.15}
+      >
         {value}
       </AppText>
     </View>

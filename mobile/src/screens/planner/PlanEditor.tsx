@@ -1,6 +1,5 @@
 import type { ProfileSample } from '@forcella/core/statistics/elevationProfile';
-import { mdiDotsVertical, mdiMagnify } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
+import { mdiDotsVertical } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +27,6 @@ import { usePlanSummary } from './usePlanSummary';
 
 export function PlanEditor({ trip, place: foundPlace }: Pick<PlannerParams, 'trip' | 'place'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const plan = useStoreSelection(useStores().planner, (state) => state.plan);
   const summary = usePlanSummary(plan);
   const { camera, showBounds, showPlace, showPosition, startAtPosition } = usePlanCamera({
@@ -67,20 +65,12 @@ export function PlanEditor({ trip, place: foundPlace }: Pick<PlannerParams, 'tri
           )}
           <IconButton
             variant="floating"
-            icon={mdiMagnify}
-            label={t('places.search.label')}
-            onPress={() =>
-              navigation.navigate('PlaceSearch', { origin: 'Planner', near: viewport?.center })
-            }
-          />
-          <IconButton
-            variant="floating"
             icon={mdiDotsVertical}
             label={t('planner.menu.title')}
             onPress={() => setOpenSheet('menu')}
           />
         </MapHeader>
-        <PlanTools onLocate={showPosition} />
+        <PlanTools center={viewport?.center} onLocate={showPosition} />
       </PlanMap>
       {place ? (
         <PlanPlaceCard

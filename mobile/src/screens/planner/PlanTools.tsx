@@ -1,4 +1,6 @@
-import { mdiCrosshairsGps, mdiRedo, mdiUndo } from '@mdi/js';
+import type { Coordinate } from '@forcella/core/model/track';
+import { mdiCrosshairsGps, mdiMagnify, mdiRedo, mdiUndo } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,8 +12,9 @@ import { LayersButton } from '../../map/layers/LayersButton';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
 
 /** The floating buttons below the header. */
-export function PlanTools({ onLocate }: { onLocate: () => void }) {
+export function PlanTools({ center, onLocate }: { center?: Coordinate; onLocate: () => void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { planner } = useStores();
   const { undoStack, redoStack } = useStoreState(planner);
   const insets = useSafeAreaInsets();
@@ -20,6 +23,12 @@ export function PlanTools({ onLocate }: { onLocate: () => void }) {
   return (
     <View style={[styles.column, { top: insets.top + MIN_TOUCH_SIZE + 2 * SPACING.sm }]}>
       <Row>
+        <IconButton
+          variant="floating"
+          icon={mdiMagnify}
+          label={t('places.search.label')}
+          onPress={() => navigation.navigate('PlaceSearch', { origin: 'Planner', near: center })}
+        />
         <LayersButton />
         <IconButton
           variant="floating"

@@ -12,6 +12,8 @@ export function useLeaveConfirmation(): void {
   async function confirmLeaving(): Promise<boolean> {
     // A save navigates before this hook has rendered again.
     if (!planner.getState().hasUnsavedChanges) return true;
+    // Leaving guidance also removes the planner below it. The draft is stored and stays.
+    if (!navigation.isFocused()) return true;
     const isCleared = planner.getState().plan.points.length === 0;
     const choice = await prompts.choose({
       title: t('planner.leave.title'),
