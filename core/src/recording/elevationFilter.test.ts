@@ -9,11 +9,11 @@ import { sumValues } from '../math/sumValues';
 
 const SEEDS = [1, 2, 3, 4, 5];
 
-/** Ten hills of 30 m, 800 m apart. */
-function crossHills(speedMps) {
+/** Ten hills, 800 m apart. */
+function crossHills(speedMps, heightM = 30) {
   return walkNorth(8000, { speedMps }).map((fix, second) => ({
     ...fix,
-    altitudeM: 1015 - 15 * Math.cos((2 * Math.PI * second * speedMps) / 800),
+    altitudeM: 1015 - (heightM / 2) * Math.cos((2 * Math.PI * second * speedMps) / 800),
   }));
 }
 
@@ -64,6 +64,20 @@ it.each([
     descentM: 0,
     distanceM: expect.closeTo(1000, -1),
   });
+});
+
+it.each([1, 5, 10])('counts 10 m hills from a barometer that reports every %i s', (intervalSec) => {
+  const fixes = crossHills(1.1, 10).filter((_, second) => second % intervalSec === 0);
+  expect(measureFixes(fixes).ascentM).toBeGreaterThan(60);
+});
+
+it('loses under 10 percent to drifting altitudes on the sharp peaks of a ridge', () => {
+  const fixes = walkNorth(4000, { speedMps: 1 }).map((fix, distanceM) => ({
+    ...fix,
+    altitudeM: 1030 - 0.3 * Math.abs((distanceM % 400) - 200),
+  }));
+  const ascentsM = SEEDS.map((seed) => measureFixes(addAltitudeError(fixes, seed)).ascentM);
+  expect(sumValues(ascentsM) / SEEDS.length).toBeGreaterThan(0.9 * measureFixes(fixes).ascentM);
 });
 
 it('counts a climb with no horizontal movement', () => {

@@ -3,6 +3,7 @@ import type { Motion } from '../location/motion';
 import { clamp } from '../math/clamp';
 import { DRIFT_TIME_SEC } from './drift';
 import { smoothValue } from './lowPass';
+import { createMovingMedian } from './movingMedian';
 
 /** A median over this time removes spikes, and the wrong altitudes of a receiver's first fixes. */
 const MEDIAN_WINDOW_SEC = 6;
@@ -12,6 +13,8 @@ const SHIFT_TOLERANCE_M = 10;
 /** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
 const SMOOTHING_LENGTH_PER_ERROR = 8;
 const MAX_SMOOTHING_SEC = 60;
+/** Heights get this share of that smoothing, so that it cuts a peak by about what drift adds to it. */
+const HEIGHT_SMOOTHING_SHARE = 0.4;
 const MIN_SPEED_MPS = 0.1;
 /** Limits of the error's standard deviation. A receiver that smooths its output still drifts. */
 const MIN_ERROR_M = 1.5;
@@ -28,12 +31,16 @@ const CATCH_UP_LENGTH_M = 40;
 interface Level {
   timeSec: number;
   medianM: number;
+  /** Decides whether a climb or descent counts. */
   smoothedM: number;
-  /** The highest smoothed altitude of the current climb, or the lowest of the descent. */
+  /** The highest `smoothedM` of the current climb, or the lowest of the descent. */
   extremeM: number;
+  /** Less smoothed, with its own extreme. It gives a climb or descent its size. */
+  heightM: number;
+  extremeHeightM: number;
   /** 1 in a climb, -1 in a descent, and 0 before the first of them. */
   trend: number;
-  /** How far the elevation still is behind `extremeM` since the last reversal. */
+  /** How far the elevation still is behind `extremeHeightM` since the last reversal. */
   backlogM: number;
 }
 
@@ -42,13 +49,8 @@ interface Altitude {
   timeSec: number;
 }
 
-function getMedianM(altitudes: readonly Altitude[]): number {
-  const sortedM = altitudes.map(({ altitudeM }) => altitudeM).sort((low, high) => low - high);
-  return sortedM[sortedM.length >> 1];
-}
-
 /** Estimates the error's standard deviation from how far three altitudes are from a steady climb. */
-function estimateErrorM([first, second, third]: readonly Altitude[]): number {
+function estimateErrorM(first: Altitude, second: Altitude, third: Altitude): number {
   const stepSec = third.timeSec - second.timeSec;
   const rateMps = (second.altitudeM - first.altitudeM) / (second.timeSec - first.timeSec);
   const residualM = Math.abs(third.altitudeM - second.altitudeM - rateMps * stepSec);
@@ -63,14 +65,30 @@ interface LevelInput {
   motion: Motion;
 }
 
+function createLevel(timeSec: number, medianM: number): Level {
+  return {
+    timeSec,
+    medianM,
+    smoothedM: medianM,
+    extremeM: medianM,
+    heightM: medianM,
+    extremeHeightM: medianM,
+    trend: 0,
+    backlogM: 0,
+  };
+}
+
+function getTimeConstantSec(lengthM: number, { speedMps }: Motion): number {
+  return Math.min(MAX_SMOOTHING_SEC, lengthM / Math.max(MIN_SPEED_MPS, speedMps));
+}
+
 function advanceLevel(level: Level, { timeSec, medianM, errorM, motion }: LevelInput): Level {
   const stepSec = timeSec - level.timeSec;
-  const getTimeConstantSec = (lengthM: number) =>
-    Math.min(MAX_SMOOTHING_SEC, lengthM / Math.max(MIN_SPEED_MPS, motion.speedMps));
-  const smoothingSec = getTimeConstantSec(
-    SMOOTHING_LENGTH_PER_ERROR * Math.min(errorM, MAX_ERROR_M),
-  );
+  const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * Math.min(errorM, MAX_ERROR_M);
+  const smoothingSec = getTimeConstantSec(smoothingLengthM, motion);
   const smoothedM = smoothValue(level.smoothedM, medianM, stepSec, smoothingSec);
+  const heightSmoothingSec = smoothingSec * HEIGHT_SMOOTHING_SHARE;
+  const heightM = smoothValue(level.heightM, medianM, stepSec, heightSmoothingSec);
   const smoothedErrorM =
     clamp(errorM, MIN_ERROR_M, MAX_ERROR_M) *
     Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
@@ -80,14 +98,17 @@ function advanceLevel(level: Level, { timeSec, medianM, errorM, motion }: LevelI
     changeM * level.trend <= 0 &&
     Math.abs(changeM) > REVERSAL_DEVIATIONS[motion.kind] * smoothedErrorM;
   const trend = isReversal ? Math.sign(changeM) : level.trend;
-  const backlogM = level.backlogM + (isReversal ? changeM : 0);
+  const riseM = heightM - level.extremeHeightM;
+  const backlogM = level.backlogM + (isReversal ? riseM : 0);
   return {
     timeSec,
     medianM,
     smoothedM,
-    trend,
     extremeM: changeM * trend > 0 ? smoothedM : level.extremeM,
-    backlogM: smoothValue(backlogM, 0, stepSec, getTimeConstantSec(CATCH_UP_LENGTH_M)),
+    heightM,
+    extremeHeightM: isReversal || riseM * trend > 0 ? heightM : level.extremeHeightM,
+    trend,
+    backlogM: smoothValue(backlogM, 0, stepSec, getTimeConstantSec(CATCH_UP_LENGTH_M, motion)),
   };
 }
 
@@ -97,30 +118,34 @@ function advanceLevel(level: Level, { timeSec, medianM, errorM, motion }: LevelI
  * threshold decides whether a hill counts, and takes nothing off its height.
  */
 export function createElevationFilter() {
-  const window: Altitude[] = [];
+  const updateMedian = createMovingMedian(MEDIAN_WINDOW_SEC);
+  let startedAtSec: number | undefined;
+  let secondLast: Altitude | undefined;
+  let last: Altitude | undefined;
   let errorM = INITIAL_ERROR_M;
   let estimatedSec = INITIAL_ESTIMATION_SEC;
   let level: Level | null = null;
 
-  function updateWindow(altitude: Altitude): void {
-    window.push(altitude);
-    while (altitude.timeSec - window[0].timeSec > MEDIAN_WINDOW_SEC) window.shift();
-    if (window.length < 3) return;
-    const stepSec = altitude.timeSec - window[window.length - 2].timeSec;
-    const sampleM = Math.min(3 * MAX_ERROR_M, estimateErrorM(window.slice(-3)));
-    errorM = smoothValue(errorM, sampleM, stepSec, estimatedSec);
-    estimatedSec = Math.min(MAX_ESTIMATION_SEC, estimatedSec + stepSec);
+  function updateError(altitude: Altitude): void {
+    // Across a longer time, the terrain bends the altitudes more than their error does.
+    if (secondLast && last && altitude.timeSec - secondLast.timeSec <= DRIFT_TIME_SEC) {
+      const stepSec = altitude.timeSec - last.timeSec;
+      const sampleM = Math.min(3 * MAX_ERROR_M, estimateErrorM(secondLast, last, altitude));
+      errorM = smoothValue(errorM, sampleM, stepSec, estimatedSec);
+      estimatedSec = Math.min(MAX_ESTIMATION_SEC, estimatedSec + stepSec);
+    }
+    secondLast = last;
+    last = altitude;
   }
 
   /** Returns `shifted`, and changes no elevation, when no movement explains the new altitude. */
   function addFix({ fix: { altitudeM }, motion, timeSec }: FilteredFix): 'accepted' | 'shifted' {
     if (altitudeM === null) return 'accepted';
-    const isWindowFull = window.length > 0 && timeSec - window[0].timeSec >= MEDIAN_WINDOW_SEC;
-    updateWindow({ altitudeM, timeSec });
-    const medianM = getMedianM(window);
+    startedAtSec ??= timeSec;
+    updateError({ altitudeM, timeSec });
+    const medianM = updateMedian(altitudeM, timeSec);
     if (!level) {
-      if (isWindowFull)
-        level = { timeSec, medianM, smoothedM: medianM, extremeM: medianM, trend: 0, backlogM: 0 };
+      if (timeSec - startedAtSec >= MEDIAN_WINDOW_SEC) level = createLevel(timeSec, medianM);
       return 'accepted';
     }
     const stepSec = timeSec - level.timeSec;
@@ -133,9 +158,10 @@ export function createElevationFilter() {
   /** Adds the part of the current climb or descent by which the elevation lags behind. */
   function removeLag(): void {
     if (!level) return;
-    const isAhead = (level.medianM - level.extremeM) * level.trend > 0;
-    level = { ...level, extremeM: isAhead ? level.medianM : level.extremeM, backlogM: 0 };
+    const isAhead = (level.medianM - level.extremeHeightM) * level.trend > 0;
+    const extremeHeightM = isAhead ? level.medianM : level.extremeHeightM;
+    level = { ...level, extremeHeightM, backlogM: 0 };
   }
 
-  return { addFix, removeLag, getElevationM: () => level && level.extremeM - level.backlogM };
+  return { addFix, removeLag, getElevationM: () => level && level.extremeHeightM - level.backlogM };
 }

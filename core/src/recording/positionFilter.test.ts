@@ -1,10 +1,12 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
 import { simulateWalk } from '@forcella/dev/simulation/simulateWalk';
+import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import { measureFixes, SPEED_SENSORS, walkNorth } from '@forcella/test/builders/recordedTrack';
 import { createTrack } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { sumValues } from '../math/sumValues';
 import { getTrackStatistics } from '../statistics/trackStatistics';
+import { createLiveTrack } from './liveTrack';
 
 const SEEDS = [1, 2, 3];
 // prettier-ignore
@@ -13,6 +15,16 @@ const STRAIGHT = createTrack([[0, 0], [0, 1200]]);
 const SWITCHBACKS = createTrack(
   Array.from({ length: 21 }, (_, index) => [(index % 2) * 60, index * 15]),
 );
+
+it('follows a user with no sensor speed on after the points were finalized', () => {
+  const liveTrack = createLiveTrack([]);
+  const fixes = walkNorth(115, { speedMps: 1 }).map(SPEED_SENSORS['no speed']);
+  filterFixes(fixes).forEach((filteredFix, second) => {
+    liveTrack.addFix(filteredFix, 0);
+    if (second >= 100) liveTrack.finalizePoints();
+  });
+  expect(liveTrack.getFigures(0).statistics.distanceM).toBeCloseTo(115, -1);
+});
 
 describe.each(Object.entries(SPEED_SENSORS))('the distance with %s', (sensorName, adaptFix) => {
   describe.each(['open', 'forest'])('and %s drift', (sky) => {

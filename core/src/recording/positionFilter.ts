@@ -147,7 +147,11 @@ export function createPositionFilter(first: FilteredFix) {
 
   /** Decides the provisional points with no further hindsight. */
   function finalizePath(): PathRevision {
-    return reachM === null || samples.length === 1 ? holdPosition() : endPath();
+    if (reachM === null) return holdPosition();
+    const revision = samples.length === 1 ? holdPosition() : endPath();
+    // The user has not halted, so the position keeps following the fixes.
+    reachM = 0;
+    return revision;
   }
 
   /** Returns the distance covered since the last sample. */
