@@ -5,7 +5,7 @@ import type { Coordinate } from '../../model/track';
 import { findPasses } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
 import { advanceCandidates, type Candidates, type Entry, type Match } from './candidates';
-import { getAdvanceNats, getDriftNats, isJump, type Step } from './costs';
+import { getAdvanceNats, getDriftNats, getOffsetNats, isJump, type Step } from './costs';
 import { PARAMETERS } from './parameters';
 
 /** Decides where on the route the user is, and in which direction they travel. */
@@ -62,14 +62,17 @@ function createStep(routeIndex: RouteIndex, matcher: Matcher, filteredFix: Filte
 }
 
 /** The previous result continues, unless another match is at the line and leads decisively. */
-function selectMatch(matches: Match[], previous: Match | null): Match | null {
+function selectMatch(matches: Match[], previous: Match | null, step: Step): Match | null {
   const maxOffsetM = previous ? PARAMETERS.maxOverlapSeparationM : PARAMETERS.proximityM;
   return findMinimum(matches, ({ pass, direction, costNats }) => {
     const isContinuation =
       direction === previous?.direction &&
       !isJump(previous.pass.distanceAlongM, pass.distanceAlongM);
     if (isContinuation) return costNats;
-    return pass.offsetM <= maxOffsetM ? costNats + PARAMETERS.decisiveNats : Infinity;
+    if (pass.offsetM > maxOffsetM) return Infinity;
+    // Beside the line, a move backward may be a path that forks off at a sharp angle.
+    const forkNats = direction < 0 ? getOffsetNats(pass.offsetM, step) : 0;
+    return costNats + PARAMETERS.decisiveNats + forkNats;
   });
 }
 
@@ -105,7 +108,7 @@ export function updateMatcher(
   if (step.lengthM >= minStepM || isJoining || isAfterGap) {
     candidates = advanceCandidates(candidates, step, entries);
     stepStart = step.to;
-    match = selectMatch(candidates.matches, match);
+    match = selectMatch(candidates.matches, match, step);
   } else if (match) {
     match = slideMatch(match, step, lastFix);
   }

@@ -9,8 +9,8 @@ export const PARAMETERS = {
   offRouteDurationSec: 10,
   /** The user is at a line or a point within this distance: about twice the GPS error under trees. */
   proximityM: 30,
-  /** Added to the fix's accuracy at the finish. With more, a last turn would go unspoken. */
-  arrivalRadiusM: 15,
+  /** With accurate fixes, arrival waits for this distance, so that a last turn is still spoken. */
+  minArrivalRadiusM: 20,
   /** Following the route this far shows intent. Less may be a walk across the car park. */
   commitmentM: 115,
   /** A round trip starts and ends within this distance. Recordings of one tour differ by 300 m. */

@@ -4,7 +4,7 @@ import type { RouteIndex } from '../route-index/routeIndex';
 import type { Entry } from './candidates';
 import { createMatcher, type Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
-import { findTrailhead, listEntries, type Trailhead } from './trailhead';
+import { findTrailhead, getRestartM, listEntries, type Trailhead } from './trailhead';
 import { tripSchema, type Trip } from './trip';
 import type { WayToRoute } from './wayToRoute';
 
@@ -38,6 +38,7 @@ export type ProgressState = StatusState & {
 export const progressCheckpointSchema = z.object({
   distanceAlongM: z.number(),
   trip: tripSchema.nullable(),
+  hasArrived: z.boolean().optional(),
 });
 type ProgressCheckpoint = z.infer<typeof progressCheckpointSchema>;
 
@@ -45,14 +46,13 @@ const START: ProgressCheckpoint = { distanceAlongM: 0, trip: null };
 
 export function createProgressState(
   routeIndex: RouteIndex,
-  { distanceAlongM, trip } = START,
+  { distanceAlongM, trip, hasArrived } = START,
 ): ProgressState {
   const trailhead = findTrailhead(routeIndex);
   return {
-    status: 'locating',
-    trip,
+    ...(trip && hasArrived ? { status: 'arrived', trip } : { status: 'locating', trip }),
     distanceAlongM,
-    matcher: createMatcher(distanceAlongM),
+    matcher: createMatcher(hasArrived ? getRestartM(trailhead, distanceAlongM) : distanceAlongM),
     trailhead,
     entries: listEntries(routeIndex, trailhead),
   };

@@ -40,6 +40,11 @@ describe('off route', () => {
     });
   });
 
+  it('is the only alarm on a path that forks off backward at a sharp angle', () => {
+    const { eventTypes } = replayWalk(SHAPES.straight, '0,0 800,0 600,75');
+    expect(eventTypes).toEqual(['routeJoined', 'routeLeft']);
+  });
+
   it('rejoins where the user meets the route again', () => {
     const { state, eventTypes } = replayWalk(SHAPES.loop, '0,0 200,0 200,500 150,500');
     expect(eventTypes).toEqual(['routeJoined', 'routeLeft', 'routeRejoined']);

@@ -1,11 +1,11 @@
 import type { FilteredFix } from '../../location/locationFilter';
 import { MAX_ERROR_PER_ACCURACY } from '../../location/outlierGate';
-import { findNearestPoint } from '../route-index/projection';
+import { findNearestPoint, slideNearestPoint } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
 import { isJump } from './costs';
 import type { Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
-import { getSnappedPosition, type ProgressState, type StatusState } from './progressState';
+import { getSnappedPosition, getWayToRoute, type ProgressState, type StatusState } from './progressState';
 import { isOnLastStretch } from './trailhead';
 import {
   findNextTrip,
@@ -13,6 +13,7 @@ import {
   isArrival,
   isHeadingForStart,
   updateTrip,
+  updateTripOffRoute,
   type MatchContext,
   type Trip,
 } from './trip';
@@ -41,16 +42,26 @@ function approachStart({ routeIndex, filteredFix }: StatusInput): StatusState {
   return { status: 'approaching', distanceAlongM: 0, trip: null, wayToRoute };
 }
 
+/** Beyond the search radius, the target is sought once per step of the matcher, and slides in between. */
+function updateShortestWay({ routeIndex, previous, matcher, filteredFix: { fix } }: StatusInput) {
+  const segmentIndex = getWayToRoute(previous)?.segmentIndex;
+  const isWithinStep = matcher.stepStart === previous.matcher.stepStart;
+  return segmentIndex !== undefined && matcher.offsetM === Infinity && isWithinStep
+    ? createStraightWay(routeIndex, fix, slideNearestPoint(routeIndex, fix, segmentIndex))
+    : findShortestWay(routeIndex, fix, previous.distanceAlongM);
+}
+
 function getAwayStatus(input: StatusInput): StatusState {
   const { routeIndex, previous, filteredFix } = input;
-  const { distanceAlongM, trip, trailhead } = previous;
+  const { distanceAlongM, trailhead } = previous;
   const { fix } = filteredFix;
+  const trip = previous.trip && updateTripOffRoute(routeIndex, previous.trip, fix);
   if (trip && previous.status !== 'offRoute') {
     const leftAtPosition = getSnappedPosition(previous) ?? fix;
     const wayToRoute = findWayAcrossGap(routeIndex, fix, distanceAlongM, leftAtPosition);
     if (wayToRoute) return { status: 'approaching', distanceAlongM, trip, wayToRoute };
   }
-  const wayToRoute = findShortestWay(routeIndex, fix, distanceAlongM);
+  const wayToRoute = updateShortestWay(input);
   if (trip) return { status: 'offRoute', distanceAlongM, trip, wayToRoute };
   return isOnLastStretch(trailhead, wayToRoute.target.distanceAlongM)
     ? approachStart(input)

@@ -39,6 +39,11 @@ export function listEntries(routeIndex: RouteIndex, trailhead: Trailhead | null)
   return firstPass.distanceAlongM > totalDistanceM / 2 ? [start, end] : [start];
 }
 
+/** Returns from where on a user is expected who goes on after an arrival at `finishM`. */
+export function getRestartM(trailhead: Trailhead | null, finishM: number): number {
+  return trailhead ? 0 : finishM;
+}
+
 export function isOnLastStretch(trailhead: Trailhead | null, distanceAlongM: number): boolean {
   return trailhead !== null && distanceAlongM >= trailhead.lastStretchStartM;
 }

@@ -48,6 +48,11 @@ describe('arrival', () => {
     expect(state.status).toBe('arrived');
   });
 
+  it('fires for a user who leaves a round trip at its start and returns along its end', () => {
+    const { state } = replayWalk(SHAPES.loop, '0,0 60,0 60,-1200 -300,-1200 -300,200 0,200 0,0');
+    expect(state.status).toBe('arrived');
+  });
+
   it('does not fire two switchbacks below the end', () => {
     const climb = SHAPES.switchbacks.split(' ').slice(0, -1).join(' ');
     expect(replayWalk(SHAPES.switchbacks, climb).eventTypes).toEqual(['routeJoined']);
@@ -76,6 +81,15 @@ describe('arrival', () => {
     expect(replayWalk(SHAPES.straight, `0,0 ${distanceM},0`, { rests }).state.status).toBe(
       expected,
     );
+  });
+
+  it.each([
+    { accuracyM: 5, remainingM: 28, expected: 'onRoute' },
+    { accuracyM: 8, remainingM: 28, expected: 'arrived' },
+    { accuracyM: 45, remainingM: 35, expected: 'onRoute' },
+  ])('is $expected $remainingM m before the end at an accuracy of $accuracyM m', ({ accuracyM, remainingM, expected }) => {
+    const fixes = walkAlong(`0,0 ${2000 - remainingM},0`).map((fix) => ({ ...fix, accuracyM }));
+    expect(replayProgress(createRoute(SHAPES.straight), fixes).state.status).toBe(expected);
   });
 
   it('does not fire for a user who starts backward from the end of a hairpin', () => {

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
+import { MAX_ERROR_PER_ACCURACY } from '../../location/outlierGate';
+import { clamp } from '../../math/clamp';
+import type { Coordinate } from '../../model/track';
 import { findPasses, isOnStretch } from '../route-index/projection';
 import { getCoordinateAt, type RouteIndex } from '../route-index/routeIndex';
 import type { Match } from './candidates';
@@ -53,22 +56,27 @@ function isDeparture(context: MatchContext): boolean {
     : followedM >= Math.min(PARAMETERS.proximityM, routeIndex.totalDistanceM / 2);
 }
 
+/** One who rests is near from further away than one who passes. */
+function getArrivalRadiusM({ fix, motion }: FilteredFix): number {
+  if (motion.kind === 'resting') return PARAMETERS.offRouteDistanceM;
+  // The recorded point and the fix can each be off by the largest error.
+  const errorM = 2 * MAX_ERROR_PER_ACCURACY * fix.accuracyM;
+  return clamp(errorM, PARAMETERS.minArrivalRadiusM, PARAMETERS.proximityM);
+}
+
 /**
  * The user is at a point of the route if they are near it and the route stays near it in between,
- * as where a recording was left running. One who rests is near from further away than one who passes.
+ * as where a recording was left running.
  */
 function isAtPoint({ routeIndex, filteredFix, match }: MatchContext, pointM: number): boolean {
   if (!isOnStretch(match.pass, pointM)) return false;
-  const { offRouteDistanceM, arrivalRadiusM, searchRadiusM } = PARAMETERS;
   const point = getCoordinateAt(routeIndex, pointM);
   const distanceM = Math.min(
     getDistanceM(match.pass, point),
     getDistanceM(getPosition(filteredFix), point),
   );
-  const { fix, motion } = filteredFix;
-  const radiusM = motion.kind === 'resting' ? offRouteDistanceM : arrivalRadiusM + fix.accuracyM;
-  if (distanceM > radiusM) return false;
-  return findPasses(routeIndex, point, searchRadiusM).some(
+  if (distanceM > getArrivalRadiusM(filteredFix)) return false;
+  return findPasses(routeIndex, point, PARAMETERS.searchRadiusM).some(
     (pass) => isOnStretch(pass, pointM) && isOnStretch(pass, match.pass.distanceAlongM),
   );
 }
@@ -108,4 +116,11 @@ export function updateTrip(context: MatchContext, trip: Trip | null): Trip {
     finishM: isFinishAhead ? finishM : null,
     hasDeparted: trip?.hasDeparted === true || isDeparture(context),
   };
+}
+
+/** A user who goes their own way has departed too, once no trailhead reaches as far as they are. */
+export function updateTripOffRoute(routeIndex: RouteIndex, trip: Trip, position: Coordinate): Trip {
+  if (trip.hasDeparted) return trip;
+  const distanceM = getDistanceM(position, getCoordinateAt(routeIndex, trip.joinedAtM));
+  return distanceM > 2 * PARAMETERS.trailheadRadiusM ? { ...trip, hasDeparted: true } : trip;
 }

@@ -6,6 +6,7 @@ import { resetMatcher, updateMatcher, type Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
 import { getWayToRoute, type ProgressState } from './progressState';
 import { getNextStatus } from './status';
+import { getRestartM } from './trailhead';
 
 /** Returns the matcher with what the status says about the user's next move. */
 function prepareMatcher(routeIndex: RouteIndex, state: ProgressState, fix: Fix): Matcher {
@@ -30,7 +31,7 @@ export function updateProgress(
   matcher = updateMatcher(routeIndex, matcher, filteredFix, isUnderway ? [] : entries);
   const next = getNextStatus({ routeIndex, previous, matcher, filteredFix });
   if (next.status === 'arrived' && previous.status !== 'arrived') {
-    matcher = resetMatcher(matcher, trailhead ? 0 : next.distanceAlongM);
+    matcher = resetMatcher(matcher, getRestartM(trailhead, next.distanceAlongM));
   }
   return { ...next, matcher, trailhead, entries };
 }

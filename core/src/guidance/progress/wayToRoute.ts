@@ -14,12 +14,14 @@ export interface WayToRoute {
   bearingDeg: number;
   /** Negative downhill, and 0 where a height is unknown. */
   riseM: number;
+  /** The segment that holds `target`, if that is the route's nearest point. */
+  segmentIndex?: number;
 }
 
 export function createStraightWay(
   routeIndex: RouteIndex,
   fix: Fix,
-  { lat, lon, distanceAlongM }: RoutePoint,
+  { lat, lon, distanceAlongM, segmentIndex }: RoutePoint & { segmentIndex?: number },
 ): WayToRoute {
   const target = { lat, lon, distanceAlongM };
   const elevationM = getElevationMAt(routeIndex, distanceAlongM);
@@ -28,6 +30,7 @@ export function createStraightWay(
     distanceM: getDistanceM(fix, target),
     bearingDeg: getBearingDeg(fix, target),
     riseM: elevationM === null || fix.altitudeM === null ? 0 : elevationM - fix.altitudeM,
+    segmentIndex,
   };
 }
 

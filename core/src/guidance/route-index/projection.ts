@@ -103,20 +103,23 @@ export function findPasses(routeIndex: RouteIndex, position: Coordinate, radiusM
   return passes;
 }
 
-/**
- * Returns the point of the route that is closest to `position`, however far away that is.
- * `getPenaltyM` makes a point count as further away, by its distance along the route.
- */
-export function findNearestPoint(
+export interface NearestPoint extends Projection {
+  segmentIndex: number;
+}
+
+type GetPenaltyM = (distanceAlongM: number) => number;
+
+function projectOntoSegments(
   routeIndex: RouteIndex,
+  segmentIndexes: readonly number[],
   position: Coordinate,
-  getPenaltyM: (distanceAlongM: number) => number = () => 0,
-): Projection {
+  getPenaltyM: GetPenaltyM = () => 0,
+): NearestPoint {
   const { track } = routeIndex;
-  const { tree, lonScale, fromIndexes, toIndexes } = routeIndex.segments;
+  const { fromIndexes, toIndexes } = routeIndex.segments;
   const project = createSegmentProjector(position);
   let nearest = { index: 0, fraction: 0, offsetM: 0, weightM: Infinity };
-  tree.neighbors(position.lon * lonScale, position.lat, NEAREST_BOX_COUNT).forEach((index) => {
+  segmentIndexes.forEach((index) => {
     const { fraction, offsetM } = project(track[fromIndexes[index]], track[toIndexes[index]]);
     if (offsetM >= nearest.weightM) return;
     const weightM =
@@ -124,5 +127,30 @@ export function findNearestPoint(
     if (weightM < nearest.weightM) nearest = { index, fraction, offsetM, weightM };
   });
   const { lat, lon, distanceAlongM } = getRoutePoint(routeIndex, nearest.index, nearest.fraction);
-  return { lat, lon, distanceAlongM, offsetM: nearest.offsetM };
+  return { lat, lon, distanceAlongM, offsetM: nearest.offsetM, segmentIndex: nearest.index };
+}
+
+/**
+ * Returns the point of the route that is closest to `position`, however far away that is.
+ * `getPenaltyM` makes a point count as further away, by its distance along the route.
+ */
+export function findNearestPoint(
+  routeIndex: RouteIndex,
+  position: Coordinate,
+  getPenaltyM?: GetPenaltyM,
+): NearestPoint {
+  const { tree, lonScale } = routeIndex.segments;
+  const segmentIndexes = tree.neighbors(position.lon * lonScale, position.lat, NEAREST_BOX_COUNT);
+  return projectOntoSegments(routeIndex, segmentIndexes, position, getPenaltyM);
+}
+
+/** Returns the closest point of the segment `segmentIndex` and its two neighbours, with no search. */
+export function slideNearestPoint(
+  routeIndex: RouteIndex,
+  position: Coordinate,
+  segmentIndex: number,
+): NearestPoint {
+  const lastIndex = routeIndex.segments.fromIndexes.length - 1;
+  const neighbours = [Math.max(0, segmentIndex - 1), Math.min(lastIndex, segmentIndex + 1)];
+  return projectOntoSegments(routeIndex, [segmentIndex, ...neighbours], position);
 }

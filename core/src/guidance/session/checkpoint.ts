@@ -37,7 +37,8 @@ const version1Schema = currentSchema
 export const checkpointSchema = z.union([currentSchema, version1Schema]);
 
 export function createCheckpoint(session: Session): Checkpoint {
-  const { progress, pace, cursor, daylight, announcedHazard } = session;
-  const { distanceAlongM, trip } = progress;
-  return { progress: { distanceAlongM, trip }, pace, cursor, daylight, announcedHazard };
+  const { pace, cursor, daylight, announcedHazard } = session;
+  const { distanceAlongM, trip, status } = session.progress;
+  const progress = { distanceAlongM, trip, hasArrived: status === 'arrived' };
+  return { progress, pace, cursor, daylight, announcedHazard };
 }
