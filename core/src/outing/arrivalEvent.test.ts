@@ -13,6 +13,10 @@ it('continues the recording when a walker sets off along the route again', () =>
   expect(getArrivalEvent({ ...REVOKED, speedMps: 1.2 })).toBe('recordingStarted');
 });
 
+it('continues the recording when a skier descends along the route', () => {
+  expect(getArrivalEvent({ ...REVOKED, activity: 'skiTouring', speedMps: 12 })).toBe('recordingStarted');
+});
+
 it('leaves the recording ended when a car follows the route', () => {
   expect(getArrivalEvent({ ...REVOKED, speedMps: 9 })).toBeNull();
 });

@@ -3,6 +3,8 @@ import type { OutingEvent } from './outingStatus';
 
 /** Whoever leaves the destination faster than this sits in a car, even if it follows the route. */
 const MAX_DEPARTURE_SPEEDS_MPS: Record<RoutingProfile, number> = { hike: 5, mtb: 9, road: 12 };
+/** A skier leaves a summit much faster than a walker. */
+const MAX_SKIING_SPEED_MPS = 20;
 
 interface ArrivalChange {
   wasArrived: boolean;
@@ -20,6 +22,9 @@ export function getArrivalEvent({
 }: ArrivalChange): OutingEvent | null {
   if (isArrived === wasArrived) return null;
   if (isArrived) return 'destinationReached';
-  const isDriving = speedMps > MAX_DEPARTURE_SPEEDS_MPS[getRoutingProfile(activity)];
-  return isDriving ? null : 'recordingStarted';
+  const maxSpeedMps =
+    activity === 'skiTouring'
+      ? MAX_SKIING_SPEED_MPS
+      : MAX_DEPARTURE_SPEEDS_MPS[getRoutingProfile(activity)];
+  return speedMps > maxSpeedMps ? null : 'recordingStarted';
 }

@@ -87,6 +87,28 @@ describe('after the arrival', () => {
     expect((await app.save()).distanceM).toBeCloseTo(600, -2);
   });
 
+  it('leaves out the drive home when guidance resumes after a kill', async () => {
+    const app = await (await arriveAndDriveHome()).relaunch();
+    await app.outing.resumeGuidance();
+    await app.move([HOME, HUT], DRIVING);
+    expect(app.getStatus()).toBe('arrived');
+    expect((await app.save()).distanceM).toBeCloseTo(600, -2);
+  });
+
+  it('records the last metres to the end of the route', async () => {
+    const app = await arriveAndDriveHome();
+    expect((await app.save()).distanceM).toBeCloseTo(600, -1);
+  });
+
+  it('leaves out a later stroll to the very end', async () => {
+    const bench = [0, 590];
+    const app = await guideTo(bench);
+    const { statistics } = app.getSession();
+    await app.passSeconds(60);
+    await app.move([bench, END]);
+    expect(await app.save()).toMatchObject(statistics);
+  });
+
   it('saves the whole way when the user asks for it', async () => {
     const app = await arriveAndDriveHome();
     app.outing.stop();

@@ -1,8 +1,10 @@
+import { getCoordinateAt } from '@forcella/core/guidance/route-index/routeIndex';
 import type { Reception } from '@forcella/core/location/availability';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Activity } from '@forcella/core/model/activity';
 import type { RouteSummary } from '@forcella/core/model/route';
 import { getArrivalEvent } from '@forcella/core/outing/arrivalEvent';
+import { createFinalApproach, updateFinalApproach, type FinalApproach } from '@forcella/core/outing/finalApproach';
 import {
   getNextStatus,
   isGuided,
@@ -71,6 +73,14 @@ export function createOutingStore({
     reception: 'available',
   });
   let watch: FilteredFixWatch | null = null;
+  /** `null` unless the status is `arrived`, and after a kill. */
+  let finalApproach: FinalApproach | null = null;
+
+  function markDestination(approach: FinalApproach): void {
+    if (approach === finalApproach || getState().status !== 'arrived') return;
+    finalApproach = approach;
+    recorder.markDestination();
+  }
 
   function handleFix(filteredFix: FilteredFix): void {
     if (isRecorderRunning(getState().status)) recorder.addFix(filteredFix);
@@ -85,6 +95,12 @@ export function createOutingStore({
       speedMps: filteredFix.motion.speedMps,
     });
     if (event) dispatch(event);
+    if (event === 'destinationReached') {
+      const finish = getCoordinateAt(after.route.routeIndex, after.session.progress.distanceAlongM);
+      markDestination(createFinalApproach(finish, filteredFix));
+    } else if (finalApproach) {
+      markDestination(updateFinalApproach(finalApproach, filteredFix));
+    }
   }
 
   function handleReceptionChanged(reception: Reception): void {
@@ -111,8 +127,8 @@ export function createOutingStore({
     const status = getNextStatus(getState().status, event);
     if (!status) return;
     recorder.setRunning(isRecorderRunning(status));
-    if (status === 'arrived') recorder.markDestination();
-    else if (isRecorderRunning(status)) recorder.setEndsAtDestination(false);
+    finalApproach = null;
+    if (isRecorderRunning(status) && status !== 'arrived') recorder.setEndsAtDestination(false);
     // What was recorded without guidance is the user's own, and no Stop dialog may discard it.
     if (status === 'recording') recorder.updateDetails({ origin: 'user' });
     if (isGuided(status) || isRecorderRunning(status)) startWatch();
@@ -183,7 +199,7 @@ export function createOutingStore({
     },
     async resumeGuidance() {
       if (getState().status !== 'guidingInterrupted') return;
-      dispatch('routeSet');
+      dispatch(recorder.getState().session?.destination?.isEnd ? 'destinationReached' : 'routeSet');
       try {
         await guidance.resume(startWatch());
       } catch (error) {

@@ -8,7 +8,7 @@ const WRITE_INTERVAL_MS = 15_000;
 
 /**
  * Stores guidance when it starts, regularly, and after each announcement so that a resume does not
- * repeat it. While the user is at the destination there is nothing to resume.
+ * repeat it.
  */
 export function connectPersistence(
   guidance: GuidanceStore,
@@ -22,7 +22,7 @@ export function connectPersistence(
   function updateStorage(hasAnnounced: boolean): void {
     const state = guidance.getState();
     if (state.status === 'interrupted' || state.status === 'damaged') return;
-    if (state.status === 'idle' || state.session.progress.status === 'arrived') {
+    if (state.status === 'idle') {
       if (written !== null) reportOutcome(repository.clear());
       written = null;
       return;
