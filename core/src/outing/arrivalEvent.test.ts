@@ -14,7 +14,9 @@ it('continues the recording when a walker sets off along the route again', () =>
 });
 
 it('continues the recording when a skier descends along the route', () => {
-  expect(getArrivalEvent({ ...REVOKED, activity: 'skiTouring', speedMps: 12 })).toBe('recordingStarted');
+  expect(getArrivalEvent({ ...REVOKED, activity: 'skiTouring', speedMps: 12 })).toBe(
+    'recordingStarted',
+  );
 });
 
 it('leaves the recording ended when a car follows the route', () => {

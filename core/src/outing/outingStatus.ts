@@ -52,7 +52,12 @@ const TRANSITIONS: Record<OutingStatus, Partial<Record<OutingEvent, OutingStatus
   // These two take no route, so that a new outing never joins an unsaved one by itself.
   stopped: { recordingStarted: 'recording' },
   interrupted: { recordingStarted: 'recording', stopped: 'stopped' },
-  guidingInterrupted: { routeSet: 'guiding', destinationReached: 'arrived', guidanceEnded: 'interrupted', stopped: 'stopped' },
+  guidingInterrupted: {
+    routeSet: 'guiding',
+    destinationReached: 'arrived',
+    guidanceEnded: 'interrupted',
+    stopped: 'stopped',
+  },
 };
 
 /** Returns `null` when `event` does not apply in `status`. */

@@ -5,7 +5,12 @@ import type { RouteIndex } from '../route-index/routeIndex';
 import { isJump } from './costs';
 import type { Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
-import { getSnappedPosition, getWayToRoute, type ProgressState, type StatusState } from './progressState';
+import {
+  getSnappedPosition,
+  getWayToRoute,
+  type ProgressState,
+  type StatusState,
+} from './progressState';
 import { isOnLastStretch } from './trailhead';
 import {
   findNextTrip,

@@ -87,10 +87,13 @@ describe('arrival', () => {
     { accuracyM: 5, remainingM: 28, expected: 'onRoute' },
     { accuracyM: 8, remainingM: 28, expected: 'arrived' },
     { accuracyM: 45, remainingM: 35, expected: 'onRoute' },
-  ])('is $expected $remainingM m before the end at an accuracy of $accuracyM m', ({ accuracyM, remainingM, expected }) => {
-    const fixes = walkAlong(`0,0 ${2000 - remainingM},0`).map((fix) => ({ ...fix, accuracyM }));
-    expect(replayProgress(createRoute(SHAPES.straight), fixes).state.status).toBe(expected);
-  });
+  ])(
+    'is $expected $remainingM m before the end at an accuracy of $accuracyM m',
+    ({ accuracyM, remainingM, expected }) => {
+      const fixes = walkAlong(`0,0 ${2000 - remainingM},0`).map((fix) => ({ ...fix, accuracyM }));
+      expect(replayProgress(createRoute(SHAPES.straight), fixes).state.status).toBe(expected);
+    },
+  );
 
   it('does not fire for a user who starts backward from the end of a hairpin', () => {
     const { state } = replayWalk('0,-900 0,0 80,0 80,6 0,6', '0,3 80,3 0,3 0,-100');

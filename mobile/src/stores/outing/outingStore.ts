@@ -4,7 +4,11 @@ import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Activity } from '@forcella/core/model/activity';
 import type { RouteSummary } from '@forcella/core/model/route';
 import { getArrivalEvent } from '@forcella/core/outing/arrivalEvent';
-import { createFinalApproach, updateFinalApproach, type FinalApproach } from '@forcella/core/outing/finalApproach';
+import {
+  createFinalApproach,
+  updateFinalApproach,
+  type FinalApproach,
+} from '@forcella/core/outing/finalApproach';
 import {
   getNextStatus,
   isGuided,
