@@ -11,12 +11,9 @@ import type { TileTask } from './tileTask';
 
 const SAMPLES_PER_SLICE = 300;
 
-/** Returns the line of a path with elevations, as far as height tiles are in reach. */
-export function* createPathTrack(
-  { heights }: TileGraph,
-  { line }: Pick<FoundPath<unknown>, 'line'>,
-): TileTask<Track> {
-  const plan = yield* planSampling(densifyOnGround(line));
+/** Adds the elevations that `track` lacks, as far as height tiles are in reach. */
+export function* addMissingElevations({ heights }: TileGraph, track: Track): TileTask<Track> {
+  const plan = yield* planSampling(track);
   const elevationsM: (number | undefined)[] = [];
   for (let start = 0; start < plan.coordinates.length; start += SAMPLES_PER_SLICE) {
     yield start / plan.coordinates.length;
@@ -28,4 +25,9 @@ export function* createPathTrack(
     }
   }
   return (yield* applyTerrainElevations(plan, elevationsM)).map(roundPoint);
+}
+
+/** Returns the line of a path with elevations. */
+export function createPathTrack(graph: TileGraph, { line }: Pick<FoundPath<unknown>, 'line'>): TileTask<Track> {
+  return addMissingElevations(graph, densifyOnGround(line));
 }

@@ -7,7 +7,7 @@ import { getRoutingProfile, type Activity } from '../../model/activity';
 import type { Coordinate, Track } from '../../model/track';
 import { findPath, findPathToNearest, type PathResult } from '../../routing/findPath';
 import { isEdgeUsable, type PathQuery } from '../../routing/pathQuery';
-import { createPathTrack } from '../../routing/pathTrack';
+import { addMissingElevations, createPathTrack } from '../../routing/pathTrack';
 import { snapCoordinate } from '../../routing/snapping';
 import { loadTiles, type TileGraph } from '../../routing/tileGraph';
 import type { TileTask } from '../../routing/tileTask';
@@ -101,7 +101,7 @@ export function* matchOwnTrack(
   const unmappedM = unmappedSamples.reduce((sumM, { startM, endM }) => sumM + endM - startM, 0);
   return {
     status: 'found',
-    track,
+    track: yield* addMissingElevations(graph, track),
     ways: wayRanges.map(({ branch }) => branch.edge.way),
     unmappedM,
     hasMissingTiles: addresses.some(

@@ -144,6 +144,11 @@ describe('back to the start', () => {
     });
   });
 
+  it('gives a recording with no altitudes the heights of the terrain', async () => {
+    const app = await walkTo('0,300');
+    expect((await app.findAlternative('retrace')).elevationCoverage).toBe('complete');
+  });
+
   it('is reached while the user is still there', async () => {
     const app = await walkTo('0,20');
     expect(await app.findAlternative('start')).toEqual({ status: 'reached' });
