@@ -28,6 +28,9 @@ export function* addMissingElevations({ heights }: TileGraph, track: Track): Til
 }
 
 /** Returns the line of a path with elevations. */
-export function createPathTrack(graph: TileGraph, { line }: Pick<FoundPath<unknown>, 'line'>): TileTask<Track> {
+export function createPathTrack(
+  graph: TileGraph,
+  { line }: Pick<FoundPath<unknown>, 'line'>,
+): TileTask<Track> {
   return addMissingElevations(graph, densifyOnGround(line));
 }

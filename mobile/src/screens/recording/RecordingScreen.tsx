@@ -65,7 +65,7 @@ export function RecordingScreen() {
               onPress={() => startFollowing(FOLLOW_ZOOM)}
             />
           )}
-          <PlanChangeButton fix={fix} />
+          <PlanChangeButton fix={fix} isIconOnly={!isFollowing} />
         </MapHeader>
       </TrailMap>
       <RecordingPanel />
