@@ -7,6 +7,7 @@ import { listPackResources, type PackStyle } from './listPackResources';
 
 const CONCURRENT_REQUEST_COUNT = 20;
 const RESOURCES_PER_STATUS = 64;
+const TILE_URL_PATTERN = /\/\d+\/\d+\/\d+/;
 
 /** A `Map` fits, and so does IndexedDB. A key is a pack id, a space and a URL. */
 export interface ResourceStore {
@@ -49,6 +50,7 @@ export function createFakeOfflinePacks(
       completedResourceCount: 1,
       requiredResourceCount: urls.length + 1,
       sizeBytes: styleBytes.length,
+      hasTileData: false,
     };
 
     async function runWorker(): Promise<void> {
@@ -56,6 +58,7 @@ export function createFakeOfflinePacks(
         const sizeBytes = await measureCompressedBytes(await storeResource(id, url));
         if (listeners.get(id) !== listener) return;
         status.sizeBytes += sizeBytes;
+        status.hasTileData ||= sizeBytes > 0 && TILE_URL_PATTERN.test(url);
         status.isComplete = ++status.completedResourceCount === status.requiredResourceCount;
         if (status.isComplete || status.completedResourceCount % RESOURCES_PER_STATUS === 0)
           listener.onStatus({ ...status });

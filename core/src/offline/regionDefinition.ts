@@ -30,8 +30,8 @@ export function getDataTileRanges(bounds: Bounds) {
   ] as const;
 }
 
-/** Returns every tile of the region: the map's and the data tiles. */
-export function getRegionTileRanges(
+/** Returns the tiles of the region's offline pack. */
+export function getMapTileRanges(
   { bounds, layerIds, maxZoom }: RegionDefinition,
   premiumMaps: readonly PremiumMap[],
 ): TileSetRanges[] {
@@ -42,7 +42,7 @@ export function getRegionTileRanges(
     ...(layerIds.includes('slope') ? [TILE_SETS.slope] : []),
     ...premiumMaps.filter(({ id }) => layerIds.includes(id)).map(getPremiumTileSet),
   ];
-  const mapRanges = mapTileSets.map((tileSet) => {
+  return mapTileSets.map((tileSet) => {
     const ranges: TileRange[] = [];
     const minZoom = Math.max(MIN_REGION_ZOOM, tileSet.minZoom);
     for (let zoom = Math.min(maxZoom, tileSet.maxZoom); zoom >= minZoom; zoom--) {
@@ -50,9 +50,16 @@ export function getRegionTileRanges(
     }
     return { tileSet, ranges };
   });
-  const dataRanges = getDataTileRanges(bounds).map(({ kind, range }) => ({
+}
+
+/** Returns every tile of the region: the map's and the data tiles. */
+export function getRegionTileRanges(
+  definition: RegionDefinition,
+  premiumMaps: readonly PremiumMap[],
+): TileSetRanges[] {
+  const dataRanges = getDataTileRanges(definition.bounds).map(({ kind, range }) => ({
     tileSet: TILE_SETS[kind],
     ranges: [range],
   }));
-  return [...mapRanges, ...dataRanges];
+  return [...getMapTileRanges(definition, premiumMaps), ...dataRanges];
 }

@@ -87,7 +87,7 @@ describe('getDownloadRefusal', () => {
     );
   });
 
-  it('is tooLarge for millions of empty tiles', () => {
-    expect(getDownloadRefusal({ tileCount: 5e6, sizeBytes: 10e6 }, 64e9)).toBe('tooLarge');
+  it('is tooManyTiles for millions of empty tiles', () => {
+    expect(getDownloadRefusal({ tileCount: 5e6, sizeBytes: 10e6 }, 64e9)).toBe('tooManyTiles');
   });
 });

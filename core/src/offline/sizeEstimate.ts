@@ -29,7 +29,7 @@ export interface SizeEstimate {
   sizeBytes: number;
 }
 
-export type DownloadRefusal = 'tooLarge' | 'notEnoughSpace';
+export type DownloadRefusal = 'tooLarge' | 'tooManyTiles' | 'notEnoughSpace';
 
 interface Stratum {
   tileCount: number;
@@ -123,6 +123,7 @@ export function getDownloadRefusal(
   { tileCount, sizeBytes }: SizeEstimate,
   freeSpaceBytes: number,
 ): DownloadRefusal | null {
-  if (sizeBytes > MAX_REGION_BYTES || tileCount > MAX_REGION_TILE_COUNT) return 'tooLarge';
+  if (sizeBytes > MAX_REGION_BYTES) return 'tooLarge';
+  if (tileCount > MAX_REGION_TILE_COUNT) return 'tooManyTiles';
   return sizeBytes > freeSpaceBytes - RESERVED_SPACE_BYTES ? 'notEnoughSpace' : null;
 }

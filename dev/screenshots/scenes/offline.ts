@@ -28,6 +28,9 @@ async function captureEditor({ phone, t, capture }: SceneContext): Promise<void>
   await capture('offline-editor-options');
   await phone.tap(t('offline.editor.download'));
   await waitForRegion(phone, 'complete');
+  await phone.tap(t('offline.rename.label', { name: ROUTE_NAME }));
+  await capture('offline-rename');
+  await phone.tap(t('common.save'));
 }
 
 async function captureList({ phone, t, capture }: SceneContext): Promise<void> {

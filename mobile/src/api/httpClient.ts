@@ -18,6 +18,9 @@ export class HttpStatusError extends Error {
   }
 }
 
+/** A captive portal or a proxy answers every request with its login page and status 200. */
+export class LoginPageError extends Error {}
+
 /** Every call rejects after 10 s, when `signal` aborts, and on a response that fails its schema. */
 export interface HttpClient {
   getJson: <Value>(path: string, schema: z.ZodType<Value>, signal?: AbortSignal) => Promise<Value>;
@@ -51,9 +54,8 @@ export function createHttpClient({
       if (!response.ok)
         // eslint-disable-next-line no-restricted-syntax -- A proxy's error page has no JSON body.
         throw new HttpStatusError(response.status, await response.json().catch(() => null));
-      // A captive portal answers every request with its login page and status 200.
       if (response.headers.get('Content-Type')?.startsWith('text/html'))
-        throw new Error(`The response to ${path} has Content-Type text/html`);
+        throw new LoginPageError(`The response to ${path} has Content-Type text/html`);
       return await readBody(response);
     } finally {
       clearTimeout(timer);

@@ -26,6 +26,7 @@ export const offline: typeof english = {
   pause: 'Pausieren',
   resume: 'Fortsetzen',
   showOnMap: '{{name}} auf der Karte zeigen',
+  rename: { label: '{{name}} umbenennen', title: 'Gebiet umbenennen' },
   delete: {
     label: '{{name}} löschen',
     title: 'Gebiet löschen?',
@@ -56,6 +57,7 @@ export const offline: typeof english = {
   refusal: {
     tooLarge:
       'Ein Gebiet darf höchstens {{limit}} groß sein. Wähle einen kleineren Ausschnitt oder weniger Details.',
+    tooManyTiles: 'Dieser Ausschnitt ist zu weitläufig für ein Gebiet. Wähle einen kleineren.',
     notEnoughSpace:
       'Auf deinem Handy müssen {{reserve}} frei bleiben. Wähle einen kleineren Ausschnitt oder gib Speicher frei.',
     noMapData: 'Für dieses Gebiet gibt es keine Karte.',

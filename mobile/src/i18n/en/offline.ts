@@ -24,6 +24,7 @@ export const offline = {
   pause: 'Pause',
   resume: 'Resume',
   showOnMap: 'Show {{name}} on the map',
+  rename: { label: 'Rename {{name}}', title: 'Rename region' },
   delete: {
     label: 'Delete {{name}}',
     title: 'Delete region?',
@@ -53,6 +54,7 @@ export const offline = {
   },
   refusal: {
     tooLarge: 'A region can be up to {{limit}}. Choose a smaller area or less detail.',
+    tooManyTiles: 'This area is too wide for one region. Choose a smaller area.',
     notEnoughSpace:
       '{{reserve}} must stay free on your phone. Choose a smaller area or free up storage.',
     noMapData: 'There is no map of this area.',

@@ -27,6 +27,7 @@ export const offline: typeof english = {
   pause: 'Pausa',
   resume: 'Riprendi',
   showOnMap: 'Mostra {{name}} sulla mappa',
+  rename: { label: 'Rinomina {{name}}', title: 'Rinomina l’area' },
   delete: {
     label: 'Elimina {{name}}',
     title: 'Eliminare l’area?',
@@ -58,6 +59,7 @@ export const offline: typeof english = {
   refusal: {
     tooLarge:
       'Un’area può occupare al massimo {{limit}}. Scegli una zona più piccola o meno dettaglio.',
+    tooManyTiles: 'Questa zona è troppo estesa per una sola area. Scegline una più piccola.',
     notEnoughSpace:
       'Sul telefono devono restare liberi {{reserve}}. Scegli una zona più piccola o libera spazio.',
     noMapData: 'Per questa zona non c’è una mappa.',

@@ -24,8 +24,7 @@ import { useExtraLayers } from '../../hooks/useExtraLayers';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { RegionEstimate } from '../../stores/regions/regionStore';
 import { EstimateFigures, EstimateNotice } from './EstimateSummary';
-
-export type RegionOptions = Omit<RegionDefinition, 'bounds'>;
+import type { RegionOptions } from './useRegionDefinition';
 
 interface OptionProps {
   definition: RegionDefinition;

@@ -12,6 +12,7 @@ import { createFittingCamera } from '../../map/createFittingCamera';
 import { createLineOverlay } from '../../map/overlays/lineOverlay';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
 import type { StackScreenProps } from '../../navigation/screenParams';
+import { findUnusedName } from './findUnusedName';
 import { RegionEditor } from './RegionEditor';
 import { INITIAL_SELECTION } from './selection';
 
@@ -62,10 +63,10 @@ function RouteRegionEditor({
 function MapRegionEditor() {
   const { t } = useTranslation();
   const { regions } = useStores();
-  const [number] = useState(() => regions.getState().regions.length + 1);
+  const [defaultName] = useState(() => findUnusedName(regions.getState().regions, (number) => t('offline.editor.defaultName', { number })));
   return (
     <RegionEditor
-      defaultName={t('offline.editor.defaultName', { number })}
+      defaultName={defaultName}
       camera={useDefaultCamera()}
     />
   );

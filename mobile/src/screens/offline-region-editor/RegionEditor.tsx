@@ -1,4 +1,3 @@
-import { TILE_SETS } from '@forcella/core/api/tileSets';
 import type { Bounds } from '@forcella/core/geometry/bounds';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +9,12 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { CameraTarget, MapOverlay } from '../../map/mapDescription';
 import { TrailMap } from '../../map/TrailMap';
 import { SPACING } from '../../styles/theme';
-import { DownloadSheet, type RegionOptions } from './DownloadSheet';
+import { DownloadSheet } from './DownloadSheet';
 import { EstimateFigures, EstimateNotice } from './EstimateSummary';
 import { getSelectionBounds, INITIAL_SELECTION } from './selection';
 import { SelectionFrame } from './SelectionFrame';
+import { useRegionDefinition } from './useRegionDefinition';
 import { useRegionEstimate } from './useRegionEstimate';
-
-const DEFAULT_OPTIONS: RegionOptions = { layerIds: [], maxZoom: TILE_SETS.base.maxZoom };
 
 interface RegionEditorProps {
   defaultName: string;
@@ -30,7 +28,6 @@ export function RegionEditor({ defaultName, tourId, camera, overlays }: RegionEd
   const [mapSize, handleLayout] = useLayoutSize();
   const [mapBounds, setMapBounds] = useState<Bounds | null>(null);
   const [selection, setSelection] = useState(INITIAL_SELECTION);
-  const [options, setOptions] = useState(DEFAULT_OPTIONS);
   // Fixed while the sheet is open: its keyboard resizes the map, which would change the selection.
   const [confirmedBounds, setConfirmedBounds] = useState<Bounds | null>(null);
 
@@ -40,7 +37,7 @@ export function RegionEditor({ defaultName, tourId, camera, overlays }: RegionEd
     [selection, mapSize, mapBounds],
   );
   const bounds = confirmedBounds ?? selectedBounds;
-  const definition = useMemo(() => bounds && { ...options, bounds }, [options, bounds]);
+  const { definition, setOptions } = useRegionDefinition(bounds);
   const estimate = useRegionEstimate(definition);
   const lacksMapData = estimate.status === 'loaded' && estimate.value.refusal === 'noMapData';
 

@@ -4,6 +4,7 @@ import { useStores } from '../../context/AppContext';
 import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import type { RegionEstimate } from '../../stores/regions/regionStore';
 
 /** An estimate takes some dozen requests, so it waits for a drag to end. */
@@ -13,12 +14,14 @@ const ESTIMATE_DELAY_MS = 500;
 export function useRegionEstimate(definition: RegionDefinition | null): AsyncValue<RegionEstimate> {
   const { regions } = useStores();
   const isOnline = useIsOnline();
+  // A user who comes back to the screen may have freed storage.
+  const canEstimate = useIsScreenActive() && isOnline;
   const settledDefinition = useDebouncedValue(definition, ESTIMATE_DELAY_MS);
   const estimate = useAsyncValue(
     useCallback(
       async () =>
-        settledDefinition && isOnline ? regions.estimateRegion(settledDefinition) : null,
-      [regions, settledDefinition, isOnline],
+        settledDefinition && canEstimate ? regions.estimateRegion(settledDefinition) : null,
+      [regions, settledDefinition, canEstimate],
     ),
   );
   if (settledDefinition !== definition) return { status: 'loading' };

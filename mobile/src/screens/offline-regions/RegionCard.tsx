@@ -12,6 +12,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useExtraLayers } from '../../hooks/useExtraLayers';
 import { createFittingCamera } from '../../map/createFittingCamera';
 import type { OfflineRegion } from '../../stores/regions/offlineRegion';
+import { RegionName } from './RegionName';
 import { RegionStatus } from './RegionStatus';
 
 export function RegionCard({ region }: { region: OfflineRegion }) {
@@ -48,9 +49,7 @@ export function RegionCard({ region }: { region: OfflineRegion }) {
   return (
     <Card>
       <Row gap={0} style={styles.header}>
-        <AppText role="heading" variant="subheading" numberOfLines={3} style={styles.name}>
-          {name}
-        </AppText>
+        <RegionName region={region} />
         <IconButton
           icon={mdiMapOutline}
           color="secondary"
@@ -76,5 +75,4 @@ export function RegionCard({ region }: { region: OfflineRegion }) {
 const styles = StyleSheet.create({
   // The buttons' touch targets reach into the card's padding.
   header: { marginVertical: -10, marginRight: -12 },
-  name: { flex: 1, marginVertical: 10 },
 });

@@ -65,6 +65,7 @@ export function RegionStatus({ region }: { region: OfflineRegion }) {
 function DownloadControl({ region: { id, state } }: { region: OfflineRegion }) {
   const { t } = useTranslation();
   const { regions } = useStores();
+  const isPro = useIsPro();
   const requirePro = useProGate();
   const resumeRegion = () => requirePro('offline', () => regions.resumeRegion(id));
   const controls = {
@@ -72,7 +73,9 @@ function DownloadControl({ region: { id, state } }: { region: OfflineRegion }) {
     paused: { icon: mdiPlay, label: t('offline.resume'), onPress: resumeRegion },
     active: { icon: mdiPause, label: t('offline.pause'), onPress: () => regions.pauseRegion(id) },
   };
-  const control = state === 'failed' || state === 'paused' ? controls[state] : controls.active;
+  // Without Pro the queue does not run, whatever the region's state.
+  const queuedControl = isPro ? controls.active : controls.paused;
+  const control = state === 'failed' || state === 'paused' ? controls[state] : queuedControl;
   return <Button variant="secondary" {...control} />;
 }
 

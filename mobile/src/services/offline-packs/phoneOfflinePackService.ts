@@ -17,6 +17,7 @@ function convertStatus(status: OfflinePackStatus): PackStatus {
     isComplete: state === 'complete' && completedResourceCount > 1,
     completedResourceCount,
     requiredResourceCount,
+    hasTileData: status.completedTileSize !== 0,
     // Android sends a signed 32-bit integer, which turns negative at 2 GiB.
     sizeBytes: completedResourceSize < 0 ? completedResourceSize + 2 ** 32 : completedResourceSize,
   };

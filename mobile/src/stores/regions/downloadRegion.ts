@@ -1,13 +1,14 @@
 import { getOfflineStyleUrl } from '@forcella/core/map-style/offlineStyle';
 import { listRegionTileKeys } from '@forcella/core/offline/dataTiles';
 import { MIN_REGION_ZOOM } from '@forcella/core/offline/regionDefinition';
-import { MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
+import { type HttpClient, MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
 import type { Clock, Services } from '../../services/services';
 import { forEachConcurrently } from '../../tasks/forEachConcurrently';
 import type { PremiumTokenStore } from '../entitlement/premiumTokenStore';
 import type { TileStore } from '../tiles/tileStore';
 import { downloadPack } from './downloadPack';
 import type { OfflineRegion } from './offlineRegion';
+import { createTileProbe } from './tileProbe';
 
 const RETRY_DELAYS_MS = [2_000, 5_000, 15_000];
 /**
@@ -21,6 +22,7 @@ const DATA_TILE_SHARE = 0.25;
 
 export interface RegionDownload {
   services: Pick<Services, 'offlinePacks' | 'clock' | 'config'>;
+  http: HttpClient;
   tiles: TileStore;
   premiumToken: Pick<PremiumTokenStore, 'refreshToken'>;
   signal: AbortSignal;
@@ -51,16 +53,20 @@ async function downloadDataTiles({
   });
 }
 
-function downloadMap(
-  { services, signal, getRegion, onProgress }: RegionDownload,
+async function downloadMap(
+  { services, http, premiumToken, signal, getRegion, onProgress }: RegionDownload,
   stallTimeoutSec: number,
 ): Promise<number> {
   const { id, bounds, layerIds, maxZoom, dataTiles } = getRegion();
   const styleUrl = getOfflineStyleUrl(services.config.serverUrl, layerIds);
+  // A pack never repeats a request that was refused.
+  const token = await premiumToken.refreshToken();
   return downloadPack(services, {
     definition: { id, styleUrl, bounds, minZoom: MIN_REGION_ZOOM, maxZoom },
     stallTimeoutSec,
     signal,
+    probeTiles: await createTileProbe(http, getRegion(), token),
+    onDiscarded: () => onProgress({ progress: DATA_TILE_SHARE, dataTiles }),
     onProgress(finishedShare) {
       const progress = DATA_TILE_SHARE + (1 - DATA_TILE_SHARE) * finishedShare;
       // A resumed pack counts its stored tiles again.
@@ -92,8 +98,6 @@ export async function downloadRegion(download: RegionDownload): Promise<number> 
     const progressAtStart = getRegion().progress;
     try {
       await downloadDataTiles(download);
-      // A pack never repeats a request that was refused.
-      await download.premiumToken.refreshToken();
       return (await downloadMap(download, stallTimeoutSec)) + getRegion().dataTiles.sizeBytes;
     } catch (error) {
       if (getRegion().progress > progressAtStart) retryIndex = 0;

@@ -12,7 +12,7 @@ import {
 interface RegionState {
   /** Newest first. */
   regions: readonly OfflineRegion[];
-  /** The regions that can be used. The array changes only when one is added or removed. */
+  /** The regions that can be used. The array changes only when one is added, renamed or removed. */
   completeRegions: readonly OfflineRegion[];
   /** Regions whose record cannot be read. Their packs still take space. */
   damagedIds: readonly string[];
@@ -31,10 +31,11 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
   function setRegions(regions: readonly OfflineRegion[], damagedIds = getState().damagedIds): void {
     const previous = getState().completeRegions;
     const current = regions.filter(({ state }) => state === 'complete');
+    const isUnchanged = current.length === previous.length && current.every((region, index) => region === previous[index]);
     setState({
       regions,
       damagedIds,
-      completeRegions: current.length === previous.length ? previous : current,
+      completeRegions: isUnchanged ? previous : current,
     });
   }
 
@@ -86,6 +87,19 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
       await errorLog.runBestEffort('regions.save', () =>
         storage.write(getRegionKey(id), getRegion(id)),
       );
+    },
+
+    async renameRegion(id: string, name: string): Promise<void> {
+      if (!name) throw new RangeError('name must not be empty');
+      const previousName = getRegion(id).name;
+      // In memory first, or a running download would store the previous name again.
+      changeRegion(id, { name });
+      try {
+        await storage.write(getRegionKey(id), getRegion(id));
+      } catch (error) {
+        changeRegion(id, { name: previousName });
+        throw error;
+      }
     },
 
     async removeRegion(id: string): Promise<void> {

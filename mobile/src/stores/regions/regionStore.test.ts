@@ -3,6 +3,7 @@ import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 import { flushPromises } from '@forcella/test/builders/stores';
 import { createFakeServices, createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
 import { phone, resetPhone } from '../../../jest/nativeModules';
+import { HttpStatusError, LoginPageError } from '../../api/httpClient';
 import { phoneOfflinePackService } from '../../services/offline-packs/phoneOfflinePackService';
 import { createDocumentStorage } from '../../storage/documentStorage';
 import { createObservable } from '../observable';
@@ -20,7 +21,7 @@ async function launchStore(fakes = createFakeServices()) {
   const services = { ...fakes, offlinePacks: phoneOfflinePackService };
   const http = {
     getJson: async () => ({ bounds: [5, 44, 16, 49], premiumMaps: [] }),
-    getContentLength: async () => 1e6,
+    getContentLength: jest.fn(async () => 1e6),
     getBytes: jest.fn(
       async (path) => new Uint8Array(path.includes('heights') ? HEIGHT_TILE_BYTES : 0),
     ),
@@ -227,6 +228,68 @@ describe('failures', () => {
     services.visibility.setState(true);
     await flushPromises();
     expect(getStates()).toEqual(['downloading']);
+  });
+});
+
+describe.each([
+  ['404', new HttpStatusError(404, null)],
+  ['a login page', new LoginPageError()],
+])('when map tiles are answered with %s', (_name, error) => {
+  const breakMapTiles = (http) =>
+    http.getContentLength.mockImplementation(async (path) => {
+      if (path.startsWith('/tiles/base')) throw error;
+      return 1e6;
+    });
+
+  it('fails, although MapLibre reports a complete pack', async () => {
+    const { http, getStates, passTime } = await launchWithRegion();
+    breakMapTiles(http);
+    await completePack();
+    await passTime(60);
+    expect(getStates()).toEqual(['failed']);
+    expect(phone.packs).toEqual([]);
+  });
+
+  it('starts a new pack once the tiles are back', async () => {
+    const { http, getRegion, passTime } = await launchWithRegion();
+    await advancePack(320);
+    breakMapTiles(http);
+    await passTime(5);
+    http.getContentLength.mockResolvedValue(1e6);
+    await passTime(3);
+    expect(phone.packs).toMatchObject([{ completedCount: 0, isActive: true }]);
+    expect(getRegion().progress).toBe(0.25);
+  });
+});
+
+it('does not accept a pack whose tiles are all empty where the server has a map', async () => {
+  const { getStates } = await launchWithRegion();
+  phone.advancePacks({ completedCount: 640, requiredCount: 640, sizeBytes: 2e6, tileSizeBytes: 0 });
+  await flushPromises();
+  expect(getStates()).toEqual(['downloading']);
+  expect(phone.packs).toEqual([]);
+});
+
+it('keeps the pack when a probe only times out', async () => {
+  const { http, getStates, passTime } = await launchWithRegion();
+  http.getContentLength.mockRejectedValueOnce(new Error('Aborted'));
+  await completePack();
+  await passTime(3);
+  expect(getStates()).toEqual(['complete']);
+});
+
+describe('renameRegion', () => {
+  it('keeps the name of a running download after a kill', async () => {
+    const { store, id, relaunch } = await launchWithRegion();
+    await Promise.all([store.renameRegion(id, ' Rätikon '), completePack()]);
+    expect((await relaunch()).getRegion()).toMatchObject({ name: 'Rätikon', state: 'complete' });
+  });
+
+  it('rejects and keeps the previous name on a full disk', async () => {
+    const { services, store, id, getRegion } = await launchWithRegion();
+    services.storage.setDiskFull(true);
+    await expect(store.renameRegion(id, 'Rätikon')).rejects.toThrow();
+    expect(getRegion().name).toBe('Region');
   });
 });
 
