@@ -20,14 +20,14 @@ export function useCurrentFix(): Fix | null {
   return isGranted ? fix : null;
 }
 
-/** Returns where the phone points while the screen is active, or `null` with no compass. */
-export function useCompassHeadingDeg(): number | null {
+/** Returns where the phone points while the screen is active, or `null` with no compass or when disabled. */
+export function useCompassHeadingDeg(isEnabled = true): number | null {
   const { compass } = useServices();
-  const isActive = useIsScreenActive();
+  const isActive = useIsScreenActive() && isEnabled;
   const [headingDeg, setHeadingDeg] = useState<number | null>(null);
   useEffect(
     () => (isActive ? compass.watchHeading(setHeadingDeg) : undefined),
     [isActive, compass],
   );
-  return headingDeg;
+  return isEnabled ? headingDeg : null;
 }

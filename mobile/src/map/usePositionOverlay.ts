@@ -6,12 +6,16 @@ import { MAX_RECENT_FIX_AGE_MS } from '../stores/location/locationStore';
 import type { MapOverlay } from './mapDescription';
 import { createPositionOverlay } from './overlays/positionOverlay';
 
+/** From this speed the fix's own course is steady, and the compass can be off. */
+const MIN_COURSE_SPEED_MPS = 0.8;
+
 /**
- * The position dot, pointing where the phone points, or with no compass where the user moves. It
- * turns gray when no newer fix arrives.
+ * The position dot, pointing where the user moves, or at a rest where the phone points. It turns
+ * gray when no newer fix arrives.
  */
 export function usePositionOverlay(fix: Fix | null): MapOverlay | null {
-  const compassHeadingDeg = useCompassHeadingDeg();
+  const hasCourse = fix !== null && fix.headingDeg !== null && (fix.speedMps ?? 0) >= MIN_COURSE_SPEED_MPS;
+  const compassHeadingDeg = useCompassHeadingDeg(fix !== null && !hasCourse);
   const isActive = useIsScreenActive();
   const [expiredFix, setExpiredFix] = useState<Fix | null>(null);
   useEffect(() => {

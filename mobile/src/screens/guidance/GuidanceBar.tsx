@@ -40,7 +40,7 @@ function DisplayStateBar() {
       <Row gap={12} style={[styles.bar, { backgroundColor: colors[background] }]}>
         <DisplayStateIcon
           displayState={displayState}
-          headingDeg={guidance.motion?.courseDeg ?? 0}
+          courseDeg={guidance.motion?.courseDeg}
           size={32}
           color={foreground}
         />

@@ -16,3 +16,20 @@ it('runs the sensor until the last listener leaves', () => {
   stopFirstWatch();
   expect(phone.isCompassRunning).toBe(false);
 });
+
+it('ignores a sway across north', () => {
+  const onHeading = jest.fn();
+  const stopWatch = createPhoneCompassService().watchHeading(onHeading);
+  [359, 0, 359, 5].forEach(phone.emitHeading);
+  stopWatch();
+  expect(onHeading.mock.calls).toEqual([[359], [5]]);
+});
+
+it('gives a later listener the current heading', () => {
+  const compass = createPhoneCompassService();
+  const onHeading = jest.fn();
+  compass.watchHeading(jest.fn());
+  phone.emitHeading(270);
+  compass.watchHeading(onHeading);
+  expect(onHeading).toHaveBeenCalledWith(270);
+});

@@ -1,3 +1,4 @@
+import { getTurnAngleDeg } from '@forcella/core/geometry/angles';
 import CompassHeading from 'react-native-compass-heading';
 import type { CompassService } from './compassService';
 
@@ -12,14 +13,21 @@ const sensor = CompassHeading as {
 export function createPhoneCompassService(): CompassService {
   // The library keeps one callback: a second `start` would silence the first listener.
   const listeners = new Set<(headingDeg: number) => void>();
+  let latestDeg: number | null = null;
+
+  function handleUpdate({ heading }: { heading: number }): void {
+    // Android's filter takes a sway across north for a turn of 359°.
+    if (latestDeg !== null && Math.abs(getTurnAngleDeg(latestDeg, heading)) < MIN_HEADING_CHANGE_DEG) return;
+    latestDeg = heading;
+    listeners.forEach((listener) => listener(heading));
+  }
+
   return {
     watchHeading(onHeading) {
-      if (listeners.size === 0) {
-        void sensor.start(MIN_HEADING_CHANGE_DEG, ({ heading }) =>
-          listeners.forEach((listener) => listener(heading)),
-        );
-      }
+      if (listeners.size === 0) void sensor.start(MIN_HEADING_CHANGE_DEG, handleUpdate);
       listeners.add(onHeading);
+      // The sensor reports only changes, also after a restart.
+      if (latestDeg !== null) onHeading(latestDeg);
       return () => {
         if (listeners.delete(onHeading) && listeners.size === 0) void sensor.stop();
       };

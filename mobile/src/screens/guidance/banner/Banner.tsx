@@ -20,10 +20,10 @@ const MAX_FONT_SCALE = 1.15;
 
 interface BannerProps {
   displayState: GuidanceDisplayState;
-  headingDeg: number;
+  courseDeg?: number | null;
 }
 
-export function Banner({ displayState, headingDeg }: BannerProps) {
+export function Banner({ displayState, courseDeg }: BannerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
@@ -39,7 +39,7 @@ export function Banner({ displayState, headingDeg }: BannerProps) {
       <Row gap={12}>
         <DisplayStateIcon
           displayState={displayState}
-          headingDeg={headingDeg}
+          courseDeg={courseDeg}
           size={distance && !isCompact ? 88 : 56}
           color={foreground}
         />

@@ -12,6 +12,7 @@ import {
 } from '@mdi/js';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { useCompassHeadingDeg } from '../../../hooks/usePosition';
 import type { ColorName } from '../../../styles/theme';
 import { ManeuverIcon } from './ManeuverIcon';
 
@@ -29,15 +30,15 @@ const ICONS = {
 
 interface DisplayStateIconProps {
   displayState: GuidanceDisplayState | ConnectorStep;
-  /** Where the user faces. The arrow to the route is drawn relative to it. */
-  headingDeg: number;
+  /** Stands in for where the user faces on a phone with no compass. */
+  courseDeg?: number | null;
   size: number;
   color: ColorName;
 }
 
 export function DisplayStateIcon({
   displayState,
-  headingDeg,
+  courseDeg,
   ...iconProps
 }: DisplayStateIconProps) {
   switch (displayState.kind) {
@@ -46,17 +47,24 @@ export function DisplayStateIcon({
     case 'connecting':
     case 'returning':
       return (
-        <DisplayStateIcon displayState={displayState.step} headingDeg={headingDeg} {...iconProps} />
+        <DisplayStateIcon displayState={displayState.step} courseDeg={courseDeg} {...iconProps} />
       );
     case 'departure':
     case 'approaching':
     case 'offRoute':
-      return (
-        <View style={{ transform: [{ rotate: `${displayState.bearingDeg - headingDeg}deg` }] }}>
-          <Icon path={mdiNavigation} {...iconProps} />
-        </View>
-      );
+      return <BearingArrow bearingDeg={displayState.bearingDeg} courseDeg={courseDeg} {...iconProps} />;
     default:
       return <Icon path={ICONS[displayState.kind]} {...iconProps} />;
   }
+}
+
+type BearingArrowProps = Omit<DisplayStateIconProps, 'displayState'> & { bearingDeg: number };
+
+function BearingArrow({ bearingDeg, courseDeg, ...iconProps }: BearingArrowProps) {
+  const headingDeg = useCompassHeadingDeg() ?? courseDeg ?? 0;
+  return (
+    <View style={{ transform: [{ rotate: `${bearingDeg - headingDeg}deg` }] }}>
+      <Icon path={mdiNavigation} {...iconProps} />
+    </View>
+  );
 }

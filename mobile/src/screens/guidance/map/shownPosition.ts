@@ -20,15 +20,13 @@ export function getShownPosition(guidance: ActiveGuidance): Fix | null {
     : fix;
 }
 
-/** The route's bearing is the steadiest while the user follows it; the compass serves at a rest. */
+/** The route's bearing is the steadiest while the user follows it. */
 export function getTravelBearingDeg(
   guidance: ActiveGuidance,
-  compassHeadingDeg: number | null,
 ): number {
   const { route, session } = getActiveLeg(guidance);
   const { status, distanceAlongM } = session.progress;
   const courseDeg = guidance.motion?.courseDeg ?? null;
-  if (courseDeg === null && compassHeadingDeg !== null) return compassHeadingDeg;
   const hasSetOut = !getConnectorGuidance(guidance.rerouting)?.departure;
   const isFollowing = status === 'onRoute' && session.cursor.isAdvancing && hasSetOut;
   return isFollowing ? getBearingDegAt(route.routeIndex, distanceAlongM) : (courseDeg ?? 0);

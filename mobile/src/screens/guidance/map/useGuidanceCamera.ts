@@ -42,7 +42,6 @@ export type GuidanceCamera = ReturnType<typeof useGuidanceCamera>;
 /** Follows the user until they move the map or ask for the overview. */
 export function useGuidanceCamera(
   guidance: ActiveGuidance,
-  compassHeadingDeg: number | null,
   { top, visible, bottom }: MapLayout,
 ) {
   const { routeIndex, profile } = guidance.route;
@@ -56,7 +55,7 @@ export function useGuidanceCamera(
   const { lat, lon } =
     getShownPosition(guidance) ??
     getCoordinateAt(routeIndex, guidance.session.progress.distanceAlongM);
-  const bearingDeg = isHeadingUp ? getTravelBearingDeg(guidance, compassHeadingDeg) : 0;
+  const bearingDeg = isHeadingUp ? getTravelBearingDeg(guidance) : 0;
   // With no way to follow, the map shows where the route lies.
   const wayToRoute = getConnectorGuidance(guidance.rerouting)
     ? null
@@ -74,7 +73,9 @@ export function useGuidanceCamera(
   return {
     target,
     isFollowing: heldTarget === null,
-    hold: () => setHeldTarget(target),
+    isHeadingUp,
+    /** Takes the target that the map has, since any other would move it during the gesture. */
+    hold: (shownTarget: CameraTarget) => setHeldTarget(shownTarget),
     recenter: () => setHeldTarget(null),
     showOverview: () =>
       setHeldTarget(

@@ -15,6 +15,9 @@ import {
   getChunkIndex,
 } from './routeOverlays';
 
+/** The position dot covers this much of the line, so a finer step would only cost battery. */
+const LINE_STEP_M = 5;
+
 export function useGuidanceOverlays(
   { route: { routeIndex }, session, rerouting, reception }: ActiveGuidance,
   position: Fix | null,
@@ -24,7 +27,8 @@ export function useGuidanceOverlays(
   const blockedLines = useStoreSelection(useStores().rerouting, (state) => state.blockedLines);
   const connector = getConnectorGuidance(rerouting)?.connector;
   // What a connector skips is gray like what is walked, so that one coloured line leads on.
-  const distanceAlongM = connector?.joinM ?? session.progress.distanceAlongM;
+  const distanceAlongM =
+    connector?.joinM ?? Math.floor(session.progress.distanceAlongM / LINE_STEP_M) * LINE_STEP_M;
   const chunkIndex = getChunkIndex(routeIndex, distanceAlongM);
   const routeSource = useMemo(() => createRouteSource(routeIndex), [routeIndex]);
   return [

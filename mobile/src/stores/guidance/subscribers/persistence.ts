@@ -4,7 +4,8 @@ import type { GuidanceRepository } from '../guidanceRepository';
 import type { GuidanceStore } from '../guidanceStore';
 import type { OutcomeReporter } from './faults';
 
-const WRITE_INTERVAL_MS = 15_000;
+/** As often as the recording. A resume finds the user from a checkpoint of this age. */
+const WRITE_INTERVAL_MS = 30_000;
 
 /**
  * Stores guidance when it starts, regularly, and after each announcement so that a resume does not
