@@ -17,7 +17,11 @@ export function createPhoneCompassService(): CompassService {
 
   function handleUpdate({ heading }: { heading: number }): void {
     // Android's filter takes a sway across north for a turn of 359°.
-    if (latestDeg !== null && Math.abs(getTurnAngleDeg(latestDeg, heading)) < MIN_HEADING_CHANGE_DEG) return;
+    if (
+      latestDeg !== null &&
+      Math.abs(getTurnAngleDeg(latestDeg, heading)) < MIN_HEADING_CHANGE_DEG
+    )
+      return;
     latestDeg = heading;
     listeners.forEach((listener) => listener(heading));
   }

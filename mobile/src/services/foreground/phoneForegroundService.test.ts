@@ -46,3 +46,13 @@ it('keeps markup in a name as text', async () => {
   await service.showNotification({ ...NOTIFICATION, title: '<b>A & B' });
   expect(phone.notification.title).toBe(phone.isAndroid ? '&lt;b>A &amp; B' : '<b>A & B');
 });
+
+it('does not start the service while Notifee may still be stopping it', async () => {
+  await service.showNotification(NOTIFICATION);
+  await service.stop();
+  const restart = service.showNotification(NOTIFICATION);
+  await flushPromises();
+  expect(phone.notification).toBeNull();
+  await restart;
+  expect(phone.notification.title).toBe('Turn left');
+});

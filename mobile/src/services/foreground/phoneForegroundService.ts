@@ -12,6 +12,8 @@ import { canPostNotifications } from './canPostNotifications';
 import type { ForegroundService, TrackingNotification } from './foregroundService';
 
 const NOTIFICATION_ID = 'tracking';
+/** Notifee stops its service later, on the main thread. A start that arrives before then crashes. */
+const RESTART_DELAY_MS = 500;
 
 /** A lower importance would hide the instruction on the lock screen. The channel has no sound. */
 async function createChannel(name: string): Promise<void> {
@@ -67,9 +69,12 @@ export function createPhoneForegroundService(visibility: Observable<boolean>): F
   let notification: TrackingNotification | null = null;
   let channelName: string | undefined;
   let isRunning = false;
+  let stoppedAtMs = -Infinity;
   let finishTask: (() => void) | undefined;
 
   async function applyNotification() {
+    if (notification && !isRunning && Math.abs(Date.now() - stoppedAtMs) < RESTART_DELAY_MS)
+      await new Promise<void>((resolve) => setTimeout(resolve, RESTART_DELAY_MS));
     if (notification) {
       // Android throws when a location service starts in the background.
       if (!isRunning && !visibility.getState()) return;
@@ -81,7 +86,10 @@ export function createPhoneForegroundService(visibility: Observable<boolean>): F
       return;
     }
     finishTask?.();
-    if (isRunning) await notifee.stopForegroundService();
+    if (isRunning) {
+      await notifee.stopForegroundService();
+      stoppedAtMs = Date.now();
+    }
     isRunning = false;
     await notifee.cancelDisplayedNotification(NOTIFICATION_ID);
   }
