@@ -1,5 +1,6 @@
 // Collects the licence notices of the packages that the app ships into dist/notices.json, which the
-// licences screen imports. Runs after `npm install`.
+// licences screen imports. Runs after `npm install`. nativeLibraries.json lists what Gradle, CocoaPods
+// and MapLibre Native bring in, with the Maven `groups` that `check-native` compares.
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
@@ -11,7 +12,13 @@ const NOTICE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
 const TOOL_PATTERN =
   /^(@types\/|@expo\/|@react-native\/(codegen|community-cli-plugin|gradle-plugin)$|babel-|(commander|hermes-compiler|metro-source-map|react-devtools-core|tinyglobby|ws|yargs)$)/;
 /** A package whose licence file holds the standard terms of each licence. */
-const PACKAGE_NAME_BY_LICENCE = { MIT: 'react', ISC: 'flatbush' };
+const PACKAGE_NAME_BY_LICENCE = {
+  'Apache-2.0': '@maplibre/mlt',
+  'BSD-2-Clause': 'simplify-js',
+  'BSD-3-Clause': 'pbf',
+  ISC: 'flatbush',
+  MIT: 'react',
+};
 
 function findPackageDirectory(name, dependentDirectory) {
   const directory = createRequire(join(dependentDirectory, 'package.json'))
@@ -48,15 +55,23 @@ function readNoticeFiles(directory) {
     .flatMap((fileName) => readParagraphs(join(directory, fileName)));
 }
 
-/** For a package that is published with no licence file: its author, and the standard terms. */
+/** For a library that comes with no licence file: its author, and the standard terms. */
 function composeNotice({ name, license, author }) {
   const copyright = `Copyright (c) ${author?.name ?? author ?? `the authors of ${name}`}`;
   const sourceName = PACKAGE_NAME_BY_LICENCE[license];
-  if (!sourceName) return [copyright];
+  if (!sourceName) {
+    const isSpdxId = /^[\w.-]+$/.test(license ?? '');
+    return isSpdxId ? [copyright, `https://spdx.org/licenses/${license}.html`] : [copyright];
+  }
   const paragraphs = readNoticeFiles(findPackageDirectory(sourceName, MOBILE_DIRECTORY));
+  const startPattern = license === 'Apache-2.0' ? /^TERMS AND/ : /^(Permission|Redistribution)/;
+  const terms = paragraphs.slice(paragraphs.findIndex((text) => startPattern.test(text)));
+  const endIndex = terms.findIndex((text) => text.startsWith('END OF TERMS'));
   return [
     copyright,
-    ...paragraphs.slice(paragraphs.findIndex((text) => text.startsWith('Permission'))),
+    ...terms
+      .slice(0, endIndex < 0 ? undefined : endIndex)
+      .map((text) => text.replace(`name of ${sourceName}`, 'name of the copyright holder')),
   ];
 }
 
@@ -77,9 +92,16 @@ const fontNotice = {
 const packageNotices = [...collectManifests(MOBILE_DIRECTORY)]
   .filter(([, manifest]) => !manifest.name.startsWith('@forcella/'))
   .map(createNotice);
+const nativeNotices = JSON.parse(
+  readFileSync(new URL('nativeLibraries.json', import.meta.url), 'utf8'),
+).map((library) => ({
+  name: library.name,
+  licence: library.license,
+  paragraphs: composeNotice(library),
+}));
 // Several versions of a package have one entry.
 const noticeByName = new Map(
-  [fontNotice, ...packageNotices].map((notice) => [notice.name, notice]),
+  [fontNotice, ...nativeNotices, ...packageNotices].map((notice) => [notice.name, notice]),
 );
 const notices = [...noticeByName.values()].sort((first, second) =>
   first.name.localeCompare(second.name, 'en'),

@@ -10,13 +10,8 @@ import { useStoreState } from '../../hooks/useStoreState';
 import { NoticeRow } from './NoticeRow';
 
 const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
-/** These do not come from npm, so their notices are linked. */
+/** These come from the server, so their notices are linked. */
 const LINKED_NOTICES = [
-  {
-    name: 'MapLibre Native',
-    licence: 'BSD-2-Clause',
-    url: 'https://github.com/maplibre/maplibre-native',
-  },
   {
     name: 'Noto Sans',
     licence: 'OFL-1.1',

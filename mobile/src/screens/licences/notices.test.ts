@@ -13,3 +13,13 @@ it('has the licence terms of every runtime dependency of the app', () => {
   );
   expect(noticesWithTerms.map(({ name }) => name)).toEqual(expect.arrayContaining(externalNames));
 });
+
+it.each([
+  ['MapLibre Native', 'Redistributions in binary form'],
+  ['PMTiles', 'name of the copyright holder'],
+  ['OkHttp', 'Grant of Patent License'],
+  ['Hermes', 'Permission is hereby granted'],
+])('has the licence terms of the native library %s', (libraryName, expectedText) => {
+  const { paragraphs } = notices.find(({ name }) => name.startsWith(libraryName));
+  expect(paragraphs.join()).toContain(expectedText);
+});
