@@ -1,7 +1,26 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
+import nativeLibraries from '@forcella/mobile/licences/nativeLibraries.json';
 import { XMLValidator } from 'fast-xml-parser';
-import { ANDROID_SOURCE_DIRECTORY, findFiles, readText, runCommand } from './mobileProject';
+import {
+  ANDROID_SOURCE_DIRECTORY,
+  findFiles,
+  listNativePackages,
+  MOBILE_DIRECTORY,
+  readText,
+  resolvePackagePath,
+  runCommand,
+} from './mobileProject';
+
+const DEPENDENCY_GROUP_PATTERN = /^\s*(?:api|implementation)[ (]+(?:group: *)?["']([\w.-]+)/gm;
+const GROUPS_WITHOUT_OWN_NOTICE = [
+  // Parts of npm packages.
+  'app.notifee',
+  'io.github.react-native-async-storage',
+  // Not built: one is excluded, and the other needs a version in the root project.
+  'com.android.installreferrer',
+  'com.google.firebase',
+];
 
 export function checkKotlin(): void {
   runCommand('ktlint', findFiles(ANDROID_SOURCE_DIRECTORY, /\.kt$/));
@@ -25,6 +44,24 @@ export function checkAndroidResources(): void {
     // AppCompat defines the names that start with `abc_`.
     for (const [, resource] of xml.matchAll(/[">]@(\w+\/(?!abc_)\w+)/g)) {
       assert(resources.has(resource), `${filePath} refers to the missing resource ${resource}`);
+    }
+  }
+}
+
+/** Covers the Gradle dependencies that the app and its libraries declare, not what those bring in. */
+export function checkGradleLicences(): void {
+  const knownGroups = nativeLibraries
+    .flatMap(({ groups }) => groups ?? [])
+    .concat(GROUPS_WITHOUT_OWN_NOTICE);
+  for (const filePath of [
+    path.join(MOBILE_DIRECTORY, 'android/app/build.gradle'),
+    ...listNativePackages().map((name) => resolvePackagePath(`${name}/android/build.gradle`)),
+  ]) {
+    for (const [, group] of readText(filePath).matchAll(DEPENDENCY_GROUP_PATTERN)) {
+      assert(
+        knownGroups.some((knownGroup) => group.startsWith(knownGroup)),
+        `${filePath} depends on ${group}, which nativeLibraries.json lacks`,
+      );
     }
   }
 }

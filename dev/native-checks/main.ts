@@ -1,19 +1,26 @@
 // Usage: npm run check-native [-- NAME...]
-// Checks the phone app as far as that is possible without a platform SDK. Needs ktlint on PATH.
+// Checks the phone app as far as that is possible without a platform SDK.
+// Needs ktlint and kotlinc on PATH.
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { checkAndroidResources, checkKotlin } from './checkAndroid';
+import { checkAndroidResources, checkGradleLicences, checkKotlin } from './checkAndroid';
 import { checkReleaseBundle, checkReleaseNeedsConfig } from './checkBundle';
+import { checkAndroidImports, checkIosImports } from './checkImports';
 import { checkPropertyLists, checkSwift, checkXcodeProject } from './checkIos';
+import { checkKotlinTypes } from './checkKotlinTypes';
 import { checkAutolinking, checkCodegen } from './checkModules';
 
 const CHECKS: Record<string, (temporaryDirectory: string) => void> = {
   kotlin: checkKotlin,
+  'kotlin-types': checkKotlinTypes,
   'android-resources': checkAndroidResources,
   swift: checkSwift,
   'xcode-project': checkXcodeProject,
   'property-lists': checkPropertyLists,
+  'android-imports': checkAndroidImports,
+  'ios-imports': checkIosImports,
+  licences: checkGradleLicences,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
   'release-config': checkReleaseNeedsConfig,

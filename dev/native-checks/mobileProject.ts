@@ -1,14 +1,24 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import mobilePackage from '@forcella/mobile/package.json';
 
 export const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 export const ANDROID_SOURCE_DIRECTORY = path.join(MOBILE_DIRECTORY, 'android/app/src/main');
 export const IOS_SOURCE_DIRECTORY = path.join(MOBILE_DIRECTORY, 'ios/Forcella');
+export const REACT_ANDROID_DIRECTORY = resolvePackagePath(
+  'react-native/ReactAndroid/src/main/java',
+);
 
 export function resolvePackagePath(relativePath: string): string {
   return path.join(ROOT_DIRECTORY, 'node_modules', relativePath);
+}
+
+export function listNativePackages(): string[] {
+  return Object.keys(mobilePackage.dependencies).filter((name) =>
+    existsSync(resolvePackagePath(`${name}/android/src`)),
+  );
 }
 
 export function readText(filePath: string): string {
