@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import mobilePackage from '@forcella/mobile/package.json';
-import { ANDROID_SOURCE_DIRECTORY, findFiles, REACT_ANDROID_DIRECTORY, resolvePackagePath, runCommand } from './mobileProject';
+import {
+  ANDROID_SOURCE_DIRECTORY,
+  findFiles,
+  REACT_ANDROID_DIRECTORY,
+  resolvePackagePath,
+  runCommand,
+} from './mobileProject';
 
 /** The packages of React Native that our code uses. All of it would take minutes. */
 const REACT_SOURCE_PATTERN =

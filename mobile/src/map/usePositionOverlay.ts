@@ -14,7 +14,8 @@ const MIN_COURSE_SPEED_MPS = 0.8;
  * gray when no newer fix arrives.
  */
 export function usePositionOverlay(fix: Fix | null): MapOverlay | null {
-  const hasCourse = fix !== null && fix.headingDeg !== null && (fix.speedMps ?? 0) >= MIN_COURSE_SPEED_MPS;
+  const hasCourse =
+    fix !== null && fix.headingDeg !== null && (fix.speedMps ?? 0) >= MIN_COURSE_SPEED_MPS;
   const compassHeadingDeg = useCompassHeadingDeg(fix !== null && !hasCourse);
   const isActive = useIsScreenActive();
   const [expiredFix, setExpiredFix] = useState<Fix | null>(null);

@@ -63,11 +63,10 @@ function RouteRegionEditor({
 function MapRegionEditor() {
   const { t } = useTranslation();
   const { regions } = useStores();
-  const [defaultName] = useState(() => findUnusedName(regions.getState().regions, (number) => t('offline.editor.defaultName', { number })));
-  return (
-    <RegionEditor
-      defaultName={defaultName}
-      camera={useDefaultCamera()}
-    />
+  const [defaultName] = useState(() =>
+    findUnusedName(regions.getState().regions, (number) =>
+      t('offline.editor.defaultName', { number }),
+    ),
   );
+  return <RegionEditor defaultName={defaultName} camera={useDefaultCamera()} />;
 }

@@ -75,7 +75,10 @@ async function runUntilComplete(
  * Downloads a pack, and resolves to its size. Rejects when it stalls or `signal` aborts. A pack that
  * may hold false tiles is deleted as well, since MapLibre would never request them again.
  */
-export async function downloadPack(services: PackServices, download: PackDownload): Promise<number> {
+export async function downloadPack(
+  services: PackServices,
+  download: PackDownload,
+): Promise<number> {
   const { definition, probeTiles, onDiscarded } = download;
   const probedBytes = await probeTiles();
   try {

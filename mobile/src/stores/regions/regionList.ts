@@ -31,7 +31,9 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
   function setRegions(regions: readonly OfflineRegion[], damagedIds = getState().damagedIds): void {
     const previous = getState().completeRegions;
     const current = regions.filter(({ state }) => state === 'complete');
-    const isUnchanged = current.length === previous.length && current.every((region, index) => region === previous[index]);
+    const isUnchanged =
+      current.length === previous.length &&
+      current.every((region, index) => region === previous[index]);
     setState({
       regions,
       damagedIds,

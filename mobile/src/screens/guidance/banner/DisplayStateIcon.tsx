@@ -36,11 +36,7 @@ interface DisplayStateIconProps {
   color: ColorName;
 }
 
-export function DisplayStateIcon({
-  displayState,
-  courseDeg,
-  ...iconProps
-}: DisplayStateIconProps) {
+export function DisplayStateIcon({ displayState, courseDeg, ...iconProps }: DisplayStateIconProps) {
   switch (displayState.kind) {
     case 'instruction':
       return <ManeuverIcon maneuver={displayState.maneuver} {...iconProps} />;
@@ -52,7 +48,9 @@ export function DisplayStateIcon({
     case 'departure':
     case 'approaching':
     case 'offRoute':
-      return <BearingArrow bearingDeg={displayState.bearingDeg} courseDeg={courseDeg} {...iconProps} />;
+      return (
+        <BearingArrow bearingDeg={displayState.bearingDeg} courseDeg={courseDeg} {...iconProps} />
+      );
     default:
       return <Icon path={ICONS[displayState.kind]} {...iconProps} />;
   }

@@ -21,9 +21,7 @@ export function getShownPosition(guidance: ActiveGuidance): Fix | null {
 }
 
 /** The route's bearing is the steadiest while the user follows it. */
-export function getTravelBearingDeg(
-  guidance: ActiveGuidance,
-): number {
+export function getTravelBearingDeg(guidance: ActiveGuidance): number {
   const { route, session } = getActiveLeg(guidance);
   const { status, distanceAlongM } = session.progress;
   const courseDeg = guidance.motion?.courseDeg ?? null;

@@ -40,10 +40,7 @@ function getFittingZoom(lat: number, radiusM: number, { width, height }: LayoutS
 export type GuidanceCamera = ReturnType<typeof useGuidanceCamera>;
 
 /** Follows the user until they move the map or ask for the overview. */
-export function useGuidanceCamera(
-  guidance: ActiveGuidance,
-  { top, visible, bottom }: MapLayout,
-) {
+export function useGuidanceCamera(guidance: ActiveGuidance, { top, visible, bottom }: MapLayout) {
   const { routeIndex, profile } = guidance.route;
   const isHeadingUp = useStoreSelection(
     useStores().settings,
