@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ColorName } from '../styles/theme';
@@ -10,7 +11,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ path, size = 24, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ path, size = 24, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -19,4 +20,4 @@ export function Icon({ path, size = 24, color = 'text' }: IconProps) {
       </Svg>
     </View>
   );
-}
+});

@@ -1,12 +1,13 @@
 import type { BaseMap } from '@forcella/core/map-style/createMapStyle';
 import { OSM_ATTRIBUTION } from '@forcella/core/map-style/sources';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { createStyleHook } from '../styles/createStyleHook';
 import { SPACING } from '../styles/theme';
 
-export function MapAttribution({ baseMap }: { baseMap: BaseMap }) {
+export const MapAttribution = memo(function MapAttribution({ baseMap }: { baseMap: BaseMap }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -23,7 +24,7 @@ export function MapAttribution({ baseMap }: { baseMap: BaseMap }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   attribution: {

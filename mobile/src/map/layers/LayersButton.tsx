@@ -1,10 +1,10 @@
 import { mdiLayersOutline } from '@mdi/js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { LayersSheet } from './LayersSheet';
 
-export function LayersButton({ isMapTab = false }: { isMapTab?: boolean }) {
+export const LayersButton = memo(function LayersButton({ isMapTab = false }: { isMapTab?: boolean }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -18,4 +18,4 @@ export function LayersButton({ isMapTab = false }: { isMapTab?: boolean }) {
       {isSheetOpen && <LayersSheet isMapTab={isMapTab} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { mdiMagnify } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -9,7 +10,7 @@ import { createStyleHook } from '../../styles/createStyleHook';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/theme';
 
 /** Looks like a search field, and opens the search around the map's centre. */
-export function SearchButton() {
+export const SearchButton = memo(function SearchButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { map } = useStores();
@@ -24,7 +25,7 @@ export function SearchButton() {
       </AppText>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   button: {
