@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { LayersSheet } from './LayersSheet';
 
-export const LayersButton = memo(function LayersButton({ isMapTab = false }: { isMapTab?: boolean }) {
+export const LayersButton = memo(function LayersButton({
+  isMapTab = false,
+}: {
+  isMapTab?: boolean;
+}) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
