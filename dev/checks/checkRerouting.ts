@@ -64,7 +64,7 @@ async function walkDeviation(
       () => getActiveLeg(app.getGuidance()).route.routeIndex,
     );
     app.stores.guidance.watchAnnouncements((announcements) =>
-      announcements.forEach(walker.handleAnnouncement),
+      announcements.forEach((announcement) => walker.handleAnnouncement(announcement)),
     );
     const stepM = WALK.speedMps * WALK.intervalSec;
     for (let walkedM = 0; walkedM < MAX_RETURN_DISTANCE_M; walkedM += stepM) {
