@@ -1,6 +1,7 @@
 import { START_TIMESTAMP_MS } from '@forcella/test/fakes/fakeClock';
 import type { Browser, Request } from 'playwright-core';
 import { DEVICE_STATE_KEY, type DeviceState } from '../preview/simulator/deviceState';
+import { disableWebGlDrawing } from './disableWebGlDrawing';
 import { createPhoneDriver, type Phone } from './phoneDriver';
 
 const ACTION_TIMEOUT_MS = 40_000;
@@ -11,6 +12,8 @@ export interface PhoneOptions extends Partial<DeviceState> {
   viewport?: { width: number; height: number };
   deviceScaleFactor?: number;
   safeAreaInsets?: { top: number; bottom: number };
+  /** With `false`, maps stay blank and cost far less CPU time. */
+  isMapDrawn?: boolean;
   /** Whether the first recording or guidance still shows the background location disclosure. */
   isFirstTracking?: boolean;
   /** Receives every network request, from the first launch on. */
@@ -29,6 +32,7 @@ export async function openPhone(
     viewport = { width: 390, height: 844 },
     deviceScaleFactor = 1,
     safeAreaInsets,
+    isMapDrawn = true,
     isFirstTracking,
     onRequest,
     ...deviceState
@@ -42,6 +46,7 @@ export async function openPhone(
     reducedMotion: 'reduce',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  if (!isMapDrawn) await disableWebGlDrawing(context);
   if (onRequest) context.on('request', onRequest);
   await context.addInitScript(
     ([key, value]) => {

@@ -14,8 +14,8 @@ async function switchTo3d(phone) {
 }
 
 /** Opens the sample route in 3D, with a POI at the map's center. */
-async function openTerrain() {
-  const phone = await launchPhone(PHONE_OPTIONS);
+async function openTerrain(options?) {
+  const phone = await launchPhone({ ...PHONE_OPTIONS, ...options });
   const center = await showSampleRoute(phone);
   await phone.page.evaluate((poi) => window.forcella.stores.pois.savePoi(poi), {
     ...center,
@@ -54,7 +54,7 @@ async function readLatitudeAt(phone, x, y) {
 
 describe('3D view', () => {
   it('draws the route on real terrain', async () => {
-    const { phone, canvas } = await openTerrain();
+    const { phone, canvas } = await openTerrain({ isMapDrawn: true });
     await expect.poll(() => countRoutePixels(canvas)).toBeGreaterThan(50);
 
     // On a tilted plane that faces north, a row of pixels would have one latitude.

@@ -44,7 +44,7 @@ async function listRenderedLayerTypes({ map }) {
 }
 
 it('acceptance check 6: offline, shows tiles inside a region, and gray with a notice outside', async () => {
-  const phone = await launchPhone({ isPro: true });
+  const phone = await launchPhone({ isPro: true, isMapDrawn: true });
   await phone.tap('Settings');
   await phone.tap('Offline regions');
   await phone.tap('Add region');

@@ -29,6 +29,7 @@ function getDarkerShare(pixels, otherPixels) {
 async function openShadowPlanner() {
   const phone = await launchPhone({
     isPro: true,
+    isMapDrawn: true,
     timestampMs: Date.parse('2027-03-15T08:00+01:00'),
   });
   await addValleyRoute(phone);
@@ -41,7 +42,7 @@ async function openShadowPlanner() {
 
 describe('slope overlay', () => {
   it('acceptance check 5: opens the paywall, and renders with its legend after a purchase', async () => {
-    const phone = await launchPhone();
+    const phone = await launchPhone({ isMapDrawn: true });
     const plainMap = await captureMapBrightness(phone);
 
     await phone.tap('Map layers');

@@ -12,6 +12,7 @@ afterAll(() => browser.close());
 export function openSharedPhone(options?: PhoneOptions) {
   return openPhone(browser, inject('previewUrl'), {
     deviceScaleFactor: DEVICE_SCALE_FACTOR,
+    isMapDrawn: false,
     ...options,
   });
 }
