@@ -18,6 +18,7 @@ export function createFakePhotos(): PhotoService {
       bytesByName.set(fileName, new Uint8Array(PHOTO_SIZE_BYTES));
       return Promise.resolve({ status: 'saved', fileName });
     },
+    recoverCameraPhoto: () => Promise.resolve(undefined),
     getPhotoUri: (fileName) => `file:///photos/${fileName}`,
     readPhotoRange: async (fileName, offset, length) =>
       (await readPhoto(fileName)).slice(offset, offset + length),

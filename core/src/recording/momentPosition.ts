@@ -8,6 +8,8 @@ const MAX_CORRECTION_DELAY_MS = 2 * 3_600_000;
 export interface RecordedMoment extends Moment {
   /** With an uncertain position: when the user was last known to be there. */
   lastFixAtMs?: number;
+  /** Set while the camera is open for this moment. */
+  isAwaitingPhoto?: boolean;
 }
 
 /**

@@ -30,6 +30,7 @@ export async function createBrowserPhotos(): Promise<PhotoService> {
       await storePhoto(fileName, file);
       return { status: 'saved', fileName };
     },
+    recoverCameraPhoto: () => Promise.resolve(undefined),
     getPhotoUri: (fileName) => uris.get(fileName) ?? '',
     readPhotoRange: async (fileName, offset, length) =>
       readBlobRange(await readPhoto(fileName), offset, length),

@@ -1,6 +1,6 @@
 import { MAX_MOMENT_NOTE_LENGTH } from '@forcella/core/model/route';
 import { useTranslation } from 'react-i18next';
-import { useServices, useStores } from '../../context/AppContext';
+import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { PhotoSource } from '../../services/photos/photoService';
 import { Button } from '../Button';
@@ -13,17 +13,15 @@ import { useMomentDraft } from './useMomentDraft';
 /** Adds a photo, a note or both to the running recording. */
 export function MomentSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { photos } = useServices();
   const { prompts } = useStores();
   const draft = useMomentDraft();
   const { isEmpty, photoFileName, positionQuality } = draft;
 
   const removePhoto = useAsyncAction(draft.removePhoto);
   const addPhoto = useAsyncAction(async (source: PhotoSource) => {
-    const result = await photos.addPhoto(source);
-    if (result.status === 'saved') draft.setPhotoFileName(result.fileName);
-    else if (result.status !== 'cancelled')
-      prompts.showError(t(`recording.moment.${result.status}`));
+    const { status } = await draft.addPhoto(source);
+    if (status !== 'saved' && status !== 'cancelled')
+      prompts.showError(t(`recording.moment.${status}`));
   });
   const saveMoment = useAsyncAction(async () => {
     await draft.save();

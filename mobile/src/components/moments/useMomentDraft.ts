@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices, useStores } from '../../context/AppContext';
 import { useStoreSelection } from '../../hooks/useStoreState';
+import type { PhotoResult, PhotoSource } from '../../services/photos/photoService';
 
 /** The moment that is being entered. Each change is stored at once, so a kill loses nothing. */
 export function useMomentDraft() {
@@ -27,6 +28,12 @@ export function useMomentDraft() {
     );
   }, [errorLog, recording, hasPosition, id, isEmpty, note, photoFileName]);
 
+  async function addPhoto(source: PhotoSource): Promise<PhotoResult> {
+    const result = await (source === 'camera' ? recording.takePhoto(id) : photos.addPhoto(source));
+    if (result.status === 'saved') setPhotoFileName(result.fileName);
+    return result;
+  }
+
   async function removePhoto(): Promise<void> {
     setPhotoFileName(undefined);
     if (photoFileName !== undefined) await photos.deletePhoto(photoFileName);
@@ -37,7 +44,7 @@ export function useMomentDraft() {
     isEmpty,
     positionQuality,
     setNote,
-    setPhotoFileName,
+    addPhoto,
     removePhoto,
     save: () => recording.saveMoment({ id, note: note.trim(), photoFileName }),
     async discard() {

@@ -26,6 +26,7 @@ it.each([
 
 it('needs the camera permission on iOS only', async () => {
   phone.grantedPermissions.clear();
+  phone.photoResponse = { didCancel: true };
   expect(await photos.addPhoto('camera')).toEqual({
     status: phone.isAndroid ? 'cancelled' : 'permissionDenied',
   });

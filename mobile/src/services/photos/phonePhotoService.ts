@@ -21,6 +21,8 @@ import type { PhotoService, PhotoSource } from './photoService';
 
 const PHOTO_DIRECTORY = `${RNFS.DocumentDirectoryPath}/photos`;
 const MAX_PHOTO_SIZE_PX = 2560;
+/** On Android, the picker creates such a file in the cache directory for the camera app to fill. */
+const PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 const PICKER_OPTIONS: ImageLibraryOptions = {
   mediaType: 'photo',
@@ -31,16 +33,31 @@ const PICKER_OPTIONS: ImageLibraryOptions = {
 
 const getPhotoPath = (fileName: string) => `${PHOTO_DIRECTORY}/${getFileName(fileName)}`;
 
+async function listPickerFiles(): Promise<{ path: string; sizeBytes: number }[]> {
+  return (await listFiles(RNFS.CachesDirectoryPath))
+    .filter(({ name }) => name.startsWith(PICKER_FILE_PREFIX))
+    .map(({ name, sizeBytes }) => ({ path: `${RNFS.CachesDirectoryPath}/${name}`, sizeBytes }));
+}
+
 async function launchPicker(source: PhotoSource): Promise<ImagePickerResponse> {
   if (source === 'library') return launchImageLibrary(PICKER_OPTIONS);
   // Without the permission, iOS shows a black viewfinder. Android's camera app needs none.
   if (Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) === 'blocked') {
     return { errorCode: 'permission' };
   }
+  // `recoverCameraPhoto` must not take an older file for this photo.
+  for (const { path } of await listPickerFiles()) await deletePath(path);
   return launchCamera(PICKER_OPTIONS);
 }
 
 export function createPhonePhotoService(createId: () => string): PhotoService {
+  async function storePhoto(temporaryPath: string): Promise<string> {
+    const fileName = createId() + (/\.\w+$/.exec(temporaryPath)?.[0] ?? '.jpg');
+    await RNFS.mkdir(PHOTO_DIRECTORY);
+    await RNFS.moveFile(temporaryPath, getPhotoPath(fileName));
+    return fileName;
+  }
+
   return {
     async addPhoto(source) {
       const { didCancel, errorCode, errorMessage, assets } = await launchPicker(source);
@@ -49,11 +66,14 @@ export function createPhonePhotoService(createId: () => string): PhotoService {
       if (errorCode === 'camera_unavailable') return { status: 'cameraUnavailable' };
       const temporaryUri = assets?.at(0)?.uri;
       if (!temporaryUri) throw new Error(`Photo source ${source} gave no file: ${errorMessage}`);
-
-      const fileName = createId() + (/\.\w+$/.exec(temporaryUri)?.[0] ?? '.jpg');
-      await RNFS.mkdir(PHOTO_DIRECTORY);
-      await RNFS.moveFile(convertUriToPath(temporaryUri), getPhotoPath(fileName));
-      return { status: 'saved', fileName };
+      return { status: 'saved', fileName: await storePhoto(convertUriToPath(temporaryUri)) };
+    },
+    async recoverCameraPhoto() {
+      // A kill during the resize leaves the original and a smaller, incomplete copy.
+      const largestFile = (await listPickerFiles())
+        .sort((first, second) => second.sizeBytes - first.sizeBytes)
+        .find(({ sizeBytes }) => sizeBytes > 0);
+      return largestFile && storePhoto(largestFile.path);
     },
     getPhotoUri: (fileName) => `file://${getPhotoPath(fileName)}`,
     readPhotoRange: (fileName, offset, length) => readRange(getPhotoPath(fileName), offset, length),

@@ -9,6 +9,11 @@ export type PhotoResult =
 export interface PhotoService {
   /** Takes or picks a photo and copies it into the app's photo directory. */
   addPhoto: (source: PhotoSource) => Promise<PhotoResult>;
+  /**
+   * Android's camera is another app, which finishes its photo even when ours is killed meanwhile.
+   * Moves that photo into the photo directory, and resolves to its file name if there is one.
+   */
+  recoverCameraPhoto: () => Promise<string | undefined>;
   getPhotoUri: (fileName: string) => string;
   /** The range must not be empty, and must lie within the file. */
   readPhotoRange: (fileName: string, offset: number, length: number) => Promise<Uint8Array>;

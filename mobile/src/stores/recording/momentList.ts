@@ -4,6 +4,7 @@ import {
   correctMomentPosition,
   type RecordedMoment,
 } from '@forcella/core/recording/momentPosition';
+import type { PhotoResult } from '../../services/photos/photoService';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { LocationStore } from '../location/locationStore';
@@ -68,12 +69,13 @@ export function createMomentList(
     );
   }
 
-  async function saveMoment({ id, note, photoFileName }: MomentInput): Promise<void> {
+  async function saveMoment({ id, ...changes }: Partial<RecordedMoment>): Promise<void> {
     const storedMoment = findMoment(id);
     const moment = storedMoment ?? createMoment(id);
     // A moment exists in storage only once the recording's header does.
     if (!storedMoment) await flushRecording();
-    await writeMoment({ ...moment, note, photoFileName });
+    await writeMoment({ ...moment, ...changes });
+    isCorrectionDue = true;
   }
 
   async function deleteMoment(momentId: string): Promise<void> {
@@ -83,6 +85,41 @@ export function createMomentList(
       await errorLog.runBestEffort('moment.deletePhoto', () => photos.deletePhoto(photoFileName));
     await repository.removeMoment(header.id, momentId);
     setState(getState().filter(({ id }) => id !== momentId));
+  }
+
+  /** Ends a moment's wait for the camera. With neither a photo nor a note, it is deleted. */
+  function completePhoto(id: string, photoFileName: string | undefined): Promise<void> {
+    return errorLog.runBestEffort('moment.completePhoto', () =>
+      enqueue(header.id, async () => {
+        const moment = findMoment(id);
+        if (!moment) return;
+        if (photoFileName === undefined && moment.note === '') await deleteMoment(id);
+        else await saveMoment({ id, photoFileName, isAwaitingPhoto: undefined });
+      }),
+    );
+  }
+
+  async function takePhoto(id: string): Promise<PhotoResult> {
+    if (getPosition()) {
+      await errorLog.runBestEffort('moment.awaitPhoto', () =>
+        enqueue(header.id, () => saveMoment({ id, isAwaitingPhoto: true })),
+      );
+    }
+    let photoFileName: string | undefined;
+    try {
+      const result = await photos.addPhoto('camera');
+      if (result.status === 'saved') photoFileName = result.fileName;
+      return result;
+    } finally {
+      await completePhoto(id, photoFileName);
+    }
+  }
+
+  async function recoverPhoto(): Promise<void> {
+    const moment = getState().find(({ isAwaitingPhoto }) => isAwaitingPhoto);
+    if (!moment) return;
+    const photoFileName = await errorLog.runBestEffort('photos.recover', photos.recoverCameraPhoto);
+    await completePhoto(moment.id, photoFileName);
   }
 
   async function correctPositions(position: Coordinate, nowMs: number): Promise<void> {
@@ -107,10 +144,10 @@ export function createMomentList(
     subscribe,
     getPosition,
     updatePosition,
-    saveMoment(input: MomentInput) {
-      isCorrectionDue = true;
-      return enqueue(header.id, () => saveMoment(input));
-    },
+    takePhoto,
+    recoverPhoto,
+    saveMoment: ({ id, note, photoFileName }: MomentInput) =>
+      enqueue(header.id, () => saveMoment({ id, note, photoFileName, isAwaitingPhoto: undefined })),
     deleteMoment: (momentId: string) => enqueue(header.id, () => deleteMoment(momentId)),
   };
 }

@@ -95,10 +95,14 @@ export function createRecordingStore({
     getState,
     subscribe,
     reload,
-    load: async () => setRecording(await findUnsavedRecording(repository, routes, errorLog)),
+    async load() {
+      setRecording(await findUnsavedRecording(repository, routes, errorLog));
+      await recording?.moments.recoverPhoto();
+    },
     getTrack: () => recording?.getTrack() ?? [],
     getDurationSec: () => recording?.getSession().statistics.durationSec ?? 0,
     saveMoment: async (input) => requireRecording().moments.saveMoment(input),
+    takePhoto: async (momentId) => requireRecording().moments.takePhoto(momentId),
     deleteMoment: async (momentId) => requireRecording().moments.deleteMoment(momentId),
     getPositionQuality() {
       const position = recording?.moments.getPosition();

@@ -3,6 +3,7 @@ import type { Activity } from '@forcella/core/model/activity';
 import type { Moment, RouteSummary } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import type { TrackStatistics } from '@forcella/core/statistics/trackStatistics';
+import type { PhotoResult } from '../../services/photos/photoService';
 import type { Observable } from '../observable';
 
 export interface RecordingDetails {
@@ -45,6 +46,8 @@ export interface RecordingStore extends Observable<RecordingState> {
   setEndsAtDestination: (isEnd: boolean) => void;
   /** Adds a moment here and now, or replaces the note and the photo of the one with `input.id`. */
   saveMoment: (input: MomentInput) => Promise<void>;
+  /** Stores the moment, then opens the camera. After a kill, the next launch adds the photo. */
+  takePhoto: (momentId: string) => Promise<PhotoResult>;
   /** Deletes the moment with its photo. */
   deleteMoment: (momentId: string) => Promise<void>;
   /** Tells how well a new moment could be placed. With `unknown`, `saveMoment` rejects it. */
