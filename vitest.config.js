@@ -10,6 +10,8 @@ export default defineConfig({
           name: 'unit',
           include: ['{core,server,dev,test}/**/*.test.ts'],
           exclude: ['**/node_modules/**', 'test/e2e/**', DATABASE_TESTS],
+          // No unit test mocks a module, so the files of a worker can share their imports.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },
@@ -19,7 +21,9 @@ export default defineConfig({
           name: 'e2e',
           include: ['test/e2e/**/*.test.ts'],
           globalSetup: 'test/e2e/support/globalSetup.ts',
-          fileParallelism: false,
+          // Each Chromium keeps about two cores busy.
+          maxWorkers: '50%',
+          sequence: { groupOrder: 1 },
           testTimeout: 240_000,
           hookTimeout: 300_000,
           expect: { poll: { timeout: 30_000 } },
