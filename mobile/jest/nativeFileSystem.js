@@ -10,6 +10,7 @@ function createFileSystemModule(phone) {
   }
 
   function setFile(filePath, bytes) {
+    if (phone.isDiskFull) throw new Error(`ENOSPC: ${filePath}`);
     if (!phone.directories.has(path.posix.dirname(filePath)))
       throw new Error(`ENOENT: ${filePath}`);
     phone.files.set(filePath, bytes);

@@ -3,6 +3,7 @@
 const { randomBytes, randomUUID } = require('node:crypto');
 const ReactNative = require('react-native');
 const { createFileSystemModule } = require('./nativeFileSystem');
+const { createImagePickerModule } = require('./nativeImagePicker');
 const { createOfflineModule } = require('./nativeOfflineModule');
 const { createPowerModules, createPowerState } = require('./nativePowerModules');
 
@@ -20,12 +21,25 @@ const MAP_VIEW_STATE = {
   bounds: [10.95, 45.95, 11.05, 46.05],
 };
 
+/** Subscriptions to native events, which end with the app's process. */
+const subscriptions = [];
+
+function trackSubscription(subscription) {
+  subscriptions.push(subscription);
+  return subscription;
+}
+
+const { addListener } = ReactNative.NativeEventEmitter.prototype;
+ReactNative.NativeEventEmitter.prototype.addListener = function (...parameters) {
+  return trackSubscription(addListener.apply(this, parameters));
+};
+
 /** A TurboModule event: a function that subscribes, with `emit` for the native side. */
 function createEvent() {
   const listeners = new Set();
   function subscribe(listener) {
     listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
+    return trackSubscription({ remove: () => listeners.delete(listener) });
   }
   return Object.assign(subscribe, {
     emit: (event) => [...listeners].forEach((listener) => listener(event)),
@@ -104,19 +118,38 @@ function resetPhone() {
     currentUtteranceId: null,
     purchase: { state: 'notPurchased' },
     storage: new Map(),
+    isDiskFull: false,
     files: new Map(),
     directories: new Set(['/documents', '/cache']),
     contentMetadata: { name: null, size: null },
     initialUrl: null,
     pickedUris: [],
     saveTarget: null,
-    photoResponse: { didCancel: true },
+    photoResponse: null,
+    datePicker: null,
     shareOptions: null,
+    clipboardText: null,
     packs: [],
     ambientCacheBytes: 0,
     cameraStops: [],
     mapHeaders: new Map(),
+    mapViewState: MAP_VIEW_STATE,
     renderedFeatures: [],
+  });
+}
+
+/** Ends all that lives in the app's process. Files, permissions and scheduled notifications stay. */
+function killProcess() {
+  for (const subscription of subscriptions.splice(0)) subscription.remove();
+  for (const pack of phone.packs) pack.isActive = false;
+  Object.assign(phone, {
+    locationWatch: null,
+    isCompassRunning: false,
+    isWakeLockHeld: false,
+    isServiceRunning: false,
+    notification: isAndroid ? null : phone.notification,
+    delays: [],
+    currentUtteranceId: null,
   });
 }
 
@@ -155,7 +188,11 @@ Object.assign(ReactNative.NativeModules, {
     buy: getPurchase,
     restore: getPurchase,
     status: getPurchase,
-    getPrice: async () => '€29.99',
+    async redeem() {},
+    async getPrice() {
+      if (!phone.isConnected) throw new Error('The store is unavailable');
+      return '€29.99';
+    },
     onPurchasesChanged,
   },
   ContentAndroid: isAndroid ? { getMetadata: async () => phone.contentMetadata } : undefined,
@@ -225,8 +262,10 @@ Object.assign(ReactNative.NativeModules, {
 
   RNAsyncStorage: {
     getKeys: async () => [...phone.storage.keys()],
-    setValues: async (_database, entries) =>
-      entries.forEach(({ key, value }) => phone.storage.set(key, value)),
+    async setValues(_database, entries) {
+      if (phone.isDiskFull) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+      entries.forEach(({ key, value }) => phone.storage.set(key, value));
+    },
     removeValues: async (_database, keys) => keys.forEach((key) => phone.storage.delete(key)),
     async getValues(_database, keys) {
       const entries = keys.map((key) => ({ key, value: phone.storage.get(key) ?? null }));
@@ -265,10 +304,7 @@ Object.assign(ReactNative.NativeModules, {
       return { success: false, message: 'CANCELED' };
     },
   },
-  ImagePicker: {
-    launchCamera: (_options, callback) => callback(phone.photoResponse),
-    launchImageLibrary: (_options, callback) => callback(phone.photoResponse),
-  },
+  ImagePicker: createImagePickerModule(phone, createEvent),
 
   RNCNetInfo: {
     ...LEGACY_EMITTER,
@@ -284,7 +320,7 @@ Object.assign(ReactNative.NativeModules, {
     isLocationEnabled: async () => phone.isLocationEnabled,
   },
   RNLocalize: { getLocales: () => [{ languageTag: 'en-GB' }] },
-  RNCClipboard: { ...LEGACY_EMITTER, setString() {} },
+  RNCClipboard: { ...LEGACY_EMITTER, setString: (text) => (phone.clipboardText = text) },
   ReactNativeKCKeepAwake: { activate() {}, deactivate() {} },
   RNGetRandomValues: { getRandomBase64: (byteCount) => randomBytes(byteCount).toString('base64') },
   RNCSafeAreaContext: {
@@ -296,12 +332,21 @@ Object.assign(ReactNative.NativeModules, {
     }),
   },
   RNCWebViewModule: {},
-  RNDatePicker: LEGACY_EMITTER,
+  RNDatePicker: {
+    ...LEGACY_EMITTER,
+    openPicker({ id }, onConfirm) {
+      const confirmDate = (date) =>
+        isAndroid
+          ? emitLegacyEvent('onConfirm', { id, date: date.toISOString() })
+          : onConfirm({ timestamp: date.getTime() });
+      phone.datePicker = { confirmDate };
+    },
+  },
 
   MLRNOfflineModule: createOfflineModule(phone, createEvent),
   MLRNCameraModule: { setStop: async (_viewTag, stop) => void phone.cameraStops.push(stop) },
   MLRNMapViewModule: {
-    getViewState: async () => MAP_VIEW_STATE,
+    getViewState: async () => phone.mapViewState,
     // An empty layer list matches every layer.
     queryRenderedFeaturesWithBounds: async (_viewTag, _bounds, layerIds) =>
       phone.renderedFeatures.filter(
@@ -332,4 +377,4 @@ ReactNative.Linking.getInitialURL = async () => phone.initialUrl;
 
 resetPhone();
 
-module.exports = { phone, resetPhone, LOCATION_PERMISSIONS, MAP_VIEW_STATE };
+module.exports = { phone, resetPhone, killProcess, LOCATION_PERMISSIONS, MAP_VIEW_STATE };

@@ -31,7 +31,10 @@ interface Block {
 const revisionSchema = z.object({ replacedCount: z.number(), points: storedTrackSchema });
 /** A block that replaces nothing is stored as its points alone. */
 const blockSchema = z.union([storedTrackSchema, revisionSchema]);
-const recordedMomentSchema = momentSchema.extend({ lastFixAtMs: z.number().optional(), isAwaitingPhoto: z.boolean().optional() });
+const recordedMomentSchema = momentSchema.extend({
+  lastFixAtMs: z.number().optional(),
+  isAwaitingPhoto: z.boolean().optional(),
+});
 
 export interface StoredRecording {
   header: RecordingHeader;

@@ -1,0 +1,234 @@
+import { createRouteWalker } from '@forcella/dev/browser/routeWalker';
+import { createGpxRoute, createGpxText } from '@forcella/test/builders/gpx';
+import records from '@forcella/test/fixtures/storage-version-1.json';
+import { Linking } from 'react-native';
+import { LOCATION_PERMISSIONS, phone } from '../jest/nativeModules';
+import { installApp, launchApp } from './support/launchApp';
+import { NETWORK_FAULTS } from './support/network';
+import {
+  CORNER_TRACK,
+  listRecordings,
+  openRoute,
+  revokeLocationAccess,
+  startGuidance,
+} from './support/scenarios';
+
+const GPX = createGpxText({ routes: [createGpxRoute({ track: CORNER_TRACK })] });
+const LEFT_PATTERN_MS = [400, 350, 400];
+const OFF_ROUTE_PATTERN_MS = [1600, 350, 1600];
+const ARRIVAL_TEXT = 'You have reached your destination.';
+
+it('guides an imported route through a detour and a kill to a saved recording', async () => {
+  const app = await launchApp({ position: CORNER_TRACK[0] });
+  const walker = createRouteWalker(app, CORNER_TRACK);
+  await app.tap('My Routes');
+  await app.pickFile('Import GPX', 'corner.gpx', GPX);
+  await app.tap('Navigate');
+  expect(app.getText()).toContain('Turn left');
+
+  await walker.walkTo(200);
+  await walker.leaveRoute();
+  expect(app.getText()).toContain('Off route');
+  expect(phone.vibrations).toEqual([OFF_ROUTE_PATTERN_MS]);
+
+  await walker.returnToRoute();
+  await walker.walkTo(500);
+  expect(app.getSpokenTexts()).toContain('In 25 metres, turn left.');
+
+  await app.relaunch();
+  await app.tap('Resume navigation');
+  expect(app.listLabels()).toContain('Remaining: 500 m');
+  await walker.walkToEnd();
+  expect(app.getText()).toContain('You have arrived');
+
+  await app.tap('Done', 'Stop and save', 'Save');
+  expect(listRecordings(app)).toMatchObject([{ distanceM: expect.closeTo(1170, -2) }]);
+  expect(phone.notification).toBeNull();
+});
+
+it('starts the sensor, the foreground service and the wake lock', async () => {
+  const app = await openRoute({ isFirstTracking: true });
+  await app.tap('Navigate', 'OK');
+  expect(phone).toMatchObject({
+    locationWatch: { distanceFilter: 0 },
+    isServiceRunning: phone.isAndroid,
+    isWakeLockHeld: true,
+  });
+});
+
+it('shows the paywall to a free user who starts offline', async () => {
+  const { app } = await startGuidance({ isOnline: false });
+  expect(app.listControls()).toContain('Restore');
+  expect(app.getSpokenTexts()).toEqual([]);
+});
+
+it('warns that forks may be missed when it starts behind a captive portal', async () => {
+  const app = await launchApp({ position: CORNER_TRACK[0] });
+  app.network.setFault(/junctions/, NETWORK_FAULTS.captivePortal);
+  await app.addRoute({ track: CORNER_TRACK });
+  await app.tap('My Routes', /^Ridge/, 'Navigate');
+  expect(app.getText()).toContain('some forks may not be announced');
+});
+
+it('continues on the tabs, with a bar that leads back', async () => {
+  const { app, walker } = await startGuidance();
+  await app.tap('Minimise navigation');
+  await walker.walkTo(300);
+  await app.tap(/^Back to navigation: 100 m · Turn left/);
+  expect(app.listControls()).toContain('Stop');
+});
+
+it('reverses the route with one tap after a wrong direction', async () => {
+  const { app, walker } = await startGuidance();
+  await walker.walkTo(800);
+  await walker.walkTo(640);
+  expect(app.getText()).toContain('Wrong direction');
+  await app.tap('Reverse route');
+  expect(app.getText()).toContain('Turn right');
+});
+
+describe('Stop without saving', () => {
+  it('keeps no recording and no notification', async () => {
+    const { app, walker } = await startGuidance();
+    await walker.walkTo(100);
+    await app.tap('Stop', 'Stop without saving');
+    expect(listRecordings(app)).toEqual([]);
+    expect(phone.notification).toBeNull();
+  });
+
+  it('asks again before it deletes moments', async () => {
+    const { app, walker } = await startGuidance();
+    await walker.walkTo(100);
+    await app.tap('Add a moment');
+    await app.fillField('Note', 'Ibex');
+    await app.tap('Save', 'Stop', 'Stop without saving');
+    expect(app.getText()).toContain('Discard this recording?');
+  });
+});
+
+it('renders nothing while the screen is off', async () => {
+  const { app, walker } = await startGuidance();
+  await app.moveToBackground();
+  const initialText = app.getText();
+  await walker.walkTo(380);
+  expect(app.getText()).toBe(initialText);
+});
+
+describe('with the screen off and no component mounted', () => {
+  async function startInBackground() {
+    const { app, walker } = await startGuidance();
+    await app.moveToBackground();
+    await app.unmount();
+    return { app, walker };
+  }
+
+  it('announces a turn by voice, vibration and notification', async () => {
+    const { app, walker } = await startInBackground();
+    await walker.walkTo(380);
+    expect(app.getSpokenTexts()).toContain('In 25 metres, turn left.');
+    expect(phone.notification.title).toMatch(/^[23]\d\sm · Turn left$/);
+    await walker.walkTo(398);
+    expect(phone.vibrations).toContainEqual(LEFT_PATTERN_MS);
+  });
+
+  it('warns off the route', async () => {
+    const { app, walker } = await startInBackground();
+    await walker.walkTo(200);
+    await walker.leaveRoute();
+    expect(app.getSpokenTexts().join(' ')).toContain('You have left the route.');
+    expect(phone.vibrations).toContainEqual(OFF_ROUTE_PATTERN_MS);
+  });
+
+  it('announces a lost signal when no fix arrives', async () => {
+    const { app, walker } = await startInBackground();
+    await walker.walkTo(50);
+    app.setSignal(false);
+    await app.rest(90);
+    expect(app.getSpokenTexts().join(' ')).toContain('No GPS signal.');
+  });
+
+  it('announces the arrival', async () => {
+    const { app, walker } = await startInBackground();
+    await walker.walkToEnd();
+    expect(app.getSpokenTexts()).toContain(ARRIVAL_TEXT);
+  });
+});
+
+describe('after a render error', () => {
+  async function failRendering() {
+    const { app, walker } = await startGuidance();
+    const mapView = jest.spyOn(app.views, 'MapView').mockImplementation(() => {
+      throw new Error('Render error');
+    });
+    await walker.walkTo(30);
+    mapView.mockRestore();
+    console.error.mockClear();
+    return { app, walker };
+  }
+
+  it('guides on behind the reload screen', async () => {
+    const { app, walker } = await failRendering();
+    await walker.walkTo(380);
+    expect(app.getText()).toContain('This screen stopped working');
+    expect(app.getSpokenTexts()).toContain('In 25 metres, turn left.');
+  });
+
+  it('leads back to guidance after the reload', async () => {
+    const { app } = await failRendering();
+    await app.tap('Reload');
+    expect(app.listControls(/^Back to navigation.*Turn left/)).toHaveLength(1);
+  });
+});
+
+describe('a location permission that is revoked on the way', () => {
+  async function revokeOnTheWay() {
+    const { app, walker } = await startGuidance();
+    await walker.walkTo(200);
+    await revokeLocationAccess(app);
+    await walker.walkTo(300);
+    return { app, walker };
+  }
+
+  async function returnToGuidance(app) {
+    await app.open();
+    if (phone.isAndroid) await app.tap('Resume navigation', 'Cancel');
+  }
+
+  if (!phone.isAndroid) {
+    it('is announced by voice', async () => {
+      const { app } = await revokeOnTheWay();
+      expect(app.getSpokenTexts().join(' ')).toContain('Location access is off.');
+    });
+  }
+
+  it('is explained, with a button to the settings', async () => {
+    const { app } = await revokeOnTheWay();
+    await returnToGuidance(app);
+    expect(app.getText()).toContain('There are no instructions without it.');
+    await app.tap('Open settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('lets guidance go on with the screen off once it is granted again', async () => {
+    const { app, walker } = await revokeOnTheWay();
+    await returnToGuidance(app);
+    await app.moveToBackground();
+    for (const permission of LOCATION_PERMISSIONS) phone.grantedPermissions.add(permission);
+    await app.open();
+    await app.moveToBackground();
+    expect(phone.isServiceRunning).toBe(phone.isAndroid);
+    await walker.walkToEnd();
+    expect(app.getSpokenTexts()).toContain(ARRIVAL_TEXT);
+  });
+});
+
+it('resumes guidance of format version 1 with no service after the permission has expired', async () => {
+  phone.storage = new Map(Object.entries(records));
+  phone.grantedPermissions.clear();
+  const app = installApp({ isOnline: false });
+  await app.open();
+  const { t } = app.stores.localization.getState();
+  await app.tap(t('guidance.resume.confirm'), t('common.cancel'));
+  expect(app.getText()).toContain(t('guidance.status.accessLostHint'));
+  expect(phone.isServiceRunning).toBe(false);
+});

@@ -1,0 +1,94 @@
+import { getTourTrack } from '@forcella/core/tours/tourRecord';
+import { fireEvent, screen } from '@testing-library/react-native/pure';
+import { FlatList } from 'react-native';
+import { launchApp } from './support/launchApp';
+import { NETWORK_FAULTS, requestJson } from './support/network';
+
+const TOUR_ROW = /Ascent/;
+
+async function openTours(options) {
+  const app = await launchApp(options);
+  await app.tap('Tours');
+  return app;
+}
+
+async function openShortTour() {
+  const tour = await requestJson('/tours/t2');
+  const app = await openTours({ position: getTourTrack(tour)[0] });
+  await app.fillField('Tour, place or summit', tour.name);
+  await app.tap(new RegExp(`${tour.name}.*Ascent`));
+  return { app, tour };
+}
+
+it('loads further pages at the end of the list', async () => {
+  const firstPage = await requestJson('/tours');
+  const secondPage = await requestJson(`/tours?cursor=${firstPage.nextCursor}`);
+  const app = await openTours();
+  const list = screen.UNSAFE_getByType(FlatList);
+  await app.runAction(() => void fireEvent(list, 'endReached'));
+  expect(list.props.data).toHaveLength(firstPage.tours.length + secondPage.tours.length);
+});
+
+it('sends only a coarse position for "Near me"', async () => {
+  const app = await openTours({ position: { lat: 46.51623, lon: 11.51456 } });
+  await app.tap('Near me');
+  const positions = app.network.requestedUrls.flatMap((url) =>
+    new URL(url).searchParams.getAll('near'),
+  );
+  expect(positions.at(-1)).toBe('46.515,11.515');
+  expect(positions.join()).not.toMatch(/\.\d{4}/);
+});
+
+it.each(Object.keys(NETWORK_FAULTS))(
+  'offers to retry the search after the fault %s',
+  async (name) => {
+    const app = await launchApp();
+    app.network.setFault(/tours/, NETWORK_FAULTS[name]);
+    await app.tap('Tours');
+    await app.rest(10);
+    expect(app.getText()).toContain('Tours could not be loaded');
+    app.network.clearFault();
+    await app.tap('Retry');
+    expect(app.listControls(TOUR_ROW)).not.toEqual([]);
+  },
+);
+
+it('lists only the downloaded tour while offline', async () => {
+  const { app, tour } = await openShortTour();
+  await app.tap('Download');
+  expect(app.getText()).toContain('Tour downloaded');
+  await app.setOnline(false);
+  await app.relaunch();
+  await app.tap('Tours');
+  expect(app.listControls(TOUR_ROW)).toEqual([expect.stringContaining(tour.name)]);
+});
+
+it('lists a tour as downloaded only once its tiles are stored', async () => {
+  const app = await openTours();
+  app.network.setFault(/junctions/, NETWORK_FAULTS.connectionRefused);
+  await app.tap(TOUR_ROW, /^Tour not available offline/);
+  expect(app.getText()).toContain('Directions not ready offline');
+  await app.tap('Back');
+  expect(app.getText()).toContain('Partly downloaded');
+  app.network.clearFault();
+  await app.rest(120);
+  expect(app.getText()).toMatch(/^Downloaded$/m);
+});
+
+it('saves a tour to My Routes', async () => {
+  const { app, tour } = await openShortTour();
+  await app.tap('Save to My Routes');
+  expect(app.getText()).toContain('Saved to My Routes');
+  await app.relaunch();
+  await app.tap('My Routes');
+  expect(app.getText()).toContain(tour.name);
+});
+
+it('guides along a tour to its end', async () => {
+  const { app, tour } = await openShortTour();
+  await app.tap('Navigate');
+  expect(app.getText()).toContain('Arrival');
+  await app.walk(getTourTrack(tour), { intervalSec: 5 });
+  expect(app.getText()).toContain('You have arrived');
+  expect(app.getSpokenTexts()).toContain('You have reached your destination.');
+});
