@@ -10,18 +10,23 @@ import type { PlaceRecord } from './placeRecord';
 /** The import merges features of one name within about this distance. */
 const MAX_RECORD_OFFSET_M = 400;
 
-const KINDS_BY_MAP_KIND = new Map<unknown, PlaceKind>([
+/** The map draws guideposts and rescue points, which the search does not list. */
+export type FoundKind = PlaceKind | 'guidepost' | 'rescuePoint' | 'point';
+
+const KINDS_BY_MAP_KIND = new Map<unknown, FoundKind>([
   ...PLACE_KINDS.map((kind) => [kind, kind] as const),
   ['spring', 'water'],
   ['drinkingWater', 'water'],
   ['waterName', 'lake'],
   ['busStop', 'stop'],
   ['liftStation', 'lift'],
+  ['guidepost', 'guidepost'],
+  ['rescuePoint', 'rescuePoint'],
 ]);
 
 /** What the search lists and the place card shows. `name` is empty for an unnamed map feature. */
 export type FoundPlace = Omit<Place, 'kind'> &
-  ({ kind: PlaceKind | 'point' } | ({ kind: 'poi' } & Pick<Poi, 'id' | 'category'>));
+  ({ kind: FoundKind } | ({ kind: 'poi' } & Pick<Poi, 'id' | 'category'>));
 
 /** Converts a feature of the base map's `points` layer. */
 export function convertMapPoint(

@@ -1,7 +1,6 @@
 import type { Landmark } from '@forcella/core/junctions/junctionTile';
 import { POI_BADGES } from '@forcella/core/map-style/symbols/overlayImages';
-import type { FoundPlace } from '@forcella/core/places/foundPlace';
-import type { PlaceKind } from '@forcella/core/places/placeKind';
+import type { FoundKind, FoundPlace } from '@forcella/core/places/foundPlace';
 import {
   mdiBinoculars,
   mdiBus,
@@ -13,9 +12,11 @@ import {
   mdiHome,
   mdiHomeGroup,
   mdiHomeRoof,
+  mdiHospitalBox,
   mdiImageFilterHdr,
   mdiMapMarkerOutline,
   mdiParking,
+  mdiSignDirection,
   mdiSilverwareForkKnife,
   mdiSnowflake,
   mdiSummit,
@@ -27,7 +28,7 @@ import {
   mdiWaves,
 } from '@mdi/js';
 
-export const PLACE_ICONS: Record<PlaceKind | Landmark['kind'], string> = {
+export const PLACE_ICONS: Record<FoundKind | Landmark['kind'], string> = {
   city: mdiCity,
   town: mdiCity,
   village: mdiHomeGroup,
@@ -54,9 +55,12 @@ export const PLACE_ICONS: Record<PlaceKind | Landmark['kind'], string> = {
   station: mdiTrain,
   stop: mdiBus,
   parking: mdiParking,
+  guidepost: mdiSignDirection,
+  rescuePoint: mdiHospitalBox,
+  point: mdiMapMarkerOutline,
 };
 
 export function getPlaceIcon(place: FoundPlace): string {
   if (place.kind === 'poi') return POI_BADGES[place.category].path;
-  return place.kind === 'point' ? mdiMapMarkerOutline : PLACE_ICONS[place.kind];
+  return PLACE_ICONS[place.kind];
 }

@@ -31,6 +31,8 @@ export const places: typeof english = {
   plannedRoute: 'Geplante Route',
   kind: {
     point: 'Punkt auf der Karte',
+    guidepost: 'Wegweiser',
+    rescuePoint: 'Rettungspunkt',
     city: 'Stadt',
     town: 'Stadt',
     village: 'Dorf',

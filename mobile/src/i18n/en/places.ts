@@ -29,6 +29,8 @@ export const places = {
   plannedRoute: 'Planned route',
   kind: {
     point: 'Point on the map',
+    guidepost: 'Guidepost',
+    rescuePoint: 'Rescue point',
     city: 'City',
     town: 'Town',
     village: 'Village',

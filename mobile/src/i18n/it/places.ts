@@ -31,6 +31,8 @@ export const places: typeof english = {
   plannedRoute: 'Percorso pianificato',
   kind: {
     point: 'Punto sulla mappa',
+    guidepost: 'Segnavia',
+    rescuePoint: 'Punto di soccorso',
     city: 'Città',
     town: 'Cittadina',
     village: 'Paese',
