@@ -72,9 +72,10 @@ export function* buildManeuversAndWays(
     0.75,
     0.8,
   );
+  const landmarks = listLandmarkManeuvers(routeIndex, tiles);
   const groups: Maneuver[][] = [
-    listLandmarkManeuvers(routeIndex, tiles),
-    yield* scaleProgress(listPoiManeuvers(routeIndex, pois), 0.8, 0.8),
+    landmarks,
+    yield* scaleProgress(listPoiManeuvers(routeIndex, pois, landmarks), 0.8, 0.8),
   ];
   const getShare = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;
   for (const [index, part] of match.parts.entries()) {

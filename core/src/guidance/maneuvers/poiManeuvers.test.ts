@@ -5,10 +5,10 @@ import { runToCompletion } from '../../tasks/slicedTask';
 import { createRouteIndex } from '../route-index/routeIndex';
 import { listPoiManeuvers } from './poiManeuvers';
 
-function listDistancesM(route, category, point) {
+function listDistancesM(route, category, point, landmarks = []) {
   const pois = [{ name: 'Mark', category, ...createPoint(point) }];
   return runToCompletion(
-    listPoiManeuvers(createRouteIndex(createTrack(parsePoints(route), 10)), pois),
+    listPoiManeuvers(createRouteIndex(createTrack(parsePoints(route), 10)), pois, landmarks),
   )
     .map(({ distanceAlongM }) => Math.round(distanceAlongM))
     .sort((first, second) => first - second);
@@ -32,4 +32,12 @@ it('lists a danger at the start', () => {
 
 it('lists a danger again soon after a turnaround', () => {
   expect(listDistancesM(SHAPES.outAndBack, 'danger', [1900, 5])).toEqual([1900, 2100]);
+});
+
+it.each([
+  ['hut', []],
+  ['danger', [700]],
+])('lists a POI of the category %s that repeats a landmark at %j', (category, expected) => {
+  const landmarks = [{ name: 'MARK', distanceAlongM: 720 }];
+  expect(listDistancesM(SHAPES.straight, category, [700, 5], landmarks)).toEqual(expected);
 });
