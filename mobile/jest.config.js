@@ -1,3 +1,6 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
 /** Packages that ship untranspiled code or ES modules only. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native[^/]*',
@@ -20,11 +23,19 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
-/** Tests of code with no branch for a platform, which run only once. */
-const PLATFORM_INDEPENDENT_TESTS = [
-  '<rootDir>/src/(api|i18n|storage|stores|tasks)/',
-  '<rootDir>/integration/(planner|tours)',
-];
+/** Lists the tests that import neither React Native nor the native stubs, and so run only once. */
+function listPlatformIndependentTests() {
+  const sourceDirectory = path.join(__dirname, 'src');
+  return fs
+    .readdirSync(sourceDirectory, { recursive: true })
+    .filter((name) => /\.test\.tsx?$/.test(name))
+    .filter(
+      (name) =>
+        !/react-native|\/jest\/|\/integration\//.test(
+          fs.readFileSync(path.join(sourceDirectory, name), 'utf8'),
+        ),
+    );
+}
 
 function createProject(platform) {
   return {
@@ -43,7 +54,11 @@ function createProject(platform) {
 module.exports = {
   projects: [
     createProject('android'),
-    { ...createProject('ios'), testPathIgnorePatterns: PLATFORM_INDEPENDENT_TESTS },
+    {
+      ...createProject('ios'),
+      // The planner and the tour catalog call no native module that the acceptance checks do not.
+      testPathIgnorePatterns: [...listPlatformIndependentTests(), 'integration/(planner|tours)'],
+    },
   ],
   globalSetup: '<rootDir>/integration/support/globalSetup.js',
   // With a cold cache, the first render of a test file transpiles React Native.
