@@ -47,7 +47,7 @@ const [directory] = process.argv.slice(2);
 if (!directory) throw new Error('Usage: checkTerrain.ts DIRECTORY');
 const demPath = join(directory, 'dem.tif');
 const model = createGeoTiffElevationModel(await indexGeoTiffs([demPath]));
-const readSurface = createSurfaceReader(model);
+const { readSurface } = createSurfaceReader(model);
 const addresses = listTiles(
   getTileRange(expandBounds(model.bounds, -EDGE_MARGIN_M), HEIGHT_TILE_ZOOM),
 );

@@ -13,7 +13,7 @@ import type { TileSource } from '@forcella/server/tiles/tileSource';
 
 export async function readPlaceRecords(source: TileSource, bounds: Bounds): Promise<PlaceRecord[]> {
   const addresses = listTiles(getTileRange(bounds, TILE_SETS.places.maxZoom));
-  const tiles = await Promise.all(addresses.map(source.getTile));
+  const tiles = await Promise.all(addresses.map((address) => source.getTile(address)));
   return tiles
     .filter((tile) => tile !== null)
     .flatMap((tile) => placeRecordSchema.array().parse(JSON.parse(Buffer.from(tile).toString())));

@@ -38,7 +38,7 @@ it.each(Object.entries({ ...TILE_SETS, premium: getPremiumTileSet(SAMPLE_PREMIUM
 
 describe('the sample paths', async () => {
   const range = getTileRange(getSquareBounds(MAPPED_RADIUS_M), TILE_SETS.junctions.maxZoom);
-  const contents = await Promise.all(listTiles(range).map(sources.junctions.getTile));
+  const contents = await Promise.all(listTiles(range).map((address) => sources.junctions.getTile(address)));
   const edges = contents.flatMap((bytes) => (bytes ? decodeJunctionTile(bytes).edges : []));
 
   it.each([

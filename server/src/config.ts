@@ -15,6 +15,7 @@ export interface ServerConfig extends StorageConfig {
   host: string;
   port: number;
   rateLimits: RateLimits;
+  tileCacheBytes: number;
   trustedProxyCount?: number;
   playLicenseKey?: KeyObject;
 }
@@ -30,6 +31,7 @@ const environmentSchema = z.object({
   PORT: countSchema.max(65_535).default(8080),
   QUERIES_PER_MINUTE: countSchema.min(1).default(DEFAULT_RATE_LIMITS.queriesPerMinute),
   REQUESTS_PER_MINUTE: countSchema.min(1).default(DEFAULT_RATE_LIMITS.requestsPerMinute),
+  TILE_CACHE_GB: z.coerce.number('must be a number').positive().default(20),
   TRUSTED_PROXY_COUNT: countSchema.optional(),
   PLAY_LICENSE_KEY: z.string().transform(parsePlayLicenseKey).optional(),
 });
@@ -48,6 +50,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
       queriesPerMinute: data.QUERIES_PER_MINUTE,
       requestsPerMinute: data.REQUESTS_PER_MINUTE,
     },
+    tileCacheBytes: data.TILE_CACHE_GB * 1e9,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
     playLicenseKey: data.PLAY_LICENSE_KEY,
   };

@@ -2,7 +2,7 @@ import { serverInfoSchema } from '@forcella/core/api/serverInfo';
 import { createTestApp } from '@forcella/test/builders/serverApp';
 import { pino } from 'pino';
 import request from 'supertest';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createTileCache } from './tiles/tileCache';
 import { VECTOR_TILE_CONTENT_TYPE } from './tiles/tileSource';
 
@@ -68,6 +68,17 @@ describe('tiles', () => {
 });
 
 describe('errors', () => {
+  it('aborts a tile whose client has disconnected', async () => {
+    const onAbort = vi.fn();
+    const pendingRequest = createTileClient((_address, { signal }) => {
+      signal.addEventListener('abort', onAbort);
+      pendingRequest.abort();
+      return new Promise(() => {});
+    }).get(TILE_PATH);
+    await expect(pendingRequest).rejects.toThrow();
+    await vi.waitFor(() => expect(onAbort).toHaveBeenCalled());
+  });
+
   it('answers an unknown path with a JSON 404', async () => {
     const { status, body } = await request(createTestApp()).get('/unknown');
     expect([status, body.error.code]).toEqual([404, 'notFound']);

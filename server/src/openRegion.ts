@@ -1,7 +1,8 @@
 import type { Logger } from 'pino';
 import { createBaseTileSource } from './base-map/baseTileSource';
+import type { ServerConfig } from './config';
 import type { AppDependencies } from './createApp';
-import { openDatabase } from './database/database';
+import { MAX_CONNECTION_COUNT, openDatabase } from './database/database';
 import { readImportedElevation } from './elevation/elevationImportStep';
 import { redactError } from './errors/redactError';
 import { assertImportReadable } from './import/importFormat';
@@ -11,7 +12,9 @@ import { createDatabasePlaceRepository } from './places/databasePlaceRepository'
 import { createPlaceTileSource } from './places/placeTileSource';
 import { openValhallaRouter } from './routing/valhallaRouter';
 import { openTerrain } from './terrain/openTerrain';
+import { createFairQueue } from './tiles/fairQueue';
 import { createTileCache } from './tiles/tileCache';
+import type { TileSource } from './tiles/tileSource';
 
 const STATEMENT_TIMEOUT_MS = 20_000;
 
@@ -25,7 +28,7 @@ interface OpenRegion {
 }
 
 export async function openRegion(
-  databaseUrl: string,
+  { databaseUrl, tileCacheBytes }: ServerConfig,
   { schema, directory, bounds, elevationAttribution }: FinishedImport,
   logger: Logger,
 ): Promise<OpenRegion> {
@@ -41,20 +44,27 @@ export async function openRegion(
   const tileCache = createTileCache({
     disk: {
       importDirectory: directory,
+      maxBytes: tileCacheBytes,
       onWriteFailed: (error) => logger.warn({ error: redactError(error) }, 'Cannot cache a tile'),
     },
   });
   const terrain = openTerrain(elevationIndex, tileCache);
   const { elevationModel } = terrain;
+  const enqueueQuery = createFairQueue(MAX_CONNECTION_COUNT);
+  const addDatabaseSource = (name: string, source: TileSource) =>
+    tileCache.cacheOnDisk(name, {
+      ...source,
+      getTile: (address, requester) => enqueueQuery(() => source.getTile(address), requester),
+    });
 
   return {
     dependencies: {
       region: { bounds, elevationAttribution, elevationResolutionM: elevationModel.resolutionM },
       tileSources: {
         ...terrain.tileSources,
-        base: tileCache.cacheOnDisk('base', createBaseTileSource(database)),
-        places: tileCache.cacheOnDisk('places', createPlaceTileSource(database)),
-        junctions: tileCache.cacheOnDisk(
+        base: addDatabaseSource('base', createBaseTileSource(database)),
+        places: addDatabaseSource('places', createPlaceTileSource(database)),
+        junctions: addDatabaseSource(
           'junctions',
           createJunctionTileSource(database, elevationModel),
         ),

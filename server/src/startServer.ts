@@ -17,7 +17,7 @@ async function createListener(
   database: Database,
   logger: Logger,
 ): Promise<ClosableListener> {
-  const { databaseUrl, dataDirectory, rateLimits, trustedProxyCount } = config;
+  const { dataDirectory, rateLimits, trustedProxyCount } = config;
   await checkConnection(database);
   const sharedDependencies = {
     logger,
@@ -31,7 +31,7 @@ async function createListener(
     logger,
     findImport: () => findCurrentImport(database, dataDirectory),
     async openImport(finishedImport) {
-      const { dependencies, close } = await openRegion(databaseUrl, finishedImport, logger);
+      const { dependencies, close } = await openRegion(config, finishedImport, logger);
       return { handleRequest: createApp({ ...sharedDependencies, ...dependencies }), close };
     },
   });

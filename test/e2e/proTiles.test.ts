@@ -52,3 +52,17 @@ it('draws a downloaded premium map offline with no token', async () => {
 
   expect((await captureMap()).equals(hikingMap)).toBe(false);
 });
+
+it('shades the ground offline inside a downloaded region', async () => {
+  const timestampMs = Date.parse('2027-03-15T08:00+01:00');
+  const phone = await launchPhone({ ...PHONE_OPTIONS, timestampMs });
+  await downloadRegionAndGoOffline(phone, []);
+  await phone.map.jumpTo(ORIGIN, 12);
+
+  await phone.tap('Map layers');
+  await phone.tap(/^Sun and shad/);
+
+  const countShadowFeatures = () =>
+    phone.map.element.evaluate(({ map }) => map.querySourceFeatures('device-shadow').length);
+  await expect.poll(countShadowFeatures).toBeGreaterThan(0);
+});

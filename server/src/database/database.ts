@@ -6,6 +6,8 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 /** A new connection has to load PostGIS and plan again, which takes longer than a tile. */
 const IDLE_TIMEOUT_MS = 600_000;
 
+export const MAX_CONNECTION_COUNT = 10;
+
 export type Database = pg.Pool;
 /** A pool, or one connection inside a transaction. */
 export type Queryable = Pick<pg.ClientBase, 'query'>;
@@ -23,6 +25,7 @@ export function openDatabase(databaseUrl: string, options: DatabaseOptions = {})
     connectionString: databaseUrl,
     // PostGIS functions have high planner costs, so JIT would compile queries that take 2 ms.
     options: `-c search_path=${schema},public -c jit=off`,
+    max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     statement_timeout: statementTimeoutMs,

@@ -10,6 +10,8 @@ const INDEX_FILE_NAME = 'index.json';
 export interface ElevationIndex {
   /** The source files first, then ever coarser overviews of them. */
   levels: RasterFile[][];
+  /** Holds the surface tiles. Without it, each is computed when it is needed. */
+  surfaceDirectory?: string;
 }
 
 const fileSchema = z.object({
@@ -23,11 +25,12 @@ const fileSchema = z.object({
   blockWidth: z.int().positive(),
   blockHeight: z.int().positive(),
 });
-const indexSchema = z.object({ levels: z.array(z.array(fileSchema).min(1)).min(1) });
+const indexSchema = z.object({ levels: z.array(z.array(fileSchema).min(1)).min(1), surfaceDirectory: z.string().optional() });
 
-function mapPaths({ levels }: ElevationIndex, mapPath: (path: string) => string): ElevationIndex {
+function mapPaths({ levels, surfaceDirectory }: ElevationIndex, mapPath: (path: string) => string): ElevationIndex {
   return {
     levels: levels.map((files) => files.map((file) => ({ ...file, path: mapPath(file.path) }))),
+    surfaceDirectory: surfaceDirectory && mapPath(surfaceDirectory),
   };
 }
 

@@ -1,14 +1,18 @@
-import { constants, copyFile, mkdir } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createBlockCache } from './blockCache';
+import { formatTileAddress, getTileRange, listTiles, type TileAddress } from '@forcella/core/geometry/tiles';
+import { HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
+import { createWorkerCaller } from '../import/createWorkerCaller';
 import { indexGeoTiffs, writeElevationIndex } from './elevationIndex';
-import { type Kernel, LINEAR_KERNEL } from './kernels';
-import { createMosaic } from './mosaic';
-import { OVERVIEW_EXTENSION, writeOverviewFile } from './overviewFile';
+import type * as importTasks from './importTasks';
 import { planOverviews } from './overviewPlan';
-import { listCellLats, listCellLons, type RasterFile } from './rasterGeometry';
+import { getRasterBounds, type RasterFile } from './rasterGeometry';
+import { RAW_RASTER_EXTENSION } from './rawRasterFile';
 
-const OVERVIEW_KERNEL: Kernel = { ...LINEAR_KERNEL, skipsUnknown: true };
+/** One task writes a square of up to this many surface tiles a side. */
+const BATCH_WIDTH = 16;
+
+const runTask = createWorkerCaller<typeof importTasks>(new URL('importTasks.ts', import.meta.url));
 
 export interface ElevationImport {
   filePaths: readonly string[];
@@ -17,48 +21,45 @@ export interface ElevationImport {
   onProgress?: (share: number) => void;
 }
 
-/**
- * Copies GeoTIFFs into `outputDirectory` and adds overviews for low zooms. Building them decodes
- * every block, so a damaged file fails here and not when a tile is served.
- */
-export async function importElevation({
-  filePaths,
-  outputDirectory,
-  onProgress,
-}: ElevationImport): Promise<void> {
-  const { levels } = await indexGeoTiffs(filePaths);
-  const [sourceFiles] = levels;
-  const plannedLevels = planOverviews(sourceFiles);
-  const fileCount = sourceFiles.length + plannedLevels.flat().length;
-  let writtenCount = 0;
-  await mkdir(outputDirectory, { recursive: true });
-
-  const blockCache = createBlockCache();
-  for (const geometries of plannedLevels) {
-    const finerMosaic = createMosaic(levels[levels.length - 1], blockCache);
-    const files: RasterFile[] = [];
-    for (const geometry of geometries) {
-      const path = join(
-        outputDirectory,
-        `overview-${levels.length}-${files.length}${OVERVIEW_EXTENSION}`,
-      );
-      const values = await finerMosaic.sampleGrid(
-        listCellLons(geometry),
-        listCellLats(geometry),
-        OVERVIEW_KERNEL,
-      );
-      files.push(await writeOverviewFile(path, geometry, values));
-      onProgress?.(++writtenCount / fileCount);
+/** Lists each height tile that `files` touch once, in batches of adjacent tiles. */
+function planSurfaceTiles(files: readonly RasterFile[]): TileAddress[][] {
+  const batches = new Map<string, Map<string, TileAddress>>();
+  for (const file of files) {
+    for (const address of listTiles(getTileRange(getRasterBounds(file), HEIGHT_TILE_ZOOM))) {
+      const key = [address.x, address.y].map((index) => Math.floor(index / BATCH_WIDTH)).join();
+      const batch = batches.get(key) ?? new Map<string, TileAddress>();
+      batches.set(key, batch.set(formatTileAddress(address), address));
     }
-    levels.push(files);
   }
+  return [...batches.values()].map((batch) => [...batch.values()]);
+}
 
-  const copies: RasterFile[] = [];
-  for (const file of sourceFiles) {
-    const path = join(outputDirectory, `source-${copies.length}.tif`);
-    await copyFile(file.path, path, constants.COPYFILE_FICLONE);
-    copies.push({ ...file, path });
-    onProgress?.(++writtenCount / fileCount);
+/**
+ * Decodes GeoTIFFs into `outputDirectory`, and adds overviews for low zooms and the surface tiles
+ * for shadows. A damaged file therefore fails here and not when a tile is served.
+ */
+export async function importElevation({ filePaths, outputDirectory, onProgress }: ElevationImport): Promise<void> {
+  const [geoTiffs] = (await indexGeoTiffs(filePaths)).levels;
+  const overviewLevels = planOverviews(geoTiffs);
+  const surfaceBatches = planSurfaceTiles(geoTiffs);
+  const taskCount = geoTiffs.length + overviewLevels.flat().length + surfaceBatches.length;
+  let finishedCount = 0;
+
+  const getPath = (level: number, index: number) => join(outputDirectory, `level-${level}-${index}${RAW_RASTER_EXTENSION}`);
+  const waitForTasks = <Result>(tasks: Promise<Result>[]) =>
+    Promise.all(tasks.map((task) => task.finally(() => onProgress?.(++finishedCount / taskCount))));
+
+  await mkdir(outputDirectory, { recursive: true });
+  const levels = [
+    await waitForTasks(geoTiffs.map((file, index) => runTask('convertGeoTiff', file, getPath(0, index)))),
+  ];
+  for (const [finerLevel, geometries] of overviewLevels.entries()) {
+    const tasks = geometries.map((geometry, index) =>
+      runTask('writeOverview', levels[finerLevel], geometry, getPath(finerLevel + 1, index)),
+    );
+    levels.push(await waitForTasks(tasks));
   }
-  await writeElevationIndex(outputDirectory, { levels: levels.with(0, copies) });
+  const surfaceDirectory = join(outputDirectory, 'surface');
+  await waitForTasks(surfaceBatches.map((batch) => runTask('writeSurfaceTiles', levels, batch, surfaceDirectory)));
+  await writeElevationIndex(outputDirectory, { levels, surfaceDirectory });
 }

@@ -27,7 +27,7 @@ export interface Terrain {
 /** MapLibre GL JS drops an elevation tile whose neighbour is empty, as their sizes differ. */
 function fillWithSeaLevel(source: TileSource): TileSource {
   const seaLevelTile = renderSeaLevelTile();
-  return { ...source, getTile: async (address) => (await source.getTile(address)) ?? seaLevelTile };
+  return { ...source, getTile: async (...request) => (await source.getTile(...request)) ?? seaLevelTile };
 }
 
 export function openTerrain(index: ElevationIndex, tileCache: TileCache): Terrain {
@@ -36,7 +36,7 @@ export function openTerrain(index: ElevationIndex, tileCache: TileCache): Terrai
   function createSource(layer: TerrainLayer): TileSource {
     const source: TileSource = {
       contentType: CONTENT_TYPES[layer.name],
-      getTile: (address) => renderTile({ layer, address }),
+      getTile: (address, requester) => renderTile({ layer, address }, requester),
     };
     return layer.name === 'shadow'
       ? tileCache.cacheInMemory(`shadow/${layer.timestampMs}`, source)

@@ -1,39 +1,44 @@
-import { intersectsBounds } from '@forcella/core/geometry/bounds';
-import { formatTileAddress, getTileBounds, type TileAddress } from '@forcella/core/geometry/tiles';
-import {
-  createSurface,
-  createSurfaceTile,
-  type Surface,
-  type SurfaceTile,
-} from '@forcella/core/terrain/surface';
+import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
+import { createSurface, type Surface, type SurfaceTile } from '@forcella/core/terrain/surface';
 import { LRUCache } from 'lru-cache';
 import type { ElevationModel } from '../elevation/elevationModel';
-import { readHeightTile } from './heightsTile';
+import { computeSurfaceTile, readSurfaceTile } from '../elevation/surfaceTiles';
 
-/** About 55 MB. One shadow tile at the lowest zoom needs up to 256. */
-const MAX_CACHED_TILE_COUNT = 384;
+/** About 110 MB. A phone's view at the lowest zoom needs up to 600. */
+const MAX_CACHED_TILE_COUNT = 768;
 
-/** Joins the height tiles at `addresses` into one terrain. */
-export type SurfaceReader = (addresses: readonly TileAddress[]) => Promise<Surface>;
+export interface SurfaceReader {
+  /** Resolves to `undefined` if the whole tile is unknown. */
+  readTile: (address: TileAddress) => Promise<SurfaceTile | undefined>;
+  /** Joins the height tiles at `addresses` into one terrain. */
+  readSurface: (addresses: readonly TileAddress[]) => Promise<Surface>;
+}
 
 /** Builds surfaces from the height tiles that the app gets, so both see the same shadows. */
-export function createSurfaceReader(model: ElevationModel): SurfaceReader {
-  const cache = new LRUCache<string, SurfaceTile, TileAddress>({
-    max: MAX_CACHED_TILE_COUNT,
-    ignoreFetchAbort: true,
-    async fetchMethod(_key, _staleTile, { context: address }) {
-      const heights = await readHeightTile(model, address);
-      return heights && createSurfaceTile(address, heights);
-    },
-  });
+export function createSurfaceReader(model: ElevationModel, surfaceDirectory?: string): SurfaceReader {
+  const cache = new LRUCache<string, { tile: SurfaceTile | undefined }>({ max: MAX_CACHED_TILE_COUNT });
 
-  return async (addresses) => {
-    const tiles: SurfaceTile[] = [];
-    for (const address of addresses) {
-      if (!intersectsBounds(model.bounds, getTileBounds(address))) continue;
-      const tile = await cache.fetch(formatTileAddress(address), { context: address });
-      if (tile) tiles.push(tile);
-    }
-    return createSurface(tiles);
+  async function loadTile(address: TileAddress): Promise<SurfaceTile | undefined> {
+    const storedTile = surfaceDirectory ? readSurfaceTile(surfaceDirectory, address) : undefined;
+    return storedTile ?? computeSurfaceTile(model, address);
+  }
+
+  async function readTile(address: TileAddress): Promise<SurfaceTile | undefined> {
+    const key = formatTileAddress(address);
+    const entry = cache.get(key) ?? { tile: await loadTile(address) };
+    cache.set(key, entry);
+    return entry.tile;
+  }
+
+  return {
+    readTile,
+    async readSurface(addresses) {
+      const tiles: SurfaceTile[] = [];
+      for (const address of addresses) {
+        const tile = await readTile(address);
+        if (tile) tiles.push(tile);
+      }
+      return createSurface(tiles);
+    },
   };
 }

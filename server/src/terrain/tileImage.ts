@@ -12,10 +12,10 @@ export function createPixel(color: string, alpha = 255): number {
   return new Uint32Array(Uint8Array.of(...Buffer.from(color.slice(1), 'hex'), alpha).buffer)[0];
 }
 
-const HATCH_STRIPE_PIXEL = createPixel(UNKNOWN_TERRAIN_COLOR);
-const HATCH_GAP_PIXEL = createPixel(UNKNOWN_TERRAIN_COLOR, HATCH_GAP_ALPHA);
+export const HATCH_STRIPE_PIXEL = createPixel(UNKNOWN_TERRAIN_COLOR);
+export const HATCH_GAP_PIXEL = createPixel(UNKNOWN_TERRAIN_COLOR, HATCH_GAP_ALPHA);
 
-function getHatchPixel(index: number): number {
+export function getHatchPixel(index: number): number {
   const diagonal = index + Math.floor(index / RASTER_TILE_SIZE_PX);
   return diagonal % HATCH_PERIOD_PX < HATCH_STRIPE_WIDTH_PX ? HATCH_STRIPE_PIXEL : HATCH_GAP_PIXEL;
 }

@@ -3,7 +3,6 @@ import { encodeHeightTile } from '@forcella/core/terrain/heightTile';
 import type { ElevationModel } from '../elevation/elevationModel';
 import { renderContourTile } from './contourTile';
 import { renderElevationTile } from './elevationTile';
-import { readHeightTile } from './heightsTile';
 import { renderShadowTile } from './shadowTile';
 import { renderSlopeTile } from './slopeTile';
 import { createSurfaceReader } from './surfaceReader';
@@ -21,8 +20,8 @@ export interface TileRequest {
 export type TileRenderer = (request: TileRequest) => Promise<Uint8Array | null>;
 
 /** Renders on the calling thread. */
-export function createTileRenderer(model: ElevationModel): TileRenderer {
-  const readSurface = createSurfaceReader(model);
+export function createTileRenderer(model: ElevationModel, surfaceDirectory?: string): TileRenderer {
+  const surfaceReader = createSurfaceReader(model, surfaceDirectory);
   return async ({ layer, address }) => {
     switch (layer.name) {
       case 'contours':
@@ -32,10 +31,10 @@ export function createTileRenderer(model: ElevationModel): TileRenderer {
       case 'slope':
         return renderSlopeTile(model, address);
       case 'shadow':
-        return renderShadowTile(readSurface, address, layer.timestampMs);
+        return renderShadowTile(surfaceReader, address, layer.timestampMs);
       case 'heights': {
-        const tile = await readHeightTile(model, address);
-        return tile ? encodeHeightTile(tile) : null;
+        const tile = await surfaceReader.readTile(address);
+        return tile ? encodeHeightTile(tile.heights) : null;
       }
     }
   };

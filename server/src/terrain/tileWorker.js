@@ -6,4 +6,4 @@ register();
 const { createGeoTiffElevationModel } = await import('../elevation/geoTiffElevationModel.ts');
 const { createTileRenderer } = await import('./tileRenderer.ts');
 
-export default createTileRenderer(createGeoTiffElevationModel(workerData));
+export default createTileRenderer(createGeoTiffElevationModel(workerData), workerData.surfaceDirectory);

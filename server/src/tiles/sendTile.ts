@@ -3,13 +3,17 @@ import { gunzip } from 'node:zlib';
 import type { TileSet } from '@forcella/core/api/tileSets';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
 import type { Request, Response } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 import { z } from 'zod';
 import { CACHE_CONTROL } from '../http/cacheControl';
 import { HttpError } from '../http/httpError';
 import { parseRequest } from '../http/parseRequest';
-import type { TileSource } from './tileSource';
+import type { Requester, TileSource } from './tileSource';
 
 const decompress = promisify(gunzip);
+
+/** No client reads this status. Being below 500 keeps it out of the log. */
+const CONNECTION_CLOSED = new HttpError(499, 'abandoned', 'The client closed the connection');
 
 const indexSchema = z
   .string()
@@ -31,6 +35,14 @@ function parseTileAddress(parameters: unknown, { minZoom, maxZoom }: TileSet): T
   return address;
 }
 
+function createRequester({ ip = '' }: Request, response: Response): Requester {
+  const controller = new AbortController();
+  response.once('close', () => {
+    if (!response.writableEnded) controller.abort(CONNECTION_CLOSED);
+  });
+  return { clientId: ipKeyGenerator(ip), signal: controller.signal };
+}
+
 export function getRoutePath({ path }: TileSet): string {
   return path.replace('{z}/{x}/{y}', ':z/:x/:y');
 }
@@ -46,7 +58,8 @@ export async function sendTile(
   source: TileSource,
   cacheControl: string = CACHE_CONTROL.mapData,
 ): Promise<void> {
-  let tile = await source.getTile(parseTileAddress(request.params, tileSet));
+  const address = parseTileAddress(request.params, tileSet);
+  let tile = await source.getTile(address, createRequester(request, response));
   response.set('Cache-Control', cacheControl);
   if (tile === null) {
     response.status(204).end();

@@ -11,6 +11,7 @@ const WRITE_TIMEOUT_MS = 4000;
 const createSource = () => ({ contentType: 'image/png', getTile: vi.fn(async () => TILE) });
 const createDisk = async () => ({
   importDirectory: await createTemporaryDirectory(),
+  maxBytes: 1e6,
   onWriteFailed: vi.fn(),
 });
 
@@ -23,6 +24,20 @@ describe('createTileCache', () => {
     expect(source.getTile).toHaveBeenCalledOnce();
   });
 
+  it.each([
+    [1, false],
+    [2, true],
+  ])('after %i of 2 requests are abandoned, has aborted their render: %s', async (count, isAborted) => {
+    const source = createSource();
+    source.getTile.mockReturnValue(new Promise(() => {}));
+    const { getTile } = createTileCache().cacheInMemory('base', source);
+    const controllers = [new AbortController(), new AbortController()];
+    for (const { signal } of controllers) void getTile(ADDRESS, { clientId: 'a', signal });
+    await vi.waitFor(() => expect(source.getTile).toHaveBeenCalled());
+    for (const controller of controllers.slice(0, count)) controller.abort();
+    expect(source.getTile.mock.calls[0][1].signal.aborted).toBe(isAborted);
+  });
+
   it('renders again after a failure', async () => {
     const source = createSource();
     source.getTile.mockRejectedValueOnce(new Error('down'));
@@ -31,7 +46,7 @@ describe('createTileCache', () => {
     expect(await getTile(ADDRESS)).toEqual(TILE);
   });
 
-  it('answers a request whose entry is evicted while it renders', async () => {
+  it('answers a slow request after other tiles have filled the cache', async () => {
     const source = createSource();
     let finishRendering;
     source.getTile.mockReturnValueOnce(new Promise((resolve) => (finishRendering = resolve)));

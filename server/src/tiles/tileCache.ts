@@ -2,8 +2,9 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
 import { LRUCache } from 'lru-cache';
-import { getTileFilePath, readTileFile, writeTileFile } from './tileFiles';
-import type { TileSource } from './tileSource';
+import { createDiskCache, type DiskCache, type DiskCacheOptions } from './diskCache';
+import { createSharedLoads } from './sharedLoads';
+import type { Requester, TileSource } from './tileSource';
 
 const DEFAULT_MAX_MEMORY_BYTES = 128 * 1024 * 1024;
 /** The key and bookkeeping of an entry. Counting them bounds the number of empty tiles. */
@@ -14,11 +15,7 @@ const compress = promisify(gzip);
 interface TileCacheOptions {
   maxMemoryBytes?: number;
   /** Without it, tiles are cached in memory only. */
-  disk?: {
-    /** Tiles are stored in it as `tiles/<name>/<z>/<x>/<y>`. */
-    importDirectory: string;
-    onWriteFailed: (error: unknown) => void;
-  };
+  disk?: DiskCacheOptions;
 }
 
 /** Both functions return a source that renders each tile once and gzips all but images. */
@@ -28,62 +25,50 @@ export interface TileCache {
   cacheInMemory: (name: string, source: TileSource) => TileSource;
 }
 
-type TileLoader = (key: string) => Promise<Uint8Array | null>;
-
 function needsCompression({ contentType, contentEncoding }: TileSource): boolean {
   return contentEncoding === undefined && !contentType.startsWith('image/');
 }
 
-async function renderTile(source: TileSource, address: TileAddress): Promise<Uint8Array | null> {
-  const tile = await source.getTile(address);
+/** Resolves to a tile as the cache stores it. */
+export async function renderTile(source: TileSource, address: TileAddress, requester?: Requester): Promise<Uint8Array | null> {
+  const tile = await source.getTile(address, requester);
   if (tile === null || tile.length === 0) return null;
-  // zlib returns a view of a 16 kB buffer; the copy keeps the cache's byte count true.
+  // zlib returns a view of a 16 kB buffer; the copy frees the rest.
   return needsCompression(source) ? new Uint8Array(await compress(tile)) : tile;
 }
 
-function addDiskCache(load: TileLoader, disk: TileCacheOptions['disk']): TileLoader {
-  if (!disk) return load;
-  return async (key) => {
-    const path = getTileFilePath(disk.importDirectory, key);
-    const storedTile = await readTileFile(path);
-    if (storedTile) return storedTile;
-    const tile = await load(key);
-    // The response does not wait for the disk.
-    if (tile) writeTileFile(path, tile).catch(disk.onWriteFailed);
-    return tile;
-  };
-}
-
 export function createTileCache(options: TileCacheOptions = {}): TileCache {
-  // `fetch` shares one load among concurrent requests and does not cache a failure.
-  const entries = new LRUCache<string, { tile: Uint8Array | null }, TileLoader>({
+  const entries = new LRUCache<string, { tile: Uint8Array | null }>({
     maxSize: options.maxMemoryBytes ?? DEFAULT_MAX_MEMORY_BYTES,
-    sizeCalculation: ({ tile }) => ENTRY_OVERHEAD_BYTES + (tile?.length ?? 0),
-    fetchMethod: async (key, _staleEntry, { context: load }) => ({ tile: await load(key) }),
-    // A load that is evicted before it ends must still answer its requests.
-    ignoreFetchAbort: true,
+    sizeCalculation: ({ tile }) => ENTRY_OVERHEAD_BYTES + (tile?.buffer.byteLength ?? 0),
   });
+  const diskCache = options.disk && createDiskCache(options.disk);
+  const shareLoad = createSharedLoads<Uint8Array | null>();
 
-  function cacheSource(
-    name: string,
-    source: TileSource,
-    disk?: TileCacheOptions['disk'],
-  ): TileSource {
+  function cacheSource(name: string, source: TileSource, disk?: DiskCache): TileSource {
+    async function loadTile(key: string, address: TileAddress, requester: Requester) {
+      const storedTile = await disk?.readTile(key);
+      const tile = storedTile ?? (await renderTile(source, address, requester));
+      // The response does not wait for the disk.
+      if (tile && !storedTile) void disk?.writeTile(key, tile);
+      entries.set(key, { tile });
+      return tile;
+    }
+
     return {
       contentType: source.contentType,
       contentEncoding: needsCompression(source) ? 'gzip' : source.contentEncoding,
-      async getTile(address) {
-        const context = addDiskCache(() => renderTile(source, address), disk);
-        const entry = await entries.forceFetch(`${name}/${formatTileAddress(address)}`, {
-          context,
-        });
-        return entry.tile;
+      async getTile(address, requester) {
+        const key = `${name}/${formatTileAddress(address)}`;
+        const entry = entries.get(key);
+        if (entry) return entry.tile;
+        return shareLoad(key, (sharedRequester) => loadTile(key, address, sharedRequester), requester);
       },
     };
   }
 
   return {
-    cacheOnDisk: (name, source) => cacheSource(name, source, options.disk),
+    cacheOnDisk: (name, source) => cacheSource(name, source, diskCache),
     cacheInMemory: (name, source) => cacheSource(name, source),
   };
 }

@@ -3,11 +3,6 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { getErrorCode } from '../errors/getErrorCode';
 
-/** `key` is `<name>/<z>/<x>/<y>`. */
-export function getTileFilePath(importDirectory: string, key: string): string {
-  return join(importDirectory, 'tiles', key);
-}
-
 /** Resolves to `null` for a missing file, and for an empty one, which a power loss can leave. */
 export async function readTileFile(path: string): Promise<Uint8Array | null> {
   try {

@@ -2,12 +2,19 @@ import type { TileAddress } from '@forcella/core/geometry/tiles';
 
 export const VECTOR_TILE_CONTENT_TYPE = 'application/vnd.mapbox-vector-tile';
 
+/** Who waits for a tile. */
+export interface Requester {
+  clientId: string;
+  /** Aborts when nobody waits any more. */
+  signal: AbortSignal;
+}
+
 export interface TileSource {
   contentType: string;
   /** Set when `getTile` returns compressed bytes. Renderers leave that to the tile cache. */
   contentEncoding?: 'gzip';
   /** Resolves to `null` where the source has no data. */
-  getTile: (address: TileAddress) => Promise<Uint8Array | null>;
+  getTile: (address: TileAddress, requester?: Requester) => Promise<Uint8Array | null>;
 }
 
 /** The members of `TILE_SETS` that are served under `/tiles`. */

@@ -1,8 +1,11 @@
 import { getShadowTileSet } from '@forcella/core/api/tileSets';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import { createRasterSource } from '@forcella/core/map-style/sources';
+import { SHADOW_COLOR, UNKNOWN_TERRAIN_COLOR } from '@forcella/core/terrain/overlayColors';
+import type { ShadowFeature } from '@forcella/core/terrain/shadowPatches';
 import type { Theme } from '../../styles/theme';
 import type { MapOverlay } from '../mapDescription';
+import { createFeatureSource } from '../overlays/features';
 
 /** On the dark map, the tiles' blue at full brightness would look like water. */
 export const SHADOW_STYLES = {
@@ -53,6 +56,35 @@ export function createShadowOverlay(
     id,
     source: createRasterSource(serverUrl, getShadowTileSet(timestampMs)),
     layers: [{ id, type: 'raster', paint }],
+    beforeLayerId: OVERLAY_SLOTS.terrain,
+  };
+}
+
+/** Does to a `#RRGGBB` color what `raster-brightness-max` does to a tile. */
+function dimColor(color: string, brightness: number): string {
+  const channels = [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
+  return `rgb(${channels.map((channel) => Math.round(channel * brightness)).join()})`;
+}
+
+/** Draws the shadow that the phone has computed, in the colors of the server's tiles. */
+export function createDeviceShadowOverlay(features: ShadowFeature[], colorScheme: Theme['colorScheme']): MapOverlay {
+  const id = 'device-shadow';
+  const { opacity, brightness } = SHADOW_STYLES[colorScheme];
+  return {
+    id,
+    source: createFeatureSource(features),
+    layers: [
+      {
+        id,
+        type: 'fill',
+        paint: {
+          'fill-color': ['match', ['get', 'illumination'], 'shadow', dimColor(SHADOW_COLOR, brightness), dimColor(UNKNOWN_TERRAIN_COLOR, brightness)],
+          'fill-opacity': opacity,
+          // An outline would show where patches meet.
+          'fill-antialias': false,
+        },
+      },
+    ],
     beforeLayerId: OVERLAY_SLOTS.terrain,
   };
 }

@@ -1,50 +1,15 @@
-import { getShadowTileSet } from '@forcella/core/api/tileSets';
-import { useMemo, useState } from 'react';
-import { useServices } from '../../context/AppContext';
 import { useTheme } from '../../styles/useTheme';
-import type { MapOverlay, MapViewport } from '../mapDescription';
-import { createShadowOverlay, getShadowOverlayId, SUNLIGHT_OVERLAY } from './shadowOverlay';
-import { areTilesAvailable, type TileStatus, useTileStatus } from './useTileStatus';
+import type { MapViewport } from '../mapDescription';
+import { SUNLIGHT_OVERLAY } from './shadowOverlay';
+import { useDeviceShadow } from './useDeviceShadow';
+import { type ShadowOverlays, useServerShadow } from './useServerShadow';
 
-export interface ShadowOverlays {
-  overlays: MapOverlay[];
-  tileStatus: TileStatus;
-}
-
-/**
- * Shades the ground at `timestampMs`, or nowhere for `null`. A new time loads invisibly and then
- * replaces the old one, so nothing flickers. Times that the slider passes meanwhile are skipped.
- */
-export function useShadowOverlays(
-  timestampMs: number | null,
-  viewport: MapViewport | null,
-): ShadowOverlays {
-  const { serverUrl } = useServices().config;
+/** Shades the ground at `timestampMs`, or nowhere for `null`. */
+export function useShadowOverlays(timestampMs: number | null, viewport: MapViewport | null): ShadowOverlays {
   const { colorScheme } = useTheme();
-  const [{ shownMs, requestedMs }, setTimes] = useState({
-    shownMs: timestampMs,
-    requestedMs: timestampMs,
-  });
-  const tileSet = requestedMs === null ? null : getShadowTileSet(requestedMs);
-  const sourceId = requestedMs === null ? null : getShadowOverlayId(requestedMs);
-  const sourceStatus = useTileStatus(sourceId, tileSet, viewport);
-  const [loadedMs, setLoadedMs] = useState<number | null>(null);
-  const isPending = timestampMs !== null && requestedMs !== null && loadedMs !== requestedMs;
-  const tileStatus = sourceStatus === 'loaded' && isPending ? 'loading' : sourceStatus;
-  if (tileStatus !== 'loading' && (shownMs !== requestedMs || requestedMs !== timestampMs)) {
-    setTimes({ shownMs: requestedMs, requestedMs: timestampMs });
-  }
-
-  const isHidden = timestampMs === null || !areTilesAvailable(tileStatus);
-  const overlays = useMemo(() => {
-    if (isHidden) return [];
-    const shadows = [...new Set([shownMs, requestedMs])]
-      .filter((timeMs) => timeMs !== null)
-      .map((timeMs, index) => ({
-        ...createShadowOverlay(serverUrl, timeMs, colorScheme, index === 0),
-        onLoaded: () => setLoadedMs(requestedMs),
-      }));
-    return colorScheme === 'dark' ? [SUNLIGHT_OVERLAY, ...shadows] : shadows;
-  }, [isHidden, shownMs, requestedMs, serverUrl, colorScheme]);
-  return { overlays, tileStatus };
+  const deviceShadow = useDeviceShadow(timestampMs, viewport);
+  const serverShadow = useServerShadow(deviceShadow ? null : timestampMs, viewport);
+  const { overlays, tileStatus } = deviceShadow ?? serverShadow;
+  const needsSunlight = colorScheme === 'dark' && overlays.length > 0;
+  return { overlays: needsSunlight ? [SUNLIGHT_OVERLAY, ...overlays] : overlays, tileStatus };
 }

@@ -1,0 +1,48 @@
+import { readdir, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
+import { expect, it, vi } from 'vitest';
+import { createDiskCache, TILE_DIRECTORIES } from './diskCache';
+import { writeTileFile } from './tileFiles';
+
+const TILE = Buffer.alloc(4096, 1);
+const MAX_TILE_COUNT = 8;
+const WRITE_TIMEOUT_MS = 4000;
+
+/** Each operation uses a new cache, as another process would. */
+async function createDisk() {
+  const importDirectory = await createTemporaryDirectory();
+  const openCache = () =>
+    createDiskCache({ importDirectory, maxBytes: MAX_TILE_COUNT * TILE.length, onWriteFailed: vi.fn() });
+  return {
+    importDirectory,
+    readTile: (key) => openCache().readTile(key),
+    async writeTiles(name, count) {
+      for (let index = 0; index < count; index++) await openCache().writeTile(`${name}/${index}`, TILE);
+    },
+  };
+}
+
+it('stays within its limit across processes', async () => {
+  const { importDirectory, writeTiles } = await createDisk();
+  await writeTiles('base', 31);
+  const paths = await readdir(importDirectory, { recursive: true });
+  expect(paths.filter((path) => /\d$/.test(path))).toHaveLength(MAX_TILE_COUNT - 1);
+});
+
+it('evicts an unread tile before one that was read', async () => {
+  const { importDirectory, readTile, writeTiles } = await createDisk();
+  await writeTiles('base', 4);
+  await readTile('base/0');
+  const getUsage = async () => (await stat(join(importDirectory, 'tiles/usage'))).size;
+  await expect.poll(getUsage, { timeout: WRITE_TIMEOUT_MS }).toBe(1);
+  await writeTiles('slope', 4);
+  expect(await readdir(join(importDirectory, TILE_DIRECTORIES.previous, 'base'))).toEqual(['0']);
+});
+
+it('never evicts a prerendered tile', async () => {
+  const { importDirectory, readTile, writeTiles } = await createDisk();
+  await writeTileFile(join(importDirectory, TILE_DIRECTORIES.prerendered, 'base/0'), TILE);
+  await writeTiles('slope', 20);
+  expect(await readTile('base/0')).toEqual(TILE);
+});

@@ -1,0 +1,69 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { createFairQueue, MAX_WAIT_MS, MAX_WAITING_COUNT_PER_CLIENT } from './fairQueue';
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+function createQueue() {
+  const enqueue = createFairQueue(1);
+  const startedClientIds = [];
+  /** Each promise resolves to its job's error, if any. */
+  const addJobs = (clientId, length, { durationMs = 10, signal } = {}) =>
+    Array.from({ length }, () =>
+      enqueue(
+        () => {
+          startedClientIds.push(clientId);
+          return new Promise((resolve) => setTimeout(resolve, durationMs));
+        },
+        { clientId, signal },
+      ).catch((error) => error),
+    );
+  return { enqueue, addJobs, getOrder: () => startedClientIds.join('') };
+}
+
+it("starts a new client's job before the backlog of the others", async () => {
+  const { addJobs, getOrder } = createQueue();
+  addJobs('a', 3);
+  addJobs('b', 3);
+  await vi.advanceTimersByTimeAsync(15);
+  addJobs('c', 1);
+  await vi.runAllTimersAsync();
+  expect(getOrder()).toBe('abcabab');
+});
+
+it('shares time, not the number of jobs', async () => {
+  const { addJobs, getOrder } = createQueue();
+  addJobs('a', 2, { durationMs: 100 });
+  addJobs('b', 5);
+  await vi.runAllTimersAsync();
+  expect(getOrder()).toBe('abbbbba');
+});
+
+it('never starts a job that was abandoned while it waited', async () => {
+  const { addJobs, getOrder } = createQueue();
+  const controller = new AbortController();
+  addJobs('a', 3, controller);
+  addJobs('b', 1);
+  controller.abort();
+  await vi.runAllTimersAsync();
+  expect(getOrder()).toBe('ab');
+});
+
+it('refuses a job that has waited too long with status 503', async () => {
+  const [, secondJob] = createQueue().addJobs('a', 2, { durationMs: 2 * MAX_WAIT_MS });
+  await vi.advanceTimersByTimeAsync(MAX_WAIT_MS);
+  expect(await secondJob).toMatchObject({ status: 503 });
+});
+
+it('refuses only the client whose backlog is full', async () => {
+  const { addJobs } = createQueue();
+  const jobs = [...addJobs('a', MAX_WAITING_COUNT_PER_CLIENT + 2), ...addJobs('b', 1)];
+  await vi.runAllTimersAsync();
+  expect(await Promise.all(jobs.slice(-3))).toMatchObject([undefined, { status: 503 }, undefined]);
+});
+
+it('continues after a job has failed', async () => {
+  const { enqueue } = createQueue();
+  await expect(enqueue(() => Promise.reject(new Error('down')))).rejects.toThrow('down');
+  expect(await enqueue(async () => 'tile')).toBe('tile');
+});
