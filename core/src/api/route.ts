@@ -37,9 +37,10 @@ export type RouteRequest = z.infer<typeof routeRequestSchema>;
 export const routeResponseSchema = z.object({
   track: z.array(coordinateSchema.extend({ ele: z.number().optional() })).min(1),
   distanceM: z.number(),
-  ascentM: z.number(),
-  descentM: z.number(),
-  durationSec: z.number(),
+  /** `null`, as are the next two, unless the elevation data covers the whole track. */
+  ascentM: z.number().nullable(),
+  descentM: z.number().nullable(),
+  durationSec: z.number().nullable(),
   grades: gradesSchema,
   gradeDistancesM: z.partialRecord(gradeSchema, z.number()),
   /** Where each requested waypoint joins the track, and how far it was moved to get there. */

@@ -1,6 +1,9 @@
+import { writeElevationFile } from '@forcella/test/builders/elevationFile';
+import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
 import { createSquare, readAreaKinds } from '@forcella/test/database/readBaseFeatures';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { elevationImportStep } from '../elevation/elevationImportStep';
 import { wayImportStep } from '../ways/wayImportStep';
 import { baseMapImportStep } from './baseMapImportStep';
 
@@ -57,6 +60,37 @@ describe('a reversed coastline', () => {
     );
     onTestFinished(region.remove);
     expect(await readAreaKinds(region.database, village)).toEqual([]);
+  });
+});
+
+describe('an extract with an island but no coastline of the mainland', () => {
+  async function readMainlandKinds({ tags = {}, ways = [] }, demPaths = []) {
+    const fixture = {
+      nodes: [{ point: [0, 0], tags }, { point: [-2000, -2000], tags: {} }],
+      ways: [createCoastline(createSquare([60, 0], 2)), ...ways],
+    };
+    const steps = [...demPaths.map(() => elevationImportStep), wayImportStep, baseMapImportStep];
+    const region = await importFixture(fixture, steps, demPaths);
+    onTestFinished(region.remove);
+    return readAreaKinds(region.database, [0, 0]);
+  }
+  const points = createSquare([300, 300], 100);
+
+  it.each([
+    ['a hamlet', { tags: { place: 'hamlet', name: 'Inland' } }],
+    ['a forest', { ways: [{ points, tags: { landuse: 'forest' } }] }],
+    ['a path', { ways: [{ points, tags: { highway: 'path' } }] }],
+  ])('draws no sea around %s', async (_feature, mainland) => {
+    expect(await readMainlandKinds(mainland)).toEqual([]);
+  });
+
+  it.each([
+    [0, ['sea']],
+    [300, []],
+  ])('draws unmapped ground at %i m as %j', async (elevationM, expectedKinds) => {
+    const extent = { northEast: [30_000, 3000] };
+    const demPath = await writeElevationFile(await createTemporaryDirectory(), () => elevationM, extent);
+    expect(await readMainlandKinds({}, [demPath])).toEqual(expectedKinds);
   });
 });
 

@@ -7,6 +7,8 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 600_000;
 
 export const MAX_CONNECTION_COUNT = 10;
+/** Without it, a statement that takes hours runs on after its process was killed. */
+export const STOP_ON_DISCONNECT_OPTION = '-c client_connection_check_interval=2s';
 
 export type Database = pg.Pool;
 /** A pool, or one connection inside a transaction. */
@@ -24,7 +26,7 @@ export function openDatabase(databaseUrl: string, options: DatabaseOptions = {})
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     // PostGIS functions have high planner costs, so JIT would compile queries that take 2 ms.
-    options: `-c search_path=${schema},public -c jit=off`,
+    options: `-c search_path=${schema},public -c jit=off ${STOP_ON_DISCONNECT_OPTION}`,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { intersectsBounds } from '@forcella/core/geometry/bounds';
 import type { ImportStep } from '../import/importStep';
 import { type ElevationIndex, indexGeoTiffs, readElevationIndex } from './elevationIndex';
-import { importElevation } from './importElevation';
+import { estimateElevationBytes, importElevation } from './importElevation';
 import { getRasterBounds } from './rasterGeometry';
 
 const SUBDIRECTORY = 'elevation';
@@ -17,6 +17,7 @@ export const elevationImportStep: ImportStep = {
   async checkInput({ demPaths }) {
     await indexGeoTiffs(demPaths);
   },
+  estimateFileBytes: ({ demPaths }) => estimateElevationBytes(demPaths),
   async run({ demPaths, directory, bounds, reportProgress }) {
     let reportedPercent = 0;
     await importElevation({

@@ -1,7 +1,8 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { formatTileAddress, getTileRange, listTiles, type TileAddress } from '@forcella/core/geometry/tiles';
-import { HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
+import { sumValues } from '@forcella/core/math/sumValues';
+import { HEIGHT_TILE_BYTES, HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
 import { createWorkerCaller } from '../import/createWorkerCaller';
 import { indexGeoTiffs, writeElevationIndex } from './elevationIndex';
 import type * as importTasks from './importTasks';
@@ -11,6 +12,8 @@ import { RAW_RASTER_EXTENSION } from './rawRasterFile';
 
 /** One task writes a square of up to this many surface tiles a side. */
 const BATCH_WIDTH = 16;
+/** With its block maxima. */
+const SURFACE_TILE_BYTES = 1.1 * HEIGHT_TILE_BYTES;
 
 const runTask = createWorkerCaller<typeof importTasks>(new URL('importTasks.ts', import.meta.url));
 
@@ -32,6 +35,14 @@ function planSurfaceTiles(files: readonly RasterFile[]): TileAddress[][] {
     }
   }
   return [...batches.values()].map((batch) => [...batch.values()]);
+}
+
+export async function estimateElevationBytes(filePaths: readonly string[]): Promise<number> {
+  const [files] = (await indexGeoTiffs(filePaths)).levels;
+  const rasters = [files, ...planOverviews(files)].flat();
+  const cellCount = sumValues(rasters.map(({ width, height }) => width * height));
+  const surfaceTileCount = planSurfaceTiles(files).flat().length;
+  return cellCount * Float32Array.BYTES_PER_ELEMENT + surfaceTileCount * SURFACE_TILE_BYTES;
 }
 
 /**

@@ -1,8 +1,10 @@
+import { existsSync } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Bounds } from '@forcella/core/geometry/bounds';
 import type { Database, Queryable } from '../database/database';
 import { getErrorCode } from '../errors/getErrorCode';
+import { createCheckpointTable } from './checkpoints';
 import { markImportFormat } from './importFormat';
 
 const UNDEFINED_TABLE = '42P01';
@@ -21,6 +23,8 @@ interface ImportResult {
 }
 
 export type FinishedImport = ImportLocation & ImportResult;
+/** An import whose OpenStreetMap data is in the database. */
+export type LoadedImport = ImportLocation & { bounds: Bounds };
 
 function getImportLocation(dataDirectory: string, id: number): ImportLocation {
   return { id, schema: `import_${id}`, directory: join(dataDirectory, 'imports', String(id)) };
@@ -35,11 +39,26 @@ export async function createImport(
   );
   const location = getImportLocation(dataDirectory, rows[0].id);
   await database.query(`CREATE SCHEMA ${location.schema}`);
+  await createCheckpointTable(database, location.schema);
   // A recreated database counts from 1 again, and must not inherit cached tiles.
   await rm(location.directory, { recursive: true, force: true });
   await mkdir(location.directory, { recursive: true });
   await markImportFormat(location.directory);
   return location;
+}
+
+export async function markImportResumable(database: Database, { id, bounds }: LoadedImport, fingerprint: string): Promise<void> {
+  await database.query('UPDATE imports SET bounds = $2, fingerprint = $3 WHERE id = $1', [id, bounds, fingerprint]);
+}
+
+export async function findResumableImport(database: Database, dataDirectory: string, fingerprint: string): Promise<LoadedImport | undefined> {
+  const { rows } = await database.query<{ id: number; bounds: Bounds }>(
+    'SELECT id, bounds FROM imports WHERE finished_at IS NULL AND fingerprint = $1',
+    [fingerprint],
+  );
+  return rows
+    .map(({ id, bounds }) => ({ ...getImportLocation(dataDirectory, id), bounds }))
+    .find(({ directory }) => existsSync(directory));
 }
 
 export async function finishImport(
@@ -71,10 +90,11 @@ export async function findCurrentImport(
   }
 }
 
-/** Removes failed, killed and replaced imports. The caller holds the import lock. */
+/** Removes failed, killed and replaced imports but `keptId`. The caller holds the import lock. */
 export async function removeUnusedImports(
   database: Database,
   dataDirectory: string,
+  keptId?: number,
 ): Promise<void> {
   const { rows } = await database.query<{ id: number }>(
     `SELECT id FROM imports
@@ -83,6 +103,7 @@ export async function removeUnusedImports(
     [SWITCH_DURATION_SEC],
   );
   for (const { id } of rows) {
+    if (id === keptId) continue;
     const { schema, directory } = getImportLocation(dataDirectory, id);
     await database.query(`DROP SCHEMA IF EXISTS ${schema} CASCADE`);
     await rm(directory, { recursive: true, force: true, maxRetries: 3 });

@@ -1,8 +1,8 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createOsmXml } from '@forcella/test/builders/osm';
 import { importFixture } from '@forcella/test/database/importFixture';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createImport } from './importRecords';
 import { importRegion } from './importRegion';
 
@@ -63,10 +63,32 @@ describe('importRegion', () => {
     });
   });
 
+  it.each([
+    ['resumes after its last finished step', () => {}, 1],
+    ['starts again when the input has changed', ({ osmPath }) => utimes(osmPath, 1, 1), 2],
+  ])('after a failure, %s', async (_title, changeInput, expectedRunCount) => {
+    const region = await importFirstRegion();
+    const steps = [
+      { title: 'First', run: vi.fn(async () => {}) },
+      { title: 'Second', run: vi.fn(async () => {}).mockRejectedValueOnce(new Error('full')) },
+    ];
+    await expect(importRegion({ ...region, steps })).rejects.toThrow('full');
+    await changeInput(region);
+    await importRegion({ ...region, steps });
+    expect(steps.map(({ run }) => run.mock.calls.length)).toEqual([expectedRunCount, 2]);
+  });
+
+  it('refuses before it loads anything when the disk is too small', async () => {
+    const region = await importFirstRegion();
+    const steps = [{ title: 'Large', estimateFileBytes: () => 1e18, run: async () => {} }];
+    await expect(importRegion({ ...region, steps })).rejects.toThrow(/needs about .* GB/);
+    expect((await listImports(region)).schemas).toEqual(['import_1']);
+  });
+
   it('publishes nothing when a later step fails to publish', async () => {
     const region = await importFirstRegion();
     const createStep = (sql) => ({
-      title: '',
+      title: sql,
       run: async () => {},
       publish: (transaction) => transaction.query(sql),
     });

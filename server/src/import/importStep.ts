@@ -20,12 +20,17 @@ export interface ImportContext extends ImportInput {
 
 /** One feature's part of a region import. */
 export interface ImportStep {
-  /** Shown as progress, such as "Building the routing graph". */
+  /** Shown as progress, such as "Building the routing graph". It also identifies the step. */
   title: string;
+  /** The earlier steps whose results `run` reads. By default, all earlier steps. */
+  dependencyTitles?: readonly string[];
   /** A module for the single osm2pgsql run, which precedes every `run`. See dispatch.lua. */
   luaModule?: URL;
   /** Rejects unusable input or a missing tool before any long work starts. */
   checkInput?: (input: ImportInput) => Promise<void>;
+  /** The peak size of the step's files, for the check of the free disk space. */
+  estimateFileBytes?: (input: ImportInput & { osmBytes: number }) => number | Promise<number>;
+  /** Must be idempotent: a resumed import calls it again unless it had finished. */
   run: (context: ImportContext) => Promise<void>;
   /** Changes tables that outlive an import, in the transaction that switches to the new one. */
   publish?: (transaction: Queryable) => Promise<void>;

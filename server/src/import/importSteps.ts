@@ -1,4 +1,5 @@
 import { baseMapImportStep } from '../base-map/baseMapImportStep';
+import { coverageImportStep } from '../elevation/coverageImportStep';
 import { elevationImportStep } from '../elevation/elevationImportStep';
 import { junctionImportStep } from '../junctions/junctionImportStep';
 import { placeImportStep } from '../places/placeImportStep';
@@ -7,13 +8,18 @@ import { tourImportStep } from '../tours/osm/tourImportStep';
 import { wayImportStep } from '../ways/wayImportStep';
 import type { ImportStep } from './importStep';
 
-/** The steps of a region import, in order. */
+function addDependencies(step: ImportStep, dependencies: readonly ImportStep[]): ImportStep {
+  return { ...step, dependencyTitles: dependencies.map(({ title }) => title) };
+}
+
+/** The steps of a region import. Each starts once its dependencies, which precede it, have finished. */
 export const IMPORT_STEPS: readonly ImportStep[] = [
-  elevationImportStep,
-  wayImportStep,
-  baseMapImportStep,
-  junctionImportStep,
-  placeImportStep,
-  routingImportStep,
-  tourImportStep,
+  addDependencies(elevationImportStep, []),
+  addDependencies(wayImportStep, []),
+  addDependencies(junctionImportStep, []),
+  addDependencies(placeImportStep, [elevationImportStep]),
+  addDependencies(coverageImportStep, [elevationImportStep, wayImportStep]),
+  addDependencies(baseMapImportStep, [elevationImportStep, wayImportStep]),
+  addDependencies(routingImportStep, [elevationImportStep, wayImportStep]),
+  addDependencies(tourImportStep, [elevationImportStep, wayImportStep, junctionImportStep, placeImportStep]),
 ];

@@ -1,10 +1,12 @@
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { STOP_ON_DISCONNECT_OPTION } from '../database/database';
+import { chooseNodeStorage } from './nodeStorage';
 import { runTool } from './runTool';
 
-/** osm2pgsql needs about 2.5 times the file size in memory, unless it keeps nodes on disk. */
-const MAX_IN_MEMORY_FILE_BYTES = 1024 ** 3;
+/** Holds about 250 million nodes, and spares their look-ups in the table. */
+const NODE_CACHE_MB = 2000;
 const PROGRESS_INTERVAL_MS = 10_000;
 
 interface Osm2pgsqlOptions {
@@ -17,15 +19,13 @@ interface Osm2pgsqlOptions {
 }
 
 async function getStorageArguments({ osmPath, schema, directory }: Osm2pgsqlOptions) {
-  if ((await stat(osmPath)).size <= MAX_IN_MEMORY_FILE_BYTES) return [];
-  const nodesPath = join(directory, 'nodes.bin');
-  return [
-    '--slim',
-    '--drop',
-    '--cache=0',
-    `--flat-nodes=${nodesPath}`,
-    `--middle-schema=${schema}`,
-  ];
+  const { kind } = chooseNodeStorage((await stat(osmPath)).size);
+  const slimArguments = ['--slim', '--drop', `--middle-schema=${schema}`];
+  return {
+    memory: [],
+    table: [...slimArguments, `--cache=${NODE_CACHE_MB}`],
+    flatFile: [...slimArguments, '--cache=0', `--flat-nodes=${join(directory, 'nodes.bin')}`],
+  }[kind];
 }
 
 /** Moves the password to the environment, because other users can read a command line. */
@@ -53,6 +53,7 @@ export async function runOsm2pgsql(options: Osm2pgsqlOptions): Promise<void> {
   await runTool('osm2pgsql', commandArguments, {
     environment: {
       ...environment,
+      PGOPTIONS: STOP_ON_DISCONNECT_OPTION,
       FORCELLA_SCHEMA: schema,
       FORCELLA_LUA_MODULES: luaModules.map((module) => fileURLToPath(module)).join('\n'),
     },

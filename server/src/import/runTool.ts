@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { getErrorCode } from '../errors/getErrorCode';
@@ -7,6 +7,14 @@ interface ToolOptions {
   environment?: Record<string, string>;
   /** Receives each line of standard error, where the tools report progress. */
   onLog?: (line: string) => void;
+}
+
+/** Ends `child` when this process ends, even by SIGKILL: that closes the watchdog's input. */
+function startWatchdog(child: ChildProcess): void {
+  const watchdog = spawn('/bin/sh', ['-c', 'read line || kill "$0"', String(child.pid)], {
+    stdio: ['pipe', 'ignore', 'ignore'],
+  });
+  child.once('exit', () => watchdog.kill());
 }
 
 /** Runs a program without a shell and resolves to its standard output, which must be small. */
@@ -19,6 +27,7 @@ export async function runTool(
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
+  if (child.pid) startWatchdog(child);
   let output = '';
   let lastLine = '';
   let errorLine: string | undefined;

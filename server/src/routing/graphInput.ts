@@ -2,6 +2,7 @@ import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { PathNode } from '@forcella/core/junctions/splitWays';
 import { ROUTING_PROFILES, type RoutingProfile } from '@forcella/core/model/activity';
+import type { Queryable } from '../database/database';
 import { readImportedElevation } from '../elevation/elevationImportStep';
 import { createGeoTiffElevationModel } from '../elevation/geoTiffElevationModel';
 import type { ImportContext } from '../import/importStep';
@@ -24,15 +25,16 @@ function formatNode({ id, lat, lon }: PathNode): string {
 
 /** Writes one `.osm.pbf` file for each profile that has a way, and resolves to their paths. */
 export async function writeGraphInputs(
-  { database, directory, osmPath }: ImportContext,
+  { directory, osmPath }: ImportContext,
+  transaction: Queryable,
   workDirectory: string,
 ): Promise<Map<RoutingProfile, string>> {
   const elevationModel = createGeoTiffElevationModel(await readImportedElevation(directory));
   const addedNodesPath = join(workDirectory, 'added-nodes.opl');
   const wayIndex = createWayIndex(directory);
   const wayPaths = new Map<RoutingProfile, string>();
-  for await (const ways of readAllWays(database)) {
-    // Each added node starts exactly one way, so they come out once each and by rising id.
+  for await (const ways of readAllWays(transaction)) {
+    // Each added node starts exactly one way, so they come out once each.
     const addedNodes = ways
       .map(({ nodes }) => nodes[0])
       .filter(({ id }) => id >= MIN_ADDED_NODE_ID);
@@ -60,9 +62,10 @@ export async function writeGraphInputs(
 
   const highwaysPath = await runOsmium('highways', ['tags-filter', osmPath, 'w/highway']);
   const nodesPath = await runOsmium('nodes', ['cat', highwaysPath, '--object-type=node']);
+  const sortedNodesPath = await runOsmium('added-nodes', ['sort', addedNodesPath]);
   const inputPaths = new Map<RoutingProfile, string>();
   for (const [profile, waysPath] of wayPaths) {
-    inputPaths.set(profile, await runOsmium(profile, ['cat', nodesPath, addedNodesPath, waysPath]));
+    inputPaths.set(profile, await runOsmium(profile, ['cat', nodesPath, sortedNodesPath, waysPath]));
   }
   return inputPaths;
 }

@@ -7,13 +7,13 @@ import { planRoute } from './planRoute';
 const CLOSURE = { mode: 'foot', firstDay: '03-15', lastDay: '09-15', weekdays: null };
 
 /** Plans a hike on a network of one way, which has `CLOSURE`. */
-function planHike(date) {
+function planHike(date, getElevationM = () => 1000) {
   const way = createWay({ closures: [CLOSURE] });
   const findLeg = async ({ rules, from, to }) =>
     isWayAllowed(way, 'forward', rules)
       ? { status: 'found', line: [from, to], ways: [way] }
       : { status: 'noConnection' };
-  const getElevations = async (points) => points.map(() => 1000);
+  const getElevations = async (points) => points.map(getElevationM);
   const waypoints = [0, 500].map((eastM) => createPoint([eastM, 0]));
   return planRoute(
     { profile: 'hike', waypoints, date },
@@ -26,6 +26,10 @@ afterEach(() => vi.useRealTimers());
 describe('planRoute', () => {
   it('names the closure that prevents a leg', async () => {
     await expect(planHike('2027-06-01')).rejects.toMatchObject({ details: { closure: CLOSURE } });
+  });
+
+  it('gives no ascent or time for a leg beyond the elevation data', async () => {
+    expect(await planHike('2027-01-01', () => undefined)).toMatchObject({ distanceM: 500, ascentM: null, descentM: null, durationSec: null });
   });
 
   it("uses today's date for a request with none", async () => {

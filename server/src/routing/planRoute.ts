@@ -97,12 +97,14 @@ export async function planRoute(
   }
 
   const { distanceM, ascentM, descentM } = getTrackStatistics(track);
+  const isCovered = track.every(({ ele }) => ele !== undefined);
+  const roundIfCovered = (value: number) => (isCovered ? Math.round(value) : null);
   return {
     track,
     distanceM: Math.round(distanceM),
-    ascentM: Math.round(ascentM),
-    descentM: Math.round(descentM),
-    durationSec: Math.round(estimateDurationSec(profile, distanceM, ascentM)),
+    ascentM: roundIfCovered(ascentM),
+    descentM: roundIfCovered(descentM),
+    durationSec: roundIfCovered(estimateDurationSec(profile, distanceM, ascentM)),
     ...measureGrades(
       [legs[0].line[0], ...legs.flatMap(({ line }) => line.slice(1))],
       legs.flatMap(({ ways }) => ways),

@@ -1,24 +1,32 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { withTransaction } from '../database/database';
 import type { ImportStep } from '../import/importStep';
 import { runTool } from '../import/runTool';
 import { writeGraphInputs } from './graphInput';
 import { createValhallaConfig, getRoutingDirectory } from './valhallaConfig';
-import { loadValhalla, resolveValhallaFile } from './valhallaPackage';
+import { findValhallaProgram, loadValhalla } from './valhallaPackage';
+
+/** The graphs and Valhalla's temporary files, per byte of the extract. */
+const FILE_RATIO = 10;
 
 export const routingImportStep: ImportStep = {
   title: 'Building the routing graphs',
   async checkInput() {
     await loadValhalla();
   },
+  estimateFileBytes: ({ osmBytes }) => FILE_RATIO * osmBytes,
   async run(context) {
-    const workDirectory = join(getRoutingDirectory(context.directory), 'work');
+    const routingDirectory = getRoutingDirectory(context.directory);
+    await rm(routingDirectory, { recursive: true, force: true });
+    const workDirectory = join(routingDirectory, 'work');
     await mkdir(workDirectory, { recursive: true });
-    const cliPath = resolveValhallaFile('bin/valhalla-cli.js');
-    for (const [profile, inputPath] of await writeGraphInputs(context, workDirectory)) {
+    const programPath = await findValhallaProgram('valhalla_build_tiles');
+    const inputPaths = await withTransaction(context.database, (transaction) => writeGraphInputs(context, transaction, workDirectory));
+    for (const [profile, inputPath] of inputPaths) {
       const configPath = join(workDirectory, `${profile}.json`);
       await writeFile(configPath, JSON.stringify(createValhallaConfig(context.directory, profile)));
-      await runTool(cliPath, ['build_tiles', '--config', configPath, inputPath]);
+      await runTool(programPath, ['--config', configPath, inputPath]);
     }
     await rm(workDirectory, { recursive: true });
   },

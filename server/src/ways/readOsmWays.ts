@@ -47,6 +47,7 @@ export async function* readOsmWays(
   osmPath: string,
   workDirectory: string,
 ): AsyncGenerator<OsmWay[]> {
+  await rm(workDirectory, { recursive: true, force: true });
   await mkdir(workDirectory, { recursive: true });
   const filteredPath = join(workDirectory, 'ways.osm.pbf');
   const textPath = join(workDirectory, 'ways.opl');

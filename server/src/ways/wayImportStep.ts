@@ -2,7 +2,8 @@ import { join } from 'node:path';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { getHikeGrade, GRADE_LEVELS } from '@forcella/core/ways/difficulty';
 import type { Way } from '@forcella/core/ways/way';
-import type { Database } from '../database/database';
+import type { Queryable } from '../database/database';
+import { runOnce } from '../import/checkpoints';
 import type { ImportStep } from '../import/importStep';
 import { classifyWay, findWayKind, type MarkedRoute } from './classifyWay';
 import { cutAtObstacles } from './obstacles';
@@ -14,11 +15,14 @@ import { CREATE_WAY_TABLE, insertWays, MIN_ADDED_NODE_ID, packWay } from './wayT
 const CREATE_CLASS_TABLE =
   'CREATE TABLE way_classes (way_id int8 NOT NULL, attributes jsonb NOT NULL, hike_level int2)';
 
+/** Per byte of the extract. */
+const TEMPORARY_FILE_RATIO = 3;
+
 interface ClassifiedWay extends OsmWay {
   way: Way;
 }
 
-async function classifyWays(database: Database, osmWays: OsmWay[]): Promise<ClassifiedWay[]> {
+async function classifyWays(database: Queryable, osmWays: OsmWay[]): Promise<ClassifiedWay[]> {
   const { rows } = await database.query<{ id: string; routes: MarkedRoute[] }>(
     `SELECT way_id AS id, json_strip_nulls(json_agg(
        json_build_object('activity', activity, 'ref', ref, 'caiScale', cai_scale) ORDER BY rank, ref
@@ -34,7 +38,7 @@ async function classifyWays(database: Database, osmWays: OsmWay[]): Promise<Clas
   });
 }
 
-async function insertClasses(database: Database, ways: ClassifiedWay[]): Promise<void> {
+async function insertClasses(database: Queryable, ways: ClassifiedWay[]): Promise<void> {
   const rows = ways.map(({ id, way }) => {
     const grade = getHikeGrade(way);
     return { way_id: id, attributes: packWay(way), hike_level: grade && GRADE_LEVELS[grade] };
@@ -45,7 +49,7 @@ async function insertClasses(database: Database, ways: ClassifiedWay[]): Promise
   );
 }
 
-async function readObstacleTags(database: Database, ways: OsmWay[]): Promise<Map<number, Tags>> {
+async function readObstacleTags(database: Queryable, ways: OsmWay[]): Promise<Map<number, Tags>> {
   const { rows } = await database.query<{ id: string; tags: Tags }>(
     'SELECT node_id AS id, tags FROM way_obstacles WHERE node_id = ANY($1)',
     [ways.flatMap(({ parts }) => parts.flat().map(({ id }) => id))],
@@ -53,11 +57,7 @@ async function readObstacleTags(database: Database, ways: OsmWay[]): Promise<Map
   return new Map(rows.map(({ id, tags }) => [Number(id), tags]));
 }
 
-/** Precedes the steps of the base map, the routing graphs and the tours, which read its tables. */
-export const wayImportStep: ImportStep = {
-  title: 'Classifying ways',
-  luaModule: new URL('ways.lua', import.meta.url),
-  async run({ database, directory, osmPath }) {
+async function buildWayTables(database: Queryable, osmPath: string, directory: string): Promise<void> {
     await database.query(`${CREATE_WAY_TABLE}; ${CREATE_CLASS_TABLE}`);
     let nextWayId = 1;
     let nextNodeId = MIN_ADDED_NODE_ID;
@@ -69,7 +69,8 @@ export const wayImportStep: ImportStep = {
         .flatMap(({ way, parts }) => parts.map((nodes) => ({ way, nodes })))
         .flatMap((part) => cutAtObstacles(part, obstacleTags, () => nextNodeId++))
         .map((section) => ({ ...section, id: nextWayId++ }));
-      await Promise.all([insertClasses(database, ways), insertWays(database, sections)]);
+      await insertClasses(database, ways);
+await insertWays(database, sections);
     }
     await database.query(`
       ALTER TABLE ways ADD PRIMARY KEY (id);
@@ -77,7 +78,15 @@ export const wayImportStep: ImportStep = {
       CLUSTER ways USING ways_geometry;
       ALTER TABLE way_classes ADD PRIMARY KEY (way_id);
       ANALYZE ways, way_classes`);
-  },
+}
+
+/** Precedes the steps of the base map, the routing graphs and the tours, which read its tables. */
+export const wayImportStep: ImportStep = {
+  title: 'Classifying ways',
+  luaModule: new URL('ways.lua', import.meta.url),
+  estimateFileBytes: ({ osmBytes }) => TEMPORARY_FILE_RATIO * osmBytes,
+  run: ({ database, directory, osmPath }) =>
+    runOnce(database, 'ways', (transaction) => buildWayTables(transaction, osmPath, directory)),
   async afterPublish(database) {
     await database.query('DROP TABLE way_classes, way_route_members, way_obstacles');
   },

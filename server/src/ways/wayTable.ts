@@ -73,15 +73,12 @@ export async function readWaysWithin(database: Queryable, bounds: Bounds): Promi
   return rows.map(convertRow);
 }
 
-/** Yields all ways in batches, by rising id. */
-export async function* readAllWays(database: Queryable): AsyncGenerator<StoredWay[]> {
-  for (let lastId = 0; ;) {
-    const { rows } = await database.query<WayRow>(
-      `${SELECT_WAYS} WHERE id > $1 ORDER BY id LIMIT ${BATCH_SIZE}`,
-      [lastId],
-    );
+/** Yields all ways in batches of nearby ones: the table is clustered by geometry. */
+export async function* readAllWays(transaction: Queryable): AsyncGenerator<StoredWay[]> {
+  await transaction.query(`DECLARE all_ways CURSOR FOR ${SELECT_WAYS}`);
+  for (;;) {
+    const { rows } = await transaction.query<WayRow>(`FETCH ${BATCH_SIZE} FROM all_ways`);
     if (rows.length === 0) return;
-    lastId = rows[rows.length - 1].id;
     yield rows.map(convertRow);
   }
 }

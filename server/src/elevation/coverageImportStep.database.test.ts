@@ -1,0 +1,19 @@
+import { writeElevationFile } from '@forcella/test/builders/elevationFile';
+import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
+import { importFixture } from '@forcella/test/database/importFixture';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { wayImportStep } from '../ways/wayImportStep';
+import { coverageImportStep } from './coverageImportStep';
+import { elevationImportStep } from './elevationImportStep';
+
+it('names only the square whose paths have no elevation', async () => {
+  const demPath = await writeElevationFile(await createTemporaryDirectory(), () => 1000);
+  const ways = [0, 60_000].map((eastM) => ({ points: [0, 500].map((northM) => [eastM, northM]), tags: { highway: 'path' } }));
+  const region = await importFixture({ ways }, [elevationImportStep, wayImportStep], [demPath]);
+  onTestFinished(region.remove);
+  const reportProgress = vi.fn();
+
+  await coverageImportStep.run({ ...region, reportProgress });
+
+  expect(reportProgress.mock.calls).toEqual([[expect.stringMatching(/100% .* N46E012/)]]);
+});

@@ -1,0 +1,42 @@
+import { getBounds } from '@forcella/core/geometry/bounds';
+import type { Coordinate } from '@forcella/core/model/track';
+import type { ImportStep } from '../import/importStep';
+import { readImportedElevation } from './elevationImportStep';
+import { createGeoTiffElevationModel } from './geoTiffElevationModel';
+
+/** About 2 km. */
+const SAMPLE_SPACING_DEG = 0.02;
+
+/** One point of a way for each cell, grouped by the one-degree squares that elevation comes in. */
+const SELECT_SAMPLES = `
+  SELECT json_agg(json_build_object('lat', ST_Y(point), 'lon', ST_X(point))) AS coordinates
+  FROM (
+    SELECT DISTINCT ON (ST_SnapToGrid(point, ${SAMPLE_SPACING_DEG})) point
+    FROM ways, unnest(ARRAY[ST_StartPoint(geometry), ST_EndPoint(geometry)]) point
+  ) samples
+  GROUP BY floor(ST_Y(point)), floor(ST_X(point))`;
+
+/** Returns a name such as N47E011, as in the file names of Copernicus and SRTM. */
+function formatSquare({ lat, lon }: Coordinate): string {
+  const formatDegrees = (degrees: number, digitCount: number) =>
+    String(Math.abs(Math.floor(degrees))).padStart(digitCount, '0');
+  return `${lat < 0 ? 'S' : 'N'}${formatDegrees(lat, 2)}${lon < 0 ? 'W' : 'E'}${formatDegrees(lon, 3)}`;
+}
+
+export const coverageImportStep: ImportStep = {
+  title: 'Checking that the elevation covers the paths',
+  async run({ database, directory, reportProgress }) {
+    const model = createGeoTiffElevationModel(await readImportedElevation(directory));
+    const { rows } = await database.query<{ coordinates: Coordinate[] }>(SELECT_SAMPLES);
+    for (const { coordinates } of rows) {
+      const elevationsM = await model.getElevations(coordinates);
+      const gaps = coordinates.filter((_, index) => elevationsM[index] === undefined);
+      if (gaps.length === 0) continue;
+      const percentage = Math.ceil((100 * gaps.length) / coordinates.length);
+      const bounds = getBounds(gaps).map((degrees) => degrees.toFixed(2));
+      reportProgress(
+        `Warning: no elevation for ${percentage}% of the mapped area in ${formatSquare(gaps[0])} (${bounds.join()}). It gets no tours, and its routes no ascent`,
+      );
+    }
+  },
+};

@@ -1,0 +1,21 @@
+import { createHash } from 'node:crypto';
+import { readdir, readFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { ImportInput, ImportStep } from './importStep';
+
+const SOURCE_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const SOURCE_FILE_PATTERN = /\.(lua|sql|ts)$/;
+
+/** Equal for two imports of the same files by the same code, so that one can resume the other. */
+export async function computeFingerprint({ osmPath, demPaths }: ImportInput, steps: readonly ImportStep[]): Promise<string> {
+  const hash = createHash('sha256').update(steps.map(({ title }) => title).join());
+  for (const path of [osmPath, ...demPaths]) {
+    const { size, mtimeMs } = await stat(path);
+    hash.update(JSON.stringify([path, size, mtimeMs]));
+  }
+  for (const path of (await readdir(SOURCE_DIRECTORY, { recursive: true })).sort()) {
+    if (SOURCE_FILE_PATTERN.test(path)) hash.update(await readFile(join(SOURCE_DIRECTORY, path)));
+  }
+  return hash.digest('hex');
+}
