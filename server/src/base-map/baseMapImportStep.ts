@@ -1,4 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { readImportedElevation } from '../elevation/elevationImportStep';
+import { createGeoTiffElevationModel } from '../elevation/geoTiffElevationModel';
+import { runOnce } from '../import/checkpoints';
 import type { ImportStep } from '../import/importStep';
 import { prerenderTiles } from '../tiles/prerenderTiles';
 import { createBaseTileSource } from './baseTileSource';
@@ -18,10 +21,12 @@ export const baseMapImportStep: ImportStep = {
   title: 'Building the base map',
   luaModule: new URL('base_map.lua', import.meta.url),
   async run(context) {
-    const { database, bounds } = context;
-    await buildSea(database, bounds);
+    const { database, bounds, demPaths, directory } = context;
+    const elevationModel = demPaths.length > 0 ? createGeoTiffElevationModel(await readImportedElevation(directory)) : undefined;
+    await runOnce(database, 'sea', (transaction) => buildSea(transaction, bounds, elevationModel));
     for (const fileName of SQL_FILE_NAMES) {
-      await database.query(await readFile(new URL(fileName, import.meta.url), 'utf8'));
+      const statements = await readFile(new URL(fileName, import.meta.url), 'utf8');
+      await runOnce(database, fileName, (transaction) => transaction.query(statements));
     }
     await rankPoints(database);
     await database.query(

@@ -9,6 +9,8 @@ const SIMPLIFY_TOLERANCE_PX = 0.5;
 const MIN_AREA_PX = 4;
 /** Areas are simplified with this margin and cut afterwards, so that adjacent cells leave no gap. */
 const CELL_MARGIN_PX = 4;
+/** The time of a union grows faster than its input, so areas are dissolved in cells this wide. */
+const AREA_CELL_SIZE_PX = 128;
 /** Below the size of the connection pool. */
 const MAX_CONCURRENT_CELLS = 8;
 
@@ -25,21 +27,25 @@ const OVERVIEW_AREA_KINDS: AreaKind[] = [
 
 const CELL = 'ST_TileEnvelope($1, $2, $3)';
 
-/** Adjacent areas are dissolved first, since a forest is often mapped as many small ones. */
+/**
+ * Adjacent areas are dissolved first, since a forest is often mapped as many small ones. A buffer of
+ * width 0 gives the same area as `ST_Union`, several times faster.
+ */
 function buildAreaQuery(zoom: number): string {
   const pixelSize = getPixelSize(zoom);
-  const cellWithMargin = `ST_Expand(${CELL}, ${CELL_MARGIN_PX * pixelSize})`;
   return `
     INSERT INTO ${getTableName('areas', zoom)} (kind, min_zoom, geom)
     SELECT kind, 0, piece.geom
-    FROM (
-      SELECT kind, (ST_Dump(ST_Intersection(ST_Union(geom), ${cellWithMargin}))).geom
-      FROM ${getTableName('areas', zoom + 1)}
-      WHERE geom && ${cellWithMargin} AND kind = ANY ('{${OVERVIEW_AREA_KINDS.join()}}')
-      GROUP BY kind
-    ) dissolved,
-      ST_MakeValid(ST_Simplify(dissolved.geom, ${SIMPLIFY_TOLERANCE_PX * pixelSize})) simplified,
-      ST_Dump(ST_Intersection(ST_CollectionExtract(simplified, 3), ${CELL})) piece
+    FROM ST_SquareGrid(${AREA_CELL_SIZE_PX * pixelSize}, ST_Expand(${CELL}, -1)) cell,
+      ST_Expand(cell.geom, ${CELL_MARGIN_PX * pixelSize}) box,
+      LATERAL (
+        SELECT kind, (ST_Dump(ST_Buffer(ST_Collect(ST_ClipByBox2D(geom, box)), 0))).geom
+        FROM ${getTableName('areas', zoom + 1)}
+        WHERE geom && box AND kind = ANY ('{${OVERVIEW_AREA_KINDS.join()}}')
+        GROUP BY kind
+      ) dissolved,
+      ST_MakeValid(ST_Simplify(dissolved.geom, ${SIMPLIFY_TOLERANCE_PX * pixelSize}), 'method=structure keepcollapsed=false') simplified,
+      ST_Dump(CASE WHEN simplified @ cell.geom THEN simplified ELSE ST_Intersection(simplified, cell.geom) END) piece
     WHERE ST_Area(dissolved.geom) >= ${MIN_AREA_PX * pixelSize ** 2} AND ST_Area(piece.geom) > 0`;
 }
 
@@ -84,11 +90,11 @@ export async function buildOverviews({
     };
     for (const [layerName, query] of Object.entries(queriesByLayer)) {
       const table = getTableName(layerName, zoom);
-      await database.query(`CREATE TABLE ${table} (LIKE ${getTableName(layerName, zoom + 1)})`);
+      await database.query(`CREATE TABLE IF NOT EXISTS ${table} (LIKE ${getTableName(layerName, zoom + 1)}); TRUNCATE ${table}`);
       await limit
         .map(cells, ({ z, x, y }) => database.query(query, [z, x, y]))
         .finally(() => limit.clearQueue());
-      await database.query(`CREATE INDEX ON ${table} USING gist (geom); ANALYZE ${table}`);
+      await database.query(`CREATE INDEX IF NOT EXISTS ${table}_geom ON ${table} USING gist (geom); ANALYZE ${table}`);
     }
   }
 }

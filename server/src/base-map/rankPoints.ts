@@ -67,6 +67,8 @@ export async function rankPoints(database: Database): Promise<void> {
         SELECT ceil(ln(${spacingPx * getPixelSize(0)} / greatest(neighbor.geom <-> point.geom, 1)) / ln(2))
         FROM candidates neighbor
         WHERE neighbor.row_id <> point.row_id AND ${competition}
+          -- Without this bound, a point with few competitors would search the whole region.
+          AND ST_DWithin(neighbor.geom, point.geom, ${spacingPx * getPixelSize(minZoom)})
         ORDER BY neighbor.geom <-> point.geom
         LIMIT 1
       )))
