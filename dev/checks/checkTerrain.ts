@@ -20,7 +20,7 @@ import {
 import { getPixelWindow } from '@forcella/core/terrain/grid';
 import { HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
 import { listShadowCastingTiles, listSunwardTiles } from '@forcella/core/terrain/shadow';
-import { computeShadowMap } from '@forcella/core/terrain/shadowMap';
+import { computeShadowMap, traceShadowMap } from '@forcella/core/terrain/shadowMap';
 import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
 import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
 import { getSlopePixel, renderSlopeTile } from '@forcella/server/terrain/slopeTile';
@@ -101,6 +101,7 @@ async function checkSlope(): Promise<void> {
 
 async function checkShadow(): Promise<void> {
   const fastValues: Float32Array[] = [];
+  const sweptValues: Float32Array[] = [];
   const plainValues: Float32Array[] = [];
   for (const address of addresses) {
     const bounds = getTileBounds(address);
@@ -108,8 +109,9 @@ async function checkShadow(): Promise<void> {
     const surface = await readSurface(listShadowCastingTiles(bounds));
     for (const timestampMs of SHADOW_TIMES.map(Date.parse)) {
       const sunwardSurface = await readSurface(listSunwardTiles(bounds, timestampMs));
-      fastValues.push(computeShadowMap(sunwardSurface, window, timestampMs).values);
-      plainValues.push(computeShadowMap(surface, window, timestampMs, getPlainIllumination).values);
+      fastValues.push(traceShadowMap(sunwardSurface, window, timestampMs).values);
+      sweptValues.push(computeShadowMap(sunwardSurface, window, timestampMs).values);
+      plainValues.push(traceShadowMap(surface, window, timestampMs, getPlainIllumination).values);
     }
   }
   reportAgreement(
@@ -117,6 +119,7 @@ async function checkShadow(): Promise<void> {
     getAgreement(fastValues, plainValues),
     1,
   );
+  reportAgreement('Shadow map equal to plain 30 m sampling', getAgreement(sweptValues, plainValues), 0.99);
 }
 
 console.log(`Checking ${addresses.length} tiles of zoom ${HEIGHT_TILE_ZOOM}`);

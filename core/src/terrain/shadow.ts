@@ -84,17 +84,18 @@ function countStepsToEdge(position: number, stepSize: number, level: number): nu
  * The ray only rises, so once it is above a block's maximum, its other samples in that block are
  * skipped. Each skip is followed by a try with a block twice as wide.
  */
-function traceRay(
+export function traceRay(
   surface: Surface,
   ray: SunRay,
   startColumn: number,
   startRow: number,
   startHeightM: number,
+  stepCount = RAY_STEP_COUNT,
 ): Illumination {
   const { columnStep, rowStep, riseM } = ray;
   let illumination: Illumination = 'sunlit';
   let level = MIN_BLOCK_LEVEL;
-  for (let step = 1; step <= RAY_STEP_COUNT; step++) {
+  for (let step = 1; step <= stepCount; step++) {
     const column = startColumn + step * columnStep;
     const row = startRow + step * rowStep;
     const rayHeightM = startHeightM + step * riseM;

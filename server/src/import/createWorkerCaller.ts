@@ -18,6 +18,8 @@ export function createWorkerCaller<Module extends Record<keyof Module, AsyncFunc
   return <Name extends keyof Module>(name: Name, ...parameters: Parameters<Module[Name]>) => {
     pool ??= new Piscina({
       filename: new URL('importWorker.js', import.meta.url).href,
+      // A dependency of geotiff destructures it on import.
+      workerData: {},
       execArgv: [],
       minThreads: 0,
       maxThreads: Math.min(availableParallelism(), MAX_THREAD_COUNT),
