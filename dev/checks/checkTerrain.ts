@@ -119,7 +119,11 @@ async function checkShadow(): Promise<void> {
     getAgreement(fastValues, plainValues),
     1,
   );
-  reportAgreement('Shadow map equal to plain 30 m sampling', getAgreement(sweptValues, plainValues), 0.99);
+  reportAgreement(
+    'Shadow map equal to plain 30 m sampling',
+    getAgreement(sweptValues, plainValues),
+    0.99,
+  );
 }
 
 console.log(`Checking ${addresses.length} tiles of zoom ${HEIGHT_TILE_ZOOM}`);

@@ -38,7 +38,9 @@ it.each(Object.entries({ ...TILE_SETS, premium: getPremiumTileSet(SAMPLE_PREMIUM
 
 describe('the sample paths', async () => {
   const range = getTileRange(getSquareBounds(MAPPED_RADIUS_M), TILE_SETS.junctions.maxZoom);
-  const contents = await Promise.all(listTiles(range).map((address) => sources.junctions.getTile(address)));
+  const contents = await Promise.all(
+    listTiles(range).map((address) => sources.junctions.getTile(address)),
+  );
   const edges = contents.flatMap((bytes) => (bytes ? decodeJunctionTile(bytes).edges : []));
 
   it.each([

@@ -25,7 +25,9 @@ function getDifferingShare(surface, zoom, timestampMs) {
   };
   const expectedValues = traceShadowMap(surface, window, timestampMs).values;
   const { values } = computeShadowMap(surface, window, timestampMs);
-  return values.filter((value, index) => !Object.is(value, expectedValues[index])).length / values.length;
+  return (
+    values.filter((value, index) => !Object.is(value, expectedValues[index])).length / values.length
+  );
 }
 
 it.each(Object.keys(SURFACES))('agrees with a ray per sample for 99%% of %s', (name) => {
@@ -39,6 +41,8 @@ it.each(Object.keys(SURFACES))('agrees with a ray per sample for 99%% of %s', (n
 });
 
 it('ends the shadow of a wall after 10 km, as a ray per sample does', () => {
-  const surface = createReliefSurface((_eastM, northM) => (Math.abs(northM + 10_000) < 50 ? 4500 : 0));
+  const surface = createReliefSurface((_eastM, northM) =>
+    Math.abs(northM + 10_000) < 50 ? 4500 : 0,
+  );
   expect(getDifferingShare(surface, 12, WINTER_NOON_MS)).toBe(0);
 });

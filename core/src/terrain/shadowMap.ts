@@ -18,7 +18,12 @@ const SHADOW = 1;
 const UNDECIDED = -1;
 
 /** `column` and `row` count samples of `window`. */
-function createWindowRay({ zoom, left, top }: GridWindow, column: number, row: number, timestampMs: number): SunRay {
+function createWindowRay(
+  { zoom, left, top }: GridWindow,
+  column: number,
+  row: number,
+  timestampMs: number,
+): SunRay {
   const lat = convertRowToLat(top + row, zoom);
   return createSunRay({ lat, lon: convertColumnToLon(left + column, zoom) }, timestampMs);
 }
@@ -41,7 +46,14 @@ function applySweep({ values, width, height }: Grid, sweep: Sweep, marginM: numb
 }
 
 /** Tests a ray at the occluders of the two lines around it and at its first step, before tracing it. */
-function testOccluders(surface: Surface, ray: SunRay, column: number, row: number, { clearancesM, occluderSteps, pointCount, stride }: Sweep, sweepIndex: number): Illumination {
+function testOccluders(
+  surface: Surface,
+  ray: SunRay,
+  column: number,
+  row: number,
+  { clearancesM, occluderSteps, pointCount, stride }: Sweep,
+  sweepIndex: number,
+): Illumination {
   const index = (sweepIndex + 0.5) | 0;
   const stepOffset = (index - sweepIndex) * stride;
   const startHeightM = getSurfaceHeightM(surface, column, row);
@@ -52,7 +64,11 @@ function testOccluders(surface: Surface, ray: SunRay, column: number, row: numbe
     const step = side < 2 ? (occluderSteps[index + side * pointCount] + stepOffset + 0.5) | 0 : 1;
     if (step === previousStep) continue;
     previousStep = step;
-    const heightM = getSurfaceHeightM(surface, column + step * ray.columnStep, row + step * ray.rowStep);
+    const heightM = getSurfaceHeightM(
+      surface,
+      column + step * ray.columnStep,
+      row + step * ray.rowStep,
+    );
     const clearanceM = startHeightM + step * ray.riseM - heightM;
     if (clearanceM < 0) return 'shadow';
     isClear &&= clearanceM > MIN_CLEARANCE_M;
@@ -61,12 +77,21 @@ function testOccluders(surface: Surface, ray: SunRay, column: number, row: numbe
 }
 
 /** `illuminate` receives positions on the heights grid. */
-function fillUndecided(grid: Grid, timestampMs: number, illuminate: (ray: SunRay, column: number, row: number) => Illumination): Grid {
+function fillUndecided(
+  grid: Grid,
+  timestampMs: number,
+  illuminate: (ray: SunRay, column: number, row: number) => Illumination,
+): Grid {
   const { zoom, left, top, width, height, values } = grid;
   const spacing = 2 ** (HEIGHT_TILE_ZOOM - zoom);
   for (let patchTop = 0; patchTop < height; patchTop += PATCH_WIDTH) {
     for (let patchLeft = 0; patchLeft < width; patchLeft += PATCH_WIDTH) {
-      const ray = createWindowRay(grid, patchLeft + PATCH_WIDTH / 2, patchTop + PATCH_WIDTH / 2, timestampMs);
+      const ray = createWindowRay(
+        grid,
+        patchLeft + PATCH_WIDTH / 2,
+        patchTop + PATCH_WIDTH / 2,
+        timestampMs,
+      );
       const patchRight = Math.min(width, patchLeft + PATCH_WIDTH);
       const patchBottom = Math.min(height, patchTop + PATCH_WIDTH);
       for (let row = patchTop; row < patchBottom; row++) {
@@ -84,8 +109,15 @@ function fillUndecided(grid: Grid, timestampMs: number, illuminate: (ray: SunRay
 }
 
 /** Returns a grid that is 1 in shadow and 0 in the sun, from a whole ray for each sample. */
-export function traceShadowMap(surface: Surface, window: GridWindow, timestampMs: number, illuminate = getIllumination): Grid {
-  return fillUndecided(createUndecidedGrid(window), timestampMs, (ray, column, row) => illuminate(surface, ray, column, row));
+export function traceShadowMap(
+  surface: Surface,
+  window: GridWindow,
+  timestampMs: number,
+  illuminate = getIllumination,
+): Grid {
+  return fillUndecided(createUndecidedGrid(window), timestampMs, (ray, column, row) =>
+    illuminate(surface, ray, column, row),
+  );
 }
 
 /**

@@ -54,10 +54,14 @@ describe('planShadowPatches', () => {
   });
 
   it('covers a small region in a wide view at full resolution', () => {
-    expect(listTiles(planShadowPatches([11, 46, 12, 47], [REGION]))).toEqual(listTiles(getTileRange(REGION, 15)));
+    expect(listTiles(planShadowPatches([11, 46, 12, 47], [REGION]))).toEqual(
+      listTiles(getTileRange(REGION, 15)),
+    );
   });
 
   it('limits the work for a large region in a wide view', () => {
-    expect(countTiles(planShadowPatches([11, 46, 12, 47], [[10, 45, 13, 48]]))).toBeLessThanOrEqual(48);
+    expect(countTiles(planShadowPatches([11, 46, 12, 47], [[10, 45, 13, 48]]))).toBeLessThanOrEqual(
+      48,
+    );
   });
 });

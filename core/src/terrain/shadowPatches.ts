@@ -2,9 +2,21 @@
 import { contours } from 'd3-contour';
 import type { Feature, MultiPolygon } from 'geojson';
 import { type Bounds, getBounds, intersectsBounds } from '../geometry/bounds';
-import { countTiles, getTileBounds, getTileRange, type TileAddress, type TileRange } from '../geometry/tiles';
+import {
+  countTiles,
+  getTileBounds,
+  getTileRange,
+  type TileAddress,
+  type TileRange,
+} from '../geometry/tiles';
 import { clamp } from '../math/clamp';
-import { convertColumnToLon, convertRowToLat, expandWindow, getCornerWindow, type GridWindow } from './grid';
+import {
+  convertColumnToLon,
+  convertRowToLat,
+  expandWindow,
+  getCornerWindow,
+  type GridWindow,
+} from './grid';
 import { HEIGHT_TILE_ZOOM } from './heightTile';
 import { getShadowCastingRange, type Illumination } from './shadow';
 import { computeShadowMap } from './shadowMap';
@@ -48,7 +60,11 @@ function roundCoordinate(degrees: number): number {
 }
 
 /** Outlines the values above 0.5. Patches share their edge samples, so their polygons meet exactly. */
-function traceOutlines(illumination: Illumination, values: number[], { zoom, left, top, width, height }: GridWindow): ShadowFeature[] {
+function traceOutlines(
+  illumination: Illumination,
+  values: number[],
+  { zoom, left, top, width, height }: GridWindow,
+): ShadowFeature[] {
   if (!values.some(Boolean)) return [];
   const { coordinates: polygons } = contours().size([width, height]).contour(values, 0.5);
   // d3-contour puts a sample at the centre of its cell, and closes rings around the outer cells.
@@ -58,11 +74,21 @@ function traceOutlines(illumination: Illumination, values: number[], { zoom, lef
   ];
   const coordinates = polygons.map((rings) => rings.map((ring) => ring.map(toPosition)));
   if (coordinates.length === 0) return [];
-  return [{ type: 'Feature', properties: { illumination }, geometry: { type: 'MultiPolygon', coordinates } }];
+  return [
+    {
+      type: 'Feature',
+      properties: { illumination },
+      geometry: { type: 'MultiPolygon', coordinates },
+    },
+  ];
 }
 
 /** Returns the shaded ground of a patch, and diagonal stripes where its illumination is unknown. */
-export function traceShadowPatch(surface: Surface, patch: TileAddress, timestampMs: number): ShadowFeature[] {
+export function traceShadowPatch(
+  surface: Surface,
+  patch: TileAddress,
+  timestampMs: number,
+): ShadowFeature[] {
   const window = getCornerWindow(patch, patch.z - PATCH_ZOOM_OFFSET);
   const { values, width } = computeShadowMap(surface, expandWindow(window, 1), timestampMs);
   const shadowValues: number[] = [];
@@ -71,12 +97,16 @@ export function traceShadowPatch(surface: Surface, patch: TileAddress, timestamp
     for (let column = 1; column <= window.width; column++) {
       const index = row * width + column;
       const value = values[index];
-      const neighborSum = values[index - 1] + values[index + 1] + values[index - width] + values[index + width];
+      const neighborSum =
+        values[index - 1] + values[index + 1] + values[index - width] + values[index + width];
       // Next to an unknown sample, the blend is NaN.
       shadowValues.push(value + NEIGHBOR_WEIGHT * (neighborSum - 4 * value) || value || 0);
       const isStripe = (row + column) % HATCH_PERIOD_CELLS < HATCH_PERIOD_CELLS / 2;
       hatchValues.push(isStripe && Number.isNaN(value) ? 1 : 0);
     }
   }
-  return [...traceOutlines('shadow', shadowValues, window), ...traceOutlines('unknown', hatchValues, window)];
+  return [
+    ...traceOutlines('shadow', shadowValues, window),
+    ...traceOutlines('unknown', hatchValues, window),
+  ];
 }

@@ -37,7 +37,12 @@ function clipLine(offset: number, stepSize: number, radius: number): [entry: num
 }
 
 /** Returns the steps to the first sunlit point from a position toward the sun, or NaN if unknown. */
-function findSunlitStep(surface: Surface, ray: SunRay, startColumn: number, startRow: number): number {
+function findSunlitStep(
+  surface: Surface,
+  ray: SunRay,
+  startColumn: number,
+  startRow: number,
+): number {
   for (let step = 0; ; step += ray.lastHitStep) {
     const [column, row] = [startColumn + step * ray.columnStep, startRow + step * ray.rowStep];
     const heightM = getSurfaceHeightM(surface, column, row);
@@ -52,16 +57,29 @@ function sweepLine(
   surface: Surface,
   ray: SunRay,
   { stride, occluderSteps, clearancesM }: Sweep,
-  { column, row, firstIndex, endIndex }: Record<'column' | 'row' | 'firstIndex' | 'endIndex', number>,
+  {
+    column,
+    row,
+    firstIndex,
+    endIndex,
+  }: Record<'column' | 'row' | 'firstIndex' | 'endIndex', number>,
 ): void {
   const { columnStep, rowStep, riseM } = ray;
   const endStep = (endIndex - firstIndex) * stride;
-  let occluderStep = endStep + findSunlitStep(surface, ray, column + endStep * columnStep, row + endStep * rowStep);
+  let occluderStep =
+    endStep + findSunlitStep(surface, ray, column + endStep * columnStep, row + endStep * rowStep);
   if (Number.isNaN(occluderStep)) return;
   // Heights are taken above the slope of the rays, so that one maximum serves all points.
-  let maxHeightM = getSurfaceHeightM(surface, column + occluderStep * columnStep, row + occluderStep * rowStep) - occluderStep * riseM;
-  for (let index = endIndex - 1, step = endStep - stride; index >= firstIndex; index--, step -= stride) {
-    const heightM = getSurfaceHeightM(surface, column + step * columnStep, row + step * rowStep) - step * riseM;
+  let maxHeightM =
+    getSurfaceHeightM(surface, column + occluderStep * columnStep, row + occluderStep * rowStep) -
+    occluderStep * riseM;
+  for (
+    let index = endIndex - 1, step = endStep - stride;
+    index >= firstIndex;
+    index--, step -= stride
+  ) {
+    const heightM =
+      getSurfaceHeightM(surface, column + step * columnStep, row + step * rowStep) - step * riseM;
     if (Number.isNaN(heightM)) return;
     occluderSteps[index] = occluderStep - step;
     if (occluderStep - step < RAY_STEP_COUNT - stride) clearancesM[index] = heightM - maxHeightM;
@@ -96,11 +114,18 @@ export function sweepWindow(surface: Surface, window: GridWindow, ray: SunRay): 
     clearancesM: new Float32Array((2 * centerLine + 1) * pointCount).fill(NaN),
     stride,
     line: createFunction(centerLine, -sunwardRow, sunwardColumn),
-    point: createFunction(centerPoint, sunwardColumn * pointsPerSample, sunwardRow * pointsPerSample),
+    point: createFunction(
+      centerPoint,
+      sunwardColumn * pointsPerSample,
+      sunwardRow * pointsPerSample,
+    ),
   };
 
   for (let line = -centerLine; line <= centerLine; line++) {
-    const [columnOffset, rowOffset] = [-sunwardRow * line * spacing, sunwardColumn * line * spacing];
+    const [columnOffset, rowOffset] = [
+      -sunwardRow * line * spacing,
+      sunwardColumn * line * spacing,
+    ];
     const [columnEntry, columnExit] = clipLine(columnOffset, columnStep, radius);
     const [rowEntry, rowExit] = clipLine(rowOffset, rowStep, radius);
     const [entry, exit] = [Math.max(columnEntry, rowEntry), Math.min(columnExit, rowExit)];
@@ -118,7 +143,11 @@ export function sweepWindow(surface: Surface, window: GridWindow, ray: SunRay): 
 }
 
 /** Returns the fractional index of a sample's point on the first of the two lines around it. */
-export function getSweepIndex({ line, point, pointCount }: Sweep, column: number, row: number): number {
+export function getSweepIndex(
+  { line, point, pointCount }: Sweep,
+  column: number,
+  row: number,
+): number {
   const lineIndex = (line.origin + column * line.perColumn + row * line.perRow) | 0;
   return lineIndex * pointCount + point.origin + column * point.perColumn + row * point.perRow;
 }

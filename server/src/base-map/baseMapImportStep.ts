@@ -22,7 +22,10 @@ export const baseMapImportStep: ImportStep = {
   luaModule: new URL('base_map.lua', import.meta.url),
   async run(context) {
     const { database, bounds, demPaths, directory } = context;
-    const elevationModel = demPaths.length > 0 ? createGeoTiffElevationModel(await readImportedElevation(directory)) : undefined;
+    const elevationModel =
+      demPaths.length > 0
+        ? createGeoTiffElevationModel(await readImportedElevation(directory))
+        : undefined;
     await runOnce(database, 'sea', (transaction) => buildSea(transaction, bounds, elevationModel));
     for (const fileName of SQL_FILE_NAMES) {
       const statements = await readFile(new URL(fileName, import.meta.url), 'utf8');

@@ -90,11 +90,15 @@ export async function buildOverviews({
     };
     for (const [layerName, query] of Object.entries(queriesByLayer)) {
       const table = getTableName(layerName, zoom);
-      await database.query(`CREATE TABLE IF NOT EXISTS ${table} (LIKE ${getTableName(layerName, zoom + 1)}); TRUNCATE ${table}`);
+      await database.query(
+        `CREATE TABLE IF NOT EXISTS ${table} (LIKE ${getTableName(layerName, zoom + 1)}); TRUNCATE ${table}`,
+      );
       await limit
         .map(cells, ({ z, x, y }) => database.query(query, [z, x, y]))
         .finally(() => limit.clearQueue());
-      await database.query(`CREATE INDEX IF NOT EXISTS ${table}_geom ON ${table} USING gist (geom); ANALYZE ${table}`);
+      await database.query(
+        `CREATE INDEX IF NOT EXISTS ${table}_geom ON ${table} USING gist (geom); ANALYZE ${table}`,
+      );
     }
   }
 }

@@ -66,7 +66,10 @@ describe('a reversed coastline', () => {
 describe('an extract with an island but no coastline of the mainland', () => {
   async function readMainlandKinds({ tags = {}, ways = [] }, demPaths = []) {
     const fixture = {
-      nodes: [{ point: [0, 0], tags }, { point: [-2000, -2000], tags: {} }],
+      nodes: [
+        { point: [0, 0], tags },
+        { point: [-2000, -2000], tags: {} },
+      ],
       ways: [createCoastline(createSquare([60, 0], 2)), ...ways],
     };
     const steps = [...demPaths.map(() => elevationImportStep), wayImportStep, baseMapImportStep];
@@ -89,7 +92,11 @@ describe('an extract with an island but no coastline of the mainland', () => {
     [300, []],
   ])('draws unmapped ground at %i m as %j', async (elevationM, expectedKinds) => {
     const extent = { northEast: [30_000, 3000] };
-    const demPath = await writeElevationFile(await createTemporaryDirectory(), () => elevationM, extent);
+    const demPath = await writeElevationFile(
+      await createTemporaryDirectory(),
+      () => elevationM,
+      extent,
+    );
     expect(await readMainlandKinds({}, [demPath])).toEqual(expectedKinds);
   });
 });

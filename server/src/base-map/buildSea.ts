@@ -98,7 +98,9 @@ const SELECT_SAMPLES = `
   GROUP BY id ORDER BY id`;
 
 async function deleteElevatedFaces(transaction: Queryable, model: ElevationModel): Promise<void> {
-  const { rows } = await transaction.query<{ id: number; coordinates: Coordinate[] }>(SELECT_SAMPLES);
+  const { rows } = await transaction.query<{ id: number; coordinates: Coordinate[] }>(
+    SELECT_SAMPLES,
+  );
   const landIds: number[] = [];
   for (const { id, coordinates } of rows) {
     const elevationsM = await model.getElevations(coordinates);
@@ -113,7 +115,11 @@ async function deleteElevatedFaces(transaction: Queryable, model: ElevationModel
  * segment. That side is wrong where a coastline is reversed or missing from the extract, so a face
  * stays land if the map or the elevation model shows land in it.
  */
-export async function buildSea(transaction: Queryable, bounds: Bounds, elevationModel: ElevationModel | undefined): Promise<void> {
+export async function buildSea(
+  transaction: Queryable,
+  bounds: Bounds,
+  elevationModel: ElevationModel | undefined,
+): Promise<void> {
   await transaction.query(PREPARE_COAST);
   await transaction.query(CREATE_FACES, bounds);
   await transaction.query(`ANALYZE sea_faces; ${DELETE_MAPPED_LAND}`);

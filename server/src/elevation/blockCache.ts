@@ -19,7 +19,9 @@ export function createBlockCache(): BlockCache {
     // A block that is evicted while it loads must still reach its readers.
     ignoreFetchAbort: true,
     fetchMethod: (_key, _staleValues, { context: { file, block } }) =>
-      file.path.endsWith(RAW_RASTER_EXTENSION) ? readRawBlock(file, block) : readGeoTiffCells(file.path, block),
+      file.path.endsWith(RAW_RASTER_EXTENSION)
+        ? readRawBlock(file, block)
+        : readGeoTiffCells(file.path, block),
   });
 
   return {

@@ -22,7 +22,12 @@ function getCellIndex([left, top, right]: CellRange, column: number, row: number
 }
 
 /** Copies the cells that lie in both ranges. */
-export function copyCells(source: Float32Array, sourceRange: CellRange, target: Float32Array, targetRange: CellRange): void {
+export function copyCells(
+  source: Float32Array,
+  sourceRange: CellRange,
+  target: Float32Array,
+  targetRange: CellRange,
+): void {
   const left = Math.max(sourceRange[0], targetRange[0]);
   const columnCount = Math.min(sourceRange[2], targetRange[2]) - left;
   const bottom = Math.min(sourceRange[3], targetRange[3]);

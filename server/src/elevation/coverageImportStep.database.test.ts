@@ -8,7 +8,10 @@ import { elevationImportStep } from './elevationImportStep';
 
 it('names only the square whose paths have no elevation', async () => {
   const demPath = await writeElevationFile(await createTemporaryDirectory(), () => 1000);
-  const ways = [0, 60_000].map((eastM) => ({ points: [0, 500].map((northM) => [eastM, northM]), tags: { highway: 'path' } }));
+  const ways = [0, 60_000].map((eastM) => ({
+    points: [0, 500].map((northM) => [eastM, northM]),
+    tags: { highway: 'path' },
+  }));
   const region = await importFixture({ ways }, [elevationImportStep, wayImportStep], [demPath]);
   onTestFinished(region.remove);
   const reportProgress = vi.fn();

@@ -25,9 +25,15 @@ const fileSchema = z.object({
   blockWidth: z.int().positive(),
   blockHeight: z.int().positive(),
 });
-const indexSchema = z.object({ levels: z.array(z.array(fileSchema).min(1)).min(1), surfaceDirectory: z.string().optional() });
+const indexSchema = z.object({
+  levels: z.array(z.array(fileSchema).min(1)).min(1),
+  surfaceDirectory: z.string().optional(),
+});
 
-function mapPaths({ levels, surfaceDirectory }: ElevationIndex, mapPath: (path: string) => string): ElevationIndex {
+function mapPaths(
+  { levels, surfaceDirectory }: ElevationIndex,
+  mapPath: (path: string) => string,
+): ElevationIndex {
   return {
     levels: levels.map((files) => files.map((file) => ({ ...file, path: mapPath(file.path) }))),
     surfaceDirectory: surfaceDirectory && mapPath(surfaceDirectory),

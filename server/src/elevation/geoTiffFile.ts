@@ -1,6 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { fromFile, type GeoTIFFImage } from 'geotiff';
 import { getErrorMessage } from '../errors/getErrorMessage';
+import { registerDeflateDecoder } from './deflateDecoder';
 import type { CellRange, RasterFile } from './rasterGeometry';
 import { findUnsupportedFeature } from './geoTiffSupport';
 
@@ -10,6 +11,8 @@ const MAX_ELEVATION_M = 9000;
 /** Strips of a few rows are joined, because each read opens the file. */
 const MIN_BLOCK_CELL_COUNT = 256 * 256;
 const RASTER_TYPE_POINT = 2;
+
+registerDeflateDecoder();
 
 class ElevationFileError extends Error {
   constructor(path: string, problem: string, options?: ErrorOptions) {

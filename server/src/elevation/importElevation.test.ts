@@ -1,20 +1,23 @@
 import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { getTileAddress } from '@forcella/core/geometry/tiles';
 import { convertLatToRow, convertLonToColumn } from '@forcella/core/terrain/grid';
 import { writeElevationFile } from '@forcella/test/builders/elevationFile';
 import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
 import { ORIGIN } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
-import { readElevationIndex } from './elevationIndex';
+import { indexGeoTiffs, readElevationIndex } from './elevationIndex';
 import { createGeoTiffElevationModel } from './geoTiffElevationModel';
 import { importElevation } from './importElevation';
 import { CUBIC_KERNEL } from './kernels';
+import { computeSurfaceTile, readSurfaceTile } from './surfaceTiles';
 
 async function importRamp() {
   const directory = await createTemporaryDirectory();
   const inputPath = await writeElevationFile(
     directory,
     (eastM, northM) => 1500 + 0.3 * eastM + 0.1 * northM,
+    { southWest: [-5000, -5000], northEast: [5000, 7000] },
   );
   const outputDirectory = join(directory, 'output');
   await importElevation({ filePaths: [inputPath], outputDirectory });
@@ -45,4 +48,15 @@ it('serves a low zoom from the overviews alone', async () => {
   const { values } = await createGeoTiffElevationModel(index).readGrid(window, CUBIC_KERNEL);
 
   expect(values[0]).toBeCloseTo(1500, -1);
+});
+
+it('stores the surface tile that the GeoTIFF itself gives', async () => {
+  const { inputPath, outputDirectory } = await importRamp();
+  const { surfaceDirectory } = await readElevationIndex(outputDirectory);
+  const address = getTileAddress(ORIGIN, 12);
+  const sourceModel = createGeoTiffElevationModel(await indexGeoTiffs([inputPath]));
+
+  expect(readSurfaceTile(surfaceDirectory, address)).toEqual(
+    await computeSurfaceTile(sourceModel, address),
+  );
 });

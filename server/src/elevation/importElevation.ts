@@ -1,6 +1,11 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { formatTileAddress, getTileRange, listTiles, type TileAddress } from '@forcella/core/geometry/tiles';
+import {
+  formatTileAddress,
+  getTileRange,
+  listTiles,
+  type TileAddress,
+} from '@forcella/core/geometry/tiles';
 import { sumValues } from '@forcella/core/math/sumValues';
 import { HEIGHT_TILE_BYTES, HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
 import { createWorkerCaller } from '../import/createWorkerCaller';
@@ -49,20 +54,27 @@ export async function estimateElevationBytes(filePaths: readonly string[]): Prom
  * Decodes GeoTIFFs into `outputDirectory`, and adds overviews for low zooms and the surface tiles
  * for shadows. A damaged file therefore fails here and not when a tile is served.
  */
-export async function importElevation({ filePaths, outputDirectory, onProgress }: ElevationImport): Promise<void> {
+export async function importElevation({
+  filePaths,
+  outputDirectory,
+  onProgress,
+}: ElevationImport): Promise<void> {
   const [geoTiffs] = (await indexGeoTiffs(filePaths)).levels;
   const overviewLevels = planOverviews(geoTiffs);
   const surfaceBatches = planSurfaceTiles(geoTiffs);
   const taskCount = geoTiffs.length + overviewLevels.flat().length + surfaceBatches.length;
   let finishedCount = 0;
 
-  const getPath = (level: number, index: number) => join(outputDirectory, `level-${level}-${index}${RAW_RASTER_EXTENSION}`);
+  const getPath = (level: number, index: number) =>
+    join(outputDirectory, `level-${level}-${index}${RAW_RASTER_EXTENSION}`);
   const waitForTasks = <Result>(tasks: Promise<Result>[]) =>
     Promise.all(tasks.map((task) => task.finally(() => onProgress?.(++finishedCount / taskCount))));
 
   await mkdir(outputDirectory, { recursive: true });
   const levels = [
-    await waitForTasks(geoTiffs.map((file, index) => runTask('convertGeoTiff', file, getPath(0, index)))),
+    await waitForTasks(
+      geoTiffs.map((file, index) => runTask('convertGeoTiff', file, getPath(0, index))),
+    ),
   ];
   for (const [finerLevel, geometries] of overviewLevels.entries()) {
     const tasks = geometries.map((geometry, index) =>
@@ -71,6 +83,8 @@ export async function importElevation({ filePaths, outputDirectory, onProgress }
     levels.push(await waitForTasks(tasks));
   }
   const surfaceDirectory = join(outputDirectory, 'surface');
-  await waitForTasks(surfaceBatches.map((batch) => runTask('writeSurfaceTiles', levels, batch, surfaceDirectory)));
+  await waitForTasks(
+    surfaceBatches.map((batch) => runTask('writeSurfaceTiles', levels, batch, surfaceDirectory)),
+  );
   await writeElevationIndex(outputDirectory, { levels, surfaceDirectory });
 }

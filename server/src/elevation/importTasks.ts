@@ -12,13 +12,21 @@ const OVERVIEW_KERNEL: Kernel = { ...LINEAR_KERNEL, skipsUnknown: true };
 
 export { convertGeoTiff };
 
-export async function writeOverview(finerFiles: RasterFile[], geometry: RasterGeometry, path: string): Promise<RasterFile> {
+export async function writeOverview(
+  finerFiles: RasterFile[],
+  geometry: RasterGeometry,
+  path: string,
+): Promise<RasterFile> {
   const { sampleGrid } = createMosaic(finerFiles, createBlockCache());
   const values = await sampleGrid(listCellLons(geometry), listCellLats(geometry), OVERVIEW_KERNEL);
   return writeRawRaster(path, geometry, values);
 }
 
-export async function writeSurfaceTiles(levels: RasterFile[][], addresses: TileAddress[], directory: string): Promise<void> {
+export async function writeSurfaceTiles(
+  levels: RasterFile[][],
+  addresses: TileAddress[],
+  directory: string,
+): Promise<void> {
   const model = createGeoTiffElevationModel({ levels });
   for (const address of addresses) {
     const tile = await computeSurfaceTile(model, address);

@@ -13,7 +13,11 @@ function getByteOffset({ width }: RasterFile, [left, top, , bottom]: CellRange):
 }
 
 /** Writes `values` as one block. */
-export async function writeRawRaster(path: string, geometry: RasterGeometry, values: Float32Array): Promise<RasterFile> {
+export async function writeRawRaster(
+  path: string,
+  geometry: RasterGeometry,
+  values: Float32Array,
+): Promise<RasterFile> {
   await writeFile(path, values, { flush: true });
   return { ...geometry, path, blockWidth: geometry.width, blockHeight: geometry.height };
 }
@@ -33,7 +37,12 @@ export async function convertGeoTiff(source: RasterFile, path: string): Promise<
         const blockValues = createCells(block);
         copyCells(values, window, blockValues, block);
         const bytes = new Uint8Array(blockValues.buffer);
-        const { bytesWritten } = await handle.write(bytes, 0, bytes.length, getByteOffset(file, block));
+        const { bytesWritten } = await handle.write(
+          bytes,
+          0,
+          bytes.length,
+          getByteOffset(file, block),
+        );
         if (bytesWritten < bytes.length) throw new Error(`The disk of ${path} is full`);
       }
     }
@@ -48,7 +57,12 @@ export async function readRawBlock(file: RasterFile, block: CellRange): Promise<
   const values = createCells(block);
   const handle = await open(file.path);
   try {
-    const { bytesRead } = await handle.read(values, 0, values.byteLength, getByteOffset(file, block));
+    const { bytesRead } = await handle.read(
+      values,
+      0,
+      values.byteLength,
+      getByteOffset(file, block),
+    );
     if (bytesRead < values.byteLength) throw new Error(`Elevation file ${file.path} is truncated`);
     return values;
   } finally {

@@ -3,21 +3,36 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
 import { CELLS_PER_TILE, getCornerWindow } from '@forcella/core/terrain/grid';
-import { createHeightTile, encodeHeightTile, HEIGHT_TILE_WIDTH } from '@forcella/core/terrain/heightTile';
-import { createSurfaceTile, MIN_BLOCK_LEVEL, TILE_LEVEL, type SurfaceTile } from '@forcella/core/terrain/surface';
+import {
+  createHeightTile,
+  encodeHeightTile,
+  HEIGHT_TILE_WIDTH,
+} from '@forcella/core/terrain/heightTile';
+import {
+  createSurfaceTile,
+  MIN_BLOCK_LEVEL,
+  TILE_LEVEL,
+  type SurfaceTile,
+} from '@forcella/core/terrain/surface';
 import { getErrorCode } from '../errors/getErrorCode';
 import { writeTileFile } from '../tiles/tileFiles';
 import type { ElevationModel } from './elevationModel';
 import { CUBIC_KERNEL } from './kernels';
 
 /** Resolves to `undefined` if the whole tile is unknown. */
-export async function computeSurfaceTile(model: ElevationModel, address: TileAddress): Promise<SurfaceTile | undefined> {
+export async function computeSurfaceTile(
+  model: ElevationModel,
+  address: TileAddress,
+): Promise<SurfaceTile | undefined> {
   const { values } = await model.readGrid(getCornerWindow(address, address.z), CUBIC_KERNEL);
   if (values.every(Number.isNaN)) return undefined;
   return createSurfaceTile(address, createHeightTile(values));
 }
 
-export function writeSurfaceTile(directory: string, { address, heights, blockMaxima }: SurfaceTile): Promise<void> {
+export function writeSurfaceTile(
+  directory: string,
+  { address, heights, blockMaxima }: SurfaceTile,
+): Promise<void> {
   const parts = [heights, ...blockMaxima.slice(MIN_BLOCK_LEVEL)].map(encodeHeightTile);
   return writeTileFile(join(directory, formatTileAddress(address)), Buffer.concat(parts));
 }

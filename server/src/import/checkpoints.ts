@@ -15,7 +15,11 @@ export async function addCheckpoint(database: Queryable, name: string): Promise<
 }
 
 /** Makes `work` idempotent: it commits together with the checkpoint `name`, or not at all. */
-export async function runOnce(database: Database, name: string, work: (transaction: Queryable) => Promise<unknown>): Promise<void> {
+export async function runOnce(
+  database: Database,
+  name: string,
+  work: (transaction: Queryable) => Promise<unknown>,
+): Promise<void> {
   if ((await readCheckpoints(database)).includes(name)) return;
   await withTransaction(database, async (transaction) => {
     await work(transaction);

@@ -14,7 +14,9 @@ let pool: Piscina | undefined;
  * Returns a function that calls the exports of the module at `moduleUrl` in worker threads.
  * Parameters and results are copied, so they must be plain data.
  */
-export function createWorkerCaller<Module extends Record<keyof Module, AsyncFunction>>(moduleUrl: URL) {
+export function createWorkerCaller<Module extends Record<keyof Module, AsyncFunction>>(
+  moduleUrl: URL,
+) {
   return <Name extends keyof Module>(name: Name, ...parameters: Parameters<Module[Name]>) => {
     pool ??= new Piscina({
       filename: new URL('importWorker.js', import.meta.url).href,

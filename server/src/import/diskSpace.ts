@@ -18,10 +18,15 @@ function formatGigabytes(byteCount: number): string {
 }
 
 /** Estimates what `steps` will write. An import that `isLoaded` already has most of its tables. */
-export async function estimateDiskUse(input: ImportInput, steps: readonly ImportStep[], isLoaded: boolean): Promise<DiskUse> {
+export async function estimateDiskUse(
+  input: ImportInput,
+  steps: readonly ImportStep[],
+  isLoaded: boolean,
+): Promise<DiskUse> {
   const { size: osmBytes } = await stat(input.osmPath);
   let fileBytes = 0;
-  for (const step of steps) fileBytes += (await step.estimateFileBytes?.({ ...input, osmBytes })) ?? 0;
+  for (const step of steps)
+    fileBytes += (await step.estimateFileBytes?.({ ...input, osmBytes })) ?? 0;
   if (isLoaded) return { fileBytes, tableBytes: 0 };
   const { temporaryFileBytes, temporaryTableBytes } = chooseNodeStorage(osmBytes);
   return {
@@ -40,8 +45,12 @@ async function findDatabaseDirectory(database: Queryable): Promise<string | unde
 }
 
 /** Rejects if a file system has less free space than its directories need together. */
-export async function assertFreeSpace(requirements: readonly { directory: string; byteCount: number }[]): Promise<void> {
-  const deviceIds = await Promise.all(requirements.map(async ({ directory }) => (await stat(directory)).dev));
+export async function assertFreeSpace(
+  requirements: readonly { directory: string; byteCount: number }[],
+): Promise<void> {
+  const deviceIds = await Promise.all(
+    requirements.map(async ({ directory }) => (await stat(directory)).dev),
+  );
   for (const [index, { directory }] of requirements.entries()) {
     const onSameDevice = requirements.filter((_, other) => deviceIds[other] === deviceIds[index]);
     const requiredBytes = sumValues(onSameDevice.map(({ byteCount }) => byteCount));
@@ -54,7 +63,11 @@ export async function assertFreeSpace(requirements: readonly { directory: string
 }
 
 /** Rejects if the disks are too small. Otherwise resolves to a line for the operator. */
-export async function checkDiskSpace(database: Queryable, dataDirectory: string, { fileBytes, tableBytes }: DiskUse): Promise<string> {
+export async function checkDiskSpace(
+  database: Queryable,
+  dataDirectory: string,
+  { fileBytes, tableBytes }: DiskUse,
+): Promise<string> {
   await mkdir(dataDirectory, { recursive: true });
   const requirements = [{ directory: dataDirectory, byteCount: fileBytes }];
   const directory = await findDatabaseDirectory(database);

@@ -47,11 +47,23 @@ export async function createImport(
   return location;
 }
 
-export async function markImportResumable(database: Database, { id, bounds }: LoadedImport, fingerprint: string): Promise<void> {
-  await database.query('UPDATE imports SET bounds = $2, fingerprint = $3 WHERE id = $1', [id, bounds, fingerprint]);
+export async function markImportResumable(
+  database: Database,
+  { id, bounds }: LoadedImport,
+  fingerprint: string,
+): Promise<void> {
+  await database.query('UPDATE imports SET bounds = $2, fingerprint = $3 WHERE id = $1', [
+    id,
+    bounds,
+    fingerprint,
+  ]);
 }
 
-export async function findResumableImport(database: Database, dataDirectory: string, fingerprint: string): Promise<LoadedImport | undefined> {
+export async function findResumableImport(
+  database: Database,
+  dataDirectory: string,
+  fingerprint: string,
+): Promise<LoadedImport | undefined> {
   const { rows } = await database.query<{ id: number; bounds: Bounds }>(
     'SELECT id, bounds FROM imports WHERE finished_at IS NULL AND fingerprint = $1',
     [fingerprint],

@@ -30,13 +30,21 @@ interface ImportOptions extends StorageConfig, ImportInput {
 }
 
 /** Gives `work` a pool of its own, so that it never waits for the connections of another step. */
-function withImportSchema<Result>({ databaseUrl }: ImportOptions, { schema }: ImportLocation, work: (database: Database) => Promise<Result>): Promise<Result> {
+function withImportSchema<Result>(
+  { databaseUrl }: ImportOptions,
+  { schema }: ImportLocation,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> {
   const database = openDatabase(databaseUrl, { schema });
   return work(database).finally(() => database.end());
 }
 
 /** Starts a new import. A failure here leaves nothing to resume, so it leaves nothing behind. */
-async function loadOsmData(options: ImportOptions, database: Database, headerBounds: Bounds | undefined): Promise<LoadedImport> {
+async function loadOsmData(
+  options: ImportOptions,
+  database: Database,
+  headerBounds: Bounds | undefined,
+): Promise<LoadedImport> {
   const { dataDirectory, steps, reportProgress } = options;
   const luaModules = steps.flatMap((step) => step.luaModule ?? []);
   if (!headerBounds) luaModules.push(HIGHWAY_BOUNDS_MODULE);
@@ -44,7 +52,8 @@ async function loadOsmData(options: ImportOptions, database: Database, headerBou
   try {
     const location = await createImport(database, dataDirectory);
     await runOsm2pgsql({ ...options, ...location, luaModules });
-    const bounds = headerBounds ?? (await withImportSchema(options, location, measureHighwayBounds));
+    const bounds =
+      headerBounds ?? (await withImportSchema(options, location, measureHighwayBounds));
     return { ...location, bounds };
   } catch (error) {
     await removeUnusedImports(database, dataDirectory).catch((cleanupError: unknown) => {
@@ -54,7 +63,11 @@ async function loadOsmData(options: ImportOptions, database: Database, headerBou
   }
 }
 
-async function runStep(options: ImportOptions, loadedImport: LoadedImport, { title, run }: ImportStep): Promise<void> {
+async function runStep(
+  options: ImportOptions,
+  loadedImport: LoadedImport,
+  { title, run }: ImportStep,
+): Promise<void> {
   options.reportProgress(title);
   try {
     await withImportSchema(options, loadedImport, async (database) => {
@@ -63,12 +76,17 @@ async function runStep(options: ImportOptions, loadedImport: LoadedImport, { tit
     });
     options.reportProgress(`${title}: finished`);
   } catch (error) {
-    options.reportProgress(`${title} failed, and the same command resumes there: ${getErrorMessage(error)}`);
+    options.reportProgress(
+      `${title} failed, and the same command resumes there: ${getErrorMessage(error)}`,
+    );
     throw error;
   }
 }
 
-async function publishImport(options: ImportOptions, loadedImport: LoadedImport): Promise<FinishedImport> {
+async function publishImport(
+  options: ImportOptions,
+  loadedImport: LoadedImport,
+): Promise<FinishedImport> {
   const { steps, reportProgress, elevationAttribution = '' } = options;
   const finishedImport = { ...loadedImport, elevationAttribution };
   reportProgress('Switching to the new data');
@@ -96,7 +114,9 @@ export async function importRegion(options: ImportOptions): Promise<FinishedImpo
   return withImportLock(databaseUrl, async (database) => {
     const resumedImport = await findResumableImport(database, dataDirectory, fingerprint);
     await removeUnusedImports(database, dataDirectory, resumedImport?.id);
-    const checkpoints = resumedImport ? await withImportSchema(options, resumedImport, readCheckpoints) : [];
+    const checkpoints = resumedImport
+      ? await withImportSchema(options, resumedImport, readCheckpoints)
+      : [];
     const remainingSteps = steps.filter(({ title }) => !checkpoints.includes(title));
     const diskUse = await estimateDiskUse(options, remainingSteps, resumedImport !== undefined);
     reportProgress(await checkDiskSpace(database, dataDirectory, diskUse));

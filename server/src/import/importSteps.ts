@@ -21,5 +21,10 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
   addDependencies(coverageImportStep, [elevationImportStep, wayImportStep]),
   addDependencies(baseMapImportStep, [elevationImportStep, wayImportStep]),
   addDependencies(routingImportStep, [elevationImportStep, wayImportStep]),
-  addDependencies(tourImportStep, [elevationImportStep, wayImportStep, junctionImportStep, placeImportStep]),
+  addDependencies(tourImportStep, [
+    elevationImportStep,
+    wayImportStep,
+    junctionImportStep,
+    placeImportStep,
+  ]),
 ];

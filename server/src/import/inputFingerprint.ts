@@ -8,7 +8,10 @@ const SOURCE_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const SOURCE_FILE_PATTERN = /\.(lua|sql|ts)$/;
 
 /** Equal for two imports of the same files by the same code, so that one can resume the other. */
-export async function computeFingerprint({ osmPath, demPaths }: ImportInput, steps: readonly ImportStep[]): Promise<string> {
+export async function computeFingerprint(
+  { osmPath, demPaths }: ImportInput,
+  steps: readonly ImportStep[],
+): Promise<string> {
   const hash = createHash('sha256').update(steps.map(({ title }) => title).join());
   for (const path of [osmPath, ...demPaths]) {
     const { size, mtimeMs } = await stat(path);

@@ -4,7 +4,10 @@ import type { ImportStep } from './importStep';
  * Starts each step once its dependencies have succeeded. After a failure, the independent steps
  * still finish, so that a resumed import can skip them. It then rejects with the first error.
  */
-export async function runStepGraph(steps: readonly ImportStep[], runStep: (step: ImportStep) => Promise<void>): Promise<void> {
+export async function runStepGraph(
+  steps: readonly ImportStep[],
+  runStep: (step: ImportStep) => Promise<void>,
+): Promise<void> {
   const runs: { title: string; hasSucceeded: Promise<boolean> }[] = [];
   const errors: unknown[] = [];
 
@@ -21,7 +24,8 @@ export async function runStepGraph(steps: readonly ImportStep[], runStep: (step:
     }
   }
 
-  for (const step of steps) runs.push({ title: step.title, hasSucceeded: runAfterDependencies(step) });
+  for (const step of steps)
+    runs.push({ title: step.title, hasSucceeded: runAfterDependencies(step) });
   await Promise.all(runs.map(({ hasSucceeded }) => hasSucceeded));
   if (errors.length > 0) throw errors[0];
 }

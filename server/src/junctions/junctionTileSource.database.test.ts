@@ -68,7 +68,9 @@ const source = createJunctionTileSource(region.database, {
 afterAll(region.remove);
 
 async function fetchManeuvers(points: string) {
-  const tiles = await Promise.all(listJunctionTiles(createRoute(points).track).map((address) => source.getTile(address)));
+  const tiles = await Promise.all(
+    listJunctionTiles(createRoute(points).track).map((address) => source.getTile(address)),
+  );
   return listManeuvers(points, tiles.filter(Boolean).map(decodeJunctionTile));
 }
 

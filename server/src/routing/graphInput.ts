@@ -65,7 +65,10 @@ export async function writeGraphInputs(
   const sortedNodesPath = await runOsmium('added-nodes', ['sort', addedNodesPath]);
   const inputPaths = new Map<RoutingProfile, string>();
   for (const [profile, waysPath] of wayPaths) {
-    inputPaths.set(profile, await runOsmium(profile, ['cat', nodesPath, sortedNodesPath, waysPath]));
+    inputPaths.set(
+      profile,
+      await runOsmium(profile, ['cat', nodesPath, sortedNodesPath, waysPath]),
+    );
   }
   return inputPaths;
 }

@@ -29,7 +29,12 @@ describe('planRoute', () => {
   });
 
   it('gives no ascent or time for a leg beyond the elevation data', async () => {
-    expect(await planHike('2027-01-01', () => undefined)).toMatchObject({ distanceM: 500, ascentM: null, descentM: null, durationSec: null });
+    expect(await planHike('2027-01-01', () => undefined)).toMatchObject({
+      distanceM: 500,
+      ascentM: null,
+      descentM: null,
+      durationSec: null,
+    });
   });
 
   it("uses today's date for a request with none", async () => {

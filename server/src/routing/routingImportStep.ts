@@ -22,7 +22,9 @@ export const routingImportStep: ImportStep = {
     const workDirectory = join(routingDirectory, 'work');
     await mkdir(workDirectory, { recursive: true });
     const programPath = await findValhallaProgram('valhalla_build_tiles');
-    const inputPaths = await withTransaction(context.database, (transaction) => writeGraphInputs(context, transaction, workDirectory));
+    const inputPaths = await withTransaction(context.database, (transaction) =>
+      writeGraphInputs(context, transaction, workDirectory),
+    );
     for (const [profile, inputPath] of inputPaths) {
       const configPath = join(workDirectory, `${profile}.json`);
       await writeFile(configPath, JSON.stringify(createValhallaConfig(context.directory, profile)));

@@ -27,7 +27,10 @@ export interface Terrain {
 /** MapLibre GL JS drops an elevation tile whose neighbour is empty, as their sizes differ. */
 function fillWithSeaLevel(source: TileSource): TileSource {
   const seaLevelTile = renderSeaLevelTile();
-  return { ...source, getTile: async (...request) => (await source.getTile(...request)) ?? seaLevelTile };
+  return {
+    ...source,
+    getTile: async (...request) => (await source.getTile(...request)) ?? seaLevelTile,
+  };
 }
 
 export function openTerrain(index: ElevationIndex, tileCache: TileCache): Terrain {

@@ -27,8 +27,14 @@ export function createPalettePngEncoder(palette: readonly number[]) {
   const header = Buffer.concat([
     SIGNATURE,
     encodeChunk('IHDR', size, size, Uint8Array.of(BITS_PER_PIXEL, INDEXED_COLOR_TYPE, 0, 0, 0)),
-    encodeChunk('PLTE', channels.filter((_, index) => index % 4 < 3)),
-    encodeChunk('tRNS', channels.filter((_, index) => index % 4 === 3)),
+    encodeChunk(
+      'PLTE',
+      channels.filter((_, index) => index % 4 < 3),
+    ),
+    encodeChunk(
+      'tRNS',
+      channels.filter((_, index) => index % 4 === 3),
+    ),
   ]);
   const trailer = encodeChunk('IEND');
   return (scanlines: Uint8Array): Uint8Array => {

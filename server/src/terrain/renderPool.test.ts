@@ -17,7 +17,9 @@ it("renders a client's map tile while its overlay tiles are refused with status 
   }
   await requestTile('heights');
 
-  const overlayTiles = Array.from({ length: 2 * MAX_WAITING_COUNT_PER_CLIENT }, () => requestTile('slope'));
+  const overlayTiles = Array.from({ length: 2 * MAX_WAITING_COUNT_PER_CLIENT }, () =>
+    requestTile('slope'),
+  );
 
   await expect(Promise.all(overlayTiles)).rejects.toMatchObject({ status: 503 });
   expect(await requestTile('heights')).toBeInstanceOf(Uint8Array);

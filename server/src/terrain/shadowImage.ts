@@ -10,7 +10,9 @@ import { createPixel, getHatchPixel, HATCH_GAP_PIXEL, HATCH_STRIPE_PIXEL } from 
 const EDGE_CONTRAST = 1.8;
 const MAX_ALPHA_LEVEL = 13;
 const PALETTE = [
-  ...Array.from({ length: MAX_ALPHA_LEVEL + 1 }, (_, level) => createPixel(SHADOW_COLOR, (level / MAX_ALPHA_LEVEL) * 255)),
+  ...Array.from({ length: MAX_ALPHA_LEVEL + 1 }, (_, level) =>
+    createPixel(SHADOW_COLOR, (level / MAX_ALPHA_LEVEL) * 255),
+  ),
   HATCH_GAP_PIXEL,
   HATCH_STRIPE_PIXEL,
 ];
@@ -41,19 +43,27 @@ function getAlphaLevel(pattern: number, columnOffset: number, rowOffset: number)
 /** For each pattern, the two pixels in one half of its central cell. */
 const [NORTH_PIXELS, SOUTH_PIXELS] = [-PIXEL_OFFSET, PIXEL_OFFSET].map((rowOffset) =>
   Uint8Array.from({ length: PATTERN_MASK + 1 }, (_, pattern) =>
-    packPixels(getAlphaLevel(pattern, -PIXEL_OFFSET, rowOffset), getAlphaLevel(pattern, PIXEL_OFFSET, rowOffset)),
+    packPixels(
+      getAlphaLevel(pattern, -PIXEL_OFFSET, rowOffset),
+      getAlphaLevel(pattern, PIXEL_OFFSET, rowOffset),
+    ),
   ),
 );
 
 function getHatchPixels(column: number, pixelRow: number): number {
   const index = pixelRow * RASTER_TILE_SIZE_PX + 2 * column;
-  return packPixels(PALETTE.lastIndexOf(getHatchPixel(index)), PALETTE.lastIndexOf(getHatchPixel(index + 1)));
+  return packPixels(
+    PALETTE.lastIndexOf(getHatchPixel(index)),
+    PALETTE.lastIndexOf(getHatchPixel(index + 1)),
+  );
 }
 
 /** Scales the shadow map of a tile, with a margin of one cell, to a PNG with smooth outlines. */
 export function encodeShadowImage({ values, width }: Grid): Uint8Array {
   const getColumnBits = (index: number) =>
-    (values[index - width] > 0 ? 4 : 0) | (values[index] > 0 ? 2 : 0) | (values[index + width] > 0 ? 1 : 0);
+    (values[index - width] > 0 ? 4 : 0) |
+    (values[index] > 0 ? 2 : 0) |
+    (values[index + width] > 0 ? 1 : 0);
   const scanlines = new Uint8Array(RASTER_TILE_SIZE_PX * SCANLINE_BYTES);
   for (let row = 0; row < CELLS_PER_TILE; row++) {
     const firstIndex = (row + 1) * width + 1;
@@ -63,7 +73,9 @@ export function encodeShadowImage({ values, width }: Grid): Uint8Array {
       const isUnknown = Number.isNaN(values[firstIndex + column]);
       const offset = 2 * row * SCANLINE_BYTES + 1 + column;
       scanlines[offset] = isUnknown ? getHatchPixels(column, 2 * row) : NORTH_PIXELS[pattern];
-      scanlines[offset + SCANLINE_BYTES] = isUnknown ? getHatchPixels(column, 2 * row + 1) : SOUTH_PIXELS[pattern];
+      scanlines[offset + SCANLINE_BYTES] = isUnknown
+        ? getHatchPixels(column, 2 * row + 1)
+        : SOUTH_PIXELS[pattern];
     }
   }
   return encodePng(scanlines);

@@ -15,8 +15,13 @@ export interface SurfaceReader {
 }
 
 /** Builds surfaces from the height tiles that the app gets, so both see the same shadows. */
-export function createSurfaceReader(model: ElevationModel, surfaceDirectory?: string): SurfaceReader {
-  const cache = new LRUCache<string, { tile: SurfaceTile | undefined }>({ max: MAX_CACHED_TILE_COUNT });
+export function createSurfaceReader(
+  model: ElevationModel,
+  surfaceDirectory?: string,
+): SurfaceReader {
+  const cache = new LRUCache<string, { tile: SurfaceTile | undefined }>({
+    max: MAX_CACHED_TILE_COUNT,
+  });
 
   async function loadTile(address: TileAddress): Promise<SurfaceTile | undefined> {
     const storedTile = surfaceDirectory ? readSurfaceTile(surfaceDirectory, address) : undefined;

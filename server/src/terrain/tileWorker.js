@@ -6,4 +6,7 @@ register();
 const { createGeoTiffElevationModel } = await import('../elevation/geoTiffElevationModel.ts');
 const { createTileRenderer } = await import('./tileRenderer.ts');
 
-export default createTileRenderer(createGeoTiffElevationModel(workerData), workerData.surfaceDirectory);
+export default createTileRenderer(
+  createGeoTiffElevationModel(workerData),
+  workerData.surfaceDirectory,
+);

@@ -13,12 +13,17 @@ const WRITE_TIMEOUT_MS = 4000;
 async function createDisk() {
   const importDirectory = await createTemporaryDirectory();
   const openCache = () =>
-    createDiskCache({ importDirectory, maxBytes: MAX_TILE_COUNT * TILE.length, onWriteFailed: vi.fn() });
+    createDiskCache({
+      importDirectory,
+      maxBytes: MAX_TILE_COUNT * TILE.length,
+      onWriteFailed: vi.fn(),
+    });
   return {
     importDirectory,
     readTile: (key) => openCache().readTile(key),
     async writeTiles(name, count) {
-      for (let index = 0; index < count; index++) await openCache().writeTile(`${name}/${index}`, TILE);
+      for (let index = 0; index < count; index++)
+        await openCache().writeTile(`${name}/${index}`, TILE);
     },
   };
 }

@@ -29,7 +29,11 @@ export interface DiskCache {
  * Keeps two generations of tiles. When the current one reaches half of `maxBytes`, it replaces the
  * previous one. A tile that is read from the previous generation is copied to the current one.
  */
-export function createDiskCache({ importDirectory, maxBytes, onWriteFailed }: DiskCacheOptions): DiskCache {
+export function createDiskCache({
+  importDirectory,
+  maxBytes,
+  onWriteFailed,
+}: DiskCacheOptions): DiskCache {
   const getPath = (directory: keyof typeof TILE_DIRECTORIES, key = '') =>
     join(importDirectory, TILE_DIRECTORIES[directory], key);
   const usagePath = getPath('current', USAGE_FILE_NAME);

@@ -1,5 +1,10 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { createFairQueue, MAX_WAIT_MS, MAX_WAITING_COUNT_PER_CLIENT } from './fairQueue';
+import {
+  createFairQueue,
+  MAX_WAIT_MS,
+  MAX_WAITING_COUNT_PER_CLIENT,
+  REQUEST_COUNT_PER_PHONE,
+} from './fairQueue';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -49,10 +54,15 @@ it('never starts a job that was abandoned while it waited', async () => {
   expect(getOrder()).toBe('ab');
 });
 
-it('refuses a job that has waited too long with status 503', async () => {
-  const [, secondJob] = createQueue().addJobs('a', 2, { durationMs: 2 * MAX_WAIT_MS });
-  await vi.advanceTimersByTimeAsync(MAX_WAIT_MS);
-  expect(await secondJob).toMatchObject({ status: 503 });
+it.each([
+  ['refuses a job with status 503 when it has waited too long in a crowd', 2, 503],
+  ["lets a single phone's jobs wait for a slow start", 1, undefined],
+])('%s', async (_title, phoneCount, expectedStatus) => {
+  const { addJobs } = createQueue();
+  addJobs('a', 1, { durationMs: 2 * MAX_WAIT_MS });
+  const [job] = addJobs('b', phoneCount * REQUEST_COUNT_PER_PHONE);
+  await vi.runAllTimersAsync();
+  expect((await job)?.status).toBe(expectedStatus);
 });
 
 it('refuses only the client whose backlog is full', async () => {

@@ -4,8 +4,10 @@ import type { Requester } from './tileSource';
 
 /** With the time to render, a tile is answered or refused within the app's 10 s timeout. */
 export const MAX_WAIT_MS = 6000;
-/** A phone has up to 25 requests open, and several can share an address. */
-export const MAX_WAITING_COUNT_PER_CLIENT = 256;
+/** A phone has up to this many requests open. So few are no overload, however long they wait. */
+export const REQUEST_COUNT_PER_PHONE = 25;
+/** Several phones can share an address. */
+export const MAX_WAITING_COUNT_PER_CLIENT = 10 * REQUEST_COUNT_PER_PHONE;
 const USAGE_HALF_LIFE_MS = 1000;
 const MAX_TRACKED_CLIENT_COUNT = 10_000;
 
@@ -17,7 +19,10 @@ interface Usage {
 }
 
 /** Rejects with status 503 when overloaded, and with the signal's reason when abandoned. */
-export type FairQueue = <Result>(job: () => Promise<Result>, requester?: Partial<Requester>) => Promise<Result>;
+export type FairQueue = <Result>(
+  job: () => Promise<Result>,
+  requester?: Partial<Requester>,
+) => Promise<Result>;
 
 function createOverloadError(): HttpError {
   return new HttpError(503, 'unavailable', 'Too many tiles are queued');
@@ -29,6 +34,7 @@ export function createFairQueue(concurrency: number): FairQueue {
   const waitingJobs = new Map<string, Set<() => void>>();
   const usages = new LRUCache<string, Usage>({ max: MAX_TRACKED_CLIENT_COUNT });
   let runningCount = 0;
+  let waitingCount = 0;
 
   function updateUsage(clientId: string, nowMs: number): Usage {
     const usage = usages.get(clientId) ?? { durationMs: 0, updatedAtMs: nowMs, runningCount: 0 };
@@ -62,6 +68,7 @@ export function createFairQueue(concurrency: number): FairQueue {
       function dequeue(): void {
         clearTimeout(timeout);
         signal?.removeEventListener('abort', refuse);
+        waitingCount--;
         jobs.delete(start);
         if (jobs.size === 0) waitingJobs.delete(clientId);
       }
@@ -74,8 +81,11 @@ export function createFairQueue(concurrency: number): FairQueue {
         dequeue();
         reject(signal?.aborted ? (signal.reason as Error) : createOverloadError());
       }
-      const timeout = setTimeout(refuse, MAX_WAIT_MS);
+      const timeout = setTimeout(() => {
+        if (waitingCount > REQUEST_COUNT_PER_PHONE) refuse();
+      }, MAX_WAIT_MS);
       signal?.addEventListener('abort', refuse);
+      waitingCount++;
       waitingJobs.set(clientId, jobs.add(start));
     });
   }

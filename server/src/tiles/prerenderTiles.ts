@@ -22,7 +22,12 @@ export async function prerenderTiles(
     for (let zoom = maxZoom; zoom >= TILE_SETS[name].minZoom; zoom--) {
       await limit.map(listTiles(getTileRange(bounds, zoom)), async (address) => {
         const tile = await renderTile(source, address);
-        const path = join(directory, TILE_DIRECTORIES.prerendered, name, formatTileAddress(address));
+        const path = join(
+          directory,
+          TILE_DIRECTORIES.prerendered,
+          name,
+          formatTileAddress(address),
+        );
         if (tile) await writeTileFile(path, tile);
       });
     }

@@ -10,7 +10,11 @@ interface SharedLoad<Result> {
 export function createSharedLoads<Result>() {
   const loads = new Map<string, SharedLoad<Result>>();
 
-  function startLoad(key: string, load: (requester: Requester) => Promise<Result>, clientId = ''): SharedLoad<Result> {
+  function startLoad(
+    key: string,
+    load: (requester: Requester) => Promise<Result>,
+    clientId = '',
+  ): SharedLoad<Result> {
     const controller = new AbortController();
     const result = load({ clientId, signal: controller.signal }).finally(() => {
       if (!controller.signal.aborted) loads.delete(key);
@@ -18,7 +22,11 @@ export function createSharedLoads<Result>() {
     return { result, controller, requesterCount: 0 };
   }
 
-  return async (key: string, load: (requester: Requester) => Promise<Result>, requester?: Requester): Promise<Result> => {
+  return async (
+    key: string,
+    load: (requester: Requester) => Promise<Result>,
+    requester?: Requester,
+  ): Promise<Result> => {
     requester?.signal.throwIfAborted();
     const sharedLoad = loads.get(key) ?? startLoad(key, load, requester?.clientId);
     loads.set(key, sharedLoad);
@@ -31,6 +39,8 @@ export function createSharedLoads<Result>() {
     }
 
     requester?.signal.addEventListener('abort', handleAbort);
-    return sharedLoad.result.finally(() => requester?.signal.removeEventListener('abort', handleAbort));
+    return sharedLoad.result.finally(() =>
+      requester?.signal.removeEventListener('abort', handleAbort),
+    );
   };
 }

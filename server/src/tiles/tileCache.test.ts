@@ -27,16 +27,19 @@ describe('createTileCache', () => {
   it.each([
     [1, false],
     [2, true],
-  ])('after %i of 2 requests are abandoned, has aborted their render: %s', async (count, isAborted) => {
-    const source = createSource();
-    source.getTile.mockReturnValue(new Promise(() => {}));
-    const { getTile } = createTileCache().cacheInMemory('base', source);
-    const controllers = [new AbortController(), new AbortController()];
-    for (const { signal } of controllers) void getTile(ADDRESS, { clientId: 'a', signal });
-    await vi.waitFor(() => expect(source.getTile).toHaveBeenCalled());
-    for (const controller of controllers.slice(0, count)) controller.abort();
-    expect(source.getTile.mock.calls[0][1].signal.aborted).toBe(isAborted);
-  });
+  ])(
+    'after %i of 2 requests are abandoned, has aborted their render: %s',
+    async (count, isAborted) => {
+      const source = createSource();
+      source.getTile.mockReturnValue(new Promise(() => {}));
+      const { getTile } = createTileCache().cacheInMemory('base', source);
+      const controllers = [new AbortController(), new AbortController()];
+      for (const { signal } of controllers) void getTile(ADDRESS, { clientId: 'a', signal });
+      await vi.waitFor(() => expect(source.getTile).toHaveBeenCalled());
+      for (const controller of controllers.slice(0, count)) controller.abort();
+      expect(source.getTile.mock.calls[0][1].signal.aborted).toBe(isAborted);
+    },
+  );
 
   it('renders again after a failure', async () => {
     const source = createSource();

@@ -30,7 +30,11 @@ function needsCompression({ contentType, contentEncoding }: TileSource): boolean
 }
 
 /** Resolves to a tile as the cache stores it. */
-export async function renderTile(source: TileSource, address: TileAddress, requester?: Requester): Promise<Uint8Array | null> {
+export async function renderTile(
+  source: TileSource,
+  address: TileAddress,
+  requester?: Requester,
+): Promise<Uint8Array | null> {
   const tile = await source.getTile(address, requester);
   if (tile === null || tile.length === 0) return null;
   // zlib returns a view of a 16 kB buffer; the copy frees the rest.
@@ -62,7 +66,11 @@ export function createTileCache(options: TileCacheOptions = {}): TileCache {
         const key = `${name}/${formatTileAddress(address)}`;
         const entry = entries.get(key);
         if (entry) return entry.tile;
-        return shareLoad(key, (sharedRequester) => loadTile(key, address, sharedRequester), requester);
+        return shareLoad(
+          key,
+          (sharedRequester) => loadTile(key, address, sharedRequester),
+          requester,
+        );
       },
     };
   }

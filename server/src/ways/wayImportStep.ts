@@ -57,22 +57,26 @@ async function readObstacleTags(database: Queryable, ways: OsmWay[]): Promise<Ma
   return new Map(rows.map(({ id, tags }) => [Number(id), tags]));
 }
 
-async function buildWayTables(database: Queryable, osmPath: string, directory: string): Promise<void> {
-    await database.query(`${CREATE_WAY_TABLE}; ${CREATE_CLASS_TABLE}`);
-    let nextWayId = 1;
-    let nextNodeId = MIN_ADDED_NODE_ID;
-    for await (const osmWays of readOsmWays(osmPath, join(directory, 'ways'))) {
-      const ways = await classifyWays(database, osmWays);
-      const obstacleTags = await readObstacleTags(database, osmWays);
-      const sections = ways
-        .filter(({ tags }) => findWayKind(tags))
-        .flatMap(({ way, parts }) => parts.map((nodes) => ({ way, nodes })))
-        .flatMap((part) => cutAtObstacles(part, obstacleTags, () => nextNodeId++))
-        .map((section) => ({ ...section, id: nextWayId++ }));
-      await insertClasses(database, ways);
-await insertWays(database, sections);
-    }
-    await database.query(`
+async function buildWayTables(
+  database: Queryable,
+  osmPath: string,
+  directory: string,
+): Promise<void> {
+  await database.query(`${CREATE_WAY_TABLE}; ${CREATE_CLASS_TABLE}`);
+  let nextWayId = 1;
+  let nextNodeId = MIN_ADDED_NODE_ID;
+  for await (const osmWays of readOsmWays(osmPath, join(directory, 'ways'))) {
+    const ways = await classifyWays(database, osmWays);
+    const obstacleTags = await readObstacleTags(database, osmWays);
+    const sections = ways
+      .filter(({ tags }) => findWayKind(tags))
+      .flatMap(({ way, parts }) => parts.map((nodes) => ({ way, nodes })))
+      .flatMap((part) => cutAtObstacles(part, obstacleTags, () => nextNodeId++))
+      .map((section) => ({ ...section, id: nextWayId++ }));
+    await insertClasses(database, ways);
+    await insertWays(database, sections);
+  }
+  await database.query(`
       ALTER TABLE ways ADD PRIMARY KEY (id);
       CREATE INDEX ways_geometry ON ways USING gist (geometry);
       CLUSTER ways USING ways_geometry;

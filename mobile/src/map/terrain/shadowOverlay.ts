@@ -67,7 +67,10 @@ function dimColor(color: string, brightness: number): string {
 }
 
 /** Draws the shadow that the phone has computed, in the colors of the server's tiles. */
-export function createDeviceShadowOverlay(features: ShadowFeature[], colorScheme: Theme['colorScheme']): MapOverlay {
+export function createDeviceShadowOverlay(
+  features: ShadowFeature[],
+  colorScheme: Theme['colorScheme'],
+): MapOverlay {
   const id = 'device-shadow';
   const { opacity, brightness } = SHADOW_STYLES[colorScheme];
   return {
@@ -78,7 +81,13 @@ export function createDeviceShadowOverlay(features: ShadowFeature[], colorScheme
         id,
         type: 'fill',
         paint: {
-          'fill-color': ['match', ['get', 'illumination'], 'shadow', dimColor(SHADOW_COLOR, brightness), dimColor(UNKNOWN_TERRAIN_COLOR, brightness)],
+          'fill-color': [
+            'match',
+            ['get', 'illumination'],
+            'shadow',
+            dimColor(SHADOW_COLOR, brightness),
+            dimColor(UNKNOWN_TERRAIN_COLOR, brightness),
+          ],
           'fill-opacity': opacity,
           // An outline would show where patches meet.
           'fill-antialias': false,

@@ -17,7 +17,10 @@ import type { ShadowOverlays } from './useServerShadow';
  * Shades the ground inside downloaded regions. Returns `null` where the server's tiles would show
  * more: outside the regions and, while online, in a view that reaches beyond them.
  */
-export function useDeviceShadow(timestampMs: number | null, viewport: MapViewport | null): ShadowOverlays | null {
+export function useDeviceShadow(
+  timestampMs: number | null,
+  viewport: MapViewport | null,
+): ShadowOverlays | null {
   const { errorLog } = useServices();
   const { tileStore } = useStores();
   const { colorScheme } = useTheme();
@@ -33,7 +36,8 @@ export function useDeviceShadow(timestampMs: number | null, viewport: MapViewpor
     const patches = planShadowPatches(viewport.bounds, regionBounds);
     return patches && { patches, timestampMs };
   }, [timestampMs, viewport, regions, isOnline]);
-  const isTooLarge = request !== null && countTiles(getPatchCastingRange(request.patches)) > MAX_HEIGHT_TILE_COUNT;
+  const isTooLarge =
+    request !== null && countTiles(getPatchCastingRange(request.patches)) > MAX_HEIGHT_TILE_COUNT;
 
   useEffect(() => store.setRequest(isTooLarge ? null : request), [store, request, isTooLarge]);
   const overlays = useMemo(

@@ -5,7 +5,10 @@ import { useDeviceShadow } from './useDeviceShadow';
 import { type ShadowOverlays, useServerShadow } from './useServerShadow';
 
 /** Shades the ground at `timestampMs`, or nowhere for `null`. */
-export function useShadowOverlays(timestampMs: number | null, viewport: MapViewport | null): ShadowOverlays {
+export function useShadowOverlays(
+  timestampMs: number | null,
+  viewport: MapViewport | null,
+): ShadowOverlays {
   const { colorScheme } = useTheme();
   const deviceShadow = useDeviceShadow(timestampMs, viewport);
   const serverShadow = useServerShadow(deviceShadow ? null : timestampMs, viewport);

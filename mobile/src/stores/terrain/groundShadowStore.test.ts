@@ -10,9 +10,12 @@ function createStore(storedBytes = new Uint8Array(HEIGHT_TILE_BYTES)) {
   const readStoredTile = jest.fn(async () => storedBytes);
   const store = createGroundShadowStore({ readStoredTile }, createFakeErrorLog());
   const results = [];
-  store.subscribe(({ features }) => results.push(features.map(({ properties }) => properties.illumination)));
+  store.subscribe(({ features }) =>
+    results.push(features.map(({ properties }) => properties.illumination)),
+  );
   function requestHours(...hours) {
-    for (const hour of hours) store.setRequest({ patches: PATCHES, timestampMs: Date.UTC(2027, 2, 15, hour) });
+    for (const hour of hours)
+      store.setRequest({ patches: PATCHES, timestampMs: Date.UTC(2027, 2, 15, hour) });
     return flushPromises();
   }
   return { readStoredTile, results, requestHours };

@@ -1,8 +1,22 @@
-import { formatTileAddress, listTiles, type TileAddress, type TileRange } from '@forcella/core/geometry/tiles';
+import {
+  formatTileAddress,
+  listTiles,
+  type TileAddress,
+  type TileRange,
+} from '@forcella/core/geometry/tiles';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { decodeHeightTile, HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
-import { getPatchCastingRange, traceShadowPatch, type ShadowFeature } from '@forcella/core/terrain/shadowPatches';
-import { createSurface, createSurfaceTile, type Surface, type SurfaceTile } from '@forcella/core/terrain/surface';
+import {
+  getPatchCastingRange,
+  traceShadowPatch,
+  type ShadowFeature,
+} from '@forcella/core/terrain/shadowPatches';
+import {
+  createSurface,
+  createSurfaceTile,
+  type Surface,
+  type SurfaceTile,
+} from '@forcella/core/terrain/surface';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import { createCoalescedTask } from '../../tasks/coalescedTask';
 import { runInSlices } from '../../tasks/runInSlices';
@@ -19,7 +33,10 @@ interface GroundShadow {
   features: ShadowFeature[];
 }
 
-function* traceShadows(surface: Surface, { patches, timestampMs }: ShadowRequest): SlicedTask<ShadowFeature[]> {
+function* traceShadows(
+  surface: Surface,
+  { patches, timestampMs }: ShadowRequest,
+): SlicedTask<ShadowFeature[]> {
   const addresses = listTiles(patches);
   const features: ShadowFeature[] = [];
   for (const [index, address] of addresses.entries()) {
@@ -30,7 +47,10 @@ function* traceShadows(surface: Surface, { patches, timestampMs }: ShadowRequest
 }
 
 /** Shades the ground from stored height tiles. The state is the last finished result. */
-export function createGroundShadowStore({ readStoredTile }: Pick<TileStore, 'readStoredTile'>, errorLog: Pick<ErrorLog, 'runBestEffort'>) {
+export function createGroundShadowStore(
+  { readStoredTile }: Pick<TileStore, 'readStoredTile'>,
+  errorLog: Pick<ErrorLog, 'runBestEffort'>,
+) {
   const { getState, setState, subscribe } = createObservable<GroundShadow | null>(null);
   let latestRequest: ShadowRequest | null = null;
   /** Those of the last request, so that another time or a small pan reads little again. */
@@ -38,7 +58,9 @@ export function createGroundShadowStore({ readStoredTile }: Pick<TileStore, 'rea
 
   async function readSurfaceTile(address: TileAddress): Promise<SurfaceTile | null> {
     const bytes = await readStoredTile('heights', address);
-    return bytes?.length === HEIGHT_TILE_BYTES ? createSurfaceTile(address, decodeHeightTile(bytes)) : null;
+    return bytes?.length === HEIGHT_TILE_BYTES
+      ? createSurfaceTile(address, decodeHeightTile(bytes))
+      : null;
   }
 
   async function readSurface(patches: TileRange): Promise<Surface> {
@@ -62,7 +84,9 @@ export function createGroundShadowStore({ readStoredTile }: Pick<TileStore, 'rea
     setState({ request, features });
   }
 
-  const { requestRun } = createCoalescedTask(() => errorLog.runBestEffort('groundShadow.update', updateShadow));
+  const { requestRun } = createCoalescedTask(() =>
+    errorLog.runBestEffort('groundShadow.update', updateShadow),
+  );
 
   return {
     getState,
