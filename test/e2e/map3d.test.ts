@@ -1,4 +1,5 @@
 import { showSampleRoute, waitForTerrain } from '@forcella/dev/browser/terrainViewDriver';
+import { readSamplePlaces } from '@forcella/dev/sample-region/readSamplePlaces';
 import { listen } from '@forcella/server/http/listen';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -38,6 +39,14 @@ async function countRoutePixels(canvas) {
   const isViolet = (index) =>
     channels[index] > 120 && channels[index + 1] < 90 && channels[index + 2] > 200;
   return channels.filter((_value, index) => index % 3 === 0 && isViolet(index)).length;
+}
+
+async function isPositionDotCentered(canvas) {
+  const image = sharp(await canvas.screenshot());
+  const { width, height } = await image.metadata();
+  const center = { left: width >> 1, top: height >> 1, width: 1, height: 1 };
+  const [red, , blue] = await image.extract(center).raw().toBuffer();
+  return red < 80 && blue > 200;
 }
 
 /** Holds one finger on the map, and resolves to the latitude in the POI editor that opens. */
@@ -81,6 +90,17 @@ describe('3D view', () => {
       bearingDeg: expect.closeTo(bearingDeg),
       pitchDeg: expect.closeTo(pitchDeg),
     });
+  });
+
+  it('stays above the ground and keeps its tilt when it locates the user on a mountain', async () => {
+    const { phone, canvas, getViewport } = await openTerrain();
+    await phone.tap('Turn the map to north');
+    await phone.updateDevice({ position: readSamplePlaces().colPlanac });
+    await phone.tap('Show my position');
+    await phone.page.evaluate(() => window.forcella.stores.map.update({ baseMapId: 'mtb' }));
+
+    await expect.poll(() => isPositionDotCentered(canvas), { timeout: 60_000 }).toBe(true);
+    expect((await getViewport()).pitchDeg).toBeCloseTo(60);
   });
 
   it('opens a POI whose name looks like markup', async () => {

@@ -125,6 +125,23 @@ describe('notices', () => {
     expect(containsCoordinate((await getViewport(phone)).bounds, ORIGIN)).toBe(true);
   });
 
+  it('reports a server that fails in use, and draws the map unasked once it answers', async () => {
+    const phone = await launchPhone();
+    await phone.map.waitUntilIdle();
+    await phone.page.route(`${inject('serverUrl')}/**`, (route) => route.abort());
+    await phone.map.jumpTo(ORIGIN, 15);
+    await phone.waitForText('The map server is not responding');
+
+    await phone.page.unrouteAll();
+
+    await phone.getText('The map server is not responding').waitFor({ state: 'detached' });
+    await phone.map.waitUntilIdle();
+    const buildingCount = await phone.map.element.evaluate(
+      ({ map }) => map.queryRenderedFeatures({ layers: ['buildings'] }).length,
+    );
+    expect(buildingCount).toBeGreaterThan(0);
+  });
+
   it('opens on the coverage once a server that was down at the first launch answers', async () => {
     const phone = await launchPhone({ isOnline: false });
     await phone.page.route(`${inject('serverUrl')}/**`, (route) => route.abort());
@@ -135,9 +152,8 @@ describe('notices', () => {
     await phone.waitForText('The map server is not responding');
 
     await phone.page.unrouteAll();
-    await phone.tap('Retry');
 
+    await phone.getText('The map server is not responding').waitFor({ state: 'detached' });
     await expectViewport(phone, { zoom: expect.toSatisfy((zoom) => zoom > 10) });
-    expect(await phone.getText('The map server is not responding').count()).toBe(0);
   });
 });

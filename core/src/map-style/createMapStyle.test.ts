@@ -176,8 +176,8 @@ describe('createMapStyle', () => {
   it("gives a path's name priority over its number and grade", () => {
     const path = { kind: 'path', name: 'Felsensteig', hiking_ref: '144', sac_grade: 3 };
     expect(evaluateLayout(createStyle(), 'text-field', 'ways', path)).toEqual([
-      '144',
       'T3',
+      '144',
       'Felsensteig',
     ]);
   });

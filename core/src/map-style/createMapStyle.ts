@@ -99,8 +99,8 @@ function createLabelLayers(mapId: FreeMapId, options: MapStyleOptions): LayerSpe
   return [
     ...createContourLabelLayers(palette, units),
     ...createBanLayers(mapId, colorScheme),
-    createRouteNumberLayer(mapId, colorScheme),
     createGradeLabelLayer(mapId, palette),
+    createRouteNumberLayer(mapId, colorScheme),
     ...createLineNameLayers(palette),
     ...(isWinterShown ? createWinterLabelLayers(options) : []),
     createClosureLabelLayer(mapId, colorScheme),

@@ -3,7 +3,6 @@ import type {
   LineLayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { interpolateByZoom } from '../expressions';
 import { FONT_STACKS } from '../mapAssets';
 import { PALETTES, type Palette } from '../palette';
 import { SOURCE_IDS } from '../sources';
@@ -47,15 +46,14 @@ export function createRouteNumberLayer(
     filter: ['has', routeRef],
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 480,
+      'symbol-spacing': 300,
       'icon-image': ['concat', getShieldNamePrefix(colorScheme), ['to-string', ['length', ref]]],
       'icon-rotation-alignment': 'viewport',
       'text-field': ref,
       'text-font': FONT_STACKS.bold,
       'text-size': 10,
       ...UPRIGHT_ON_LINE,
-      // Each piece of a route places shields of its own, and only their padding keeps them apart.
-      'text-padding': interpolateByZoom({ 12: 16, 15: 36 }),
+      'text-padding': 14,
     },
     paint: { 'text-color': PALETTES[colorScheme].text },
   };

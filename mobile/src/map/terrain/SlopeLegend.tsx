@@ -14,6 +14,7 @@ import { UnknownTerrainKey } from './LegendKeys';
 import { SlopeScale } from './SlopeScale';
 import { TileStatusNotice } from './TileStatusNotice';
 import { useSlopeStatus } from './useSlopeStatus';
+import { areTilesAvailable } from './useTileStatus';
 
 /** A fainter overlay would be mistaken for flat ground. */
 const MIN_OPACITY_PERCENT = 20;
@@ -48,6 +49,9 @@ export function SlopeLegend() {
   const tileStatus = useSlopeStatus(useStoreSelection(map, (state) => state.viewport));
   const resolutionM = useStoreSelection(serverInfo, ({ info }) => info?.elevationResolutionM);
   const [isExpanded, setIsExpanded] = useState(false);
+  if (!areTilesAvailable(tileStatus))
+    return <TileStatusNotice tileStatus={tileStatus} layerName={t('terrain.slope.title')} />;
+
   return (
     <>
       <Row gap={0} style={styles.header}>
@@ -68,7 +72,6 @@ export function SlopeLegend() {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </Row>
-      <TileStatusNotice isCompact tileStatus={tileStatus} />
       {isExpanded && (
         <View style={styles.details}>
           <OpacitySlider />

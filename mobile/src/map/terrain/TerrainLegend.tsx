@@ -13,13 +13,16 @@ import { LegendPanel } from './LegendPanel';
 import { SlopeLegend } from './SlopeLegend';
 import { TileStatusNotice } from './TileStatusNotice';
 import type { TerrainLayers } from './useTerrainLayers';
+import { areTilesAvailable } from './useTileStatus';
 
 function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['shadow']>) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const navigation = useNavigation();
+  if (!areTilesAvailable(tileStatus))
+    return <TileStatusNotice tileStatus={tileStatus} layerName={t('terrain.shadow.legend')} />;
+
   return (
-    <>
       <Row isWrapping style={styles.shadowRow}>
         <View style={styles.keys}>
           <ShadowKey
@@ -33,8 +36,6 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
           onPress={() => navigation.navigate('ShadowPlanner')}
         />
       </Row>
-      <TileStatusNotice isCompact tileStatus={tileStatus} />
-    </>
   );
 }
 

@@ -13,18 +13,18 @@ const REASONS = {
 
 interface TileStatusNoticeProps {
   tileStatus: TileStatus;
-  /** One line with no action, for a legend below the map's own notice. */
-  isCompact?: boolean;
+  /** Makes it a caption with no action, which replaces that layer's legend. */
+  layerName?: string;
 }
 
 /** Says why an overlay is missing, so that bare ground is not taken to be flat or sunny. */
-export function TileStatusNotice({ tileStatus, isCompact }: TileStatusNoticeProps) {
+export function TileStatusNotice({ tileStatus, layerName }: TileStatusNoticeProps) {
   const { t } = useTranslation();
   const { mapTiles } = useStores();
   if (areTilesAvailable(tileStatus)) return null;
 
   const { icon, textKey, tone } = REASONS[tileStatus];
-  if (isCompact) return <WarningLine icon={icon} message={t(textKey)} />;
+  if (layerName) return <WarningLine icon={icon} message={`${layerName}: ${t(textKey)}`} />;
   const retry = { label: t('common.retry'), onPress: mapTiles.reloadTiles };
   const action = tileStatus === 'failed' ? retry : undefined;
   return <Notice tone={tone} icon={icon} message={t(textKey)} action={action} />;
