@@ -23,19 +23,19 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
     return <TileStatusNotice tileStatus={tileStatus} layerName={t('terrain.shadow.legend')} />;
 
   return (
-      <Row isWrapping style={styles.shadowRow}>
-        <View style={styles.keys}>
-          <ShadowKey
-            label={t('terrain.shadow.atTime', { time: formatTime(timestampMs) })}
-            isLoading={tileStatus === 'loading'}
-          />
-          <UnknownTerrainKey />
-        </View>
-        <Chip
-          label={t('terrain.shadow.title')}
-          onPress={() => navigation.navigate('ShadowPlanner')}
+    <Row isWrapping style={styles.shadowRow}>
+      <View style={styles.keys}>
+        <ShadowKey
+          label={t('terrain.shadow.atTime', { time: formatTime(timestampMs) })}
+          isLoading={tileStatus === 'loading'}
         />
-      </Row>
+        <UnknownTerrainKey />
+      </View>
+      <Chip
+        label={t('terrain.shadow.title')}
+        onPress={() => navigation.navigate('ShadowPlanner')}
+      />
+    </Row>
   );
 }
 
