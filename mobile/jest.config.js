@@ -48,7 +48,7 @@ function createProject(platform) {
     // In Jest's sandbox, each lookup of a global is a slow call into Node.
     sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object'],
     setupFiles: ['<rootDir>/jest/nativeModules.js'],
-    transform: { '^.+\\.(js|ts|tsx)$': '<rootDir>/jest/transformer.js' },
+    transform: { '^.+\\.(m?js|ts|tsx)$': '<rootDir>/jest/transformer.js' },
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
   };
 }

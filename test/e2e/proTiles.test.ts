@@ -5,7 +5,7 @@ import { expect, inject, it } from 'vitest';
 import { ORIGIN } from '../builders/track';
 import { launchPhone } from './support/launchPhone';
 
-const PHONE_OPTIONS = { isPro: true, viewport: { width: 360, height: 560 } };
+const PHONE_OPTIONS = { isPro: true, isMapDrawn: true, viewport: { width: 360, height: 560 } };
 
 async function downloadRegionAndGoOffline(phone, layerIds) {
   await addRegion(phone, 'Valley', expandBounds(getBounds([ORIGIN]), 2500), layerIds);
