@@ -38,7 +38,8 @@ export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
     height * MAX_PANEL_HEIGHT_SHARE,
   );
   const padding = {
-    top: insets.top + CONTROLS_MARGIN,
+    // The header and a row of tools.
+    top: insets.top + MIN_TOUCH_SIZE + CONTROLS_MARGIN,
     right: CONTROLS_MARGIN,
     bottom: panelHeight + SPACING.xl,
     left: SPACING.xl,
