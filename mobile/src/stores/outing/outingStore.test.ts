@@ -159,6 +159,14 @@ describe('back at the start of a loop', () => {
   });
 });
 
+it('publishes the recording for fewer than half of the fixes of a walk', async () => {
+  const app = await recordHalfway();
+  const listener = jest.fn();
+  app.recording.subscribe(listener);
+  await app.move([MIDDLE, END], { speedMps: 1 });
+  expect(listener.mock.calls.length).toBeLessThan(150);
+});
+
 it('remembers a dismissed warning for the rest of the route', async () => {
   const app = await guideTo(MIDDLE);
   app.guidance.dismissWarning('afterSunset');

@@ -77,10 +77,13 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
       if (!isRunning) track.endSegment(getSilenceSec());
       silenceStartMs = isRunning ? clock.getTimestampMs() : null;
     },
-    addFix(filteredFix: FilteredFix) {
+    /** Returns whether the fix added a point. No other fix changes the distance or the ascent. */
+    addFix(filteredFix: FilteredFix): boolean {
+      const pointCount = track.points.length;
       track.addFix(filteredFix, getSilenceSec());
       silenceStartMs = clock.getTimestampMs();
       if (!filteredFix.isSignalLost) moments.updatePosition(filteredFix.fix);
+      return track.points.length > pointCount;
     },
     markDestination() {
       track.finalizePoints();

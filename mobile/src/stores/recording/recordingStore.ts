@@ -120,8 +120,8 @@ export function createRecordingStore({
     },
     addFix(filteredFix) {
       if (filteredFix.quality !== 'usable') return;
-      requireRecording().addFix(filteredFix);
-      commitProgress();
+      const hasNewPoint = requireRecording().addFix(filteredFix);
+      if (hasNewPoint) commitProgress();
     },
     applyTick() {
       if (recording?.isRunning()) commitProgress();
