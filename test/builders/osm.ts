@@ -7,8 +7,12 @@ type Tags = Record<string, string>;
 export interface OsmFixture {
   nodes?: { point: LocalPoint; tags: Tags }[];
   ways?: { id?: number; points: LocalPoint[]; tags: Tags }[];
-  /** A member is a way id, or a way id with a role. */
-  relations?: { id?: number; members: (number | [wayId: number, role: string])[]; tags: Tags }[];
+  /** A member is a way id, or an id with a role and a type. */
+  relations?: {
+    id?: number;
+    members: (number | [id: number, role: string, type?: 'relation'])[];
+    tags: Tags;
+  }[];
 }
 
 const BOUNDS_MARGIN_M = 100;
@@ -49,7 +53,10 @@ export function createOsmXml({ nodes = [], ways = [], relations = [] }: OsmFixtu
   const relationElements = relations.map(({ id, members, tags }, index) => {
     const references = members
       .map((member) => (typeof member === 'number' ? [member, ''] : member))
-      .map(([wayId, role]) => `<member type="way" ref="${wayId}" role="${role}"/>`);
+      .map(
+        ([memberId, role, type = 'way']) =>
+          `<member type="${type}" ref="${memberId}" role="${role}"/>`,
+      );
     return `<relation id="${id ?? index + 1}">${references.join('')}${formatTags(tags)}</relation>`;
   });
   const allNodes = [...nodesByPoint.values()];

@@ -1,5 +1,16 @@
 import type { Scene, SceneContext } from '../scene';
 
+async function captureMap({ phone, t, capture }: SceneContext): Promise<void> {
+  await phone.tap(t('tours.list.showMap'));
+  await capture('map');
+  const outline = await phone.page.evaluate(
+    () => window.forcella.stores.tours.search.getState().tours[0].outline,
+  );
+  await phone.map.tapAt(outline[Math.floor(outline.length / 2)]);
+  await capture('map-selection');
+  await phone.tap(t('tours.list.showList'));
+}
+
 async function captureFilters({ phone, t, capture }: SceneContext): Promise<void> {
   await phone.tap(t('tours.filters.nearMe'));
   await phone.getControl(t('tours.filters.remove', { label: t('tours.filters.nearMe') })).waitFor();
@@ -65,6 +76,7 @@ export const scene: Scene = {
   async run(context) {
     await openList(context);
     await context.capture('list');
+    await captureMap(context);
     await captureFilters(context);
     await captureDetail(context);
     await openList(context);

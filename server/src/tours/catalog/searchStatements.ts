@@ -91,6 +91,12 @@ function splitSortKey(after?: SortPosition) {
   };
 }
 
+/** Selects the category of the cursor. */
+function getCategoryCondition({ after }: TourSearch): string {
+  const maxRank = splitSortKey(after).categoryIndex * CATEGORY_RANK_OFFSET;
+  return `rank BETWEEN ${maxRank - CATEGORY_RANK_OFFSET} AND ${maxRank}`;
+}
+
 function createClauses({ filters, after, spellingGroups }: TourSearch) {
   const values: unknown[] = [];
   const bindValue: BindValue = (value) => `$${values.push(value)}`;
@@ -132,10 +138,9 @@ function selectPage(matches: string, values: unknown[]): QueryConfig {
 /** Filters the first tours of the result order. */
 function createOrderFirstStatement(search: TourSearch): QueryConfig {
   const { values, distance, selectAll, isAfterCursor, isMatch } = createClauses(search);
-  const maxRank = splitSortKey(search.after).categoryIndex * CATEGORY_RANK_OFFSET;
   // A nearest-neighbour scan reads one category and cannot start at a cursor. Tours share starts.
   const candidates = search.filters.near
-    ? `${selectAll} WHERE rank BETWEEN ${maxRank - CATEGORY_RANK_OFFSET} AND ${maxRank}
+    ? `${selectAll} WHERE ${getCategoryCondition(search)}
        ORDER BY ${distance} FETCH FIRST ${ORDER_FIRST_ROW_COUNT} ROWS WITH TIES`
     : `${selectAll} WHERE ${isAfterCursor} ORDER BY sort_key, id LIMIT ${ORDER_FIRST_ROW_COUNT}`;
   return selectPage(`(${candidates}) candidates WHERE ${isMatch} AND ${isAfterCursor}`, values);
@@ -152,8 +157,9 @@ function createFilterFirstStatement(
     filters,
   });
   const isInCircle = circle ? `sort_key < ${bindValue(circle.maxSortKey)}` : 'true';
+  const isInCategory = circle ? getCategoryCondition(search) : 'true';
   // OFFSET 0 keeps the planner from merging the subquery with the outer ORDER BY.
-  const matches = `${selectAll} WHERE ${isMatch} AND ${isAfterCursor} OFFSET 0`;
+  const matches = `${selectAll} WHERE ${isInCategory} AND ${isMatch} AND ${isAfterCursor} OFFSET 0`;
   return selectPage(`(${matches}) matches WHERE ${isInCircle}`, values);
 }
 

@@ -35,7 +35,8 @@ export async function stageTours(
   records: AsyncIterable<TourRecord> | Iterable<TourRecord>,
 ): Promise<number> {
   await database.query(
-    `CREATE UNLOGGED TABLE staged_tours
+    `DROP TABLE IF EXISTS staged_tours;
+     CREATE TABLE staged_tours
      (id text COLLATE "C", rank integer, search_text text, summary json, details json)`,
   );
   const batch: TourRecord[] = [];

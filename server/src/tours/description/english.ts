@@ -1,8 +1,8 @@
 import type { Activity } from '@forcella/core/model/activity';
 import type { Grade } from '../osm/assessDifficulty';
-import type { Landmark } from '../osm/routeRelation';
+import type { Landmark, TrailheadKind } from '../osm/landmarks';
 import type { Surface } from '../osm/surfaces';
-import { createFormatters } from './formatters';
+import { createFormatters, getTrailheadName } from './formatters';
 import type { Wording } from './tourFacts';
 
 const { formatMeters, formatDistance, formatLandmark, formatList } = createFormatters('en');
@@ -29,13 +29,13 @@ const SURFACES: Record<Surface, string> = {
   trail: 'trails',
 };
 
-const PREPOSITIONS: Record<Landmark['kind'], string> = {
+const PREPOSITIONS: Partial<Record<Landmark['kind'], string>> = {
   peak: 'on the summit of',
   saddle: 'at',
   hut: 'at',
+  shelter: 'at',
   town: 'in',
   hamlet: 'in',
-  locality: 'near',
 };
 
 const SAC_ADVICE = [
@@ -58,7 +58,15 @@ const MTB_ADVICE = [
 const PISTE_GRADES = ['easy', 'intermediate', 'difficult', 'very difficult'];
 
 function formatLocation(landmark: Landmark): string {
-  return `${PREPOSITIONS[landmark.kind]} ${formatLandmark(landmark)}`;
+  return `${PREPOSITIONS[landmark.kind] ?? 'near'} ${formatLandmark(landmark)}`;
+}
+
+const TRAILHEAD_NOUNS = { parking: 'car park', busStop: 'bus stop', station: 'station' };
+
+function formatTrailhead(landmark: Landmark<TrailheadKind>): string {
+  const { kind } = landmark;
+  const name = getTrailheadName(landmark);
+  return name ? `the ${TRAILHEAD_NOUNS[kind]} “${name}”` : `the ${TRAILHEAD_NOUNS[kind]}`;
 }
 
 function formatGrade({ scale, level }: Grade): string {
@@ -90,14 +98,37 @@ export const english: Wording = {
       mixed: `You climb about ${ascent} and descend ${descent}; the highest point is at ${top}.`,
     }[relief];
   },
-  describeHighlights(kind, landmarks) {
-    const names = formatList(landmarks.map(formatLandmark));
-    return {
-      peak: `On the way you reach the ${landmarks.length > 1 ? 'summits' : 'summit'} of ${names}.`,
-      saddle: `The route crosses ${names}.`,
-      hut: `You pass ${names}.`,
-    }[kind];
+  describeTrailhead(landmark, distance) {
+    const verb = landmark.kind === 'parking' ? 'By car, use' : 'By public transport, get off at';
+    return `${verb} ${formatTrailhead(landmark)} ${distance ? `${distance} from` : 'at'} the start.`;
   },
+  noTrailhead: 'There is no car park or stop near the start, so allow time to get there.',
+  describeReturnStop: (landmark, distance) =>
+    `To get back, use ${formatTrailhead(landmark)} ${distance ? `${distance} from` : 'at'} the end.`,
+  describeReturnWay: (distance) =>
+    `There is no stop near the end; going back the same way adds ${distance}.`,
+  descentNotIncluded: 'The way back down is not included: plan it before you set off.',
+  itinerary: {
+    title: 'The way:',
+    kinds: {
+      peak: 'summit',
+      saddle: 'pass',
+      hut: 'hut',
+      shelter: 'unstaffed hut',
+      lake: 'lake',
+      waterfall: 'waterfall',
+      gorge: 'gorge',
+      viewpoint: 'viewpoint',
+      castle: 'castle',
+    },
+    backAtStart: 'back at the start',
+    end: 'the end',
+    via: 'along',
+    trail: 'trail',
+    bikeRoute: 'route',
+  },
+  describeEateries: (list) => `Food and drink on the way: ${list}. Check the opening times.`,
+  describeClosures: (periods) => `Part of the route is closed at times: ${periods}.`,
   describeSurfaces(surfaces) {
     if (surfaces.length === 1)
       return `You are on ${SURFACES[surfaces[0].surface]} for practically the whole way.`;

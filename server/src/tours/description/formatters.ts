@@ -1,8 +1,28 @@
 import type { Language } from '@forcella/core/model/language';
-import { isHighlight, type Landmark } from '../osm/routeRelation';
+import type { LocalizedText } from '@forcella/core/tours/tourRecord';
+import type { Closure } from '@forcella/core/ways/way';
+import type { Landmark } from '../osm/landmarks';
 
 /** Keeps a number and its unit on one line. */
 const NO_BREAK_SPACE = '\u00a0';
+
+/** A leap year that begins on a Sunday, for naming the days of a recurring closure. */
+const REFERENCE_YEAR = 2012;
+
+export function mapLanguages(getText: (language: Language) => string): LocalizedText {
+  return { de: getText('de'), en: getText('en'), it: getText('it') };
+}
+
+export function getLandmarkName({ name, translations }: Landmark, language: Language): string {
+  return translations?.[language] ?? name;
+}
+
+/** Returns the name without its own quotes, or a first word that the sentence already has. */
+export function getTrailheadName({ name }: Landmark): string {
+  return name
+    .replaceAll('"', '')
+    .replace(/^(Parkplatz|Parcheggio|Parking|Bahnhof|Stazione)( |$)/, '');
+}
 
 export function createFormatters(language: Language) {
   const locale = language === 'en' ? 'en-GB' : language;
@@ -18,16 +38,41 @@ export function createFormatters(language: Language) {
     return `${numberFormat.format(distanceM / 1000)}${NO_BREAK_SPACE}km`;
   }
 
-  /** The height of a settlement is that of its centre, not of the tour's start, so it is left out. */
-  function formatLandmark(landmark: Landmark): string {
-    const { name, ele } = landmark;
-    return ele !== null && isHighlight(landmark) ? `${name} (${formatMeters(ele, 1)})` : name;
+  function formatLandmark(landmark: Landmark, kindText?: string): string {
+    const name = getLandmarkName(landmark, language);
+    const isKindUnclear = kindText && !name.toLowerCase().includes(kindText.toLowerCase());
+    const details = [
+      isKindUnclear && kindText,
+      landmark.ele !== null && formatMeters(landmark.ele, 1),
+    ].filter(Boolean);
+    return details.length > 0 ? `${name} (${details.join(', ')})` : name;
+  }
+
+  function formatDate(date: string, options: Intl.DateTimeFormatOptions): string {
+    return new Date(date).toLocaleDateString(locale, { ...options, timeZone: 'UTC' });
+  }
+
+  function formatDay(day: string): string {
+    return /^\d{4}/.test(day)
+      ? formatDate(day, { dateStyle: 'long' })
+      : formatDate(`${REFERENCE_YEAR}-${day}`, { day: 'numeric', month: 'long' });
+  }
+
+  function formatClosure({ firstDay, lastDay, weekdays }: Closure): string {
+    const period = `${formatDay(firstDay)} – ${formatDay(lastDay)}`;
+    const weekdayNames = weekdays?.map((weekday) =>
+      formatDate(`${REFERENCE_YEAR}-01-0${weekday + 1}`, { weekday: 'long' }),
+    );
+    if (!weekdayNames) return period;
+    const isAllYear = firstDay === '01-01' && lastDay === '12-31';
+    return isAllYear ? weekdayNames.join(', ') : `${period} (${weekdayNames.join(', ')})`;
   }
 
   return {
     formatMeters,
     formatDistance,
     formatLandmark,
+    formatClosure,
     formatList: (items: readonly string[]) => listFormat.format(items),
   };
 }

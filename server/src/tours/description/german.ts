@@ -1,8 +1,8 @@
 import type { Activity } from '@forcella/core/model/activity';
 import type { Grade } from '../osm/assessDifficulty';
-import type { Landmark } from '../osm/routeRelation';
+import type { Landmark, TrailheadKind } from '../osm/landmarks';
 import type { Surface } from '../osm/surfaces';
-import { createFormatters } from './formatters';
+import { createFormatters, getTrailheadName } from './formatters';
 import type { Wording } from './tourFacts';
 
 const { formatMeters, formatDistance, formatLandmark, formatList } = createFormatters('de');
@@ -36,13 +36,13 @@ const PREPOSITIONS_BY_NAME: [pattern: RegExp, preposition: string][] = [
   [/(hütte|alm|alpe|scharte|furka|lücke)$|^(Malga|Baita|Capanna|Forcella|Sella|Bocca) /i, 'an der'],
   [/(haus|biwak|sattel|joch|pass|törl|förkle)$|^(Rifugio|Bivacco|Refuge|Passo|Col) /i, 'am'],
 ];
-const PREPOSITIONS: Record<Landmark['kind'], string> = {
+const PREPOSITIONS: Partial<Record<Landmark['kind'], string>> = {
   peak: 'auf dem Gipfel',
   saddle: 'am Sattel',
   hut: 'an der Hütte',
+  shelter: 'an der Hütte',
   town: 'in',
   hamlet: 'in',
-  locality: 'bei',
 };
 
 const SAC_ADVICE = [
@@ -68,21 +68,26 @@ function getPreposition({ kind, name }: Landmark): string {
   if (kind === 'peak' && /^\S*(berg|kopf|horn|stein|kogel|grat|spitz)$|^Monte /.test(name))
     return 'auf dem';
   if (kind === 'peak' && /^\S*(spitze|wand)$|^Cima /.test(name)) return 'auf der';
-  const isInflected = kind === 'hut' || kind === 'saddle';
+  const isInflected = kind === 'hut' || kind === 'shelter' || kind === 'saddle';
   const match = PREPOSITIONS_BY_NAME.find(([pattern]) => isInflected && pattern.test(name));
-  return match?.[1] ?? PREPOSITIONS[kind];
+  return match?.[1] ?? PREPOSITIONS[kind] ?? 'bei';
 }
 
 function formatLocation(landmark: Landmark): string {
   return `${getPreposition(landmark)} ${formatLandmark(landmark)}`;
 }
 
-/** In the accusative. */
-function formatCrossedSaddle(landmark: Landmark): string {
-  const article = /(joch|törl|förkle)$/i.test(landmark.name) ? 'das' : 'den';
-  return formatLocation(landmark)
-    .replace(/^an der/, 'die')
-    .replace(/^am/, article);
+/** In the dative. */
+const TRAILHEAD_LOCATIONS = {
+  parking: 'auf dem Parkplatz',
+  busStop: 'an der Bushaltestelle',
+  station: 'am Bahnhof',
+};
+
+function formatTrailhead(landmark: Landmark<TrailheadKind>): string {
+  const { kind } = landmark;
+  const name = getTrailheadName(landmark);
+  return name ? `${TRAILHEAD_LOCATIONS[kind]} „${name}“` : TRAILHEAD_LOCATIONS[kind];
 }
 
 function formatGrade({ scale, level }: Grade): string {
@@ -111,17 +116,39 @@ export const german: Wording = {
       mixed: `Dabei geht es rund ${ascent} bergauf und ${descent} bergab; der höchste Punkt liegt auf ${top}.`,
     }[relief];
   },
-  describeHighlights(kind, landmarks) {
-    const names = formatList(landmarks.map(formatLandmark));
-    const isPlural = landmarks.length > 1;
-    return {
-      peak: isPlural
-        ? `Unterwegs erreichst du die Gipfel ${names}.`
-        : `Unterwegs stehst du ${formatLocation(landmarks[0])}.`,
-      saddle: `Die Route führt über ${formatList(landmarks.map(formatCrossedSaddle))}.`,
-      hut: `Du kommst ${formatList(landmarks.map(formatLocation))} vorbei.`,
-    }[kind];
+  describeTrailhead(landmark, distance) {
+    const position = distance ? `${distance} vom Start entfernt` : 'direkt am Start';
+    return landmark.kind === 'parking'
+      ? `Das Auto lässt du ${formatTrailhead(landmark)}, ${position}.`
+      : `Ohne Auto steigst du ${formatTrailhead(landmark)} aus, ${position}.`;
   },
+  noTrailhead: 'Am Start gibt es weder Parkplatz noch Haltestelle; plane den Zustieg mit ein.',
+  describeReturnStop: (landmark, distance) =>
+    `Die Rückfahrt beginnt ${formatTrailhead(landmark)}, ${distance ? `${distance} vom Ziel entfernt` : 'direkt am Ziel'}.`,
+  describeReturnWay: (distance) =>
+    `Am Ziel gibt es keine Haltestelle; auf demselben Weg zurück sind es noch einmal ${distance}.`,
+  descentNotIncluded: 'Der Rückweg ins Tal ist nicht enthalten: Plane ihn, bevor du aufbrichst.',
+  itinerary: {
+    title: 'Wegverlauf:',
+    kinds: {
+      peak: 'Gipfel',
+      saddle: 'Sattel',
+      hut: 'Hütte',
+      shelter: 'unbewirtete Hütte',
+      lake: 'See',
+      waterfall: 'Wasserfall',
+      gorge: 'Schlucht',
+      viewpoint: 'Aussichtspunkt',
+      castle: 'Burg',
+    },
+    backAtStart: 'zurück am Start',
+    end: 'Ziel',
+    via: 'über',
+    trail: 'Weg',
+    bikeRoute: 'Route',
+  },
+  describeEateries: (list) => `Einkehr unterwegs: ${list}. Prüfe vorher die Öffnungszeiten.`,
+  describeClosures: (periods) => `Ein Teil der Strecke ist zeitweise gesperrt: ${periods}.`,
   describeSurfaces(surfaces) {
     if (surfaces.length === 1)
       return `Die Strecke verläuft praktisch durchgehend auf ${SURFACES[surfaces[0].surface]}.`;

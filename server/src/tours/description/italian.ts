@@ -1,8 +1,8 @@
 import type { Activity } from '@forcella/core/model/activity';
 import type { Grade } from '../osm/assessDifficulty';
-import { isHighlight, type Landmark } from '../osm/routeRelation';
+import { isHighlight, type Landmark, type TrailheadKind } from '../osm/landmarks';
 import type { Surface } from '../osm/surfaces';
-import { createFormatters } from './formatters';
+import { createFormatters, getTrailheadName } from './formatters';
 import type { Wording } from './tourFacts';
 
 const { formatMeters, formatDistance, formatLandmark, formatList } = createFormatters('it');
@@ -36,13 +36,13 @@ const PREPOSITIONS_BY_NAME: [pattern: RegExp, preposition: string][] = [
   [/^(Monte|Dos|Doss|Dosso|Corno|Piz|Pizzo|Col) /, 'sul'],
   [/^(Cima|Punta|Croda) /, 'su'],
 ];
-const PREPOSITIONS: Record<Landmark['kind'], string> = {
+const PREPOSITIONS: Partial<Record<Landmark['kind'], string>> = {
   peak: 'sulla cima',
   saddle: 'al valico',
   hut: 'al rifugio',
+  shelter: 'al bivacco',
   town: 'a',
   hamlet: 'a',
-  locality: 'nei pressi di',
 };
 
 const SAC_ADVICE = [
@@ -68,7 +68,22 @@ function formatLocation(landmark: Landmark): string {
   const { kind, name } = landmark;
   const isInflected = isHighlight(landmark);
   const match = PREPOSITIONS_BY_NAME.find(([pattern]) => isInflected && pattern.test(name));
-  return `${match?.[1] ?? PREPOSITIONS[kind]} ${formatLandmark(landmark)}`.replace(/^a A/, 'ad A');
+  return `${match?.[1] ?? PREPOSITIONS[kind] ?? 'nei pressi di'} ${formatLandmark(landmark)}`.replace(
+    /^a A/,
+    'ad A',
+  );
+}
+
+const TRAILHEAD_LOCATIONS = {
+  parking: 'al parcheggio',
+  busStop: 'alla fermata',
+  station: 'alla stazione',
+};
+
+function formatTrailhead(landmark: Landmark<TrailheadKind>): string {
+  const { kind } = landmark;
+  const name = getTrailheadName(landmark);
+  return name ? `${TRAILHEAD_LOCATIONS[kind]} «${name}»` : TRAILHEAD_LOCATIONS[kind];
 }
 
 function formatGrade({ scale, level }: Grade): string {
@@ -97,17 +112,38 @@ export const italian: Wording = {
       mixed: `Il dislivello è di circa ${ascent} in salita e ${descent} in discesa; il punto più alto è a quota ${top}.`,
     }[relief];
   },
-  describeHighlights(kind, landmarks) {
-    const locations = formatList(landmarks.map(formatLocation));
-    return {
-      peak:
-        landmarks.length > 1
-          ? `Strada facendo tocchi le cime ${formatList(landmarks.map(formatLandmark))}.`
-          : `Strada facendo arrivi ${locations}.`,
-      saddle: `L’itinerario transita ${locations}.`,
-      hut: `Passi accanto ${locations}.`,
-    }[kind];
+  describeTrailhead(landmark, distance) {
+    const verb =
+      landmark.kind === 'parking' ? 'Puoi lasciare l’auto' : 'Con i mezzi pubblici scendi';
+    return `${verb} ${formatTrailhead(landmark)}, ${distance ? `a ${distance} dalla` : 'proprio alla'} partenza.`;
   },
+  noTrailhead: 'Alla partenza non ci sono parcheggi né fermate: metti in conto l’avvicinamento.',
+  describeReturnStop: (landmark, distance) =>
+    `Per il rientro prendi i mezzi ${formatTrailhead(landmark)}, ${distance ? `a ${distance} dall’arrivo` : 'proprio all’arrivo'}.`,
+  describeReturnWay: (distance) =>
+    `All’arrivo non ci sono fermate; il ritorno per la stessa via aggiunge ${distance}.`,
+  descentNotIncluded: 'La discesa non è compresa: pianificala prima di partire.',
+  itinerary: {
+    title: 'Il percorso:',
+    kinds: {
+      peak: 'cima',
+      saddle: 'valico',
+      hut: 'rifugio',
+      shelter: 'bivacco',
+      lake: 'lago',
+      waterfall: 'cascata',
+      gorge: 'gola',
+      viewpoint: 'punto panoramico',
+      castle: 'castello',
+    },
+    backAtStart: 'ritorno alla partenza',
+    end: 'arrivo',
+    via: 'seguendo',
+    trail: 'il sentiero',
+    bikeRoute: 'il percorso',
+  },
+  describeEateries: (list) => `Punti di ristoro: ${list}. Verifica gli orari di apertura.`,
+  describeClosures: (periods) => `Un tratto del percorso è chiuso in certi periodi: ${periods}.`,
   describeSurfaces(surfaces) {
     if (surfaces.length === 1)
       return `Il percorso si svolge praticamente tutto su ${SURFACES[surfaces[0].surface]}.`;

@@ -1,12 +1,24 @@
 import type { Activity } from '@forcella/core/model/activity';
+import type { Track } from '@forcella/core/model/track';
+import type { Closure } from '@forcella/core/ways/way';
 import type { DifficultyAssessment } from '../osm/assessDifficulty';
+import type {
+  Landmark,
+  LandmarkKind,
+  NearbyLandmark,
+  TrailheadKind,
+  Visit,
+} from '../osm/landmarks';
 import type { ExpertGrade } from '../osm/relationTags';
-import type { HighlightKind, Landmark } from '../osm/routeRelation';
 import type { SurfaceDistance } from '../osm/surfaces';
+import type { ItineraryLeg } from './itinerary';
+
+export type NearbyTrailhead = NearbyLandmark<TrailheadKind>;
 
 /** All that a generated description may state. */
 export interface TourFacts extends DifficultyAssessment {
   activity: Activity;
+  track: Track;
   expertGrade?: ExpertGrade;
   isRoundTrip: boolean;
   start?: Landmark;
@@ -14,8 +26,18 @@ export interface TourFacts extends DifficultyAssessment {
   distanceM: number;
   ascentM: number;
   descentM: number;
+  durationMin: number;
   maxElevationM: number;
-  highlights: readonly Landmark[];
+  /** The car park and the stop near the start, and the stop near the end. */
+  parking?: NearbyTrailhead;
+  stop?: NearbyTrailhead;
+  returnStop?: NearbyTrailhead;
+  /** The highlights and places on the way, in order. */
+  visits: readonly Visit[];
+  eateries: readonly Visit[];
+  itinerary: readonly ItineraryLeg[];
+  pathNames: readonly string[];
+  closures: readonly Closure[];
   /** Longest first. */
   surfaces: readonly SurfaceDistance[];
   /** The distance on ways that are closed to the activity. */
@@ -28,7 +50,23 @@ export type Relief = 'flat' | 'uphill' | 'downhill' | 'mixed';
 export interface Wording {
   describeCourse: (facts: TourFacts) => string;
   describeRelief: (relief: Relief, facts: TourFacts) => string;
-  describeHighlights: (kind: HighlightKind, landmarks: readonly Landmark[]) => string;
+  /** `distance` is `undefined` for a trailhead right at the start. */
+  describeTrailhead: (landmark: Landmark<TrailheadKind>, distance?: string) => string;
+  noTrailhead: string;
+  describeReturnStop: (landmark: Landmark<TrailheadKind>, distance?: string) => string;
+  describeReturnWay: (distance: string) => string;
+  descentNotIncluded: string;
+  itinerary: {
+    title: string;
+    kinds: Partial<Record<LandmarkKind, string>>;
+    backAtStart: string;
+    end: string;
+    via: string;
+    trail: string;
+    bikeRoute: string;
+  };
+  describeEateries: (list: string) => string;
+  describeClosures: (periods: string) => string;
   describeSurfaces: (surfaces: readonly SurfaceDistance[]) => string;
   expertGrades: Record<ExpertGrade, string>;
   describeHardest: (

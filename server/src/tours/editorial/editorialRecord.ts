@@ -17,7 +17,7 @@ import { z } from 'zod';
 import type { ElevationModel } from '../../elevation/elevationModel';
 import { formatIssue } from '../../validation/formatIssue';
 import { addElevations } from '../../elevation/addElevations';
-import { OSM_TOUR_ID_PREFIX } from '../osm/convertRelation';
+import { OSM_TOUR_ID_PREFIX } from '../osm/createOsmTour';
 
 const MAX_DESCRIPTION_LENGTH = 20_000;
 const MAX_HIGHLIGHT_COUNT = 50;

@@ -1,3 +1,4 @@
+import { isOnSnow } from '@forcella/core/analysis/hazard';
 import type { Difficulty } from '@forcella/core/api/tours';
 import { getRoutingProfile, type Activity } from '@forcella/core/model/activity';
 import { getHikeGrade, GRADE_LEVELS } from '@forcella/core/ways/difficulty';
@@ -16,6 +17,12 @@ const PISTE_LEVELS = new Map([
 /** T2, S2 and an intermediate piste. Lower levels are easy, higher ones hard. */
 const MEDIUM_LEVEL = 2;
 
+/** A tour that exceeds one of a difficulty's limits is harder, whatever its terrain. */
+const EFFORT_LIMITS = {
+  easy: { ascentM: 450, durationMin: 210 },
+  medium: { ascentM: 1200, durationMin: 420 },
+};
+
 export interface Grade {
   scale: 'sac' | 'mtb' | 'piste' | 'viaFerrata';
   level: number;
@@ -29,10 +36,6 @@ export interface DifficultyAssessment {
   ungradedDistanceM: number;
 }
 
-export function isOnSkis(activity: Activity): boolean {
-  return activity === 'skiTouring' || activity === 'crossCountrySkiing';
-}
-
 export function isOnBicycle(activity: Activity): boolean {
   return getRoutingProfile(activity) !== 'hike';
 }
@@ -41,7 +44,7 @@ function getGrade(activity: Activity, attributes: WayAttributes): Grade | undefi
   const { mtbGrade, pisteDifficulty = '' } = attributes;
   const hikeGrade = getHikeGrade(attributes);
   if (hikeGrade === 'viaFerrata') return { scale: hikeGrade, level: GRADE_LEVELS[hikeGrade] };
-  if (isOnSkis(activity)) {
+  if (isOnSnow(activity)) {
     const level = PISTE_LEVELS.get(pisteDifficulty);
     return level ? { scale: 'piste', level } : undefined;
   }
@@ -59,7 +62,7 @@ function getDifficulty(level: number, ungradedDistanceM: number): Difficulty {
 }
 
 function needsGrade(activity: Activity, attributes: WayAttributes): boolean {
-  return isOnSkis(activity) || activity === 'climbing' || attributes.isTrail;
+  return isOnSnow(activity) || activity === 'climbing' || attributes.isTrail;
 }
 
 /** Takes the difficulty from the hardest section. A tour with an ungraded one is never easy. */
@@ -90,4 +93,18 @@ export function assessDifficulty(
     },
     ungradedDistanceM,
   };
+}
+
+/** Raises the `difficulty` of the terrain to that of the effort. */
+export function getOverallDifficulty(tour: {
+  difficulty: Difficulty;
+  ascentM: number;
+  durationMin: number;
+}): Difficulty {
+  const exceedsLimits = ({ ascentM, durationMin }: typeof EFFORT_LIMITS.easy) =>
+    tour.ascentM > ascentM || tour.durationMin > durationMin;
+  if (exceedsLimits(EFFORT_LIMITS.medium)) return 'hard';
+  return tour.difficulty === 'easy' && exceedsLimits(EFFORT_LIMITS.easy)
+    ? 'medium'
+    : tour.difficulty;
 }

@@ -6,6 +6,8 @@ import { convertRelation } from './convertRelation';
 
 const LANDMARKS = [
   { ...createPoint([100, 0]), kind: 'town', name: 'Aldein', ele: null },
+  { ...createPoint([-40, 0]), kind: 'parking', name: 'Parkplatz Kirche', ele: null },
+  { ...createPoint([0, -300]), kind: 'busStop', name: 'Post', ele: null },
   { ...createPoint([30, 2000]), kind: 'hut', name: 'Lärchenhütte', ele: 1400 },
   { ...createPoint([0, 2500]), kind: 'saddle', name: 'Kreuzjoch', ele: null },
   { ...createPoint([0, 3000]), kind: 'peak', name: 'Weißhorn', ele: 1612 },
@@ -71,6 +73,48 @@ describe('convertRelation', () => {
     expect(name).toEqual({ de: 'Gipfelweg', en: 'Gipfelweg', it: 'Via della cima' });
   });
 
+  it.each([
+    [{ ref: '401' }, 'Trail 401: Aldein – Weißhorn'],
+    [{ name: '13' }, 'Trail 13: Aldein – Weißhorn'],
+    [{ from: 'Aldein Post', to: 'Gipfel' }, 'Aldein Post – Gipfel'],
+    [{ route: 'piste', 'piste:type': 'skitour' }, 'Ski tour Aldein – Weißhorn'],
+  ])('names a route with only %j "%s"', async (tags, expectedName) => {
+    expect((await convertHike({ tags: { name: undefined, ...tags } })).name.en).toBe(expectedName);
+  });
+
+  it('lists a hiking route over a via ferrata as climbing', async () => {
+    const ways = [WAYS[0], createMember(2000, 3000, { isViaFerrata: true })];
+    expect((await convertHike({ ways })).activity).toBe('climbing');
+  });
+
+  it.each([
+    [300, 'easy'],
+    [700, 'medium'],
+    [1287, 'hard'],
+  ])('rates 18 km of track with %i m of ascent as %s', async (ascentM, expectedDifficulty) => {
+    const { difficulty } = await convertHike({
+      tags: { route: 'mtb' },
+      ways: [createMember(0, 18_000, { kind: 'track' })],
+      getElevationM: (northM) => 500 + (northM / 18_000) * ascentM,
+    });
+    expect(difficulty).toBe(expectedDifficulty);
+  });
+
+  it('makes keywords of the paths and places on the line', async () => {
+    const ways = [createMember(0, 2000, { name: 'Fürstensteig' })];
+    expect((await convertHike({ ways })).keywords).toEqual(['Fürstensteig', 'Aldein']);
+  });
+
+  it('calls a short one-way route to a summit a segment', async () => {
+    expect((await convertHike()).category).toBe('segment');
+  });
+
+  it('states the season of a closure', async () => {
+    const closures = [{ mode: 'foot', firstDay: '12-15', lastDay: '04-30', weekdays: null }];
+    const { description } = await convertHike({ ways: [createMember(0, 2000, { closures })] });
+    expect(description.en).toContain('closed at times: 15 December – 30 April.');
+  });
+
   it('does not climb the mountain above a tunnel', async () => {
     const ways = [createMember(0, 2000, { kind: 'track', isTunnel: true })];
     const { ascentM } = await convertHike({
@@ -96,7 +140,6 @@ describe('convertRelation', () => {
 
   it.each([
     { route: 'piste', 'piste:type': 'downhill' },
-    { name: '13' },
     { name: 'Aldein - fixme' },
     { fixme: 'continue' },
     { state: 'proposed' },
@@ -117,7 +160,14 @@ describe('convertRelation', () => {
     ['en', 'Expect 2 km on forest and farm tracks and 1 km on trails.'],
     ['en', 'It applies to 1 km in all, beginning after 2 km.'],
     ['de', 'Diese Wanderung beginnt in Aldein und endet nach 3 km auf dem Weißhorn (1.612 m).'],
-    ['de', 'Du kommst an der Lärchenhütte (1.400 m) vorbei. Die Route führt über das Kreuzjoch.'],
+    [
+      'de',
+      'Wegverlauf:\n• 2 km: Lärchenhütte (1.400 m)\n• 2,5 km: Kreuzjoch (Sattel)\n• 3 km: Weißhorn',
+    ],
+    ['de', 'Das Auto lässt du auf dem Parkplatz „Kirche“, direkt am Start.'],
+    ['en', 'get off at the bus stop “Post” 300 m from the start.'],
+    ['en', 'There is no stop near the end; going back the same way adds 3 km.'],
+    ['it', 'Punti di ristoro: Lärchenhütte.'],
     ['it', 'Questa escursione inizia ad Aldein e termina dopo 3 km sulla cima Weißhorn'],
     ['it', 'La difficoltà massima rilevata è T3 sulla scala CAS'],
   ])('writes in %s: %s', async (language, sentence) => {
@@ -139,7 +189,11 @@ describe('tags of the relation', () => {
     ['EE', 'hard'],
     ['EEA:F', 'hard'],
   ])('rates a T1 path with cai_scale=%s as %s', async (grade, expectedDifficulty) => {
-    const { difficulty } = await convertHike({ ways, tags: { cai_scale: grade } });
+    const { difficulty } = await convertHike({
+      ways,
+      tags: { cai_scale: grade },
+      getElevationM: () => 1000,
+    });
     expect(difficulty).toBe(expectedDifficulty);
   });
 

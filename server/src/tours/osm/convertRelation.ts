@@ -1,106 +1,98 @@
-import { getDistanceM } from '@forcella/core/geometry/sphere';
+import { findMinimum } from '@forcella/core/math/findMinimum';
 import type { Activity } from '@forcella/core/model/activity';
-import type { Track } from '@forcella/core/model/track';
-import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
-import { createTourRecord, type TourRecord } from '@forcella/core/tours/tourRecord';
-import { isOffGround } from '@forcella/core/ways/way';
+import type { Coordinate } from '@forcella/core/model/track';
+import type { TourRecord } from '@forcella/core/tours/tourRecord';
+import { getHikeGrade } from '@forcella/core/ways/difficulty';
 import type { ElevationModel } from '../../elevation/elevationModel';
-import { addElevations } from '../../elevation/addElevations';
-import { describeTour } from '../description/describeTour';
-import type { TourFacts } from '../description/tourFacts';
-import { assessDifficulty, isOnBicycle, isOnSkis } from './assessDifficulty';
-import { findHighlights, findLandmarkAt } from './landmarks';
+import { collectFacts } from '../description/collectFacts';
+import { nameMappedTour } from '../description/tourNames';
+import { isOnBicycle } from './assessDifficulty';
+import { createOsmTour } from './createOsmTour';
+import { filterByKind, findNearest, TRAILHEAD_KINDS } from './landmarks';
 import { orderMembers } from './orderMembers';
 import {
   findNamedEnds,
   getActivity,
   getExpertGrade,
   getRouteNumber,
-  getTourName,
   isUnusableRoute,
 } from './relationTags';
 import { sumDistanceM, type RouteRelation, type Segment } from './routeRelation';
-import { measureSurfaces } from './surfaces';
+import { MAX_TRAILHEAD_OFFSET_M } from './tourCategory';
 
-export const OSM_TOUR_ID_PREFIX = 'osm-';
-
-/** A shorter route is a link between others, unless it is a climb. */
+/** A shorter route is a link between others, and a shorter climb a single step of a path. */
 const MIN_DISTANCE_M = 1000;
+const MIN_CLIMB_DISTANCE_M = 50;
 /** A longer route is a journey of weeks. */
 const MAX_DISTANCE_M = 300_000;
-const MAX_LOOP_GAP_M = 200;
 
-function collectFacts(
-  activity: Activity,
-  segments: readonly Segment[],
-  track: Track,
-  { tags, landmarks }: RouteRelation,
-): TourFacts {
-  const [start, end] = [track[0], track[track.length - 1]];
-  const accessKey = isOnBicycle(activity) ? 'bikeAccess' : 'footAccess';
-  const highlights = findHighlights(landmarks, track);
-  return {
-    ...getTrackStatistics(track),
-    ...assessDifficulty(activity, segments),
-    expertGrade: getExpertGrade(tags),
-    activity,
-    isRoundTrip: getDistanceM(start, end) <= Math.min(MAX_LOOP_GAP_M, sumDistanceM(segments) / 10),
-    start: findLandmarkAt(landmarks, start),
-    end: findLandmarkAt(landmarks, end),
-    highlights,
-    // The elevation model flattens summits, so a mapped height counts too.
-    maxElevationM: [...track, ...highlights].reduce(
-      (maxM, { ele }) => Math.max(maxM, ele ?? maxM),
-      -Infinity,
-    ),
-    surfaces: isOnSkis(activity) ? [] : measureSurfaces(segments),
-    bannedDistanceM: isOnSkis(activity)
-      ? 0
-      : sumDistanceM(segments.filter(({ way }) => way?.attributes[accessKey] === 'none')),
-  };
+type ElevationReader = Pick<ElevationModel, 'getElevations'>;
+
+/** Lets a closed loop that starts far from any car park or stop start at the closest one. */
+function startAtTrailhead(segments: Segment[], { landmarks }: RouteRelation): Segment[] {
+  const trailheads = filterByKind(landmarks, TRAILHEAD_KINDS);
+  const getOffsetM = (point: Coordinate) =>
+    findNearest(trailheads, point, MAX_TRAILHEAD_OFFSET_M)?.offsetM ?? Infinity;
+  const [{ from: start }] = segments;
+  if (start !== segments.at(-1)?.to || getOffsetM(start) < Infinity) return segments;
+  const index = segments.indexOf(
+    findMinimum(segments, ({ from }) => getOffsetM(from)) ?? segments[0],
+  );
+  return [...segments.slice(index), ...segments.slice(0, index)];
 }
 
-function findTourSegments(relation: RouteRelation, activity: Activity): Segment[] | undefined {
+async function orientUphill(segments: Segment[], elevationModel: ElevationReader) {
+  const [startM = 0, endM = 0] = await elevationModel.getElevations([
+    segments[0].from,
+    segments[segments.length - 1].to,
+  ]);
+  if (startM <= endM) return segments;
+  return segments.map((segment) => ({ ...segment, from: segment.to, to: segment.from })).reverse();
+}
+
+async function findTourSegments(
+  relation: RouteRelation,
+  activity: Activity,
+  elevationModel: ElevationReader,
+): Promise<Segment[] | undefined> {
+  const { start, end } = findNamedEnds(relation);
   const segments = orderMembers(relation.ways, {
-    ...findNamedEnds(relation),
+    start,
+    end,
     isRoundTrip: relation.tags.roundtrip === 'yes',
     followsOneways: isOnBicycle(activity) || activity === 'crossCountrySkiing',
   });
   if (!segments?.length) return undefined;
   const distanceM = sumDistanceM(segments);
-  const isTooShort = distanceM < MIN_DISTANCE_M && activity !== 'climbing';
-  if (isTooShort || distanceM > MAX_DISTANCE_M) return undefined;
-  return isUnusableRoute(relation.tags, distanceM) ? undefined : segments;
+  const minDistanceM = activity === 'climbing' ? MIN_CLIMB_DISTANCE_M : MIN_DISTANCE_M;
+  if (distanceM < minDistanceM || distanceM > MAX_DISTANCE_M) return undefined;
+  if (isUnusableRoute(relation.tags, distanceM)) return undefined;
+  const isAscent = (activity === 'climbing' || activity === 'skiTouring') && !(start && end);
+  return isAscent ? orientUphill(segments, elevationModel) : startAtTrailhead(segments, relation);
 }
 
 /** Resolves to the tour that `relation` maps, or to `undefined` if it is not fit to be one. */
 export async function convertRelation(
   relation: RouteRelation,
-  elevationModel: Pick<ElevationModel, 'getElevations'>,
+  elevationModel: ElevationReader,
 ): Promise<TourRecord | undefined> {
-  const activity = getActivity(relation);
-  const segments = activity && findTourSegments(relation, activity);
-  if (!activity || !segments) return undefined;
-  const line = segments.map(({ to, way }) => ({
-    ...to,
-    isOffGround: way && isOffGround(way.attributes),
-  }));
-  const track = await addElevations([segments[0].from, ...line], elevationModel);
-  if (!track) return undefined;
+  const { id, tags, landmarks } = relation;
+  const taggedActivity = getActivity(relation);
+  const segments =
+    taggedActivity && (await findTourSegments(relation, taggedActivity, elevationModel));
+  if (!taggedActivity || !segments) return undefined;
 
-  const facts = collectFacts(activity, segments, track, relation);
-  return createTourRecord({
-    id: `${OSM_TOUR_ID_PREFIX}${relation.id}`,
-    source: 'mapped',
-    name: getTourName(relation.tags),
-    routeNumber: getRouteNumber(relation.tags),
-    description: describeTour(facts),
-    activity,
-    difficulty: facts.expertGrade ? 'hard' : facts.difficulty,
-    hasUngradedSections: facts.ungradedDistanceM > 0,
-    startName: facts.start?.name,
-    highlights: facts.highlights.map(({ name }) => name),
-    attribution: '© OpenStreetMap contributors',
-    track,
-  });
+  const expertGrade = getExpertGrade(tags);
+  const isViaFerrata =
+    (taggedActivity === 'hiking' || taggedActivity === 'walking') &&
+    (expertGrade === 'EEA' ||
+      segments.some(({ way }) => way && getHikeGrade(way.attributes) === 'viaFerrata'));
+  const activity = isViaFerrata ? 'climbing' : taggedActivity;
+  const facts = await collectFacts({ activity, segments, landmarks }, elevationModel);
+  const name = facts && nameMappedTour(tags, facts);
+  if (!facts || !name) return undefined;
+  return createOsmTour(
+    { id, source: 'mapped', name, routeNumber: getRouteNumber(tags) },
+    { ...facts, expertGrade },
+  );
 }

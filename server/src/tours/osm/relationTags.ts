@@ -1,12 +1,9 @@
 import type { Activity } from '@forcella/core/model/activity';
-import type { Language } from '@forcella/core/model/language';
-import { truncateText } from '@forcella/core/model/name';
-import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
 import { foldWords } from '@forcella/core/tours/searchText';
-import type { LocalizedText } from '@forcella/core/tours/tourRecord';
 import type { Tags } from '../../ways/tags/tags';
 import { parseCaiGrade } from '../../ways/tags/grades';
-import type { Landmark, RouteRelation } from './routeRelation';
+import { filterByKind, type Landmark } from './landmarks';
+import type { RouteRelation } from './routeRelation';
 
 const ACTIVITIES_BY_ROUTE = new Map<string, Activity>([
   ['hiking', 'hiking'],
@@ -38,6 +35,7 @@ export type ExpertGrade = (typeof EXPERT_GRADES)[number];
 const UNFINISHED_NOTE = /continu|incomplet|fortsetz|unvollst/i;
 /** A line that is shorter than this share of the `distance` tag is only a part of its route. */
 const MIN_DISTANCE_SHARE = 0.7;
+const END_KINDS = ['peak', 'saddle', 'hut', 'shelter', 'town', 'hamlet', 'locality'] as const;
 
 export function getActivity({ tags, ways }: RouteRelation): Activity | undefined {
   const { route = '' } = tags;
@@ -46,19 +44,6 @@ export function getActivity({ tags, ways }: RouteRelation): Activity | undefined
   if (route !== 'piste' && route !== 'ski') return ACTIVITIES_BY_ROUTE.get(route);
   const wayTypes = new Set(ways.flatMap(({ attributes }) => attributes.pisteType ?? []));
   return ACTIVITIES_BY_PISTE_TYPE.get(tags['piste:type'] ?? [...wayTypes].join(';'));
-}
-
-/** Cuts a long name after a whole word. */
-function shortenName(text = ''): string {
-  const name = text.trim();
-  if (name.length <= MAX_NAME_LENGTH) return name;
-  return `${truncateText(name, MAX_NAME_LENGTH - 1).replace(/[\s,;–-]*\s\S*$/, '')}…`;
-}
-
-export function getTourName(tags: Tags): LocalizedText {
-  const getName = (language: Language) =>
-    shortenName(tags[`name:${language}`]) || shortenName(tags.name ?? tags['piste:name']);
-  return { de: getName('de'), en: getName('en'), it: getName('it') };
 }
 
 /** Returns a `ref` such as "401A" or "E5". One with no digit only abbreviates the name. */
@@ -75,9 +60,6 @@ export function getExpertGrade(tags: Tags): ExpertGrade | undefined {
 export function isUnusableRoute(tags: Tags, distanceM: number): boolean {
   const taggedDistanceM = Number(/^[\d.]+(?=( ?km)?$)/.exec(tags.distance ?? '')?.[0]) * 1000;
   return (
-    Object.values(getTourName(tags)).some(
-      (name) => !/\p{L}{3}/u.test(name) || /fixme/i.test(name),
-    ) ||
     UNFINISHED_NOTE.test(tags.fixme ?? '') ||
     /proposed|abandoned|disused|closed/.test(tags.state ?? '') ||
     tags['network:type'] === 'node_network' ||
@@ -87,7 +69,7 @@ export function isUnusableRoute(tags: Tags, distanceM: number): boolean {
 
 function findLandmarkByName(landmarks: readonly Landmark[], text = ''): Landmark | undefined {
   const terms = foldWords(text);
-  return landmarks.find(({ name }) => {
+  return filterByKind(landmarks, END_KINDS).find(({ name }) => {
     const nameTerms = foldWords(name);
     return nameTerms.length > 0 && nameTerms.every((term) => terms.includes(term));
   });

@@ -1,6 +1,7 @@
 import type { Coordinate } from '@forcella/core/model/track';
 import type { Way } from '@forcella/core/ways/way';
 import type { Tags } from '../../ways/tags/tags';
+import type { Landmark } from './landmarks';
 
 export interface WayAttributes extends Way {
   pisteType?: string;
@@ -13,15 +14,7 @@ export interface MemberWay {
   line: readonly Coordinate[];
 }
 
-export const HIGHLIGHT_KINDS = ['peak', 'hut', 'saddle'] as const;
-export type HighlightKind = (typeof HIGHLIGHT_KINDS)[number];
-
-export interface Landmark extends Coordinate {
-  kind: HighlightKind | 'town' | 'hamlet' | 'locality';
-  name: string;
-  ele: number | null;
-}
-
+/** A route relation, or ways that are a route without one and have the tags that it would have. */
 export interface RouteRelation {
   id: string;
   tags: Tags;
@@ -35,11 +28,7 @@ export interface Segment {
   from: Coordinate;
   to: Coordinate;
   distanceM: number;
-  way?: MemberWay;
-}
-
-export function isHighlight({ kind }: Landmark): boolean {
-  return HIGHLIGHT_KINDS.some((highlightKind) => highlightKind === kind);
+  way?: Pick<MemberWay, 'attributes'>;
 }
 
 export function sumDistanceM(segments: readonly Segment[]): number {

@@ -45,13 +45,13 @@ const createRoute = (name, members) => ({
   tags: { type: 'route', route: 'hiking', ...(name && { name }) },
 });
 
-async function importRoutes(relations) {
+async function importRoutes(relations, network = NETWORK) {
   const demPath = await writeElevationFile(
     await createTemporaryDirectory(),
     (_eastM, northM) => 1000 + northM / 5,
   );
   const region = await importFixture(
-    { ...NETWORK, relations },
+    { ...network, relations },
     [elevationImportStep, wayImportStep, tourImportStep],
     [demPath],
   );
@@ -71,7 +71,7 @@ describe('tourImportStep', () => {
       distanceM: 2400,
       difficulty: 'hard',
       highlights: [`L'Hütte "A" \\`, 'Horn'],
-      description: expect.stringMatching(/Horn \(1,490\sm\).*You pass L'Hütte "A" \\\./s),
+      description: expect.stringMatching(/Horn \(1,490\sm\).*L'Hütte "A" \\ \(hut, 1,240\sm\)/s),
     });
   });
 
@@ -82,6 +82,54 @@ describe('tourImportStep', () => {
       createRoute('Cut', [1, 99]),
     ]);
     expect(await listNames()).toEqual(['Whole']);
+  });
+
+  it('joins the stages of a relation of relations, and skips one that contains itself', async () => {
+    const { listNames } = await importRoutes([
+      createRoute('', [1]),
+      createRoute('', [2]),
+      createRoute('Parent', [
+        [1, '', 'relation'],
+        [2, '', 'relation'],
+      ]),
+      createRoute('Cycle', [1, [4, '', 'relation']]),
+    ]);
+    expect(await listNames()).toEqual(['Parent']);
+  });
+
+  it.each([
+    [{ highway: 'via_ferrata' }, 'climbing'],
+    [{ 'piste:type': 'skitour' }, 'skiTouring'],
+  ])('leads uphill on ways with %j and no relation', async (tags, activity) => {
+    const ways = [1, 0].map((index) => ({
+      ...NETWORK.ways[index],
+      tags: { ...tags, name: 'Nordwand' },
+    }));
+    const { repository } = await importRoutes([], { ways });
+    expect(await repository.findTour('osm-w1', 'en')).toMatchObject({
+      name: 'Nordwand',
+      activity,
+      distanceM: 2400,
+      descentM: 0,
+    });
+  });
+
+  it('lists a suggestion first, and a near duplicate last', async () => {
+    const { repository } = await importRoutes(
+      [createRoute('Original', [1]), createRoute('Copy', [1])],
+      {
+        nodes: [NETWORK.nodes[0], { point: [0, 0], tags: { highway: 'bus_stop', name: 'Post' } }],
+        ways: NETWORK.ways.map((way) => ({
+          ...way,
+          tags: { highway: 'path', sac_scale: 'hiking' },
+        })),
+      },
+    );
+    expect((await repository.searchTours({ filters: {}, language: 'en' })).tours).toMatchObject([
+      { id: 'osm-hiking-n1-n2', source: 'suggested', category: 'dayTour' },
+      { name: 'Original', category: 'segment' },
+      { name: 'Copy', category: 'duplicate' },
+    ]);
   });
 
   it('replaces its earlier tours and keeps editorial ones', async () => {

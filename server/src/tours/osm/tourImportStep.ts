@@ -3,24 +3,34 @@ import { readImportedElevation } from '../../elevation/elevationImportStep';
 import { createGeoTiffElevationModel } from '../../elevation/geoTiffElevationModel';
 import type { ImportContext, ImportStep } from '../../import/importStep';
 import { deleteTours, publishStagedTours, stageTours, vacuumCatalog } from '../catalog/writeTours';
+import { suggestRegionTours } from '../suggestions/suggestRegionTours';
 import { convertRelation } from './convertRelation';
-import { readRouteRelations } from './readRouteRelations';
+import { readMappedRoutes } from './readMappedRoutes';
+import { recordFootprints, resolveDuplicates } from './resolveDuplicates';
 
-const RELATIONS_PER_PROGRESS_REPORT = 2000;
+const TOURS_PER_PROGRESS_REPORT = 2000;
 
 async function* selectTours({
   database,
   directory,
-  reportProgress,
+  bounds,
 }: ImportContext): AsyncGenerator<TourRecord> {
-  const elevationModel = createGeoTiffElevationModel(await readImportedElevation(directory));
-  let relationCount = 0;
-  for await (const relation of readRouteRelations(database)) {
+  const elevationIndex = await readImportedElevation(directory);
+  const elevationModel = createGeoTiffElevationModel(elevationIndex);
+  for await (const relation of readMappedRoutes(database)) {
     const record = await convertRelation(relation, elevationModel);
     if (record) yield record;
-    relationCount++;
-    if (relationCount % RELATIONS_PER_PROGRESS_REPORT === 0)
-      reportProgress(`Read ${relationCount} routes`);
+  }
+  yield* suggestRegionTours(database, elevationIndex, bounds);
+}
+
+async function* selectToursWithProgress(context: ImportContext): AsyncGenerator<TourRecord> {
+  let tourCount = 0;
+  for await (const record of selectTours(context)) {
+    yield record;
+    tourCount++;
+    if (tourCount % TOURS_PER_PROGRESS_REPORT === 0)
+      context.reportProgress(`Found ${tourCount} tours`);
   }
 }
 
@@ -29,13 +39,16 @@ export const tourImportStep: ImportStep = {
   luaModule: new URL('tours.lua', import.meta.url),
   async run(context) {
     const { database, reportProgress } = context;
-    await database.query('CREATE INDEX ON tour_relations (relation_id)');
-    reportProgress(`Selected ${await stageTours(database, selectTours(context))} tours`);
-    await database.query('DROP TABLE tour_relations, tour_ways, tour_landmarks');
+    const records = recordFootprints(database, selectToursWithProgress(context));
+    const stagedCount = await stageTours(database, records);
+    reportProgress(`Selected ${stagedCount - (await resolveDuplicates(database))} tours`);
   },
   async publish(transaction) {
     await deleteTours(transaction, 'osm');
     await publishStagedTours(transaction, 'osm');
   },
-  afterPublish: vacuumCatalog,
+  async afterPublish(database) {
+    await database.query('DROP TABLE IF EXISTS tour_relations, tour_ways, tour_landmarks');
+    await vacuumCatalog(database);
+  },
 };

@@ -1,14 +1,19 @@
--- Loads route relations, the ways that can be their members, and the landmarks that describe them.
+-- Loads route relations, the ways that can be their members, and the landmarks that describe tours.
 local schema = ...
+
+local map_areas = require('base-map.map_areas')
+local map_points = require('base-map.map_points')
 
 local relations = osm2pgsql.define_relation_table('tour_relations', {
   { column = 'tags', type = 'jsonb' },
   { column = 'members', type = 'jsonb' },
-}, { schema = schema })
+}, { schema = schema, indexes = { { column = 'relation_id', method = 'btree' } } })
 
+-- `route_tags` is set for a way that is a route by itself, and holds the tags of such a relation.
 local ways = osm2pgsql.define_way_table('tour_ways', {
   { column = 'piste_type', type = 'text' },
   { column = 'piste_difficulty', type = 'text' },
+  { column = 'route_tags', type = 'jsonb' },
   { column = 'node_count', type = 'int' },
   { column = 'geom', type = 'linestring', projection = 4326, not_null = true },
 }, { schema = schema, cluster = 'no', indexes = { { column = 'way_id', method = 'btree' } } })
@@ -16,46 +21,82 @@ local ways = osm2pgsql.define_way_table('tour_ways', {
 local landmarks = osm2pgsql.define_table({
   name = 'tour_landmarks',
   schema = schema,
+  ids = { type = 'any', id_column = 'osm_id', type_column = 'osm_type' },
   columns = {
     { column = 'kind', type = 'text' },
     { column = 'name', type = 'text' },
-    { column = 'ele', type = 'real' },
-    { column = 'geom', type = 'point', projection = 4326, not_null = true },
+    { column = 'translations', type = 'jsonb' },
+    { column = 'ele', type = 'int4' },
+    { column = 'geom', type = 'geometry', projection = 4326, not_null = true },
   },
 })
 
-local PLACE_KINDS = {
-  city = 'town',
-  town = 'town',
-  village = 'town',
-  hamlet = 'hamlet',
-  isolated_dwelling = 'locality',
-  locality = 'locality',
+local KINDS_BY_MAP_KIND = {
+  peak = 'peak', saddle = 'saddle', hut = 'hut', waterName = 'lake', waterfall = 'waterfall',
+  viewpoint = 'viewpoint', castle = 'castle', restaurant = 'restaurant',
+  parking = 'parking', busStop = 'busStop', station = 'station',
+  city = 'town', town = 'town', village = 'town', hamlet = 'hamlet', locality = 'locality',
 }
+local KINDS_WITHOUT_NAME = { parking = true, busStop = true }
+local LAKE_TYPES = { lake = true, pond = true, reservoir = true, oxbow = true, lagoon = true }
+local RESIDENCE_TYPES = { manor = true, palace = true }
 
-local function get_landmark_kind(tags)
-  if not tags.name then return nil end
-  if tags.natural == 'peak' or tags.natural == 'volcano' then return 'peak' end
-  if tags.natural == 'saddle' or tags.mountain_pass == 'yes' then return 'saddle' end
-  if tags.tourism == 'alpine_hut' or tags.tourism == 'wilderness_hut' then return 'hut' end
-  return PLACE_KINDS[tags.place]
+local function is_lake(tags)
+  return tags.natural ~= 'glacier' and not tags.amenity and not tags.man_made and not tags.basin
+    and tags.intermittent ~= 'yes' and LAKE_TYPES[tags.water or 'lake']
 end
 
-local function insert_landmark(kind, tags, point)
-  -- Any other form of `ele` is left out: "1,234" and "1.234" are ambiguous.
-  local meters = (tags.ele or ''):gsub(' ?m$', ''):match('^%d%d?%d?%d?%f[%D]%.?%d?%d?$')
-  landmarks:insert({ kind = kind, name = tags.name, ele = meters and tonumber(meters), geom = point })
+local function get_landmark_kind(tags, map_point)
+  if tags.natural == 'gorge' then return 'gorge' end
+  if tags.tourism == 'wilderness_hut' then return 'shelter' end
+  local kind = map_point and KINDS_BY_MAP_KIND[map_point.kind]
+  if kind == 'lake' and not is_lake(tags) then return nil end
+  local is_private_house = kind == 'hut' or RESIDENCE_TYPES[tags.castle_type]
+  if is_private_house and tags.access == 'private' then return nil end
+  return kind
+end
+
+local function insert_landmark(object, map_point, build_geometry)
+  local tags = object.tags
+  local kind = get_landmark_kind(tags, map_point)
+  if not kind or not (tags.name or KINDS_WITHOUT_NAME[kind]) then return end
+  landmarks:insert({
+    kind = kind,
+    name = tags.name or '',
+    translations = { de = tags['name:de'], en = tags['name:en'], it = tags['name:it'] },
+    ele = map_point and map_point.ele,
+    geom = build_geometry(object),
+  })
+end
+
+local function insert_area_landmark(object, build_geometry)
+  -- The size only sets the zoom of the map's label.
+  local map_point = map_points.describe_area(object.tags, map_areas.get_kind(object.tags), 1)
+  insert_landmark(object, map_point, build_geometry)
+end
+
+local function get_route_tags(tags)
+  local piste_type = tags['piste:type']
+  if piste_type == 'skitour' or piste_type == 'nordic' then
+    -- The name of a road is not that of the piste on it.
+    local name = tags['piste:name'] or (not tags.highway and tags.name) or nil
+    return { route = 'piste', ['piste:type'] = piste_type, name = name }
+  end
+  if tags.highway == 'via_ferrata' or tags.via_ferrata_scale then
+    return { route = 'via_ferrata', name = tags.name }
+  end
 end
 
 local function process_node(object)
-  local kind = get_landmark_kind(object.tags)
-  if kind then insert_landmark(kind, object.tags, object:as_point()) end
+  insert_landmark(object, map_points.describe(object.tags), object.as_point)
 end
 
 local function process_way(object)
   local tags = object.tags
-  if object.is_closed and get_landmark_kind(tags) == 'hut' then
-    insert_landmark('hut', tags, object:as_polygon():centroid())
+  if object.is_closed then
+    insert_area_landmark(object, object.as_polygon)
+  elseif tags.natural == 'gorge' then
+    insert_landmark(object, nil, object.as_linestring)
   end
   if not (tags.highway or tags['piste:type'] or tags.climbing or tags.man_made == 'pier') then
     return
@@ -63,6 +104,7 @@ local function process_way(object)
   ways:insert({
     piste_type = tags['piste:type'],
     piste_difficulty = tags['piste:difficulty'],
+    route_tags = get_route_tags(tags),
     node_count = #object.nodes,
     geom = object:as_linestring(),
   })
@@ -70,12 +112,11 @@ end
 
 local function process_relation(object)
   local tags = object.tags
-  if tags.type ~= 'route' or not (tags.name or tags['piste:name']) then return end
+  if tags.type == 'multipolygon' then insert_area_landmark(object, object.as_multipolygon) end
+  if tags.type ~= 'route' and tags.type ~= 'superroute' then return end
   local members = {}
   for _, member in ipairs(object.members) do
-    -- The stages of a longer route are tours of their own.
-    if member.type == 'r' then return end
-    if member.type == 'w' then members[#members + 1] = { ref = member.ref, role = member.role } end
+    if member.type ~= 'n' then members[#members + 1] = member end
   end
   if #members > 0 then relations:insert({ tags = tags, members = members }) end
 end

@@ -1,0 +1,89 @@
+import type { Activity } from '@forcella/core/model/activity';
+import { isOnSnow } from '@forcella/core/analysis/hazard';
+import { isOnBicycle } from '../osm/assessDifficulty';
+import { compareHighlights, isHighlight, type Landmark, type Visit } from '../osm/landmarks';
+import { sumDistanceM, type Segment, type WayAttributes } from '../osm/routeRelation';
+
+const MAX_WAYPOINT_COUNT = 8;
+/** From the ends and from a more notable waypoint. A village keeps a share of the tour's length. */
+const MIN_HIGHLIGHT_SPACING_M = 150;
+const MIN_VILLAGE_SPACING_SHARE = 0.12;
+const MAX_WAY_COUNT_PER_LEG = 2;
+/** A way is named if it makes up this much of a leg. */
+const MIN_WAY_SHARE = 0.15;
+
+/** What the signs call a way. */
+export interface WayLabel {
+  text: string;
+  isNumber: boolean;
+}
+
+export interface ItineraryLeg {
+  /** The last leg has none. */
+  landmark?: Landmark;
+  /** From the tour's start to the leg's end. */
+  distanceAlongM: number;
+  /** The longest labelled ways, in order. */
+  ways: WayLabel[];
+}
+
+function getWayLabel(activity: Activity, way: WayAttributes): WayLabel | undefined {
+  if (way.name) return { text: way.name, isNumber: false };
+  const routeNumber = isOnBicycle(activity) ? way.cyclingRouteNumber : way.hikingRouteNumber;
+  return routeNumber && !isOnSnow(activity) ? { text: routeNumber, isNumber: true } : undefined;
+}
+
+function listMainWays(activity: Activity, segments: readonly Segment[]): WayLabel[] {
+  const totals = new Map<string, { label: WayLabel; distanceM: number }>();
+  for (const { way, distanceM } of segments) {
+    const label = way && getWayLabel(activity, way.attributes);
+    if (!label) continue;
+    totals.set(label.text, {
+      label,
+      distanceM: distanceM + (totals.get(label.text)?.distanceM ?? 0),
+    });
+  }
+  const minDistanceM = sumDistanceM(segments) * MIN_WAY_SHARE;
+  const longTotals = [...totals.values()].filter(({ distanceM }) => distanceM >= minDistanceM);
+  const longestTotals = longTotals
+    .toSorted((first, second) => second.distanceM - first.distanceM)
+    .slice(0, MAX_WAY_COUNT_PER_LEG);
+  return longTotals.filter((total) => longestTotals.includes(total)).map(({ label }) => label);
+}
+
+function selectWaypoints(visits: readonly Visit[], totalM: number): Visit[] {
+  const usedDistancesM = [0, totalM];
+  const waypoints: Visit[] = [];
+  for (const visit of visits.toSorted((first, second) =>
+    compareHighlights(first.landmark, second.landmark),
+  )) {
+    const { landmark, distanceAlongM } = visit;
+    const spacingM = isHighlight(landmark)
+      ? MIN_HIGHLIGHT_SPACING_M
+      : totalM * MIN_VILLAGE_SPACING_SHARE;
+    const isCrowded = usedDistancesM.some((usedM) => Math.abs(usedM - distanceAlongM) < spacingM);
+    if (isCrowded || landmark.kind === 'locality') continue;
+    usedDistancesM.push(distanceAlongM);
+    if (waypoints.push(visit) === MAX_WAYPOINT_COUNT) break;
+  }
+  return visits.filter((visit) => waypoints.includes(visit));
+}
+
+/** Cuts a tour into legs at its most notable `visits`. */
+export function createItinerary(
+  activity: Activity,
+  segments: readonly Segment[],
+  visits: readonly Visit[],
+): ItineraryLeg[] {
+  let totalM = 0;
+  const middlesM = segments.map(({ distanceM }) => (totalM += distanceM) - distanceM / 2);
+  const waypoints = selectWaypoints(visits, totalM);
+  return [...waypoints, { distanceAlongM: totalM }].map((waypoint, index) => {
+    const startM = index > 0 ? waypoints[index - 1].distanceAlongM : 0;
+    const legSegments = segments.filter(
+      (_, segmentIndex) =>
+        middlesM[segmentIndex] >= startM && middlesM[segmentIndex] < waypoint.distanceAlongM,
+    );
+    return { ...waypoint, ways: listMainWays(activity, legSegments) };
+  });
+}

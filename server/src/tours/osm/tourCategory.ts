@@ -1,0 +1,29 @@
+import { isOnSnow } from '@forcella/core/analysis/hazard';
+import type { TourCategory } from '@forcella/core/api/tours';
+import type { TourFacts } from '../description/tourFacts';
+import type { NearbyLandmark } from './landmarks';
+
+export const MAX_TRAILHEAD_OFFSET_M = 200;
+const MIN_DAY_TOUR_MIN = 30;
+const MAX_DAY_TOUR_MIN = 9 * 60;
+/** From this time, a one-way route is an outing by itself: between trailheads, or from anywhere. */
+const MIN_CONNECTED_ROUTE_MIN = 90;
+const MIN_ROUTE_MIN = 4 * 60;
+
+function isClose(trailhead?: NearbyLandmark): boolean {
+  return trailhead !== undefined && trailhead.offsetM <= MAX_TRAILHEAD_OFFSET_M;
+}
+
+export function getTourCategory(facts: TourFacts): TourCategory {
+  const { activity, durationMin, parking, stop, returnStop } = facts;
+  // Few of these are round trips, so a category would put a distant one before all nearby ones.
+  if (isOnSnow(activity) || activity === 'climbing') return 'route';
+  if (facts.isRoundTrip) {
+    const fitsDay = durationMin >= MIN_DAY_TOUR_MIN && durationMin <= MAX_DAY_TOUR_MIN;
+    return fitsDay && (isClose(parking) || isClose(stop)) ? 'dayTour' : 'route';
+  }
+  const isConnected = (parking ?? stop) && returnStop;
+  return durationMin >= (isConnected ? MIN_CONNECTED_ROUTE_MIN : MIN_ROUTE_MIN)
+    ? 'route'
+    : 'segment';
+}

@@ -1,0 +1,141 @@
+import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
+import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
+import type { Branch } from '@forcella/core/guidance/map-matching/pathGraph';
+import { sumValues } from '@forcella/core/math/sumValues';
+import { getRoutingProfile } from '@forcella/core/model/activity';
+import { estimateDurationSec } from '@forcella/core/statistics/duration';
+import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
+import type { Way } from '@forcella/core/ways/way';
+import { mergeFootprints, type Footprint } from '../catalog/footprint';
+import {
+  compareHighlights,
+  getHighlightWeight,
+  isHighlight,
+  type Landmark,
+} from '../osm/landmarks';
+import type { Link } from './activityGraph';
+import { isInTraffic, isWaymarked, MAX_DIP_M, type ActivityRules } from './activityRules';
+import type { CellNetwork } from './cellNetwork';
+import type { OutwardPath } from './findLoops';
+
+const MIN_APPEAL = 0.62;
+const MAX_STEEP_SHARE = 0.1;
+const MAX_TRAFFIC_SHARE = 0.05;
+/** This share at each end of a tour is its approach. */
+const APPROACH_SHARE = 0.2;
+const WEIGHTS = {
+  highlights: 0.8,
+  appeal: 4,
+  waymarks: 1,
+  retracing: 1.2,
+  roundness: 1,
+  misfit: 1,
+};
+
+export interface Loop {
+  branches: Branch[];
+  footprint: Footprint;
+  /** The most rewarding landmark that is not right by the start. */
+  highlight: Landmark;
+  /** 0 for a ring, and 1 for the same way out and back. */
+  retracedShare: number;
+  score: number;
+}
+
+function isWithin(value: number, { min, max }: { min: number; max: number }): boolean {
+  return value >= min && value <= max;
+}
+
+export function fitsActivity(
+  { distanceM, ascentM, durationMin }: Record<'distanceM' | 'ascentM' | 'durationMin', number>,
+  rules: ActivityRules,
+): boolean {
+  return (
+    isWithin(distanceM, rules.distancesM) &&
+    isWithin(durationMin, rules.durationsMin) &&
+    isWithin(ascentM / distanceM, rules.ascentShares)
+  );
+}
+
+/** Returns 1 for a circle, and 0 for a loop that encloses no area. */
+function getRoundness(branches: readonly Branch[], distanceM: number): number {
+  const { lat: originLat } = branches[0].source.coordinate;
+  const areaDeg2 = sumValues(
+    branches.map(
+      ({ source: { coordinate: from }, target: { coordinate: to } }) =>
+        (to.lon - from.lon) * ((from.lat + to.lat) / 2 - originLat),
+    ),
+  );
+  const areaM2 =
+    Math.abs(areaDeg2) * METERS_PER_DEGREE ** 2 * Math.cos(originLat * RADIANS_PER_DEGREE);
+  return Math.sqrt(4 * Math.PI * areaM2) / distanceM;
+}
+
+/** Most rewarding first. */
+function listHighlights(links: readonly Link[]): Landmark[] {
+  const landmarks = links.flatMap(({ target }) => target.landmarks.map(({ landmark }) => landmark));
+  return [...new Set(landmarks)].filter(isHighlight).sort(compareHighlights);
+}
+
+function trimApproaches(links: readonly Link[], distanceM: number): Link[] {
+  let distanceAlongM = 0;
+  return links.filter(({ lengthM }) => {
+    distanceAlongM += lengthM;
+    return Math.min(distanceAlongM, distanceM - distanceAlongM) >= distanceM * APPROACH_SHARE;
+  });
+}
+
+/** Scores a round trip. Returns `undefined` if it is not worth suggesting. */
+export function rateLoop(
+  { links: outwardLinks, trailhead }: OutwardPath,
+  returnLinks: readonly Link[],
+  { elevationsM }: CellNetwork,
+  rules: ActivityRules,
+): Loop | undefined {
+  const links = [...outwardLinks, ...returnLinks];
+  const branches = links.flatMap((link) => link.branches);
+  const distanceM = sumValues(links.map(({ lengthM }) => lengthM));
+  const getWayShare = (isCounted: (way: Way, rules: ActivityRules) => boolean) =>
+    sumValues(branches.map(({ edge, lengthM }) => (isCounted(edge.way, rules) ? lengthM : 0))) /
+    distanceM;
+  const appeal = sumValues(links.map(({ appealM }) => appealM)) / distanceM;
+  const steepShare = sumValues(links.map(({ steepM }) => steepM)) / distanceM;
+  if (appeal < MIN_APPEAL || steepShare > MAX_STEEP_SHARE) return undefined;
+  if (getWayShare(isInTraffic) > MAX_TRAFFIC_SHARE) return undefined;
+
+  const track = branches.map(({ source }) => ({
+    ...source.coordinate,
+    ele: elevationsM.get(source) ?? 0,
+  }));
+  if (track.some(({ ele }) => ele < track[0].ele - MAX_DIP_M)) return undefined;
+  // Smoothing cuts the top off a climb that has few nodes.
+  const ascentM = track.reduce(
+    (maxM, { ele }) => Math.max(maxM, ele - track[0].ele),
+    getTrackStatistics(track).ascentM,
+  );
+  const durationMin =
+    estimateDurationSec(getRoutingProfile(rules.activity), distanceM, ascentM) / 60;
+  if (!fitsActivity({ distanceM, ascentM, durationMin }, rules)) return undefined;
+
+  const halves = [outwardLinks, returnLinks].map((half) =>
+    mergeFootprints(half.map((link) => link.footprint)),
+  );
+  const footprint = mergeFootprints(halves);
+  const retracedShare = 2 - (2 * footprint.size) / sumValues(halves.map(({ size }) => size));
+  if (retracedShare > rules.maxRetracedShare) return undefined;
+
+  const highlights = listHighlights(links);
+  // Each further highlight adds less.
+  const highlightScore = sumValues(
+    highlights.map((landmark, index) => getHighlightWeight(landmark) / (index + 1)),
+  );
+  const score =
+    WEIGHTS.highlights * highlightScore +
+    WEIGHTS.appeal * (appeal + trailhead.quality) +
+    WEIGHTS.waymarks * getWayShare(isWaymarked) +
+    WEIGHTS.roundness * getRoundness(branches, distanceM) -
+    WEIGHTS.retracing * retracedShare -
+    WEIGHTS.misfit * Math.abs(Math.log(durationMin / rules.durationsMin.ideal));
+  const [highlight = highlights[0]] = listHighlights(trimApproaches(links, distanceM));
+  return { branches, footprint, highlight, retracedShare, score };
+}

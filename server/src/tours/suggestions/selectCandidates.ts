@@ -1,0 +1,82 @@
+import { getCoveredShare, mergeFootprints } from '../catalog/footprint';
+import { isOnBicycle } from '../osm/assessDifficulty';
+import type { ActivityRules } from './activityRules';
+import type { Loop } from './rateLoop';
+import type { Trailhead } from './trailheads';
+
+/** How much of a tour may lie on the selected tours of its own activity, taken together. */
+const MAX_COVERED_SHARE = 0.6;
+/** How much of both lines two tours may share: both on foot or by bike, or one of each. */
+const MAX_SHARED_SHARE = 0.5;
+const MAX_MIXED_SHARED_SHARE = 0.65;
+/** Per activity. */
+const MAX_TOURS_PER_HIGHLIGHT = 2;
+const MAX_TOURS_PER_TRAILHEAD = 3;
+
+export interface Candidate extends Loop {
+  id: string;
+  rules: ActivityRules;
+  trailhead: Trailhead;
+  /** Whether the catalog already has a tour with this id. */
+  isPublished: boolean;
+}
+
+function isNearDuplicate(first: Candidate, second: Candidate): boolean {
+  const isMixed = isOnBicycle(first.rules.activity) !== isOnBicycle(second.rules.activity);
+  const maxShare = isMixed ? MAX_MIXED_SHARED_SHARE : MAX_SHARED_SHARE;
+  return (
+    getCoveredShare(first.footprint, second.footprint) > maxShare &&
+    getCoveredShare(second.footprint, first.footprint) > maxShare
+  );
+}
+
+function addsVariety(candidate: Candidate, selection: readonly Candidate[]): boolean {
+  const siblings = selection.filter(({ rules }) => rules === candidate.rules);
+  const countSharing = (key: 'highlight' | 'trailhead') =>
+    siblings.filter((sibling) => sibling[key] === candidate[key]).length;
+  return (
+    countSharing('highlight') < MAX_TOURS_PER_HIGHLIGHT &&
+    countSharing('trailhead') < MAX_TOURS_PER_TRAILHEAD &&
+    !selection.some((other) => isNearDuplicate(candidate, other)) &&
+    getCoveredShare(
+      candidate.footprint,
+      mergeFootprints(siblings.map(({ footprint }) => footprint)),
+    ) <= MAX_COVERED_SHARE
+  );
+}
+
+/**
+ * Published candidates are kept, because users' ratings and downloads refer to their ids. Then the
+ * activities take turns, each choosing its best candidate that adds variety. `build` can still
+ * refuse one, by resolving to `undefined`.
+ */
+export async function selectCandidates<Result>(
+  candidatesByActivity: readonly Candidate[][],
+  build: (candidate: Candidate) => Promise<Result | undefined>,
+): Promise<Result[]> {
+  const selection: Candidate[] = [];
+  const results: Result[] = [];
+
+  async function addCandidate(candidate: Candidate): Promise<boolean> {
+    const result = await build(candidate);
+    if (result === undefined) return false;
+    selection.push(candidate);
+    results.push(result);
+    return true;
+  }
+
+  for (const candidate of candidatesByActivity.flat()) {
+    if (candidate.isPublished) await addCandidate(candidate);
+  }
+  const stacks = candidatesByActivity.map((candidates) =>
+    candidates.toSorted((first, second) => first.score - second.score),
+  );
+  while (stacks.some(({ length }) => length > 0)) {
+    for (const stack of stacks) {
+      for (let candidate = stack.pop(); candidate; candidate = stack.pop()) {
+        if (addsVariety(candidate, selection) && (await addCandidate(candidate))) break;
+      }
+    }
+  }
+  return results;
+}
