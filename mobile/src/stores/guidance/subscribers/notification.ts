@@ -29,8 +29,10 @@ interface NotificationDependencies {
 interface Content {
   /** Compared by identity: a maneuver, or the name of a status. */
   subject: unknown;
-  /** The distance in the title, or 0. */
+  /** The distance to the maneuver in the title, or 0. */
   distanceM: number;
+  /** A status, unlike a figure, can change its meaning with no new subject. */
+  isStatus: boolean;
   formatText: (localization: Localization, nowMs: number) => { title: string; body: string };
 }
 
@@ -40,11 +42,11 @@ interface ShownContent extends Content {
   refreshedAtMs: number;
 }
 
-function isOutdated(shown: ShownContent, { subject, distanceM }: Content, nowMs: number): boolean {
+function isOutdated(shown: ShownContent, { subject, distanceM, isStatus }: Content, nowMs: number): boolean {
   if (subject !== shown.subject) return true;
   const hasMoved = Math.abs(distanceM - shown.distanceM) > distanceM * MAX_DISTANCE_ERROR_SHARE;
   const ageMs = Math.abs(nowMs - shown.refreshedAtMs);
-  return ageMs >= (hasMoved ? MIN_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS);
+  return ageMs >= (hasMoved || isStatus ? MIN_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS);
 }
 
 function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): Content {
@@ -52,7 +54,8 @@ function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): 
   const step = 'step' in displayState ? displayState.step : displayState;
   return {
     subject: step.kind === 'instruction' ? step.maneuver : step.kind,
-    distanceM: 'distanceM' in step ? step.distanceM : 0,
+    distanceM: step.kind === 'instruction' ? step.distanceM : 0,
+    isStatus: step.kind !== 'instruction',
     formatText({ t, formatter }, nowMs) {
       const text = formatDisplayState({ t, formatter }, displayState);
       const { distanceM, durationSec } = getReroutedRemainder(guidance);
@@ -74,6 +77,7 @@ function getRecordingContent(
   return {
     subject: status,
     distanceM: 0,
+    isStatus: false,
     formatText: ({ t, formatter }) => ({
       title: t(`guidance.notification.${status}`),
       body: `${formatter.formatDistance(statistics.distanceM)} · ${formatter.formatDuration(statistics.durationSec)}`,
