@@ -28,7 +28,7 @@ function createFileSystemModule(phone) {
     RNFSFileTypeRegular: 0,
     exists: async (target) => hasPath(target),
     stat: async (filePath) => ({ size: getFile(filePath).length }),
-    getFSInfo: async () => ({ freeSpace: 32e9, totalSpace: 64e9 }),
+    getFSInfo: async () => ({ freeSpace: phone.freeSpaceBytes, totalSpace: 64e9 }),
     readFile: async (filePath) => getFile(getStreamPath(filePath)).toString('base64'),
     read: async (filePath, length, position) =>
       getFile(getStreamPath(filePath)).toString('base64', position, position + length),

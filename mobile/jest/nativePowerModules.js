@@ -11,18 +11,14 @@ const createPowerState = () => ({
 
 /** The battery, the power settings, and the notification that the system shows after a delay. */
 function createPowerModules(phone) {
-  /** A static field in Kotlin, which a kill resets. */
-  let isSleepAllowed = false;
-
   phone.setLocationPowerSaveMode = (mode) => {
     phone.locationPowerSaveMode = mode;
     if (phone.isAndroid) DeviceEventEmitter.emit('RNDeviceInfo_powerStateDidChange', phone.battery);
   };
   /** Returns the alert that has sounded by now, if any. */
-  phone.getDueAlert = ({ isProcessAlive }) => {
+  phone.getDueAlert = () => {
     const alert = phone.scheduledAlert;
-    const isPostponed = isProcessAlive && isSleepAllowed;
-    return alert?.hasSound && alert.dueAtMs <= Date.now() && !isPostponed ? alert : null;
+    return alert?.hasSound && alert.dueAtMs <= Date.now() && !phone.isAlertPostponed ? alert : null;
   };
 
   async function cancelAlert() {
@@ -44,8 +40,8 @@ function createPowerModules(phone) {
         }),
       },
       StopAlertAndroid: {
-        schedule(_channelName, title, _body, delayMs, allowsSleep) {
-          isSleepAllowed = allowsSleep;
+        schedule(_channelName, title, _body, delayMs, isSleepAllowed) {
+          phone.isAlertPostponed = isSleepAllowed;
           phone.scheduledAlert = { title, hasSound: true, dueAtMs: Date.now() + delayMs };
         },
         cancel: cancelAlert,

@@ -3,20 +3,15 @@ import { useEffect, useMemo, useState } from 'react';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useCompassHeadingDeg } from '../hooks/usePosition';
 import { MAX_RECENT_FIX_AGE_MS } from '../stores/location/locationStore';
+import { hasSteadyCourse } from './hasSteadyCourse';
 import type { MapOverlay } from './mapDescription';
 import { createPositionOverlay } from './overlays/positionOverlay';
-
-/** From this speed the fix's own course is steady, and the compass can be off. */
-const MIN_COURSE_SPEED_MPS = 0.8;
 
 /**
  * The position dot, pointing where the user moves, or at a rest where the phone points. It turns
  * gray when no newer fix arrives.
  */
 export function usePositionOverlay(fix: Fix | null): MapOverlay | null {
-  const hasCourse =
-    fix !== null && fix.headingDeg !== null && (fix.speedMps ?? 0) >= MIN_COURSE_SPEED_MPS;
-  const compassHeadingDeg = useCompassHeadingDeg(fix !== null && !hasCourse);
   const isActive = useIsScreenActive();
   const [expiredFix, setExpiredFix] = useState<Fix | null>(null);
   useEffect(() => {
@@ -25,9 +20,14 @@ export function usePositionOverlay(fix: Fix | null): MapOverlay | null {
     return () => clearTimeout(timer);
   }, [fix, isActive]);
 
+  const isExpired = fix === expiredFix;
+  const compassHeadingDeg = useCompassHeadingDeg(
+    fix !== null && (isExpired || !hasSteadyCourse(fix)),
+  );
+
   return useMemo(() => {
     if (!fix) return null;
     const headingDeg = compassHeadingDeg ?? fix.headingDeg;
-    return createPositionOverlay({ ...fix, headingDeg, isExpired: fix === expiredFix });
-  }, [fix, compassHeadingDeg, expiredFix]);
+    return createPositionOverlay({ ...fix, headingDeg, isExpired });
+  }, [fix, compassHeadingDeg, isExpired]);
 }

@@ -1,7 +1,7 @@
 import { flushPromises, launchStores } from '@forcella/test/builders/stores';
 import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
 import { addPhonePowerServices, launchOuting } from '../../../jest/launchOuting';
-import { phone, resetPhone } from '../../../jest/nativeModules';
+import { killProcess, phone, resetPhone } from '../../../jest/nativeModules';
 
 beforeEach(resetPhone);
 
@@ -14,7 +14,8 @@ async function suspendApp({ services: { clock } }) {
 
 async function getAlertAfterKill(app) {
   await suspendApp(app);
-  return phone.getDueAlert({ isProcessAlive: false })?.title;
+  killProcess();
+  return phone.getDueAlert()?.title;
 }
 
 describe('the stop alert', () => {
@@ -22,7 +23,7 @@ describe('the stop alert', () => {
     const { passMinutes } = await launchOuting();
     for (let minute = 0; minute < 20; minute++) {
       await passMinutes(1);
-      expect(phone.getDueAlert({ isProcessAlive: true })).toBeNull();
+      expect(phone.getDueAlert()).toBeNull();
     }
   });
 
@@ -42,7 +43,7 @@ describe('the stop alert', () => {
     const app = await launchOuting();
     app.stores.outing.endGuidance();
     await suspendApp(app);
-    expect(phone.getDueAlert({ isProcessAlive: true }) === null).toBe(phone.isAndroid);
+    expect(phone.getDueAlert() === null).toBe(phone.isAndroid);
   });
 
   it('is cancelled by Stop', async () => {

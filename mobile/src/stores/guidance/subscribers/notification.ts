@@ -42,7 +42,11 @@ interface ShownContent extends Content {
   refreshedAtMs: number;
 }
 
-function isOutdated(shown: ShownContent, { subject, distanceM, isStatus }: Content, nowMs: number): boolean {
+function isOutdated(
+  shown: ShownContent,
+  { subject, distanceM, isStatus }: Content,
+  nowMs: number,
+): boolean {
   if (subject !== shown.subject) return true;
   const hasMoved = Math.abs(distanceM - shown.distanceM) > distanceM * MAX_DISTANCE_ERROR_SHARE;
   const ageMs = Math.abs(nowMs - shown.refreshedAtMs);

@@ -1,0 +1,47 @@
+import { Linking } from 'react-native';
+import { phone } from '../jest/nativeModules';
+import { openRoute, startGuidance } from './support/scenarios';
+
+const GPS_OFF_WITH_SCREEN = 1;
+
+if (phone.isAndroid) {
+  describe('Navigate under a battery saver that turns GPS off', () => {
+    async function tapNavigate() {
+      const app = await openRoute();
+      phone.setLocationPowerSaveMode(GPS_OFF_WITH_SCREEN);
+      await app.tap('Navigate');
+      return app;
+    }
+
+    it('leads to its settings page, and does not start', async () => {
+      const app = await tapNavigate();
+      await app.tap('Open settings');
+      expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.BATTERY_SAVER_SETTINGS');
+      expect(app.stores.outing.getState().status).toBe('idle');
+    });
+
+    it('starts when the user insists', async () => {
+      const app = await tapNavigate();
+      await app.tap('Start anyway');
+      expect(app.stores.outing.getState().status).toBe('guiding');
+    });
+  });
+}
+
+it('runs the compass at a rest, and not while the user follows the route', async () => {
+  const { app, walker } = await startGuidance();
+  await walker.walkTo(60);
+  expect(phone.isCompassRunning).toBe(false);
+  await app.rest(30);
+  expect(phone.isCompassRunning).toBe(true);
+});
+
+it('sounds an alert three minutes after the system has killed guidance', async () => {
+  const { app, walker } = await startGuidance();
+  await app.moveToBackground();
+  await walker.walkTo(300);
+  expect(phone.getDueAlert()).toBeNull();
+  await app.kill();
+  jest.setSystemTime(Date.now() + 3 * 60_000);
+  expect(phone.getDueAlert().title).toBe('Navigation has stopped');
+});
