@@ -30,12 +30,21 @@ export function createRenderPool(index: ElevationIndex): RenderPool {
     idleTimeout: IDLE_TIMEOUT_MS,
   });
   const enqueue = createFairQueue(threadCount);
+  // Sliders can ask for any number of tiles, so shadows leave one thread to the other layers.
+  const enqueueShadow = createFairQueue(Math.max(1, threadCount - 1));
 
   return {
     renderTile(request, requester) {
-      // Each layer has its own share, so that a client's base map passes its own overlays too.
-      const clientId = [requester?.clientId, request.layer.name].join();
-      return enqueue(() => pool.run(request), { ...requester, clientId });
+      const render = () => pool.run(request);
+      const layerName = request.layer.name;
+      if (layerName === 'shadow') {
+        return enqueueShadow(
+          () => enqueue(render, { ...requester, clientId: layerName }),
+          requester,
+        );
+      }
+      // Each layer has its own share, so that a client's base map passes its own slope tiles too.
+      return enqueue(render, { ...requester, clientId: [requester?.clientId, layerName].join() });
     },
     close: () => pool.close(),
   };
