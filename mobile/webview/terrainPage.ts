@@ -70,6 +70,8 @@ function applyUpdate(update: PageUpdate): void {
   }
   if (update.mapStyle) {
     drawnOverlays = null;
+    // MapLibre throws when it draws the old terrain before the new style has its projection.
+    if (map?.getTerrain()) map.setTerrain(null);
     map?.setStyle(update.mapStyle, { diff: false, validate: false });
   }
   if (update.overlays) {

@@ -93,7 +93,7 @@ describe('3D view', () => {
   });
 
   it('stays above the ground and keeps its tilt when it locates the user on a mountain', async () => {
-    const { phone, canvas, getViewport } = await openTerrain();
+    const { phone, canvas, getViewport } = await openTerrain({ isMapDrawn: true });
     await phone.tap('Turn the map to north');
     await phone.updateDevice({ position: readSamplePlaces().colPlanac });
     await phone.tap('Show my position');

@@ -64,6 +64,8 @@ export function createClosureLabelLayer(
       color: 'ban',
       layout: {
         ...UPRIGHT_ON_LINE,
+        // A short line that crosses a tile's edge gets no label within half this distance.
+        'symbol-spacing': 120,
         'icon-image': getImageName('closure', colorScheme),
         'icon-rotation-alignment': 'viewport',
         'text-font': FONT_STACKS.bold,
