@@ -27,7 +27,7 @@ const PREMIUM_REGION = {
 const PLAIN_REGION = { bounds: [10.3, 47, 10.5, 47.2], layerIds: [], maxZoom: 14 };
 const [PREMIUM_LON, PLAIN_LON, OUTSIDE_LON] = [10.1, 10.4, 12];
 const NAVIGATION = { isFocused: () => true, addListener: () => () => {} };
-const NOTICE = 'The map server is not responding.';
+const NOTICE = 'Map not loading';
 
 const getMapProps = () => screen.getByTestId('map').props;
 

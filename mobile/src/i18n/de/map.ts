@@ -6,6 +6,7 @@ export const map: typeof english = {
   plan: 'Planen',
   scale: 'Maßstab: {{distance}}',
   serverUnreachable: 'Der Kartenserver antwortet nicht.',
+  notLoading: 'Karte lädt nicht',
   notDownloaded: '{{name}} ist hier nicht heruntergeladen.',
   coverage: {
     freeMap: 'Die Karte',

@@ -4,6 +4,7 @@ export const map = {
   plan: 'Plan',
   scale: 'Scale: {{distance}}',
   serverUnreachable: 'The map server is not responding.',
+  notLoading: 'Map not loading',
   notDownloaded: '{{name}} is not downloaded here.',
   coverage: {
     freeMap: 'The map',

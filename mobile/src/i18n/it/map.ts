@@ -6,6 +6,7 @@ export const map: typeof english = {
   plan: 'Pianifica',
   scale: 'Scala: {{distance}}',
   serverUnreachable: 'Il server delle mappe non risponde.',
+  notLoading: 'Mappa incompleta',
   notDownloaded: '{{name}}: non scaricata in questa zona.',
   coverage: {
     freeMap: 'La mappa',

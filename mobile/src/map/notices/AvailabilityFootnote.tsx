@@ -1,4 +1,4 @@
-import { mdiAlertCircleOutline, mdiCloudOffOutline } from '@mdi/js';
+import { mdiCloudOffOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -17,9 +17,11 @@ export function AvailabilityFootnote({ missingMapName }: { missingMapName: strin
     return (
       <Touchable onPress={mapTiles.reloadTiles} style={styles.button}>
         <MapFootnote>
-          <WarningLine icon={mdiAlertCircleOutline} message={t('map.serverUnreachable')} />
+          <AppText variant="caption" color="warning" maxFontSizeMultiplier={1.3}>
+            {t('map.notLoading')}
+          </AppText>
           <AppText
-            variant="label"
+            variant="caption"
             color="secondary"
             maxFontSizeMultiplier={1.3}
             style={styles.action}
@@ -43,5 +45,5 @@ export function AvailabilityFootnote({ missingMapName }: { missingMapName: strin
 
 const styles = StyleSheet.create({
   button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end' },
-  action: { marginLeft: 22 },
+  action: { textDecorationLine: 'underline' },
 });

@@ -46,14 +46,16 @@ export function MapControls({ camera, onLayout, ...view }: MapControlsProps) {
   return (
     <View onLayout={onLayout} style={styles.area}>
       <Row style={styles.row}>
-        <IconButton
-          variant="floating"
-          icon={mdiChevronDown}
-          label={t('guidance.minimize')}
-          onPress={() => navigation.dispatch(StackActions.popToTop())}
-        />
         <Row>
+          <IconButton
+            variant="floating"
+            icon={mdiChevronDown}
+            label={t('guidance.minimize')}
+            onPress={() => navigation.dispatch(StackActions.popToTop())}
+          />
           <LayersButton />
+        </Row>
+        <Row>
           <IconButton
             variant="floating"
             icon={mdiFitToScreenOutline}
