@@ -10,18 +10,14 @@ import { recordFootprints, resolveDuplicates } from './resolveDuplicates';
 
 const TOURS_PER_PROGRESS_REPORT = 2000;
 
-async function* selectTours({
-  database,
-  directory,
-  bounds,
-}: ImportContext): AsyncGenerator<TourRecord> {
-  const elevationIndex = await readImportedElevation(directory);
-  const elevationModel = createGeoTiffElevationModel(elevationIndex);
+async function* selectTours(context: ImportContext): AsyncGenerator<TourRecord> {
+  const { database, directory } = context;
+  const elevationModel = createGeoTiffElevationModel(await readImportedElevation(directory));
   for await (const relation of readMappedRoutes(database)) {
     const record = await convertRelation(relation, elevationModel);
     if (record) yield record;
   }
-  yield* suggestRegionTours(database, elevationIndex, bounds);
+  yield* suggestRegionTours(context);
 }
 
 async function* selectToursWithProgress(context: ImportContext): AsyncGenerator<TourRecord> {

@@ -2,7 +2,8 @@ import { expandBounds } from '@forcella/core/geometry/bounds';
 import { getTileBounds, type TileAddress } from '@forcella/core/geometry/tiles';
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
 import pg from 'pg';
-import type { ElevationModel } from '../../elevation/elevationModel';
+import { readImportedElevation } from '../../elevation/elevationImportStep';
+import { createGeoTiffElevationModel } from '../../elevation/geoTiffElevationModel';
 import { readWaysWithin } from '../../ways/wayTable';
 import { readLandmarks } from '../osm/readLandmarks';
 import { CELL_MARGIN_M, suggestTours } from './suggestTours';
@@ -31,8 +32,9 @@ async function readCell(connectionConfig: pg.ClientConfig, cell: TileAddress) {
 /** The task of a worker thread. It reads the cell itself, so the main thread is no bottleneck. */
 export async function suggestCellTours(
   connectionConfig: pg.ClientConfig,
-  elevationModel: ElevationModel,
+  importDirectory: string,
   cell: TileAddress,
 ): Promise<TourRecord[]> {
+  const elevationModel = createGeoTiffElevationModel(await readImportedElevation(importDirectory));
   return suggestTours({ ...(await readCell(connectionConfig, cell)), elevationModel });
 }

@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import { Readable } from 'node:stream';
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import {
   getTileBounds,
   getTileRange,
@@ -8,15 +7,20 @@ import {
   type TileAddress,
 } from '@forcella/core/geometry/tiles';
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
-import { Piscina } from 'piscina';
 import type { Database } from '../../database/database';
-import type { ElevationIndex } from '../../elevation/elevationIndex';
+import { createWorkerCaller } from '../../import/createWorkerCaller';
+import type { ImportContext } from '../../import/importStep';
 import { HIGHLIGHT_KINDS } from '../osm/landmarks';
+import type * as cellTasks from './suggestCellTours';
 
 /** A cell is a map tile of this zoom: 27 km wide in the Alps. */
 const CELL_ZOOM = 10;
 /** Results are yielded in order, so the threads work ahead of a slow cell. */
-const PENDING_CELLS_PER_THREAD = 4;
+const PENDING_CELLS_PER_CORE = 4;
+
+const runTask = createWorkerCaller<typeof cellTasks>(
+  new URL('suggestCellTours.ts', import.meta.url),
+);
 
 async function hasHighlight(database: Database, cell: TileAddress): Promise<boolean> {
   const { rowCount } = await database.query(
@@ -27,29 +31,20 @@ async function hasHighlight(database: Database, cell: TileAddress): Promise<bool
   return rowCount === 1;
 }
 
-/** Yields the suggestions of a region. Each core works on one cell at a time, which bounds memory. */
-export async function* suggestRegionTours(
-  database: Database,
-  elevationIndex: ElevationIndex,
-  bounds: Bounds,
-): AsyncGenerator<TourRecord> {
+/** Yields the suggestions of a region. A thread works on one cell at a time, which bounds memory. */
+export async function* suggestRegionTours({
+  database,
+  directory,
+  bounds,
+}: ImportContext): AsyncGenerator<TourRecord> {
   const { connectionString, options } = database.options;
-  const pool = new Piscina<TileAddress, TourRecord[]>({
-    filename: new URL('suggestionWorker.js', import.meta.url).href,
-    workerData: { connectionConfig: { connectionString, options }, elevationIndex },
-    execArgv: [],
-    minThreads: 0,
-    maxThreads: availableParallelism(),
-    idleTimeout: Infinity,
-  });
-  const results: AsyncIterable<TourRecord[]> = Readable.from(
-    listTiles(getTileRange(bounds, CELL_ZOOM)),
-  ).map(async (cell: TileAddress) => ((await hasHighlight(database, cell)) ? pool.run(cell) : []), {
-    concurrency: pool.maxThreads * PENDING_CELLS_PER_THREAD,
-  });
-  try {
-    for await (const records of results) yield* records;
-  } finally {
-    await pool.destroy();
-  }
+  const cells = listTiles(getTileRange(bounds, CELL_ZOOM));
+  const results: AsyncIterable<TourRecord[]> = Readable.from(cells).map(
+    async (cell: TileAddress) =>
+      (await hasHighlight(database, cell))
+        ? runTask('suggestCellTours', { connectionString, options }, directory, cell)
+        : [],
+    { concurrency: availableParallelism() * PENDING_CELLS_PER_CORE },
+  );
+  for await (const records of results) yield* records;
 }
