@@ -45,8 +45,8 @@ export function createStores(services: Services) {
     prompts.showError(localization.getState().t('pro.ended')),
   );
   const serverInfo = createServerInfoStore(services, storage, http);
-  const premiumToken = createPremiumTokenStore({ services, http, entitlement, serverInfo });
   const map = createMapStore(services, storage);
+  const premiumToken = createPremiumTokenStore({ services, http, entitlement, serverInfo, map });
   const mapTiles = createMapTileStore(services, http, serverInfo);
   const location = createLocationStore(services, settings);
 

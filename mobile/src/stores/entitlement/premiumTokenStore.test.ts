@@ -12,7 +12,12 @@ const PREMIUM_MAP = {
   maxZoom: 9,
 };
 
-async function launchApp({ isPro = true, premiumMaps = [PREMIUM_MAP], isServerUp = true } = {}) {
+async function launchApp({
+  isPro = true,
+  premiumMaps = [PREMIUM_MAP],
+  isServerUp = true,
+  baseMapId = 'austria',
+} = {}) {
   const server = { tokenCount: 0, isUp: isServerUp };
   const services = createFakeServices();
   services.billing.setPro(isPro);
@@ -32,6 +37,7 @@ async function launchApp({ isPro = true, premiumMaps = [PREMIUM_MAP], isServerUp
     });
   };
   const { stores } = await launchStores(services);
+  stores.map.update({ baseMapId });
   await flushPromises();
   return {
     server,
@@ -55,6 +61,7 @@ it('authorizes the map after a purchase', async () => {
 
 it.each([
   ['for a free user', { isPro: false }],
+  ['while a free map is chosen', { baseMapId: 'hiking' }],
   ['to a server without premium maps', { premiumMaps: [] }],
 ])('sends no proof %s', async (_title, options) => {
   expect((await launchApp(options)).server.tokenCount).toBe(0);
@@ -98,7 +105,7 @@ it('tries again after a failed request', async () => {
 });
 
 it('authorizes the size estimate of a region with a premium map', async () => {
-  const { stores } = await launchApp();
+  const { stores } = await launchApp({ baseMapId: 'hiking' });
   const definition = { bounds: BOUNDS, layerIds: ['austria'], maxZoom: 9 };
   expect(await stores.regions.estimateRegion(definition)).toMatchObject({ refusal: null });
 });

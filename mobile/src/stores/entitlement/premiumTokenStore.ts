@@ -23,6 +23,7 @@ interface PremiumTokenDependencies {
   http: HttpClient;
   entitlement: Observable<{ pro: boolean }>;
   serverInfo: Observable<{ info: ServerInfo | null }>;
+  map: Observable<{ baseMapId: string }>;
 }
 
 export type PremiumTokenStore = ReturnType<typeof createPremiumTokenStore>;
@@ -33,6 +34,7 @@ export function createPremiumTokenStore({
   http,
   entitlement,
   serverInfo,
+  map,
 }: PremiumTokenDependencies) {
   const { billing, clock, connectivity, errorLog, mapRequests, visibility } = services;
   const { getState, setState, subscribe } = createObservable<PremiumTokenState>({
@@ -43,9 +45,11 @@ export function createPremiumTokenStore({
   let renewal: Promise<void> | undefined;
   let stopTicker: Unsubscribe | undefined;
 
-  function isTokenNeeded(): boolean {
-    const hasPremiumMaps = Boolean(serverInfo.getState().info?.premiumMaps.length);
-    return hasPremiumMaps && entitlement.getState().pro && connectivity.getState();
+  /** The proof identifies a purchase, so it is sent only for a premium map that is in use. */
+  function isTokenNeeded(mapIds: readonly string[]): boolean {
+    const premiumMaps = serverInfo.getState().info?.premiumMaps ?? [];
+    const hasPremiumMap = premiumMaps.some(({ id }) => mapIds.includes(id));
+    return hasPremiumMap && entitlement.getState().pro && connectivity.getState();
   }
 
   /** A clock that was set back leaves the token's age unknown, which counts as expired. */
@@ -68,9 +72,9 @@ export function createPremiumTokenStore({
     setState({ token, authorizationCount: getState().authorizationCount + (hasExpired ? 1 : 0) });
   }
 
-  /** Renews the token if that is due, and resolves to the newest one. Never rejects. */
-  async function refreshToken(): Promise<string | null> {
-    if (isTokenNeeded() && getUsedLifetimeShare() >= RENEWAL_SHARE) {
+  /** Renews the token if that is due for one of `mapIds`, and resolves to the newest one. Never rejects. */
+  async function refreshToken(mapIds: readonly string[]): Promise<string | null> {
+    if (isTokenNeeded(mapIds) && getUsedLifetimeShare() >= RENEWAL_SHARE) {
       renewal ??= errorLog
         .runBestEffort('premiumToken.renew', renewToken)
         .finally(() => (renewal = undefined));
@@ -79,15 +83,20 @@ export function createPremiumTokenStore({
     return getState().token;
   }
 
+  const listShownMapIds = () => (visibility.getState() ? [map.getState().baseMapId] : []);
+  const refreshShownMap = () => void refreshToken(listShownMapIds());
+
   function scheduleRenewals(): void {
-    stopTicker?.();
-    stopTicker = undefined;
-    if (!isTokenNeeded() || !visibility.getState()) return;
-    stopTicker = clock.startTicker(CHECK_INTERVAL_MS, () => void refreshToken());
-    void refreshToken();
+    if (!isTokenNeeded(listShownMapIds())) {
+      stopTicker?.();
+      stopTicker = undefined;
+    } else if (!stopTicker) {
+      stopTicker = clock.startTicker(CHECK_INTERVAL_MS, refreshShownMap);
+      refreshShownMap();
+    }
   }
 
-  for (const input of [entitlement, serverInfo, connectivity, visibility])
+  for (const input of [entitlement, serverInfo, map, connectivity, visibility])
     input.subscribe(scheduleRenewals);
 
   return { getState, subscribe, refreshToken };

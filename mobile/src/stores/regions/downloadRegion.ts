@@ -60,7 +60,7 @@ async function downloadMap(
   const { id, bounds, layerIds, maxZoom, dataTiles } = getRegion();
   const styleUrl = getOfflineStyleUrl(services.config.serverUrl, layerIds);
   // A pack never repeats a request that was refused.
-  const token = await premiumToken.refreshToken();
+  const token = await premiumToken.refreshToken(layerIds);
   return downloadPack(services, {
     definition: { id, styleUrl, bounds, minZoom: MIN_REGION_ZOOM, maxZoom },
     stallTimeoutSec,

@@ -51,7 +51,7 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
   async function estimateRegion(definition: RegionDefinition): Promise<RegionEstimate> {
     latestDefinition = definition;
     const server = await http.getJson('/info', serverInfoSchema);
-    const token = await dependencies.premiumToken.refreshToken();
+    const token = await dependencies.premiumToken.refreshToken(definition.layerIds);
     const size = await estimateRegionSize(definition, server, (path) =>
       limitRequests(() => {
         if (definition !== latestDefinition) throw new Error('A newer estimate has started');
