@@ -21,13 +21,23 @@ export function createTourOverlays(tours: readonly TourSummary[], isDimmed: bool
       ),
       layers: [
         {
+          id: `${OUTLINE_LAYER_ID}-casing`,
+          type: 'line',
+          layout: LINE_LAYOUT,
+          paint: {
+            'line-color': MAP_COLORS.casing,
+            'line-width': 4,
+            'line-opacity': isDimmed ? 0.15 : 0.7,
+          },
+        },
+        {
           id: OUTLINE_LAYER_ID,
           type: 'line',
           layout: LINE_LAYOUT,
           paint: {
             'line-color': MAP_COLORS.route,
             'line-width': 2.5,
-            'line-opacity': isDimmed ? 0.2 : 0.65,
+            'line-opacity': isDimmed ? 0.3 : 1,
           },
         },
       ],
