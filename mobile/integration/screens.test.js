@@ -22,6 +22,7 @@ const SCREENS = [
   ['Planner', { routeId: ROUTE_ID }, 'Save'],
   ['MomentGallery', { routeId: ROUTE_ID, momentId: MOMENT.id }, MOMENT.note],
   ['MyPosition', undefined, '46.5'],
+  ['PlaceSearch', { origin: 'Map' }, 'Where do you want to go?'],
   ['Legend', undefined, 'Legend'],
   ['ShadowPlanner', { routeId: ROUTE_ID }, '10 Jul 2027'],
   ['OfflineRegions', undefined, 'Offline regions'],

@@ -68,7 +68,8 @@ export function createEntitlementStore(
     const status = await errorLog.runBestEffort('billing.status', billing.status);
     // A purchase that finished during the query is newer than the query's answer.
     const isOutdated = cache.getState().pro && !stateBeforeQuery.pro;
-    if (status && !isOutdated) await applyResult(status);
+    // At launch the phone counts as online until the system has answered, so check that again.
+    if (status && !isOutdated && connectivity.getState()) await applyResult(status);
   }
 
   async function load(): Promise<void> {
