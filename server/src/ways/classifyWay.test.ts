@@ -24,6 +24,19 @@ describe('classifyWay', () => {
     ['climbing:grade:uiaa=II-III', { uiaaGrade: 3 }],
     ['climbing:grade:uiaa:max=4+', { uiaaGrade: 4 }],
     ['highway=scramble', { sacGrade: 4 }],
+    ['scramble=2', { sacGrade: 4 }],
+    ['climbing=route', { sacGrade: 4 }],
+    ['climbing:grade:french=4b', { uiaaGrade: 4 }],
+    ['sport=climbing;via_ferrata', { isViaFerrata: true }],
+    ['tidal=yes', { hasFord: true }],
+    ['impassable=yes', { isAbandoned: true }],
+    ['highway=unclassified smoothness=horrible', { surface: 'ground' }],
+    ['highway=footway trail_visibility=bad', { isTrail: true }],
+    ['highway=footway mtb:scale=3', { isTrail: true }],
+    ['foot=designated bicycle=designated oneway=yes', { isTrail: false, footAccess: 'both' }],
+    ['highway=bridleway designation=public_bridleway', { bikeAccess: 'both' }],
+    ['access=private designation=public_footpath', { footAccess: 'both', bikeAccess: 'none' }],
+    ['access=no designation=public_footpath', { footAccess: 'none' }],
     ['ladder=3 safety_rope=no', { hasLadder: true, hasRope: false }],
     ['trail_visibility=good;horrible', { visibility: 'pathless' }],
     ['trail_visibility=poor', { visibility: 'faint' }],
@@ -58,6 +71,29 @@ describe('classifyWay', () => {
 
   it('gives a shared trail the grade of its easiest graded route', () => {
     expect(classifyTags('', ['EEA', undefined, 'E'].map(createHikingRoute)).caiGrade).toBe('E');
+  });
+
+  it('takes a footway on a route for experts for a trail', () => {
+    expect(classifyTags('highway=footway', [createHikingRoute('EE')]).caiGrade).toBe('EE');
+  });
+
+  it('gives a sidewalk on that route no CAI grade', () => {
+    const way = classifyTags('highway=footway footway=sidewalk', [createHikingRoute('EE')]);
+    expect(way.caiGrade).toBeNull();
+  });
+
+  it.each([
+    ['sac_scale=T2', null],
+    ['', 'EE'],
+    ['safety_rope=yes', 'EEA'],
+    ['highway=via_ferrata', 'EEA'],
+  ])('grades "%s" on an EEA route with a mapped via ferrata as %s', (tagText, expected) => {
+    const route = { ...createHikingRoute('EEA'), hasViaFerrata: true };
+    expect(classifyTags(tagText, [route]).caiGrade).toBe(expected);
+  });
+
+  it('grades every trail of an EEA route as EEA while its via ferrata is not mapped', () => {
+    expect(classifyTags('sac_scale=T2', [createHikingRoute('EEA')]).caiGrade).toBe('EEA');
   });
 
   it('does not take a waymarked path for a bike trail', () => {

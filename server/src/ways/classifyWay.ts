@@ -16,6 +16,8 @@ export interface MarkedRoute {
   activity: 'hiking' | 'mtb' | 'cycling';
   ref?: string;
   caiScale?: string;
+  /** Whether one of its ways is mapped as a via ferrata. */
+  hasViaFerrata?: boolean;
 }
 
 interface WayInput {
@@ -34,6 +36,7 @@ const KINDS_BY_HIGHWAY: [RegExp, WayKind][] = [
   [/^(steps|ladder)$/, 'steps'],
 ];
 const DRIVEWAY_SERVICE = /^(driveway|parking_aisle|drive-through)$/;
+const TRAIL_KEYS = ['trail_visibility', 'informal', 'cai_scale', 'safety_rope', 'assisted_trail'];
 const SIDEWALK_KEYS = ['sidewalk', 'sidewalk:both', 'sidewalk:left', 'sidewalk:right'];
 /** A shorter tunnel is an underpass. */
 const MAX_UNDERPASS_LENGTH_M = 100;
@@ -64,16 +67,54 @@ function parseVisibility(tags: Tags): Way['visibility'] {
   return hasValue(/^(excellent|good|intermediate)$/) ? 'clear' : null;
 }
 
-function isBuiltPath({ highway, surface: surfaceText = '' }: Tags, surface: Surface | null) {
+/** A pavement, or a path that signs assign to both walkers and cyclists. */
+function isTownPath(tags: Tags): boolean {
+  return (
+    /^(sidewalk|sidepath|crossing)$/.test(tags.footway ?? tags.path ?? '') ||
+    (tags.foot === 'designated' && tags.bicycle === 'designated')
+  );
+}
+
+/** Many mountain paths are mapped as `highway=footway`, and only such tags tell them from a town's. */
+function hasTrailTags(tags: Tags): boolean {
+  return (
+    TRAIL_KEYS.some((key) => isPresent(tags[key])) || (parseGrades(tags).mtbGrade ?? 0) > 0
+  );
+}
+
+function isBuiltPath(tags: Tags, surface: Surface | null, routeGrade: CaiGrade | null): boolean {
   if (surface === 'paved' || surface === 'cobbles') return true;
-  if (/^(compacted|fine_gravel)$/.test(surfaceText)) return true;
-  return (highway === 'footway' || highway === 'steps') && (!surface || surface === 'gravel');
+  if (/^(compacted|fine_gravel)$/.test(tags.surface ?? '')) return true;
+  if ((surface && surface !== 'gravel') || hasTrailTags(tags)) return false;
+  if (isTownPath(tags) || tags.highway === 'steps') return true;
+  const isOnExpertRoute = routeGrade === 'EE' || routeGrade === 'EEA';
+  return tags.highway === 'footway' && (tags.lit === 'yes' || !isOnExpertRoute);
+}
+
+/**
+ * Where the via ferrata of an EEA route is mapped, the rest is its approach. That has its own SAC
+ * grade, or else counts as EE. A part with a rope or a ladder may be more of the via ferrata.
+ */
+function getGradeFromRoute({ caiScale, hasViaFerrata }: MarkedRoute, tags: Tags): CaiGrade | null {
+  const grade = parseCaiGrade(caiScale);
+  if (grade !== 'EEA' || !hasViaFerrata || hasViaFerrataTags(tags)) return grade;
+  const { hasLadder, hasRope } = parseAids(tags);
+  if (hasLadder || hasRope) return grade;
+  return parseGrades(tags).sacGrade === null ? 'EE' : null;
 }
 
 /** A route has the grade of its hardest part, so the easiest route on a way bounds that way. */
-function getRouteCaiGrade(routes: readonly MarkedRoute[]): CaiGrade | null {
-  const grades = routes.map(({ caiScale }) => parseCaiGrade(caiScale));
+function getRouteCaiGrade(routes: readonly MarkedRoute[], tags: Tags): CaiGrade | null {
+  const grades = routes.map((route) => getGradeFromRoute(route, tags));
   return CAI_GRADES.find((grade) => grades.includes(grade)) ?? null;
+}
+
+function hasViaFerrataTags(tags: Tags): boolean {
+  return (
+    tags.highway === 'via_ferrata' ||
+    listValues(tags.sport).includes('via_ferrata') ||
+    isPresent(tags.via_ferrata ?? tags.via_ferrata_scale)
+  );
 }
 
 function isForMountainBikes(
@@ -98,7 +139,7 @@ export function parseAids(tags: Tags): Pick<Way, 'hasLadder' | 'hasRope' | 'hasF
   return {
     hasLadder: tags.highway === 'ladder' || isPresent(tags.ladder) || isPresent(tags.rungs),
     hasRope: isPresent(tags.safety_rope) || isPresent(tags.assisted_trail),
-    hasFord: tags.highway === 'ford' || isPresent(tags.ford),
+    hasFord: tags.highway === 'ford' || isPresent(tags.ford) || isPresent(tags.tidal),
   };
 }
 
@@ -108,12 +149,12 @@ export function classifyWay({ tags, routes, lengthM }: WayInput): Way {
   const surface = parseSurface(tags);
   const grades = parseGrades(tags);
   const isPath = kind === 'path' || kind === 'steps';
-  const isViaFerrata =
-    tags.highway === 'via_ferrata' || isPresent(tags.via_ferrata ?? tags.via_ferrata_scale);
-  const isTrail =
-    isViaFerrata || (isPath && (!isBuiltPath(tags, surface) || (grades.sacGrade ?? 1) > 1));
-  const isTunnel = isPresent(tags.tunnel) && tags.tunnel !== 'building_passage';
+  const isViaFerrata = hasViaFerrataTags(tags);
   const hikingRoutes = routes.filter(({ activity }) => activity === 'hiking');
+  const routeGrade = getRouteCaiGrade(hikingRoutes, tags);
+  const isTrail =
+    isViaFerrata || (isPath && (!isBuiltPath(tags, surface, routeGrade) || (grades.sacGrade ?? 1) > 1));
+  const isTunnel = isPresent(tags.tunnel) && tags.tunnel !== 'building_passage';
   const bikeRoutes = routes.filter(({ activity }) => activity !== 'hiking');
   const hasHikingWaymark =
     hikingRoutes.length > 0 || isPresent(tags.trailblazed ?? tags['osmc:symbol']);
@@ -129,7 +170,7 @@ export function classifyWay({ tags, routes, lengthM }: WayInput): Way {
     surface,
     traffic: getTraffic(tags, isTunnel ? lengthM : 0),
     visibility: parseVisibility(tags),
-    caiGrade: grades.caiGrade ?? (isTrail ? getRouteCaiGrade(hikingRoutes) : null),
+    caiGrade: grades.caiGrade ?? (isTrail ? routeGrade : null),
     isTrail,
     isViaFerrata,
     isBikeTrail:
@@ -137,7 +178,7 @@ export function classifyWay({ tags, routes, lengthM }: WayInput): Way {
       !hasHikingWaymark &&
       tags.foot !== 'designated' &&
       isForMountainBikes(tags, grades),
-    isAbandoned: tags.abandoned === 'yes' || (tags.disused === 'yes' && routes.length === 0),
+    isAbandoned: tags.abandoned === 'yes' || tags.impassable === 'yes' || tags.status === 'impassable' || (tags.disused === 'yes' && routes.length === 0),
     isBridge: isPresent(tags.bridge),
     isTunnel,
     hasHikingWaymark,

@@ -25,6 +25,16 @@ describe('cutAtObstacles', () => {
     expect(listLengthsM([{}, { barrier: 'gate' }])).toEqual([200]);
   });
 
+  it.each([
+    ['lift_gate', 'both'],
+    ['gate', 'none'],
+  ])('gives walkers at a private %s on a waymarked route the access %s', (barrier, expected) => {
+    const nodes = [0, 1].map((id) => ({ id, ...createPoint([id * 100, 0]) }));
+    const tagsByNodeId = new Map([[0, { barrier, access: 'private' }]]);
+    const way = createWay({ hasHikingWaymark: true });
+    expect(cutAtObstacles({ way, nodes }, tagsByNodeId, () => 9)[0].way.footAccess).toBe(expected);
+  });
+
   it('leaves a waymarked path whole at a pasture fence', () => {
     expect(listLengthsM([{}, { barrier: 'fence' }], createWay({ hasHikingWaymark: true }))).toEqual(
       [200],

@@ -11,6 +11,8 @@ const SOLID_BARRIER = /^(wall|fence|hedge|debris|barrier_board)$/;
 const BARRIER_WITHOUT_CYCLING = /^(stile|kissing_gate|(full-height_)?turnstile)$/;
 /** Unlike these, a locked boom or chain can be passed. */
 const LOCKABLE_BARRIER = /^(gate|door|wicket_gate|sliding_gate)$/;
+/** Across a waymarked route, a private one of these keeps out cars, and walkers pass it. */
+const VEHICLE_BARRIER = /^(lift_gate|swing_gate|chain|bollard|block|cattle_grid)$/;
 
 function applyBarrier(way: Way, nodeTags: Tags): Way {
   const { barrier = '', locked, entrance } = nodeTags;
@@ -19,7 +21,9 @@ function applyBarrier(way: Way, nodeTags: Tags): Way {
   const tags = isLocked ? { ...nodeTags, access: 'no' } : nodeTags;
   // A waymarked path has a passage through every pasture fence.
   const isSolid = SOLID_BARRIER.test(barrier) && !(barrier === 'fence' && way.hasHikingWaymark);
-  const foot = parsePermission(tags, 'foot', isSolid);
+  const isForCars =
+    VEHICLE_BARRIER.test(barrier) && tags.access === 'private' && way.hasHikingWaymark;
+  const foot = parsePermission(isForCars ? { foot: 'yes', ...tags } : tags, 'foot', isSolid);
   const bike = parsePermission(tags, 'bike', isSolid || BARRIER_WITHOUT_CYCLING.test(barrier));
   const closures = [...foot.closures, ...bike.closures];
   const footAccess = foot.isBanned ? 'none' : way.footAccess;

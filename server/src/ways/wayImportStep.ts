@@ -25,7 +25,9 @@ interface ClassifiedWay extends OsmWay {
 async function classifyWays(database: Queryable, osmWays: OsmWay[]): Promise<ClassifiedWay[]> {
   const { rows } = await database.query<{ id: string; routes: MarkedRoute[] }>(
     `SELECT way_id AS id, json_strip_nulls(json_agg(
-       json_build_object('activity', activity, 'ref', ref, 'caiScale', cai_scale) ORDER BY rank, ref
+       json_build_object(
+         'activity', activity, 'ref', ref, 'caiScale', cai_scale, 'hasViaFerrata', has_via_ferrata
+       ) ORDER BY rank, ref
      )) AS routes
      FROM way_route_members WHERE way_id = ANY($1) GROUP BY way_id`,
     [osmWays.map(({ id }) => id)],

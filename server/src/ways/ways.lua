@@ -20,6 +20,7 @@ local route_members = osm2pgsql.define_relation_table('way_route_members', {
   { column = 'rank', type = 'int2', not_null = true },
   { column = 'ref', type = 'text' },
   { column = 'cai_scale', type = 'text' },
+  { column = 'has_via_ferrata', type = 'bool' },
 }, { schema = schema, indexes = { { column = 'way_id', method = 'btree' } } })
 
 local obstacles = osm2pgsql.define_node_table('way_obstacles', {
@@ -44,11 +45,29 @@ local function process_node(object)
   if is_obstacle(object.tags) then obstacles:insert({ tags = object.tags }) end
 end
 
+-- Ways come before relations in an extract.
+local via_ferrata_ids = {}
+
+local function process_way(object)
+  local tags = object.tags
+  if tags.highway == 'via_ferrata' or (tags.via_ferrata_scale or 'no') ~= 'no' then
+    via_ferrata_ids[object.id] = true
+  end
+end
+
+local function has_via_ferrata(members)
+  for _, member in ipairs(members) do
+    if member.type == 'w' and via_ferrata_ids[member.ref] then return true end
+  end
+  return false
+end
+
 local function process_relation(object)
   local tags = object.tags
   local activity = tags.type == 'route' and ACTIVITIES[tags.route]
   if not activity or UNUSED_STATES[tags.state] then return end
   local row = { activity = activity, rank = LOCAL_RANK, cai_scale = tags.cai_scale }
+  row.has_via_ferrata = has_via_ferrata(object.members)
   -- A link of a node network is tagged as regional, and its ref names the two nodes.
   if tags['network:type'] ~= 'node_network' then
     row.rank = NETWORK_RANKS[tags.network] or LOCAL_RANK
@@ -60,4 +79,4 @@ local function process_relation(object)
   end
 end
 
-return { process_node = process_node, process_relation = process_relation }
+return { process_node = process_node, process_way = process_way, process_relation = process_relation }

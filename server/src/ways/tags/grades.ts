@@ -1,6 +1,6 @@
 // A list or a range of grades, such as "T2-T3", counts as its hardest.
 import { CAI_GRADES, type CaiGrade, type Way } from '@forcella/core/ways/way';
-import type { Tags } from './tags';
+import { isPresent, type Tags } from './tags';
 
 const SAC_GRADES = new Map([
   ['strolling', 1],
@@ -13,6 +13,10 @@ const SAC_GRADES = new Map([
 ]);
 /** A scramble needs hands, which is what defines T4. */
 const SCRAMBLE_SAC_GRADE = 4;
+/** The French and Saxon scales are close to the UIAA's at the grades that a path can have. */
+const CLIMBING_GRADE_KEYS = ['uiaa', 'french', 'saxon']
+  .flatMap((scale) => ['', ':max', ':mean', ':min'].map((end) => `climbing:grade:${scale}${end}`))
+  .concat('uiaa_scale');
 const numberWords = (words: string) =>
   new Map(words.split(' ').map((word, index) => [word, index + 1]));
 const UIAA_GRADES = numberWords('i ii iii iv v vi vii viii ix x xi xii');
@@ -43,16 +47,18 @@ export function parseCaiGrade(text = ''): CaiGrade | null {
 }
 
 export function parseGrades(tags: Tags) {
-  const uiaaTexts = ['', ':max', ':mean', ':min'].map((end) => tags[`climbing:grade:uiaa${end}`]);
+  const climbingTexts = CLIMBING_GRADE_KEYS.map((key) => tags[key]);
+  const isScramble =
+    tags.highway === 'scramble' || isPresent(tags.scramble) || tags.climbing === 'route';
   return {
     sacGrade:
       parseGrade([tags.sac_scale], [1, 6], SAC_GRADES) ??
-      (tags.highway === 'scramble' ? SCRAMBLE_SAC_GRADE : null),
+      (isScramble ? SCRAMBLE_SAC_GRADE : null),
     caiGrade: parseCaiGrade(tags.cai_scale),
     // The scale of bike parks, 0 to 4, is close to S0 to S4.
     mtbGrade: parseGrade([tags['mtb:scale'] ?? tags['mtb:scale:imba']], [0, 6]),
     mtbUphillGrade: parseGrade([tags['mtb:scale:uphill']], [0, 5]),
     viaFerrataGrade: parseGrade([tags.via_ferrata_scale], [0, 6], VIA_FERRATA_GRADES),
-    uiaaGrade: parseGrade([...uiaaTexts, tags.uiaa_scale], [1, 12], UIAA_GRADES),
+    uiaaGrade: parseGrade(climbingTexts, [1, 12], UIAA_GRADES),
   } satisfies Partial<Way>;
 }

@@ -54,6 +54,13 @@ describe('parsePermission', () => {
     ['vehicle:conditional=no @ (Dec-May)', 'open'],
     ['opening_hours=May-Oct 08:00-18:00', '11-01/04-30'],
     ['opening_hours=Mo-Su 09:00-12:00', 'open'],
+    ['seasonal=summer', '11-01/04-30'],
+    ['seasonal=spring;summer;autumn', '12-01/02-29'],
+    ['seasonal=yes', 'open'],
+    ['seasonal=summer barrier=gate', 'open'],
+    ['seasonal=spring ford=yes', 'open'],
+    ['winter_road=yes', '05-01/10-31'],
+    ['ice_road=yes seasonal=winter', '04-01/12-31'],
     ['opening_hours=when the warden is in', 'open'],
   ])('reads %s as %s', (tagText, expected) => {
     expect(describePermission(parseTags(tagText))).toBe(expected);

@@ -13,6 +13,14 @@ const BAN = /^(no|private|permit|military|dismount|use_sidepath|agricultural|for
 /** As values of `access`, these stand for signs that close a road to vehicles only. */
 const VEHICLE_BAN = /^(agricultural|forestry)$/;
 const ALWAYS = '24/7';
+/** By the values of `seasonal`. `conditions.ts` defines summer and winter. */
+const SEASON_CONDITIONS = new Map([
+  ['spring', 'Mar-May'],
+  ['summer', 'summer'],
+  ['autumn', 'Sep-Nov'],
+  ['winter', 'winter'],
+]);
+const ICE_ROAD_MONTHS = 'Jan-Mar';
 
 /** Evaluating a condition takes about 30 ms, and neighbouring ways share theirs. */
 const periodCache = new LRUCache<string, Period[]>({
@@ -47,6 +55,16 @@ function listClauses(text = '') {
   }));
 }
 
+/** Lists the only times at which a way exists or is open. With none, it always is. */
+function listOpenTimes(tags: Tags): string[] {
+  if (tags.opening_hours && isRecurringTime(tags.opening_hours)) return [tags.opening_hours];
+  if (tags.ice_road === 'yes') return [ICE_ROAD_MONTHS];
+  // There, `seasonal` tells when the fence stands or the stream flows.
+  if (tags.barrier ?? tags.ford) return [];
+  const seasons = tags.winter_road === 'yes' ? ['winter'] : listValues(tags.seasonal);
+  return seasons.flatMap((season) => SEASON_CONDITIONS.get(season) ?? []);
+}
+
 /** Lists each condition under which `mode` is banned, followed by the exceptions to it. */
 function listBans(tags: Tags, mode: TravelMode, isBannedByDefault: boolean): string[][] {
   const bans: string[][] = [];
@@ -64,8 +82,8 @@ function listBans(tags: Tags, mode: TravelMode, isBannedByDefault: boolean): str
     if (isBanned ?? isBannedByDefault) return [...bans, [ALWAYS, ...exceptions]];
     if (isBanned === false) isPermitted = true;
   }
-  const openingHours = tags.opening_hours;
-  return openingHours && isRecurringTime(openingHours) ? [...bans, [ALWAYS, openingHours]] : bans;
+  const openTimes = listOpenTimes(tags);
+  return openTimes.length > 0 ? [...bans, [ALWAYS, ...openTimes]] : bans;
 }
 
 /** Reads the access tags of a way or a barrier. Only the mode's own key lifts a default ban. */

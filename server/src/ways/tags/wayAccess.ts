@@ -4,6 +4,7 @@ import type { Tags } from './tags';
 
 const HIGHWAY_WITHOUT_CYCLING =
   /^(bridleway|footway|pedestrian|steps|via_ferrata|ladder|scramble)$/;
+const RIGHT_OF_WAY_FOR_BIKES = /^(public_bridleway|restricted_byway|byway_open_to_all_traffic)$/;
 const CYCLEWAY_KEYS = ['cycleway', 'cycleway:left', 'cycleway:right', 'cycleway:both'];
 
 function parseOneway(value = ''): Access | undefined {
@@ -36,10 +37,19 @@ function getFootDirection(tags: Tags, isTrail: boolean): Access {
   return parseOwnDirection(tags, 'foot') ?? parseOneway(isBinding ? tags.oneway : 'no') ?? 'both';
 }
 
+/** In England and Wales, a right of way holds on a private track too. `access=no` suspends it. */
+function addRightOfWay(tags: Tags): Tags {
+  const { designation = '', access } = tags;
+  if (access === 'no') return tags;
+  if (RIGHT_OF_WAY_FOR_BIKES.test(designation)) return { foot: 'yes', bicycle: 'yes', ...tags };
+  return designation === 'public_footpath' ? { foot: 'yes', ...tags } : tags;
+}
+
 export function parseWayAccess(
-  tags: Tags,
+  wayTags: Tags,
   isTrail: boolean,
 ): Pick<Way, 'footAccess' | 'bikeAccess' | 'closures'> {
+  const tags = addRightOfWay(wayTags);
   const { highway = '' } = tags;
   const isForMotors = highway.startsWith('motorway') || tags.motorroad === 'yes';
   const foot = parsePermission(tags, 'foot', isForMotors);
