@@ -6,14 +6,12 @@ import type { PathFailure } from '../routing/pathQuery';
 import { createPathTrack } from '../routing/pathTrack';
 import type { TileGraph } from '../routing/tileGraph';
 import type { TileTask } from '../routing/tileTask';
-import { findActiveClosure } from '../ways/closures';
 import { measureGrades } from '../ways/lineGrades';
+import { findBlockingClosure, isPossiblyBlocked } from './blockingClosure';
 import { isRefusal, type RoutingFailure } from './plan';
-import { MIN_REPORTED_OFFSET_M, type RoutedLeg } from './routingResult';
+import type { RoutedLeg } from './routingResult';
 
 const NO_CONNECTION = { code: 'noConnection', waypointIndex: 1 } as const;
-
-const getOffsetM = (path: FoundPath<unknown>) => path.startOffsetM + path.endOffsetM;
 
 function convertFailure(failure: PathFailure): RoutingFailure {
   if (failure.status === 'noPathNearby')
@@ -21,14 +19,10 @@ function convertFailure(failure: PathFailure): RoutingFailure {
   return failure.status === 'noWay' ? NO_CONNECTION : { code: 'notFoundOffline' };
 }
 
-/** Returns the closure without which the leg would miss its points by clearly less than `offsetM`. */
-function* findBlockingClosure(graph: TileGraph, query: LegQuery, offsetM: number) {
-  const { profile, date } = query.rules;
-  if (date === null || offsetM < MIN_REPORTED_OFFSET_M) return undefined;
+function* searchBlockingClosure(graph: TileGraph, query: LegQuery, path: FoundPath<unknown> | null) {
+  if (!isPossiblyBlocked(query, path)) return undefined;
   const result = yield* findLeg(graph, { ...query, rules: { ...query.rules, date: null } });
-  return result.status === 'found' && offsetM - getOffsetM(result.path) >= MIN_REPORTED_OFFSET_M
-    ? findActiveClosure(result.path.ways, profile, date)
-    : undefined;
+  return result.status === 'found' ? findBlockingClosure(query, path, result.path) : undefined;
 }
 
 /** Answers the request for one segment with the phone's router. */
@@ -45,10 +39,10 @@ export function* routeOnTiles(
   if (result.status !== 'found') {
     const failure = convertFailure(result);
     return isRefusal(failure)
-      ? { ...failure, closure: yield* findBlockingClosure(graph, query, Infinity) }
+      ? { ...failure, closure: yield* searchBlockingClosure(graph, query, null) }
       : failure;
   }
-  const closure = yield* findBlockingClosure(graph, query, getOffsetM(result.path));
+  const closure = yield* searchBlockingClosure(graph, query, result.path);
   if (closure) return { ...NO_CONNECTION, closure };
 
   const { line, ways, hasUnknownAccess } = result.path;

@@ -7,12 +7,12 @@ import { planRoute } from './planRoute';
 const CLOSURE = { mode: 'foot', firstDay: '03-15', lastDay: '09-15', weekdays: null };
 
 /** Plans a hike on a network of one way, which has `CLOSURE`. */
-function planHike(date, getElevationM = () => 1000) {
+function planHike(date, getElevationM = () => 1000, resultWhenClosed = { status: 'noConnection' }) {
   const way = createWay({ closures: [CLOSURE] });
   const findLeg = async ({ rules, from, to }) =>
     isWayAllowed(way, 'forward', rules)
       ? { status: 'found', line: [from, to], ways: [way] }
-      : { status: 'noConnection' };
+      : resultWhenClosed;
   const getElevations = async (points) => points.map(getElevationM);
   const waypoints = [0, 500].map((eastM) => createPoint([eastM, 0]));
   return planRoute(
@@ -35,6 +35,13 @@ describe('planRoute', () => {
       descentM: null,
       durationSec: null,
     });
+  });
+
+  it('names the closure that makes a leg end short of its waypoint', async () => {
+    const line = [0, 200].map((eastM) => createPoint([eastM, 0]));
+    await expect(
+      planHike('2027-06-01', () => 1000, { status: 'found', line, ways: [createWay()] }),
+    ).rejects.toMatchObject({ details: { closure: CLOSURE } });
   });
 
   it("uses today's date for a request with none", async () => {

@@ -9,9 +9,10 @@ import {
 import { roundPoint } from '@forcella/core/geometry/roundPoint';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { TrackPoint } from '@forcella/core/model/track';
+import { findBlockingClosure, isPossiblyBlocked } from '@forcella/core/planner/blockingClosure';
 import { estimateDurationSec } from '@forcella/core/statistics/duration';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
-import { findActiveClosure, formatLocalDate } from '@forcella/core/ways/closures';
+import { formatLocalDate } from '@forcella/core/ways/closures';
 import { DEFAULT_LIMITS } from '@forcella/core/ways/difficulty';
 import { measureGrades } from '@forcella/core/ways/lineGrades';
 import { isOffGround } from '@forcella/core/ways/way';
@@ -55,19 +56,22 @@ async function findLeg(router: Router, request: RouteRequest, endIndex: number):
   const { profile, limit = DEFAULT_LIMITS[profile], waypoints } = request;
   const date = request.date ?? formatLocalDate(Date.now());
   const ends = { from: waypoints[endIndex - 1], to: waypoints[endIndex] };
-  const leg = await router.findLeg({ ...ends, rules: { profile, limit, date } });
-  if (leg.status === 'found') return leg;
+  const legRequest = { ...ends, rules: { profile, limit, date } };
+  const result = await router.findLeg(legRequest);
+  const leg = result.status === 'found' ? result : null;
+  if (leg && (leg.isSameWithoutDate || !isPossiblyBlocked(legRequest, leg))) return leg;
 
   const undatedLeg = await router.findLeg({ ...ends, rules: { profile, limit, date: null } });
   const closure =
-    undatedLeg.status === 'found' ? findActiveClosure(undatedLeg.ways, profile, date) : undefined;
-  if (leg.status === 'noConnection') {
+    undatedLeg.status === 'found' ? findBlockingClosure(legRequest, leg, undatedLeg) : undefined;
+  if (leg && !closure) return leg;
+  if (result.status !== 'noPathNearby') {
     const reason = `cannot be reached from the previous waypoint with profile ${profile}`;
-    throw createRefusal({ code: leg.status, waypointIndex: endIndex, closure }, reason);
+    throw createRefusal({ code: 'noConnection', waypointIndex: endIndex, closure }, reason);
   }
-  const waypointIndex = leg.end === 'from' ? endIndex - 1 : endIndex;
+  const waypointIndex = result.end === 'from' ? endIndex - 1 : endIndex;
   const reason = `has no way for profile ${profile} within ${MAX_SNAP_DISTANCE_M} m`;
-  throw createRefusal({ code: leg.status, waypointIndex, closure }, reason);
+  throw createRefusal({ code: result.status, waypointIndex, closure }, reason);
 }
 
 function markOffGround({ line, ways }: Leg) {

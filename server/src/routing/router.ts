@@ -12,6 +12,8 @@ export interface Leg {
   line: Coordinate[];
   /** The way of each segment of `line`. */
   ways: Way[];
+  /** Set when no closure had an effect on the leg, which saves a search for one. */
+  isSameWithoutDate?: boolean;
 }
 
 export type LegResult =
