@@ -1,4 +1,4 @@
-// Usage: SERVER_URL=... tsx dev/checks/checkRerouting.ts [deviation count] [seed]
+// Usage: SERVER_URL=... tsx dev/checks/checkRerouting.ts [deviation count] [seed] [activity]
 // Walks seeded deviations through the app's stores, offline, with the tiles that the app has stored.
 import { getBearingDeg } from '@forcella/core/geometry/sphere';
 import type { Connector } from '@forcella/core/guidance/rerouting/connector';
@@ -9,11 +9,13 @@ import {
 import { findPasses } from '@forcella/core/guidance/route-index/projection';
 import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { getDisplayState } from '@forcella/core/guidance/session/displayState';
+import { ACTIVITIES, getRoutingProfile } from '@forcella/core/model/activity';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { ReadTile } from '@forcella/core/routing/tileTask';
 import { formatLocalDate } from '@forcella/core/ways/closures';
 import { DEFAULT_LIMITS } from '@forcella/core/ways/difficulty';
 import { START_TIMESTAMP_MS } from '@forcella/test/fakes/fakeClock';
+import { z } from 'zod';
 import { createTileCache } from '../commands/fetchTile';
 import { createDeviationSource, type Deviation } from '../simulation/deviations';
 import { createGpsError, GPS_PROFILES, type GpsError } from '../simulation/gpsError';
@@ -22,13 +24,13 @@ import { startOfflineGuidance } from '../simulation/offlineGuidance';
 import { simulateWalk } from '../simulation/simulateWalk';
 import { createForbiddenWayFinder } from './forbiddenWays';
 
-const RULES = {
-  profile: 'hike',
-  limit: DEFAULT_LIMITS.hike,
-  date: formatLocalDate(START_TIMESTAMP_MS),
-} as const;
+const [deviationCount = 200, seed = 1] = process.argv.slice(2, 4).map(Number);
+const activity = z.enum(ACTIVITIES).parse(process.argv.at(4) ?? 'hiking');
+const profile = getRoutingProfile(activity);
+
+const RULES = { profile, limit: DEFAULT_LIMITS[profile], date: formatLocalDate(START_TIMESTAMP_MS) };
 const DEVIATION_LENGTHS_M = [80, 150, 300, 500, 1100];
-const WALK = { speedMps: 1.2, intervalSec: 4 };
+const WALK = profile === 'hike' ? { speedMps: 1.2, intervalSec: 4 } : { speedMps: 4, intervalSec: 1 };
 const MAX_RETURN_DISTANCE_M = 8000;
 /** The walker is on the route's own way, and not merely near it. */
 const MAX_ROUTE_OFFSET_M = 3;
@@ -40,7 +42,7 @@ async function walkDeviation(
   addError: GpsError,
   readTile: ReadTile,
 ) {
-  const app = await startOfflineGuidance(routeIndex.track, readTile);
+  const app = await startOfflineGuidance(routeIndex.track, readTile, activity);
   const connectors = new Set<Connector>();
   let lastPosition: Coordinate | null = null;
 
@@ -86,7 +88,6 @@ async function walkDeviation(
 
 const serverUrl = process.env.SERVER_URL;
 if (!serverUrl) throw new Error('SERVER_URL must be set');
-const [deviationCount = 200, seed = 1] = process.argv.slice(2).map(Number);
 const { readTile } = createTileCache(serverUrl);
 const createDeviation = await createDeviationSource({ serverUrl, readTile, rules: RULES, seed });
 const findForbiddenPoint = createForbiddenWayFinder(readTile, RULES);

@@ -1,6 +1,7 @@
 import { getTurnAngleDeg } from '@forcella/core/geometry/angles';
 import { getBearingDeg, getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Announcement, Decision } from '@forcella/core/guidance/announcements/announcement';
+import { isStreet } from '@forcella/core/guidance/maneuvers/alternatives';
 import {
   followBranch,
   getBranchCoordinate,
@@ -14,6 +15,7 @@ import type { RouteIndex } from '@forcella/core/guidance/route-index/routeIndex'
 import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import { findMinimum } from '@forcella/core/math/findMinimum';
 import type { Coordinate } from '@forcella/core/model/track';
+import type { Way } from '@forcella/core/ways/way';
 
 /** A branch's direction is judged over this distance. */
 const SIGHT_DISTANCE_M = 20;
@@ -21,16 +23,34 @@ const SIGHT_DISTANCE_M = 20;
 const JUNCTION_TOLERANCE_M = 6;
 /** With no instruction, changing to another kind of way is as unlikely as a turn of this angle. */
 const WAY_CHANGE_DEG = 40;
+/** The same for leaving a street for what looks like a driveway. */
+const DRIVEWAY_CHANGE_DEG = 120;
+/** Nodes up to this far ahead are seen as part of the junction at hand. */
+const JUNCTION_EXTENT_M = 12;
 const MAP_TOLERANCE_M = 1.5;
 
 function getBranchBearingDeg(branch: Branch): number {
   return getBearingDeg(branch.source.coordinate, followBranch(branch, SIGHT_DISTANCE_M).coordinate);
 }
 
+function getWayChangeDeg(from: Way, to: Way): number {
+  if (isStreet(from) && (to.kind === 'service' || to.kind === 'driveway')) return DRIVEWAY_CHANGE_DEG;
+  return from.kind === to.kind ? 0 : WAY_CHANGE_DEG;
+}
+
 function getInstructedAngleDeg(decision: Decision): number {
   if (decision.type === 'turnaround') return 180;
   const taken = decision.junction?.branches.find(({ isTaken }) => isTaken);
   return taken?.angleDeg ?? ('side' in decision && decision.side === 'left' ? -90 : 90);
+}
+
+/** Lists the ways through the junction at the end of `approach`, each up to its exit. */
+function listPassages(approach: Branch, remainingM = 2 * JUNCTION_EXTENT_M): Branch[][] {
+  return listContinuations(approach).flatMap((option) => {
+    const isInternal = option.lengthM <= Math.min(JUNCTION_EXTENT_M, remainingM);
+    const passages = isInternal ? listPassages(option, remainingM - option.lengthM - 1) : [];
+    return [[option], ...passages.map((passage) => [option, ...passage])];
+  });
 }
 
 /** Returns the branch that the line on the map takes from a junction, if it passes there. */
@@ -57,6 +77,8 @@ export function createNetworkWalker(firstBranch: Branch, getShownLine: () => Rou
   let branch = firstBranch;
   let distanceM = firstBranch.lengthM;
   let decisions: Decision[] = [];
+  /** What remains of the way through a junction of several nodes. */
+  let passage: Branch[] = [];
   const getPosition = (): Coordinate => getBranchCoordinate(branch, distanceM);
 
   function turnTowards(bearingDeg: number): void {
@@ -76,23 +98,31 @@ export function createNetworkWalker(firstBranch: Branch, getShownLine: () => Rou
   }
 
   function chooseByVoice(): Branch {
-    const decision = decisions.find(
-      ({ coordinate }) =>
-        getDistanceM(coordinate, branch.target.coordinate) <= JUNCTION_TOLERANCE_M,
-    );
     const options = listContinuations(branch);
+    const next = passage.shift();
+    if (next && options.includes(next)) return next;
+    passage = [];
+    if (options.length < 2) return options.at(0) ?? reverseBranch(branch);
+
+    const getOffsetM = ({ coordinate }: Decision) => getDistanceM(coordinate, branch.target.coordinate);
+    const decision = findMinimum(
+      decisions.filter((other) => getOffsetM(other) <= JUNCTION_TOLERANCE_M),
+      getOffsetM,
+    );
+    decisions = decisions.filter((other) => other !== decision);
     const approachDeg = getBranchBearingDeg(reverseBranch(branch)) + 180;
     const targetDeg = approachDeg + (decision ? getInstructedAngleDeg(decision) : 0);
-    if (options.length > 1) decisions = decisions.filter((other) => other !== decision);
-    return (
-      findMinimum(options, (option) => {
-        const isChange = !decision && option.edge.way.kind !== branch.edge.way.kind;
+    const passages = decision ? listPassages(branch) : options.map((option) => [option]);
+    const [first, ...rest] =
+      findMinimum(passages, (candidate) => {
+        const exit = candidate[candidate.length - 1];
         return (
-          Math.abs(getTurnAngleDeg(targetDeg, getBranchBearingDeg(option))) +
-          (isChange ? WAY_CHANGE_DEG : 0)
+          Math.abs(getTurnAngleDeg(targetDeg, getBranchBearingDeg(exit))) +
+          (decision ? 0 : getWayChangeDeg(branch.edge.way, exit.edge.way))
         );
-      }) ?? reverseBranch(branch)
-    );
+      }) ?? options;
+    passage = rest;
+    return first;
   }
 
   function chooseBranch(): Branch {

@@ -1,3 +1,4 @@
+import type { Activity } from '@forcella/core/model/activity';
 import type { Fix } from '@forcella/core/model/fix';
 import type { Track } from '@forcella/core/model/track';
 import { listCorridorTileKeys } from '@forcella/core/offline/dataTiles';
@@ -22,9 +23,12 @@ function waitUntil(store: Observable<unknown>, isDone: () => boolean): Promise<v
 }
 
 /** Starts guidance in the app's stores, lets the app store its tiles, and then goes offline. */
-export async function startOfflineGuidance(track: Track, readTile: ReadTile) {
+export async function startOfflineGuidance(track: Track, readTile: ReadTile, activity: Activity = 'hiking') {
   const server = createFakeTileServer(readTile);
-  const services = { ...createFakeServices(), fetch: server.fetch, createId: () => 'outing' };
+  // Hermes, on which the benchmark runs this, has no `crypto`.
+  let idCount = 0;
+  const createId = () => `id-${++idCount}`;
+  const services = { ...createFakeServices(), fetch: server.fetch, createId };
   const stores = createStores(services);
   const { guidance, tileStore } = stores;
 
@@ -36,7 +40,7 @@ export async function startOfflineGuidance(track: Track, readTile: ReadTile) {
   }
 
   await stores.loading;
-  await stores.outing.navigate({ name: 'Route', activity: 'hiking', track });
+  await stores.outing.navigate({ name: 'Route', activity, track });
   const tileKeys = runToCompletion(listCorridorTileKeys(track));
   await waitUntil(tileStore.index, () => tileStore.hasTiles(tileKeys));
   await waitUntil(guidance, () => !getGuidance().isLoadingTiles);

@@ -6,6 +6,9 @@ import { MAX_STRAIGHT_DEG } from './turnAngle';
 /** A street and a path that leave within this angle of each other run side by side. */
 const MAX_PARALLEL_DEG = 8;
 
+/** A route that bends more than this at a junction does not look like the way on. */
+const MAX_BEND_DEG = 60;
+
 /** How large a way looks on the ground. */
 export const PROMINENCE: Record<WayKind, number> = {
   road: 3,
@@ -18,7 +21,7 @@ export const PROMINENCE: Record<WayKind, number> = {
   driveway: 0,
 };
 
-function isStreet({ kind }: Way): boolean {
+export function isStreet({ kind }: Way): boolean {
   return PROMINENCE[kind] >= PROMINENCE.street;
 }
 
@@ -43,6 +46,17 @@ function isLesser({ approach, taken }: RouteJunction, exit: Exit, minKind: WayKi
   return routeProminence >= PROMINENCE[minKind] && PROMINENCE[exit.path.kind] < routeProminence;
 }
 
+/** A service way straight ahead of a track that turns looks like the way on, even if it is a driveway. */
+function isLaneAhead({ approach, taken }: RouteJunction, exit: Exit): boolean {
+  return (
+    exit.path.kind === 'service' &&
+    !exit.isDeadEnd &&
+    Math.abs(exit.angleDeg) <= MAX_STRAIGHT_DEG &&
+    Math.abs(taken.angleDeg) > MAX_BEND_DEG &&
+    !(isStreet(approach) && isStreet(taken.path))
+  );
+}
+
 /** Returns whether a user who follows the route might take `exit` instead. */
 export function isAlternative(
   junction: RouteJunction,
@@ -50,6 +64,7 @@ export function isAlternative(
   profile: RoutingProfile,
 ): boolean {
   const { taken } = junction;
+  if (isLaneAhead(junction, exit)) return true;
   if (isSidewalkOrItsStreet(taken, exit) || isDriveway(junction, exit)) return false;
   if (profile !== 'hike' && isLesser(junction, exit, 'street')) return false;
 

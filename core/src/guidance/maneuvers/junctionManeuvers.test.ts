@@ -154,3 +154,31 @@ describe('junctions close together', () => {
     ]);
   });
 });
+
+describe('where one instruction or none would mislead', () => {
+  it.each([
+    ['track', [{ type: 'turn', side: 'left' }]],
+    ['road', []],
+  ])('a %s that turns beside a service way straight ahead gives %j', (kind, expected) => {
+    const branches = [
+      { angleDeg: -90, kind },
+      { angleDeg: 10, kind: 'service' },
+    ];
+    expect(listManeuversAt(branches, { kind })).toMatchObject(expected);
+  });
+
+  it('counts the first of two left turns that lie 9 m apart', () => {
+    const tiles = createJunctionTiles(['0,-200 0,0 0,9 0,200', '0,0 -200,-60', '0,9 -200,9']);
+    expect(listManeuvers('0,-200 0,9 -200,9', tiles)).toMatchObject([
+      { side: 'left', junction: { precedingJunctionsM: [expect.closeTo(200, -1)] } },
+    ]);
+  });
+
+  it('gives both turns of a step sideways onto a parallel path', () => {
+    const tiles = createJunctionTiles(['0,-200 0,0 -40,200', '0,0 9,0 200,0', '9,0 50,200']);
+    expect(listManeuvers('0,-200 0,0 9,0 50,200', tiles)).toMatchObject([
+      { type: 'turn', side: 'right' },
+      { type: 'turn', side: 'left' },
+    ]);
+  });
+});

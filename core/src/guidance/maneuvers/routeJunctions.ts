@@ -9,11 +9,15 @@ import {
   reverseBranch,
   type Branch,
 } from '../map-matching/pathGraph';
+import { isStreet } from './alternatives';
 import { findRoundabout, getExitNumber, isOnRing } from './roundabout';
 
 /** A user sees nodes this close together as one junction, up to the total extent below. */
 const MAX_NODE_SPACING_M = 12;
 const MAX_JUNCTION_EXTENT_M = 24;
+/** Two branches that leave this far apart and within this angle cannot share one instruction. */
+const MIN_DISTINCT_SPACING_M = 5;
+const MAX_SAME_DIRECTION_DEG = 35;
 /** A branch's direction is that of its first metres, as seen from the junction. */
 const BRANCH_BASELINE_M = 20;
 /** The end of a shorter branch is in sight. */
@@ -107,8 +111,31 @@ function describeJunction(visits: NodeVisit[]): RouteJunction {
   };
 }
 
+/**
+ * Describes `visits` as one junction, unless its one direction would also fit a path that branches
+ * off before the route does. The user then needs an instruction for each of the two nodes.
+ */
+function describeJunctions(visits: NodeVisit[]): RouteJunction[] {
+  const junction = describeJunction(visits);
+  const { approach, taken, isRoundabout } = junction;
+  // At a street, such paths are its sidewalks and crossings.
+  if (visits.length === 1 || isRoundabout || isStreet(approach) || isStreet(taken.path))
+    return [junction];
+  const exit = visits[visits.length - 1].outgoing;
+  const isMistakable = (branch: Branch) =>
+    branch.edge.way.kind !== 'driveway' &&
+    getDistanceM(branch.source.coordinate, exit.source.coordinate) >= MIN_DISTINCT_SPACING_M &&
+    Math.abs(getTurnAngleDeg(getBranchBearingDeg(exit), getBranchBearingDeg(branch))) <=
+      MAX_SAME_DIRECTION_DEG &&
+    !followBranch(branch, MIN_THROUGH_BRANCH_M).isDeadEnd;
+  const node = listSideBranches(visits).find(isMistakable)?.source;
+  const count = visits.findIndex(({ outgoing }) => outgoing.source === node) + 1;
+  if (count === 0) return [junction];
+  return [visits.slice(0, count), visits.slice(count)].flatMap(describeJunctions);
+}
+
 /** Returns the junctions among `visits`. Nodes a few metres apart or on one roundabout are merged. */
 export function listRouteJunctions(visits: NodeVisit[]): RouteJunction[] {
   const junctionVisits = visits.filter(({ incoming }) => listContinuations(incoming).length > 1);
-  return groupVisits(junctionVisits).map(describeJunction);
+  return groupVisits(junctionVisits).flatMap(describeJunctions);
 }
