@@ -6,7 +6,7 @@ import { createFakeTileServer } from '../fakes/fakeTileServer';
 import type { WayFixture } from './junctionTiles';
 import { parsePoints } from './progress';
 import { createTileReader } from './routing';
-import { startGuidance } from './runningGuidance';
+import { launchGuidance, startGuidance } from './runningGuidance';
 import { flushPromises } from './stores';
 import { createFix, createPoint } from './track';
 
@@ -65,6 +65,16 @@ export async function startNetworkGuidance(
     services: { ...createFakeServices(), fetch: server.fetch },
     target,
   });
+  server.getStatus = () => 503;
+  return goOffline(app);
+}
+
+/** Records a walk through `points` with no guidance on a network of `ways`, and then goes offline. */
+export async function recordOnNetwork(points: string, ways: WayFixture[]) {
+  const server = createFakeTileServer(createTileReader(ways, { relief: () => 1000 }));
+  const app = await launchGuidance({ ...createFakeServices(), fetch: server.fetch });
+  await app.stores.outing.record('hiking');
+  await app.walk(...parsePoints(points));
   server.getStatus = () => 503;
   return goOffline(app);
 }

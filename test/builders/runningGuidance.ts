@@ -10,7 +10,7 @@ import { createWalk } from './guidedRoute';
 import { flushPromises, launchStores } from './stores';
 import { createTrack, type LocalPoint } from './track';
 
-async function launchGuidance(fakeServices: FakeServices) {
+export async function launchGuidance(fakeServices: FakeServices) {
   const { services, stores } = await launchStores(fakeServices);
 
   /** Sets the clock without firing a ticker, as on a phone whose timers have stopped. */

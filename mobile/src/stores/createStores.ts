@@ -108,6 +108,7 @@ export function createStores(services: Services) {
     storage,
     tileStore,
     guidance,
+    recording,
     routes,
     tours: tours.downloads,
     regions,

@@ -9,6 +9,7 @@ import { getTourTrack } from '@forcella/core/tours/tourRecord';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { GuidanceState } from '../guidance/guidanceState';
 import type { Observable } from '../observable';
+import type { RecordingState, RecordingStore } from '../recording/recordingTypes';
 import { REGIONS_PREFIX } from '../regions/offlineRegion';
 import type { RegionStore } from '../regions/regionStore';
 import { SUMMARY_PREFIX } from '../routes/routeDocuments';
@@ -17,10 +18,13 @@ import { type DownloadedTourStore, TOUR_SUMMARIES_PREFIX } from '../tours/downlo
 
 /** An owner's id is the name of its document, which exists even while it cannot be read. */
 export const OWNER_DOCUMENT_PREFIXES = [SUMMARY_PREFIX, TOUR_SUMMARIES_PREFIX, REGIONS_PREFIX];
-export const GUIDANCE_OWNER_ID = 'guidance';
+export const OUTING_OWNER_ID = 'outing';
+/** A recording's corridor is extended after this distance, which is well within its margin. */
+const RECORDING_STEP_M = 500;
 
 export interface OwnerSources {
   guidance: Observable<GuidanceState>;
+  recording: RecordingStore;
   routes: RouteStore;
   tours: DownloadedTourStore;
   regions: RegionStore;
@@ -30,7 +34,7 @@ export interface OwnerSources {
 export interface OwnerDescription {
   id: string;
   /** Changes with the tiles. With a string, the list of tiles is stored for the next launch. */
-  revision: string | object;
+  revision: string | number | object;
   /** Resolves to `undefined` when the owner cannot be read. */
   listTileKeys: () => Promise<string[] | undefined>;
   isPrefetched: boolean;
@@ -46,15 +50,23 @@ const getCorridorRevision = (trackRevision: string | number) =>
 
 const getGuidedTrack = (state: GuidanceState) => ('target' in state ? state.target.track : null);
 
-function describeGuidance(state: GuidanceState): OwnerDescription[] {
-  const track = getGuidedTrack(state);
-  if (!track) return [];
+/** Differs between recordings, and rises with each `RECORDING_STEP_M` of one. */
+function getRecordingRevision({ session }: RecordingState): number | null {
+  if (!session?.pointCount) return null;
+  return session.startedAtMs + Math.floor(session.statistics.distanceM / RECORDING_STEP_M);
+}
+
+/** With no route, the corridor follows the recording, so that a way back is found with no signal. */
+function describeOuting({ guidance, recording }: OwnerSources): OwnerDescription[] {
+  const guidedTrack = getGuidedTrack(guidance.getState());
+  const revision = guidedTrack ?? getRecordingRevision(recording.getState());
+  if (!revision) return [];
   return [
     {
-      id: GUIDANCE_OWNER_ID,
-      revision: track,
+      id: OUTING_OWNER_ID,
+      revision,
       isPrefetched: true,
-      listTileKeys: () => listCorridor(track),
+      listTileKeys: () => listCorridor(guidedTrack ?? recording.getTrack().slice()),
     },
   ];
 }
@@ -94,13 +106,9 @@ function describeRegions(regions: RegionStore): OwnerDescription[] {
 }
 
 /** Lists the readable owners, the most urgent first. */
-export function describeOwners({
-  guidance,
-  tours,
-  routes,
-  regions,
-}: OwnerSources): OwnerDescription[] {
-  return describeGuidance(guidance.getState()).concat(
+export function describeOwners(sources: OwnerSources): OwnerDescription[] {
+  const { tours, routes, regions } = sources;
+  return describeOuting(sources).concat(
     describeTours(tours),
     describeRoutes(routes),
     describeRegions(regions),
@@ -118,6 +126,7 @@ export function watchOwners(sources: OwnerSources, onChange: () => void): void {
     });
   }
   watchSelection(sources.guidance, getGuidedTrack);
+  watchSelection(sources.recording, getRecordingRevision);
   watchSelection(sources.tours, (tours) => tours);
   watchSelection(sources.routes, ({ summaries }) => summaries);
   watchSelection(sources.regions, ({ regions, damagedIds }) => regions.length + damagedIds.length);

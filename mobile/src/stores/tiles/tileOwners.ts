@@ -3,7 +3,7 @@ import { createCoalescedTask } from '../../tasks/coalescedTask';
 import { createOwnerRecords } from './ownerRecords';
 import {
   describeOwners,
-  GUIDANCE_OWNER_ID,
+  OUTING_OWNER_ID,
   OWNER_DOCUMENT_PREFIXES,
   type OwnerSources,
   watchOwners,
@@ -18,7 +18,7 @@ interface TileOwnerDependencies extends OwnerSources {
 }
 
 /**
- * Retains and prefetches the tiles of every route, downloaded tour and region, and of guidance. The
+ * Retains and prefetches the tiles of every route, downloaded tour and region, and of the outing. The
  * owners are derived from those stores, so neither a kill nor an upgrade can leave one out.
  */
 export function createTileOwners({
@@ -48,8 +48,8 @@ export function createTileOwners({
       if (isSuperseded()) return;
       if (records.getRecord(owner.id)?.revision === owner.revision) continue;
       await records.updateRecord(owner);
-      // Guidance does not wait while a whole library is being read.
-      if (owner.id === GUIDANCE_OWNER_ID) prefetch.start();
+      // An outing does not wait while a whole library is being read.
+      if (owner.id === OUTING_OWNER_ID) prefetch.start();
     }
     prefetch.start();
 
