@@ -33,6 +33,10 @@ export function formatDifficultyClass(t: TFunction, value: DifficultyClass): str
   }
 }
 
+export function formatHardestGrade(t: TFunction, grade: DifficultyClass, isForExperts: boolean): string {
+  return grade === 'T3' && isForExperts ? t('analysis.summary.experts') : formatDifficultyClass(t, grade);
+}
+
 export function formatClosure(
   { t, formatter }: TextTools,
   { firstDay, lastDay, weekdays }: Closure,
@@ -133,10 +137,7 @@ export function summarizeDifficulty(
   const isForExperts = findings.some(
     (finding) => finding.kind === 'grade' && finding.scales.caiGrade === 'EE',
   );
-  const grade =
-    hardestGrade === 'T3' && isForExperts
-      ? t('analysis.summary.experts')
-      : formatDifficultyClass(t, hardestGrade);
+  const grade = formatHardestGrade(t, hardestGrade, isForExperts);
   if (hardestGrade === 'viaFerrata') return { text: grade, isCertain };
   return { text: t(`analysis.summary.grade.${doubt ?? 'certain'}`, { grade }), isCertain };
 }

@@ -57,6 +57,8 @@ export interface ConnectorAnnouncement {
   direction: Direction;
   /** Whether the user has to turn back. */
   isBehind: boolean;
+  /** Whether its first turn is due at once. */
+  isAtDecision: boolean;
   /** Whether another was announced since the user left the route. */
   isRepeated: boolean;
   skippedLandmarks: string[];

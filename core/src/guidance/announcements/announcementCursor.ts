@@ -6,6 +6,8 @@ import type { GuidedRoute } from '../session/guidedRoute';
 const DIRECTION_HYSTERESIS_M = 15;
 /** After going back this far, the user hears the maneuvers ahead again. Drift stays below it. */
 const REWIND_DISTANCE_M = 50;
+/** Between switchbacks, the position along the route can be corrected by this much. */
+const MAX_CORRECTION_M = 200;
 /** A turn from geometry and the same turn at its junction lie at most this far apart. */
 const MAX_MANEUVER_SHIFT_M = 25;
 
@@ -46,6 +48,17 @@ export function createAnnouncementCursor(distanceAlongM: number): AnnouncementCu
   };
 }
 
+/** Makes the decisions ahead due again. A notice that was announced close by is not repeated. */
+export function rearmCursor(cursor: AnnouncementCursor, distanceAlongM: number): AnnouncementCursor {
+  const retainMark = (mark: Mark) =>
+    mark.distanceAlongM - distanceAlongM <= MAX_CORRECTION_M ? mark : EMPTY_MARK;
+  return {
+    ...createAnnouncementCursor(distanceAlongM),
+    warnings: retainMark(cursor.warnings),
+    notices: retainMark(cursor.notices),
+  };
+}
+
 /** Follows the user along the route. Maneuvers that are passed backwards stay silent. */
 export function moveCursor(cursor: AnnouncementCursor, distanceAlongM: number): AnnouncementCursor {
   const { isAdvancing } = cursor;
@@ -55,7 +68,7 @@ export function moveCursor(cursor: AnnouncementCursor, distanceAlongM: number): 
     return { ...cursor, furthestM, extremumM };
   }
   if (!isAdvancing && furthestM - extremumM >= REWIND_DISTANCE_M) {
-    return createAnnouncementCursor(distanceAlongM);
+    return rearmCursor(cursor, distanceAlongM);
   }
   return { ...cursor, furthestM, extremumM: distanceAlongM, isAdvancing: !isAdvancing };
 }

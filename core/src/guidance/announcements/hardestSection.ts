@@ -1,11 +1,18 @@
 import { isHarder, type Hazard } from '../../analysis/hazard';
+import type { HazardLabel } from '../maneuvers/maneuver';
 import type { GuidedRoute } from '../session/guidedRoute';
 
-export interface HardestSection {
+export interface HardestSection extends HazardLabel {
   type: 'hardestSection';
-  hazard: Hazard;
   /** From the user to the start of the section. */
   distanceM: number;
+  /** The section is the hardest of the way to the route, and the route may have a harder one. */
+  isOnConnector?: boolean;
+}
+
+function isHarderLabel(label: HazardLabel, other: HazardLabel): boolean {
+  if (label.hazard === other.hazard) return label.isForExperts && !other.isForExperts;
+  return isHarder(label.hazard, other.hazard);
 }
 
 /**
@@ -17,14 +24,14 @@ export function findHardestSection(
   distanceAlongM: number,
   announcedHazard: Hazard | null,
 ): HardestSection | null {
-  let hazardToExceed = announcedHazard;
   let hardest: HardestSection | null = null;
   for (const warning of warnings) {
-    if (warning.type !== 'warning' || !isHarder(warning.hazard, hazardToExceed)) continue;
+    if (warning.type !== 'warning') continue;
+    const { hazard, isForExperts } = warning;
     const distanceM = warning.distanceAlongM - distanceAlongM;
     if (distanceM + warning.lengthM <= 0) continue;
-    hazardToExceed = warning.hazard;
-    hardest = { type: 'hardestSection', hazard: warning.hazard, distanceM: Math.max(0, distanceM) };
+    if (hardest ? isHarderLabel(warning, hardest) : isHarder(hazard, announcedHazard))
+      hardest = { type: 'hardestSection', hazard, isForExperts, distanceM: Math.max(0, distanceM) };
   }
   return hardest;
 }

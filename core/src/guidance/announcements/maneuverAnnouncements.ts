@@ -16,7 +16,7 @@ const NOTICE_LISTS = ['warnings', 'notices'] as const;
 /** Returns `null` for a passed notice. Within its section, a warning has the length that remains. */
 function getRemainingNotice(notice: Notice, distanceAlongM: number): Notice | null {
   const passedM = Math.max(0, distanceAlongM - notice.distanceAlongM);
-  if (notice.type !== 'warning') return passedM > MAX_OVERSHOOT_M ? null : notice;
+  if (!('lengthM' in notice)) return passedM > MAX_OVERSHOOT_M ? null : notice;
   return passedM > notice.lengthM ? null : { ...notice, lengthM: notice.lengthM - passedM };
 }
 

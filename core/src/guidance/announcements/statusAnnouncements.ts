@@ -13,6 +13,7 @@ import type { Announcement, Direction } from './announcement';
 import {
   createAnnouncementCursor,
   createMark,
+  rearmCursor,
   type AnnouncementCursor,
 } from './announcementCursor';
 import { scheduleReminder } from './offRouteReminder';
@@ -76,7 +77,7 @@ function applyEvent(route: GuidedRoute, session: Session, event: ProgressEvent):
     case 'routeLeft':
       return { ...session, offRouteReminder: null };
     case 'positionJumped':
-      return { ...session, cursor: createAnnouncementCursor(distanceAlongM) };
+      return { ...session, cursor: rearmCursor(session.cursor, distanceAlongM) };
     case 'arrived':
       return { ...session, daylight: null, announcedHazard: null, isRemainderAnnounced: false };
     default:

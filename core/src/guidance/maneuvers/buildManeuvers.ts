@@ -14,6 +14,7 @@ import { listLandmarkManeuvers } from './landmarkManeuvers';
 import type { Maneuver } from './maneuver';
 import { mergeTurnarounds } from './mergeTurnarounds';
 import { listPoiManeuvers } from './poiManeuvers';
+import { listRestrictionManeuvers } from './restrictionManeuvers';
 import { isUsefulOnSkis } from './skiManeuvers';
 import { listTurnaroundManeuvers } from './turnaroundManeuvers';
 import { listWarningManeuvers } from './warningManeuvers';
@@ -54,25 +55,33 @@ function listEndManeuvers({ track, distancesM, gaps }: RouteIndex): Maneuver[] {
     .concat({ type: 'arrival', ...getPosition(track.length - 1) });
 }
 
+export interface ManeuverOptions {
+  pois?: readonly Poi[];
+  /** The day whose closures get a warning, as `YYYY-MM-DD`. */
+  date?: string | null;
+}
+
 /** Builds a route's maneuvers, and lists the ways that it lies on. */
 export function* buildManeuversAndWays(
   routeIndex: RouteIndex,
   tiles: readonly JunctionTile[],
   activity: Activity,
-  pois: readonly Poi[] = [],
+  { pois = [], date = null }: ManeuverOptions = {},
 ): SlicedTask<{ maneuvers: Maneuver[]; wayRanges: WayRange[] }> {
   const match = yield* scaleProgress(
     matchRoute(routeIndex, tiles, getRoutingProfile(activity)),
     0,
     0.7,
   );
-  const { wayRanges } = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.75);
+  const ways = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.75);
+  const { wayRanges } = ways;
   const warnings = yield* scaleProgress(
     listWarningManeuvers(match, wayRanges, activity),
     0.75,
     0.8,
   );
   const landmarks = listLandmarkManeuvers(routeIndex, tiles);
+  const restrictions = yield* scaleProgress(listRestrictionManeuvers(match, ways, date), 0.8, 0.8);
   const groups: Maneuver[][] = [
     landmarks,
     yield* scaleProgress(listPoiManeuvers(routeIndex, pois, landmarks), 0.8, 0.8),
@@ -82,7 +91,7 @@ export function* buildManeuversAndWays(
     const task = buildPartManeuvers(match, part, activity);
     groups.push(yield* scaleProgress(task, getShare(index), getShare(index + 1)));
   }
-  groups.push(warnings, listEndManeuvers(routeIndex));
+  groups.push(restrictions, warnings, listEndManeuvers(routeIndex));
   return { maneuvers: sortInRouteOrder(groups.flat()), wayRanges };
 }
 

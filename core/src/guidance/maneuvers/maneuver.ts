@@ -85,19 +85,32 @@ export interface PoiManeuver extends ManeuverPosition {
   name: string;
 }
 
-/** The start of a hard section. */
-export interface WarningManeuver extends ManeuverPosition {
-  type: 'warning';
+export interface HazardLabel {
   hazard: Hazard;
+  /** The section is T3 and holds a trail that is signposted as EE, for experts only. */
+  isForExperts: boolean;
+}
+
+/** The start of a hard section. */
+export interface WarningManeuver extends ManeuverPosition, HazardLabel {
+  type: 'warning';
   lengthM: number;
   /** The section begins at its last exit, which then has no maneuver of its own. */
   isAtLastExit: boolean;
 }
 
 /** The last junction at which a section of the route's hardest grade can be avoided. */
-export interface LastExitManeuver extends ManeuverPosition {
+export interface LastExitManeuver extends ManeuverPosition, HazardLabel {
   type: 'lastExit';
-  hazard: Hazard;
+}
+
+export type RestrictionKind = 'closure' | 'walkingBan' | 'cyclingBan';
+
+/** The start of a section that the user may not use today. */
+export interface RestrictionManeuver extends ManeuverPosition {
+  type: 'restriction';
+  kind: RestrictionKind;
+  lengthM: number;
 }
 
 /** The track has a break here and continues `gapDistanceM` away. */
@@ -120,12 +133,14 @@ export type Maneuver =
   | PoiManeuver
   | WarningManeuver
   | LastExitManeuver
+  | RestrictionManeuver
   | GapManeuver
   | ArrivalManeuver;
 
-/** Whether `maneuver` is a hard section or a danger that the user has marked. */
+/** Whether `maneuver` is a hard or forbidden section, or a danger that the user has marked. */
 export function isDanger(maneuver: Maneuver): boolean {
-  return maneuver.type === 'warning' || (maneuver.type === 'poi' && maneuver.category === 'danger');
+  if (maneuver.type === 'poi') return maneuver.category === 'danger';
+  return maneuver.type === 'warning' || maneuver.type === 'restriction';
 }
 
 export function getManeuverPosition({ lat, lon, distanceAlongM }: RoutePoint): ManeuverPosition {

@@ -1,5 +1,5 @@
 import { MAX_INTERRUPTION_M } from '../../analysis/finding';
-import { getHazard, isHarder, type Hazard } from '../../analysis/hazard';
+import { getHazard, isHarder } from '../../analysis/hazard';
 import type { DistanceRange } from '../../analysis/ranges';
 import type { WayRange } from '../../analysis/wayRanges';
 import type { Activity } from '../../model/activity';
@@ -8,11 +8,9 @@ import { GRADE_LEVELS } from '../../ways/difficulty';
 import type { RouteMatch } from '../map-matching/matchRoute';
 import { getCoordinateAt } from '../route-index/routeIndex';
 import { createLastExitFinder } from './lastExit';
-import type { Maneuver } from './maneuver';
+import type { HazardLabel, Maneuver } from './maneuver';
 
-export interface HazardSection extends DistanceRange {
-  hazard: Hazard;
-}
+export type HazardSection = DistanceRange & HazardLabel;
 
 /** A section begins with each hard stretch, and another within it only where it gets harder. */
 function listHazardSections(wayRanges: WayRange[], activity: Activity): HazardSection[] {
@@ -21,12 +19,14 @@ function listHazardSections(wayRanges: WayRange[], activity: Activity): HazardSe
   for (const { startM, endM, branch } of wayRanges) {
     const hazard = getHazard(branch.edge.way, activity);
     if (!hazard) continue;
+    const isForExperts = hazard === 'T3' && branch.edge.way.caiGrade === 'EE';
     openSections = openSections.filter((section) => startM - section.endM <= MAX_INTERRUPTION_M);
     for (const section of openSections) {
       if (!isHarder(section.hazard, hazard)) section.endM = endM;
+      if (section.hazard === hazard) section.isForExperts ||= isForExperts;
     }
     if (openSections.every((section) => isHarder(hazard, section.hazard))) {
-      const section = { hazard, startM, endM };
+      const section = { hazard, isForExperts, startM, endM };
       openSections.push(section);
       sections.push(section);
     }
@@ -51,14 +51,14 @@ export function* listWarningManeuvers(
   const maneuvers: Maneuver[] = [];
   for (const [index, section] of sections.entries()) {
     yield index / sections.length;
-    const { hazard, startM, endM } = section;
-    const exitM = GRADE_LEVELS[hazard] === maxLevel ? findLastExitM(section) : null;
+    const { startM, endM, ...label } = section;
+    const exitM = GRADE_LEVELS[label.hazard] === maxLevel ? findLastExitM(section) : null;
     const isAtLastExit = exitM === startM;
     if (exitM !== null && !isAtLastExit) {
-      maneuvers.push({ type: 'lastExit', ...getPosition(exitM), hazard });
+      maneuvers.push({ type: 'lastExit', ...getPosition(exitM), ...label });
     }
     const lengthM = endM - startM;
-    maneuvers.push({ type: 'warning', ...getPosition(startM), hazard, lengthM, isAtLastExit });
+    maneuvers.push({ type: 'warning', ...getPosition(startM), ...label, lengthM, isAtLastExit });
   }
   return maneuvers;
 }

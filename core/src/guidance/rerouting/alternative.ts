@@ -2,7 +2,7 @@ import { lacksDetails } from '../../analysis/breakdowns';
 import { getHazard, isHarder } from '../../analysis/hazard';
 import { getElevationCoverage, type ElevationCoverage } from '../../elevation/elevationCoverage';
 import { getRoutingProfile, type Activity } from '../../model/activity';
-import type { Track } from '../../model/track';
+import type { Coordinate, Track } from '../../model/track';
 import { createTimeProfile } from '../../statistics/timeProfile';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { getGrade, isUngraded, type Grade } from '../../ways/difficulty';
@@ -11,6 +11,7 @@ import { estimateRemainingSec, type Pace } from '../arrival/pace';
 import { PARAMETERS } from '../progress/parameters';
 import { buildRouteIndex } from '../route-index/routeIndex';
 import type { Remainder } from '../session/remainder';
+import { listBlockedDistancesM } from './blockedDistances';
 import type { SearchFailure } from './searchRules';
 
 /** Less than this of a track off the mapped ways is GPS error. */
@@ -43,6 +44,10 @@ export interface Alternative
   extends Omit<AlternativeLine, 'ways' | 'unmappedM' | 'hasMissingTiles'>, Remainder {
   elevationCoverage: ElevationCoverage;
   hardestGrade: Grade | null;
+  /** Whether a trail on it is signposted as EE. */
+  isForExperts: boolean;
+  /** Whether it would change if the user reported the path ahead as closed. */
+  usesPathAhead: boolean;
   /** Why a part may be harder than `hardestGrade`. */
   doubt: 'unknown' | 'offPath' | 'ungraded' | null;
   /** Whether it uses tiles of format 1, which tell no bans or closures. */
@@ -56,8 +61,10 @@ export function* measureAlternative(
   { ways, unmappedM = 0, hasMissingTiles, ...line }: AlternativeLine,
   activity: Activity,
   pace: Pace,
+  pathAhead: readonly Coordinate[] | null,
 ): SlicedTask<AlternativeResult> {
-  const { track, distancesM, totalDistanceM, totalAscentM } = yield* buildRouteIndex(line.track);
+  const routeIndex = yield* buildRouteIndex(line.track);
+  const { track, distancesM, totalDistanceM, totalAscentM } = routeIndex;
   if (totalDistanceM < PARAMETERS.offRouteDistanceM) return { status: 'reached' };
   const profile = getRoutingProfile(activity);
   let doubt: Alternative['doubt'] = ways.some((way) => isUngraded(way, profile))
@@ -76,6 +83,8 @@ export function* measureAlternative(
       const grade = getHazard(way, activity) ?? getGrade(way, profile);
       return isHarder(grade, hardest) ? grade : hardest;
     }, null),
+    isForExperts: ways.some(({ caiGrade }) => caiGrade === 'EE'),
+    usesPathAhead: pathAhead !== null && listBlockedDistancesM(routeIndex, [pathAhead]).length > 0,
     hasUnknownAccess: ways.some(lacksDetails),
   };
 }

@@ -52,7 +52,7 @@ export function* createConnector(
     routeIndex,
     graph.tiles,
     route.activity,
-    route.pois,
+    { pois: route.pois },
   );
   const ownManeuvers = maneuvers.filter(
     ({ type, distanceAlongM }) =>

@@ -59,9 +59,12 @@ function updateDeparture(
 }
 
 /** The route's session speaks of the status, the remainder and the arrival. */
-function isAboutManeuver(announcement: Announcement): boolean {
-  if (announcement.type === 'noticeAhead') return announcement.notice.type !== 'arrival';
-  return 'decision' in announcement || announcement.type === 'hardestSection';
+function selectManeuverAnnouncements(announcements: Announcement[]): Announcement[] {
+  return announcements.flatMap<Announcement>((announcement) => {
+    if (announcement.type === 'hardestSection') return { ...announcement, isOnConnector: true };
+    const isNotice = announcement.type === 'noticeAhead' && announcement.notice.type !== 'arrival';
+    return isNotice || 'decision' in announcement ? announcement : [];
+  });
 }
 
 export function trackConnector(
@@ -77,7 +80,7 @@ export function trackConnector(
   const firstTurnM = departure?.isBehind ? 0 : previous.firstTurnM;
   return {
     guidance: { connector: previous.connector, session, departure, firstTurnM },
-    announcements: announcements.filter(isAboutManeuver),
+    announcements: selectManeuverAnnouncements(announcements),
   };
 }
 

@@ -123,11 +123,14 @@ export function* findAlternatives(
     shelter: () => findEscape(findWayToShelter),
   };
   const pace = guidance?.session.pace ?? INITIAL_PACE;
+  const closure = guidance && isFollowingLine(guidance) ? yield* findReportedClosure(guidance) : null;
   for (const kind of SEARCH_ORDER.filter((other) => kinds.includes(other))) {
     const line = yield* searches[kind]();
+    // A detour avoids the path ahead already, and no closure changes the user's own track.
+    const pathAhead = closure && kind !== 'retrace' && kind !== 'detour' ? closure.line : null;
     onResult(
       kind,
-      line.status === 'found' ? yield* measureAlternative(line, activity, pace) : line,
+      line.status === 'found' ? yield* measureAlternative(line, activity, pace, pathAhead) : line,
     );
   }
 }

@@ -1,5 +1,4 @@
 import type { DistanceRange } from '../../analysis/ranges';
-import { interpolateCoordinate } from '../../geometry/sphere';
 import type { Coordinate, Track } from '../../model/track';
 import type { PathQuery } from '../../routing/pathQuery';
 import { createPathTrack } from '../../routing/pathTrack';
@@ -8,11 +7,11 @@ import type { TileTask } from '../../routing/tileTask';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import type { ProgressState } from '../progress/progressState';
 import { getFinishM } from '../progress/trip';
-import { findPasses } from '../route-index/projection';
 import { getElevationMAt, getRoutePointAt, type RouteIndex } from '../route-index/routeIndex';
 import { sliceRoute } from '../route-index/sliceRoute';
 import type { GuidedRoute } from '../session/guidedRoute';
 import type { AlternativeLine } from './alternative';
+import { listBlockedDistancesM } from './blockedDistances';
 import { MAX_SAVING_M, selectJoinPoints } from './findConnector';
 import { findJoiningPath, splitPath, type JoiningPath } from './findJoiningPath';
 import { getEndNodeId, listRouteNodes, type RouteNode } from './routeNodes';
@@ -24,8 +23,6 @@ const JUNCTION_TOLERANCE_M = 20;
 /** A closure keeps this far from the user and from junctions, so that it blocks no side path. */
 const CLOSURE_MARGIN_M = 15;
 const MAX_CLOSURE_LENGTH_M = 300;
-/** A route that comes this close to the middle of a closure runs through it. */
-const MAX_CLOSURE_OFFSET_M = 15;
 /** A detour of this many metres is worth a metre of the excursion that it keeps. */
 const EXCURSION_COST_PER_M = 3;
 
@@ -60,21 +57,6 @@ export function* findClosureAhead(
     Math.min(endM - marginM, startM + MAX_CLOSURE_LENGTH_M),
   );
   return { line: points.map(({ lat, lon }) => ({ lat, lon })), endM };
-}
-
-/** Lists where the route runs through one of `lines`, in route order. */
-function listBlockedDistancesM(
-  routeIndex: RouteIndex,
-  lines: PathQuery['blockedLines'] = [],
-): number[] {
-  return lines
-    .flatMap((line) => {
-      const index = line.length >> 1;
-      const middle = interpolateCoordinate(line[index - 1], line[index], 0.5);
-      return findPasses(routeIndex, middle, MAX_CLOSURE_OFFSET_M);
-    })
-    .map(({ distanceAlongM }) => distanceAlongM)
-    .sort((first, second) => first - second);
 }
 
 /** A path that begins by going back along `passedNodes` leaves the route at the last one it meets. */

@@ -4,6 +4,7 @@ import type { Announcement } from '../announcements/announcement';
 import { createAnnouncementCursor } from '../announcements/announcementCursor';
 import { scheduleReminder } from '../announcements/offRouteReminder';
 import { getDirection } from '../announcements/statusAnnouncements';
+import { announceSunset } from '../announcements/sunsetAnnouncement';
 import { resetMatcher } from '../progress/matcher';
 import { getWayToRoute } from '../progress/progressState';
 import { applyFix } from '../session/applyFix';
@@ -19,6 +20,7 @@ import {
   type ConnectorGuidance,
 } from './connectorGuidance';
 import type { ConnectorResult } from './findConnector';
+import { getReroutedRemainder } from './reroutedRemainder';
 import {
   getConnectorGuidance,
   type ReroutedGuidance,
@@ -47,6 +49,7 @@ const RETRY_INTERVALS: Record<
 function describeConnector(
   guidance: ConnectorGuidance,
   { lastFix, reminder }: Rerouting,
+  dueAnnouncements: readonly Announcement[],
 ): Announcement {
   const { skippedLandmarks, hasUnknownAccess } = guidance.connector;
   return {
@@ -54,6 +57,7 @@ function describeConnector(
     distanceM: getDistanceToJoinM(guidance),
     direction: getDirection(lastFix.motion, getBearingAheadDeg(guidance)),
     isBehind: guidance.departure?.isBehind ?? false,
+    isAtDecision: dueAnnouncements.some(({ type }) => type === 'decisionReached'),
     isRepeated: reminder !== null,
     skippedLandmarks,
     hasUnknownAccess,
@@ -84,7 +88,7 @@ function advanceConnector(rerouting: Rerouting): ReroutingUpdate & { rerouting: 
   const isMuted = result.isMuted && !(isUnmuting && isCurrent);
   let { reminder } = rerouting;
   if (isMuted !== result.isMuted) {
-    announcements.unshift(describeConnector(guidance, rerouting));
+    announcements.unshift(describeConnector(guidance, rerouting, announcements));
     reminder = scheduleReminder(reminder?.intervalSec ? reminder : null, lastFix.timeSec);
   } else if (isFollowing && hasTakenTurn(guidance)) {
     // An interval of 0 starts the doubling anew.
@@ -145,14 +149,13 @@ function isSuperseded({ type }: Announcement, { result }: Rerouting): boolean {
 }
 
 /**
- * One step of guidance with rerouting. While the user follows a connector, it alone gets the fixes:
- * it may pass close to the route, or cross another part of it, before it joins.
+ * While the user follows a connector, it alone gets the fixes: it may pass close to the route, or
+ * cross another part of it, before it joins.
  */
-export function applyFixWithRerouting(
+function applyUsableFix(
   { route, session, rerouting: previous }: ReroutedGuidance,
   filteredFix: FilteredFix,
 ): ReroutingUpdate & { session: Session } {
-  if (filteredFix.quality !== 'usable') return { session, rerouting: previous, announcements: [] };
   const advanced = advanceConnector({
     result: { status: 'searching' },
     resultFix: filteredFix,
@@ -174,6 +177,23 @@ export function applyFixWithRerouting(
   if (!rerouting) return { ...update, rerouting };
   const announcements = update.announcements.filter((entry) => !isSuperseded(entry, rerouting));
   return { ...update, rerouting, announcements: announcements.concat(advanced.announcements) };
+}
+
+/** One step of guidance with rerouting. */
+export function applyFixWithRerouting(
+  guidance: ReroutedGuidance,
+  filteredFix: FilteredFix,
+): ReroutingUpdate & { session: Session } {
+  const { route, session, rerouting } = guidance;
+  if (filteredFix.quality !== 'usable') return { session, rerouting, announcements: [] };
+  const update = applyUsableFix(guidance, filteredFix);
+  const status = update.rerouting?.result.status;
+  // A user who has yet to reach the route, and has no way to it, may be in a car.
+  const isUnderway = status === 'found' || (status === 'failed' && session.progress.trip !== null);
+  if (!isUnderway) return update;
+  const { durationSec } = getReroutedRemainder({ route, ...update });
+  const sunset = announceSunset(update.session, filteredFix.fix, durationSec);
+  return { ...update, ...sunset, announcements: update.announcements.concat(sunset.announcements) };
 }
 
 function announceFailure(

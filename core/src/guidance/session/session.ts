@@ -8,6 +8,7 @@ import {
 import type { OffRouteReminder } from '../announcements/offRouteReminder';
 import type { Daylight } from '../arrival/daylight';
 import { INITIAL_PACE, type Pace } from '../arrival/pace';
+import type { RestrictionKind } from '../maneuvers/maneuver';
 import {
   createProgressState,
   reverseProgress,
@@ -30,6 +31,8 @@ export interface Session {
   isRemainderAnnounced: boolean;
   /** The hardest grade that the user has been told lies ahead. */
   announcedHazard: Hazard | null;
+  /** In no checkpoint, since a resume can fall on a day with other closures. */
+  announcedRestrictions: readonly RestrictionKind[];
 }
 
 export interface SessionUpdate {
@@ -48,6 +51,7 @@ export function createSession(progress: ProgressState, pace: Pace): Session {
     isApproachAnnounced: false,
     isRemainderAnnounced: false,
     announcedHazard: null,
+    announcedRestrictions: [],
   };
 }
 

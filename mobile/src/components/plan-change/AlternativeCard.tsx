@@ -15,7 +15,7 @@ import {
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDifficultyClass } from '../../i18n/analysisText';
+import { formatHardestGrade } from '../../i18n/analysisText';
 import { formatClimb, markAsMinimum } from '../../i18n/figureText';
 import { formatAlternativeName, listCaveats } from '../../i18n/instructions/reroutingText';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -33,10 +33,10 @@ const ICONS: Record<AlternativeKind, string> = {
   road: mdiBus,
 };
 
-function formatDifficulty(t: TFunction, { hardestGrade, doubt }: Alternative): string {
+function formatDifficulty(t: TFunction, { hardestGrade, isForExperts, doubt }: Alternative): string {
   if (!hardestGrade) return t(doubt ? `analysis.summary.part.${doubt}` : 'analysis.summary.roads');
   return t(`analysis.summary.grade.${doubt ?? 'certain'}`, {
-    grade: formatDifficultyClass(t, hardestGrade),
+    grade: formatHardestGrade(t, hardestGrade, isForExperts),
   });
 }
 

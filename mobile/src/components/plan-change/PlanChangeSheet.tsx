@@ -1,7 +1,7 @@
 import type { AlternativeKind } from '@forcella/core/guidance/rerouting/alternative';
 import type { Fix } from '@forcella/core/model/fix';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -38,7 +38,7 @@ export function PlanChangeSheet({ fix, onClose }: PlanChangeSheetProps) {
     setSelectedKind(null);
     repeatSearch();
   });
-  const isBlockOffered = !isPathBlocked && planChange.kinds.includes('detour');
+  const isBlockOffered = !isPathBlocked && selected?.status === 'found' && selected.usesPathAhead;
 
   return (
     <Sheet
@@ -65,18 +65,22 @@ export function PlanChangeSheet({ fix, onClose }: PlanChangeSheetProps) {
       {isPathBlocked && <Notice message={t('rerouting.plan.blocked')} />}
       <View role="radiogroup" aria-label={t('rerouting.plan.title')} style={styles.cards}>
         {planChange.kinds.map((kind) => (
-          <AlternativeCard
-            key={kind}
-            kind={kind}
-            result={results[kind]}
-            isSelected={kind === selectedKind}
-            onSelect={() => setSelectedKind(kind)}
-          />
+          <Fragment key={kind}>
+            <AlternativeCard
+              kind={kind}
+              result={results[kind]}
+              isSelected={kind === selectedKind}
+              onSelect={() => setSelectedKind(kind)}
+            />
+            {kind === selectedKind && isBlockOffered && (
+              <Notice
+                message={t('rerouting.plan.usesPathAhead')}
+                action={{ label: t('rerouting.plan.block'), onPress: block.run }}
+              />
+            )}
+          </Fragment>
         ))}
       </View>
-      {isBlockOffered && (
-        <Button variant="secondary" label={t('rerouting.plan.block')} onPress={block.run} />
-      )}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import type { hazards as english } from '../en/hazards';
 export const hazards: typeof english = {
   names: {
     T3: 'anspruchsvoller Bergweg, T3',
+    EE: 'Steig nur für Geübte, EE',
     T4: 'alpine Passage, T4',
     T5: 'anspruchsvolle alpine Passage, T5',
     T6: 'schwierige alpine Passage, T6',
@@ -11,6 +12,9 @@ export const hazards: typeof english = {
     S5: 'extremer Trail, S5',
     S6: 'Tragepassage, S6',
     viaFerrata: 'Klettersteig',
+    closure: 'Weg heute gesperrt',
+    walkingBan: 'Durchgang verboten',
+    cyclingBan: 'Radfahren verboten',
   },
   lastExit: {
     grade: 'kein Abzweig mehr vor {{grade}}',
@@ -24,6 +28,7 @@ export const hazards: typeof english = {
     atLastExit: 'An der Abzweigung dort kannst du zum letzten Mal ausweichen.',
     lastExit: 'Achtung: {{junction}}. Später folgt: {{hazard}}.',
     hardest: 'Schlüsselstelle der Route: {{hazard}}.',
+    hardestOnConnector: 'Schlüsselstelle auf dem Weg zur Route: {{hazard}}.',
     distance: 'Bis dahin hast du noch {{distance}}.',
   },
 };

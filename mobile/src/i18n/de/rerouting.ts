@@ -52,7 +52,8 @@ export const rerouting: typeof english = {
     searching: 'Suche läuft …',
     reached: 'Du bist schon dort.',
     failed: 'Die Suche ist fehlgeschlagen.',
-    block: 'Weg vor mir als gesperrt markieren',
+    usesPathAhead: 'Führt über den Weg vor dir.',
+    block: 'Der ist gesperrt',
     blocked: 'Alle Vorschläge meiden jetzt den Weg vor dir.',
     onSnow:
       'Auf Ski folgen die Vorschläge nur deiner Spur, Forstwegen und Straßen. Beurteile die Lawinengefahr selbst.',

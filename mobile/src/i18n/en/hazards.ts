@@ -1,6 +1,7 @@
 export const hazards = {
   names: {
     T3: 'demanding mountain path, T3',
+    EE: 'path for experts only, EE',
     T4: 'alpine section, T4',
     T5: 'demanding alpine section, T5',
     T6: 'difficult alpine section, T6',
@@ -9,6 +10,9 @@ export const hazards = {
     S5: 'extreme trail, S5',
     S6: 'unrideable trail, S6',
     viaFerrata: 'via ferrata',
+    closure: 'path closed today',
+    walkingBan: 'no access on foot',
+    cyclingBan: 'no cycling',
   },
   lastExit: {
     grade: 'no more turn-offs before {{grade}}',
@@ -22,6 +26,7 @@ export const hazards = {
     atLastExit: 'The junction at its start is your last chance to avoid it.',
     lastExit: 'Caution: {{junction}}. Further on: {{hazard}}.',
     hardest: 'Hardest part of the route: {{hazard}}.',
+    hardestOnConnector: 'Hardest part of the way to the route: {{hazard}}.',
     distance: 'It begins in {{distance}}.',
   },
 };

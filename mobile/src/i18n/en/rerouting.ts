@@ -48,7 +48,8 @@ export const rerouting = {
     searching: 'Searching…',
     reached: 'You are already there.',
     failed: 'The search failed.',
-    block: 'Mark the path ahead as closed',
+    usesPathAhead: 'This uses the path ahead.',
+    block: 'It is closed',
     blocked: 'All choices now avoid the path ahead.',
     onSnow:
       'On skis, these follow only your own track, forest tracks and roads. Judge the avalanche danger yourself.',

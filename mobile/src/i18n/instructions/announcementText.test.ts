@@ -24,6 +24,13 @@ function createDecisionAhead(overrides) {
 }
 
 describe('formatAnnouncement', () => {
+  it('does not say "straight ahead" for a way back whose first turn is due', () => {
+    const direction = { bearingDeg: 0, relativeDeg: 0 };
+    expect(formatText({ type: 'connector', distanceM: 300, direction, isAtDecision: true })).toBe(
+      'The way to the route is 300 metres long.',
+    );
+  });
+
   it.each([
     ['en', 'In 40 metres, at the second junction, turn left, then turn right.'],
     ['de', 'In 40 Metern an der zweiten Abzweigung links abbiegen, dann rechts abbiegen.'],

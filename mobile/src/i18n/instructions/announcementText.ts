@@ -78,6 +78,7 @@ function formatNoticeAhead(localization: Localization, notice: Notice, distanceM
         ? formatDangerPoi(localization, notice.name, distanceM)
         : t('guidance.speech.landmark', { name: notice.name });
     case 'warning':
+    case 'restriction':
       return formatWarning(localization, notice, distanceM);
     case 'lastExit':
       return formatLastExit(localization, notice, distanceM);

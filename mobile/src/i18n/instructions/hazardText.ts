@@ -1,5 +1,6 @@
 import type { HardestSection } from '@forcella/core/guidance/announcements/hardestSection';
-import type { LastExitManeuver, WarningManeuver } from '@forcella/core/guidance/maneuvers/maneuver';
+import type { HazardLabel, LastExitManeuver, RestrictionManeuver, WarningManeuver } from '@forcella/core/guidance/maneuvers/maneuver';
+import type { TFunction } from 'i18next';
 import type { Localization } from '../localizationStore';
 import { formatSpokenDistance, prependDistance } from './distanceText';
 
@@ -10,16 +11,22 @@ function prependFarDistance(localization: Localization, distanceM: number, text:
   return distanceM < MIN_HAZARD_DISTANCE_M ? text : prependDistance(localization, distanceM, text);
 }
 
+export function formatHazardName(t: TFunction, section: HazardLabel | RestrictionManeuver): string {
+  if ('kind' in section) return t(`hazards.names.${section.kind}`);
+  return t(`hazards.names.${section.isForExperts ? 'EE' : section.hazard}`);
+}
+
 export function formatWarning(
   localization: Localization,
-  { hazard, lengthM, isAtLastExit }: WarningManeuver,
+  warning: WarningManeuver | RestrictionManeuver,
   distanceM: number,
 ): string {
   const { t } = localization;
   const sentence = t('hazards.speech.warning', {
-    hazard: prependFarDistance(localization, distanceM, t(`hazards.names.${hazard}`)),
-    distance: formatSpokenDistance(localization, lengthM),
+    hazard: prependFarDistance(localization, distanceM, formatHazardName(t, warning)),
+    distance: formatSpokenDistance(localization, warning.lengthM),
   });
+  const isAtLastExit = warning.type === 'warning' && warning.isAtLastExit;
   return isAtLastExit ? `${sentence} ${t('hazards.speech.atLastExit')}` : sentence;
 }
 
@@ -35,22 +42,22 @@ export function formatDangerPoi(
 
 export function formatLastExit(
   localization: Localization,
-  { hazard }: LastExitManeuver,
+  lastExit: LastExitManeuver,
   distanceM: number,
 ): string {
   const { t } = localization;
   return t('hazards.speech.lastExit', {
     junction: prependFarDistance(localization, distanceM, t('hazards.speech.lastJunction')),
-    hazard: t(`hazards.names.${hazard}`),
+    hazard: formatHazardName(t, lastExit),
   });
 }
 
 export function formatHardestSection(
   localization: Localization,
-  { hazard, distanceM }: HardestSection,
+  { distanceM, isOnConnector, ...label }: HardestSection,
 ): string {
   const { t } = localization;
-  const sentence = t('hazards.speech.hardest', { hazard: t(`hazards.names.${hazard}`) });
+  const sentence = t(`hazards.speech.${isOnConnector ? 'hardestOnConnector' : 'hardest'}`, { hazard: formatHazardName(t, label) });
   if (distanceM < MIN_HAZARD_DISTANCE_M) return sentence;
   const distance = formatSpokenDistance(localization, distanceM);
   return `${sentence} ${t('hazards.speech.distance', { distance })}`;

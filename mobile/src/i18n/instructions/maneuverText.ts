@@ -6,6 +6,7 @@ import {
 import { getPathLabel, type PathLabel } from '@forcella/core/guidance/announcements/pathLabel';
 import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
+import { formatHazardName } from './hazardText';
 
 /** A written instruction has to fit the banner of a small phone. */
 type Wording = 'spoken' | 'written';
@@ -56,11 +57,11 @@ function formatNotice(t: TFunction, notice: Notice): string {
   if (notice.type === 'poi' && notice.category === 'danger')
     return t('hazards.poi', { name: notice.name });
   if (notice.type === 'landmark' || notice.type === 'poi') return notice.name;
-  if (notice.type === 'warning') return t(`hazards.names.${notice.hazard}`);
+  if (notice.type === 'warning' || notice.type === 'restriction') return formatHazardName(t, notice);
   if (notice.type === 'lastExit') {
     return notice.hazard === 'viaFerrata'
       ? t('hazards.lastExit.viaFerrata')
-      : t('hazards.lastExit.grade', { grade: notice.hazard });
+      : t('hazards.lastExit.grade', { grade: notice.isForExperts ? 'EE' : notice.hazard });
   }
   if (notice.type === 'switchbacks')
     return t('guidance.notice.switchbacks', { count: notice.count });

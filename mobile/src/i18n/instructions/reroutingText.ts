@@ -20,8 +20,13 @@ export function listCaveats(
   return caveats;
 }
 
-function formatDeparture(t: TFunction, { isBehind, direction }: ConnectorAnnouncement): string {
+function formatDeparture(
+  t: TFunction,
+  { isBehind, isAtDecision, direction }: ConnectorAnnouncement,
+): string {
   const course = direction.relativeDeg === null ? 'unknown' : getCourse(direction.relativeDeg);
+  // The turn that follows at once would contradict a direction, or seem to be a second turn.
+  if (isAtDecision && !isBehind && course !== 'behind' && course !== 'unknown') return '';
   const compass = formatCompassPoint(t, direction.bearingDeg);
   return t(`rerouting.speech.departure.${isBehind ? 'behind' : course}`, { compass });
 }
@@ -36,7 +41,7 @@ export function formatConnector(
     formatDeparture(t, announcement),
     t('rerouting.speech.length', { distance }),
     ...listCaveats(t, announcement),
-  ].join(' ');
+  ].join(' ').trim();
 }
 
 /** An alternative with no `destination` leads to the start. */

@@ -3,6 +3,7 @@ import type { hazards as english } from '../en/hazards';
 export const hazards: typeof english = {
   names: {
     T3: 'sentiero impegnativo, T3',
+    EE: 'sentiero per esperti, EE',
     T4: 'tratto alpino, T4',
     T5: 'tratto alpino impegnativo, T5',
     T6: 'tratto alpino difficile, T6',
@@ -11,6 +12,9 @@ export const hazards: typeof english = {
     S5: 'tratto estremo, S5',
     S6: 'tratto non ciclabile, S6',
     viaFerrata: 'via ferrata',
+    closure: 'sentiero chiuso oggi',
+    walkingBan: 'divieto di accesso',
+    cyclingBan: 'divieto per le bici',
   },
   lastExit: {
     grade: 'nessun bivio prima del {{grade}}',
@@ -24,6 +28,7 @@ export const hazards: typeof english = {
     atLastExit: 'Il bivio al suo inizio è l’ultima occasione per cambiare strada.',
     lastExit: 'Attenzione: {{junction}}. Più avanti: {{hazard}}.',
     hardest: 'Parte più difficile del percorso: {{hazard}}.',
+    hardestOnConnector: 'Parte più difficile per raggiungere il percorso: {{hazard}}.',
     distance: 'Inizia tra {{distance}}.',
   },
 };

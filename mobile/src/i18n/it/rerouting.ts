@@ -51,7 +51,8 @@ export const rerouting: typeof english = {
     searching: 'Ricerca in corso…',
     reached: 'Sei già qui.',
     failed: 'La ricerca non è riuscita.',
-    block: 'Segna come chiuso il tratto davanti',
+    usesPathAhead: 'Passa per il sentiero davanti a te.',
+    block: 'È chiuso',
     blocked: 'Ora tutte le proposte evitano il tratto davanti a te.',
     onSnow:
       'Con gli sci le proposte seguono solo la tua traccia, forestali e strade. Valuta tu il pericolo di valanghe.',

@@ -10,6 +10,7 @@ import {
 } from '@forcella/core/guidance/session/session';
 import type { Reception } from '@forcella/core/location/availability';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
+import { formatLocalDate } from '@forcella/core/ways/closures';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { FilteredFixWatch } from '../location/watchFilteredFixes';
@@ -70,6 +71,10 @@ export function createGuidanceStore({
   const announcementEmitter = createEmitter<readonly Announcement[]>();
   const queue = createSerialQueue();
   const runExclusively = (operation: () => Promise<void>) => queue.enqueue('route', operation);
+  const getManeuverOptions = () => ({
+    pois: pois.getState().pois,
+    date: formatLocalDate(clock.getTimestampMs()),
+  });
   let activeBuilder: RouteBuilder | null = null;
   /** The builder of the latest start. It becomes the active one when its route is ready. */
   let nextBuilder: RouteBuilder | null = null;
@@ -103,7 +108,7 @@ export function createGuidanceStore({
     const state = getState();
     if (state.status !== 'active' || activeBuilder !== builder) return;
     const isReversed = reason === 'reversed' ? !state.isReversed : state.isReversed;
-    const route = await builder.buildRoute(isReversed, pois.getState().pois);
+    const route = await builder.buildRoute(isReversed, getManeuverOptions());
     if (activeBuilder !== builder) return;
     updateGuidance(({ session }) =>
       reason === 'reversed'
@@ -130,7 +135,7 @@ export function createGuidanceStore({
   ): Promise<void> {
     const builder = createRouteBuilder(target, tileStore, errorLog);
     nextBuilder = builder;
-    const route = await builder.buildRoute(isReversed, pois.getState().pois);
+    const route = await builder.buildRoute(isReversed, getManeuverOptions());
     if (nextBuilder !== builder) return;
     const previous = getState();
     const isSameActivity =

@@ -1,5 +1,5 @@
 import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
-import { buildManeuversAndWays } from '@forcella/core/guidance/maneuvers/buildManeuvers';
+import { buildManeuversAndWays, type ManeuverOptions } from '@forcella/core/guidance/maneuvers/buildManeuvers';
 import { buildRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import { listMilestones } from '@forcella/core/guidance/session/milestones';
@@ -7,7 +7,6 @@ import type { TileAddress } from '@forcella/core/geometry/tiles';
 import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
-import type { Poi } from '@forcella/core/model/poi';
 import { reverseTrack, type Track } from '@forcella/core/model/track';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import { runInSlices } from '../../tasks/runInSlices';
@@ -19,7 +18,7 @@ const FIRST_BATCH_TILE_COUNT = 8;
 
 /** Builds the guided route of one target from the tiles that have arrived so far. */
 export interface RouteBuilder {
-  buildRoute: (isReversed: boolean, pois?: readonly Poi[]) => Promise<GuidedRoute>;
+  buildRoute: (isReversed: boolean, options?: ManeuverOptions) => Promise<GuidedRoute>;
   /**
    * Loads the missing tiles and elevations; concurrent calls share one run. `onTilesAdded` is awaited after each
    * batch. A batch doubles the number of tiles, so a long route is rebuilt only a few times.
@@ -72,7 +71,7 @@ export function createRouteBuilder(
   }
 
   return {
-    async buildRoute(isReversed, pois) {
+    async buildRoute(isReversed, options = {}) {
       if (indexed?.track !== track || indexed.isReversed !== isReversed) {
         indexed = {
           track,
@@ -83,10 +82,10 @@ export function createRouteBuilder(
       const { routeIndex } = indexed;
       const junctionTiles = [...tiles.values()].filter((tile) => tile !== null);
       const { maneuvers, wayRanges } = await runInSlices(
-        buildManeuversAndWays(routeIndex, junctionTiles, activity, pois),
+        buildManeuversAndWays(routeIndex, junctionTiles, activity, options),
       );
       const milestones = listMilestones(routeIndex, junctionTiles, maneuvers);
-      return createGuidedRoute(routeIndex, activity, maneuvers, wayRanges, { milestones, pois });
+      return createGuidedRoute(routeIndex, activity, maneuvers, wayRanges, { milestones, pois: options.pois });
     },
     loadTiles(onTilesAdded) {
       pendingLoad ??= loadMissingTiles(onTilesAdded).finally(() => (pendingLoad = null));

@@ -1,4 +1,4 @@
-import { createLandmark, startNetworkGuidance } from '@forcella/test/builders/networkGuidance';
+import { createLandmark, recordOnNetwork, startNetworkGuidance } from '@forcella/test/builders/networkGuidance';
 import { flushPromises } from '@forcella/test/builders/stores';
 
 const ROUTE = '0,0 0,300 0,900 0,1500';
@@ -49,6 +49,11 @@ describe('a detour', () => {
     });
   });
 
+  it('tells a trail for experts from a plain T3', async () => {
+    const app = await walkTo('0,500', { ways: [ROUTE, { ...BYPASS, caiGrade: 'EE' }] });
+    expect(await app.findAlternative('detour')).toMatchObject({ isForExperts: true });
+  });
+
   it('uses no forbidden way', async () => {
     const app = await walkTo('0,500', { ways: [ROUTE, { ...BYPASS, footAccess: 'none' }] });
     expect(await app.findAlternative('detour')).toEqual({ status: 'failed', reason: 'noWay' });
@@ -81,6 +86,15 @@ describe('a reported closure', () => {
     await resumed.walk('0,500 0,300 200,300 200,900 0,900');
     expect(await resumed.findAlternative('start')).toMatchObject({
       distanceM: expectDistance(1300),
+    });
+  });
+
+  it('concerns only the choices that use the path ahead', async () => {
+    const app = await walkTo('0,500', { landmarks: [createLandmark('hut', 'Ahead', '0,1000')] });
+    expect((await app.openPlanChange()).results).toMatchObject({
+      detour: { usesPathAhead: false },
+      start: { usesPathAhead: false },
+      shelter: { usesPathAhead: true },
     });
   });
 
@@ -121,6 +135,15 @@ describe('back to the start', () => {
     app.endGuidance();
     await app.walk(`0,100 ${BYPASS.points} 0,1500`);
     expect((await app.openPlanChange()).results).toMatchObject(bothWays);
+  });
+
+  it('stores the tiles along a plain recording while there is a connection', async () => {
+    const app = await recordOnNetwork('0,0 0,4000', ['0,0 0,4000 0,5000']);
+    await app.walk('0,4000 0,4500');
+    expect(await app.findAlternative('start')).toMatchObject({
+      distanceM: expectDistance(4500),
+      elevationCoverage: 'complete',
+    });
   });
 
   it('leaves out a dead end that the user tried', async () => {

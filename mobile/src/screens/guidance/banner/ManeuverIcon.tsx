@@ -7,6 +7,7 @@ import {
   mdiHome,
   mdiImageFilterHdr,
   mdiMapMarkerDistance,
+  mdiMinusCircle,
   mdiSignDirection,
   mdiSummit,
 } from '@mdi/js';
@@ -26,6 +27,7 @@ const ICONS = {
   switchbacks: SWITCHBACKS_ICON,
   warning: mdiAlert,
   lastExit: mdiSignDirection,
+  restriction: mdiMinusCircle,
   gap: mdiMapMarkerDistance,
   arrival: mdiFlagCheckered,
   hut: mdiHome,
