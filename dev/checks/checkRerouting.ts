@@ -28,9 +28,14 @@ const [deviationCount = 200, seed = 1] = process.argv.slice(2, 4).map(Number);
 const activity = z.enum(ACTIVITIES).parse(process.argv.at(4) ?? 'hiking');
 const profile = getRoutingProfile(activity);
 
-const RULES = { profile, limit: DEFAULT_LIMITS[profile], date: formatLocalDate(START_TIMESTAMP_MS) };
+const RULES = {
+  profile,
+  limit: DEFAULT_LIMITS[profile],
+  date: formatLocalDate(START_TIMESTAMP_MS),
+};
 const DEVIATION_LENGTHS_M = [80, 150, 300, 500, 1100];
-const WALK = profile === 'hike' ? { speedMps: 1.2, intervalSec: 4 } : { speedMps: 4, intervalSec: 1 };
+const WALK =
+  profile === 'hike' ? { speedMps: 1.2, intervalSec: 4 } : { speedMps: 4, intervalSec: 1 };
 const MAX_RETURN_DISTANCE_M = 8000;
 /** The walker is on the route's own way, and not merely near it. */
 const MAX_ROUTE_OFFSET_M = 3;

@@ -34,7 +34,8 @@ function getBranchBearingDeg(branch: Branch): number {
 }
 
 function getWayChangeDeg(from: Way, to: Way): number {
-  if (isStreet(from) && (to.kind === 'service' || to.kind === 'driveway')) return DRIVEWAY_CHANGE_DEG;
+  if (isStreet(from) && (to.kind === 'service' || to.kind === 'driveway'))
+    return DRIVEWAY_CHANGE_DEG;
   return from.kind === to.kind ? 0 : WAY_CHANGE_DEG;
 }
 
@@ -104,7 +105,8 @@ export function createNetworkWalker(firstBranch: Branch, getShownLine: () => Rou
     passage = [];
     if (options.length < 2) return options.at(0) ?? reverseBranch(branch);
 
-    const getOffsetM = ({ coordinate }: Decision) => getDistanceM(coordinate, branch.target.coordinate);
+    const getOffsetM = ({ coordinate }: Decision) =>
+      getDistanceM(coordinate, branch.target.coordinate);
     const decision = findMinimum(
       decisions.filter((other) => getOffsetM(other) <= JUNCTION_TOLERANCE_M),
       getOffsetM,

@@ -23,7 +23,11 @@ function waitUntil(store: Observable<unknown>, isDone: () => boolean): Promise<v
 }
 
 /** Starts guidance in the app's stores, lets the app store its tiles, and then goes offline. */
-export async function startOfflineGuidance(track: Track, readTile: ReadTile, activity: Activity = 'hiking') {
+export async function startOfflineGuidance(
+  track: Track,
+  readTile: ReadTile,
+  activity: Activity = 'hiking',
+) {
   const server = createFakeTileServer(readTile);
   // Hermes, on which the benchmark runs this, has no `crypto`.
   let idCount = 0;

@@ -19,7 +19,11 @@ function convertFailure(failure: PathFailure): RoutingFailure {
   return failure.status === 'noWay' ? NO_CONNECTION : { code: 'notFoundOffline' };
 }
 
-function* searchBlockingClosure(graph: TileGraph, query: LegQuery, path: FoundPath<unknown> | null) {
+function* searchBlockingClosure(
+  graph: TileGraph,
+  query: LegQuery,
+  path: FoundPath<unknown> | null,
+) {
   if (!isPossiblyBlocked(query, path)) return undefined;
   const result = yield* findLeg(graph, { ...query, rules: { ...query.rules, date: null } });
   return result.status === 'found' ? findBlockingClosure(query, path, result.path) : undefined;

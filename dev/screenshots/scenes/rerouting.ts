@@ -27,7 +27,9 @@ async function captureWayBack({ phone, t, capture }: SceneContext): Promise<void
 
 async function capturePlanChange({ phone, t, capture }: SceneContext): Promise<void> {
   await phone.tap(t('rerouting.plan.title'));
-  await phone.getControl(new RegExp(`^${t('rerouting.plan.kind.shelter')}`)).waitFor();
+  await phone.tap(new RegExp(`^${t('rerouting.plan.kind.shelter')}`));
+  await phone.getControl(t('rerouting.plan.block')).scrollIntoViewIfNeeded();
+  await capture('plan-change-path-ahead');
   await phone.tap(new RegExp(`^${t('rerouting.plan.kind.detour')}`));
   await capture('plan-change');
   await phone.tap(t('rerouting.plan.accept'));

@@ -33,8 +33,14 @@ export function formatDifficultyClass(t: TFunction, value: DifficultyClass): str
   }
 }
 
-export function formatHardestGrade(t: TFunction, grade: DifficultyClass, isForExperts: boolean): string {
-  return grade === 'T3' && isForExperts ? t('analysis.summary.experts') : formatDifficultyClass(t, grade);
+export function formatHardestGrade(
+  t: TFunction,
+  grade: DifficultyClass,
+  isForExperts: boolean,
+): string {
+  return grade === 'T3' && isForExperts
+    ? t('analysis.summary.experts')
+    : formatDifficultyClass(t, grade);
 }
 
 export function formatClosure(

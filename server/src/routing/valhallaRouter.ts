@@ -65,7 +65,8 @@ export async function openValhallaRouter(
   return {
     async findLeg(request) {
       const path = await findCheckedPath(request);
-      if (path?.forbiddenPoints.length === 0) return { status: 'found', ...path.leg, isSameWithoutDate: true };
+      if (path?.forbiddenPoints.length === 0)
+        return { status: 'found', ...path.leg, isSameWithoutDate: true };
       return findDetour(request);
     },
   };

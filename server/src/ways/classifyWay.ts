@@ -77,9 +77,7 @@ function isTownPath(tags: Tags): boolean {
 
 /** Many mountain paths are mapped as `highway=footway`, and only such tags tell them from a town's. */
 function hasTrailTags(tags: Tags): boolean {
-  return (
-    TRAIL_KEYS.some((key) => isPresent(tags[key])) || (parseGrades(tags).mtbGrade ?? 0) > 0
-  );
+  return TRAIL_KEYS.some((key) => isPresent(tags[key])) || (parseGrades(tags).mtbGrade ?? 0) > 0;
 }
 
 function isBuiltPath(tags: Tags, surface: Surface | null, routeGrade: CaiGrade | null): boolean {
@@ -153,7 +151,8 @@ export function classifyWay({ tags, routes, lengthM }: WayInput): Way {
   const hikingRoutes = routes.filter(({ activity }) => activity === 'hiking');
   const routeGrade = getRouteCaiGrade(hikingRoutes, tags);
   const isTrail =
-    isViaFerrata || (isPath && (!isBuiltPath(tags, surface, routeGrade) || (grades.sacGrade ?? 1) > 1));
+    isViaFerrata ||
+    (isPath && (!isBuiltPath(tags, surface, routeGrade) || (grades.sacGrade ?? 1) > 1));
   const isTunnel = isPresent(tags.tunnel) && tags.tunnel !== 'building_passage';
   const bikeRoutes = routes.filter(({ activity }) => activity !== 'hiking');
   const hasHikingWaymark =
@@ -178,7 +177,11 @@ export function classifyWay({ tags, routes, lengthM }: WayInput): Way {
       !hasHikingWaymark &&
       tags.foot !== 'designated' &&
       isForMountainBikes(tags, grades),
-    isAbandoned: tags.abandoned === 'yes' || tags.impassable === 'yes' || tags.status === 'impassable' || (tags.disused === 'yes' && routes.length === 0),
+    isAbandoned:
+      tags.abandoned === 'yes' ||
+      tags.impassable === 'yes' ||
+      tags.status === 'impassable' ||
+      (tags.disused === 'yes' && routes.length === 0),
     isBridge: isPresent(tags.bridge),
     isTunnel,
     hasHikingWaymark,

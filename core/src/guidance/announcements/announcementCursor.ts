@@ -49,7 +49,10 @@ export function createAnnouncementCursor(distanceAlongM: number): AnnouncementCu
 }
 
 /** Makes the decisions ahead due again. A notice that was announced close by is not repeated. */
-export function rearmCursor(cursor: AnnouncementCursor, distanceAlongM: number): AnnouncementCursor {
+export function rearmCursor(
+  cursor: AnnouncementCursor,
+  distanceAlongM: number,
+): AnnouncementCursor {
   const retainMark = (mark: Mark) =>
     mark.distanceAlongM - distanceAlongM <= MAX_CORRECTION_M ? mark : EMPTY_MARK;
   return {

@@ -123,7 +123,8 @@ export function* findAlternatives(
     shelter: () => findEscape(findWayToShelter),
   };
   const pace = guidance?.session.pace ?? INITIAL_PACE;
-  const closure = guidance && isFollowingLine(guidance) ? yield* findReportedClosure(guidance) : null;
+  const closure =
+    guidance && isFollowingLine(guidance) ? yield* findReportedClosure(guidance) : null;
   for (const kind of SEARCH_ORDER.filter((other) => kinds.includes(other))) {
     const line = yield* searches[kind]();
     // A detour avoids the path ahead already, and no closure changes the user's own track.

@@ -33,7 +33,10 @@ const ICONS: Record<AlternativeKind, string> = {
   road: mdiBus,
 };
 
-function formatDifficulty(t: TFunction, { hardestGrade, isForExperts, doubt }: Alternative): string {
+function formatDifficulty(
+  t: TFunction,
+  { hardestGrade, isForExperts, doubt }: Alternative,
+): string {
   if (!hardestGrade) return t(doubt ? `analysis.summary.part.${doubt}` : 'analysis.summary.roads');
   return t(`analysis.summary.grade.${doubt ?? 'certain'}`, {
     grade: formatHardestGrade(t, hardestGrade, isForExperts),

@@ -1,5 +1,10 @@
 import type { HardestSection } from '@forcella/core/guidance/announcements/hardestSection';
-import type { HazardLabel, LastExitManeuver, RestrictionManeuver, WarningManeuver } from '@forcella/core/guidance/maneuvers/maneuver';
+import type {
+  HazardLabel,
+  LastExitManeuver,
+  RestrictionManeuver,
+  WarningManeuver,
+} from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
 import type { Localization } from '../localizationStore';
 import { formatSpokenDistance, prependDistance } from './distanceText';
@@ -57,7 +62,9 @@ export function formatHardestSection(
   { distanceM, isOnConnector, ...label }: HardestSection,
 ): string {
   const { t } = localization;
-  const sentence = t(`hazards.speech.${isOnConnector ? 'hardestOnConnector' : 'hardest'}`, { hazard: formatHazardName(t, label) });
+  const sentence = t(`hazards.speech.${isOnConnector ? 'hardestOnConnector' : 'hardest'}`, {
+    hazard: formatHazardName(t, label),
+  });
   if (distanceM < MIN_HAZARD_DISTANCE_M) return sentence;
   const distance = formatSpokenDistance(localization, distanceM);
   return `${sentence} ${t('hazards.speech.distance', { distance })}`;

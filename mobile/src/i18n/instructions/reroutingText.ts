@@ -41,7 +41,9 @@ export function formatConnector(
     formatDeparture(t, announcement),
     t('rerouting.speech.length', { distance }),
     ...listCaveats(t, announcement),
-  ].join(' ').trim();
+  ]
+    .join(' ')
+    .trim();
 }
 
 /** An alternative with no `destination` leads to the start. */

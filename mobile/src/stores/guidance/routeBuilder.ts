@@ -1,5 +1,8 @@
 import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
-import { buildManeuversAndWays, type ManeuverOptions } from '@forcella/core/guidance/maneuvers/buildManeuvers';
+import {
+  buildManeuversAndWays,
+  type ManeuverOptions,
+} from '@forcella/core/guidance/maneuvers/buildManeuvers';
 import { buildRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import { listMilestones } from '@forcella/core/guidance/session/milestones';
@@ -85,7 +88,10 @@ export function createRouteBuilder(
         buildManeuversAndWays(routeIndex, junctionTiles, activity, options),
       );
       const milestones = listMilestones(routeIndex, junctionTiles, maneuvers);
-      return createGuidedRoute(routeIndex, activity, maneuvers, wayRanges, { milestones, pois: options.pois });
+      return createGuidedRoute(routeIndex, activity, maneuvers, wayRanges, {
+        milestones,
+        pois: options.pois,
+      });
     },
     loadTiles(onTilesAdded) {
       pendingLoad ??= loadMissingTiles(onTilesAdded).finally(() => (pendingLoad = null));

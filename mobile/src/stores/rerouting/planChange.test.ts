@@ -1,4 +1,8 @@
-import { createLandmark, recordOnNetwork, startNetworkGuidance } from '@forcella/test/builders/networkGuidance';
+import {
+  createLandmark,
+  recordOnNetwork,
+  startNetworkGuidance,
+} from '@forcella/test/builders/networkGuidance';
 import { flushPromises } from '@forcella/test/builders/stores';
 
 const ROUTE = '0,0 0,300 0,900 0,1500';

@@ -35,7 +35,9 @@ describe('a forbidden section of the route', () => {
   });
 
   it('is announced once when the route begins on it', async () => {
-    const app = await startNetworkGuidance('0,0 0,900', [{ points: '0,0 0,900', closures: [SUMMER] }]);
+    const app = await startNetworkGuidance('0,0 0,900', [
+      { points: '0,0 0,900', closures: [SUMMER] },
+    ]);
     await app.walk('0,0 0,200');
     expect(app.getSpeech().match(/closed today/g)).toHaveLength(1);
   });

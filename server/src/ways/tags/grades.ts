@@ -52,8 +52,7 @@ export function parseGrades(tags: Tags) {
     tags.highway === 'scramble' || isPresent(tags.scramble) || tags.climbing === 'route';
   return {
     sacGrade:
-      parseGrade([tags.sac_scale], [1, 6], SAC_GRADES) ??
-      (isScramble ? SCRAMBLE_SAC_GRADE : null),
+      parseGrade([tags.sac_scale], [1, 6], SAC_GRADES) ?? (isScramble ? SCRAMBLE_SAC_GRADE : null),
     caiGrade: parseCaiGrade(tags.cai_scale),
     // The scale of bike parks, 0 to 4, is close to S0 to S4.
     mtbGrade: parseGrade([tags['mtb:scale'] ?? tags['mtb:scale:imba']], [0, 6]),
