@@ -2,7 +2,6 @@ import { importGpx } from '@forcella/core/gpx/importGpx';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import { beforeAll, describe, expect, inject, it } from 'vitest';
-import { FAKE_PURCHASE_PROOF } from '../fakes/fakePurchaseProof';
 import { MOMENT_NOTE, RECORDING_NAME, runDayOut } from './support/dayOut';
 import { openSharedPhone } from './support/launchPhone';
 
@@ -10,24 +9,13 @@ const DAY_OUT_TIMEOUT_MS = 480_000;
 const DETOUR_LENGTH_M = 200;
 const TOUR = await (await fetch(`${inject('serverUrl')}/tours/t2`)).json();
 const ALLOWED_PATHS = [
-  /^\/(info|premium-token|tours|tours\/t2)$/,
+  /^\/(info|tours|tours\/t2)$/,
   /^\/(tiles\/[a-z]+|terrain)(\/\d+){3}$/,
   /^\/glyphs\/NotoSans-[A-Za-z]+\/\d+-\d+\.pbf$/,
   /^\/(sprites|styles)\/[a-z]+(@2x)?\.(json|png)$/,
 ];
-const ALLOWED_PARAMETERS = [
-  'q',
-  'near',
-  'radius',
-  'cursor',
-  'lang',
-  'layer',
-  'layers',
-  'time',
-  'serverUrl',
-];
-const BROWSER_HEADER_PATTERN =
-  /^(accept|accept-language|content-type|referer|user-agent|sec-ch-ua.*)$/;
+const ALLOWED_PARAMETERS = ['q', 'near', 'radius', 'cursor', 'lang', 'layer', 'layers', 'time', 'serverUrl'];
+const BROWSER_HEADER_PATTERN = /^(accept|accept-language|referer|user-agent|sec-ch-ua.*)$/;
 
 const requests = [];
 let phone;
@@ -37,12 +25,7 @@ let outputs;
 function recordRequest(request) {
   const url = new URL(request.url());
   if (url.origin === new URL(inject('previewUrl')).origin) return;
-  requests.push({
-    url,
-    method: request.method(),
-    headers: request.headers(),
-    body: request.postDataJSON(),
-  });
+  requests.push({ url, method: request.method(), headers: request.headers() });
 }
 
 const listDistinctValues = (getValues) => [...new Set(requests.flatMap(getValues))];
@@ -99,18 +82,15 @@ describe('a day out, offline and with the screen off', () => {
   });
 });
 
-// Each part of a request is limited to a fixed list, which leaves no field for a device id, a
+// Each part of a request is limited to a fixed list, which leaves no field for an identifier, a
 // recorded track, a photo or a rating.
 describe('the requests of a day out', () => {
   it('go only to our server', () => {
     expect(listDistinctValues(({ url }) => url.origin)).toEqual([inject('serverUrl')]);
   });
 
-  it("upload nothing but the store's proof of purchase", () => {
-    const uploads = requests.filter(({ method }) => method !== 'GET' && method !== 'HEAD');
-    expect(uploads.map(({ url, body }) => [url.pathname, body])).toEqual(
-      uploads.map(() => ['/premium-token', FAKE_PURCHASE_PROOF]),
-    );
+  it('upload nothing', () => {
+    expect(requests.filter(({ method }) => method !== 'GET' && method !== 'HEAD')).toEqual([]);
   });
 
   it('address only the map and the tour catalog', () => {
