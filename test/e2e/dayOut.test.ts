@@ -14,7 +14,17 @@ const ALLOWED_PATHS = [
   /^\/glyphs\/NotoSans-[A-Za-z]+\/\d+-\d+\.pbf$/,
   /^\/(sprites|styles)\/[a-z]+(@2x)?\.(json|png)$/,
 ];
-const ALLOWED_PARAMETERS = ['q', 'near', 'radius', 'cursor', 'lang', 'layer', 'layers', 'time', 'serverUrl'];
+const ALLOWED_PARAMETERS = [
+  'q',
+  'near',
+  'radius',
+  'cursor',
+  'lang',
+  'layer',
+  'layers',
+  'time',
+  'serverUrl',
+];
 const BROWSER_HEADER_PATTERN = /^(accept|accept-language|referer|user-agent|sec-ch-ua.*)$/;
 
 const requests = [];

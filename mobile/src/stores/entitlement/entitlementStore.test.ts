@@ -63,3 +63,17 @@ it('grants Pro when Restore finds a purchase', async () => {
   await stores.entitlement.restore();
   expect(stores.entitlement.getState()).toMatchObject({ pro: true, productId: 'pro' });
 });
+
+it('keeps Pro when the phone turns out to be offline while the store answers', async () => {
+  const { services, stores } = await launchStores();
+  await stores.entitlement.buy();
+  services.billing.status = async () => {
+    services.connectivity.setState(false);
+    return { state: 'notPurchased' };
+  };
+  services.visibility.setState(false);
+  services.visibility.setState(true);
+  await flushPromises();
+  expect(services.connectivity.getState()).toBe(false);
+  expect(stores.entitlement.getState().pro).toBe(true);
+});
