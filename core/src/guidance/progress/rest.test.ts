@@ -26,7 +26,7 @@ describe('rest', () => {
       const errorsM = states
         .slice(-100)
         .map(({ distanceAlongM }) => Math.abs(distanceAlongM - 400));
-      expect(errorsM.filter((errorM) => errorM < 5).length).toBeGreaterThan(90);
+      expect(errorsM.filter((errorM) => errorM < 5).length).toBeGreaterThan(97);
     });
     fc.assert(property, { seed: 1, numRuns: 20 });
   });

@@ -57,9 +57,9 @@ describe('updateProgress', () => {
       const errorsM = states.map(({ distanceAlongM }, index) =>
         Math.abs(distanceAlongM - index * STEP_M),
       );
+      const { accuracyM } = walk.profile;
       // Switchback legs that lie closer together than the GPS error can be confused for a while.
-      const maxErrorM =
-        walk.shape === SHAPES.switchbacks && walk.profile === GPS_PROFILES.forest ? 200 : 150;
+      const maxErrorM = walk.shape === SHAPES.switchbacks ? 13 * accuracyM : 20 + 4 * accuracyM;
       expect(Math.max(...errorsM)).toBeLessThan(maxErrorM);
     });
     fc.assert(property, { seed: 2, numRuns: 60 });
