@@ -38,6 +38,32 @@ export interface Entry {
   direction: TravelDirection;
 }
 
+/** The last position at which the user had followed the route forward for `commitmentM`. */
+export interface ConfirmedPosition {
+  distanceAlongM: number;
+  /** How far the user has moved since. */
+  movedM: number;
+}
+
+/** What makes some positions likelier than others, apart from the candidates of the last step. */
+interface Prior {
+  entries: readonly Entry[];
+  confirmed: ConfirmedPosition;
+  /** The direction of the matcher's result. */
+  direction: TravelDirection;
+}
+
+/**
+ * Whether a user on a line beside `pass` may be following it. Once they are found to go backward on
+ * that line, this holds only where the distance that they have moved would have taken them anyway.
+ * Any other pass is a part of the route that merely runs nearby.
+ */
+function isExpectedPass({ confirmed, direction }: Prior, pass: Pass): boolean {
+  if (direction > 0) return true;
+  const expectedM = confirmed.distanceAlongM + confirmed.movedM;
+  return getSkipNats(expectedM, pass.distanceAlongM, confirmed.movedM) < PARAMETERS.skipNats;
+}
+
 function getEntryNats(entries: readonly Entry[], pass: Pass, direction: TravelDirection): number {
   const isAtEntry = entries.some(
     (entry) =>
@@ -48,11 +74,20 @@ function getEntryNats(entries: readonly Entry[], pass: Pass, direction: TravelDi
 }
 
 /** Returns the total cost of the cheapest way from any candidate onto `pass`, for each direction. */
-function getTransitionNats({ matches, absence }: Candidates, pass: Pass, step: Step) {
+function getTransitionNats(
+  { matches, absence }: Candidates,
+  pass: Pass,
+  step: Step,
+  confirmed: ConfirmedPosition,
+) {
   const { turnNats, correctionNats, leaveNats } = PARAMETERS;
   const toM = pass.distanceAlongM;
-  let rejoinNats =
-    absence.costNats + getSkipNats(absence.leftAtM, toM, absence.movedM + step.lengthM);
+  let rejoinNats = Math.min(
+    absence.costNats + getSkipNats(absence.leftAtM, toM, absence.movedM + step.lengthM),
+    // An unconfirmed jump may be an error, so undoing it is no skip backward.
+    Math.min(absence.costNats, leaveNats) +
+      getSkipNats(confirmed.distanceAlongM, toM, confirmed.movedM + step.lengthM),
+  );
   let forward = Infinity;
   let backward = Infinity;
   for (const { pass: previousPass, direction, costNats } of matches) {
@@ -99,18 +134,14 @@ function advanceAbsence({ matches, absence }: Candidates, step: Step): Absence {
  * One step of the Viterbi algorithm: each pass, in each direction, continues the candidate that
  * reaches it at the least cost.
  */
-export function advanceCandidates(
-  previous: Candidates,
-  step: Step,
-  entries: readonly Entry[],
-): Candidates {
+export function advanceCandidates(previous: Candidates, step: Step, prior: Prior): Candidates {
   const leaderM = previous.matches.at(0)?.pass.distanceAlongM ?? previous.absence.leftAtM;
   const matches: Match[] = [];
   for (const pass of step.passes) {
-    const transitionNats = getTransitionNats(previous, pass, step);
-    const passNats = getPassNats(pass, step, leaderM);
-    const forward = Math.min(transitionNats.forward, getEntryNats(entries, pass, 1));
-    const backward = Math.min(transitionNats.backward, getEntryNats(entries, pass, -1));
+    const transitionNats = getTransitionNats(previous, pass, step, prior.confirmed);
+    const passNats = getPassNats(pass, step, leaderM, isExpectedPass(prior, pass));
+    const forward = Math.min(transitionNats.forward, getEntryNats(prior.entries, pass, 1));
+    const backward = Math.min(transitionNats.backward, getEntryNats(prior.entries, pass, -1));
     matches.push(
       { pass, direction: 1, costNats: forward + passNats.forward },
       { pass, direction: -1, costNats: backward + passNats.backward },

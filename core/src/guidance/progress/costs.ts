@@ -50,25 +50,31 @@ export function isOverlap(first: Pass, second: Pass): boolean {
 }
 
 /**
- * Returns the cost of being on `pass` in each direction. Lines that overlap differ only by their
- * author's GPS error, so the nearest one counts for all. A move that follows one of them is no move
- * backward on another, and one that follows the leading pass at `leaderM` is none on another lap.
+ * Returns the cost of being on `pass` in each direction. Lines that overlap may differ only by their
+ * author's GPS error, so the nearest one counts for a pass that `isExpected`. A move that follows one
+ * of them is no move backward on another, and one that follows the leading pass at `leaderM` is none
+ * on another lap.
  */
 export function getPassNats(
   pass: Pass,
   step: Step,
   leaderM: number,
+  isExpected: boolean,
 ): { forward: number; backward: number } {
   let { offsetM } = pass;
   let followsOverlap = false;
   let followsLeader = false;
   for (const other of step.passes) {
     if (other === pass || !isOverlap(pass, other)) continue;
-    offsetM = Math.min(offsetM, other.offsetM);
+    // Passes on one stretch overlap in a recorded rest, which is no second use of a path.
+    const isOtherVisit = other.stretch !== pass.stretch;
+    if (isOtherVisit && isExpected) offsetM = Math.min(offsetM, other.offsetM);
     if (other.offsetM > PARAMETERS.maxOverlapSeparationM || !isAlongPass(other, step)) continue;
     followsOverlap = true;
     followsLeader ||=
-      isJump(leaderM, pass.distanceAlongM) && !isJump(leaderM, other.distanceAlongM);
+      isOtherVisit &&
+      isJump(leaderM, pass.distanceAlongM) &&
+      !isJump(leaderM, other.distanceAlongM);
   }
   const offsetNats = getOffsetNats(offsetM, step);
   const mismatchNats = PARAMETERS.mismatchNatsPerM * getEvidenceM(step);
@@ -88,6 +94,12 @@ export function getDriftNats(previous: Pass, pass: Pass, step: Step): number {
   return PARAMETERS.driftNatsPerM * driftShare * driftShare * getEvidenceM(step);
 }
 
+/** Few users cut a hairpin, but all skip a recorded rest, which has more passes than any path. */
+function getShortcutNats({ passes }: Step): number {
+  const isRecordedRest = passes.length >= PARAMETERS.maxPassCount;
+  return isRecordedRest ? PARAMETERS.correctionNats : PARAMETERS.shortcutNats;
+}
+
 /** Returns the cost of getting from `fromM` to `pass` along the route in `direction`. */
 export function getAdvanceNats(
   fromM: number,
@@ -98,7 +110,7 @@ export function getAdvanceNats(
   const advanceM = (pass.distanceAlongM - fromM) * direction;
   const mismatchNats = PARAMETERS.mismatchNatsPerM * Math.abs(advanceM - step.lengthM);
   const isShortcut = advanceM > step.lengthM && isOnStretch(pass, fromM);
-  return isShortcut ? Math.min(mismatchNats, PARAMETERS.shortcutNats) : mismatchNats;
+  return isShortcut ? Math.min(mismatchNats, getShortcutNats(step)) : mismatchNats;
 }
 
 /** Returns the cost of rejoining at `toM` after leaving at `fromM` and moving `movedM`. */

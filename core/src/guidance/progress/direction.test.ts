@@ -57,6 +57,18 @@ describe('wrong direction', () => {
     fc.assert(property, { seed: 1, numRuns: 30 });
   });
 
+  it('lasts where another part of the route runs forward 30 m beside the wrong arm', () => {
+    const route = '0,0 1000,0 1000,300 30,300 30,800 200,800 200,1000 0,1000 0,0';
+    const { state, eventTypes } = replayWalk(route, '0,0 0,700');
+    expect(state.status).toBe('wrongDirection');
+    expect(eventTypes).not.toContain('positionJumped');
+  });
+
+  it('ends for a skier on the ascent track once the recorded descent is beside it again', () => {
+    const route = '0,0 0,2000 35,1900 35,1700 120,1600 120,1300 35,1200 35,100 0,0';
+    expect(replayWalk(route, '0,0 0,2000 0,1100').eventTypes.at(-1)).toBe('directionCorrected');
+  });
+
   it('ends when the user turns around again', () => {
     const { eventTypes } = replayWalk(SHAPES.straight, '0,0 800,0 500,0 570,0');
     expect(eventTypes).toEqual(['routeJoined', 'wrongDirectionDetected', 'directionCorrected']);

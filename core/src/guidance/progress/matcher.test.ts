@@ -42,6 +42,12 @@ describe('position on a route that overlaps itself', () => {
     expect(state.distanceAlongM).toBeCloseTo(expectedM, 0);
   });
 
+  it('stays on the first lap after a detour that touches a later part', () => {
+    const route = '0,0 3000,0 3000,200 0,200 0,0 3000,0';
+    const { state } = replayWalk(route, '0,0 500,0 500,200 450,200 450,0 600,0');
+    expect(state.distanceAlongM).toBeCloseTo(600, 0);
+  });
+
   it('stays on the first lap where the second was recorded closer to the user', () => {
     const { state } = replayWalk('0,0 50,15 3000,15 3000,500 0,500 0,0 3000,0', '0,0 2900,0');
     expect(state.distanceAlongM).toBeCloseTo(2900, -1);
@@ -77,13 +83,6 @@ describe('position on a route that overlaps itself', () => {
     expect(replayProgress(routeIndex, ascent.concat(descent)).remainingM).toBeCloseTo(500, -2);
   });
 
-  it('passes the drift of a recorded summit rest with no alarm', () => {
-    const route = `0,0 1000,0${' 1012,9 995,-14 1018,-6 990,12'.repeat(15)} 1000,0 0,0`;
-    const { eventTypes, remainingM } = replayWalk(route, '0,0 1000,0 900,0');
-    expect(remainingM).toBeCloseTo(900, 0);
-    expect(eventTypes).not.toContain('wrongDirectionDetected');
-  });
-
   it('moves past a summit spur that the user skips, with no alarm', () => {
     const { eventTypes } = replayWalk('0,0 1000,0 1000,300 1000,0 2000,0', '0,0 1080,0');
     expect(eventTypes).toEqual(['routeJoined', 'positionJumped']);
@@ -109,6 +108,31 @@ describe('position on a route that overlaps itself', () => {
     expect(replayProgress(createRoute(SHAPES.outAndBack), fixes).eventTypes).toEqual([
       'routeJoined',
     ]);
+  });
+});
+
+describe('position at a rest in the recorded track', () => {
+  /** 1.6 km of GPS drift around 1000,0. */
+  const drift = `1000,0${' 1012,9 995,-14 1018,-6 990,12'.repeat(15)} 1000,0`;
+
+  it('is on the return leg 65 m after the rest, with no alarm', () => {
+    const { eventTypes, remainingM } = replayWalk(`0,0 ${drift} 0,0`, '0,0 1000,0 935,0');
+    expect(remainingM).toBeCloseTo(935, 0);
+    expect(eventTypes).not.toContain('wrongDirectionDetected');
+  });
+
+  it('follows a return leg that curves around the rest', () => {
+    const [ascent, descent] = ['0,30 1030,30 1030,0', '1030,0 1030,30'];
+    const { remainingM } = replayWalk(
+      `${ascent} ${drift} ${descent} 0,30`,
+      `${ascent} 1000,0 ${descent} 1010,30`,
+    );
+    expect(remainingM).toBeCloseTo(1010, 0);
+  });
+
+  it('stays on an outward leg that crosses the drift before it gets there', () => {
+    const route = `0,10 1050,10 1050,-30 ${drift} 1050,-30 1050,10 0,10`;
+    expect(replayWalk(route, '0,2 1020,2').state.distanceAlongM).toBeCloseTo(1020, 0);
   });
 });
 

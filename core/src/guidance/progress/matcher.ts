@@ -2,9 +2,15 @@ import { getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
 import { findMinimum } from '../../math/findMinimum';
 import type { Coordinate } from '../../model/track';
-import { findPasses } from '../route-index/projection';
+import { findPasses, type Pass } from '../route-index/projection';
 import type { RouteIndex } from '../route-index/routeIndex';
-import { advanceCandidates, type Candidates, type Entry, type Match } from './candidates';
+import {
+  advanceCandidates,
+  type Candidates,
+  type ConfirmedPosition,
+  type Entry,
+  type Match,
+} from './candidates';
 import { getAdvanceNats, getDriftNats, getOffsetNats, isJump, type Step } from './costs';
 import { PARAMETERS } from './parameters';
 
@@ -14,6 +20,7 @@ export interface Matcher {
   match: Match | null;
   /** Where the result last jumped to. From there the user has followed the route. */
   followedFromM: number;
+  confirmed: ConfirmedPosition;
   /** Distance to the nearest part of the route. `Infinity` beyond the search radius. */
   offsetM: number;
   candidates: Candidates;
@@ -27,6 +34,7 @@ export function createMatcher(distanceAlongM: number): Matcher {
   return {
     match: null,
     followedFromM: distanceAlongM,
+    confirmed: { distanceAlongM, movedM: 0 },
     offsetM: Infinity,
     candidates: { matches: [], absence: { leftAtM: distanceAlongM, movedM: 0, costNats: 0 } },
     stepStart: null,
@@ -44,6 +52,18 @@ export function getPosition({ fix, motion }: FilteredFix): Coordinate {
   return motion.kind === 'resting' ? motion.center : fix;
 }
 
+/** Returns the nearest passes by offset, and those that continue `match`, however many are nearer. */
+function limitPasses(passes: Pass[], match: Match | null): Pass[] {
+  const matchedM = match?.pass.distanceAlongM ?? Infinity;
+  return passes
+    .sort((first, second) => first.offsetM - second.offsetM)
+    .filter(
+      ({ distanceAlongM }, index) =>
+        index < PARAMETERS.maxPassCount ||
+        Math.abs(distanceAlongM - matchedM) <= PARAMETERS.proximityM,
+    );
+}
+
 function createStep(routeIndex: RouteIndex, matcher: Matcher, filteredFix: FilteredFix): Step {
   const to = getPosition(filteredFix);
   const from = matcher.stepStart ?? to;
@@ -55,9 +75,7 @@ function createStep(routeIndex: RouteIndex, matcher: Matcher, filteredFix: Filte
     lengthM: getDistanceM(from, to),
     accuracyM: filteredFix.fix.accuracyM,
     unobservedM: (filteredFix.timeSec - lastFix.timeSec) * speedMps,
-    passes: findPasses(routeIndex, to, PARAMETERS.searchRadiusM)
-      .sort((first, second) => first.offsetM - second.offsetM)
-      .slice(0, PARAMETERS.maxPassCount),
+    passes: limitPasses(findPasses(routeIndex, to, PARAMETERS.searchRadiusM), matcher.match),
   };
 }
 
@@ -102,11 +120,16 @@ export function updateMatcher(
   const minStepM = Math.max(PARAMETERS.minStepM, step.accuracyM);
   const offsetM = step.passes.at(0)?.offsetM ?? Infinity;
   const { lastFix } = previous;
-  let { match, candidates, stepStart, followedFromM } = previous;
+  let { match, candidates, stepStart, followedFromM, confirmed } = previous;
   const isJoining = !match && offsetM <= PARAMETERS.proximityM;
   const isAfterGap = !lastFix || isJump(0, step.unobservedM);
   if (step.lengthM >= minStepM || isJoining || isAfterGap) {
-    candidates = advanceCandidates(candidates, step, entries);
+    candidates = advanceCandidates(candidates, step, {
+      entries,
+      confirmed,
+      direction: match?.direction ?? 1,
+    });
+    confirmed = { ...confirmed, movedM: confirmed.movedM + step.lengthM };
     stepStart = step.to;
     match = selectMatch(candidates.matches, match, step);
   } else if (match) {
@@ -115,5 +138,11 @@ export function updateMatcher(
   if (match && isJump(previous.match?.pass.distanceAlongM ?? Infinity, match.pass.distanceAlongM)) {
     followedFromM = match.pass.distanceAlongM;
   }
-  return { match, followedFromM, offsetM, candidates, stepStart, lastFix: filteredFix };
+  if (
+    match?.direction === 1 &&
+    match.pass.distanceAlongM - followedFromM >= PARAMETERS.commitmentM
+  ) {
+    confirmed = { distanceAlongM: match.pass.distanceAlongM, movedM: 0 };
+  }
+  return { match, followedFromM, confirmed, offsetM, candidates, stepStart, lastFix: filteredFix };
 }

@@ -41,9 +41,9 @@ export const PARAMETERS = {
   mismatchNatsPerM: 0.075,
   /** Turning around. With `decisiveNats`, it takes about 65 m, which is above the drift under trees. */
   turnNats: 7,
-  /** Mending a mistake, which is likely: turning forward again, or going to the start to begin. */
+  /** A likely move: turning forward again, going to the start to begin, skipping a recorded rest. */
   correctionNats: 4,
-  /** Cutting a hairpin or the drift of a recorded rest, without leaving the line. */
+  /** Cutting a hairpin without leaving the line. */
   shortcutNats: 6,
   /** Leaving the line, whether for open ground or for another part of the route. */
   leaveNats: 10,
