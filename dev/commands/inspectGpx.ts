@@ -28,6 +28,7 @@ function inspectFile(path: string) {
       skippedPointCount: content.skipped.pointCount,
       skippedElevationCount: content.skipped.elevationCount,
       skippedTimeCount: content.skipped.timeCount,
+      noisyProfileCount: content.skipped.noisyProfileCount,
     };
   } catch (error) {
     if (!(error instanceof GpxError)) throw error;

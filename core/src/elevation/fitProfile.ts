@@ -5,7 +5,7 @@ const VERTICES_PER_SLICE = 1000;
 const RESTORED_PROMINENCE_SHARE = 0.25;
 
 /** A point of an elevation profile. */
-interface Vertex {
+export interface Vertex {
   distanceM: number;
   elevationM: number;
 }

@@ -13,6 +13,8 @@ interface JumpRule extends JumpSeverity {
   gradient: number;
   /** Applies where the points have times. */
   verticalSpeedMps: number;
+  /** Set where only times tell the jump from a step on a steep slope. */
+  requiresTimes?: true;
 }
 
 /** Steeper and faster than a cable car. */
@@ -24,12 +26,22 @@ const IMPOSSIBLE_JUMP: JumpRule = {
   maxTailLength: 30,
 };
 
-/** Only times tell this from a long step on a steep slope. */
 const FAST_JUMP: JumpRule = {
   ...IMPOSSIBLE_JUMP,
   noiseM: 100,
   gradient: 0.5,
   verticalSpeedMps: 10,
+  requiresTimes: true,
+};
+
+/** A cable car is as fast, but for longer. A receiver does this while it acquires satellites. */
+const BRIEF_JUMP: JumpRule = {
+  noiseM: 15,
+  gradient: 1,
+  verticalSpeedMps: 4,
+  requiresTimes: true,
+  maxExcursionLength: 10,
+  maxTailLength: 10,
 };
 
 /** A lift can do this, but does not return within a few points. */
@@ -41,6 +53,11 @@ const ABRUPT_JUMP: JumpRule = {
   maxTailLength: 0,
 };
 
+/** The most severe first. */
+const JUMP_RULES = [IMPOSSIBLE_JUMP, FAST_JUMP, BRIEF_JUMP, ABRUPT_JUMP];
+/** A spike can build up or decay over a few points. */
+const STEADY_STEP_COUNT = 6;
+
 /** Where a track really leaves the shore, its first step is gentle or like its second. */
 const SHORE_NOISE_M = 8;
 const SHORE_GRADIENT = 0.3;
@@ -51,16 +68,16 @@ function createElevationSeries(points: readonly ElevatedPoint[]): Series {
     Math.abs(points[toIndex].ele - points[fromIndex].ele);
   return {
     length: points.length,
+    steadyStepCount: STEADY_STEP_COUNT,
     isRepeated: (index) => points[index].ele === points[index - 1].ele,
     getSeparation,
     classifyJump(fromIndex, toIndex) {
       const changeM = getSeparation(fromIndex, toIndex);
       if (changeM <= ABRUPT_JUMP.noiseM) return null;
       const { distanceM, intervalSec } = measureStep(points[fromIndex], points[toIndex]);
-      const isExceeded = ({ noiseM, gradient, verticalSpeedMps }: JumpRule) =>
-        changeM > noiseM + gradient * distanceM && changeM > verticalSpeedMps * (intervalSec || 0);
-      if (intervalSec > 0 && isExceeded(FAST_JUMP)) return FAST_JUMP;
-      return [IMPOSSIBLE_JUMP, ABRUPT_JUMP].find(isExceeded) ?? null;
+      const isExceeded = ({ noiseM, gradient, verticalSpeedMps, requiresTimes }: JumpRule) =>
+        changeM > noiseM + gradient * distanceM && (intervalSec > 0 ? changeM > verticalSpeedMps * intervalSec : !requiresTimes);
+      return JUMP_RULES.find(isExceeded) ?? null;
     },
   };
 }

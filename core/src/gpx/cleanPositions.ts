@@ -2,7 +2,7 @@ import { getDistanceM, METERS_PER_DEGREE } from '../geometry/sphere';
 import type { Coordinate, Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { findOutliers, type JumpSeverity, type Series } from './outliers';
-import { getLowerMedian, measureStep, sampleIndexes } from './trackSteps';
+import { getLowerMedian, getQuantile, measureStep, sampleIndexes } from './trackSteps';
 
 /** A receiver that catches up after a gorge jumps by 100 m or so, and is right afterwards. */
 const MIN_JUMP_M = 200;
@@ -10,16 +10,25 @@ const MIN_JUMP_SPEED_MPS = 25;
 /** Relative to the track's median speed, so that a drive or a flight has no jumps. */
 const JUMP_SPEED_FACTOR = 12;
 
-/** With no times, only a step far longer than the track's median step is a jump. */
-const MIN_LONG_STEP_M = 1000;
-const LONG_STEP_FACTOR = 100;
+const MAX_TRAIN_SPEED_MPS = 100;
+const STEADY_STEP_COUNT = 3;
+
+/** A spike leads straight back, so it can be shorter and slower than other jumps. */
+const MIN_SPIKE_M = 100;
+const MIN_SPIKE_SPEED_MPS = 8;
+
+/** With no times, only a step far longer than the median step, or than nine in ten, is a jump. */
+const MEDIAN_STEP_FACTOR = 100;
+const UPPER_DECILE_STEP_FACTOR = 20;
 const MIN_REMOTE_DISTANCE_M = 5000;
 
 const TOO_FAST: JumpSeverity = { maxExcursionLength: 60, maxTailLength: 10 };
 /** Longer than all of the track's ordinary steps together, such as a fix from the day before. */
-const REMOTE: JumpSeverity = { maxExcursionLength: 3, maxTailLength: 3 };
-/** At the end of a planned line, such a step can be a ferry or a lift. */
-const TOO_LONG: JumpSeverity = { maxExcursionLength: 3, maxTailLength: 0 };
+const REMOTE: JumpSeverity = { maxExcursionLength: 3, maxTailLength: 10 };
+/** Remote, and faster than any train. */
+const IMPOSSIBLE: JumpSeverity = { maxExcursionLength: 60, maxTailLength: 60 };
+/** At the end of a line, such a step can be a ferry or a lift. */
+const SPIKE: JumpSeverity = { maxExcursionLength: 3, maxTailLength: 0 };
 
 /** No land lies within this many degrees of 0,0. */
 const ORIGIN_RADIUS_DEG = 4;
@@ -28,11 +37,20 @@ function createPositionSeries(track: Track): Series {
   const steps = sampleIndexes(track)
     .map((index) => measureStep(track[index - 1], track[index]))
     .filter(({ distanceM }) => distanceM > 0);
-  const medianStepM = getLowerMedian(steps.map(({ distanceM }) => distanceM)) || 0;
+  const stepsM = steps.map(({ distanceM }) => distanceM);
+  const medianStepM = getLowerMedian(stepsM) || 0;
+  const upperDecileStepM = getQuantile(stepsM, 0.9) || 0;
   const medianSpeedMps = getLowerMedian(steps.map(({ speedMps }) => speedMps)) || 0;
   const maxSpeedMps = Math.max(MIN_JUMP_SPEED_MPS, JUMP_SPEED_FACTOR * medianSpeedMps);
-  const longStepM = Math.max(MIN_LONG_STEP_M, LONG_STEP_FACTOR * medianStepM);
-  const remoteDistanceM = Math.max(MIN_REMOTE_DISTANCE_M, longStepM, track.length * medianStepM);
+  const spikeSpeedMps = Math.max(MIN_SPIKE_SPEED_MPS, JUMP_SPEED_FACTOR * medianSpeedMps);
+  const longStepM = Math.max(
+    MIN_JUMP_M,
+    Math.min(MEDIAN_STEP_FACTOR * medianStepM, UPPER_DECILE_STEP_FACTOR * upperDecileStepM),
+  );
+  const remoteDistanceM = Math.max(
+    MIN_REMOTE_DISTANCE_M,
+    Math.max(MEDIAN_STEP_FACTOR, track.length) * medianStepM,
+  );
 
   const startsSegment = (index: number) => index === 0 || track[index].isAfterBreak === true;
   const endsSegment = (index: number) => index === track.length - 1 || startsSegment(index + 1);
@@ -42,6 +60,7 @@ function createPositionSeries(track: Track): Series {
 
   return {
     length: track.length,
+    steadyStepCount: STEADY_STEP_COUNT,
     isRepeated: (index) =>
       track[index].lat === track[index - 1].lat && track[index].lon === track[index - 1].lon,
     getSeparation: (fromIndex, toIndex) => getDistanceM(track[fromIndex], track[toIndex]),
@@ -49,12 +68,15 @@ function createPositionSeries(track: Track): Series {
       const from = track[fromIndex];
       const to = track[toIndex];
       const upperBoundDeg = Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon);
-      if (upperBoundDeg * METERS_PER_DEGREE < MIN_JUMP_M) return null;
+      if (upperBoundDeg * METERS_PER_DEGREE < MIN_SPIKE_M) return null;
       const { distanceM, speedMps } = measureStep(from, to);
-      if (distanceM < MIN_JUMP_M || isBreakBetweenLines(Math.max(fromIndex, toIndex))) return null;
-      if (speedMps > maxSpeedMps) return TOO_FAST;
-      if (distanceM > remoteDistanceM) return REMOTE;
-      return Number.isNaN(speedMps) && distanceM > longStepM ? TOO_LONG : null;
+      if (distanceM < MIN_SPIKE_M || isBreakBetweenLines(Math.max(fromIndex, toIndex))) return null;
+      const isTooFast = distanceM >= MIN_JUMP_M && speedMps > maxSpeedMps;
+      const isRemote = distanceM > remoteDistanceM;
+      if (isTooFast) return isRemote && speedMps > MAX_TRAIN_SPEED_MPS ? IMPOSSIBLE : TOO_FAST;
+      if (isRemote) return REMOTE;
+      const isSpike = Number.isNaN(speedMps) ? distanceM > longStepM : speedMps > spikeSpeedMps;
+      return isSpike ? SPIKE : null;
     },
   };
 }

@@ -8,6 +8,7 @@ type TimedPoint = TrackPoint & { timestampMs: number };
 /** A night in a hut is such a jump too, but the track goes on after it. */
 const MIN_JUMP_MS = 6 * 3_600_000;
 const CLOCK_JUMP: JumpSeverity = { maxExcursionLength: 60, maxTailLength: 3 };
+const STEADY_STEP_COUNT = 3;
 /** Fewer times can be those at which a route's points were created, which have no order. */
 const MIN_TIMED_POINT_COUNT = 50;
 
@@ -19,6 +20,7 @@ export function* cleanTimes(track: Track): SlicedTask<CleanedTrack> {
     Math.abs(points[toIndex].timestampMs - points[fromIndex].timestampMs);
   const outliers = yield* findOutliers({
     length: points.length,
+    steadyStepCount: STEADY_STEP_COUNT,
     isRepeated: (index) => points[index].timestampMs === points[index - 1].timestampMs,
     getSeparation,
     classifyJump: (fromIndex, toIndex) =>

@@ -47,7 +47,7 @@ function createWaypoint(
 
 /** Builds routes and waypoints from elements, with every point that has a valid position. */
 export function createContentCollector() {
-  const skipped = { pointCount: 0, elevationCount: 0, timeCount: 0 };
+  const skipped = { pointCount: 0, elevationCount: 0, timeCount: 0, noisyProfileCount: 0 };
   const content: GpxImport = { routes: [], waypoints: [], skipped };
   const moments: LinkedMoment[] = [];
   /** The points that lead from the open route point to the next one. */

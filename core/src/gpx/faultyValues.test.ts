@@ -3,11 +3,12 @@ import { createPoint } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { offsetCoordinate } from '../geometry/sphere';
+import { getTrackStatistics } from '../statistics/trackStatistics';
 import { runToCompletion } from '../tasks/slicedTask';
 import { importGpx } from './importGpx';
 
 const START_MS = Date.UTC(2024, 6, 1, 8);
-const NOTHING_SKIPPED = { pointCount: 0, elevationCount: 0, timeCount: 0 };
+const NOTHING_SKIPPED = { pointCount: 0, elevationCount: 0, timeCount: 0, noisyProfileCount: 0 };
 
 /** 200 points, 10 s apart, heading east. */
 function createWalk(getElevationM = (index) => 1200 + index, getEastM = (index) => index * 10) {
@@ -74,6 +75,26 @@ describe.each([
     fc.assert(property, { seed: 1 });
   });
 
+  it('loses a point 400 m aside', () => {
+    expectPointsRemoved(movePoints(walk, [70], 400), [70]);
+  });
+
+  it('loses eight different stale points at its start', () => {
+    const indexes = listIndexes(0, 8);
+    expectPointsRemoved(movePoints(walk, indexes, 30_000), indexes);
+  });
+
+  it.each([
+    ['builds up evenly', [100, 200, 300, 200, 100]],
+    ['scatters for 25 points', listIndexes(0, 25).map((index) => 200 + ((index * 370) % 600))],
+  ])('loses the elevations of a spike that %s', (_, risesM) => {
+    const track = walk.map((point, index) => ({
+      ...point,
+      ele: point.ele + (risesM[index - 50] ?? 0),
+    }));
+    expectElevationsRemoved(track, listIndexes(50, risesM.length));
+  });
+
   it('loses up to three altitude spikes, wherever they are', () => {
     const indexSets = fc.uniqueArray(fc.nat(199), { maxLength: 3 });
     const property = fc.property(
@@ -105,6 +126,24 @@ describe.each([
 
 it('removes 20 points at a cell tower 800 m away', () => {
   expect(importTrack(movePoints(WALK, listIndexes(90, 20), 800)).skipped.pointCount).toBe(20);
+});
+
+it('removes a point that is 150 m aside for ten seconds', () => {
+  expect(importTrack(movePoints(WALK, [90], 150)).skipped.pointCount).toBe(1);
+});
+
+it('removes 25 points at the start that no train connects with the rest', () => {
+  expect(importTrack(movePoints(WALK, listIndexes(0, 25), 50_000)).skipped.pointCount).toBe(25);
+});
+
+it.each([0, 90, 192])('removes eight elevations that are 60 m off, from point %i', (index) => {
+  expect(importTrack(raisePoints(WALK, listIndexes(index, 8), 60)).skipped.elevationCount).toBe(8);
+});
+
+it('smooths elevations that scatter throughout, and says so', () => {
+  const { track, skipped } = importTrack(createWalk((index) => 200 + ((index * index) % 13)));
+  expect(getTrackStatistics(track).ascentM).toBeLessThan(15);
+  expect(skipped).toEqual({ ...NOTHING_SKIPPED, noisyProfileCount: 1 });
 });
 
 it('removes a first point from the day before', () => {

@@ -37,6 +37,8 @@ export interface SkippedValues {
   pointCount: number;
   elevationCount: number;
   timeCount: number;
+  /** Routes whose elevations were smoothed, which leaves out their false climbs. */
+  noisyProfileCount: number;
 }
 
 export interface GpxImport extends GpxContent {

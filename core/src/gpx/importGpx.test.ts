@@ -49,7 +49,7 @@ describe('structure', () => {
       '<trkpt lat="NaN" lon="2"/><trkpt lat="46.4" lon="11.4"><ele>high</ele><time>01/02/2024</time></trkpt>';
     const { routes, skipped } = importBody(`<trk><trkseg>${faulty}${POINTS}</trkseg></trk>`);
     expect(routes[0].track).toHaveLength(3);
-    expect(skipped).toEqual({ pointCount: 1, elevationCount: 1, timeCount: 1 });
+    expect(skipped).toEqual({ pointCount: 1, elevationCount: 1, timeCount: 1, noisyProfileCount: 0 });
   });
 
   it('finds the route of a moment by its time in an export of version 1.0', () => {

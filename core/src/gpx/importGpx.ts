@@ -9,6 +9,7 @@ import { createContentCollector } from './contentCollector';
 import { GpxError } from './gpxError';
 import { isLine, MAX_GPX_SIZE_BYTES, type GpxImport } from './gpxModel';
 import { readElements } from './readElements';
+import { smoothElevations } from './smoothElevations';
 
 const DEFAULT_NAME = 'GPX';
 
@@ -32,7 +33,9 @@ function* cleanRoutes(content: GpxImport): SlicedTask<void> {
     const pointCount = route.track.length;
     const elevations = yield* cleanElevations(yield* cleanPositions(route.track));
     const { track, faultyCount: faultyTimeCount } = yield* cleanTimes(elevations.track);
-    route.track = track;
+    const smoothedTrack = yield* smoothElevations(track);
+    route.track = smoothedTrack ?? track;
+    if (smoothedTrack) content.skipped.noisyProfileCount++;
     content.skipped.pointCount += pointCount - (isLine(route) ? track.length : 0);
     content.skipped.elevationCount += elevations.faultyCount;
     content.skipped.timeCount += faultyTimeCount;

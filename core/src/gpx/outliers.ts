@@ -2,9 +2,8 @@ import type { SlicedTask } from '../tasks/slicedTask';
 
 const VALUES_PER_SLICE = 500;
 /** Bounds the search for the jump back, so that the time stays linear in a file full of jumps. */
-const MAX_JUMPS_PER_EXCURSION = 12;
+const MAX_JUMPS_PER_EXCURSION = 30;
 
-const STEADY_STEP_COUNT = 3;
 const MAX_STEADY_STEP_RATIO = 2;
 const MIN_STEADY_DIRECTNESS_SHARE = 0.7;
 
@@ -19,6 +18,8 @@ export interface JumpSeverity {
 /** The positions, elevations or times of a track, addressed by index. */
 export interface Series {
   length: number;
+  /** This many like steps in one direction are real movement, however large they are. */
+  steadyStepCount: number;
   /** Whether the value at `index` equals the one before it. */
   isRepeated: (index: number) => boolean;
   /** In the unit of the values. */
@@ -35,7 +36,7 @@ interface Run {
 }
 
 /** Whether the step to `index` is one of several like steps in one direction, as in a vehicle. */
-function isSteadyStep({ length, getSeparation }: Series, index: number): boolean {
+function isSteadyStep({ length, steadyStepCount, getSeparation }: Series, index: number): boolean {
   const stepSize = getSeparation(index - 1, index);
   const isSimilar = (otherIndex: number) => {
     const ratio = getSeparation(otherIndex - 1, otherIndex) / stepSize;
@@ -43,10 +44,10 @@ function isSteadyStep({ length, getSeparation }: Series, index: number): boolean
   };
   let start = index - 1;
   let end = index;
-  while (end - start < STEADY_STEP_COUNT && start > 0 && isSimilar(start)) start--;
-  while (end - start < STEADY_STEP_COUNT && end + 1 < length && isSimilar(end + 1)) end++;
-  const minAdvance = MIN_STEADY_DIRECTNESS_SHARE * STEADY_STEP_COUNT * stepSize;
-  return end - start === STEADY_STEP_COUNT && getSeparation(start, end) >= minAdvance;
+  while (end - start < steadyStepCount && start > 0 && isSimilar(start)) start--;
+  while (end - start < steadyStepCount && end + 1 < length && isSimilar(end + 1)) end++;
+  const minAdvance = MIN_STEADY_DIRECTNESS_SHARE * steadyStepCount * stepSize;
+  return end - start === steadyStepCount && getSeparation(start, end) >= minAdvance;
 }
 
 function extendRuns(series: Series, runs: Run[], startIndex: number, endIndex: number): void {
@@ -67,19 +68,23 @@ function countOutlierRuns(series: Series, runs: readonly Run[], trustedIndex: nu
   const { entryIndex } = runs[trustedIndex + 1];
   const severity = series.classifyJump(exitIndex, entryIndex);
   const jumpSize = series.getSeparation(exitIndex, entryIndex);
+  const getOffset = (run: Run) => series.getSeparation(exitIndex, run.entryIndex);
   let distinctCount = 0;
   /** A spike that decays comes more than halfway back in a jump, and the rest of the way gently. */
   let decayingRunCount = 0;
   for (let runCount = 1; severity && runCount <= MAX_JUMPS_PER_EXCURSION; runCount++) {
     distinctCount += runs[trustedIndex + runCount].distinctCount;
-    if (distinctCount > severity.maxExcursionLength) break;
     const nextRun = runs.at(trustedIndex + runCount + 1);
     if (!nextRun) {
       const isShorter = distinctCount < runs[0].distinctCount;
       return isShorter && distinctCount <= severity.maxTailLength ? runCount : decayingRunCount;
     }
-    if (series.getSeparation(exitIndex, nextRun.entryIndex) >= jumpSize / 2) continue;
-    if (!series.classifyJump(exitIndex, nextRun.entryIndex)) return runCount;
+    if (distinctCount > severity.maxExcursionLength) break;
+    if (getOffset(nextRun) >= jumpSize / 2) continue;
+    const laterRun = runs.at(trustedIndex + runCount + 2);
+    const isLastStep =
+      !laterRun || nextRun.distinctCount > 1 || getOffset(laterRun) >= getOffset(nextRun) / 2;
+    if (isLastStep && !series.classifyJump(exitIndex, nextRun.entryIndex)) return runCount;
     decayingRunCount ||= runCount;
   }
   return decayingRunCount;

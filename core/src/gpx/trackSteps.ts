@@ -1,5 +1,5 @@
 import { getDistanceM } from '../geometry/sphere';
-import type { Track, TrackPoint } from '../model/track';
+import type { TrackPoint } from '../model/track';
 
 const MAX_SAMPLE_COUNT = 300;
 
@@ -17,17 +17,19 @@ export function measureStep(from: TrackPoint, to: TrackPoint): Step {
   return { distanceM, intervalSec, speedMps: distanceM / intervalSec };
 }
 
-/** Returns evenly spread indexes of points that have a predecessor. */
-export function sampleIndexes(track: Track): number[] {
-  const stepCount = Math.max(0, track.length - 1);
+/** Returns evenly spread indexes of items that have a predecessor. */
+export function sampleIndexes(items: readonly unknown[]): number[] {
+  const stepCount = Math.max(0, items.length - 1);
   const length = Math.min(MAX_SAMPLE_COUNT, stepCount);
   return Array.from({ length }, (_, index) => 1 + Math.floor((index * stepCount) / length));
 }
 
 /** Ignores NaN, and returns NaN when no other value is left. */
-export function getLowerMedian(values: readonly number[]): number {
+export function getQuantile(values: readonly number[], share: number): number {
   const sortedValues = values
     .filter((value) => !Number.isNaN(value))
     .sort((first, second) => first - second);
-  return sortedValues[(sortedValues.length - 1) >> 1] ?? NaN;
+  return sortedValues[Math.floor((sortedValues.length - 1) * share)] ?? NaN;
 }
+
+export const getLowerMedian = (values: readonly number[]) => getQuantile(values, 0.5);

@@ -116,10 +116,13 @@ export const routes: typeof english = {
       elevationCount_other: '{{count, number}} Höhenangaben',
       timeCount_one: '{{count}} Zeitangabe',
       timeCount_other: '{{count, number}} Zeitangaben',
+      noisyProfileCount_one: 'Falsche Anstiege in {{count}} Route',
+      noisyProfileCount_other: 'Falsche Anstiege in {{count, number}} Routen',
       reason: {
         pointCount: 'Ohne gültige Position oder weit abseits der Strecke',
         elevationCount: 'Unlesbar oder unplausibel. Geländehöhen füllen die Lücken.',
         timeCount: 'Unlesbar oder unplausibel',
+        noisyProfileCount: 'Die GPS-Höhe schwankte stark, daher wurde das Profil geglättet.',
       },
     },
     duplicates: {

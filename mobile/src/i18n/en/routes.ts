@@ -110,10 +110,13 @@ export const routes = {
       elevationCount_other: '{{count, number}} elevations',
       timeCount_one: '{{count}} time',
       timeCount_other: '{{count, number}} times',
+      noisyProfileCount_one: 'False climbs in {{count}} route',
+      noisyProfileCount_other: 'False climbs in {{count, number}} routes',
       reason: {
         pointCount: 'No valid position, or far from the track',
         elevationCount: 'Unreadable or implausible. Terrain heights fill the gaps.',
         timeCount: 'Unreadable or implausible',
+        noisyProfileCount: 'The GPS altitude was unsteady, so the profile was smoothed.',
       },
     },
     duplicates: {

@@ -114,10 +114,13 @@ export const routes: typeof english = {
       elevationCount_other: '{{count, number}} quote',
       timeCount_one: '{{count}} orario',
       timeCount_other: '{{count, number}} orari',
+      noisyProfileCount_one: 'False salite in {{count}} percorso',
+      noisyProfileCount_other: 'False salite in {{count, number}} percorsi',
       reason: {
         pointCount: 'Posizione non valida o lontana dalla traccia',
         elevationCount: 'Valori illeggibili o inverosimili, sostituiti dalle quote del terreno',
         timeCount: 'Valori illeggibili o inverosimili',
+        noisyProfileCount: 'La quota GPS oscillava molto: il profilo è stato smussato.',
       },
     },
     duplicates: {

@@ -1,5 +1,5 @@
 import type { SkippedValues } from '@forcella/core/gpx/gpxModel';
-import { mdiClockRemoveOutline, mdiElevationRise, mdiMapMarkerRemoveOutline } from '@mdi/js';
+import { mdiChartBellCurveCumulative, mdiClockRemoveOutline, mdiElevationRise, mdiMapMarkerRemoveOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,6 +11,7 @@ const ROWS = [
   { key: 'pointCount', icon: mdiMapMarkerRemoveOutline },
   { key: 'elevationCount', icon: mdiElevationRise },
   { key: 'timeCount', icon: mdiClockRemoveOutline },
+  { key: 'noisyProfileCount', icon: mdiChartBellCurveCumulative },
 ] as const;
 
 interface SkippedValuesSheetProps {

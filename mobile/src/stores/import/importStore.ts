@@ -61,14 +61,11 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
   const addFailure = (failedFile: FailedFile) =>
     setState({ ...getState(), failedFiles: [...getState().failedFiles, failedFile] });
 
-  function addSkippedValues({ pointCount, elevationCount, timeCount }: SkippedValues): void {
-    if (pointCount + elevationCount + timeCount === 0) return;
-    const previous = getState().skipped;
-    const skipped = {
-      pointCount: pointCount + (previous?.pointCount ?? 0),
-      elevationCount: elevationCount + (previous?.elevationCount ?? 0),
-      timeCount: timeCount + (previous?.timeCount ?? 0),
-    };
+  function addSkippedValues(added: SkippedValues): void {
+    const keys = Object.keys(added) as (keyof SkippedValues)[];
+    if (keys.every((key) => added[key] === 0)) return;
+    const skipped = { ...added };
+    for (const key of keys) skipped[key] += getState().skipped?.[key] ?? 0;
     setState({ ...getState(), skipped });
   }
 
