@@ -33,6 +33,7 @@ const DATE_FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   dayOfYear: { day: 'numeric', month: 'long' },
+  month: { month: 'long' },
   weekday: { weekday: 'short' },
 } as const;
 
@@ -119,6 +120,8 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
     formatDate: (timestampMs: number) => getDateFormat('date').format(timestampMs),
     formatDayOfYear: (timestampMs: number) =>
       getDateFormat('dayOfYear').format(timestampMs).replace(' ', NO_BREAK_SPACE),
+    formatMonth: (monthIndex: number) =>
+      getDateFormat('month').format(new Date(2023, monthIndex, 15)),
     /** `weekday` is 0 for Sunday, which 1 January 2023 was. */
     formatWeekday: (weekday: number) =>
       getDateFormat('weekday').format(new Date(2023, 0, 1 + weekday, 12)),

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { formatOpeningHours } from '../../i18n/openingHoursText';
+import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../styles/theme';
 import { Chip } from '../Chip';
 import { IconLabel } from '../IconLabel';
@@ -11,13 +13,14 @@ import { IconLabel } from '../IconLabel';
 /** What is mapped of a place. */
 export function PlaceFacts({ place }: { place: FoundPlace }) {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const openUrl = useAsyncAction(useServices().device.openUrl, t('places.linkFailed')).run;
   const { season, bedCount, hasWinterRoom, phone, website } = place;
   return (
     <>
       <View style={styles.facts}>
         {season !== undefined && (
-          <IconLabel icon={mdiCalendarClock} iconLabel={t('places.season')} text={season} />
+          <IconLabel icon={mdiCalendarClock} iconLabel={t('places.season')} text={formatOpeningHours({ t, formatter }, season)} />
         )}
         {bedCount !== undefined && (
           <IconLabel

@@ -28,7 +28,7 @@ export const position: typeof english = {
   call: 'Notruf 112',
   callFailed: 'Die Telefon-App ließ sich nicht öffnen. Wähle selbst die 112.',
   callHint:
-    'Die 112 ist in ganz Europa kostenlos und nutzt jedes erreichbare Netz. Sag, wo du bist, was passiert ist und wie viele verletzt sind.',
+    'Die 112 ist kostenlos. Sie braucht Empfang, kann aber auch fremde Netze nutzen. Sag, wo du bist, was passiert ist und wie viele verletzt sind.',
   turnOn: 'Einschalten',
   nextMilestone: 'Als Nächstes: {{name}}, {{distance}}, {{duration}}',
 };

@@ -26,7 +26,7 @@ export const position = {
   call: 'Call 112',
   callFailed: 'The dialer did not open. Dial 112 yourself.',
   callHint:
-    '112 is free all over Europe and uses any network in reach. Say where you are, what happened and how many are hurt.',
+    '112 is free. It needs reception, and can use another provider’s network. Say where you are, what happened and how many are hurt.',
   turnOn: 'Turn on',
   nextMilestone: 'Next: {{name}}, {{distance}}, {{duration}}',
 };

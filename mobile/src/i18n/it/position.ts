@@ -28,7 +28,7 @@ export const position: typeof english = {
   call: 'Chiama il 112',
   callFailed: 'Il telefono non si è aperto. Componi tu il 112.',
   callHint:
-    'Il 112 è gratuito in tutta Europa e usa qualsiasi rete disponibile. Di’ dove sei, cosa è successo e quanti sono i feriti.',
+    'Il 112 è gratuito. Serve campo, ma può bastare la rete di un altro operatore. Di’ dove sei, cosa è successo e quanti sono i feriti.',
   turnOn: 'Attiva',
   nextMilestone: 'Prossima tappa: {{name}}, {{distance}}, {{duration}}',
 };
