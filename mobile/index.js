@@ -8,9 +8,11 @@ import { NativeDatePicker } from './src/components/NativeDatePicker';
 import { NativeWebPage } from './src/map/3d/NativeWebPage';
 import { NativeMapView } from './src/map/native/NativeMapView';
 import { createPhoneServices } from './src/services/createPhoneServices';
+import { logUncaughtErrors } from './src/services/error-log/logUncaughtErrors';
 import { createStores } from './src/stores/createStores';
 
 const services = createPhoneServices();
+logUncaughtErrors(services.errorLog);
 const stores = createStores(services);
 const views = { MapView: NativeMapView, DatePicker: NativeDatePicker, WebPage: NativeWebPage };
 
