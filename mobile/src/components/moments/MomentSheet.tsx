@@ -10,6 +10,8 @@ import { TextField } from '../TextField';
 import { PhotoField } from './PhotoField';
 import { useMomentDraft } from './useMomentDraft';
 
+const PHOTO_FAILURES = ['permissionDenied', 'cameraUnavailable'] as const;
+
 /** Adds a photo, a note or both to the running recording. */
 export function MomentSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -19,6 +21,7 @@ export function MomentSheet({ onClose }: { onClose: () => void }) {
 
   const removePhoto = useAsyncAction(draft.removePhoto);
   const addPhoto = useAsyncAction(async (source: PhotoSource) => {
+    for (const failure of PHOTO_FAILURES) prompts.dismissError(t(`recording.moment.${failure}`));
     const { status } = await draft.addPhoto(source);
     if (status !== 'saved' && status !== 'cancelled')
       prompts.showError(t(`recording.moment.${status}`));
