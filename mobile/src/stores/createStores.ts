@@ -141,6 +141,7 @@ export function createStores(services: Services) {
     isLoaded.setState(true);
     tileOwners.start();
     await runBestEffort('storage.collectGarbage', storage.collectGarbage);
+    await routes.upgradeMoments();
   }
 
   return {

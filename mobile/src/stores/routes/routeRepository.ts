@@ -105,6 +105,15 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
       return { status: 'found', value: { ...summary, ...content.value, track, moments } };
     },
 
+    /** Gives a route of format version 1 its `momentIds`. With no moments, its content stays. */
+    async upgradeMoments(previous: StoredSummary): Promise<StoredSummary> {
+      const moments = await requireMoments(previous);
+      if (moments.length > 0) return migrateMoments(previous, moments);
+      const summary = { ...previous, momentIds: [] };
+      await writeSummary(summary);
+      return summary;
+    },
+
     async writeMomentNote(previous: StoredSummary, momentId: string, note: string) {
       const moments = await requireMoments(previous);
       const moment = moments.find(({ id }) => id === momentId);

@@ -1,7 +1,9 @@
 import { killAtEveryWrite } from '@forcella/test/builders/killPoints';
 import { createRouteInput, openLibrary } from '@forcella/test/builders/library';
+import { launchStores } from '@forcella/test/builders/stores';
 import { createTrack, ORIGIN } from '@forcella/test/builders/track';
 import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
+import { createFakeServices } from '@forcella/test/fakes/fakeServices';
 import version1Records from '@forcella/test/fixtures/storage-version-1.json';
 import { decodeOutline } from './routeDocuments';
 
@@ -168,6 +170,31 @@ describe.each([
   it('stays deleted', async () => {
     const { storedMoments } = await changeMoment((routes, id) => routes.deleteMoment(routeId, id));
     expect(storedMoments).toEqual([]);
+  });
+});
+
+describe('upgradeMoments', () => {
+  const createRecords = () => createFakeKeyValueStorage(Object.entries(version1Records));
+
+  it('runs at launch, so a moment of format version 1 can be deleted on a full disk', async () => {
+    const storage = createRecords();
+    const { routes } = (await launchStores({ ...createFakeServices(), storage })).stores;
+    storage.setDiskFull(true);
+    await routes.deleteMoment('recorded', 'ibex');
+    const relaunched = await openLibrary(storage.relaunch());
+    expect((await relaunched.routes.getRoute('recorded')).value.moments).toEqual([]);
+  });
+
+  it('keeps the track, the moments and the dates after a kill at any write', async () => {
+    async function readRecording(records) {
+      const { value } = await (await openLibrary(records)).routes.getRoute('recorded');
+      return { ...value, contentRevision: 0, momentIds: [] };
+    }
+    const upgradeLibrary = async (records) => (await openLibrary(records)).routes.upgradeMoments();
+    const expected = await readRecording(createRecords());
+    for (const records of await killAtEveryWrite(createRecords(), upgradeLibrary)) {
+      expect(await readRecording(records)).toEqual(expected);
+    }
   });
 });
 

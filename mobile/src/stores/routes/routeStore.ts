@@ -39,6 +39,8 @@ export interface RouteStore extends Observable<RouteState> {
   updateMomentNote: (routeId: string, momentId: string, note: string) => Promise<void>;
   /** Deletes the moment with its photo. */
   deleteMoment: (routeId: string, momentId: string) => Promise<void>;
+  /** Converts the moments of format version 1 while there is room, so that deleting needs none. */
+  upgradeMoments: () => Promise<void>;
   prepareInsert: (routes: readonly PreparedRoute[]) => SlicedTask<PendingInsert>;
   /** Lists new routes whose documents a transaction has stored. */
   publishSummaries: (summaries: readonly StoredSummary[]) => void;
@@ -117,10 +119,25 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     publishSummaries([summary], id);
   }
 
+  async function upgradeRoute(id: string): Promise<void> {
+    const summary = findSummary(id);
+    if (!summary || summary.momentIds) return;
+    publishSummaries([await repository.upgradeMoments(summary)], id);
+  }
+
+  async function upgradeMoments(): Promise<void> {
+    for (const { id, type, momentIds } of getState().summaries) {
+      // Format version 1 has moments only in recordings.
+      if (momentIds || type !== 'recorded') continue;
+      await errorLog.runBestEffort('routes.upgrade', () => runExclusively(() => upgradeRoute(id)));
+    }
+  }
+
   return {
     getState,
     subscribe,
     publishSummaries,
+    upgradeMoments,
     load: () => runExclusively(load),
     saveRoute: (input) => runExclusively(() => saveRoute(input)),
     updateRoute: (id, changes) => runExclusively(() => updateRoute(id, changes)),
