@@ -12,7 +12,7 @@ export function useTourDownloadStatus(tourId?: string): 'none' | 'incomplete' | 
   );
   const hasTiles = useStoreSelection(
     tileStore.index,
-    () => record !== undefined && tileStore.hasTiles(record.tileKeys),
+    () => record !== undefined && record.tileKeys.length > 0 && tileStore.hasTiles(record.tileKeys),
   );
   if (!tour) return 'none';
   return hasTiles ? 'complete' : 'incomplete';

@@ -13,6 +13,8 @@ interface OwnerRecord extends Pick<OwnerDescription, 'revision'> {
   tileKeys: string[];
 }
 
+const UNREADABLE_RECORD = { revision: 'unreadable', tileKeys: [] };
+
 const getRecordKey = (id: string) => ({ name: RECORDS_PREFIX + id, schema: recordSchema });
 
 /**
@@ -26,12 +28,23 @@ export function createOwnerRecords(
 ) {
   const recordsById = new Map<string, OwnerRecord>();
   const { emit, subscribe } = createEmitter<ReadonlyMap<string, OwnerRecord>>();
+  const storedIds = new Set<string>();
   let isLoaded = false;
 
   function setRecord(id: string, record: OwnerRecord): void {
     recordsById.set(id, record);
     tileStore.retainTiles({ id, tileKeys: record.tileKeys });
     emit(recordsById);
+  }
+
+  async function storeRecord(id: string, record: z.infer<typeof recordSchema>): Promise<void> {
+    storedIds.add(id);
+    await runBestEffort('tiles.saveOwner', () => storage.write(getRecordKey(id), record));
+  }
+
+  async function removeStoredRecord(id: string): Promise<void> {
+    if (!storedIds.delete(id)) return;
+    await runBestEffort('tiles.removeOwner', () => storage.remove(getRecordKey(id)));
   }
 
   return {
@@ -42,7 +55,11 @@ export function createOwnerRecords(
     async load(): Promise<void> {
       if (isLoaded) return;
       const { documents } = await storage.readAll(RECORDS_PREFIX, recordSchema);
-      for (const { name, value } of documents) setRecord(name.slice(RECORDS_PREFIX.length), value);
+      for (const { name, value } of documents) {
+        const id = name.slice(RECORDS_PREFIX.length);
+        storedIds.add(id);
+        setRecord(id, value);
+      }
       isLoaded = true;
     },
 
@@ -55,19 +72,20 @@ export function createOwnerRecords(
       const tileKeys = await runBestEffort('tiles.listForOwner', listTileKeys);
       if (!tileKeys) return;
       setRecord(id, { revision, tileKeys });
-      if (typeof revision !== 'string') return;
-      await runBestEffort('tiles.saveOwner', () =>
-        storage.write(getRecordKey(id), { revision, tileKeys }),
-      );
+      if (typeof revision === 'string') await storeRecord(id, { revision, tileKeys });
+      else await removeStoredRecord(id);
+    },
+
+    /** A read can fail once. An owner that is still unreadable at the next launch has no tiles. */
+    async markUnreadable(id: string): Promise<void> {
+      if (!storedIds.has(id)) await storeRecord(id, UNREADABLE_RECORD);
     },
 
     async removeRecord(id: string): Promise<void> {
-      const isStored = typeof recordsById.get(id)?.revision === 'string';
       recordsById.delete(id);
       tileStore.releaseTiles({ id });
       emit(recordsById);
-      if (isStored)
-        await runBestEffort('tiles.removeOwner', () => storage.remove(getRecordKey(id)));
+      await removeStoredRecord(id);
     },
   };
 }

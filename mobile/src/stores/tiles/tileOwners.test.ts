@@ -226,16 +226,37 @@ describe('the tile files of format version 1', () => {
     );
   });
 
-  it.each([
+  describe.each([
     'regions/valley',
     'tours/summaries/t1',
     'tours/details/t1',
     'routes/summaries/saved',
     'routes/contents/saved/1',
-  ])('all stay while %s cannot be read', async (name) => {
-    const app = await launchOffline({ damagedRecords: { [`document/${name}`]: '{' } });
+  ])('while %s cannot be read', (name) => {
+    const launchDamaged = () => launchOffline({ damagedRecords: { [`document/${name}`]: '{' } });
+
+    it('all stay during the first launch', async () => {
+      const app = await launchDamaged();
+      await app.clearCache();
+      expect(await listStoredKeys(app)).toEqual([...OWNED_KEYS, ...UNOWNED_KEYS].sort());
+    });
+
+    it('can be cleared from the second launch on', async () => {
+      const app = await (await launchDamaged()).relaunch();
+      await app.clearCache();
+      expect((await listStoredKeys(app)).filter((key) => UNOWNED_KEYS.includes(key))).toEqual([]);
+    });
+  });
+
+  it('stay with a region that is unreadable at every other launch', async () => {
+    const recordKey = 'document/regions/valley';
+    let app = await launchOffline({ damagedRecords: { [recordKey]: '{' } });
+    for (const record of [createRegionRecord(REGION_BOUNDS, 'complete'), '{']) {
+      app.services.storage.entries.set(recordKey, record);
+      app = await app.relaunch();
+    }
     await app.clearCache();
-    expect(await listStoredKeys(app)).toEqual([...OWNED_KEYS, ...UNOWNED_KEYS].sort());
+    expect(await listStoredKeys(app)).toEqual(expect.arrayContaining(REGION_KEYS));
   });
 
   it('are refreshed when the phone is online', async () => {

@@ -55,7 +55,10 @@ export function createTileOwners({
 
     const ownerIds = new Set(owners.map(({ id }) => id).concat(await listStoredOwnerIds()));
     for (const id of records.listIds()) if (!ownerIds.has(id)) await records.removeRecord(id);
-    if (!isSuperseded()) tileStore.setAllOwnersKnown(Array.from(ownerIds).every(records.getRecord));
+    if (isSuperseded()) return;
+    const unreadableIds = Array.from(ownerIds).filter((id) => !records.getRecord(id));
+    tileStore.setAllOwnersKnown(unreadableIds.length === 0);
+    for (const id of unreadableIds) await records.markUnreadable(id);
   }
 
   const reconciliation = createCoalescedTask((isSuperseded) =>
