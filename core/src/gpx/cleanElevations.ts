@@ -76,7 +76,8 @@ function createElevationSeries(points: readonly ElevatedPoint[]): Series {
       if (changeM <= ABRUPT_JUMP.noiseM) return null;
       const { distanceM, intervalSec } = measureStep(points[fromIndex], points[toIndex]);
       const isExceeded = ({ noiseM, gradient, verticalSpeedMps, requiresTimes }: JumpRule) =>
-        changeM > noiseM + gradient * distanceM && (intervalSec > 0 ? changeM > verticalSpeedMps * intervalSec : !requiresTimes);
+        changeM > noiseM + gradient * distanceM &&
+        (intervalSec > 0 ? changeM > verticalSpeedMps * intervalSec : !requiresTimes);
       return JUMP_RULES.find(isExceeded) ?? null;
     },
   };

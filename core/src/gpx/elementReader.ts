@@ -1,6 +1,7 @@
 import { FIELD_NAMES, formatElement, parseElements, type ElementFields } from './elementFields';
 import { GpxError } from './gpxError';
 import { readPlainPoints } from './plainPoint';
+import { isBlockTagName } from './plainText';
 import { createTagScanner, type TagHandler } from './tagScanner';
 
 /** Room for the longest note with every character escaped. Further text is not parsed. */
@@ -58,6 +59,10 @@ function createElementCutter(
     fields.push(field);
   }
 
+  function appendToField(xml: string): void {
+    if (field && field.xml.length < MAX_FIELD_XML_LENGTH) field.xml += xml;
+  }
+
   return {
     onElementOpened(name, attributesXml) {
       if (!element && name !== 'gpx') throw new GpxError('notGpx', `<${name}>`);
@@ -70,6 +75,8 @@ function createElementCutter(
         openField(element, name);
       } else if (name === 'rpt' && element?.kind === 'point') {
         onElement('shapePoint', formatElement(attributesXml, ''));
+      } else if (field && isBlockTagName(name)) {
+        appendToField('\n');
       }
     },
     onElementClosed() {
@@ -81,9 +88,7 @@ function createElementCutter(
         element = ancestors.pop();
       }
     },
-    onText(xml) {
-      if (field && field.xml.length < MAX_FIELD_XML_LENGTH) field.xml += xml;
-    },
+    onText: appendToField,
     consumeElements(text, offset) {
       const canHoldPoints = element?.kind === 'segment' || element?.kind === 'line';
       return canHoldPoints && innerDepth === 0

@@ -49,7 +49,12 @@ describe('structure', () => {
       '<trkpt lat="NaN" lon="2"/><trkpt lat="46.4" lon="11.4"><ele>high</ele><time>01/02/2024</time></trkpt>';
     const { routes, skipped } = importBody(`<trk><trkseg>${faulty}${POINTS}</trkseg></trk>`);
     expect(routes[0].track).toHaveLength(3);
-    expect(skipped).toEqual({ pointCount: 1, elevationCount: 1, timeCount: 1, noisyProfileCount: 0 });
+    expect(skipped).toEqual({
+      pointCount: 1,
+      elevationCount: 1,
+      timeCount: 1,
+      noisyProfileCount: 0,
+    });
   });
 
   it('finds the route of a moment by its time in an export of version 1.0', () => {
@@ -185,6 +190,11 @@ describe('waypoints', () => {
       '<style>p{}</style><p class="a">Open <a href="?a&b">daily</a></p> <p>20&euro;<br/>Cash</p>';
     expect(importWaypoint(`<desc><![CDATA[${html}]]></desc>`).note).toBe('Open daily\n20€\nCash');
   });
+
+  it.each(['Open<br>Cash', 'Open<br/>Cash', 'Open<br></br>Cash', '<p>Open</p><p>Cash</p>'])(
+    'keeps the lines of the unescaped HTML %s apart',
+    (html) => expect(importWaypoint(`<desc>${html}</desc>`).note).toBe('Open\nCash'),
+  );
 
   it('cuts a note of megabytes to 10,000 characters', () => {
     expect(importWaypoint(`<desc>${'&amp;'.repeat(1e6)}</desc>`).note).toBe('&'.repeat(10_000));

@@ -14,6 +14,10 @@ const BLOCK_TAGS_PATTERN = new RegExp(`(?:${createTagSource(BLOCK_TAG_NAMES)}\\s
 const CELL_TAGS_PATTERN = new RegExp(`(?:${createTagSource('t[dh]')}\\s*)+`, 'gi');
 const INLINE_TAG_PATTERN = new RegExp(createTagSource(INLINE_TAG_NAMES), 'gi');
 
+const BLOCK_TAG_NAME_PATTERN = new RegExp(`^(?:${BLOCK_TAG_NAMES})$`, 'i');
+
+export const isBlockTagName = (name: string) => BLOCK_TAG_NAME_PATTERN.test(name);
+
 /** Converts the HTML that tour portals write into names and descriptions. */
 export function convertHtmlToText(html: string): string {
   const text = html

@@ -7,6 +7,9 @@ const TAG_PATTERN =
   /<(\/?)([^\s<>/!?="']+)(?=[\s/>])(?:\s*[^\s<>/="']+\s*=\s*(?:"[^"<]*"|'[^'<]*'))*\s*(\/?)>/y;
 const DOCTYPE_PATTERN = /<!DOCTYPE[^[>]*([[>])/y;
 
+/** HTML in a description leaves these unclosed. */
+const VOID_ELEMENT_NAMES = new Set(['br', 'hr', 'img']);
+
 const CDATA = { opener: '<![CDATA[', terminator: ']]>' };
 const SECTIONS = [CDATA, { opener: '<!--', terminator: '-->' }, { opener: '<?', terminator: '?>' }];
 
@@ -82,8 +85,9 @@ export function createTagScanner(handler: TagHandler) {
     const name = match[2];
     const isEndTag = match[1] !== '';
     const isEmptyElement = match[3] !== '';
+    const endsElement = VOID_ELEMENT_NAMES.has(name) ? !isEndTag : isEndTag || isEmptyElement;
     if (!isEndTag) openElement(name, tag.slice(1 + name.length, isEmptyElement ? -2 : -1));
-    if (isEndTag || isEmptyElement) closeElement(name);
+    if (endsElement) closeElement(name);
     return offset + tag.length;
   }
 

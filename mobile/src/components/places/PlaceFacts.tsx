@@ -20,7 +20,11 @@ export function PlaceFacts({ place }: { place: FoundPlace }) {
     <>
       <View style={styles.facts}>
         {season !== undefined && (
-          <IconLabel icon={mdiCalendarClock} iconLabel={t('places.season')} text={formatOpeningHours({ t, formatter }, season)} />
+          <IconLabel
+            icon={mdiCalendarClock}
+            iconLabel={t('places.season')}
+            text={formatOpeningHours({ t, formatter }, season)}
+          />
         )}
         {bedCount !== undefined && (
           <IconLabel

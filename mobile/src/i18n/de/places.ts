@@ -9,7 +9,8 @@ export const places: typeof english = {
     empty: 'Kein Ort gefunden',
     emptyHint: 'Versuch es mit einem Teil des Namens oder einer anderen Schreibweise.',
     offline: 'Du bist offline. Gesucht wird nur in deinen POIs und Offline-Gebieten.',
-    failed: 'Die Online-Suche hat nicht geklappt. Gesucht wurde nur in deinen POIs und Offline-Gebieten.',
+    failed:
+      'Die Online-Suche hat nicht geklappt. Gesucht wurde nur in deinen POIs und Offline-Gebieten.',
   },
   ownPoi: 'Dein POI',
   nearSettlement: 'bei {{name}}',

@@ -1,5 +1,10 @@
 import type { SkippedValues } from '@forcella/core/gpx/gpxModel';
-import { mdiChartBellCurveCumulative, mdiClockRemoveOutline, mdiElevationRise, mdiMapMarkerRemoveOutline } from '@mdi/js';
+import {
+  mdiChartBellCurveCumulative,
+  mdiClockRemoveOutline,
+  mdiElevationRise,
+  mdiMapMarkerRemoveOutline,
+} from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';

@@ -166,7 +166,12 @@ describe('onto an empty phone, with a kill at every write', () => {
         isVisibleOnMap: fc.boolean(),
         hasMeasuredTimes: fc.constantFrom(true, undefined),
         limit: fc.constantFrom('T3', 'S1', undefined),
-        waypoints: listOf({ ...position, routed: fc.boolean(), isUnrouted: fc.boolean(), trackIndex: fc.nat(1) }),
+        waypoints: listOf({
+          ...position,
+          routed: fc.boolean(),
+          isUnrouted: fc.boolean(),
+          trackIndex: fc.nat(1),
+        }),
         moments: listOf({ note, photoBytes: fc.option(fc.uint8Array()) }),
       }),
       pois: listOf({ ...position, name, note, category: fc.constantFrom(...POI_CATEGORIES) }),

@@ -55,7 +55,12 @@ it('reports what it has left out of all files together', async () => {
   const { gpxImport } = await openLibrary();
   const tracks = [ROUTE.track, ROUTE.track.slice(1)].map((track) => [...track, { lat: 0, lon: 0 }]);
   await gpxImport.importFiles(tracks.map((track) => createFile({ routes: [{ ...ROUTE, track }] })));
-  expect(gpxImport.getState().skipped).toEqual({ pointCount: 2, elevationCount: 0, timeCount: 0, noisyProfileCount: 0 });
+  expect(gpxImport.getState().skipped).toEqual({
+    pointCount: 2,
+    elevationCount: 0,
+    timeCount: 0,
+    noisyProfileCount: 0,
+  });
 });
 
 it('gives a recording its own date and duration', async () => {
