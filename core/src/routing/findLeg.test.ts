@@ -15,7 +15,7 @@ function findLegTo(point, ways, options) {
 
 it('passes over a fragment of a path that leads nowhere', async () => {
   const { path } = await findLegTo([1000, 100], [VALLEY_PATH, '990,100 1010,100']);
-  expect(path.endOffsetM).toBeCloseTo(100, 0);
+  expect(path.distanceM).toBeCloseTo(1000, 0);
 });
 
 it('knows that an island has no way although distant tiles are missing', async () => {

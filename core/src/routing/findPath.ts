@@ -11,10 +11,8 @@ import { listCellKeys, openCell, type TileGraph } from './tileGraph';
 import type { TileTask } from './tileTask';
 
 /** With `hasMissingTiles`, a better path may lead through tiles that are out of reach. */
-type SearchResult<Content> =
-  ({ status: 'found'; hasMissingTiles: boolean } & Content) | PathFailure;
-type PathsResult<Target> = SearchResult<{ paths: FoundPath<Target>[] }>;
-export type PathResult<Target> = SearchResult<{ path: FoundPath<Target> }>;
+export type PathResult<Target> =
+  { status: 'found'; path: FoundPath<Target>; hasMissingTiles: boolean } | PathFailure;
 
 interface NearestCriteria {
   isLandmark?: (landmark: Landmark) => boolean;
@@ -22,18 +20,12 @@ interface NearestCriteria {
   isEdge?: (edge: PathEdge) => boolean;
 }
 
-function selectBestPath<Target>(result: PathsResult<Target>): PathResult<Target> {
-  if (result.status !== 'found') return result;
-  return { status: 'found', path: result.paths[0], hasMissingTiles: result.hasMissingTiles };
-}
-
-/** Finds the path to each reachable target with one search, the cheapest first. */
-export function* findPaths<Target extends PathTarget>(
+/** Finds the path for which its own cost plus the target's `terminalCost` is least. */
+export function* findPath<Target extends PathTarget>(
   graph: TileGraph,
   query: PathQuery,
   targets: readonly Target[],
-  maxPathCount = Infinity,
-): TileTask<PathsResult<Target>> {
+): TileTask<PathResult<Target>> {
   const run = createQueryRun<Target>(graph, query);
   const start = yield* run.snap(query.from);
   if (!start) return run.qualifyFailure({ status: 'noPathNearby', end: 'from' });
@@ -54,16 +46,7 @@ export function* findPaths<Target extends PathTarget>(
     estimateCost: createCostEstimate(destinations),
     listArrivals: (edge) => run.arrivalsByEdge.get(edge),
   };
-  return yield* run.search(start, goal, Math.min(maxPathCount, destinations.length));
-}
-
-/** Finds the path for which its own cost plus the target's `terminalCost` is least. */
-export function* findPath<Target extends PathTarget>(
-  graph: TileGraph,
-  query: PathQuery,
-  targets: readonly Target[],
-): TileTask<PathResult<Target>> {
-  return selectBestPath(yield* findPaths(graph, query, targets, 1));
+  return yield* run.search(start, goal);
 }
 
 /** Finds the cheapest path to any landmark or edge that meets the criteria. */
@@ -98,8 +81,8 @@ export function* findPathToNearest(
     loadArrivals: addLandmarks,
     listArrivals: (edge, entryDistanceM) =>
       isEdge?.(edge)
-        ? [{ target: edge, distanceM: entryDistanceM, offsetM: 0, terminalCost: 0 }]
+        ? [{ target: edge, distanceM: entryDistanceM, terminalCost: 0 }]
         : run.arrivalsByEdge.get(edge),
   };
-  return selectBestPath(yield* run.search(start, goal, 1));
+  return yield* run.search(start, goal);
 }

@@ -23,15 +23,12 @@ export interface FoundPath<Target> {
   distanceM: number;
   /** Includes the target's `terminalCost`. */
   cost: number;
-  /** The straight distances from the start and from the target to the ends of `line`. */
-  startOffsetM: number;
-  endOffsetM: number;
   /** Whether a way comes from a tile of format 1, and so may be forbidden or too hard. */
   hasUnknownAccess: boolean;
 }
 
 /** Where a path to `target` ends on an edge. */
-export interface Arrival<Target> extends Omit<GraphPosition, 'branch'> {
+export interface Arrival<Target> extends Pick<GraphPosition, 'distanceM'> {
   target: Target;
   terminalCost: number;
 }
@@ -74,8 +71,6 @@ export function createFoundPath<Target>(
     steps,
     distanceM: label.distanceM,
     cost: label.cost,
-    startOffsetM: start.offsetM,
-    endOffsetM: arrival.offsetM,
     hasUnknownAccess: steps.some(({ edge }) => edge.way.footAccess === 'unknown'),
   };
 }

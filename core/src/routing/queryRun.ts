@@ -35,7 +35,7 @@ export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
     const position = yield* snap(target);
     if (!position) return null;
     const { edge } = position.branch;
-    const arrival = { ...position, target, terminalCost: target.terminalCost ?? 0 };
+    const arrival = { distanceM: position.distanceM, target, terminalCost: target.terminalCost ?? 0 };
     arrivalsByEdge.set(edge, [...(arrivalsByEdge.get(edge) ?? []), arrival]);
     return position;
   }
@@ -47,10 +47,10 @@ export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
     return gaps.hasReachedLimit ? { status: 'limitReached' } : failure;
   }
 
-  function* search(start: GraphPosition, goal: Goal<Target>, maxPathCount: number) {
-    const paths = yield* searchPaths(graph, { query, start, goal, maxPathCount }, gaps);
-    return paths.length > 0
-      ? ({ status: 'found', paths, hasMissingTiles: gaps.hasMissingTiles } as const)
+  function* search(start: GraphPosition, goal: Goal<Target>) {
+    const path = yield* searchPaths(graph, { query, start, goal }, gaps);
+    return path
+      ? ({ status: 'found', path, hasMissingTiles: gaps.hasMissingTiles } as const)
       : qualifyFailure({ status: 'noWay' });
   }
 

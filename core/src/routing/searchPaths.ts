@@ -41,15 +41,14 @@ interface SearchRequest<Target> {
   query: PathQuery;
   start: GraphPosition;
   goal: Goal<Target>;
-  maxPathCount: number;
 }
 
-/** Returns the cheapest path to each of the first arrivals, and records in `gaps` what it met. */
+/** Returns the cheapest path to an arrival, and records in `gaps` what it met. */
 export function* searchPaths<Target>(
   graph: TileGraph,
-  { query, start, goal, maxPathCount }: SearchRequest<Target>,
+  { query, start, goal }: SearchRequest<Target>,
   gaps: SearchGaps,
-): TileTask<FoundPath<Target>[]> {
+): TileTask<FoundPath<Target> | null> {
   // An arrival is a node of its own, so it is settled in the order of its total cost.
   type Label = TravelLabel<GraphNode | Arrival<Target>>;
   const { settledLabels, addLabel, settleNext } = createPathSearch<Label>();
@@ -102,20 +101,18 @@ export function* searchPaths<Target>(
   expandBranch(startLabel, start.branch, start.distanceM);
   expandBranch(startLabel, reverseBranch(start.branch), start.distanceM);
 
-  const paths: FoundPath<Target>[] = [];
   for (let nodeCount = 1; nodeCount <= MAX_NODE_COUNT; nodeCount++) {
     const label = settleNext();
-    if (!label) return paths;
+    if (!label) return null;
     const { node } = label;
-    if ('branches' in node) {
+    if (!('branches' in node)) return createFoundPath(start, label, node);
       const key = getCellKey(node.coordinate.lat, node.coordinate.lon);
       const cell = graph.openCells.get(key) ?? (yield* openCell(graph, key));
       if (cell.hasMissingTiles) gaps.hasMissingTiles = true;
       if (goal.loadArrivals) yield* goal.loadArrivals(node.branches);
       expandNode(label, node);
-    } else if (paths.push(createFoundPath(start, label, node)) === maxPathCount) return paths;
     if (nodeCount % NODES_PER_SLICE === 0) yield nodeCount / MAX_NODE_COUNT;
   }
   gaps.hasReachedLimit = true;
-  return paths;
+  return null;
 }

@@ -115,7 +115,7 @@ export function* findJoiningPath(
   yield 0;
 
   function createArrival(target: RouteNode | undefined, distanceM: number): Arrival<RoutePoint>[] {
-    return target ? [{ target, distanceM, offsetM: 0, terminalCost: getJoinCost(target) }] : [];
+    return target ? [{ target, distanceM, terminalCost: getJoinCost(target) }] : [];
   }
 
   function listArrivals(edge: PathEdge): Arrival<RoutePoint>[] | undefined {
@@ -130,8 +130,8 @@ export function* findJoiningPath(
   const estimateCost = createCostEstimate(
     destinations.map((point) => ({ coordinate: point, terminalCost: getJoinCost(point) })),
   );
-  const result = yield* run.search(start, { estimateCost, listArrivals }, 1);
+  const result = yield* run.search(start, { estimateCost, listArrivals });
   return result.status === 'found'
-    ? endAtFirstContact(result.paths[0], passages, anchor)
+    ? endAtFirstContact(result.path, passages, anchor)
     : createFailure(result);
 }
