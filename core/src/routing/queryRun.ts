@@ -35,7 +35,11 @@ export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
     const position = yield* snap(target);
     if (!position) return null;
     const { edge } = position.branch;
-    const arrival = { distanceM: position.distanceM, target, terminalCost: target.terminalCost ?? 0 };
+    const arrival = {
+      distanceM: position.distanceM,
+      target,
+      terminalCost: target.terminalCost ?? 0,
+    };
     arrivalsByEdge.set(edge, [...(arrivalsByEdge.get(edge) ?? []), arrival]);
     return position;
   }

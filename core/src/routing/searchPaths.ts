@@ -106,11 +106,11 @@ export function* searchPaths<Target>(
     if (!label) return null;
     const { node } = label;
     if (!('branches' in node)) return createFoundPath(start, label, node);
-      const key = getCellKey(node.coordinate.lat, node.coordinate.lon);
-      const cell = graph.openCells.get(key) ?? (yield* openCell(graph, key));
-      if (cell.hasMissingTiles) gaps.hasMissingTiles = true;
-      if (goal.loadArrivals) yield* goal.loadArrivals(node.branches);
-      expandNode(label, node);
+    const key = getCellKey(node.coordinate.lat, node.coordinate.lon);
+    const cell = graph.openCells.get(key) ?? (yield* openCell(graph, key));
+    if (cell.hasMissingTiles) gaps.hasMissingTiles = true;
+    if (goal.loadArrivals) yield* goal.loadArrivals(node.branches);
+    expandNode(label, node);
     if (nodeCount % NODES_PER_SLICE === 0) yield nodeCount / MAX_NODE_COUNT;
   }
   gaps.hasReachedLimit = true;
