@@ -109,7 +109,7 @@ async function* readRelationRows(database: Database): AsyncGenerator<RelationRow
 /** Yields the ski routes, Nordic trails and via ferratas that no relation of their kind holds. */
 async function* readWayGroupRows(database: Database): AsyncGenerator<RelationRow> {
   const { rows } = await database.query<RelationRow>(
-    `WITH members AS (
+    `WITH members AS MATERIALIZED ( -- Inlined, each member would carry all tags of its relation.
        SELECT (member ->> 'ref')::bigint AS way_id, tags ->> 'name' AS name,
          tags ->> 'route' IN ('piste', 'ski', 'via_ferrata')
            AND coalesce(tags ->> 'piste:type' IN ('skitour', 'nordic'), true) AS is_same_kind
