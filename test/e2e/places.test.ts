@@ -27,7 +27,7 @@ it.each([
   await phone.tap('Route here');
   await phone.tap('Navigate');
 
-  await phone.getControl('Instructions').waitFor();
+  await phone.getControl('Stop').waitFor();
   const { track } = await phone.page.evaluate(
     () => window.forcella.stores.guidance.getState().target,
   );

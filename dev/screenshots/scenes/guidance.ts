@@ -30,11 +30,10 @@ async function captureInstructions(
   });
   await walker.walkTo(turnM - 60);
   await capture('instruction');
-  await phone.tap(t('guidance.instructions'));
-  await capture('instruction-list');
-  await phone.tap(t('common.close'));
   await phone.tap(t('guidance.options'));
   await capture('options');
+  await phone.tap(t('guidance.instructions'));
+  await capture('instruction-list');
   await phone.tap(t('common.close'));
   await phone.tap(t('recording.moment.add'));
   await phone.fillField(t('recording.moment.note'), 'Marmots');

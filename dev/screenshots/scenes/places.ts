@@ -26,7 +26,7 @@ export const scene: Scene = {
     await phone.tap(t('common.close'));
 
     await phone.tap(t('common.navigate'));
-    await phone.getControl(t('guidance.instructions')).waitFor();
+    await phone.getControl(t('guidance.stop.button')).waitFor();
     await phone.walk([zirmkofel, offsetCoordinate(zirmkofel, 15, 0)]);
     await capture('places-guidance');
     await phone.tap(new RegExp(`${t('position.altitude')}$`));

@@ -1,6 +1,7 @@
 import { mdiChevronRight } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStores } from '../context/AppContext';
 import { useAltitudeM } from '../hooks/useAltitudeM';
 import { useCurrentFix } from '../hooks/usePosition';
@@ -14,8 +15,16 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 
+interface AltitudeButtonProps {
+  /** Sets the label beside the value, with no frame. */
+  isInline?: boolean;
+  /** A line above the altitude, inside the touch target. */
+  caption?: string;
+}
+
 /** The altitude during an outing. It opens My position. */
-export function AltitudeButton() {
+export function AltitudeButton({ isInline = false, caption }: AltitudeButtonProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatElevation } = useFormatter();
@@ -29,22 +38,34 @@ export function AltitudeButton() {
     <Touchable
       accessibilityHint={t('position.title')}
       onPress={() => navigation.navigate('MyPosition')}
-      style={useStyles().button}
+      style={[styles.button, !isInline && styles.frame]}
     >
-      <FigureValue value={altitude} />
-      <Row gap={0}>
-        <AppText variant="caption" color="secondary">
-          {t('position.altitude')}
+      {caption && (
+        <AppText variant="caption" color="textMuted">
+          {caption}
         </AppText>
-        <Icon path={mdiChevronRight} size={16} color="secondary" />
-      </Row>
+      )}
+      <View style={isInline && styles.inline}>
+        {isInline ? (
+          <AppText variant="subheading">{altitude}</AppText>
+        ) : (
+          <FigureValue value={altitude} />
+        )}
+        <Row gap={0}>
+          <AppText variant="caption" color="secondary">
+            {t('position.altitude')}
+          </AppText>
+          <Icon path={mdiChevronRight} size={16} color="secondary" />
+        </Row>
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  button: {
-    minHeight: MIN_TOUCH_SIZE,
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  frame: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
     borderRadius: RADIUS.input,

@@ -167,10 +167,7 @@ export const guidance: typeof english = {
     progress: 'Fortschritt auf der Route',
   },
   recenter: 'Zentrieren',
-  orientation: {
-    headingUp: 'Karte in meine Richtung drehen',
-    northUp: 'Karte nach Norden ausrichten',
-  },
+  northUp: 'Karte nach Norden ausrichten',
   overview: 'Ganze Route anzeigen',
   minimize: 'Navigation minimieren',
   open: 'Zurück zur Navigation',

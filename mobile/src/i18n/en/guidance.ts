@@ -161,10 +161,7 @@ export const guidance = {
     progress: 'Progress along the route',
   },
   recenter: 'Re-centre',
-  orientation: {
-    headingUp: 'Turn the map with my direction',
-    northUp: 'Keep north up',
-  },
+  northUp: 'Keep north up',
   overview: 'Show the whole route',
   minimize: 'Minimise navigation',
   open: 'Back to navigation',

@@ -165,10 +165,7 @@ export const guidance: typeof english = {
     progress: 'Avanzamento sul percorso',
   },
   recenter: 'Ricentra',
-  orientation: {
-    headingUp: 'Ruota la mappa nella mia direzione',
-    northUp: 'Tieni il nord in alto',
-  },
+  northUp: 'Tieni il nord in alto',
   overview: 'Mostra tutto il percorso',
   minimize: 'Riduci la navigazione',
   open: 'Torna alla navigazione',

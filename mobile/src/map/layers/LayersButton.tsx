@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { LayersSheet } from './LayersSheet';
 
-export const LayersButton = memo(function LayersButton({
-  isMapTab = false,
-}: {
-  isMapTab?: boolean;
-}) {
+export const LayersButton = memo(function LayersButton() {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -19,7 +15,7 @@ export const LayersButton = memo(function LayersButton({
         label={t('map.layers.title')}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <LayersSheet isMapTab={isMapTab} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <LayersSheet isMapTab onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 });

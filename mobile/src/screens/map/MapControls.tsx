@@ -34,7 +34,7 @@ export function MapControls({ onMoveCamera, onResetBearing, children }: MapContr
           <View style={styles.scale}>{viewport && <ScaleBar viewport={viewport} />}</View>
         </View>
         <View style={styles.buttons}>
-          <LayersButton isMapTab />
+          <LayersButton />
           {viewport && (
             <CompassButton
               bearingDeg={viewport.bearingDeg}

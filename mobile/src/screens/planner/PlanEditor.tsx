@@ -9,6 +9,7 @@ import { MapHeader } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStoreSelection } from '../../hooks/useStoreState';
+import { LayersSheet } from '../../map/layers/LayersSheet';
 import type { MapViewport } from '../../map/mapDescription';
 import type { PlannerParams } from '../../navigation/screenParams';
 import { FLOATING_SHADOW } from '../../styles/theme';
@@ -36,7 +37,7 @@ export function PlanEditor({ trip, place: foundPlace }: Pick<PlannerParams, 'tri
   const [touchedSample, setTouchedSample] = useState<ProfileSample | null>(null);
   const cursor =
     summary?.elevationProfile?.samples.find((sample) => sample === touchedSample) ?? null;
-  const [openSheet, setOpenSheet] = useState<'menu' | 'save' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'layers' | 'save' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const [panelSize, handlePanelLayout] = useLayoutSize();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -70,7 +71,7 @@ export function PlanEditor({ trip, place: foundPlace }: Pick<PlannerParams, 'tri
             onPress={() => setOpenSheet('menu')}
           />
         </MapHeader>
-        <PlanTools center={viewport?.center} onLocate={showPosition} />
+        <PlanTools center={viewport?.center} />
       </PlanMap>
       {place ? (
         <PlanPlaceCard
@@ -91,8 +92,14 @@ export function PlanEditor({ trip, place: foundPlace }: Pick<PlannerParams, 'tri
         />
       )}
       {openSheet === 'menu' && (
-        <PlanMenu onStartAtPosition={startAtPosition} onClose={closeSheet} />
+        <PlanMenu
+          onStartAtPosition={startAtPosition}
+          onLocate={showPosition}
+          onOpenLayers={() => setOpenSheet('layers')}
+          onClose={closeSheet}
+        />
       )}
+      {openSheet === 'layers' && <LayersSheet isMapTab={false} onClose={closeSheet} />}
       {openSheet === 'save' && <SavePlanSheet onClose={closeSheet} />}
     </View>
   );

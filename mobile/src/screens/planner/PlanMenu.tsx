@@ -2,6 +2,8 @@ import { clearPlan, closeLoop, deletePoint, reversePlan } from '@forcella/core/p
 import { isLoop } from '@forcella/core/planner/plan';
 import {
   mdiCrosshairsGps,
+  mdiLayersOutline,
+  mdiRayStartArrow,
   mdiRayStartEnd,
   mdiRestore,
   mdiSwapVertical,
@@ -18,12 +20,14 @@ import type { PlanEdit } from '../../stores/planner/plannerStore';
 
 interface PlanMenuProps {
   onStartAtPosition: () => void;
+  onLocate: () => void;
+  onOpenLayers: () => void;
   onClose: () => void;
 }
 
 const openLoop: PlanEdit = (plan, mode) => deletePoint(plan, plan.points.length - 1, mode);
 
-export function PlanMenu({ onStartAtPosition, onClose }: PlanMenuProps) {
+export function PlanMenu({ onStartAtPosition, onLocate, onOpenLayers, onClose }: PlanMenuProps) {
   const { t } = useTranslation();
   const { planner, prompts } = useStores();
   const { plan } = useStoreState(planner);
@@ -45,18 +49,18 @@ export function PlanMenu({ onStartAtPosition, onClose }: PlanMenuProps) {
     if (isConfirmed) planner.editPlan(clearPlan);
   }
 
-  function startAtPosition(): void {
+  function closeAndRun(action: () => void): void {
     onClose();
-    onStartAtPosition();
+    action();
   }
 
   return (
     <Sheet title={t('planner.menu.title')} onClose={onClose}>
       <ListSection>
         <ActionRow
-          icon={mdiCrosshairsGps}
+          icon={mdiRayStartArrow}
           title={t('planner.startAtPosition')}
-          onPress={startAtPosition}
+          onPress={() => closeAndRun(onStartAtPosition)}
         />
         {hasLine && !isLoop(plan) && (
           <ActionRow
@@ -87,6 +91,14 @@ export function PlanMenu({ onStartAtPosition, onClose }: PlanMenuProps) {
             onPress={() => void confirmClearing()}
           />
         )}
+      </ListSection>
+      <ListSection>
+        <ActionRow icon={mdiLayersOutline} title={t('map.layers.title')} onPress={onOpenLayers} />
+        <ActionRow
+          icon={mdiCrosshairsGps}
+          title={t('map.locate')}
+          onPress={() => closeAndRun(onLocate)}
+        />
       </ListSection>
       <AppText variant="detail" color="textMuted">
         {t('planner.hint.gestures')}

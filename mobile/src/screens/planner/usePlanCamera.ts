@@ -38,8 +38,7 @@ export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
     height * MAX_PANEL_HEIGHT_SHARE,
   );
   const padding = {
-    // The header and a row of tools.
-    top: insets.top + MIN_TOUCH_SIZE + CONTROLS_MARGIN,
+    top: insets.top + CONTROLS_MARGIN,
     right: CONTROLS_MARGIN,
     bottom: panelHeight + SPACING.xl,
     left: SPACING.xl,

@@ -35,7 +35,13 @@ export function Banner({ displayState, courseDeg }: BannerProps) {
   const textProps = { color: foreground, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const step = 'step' in displayState ? displayState.step : displayState;
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      style={[
+        styles.banner,
+        isCompact && styles.compactBanner,
+        { backgroundColor: colors[background] },
+      ]}
+    >
       <Row gap={12}>
         <DisplayStateIcon
           displayState={displayState}
@@ -91,6 +97,7 @@ function FollowingManeuver({ maneuver }: { maneuver: Maneuver }) {
 
 const styles = StyleSheet.create({
   banner: { padding: 12, gap: SPACING.sm, borderRadius: RADIUS.panel, boxShadow: FLOATING_SHADOW },
+  compactBanner: { paddingVertical: SPACING.sm, gap: SPACING.xs },
   texts: { flex: 1 },
   title: { fontSize: 22, lineHeight: 27, fontWeight: '700' },
   compactTitle: { fontSize: 17, lineHeight: 21, fontWeight: '700' },

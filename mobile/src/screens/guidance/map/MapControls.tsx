@@ -1,24 +1,15 @@
 import { isStarting } from '@forcella/core/guidance/progress/progressQueries';
-import {
-  mdiChevronDown,
-  mdiCompassOutline,
-  mdiCrosshairsGps,
-  mdiFitToScreenOutline,
-  mdiNavigation,
-} from '@mdi/js';
+import { mdiChevronDown, mdiCrosshairsGps, mdiFitToScreenOutline } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { PlanChangeButton } from '../../../components/plan-change/PlanChangeButton';
 import { Row } from '../../../components/Row';
-import { useStores } from '../../../context/AppContext';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useStoreSelection } from '../../../hooks/useStoreState';
-import { LayersButton } from '../../../map/layers/LayersButton';
 import { useIsSlopeEnabled } from '../../../map/terrain/useSlopeOverlay';
 import { SPACING } from '../../../styles/theme';
 import { ReverseButton } from '../banner/RemedyButtons';
+import { OptionsButton } from '../options/OptionsButton';
 import type { GuidanceView } from '../useActiveGuidance';
 import { useIsCompact } from '../useIsCompact';
 import type { GuidanceCamera } from './useGuidanceCamera';
@@ -46,35 +37,18 @@ export function MapControls({ camera, onLayout, ...view }: MapControlsProps) {
   return (
     <View onLayout={onLayout} style={styles.area}>
       <Row style={styles.row}>
+        <IconButton
+          variant="floating"
+          icon={mdiChevronDown}
+          label={t('guidance.minimize')}
+          onPress={() => navigation.dispatch(StackActions.popToTop())}
+        />
         <Row>
-          <IconButton
-            variant="floating"
-            icon={mdiChevronDown}
-            label={t('guidance.minimize')}
-            onPress={() => navigation.dispatch(StackActions.popToTop())}
-          />
-          <LayersButton />
-        </Row>
-        <Row>
-          <IconButton
-            variant="floating"
-            icon={mdiFitToScreenOutline}
-            label={t('guidance.overview')}
-            onPress={camera.showOverview}
-          />
-          <OrientationButton onChanged={camera.recenter} />
+          <CameraButton camera={camera} />
+          <OptionsButton />
         </Row>
       </Row>
       <Row style={styles.offer}>
-        {!camera.isFollowing && (
-          <IconButton
-            variant="floating"
-            color="secondary"
-            icon={mdiCrosshairsGps}
-            label={t('guidance.recenter')}
-            onPress={camera.recenter}
-          />
-        )}
         {hasReverseButton && <ReverseButton isIconOnly={hasSlopeLegend || isCompact} />}
         {view.displayState.kind !== 'distant' && (
           <PlanChangeButton
@@ -87,25 +61,22 @@ export function MapControls({ camera, onLayout, ...view }: MapControlsProps) {
   );
 }
 
-function OrientationButton({ onChanged }: { onChanged: () => void }) {
+function CameraButton({ camera }: { camera: GuidanceCamera }) {
   const { t } = useTranslation();
-  const { settings } = useStores();
-  const isHeadingUp = useStoreSelection(
-    settings,
-    (state) => state.guidanceOrientation === 'headingUp',
-  );
-  const guidanceOrientation = isHeadingUp ? 'northUp' : 'headingUp';
-  const updateSettings = useAsyncAction(settings.update);
-  return (
+  return camera.isFollowing ? (
     <IconButton
       variant="floating"
-      icon={isHeadingUp ? mdiNavigation : mdiCompassOutline}
+      icon={mdiFitToScreenOutline}
+      label={t('guidance.overview')}
+      onPress={camera.showOverview}
+    />
+  ) : (
+    <IconButton
+      variant="floating"
       color="secondary"
-      label={t(`guidance.orientation.${guidanceOrientation}`)}
-      onPress={() => {
-        updateSettings.run({ guidanceOrientation });
-        onChanged();
-      }}
+      icon={mdiCrosshairsGps}
+      label={t('guidance.recenter')}
+      onPress={camera.recenter}
     />
   );
 }

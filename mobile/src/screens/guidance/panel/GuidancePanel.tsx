@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Panel } from '../../../components/Panel';
+import { RecordedFigures } from '../../../components/RecordedFigures';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
 import { useIsCompact } from '../useIsCompact';
-import { ArrivalFigures } from './ArrivalFigures';
 import { PanelActions } from './PanelActions';
 import { RecordingHint } from './RecordingHint';
 import { RemainingFigures } from './RemainingFigures';
@@ -12,11 +12,13 @@ export function GuidancePanel({ guidance }: { guidance: ActiveGuidance }) {
   const hasArrived = guidance.session.progress.status === 'arrived';
   return (
     <Panel style={useIsCompact() && styles.compact}>
-      {hasArrived ? <ArrivalFigures /> : <RemainingFigures guidance={guidance} />}
+      {hasArrived ? <RecordedFigures /> : <RemainingFigures guidance={guidance} />}
       <RecordingHint />
       <PanelActions hasArrived={hasArrived} />
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ compact: { padding: 12, gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  compact: { paddingHorizontal: 12, paddingVertical: SPACING.sm, gap: SPACING.xs },
+});

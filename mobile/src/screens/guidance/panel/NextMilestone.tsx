@@ -8,6 +8,7 @@ import { Row } from '../../../components/Row';
 import { formatRoundedDistance } from '../../../i18n/instructions/distanceText';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
+import { useIsCompact } from '../useIsCompact';
 
 const MIN_SHOWN_DURATION_SEC = 60;
 
@@ -15,6 +16,7 @@ const MIN_SHOWN_DURATION_SEC = 60;
 export function NextMilestone({ route, session }: Pick<ActiveGuidance, 'route' | 'session'>) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isCompact = useIsCompact();
   const milestone = findNextMilestone(route, session);
   if (!milestone) return null;
 
@@ -33,7 +35,7 @@ export function NextMilestone({ route, session }: Pick<ActiveGuidance, 'route' |
       <AppText variant="label" numberOfLines={1} style={styles.name}>
         {name}
       </AppText>
-      <AppText variant="label">{`${distance} · ${duration}`}</AppText>
+      <AppText variant={isCompact ? 'caption' : 'label'}>{`${distance} · ${duration}`}</AppText>
     </Row>
   );
 }

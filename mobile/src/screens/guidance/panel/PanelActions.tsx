@@ -1,7 +1,8 @@
-import { mdiCameraPlusOutline, mdiFormatListBulleted } from '@mdi/js';
+import { mdiCameraPlusOutline, mdiStop } from '@mdi/js';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AltitudeButton } from '../../../components/AltitudeButton';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { MomentSheet } from '../../../components/moments/MomentSheet';
@@ -9,48 +10,45 @@ import { Row } from '../../../components/Row';
 import { useStores } from '../../../context/AppContext';
 import { useStopGuidance } from '../../../hooks/useStopGuidance';
 import { useStoreSelection } from '../../../hooks/useStoreState';
-import { SPACING } from '../../../styles/theme';
-import { InstructionSheet } from './InstructionSheet';
-import { MODE_ICONS, OptionsSheet } from './OptionsSheet';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useIsCompact } from '../useIsCompact';
 
 export const PanelActions = memo(function PanelActions({ hasArrived }: { hasArrived: boolean }) {
   const { t } = useTranslation();
-  const { settings } = useStores();
-  const mode = useStoreSelection(settings, (state) => state.guidanceMode);
-  const stopGuidance = useStopGuidance();
-  const [sheet, setSheet] = useState<'instructions' | 'options' | 'moment' | null>(null);
-  const closeSheet = () => setSheet(null);
+  const { formatDuration } = useFormatter();
+  const duration = useStoreSelection(useStores().recording, (state) =>
+    formatDuration(state.session?.statistics.durationSec ?? 0),
+  );
+  const [isMomentSheetOpen, setIsMomentSheetOpen] = useState(false);
   return (
     <Row>
-      <IconButton
-        variant="outlined"
-        icon={mdiFormatListBulleted}
-        label={t('guidance.instructions')}
-        onPress={() => setSheet('instructions')}
-      />
-      <IconButton
-        variant="outlined"
-        icon={MODE_ICONS[mode]}
-        label={t('guidance.options')}
-        onPress={() => setSheet('options')}
-      />
+      <View style={styles.altitude}>
+        <AltitudeButton
+          isInline
+          caption={hasArrived ? undefined : t('guidance.figure.elapsed', { duration })}
+        />
+      </View>
       <IconButton
         variant="outlined"
         icon={mdiCameraPlusOutline}
         label={t('recording.moment.add')}
-        onPress={() => setSheet('moment')}
+        onPress={() => setIsMomentSheetOpen(true)}
       />
-      <Button
-        variant={hasArrived ? 'primary' : 'secondary'}
-        label={t(hasArrived ? 'common.done' : 'guidance.stop.button')}
-        onPress={stopGuidance}
-        style={styles.stop}
-      />
-      {sheet === 'instructions' && <InstructionSheet onClose={closeSheet} />}
-      {sheet === 'options' && <OptionsSheet onClose={closeSheet} />}
-      {sheet === 'moment' && <MomentSheet onClose={closeSheet} />}
+      <StopButton hasArrived={hasArrived} />
+      {isMomentSheetOpen && <MomentSheet onClose={() => setIsMomentSheetOpen(false)} />}
     </Row>
   );
 });
 
-const styles = StyleSheet.create({ stop: { flex: 1, paddingHorizontal: SPACING.xs } });
+function StopButton({ hasArrived }: { hasArrived: boolean }) {
+  const { t } = useTranslation();
+  const stopGuidance = useStopGuidance();
+  const isCompact = useIsCompact();
+  if (hasArrived) return <Button label={t('common.done')} onPress={stopGuidance} />;
+
+  const props = { icon: mdiStop, label: t('guidance.stop.button'), onPress: stopGuidance };
+  if (isCompact) return <IconButton {...props} variant="outlined" color="danger" />;
+  return <Button {...props} variant="secondary" />;
+}
+
+const styles = StyleSheet.create({ altitude: { flex: 1 } });

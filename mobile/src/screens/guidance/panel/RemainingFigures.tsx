@@ -4,29 +4,24 @@ import { createElevationProfile } from '@forcella/core/statistics/elevationProfi
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AltitudeButton } from '../../../components/AltitudeButton';
 import { AppText } from '../../../components/AppText';
 import { FigureGrid } from '../../../components/FigureGrid';
 import { ProfileChart } from '../../../components/profile/ProfileChart';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
-import { useServices, useStores } from '../../../context/AppContext';
-import { useStoreSelection } from '../../../hooks/useStoreState';
+import { useServices } from '../../../context/AppContext';
 import { markAsMinimum } from '../../../i18n/figureText';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
-import { SPACING } from '../../../styles/theme';
 import { useIsCompact } from '../useIsCompact';
 import { NextMilestone } from './NextMilestone';
+
+const CHART_HEIGHT = 36;
 
 export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
   const { t } = useTranslation();
   const nowMs = useServices().clock.getTimestampMs();
   const { formatDistance, formatDuration, formatElevation, formatTime } = useFormatter();
-  const elapsedSec = useStoreSelection(
-    useStores().recording,
-    (state) => state.session?.statistics.durationSec ?? 0,
-  );
   const isCompact = useIsCompact();
   const { track, totalDistanceM } = guidance.route.routeIndex;
   const profile = useMemo(() => createElevationProfile(track), [track]);
@@ -39,7 +34,6 @@ export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
   const ascent = markAsMinimum(formatElevation(ascentM), coverage);
   const arrival = markAsMinimum(formatTime(nowMs + durationSec * 1000), coverage);
   const timeLeft = markAsMinimum(formatDuration(durationSec), coverage);
-  const elapsed = t('guidance.figure.elapsed', { duration: formatDuration(elapsedSec) });
   return (
     <>
       <FigureGrid
@@ -51,30 +45,25 @@ export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
             : [{ label: t('guidance.figure.arrival'), value: arrival }]),
         ]}
       />
-      <Row gap={12}>
-        <View style={styles.timeline}>
-          {profile ? (
-            <ProfileChart
-              profile={profile}
-              progressM={distanceAlongM}
-              height={isCompact ? 28 : 48}
-              hasLabels={false}
-            />
-          ) : (
-            <ProgressBar
-              label={t('guidance.figure.progress')}
-              progress={distanceAlongM / Math.max(1, totalDistanceM)}
-            />
-          )}
-          {isCompact && <AppText variant="caption">{elapsed}</AppText>}
-        </View>
-        <AltitudeButton />
-      </Row>
       {!isCompact && (
-        <Row isWrapping gap={0} style={styles.times}>
-          <AppText variant="detail">{elapsed}</AppText>
+        <Row gap={12}>
+          <View style={styles.timeline}>
+            {profile ? (
+              <ProfileChart
+                profile={profile}
+                progressM={distanceAlongM}
+                height={CHART_HEIGHT}
+                hasLabels={false}
+              />
+            ) : (
+              <ProgressBar
+                label={t('guidance.figure.progress')}
+                progress={distanceAlongM / Math.max(1, totalDistanceM)}
+              />
+            )}
+          </View>
           {basis !== 'routeOnly' && (
-            <AppText variant="detail">
+            <AppText variant="label">
               {t('guidance.figure.timeLeft', { duration: timeLeft })}
             </AppText>
           )}
@@ -85,7 +74,4 @@ export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
   );
 }
 
-const styles = StyleSheet.create({
-  timeline: { flex: 1, gap: SPACING.xs },
-  times: { justifyContent: 'space-between', marginTop: -SPACING.xs },
-});
+const styles = StyleSheet.create({ timeline: { flex: 1 } });

@@ -1,5 +1,8 @@
 import {
   mdiBellAlertOutline,
+  mdiCompassOutline,
+  mdiFormatListBulleted,
+  mdiLayersOutline,
   mdiLightbulbOnOutline,
   mdiSwapVertical,
   mdiVibrate,
@@ -14,16 +17,22 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useStoreState } from '../../../hooks/useStoreState';
 import { GUIDANCE_MODES, type GuidanceMode } from '../../../stores/settings/settingsStore';
 
-export const MODE_ICONS: Record<GuidanceMode, string> = {
+const MODE_ICONS: Record<GuidanceMode, string> = {
   voice: mdiVolumeHigh,
   vibration: mdiVibrate,
   warnings: mdiBellAlertOutline,
 };
 
-export function OptionsSheet({ onClose }: { onClose: () => void }) {
+interface OptionsSheetProps {
+  onOpenInstructions: () => void;
+  onOpenLayers: () => void;
+  onClose: () => void;
+}
+
+export function OptionsSheet({ onOpenInstructions, onOpenLayers, onClose }: OptionsSheetProps) {
   const { t } = useTranslation();
   const { outing, settings } = useStores();
-  const { guidanceMode, keepScreenOn } = useStoreState(settings);
+  const { guidanceMode, guidanceOrientation, keepScreenOn } = useStoreState(settings);
   const updateSettings = useAsyncAction(settings.update).run;
   const reverse = useAsyncAction(
     () => outing.reverseRoute().then(onClose),
@@ -31,6 +40,15 @@ export function OptionsSheet({ onClose }: { onClose: () => void }) {
   );
   return (
     <Sheet title={t('guidance.options')} onClose={onClose}>
+      <ListSection>
+        <ActionRow
+          icon={mdiFormatListBulleted}
+          title={t('guidance.instructions')}
+          onPress={onOpenInstructions}
+        />
+        <ActionRow icon={mdiLayersOutline} title={t('map.layers.title')} onPress={onOpenLayers} />
+        <ActionRow icon={mdiSwapVertical} title={t('guidance.reverse')} onPress={reverse.run} />
+      </ListSection>
       <ListSection>
         {GUIDANCE_MODES.map((mode) => (
           <RadioRow
@@ -45,12 +63,19 @@ export function OptionsSheet({ onClose }: { onClose: () => void }) {
       </ListSection>
       <ListSection>
         <SwitchRow
+          icon={mdiCompassOutline}
+          title={t('guidance.northUp')}
+          value={guidanceOrientation === 'northUp'}
+          onChange={(isEnabled) =>
+            updateSettings({ guidanceOrientation: isEnabled ? 'northUp' : 'headingUp' })
+          }
+        />
+        <SwitchRow
           icon={mdiLightbulbOnOutline}
           title={t('guidance.keepScreenOn')}
           value={keepScreenOn}
           onChange={(isEnabled) => updateSettings({ keepScreenOn: isEnabled })}
         />
-        <ActionRow icon={mdiSwapVertical} title={t('guidance.reverse')} onPress={reverse.run} />
       </ListSection>
     </Sheet>
   );

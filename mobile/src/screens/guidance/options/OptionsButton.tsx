@@ -1,0 +1,32 @@
+import { mdiDotsVertical } from '@mdi/js';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/IconButton';
+import { LayersSheet } from '../../../map/layers/LayersSheet';
+import { InstructionSheet } from './InstructionSheet';
+import { OptionsSheet } from './OptionsSheet';
+
+export const OptionsButton = memo(function OptionsButton() {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'options' | 'instructions' | 'layers' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <>
+      <IconButton
+        variant="floating"
+        icon={mdiDotsVertical}
+        label={t('guidance.options')}
+        onPress={() => setOpenSheet('options')}
+      />
+      {openSheet === 'options' && (
+        <OptionsSheet
+          onOpenInstructions={() => setOpenSheet('instructions')}
+          onOpenLayers={() => setOpenSheet('layers')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'instructions' && <InstructionSheet onClose={closeSheet} />}
+      {openSheet === 'layers' && <LayersSheet isMapTab={false} onClose={closeSheet} />}
+    </>
+  );
+});
