@@ -53,7 +53,7 @@ export const rerouting: typeof english = {
     reached: 'Du bist schon dort.',
     failed: 'Die Suche ist fehlgeschlagen.',
     usesPathAhead: 'Führt über den Weg vor dir.',
-    block: 'Der ist gesperrt',
+    block: 'Gesperrt? Umgehen',
     blocked: 'Alle Vorschläge meiden jetzt den Weg vor dir.',
     onSnow:
       'Auf Ski folgen die Vorschläge nur deiner Spur, Forstwegen und Straßen. Beurteile die Lawinengefahr selbst.',

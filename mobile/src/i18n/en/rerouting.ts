@@ -49,7 +49,7 @@ export const rerouting = {
     reached: 'You are already there.',
     failed: 'The search failed.',
     usesPathAhead: 'This uses the path ahead.',
-    block: 'It is closed',
+    block: 'Closed? Avoid it',
     blocked: 'All choices now avoid the path ahead.',
     onSnow:
       'On skis, these follow only your own track, forest tracks and roads. Judge the avalanche danger yourself.',

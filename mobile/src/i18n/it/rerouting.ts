@@ -52,7 +52,7 @@ export const rerouting: typeof english = {
     reached: 'Sei già qui.',
     failed: 'La ricerca non è riuscita.',
     usesPathAhead: 'Passa per il sentiero davanti a te.',
-    block: 'È chiuso',
+    block: 'È chiuso? Evitalo',
     blocked: 'Ora tutte le proposte evitano il tratto davanti a te.',
     onSnow:
       'Con gli sci le proposte seguono solo la tua traccia, forestali e strade. Valuta tu il pericolo di valanghe.',
