@@ -21,7 +21,7 @@ export const DEFAULT_ACTIVITY_BY_PROFILE: Record<RoutingProfile, Activity> = {
   road: 'roadCycling',
 };
 
-/** Returns the profile that routes `activity` and estimates its time. */
+/** Returns the profile that routes `activity`. */
 export function getRoutingProfile(activity: Activity): RoutingProfile {
   if (activity === 'roadCycling') return 'road';
   if (activity === 'mountainBiking' || activity === 'cycling') return 'mtb';

@@ -57,7 +57,7 @@ export function* measureLine(
   }
   const statistics = accumulator.getStatistics();
   const durationSec = estimateDurationSec(
-    getRoutingProfile(activity),
+    activity,
     statistics.distanceM,
     statistics.ascentM,
   );

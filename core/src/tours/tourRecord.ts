@@ -1,7 +1,6 @@
 import type { Tour } from '../api/tours';
 import { createOutline } from '../geometry/outline';
 import { roundPoint } from '../geometry/roundPoint';
-import { getRoutingProfile } from '../model/activity';
 import type { Language } from '../model/language';
 import type { Track, TrackPoint } from '../model/track';
 import { estimateDurationSec } from '../statistics/duration';
@@ -41,7 +40,7 @@ export function getTourTrack({ geometry }: Pick<Tour, 'geometry'>): TrackPoint[]
 export function createTourRecord({ track, ...input }: TourRecordInput): TourRecord {
   const roundedTrack = track.map(roundPoint);
   const { distanceM, ascentM, descentM } = getTrackStatistics(roundedTrack);
-  const durationSec = estimateDurationSec(getRoutingProfile(input.activity), distanceM, ascentM);
+  const durationSec = estimateDurationSec(input.activity, distanceM, ascentM);
   return {
     ...input,
     hasUngradedSections: input.hasUngradedSections ?? false,

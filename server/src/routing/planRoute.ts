@@ -10,6 +10,7 @@ import { roundPoint } from '@forcella/core/geometry/roundPoint';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { TrackPoint } from '@forcella/core/model/track';
 import { findBlockingClosure, isPossiblyBlocked } from '@forcella/core/planner/blockingClosure';
+import { DEFAULT_ACTIVITY_BY_PROFILE } from '@forcella/core/model/activity';
 import { estimateDurationSec } from '@forcella/core/statistics/duration';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { formatLocalDate } from '@forcella/core/ways/closures';
@@ -108,7 +109,7 @@ export async function planRoute(
     distanceM: Math.round(distanceM),
     ascentM: roundIfCovered(ascentM),
     descentM: roundIfCovered(descentM),
-    durationSec: roundIfCovered(estimateDurationSec(profile, distanceM, ascentM)),
+    durationSec: roundIfCovered(estimateDurationSec(DEFAULT_ACTIVITY_BY_PROFILE[profile], distanceM, ascentM)),
     ...measureGrades(
       [legs[0].line[0], ...legs.flatMap(({ line }) => line.slice(1))],
       legs.flatMap(({ ways }) => ways),

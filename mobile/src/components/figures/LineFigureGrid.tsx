@@ -1,5 +1,4 @@
 import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
-import { getRoutingProfile } from '@forcella/core/model/activity';
 import type { RouteSummary } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import { estimateDurationSec } from '@forcella/core/statistics/duration';
@@ -38,7 +37,7 @@ export function LineFigureGrid({ line, track, recordedSec, catalogSec }: LineFig
   );
   const isEstimated = recordedSec === undefined;
   const estimatedSec =
-    catalogSec ?? estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM);
+    catalogSec ?? estimateDurationSec(activity, distanceM, ascentM);
   const time = isEstimated
     ? {
         label: t('common.estimatedTime'),

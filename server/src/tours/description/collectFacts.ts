@@ -1,7 +1,6 @@
 import { isOnSnow } from '@forcella/core/analysis/hazard';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { getRoutingProfile, type Activity } from '@forcella/core/model/activity';
-import { estimateDurationSec } from '@forcella/core/statistics/duration';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { getAccess } from '@forcella/core/ways/access';
 import { listClosures } from '@forcella/core/ways/closures';
@@ -9,6 +8,7 @@ import { isOffGround } from '@forcella/core/ways/way';
 import { addElevations } from '../../elevation/addElevations';
 import type { ElevationModel } from '../../elevation/elevationModel';
 import { assessDifficulty } from '../osm/assessDifficulty';
+import { estimateEffortMin } from '../osm/effort';
 import {
   filterByKind,
   findLandmarkAt,
@@ -99,7 +99,7 @@ export async function collectFacts(
     distanceM,
     ascentM,
     descentM,
-    durationMin: estimateDurationSec(getRoutingProfile(activity), distanceM, ascentM) / 60,
+    durationMin: estimateEffortMin(activity, distanceM, ascentM),
     // The elevation model flattens summits, so a mapped height counts too.
     maxElevationM: [...track, ...visits.map(({ landmark }) => landmark)].reduce(
       (maxM, { ele }) => Math.max(maxM, ele ?? maxM),

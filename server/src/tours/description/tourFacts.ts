@@ -26,6 +26,7 @@ export interface TourFacts extends DifficultyAssessment {
   distanceM: number;
   ascentM: number;
   descentM: number;
+  /** From `estimateEffortMin`. Users see the time of the activity instead. */
   durationMin: number;
   maxElevationM: number;
   /** The car park and the stop near the start, and the stop near the end. */

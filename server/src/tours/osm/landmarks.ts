@@ -38,6 +38,8 @@ const HIGHLIGHT_WEIGHTS: KindValues = {
   shelter: 0.4,
   saddle: 0.3,
 };
+const POND_WEIGHT = 0.25;
+const MAX_POND_AREA_M2 = 10_000;
 export const HIGHLIGHT_KINDS = Object.keys(HIGHLIGHT_WEIGHTS);
 
 export const MAX_LANDMARK_DISTANCE_M = 2500;
@@ -78,9 +80,13 @@ export interface Visit extends NearbyLandmark {
   distanceAlongM: number;
 }
 
+export function isPond({ kind, areaM2 }: Landmark): boolean {
+  return kind === 'lake' && areaM2 < MAX_POND_AREA_M2;
+}
+
 /** Returns how much a visit adds to a day out, from 0 to 1. */
-export function getHighlightWeight({ kind }: Landmark): number {
-  return HIGHLIGHT_WEIGHTS[kind] ?? 0;
+export function getHighlightWeight(landmark: Landmark): number {
+  return isPond(landmark) ? POND_WEIGHT : (HIGHLIGHT_WEIGHTS[landmark.kind] ?? 0);
 }
 
 export function isHighlight(landmark: Landmark): boolean {

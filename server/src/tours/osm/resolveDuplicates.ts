@@ -39,8 +39,9 @@ export async function* recordFootprints(
 
 /**
  * Of two staged near duplicates, the one in the earlier category wins, then the one that users
- * already know, then the mapped one. A suggestion that loses is deleted. A mapped route loses only
- * to another, and moves to the end of the list. Resolves to the number of deleted tours.
+ * already know, then the mapped one. A suggestion that loses is deleted. A mapped route that loses
+ * moves to the end of the list, but a mapped day tour never loses to a suggestion. Resolves to the
+ * number of deleted tours.
  */
 export async function resolveDuplicates(database: Database): Promise<number> {
   await database.query('CREATE INDEX ON tour_footprints USING gist (box); ANALYZE tour_footprints');
@@ -50,7 +51,7 @@ export async function resolveDuplicates(database: Database): Promise<number> {
        WHERE EXISTS (
          SELECT FROM tour_footprints other
          WHERE other.box && tour.box AND other.is_on_snow = tour.is_on_snow
-           AND (tour.is_suggested OR NOT other.is_suggested)
+           AND (tour.is_suggested OR NOT other.is_suggested OR other.category_index < tour.category_index)
            AND cardinality(other.cells) BETWEEN cardinality(tour.cells) * $1::float8 AND cardinality(tour.cells) / $1
            AND (other.category_index, other.is_new, other.is_suggested, other.duplicate_rank, other.id)
              < (tour.category_index, tour.is_new, tour.is_suggested, tour.duplicate_rank, tour.id)

@@ -40,6 +40,11 @@ const NETWORK = {
   ],
 };
 
+const NETWORK_WITH_STOP = {
+  nodes: [NETWORK.nodes[0], { point: [0, 0], tags: { highway: 'bus_stop', name: 'Post' } }],
+  ways: NETWORK.ways.map((way) => ({ ...way, tags: { highway: 'path', sac_scale: 'hiking' } })),
+};
+
 const createRoute = (name, members) => ({
   members,
   tags: { type: 'route', route: 'hiking', ...(name && { name }) },
@@ -117,19 +122,28 @@ describe('tourImportStep', () => {
   it('lists a suggestion first, and a near duplicate last', async () => {
     const { repository } = await importRoutes(
       [createRoute('Original', [1]), createRoute('Copy', [1])],
-      {
-        nodes: [NETWORK.nodes[0], { point: [0, 0], tags: { highway: 'bus_stop', name: 'Post' } }],
-        ways: NETWORK.ways.map((way) => ({
-          ...way,
-          tags: { highway: 'path', sac_scale: 'hiking' },
-        })),
-      },
+      NETWORK_WITH_STOP,
     );
     expect((await repository.searchTours({ filters: {}, language: 'en' })).tours).toMatchObject([
       { id: 'osm-hiking-n1-n2', source: 'suggested', category: 'dayTour' },
       { name: 'Original', category: 'segment' },
       { name: 'Copy', category: 'duplicate' },
     ]);
+  });
+
+  it('marks a one-way route that a suggestion covers as a duplicate', async () => {
+    const { repository } = await importRoutes([createRoute('Ascent', [1, 2])], NETWORK_WITH_STOP);
+    expect(await repository.findTour('osm-1', 'en')).toMatchObject({ category: 'duplicate' });
+  });
+
+  it('counts a palace as a highlight only if it is an attraction', async () => {
+    const palace = { historic: 'castle', castle_type: 'palace' };
+    const nodes = [
+      { point: [0, 0], tags: { ...palace, name: 'Palazzo' } },
+      { point: [0, 1200], tags: { ...palace, name: 'Reggia', tourism: 'attraction' } },
+    ];
+    const { repository } = await importRoutes([createRoute('Town', [1])], { ...NETWORK, nodes });
+    expect((await repository.findTour('osm-1', 'en')).highlights).toEqual(['Reggia']);
   });
 
   it('replaces its earlier tours and keeps editorial ones', async () => {

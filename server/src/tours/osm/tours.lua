@@ -51,8 +51,10 @@ local function get_landmark_kind(tags, map_point)
   if tags.tourism == 'wilderness_hut' then return 'shelter' end
   local kind = map_point and KINDS_BY_MAP_KIND[map_point.kind]
   if kind == 'lake' and not is_lake(tags) then return nil end
-  local is_private_house = kind == 'hut' or RESIDENCE_TYPES[tags.castle_type]
-  if is_private_house and tags.access == 'private' then return nil end
+  local is_residence = kind == 'castle' and RESIDENCE_TYPES[tags.castle_type]
+  -- Most palaces and manors are town houses, offices or hotels.
+  if is_residence and tags.tourism ~= 'attraction' then return nil end
+  if (kind == 'hut' or is_residence) and tags.access == 'private' then return nil end
   return kind
 end
 

@@ -3,6 +3,8 @@ import { isWayAllowed } from '@forcella/core/ways/access';
 import { listClosures } from '@forcella/core/ways/closures';
 import { DEFAULT_LIMITS, getGrade, isUngraded, type Grade } from '@forcella/core/ways/difficulty';
 import type { Direction, Way } from '@forcella/core/ways/way';
+import { isOnBicycle } from '../osm/assessDifficulty';
+import { isHighlight, isPond, type Landmark } from '../osm/landmarks';
 
 /** A `lane` is a paved track or a cycleway. A `road` links villages, and a `mainRoad` towns. */
 type WayClass = 'trail' | 'unpaved' | 'lane' | 'footway' | 'street' | 'road' | 'mainRoad';
@@ -15,7 +17,7 @@ export interface ActivityRules {
   /** At most the router's default limit. */
   limit: Grade;
   distancesM: { min: number; max: number };
-  /** By the standard formula, which rates a run like a hike. */
+  /** Limits for `estimateEffortMin`. */
   durationsMin: { min: number; ideal: number; max: number };
   /** Ascent per metre of the whole tour. */
   ascentShares: { min: number; max: number };
@@ -139,6 +141,12 @@ export const ACTIVITY_RULES: readonly ActivityRules[] = [
     appeals: { unpaved: 0.75, lane: 1, footway: 0.6, street: 0.55, road: 0.15, mainRoad: 0 },
   },
 ];
+
+/** A pass is a destination only for cyclists, and a pond only for a walk. */
+export function isDestination(landmark: Landmark, { activity }: ActivityRules): boolean {
+  if (landmark.kind === 'saddle') return isOnBicycle(activity);
+  return isPond(landmark) ? activity === 'walking' : isHighlight(landmark);
+}
 
 function getWayClass({ kind, surface, traffic, isTrail }: Way): WayClass {
   if (isTrail) return 'trail';

@@ -2,11 +2,10 @@ import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
 import type { Branch } from '@forcella/core/guidance/map-matching/pathGraph';
 import { sumValues } from '@forcella/core/math/sumValues';
-import { getRoutingProfile } from '@forcella/core/model/activity';
-import { estimateDurationSec } from '@forcella/core/statistics/duration';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import type { Way } from '@forcella/core/ways/way';
 import { mergeFootprints, type Footprint } from '../catalog/footprint';
+import { estimateEffortMin } from '../osm/effort';
 import {
   compareHighlights,
   getHighlightWeight,
@@ -14,7 +13,7 @@ import {
   type Landmark,
 } from '../osm/landmarks';
 import type { Link } from './activityGraph';
-import { isInTraffic, isWaymarked, MAX_DIP_M, type ActivityRules } from './activityRules';
+import { isDestination, isInTraffic, isWaymarked, MAX_DIP_M, type ActivityRules } from './activityRules';
 import type { CellNetwork } from './cellNetwork';
 import type { OutwardPath } from './findLoops';
 
@@ -35,7 +34,7 @@ const WEIGHTS = {
 export interface Loop {
   branches: Branch[];
   footprint: Footprint;
-  /** The most rewarding landmark that is not right by the start. */
+  /** The most rewarding destination that is not right by the start. */
   highlight: Landmark;
   /** 0 for a ring, and 1 for the same way out and back. */
   retracedShare: number;
@@ -114,7 +113,7 @@ export function rateLoop(
     getTrackStatistics(track).ascentM,
   );
   const durationMin =
-    estimateDurationSec(getRoutingProfile(rules.activity), distanceM, ascentM) / 60;
+    estimateEffortMin(rules.activity, distanceM, ascentM);
   if (!fitsActivity({ distanceM, ascentM, durationMin }, rules)) return undefined;
 
   const halves = [outwardLinks, returnLinks].map((half) =>
@@ -136,6 +135,8 @@ export function rateLoop(
     WEIGHTS.roundness * getRoundness(branches, distanceM) -
     WEIGHTS.retracing * retracedShare -
     WEIGHTS.misfit * Math.abs(Math.log(durationMin / rules.durationsMin.ideal));
-  const [highlight = highlights[0]] = listHighlights(trimApproaches(links, distanceM));
+  const [highlight] = [...listHighlights(trimApproaches(links, distanceM)), ...highlights].filter(
+    (landmark) => isDestination(landmark, rules),
+  );
   return { branches, footprint, highlight, retracedShare, score };
 }

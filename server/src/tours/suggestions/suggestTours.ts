@@ -6,12 +6,11 @@ import type { TourRecord } from '@forcella/core/tours/tourRecord';
 import type { ElevationModel } from '../../elevation/elevationModel';
 import { collectFacts } from '../description/collectFacts';
 import { nameSuggestedTour } from '../description/tourNames';
-import { isOnBicycle } from '../osm/assessDifficulty';
 import { createOsmTour, OSM_TOUR_ID_PREFIX } from '../osm/createOsmTour';
 import { isHighlight, type Landmark } from '../osm/landmarks';
 import type { Segment } from '../osm/routeRelation';
 import { createActivityGraph, getBranchLine } from './activityGraph';
-import { ACTIVITY_RULES, type ActivityRules } from './activityRules';
+import { ACTIVITY_RULES, isDestination, type ActivityRules } from './activityRules';
 import { createCellNetwork, type CellNetwork } from './cellNetwork';
 import { createReturnSearch, findOutwardPaths } from './findLoops';
 import { fitsActivity, rateLoop } from './rateLoop';
@@ -44,9 +43,7 @@ function listCandidates(
   const graph = createActivityGraph(network, rules);
   const surcharges = rules.activity === 'hiking' ? HIKE_RETRACE_SURCHARGES : RETRACE_SURCHARGES;
   const destinations = landmarks
-    .filter((landmark) => isHighlight(landmark) && containsCoordinate(bounds, landmark))
-    // A pass is a goal only for cyclists.
-    .filter(({ kind }) => kind !== 'saddle' || isOnBicycle(rules.activity));
+    .filter((landmark) => isDestination(landmark, rules) && containsCoordinate(bounds, landmark));
   return destinations.flatMap((destination) => {
     const getId = ({ landmark }: Trailhead) => `${rules.activity}-${destination.id}-${landmark.id}`;
     const isPublished = (trailhead: Trailhead) =>
