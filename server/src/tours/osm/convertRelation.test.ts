@@ -144,6 +144,7 @@ describe('convertRelation', () => {
     { fixme: 'continue' },
     { state: 'proposed' },
     { distance: '12' },
+    { distance: '3.2', roundtrip: 'yes' },
     { 'network:type': 'node_network' },
   ])('skips a route with %j', async (tags) => {
     expect(await convertHike({ tags })).toBeUndefined();

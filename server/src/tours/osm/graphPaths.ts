@@ -3,6 +3,7 @@ import {
   listPathEdges,
   type SearchLabel,
 } from '@forcella/core/routing/pathSearch';
+import { sumDistanceM } from './routeRelation';
 import type { Edge, GraphNode } from './wayGraph';
 
 /** Makes a path take the other branch of a one-way pair. */
@@ -12,6 +13,10 @@ type PathEnd = SearchLabel<GraphNode, Edge>;
 
 function getDirectedCost({ distanceM, isWrongWay }: Edge): number {
   return isWrongWay ? distanceM * WRONG_WAY_COST_FACTOR : distanceM;
+}
+
+function getLengthCost({ distanceM }: Edge): number {
+  return distanceM;
 }
 
 function* visitNearestFirst(start: GraphNode, getCost: (edge: Edge) => number): Generator<PathEnd> {
@@ -27,13 +32,13 @@ function* visitNearestFirst(start: GraphNode, getCost: (edge: Edge) => number): 
 
 export function findFarthestNode(start: GraphNode): GraphNode {
   let farthestNode = start;
-  for (const { node } of visitNearestFirst(start, (edge) => edge.distanceM)) farthestNode = node;
+  for (const { node } of visitNearestFirst(start, getLengthCost)) farthestNode = node;
   return farthestNode;
 }
 
 /** Returns the shortest path to the nearest of `targets`. */
-export function findShortestPath(start: GraphNode, targets: ReadonlySet<GraphNode>): Edge[] {
-  for (const end of visitNearestFirst(start, getDirectedCost)) {
+export function findShortestPath(start: GraphNode, targets: ReadonlySet<GraphNode>, getCost = getDirectedCost): Edge[] {
+  for (const end of visitNearestFirst(start, getCost)) {
     if (targets.has(end.node)) return listPathEdges(end);
   }
   throw new RangeError('targets must hold a node that is connected to start');
@@ -45,6 +50,25 @@ function getTwinEdge({ from, to }: Edge): Edge {
 
 export function reversePath(path: readonly Edge[]): Edge[] {
   return path.map(getTwinEdge).reverse();
+}
+
+/**
+ * Yields paths that pair the nodes of odd degree, closest pairs first. One-way signs do not count,
+ * because the direction in which the circuit repeats a path is not known yet.
+ */
+function* pairOddNodes(nodes: readonly GraphNode[]): Generator<Edge[]> {
+  const oddNodes = new Set(nodes.filter(({ edges }) => edges.length % 2 === 1));
+  while (oddNodes.size > 0) {
+    const paths = [...oddNodes].map((node, index, unpairedNodes) =>
+      findShortestPath(node, new Set(unpairedNodes.toSpliced(index, 1)), getLengthCost),
+    );
+    for (const path of paths.sort((first, second) => sumDistanceM(first) - sumDistanceM(second))) {
+      const ends = [path[0].from, path[path.length - 1].to];
+      if (!ends.every((node) => oddNodes.has(node))) continue;
+      ends.forEach((node) => oddNodes.delete(node));
+      yield path;
+    }
+  }
 }
 
 /**
@@ -60,11 +84,7 @@ export function findCircuit(nodes: readonly GraphNode[], start: GraphNode): Edge
     passCounts.set(edge, passCount).set(getTwinEdge(edge), passCount);
   }
 
-  const oddNodes = new Set(nodes.filter(({ edges }) => edges.length % 2 === 1));
-  for (const node of oddNodes) {
-    oddNodes.delete(node);
-    const path = findShortestPath(node, oddNodes);
-    oddNodes.delete(path[path.length - 1].to);
+  for (const path of pairOddNodes(nodes)) {
     // Where two paths overlap, their repetitions cancel out.
     path.forEach((edge) => addPasses(edge, getPassCount(edge) === 1 ? 1 : -1));
   }

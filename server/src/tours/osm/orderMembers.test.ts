@@ -70,6 +70,19 @@ describe('orderMembers', () => {
     expect(getOrder('AB BC', { isRoundTrip: true })).toBe('ABCBA');
   });
 
+  it('repeats only the section that two one-way loops share', () => {
+    const order = getOrder('BAC:forward CB:forward BEDC:forward', { isRoundTrip: true });
+    expect(order).toBe('BACBEDCB');
+  });
+
+  it('rejects a one-way loop with a gap, rather than return against its direction', () => {
+    expect(getOrder('BCDE:forward', { isRoundTrip: true })).toBeUndefined();
+  });
+
+  it('returns along a member that is listed in both directions', () => {
+    expect(getOrder('AB:forward AB:backward', { isRoundTrip: true })).toBe('ABA');
+  });
+
   it('starts at the end that the name gives', () => {
     expect(getOrder('AB BC', { start: createPoint([1200, 1000]) })).toBe('CBA');
   });

@@ -14,6 +14,8 @@ import {
 const MIN_MAIN_PATH_SHARE = 0.75;
 /** The other direction is taken if it saves this share of the distance against one-way signs. */
 const MIN_WRONG_WAY_SAVING_SHARE = 0.02;
+/** A circuit with more of its length against the mapped direction retraces a loop with gaps. */
+const MAX_WRONG_WAY_SHARE = 0.35;
 
 interface OrderOptions {
   isRoundTrip?: boolean;
@@ -29,8 +31,11 @@ function getWayDirection({ role, attributes }: MemberWay, followsOneways = false
   return access === 'forward' || access === 'backward' ? access : 'both';
 }
 
+function getWrongWayM(path: readonly Edge[]): number {
+  return sumDistanceM(path.filter((edge) => edge.isWrongWay));
+}
+
 function chooseDirection(preferredPath: Edge[], oppositePath: Edge[]): Edge[] {
-  const getWrongWayM = (path: Edge[]) => sumDistanceM(path.filter((edge) => edge.isWrongWay));
   const savingM = getWrongWayM(preferredPath) - getWrongWayM(oppositePath);
   const minSavingM = sumDistanceM(preferredPath) * MIN_WRONG_WAY_SAVING_SHARE;
   return savingM > minSavingM ? oppositePath : preferredPath;
@@ -54,11 +59,12 @@ function findMainPath(nodes: readonly GraphNode[], options: OrderOptions): Edge[
   );
 }
 
-function findRoundTrip(nodes: readonly GraphNode[], { start }: OrderOptions): Edge[] {
+function findRoundTrip(nodes: readonly GraphNode[], { start }: OrderOptions): Edge[] | undefined {
   // The dead end of a loop is its access or its summit. Only a named start can tell which.
   const [startNode] = start ? sortAsStart(nodes, { start }) : [nodes.find(isDeadEnd) ?? nodes[0]];
   const circuit = findCircuit(nodes, startNode);
-  return chooseDirection(circuit, reversePath(circuit));
+  const path = chooseDirection(circuit, reversePath(circuit));
+  return getWrongWayM(path) <= sumDistanceM(path) * MAX_WRONG_WAY_SHARE ? path : undefined;
 }
 
 /** Orders a relation's ways into one line. Returns `undefined` if they do not form one. */

@@ -35,6 +35,8 @@ export type ExpertGrade = (typeof EXPERT_GRADES)[number];
 const UNFINISHED_NOTE = /continu|incomplet|fortsetz|unvollst/i;
 /** A line that is shorter than this share of the `distance` tag is only a part of its route. */
 const MIN_DISTANCE_SHARE = 0.7;
+/** A longer line retraces a loop with a gap. A tag in miles, at 1.61, still passes. */
+const MAX_DISTANCE_SHARE = 1.75;
 const END_KINDS = ['peak', 'saddle', 'hut', 'shelter', 'town', 'hamlet', 'locality'] as const;
 
 export function getActivity({ tags, ways }: RouteRelation): Activity | undefined {
@@ -63,7 +65,8 @@ export function isUnusableRoute(tags: Tags, distanceM: number): boolean {
     UNFINISHED_NOTE.test(tags.fixme ?? '') ||
     /proposed|abandoned|disused|closed/.test(tags.state ?? '') ||
     tags['network:type'] === 'node_network' ||
-    distanceM < taggedDistanceM * MIN_DISTANCE_SHARE
+    distanceM < taggedDistanceM * MIN_DISTANCE_SHARE ||
+    (tags.roundtrip === 'yes' && distanceM > taggedDistanceM * MAX_DISTANCE_SHARE)
   );
 }
 

@@ -20,11 +20,17 @@ export interface Edge extends Segment {
 /** The direction, relative to its nodes, in which a way may be used. */
 export type WayDirection = 'forward' | 'backward' | 'both';
 
+/** A member that is listed once for each direction may be used in both. */
+function addEdge(from: GraphNode, to: GraphNode, isWrongWay: boolean, way?: MemberWay): void {
+  const edge = from.edges.find((candidate) => candidate.to === to);
+  if (edge) edge.isWrongWay &&= isWrongWay;
+  else from.edges.push({ from, to, distanceM: getDistanceM(from, to), way, isWrongWay });
+}
+
 function connectNodes(from: GraphNode, to: GraphNode, way?: MemberWay, direction?: WayDirection) {
-  if (from === to || from.edges.some((edge) => edge.to === to)) return;
-  const distanceM = getDistanceM(from, to);
-  from.edges.push({ from, to, distanceM, way, isWrongWay: direction === 'backward' });
-  to.edges.push({ from: to, to: from, distanceM, way, isWrongWay: direction === 'forward' });
+  if (from === to) return;
+  addEdge(from, to, direction === 'backward', way);
+  addEdge(to, from, direction === 'forward', way);
 }
 
 export function isDeadEnd({ edges }: GraphNode): boolean {
