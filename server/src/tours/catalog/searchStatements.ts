@@ -91,7 +91,7 @@ function splitSortKey(after?: SortPosition) {
   };
 }
 
-/** Selects the category of the cursor. */
+/** Selects the category of the cursor, by the predicate of its partial indexes. */
 function getCategoryCondition({ after }: TourSearch): string {
   const maxRank = splitSortKey(after).categoryIndex * CATEGORY_RANK_OFFSET;
   return `rank BETWEEN ${maxRank - CATEGORY_RANK_OFFSET} AND ${maxRank}`;
@@ -119,6 +119,7 @@ function createClauses({ filters, after, spellingGroups }: TourSearch) {
     values,
     bindValue,
     distance,
+    sortKey,
     selectAll: `SELECT *, ${sortKey} AS sort_key FROM tour_search`,
     isAfterCursor: after ? `(${sortKey}, id) > (${afterKey}, ${bindValue(after.id)})` : 'true',
     isMatch: filterConditions.join(' AND ') || 'true',
@@ -137,10 +138,12 @@ function selectPage(matches: string, values: unknown[]): QueryConfig {
 
 /** Filters the first tours of the result order. */
 function createOrderFirstStatement(search: TourSearch): QueryConfig {
-  const { values, distance, selectAll, isAfterCursor, isMatch } = createClauses(search);
+  const { values, distance, sortKey, selectAll, isAfterCursor, isMatch } = createClauses(search);
+  // The first category has no offset. With the index's own order as key, the scan ends with the page.
+  const nearestKey = splitSortKey(search.after).categoryIndex === 0 ? distance : sortKey;
   // A nearest-neighbour scan reads one category and cannot start at a cursor. Tours share starts.
   const candidates = search.filters.near
-    ? `${selectAll} WHERE ${getCategoryCondition(search)}
+    ? `SELECT *, ${nearestKey} AS sort_key FROM tour_search WHERE ${getCategoryCondition(search)}
        ORDER BY ${distance} FETCH FIRST ${ORDER_FIRST_ROW_COUNT} ROWS WITH TIES`
     : `${selectAll} WHERE ${isAfterCursor} ORDER BY sort_key, id LIMIT ${ORDER_FIRST_ROW_COUNT}`;
   return selectPage(`(${candidates}) candidates WHERE ${isMatch} AND ${isAfterCursor}`, values);
