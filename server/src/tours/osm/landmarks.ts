@@ -146,6 +146,7 @@ export function findLandmarkAt(
   const place =
     stopVillage ??
     findWithin(VICINITY_RADII_M) ??
+    findWithin({ locality: STOP_RADIUS_M }) ??
     (stop?.name ? stop : findWithin({ locality: LOCALITY_RADIUS_M }));
   return place ? { ...place, kind: 'locality' } : undefined;
 }
