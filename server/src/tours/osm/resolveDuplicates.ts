@@ -25,7 +25,8 @@ export async function* recordFootprints(
          ST_MakeEnvelope($7, $8, $9, $10), NOT EXISTS (SELECT FROM tours WHERE id = $1))`,
       [
         record.id,
-        getCategoryIndex(record),
+        // A suggestion must not displace a signposted route that is an outing by itself.
+        getCategoryIndex(record.source === 'suggested' ? { category: 'route' } : record),
         record.source === 'suggested',
         isOnSnow(record.activity),
         getTourRank({ ...record, category: 'duplicate' }),
@@ -40,7 +41,7 @@ export async function* recordFootprints(
 /**
  * Of two staged near duplicates, the one in the earlier category wins, then the one that users
  * already know, then the mapped one. A suggestion that loses is deleted. A mapped route that loses
- * moves to the end of the list, but a mapped day tour never loses to a suggestion. Resolves to the
+ * moves to the end of the list, and only a segment can lose to a suggestion. Resolves to the
  * number of deleted tours.
  */
 export async function resolveDuplicates(database: Database): Promise<number> {

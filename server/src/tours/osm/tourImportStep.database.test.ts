@@ -131,9 +131,18 @@ describe('tourImportStep', () => {
     ]);
   });
 
-  it('marks a one-way route that a suggestion covers as a duplicate', async () => {
+  it('marks a segment that a suggestion covers as a duplicate', async () => {
     const { repository } = await importRoutes([createRoute('Ascent', [1, 2])], NETWORK_WITH_STOP);
     expect(await repository.findTour('osm-1', 'en')).toMatchObject({ category: 'duplicate' });
+  });
+
+  it('drops a suggestion that repeats a one-way route between two stops', async () => {
+    const summitStop = { point: [250, 2400], tags: { highway: 'bus_stop', name: 'Joch' } };
+    const { listNames } = await importRoutes([createRoute('Ascent', [1, 2])], {
+      ...NETWORK_WITH_STOP,
+      nodes: [...NETWORK_WITH_STOP.nodes, summitStop],
+    });
+    expect(await listNames()).toEqual(['Ascent']);
   });
 
   it('counts a palace as a highlight only if it is an attraction', async () => {
