@@ -14,5 +14,7 @@ it.each([
 });
 
 it.each(ACTIVITIES)('estimates %s on level ground as guidance does', (activity) => {
-  expect(estimateDurationSec(activity, 10_000, 0)).toBeCloseTo(estimateSlopeDurationSec(activity, 10_000, 0));
+  expect(estimateDurationSec(activity, 10_000, 0)).toBeCloseTo(
+    estimateSlopeDurationSec(activity, 10_000, 0),
+  );
 });

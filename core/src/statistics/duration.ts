@@ -21,7 +21,11 @@ const SPEEDS: Record<Activity, typeof HIKING_SPEEDS> = {
  * Estimates moving time. On foot it is the larger plus half the smaller of the horizontal time and
  * the ascent time. On a bike it is their sum.
  */
-export function estimateDurationSec(activity: Activity, distanceM: number, ascentM: number): number {
+export function estimateDurationSec(
+  activity: Activity,
+  distanceM: number,
+  ascentM: number,
+): number {
   const { horizontalMPerHour, ascentMPerHour } = SPEEDS[activity];
   const horizontalSec = (distanceM / horizontalMPerHour) * SECONDS_PER_HOUR;
   const ascentSec = (ascentM / ascentMPerHour) * SECONDS_PER_HOUR;

@@ -56,11 +56,7 @@ export function* measureLine(
     distancesM[index] = accumulator.getDistanceM();
   }
   const statistics = accumulator.getStatistics();
-  const durationSec = estimateDurationSec(
-    activity,
-    statistics.distanceM,
-    statistics.ascentM,
-  );
+  const durationSec = estimateDurationSec(activity, statistics.distanceM, statistics.ascentM);
   yield 1;
   const durationsSec = getDurationsSec(createTimeProfile(activity, track, distancesM));
   const longerTime = findLongerTime(activity, Math.max(durationSec, catalogSec), durationsSec);

@@ -110,8 +110,8 @@ export function LineDetail({
             <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
               {name}
             </AppText>
-            <Row isWrapping>{tags}</Row>
             <Row isWrapping>
+              {tags}
               <AnalysisBadges view={analysisView} />
             </Row>
           </View>

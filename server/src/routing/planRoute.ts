@@ -109,7 +109,9 @@ export async function planRoute(
     distanceM: Math.round(distanceM),
     ascentM: roundIfCovered(ascentM),
     descentM: roundIfCovered(descentM),
-    durationSec: roundIfCovered(estimateDurationSec(DEFAULT_ACTIVITY_BY_PROFILE[profile], distanceM, ascentM)),
+    durationSec: roundIfCovered(
+      estimateDurationSec(DEFAULT_ACTIVITY_BY_PROFILE[profile], distanceM, ascentM),
+    ),
     ...measureGrades(
       [legs[0].line[0], ...legs.flatMap(({ line }) => line.slice(1))],
       legs.flatMap(({ ways }) => ways),

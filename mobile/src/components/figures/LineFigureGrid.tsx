@@ -36,8 +36,7 @@ export function LineFigureGrid({ line, track, recordedSec, catalogSec }: LineFig
     ),
   );
   const isEstimated = recordedSec === undefined;
-  const estimatedSec =
-    catalogSec ?? estimateDurationSec(activity, distanceM, ascentM);
+  const estimatedSec = catalogSec ?? estimateDurationSec(activity, distanceM, ascentM);
   const time = isEstimated
     ? {
         label: t('common.estimatedTime'),

@@ -37,7 +37,11 @@ export function findFarthestNode(start: GraphNode): GraphNode {
 }
 
 /** Returns the shortest path to the nearest of `targets`. */
-export function findShortestPath(start: GraphNode, targets: ReadonlySet<GraphNode>, getCost = getDirectedCost): Edge[] {
+export function findShortestPath(
+  start: GraphNode,
+  targets: ReadonlySet<GraphNode>,
+  getCost = getDirectedCost,
+): Edge[] {
   for (const end of visitNearestFirst(start, getCost)) {
     if (targets.has(end.node)) return listPathEdges(end);
   }

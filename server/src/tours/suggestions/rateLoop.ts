@@ -13,7 +13,13 @@ import {
   type Landmark,
 } from '../osm/landmarks';
 import type { Link } from './activityGraph';
-import { isDestination, isInTraffic, isWaymarked, MAX_DIP_M, type ActivityRules } from './activityRules';
+import {
+  isDestination,
+  isInTraffic,
+  isWaymarked,
+  MAX_DIP_M,
+  type ActivityRules,
+} from './activityRules';
 import type { CellNetwork } from './cellNetwork';
 import type { OutwardPath } from './findLoops';
 
@@ -112,8 +118,7 @@ export function rateLoop(
     (maxM, { ele }) => Math.max(maxM, ele - track[0].ele),
     getTrackStatistics(track).ascentM,
   );
-  const durationMin =
-    estimateEffortMin(rules.activity, distanceM, ascentM);
+  const durationMin = estimateEffortMin(rules.activity, distanceM, ascentM);
   if (!fitsActivity({ distanceM, ascentM, durationMin }, rules)) return undefined;
 
   const halves = [outwardLinks, returnLinks].map((half) =>

@@ -80,11 +80,14 @@ it('lists a line that suits several activities once', async () => {
 it.each([
   [4000, []],
   [40_000, ['Weiher loop from Malbun']],
-])('with a lake of %i m² as the only highlight, suggests the hikes %j', async (areaM2, expectedNames) => {
-  const lake = { ...createLandmark('w1', 'lake', 'Weiher', SUMMIT), areaM2 };
-  const tours = await suggestOnSlope({ landmarks: [lake, SCENERY[1], STOP] });
-  expect(tours.map(({ name }) => name.en)).toEqual(expectedNames);
-});
+])(
+  'with a lake of %i m² as the only highlight, suggests the hikes %j',
+  async (areaM2, expectedNames) => {
+    const lake = { ...createLandmark('w1', 'lake', 'Weiher', SUMMIT), areaM2 };
+    const tours = await suggestOnSlope({ landmarks: [lake, SCENERY[1], STOP] });
+    expect(tours.map(({ name }) => name.en)).toEqual(expectedNames);
+  },
+);
 
 it('suggests no tour that ends with its main climb', async () => {
   expect(await suggestOnSlope({ gradient: -0.2 })).toEqual([]);

@@ -42,8 +42,9 @@ function listCandidates(
 ): Candidate[] {
   const graph = createActivityGraph(network, rules);
   const surcharges = rules.activity === 'hiking' ? HIKE_RETRACE_SURCHARGES : RETRACE_SURCHARGES;
-  const destinations = landmarks
-    .filter((landmark) => isDestination(landmark, rules) && containsCoordinate(bounds, landmark));
+  const destinations = landmarks.filter(
+    (landmark) => isDestination(landmark, rules) && containsCoordinate(bounds, landmark),
+  );
   return destinations.flatMap((destination) => {
     const getId = ({ landmark }: Trailhead) => `${rules.activity}-${destination.id}-${landmark.id}`;
     const isPublished = (trailhead: Trailhead) =>
