@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Activity } from '@forcella/core/model/activity';
 import { isOnSnow } from '@forcella/core/analysis/hazard';
 import { isOnBicycle } from '../osm/assessDifficulty';
@@ -23,7 +24,7 @@ export interface ItineraryLeg {
   landmark?: Landmark;
   /** From the tour's start to the leg's end. */
   distanceAlongM: number;
-  /** The longest labelled ways, in order. */
+  /** The longest labelled ways, in order. Empty if they are those of the previous leg. */
   ways: WayLabel[];
 }
 
@@ -78,7 +79,7 @@ export function createItinerary(
   let totalM = 0;
   const middlesM = segments.map(({ distanceM }) => (totalM += distanceM) - distanceM / 2);
   const waypoints = selectWaypoints(visits, totalM);
-  return [...waypoints, { distanceAlongM: totalM }].map((waypoint, index) => {
+  const legs = [...waypoints, { distanceAlongM: totalM }].map((waypoint, index) => {
     const startM = index > 0 ? waypoints[index - 1].distanceAlongM : 0;
     const legSegments = segments.filter(
       (_, segmentIndex) =>
@@ -86,4 +87,7 @@ export function createItinerary(
     );
     return { ...waypoint, ways: listMainWays(activity, legSegments) };
   });
+  return legs.map((leg, index) =>
+    index > 0 && isDeepStrictEqual(leg.ways, legs[index - 1].ways) ? { ...leg, ways: [] } : leg,
+  );
 }

@@ -68,6 +68,11 @@ describe('convertRelation', () => {
     });
   });
 
+  it('names a way once while the itinerary stays on it', async () => {
+    const ways = [createMember(0, 3000, { name: 'Almweg' })];
+    expect((await convertHike({ ways })).description.en.match(/Almweg/g)).toHaveLength(1);
+  });
+
   it('uses translated names', async () => {
     const { name } = await convertHike({ tags: { 'name:it': 'Via della cima' } });
     expect(name).toEqual({ de: 'Gipfelweg', en: 'Gipfelweg', it: 'Via della cima' });
