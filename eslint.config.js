@@ -4,7 +4,55 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx,js}', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx,js}', 'mobile/integration/**', 'test/**'];
+
+/** The directories of each `src`, from the top layer down. Each imports only from later lines. */
+const LAYERS = {
+  mobile: [
+    ['navigation'],
+    ['screens'],
+    ['map'],
+    ['components'],
+    ['hooks'],
+    ['context'],
+    ['stores'],
+    ['api', 'i18n', 'storage', 'styles', 'views'],
+    ['services'],
+    ['events', 'specs', 'tasks'],
+  ],
+  server: [
+    ['base-map', 'junctions', 'map-assets', 'places', 'premium', 'routing', 'terrain', 'tours'],
+    ['elevation', 'ways'],
+    ['tiles'],
+    ['http', 'import'],
+    ['database'],
+    ['errors', 'validation'],
+  ],
+  core: [
+    ['gpx', 'guidance', 'offline', 'outing', 'places', 'planner', 'recording'],
+    ['analysis', 'map-style', 'tours'],
+    ['map-matching'],
+    ['route-index', 'routing'],
+    ['junctions', 'terrain'],
+    ['api', 'statistics'],
+    ['elevation', 'location', 'power', 'ways'],
+    ['geometry'],
+    ['math', 'model', 'tasks'],
+  ],
+};
+
+/** How many directories can lie between `src` and a file. */
+const DIRECTORY_DEPTHS = [1, 2, 3, 4];
+
+const NON_PHONE_IMPORTS = {
+  regex: '^(node:|@forcella/server|react-dom|react-native-web$)',
+  message: 'The phone app runs without Node and without a DOM.',
+};
+
+const IMPURE_IMPORTS = {
+  regex: '^(node:|react|@forcella/)',
+  message: 'core has no I/O, no React and no dependency on another workspace.',
+};
 
 const DEVELOPMENT_IMPORTS = {
   regex: '^(@forcella/|(\\.\\./)+)(dev|test)(/|$)',
@@ -42,6 +90,21 @@ function restrictImports(files, ...patterns) {
   };
 }
 
+/** A later entry replaces a rule's options, so each one repeats the workspace's `patterns`. */
+function enforceLayers(workspace, ...patterns) {
+  return LAYERS[workspace].flatMap((directories, index, layers) => {
+    // A further `..` leaves `src`, for a generated asset.
+    const allowedDirectories = [...layers.slice(index + 1).flat(), '\\.\\.'];
+    return DIRECTORY_DEPTHS.map((depth) => {
+      const files = directories.map((name) => `${workspace}/src/${name}${'/*'.repeat(depth)}`);
+      return restrictImports(files, ...patterns, {
+        regex: `^(\\.\\./){${depth}}(?!(${allowedDirectories.join('|')})/)`,
+        message: `Import only from a lower layer of LAYERS.${workspace} in eslint.config.js.`,
+      });
+    });
+  });
+}
+
 export default defineConfig(
   globalIgnores([
     'mobile/android/',
@@ -74,14 +137,11 @@ export default defineConfig(
   forbidDiscardedErrors(['{core,server}/src/**'], [ALL_SETTLED]),
   forbidDiscardedErrors(['mobile/src/**'], [ALL_SETTLED, ...PARAMETERLESS_HANDLERS]),
   restrictImports(['server/src/**']),
-  restrictImports(['mobile/src/**', 'mobile/index.js'], {
-    regex: '^(node:|@forcella/server|react-dom|react-native-web$)',
-    message: 'The phone app runs without Node and without a DOM.',
-  }),
-  restrictImports(['core/src/**'], {
-    regex: '^(node:|react|@forcella/)',
-    message: 'core has no I/O, no React and no dependency on another workspace.',
-  }),
+  restrictImports(['mobile/src/**', 'mobile/index.js'], NON_PHONE_IMPORTS),
+  restrictImports(['core/src/**'], IMPURE_IMPORTS),
+  enforceLayers('server'),
+  enforceLayers('mobile', NON_PHONE_IMPORTS),
+  enforceLayers('core', IMPURE_IMPORTS),
   {
     files: ['{core,mobile}/src/**'],
     ignores: TEST_FILES,

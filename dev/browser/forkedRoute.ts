@@ -1,5 +1,5 @@
-import { findPasses } from '@forcella/core/guidance/route-index/projection';
-import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
+import { findPasses } from '@forcella/core/route-index/projection';
+import { createRouteIndex } from '@forcella/core/route-index/routeIndex';
 import { readSampleTiles } from '../fake-server/sampleTiles';
 import { traceItinerary } from '../fake-server/traceItinerary';
 import type { PlaceId } from '../sample-region/network/places';

@@ -1,5 +1,5 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import type { ExtraLayerId } from '@forcella/core/map-style/offlineStyle';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { OfflineRegion } from '@forcella/mobile/src/stores/regions/offlineRegion';
 import type { Phone } from './phoneDriver';
 

@@ -1,13 +1,13 @@
 import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
 import { offsetCoordinate } from '@forcella/core/geometry/sphere';
-import { findNearestPoint } from '@forcella/core/guidance/route-index/projection';
+import type { Track, TrackPoint } from '@forcella/core/model/track';
+import { findNearestPoint } from '@forcella/core/route-index/projection';
 import {
   createRouteIndex,
   getCoordinateAt,
   getElevationMAt,
-} from '@forcella/core/guidance/route-index/routeIndex';
-import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
-import type { Track, TrackPoint } from '@forcella/core/model/track';
+} from '@forcella/core/route-index/routeIndex';
+import { sliceRoute } from '@forcella/core/route-index/sliceRoute';
 import type { Phone } from './phoneDriver';
 
 const DETOUR_DISTANCE_M = 100;

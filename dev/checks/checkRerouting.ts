@@ -6,11 +6,11 @@ import {
   getActiveLeg,
   getConnectorGuidance,
 } from '@forcella/core/guidance/rerouting/reroutingState';
-import { findPasses } from '@forcella/core/guidance/route-index/projection';
-import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { getDisplayState } from '@forcella/core/guidance/session/displayState';
 import { ACTIVITIES, getRoutingProfile } from '@forcella/core/model/activity';
 import type { Coordinate } from '@forcella/core/model/track';
+import { findPasses } from '@forcella/core/route-index/projection';
+import { sliceRoute } from '@forcella/core/route-index/sliceRoute';
 import type { ReadTile } from '@forcella/core/routing/tileTask';
 import { formatLocalDate } from '@forcella/core/ways/closures';
 import { DEFAULT_LIMITS } from '@forcella/core/ways/difficulty';

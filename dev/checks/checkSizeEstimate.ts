@@ -5,11 +5,11 @@
  * the size of each with its estimate.
  */
 import { serverInfoSchema } from '@forcella/core/api/serverInfo';
-import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { RegionDefinition } from '@forcella/core/offline/regionDefinition';
 import { createHttpClient } from '@forcella/mobile/src/api/httpClient';
+import { createObservable } from '@forcella/mobile/src/events/observable';
 import { createDocumentStorage } from '@forcella/mobile/src/storage/documentStorage';
-import { createObservable } from '@forcella/mobile/src/stores/observable';
 import { createRegionStore } from '@forcella/mobile/src/stores/regions/regionStore';
 import { createTileStore } from '@forcella/mobile/src/stores/tiles/tileStore';
 import { readConfig } from '@forcella/server/config';

@@ -3,9 +3,9 @@
 import { readFile } from 'node:fs/promises';
 import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import { estimateRemainingSec, INITIAL_PACE } from '@forcella/core/guidance/arrival/pace';
-import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { createGuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import { ACTIVITIES } from '@forcella/core/model/activity';
+import { createRouteIndex } from '@forcella/core/route-index/routeIndex';
 import { z } from 'zod';
 
 const routeSchema = z.object({

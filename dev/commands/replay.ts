@@ -7,7 +7,7 @@ import { updateProgress } from '@forcella/core/guidance/progress/updateProgress'
 import {
   createRouteIndex,
   getRemainingDistanceM,
-} from '@forcella/core/guidance/route-index/routeIndex';
+} from '@forcella/core/route-index/routeIndex';
 import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import { z } from 'zod';
 

@@ -1,6 +1,6 @@
 import { TILE_SETS } from '@forcella/core/api/tileSets';
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import type { Bounds } from '@forcella/core/model/bounds';
 import {
   localizePlace,
   type PlaceRecord,

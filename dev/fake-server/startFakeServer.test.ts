@@ -1,7 +1,7 @@
 import { getPremiumTileSet } from '@forcella/core/api/serverInfo';
 import { getTilePath, TILE_SETS } from '@forcella/core/api/tileSets';
 import { getTileAddress, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
-import { connectEdge } from '@forcella/core/guidance/map-matching/pathGraph';
+import { connectEdge } from '@forcella/core/junctions/pathGraph';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { ACTIVITIES, getRoutingProfile } from '@forcella/core/model/activity';
 import { ORIGIN } from '@forcella/test/builders/track';

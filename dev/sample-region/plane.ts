@@ -1,5 +1,5 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { offsetCoordinate } from '@forcella/core/geometry/sphere';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import { ORIGIN } from '@forcella/test/builders/track';
 

@@ -1,6 +1,6 @@
-import { createLocalizationStore } from '@forcella/mobile/src/i18n/localizationStore';
-import { createObservable } from '@forcella/mobile/src/stores/observable';
 import { join } from 'node:path';
+import { createObservable } from '@forcella/mobile/src/events/observable';
+import { createLocalizationStore } from '@forcella/mobile/src/stores/localization/localizationStore';
 import type { Browser, Page } from 'playwright-core';
 import { openPhone } from '../browser/openPhone';
 import type { MapElement } from '../preview/map/PreviewMapView';

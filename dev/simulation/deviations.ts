@@ -2,18 +2,18 @@ import { serverInfoSchema } from '@forcella/core/api/serverInfo';
 import { TILE_SETS } from '@forcella/core/api/tileSets';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import { getEndNodeId } from '@forcella/core/guidance/rerouting/routeNodes';
 import {
   connectEdge,
   listContinuations,
   type Branch,
   type GraphNode,
-} from '@forcella/core/guidance/map-matching/pathGraph';
-import { getEndNodeId } from '@forcella/core/guidance/rerouting/routeNodes';
-import { findPasses } from '@forcella/core/guidance/route-index/projection';
-import { createRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
-import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
+} from '@forcella/core/junctions/pathGraph';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import type { Coordinate } from '@forcella/core/model/track';
+import { findPasses } from '@forcella/core/route-index/projection';
+import { createRouteIndex, type RouteIndex } from '@forcella/core/route-index/routeIndex';
+import { sliceRoute } from '@forcella/core/route-index/sliceRoute';
 import { findLeg } from '@forcella/core/routing/findLeg';
 import type { PathStep } from '@forcella/core/routing/foundPath';
 import { createPathTrack } from '@forcella/core/routing/pathTrack';

@@ -1,8 +1,8 @@
-import { listContinuations, type Branch } from '@forcella/core/guidance/map-matching/pathGraph';
 import { listRouteNodes } from '@forcella/core/guidance/rerouting/routeNodes';
-import { findPasses } from '@forcella/core/guidance/route-index/projection';
 import type { GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
+import { listContinuations, type Branch } from '@forcella/core/junctions/pathGraph';
 import type { Coordinate, Track } from '@forcella/core/model/track';
+import { findPasses } from '@forcella/core/route-index/projection';
 import { createPathTrack } from '@forcella/core/routing/pathTrack';
 import { getCellKey, openCell, type TileGraph } from '@forcella/core/routing/tileGraph';
 import type { TileTask } from '@forcella/core/routing/tileTask';

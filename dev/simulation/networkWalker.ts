@@ -2,6 +2,7 @@ import { getTurnAngleDeg } from '@forcella/core/geometry/angles';
 import { getBearingDeg, getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Announcement, Decision } from '@forcella/core/guidance/announcements/announcement';
 import { isStreet } from '@forcella/core/guidance/maneuvers/alternatives';
+import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import {
   followBranch,
   getBranchCoordinate,
@@ -9,12 +10,11 @@ import {
   reverseBranch,
   type Branch,
   type GraphNode,
-} from '@forcella/core/guidance/map-matching/pathGraph';
-import { findPasses } from '@forcella/core/guidance/route-index/projection';
-import type { RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
-import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
+} from '@forcella/core/junctions/pathGraph';
 import { findMinimum } from '@forcella/core/math/findMinimum';
 import type { Coordinate } from '@forcella/core/model/track';
+import { findPasses } from '@forcella/core/route-index/projection';
+import type { RouteIndex } from '@forcella/core/route-index/routeIndex';
 import type { Way } from '@forcella/core/ways/way';
 
 /** A branch's direction is judged over this distance. */

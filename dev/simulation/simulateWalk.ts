@@ -1,12 +1,12 @@
+import { clamp } from '@forcella/core/math/clamp';
+import type { Fix } from '@forcella/core/model/fix';
+import type { Track } from '@forcella/core/model/track';
 import {
   createRouteIndex,
   getBearingDegAt,
   getCoordinateAt,
   getElevationMAt,
-} from '@forcella/core/guidance/route-index/routeIndex';
-import { clamp } from '@forcella/core/math/clamp';
-import type { Fix } from '@forcella/core/model/fix';
-import type { Track } from '@forcella/core/model/track';
+} from '@forcella/core/route-index/routeIndex';
 import { GPS_PROFILES, type GpsError } from './gpsError';
 
 export interface Rest {

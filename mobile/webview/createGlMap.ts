@@ -6,14 +6,14 @@ import {
   type Tile,
 } from 'maplibre-gl';
 import { createMapPress } from '../src/map/createMapPress';
+import { toCoordinate, toPosition } from '../src/map/positions';
+import { toViewport } from '../src/map/toViewport';
 import {
   type CameraTarget,
   type MapDescription,
   MAX_MAP_ZOOM,
   PRESS_TOLERANCE_DP,
-} from '../src/map/mapDescription';
-import { toCoordinate, toPosition } from '../src/map/positions';
-import { toViewport } from '../src/map/toViewport';
+} from '../src/views/mapDescription';
 
 export type GlMapDescription = Omit<MapDescription, 'mapStyle' | 'overlays' | 'markers'>;
 

@@ -1,5 +1,5 @@
-import type { MapOverlay } from '../src/map/mapDescription';
 import type { GeoJSONSource, Map as GlMap } from 'maplibre-gl';
+import type { MapOverlay } from '../src/views/mapDescription';
 
 function addLayers(map: GlMap, { id, layers, beforeLayerId }: MapOverlay): void {
   for (const layer of layers) {

@@ -1,6 +1,6 @@
 import type { Map as GlMap } from 'maplibre-gl';
-import type { CameraTarget } from '../src/map/mapDescription';
 import { toPosition } from '../src/map/positions';
+import type { CameraTarget } from '../src/views/mapDescription';
 
 /**
  * Returns a function that moves the camera above terrain. It never animates: `easeTo` freezes the

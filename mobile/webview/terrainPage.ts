@@ -3,7 +3,7 @@ import { getPremiumHeaders } from '@forcella/core/api/premiumHeaders';
 import type { Map as GlMap } from 'maplibre-gl';
 import type { PageEvent } from '../src/map/3d/pageEvents';
 import { applyOverlayUpdates, type PageUpdate } from '../src/map/3d/pageUpdates';
-import type { CameraTarget, MapOverlay } from '../src/map/mapDescription';
+import type { CameraTarget, MapOverlay } from '../src/views/mapDescription';
 import { createGlMap, type GlMapDescription } from './createGlMap';
 import { syncOverlays } from './syncOverlays';
 import { createTerrainCamera } from './terrainCamera';

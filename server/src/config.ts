@@ -1,15 +1,11 @@
 import type { KeyObject } from 'node:crypto';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import type { StorageConfig } from './database/storageConfig';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimiter';
 import { parsePlayLicenseKey } from './premium/playPurchase';
 import { formatIssue } from './validation/formatIssue';
 
-/** Where the imported data is stored. */
-export interface StorageConfig {
-  databaseUrl: string;
-  dataDirectory: string;
-}
 
 export interface ServerConfig extends StorageConfig {
   host: string;

@@ -1,5 +1,5 @@
+import { createObservable } from '@forcella/mobile/src/events/observable';
 import type { BackupDependencies } from '@forcella/mobile/src/stores/backup/backupTask';
-import { createObservable } from '@forcella/mobile/src/stores/observable';
 import { createRatingStore } from '@forcella/mobile/src/stores/tours/ratingStore';
 import { openLibrary } from './library';
 

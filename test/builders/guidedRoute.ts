@@ -5,12 +5,12 @@ import type {
   Side,
   TurnManeuver,
 } from '@forcella/core/guidance/maneuvers/maneuver';
-import { createRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { applyFix } from '@forcella/core/guidance/session/applyFix';
 import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import { startSession } from '@forcella/core/guidance/session/session';
 import { DEFAULT_ACTIVITY_BY_PROFILE, type RoutingProfile } from '@forcella/core/model/activity';
 import type { Fix } from '@forcella/core/model/fix';
+import { createRouteIndex } from '@forcella/core/route-index/routeIndex';
 import { simulateWalk, type WalkOptions } from '@forcella/dev/simulation/simulateWalk';
 import { filterFixes } from './filteredFixes';
 import { createTrack, ORIGIN, type LocalPoint } from './track';

@@ -1,4 +1,4 @@
-import type { PlaceKind } from '@forcella/core/places/placeKind';
+import type { PlaceKind } from '@forcella/core/model/placeKind';
 import { describePlace } from '@forcella/server/places/describePlace';
 import { parseTags } from './osm';
 import { createPoint, type LocalPoint } from './track';

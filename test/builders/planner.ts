@@ -3,7 +3,7 @@ import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import type { Track } from '@forcella/core/model/track';
 import { appendPoint } from '@forcella/core/planner/editPlan';
 import { createHttpClient } from '@forcella/mobile/src/api/httpClient';
-import { createObservable } from '@forcella/mobile/src/stores/observable';
+import { createObservable } from '@forcella/mobile/src/events/observable';
 import { createPlannerStore } from '@forcella/mobile/src/stores/planner/plannerStore';
 import { createRouter } from '@forcella/mobile/src/stores/routing/router';
 import { createFakeKeyValueStorage } from '../fakes/fakeKeyValueStorage';

@@ -4,9 +4,9 @@ import {
 } from '@forcella/core/guidance/progress/progressEvents';
 import { createProgressState } from '@forcella/core/guidance/progress/progressState';
 import { updateProgress } from '@forcella/core/guidance/progress/updateProgress';
-import { createRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import type { Fix } from '@forcella/core/model/fix';
 import type { TrackPoint } from '@forcella/core/model/track';
+import { createRouteIndex, type RouteIndex } from '@forcella/core/route-index/routeIndex';
 import { simulateWalk, type WalkOptions } from '@forcella/dev/simulation/simulateWalk';
 import { filterFixes } from './filteredFixes';
 import { createTrack, type LocalPoint } from './track';

@@ -1,7 +1,8 @@
 import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
-import { type Bounds, expandBounds, getBounds } from '@forcella/core/geometry/bounds';
+import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
+import type { Bounds } from '@forcella/core/model/bounds';
 import {
   convertColumnToLon,
   convertRowToLat,

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-import type { StorageConfig } from '@forcella/server/config';
+import type { StorageConfig } from '@forcella/server/database/storageConfig';
 
 const SERVER_ENTRY = new URL('../../server/src/main.ts', import.meta.url);
 const UNREACHABLE_RATE_LIMIT = '1000000000';

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { StorageConfig } from '@forcella/server/config';
 import { openDatabase } from '@forcella/server/database/database';
+import type { StorageConfig } from '@forcella/server/database/storageConfig';
 
 export interface TemporaryStorage extends StorageConfig {
   remove: () => Promise<void>;

@@ -1,5 +1,5 @@
+import { createObservable, type Observable } from '@forcella/mobile/src/events/observable';
 import type { PurchaseResult, PurchaseStatus } from '@forcella/mobile/src/services/billing/billing';
-import { createObservable, type Observable } from '@forcella/mobile/src/stores/observable';
 import { START_TIMESTAMP_MS } from './fakeClock';
 import { FAKE_PURCHASE_PROOF } from './fakePurchaseProof';
 

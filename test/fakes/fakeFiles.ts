@@ -1,3 +1,4 @@
+import { createEmitter } from '@forcella/mobile/src/events/observable';
 import type {
   IncomingFile,
   OutgoingFiles,
@@ -5,7 +6,6 @@ import type {
   WriteContent,
 } from '@forcella/mobile/src/services/files/fileService';
 import { collectBytes, createMemoryFile } from '@forcella/mobile/src/services/files/memoryFile';
-import { createEmitter } from '@forcella/mobile/src/stores/observable';
 
 export function createIncomingFile(name: string, text: string): IncomingFile {
   const bytes = new TextEncoder().encode(text);

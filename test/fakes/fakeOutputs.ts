@@ -1,7 +1,7 @@
 import type { Language } from '@forcella/core/model/language';
+import type { Observable } from '@forcella/mobile/src/events/observable';
 import type { TrackingNotification } from '@forcella/mobile/src/services/foreground/foregroundService';
 import type { VibrationSignal } from '@forcella/mobile/src/services/vibration/vibrationService';
-import type { Observable } from '@forcella/mobile/src/stores/observable';
 
 export function createFakeSpeech() {
   const utterances: { text: string; language: Language }[] = [];

@@ -1,5 +1,5 @@
 import type { PowerRestriction } from '@forcella/core/power/powerRestriction';
-import { createEmitter } from '@forcella/mobile/src/stores/observable';
+import { createEmitter } from '@forcella/mobile/src/events/observable';
 
 /** A phone on a charger, with no restriction. */
 export function createFakePower() {

@@ -1,5 +1,5 @@
+import { createEmitter, createObservable } from '@forcella/mobile/src/events/observable';
 import type { Services } from '@forcella/mobile/src/services/services';
-import { createEmitter, createObservable } from '@forcella/mobile/src/stores/observable';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeClock } from './fakeClock';
 import { createFakeDevice } from './fakeDevice';

@@ -1,11 +1,11 @@
-import { matchRoute } from '../guidance/map-matching/matchRoute';
-import type { RouteIndex } from '../guidance/route-index/routeIndex';
 import type { JunctionTile } from '../junctions/junctionTile';
+import { matchRoute } from '../map-matching/matchRoute';
 import { getRoutingProfile, type Activity } from '../model/activity';
+import type { Grade } from '../model/grades';
+import type { RouteIndex } from '../route-index/routeIndex';
 import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';
 import type { Surface } from '../terrain/surface';
-import type { Grade } from '../ways/difficulty';
 import { listBanFindings } from './banFindings';
 import {
   findHardestGrade,

@@ -1,8 +1,8 @@
-import { createConnectionFinder } from '../guidance/map-matching/connectionFinder';
-import type { RouteMatch } from '../guidance/map-matching/matchRoute';
-import { isIllegal, matchSamples } from '../guidance/map-matching/matchSamples';
-import { createPathNetwork } from '../guidance/map-matching/pathNetwork';
 import type { PathEdge } from '../junctions/junctionTile';
+import { createConnectionFinder } from '../map-matching/connectionFinder';
+import type { RouteMatch } from '../map-matching/matchRoute';
+import { isIllegal, matchSamples } from '../map-matching/matchSamples';
+import { createPathNetwork } from '../map-matching/pathNetwork';
 import type { RoutingProfile } from '../model/activity';
 import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';

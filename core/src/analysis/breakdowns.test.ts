@@ -3,7 +3,7 @@ import { createJunctionTiles } from '@forcella/test/builders/junctionTiles';
 import { createBrokenTrack } from '@forcella/test/builders/progress';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createRouteIndex } from '../guidance/route-index/routeIndex';
+import { createRouteIndex } from '../route-index/routeIndex';
 import { runToCompletion } from '../tasks/slicedTask';
 import { analyzeRoute } from './analyzeRoute';
 

@@ -1,6 +1,7 @@
 import { getRoutingProfile, type Activity } from '../model/activity';
+import { gradeSchema, type Grade } from '../model/grades';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { getGrade, GRADE_LEVELS, gradeSchema, type Grade } from '../ways/difficulty';
+import { getGrade, GRADE_LEVELS } from '../ways/difficulty';
 import { SURFACES, type Way } from '../ways/way';
 import { getHazard } from './hazard';
 import {

@@ -1,5 +1,6 @@
 import { getRoutingProfile, type Activity } from '../model/activity';
-import { getGrade, getHikeGrade, GRADE_LEVELS, type Grade } from '../ways/difficulty';
+import type { Grade } from '../model/grades';
+import { getGrade, getHikeGrade, GRADE_LEVELS } from '../ways/difficulty';
 import type { Way } from '../ways/way';
 
 /** The grades that get a warning. */

@@ -1,6 +1,6 @@
 import { getDistanceM } from '../geometry/sphere';
-import { createPathNetwork, findEdgePositions } from '../guidance/map-matching/pathNetwork';
 import type { JunctionTile } from '../junctions/junctionTile';
+import { createPathNetwork, findEdgePositions } from '../map-matching/pathNetwork';
 import type { Activity } from '../model/activity';
 import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';

@@ -1,4 +1,4 @@
-import type { RoutePart } from '../guidance/map-matching/routeParts';
+import type { RoutePart } from '../map-matching/routeParts';
 import type { Coordinate } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 import type { DistanceRange } from './ranges';

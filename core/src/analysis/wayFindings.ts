@@ -1,5 +1,5 @@
-import { getElevationMAt, type RouteIndex } from '../guidance/route-index/routeIndex';
 import { getRoutingProfile, type Activity } from '../model/activity';
+import { getElevationMAt, type RouteIndex } from '../route-index/routeIndex';
 import { CAI_GRADES, type Way } from '../ways/way';
 import { lacksDetails } from './breakdowns';
 import { createFindings, type Finding, type MappedScales, type PlainFindingKind } from './finding';

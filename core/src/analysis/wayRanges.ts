@@ -1,6 +1,6 @@
-import type { MappedStretch } from '../guidance/map-matching/mappedStretches';
-import type { RouteMatch } from '../guidance/map-matching/matchRoute';
-import { areOpposite, type Branch } from '../guidance/map-matching/pathGraph';
+import { areOpposite, type Branch } from '../junctions/pathGraph';
+import type { MappedStretch } from '../map-matching/mappedStretches';
+import type { RouteMatch } from '../map-matching/matchRoute';
 import { clamp } from '../math/clamp';
 import type { Activity } from '../model/activity';
 import type { SlicedTask } from '../tasks/slicedTask';

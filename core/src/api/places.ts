@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { coordinateSchema } from '../geometry/schemas';
 import type { Language } from '../model/language';
+import { PLACE_KINDS } from '../model/placeKind';
 import type { Coordinate } from '../model/track';
-import { PLACE_KINDS } from '../places/placeKind';
 import {
   coordinateParameterSchema,
   formatCoordinateParameter,

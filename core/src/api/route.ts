@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { coordinateSchema } from '../geometry/schemas';
 import { ROUTING_PROFILES, type RoutingProfile } from '../model/activity';
-import { gradesSchema } from '../model/grades';
-import { gradeSchema, LIMITS } from '../ways/difficulty';
+import { gradesSchema, gradeSchema } from '../model/grades';
+import { LIMITS } from '../ways/difficulty';
 import { closureSchema } from '../ways/way';
 
 const MAX_REQUEST_WAYPOINT_COUNT = 25;

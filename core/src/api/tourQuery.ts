@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { Bounds } from '../geometry/bounds';
 import { boundsSchema } from '../geometry/schemas';
 import { ACTIVITIES, type Activity } from '../model/activity';
+import type { Bounds } from '../model/bounds';
 import type { Language } from '../model/language';
 import type { Coordinate } from '../model/track';
 import {

@@ -1,7 +1,7 @@
+import type { Bounds } from '../model/bounds';
 import type { Coordinate } from '../model/track';
 import { offsetCoordinate } from './sphere';
 
-export type Bounds = [west: number, south: number, east: number, north: number];
 
 export function getBounds(coordinates: readonly Coordinate[]): Bounds {
   if (coordinates.length === 0) throw new RangeError('coordinates must not be empty');

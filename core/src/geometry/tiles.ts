@@ -1,7 +1,7 @@
 import { clamp } from '../math/clamp';
+import type { Bounds } from '../model/bounds';
 import type { Coordinate } from '../model/track';
 import { RADIANS_PER_DEGREE } from './angles';
-import type { Bounds } from './bounds';
 
 /** A Web Mercator tile in the XYZ scheme. */
 export interface TileAddress {

@@ -1,6 +1,7 @@
+import type { Bounds } from '../model/bounds';
 import type { Track } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { type Bounds, getBounds, intersectsBounds } from './bounds';
+import { getBounds, intersectsBounds } from './bounds';
 import { simplifyLine } from './simplifyLine';
 
 const MAX_SECTION_POINT_COUNT = 500;

@@ -1,5 +1,6 @@
-import { containsCoordinate, getBounds, intersectsBounds, type Bounds } from '../geometry/bounds';
+import { containsCoordinate, getBounds, intersectsBounds } from '../geometry/bounds';
 import { simplifyLine } from '../geometry/simplifyLine';
+import type { Bounds } from '../model/bounds';
 import type { Coordinate } from '../model/track';
 import type { Way } from '../ways/way';
 import type { PathEdge } from './junctionTile';

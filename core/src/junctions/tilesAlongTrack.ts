@@ -1,8 +1,9 @@
 import { TILE_SETS } from '../api/tileSets';
-import { containsCoordinate, expandBounds, type Bounds } from '../geometry/bounds';
+import { containsCoordinate, expandBounds } from '../geometry/bounds';
 import { densifyLine } from '../geometry/densifyLine';
 import { getDistanceM } from '../geometry/sphere';
 import { getTileRange, listTiles, type TileAddress } from '../geometry/tiles';
+import type { Bounds } from '../model/bounds';
 import type { Track } from '../model/track';
 import { runToCompletion, type SlicedTask } from '../tasks/slicedTask';
 

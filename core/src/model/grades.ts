@@ -1,5 +1,13 @@
 import { z } from 'zod';
 
+/** Each scale rises in difficulty. */
+export const HIKE_GRADES = ['T1', 'T2', 'T3', 'T4', 'T5', 'T6', 'viaFerrata'] as const;
+export const MTB_GRADES = ['S0', 'S1', 'S2', 'S3', 'S4', 'S5', 'S6'] as const;
+export type HikeGrade = (typeof HIKE_GRADES)[number];
+
+export const gradeSchema = z.enum([...HIKE_GRADES, ...MTB_GRADES]);
+export type Grade = z.infer<typeof gradeSchema>;
+
 /** The hardest difficulty grades along a line. */
 export const gradesSchema = z.object({
   /** 1 to 6 for T1 to T6 on the SAC hiking scale. `null` when no way has such a grade. */

@@ -1,6 +1,6 @@
-import type { Bounds } from '../geometry/bounds';
-import type { Grade } from '../ways/difficulty';
 import type { Activity } from './activity';
+import type { Bounds } from './bounds';
+import type { Grade } from './grades';
 import type { Coordinate, Track } from './track';
 
 export const ROUTE_TYPES = ['planned', 'recorded', 'imported', 'saved'] as const;

@@ -1,8 +1,9 @@
 import { TILE_SETS, type TileSet } from '../api/tileSets';
-import { type Bounds, containsCoordinate, intersectsBounds } from '../geometry/bounds';
+import { containsCoordinate, intersectsBounds } from '../geometry/bounds';
 import { densifyLine } from '../geometry/densifyLine';
 import { getTileBounds, type TileAddress } from '../geometry/tiles';
 import type { ExtraLayerId } from '../map-style/offlineStyle';
+import type { Bounds } from '../model/bounds';
 import type { Coordinate, Track } from '../model/track';
 import { MIN_REGION_ZOOM, type RegionDefinition } from './regionDefinition';
 

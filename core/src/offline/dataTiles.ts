@@ -1,7 +1,7 @@
 import { TILE_SETS } from '../api/tileSets';
-import type { Bounds } from '../geometry/bounds';
 import { listTiles, type TileAddress } from '../geometry/tiles';
 import { JUNCTION_MARGIN_M, listTilesAlongTrack } from '../junctions/tilesAlongTrack';
+import type { Bounds } from '../model/bounds';
 import type { Track } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { getDataTileRanges } from './regionDefinition';

@@ -1,8 +1,8 @@
 import { getPremiumTileSet, type PremiumMap } from '../api/serverInfo';
 import { TILE_SETS, type TileSet } from '../api/tileSets';
-import type { Bounds } from '../geometry/bounds';
 import { getTileRange, type TileRange } from '../geometry/tiles';
 import type { ExtraLayerId } from '../map-style/offlineStyle';
+import type { Bounds } from '../model/bounds';
 import { getShadowCastingRange } from '../terrain/shadow';
 
 export const MIN_REGION_ZOOM = 8;

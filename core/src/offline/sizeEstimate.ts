@@ -1,6 +1,5 @@
 import type { ServerInfo } from '../api/serverInfo';
 import { getTilePath, TILE_SETS, type TileSet } from '../api/tileSets';
-import type { Bounds } from '../geometry/bounds';
 import {
   countTiles,
   getTileRange,
@@ -9,6 +8,7 @@ import {
   type TileRange,
 } from '../geometry/tiles';
 import { sumValues } from '../math/sumValues';
+import type { Bounds } from '../model/bounds';
 import { HEIGHT_TILE_BYTES } from '../terrain/heightTile';
 import { getRegionTileRanges, type RegionDefinition } from './regionDefinition';
 

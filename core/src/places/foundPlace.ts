@@ -2,9 +2,9 @@ import type { Place } from '../api/places';
 import { getDistanceM } from '../geometry/sphere';
 import { findMinimum } from '../math/findMinimum';
 import type { Language } from '../model/language';
+import { PLACE_KINDS, type PlaceKind } from '../model/placeKind';
 import type { Poi } from '../model/poi';
 import type { Coordinate } from '../model/track';
-import { PLACE_KINDS, type PlaceKind } from './placeKind';
 import type { PlaceRecord } from './placeRecord';
 
 /** The import merges features of one name within about this distance. */

@@ -1,8 +1,9 @@
 import { getDistanceM } from '../geometry/sphere';
 import { sumValues } from '../math/sumValues';
+import type { Grade } from '../model/grades';
 import type { Coordinate, Track } from '../model/track';
 import { getTrackStatistics } from '../statistics/trackStatistics';
-import { GRADE_LEVELS, LIMITS, type Grade } from '../ways/difficulty';
+import { GRADE_LEVELS, LIMITS } from '../ways/difficulty';
 import { restorePoint } from './editPlan';
 import {
   getPlanLimit,

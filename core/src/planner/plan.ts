@@ -7,10 +7,11 @@ import {
   type Activity,
   type RoutingProfile,
 } from '../model/activity';
+import type { Grade } from '../model/grades';
 import type { RouteSummary } from '../model/route';
 import type { Coordinate, Track } from '../model/track';
 import type { TravelRules } from '../ways/access';
-import { DEFAULT_LIMITS, LIMITS, type Grade } from '../ways/difficulty';
+import { DEFAULT_LIMITS, LIMITS } from '../ways/difficulty';
 
 /** The cell size of the elevation model, so that a straight line's profile misses no ridge. */
 const STRAIGHT_POINT_SPACING_M = 30;

@@ -1,6 +1,6 @@
 import { MAX_SNAP_DISTANCE_M } from '../api/route';
-import type { Branch } from '../guidance/map-matching/pathGraph';
 import type { PathEdge } from '../junctions/junctionTile';
+import type { Branch } from '../junctions/pathGraph';
 import type { Coordinate } from '../model/track';
 import { findPath, type PathResult } from './findPath';
 import { isEdgeUsable, type EdgeRules, type PathQuery } from './pathQuery';

@@ -1,7 +1,7 @@
 import { expandBounds, getBounds } from '../geometry/bounds';
 import { getDistanceM } from '../geometry/sphere';
-import { getBranchCoordinate, type Branch } from '../guidance/map-matching/pathGraph';
 import type { Landmark, PathEdge } from '../junctions/junctionTile';
+import { getBranchCoordinate, type Branch } from '../junctions/pathGraph';
 import { createCostEstimate } from './costEstimate';
 import type { FoundPath } from './foundPath';
 import type { PathFailure, PathQuery, PathTarget } from './pathQuery';

@@ -1,6 +1,6 @@
 import type { WayPoint } from '../geometry/densifyOnGround';
-import { getBranchCoordinate, type Branch } from '../guidance/map-matching/pathGraph';
 import type { PathEdge } from '../junctions/junctionTile';
+import { getBranchCoordinate, type Branch } from '../junctions/pathGraph';
 import { isOffGround, type Way } from '../ways/way';
 import { listPathEdges } from './pathSearch';
 import type { GraphPosition } from './snapping';

@@ -1,5 +1,5 @@
-import type { Bounds } from '../geometry/bounds';
 import { getTileRange, listTiles } from '../geometry/tiles';
+import type { Bounds } from '../model/bounds';
 import type { Coordinate } from '../model/track';
 import { CELLS_PER_TILE, convertLatToRow, convertLonToColumn } from '../terrain/grid';
 import {

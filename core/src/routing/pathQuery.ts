@@ -1,5 +1,5 @@
-import type { Branch } from '../guidance/map-matching/pathGraph';
 import type { PathEdge } from '../junctions/junctionTile';
+import type { Branch } from '../junctions/pathGraph';
 import type { Coordinate } from '../model/track';
 import { findRestriction, type Restriction, type TravelRules } from '../ways/access';
 

@@ -1,10 +1,10 @@
+import type { PathEdge } from '../junctions/junctionTile';
 import {
   getBranchCoordinate,
   reverseBranch,
   type Branch,
   type GraphNode,
-} from '../guidance/map-matching/pathGraph';
-import type { PathEdge } from '../junctions/junctionTile';
+} from '../junctions/pathGraph';
 import type { Coordinate } from '../model/track';
 import { createFoundPath, type Arrival, type FoundPath } from './foundPath';
 import { getHeightM } from './graphHeights';

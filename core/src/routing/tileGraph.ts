@@ -1,9 +1,10 @@
 import { TILE_SETS } from '../api/tileSets';
-import { expandBounds, getBounds, type Bounds } from '../geometry/bounds';
+import { expandBounds, getBounds } from '../geometry/bounds';
 import { formatTileAddress, getTileRange, listTiles, type TileAddress } from '../geometry/tiles';
-import { connectEdge, type Branch, type GraphNode } from '../guidance/map-matching/pathGraph';
 import type { JunctionTile, Landmark, PathEdge } from '../junctions/junctionTile';
+import { connectEdge, type Branch, type GraphNode } from '../junctions/pathGraph';
 import { decodeJunctionTileInSlices } from '../junctions/tileCodec';
+import type { Bounds } from '../model/bounds';
 import { loadHeights, type GraphHeights } from './graphHeights';
 import { requestTiles, type TileTask } from './tileTask';
 

@@ -1,9 +1,9 @@
+import type { PathEdge } from '../junctions/junctionTile';
 import {
   getBranchCoordinate,
   type Branch,
   type GraphNode,
-} from '../guidance/map-matching/pathGraph';
-import type { PathEdge } from '../junctions/junctionTile';
+} from '../junctions/pathGraph';
 import { getCostFactor } from '../ways/cost';
 import { isOffGround } from '../ways/way';
 import { getHeightM, type GraphHeights } from './graphHeights';

@@ -1,6 +1,6 @@
 import { createPoint, createTrack } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
-import { createRouteIndex } from '../guidance/route-index/routeIndex';
+import { createRouteIndex } from '../route-index/routeIndex';
 import { createTimeProfile, getDurationsSec, sumDurationsSec } from './timeProfile';
 
 const HOUR_SEC = 3600;

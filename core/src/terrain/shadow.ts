@@ -1,7 +1,8 @@
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
-import { type Bounds, expandBounds, getBounds } from '../geometry/bounds';
+import { expandBounds, getBounds } from '../geometry/bounds';
 import { offsetCoordinate } from '../geometry/sphere';
 import { getTileRange, listTiles, type TileAddress, type TileRange } from '../geometry/tiles';
+import type { Bounds } from '../model/bounds';
 import type { Coordinate } from '../model/track';
 import { getCellSizeM } from './grid';
 import { HEIGHT_TILE_ZOOM } from './heightTile';

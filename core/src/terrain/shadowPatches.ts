@@ -1,7 +1,7 @@
 // The phone draws shadows as polygons, in patches that are small enough for one slice of work.
 import { contours } from 'd3-contour';
 import type { Feature, MultiPolygon } from 'geojson';
-import { type Bounds, getBounds, intersectsBounds } from '../geometry/bounds';
+import { getBounds, intersectsBounds } from '../geometry/bounds';
 import {
   countTiles,
   getTileBounds,
@@ -10,6 +10,7 @@ import {
   type TileRange,
 } from '../geometry/tiles';
 import { clamp } from '../math/clamp';
+import type { Bounds } from '../model/bounds';
 import {
   convertColumnToLon,
   convertRowToLat,

@@ -1,6 +1,7 @@
 import type { RoutingProfile } from '../model/activity';
+import type { Grade } from '../model/grades';
 import { isClosed } from './closures';
-import { getHikeGrade, getRequiredLimit, GRADE_LEVELS, type Grade } from './difficulty';
+import { getHikeGrade, getRequiredLimit, GRADE_LEVELS } from './difficulty';
 import type { Access, Direction, Way } from './way';
 
 /** Who travels, and when. */

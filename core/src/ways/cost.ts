@@ -1,5 +1,6 @@
 import type { RoutingProfile } from '../model/activity';
-import { getHikeGrade, type HikeGrade } from './difficulty';
+import type { HikeGrade } from '../model/grades';
+import { getHikeGrade } from './difficulty';
 import type { TrafficLevel, Way } from './way';
 
 /** The cost of a level way that the profile likes best. A search can use it as its lower bound. */

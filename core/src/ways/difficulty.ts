@@ -1,14 +1,7 @@
-import { z } from 'zod';
 import type { RoutingProfile } from '../model/activity';
+import { HIKE_GRADES, MTB_GRADES, type Grade, type HikeGrade } from '../model/grades';
 import type { CaiGrade, Way } from './way';
 
-/** Each scale rises in difficulty. */
-const HIKE_GRADES = ['T1', 'T2', 'T3', 'T4', 'T5', 'T6', 'viaFerrata'] as const;
-const MTB_GRADES = ['S0', 'S1', 'S2', 'S3', 'S4', 'S5', 'S6'] as const;
-export type HikeGrade = (typeof HIKE_GRADES)[number];
-
-export const gradeSchema = z.enum([...HIKE_GRADES, ...MTB_GRADES]);
-export type Grade = z.infer<typeof gradeSchema>;
 
 /** The limits that a user can choose from. A limit is the hardest grade that a route may have. */
 export const LIMITS: Record<RoutingProfile, readonly Grade[]> = {

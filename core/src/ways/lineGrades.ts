@@ -1,8 +1,8 @@
 import { getDistanceM } from '../geometry/sphere';
 import type { RoutingProfile } from '../model/activity';
-import { getHardestGrades, type Grades } from '../model/grades';
+import { getHardestGrades, type Grades, type Grade } from '../model/grades';
 import type { Coordinate } from '../model/track';
-import { getGrade, getHikeGrade, GRADE_LEVELS, isUngraded, type Grade } from './difficulty';
+import { getGrade, getHikeGrade, GRADE_LEVELS, isUngraded } from './difficulty';
 import type { Way } from './way';
 
 interface LineGrades {

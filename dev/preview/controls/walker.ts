@@ -2,15 +2,15 @@ import { RADIANS_PER_DEGREE, normalizeBearingDeg } from '@forcella/core/geometry
 import { getDistanceM, offsetCoordinate } from '@forcella/core/geometry/sphere';
 import type { Connector } from '@forcella/core/guidance/rerouting/connector';
 import { getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
+import { clamp } from '@forcella/core/math/clamp';
+import type { Track, TrackPoint } from '@forcella/core/model/track';
 import {
   createRouteIndex,
   getBearingDegAt,
   getCoordinateAt,
   getElevationMAt,
   type RouteIndex,
-} from '@forcella/core/guidance/route-index/routeIndex';
-import { clamp } from '@forcella/core/math/clamp';
-import type { Track, TrackPoint } from '@forcella/core/model/track';
+} from '@forcella/core/route-index/routeIndex';
 import type { ActiveGuidance } from '@forcella/mobile/src/stores/guidance/guidanceState';
 import { createFix } from '@forcella/test/builders/track';
 import { findWrongTurn } from '../../simulation/findWrongTurn';

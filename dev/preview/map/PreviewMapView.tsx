@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useServices } from '@forcella/mobile/src/context/AppContext';
-import type { MapDescription, MapOverlay } from '@forcella/mobile/src/map/mapDescription';
+import type { MapDescription, MapOverlay } from '@forcella/mobile/src/views/mapDescription';
 import { createGlMap, moveCamera } from '@forcella/mobile/webview/createGlMap';
 import { syncOverlays } from '@forcella/mobile/webview/syncOverlays';
 import type { Map as GlMap } from 'maplibre-gl';

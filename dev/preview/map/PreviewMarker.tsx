@@ -1,5 +1,5 @@
-import type { MapMarker } from '@forcella/mobile/src/map/mapDescription';
 import { toCoordinate } from '@forcella/mobile/src/map/positions';
+import type { MapMarker } from '@forcella/mobile/src/views/mapDescription';
 import { type Map as GlMap, Marker } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';

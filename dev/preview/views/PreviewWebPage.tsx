@@ -1,4 +1,4 @@
-import type { WebPageProps } from '@forcella/mobile/src/map/3d/webPage';
+import type { WebPageProps } from '@forcella/mobile/src/views/webPage';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 /** Runs the phone's page in a frame, with the bridge that react-native-webview has on Android. */

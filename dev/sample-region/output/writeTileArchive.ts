@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { getPremiumTileSet } from '@forcella/core/api/serverInfo';
 import { TILE_SETS, type TileSet } from '@forcella/core/api/tileSets';
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { formatTileAddress, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { zipSync } from 'fflate';
 import { getSquareBounds, TERRAIN_RADIUS_M } from '../plane';
 import { SAMPLE_FILES, SAMPLE_PREMIUM_MAP, type SampleTileSources } from '../sampleFiles';

@@ -1,7 +1,7 @@
 import { offsetCoordinate } from '@forcella/core/geometry/sphere';
-import { createRouteIndex, getCoordinateAt } from '@forcella/core/guidance/route-index/routeIndex';
-import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { reverseTrack } from '@forcella/core/model/track';
+import { createRouteIndex, getCoordinateAt } from '@forcella/core/route-index/routeIndex';
+import { sliceRoute } from '@forcella/core/route-index/sliceRoute';
 import { createRouteWalker } from '../../browser/routeWalker';
 import { readSampleTrack } from '../../sample-region/readSampleTrack';
 import type { Scene } from '../scene';

@@ -2,7 +2,7 @@ import { mdiCalendarBlankOutline } from '@mdi/js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNativeViews } from '../context/AppContext';
-import { useFormatter } from '../i18n/useFormatter';
+import { useFormatter } from '../hooks/useFormatter';
 import { Chip } from './Chip';
 
 interface DateChipProps {

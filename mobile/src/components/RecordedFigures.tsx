@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../context/AppContext';
+import { useFormatter } from '../hooks/useFormatter';
 import { useStoreSelection } from '../hooks/useStoreState';
 import { formatClimb } from '../i18n/figureText';
-import { useFormatter } from '../i18n/useFormatter';
 import { FigureGrid } from './FigureGrid';
 
 /** The figures that the outing's recording would be saved with. */

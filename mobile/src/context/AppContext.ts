@@ -1,8 +1,8 @@
 import { type ComponentType, createContext, use } from 'react';
-import type { WebPageProps } from '../map/3d/webPage';
-import type { MapDescription } from '../map/mapDescription';
 import type { Services } from '../services/services';
 import type { Stores } from '../stores/createStores';
+import type { MapDescription } from '../views/mapDescription';
+import type { WebPageProps } from '../views/webPage';
 
 export interface DatePickerProps {
   isOpen: boolean;
@@ -41,7 +41,8 @@ export function useServices(): Services {
   return useAppDependencies().services;
 }
 
-export function useStores(): Stores {
+/** Components reach stored data only through the store that owns it. */
+export function useStores(): Omit<Stores, 'storage'> {
   return useAppDependencies().stores;
 }
 

@@ -1,5 +1,6 @@
-import { type Bounds, intersectsBounds } from '@forcella/core/geometry/bounds';
+import { intersectsBounds } from '@forcella/core/geometry/bounds';
 import type { ExtraLayerId } from '@forcella/core/map-style/offlineStyle';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../context/AppContext';
 import { useStoreState } from './useStoreState';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../context/AppContext';
-import { useFormatter } from '../i18n/useFormatter';
 import { hasContent } from '../stores/recording/hasContent';
 import type { RecordingSession } from '../stores/recording/recordingTypes';
+import { useFormatter } from './useFormatter';
 import { useRecordingActions } from './useRecordingActions';
 
 /**

@@ -2,8 +2,8 @@ import { DEFAULT_ACTIVITY_BY_PROFILE } from '@forcella/core/model/activity';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../context/AppContext';
-import { useFormatter } from '../i18n/useFormatter';
 import type { RecordingSession } from '../stores/recording/recordingTypes';
+import { useFormatter } from './useFormatter';
 import { useLocationRequest } from './useLocationRequest';
 
 /** Recording commands for screens. Those that ask the user resolve to whether they took effect. */

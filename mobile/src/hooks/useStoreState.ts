@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '../context/AppContext';
-import type { Observable } from '../stores/observable';
+import type { Observable } from '../events/observable';
 
 /**
  * Returns a part of a store's state. `select` must return a primitive or an object that the state

@@ -1,7 +1,7 @@
 import { analyzePoints, analyzeWayChain } from '@forcella/test/builders/analysis';
-import { createObservable } from '../stores/observable';
+import { createObservable } from '../events/observable';
+import { createLocalizationStore } from '../stores/localization/localizationStore';
 import { formatFindingDetails, formatFindingTitle, summarizeDifficulty } from './analysisText';
-import { createLocalizationStore } from './localizationStore';
 
 function createLocalization(languageTag = 'en-GB') {
   const settings = createObservable({ locale: 'system', units: 'metric' });

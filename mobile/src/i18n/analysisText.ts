@@ -6,9 +6,8 @@ import { getRoutingProfile, type Activity } from '@forcella/core/model/activity'
 import { getLocalNoonMs } from '@forcella/core/ways/closures';
 import type { Closure } from '@forcella/core/ways/way';
 import type { TFunction } from 'i18next';
-import type { Localization } from './localizationStore';
+import type { TextFormatters } from './localization';
 
-type TextTools = Pick<Localization, 't' | 'formatter'>;
 
 /** A shorter section is a spot, such as a gate or a ladder, and is given with no length. */
 const MIN_STATED_LENGTH_M = 10;
@@ -44,7 +43,7 @@ export function formatHardestGrade(
 }
 
 export function formatClosure(
-  { t, formatter }: TextTools,
+  { t, formatter }: TextFormatters,
   { firstDay, lastDay, weekdays }: Closure,
 ): string {
   const isRecurring = firstDay.length === 'MM-DD'.length;
@@ -60,7 +59,7 @@ export function formatClosure(
     : t('analysis.closure.weekdaysInPeriod', { ...period, days });
 }
 
-export function formatFindingTitle(tools: TextTools, finding: Finding, activity: Activity): string {
+export function formatFindingTitle(tools: TextFormatters, finding: Finding, activity: Activity): string {
   const { t } = tools;
   switch (finding.kind) {
     case 'grade':
@@ -83,7 +82,7 @@ function formatScales(t: TFunction, { caiGrade, viaFerrataGrade, uiaaGrade }: Ma
   return caiGrade === 'EE' || caiGrade === 'EEA' ? t(`analysis.scales.${caiGrade}`) : null;
 }
 
-function formatQualifier({ t, formatter }: TextTools, finding: Finding): string | null {
+function formatQualifier({ t, formatter }: TextFormatters, finding: Finding): string | null {
   if (finding.kind === 'grade') return formatScales(t, finding.scales);
   if (finding.kind === 'closure') {
     const date = formatter.formatDayOfYear(getLocalNoonMs(finding.date));
@@ -92,7 +91,7 @@ function formatQualifier({ t, formatter }: TextTools, finding: Finding): string 
   return finding.kind === 'sanctuary' ? finding.name : null;
 }
 
-function formatExtent({ t, formatter }: TextTools, { sections, lengthM }: Finding): string {
+function formatExtent({ t, formatter }: TextFormatters, { sections, lengthM }: Finding): string {
   const [{ startM }] = sections;
   const count = sections.length;
   const extent =
@@ -108,13 +107,13 @@ function formatExtent({ t, formatter }: TextTools, { sections, lengthM }: Findin
 }
 
 /** Returns one or two lines: what else is known of the finding, and where it lies. */
-export function formatFindingDetails(tools: TextTools, finding: Finding): string {
+export function formatFindingDetails(tools: TextFormatters, finding: Finding): string {
   const qualifier = formatQualifier(tools, finding);
   const extent = formatExtent(tools, finding);
   return qualifier ? `${qualifier}\n${extent}` : extent;
 }
 
-export function formatFindingAdvice(tools: TextTools, finding: Finding): string {
+export function formatFindingAdvice(tools: TextFormatters, finding: Finding): string {
   const { t } = tools;
   if (finding.kind === 'grade') return t(`legend.descriptions.${finding.grade}`);
   const advice = t(`analysis.advice.${finding.kind}`, { degrees: VERY_STEEP_DEG });

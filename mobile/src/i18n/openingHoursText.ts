@@ -1,4 +1,4 @@
-import type { Localization } from './localizationStore';
+import type { Localization } from './localization';
 
 type TextTools = Pick<Localization, 't' | 'formatter'>;
 

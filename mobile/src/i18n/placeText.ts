@@ -1,5 +1,5 @@
 import type { FoundPlace } from '@forcella/core/places/foundPlace';
-import type { Localization } from './localizationStore';
+import type { Localization } from './localization';
 
 function formatKind({ t }: Localization, place: FoundPlace): string {
   return place.kind === 'poi'

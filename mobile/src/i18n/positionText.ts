@@ -3,7 +3,7 @@ import type { Fix } from '@forcella/core/model/fix';
 import type { NearestLandmark } from '@forcella/core/places/nearestLandmark';
 import { formatCompassRelation } from './instructions/directionText';
 import { formatRoundedDistance } from './instructions/distanceText';
-import type { Localization } from './localizationStore';
+import type { Localization } from './localization';
 
 export interface PositionReport {
   fix: Fix;

@@ -8,7 +8,7 @@ import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { AppContext } from '../context/AppContext';
-import { createObservable } from '../stores/observable';
+import { createObservable } from '../events/observable';
 import { createLineOverlay } from './overlays/lineOverlay';
 import { TrailMap } from './TrailMap';
 

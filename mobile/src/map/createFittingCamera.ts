@@ -1,5 +1,6 @@
-import { type Bounds, expandBounds } from '@forcella/core/geometry/bounds';
-import type { CameraTarget, MapPadding } from './mapDescription';
+import { expandBounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
+import type { CameraTarget, MapPadding } from '../views/mapDescription';
 
 const DEFAULT_PADDING: MapPadding = { top: 32, right: 32, bottom: 32, left: 32 };
 /** Keeps a very short line from being shown at the highest zoom. */

@@ -1,7 +1,7 @@
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { Feature } from 'geojson';
-import type { MapPress } from './mapDescription';
+import type { MapPress } from '../views/mapDescription';
 import { toCoordinate } from './positions';
 
 type RenderedFeature = Pick<Feature, 'geometry' | 'properties'>;

@@ -1,5 +1,5 @@
 import type { FoundPlace } from '@forcella/core/places/foundPlace';
-import type { CameraTarget } from './mapDescription';
+import type { CameraTarget } from '../views/mapDescription';
 
 const DEFAULT_ZOOM = 14;
 const ZOOMS: Partial<Record<FoundPlace['kind'], number>> = {

@@ -1,6 +1,6 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { clamp } from '@forcella/core/math/clamp';
-import type { MapViewport } from './mapDescription';
+import type { Bounds } from '@forcella/core/model/bounds';
+import type { MapViewport } from '../views/mapDescription';
 import { type Position, toCoordinate } from './positions';
 
 interface RendererViewState {

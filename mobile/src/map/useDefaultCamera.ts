@@ -1,11 +1,12 @@
-import { type Bounds, getBoundsCenter } from '@forcella/core/geometry/bounds';
+import { getBoundsCenter } from '@forcella/core/geometry/bounds';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { convertLatToTileY } from '@forcella/core/geometry/tiles';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { useMemo, useState } from 'react';
 import { useStores } from '../context/AppContext';
 import { useStoreSelection } from '../hooks/useStoreState';
+import type { CameraTarget, MapViewport } from '../views/mapDescription';
 import { getMetersPerDp } from './getMetersPerDp';
-import type { CameraTarget, MapViewport } from './mapDescription';
 
 const ALPS_CAMERA = { center: { lat: 46.6, lon: 10.5 }, zoom: 5 };
 /** The coverage is drawn this many 512 dp tiles high, so a phone shows its middle half. */

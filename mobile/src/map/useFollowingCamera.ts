@@ -1,6 +1,6 @@
 import type { Coordinate } from '@forcella/core/model/track';
 import { useState } from 'react';
-import type { CameraTarget } from './mapDescription';
+import type { CameraTarget } from '../views/mapDescription';
 
 export const CAMERA_ANIMATION_MS = 600;
 

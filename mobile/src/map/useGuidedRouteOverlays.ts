@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStores } from '../context/AppContext';
 import { useStoreSelection } from '../hooks/useStoreState';
-import type { MapOverlay } from './mapDescription';
+import type { MapOverlay } from '../views/mapDescription';
 import { createEndpointOverlay, createLineOverlay } from './overlays/lineOverlay';
 
 /** The route of running guidance, in the direction of travel. A fix does not change it. */

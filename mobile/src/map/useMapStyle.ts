@@ -2,8 +2,8 @@ import { type BaseMap, createMapStyle } from '@forcella/core/map-style/createMap
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { useMemo } from 'react';
 import { useServices, useStores } from '../context/AppContext';
+import { useLanguage } from '../hooks/useLanguage';
 import { useStoreSelection } from '../hooks/useStoreState';
-import { useLanguage } from '../i18n/useLanguage';
 import { useTheme } from '../styles/useTheme';
 import { useAuthorizationCount } from './useAuthorizationCount';
 

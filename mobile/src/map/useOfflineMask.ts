@@ -1,5 +1,5 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { getUncoveredAreas } from '@forcella/core/offline/coverage';
 import type { Feature } from 'geojson';
 import { useMemo } from 'react';
@@ -8,7 +8,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useOfflineRegions } from '../hooks/useOfflineRegions';
 import { useStoreSelection } from '../hooks/useStoreState';
 import { useTheme } from '../styles/useTheme';
-import type { MapOverlay, MapViewport } from './mapDescription';
+import type { MapOverlay, MapViewport } from '../views/mapDescription';
 import { createFeatureSource } from './overlays/features';
 
 const WORLD_BOUNDS: Bounds = [-180, -85, 180, 85];

@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useCompassHeadingDeg } from '../hooks/usePosition';
 import { MAX_RECENT_FIX_AGE_MS } from '../stores/location/locationStore';
+import type { MapOverlay } from '../views/mapDescription';
 import { hasSteadyCourse } from './hasSteadyCourse';
-import type { MapOverlay } from './mapDescription';
 import { createPositionOverlay } from './overlays/positionOverlay';
 
 /**

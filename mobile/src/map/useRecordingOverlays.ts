@@ -3,7 +3,7 @@ import { useStores } from '../context/AppContext';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useStoreSelection } from '../hooks/useStoreState';
 import { MAP_COLORS } from '../styles/theme';
-import type { MapOverlay } from './mapDescription';
+import type { MapOverlay } from '../views/mapDescription';
 import { createLineOverlay } from './overlays/lineOverlay';
 
 const TAIL_POINT_COUNT = 200;

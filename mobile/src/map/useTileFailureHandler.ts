@@ -6,7 +6,7 @@ import type { SourceSpecification, StyleSpecification } from '@maplibre/maplibre
 import { useServices, useStores } from '../context/AppContext';
 import { useOfflineRegions } from '../hooks/useOfflineRegions';
 import { isRefusal } from '../stores/map/mapTileStore';
-import type { MapOverlay, TileFailure } from './mapDescription';
+import type { MapOverlay, TileFailure } from '../views/mapDescription';
 
 /** Returns a handler that reports the failed tiles of a map's own sources. */
 export function useTileFailureHandler(

@@ -3,9 +3,9 @@ import { GuidanceBar } from '../screens/guidance/GuidanceBar';
 import { MapScreen } from '../screens/map/MapScreen';
 import { MyRoutesScreen } from '../screens/my-routes/MyRoutesScreen';
 import { RecordingBar } from '../screens/recording/RecordingBar';
+import type { TabParams } from '../screens/screenParams';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ToursScreen } from '../screens/tours/ToursScreen';
-import type { TabParams } from './screenParams';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();

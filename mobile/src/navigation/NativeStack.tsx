@@ -13,8 +13,8 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenStack, ScreenStackItem } from 'react-native-screens';
+import type { StackParams } from '../screens/screenParams';
 import { createStyleHook } from '../styles/createStyleHook';
-import type { StackParams } from './screenParams';
 
 type NoOptions = Record<never, never>;
 type StackState = StackNavigationState<ParamListBase>;

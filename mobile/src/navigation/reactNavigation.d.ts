@@ -1,4 +1,4 @@
-import type { StackParams } from './screenParams';
+import type { StackParams } from '../screens/screenParams';
 
 declare global {
   namespace ReactNavigation {

@@ -1,4 +1,4 @@
-import type { Observable, Unsubscribe } from '../stores/observable';
+import type { Observable, Unsubscribe } from '../events/observable';
 import type { Billing } from './billing/billing';
 import type { CompassService } from './compass/compassService';
 import type { DeviceService } from './device/deviceService';

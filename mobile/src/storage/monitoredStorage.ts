@@ -1,6 +1,6 @@
+import { createEmitter, type Observable } from '../events/observable';
 import type { ErrorLog } from '../services/error-log/errorLog';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
-import { createEmitter, type Observable } from '../stores/observable';
 import { createDocumentStorage, type DocumentStorage } from './documentStorage';
 
 interface MonitoredStorage extends DocumentStorage {

@@ -1,6 +1,6 @@
+import { createObservable, type Observable } from '../events/observable';
 import type { DocumentKey } from '../storage/documentKey';
 import type { DocumentStorage } from '../storage/documentStorage';
-import { createObservable, type Observable } from './observable';
 
 export interface PreferenceStore<State> extends Observable<State> {
   /** Reads the stored state. A missing or damaged document leaves the defaults. */

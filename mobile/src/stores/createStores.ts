@@ -1,15 +1,16 @@
 import { createHttpClient } from '../api/httpClient';
-import { createLocalizationStore } from '../i18n/localizationStore';
+import { createObservable } from '../events/observable';
 import type { Services } from '../services/services';
 import { createMonitoredStorage } from '../storage/monitoredStorage';
+import { createBackupTasks } from './backup/createBackupTasks';
 import { createEntitlementStore } from './entitlement/entitlementStore';
 import { createPremiumTokenStore } from './entitlement/premiumTokenStore';
 import { createImportStore } from './import/importStore';
+import { createLocalizationStore } from './localization/localizationStore';
 import { createLocationStore } from './location/locationStore';
 import { createMapStore } from './map/mapStore';
 import { createMapTileStore } from './map/mapTileStore';
 import { createVisibleRouteStore } from './map/visibleRouteStore';
-import { createObservable } from './observable';
 import { createOuting } from './outing/createOuting';
 import { deleteOrphanedPhotos } from './photos/deleteOrphanedPhotos';
 import { createPlaceStore } from './places/placeStore';
@@ -22,6 +23,7 @@ import { createRouteStore } from './routes/routeStore';
 import { createRouter } from './routing/router';
 import { createServerInfoStore } from './server-info/serverInfoStore';
 import { createSettingsStore } from './settings/settingsStore';
+import { measureStorageUse } from './storage-use/measureStorageUse';
 import { createHeightSource } from './terrain/heightSource';
 import { createTileOwners } from './tiles/tileOwners';
 import { createTileStore } from './tiles/tileStore';
@@ -75,6 +77,7 @@ export function createStores(services: Services) {
     location,
     map,
   });
+  const backup = createBackupTasks({ ...services, storage, routes, pois, settings, ratings: tours.ratings });
   const regions = createRegionStore({
     services,
     storage,
@@ -148,7 +151,8 @@ export function createStores(services: Services) {
     isLoaded,
     loading: loadStores(),
     storage,
-    http,
+    unreadableNames: storage.unreadableNames,
+    measureStorageUse: () => measureStorageUse({ services, storage, regions, tileOwners, tileStore }),
     tileStore,
     tileOwners,
     heights,
@@ -171,6 +175,7 @@ export function createStores(services: Services) {
     guidance,
     rerouting,
     gpxImport,
+    backup,
     tours,
     places,
     planner,

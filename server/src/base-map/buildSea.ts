@@ -1,4 +1,4 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { Queryable } from '../database/database';
 import type { ElevationModel } from '../elevation/elevationModel';

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { readConfig } from '../config';
 import { importRegion } from '../import/importRegion';
 import type { ImportInput } from '../import/importStep';
-import { IMPORT_STEPS } from '../import/importSteps';
+import { IMPORT_STEPS } from './importSteps';
 import { printProgress, runCommand } from './runCommand';
 
 const USAGE = 'npm run import-region -- --osm FILE --dem FILE... [--dem-attribution TEXT]';

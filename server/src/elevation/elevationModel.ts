@@ -1,4 +1,4 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { Grid, GridWindow } from '@forcella/core/terrain/grid';
 import type { Kernel } from './kernels';

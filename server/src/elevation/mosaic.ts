@@ -1,5 +1,5 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { clamp } from '@forcella/core/math/clamp';
+import type { Bounds } from '@forcella/core/model/bounds';
 import Flatbush from 'flatbush';
 import type { BlockCache } from './blockCache';
 import { type Kernel, LINEAR_KERNEL } from './kernels';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Database, Queryable } from '../database/database';
 import { getErrorCode } from '../errors/getErrorCode';
 import { createCheckpointTable } from './checkpoints';

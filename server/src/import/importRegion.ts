@@ -1,6 +1,6 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
-import type { StorageConfig } from '../config';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { openDatabase, withTransaction, type Database } from '../database/database';
+import type { StorageConfig } from '../database/storageConfig';
 import { getErrorMessage } from '../errors/getErrorMessage';
 import { addCheckpoint, readCheckpoints } from './checkpoints';
 import { checkDiskSpace, estimateDiskUse } from './diskSpace';

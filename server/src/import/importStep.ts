@@ -1,4 +1,4 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Database, Queryable } from '../database/database';
 
 /** The operator's files. They may be deleted once the import has finished. */

@@ -1,5 +1,5 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { boundsSchema } from '@forcella/core/geometry/schemas';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { z } from 'zod';
 import type { Database } from '../database/database';
 import { getErrorMessage } from '../errors/getErrorMessage';

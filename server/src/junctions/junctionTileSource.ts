@@ -1,8 +1,8 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { getTileBounds } from '@forcella/core/geometry/tiles';
 import type { Landmark, Sanctuary } from '@forcella/core/junctions/junctionTile';
 import { splitWays } from '@forcella/core/junctions/splitWays';
 import { encodeJunctionTile } from '@forcella/core/junctions/tileCodec';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Database } from '../database/database';
 import type { ElevationModel } from '../elevation/elevationModel';
 import type { TileSource } from '../tiles/tileSource';

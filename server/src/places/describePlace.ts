@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@forcella/core/model/language';
+import type { PlaceKind } from '@forcella/core/model/placeKind';
 import type { Coordinate } from '@forcella/core/model/track';
-import type { PlaceKind } from '@forcella/core/places/placeKind';
 import {
   createPlaceSearchText,
   type PlaceNames,

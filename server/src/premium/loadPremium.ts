@@ -1,6 +1,6 @@
+import type { KeyObject } from 'node:crypto';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
-import type { ServerConfig } from '../config';
 import { APPLE_ROOT_FINGERPRINT } from './appStorePurchase';
 import { loadPremiumMaps } from './premiumMaps';
 import type { Premium } from './premiumRouter';
@@ -8,7 +8,7 @@ import { loadTokenSecret } from './premiumToken';
 
 /** Resolves to `undefined` if no premium map is installed. */
 export async function loadPremium(
-  { dataDirectory, playLicenseKey }: ServerConfig,
+  { dataDirectory, playLicenseKey }: { dataDirectory: string; playLicenseKey?: KeyObject },
   logger: Logger,
 ): Promise<Premium | undefined> {
   const maps = await loadPremiumMaps(join(dataDirectory, 'premium'));

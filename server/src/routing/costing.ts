@@ -3,8 +3,9 @@
 // speed. That costing charges a penalty in proportion to an edge's speed above `top_speed`, which
 // expresses the cost factor, and it keeps to height limits, which express the grade.
 import type { RoutingProfile } from '@forcella/core/model/activity';
+import type { Grade } from '@forcella/core/model/grades';
 import { findPermanentRestriction, type TravelRules } from '@forcella/core/ways/access';
-import { getRequiredLimit, GRADE_LEVELS, type Grade } from '@forcella/core/ways/difficulty';
+import { getRequiredLimit, GRADE_LEVELS } from '@forcella/core/ways/difficulty';
 import type { Direction, Way } from '@forcella/core/ways/way';
 
 /** The lowest `top_speed` and the highest edge speed that Valhalla accepts. */

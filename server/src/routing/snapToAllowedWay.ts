@@ -1,13 +1,9 @@
 import { MAX_SNAP_DISTANCE_M } from '@forcella/core/api/route';
-import {
-  containsCoordinate,
-  expandBounds,
-  getBounds,
-  type Bounds,
-} from '@forcella/core/geometry/bounds';
+import { containsCoordinate, expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import { createSegmentProjector } from '@forcella/core/geometry/segmentProjector';
 import { getDistanceM, interpolateCoordinate } from '@forcella/core/geometry/sphere';
 import type { PathWay } from '@forcella/core/junctions/splitWays';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import { isWayAllowed, type TravelRules } from '@forcella/core/ways/access';
 import type { Way } from '@forcella/core/ways/way';

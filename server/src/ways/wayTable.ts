@@ -1,6 +1,6 @@
 // The table `ways` holds the path network of an import, cut at its obstacles.
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import type { PathWay } from '@forcella/core/junctions/splitWays';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { DEFAULT_WAY, type Way } from '@forcella/core/ways/way';
 import type { Queryable } from '../database/database';
 

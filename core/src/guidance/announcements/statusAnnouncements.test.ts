@@ -11,9 +11,9 @@ import {
   walkAlong,
 } from '@forcella/test/builders/progress';
 import { describe, expect, it } from 'vitest';
+import { createRouteIndex } from '../../route-index/routeIndex';
 import { runToCompletion } from '../../tasks/slicedTask';
 import { buildManeuvers } from '../maneuvers/buildManeuvers';
-import { createRouteIndex } from '../route-index/routeIndex';
 import { createGuidedRoute } from '../session/guidedRoute';
 
 // prettier-ignore

@@ -1,7 +1,7 @@
 import { createTrack } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
+import { createRouteIndex } from '../../route-index/routeIndex';
 import { createTimeProfile } from '../../statistics/timeProfile';
-import { createRouteIndex } from '../route-index/routeIndex';
 import {
   INITIAL_PACE,
   estimateOffRouteSec,

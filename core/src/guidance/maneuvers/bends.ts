@@ -1,10 +1,10 @@
 import { getTurnAngleDeg } from '../../geometry/angles';
 import { getBearingDeg, getDistanceM, interpolateCoordinate } from '../../geometry/sphere';
+import type { RoutePart } from '../../map-matching/routeParts';
 import { locateValue } from '../../math/locateValue';
 import type { Coordinate } from '../../model/track';
+import type { RoutePoint } from '../../route-index/routeIndex';
 import type { SlicedTask } from '../../tasks/slicedTask';
-import type { RoutePart } from '../map-matching/routeParts';
-import type { RoutePoint } from '../route-index/routeIndex';
 
 /** A bend's angle is measured between the points where the route enters and leaves this circle. */
 const BEND_RADIUS_M = 25;

@@ -3,8 +3,8 @@ import { createJunctionTiles, listManeuvers } from '@forcella/test/builders/junc
 import { createBrokenTrack, walkAlong } from '@forcella/test/builders/progress';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { createRouteIndex } from '../../route-index/routeIndex';
 import { runToCompletion } from '../../tasks/slicedTask';
-import { createRouteIndex } from '../route-index/routeIndex';
 import { buildManeuvers } from './buildManeuvers';
 
 describe('buildManeuvers', () => {

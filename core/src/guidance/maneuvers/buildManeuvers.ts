@@ -1,12 +1,12 @@
 import { listRouteWays, type WayRange } from '../../analysis/wayRanges';
 import type { JunctionTile } from '../../junctions/junctionTile';
+import { createMappedPredicate } from '../../map-matching/mappedStretches';
+import { matchRoute, type MatchedPart, type RouteMatch } from '../../map-matching/matchRoute';
 import { getRoutingProfile, type Activity } from '../../model/activity';
 import type { Poi } from '../../model/poi';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import { scaleProgress } from '../../tasks/scaleProgress';
 import type { SlicedTask } from '../../tasks/slicedTask';
-import { createMappedPredicate } from '../map-matching/mappedStretches';
-import { matchRoute, type MatchedPart, type RouteMatch } from '../map-matching/matchRoute';
-import type { RouteIndex } from '../route-index/routeIndex';
 import { findBends } from './bends';
 import { listGeometryManeuvers } from './geometryManeuvers';
 import { listJunctionManeuvers } from './junctionManeuvers';

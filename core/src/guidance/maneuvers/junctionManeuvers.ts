@@ -1,5 +1,5 @@
+import type { MappedStretch } from '../../map-matching/mappedStretches';
 import type { RoutingProfile } from '../../model/activity';
-import type { MappedStretch } from '../map-matching/mappedStretches';
 import { isDriveway, PROMINENCE } from './alternatives';
 import { classifyJunction } from './classifyJunction';
 import type { Maneuver, ManeuverBranch, Side } from './maneuver';

@@ -1,6 +1,6 @@
 import type { JunctionTile, Landmark } from '../../junctions/junctionTile';
-import type { RouteIndex } from '../route-index/routeIndex';
-import { listVisits, MIN_DISTANCE_FROM_START_M } from '../route-index/visits';
+import type { RouteIndex } from '../../route-index/routeIndex';
+import { listVisits, MIN_DISTANCE_FROM_START_M } from '../../route-index/visits';
 import { getManeuverPosition, type LandmarkManeuver } from './maneuver';
 
 /** A path that passes below a summit does not reach it, whereas huts and saddles are wide. */

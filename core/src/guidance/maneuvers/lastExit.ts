@@ -2,16 +2,16 @@ import { getHazard, isHarder, type Hazard } from '../../analysis/hazard';
 import { createTileLookup } from '../../analysis/tileLookup';
 import type { WayRange } from '../../analysis/wayRanges';
 import type { JunctionTile } from '../../junctions/junctionTile';
-import { locateValue } from '../../math/locateValue';
-import { getRoutingProfile, type Activity } from '../../model/activity';
-import { findPermanentRestriction } from '../../ways/access';
 import {
   areOpposite,
   connectEdge,
   reverseBranch,
   type Branch,
   type GraphNode,
-} from '../map-matching/pathGraph';
+} from '../../junctions/pathGraph';
+import { locateValue } from '../../math/locateValue';
+import { getRoutingProfile, type Activity } from '../../model/activity';
+import { findPermanentRestriction } from '../../ways/access';
 import { PROMINENCE } from './alternatives';
 import type { HazardSection } from './warningManeuvers';
 

@@ -2,7 +2,7 @@ import type { Hazard } from '../../analysis/hazard';
 import type { WayKind } from '../../ways/way';
 import type { PoiCategory } from '../../model/poi';
 import type { Coordinate } from '../../model/track';
-import type { RoutePoint } from '../route-index/routeIndex';
+import type { RoutePoint } from '../../route-index/routeIndex';
 
 export type Side = 'left' | 'right';
 export type Sharpness = 'slight' | 'normal' | 'sharp';

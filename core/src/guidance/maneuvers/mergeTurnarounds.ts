@@ -1,6 +1,6 @@
 import { getDistanceM } from '../../geometry/sphere';
 import { locateValue } from '../../math/locateValue';
-import type { RoutePoint } from '../route-index/routeIndex';
+import type { RoutePoint } from '../../route-index/routeIndex';
 import { findCrossing } from './bends';
 import type { Maneuver } from './maneuver';
 

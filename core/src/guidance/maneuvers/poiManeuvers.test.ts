@@ -1,8 +1,8 @@
 import { parsePoints, SHAPES } from '@forcella/test/builders/progress';
 import { createPoint, createTrack } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
+import { createRouteIndex } from '../../route-index/routeIndex';
 import { runToCompletion } from '../../tasks/slicedTask';
-import { createRouteIndex } from '../route-index/routeIndex';
 import { listPoiManeuvers } from './poiManeuvers';
 
 function listDistancesM(route, category, point, landmarks = []) {

@@ -1,8 +1,8 @@
 import type { Poi } from '../../model/poi';
+import type { RouteIndex } from '../../route-index/routeIndex';
+import { listVisits, MIN_DISTANCE_FROM_START_M } from '../../route-index/visits';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { foldWords } from '../../tours/searchText';
-import type { RouteIndex } from '../route-index/routeIndex';
-import { listVisits, MIN_DISTANCE_FROM_START_M } from '../route-index/visits';
 import { getManeuverPosition, type LandmarkManeuver, type PoiManeuver } from './maneuver';
 
 const MAX_OFFSET_M = 50;

@@ -2,10 +2,10 @@ import { listBanFindings } from '../../analysis/banFindings';
 import { MAX_INTERRUPTION_M } from '../../analysis/finding';
 import { mergeRanges, type DistanceRange } from '../../analysis/ranges';
 import type { RouteWays } from '../../analysis/wayRanges';
+import type { RouteMatch } from '../../map-matching/matchRoute';
+import { getRoutePointAt } from '../../route-index/routeIndex';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { isClosed } from '../../ways/closures';
-import type { RouteMatch } from '../map-matching/matchRoute';
-import { getRoutePointAt } from '../route-index/routeIndex';
 import { getManeuverPosition, type RestrictionKind, type RestrictionManeuver } from './maneuver';
 
 /** Warns of each section that is banned, or closed on `date`. A `date` of `null` ignores closures. */

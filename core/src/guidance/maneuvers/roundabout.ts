@@ -1,7 +1,7 @@
 import { getBounds, getBoundsCenter } from '../../geometry/bounds';
+import { listContinuations, type Branch } from '../../junctions/pathGraph';
+import type { NodeVisit } from '../../map-matching/mappedStretches';
 import type { Coordinate } from '../../model/track';
-import type { NodeVisit } from '../map-matching/mappedStretches';
-import { listContinuations, type Branch } from '../map-matching/pathGraph';
 import { PROMINENCE } from './alternatives';
 
 /** A larger ring is not seen as a whole, so each of its junctions stands alone. */

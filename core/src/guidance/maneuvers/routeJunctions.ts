@@ -1,14 +1,14 @@
 import { getTurnAngleDeg } from '../../geometry/angles';
 import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
-import type { Way } from '../../ways/way';
-import type { Coordinate } from '../../model/track';
-import type { NodeVisit } from '../map-matching/mappedStretches';
 import {
   followBranch,
   listContinuations,
   reverseBranch,
   type Branch,
-} from '../map-matching/pathGraph';
+} from '../../junctions/pathGraph';
+import type { NodeVisit } from '../../map-matching/mappedStretches';
+import type { Way } from '../../ways/way';
+import type { Coordinate } from '../../model/track';
 import { isStreet } from './alternatives';
 import { findRoundabout, getExitNumber, isOnRing } from './roundabout';
 

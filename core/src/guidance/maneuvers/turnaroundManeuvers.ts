@@ -1,7 +1,7 @@
 import { getDistanceM } from '../../geometry/sphere';
-import type { ConnectionFinder } from '../map-matching/connectionFinder';
-import type { SampleMatch } from '../map-matching/matchSamples';
-import type { RoutePoint } from '../route-index/routeIndex';
+import type { ConnectionFinder } from '../../map-matching/connectionFinder';
+import type { SampleMatch } from '../../map-matching/matchSamples';
+import type { RoutePoint } from '../../route-index/routeIndex';
 import { getManeuverPosition, type TurnaroundManeuver } from './maneuver';
 
 /** A shorter way there and back is not worth an instruction. */

@@ -2,11 +2,11 @@ import { MAX_INTERRUPTION_M } from '../../analysis/finding';
 import { getHazard, isHarder } from '../../analysis/hazard';
 import type { DistanceRange } from '../../analysis/ranges';
 import type { WayRange } from '../../analysis/wayRanges';
+import type { RouteMatch } from '../../map-matching/matchRoute';
 import type { Activity } from '../../model/activity';
+import { getCoordinateAt } from '../../route-index/routeIndex';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { GRADE_LEVELS } from '../../ways/difficulty';
-import type { RouteMatch } from '../map-matching/matchRoute';
-import { getCoordinateAt } from '../route-index/routeIndex';
 import { createLastExitFinder } from './lastExit';
 import type { HazardLabel, Maneuver } from './maneuver';
 

@@ -1,4 +1,4 @@
-import type { Pass } from '../route-index/projection';
+import type { Pass } from '../../route-index/projection';
 import {
   getAdvanceNats,
   getDriftNats,

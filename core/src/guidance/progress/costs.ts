@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../../geometry/angles';
 import { getDistanceM } from '../../geometry/sphere';
 import type { Coordinate } from '../../model/track';
-import { isOnStretch, type Pass } from '../route-index/projection';
+import { isOnStretch, type Pass } from '../../route-index/projection';
 import { PARAMETERS } from './parameters';
 
 /** 1 is the route's own direction. */

@@ -9,7 +9,7 @@ import {
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { reverseTrack } from '../../model/track';
-import { createRouteIndex } from '../route-index/routeIndex';
+import { createRouteIndex } from '../../route-index/routeIndex';
 import { reverseProgress } from './progressState';
 
 function replayReversal(routePoints: string, walkBefore: string, walkAfter: string) {

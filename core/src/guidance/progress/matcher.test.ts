@@ -8,7 +8,7 @@ import {
 } from '@forcella/test/builders/progress';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createRouteIndex } from '../route-index/routeIndex';
+import { createRouteIndex } from '../../route-index/routeIndex';
 
 const HOUR_MS = 3_600_000;
 

@@ -2,8 +2,8 @@ import { getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
 import { findMinimum } from '../../math/findMinimum';
 import type { Coordinate } from '../../model/track';
-import { findPasses, type Pass } from '../route-index/projection';
-import type { RouteIndex } from '../route-index/routeIndex';
+import { findPasses, type Pass } from '../../route-index/projection';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import {
   advanceCandidates,
   type Candidates,

@@ -1,4 +1,4 @@
-import { isOnStretch } from '../route-index/projection';
+import { isOnStretch } from '../../route-index/projection';
 import { isAlongPass, isJump, isOverlap } from './costs';
 import { getSnappedPosition, type ProgressState } from './progressState';
 

@@ -1,4 +1,4 @@
-import type { RouteIndex } from '../route-index/routeIndex';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import { isJump } from './costs';
 import { PARAMETERS } from './parameters';
 import type { ProgressState } from './progressState';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Coordinate } from '../../model/track';
-import type { RouteIndex } from '../route-index/routeIndex';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import type { Entry } from './candidates';
 import { createMatcher, type Matcher } from './matcher';
 import { PARAMETERS } from './parameters';

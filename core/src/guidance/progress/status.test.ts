@@ -7,7 +7,7 @@ import {
   walkAlong,
 } from '@forcella/test/builders/progress';
 import { describe, expect, it } from 'vitest';
-import { createRouteIndex } from '../route-index/routeIndex';
+import { createRouteIndex } from '../../route-index/routeIndex';
 
 describe('off route', () => {
   it('reports offRoute after 10 s beyond 50 m', () => {

@@ -1,7 +1,7 @@
 import type { FilteredFix } from '../../location/locationFilter';
 import { MAX_ERROR_PER_ACCURACY } from '../../location/outlierGate';
-import { findNearestPoint, slideNearestPoint } from '../route-index/projection';
-import type { RouteIndex } from '../route-index/routeIndex';
+import { findNearestPoint, slideNearestPoint } from '../../route-index/projection';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import { isJump } from './costs';
 import type { Matcher } from './matcher';
 import { PARAMETERS } from './parameters';

@@ -1,6 +1,6 @@
 import { findMinimum } from '../../math/findMinimum';
-import { findPasses } from '../route-index/projection';
-import type { RouteIndex } from '../route-index/routeIndex';
+import { findPasses } from '../../route-index/projection';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import type { Entry } from './candidates';
 import { PARAMETERS } from './parameters';
 

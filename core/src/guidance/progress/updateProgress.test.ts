@@ -9,7 +9,7 @@ import {
 import { createFix, createPoint } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createRouteIndex } from '../route-index/routeIndex';
+import { createRouteIndex } from '../../route-index/routeIndex';
 import { createProgressState, progressCheckpointSchema } from './progressState';
 
 const STEP_M = 4;

@@ -1,7 +1,7 @@
 import { getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
 import type { Fix } from '../../model/fix';
-import type { RouteIndex } from '../route-index/routeIndex';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import { resetMatcher, updateMatcher, type Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
 import { getWayToRoute, type ProgressState } from './progressState';

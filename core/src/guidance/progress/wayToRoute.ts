@@ -1,8 +1,8 @@
 import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
 import type { Fix } from '../../model/fix';
 import type { Coordinate } from '../../model/track';
-import { findNearestPoint } from '../route-index/projection';
-import { getElevationMAt, type RouteIndex, type RoutePoint } from '../route-index/routeIndex';
+import { findNearestPoint } from '../../route-index/projection';
+import { getElevationMAt, type RouteIndex, type RoutePoint } from '../../route-index/routeIndex';
 import { getSkipNats } from './costs';
 import { PARAMETERS } from './parameters';
 

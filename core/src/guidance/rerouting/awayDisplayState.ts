@@ -1,7 +1,7 @@
 import { getDistanceM } from '../../geometry/sphere';
 import type { Coordinate } from '../../model/track';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import type { StatusState } from '../progress/progressState';
-import type { RouteIndex } from '../route-index/routeIndex';
 import { getInstruction, type Instruction } from '../session/instruction';
 import type { Connector } from './connector';
 import { getDistanceToJoinM, type ConnectorGuidance } from './connectorGuidance';

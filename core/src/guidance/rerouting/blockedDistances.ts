@@ -1,7 +1,7 @@
 import { interpolateCoordinate } from '../../geometry/sphere';
+import { findPasses } from '../../route-index/projection';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import type { PathQuery } from '../../routing/pathQuery';
-import { findPasses } from '../route-index/projection';
-import type { RouteIndex } from '../route-index/routeIndex';
 
 /** A route that comes this close to the middle of a closure runs through it. */
 const MAX_CLOSURE_OFFSET_M = 15;

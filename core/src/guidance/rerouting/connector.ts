@@ -1,11 +1,11 @@
 import { lacksDetails } from '../../analysis/breakdowns';
 import { listJunctionTiles } from '../../junctions/tilesAlongTrack';
 import type { Coordinate, Track } from '../../model/track';
+import { buildRouteIndex, type RouteIndex } from '../../route-index/routeIndex';
+import { sliceRoute } from '../../route-index/sliceRoute';
 import { loadTiles, type TileGraph } from '../../routing/tileGraph';
 import type { TileTask } from '../../routing/tileTask';
 import { buildManeuversAndWays } from '../maneuvers/buildManeuvers';
-import { buildRouteIndex, type RouteIndex } from '../route-index/routeIndex';
-import { sliceRoute } from '../route-index/sliceRoute';
 import { createGuidedRoute, type GuidedRoute } from '../session/guidedRoute';
 import { listSkippedLandmarks } from './skippedLandmarks';
 

@@ -1,11 +1,11 @@
 import { getTurnAngleDeg } from '../../geometry/angles';
 import { getBearingDeg } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
+import { getCoordinateAt } from '../../route-index/routeIndex';
 import type { Announcement } from '../announcements/announcement';
 import { INITIAL_PACE } from '../arrival/pace';
 import { PARAMETERS } from '../progress/parameters';
 import { createProgressState } from '../progress/progressState';
-import { getCoordinateAt } from '../route-index/routeIndex';
 import { applyFix } from '../session/applyFix';
 import { createSession, type Session } from '../session/session';
 import type { Connector } from './connector';

@@ -1,5 +1,7 @@
 import type { DistanceRange } from '../../analysis/ranges';
 import type { Coordinate, Track } from '../../model/track';
+import { getElevationMAt, getRoutePointAt, type RouteIndex } from '../../route-index/routeIndex';
+import { sliceRoute } from '../../route-index/sliceRoute';
 import type { PathQuery } from '../../routing/pathQuery';
 import { createPathTrack } from '../../routing/pathTrack';
 import type { TileGraph } from '../../routing/tileGraph';
@@ -7,8 +9,6 @@ import type { TileTask } from '../../routing/tileTask';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import type { ProgressState } from '../progress/progressState';
 import { getFinishM } from '../progress/trip';
-import { getElevationMAt, getRoutePointAt, type RouteIndex } from '../route-index/routeIndex';
-import { sliceRoute } from '../route-index/sliceRoute';
 import type { GuidedRoute } from '../session/guidedRoute';
 import type { AlternativeLine } from './alternative';
 import { listBlockedDistancesM } from './blockedDistances';

@@ -1,6 +1,8 @@
 import type { WayPoint } from '../../geometry/densifyOnGround';
 import { getDistanceM } from '../../geometry/sphere';
 import type { PathEdge } from '../../junctions/junctionTile';
+import { connectEdge } from '../../junctions/pathGraph';
+import type { RoutePoint } from '../../route-index/routeIndex';
 import { createCostEstimate } from '../../routing/costEstimate';
 import type { Arrival, FoundPath, PathStep } from '../../routing/foundPath';
 import type { PathQuery } from '../../routing/pathQuery';
@@ -8,9 +10,7 @@ import { createQueryRun } from '../../routing/queryRun';
 import type { TileGraph } from '../../routing/tileGraph';
 import type { TileTask } from '../../routing/tileTask';
 import { MIN_STEP_M } from '../../routing/traversal';
-import { connectEdge } from '../map-matching/pathGraph';
 import { getSkipNats } from '../progress/costs';
-import type { RoutePoint } from '../route-index/routeIndex';
 import { createJoinCost, type JoinPreference } from './joinCost';
 import { getEndNodeId, type RouteNode } from './routeNodes';
 import { createFailure, type SearchFailure } from './searchRules';

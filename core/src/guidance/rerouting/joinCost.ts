@@ -1,6 +1,6 @@
 import { getDistanceM } from '../../geometry/sphere';
 import { locateValue } from '../../math/locateValue';
-import type { RoutePoint } from '../route-index/routeIndex';
+import type { RoutePoint } from '../../route-index/routeIndex';
 import type { RouteNode } from './routeNodes';
 
 /** Up to this multiple of the straight line, a stretch of the route serves to get on. */

@@ -1,5 +1,5 @@
+import { getRemainingAscentM } from '../../route-index/routeIndex';
 import { estimateRemainingSec } from '../arrival/pace';
-import { getRemainingAscentM } from '../route-index/routeIndex';
 import { getRemainder, getRemainderFrom, type Remainder } from '../session/remainder';
 import { getDistanceToJoinM } from './connectorGuidance';
 import type { ReroutedGuidance } from './reroutingState';

@@ -1,8 +1,8 @@
 import { reverseTrack, type Track, type TrackPoint } from '../../model/track';
 import { locateValue } from '../../math/locateValue';
+import { findPasses } from '../../route-index/projection';
+import { buildRouteIndex, getElevationMAt, type RouteIndex } from '../../route-index/routeIndex';
 import type { SlicedTask } from '../../tasks/slicedTask';
-import { findPasses } from '../route-index/projection';
-import { buildRouteIndex, getElevationMAt, type RouteIndex } from '../route-index/routeIndex';
 
 /** Two passages this close are one spot. The legs of a switchback are so only at its bend. */
 const MAX_LOOP_GAP_M = 8;

@@ -1,10 +1,10 @@
 import { getDistanceM } from '../../geometry/sphere';
 import type { PathEdge } from '../../junctions/junctionTile';
+import type { GraphNode } from '../../junctions/pathGraph';
+import { getCoordinateAt, getElevationMAt, type RoutePoint } from '../../route-index/routeIndex';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { getCostFactor } from '../../ways/cost';
-import type { GraphNode } from '../map-matching/pathGraph';
 import { PARAMETERS } from '../progress/parameters';
-import { getCoordinateAt, getElevationMAt, type RoutePoint } from '../route-index/routeIndex';
 import type { GuidedRoute } from '../session/guidedRoute';
 
 /** A shorter range counts as this long for its gradient, which would otherwise be noise. */

@@ -1,9 +1,10 @@
 import { isHarder, isOnSnow } from '../../analysis/hazard';
 import type { WayRange } from '../../analysis/wayRanges';
 import { getRoutingProfile, type Activity } from '../../model/activity';
+import type { Grade } from '../../model/grades';
 import type { Coordinate } from '../../model/track';
 import type { EdgeRules, PathFailure } from '../../routing/pathQuery';
-import { DEFAULT_LIMITS, getRequiredLimit, type Grade } from '../../ways/difficulty';
+import { DEFAULT_LIMITS, getRequiredLimit } from '../../ways/difficulty';
 
 /** Applies to a way that is harder than one of the user's limit and the route's hardest section. */
 const HARDER_WAY_FACTOR = 3;

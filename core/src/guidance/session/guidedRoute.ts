@@ -2,10 +2,10 @@ import type { WayRange } from '../../analysis/wayRanges';
 import { findFirstIndex } from '../../math/findFirstIndex';
 import { getRoutingProfile, type Activity, type RoutingProfile } from '../../model/activity';
 import type { Poi } from '../../model/poi';
+import type { RouteIndex } from '../../route-index/routeIndex';
 import { createTimeProfile, type TimeProfile } from '../../statistics/timeProfile';
 import { isDecision, type Decision, type Notice } from '../announcements/announcement';
 import { isDanger, type Maneuver } from '../maneuvers/maneuver';
-import type { RouteIndex } from '../route-index/routeIndex';
 import type { Milestone } from './milestones';
 
 /** The part of guidance that does not change from fix to fix. All lists are in route order. */

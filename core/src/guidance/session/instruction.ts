@@ -1,8 +1,8 @@
 import { clamp } from '../../math/clamp';
+import { getCoordinateAt } from '../../route-index/routeIndex';
 import { isDecision } from '../announcements/announcement';
 import type { Maneuver } from '../maneuvers/maneuver';
 import { getFinishM } from '../progress/trip';
-import { getCoordinateAt } from '../route-index/routeIndex';
 import { findManeuverIndexAfter, type GuidedRoute } from './guidedRoute';
 import type { Session } from './session';
 

@@ -1,10 +1,10 @@
 import type { JunctionTile } from '../../junctions/junctionTile';
 import { findFirstIndex } from '../../math/findFirstIndex';
+import type { RouteIndex } from '../../route-index/routeIndex';
+import { listVisits } from '../../route-index/visits';
 import { estimateRemainingSec } from '../arrival/pace';
 import type { Maneuver } from '../maneuvers/maneuver';
 import { getFinishM } from '../progress/trip';
-import type { RouteIndex } from '../route-index/routeIndex';
-import { listVisits } from '../route-index/visits';
 import type { GuidedRoute } from './guidedRoute';
 import type { Session } from './session';
 

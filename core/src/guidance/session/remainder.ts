@@ -1,7 +1,7 @@
+import { getRemainingAscentM } from '../../route-index/routeIndex';
 import { estimateOffRouteSec, estimateRemainingSec, type Pace } from '../arrival/pace';
 import { getWayToRoute, type ProgressState } from '../progress/progressState';
 import { getFinishM } from '../progress/trip';
-import { getRemainingAscentM } from '../route-index/routeIndex';
 import type { GuidedRoute } from './guidedRoute';
 
 /** What lies between the user and the finish. */

@@ -1,8 +1,8 @@
 import type { LineFigures } from '@forcella/core/statistics/lineFigures';
 import { mdiClockAlertOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
 import { markAsMinimum } from '../../i18n/figureText';
-import { useFormatter } from '../../i18n/useFormatter';
 import { Notice } from '../Notice';
 
 /** Gives the time by gradient and its reason, where the estimated time is clearly too short. */

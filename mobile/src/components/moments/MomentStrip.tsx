@@ -2,7 +2,7 @@ import type { Moment } from '@forcella/core/model/route';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { AppText } from '../AppText';

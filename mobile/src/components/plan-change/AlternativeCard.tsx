@@ -15,10 +15,10 @@ import {
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
 import { formatHardestGrade } from '../../i18n/analysisText';
 import { formatClimb, markAsMinimum } from '../../i18n/figureText';
 import { formatAlternativeName, listCaveats } from '../../i18n/instructions/reroutingText';
-import { useFormatter } from '../../i18n/useFormatter';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { AppText } from '../AppText';

@@ -7,8 +7,8 @@ import {
 import { mdiArrowCollapseDown, mdiArrowCollapseUp } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useFormatter } from '../../i18n/useFormatter';
 import type { ColoredRange } from '../../styles/analysisColors';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';

@@ -1,7 +1,7 @@
 import type { TourSummary } from '@forcella/core/api/tours';
 import { mdiStar } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../AppText';
 import { IconLabel } from '../IconLabel';
 

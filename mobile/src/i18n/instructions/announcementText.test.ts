@@ -1,7 +1,7 @@
 import { createTurn } from '@forcella/test/builders/guidedRoute';
 import { createFakeDevice } from '@forcella/test/fakes/fakeDevice';
-import { createObservable } from '../../stores/observable';
-import { createLocalizationStore } from '../localizationStore';
+import { createObservable } from '../../events/observable';
+import { createLocalizationStore } from '../../stores/localization/localizationStore';
 import { formatAnnouncement } from './announcementText';
 
 function formatText(announcement, locale = 'en', units = 'metric') {

@@ -7,7 +7,7 @@ import type {
 import { getJunctionOrdinal } from '@forcella/core/guidance/announcements/timing';
 import { isDanger } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
-import type { Localization } from '../localizationStore';
+import type { Localization } from '../localization';
 import { formatRouteCourse, formatRoutePosition } from './directionText';
 import { formatSpokenAscent, formatSpokenDistance, prependDistance } from './distanceText';
 import { formatDangerPoi, formatHardestSection, formatLastExit, formatWarning } from './hazardText';

@@ -1,6 +1,6 @@
 import type { ConnectorStep } from '@forcella/core/guidance/rerouting/awayDisplayState';
 import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
-import type { Localization } from '../localizationStore';
+import type { TextFormatters } from '../localization';
 import { formatCompassPoint } from './directionText';
 import { formatRoundedDistance } from './distanceText';
 import { formatManeuver } from './maneuverText';
@@ -16,9 +16,8 @@ export interface DisplayStateText {
   hint?: string;
 }
 
-type TextTools = Pick<Localization, 't' | 'formatter'>;
 
-function formatStep({ t, formatter }: TextTools, step: ConnectorStep): DisplayStateText {
+function formatStep({ t, formatter }: TextFormatters, step: ConnectorStep): DisplayStateText {
   const now = t('guidance.status.now');
   if (step.kind === 'turnBack') return { distance: now, title: t('rerouting.status.turnBack') };
   if (step.kind === 'departure') {
@@ -36,7 +35,7 @@ function formatStep({ t, formatter }: TextTools, step: ConnectorStep): DisplaySt
 }
 
 export function formatDisplayState(
-  { t, formatter }: TextTools,
+  { t, formatter }: TextFormatters,
   displayState: GuidanceDisplayState,
 ): DisplayStateText {
   switch (displayState.kind) {

@@ -1,6 +1,6 @@
 import { METERS_PER_FOOT, type UnitSystem } from '@forcella/core/model/units';
 import { METERS_PER_MILE, type Formatter } from '../formatter';
-import type { Localization } from '../localizationStore';
+import type { Localization } from '../localization';
 
 type RoundingStep = [belowValue: number, step: number];
 

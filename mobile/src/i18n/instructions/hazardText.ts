@@ -6,7 +6,7 @@ import type {
   WarningManeuver,
 } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
-import type { Localization } from '../localizationStore';
+import type { Localization } from '../localization';
 import { formatSpokenDistance, prependDistance } from './distanceText';
 
 /** A hazard that starts closer than this is announced with no distance. */

@@ -1,7 +1,7 @@
 import type { ConnectorAnnouncement } from '@forcella/core/guidance/announcements/announcement';
 import type { Alternative, Destination } from '@forcella/core/guidance/rerouting/alternative';
 import type { TFunction } from 'i18next';
-import type { Localization } from '../localizationStore';
+import type { Localization } from '../localization';
 import { formatCompassPoint, getCourse } from './directionText';
 import { formatSpokenDistance } from './distanceText';
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useNativeViews, useStores } from '../../context/AppContext';
 import { useStoreSelection } from '../../hooks/useStoreState';
-import type { CameraTarget, MapDescription, MapViewport } from '../mapDescription';
+import type { CameraTarget, MapDescription, MapViewport } from '../../views/mapDescription';
 import { TerrainMapView } from './TerrainMapView';
 import { type MapMode, useMapMode } from './useMapMode';
 

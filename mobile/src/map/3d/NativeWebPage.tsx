@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { WebPageProps } from './webPage';
+import type { WebPageProps } from '../../views/webPage';
 
 // The library opens a URL outside this list in the system's browser, before any guard sees it.
 const ALL_ORIGINS = ['*'];

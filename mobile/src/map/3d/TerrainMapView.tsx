@@ -6,11 +6,11 @@ import { LoadingState } from '../../components/LoadingState';
 import { useNativeViews, useServices, useStores } from '../../context/AppContext';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { useTheme } from '../../styles/useTheme';
-import type { MapDescription } from '../mapDescription';
+import type { MapDescription } from '../../views/mapDescription';
+import type { WebPageHandle } from '../../views/webPage';
 import { createPageHtml } from './createPageHtml';
 import { parsePageEvent } from './pageEvents';
 import { createPageUpdate, type PageState } from './pageUpdates';
-import type { WebPageHandle } from './webPage';
 
 /** A WebView that is too old to run the script reports nothing. */
 const START_TIMEOUT_MS = 15_000;

@@ -1,6 +1,6 @@
 import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import { z } from 'zod';
-import { viewportSchema } from '../viewportSchema';
+import { viewportSchema } from '../../views/viewportSchema';
 
 const pageEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['started', 'rendered', 'failed', 'gestureStarted', 'tilesLoaded']) }),

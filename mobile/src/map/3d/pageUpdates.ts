@@ -1,4 +1,4 @@
-import type { MapDescription, MapOverlay } from '../mapDescription';
+import type { MapDescription, MapOverlay } from '../../views/mapDescription';
 
 export interface PageState extends Pick<
   MapDescription,

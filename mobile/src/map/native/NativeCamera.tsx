@@ -1,7 +1,7 @@
 import { normalizeBearingDeg } from '@forcella/core/geometry/angles';
 import { Camera, type CameraRef, type InitialViewState } from '@maplibre/maplibre-react-native';
 import { useEffect, useRef, useState } from 'react';
-import { type CameraTarget, type MapPadding, MAX_MAP_ZOOM } from '../mapDescription';
+import { type CameraTarget, type MapPadding, MAX_MAP_ZOOM } from '../../views/mapDescription';
 import { toPosition } from '../positions';
 
 /** The native props are integers. */

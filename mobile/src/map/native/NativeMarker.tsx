@@ -1,6 +1,6 @@
 import { ViewAnnotation } from '@maplibre/maplibre-react-native';
 import { View } from 'react-native';
-import type { MapMarker } from '../mapDescription';
+import type { MapMarker } from '../../views/mapDescription';
 import { toCoordinate, toPosition } from '../positions';
 
 /** The props of `content` must be plain data. */

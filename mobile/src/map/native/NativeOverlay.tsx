@@ -5,7 +5,7 @@ import {
   RasterSource,
 } from '@maplibre/maplibre-react-native';
 import { memo, useMemo } from 'react';
-import type { MapOverlay } from '../mapDescription';
+import type { MapOverlay } from '../../views/mapDescription';
 
 export const NativeOverlay = memo(function NativeOverlay({
   id,

@@ -1,6 +1,6 @@
 import { LogManager } from '@maplibre/maplibre-react-native';
-import { createEmitter, type Unsubscribe } from '../../stores/observable';
-import type { TileFailure } from '../mapDescription';
+import { createEmitter, type Unsubscribe } from '../../events/observable';
+import type { TileFailure } from '../../views/mapDescription';
 
 /** Written by `RenderOrchestrator::onTileError` in MapLibre Native. */
 const TILE_FAILURE_PATTERN = /Failed to load tile (\d+)\/(\d+)\/(\d+)\S* for source (\S+):/;

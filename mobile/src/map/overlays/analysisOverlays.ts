@@ -1,13 +1,13 @@
 import type { DistanceRange } from '@forcella/core/analysis/ranges';
 import { thinTrack } from '@forcella/core/geometry/thinTrack';
-import { getCoordinateAt, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
-import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import { PALETTES } from '@forcella/core/map-style/palette';
+import { getCoordinateAt, type RouteIndex } from '@forcella/core/route-index/routeIndex';
+import { sliceRoute } from '@forcella/core/route-index/sliceRoute';
 import type { GeoJsonProperties } from 'geojson';
 import type { ColoredRange } from '../../styles/analysisColors';
 import { MAP_COLORS, type Theme } from '../../styles/theme';
-import type { MapOverlay } from '../mapDescription';
+import type { MapOverlay } from '../../views/mapDescription';
 import { createFeatureSource, createPointFeature } from './features';
 import {
   createLineLayers,

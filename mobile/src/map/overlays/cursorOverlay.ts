@@ -1,7 +1,7 @@
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Coordinate } from '@forcella/core/model/track';
 import { MAP_COLORS } from '../../styles/theme';
-import type { MapOverlay, OverlayLayer } from '../mapDescription';
+import type { MapOverlay, OverlayLayer } from '../../views/mapDescription';
 import { createFeatureSource, createPointFeature } from './features';
 
 const LAYERS: OverlayLayer[] = [

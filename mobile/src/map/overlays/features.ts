@@ -1,6 +1,6 @@
 import type { Coordinate } from '@forcella/core/model/track';
 import type { Feature, GeoJsonProperties } from 'geojson';
-import type { OverlaySource } from '../mapDescription';
+import type { OverlaySource } from '../../views/mapDescription';
 import { toPosition } from '../positions';
 
 export function createPointFeature(

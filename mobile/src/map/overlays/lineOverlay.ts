@@ -8,7 +8,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature, GeoJsonProperties } from 'geojson';
 import { MAP_COLORS } from '../../styles/theme';
-import type { MapOverlay, OverlayLayer } from '../mapDescription';
+import type { MapOverlay, OverlayLayer } from '../../views/mapDescription';
 import { toPosition } from '../positions';
 import { createFeatureSource, createPointFeature } from './features';
 

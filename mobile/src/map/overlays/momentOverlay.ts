@@ -1,7 +1,7 @@
 import { OVERLAY_IMAGES } from '@forcella/core/map-style/mapAssets';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Moment } from '@forcella/core/model/route';
-import type { MapOverlay } from '../mapDescription';
+import type { MapOverlay } from '../../views/mapDescription';
 import { createFeatureSource, createPointFeature } from './features';
 
 /** Its features have the property `momentId`. */

@@ -2,7 +2,7 @@ import { FONT_STACKS, getPoiImageName } from '@forcella/core/map-style/mapAssets
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Poi } from '@forcella/core/model/poi';
 import { MAP_COLORS } from '../../styles/theme';
-import type { MapOverlay, OverlayLayer } from '../mapDescription';
+import type { MapOverlay, OverlayLayer } from '../../views/mapDescription';
 import { createFeatureSource, createPointFeature } from './features';
 
 /** Its features have the property `poiId`. */

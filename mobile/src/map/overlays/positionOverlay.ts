@@ -2,8 +2,8 @@ import { OVERLAY_IMAGES } from '@forcella/core/map-style/mapAssets';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Coordinate } from '@forcella/core/model/track';
 import { MAP_COLORS } from '../../styles/theme';
+import { type MapOverlay, MAX_MAP_ZOOM, type OverlayLayer } from '../../views/mapDescription';
 import { getMetersPerDp } from '../getMetersPerDp';
-import { type MapOverlay, MAX_MAP_ZOOM, type OverlayLayer } from '../mapDescription';
 import { createFeatureSource, createPointFeature } from './features';
 
 /** Its feature has the property `isPosition`. */

@@ -1,9 +1,9 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { createSectionThinner } from '@forcella/core/geometry/trackSections';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { VisibleRoute } from '../../stores/map/visibleRouteStore';
 import { MAP_COLORS } from '../../styles/theme';
-import type { MapOverlay } from '../mapDescription';
+import type { MapOverlay } from '../../views/mapDescription';
 import { createFeatureSource } from './features';
 import { createLineLayers, createLinesFeature, MAX_DRAWN_POINT_COUNT } from './lineOverlay';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import type { MapViewport } from '../mapDescription';
+import type { MapViewport } from '../../views/mapDescription';
 import { MapFootnote } from '../notices/MapFootnote';
 import { SlopeScale } from './SlopeScale';
 import { useSlopeStatus } from './useSlopeStatus';

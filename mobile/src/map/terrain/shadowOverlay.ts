@@ -4,7 +4,7 @@ import { createRasterSource } from '@forcella/core/map-style/sources';
 import { SHADOW_COLOR, UNKNOWN_TERRAIN_COLOR } from '@forcella/core/terrain/overlayColors';
 import type { ShadowFeature } from '@forcella/core/terrain/shadowPatches';
 import type { Theme } from '../../styles/theme';
-import type { MapOverlay } from '../mapDescription';
+import type { MapOverlay } from '../../views/mapDescription';
 import { createFeatureSource } from '../overlays/features';
 
 /** On the dark map, the tiles' blue at full brightness would look like water. */

@@ -9,7 +9,7 @@ import { useStoreState } from '../../hooks/useStoreState';
 import { createGroundShadowStore } from '../../stores/terrain/groundShadowStore';
 import { MAX_HEIGHT_TILE_COUNT } from '../../stores/terrain/heightSource';
 import { useTheme } from '../../styles/useTheme';
-import type { MapViewport } from '../mapDescription';
+import type { MapViewport } from '../../views/mapDescription';
 import { createDeviceShadowOverlay } from './shadowOverlay';
 import type { ShadowOverlays } from './useServerShadow';
 

@@ -2,7 +2,7 @@ import { getShadowTileSet } from '@forcella/core/api/tileSets';
 import { useMemo, useState } from 'react';
 import { useServices } from '../../context/AppContext';
 import { useTheme } from '../../styles/useTheme';
-import type { MapOverlay, MapViewport } from '../mapDescription';
+import type { MapOverlay, MapViewport } from '../../views/mapDescription';
 import { createShadowOverlay, getShadowOverlayId } from './shadowOverlay';
 import { areTilesAvailable, type TileStatus, useTileStatus } from './useTileStatus';
 

@@ -1,5 +1,5 @@
 import { useTheme } from '../../styles/useTheme';
-import type { MapViewport } from '../mapDescription';
+import type { MapViewport } from '../../views/mapDescription';
 import { SUNLIGHT_OVERLAY } from './shadowOverlay';
 import { useDeviceShadow } from './useDeviceShadow';
 import { type ShadowOverlays, useServerShadow } from './useServerShadow';

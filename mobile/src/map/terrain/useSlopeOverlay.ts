@@ -6,7 +6,7 @@ import { useServices, useStores } from '../../context/AppContext';
 import { useIsPro } from '../../hooks/useProGate';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { useTheme } from '../../styles/useTheme';
-import type { MapOverlay, MapViewport } from '../mapDescription';
+import type { MapOverlay, MapViewport } from '../../views/mapDescription';
 import { useSlopeStatus } from './useSlopeStatus';
 import { areTilesAvailable } from './useTileStatus';
 

@@ -1,7 +1,7 @@
 import { TILE_SETS } from '@forcella/core/api/tileSets';
 import { findLayerRegion } from '@forcella/core/offline/coverage';
 import { useOfflineRegions } from '../../hooks/useOfflineRegions';
-import type { MapViewport } from '../mapDescription';
+import type { MapViewport } from '../../views/mapDescription';
 import { type TileStatus, useTileStatus } from './useTileStatus';
 
 /** Returns the status of the slope tiles at the centre of `viewport`, from a region or the server. */

@@ -4,7 +4,7 @@ import { useServices, useStores } from '../../context/AppContext';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useIsPro } from '../../hooks/useProGate';
 import { useStoreSelection } from '../../hooks/useStoreState';
-import type { MapOverlay } from '../mapDescription';
+import type { MapOverlay } from '../../views/mapDescription';
 import { useShadowOverlays } from './useShadowOverlays';
 import { useIsSlopeEnabled, useSlopeOverlay } from './useSlopeOverlay';
 import type { TileStatus } from './useTileStatus';

@@ -1,6 +1,6 @@
 import type { TileSet } from '@forcella/core/api/tileSets';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { MapViewport } from '../mapDescription';
+import type { MapViewport } from '../../views/mapDescription';
 import { useHasSourceFailed } from '../useTileFailures';
 
 export type TileStatus = 'loading' | 'loaded' | 'failed' | 'offline' | 'zoomedOut';

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { useServices } from '../../context/AppContext';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { TaskKind } from './useBackupTask';
 
 interface BackupProgressSheetProps {

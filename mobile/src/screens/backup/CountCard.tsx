@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { FigureGrid } from '../../components/FigureGrid';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { ItemCounts } from '../../stores/backup/backupTask';
 
 const COUNT_KEYS = ['routeCount', 'photoCount', 'poiCount', 'ratingCount'] as const;

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { BackupError } from '../../stores/backup/backupError';
 import type { RestoreResult } from '../../stores/backup/restoreBackup';
 import type { BackupResult } from '../../stores/backup/saveBackup';

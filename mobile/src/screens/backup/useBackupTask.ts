@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { BackupError } from '../../stores/backup/backupError';
-import { restoreBackup, type RestoreResult } from '../../stores/backup/restoreBackup';
-import { saveBackup, type BackupResult } from '../../stores/backup/saveBackup';
+import type { RestoreResult } from '../../stores/backup/restoreBackup';
+import type { BackupResult } from '../../stores/backup/saveBackup';
 
 export type TaskKind = 'save' | 'restore';
 
@@ -17,25 +17,23 @@ type Task = SettledTask | { kind: TaskKind; status: 'running'; progress: number 
 /** Runs one backup or restore at a time. `task` is `null` again after a cancellation. */
 export function useBackupTask() {
   const { t } = useTranslation();
-  const services = useServices();
-  const { storage, routes, pois, settings, tours, prompts } = useStores();
+  const { errorLog } = useServices();
+  const { backup, prompts } = useStores();
   const [task, setTask] = useState<Task | null>(null);
   const abortControllerRef = useRef<AbortController>(null);
 
   const start = useAsyncAction(async (kind: TaskKind) => {
-    const dependencies = { ...services, storage, routes, pois, settings, ratings: tours.ratings };
     const onProgress = (progress: number) => setTask({ kind, status: 'running', progress });
-    const runTask = kind === 'save' ? saveBackup : restoreBackup;
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     onProgress(0);
     try {
-      const result = await runTask(dependencies, { onProgress, signal });
+      const result = await backup[kind]({ onProgress, signal });
       setTask(result && { kind, status: 'finished', result });
     } catch (error) {
       if (signal.aborted) return setTask(null);
       const cause = error instanceof BackupError ? error.details.cause : undefined;
-      services.errorLog.logError('backup.run', cause ?? error);
+      errorLog.logError('backup.run', cause ?? error);
       setTask({ kind, status: 'failed', error });
     }
   });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useRemoveScreenWhen } from '../../navigation/useRemoveScreenWhen';
+import { useRemoveScreenWhen } from '../../hooks/useRemoveScreenWhen';
 import { SPACING } from '../../styles/theme';
 import { Banner } from './banner/Banner';
 import { GuidanceMap } from './map/GuidanceMap';

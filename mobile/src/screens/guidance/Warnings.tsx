@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useStores } from '../../context/AppContext';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreSelection, useStoreState } from '../../hooks/useStoreState';
-import { useFormatter } from '../../i18n/useFormatter';
 
 const WARNING_KINDS = [
   'batterySaver',

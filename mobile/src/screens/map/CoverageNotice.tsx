@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useStores } from '../../context/AppContext';
 import { useStoreSelection } from '../../hooks/useStoreState';
-import type { CameraTarget, MapViewport } from '../../map/mapDescription';
 import { useBaseMap } from '../../map/useBaseMap';
+import type { CameraTarget, MapViewport } from '../../views/mapDescription';
 
 export interface CoverageNoticeProps {
   viewport: MapViewport;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { getMetersPerDp } from '../../map/getMetersPerDp';
-import type { MapViewport } from '../../map/mapDescription';
+import type { MapViewport } from '../../views/mapDescription';
 
 const MAX_WIDTH = 100;
 

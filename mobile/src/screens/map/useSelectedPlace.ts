@@ -1,11 +1,11 @@
 import { convertMapPoint, type FoundPlace } from '@forcella/core/places/foundPlace';
 import { useMemo, useState } from 'react';
 import { useServices, useStores } from '../../context/AppContext';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage } from '../../hooks/useLanguage';
 import { createPlaceCamera } from '../../map/createPlaceCamera';
-import type { CameraTarget, MapPress } from '../../map/mapDescription';
 import { createCursorOverlay } from '../../map/overlays/cursorOverlay';
 import { CAMERA_ANIMATION_MS } from '../../map/useFollowingCamera';
+import type { CameraTarget, MapPress } from '../../views/mapDescription';
 
 /** The place whose card is open on the Map tab. */
 export function useSelectedPlace(moveCamera: (camera: CameraTarget) => void) {

@@ -1,15 +1,15 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { countPoints, getDetailArea } from '@forcella/core/geometry/trackSections';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { useMemo } from 'react';
 import { useStores } from '../../context/AppContext';
 import { useStoreSelection, useStoreState } from '../../hooks/useStoreState';
-import type { MapOverlay } from '../../map/mapDescription';
 import { MAX_DRAWN_POINT_COUNT } from '../../map/overlays/lineOverlay';
 import { createPoiOverlay, POI_LAYER_ID } from '../../map/overlays/poiOverlay';
 import {
   createVisibleRouteOverlay,
   VISIBLE_ROUTE_LAYER_ID,
 } from '../../map/overlays/visibleRouteOverlay';
+import type { MapOverlay } from '../../views/mapDescription';
 
 /** Their features have the property `poiId` or `routeId`. */
 export const USER_LAYER_IDS = [POI_LAYER_ID, VISIBLE_ROUTE_LAYER_ID];

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { StackScreenProps } from '../../navigation/screenParams';
+import type { StackScreenProps } from '../screenParams';
 import { MomentNoteSheet } from './MomentNoteSheet';
 import { MomentPager } from './MomentPager';
 import { useMoments } from './useMoments';

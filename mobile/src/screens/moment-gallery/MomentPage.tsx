@@ -8,8 +8,8 @@ import { MomentPhoto } from '../../components/moments/MomentPhoto';
 import { Row } from '../../components/Row';
 import { useServices } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { LayoutSize } from '../../hooks/useLayoutSize';
-import { useFormatter } from '../../i18n/useFormatter';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 

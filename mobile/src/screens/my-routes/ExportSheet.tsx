@@ -6,8 +6,8 @@ import { LinkRow } from '../../components/ListRow';
 import { ListSection } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { useServices, useStores } from '../../context/AppContext';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useStoreState } from '../../hooks/useStoreState';
-import { useFormatter } from '../../i18n/useFormatter';
 
 export function ExportSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { AsyncValue } from '../../hooks/useAsyncValue';
 import { useExtraLayers } from '../../hooks/useExtraLayers';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { RegionEstimate } from '../../stores/regions/regionStore';
 import { EstimateFigures, EstimateNotice } from './EstimateSummary';
 import type { RegionOptions } from './useRegionDefinition';

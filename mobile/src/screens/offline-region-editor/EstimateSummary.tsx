@@ -6,8 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import type { AsyncValue } from '../../hooks/useAsyncValue';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useFormatter } from '../../i18n/useFormatter';
 import type { RegionEstimate } from '../../stores/regions/regionStore';
 
 interface EstimateProps {

@@ -11,7 +11,7 @@ import { type ReferencedRoute, useReferencedRoute } from '../../hooks/useReferen
 import { createFittingCamera } from '../../map/createFittingCamera';
 import { createLineOverlay } from '../../map/overlays/lineOverlay';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
-import type { StackScreenProps } from '../../navigation/screenParams';
+import type { StackScreenProps } from '../screenParams';
 import { findUnusedName } from './findUnusedName';
 import { RegionEditor } from './RegionEditor';
 import { INITIAL_SELECTION } from './selection';

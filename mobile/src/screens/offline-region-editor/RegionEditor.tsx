@@ -1,4 +1,4 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/Screen';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { CameraTarget, MapOverlay } from '../../map/mapDescription';
 import { TrailMap } from '../../map/TrailMap';
 import { SPACING } from '../../styles/theme';
+import type { CameraTarget, MapOverlay } from '../../views/mapDescription';
 import { DownloadSheet } from './DownloadSheet';
 import { EstimateFigures, EstimateNotice } from './EstimateSummary';
 import { getSelectionBounds, INITIAL_SELECTION } from './selection';

@@ -1,8 +1,8 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { convertLatToTileY, convertTileYToLat } from '@forcella/core/geometry/tiles';
 import { clamp } from '@forcella/core/math/clamp';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { LayoutSize } from '../../hooks/useLayoutSize';
-import type { MapPadding } from '../../map/mapDescription';
+import type { MapPadding } from '../../views/mapDescription';
 
 /** The selected rectangle, as the distances of its edges from the map's edges in dp. */
 export type Selection = MapPadding;

@@ -1,6 +1,7 @@
 import { TILE_SETS } from '@forcella/core/api/tileSets';
-import { type Bounds, intersectsBounds } from '@forcella/core/geometry/bounds';
+import { intersectsBounds } from '@forcella/core/geometry/bounds';
 import { EXTRA_LAYER_IDS } from '@forcella/core/map-style/offlineStyle';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { RegionDefinition } from '@forcella/core/offline/regionDefinition';
 import { useMemo, useState } from 'react';
 import { useStores } from '../../context/AppContext';

@@ -17,10 +17,10 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import type { Tone } from '../../components/tones';
 import { useStores } from '../../context/AppContext';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsPro, useProGate } from '../../hooks/useProGate';
 import { useStoreState } from '../../hooks/useStoreState';
-import { useFormatter } from '../../i18n/useFormatter';
 import type { OfflineRegion } from '../../stores/regions/offlineRegion';
 
 const STATE_BADGES: Record<OfflineRegion['state'], { icon: string; tone: Tone }> = {

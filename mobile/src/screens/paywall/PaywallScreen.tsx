@@ -7,7 +7,7 @@ import { ScrollContent, StackScreen } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsPro } from '../../hooks/useProGate';
-import type { StackScreenProps } from '../../navigation/screenParams';
+import type { StackScreenProps } from '../screenParams';
 import { BenefitList } from './BenefitList';
 import { PurchaseButtons } from './PurchaseButtons';
 

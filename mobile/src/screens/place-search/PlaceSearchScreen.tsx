@@ -10,8 +10,8 @@ import { SearchField } from '../../components/SearchField';
 import { useStores } from '../../context/AppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreSelection } from '../../hooks/useStoreState';
-import type { StackScreenProps } from '../../navigation/screenParams';
 import { SPACING } from '../../styles/theme';
+import type { StackScreenProps } from '../screenParams';
 import { PlaceResults } from './PlaceResults';
 
 /** A pasted map link is far longer than a name. */

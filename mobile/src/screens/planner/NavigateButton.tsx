@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { useStores } from '../../context/AppContext';
 import { useStartGuidance } from '../../hooks/useStartGuidance';
 import { useStoreState } from '../../hooks/useStoreState';
-import type { PlannerParams } from '../../navigation/screenParams';
+import type { PlannerParams } from '../screenParams';
 
 /** A plan that ends further from the place does not take its name. */
 const MAX_DESTINATION_OFFSET_M = 200;

@@ -3,15 +3,15 @@ import type { ProfileSample } from '@forcella/core/statistics/elevationProfile';
 import { mdiArrowBottomRight, mdiArrowTopRight } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AnalysisSummary } from '../../components/analysis/AnalysisSummary';
 import { FigureGrid } from '../../components/FigureGrid';
 import { LongerTimeNotice } from '../../components/figures/LongerTimeNotice';
 import { IconLabel } from '../../components/IconLabel';
 import { ProfileChart } from '../../components/profile/ProfileChart';
 import { Row } from '../../components/Row';
+import { useFormatter } from '../../hooks/useFormatter';
 import { formatClimb, markAsMinimum } from '../../i18n/figureText';
-import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../styles/theme';
+import { AnalysisSummary } from '../analysis/AnalysisSummary';
 import { useIsNarrow } from './useIsNarrow';
 import type { PlanAnalysis } from './usePlanAnalysis';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useStores } from '../../context/AppContext';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreState } from '../../hooks/useStoreState';
-import { useFormatter } from '../../i18n/useFormatter';
 import { selectPlanNotice } from './selectPlanNotice';
 import { useCanRoute } from './useCanRoute';
 

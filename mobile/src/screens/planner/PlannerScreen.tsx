@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
-import type { StackScreenProps } from '../../navigation/screenParams';
+import type { StackScreenProps } from '../screenParams';
 import { PlanEditor } from './PlanEditor';
 import { useOpenedPlan } from './useOpenedPlan';
 

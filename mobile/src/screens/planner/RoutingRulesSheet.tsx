@@ -3,9 +3,10 @@ import {
   ROUTING_PROFILES,
   type RoutingProfile,
 } from '@forcella/core/model/activity';
+import type { Grade } from '@forcella/core/model/grades';
 import { setRules, type RuleChanges } from '@forcella/core/planner/editPlan';
 import { formatLocalDate, getLocalNoonMs } from '@forcella/core/ways/closures';
-import { LIMITS, type Grade } from '@forcella/core/ways/difficulty';
+import { LIMITS } from '@forcella/core/ways/difficulty';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';

@@ -1,7 +1,7 @@
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { isLoop, type Plan } from '@forcella/core/planner/plan';
 import { getCellSizeM } from '@forcella/core/terrain/grid';
-import type { MapViewport } from '../../map/mapDescription';
+import type { MapViewport } from '../../views/mapDescription';
 
 /** Each marker is a native view. */
 const MAX_MARKER_COUNT = 30;

@@ -1,10 +1,9 @@
 import type { DistanceRange } from '@forcella/core/analysis/ranges';
 import { thinTrack } from '@forcella/core/geometry/thinTrack';
-import type { RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Plan, Segment } from '@forcella/core/planner/plan';
+import type { RouteIndex } from '@forcella/core/route-index/routeIndex';
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { MapOverlay, OverlayLayer } from '../../map/mapDescription';
 import { createRangeFeature } from '../../map/overlays/analysisOverlays';
 import { createFeatureSource, createPointFeature } from '../../map/overlays/features';
 import {
@@ -14,6 +13,7 @@ import {
   MAX_DRAWN_POINT_COUNT,
 } from '../../map/overlays/lineOverlay';
 import { MAP_COLORS } from '../../styles/theme';
+import type { MapOverlay, OverlayLayer } from '../../views/mapDescription';
 
 const IS_FAILED: ExpressionSpecification = [
   '==',

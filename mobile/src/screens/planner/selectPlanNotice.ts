@@ -5,7 +5,7 @@ import { mdiCloudOffOutline, mdiImageFilterHdr, mdiSlopeDownhill } from '@mdi/js
 import type { ComponentProps } from 'react';
 import type { Notice } from '../../components/Notice';
 import { formatClosure } from '../../i18n/analysisText';
-import type { Localization } from '../../i18n/localizationStore';
+import type { Localization } from '../../i18n/localization';
 import type { Stores } from '../../stores/createStores';
 import type { PlannerState } from '../../stores/planner/plannerState';
 

@@ -3,7 +3,7 @@ import { routeBetweenTurnPoints } from '@forcella/core/planner/turnPoints';
 import { useCallback } from 'react';
 import { useStores } from '../../context/AppContext';
 import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
-import type { PlannerParams } from '../../navigation/screenParams';
+import type { PlannerParams } from '../screenParams';
 
 /** Loads a route, a trip or an empty plan into the planner. Any other draft leads to a question. */
 export function useOpenedPlan({

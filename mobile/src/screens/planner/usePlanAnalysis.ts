@@ -1,10 +1,10 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { getPlanActivity, type Plan } from '@forcella/core/planner/plan';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { useMemo } from 'react';
-import { useAnalysisView, type AnalysisView } from '../../components/analysis/useAnalysisView';
 import { useStores } from '../../context/AppContext';
-import type { MapOverlay } from '../../map/mapDescription';
+import type { MapOverlay } from '../../views/mapDescription';
+import { useAnalysisView, type AnalysisView } from '../analysis/useAnalysisView';
 import { createSteepOverlay } from './planOverlays';
 
 export interface PlanAnalysis extends AnalysisView {

@@ -1,4 +1,5 @@
-import { getBounds, type Bounds } from '@forcella/core/geometry/bounds';
+import { getBounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { FoundPlace } from '@forcella/core/places/foundPlace';
 import { prependPoint } from '@forcella/core/planner/editPlan';
@@ -13,10 +14,10 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocationRequest } from '../../hooks/useLocationRequest';
 import { createFittingCamera } from '../../map/createFittingCamera';
 import { createPlaceCamera } from '../../map/createPlaceCamera';
-import type { CameraTarget } from '../../map/mapDescription';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
 import { CAMERA_ANIMATION_MS } from '../../map/useFollowingCamera';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
+import type { CameraTarget } from '../../views/mapDescription';
 import { MAX_PANEL_HEIGHT_SHARE } from './PlanPanel';
 
 const PLANNING_ZOOM = 13.5;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
-import type { MapMarker } from '../../map/mapDescription';
+import type { MapMarker } from '../../views/mapDescription';
 import { listMarkedIndexes, type MarkerViewport } from './listMarkedIndexes';
 import { PointMarker } from './PointMarker';
 

@@ -15,8 +15,8 @@ import { ScrollContent, StackScreen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useStores } from '../../context/AppContext';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
-import type { StackParams, StackScreenProps } from '../../navigation/screenParams';
 import type { PoiInput } from '../../stores/pois/poiStore';
+import type { StackParams, StackScreenProps } from '../screenParams';
 import { PoiMap } from './PoiMap';
 import { usePoiForm } from './usePoiForm';
 

@@ -9,6 +9,7 @@ import { MapHeader } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useOutingStatus } from '../../hooks/useOuting';
 import { useCurrentFix } from '../../hooks/usePosition';
+import { useRemoveScreenWhen } from '../../hooks/useRemoveScreenWhen';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { createMomentOverlay, MOMENT_LAYER_ID } from '../../map/overlays/momentOverlay';
 import { TrailMap } from '../../map/TrailMap';
@@ -17,7 +18,6 @@ import { useFollowingCamera } from '../../map/useFollowingCamera';
 import { useGuidedRouteOverlays } from '../../map/useGuidedRouteOverlays';
 import { usePositionOverlay } from '../../map/usePositionOverlay';
 import { useRecordingOverlays } from '../../map/useRecordingOverlays';
-import { useRemoveScreenWhen } from '../../navigation/useRemoveScreenWhen';
 import { RADIUS } from '../../styles/theme';
 import { RecordingPanel } from './RecordingPanel';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useRecordingActions } from '../../hooks/useRecordingActions';
-import { useFormatter } from '../../i18n/useFormatter';
 
 /** Returns the action that offers to resume, save or discard a recording that a kill interrupted. */
 export function useRecordingRecovery(): () => void {

@@ -13,10 +13,10 @@ import { RenameRouteSheet } from '../../components/library/RenameRouteSheet';
 import { ActionRow, LinkRow, SwitchRow } from '../../components/ListRow';
 import { OfflineRows } from '../../components/offline/OfflineRows';
 import { ListSection } from '../../components/Section';
-import { ShadowPlannerRow } from '../../components/ShadowPlannerRow';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
+import { ShadowPlannerRow } from '../line-detail/ShadowPlannerRow';
 
 export function RouteActions({ route }: { route: Route }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { RecordedFigures } from '../../components/RecordedFigures';
 import { ListSection } from '../../components/Section';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { RecordingSession } from '../../stores/recording/recordingTypes';
 
 /** Less than this is a few steps around the destination, and not worth a choice. */

@@ -6,8 +6,8 @@ import { StackScreen } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOutingStatus } from '../../hooks/useOuting';
+import { useRemoveScreenWhen } from '../../hooks/useRemoveScreenWhen';
 import { useStoreState } from '../../hooks/useStoreState';
-import { useRemoveScreenWhen } from '../../navigation/useRemoveScreenWhen';
 import { hasContent } from '../../stores/recording/hasContent';
 import { SaveRecordingForm } from './SaveRecordingForm';
 

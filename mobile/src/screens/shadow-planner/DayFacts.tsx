@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconLabel } from '../../components/IconLabel';
 import { Row } from '../../components/Row';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { PlannerTime } from './usePlannerTime';
 
 function getZoneName(): string {

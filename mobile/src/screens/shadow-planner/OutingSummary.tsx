@@ -2,7 +2,7 @@ import type { Outing } from '@forcella/core/terrain/outings';
 import { endsBeforeSunset } from '@forcella/core/terrain/startAdvice';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 
 /** A smaller share would read as 0%. */
 const MIN_SHOWN_SHARE = 0.005;

@@ -9,9 +9,9 @@ import { ActionRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useStores } from '../../context/AppContext';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { RouteReference } from '../../hooks/useReferencedRoute';
 import { useStoreSelection } from '../../hooks/useStoreState';
-import { useFormatter } from '../../i18n/useFormatter';
 
 interface RouteChooserProps {
   variant: 'button' | 'icon';

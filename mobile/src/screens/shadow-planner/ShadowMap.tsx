@@ -4,11 +4,11 @@ import type { IlluminatedSegment } from '@forcella/core/terrain/routeIlluminatio
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createFittingCamera } from '../../map/createFittingCamera';
-import type { CameraTarget, MapViewport } from '../../map/mapDescription';
 import { createEndpointOverlay, createLineOverlay } from '../../map/overlays/lineOverlay';
 import { useShadowOverlays } from '../../map/terrain/useShadowOverlays';
 import { TrailMap } from '../../map/TrailMap';
 import { MAP_COLORS, SPACING } from '../../styles/theme';
+import type { CameraTarget, MapViewport } from '../../views/mapDescription';
 import { ShadowMapLegend } from './ShadowMapLegend';
 import { createSunlitOverlay } from './sunlitOverlay';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 import { SLIDER_INSET_DP } from './TimeSlider';

@@ -2,7 +2,7 @@ import { SHARE_END_HOUR, SHARE_START_HOUR } from '@forcella/core/terrain/dayStep
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { ColorScale } from '../../map/terrain/ColorScale';
 import { SPACING } from '../../styles/theme';
 import { SUNLIT_SHARE_COLORS } from './sunlitOverlay';

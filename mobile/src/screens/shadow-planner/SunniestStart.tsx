@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/AppContext';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { PlannerTime } from './usePlannerTime';
 
 const DAY_MS = 24 * 3_600_000;

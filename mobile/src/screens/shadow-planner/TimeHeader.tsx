@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
-import { useFormatter } from '../../i18n/useFormatter';
 import { DateChip } from '../../components/DateChip';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { PlannerTime } from './usePlannerTime';
 
 export function TimeHeader({ time }: { time: PlannerTime }) {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Slider } from '../../components/Slider';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
 import { DayFacts } from './DayFacts';
 import type { PlannerTime } from './usePlannerTime';

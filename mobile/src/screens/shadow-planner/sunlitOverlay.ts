@@ -2,9 +2,9 @@ import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Coordinate } from '@forcella/core/model/track';
 import { UNKNOWN_TERRAIN_COLOR } from '@forcella/core/terrain/overlayColors';
 import type { IlluminatedSegment } from '@forcella/core/terrain/routeIllumination';
-import type { MapOverlay } from '../../map/mapDescription';
 import { createFeatureSource } from '../../map/overlays/features';
 import { createLineLayers, createTrackFeature } from '../../map/overlays/lineOverlay';
+import type { MapOverlay } from '../../views/mapDescription';
 
 /** Equal classes from no sun to full sun. They get lighter, so they read without color vision. */
 export const SUNLIT_SHARE_COLORS = ['#1E2A8A', '#8527A8', '#D6456C', '#F7821B', '#FFC800'];

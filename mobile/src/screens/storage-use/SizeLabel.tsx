@@ -1,5 +1,5 @@
 import { AppText } from '../../components/AppText';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 
 export function SizeLabel({ sizeBytes }: { sizeBytes: number }) {
   return (

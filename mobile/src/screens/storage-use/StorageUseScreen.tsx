@@ -6,7 +6,7 @@ import {
   mdiMapMarkerPath,
   mdiMapOutline,
 } from '@mdi/js';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,11 +16,10 @@ import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { ScrollContent, StackScreen } from '../../components/Screen';
 import { ListSection } from '../../components/Section';
-import { useServices, useStores } from '../../context/AppContext';
+import { useStores } from '../../context/AppContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { ClearCacheRow } from './ClearCacheRow';
-import { measureStorageUse } from './measureStorageUse';
 import { SizeLabel } from './SizeLabel';
 
 const KINDS = [
@@ -44,12 +43,9 @@ export function StorageUseScreen() {
 
 function StorageUse({ onCacheCleared }: { onCacheCleared: () => void }) {
   const { t } = useTranslation();
-  const services = useServices();
-  const stores = useStores();
+  const { measureStorageUse } = useStores();
   const { formatBytes } = useFormatter();
-  const usage = useAsyncValue(
-    useCallback(() => measureStorageUse(services, stores), [services, stores]),
-  );
+  const usage = useAsyncValue(measureStorageUse);
 
   if (usage.status === 'loading') return <LoadingState />;
   if (usage.status === 'failed') {

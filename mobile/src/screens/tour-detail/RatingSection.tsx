@@ -10,8 +10,8 @@ import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useStoreSelection } from '../../hooks/useStoreState';
-import { useFormatter } from '../../i18n/useFormatter';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
 
 const STAR_COUNTS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);

@@ -8,7 +8,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
-import type { StackScreenProps } from '../../navigation/screenParams';
+import type { StackScreenProps } from '../screenParams';
 import { TourDetail } from './TourDetail';
 
 function LoadFailure({ error, retry }: { error: unknown; retry: () => void }) {

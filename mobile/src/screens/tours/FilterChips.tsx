@@ -2,7 +2,7 @@ import { mdiClose } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { ChipBar } from '../../components/ChipBar';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { listActiveFilters } from './activeFilters';
 import { AreaChips } from './AreaChips';
 import { RadiusChip } from './RadiusControls';

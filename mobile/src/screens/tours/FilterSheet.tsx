@@ -10,7 +10,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { DIFFICULTY_ICONS } from '../../components/tours/DifficultyBadge';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { toggleValue } from './activeFilters';
 import { AreaChips } from './AreaChips';
 import { LimitFilters } from './LimitFilters';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useRadiusOptions } from './useRadiusOptions';
 
 /** Shows and changes the radius while "Near me" is on. */

@@ -12,8 +12,8 @@ import { IconLabel } from '../../components/IconLabel';
 import { LineCard } from '../../components/LineCard';
 import { DifficultyBadge } from '../../components/tours/DifficultyBadge';
 import { RatingLabel } from '../../components/tours/RatingLabel';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useTourDownloadStatus } from '../../hooks/useTourDownloadStatus';
-import { useFormatter } from '../../i18n/useFormatter';
 
 /** The search position is coarse, so a shorter distance would be falsely precise. */
 const MIN_START_DISTANCE_M = 1000;

@@ -1,10 +1,10 @@
 import type { TourSummary } from '@forcella/core/api/tours';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import { getTourStart } from '@forcella/core/tours/searchTours';
-import type { MapOverlay } from '../../map/mapDescription';
 import { createFeatureSource, createPointFeature } from '../../map/overlays/features';
 import { createTrackFeature, LINE_LAYOUT } from '../../map/overlays/lineOverlay';
 import { MAP_COLORS } from '../../styles/theme';
+import type { MapOverlay } from '../../views/mapDescription';
 
 const OUTLINE_LAYER_ID = 'tour-outlines';
 const START_LAYER_ID = 'tour-starts';

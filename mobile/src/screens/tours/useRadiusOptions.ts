@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useTourSearch } from './useTourSearch';
 
 /** Each gives the round distance below it: 10, 20, 50 and 200 km, or 5, 10, 50 and 100 miles. */

@@ -1,5 +1,5 @@
 import type { PurchaseProof } from '@forcella/core/api/premiumAccess';
-import type { Unsubscribe } from '../../stores/observable';
+import type { Unsubscribe } from '../../events/observable';
 
 export type PurchaseStatus =
   | { state: 'purchased'; productId: string; purchasedAtMs: number }

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../stores/observable';
+import type { Unsubscribe } from '../../events/observable';
 
 export interface CompassService {
   /** Reports where the top of the phone points, clockwise from north. Silent with no sensor. */

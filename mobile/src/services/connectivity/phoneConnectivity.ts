@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { createObservable, type Observable } from '../../stores/observable';
+import { createObservable, type Observable } from '../../events/observable';
 
 export function createPhoneConnectivity(visibility: Observable<boolean>): Observable<boolean> {
   const { setState, ...connectivity } = createObservable(true);

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../stores/observable';
+import type { Unsubscribe } from '../../events/observable';
 
 /** A file that the user picked, or that another app handed over. */
 export interface IncomingFile {

@@ -5,8 +5,8 @@ import notifee, {
   AndroidVisibility,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import type { Observable } from '../../events/observable';
 import NativeBackground from '../../specs/NativeBackground';
-import type { Observable } from '../../stores/observable';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import { canPostNotifications } from './canPostNotifications';
 import type { ForegroundService, TrackingNotification } from './foregroundService';

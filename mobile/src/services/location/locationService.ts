@@ -1,5 +1,5 @@
 import type { Fix } from '@forcella/core/model/fix';
-import type { Unsubscribe } from '../../stores/observable';
+import type { Unsubscribe } from '../../events/observable';
 
 export type LocationFailure = 'permissionDenied' | 'positionUnavailable';
 

@@ -1,5 +1,5 @@
 import type { PowerRestriction } from '@forcella/core/power/powerRestriction';
-import type { Unsubscribe } from '../../stores/observable';
+import type { Unsubscribe } from '../../events/observable';
 
 export interface PowerService {
   /** Resolves to the charge from 0 to 1, or to `null` while it is unknown or a charger is plugged in. */

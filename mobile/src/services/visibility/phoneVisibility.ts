@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { createObservable, type Observable } from '../../stores/observable';
+import { createObservable, type Observable } from '../../events/observable';
 
 export function createPhoneVisibility(): Observable<boolean> {
   // In iOS's `inactive` state the app is still on screen, behind a system dialog.

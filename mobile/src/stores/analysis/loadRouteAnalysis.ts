@@ -5,12 +5,12 @@ import {
 } from '@forcella/core/analysis/analyzeRoute';
 import { TILE_SETS } from '@forcella/core/api/tileSets';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
-import { buildRouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTileInSlices } from '@forcella/core/junctions/tileCodec';
 import { JUNCTION_MARGIN_M, listTilesAlongTrack } from '@forcella/core/junctions/tilesAlongTrack';
 import type { Track } from '@forcella/core/model/track';
 import type { DataTileKind } from '@forcella/core/offline/dataTiles';
+import { buildRouteIndex } from '@forcella/core/route-index/routeIndex';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { listCoveringHeightTiles } from '@forcella/core/terrain/trackTiles';
 import { runInSlices } from '../../tasks/runInSlices';

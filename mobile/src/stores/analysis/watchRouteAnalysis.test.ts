@@ -4,7 +4,7 @@ import { createWayChain } from '@forcella/test/builders/analysis';
 import { flushPromises } from '@forcella/test/builders/stores';
 import { createTrack } from '@forcella/test/builders/track';
 import { createFakeServices } from '@forcella/test/fakes/fakeServices';
-import { createEmitter } from '../observable';
+import { createEmitter } from '../../events/observable';
 import { watchRouteAnalysis } from './watchRouteAnalysis';
 
 /** Watches a route on one way, whose tiles can be read only while the phone is online. */

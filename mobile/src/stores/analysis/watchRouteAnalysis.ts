@@ -1,6 +1,6 @@
 import { getTileKey } from '@forcella/core/offline/dataTiles';
+import type { Unsubscribe } from '../../events/observable';
 import type { Services } from '../../services/services';
-import type { Unsubscribe } from '../observable';
 import type { TileStore } from '../tiles/tileStore';
 import { loadRouteAnalysis, type AnalysisTarget, type LoadedAnalysis } from './loadRouteAnalysis';
 

@@ -1,8 +1,8 @@
 import { PREMIUM_TOKEN_PATH, premiumTokenSchema } from '@forcella/core/api/premiumAccess';
 import type { ServerInfo } from '@forcella/core/api/serverInfo';
 import type { HttpClient } from '../../api/httpClient';
+import { createObservable, type Observable, type Unsubscribe } from '../../events/observable';
 import type { Services } from '../../services/services';
-import { createObservable, type Observable, type Unsubscribe } from '../observable';
 
 /** Also the delay before a failed request is repeated. */
 const CHECK_INTERVAL_MS = 30_000;

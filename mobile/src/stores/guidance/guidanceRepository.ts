@@ -1,6 +1,6 @@
 import { checkpointSchema } from '@forcella/core/guidance/session/checkpoint';
 import { ACTIVITIES } from '@forcella/core/model/activity';
-import { gradeSchema } from '@forcella/core/ways/difficulty';
+import { gradeSchema } from '@forcella/core/model/grades';
 import { z } from 'zod';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { DocumentStorage } from '../../storage/documentStorage';

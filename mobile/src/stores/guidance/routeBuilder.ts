@@ -3,7 +3,6 @@ import {
   buildManeuversAndWays,
   type ManeuverOptions,
 } from '@forcella/core/guidance/maneuvers/buildManeuvers';
-import { buildRouteIndex, type RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
 import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import { listMilestones } from '@forcella/core/guidance/session/milestones';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
@@ -11,6 +10,7 @@ import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
 import { reverseTrack, type Track } from '@forcella/core/model/track';
+import { buildRouteIndex, type RouteIndex } from '@forcella/core/route-index/routeIndex';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import { runInSlices } from '../../tasks/runInSlices';
 import { createHeightSource } from '../terrain/heightSource';

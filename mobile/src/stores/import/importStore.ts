@@ -1,8 +1,8 @@
 import type { SkippedValues } from '@forcella/core/gpx/gpxModel';
+import { createEmitter, createObservable } from '../../events/observable';
 import type { IncomingFile } from '../../services/files/fileService';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
-import { createEmitter, createObservable } from '../observable';
 import type { Duplicates } from './findDuplicates';
 import {
   importFile,

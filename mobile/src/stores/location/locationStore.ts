@@ -1,7 +1,7 @@
 import type { LocationAccess } from '@forcella/core/location/availability';
 import type { Fix } from '@forcella/core/model/fix';
+import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../../events/observable';
 import type { Services } from '../../services/services';
-import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../observable';
 import type { SettingsStore } from '../settings/settingsStore';
 
 export const MAX_RECENT_FIX_AGE_MS = 30_000;

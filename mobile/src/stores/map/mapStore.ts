@@ -2,11 +2,11 @@ import { PREMIUM_MAP_IDS } from '@forcella/core/api/serverInfo';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { FREE_MAP_IDS } from '@forcella/core/map-style/styleVariants';
 import { z } from 'zod';
-import { viewportSchema } from '../../map/viewportSchema';
+import { createObservable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
+import { viewportSchema } from '../../views/viewportSchema';
 import { createPreferenceStore, type PreferenceStore } from '../createPreferenceStore';
-import { createObservable } from '../observable';
 
 const mapStateSchema = z.object({
   baseMapId: z.enum([...FREE_MAP_IDS, ...PREMIUM_MAP_IDS]),

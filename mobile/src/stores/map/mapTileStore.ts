@@ -1,6 +1,6 @@
 import { type HttpClient, HttpStatusError } from '../../api/httpClient';
+import { createObservable } from '../../events/observable';
 import type { Services } from '../../services/services';
-import { createObservable } from '../observable';
 import type { ServerInfoStore } from '../server-info/serverInfoStore';
 
 /** A reload blanks the map for a moment, and a weak signal fails again and again. */

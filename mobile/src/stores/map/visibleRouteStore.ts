@@ -1,7 +1,7 @@
 import { createTrackSections, type TrackSection } from '@forcella/core/geometry/trackSections';
+import { createObservable, type Observable } from '../../events/observable';
 import { runInSlices } from '../../tasks/runInSlices';
 import { createSerialQueue } from '../../tasks/serialQueue';
-import { createObservable, type Observable } from '../observable';
 import type { StoredSummary } from '../routes/routeDocuments';
 import type { RouteStore } from '../routes/routeStore';
 

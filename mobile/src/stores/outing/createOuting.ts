@@ -1,4 +1,4 @@
-import type { LocalizationStore } from '../../i18n/localizationStore';
+import type { Observable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createGuidanceRepository } from '../guidance/guidanceRepository';
@@ -8,9 +8,9 @@ import { connectNotification } from '../guidance/subscribers/notification';
 import { connectPersistence } from '../guidance/subscribers/persistence';
 import { connectSpeech } from '../guidance/subscribers/speech';
 import { connectVibration } from '../guidance/subscribers/vibration';
+import type { LocalizationStore } from '../localization/localizationStore';
 import type { LocationStore } from '../location/locationStore';
 import type { PoiStore } from '../pois/poiStore';
-import type { Observable } from '../observable';
 import { createRecordingStore } from '../recording/recordingStore';
 import type { RecordingStore } from '../recording/recordingTypes';
 import { createReroutingStore, type ReroutingStore } from '../rerouting/reroutingStore';

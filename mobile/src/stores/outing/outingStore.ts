@@ -1,4 +1,3 @@
-import { getCoordinateAt } from '@forcella/core/guidance/route-index/routeIndex';
 import type { Reception } from '@forcella/core/location/availability';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Activity } from '@forcella/core/model/activity';
@@ -16,12 +15,13 @@ import {
   type OutingEvent,
   type OutingStatus,
 } from '@forcella/core/outing/outingStatus';
+import { getCoordinateAt } from '@forcella/core/route-index/routeIndex';
+import { createObservable, type Observable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { GuidanceTarget } from '../guidance/guidanceState';
 import type { GuidanceEngine } from '../guidance/guidanceStore';
 import type { LocationStore } from '../location/locationStore';
 import { watchFilteredFixes, type FilteredFixWatch } from '../location/watchFilteredFixes';
-import { createObservable, type Observable } from '../observable';
 import type { Recorder } from '../recording/recordingTypes';
 
 interface OutingState {

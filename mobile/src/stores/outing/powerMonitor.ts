@@ -6,11 +6,11 @@ import {
   isBatteryInsufficient,
 } from '@forcella/core/power/batteryForecast';
 import type { PowerRestriction } from '@forcella/core/power/powerRestriction';
+import { createObservable, type Observable, type Unsubscribe } from '../../events/observable';
 import { formatAnnouncement } from '../../i18n/instructions/announcementText';
-import type { Localization } from '../../i18n/localizationStore';
+import type { Localization } from '../../i18n/localization';
 import type { Services } from '../../services/services';
 import type { GuidanceEngine } from '../guidance/guidanceStore';
-import { createObservable, type Observable, type Unsubscribe } from '../observable';
 import type { Settings } from '../settings/settingsStore';
 import type { OutingStore } from './outingStore';
 

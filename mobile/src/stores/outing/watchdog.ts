@@ -1,7 +1,7 @@
 import { type BackgroundTask, getBackgroundTask } from '@forcella/core/outing/outingStatus';
-import type { Localization } from '../../i18n/localizationStore';
+import type { Observable, Unsubscribe } from '../../events/observable';
+import type { Localization } from '../../i18n/localization';
 import type { Services } from '../../services/services';
-import type { Observable, Unsubscribe } from '../observable';
 import type { Settings } from '../settings/settingsStore';
 import type { OutingStore } from './outingStore';
 

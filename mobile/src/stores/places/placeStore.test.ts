@@ -2,7 +2,7 @@ import { getTileAddress } from '@forcella/core/geometry/tiles';
 import { createPlaceSearchText } from '@forcella/core/places/placeRecord';
 import { createPoint, ORIGIN } from '@forcella/test/builders/track';
 import { createFakeErrorLog } from '@forcella/test/fakes/fakeErrorLog';
-import { createObservable } from '../observable';
+import { createObservable } from '../../events/observable';
 import { createPlaceStore } from './placeStore';
 
 const HUT = {

@@ -1,12 +1,12 @@
 import { TILE_SETS } from '@forcella/core/api/tileSets';
 import type { PlaceQuery } from '@forcella/core/api/places';
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import {
   formatTileAddress,
   getTileRange,
   listTiles,
   type TileAddress,
 } from '@forcella/core/geometry/tiles';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { localizePlace, type PlaceRecord } from '@forcella/core/places/placeRecord';
 import { searchPlaces } from '@forcella/core/places/rankPlaces';
 import type { ErrorLog } from '../../services/error-log/errorLog';

@@ -1,10 +1,10 @@
 import { routeRefusalSchema } from '@forcella/core/api/route';
 import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES, ROUTING_PROFILES } from '@forcella/core/model/activity';
+import { gradeSchema } from '@forcella/core/model/grades';
 import type { Track } from '@forcella/core/model/track';
 import { SEGMENT_MODES, UNANSWERED_CODES, type Segment } from '@forcella/core/planner/plan';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
-import { gradeSchema } from '@forcella/core/ways/difficulty';
 import { z } from 'zod';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { ReadResult } from '../../storage/documentKey';

@@ -1,8 +1,8 @@
+import type { Grade } from '@forcella/core/model/grades';
 import { findHarderWay, type HarderWay } from '@forcella/core/planner/harderWay';
 import { isRefusal, type Plan, type Segment } from '@forcella/core/planner/plan';
 import type { RoutedLeg } from '@forcella/core/planner/routingResult';
 import type { TravelRules } from '@forcella/core/ways/access';
-import type { Grade } from '@forcella/core/ways/difficulty';
 import type { LegRouter } from './legRouter';
 
 /** Checks one plan at a time for a harder way. Answers are kept as long as their segment. */

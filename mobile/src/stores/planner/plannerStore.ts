@@ -20,10 +20,10 @@ import {
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { convertRouteToPlan, getPlanWaypoints } from '@forcella/core/planner/routeConversion';
 import { formatLocalDate } from '@forcella/core/ways/closures';
+import { createObservable, type Observable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { ReadResult } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
-import { createObservable, type Observable } from '../observable';
 import type { RouteStore } from '../routes/routeStore';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { HeightSource } from '../terrain/heightSource';

@@ -3,10 +3,10 @@ import { normalizeName } from '@forcella/core/model/name';
 import { POI_CATEGORIES, type Poi } from '@forcella/core/model/poi';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { z } from 'zod';
+import { createObservable, type Observable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import { encodeDocument, type DocumentKey, type PendingInsert } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
-import { createObservable, type Observable } from '../observable';
 import { sortNewestFirst } from '../sortNewestFirst';
 
 export const POIS_PREFIX = 'pois/';

@@ -1,6 +1,7 @@
-import type { ButtonVariant } from '../../components/Button';
-import type { LocalizationStore } from '../../i18n/localizationStore';
-import { createObservable } from '../observable';
+import { createObservable } from '../../events/observable';
+import type { LocalizationStore } from '../localization/localizationStore';
+
+type ChoiceVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'plainDanger';
 
 interface DialogText {
   title: string;
@@ -10,11 +11,11 @@ interface DialogText {
 interface DialogChoice<Value> {
   label: string;
   value: Value;
-  variant?: ButtonVariant;
+  variant?: ChoiceVariant;
 }
 
 interface Dialog extends DialogText {
-  buttons: { label: string; variant?: ButtonVariant; onPress: () => void }[];
+  buttons: { label: string; variant?: ChoiceVariant; onPress: () => void }[];
   dismiss: () => void;
 }
 

@@ -4,11 +4,11 @@ import {
   correctMomentPosition,
   type RecordedMoment,
 } from '@forcella/core/recording/momentPosition';
+import { createObservable } from '../../events/observable';
 import type { PhotoResult } from '../../services/photos/photoService';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { LocationStore } from '../location/locationStore';
-import { createObservable } from '../observable';
 import type { RecordingRepository, StoredRecording } from './recordingRepository';
 import type { MomentInput } from './recordingTypes';
 

@@ -1,7 +1,7 @@
+import { createObservable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import type { LocationStore } from '../location/locationStore';
-import { createObservable } from '../observable';
 import { deletePhotos, getPhotoFileNames } from '../photos/photoFiles';
 import type { RouteStore } from '../routes/routeStore';
 import { findUnsavedRecording } from './findUnsavedRecording';

@@ -3,8 +3,8 @@ import type { Activity } from '@forcella/core/model/activity';
 import type { Moment, RouteSummary } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import type { TrackStatistics } from '@forcella/core/statistics/trackStatistics';
+import type { Observable } from '../../events/observable';
 import type { PhotoResult } from '../../services/photos/photoService';
-import type { Observable } from '../observable';
 
 export interface RecordingDetails {
   /** `guidance` while all of it was recorded as a by-product of guidance. */

@@ -1,6 +1,6 @@
+import { createObservable, type Observable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
-import { createObservable, type Observable } from '../observable';
 import type { TileStore } from '../tiles/tileStore';
 import { downloadRegion, type RegionDownload } from './downloadRegion';
 import type { RegionList } from './regionList';

@@ -1,6 +1,6 @@
+import { createObservable } from '../../events/observable';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { DocumentStorage } from '../../storage/documentStorage';
-import { createObservable } from '../observable';
 import { sortNewestFirst } from '../sortNewestFirst';
 import {
   getRegionKey,

@@ -4,9 +4,9 @@ import { flushPromises } from '@forcella/test/builders/stores';
 import { createFakeServices, createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
 import { phone, resetPhone } from '../../../jest/nativeModules';
 import { HttpStatusError, LoginPageError } from '../../api/httpClient';
+import { createObservable } from '../../events/observable';
 import { phoneOfflinePackService } from '../../services/offline-packs/phoneOfflinePackService';
 import { createDocumentStorage } from '../../storage/documentStorage';
-import { createObservable } from '../observable';
 import { createTileStore } from '../tiles/tileStore';
 import { createRegionStore } from './regionStore';
 

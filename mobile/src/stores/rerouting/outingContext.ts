@@ -1,11 +1,11 @@
 import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import type { Coordinate, Track } from '@forcella/core/model/track';
 import { z } from 'zod';
+import type { Observable } from '../../events/observable';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createPreferenceStore } from '../createPreferenceStore';
 import type { GuidanceState } from '../guidance/guidanceState';
-import type { Observable } from '../observable';
 import type { RecordingStore } from '../recording/recordingTypes';
 
 const contextSchema = z.object({

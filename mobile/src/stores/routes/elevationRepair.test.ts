@@ -4,7 +4,7 @@ import { createRouteInput, openLibrary } from '@forcella/test/builders/library';
 import { createReliefTile } from '@forcella/test/builders/relief';
 import { flushPromises } from '@forcella/test/builders/stores';
 import { createPoint, ORIGIN } from '@forcella/test/builders/track';
-import { createEmitter, createObservable } from '../observable';
+import { createEmitter, createObservable } from '../../events/observable';
 import { createHeightSource } from '../terrain/heightSource';
 import { createElevationRepair } from './elevationRepair';
 

@@ -2,9 +2,9 @@ import { ELEVATION_COVERAGES } from '@forcella/core/elevation/elevationCoverage'
 import { getBoundsCenter } from '@forcella/core/geometry/bounds';
 import { boundsSchema, coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES } from '@forcella/core/model/activity';
+import { gradeSchema } from '@forcella/core/model/grades';
 import { ROUTE_TYPES, type Moment, type Route } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
-import { gradeSchema } from '@forcella/core/ways/difficulty';
 import { z } from 'zod';
 import type { DocumentKey } from '../../storage/documentKey';
 import { momentSchema } from '../../storage/momentSchema';

@@ -1,10 +1,10 @@
 import { serverInfoSchema } from '@forcella/core/api/serverInfo';
 import { z } from 'zod';
 import type { HttpClient } from '../../api/httpClient';
+import { createObservable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createPreferenceStore } from '../createPreferenceStore';
-import { createObservable } from '../observable';
 
 const SERVER_INFO_KEY = {
   name: 'server-info',

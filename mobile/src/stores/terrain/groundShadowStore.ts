@@ -17,10 +17,10 @@ import {
   type Surface,
   type SurfaceTile,
 } from '@forcella/core/terrain/surface';
+import { createObservable } from '../../events/observable';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import { createCoalescedTask } from '../../tasks/coalescedTask';
 import { runInSlices } from '../../tasks/runInSlices';
-import { createObservable } from '../observable';
 import type { TileStore } from '../tiles/tileStore';
 
 interface ShadowRequest {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { createEmitter } from '../../events/observable';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { DocumentStorage } from '../../storage/documentStorage';
-import { createEmitter } from '../observable';
 import type { OwnerDescription } from './ownerSources';
 import type { TileStore } from './tileStore';
 

@@ -6,9 +6,9 @@ import {
   listRegionTileKeys,
 } from '@forcella/core/offline/dataTiles';
 import { getTourTrack } from '@forcella/core/tours/tourRecord';
+import type { Observable } from '../../events/observable';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { GuidanceState } from '../guidance/guidanceState';
-import type { Observable } from '../observable';
 import type { RecordingState, RecordingStore } from '../recording/recordingTypes';
 import { REGIONS_PREFIX } from '../regions/offlineRegion';
 import type { RegionStore } from '../regions/regionStore';

@@ -1,10 +1,10 @@
 import { FORMAT_VERSION as JUNCTION_FORMAT_VERSION } from '@forcella/core/junctions/tileCodec';
 import { DATA_TILE_KINDS } from '@forcella/core/offline/dataTiles';
 import { z } from 'zod';
+import { createEmitter } from '../../events/observable';
 import type { TileFileStorage } from '../../services/tile-files/tileFileStorage';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createSerialQueue } from '../../tasks/serialQueue';
-import { createEmitter } from '../observable';
 
 const INDEX_KEY = {
   name: 'tiles/index',

@@ -4,9 +4,9 @@ import { type DataTile, type DataTileKind, parseTileKey } from '@forcella/core/o
 import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 import pLimit from 'p-limit';
 import { type HttpClient, MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
+import { createEmitter } from '../../events/observable';
 import type { Services } from '../../services/services';
 import { runInSlices } from '../../tasks/runInSlices';
-import { createEmitter } from '../observable';
 import { validatePlaceTile } from './placeTile';
 import type { TileIndex } from './tileIndex';
 

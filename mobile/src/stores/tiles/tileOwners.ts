@@ -11,6 +11,8 @@ import {
 import { createTilePrefetch, type PrefetchServices } from './tilePrefetch';
 import type { TileStore } from './tileStore';
 
+export type TileOwners = ReturnType<typeof createTileOwners>;
+
 interface TileOwnerDependencies extends OwnerSources {
   services: PrefetchServices;
   storage: DocumentStorage;

@@ -1,10 +1,10 @@
 import type { Track } from '@forcella/core/model/track';
 import { listCorridorTileKeys } from '@forcella/core/offline/dataTiles';
+import { createObservable, type Unsubscribe } from '../../events/observable';
 import type { Services } from '../../services/services';
 import { createCoalescedTask } from '../../tasks/coalescedTask';
 import { forEachConcurrently } from '../../tasks/forEachConcurrently';
 import { runInSlices } from '../../tasks/runInSlices';
-import { createObservable, type Unsubscribe } from '../observable';
 import type { TileStore } from './tileStore';
 
 /** Leaves some of the tile store's requests to the screens and to guidance. */

@@ -1,9 +1,9 @@
 import type { TileAddress } from '@forcella/core/geometry/tiles';
 import { type DataTile, type DataTileKind, getTileKey } from '@forcella/core/offline/dataTiles';
 import type { HttpClient } from '../../api/httpClient';
+import type { Observable, Unsubscribe } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
-import type { Observable, Unsubscribe } from '../observable';
 import { createTileIndex } from './tileIndex';
 import { createTileLoader } from './tileLoader';
 import { createTileRetention, type TileOwner } from './tileRetention';

@@ -6,9 +6,9 @@ import {
 } from '@forcella/core/api/tours';
 import { LANGUAGES, type Language } from '@forcella/core/model/language';
 import { z } from 'zod';
+import { createObservable, type Observable } from '../../events/observable';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createSerialQueue } from '../../tasks/serialQueue';
-import { createObservable, type Observable } from '../observable';
 
 export const TOURS_PREFIX = 'tours/';
 export const TOUR_SUMMARIES_PREFIX = `${TOURS_PREFIX}summaries/`;

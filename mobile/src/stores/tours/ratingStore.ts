@@ -1,8 +1,8 @@
 import { MAX_RATING } from '@forcella/core/api/tours';
 import { z } from 'zod';
+import { createObservable, type Observable } from '../../events/observable';
 import type { Clock } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
-import { createObservable, type Observable } from '../observable';
 
 export const RATINGS_PREFIX = 'ratings/';
 

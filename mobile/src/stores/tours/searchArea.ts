@@ -1,6 +1,7 @@
 import type { TourFilters } from '@forcella/core/api/tourQuery';
-import { containsCoordinate, type Bounds } from '@forcella/core/geometry/bounds';
+import { containsCoordinate } from '@forcella/core/geometry/bounds';
 import { getDistanceM, METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 
 /** The server learns a position to about 500 m for "Near me", and to about 2 km otherwise. */

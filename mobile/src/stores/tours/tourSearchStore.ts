@@ -5,10 +5,10 @@ import type { Coordinate } from '@forcella/core/model/track';
 import { createSearchText } from '@forcella/core/tours/searchText';
 import { searchTours } from '@forcella/core/tours/searchTours';
 import type { HttpClient } from '../../api/httpClient';
+import { createObservable, type Observable } from '../../events/observable';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { LocationStore } from '../location/locationStore';
 import type { MapState } from '../map/mapStore';
-import { createObservable, type Observable } from '../observable';
 import { resolveArea, type AreaFilters, type SearchArea } from './searchArea';
 
 /** Typing or sliding sends one request, after this pause. */

@@ -1,8 +1,8 @@
 import { DEFAULT_VIA_RADIUS_M, type TourFilters } from '@forcella/core/api/tourQuery';
 import { TOUR_PAGE_SIZE } from '@forcella/core/api/tours';
 import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
-import type { Bounds } from '@forcella/core/geometry/bounds';
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import { getTermSubstring } from '@forcella/core/tours/searchText';
 import {

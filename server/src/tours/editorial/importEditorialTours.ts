@@ -1,8 +1,8 @@
 import { open } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
-import type { StorageConfig } from '../../config';
 import { withTransaction } from '../../database/database';
+import type { StorageConfig } from '../../database/storageConfig';
 import { readImportedElevation } from '../../elevation/elevationImportStep';
 import type { ElevationModel } from '../../elevation/elevationModel';
 import { createGeoTiffElevationModel } from '../../elevation/geoTiffElevationModel';

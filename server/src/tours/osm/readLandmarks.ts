@@ -1,4 +1,4 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Queryable } from '../../database/database';
 import type { Landmark } from './landmarks';
 

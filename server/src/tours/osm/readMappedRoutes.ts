@@ -1,4 +1,5 @@
-import { expandBounds, getBounds, type Bounds } from '@forcella/core/geometry/bounds';
+import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { Database } from '../../database/database';
 import type { Tags } from '../../ways/tags/tags';
 import { unpackWay, type PackedWay } from '../../ways/wayTable';

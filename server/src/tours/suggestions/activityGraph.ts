@@ -2,7 +2,7 @@ import {
   areOpposite,
   type Branch,
   type GraphNode,
-} from '@forcella/core/guidance/map-matching/pathGraph';
+} from '@forcella/core/junctions/pathGraph';
 import { getRoutingProfile } from '@forcella/core/model/activity';
 import type { Coordinate } from '@forcella/core/model/track';
 import { listClosures } from '@forcella/core/ways/closures';

@@ -1,7 +1,8 @@
 import { getRoutingProfile, type Activity } from '@forcella/core/model/activity';
+import type { Grade } from '@forcella/core/model/grades';
 import { isWayAllowed } from '@forcella/core/ways/access';
 import { listClosures } from '@forcella/core/ways/closures';
-import { DEFAULT_LIMITS, getGrade, isUngraded, type Grade } from '@forcella/core/ways/difficulty';
+import { DEFAULT_LIMITS, getGrade, isUngraded } from '@forcella/core/ways/difficulty';
 import type { Direction, Way } from '@forcella/core/ways/way';
 import { isOnBicycle } from '../osm/assessDifficulty';
 import { isHighlight, isPond, type Landmark } from '../osm/landmarks';

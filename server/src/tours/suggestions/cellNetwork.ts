@@ -1,6 +1,6 @@
-import type { Bounds } from '@forcella/core/geometry/bounds';
-import { connectEdge, type GraphNode } from '@forcella/core/guidance/map-matching/pathGraph';
+import { connectEdge, type GraphNode } from '@forcella/core/junctions/pathGraph';
 import { splitWays, type PathWay } from '@forcella/core/junctions/splitWays';
+import type { Bounds } from '@forcella/core/model/bounds';
 import { getCellKey } from '@forcella/core/routing/tileGraph';
 import type { ElevationModel } from '../../elevation/elevationModel';
 import { createFootprint, mergeFootprints, type Footprint } from '../catalog/footprint';

@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
-import type { Branch } from '@forcella/core/guidance/map-matching/pathGraph';
+import type { Branch } from '@forcella/core/junctions/pathGraph';
 import { sumValues } from '@forcella/core/math/sumValues';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import type { Way } from '@forcella/core/ways/way';

@@ -1,7 +1,8 @@
-import { containsCoordinate, expandBounds, type Bounds } from '@forcella/core/geometry/bounds';
+import { containsCoordinate, expandBounds } from '@forcella/core/geometry/bounds';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { PathWay } from '@forcella/core/junctions/splitWays';
 import { findMinimum } from '@forcella/core/math/findMinimum';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
 import type { ElevationModel } from '../../elevation/elevationModel';
 import { collectFacts } from '../description/collectFacts';

@@ -1,11 +1,11 @@
 import type { Connector } from '@forcella/core/guidance/rerouting/connector';
-import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
 import type { Coordinate } from '@forcella/core/model/track';
-import type { MapOverlay, OverlayLayer } from '../../../map/mapDescription';
+import { sliceRoute } from '@forcella/core/route-index/sliceRoute';
 import { createFeatureSource } from '../../../map/overlays/features';
 import { createLineLayers, createTrackFeature } from '../../../map/overlays/lineOverlay';
 import { MAP_COLORS } from '../../../styles/theme';
+import type { MapOverlay, OverlayLayer } from '../../../views/mapDescription';
 
 const CONNECTOR_LAYERS = createLineLayers('connector', { 'line-color': MAP_COLORS.connector });
 /** Red and white, as barrier tape is. */

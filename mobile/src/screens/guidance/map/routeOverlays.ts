@@ -1,11 +1,11 @@
-import type { RouteIndex } from '@forcella/core/guidance/route-index/routeIndex';
-import { sliceRoute } from '@forcella/core/guidance/route-index/sliceRoute';
 import { OVERLAY_SLOTS } from '@forcella/core/map-style/overlaySlots';
+import type { RouteIndex } from '@forcella/core/route-index/routeIndex';
+import { sliceRoute } from '@forcella/core/route-index/sliceRoute';
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { MapOverlay, OverlaySource } from '../../../map/mapDescription';
 import { createFeatureSource } from '../../../map/overlays/features';
 import { createLineLayers, createTrackFeature } from '../../../map/overlays/lineOverlay';
 import { MAP_COLORS } from '../../../styles/theme';
+import type { MapOverlay, OverlaySource } from '../../../views/mapDescription';
 
 // The route goes to the map once, in chunks, and an expression grays those that are walked. A fix
 // resends only the current chunk. A line gradient would not do: on the phone it has 256 steps.

@@ -4,8 +4,8 @@ import {
   getActiveLeg,
   getConnectorGuidance,
 } from '@forcella/core/guidance/rerouting/reroutingState';
-import { getBearingDegAt } from '@forcella/core/guidance/route-index/routeIndex';
 import type { Fix } from '@forcella/core/model/fix';
+import { getBearingDegAt } from '@forcella/core/route-index/routeIndex';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 
 /** Further from the line, the dot shows the real position, so a wrong fork is seen early. */

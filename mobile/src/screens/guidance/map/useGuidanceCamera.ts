@@ -1,16 +1,16 @@
 import { getWayToRoute } from '@forcella/core/guidance/progress/progressState';
 import { getBounds } from '@forcella/core/geometry/bounds';
 import { getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
-import { getCoordinateAt } from '@forcella/core/guidance/route-index/routeIndex';
+import { getCoordinateAt } from '@forcella/core/route-index/routeIndex';
 import { useMemo, useState } from 'react';
 import { useStores } from '../../../context/AppContext';
 import type { LayoutSize } from '../../../hooks/useLayoutSize';
 import { useStoreSelection } from '../../../hooks/useStoreState';
 import { createFittingCamera } from '../../../map/createFittingCamera';
 import { getMetersPerDp } from '../../../map/getMetersPerDp';
-import type { CameraTarget, MapViewport } from '../../../map/mapDescription';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
+import type { CameraTarget, MapViewport } from '../../../views/mapDescription';
 import { getShownPosition, getTravelBearingDeg } from './shownPosition';
 
 const FOLLOW_ZOOMS = { hike: 16, mtb: 15.3, road: 14.8 };

@@ -3,10 +3,10 @@ import type { Fix } from '@forcella/core/model/fix';
 import { useMemo } from 'react';
 import { useStores } from '../../../context/AppContext';
 import { useStoreSelection } from '../../../hooks/useStoreState';
-import type { MapOverlay } from '../../../map/mapDescription';
 import { createEndpointOverlay } from '../../../map/overlays/lineOverlay';
 import { createPositionOverlay } from '../../../map/overlays/positionOverlay';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
+import type { MapOverlay } from '../../../views/mapDescription';
 import { createBlockedOverlay, createConnectorOverlay } from './reroutingOverlays';
 import {
   createCurrentChunkOverlay,

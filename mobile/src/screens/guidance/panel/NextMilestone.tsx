@@ -5,8 +5,8 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PLACE_ICONS } from '../../../components/places/placeIcons';
 import { Row } from '../../../components/Row';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { formatRoundedDistance } from '../../../i18n/instructions/distanceText';
-import { useFormatter } from '../../../i18n/useFormatter';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { useIsCompact } from '../useIsCompact';
 

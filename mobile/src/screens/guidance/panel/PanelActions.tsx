@@ -8,9 +8,9 @@ import { IconButton } from '../../../components/IconButton';
 import { MomentSheet } from '../../../components/moments/MomentSheet';
 import { Row } from '../../../components/Row';
 import { useStores } from '../../../context/AppContext';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useStopGuidance } from '../../../hooks/useStopGuidance';
 import { useStoreSelection } from '../../../hooks/useStoreState';
-import { useFormatter } from '../../../i18n/useFormatter';
 import { useIsCompact } from '../useIsCompact';
 
 export const PanelActions = memo(function PanelActions({ hasArrived }: { hasArrived: boolean }) {

@@ -1,5 +1,5 @@
+import { createObservable, type Observable } from '../../../events/observable';
 import type { ErrorLog } from '../../../services/error-log/errorLog';
-import { createObservable, type Observable } from '../../observable';
 
 type FaultKind = 'storage' | 'speech' | 'foregroundService';
 

@@ -1,11 +1,11 @@
 import { getReroutedRemainder } from '@forcella/core/guidance/rerouting/reroutedRemainder';
 import { getDisplayState } from '@forcella/core/guidance/session/displayState';
 import { isGuided, isRecorderRunning } from '@forcella/core/outing/outingStatus';
+import type { Observable } from '../../../events/observable';
 import { formatHeadline, formatDisplayState } from '../../../i18n/instructions/displayStateText';
-import type { Localization } from '../../../i18n/localizationStore';
+import type { Localization } from '../../../i18n/localization';
 import type { Services } from '../../../services/services';
 import type { LocationStore } from '../../location/locationStore';
-import type { Observable } from '../../observable';
 import type { OutingStore } from '../../outing/outingStore';
 import type { RecordingSession, RecordingState } from '../../recording/recordingTypes';
 import type { ActiveGuidance, GuidanceState } from '../guidanceState';

@@ -1,8 +1,8 @@
 import { isSilent, type Announcement } from '@forcella/core/guidance/announcements/announcement';
+import type { Observable } from '../../../events/observable';
 import { formatAnnouncement } from '../../../i18n/instructions/announcementText';
-import type { Localization } from '../../../i18n/localizationStore';
+import type { Localization } from '../../../i18n/localization';
 import type { SpeechService } from '../../../services/speech/speechService';
-import type { Observable } from '../../observable';
 import type { GuidanceMode, Settings } from '../../settings/settingsStore';
 import type { GuidanceStore } from '../guidanceStore';
 import type { OutcomeReporter } from './faults';

@@ -1,9 +1,9 @@
 import type { Announcement } from '@forcella/core/guidance/announcements/announcement';
+import type { Observable } from '../../../events/observable';
 import type {
   VibrationService,
   VibrationSignal,
 } from '../../../services/vibration/vibrationService';
-import type { Observable } from '../../observable';
 import type { GuidanceMode, Settings } from '../../settings/settingsStore';
 import type { GuidanceStore } from '../guidanceStore';
 import { isWarning } from './isWarning';

@@ -1,0 +1,57 @@
+import type { JunctionTile } from '../junctions/junctionTile';
+import type { RoutingProfile } from '../model/activity';
+import type { RouteIndex } from '../route-index/routeIndex';
+import { scaleProgress } from '../tasks/scaleProgress';
+import type { SlicedTask } from '../tasks/slicedTask';
+import { createConnectionFinder } from './connectionFinder';
+import { listMappedStretches, type MappedStretch } from './mappedStretches';
+import { matchSamples, type Matcher, type SampleMatch } from './matchSamples';
+import { createPathNetwork } from './pathNetwork';
+import { splitRoute, type RoutePart } from './routeParts';
+
+/** The combined error of a recording and of the map is rarely larger. */
+const MATCH_RADIUS_M = 35;
+/** As much as an offset of 14 m, so that GPS error does not move a ride onto the sidewalk. */
+const ILLEGAL_STEP_COST = 2;
+const MAX_POSITION_COUNT = 6;
+
+export interface MatchedPart extends RoutePart {
+  /** One for each sample. */
+  matches: SampleMatch[];
+  stretches: MappedStretch[];
+}
+
+/** A route on the mapped paths. Maneuvers and the route analysis both read it. */
+export interface RouteMatch {
+  routeIndex: RouteIndex;
+  tiles: readonly JunctionTile[];
+  matcher: Matcher;
+  parts: MatchedPart[];
+}
+
+/** Any of the route's tiles may be missing from `tiles`. Their stretches stay unmatched. */
+export function* matchRoute(
+  routeIndex: RouteIndex,
+  tiles: readonly JunctionTile[],
+  profile: RoutingProfile,
+): SlicedTask<RouteMatch> {
+  const routeParts = yield* scaleProgress(splitRoute(routeIndex), 0, 0.2);
+  const samples = routeParts.flatMap((part) => part.samples);
+  const network = yield* scaleProgress(createPathNetwork(tiles, samples, MATCH_RADIUS_M), 0.2, 0.4);
+  const findConnection = createConnectionFinder();
+  const matcher = {
+    network,
+    findConnection,
+    profile,
+    illegalStepCost: ILLEGAL_STEP_COST,
+    maxPositionCount: MAX_POSITION_COUNT,
+  };
+  const getShare = (partIndex: number) => 0.4 + (0.6 * partIndex) / routeParts.length;
+  const parts: MatchedPart[] = [];
+  for (const [index, part] of routeParts.entries()) {
+    const task = matchSamples(part.samples, matcher);
+    const matches = yield* scaleProgress(task, getShare(index), getShare(index + 1));
+    parts.push({ ...part, matches, stretches: listMappedStretches(part.samples, matches) });
+  }
+  return { routeIndex, tiles, matcher, parts };
+}

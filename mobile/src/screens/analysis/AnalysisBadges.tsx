@@ -1,0 +1,65 @@
+import type { RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
+import { getSeverity, type Finding } from '@forcella/core/analysis/finding';
+import { mdiHelpCircleOutline, mdiImageFilterHdr } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { useFormatter } from '../../hooks/useFormatter';
+import { formatFindingTitle, summarizeDifficulty } from '../../i18n/analysisText';
+import { getFindingAppearance } from './findingAppearance';
+import type { AnalysisView } from './useAnalysisView';
+
+/** These decide whether the route is possible at all, whatever its grade. */
+const DECISIVE_KINDS: Finding['kind'][] = [
+  'closure',
+  'ban',
+  'sanctuary',
+  'unpaved',
+  'dangerousRoad',
+];
+
+/** Beside a hard grade, a ladder or a steep slope is no news. On snow, no other badge gives the grade. */
+function findMainFinding({ findings, slopes }: RouteAnalysis): Finding | undefined {
+  const hasGradeBadge = slopes === null && findings.some(({ kind }) => kind === 'grade');
+  return findings.find(
+    (finding) =>
+      DECISIVE_KINDS.includes(finding.kind) || (!hasGradeBadge && getSeverity(finding) !== 'info'),
+  );
+}
+
+function DifficultySummary({ analysis }: { analysis: RouteAnalysis }) {
+  const { t } = useTranslation();
+  const { text, isCertain } = summarizeDifficulty(t, analysis);
+  const hardest = analysis.findings.find(({ kind }) => kind === 'grade');
+  if (hardest) return <Badge label={text} {...getFindingAppearance(hardest)} />;
+  return isCertain ? (
+    <Badge label={text} icon={analysis.hardestGrade ? mdiImageFilterHdr : undefined} />
+  ) : (
+    <Badge label={text} icon={mdiHelpCircleOutline} tone="warning" />
+  );
+}
+
+/** The difficulty and the most serious other finding, for a wrapping row. */
+export function AnalysisBadges({ view: { result } }: { view: AnalysisView }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  if (!result) return <Badge tone="neutral" label={t('analysis.running')} />;
+  if (result.status === 'failed') {
+    const label = t('analysis.summary.whole.unknown');
+    return <Badge tone="warning" icon={mdiHelpCircleOutline} label={label} />;
+  }
+
+  const { analysis } = result;
+  const hasSummary = analysis.slopes === null && analysis.difficulty.lengths.length > 0;
+  const mainFinding = findMainFinding(analysis);
+  return (
+    <>
+      {hasSummary && <DifficultySummary analysis={analysis} />}
+      {mainFinding && (
+        <Badge
+          label={formatFindingTitle({ t, formatter }, mainFinding, analysis.activity)}
+          {...getFindingAppearance(mainFinding)}
+        />
+      )}
+    </>
+  );
+}
