@@ -1,8 +1,6 @@
-import { METERS_PER_FOOT, type UnitSystem } from '@forcella/core/model/units';
+import { METERS_PER_FOOT, METERS_PER_MILE, type UnitSystem } from '@forcella/core/model/units';
 
-export const METERS_PER_MILE = 1609.344;
-
-const UNITS = {
+export const UNITS = {
   metric: { short: 'm', shortM: 1, long: 'km', longM: 1000, speed: 'km/h' },
   imperial: {
     short: 'ft',
@@ -14,7 +12,7 @@ const UNITS = {
 };
 
 /** From this many metres or feet, a distance is given in kilometres or miles. */
-const LONG_UNIT_THRESHOLD = 1000;
+export const LONG_UNIT_THRESHOLD = 1000;
 const NO_BREAK_SPACE = '\u00a0';
 
 export type Formatter = ReturnType<typeof createFormatter>;

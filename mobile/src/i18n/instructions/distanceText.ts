@@ -1,28 +1,19 @@
-import { METERS_PER_FOOT, type UnitSystem } from '@forcella/core/model/units';
-import { METERS_PER_MILE, type Formatter } from '../formatter';
+import type { UnitSystem } from '@forcella/core/model/units';
+import { LONG_UNIT_THRESHOLD, UNITS, type Formatter } from '../formatter';
 import type { Localization } from '../localization';
 
 type RoundingStep = [belowValue: number, step: number];
 
-const UNITS: Record<UnitSystem, { shortM: number; longM: number; steps: RoundingStep[] }> = {
-  metric: {
-    shortM: 1,
-    longM: 1000,
-    steps: [
-      [50, 5],
-      [200, 10],
-    ],
-  },
-  imperial: { shortM: METERS_PER_FOOT, longM: METERS_PER_MILE, steps: [[150, 10]] },
+const ROUNDING_STEPS: Record<UnitSystem, RoundingStep[]> = {
+  metric: [[50, 5], [200, 10]],
+  imperial: [[150, 10]],
 };
 const COARSEST_STEP = 50;
-/** From this many metres or feet, a distance is spoken in kilometres or miles. */
-const LONG_UNIT_THRESHOLD = 1000;
 
 /** Returns metres or feet, no more precise than a GPS position and never 0. */
 function roundToShortUnit(distanceM: number, unitSystem: UnitSystem): number {
-  const { shortM, steps } = UNITS[unitSystem];
-  const value = distanceM / shortM;
+  const value = distanceM / UNITS[unitSystem].shortM;
+  const steps = ROUNDING_STEPS[unitSystem];
   const step = steps.find(([belowValue]) => value < belowValue)?.[1] ?? COARSEST_STEP;
   return Math.max(step, Math.round(value / step) * step);
 }

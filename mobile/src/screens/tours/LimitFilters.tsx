@@ -1,9 +1,8 @@
-import { METERS_PER_FOOT } from '@forcella/core/model/units';
+import { METERS_PER_FOOT, METERS_PER_MILE } from '@forcella/core/model/units';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../hooks/useFormatter';
-import { METERS_PER_MILE } from '../../i18n/formatter';
 import { SPACING } from '../../styles/theme';
 import { LimitSlider } from './LimitSlider';
 import { useTourSearch } from './useTourSearch';
