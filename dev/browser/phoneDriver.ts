@@ -84,7 +84,7 @@ export function createPhoneDriver(page: Page, appUrl: string) {
     );
   }
 
-  const tap = (name: TextPattern) => clickControl(getControl(name).first());
+  const tapControl = (name: TextPattern) => clickControl(getControl(name).first());
 
   async function launchApp(): Promise<void> {
     await page.goto(appUrl);
@@ -100,7 +100,7 @@ export function createPhoneDriver(page: Page, appUrl: string) {
     page,
     pageErrors,
     getControl,
-    tap,
+    tap: tapControl,
     map: createMapDriver(page, page.getByTestId('map').and(uncovered)),
     getText: (text: TextPattern) => page.getByText(text).and(uncovered),
     waitForText: (text: TextPattern) => page.getByText(text).and(uncovered).first().waitFor(),
@@ -108,7 +108,7 @@ export function createPhoneDriver(page: Page, appUrl: string) {
       page.getByRole('textbox', { name: label, exact: true }).fill(text),
     /** Taps `controlName` and answers the file dialog that it opens. */
     async pickFiles(controlName: TextPattern, files: { name: string; content: string | Buffer }[]) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(controlName)]);
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapControl(controlName)]);
       await chooser.setFiles(
         files.map(({ name, content }) => ({ name, mimeType: '', buffer: Buffer.from(content) })),
       );

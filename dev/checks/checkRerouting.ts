@@ -40,7 +40,7 @@ const MAX_RETURN_DISTANCE_M = 8000;
 /** The walker is on the route's own way, and not merely near it. */
 const MAX_ROUTE_OFFSET_M = 3;
 
-type Outcome = 'rejoined' | 'rejoinedByMap' | 'noWay' | 'lost';
+type DeviationResult = 'rejoined' | 'rejoinedByMap' | 'noWay' | 'lost';
 
 async function walkDeviation(
   { routeIndex, strayLine, lastBranch }: Deviation,
@@ -65,7 +65,7 @@ async function walkDeviation(
     if (connector) connectors.add(connector);
   }
 
-  async function followInstructions(): Promise<Outcome> {
+  async function followInstructions(): Promise<DeviationResult> {
     const walker = createNetworkWalker(
       lastBranch,
       () => getActiveLeg(app.getGuidance()).route.routeIndex,

@@ -52,7 +52,7 @@ const addresses = listTiles(
   getTileRange(expandBounds(model.bounds, -EDGE_MARGIN_M), HEIGHT_TILE_ZOOM),
 );
 
-function getAgreement(actual: ArrayLike<number>[], expected: ArrayLike<number>[]): number {
+function getMatchFraction(actual: ArrayLike<number>[], expected: ArrayLike<number>[]): number {
   let equalCount = 0;
   let totalCount = 0;
   expected.forEach((values, tileIndex) => {
@@ -65,7 +65,7 @@ function getAgreement(actual: ArrayLike<number>[], expected: ArrayLike<number>[]
 }
 
 function reportAgreement(title: string, agreement: number, minAgreement: number): void {
-  const formatPercent = (share: number) => `${(share * 100).toFixed(2)}%`;
+  const formatPercent = (fraction: number) => `${(fraction * 100).toFixed(2)}%`;
   console.log(`${title}: ${formatPercent(agreement)}, needs ${formatPercent(minAgreement)}`);
   if (agreement < minAgreement) process.exitCode = 1;
 }
@@ -87,15 +87,15 @@ async function checkSlope(): Promise<void> {
   const servedPixels = await Promise.all(addresses.map(readServedPixels));
   reportAgreement(
     'Slope classes equal to gdaldem on the same grid',
-    getAgreement(servedPixels, await computeGdalPixels(getTileGrid)),
+    getMatchFraction(servedPixels, await computeGdalPixels(getTileGrid)),
     MIN_SLOPE_AGREEMENT,
   );
   const utmPixels = await computeGdalPixels(getUtmGrid);
   const nextZonePixels = await computeGdalPixels((address) => getUtmGrid(address, 1));
   reportAgreement(
     'Slope classes equal to gdaldem on a UTM grid',
-    getAgreement(servedPixels, utmPixels),
-    getAgreement(nextZonePixels, utmPixels) - GRID_TOLERANCE,
+    getMatchFraction(servedPixels, utmPixels),
+    getMatchFraction(nextZonePixels, utmPixels) - GRID_TOLERANCE,
   );
 }
 
@@ -116,12 +116,12 @@ async function checkShadow(): Promise<void> {
   }
   reportAgreement(
     'Shadow rays equal to plain 30 m sampling',
-    getAgreement(fastValues, plainValues),
+    getMatchFraction(fastValues, plainValues),
     1,
   );
   reportAgreement(
     'Shadow map equal to plain 30 m sampling',
-    getAgreement(sweptValues, plainValues),
+    getMatchFraction(sweptValues, plainValues),
     0.99,
   );
 }

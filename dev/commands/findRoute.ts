@@ -21,7 +21,7 @@ const dependencies = {
   elevationModel: { getElevations: () => Promise.resolve([]) },
 };
 
-async function answerRequest(body: unknown) {
+async function handleRequest(body: unknown) {
   const request = routeRequestSchema.safeParse(body);
   if (!request.success) return { error: { code: 'invalidRequest' } };
   try {
@@ -34,5 +34,5 @@ async function answerRequest(body: unknown) {
 }
 
 for (const path of process.argv.slice(2)) {
-  console.log(JSON.stringify(await answerRequest(JSON.parse(await readFile(path, 'utf8')))));
+  console.log(JSON.stringify(await handleRequest(JSON.parse(await readFile(path, 'utf8')))));
 }

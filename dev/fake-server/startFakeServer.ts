@@ -1,6 +1,6 @@
 import { createApp } from '@forcella/server/createApp';
 import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
-import { listen, type RunningServer } from '@forcella/server/http/listen';
+import { startHttpServer, type RunningServer } from '@forcella/server/http/startHttpServer';
 import { APPLE_ROOT_FINGERPRINT } from '@forcella/server/premium/appStorePurchase';
 import { parsePlayLicenseKey } from '@forcella/server/premium/playPurchase';
 import { createTokenSecret } from '@forcella/server/premium/premiumToken';
@@ -52,6 +52,6 @@ export async function startFakeServer(address?: {
     },
     checkHealth: () => Promise.resolve(),
   });
-  const server = await listen(app, address);
+  const server = await startHttpServer(app, address);
   return { url: server.url, close: () => server.close().then(terrain.close) };
 }

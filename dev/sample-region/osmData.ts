@@ -2,28 +2,28 @@ import type { OsmFixture } from '@forcella/test/builders/osm';
 import type { LocalPoint } from '@forcella/test/builders/track';
 import type { PlanePoint } from './plane';
 
-export type Tags = Record<string, string>;
+export type SampleTags = Record<string, string>;
 
-export interface OsmNode {
+export interface SampleOsmNode {
   point: PlanePoint;
-  tags: Tags;
+  tags: SampleTags;
 }
 
 /** Ways are connected where they have an equal point. */
-export interface OsmWay {
+export interface SampleOsmWay {
   points: PlanePoint[];
-  tags: Tags;
+  tags: SampleTags;
 }
 
-export interface OsmRelation {
-  members: { way: OsmWay; role: string }[];
-  tags: Tags;
+export interface SampleOsmRelation {
+  members: { way: SampleOsmWay; role: string }[];
+  tags: SampleTags;
 }
 
 export interface OsmData {
-  nodes: OsmNode[];
-  ways: OsmWay[];
-  relations: OsmRelation[];
+  nodes: SampleOsmNode[];
+  ways: SampleOsmWay[];
+  relations: SampleOsmRelation[];
 }
 
 /** Rounds to centimetres, so that a crossing computed from either of its ways is one node. */

@@ -34,10 +34,10 @@ export function createFractalNoise(seed: number, wavelengthM: number, octaveCoun
 
 /** Returns a function that displaces points smoothly. It uses the seeds `seed` and `seed + 1`. */
 export function createWarp(seed: number, wavelengthM: number, octaveCount: number) {
-  const getEastShare = createFractalNoise(seed, wavelengthM, octaveCount);
-  const getNorthShare = createFractalNoise(seed + 1, wavelengthM, octaveCount);
+  const getEastFraction = createFractalNoise(seed, wavelengthM, octaveCount);
+  const getNorthFraction = createFractalNoise(seed + 1, wavelengthM, octaveCount);
   return (point: PlanePoint, amplitudeM: number): PlanePoint => ({
-    x: point.x + getEastShare(point) * amplitudeM,
-    y: point.y + getNorthShare(point) * amplitudeM,
+    x: point.x + getEastFraction(point) * amplitudeM,
+    y: point.y + getNorthFraction(point) * amplitudeM,
   });
 }

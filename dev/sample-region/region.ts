@@ -8,11 +8,11 @@ import { createWinterWays } from './features/winter';
 import { layOutWays } from './network/layOutWays';
 import { locatePlaces, type Places } from './network/locatePlaces';
 import type { OsmData } from './osmData';
-import type { Grid } from './terrain/grid';
+import type { SquareGrid } from './terrain/grid';
 import { createTerrain } from './terrain/terrain';
 
 export interface Region extends OsmData {
-  elevation: Grid;
+  elevation: SquareGrid;
   places: Places;
 }
 

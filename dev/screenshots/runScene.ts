@@ -45,7 +45,7 @@ export async function runScene(
   }).getState();
   const problems: string[] = [];
 
-  async function capture(name: string): Promise<void> {
+  async function captureScreenshot(name: string): Promise<void> {
     if (fontScale) await scaleFonts(phone.page, fontScale);
     await waitUntilSettled(phone.page);
     await phone.page.screenshot({ path: join(outputDirectory, `${name}.png`) });
@@ -57,7 +57,7 @@ export async function runScene(
 
   try {
     if (fontScale) await scaleFonts(phone.page, fontScale);
-    await scene.run({ phone, t, capture });
+    await scene.run({ phone, t, capture: captureScreenshot });
   } catch (error) {
     await phone.page.screenshot({ path: join(outputDirectory, 'failure.png') });
     problems.push(`${String(error)}\nSee failure.png`);

@@ -15,7 +15,7 @@ export function listBranchPoints({ edge, isForward }: Branch): Coordinate[] {
   return isForward ? edge.line : [...edge.line].reverse();
 }
 
-function* followAway(
+function* followDivergingPath(
   graph: TileGraph,
   { routeIndex }: GuidedRoute,
   first: Branch,
@@ -45,7 +45,7 @@ export function* findWrongTurn(
     if (!isJunction || distanceAlongM <= fromM) continue;
     yield* openCell(graph, getCellKey(lat, lon));
     for (const branch of graph.nodes.get(id)?.branches ?? []) {
-      const line = yield* followAway(graph, route, branch);
+      const line = yield* followDivergingPath(graph, route, branch);
       if (line) return { forkM: distanceAlongM, track: yield* createPathTrack(graph, { line }) };
     }
   }

@@ -56,12 +56,12 @@ function listPassages(approach: Branch, remainingM = 2 * JUNCTION_EXTENT_M): Bra
 
 /** Returns the branch that the line on the map takes from a junction, if it passes there. */
 function findMappedBranch(line: RouteIndex, options: Branch[]): Branch | undefined {
-  const locate = (point: Coordinate) =>
+  const locatePoint = (point: Coordinate) =>
     findPasses(line, point, MAP_TOLERANCE_M).at(0)?.distanceAlongM ?? NaN;
   return options.find((option) => {
     const ahead = getBranchCoordinate(option, SIGHT_DISTANCE_M);
     return (
-      locate(ahead) - locate(option.source.coordinate) >
+      locatePoint(ahead) - locatePoint(option.source.coordinate) >
       Math.min(option.lengthM, SIGHT_DISTANCE_M) / 2
     );
   });

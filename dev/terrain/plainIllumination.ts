@@ -4,11 +4,11 @@ import {
   RAY_STEP_COUNT,
   type SunRay,
 } from '@forcella/core/terrain/shadow';
-import { getSurfaceHeightM, type Surface } from '@forcella/core/terrain/surface';
+import { getSurfaceHeightM, type TerrainSurface } from '@forcella/core/terrain/surface';
 
 /** The shadow rule with no shortcut but stopping at a hit: the reference for `getIllumination`. */
 export function getPlainIllumination(
-  surface: Surface,
+  surface: TerrainSurface,
   ray: SunRay,
   column: number,
   row: number,

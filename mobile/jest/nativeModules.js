@@ -37,11 +37,11 @@ ReactNative.NativeEventEmitter.prototype.addListener = function (...parameters) 
 /** A TurboModule event: a function that subscribes, with `emit` for the native side. */
 function createEvent() {
   const listeners = new Set();
-  function subscribe(listener) {
+  function addSubscription(listener) {
     listeners.add(listener);
     return trackSubscription({ remove: () => listeners.delete(listener) });
   }
-  return Object.assign(subscribe, {
+  return Object.assign(addSubscription, {
     emit: (event) => [...listeners].forEach((listener) => listener(event)),
   });
 }

@@ -26,7 +26,7 @@ const MAX_BODY_BYTES = 32 * 1024;
 /** A client on the internet has none of these addresses, so it cannot choose its rate limit. */
 const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
 
-export interface AppDependencies extends RoutingDependencies {
+export interface ServerDependencies extends RoutingDependencies {
   logger: Logger;
   region: Omit<ServerInfo, 'premiumMaps'>;
   tourRepository: TourRepository;
@@ -41,7 +41,7 @@ export interface AppDependencies extends RoutingDependencies {
   trustedProxyCount?: number;
 }
 
-export function createApp(dependencies: AppDependencies): Express {
+export function createApp(dependencies: ServerDependencies): Express {
   const { logger, region, tileSources, premium, checkHealth } = dependencies;
   const { rateLimits = DEFAULT_RATE_LIMITS, trustedProxyCount } = dependencies;
   const premiumMaps = premium?.maps.map(({ map }) => map) ?? [];

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { createBaseTileSource } from './base-map/baseTileSource';
 import type { ServerConfig } from './config';
-import type { AppDependencies } from './createApp';
+import type { ServerDependencies } from './createApp';
 import { MAX_CONNECTION_COUNT, openDatabase } from './database/database';
 import { readImportedElevation } from './elevation/elevationImportStep';
 import { redactError } from './errors/redactError';
@@ -21,7 +21,7 @@ const STATEMENT_TIMEOUT_MS = 20_000;
 /** The app's dependencies that read one import. */
 interface OpenRegion {
   dependencies: Pick<
-    AppDependencies,
+    ServerDependencies,
     'region' | 'tileSources' | 'terrainOverlays' | 'elevationModel' | 'router' | 'placeRepository'
   >;
   close: () => Promise<void>;

@@ -3,7 +3,7 @@ import type { ServerConfig } from './config';
 import { createApp } from './createApp';
 import { checkConnection, openDatabase, type Database } from './database/database';
 import { getErrorCode } from './errors/getErrorCode';
-import { listen, type RunningServer } from './http/listen';
+import { startHttpServer, type RunningServer } from './http/startHttpServer';
 import { findCurrentImport } from './import/importRecords';
 import { openRegion } from './openRegion';
 import { loadPremium } from './premium/loadPremium';
@@ -31,8 +31,8 @@ async function createListener(
     logger,
     findImport: () => findCurrentImport(database, dataDirectory),
     async openImport(finishedImport) {
-      const { dependencies, close } = await openRegion(config, finishedImport, logger);
-      return { handleRequest: createApp({ ...sharedDependencies, ...dependencies }), close };
+      const { dependencies, close: closeServer } = await openRegion(config, finishedImport, logger);
+      return { handleRequest: createApp({ ...sharedDependencies, ...dependencies }), close: closeServer };
     },
   });
 }
@@ -48,7 +48,7 @@ export async function startServer(config: ServerConfig, logger: Logger): Promise
   let listener: ClosableListener | undefined;
   let server: RunningServer | undefined;
 
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     await server?.close();
     await listener?.close();
     await database.end();
@@ -56,10 +56,10 @@ export async function startServer(config: ServerConfig, logger: Logger): Promise
 
   try {
     listener = await createListener(config, database, logger);
-    server = await listen(listener.handleRequest, config);
-    return { url: server.url, close };
+    server = await startHttpServer(listener.handleRequest, config);
+    return { url: server.url, close: closeServer };
   } catch (error) {
-    await close();
+    await closeServer();
     throw error;
   }
 }

@@ -1,29 +1,29 @@
 import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import { createPoint, type LocalPoint } from './track';
 
-type Tags = Record<string, string>;
+type FixtureTags = Record<string, string>;
 
 /** Ways that list the same point share its node. Ids default to the position, counted from 1. */
 export interface OsmFixture {
-  nodes?: { point: LocalPoint; tags: Tags }[];
-  ways?: { id?: number; points: LocalPoint[]; tags: Tags }[];
+  nodes?: { point: LocalPoint; tags: FixtureTags }[];
+  ways?: { id?: number; points: LocalPoint[]; tags: FixtureTags }[];
   /** A member is a way id, or an id with a role and a type. */
   relations?: {
     id?: number;
     members: (number | [id: number, role: string, type?: 'relation'])[];
-    tags: Tags;
+    tags: FixtureTags;
   }[];
 }
 
 const BOUNDS_MARGIN_M = 100;
 
 /** Parses a text such as "highway=path access:conditional=no @ (Nov-Apr)". */
-export function parseTags(text = ''): Tags {
+export function parseTags(text = ''): FixtureTags {
   const tagTexts = text.split(/ (?=[\w:]+=)/).filter(Boolean);
-  return Object.fromEntries(tagTexts.map((tagText) => tagText.split('='))) as Tags;
+  return Object.fromEntries(tagTexts.map((tagText) => tagText.split('='))) as FixtureTags;
 }
 
-function formatTags(tags: Tags): string {
+function formatTags(tags: FixtureTags): string {
   const escapeXml = (text: string) =>
     text.replace(/[&<>"]/g, (match) => `&#${match.charCodeAt(0)};`);
   return Object.entries(tags)
@@ -32,7 +32,7 @@ function formatTags(tags: Tags): string {
 }
 
 export function createOsmXml({ nodes = [], ways = [], relations = [] }: OsmFixture): string {
-  const nodesByPoint = new Map<string, { id: number; lat: number; lon: number; tags: Tags }>();
+  const nodesByPoint = new Map<string, { id: number; lat: number; lon: number; tags: FixtureTags }>();
 
   function getNode(point: LocalPoint) {
     const key = `${point[0]},${point[1]}`;

@@ -34,10 +34,10 @@ export async function openPlanner(
   const holdRequest: typeof fetch = (_, init) =>
     new Promise((resolve, reject) => {
       const request = JSON.parse(init?.body as string) as RouteRequest;
-      const figures = { distanceM: 0, ascentM: 0, descentM: 0, durationSec: 0 };
+      const metrics = { distanceM: 0, ascentM: 0, descentM: 0, durationSec: 0 };
       const grades = { sacGrade: 2, mtbGrade: null, hasUngradedSections: false };
       const route = {
-        ...figures,
+        ...metrics,
         track: request.waypoints,
         grades,
         gradeDistancesM: {},

@@ -26,7 +26,7 @@ export function recordFixes(fixes: Fix[], liveTrack = createLiveTrack([])) {
 export function measureFixes(fixes: Fix[]) {
   const liveTrack = recordFixes(fixes);
   liveTrack.endSegment(0);
-  return liveTrack.getFigures(0).statistics;
+  return liveTrack.getLiveStatistics(0).statistics;
 }
 
 export function walkNorth(distanceM: number, options: WalkOptions = {}, climbM = 0): Fix[] {

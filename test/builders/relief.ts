@@ -12,7 +12,7 @@ import {
 } from '@forcella/core/terrain/grid';
 import { createHeightTile, type HeightTile } from '@forcella/core/terrain/heightTile';
 import { listShadowCastingTiles } from '@forcella/core/terrain/shadow';
-import { createSurface, createSurfaceTile, type Surface } from '@forcella/core/terrain/surface';
+import { createSurface, createSurfaceTile, type TerrainSurface } from '@forcella/core/terrain/surface';
 import { ORIGIN } from './track';
 
 /** The elevation at an offset from `ORIGIN`. NaN is unknown. */
@@ -56,7 +56,7 @@ export function createReliefTile(relief: Relief, address: TileAddress): HeightTi
 export function createReliefSurface(
   relief: Relief,
   bounds: Bounds = expandBounds(getBounds([ORIGIN]), 2000),
-): Surface {
+): TerrainSurface {
   return createSurface(
     listShadowCastingTiles(bounds).map((address) =>
       createSurfaceTile(address, createReliefTile(relief, address)),

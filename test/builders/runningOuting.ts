@@ -8,7 +8,7 @@ export async function launchOuting(fakeServices = createFakeServices()) {
   const { services, stores } = await launchStores(fakeServices);
   const { clock } = services;
 
-  async function passSeconds(durationSec: number): Promise<void> {
+  async function advanceSeconds(durationSec: number): Promise<void> {
     for (let second = 0; second < durationSec; second++) {
       clock.advanceTime(1000);
       await flushPromises();
@@ -18,7 +18,7 @@ export async function launchOuting(fakeServices = createFakeServices()) {
   return {
     ...stores,
     services,
-    passSeconds,
+    advanceSeconds,
     async move(vertices: LocalPoint[], options: WalkOptions = {}) {
       const startTimestampMs = clock.getTimestampMs() + 1000;
       const path = createTrack(vertices);

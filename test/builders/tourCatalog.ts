@@ -5,18 +5,18 @@ import { flushPromises, launchStores } from './stores';
 export async function launchTourCatalog(services = createFakeServices()) {
   const requests = [];
   const rejectRequest = services.fetch;
-  const fetch = (url, { signal }) => {
+  const holdRequest = (url, { signal }) => {
     if (!url.includes('/tours')) return rejectRequest(url);
     return new Promise((resolve, reject) => {
-      const respond = (body, status = 200) => {
+      const sendResponse = (body, status = 200) => {
         resolve({ ok: status === 200, status, headers: new Headers(), json: async () => body });
         return flushPromises();
       };
-      requests.push({ path: url.replace(services.config.serverUrl, ''), respond });
+      requests.push({ path: url.replace(services.config.serverUrl, ''), respond: sendResponse });
       signal.addEventListener('abort', reject);
     });
   };
-  const { stores } = await launchStores({ ...services, fetch });
+  const { stores } = await launchStores({ ...services, fetch: holdRequest });
   return {
     ...stores.tours,
     settings: stores.settings,

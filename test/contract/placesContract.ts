@@ -1,5 +1,5 @@
 import { getPlacesPath, MAX_PLACE_COUNT, placeListSchema } from '@forcella/core/api/places';
-import { listen } from '@forcella/server/http/listen';
+import { startHttpServer } from '@forcella/server/http/startHttpServer';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTestApp } from '../builders/serverApp';
 import { createPlaceRecord } from '../builders/place';
@@ -41,7 +41,7 @@ export function describePlacesContract(title, openRepository) {
 
   describe(title, () => {
     beforeAll(async () => {
-      server = await listen(createTestApp({ placeRepository: await openRepository() }));
+      server = await startHttpServer(createTestApp({ placeRepository: await openRepository() }));
     });
     afterAll(() => server.close());
 

@@ -1,6 +1,6 @@
 import { routeResponseSchema } from '@forcella/core/api/route';
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
-import { listen } from '@forcella/server/http/listen';
+import { startHttpServer } from '@forcella/server/http/startHttpServer';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTestApp } from '../builders/serverApp';
 import { createPoint, ORIGIN } from '../builders/track';
@@ -47,7 +47,7 @@ export function describeRouteContract(title, openRouter) {
 
   describe(title, () => {
     beforeAll(async () => {
-      server = await listen(createTestApp({ router: await openRouter(), elevationModel }));
+      server = await startHttpServer(createTestApp({ router: await openRouter(), elevationModel }));
     });
     afterAll(() => server.close());
 

@@ -10,7 +10,7 @@ import { ACTIVITIES } from '@forcella/core/model/activity';
 import { getTourStart } from '@forcella/core/tours/searchTours';
 import { getCategoryIndex, getTourRank } from '@forcella/core/tours/tourOrder';
 import { localizeTour } from '@forcella/core/tours/tourRecord';
-import { listen } from '@forcella/server/http/listen';
+import { startHttpServer } from '@forcella/server/http/startHttpServer';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTestApp } from '../builders/serverApp';
 import { createCatalogTour } from '../builders/tour';
@@ -120,7 +120,7 @@ export function describeToursContract(title, openRepository) {
 
   describe(title, () => {
     beforeAll(async () => {
-      server = await listen(createTestApp({ tourRepository: await openRepository() }));
+      server = await startHttpServer(createTestApp({ tourRepository: await openRepository() }));
     });
     afterAll(() => server.close());
 

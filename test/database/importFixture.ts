@@ -27,8 +27,8 @@ export async function importFixture(
     const options = { ...storage, osmPath, demPaths, steps, reportProgress: () => {} };
     const finishedImport = await importRegion(options);
     const database = openDatabase(storage.databaseUrl, { schema: finishedImport.schema });
-    const remove = () => database.end().then(storage.remove);
-    return { ...options, ...finishedImport, database, remove };
+    const removeFixture = () => database.end().then(storage.remove);
+    return { ...options, ...finishedImport, database, remove: removeFixture };
   } catch (error) {
     await storage.remove();
     throw error;

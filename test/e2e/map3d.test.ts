@@ -1,6 +1,6 @@
 import { showSampleRoute, waitForTerrain } from '@forcella/dev/browser/terrainViewDriver';
 import { readSamplePlaces } from '@forcella/dev/sample-region/readSamplePlaces';
-import { listen } from '@forcella/server/http/listen';
+import { startHttpServer } from '@forcella/server/http/startHttpServer';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { launchPhone } from './support/launchPhone';
@@ -111,7 +111,7 @@ describe('3D view', () => {
 
   it('cannot reach another server', async () => {
     const handleRequest = vi.fn((_request, response) => response.end());
-    const otherServer = await listen(handleRequest, { port: 0 });
+    const otherServer = await startHttpServer(handleRequest, { port: 0 });
     onTestFinished(otherServer.close);
     const phone = await launchPhone(PHONE_OPTIONS);
     const canvas = await switchTo3d(phone);

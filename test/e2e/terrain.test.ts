@@ -18,7 +18,7 @@ async function captureMapBrightness({ map }) {
     .toBuffer();
 }
 
-function getDarkerShare(pixels, otherPixels) {
+function getDarkerFraction(pixels, otherPixels) {
   return (
     pixels.filter((value, index) => value < otherPixels[index] - MIN_BRIGHTNESS_DIFFERENCE).length /
     pixels.length
@@ -49,7 +49,7 @@ describe('slope overlay', () => {
     await phone.tap('Slope angle');
 
     await phone.waitForText('50°+');
-    expect(getDarkerShare(await captureMapBrightness(phone), plainMap)).toBeGreaterThan(0.1);
+    expect(getDarkerFraction(await captureMapBrightness(phone), plainMap)).toBeGreaterThan(0.1);
   });
 });
 
@@ -63,8 +63,8 @@ describe('Shadow planner', () => {
     await waitForShadow(phone, '2027-03-15T13:00+01:00');
     const middayMap = await captureMapBrightness(phone);
 
-    expect(getDarkerShare(morningMap, middayMap)).toBeGreaterThan(
-      getDarkerShare(middayMap, morningMap) + 0.2,
+    expect(getDarkerFraction(morningMap, middayMap)).toBeGreaterThan(
+      getDarkerFraction(middayMap, morningMap) + 0.2,
     );
   });
 });

@@ -5,13 +5,13 @@ import type { Grade } from '../model/grades';
 import type { RouteIndex } from '../route-index/routeIndex';
 import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';
-import type { Surface } from '../terrain/surface';
+import type { TerrainSurface } from '../terrain/surface';
 import { listBanFindings } from './banFindings';
 import {
   findHardestGrade,
   getDifficultyBreakdown,
   getSurfaceBreakdown,
-  lacksDetails,
+  isFormat1Way,
   type DifficultyClass,
   type SurfaceClass,
 } from './breakdowns';
@@ -31,7 +31,7 @@ export interface AnalysisOptions {
   /** The day on which closures are judged, as `YYYY-MM-DD`. */
   date: string;
   /** The heights along the route. Without them, slopes are unknown. */
-  terrain?: Surface;
+  terrain?: TerrainSurface;
 }
 
 export interface RouteAnalysis {
@@ -86,6 +86,6 @@ export function* analyzeRoute(
     isIncomplete:
       lacksHeights ||
       difficulty.ranges.some(({ value }) => value === 'unknown') ||
-      wayRanges.some(({ branch }) => lacksDetails(branch.edge.way)),
+      wayRanges.some(({ branch }) => isFormat1Way(branch.edge.way)),
   };
 }

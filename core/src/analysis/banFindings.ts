@@ -50,13 +50,13 @@ function* listSamplesOffLegalWays(
     illegalStepCost: Infinity,
     maxPositionCount: MAX_POSITION_COUNT,
   };
-  const getShare = (windowIndex: number) => 0.5 + (0.5 * windowIndex) / windows.length;
+  const getProgressFraction = (windowIndex: number) => 0.5 + (0.5 * windowIndex) / windows.length;
   const unmatchedSamples: SampleRange[][] = [];
   for (const [index, samples] of windows.entries()) {
     const matches = yield* scaleProgress(
       matchSamples(samples, matcher),
-      getShare(index),
-      getShare(index + 1),
+      getProgressFraction(index),
+      getProgressFraction(index + 1),
     );
     unmatchedSamples.push(samples.filter((_, sampleIndex) => !matches[sampleIndex].position));
   }

@@ -30,14 +30,14 @@ const SURFACE_CLASSES = [...SURFACES, 'unknown'] as const;
 export type SurfaceClass = (typeof SURFACE_CLASSES)[number];
 
 /** A tile of format 1 has no surface, ban or closure, and no grade below T4. */
-export function lacksDetails(way: Way): boolean {
+export function isFormat1Way(way: Way): boolean {
   return way.footAccess === 'unknown';
 }
 
 function classifyDifficulty(way: Way, activity: Activity): DifficultyClass {
   const grade = getHazard(way, activity) ?? getGrade(way, getRoutingProfile(activity));
   if (grade) return grade;
-  if (lacksDetails(way)) return 'unknown';
+  if (isFormat1Way(way)) return 'unknown';
   return way.isTrail ? 'ungraded' : 'road';
 }
 

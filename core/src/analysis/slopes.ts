@@ -1,5 +1,5 @@
 import type { SlicedTask } from '../tasks/slicedTask';
-import type { Surface } from '../terrain/surface';
+import type { TerrainSurface } from '../terrain/surface';
 import { getSurfaceSlopeDeg } from '../terrain/surfaceSlope';
 import { mergeRanges, sumLengthsM, type DistanceRange } from './ranges';
 import { mapSamples, type SampleRange } from './sampleRanges';
@@ -23,7 +23,7 @@ export interface Slopes {
 
 export function* measureSlopes(
   samples: readonly SampleRange[],
-  terrain: Surface | undefined,
+  terrain: TerrainSurface | undefined,
 ): SlicedTask<Slopes> {
   const slopesDeg = yield* mapSamples(samples, (sample) =>
     terrain ? getSurfaceSlopeDeg(terrain, sample) : NaN,

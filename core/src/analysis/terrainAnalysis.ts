@@ -1,6 +1,6 @@
 import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';
-import type { Surface } from '../terrain/surface';
+import type { TerrainSurface } from '../terrain/surface';
 import type { DifficultyClass } from './breakdowns';
 import { createFindings, type Finding } from './finding';
 import { intersectRanges, type Breakdown } from './ranges';
@@ -29,7 +29,7 @@ function listVerySteepRanges({ steepTerrain }: Slopes) {
 export function* analyzeBareTerrain(
   samples: readonly SampleRange[],
   difficulty: Breakdown<DifficultyClass>,
-  terrain: Surface | undefined,
+  terrain: TerrainSurface | undefined,
 ): SlicedTask<TerrainAnalysis> {
   function measureClass(difficultyClass: DifficultyClass): SlicedTask<Slopes> {
     const ranges = difficulty.ranges.filter(({ value }) => value === difficultyClass);
@@ -51,7 +51,7 @@ export function* analyzeBareTerrain(
 /** On snow, every slope can slide. */
 export function* analyzeSnowTerrain(
   samples: readonly SampleRange[],
-  terrain: Surface | undefined,
+  terrain: TerrainSurface | undefined,
 ): SlicedTask<TerrainAnalysis> {
   const slopes = yield* measureSlopes(samples, terrain);
   return { findings: [], slopes, lacksHeights: slopes.unknownM > 0 };

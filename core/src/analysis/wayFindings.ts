@@ -1,7 +1,7 @@
 import { getRoutingProfile, type Activity } from '../model/activity';
 import { getElevationMAt, type RouteIndex } from '../route-index/routeIndex';
 import { CAI_GRADES, type Way } from '../ways/way';
-import { lacksDetails } from './breakdowns';
+import { isFormat1Way } from './breakdowns';
 import { createFindings, type Finding, type MappedScales, type PlainFindingKind } from './finding';
 import { getHazard, HAZARDS, isOnSnow } from './hazard';
 import type { WayRange } from './wayRanges';
@@ -34,7 +34,7 @@ export function listGradeFindings(wayRanges: WayRange[], activity: Activity): Fi
 /** A trail or a track is unpaved unless its tags say otherwise. */
 function isUnpaved(way: Way): boolean {
   const { surface } = way;
-  if (surface === null) return (way.isTrail || way.kind === 'track') && !lacksDetails(way);
+  if (surface === null) return (way.isTrail || way.kind === 'track') && !isFormat1Way(way);
   return surface === 'gravel' || surface === 'ground' || surface === 'rock';
 }
 

@@ -48,13 +48,13 @@ export const routeResponseSchema = z.object({
 });
 export type RouteResponse = z.infer<typeof routeResponseSchema>;
 
-const ROUTE_REFUSAL_CODES = ['noPathNearby', 'noConnection', 'legTooLong'] as const;
+const ROUTING_ERROR_CODES = ['noPathNearby', 'noConnection', 'legTooLong'] as const;
 
 /** The `error` of a 422 response. For a leg, `waypointIndex` is the waypoint at its end. */
-export const routeRefusalSchema = z.object({
-  code: z.enum(ROUTE_REFUSAL_CODES),
+export const routingErrorSchema = z.object({
+  code: z.enum(ROUTING_ERROR_CODES),
   waypointIndex: z.int().min(0),
   /** Present if the leg exists on days without this closure. */
   closure: closureSchema.optional(),
 });
-export type RouteRefusal = z.infer<typeof routeRefusalSchema>;
+export type RoutingError = z.infer<typeof routingErrorSchema>;

@@ -2,7 +2,7 @@ import type { SlicedTask } from '../tasks/slicedTask';
 
 const VERTICES_PER_SLICE = 1000;
 /** A top or dip regains this share of its remaining prominence, up to its sampled elevation. */
-const RESTORED_PROMINENCE_SHARE = 0.25;
+const RESTORED_PROMINENCE_FRACTION = 0.25;
 
 /** A point of an elevation profile. */
 export interface Vertex {
@@ -16,7 +16,7 @@ export interface UncertainVertex extends Vertex {
 }
 
 /** The upper or lower limit of the sample at `sampleIndex`. */
-interface Limit extends Vertex {
+interface ToleranceLimit extends Vertex {
   sampleIndex: number;
 }
 
@@ -39,12 +39,12 @@ function isInside(limit: Vertex, sign: 1 | -1, from: Vertex, to: Vertex): boolea
  * least ascent. This is the funnel algorithm: it keeps the convex hulls of the lower and the upper
  * limits since the last corner, and adds corners where a new limit crosses the opposite hull.
  */
-function* findShortestProfile(samples: readonly UncertainVertex[]): SlicedTask<Limit[]> {
-  const corners: Limit[] = [{ ...samples[0], sampleIndex: 0 }];
+function* findShortestProfile(samples: readonly UncertainVertex[]): SlicedTask<ToleranceLimit[]> {
+  const corners: ToleranceLimit[] = [{ ...samples[0], sampleIndex: 0 }];
   const lowerHull = corners.slice();
   const upperHull = corners.slice();
 
-  function addLimit(sampleIndex: number, sign: 1 | -1, hull: Limit[], oppositeHull: Limit[]): void {
+  function addLimit(sampleIndex: number, sign: 1 | -1, hull: ToleranceLimit[], oppositeHull: ToleranceLimit[]): void {
     const { distanceM, elevationM, toleranceM } = samples[sampleIndex];
     const offsetM = sampleIndex === samples.length - 1 ? 0 : sign * toleranceM;
     const limit = { distanceM, elevationM: elevationM + offsetM, sampleIndex };
@@ -72,11 +72,11 @@ function* findShortestProfile(samples: readonly UncertainVertex[]): SlicedTask<L
 }
 
 /** Returns the ends of the profile, and each corner at which it starts or stops climbing. */
-function listExtrema(corners: readonly Limit[]): Limit[] {
-  const climbsTo = (index: number) => corners[index].elevationM > corners[index - 1].elevationM;
+function listExtrema(corners: readonly ToleranceLimit[]): ToleranceLimit[] {
+  const isAscendingTo = (index: number) => corners[index].elevationM > corners[index - 1].elevationM;
   return corners.filter(
     (_, index) =>
-      index === 0 || index === corners.length - 1 || climbsTo(index) !== climbsTo(index + 1),
+      index === 0 || index === corners.length - 1 || isAscendingTo(index) !== isAscendingTo(index + 1),
   );
 }
 
@@ -96,7 +96,7 @@ export function* fitProfile(samples: readonly UncertainVertex[]): SlicedTask<Ver
     );
     const maxToleranceM = Math.max(
       0,
-      samples[sampleIndex].toleranceM - prominenceM * RESTORED_PROMINENCE_SHARE,
+      samples[sampleIndex].toleranceM - prominenceM * RESTORED_PROMINENCE_FRACTION,
     );
     // With its two neighbours, a round top stays round, so smoothing takes no more off it.
     for (const narrowedIndex of [sampleIndex - 1, sampleIndex, sampleIndex + 1]) {

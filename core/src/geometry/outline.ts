@@ -5,7 +5,7 @@ import { getBounds } from './bounds';
 const MAX_OUTLINE_POINT_COUNT = 40;
 /** Longer lines are subsampled first, so the cost does not grow with their length. */
 const MAX_SAMPLE_COUNT = 1000;
-const INITIAL_TOLERANCE_SHARE = 1 / 100;
+const INITIAL_TOLERANCE_FRACTION = 1 / 100;
 const TOLERANCE_GROWTH_FACTOR = 1.4;
 
 function roundDegrees(degrees: number): number {
@@ -20,7 +20,7 @@ export function createOutline(line: readonly Coordinate[]): Coordinate[] {
   samples.push(line[line.length - 1]);
 
   const [west, south, east, north] = getBounds(samples);
-  let toleranceDeg = Math.max(east - west, north - south) * INITIAL_TOLERANCE_SHARE;
+  let toleranceDeg = Math.max(east - west, north - south) * INITIAL_TOLERANCE_FRACTION;
   let points = samples.map(({ lat, lon }) => ({ x: lon, y: lat }));
   do {
     points = simplify(points, toleranceDeg);

@@ -8,7 +8,7 @@ const MAX_SECTION_POINT_COUNT = 500;
 /** Less than the width of a drawn line at the highest zoom. */
 const TOLERANCE_M = 1;
 /** The share of the points that is reserved for the sections outside the detail area. */
-const OUTSIDE_SHARE = 0.2;
+const OUTSIDE_FRACTION = 0.2;
 
 /** An unbroken part of a track. It starts at the last point of the section before it. */
 export interface TrackSection {
@@ -66,7 +66,7 @@ export function createSectionThinner(
   const outsideCount = countPoints(sections) - insideCount;
   const outsideTargetCount = Math.min(
     outsideCount,
-    Math.max(targetCount * OUTSIDE_SHARE, targetCount - insideCount),
+    Math.max(targetCount * OUTSIDE_FRACTION, targetCount - insideCount),
   );
   const insideStride = insideCount / (targetCount - outsideTargetCount);
   const outsideStride = outsideCount / outsideTargetCount;

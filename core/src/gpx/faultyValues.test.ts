@@ -8,7 +8,7 @@ import { runToCompletion } from '../tasks/slicedTask';
 import { importGpx } from './importGpx';
 
 const START_MS = Date.UTC(2024, 6, 1, 8);
-const NOTHING_SKIPPED = { pointCount: 0, elevationCount: 0, timeCount: 0, noisyProfileCount: 0 };
+const NO_SKIPPED_VALUES = { pointCount: 0, elevationCount: 0, timeCount: 0, noisyProfileCount: 0 };
 
 /** 200 points, 10 s apart, heading east. */
 function createWalk(getElevationM = (index) => 1200 + index, getEastM = (index) => index * 10) {
@@ -47,14 +47,14 @@ describe.each([
   function expectPointsRemoved(track, indexes) {
     expect(importTrack(track)).toEqual({
       track: cleanTrack.filter((_, index) => !indexes.includes(index)),
-      skipped: { ...NOTHING_SKIPPED, pointCount: indexes.length },
+      skipped: { ...NO_SKIPPED_VALUES, pointCount: indexes.length },
     });
   }
 
   function expectElevationsRemoved(track, indexes) {
     expect(importTrack(track)).toEqual({
       track: changePoints(cleanTrack, indexes, () => ({ ele: undefined })),
-      skipped: { ...NOTHING_SKIPPED, elevationCount: indexes.length },
+      skipped: { ...NO_SKIPPED_VALUES, elevationCount: indexes.length },
     });
   }
 
@@ -143,7 +143,7 @@ it.each([0, 90, 192])('removes eight elevations that are 60 m off, from point %i
 it('smooths elevations that scatter throughout, and says so', () => {
   const { track, skipped } = importTrack(createWalk((index) => 200 + ((index * index) % 13)));
   expect(getTrackStatistics(track).ascentM).toBeLessThan(15);
-  expect(skipped).toEqual({ ...NOTHING_SKIPPED, noisyProfileCount: 1 });
+  expect(skipped).toEqual({ ...NO_SKIPPED_VALUES, noisyProfileCount: 1 });
 });
 
 it('removes a first point from the day before', () => {
@@ -157,7 +157,7 @@ it.each([0, 80, 199])('removes the time of a stale clock at point %i', (index) =
     changePoints(WALK, [index], () => ({ timestampMs: Date.UTC(2004, 10) })),
   );
   expect(track[index].timestampMs).toBeUndefined();
-  expect(skipped).toEqual({ ...NOTHING_SKIPPED, timeCount: 1 });
+  expect(skipped).toEqual({ ...NO_SKIPPED_VALUES, timeCount: 1 });
 });
 
 it('removes the peak of a spike that decays', () => {
@@ -206,5 +206,5 @@ it.each([
   ],
   ['a barometer that is recalibrated', raisePoints(WALK, listIndexes(100, 100), 200)],
 ])('leaves %s as it is', (_, track) => {
-  expect(importTrack(track).skipped).toEqual(NOTHING_SKIPPED);
+  expect(importTrack(track).skipped).toEqual(NO_SKIPPED_VALUES);
 });

@@ -82,10 +82,10 @@ describe('structure', () => {
 
   it('reports growing progress up to 1', () => {
     const text = `<gpx><trk><trkseg>${POINTS.repeat(2000)}</trkseg></trk></gpx>`;
-    const shares = [...importGpx(Buffer.from(text), 'a.gpx')];
-    expect(shares.length).toBeGreaterThan(5);
-    expect(shares).toEqual([...shares].sort());
-    expect(shares.at(-1)).toBe(1);
+    const fractions = [...importGpx(Buffer.from(text), 'a.gpx')];
+    expect(fractions.length).toBeGreaterThan(5);
+    expect(fractions).toEqual([...fractions].sort());
+    expect(fractions.at(-1)).toBe(1);
   });
 });
 

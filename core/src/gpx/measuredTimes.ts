@@ -7,11 +7,11 @@ const MAX_MEDIAN_SPEED_MPS = 60;
 /** Converters invent one second per point, whatever the distance. */
 const MAX_ONE_SECOND_STEP_M = 20;
 /** Receiver noise changes the speed by several percent from one step to the next. */
-const MIN_SPEED_VARIATION_SHARE = 0.02;
+const MIN_SPEED_VARIATION_FRACTION = 0.02;
 /** A receiver ticks in whole seconds. With other intervals, a smooth speed is a model. */
 const MAX_TICK_OFFSET_SEC = 0.15;
-const MIN_OFF_TICK_SPEED_VARIATION_SHARE = 0.1;
-const MIN_TIMED_STEP_SHARE = 0.5;
+const MIN_OFF_TICK_SPEED_VARIATION_FRACTION = 0.1;
+const MIN_TIMED_STEP_FRACTION = 0.5;
 
 /**
  * Returns the start of the outing on which a device recorded `track`, or `undefined` when its times
@@ -23,7 +23,7 @@ export function findRecordingStartMs(track: Track): number | undefined {
   const timedIndexes = indexes.filter(
     (index) => (track[index].timestampMs ?? NaN) > (track[index - 1].timestampMs ?? NaN),
   );
-  if (timedIndexes.length < indexes.length * MIN_TIMED_STEP_SHARE) return undefined;
+  if (timedIndexes.length < indexes.length * MIN_TIMED_STEP_FRACTION) return undefined;
 
   const getStep = (index: number) => measureStep(track[index - 1], track[index]);
   const stepPairs = timedIndexes
@@ -34,16 +34,16 @@ export function findRecordingStartMs(track: Track): number | undefined {
   const maxSpeedMps = intervalSec === 1 ? MAX_ONE_SECOND_STEP_M : MAX_MEDIAN_SPEED_MPS;
   if (!(speedMps >= MIN_MEDIAN_SPEED_MPS && speedMps <= maxSpeedMps)) return undefined;
 
-  const getVariationShare = (key: 'speedMps' | 'intervalSec') =>
+  const getVariationFraction = (key: 'speedMps' | 'intervalSec') =>
     getLowerMedian(stepPairs.map(([step, previous]) => Math.abs(previous[key] / step[key] - 1)));
   const tickOffsetSec = getLowerMedian(
     stepPairs.map(([step]) => Math.abs(step.intervalSec - Math.round(step.intervalSec))),
   );
-  const minVariationShare =
+  const minVariationFraction =
     tickOffsetSec > MAX_TICK_OFFSET_SEC
-      ? MIN_OFF_TICK_SPEED_VARIATION_SHARE
-      : MIN_SPEED_VARIATION_SHARE;
+      ? MIN_OFF_TICK_SPEED_VARIATION_FRACTION
+      : MIN_SPEED_VARIATION_FRACTION;
   const isMeasured =
-    getVariationShare('intervalSec') === 0 || getVariationShare('speedMps') >= minVariationShare;
+    getVariationFraction('intervalSec') === 0 || getVariationFraction('speedMps') >= minVariationFraction;
   return isMeasured ? track.find((point) => 'timestampMs' in point)?.timestampMs : undefined;
 }

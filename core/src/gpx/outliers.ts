@@ -5,7 +5,7 @@ const VALUES_PER_SLICE = 500;
 const MAX_JUMPS_PER_EXCURSION = 30;
 
 const MAX_STEADY_STEP_RATIO = 2;
-const MIN_STEADY_DIRECTNESS_SHARE = 0.7;
+const MIN_STEADY_DIRECTNESS_FRACTION = 0.7;
 
 /** How many different values a jump can mark as outliers. A repeated value counts once. */
 export interface JumpSeverity {
@@ -46,7 +46,7 @@ function isSteadyStep({ length, steadyStepCount, getSeparation }: Series, index:
   let end = index;
   while (end - start < steadyStepCount && start > 0 && isSimilar(start)) start--;
   while (end - start < steadyStepCount && end + 1 < length && isSimilar(end + 1)) end++;
-  const minAdvance = MIN_STEADY_DIRECTNESS_SHARE * steadyStepCount * stepSize;
+  const minAdvance = MIN_STEADY_DIRECTNESS_FRACTION * steadyStepCount * stepSize;
   return end - start === steadyStepCount && getSeparation(start, end) >= minAdvance;
 }
 

@@ -15,13 +15,13 @@ function createLine(getElevationM, stepM = 12) {
 
 /** Each point keeps nine tenths of the previous error, and adds up to `stepErrorM`. */
 function addDrift(track, stepErrorM, seed) {
-  const shares = fc.sample(fc.noBias(fc.integer({ min: -100, max: 100 })), {
+  const fractions = fc.sample(fc.noBias(fc.integer({ min: -100, max: 100 })), {
     seed,
     numRuns: track.length,
   });
   let errorM = 0;
   return track.map((point, index) => {
-    errorM = 0.9 * errorM + (stepErrorM * shares[index]) / 100;
+    errorM = 0.9 * errorM + (stepErrorM * fractions[index]) / 100;
     return { ...point, ele: point.ele + errorM };
   });
 }

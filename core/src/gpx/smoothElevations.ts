@@ -20,11 +20,11 @@ const SCATTER_RADIUS_SAMPLE_COUNT = 10;
 const DRIFT_FACTOR = 11;
 /** A barometer or an elevation model stays below this. */
 const MIN_SCATTER_M = 0.3;
-const MIN_SCATTERED_SHARE = 0.6;
+const MIN_SCATTERED_FRACTION = 0.6;
 
 /** A track is noisy only if its false ascent exceeds all three. */
 const MIN_FALSE_ASCENT_M = 50;
-const MIN_FALSE_ASCENT_SHARE = 0.5;
+const MIN_FALSE_ASCENT_FRACTION = 0.5;
 const MIN_FALSE_ASCENT_GRADIENT = 0.02;
 
 function* mapInSlices<Item, Result>(
@@ -74,7 +74,7 @@ function* measureScatter(samples: readonly Vertex[]): SlicedTask<number[]> {
 /** Sharp tops and dips scatter too, but only at some samples. */
 function isScatteredThroughout(scattersM: readonly number[]): boolean {
   const sampledScattersM = sampleIndexes(scattersM).map((index) => scattersM[index]);
-  return getQuantile(sampledScattersM, 1 - MIN_SCATTERED_SHARE) >= MIN_SCATTER_M;
+  return getQuantile(sampledScattersM, 1 - MIN_SCATTERED_FRACTION) >= MIN_SCATTER_M;
 }
 
 function estimateDrift(
@@ -128,7 +128,7 @@ export function* smoothElevations(track: Track): SlicedTask<Track | null> {
   const falseAscentM = ascentM - (yield* measureTrack(smoothedTrack)).ascentM;
   const maxFalseAscentM = Math.max(
     MIN_FALSE_ASCENT_M,
-    MIN_FALSE_ASCENT_SHARE * ascentM,
+    MIN_FALSE_ASCENT_FRACTION * ascentM,
     MIN_FALSE_ASCENT_GRADIENT * distanceM,
   );
   return falseAscentM > maxFalseAscentM ? smoothedTrack : null;

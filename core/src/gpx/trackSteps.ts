@@ -4,14 +4,14 @@ import type { TrackPoint } from '../model/track';
 const MAX_SAMPLE_COUNT = 300;
 
 /** The move from one point of a track to another. */
-export interface Step {
+export interface TrackStep {
   distanceM: number;
   /** NaN when a time is missing or both are equal, like `speedMps`. */
   intervalSec: number;
   speedMps: number;
 }
 
-export function measureStep(from: TrackPoint, to: TrackPoint): Step {
+export function measureStep(from: TrackPoint, to: TrackPoint): TrackStep {
   const distanceM = getDistanceM(from, to);
   const intervalSec = Math.abs((to.timestampMs ?? NaN) - (from.timestampMs ?? NaN)) / 1000 || NaN;
   return { distanceM, intervalSec, speedMps: distanceM / intervalSec };
@@ -25,11 +25,11 @@ export function sampleIndexes(items: readonly unknown[]): number[] {
 }
 
 /** Ignores NaN, and returns NaN when no other value is left. */
-export function getQuantile(values: readonly number[], share: number): number {
+export function getQuantile(values: readonly number[], fraction: number): number {
   const sortedValues = values
     .filter((value) => !Number.isNaN(value))
     .sort((first, second) => first - second);
-  return sortedValues[Math.floor((sortedValues.length - 1) * share)] ?? NaN;
+  return sortedValues[Math.floor((sortedValues.length - 1) * fraction)] ?? NaN;
 }
 
 export const getLowerMedian = (values: readonly number[]) => getQuantile(values, 0.5);

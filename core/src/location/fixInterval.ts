@@ -25,6 +25,6 @@ export function measureInterval(previous: Fix, fix: Fix, signal: Signal): FixInt
     signal.consecutiveFixCount > 0 &&
     getDistanceM(previous, fix) <= MAX_CLOCK_CHANGE_DISTANCE_M;
   return isForwardChange || clockStepSec < -MAX_DELIVERY_DELAY_SEC
-    ? { intervalSec: Math.max(NOMINAL_INTERVAL_SEC, signal.silenceSec), isAfterClockChange: true }
+    ? { intervalSec: Math.max(NOMINAL_INTERVAL_SEC, signal.fixAgeSec), isAfterClockChange: true }
     : { intervalSec: Math.max(0, clockStepSec), isAfterClockChange: false };
 }

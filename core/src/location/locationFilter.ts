@@ -8,7 +8,7 @@ import {
   type MotionDetector,
 } from './motion';
 import { createOutlierGate, updateOutlierGate, type OutlierGate } from './outlierGate';
-import { addSilence, addUsableFix, INITIAL_SIGNAL, type Signal } from './signal';
+import { advanceFixAge, addUsableFix, INITIAL_SIGNAL, type Signal } from './signal';
 
 /** A fix with a larger error radius says nothing about the position on a path. */
 export const MAX_ACCURACY_M = 50;
@@ -101,5 +101,5 @@ export function filterFix(
 
 /** Lets `durationSec` pass on a ticker. This is how the filter notices that fixes have stopped. */
 export function applyTick(filter: LocationFilter, durationSec: number): LocationFilter {
-  return { ...filter, signal: addSilence(filter.signal, durationSec) };
+  return { ...filter, signal: advanceFixAge(filter.signal, durationSec) };
 }

@@ -35,7 +35,7 @@ function createMovedGate(fix: Fix, timeSec: number, speedMps: number, isAfterJum
   return { fix, passedAtSec: timeSec, movedAtSec: timeSec, speedMps, outliers: null, isAfterJump };
 }
 
-function getReachM(gate: OutlierGate, fix: Fix, durationSec: number): number {
+function getMaxPlausibleDistanceM(gate: OutlierGate, fix: Fix, durationSec: number): number {
   const maxSpeedMps = Math.max(PLAUSIBLE_SPEED_MPS, gate.speedMps * MAX_SPEED_FACTOR);
   return maxSpeedMps * durationSec + (gate.fix.accuracyM + fix.accuracyM) * MAX_ERROR_PER_ACCURACY;
 }
@@ -47,7 +47,7 @@ export function updateOutlierGate(gate: OutlierGate, fix: Fix, timeSec: number):
     return { ...gate, fix, passedAtSec: timeSec, outliers: null, isAfterJump: false };
 
   const durationSec = timeSec - gate.passedAtSec;
-  if (movedM <= getReachM(gate, fix, durationSec)) {
+  if (movedM <= getMaxPlausibleDistanceM(gate, fix, durationSec)) {
     return createMovedGate(fix, timeSec, movedM / Math.max(1, durationSec), false);
   }
   const { count = 0, firstFix = fix, startedAtSec = timeSec } = gate.outliers ?? {};
@@ -55,6 +55,6 @@ export function updateOutlierGate(gate: OutlierGate, fix: Fix, timeSec: number):
   if (count + 1 < CONFIRMATION_FIX_COUNT || runDurationSec < CONFIRMATION_DURATION_SEC) {
     return { ...gate, outliers: { count: count + 1, firstFix, startedAtSec } };
   }
-  const isJump = movedM > getReachM(gate, fix, timeSec - gate.movedAtSec);
+  const isJump = movedM > getMaxPlausibleDistanceM(gate, fix, timeSec - gate.movedAtSec);
   return createMovedGate(fix, timeSec, getDistanceM(firstFix, fix) / runDurationSec, isJump);
 }

@@ -6,23 +6,23 @@ const MAX_RECOVERY_GAP_SEC = 15;
 export interface Signal {
   isLost: boolean;
   /** Time since the last usable fix. It is summed from ticks, so a clock change has no effect. */
-  silenceSec: number;
+  fixAgeSec: number;
   consecutiveFixCount: number;
 }
 
-export const INITIAL_SIGNAL: Signal = { isLost: false, silenceSec: 0, consecutiveFixCount: 0 };
+export const INITIAL_SIGNAL: Signal = { isLost: false, fixAgeSec: 0, consecutiveFixCount: 0 };
 
-export function addSilence(signal: Signal, durationSec: number): Signal {
-  const silenceSec = signal.silenceSec + durationSec;
+export function advanceFixAge(signal: Signal, durationSec: number): Signal {
+  const fixAgeSec = signal.fixAgeSec + durationSec;
   return {
-    isLost: signal.isLost || silenceSec >= SIGNAL_TIMEOUT_SEC,
-    silenceSec,
-    consecutiveFixCount: silenceSec > MAX_RECOVERY_GAP_SEC ? 0 : signal.consecutiveFixCount,
+    isLost: signal.isLost || fixAgeSec >= SIGNAL_TIMEOUT_SEC,
+    fixAgeSec,
+    consecutiveFixCount: fixAgeSec > MAX_RECOVERY_GAP_SEC ? 0 : signal.consecutiveFixCount,
   };
 }
 
 export function addUsableFix(signal: Signal): Signal {
   const consecutiveFixCount = signal.consecutiveFixCount + 1;
   const isLost = signal.isLost && consecutiveFixCount < RECOVERY_FIX_COUNT;
-  return { isLost, silenceSec: 0, consecutiveFixCount };
+  return { isLost, fixAgeSec: 0, consecutiveFixCount };
 }

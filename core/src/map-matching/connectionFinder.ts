@@ -15,11 +15,11 @@ interface Connection {
 export type ConnectionFinder = (from: EdgePosition, to: EdgePosition) => Connection | null;
 
 /** `cost` is the length in metres. */
-type PathLabel = SearchLabel<GraphNode, Branch>;
-type ShortestPaths = ReadonlyMap<GraphNode, PathLabel>;
+type ConnectionLabel = SearchLabel<GraphNode, Branch>;
+type ShortestPaths = ReadonlyMap<GraphNode, ConnectionLabel>;
 
 function findShortestPaths(source: GraphNode): ShortestPaths {
-  const search = createPathSearch<PathLabel>();
+  const search = createPathSearch<ConnectionLabel>();
   search.addLabel({ node: source, cost: 0, edge: null, previous: null });
   for (let label = search.settleNext(); label; label = search.settleNext()) {
     for (const branch of label.node.branches) {

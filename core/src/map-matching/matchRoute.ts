@@ -5,7 +5,7 @@ import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { createConnectionFinder } from './connectionFinder';
 import { listMappedStretches, type MappedStretch } from './mappedStretches';
-import { matchSamples, type Matcher, type SampleMatch } from './matchSamples';
+import { matchSamples, type SampleMatcher, type SampleMatch } from './matchSamples';
 import { createPathNetwork } from './pathNetwork';
 import { splitRoute, type RoutePart } from './routeParts';
 
@@ -25,7 +25,7 @@ export interface MatchedPart extends RoutePart {
 export interface RouteMatch {
   routeIndex: RouteIndex;
   tiles: readonly JunctionTile[];
-  matcher: Matcher;
+  matcher: SampleMatcher;
   parts: MatchedPart[];
 }
 
@@ -46,11 +46,11 @@ export function* matchRoute(
     illegalStepCost: ILLEGAL_STEP_COST,
     maxPositionCount: MAX_POSITION_COUNT,
   };
-  const getShare = (partIndex: number) => 0.4 + (0.6 * partIndex) / routeParts.length;
+  const getProgressFraction = (partIndex: number) => 0.4 + (0.6 * partIndex) / routeParts.length;
   const parts: MatchedPart[] = [];
   for (const [index, part] of routeParts.entries()) {
     const task = matchSamples(part.samples, matcher);
-    const matches = yield* scaleProgress(task, getShare(index), getShare(index + 1));
+    const matches = yield* scaleProgress(task, getProgressFraction(index), getProgressFraction(index + 1));
     parts.push({ ...part, matches, stretches: listMappedStretches(part.samples, matches) });
   }
   return { routeIndex, tiles, matcher, parts };

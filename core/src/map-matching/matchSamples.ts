@@ -20,7 +20,7 @@ const SWITCH_COST = 12;
 const MAX_TRAILING_COST = 2 * SWITCH_COST;
 const SAMPLES_PER_SLICE = 100;
 
-export interface Matcher {
+export interface SampleMatcher {
   network: PathNetwork;
   findConnection: ConnectionFinder;
   profile: RoutingProfile;
@@ -67,7 +67,7 @@ function reachPosition(
   previousStates: MatchState[],
   position: EdgePosition | null,
   stepM: number,
-  { findConnection, profile, illegalStepCost }: Matcher,
+  { findConnection, profile, illegalStepCost }: SampleMatcher,
 ): MatchState {
   const cost = previousStates.length > 0 ? Infinity : 0;
   const state: MatchState = { position, branches: [], cost, previous: null };
@@ -97,7 +97,7 @@ function advanceStates(
   previousStates: MatchState[],
   sample: Coordinate,
   stepM: number,
-  matcher: Matcher,
+  matcher: SampleMatcher,
 ): MatchState[] {
   const positions = findEdgePositions(matcher.network, sample);
   const states = [reachPosition(previousStates, null, stepM, matcher)];
@@ -112,7 +112,7 @@ function advanceStates(
 /** Returns the most likely position of each sample on the mapped paths (Viterbi algorithm). */
 export function* matchSamples(
   samples: readonly Coordinate[],
-  matcher: Matcher,
+  matcher: SampleMatcher,
 ): SlicedTask<SampleMatch[]> {
   let states: MatchState[] = [];
   for (let index = 0; index < samples.length; index++) {

@@ -22,7 +22,7 @@ import {
 import { createPatternImage } from './symbols/patternImages';
 import { ROAD_SYMBOLS } from './symbols/roadSymbols';
 import { createShieldImage } from './symbols/shieldImages';
-import { formatSvg, placeImage, type SvgImage } from './symbols/svgImage';
+import { formatSvg, translateImage, type SvgImage } from './symbols/svgImage';
 import { SANCTUARY_FILL_OPACITY, SANCTUARY_STROKE, WINTER_SYMBOLS } from './symbols/winterSymbols';
 import { LAND_COVER_KINDS, type AreaKind } from './tileSchema';
 
@@ -36,13 +36,13 @@ const EXAMPLE_HACHURES =
 const RESTRICTION_ICON_IDS = ['ban', 'closure', 'walkingBarrier', 'cyclingBarrier'] as const;
 const OBSTACLE_ICON_IDS = ['ladder', 'ford'] as const;
 
-type IconId = (typeof ICON_IDS)[number];
+type LegendIconId = (typeof ICON_IDS)[number];
 type PlaceIconId = Exclude<
-  IconId,
+  LegendIconId,
   (typeof RESTRICTION_ICON_IDS | typeof OBSTACLE_ICON_IDS)[number]
 >;
 
-function isPlaceIcon(id: IconId): id is PlaceIconId {
+function isPlaceIcon(id: LegendIconId): id is PlaceIconId {
   return ![...RESTRICTION_ICON_IDS, ...OBSTACLE_ICON_IDS].some((otherId) => otherId === id);
 }
 
@@ -50,7 +50,7 @@ type LegendSection = ReturnType<typeof createLegend>[number];
 export type LegendEntry = LegendSection['entries'][number];
 
 function drawCentered(image: SvgImage, centerX = CENTER_X): string {
-  return placeImage(image, centerX - image.widthPx / 2, CENTER_Y - image.heightPx / 2);
+  return translateImage(image, centerX - image.widthPx / 2, CENTER_Y - image.heightPx / 2);
 }
 
 function drawStrokes(strokes: Stroke[], colorScheme: ColorScheme): string {
@@ -79,12 +79,12 @@ function createEntryBuilders(colorScheme: ColorScheme) {
   function createAreaEntry<Kind extends AreaKind>(kind: Kind) {
     const pattern = createPatternImage(kind, colorScheme);
     const elements = pattern
-      ? [placeImage(pattern, 0, 0), placeImage(pattern, pattern.widthPx, 0)]
+      ? [translateImage(pattern, 0, 0), translateImage(pattern, pattern.widthPx, 0)]
       : [];
     return createEntry(kind, elements, palette.areas[kind]);
   }
 
-  function createIconEntry<Id extends IconId>(id: Id) {
+  function createIconEntry<Id extends LegendIconId>(id: Id) {
     return createEntry(id, [drawCentered(createIconImage(id, colorScheme))]);
   }
 

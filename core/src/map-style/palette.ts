@@ -140,4 +140,4 @@ const DARK_PALETTE: Palette = {
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
 /** The name of a color that both palettes define. */
-export type ColorName = Exclude<keyof Palette, 'areas'>;
+export type PaletteColorName = Exclude<keyof Palette, 'areas'>;

@@ -73,7 +73,7 @@ export type WinterLineKind =
   | 'ungradedPiste'
   | 'nordicTrail';
 
-export type WayKind =
+export type TileWayKind =
   | 'motorway'
   | 'mainRoad'
   | 'secondaryRoad'
@@ -116,4 +116,4 @@ export type IconKind =
 export type LabelKind =
   'country' | 'city' | 'town' | 'village' | 'hamlet' | 'locality' | 'waterName' | 'sanctuary';
 
-export type FeatureKind = AreaKind | LineKind | WinterLineKind | WayKind | IconKind | LabelKind;
+export type FeatureKind = AreaKind | LineKind | WinterLineKind | TileWayKind | IconKind | LabelKind;

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { countTiles, getTileRange } from '../geometry/tiles';
-import { estimateRegionSize, getDownloadRefusal } from './sizeEstimate';
+import { estimateRegionSize, getDownloadLimitError } from './sizeEstimate';
 
 const BOUNDS = [11, 46, 12, 47];
 const EUROPE = [-25, 34, 45, 72];
@@ -76,18 +76,18 @@ describe('estimateRegionSize', () => {
   });
 });
 
-describe('getDownloadRefusal', () => {
+describe('getDownloadLimitError', () => {
   it.each([
     [null, 2e9, 2.5e9],
     ['tooLarge', 2e9 + 1, 64e9],
     ['notEnoughSpace', 100e6, 600e6 - 1],
-  ])('is %s for %d bytes with %d bytes free', (expectedRefusal, sizeBytes, freeSpaceBytes) => {
-    expect(getDownloadRefusal({ tileCount: 1000, sizeBytes }, freeSpaceBytes)).toBe(
-      expectedRefusal,
+  ])('is %s for %d bytes with %d bytes free', (expectedError, sizeBytes, freeSpaceBytes) => {
+    expect(getDownloadLimitError({ tileCount: 1000, sizeBytes }, freeSpaceBytes)).toBe(
+      expectedError,
     );
   });
 
   it('is tooManyTiles for millions of empty tiles', () => {
-    expect(getDownloadRefusal({ tileCount: 5e6, sizeBytes: 10e6 }, 64e9)).toBe('tooManyTiles');
+    expect(getDownloadLimitError({ tileCount: 5e6, sizeBytes: 10e6 }, 64e9)).toBe('tooManyTiles');
   });
 });

@@ -29,7 +29,7 @@ export interface SizeEstimate {
   sizeBytes: number;
 }
 
-export type DownloadRefusal = 'tooLarge' | 'tooManyTiles' | 'notEnoughSpace';
+export type DownloadLimitError = 'tooLarge' | 'tooManyTiles' | 'notEnoughSpace';
 
 interface Stratum {
   tileCount: number;
@@ -119,10 +119,10 @@ export async function estimateRegionSize(
   };
 }
 
-export function getDownloadRefusal(
+export function getDownloadLimitError(
   { tileCount, sizeBytes }: SizeEstimate,
   freeSpaceBytes: number,
-): DownloadRefusal | null {
+): DownloadLimitError | null {
   if (sizeBytes > MAX_REGION_BYTES) return 'tooLarge';
   if (tileCount > MAX_REGION_TILE_COUNT) return 'tooManyTiles';
   return sizeBytes > freeSpaceBytes - RESERVED_SPACE_BYTES ? 'notEnoughSpace' : null;

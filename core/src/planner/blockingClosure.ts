@@ -5,33 +5,33 @@ import { findActiveClosure } from '../ways/closures';
 import type { Closure, Way } from '../ways/way';
 import { MIN_REPORTED_OFFSET_M } from './routingResult';
 
-interface LegRequest {
+interface ClosureLegRequest {
   rules: TravelRules;
   from: Coordinate;
   to: Coordinate;
 }
 
-interface Leg {
+interface ClosureLeg {
   line: readonly Coordinate[];
   ways: readonly Way[];
 }
 
 /** Returns by how much `leg` misses its two points in all. No leg misses them infinitely. */
-function getOffsetM({ from, to }: LegRequest, leg: Leg | null): number {
+function getOffsetM({ from, to }: ClosureLegRequest, leg: ClosureLeg | null): number {
   if (!leg) return Infinity;
   return getDistanceM(from, leg.line[0]) + getDistanceM(to, leg.line[leg.line.length - 1]);
 }
 
 /** Whether a closure can be the reason why `leg` is missing, or ends far from a point. */
-export function isPossiblyBlocked(request: LegRequest, leg: Leg | null): boolean {
+export function isPossiblyBlocked(request: ClosureLegRequest, leg: ClosureLeg | null): boolean {
   return request.rules.date !== null && getOffsetM(request, leg) >= MIN_REPORTED_OFFSET_M;
 }
 
 /** Returns the closure on `undatedLeg`, if that comes clearly closer to the points than `leg`. */
 export function findBlockingClosure(
-  request: LegRequest,
-  leg: Leg | null,
-  undatedLeg: Leg,
+  request: ClosureLegRequest,
+  leg: ClosureLeg | null,
+  undatedLeg: ClosureLeg,
 ): Closure | undefined {
   const { profile, date } = request.rules;
   const gainM = getOffsetM(request, leg) - getOffsetM(request, undatedLeg);

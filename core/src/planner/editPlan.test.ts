@@ -12,7 +12,7 @@ import {
   movePoint,
   prependPoint,
   reversePlan,
-  routeUnanswered,
+  retryUnresolvedSegments,
   setRules,
   setSegmentMode,
 } from './editPlan';
@@ -147,7 +147,7 @@ it('checks routed segments again after reversing', () => {
 });
 
 describe('any sequence of edits and router answers', () => {
-  function answerRequest(plan, choice) {
+  function resolveRequest(plan, choice) {
     const waitingSegments = plan.segments.filter(needsRouting);
     const segment = waitingSegments[choice % waitingSegments.length];
     if (!segment) return plan;
@@ -170,9 +170,9 @@ describe('any sequence of edits and router answers', () => {
     },
     (plan, { choice, mode }) => setSegmentMode(plan, choice % plan.segments.length, mode),
     (plan, { mode }) => closeLoop(plan, mode),
-    (plan, { choice }) => answerRequest(answerRequest(plan, choice), choice + 1),
+    (plan, { choice }) => resolveRequest(resolveRequest(plan, choice), choice + 1),
     reversePlan,
-    routeUnanswered,
+    retryUnresolvedSegments,
     (plan, { choice }) => setRules(plan, { limit: `T${1 + (choice % 6)}` }),
   ];
   const offsetM = fc.integer({ min: -900, max: 900 });
@@ -189,7 +189,7 @@ describe('any sequence of edits and router answers', () => {
         (result, { edit, ...input }) => edit(result, input),
         createPlan('original', 'routed'),
       );
-      while (plan.segments.some(needsRouting)) plan = answerRequest(plan, 1);
+      while (plan.segments.some(needsRouting)) plan = resolveRequest(plan, 1);
       const gapsM = plan.segments.flatMap(({ track }, index) => [
         getDistanceM(track[0], plan.points[index]),
         getDistanceM(track.at(-1), plan.points[index + 1]),

@@ -6,7 +6,7 @@ import {
   getSegmentMode,
   isLoop,
   isSamePosition,
-  isUnanswered,
+  isUnresolved,
   listLinkedPointIndexes,
   type Plan,
   type Segment,
@@ -191,6 +191,6 @@ export function retryUnavailable(plan: Plan): Plan {
 }
 
 /** Routes every segment that fell back to a straight line. */
-export function routeUnanswered(plan: Plan): Plan {
-  return rebuildSegments(plan, (segment) => isUnanswered(segment) && 'routed');
+export function retryUnresolvedSegments(plan: Plan): Plan {
+  return rebuildSegments(plan, (segment) => isUnresolved(segment) && 'routed');
 }

@@ -7,7 +7,7 @@ import { GRADE_LEVELS, LIMITS } from '../ways/difficulty';
 import { restorePoint } from './editPlan';
 import {
   getPlanLimit,
-  isRefusal,
+  isRoutingError,
   isSamePosition,
   replaceSegment,
   type Plan,
@@ -17,7 +17,7 @@ import { applyRoute, MIN_REPORTED_OFFSET_M, type RoutedLeg } from './routingResu
 
 /** A harder leg is offered if it is shorter by both of these. */
 const MIN_SAVED_DISTANCE_M = 1000;
-const MIN_SAVED_SHARE = 0.25;
+const MIN_SAVED_FRACTION = 0.25;
 
 /** What the plan would be with a higher limit. */
 export interface HarderWay {
@@ -61,12 +61,12 @@ function isClearlyCloser(candidate: CandidateLeg, track: Track, otherTrack: Trac
 /** Whether `track` avoids a refusal, a missed point or a long detour. */
 function isImprovement(candidate: CandidateLeg, track: Track): boolean {
   const { segment } = candidate;
-  if (segment.kind === 'failed') return isRefusal(segment.failure);
+  if (segment.kind === 'failed') return isRoutingError(segment.failure);
   if (segment.kind !== 'routed') return false;
   const lengthM = getLengthM(segment.track);
   return (
     isClearlyCloser(candidate, track, segment.track) ||
-    lengthM - getLengthM(track) >= Math.max(MIN_SAVED_DISTANCE_M, lengthM * MIN_SAVED_SHARE)
+    lengthM - getLengthM(track) >= Math.max(MIN_SAVED_DISTANCE_M, lengthM * MIN_SAVED_FRACTION)
   );
 }
 

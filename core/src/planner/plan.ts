@@ -1,4 +1,4 @@
-import type { RouteRefusal } from '../api/route';
+import type { RoutingError } from '../api/route';
 import { densifyLine } from '../geometry/densifyLine';
 import { getDistanceM } from '../geometry/sphere';
 import {
@@ -25,10 +25,10 @@ export type SegmentMode = (typeof SEGMENT_MODES)[number];
  * Failures that say nothing about the ways. The server was `unavailable`; routing was `deferred`
  * for lack of a connection; or the stored tiles did not suffice.
  */
-export const UNANSWERED_CODES = ['unavailable', 'deferred', 'notFoundOffline'] as const;
+export const UNRESOLVED_CODES = ['unavailable', 'deferred', 'notFoundOffline'] as const;
 
 /** `waypointIndex` is 0 for the segment's start and 1 for its end. */
-export type RoutingFailure = RouteRefusal | { code: (typeof UNANSWERED_CODES)[number] };
+export type RoutingFailure = RoutingError | { code: (typeof UNRESOLVED_CODES)[number] };
 
 export interface PlanPoint extends Coordinate {
   /** Where the user placed the point, if the router has moved it far. */
@@ -113,13 +113,13 @@ export function needsRouting(segment: Segment): boolean {
   return segment.kind === 'pending' || (segment.kind === 'routed' && segment.isStale === true);
 }
 
-export function isRefusal(failure: RoutingFailure): failure is RouteRefusal {
+export function isRoutingError(failure: RoutingFailure): failure is RoutingError {
   return 'waypointIndex' in failure;
 }
 
 /** Whether the segment is straight although a way may exist. */
-export function isUnanswered(segment: Segment): boolean {
-  return segment.kind === 'failed' && !isRefusal(segment.failure);
+export function isUnresolved(segment: Segment): boolean {
+  return segment.kind === 'failed' && !isRoutingError(segment.failure);
 }
 
 /** Drops the other fields of a track point or a fix. */

@@ -2,14 +2,14 @@ import { joinTracks } from '../elevation/joinTracks';
 import { thinTrack } from '../geometry/thinTrack';
 import type { Track } from '../model/track';
 import { createElevationProfile, type ElevationProfile } from '../statistics/elevationProfile';
-import { measureLine, type LineFigures } from '../statistics/lineFigures';
+import { measureLine, type LineMetrics } from '../statistics/lineMetrics';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { getPlanActivity, type Plan } from './plan';
 
 /** The profile is measured in one slice. */
 const MAX_PROFILE_POINT_COUNT = 20_000;
 
-export interface PlanSummary extends LineFigures {
+export interface PlanSummary extends LineMetrics {
   elevationProfile: ElevationProfile | null;
 }
 
@@ -32,6 +32,6 @@ function* createProfile(track: Track, distanceM: number): SlicedTask<ElevationPr
 
 export function* summarizePlan(plan: Plan): SlicedTask<PlanSummary> {
   const track = getPlanTrack(plan);
-  const figures = yield* measureLine(track, getPlanActivity(plan));
-  return { ...figures, elevationProfile: yield* createProfile(track, figures.distanceM) };
+  const metrics = yield* measureLine(track, getPlanActivity(plan));
+  return { ...metrics, elevationProfile: yield* createProfile(track, metrics.distanceM) };
 }

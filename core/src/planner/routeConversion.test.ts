@@ -3,7 +3,7 @@ import { createPoint, createTrack } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
 import { getTrackStatistics } from '../statistics/trackStatistics';
 import { movePoint, reversePlan } from './editPlan';
-import { isUnanswered } from './plan';
+import { isUnresolved } from './plan';
 import { getPlanTrack } from './planSummary';
 import { convertRouteToPlan, getPlanWaypoints } from './routeConversion';
 import { applyRoutingFailure } from './routingResult';
@@ -66,5 +66,5 @@ it('does not take saved original geometry for hand segments', () => {
 it('reopens a segment that could not be routed as one that still can be', () => {
   const plan = createPlan('pending');
   const failedPlan = applyRoutingFailure(plan, plan.segments[0], { code: 'unavailable' });
-  expect(reopenPlan(failedPlan).segments.map(isUnanswered)).toEqual([true]);
+  expect(reopenPlan(failedPlan).segments.map(isUnresolved)).toEqual([true]);
 });

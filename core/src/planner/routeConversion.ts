@@ -8,12 +8,12 @@ import { copyCoordinate, type Plan, type Segment } from './plan';
 /** Moving a handle replaces the line up to its two neighbours, so handles limit what is lost. */
 const MIN_HANDLE_SPACING_M = 500;
 const MAX_HANDLE_INTERVAL_COUNT = 16;
-const STRAIGHT_LENGTH_TOLERANCE_SHARE = 1e-4;
+const STRAIGHT_LENGTH_TOLERANCE_FRACTION = 1e-4;
 
 type EditableRoute = Pick<Route, 'activity' | 'track' | 'waypoints' | 'distanceM' | 'limit'>;
 
 /** Returns waypoints at even distances along a line that has none. */
-function createHandles({ track, distanceM }: EditableRoute): Waypoint[] {
+function createEvenWaypoints({ track, distanceM }: EditableRoute): Waypoint[] {
   const spacingM = Math.max(MIN_HANDLE_SPACING_M, distanceM / MAX_HANDLE_INTERVAL_COUNT);
   const trackIndexes = [0];
   let coveredM = 0;
@@ -40,13 +40,13 @@ function omitTimestamp({ lat, lon, ele, isAfterBreak }: TrackPoint, index: numbe
 function isStraight(track: Track): boolean {
   const directDistanceM = getDistanceM(track[0], track[track.length - 1]);
   const differenceM = Math.abs(getTrackStatistics(track).distanceM - directDistanceM);
-  return differenceM <= directDistanceM * STRAIGHT_LENGTH_TOLERANCE_SHARE;
+  return differenceM <= directDistanceM * STRAIGHT_LENGTH_TOLERANCE_FRACTION;
 }
 
 /** Opens any route for editing, with its geometry and breaks unchanged and without its times. */
 export function convertRouteToPlan(route: EditableRoute): Plan {
   const isPlanned = route.waypoints.length > 1;
-  const waypoints = isPlanned ? route.waypoints : createHandles(route);
+  const waypoints = isPlanned ? route.waypoints : createEvenWaypoints(route);
   const segments = waypoints.slice(1).map(({ trackIndex, routed, isUnrouted }, index): Segment => {
     const track = route.track.slice(waypoints[index].trackIndex, trackIndex + 1).map(omitTimestamp);
     if (routed) return { kind: 'routed', track };

@@ -8,7 +8,7 @@ import type { TileGraph } from '../routing/tileGraph';
 import type { TileTask } from '../routing/tileTask';
 import { measureGrades } from '../ways/lineGrades';
 import { findBlockingClosure, isPossiblyBlocked } from './blockingClosure';
-import { isRefusal, type RoutingFailure } from './plan';
+import { isRoutingError, type RoutingFailure } from './plan';
 import type { RoutedLeg } from './routingResult';
 
 const NO_CONNECTION = { code: 'noConnection', waypointIndex: 1 } as const;
@@ -42,7 +42,7 @@ export function* routeOnTiles(
   const result = yield* findLeg(graph, query);
   if (result.status !== 'found') {
     const failure = convertFailure(result);
-    return isRefusal(failure)
+    return isRoutingError(failure)
       ? { ...failure, closure: yield* searchBlockingClosure(graph, query, null) }
       : failure;
   }

@@ -4,7 +4,7 @@ import type { Coordinate, Track } from '../model/track';
 import {
   copyCoordinate,
   createStraightTrack,
-  isRefusal,
+  isRoutingError,
   isSamePosition,
   listLinkedPointIndexes,
   replaceSegment,
@@ -96,7 +96,7 @@ export function applyRoute(
 
 /** Leaves the segment straight. A stale line is kept unless the router has refused it. */
 export function applyRoutingFailure(plan: Plan, segment: Segment, failure: RoutingFailure): Plan {
-  if (segment.kind === 'routed' && !isRefusal(failure)) return plan;
+  if (segment.kind === 'routed' && !isRoutingError(failure)) return plan;
   const segmentIndex = plan.segments.indexOf(segment);
   const track = createStraightTrack(plan.points[segmentIndex], plan.points[segmentIndex + 1]);
   return replaceSegment(plan, segment, { kind: 'failed', failure, track });

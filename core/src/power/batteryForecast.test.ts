@@ -19,9 +19,9 @@ const outings = fc.record({
   stepPercent: fc.constantFrom(1, 5),
 });
 
-function findWarningWithCharge(outing, shareOfNeed) {
+function findWarningWithCharge(outing, chargeFraction) {
   const { durationHours, percentPerHour } = outing;
-  const getPercent = (hours) => percentPerHour * (durationHours * shareOfNeed - hours);
+  const getPercent = (hours) => percentPerHour * (durationHours * chargeFraction - hours);
   return findWarningMinute({ ...outing, getPercent });
 }
 

@@ -10,7 +10,7 @@ import { sumValues } from '../math/sumValues';
 const SEEDS = [1, 2, 3, 4, 5];
 
 /** Ten hills, 800 m apart. */
-function crossHills(speedMps, heightM = 30) {
+function simulateHillWalk(speedMps, heightM = 30) {
   return walkNorth(8000, { speedMps }).map((fix, second) => ({
     ...fix,
     altitudeM: 1015 - (heightM / 2) * Math.cos((2 * Math.PI * second * speedMps) / 800),
@@ -28,11 +28,11 @@ describe.each(['a speed', 'no speed'])('the ascent with %s', (sensorName) => {
 
   describe.each([1.1, 4, 7])('over ten 30 m hills at %d m/s', (speedMps) => {
     it('is within 15 percent with exact altitudes', () => {
-      expect(Math.abs(measureAscentM(crossHills(speedMps)) - 300)).toBeLessThan(45);
+      expect(Math.abs(measureAscentM(simulateHillWalk(speedMps)) - 300)).toBeLessThan(45);
     });
 
     it('is within 15 percent on average with drifting altitudes', () => {
-      const fixes = crossHills(speedMps);
+      const fixes = simulateHillWalk(speedMps);
       const ascentsM = SEEDS.map((seed) => measureAscentM(addAltitudeError(fixes, seed)));
       expect(Math.abs(sumValues(ascentsM) / SEEDS.length - 300)).toBeLessThan(45);
     });
@@ -67,7 +67,7 @@ it.each([
 });
 
 it.each([1, 5, 10])('counts 10 m hills from a barometer that reports every %i s', (intervalSec) => {
-  const fixes = crossHills(1.1, 10).filter((_, second) => second % intervalSec === 0);
+  const fixes = simulateHillWalk(1.1, 10).filter((_, second) => second % intervalSec === 0);
   expect(measureFixes(fixes).ascentM).toBeGreaterThan(60);
 });
 

@@ -14,7 +14,7 @@ const SHIFT_TOLERANCE_M = 10;
 const SMOOTHING_LENGTH_PER_ERROR = 8;
 const MAX_SMOOTHING_SEC = 60;
 /** Heights get this share of that smoothing, so that it cuts a peak by about what drift adds to it. */
-const HEIGHT_SMOOTHING_SHARE = 0.4;
+const HEIGHT_SMOOTHING_FRACTION = 0.4;
 const MIN_SPEED_MPS = 0.1;
 /** Limits of the error's standard deviation. A receiver that smooths its output still drifts. */
 const MIN_ERROR_M = 1.5;
@@ -87,7 +87,7 @@ function advanceLevel(level: Level, { timeSec, medianM, errorM, motion }: LevelI
   const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * Math.min(errorM, MAX_ERROR_M);
   const smoothingSec = getTimeConstantSec(smoothingLengthM, motion);
   const smoothedM = smoothValue(level.smoothedM, medianM, stepSec, smoothingSec);
-  const heightSmoothingSec = smoothingSec * HEIGHT_SMOOTHING_SHARE;
+  const heightSmoothingSec = smoothingSec * HEIGHT_SMOOTHING_FRACTION;
   const heightM = smoothValue(level.heightM, medianM, stepSec, heightSmoothingSec);
   const smoothedErrorM =
     clamp(errorM, MIN_ERROR_M, MAX_ERROR_M) *

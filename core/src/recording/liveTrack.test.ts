@@ -42,54 +42,54 @@ describe('sampling', () => {
 });
 
 describe.each(Object.entries(SPEED_SENSORS))('with %s from the sensor', (_, adaptFix) => {
-  const walk = (distanceM, options?) => walkNorth(distanceM, options).map(adaptFix);
+  const createWalkFixes = (distanceM, options?) => walkNorth(distanceM, options).map(adaptFix);
 
   it('ignores a single outlier', () => {
-    const fixes = walk(200);
+    const fixes = createWalkFixes(200);
     fixes[50] = { ...fixes[50], ...createPoint([150, 55]) };
     expect(measureFixes(fixes).distanceM).toBeLessThanOrEqual(200);
   });
 
   it.each([500, 50_000])('keeps no trace of a first fix that is %i m off', (errorM) => {
-    const fixes = walk(300);
+    const fixes = createWalkFixes(300);
     fixes[0] = { ...fixes[0], ...createPoint([errorM, 0]) };
     expect(measureFixes(fixes).distanceM).toBeCloseTo(300, -2);
     expect(getDistanceM(recordFixes(fixes).points[0], ORIGIN)).toBeLessThan(20);
   });
 
   it('includes the straight line across a signal gap', () => {
-    const fixes = walk(1000).filter((_, index) => index < 100 || index > 700);
+    const fixes = createWalkFixes(1000).filter((_, index) => index < 100 || index > 700);
     expect(measureFixes(fixes).distanceM).toBeGreaterThan(990);
   });
 
   it.each([150, 800])('ignores a fix that is %i m off after a signal gap', (errorM) => {
-    const fixes = walk(1000).filter((_, index) => index < 100 || index >= 400);
+    const fixes = createWalkFixes(1000).filter((_, index) => index < 100 || index >= 400);
     fixes[100] = { ...fixes[100], ...createPoint([errorM, 440]), accuracyM: 40 };
     expect(Math.abs(measureFixes(fixes).distanceM - 1000)).toBeLessThan(20);
   });
 
   it('includes a tunnel in which the sensor repeats its last position', () => {
-    const fixes = walk(3000, { speedMps: 6 }).map((fix, index, all) =>
+    const fixes = createWalkFixes(3000, { speedMps: 6 }).map((fix, index, all) =>
       index > 100 && index < 400 ? { ...all[100], timestampMs: fix.timestampMs, speedMps: 0 } : fix,
     );
     expect(measureFixes(fixes).distanceM).toBeCloseTo(3000, -2);
   });
 
   it('records fixes that are a minute apart', () => {
-    expect(measureFixes(walk(1320, { intervalSec: 60 })).distanceM).toBeGreaterThan(1300);
+    expect(measureFixes(createWalkFixes(1320, { intervalSec: 60 })).distanceM).toBeGreaterThan(1300);
   });
 
   it('shows the speed', () => {
-    const fixes = walk(1000, { speedMps: 5 }).slice(0, 196);
-    expect(recordFixes(fixes).getFigures(0).speedMps).toBeGreaterThan(4);
+    const fixes = createWalkFixes(1000, { speedMps: 5 }).slice(0, 196);
+    expect(recordFixes(fixes).getLiveStatistics(0).speedMps).toBeGreaterThan(4);
   });
 
   it('has live figures equal to those of its points', () => {
     const addError = createGpsError(1, GPS_PROFILES.forest);
     const fixes = addAltitudeError(walkNorth(1500, { addError }, 300), 1).map(adaptFix);
-    const { points, getFigures } = recordFixes(fixes);
+    const { points, getLiveStatistics } = recordFixes(fixes);
     const { distanceM, ascentM } = getTrackStatistics(points);
-    expect(getFigures(0).statistics).toMatchObject({
+    expect(getLiveStatistics(0).statistics).toMatchObject({
       distanceM: expect.closeTo(distanceM),
       ascentM,
     });
@@ -100,13 +100,13 @@ it('excludes the movement during a pause', () => {
   const liveTrack = recordFixes(createRestFixes(10));
   liveTrack.endSegment(0);
   recordFixes([createFix({ ...createPoint([0, 500]), timestampMs: 600_000 })], liveTrack);
-  expect(liveTrack.getFigures(0).statistics).toMatchObject({ distanceM: 0, durationSec: 10 });
+  expect(liveTrack.getLiveStatistics(0).statistics).toMatchObject({ distanceM: 0, durationSec: 10 });
 });
 
 it('keeps the time that was paused before the first fix', () => {
   const liveTrack = recordFixes([]);
   liveTrack.endSegment(40);
-  expect(recordFixes(createRestFixes(10), liveTrack).getFigures(0).statistics.durationSec).toBe(50);
+  expect(recordFixes(createRestFixes(10), liveTrack).getLiveStatistics(0).statistics.durationSec).toBe(50);
 });
 
 it('keeps finite figures, equal to those of its points, on any sequence of fixes', () => {
@@ -127,7 +127,7 @@ it('keeps finite figures, equal to those of its points, on any sequence of fixes
     });
     const liveTrack = recordFixes(fixes);
     liveTrack.endSegment(3);
-    const { statistics } = liveTrack.getFigures(0);
+    const { statistics } = liveTrack.getLiveStatistics(0);
     expect(statistics).toEqual(getTrackStatistics(liveTrack.points));
     expect(statistics.distanceM + statistics.ascentM + statistics.durationSec).toBeLessThan(
       Infinity,

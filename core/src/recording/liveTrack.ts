@@ -13,7 +13,7 @@ function hasClockChanged(previous: FilteredFix, current: FilteredFix): boolean {
 
 /**
  * Records usable fixes into `points`, in place, and keeps their figures. The points' timestamps are
- * the recording's only clock. So that it also runs with no signal, the methods take `silenceSec`:
+ * the recording's only clock. So that it also runs with no signal, the methods take `fixAgeSec`:
  * the time since the last usable fix, or since the start or resume if there has been none.
  */
 export function createLiveTrack(points: TrackPoint[]) {
@@ -22,41 +22,41 @@ export function createLiveTrack(points: TrackPoint[]) {
   /** Time that was paused before there was a point to hold it. */
   let carriedSec = 0;
 
-  function getTimeSinceLastPointSec(silenceSec: number): number {
+  function getTimeSinceLastPointSec(fixAgeSec: number): number {
     const lastPointMs = points.at(-1)?.timestampMs ?? 0;
     const lastFixMs = segment?.getLastFix().fix.timestampMs ?? lastPointMs;
-    return (lastFixMs - lastPointMs) / 1000 + carriedSec + silenceSec;
+    return (lastFixMs - lastPointMs) / 1000 + carriedSec + fixAgeSec;
   }
 
   /** Returns the point that brings the track's time up to now, unless the last point does. */
-  function getClosingPoint(silenceSec: number): TrackPoint | null {
+  function getClosingPoint(fixAgeSec: number): TrackPoint | null {
     const lastPoint = points.at(-1);
-    const elapsedMs = Math.round(getTimeSinceLastPointSec(silenceSec) * 1000);
+    const elapsedMs = Math.round(getTimeSinceLastPointSec(fixAgeSec) * 1000);
     if (lastPoint?.timestampMs === undefined || elapsedMs === 0) return null;
     const closingPoint = { ...lastPoint, timestampMs: lastPoint.timestampMs + elapsedMs };
     delete closingPoint.isAfterBreak;
     return closingPoint;
   }
 
-  function startSegment(first: FilteredFix, silenceSec: number): void {
+  function startSegment(first: FilteredFix, fixAgeSec: number): void {
     segment = createSegmentRecorder(buffer, first, {
-      timestampMs: first.fix.timestampMs - Math.round((carriedSec + silenceSec) * 1000),
+      timestampMs: first.fix.timestampMs - Math.round((carriedSec + fixAgeSec) * 1000),
       ...(points.length > 0 && { isAfterBreak: true }),
     });
     carriedSec = 0;
   }
 
-  function endSegment(silenceSec: number): void {
+  function endSegment(fixAgeSec: number): void {
     segment?.finalize();
-    const closingPoint = getClosingPoint(silenceSec);
+    const closingPoint = getClosingPoint(fixAgeSec);
     if (closingPoint) buffer.appendPoint(closingPoint);
-    if (points.length === 0) carriedSec += silenceSec;
+    if (points.length === 0) carriedSec += fixAgeSec;
     buffer.finalizePoints(0);
     segment = null;
   }
 
-  function addFix(filteredFix: FilteredFix, silenceSec: number): void {
-    if (!segment) return startSegment(filteredFix, silenceSec);
+  function addFix(filteredFix: FilteredFix, fixAgeSec: number): void {
+    if (!segment) return startSegment(filteredFix, fixAgeSec);
     const lastFix = segment.getLastFix();
     const isJump = filteredFix.isAfterJump && !segment.isReacquiring();
     if (!isJump && !hasClockChanged(lastFix, filteredFix)) return segment.addFix(filteredFix);
@@ -66,9 +66,9 @@ export function createLiveTrack(points: TrackPoint[]) {
     startSegment(filteredFix, filteredFix.timeSec - lastFix.timeSec);
   }
 
-  function getFigures(silenceSec: number) {
+  function getLiveStatistics(fixAgeSec: number) {
     const statistics = buffer.getStatistics();
-    statistics.durationSec += getTimeSinceLastPointSec(silenceSec);
+    statistics.durationSec += getTimeSinceLastPointSec(fixAgeSec);
     return {
       statistics,
       speedMps: segment?.getLastFix().motion.speedMps ?? null,
@@ -82,7 +82,7 @@ export function createLiveTrack(points: TrackPoint[]) {
     addFix,
     endSegment,
     getClosingPoint,
-    getFigures,
+    getLiveStatistics,
     finalizePoints: () => segment?.finalize(),
   };
 }

@@ -23,7 +23,7 @@ it('follows a user with no sensor speed on after the points were finalized', () 
     liveTrack.addFix(filteredFix, 0);
     if (second >= 100) liveTrack.finalizePoints();
   });
-  expect(liveTrack.getFigures(0).statistics.distanceM).toBeCloseTo(115, -1);
+  expect(liveTrack.getLiveStatistics(0).statistics.distanceM).toBeCloseTo(115, -1);
 });
 
 describe.each(Object.entries(SPEED_SENSORS))('the distance with %s', (sensorName, adaptFix) => {

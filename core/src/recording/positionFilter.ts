@@ -59,8 +59,8 @@ export function createPositionFilter(first: FilteredFix) {
   function followFixes(stepM: number, maxLagM = Infinity): void {
     const lagM = getDistanceM(position, smoothedFix);
     if (lagM === 0) return;
-    const share = clamp(stepM, lagM - maxLagM, lagM) / lagM;
-    position = interpolateCoordinate(position, smoothedFix, share);
+    const fraction = clamp(stepM, lagM - maxLagM, lagM) / lagM;
+    position = interpolateCoordinate(position, smoothedFix, fraction);
   }
 
   function addFix({ fix, motion, timeSec: fixTimeSec }: FilteredFix): void {

@@ -81,7 +81,7 @@ export function createSegmentRecorder(
   }
 
   /** Makes all points final, the last of them at the last fix. The segment can go on after that. */
-  function finalize(): void {
+  function finalizeSegment(): void {
     recordFix(lastFix);
     storeFinalSample();
   }
@@ -90,7 +90,7 @@ export function createSegmentRecorder(
   appendPoint(start);
   return {
     addFix,
-    finalize,
+    finalize: finalizeSegment,
     getLastFix: () => lastFix,
     /** Whether the last fix was skipped, so that a jump away from it does not affect the points. */
     isReacquiring: () => lastFix !== recordedFix,

@@ -6,7 +6,7 @@ import type { RouteIndex } from './routeIndex';
 export const MIN_DISTANCE_FROM_START_M = 100;
 const DEFAULT_REVISIT_DISTANCE_M = 400;
 
-interface Visit<Point> {
+interface PointVisit<Point> {
   point: Point;
   /** The closest of the visit's passes. */
   pass: Pass;
@@ -18,14 +18,14 @@ export function listVisits<Point extends Coordinate & { name: string | null }>(
   points: readonly Point[],
   getMaxOffsetM: (point: Point) => number,
   revisitDistanceM = DEFAULT_REVISIT_DISTANCE_M,
-): Visit<Point>[] {
+): PointVisit<Point>[] {
   const candidates = points
     .flatMap((point) =>
       findPasses(routeIndex, point, getMaxOffsetM(point)).map((pass) => ({ point, pass })),
     )
     .sort((first, second) => first.pass.offsetM - second.pass.offsetM);
 
-  const visits: Visit<Point>[] = [];
+  const visits: PointVisit<Point>[] = [];
   for (const candidate of candidates) {
     const isListed = visits.some(
       ({ point, pass }) =>

@@ -12,15 +12,15 @@ const MERGE_TOLERANCE_COST = 200;
  * percent more than the best.
  */
 const MAX_EXACT_COST = 2000;
-const DISTANT_SURCHARGE = 0.5;
+const DISTANT_PENALTY = 0.5;
 
-interface Destination {
+interface EstimateTarget {
   coordinate: Coordinate;
   terminalCost: number;
 }
 
 /** Returns an estimate of the cost from a coordinate to the best of `destinations`. */
-export function createCostEstimate(destinations: readonly Destination[]) {
+export function createCostEstimate(destinations: readonly EstimateTarget[]) {
   const lonScale = Math.cos((destinations.at(0)?.coordinate.lat ?? 0) * RADIANS_PER_DEGREE);
   const costPerDegree = METERS_PER_DEGREE * MIN_COST_FACTOR;
   function getStraightCost(from: Coordinate, to: Coordinate): number {
@@ -29,12 +29,12 @@ export function createCostEstimate(destinations: readonly Destination[]) {
     return Math.sqrt(east * east + north * north) * costPerDegree;
   }
 
-  const anchors: (Destination & { minCost: number })[] = [];
+  const anchors: (EstimateTarget & { minCost: number })[] = [];
   const cheapestFirst = [...destinations].sort(
     (first, second) => first.terminalCost - second.terminalCost,
   );
   for (const { coordinate, terminalCost } of cheapestFirst) {
-    const getMinCost = (anchor: Destination) =>
+    const getMinCost = (anchor: EstimateTarget) =>
       terminalCost - getStraightCost(anchor.coordinate, coordinate);
     const anchor = anchors.find(
       (other) => getMinCost(other) >= other.terminalCost - MERGE_TOLERANCE_COST,
@@ -48,7 +48,7 @@ export function createCostEstimate(destinations: readonly Destination[]) {
     for (let index = 0; index < anchors.length; index++) {
       const straightCost = getStraightCost(coordinate, anchors[index].coordinate);
       const distantCost = straightCost > MAX_EXACT_COST ? straightCost - MAX_EXACT_COST : 0;
-      const cost = straightCost + distantCost * DISTANT_SURCHARGE + anchors[index].minCost;
+      const cost = straightCost + distantCost * DISTANT_PENALTY + anchors[index].minCost;
       if (cost < minCost) minCost = cost;
     }
     return minCost;

@@ -42,14 +42,14 @@ describe('the choice of ways', () => {
   });
 
   it('leads around a hill', async () => {
-    const relief = (eastM, northM) => Math.max(0, 200 - Math.hypot(eastM - 500, northM));
-    expect(await findWayNames([DIRECT, DETOUR], { network: { relief } })).toEqual(['Detour']);
+    const getHillElevationM = (eastM, northM) => Math.max(0, 200 - Math.hypot(eastM - 500, northM));
+    expect(await findWayNames([DIRECT, DETOUR], { network: { relief: getHillElevationM } })).toEqual(['Detour']);
   });
 
   it('ignores the hill above a tunnel', async () => {
-    const relief = (eastM, northM) => Math.max(0, 200 - Math.hypot(eastM - 500, northM));
+    const getHillElevationM = (eastM, northM) => Math.max(0, 200 - Math.hypot(eastM - 500, northM));
     expect(
-      await findWayNames([{ ...DIRECT, isTunnel: true }, DETOUR], { network: { relief } }),
+      await findWayNames([{ ...DIRECT, isTunnel: true }, DETOUR], { network: { relief: getHillElevationM } }),
     ).toEqual(['Direct']);
   });
 
@@ -222,7 +222,7 @@ describe('a graph', () => {
     ).toEqual([]);
   });
 
-  it('takes a damaged tile for a missing one', async () => {
+  it('takes a corrupt tile for a missing one', async () => {
     const readTile = async () => Uint8Array.of(2, 14, 255);
     expect(await runTileTask(findPath(createTileGraph(), QUERY, [GOAL]), readTile)).toEqual({
       status: 'tilesMissing',

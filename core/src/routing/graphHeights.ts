@@ -13,7 +13,7 @@ import { requestTiles, type TileTask } from './tileTask';
 
 const TILE_ROW_COUNT = 2 ** HEIGHT_TILE_ZOOM;
 
-/** The height tiles that were requested so far. One that is out of reach, empty or damaged is `null`. */
+/** The height tiles that were requested so far. One that is out of reach, empty or corrupt is `null`. */
 export type GraphHeights = Map<number, HeightTile | null>;
 
 export function* loadHeights(heights: GraphHeights, bounds: Bounds): TileTask<void> {

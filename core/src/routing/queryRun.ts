@@ -16,7 +16,7 @@ export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
   };
   const arrivalsByEdge = new Map<PathEdge, Arrival<Target>[]>();
 
-  function* snap(coordinate: Coordinate): TileTask<GraphPosition | null> {
+  function* snapToGraph(coordinate: Coordinate): TileTask<GraphPosition | null> {
     const { position, cells } = yield* snapCoordinate(
       graph,
       coordinate,
@@ -32,7 +32,7 @@ export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
   }
 
   function* addTarget(target: Target & PathTarget): TileTask<GraphPosition | null> {
-    const position = yield* snap(target);
+    const position = yield* snapToGraph(target);
     if (!position) return null;
     const { edge } = position.branch;
     const arrival = {
@@ -51,12 +51,12 @@ export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
     return gaps.hasReachedLimit ? { status: 'limitReached' } : failure;
   }
 
-  function* search(start: GraphPosition, goal: Goal<Target>) {
+  function* searchFrom(start: GraphPosition, goal: Goal<Target>) {
     const path = yield* searchPaths(graph, { query, start, goal }, gaps);
     return path
       ? ({ status: 'found', path, hasMissingTiles: gaps.hasMissingTiles } as const)
       : qualifyFailure({ status: 'noWay' });
   }
 
-  return { gaps, arrivalsByEdge, snap, addTarget, qualifyFailure, search };
+  return { gaps, arrivalsByEdge, snap: snapToGraph, addTarget, qualifyFailure, search: searchFrom };
 }

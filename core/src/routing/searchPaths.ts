@@ -37,7 +37,7 @@ export interface SearchGaps {
   hasReachedLimit: boolean;
 }
 
-interface SearchRequest<Target> {
+interface PathSearchRequest<Target> {
   query: PathQuery;
   start: GraphPosition;
   goal: Goal<Target>;
@@ -46,7 +46,7 @@ interface SearchRequest<Target> {
 /** Returns the cheapest path to an arrival, and records in `gaps` what it met. */
 export function* searchPaths<Target>(
   graph: TileGraph,
-  { query, start, goal }: SearchRequest<Target>,
+  { query, start, goal }: PathSearchRequest<Target>,
   gaps: SearchGaps,
 ): TileTask<FoundPath<Target> | null> {
   // An arrival is a node of its own, so it is settled in the order of its total cost.

@@ -100,7 +100,7 @@ function addEdge(graph: TileGraph, edge: PathEdge): void {
   }
 }
 
-/** A damaged tile gives `null`, so that the search goes around it as around a missing one. */
+/** A corrupt tile gives `null`, so that the search goes around it as around a missing one. */
 function* decodeTile(bytes: Uint8Array): TileTask<JunctionTile | null> {
   try {
     return yield* decodeJunctionTileInSlices(bytes);

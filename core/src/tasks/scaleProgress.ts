@@ -1,14 +1,14 @@
 import type { SlicedTask } from './slicedTask';
 
-/** Runs `task` as the part of a larger task that lies between `startShare` and `endShare`. */
+/** Runs `task` as the part of a larger task that lies between `startFraction` and `endFraction`. */
 export function* scaleProgress<Result>(
   task: SlicedTask<Result>,
-  startShare: number,
-  endShare: number,
+  startFraction: number,
+  endFraction: number,
 ): SlicedTask<Result> {
   for (;;) {
     const step = task.next();
     if (step.done) return step.value;
-    yield startShare + step.value * (endShare - startShare);
+    yield startFraction + step.value * (endFraction - startFraction);
   }
 }

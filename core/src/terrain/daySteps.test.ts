@@ -1,6 +1,6 @@
 import { formatClock, stubTimeZone } from '@forcella/test/builders/timeZone';
 import { describe, expect, it } from 'vitest';
-import { isShareStep, listDayStepsMs, moveToDay } from './daySteps';
+import { isSunlitFractionStep, listDayStepsMs, moveToDay } from './daySteps';
 
 stubTimeZone('Europe/Rome');
 
@@ -14,7 +14,7 @@ describe.each([
   });
 
   it('takes the sunlit share from the 41 steps from 08:00 to 18:00', () => {
-    const clockTimes = listDayStepsMs(Date.parse(time)).filter(isShareStep).map(formatClock);
+    const clockTimes = listDayStepsMs(Date.parse(time)).filter(isSunlitFractionStep).map(formatClock);
 
     expect([clockTimes[0], clockTimes.at(-1), clockTimes.length]).toEqual(['08:00', '18:00', 41]);
   });

@@ -2,8 +2,8 @@ export const TIME_STEP_MS = 15 * 60_000;
 
 const MINUTES_PER_HOUR = 60;
 /** A segment's sunlit share counts the steps from 08:00 to 18:00, both included. */
-export const SHARE_START_HOUR = 8;
-export const SHARE_END_HOUR = 18;
+export const SUNLIT_FRACTION_START_HOUR = 8;
+export const SUNLIT_FRACTION_END_HOUR = 18;
 
 /**
  * Lists the 15-minute steps of the calendar day, in the device's time zone, that contains
@@ -16,10 +16,10 @@ export function listDayStepsMs(timestampMs: number): number[] {
   return Array.from({ length }, (_, index) => startMs + index * TIME_STEP_MS);
 }
 
-export function isShareStep(timestampMs: number): boolean {
+export function isSunlitFractionStep(timestampMs: number): boolean {
   const date = new Date(timestampMs);
   const hour = date.getHours() + date.getMinutes() / MINUTES_PER_HOUR;
-  return hour >= SHARE_START_HOUR && hour <= SHARE_END_HOUR;
+  return hour >= SUNLIT_FRACTION_START_HOUR && hour <= SUNLIT_FRACTION_END_HOUR;
 }
 
 /** Returns the time on the day of `dayMs` at which the clock reads as it does at `timestampMs`. */

@@ -24,11 +24,11 @@ describe('simulateOutings', () => {
       createSegment(10, '..*..'),
     );
 
-    expect(outing.sunlitShare).toBe(1);
+    expect(outing.sunlitFraction).toBe(1);
   });
 
   it('weights segments by their duration', () => {
-    expect(listOutings(createSegment(3, '*****'), createSegment(1, '.....'))[0].sunlitShare).toBe(
+    expect(listOutings(createSegment(3, '*****'), createSegment(1, '.....'))[0].sunlitFraction).toBe(
       0.75,
     );
   });
@@ -36,13 +36,13 @@ describe('simulateOutings', () => {
   it('counts unknown time apart from sunlit time', () => {
     const [outing] = listOutings(createSegment(1, '*****'), createSegment(1, '?????'));
 
-    expect(outing).toMatchObject({ sunlitShare: 0.5, unknownShare: 0.5 });
+    expect(outing).toMatchObject({ sunlitFraction: 0.5, unknownFraction: 0.5 });
   });
 
   it('continues past the end of the day', () => {
     const outing = listOutings(createSegment(10, '....*'), createSegment(10, '....*')).at(-1);
 
-    expect(outing).toMatchObject({ sunlitShare: 0.5, endMs: STEPS_MS[4] + 20 * 60_000 });
+    expect(outing).toMatchObject({ sunlitFraction: 0.5, endMs: STEPS_MS[4] + 20 * 60_000 });
   });
 
   it('has no outings without segments', () => {

@@ -6,8 +6,8 @@ import type { IlluminatedSegment } from './routeIllumination';
 export interface Outing {
   startMs: number;
   endMs: number;
-  sunlitShare: number;
-  unknownShare: number;
+  sunlitFraction: number;
+  unknownFraction: number;
 }
 
 function simulateOuting(
@@ -27,8 +27,8 @@ function simulateOuting(
   return {
     startMs,
     endMs: startMs + elapsedSec * 1000,
-    sunlitShare: durationsSec.sunlit / elapsedSec,
-    unknownShare: durationsSec.unknown / elapsedSec,
+    sunlitFraction: durationsSec.sunlit / elapsedSec,
+    unknownFraction: durationsSec.unknown / elapsedSec,
   };
 }
 

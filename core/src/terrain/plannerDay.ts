@@ -1,6 +1,6 @@
 import { clamp } from '../math/clamp';
 import type { Coordinate } from '../model/track';
-import { isShareStep, listDayStepsMs, TIME_STEP_MS } from './daySteps';
+import { isSunlitFractionStep, listDayStepsMs, TIME_STEP_MS } from './daySteps';
 import { getSunPosition, getSunTimes, type SunTimes } from './sun';
 
 /** A calendar day, in the device's time zone, at one place. */
@@ -21,7 +21,7 @@ export function createPlannerDay(coordinate: Coordinate, timestampMs: number): P
   const stepsMs = listDayStepsMs(timestampMs);
   const sunStates = stepsMs.map((stepMs) => isSunUp(coordinate, stepMs));
   const indexes = [...stepsMs.keys()].filter(
-    (index) => isShareStep(stepsMs[index]) || sunStates[index - 1] || sunStates[index + 1],
+    (index) => isSunlitFractionStep(stepsMs[index]) || sunStates[index - 1] || sunStates[index + 1],
   );
   return {
     ...getSunTimes(coordinate, getNoonMs(timestampMs)),

@@ -11,22 +11,22 @@ stubTimeZone('Europe/Rome');
 function illuminateOrigin(relief, date) {
   const stepsMs = listDayStepsMs(Date.parse(`${date}T12:00`));
   const segments = [{ line: [], center: ORIGIN, durationSec: 90 }];
-  const [{ illuminations, sunlitShare }] = runToCompletion(
+  const [{ illuminations, sunlitFraction }] = runToCompletion(
     illuminateSegments(createReliefSurface(relief), segments, stepsMs),
   );
   const sunlitTimes = stepsMs
     .filter((_, index) => illuminations[index] === 'sunlit')
     .map(formatClock);
-  return { sunlitShare, sunlitTimes };
+  return { sunlitFraction, sunlitTimes };
 }
 
 describe('illuminateSegments', () => {
   it('gives a plain in June a share of 1', () => {
-    expect(illuminateOrigin(() => 500, '2027-06-21').sunlitShare).toBe(1);
+    expect(illuminateOrigin(() => 500, '2027-06-21').sunlitFraction).toBe(1);
   });
 
   it('counts the 7 steps after a December sunset at 16:29 as shadow', () => {
-    expect(illuminateOrigin(() => 500, '2027-12-21').sunlitShare).toBe(34 / 41);
+    expect(illuminateOrigin(() => 500, '2027-12-21').sunlitFraction).toBe(34 / 41);
   });
 
   it('lights a valley floor only around noon', () => {
@@ -39,7 +39,7 @@ describe('illuminateSegments', () => {
 
   it('has no share when the morning sun comes over missing elevation', () => {
     expect(
-      illuminateOrigin((eastM) => (eastM > 3000 ? NaN : 500), '2027-03-15').sunlitShare,
+      illuminateOrigin((eastM) => (eastM > 3000 ? NaN : 500), '2027-03-15').sunlitFraction,
     ).toBeNull();
   });
 });

@@ -1,12 +1,12 @@
 import { getDistanceM } from '../geometry/sphere';
 import type { Coordinate } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { isShareStep } from './daySteps';
+import { isSunlitFractionStep } from './daySteps';
 import { convertLatToRow, convertLonToColumn } from './grid';
 import { HEIGHT_TILE_ZOOM } from './heightTile';
 import type { RouteSegment } from './routeSegments';
 import { createSunRay, getIllumination, type Illumination, type SunRay } from './shadow';
-import type { Surface } from './surface';
+import type { TerrainSurface } from './surface';
 
 /** Over this distance the sun's position changes by 0.02°, so the rays are reused. */
 const MAX_RAY_REUSE_DISTANCE_M = 2000;
@@ -15,22 +15,22 @@ export interface IlluminatedSegment extends RouteSegment {
   /** One for each step of the day. */
   illuminations: Illumination[];
   /** The share of the steps from 08:00 to 18:00 that are sunlit. `null` if one is unknown. */
-  sunlitShare: number | null;
+  sunlitFraction: number | null;
 }
 
-function getSunlitShare(illuminations: readonly Illumination[]): number | null {
+function getSunlitFraction(illuminations: readonly Illumination[]): number | null {
   if (illuminations.includes('unknown')) return null;
   return illuminations.filter((value) => value === 'sunlit').length / illuminations.length;
 }
 
 /** Traces every segment at every time in `dayStepsMs`, a result of `listDayStepsMs`. */
 export function* illuminateSegments(
-  surface: Surface,
+  surface: TerrainSurface,
   segments: readonly RouteSegment[],
   dayStepsMs: readonly number[],
 ): SlicedTask<IlluminatedSegment[]> {
-  const shareStartIndex = dayStepsMs.findIndex(isShareStep);
-  const shareEndIndex = shareStartIndex + dayStepsMs.filter(isShareStep).length;
+  const fractionStartIndex = dayStepsMs.findIndex(isSunlitFractionStep);
+  const fractionEndIndex = fractionStartIndex + dayStepsMs.filter(isSunlitFractionStep).length;
   const illuminatedSegments: IlluminatedSegment[] = [];
   let rayOrigin: Coordinate | undefined;
   let rays: SunRay[] = [];
@@ -43,8 +43,8 @@ export function* illuminateSegments(
     const column = convertLonToColumn(center.lon, HEIGHT_TILE_ZOOM);
     const row = convertLatToRow(center.lat, HEIGHT_TILE_ZOOM);
     const illuminations = rays.map((ray) => getIllumination(surface, ray, column, row));
-    const sunlitShare = getSunlitShare(illuminations.slice(shareStartIndex, shareEndIndex));
-    illuminatedSegments.push({ ...segment, illuminations, sunlitShare });
+    const sunlitFraction = getSunlitFraction(illuminations.slice(fractionStartIndex, fractionEndIndex));
+    illuminatedSegments.push({ ...segment, illuminations, sunlitFraction });
     yield illuminatedSegments.length / segments.length;
   }
   return illuminatedSegments;

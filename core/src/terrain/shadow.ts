@@ -12,7 +12,7 @@ import {
   getSurfaceHeightM,
   getSurfaceTile,
   MIN_BLOCK_LEVEL,
-  type Surface,
+  type TerrainSurface,
   TILE_LEVEL,
 } from './surface';
 
@@ -86,7 +86,7 @@ function countStepsToEdge(position: number, stepSize: number, level: number): nu
  * skipped. Each skip is followed by a try with a block twice as wide.
  */
 export function traceRay(
-  surface: Surface,
+  surface: TerrainSurface,
   ray: SunRay,
   startColumn: number,
   startRow: number,
@@ -127,7 +127,7 @@ export function traceRay(
  * every 30 m, hits terrain within 10 km. It is unknown if only missing terrain could decide that.
  */
 export function getIllumination(
-  surface: Surface,
+  surface: TerrainSurface,
   ray: SunRay,
   column: number,
   row: number,

@@ -15,7 +15,7 @@ const SURFACES = {
   ),
 };
 
-function getDifferingShare(surface, zoom, timestampMs) {
+function getDifferingFraction(surface, zoom, timestampMs) {
   const window = {
     zoom,
     left: Math.round(convertLonToColumn(ORIGIN.lon, zoom)) - SAMPLE_COUNT / 2 + 0.5,
@@ -34,7 +34,7 @@ it.each(Object.keys(SURFACES))('agrees with a ray per sample for 99%% of %s', (n
   const times = fc.noBias(fc.nat(525_600)).map((minute) => WINTER_NOON_MS + minute * 60_000);
   fc.assert(
     fc.property(fc.integer({ min: 9, max: 12 }), times, (zoom, timestampMs) => {
-      expect(getDifferingShare(SURFACES[name], zoom, timestampMs)).toBeLessThan(0.01);
+      expect(getDifferingFraction(SURFACES[name], zoom, timestampMs)).toBeLessThan(0.01);
     }),
     { seed: 1, numRuns: 150 },
   );
@@ -44,5 +44,5 @@ it('ends the shadow of a wall after 10 km, as a ray per sample does', () => {
   const surface = createReliefSurface((_eastM, northM) =>
     Math.abs(northM + 10_000) < 50 ? 4500 : 0,
   );
-  expect(getDifferingShare(surface, 12, WINTER_NOON_MS)).toBe(0);
+  expect(getDifferingFraction(surface, 12, WINTER_NOON_MS)).toBe(0);
 });

@@ -2,7 +2,7 @@ import { convertColumnToLon, convertRowToLat, type Grid, type GridWindow } from 
 import { HEIGHT_TILE_ZOOM } from './heightTile';
 import { createSunRay, getIllumination, type Illumination, type SunRay } from './shadow';
 import { getSweepIndex, sweepWindow, type Sweep } from './shadowSweep';
-import { getSurfaceHeightM, type Surface } from './surface';
+import { getSurfaceHeightM, type TerrainSurface } from './surface';
 
 /** The sun's position is shared by a square of this many samples, too small to leave a seam. */
 const PATCH_WIDTH = 32;
@@ -47,7 +47,7 @@ function applySweep({ values, width, height }: Grid, sweep: Sweep, marginM: numb
 
 /** Tests a ray at the occluders of the two lines around it and at its first step, before tracing it. */
 function testOccluders(
-  surface: Surface,
+  surface: TerrainSurface,
   ray: SunRay,
   column: number,
   row: number,
@@ -110,7 +110,7 @@ function fillUndecided(
 
 /** Returns a grid that is 1 in shadow and 0 in the sun, from a whole ray for each sample. */
 export function traceShadowMap(
-  surface: Surface,
+  surface: TerrainSurface,
   window: GridWindow,
   timestampMs: number,
   illuminate = getIllumination,
@@ -124,7 +124,7 @@ export function traceShadowMap(
  * Like `traceShadowMap`, but a sweep decides most samples, and rays only those near a shadow's
  * outline. Under 1% of the samples differ, where terrain between two lines of the sweep matters.
  */
-export function computeShadowMap(surface: Surface, window: GridWindow, timestampMs: number): Grid {
+export function computeShadowMap(surface: TerrainSurface, window: GridWindow, timestampMs: number): Grid {
   const { zoom, left, top, width, height } = window;
   const centerRay = createWindowRay(window, width / 2, height / 2, timestampMs);
   if (centerRay.riseM < MIN_SWEEP_RISE_M) return traceShadowMap(surface, window, timestampMs);

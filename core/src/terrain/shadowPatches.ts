@@ -21,7 +21,7 @@ import {
 import { HEIGHT_TILE_ZOOM } from './heightTile';
 import { getShadowCastingRange, type Illumination } from './shadow';
 import { computeShadowMap } from './shadowMap';
-import type { Surface } from './surface';
+import type { TerrainSurface } from './surface';
 
 /** A patch is a tile of this many zooms above its grid, so it has 32 cells a side. */
 const PATCH_ZOOM_OFFSET = 3;
@@ -86,7 +86,7 @@ function traceOutlines(
 
 /** Returns the shaded ground of a patch, and diagonal stripes where its illumination is unknown. */
 export function traceShadowPatch(
-  surface: Surface,
+  surface: TerrainSurface,
   patch: TileAddress,
   timestampMs: number,
 ): ShadowFeature[] {

@@ -3,7 +3,7 @@
 import type { GridWindow } from './grid';
 import { HEIGHT_TILE_ZOOM } from './heightTile';
 import { RAY_STEP_COUNT, traceRay, type SunRay } from './shadow';
-import { getSurfaceHeightM, type Surface } from './surface';
+import { getSurfaceHeightM, type TerrainSurface } from './surface';
 
 /** Where samples are this many cells apart, a line has a point at every second ray step. */
 const COARSE_SPACING = 4;
@@ -38,7 +38,7 @@ function clipLine(offset: number, stepSize: number, radius: number): [entry: num
 
 /** Returns the steps to the first sunlit point from a position toward the sun, or NaN if unknown. */
 function findSunlitStep(
-  surface: Surface,
+  surface: TerrainSurface,
   ray: SunRay,
   startColumn: number,
   startRow: number,
@@ -54,7 +54,7 @@ function findSunlitStep(
 
 /** Fills the points from `firstIndex`, which lies at `column` and `row`, to before `endIndex`. */
 function sweepLine(
-  surface: Surface,
+  surface: TerrainSurface,
   ray: SunRay,
   { stride, occluderSteps, clearancesM }: Sweep,
   {
@@ -90,7 +90,7 @@ function sweepLine(
 }
 
 /** `ray` must rise. */
-export function sweepWindow(surface: Surface, window: GridWindow, ray: SunRay): Sweep {
+export function sweepWindow(surface: TerrainSurface, window: GridWindow, ray: SunRay): Sweep {
   const { columnStep, rowStep } = ray;
   const spacing = 2 ** (HEIGHT_TILE_ZOOM - window.zoom);
   const [halfWidth, halfHeight] = [(window.width - 1) / 2, (window.height - 1) / 2];

@@ -2,12 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { getStartAdvice } from './startAdvice';
 
 /** Outing n starts at time n and ends at n + 10. */
-function createOutings(sunlitShares, unknownShare = 0) {
-  return sunlitShares.map((sunlitShare, startMs) => ({
+function createOutings(sunlitFractions, unknownFraction = 0) {
+  return sunlitFractions.map((sunlitFraction, startMs) => ({
     startMs,
     endMs: startMs + 10,
-    sunlitShare,
-    unknownShare,
+    sunlitFraction,
+    unknownFraction,
   }));
 }
 

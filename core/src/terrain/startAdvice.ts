@@ -1,7 +1,7 @@
 import type { Outing } from './outings';
 
 /** Shares this close count as equal, and the earlier start wins: it leaves more daylight. */
-const EQUAL_SHARE_TOLERANCE = 0.005;
+const EQUAL_FRACTION_TOLERANCE = 0.005;
 
 export type StartAdvice =
   | { kind: 'sunniestStart'; outing: Outing }
@@ -21,17 +21,17 @@ export function getStartAdvice(
   sunsetMs: number | null,
   earliestStartMs = -Infinity,
 ): StartAdvice {
-  const sunnyOutings = outings.filter(({ sunlitShare }) => sunlitShare > 0);
+  const sunnyOutings = outings.filter(({ sunlitFraction }) => sunlitFraction > 0);
   if (sunnyOutings.length === 0) {
-    return { kind: outings.some(({ unknownShare }) => unknownShare > 0) ? 'noSunKnown' : 'noSun' };
+    return { kind: outings.some(({ unknownFraction }) => unknownFraction > 0) ? 'noSunKnown' : 'noSun' };
   }
   const timelyOutings = sunnyOutings.filter((outing) => endsBeforeSunset(outing, sunsetMs));
   if (timelyOutings.length === 0) return { kind: 'noStartInTime' };
 
   const candidates = timelyOutings.filter(({ startMs }) => startMs >= earliestStartMs);
-  const maxShare = Math.max(...candidates.map(({ sunlitShare }) => sunlitShare));
+  const maxFraction = Math.max(...candidates.map(({ sunlitFraction }) => sunlitFraction));
   const outing = candidates.find(
-    ({ sunlitShare }) => sunlitShare >= maxShare - EQUAL_SHARE_TOLERANCE,
+    ({ sunlitFraction }) => sunlitFraction >= maxFraction - EQUAL_FRACTION_TOLERANCE,
   );
   return outing ? { kind: 'sunniestStart', outing } : { kind: 'noStartToday' };
 }

@@ -15,7 +15,7 @@ export interface SurfaceTile {
 }
 
 /** Height tiles joined into one terrain. Positions are columns and rows of the heights grid. */
-export interface Surface {
+export interface TerrainSurface {
   minTileX: number;
   minTileY: number;
   /** Sparse rows of tiles, from `minTileY` and `minTileX`. */
@@ -57,10 +57,10 @@ export function createSurfaceTile(address: TileAddress, heights: HeightTile): Su
   return { address, heights, blockMaxima };
 }
 
-export function createSurface(tiles: readonly SurfaceTile[]): Surface {
+export function createSurface(tiles: readonly SurfaceTile[]): TerrainSurface {
   const minTileX = Math.min(...tiles.map(({ address }) => address.x));
   const minTileY = Math.min(...tiles.map(({ address }) => address.y));
-  const tileRows: Surface['tileRows'] = [];
+  const tileRows: TerrainSurface['tileRows'] = [];
   for (const tile of tiles) {
     const tileRow = (tileRows[tile.address.y - minTileY] ??= []);
     tileRow[tile.address.x - minTileX] = tile;
@@ -69,7 +69,7 @@ export function createSurface(tiles: readonly SurfaceTile[]): Surface {
 }
 
 export function getSurfaceTile(
-  surface: Surface,
+  surface: TerrainSurface,
   column: number,
   row: number,
 ): SurfaceTile | undefined {
@@ -78,7 +78,7 @@ export function getSurfaceTile(
 }
 
 /** Returns NaN where the height is unknown. */
-export function getSurfaceHeightM(surface: Surface, column: number, row: number): number {
+export function getSurfaceHeightM(surface: TerrainSurface, column: number, row: number): number {
   const tile = getSurfaceTile(surface, column, row);
   if (!tile) return NaN;
   const { x, y } = tile.address;

@@ -2,12 +2,12 @@ import type { Coordinate } from '../model/track';
 import { convertLatToRow, convertLonToColumn } from './grid';
 import { HEIGHT_TILE_ZOOM } from './heightTile';
 import { computeSlopes } from './slope';
-import { getSurfaceHeightM, type Surface } from './surface';
+import { getSurfaceHeightM, type TerrainSurface } from './surface';
 
 const KERNEL_WIDTH = 3;
 
 /** Returns the slope of the terrain at a coordinate, or NaN where a height around it is unknown. */
-export function getSurfaceSlopeDeg(surface: Surface, { lat, lon }: Coordinate): number {
+export function getSurfaceSlopeDeg(surface: TerrainSurface, { lat, lon }: Coordinate): number {
   const zoom = HEIGHT_TILE_ZOOM;
   const left = convertLonToColumn(lon, zoom) - 1;
   const top = convertLatToRow(lat, zoom) - 1;

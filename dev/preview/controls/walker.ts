@@ -44,7 +44,7 @@ function createCrossCountryTrack(position: LinePosition): Track {
   const bearingRad =
     (getBearingDegAt(position.line, position.distanceAlongM) + 90) * RADIANS_PER_DEGREE;
   const [eastM, northM] = [Math.sin(bearingRad), Math.cos(bearingRad)].map(
-    (share) => share * CROSS_COUNTRY_LENGTH_M,
+    (fraction) => fraction * CROSS_COUNTRY_LENGTH_M,
   );
   return [start, { ...start, ...offsetCoordinate(start, eastM, northM) }];
 }
@@ -60,7 +60,7 @@ export function createWalker(sampleTrack: Track) {
   let wrongTurn: { forkM: number; track: Track } | null = null;
   let followed: Pick<ActiveGuidance, 'id' | 'isReversed'> | null = null;
   let speedMps = SPEEDS_MPS.hike;
-  const isStraying = () => settings.isMissingFork || settings.isLeavingPaths;
+  const isDeviating = () => settings.isMissingFork || settings.isLeavingPaths;
 
   function followRoute({ id, isReversed, route }: ActiveGuidance): void {
     if (id === followed?.id && isReversed === followed.isReversed) return;
@@ -75,7 +75,7 @@ export function createWalker(sampleTrack: Track) {
 
   function followConnector({ rerouting }: ActiveGuidance): void {
     const guidance = getConnectorGuidance(rerouting);
-    if (!guidance || !side || side.connector || isStraying()) return;
+    if (!guidance || !side || side.connector || isDeviating()) return;
     const { connector, session } = guidance;
     const position = {
       line: connector.route.routeIndex,
@@ -105,7 +105,7 @@ export function createWalker(sampleTrack: Track) {
   function moveOneSecond() {
     if (!side) startDueDeviation();
     const position = side ?? main;
-    const isBackward = side ? !side.connector && !isStraying() : settings.isTurnedBack;
+    const isBackward = side ? !side.connector && !isDeviating() : settings.isTurnedBack;
     const previousM = position.distanceAlongM;
     const stepM = settings.isWalking ? speedMps : 0;
     position.distanceAlongM = clamp(
@@ -113,7 +113,7 @@ export function createWalker(sampleTrack: Track) {
       0,
       side?.connector?.lengthM ?? position.line.totalDistanceM,
     );
-    if (side && !isStraying() && side.distanceAlongM === (side.connector?.lengthM ?? 0)) {
+    if (side && !isDeviating() && side.distanceAlongM === (side.connector?.lengthM ?? 0)) {
       main.distanceAlongM = side.routeM;
       side = null;
     }

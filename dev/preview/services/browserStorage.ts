@@ -29,19 +29,19 @@ export function createBrowserKeyValueStorage(): BrowserKeyValueStorage {
   const runTransaction = createStore('forcella-storage', 'records');
   let lastTransaction: Promise<unknown> | undefined;
   let isDiskFull = false;
-  const store: UseStore = (mode, callback) => (lastTransaction = runTransaction(mode, callback));
+  const runTrackedTransaction: UseStore = (mode, callback) => (lastTransaction = runTransaction(mode, callback));
   const writeEntries = (newEntries: [key: string, value: string][]) =>
-    isDiskFull ? Promise.reject(new Error('The disk is full')) : setMany(newEntries, store);
+    isDiskFull ? Promise.reject(new Error('The disk is full')) : setMany(newEntries, runTrackedTransaction);
   return {
-    getItem: async (key) => (await get<string>(key, store)) ?? null,
+    getItem: async (key) => (await get<string>(key, runTrackedTransaction)) ?? null,
     async getMany(requestedKeys) {
-      const values = await getMany<string | undefined>(requestedKeys, store);
+      const values = await getMany<string | undefined>(requestedKeys, runTrackedTransaction);
       return Object.fromEntries(requestedKeys.map((key, index) => [key, values[index] ?? null]));
     },
-    getAllKeys: () => keys<string>(store),
+    getAllKeys: () => keys<string>(runTrackedTransaction),
     setItem: (key, value) => writeEntries([[key, value]]),
     setMany: (valueByKey) => writeEntries(Object.entries(valueByKey)),
-    removeMany: (removedKeys) => delMany(removedKeys, store),
+    removeMany: (removedKeys) => delMany(removedKeys, runTrackedTransaction),
     setDiskFull(isFull) {
       isDiskFull = isFull;
     },
@@ -57,12 +57,12 @@ export function createBrowserKeyValueStorage(): BrowserKeyValueStorage {
 }
 
 export function createBrowserTileFiles(): FakeTileFiles {
-  const store = createStore('forcella-tile-files', 'files');
+  const runTrackedTransaction = createStore('forcella-tile-files', 'files');
   return addDiskFullControl({
-    readFile: async (path) => (await get<Uint8Array>(path, store)) ?? null,
-    writeFile: (path, bytes) => set(path, bytes, store),
-    deleteFile: (path) => del(path, store),
+    readFile: async (path) => (await get<Uint8Array>(path, runTrackedTransaction)) ?? null,
+    writeFile: (path, bytes) => set(path, bytes, runTrackedTransaction),
+    deleteFile: (path) => del(path, runTrackedTransaction),
     listFiles: async (directory) =>
-      listDirectory(await entries<string, Uint8Array>(store), directory),
+      listDirectory(await entries<string, Uint8Array>(runTrackedTransaction), directory),
   });
 }

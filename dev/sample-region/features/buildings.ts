@@ -1,11 +1,11 @@
 import Flatbush from 'flatbush';
-import type { Place } from '../network/locatePlaces';
-import type { PlaceKind } from '../network/places';
-import type { OsmWay } from '../osmData';
+import type { LocatedPlace } from '../network/locatePlaces';
+import type { SamplePlaceKind } from '../network/places';
+import type { SampleOsmWay } from '../osmData';
 import { getAngleRad, getPlaneDistanceM, movePoint, resampleLine, type PlanePoint } from '../plane';
 import { createRandom, type Random } from '../random';
 
-const SETTLEMENTS: Partial<Record<PlaceKind, { buildingCount: number; radiusM: number }>> = {
+const SETTLEMENTS: Partial<Record<SamplePlaceKind, { buildingCount: number; radiusM: number }>> = {
   village: { buildingCount: 170, radiusM: 430 },
   hamlet: { buildingCount: 18, radiusM: 190 },
   hut: { buildingCount: 2, radiusM: 40 },
@@ -18,7 +18,7 @@ const MAX_SETBACK_M = 48;
 const MIN_BUILDING_SPACING_M = 25;
 const LINE_SAMPLE_SPACING_M = 4;
 
-function createNearestPointFinder(ways: OsmWay[]): (point: PlanePoint) => PlanePoint {
+function createNearestPointFinder(ways: SampleOsmWay[]): (point: PlanePoint) => PlanePoint {
   const points = ways.flatMap((way) => resampleLine(way.points, LINE_SAMPLE_SPACING_M));
   const pointIndex = new Flatbush(points.length);
   for (const { x, y } of points) pointIndex.add(x, y);
@@ -26,7 +26,7 @@ function createNearestPointFinder(ways: OsmWay[]): (point: PlanePoint) => PlaneP
   return ({ x, y }) => points[pointIndex.neighbors(x, y, 1)[0]];
 }
 
-function createFootprint(center: PlanePoint, facingAngleRad: number, getRandom: Random): OsmWay {
+function createFootprint(center: PlanePoint, facingAngleRad: number, getRandom: Random): SampleOsmWay {
   const halfDiagonalM = getRandom(7.5, 12);
   const cornerAngleRad = getRandom(0.55, 1);
   const corners = [
@@ -40,10 +40,10 @@ function createFootprint(center: PlanePoint, facingAngleRad: number, getRandom: 
 
 /** Scatters buildings around each settlement, facing the nearest way and clear of the water. */
 export function createBuildings(
-  places: Place[],
-  highways: OsmWay[],
-  waterways: OsmWay[],
-): OsmWay[] {
+  places: LocatedPlace[],
+  highways: SampleOsmWay[],
+  waterways: SampleOsmWay[],
+): SampleOsmWay[] {
   const findHighwayPoint = createNearestPointFinder(highways);
   const findWaterPoint = createNearestPointFinder(waterways);
   const getRandom = createRandom(71);

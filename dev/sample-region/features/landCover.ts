@@ -1,6 +1,6 @@
-import type { Place } from '../network/locatePlaces';
-import type { PlaceKind } from '../network/places';
-import type { OsmRelation, Tags } from '../osmData';
+import type { LocatedPlace } from '../network/locatePlaces';
+import type { SamplePlaceKind } from '../network/places';
+import type { SampleOsmRelation, SampleTags } from '../osmData';
 import { getPlaneDistanceM } from '../plane';
 import { createFractalNoise } from '../random';
 import {
@@ -9,14 +9,14 @@ import {
   getCellCenter,
   getGradient,
   listCellsWithin,
-  type Grid,
+  type SquareGrid,
 } from '../terrain/grid';
 import { tracePolygons } from '../terrain/tracePolygons';
 
 const TREE_LINE_M = 1860;
 const ROCK_LINE_M = 2340;
 const SNOW_LINE_M = 2860;
-const CLEARING_RADII_M: Partial<Record<PlaceKind, number>> = {
+const CLEARING_RADII_M: Partial<Record<SamplePlaceKind, number>> = {
   village: 600,
   hamlet: 520,
   hut: 260,
@@ -43,7 +43,7 @@ function getRockScore({ climateElevationM, slope }: Site): number {
 }
 
 /** Each cover lies where its score is positive. */
-const COVERS: { tags: Tags; getScore: (site: Site) => number }[] = [
+const COVERS: { tags: SampleTags; getScore: (site: Site) => number }[] = [
   {
     tags: { landuse: 'meadow' },
     getScore: (site) =>
@@ -81,7 +81,7 @@ const COVERS: { tags: Tags; getScore: (site: Site) => number }[] = [
 const getClimateVariation = createFractalNoise(61, 900, 4);
 const getPatchiness = createFractalNoise(62, 1100, 4);
 
-function createClearings(size: number, places: Place[]): Float32Array {
+function createClearings(size: number, places: LocatedPlace[]): Float32Array {
   const grid = createGrid(size);
   for (const { kind, point } of places) {
     const radiusM = CLEARING_RADII_M[kind];
@@ -94,7 +94,7 @@ function createClearings(size: number, places: Place[]): Float32Array {
   return grid.values;
 }
 
-export function createLandCover(elevation: Grid, places: Place[]): OsmRelation[] {
+export function createLandCover(elevation: SquareGrid, places: LocatedPlace[]): SampleOsmRelation[] {
   const clearings = createClearings(elevation.size, places);
   const sites = Array.from(elevation.values, (elevationM, cell): Site => {
     const point = getCellCenter(elevation, cell);

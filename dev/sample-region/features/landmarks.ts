@@ -1,9 +1,9 @@
-import type { Place, Places } from '../network/locatePlaces';
-import type { PlaceKind } from '../network/places';
-import type { OsmNode, OsmWay, Tags } from '../osmData';
-import { sampleGrid, type Grid } from '../terrain/grid';
+import type { LocatedPlace, Places } from '../network/locatePlaces';
+import type { SamplePlaceKind } from '../network/places';
+import type { SampleOsmNode, SampleOsmWay, SampleTags } from '../osmData';
+import { sampleGrid, type SquareGrid } from '../terrain/grid';
 
-const TAGS_BY_KIND: Record<Exclude<PlaceKind, 'junction'>, Tags> = {
+const TAGS_BY_KIND: Record<Exclude<SamplePlaceKind, 'junction'>, SampleTags> = {
   village: { place: 'village' },
   hamlet: { place: 'hamlet' },
   peak: { natural: 'peak' },
@@ -25,7 +25,7 @@ const TAGS_BY_KIND: Record<Exclude<PlaceKind, 'junction'>, Tags> = {
   station: { aerialway: 'station' },
 };
 
-export function createLandmarkNodes(places: Place[], elevation: Grid): OsmNode[] {
+export function createLandmarkNodes(places: LocatedPlace[], elevation: SquareGrid): SampleOsmNode[] {
   return places.flatMap(({ kind, point, name }) => {
     if (kind === 'junction') return [];
     const ele = sampleGrid(elevation, point).toFixed(0);
@@ -33,7 +33,7 @@ export function createLandmarkNodes(places: Place[], elevation: Grid): OsmNode[]
   });
 }
 
-export function createGondola({ valleyStation, topStation }: Places): OsmWay {
+export function createGondola({ valleyStation, topStation }: Places): SampleOsmWay {
   return {
     points: [valleyStation.point, topStation.point],
     tags: { aerialway: 'gondola', name: 'Larchhornbahn' },

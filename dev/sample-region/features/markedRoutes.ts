@@ -1,5 +1,5 @@
 import type { NetworkWay } from '../network/layOutWays';
-import type { OsmRelation, Tags } from '../osmData';
+import type { SampleOsmRelation, SampleTags } from '../osmData';
 
 /** Each bike route runs on the ways with these names or hiking route numbers. */
 const BIKE_ROUTES = [
@@ -9,11 +9,11 @@ const BIKE_ROUTES = [
   { route: 'mtb', network: 'lcn', ref: '430', sections: ['Strada Planac', '30', 'Jägersteig'] },
 ];
 
-function createRoute(ways: NetworkWay[], tags: Tags): OsmRelation {
+function createRoute(ways: NetworkWay[], tags: SampleTags): SampleOsmRelation {
   return { tags: { type: 'route', ...tags }, members: ways.map((way) => ({ way, role: '' })) };
 }
 
-export function createMarkedRoutes(ways: NetworkWay[]): OsmRelation[] {
+export function createMarkedRoutes(ways: NetworkWay[]): SampleOsmRelation[] {
   const hikingRoutes = [...new Set(ways.flatMap(({ link }) => link.ref ?? []))].map((ref) =>
     createRoute(
       ways.filter(({ link }) => link.ref === ref),

@@ -1,12 +1,12 @@
 import simplify from 'simplify-js';
 import { findMinimum } from '../findMinimum';
 import { addMeanders } from '../meanders';
-import type { OsmWay, Tags } from '../osmData';
+import type { SampleOsmWay, SampleTags } from '../osmData';
 import { smoothLine, type PlanePoint } from '../plane';
 import { NO_RECEIVER } from '../terrain/drainage';
 import { getCellCenter, listCellsWithin } from '../terrain/grid';
 import { getLakeOutline, LAKE_ELEVATION_M } from '../terrain/lake';
-import type { Terrain } from '../terrain/terrain';
+import type { SampleTerrain } from '../terrain/terrain';
 
 export const STREAM_CATCHMENT_M2 = 450_000;
 export const RIVER_CATCHMENT_M2 = 45_000_000;
@@ -27,7 +27,7 @@ const CELL_PATH_TOLERANCE_M = 12;
 const WATERCOURSE_TOLERANCE_M = 1.5;
 
 /** Returns the cells of each stream, from its source to where it joins a larger one. */
-function traceStreams({ receivers, catchment }: Terrain): number[][] {
+function traceStreams({ receivers, catchment }: SampleTerrain): number[][] {
   const areas = catchment.values;
   const streamCells = [...areas.keys()].filter((cell) => areas[cell] > STREAM_CATCHMENT_M2);
   const mainDonors = new Map(
@@ -52,7 +52,7 @@ function createWatercourse(cellPath: PlanePoint[]): PlanePoint[] {
   return simplify(addMeanders(line, MEANDER_AMPLITUDE_M), WATERCOURSE_TOLERANCE_M, true);
 }
 
-export function createWaterWays(terrain: Terrain): OsmWay[] {
+export function createWaterWays(terrain: SampleTerrain): SampleOsmWay[] {
   const { catchment } = terrain;
   const namedCells = STREAM_NAMES.map(({ name, ...point }) => ({
     name,
@@ -66,7 +66,7 @@ export function createWaterWays(terrain: Terrain): OsmWay[] {
     .flatMap((cells) => {
       const ownCells = cells.slice(0, -1);
       const name = namedCells.find(({ cell }) => ownCells.includes(cell))?.name;
-      const nameTags: Tags = name ? { name } : {};
+      const nameTags: SampleTags = name ? { name } : {};
       const riverStart = ownCells.filter(
         (cell) => catchment.values[cell] < RIVER_CATCHMENT_M2,
       ).length;

@@ -3,12 +3,12 @@ import type { NetworkWay } from '../network/layOutWays';
 import type { Places } from '../network/locatePlaces';
 import type { PlaceId } from '../network/places';
 import { UNGRADED_PATH, WINTER_CLOSURE } from '../network/wayTypes';
-import type { OsmNode, OsmWay, Tags } from '../osmData';
+import type { SampleOsmNode, SampleOsmWay, SampleTags } from '../osmData';
 
 const GUIDEPOST = { tourism: 'information', information: 'guidepost' };
 
 /** Each lies on the way from one place to the next, at this fraction of its nodes. */
-const WAYSIDE_FEATURES: [from: PlaceId, to: PlaceId, fraction: number, tags: Tags][] = [
+const WAYSIDE_FEATURES: [from: PlaceId, to: PlaceId, fraction: number, tags: SampleTags][] = [
   ['oberlarch', 'valleyStation', 0.1, { highway: 'bus_stop', name: 'Oberlarch Post' }],
   ['stOswin', 'oswinSouth', 0.1, { highway: 'bus_stop', name: 'St. Oswin Kirche' }],
   ['pradell', 'southEnd', 0.1, { highway: 'bus_stop', name: 'Pradell Dorf' }],
@@ -33,8 +33,8 @@ const FORD_MARGIN_POINTS = 5;
 const SANCTUARY_RADIUS_M = 280;
 const SANCTUARY_CORNER_COUNT = 9;
 
-export function createWaysideNodes(ways: NetworkWay[], places: Places): OsmNode[] {
-  const isAt = ({ x, y }: OsmNode['point'], id: PlaceId) =>
+export function createWaysideNodes(ways: NetworkWay[], places: Places): SampleOsmNode[] {
+  const isAt = ({ x, y }: SampleOsmNode['point'], id: PlaceId) =>
     Math.hypot(x - places[id].point.x, y - places[id].point.y) < 1;
   return WAYSIDE_FEATURES.map(([from, to, fraction, tags]) => {
     const way = ways.find(
@@ -46,7 +46,7 @@ export function createWaysideNodes(ways: NetworkWay[], places: Places): OsmNode[
 }
 
 /** Lies where an ungraded path comes nearest to a stream. */
-export function createFord(ways: NetworkWay[], waterways: OsmWay[]): OsmNode {
+export function createFord(ways: NetworkWay[], waterways: SampleOsmWay[]): SampleOsmNode {
   const waterPoints = waterways.flatMap(({ points }) => points);
   const pathPoints = ways.flatMap(({ link, points }) =>
     link.type === UNGRADED_PATH ? points.slice(FORD_MARGIN_POINTS, -FORD_MARGIN_POINTS) : [],
@@ -61,7 +61,7 @@ export function createFord(ways: NetworkWay[], waterways: OsmWay[]): OsmNode {
 }
 
 /** Lies between the ends of the path that is closed in winter. */
-export function createSanctuary({ waterfall, horseAlp }: Places): OsmWay {
+export function createSanctuary({ waterfall, horseAlp }: Places): SampleOsmWay {
   const corners = Array.from({ length: SANCTUARY_CORNER_COUNT }, (_, index) => {
     const angleRad = (2 * Math.PI * index) / SANCTUARY_CORNER_COUNT;
     return {

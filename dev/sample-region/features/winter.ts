@@ -1,15 +1,15 @@
 import type { Places } from '../network/locatePlaces';
 import type { PlaceId } from '../network/places';
-import type { OsmWay, Tags } from '../osmData';
+import type { SampleOsmWay, SampleTags } from '../osmData';
 import type { PlanePoint } from '../plane';
 
-const definePiste = (difficulty: string, name: string): Tags => ({
+const definePiste = (difficulty: string, name: string): SampleTags => ({
   'piste:type': 'downhill',
   'piste:difficulty': difficulty,
   name,
 });
 
-const WINTER_LINES: [via: PlaceId[], tags: Tags][] = [
+const WINTER_LINES: [via: PlaceId[], tags: SampleTags][] = [
   [['topStation', 'forestFork', 'oberlarch'], definePiste('easy', 'Familienabfahrt')],
   [['topStation', 'valleyStation'], definePiste('intermediate', 'Talabfahrt')],
   [['topStation', 'pulpit', 'valleyStation'], definePiste('advanced', 'Kanzelhang')],
@@ -40,7 +40,7 @@ function traceCurves(start: PlanePoint, end: PlanePoint): PlanePoint[] {
   });
 }
 
-export function createWinterWays(places: Places): OsmWay[] {
+export function createWinterWays(places: Places): SampleOsmWay[] {
   return WINTER_LINES.map(([via, tags]) => {
     const corners = via.map((id) => places[id].point);
     const curves = corners.slice(1).flatMap((end, index) => traceCurves(corners[index], end));

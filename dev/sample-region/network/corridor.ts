@@ -1,6 +1,6 @@
 import TinyQueue from 'tinyqueue';
 import { getPlaneDistanceM, type PlanePoint } from '../plane';
-import { getCell, getCellCenter, type Grid } from '../terrain/grid';
+import { getCell, getCellCenter, type SquareGrid } from '../terrain/grid';
 
 /** Above 0.5, a steady climb costs less than a level stretch followed by a steep one. */
 const STEEPNESS_EXPONENT = 0.62;
@@ -12,9 +12,9 @@ const STEPS = [-2, -1, 0, 1, 2]
   .map((step) => ({ ...step, length: Math.hypot(step.rows, step.columns) }));
 
 interface CorridorOptions {
-  elevation: Grid;
+  elevation: SquareGrid;
   /** A cost factor of at least 1 for each cell. */
-  costs: Grid;
+  costs: SquareGrid;
   maxSlope: number;
 }
 

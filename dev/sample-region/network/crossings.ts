@@ -1,10 +1,10 @@
 import Flatbush from 'flatbush';
 import { getPlaneDistanceM, interpolatePoint, type PlanePoint } from '../plane';
 
-type Segment = [from: PlanePoint, to: PlanePoint];
+type PlaneSegment = [from: PlanePoint, to: PlanePoint];
 
 /** Segments that only touch at an end do not cross. */
-function findCrossing([from, to]: Segment, [otherFrom, otherTo]: Segment): PlanePoint | undefined {
+function findCrossing([from, to]: PlaneSegment, [otherFrom, otherTo]: PlaneSegment): PlanePoint | undefined {
   const getSide = (start: PlanePoint, end: PlanePoint, point: PlanePoint) =>
     (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
   const fromSide = getSide(otherFrom, otherTo, from);
@@ -14,7 +14,7 @@ function findCrossing([from, to]: Segment, [otherFrom, otherTo]: Segment): Plane
   return isCrossing ? interpolatePoint(from, to, fromSide / (fromSide - toSide)) : undefined;
 }
 
-function getBox([from, to]: Segment): [number, number, number, number] {
+function getBox([from, to]: PlaneSegment): [number, number, number, number] {
   return [
     Math.min(from.x, to.x),
     Math.min(from.y, to.y),
@@ -23,7 +23,7 @@ function getBox([from, to]: Segment): [number, number, number, number] {
   ];
 }
 
-function listSegments(line: PlanePoint[]): Segment[] {
+function listSegments(line: PlanePoint[]): PlaneSegment[] {
   return line.slice(1).map((to, index) => [line[index], to]);
 }
 
@@ -44,7 +44,7 @@ export function connectCrossings(lines: PlanePoint[][]): PlanePoint[][] {
   for (const segment of segments) segmentIndex.add(...getBox(segment));
   segmentIndex.finish();
 
-  const listCrossings = (segment: Segment) =>
+  const listCrossings = (segment: PlaneSegment) =>
     segmentIndex
       .search(...getBox(segment))
       .flatMap((index) => findCrossing(segment, segments[index]) ?? [])

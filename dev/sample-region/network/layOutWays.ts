@@ -1,15 +1,15 @@
 import simplify from 'simplify-js';
 import { RIVER_CATCHMENT_M2, STREAM_CATCHMENT_M2 } from '../features/water';
 import { addMeanders } from '../meanders';
-import type { OsmWay } from '../osmData';
+import type { SampleOsmWay } from '../osmData';
 import { resampleLine, smoothLine, type PlanePoint } from '../plane';
 import { createFractalNoise, createRandom } from '../random';
-import { blurGrid, createGrid, getGradient, listCellsWithin, type Grid } from '../terrain/grid';
+import { blurGrid, createGrid, getGradient, listCellsWithin, type SquareGrid } from '../terrain/grid';
 import { getShoreDistanceM } from '../terrain/lake';
-import type { Terrain } from '../terrain/terrain';
+import type { SampleTerrain } from '../terrain/terrain';
 import { findCorridor } from './corridor';
 import { connectCrossings, removeLoops } from './crossings';
-import { LINKS, type Link } from './links';
+import { LINKS, type LinkDefinition } from './links';
 import type { Places } from './locatePlaces';
 import { listStreetEnds } from './streets';
 import { addSwitchbacks } from './switchbacks';
@@ -24,17 +24,17 @@ const OCCUPIED_COST = 4;
 const OCCUPIED_RADIUS_M = 85;
 const CORRIDOR_TOLERANCE_M = 14;
 const PATH_MEANDER_M = 11;
-const BEND_LENGTH_SHARE = 0.2;
+const BEND_LENGTH_FRACTION = 0.2;
 const MIN_BEND_LENGTH_M = 6;
 const WAY_TOLERANCE_M = 0.8;
 
-export interface NetworkWay extends OsmWay {
-  link: Link;
+export interface NetworkWay extends SampleOsmWay {
+  link: LinkDefinition;
 }
 
 const getGroundVariation = createFractalNoise(41, 260, 2);
 
-function createCosts({ elevation, catchment }: Terrain): Grid {
+function createCosts({ elevation, catchment }: SampleTerrain): SquareGrid {
   const waterCosts = createGrid(elevation.size, (_, cell) => {
     if (catchment.values[cell] > RIVER_CATCHMENT_M2) return RIVER_COST;
     return catchment.values[cell] > STREAM_CATCHMENT_M2 ? STREAM_COST : 0;
@@ -51,13 +51,13 @@ function createCosts({ elevation, catchment }: Terrain): Grid {
   });
 }
 
-function listSections(places: Places, elevation: Grid) {
+function listSections(places: Places, elevation: SquareGrid) {
   const linkSections = LINKS.flatMap((link) =>
     link.via
       .slice(1)
       .map((id, index) => ({ link, from: places[link.via[index]].point, to: places[id].point })),
   );
-  const streetLink: Link = { type: STREET, via: [] };
+  const streetLink: LinkDefinition = { type: STREET, via: [] };
   const streetSections = Object.values(places)
     .filter(({ kind }) => kind === 'village')
     .flatMap(({ point }) => listStreetEnds(point, elevation))
@@ -65,19 +65,19 @@ function listSections(places: Places, elevation: Grid) {
   return [...linkSections, ...streetSections];
 }
 
-export function layOutWays(terrain: Terrain, places: Places): NetworkWay[] {
+export function layOutWays(terrain: SampleTerrain, places: Places): NetworkWay[] {
   const elevation = blurGrid(terrain.elevation, 2);
   const costs = createCosts(terrain);
   const getRandom = createRandom(42);
 
-  function layOutLine(from: PlanePoint, to: PlanePoint, { type }: Link): PlanePoint[] {
+  function layOutLine(from: PlanePoint, to: PlanePoint, { type }: LinkDefinition): PlanePoint[] {
     const cellPath = findCorridor(from, to, { elevation, costs, maxSlope: type.maxSlope });
     const corridor = addMeanders(
       smoothLine(simplify(cellPath, CORRIDOR_TOLERANCE_M, true), 3),
       type.tags.highway === 'path' ? PATH_MEANDER_M : 0,
     );
     const zigzag = addSwitchbacks(corridor, type, elevation, getRandom);
-    const bendLengthM = Math.max(MIN_BEND_LENGTH_M, type.switchbackReachM * BEND_LENGTH_SHARE);
+    const bendLengthM = Math.max(MIN_BEND_LENGTH_M, type.switchbackReachM * BEND_LENGTH_FRACTION);
     const line = removeLoops(
       simplify(smoothLine(resampleLine(zigzag, bendLengthM), 2), WAY_TOLERANCE_M, true),
     );

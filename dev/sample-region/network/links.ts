@@ -16,7 +16,7 @@ import {
 } from './wayTypes';
 
 /** A chain of ways through the places in `via`. */
-export interface Link {
+export interface LinkDefinition {
   type: WayType;
   via: PlaceId[];
   name?: string;
@@ -25,7 +25,7 @@ export interface Link {
 }
 
 /** Ways are laid out in this order, and each keeps its distance from the earlier ones. */
-export const LINKS: Link[] = [
+export const LINKS: LinkDefinition[] = [
   {
     type: MAIN_ROAD,
     name: 'Larchtalstraße',

@@ -5,22 +5,22 @@ import {
   getGradient,
   listCellsWithin,
   sampleGrid,
-  type Grid,
+  type SquareGrid,
 } from '../terrain/grid';
-import { PLACES, type PlaceId, type PlaceKind } from './places';
+import { PLACES, type PlaceId, type SamplePlaceKind } from './places';
 
 const PEAK_SEARCH_RADIUS_M = 220;
 const LEVEL_GROUND_SEARCH_RADIUS_M = 130;
 
-export interface Place {
-  kind: PlaceKind;
+export interface LocatedPlace {
+  kind: SamplePlaceKind;
   point: PlanePoint;
   name?: string;
 }
 
-export type Places = Record<PlaceId, Place>;
+export type Places = Record<PlaceId, LocatedPlace>;
 
-function findSite(elevation: Grid, kind: PlaceKind, center: PlanePoint): PlanePoint {
+function findSite(elevation: SquareGrid, kind: SamplePlaceKind, center: PlanePoint): PlanePoint {
   const listCandidates = (radiusM: number) =>
     listCellsWithin(elevation, center, radiusM).map((cell) => getCellCenter(elevation, cell));
   if (kind === 'peak') {
@@ -38,8 +38,8 @@ function findSite(elevation: Grid, kind: PlaceKind, center: PlanePoint): PlanePo
   return center;
 }
 
-export function locatePlaces(elevation: Grid): Places {
-  const entries = Object.entries(PLACES).map(([id, [kind, x, y, name]]): [string, Place] => [
+export function locatePlaces(elevation: SquareGrid): Places {
+  const entries = Object.entries(PLACES).map(([id, [kind, x, y, name]]): [string, LocatedPlace] => [
     id,
     { kind, name, point: findSite(elevation, kind, { x, y }) },
   ]);

@@ -1,4 +1,4 @@
-export type PlaceKind =
+export type SamplePlaceKind =
   | 'junction'
   | 'village'
   | 'hamlet'
@@ -13,7 +13,7 @@ export type PlaceKind =
   | 'parking'
   | 'station';
 
-type PlaceDefinition = [kind: PlaceKind, x: number, y: number, name?: string];
+type PlaceDefinition = [kind: SamplePlaceKind, x: number, y: number, name?: string];
 
 /** All names are invented. Peaks, saddles and huts move to fitting ground nearby. */
 export const PLACES = {

@@ -1,7 +1,7 @@
 import { clamp } from '@forcella/core/math/clamp';
 import { getPlaneDistanceM, movePoint, resampleLine, type PlanePoint } from '../plane';
 import type { Random } from '../random';
-import { getGradient, sampleGrid, type Grid } from '../terrain/grid';
+import { getGradient, sampleGrid, type SquareGrid } from '../terrain/grid';
 import type { WayType } from './wayTypes';
 
 const STEP_M = 3;
@@ -12,7 +12,7 @@ const RETURN_RATE = 0.35;
 const TAPER_RATE = 0.8;
 
 /** Follows the contour line through `start`. A positive distance has the slope on its right. */
-function followContour(elevation: Grid, start: PlanePoint, distanceM: number): PlanePoint {
+function followContour(elevation: SquareGrid, start: PlanePoint, distanceM: number): PlanePoint {
   const stepM = distanceM / CONTOUR_STEP_COUNT;
   const getDirectionRad = (point: PlanePoint) =>
     getGradient(elevation, point).uphillAngleRad + Math.PI / 2;
@@ -28,7 +28,7 @@ function followContour(elevation: Grid, start: PlanePoint, distanceM: number): P
 export function addSwitchbacks(
   corridor: PlanePoint[],
   { maxSlope, switchbackReachM }: WayType,
-  elevation: Grid,
+  elevation: SquareGrid,
   getRandom: Random,
 ): PlanePoint[] {
   const points = resampleLine(corridor, STEP_M);

@@ -1,7 +1,7 @@
-import type { Tags } from '../osmData';
+import type { SampleTags } from '../osmData';
 
 export interface WayType {
-  tags: Tags;
+  tags: SampleTags;
   /** Rise per metre above which the way climbs in switchbacks. */
   maxSlope: number;
   /** How far a switchback reaches to each side of the direct line. */
@@ -17,7 +17,7 @@ const SAC_SCALES = [
   'difficult_alpine_hiking',
 ];
 
-function defineRoad(tags: Tags): WayType {
+function defineRoad(tags: SampleTags): WayType {
   return { tags: { surface: 'asphalt', ...tags }, maxSlope: 0.11, switchbackReachM: 190 };
 }
 
@@ -51,13 +51,13 @@ export const UNGRADED_PATH: WayType = {
   switchbackReachM: 35,
 };
 
-export const WINTER_CLOSURE: Tags = { 'access:conditional': 'no @ (Dec 15-Apr 30)' };
+export const WINTER_CLOSURE: SampleTags = { 'access:conditional': 'no @ (Dec 15-Apr 30)' };
 export const SUMMER_PATH: WayType = {
   ...UNGRADED_PATH,
   tags: { highway: 'path', ...WINTER_CLOSURE },
 };
 
-export function definePath(sacGrade: number, tags: Tags = {}): WayType {
+export function definePath(sacGrade: number, tags: SampleTags = {}): WayType {
   return {
     tags: {
       highway: 'path',

@@ -2,10 +2,10 @@ import { RASTER_TILE_SIZE_PX } from '@forcella/core/api/tileSets';
 import { getTileBounds, type TileAddress } from '@forcella/core/geometry/tiles';
 import type { TileSource } from '@forcella/server/tiles/tileSource';
 import sharp from 'sharp';
-import type { OsmNode, Tags } from '../osmData';
+import type { SampleOsmNode, SampleTags } from '../osmData';
 import { getSquareBounds, TERRAIN_RADIUS_M, type PlanePoint } from '../plane';
 import type { Region } from '../region';
-import { createGrid, getGradient, type Grid } from '../terrain/grid';
+import { createGrid, getGradient, type SquareGrid } from '../terrain/grid';
 import { tracePolygons } from '../terrain/tracePolygons';
 
 const CONTOUR_ELEVATIONS_M = Array.from({ length: 26 }, (_, index) => 500 + index * 100);
@@ -36,7 +36,7 @@ function drawLines(lines: PlanePoint[][], attributes: string): string {
   return `<path ${attributes} d="${commands.join('')}"/>`;
 }
 
-function drawFeature(lines: PlanePoint[][], tags: Tags): string {
+function drawFeature(lines: PlanePoint[][], tags: SampleTags): string {
   const tagText = Object.entries(tags)
     .map((tag) => tag.join('='))
     .join('\n');
@@ -44,7 +44,7 @@ function drawFeature(lines: PlanePoint[][], tags: Tags): string {
   return style ? drawLines(lines, style[1]) : '';
 }
 
-function drawLabel({ point: { x, y }, tags }: OsmNode): string {
+function drawLabel({ point: { x, y }, tags }: SampleOsmNode): string {
   const text = tags.place ? tags.name : `${tags.name} ${tags.ele}`;
   const font = tags.place
     ? 'font-size="130" font-weight="bold"'
@@ -52,7 +52,7 @@ function drawLabel({ point: { x, y }, tags }: OsmNode): string {
   return `<circle cx="${x}" cy="${-y}" r="20"/><text x="${x + 40}" y="${-y - 40}" ${font}>${text}</text>`;
 }
 
-async function drawRelief(elevation: Grid): Promise<string> {
+async function drawRelief(elevation: SquareGrid): Promise<string> {
   const { size } = elevation;
   const brightness = createGrid(size, (point) => {
     const { slope, uphillAngleRad } = getGradient(elevation, point);

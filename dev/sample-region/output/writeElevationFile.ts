@@ -3,11 +3,11 @@ import { writeGeoTiff } from '../../terrain/writeGeoTiff';
 import { runTool } from '@forcella/server/import/runTool';
 import { getSquareBounds, TERRAIN_RADIUS_M } from '../plane';
 import { SAMPLE_FILES } from '../sampleFiles';
-import type { Grid } from '../terrain/grid';
+import type { SquareGrid } from '../terrain/grid';
 
 const COMPRESSION_OPTIONS = '-ot Int16 -co TILED=YES -co COMPRESS=DEFLATE -co PREDICTOR=2';
 
-export async function writeElevationFile({ size, values }: Grid): Promise<void> {
+export async function writeElevationFile({ size, values }: SquareGrid): Promise<void> {
   const [west, south, east, north] = getSquareBounds(TERRAIN_RADIUS_M);
   const cellSize = { cellWidthDeg: (east - west) / size, cellHeightDeg: (north - south) / size };
   const uncompressedPath = `${SAMPLE_FILES.elevation}.uncompressed`;

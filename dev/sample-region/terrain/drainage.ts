@@ -1,6 +1,6 @@
 import TinyQueue from 'tinyqueue';
 import { createRandom } from '../random';
-import type { Grid } from './grid';
+import type { SquareGrid } from './grid';
 
 export const NO_RECEIVER = -1;
 
@@ -8,7 +8,7 @@ export interface Drainage {
   /** The cell into which each cell drains. `NO_RECEIVER` on the border. */
   receivers: Int32Array;
   /** The area that drains through each cell, in square metres. */
-  catchment: Grid;
+  catchment: SquareGrid;
 }
 
 function listNeighborSteps(size: number) {
@@ -22,7 +22,7 @@ function listNeighborSteps(size: number) {
 }
 
 /** Priority flood: visits cells from the border upwards, so that depressions drain too. */
-function floodFromBorder({ size, values }: Grid) {
+function floodFromBorder({ size, values }: SquareGrid) {
   const steps = listNeighborSteps(size);
   const receivers = new Int32Array(values.length).fill(NO_RECEIVER);
   const isQueued = new Uint8Array(values.length);
@@ -49,7 +49,7 @@ function floodFromBorder({ size, values }: Grid) {
  * Routes water down the steepest descent. `jitter` from 0 to 1 randomizes the slopes that are
  * compared; without it, channels align with the grid's eight directions.
  */
-export function computeDrainage(elevation: Grid, jitter: number): Drainage {
+export function computeDrainage(elevation: SquareGrid, jitter: number): Drainage {
   const { size, values, cellSizeM } = elevation;
   const { receivers, visitedCells } = floodFromBorder(elevation);
   const steps = listNeighborSteps(size);

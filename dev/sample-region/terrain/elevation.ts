@@ -1,7 +1,7 @@
 import { clamp } from '@forcella/core/math/clamp';
 import type { PlanePoint } from '../plane';
 import { createFractalNoise, createWarp } from '../random';
-import { blurGrid, createGrid, getGradient, sampleGrid, type Grid } from './grid';
+import { blurGrid, createGrid, getGradient, sampleGrid, type SquareGrid } from './grid';
 
 /** Maps eroded to final elevation: steep forest, a shoulder of alpine pasture, then rock walls. */
 const STRATA: [erodedM: number, finalM: number][] = [
@@ -37,18 +37,18 @@ function applyStrata(elevationM: number, point: PlanePoint): number {
 }
 
 /** Adds to a water-eroded surface what ice, sediment and rock layers do to real mountains. */
-export function shapeElevation(erodedSurface: Grid): Grid {
+export function shapeElevation(erodedSurface: SquareGrid): SquareGrid {
   const sharp = createGrid(erodedSurface.size, (point) =>
     sampleGrid(erodedSurface, warpPoint(point, WARP_AMPLITUDE_M)),
   );
   const softened = blurGrid(sharp, 1).values;
   const rounded = blurGrid(sharp, 14).values;
   return createGrid(sharp.size, (point, cell) => {
-    const rockShare = clamp((softened[cell] - TRIMLINE_M) / TRIMLINE_TRANSITION_M + 0.5, 0, 1);
-    const roundedShare = (1 - rockShare) * clamp(0.6 + 0.5 * getRounding(point), 0, 1);
-    const elevationM = softened[cell] + (rounded[cell] - softened[cell]) * roundedShare;
+    const rockFraction = clamp((softened[cell] - TRIMLINE_M) / TRIMLINE_TRANSITION_M + 0.5, 0, 1);
+    const roundedFraction = (1 - rockFraction) * clamp(0.6 + 0.5 * getRounding(point), 0, 1);
+    const elevationM = softened[cell] + (rounded[cell] - softened[cell]) * roundedFraction;
     const relief = getRelief(point);
-    const cragM = rockShare * CRAG_HEIGHT_M * (0.5 - 2 * Math.abs(relief));
+    const cragM = rockFraction * CRAG_HEIGHT_M * (0.5 - 2 * Math.abs(relief));
     const hummockM =
       clamp(getGradient(sharp, point).slope - 0.15, 0, 1) * HUMMOCK_HEIGHT_M * relief;
     return applyStrata(elevationM, point) + cragM + hummockM;

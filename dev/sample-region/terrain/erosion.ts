@@ -1,7 +1,7 @@
 import { getPlaneDistanceM, type PlanePoint } from '../plane';
 import { createFractalNoise } from '../random';
 import { computeDrainage } from './drainage';
-import { createGrid, sampleGrid, type Grid } from './grid';
+import { createGrid, sampleGrid, type SquareGrid } from './grid';
 import { createValleyFloors } from './valleys';
 
 /** Coarse grids settle the side valleys, fine grids add the gullies. */
@@ -38,7 +38,7 @@ function solveElevationM(firstM: number, secondM: number, riseM: number): number
 }
 
 /** Fast sweeping: returns the surface that rises from `floors` with the given `slopes`. */
-function raiseSlopes(floors: Grid, slopes: Float32Array): Grid {
+function raiseSlopes(floors: SquareGrid, slopes: Float32Array): SquareGrid {
   const { size, cellSizeM } = floors;
   const values = floors.values.slice();
   const getLowerM = (cell: number, offset: number) =>
@@ -60,7 +60,7 @@ function raiseSlopes(floors: Grid, slopes: Float32Array): Grid {
   return fillBorder({ ...floors, values });
 }
 
-function fillBorder(grid: Grid): Grid {
+function fillBorder(grid: SquareGrid): SquareGrid {
   const { size, values } = grid;
   values.copyWithin(0, size, 2 * size).copyWithin(-size, -2 * size, -size);
   for (let rowStart = 0; rowStart < values.length; rowStart += size) {
@@ -86,7 +86,7 @@ function createHillsideSlopes(size: number): Float32Array {
  * Approaches the steady state of the stream power law, in which a channel's slope falls with its
  * catchment: route the water, rebuild the surface from the resulting slopes, and repeat.
  */
-export function createErodedSurface(): Grid {
+export function createErodedSurface(): SquareGrid {
   const initialSize = LEVELS[0].size;
   let surface = raiseSlopes(createValleyFloors(initialSize), createHillsideSlopes(initialSize));
   for (const { size, iterationCount } of LEVELS) {

@@ -2,7 +2,7 @@ import { clamp } from '@forcella/core/math/clamp';
 import { getPlaneDistanceM, TERRAIN_RADIUS_M, type PlanePoint } from '../plane';
 
 /** A square raster over the whole terrain, in rows from north to south. */
-export interface Grid {
+export interface SquareGrid {
   size: number;
   cellSizeM: number;
   values: Float32Array;
@@ -11,7 +11,7 @@ export interface Grid {
 export function createGrid(
   size: number,
   getValue?: (point: PlanePoint, cell: number) => number,
-): Grid {
+): SquareGrid {
   const values = new Float32Array(size * size);
   const grid = { size, cellSizeM: (2 * TERRAIN_RADIUS_M) / size, values };
   if (getValue)
@@ -19,20 +19,20 @@ export function createGrid(
   return grid;
 }
 
-export function getCellCenter({ size, cellSizeM }: Grid, cell: number): PlanePoint {
+export function getCellCenter({ size, cellSizeM }: SquareGrid, cell: number): PlanePoint {
   return {
     x: ((cell % size) + 0.5) * cellSizeM - TERRAIN_RADIUS_M,
     y: TERRAIN_RADIUS_M - (Math.floor(cell / size) + 0.5) * cellSizeM,
   };
 }
 
-export function getCell({ size, cellSizeM }: Grid, { x, y }: PlanePoint): number {
+export function getCell({ size, cellSizeM }: SquareGrid, { x, y }: PlanePoint): number {
   const column = clamp(Math.floor((x + TERRAIN_RADIUS_M) / cellSizeM), 0, size - 1);
   const row = clamp(Math.floor((TERRAIN_RADIUS_M - y) / cellSizeM), 0, size - 1);
   return row * size + column;
 }
 
-export function listCellsWithin(grid: Grid, center: PlanePoint, radiusM: number): number[] {
+export function listCellsWithin(grid: SquareGrid, center: PlanePoint, radiusM: number): number[] {
   const northWestCell = getCell(grid, { x: center.x - radiusM, y: center.y + radiusM });
   const southEastCell = getCell(grid, { x: center.x + radiusM, y: center.y - radiusM });
   const columnSpan = (southEastCell - northWestCell) % grid.size;
@@ -46,7 +46,7 @@ export function listCellsWithin(grid: Grid, center: PlanePoint, radiusM: number)
 }
 
 /** Interpolates bilinearly between cell centres. */
-export function sampleGrid({ size, cellSizeM, values }: Grid, { x, y }: PlanePoint): number {
+export function sampleGrid({ size, cellSizeM, values }: SquareGrid, { x, y }: PlanePoint): number {
   const maxPosition = size - 1.001;
   const column = clamp((x + TERRAIN_RADIUS_M) / cellSizeM - 0.5, 0, maxPosition);
   const row = clamp((TERRAIN_RADIUS_M - y) / cellSizeM - 0.5, 0, maxPosition);
@@ -58,7 +58,7 @@ export function sampleGrid({ size, cellSizeM, values }: Grid, { x, y }: PlanePoi
 }
 
 /** Returns the rise per metre in the steepest direction, and that direction. */
-export function getGradient(grid: Grid, { x, y }: PlanePoint, radiusM = grid.cellSizeM) {
+export function getGradient(grid: SquareGrid, { x, y }: PlanePoint, radiusM = grid.cellSizeM) {
   const eastRise =
     sampleGrid(grid, { x: x + radiusM, y }) - sampleGrid(grid, { x: x - radiusM, y });
   const northRise =
@@ -70,7 +70,7 @@ export function getGradient(grid: Grid, { x, y }: PlanePoint, radiusM = grid.cel
 }
 
 /** Applies a 3 × 3 binomial filter `passCount` times. The border cells stay. */
-export function blurGrid(grid: Grid, passCount: number): Grid {
+export function blurGrid(grid: SquareGrid, passCount: number): SquareGrid {
   const { size } = grid;
   let { values } = grid;
   for (let pass = 0; pass < 2 * passCount; pass++) {

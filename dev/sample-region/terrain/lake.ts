@@ -1,6 +1,6 @@
 import { clamp } from '@forcella/core/math/clamp';
 import { getAngleRad, getPlaneDistanceM, movePoint, type PlanePoint } from '../plane';
-import { createGrid, type Grid } from './grid';
+import { createGrid, type SquareGrid } from './grid';
 
 const CENTER: PlanePoint = { x: -3230, y: 1620 };
 const HALF_LENGTH_M = 520;
@@ -14,11 +14,11 @@ function getShoreRadiusM(angleRad: number): number {
   const axisAngleRad = angleRad - AXIS_ANGLE_RAD;
   const ellipseRadiusM =
     1 / Math.hypot(Math.cos(axisAngleRad) / HALF_LENGTH_M, Math.sin(axisAngleRad) / HALF_WIDTH_M);
-  const bayShare =
+  const bayFraction =
     0.1 * Math.sin(3 * angleRad + 1) +
     0.06 * Math.sin(5 * angleRad) +
     0.03 * Math.sin(11 * angleRad);
-  return ellipseRadiusM * (1 + bayShare);
+  return ellipseRadiusM * (1 + bayFraction);
 }
 
 /** Negative on the water. */
@@ -34,9 +34,9 @@ export function getLakeOutline(): PlanePoint[] {
   return [...points, points[0]];
 }
 
-export function flattenLake({ size, values }: Grid): Grid {
+export function flattenLake({ size, values }: SquareGrid): SquareGrid {
   return createGrid(size, (point, cell) => {
-    const landShare = clamp(getShoreDistanceM(point) / SHORE_WIDTH_M, 0, 1);
-    return LAKE_ELEVATION_M + (values[cell] - LAKE_ELEVATION_M) * landShare;
+    const landFraction = clamp(getShoreDistanceM(point) / SHORE_WIDTH_M, 0, 1);
+    return LAKE_ELEVATION_M + (values[cell] - LAKE_ELEVATION_M) * landFraction;
   });
 }

@@ -1,16 +1,16 @@
 import { computeDrainage, type Drainage } from './drainage';
 import { shapeElevation } from './elevation';
 import { createErodedSurface } from './erosion';
-import type { Grid } from './grid';
+import type { SquareGrid } from './grid';
 import { flattenLake } from './lake';
 
 const STREAM_JITTER = 0.4;
 
-export interface Terrain extends Drainage {
-  elevation: Grid;
+export interface SampleTerrain extends Drainage {
+  elevation: SquareGrid;
 }
 
-export function createTerrain(): Terrain {
+export function createTerrain(): SampleTerrain {
   const basinElevation = shapeElevation(createErodedSurface());
   // Water is routed before the lake is levelled, since a level surface gives it no direction.
   return {

@@ -1,13 +1,13 @@
 import { contours } from 'd3-contour';
 import { TERRAIN_RADIUS_M, type PlanePoint } from '../plane';
-import type { Grid } from './grid';
+import type { SquareGrid } from './grid';
 
 /** Smaller rings are specks. A ring has about one point per cell that it passes. */
 const MIN_RING_POINT_COUNT = 16;
 
 /** Returns the polygons in which the grid exceeds `threshold`, each as its outer ring and its holes. */
 export function tracePolygons(
-  { size, cellSizeM, values }: Grid,
+  { size, cellSizeM, values }: SquareGrid,
   threshold: number,
 ): PlanePoint[][][] {
   const isLarge = (ring: number[][]) => ring.length >= MIN_RING_POINT_COUNT;

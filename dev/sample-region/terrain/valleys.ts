@@ -1,6 +1,6 @@
 import { getPlaneDistanceM, smoothLine } from '../plane';
 import { createFractalNoise, createWarp } from '../random';
-import { createGrid, getCellCenter, listCellsWithin, type Grid } from './grid';
+import { createGrid, getCellCenter, listCellsWithin, type SquareGrid } from './grid';
 
 type ValleyVertex = [x: number, y: number, floorElevationM: number, halfWidthM: number];
 
@@ -51,7 +51,7 @@ function listAxisPoints(vertices: ValleyVertex[]) {
 }
 
 /** Gives each cell of the floor the elevation of the nearest point on the valley's axis. */
-function rasterizeValley(grid: Grid, vertices: ValleyVertex[]) {
+function rasterizeValley(grid: SquareGrid, vertices: ValleyVertex[]) {
   const floorCells = new Map<number, { distanceM: number; elevationM: number }>();
   for (const { center, elevationM, halfWidthM } of listAxisPoints(vertices)) {
     for (const cell of listCellsWithin(grid, center, Math.max(halfWidthM, grid.cellSizeM))) {
@@ -65,7 +65,7 @@ function rasterizeValley(grid: Grid, vertices: ValleyVertex[]) {
 }
 
 /** Returns the elevation of the valley floors, and `Infinity` in every other cell. */
-export function createValleyFloors(size: number): Grid {
+export function createValleyFloors(size: number): SquareGrid {
   const floors = createGrid(size, () => Infinity);
   const { values } = floors;
   for (const vertices of VALLEYS) {

@@ -5,14 +5,14 @@ import { createRouteWalker } from '../../browser/routeWalker';
 import { SAMPLE_FILES } from '../../sample-region/sampleFiles';
 import type { Scene, SceneContext } from '../scene';
 
-type Walker = ReturnType<typeof createRouteWalker>;
+type RouteWalker = ReturnType<typeof createRouteWalker>;
 
 const EVENING_MS = Date.parse('2027-07-10T20:50:00+02:00');
 const [{ name, track }] = runToCompletion(importGpx(readFileSync(SAMPLE_FILES.track), '')).routes;
 
 async function captureInstructions(
   { phone, t, capture }: SceneContext,
-  walker: Walker,
+  walker: RouteWalker,
 ): Promise<void> {
   await walker.leaveRoute();
   await phone.addRoute({ name, track, activity: 'hiking', type: 'imported' });
@@ -44,7 +44,7 @@ async function captureInstructions(
   await phone.tap(new RegExp(`^${t('guidance.open')}`));
 }
 
-async function captureWarnings({ phone, t, capture }: SceneContext, walker: Walker): Promise<void> {
+async function captureWarnings({ phone, t, capture }: SceneContext, walker: RouteWalker): Promise<void> {
   await walker.walkTo(2000);
   await walker.leaveRoute();
   await capture('off-route');
@@ -66,7 +66,7 @@ async function captureWarnings({ phone, t, capture }: SceneContext, walker: Walk
   await phone.updateDevice({ locationAccess: 'granted' });
 }
 
-async function captureEnd({ phone, t, capture }: SceneContext, walker: Walker): Promise<void> {
+async function captureEnd({ phone, t, capture }: SceneContext, walker: RouteWalker): Promise<void> {
   await phone.updateDevice({ hasSignal: false });
   await phone.relaunch();
   await capture('resume');

@@ -43,8 +43,8 @@ async function captureRouteDetail({ phone, t, capture }: SceneContext): Promise<
 }
 
 async function captureRouteList({ phone, t, capture }: SceneContext): Promise<void> {
-  const getPart = (startShare: number, endShare: number) =>
-    track.slice(startShare * track.length, endShare * track.length);
+  const getPart = (startFraction: number, endFraction: number) =>
+    track.slice(startFraction * track.length, endFraction * track.length);
   await phone.addRoute({
     name: LONG_NAME,
     type: 'planned',
@@ -98,9 +98,9 @@ async function capturePois({ phone, t, capture }: SceneContext): Promise<void> {
   await capture('export');
 }
 
-async function captureSlowImportAndDamage({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureSlowImportAndCorruption({ phone, t, capture }: SceneContext): Promise<void> {
   await phone.page.evaluate(() =>
-    window.forcella.services.storage.setItem('document/routes/summaries/damaged', '{'),
+    window.forcella.services.storage.setItem('document/routes/summaries/corrupt', '{'),
   );
   await phone.relaunch();
   await phone.tap(t('common.tabs.myRoutes'));
@@ -123,6 +123,6 @@ export const scene: Scene = {
     await captureRouteDetail(context);
     await captureRouteList(context);
     await capturePois(context);
-    await captureSlowImportAndDamage(context);
+    await captureSlowImportAndCorruption(context);
   },
 };

@@ -51,7 +51,7 @@ async function captureUnreadableData({ phone, t, capture }: SceneContext): Promi
   await phone.page.evaluate(() =>
     window.forcella.services.storage.setMany({
       'document/settings': '{',
-      'document/tours/summaries/damaged': '{',
+      'document/tours/summaries/corrupt': '{',
     }),
   );
   await phone.relaunch();

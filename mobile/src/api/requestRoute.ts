@@ -1,6 +1,6 @@
 import { apiErrorSchema } from '@forcella/core/api/apiError';
 import {
-  routeRefusalSchema,
+  routingErrorSchema,
   routeResponseSchema,
   type RouteRequest,
   type RouteResponse,
@@ -19,6 +19,6 @@ export async function requestRoute(
   } catch (error) {
     const body =
       error instanceof HttpStatusError ? apiErrorSchema.safeParse(error.body).data : undefined;
-    return routeRefusalSchema.safeParse(body?.error).data ?? { code: 'unavailable' };
+    return routingErrorSchema.safeParse(body?.error).data ?? { code: 'unavailable' };
   }
 }

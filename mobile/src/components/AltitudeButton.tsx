@@ -10,9 +10,9 @@ import { useStoreSelection } from '../hooks/useStoreState';
 import { createStyleHook } from '../styles/createStyleHook';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../styles/theme';
 import { AppText } from './AppText';
-import { FigureValue } from './FigureGrid';
 import { Icon } from './Icon';
 import { Row } from './Row';
+import { StatisticValue } from './StatisticGrid';
 import { Touchable } from './Touchable';
 
 interface AltitudeButtonProps {
@@ -49,7 +49,7 @@ export function AltitudeButton({ isInline = false, caption }: AltitudeButtonProp
         {isInline ? (
           <AppText variant="subheading">{altitude}</AppText>
         ) : (
-          <FigureValue value={altitude} />
+          <StatisticValue value={altitude} />
         )}
         <Row gap={0}>
           <AppText variant="caption" color="secondary">

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../hooks/useFormatter';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
-import { formatClimb } from '../i18n/figureText';
+import { formatClimb } from '../i18n/statisticText';
 import { SPACING } from '../styles/theme';
 import { ACTIVITY_ICONS } from './activityIcons';
 import { AppText } from './AppText';

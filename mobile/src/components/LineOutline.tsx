@@ -7,7 +7,7 @@ import { RADIUS } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
 
 /** The share of the tile that the line's longer side fills. */
-const FILL_SHARE = 0.7;
+const FILL_FRACTION = 0.7;
 
 interface LineOutlineProps {
   /** A non-empty result of `createOutline`. */
@@ -22,7 +22,7 @@ function projectOutline(outline: readonly Coordinate[], size: number): [x: numbe
   const getX = (lon: number) => convertLonToTileX(lon, 0) - convertLonToTileX(center.lon, 0);
   const getY = (lat: number) => convertLatToTileY(lat, 0) - convertLatToTileY(center.lat, 0);
   const extent = Math.max(getX(east) - getX(west), getY(south) - getY(north));
-  const scale = extent === 0 ? 0 : (size * FILL_SHARE) / extent;
+  const scale = extent === 0 ? 0 : (size * FILL_FRACTION) / extent;
   return outline.map(({ lat, lon }) => [
     size / 2 + getX(lon) * scale,
     size / 2 + getY(lat) * scale,

@@ -22,7 +22,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
 
-  function run(...args: Arguments): void {
+  function runAction(...args: Arguments): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -38,5 +38,5 @@ export function useAsyncAction<Arguments extends unknown[]>(
       });
   }
 
-  return { run, isRunning };
+  return { run: runAction, isRunning };
 }

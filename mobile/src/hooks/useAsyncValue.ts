@@ -18,12 +18,12 @@ export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Val
     const storeResult = (result: AsyncValue<Value>) => {
       if (isCurrent) setSettled({ request, result });
     };
-    const retry = () => setAttemptCount(request.attemptCount + 1);
+    const retryLoad = () => setAttemptCount(request.attemptCount + 1);
     request.load().then(
       (value) => storeResult({ status: 'loaded', value }),
       (error: unknown) => {
         if (isCurrent) errorLog.logError('screen.load', error);
-        storeResult({ status: 'failed', error, retry });
+        storeResult({ status: 'failed', error, retry: retryLoad });
       },
     );
     return () => {

@@ -13,7 +13,7 @@ export function useConfirmedDeletion(
   return useAsyncAction(async (item: RouteSummary | Poi) => {
     const isRoute = 'type' in item;
     const canHaveMoments = isRoute && isRecording(item);
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t('routes.delete.title', { name: item.name }),
       message: t(canHaveMoments ? 'routes.delete.recordingMessage' : 'routes.delete.message'),
       confirmLabel: t('common.delete'),

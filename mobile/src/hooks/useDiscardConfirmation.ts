@@ -6,7 +6,7 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation();
   const { prompts } = useStores();
   return () =>
-    prompts.confirm({
+    prompts.showConfirmDialog({
       title: t('routes.discardChanges.title'),
       message: t('routes.discardChanges.message'),
       confirmLabel: t('common.discard'),

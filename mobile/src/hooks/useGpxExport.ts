@@ -9,8 +9,8 @@ export function useGpxExport(onShared?: () => void): AsyncAction<[request: Expor
   const { files } = useServices();
   const { routes, prompts } = useStores();
   return useAsyncAction(async (request: ExportRequest) => {
-    const { damagedCount } = await shareGpxFiles(request, routes, files);
-    if (damagedCount > 0) prompts.showError(t('routes.export.incomplete', { count: damagedCount }));
+    const { corruptCount } = await shareGpxFiles(request, routes, files);
+    if (corruptCount > 0) prompts.showError(t('routes.export.incomplete', { count: corruptCount }));
     onShared?.();
   }, t('routes.export.failed'));
 }

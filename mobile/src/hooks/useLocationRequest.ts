@@ -14,11 +14,11 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
   const { errorLog, permissions, power } = useServices();
   const { location, prompts, settings } = useStores();
 
-  async function explainMissingAccess(
+  async function showMissingAccessDialog(
     access: Exclude<LocationAccess, 'granted'>,
     purpose: LocationPurpose,
   ): Promise<void> {
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t(`common.location.title.${access}`),
       message: `${t(`common.location.reason.${purpose}`)} ${t(`common.location.remedy.${access}`)}`,
       confirmLabel: t('common.location.openSettings'),
@@ -49,7 +49,7 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
     if (!settings.getState().backgroundLocation) return true;
     const restriction = await errorLog.runBestEffort('power.getRestriction', power.getRestriction);
     if (!restriction) return true;
-    const choice = await prompts.choose({
+    const choice = await prompts.showChoiceDialog({
       title: t(`power.${restriction}.title`),
       message: t(`power.${restriction}.message`),
       choices: [
@@ -64,7 +64,7 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
   return async function requestLocation(purpose) {
     const access = await location.requestAccess();
     if (access !== 'granted') {
-      await explainMissingAccess(access, purpose);
+      await showMissingAccessDialog(access, purpose);
       return false;
     }
     if (purpose === 'locate') return true;

@@ -16,7 +16,7 @@ export function useOutingHandover(): () => Promise<boolean> {
   const { discardRecording, getDefaultName } = useRecordingActions();
 
   async function settleRecording(session: RecordingSession): Promise<boolean> {
-    const choice = await prompts.choose({
+    const choice = await prompts.showChoiceDialog({
       title: t('recording.unsaved.title'),
       message: t('recording.unsaved.message', {
         date: formatDate(session.startedAtMs),
@@ -48,7 +48,7 @@ export function useOutingHandover(): () => Promise<boolean> {
     const { session } = recording.getState();
     const current = guidance.getState();
     if (current.status === 'active' && status !== 'arrived') {
-      return prompts.confirm({
+      return prompts.showConfirmDialog({
         title: t('guidance.start.replaceTitle'),
         message: t('guidance.start.replaceMessage', { name: current.target.name }),
         confirmLabel: t('guidance.start.replace'),

@@ -28,7 +28,7 @@ export function useRecordingActions() {
   }
 
   async function discardRecording(): Promise<boolean> {
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t('recording.discard.title'),
       message: t('recording.discard.message'),
       confirmLabel: t('common.discard'),

@@ -47,12 +47,12 @@ export function useStartGuidance(): AsyncAction<[target: GuidanceTarget]> {
     showGuidance();
   }, t('guidance.start.failed'));
 
-  function run(target: GuidanceTarget): void {
+  function requestGuidance(target: GuidanceTarget): void {
     const currentTarget = getCurrentTarget();
     if (currentTarget && isSameTarget(currentTarget, target)) showGuidance();
     else if (connectivity.getState()) start(target);
     else requirePro('offline', () => start(target));
   }
 
-  return { run, isRunning };
+  return { run: requestGuidance, isRunning };
 }

@@ -12,7 +12,7 @@ export function useStopGuidance(): () => void {
   const { outing, prompts, recording } = useStores();
   const { discardRecording, stopForSaving } = useRecordingActions();
 
-  function askForOutcome(): Promise<RecordingOutcome | null> {
+  function promptForOutcome(): Promise<RecordingOutcome | null> {
     const { session } = recording.getState();
     const title = t('guidance.stop.title');
     const cancel = { label: t('common.cancel'), value: null, variant: 'plain' } as const;
@@ -24,13 +24,13 @@ export function useStopGuidance(): () => void {
         value: unsavedOutcome,
         variant: 'danger',
       } as const;
-      return prompts.choose({
+      return prompts.showChoiceDialog({
         title,
         message: t('guidance.stop.emptyMessage'),
         choices: [stop, cancel],
       });
     }
-    return prompts.choose({
+    return prompts.showChoiceDialog({
       title,
       message: t('guidance.stop.saveMessage'),
       choices: [
@@ -46,7 +46,7 @@ export function useStopGuidance(): () => void {
   }
 
   return useAsyncAction(async () => {
-    const outcome = await askForOutcome();
+    const outcome = await promptForOutcome();
     if (outcome === 'save') stopForSaving();
     if (outcome === 'keepRecording') outing.endGuidance();
     if (outcome !== 'discard') return;

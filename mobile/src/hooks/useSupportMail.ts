@@ -8,7 +8,7 @@ export function useSupportMail(): (subject: string, logEntries?: string[]) => vo
   const { prompts } = useStores();
 
   async function offerAddress(): Promise<void> {
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t('settings.mail.noAppTitle'),
       message: t('settings.mail.noAppMessage', {
         address: config.supportEmail,

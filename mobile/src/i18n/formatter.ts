@@ -111,9 +111,9 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
     formatElevation: (elevationM: number) => formatQuantity(elevationM / units.shortM, units.short),
     formatSpeed: (speedMps: number) =>
       formatQuantity((speedMps * 3600) / units.longM, units.speed, 1),
-    /** `share` is from 0 to 1. */
-    formatPercent: (share: number) =>
-      locale.startsWith('de') ? formatQuantity(share * 100, '%') : `${formatNumber(share * 100)}%`,
+    /** `fraction` is from 0 to 1. */
+    formatPercent: (fraction: number) =>
+      locale.startsWith('de') ? formatQuantity(fraction * 100, '%') : `${formatNumber(fraction * 100)}%`,
     formatTime: (timestampMs: number) => getDateFormat('time').format(timestampMs),
     formatDate: (timestampMs: number) => getDateFormat('date').format(timestampMs),
     formatDayOfYear: (timestampMs: number) =>

@@ -14,8 +14,8 @@ const COVERAGE_HEIGHT_TILES = 3;
 
 function getCoverageCamera(bounds: Bounds) {
   const [, south, , north] = bounds;
-  const worldShare = convertLatToTileY(south, 0) - convertLatToTileY(north, 0);
-  const zoom = Math.log2(COVERAGE_HEIGHT_TILES / worldShare);
+  const worldFraction = convertLatToTileY(south, 0) - convertLatToTileY(north, 0);
+  const zoom = Math.log2(COVERAGE_HEIGHT_TILES / worldFraction);
   return zoom > ALPS_CAMERA.zoom ? { center: getBoundsCenter(bounds), zoom } : ALPS_CAMERA;
 }
 

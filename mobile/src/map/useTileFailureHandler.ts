@@ -5,7 +5,7 @@ import { isTileDownloaded } from '@forcella/core/offline/coverage';
 import type { SourceSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { useServices, useStores } from '../context/AppContext';
 import { useOfflineRegions } from '../hooks/useOfflineRegions';
-import { isRefusal } from '../stores/map/mapTileStore';
+import { isAuthorizationError } from '../stores/map/mapTileStore';
 import type { MapOverlay, TileFailure } from '../views/mapDescription';
 
 /** Returns a handler that reports the failed tiles of a map's own sources. */
@@ -23,7 +23,7 @@ export function useTileFailureHandler(
     const overlay = overlays.find(({ id }) => id === sourceId);
     const source = overlay?.source ?? styleSources[sourceId];
     const url = source && 'tiles' in source ? source.tiles?.[0] : undefined;
-    if (!url || isRefusal(status)) return;
+    if (!url || isAuthorizationError(status)) return;
     const isFreeMap = sourceId in SOURCE_IDS;
     const layerId = isFreeMap || overlay || typeof baseMap === 'string' ? sourceId : baseMap.id;
     // MapLibre also reports the failed revalidation of a tile that it draws from a region.

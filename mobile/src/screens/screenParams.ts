@@ -49,6 +49,6 @@ export type StackParams = {
   Licences: undefined;
 };
 
-export interface StackScreenProps<Name extends keyof StackParams> {
+export interface StackRouteProps<Name extends keyof StackParams> {
   route: RouteProp<StackParams, Name>;
 }

@@ -7,9 +7,9 @@ export interface DocumentKey<Value> {
   schema: z.ZodType<Value>;
 }
 
-/** `damaged` also covers a record that cannot be read and one of a newer format version. */
+/** `corrupt` also covers a record that cannot be read and one of a newer format version. */
 export type ReadResult<Value> =
-  { status: 'found'; value: Value } | { status: 'missing' } | { status: 'damaged' };
+  { status: 'found'; value: Value } | { status: 'missing' } | { status: 'corrupt' };
 
 export interface EncodedDocument {
   name: string;

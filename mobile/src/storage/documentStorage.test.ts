@@ -113,28 +113,28 @@ describe.each([
   ['a value of the wrong type', 'document/notes/a', '{"version":1,"value":5}', 'a'],
   ['a truncated chunk', 'chunk/1/1/notes/a', 'aaa', LARGE_TEXT],
 ])('a document with %s', (_, recordKey, recordText, originalValue) => {
-  async function createDamagedStorage() {
+  async function createCorruptStorage() {
     const { storage, records } = await createStorageWith(originalValue);
     records.entries.set(recordKey, recordText);
     return { storage, records };
   }
 
   it('is reported and hides no other', async () => {
-    const { storage } = await createDamagedStorage();
+    const { storage } = await createCorruptStorage();
     await storage.write(OTHER_KEY, 'b');
     expect(await storage.readAll('notes/', schema)).toEqual({
       documents: [{ name: OTHER_KEY.name, value: 'b' }],
-      damagedNames: [KEY.name],
+      corruptNames: [KEY.name],
     });
   });
 
   it('keeps all its records through garbage collection and a write', async () => {
-    const { storage, records } = await createDamagedStorage();
-    const damagedEntries = [...records.entries];
+    const { storage, records } = await createCorruptStorage();
+    const corruptEntries = [...records.entries];
     await storage.collectGarbage();
     await storage.write(KEY, 'new');
-    const isKept = ([key, text]) => records.entries.get(`quarantine/0/${key}`) === text;
-    expect(damagedEntries.every(isKept)).toBe(true);
+    const isQuarantined = ([key, text]) => records.entries.get(`quarantine/0/${key}`) === text;
+    expect(corruptEntries.every(isQuarantined)).toBe(true);
   });
 });
 

@@ -25,7 +25,7 @@ import {
 
 interface Collection<Value> {
   documents: { name: string; value: Value }[];
-  damagedNames: string[];
+  corruptNames: string[];
 }
 
 /** Validated JSON documents. Reads, writes and removals of one name run in the order of the calls. */
@@ -34,7 +34,7 @@ export interface DocumentStorage {
   read: <Value>(key: DocumentKey<Value>) => Promise<ReadResult<Value>>;
   /**
    * Replaces the document. After a kill it has its old or its new value; after a rejection, such as
-   * on a full disk, the old one. A damaged predecessor is first copied to the quarantine.
+   * on a full disk, the old one. A corrupt predecessor is first copied to the quarantine.
    */
   write: <Value>(key: DocumentKey<Value>, value: NoInfer<Value>) => Promise<void>;
   remove: (key: { name: string }) => Promise<void>;
@@ -46,7 +46,7 @@ export interface DocumentStorage {
   /** Writes `documents` in one transaction. */
   insertAll: (
     documents: readonly EncodedDocument[],
-    onProgress?: (finishedShare: number) => void,
+    onProgress?: (progressFraction: number) => void,
   ) => Promise<void>;
   /** Returns the names that start with `prefix`, in no defined order. */
   listNames: (prefix: string) => Promise<string[]>;
@@ -66,12 +66,12 @@ export function createDocumentStorage(
 ): DocumentStorage {
   const { committedRecords: storage, runTransaction } = createTransactionManager(records, errorLog);
   const { enqueue } = createSerialQueue();
-  /** Whether a name was damaged when last read. A write need not validate a known one again. */
-  const isDamagedByName = new Map<string, boolean>();
+  /** Whether a name was corrupt when last read. A write need not validate a known one again. */
+  const isCorruptByName = new Map<string, boolean>();
 
   async function inspectDocument<Value>(key: DocumentKey<Value>): Promise<ReadResult<Value>> {
     const result = await readDocument(storage, key);
-    isDamagedByName.set(key.name, result.status === 'damaged');
+    isCorruptByName.set(key.name, result.status === 'corrupt');
     return result;
   }
 
@@ -80,9 +80,9 @@ export function createDocumentStorage(
   const write: DocumentStorage['write'] = async (key, value) => {
     const document = encodeDocument(key, value);
     await enqueue(key.name, async () => {
-      if (!isDamagedByName.has(key.name)) await inspectDocument(key);
-      if (isDamagedByName.get(key.name)) await quarantineDocument(storage, key.name);
-      isDamagedByName.set(key.name, false);
+      if (!isCorruptByName.has(key.name)) await inspectDocument(key);
+      if (isCorruptByName.get(key.name)) await quarantineDocument(storage, key.name);
+      isCorruptByName.set(key.name, false);
       await writeDocument(storage, errorLog, document);
     });
   };
@@ -92,7 +92,7 @@ export function createDocumentStorage(
   }
 
   async function readAll<Value>(prefix: string, schema: DocumentKey<Value>['schema']) {
-    const collection: Collection<Value> = { documents: [], damagedNames: [] };
+    const collection: Collection<Value> = { documents: [], corruptNames: [] };
     for (const names of splitIntoBatches(await listNames(prefix))) {
       const heads = await readHeads(storage, names);
       for (let index = 0; index < names.length; index++) {
@@ -103,7 +103,7 @@ export function createDocumentStorage(
             ? parseInlineValue(head.value, schema)
             : await read({ name, schema });
         if (result.status === 'found') collection.documents.push({ name, value: result.value });
-        if (result.status === 'damaged') collection.damagedNames.push(name);
+        if (result.status === 'corrupt') collection.corruptNames.push(name);
       }
     }
     return collection;

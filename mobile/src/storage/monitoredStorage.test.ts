@@ -12,7 +12,7 @@ function openStorage(recordText = '{"version":1,"value":"a"}') {
   return { records, errorLog, storage, getNames: () => [...storage.unreadableNames.getState()] };
 }
 
-it('names a damaged document until it is replaced', async () => {
+it('names a corrupt document until it is replaced', async () => {
   const { storage, getNames } = openStorage('{');
   await storage.readAll('notes/', KEY.schema);
   expect(getNames()).toEqual([KEY.name]);

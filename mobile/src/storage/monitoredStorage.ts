@@ -5,13 +5,13 @@ import { createDocumentStorage, type DocumentStorage } from './documentStorage';
 
 interface MonitoredStorage extends DocumentStorage {
   /**
-   * The documents that were damaged when last read, and the prefixes whose `readAll` rejected. The
+   * The documents that were corrupt when last read, and the prefixes whose `readAll` rejected. The
    * set is changed in place.
    */
   unreadableNames: Observable<ReadonlySet<string>>;
 }
 
-/** The document storage reports a failed read only as `damaged`, so its cause is logged here. */
+/** The document storage reports a failed read only as `corrupt`, so its cause is logged here. */
 function logReadFailures(records: KeyValueStorage, { logError }: ErrorLog): KeyValueStorage {
   function logAndRethrow(error: unknown): never {
     logError('storage.read', error);
@@ -50,7 +50,7 @@ export function createMonitoredStorage(
     unreadableNames: { getState: () => names, subscribe },
     async read(key) {
       const result = await storage.read(key);
-      if (result.status === 'damaged') markUnreadable(key.name);
+      if (result.status === 'corrupt') markUnreadable(key.name);
       else markReadable(key.name);
       return result;
     },
@@ -61,7 +61,7 @@ export function createMonitoredStorage(
       });
       markReadable(prefix);
       for (const { name } of collection.documents) markReadable(name);
-      collection.damagedNames.forEach(markUnreadable);
+      collection.corruptNames.forEach(markUnreadable);
       return collection;
     },
     write: (key, value) => storage.write(key, value).then(() => markReadable(key.name)),

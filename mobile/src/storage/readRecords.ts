@@ -1,4 +1,4 @@
-/* eslint-disable no-restricted-syntax -- A failure becomes `damaged`, which monitoredStorage logs. */
+/* eslint-disable no-restricted-syntax -- A failure becomes `corrupt`, which monitoredStorage logs. */
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import type { DocumentKey, ReadResult } from './documentKey';
 import { getChunkKeys, getHeadKey, parseHead, type ChunkSet, type Head } from './recordFormat';
@@ -7,7 +7,7 @@ import { getChunkKeys, getHeadKey, parseHead, type ChunkSet, type Head } from '.
 const MAX_KEYS_PER_CALL = 250;
 
 const MISSING = { status: 'missing' } as const;
-const DAMAGED = { status: 'damaged' } as const;
+const CORRUPT = { status: 'corrupt' } as const;
 
 export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / MAX_KEYS_PER_CALL) }, (_, index) =>
@@ -15,11 +15,11 @@ export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   );
 }
 
-function captureDamage<Value>(parseValue: () => Value): ReadResult<Value> {
+function tryParseRecord<Value>(parseValue: () => Value): ReadResult<Value> {
   try {
     return { status: 'found', value: parseValue() };
   } catch {
-    return DAMAGED;
+    return CORRUPT;
   }
 }
 
@@ -33,10 +33,10 @@ export async function readHeads(
     const textByKey = await storage.getMany(keys);
     return keys.map((key) => {
       const text = textByKey[key];
-      return text === null ? MISSING : captureDamage(() => parseHead(text));
+      return text === null ? MISSING : tryParseRecord(() => parseHead(text));
     });
   } catch {
-    if (names.length === 1) return [DAMAGED];
+    if (names.length === 1) return [CORRUPT];
     return Promise.all(names.map((name) => readHead(storage, name)));
   }
 }
@@ -54,10 +54,10 @@ async function readChunkedValue<Value>(
   try {
     const texts = await Promise.all(getChunkKeys(name, chunks).map((key) => storage.getItem(key)));
     const json = texts.join('');
-    if (json.length !== chunks.length) return DAMAGED;
+    if (json.length !== chunks.length) return CORRUPT;
     return { status: 'found', value: schema.parse(JSON.parse(json)) };
   } catch {
-    return DAMAGED;
+    return CORRUPT;
   }
 }
 
@@ -65,7 +65,7 @@ export function parseInlineValue<Value>(
   head: Head,
   schema: DocumentKey<Value>['schema'],
 ): ReadResult<Value> {
-  return head.value === undefined ? DAMAGED : captureDamage(() => schema.parse(head.value));
+  return head.value === undefined ? CORRUPT : tryParseRecord(() => schema.parse(head.value));
 }
 
 export async function readDocument<Value>(

@@ -11,7 +11,7 @@ const CHUNK_KEY_PATTERN = /^chunk\/\d+\/\d+\/(.+)$/;
 const MAX_INLINE_LENGTH = 4000;
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 500 kB. */
 const MAX_CHUNK_LENGTH = 160_000;
-/** 1.6 GB of text. The limit keeps a damaged count from exhausting memory. */
+/** 1.6 GB of text. The limit keeps a corrupt count from exhausting memory. */
 const MAX_CHUNK_COUNT = 10_000;
 
 const chunkSetSchema = z.object({

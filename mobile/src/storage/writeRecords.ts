@@ -10,7 +10,7 @@ async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Pr
   for (const batch of splitIntoBatches(keys)) await storage.removeMany(batch);
 }
 
-/** Removes those of `chunkKeys` that the stored head does not name. A damaged head keeps all. */
+/** Removes those of `chunkKeys` that the stored head does not name. A corrupt head keeps all. */
 export async function removeOrphanedChunks(
   storage: KeyValueStorage,
   name: string,
@@ -18,7 +18,7 @@ export async function removeOrphanedChunks(
 ): Promise<void> {
   if (chunkKeys.length === 0) return;
   const head = await readHead(storage, name);
-  if (head.status === 'damaged') return;
+  if (head.status === 'corrupt') return;
   const liveKeys = head.status === 'found' ? getChunkKeys(name, head.value.chunks) : [];
   await removeKeys(
     storage,
@@ -97,7 +97,7 @@ export async function restoreHeads(
   }
 }
 
-/** Copies all records of a damaged document to keys that nothing writes again or removes. */
+/** Copies all records of a corrupt document to keys that nothing writes again or removes. */
 export async function quarantineDocument(storage: KeyValueStorage, name: string): Promise<void> {
   const allKeys = await storage.getAllKeys();
   const sequenceNumber = allKeys.filter((key) => key.startsWith(QUARANTINE_PREFIX)).length;

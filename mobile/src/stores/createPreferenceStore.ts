@@ -3,7 +3,7 @@ import type { DocumentKey } from '../storage/documentKey';
 import type { DocumentStorage } from '../storage/documentStorage';
 
 export interface PreferenceStore<State> extends Observable<State> {
-  /** Reads the stored state. A missing or damaged document leaves the defaults. */
+  /** Reads the stored state. A missing or corrupt document leaves the defaults. */
   load: () => Promise<void>;
   /** Applies `changes` at once. Rejects when they could not be stored; they then last until exit. */
   update: (changes: Partial<State>) => Promise<void>;

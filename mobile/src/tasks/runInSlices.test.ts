@@ -1,9 +1,9 @@
 import { runInSlices } from './runInSlices';
 
 function* createTask(sliceDurationMs) {
-  for (const share of [0.25, 0.5, 0.75]) {
+  for (const fraction of [0.25, 0.5, 0.75]) {
     jest.setSystemTime(Date.now() + sliceDurationMs);
-    yield share;
+    yield fraction;
   }
   return 'result';
 }

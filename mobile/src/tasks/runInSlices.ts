@@ -19,7 +19,7 @@ function yieldToEventLoop(): Promise<void> {
 /** Runs `task` without blocking touches or location fixes. `onProgress` receives 0 to 1. */
 export async function runInSlices<Result>(
   task: SlicedTask<Result>,
-  onProgress?: (finishedShare: number) => void,
+  onProgress?: (progressFraction: number) => void,
 ): Promise<Result> {
   let resumedAtMs = Date.now();
   for (;;) {

@@ -10,8 +10,8 @@ async function createExtension(database: Database, name: string): Promise<void> 
   try {
     await database.query(`CREATE EXTENSION IF NOT EXISTS ${name} SCHEMA public`);
   } catch (cause) {
-    const remedy = `install it and run CREATE EXTENSION ${name} as a superuser`;
-    throw new Error(`PostgreSQL lacks ${name} (${getErrorMessage(cause)}): ${remedy}`, { cause });
+    const instruction = `install it and run CREATE EXTENSION ${name} as a superuser`;
+    throw new Error(`PostgreSQL lacks ${name} (${getErrorMessage(cause)}): ${instruction}`, { cause });
   }
 }
 

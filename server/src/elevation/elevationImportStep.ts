@@ -23,9 +23,9 @@ export const elevationImportStep: ImportStep = {
     await importElevation({
       filePaths: demPaths,
       outputDirectory: join(directory, SUBDIRECTORY),
-      onProgress(share) {
-        if (share * 100 < reportedPercent + PROGRESS_STEP_PERCENT) return;
-        reportedPercent = Math.floor(share * 100);
+      onProgress(fraction) {
+        if (fraction * 100 < reportedPercent + PROGRESS_STEP_PERCENT) return;
+        reportedPercent = Math.floor(fraction * 100);
         reportProgress(`Wrote ${reportedPercent}% of the elevation files`);
       },
     });

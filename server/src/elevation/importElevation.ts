@@ -26,7 +26,7 @@ export interface ElevationImport {
   filePaths: readonly string[];
   outputDirectory: string;
   /** Receives the finished share from 0 to 1. */
-  onProgress?: (share: number) => void;
+  onProgress?: (fraction: number) => void;
 }
 
 /** Lists each height tile that `files` touch once, in batches of adjacent tiles. */
@@ -52,7 +52,7 @@ export async function estimateElevationBytes(filePaths: readonly string[]): Prom
 
 /**
  * Decodes GeoTIFFs into `outputDirectory`, and adds overviews for low zooms and the surface tiles
- * for shadows. A damaged file therefore fails here and not when a tile is served.
+ * for shadows. A corrupt file therefore fails here and not when a tile is served.
  */
 export async function importElevation({
   filePaths,

@@ -20,7 +20,7 @@ function splitIntoBatches(coordinates: readonly Coordinate[], radiusDeg: number)
   return batches;
 }
 
-function interpolate(from: number, to: number, fraction: number): number {
+function interpolateValue(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
@@ -30,9 +30,9 @@ function interpolateElevation(raster: GeoRaster, { lat, lon }: Coordinate): numb
   const row = getRasterRow(raster, lat);
   if (column < 0 || row < 0 || column >= width - 1 || row >= height - 1) return undefined;
   const index = Math.floor(row) * width + Math.floor(column);
-  const northM = interpolate(values[index], values[index + 1], column % 1);
-  const southM = interpolate(values[index + width], values[index + width + 1], column % 1);
-  const elevationM = interpolate(northM, southM, row % 1);
+  const northM = interpolateValue(values[index], values[index + 1], column % 1);
+  const southM = interpolateValue(values[index + width], values[index + width + 1], column % 1);
+  const elevationM = interpolateValue(northM, southM, row % 1);
   return Number.isNaN(elevationM) ? undefined : elevationM;
 }
 

@@ -40,11 +40,11 @@ export function writeSurfaceTile(
 function decodeSurfaceTile(address: TileAddress, bytes: Buffer): SurfaceTile | undefined {
   const values = new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length >> 1);
   let offset = 0;
-  const takeSquare = (width: number) => values.subarray(offset, (offset += width ** 2));
-  const heights = takeSquare(HEIGHT_TILE_WIDTH);
+  const readSquare = (width: number) => values.subarray(offset, (offset += width ** 2));
+  const heights = readSquare(HEIGHT_TILE_WIDTH);
   const blockMaxima: Int16Array[] = [];
   for (let level = MIN_BLOCK_LEVEL; level <= TILE_LEVEL; level++) {
-    blockMaxima[level] = takeSquare(CELLS_PER_TILE >> level);
+    blockMaxima[level] = readSquare(CELLS_PER_TILE >> level);
   }
   return offset === values.length ? { address, heights, blockMaxima } : undefined;
 }

@@ -1,5 +1,5 @@
 import { listSpriteImages } from '@forcella/core/map-style/symbols/spriteImages';
-import { formatSvg, placeImage, type SvgImage } from '@forcella/core/map-style/symbols/svgImage';
+import { formatSvg, translateImage, type SvgImage } from '@forcella/core/map-style/symbols/svgImage';
 import sharp from 'sharp';
 
 const SHEET_WIDTH_PX = 256;
@@ -10,7 +10,7 @@ interface PlacedImage extends SvgImage {
   y: number;
 }
 
-function placeImagesInRows(): { images: PlacedImage[]; heightPx: number } {
+function packImagesInRows(): { images: PlacedImage[]; heightPx: number } {
   let x = 0;
   let y = 0;
   let heightPx = 0;
@@ -27,7 +27,7 @@ function placeImagesInRows(): { images: PlacedImage[]; heightPx: number } {
   return { images, heightPx };
 }
 
-const SHEET = placeImagesInRows();
+const SHEET = packImagesInRows();
 
 export function createSpriteIndex(pixelRatio: number) {
   return Object.fromEntries(
@@ -45,7 +45,7 @@ export function createSpriteIndex(pixelRatio: number) {
 }
 
 export function renderSpriteSheet(pixelRatio: number): Promise<Buffer> {
-  const content = SHEET.images.map((image) => placeImage(image, image.x, image.y)).join('');
+  const content = SHEET.images.map((image) => translateImage(image, image.x, image.y)).join('');
   const svg = formatSvg({ widthPx: SHEET_WIDTH_PX, heightPx: SHEET.heightPx, content }, pixelRatio);
   return sharp(Buffer.from(svg)).png().toBuffer();
 }

@@ -2,7 +2,7 @@ import {
   MAX_LEG_DISTANCE_M,
   MAX_REQUEST_DISTANCE_M,
   MAX_SNAP_DISTANCE_M,
-  type RouteRefusal,
+  type RoutingError,
   type RouteRequest,
   type RouteResponse,
 } from '@forcella/core/api/route';
@@ -30,14 +30,14 @@ export interface RoutingDependencies {
   elevationModel: Pick<ElevationModel, 'getElevations'>;
 }
 
-function createRefusal({ code, ...details }: RouteRefusal, reason: string): HttpError {
+function createRoutingError({ code, ...details }: RoutingError, reason: string): HttpError {
   return new HttpError(422, code, `waypoints[${details.waypointIndex}] ${reason}`, details);
 }
 
 function assertWithinLimits({ profile, waypoints }: RouteRequest): void {
   if (Math.abs(waypoints[0].lat) > MAX_LAT) {
     const reason = `must lie within ${MAX_LAT}° of the equator, received ${waypoints[0].lat}`;
-    throw createRefusal({ code: 'noPathNearby', waypointIndex: 0 }, reason);
+    throw createRoutingError({ code: 'noPathNearby', waypointIndex: 0 }, reason);
   }
   let remainingM = MAX_REQUEST_DISTANCE_M;
   for (let waypointIndex = 1; waypointIndex < waypoints.length; waypointIndex++) {
@@ -47,7 +47,7 @@ function assertWithinLimits({ profile, waypoints }: RouteRequest): void {
     const limitM = Math.min(MAX_LEG_DISTANCE_M[profile], remainingM);
     if (distanceM > limitM) {
       const reason = `must be at most ${limitM} m from the previous waypoint, received ${distanceM} m`;
-      throw createRefusal({ code: 'legTooLong', waypointIndex }, reason);
+      throw createRoutingError({ code: 'legTooLong', waypointIndex }, reason);
     }
     remainingM -= distanceM;
   }
@@ -68,11 +68,11 @@ async function findLeg(router: Router, request: RouteRequest, endIndex: number):
   if (leg && !closure) return leg;
   if (result.status !== 'noPathNearby') {
     const reason = `cannot be reached from the previous waypoint with profile ${profile}`;
-    throw createRefusal({ code: 'noConnection', waypointIndex: endIndex, closure }, reason);
+    throw createRoutingError({ code: 'noConnection', waypointIndex: endIndex, closure }, reason);
   }
   const waypointIndex = result.end === 'from' ? endIndex - 1 : endIndex;
   const reason = `has no way for profile ${profile} within ${MAX_SNAP_DISTANCE_M} m`;
-  throw createRefusal({ code: result.status, waypointIndex, closure }, reason);
+  throw createRoutingError({ code: result.status, waypointIndex, closure }, reason);
 }
 
 function markOffGround({ line, ways }: Leg) {

@@ -4,7 +4,7 @@ import { Piscina } from 'piscina';
 import type { ElevationIndex } from '../elevation/elevationIndex';
 import { createFairQueue } from '../tiles/fairQueue';
 import type { Requester } from '../tiles/tileSource';
-import type { TileRequest } from './tileRenderer';
+import type { RenderRequest } from './tileRenderer';
 
 /** Each thread has its own caches, of up to 160 MB. */
 const MAX_THREAD_COUNT = 4;
@@ -13,7 +13,7 @@ const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 export interface RenderPool {
   /** Rejects as a `FairQueue` does. */
-  renderTile: (request: TileRequest, requester?: Requester) => Promise<Uint8Array | null>;
+  renderTile: (request: RenderRequest, requester?: Requester) => Promise<Uint8Array | null>;
   /** Waits for the running tiles, then ends the threads. */
   close: () => Promise<void>;
 }
@@ -21,7 +21,7 @@ export interface RenderPool {
 /** Renders in worker threads, and leaves one core to the event loop. */
 export function createRenderPool(index: ElevationIndex): RenderPool {
   const threadCount = clamp(availableParallelism() - 1, 1, MAX_THREAD_COUNT);
-  const pool = new Piscina<TileRequest, Uint8Array | null>({
+  const pool = new Piscina<RenderRequest, Uint8Array | null>({
     filename: new URL('tileWorker.js', import.meta.url).href,
     workerData: index,
     execArgv: [],
@@ -35,16 +35,16 @@ export function createRenderPool(index: ElevationIndex): RenderPool {
 
   return {
     renderTile(request, requester) {
-      const render = () => pool.run(request);
+      const renderInPool = () => pool.run(request);
       const layerName = request.layer.name;
       if (layerName === 'shadow') {
         return enqueueShadow(
-          () => enqueue(render, { ...requester, clientId: layerName }),
+          () => enqueue(renderInPool, { ...requester, clientId: layerName }),
           requester,
         );
       }
       // Each layer has its own share, so that a client's base map passes its own slope tiles too.
-      return enqueue(render, { ...requester, clientId: [requester?.clientId, layerName].join() });
+      return enqueue(renderInPool, { ...requester, clientId: [requester?.clientId, layerName].join() });
     },
     close: () => pool.close(),
   };

@@ -1,5 +1,5 @@
 import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
-import { createSurface, type Surface, type SurfaceTile } from '@forcella/core/terrain/surface';
+import { createSurface, type TerrainSurface, type SurfaceTile } from '@forcella/core/terrain/surface';
 import { LRUCache } from 'lru-cache';
 import type { ElevationModel } from '../elevation/elevationModel';
 import { computeSurfaceTile, readSurfaceTile } from '../elevation/surfaceTiles';
@@ -11,7 +11,7 @@ export interface SurfaceReader {
   /** Resolves to `undefined` if the whole tile is unknown. */
   readTile: (address: TileAddress) => Promise<SurfaceTile | undefined>;
   /** Joins the height tiles at `addresses` into one terrain. */
-  readSurface: (addresses: readonly TileAddress[]) => Promise<Surface>;
+  readSurface: (addresses: readonly TileAddress[]) => Promise<TerrainSurface>;
 }
 
 /** Builds surfaces from the height tiles that the app gets, so both see the same shadows. */

@@ -170,10 +170,10 @@ describe('slope', () => {
   });
 
   it.each([9, 13])('colors a 42° face that is 500 m wide at zoom %d', async (zoom) => {
-    const relief = (eastM) => 1000 + 0.9 * Math.min(250, Math.max(-250, eastM));
+    const getRampElevationM = (eastM) => 1000 + 0.9 * Math.min(250, Math.max(-250, eastM));
     const expectedColor = SLOPE_CLASSES.find(({ minDeg }) => minDeg === 40).color;
 
-    expect(await renderColor({ relief }, { name: 'slope' }, zoom)).toBe(expectedColor);
+    expect(await renderColor({ relief: getRampElevationM }, { name: 'slope' }, zoom)).toBe(expectedColor);
   });
 
   it('hatches a tile with no elevation', async () => {

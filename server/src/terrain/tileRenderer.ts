@@ -11,13 +11,13 @@ export type TerrainLayer =
   | { name: 'contours' | 'elevation' | 'heights' | 'slope' }
   | { name: 'shadow'; timestampMs: number };
 
-export interface TileRequest {
+export interface RenderRequest {
   layer: TerrainLayer;
   address: TileAddress;
 }
 
 /** Resolves to `null` for an empty tile. Overlays are never empty: they draw unknown terrain. */
-export type TileRenderer = (request: TileRequest) => Promise<Uint8Array | null>;
+export type TileRenderer = (request: RenderRequest) => Promise<Uint8Array | null>;
 
 /** Renders on the calling thread. */
 export function createTileRenderer(model: ElevationModel, surfaceDirectory?: string): TileRenderer {

@@ -54,9 +54,9 @@ export function createFairQueue(concurrency: number): FairQueue {
   function startNextJob(): void {
     const nowMs = performance.now();
     let next: { durationMs: number; start: () => void } | undefined;
-    for (const [clientId, [start]] of waitingJobs) {
+    for (const [clientId, [startJob]] of waitingJobs) {
       const { durationMs } = updateUsage(clientId, nowMs);
-      if (!next || durationMs < next.durationMs) next = { durationMs, start };
+      if (!next || durationMs < next.durationMs) next = { durationMs, start: startJob };
     }
     next?.start();
   }
@@ -65,28 +65,28 @@ export function createFairQueue(concurrency: number): FairQueue {
     const jobs = waitingJobs.get(clientId) ?? new Set();
     if (jobs.size >= MAX_WAITING_COUNT_PER_CLIENT) throw createOverloadError();
     return new Promise((resolve, reject) => {
-      function dequeue(): void {
+      function dequeueJob(): void {
         clearTimeout(timeout);
-        signal?.removeEventListener('abort', refuse);
+        signal?.removeEventListener('abort', rejectJob);
         waitingCount--;
-        jobs.delete(start);
+        jobs.delete(startJob);
         if (jobs.size === 0) waitingJobs.delete(clientId);
       }
-      function start(): void {
-        dequeue();
+      function startJob(): void {
+        dequeueJob();
         countRunningJob(clientId, 1);
         resolve();
       }
-      function refuse(): void {
-        dequeue();
+      function rejectJob(): void {
+        dequeueJob();
         reject(signal?.aborted ? (signal.reason as Error) : createOverloadError());
       }
       const timeout = setTimeout(() => {
-        if (waitingCount > REQUEST_COUNT_PER_PHONE) refuse();
+        if (waitingCount > REQUEST_COUNT_PER_PHONE) rejectJob();
       }, MAX_WAIT_MS);
-      signal?.addEventListener('abort', refuse);
+      signal?.addEventListener('abort', rejectJob);
       waitingCount++;
-      waitingJobs.set(clientId, jobs.add(start));
+      waitingJobs.set(clientId, jobs.add(startJob));
     });
   }
 

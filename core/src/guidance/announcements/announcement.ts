@@ -20,7 +20,7 @@ export function isDecision(maneuver: Maneuver): maneuver is Decision {
   return type === 'turn' || type === 'keep' || type === 'straight' || type === 'turnaround';
 }
 
-export interface Direction {
+export interface AnnouncedDirection {
   /** Clockwise from north. */
   bearingDeg: number;
   /** Relative to the user's course, right is positive. `null` while the course is unknown. */
@@ -54,7 +54,7 @@ export interface DecisionReached extends DecisionAnnouncement {
 export interface ConnectorAnnouncement {
   type: 'connector';
   distanceM: number;
-  direction: Direction;
+  direction: AnnouncedDirection;
   /** Whether the user has to turn back. */
   isBehind: boolean;
   /** Whether its first turn is due at once. */
@@ -74,12 +74,12 @@ export type Announcement =
   | { type: 'started' | 'resumed' | 'reversed' | 'turnedAround' }
   | { type: 'remainder'; distanceM: number; ascentM: number; isAscentMinimum: boolean }
   | { type: 'noticeAhead'; notice: Notice; distanceM: number }
-  | { type: 'approaching'; distanceM: number; direction: Direction }
-  | { type: 'joined' | 'rejoined'; direction: Direction }
+  | { type: 'approaching'; distanceM: number; direction: AnnouncedDirection }
+  | { type: 'joined' | 'rejoined'; direction: AnnouncedDirection }
   | { type: 'joinedAtEnd' }
   | { type: 'offRoute' }
-  | { type: 'offRouteReminder'; distanceM: number; direction: Direction }
-  | { type: 'noConnector'; reason: FailureReason; distanceM: number; direction: Direction }
+  | { type: 'offRouteReminder'; distanceM: number; direction: AnnouncedDirection }
+  | { type: 'noConnector'; reason: FailureReason; distanceM: number; direction: AnnouncedDirection }
   | { type: 'wrongDirection' | 'directionCorrected' }
   | { type: 'signalLost' | 'accessLost' | 'signalRegained' }
   | { type: 'arrivalAfterSunset'; sunsetMs: number }

@@ -13,9 +13,9 @@ const MAX_MANEUVER_SHIFT_M = 25;
 
 /** Identifies an announced maneuver, also in a list that was built anew. */
 const markSchema = z.object({ distanceAlongM: z.number(), kind: z.string() });
-type Mark = z.infer<typeof markSchema>;
+type ManeuverMark = z.infer<typeof markSchema>;
 
-const EMPTY_MARK: Mark = { distanceAlongM: -1, kind: 'none' };
+const EMPTY_MARK: ManeuverMark = { distanceAlongM: -1, kind: 'none' };
 
 export const announcementCursorSchema = z.object({
   /** The last decision that was announced ahead, chained to another, and on the spot. */
@@ -53,7 +53,7 @@ export function rearmCursor(
   cursor: AnnouncementCursor,
   distanceAlongM: number,
 ): AnnouncementCursor {
-  const retainMark = (mark: Mark) =>
+  const retainMark = (mark: ManeuverMark) =>
     mark.distanceAlongM - distanceAlongM <= MAX_CORRECTION_M ? mark : EMPTY_MARK;
   return {
     ...createAnnouncementCursor(distanceAlongM),
@@ -76,15 +76,15 @@ export function moveCursor(cursor: AnnouncementCursor, distanceAlongM: number): 
   return { ...cursor, furthestM, extremumM: distanceAlongM, isAdvancing: !isAdvancing };
 }
 
-export function createMark(maneuver: Maneuver): Mark {
+export function createMark(maneuver: Maneuver): ManeuverMark {
   return {
     distanceAlongM: maneuver.distanceAlongM,
     kind: 'side' in maneuver ? maneuver.side : maneuver.type,
   };
 }
 
-function alignMark(mark: Mark, maneuvers: readonly Maneuver[], positionM: number): Mark {
-  const getShiftM = ({ distanceAlongM }: Mark) => Math.abs(distanceAlongM - mark.distanceAlongM);
+function alignMark(mark: ManeuverMark, maneuvers: readonly Maneuver[], positionM: number): ManeuverMark {
+  const getShiftM = ({ distanceAlongM }: ManeuverMark) => Math.abs(distanceAlongM - mark.distanceAlongM);
   const equivalent = maneuvers
     .map(createMark)
     .filter((other) => other.kind === mark.kind && getShiftM(other) <= MAX_MANEUVER_SHIFT_M)

@@ -9,7 +9,7 @@ import { getWayToRoute } from '../progress/progressState';
 import { findManeuverIndexAfter, type GuidedRoute } from '../session/guidedRoute';
 import { getRemainder } from '../session/remainder';
 import type { Session, SessionUpdate } from '../session/session';
-import type { Announcement, Direction } from './announcement';
+import type { Announcement, AnnouncedDirection } from './announcement';
 import {
   createAnnouncementCursor,
   createMark,
@@ -26,7 +26,7 @@ const JOIN_JUNCTION_RADIUS_M = 15;
 /** The direction in which the route continues is taken this far ahead. */
 const CONTINUATION_OFFSET_M = 10;
 
-export function getDirection({ courseDeg }: Motion, bearingDeg: number): Direction {
+export function getDirection({ courseDeg }: Motion, bearingDeg: number): AnnouncedDirection {
   const relativeDeg = courseDeg === null ? null : getTurnAngleDeg(courseDeg, bearingDeg);
   return { bearingDeg, relativeDeg };
 }

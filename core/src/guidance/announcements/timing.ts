@@ -2,7 +2,7 @@ import { clamp } from '../../math/clamp';
 import type { RoutingProfile } from '../../model/activity';
 import type { Decision } from './announcement';
 
-interface Lead {
+interface LeadRule {
   durationSec: number;
   minM: number;
   maxM: number;
@@ -42,7 +42,7 @@ export function getLeadDistances(
   accuracyM: number,
 ): LeadDistances {
   const leads = profile === 'hike' ? FOOT_LEADS : BIKE_LEADS;
-  const getLeadM = ({ durationSec, minM, maxM }: Lead) => clamp(speedMps * durationSec, minM, maxM);
+  const getLeadM = ({ durationSec, minM, maxM }: LeadRule) => clamp(speedMps * durationSec, minM, maxM);
   const marginM = clamp(accuracyM - GOOD_ACCURACY_M, 0, MAX_ACCURACY_MARGIN_M);
   const aheadM = getLeadM(leads.ahead) + marginM;
   const reachedM = getLeadM(leads.reached) + marginM;

@@ -41,7 +41,7 @@ function isSidewalkOrItsStreet(taken: Exit, exit: Exit): boolean {
 }
 
 /** Returns whether `exit` is smaller than a route that is at least a `minKind` on both sides. */
-function isLesser({ approach, taken }: RouteJunction, exit: Exit, minKind: WayKind): boolean {
+function isLowerWayClass({ approach, taken }: RouteJunction, exit: Exit, minKind: WayKind): boolean {
   const routeProminence = Math.min(PROMINENCE[approach.kind], PROMINENCE[taken.path.kind]);
   return routeProminence >= PROMINENCE[minKind] && PROMINENCE[exit.path.kind] < routeProminence;
 }
@@ -66,12 +66,12 @@ export function isAlternative(
   const { taken } = junction;
   if (isLaneAhead(junction, exit)) return true;
   if (isSidewalkOrItsStreet(taken, exit) || isDriveway(junction, exit)) return false;
-  if (profile !== 'hike' && isLesser(junction, exit, 'street')) return false;
+  if (profile !== 'hike' && isLowerWayClass(junction, exit, 'street')) return false;
 
   // A user who hears nothing goes straight on, even onto a lesser way or into a dead end.
   const takenDeg = Math.abs(taken.angleDeg);
   if (takenDeg > MAX_STRAIGHT_DEG && Math.abs(exit.angleDeg) < takenDeg) return true;
 
   // On a track, a hiker expects to be sent onto a path, whereas a cyclist expects to stay.
-  return !exit.isDeadEnd && !isLesser(junction, exit, profile === 'hike' ? 'street' : 'track');
+  return !exit.isDeadEnd && !isLowerWayClass(junction, exit, profile === 'hike' ? 'street' : 'track');
 }

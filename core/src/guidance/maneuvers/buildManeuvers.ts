@@ -15,7 +15,7 @@ import type { Maneuver } from './maneuver';
 import { mergeTurnarounds } from './mergeTurnarounds';
 import { listPoiManeuvers } from './poiManeuvers';
 import { listRestrictionManeuvers } from './restrictionManeuvers';
-import { isUsefulOnSkis } from './skiManeuvers';
+import { isSkiManeuver } from './skiManeuvers';
 import { listTurnaroundManeuvers } from './turnaroundManeuvers';
 import { listWarningManeuvers } from './warningManeuvers';
 
@@ -38,7 +38,7 @@ function* buildPartManeuvers(
     listGeometryManeuvers(bends),
   ].flat();
   const maneuvers = mergeTurnarounds(sortInRouteOrder(candidates), samples);
-  return activity === 'skiTouring' ? maneuvers.filter(isUsefulOnSkis) : maneuvers;
+  return activity === 'skiTouring' ? maneuvers.filter(isSkiManeuver) : maneuvers;
 }
 
 function listEndManeuvers({ track, distancesM, gaps }: RouteIndex): Maneuver[] {
@@ -86,10 +86,10 @@ export function* buildManeuversAndWays(
     landmarks,
     yield* scaleProgress(listPoiManeuvers(routeIndex, pois, landmarks), 0.8, 0.8),
   ];
-  const getShare = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;
+  const getProgressFraction = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;
   for (const [index, part] of match.parts.entries()) {
     const task = buildPartManeuvers(match, part, activity);
-    groups.push(yield* scaleProgress(task, getShare(index), getShare(index + 1)));
+    groups.push(yield* scaleProgress(task, getProgressFraction(index), getProgressFraction(index + 1)));
   }
   groups.push(restrictions, warnings, listEndManeuvers(routeIndex));
   return { maneuvers: sortInRouteOrder(groups.flat()), wayRanges };

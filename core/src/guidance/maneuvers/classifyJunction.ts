@@ -14,7 +14,7 @@ const DISTINCT_ANGLE_AT_PATH_END_DEG = 55;
 /** An exit that bends this much more than the one to take joins from behind. */
 const MERGING_ANGLE_DEG = 85;
 
-type Instruction =
+type JunctionInstruction =
   ReturnType<typeof describeTurn> | { type: 'keep'; side: Side } | { type: 'straight' };
 
 function haveSameName(first: Way, second: Way): boolean {
@@ -29,25 +29,25 @@ function getContinuity(approach: Way, path: Way): number {
   );
 }
 
-/** Returns the instruction that separates `taken` from `rivals`, if they all lie on one side of it. */
-function describeFork(taken: Exit, rivals: Exit[]): Instruction | null {
-  const hasLeftRival = rivals.some(({ angleDeg }) => angleDeg < taken.angleDeg);
-  const hasRightRival = rivals.some(({ angleDeg }) => angleDeg >= taken.angleDeg);
-  if (hasLeftRival === hasRightRival) return null;
-  return { type: 'keep', side: hasLeftRival ? 'right' : 'left' };
+/** Returns the instruction that separates `taken` from `ambiguousExits`, if they all lie on one side of it. */
+function describeFork(taken: Exit, ambiguousExits: Exit[]): JunctionInstruction | null {
+  const hasExitOnLeft = ambiguousExits.some(({ angleDeg }) => angleDeg < taken.angleDeg);
+  const hasExitOnRight = ambiguousExits.some(({ angleDeg }) => angleDeg >= taken.angleDeg);
+  if (hasExitOnLeft === hasExitOnRight) return null;
+  return { type: 'keep', side: hasExitOnLeft ? 'right' : 'left' };
 }
 
 function describeExitAhead(
   { approach, taken }: RouteJunction,
   alternatives: Exit[],
   leavesMainPath: boolean,
-): Instruction | null {
-  const looksAlike = PROMINENCE[approach.kind] === PROMINENCE[taken.path.kind];
-  const distinctDeg = looksAlike ? DISTINCT_ANGLE_DEG : DISTINCT_ANGLE_AT_PATH_END_DEG;
+): JunctionInstruction | null {
+  const hasSameWayClass = PROMINENCE[approach.kind] === PROMINENCE[taken.path.kind];
+  const distinctDeg = hasSameWayClass ? DISTINCT_ANGLE_DEG : DISTINCT_ANGLE_AT_PATH_END_DEG;
   const takenDeg = Math.abs(taken.angleDeg);
-  const rivals = alternatives.filter(({ angleDeg }) => Math.abs(angleDeg) < takenDeg + distinctDeg);
-  if (rivals.length === 0 && !leavesMainPath) return null;
-  const fork = describeFork(taken, rivals);
+  const ambiguousExits = alternatives.filter(({ angleDeg }) => Math.abs(angleDeg) < takenDeg + distinctDeg);
+  if (ambiguousExits.length === 0 && !leavesMainPath) return null;
+  const fork = describeFork(taken, ambiguousExits);
   if (fork) return fork;
   if (takenDeg <= MAX_STRAIGHT_DEG) return { type: 'straight' };
   // "Bear right" would mislead where every other way lies further right.
@@ -58,7 +58,7 @@ function describeExitAhead(
 export function classifyJunction(
   junction: RouteJunction,
   profile: RoutingProfile,
-): Instruction | null {
+): JunctionInstruction | null {
   const { approach, taken } = junction;
   const takenDeg = Math.abs(taken.angleDeg);
   const turn = takenDeg > MAX_AHEAD_DEG ? describeTurn(taken.angleDeg) : null;

@@ -34,7 +34,7 @@ function listBranches({ taken, others }: RouteJunction): ManeuverBranch[] {
 }
 
 /** Returns whether a user who is told to turn to `side` at `junction` could turn at `earlier`. */
-function isMistakable(earlier: RouteJunction, junction: RouteJunction, side: Side): boolean {
+function isAmbiguousJunction(earlier: RouteJunction, junction: RouteJunction, side: Side): boolean {
   if (junction.isRoundabout) return false;
   if (junction.distanceAlongM - earlier.distanceAlongM > MAX_PRECEDING_DISTANCE_M) return false;
   const maxAngleDeg = Math.abs(junction.taken.angleDeg) + MAX_MISTAKABLE_ANGLE_DEG;
@@ -72,7 +72,7 @@ export function listJunctionManeuvers(
     const { path } = junction.taken;
     const preceding = unannounced.filter(
       (earlier) =>
-        instruction.type !== 'straight' && isMistakable(earlier, junction, instruction.side),
+        instruction.type !== 'straight' && isAmbiguousJunction(earlier, junction, instruction.side),
     );
     maneuvers.push({
       ...instruction,

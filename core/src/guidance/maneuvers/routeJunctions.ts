@@ -122,13 +122,13 @@ function describeJunctions(visits: NodeVisit[]): RouteJunction[] {
   if (visits.length === 1 || isRoundabout || isStreet(approach) || isStreet(taken.path))
     return [junction];
   const exit = visits[visits.length - 1].outgoing;
-  const isMistakable = (branch: Branch) =>
+  const isAmbiguousJunction = (branch: Branch) =>
     branch.edge.way.kind !== 'driveway' &&
     getDistanceM(branch.source.coordinate, exit.source.coordinate) >= MIN_DISTINCT_SPACING_M &&
     Math.abs(getTurnAngleDeg(getBranchBearingDeg(exit), getBranchBearingDeg(branch))) <=
       MAX_SAME_DIRECTION_DEG &&
     !followBranch(branch, MIN_THROUGH_BRANCH_M).isDeadEnd;
-  const node = listSideBranches(visits).find(isMistakable)?.source;
+  const node = listSideBranches(visits).find(isAmbiguousJunction)?.source;
   const count = visits.findIndex(({ outgoing }) => outgoing.source === node) + 1;
   if (count === 0) return [junction];
   return [visits.slice(0, count), visits.slice(count)].flatMap(describeJunctions);

@@ -6,7 +6,7 @@ import {
   getPassNats,
   getSkipNats,
   isOverlap,
-  type Step,
+  type MatcherStep,
   type TravelDirection,
 } from './costs';
 import { PARAMETERS } from './parameters';
@@ -20,7 +20,7 @@ export interface Match {
 }
 
 /** The hypothesis that the user left the line at `leftAtM` and has moved `movedM` since. */
-interface Absence {
+interface OffLineHypothesis {
   leftAtM: number;
   movedM: number;
   costNats: number;
@@ -29,7 +29,7 @@ interface Absence {
 export interface Candidates {
   /** Sorted by cost. */
   matches: Match[];
-  absence: Absence;
+  absence: OffLineHypothesis;
 }
 
 /** A point and a direction in which the user may begin the route, whatever they did before. */
@@ -77,7 +77,7 @@ function getEntryNats(entries: readonly Entry[], pass: Pass, direction: TravelDi
 function getTransitionNats(
   { matches, absence }: Candidates,
   pass: Pass,
-  step: Step,
+  step: MatcherStep,
   confirmed: ConfirmedPosition,
 ) {
   const { turnNats, correctionNats, leaveNats } = PARAMETERS;
@@ -116,7 +116,7 @@ function getTransitionNats(
   };
 }
 
-function advanceAbsence({ matches, absence }: Candidates, step: Step): Absence {
+function advanceAbsence({ matches, absence }: Candidates, step: MatcherStep): OffLineHypothesis {
   const best = matches.at(0);
   const leaveNats = (best?.costNats ?? Infinity) + PARAMETERS.leaveNats;
   const { leftAtM, movedM, costNats } =
@@ -134,7 +134,7 @@ function advanceAbsence({ matches, absence }: Candidates, step: Step): Absence {
  * One step of the Viterbi algorithm: each pass, in each direction, continues the candidate that
  * reaches it at the least cost.
  */
-export function advanceCandidates(previous: Candidates, step: Step, prior: Prior): Candidates {
+export function advanceCandidates(previous: Candidates, step: MatcherStep, prior: Prior): Candidates {
   const leaderM = previous.matches.at(0)?.pass.distanceAlongM ?? previous.absence.leftAtM;
   const matches: Match[] = [];
   for (const pass of step.passes) {

@@ -8,7 +8,7 @@ import { PARAMETERS } from './parameters';
 export type TravelDirection = 1 | -1;
 
 /** The user's move since the candidates were last advanced. */
-export interface Step {
+export interface MatcherStep {
   from: Coordinate;
   to: Coordinate;
   lengthM: number;
@@ -20,18 +20,18 @@ export interface Step {
 }
 
 /** Only the end of a long step is observed, so its evidence is limited to the search radius. */
-function getEvidenceM({ lengthM }: Step): number {
+function getEvidenceM({ lengthM }: MatcherStep): number {
   return Math.min(Math.max(lengthM, PARAMETERS.minStepM), PARAMETERS.searchRadiusM);
 }
 
 /** Offsets have heavy tails (Student's t), since people also walk and rest beside the line. */
-export function getOffsetNats(offsetM: number, step: Step): number {
+export function getOffsetNats(offsetM: number, step: MatcherStep): number {
   const deviation = offsetM / (PARAMETERS.lineErrorM + step.accuracyM);
   return PARAMETERS.offsetNatsPerM * Math.log1p(deviation * deviation) * getEvidenceM(step);
 }
 
 /** Whether the move from `from` to `to` is within 90° of the route's direction at `pass`. */
-export function isAlongPass(pass: Pass, { from, to }: Pick<Step, 'from' | 'to'>): boolean {
+export function isAlongPass(pass: Pass, { from, to }: Pick<MatcherStep, 'from' | 'to'>): boolean {
   const lonScale = Math.cos(pass.lat * RADIANS_PER_DEGREE);
   const eastProduct = (pass.to.lon - pass.from.lon) * (to.lon - from.lon) * lonScale * lonScale;
   return eastProduct + (pass.to.lat - pass.from.lat) * (to.lat - from.lat) > 0;
@@ -57,7 +57,7 @@ export function isOverlap(first: Pass, second: Pass): boolean {
  */
 export function getPassNats(
   pass: Pass,
-  step: Step,
+  step: MatcherStep,
   leaderM: number,
   isExpected: boolean,
 ): { forward: number; backward: number } {
@@ -85,17 +85,17 @@ export function getPassNats(
 }
 
 /** Returns the cost of the difference between the user's move and that from `previous` to `pass`. */
-export function getDriftNats(previous: Pass, pass: Pass, step: Step): number {
+export function getDriftNats(previous: Pass, pass: Pass, step: MatcherStep): number {
   const driftM = getDistanceM(pass, {
     lat: previous.lat + step.to.lat - step.from.lat,
     lon: previous.lon + step.to.lon - step.from.lon,
   });
-  const driftShare = driftM / Math.max(step.lengthM, PARAMETERS.minStepM);
-  return PARAMETERS.driftNatsPerM * driftShare * driftShare * getEvidenceM(step);
+  const driftFraction = driftM / Math.max(step.lengthM, PARAMETERS.minStepM);
+  return PARAMETERS.driftNatsPerM * driftFraction * driftFraction * getEvidenceM(step);
 }
 
 /** Few users cut a hairpin, but all skip a recorded rest, which has more passes than any path. */
-function getShortcutNats({ passes }: Step): number {
+function getShortcutNats({ passes }: MatcherStep): number {
   const isRecordedRest = passes.length >= PARAMETERS.maxPassCount;
   return isRecordedRest ? PARAMETERS.correctionNats : PARAMETERS.shortcutNats;
 }
@@ -105,7 +105,7 @@ export function getAdvanceNats(
   fromM: number,
   pass: Pass,
   direction: TravelDirection,
-  step: Step,
+  step: MatcherStep,
 ): number {
   const advanceM = (pass.distanceAlongM - fromM) * direction;
   const mismatchNats = PARAMETERS.mismatchNatsPerM * Math.abs(advanceM - step.lengthM);

@@ -11,7 +11,7 @@ import {
   type Entry,
   type Match,
 } from './candidates';
-import { getAdvanceNats, getDriftNats, getOffsetNats, isJump, type Step } from './costs';
+import { getAdvanceNats, getDriftNats, getOffsetNats, isJump, type MatcherStep } from './costs';
 import { PARAMETERS } from './parameters';
 
 /** Decides where on the route the user is, and in which direction they travel. */
@@ -64,7 +64,7 @@ function limitPasses(passes: Pass[], match: Match | null): Pass[] {
     );
 }
 
-function createStep(routeIndex: RouteIndex, matcher: Matcher, filteredFix: FilteredFix): Step {
+function createStep(routeIndex: RouteIndex, matcher: Matcher, filteredFix: FilteredFix): MatcherStep {
   const to = getPosition(filteredFix);
   const from = matcher.stepStart ?? to;
   const lastFix = matcher.lastFix ?? filteredFix;
@@ -80,7 +80,7 @@ function createStep(routeIndex: RouteIndex, matcher: Matcher, filteredFix: Filte
 }
 
 /** The previous result continues, unless another match is at the line and leads decisively. */
-function selectMatch(matches: Match[], previous: Match | null, step: Step): Match | null {
+function selectMatch(matches: Match[], previous: Match | null, step: MatcherStep): Match | null {
   const maxOffsetM = previous ? PARAMETERS.maxOverlapSeparationM : PARAMETERS.proximityM;
   return findMinimum(matches, ({ pass, direction, costNats }) => {
     const isContinuation =
@@ -95,7 +95,7 @@ function selectMatch(matches: Match[], previous: Match | null, step: Step): Matc
 }
 
 /** Moves `match` along its own pass, for a move that is too short to be evidence. */
-function slideMatch(match: Match, step: Step, lastFix: FilteredFix): Match | null {
+function slideMatch(match: Match, step: MatcherStep, lastFix: FilteredFix): Match | null {
   const { direction, costNats } = match;
   const fromM = match.pass.distanceAlongM;
   const passes = step.passes.filter(({ distanceAlongM }) => !isJump(fromM, distanceAlongM));

@@ -4,7 +4,7 @@ import type { RouteIndex } from '../../route-index/routeIndex';
 import type { Entry } from './candidates';
 import { createMatcher, type Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
-import { findTrailhead, getRestartM, listEntries, type Trailhead } from './trailhead';
+import { findTrailhead, getRestartM, listEntries, type TrailheadStretches } from './trailhead';
 import { tripSchema, type Trip } from './trip';
 import type { WayToRoute } from './wayToRoute';
 
@@ -30,7 +30,7 @@ export type StatusState = { distanceAlongM: number } & (
 export type ProgressState = StatusState & {
   matcher: Matcher;
   /** These two depend on the route alone. */
-  trailhead: Trailhead | null;
+  trailhead: TrailheadStretches | null;
   entries: readonly Entry[];
 };
 

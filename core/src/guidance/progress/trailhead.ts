@@ -5,7 +5,7 @@ import type { Entry } from './candidates';
 import { PARAMETERS } from './parameters';
 
 /** The first and the last stretch of a round trip, as distances along it. */
-export interface Trailhead {
+export interface TrailheadStretches {
   firstStretchEndM: number;
   lastStretchStartM: number;
   /** Where the route is back at its start. A recording that was begun late goes on from there. */
@@ -13,9 +13,9 @@ export interface Trailhead {
 }
 
 /** Returns `null` for a route that is no round trip. */
-export function findTrailhead(routeIndex: RouteIndex): Trailhead | null {
+export function findTrailhead(routeIndex: RouteIndex): TrailheadStretches | null {
   const { track, totalDistanceM } = routeIndex;
-  const maxLengthM = totalDistanceM * PARAMETERS.maxTrailheadShare;
+  const maxLengthM = totalDistanceM * PARAMETERS.maxTrailheadFraction;
   const radiusM = Math.min(PARAMETERS.trailheadRadiusM, maxLengthM);
   const latePasses = findPasses(routeIndex, track[0], radiusM).filter(
     ({ distanceAlongM }) => distanceAlongM > totalDistanceM - maxLengthM,
@@ -30,7 +30,7 @@ export function findTrailhead(routeIndex: RouteIndex): Trailhead | null {
 }
 
 /** People begin a round trip on either arm, and another route at its start or at a separate end. */
-export function listEntries(routeIndex: RouteIndex, trailhead: Trailhead | null): Entry[] {
+export function listEntries(routeIndex: RouteIndex, trailhead: TrailheadStretches | null): Entry[] {
   const start: Entry = { distanceAlongM: 0, direction: 1 };
   if (trailhead) return [start, { distanceAlongM: trailhead.returnM, direction: -1 }];
   const { track, totalDistanceM } = routeIndex;
@@ -40,14 +40,14 @@ export function listEntries(routeIndex: RouteIndex, trailhead: Trailhead | null)
 }
 
 /** Returns from where on a user is expected who goes on after an arrival at `finishM`. */
-export function getRestartM(trailhead: Trailhead | null, finishM: number): number {
+export function getRestartM(trailhead: TrailheadStretches | null, finishM: number): number {
   return trailhead ? 0 : finishM;
 }
 
-export function isOnLastStretch(trailhead: Trailhead | null, distanceAlongM: number): boolean {
+export function isOnLastStretch(trailhead: TrailheadStretches | null, distanceAlongM: number): boolean {
   return trailhead !== null && distanceAlongM >= trailhead.lastStretchStartM;
 }
 
-export function isAtTrailhead(trailhead: Trailhead, distanceAlongM: number): boolean {
+export function isAtTrailhead(trailhead: TrailheadStretches, distanceAlongM: number): boolean {
   return distanceAlongM <= trailhead.firstStretchEndM || isOnLastStretch(trailhead, distanceAlongM);
 }

@@ -9,7 +9,7 @@ import { getCoordinateAt, type RouteIndex } from '../../route-index/routeIndex';
 import type { Match } from './candidates';
 import { getPosition } from './matcher';
 import { PARAMETERS } from './parameters';
-import { isAtTrailhead, isOnLastStretch, type Trailhead } from './trailhead';
+import { isAtTrailhead, isOnLastStretch, type TrailheadStretches } from './trailhead';
 
 /** One traversal of the route, from joining it to the arrival. */
 export const tripSchema = z.object({
@@ -24,7 +24,7 @@ export type Trip = z.infer<typeof tripSchema>;
 /** The result of the matcher, with the route and the fix that it refers to. */
 export interface MatchContext {
   routeIndex: RouteIndex;
-  trailhead: Trailhead | null;
+  trailhead: TrailheadStretches | null;
   filteredFix: FilteredFix;
   match: Match;
   followedFromM: number;

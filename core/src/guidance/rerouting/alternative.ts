@@ -1,4 +1,4 @@
-import { lacksDetails } from '../../analysis/breakdowns';
+import { isFormat1Way } from '../../analysis/breakdowns';
 import { getHazard, isHarder } from '../../analysis/hazard';
 import { getElevationCoverage, type ElevationCoverage } from '../../elevation/elevationCoverage';
 import { getRoutingProfile, type Activity } from '../../model/activity';
@@ -86,6 +86,6 @@ export function* measureAlternative(
     }, null),
     isForExperts: ways.some(({ caiGrade }) => caiGrade === 'EE'),
     usesPathAhead: pathAhead !== null && listBlockedDistancesM(routeIndex, [pathAhead]).length > 0,
-    hasUnknownAccess: ways.some(lacksDetails),
+    hasUnknownAccess: ways.some(isFormat1Way),
   };
 }

@@ -1,4 +1,4 @@
-import { lacksDetails } from '../../analysis/breakdowns';
+import { isFormat1Way } from '../../analysis/breakdowns';
 import { listJunctionTiles } from '../../junctions/tilesAlongTrack';
 import type { Coordinate, Track } from '../../model/track';
 import { buildRouteIndex, type RouteIndex } from '../../route-index/routeIndex';
@@ -63,6 +63,6 @@ export function* createConnector(
     lengthM,
     joinM,
     skippedLandmarks: listSkippedLandmarks(route, [{ startM: leftAtM, endM: joinM }]),
-    hasUnknownAccess: wayRanges.some(({ branch }) => lacksDetails(branch.edge.way)),
+    hasUnknownAccess: wayRanges.some(({ branch }) => isFormat1Way(branch.edge.way)),
   };
 }

@@ -20,7 +20,7 @@ import {
 } from './findEscape';
 import { getActiveLeg, type ReroutedGuidance } from './reroutingState';
 import { retraceTrack } from './retraceTrack';
-import { createSearchRules, type Traveller } from './searchRules';
+import { createSearchRules, type TravelOptions } from './searchRules';
 
 /** Huts and car parks are wide, so their centres lie this far from a way. */
 const MAX_OFFSET_M = 60;
@@ -30,7 +30,7 @@ const SEARCH_ORDER: AlternativeKind[] = ['retrace', 'detour', 'start', 'road', '
 
 export interface AlternativeRequest {
   position: Coordinate;
-  traveller: Traveller;
+  travelOptions: TravelOptions;
   /** From the start of the outing. */
   recordedTrack: Track;
   /** `null` in a plain recording. */
@@ -50,7 +50,7 @@ export function findReportedClosure(guidance: ReroutedGuidance): SlicedTask<Repo
 function* findDetourLine(
   graph: TileGraph,
   query: PathQuery,
-  { guidance, traveller }: AlternativeRequest,
+  { guidance, travelOptions }: AlternativeRequest,
 ): TileTask<EscapeResult> {
   if (!guidance || !isFollowingLine(guidance)) return { status: 'failed', reason: 'offPath' };
   const closure = yield* findReportedClosure(guidance);
@@ -68,7 +68,7 @@ function* findDetourLine(
       from,
       maxOffsetM: PARAMETERS.proximityM,
       maxDistanceM: MAX_DETOUR_DISTANCE_M,
-      blockedLines: [...traveller.blockedLines, closure.line],
+      blockedLines: [...travelOptions.blockedLines, closure.line],
     },
     { route, progress, openFromM: rerouting ? getAnchorM(progress) : closure.endM },
   );
@@ -93,9 +93,9 @@ export function* findAlternatives(
   kinds: readonly AlternativeKind[],
   onResult: (kind: AlternativeKind, result: AlternativeResult) => void,
 ): TileTask<void> {
-  const { position, traveller, recordedTrack, guidance } = request;
-  const { activity } = traveller;
-  const rules = createSearchRules(traveller, guidance?.route.wayRanges ?? []);
+  const { position, travelOptions, recordedTrack, guidance } = request;
+  const { activity } = travelOptions;
+  const rules = createSearchRules(travelOptions, guidance?.route.wayRanges ?? []);
   const query = { ...rules, from: position, maxOffsetM: MAX_OFFSET_M };
   const retracedTrack = startAt(position, yield* retraceTrack(recordedTrack));
   let trackToWay: Track | undefined;

@@ -18,7 +18,7 @@ import { createConnector, type Connector } from './connector';
 import { findJoiningPath, type JoinRequest } from './findJoiningPath';
 import { retraceTrack } from './retraceTrack';
 import { listRouteNodes, type RouteNode } from './routeNodes';
-import { createSearchRules, type SearchFailure, type Traveller } from './searchRules';
+import { createSearchRules, type SearchFailure, type TravelOptions } from './searchRules';
 import { findSnapRadiusM } from './snapRadius';
 
 /** Up to this far from where they left the route, the user has missed a fork: nothing counts as saved. */
@@ -34,7 +34,7 @@ const MAX_LENGTHS = {
   offPaths: { factor: 2, marginM: 200 },
 };
 /** Of the distance to the route. The rest allows for a route that lies beside its path. */
-const MAX_OFFSET_SHARE = 0.6;
+const MAX_OFFSET_FRACTION = 0.6;
 const POINTS_PER_SLICE = 100;
 /** A recording this close to the route's line is on the same path. */
 const SAME_PATH_OFFSET_M = 8;
@@ -79,14 +79,14 @@ export function selectJoinPoints(
 function getMaxOffsetM(progress: ProgressState, { accuracyM }: Fix): number {
   const { proximityM, offRouteDistanceM } = PARAMETERS;
   const routeDistanceM = getWayToRoute(progress)?.distanceM ?? Infinity;
-  return Math.min(proximityM + accuracyM, offRouteDistanceM, routeDistanceM * MAX_OFFSET_SHARE);
+  return Math.min(proximityM + accuracyM, offRouteDistanceM, routeDistanceM * MAX_OFFSET_FRACTION);
 }
 
 /** Finds a way along paths for a user who has left the route, or has yet to reach it. */
 export function* findConnector(
   graph: TileGraph,
   { route, progress, position }: ConnectorRequest,
-  traveller: Traveller,
+  travelOptions: TravelOptions,
 ): TileTask<ConnectorResult> {
   const anchorM = getAnchorM(progress);
   const joinPoints = selectJoinPoints(
@@ -99,7 +99,7 @@ export function* findConnector(
   const isOnPaths = isMappedAt(route, anchorM) && !isOnSnow(route.activity);
   const { factor, marginM } = MAX_LENGTHS[isOnPaths ? 'onPaths' : 'offPaths'];
   const query = {
-    ...createSearchRules(traveller, route.wayRanges),
+    ...createSearchRules(travelOptions, route.wayRanges),
     from: position,
     maxOffsetM: yield* findSnapRadiusM(graph, position, getMaxOffsetM(progress, position)),
     maxDistanceM: straightM * factor + marginM,

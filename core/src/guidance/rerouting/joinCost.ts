@@ -6,7 +6,7 @@ import type { RouteNode } from './routeNodes';
 /** Up to this multiple of the straight line, a stretch of the route serves to get on. */
 const MAX_SINUOSITY = 1.5;
 /** Below 1, so that of two equal ways the one that meets the route first wins. */
-const SAVING_SHARE = 0.9;
+const SAVING_FRACTION = 0.9;
 
 export interface JoinPreference {
   /** Where the user would go on if they were on the route. */
@@ -43,6 +43,6 @@ export function createJoinCost(
     const directM = Math.min(skippedM, MAX_SINUOSITY * getDistanceM(anchor, point));
     const savedCost =
       getRouteCost(anchor.distanceAlongM + Math.min(directM, maxSavingM)) - anchorCost;
-    return (skippedM - directM) * excursionCostPerM - savedCost * SAVING_SHARE;
+    return (skippedM - directM) * excursionCostPerM - savedCost * SAVING_FRACTION;
   };
 }

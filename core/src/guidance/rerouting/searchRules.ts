@@ -11,7 +11,7 @@ const HARDER_WAY_FACTOR = 3;
 /** Up to this grade, a way is never avoided for being harder than the route. */
 const EASY_GRADES = { hike: 'T2', mtb: 'S1', road: 'S0' } as const;
 
-export interface Traveller {
+export interface TravelOptions {
   activity: Activity;
   /** By default that of the activity's profile. */
   limit?: Grade;
@@ -21,7 +21,7 @@ export interface Traveller {
   blockedLines: readonly (readonly Coordinate[])[];
 }
 
-type SearchRules = EdgeRules & Pick<Traveller, 'blockedLines'>;
+type SearchRules = EdgeRules & Pick<TravelOptions, 'blockedLines'>;
 
 /**
  * `offPath`: no usable way is near the user. `noData`: a way may lead through missing tiles.
@@ -38,7 +38,7 @@ export interface SearchFailure {
  * ferrata on the route raises nothing, since the limit for one would admit them all, and T6 too.
  */
 export function createSearchRules(
-  { activity, limit, date, blockedLines }: Traveller,
+  { activity, limit, date, blockedLines }: TravelOptions,
   routeWays: readonly WayRange[],
 ): SearchRules {
   const profile = getRoutingProfile(activity);

@@ -4,7 +4,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import { interpolateByZoom, matchKinds } from '../expressions';
 import { FONT_STACKS } from '../mapAssets';
-import type { ColorName, Palette } from '../palette';
+import type { PaletteColorName, Palette } from '../palette';
 import { SOURCE_IDS } from '../sources';
 import type { FreeMapId } from '../styleVariants';
 import { GRADE_SCALES, matchGradedWays } from '../symbols/pathSymbols';
@@ -16,7 +16,7 @@ interface LineLabel {
   sourceLayer: SourceLayer;
   filter: ExpressionSpecification;
   minZoom: number;
-  color: ColorName;
+  color: PaletteColorName;
   layout?: SymbolLayerSpecification['layout'];
 }
 

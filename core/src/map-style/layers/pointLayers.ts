@@ -5,7 +5,7 @@ import type {
 import type { Language } from '../../model/language';
 import { formatElevation, interpolateByZoom, matchKinds, type ZoomStops } from '../expressions';
 import { FONT_STACKS } from '../mapAssets';
-import { PALETTES, type ColorName } from '../palette';
+import { PALETTES, type PaletteColorName } from '../palette';
 import { SOURCE_IDS } from '../sources';
 import type { ColorScheme, FreeMapId, LabelOptions } from '../styleVariants';
 import { WAY_PROPERTIES } from '../symbols/pathSymbols';
@@ -17,7 +17,7 @@ type SymbolLayout = SymbolLayerSpecification['layout'];
 
 interface PointClass<Kind> {
   kinds: Kind[];
-  color: ColorName;
+  color: PaletteColorName;
   font: keyof typeof FONT_STACKS;
   textSize: ZoomStops;
   maxZoom?: number;

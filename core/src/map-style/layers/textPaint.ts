@@ -1,9 +1,9 @@
 import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { ColorName, Palette } from '../palette';
+import type { PaletteColorName, Palette } from '../palette';
 
 export function createTextPaint(
   palette: Palette,
-  color: ColorName,
+  color: PaletteColorName,
 ): SymbolLayerSpecification['paint'] {
   return {
     'text-color': palette[color],

@@ -13,7 +13,7 @@ import {
   mdiWater,
   mdiWaves,
 } from '@mdi/js';
-import { PALETTES, type ColorName } from '../palette';
+import { PALETTES, type PaletteColorName } from '../palette';
 import type { ColorScheme } from '../styleVariants';
 import type { IconKind, WaysideKind } from '../tileSchema';
 import { getGlyphTransform, getImageName, GLYPH_GRID_SIZE, type SvgImage } from './svgImage';
@@ -21,7 +21,7 @@ import { getGlyphTransform, getImageName, GLYPH_GRID_SIZE, type SvgImage } from 
 interface Icon {
   /** Path data on a grid of 24 by 24. */
   path: string;
-  color: ColorName;
+  color: PaletteColorName;
   sizePx: number;
   /** Draws the glyph on a square sign. */
   isSign?: boolean;

@@ -1,8 +1,8 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { ColorName } from '../palette';
+import type { PaletteColorName } from '../palette';
 
 export interface Stroke {
-  color: ColorName;
+  color: PaletteColorName;
   /** The width at zoom 15, which is also the width in the legend. */
   widthPx: number;
   /** Lengths of dashes and gaps, in multiples of the width. */

@@ -1,4 +1,4 @@
-import { PALETTES, type ColorName } from '../palette';
+import { PALETTES, type PaletteColorName } from '../palette';
 import type { ColorScheme } from '../styleVariants';
 import type { AreaKind } from '../tileSchema';
 import { getImageName, type SvgImage } from './svgImage';
@@ -6,7 +6,7 @@ import { getImageName, type SvgImage } from './svgImage';
 interface Pattern {
   /** Stroked path data. No stroke touches the image's edge, so the image repeats without a seam. */
   path: string;
-  color: ColorName;
+  color: PaletteColorName;
   strokeWidthPx: number;
   opacity: number;
 }

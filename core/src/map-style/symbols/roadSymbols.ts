@@ -1,13 +1,13 @@
 import { matchKinds } from '../expressions';
-import type { ColorName } from '../palette';
-import type { WayKind } from '../tileSchema';
+import type { PaletteColorName } from '../palette';
+import type { TileWayKind } from '../tileSchema';
 import type { LineSymbol } from './lineSymbol';
 
 const CASING_WIDTH_PX = 0.8;
 
-function createRoadSymbol<Kind extends WayKind>(
+function createRoadSymbol<Kind extends TileWayKind>(
   kind: Kind,
-  color: ColorName,
+  color: PaletteColorName,
   widthPx: number,
 ): LineSymbol<Kind> {
   return {

@@ -19,7 +19,7 @@ export function getGlyphTransform(imageSizePx: number, glyphSizePx: number): str
 }
 
 /** Returns the elements of `image` with its top left corner at `x`, `y`. */
-export function placeImage({ content }: SvgImage, x: number, y: number): string {
+export function translateImage({ content }: SvgImage, x: number, y: number): string {
   return `<g transform="translate(${x} ${y})">${content}</g>`;
 }
 

@@ -1,5 +1,5 @@
 import { matchKinds } from '../expressions';
-import type { ColorName } from '../palette';
+import type { PaletteColorName } from '../palette';
 import type { WinterLineKind } from '../tileSchema';
 import type { LineSymbol, Stroke } from './lineSymbol';
 
@@ -11,7 +11,7 @@ function createWinterSymbol<Kind extends WinterLineKind>(
 }
 
 /** A piste is a band, unlike any path. The dashes of its centre line repeat what its color says. */
-function listPisteStrokes(color: ColorName, dashes?: number[]): Stroke[] {
+function listPisteStrokes(color: PaletteColorName, dashes?: number[]): Stroke[] {
   return [
     { color, widthPx: 11, opacity: 0.3 },
     { color, widthPx: 1.6, dashes },

@@ -33,13 +33,13 @@ export function MomentSheet({ onClose }: { onClose: () => void }) {
   });
   const discardMoment = useAsyncAction(async () => {
     if (saveMoment.isRunning) return;
-    const question = {
+    const prompt = {
       title: t('recording.moment.discardTitle'),
       message: t('recording.moment.discardMessage'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     };
-    if (!isEmpty && !(await prompts.confirm(question))) return;
+    if (!isEmpty && !(await prompts.showConfirmDialog(prompt))) return;
     onClose();
     await draft.discard();
   });

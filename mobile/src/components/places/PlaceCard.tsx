@@ -18,7 +18,7 @@ import { IconLabel } from '../IconLabel';
 import { Panel } from '../Panel';
 import { Row } from '../Row';
 import { PlaceActions } from './PlaceActions';
-import { PlaceFacts } from './PlaceFacts';
+import { PlaceAttributes } from './PlaceAttributes';
 import { getPlaceIcon } from './placeIcons';
 
 interface PlaceCardProps extends Pick<ViewProps, 'onLayout'> {
@@ -73,7 +73,7 @@ export function PlaceCard({
             })}
           />
         )}
-        <PlaceFacts place={place} />
+        <PlaceAttributes place={place} />
       </ScrollView>
       {children}
       <PlaceActions place={place} name={name} onAddToPlan={onAddToPlan} />

@@ -17,8 +17,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatHardestGrade } from '../../i18n/analysisText';
-import { formatClimb, markAsMinimum } from '../../i18n/figureText';
-import { formatAlternativeName, listCaveats } from '../../i18n/instructions/reroutingText';
+import { formatAlternativeName, listAlternativeWarnings } from '../../i18n/instructions/reroutingText';
+import { formatClimb, markAsMinimum } from '../../i18n/statisticText';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { AppText } from '../AppText';
@@ -51,18 +51,18 @@ function AlternativeDetails({ alternative }: { alternative: Alternative }) {
   const distance = formatter.formatDistance(distanceM);
   const ascent = formatClimb(formatter, ascentM, elevationCoverage);
   const duration = markAsMinimum(formatter.formatDuration(durationSec), elevationCoverage);
-  const figures = [distance, `↑ ${ascent}`, duration].map((text) => text.replace(/ /g, '\u00a0'));
+  const metrics = [distance, `↑ ${ascent}`, duration].map((text) => text.replace(/ /g, '\u00a0'));
   const name = destination && formatAlternativeName(t, destination);
   return (
     <>
-      <AppText>{figures.join(' · ')}</AppText>
+      <AppText>{metrics.join(' · ')}</AppText>
       <AppText variant="detail" color="textMuted">
         {name && `${name} · `}
         <AppText variant="detail" color={isHazard(hardestGrade) ? 'warning' : 'textMuted'}>
           {formatDifficulty(t, alternative)}
         </AppText>
       </AppText>
-      {listCaveats(t, alternative).map((caveat) => (
+      {listAlternativeWarnings(t, alternative).map((caveat) => (
         <AppText key={caveat} variant="detail" color="warning">
           {caveat}
         </AppText>

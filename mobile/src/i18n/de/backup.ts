@@ -59,7 +59,7 @@ export const backup: typeof english = {
     encrypted: 'Diese ZIP-Datei hat ein Passwort. Entpacke sie und packe sie ohne Passwort neu.',
     newerVersion:
       'Dieses Backup stammt aus einer neueren Version von Forcella. Aktualisiere zuerst die App.',
-    damaged:
+    corrupt:
       '„{{path}}“ ist in diesem Backup beschädigt oder fehlt. Kopiere das Backup noch einmal oder nimm ein älteres.',
   },
 };

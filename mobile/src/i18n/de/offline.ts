@@ -10,7 +10,7 @@ export const offline: typeof english = {
   },
   needsConnection: 'Zum Herunterladen brauchst du eine Internetverbindung.',
   needsPro: 'Deine Gebiete bleiben gespeichert, funktionieren offline aber nur mit Pro.',
-  damaged: 'Ein Gebiet ist beschädigt. Lösche es und lade es neu herunter.',
+  corrupt: 'Ein Gebiet ist beschädigt. Lösche es und lade es neu herunter.',
   state: {
     queued: 'Wartet',
     waitingForConnection: 'Wartet auf Verbindung',

@@ -5,7 +5,7 @@ export const planner: typeof english = {
   editing: 'Du bearbeitest „{{name}}“',
   openFailed: 'Diese Route lässt sich nicht öffnen',
   draftRestored: 'Entwurf wiederhergestellt',
-  draftDamaged: 'Dein letzter Entwurf ließ sich nicht lesen.',
+  draftCorrupt: 'Dein letzter Entwurf ließ sich nicht lesen.',
   undo: 'Rückgängig',
   redo: 'Wiederholen',
   startAtPosition: 'Am Standort starten',

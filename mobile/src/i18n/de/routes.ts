@@ -8,9 +8,9 @@ export const routes: typeof english = {
   empty: 'Noch keine Routen – plane, importiere oder zeichne eine auf',
   plan: 'Route planen',
   loadFailed: 'Deine gespeicherten Daten konnten nicht gelesen werden',
-  damagedItems_one:
+  corruptItems_one:
     '{{count}} Eintrag ist beschädigt oder braucht eine neuere Version von Forcella. Er bleibt auf deinem Handy.',
-  damagedItems_other:
+  corruptItems_other:
     '{{count}} Einträge sind beschädigt oder brauchen eine neuere Version von Forcella. Sie bleiben auf deinem Handy.',
   moreActions: 'Weitere Aktionen für {{name}}',
   showOnMap: 'Auf der Karte zeigen',
@@ -72,8 +72,8 @@ export const routes: typeof english = {
     title: 'Route',
     edit: 'Im Planer bearbeiten',
     missing: 'Diese Route wurde gelöscht',
-    damaged: 'Diese Route lässt sich nicht öffnen',
-    damagedHint:
+    corrupt: 'Diese Route lässt sich nicht öffnen',
+    corruptHint:
       'Ihr Track ist beschädigt oder braucht eine neuere Version von Forcella. Sie bleibt auf deinem Handy, bis du sie löschst.',
   },
   turnPoints: {

@@ -52,7 +52,7 @@ export const backup = {
     notBackup: 'This ZIP file is not a Forcella backup. Import single GPX files in My Routes.',
     encrypted: 'This ZIP file has a password. Unpack it and zip it again without one.',
     newerVersion: 'This backup comes from a newer version of Forcella. Update the app first.',
-    damaged:
+    corrupt:
       '“{{path}}” in this backup is damaged or missing. Copy the backup again, or use an older one.',
   },
 };

@@ -8,7 +8,7 @@ export const offline = {
   },
   needsConnection: 'You need a connection to download a region.',
   needsPro: 'Your regions are kept, but work offline only with Pro.',
-  damaged: 'A region is damaged. Delete it and download it again.',
+  corrupt: 'A region is damaged. Delete it and download it again.',
   state: {
     queued: 'Waiting',
     waitingForConnection: 'Waiting for a connection',

@@ -3,7 +3,7 @@ export const planner = {
   editing: 'Editing “{{name}}”',
   openFailed: 'This route could not be opened',
   draftRestored: 'Draft restored',
-  draftDamaged: 'Your last draft could not be read.',
+  draftCorrupt: 'Your last draft could not be read.',
   undo: 'Undo',
   redo: 'Redo',
   startAtPosition: 'Start at my position',

@@ -6,9 +6,9 @@ export const routes = {
   empty: 'No routes yet – plan, record or import one',
   plan: 'Plan a route',
   loadFailed: 'Your saved data could not be read',
-  damagedItems_one:
+  corruptItems_one:
     '{{count}} entry is damaged or needs a newer version of Forcella. It stays on your phone.',
-  damagedItems_other:
+  corruptItems_other:
     '{{count}} entries are damaged or need a newer version of Forcella. They stay on your phone.',
   moreActions: 'More actions for {{name}}',
   showOnMap: 'Show on map',
@@ -68,8 +68,8 @@ export const routes = {
     title: 'Route',
     edit: 'Edit in the planner',
     missing: 'This route was deleted',
-    damaged: 'This route cannot be opened',
-    damagedHint:
+    corrupt: 'This route cannot be opened',
+    corruptHint:
       'Its track is damaged or needs a newer version of Forcella. It stays on your phone until you delete it.',
   },
   turnPoints: {

@@ -1,5 +1,5 @@
 import { normalizeBearingDeg } from '@forcella/core/geometry/angles';
-import type { Direction } from '@forcella/core/guidance/announcements/announcement';
+import type { AnnouncedDirection } from '@forcella/core/guidance/announcements/announcement';
 import type { TFunction } from 'i18next';
 
 /** Sectors of equal width, clockwise from 0°. */
@@ -44,7 +44,7 @@ export function formatCompassRelation(t: TFunction, bearingDeg: number): string 
 export function formatRoutePosition(
   t: TFunction,
   distance: string,
-  { bearingDeg, relativeDeg }: Direction,
+  { bearingDeg, relativeDeg }: AnnouncedDirection,
 ): string {
   const compass = formatCompassPoint(t, bearingDeg);
   if (relativeDeg === null) return t('guidance.speech.routePosition', { distance, compass });
@@ -56,7 +56,7 @@ export function getCourse(relativeDeg: number): (typeof COURSES)[number] {
   return getSector(COURSES, relativeDeg);
 }
 
-export function formatRouteCourse(t: TFunction, { bearingDeg, relativeDeg }: Direction): string {
+export function formatRouteCourse(t: TFunction, { bearingDeg, relativeDeg }: AnnouncedDirection): string {
   const compass = formatCompassPoint(t, bearingDeg);
   if (relativeDeg === null) return t('guidance.speech.routeCourse', { compass });
   const course = t(`guidance.speech.course.${getCourse(relativeDeg)}`);

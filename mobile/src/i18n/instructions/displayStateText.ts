@@ -4,7 +4,7 @@ import type { TextFormatters } from '../localization';
 import { formatCompassPoint } from './directionText';
 import { formatRoundedDistance } from './distanceText';
 import { formatManeuver } from './maneuverText';
-import { listCaveats } from './reroutingText';
+import { listAlternativeWarnings } from './reroutingText';
 
 /** A maneuver closer than this is shown as due now. */
 const MIN_SHOWN_DISTANCE_M = 8;
@@ -46,7 +46,7 @@ export function formatDisplayState(
       const distance = formatRoundedDistance(formatter, displayState.distanceM);
       const lines = [
         t(`rerouting.status.${displayState.kind}`, { distance }),
-        ...listCaveats(t, displayState),
+        ...listAlternativeWarnings(t, displayState),
       ];
       return { ...formatStep({ t, formatter }, displayState.step), hint: lines.join('\n') };
     }

@@ -9,7 +9,7 @@ import type { TFunction } from 'i18next';
 import { formatHazardName } from './hazardText';
 
 /** A written instruction has to fit the banner of a small phone. */
-type Wording = 'spoken' | 'written';
+type OutputMode = 'spoken' | 'written';
 
 const EXIT_ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'] as const;
 
@@ -28,11 +28,11 @@ function formatRoundabout(
   t: TFunction,
   exitNumber: number | null,
   movement: string,
-  wording: Wording,
+  outputMode: OutputMode,
 ): string {
   const ordinal = exitNumber === null ? undefined : EXIT_ORDINALS.at(exitNumber - 1);
   return ordinal
-    ? t(`guidance.action.takeExit.${wording}`, { exit: t(`guidance.action.exit.${ordinal}`) })
+    ? t(`guidance.action.takeExit.${outputMode}`, { exit: t(`guidance.action.exit.${ordinal}`) })
     : t('guidance.action.atRoundabout', { action: movement });
 }
 
@@ -41,12 +41,12 @@ export function formatAction(
   t: TFunction,
   decision: Decision,
   pathLabel: PathLabel | null,
-  wording: Wording = 'spoken',
+  outputMode: OutputMode = 'spoken',
 ): string {
   const movement = formatMovement(t, decision);
   const junction = decision.type === 'turnaround' ? null : decision.junction;
   const action = junction?.isRoundabout
-    ? formatRoundabout(t, junction.exitNumber, movement, wording)
+    ? formatRoundabout(t, junction.exitNumber, movement, outputMode)
     : movement;
   return pathLabel
     ? t(`guidance.action.onto.${pathLabel.kind}`, { action, text: pathLabel.text })

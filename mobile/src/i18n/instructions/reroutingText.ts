@@ -6,7 +6,7 @@ import { formatCompassPoint, getCourse } from './directionText';
 import { formatSpokenDistance } from './distanceText';
 
 /** Returns one sentence for each thing that the user has to know before taking a way. */
-export function listCaveats(
+export function listAlternativeWarnings(
   t: TFunction,
   {
     skippedLandmarks = [],
@@ -40,7 +40,7 @@ export function formatConnector(
   return [
     formatDeparture(t, announcement),
     t('rerouting.speech.length', { distance }),
-    ...listCaveats(t, announcement),
+    ...listAlternativeWarnings(t, announcement),
   ]
     .join(' ')
     .trim();

@@ -57,7 +57,7 @@ export const backup: typeof english = {
     encrypted: 'Questo file ZIP ha una password. Estrailo e comprimilo di nuovo senza.',
     newerVersion:
       'Questo backup proviene da una versione più recente di Forcella. Prima aggiorna l’app.',
-    damaged:
+    corrupt:
       'In questo backup «{{path}}» è danneggiato o manca. Copia di nuovo il backup o usane uno precedente.',
   },
 };

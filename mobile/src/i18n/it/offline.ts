@@ -10,7 +10,7 @@ export const offline: typeof english = {
   },
   needsConnection: 'Per scaricare un’area serve una connessione.',
   needsPro: 'Le tue aree restano salvate, ma offline funzionano solo con Pro.',
-  damaged: 'Un’area è danneggiata. Eliminala e scaricala di nuovo.',
+  corrupt: 'Un’area è danneggiata. Eliminala e scaricala di nuovo.',
   state: {
     queued: 'In attesa',
     waitingForConnection: 'In attesa di connessione',

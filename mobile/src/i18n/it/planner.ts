@@ -5,7 +5,7 @@ export const planner: typeof english = {
   editing: 'Stai modificando «{{name}}»',
   openFailed: 'Impossibile aprire questo percorso',
   draftRestored: 'Bozza ripristinata',
-  draftDamaged: 'Impossibile leggere la tua ultima bozza.',
+  draftCorrupt: 'Impossibile leggere la tua ultima bozza.',
   undo: 'Annulla modifica',
   redo: 'Ripeti modifica',
   startAtPosition: 'Parti dalla mia posizione',

@@ -8,9 +8,9 @@ export const routes: typeof english = {
   empty: 'Ancora nessun percorso – pianifica, registra o importa il primo',
   plan: 'Pianifica un percorso',
   loadFailed: 'Impossibile leggere i tuoi dati salvati',
-  damagedItems_one:
+  corruptItems_one:
     '{{count}} elemento è danneggiato o richiede una versione più recente di Forcella. Resta sul tuo telefono.',
-  damagedItems_other:
+  corruptItems_other:
     '{{count}} elementi sono danneggiati o richiedono una versione più recente di Forcella. Restano sul tuo telefono.',
   moreActions: 'Altre azioni per {{name}}',
   showOnMap: 'Mostra sulla mappa',
@@ -71,8 +71,8 @@ export const routes: typeof english = {
     title: 'Percorso',
     edit: 'Modifica il percorso',
     missing: 'Questo percorso è stato eliminato',
-    damaged: 'Impossibile aprire questo percorso',
-    damagedHint:
+    corrupt: 'Impossibile aprire questo percorso',
+    corruptHint:
       'La traccia è danneggiata o richiede una versione più recente di Forcella. Resta sul tuo telefono finché non la elimini.',
   },
   turnPoints: {

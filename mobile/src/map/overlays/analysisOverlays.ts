@@ -26,8 +26,8 @@ export function createRangeFeature(
   properties?: GeoJsonProperties,
 ) {
   const line = sliceRoute(routeIndex, startM, endM);
-  const drawnShare = MAX_DRAWN_POINT_COUNT / routeIndex.track.length;
-  return createTrackFeature(thinTrack(line, line.length * drawnShare), properties);
+  const drawnFraction = MAX_DRAWN_POINT_COUNT / routeIndex.track.length;
+  return createTrackFeature(thinTrack(line, line.length * drawnFraction), properties);
 }
 
 /** Goes above the route's own line, which stays uncovered where a range has its color. */

@@ -27,7 +27,7 @@ export function BreakdownBar<Value extends string>({
         {lengths.map(({ value, lengthM }) => (
           <View
             key={value}
-            style={[styles.share, { flexGrow: lengthM, backgroundColor: colors[value] }]}
+            style={[styles.segment, { flexGrow: lengthM, backgroundColor: colors[value] }]}
           />
         ))}
       </Row>
@@ -51,7 +51,7 @@ export function BreakdownBar<Value extends string>({
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   bar: { borderRadius: RADIUS.pill, overflow: 'hidden' },
-  share: { height: 10, flexBasis: 4 },
+  segment: { height: 10, flexBasis: 4 },
   keys: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: 6 },
   key: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill },

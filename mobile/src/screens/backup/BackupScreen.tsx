@@ -7,7 +7,7 @@ import { LinkRow } from '../../components/ListRow';
 import { ScrollContent, StackScreen } from '../../components/Screen';
 import { ListSection } from '../../components/Section';
 import { BackupProgressSheet } from './BackupProgressSheet';
-import { LibraryFigures } from './LibraryFigures';
+import { LibraryStatistics } from './LibraryStatistics';
 import { OutcomeSheet } from './OutcomeSheet';
 import { useBackupTask } from './useBackupTask';
 
@@ -27,7 +27,7 @@ export function BackupScreen() {
     >
       <ScrollContent>
         <Introduction heading={t('backup.heading')} text={t('backup.intro')} />
-        <LibraryFigures />
+        <LibraryStatistics />
         <ListSection>
           <LinkRow
             icon={mdiBackupRestore}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { FigureGrid } from '../../components/FigureGrid';
+import { StatisticGrid } from '../../components/StatisticGrid';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ItemCounts } from '../../stores/backup/backupTask';
 
@@ -9,7 +9,7 @@ const COUNT_KEYS = ['routeCount', 'photoCount', 'poiCount', 'ratingCount'] as co
 export function CountCard({ counts, photoBytes = 0 }: { counts: ItemCounts; photoBytes?: number }) {
   const { t } = useTranslation();
   const { formatBytes, formatNumber } = useFormatter();
-  const figures = COUNT_KEYS.map((key) => {
+  const metrics = COUNT_KEYS.map((key) => {
     const size = key === 'photoCount' && photoBytes > 0 ? ` · ${formatBytes(photoBytes)}` : '';
     return {
       label: t(`backup.${key}`, { count: counts[key] }) + size,
@@ -18,7 +18,7 @@ export function CountCard({ counts, photoBytes = 0 }: { counts: ItemCounts; phot
   });
   return (
     <Card>
-      <FigureGrid figures={figures} />
+      <StatisticGrid items={metrics} />
     </Card>
   );
 }

@@ -40,7 +40,7 @@ export function useBackupTask() {
 
   // A tap beside the sheet must not throw away minutes of work.
   const cancel = useAsyncAction(async () => {
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t('backup.stop.title'),
       message: t('backup.stop.message'),
       confirmLabel: t('backup.stop.action'),

@@ -5,7 +5,7 @@ import { useRemoveScreenWhen } from '../../hooks/useRemoveScreenWhen';
 import { SPACING } from '../../styles/theme';
 import { Banner } from './banner/Banner';
 import { GuidanceMap } from './map/GuidanceMap';
-import { MapControls } from './map/MapControls';
+import { GuidanceMapControls } from './map/GuidanceMapControls';
 import { useGuidanceCamera } from './map/useGuidanceCamera';
 import { GuidancePanel } from './panel/GuidancePanel';
 import { useActiveGuidance, type GuidanceView } from './useActiveGuidance';
@@ -43,7 +43,7 @@ function RunningGuidance({ guidance, displayState }: GuidanceView) {
             hasMissingTiles={guidance.hasMissingTiles && displayState.kind !== 'arrived'}
           />
         </View>
-        <MapControls
+        <GuidanceMapControls
           camera={camera}
           guidance={guidance}
           displayState={displayState}

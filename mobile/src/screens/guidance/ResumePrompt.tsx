@@ -18,7 +18,7 @@ export function ResumePrompt() {
 
   /** A stray tap beside the dialog must not end guidance, so only its buttons answer it. */
   async function confirmResume(name: string): Promise<boolean> {
-    const isConfirmed = await prompts.choose({
+    const isConfirmed = await prompts.showChoiceDialog({
       title: t('guidance.resume.title'),
       message: t('guidance.resume.message', { name }),
       choices: [
@@ -45,7 +45,7 @@ export function ResumePrompt() {
   const offerResume = useAsyncAction(async () => {
     const state = guidance.getState();
     if (state.status === 'interrupted') await offerGuidance(state.target.name);
-    if (state.status === 'damaged') {
+    if (state.status === 'corrupt') {
       await prompts.showMessage({
         title: t('guidance.resume.failedTitle'),
         message: t('guidance.resume.failed'),

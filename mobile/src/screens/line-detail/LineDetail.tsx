@@ -32,7 +32,7 @@ import { AnalysisBadges } from '../analysis/AnalysisBadges';
 import { AnalysisSections } from '../analysis/AnalysisSections';
 import { useAnalysisView } from '../analysis/useAnalysisView';
 
-const MAP_HEIGHT_SHARE = 0.4;
+const MAP_HEIGHT_FRACTION = 0.4;
 
 interface LineDetailProps {
   name: string;
@@ -41,7 +41,7 @@ interface LineDetailProps {
   activity: Activity;
   /** Badges and labels under the name. */
   tags: ReactNode;
-  figures: ReactNode;
+  metrics: ReactNode;
   moments?: readonly Moment[];
   onMomentPress?: (momentId: string) => void;
   /** Floating icon buttons over the map. */
@@ -57,7 +57,7 @@ export function LineDetail({
   track,
   activity,
   tags,
-  figures,
+  metrics,
   moments,
   onMomentPress,
   actions,
@@ -66,7 +66,7 @@ export function LineDetail({
 }: LineDetailProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_SHARE;
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
   const [cursor, setCursor] = useState<ProfileSample | null>(null);
   const [selectedBounds, setSelectedBounds] = useState<Bounds | null>(null);
   const analysisView = useAnalysisView({ track, activity }, setSelectedBounds);
@@ -116,8 +116,8 @@ export function LineDetail({
               <AnalysisBadges view={analysisView} />
             </Row>
           </View>
-          <Card style={styles.figures}>
-            {figures}
+          <Card style={styles.metrics}>
+            {metrics}
             <ProfileChart
               profile={profile}
               coloredRanges={analysisView.coloredRanges}
@@ -152,5 +152,5 @@ const useStyles = createStyleHook((colors) => ({
   },
   content: { padding: SPACING.md, paddingTop: 12, gap: SPACING.md },
   titleBlock: { gap: SPACING.sm },
-  figures: { gap: SPACING.md },
+  metrics: { gap: SPACING.md },
 }));

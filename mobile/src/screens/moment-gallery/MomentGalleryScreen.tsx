@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { StackScreenProps } from '../screenParams';
+import type { StackRouteProps } from '../screenParams';
 import { MomentNoteSheet } from './MomentNoteSheet';
 import { MomentPager } from './MomentPager';
 import { useMoments } from './useMoments';
 
-export function MomentGalleryScreen({ route: { params } }: StackScreenProps<'MomentGallery'>) {
+export function MomentGalleryScreen({ route: { params } }: StackRouteProps<'MomentGallery'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { moments, deleteMoment, updateNote } = useMoments(params.routeId);

@@ -18,7 +18,7 @@ export function useMoments(routeId: string | undefined) {
 
   /** Asks first, and resolves to whether the moment was deleted. */
   async function deleteMoment(momentId: string): Promise<boolean> {
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t('recording.moment.deleteTitle'),
       message: t('recording.moment.deleteMessage'),
       confirmLabel: t('common.delete'),

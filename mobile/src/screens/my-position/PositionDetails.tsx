@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FigureGrid } from '../../components/FigureGrid';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
+import { StatisticGrid } from '../../components/StatisticGrid';
 import { useServices, useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
@@ -32,8 +32,8 @@ export function PositionDetails({ report }: { report: PositionReport }) {
         <Axis label={t('position.latitude')} value={latitude} isOld={isOld} />
         <Axis label={t('position.longitude')} value={longitude} isOld={isOld} />
       </Card>
-      <FigureGrid
-        figures={[
+      <StatisticGrid
+        items={[
           {
             label: t('position.altitude'),
             value: altitudeM === null ? '–' : formatter.formatElevation(altitudeM),

@@ -5,20 +5,20 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
-import type { DuplicateQuestion } from '../../stores/import/importStore';
+import type { DuplicatePrompt } from '../../stores/import/importStore';
 
 /** More routes are only counted. */
 const MAX_NAMED_ROUTE_COUNT = 3;
 
 interface DuplicateSheetProps {
   fileName: string;
-  question: DuplicateQuestion;
+  prompt: DuplicatePrompt;
   onClose: () => void;
 }
 
-export function DuplicateSheet({ fileName, question, onClose }: DuplicateSheetProps) {
+export function DuplicateSheet({ fileName, prompt, onClose }: DuplicateSheetProps) {
   const { t } = useTranslation();
-  const { routeNames, poiCount } = question.duplicates;
+  const { routeNames, poiCount } = prompt.duplicates;
   const routeTitles =
     routeNames.length > MAX_NAMED_ROUTE_COUNT
       ? [t('routes.import.routeCount', { count: routeNames.length })]
@@ -31,12 +31,12 @@ export function DuplicateSheet({ fileName, question, onClose }: DuplicateSheetPr
         <>
           <Button
             label={t('routes.import.duplicates.skip')}
-            onPress={() => question.answer('skip')}
+            onPress={() => prompt.answer('skip')}
           />
           <Button
             variant="plain"
             label={t('routes.import.duplicates.importAgain')}
-            onPress={() => question.answer('importAgain')}
+            onPress={() => prompt.answer('importAgain')}
           />
         </>
       }

@@ -35,11 +35,11 @@ export function ImportPresenter() {
     if (importedItems) showImportedItems(importedItems);
   }, [importedItems]);
 
-  if (running?.question) {
+  if (running?.prompt) {
     return (
       <DuplicateSheet
         fileName={running.fileName}
-        question={running.question}
+        prompt={running.prompt}
         onClose={cancelImport}
       />
     );

@@ -25,7 +25,7 @@ export function MyRoutesScreen() {
   const [isExporting, setIsExporting] = useState(false);
   const pickFiles = useAsyncAction(stores.gpxImport.pickFiles);
   const reload = useAsyncAction(stores[tab].load, t('routes.loadFailed'));
-  const { isLoaded, damagedCount } = states[tab];
+  const { isLoaded, corruptCount } = states[tab];
   const hasItems = states.routes.summaries.length + states.pois.pois.length > 0;
   const List = tab === 'routes' ? RouteList : PoiList;
 
@@ -56,8 +56,8 @@ export function MyRoutesScreen() {
           value={tab}
           onChange={setTab}
         />
-        {damagedCount > 0 && (
-          <Notice tone="warning" message={t('routes.damagedItems', { count: damagedCount })} />
+        {corruptCount > 0 && (
+          <Notice tone="warning" message={t('routes.corruptItems', { count: corruptCount })} />
         )}
       </View>
       {isLoaded ? (

@@ -23,7 +23,7 @@ import type { AsyncValue } from '../../hooks/useAsyncValue';
 import { useExtraLayers } from '../../hooks/useExtraLayers';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { RegionEstimate } from '../../stores/regions/regionStore';
-import { EstimateFigures, EstimateNotice } from './EstimateSummary';
+import { EstimateStatistics, EstimateNotice } from './EstimateSummary';
 import type { RegionOptions } from './useRegionDefinition';
 
 interface OptionProps {
@@ -52,7 +52,7 @@ export function DownloadSheet({
   const language = useLanguage();
   const [name, setName] = useState(defaultName);
   const acceptedEstimate =
-    estimate.status === 'loaded' && !estimate.value.refusal ? estimate.value : null;
+    estimate.status === 'loaded' && !estimate.value.limitError ? estimate.value : null;
 
   const download = useAsyncAction(async () => {
     if (!acceptedEstimate) return;
@@ -65,7 +65,7 @@ export function DownloadSheet({
   const footer = (
     <>
       <EstimateNotice estimate={estimate} />
-      <EstimateFigures estimate={estimate} />
+      <EstimateStatistics estimate={estimate} />
       <Button
         icon={mdiDownload}
         label={t('offline.editor.download')}

@@ -15,21 +15,21 @@ interface EstimateProps {
 }
 
 /** Its height is constant: a change would resize the map, and with it the estimated area. */
-export function EstimateFigures({ estimate }: EstimateProps) {
+export function EstimateStatistics({ estimate }: EstimateProps) {
   const { t } = useTranslation();
   const value = estimate.status === 'loaded' ? estimate.value : null;
   return (
     <Row aria-live="polite">
-      <SizeFigure label={t('offline.editor.size')} sizeBytes={value?.sizeBytes} />
-      <SizeFigure label={t('offline.editor.freeSpace')} sizeBytes={value?.freeSpaceBytes} />
+      <SizeStatistic label={t('offline.editor.size')} sizeBytes={value?.sizeBytes} />
+      <SizeStatistic label={t('offline.editor.freeSpace')} sizeBytes={value?.freeSpaceBytes} />
     </Row>
   );
 }
 
-function SizeFigure({ label, sizeBytes }: { label: string; sizeBytes: number | undefined }) {
+function SizeStatistic({ label, sizeBytes }: { label: string; sizeBytes: number | undefined }) {
   const { formatBytes } = useFormatter();
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={styles.item}>
       <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {sizeBytes === undefined ? '…' : formatBytes(sizeBytes)}
       </AppText>
@@ -57,16 +57,16 @@ export function EstimateNotice({ estimate }: EstimateProps) {
       />
     );
   }
-  if (estimate.status === 'loaded' && estimate.value.refusal) {
+  if (estimate.status === 'loaded' && estimate.value.limitError) {
     const limits = {
       limit: formatBytes(MAX_REGION_BYTES),
       reserve: formatBytes(RESERVED_SPACE_BYTES),
     };
     return (
-      <Notice tone="danger" message={t(`offline.refusal.${estimate.value.refusal}`, limits)} />
+      <Notice tone="danger" message={t(`offline.refusal.${estimate.value.limitError}`, limits)} />
     );
   }
   return null;
 }
 
-const styles = StyleSheet.create({ figure: { flex: 1, alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ item: { flex: 1, alignSelf: 'flex-start' } });

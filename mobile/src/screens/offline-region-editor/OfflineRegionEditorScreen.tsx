@@ -11,7 +11,7 @@ import { type ReferencedRoute, useReferencedRoute } from '../../hooks/useReferen
 import { createFittingCamera } from '../../map/createFittingCamera';
 import { createLineOverlay } from '../../map/overlays/lineOverlay';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
-import type { StackScreenProps } from '../screenParams';
+import type { StackRouteProps } from '../screenParams';
 import { findUnusedName } from './findUnusedName';
 import { RegionEditor } from './RegionEditor';
 import { INITIAL_SELECTION } from './selection';
@@ -21,7 +21,7 @@ const ROUTE_MARGIN_M = 1500;
 
 export function OfflineRegionEditorScreen({
   route: { params },
-}: StackScreenProps<'OfflineRegionEditor'>) {
+}: StackRouteProps<'OfflineRegionEditor'>) {
   const { t } = useTranslation();
   const route = useReferencedRoute(params);
   const tourId = params && 'tourId' in params ? params.tourId : undefined;

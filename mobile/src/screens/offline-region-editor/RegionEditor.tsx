@@ -10,7 +10,7 @@ import { TrailMap } from '../../map/TrailMap';
 import { SPACING } from '../../styles/theme';
 import type { CameraTarget, MapOverlay } from '../../views/mapDescription';
 import { DownloadSheet } from './DownloadSheet';
-import { EstimateFigures, EstimateNotice } from './EstimateSummary';
+import { EstimateStatistics, EstimateNotice } from './EstimateSummary';
 import { getSelectionBounds, INITIAL_SELECTION } from './selection';
 import { SelectionFrame } from './SelectionFrame';
 import { useRegionDefinition } from './useRegionDefinition';
@@ -39,11 +39,11 @@ export function RegionEditor({ defaultName, tourId, camera, overlays }: RegionEd
   const bounds = confirmedBounds ?? selectedBounds;
   const { definition, setOptions } = useRegionDefinition(bounds);
   const estimate = useRegionEstimate(definition);
-  const lacksMapData = estimate.status === 'loaded' && estimate.value.refusal === 'noMapData';
+  const lacksMapData = estimate.status === 'loaded' && estimate.value.limitError === 'noMapData';
 
   const footer = (
     <>
-      <EstimateFigures estimate={estimate} />
+      <EstimateStatistics estimate={estimate} />
       <Button
         label={t('offline.editor.next')}
         isDisabled={!bounds || lacksMapData}

@@ -18,7 +18,7 @@ import { RegionCard } from './RegionCard';
 export function OfflineRegionsScreen() {
   const { t } = useTranslation();
   const store = useStores().regions;
-  const { regions, damagedIds } = useStoreState(store);
+  const { regions, corruptIds } = useStoreState(store);
   const isUnreadable = useHasUnreadableData(REGIONS_PREFIX);
   const isPro = useIsPro();
 
@@ -33,11 +33,11 @@ export function OfflineRegionsScreen() {
       ) : (
         <ScrollContent>
           {!isPro && <Notice tone="warning" message={t('offline.needsPro')} />}
-          {isUnreadable && damagedIds.length === 0 && (
+          {isUnreadable && corruptIds.length === 0 && (
             <UnreadableDataNotice kind="regions" load={store.load} />
           )}
-          {damagedIds.map((id) => (
-            <DamagedRegionNotice key={id} id={id} />
+          {corruptIds.map((id) => (
+            <CorruptRegionNotice key={id} id={id} />
           ))}
           {regions.map((region) => (
             <RegionCard key={region.id} region={region} />
@@ -65,13 +65,13 @@ function AddRegionButton() {
   );
 }
 
-function DamagedRegionNotice({ id }: { id: string }) {
+function CorruptRegionNotice({ id }: { id: string }) {
   const { t } = useTranslation();
   const deletion = useAsyncAction(useStores().regions.deleteRegion, t('offline.delete.failed'));
   return (
     <Notice
       tone="danger"
-      message={t('offline.damaged')}
+      message={t('offline.corrupt')}
       action={{ label: t('common.delete'), onPress: () => deletion.run(id) }}
     />
   );

@@ -28,7 +28,7 @@ export function RegionCard({ region }: { region: OfflineRegion }) {
   ];
 
   const deletion = useAsyncAction(async () => {
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t('offline.delete.title'),
       message: t('offline.delete.message', { name }),
       confirmLabel: t('common.delete'),

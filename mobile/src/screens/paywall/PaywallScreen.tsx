@@ -7,11 +7,11 @@ import { ScrollContent, StackScreen } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsPro } from '../../hooks/useProGate';
-import type { StackScreenProps } from '../screenParams';
+import type { StackRouteProps } from '../screenParams';
 import { BenefitList } from './BenefitList';
 import { PurchaseButtons } from './PurchaseButtons';
 
-export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
+export function PaywallScreen({ route }: StackRouteProps<'Paywall'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { entitlement, prompts } = useStores();

@@ -11,13 +11,13 @@ import { useStores } from '../../context/AppContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { SPACING } from '../../styles/theme';
-import type { StackScreenProps } from '../screenParams';
+import type { StackRouteProps } from '../screenParams';
 import { PlaceResults } from './PlaceResults';
 
 /** A pasted map link is far longer than a name. */
 const MAX_TEXT_LENGTH = 1000;
 
-export function PlaceSearchScreen({ route }: StackScreenProps<'PlaceSearch'>) {
+export function PlaceSearchScreen({ route }: StackRouteProps<'PlaceSearch'>) {
   const { origin, near } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -40,7 +40,7 @@ export function PlanMenu({ onStartAtPosition, onLocate, onOpenLayers, onClose }:
 
   async function confirmClearing(): Promise<void> {
     onClose();
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t('planner.clear.title'),
       message: t('planner.clear.message'),
       confirmLabel: t('common.delete'),

@@ -9,15 +9,15 @@ import { Panel } from '../../components/Panel';
 import { useStores } from '../../context/AppContext';
 import { useStoreState } from '../../hooks/useStoreState';
 import { SPACING } from '../../styles/theme';
-import { PlanFigures, type PlanFiguresProps } from './PlanFigures';
 import { PlanNotice } from './PlanNotice';
+import { PlanStatistics, type PlanStatisticsProps } from './PlanStatistics';
 import { PointActions } from './PointActions';
 import { RoutingControls } from './RoutingControls';
 import { useSourceRoute } from './useSourceRoute';
 
-export const MAX_PANEL_HEIGHT_SHARE = 0.55;
+export const MAX_PANEL_HEIGHT_FRACTION = 0.55;
 
-interface PlanPanelProps extends PlanFiguresProps, Pick<ViewProps, 'onLayout'> {
+interface PlanPanelProps extends PlanStatisticsProps, Pick<ViewProps, 'onLayout'> {
   onStartAtPosition: () => void;
   footer?: ReactNode;
 }
@@ -59,7 +59,7 @@ function PlanOverview({ onStartAtPosition, ...figureProps }: Omit<PlanPanelProps
       )}
       <PlanNotice steepLengthM={figureProps.analysis.steepLengthM} />
       {pointCount > 1 ? (
-        <PlanFigures {...figureProps} />
+        <PlanStatistics {...figureProps} />
       ) : (
         <AppText role="heading" variant="subheading" style={styles.hint}>
           {t(pointCount === 0 ? 'planner.hint.start' : 'planner.hint.next')}
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    maxHeight: `${MAX_PANEL_HEIGHT_SHARE * 100}%`,
+    maxHeight: `${MAX_PANEL_HEIGHT_FRACTION * 100}%`,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },

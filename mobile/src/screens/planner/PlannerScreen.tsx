@@ -4,11 +4,11 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
-import type { StackScreenProps } from '../screenParams';
+import type { StackRouteProps } from '../screenParams';
 import { PlanEditor } from './PlanEditor';
 import { useOpenedPlan } from './useOpenedPlan';
 
-export function PlannerScreen({ route: { params = {} } }: StackScreenProps<'Planner'>) {
+export function PlannerScreen({ route: { params = {} } }: StackRouteProps<'Planner'>) {
   const { t } = useTranslation();
   const opening = useOpenedPlan(params);
   if (opening.status === 'loaded') return <PlanEditor trip={params.trip} place={params.place} />;

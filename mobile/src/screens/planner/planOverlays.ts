@@ -65,9 +65,9 @@ export const PRESSABLE_LAYER_IDS = [POINT_LAYERS[0].id, CASING_LAYER.id];
 
 export function createPlanOverlays({ points, segments }: Plan): MapOverlay[] {
   const pointCount = segments.reduce((count, { track }) => count + track.length, 0);
-  const drawnShare = MAX_DRAWN_POINT_COUNT / pointCount;
+  const drawnFraction = MAX_DRAWN_POINT_COUNT / pointCount;
   const lineFeatures = segments.map(({ kind, track }, segmentIndex) =>
-    createTrackFeature(thinTrack(track, track.length * drawnShare), { kind, segmentIndex }),
+    createTrackFeature(thinTrack(track, track.length * drawnFraction), { kind, segmentIndex }),
   );
   const pointFeatures = points.map((point, pointIndex) =>
     createPointFeature(point, { pointIndex }),

@@ -1,6 +1,6 @@
 import { MAX_LEG_DISTANCE_M, MAX_SNAP_DISTANCE_M } from '@forcella/core/api/route';
-import { routeUnanswered } from '@forcella/core/planner/editPlan';
-import { isRefusal, isUnanswered, type Plan } from '@forcella/core/planner/plan';
+import { retryUnresolvedSegments } from '@forcella/core/planner/editPlan';
+import { isRoutingError, isUnresolved, type Plan } from '@forcella/core/planner/plan';
 import { mdiCloudOffOutline, mdiImageFilterHdr, mdiSlopeDownhill } from '@mdi/js';
 import type { ComponentProps } from 'react';
 import type { Notice } from '../../components/Notice';
@@ -49,15 +49,15 @@ function describeHarderWay({
 }
 
 /** Explains the first segment that the router has refused. */
-function describeRefusal({
+function describeRoutingError({
   t,
   formatter,
   plan: { profile, segments },
 }: NoticeContext): NoticeContent {
   const segment = segments.find(
-    (candidate) => candidate.kind === 'failed' && !isUnanswered(candidate),
+    (candidate) => candidate.kind === 'failed' && !isUnresolved(candidate),
   );
-  if (segment?.kind !== 'failed' || !isRefusal(segment.failure)) return null;
+  if (segment?.kind !== 'failed' || !isRoutingError(segment.failure)) return null;
   const { code, waypointIndex, closure } = segment.failure;
   const from = segments.indexOf(segment) + 1;
   const limitM = code === 'legTooLong' ? MAX_LEG_DISTANCE_M[profile] : MAX_SNAP_DISTANCE_M;
@@ -74,9 +74,9 @@ function describeRefusal({
 }
 
 /** Explains the segments that are straight for lack of an answer, and offers to route them. */
-function describeUnanswered({ t, planner, plan, isOnline }: NoticeContext): NoticeContent {
+function describeUnresolvedSegments({ t, planner, plan, isOnline }: NoticeContext): NoticeContent {
   const codes = plan.segments
-    .filter(isUnanswered)
+    .filter(isUnresolved)
     .map((segment) => segment.kind === 'failed' && segment.failure.code);
   if (codes.length === 0) return null;
   if (!isOnline) {
@@ -94,7 +94,7 @@ function describeUnanswered({ t, planner, plan, isOnline }: NoticeContext): Noti
     message: t('planner.notice.unrouted', { count: codes.length }),
     action: {
       label: t('planner.notice.routeNow'),
-      onPress: () => planner.editPlan(routeUnanswered),
+      onPress: () => planner.editPlan(retryUnresolvedSegments),
     },
   };
 }
@@ -121,8 +121,8 @@ export function selectPlanNotice(context: NoticeContext): NoticeContent {
   if (!context.canRoute) return { ...OFFLINE_STYLE, message: context.t('planner.notice.offline') };
   return (
     describeHarderWay(context) ??
-    describeRefusal(context) ??
-    describeUnanswered(context) ??
+    describeRoutingError(context) ??
+    describeUnresolvedSegments(context) ??
     describeSteepGround(context) ??
     describePointOffsets(context)
   );

@@ -15,7 +15,7 @@ export function useLeaveConfirmation(): void {
     // Leaving guidance also removes the planner below it. The draft is stored and stays.
     if (!navigation.isFocused()) return true;
     const isCleared = planner.getState().plan.points.length === 0;
-    const choice = await prompts.choose({
+    const choice = await prompts.showChoiceDialog({
       title: t('planner.leave.title'),
       message: t(isCleared ? 'planner.leave.clearedMessage' : 'planner.leave.message'),
       choices: [

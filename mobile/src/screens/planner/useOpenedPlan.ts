@@ -20,7 +20,7 @@ export function useOpenedPlan({
     async function shouldContinueDraft(): Promise<boolean> {
       const source = planner.getSourceRoute();
       if (!trip && routeId === source?.id) return true;
-      const choice = await prompts.choose({
+      const choice = await prompts.showChoiceDialog({
         title: t('planner.otherDraft.title'),
         message: source
           ? t('planner.otherDraft.editMessage', { name: source.name })
@@ -34,7 +34,7 @@ export function useOpenedPlan({
     }
 
     const draftStatus = await planner.restoreDraft();
-    if (draftStatus === 'damaged') prompts.showError(t('planner.draftDamaged'));
+    if (draftStatus === 'corrupt') prompts.showError(t('planner.draftCorrupt'));
     if (draftStatus === 'found' && (await shouldContinueDraft()))
       prompts.showSuccess(t('planner.draftRestored'));
     else if (trip) planner.startTrip(trip.from, trip.to);

@@ -18,7 +18,7 @@ import { useDefaultCamera } from '../../map/useDefaultCamera';
 import { CAMERA_ANIMATION_MS } from '../../map/useFollowingCamera';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
 import type { CameraTarget } from '../../views/mapDescription';
-import { MAX_PANEL_HEIGHT_SHARE } from './PlanPanel';
+import { MAX_PANEL_HEIGHT_FRACTION } from './PlanPanel';
 
 const PLANNING_ZOOM = 13.5;
 /** The first camera is needed before the panel has been measured. */
@@ -36,7 +36,7 @@ export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
   const { height, fontScale } = useWindowDimensions();
   const panelHeight = Math.min(
     (isTrip ? TYPICAL_TRIP_PANEL_HEIGHT : TYPICAL_PANEL_HEIGHT) * fontScale + insets.bottom,
-    height * MAX_PANEL_HEIGHT_SHARE,
+    height * MAX_PANEL_HEIGHT_FRACTION,
   );
   const padding = {
     top: insets.top + CONTROLS_MARGIN,

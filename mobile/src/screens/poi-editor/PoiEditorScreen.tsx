@@ -16,7 +16,7 @@ import { TextField } from '../../components/TextField';
 import { useStores } from '../../context/AppContext';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import type { PoiInput } from '../../stores/pois/poiStore';
-import type { StackParams, StackScreenProps } from '../screenParams';
+import type { StackParams, StackRouteProps } from '../screenParams';
 import { PoiMap } from './PoiMap';
 import { usePoiForm } from './usePoiForm';
 
@@ -32,7 +32,7 @@ function getEditedPoi(params: StackParams['PoiEditor'], pois: readonly Poi[]): P
   return poi;
 }
 
-export function PoiEditorScreen({ route: { params } }: StackScreenProps<'PoiEditor'>) {
+export function PoiEditorScreen({ route: { params } }: StackRouteProps<'PoiEditor'>) {
   const { t } = useTranslation();
   const { pois } = useStores();
   const [poi] = useState(() => getEditedPoi(params, pois.getState().pois));
@@ -57,7 +57,7 @@ export function PoiEditorScreen({ route: { params } }: StackScreenProps<'PoiEdit
       footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
       {/* A new key scrolls to the top, where the fields with errors are. */}
-      <ScrollContent key={form.refusalCount}>
+      <ScrollContent key={form.failedSubmitCount}>
         <TextField
           label={t('common.name')}
           value={values.name}

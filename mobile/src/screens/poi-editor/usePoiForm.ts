@@ -16,7 +16,7 @@ export function usePoiForm(poi: PoiInput) {
   const { id, name, category, note, lat, lon } = poi;
   const initialValues = { name, category, note, coordinateText: formatCoordinate(poi) };
   const [values, setValues] = useState(initialValues);
-  const [refusalCount, setRefusalCount] = useState(0);
+  const [failedSubmitCount, setFailedSubmitCount] = useState(0);
   const isClosingRef = useRef(false);
 
   const nameError = values.name.trim() === '' ? t('common.nameRequired') : undefined;
@@ -41,7 +41,7 @@ export function usePoiForm(poi: PoiInput) {
 
   const save = useAsyncAction(async () => {
     if (nameError || !coordinate) {
-      setRefusalCount(refusalCount + 1);
+      setFailedSubmitCount(failedSubmitCount + 1);
       return;
     }
     await pois.savePoi({ id, ...values, ...coordinate });
@@ -52,10 +52,10 @@ export function usePoiForm(poi: PoiInput) {
     values,
     coordinate,
     /** How often Save was pressed with an invalid value. */
-    refusalCount,
-    nameError: refusalCount > 0 ? nameError : undefined,
+    failedSubmitCount,
+    nameError: failedSubmitCount > 0 ? nameError : undefined,
     coordinateError:
-      refusalCount > 0 && !coordinate ? t('routes.poi.invalidCoordinates') : undefined,
+      failedSubmitCount > 0 && !coordinate ? t('routes.poi.invalidCoordinates') : undefined,
     updateValues: (changes: Partial<typeof values>) =>
       setValues((previous) => ({ ...previous, ...changes })),
     save,

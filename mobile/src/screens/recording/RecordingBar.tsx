@@ -17,10 +17,10 @@ export function RecordingBar() {
   const status = useOutingStatus();
   // A screen that covers the tabs keeps them mounted, and each fix would render the bar unseen.
   const isShown = useIsFocused() && !['idle', 'guiding', 'arrived'].includes(status);
-  return isShown ? <FigureBar /> : null;
+  return isShown ? <StatisticBar /> : null;
 }
 
-function FigureBar() {
+function StatisticBar() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { recording } = useStores();

@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AltitudeButton } from '../../components/AltitudeButton';
 import { AppText } from '../../components/AppText';
-import { FigureGrid } from '../../components/FigureGrid';
 import { IconButton } from '../../components/IconButton';
 import { MomentSheet } from '../../components/moments/MomentSheet';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
+import { StatisticGrid } from '../../components/StatisticGrid';
 import { useStores } from '../../context/AppContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStopwatchSec } from '../../hooks/useOuting';
 import { useStoreState } from '../../hooks/useStoreState';
-import { formatClimb } from '../../i18n/figureText';
+import { formatClimb } from '../../i18n/statisticText';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { RecordingButtons } from './RecordingButtons';
 import { RecordingNotice } from './RecordingNotice';
@@ -56,8 +56,8 @@ export function RecordingPanel() {
           />
         </Row>
       </Row>
-      <FigureGrid
-        figures={[
+      <StatisticGrid
+        items={[
           { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
           { label: t('common.ascent'), value: formatClimb(formatter, ascentM, elevationCoverage) },
           {

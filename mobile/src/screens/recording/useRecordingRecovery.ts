@@ -19,7 +19,7 @@ export function useRecordingRecovery(): () => void {
     const hasArrived = session.destination?.isEnd;
     const resume = { label: t('recording.resumePrompt.resume'), value: 'resume' } as const;
     const save = { label: t('common.save'), value: 'save' } as const;
-    const choice = await prompts.choose({
+    const choice = await prompts.showChoiceDialog({
       title: t(hasArrived ? 'recording.unsaved.title' : 'recording.status.interrupted'),
       message: t('recording.resumePrompt.message', {
         distance: formatDistance(session.statistics.distanceM),

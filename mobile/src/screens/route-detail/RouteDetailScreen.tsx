@@ -6,20 +6,20 @@ import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { LineFigureGrid } from '../../components/figures/LineFigureGrid';
 import { IconLabel } from '../../components/IconLabel';
 import { LoadingState } from '../../components/LoadingState';
 import { MomentStrip } from '../../components/moments/MomentStrip';
 import { StackScreen } from '../../components/Screen';
+import { LineStatisticGrid } from '../../components/statistics/LineStatisticGrid';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStartGuidance } from '../../hooks/useStartGuidance';
 import { LineDetail } from '../line-detail/LineDetail';
-import type { StackScreenProps } from '../screenParams';
+import type { StackRouteProps } from '../screenParams';
 import { RouteActions } from './RouteActions';
 import { TurnPointNotice } from './TurnPointNotice';
 import { useStoredRoute } from './useStoredRoute';
 
-export function RouteDetailScreen({ route: { params } }: StackScreenProps<'RouteDetail'>) {
+export function RouteDetailScreen({ route: { params } }: StackRouteProps<'RouteDetail'>) {
   const { t } = useTranslation();
   const result = useStoredRoute(params.routeId);
   if (result?.status === 'found') return <RouteDetail route={result.value} />;
@@ -31,7 +31,7 @@ export function RouteDetailScreen({ route: { params } }: StackScreenProps<'Route
         <EmptyState
           icon={mdiAlertOutline}
           title={t(`routes.detail.${result.status}`)}
-          message={result.status === 'damaged' ? t('routes.detail.damagedHint') : undefined}
+          message={result.status === 'corrupt' ? t('routes.detail.corruptHint') : undefined}
         />
       )}
     </StackScreen>
@@ -50,10 +50,10 @@ function RouteDetail({ route }: { route: Route }) {
       name={name}
       track={track}
       activity={activity}
-      figures={
+      metrics={
         <>
           <TurnPointNotice route={route} />
-          <LineFigureGrid line={route} track={track} recordedSec={recordedSec} />
+          <LineStatisticGrid line={route} track={track} recordedSec={recordedSec} />
         </>
       }
       moments={moments}

@@ -20,7 +20,7 @@ export function useStoredRoute(routeId: string): ReadResult<StoredRoute> | null 
   useEffect(() => {
     void errorLog
       .runBestEffort('routes.read', () => routes.getRoute(routeId))
-      .then((route) => setResult(route ?? { status: 'damaged' }));
+      .then((route) => setResult(route ?? { status: 'corrupt' }));
   }, [errorLog, routes, routeId, summary?.contentRevision, summary?.momentIds]);
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { SwitchRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ProfileChart } from '../../components/profile/ProfileChart';
-import { RecordedFigures } from '../../components/RecordedFigures';
+import { RecordedStatistics } from '../../components/RecordedStatistics';
 import { ListSection } from '../../components/Section';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -50,7 +50,7 @@ export function RecordingSummary({ session }: { session: RecordingSession }) {
         </ListSection>
       )}
       <Card>
-        <RecordedFigures />
+        <RecordedStatistics />
         <ProfileChart profile={profile} height={64} />
       </Card>
     </>

@@ -16,7 +16,7 @@ export function FeedbackRow() {
   async function chooseLogEntries(): Promise<string[] | null> {
     const entries = await errorLog.readEntries();
     if (entries.length === 0) return entries;
-    return prompts.choose<string[]>({
+    return prompts.showChoiceDialog<string[]>({
       title: t('settings.mail.log.title'),
       message: t('settings.mail.log.message'),
       choices: [

@@ -5,15 +5,15 @@ import { AppText } from '../../components/AppText';
 import { useFormatter } from '../../hooks/useFormatter';
 
 /** A smaller share would read as 0%. */
-const MIN_SHOWN_SHARE = 0.005;
+const MIN_SHOWN_FRACTION = 0.005;
 
-function OutingFigures({ outing: { sunlitShare, unknownShare, endMs } }: { outing: Outing }) {
+function OutingStatistics({ outing: { sunlitFraction, unknownFraction, endMs } }: { outing: Outing }) {
   const { t } = useTranslation();
   const { formatPercent, formatTime } = useFormatter();
-  const key = unknownShare >= MIN_SHOWN_SHARE ? 'partlyUnknownOuting' : 'outing';
+  const key = unknownFraction >= MIN_SHOWN_FRACTION ? 'partlyUnknownOuting' : 'outing';
   return t(`terrain.shadow.${key}`, {
-    share: formatPercent(sunlitShare),
-    unknownShare: formatPercent(unknownShare),
+    fraction: formatPercent(sunlitFraction),
+    unknownFraction: formatPercent(unknownFraction),
     end: formatTime(endMs),
   });
 }
@@ -25,7 +25,7 @@ export function OutingSummary({ outing, sunsetMs }: { outing?: Outing; sunsetMs:
   return (
     <>
       <AppText variant="label">
-        {outing ? <OutingFigures outing={outing} /> : t('terrain.shadow.computing')}
+        {outing ? <OutingStatistics outing={outing} /> : t('terrain.shadow.computing')}
       </AppText>
       <AppText variant="caption" color={isLate ? 'warning' : 'textMuted'}>
         {t(isLate ? 'terrain.shadow.afterSunset' : 'terrain.shadow.chartTitle')}

@@ -7,7 +7,7 @@ import { useReferencedRoute } from '../../hooks/useReferencedRoute';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
 import { SPACING } from '../../styles/theme';
 import type { MapViewport } from '../../views/mapDescription';
-import type { StackScreenProps } from '../screenParams';
+import type { StackRouteProps } from '../screenParams';
 import { PlanFailure } from './PlanFailure';
 import { RouteChooser } from './RouteChooser';
 import { ShadowMap } from './ShadowMap';
@@ -17,7 +17,7 @@ import { TimeSlider } from './TimeSlider';
 import { usePlannerTime } from './usePlannerTime';
 import { useSunPlan } from './useSunPlan';
 
-export function ShadowPlannerScreen({ route: { params } }: StackScreenProps<'ShadowPlanner'>) {
+export function ShadowPlannerScreen({ route: { params } }: StackRouteProps<'ShadowPlanner'>) {
   const { t } = useTranslation();
   const [reference, setReference] = useState(params);
   const routeRequest = useReferencedRoute(reference);

@@ -33,14 +33,14 @@ export function StartTimeChart({ outings, time: { day, stepIndex } }: StartTimeC
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const { colors } = useTheme();
-  const drawShares = (isDrawn: (outing: Outing, index: number) => boolean) =>
-    drawBars(outings.map((outing, index) => (isDrawn(outing, index) ? outing.sunlitShare : 0)));
+  const drawFractions = (isDrawn: (outing: Outing, index: number) => boolean) =>
+    drawBars(outings.map((outing, index) => (isDrawn(outing, index) ? outing.sunlitFraction : 0)));
   return (
     <View accessible role="img" aria-label={t('terrain.shadow.chartTitle')} style={styles.chart}>
       <View style={styles.axis}>
-        {[1, 0].map((share) => (
-          <AppText key={share} variant="caption" color="textMuted" allowFontScaling={false}>
-            {formatPercent(share)}
+        {[1, 0].map((fraction) => (
+          <AppText key={fraction} variant="caption" color="textMuted" allowFontScaling={false}>
+            {formatPercent(fraction)}
           </AppText>
         ))}
       </View>
@@ -52,11 +52,11 @@ export function StartTimeChart({ outings, time: { day, stepIndex } }: StartTimeC
       >
         <Path d={drawBars(selectableStepsMs.map(() => 1))} fill={colors.border} opacity={0.4} />
         <Path
-          d={drawShares((outing) => endsBeforeSunset(outing, sunsetMs))}
+          d={drawFractions((outing) => endsBeforeSunset(outing, sunsetMs))}
           fill={colors.warningFill}
         />
         <Path
-          d={drawShares((outing) => !endsBeforeSunset(outing, sunsetMs))}
+          d={drawFractions((outing) => !endsBeforeSunset(outing, sunsetMs))}
           fill={colors.textMuted}
           opacity={0.6}
         />
@@ -64,7 +64,7 @@ export function StartTimeChart({ outings, time: { day, stepIndex } }: StartTimeC
           d={drawBars(outings.map((_, index) => Number(index === stepIndex)))}
           fill={colors.primary}
         />
-        <Path d={drawShares((_, index) => index === stepIndex)} fill={colors.secondary} />
+        <Path d={drawFractions((_, index) => index === stepIndex)} fill={colors.secondary} />
       </Svg>
     </View>
   );

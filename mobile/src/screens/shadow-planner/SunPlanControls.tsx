@@ -4,7 +4,7 @@ import { MIN_TOUCH_SIZE } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 import { OutingSummary } from './OutingSummary';
 import { StartTimeChart } from './StartTimeChart';
-import { SunlitShareLegend } from './SunlitShareLegend';
+import { SunlitFractionLegend } from './SunlitFractionLegend';
 import { SunniestStart } from './SunniestStart';
 import { TimeHeader } from './TimeHeader';
 import { TimeSlider } from './TimeSlider';
@@ -26,7 +26,7 @@ export function SunPlanControls({ plan, time }: SunPlanControlsProps) {
   const outings = plan?.outings.filter(({ startMs }) => selectableStepsMs.includes(startMs)) ?? [];
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT_DP;
-  const legend = <SunlitShareLegend dayMs={time.noonMs} />;
+  const legend = <SunlitFractionLegend dayMs={time.noonMs} />;
   return (
     <>
       {!isCompact && legend}

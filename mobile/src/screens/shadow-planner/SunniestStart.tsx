@@ -38,13 +38,13 @@ export function SunniestStart({
       />
     );
   }
-  const { startMs, sunlitShare } = advice.outing;
+  const { startMs, sunlitFraction } = advice.outing;
   return (
     <Button
       icon={mdiWhiteBalanceSunny}
       label={t('terrain.shadow.sunniestStart', {
         time: formatTime(startMs),
-        share: formatPercent(sunlitShare),
+        fraction: formatPercent(sunlitFraction),
       })}
       onPress={() => time.selectTime(startMs)}
     />

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { Slider } from '../../components/Slider';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
-import { DayFacts } from './DayFacts';
+import { SunTimesSummary } from './SunTimesSummary';
 import type { PlannerTime } from './usePlannerTime';
 
 /** The buttons reach into the screen's margin, so that their icons line up with the text. */
@@ -49,7 +49,7 @@ export function TimeSlider({ time }: { time: PlannerTime }) {
           onPress={() => selectStep(stepIndex + 1)}
         />
       </Row>
-      <DayFacts time={time} />
+      <SunTimesSummary time={time} />
     </View>
   );
 }

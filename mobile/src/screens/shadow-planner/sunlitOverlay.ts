@@ -7,19 +7,19 @@ import { createLineLayers, createTrackFeature } from '../../map/overlays/lineOve
 import type { MapOverlay } from '../../views/mapDescription';
 
 /** Equal classes from no sun to full sun. They get lighter, so they read without color vision. */
-export const SUNLIT_SHARE_COLORS = ['#1E2A8A', '#8527A8', '#D6456C', '#F7821B', '#FFC800'];
+export const SUNLIT_FRACTION_COLORS = ['#1E2A8A', '#8527A8', '#D6456C', '#F7821B', '#FFC800'];
 
-function getShareColor(sunlitShare: number | null): string {
-  if (sunlitShare === null) return UNKNOWN_TERRAIN_COLOR;
-  const classCount = SUNLIT_SHARE_COLORS.length;
-  return SUNLIT_SHARE_COLORS[Math.min(classCount - 1, Math.floor(sunlitShare * classCount))];
+function getFractionColor(sunlitFraction: number | null): string {
+  if (sunlitFraction === null) return UNKNOWN_TERRAIN_COLOR;
+  const classCount = SUNLIT_FRACTION_COLORS.length;
+  return SUNLIT_FRACTION_COLORS[Math.min(classCount - 1, Math.floor(sunlitFraction * classCount))];
 }
 
 /** Joins adjoining segments of one color, because the map drops very short lines at low zooms. */
 function joinByColor(segments: readonly IlluminatedSegment[]) {
   const runs: { color: string; line: Coordinate[] }[] = [];
-  for (const { line, sunlitShare } of segments) {
-    const color = getShareColor(sunlitShare);
+  for (const { line, sunlitFraction } of segments) {
+    const color = getFractionColor(sunlitFraction);
     const run = runs.at(-1);
     const runEnd = run?.line.at(-1);
     const isAdjoining = runEnd?.lat === line[0].lat && runEnd.lon === line[0].lon;

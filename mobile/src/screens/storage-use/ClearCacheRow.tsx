@@ -15,7 +15,7 @@ export function ClearCacheRow({ sizeBytes, onCleared }: ClearCacheRowProps) {
   const { t } = useTranslation();
   const { prompts, tileStore } = useStores();
   const clearCache = useAsyncAction(async () => {
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t('settings.storage.cache.confirmTitle'),
       message: t('settings.storage.cache.confirmMessage'),
       confirmLabel: t('settings.storage.cache.clear'),

@@ -11,11 +11,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { FigureGrid } from '../../components/FigureGrid';
 import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { ScrollContent, StackScreen } from '../../components/Screen';
 import { ListSection } from '../../components/Section';
+import { StatisticGrid } from '../../components/StatisticGrid';
 import { useStores } from '../../context/AppContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -59,8 +59,8 @@ function StorageUse({ onCacheCleared }: { onCacheCleared: () => void }) {
   return (
     <ScrollContent>
       <Card>
-        <FigureGrid
-          figures={[
+        <StatisticGrid
+          items={[
             { label: t('settings.storage.used'), value: formatBytes(totalBytes) },
             { label: t('settings.storage.free'), value: formatBytes(freeBytes) },
           ]}

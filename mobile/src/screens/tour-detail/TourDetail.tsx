@@ -8,11 +8,11 @@ import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { LineFigureGrid } from '../../components/figures/LineFigureGrid';
 import { IconButton } from '../../components/IconButton';
 import { IconLabel } from '../../components/IconLabel';
 import { OfflineRows } from '../../components/offline/OfflineRows';
 import { ListSection, Section } from '../../components/Section';
+import { LineStatisticGrid } from '../../components/statistics/LineStatisticGrid';
 import { DifficultyBadge } from '../../components/tours/DifficultyBadge';
 import { RatingLabel } from '../../components/tours/RatingLabel';
 import { useStartGuidance } from '../../hooks/useStartGuidance';
@@ -81,7 +81,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
       track={track}
       activity={activity}
       tags={<TourTags tour={tour} />}
-      figures={<LineFigureGrid line={tour} track={track} catalogSec={tour.durationMin * 60} />}
+      metrics={<LineStatisticGrid line={tour} track={track} catalogSec={tour.durationMin * 60} />}
       actions={actions.map(({ icon, label, onPress }, index) => (
         <IconButton key={index} variant="floating" icon={icon} label={label} onPress={onPress} />
       ))}

@@ -8,7 +8,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
 import { useStores } from '../../context/AppContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
-import type { StackScreenProps } from '../screenParams';
+import type { StackRouteProps } from '../screenParams';
 import { TourDetail } from './TourDetail';
 
 function LoadFailure({ error, retry }: { error: unknown; retry: () => void }) {
@@ -27,7 +27,7 @@ function LoadFailure({ error, retry }: { error: unknown; retry: () => void }) {
   );
 }
 
-export function TourDetailScreen({ route }: StackScreenProps<'TourDetail'>) {
+export function TourDetailScreen({ route }: StackRouteProps<'TourDetail'>) {
   const { t } = useTranslation();
   const { tours } = useStores();
   const { tourId } = route.params;

@@ -62,7 +62,7 @@ export function useDownloadAction(tour: Tour): TourAction {
     else prompts.showError(t('tours.download.withoutJunctions'));
   });
   const removal = useAsyncAction(async () => {
-    const isConfirmed = await prompts.confirm({
+    const isConfirmed = await prompts.showConfirmDialog({
       title: t('tours.download.removeTitle'),
       message: t('tours.download.removeMessage', { name: tour.name }),
       confirmLabel: t('common.delete'),

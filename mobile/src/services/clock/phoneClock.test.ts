@@ -4,7 +4,7 @@ import { phoneClock } from './phoneClock';
 
 beforeEach(resetPhone);
 
-async function passSeconds(secondCount) {
+async function advanceSeconds(secondCount) {
   for (let second = 0; second < secondCount; second++) {
     phone.advanceNativeTime(1000);
     await flushPromises();
@@ -14,7 +14,7 @@ async function passSeconds(secondCount) {
 it('ticks on the native timer', async () => {
   const onTick = jest.fn();
   phoneClock.startTicker(2000, onTick);
-  await passSeconds(7);
+  await advanceSeconds(7);
   expect(onTick).toHaveBeenCalledTimes(3);
 });
 
@@ -22,6 +22,6 @@ it('does not tick after it is stopped', async () => {
   const onTick = jest.fn();
   const stopTicker = phoneClock.startTicker(2000, onTick);
   stopTicker();
-  await passSeconds(7);
+  await advanceSeconds(7);
   expect(onTick).not.toHaveBeenCalled();
 });

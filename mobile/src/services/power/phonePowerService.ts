@@ -4,7 +4,7 @@ import NativePowerAndroid from '../../specs/NativePowerAndroid';
 import type { PowerService } from './powerService';
 
 /** PowerManager's NO_CHANGE, and FOREGROUND_ONLY, under which a foreground service keeps its fixes. */
-const HARMLESS_LOCATION_MODES = [0, 3];
+const UNRESTRICTED_LOCATION_MODES = [0, 3];
 
 export const phonePowerService: PowerService = {
   async getBatteryLevel() {
@@ -15,7 +15,7 @@ export const phonePowerService: PowerService = {
     // Low Power Mode on iOS leaves background location on.
     if (!NativePowerAndroid) return null;
     const settings = await NativePowerAndroid.getSettings();
-    if (!HARMLESS_LOCATION_MODES.includes(settings.locationPowerSaveMode)) return 'batterySaver';
+    if (!UNRESTRICTED_LOCATION_MODES.includes(settings.locationPowerSaveMode)) return 'batterySaver';
     return settings.isBackgroundRestricted ? 'backgroundRestricted' : null;
   },
   watchChanges(onChanged) {

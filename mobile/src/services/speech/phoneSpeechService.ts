@@ -9,7 +9,7 @@ import type { SpeechService } from './speechService';
 const UTTERANCE_TIMEOUT_MS = 20_000;
 const IOS_VOICE_TAGS: Record<Language, string> = { de: 'de-DE', en: 'en-GB', it: 'it-IT' };
 
-type Outcome = 'ended' | 'failed' | 'timedOut';
+type UtteranceResult = 'ended' | 'failed' | 'timedOut';
 
 function getVoiceOptions(language: Language): VoiceOptions {
   if (Platform.OS === 'ios') return { ducking: true, language: IOS_VOICE_TAGS[language] };
@@ -17,12 +17,12 @@ function getVoiceOptions(language: Language): VoiceOptions {
   return { ducking: true, language, rate: 1 };
 }
 
-function playUtterance(text: string, language: Language, signal: AbortSignal): Promise<Outcome> {
+function playUtterance(text: string, language: Language, signal: AbortSignal): Promise<UtteranceResult> {
   const subscriptions: { remove: () => void }[] = [];
-  return new Promise<Outcome>((resolve, reject) => {
+  return new Promise<UtteranceResult>((resolve, reject) => {
     const utteranceId = Speech.speak(text, getVoiceOptions(language)).catch(reject);
     // An event can arrive before the id does, or belong to an utterance that was stopped.
-    const createHandler = (outcome: Outcome) => async (event: { id: string }) => {
+    const createHandler = (outcome: UtteranceResult) => async (event: { id: string }) => {
       if (event.id === (await utteranceId)) resolve(outcome);
     };
     const handleAbort = () => resolve('ended');

@@ -154,10 +154,10 @@ describe('onto an empty phone, with a kill at every write', () => {
   it('restores any library whole or not at all', async () => {
     const note = fc.string({ unit: 'binary', maxLength: 12 });
     const name = note.map((text) => `A${text}`);
-    const listOf = (fields) => fc.array(fc.record(fields), { maxLength: 3 });
+    const createListArbitrary = (fields) => fc.array(fc.record(fields), { maxLength: 3 });
     const position = { lat: fc.nat(90), lon: fc.nat(180) };
     const content = fc.record({
-      routes: listOf({
+      routes: createListArbitrary({
         name,
         type: fc.constantFrom(...ROUTE_TYPES),
         activity: fc.constantFrom(...ACTIVITIES),
@@ -166,15 +166,15 @@ describe('onto an empty phone, with a kill at every write', () => {
         isVisibleOnMap: fc.boolean(),
         hasMeasuredTimes: fc.constantFrom(true, undefined),
         limit: fc.constantFrom('T3', 'S1', undefined),
-        waypoints: listOf({
+        waypoints: createListArbitrary({
           ...position,
           routed: fc.boolean(),
           isUnrouted: fc.boolean(),
           trackIndex: fc.nat(1),
         }),
-        moments: listOf({ note, photoBytes: fc.option(fc.uint8Array()) }),
+        moments: createListArbitrary({ note, photoBytes: fc.option(fc.uint8Array()) }),
       }),
-      pois: listOf({ ...position, name, note, category: fc.constantFrom(...POI_CATEGORIES) }),
+      pois: createListArbitrary({ ...position, name, note, category: fc.constantFrom(...POI_CATEGORIES) }),
       ratings: fc.array(fc.tuple(fc.uuid(), fc.integer({ min: 1, max: 5 })), { maxLength: 3 }),
       settings: fc.record({ locale: fc.constantFrom('system', 'de'), keepScreenOn: fc.boolean() }),
     });
@@ -207,7 +207,7 @@ describe('saving', () => {
     });
   });
 
-  it('counts a damaged route and a missing photo, and saves the rest', async () => {
+  it('counts a corrupt route and a missing photo, and saves the rest', async () => {
     const records = createFakeKeyValueStorage();
     const library = await createLibrary(CONTENT, records);
     records.entries.set('document/routes/contents/plan/1', '{');
@@ -275,7 +275,7 @@ describe('merging', () => {
   });
 
   it.each(['summaries/plan', 'contents/plan/1'])(
-    'brings back once a route whose %s is damaged',
+    'brings back once a route whose %s is corrupt',
     async (name) => {
       const records = createFakeKeyValueStorage();
       await createLibrary(CONTENT, records);
@@ -335,16 +335,16 @@ describe('a restore that fails', () => {
       'newerVersion',
       () => replaceText(MANIFEST_PATH, '"version":1', '"version":2'),
     ],
-    ['a changed byte in a photo', 'damaged', changePhotoByte],
-    ['a missing photo', 'damaged', () => removeEntry(PHOTO_PATH)],
-    ['a missing second track', 'damaged', () => removeEntry('routes/0002 Plan.gpx')],
-    ['a track that has lost a point', 'damaged', () => replaceText(TRACK_PATH, /<trkpt.*/, '')],
+    ['a changed byte in a photo', 'corrupt', changePhotoByte],
+    ['a missing photo', 'corrupt', () => removeEntry(PHOTO_PATH)],
+    ['a missing second track', 'corrupt', () => removeEntry('routes/0002 Plan.gpx')],
+    ['a track that has lost a point', 'corrupt', () => replaceText(TRACK_PATH, /<trkpt.*/, '')],
     [
       'a photo name with a directory',
-      'damaged',
+      'corrupt',
       () => replaceText(RECORD_PATH, /photo-1/g, '../photo-1'),
     ],
-    ['an entry that inflates past its size', 'damaged', () => declareSize(TRACK_PATH, 100)],
+    ['an entry that inflates past its size', 'corrupt', () => declareSize(TRACK_PATH, 100)],
     ['a track of a gigabyte', 'tooLarge', () => declareSize(TRACK_PATH, 1e9)],
   ])('refuses %s as %s and changes nothing', (_, code, createBytes) =>
     expectNoChange((library) => restoreArchive(library, createBytes()), { code }),

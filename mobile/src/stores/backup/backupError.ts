@@ -7,7 +7,7 @@ type BackupErrorCode =
   | 'notBackup'
   | 'encrypted'
   | 'newerVersion'
-  | 'damaged';
+  | 'corrupt';
 
 interface BackupErrorDetails {
   /** The archive entry at fault. */

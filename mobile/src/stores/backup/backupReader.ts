@@ -39,7 +39,7 @@ export async function openBackup(file: SeekableFile) {
 
   function getEntry(path: string): ArchiveEntry {
     const entries = entriesByPath.get(path);
-    if (entries?.length !== 1) throw new BackupError('damaged', { path });
+    if (entries?.length !== 1) throw new BackupError('corrupt', { path });
     return entries[0];
   }
 
@@ -53,7 +53,7 @@ export async function openBackup(file: SeekableFile) {
     try {
       return await parseBytes(bytes);
     } catch (cause) {
-      throw new BackupError('damaged', { path, cause });
+      throw new BackupError('corrupt', { path, cause });
     }
   }
 

@@ -33,7 +33,7 @@ export interface ItemCounts {
 
 export interface TaskOptions {
   /** Receives the finished share from 0 to 1, in whole percent. */
-  onProgress?: (finishedShare: number) => void;
+  onProgress?: (progressFraction: number) => void;
   signal?: AbortSignal;
 }
 

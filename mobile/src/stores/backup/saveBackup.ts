@@ -81,11 +81,11 @@ async function writeRoutes(
   routes: BackupDependencies['routes'],
   photoSizesBytes: ReadonlyMap<string, number>,
 ) {
-  const { summaries, damagedCount } = routes.getState();
-  const counts = { routeCount: 0, unreadableCount: damagedCount };
+  const { summaries, corruptCount } = routes.getState();
+  const counts = { routeCount: 0, unreadableCount: corruptCount };
   for (const { id } of summaries) {
     const route = await routes.getRoute(id);
-    if (route.status === 'damaged') counts.unreadableCount++;
+    if (route.status === 'corrupt') counts.unreadableCount++;
     if (route.status === 'found') {
       const namedPhotos = getPhotoFileNames(route.value.moments);
       const existingPhotos = namedPhotos.filter((fileName) => photoSizesBytes.has(fileName));
@@ -163,7 +163,7 @@ export async function saveBackup(
     photoCount: photoSizesBytes.size,
     poiCount,
     ratingCount: ratings.length,
-    unreadableCount: poiState.damagedCount + storedRatings.damagedNames.length,
+    unreadableCount: poiState.corruptCount + storedRatings.corruptNames.length,
   };
   const fileName = `Forcella-${formatLocalDate(createdAtMs)}.zip`;
   const isSaved = await files.saveArchive(fileName, async (append) => {

@@ -70,17 +70,17 @@ export interface ArchiveEntry {
 
 function convertEntry(entry: FileEntry): ArchiveEntry {
   const path = entry.filename;
-  async function extract(append: AppendBytes): Promise<void> {
+  async function extractEntry(append: AppendBytes): Promise<void> {
     let lastAppend = Promise.resolve();
     try {
       await entry.getData(new AppendingWriter((bytes) => (lastAppend = append(bytes))));
     } catch (cause) {
       // A failure of `append` is no fault of the archive, and is passed on as it is.
       await lastAppend;
-      throw new BackupError(entry.encrypted ? 'encrypted' : 'damaged', { path, cause });
+      throw new BackupError(entry.encrypted ? 'encrypted' : 'corrupt', { path, cause });
     }
   }
-  return { path, sizeBytes: entry.uncompressedSize, extract };
+  return { path, sizeBytes: entry.uncompressedSize, extract: extractEntry };
 }
 
 /** Lists the files from the central directory. Refuses a path that leads out of the archive. */

@@ -72,7 +72,7 @@ export function createEntitlementStore(
     if (status && !isOutdated && connectivity.getState()) await applyResult(status);
   }
 
-  async function load(): Promise<void> {
+  async function loadEntitlement(): Promise<void> {
     await cache.load();
     billing.watchStatus((status) => void applyResult(status));
     connectivity.subscribe(() => void verifyEntitlement());
@@ -94,7 +94,7 @@ export function createEntitlementStore(
   return {
     getState: cache.getState,
     subscribe: cache.subscribe,
-    load,
+    load: loadEntitlement,
     setPendingAction,
     takePendingAction,
     buy: () => billing.buy().then(applyResult),

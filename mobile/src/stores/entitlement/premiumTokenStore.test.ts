@@ -107,5 +107,5 @@ it('tries again after a failed request', async () => {
 it('authorizes the size estimate of a region with a premium map', async () => {
   const { stores } = await launchApp({ baseMapId: 'hiking' });
   const definition = { bounds: BOUNDS, layerIds: ['austria'], maxZoom: 9 };
-  expect(await stores.regions.estimateRegion(definition)).toMatchObject({ refusal: null });
+  expect(await stores.regions.estimateRegion(definition)).toMatchObject({ limitError: null });
 });

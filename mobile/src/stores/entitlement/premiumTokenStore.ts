@@ -7,7 +7,7 @@ import type { Services } from '../../services/services';
 /** Also the delay before a failed request is repeated. */
 const CHECK_INTERVAL_MS = 30_000;
 /** A token is renewed after this share of its lifetime. */
-const RENEWAL_SHARE = 0.5;
+const RENEWAL_FRACTION = 0.5;
 
 interface PremiumTokenState {
   token: string | null;
@@ -53,7 +53,7 @@ export function createPremiumTokenStore({
   }
 
   /** A clock that was set back leaves the token's age unknown, which counts as expired. */
-  function getUsedLifetimeShare(): number {
+  function getUsedLifetimeFraction(): number {
     if (!validity || clock.getTimestampMs() < validity.startMs) return Infinity;
     return (clock.getTimestampMs() - validity.startMs) / validity.durationMs;
   }
@@ -66,7 +66,7 @@ export function createPremiumTokenStore({
       proof,
       premiumTokenSchema,
     );
-    const hasExpired = getUsedLifetimeShare() >= 1;
+    const hasExpired = getUsedLifetimeFraction() >= 1;
     validity = { startMs, durationMs: expiresInSec * 1000 };
     mapRequests.setPremiumToken(token);
     setState({ token, authorizationCount: getState().authorizationCount + (hasExpired ? 1 : 0) });
@@ -74,7 +74,7 @@ export function createPremiumTokenStore({
 
   /** Renews the token if that is due for one of `mapIds`, and resolves to the newest one. Never rejects. */
   async function refreshToken(mapIds: readonly string[]): Promise<string | null> {
-    if (isTokenNeeded(mapIds) && getUsedLifetimeShare() >= RENEWAL_SHARE) {
+    if (isTokenNeeded(mapIds) && getUsedLifetimeFraction() >= RENEWAL_FRACTION) {
       renewal ??= errorLog
         .runBestEffort('premiumToken.renew', renewToken)
         .finally(() => (renewal = undefined));

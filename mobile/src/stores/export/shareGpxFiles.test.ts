@@ -11,12 +11,12 @@ async function importOnNewPhone({ sharedFiles }) {
   return { ...routes.getState(), ...pois.getState(), getMoments: routes.getMoments };
 }
 
-async function openLibraryWithDamagedRoute() {
+async function openLibraryWithCorruptRoute() {
   const records = createFakeKeyValueStorage();
   const library = await openLibrary(records);
-  for (const id of ['intact', 'damaged'])
+  for (const id of ['intact', 'corrupt'])
     await library.routes.saveRoute(createRouteInput({ id, name: id }));
-  records.entries.set('document/routes/contents/damaged/1', '');
+  records.entries.set('document/routes/contents/corrupt/1', '');
   return library;
 }
 
@@ -51,21 +51,21 @@ it('brings moments back on their own route, with their times', async () => {
   expect(pois).toEqual([]);
 });
 
-it('exports the other routes when one is damaged, and counts it', async () => {
-  const { routes, files } = await openLibraryWithDamagedRoute();
+it('exports the other routes when one is corrupt, and counts it', async () => {
+  const { routes, files } = await openLibraryWithCorruptRoute();
   const result = await shareGpxFiles(
-    { title: 'All', routeIds: ['damaged', 'intact'] },
+    { title: 'All', routeIds: ['corrupt', 'intact'] },
     routes,
     files,
   );
-  expect(result).toEqual({ damagedCount: 1 });
+  expect(result).toEqual({ corruptCount: 1 });
   expect((await importOnNewPhone(files)).summaries).toMatchObject([{ name: 'intact' }]);
 });
 
-it('shares no empty file for a damaged route', async () => {
-  const { routes, files } = await openLibraryWithDamagedRoute();
+it('shares no empty file for a corrupt route', async () => {
+  const { routes, files } = await openLibraryWithCorruptRoute();
   await expect(
-    shareGpxFiles({ title: 'One', routeIds: ['damaged'] }, routes, files),
-  ).rejects.toThrow('damaged');
+    shareGpxFiles({ title: 'One', routeIds: ['corrupt'] }, routes, files),
+  ).rejects.toThrow('corrupt');
   expect(files.sharedFiles).toEqual([]);
 });

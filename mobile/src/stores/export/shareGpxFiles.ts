@@ -11,29 +11,29 @@ export interface ExportRequest extends Partial<GpxContent> {
   routeIds?: readonly string[];
 }
 
-/** Writes GPX files and opens the share sheet. A damaged route is left out and counted. */
+/** Writes GPX files and opens the share sheet. A corrupt route is left out and counted. */
 export async function shareGpxFiles(
   { title, routes = [], waypoints = [], routeIds = [] }: ExportRequest,
   routeStore: RouteStore,
   files: FileService,
-): Promise<{ damagedCount: number }> {
+): Promise<{ corruptCount: number }> {
   const exporter = createGpxExporter(title);
-  let damagedCount = 0;
+  let corruptCount = 0;
 
   async function* generateFiles(): AsyncGenerator<GpxFile> {
     yield* await runInSlices(exporter.addContent({ routes, waypoints }));
     for (const id of routeIds) {
       const route = await routeStore.getRoute(id);
-      if (route.status === 'damaged') damagedCount++;
+      if (route.status === 'corrupt') corruptCount++;
       if (route.status !== 'found') continue;
       yield* await runInSlices(exporter.addContent({ routes: [route.value], waypoints: [] }));
     }
-    if (damagedCount === routes.length + waypoints.length + routeIds.length) {
-      throw new Error(`request must hold a readable item, received ${damagedCount} damaged routes`);
+    if (corruptCount === routes.length + waypoints.length + routeIds.length) {
+      throw new Error(`request must hold a readable item, received ${corruptCount} corrupt routes`);
     }
     yield await runInSlices(exporter.writeLastFile());
   }
 
   await files.shareFiles(generateFiles());
-  return { damagedCount };
+  return { corruptCount };
 }

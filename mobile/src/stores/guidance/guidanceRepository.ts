@@ -43,16 +43,16 @@ export function createGuidanceRepository(
   const { enqueue } = createSerialQueue();
   let storedTargetId: string | null = null;
 
-  async function read(): Promise<GuidanceState> {
+  async function readState(): Promise<GuidanceState> {
     const target = await storage.read(TARGET_KEY);
     if (target.status === 'missing') return { status: 'idle' };
-    if (target.status === 'damaged') return { status: 'damaged' };
+    if (target.status === 'corrupt') return { status: 'corrupt' };
 
     const { id, name, activity, limit } = target.value;
     const track = await errorLog.runBestEffort('guidance.decodeTrack', () =>
       runInSlices(decodeTrack(target.value.track)),
     );
-    if (!track) return { status: 'damaged' };
+    if (!track) return { status: 'corrupt' };
 
     storedTargetId = id;
     const progress = await storage.read(SESSION_KEY);
@@ -69,7 +69,7 @@ export function createGuidanceRepository(
     };
   }
 
-  async function write({ id, target, isReversed, checkpoint }: GuidanceSnapshot): Promise<void> {
+  async function writeSnapshot({ id, target, isReversed, checkpoint }: GuidanceSnapshot): Promise<void> {
     if (storedTargetId !== id) {
       const track = await runInSlices(encodeTrack(target.track));
       const { name, activity, limit } = target;
@@ -79,15 +79,15 @@ export function createGuidanceRepository(
     await storage.write(SESSION_KEY, { id, isReversed, session: checkpoint });
   }
 
-  async function clear(): Promise<void> {
+  async function clearSnapshot(): Promise<void> {
     storedTargetId = null;
     await storage.remove(TARGET_KEY);
     await storage.remove(SESSION_KEY);
   }
 
   return {
-    read,
-    write: (snapshot) => enqueue('guidance', () => write(snapshot)),
-    clear: () => enqueue('guidance', clear),
+    read: readState,
+    write: (snapshot) => enqueue('guidance', () => writeSnapshot(snapshot)),
+    clear: () => enqueue('guidance', clearSnapshot),
   };
 }

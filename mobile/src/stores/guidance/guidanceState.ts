@@ -38,5 +38,5 @@ export type GuidanceState =
   /** Guidance was found in storage at launch. */
   | ({ status: 'interrupted' } & GuidanceSnapshot)
   /** Guidance was found in storage at launch, but cannot be read. */
-  | { status: 'damaged' }
+  | { status: 'corrupt' }
   | ActiveGuidance;

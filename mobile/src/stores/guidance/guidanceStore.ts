@@ -129,7 +129,7 @@ export function createGuidanceStore({
       updateGuidance(() => ({ isLoadingTiles: false, hasMissingTiles: builder.hasMissingTiles() }));
   }
 
-  async function activate(
+  async function startGuidanceSession(
     { id, target, isReversed, checkpoint }: GuidanceSnapshot,
     source: FixSource,
   ): Promise<void> {
@@ -190,10 +190,10 @@ export function createGuidanceStore({
       updateGuidance((state) => ({ dismissedWarnings: [...state.dismissedWarnings, kind] })),
     load: async () => setState(await repository.read()),
     start: (target, source) =>
-      activate({ id: createId(), target, isReversed: false, checkpoint: null }, source),
+      startGuidanceSession({ id: createId(), target, isReversed: false, checkpoint: null }, source),
     async resume(source) {
       const state = getState();
-      if (state.status === 'interrupted') await activate(state, source);
+      if (state.status === 'interrupted') await startGuidanceSession(state, source);
     },
     reverse: () =>
       runExclusively(async () => {

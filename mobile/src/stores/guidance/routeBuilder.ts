@@ -64,7 +64,7 @@ export function createRouteBuilder(
     while (missingAddresses.length > 0 && !isCancelled) {
       const loadedCount = tiles.size;
       const batch = missingAddresses.splice(0, Math.max(FIRST_BATCH_TILE_COUNT, loadedCount));
-      // A tile that is unreachable or damaged stays missing, and its stretch uses geometry.
+      // A tile that is unreachable or corrupt stays missing, and its stretch uses geometry.
       await Promise.all(
         batch.map((address) => errorLog.runBestEffort('guidance.addTile', () => addTile(address))),
       );

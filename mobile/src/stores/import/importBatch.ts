@@ -9,7 +9,7 @@ import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { prepareRoute, type PreparedRoute } from '../routes/prepareRoute';
 
 /** The share of `prepareBatch`'s time that parsing takes. */
-const PARSING_SHARE = 0.7;
+const PARSING_FRACTION = 0.7;
 
 /** What one file adds. */
 export interface ImportBatch {
@@ -47,18 +47,18 @@ export function* prepareBatch(bytes: Uint8Array, options: BatchOptions): SlicedT
   const { routes, waypoints, skipped } = yield* scaleProgress(
     importGpx(bytes, fileName),
     0,
-    PARSING_SHARE,
+    PARSING_FRACTION,
   );
   const batch: ImportBatch = { routes: [], pois: [], skipped };
   for (const { name, category, note, lat, lon } of waypoints) {
     const createdAtMs = timestampMs - batch.pois.length;
     batch.pois.push({ id: createId(), name, category, note, lat, lon, createdAtMs });
-    yield PARSING_SHARE;
+    yield PARSING_FRACTION;
   }
-  const getShare = (index: number) => PARSING_SHARE + ((1 - PARSING_SHARE) * index) / routes.length;
+  const getProgressFraction = (index: number) => PARSING_FRACTION + ((1 - PARSING_FRACTION) * index) / routes.length;
   for (let index = 0; index < routes.length; index++) {
     const task = prepareRoute(convertRoute(routes[index], options), timestampMs - index);
-    batch.routes.push(yield* scaleProgress(task, getShare(index), getShare(index + 1)));
+    batch.routes.push(yield* scaleProgress(task, getProgressFraction(index), getProgressFraction(index + 1)));
   }
   return batch;
 }

@@ -13,7 +13,7 @@ import { findDuplicates, type Duplicates } from './findDuplicates';
 import { prepareBatch, type ImportBatch } from './importBatch';
 
 /** The share of the progress bar before the first write. */
-const READING_SHARE = 0.85;
+const READING_FRACTION = 0.85;
 
 export interface ImportDependencies extends Pick<Services, 'clock' | 'createId' | 'errorLog'> {
   storage: DocumentStorage;
@@ -37,7 +37,7 @@ export type DuplicateChoice = 'skip' | 'importAgain';
 
 interface ImportCallbacks {
   /** Throwing here aborts the import, which then adds nothing. */
-  onProgress: (finishedShare: number) => void;
+  onProgress: (progressFraction: number) => void;
   chooseForDuplicates: (duplicates: Duplicates) => Promise<DuplicateChoice>;
 }
 
@@ -53,10 +53,10 @@ async function readBatch(
     timestampMs: clock.getTimestampMs(),
     createId,
   });
-  const batch = await runInSlices(task, (share) => onProgress(share * READING_SHARE));
+  const batch = await runInSlices(task, (fraction) => onProgress(fraction * READING_FRACTION));
   await Promise.all([routes.load(), pois.load()]);
   const { duplicates, newItems } = await findDuplicates(batch, routes, pois.getState().pois);
-  onProgress(READING_SHARE);
+  onProgress(READING_FRACTION);
   if (duplicates.routeNames.length + duplicates.poiCount === 0) return batch;
   return (await chooseForDuplicates(duplicates)) === 'skip' ? newItems : batch;
 }
@@ -66,11 +66,11 @@ async function saveBatch(
   { storage, routes, pois }: ImportDependencies,
   { onProgress }: ImportCallbacks,
 ): Promise<void> {
-  onProgress(READING_SHARE);
+  onProgress(READING_FRACTION);
   const routeInsert = await runInSlices(routes.prepareInsert(batch.routes));
   const poiInsert = await runInSlices(pois.prepareInsert(batch.pois));
-  await storage.insertAll(routeInsert.documents.concat(poiInsert.documents), (share) =>
-    onProgress(READING_SHARE + share * (1 - READING_SHARE)),
+  await storage.insertAll(routeInsert.documents.concat(poiInsert.documents), (fraction) =>
+    onProgress(READING_FRACTION + fraction * (1 - READING_FRACTION)),
   );
   routeInsert.publish();
   poiInsert.publish();

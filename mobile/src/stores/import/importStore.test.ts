@@ -19,8 +19,8 @@ function getNames({ routes, pois }) {
   return [...routes.getState().summaries, ...pois.getState().pois].map(({ name }) => name);
 }
 
-function answerQuestions({ gpxImport }, answerQuestion) {
-  gpxImport.subscribe(({ running }) => running?.question && answerQuestion(running.question));
+function handlePrompts({ gpxImport }, onPrompt) {
+  gpxImport.subscribe(({ running }) => running?.prompt && onPrompt(running.prompt));
 }
 
 it("adds a route and the POIs in the file's order", async () => {
@@ -132,17 +132,17 @@ describe('duplicates', () => {
     waypoints: [WAYPOINTS[0]],
   });
 
-  async function importTwice(answerQuestion) {
+  async function importTwice(onPrompt) {
     const library = await openLibrary();
-    answerQuestions(library, (question) => answerQuestion(question, library.gpxImport));
+    handlePrompts(library, (prompt) => onPrompt(prompt, library.gpxImport));
     await library.gpxImport.importFiles([FILE, EXTENDED_FILE]);
     return getNames(library).sort();
   }
 
   it('asks with the name under which the same line is stored', async () => {
-    const answerQuestion = jest.fn(({ answer }) => answer('skip'));
-    await importTwice(answerQuestion);
-    expect(answerQuestion.mock.calls[0][0].duplicates).toEqual({
+    const onPrompt = jest.fn(({ answer }) => answer('skip'));
+    await importTwice(onPrompt);
+    expect(onPrompt.mock.calls[0][0].duplicates).toEqual({
       routeNames: ['Ridge loop'],
       poiCount: 1,
     });
@@ -155,7 +155,7 @@ describe('duplicates', () => {
     ['recorded', 'another', 2, 2],
   ])('compares the date of an %s track with %s one', async (type, _, dayOfMonth, expectedCount) => {
     const library = await openLibrary();
-    answerQuestions(library, ({ answer }) => answer('skip'));
+    handlePrompts(library, ({ answer }) => answer('skip'));
     const importRecording = (day) =>
       library.gpxImport.importFiles([createFile({ routes: [createRecording(day)] })]);
     if (type === 'imported') await importRecording(1);

@@ -14,7 +14,7 @@ import {
 /** Smaller changes of the progress cause no render. */
 const MIN_PROGRESS_STEP = 0.02;
 
-export interface DuplicateQuestion {
+export interface DuplicatePrompt {
   duplicates: Duplicates;
   answer: (choice: DuplicateChoice) => void;
 }
@@ -24,7 +24,7 @@ interface RunningImport {
   /** The finished share of all files, from 0 to 1. */
   progress: number;
   /** Set while the import waits for the user's choice. */
-  question?: DuplicateQuestion;
+  prompt?: DuplicatePrompt;
 }
 
 export type FailedFile = ImportFailure & { fileName: string };
@@ -73,16 +73,16 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
     let running = { fileName: file.name, progress: fileIndex / fileCount };
     setRunning(running);
     return importFile(file, dependencies, {
-      onProgress(finishedShare) {
+      onProgress(progressFraction) {
         if (isCancelled) throw new Error(`import of ${file.name} was cancelled`);
-        const progress = (fileIndex + finishedShare) / fileCount;
+        const progress = (fileIndex + progressFraction) / fileCount;
         if (progress - running.progress < MIN_PROGRESS_STEP) return;
         running = { ...running, progress };
         setRunning(running);
       },
       chooseForDuplicates: (duplicates) =>
         new Promise<DuplicateChoice>((answer) =>
-          setRunning({ ...running, question: { duplicates, answer } }),
+          setRunning({ ...running, prompt: { duplicates, answer } }),
         ).finally(() => setRunning(running)),
     });
   }
@@ -129,7 +129,7 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
     /** Stops at the current file, which adds nothing. Files before it stay imported. */
     cancelImport: () => {
       isCancelled = true;
-      getState().running?.question?.answer('skip');
+      getState().running?.prompt?.answer('skip');
     },
     dismissImportedItems: () => setState({ ...getState(), importedItems: null }),
     dismissSkippedValues: () => setState({ ...getState(), skipped: null }),

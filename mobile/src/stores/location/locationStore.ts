@@ -100,9 +100,9 @@ export function createLocationStore(
 
   function waitForNextFix(): Promise<Fix | null> {
     return new Promise((resolve) => {
-      const timer = setTimeout(() => finishWaiting(null), FIRST_FIX_TIMEOUT_MS);
-      const stopWatching = watchFixes(finishWaiting);
-      function finishWaiting(fix: Fix | null): void {
+      const timer = setTimeout(() => resolveWait(null), FIRST_FIX_TIMEOUT_MS);
+      const stopWatching = watchFixes(resolveWait);
+      function resolveWait(fix: Fix | null): void {
         clearTimeout(timer);
         stopWatching();
         resolve(fix);

@@ -39,7 +39,7 @@ const DEFAULT_MAP_STATE: MapState = {
 };
 
 /** Smaller changes of the camera are saved when the app leaves the foreground. */
-const MIN_SAVED_CHANGE = { zoom: 0.1, angleDeg: 1, shareOfHeight: 0.25 };
+const MIN_SAVED_CHANGE = { zoom: 0.1, angleDeg: 1, heightFraction: 0.25 };
 
 function isSimilarView(first: Viewport, second: Viewport): boolean {
   const [west, south, , north] = first.bounds;
@@ -48,7 +48,7 @@ function isSimilarView(first: Viewport, second: Viewport): boolean {
     Math.abs(first.zoom - second.zoom) < MIN_SAVED_CHANGE.zoom &&
     Math.abs(first.bearingDeg - second.bearingDeg) < MIN_SAVED_CHANGE.angleDeg &&
     Math.abs(first.pitchDeg - second.pitchDeg) < MIN_SAVED_CHANGE.angleDeg &&
-    getDistanceM(first.center, second.center) < MIN_SAVED_CHANGE.shareOfHeight * heightM
+    getDistanceM(first.center, second.center) < MIN_SAVED_CHANGE.heightFraction * heightM
   );
 }
 

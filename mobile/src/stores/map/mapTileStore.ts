@@ -13,7 +13,7 @@ interface MapTileState {
 }
 
 /** A working server refuses premium tiles until the app has its token. */
-export function isRefusal(status: number | null): boolean {
+export function isAuthorizationError(status: number | null): boolean {
   return status === 401 || status === 403;
 }
 
@@ -54,7 +54,7 @@ export function createMapTileStore(
       await http.getContentLength(path);
       return true;
     } catch (error) {
-      if (error instanceof HttpStatusError && isRefusal(error.status)) return true;
+      if (error instanceof HttpStatusError && isAuthorizationError(error.status)) return true;
       errorLog.logError('map.probeTile', error);
       return false;
     }

@@ -15,7 +15,7 @@ import { createRecordingStore } from '../recording/recordingStore';
 import type { RecordingStore } from '../recording/recordingTypes';
 import { createReroutingStore, type ReroutingStore } from '../rerouting/reroutingStore';
 import type { RouteStore } from '../routes/routeStore';
-import type { Router } from '../routing/router';
+import type { DeviceRouter } from '../routing/router';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { TileStore } from '../tiles/tileStore';
 import { createOutingStore, type OutingStore } from './outingStore';
@@ -26,7 +26,7 @@ interface OutingDependencies {
   services: Services;
   storage: DocumentStorage;
   tileStore: TileStore;
-  router: Router;
+  router: DeviceRouter;
   settings: SettingsStore;
   localization: LocalizationStore;
   location: LocationStore;

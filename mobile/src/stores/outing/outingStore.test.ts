@@ -32,16 +32,16 @@ describe('the clock', () => {
   it('runs with no signal', async () => {
     const app = await recordHalfway();
     const beforeSec = app.recording.getDurationSec();
-    await app.passSeconds(92);
+    await app.advanceSeconds(92);
     expect(app.recording.getDurationSec()).toBe(beforeSec + 92);
   });
 
   it('saves the time before the first fix and after the last', async () => {
     const app = await launchOuting();
     app.outing.record('hiking');
-    await app.passSeconds(60);
+    await app.advanceSeconds(60);
     await app.move([START, MIDDLE]);
-    await app.passSeconds(900);
+    await app.advanceSeconds(900);
     const elapsedSec = (app.services.clock.getTimestampMs() - START_TIMESTAMP_MS) / 1000;
     expect((await app.save()).durationSec).toBe(elapsedSec);
   });
@@ -49,17 +49,17 @@ describe('the clock', () => {
   it('saves the time with no signal around a pause, and not the pause', async () => {
     const app = await recordHalfway();
     const beforeSec = app.recording.getDurationSec();
-    await app.passSeconds(100);
+    await app.advanceSeconds(100);
     app.outing.pauseRecording();
-    await app.passSeconds(500);
+    await app.advanceSeconds(500);
     app.outing.resumeRecording();
-    await app.passSeconds(50);
+    await app.advanceSeconds(50);
     expect((await app.save()).durationSec).toBe(beforeSec + 150);
   });
 
   it('loses at most 30 s in a kill with no signal', async () => {
     const app = await recordHalfway();
-    await app.passSeconds(600);
+    await app.advanceSeconds(600);
     const lostSec =
       app.recording.getDurationSec() - (await app.relaunch()).recording.getDurationSec();
     expect(lostSec).toBeLessThanOrEqual(30);
@@ -104,7 +104,7 @@ describe('after the arrival', () => {
     const bench = [0, 590];
     const app = await guideTo(bench);
     const { statistics } = app.getSession();
-    await app.passSeconds(60);
+    await app.advanceSeconds(60);
     await app.move([bench, END]);
     expect(await app.save()).toMatchObject(statistics);
   });
@@ -257,7 +257,7 @@ it('says that the permission is missing, and not the signal', async () => {
   const app = await guideTo(MIDDLE);
   app.services.speech.utterances.length = 0;
   app.services.permissions.setLocationAccess('denied');
-  await app.passSeconds(60);
+  await app.advanceSeconds(60);
   expect(app.services.speech.utterances.map(({ text }) => text)).toEqual([
     expect.stringMatching(/^Location access is off/),
   ]);

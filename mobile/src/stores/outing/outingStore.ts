@@ -59,7 +59,7 @@ export interface OutingStore extends Observable<OutingState> {
   discard: () => Promise<void>;
 }
 
-interface OutingDependencies {
+interface OutingStoreDependencies {
   services: Pick<Services, 'clock' | 'errorLog'>;
   location: LocationStore;
   guidance: GuidanceEngine;
@@ -71,7 +71,7 @@ export function createOutingStore({
   location,
   guidance,
   recorder,
-}: OutingDependencies): OutingStore {
+}: OutingStoreDependencies): OutingStore {
   const { getState, setState, subscribe } = createObservable<OutingState>({
     status: 'idle',
     reception: 'available',
@@ -98,7 +98,7 @@ export function createOutingStore({
       activity: after.target.activity,
       speedMps: filteredFix.motion.speedMps,
     });
-    if (event) dispatch(event);
+    if (event) dispatchEvent(event);
     if (event === 'destinationReached') {
       const finish = getCoordinateAt(after.route.routeIndex, after.session.progress.distanceAlongM);
       markDestination(createFinalApproach(finish, filteredFix));
@@ -127,7 +127,7 @@ export function createOutingStore({
   }
 
   /** Brings guidance, the recorder and the sensor in line with the status that `event` leads to. */
-  function dispatch(event: OutingEvent): void {
+  function dispatchEvent(event: OutingEvent): void {
     const status = getNextStatus(getState().status, event);
     if (!status) return;
     recorder.setRunning(isRecorderRunning(status));
@@ -145,35 +145,35 @@ export function createOutingStore({
     if (!recorder.getState().session) recorder.create({ origin: 'guidance', activity, name });
   }
 
-  async function navigate(target: GuidanceTarget): Promise<void> {
+  async function startNavigation(target: GuidanceTarget): Promise<void> {
     const { status } = getState();
     if (!getNextStatus(status, 'routeSet'))
       throw new Error(`status must allow a route, received ${status}`);
     openGuidedRecording(target);
     // This starts the foreground service now, before the user can switch the screen off.
-    dispatch('routeSet');
+    dispatchEvent('routeSet');
     try {
       await guidance.start(target, startWatch());
     } catch (error) {
-      if (status === 'idle') await discard();
-      else if (!isGuided(status)) dispatch('guidanceEnded');
+      if (status === 'idle') await discardRecording();
+      else if (!isGuided(status)) dispatchEvent('guidanceEnded');
       throw error;
     }
   }
 
-  async function discard(): Promise<void> {
-    dispatch('stopped');
+  async function discardRecording(): Promise<void> {
+    dispatchEvent('stopped');
     await recorder.discard();
-    dispatch('closed');
+    dispatchEvent('closed');
   }
 
   return {
     getState,
     subscribe,
-    navigate,
-    discard,
-    pauseRecording: () => dispatch('recordingPaused'),
-    stop: () => dispatch('stopped'),
+    navigate: startNavigation,
+    discard: discardRecording,
+    pauseRecording: () => dispatchEvent('recordingPaused'),
+    stop: () => dispatchEvent('stopped'),
     async load() {
       await Promise.all([errorLog.runBestEffort('recording.load', recorder.load), guidance.load()]);
       const storedGuidance = guidance.getState();
@@ -185,36 +185,36 @@ export function createOutingStore({
       }
     },
     endGuidance() {
-      dispatch('guidanceEnded');
+      dispatchEvent('guidanceEnded');
       // Stored guidance that cannot be read belongs to no outing.
       guidance.stop();
     },
     record(activity) {
       if (getState().status !== 'idle') return;
       recorder.create({ origin: 'user', activity });
-      dispatch('recordingStarted');
+      dispatchEvent('recordingStarted');
     },
     resumeRecording() {
-      if (getState().status !== 'idle') dispatch('recordingStarted');
+      if (getState().status !== 'idle') dispatchEvent('recordingStarted');
     },
     async reverseRoute() {
       await guidance.reverse();
-      if (getState().status === 'arrived') dispatch('routeSet');
+      if (getState().status === 'arrived') dispatchEvent('routeSet');
     },
     async resumeGuidance() {
       if (getState().status !== 'guidingInterrupted') return;
-      dispatch(recorder.getState().session?.destination?.isEnd ? 'destinationReached' : 'routeSet');
+      dispatchEvent(recorder.getState().session?.destination?.isEnd ? 'destinationReached' : 'routeSet');
       try {
         await guidance.resume(startWatch());
       } catch (error) {
-        dispatch('guidanceEnded');
+        dispatchEvent('guidanceEnded');
         throw error;
       }
     },
     async save(details) {
-      dispatch('stopped');
+      dispatchEvent('stopped');
       const summary = await recorder.save(details);
-      dispatch('closed');
+      dispatchEvent('closed');
       return summary;
     },
   };

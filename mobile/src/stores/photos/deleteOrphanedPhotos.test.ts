@@ -32,7 +32,7 @@ describe.each([
     expect(await listPhotosAfterRelaunch(services)).toEqual([fileName]);
   });
 
-  it('keeps the photo when the record that names it is damaged', async () => {
+  it('keeps the photo when the record that names it is corrupt', async () => {
     const { services, fileName } = await createApp();
     const { entries } = services.storage;
     entries.set(

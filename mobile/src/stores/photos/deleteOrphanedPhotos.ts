@@ -13,18 +13,18 @@ export async function deleteOrphanedPhotos(
   storage: DocumentStorage,
   routes: RouteStore,
 ): Promise<void> {
-  const { isLoaded, summaries, damagedCount } = routes.getState();
-  if (!isLoaded || damagedCount > 0) return;
+  const { isLoaded, summaries, corruptCount } = routes.getState();
+  if (!isLoaded || corruptCount > 0) return;
   const orphanedNames = new Set((await photos.listPhotos()).map(({ fileName }) => fileName));
-  const keepPhoto = (fileName: string) => orphanedNames.delete(fileName);
-  for (const { photoFileNames } of summaries) photoFileNames.forEach(keepPhoto);
+  const markReferenced = (fileName: string) => orphanedNames.delete(fileName);
+  for (const { photoFileNames } of summaries) photoFileNames.forEach(markReferenced);
   if (orphanedNames.size === 0) return;
 
   const recordings = createRecordingRepository(storage);
   for (const id of await recordings.listIds()) {
-    const { documents, damagedNames } = await recordings.readMoments(id);
-    if (damagedNames.length > 0) return;
-    getPhotoFileNames(documents.map(({ value }) => value)).forEach(keepPhoto);
+    const { documents, corruptNames } = await recordings.readMoments(id);
+    if (corruptNames.length > 0) return;
+    getPhotoFileNames(documents.map(({ value }) => value)).forEach(markReferenced);
   }
   await deletePhotos(photos, [...orphanedNames]);
 }

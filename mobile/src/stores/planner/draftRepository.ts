@@ -1,9 +1,9 @@
-import { routeRefusalSchema } from '@forcella/core/api/route';
+import { routingErrorSchema } from '@forcella/core/api/route';
 import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import { ACTIVITIES, ROUTING_PROFILES } from '@forcella/core/model/activity';
 import { gradeSchema } from '@forcella/core/model/grades';
 import type { Track } from '@forcella/core/model/track';
-import { SEGMENT_MODES, UNANSWERED_CODES, type Segment } from '@forcella/core/planner/plan';
+import { SEGMENT_MODES, UNRESOLVED_CODES, type Segment } from '@forcella/core/planner/plan';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { z } from 'zod';
 import type { ErrorLog } from '../../services/error-log/errorLog';
@@ -19,7 +19,7 @@ import { runInSlices } from '../../tasks/runInSlices';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { Draft } from './plannerState';
 
-const failureSchema = z.union([routeRefusalSchema, z.object({ code: z.enum(UNANSWERED_CODES) })]);
+const failureSchema = z.union([routingErrorSchema, z.object({ code: z.enum(UNRESOLVED_CODES) })]);
 const lineSchema = z.object({ track: encodedTrackSchema });
 const segmentSchema = z.discriminatedUnion('kind', [
   lineSchema.extend({ kind: z.enum(['hand', 'pending', 'original']) }),
@@ -79,7 +79,7 @@ export function createDraftRepository(storage: DocumentStorage, errorLog: ErrorL
       runInSlices(decodeDraft(result.value)),
     );
     isRemovable = draft !== undefined;
-    return draft ? { status: 'found', value: draft } : { status: 'damaged' };
+    return draft ? { status: 'found', value: draft } : { status: 'corrupt' };
   }
 
   /** `null` removes the draft. A write is skipped if a newer one is already waiting. */

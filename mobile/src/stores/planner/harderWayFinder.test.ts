@@ -19,14 +19,14 @@ async function planOffline(ways, eastOffsetsM = [0, 2000]) {
   return planner;
 }
 
-const findOffer = async (...input) => (await planOffline(...input)).getState().harderWay;
+const planHarderWay = async (...input) => (await planOffline(...input)).getState().harderWay;
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 describe('a harder way', () => {
   it('is offered with its length and grade when the limit causes a long detour', async () => {
-    expect(await findOffer([...RIDGE, VALLEY])).toMatchObject({
+    expect(await planHarderWay([...RIDGE, VALLEY])).toMatchObject({
       grade: 'T4',
       gradeDistanceM: expect.closeTo(700, -1),
       distanceM: expect.closeTo(2000, -1),
@@ -34,26 +34,26 @@ describe('a harder way', () => {
   });
 
   it('is not offered for a short detour', async () => {
-    expect(await findOffer([...RIDGE, '700,0 700,-300 1400,-300 1400,0'])).toBeNull();
+    expect(await planHarderWay([...RIDGE, '700,0 700,-300 1400,-300 1400,0'])).toBeNull();
   });
 
   it('is not offered when a ban causes the detour', async () => {
-    expect(await findOffer([{ points: '0,0 2000,0', footAccess: 'none' }, VALLEY])).toBeNull();
+    expect(await planHarderWay([{ points: '0,0 2000,0', footAccess: 'none' }, VALLEY])).toBeNull();
   });
 
   it('is offered when the limit leaves no way at all', async () => {
-    expect(listSegmentKinds((await findOffer(RIDGE)).plan)).toEqual(['routed']);
+    expect(listSegmentKinds((await planHarderWay(RIDGE)).plan)).toEqual(['routed']);
   });
 
   it('has the lowest grade that avoids the detour', async () => {
     const ferrata = { points: '0,0 2000,0', isViaFerrata: true, hasHikingWaymark: true };
     const alpinePath = { points: '0,0 1000,900 2000,0', sacGrade: 4 };
-    expect((await findOffer([ferrata, alpinePath, VALLEY])).grade).toBe('T4');
+    expect((await planHarderWay([ferrata, alpinePath, VALLEY])).grade).toBe('T4');
   });
 
   it('has the grade that reaches the point, not one that ends short of it', async () => {
     const ways = [...RIDGE.slice(0, 2), { points: '1400,0 1700,0', sacGrade: 5 }];
-    expect((await findOffer(ways, [0, 1700])).grade).toBe('T5');
+    expect((await planHarderWay(ways, [0, 1700])).grade).toBe('T5');
   });
 
   it('is withdrawn by the next edit', async () => {

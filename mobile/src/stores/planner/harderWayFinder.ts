@@ -1,6 +1,6 @@
 import type { Grade } from '@forcella/core/model/grades';
 import { findHarderWay, type HarderWay } from '@forcella/core/planner/harderWay';
-import { isRefusal, type Plan, type Segment } from '@forcella/core/planner/plan';
+import { isRoutingError, type Plan, type Segment } from '@forcella/core/planner/plan';
 import type { RoutedLeg } from '@forcella/core/planner/routingResult';
 import type { TravelRules } from '@forcella/core/ways/access';
 import type { LegRouter } from './legRouter';
@@ -18,7 +18,7 @@ export function createHarderWayFinder(
       const knownLeg = answers.get(segment)?.[limit];
       if (knownLeg !== undefined || signal.aborted) return knownLeg ?? null;
       const answer = await legRouter.routeLeg({ from, to, rules: { ...rules, limit } }, signal);
-      if (signal.aborted || !('track' in answer || isRefusal(answer))) return null;
+      if (signal.aborted || !('track' in answer || isRoutingError(answer))) return null;
       const leg = 'track' in answer ? answer : null;
       answers.set(segment, { ...answers.get(segment), [limit]: leg });
       return leg;

@@ -1,4 +1,4 @@
-import { routeUnanswered } from '@forcella/core/planner/editPlan';
+import { retryUnresolvedSegments } from '@forcella/core/planner/editPlan';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { openPlanner } from '@forcella/test/builders/planner';
@@ -83,7 +83,7 @@ describe('offline outside the downloaded regions', () => {
   it('routes the line once the user accepts the offer', async () => {
     const { planner, connectivity, requests } = await planBeyondRegion();
     connectivity.setState(true);
-    planner.editPlan(routeUnanswered);
+    planner.editPlan(retryUnresolvedSegments);
     await runPendingWork();
     expect(requests).toHaveLength(1);
   });

@@ -1,7 +1,7 @@
 import { containsCoordinate } from '@forcella/core/geometry/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { RegionDefinition } from '@forcella/core/offline/regionDefinition';
-import { copyCoordinate, isRefusal, type RoutingFailure } from '@forcella/core/planner/plan';
+import { copyCoordinate, isRoutingError, type RoutingFailure } from '@forcella/core/planner/plan';
 import { routeOnTiles } from '@forcella/core/planner/routeOnTiles';
 import type { RoutedLeg } from '@forcella/core/planner/routingResult';
 import type { LegQuery } from '@forcella/core/routing/findLeg';
@@ -9,12 +9,12 @@ import pLimit from 'p-limit';
 import type { HttpClient } from '../../api/httpClient';
 import { requestRoute } from '../../api/requestRoute';
 import type { Services } from '../../services/services';
-import type { Router } from '../routing/router';
+import type { DeviceRouter } from '../routing/router';
 
 export interface LegRouterDependencies {
   services: Pick<Services, 'connectivity' | 'errorLog'>;
   http: HttpClient;
-  router: Router;
+  router: DeviceRouter;
   /** Returns the downloaded regions that the user may use. */
   listOfflineRegions: () => readonly Pick<RegionDefinition, 'bounds'>[];
 }
@@ -50,7 +50,7 @@ export function createLegRouter({
       const answer: RoutedLeg | RoutingFailure = connectivity.getState()
         ? await requestRoute(http, { ...query.rules, waypoints }, signal)
         : { code: 'deferred' };
-      if ('track' in answer || isRefusal(answer) || !isDownloaded(waypoints)) return answer;
+      if ('track' in answer || isRoutingError(answer) || !isDownloaded(waypoints)) return answer;
       const runSearch = () =>
         router.runSearch((graph) => routeOnTiles(graph, query), { isStoredOnly: true, signal });
       return (

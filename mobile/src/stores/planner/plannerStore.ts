@@ -31,7 +31,7 @@ import { createDraftRepository } from './draftRepository';
 import { createHarderWayFinder } from './harderWayFinder';
 import { createLegRouter, type LegRouterDependencies } from './legRouter';
 import { isReplaceable, type Draft, type PlannerState } from './plannerState';
-import { createSegmentResolver, type Resolution } from './segmentResolver';
+import { createSegmentResolver, type SegmentResolution } from './segmentResolver';
 
 /** `mode` is the one that the user has chosen. */
 export type PlanEdit = (plan: Plan, mode: SegmentMode) => Plan;
@@ -43,7 +43,7 @@ interface SaveDetails extends Pick<RouteInput, 'name' | 'activity'> {
 
 interface PlannerStore extends Observable<PlannerState> {
   /** Continues unsaved work, from this launch or from an earlier one. */
-  restoreDraft: () => Promise<'found' | 'missing' | 'damaged'>;
+  restoreDraft: () => Promise<'found' | 'missing' | 'corrupt'>;
   /** Replaces the draft with an empty plan. */
   startEmptyPlan: () => void;
   /** Replaces the draft with a routed leg. Until it is edited, it is no unsaved work. */
@@ -131,7 +131,7 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     );
   }
 
-  function applyResolution({ plan, offsets = [] }: Resolution): void {
+  function applyResolution({ plan, offsets = [] }: SegmentResolution): void {
     updateDraft({ plan, pointOffsets: [...getState().pointOffsets, ...offsets] });
   }
 

@@ -19,7 +19,7 @@ interface ResolverDependencies {
   getRules: () => TravelRules;
 }
 
-export interface Resolution {
+export interface SegmentResolution {
   plan: Plan;
   offsets?: PointOffset[];
 }
@@ -27,7 +27,7 @@ export interface Resolution {
 /** Loads routes and elevations for a plan's segments. A result for a removed segment is dropped. */
 export function createSegmentResolver(
   { legRouter, heights, getPlan, getRules }: ResolverDependencies,
-  onResolved: (resolution: Resolution) => void,
+  onResolved: (resolution: SegmentResolution) => void,
 ) {
   const runLimited = pLimit(MAX_CONCURRENT_JOB_COUNT);
   const runningJobs = new Map<Segment, AbortController>();
@@ -37,7 +37,7 @@ export function createSegmentResolver(
     const { points, segments } = getPlan();
     const [from, to] = points.slice(segments.indexOf(segment));
     const result = await legRouter.routeLeg({ from, to, rules: getRules() }, signal);
-    return (plan: Plan): Resolution =>
+    return (plan: Plan): SegmentResolution =>
       'track' in result
         ? applyRoute(plan, segment, result)
         : { plan: applyRoutingFailure(plan, segment, result) };
@@ -46,7 +46,7 @@ export function createSegmentResolver(
   async function loadElevations(segment: Segment) {
     const filledSegment = { ...segment, track: await heights.fillElevations(segment.track) };
     attemptedSegments.add(filledSegment);
-    return (plan: Plan): Resolution => ({
+    return (plan: Plan): SegmentResolution => ({
       plan:
         filledSegment.track === segment.track ? plan : replaceSegment(plan, segment, filledSegment),
     });

@@ -30,8 +30,8 @@ it('keeps its state when the disk is full', async () => {
   expect(pois.getState().pois).toEqual([poi]);
 });
 
-it('counts a damaged POI and lists the others', async () => {
+it('counts a corrupt POI and lists the others', async () => {
   const { poi, records, getRelaunchedState } = await openLibraryWithPoi();
-  records.entries.set('document/pois/damaged', '');
-  expect(await getRelaunchedState()).toEqual({ isLoaded: true, pois: [poi], damagedCount: 1 });
+  records.entries.set('document/pois/corrupt', '');
+  expect(await getRelaunchedState()).toEqual({ isLoaded: true, pois: [poi], corruptCount: 1 });
 });

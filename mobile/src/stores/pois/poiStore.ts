@@ -24,7 +24,7 @@ interface PoiState {
   /** Newest first. */
   pois: readonly Poi[];
   /** Number of stored POIs that cannot be read. They stay in storage. */
-  damagedCount: number;
+  corruptCount: number;
 }
 
 export type PoiInput = Omit<Poi, 'id' | 'createdAtMs'> & { id?: string };
@@ -51,7 +51,7 @@ export function createPoiStore({ storage, clock, createId }: PoiStoreDependencie
   const { getState, setState, subscribe } = createObservable<PoiState>({
     isLoaded: false,
     pois: [],
-    damagedCount: 0,
+    corruptCount: 0,
   });
 
   function publishPois(added: readonly Poi[], removedId?: string): void {
@@ -64,9 +64,9 @@ export function createPoiStore({ storage, clock, createId }: PoiStoreDependencie
     subscribe,
     async load() {
       if (getState().isLoaded) return;
-      const { documents, damagedNames } = await storage.readAll(POIS_PREFIX, poiSchema);
+      const { documents, corruptNames } = await storage.readAll(POIS_PREFIX, poiSchema);
       const pois = sortNewestFirst(documents.map(({ value }) => value));
-      setState({ isLoaded: true, pois, damagedCount: damagedNames.length });
+      setState({ isLoaded: true, pois, corruptCount: corruptNames.length });
     },
     async savePoi({ id = createId(), name, category, note, lat, lon }) {
       const previous = getState().pois.find((poi) => poi.id === id);

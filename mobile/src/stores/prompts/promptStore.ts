@@ -39,7 +39,7 @@ export function createPromptStore(localization: LocalizationStore) {
   }
 
   /** Resolves to the chosen value, or to `null` when the user dismisses the dialog. */
-  function choose<const Value>({
+  function showChoiceDialog<const Value>({
     choices,
     ...text
   }: DialogText & { choices: DialogChoice<Value>[] }): Promise<Value | null> {
@@ -64,7 +64,7 @@ export function createPromptStore(localization: LocalizationStore) {
     });
   }
 
-  async function confirm({
+  async function showConfirmDialog({
     confirmLabel,
     isDestructive,
     ...text
@@ -73,20 +73,20 @@ export function createPromptStore(localization: LocalizationStore) {
       { label: confirmLabel, value: true, variant: isDestructive ? 'danger' : 'primary' },
       { label: localization.getState().t('common.cancel'), value: false, variant: 'plain' },
     ];
-    return (await choose({ ...text, choices })) === true;
+    return (await showChoiceDialog({ ...text, choices })) === true;
   }
 
   /** Resolves to false when the user dismisses the dialog without its button. */
   async function showMessage(text: DialogText): Promise<boolean> {
     const choices = [{ label: localization.getState().t('common.ok'), value: true }];
-    return (await choose({ ...text, choices })) === true;
+    return (await showChoiceDialog({ ...text, choices })) === true;
   }
 
   return {
     getState,
     subscribe,
-    choose,
-    confirm,
+    showChoiceDialog,
+    showConfirmDialog,
     showMessage,
     showSuccess: (message: string) => setToast({ kind: 'success', message }),
     showError: (message: string) => setToast({ kind: 'error', message }),

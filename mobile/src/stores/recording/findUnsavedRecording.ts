@@ -34,7 +34,7 @@ export async function findUnsavedRecording(
   routes: RouteStore,
   errorLog: ErrorLog,
 ): Promise<StoredRecording | null> {
-  async function removeRemains(id: string, recording: StoredRecording | null): Promise<void> {
+  async function removeResidualData(id: string, recording: StoredRecording | null): Promise<void> {
     if (recording) {
       if (recording.isIncomplete || !(await completeRoute(routes, recording))) return;
       await repository.removeHeader(id);
@@ -47,7 +47,7 @@ export async function findUnsavedRecording(
     const recording = await repository.readRecording(id);
     const isSaved = routes.getState().summaries.some((summary) => summary.id === id);
     if (!recording || isSaved)
-      await errorLog.runBestEffort('recording.cleanUp', () => removeRemains(id, recording));
+      await errorLog.runBestEffort('recording.cleanUp', () => removeResidualData(id, recording));
     else if (!newest || recording.header.startedAtMs > newest.header.startedAtMs)
       newest = recording;
   }

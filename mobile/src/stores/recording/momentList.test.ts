@@ -16,9 +16,9 @@ async function startRecording() {
 /** At 2 m/s, the moment lies 900 m into a gap of 1,200 m. */
 async function addMomentInGap() {
   const app = await startRecording();
-  await app.passSeconds(450);
+  await app.advanceSeconds(450);
   await app.recording.saveMoment({ note: 'Gorge' });
-  await app.passSeconds(150);
+  await app.advanceSeconds(150);
   return app;
 }
 
@@ -46,7 +46,7 @@ it('keeps the place and the time of a moment whose note changes', async () => {
   const app = await startRecording();
   await app.recording.saveMoment({ id: 'draft', note: 'Ib' });
   const draft = getMoment(app);
-  await app.passSeconds(60);
+  await app.advanceSeconds(60);
   await app.recording.saveMoment({ id: 'draft', note: 'Ibex' });
   expect(app.getSession().moments).toEqual([{ ...draft, note: 'Ibex' }]);
 });

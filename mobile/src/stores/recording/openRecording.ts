@@ -23,23 +23,23 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
   let { header } = stored;
   let wayToDestination = measureWayToDestination(stored);
   /** When the last usable fix arrived, or else the recording was set running. `null` while it is not. */
-  let silenceStartMs: number | null = null;
+  let fixAgeStartMs: number | null = null;
   const writer = createRecordingWriter(dependencies.repository, stored, () => ({
     header,
     points: track.points,
-    closingPoint: track.getClosingPoint(getSilenceSec()),
+    closingPoint: track.getClosingPoint(getFixAgeSec()),
   }));
   const moments = createMomentList(dependencies, stored, writer.flush);
 
-  function getSilenceSec(): number {
-    return silenceStartMs === null
+  function getFixAgeSec(): number {
+    return fixAgeStartMs === null
       ? 0
-      : Math.max(0, clock.getTimestampMs() - silenceStartMs) / 1000;
+      : Math.max(0, clock.getTimestampMs() - fixAgeStartMs) / 1000;
   }
 
   function getSession(): RecordingSession {
     const { id, origin, activity, name, startedAtMs, destination } = header;
-    const { statistics, speedMps, pointCount, finalPointCount } = track.getFigures(getSilenceSec());
+    const { statistics, speedMps, pointCount, finalPointCount } = track.getLiveStatistics(getFixAgeSec());
     const cutWay = destination?.isEnd ? wayToDestination : null;
     return {
       id,
@@ -70,18 +70,18 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
     getSession,
     updateHeader,
     getHeader: () => header,
-    isRunning: () => silenceStartMs !== null,
+    isRunning: () => fixAgeStartMs !== null,
     getTrack: (): Track =>
       header.destination?.isEnd && wayToDestination ? wayToDestination.track : track.points,
     setRunning(isRunning: boolean) {
-      if (!isRunning) track.endSegment(getSilenceSec());
-      silenceStartMs = isRunning ? clock.getTimestampMs() : null;
+      if (!isRunning) track.endSegment(getFixAgeSec());
+      fixAgeStartMs = isRunning ? clock.getTimestampMs() : null;
     },
     /** Returns whether the fix added a point. No other fix changes the distance or the ascent. */
     addFix(filteredFix: FilteredFix): boolean {
       const pointCount = track.points.length;
-      track.addFix(filteredFix, getSilenceSec());
-      silenceStartMs = clock.getTimestampMs();
+      track.addFix(filteredFix, getFixAgeSec());
+      fixAgeStartMs = clock.getTimestampMs();
       if (!filteredFix.isSignalLost) moments.updatePosition(filteredFix.fix);
       return track.points.length > pointCount;
     },
@@ -91,7 +91,7 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
       if (timestampMs === undefined) return;
       wayToDestination = {
         track: track.points.slice(),
-        statistics: track.getFigures(0).statistics,
+        statistics: track.getLiveStatistics(0).statistics,
       };
       updateHeader({ destination: { timestampMs, isEnd: true } });
     },

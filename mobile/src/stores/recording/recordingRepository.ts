@@ -85,7 +85,7 @@ export function createRecordingRepository(storage: DocumentStorage) {
     const blocks = await readBlocks(id);
     const moments = await readMoments(id);
     const points = joinBlocks(blocks.documents);
-    const blockNames = [...blocks.documents.map(({ name }) => name), ...blocks.damagedNames];
+    const blockNames = [...blocks.documents.map(({ name }) => name), ...blocks.corruptNames];
     return {
       header:
         header.status === 'found'
@@ -97,11 +97,11 @@ export function createRecordingRepository(storage: DocumentStorage) {
         .sort((first, second) => first.timestampMs - second.timestampMs),
       blockCount: blockNames.reduce((count, name) => Math.max(count, parseBlockIndex(name) + 1), 0),
       isIncomplete:
-        header.status === 'damaged' || blocks.damagedNames.length + moments.damagedNames.length > 0,
+        header.status === 'corrupt' || blocks.corruptNames.length + moments.corruptNames.length > 0,
     };
   }
 
-  /** Removes the readable documents. Damaged ones stay. */
+  /** Removes the readable documents. Corrupt ones stay. */
   async function removeContent(id: string): Promise<void> {
     const documents = [...(await readBlocks(id)).documents, ...(await readMoments(id)).documents];
     for (const document of documents) await storage.remove(document);

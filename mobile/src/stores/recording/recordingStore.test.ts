@@ -92,7 +92,7 @@ it('writes the points of a failed flush with the next one', async () => {
   expect(getSession(await relaunchApp(app)).pointCount).toBe(getSession(app).pointCount);
 });
 
-it('recovers the blocks after a damaged one', async () => {
+it('recovers the blocks after a corrupt one', async () => {
   const app = await recordWalk(120);
   app.services.storage.entries.set(
     listRecordingKeys(app).find((key) => key.endsWith('points/1')),

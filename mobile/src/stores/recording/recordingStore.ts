@@ -71,7 +71,7 @@ export function createRecordingStore({
     void flushRecording();
   }
 
-  async function reload(): Promise<void> {
+  async function reloadRecording(): Promise<void> {
     const previous = requireRecording();
     if (!previous.getSession().isIncomplete) return;
     await previous.writer.flush();
@@ -94,7 +94,7 @@ export function createRecordingStore({
   return {
     getState,
     subscribe,
-    reload,
+    reload: reloadRecording,
     async load() {
       setRecording(await findUnsavedRecording(repository, routes, errorLog));
       await recording?.moments.recoverPhoto();
@@ -141,7 +141,7 @@ export function createRecordingStore({
       commitChange();
     },
     async save({ name, activity }) {
-      await reload();
+      await reloadRecording();
       const saved = requireRecording();
       const { id, moments, startedAtMs, isIncomplete } = saved.getSession();
       if (isIncomplete) {

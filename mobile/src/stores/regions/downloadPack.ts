@@ -1,6 +1,6 @@
 import type { PackDefinition, PackStatus } from '../../services/offline-packs/offlinePackService';
 import type { Services } from '../../services/services';
-import { isFalseTile } from './tileProbe';
+import { isInvalidTileError } from './tileProbe';
 
 const TICK_INTERVAL_SEC = 5;
 const STALL_TIMEOUT_AFTER_FAILURE_SEC = 30;
@@ -10,7 +10,7 @@ interface PackDownload {
   stallTimeoutSec: number;
   signal: AbortSignal;
   probeTiles: () => Promise<number>;
-  onProgress: (finishedShare: number) => void;
+  onProgress: (progressFraction: number) => void;
   onDiscarded: () => void;
 }
 
@@ -47,7 +47,7 @@ async function runUntilComplete(
     signal.addEventListener('abort', handleAbort);
     const stopTicker = clock.startTicker(TICK_INTERVAL_SEC * 1000, () => {
       // Any other failure of the probe is left to the stall timeout.
-      probeTiles().catch((error: Error) => isFalseTile(error) && reject(error));
+      probeTiles().catch((error: Error) => isInvalidTileError(error) && reject(error));
       remainingSec -= TICK_INTERVAL_SEC;
       if (remainingSec <= 0)
         reject(new Error(`Pack ${definition.id} stalled at ${completedCount} resources`));
@@ -88,7 +88,7 @@ export async function downloadPack(
     await probeTiles();
     return sizeBytes;
   } catch (error) {
-    if (error instanceof EmptyPackError || isFalseTile(error)) {
+    if (error instanceof EmptyPackError || isInvalidTileError(error)) {
       await services.offlinePacks.deletePack(definition.id);
       onDiscarded();
     }

@@ -18,7 +18,7 @@ const RETRY_DELAYS_MS = [2_000, 5_000, 15_000];
 const MIN_STALL_TIMEOUT_SEC = 20;
 const MAX_STALL_TIMEOUT_SEC = 160;
 /** The part of the progress that the junction and height tiles stand for. */
-const DATA_TILE_SHARE = 0.25;
+const DATA_TILE_FRACTION = 0.25;
 
 export interface RegionDownload {
   services: Pick<Services, 'offlinePacks' | 'clock' | 'config'>;
@@ -47,7 +47,7 @@ async function downloadDataTiles({
     if (key !== keys[count]) return;
     while (sizeBytesByKey.has(keys[count])) sizeBytes += sizeBytesByKey.get(keys[count++]) ?? 0;
     onProgress({
-      progress: (DATA_TILE_SHARE * count) / keys.length,
+      progress: (DATA_TILE_FRACTION * count) / keys.length,
       dataTiles: { count, sizeBytes },
     });
   });
@@ -66,9 +66,9 @@ async function downloadMap(
     stallTimeoutSec,
     signal,
     probeTiles: await createTileProbe(http, getRegion(), token),
-    onDiscarded: () => onProgress({ progress: DATA_TILE_SHARE, dataTiles }),
-    onProgress(finishedShare) {
-      const progress = DATA_TILE_SHARE + (1 - DATA_TILE_SHARE) * finishedShare;
+    onDiscarded: () => onProgress({ progress: DATA_TILE_FRACTION, dataTiles }),
+    onProgress(progressFraction) {
+      const progress = DATA_TILE_FRACTION + (1 - DATA_TILE_FRACTION) * progressFraction;
       // A resumed pack counts its stored tiles again.
       if (progress > getRegion().progress) onProgress({ progress, dataTiles });
     },
@@ -77,11 +77,11 @@ async function downloadMap(
 
 function waitUnlessAborted(clock: Clock, delayMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
-    const stopTicker = clock.startTicker(delayMs, finishWaiting);
-    signal.addEventListener('abort', finishWaiting);
-    function finishWaiting(): void {
+    const stopTicker = clock.startTicker(delayMs, resolveWait);
+    signal.addEventListener('abort', resolveWait);
+    function resolveWait(): void {
       stopTicker();
-      signal.removeEventListener('abort', finishWaiting);
+      signal.removeEventListener('abort', resolveWait);
       resolve();
     }
   });

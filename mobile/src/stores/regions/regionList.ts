@@ -15,7 +15,7 @@ interface RegionState {
   /** The regions that can be used. The array changes only when one is added, renamed or removed. */
   completeRegions: readonly OfflineRegion[];
   /** Regions whose record cannot be read. Their packs still take space. */
-  damagedIds: readonly string[];
+  corruptIds: readonly string[];
 }
 
 export type RegionList = ReturnType<typeof createRegionList>;
@@ -25,10 +25,10 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
   const { getState, setState, subscribe } = createObservable<RegionState>({
     regions: [],
     completeRegions: [],
-    damagedIds: [],
+    corruptIds: [],
   });
 
-  function setRegions(regions: readonly OfflineRegion[], damagedIds = getState().damagedIds): void {
+  function setRegions(regions: readonly OfflineRegion[], corruptIds = getState().corruptIds): void {
     const previous = getState().completeRegions;
     const current = regions.filter(({ state }) => state === 'complete');
     const isUnchanged =
@@ -36,7 +36,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
       current.every((region, index) => region === previous[index]);
     setState({
       regions,
-      damagedIds,
+      corruptIds,
       completeRegions: isUnchanged ? previous : current,
     });
   }
@@ -61,7 +61,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     changeRegion,
 
     async load(): Promise<void> {
-      const { documents, damagedNames } = await storage.readAll(
+      const { documents, corruptNames } = await storage.readAll(
         REGIONS_PREFIX,
         offlineRegionSchema,
       );
@@ -71,7 +71,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
       );
       setRegions(
         sortNewestFirst(regions),
-        damagedNames.map((name) => name.slice(REGIONS_PREFIX.length)),
+        corruptNames.map((name) => name.slice(REGIONS_PREFIX.length)),
       );
     },
 
@@ -106,10 +106,10 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
 
     async removeRegion(id: string): Promise<void> {
       await storage.remove(getRegionKey(id));
-      const { regions, damagedIds } = getState();
+      const { regions, corruptIds } = getState();
       setRegions(
         regions.filter((region) => region.id !== id),
-        damagedIds.filter((damagedId) => damagedId !== id),
+        corruptIds.filter((corruptId) => corruptId !== id),
       );
     },
   };

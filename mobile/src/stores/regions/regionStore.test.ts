@@ -235,7 +235,7 @@ describe.each([
   ['404', new HttpStatusError(404, null)],
   ['a login page', new LoginPageError()],
 ])('when map tiles are answered with %s', (_name, error) => {
-  const breakMapTiles = (http) =>
+  const failMapTiles = (http) =>
     http.getContentLength.mockImplementation(async (path) => {
       if (path.startsWith('/tiles/base')) throw error;
       return 1e6;
@@ -243,7 +243,7 @@ describe.each([
 
   it('fails, although MapLibre reports a complete pack', async () => {
     const { http, getStates, passTime } = await launchWithRegion();
-    breakMapTiles(http);
+    failMapTiles(http);
     await completePack();
     await passTime(60);
     expect(getStates()).toEqual(['failed']);
@@ -253,7 +253,7 @@ describe.each([
   it('starts a new pack once the tiles are back', async () => {
     const { http, getRegion, passTime } = await launchWithRegion();
     await advancePack(320);
-    breakMapTiles(http);
+    failMapTiles(http);
     await passTime(5);
     http.getContentLength.mockResolvedValue(1e6);
     await passTime(3);
@@ -319,12 +319,12 @@ describe('deleteRegion', () => {
     expect((await relaunch()).getStates()).toEqual([]);
   });
 
-  it('deletes the pack of a region whose record is damaged', async () => {
+  it('deletes the pack of a region whose record is corrupt', async () => {
     const { services, id, relaunch } = await launchWithRegion();
     await completePack();
     for (const key of await services.storage.getAllKeys()) await services.storage.setItem(key, '{');
     const { store } = await relaunch();
-    expect(store.getState().damagedIds).toEqual([id]);
+    expect(store.getState().corruptIds).toEqual([id]);
     await store.deleteRegion(id);
     expect(phone.packs).toEqual([]);
   });
@@ -346,6 +346,6 @@ describe('estimateRegion', () => {
 
   it("refuses an area outside the server's map", async () => {
     const { estimateRegion } = await launchStore();
-    expect((await estimateRegion([-70, 40, -69.9, 40.1])).refusal).toBe('noMapData');
+    expect((await estimateRegion([-70, 40, -69.9, 40.1])).limitError).toBe('noMapData');
   });
 });

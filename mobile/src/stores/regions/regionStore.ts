@@ -4,9 +4,9 @@ import { intersectsBounds } from '@forcella/core/geometry/bounds';
 import { normalizeName } from '@forcella/core/model/name';
 import type { RegionDefinition } from '@forcella/core/offline/regionDefinition';
 import {
-  type DownloadRefusal,
+  type DownloadLimitError,
   estimateRegionSize,
-  getDownloadRefusal,
+  getDownloadLimitError,
   type SizeEstimate,
 } from '@forcella/core/offline/sizeEstimate';
 import pLimit from 'p-limit';
@@ -21,7 +21,7 @@ export interface RegionEstimate extends SizeEstimate {
   definition: RegionDefinition;
   /** What is free once the other regions have been downloaded. */
   freeSpaceBytes: number;
-  refusal: DownloadRefusal | 'noMapData' | null;
+  limitError: DownloadLimitError | 'noMapData' | null;
 }
 
 interface RegionStoreDependencies extends DownloadQueueDependencies {
@@ -60,15 +60,15 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     );
     const freeSpaceBytes = await getFreeSpaceBytes();
     const hasMapData = intersectsBounds(definition.bounds, server.bounds);
-    const refusal = hasMapData ? getDownloadRefusal(size, freeSpaceBytes) : 'noMapData';
-    return { ...size, definition, freeSpaceBytes, refusal };
+    const limitError = hasMapData ? getDownloadLimitError(size, freeSpaceBytes) : 'noMapData';
+    return { ...size, definition, freeSpaceBytes, limitError };
   }
 
   async function addRegion(
     name: string,
-    { definition, tileCount, sizeBytes, refusal }: RegionEstimate,
+    { definition, tileCount, sizeBytes, limitError }: RegionEstimate,
   ): Promise<void> {
-    if (refusal) throw new RangeError(`estimate.refusal must be null, received ${refusal}`);
+    if (limitError) throw new RangeError(`estimate.limitError must be null, received ${limitError}`);
     await list.addRegion({
       ...definition,
       ...NO_PROGRESS,

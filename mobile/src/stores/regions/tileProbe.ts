@@ -11,7 +11,7 @@ import { type HttpClient, HttpStatusError, LoginPageError } from '../../api/http
  * Whether MapLibre would store the response as a tile and report no error: a 404 as an empty one,
  * a login page as its content. The server itself answers an empty tile with 204.
  */
-export function isFalseTile(error: unknown): boolean {
+export function isInvalidTileError(error: unknown): boolean {
   return (
     error instanceof LoginPageError || (error instanceof HttpStatusError && error.status === 404)
   );

@@ -9,21 +9,21 @@ import {
   retryFailedSearch,
   type Rerouting,
 } from '@forcella/core/guidance/rerouting/reroutingState';
-import type { Traveller } from '@forcella/core/guidance/rerouting/searchRules';
+import type { TravelOptions } from '@forcella/core/guidance/rerouting/searchRules';
 import { applySearchResult } from '@forcella/core/guidance/rerouting/updateRerouting';
 import type { TileGraph } from '@forcella/core/routing/tileGraph';
 import type { Services } from '../../services/services';
 import type { ActiveGuidance, GuidanceTarget } from '../guidance/guidanceState';
 import type { GuidanceEngine } from '../guidance/guidanceStore';
-import type { Router } from '../routing/router';
+import type { DeviceRouter } from '../routing/router';
 import type { OutingContext } from './outingContext';
 
 interface ConnectorSearchDependencies {
   services: Pick<Services, 'connectivity' | 'errorLog'>;
   guidance: GuidanceEngine;
-  router: Router;
+  router: DeviceRouter;
   context: OutingContext;
-  getTraveller: (target: GuidanceTarget) => Traveller;
+  getTravelOptions: (target: GuidanceTarget) => TravelOptions;
 }
 
 /** Runs the searches that rerouting asks for, one at a time. Fixes drive it, so it needs no timer. */
@@ -32,7 +32,7 @@ export function connectConnectorSearch({
   guidance,
   router,
   context,
-  getTraveller,
+  getTravelOptions,
 }: ConnectorSearchDependencies): void {
   let isSearching = false;
 
@@ -48,7 +48,7 @@ export function connectConnectorSearch({
       );
       if (connector) return { status: 'found', connector };
     }
-    const createTask = (graph: TileGraph) => findConnector(graph, request, getTraveller(target));
+    const createTask = (graph: TileGraph) => findConnector(graph, request, getTravelOptions(target));
     // On a weak connection, one missing tile would hold up the instruction until its timeout.
     const result = await router.runSearch(createTask, { isStoredOnly: true });
     const lacksTiles = result.status === 'failed' && result.reason === 'noData';

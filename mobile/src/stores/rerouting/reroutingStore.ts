@@ -12,7 +12,7 @@ import {
   type AlternativeRequest,
 } from '@forcella/core/guidance/rerouting/findAlternatives';
 import { requestSearch } from '@forcella/core/guidance/rerouting/reroutingState';
-import type { Traveller } from '@forcella/core/guidance/rerouting/searchRules';
+import type { TravelOptions } from '@forcella/core/guidance/rerouting/searchRules';
 import { MAX_ACCURACY_M } from '@forcella/core/location/locationFilter';
 import type { Fix } from '@forcella/core/model/fix';
 import { formatLocalDate } from '@forcella/core/ways/closures';
@@ -26,7 +26,7 @@ import type { GuidanceTarget } from '../guidance/guidanceState';
 import type { GuidanceEngine } from '../guidance/guidanceStore';
 import type { OutingStore } from '../outing/outingStore';
 import type { RecordingStore } from '../recording/recordingTypes';
-import type { Router } from '../routing/router';
+import type { DeviceRouter } from '../routing/router';
 import { connectConnectorSearch } from './connectorSearch';
 import { createOutingContext, type OutingContextState } from './outingContext';
 
@@ -59,7 +59,7 @@ interface ReroutingDependencies {
   services: Pick<Services, 'clock' | 'connectivity' | 'errorLog'>;
   storage: DocumentStorage;
   localization: Observable<Localization>;
-  router: Router;
+  router: DeviceRouter;
   outing: OutingStore;
   guidance: GuidanceEngine;
   recording: RecordingStore;
@@ -69,10 +69,10 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
   const { services, localization, router, outing, guidance, recording } = dependencies;
   const context = createOutingContext(dependencies);
 
-  function getTraveller({
+  function getTravelOptions({
     activity,
     limit,
-  }: Pick<GuidanceTarget, 'activity' | 'limit'>): Traveller {
+  }: Pick<GuidanceTarget, 'activity' | 'limit'>): TravelOptions {
     const date = formatLocalDate(services.clock.getTimestampMs());
     return { activity, limit, date, blockedLines: context.getState().blockedLines };
   }
@@ -105,10 +105,10 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
     const source = active?.target ?? recording.getState().session;
     if (!source)
       throw new Error(`outing must have a recording, received status ${outing.getState().status}`);
-    const traveller = getTraveller(source);
+    const travelOptions = getTravelOptions(source);
     const recordedTrack = context.getTrackFromStart();
     const position = fix.accuracyM <= MAX_ACCURACY_M ? fix : (recordedTrack.at(-1) ?? fix);
-    const request = { position, traveller, guidance: active, recordedTrack };
+    const request = { position, travelOptions, guidance: active, recordedTrack };
     const kinds = ALTERNATIVE_KINDS.filter(
       (kind) => kind !== 'detour' || (active && isFollowingLine(active)),
     );
@@ -119,7 +119,7 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
 
     return {
       kinds,
-      isOnSnow: isOnSnow(traveller.activity),
+      isOnSnow: isOnSnow(travelOptions.activity),
       search: (...args) => searchAlternatives(request, kinds, ...args),
       async accept(kind, { track, destination }) {
         if (kind === 'detour') await storeClosure();
@@ -130,8 +130,8 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
         await outing.navigate({
           name,
           track,
-          activity: traveller.activity,
-          limit: traveller.limit,
+          activity: travelOptions.activity,
+          limit: travelOptions.limit,
           startsAtUser: true,
         });
       },
@@ -142,7 +142,7 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
     };
   }
 
-  connectConnectorSearch({ ...dependencies, context, getTraveller });
+  connectConnectorSearch({ ...dependencies, context, getTravelOptions });
   return {
     getState: context.getState,
     subscribe: context.subscribe,

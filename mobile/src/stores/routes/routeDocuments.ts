@@ -90,7 +90,7 @@ export function summarizeMoments(moments: readonly Moment[]) {
   return { momentIds: moments.map(({ id }) => id), photoFileNames: getPhotoFileNames(moments) };
 }
 
-/** A damaged outline becomes a dot, so that it does not hide its route. */
+/** A corrupt outline becomes a dot, so that it does not hide its route. */
 export function decodeOutline({ encodedOutline, bounds }: StoredSummary): Track {
   const outline = storedTrackSchema.safeParse(encodedOutline).data;
   return outline?.length ? outline : [getBoundsCenter(bounds)];

@@ -63,7 +63,7 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
     const results = await Promise.all(
       summary.momentIds.map((momentId) => storage.read(getMomentKey(summary.id, momentId))),
     );
-    if (results.some(({ status }) => status === 'damaged')) return null;
+    if (results.some(({ status }) => status === 'corrupt')) return null;
     return results.flatMap((result) => (result.status === 'found' ? [result.value] : []));
   }
 
@@ -96,12 +96,12 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
 
     async readRoute(summary: StoredSummary): Promise<ReadResult<StoredRoute>> {
       const content = await storage.read(getContentKey(summary));
-      if (content.status !== 'found') return { status: 'damaged' };
+      if (content.status !== 'found') return { status: 'corrupt' };
       const moments = content.value.moments ?? (await readMoments(summary));
       const track = await errorLog.runBestEffort('routes.decodeTrack', () =>
         runInSlices(decodeTrack(content.value.track)),
       );
-      if (!track || !moments) return { status: 'damaged' };
+      if (!track || !moments) return { status: 'corrupt' };
       return { status: 'found', value: { ...summary, ...content.value, track, moments } };
     },
 
@@ -145,13 +145,13 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
       await removeUnusedParts(summary);
     },
 
-    /** Removes what interrupted changes left behind. A damaged summary keeps its parts. */
-    async cleanUp(summaries: readonly StoredSummary[], damagedNames: string[]): Promise<void> {
-      const isDamaged = (routeId: string) => damagedNames.includes(getSummaryKey(routeId).name);
+    /** Removes what interrupted changes left behind. A corrupt summary keeps its parts. */
+    async cleanUp(summaries: readonly StoredSummary[], corruptNames: string[]): Promise<void> {
+      const isCorrupt = (routeId: string) => corruptNames.includes(getSummaryKey(routeId).name);
       const liveNames = new Set(summaries.flatMap(listPartNames));
       for (const prefix of [CONTENT_PREFIX, MOMENT_PREFIX]) {
         for (const name of await storage.listNames(prefix)) {
-          if (liveNames.has(name) || isDamaged(getPartRouteId(name, prefix))) continue;
+          if (liveNames.has(name) || isCorrupt(getPartRouteId(name, prefix))) continue;
           await storage.remove({ name });
         }
       }

@@ -109,7 +109,7 @@ describe('deleteRoute', () => {
     expect([...records.entries, ...(await photos.listPhotos())]).toEqual([]);
   });
 
-  it('removes the photos of a route whose track is damaged', async () => {
+  it('removes the photos of a route whose track is corrupt', async () => {
     const { routes, records, photos } = await openLibraryWithRoute();
     records.entries.set(CONTENT_RECORD_KEY, '{');
     await routes.deleteRoute(ID);
@@ -199,11 +199,11 @@ describe('upgradeMoments', () => {
 });
 
 describe('damage', () => {
-  it('counts a damaged summary and keeps its track in storage', async () => {
+  it('counts a corrupt summary and keeps its track in storage', async () => {
     const { records } = await openLibraryWithRoute();
     records.entries.set(SUMMARY_RECORD_KEY, '{');
     const { routes } = await openLibrary(records);
-    expect(routes.getState()).toEqual({ isLoaded: true, summaries: [], damagedCount: 1 });
+    expect(routes.getState()).toEqual({ isLoaded: true, summaries: [], corruptCount: 1 });
     expect(records.entries.has(CONTENT_RECORD_KEY)).toBe(true);
   });
 
@@ -211,10 +211,10 @@ describe('damage', () => {
     const { routes, records } = await openLibraryWithRoute();
     const text = records.entries.get(CONTENT_RECORD_KEY);
     records.entries.set(CONTENT_RECORD_KEY, text.replace('"track":["', '"track":["!'));
-    expect(await routes.getRoute(ID)).toEqual({ status: 'damaged' });
+    expect(await routes.getRoute(ID)).toEqual({ status: 'corrupt' });
   });
 
-  it('draws a damaged outline as one point', async () => {
+  it('draws a corrupt outline as one point', async () => {
     const { summary } = await openLibraryWithRoute();
     expect(decodeOutline({ ...summary, encodedOutline: ['!'] })).toHaveLength(1);
   });

@@ -17,7 +17,7 @@ interface RouteState {
   /** Newest first. */
   summaries: readonly StoredSummary[];
   /** Number of stored routes that cannot be read. They stay in storage. */
-  damagedCount: number;
+  corruptCount: number;
 }
 
 type RouteChanges = Partial<Pick<RouteSummary, 'name' | 'activity' | 'isVisibleOnMap'>>;
@@ -27,7 +27,7 @@ export interface RouteStore extends Observable<RouteState> {
   /** Reads the summaries and no track. Does nothing once it has succeeded. */
   load: () => Promise<void>;
   getRoute: (id: string) => Promise<ReadResult<StoredRoute>>;
-  /** Decodes no track. A missing or damaged route has no moments. */
+  /** Decodes no track. A missing or corrupt route has no moments. */
   getMoments: (routeId: string) => Promise<Moment[]>;
   /** Adds a route, or replaces the one with `input.id`, keeping omitted moments and tour id. */
   saveRoute: (input: RouteInput) => Promise<RouteSummary>;
@@ -69,7 +69,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   const { getState, setState, subscribe } = createObservable<RouteState>({
     isLoaded: false,
     summaries: [],
-    damagedCount: 0,
+    corruptCount: 0,
   });
 
   const findSummary = (id: string) => getState().summaries.find((summary) => summary.id === id);
@@ -85,18 +85,18 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     setState({ ...getState(), summaries: sortNewestFirst(kept.concat(added)) });
   }
 
-  async function load(): Promise<void> {
+  async function loadSummaries(): Promise<void> {
     if (getState().isLoaded) return;
-    const { documents, damagedNames } = await repository.readSummaries();
+    const { documents, corruptNames } = await repository.readSummaries();
     const summaries = sortNewestFirst(documents.map(({ value }) => value));
-    setState({ isLoaded: true, summaries, damagedCount: damagedNames.length });
+    setState({ isLoaded: true, summaries, corruptCount: corruptNames.length });
     await errorLog.runBestEffort('routes.cleanUp', () =>
-      repository.cleanUp(summaries, damagedNames),
+      repository.cleanUp(summaries, corruptNames),
     );
   }
 
   async function saveRoute(input: RouteInput): Promise<RouteSummary> {
-    await load();
+    await loadSummaries();
     const id = input.id ?? createId();
     const previous = findSummary(id);
     const moments = input.moments ?? (previous && (await repository.requireMoments(previous)));
@@ -138,12 +138,12 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     subscribe,
     publishSummaries,
     upgradeMoments,
-    load: () => runExclusively(load),
+    load: () => runExclusively(loadSummaries),
     saveRoute: (input) => runExclusively(() => saveRoute(input)),
     updateRoute: (id, changes) => runExclusively(() => updateRoute(id, changes)),
     getRoute: (id) =>
       runExclusively(async () => {
-        await load();
+        await loadSummaries();
         const summary = findSummary(id);
         return summary ? repository.readRoute(summary) : { status: 'missing' };
       }),

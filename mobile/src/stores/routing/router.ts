@@ -10,7 +10,7 @@ interface SearchOptions {
 }
 
 /** Runs the searches of `core/routing` on the phone's tiles. */
-export interface Router {
+export interface DeviceRouter {
   /** The searches within one task share its graph, which is released when the task ends. */
   runSearch: <Result>(
     createTask: (graph: TileGraph) => TileTask<Result>,
@@ -18,7 +18,7 @@ export interface Router {
   ) => Promise<Result>;
 }
 
-export function createRouter(tileStore: Record<'getTile' | 'readStoredTile', ReadTile>): Router {
+export function createRouter(tileStore: Record<'getTile' | 'readStoredTile', ReadTile>): DeviceRouter {
   return {
     runSearch(createTask, { isStoredOnly, signal } = {}) {
       const readTile = isStoredOnly ? tileStore.readStoredTile : tileStore.getTile;

@@ -38,16 +38,16 @@ export function createServerInfoStore(
       await errorLog.runBestEffort('serverInfo.save', () => cache.update({ info }));
   }
 
-  function refresh(): void {
+  function refreshInfo(): void {
     if (connectivity.getState() && visibility.getState()) void fetchInfo();
   }
 
-  async function load(): Promise<void> {
+  async function loadInfo(): Promise<void> {
     await cache.load();
-    connectivity.subscribe(refresh);
-    visibility.subscribe(refresh);
-    refresh();
+    connectivity.subscribe(refreshInfo);
+    visibility.subscribe(refreshInfo);
+    refreshInfo();
   }
 
-  return { getState: cache.getState, subscribe: cache.subscribe, isUnreachable, load, refresh };
+  return { getState: cache.getState, subscribe: cache.subscribe, isUnreachable, load: loadInfo, refresh: refreshInfo };
 }

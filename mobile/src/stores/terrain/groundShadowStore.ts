@@ -14,7 +14,7 @@ import {
 import {
   createSurface,
   createSurfaceTile,
-  type Surface,
+  type TerrainSurface,
   type SurfaceTile,
 } from '@forcella/core/terrain/surface';
 import { createObservable } from '../../events/observable';
@@ -34,7 +34,7 @@ interface GroundShadow {
 }
 
 function* traceShadows(
-  surface: Surface,
+  surface: TerrainSurface,
   { patches, timestampMs }: ShadowRequest,
 ): SlicedTask<ShadowFeature[]> {
   const addresses = listTiles(patches);
@@ -63,7 +63,7 @@ export function createGroundShadowStore(
       : null;
   }
 
-  async function readSurface(patches: TileRange): Promise<Surface> {
+  async function readSurface(patches: TileRange): Promise<TerrainSurface> {
     const tiles = new Map<string, SurfaceTile>();
     for (const address of listTiles(getPatchCastingRange(patches))) {
       const key = formatTileAddress(address);

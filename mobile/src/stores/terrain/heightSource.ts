@@ -11,7 +11,7 @@ import {
 import {
   createSurface,
   createSurfaceTile,
-  type Surface,
+  type TerrainSurface,
   type SurfaceTile,
 } from '@forcella/core/terrain/surface';
 import { groupByHeightTile, type CoordinateGroup } from '@forcella/core/terrain/trackTiles';
@@ -33,7 +33,7 @@ export interface HeightSource {
    */
   fillElevations: (track: readonly LinePoint[]) => Promise<Track>;
   /** Rejects if a tile is neither stored nor reachable. */
-  readSurface: (addresses: readonly TileAddress[]) => Promise<Surface>;
+  readSurface: (addresses: readonly TileAddress[]) => Promise<TerrainSurface>;
 }
 
 /** A tile that the server does not cover has zero bytes. One that is out of reach is absent. */
@@ -58,7 +58,7 @@ function* sampleTiles(
   return elevationsM;
 }
 
-export function* decodeSurface(encodedTiles: EncodedTiles): SlicedTask<Surface> {
+export function* decodeSurface(encodedTiles: EncodedTiles): SlicedTask<TerrainSurface> {
   const tiles: SurfaceTile[] = [];
   for (const [address, bytes] of encodedTiles) {
     if (bytes.length > 0) tiles.push(createSurfaceTile(address, decodeHeightTile(bytes)));

@@ -11,7 +11,7 @@ import {
   RouteTooLongError,
   splitIntoSegments,
 } from '@forcella/core/terrain/routeSegments';
-import type { Surface } from '@forcella/core/terrain/surface';
+import type { TerrainSurface } from '@forcella/core/terrain/surface';
 import { listRouteShadingTiles } from '@forcella/core/terrain/trackTiles';
 import { runInSlices } from '../../tasks/runInSlices';
 import { type HeightSource, MAX_HEIGHT_TILE_COUNT } from './heightSource';
@@ -19,7 +19,7 @@ import { type HeightSource, MAX_HEIGHT_TILE_COUNT } from './heightSource';
 /** The part of a sun plan that is the same on every day. */
 export interface RouteTerrain {
   segments: RouteSegment[];
-  surface: Surface;
+  surface: TerrainSurface;
 }
 
 export interface SunPlan {

@@ -129,6 +129,6 @@ export function watchOwners(sources: OwnerSources, onChange: () => void): void {
   watchSelection(sources.recording, getRecordingRevision);
   watchSelection(sources.tours, (tours) => tours);
   watchSelection(sources.routes, ({ summaries }) => summaries);
-  watchSelection(sources.regions, ({ regions, damagedIds }) => regions.length + damagedIds.length);
+  watchSelection(sources.regions, ({ regions, corruptIds }) => regions.length + corruptIds.length);
   watchSelection(sources.regions, ({ completeRegions }) => completeRegions);
 }

@@ -50,7 +50,7 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
     return fileSizes;
   }
 
-  async function load(): Promise<void> {
+  async function loadIndex(): Promise<void> {
     if (isLoaded) return;
     const result = await storage.read(INDEX_KEY);
     const stored = result.status === 'found' ? result.value : undefined;
@@ -82,7 +82,7 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
     getState: (): ReadonlyMap<string, number> => sizeBytesByKey,
     subscribe,
     /** Does nothing once it has succeeded. */
-    load: () => enqueue('load', load),
+    load: () => enqueue('load', loadIndex),
     updateEntry,
     needsDownload: (key: string) =>
       !sizeBytesByKey.has(key) || (outdatedKeys.has(key) && !isOutdatedByDownloadedKey.has(key)),

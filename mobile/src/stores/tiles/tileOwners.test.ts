@@ -198,11 +198,11 @@ describe('the tile files of format version 1', () => {
   const OWNED_KEYS = [...TOUR_KEYS, ...REGION_KEYS].sort();
   const UNOWNED_KEYS = ['junctions/14-0-0', 'junctions/14-0-1'];
 
-  async function launchOffline({ regionState = 'complete', damagedRecords = {} } = {}) {
+  async function launchOffline({ regionState = 'complete', corruptRecords = {} } = {}) {
     const records = {
       ...version1Records,
       'document/regions/valley': createRegionRecord(REGION_BOUNDS, regionState),
-      ...damagedRecords,
+      ...corruptRecords,
     };
     const services = {
       ...createFakeServices(),
@@ -233,16 +233,16 @@ describe('the tile files of format version 1', () => {
     'routes/summaries/saved',
     'routes/contents/saved/1',
   ])('while %s cannot be read', (name) => {
-    const launchDamaged = () => launchOffline({ damagedRecords: { [`document/${name}`]: '{' } });
+    const launchCorrupt = () => launchOffline({ corruptRecords: { [`document/${name}`]: '{' } });
 
     it('all stay during the first launch', async () => {
-      const app = await launchDamaged();
+      const app = await launchCorrupt();
       await app.clearCache();
       expect(await listStoredKeys(app)).toEqual([...OWNED_KEYS, ...UNOWNED_KEYS].sort());
     });
 
     it('can be cleared from the second launch on', async () => {
-      const app = await (await launchDamaged()).relaunch();
+      const app = await (await launchCorrupt()).relaunch();
       await app.clearCache();
       expect((await listStoredKeys(app)).filter((key) => UNOWNED_KEYS.includes(key))).toEqual([]);
     });
@@ -250,7 +250,7 @@ describe('the tile files of format version 1', () => {
 
   it('stay with a region that is unreadable at every other launch', async () => {
     const recordKey = 'document/regions/valley';
-    let app = await launchOffline({ damagedRecords: { [recordKey]: '{' } });
+    let app = await launchOffline({ corruptRecords: { [recordKey]: '{' } });
     for (const record of [createRegionRecord(REGION_BOUNDS, 'complete'), '{']) {
       app.services.storage.entries.set(recordKey, record);
       app = await app.relaunch();

@@ -17,7 +17,7 @@ const downloadSchema = z.object({ tour: tourSchema, language: z.enum(LANGUAGES) 
 
 /** A change reaches the state once it is stored. */
 export interface DownloadedTourStore extends Observable<readonly TourSummary[]> {
-  /** Reads the summaries only. A damaged tour is not listed, and can be downloaded again. */
+  /** Reads the summaries only. A corrupt tour is not listed, and can be downloaded again. */
   load: () => Promise<void>;
   readTour: (id: string) => Promise<z.infer<typeof downloadSchema> | undefined>;
   addTour: (tour: Tour, language: Language) => Promise<void>;

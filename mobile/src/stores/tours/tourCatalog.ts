@@ -26,7 +26,7 @@ export function createTourCatalog(dependencies: TourCatalogDependencies) {
   const ratings = createRatingStore(storage, clock);
   const search = createTourSearchStore({ ...dependencies, connectivity, errorLog, downloads });
 
-  async function load(): Promise<void> {
+  async function loadCatalog(): Promise<void> {
     await Promise.all([downloads.load(), ratings.load()]);
   }
 
@@ -52,5 +52,5 @@ export function createTourCatalog(dependencies: TourCatalogDependencies) {
     return { hasAllTiles: hasAllTiles ?? false };
   }
 
-  return { search, downloads, ratings, load, getTour, downloadTour };
+  return { search, downloads, ratings, load: loadCatalog, getTour, downloadTour };
 }

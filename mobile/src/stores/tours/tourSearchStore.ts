@@ -67,12 +67,12 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
     tours: [],
     nextCursor: null,
   });
-  const update = (changes: Partial<TourSearchState>) => setState({ ...getState(), ...changes });
+  const updateState = (changes: Partial<TourSearchState>) => setState({ ...getState(), ...changes });
   let search = new AbortController();
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
   function showDownloads(status: 'failed' | 'offline'): void {
-    update({ status, tours: filterTours(downloads.getState(), getState().query) });
+    updateState({ status, tours: filterTours(downloads.getState(), getState().query) });
   }
 
   function createQuery({ area, ...filters }: ListFilters): TourFilters {
@@ -96,8 +96,8 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
     if (signal.aborted) return;
     if (page) {
       const { nextCursor } = page;
-      update({ status: 'loaded', nextCursor, tours: appendPage(cursor ? tours : [], page.tours) });
-    } else if (cursor) update({ status: 'nextPageFailed' });
+      updateState({ status: 'loaded', nextCursor, tours: appendPage(cursor ? tours : [], page.tours) });
+    } else if (cursor) updateState({ status: 'nextPageFailed' });
     else showDownloads('failed');
   }
 
@@ -114,16 +114,16 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
     if (isOnline) debounceTimer = setTimeout(() => void loadPage(), delayMs);
   }
 
-  const refresh = () => startSearch(getState().filters, 0);
+  const refreshResults = () => startSearch(getState().filters, 0);
 
   function updateArea(): void {
     const { status, filters, query } = getState();
     if (status === 'idle' || JSON.stringify(createQuery(filters)) !== JSON.stringify(query))
-      refresh();
+      refreshResults();
   }
 
   function refreshIfStarted(): void {
-    if (getState().status !== 'idle') refresh();
+    if (getState().status !== 'idle') refreshResults();
   }
 
   connectivity.subscribe(refreshIfStarted);
@@ -136,7 +136,7 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
   return {
     getState,
     subscribe,
-    refresh,
+    refresh: refreshResults,
     updateArea,
     updateFilters: (changes) =>
       startSearch({ ...getState().filters, ...changes }, DEBOUNCE_DELAY_MS),
@@ -144,7 +144,7 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
     loadNextPage() {
       const { nextCursor, status } = getState();
       if (nextCursor === null || status === 'loading') return;
-      update({ status: 'loading' });
+      updateState({ status: 'loading' });
       void loadPage(nextCursor);
     },
   };

@@ -28,7 +28,7 @@ export function mergeFootprints(footprints: readonly Footprint[]): Footprint {
 }
 
 /** Returns the share of `footprint` that `other` covers. */
-export function getCoveredShare(footprint: Footprint, other: Footprint): number {
+export function getCoveredFraction(footprint: Footprint, other: Footprint): number {
   let coveredCount = 0;
   for (const key of footprint) if (other.has(key)) coveredCount++;
   return coveredCount / footprint.size;

@@ -5,20 +5,20 @@ import { english } from './english';
 import { createFormatters, getLandmarkName, mapLanguages } from './formatters';
 import { german } from './german';
 import { italian } from './italian';
-import type { NearbyTrailhead, Relief, TourFacts, Wording } from './tourFacts';
+import type { NearbyTrailhead, ProfileShape, TourAttributes, DescriptionTemplates } from './tourAttributes';
 
 /** The noise of a 30 m elevation model gives level ground about this much ascent. */
 const MAX_FLAT_GRADIENT = 0.012;
 const MAX_FLAT_ASCENT_M = 100;
 /** A tour goes one way, up or down, if the other is at most this share of it. */
-const MAX_COUNTER_SLOPE_SHARE = 0.1;
-const MIN_SURFACE_SHARE = 0.07;
+const MAX_COUNTER_SLOPE_FRACTION = 0.1;
+const MIN_SURFACE_FRACTION = 0.07;
 const MAX_SURFACE_COUNT = 3;
 /** A closer car park or stop is right at the start or the end. */
 const MIN_STATED_OFFSET_M = 120;
 const MAX_START_OFFSET_M = 200;
 /** A grade that covers more of the route is that of the whole route, and not of a section. */
-const MAX_SECTION_SHARE = 0.9;
+const MAX_SECTION_FRACTION = 0.9;
 
 const WORDINGS = { de: german, en: english, it: italian };
 const FORMATTERS = {
@@ -27,40 +27,40 @@ const FORMATTERS = {
   it: createFormatters('it'),
 };
 
-function getRelief({ distanceM, ascentM, descentM, isRoundTrip }: TourFacts): Relief {
+function getRelief({ distanceM, ascentM, descentM, isRoundTrip }: TourAttributes): ProfileShape {
   const maxFlatM = Math.min(MAX_FLAT_ASCENT_M, distanceM * MAX_FLAT_GRADIENT);
   if (Math.max(ascentM, descentM) <= maxFlatM) return 'flat';
   // A round trip descends as much as it climbs, which needs no mention.
-  if (isRoundTrip || descentM <= ascentM * MAX_COUNTER_SLOPE_SHARE) return 'uphill';
-  return ascentM <= descentM * MAX_COUNTER_SLOPE_SHARE ? 'downhill' : 'mixed';
+  if (isRoundTrip || descentM <= ascentM * MAX_COUNTER_SLOPE_FRACTION) return 'uphill';
+  return ascentM <= descentM * MAX_COUNTER_SLOPE_FRACTION ? 'downhill' : 'mixed';
 }
 
-function describeAccess(facts: TourFacts, language: Language): string[] {
-  const { activity, parking, stop, returnStop, distanceM } = facts;
-  const wording = WORDINGS[language];
+function describeAccess(attributes: TourAttributes, language: Language): string[] {
+  const { activity, parking, stop, returnStop, distanceM } = attributes;
+  const templates = WORDINGS[language];
   const { formatDistance, formatMeters } = FORMATTERS[language];
   const formatOffset = ({ offsetM }: NearbyTrailhead) =>
     offsetM < MIN_STATED_OFFSET_M ? undefined : formatMeters(offsetM, 50);
   const sentences = [parking, stop].flatMap((trailhead) =>
-    trailhead ? wording.describeTrailhead(trailhead.landmark, formatOffset(trailhead)) : [],
+    trailhead ? templates.describeTrailhead(trailhead.landmark, formatOffset(trailhead)) : [],
   );
-  if (sentences.length === 0) sentences.push(wording.noTrailhead);
-  if (facts.isRoundTrip) return sentences;
+  if (sentences.length === 0) sentences.push(templates.noTrailhead);
+  if (attributes.isRoundTrip) return sentences;
   if (returnStop)
     return [
       ...sentences,
-      wording.describeReturnStop(returnStop.landmark, formatOffset(returnStop)),
+      templates.describeReturnStop(returnStop.landmark, formatOffset(returnStop)),
     ];
   const isAscent = activity === 'climbing' || activity === 'skiTouring';
   return [
     ...sentences,
-    isAscent ? wording.descentNotIncluded : wording.describeReturnWay(formatDistance(distanceM)),
+    isAscent ? templates.descentNotIncluded : templates.describeReturnWay(formatDistance(distanceM)),
   ];
 }
 
 /** A list needs no articles, whose gender the map does not give. */
 function describeItinerary(
-  { activity, itinerary, isRoundTrip, end }: TourFacts,
+  { activity, itinerary, isRoundTrip, end }: TourAttributes,
   language: Language,
 ): string[] {
   if (itinerary.length === 1 && itinerary[0].ways.length === 0) return [];
@@ -78,56 +78,56 @@ function describeItinerary(
   return [[words.title, ...lines].join('\n')];
 }
 
-function describeEateries({ eateries }: TourFacts, language: Language): string[] {
+function describeEateries({ eateries }: TourAttributes, language: Language): string[] {
   if (eateries.length === 0) return [];
   const names = eateries.map(({ landmark }) => getLandmarkName(landmark, language));
   return [WORDINGS[language].describeEateries(FORMATTERS[language].formatList(names))];
 }
 
-function describeSurfaces({ surfaces, distanceM }: TourFacts, wording: Wording): string[] {
+function describeSurfaces({ surfaces, distanceM }: TourAttributes, templates: DescriptionTemplates): string[] {
   const mainSurfaces = surfaces
-    .filter((surface) => surface.distanceM >= distanceM * MIN_SURFACE_SHARE)
+    .filter((surface) => surface.distanceM >= distanceM * MIN_SURFACE_FRACTION)
     .slice(0, MAX_SURFACE_COUNT);
-  return mainSurfaces.length > 0 ? [wording.describeSurfaces(mainSurfaces)] : [];
+  return mainSurfaces.length > 0 ? [templates.describeSurfaces(mainSurfaces)] : [];
 }
 
-function describeClosures({ closures }: TourFacts, language: Language): string[] {
+function describeClosures({ closures }: TourAttributes, language: Language): string[] {
   if (closures.length === 0) return [];
   const { formatClosure, formatList } = FORMATTERS[language];
   return [WORDINGS[language].describeClosures(formatList(closures.map(formatClosure)))];
 }
 
-function describeDemands(facts: TourFacts, wording: Wording): string[] {
-  const { activity, distanceM, expertGrade, hardest, ungradedDistanceM, bannedDistanceM } = facts;
+function describeRequirements(attributes: TourAttributes, templates: DescriptionTemplates): string[] {
+  const { activity, distanceM, expertGrade, hardest, ungradedDistanceM, bannedDistanceM } = attributes;
   const sentences: string[] = [];
-  if (expertGrade) sentences.push(wording.expertGrades[expertGrade]);
+  if (expertGrade) sentences.push(templates.expertGrades[expertGrade]);
   // An easier grade of the ways would contradict the grade of the route.
-  if (hardest && (!expertGrade || facts.difficulty === 'hard')) {
+  if (hardest && (!expertGrade || attributes.difficulty === 'hard')) {
     const isAtStart = hardest.offsetM < MAX_START_OFFSET_M;
     const statesExtent =
-      hardest.grade.level > 1 && hardest.distanceM < distanceM * MAX_SECTION_SHARE;
-    sentences.push(wording.describeHardest(hardest, { isAtStart, statesExtent }));
+      hardest.grade.level > 1 && hardest.distanceM < distanceM * MAX_SECTION_FRACTION;
+    sentences.push(templates.describeHardest(hardest, { isAtStart, statesExtent }));
   }
-  if (ungradedDistanceM > 0) sentences.push(wording.describeUngraded(ungradedDistanceM));
-  if (sentences.length === 0) sentences.push(wording.builtWaysOnly);
+  if (ungradedDistanceM > 0) sentences.push(templates.describeUngraded(ungradedDistanceM));
+  if (sentences.length === 0) sentences.push(templates.builtWaysOnly);
   if (bannedDistanceM > 0)
-    sentences.push(wording.describeBan(bannedDistanceM, isOnBicycle(activity)));
-  if (activity === 'skiTouring') sentences.push(wording.avalancheWarning);
+    sentences.push(templates.describeBan(bannedDistanceM, isOnBicycle(activity)));
+  if (activity === 'skiTouring') sentences.push(templates.avalancheWarning);
   return sentences;
 }
 
-function composeDescription(facts: TourFacts, language: Language): string {
-  const wording = WORDINGS[language];
-  const end = facts.end?.name === facts.start?.name ? undefined : facts.end;
+function composeDescription(attributes: TourAttributes, language: Language): string {
+  const templates = WORDINGS[language];
+  const end = attributes.end?.name === attributes.start?.name ? undefined : attributes.end;
   return [
-    [wording.describeCourse({ ...facts, end }), wording.describeRelief(getRelief(facts), facts)],
-    describeAccess(facts, language),
-    describeItinerary(facts, language),
-    describeEateries(facts, language),
+    [templates.describeCourse({ ...attributes, end }), templates.describeRelief(getRelief(attributes), attributes)],
+    describeAccess(attributes, language),
+    describeItinerary(attributes, language),
+    describeEateries(attributes, language),
     [
-      ...describeSurfaces(facts, wording),
-      ...describeDemands(facts, wording),
-      ...describeClosures(facts, language),
+      ...describeSurfaces(attributes, templates),
+      ...describeRequirements(attributes, templates),
+      ...describeClosures(attributes, language),
     ],
   ]
     .filter((sentences) => sentences.length > 0)
@@ -136,6 +136,6 @@ function composeDescription(facts: TourFacts, language: Language): string {
 }
 
 /** Writes the course, how to get there and back, the way, where to eat, and what it demands. */
-export function describeTour(facts: TourFacts): LocalizedText {
-  return mapLanguages((language) => composeDescription(facts, language));
+export function describeTour(attributes: TourAttributes): LocalizedText {
+  return mapLanguages((language) => composeDescription(attributes, language));
 }

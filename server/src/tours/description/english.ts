@@ -1,9 +1,9 @@
 import type { Activity } from '@forcella/core/model/activity';
-import type { Grade } from '../osm/assessDifficulty';
-import type { Landmark, TrailheadKind } from '../osm/landmarks';
-import type { Surface } from '../osm/surfaces';
+import type { ScaleGrade } from '../osm/assessDifficulty';
+import type { TourLandmark, TrailheadKind } from '../osm/landmarks';
+import type { TourSurface } from '../osm/surfaces';
 import { createFormatters, getTrailheadName } from './formatters';
-import type { Wording } from './tourFacts';
+import type { DescriptionTemplates } from './tourAttributes';
 
 const { formatMeters, formatDistance, formatLandmark, formatList } = createFormatters('en');
 
@@ -20,7 +20,7 @@ const TOUR_NOUNS: Record<Activity, string> = {
   crossCountrySkiing: 'cross-country ski trail',
 };
 
-const SURFACES: Record<Surface, string> = {
+const SURFACES: Record<TourSurface, string> = {
   paved: 'paved surfaces',
   gravel: 'gravel',
   road: 'roads',
@@ -29,7 +29,7 @@ const SURFACES: Record<Surface, string> = {
   trail: 'trails',
 };
 
-const PREPOSITIONS: Partial<Record<Landmark['kind'], string>> = {
+const PREPOSITIONS: Partial<Record<TourLandmark['kind'], string>> = {
   peak: 'on the summit of',
   saddle: 'at',
   hut: 'at',
@@ -57,25 +57,25 @@ const MTB_ADVICE = [
 ];
 const PISTE_GRADES = ['easy', 'intermediate', 'difficult', 'very difficult'];
 
-function formatLocation(landmark: Landmark): string {
+function formatLocation(landmark: TourLandmark): string {
   return `${PREPOSITIONS[landmark.kind] ?? 'near'} ${formatLandmark(landmark)}`;
 }
 
 const TRAILHEAD_NOUNS = { parking: 'car park', busStop: 'bus stop', station: 'station' };
 
-function formatTrailhead(landmark: Landmark<TrailheadKind>): string {
+function formatTrailhead(landmark: TourLandmark<TrailheadKind>): string {
   const { kind } = landmark;
   const name = getTrailheadName(landmark);
   return name ? `the ${TRAILHEAD_NOUNS[kind]} “${name}”` : `the ${TRAILHEAD_NOUNS[kind]}`;
 }
 
-function formatGrade({ scale, level }: Grade): string {
+function formatGrade({ scale, level }: ScaleGrade): string {
   if (scale === 'sac') return `T${level} on the SAC scale: ${SAC_ADVICE[level - 1]}`;
   if (scale === 'mtb') return `S${level} on the singletrail scale: ${MTB_ADVICE[level]}`;
   return `“${PISTE_GRADES[level - 1]}”`;
 }
 
-export const english: Wording = {
+export const english: DescriptionTemplates = {
   describeCourse({ activity, isRoundTrip, start, end, distanceM }) {
     const distance = formatDistance(distanceM);
     const subject = `This ${distance} ${TOUR_NOUNS[activity]}`;

@@ -1,7 +1,7 @@
 import type { Language } from '@forcella/core/model/language';
 import type { LocalizedText } from '@forcella/core/tours/tourRecord';
 import type { Closure } from '@forcella/core/ways/way';
-import type { Landmark } from '../osm/landmarks';
+import type { TourLandmark } from '../osm/landmarks';
 
 /** Keeps a number and its unit on one line. */
 const NO_BREAK_SPACE = '\u00a0';
@@ -13,12 +13,12 @@ export function mapLanguages(getText: (language: Language) => string): Localized
   return { de: getText('de'), en: getText('en'), it: getText('it') };
 }
 
-export function getLandmarkName({ name, translations }: Landmark, language: Language): string {
+export function getLandmarkName({ name, translations }: TourLandmark, language: Language): string {
   return translations?.[language] ?? name;
 }
 
 /** Returns the name without its own quotes, or a first word that the sentence already has. */
-export function getTrailheadName({ name }: Landmark): string {
+export function getTrailheadName({ name }: TourLandmark): string {
   return name
     .replaceAll('"', '')
     .replace(/^(Parkplatz|Parcheggio|Parking|Bahnhof|Stazione)( |$)/, '');
@@ -38,7 +38,7 @@ export function createFormatters(language: Language) {
     return `${numberFormat.format(distanceM / 1000)}${NO_BREAK_SPACE}km`;
   }
 
-  function formatLandmark(landmark: Landmark, kindText?: string): string {
+  function formatLandmark(landmark: TourLandmark, kindText?: string): string {
     const name = getLandmarkName(landmark, language);
     const isKindUnclear = kindText && !name.toLowerCase().includes(kindText.toLowerCase());
     const details = [

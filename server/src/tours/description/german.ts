@@ -1,9 +1,9 @@
 import type { Activity } from '@forcella/core/model/activity';
-import type { Grade } from '../osm/assessDifficulty';
-import type { Landmark, TrailheadKind } from '../osm/landmarks';
-import type { Surface } from '../osm/surfaces';
+import type { ScaleGrade } from '../osm/assessDifficulty';
+import type { TourLandmark, TrailheadKind } from '../osm/landmarks';
+import type { TourSurface } from '../osm/surfaces';
 import { createFormatters, getTrailheadName } from './formatters';
-import type { Wording } from './tourFacts';
+import type { DescriptionTemplates } from './tourAttributes';
 
 const { formatMeters, formatDistance, formatLandmark, formatList } = createFormatters('de');
 
@@ -22,7 +22,7 @@ const TOUR_NOUNS: Record<Activity, string> = {
 };
 
 /** In the dative. */
-const SURFACES: Record<Surface, string> = {
+const SURFACES: Record<TourSurface, string> = {
   paved: 'Asphalt oder Pflaster',
   gravel: 'Schotter',
   road: 'Straßen',
@@ -36,7 +36,7 @@ const PREPOSITIONS_BY_NAME: [pattern: RegExp, preposition: string][] = [
   [/(hütte|alm|alpe|scharte|furka|lücke)$|^(Malga|Baita|Capanna|Forcella|Sella|Bocca) /i, 'an der'],
   [/(haus|biwak|sattel|joch|pass|törl|förkle)$|^(Rifugio|Bivacco|Refuge|Passo|Col) /i, 'am'],
 ];
-const PREPOSITIONS: Partial<Record<Landmark['kind'], string>> = {
+const PREPOSITIONS: Partial<Record<TourLandmark['kind'], string>> = {
   peak: 'auf dem Gipfel',
   saddle: 'am Sattel',
   hut: 'an der Hütte',
@@ -64,7 +64,7 @@ const MTB_ADVICE = [
 ];
 const PISTE_GRADES = ['leicht', 'mittel', 'schwer', 'sehr schwer'];
 
-function getPreposition({ kind, name }: Landmark): string {
+function getPreposition({ kind, name }: TourLandmark): string {
   if (kind === 'peak' && /^\S*(berg|kopf|horn|stein|kogel|grat|spitz)$|^Monte /.test(name))
     return 'auf dem';
   if (kind === 'peak' && /^\S*(spitze|wand)$|^Cima /.test(name)) return 'auf der';
@@ -73,7 +73,7 @@ function getPreposition({ kind, name }: Landmark): string {
   return match?.[1] ?? PREPOSITIONS[kind] ?? 'bei';
 }
 
-function formatLocation(landmark: Landmark): string {
+function formatLocation(landmark: TourLandmark): string {
   return `${getPreposition(landmark)} ${formatLandmark(landmark)}`;
 }
 
@@ -84,19 +84,19 @@ const TRAILHEAD_LOCATIONS = {
   station: 'am Bahnhof',
 };
 
-function formatTrailhead(landmark: Landmark<TrailheadKind>): string {
+function formatTrailhead(landmark: TourLandmark<TrailheadKind>): string {
   const { kind } = landmark;
   const name = getTrailheadName(landmark);
   return name ? `${TRAILHEAD_LOCATIONS[kind]} „${name}“` : TRAILHEAD_LOCATIONS[kind];
 }
 
-function formatGrade({ scale, level }: Grade): string {
+function formatGrade({ scale, level }: ScaleGrade): string {
   if (scale === 'sac') return `T${level} auf der SAC-Skala: ${SAC_ADVICE[level - 1]}`;
   if (scale === 'mtb') return `S${level} auf der Singletrail-Skala: ${MTB_ADVICE[level]}`;
   return `„${PISTE_GRADES[level - 1]}“`;
 }
 
-export const german: Wording = {
+export const german: DescriptionTemplates = {
   describeCourse({ activity, isRoundTrip, start, end, distanceM }) {
     const distance = formatDistance(distanceM);
     const subject = `Diese ${TOUR_NOUNS[activity]}`;

@@ -1,9 +1,9 @@
 import type { Activity } from '@forcella/core/model/activity';
-import type { Grade } from '../osm/assessDifficulty';
-import { isHighlight, type Landmark, type TrailheadKind } from '../osm/landmarks';
-import type { Surface } from '../osm/surfaces';
+import type { ScaleGrade } from '../osm/assessDifficulty';
+import { isHighlight, type TourLandmark, type TrailheadKind } from '../osm/landmarks';
+import type { TourSurface } from '../osm/surfaces';
 import { createFormatters, getTrailheadName } from './formatters';
-import type { Wording } from './tourFacts';
+import type { DescriptionTemplates } from './tourAttributes';
 
 const { formatMeters, formatDistance, formatLandmark, formatList } = createFormatters('it');
 
@@ -20,7 +20,7 @@ const SUBJECTS: Record<Activity, string> = {
   crossCountrySkiing: 'Questa pista da fondo',
 };
 
-const SURFACES: Record<Surface, string> = {
+const SURFACES: Record<TourSurface, string> = {
   paved: 'asfalto o selciato',
   gravel: 'sterrato',
   road: 'strada',
@@ -36,7 +36,7 @@ const PREPOSITIONS_BY_NAME: [pattern: RegExp, preposition: string][] = [
   [/^(Monte|Dos|Doss|Dosso|Corno|Piz|Pizzo|Col) /, 'sul'],
   [/^(Cima|Punta|Croda) /, 'su'],
 ];
-const PREPOSITIONS: Partial<Record<Landmark['kind'], string>> = {
+const PREPOSITIONS: Partial<Record<TourLandmark['kind'], string>> = {
   peak: 'sulla cima',
   saddle: 'al valico',
   hut: 'al rifugio',
@@ -64,7 +64,7 @@ const MTB_ADVICE = [
 ];
 const PISTE_GRADES = ['facile', 'media', 'difficile', 'molto difficile'];
 
-function formatLocation(landmark: Landmark): string {
+function formatLocation(landmark: TourLandmark): string {
   const { kind, name } = landmark;
   const isInflected = isHighlight(landmark);
   const match = PREPOSITIONS_BY_NAME.find(([pattern]) => isInflected && pattern.test(name));
@@ -80,19 +80,19 @@ const TRAILHEAD_LOCATIONS = {
   station: 'alla stazione',
 };
 
-function formatTrailhead(landmark: Landmark<TrailheadKind>): string {
+function formatTrailhead(landmark: TourLandmark<TrailheadKind>): string {
   const { kind } = landmark;
   const name = getTrailheadName(landmark);
   return name ? `${TRAILHEAD_LOCATIONS[kind]} «${name}»` : TRAILHEAD_LOCATIONS[kind];
 }
 
-function formatGrade({ scale, level }: Grade): string {
+function formatGrade({ scale, level }: ScaleGrade): string {
   if (scale === 'sac') return `T${level} sulla scala CAS: ${SAC_ADVICE[level - 1]}`;
   if (scale === 'mtb') return `S${level} sulla scala singletrail: ${MTB_ADVICE[level]}`;
   return `«${PISTE_GRADES[level - 1]}»`;
 }
 
-export const italian: Wording = {
+export const italian: DescriptionTemplates = {
   describeCourse({ activity, isRoundTrip, start, end, distanceM }) {
     const distance = formatDistance(distanceM);
     const subject = SUBJECTS[activity];

@@ -2,16 +2,16 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Activity } from '@forcella/core/model/activity';
 import { isOnSnow } from '@forcella/core/analysis/hazard';
 import { isOnBicycle } from '../osm/assessDifficulty';
-import { compareHighlights, isHighlight, type Landmark, type Visit } from '../osm/landmarks';
-import { sumDistanceM, type Segment, type WayAttributes } from '../osm/routeRelation';
+import { compareHighlights, isHighlight, type TourLandmark, type LandmarkVisit } from '../osm/landmarks';
+import { sumDistanceM, type TourSegment, type WayAttributes } from '../osm/routeRelation';
 
 const MAX_WAYPOINT_COUNT = 8;
 /** From the ends and from a more notable waypoint. A village keeps a share of the tour's length. */
 const MIN_HIGHLIGHT_SPACING_M = 150;
-const MIN_VILLAGE_SPACING_SHARE = 0.12;
+const MIN_VILLAGE_SPACING_FRACTION = 0.12;
 const MAX_WAY_COUNT_PER_LEG = 2;
 /** A way is named if it makes up this much of a leg. */
-const MIN_WAY_SHARE = 0.15;
+const MIN_WAY_FRACTION = 0.15;
 
 /** What the signs call a way. */
 export interface WayLabel {
@@ -21,7 +21,7 @@ export interface WayLabel {
 
 export interface ItineraryLeg {
   /** The last leg has none. */
-  landmark?: Landmark;
+  landmark?: TourLandmark;
   /** From the tour's start to the leg's end. */
   distanceAlongM: number;
   /** The longest labelled ways, in order. Empty if they are those of the previous leg. */
@@ -34,7 +34,7 @@ function getWayLabel(activity: Activity, way: WayAttributes): WayLabel | undefin
   return routeNumber && !isOnSnow(activity) ? { text: routeNumber, isNumber: true } : undefined;
 }
 
-function listMainWays(activity: Activity, segments: readonly Segment[]): WayLabel[] {
+function listMainWays(activity: Activity, segments: readonly TourSegment[]): WayLabel[] {
   const totals = new Map<string, { label: WayLabel; distanceM: number }>();
   for (const { way, distanceM } of segments) {
     const label = way && getWayLabel(activity, way.attributes);
@@ -44,7 +44,7 @@ function listMainWays(activity: Activity, segments: readonly Segment[]): WayLabe
       distanceM: distanceM + (totals.get(label.text)?.distanceM ?? 0),
     });
   }
-  const minDistanceM = sumDistanceM(segments) * MIN_WAY_SHARE;
+  const minDistanceM = sumDistanceM(segments) * MIN_WAY_FRACTION;
   const longTotals = [...totals.values()].filter(({ distanceM }) => distanceM >= minDistanceM);
   const longestTotals = longTotals
     .toSorted((first, second) => second.distanceM - first.distanceM)
@@ -52,16 +52,16 @@ function listMainWays(activity: Activity, segments: readonly Segment[]): WayLabe
   return longTotals.filter((total) => longestTotals.includes(total)).map(({ label }) => label);
 }
 
-function selectWaypoints(visits: readonly Visit[], totalM: number): Visit[] {
+function selectWaypoints(visits: readonly LandmarkVisit[], totalM: number): LandmarkVisit[] {
   const usedDistancesM = [0, totalM];
-  const waypoints: Visit[] = [];
+  const waypoints: LandmarkVisit[] = [];
   for (const visit of visits.toSorted((first, second) =>
     compareHighlights(first.landmark, second.landmark),
   )) {
     const { landmark, distanceAlongM } = visit;
     const spacingM = isHighlight(landmark)
       ? MIN_HIGHLIGHT_SPACING_M
-      : totalM * MIN_VILLAGE_SPACING_SHARE;
+      : totalM * MIN_VILLAGE_SPACING_FRACTION;
     const isCrowded = usedDistancesM.some((usedM) => Math.abs(usedM - distanceAlongM) < spacingM);
     if (isCrowded || landmark.kind === 'locality') continue;
     usedDistancesM.push(distanceAlongM);
@@ -73,8 +73,8 @@ function selectWaypoints(visits: readonly Visit[], totalM: number): Visit[] {
 /** Cuts a tour into legs at its most notable `visits`. */
 export function createItinerary(
   activity: Activity,
-  segments: readonly Segment[],
-  visits: readonly Visit[],
+  segments: readonly TourSegment[],
+  visits: readonly LandmarkVisit[],
 ): ItineraryLeg[] {
   let totalM = 0;
   const middlesM = segments.map(({ distanceM }) => (totalM += distanceM) - distanceM / 2);

@@ -4,9 +4,9 @@ import { truncateText } from '@forcella/core/model/name';
 import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
 import type { LocalizedText } from '@forcella/core/tours/tourRecord';
 import type { Tags } from '../../ways/tags/tags';
-import type { Landmark } from '../osm/landmarks';
+import type { TourLandmark } from '../osm/landmarks';
 import { getLandmarkName, mapLanguages } from './formatters';
-import type { TourFacts } from './tourFacts';
+import type { TourAttributes } from './tourAttributes';
 
 /** What a suggested round trip is called. */
 const LOOP_NOUNS: Partial<Record<Activity, LocalizedText>> = {
@@ -46,8 +46,8 @@ function joinNoun(title: string, noun: string, language: Language): string {
 
 /** Returns a name such as "Schönberg loop from Malbun", or "Schönberg from Malbun" if not `isLoop`. */
 export function nameSuggestedTour(
-  { activity, start }: TourFacts,
-  highlight: Landmark,
+  { activity, start }: TourAttributes,
+  highlight: TourLandmark,
   isLoop: boolean,
 ): LocalizedText {
   return mapLanguages((language) => {
@@ -62,8 +62,8 @@ export function nameSuggestedTour(
 }
 
 /** Returns "" for a route that has neither a number nor a named end. */
-function composeRouteName(tags: Tags, facts: TourFacts, language: Language): string {
-  const { activity, start, end, isRoundTrip } = facts;
+function composeRouteName(tags: Tags, attributes: TourAttributes, language: Language): string {
+  const { activity, start, end, isRoundTrip } = attributes;
   const [startName, endName] = [start, isRoundTrip ? start : end].map(
     (landmark) => landmark && getLandmarkName(landmark, language),
   );
@@ -76,13 +76,13 @@ function composeRouteName(tags: Tags, facts: TourFacts, language: Language): str
 }
 
 /** Returns the mapped name, or one such as "Trail 401: Steg – Malbun". */
-export function nameMappedTour(tags: Tags, facts: TourFacts): LocalizedText | undefined {
+export function nameMappedTour(tags: Tags, attributes: TourAttributes): LocalizedText | undefined {
   // A `ref` in capitals is a code.
   const wordyRef = /\p{Ll}{3}/u.test(tags.ref ?? '') ? tags.ref : undefined;
   const name = mapLanguages((language) => {
     const candidates = [tags[`name:${language}`], tags.name, tags['piste:name'], wordyRef];
     const mappedName = candidates.find((text = '') => /\p{L}{3}/u.test(text));
-    return shortenName(mappedName ?? composeRouteName(tags, facts, language));
+    return shortenName(mappedName ?? composeRouteName(tags, attributes, language));
   });
   return Object.values(name).some((text) => text === '' || /fixme/i.test(text)) ? undefined : name;
 }

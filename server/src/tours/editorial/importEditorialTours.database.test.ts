@@ -132,7 +132,7 @@ describe('importEditorialTours', () => {
 
   it('prunes nothing when a record is rejected', async () => {
     await importLines([{}, { id: 'south' }]);
-    await importLines([{}, 'damaged'], true);
+    await importLines([{}, 'corrupt'], true);
     expect(await listIds()).toEqual(['north', 'south']);
   });
 

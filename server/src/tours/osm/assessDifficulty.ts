@@ -2,7 +2,7 @@ import { isOnSnow } from '@forcella/core/analysis/hazard';
 import type { Difficulty } from '@forcella/core/api/tours';
 import { getRoutingProfile, type Activity } from '@forcella/core/model/activity';
 import { getHikeGrade, GRADE_LEVELS } from '@forcella/core/ways/difficulty';
-import { sumDistanceM, type Segment, type WayAttributes } from './routeRelation';
+import { sumDistanceM, type TourSegment, type WayAttributes } from './routeRelation';
 
 const PISTE_LEVELS = new Map([
   ['novice', 1],
@@ -23,7 +23,7 @@ const EFFORT_LIMITS = {
   medium: { ascentM: 1200, durationMin: 420 },
 };
 
-export interface Grade {
+export interface ScaleGrade {
   scale: 'sac' | 'mtb' | 'piste' | 'viaFerrata';
   level: number;
 }
@@ -31,7 +31,7 @@ export interface Grade {
 export interface DifficultyAssessment {
   difficulty: Difficulty;
   /** All sections with the highest grade: their total length, and where the first begins. */
-  hardest?: { grade: Grade; distanceM: number; offsetM: number };
+  hardest?: { grade: ScaleGrade; distanceM: number; offsetM: number };
   /** The distance on ways that could be hard and have no grade. */
   ungradedDistanceM: number;
 }
@@ -40,7 +40,7 @@ export function isOnBicycle(activity: Activity): boolean {
   return getRoutingProfile(activity) !== 'hike';
 }
 
-function getGrade(activity: Activity, attributes: WayAttributes): Grade | undefined {
+function getGrade(activity: Activity, attributes: WayAttributes): ScaleGrade | undefined {
   const { mtbGrade, pisteDifficulty = '' } = attributes;
   const hikeGrade = getHikeGrade(attributes);
   if (hikeGrade === 'viaFerrata') return { scale: hikeGrade, level: GRADE_LEVELS[hikeGrade] };
@@ -49,7 +49,7 @@ function getGrade(activity: Activity, attributes: WayAttributes): Grade | undefi
     return level ? { scale: 'piste', level } : undefined;
   }
   const sacGrade = hikeGrade && GRADE_LEVELS[hikeGrade];
-  const hikingGrade: Grade | undefined = sacGrade ? { scale: 'sac', level: sacGrade } : undefined;
+  const hikingGrade: ScaleGrade | undefined = sacGrade ? { scale: 'sac', level: sacGrade } : undefined;
   if (!isOnBicycle(activity)) return hikingGrade;
   // What is hard on foot is hard with a bike, but an easy walk says nothing about riding it.
   if (sacGrade && sacGrade > Math.max(MEDIUM_LEVEL, mtbGrade ?? 0)) return hikingGrade;
@@ -68,7 +68,7 @@ function needsGrade(activity: Activity, attributes: WayAttributes): boolean {
 /** Takes the difficulty from the hardest section. A tour with an ungraded one is never easy. */
 export function assessDifficulty(
   activity: Activity,
-  segments: readonly Segment[],
+  segments: readonly TourSegment[],
 ): DifficultyAssessment {
   const grades = segments.map(({ way }) => way && getGrade(activity, way.attributes));
   const ungradedDistanceM = sumDistanceM(
@@ -83,7 +83,7 @@ export function assessDifficulty(
   const difficulty = getDifficulty(grade?.level ?? 0, ungradedDistanceM);
   if (!grade) return { difficulty, ungradedDistanceM };
 
-  const isHardest = (other?: Grade) => other?.scale === grade.scale && other.level === grade.level;
+  const isHardest = (other?: ScaleGrade) => other?.scale === grade.scale && other.level === grade.level;
   return {
     difficulty,
     hardest: {

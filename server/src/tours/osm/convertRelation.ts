@@ -4,7 +4,7 @@ import type { Coordinate } from '@forcella/core/model/track';
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
 import { getHikeGrade } from '@forcella/core/ways/difficulty';
 import type { ElevationModel } from '../../elevation/elevationModel';
-import { collectFacts } from '../description/collectFacts';
+import { collectTourAttributes } from '../description/collectTourAttributes';
 import { nameMappedTour } from '../description/tourNames';
 import { isOnBicycle } from './assessDifficulty';
 import { createOsmTour } from './createOsmTour';
@@ -17,7 +17,7 @@ import {
   getRouteNumber,
   isUnusableRoute,
 } from './relationTags';
-import { sumDistanceM, type RouteRelation, type Segment } from './routeRelation';
+import { sumDistanceM, type RouteRelation, type TourSegment } from './routeRelation';
 import { MAX_TRAILHEAD_OFFSET_M } from './tourCategory';
 
 /** A shorter route is a link between others, and a shorter climb a single step of a path. */
@@ -29,7 +29,7 @@ const MAX_DISTANCE_M = 300_000;
 type ElevationReader = Pick<ElevationModel, 'getElevations'>;
 
 /** Lets a closed loop that starts far from any car park or stop start at the closest one. */
-function startAtTrailhead(segments: Segment[], { landmarks }: RouteRelation): Segment[] {
+function startAtTrailhead(segments: TourSegment[], { landmarks }: RouteRelation): TourSegment[] {
   const trailheads = filterByKind(landmarks, TRAILHEAD_KINDS);
   const getOffsetM = (point: Coordinate) =>
     findNearest(trailheads, point, MAX_TRAILHEAD_OFFSET_M)?.offsetM ?? Infinity;
@@ -41,7 +41,7 @@ function startAtTrailhead(segments: Segment[], { landmarks }: RouteRelation): Se
   return [...segments.slice(index), ...segments.slice(0, index)];
 }
 
-async function orientUphill(segments: Segment[], elevationModel: ElevationReader) {
+async function orientUphill(segments: TourSegment[], elevationModel: ElevationReader) {
   const [startM = 0, endM = 0] = await elevationModel.getElevations([
     segments[0].from,
     segments[segments.length - 1].to,
@@ -54,7 +54,7 @@ async function findTourSegments(
   relation: RouteRelation,
   activity: Activity,
   elevationModel: ElevationReader,
-): Promise<Segment[] | undefined> {
+): Promise<TourSegment[] | undefined> {
   const { start, end } = findNamedEnds(relation);
   const segments = orderMembers(relation.ways, {
     start,
@@ -88,11 +88,11 @@ export async function convertRelation(
     (expertGrade === 'EEA' ||
       segments.some(({ way }) => way && getHikeGrade(way.attributes) === 'viaFerrata'));
   const activity = isViaFerrata ? 'climbing' : taggedActivity;
-  const facts = await collectFacts({ activity, segments, landmarks }, elevationModel);
-  const name = facts && nameMappedTour(tags, facts);
-  if (!facts || !name) return undefined;
+  const attributes = await collectTourAttributes({ activity, segments, landmarks }, elevationModel);
+  const name = attributes && nameMappedTour(tags, attributes);
+  if (!attributes || !name) return undefined;
   return createOsmTour(
     { id, source: 'mapped', name, routeNumber: getRouteNumber(tags) },
-    { ...facts, expertGrade },
+    { ...attributes, expertGrade },
   );
 }

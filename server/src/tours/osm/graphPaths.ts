@@ -4,12 +4,12 @@ import {
   type SearchLabel,
 } from '@forcella/core/routing/pathSearch';
 import { sumDistanceM } from './routeRelation';
-import type { Edge, GraphNode } from './wayGraph';
+import type { Edge, WayGraphNode } from './wayGraph';
 
 /** Makes a path take the other branch of a one-way pair. */
 const WRONG_WAY_COST_FACTOR = 10;
 
-type PathEnd = SearchLabel<GraphNode, Edge>;
+type PathEnd = SearchLabel<WayGraphNode, Edge>;
 
 function getDirectedCost({ distanceM, isWrongWay }: Edge): number {
   return isWrongWay ? distanceM * WRONG_WAY_COST_FACTOR : distanceM;
@@ -19,7 +19,7 @@ function getLengthCost({ distanceM }: Edge): number {
   return distanceM;
 }
 
-function* visitNearestFirst(start: GraphNode, getCost: (edge: Edge) => number): Generator<PathEnd> {
+function* visitNearestFirst(start: WayGraphNode, getCost: (edge: Edge) => number): Generator<PathEnd> {
   const search = createPathSearch<PathEnd>();
   search.addLabel({ node: start, cost: 0, edge: null, previous: null });
   for (let end = search.settleNext(); end; end = search.settleNext()) {
@@ -30,7 +30,7 @@ function* visitNearestFirst(start: GraphNode, getCost: (edge: Edge) => number): 
   }
 }
 
-export function findFarthestNode(start: GraphNode): GraphNode {
+export function findFarthestNode(start: WayGraphNode): WayGraphNode {
   let farthestNode = start;
   for (const { node } of visitNearestFirst(start, getLengthCost)) farthestNode = node;
   return farthestNode;
@@ -38,8 +38,8 @@ export function findFarthestNode(start: GraphNode): GraphNode {
 
 /** Returns the shortest path to the nearest of `targets`. */
 export function findShortestPath(
-  start: GraphNode,
-  targets: ReadonlySet<GraphNode>,
+  start: WayGraphNode,
+  targets: ReadonlySet<WayGraphNode>,
   getCost = getDirectedCost,
 ): Edge[] {
   for (const end of visitNearestFirst(start, getCost)) {
@@ -60,7 +60,7 @@ export function reversePath(path: readonly Edge[]): Edge[] {
  * Yields paths that pair the nodes of odd degree, closest pairs first. One-way signs do not count,
  * because the direction in which the circuit repeats a path is not known yet.
  */
-function* pairOddNodes(nodes: readonly GraphNode[]): Generator<Edge[]> {
+function* pairOddNodes(nodes: readonly WayGraphNode[]): Generator<Edge[]> {
   const oddNodes = new Set(nodes.filter(({ edges }) => edges.length % 2 === 1));
   while (oddNodes.size > 0) {
     const paths = [...oddNodes].map((node, index, unpairedNodes) =>
@@ -79,7 +79,7 @@ function* pairOddNodes(nodes: readonly GraphNode[]): Generator<Edge[]> {
  * Returns a closed walk over every edge. Nodes of odd degree are paired by short paths, which are
  * walked twice; Hierholzer's algorithm then finds an Euler circuit.
  */
-export function findCircuit(nodes: readonly GraphNode[], start: GraphNode): Edge[] {
+export function findCircuit(nodes: readonly WayGraphNode[], start: WayGraphNode): Edge[] {
   const passCounts = new Map<Edge, number>();
   const getPassCount = (edge: Edge) => passCounts.get(edge) ?? 1;
 

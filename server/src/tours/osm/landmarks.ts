@@ -24,8 +24,8 @@ const VISIT_RADII_M = {
   hamlet: 200,
   locality: 100,
 };
-export type LandmarkKind = keyof typeof VISIT_RADII_M;
-type KindValues = Partial<Record<LandmarkKind, number>>;
+export type TourLandmarkKind = keyof typeof VISIT_RADII_M;
+type KindValues = Partial<Record<TourLandmarkKind, number>>;
 
 const HIGHLIGHT_WEIGHTS: KindValues = {
   peak: 1,
@@ -58,7 +58,7 @@ export const STOP_KINDS = ['busStop', 'station'] as const;
 export const TRAILHEAD_KINDS = ['parking', ...STOP_KINDS] as const;
 export type TrailheadKind = (typeof TRAILHEAD_KINDS)[number];
 
-export interface Landmark<Kind = LandmarkKind> extends Coordinate {
+export interface TourLandmark<Kind = TourLandmarkKind> extends Coordinate {
   /** The OpenStreetMap type and id, such as `n42`. */
   id: string;
   kind: Kind;
@@ -71,30 +71,30 @@ export interface Landmark<Kind = LandmarkKind> extends Coordinate {
   outline?: Coordinate[];
 }
 
-export interface NearbyLandmark<Kind = LandmarkKind> {
-  landmark: Landmark<Kind>;
+export interface NearbyLandmark<Kind = TourLandmarkKind> {
+  landmark: TourLandmark<Kind>;
   offsetM: number;
 }
 
-export interface Visit extends NearbyLandmark {
+export interface LandmarkVisit extends NearbyLandmark {
   distanceAlongM: number;
 }
 
-export function isPond({ kind, areaM2 }: Landmark): boolean {
+export function isPond({ kind, areaM2 }: TourLandmark): boolean {
   return kind === 'lake' && areaM2 < MAX_POND_AREA_M2;
 }
 
 /** Returns how much a visit adds to a day out, from 0 to 1. */
-export function getHighlightWeight(landmark: Landmark): number {
+export function getHighlightWeight(landmark: TourLandmark): number {
   return isPond(landmark) ? POND_WEIGHT : (HIGHLIGHT_WEIGHTS[landmark.kind] ?? 0);
 }
 
-export function isHighlight(landmark: Landmark): boolean {
+export function isHighlight(landmark: TourLandmark): boolean {
   return getHighlightWeight(landmark) > 0;
 }
 
 /** Sorts the most rewarding first. */
-export function compareHighlights(first: Landmark, second: Landmark): number {
+export function compareHighlights(first: TourLandmark, second: TourLandmark): number {
   return (
     getHighlightWeight(second) - getHighlightWeight(first) ||
     (second.ele ?? 0) - (first.ele ?? 0) ||
@@ -102,17 +102,17 @@ export function compareHighlights(first: Landmark, second: Landmark): number {
   );
 }
 
-export function filterByKind<Kind extends LandmarkKind>(
-  landmarks: readonly Landmark[],
+export function filterByKind<Kind extends TourLandmarkKind>(
+  landmarks: readonly TourLandmark[],
   kinds: readonly Kind[],
-): Landmark<Kind>[] {
-  return landmarks.filter((landmark): landmark is Landmark<Kind> =>
+): TourLandmark<Kind>[] {
+  return landmarks.filter((landmark): landmark is TourLandmark<Kind> =>
     kinds.some((kind) => kind === landmark.kind),
   );
 }
 
 export function findNearest<Kind>(
-  landmarks: readonly Landmark<Kind>[],
+  landmarks: readonly TourLandmark<Kind>[],
   coordinate: Coordinate,
   maxOffsetM: number,
 ): NearbyLandmark<Kind> | undefined {
@@ -124,13 +124,13 @@ export function findNearest<Kind>(
 
 /** Returns what names `coordinate`: a highlight, the settlement it is in, or a place it is near. */
 export function findLandmarkAt(
-  landmarks: readonly Landmark[],
+  landmarks: readonly TourLandmark[],
   coordinate: Coordinate,
-): Landmark | undefined {
+): TourLandmark | undefined {
   const findWithin = (radiiM: KindValues) =>
     findMinimum(landmarks, (landmark) => {
-      const share = getDistanceM(landmark, coordinate) / (radiiM[landmark.kind] ?? 0);
-      return share <= 1 ? share : Infinity;
+      const fraction = getDistanceM(landmark, coordinate) / (radiiM[landmark.kind] ?? 0);
+      return fraction <= 1 ? fraction : Infinity;
     });
   const landmark = NAMING_RADII_M.flatMap((radiiM) => findWithin(radiiM) ?? []).at(0);
   if (landmark) return landmark;
@@ -152,7 +152,7 @@ export function findLandmarkAt(
 }
 
 /** Returns a function that lists the landmarks that a coordinate visits. One can be listed twice. */
-export function createLandmarkLookup(landmarks: readonly Landmark[]) {
+export function createLandmarkLookup(landmarks: readonly TourLandmark[]) {
   const entries = landmarks.flatMap((landmark) =>
     (landmark.outline ?? [landmark]).map((point) => ({ landmark, point })),
   );
@@ -168,9 +168,9 @@ export function createLandmarkLookup(landmarks: readonly Landmark[]) {
 }
 
 /** Returns the first closest approach of `line` to each named landmark on it, in order. */
-export function listVisits(landmarks: readonly Landmark[], line: readonly Coordinate[]): Visit[] {
+export function listVisits(landmarks: readonly TourLandmark[], line: readonly Coordinate[]): LandmarkVisit[] {
   const listNearby = createLandmarkLookup(landmarks.filter(({ name }) => name !== ''));
-  const visits = new Map<string, Visit>();
+  const visits = new Map<string, LandmarkVisit>();
   let distanceAlongM = 0;
   line.forEach((point, index) => {
     if (index > 0) distanceAlongM += getDistanceM(line[index - 1], point);

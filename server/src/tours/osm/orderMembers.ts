@@ -1,21 +1,21 @@
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Coordinate } from '@forcella/core/model/track';
 import { findCircuit, findFarthestNode, findShortestPath, reversePath } from './graphPaths';
-import { sumDistanceM, type MemberWay, type Segment } from './routeRelation';
+import { sumDistanceM, type MemberWay, type TourSegment } from './routeRelation';
 import {
   createWayGraph,
   isDeadEnd,
   type Edge,
-  type GraphNode,
+  type WayGraphNode,
   type WayDirection,
 } from './wayGraph';
 
 /** The rest may be parallel pavements and stubs. With less, the relation is a network. */
-const MIN_MAIN_PATH_SHARE = 0.75;
+const MIN_MAIN_PATH_FRACTION = 0.75;
 /** The other direction is taken if it saves this share of the distance against one-way signs. */
-const MIN_WRONG_WAY_SAVING_SHARE = 0.02;
+const MIN_WRONG_WAY_SAVING_FRACTION = 0.02;
 /** A circuit with more of its length against the mapped direction retraces a loop with gaps. */
-const MAX_WRONG_WAY_SHARE = 0.35;
+const MAX_WRONG_WAY_FRACTION = 0.35;
 
 interface OrderOptions {
   isRoundTrip?: boolean;
@@ -37,18 +37,18 @@ function getWrongWayM(path: readonly Edge[]): number {
 
 function chooseDirection(preferredPath: Edge[], oppositePath: Edge[]): Edge[] {
   const savingM = getWrongWayM(preferredPath) - getWrongWayM(oppositePath);
-  const minSavingM = sumDistanceM(preferredPath) * MIN_WRONG_WAY_SAVING_SHARE;
+  const minSavingM = sumDistanceM(preferredPath) * MIN_WRONG_WAY_SAVING_FRACTION;
   return savingM > minSavingM ? oppositePath : preferredPath;
 }
 
 /** Sorts nodes by how well they fit as the start. Without named ends, member order decides. */
-function sortAsStart(candidates: readonly GraphNode[], { start, end }: OrderOptions): GraphNode[] {
-  const getCostM = (node: GraphNode) =>
+function sortAsStart(candidates: readonly WayGraphNode[], { start, end }: OrderOptions): WayGraphNode[] {
+  const getCostM = (node: WayGraphNode) =>
     (start ? getDistanceM(node, start) : 0) - (end ? getDistanceM(node, end) : 0);
   return candidates.toSorted((first, second) => getCostM(first) - getCostM(second));
 }
 
-function findMainPath(nodes: readonly GraphNode[], options: OrderOptions): Edge[] {
+function findMainPath(nodes: readonly WayGraphNode[], options: OrderOptions): Edge[] {
   const firstEnd = findFarthestNode(nodes[0]);
   const secondEnd = findFarthestNode(firstEnd);
   const ends = nodes.filter((node) => node === firstEnd || node === secondEnd);
@@ -59,25 +59,25 @@ function findMainPath(nodes: readonly GraphNode[], options: OrderOptions): Edge[
   );
 }
 
-function findRoundTrip(nodes: readonly GraphNode[], { start }: OrderOptions): Edge[] | undefined {
+function findRoundTrip(nodes: readonly WayGraphNode[], { start }: OrderOptions): Edge[] | undefined {
   // The dead end of a loop is its access or its summit. Only a named start can tell which.
   const [startNode] = start ? sortAsStart(nodes, { start }) : [nodes.find(isDeadEnd) ?? nodes[0]];
   const circuit = findCircuit(nodes, startNode);
   const path = chooseDirection(circuit, reversePath(circuit));
-  return getWrongWayM(path) <= sumDistanceM(path) * MAX_WRONG_WAY_SHARE ? path : undefined;
+  return getWrongWayM(path) <= sumDistanceM(path) * MAX_WRONG_WAY_FRACTION ? path : undefined;
 }
 
 /** Orders a relation's ways into one line. Returns `undefined` if they do not form one. */
 export function orderMembers(
   ways: readonly MemberWay[],
   options: OrderOptions = {},
-): Segment[] | undefined {
+): TourSegment[] | undefined {
   const nodes = createWayGraph(ways, (way) => getWayDirection(way, options.followsOneways));
   if (!nodes) return undefined;
   if (options.isRoundTrip) return findRoundTrip(nodes, options);
 
   const mainPath = findMainPath(nodes, options);
   const totalDistanceM = sumDistanceM(nodes.flatMap(({ edges }) => edges)) / 2;
-  if (sumDistanceM(mainPath) >= totalDistanceM * MIN_MAIN_PATH_SHARE) return mainPath;
+  if (sumDistanceM(mainPath) >= totalDistanceM * MIN_MAIN_PATH_FRACTION) return mainPath;
   return nodes.filter(isDeadEnd).length <= 1 ? findRoundTrip(nodes, options) : undefined;
 }

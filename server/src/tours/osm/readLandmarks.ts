@@ -1,6 +1,6 @@
 import type { Bounds } from '@forcella/core/model/bounds';
 import type { Queryable } from '../../database/database';
-import type { Landmark } from './landmarks';
+import type { TourLandmark } from './landmarks';
 
 /** Smaller waters are garden ponds and tanks. */
 const MIN_LAKE_AREA_M2 = 1000;
@@ -11,8 +11,8 @@ const OUTLINE_SPACING_DEG = 0.0004;
 export async function readLandmarks(
   database: Queryable,
   boxes: readonly Bounds[],
-): Promise<Landmark[]> {
-  const { rows } = await database.query<Landmark>(
+): Promise<TourLandmark[]> {
+  const { rows } = await database.query<TourLandmark>(
     `SELECT lower(osm_type) || osm_id AS id, kind, name, translations, ele,
        ST_Y(ST_Centroid(geom)) AS lat, ST_X(ST_Centroid(geom)) AS lon,
        ST_Area(geom::geography) AS "areaM2",

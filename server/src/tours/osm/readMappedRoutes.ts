@@ -30,7 +30,7 @@ interface RelationRow {
   members: Member[];
 }
 
-interface WayRow {
+interface MemberWayRow {
   role: string;
   attributes: PackedWay;
   coordinates: [lon: number, lat: number][];
@@ -38,7 +38,7 @@ interface WayRow {
 
 /** Leaves out a way that the extract lacks in whole or in part. */
 async function readWays(database: Database, members: Member[]): Promise<MemberWay[]> {
-  const { rows } = await database.query<WayRow>(
+  const { rows } = await database.query<MemberWayRow>(
     `SELECT role, ST_AsGeoJSON(geom, 7)::json -> 'coordinates' AS coordinates,
        attributes || jsonb_strip_nulls(
          jsonb_build_object('pisteType', piste_type, 'pisteDifficulty', piste_difficulty)

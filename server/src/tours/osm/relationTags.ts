@@ -2,7 +2,7 @@ import type { Activity } from '@forcella/core/model/activity';
 import { foldWords } from '@forcella/core/tours/searchText';
 import type { Tags } from '../../ways/tags/tags';
 import { parseCaiGrade } from '../../ways/tags/grades';
-import { filterByKind, type Landmark } from './landmarks';
+import { filterByKind, type TourLandmark } from './landmarks';
 import type { RouteRelation } from './routeRelation';
 
 const ACTIVITIES_BY_ROUTE = new Map<string, Activity>([
@@ -34,9 +34,9 @@ export type ExpertGrade = (typeof EXPERT_GRADES)[number];
 /** Mappers' notes that a route goes on, in English, German and Italian. */
 const UNFINISHED_NOTE = /continu|incomplet|fortsetz|unvollst/i;
 /** A line that is shorter than this share of the `distance` tag is only a part of its route. */
-const MIN_DISTANCE_SHARE = 0.7;
+const MIN_DISTANCE_FRACTION = 0.7;
 /** A longer line retraces a loop with a gap. A tag in miles, at 1.61, still passes. */
-const MAX_DISTANCE_SHARE = 1.75;
+const MAX_DISTANCE_FRACTION = 1.75;
 const END_KINDS = ['peak', 'saddle', 'hut', 'shelter', 'town', 'hamlet', 'locality'] as const;
 
 export function getActivity({ tags, ways }: RouteRelation): Activity | undefined {
@@ -65,12 +65,12 @@ export function isUnusableRoute(tags: Tags, distanceM: number): boolean {
     UNFINISHED_NOTE.test(tags.fixme ?? '') ||
     /proposed|abandoned|disused|closed/.test(tags.state ?? '') ||
     tags['network:type'] === 'node_network' ||
-    distanceM < taggedDistanceM * MIN_DISTANCE_SHARE ||
-    (tags.roundtrip === 'yes' && distanceM > taggedDistanceM * MAX_DISTANCE_SHARE)
+    distanceM < taggedDistanceM * MIN_DISTANCE_FRACTION ||
+    (tags.roundtrip === 'yes' && distanceM > taggedDistanceM * MAX_DISTANCE_FRACTION)
   );
 }
 
-function findLandmarkByName(landmarks: readonly Landmark[], text = ''): Landmark | undefined {
+function findLandmarkByName(landmarks: readonly TourLandmark[], text = ''): TourLandmark | undefined {
   const terms = foldWords(text);
   return filterByKind(landmarks, END_KINDS).find(({ name }) => {
     const nameTerms = foldWords(name);
@@ -80,8 +80,8 @@ function findLandmarkByName(landmarks: readonly Landmark[], text = ''): Landmark
 
 /** Locates the ends that a name such as "Steg - Malbun" gives, or else the `from` and `to` tags. */
 export function findNamedEnds({ tags, landmarks }: RouteRelation): {
-  start?: Landmark;
-  end?: Landmark;
+  start?: TourLandmark;
+  end?: TourLandmark;
 } {
   const nameParts = tags.name?.split(/ [-–] /) ?? [];
   const endNames = nameParts.length > 1 ? nameParts : [tags.from, tags.to];

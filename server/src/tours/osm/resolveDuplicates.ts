@@ -6,7 +6,7 @@ import type { Database } from '../../database/database';
 import { createFootprint } from '../catalog/footprint';
 
 /** Two tours that share more of both footprints are near duplicates. */
-const MAX_SHARED_SHARE = 0.7;
+const MAX_SHARED_FRACTION = 0.7;
 
 /** Passes `records` on, and stores what `resolveDuplicates` compares. */
 export async function* recordFootprints(
@@ -65,7 +65,7 @@ export async function resolveDuplicates(database: Database): Promise<number> {
        FROM duplicates WHERE duplicates.id = staged_tours.id AND NOT is_suggested
      )
      DELETE FROM staged_tours WHERE id IN (SELECT id FROM duplicates WHERE is_suggested)`,
-    [MAX_SHARED_SHARE],
+    [MAX_SHARED_FRACTION],
   );
   await database.query('DROP TABLE tour_footprints');
   return rowCount ?? 0;

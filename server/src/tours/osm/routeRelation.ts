@@ -1,7 +1,7 @@
 import type { Coordinate } from '@forcella/core/model/track';
 import type { Way } from '@forcella/core/ways/way';
 import type { Tags } from '../../ways/tags/tags';
-import type { Landmark } from './landmarks';
+import type { TourLandmark } from './landmarks';
 
 export interface WayAttributes extends Way {
   pisteType?: string;
@@ -20,17 +20,17 @@ export interface RouteRelation {
   tags: Tags;
   ways: readonly MemberWay[];
   /** Those near one of the ways. */
-  landmarks: readonly Landmark[];
+  landmarks: readonly TourLandmark[];
 }
 
 /** A straight piece of a tour. One that closes a gap between two ways has no `way`. */
-export interface Segment {
+export interface TourSegment {
   from: Coordinate;
   to: Coordinate;
   distanceM: number;
   way?: Pick<MemberWay, 'attributes'>;
 }
 
-export function sumDistanceM(segments: readonly Segment[]): number {
+export function sumDistanceM(segments: readonly TourSegment[]): number {
   return segments.reduce((sumM, { distanceM }) => sumM + distanceM, 0);
 }

@@ -1,14 +1,14 @@
-import type { Segment, WayAttributes } from './routeRelation';
+import type { TourSegment, WayAttributes } from './routeRelation';
 
 /** Only a `trail` can be hard: every other kind is built for vehicles or for walking in town. */
-export type Surface = 'paved' | 'gravel' | 'road' | 'track' | 'footway' | 'trail';
+export type TourSurface = 'paved' | 'gravel' | 'road' | 'track' | 'footway' | 'trail';
 
 export interface SurfaceDistance {
-  surface: Surface;
+  surface: TourSurface;
   distanceM: number;
 }
 
-function getSurface({ kind, surface, isTrail }: WayAttributes): Surface {
+function getSurface({ kind, surface, isTrail }: WayAttributes): TourSurface {
   if (isTrail) return 'trail';
   if (surface === 'paved' || surface === 'cobbles') return 'paved';
   if (kind === 'track') return 'track';
@@ -17,8 +17,8 @@ function getSurface({ kind, surface, isTrail }: WayAttributes): Surface {
 }
 
 /** Returns the distance on each surface, longest first. */
-export function measureSurfaces(segments: readonly Segment[]): SurfaceDistance[] {
-  const distancesM = new Map<Surface, number>();
+export function measureSurfaces(segments: readonly TourSegment[]): SurfaceDistance[] {
+  const distancesM = new Map<TourSurface, number>();
   for (const { way, distanceM } of segments) {
     if (!way) continue;
     const surface = getSurface(way.attributes);

@@ -1,6 +1,6 @@
 import { isOnSnow } from '@forcella/core/analysis/hazard';
 import type { TourCategory } from '@forcella/core/api/tours';
-import type { TourFacts } from '../description/tourFacts';
+import type { TourAttributes } from '../description/tourAttributes';
 import type { NearbyLandmark } from './landmarks';
 
 export const MAX_TRAILHEAD_OFFSET_M = 200;
@@ -14,11 +14,11 @@ function isClose(trailhead?: NearbyLandmark): boolean {
   return trailhead !== undefined && trailhead.offsetM <= MAX_TRAILHEAD_OFFSET_M;
 }
 
-export function getTourCategory(facts: TourFacts): TourCategory {
-  const { activity, durationMin, parking, stop, returnStop } = facts;
+export function getTourCategory(attributes: TourAttributes): TourCategory {
+  const { activity, durationMin, parking, stop, returnStop } = attributes;
   // Few of these are round trips, so a category would put a distant one before all nearby ones.
   if (isOnSnow(activity) || activity === 'climbing') return 'route';
-  if (facts.isRoundTrip) {
+  if (attributes.isRoundTrip) {
     const fitsDay = durationMin >= MIN_DAY_TOUR_MIN && durationMin <= MAX_DAY_TOUR_MIN;
     return fitsDay && (isClose(parking) || isClose(stop)) ? 'dayTour' : 'route';
   }

@@ -1,19 +1,19 @@
 import { getDistanceM, METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
 import type { Coordinate } from '@forcella/core/model/track';
-import type { MemberWay, Segment } from './routeRelation';
+import type { MemberWay, TourSegment } from './routeRelation';
 
 /** Relations often lack a road crossing. The limit is below the 50 m of the off-route warning. */
 const MAX_GAP_M = 40;
 
-export interface GraphNode extends Coordinate {
+export interface WayGraphNode extends Coordinate {
   /** The edges that leave this node, in member order. */
   edges: Edge[];
 }
 
 /** Every edge has a twin in the opposite direction. */
-export interface Edge extends Segment {
-  from: GraphNode;
-  to: GraphNode;
+export interface Edge extends TourSegment {
+  from: WayGraphNode;
+  to: WayGraphNode;
   isWrongWay: boolean;
 }
 
@@ -21,30 +21,30 @@ export interface Edge extends Segment {
 export type WayDirection = 'forward' | 'backward' | 'both';
 
 /** A member that is listed once for each direction may be used in both. */
-function addEdge(from: GraphNode, to: GraphNode, isWrongWay: boolean, way?: MemberWay): void {
+function addEdge(from: WayGraphNode, to: WayGraphNode, isWrongWay: boolean, way?: MemberWay): void {
   const edge = from.edges.find((candidate) => candidate.to === to);
   if (edge) edge.isWrongWay &&= isWrongWay;
   else from.edges.push({ from, to, distanceM: getDistanceM(from, to), way, isWrongWay });
 }
 
-function connectNodes(from: GraphNode, to: GraphNode, way?: MemberWay, direction?: WayDirection) {
+function connectNodes(from: WayGraphNode, to: WayGraphNode, way?: MemberWay, direction?: WayDirection) {
   if (from === to) return;
   addEdge(from, to, direction === 'backward', way);
   addEdge(to, from, direction === 'forward', way);
 }
 
-export function isDeadEnd({ edges }: GraphNode): boolean {
+export function isDeadEnd({ edges }: WayGraphNode): boolean {
   return edges.length === 1;
 }
 
-function findReachableNodes(start: GraphNode): Set<GraphNode> {
+function findReachableNodes(start: WayGraphNode): Set<WayGraphNode> {
   const nodes = new Set([start]);
   for (const node of nodes) node.edges.forEach(({ to }) => nodes.add(to));
   return nodes;
 }
 
 /** Returns the possible links from a dead end to one of `targets`, shortest first. */
-function findGaps(deadEnds: readonly GraphNode[], targets: readonly GraphNode[]) {
+function findGaps(deadEnds: readonly WayGraphNode[], targets: readonly WayGraphNode[]) {
   return deadEnds
     .flatMap((from) =>
       targets
@@ -56,7 +56,7 @@ function findGaps(deadEnds: readonly GraphNode[], targets: readonly GraphNode[])
 }
 
 /** Joins the parts of the graph over their shortest gaps. Returns whether all are joined. */
-function joinComponents(nodes: readonly GraphNode[]): boolean {
+function joinComponents(nodes: readonly WayGraphNode[]): boolean {
   const gaps = findGaps(nodes.filter(isDeadEnd), nodes);
   const joinedNodes = findReachableNodes(nodes[0]);
   while (joinedNodes.size < nodes.length) {
@@ -69,7 +69,7 @@ function joinComponents(nodes: readonly GraphNode[]): boolean {
   return true;
 }
 
-function closeLoops(nodes: readonly GraphNode[]): void {
+function closeLoops(nodes: readonly WayGraphNode[]): void {
   const deadEnds = nodes.filter(isDeadEnd);
   for (const { from, to } of findGaps(deadEnds, deadEnds)) {
     if (isDeadEnd(from) && isDeadEnd(to)) connectNodes(from, to);
@@ -80,10 +80,10 @@ function closeLoops(nodes: readonly GraphNode[]): void {
 export function createWayGraph(
   ways: readonly MemberWay[],
   getDirection: (way: MemberWay) => WayDirection,
-): GraphNode[] | undefined {
-  const nodesByPosition = new Map<string, GraphNode>();
+): WayGraphNode[] | undefined {
+  const nodesByPosition = new Map<string, WayGraphNode>();
 
-  function getNode({ lat, lon }: Coordinate): GraphNode {
+  function getNode({ lat, lon }: Coordinate): WayGraphNode {
     const key = `${lat},${lon}`;
     const node = nodesByPosition.get(key) ?? { lat, lon, edges: [] };
     nodesByPosition.set(key, node);

@@ -8,15 +8,15 @@ import type { Coordinate } from '@forcella/core/model/track';
 import { listClosures } from '@forcella/core/ways/closures';
 import { getCostFactor } from '@forcella/core/ways/cost';
 import { isOffGround, type Way } from '@forcella/core/ways/way';
-import { createFootprint, getCoveredShare, type Footprint } from '../catalog/footprint';
-import type { Landmark, NearbyLandmark } from '../osm/landmarks';
-import { getAppeal, isInTraffic, isWaySuggestible, type ActivityRules } from './activityRules';
+import { createFootprint, getCoveredFraction, type Footprint } from '../catalog/footprint';
+import type { TourLandmark, NearbyLandmark } from '../osm/landmarks';
+import { getScenicScore, isInTraffic, isWaySuggestible, type ActivityRules } from './activityRules';
 import type { CellNetwork } from './cellNetwork';
 
 /** Over a shorter edge, the error of the elevation model outweighs the rise. */
 const MIN_GRADIENT_BASELINE_M = 100;
 /** What a way of no appeal costs on top of the router's cost, as a multiple of it. */
-const NO_APPEAL_SURCHARGE = 2;
+const UNSCENIC_PENALTY = 2;
 /** Applies to each of: too steep, in traffic, and closed for a season. */
 const AVOIDANCE_FACTOR = 2;
 
@@ -36,12 +36,12 @@ export interface Link {
   cost: number;
   lengthM: number;
   /** The length, weighted by appeal. */
-  appealM: number;
+  scenicM: number;
   steepM: number;
 }
 
 /** The junctions at which each landmark is reached, closest first. */
-export type ActivityGraph = ReadonlyMap<Landmark, { junction: Junction; offsetM: number }[]>;
+export type ActivityGraph = ReadonlyMap<TourLandmark, { junction: Junction; offsetM: number }[]>;
 
 export function getBranchLine({ edge, isForward }: Branch): Coordinate[] {
   return isForward ? edge.line : edge.line.toReversed();
@@ -73,7 +73,7 @@ function listUsableBranches({ elevationsM, landmarksByNode }: CellNetwork, rules
 
 function measureBranches(branches: Branch[], { elevationsM }: CellNetwork, rules: ActivityRules) {
   const profile = getRoutingProfile(rules.activity);
-  const totals = { cost: 0, lengthM: 0, appealM: 0, steepM: 0 };
+  const totals = { cost: 0, lengthM: 0, scenicM: 0, steepM: 0 };
   for (const { edge, source, target, lengthM } of branches) {
     const { way } = edge;
     const riseM = (elevationsM.get(target) ?? 0) - (elevationsM.get(source) ?? 0);
@@ -85,14 +85,14 @@ function measureBranches(branches: Branch[], { elevationsM }: CellNetwork, rules
       Number(isSteep) +
       Number(isInTraffic(way, rules)) +
       Math.sign(listClosures(way, profile).length);
-    const appeal = getAppeal(way, rules);
+    const scenicScore = getScenicScore(way, rules);
     totals.cost +=
       lengthM *
       getCostFactor(way, profile, gradient) *
-      (1 + NO_APPEAL_SURCHARGE * (1 - appeal)) *
+      (1 + UNSCENIC_PENALTY * (1 - scenicScore)) *
       AVOIDANCE_FACTOR ** drawbackCount;
     totals.lengthM += lengthM;
-    totals.appealM += lengthM * appeal;
+    totals.scenicM += lengthM * scenicScore;
     if (isSteep) totals.steepM += lengthM;
   }
   return totals;
@@ -105,7 +105,7 @@ function measureBranches(branches: Branch[], { elevationsM }: CellNetwork, rules
 export function createActivityGraph(network: CellNetwork, rules: ActivityRules): ActivityGraph {
   const branchesByNode = listUsableBranches(network, rules);
   const junctions = new Map<GraphNode, Junction>();
-  const graph = new Map<Landmark, { junction: Junction; offsetM: number }[]>();
+  const graph = new Map<TourLandmark, { junction: Junction; offsetM: number }[]>();
   for (const [node, { length }] of branchesByNode) {
     const landmarks = network.landmarksByNode.get(node) ?? [];
     if (length === 0 || (length === 2 && landmarks.length === 0)) continue;
@@ -141,7 +141,7 @@ export function createActivityGraph(network: CellNetwork, rules: ActivityRules):
     };
     // A pavement is often mapped as a path of its own, with no sign of the road beside it.
     if (getRoutingProfile(rules.activity) === 'hike')
-      link.cost *= AVOIDANCE_FACTOR ** getCoveredShare(footprint, network.busyRoadFootprint);
+      link.cost *= AVOIDANCE_FACTOR ** getCoveredFraction(footprint, network.busyRoadFootprint);
     source.outgoing.push(link);
     target.incoming.push(link);
   }

@@ -5,7 +5,7 @@ import { listClosures } from '@forcella/core/ways/closures';
 import { DEFAULT_LIMITS, getGrade, isUngraded } from '@forcella/core/ways/difficulty';
 import type { Direction, Way } from '@forcella/core/ways/way';
 import { isOnBicycle } from '../osm/assessDifficulty';
-import { isHighlight, isPond, type Landmark } from '../osm/landmarks';
+import { isHighlight, isPond, type TourLandmark } from '../osm/landmarks';
 
 /** A `lane` is a paved track or a cycleway. A `road` links villages, and a `mainRoad` towns. */
 type WayClass = 'trail' | 'unpaved' | 'lane' | 'footway' | 'street' | 'road' | 'mainRoad';
@@ -21,12 +21,12 @@ export interface ActivityRules {
   /** Limits for `estimateEffortMin`. */
   durationsMin: { min: number; ideal: number; max: number };
   /** Ascent per metre of the whole tour. */
-  ascentShares: { min: number; max: number };
+  ascentFractions: { min: number; max: number };
   /** Steeper stretches are avoided, and may be only a small part of the tour. */
   maxGradient: number;
-  maxRetracedShare: number;
+  maxRetracedFraction: number;
   /** From 0 to 1. A class with no value is never used. */
-  appeals: Partial<Record<WayClass, number>>;
+  scenicScores: Partial<Record<WayClass, number>>;
 }
 
 /** In the order in which they choose their tours. */
@@ -36,10 +36,10 @@ export const ACTIVITY_RULES: readonly ActivityRules[] = [
     limit: DEFAULT_LIMITS.hike,
     distancesM: { min: 4000, max: 21_000 },
     durationsMin: { min: 110, ideal: 240, max: 510 },
-    ascentShares: { min: 0, max: 0.16 },
+    ascentFractions: { min: 0, max: 0.16 },
     maxGradient: 0.7,
-    maxRetracedShare: 1,
-    appeals: {
+    maxRetracedFraction: 1,
+    scenicScores: {
       trail: 1,
       unpaved: 0.8,
       lane: 0.4,
@@ -54,10 +54,10 @@ export const ACTIVITY_RULES: readonly ActivityRules[] = [
     limit: 'T1',
     distancesM: { min: 2200, max: 6500 },
     durationsMin: { min: 35, ideal: 70, max: 120 },
-    ascentShares: { min: 0, max: 0.045 },
+    ascentFractions: { min: 0, max: 0.045 },
     maxGradient: 0.2,
-    maxRetracedShare: 0.5,
-    appeals: {
+    maxRetracedFraction: 0.5,
+    scenicScores: {
       trail: 0.9,
       unpaved: 1,
       lane: 0.8,
@@ -72,10 +72,10 @@ export const ACTIVITY_RULES: readonly ActivityRules[] = [
     limit: 'T1',
     distancesM: { min: 5000, max: 12_000 },
     durationsMin: { min: 75, ideal: 130, max: 220 },
-    ascentShares: { min: 0, max: 0.04 },
+    ascentFractions: { min: 0, max: 0.04 },
     maxGradient: 0.18,
-    maxRetracedShare: 0.4,
-    appeals: {
+    maxRetracedFraction: 0.4,
+    scenicScores: {
       trail: 0.7,
       unpaved: 1,
       lane: 0.55,
@@ -90,10 +90,10 @@ export const ACTIVITY_RULES: readonly ActivityRules[] = [
     limit: 'T1',
     distancesM: { min: 6000, max: 16_000 },
     durationsMin: { min: 90, ideal: 160, max: 280 },
-    ascentShares: { min: 0, max: 0.028 },
+    ascentFractions: { min: 0, max: 0.028 },
     maxGradient: 0.14,
-    maxRetracedShare: 0.4,
-    appeals: {
+    maxRetracedFraction: 0.4,
+    scenicScores: {
       trail: 0.8,
       unpaved: 1,
       lane: 0.9,
@@ -108,10 +108,10 @@ export const ACTIVITY_RULES: readonly ActivityRules[] = [
     limit: 'S2',
     distancesM: { min: 12_000, max: 50_000 },
     durationsMin: { min: 70, ideal: 180, max: 330 },
-    ascentShares: { min: 0.012, max: 0.06 },
+    ascentFractions: { min: 0.012, max: 0.06 },
     maxGradient: 0.19,
-    maxRetracedShare: 0.5,
-    appeals: {
+    maxRetracedFraction: 0.5,
+    scenicScores: {
       trail: 1,
       unpaved: 1,
       lane: 0.55,
@@ -126,25 +126,25 @@ export const ACTIVITY_RULES: readonly ActivityRules[] = [
     limit: DEFAULT_LIMITS.road,
     distancesM: { min: 25_000, max: 90_000 },
     durationsMin: { min: 60, ideal: 200, max: 360 },
-    ascentShares: { min: 0, max: 0.045 },
+    ascentFractions: { min: 0, max: 0.045 },
     maxGradient: 0.15,
-    maxRetracedShare: 0.55,
-    appeals: { lane: 0.75, footway: 0.1, street: 0.55, road: 1, mainRoad: 0.2 },
+    maxRetracedFraction: 0.55,
+    scenicScores: { lane: 0.75, footway: 0.1, street: 0.55, road: 1, mainRoad: 0.2 },
   },
   {
     activity: 'cycling',
     limit: 'S0',
     distancesM: { min: 14_000, max: 55_000 },
     durationsMin: { min: 55, ideal: 130, max: 270 },
-    ascentShares: { min: 0, max: 0.018 },
+    ascentFractions: { min: 0, max: 0.018 },
     maxGradient: 0.1,
-    maxRetracedShare: 0.4,
-    appeals: { unpaved: 0.75, lane: 1, footway: 0.6, street: 0.55, road: 0.15, mainRoad: 0 },
+    maxRetracedFraction: 0.4,
+    scenicScores: { unpaved: 0.75, lane: 1, footway: 0.6, street: 0.55, road: 0.15, mainRoad: 0 },
   },
 ];
 
 /** A pass is a destination only for cyclists, and a pond only for a walk. */
-export function isDestination(landmark: Landmark, { activity }: ActivityRules): boolean {
+export function isDestination(landmark: TourLandmark, { activity }: ActivityRules): boolean {
   if (landmark.kind === 'saddle') return isOnBicycle(activity);
   return isPond(landmark) ? activity === 'walking' : isHighlight(landmark);
 }
@@ -160,8 +160,8 @@ function getWayClass({ kind, surface, traffic, isTrail }: Way): WayClass {
   return kind === 'path' || kind === 'steps' ? 'footway' : 'street';
 }
 
-export function getAppeal(way: Way, { appeals }: ActivityRules): number {
-  return appeals[getWayClass(way)] ?? 0;
+export function getScenicScore(way: Way, { scenicScores }: ActivityRules): number {
+  return scenicScores[getWayClass(way)] ?? 0;
 }
 
 export function isWaymarked(way: Way, { activity }: ActivityRules): boolean {
@@ -200,7 +200,7 @@ export function isWaySuggestible(way: Way, direction: Direction, rules: Activity
   );
   return (
     isWayAllowed(way, direction, { profile, limit: rules.limit, date: null }) &&
-    getWayClass(way) in rules.appeals &&
+    getWayClass(way) in rules.scenicScores &&
     isKnownPassable(way, rules) &&
     !hasIrregularClosure &&
     way.traffic !== 'dangerous' &&

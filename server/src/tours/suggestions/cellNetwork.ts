@@ -4,7 +4,7 @@ import type { Bounds } from '@forcella/core/model/bounds';
 import { getCellKey } from '@forcella/core/routing/tileGraph';
 import type { ElevationModel } from '../../elevation/elevationModel';
 import { createFootprint, mergeFootprints, type Footprint } from '../catalog/footprint';
-import { createLandmarkLookup, type Landmark, type NearbyLandmark } from '../osm/landmarks';
+import { createLandmarkLookup, type TourLandmark, type NearbyLandmark } from '../osm/landmarks';
 import { isBusyRoad } from './activityRules';
 
 /** All ways around a cell, whatever the activity. */
@@ -17,11 +17,11 @@ export interface CellNetwork {
 }
 
 /** Cuts each way where it is closest to a landmark, so that a search can start or end there. */
-function cutAtLandmarks(ways: readonly PathWay[], landmarks: readonly Landmark[]) {
+function cutAtLandmarks(ways: readonly PathWay[], landmarks: readonly TourLandmark[]) {
   const listNearby = createLandmarkLookup(landmarks);
   const landmarksByNodeId = new Map<number, NearbyLandmark[]>();
   const pieces = ways.flatMap(({ way, nodes }) => {
-    const approaches = new Map<Landmark, { offsetM: number; index: number }>();
+    const approaches = new Map<TourLandmark, { offsetM: number; index: number }>();
     nodes.forEach((node, index) => {
       for (const { landmark, offsetM } of way.isTunnel ? [] : listNearby(node)) {
         if (offsetM < (approaches.get(landmark)?.offsetM ?? Infinity))
@@ -45,7 +45,7 @@ function cutAtLandmarks(ways: readonly PathWay[], landmarks: readonly Landmark[]
 export async function createCellNetwork(
   ways: readonly PathWay[],
   bounds: Bounds,
-  landmarks: readonly Landmark[],
+  landmarks: readonly TourLandmark[],
   elevationModel: Pick<ElevationModel, 'getElevations'>,
 ): Promise<CellNetwork> {
   const { pieces, landmarksByNodeId } = cutAtLandmarks(ways, landmarks);

@@ -4,18 +4,18 @@ import {
   listPathEdges,
   type SearchLabel,
 } from '@forcella/core/routing/pathSearch';
-import { getCoveredShare, mergeFootprints } from '../catalog/footprint';
+import { getCoveredFraction, mergeFootprints } from '../catalog/footprint';
 import { isOnBicycle } from '../osm/assessDifficulty';
-import type { Landmark } from '../osm/landmarks';
+import type { TourLandmark } from '../osm/landmarks';
 import type { ActivityGraph, Junction, Link } from './activityGraph';
 import { MAX_DIP_M, type ActivityRules } from './activityRules';
 import type { Trailhead } from './trailheads';
 
 /** The way out is about this share of a tour. */
-const MIN_OUTWARD_SHARE = 0.3;
-const MAX_OUTWARD_SHARE = 0.5;
+const MIN_OUTWARD_FRACTION = 0.3;
+const MAX_OUTWARD_FRACTION = 0.5;
 /** No way back makes up for a duller way out. */
-const MIN_OUTWARD_APPEAL = 0.52;
+const MIN_OUTWARD_SCENIC_SCORE = 0.52;
 /** One trailhead is tried in each of this many ranges of distance. */
 const DISTANCE_BAND_COUNT = 6;
 /** The cost of each metre by which a tour misses its destination. */
@@ -25,7 +25,7 @@ const PASSING_OFFSET_COST = 2;
 
 interface Label extends SearchLabel<Junction, Link> {
   distanceM: number;
-  appealM: number;
+  scenicM: number;
   minElevationM: number;
   maxElevationM: number;
 }
@@ -42,7 +42,7 @@ function createStartLabel(node: Junction, cost = 0): Label {
     edge: null,
     previous: null,
     distanceM: 0,
-    appealM: 0,
+    scenicM: 0,
     minElevationM: node.elevationM,
     maxElevationM: node.elevationM,
   };
@@ -55,7 +55,7 @@ function extendLabel(previous: Label, link: Link, node: Junction, costFactor = 1
     edge: link,
     previous,
     distanceM: previous.distanceM + link.lengthM,
-    appealM: previous.appealM + link.appealM,
+    scenicM: previous.scenicM + link.scenicM,
     minElevationM: Math.min(previous.minElevationM, node.elevationM),
     maxElevationM: Math.max(previous.maxElevationM, node.elevationM),
   };
@@ -65,7 +65,7 @@ function extendLabel(previous: Label, link: Link, node: Junction, costFactor = 1
 function searchAround(startLabels: Label[], side: 'incoming' | 'outgoing', rules: ActivityRules) {
   const { addLabel, settleNext, settledLabels } = createPathSearch<Label>();
   for (const label of startLabels) addLabel(label);
-  const maxDistanceM = rules.distancesM.max * MAX_OUTWARD_SHARE;
+  const maxDistanceM = rules.distancesM.max * MAX_OUTWARD_FRACTION;
   for (let label = settleNext(); label; label = settleNext()) {
     for (const link of label.node[side]) {
       const node = side === 'incoming' ? link.source : link.target;
@@ -77,7 +77,7 @@ function searchAround(startLabels: Label[], side: 'incoming' | 'outgoing', rules
 }
 
 /** Searches against the direction of travel, so one search serves every trailhead. */
-function searchBackward(graph: ActivityGraph, destination: Landmark, rules: ActivityRules) {
+function searchBackward(graph: ActivityGraph, destination: TourLandmark, rules: ActivityRules) {
   const isPassed = destination.kind === 'lake' || isOnBicycle(rules.activity);
   const offsetCost = isPassed ? PASSING_OFFSET_COST : ARRIVAL_OFFSET_COST;
   const startLabels = (graph.get(destination) ?? []).map(({ junction, offsetM }) =>
@@ -88,12 +88,12 @@ function searchBackward(graph: ActivityGraph, destination: Landmark, rules: Acti
 
 /** Whether a tour that starts at `label` can suit the activity, whatever its way back. */
 function isViableStart(label: Label, rules: ActivityRules): boolean {
-  const { node, distanceM, appealM, minElevationM, maxElevationM } = label;
+  const { node, distanceM, scenicM, minElevationM, maxElevationM } = label;
   return (
     distanceM > 0 &&
-    appealM >= distanceM * MIN_OUTWARD_APPEAL &&
+    scenicM >= distanceM * MIN_OUTWARD_SCENIC_SCORE &&
     node.elevationM - minElevationM <= MAX_DIP_M &&
-    maxElevationM - minElevationM <= (distanceM / MAX_OUTWARD_SHARE) * rules.ascentShares.max
+    maxElevationM - minElevationM <= (distanceM / MAX_OUTWARD_FRACTION) * rules.ascentFractions.max
   );
 }
 
@@ -101,20 +101,20 @@ function isViableStart(label: Label, rules: ActivityRules): boolean {
 export function findOutwardPaths(
   graph: ActivityGraph,
   rules: ActivityRules,
-  destination: Landmark,
+  destination: TourLandmark,
   trailheads: readonly Trailhead[],
   isRequired: (trailhead: Trailhead) => boolean,
 ): OutwardPath[] {
   const labels = searchBackward(graph, destination, rules);
-  const minDistanceM = rules.distancesM.min * MIN_OUTWARD_SHARE;
+  const minDistanceM = rules.distancesM.min * MIN_OUTWARD_FRACTION;
   const bandSize =
-    Math.log((rules.distancesM.max * MAX_OUTWARD_SHARE) / minDistanceM) / DISTANCE_BAND_COUNT;
+    Math.log((rules.distancesM.max * MAX_OUTWARD_FRACTION) / minDistanceM) / DISTANCE_BAND_COUNT;
   const options = trailheads.flatMap((trailhead) => {
     const entry = graph.get(trailhead.landmark)?.find(({ junction }) => labels.has(junction));
     const label = entry && labels.get(entry.junction);
     if (!label || !isViableStart(label, rules)) return [];
     const bandIndex = Math.floor(Math.log(label.distanceM / minDistanceM) / bandSize);
-    const score = label.appealM / label.distanceM + trailhead.quality;
+    const score = label.scenicM / label.distanceM + trailhead.quality;
     return { trailhead, label, bandIndex, score };
   });
   const bestOptions = Array.from({ length: DISTANCE_BAND_COUNT }, (_, index) =>
@@ -127,7 +127,7 @@ export function findOutwardPaths(
 
 /**
  * Returns a function that finds the way back for one of `paths`. A stretch on or beside the way out
- * costs `1 + retraceSurcharge` times as much. Each call searches backward from the trailhead, with
+ * costs `1 + retracePenalty` times as much. Each call searches backward from the trailhead, with
  * the costs without surcharge as its lower bound.
  */
 export function createReturnSearch(paths: readonly OutwardPath[], rules: ActivityRules) {
@@ -137,18 +137,18 @@ export function createReturnSearch(paths: readonly OutwardPath[], rules: Activit
     'outgoing',
     rules,
   );
-  return (outward: OutwardPath, retraceSurcharge: number): Link[] | undefined => {
+  return (outward: OutwardPath, retracePenalty: number): Link[] | undefined => {
     const { addLabel, settleNext, settledLabels } = createPathSearch<Label>();
     const outwardFootprint = mergeFootprints(outward.links.map(({ footprint }) => footprint));
     const goal = getEnd(outward);
     addLabel(createStartLabel(outward.links[0].source));
     for (let label = settleNext(); label; label = settleNext()) {
       if (label.node === goal) return listPathEdges(label).reverse();
-      if (label.distanceM > rules.distancesM.max * (1 - MIN_OUTWARD_SHARE)) continue;
+      if (label.distanceM > rules.distancesM.max * (1 - MIN_OUTWARD_FRACTION)) continue;
       for (const link of label.node.incoming) {
         const lowerBound = lowerBounds.get(link.source);
         if (!lowerBound || settledLabels.has(link.source)) continue;
-        const costFactor = 1 + retraceSurcharge * getCoveredShare(link.footprint, outwardFootprint);
+        const costFactor = 1 + retracePenalty * getCoveredFraction(link.footprint, outwardFootprint);
         addLabel(extendLabel(label, link, link.source, costFactor), lowerBound.cost);
       }
     }

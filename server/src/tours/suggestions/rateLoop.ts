@@ -10,7 +10,7 @@ import {
   compareHighlights,
   getHighlightWeight,
   isHighlight,
-  type Landmark,
+  type TourLandmark,
 } from '../osm/landmarks';
 import type { Link } from './activityGraph';
 import {
@@ -23,14 +23,14 @@ import {
 import type { CellNetwork } from './cellNetwork';
 import type { OutwardPath } from './findLoops';
 
-const MIN_APPEAL = 0.62;
-const MAX_STEEP_SHARE = 0.1;
-const MAX_TRAFFIC_SHARE = 0.05;
+const MIN_SCENIC_SCORE = 0.62;
+const MAX_STEEP_FRACTION = 0.1;
+const MAX_TRAFFIC_FRACTION = 0.05;
 /** This share at each end of a tour is its approach. */
-const APPROACH_SHARE = 0.2;
+const APPROACH_FRACTION = 0.2;
 const WEIGHTS = {
   highlights: 0.8,
-  appeal: 4,
+  scenicScore: 4,
   waymarks: 1,
   retracing: 1.2,
   roundness: 1,
@@ -41,9 +41,9 @@ export interface Loop {
   branches: Branch[];
   footprint: Footprint;
   /** The most rewarding destination that is not right by the start. */
-  highlight: Landmark;
+  highlight: TourLandmark;
   /** 0 for a ring, and 1 for the same way out and back. */
-  retracedShare: number;
+  retracedFraction: number;
   score: number;
 }
 
@@ -58,7 +58,7 @@ export function fitsActivity(
   return (
     isWithin(distanceM, rules.distancesM) &&
     isWithin(durationMin, rules.durationsMin) &&
-    isWithin(ascentM / distanceM, rules.ascentShares)
+    isWithin(ascentM / distanceM, rules.ascentFractions)
   );
 }
 
@@ -77,7 +77,7 @@ function getRoundness(branches: readonly Branch[], distanceM: number): number {
 }
 
 /** Most rewarding first. */
-function listHighlights(links: readonly Link[]): Landmark[] {
+function listHighlights(links: readonly Link[]): TourLandmark[] {
   const landmarks = links.flatMap(({ target }) => target.landmarks.map(({ landmark }) => landmark));
   return [...new Set(landmarks)].filter(isHighlight).sort(compareHighlights);
 }
@@ -86,7 +86,7 @@ function trimApproaches(links: readonly Link[], distanceM: number): Link[] {
   let distanceAlongM = 0;
   return links.filter(({ lengthM }) => {
     distanceAlongM += lengthM;
-    return Math.min(distanceAlongM, distanceM - distanceAlongM) >= distanceM * APPROACH_SHARE;
+    return Math.min(distanceAlongM, distanceM - distanceAlongM) >= distanceM * APPROACH_FRACTION;
   });
 }
 
@@ -100,13 +100,13 @@ export function rateLoop(
   const links = [...outwardLinks, ...returnLinks];
   const branches = links.flatMap((link) => link.branches);
   const distanceM = sumValues(links.map(({ lengthM }) => lengthM));
-  const getWayShare = (isCounted: (way: Way, rules: ActivityRules) => boolean) =>
+  const getWayFraction = (isCounted: (way: Way, rules: ActivityRules) => boolean) =>
     sumValues(branches.map(({ edge, lengthM }) => (isCounted(edge.way, rules) ? lengthM : 0))) /
     distanceM;
-  const appeal = sumValues(links.map(({ appealM }) => appealM)) / distanceM;
-  const steepShare = sumValues(links.map(({ steepM }) => steepM)) / distanceM;
-  if (appeal < MIN_APPEAL || steepShare > MAX_STEEP_SHARE) return undefined;
-  if (getWayShare(isInTraffic) > MAX_TRAFFIC_SHARE) return undefined;
+  const scenicScore = sumValues(links.map(({ scenicM }) => scenicM)) / distanceM;
+  const steepFraction = sumValues(links.map(({ steepM }) => steepM)) / distanceM;
+  if (scenicScore < MIN_SCENIC_SCORE || steepFraction > MAX_STEEP_FRACTION) return undefined;
+  if (getWayFraction(isInTraffic) > MAX_TRAFFIC_FRACTION) return undefined;
 
   const track = branches.map(({ source }) => ({
     ...source.coordinate,
@@ -125,8 +125,8 @@ export function rateLoop(
     mergeFootprints(half.map((link) => link.footprint)),
   );
   const footprint = mergeFootprints(halves);
-  const retracedShare = 2 - (2 * footprint.size) / sumValues(halves.map(({ size }) => size));
-  if (retracedShare > rules.maxRetracedShare) return undefined;
+  const retracedFraction = 2 - (2 * footprint.size) / sumValues(halves.map(({ size }) => size));
+  if (retracedFraction > rules.maxRetracedFraction) return undefined;
 
   const highlights = listHighlights(links);
   // Each further highlight adds less.
@@ -135,13 +135,13 @@ export function rateLoop(
   );
   const score =
     WEIGHTS.highlights * highlightScore +
-    WEIGHTS.appeal * (appeal + trailhead.quality) +
-    WEIGHTS.waymarks * getWayShare(isWaymarked) +
+    WEIGHTS.scenicScore * (scenicScore + trailhead.quality) +
+    WEIGHTS.waymarks * getWayFraction(isWaymarked) +
     WEIGHTS.roundness * getRoundness(branches, distanceM) -
-    WEIGHTS.retracing * retracedShare -
+    WEIGHTS.retracing * retracedFraction -
     WEIGHTS.misfit * Math.abs(Math.log(durationMin / rules.durationsMin.ideal));
   const [highlight] = [...listHighlights(trimApproaches(links, distanceM)), ...highlights].filter(
     (landmark) => isDestination(landmark, rules),
   );
-  return { branches, footprint, highlight, retracedShare, score };
+  return { branches, footprint, highlight, retracedFraction, score };
 }

@@ -1,14 +1,14 @@
-import { getCoveredShare, mergeFootprints } from '../catalog/footprint';
+import { getCoveredFraction, mergeFootprints } from '../catalog/footprint';
 import { isOnBicycle } from '../osm/assessDifficulty';
 import type { ActivityRules } from './activityRules';
 import type { Loop } from './rateLoop';
 import type { Trailhead } from './trailheads';
 
 /** How much of a tour may lie on the selected tours of its own activity, taken together. */
-const MAX_COVERED_SHARE = 0.6;
+const MAX_COVERED_FRACTION = 0.6;
 /** How much of both lines two tours may share: both on foot or by bike, or one of each. */
-const MAX_SHARED_SHARE = 0.5;
-const MAX_MIXED_SHARED_SHARE = 0.65;
+const MAX_SHARED_FRACTION = 0.5;
+const MAX_MIXED_SHARED_FRACTION = 0.65;
 /** Per activity. */
 const MAX_TOURS_PER_HIGHLIGHT = 2;
 const MAX_TOURS_PER_TRAILHEAD = 3;
@@ -23,14 +23,14 @@ export interface Candidate extends Loop {
 
 function isNearDuplicate(first: Candidate, second: Candidate): boolean {
   const isMixed = isOnBicycle(first.rules.activity) !== isOnBicycle(second.rules.activity);
-  const maxShare = isMixed ? MAX_MIXED_SHARED_SHARE : MAX_SHARED_SHARE;
+  const maxFraction = isMixed ? MAX_MIXED_SHARED_FRACTION : MAX_SHARED_FRACTION;
   return (
-    getCoveredShare(first.footprint, second.footprint) > maxShare &&
-    getCoveredShare(second.footprint, first.footprint) > maxShare
+    getCoveredFraction(first.footprint, second.footprint) > maxFraction &&
+    getCoveredFraction(second.footprint, first.footprint) > maxFraction
   );
 }
 
-function addsVariety(candidate: Candidate, selection: readonly Candidate[]): boolean {
+function isDistinctCandidate(candidate: Candidate, selection: readonly Candidate[]): boolean {
   const siblings = selection.filter(({ rules }) => rules === candidate.rules);
   const countSharing = (key: 'highlight' | 'trailhead') =>
     siblings.filter((sibling) => sibling[key] === candidate[key]).length;
@@ -38,10 +38,10 @@ function addsVariety(candidate: Candidate, selection: readonly Candidate[]): boo
     countSharing('highlight') < MAX_TOURS_PER_HIGHLIGHT &&
     countSharing('trailhead') < MAX_TOURS_PER_TRAILHEAD &&
     !selection.some((other) => isNearDuplicate(candidate, other)) &&
-    getCoveredShare(
+    getCoveredFraction(
       candidate.footprint,
       mergeFootprints(siblings.map(({ footprint }) => footprint)),
-    ) <= MAX_COVERED_SHARE
+    ) <= MAX_COVERED_FRACTION
   );
 }
 
@@ -74,7 +74,7 @@ export async function selectCandidates<Result>(
   while (stacks.some(({ length }) => length > 0)) {
     for (const stack of stacks) {
       for (let candidate = stack.pop(); candidate; candidate = stack.pop()) {
-        if (addsVariety(candidate, selection) && (await addCandidate(candidate))) break;
+        if (isDistinctCandidate(candidate, selection) && (await addCandidate(candidate))) break;
       }
     }
   }

@@ -5,31 +5,31 @@ import { findMinimum } from '@forcella/core/math/findMinimum';
 import type { Bounds } from '@forcella/core/model/bounds';
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
 import type { ElevationModel } from '../../elevation/elevationModel';
-import { collectFacts } from '../description/collectFacts';
+import { collectTourAttributes } from '../description/collectTourAttributes';
 import { nameSuggestedTour } from '../description/tourNames';
 import { createOsmTour, OSM_TOUR_ID_PREFIX } from '../osm/createOsmTour';
-import { isHighlight, type Landmark } from '../osm/landmarks';
-import type { Segment } from '../osm/routeRelation';
+import { isHighlight, type TourLandmark } from '../osm/landmarks';
+import type { TourSegment } from '../osm/routeRelation';
 import { createActivityGraph, getBranchLine } from './activityGraph';
 import { ACTIVITY_RULES, isDestination, type ActivityRules } from './activityRules';
 import { createCellNetwork, type CellNetwork } from './cellNetwork';
 import { createReturnSearch, findOutwardPaths } from './findLoops';
 import { fitsActivity, rateLoop } from './rateLoop';
 import { selectCandidates, type Candidate } from './selectCandidates';
-import { keepPublicTrailheads, selectTrailheads, type Trailhead } from './trailheads';
+import { filterPublicTrailheads, selectTrailheads, type Trailhead } from './trailheads';
 
 /** How far a tour can reach beyond the cell of its destination. */
 export const CELL_MARGIN_M = 12_000;
 /** In the mountains, a wholly different way back can be far too long, so a hike also tries less. */
-const HIKE_RETRACE_SURCHARGES = [4, 0.7];
-const RETRACE_SURCHARGES = [2.5];
-const MAX_LOOP_RETRACED_SHARE = 0.6;
+const HIKE_RETRACE_PENALTIES = [4, 0.7];
+const RETRACE_PENALTIES = [2.5];
+const MAX_LOOP_RETRACED_FRACTION = 0.6;
 
 interface CellInput {
   /** Holds the destinations. `ways` and `landmarks` cover the margin too. */
   bounds: Bounds;
   ways: readonly PathWay[];
-  landmarks: readonly Landmark[];
+  landmarks: readonly TourLandmark[];
   /** The suggestions of the previous import. */
   publishedIds: ReadonlySet<string>;
   elevationModel: Pick<ElevationModel, 'getElevations'>;
@@ -42,7 +42,7 @@ function listCandidates(
   rules: ActivityRules,
 ): Candidate[] {
   const graph = createActivityGraph(network, rules);
-  const surcharges = rules.activity === 'hiking' ? HIKE_RETRACE_SURCHARGES : RETRACE_SURCHARGES;
+  const penalties = rules.activity === 'hiking' ? HIKE_RETRACE_PENALTIES : RETRACE_PENALTIES;
   const destinations = landmarks.filter(
     (landmark) => isDestination(landmark, rules) && containsCoordinate(bounds, landmark),
   );
@@ -53,8 +53,8 @@ function listCandidates(
     const outwardPaths = findOutwardPaths(graph, rules, destination, trailheads, isPublished);
     const findReturnPath = createReturnSearch(outwardPaths, rules);
     return outwardPaths.flatMap((outward) => {
-      const loops = surcharges.flatMap((surcharge) => {
-        const returnLinks = findReturnPath(outward, surcharge);
+      const loops = penalties.flatMap((penalty) => {
+        const returnLinks = findReturnPath(outward, penalty);
         return (returnLinks && rateLoop(outward, returnLinks, network, rules)) ?? [];
       });
       const loop = findMinimum(loops, ({ score }) => -score);
@@ -66,7 +66,7 @@ function listCandidates(
   });
 }
 
-function listSegments({ branches }: Candidate): Segment[] {
+function listSegments({ branches }: Candidate): TourSegment[] {
   return branches.flatMap((branch) => {
     const line = getBranchLine(branch);
     const way = { attributes: branch.edge.way };
@@ -90,19 +90,19 @@ export async function suggestTours(input: CellInput): Promise<TourRecord[]> {
     [...landmarks.filter(isHighlight), ...trailheads.map(({ landmark }) => landmark)],
     elevationModel,
   );
-  const publicTrailheads = keepPublicTrailheads(trailheads, network);
+  const publicTrailheads = filterPublicTrailheads(trailheads, network);
   const names = new Set<string>();
 
   async function buildTour(candidate: Candidate): Promise<TourRecord | undefined> {
-    const { id, rules, highlight, retracedShare, isPublished } = candidate;
+    const { id, rules, highlight, retracedFraction, isPublished } = candidate;
     const tourLine = { activity: rules.activity, segments: listSegments(candidate), landmarks };
-    const facts = await collectFacts(tourLine, elevationModel);
+    const attributes = await collectTourAttributes(tourLine, elevationModel);
     // The candidate's ascent was an estimate from its nodes.
-    if (!facts || !fitsActivity(facts, rules)) return undefined;
-    const name = nameSuggestedTour(facts, highlight, retracedShare <= MAX_LOOP_RETRACED_SHARE);
+    if (!attributes || !fitsActivity(attributes, rules)) return undefined;
+    const name = nameSuggestedTour(attributes, highlight, retracedFraction <= MAX_LOOP_RETRACED_FRACTION);
     if (names.has(name.en) && !isPublished) return undefined;
     names.add(name.en);
-    return createOsmTour({ id, source: 'suggested', name }, facts);
+    return createOsmTour({ id, source: 'suggested', name }, attributes);
   }
 
   return selectCandidates(

@@ -1,7 +1,7 @@
 import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import { sumValues } from '@forcella/core/math/sumValues';
 import Flatbush from 'flatbush';
-import { filterByKind, TRAILHEAD_KINDS, type Landmark } from '../osm/landmarks';
+import { filterByKind, TRAILHEAD_KINDS, type TourLandmark } from '../osm/landmarks';
 import type { CellNetwork } from './cellNetwork';
 
 /** Car parks and stops this close to each other serve the same start. */
@@ -11,16 +11,16 @@ const LARGE_PARKING_AREA_M2 = 1500;
 const FEATURE_QUALITY = 0.05;
 
 export interface Trailhead {
-  landmark: Landmark;
+  landmark: TourLandmark;
   /** A bonus on the scale of appeal: for a stop, a car park, its name and its size. */
   quality: number;
 }
 
-function isSurelyPublic({ name, areaM2 }: Landmark): boolean {
+function isKnownPublic({ name, areaM2 }: TourLandmark): boolean {
   return name !== '' || areaM2 >= LARGE_PARKING_AREA_M2;
 }
 
-function getQuality(cluster: readonly Landmark[]): number {
+function getQuality(cluster: readonly TourLandmark[]): number {
   const parkings = filterByKind(cluster, ['parking']);
   const features = [
     parkings.length < cluster.length,
@@ -33,12 +33,12 @@ function getQuality(cluster: readonly Landmark[]): number {
 
 /** Returns one trailhead for each cluster of car parks and stops, and each one of `requiredIds`. */
 export function selectTrailheads(
-  landmarks: readonly Landmark[],
+  landmarks: readonly TourLandmark[],
   requiredIds: ReadonlySet<string>,
 ): Trailhead[] {
   const candidates = filterByKind(landmarks, TRAILHEAD_KINDS).sort(
     (first, second) =>
-      Number(isSurelyPublic(second)) - Number(isSurelyPublic(first)) ||
+      Number(isKnownPublic(second)) - Number(isKnownPublic(first)) ||
       second.areaM2 - first.areaM2,
   );
   if (candidates.length === 0) return [];
@@ -46,7 +46,7 @@ export function selectTrailheads(
   for (const { lat, lon } of candidates) index.add(lon, lat);
   index.finish();
 
-  const clusteredLandmarks = new Set<Landmark>();
+  const clusteredLandmarks = new Set<TourLandmark>();
   return candidates.flatMap((landmark) => {
     const isClustered = clusteredLandmarks.has(landmark);
     if (isClustered && !requiredIds.has(landmark.id)) return [];
@@ -59,7 +59,7 @@ export function selectTrailheads(
 }
 
 /** Drops the small car parks that no public road passes: a forest road is mostly closed to cars. */
-export function keepPublicTrailheads(
+export function filterPublicTrailheads(
   trailheads: readonly Trailhead[],
   { landmarksByNode }: CellNetwork,
 ): Trailhead[] {
@@ -69,6 +69,6 @@ export function keepPublicTrailheads(
       .flatMap(([, nearbyLandmarks]) => nearbyLandmarks.map(({ landmark }) => landmark)),
   );
   return trailheads.filter(
-    ({ landmark }) => isSurelyPublic(landmark) || roadsideLandmarks.has(landmark),
+    ({ landmark }) => isKnownPublic(landmark) || roadsideLandmarks.has(landmark),
   );
 }

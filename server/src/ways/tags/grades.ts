@@ -17,10 +17,10 @@ const SCRAMBLE_SAC_GRADE = 4;
 const CLIMBING_GRADE_KEYS = ['uiaa', 'french', 'saxon']
   .flatMap((scale) => ['', ':max', ':mean', ':min'].map((end) => `climbing:grade:${scale}${end}`))
   .concat('uiaa_scale');
-const numberWords = (words: string) =>
+const indexWords = (words: string) =>
   new Map(words.split(' ').map((word, index) => [word, index + 1]));
-const UIAA_GRADES = numberWords('i ii iii iv v vi vii viii ix x xi xii');
-const VIA_FERRATA_GRADES = numberWords('a b c d e f');
+const UIAA_GRADES = indexWords('i ii iii iv v vi vii viii ix x xi xii');
+const VIA_FERRATA_GRADES = indexWords('a b c d e f');
 
 /** Reads numbers and the words of `gradesByWord`. "2+" gives 2. */
 function parseGrade(

@@ -11,9 +11,9 @@ import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../styles/theme';
 import { useTheme } from '../../../styles/useTheme';
 import { useIsCompact } from '../useIsCompact';
 import { ManeuverIcon } from './ManeuverIcon';
-import { RemedyButton } from './RemedyButtons';
 import { DISPLAY_STATE_COLORS } from './displayStateColors';
 import { DisplayStateIcon } from './DisplayStateIcon';
+import { RecoveryButton } from './RecoveryButtons';
 
 /** The banner's type is large already. Scaled further, it would leave no room for the map. */
 const MAX_FONT_SCALE = 1.15;
@@ -74,7 +74,7 @@ export function Banner({ displayState, courseDeg }: BannerProps) {
       {step.kind === 'instruction' && step.following && (
         <FollowingManeuver maneuver={step.following} />
       )}
-      <RemedyButton displayState={displayState} />
+      <RecoveryButton displayState={displayState} />
     </View>
   );
 }

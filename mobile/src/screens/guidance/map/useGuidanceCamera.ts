@@ -19,7 +19,7 @@ const MIN_FOLLOW_ZOOM = 13;
 /** Shorter than the time between fixes, so the map rests and saves battery in between. */
 const FOLLOW_DURATION_MS = 500;
 /** Heading-up, this share of the visible map is added ahead of the user. */
-const LOOK_AHEAD_SHARE = 0.4;
+const LOOK_AHEAD_FRACTION = 0.4;
 /** Keeps the nearest point of the route clear of the attribution. */
 const FITTING_MARGIN_DP = 32;
 
@@ -57,7 +57,7 @@ export function useGuidanceCamera(guidance: ActiveGuidance, { top, visible, bott
   const wayToRoute = getConnectorGuidance(guidance.rerouting)
     ? null
     : getWayToRoute(guidance.session.progress);
-  const paddingTop = top + (isHeadingUp && !wayToRoute ? visible.height * LOOK_AHEAD_SHARE : 0);
+  const paddingTop = top + (isHeadingUp && !wayToRoute ? visible.height * LOOK_AHEAD_FRACTION : 0);
   const zoom = wayToRoute
     ? Math.min(chosenZoom, getFittingZoom(lat, wayToRoute.distanceM, visible))
     : chosenZoom;

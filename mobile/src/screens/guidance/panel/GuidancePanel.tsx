@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
 import { Panel } from '../../../components/Panel';
-import { RecordedFigures } from '../../../components/RecordedFigures';
+import { RecordedStatistics } from '../../../components/RecordedStatistics';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { SPACING } from '../../../styles/theme';
 import { useIsCompact } from '../useIsCompact';
 import { PanelActions } from './PanelActions';
 import { RecordingHint } from './RecordingHint';
-import { RemainingFigures } from './RemainingFigures';
+import { RemainingStatistics } from './RemainingStatistics';
 
 export function GuidancePanel({ guidance }: { guidance: ActiveGuidance }) {
   const hasArrived = guidance.session.progress.status === 'arrived';
   return (
     <Panel style={useIsCompact() && styles.compact}>
-      {hasArrived ? <RecordedFigures /> : <RemainingFigures guidance={guidance} />}
+      {hasArrived ? <RecordedStatistics /> : <RemainingStatistics guidance={guidance} />}
       <RecordingHint />
       <PanelActions hasArrived={hasArrived} />
     </Panel>

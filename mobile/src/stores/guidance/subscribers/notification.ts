@@ -14,7 +14,7 @@ import type { OutcomeReporter } from './faults';
 /** Each update wakes the system's own UI, and on Android starts a background task. */
 const REFRESH_INTERVAL_MS = 60_000;
 /** The distance in the title is refreshed earlier, once it is wrong by this share. */
-const MAX_DISTANCE_ERROR_SHARE = 0.2;
+const MAX_DISTANCE_ERROR_FRACTION = 0.2;
 const MIN_REFRESH_INTERVAL_MS = 5000;
 
 interface NotificationDependencies {
@@ -48,7 +48,7 @@ function isOutdated(
   nowMs: number,
 ): boolean {
   if (subject !== shown.subject) return true;
-  const hasMoved = Math.abs(distanceM - shown.distanceM) > distanceM * MAX_DISTANCE_ERROR_SHARE;
+  const hasMoved = Math.abs(distanceM - shown.distanceM) > distanceM * MAX_DISTANCE_ERROR_FRACTION;
   const ageMs = Math.abs(nowMs - shown.refreshedAtMs);
   return ageMs >= (hasMoved || isStatus ? MIN_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS);
 }

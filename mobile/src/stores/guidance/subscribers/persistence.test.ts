@@ -86,7 +86,7 @@ describe('after a kill', () => {
       keys.find((key) => key.includes('guidance/target')),
       '{',
     );
-    expect(await getStatusAfterRelaunch(app)).toBe('damaged');
+    expect(await getStatusAfterRelaunch(app)).toBe('corrupt');
   });
 });
 

@@ -22,7 +22,7 @@ export function connectPersistence(
 
   function updateStorage(hasAnnounced: boolean): void {
     const state = guidance.getState();
-    if (state.status === 'interrupted' || state.status === 'damaged') return;
+    if (state.status === 'interrupted' || state.status === 'corrupt') return;
     if (state.status === 'idle') {
       if (written !== null) reportOutcome(repository.clear());
       written = null;

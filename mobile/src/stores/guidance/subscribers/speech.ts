@@ -24,7 +24,7 @@ function isUrgent({ type }: Announcement): boolean {
 }
 
 /** Nothing repeats these later, so they are queued again when an urgent announcement cuts them off. */
-function isIndispensable(announcement: Announcement): boolean {
+function shouldRequeue(announcement: Announcement): boolean {
   return (
     announcement.type === 'arrivalAfterSunset' ||
     announcement.type === 'powerRestricted' ||
@@ -72,7 +72,7 @@ export function connectSpeech(
       (announcement) => isSpoken(announcement, guidanceMode) && !isRedundant(announcement),
     );
     if (utterance.some(isUrgent)) {
-      utterance.push(...[...pendingUtterances].flat().filter(isIndispensable));
+      utterance.push(...[...pendingUtterances].flat().filter(shouldRequeue));
       stopSpeech();
     }
     if (utterance.length > 0) speakAnnouncements(utterance);

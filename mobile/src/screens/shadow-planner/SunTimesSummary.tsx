@@ -14,7 +14,7 @@ function getZoneName(): string {
 }
 
 /** Sunrise, sunset and the time zone of every time on the screen. */
-export function DayFacts({ time: { day, timestampMs } }: { time: PlannerTime }) {
+export function SunTimesSummary({ time: { day, timestampMs } }: { time: PlannerTime }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const [zone] = useState(getZoneName);

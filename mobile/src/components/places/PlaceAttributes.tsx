@@ -11,14 +11,14 @@ import { Chip } from '../Chip';
 import { IconLabel } from '../IconLabel';
 
 /** What is mapped of a place. */
-export function PlaceFacts({ place }: { place: FoundPlace }) {
+export function PlaceAttributes({ place }: { place: FoundPlace }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const openUrl = useAsyncAction(useServices().device.openUrl, t('places.linkFailed')).run;
   const { season, bedCount, hasWinterRoom, phone, website } = place;
   return (
     <>
-      <View style={styles.facts}>
+      <View style={styles.attributes}>
         {season !== undefined && (
           <IconLabel
             icon={mdiCalendarClock}
@@ -64,6 +64,6 @@ function getDialerUrl(phone: string): string {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, columnGap: SPACING.md },
+  attributes: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, columnGap: SPACING.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -2,18 +2,18 @@ import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage
 import type { RouteSummary } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
 import { estimateDurationSec } from '@forcella/core/statistics/duration';
-import { measureLine } from '@forcella/core/statistics/lineFigures';
+import { measureLine } from '@forcella/core/statistics/lineMetrics';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatClimb, markAsMinimum } from '../../i18n/figureText';
+import { formatClimb, markAsMinimum } from '../../i18n/statisticText';
 import { runInSlices } from '../../tasks/runInSlices';
-import { FigureGrid } from '../FigureGrid';
 import { Notice } from '../Notice';
+import { StatisticGrid } from '../StatisticGrid';
 import { LongerTimeNotice } from './LongerTimeNotice';
 
-interface LineFigureGridProps {
+interface LineStatisticGridProps {
   /** The stored totals of a route or tour, which show before a long track has been measured. */
   line: Pick<RouteSummary, 'activity' | 'distanceM' | 'ascentM' | 'descentM'>;
   track: Track;
@@ -24,7 +24,7 @@ interface LineFigureGridProps {
 }
 
 /** The figures of a route or tour, and what to know about them. */
-export function LineFigureGrid({ line, track, recordedSec, catalogSec }: LineFigureGridProps) {
+export function LineStatisticGrid({ line, track, recordedSec, catalogSec }: LineStatisticGridProps) {
   const { activity, distanceM, ascentM, descentM } = line;
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -45,8 +45,8 @@ export function LineFigureGrid({ line, track, recordedSec, catalogSec }: LineFig
     : { label: t('common.duration'), value: formatter.formatDuration(recordedSec) };
   return (
     <>
-      <FigureGrid
-        figures={[
+      <StatisticGrid
+        items={[
           { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
           time,
           { label: t('common.ascent'), value: formatClimb(formatter, ascentM, coverage) },
@@ -55,7 +55,7 @@ export function LineFigureGrid({ line, track, recordedSec, catalogSec }: LineFig
       />
       {coverage === 'partial' && <Notice message={t('common.partialElevations')} />}
       {isEstimated && measurement.status === 'loaded' && (
-        <LongerTimeNotice figures={measurement.value} />
+        <LongerTimeNotice metrics={measurement.value} />
       )}
     </>
   );

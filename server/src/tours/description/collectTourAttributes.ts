@@ -16,31 +16,31 @@ import {
   isHighlight,
   listVisits,
   STOP_KINDS,
-  type Landmark,
-  type LandmarkKind,
-  type Visit,
+  type TourLandmark,
+  type TourLandmarkKind,
+  type LandmarkVisit,
 } from '../osm/landmarks';
-import { sumDistanceM, type Segment } from '../osm/routeRelation';
+import { sumDistanceM, type TourSegment } from '../osm/routeRelation';
 import { measureSurfaces } from '../osm/surfaces';
 import { createItinerary } from './itinerary';
-import type { TourFacts } from './tourFacts';
+import type { TourAttributes } from './tourAttributes';
 
 const MAX_LOOP_GAP_M = 200;
 /** About ten minutes on foot. */
 const MAX_APPROACH_M = 600;
-const PLACE_KINDS: LandmarkKind[] = ['town', 'hamlet', 'locality'];
+const PLACE_KINDS: TourLandmarkKind[] = ['town', 'hamlet', 'locality'];
 const MAX_EATERY_COUNT = 3;
 
 interface TourLine {
   activity: Activity;
-  segments: readonly Segment[];
+  segments: readonly TourSegment[];
   /** Must include those near the line. */
-  landmarks: readonly Landmark[];
+  landmarks: readonly TourLandmark[];
 }
 
 /** Prefers huts, then what lies nearest to halfway. */
-function selectEateries(visits: readonly Visit[], distanceM: number): Visit[] {
-  const getRank = ({ landmark, distanceAlongM }: Visit) =>
+function selectEateries(visits: readonly LandmarkVisit[], distanceM: number): LandmarkVisit[] {
+  const getRank = ({ landmark, distanceAlongM }: LandmarkVisit) =>
     landmark.kind === 'hut' ? -1 : Math.abs(distanceAlongM - distanceM / 2);
   const eateries = visits
     .filter(({ landmark }) => landmark.kind === 'hut' || landmark.kind === 'restaurant')
@@ -53,7 +53,7 @@ function selectEateries(visits: readonly Visit[], distanceM: number): Visit[] {
 }
 
 /** Snow covers the surfaces, and a piste has rules of its own. */
-function collectWayFacts({ activity, segments }: TourLine) {
+function collectWayAttributes({ activity, segments }: TourLine) {
   const profile = getRoutingProfile(activity);
   const ways = [...new Set(segments.flatMap(({ way }) => way?.attributes ?? []))];
   const closures = ways.flatMap((way) => listClosures(way, profile));
@@ -72,10 +72,10 @@ function collectWayFacts({ activity, segments }: TourLine) {
 }
 
 /** Resolves to `undefined` if the line leaves the elevation data. */
-export async function collectFacts(
+export async function collectTourAttributes(
   tourLine: TourLine,
   elevationModel: Pick<ElevationModel, 'getElevations'>,
-): Promise<TourFacts | undefined> {
+): Promise<TourAttributes | undefined> {
   const { activity, segments, landmarks } = tourLine;
   const line = segments.map(({ to: { lat, lon }, way }) => ({
     lat,
@@ -93,7 +93,7 @@ export async function collectFacts(
   );
   const stops = filterByKind(landmarks, STOP_KINDS);
   return {
-    ...collectWayFacts(tourLine),
+    ...collectWayAttributes(tourLine),
     activity,
     track,
     distanceM,

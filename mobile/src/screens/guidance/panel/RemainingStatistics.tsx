@@ -5,20 +5,20 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { FigureGrid } from '../../../components/FigureGrid';
 import { ProfileChart } from '../../../components/profile/ProfileChart';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
+import { StatisticGrid } from '../../../components/StatisticGrid';
 import { useServices } from '../../../context/AppContext';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { markAsMinimum } from '../../../i18n/figureText';
+import { markAsMinimum } from '../../../i18n/statisticText';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { useIsCompact } from '../useIsCompact';
 import { NextMilestone } from './NextMilestone';
 
 const CHART_HEIGHT = 36;
 
-export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
+export function RemainingStatistics({ guidance }: { guidance: ActiveGuidance }) {
   const { t } = useTranslation();
   const nowMs = useServices().clock.getTimestampMs();
   const { formatDistance, formatDuration, formatElevation, formatTime } = useFormatter();
@@ -36,8 +36,8 @@ export function RemainingFigures({ guidance }: { guidance: ActiveGuidance }) {
   const timeLeft = markAsMinimum(formatDuration(durationSec), coverage);
   return (
     <>
-      <FigureGrid
-        figures={[
+      <StatisticGrid
+        items={[
           { label: t('guidance.figure.remaining'), value: distance },
           ...(profile ? [{ label: t('common.ascent'), value: ascent }] : []),
           ...(basis === 'routeOnly'

@@ -1,4 +1,4 @@
-import { formatClimb } from './figureText';
+import { formatClimb } from './statisticText';
 
 const formatter = { formatElevation: (elevationM) => `${elevationM} m` };
 

@@ -14,7 +14,7 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
-export async function listen(
+export async function startHttpServer(
   handleRequest: RequestListener,
   { host = '127.0.0.1', port = 0 } = {},
 ): Promise<RunningServer> {

@@ -12,7 +12,7 @@ import { createStatisticsAccumulator, type TrackStatistics } from './trackStatis
 
 const POINTS_PER_SLICE = 2000;
 /** The time by gradient is reported when it exceeds the formula's by this share and this much. */
-const MIN_EXCESS_SHARE = 0.25;
+const MIN_EXCESS_FRACTION = 0.25;
 const MIN_EXCESS_SEC = 2 * 60;
 
 export interface LongerTime {
@@ -21,7 +21,7 @@ export interface LongerTime {
 }
 
 /** What the planner and the route and tour pages say about a line. */
-export interface LineFigures extends TrackStatistics {
+export interface LineMetrics extends TrackStatistics {
   /** The estimated time, by the standard formula. */
   durationSec: number;
   /** The time by gradient, with which guidance starts, if the formula's is clearly too short. */
@@ -34,7 +34,7 @@ function findLongerTime(
   durationsSec: DurationsByIncline,
 ): LongerTime | null {
   const durationSec = sumDurationsSec(durationsSec);
-  if (durationSec - estimatedSec <= Math.max(MIN_EXCESS_SEC, estimatedSec * MIN_EXCESS_SHARE))
+  if (durationSec - estimatedSec <= Math.max(MIN_EXCESS_SEC, estimatedSec * MIN_EXCESS_FRACTION))
     return null;
   // On foot, the formula allows enough time for any climb.
   const isAscentSlower =
@@ -47,7 +47,7 @@ export function* measureLine(
   track: Track,
   activity: Activity,
   catalogSec = 0,
-): SlicedTask<LineFigures> {
+): SlicedTask<LineMetrics> {
   const accumulator = createStatisticsAccumulator();
   const distancesM = new Float64Array(track.length);
   for (let index = 0; index < track.length; index++) {

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { listen } from './listen';
+import { startHttpServer } from './startHttpServer';
 
 it('answers a running request before it closes', async () => {
   let closing;
-  const server = await listen((_request, response) => {
+  const server = await startHttpServer((_request, response) => {
     closing = server.close();
     setTimeout(() => response.end('answer'), 200);
   });

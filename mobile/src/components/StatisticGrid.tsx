@@ -1,29 +1,29 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from './AppText';
 
-export interface Figure {
+export interface Statistic {
   label: string;
   /** A formatted quantity, such as `8.2 km`. Its units are set smaller than its numbers. */
   value: string;
 }
 
 /** Large figures with their labels, spread over one line, or over more when they do not fit. */
-export function FigureGrid({ figures }: { figures: Figure[] }) {
+export function StatisticGrid({ items }: { items: Statistic[] }) {
   return (
     <View style={styles.grid}>
-      {figures.map(({ label, value }) => (
+      {items.map(({ label, value }) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
           style={[
-            styles.figure,
-            figures.length === 4 && styles.halfWidth,
-            figures.length > 4 && styles.thirdWidth,
+            styles.item,
+            items.length === 4 && styles.halfWidth,
+            items.length > 4 && styles.thirdWidth,
           ]}
         >
-          <FigureValue value={value} />
+          <StatisticValue value={value} />
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
@@ -36,7 +36,7 @@ export function FigureGrid({ figures }: { figures: Figure[] }) {
 /** Matches a unit with the no-break space that the formatter puts before it. */
 const UNIT_PATTERN = /([\u00a0\u202f][^\d\s]+)/;
 
-export function FigureValue({ value }: { value: string }) {
+export function StatisticValue({ value }: { value: string }) {
   return (
     <AppText variant="heading">
       {value.split(UNIT_PATTERN).map((part, index) =>
@@ -55,7 +55,7 @@ export function FigureValue({ value }: { value: string }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   // The minimum keeps the columns still while live values change in length.
-  figure: { justifyContent: 'space-between', flexGrow: 1, minWidth: '25%' },
+  item: { justifyContent: 'space-between', flexGrow: 1, minWidth: '25%' },
   halfWidth: { flexGrow: 0, minWidth: '46%' },
   thirdWidth: { flexGrow: 0, minWidth: '30%' },
   unit: { fontSize: 14 },

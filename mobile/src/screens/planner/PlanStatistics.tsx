@@ -3,13 +3,13 @@ import type { ProfileSample } from '@forcella/core/statistics/elevationProfile';
 import { mdiArrowBottomRight, mdiArrowTopRight } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FigureGrid } from '../../components/FigureGrid';
-import { LongerTimeNotice } from '../../components/figures/LongerTimeNotice';
 import { IconLabel } from '../../components/IconLabel';
 import { ProfileChart } from '../../components/profile/ProfileChart';
 import { Row } from '../../components/Row';
+import { StatisticGrid } from '../../components/StatisticGrid';
+import { LongerTimeNotice } from '../../components/statistics/LongerTimeNotice';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatClimb, markAsMinimum } from '../../i18n/figureText';
+import { formatClimb, markAsMinimum } from '../../i18n/statisticText';
 import { SPACING } from '../../styles/theme';
 import { AnalysisSummary } from '../analysis/AnalysisSummary';
 import { useIsNarrow } from './useIsNarrow';
@@ -17,14 +17,14 @@ import type { PlanAnalysis } from './usePlanAnalysis';
 
 const CHART_HEIGHT = 44;
 
-export interface PlanFiguresProps {
+export interface PlanStatisticsProps {
   summary: PlanSummary | null;
   analysis: PlanAnalysis;
   cursor: ProfileSample | null;
   onCursorChange: (cursor: ProfileSample) => void;
 }
 
-export function PlanFigures({ summary, analysis, cursor, onCursorChange }: PlanFiguresProps) {
+export function PlanStatistics({ summary, analysis, cursor, onCursorChange }: PlanStatisticsProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isNarrow = useIsNarrow();
@@ -50,9 +50,9 @@ export function PlanFigures({ summary, analysis, cursor, onCursorChange }: PlanF
   return (
     <View style={styles.container}>
       <Row>
-        <View style={styles.mainFigures}>
-          <FigureGrid
-            figures={[
+        <View style={styles.mainItems}>
+          <StatisticGrid
+            items={[
               { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
               {
                 label: t('common.duration'),
@@ -64,7 +64,7 @@ export function PlanFigures({ summary, analysis, cursor, onCursorChange }: PlanF
         {!isNarrow && <View style={styles.climbs}>{climbs}</View>}
       </Row>
       {isNarrow && <Row isWrapping>{climbs}</Row>}
-      <LongerTimeNotice figures={summary} />
+      <LongerTimeNotice metrics={summary} />
       <AnalysisSummary view={analysis} />
       <ProfileChart
         profile={elevationProfile}
@@ -80,6 +80,6 @@ export function PlanFigures({ summary, analysis, cursor, onCursorChange }: PlanF
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  mainFigures: { flex: 1 },
+  mainItems: { flex: 1 },
   climbs: { gap: SPACING.xs },
 });

@@ -8,13 +8,13 @@ import { PlanChangeButton } from '../../../components/plan-change/PlanChangeButt
 import { Row } from '../../../components/Row';
 import { useIsSlopeEnabled } from '../../../map/terrain/useSlopeOverlay';
 import { SPACING } from '../../../styles/theme';
-import { ReverseButton } from '../banner/RemedyButtons';
+import { ReverseButton } from '../banner/RecoveryButtons';
 import { OptionsButton } from '../options/OptionsButton';
 import type { GuidanceView } from '../useActiveGuidance';
 import { useIsCompact } from '../useIsCompact';
 import type { GuidanceCamera } from './useGuidanceCamera';
 
-interface MapControlsProps extends GuidanceView, Pick<ViewProps, 'onLayout'> {
+interface GuidanceMapControlsProps extends GuidanceView, Pick<ViewProps, 'onLayout'> {
   camera: GuidanceCamera;
 }
 
@@ -28,7 +28,7 @@ function isReverseOffered({ guidance, displayState: { kind } }: GuidanceView): b
 }
 
 /** Fills the visible part of the map, between the banner and the panel. */
-export function MapControls({ camera, onLayout, ...view }: MapControlsProps) {
+export function GuidanceMapControls({ camera, onLayout, ...view }: GuidanceMapControlsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasSlopeLegend = useIsSlopeEnabled();

@@ -55,7 +55,7 @@ function OpenMapsButton({ destination }: { destination: Coordinate }) {
 }
 
 /** The one action that resolves what the banner shows, if there is one. */
-export function RemedyButton({ displayState }: { displayState: GuidanceDisplayState }) {
+export function RecoveryButton({ displayState }: { displayState: GuidanceDisplayState }) {
   switch (displayState.kind) {
     case 'wrongDirection':
     case 'atEnd':

@@ -1,15 +1,15 @@
-import type { LineFigures } from '@forcella/core/statistics/lineFigures';
+import type { LineMetrics } from '@forcella/core/statistics/lineMetrics';
 import { mdiClockAlertOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { markAsMinimum } from '../../i18n/figureText';
+import { markAsMinimum } from '../../i18n/statisticText';
 import { Notice } from '../Notice';
 
 /** Gives the time by gradient and its reason, where the estimated time is clearly too short. */
-export function LongerTimeNotice({ figures }: { figures: LineFigures }) {
+export function LongerTimeNotice({ metrics }: { metrics: LineMetrics }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const { longerTime, elevationCoverage } = figures;
+  const { longerTime, elevationCoverage } = metrics;
   if (!longerTime) return null;
   const duration = markAsMinimum(formatDuration(longerTime.durationSec), elevationCoverage);
   return (

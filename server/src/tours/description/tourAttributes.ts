@@ -3,11 +3,11 @@ import type { Track } from '@forcella/core/model/track';
 import type { Closure } from '@forcella/core/ways/way';
 import type { DifficultyAssessment } from '../osm/assessDifficulty';
 import type {
-  Landmark,
-  LandmarkKind,
+  TourLandmark,
+  TourLandmarkKind,
   NearbyLandmark,
   TrailheadKind,
-  Visit,
+  LandmarkVisit,
 } from '../osm/landmarks';
 import type { ExpertGrade } from '../osm/relationTags';
 import type { SurfaceDistance } from '../osm/surfaces';
@@ -16,13 +16,13 @@ import type { ItineraryLeg } from './itinerary';
 export type NearbyTrailhead = NearbyLandmark<TrailheadKind>;
 
 /** All that a generated description may state. */
-export interface TourFacts extends DifficultyAssessment {
+export interface TourAttributes extends DifficultyAssessment {
   activity: Activity;
   track: Track;
   expertGrade?: ExpertGrade;
   isRoundTrip: boolean;
-  start?: Landmark;
-  end?: Landmark;
+  start?: TourLandmark;
+  end?: TourLandmark;
   distanceM: number;
   ascentM: number;
   descentM: number;
@@ -34,8 +34,8 @@ export interface TourFacts extends DifficultyAssessment {
   stop?: NearbyTrailhead;
   returnStop?: NearbyTrailhead;
   /** The highlights and places on the way, in order. */
-  visits: readonly Visit[];
-  eateries: readonly Visit[];
+  visits: readonly LandmarkVisit[];
+  eateries: readonly LandmarkVisit[];
   itinerary: readonly ItineraryLeg[];
   pathNames: readonly string[];
   closures: readonly Closure[];
@@ -45,21 +45,21 @@ export interface TourFacts extends DifficultyAssessment {
   bannedDistanceM: number;
 }
 
-export type Relief = 'flat' | 'uphill' | 'downhill' | 'mixed';
+export type ProfileShape = 'flat' | 'uphill' | 'downhill' | 'mixed';
 
 /** One language's sentences. */
-export interface Wording {
-  describeCourse: (facts: TourFacts) => string;
-  describeRelief: (relief: Relief, facts: TourFacts) => string;
+export interface DescriptionTemplates {
+  describeCourse: (attributes: TourAttributes) => string;
+  describeRelief: (relief: ProfileShape, attributes: TourAttributes) => string;
   /** `distance` is `undefined` for a trailhead right at the start. */
-  describeTrailhead: (landmark: Landmark<TrailheadKind>, distance?: string) => string;
+  describeTrailhead: (landmark: TourLandmark<TrailheadKind>, distance?: string) => string;
   noTrailhead: string;
-  describeReturnStop: (landmark: Landmark<TrailheadKind>, distance?: string) => string;
+  describeReturnStop: (landmark: TourLandmark<TrailheadKind>, distance?: string) => string;
   describeReturnWay: (distance: string) => string;
   descentNotIncluded: string;
   itinerary: {
     title: string;
-    kinds: Partial<Record<LandmarkKind, string>>;
+    kinds: Partial<Record<TourLandmarkKind, string>>;
     backAtStart: string;
     end: string;
     via: string;
@@ -71,7 +71,7 @@ export interface Wording {
   describeSurfaces: (surfaces: readonly SurfaceDistance[]) => string;
   expertGrades: Record<ExpertGrade, string>;
   describeHardest: (
-    hardest: NonNullable<TourFacts['hardest']>,
+    hardest: NonNullable<TourAttributes['hardest']>,
     options: { isAtStart: boolean; statesExtent: boolean },
   ) => string;
   describeUngraded: (distanceM: number) => string;

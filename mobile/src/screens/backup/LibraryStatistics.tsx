@@ -7,7 +7,7 @@ import { getPhotoSizesBytes } from '../../stores/backup/saveBackup';
 import { CountCard } from './CountCard';
 
 /** What a backup would hold now. */
-export function LibraryFigures() {
+export function LibraryStatistics() {
   const { photos } = useServices();
   const { routes, pois, tours } = useStores();
   const { summaries } = useStoreState(routes);

@@ -2,19 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../context/AppContext';
 import { useFormatter } from '../hooks/useFormatter';
 import { useStoreSelection } from '../hooks/useStoreState';
-import { formatClimb } from '../i18n/figureText';
-import { FigureGrid } from './FigureGrid';
+import { formatClimb } from '../i18n/statisticText';
+import { StatisticGrid } from './StatisticGrid';
 
 /** The figures that the outing's recording would be saved with. */
-export function RecordedFigures() {
+export function RecordedStatistics() {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const statistics = useStoreSelection(useStores().recording, ({ session }) => session?.statistics);
   if (!statistics) return null;
   const { distanceM, durationSec, ascentM, descentM, elevationCoverage } = statistics;
   return (
-    <FigureGrid
-      figures={[
+    <StatisticGrid
+      items={[
         { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
         { label: t('common.duration'), value: formatter.formatDuration(durationSec) },
         { label: t('common.ascent'), value: formatClimb(formatter, ascentM, elevationCoverage) },

@@ -1,7 +1,7 @@
 import { createPoint } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
 import { runToCompletion } from '../tasks/slicedTask';
-import { measureLine } from './lineFigures';
+import { measureLine } from './lineMetrics';
 
 const HOUR_SEC = 3600;
 const measureSlope = (activity, distanceM, riseM, catalogSec) =>
