@@ -1,5 +1,5 @@
 // Usage: npm run record -- FILE...
-// Records each JSON file of { fixes } with the app's stores, and prints the saved route's figures.
+// Records each JSON file of { fixes } with the app's stores, and prints the saved route's statistics.
 import { readFile } from 'node:fs/promises';
 import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import { launchStores } from '@forcella/test/builders/stores';

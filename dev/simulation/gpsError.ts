@@ -17,7 +17,7 @@ export const GPS_PROFILES = {
 
 /** A circular normal distribution holds 68% of its mass within 1.51 standard deviations. */
 const ACCURACY_PER_DEVIATION = 1.51;
-/** The reported accuracy varies by this share around the profile's. */
+/** The reported accuracy varies by this fraction around the profile's. */
 const ACCURACY_VARIATION = 0.2;
 /** The generator's first values mirror its seed, which would make the first fix an outlier. */
 const DISCARDED_VALUE_COUNT = 16;

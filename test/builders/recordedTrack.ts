@@ -22,7 +22,7 @@ export function recordFixes(fixes: Fix[], liveTrack = createLiveTrack([])) {
   return liveTrack;
 }
 
-/** Returns the figures of a recording that is stopped after `fixes`. */
+/** Returns the statistics of a recording that is stopped after `fixes`. */
 export function measureFixes(fixes: Fix[]) {
   const liveTrack = recordFixes(fixes);
   liveTrack.endSegment(0);

@@ -6,7 +6,7 @@ const MAX_SQL_PARAMETER_COUNT = 999;
 const SURROGATES_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 export interface FakeKeyValueStorage extends KeyValueStorage {
-  /** The stored records, for a test to inspect or damage. */
+  /** The stored records, for a test to inspect or corrupt. */
   entries: Map<string, string>;
   /** Returns the number of applied `setItem`, `setMany` and `removeMany` calls. */
   getWriteCount: () => number;

@@ -49,7 +49,7 @@ export interface RouteAnalysis {
   isIncomplete: boolean;
 }
 
-/** Tells what any line really is, from the path tiles along it. Any of them may be missing. */
+/** Classifies the ways under `routeIndex` from `tiles`. Any of the tiles may be missing. */
 export function* analyzeRoute(
   routeIndex: RouteIndex,
   tiles: readonly JunctionTile[],

@@ -36,7 +36,7 @@ export type FindingSubject =
   | { kind: 'closure'; closure: Closure; date: string; isActive: boolean }
   | { kind: 'sanctuary'; name: string | null; closures: readonly Closure[] };
 
-/** Something to know before setting off, with every section of the route that it applies to. */
+/** A hazard or restriction, with every section of the route that it applies to. */
 export type Finding = FindingSubject & {
   /** Not empty, in route order. */
   sections: DistanceRange[];

@@ -10,7 +10,7 @@ import type { WayRange } from './wayRanges';
 
 /** Below a rock face, a recording or the map can be off by this much. */
 const MAX_NEARBY_OFFSET_M = 60;
-/** A route that makes less way along a hard path only crosses it or passes its end. */
+/** A route that runs beside a hard path for less than 80 m only crosses it or passes its end. */
 const MIN_ALONGSIDE_M = 80;
 
 /**

@@ -7,7 +7,7 @@ import { intersectRanges, type Breakdown } from './ranges';
 import type { SampleRange } from './sampleRanges';
 import { measureSlopes, type Slopes } from './slopes';
 
-/** On ground this steep, a slip is a fall. */
+/** From a slope of 35°, ungraded terrain is reported as a risk of falling. */
 export const VERY_STEEP_DEG = 35;
 /** About two cells of the elevation model. */
 const MIN_STEEP_RANGE_M = 50;
@@ -25,7 +25,7 @@ function listVerySteepRanges({ steepTerrain }: Slopes) {
     .filter(({ startM, endM }) => endM - startM >= MIN_STEEP_RANGE_M);
 }
 
-/** Without snow, the terrain matters only where no grade speaks for the way. */
+/** Without snow, the slope is evaluated only for `samples` whose way has no grade. */
 export function* analyzeBareTerrain(
   samples: readonly SampleRange[],
   difficulty: Breakdown<DifficultyClass>,
@@ -48,7 +48,7 @@ export function* analyzeBareTerrain(
   };
 }
 
-/** On snow, every slope can slide. */
+/** On snow, the slope of all `samples` is evaluated, because of the avalanche risk. */
 export function* analyzeSnowTerrain(
   samples: readonly SampleRange[],
   terrain: TerrainSurface | undefined,

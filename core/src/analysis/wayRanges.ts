@@ -16,7 +16,7 @@ export interface WayRange extends DistanceRange {
   branch: Branch;
 }
 
-/** What a route lies on. All lists are in route order. */
+/** The mapped ways under a route. All lists are in route order. */
 export interface RouteWays {
   samples: SampleRange[];
   wayRanges: WayRange[];

@@ -1,7 +1,7 @@
 import type { SlicedTask } from '../tasks/slicedTask';
 
 const VERTICES_PER_SLICE = 1000;
-/** A top or dip regains this share of its remaining prominence, up to its sampled elevation. */
+/** A top or dip regains this fraction of its remaining prominence, up to its sampled elevation. */
 const RESTORED_PROMINENCE_FRACTION = 0.25;
 
 /** A point of an elevation profile. */

@@ -7,7 +7,7 @@ import { simplifyLine } from './simplifyLine';
 const MAX_SECTION_POINT_COUNT = 500;
 /** Less than the width of a drawn line at the highest zoom. */
 const TOLERANCE_M = 1;
-/** The share of the points that is reserved for the sections outside the detail area. */
+/** The fraction of the points that is reserved for the sections outside the detail area. */
 const OUTSIDE_FRACTION = 0.2;
 
 /** An unbroken part of a track. It starts at the last point of the section before it. */

@@ -54,7 +54,7 @@ function createPositionSeries(track: Track): Series {
 
   const startsSegment = (index: number) => index === 0 || track[index].isAfterBreak === true;
   const endsSegment = (index: number) => index === track.length - 1 || startsSegment(index + 1);
-  /** Two lines can lie anywhere. A segment of one point gets no such credit. */
+  /** A break between two lines is never a jump, unless one of them has a single point. */
   const isBreakBetweenLines = (index: number) =>
     startsSegment(index) && !endsSegment(index) && !startsSegment(index - 1);
 

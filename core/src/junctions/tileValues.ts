@@ -6,7 +6,7 @@ import type { VarintReader, VarintWriter } from './varint';
 
 /** One unit is at most 11 cm. */
 const UNITS_PER_DEGREE = 1e6;
-/** No segment of a way is this long, so a point further from the tile's center is damage. */
+/** No segment of a way spans 0.5°, so a larger offset from the tile's center means corrupt data. */
 const MAX_OFFSET_UNITS = UNITS_PER_DEGREE / 2;
 
 function convertToUnits({ lat, lon }: Coordinate): Coordinate {

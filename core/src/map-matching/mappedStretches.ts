@@ -5,11 +5,13 @@ import type { RoutePoint } from '../route-index/routeIndex';
 import type { SampleMatch } from './matchSamples';
 import type { EdgePosition } from './pathNetwork';
 
-/** An excursion into a branch and back that is shorter than this is GPS error, or not worth a word. */
+/**
+ * An excursion of less than 50 m into a branch and back counts as GPS error, and gets no maneuver.
+ */
 const MIN_EXCURSION_M = 50;
 /** Where the route joins or leaves the mapped paths, the match is uncertain for this distance. */
 const TRANSITION_MARGIN_M = 30;
-/** The first and last metres of a track say too little about the branch that they lie on. */
+/** Within 10 m of a track's ends, the samples do not determine the branch. */
 const END_MARGIN_M = 10;
 
 /** The route's passage through a node. */

@@ -1,7 +1,7 @@
 import { getRoutingProfile, type Activity, type RoutingProfile } from '../model/activity';
 import type { OutingEvent } from './outingStatus';
 
-/** Whoever leaves the destination faster than this sits in a car, even if it follows the route. */
+/** A departure from the destination above these speeds is a drive, even if it follows the route. */
 const MAX_DEPARTURE_SPEEDS_MPS: Record<RoutingProfile, number> = { hike: 5, mtb: 9, road: 12 };
 /** A skier leaves a summit much faster than a walker. */
 const MAX_SKIING_SPEED_MPS = 20;

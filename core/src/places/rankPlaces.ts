@@ -57,7 +57,7 @@ export function rankPlaces<Match extends RankedFields>(
 
 interface Batch<Candidate> {
   places: Candidate[];
-  /** That of all its places. */
+  /** The joined `searchText` of all places in the tile. */
   searchText: string;
 }
 

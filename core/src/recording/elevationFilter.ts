@@ -13,7 +13,10 @@ const SHIFT_TOLERANCE_M = 10;
 /** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
 const SMOOTHING_LENGTH_PER_ERROR = 8;
 const MAX_SMOOTHING_SEC = 60;
-/** Heights get this share of that smoothing, so that it cuts a peak by about what drift adds to it. */
+/**
+ * Heights get this fraction of that smoothing, so that it cuts a peak by about what drift adds to
+ * it.
+ */
 const HEIGHT_SMOOTHING_FRACTION = 0.4;
 const MIN_SPEED_MPS = 0.1;
 /** Limits of the error's standard deviation. A receiver that smooths its output still drifts. */

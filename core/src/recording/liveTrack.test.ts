@@ -84,7 +84,7 @@ describe.each(Object.entries(SPEED_SENSORS))('with %s from the sensor', (_, adap
     expect(recordFixes(fixes).getLiveStatistics(0).speedMps).toBeGreaterThan(4);
   });
 
-  it('has live figures equal to those of its points', () => {
+  it('has live statistics equal to those of its points', () => {
     const addError = createGpsError(1, GPS_PROFILES.forest);
     const fixes = addAltitudeError(walkNorth(1500, { addError }, 300), 1).map(adaptFix);
     const { points, getLiveStatistics } = recordFixes(fixes);
@@ -109,7 +109,7 @@ it('keeps the time that was paused before the first fix', () => {
   expect(recordFixes(createRestFixes(10), liveTrack).getLiveStatistics(0).statistics.durationSec).toBe(50);
 });
 
-it('keeps finite figures, equal to those of its points, on any sequence of fixes', () => {
+it('keeps finite statistics, equal to those of its points, on any sequence of fixes', () => {
   const stepArbitrary = fc.record({
     intervalSec: fc.constantFrom(1, 1, 1, 0.2, 0, 5, 20, 400, -3, -3600),
     eastM: fc.constantFrom(0, 1, -1, 4, -6, 25, 900),

@@ -12,7 +12,7 @@ function hasClockChanged(previous: FilteredFix, current: FilteredFix): boolean {
 }
 
 /**
- * Records usable fixes into `points`, in place, and keeps their figures. The points' timestamps are
+ * Records usable fixes into `points`, in place, and keeps their statistics. The points' timestamps are
  * the recording's only clock. So that it also runs with no signal, the methods take `fixAgeSec`:
  * the time since the last usable fix, or since the start or resume if there has been none.
  */

@@ -14,7 +14,7 @@ export interface RecordedMoment extends Moment {
 
 /**
  * Moves a moment from the last position before a loss of signal toward `position`, the first after
- * it, by its share of the time between them. Returns `null` when there is nothing to correct.
+ * it, by its fraction of the time between them. Returns `null` when there is nothing to correct.
  */
 export function correctMomentPosition(
   recordedMoment: RecordedMoment,

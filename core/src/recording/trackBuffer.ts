@@ -5,7 +5,7 @@ import { createStatisticsAccumulator, type TrackStatistics } from '../statistics
 export type TrackBuffer = ReturnType<typeof createTrackBuffer>;
 
 /**
- * Appends to `points` in place and keeps their figures. A new point is provisional: its position
+ * Appends to `points` in place and keeps their statistics. A new point is provisional: its position
  * can be revised until it is finalized. The points that are present at the start are final.
  */
 export function createTrackBuffer(points: TrackPoint[]) {

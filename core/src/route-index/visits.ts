@@ -2,7 +2,7 @@ import type { Coordinate } from '../model/track';
 import { findPasses, type Pass } from './projection';
 import type { RouteIndex } from './routeIndex';
 
-/** Users know where they start. */
+/** A visit with a `distanceAlongM` below 100 m is not announced. */
 export const MIN_DISTANCE_FROM_START_M = 100;
 const DEFAULT_REVISIT_DISTANCE_M = 400;
 

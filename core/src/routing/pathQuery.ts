@@ -15,7 +15,7 @@ export interface EdgeRules {
   getPenaltyFactor?: (edge: PathEdge, isForward: boolean) => number;
 }
 
-/** Costs are in metres of the level way that the profile likes best. */
+/** A cost of 1 is one level metre at `MIN_COST_FACTOR`. */
 export interface PathQuery extends EdgeRules {
   from: Coordinate;
   /** How far the start and each target may lie from a usable way. */

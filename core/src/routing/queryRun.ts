@@ -7,7 +7,7 @@ import { snapCoordinate, type GraphPosition } from './snapping';
 import type { TileGraph } from './tileGraph';
 import type { TileTask } from './tileTask';
 
-/** The state of one query: its arrivals, and what it could not see. */
+/** The state of one query: its arrivals, and the `gaps` in the data that it has read. */
 export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
   const gaps: SearchGaps = {
     hasMissingTiles: false,
@@ -44,7 +44,7 @@ export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
     return position;
   }
 
-  /** `failure` holds only if the query saw everything. */
+  /** Returns `failure` if `gaps` has no flag set, and else the status of that flag. */
   function qualifyFailure(failure: PathFailure): PathFailure {
     if (gaps.hasOutdatedTiles) return { status: 'tilesOutdated' };
     if (gaps.hasMissingTiles) return { status: 'tilesMissing' };

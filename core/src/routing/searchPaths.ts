@@ -19,7 +19,7 @@ import { convertDistanceM, createTraversal, type TravelLabel } from './traversal
 const MAX_NODE_COUNT = 50_000;
 const NODES_PER_SLICE = 100;
 
-/** Where a search may end. */
+/** The targets of a search, with its cost estimate. */
 export interface Goal<Target> {
   /** Estimates the cost from `coordinate`, with the terminal cost. */
   estimateCost: (coordinate: Coordinate) => number;

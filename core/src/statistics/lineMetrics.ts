@@ -11,7 +11,9 @@ import {
 import { createStatisticsAccumulator, type TrackStatistics } from './trackStatistics';
 
 const POINTS_PER_SLICE = 2000;
-/** The time by gradient is reported when it exceeds the formula's by this share and this much. */
+/**
+ * The time by gradient is reported when it exceeds the formula's by this fraction and this much.
+ */
 const MIN_EXCESS_FRACTION = 0.25;
 const MIN_EXCESS_SEC = 2 * 60;
 

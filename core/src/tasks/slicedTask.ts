@@ -1,5 +1,5 @@
 /**
- * Long work cut into short slices. Each `yield` gives the finished share from 0 to 1, and lets the
+ * Long work cut into short slices. Each `yield` gives the finished fraction from 0 to 1, and lets the
  * caller return to the event loop.
  */
 export type SlicedTask<Result> = Generator<number, Result, void>;

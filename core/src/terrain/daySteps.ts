@@ -1,7 +1,7 @@
 export const TIME_STEP_MS = 15 * 60_000;
 
 const MINUTES_PER_HOUR = 60;
-/** A segment's sunlit share counts the steps from 08:00 to 18:00, both included. */
+/** A segment's sunlit fraction counts the steps from 08:00 to 18:00, both included. */
 export const SUNLIT_FRACTION_START_HOUR = 8;
 export const SUNLIT_FRACTION_END_HOUR = 18;
 

@@ -2,7 +2,7 @@ import type { SlicedTask } from '../tasks/slicedTask';
 import { TIME_STEP_MS } from './daySteps';
 import type { IlluminatedSegment } from './routeIllumination';
 
-/** The whole route at its estimated pace, from one start time. Shares are of its duration. */
+/** The whole route at its estimated pace, from one start time. Fractions are of its duration. */
 export interface Outing {
   startMs: number;
   endMs: number;

@@ -21,7 +21,7 @@ function illuminateOrigin(relief, date) {
 }
 
 describe('illuminateSegments', () => {
-  it('gives a plain in June a share of 1', () => {
+  it('gives a plain in June a fraction of 1', () => {
     expect(illuminateOrigin(() => 500, '2027-06-21').sunlitFraction).toBe(1);
   });
 

@@ -14,7 +14,7 @@ const MAX_RAY_REUSE_DISTANCE_M = 2000;
 export interface IlluminatedSegment extends RouteSegment {
   /** One for each step of the day. */
   illuminations: Illumination[];
-  /** The share of the steps from 08:00 to 18:00 that are sunlit. `null` if one is unknown. */
+  /** The fraction of the steps from 08:00 to 18:00 that are sunlit. `null` if one is unknown. */
   sunlitFraction: number | null;
 }
 

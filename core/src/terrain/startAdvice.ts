@@ -1,6 +1,6 @@
 import type { Outing } from './outings';
 
-/** Shares this close count as equal, and the earlier start wins: it leaves more daylight. */
+/** Fractions this close count as equal, and the earlier start wins: it leaves more daylight. */
 const EQUAL_FRACTION_TOLERANCE = 0.005;
 
 export type StartAdvice =

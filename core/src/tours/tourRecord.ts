@@ -36,7 +36,7 @@ export function getTourTrack({ geometry }: Pick<Tour, 'geometry'>): TrackPoint[]
   );
 }
 
-/** Derives the figures from the rounded line, so a route saved from the tour shows the same. */
+/** Derives the statistics from the rounded line, so a route saved from the tour shows the same. */
 export function createTourRecord({ track, ...input }: TourRecordInput): TourRecord {
   const roundedTrack = track.map(roundPoint);
   const { distanceM, ascentM, descentM } = getTrackStatistics(roundedTrack);

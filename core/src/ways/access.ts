@@ -4,7 +4,7 @@ import { isClosed } from './closures';
 import { getHikeGrade, getRequiredLimit, GRADE_LEVELS } from './difficulty';
 import type { Access, Direction, Way } from './way';
 
-/** Who travels, and when. */
+/** The profile, grade limit and date that decide the access to a way. */
 export interface TravelRules {
   profile: RoutingProfile;
   /** One of `LIMITS[profile]`. */

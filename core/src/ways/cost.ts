@@ -3,7 +3,7 @@ import type { HikeGrade } from '../model/grades';
 import { getHikeGrade } from './difficulty';
 import type { TrafficLevel, Way } from './way';
 
-/** The cost of a level way that the profile likes best. A search can use it as its lower bound. */
+/** The factor of a level way of the profile's preferred kind. It is a search's lower bound. */
 export const MIN_COST_FACTOR = 1;
 /** A bike that has to be pushed or carried gets no slower. */
 const MAX_BIKE_COST_FACTOR = 27;

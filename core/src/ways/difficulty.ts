@@ -30,7 +30,10 @@ function getAidLevel({ hasLadder, hasRope, sacGrade }: Way): number {
   return hasLadder || (hasRope && sacGrade === null) ? GRADE_LEVELS.T3 : 0;
 }
 
-/** Returns the hardest that any scale, ladder or rope says of `way`, or `null` if none does. */
+/**
+ * Returns the highest grade of `way` on any scale or from a ladder or rope, or `null` if it has
+ * none.
+ */
 export function getHikeGrade(way: Way): HikeGrade | null {
   if (way.isViaFerrata) return 'viaFerrata';
   const level = Math.max(
@@ -56,7 +59,7 @@ export function getRequiredLimit(way: Way, profile: RoutingProfile): Grade | nul
   return (getHikeGrade(way) ?? 'T1') === 'T1' ? null : 'S2';
 }
 
-/** Whether `way` could be hard, and nothing says how hard. */
+/** Whether `way` is a trail with no grade on the scale of `profile`. */
 export function isUngraded(way: Way, profile: RoutingProfile): boolean {
   return way.isTrail && getGrade(way, profile) === null;
 }

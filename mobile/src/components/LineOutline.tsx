@@ -6,7 +6,7 @@ import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 import { RADIUS } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
 
-/** The share of the tile that the line's longer side fills. */
+/** The fraction of the tile that the line's longer side fills. */
 const FILL_FRACTION = 0.7;
 
 interface LineOutlineProps {

@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native';
 import { createStyleHook } from '../styles/createStyleHook';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../styles/theme';
 
-/** The rounded surface that holds figures and controls over the map. */
+/** The rounded surface that holds statistics and controls over the map. */
 export function Panel({ style, ...props }: ViewProps) {
   return <View {...props} style={[useStyles().panel, style]} />;
 }

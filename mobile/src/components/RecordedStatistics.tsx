@@ -5,7 +5,7 @@ import { useStoreSelection } from '../hooks/useStoreState';
 import { formatClimb } from '../i18n/statisticText';
 import { StatisticGrid } from './StatisticGrid';
 
-/** The figures that the outing's recording would be saved with. */
+/** The statistics that the outing's recording would be saved with. */
 export function RecordedStatistics() {
   const { t } = useTranslation();
   const formatter = useFormatter();

@@ -7,7 +7,7 @@ export interface Statistic {
   value: string;
 }
 
-/** Large figures with their labels, spread over one line, or over more when they do not fit. */
+/** Large statistics with their labels, spread over one line, or over more when they do not fit. */
 export function StatisticGrid({ items }: { items: Statistic[] }) {
   return (
     <View style={styles.grid}>

@@ -4,7 +4,7 @@ import { getPixelSize } from './zoomLevels';
 
 interface IsolationRule {
   kind: IconKind;
-  /** The points that take part. */
+  /** The SQL condition that selects the points to rank. */
   condition: string;
   /** When a `neighbor` counts against a `point`. */
   competition: string;

@@ -17,7 +17,7 @@ import { RAW_RASTER_EXTENSION } from './rawRasterFile';
 
 /** One task writes a square of up to this many surface tiles a side. */
 const BATCH_WIDTH = 16;
-/** With its block maxima. */
+/** A height tile, plus 10% for its block maxima. */
 const SURFACE_TILE_BYTES = 1.1 * HEIGHT_TILE_BYTES;
 
 const runTask = createWorkerCaller<typeof importTasks>(new URL('importTasks.ts', import.meta.url));
@@ -25,7 +25,7 @@ const runTask = createWorkerCaller<typeof importTasks>(new URL('importTasks.ts',
 export interface ElevationImport {
   filePaths: readonly string[];
   outputDirectory: string;
-  /** Receives the finished share from 0 to 1. */
+  /** Receives the finished fraction from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
 

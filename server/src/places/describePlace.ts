@@ -50,7 +50,7 @@ type NamedTags = Tags & { name: string };
 export interface PlaceFeature extends Coordinate {
   kind: PlaceKind;
   tags: NamedTags;
-  /** As mapped. */
+  /** The `ele` tag, in metres. */
   ele: number | null;
   settlementTags: NamedTags | null;
 }

@@ -2,7 +2,7 @@ import type { TileAddress } from '@forcella/core/geometry/tiles';
 
 export const VECTOR_TILE_CONTENT_TYPE = 'application/vnd.mapbox-vector-tile';
 
-/** Who waits for a tile. */
+/** The client that requests a tile. */
 export interface Requester {
   clientId: string;
   /** Aborts when nobody waits any more. */

@@ -30,7 +30,7 @@ export function findPendingDecisionIndex(
   return findManeuverIndexAfter(position.route.decisions, fromM);
 }
 
-/** Returns all that there is to say about the decision at `index`. */
+/** Returns the announcement fields of the decision at `index`. */
 function describeDecision({ route, leads }: RoutePosition, index: number) {
   const decision = route.decisions[index];
   const following = route.decisions.at(index + 1);
@@ -101,7 +101,7 @@ export function findDueDecision(
   return isDue && hasTimeToSpeak ? createDecisionAhead(position, index) : null;
 }
 
-/** Leaves out a decision behind a junction that could be mistaken for it: that needs a "now". */
+/** Omits a decision that follows an ambiguous junction: it needs its final announcement. */
 function listUnmistakableDecisionsM(
   { decision, chainedDecision }: DecisionAhead | DecisionReached,
   distanceAlongM: number,

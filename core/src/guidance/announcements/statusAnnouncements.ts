@@ -113,7 +113,7 @@ export function announceProgressEvents(
   }
 }
 
-/** Says how far there is to go, as soon as the position is known. */
+/** Announces the remainder once, as soon as `session` has a known position. */
 export function announceRemainder(route: GuidedRoute, session: Session): SessionUpdate {
   if (session.isRemainderAnnounced || !isPositionKnown(route.routeIndex, session.progress)) {
     return { session, announcements: [] };

@@ -9,7 +9,10 @@ import { describeTurn, MAX_STRAIGHT_DEG } from './turnAngle';
 const MAX_AHEAD_DEG = 45;
 /** An exit that bends this much more than the one to take is not mistaken for the way on. */
 const DISTINCT_ANGLE_DEG = 35;
-/** Where the kind of way changes, the surface gives no hint. */
+/**
+ * Replaces `DISTINCT_ANGLE_DEG` where the way class changes, so the surface cannot identify the
+ * exit.
+ */
 const DISTINCT_ANGLE_AT_PATH_END_DEG = 55;
 /** An exit that bends this much more than the one to take joins from behind. */
 const MERGING_ANGLE_DEG = 85;

@@ -32,9 +32,8 @@ function mergeGroup(group: Maneuver[], samples: RoutePoint[], distancesM: number
 }
 
 /**
- * The author of a recording walks to and fro at a viewpoint, or goes back for a glove. Such
- * turnarounds become one if the route then returns, and none if it leads on. `maneuvers` are in
- * route order.
+ * A recording can reverse several times at one spot. Such turnarounds become one if the route then
+ * returns, and none if it leads on. `maneuvers` are in route order.
  */
 export function mergeTurnarounds(maneuvers: Maneuver[], samples: RoutePoint[]): Maneuver[] {
   const groups: Maneuver[][] = [];

@@ -34,7 +34,7 @@ export function findRoundabout(branch: Branch): Roundabout | null {
   };
 }
 
-/** Nobody counts a footpath, a driveway, or a one-way street that only leads in. */
+/** Whether `arm` adds to the exit number. Footpaths, driveways and one-way entries do not. */
 function isCountedExit(arm: Branch): boolean {
   const { kind, bikeAccess } = arm.edge.way;
   const isEntryOnly = bikeAccess === (arm.isForward ? 'backward' : 'forward');

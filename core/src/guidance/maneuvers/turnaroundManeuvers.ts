@@ -4,7 +4,7 @@ import type { SampleMatch } from '../../map-matching/matchSamples';
 import type { RoutePoint } from '../../route-index/routeIndex';
 import { getManeuverPosition, type TurnaroundManeuver } from './maneuver';
 
-/** A shorter way there and back is not worth an instruction. */
+/** A turnaround whose legs are shorter than 28 m gets no maneuver. */
 const MIN_LEG_M = 28;
 /** The two legs are sampled unevenly, so their ends lie up to this far apart along the path. */
 const MAX_LEG_SEPARATION_M = 20;

@@ -15,7 +15,7 @@ export const PARAMETERS = {
   commitmentM: 115,
   /** A round trip starts and ends within this distance. Recordings of one tour differ by 300 m. */
   trailheadRadiusM: 500,
-  /** Limits that radius to a share of the length, so that a short climb is no round trip. */
+  /** Limits that radius to a fraction of the length, so that a short climb is no round trip. */
   maxTrailheadFraction: 0.125,
 
   /** Above the off-route distance, so that a user at that threshold keeps their part of the route. */

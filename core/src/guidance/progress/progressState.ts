@@ -29,7 +29,7 @@ export type StatusState = { distanceAlongM: number } & (
 
 export type ProgressState = StatusState & {
   matcher: Matcher;
-  /** These two depend on the route alone. */
+  /** `trailhead` and `entries` depend on the route alone. */
   trailhead: TrailheadStretches | null;
   entries: readonly Entry[];
 };

@@ -6,7 +6,9 @@ import { getElevationMAt, type RouteIndex, type RoutePoint } from '../../route-i
 import { getSkipNats } from './costs';
 import { PARAMETERS } from './parameters';
 
-/** How a user who is away from the route gets to it. The figures, voice and map all read this. */
+/**
+ * How a user who is away from the route gets to it. The statistics, voice and map all read this.
+ */
 export interface WayToRoute {
   /** Where the user goes on along the route. */
   target: RoutePoint;

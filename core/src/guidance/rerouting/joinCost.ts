@@ -3,7 +3,9 @@ import { locateValue } from '../../math/locateValue';
 import type { RoutePoint } from '../../route-index/routeIndex';
 import type { RouteNode } from './routeNodes';
 
-/** Up to this multiple of the straight line, a stretch of the route serves to get on. */
+/**
+ * A stretch of up to 1.5 times its straight line is transit. Any further length is an excursion.
+ */
 const MAX_SINUOSITY = 1.5;
 /** Below 1, so that of two equal ways the one that meets the route first wins. */
 const SAVING_FRACTION = 0.9;
@@ -20,7 +22,7 @@ export interface JoinPreference {
 /**
  * Returns the cost of joining the route at a point, relative to joining it at the anchor. Skipping a
  * stretch that only leads on saves its cost. What exceeds that is an excursion, such as a summit or
- * the rest of a loop. The user came for it, so skipping it costs.
+ * the rest of a loop. Skipping an excursion has a positive cost.
  */
 export function createJoinCost(
   nodes: readonly RouteNode[],

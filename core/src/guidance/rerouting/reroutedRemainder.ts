@@ -5,7 +5,7 @@ import { getDistanceToJoinM } from './connectorGuidance';
 import type { ReroutedGuidance } from './reroutingState';
 
 /**
- * What the figures hold. `way`: all of the real way. `straightLine`: no way to the route is known,
+ * What the statistics hold. `way`: all of the real way. `straightLine`: no way to the route is known,
  * so they are minimums. `routeOnly`: the user is too far away for a time of arrival.
  */
 type RemainderBasis = 'way' | 'straightLine' | 'routeOnly';

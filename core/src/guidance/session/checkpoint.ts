@@ -9,7 +9,9 @@ import type { Session } from './session';
 const currentSchema = z.object({
   progress: progressCheckpointSchema,
   pace: paceSchema,
-  /** These three record what was said, so that a resume does not repeat it. */
+  /**
+   * This field and the next two record the announcements, so that a resume does not repeat them.
+   */
   cursor: announcementCursorSchema,
   daylight: daylightSchema.nullable(),
   announcedHazard: z.enum(HAZARDS).nullable(),

@@ -35,7 +35,7 @@ export function getRemainderFrom(
 /** Away from the route, this is the straight line to it plus the route from where that ends. */
 export function getRemainder(route: GuidedRoute, session: PacedProgress): Remainder {
   const { progress, pace } = session;
-  // A gap of the track, such as a cable car ride, counts in none of the route's figures.
+  // A gap of the track, such as a cable car ride, counts in none of the route's statistics.
   const isInGap = progress.status === 'approaching' && progress.trip !== null;
   const way = isInGap ? null : getWayToRoute(progress);
   const remainder = getRemainderFrom(route, session, (way?.target ?? progress).distanceAlongM);

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Android's double-tap timeout is 300 ms. Cold fingers are slower. */
+/** Android's double-tap timeout of 300 ms, plus 100 ms for slower taps in the cold. */
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** Takes the second tap of a double tap, which would answer a modal that the first one opened. */

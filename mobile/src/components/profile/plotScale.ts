@@ -2,7 +2,9 @@ import type { ElevationProfile, ProfileSample } from '@forcella/core/statistics/
 
 /** Room for a dot at the plot's edges. */
 const MARGIN = 7;
-/** A flat route must not fill the plot's height and look like a mountain. */
+/**
+ * The vertical axis spans at least 100 m, so that a flat profile is not scaled to the full height.
+ */
 const MIN_ELEVATION_SPAN_M = 100;
 
 export interface PlotScale {

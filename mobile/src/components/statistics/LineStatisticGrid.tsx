@@ -23,7 +23,7 @@ interface LineStatisticGridProps {
   catalogSec?: number;
 }
 
-/** The figures of a route or tour, and what to know about them. */
+/** The statistics of a route or tour, and what to know about them. */
 export function LineStatisticGrid({ line, track, recordedSec, catalogSec }: LineStatisticGridProps) {
   const { activity, distanceM, ascentM, descentM } = line;
   const { t } = useTranslation();

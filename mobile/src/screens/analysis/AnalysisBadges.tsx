@@ -17,7 +17,7 @@ const DECISIVE_KINDS: Finding['kind'][] = [
   'dangerousRoad',
 ];
 
-/** Beside a hard grade, a ladder or a steep slope is no news. On snow, no other badge gives the grade. */
+/** Skips the findings that a grade badge implies. With `slopes`, there is no grade badge. */
 function findMainFinding({ findings, slopes }: RouteAnalysis): Finding | undefined {
   const hasGradeBadge = slopes === null && findings.some(({ kind }) => kind === 'grade');
   return findings.find(

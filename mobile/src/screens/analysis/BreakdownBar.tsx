@@ -12,7 +12,7 @@ interface BreakdownBarProps<Value extends string> {
   formatValue: (value: Value) => string;
 }
 
-/** The shares of a route's classes as one bar, with the name and length of each below it. */
+/** The fractions of a route's classes as one bar, with the name and length of each below it. */
 export function BreakdownBar<Value extends string>({
   title,
   lengths,

@@ -38,7 +38,7 @@ export function useBackupTask() {
     }
   });
 
-  // A tap beside the sheet must not throw away minutes of work.
+  // A task can run for minutes, so a tap beside the sheet aborts it only after a confirmation.
   const cancel = useAsyncAction(async () => {
     const isConfirmed = await prompts.showConfirmDialog({
       title: t('backup.stop.title'),

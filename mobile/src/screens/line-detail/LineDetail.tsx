@@ -47,7 +47,7 @@ interface LineDetailProps {
   /** Floating icon buttons over the map. */
   actions?: ReactNode;
   footer: ReactNode;
-  /** Sections below the figures, the profile and the analysis. */
+  /** Sections below the statistics, the profile and the analysis. */
   children: ReactNode;
 }
 

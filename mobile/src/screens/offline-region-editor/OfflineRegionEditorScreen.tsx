@@ -16,7 +16,7 @@ import { findUnusedName } from './findUnusedName';
 import { RegionEditor } from './RegionEditor';
 import { INITIAL_SELECTION } from './selection';
 
-/** Room for a wrong turn, and for the way down when the weather changes. */
+/** The region reaches 1,500 m beyond the route, to cover deviations and escape routes. */
 const ROUTE_MARGIN_M = 1500;
 
 export function OfflineRegionEditorScreen({

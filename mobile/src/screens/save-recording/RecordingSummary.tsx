@@ -13,7 +13,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RecordingSession } from '../../stores/recording/recordingTypes';
 
-/** Less than this is a few steps around the destination, and not worth a choice. */
+/** With less than 100 m recorded beyond the destination, the option to include it is hidden. */
 const MIN_DISTANCE_BEYOND_M = 100;
 
 export function RecordingSummary({ session }: { session: RecordingSession }) {

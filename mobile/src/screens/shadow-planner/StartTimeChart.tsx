@@ -11,7 +11,7 @@ import { SLIDER_INSET_DP } from './TimeSlider';
 import type { PlannerTime } from './usePlannerTime';
 
 const CHART_HEIGHT_DP = 44;
-/** The share of a step's width that its bar fills. */
+/** The fraction of a step's width that its bar fills. */
 const BAR_WIDTH = 0.72;
 
 interface StartTimeChartProps {
@@ -27,7 +27,7 @@ function drawBars(heights: readonly number[]): string {
     .join('');
 }
 
-/** Bars of the share in the sun. Starts that end after sunset are gray. */
+/** Bars of the fraction in the sun. Starts that end after sunset are gray. */
 export function StartTimeChart({ outings, time: { day, stepIndex } }: StartTimeChartProps) {
   const { selectableStepsMs, sunsetMs } = day;
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { runInSlices } from '../../tasks/runInSlices';
 import { decodeSurface } from '../terrain/heightSource';
 import type { TileStore } from '../tiles/tileStore';
 
-/** About 350 km. The rest of a longer route is unknown, since a page must not download a country. */
+/** Limits the download to about 350 km of route. The rest of a longer route is `unknown`. */
 const MAX_PATH_TILE_COUNT = 300;
 
 export interface AnalysisTarget extends Pick<AnalysisOptions, 'activity' | 'date'> {

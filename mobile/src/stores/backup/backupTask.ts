@@ -32,7 +32,7 @@ export interface ItemCounts {
 }
 
 export interface TaskOptions {
-  /** Receives the finished share from 0 to 1, in whole percent. */
+  /** Receives the finished fraction from 0 to 1, in whole percent. */
   onProgress?: (progressFraction: number) => void;
   signal?: AbortSignal;
 }

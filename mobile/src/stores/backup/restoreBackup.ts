@@ -44,7 +44,7 @@ function listDocumentNames({ record: { summary, moments } }: NewRoute): string[]
   return [...listPartNames({ ...parts, id: summary.id }), getSummaryKey(summary.id).name];
 }
 
-/** The archived figures stay, so a route reads the same as on the phone that it comes from. */
+/** The archived statistics stay, so a route reads the same as on the phone that it comes from. */
 async function readRoute(
   backup: BackupReader,
   { record, trackPath }: NewRoute,

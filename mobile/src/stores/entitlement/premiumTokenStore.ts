@@ -6,7 +6,7 @@ import type { Services } from '../../services/services';
 
 /** Also the delay before a failed request is repeated. */
 const CHECK_INTERVAL_MS = 30_000;
-/** A token is renewed after this share of its lifetime. */
+/** A token is renewed after this fraction of its lifetime. */
 const RENEWAL_FRACTION = 0.5;
 
 interface PremiumTokenState {

@@ -8,7 +8,7 @@ import { scaleProgress } from '@forcella/core/tasks/scaleProgress';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { prepareRoute, type PreparedRoute } from '../routes/prepareRoute';
 
-/** The share of `prepareBatch`'s time that parsing takes. */
+/** The fraction of `prepareBatch`'s time that parsing takes. */
 const PARSING_FRACTION = 0.7;
 
 /** What one file adds. */

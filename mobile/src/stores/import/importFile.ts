@@ -12,7 +12,7 @@ import type { SettingsStore } from '../settings/settingsStore';
 import { findDuplicates, type Duplicates } from './findDuplicates';
 import { prepareBatch, type ImportBatch } from './importBatch';
 
-/** The share of the progress bar before the first write. */
+/** The fraction of the progress bar before the first write. */
 const READING_FRACTION = 0.85;
 
 export interface ImportDependencies extends Pick<Services, 'clock' | 'createId' | 'errorLog'> {

@@ -21,7 +21,7 @@ export interface DuplicatePrompt {
 
 interface RunningImport {
   fileName: string;
-  /** The finished share of all files, from 0 to 1. */
+  /** The finished fraction of all files, from 0 to 1. */
   progress: number;
   /** Set while the import waits for the user's choice. */
   prompt?: DuplicatePrompt;

@@ -74,7 +74,7 @@ describe('the clock', () => {
 });
 
 describe('after the arrival', () => {
-  it('saves the figures that the summary showed, without the drive home', async () => {
+  it('saves the statistics that the summary showed, without the drive home', async () => {
     const app = await guideTo(END);
     const { statistics } = app.getSession();
     await app.move([END, HOME], DRIVING);

@@ -32,7 +32,7 @@ interface OutingState {
 /**
  * One guided or recorded trip, from its start until it is saved or discarded. It alone starts and
  * ends guidance and the recorder, and feeds both. Every status but `idle` has a recording, whose
- * figures are those of the outing.
+ * statistics are those of the outing.
  */
 export interface OutingStore extends Observable<OutingState> {
   load: () => Promise<void>;

@@ -16,8 +16,8 @@ interface WatchdogDependencies {
 }
 
 /**
- * Keeps silence from passing for "carry on". An alert stays scheduled a few minutes ahead, so it
- * sounds only once the app has died. Guidance also holds the wake lock, to notice a lost signal.
+ * Reports the end of the process: an alert stays scheduled a few minutes ahead, so it sounds only
+ * once nothing reschedules it. Guidance also holds the wake lock, to detect a signal loss.
  */
 export function connectWatchdog({
   services: { clock, errorLog, foregroundService, stopAlert, visibility },

@@ -102,7 +102,7 @@ it('recovers the blocks after a corrupt one', async () => {
   expect(track.at(-1).timestampMs).toBeGreaterThanOrEqual(90_000);
 });
 
-it('saves a recorded route with the live figures', async () => {
+it('saves a recorded route with the live statistics', async () => {
   const app = await recordWalk(300);
   app.stores.outing.pauseRecording();
   const { statistics } = getSession(app);

@@ -16,7 +16,7 @@ export interface RecordingDetails {
 
 export type MomentInput = Pick<Moment, 'note' | 'photoFileName'> & { id?: string };
 
-/** Its figures and counts are those of the route that saving creates. */
+/** Its statistics and counts are those of the route that saving creates. */
 export interface RecordingSession extends RecordingDetails {
   /** Also the id of that route. */
   id: string;
@@ -52,7 +52,7 @@ export interface RecordingStore extends Observable<RecordingState> {
   deleteMoment: (momentId: string) => Promise<void>;
   /** Tells how well a new moment could be placed. With `unknown`, `saveMoment` rejects it. */
   getPositionQuality: () => 'current' | 'uncertain' | 'unknown';
-  /** Unlike the session's figures, this is up to date between two fixes or ticks. */
+  /** Unlike the session's statistics, this is up to date between two fixes or ticks. */
   getDurationSec: () => number;
   /** The array can change in place. */
   getTrack: () => Track;

@@ -131,7 +131,7 @@ describe('the limit', () => {
 });
 
 describe('with no way', () => {
-  it('says so, and marks the figures as minimums', async () => {
+  it('says so, and marks the statistics as minimums', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE]);
     await app.walk(MISSED_FORK);
     expect(app.getSpokenTexts().at(-1)).toMatch(/^There is no suitable path here\..*retrace/);

@@ -18,7 +18,7 @@ async function walkTo(path: string, { route = ROUTE, ways = WAYS, ...options } =
 }
 
 describe('a detour', () => {
-  it('has figures up to the finish', async () => {
+  it('has statistics up to the finish', async () => {
     const app = await walkTo('0,500');
     expect(await app.findAlternative('detour')).toMatchObject({
       distanceM: expectDistance(1800),

@@ -24,7 +24,7 @@ async function openLibraryWithRoute() {
   return { ...library, records, summary };
 }
 
-it('derives the figures from the track', async () => {
+it('derives the statistics from the track', async () => {
   const { summary } = await openLibraryWithRoute();
   expect(summary).toMatchObject({ distanceM: expect.closeTo(1000), ascentM: 100, descentM: 0 });
 });
@@ -198,7 +198,7 @@ describe('upgradeMoments', () => {
   });
 });
 
-describe('damage', () => {
+describe('corrupt documents', () => {
   it('counts a corrupt summary and keeps its track in storage', async () => {
     const { records } = await openLibraryWithRoute();
     records.entries.set(SUMMARY_RECORD_KEY, '{');

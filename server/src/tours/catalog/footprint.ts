@@ -27,7 +27,7 @@ export function mergeFootprints(footprints: readonly Footprint[]): Footprint {
   return keys;
 }
 
-/** Returns the share of `footprint` that `other` covers. */
+/** Returns the fraction of `footprint` that `other` covers. */
 export function getCoveredFraction(footprint: Footprint, other: Footprint): number {
   let coveredCount = 0;
   for (const key of footprint) if (other.has(key)) coveredCount++;

@@ -10,7 +10,7 @@ import type { NearbyTrailhead, ProfileShape, TourAttributes, DescriptionTemplate
 /** The noise of a 30 m elevation model gives level ground about this much ascent. */
 const MAX_FLAT_GRADIENT = 0.012;
 const MAX_FLAT_ASCENT_M = 100;
-/** A tour goes one way, up or down, if the other is at most this share of it. */
+/** A tour goes one way, up or down, if the other is at most this fraction of it. */
 const MAX_COUNTER_SLOPE_FRACTION = 0.1;
 const MIN_SURFACE_FRACTION = 0.07;
 const MAX_SURFACE_COUNT = 3;

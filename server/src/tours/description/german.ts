@@ -7,7 +7,7 @@ import type { DescriptionTemplates } from './tourAttributes';
 
 const { formatMeters, formatDistance, formatLandmark, formatList } = createFormatters('de');
 
-/** All are feminine. */
+/** All these nouns are feminine, so they take the same adjective endings. */
 const TOUR_NOUNS: Record<Activity, string> = {
   hiking: 'Wanderung',
   mountainBiking: 'Mountainbiketour',

@@ -6,7 +6,9 @@ import { compareHighlights, isHighlight, type TourLandmark, type LandmarkVisit }
 import { sumDistanceM, type TourSegment, type WayAttributes } from '../osm/routeRelation';
 
 const MAX_WAYPOINT_COUNT = 8;
-/** From the ends and from a more notable waypoint. A village keeps a share of the tour's length. */
+/**
+ * From the ends and from a more notable waypoint. A village keeps a fraction of the tour's length.
+ */
 const MIN_HIGHLIGHT_SPACING_M = 150;
 const MIN_VILLAGE_SPACING_FRACTION = 0.12;
 const MAX_WAY_COUNT_PER_LEG = 2;

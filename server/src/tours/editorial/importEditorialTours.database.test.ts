@@ -50,7 +50,7 @@ const listIds = async () =>
   (await searchTours({ filters: {}, language: 'en' })).tours.map(({ id }) => id);
 
 describe('importEditorialTours', () => {
-  it('imports a tour with its rating and figures', async () => {
+  it('imports a tour with its rating and statistics', async () => {
     await importLines([{ rating: { average: 4.5, count: 12 } }]);
     expect(await findTour('north', 'de')).toMatchObject({
       ratingAvg: 4.5,

@@ -47,7 +47,7 @@ function convertHike({
 }
 
 describe('convertRelation', () => {
-  it('computes the figures and invents no rating', async () => {
+  it('computes the statistics and invents no rating', async () => {
     expect(await convertHike()).toMatchObject({
       id: 'osm-7',
       distanceM: 3000,

@@ -23,7 +23,7 @@ import { MAX_TRAILHEAD_OFFSET_M } from './tourCategory';
 /** A shorter route is a link between others, and a shorter climb a single step of a path. */
 const MIN_DISTANCE_M = 1000;
 const MIN_CLIMB_DISTANCE_M = 50;
-/** A longer route is a journey of weeks. */
+/** A relation of more than 300 km is not imported as a tour. */
 const MAX_DISTANCE_M = 300_000;
 
 type ElevationReader = Pick<ElevationModel, 'getElevations'>;
@@ -71,7 +71,7 @@ async function findTourSegments(
   return isAscent ? orientUphill(segments, elevationModel) : startAtTrailhead(segments, relation);
 }
 
-/** Resolves to the tour that `relation` maps, or to `undefined` if it is not fit to be one. */
+/** Resolves to the tour that `relation` maps, or to `undefined` if it fails a check. */
 export async function convertRelation(
   relation: RouteRelation,
   elevationModel: ElevationReader,

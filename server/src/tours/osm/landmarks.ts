@@ -45,7 +45,7 @@ export const HIGHLIGHT_KINDS = Object.keys(HIGHLIGHT_WEIGHTS);
 export const MAX_LANDMARK_DISTANCE_M = 2500;
 const STOP_RADIUS_M = 300;
 const LOCALITY_RADIUS_M = 1500;
-/** What names a position, most telling first, and from how far. */
+/** The landmark kinds that can name a position, by priority, each with its maximum distance. */
 const NAMING_RADII_M: KindValues[] = [
   { peak: VISIT_RADII_M.peak },
   { hut: VISIT_RADII_M.hut, shelter: VISIT_RADII_M.shelter },

@@ -12,7 +12,7 @@ import {
 
 /** The rest may be parallel pavements and stubs. With less, the relation is a network. */
 const MIN_MAIN_PATH_FRACTION = 0.75;
-/** The other direction is taken if it saves this share of the distance against one-way signs. */
+/** The other direction is taken if it saves this fraction of the distance against one-way signs. */
 const MIN_WRONG_WAY_SAVING_FRACTION = 0.02;
 /** A circuit with more of its length against the mapped direction retraces a loop with gaps. */
 const MAX_WRONG_WAY_FRACTION = 0.35;

@@ -57,7 +57,10 @@ async function readWays(database: Database, members: Member[]): Promise<MemberWa
   }));
 }
 
-/** A long route's one box would hold a whole country. */
+/**
+ * Returns one box per `WAYS_PER_BOX` ways, since the bounds of a long route hold too many
+ * landmarks.
+ */
 function listLandmarkBoxes(ways: readonly MemberWay[]): Bounds[] {
   return Array.from({ length: Math.ceil(ways.length / WAYS_PER_BOX) }, (_, index) => {
     const boxWays = ways.slice(index * WAYS_PER_BOX, (index + 1) * WAYS_PER_BOX);

@@ -33,7 +33,7 @@ export type ExpertGrade = (typeof EXPERT_GRADES)[number];
 
 /** Mappers' notes that a route goes on, in English, German and Italian. */
 const UNFINISHED_NOTE = /continu|incomplet|fortsetz|unvollst/i;
-/** A line that is shorter than this share of the `distance` tag is only a part of its route. */
+/** A line that is shorter than this fraction of the `distance` tag is only a part of its route. */
 const MIN_DISTANCE_FRACTION = 0.7;
 /** A longer line retraces a loop with a gap. A tag in miles, at 1.61, still passes. */
 const MAX_DISTANCE_FRACTION = 1.75;

@@ -11,10 +11,12 @@ import type { ActivityGraph, Junction, Link } from './activityGraph';
 import { MAX_DIP_M, type ActivityRules } from './activityRules';
 import type { Trailhead } from './trailheads';
 
-/** The way out is about this share of a tour. */
+/** The way out is about this fraction of a tour. */
 const MIN_OUTWARD_FRACTION = 0.3;
 const MAX_OUTWARD_FRACTION = 0.5;
-/** No way back makes up for a duller way out. */
+/**
+ * An outward path with a mean scenic score below this is rejected before its return is searched.
+ */
 const MIN_OUTWARD_SCENIC_SCORE = 0.52;
 /** One trailhead is tried in each of this many ranges of distance. */
 const DISTANCE_BAND_COUNT = 6;

@@ -26,7 +26,7 @@ import type { OutwardPath } from './findLoops';
 const MIN_SCENIC_SCORE = 0.62;
 const MAX_STEEP_FRACTION = 0.1;
 const MAX_TRAFFIC_FRACTION = 0.05;
-/** This share at each end of a tour is its approach. */
+/** This fraction at each end of a tour is its approach. */
 const APPROACH_FRACTION = 0.2;
 const WEIGHTS = {
   highlights: 0.8,
@@ -90,7 +90,7 @@ function trimApproaches(links: readonly Link[], distanceM: number): Link[] {
   });
 }
 
-/** Scores a round trip. Returns `undefined` if it is not worth suggesting. */
+/** Scores a round trip. Returns `undefined` if it violates a limit for suggestions. */
 export function rateLoop(
   { links: outwardLinks, trailhead }: OutwardPath,
   returnLinks: readonly Link[],

@@ -9,7 +9,7 @@ const MAX_COVERED_FRACTION = 0.6;
 /** How much of both lines two tours may share: both on foot or by bike, or one of each. */
 const MAX_SHARED_FRACTION = 0.5;
 const MAX_MIXED_SHARED_FRACTION = 0.65;
-/** Per activity. */
+/** These limits apply to each activity separately. */
 const MAX_TOURS_PER_HIGHLIGHT = 2;
 const MAX_TOURS_PER_TRAILHEAD = 3;
 

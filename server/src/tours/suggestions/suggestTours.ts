@@ -20,7 +20,7 @@ import { filterPublicTrailheads, selectTrailheads, type Trailhead } from './trai
 
 /** How far a tour can reach beyond the cell of its destination. */
 export const CELL_MARGIN_M = 12_000;
-/** In the mountains, a wholly different way back can be far too long, so a hike also tries less. */
+/** In the mountains a separate return can be too long, so a hike also tries a lower penalty. */
 const HIKE_RETRACE_PENALTIES = [4, 0.7];
 const RETRACE_PENALTIES = [2.5];
 const MAX_LOOP_RETRACED_FRACTION = 0.6;

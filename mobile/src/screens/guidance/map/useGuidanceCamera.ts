@@ -18,7 +18,7 @@ const FOLLOW_ZOOMS = { hike: 16, mtb: 15.3, road: 14.8 };
 const MIN_FOLLOW_ZOOM = 13;
 /** Shorter than the time between fixes, so the map rests and saves battery in between. */
 const FOLLOW_DURATION_MS = 500;
-/** Heading-up, this share of the visible map is added ahead of the user. */
+/** Heading-up, this fraction of the visible map is added ahead of the user. */
 const LOOK_AHEAD_FRACTION = 0.4;
 /** Keeps the nearest point of the route clear of the attribution. */
 const FITTING_MARGIN_DP = 32;

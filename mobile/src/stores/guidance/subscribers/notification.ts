@@ -13,7 +13,7 @@ import type { OutcomeReporter } from './faults';
 
 /** Each update wakes the system's own UI, and on Android starts a background task. */
 const REFRESH_INTERVAL_MS = 60_000;
-/** The distance in the title is refreshed earlier, once it is wrong by this share. */
+/** The distance in the title is refreshed earlier, once it is wrong by this fraction. */
 const MAX_DISTANCE_ERROR_FRACTION = 0.2;
 const MIN_REFRESH_INTERVAL_MS = 5000;
 
