@@ -111,10 +111,15 @@ describe('a notice', () => {
   });
 });
 
-it('opens the legend on the grades of the chosen map, and switches to the other', async () => {
+it('opens the legend on the grades of the chosen map', async () => {
   const app = await launchApp();
   await app.tap('Map layers', 'MTB', 'Legend');
   expect(app.getText().match(/^S[0-6] /gm)).toHaveLength(7);
+});
+
+it('switches the legend to the grades of the other map', async () => {
+  const app = await launchApp();
+  await app.tap('Map layers', 'MTB', 'Legend');
   await app.tap('Hiking');
   expect(app.getText().match(/^T[1-6] /gm)).toHaveLength(6);
 });
@@ -146,11 +151,20 @@ describe('the shadow planner', () => {
     expect(app.getText()).toMatch(new RegExp(`${percentage}.*in the sun, finish at`));
   });
 
-  it('keeps the clock time and names the zone on a date in summer time', async () => {
+async function selectSummerTimeDate() {
     const app = await openShadowPlanner();
     await app.tap(/^Date/);
     await app.runAction(() => phone.datePicker.confirmDate(new Date('2027-03-28T12:00+02:00')));
+return app;
+}
+
+it('keeps the clock time on a date in summer time', async () => {
+const app = await selectSummerTimeDate();
     expect(app.map.listLayerIds()).toContain(`shadow-${Date.parse('2027-03-28T08:00+02:00')}`);
+});
+
+it('names the time zone of a date in summer time', async () => {
+const app = await selectSummerTimeDate();
     expect(app.getText()).toMatch(/Europe\/Rome.*UTC\+2/);
-  });
+});
 });

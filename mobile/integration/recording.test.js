@@ -48,14 +48,19 @@ it('saves all that was recorded before the location permission was revoked', asy
   expect(listRecordings(app)).toMatchObject([TWO_MINUTE_RECORDING]);
 });
 
-it('reports a full disk, and saves the whole recording once there is space', async () => {
+it('reports a full disk during guidance', async () => {
   const { app, walker } = await startGuidance();
   phone.isDiskFull = true;
   await walker.walkTo(400);
   expect(app.getText()).toContain('Your progress cannot be saved');
+});
+
+it('saves the whole recording once a full disk has space again', async () => {
+  const { app, walker } = await startGuidance();
+  phone.isDiskFull = true;
+  await walker.walkTo(400);
   await app.tap('Stop', 'Stop and save', 'Save');
   expect(app.getText()).toContain('This could not be saved');
-
   phone.isDiskFull = false;
   await app.tap('Save');
   expect(listRecordings(app)).toMatchObject([{ distanceM: expect.closeTo(400, -1.5) }]);

@@ -39,9 +39,13 @@ it('reports a failed request', () => {
   expect(listener.onRequestFailed).toHaveBeenCalledTimes(1);
 });
 
-it('pauses and resumes the same pack', async () => {
+it('pauses the pack', async () => {
   await packs.pauseDownload(DEFINITION.id);
   expect(phone.packs).toMatchObject([{ isActive: false }]);
+});
+
+it('resumes the same pack after a pause', async () => {
+  await packs.pauseDownload(DEFINITION.id);
   await packs.startDownload(DEFINITION, listener);
   phone.advancePacks({ completedCount: 64, requiredCount: 100 });
   expect(phone.packs).toHaveLength(1);

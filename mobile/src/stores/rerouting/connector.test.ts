@@ -131,12 +131,17 @@ describe('the limit', () => {
 });
 
 describe('with no way', () => {
-  it('says so, and marks the statistics as minimums', async () => {
+it('announces that there is no suitable path', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE]);
     await app.walk(MISSED_FORK);
     expect(app.getSpokenTexts().at(-1)).toMatch(/^There is no suitable path here\..*retrace/);
+});
+
+it('bases the remainder on the straight line', async () => {
+    const app = await startNetworkGuidance(ROUTE, [ROUTE]);
+    await app.walk(MISSED_FORK);
     expect(getRemainder(app).basis).toBe('straightLine');
-  });
+});
 
   it('tells missing tiles from missing paths', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS, { isMissing: true });
@@ -203,14 +208,19 @@ describe('before the start', () => {
     );
   });
 
-  it('offers the trailhead, and no time of arrival, from far away', async () => {
+it('offers the trailhead from far away', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
     await app.walk('0,40000 0,40010');
     expect(app.getBanner()).toMatchObject({ kind: 'distant', destination: createPoint([0, 0]) });
+});
+
+it('gives no time of arrival from far away', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    await app.walk('0,40000 0,40010');
     expect(getRemainder(app)).toMatchObject({
       basis: 'routeOnly',
       distanceM: expect.closeTo(2100, -1),
     });
     expect(app.services.foregroundService.getNotification().body).not.toContain('arrival');
-  });
+});
 });
