@@ -1,13 +1,10 @@
-import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
-import { offsetCoordinate } from '@forcella/core/geometry/sphere';
 import type { Track, TrackPoint } from '@forcella/core/model/track';
 import { findNearestPoint } from '@forcella/core/route-index/projection';
 import {
   createRouteIndex,
-  getCoordinateAt,
-  getElevationMAt,
 } from '@forcella/core/route-index/routeIndex';
 import { sliceRoute } from '@forcella/core/route-index/sliceRoute';
+import { getTrackPointAt, offsetTrackPoint } from '../simulation/routePoints';
 import type { Phone } from './phoneDriver';
 
 const DETOUR_DISTANCE_M = 100;
@@ -17,26 +14,15 @@ const DETOUR_BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 export function createRouteWalker(phone: Phone, track: Track) {
   const routeIndex = createRouteIndex(track);
   let positionM = 0;
-
-  function getPointAt(distanceAlongM: number): TrackPoint {
-    const ele = getElevationMAt(routeIndex, distanceAlongM) ?? undefined;
-    return { ...getCoordinateAt(routeIndex, distanceAlongM), ele };
-  }
+  const getPointAt = (distanceAlongM: number) => getTrackPointAt(routeIndex, distanceAlongM);
 
   /** Returns the straight line from the current position that leads furthest from the route. */
   function createDetour(): TrackPoint[] {
     const start = getPointAt(positionM);
-    const ends = DETOUR_BEARINGS_DEG.map((bearingDeg) => {
-      const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
-      return offsetCoordinate(
-        start,
-        Math.sin(bearingRad) * DETOUR_DISTANCE_M,
-        Math.cos(bearingRad) * DETOUR_DISTANCE_M,
-      );
-    });
+    const ends = DETOUR_BEARINGS_DEG.map((bearingDeg) => offsetTrackPoint(start, bearingDeg, DETOUR_DISTANCE_M));
     const getOffsetM = (point: TrackPoint) => findNearestPoint(routeIndex, point).offsetM;
     ends.sort((first, second) => getOffsetM(second) - getOffsetM(first));
-    return [start, { ...start, ...ends[0] }];
+    return [start, ends[0]];
   }
 
   /** Walks forwards or backwards along the route. */

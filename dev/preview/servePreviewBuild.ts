@@ -5,7 +5,7 @@ import { build, mergeConfig, preview } from 'vite';
 import { startFakeServer } from '../fake-server/startFakeServer';
 import { createViteConfig } from './createViteConfig';
 
-export interface PreviewBuild {
+interface PreviewBuild {
   previewUrl: string;
   serverUrl: string;
   close: () => Promise<void>;

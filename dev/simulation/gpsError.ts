@@ -2,7 +2,7 @@ import { offsetCoordinate } from '@forcella/core/geometry/sphere';
 import type { Coordinate } from '@forcella/core/model/track';
 import { createRandom } from '../sample-region/random';
 
-export interface GpsProfile {
+interface GpsProfile {
   /** The typical reported accuracy. */
   accuracyM: number;
   /** Time in which the error's autocorrelation falls to 1/e. */

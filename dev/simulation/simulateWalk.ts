@@ -9,7 +9,7 @@ import {
 } from '@forcella/core/route-index/routeIndex';
 import { GPS_PROFILES, type GpsError } from './gpsError';
 
-export interface Rest {
+interface Rest {
   /** Distance along the walked path. */
   distanceM: number;
   durationSec: number;

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { openDatabase } from '@forcella/server/database/database';
 import type { StorageConfig } from '@forcella/server/database/storageConfig';
 
-export interface TemporaryStorage extends StorageConfig {
+interface TemporaryStorage extends StorageConfig {
   remove: () => Promise<void>;
 }
 

@@ -10,7 +10,7 @@ const RESOURCES_PER_STATUS = 64;
 const TILE_URL_PATTERN = /\/\d+\/\d+\/\d+/;
 
 /** A `Map` fits, and so does IndexedDB. A key is a pack id, a space and a URL. */
-export interface ResourceStore {
+interface ResourceStore {
   get: (key: string) => Uint8Array | undefined | Promise<Uint8Array | undefined>;
   set: (key: string, bytes: Uint8Array) => unknown;
   delete: (key: string) => unknown;

@@ -5,7 +5,7 @@ import type { Track, TrackPoint } from '../model/track';
 const MIN_STEP_M = 3;
 
 /** Starts at the position where the part before it ends. */
-export interface TrackPart {
+interface TrackPart {
   track: Track;
   /** Whether its elevations must stay as they are, like those of a recording or a file. */
   isFixed: boolean;

@@ -4,7 +4,7 @@ import type { TrackPoint } from '../model/track';
 const MAX_SAMPLE_COUNT = 300;
 
 /** The move from one point of a track to another. */
-export interface TrackStep {
+interface TrackStep {
   distanceM: number;
   /** NaN when a time is missing or both are equal, like `speedMps`. */
   intervalSec: number;

@@ -19,7 +19,7 @@ export const LANDMARK_KINDS = [
   'castle',
   'restaurant',
 ] as const;
-type LandmarkKind = (typeof LANDMARK_KINDS)[number];
+export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
 
 /**
  * A piece of a way with no junction between its ends. Edges meet only where they share a node id,

@@ -33,7 +33,7 @@ export interface FilteredFix extends FixInterval {
   isSignalLost: boolean;
 }
 
-export interface LocationFilter {
+interface LocationFilter {
   /** The last fix that was not late. */
   lastFix: Fix | null;
   timeSec: number;

@@ -1,5 +1,4 @@
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { OVERLAY_SLOTS } from './overlaySlots';
 import { PALETTES } from './palette';
 import { SOURCE_IDS } from './sources';
 import type { ColorScheme } from './styleVariants';

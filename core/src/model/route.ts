@@ -4,7 +4,7 @@ import type { Grade } from './grades';
 import type { Coordinate, Track } from './track';
 
 export const ROUTE_TYPES = ['planned', 'recorded', 'imported', 'saved'] as const;
-export type RouteType = (typeof ROUTE_TYPES)[number];
+type RouteType = (typeof ROUTE_TYPES)[number];
 
 /** Limit for the name of a route, a POI or an offline region. */
 export const MAX_NAME_LENGTH = 80;

@@ -15,7 +15,7 @@ export interface RegionDefinition {
   maxZoom: number;
 }
 
-export interface TileSetRanges {
+interface TileSetRanges {
   tileSet: TileSet;
   /** One range per zoom, highest zoom first. */
   ranges: TileRange[];

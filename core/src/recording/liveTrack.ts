@@ -3,7 +3,6 @@ import type { TrackPoint } from '../model/track';
 import { createSegmentRecorder, type SegmentRecorder } from './segmentRecorder';
 import { createTrackBuffer } from './trackBuffer';
 
-export type LiveTrack = ReturnType<typeof createLiveTrack>;
 
 /** Also notices a change that was reported with an unusable fix in between. */
 function hasClockChanged(previous: FilteredFix, current: FilteredFix): boolean {

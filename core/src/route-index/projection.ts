@@ -10,7 +10,7 @@ const MIN_PASS_SEPARATION_M = 10;
 const NEAREST_BOX_COUNT = 16;
 
 /** The point of a stretch of the route that is closest to some position. */
-export interface Projection extends RoutePoint {
+interface Projection extends RoutePoint {
   /** Distance from the projected position. */
   offsetM: number;
 }
@@ -103,7 +103,7 @@ export function findPasses(routeIndex: RouteIndex, position: Coordinate, radiusM
   return passes;
 }
 
-export interface NearestPoint extends Projection {
+interface NearestPoint extends Projection {
   segmentIndex: number;
 }
 

@@ -18,7 +18,7 @@ export interface RoutePoint extends Coordinate {
 }
 
 /** A break of the track whose two sides lie far apart, such as a cable car ride. */
-export interface RouteGap {
+interface RouteGap {
   distanceAlongM: number;
   widthM: number;
   /** The point where the track continues. */

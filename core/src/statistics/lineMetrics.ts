@@ -17,7 +17,7 @@ const POINTS_PER_SLICE = 2000;
 const MIN_EXCESS_FRACTION = 0.25;
 const MIN_EXCESS_SEC = 2 * 60;
 
-export interface LongerTime {
+interface LongerTime {
   durationSec: number;
   reason: 'steepDescent' | 'steepAscent';
 }

@@ -14,7 +14,7 @@ export interface TrackStatistics {
   durationSec: number;
 }
 
-export interface StatisticsAccumulator {
+interface StatisticsAccumulator {
   addPoint: (point: TrackPoint) => void;
   getDistanceM: () => number;
   /** Returns the statistics of the points added so far. */

@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import { convertRowToLat, expandWindow, getCellSizeM, type Grid } from './grid';
 
-export interface SlopeClass {
+interface SlopeClass {
   /** Inclusive. The class ends where the next begins, and the last has no upper limit. */
   minDeg: number;
   color: string;

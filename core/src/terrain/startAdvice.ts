@@ -3,7 +3,7 @@ import type { Outing } from './outings';
 /** Fractions this close count as equal, and the earlier start wins: it leaves more daylight. */
 const EQUAL_FRACTION_TOLERANCE = 0.005;
 
-export type StartAdvice =
+type StartAdvice =
   | { kind: 'sunniestStart'; outing: Outing }
   | { kind: 'noStartInTime' | 'noStartToday' | 'noSun' | 'noSunKnown' };
 

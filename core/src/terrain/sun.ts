@@ -1,7 +1,7 @@
 import { getPosition, getTimes } from 'suncalc';
 import type { Coordinate } from '../model/track';
 
-export interface SunPosition {
+interface SunPosition {
   /** Clockwise from true north. */
   azimuthDeg: number;
   /** Apparent angle above the horizontal, with atmospheric refraction. */

@@ -1,7 +1,7 @@
 const JANUARY = 0;
 const JULY = 6;
 
-export interface TimeZoneInfo {
+interface TimeZoneInfo {
   /** Such as `UTC+2`. */
   offset: string;
   isDaylightSaving: boolean;

@@ -1,19 +1,18 @@
-import { RADIANS_PER_DEGREE, normalizeBearingDeg } from '@forcella/core/geometry/angles';
-import { getDistanceM, offsetCoordinate } from '@forcella/core/geometry/sphere';
+import { normalizeBearingDeg } from '@forcella/core/geometry/angles';
+import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Connector } from '@forcella/core/guidance/rerouting/connector';
 import { getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
 import { clamp } from '@forcella/core/math/clamp';
-import type { Track, TrackPoint } from '@forcella/core/model/track';
+import type { Track } from '@forcella/core/model/track';
 import {
   createRouteIndex,
   getBearingDegAt,
-  getCoordinateAt,
-  getElevationMAt,
   type RouteIndex,
 } from '@forcella/core/route-index/routeIndex';
 import type { ActiveGuidance } from '@forcella/mobile/src/stores/guidance/guidanceState';
 import { createFix } from '@forcella/test/builders/track';
 import { findWrongTurn } from '../../simulation/findWrongTurn';
+import { getTrackPointAt, offsetTrackPoint } from '../../simulation/routePoints';
 
 const SPEEDS_MPS = { hike: 1.1, mtb: 4, road: 7 };
 const CROSS_COUNTRY_LENGTH_M = 140;
@@ -32,21 +31,12 @@ interface SideLine extends LinePosition {
   connector?: Connector;
 }
 
-function getPoint({ line, distanceAlongM }: LinePosition): TrackPoint {
-  return {
-    ...getCoordinateAt(line, distanceAlongM),
-    ele: getElevationMAt(line, distanceAlongM) ?? undefined,
-  };
-}
+const getPoint = ({ line, distanceAlongM }: LinePosition) => getTrackPointAt(line, distanceAlongM);
 
 function createCrossCountryTrack(position: LinePosition): Track {
   const start = getPoint(position);
-  const bearingRad =
-    (getBearingDegAt(position.line, position.distanceAlongM) + 90) * RADIANS_PER_DEGREE;
-  const [eastM, northM] = [Math.sin(bearingRad), Math.cos(bearingRad)].map(
-    (fraction) => fraction * CROSS_COUNTRY_LENGTH_M,
-  );
-  return [start, { ...start, ...offsetCoordinate(start, eastM, northM) }];
+  const bearingDeg = getBearingDegAt(position.line, position.distanceAlongM) + 90;
+  return [start, offsetTrackPoint(start, bearingDeg, CROSS_COUNTRY_LENGTH_M)];
 }
 
 /**

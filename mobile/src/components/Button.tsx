@@ -14,9 +14,9 @@ const CONTENT_COLORS = {
   plainDanger: 'danger',
 } satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof CONTENT_COLORS;
+type ButtonVariant = keyof typeof CONTENT_COLORS;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from './AppText';
 
-export interface Statistic {
+interface Statistic {
   label: string;
   /** A formatted quantity, such as `8.2 km`. Its units are set smaller than its numbers. */
   value: string;

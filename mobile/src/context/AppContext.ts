@@ -17,7 +17,7 @@ export interface DatePickerProps {
 }
 
 /** Views with a native implementation. A composition root provides them. */
-export interface NativeViews {
+interface NativeViews {
   MapView: ComponentType<MapDescription>;
   WebPage: ComponentType<WebPageProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -6,7 +6,7 @@ export interface Observable<State> {
   subscribe: (listener: (state: State) => void) => Unsubscribe;
 }
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   emit: (event: Event) => void;
   subscribe: (listener: (event: Event) => void) => Unsubscribe;
 }

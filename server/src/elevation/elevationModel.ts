@@ -12,3 +12,5 @@ export interface ElevationModel {
   getElevations: (coordinates: readonly Coordinate[]) => Promise<(number | undefined)[]>;
   readGrid: (window: GridWindow, kernel: Kernel) => Promise<Grid>;
 }
+
+export type ElevationReader = Pick<ElevationModel, 'getElevations'>;

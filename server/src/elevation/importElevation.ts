@@ -22,7 +22,7 @@ const SURFACE_TILE_BYTES = 1.1 * HEIGHT_TILE_BYTES;
 
 const runTask = createWorkerCaller<typeof importTasks>(new URL('importTasks.ts', import.meta.url));
 
-export interface ElevationImport {
+interface ElevationImport {
   filePaths: readonly string[];
   outputDirectory: string;
   /** Receives the finished fraction from 0 to 1. */

@@ -7,7 +7,7 @@ const FLAT_FILE_BYTES = 120 * GIGABYTE;
 const NODE_TABLE_RATIO = 8;
 const WAY_TABLE_RATIO = 6;
 
-export interface NodeStorage {
+interface NodeStorage {
   kind: 'memory' | 'table' | 'flatFile';
   temporaryTableBytes: number;
   temporaryFileBytes: number;

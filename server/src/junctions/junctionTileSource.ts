@@ -4,11 +4,10 @@ import { splitWays } from '@forcella/core/junctions/splitWays';
 import { encodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import type { Bounds } from '@forcella/core/model/bounds';
 import type { Database } from '../database/database';
-import type { ElevationModel } from '../elevation/elevationModel';
+import type { ElevationReader } from '../elevation/elevationModel';
 import type { TileSource } from '../tiles/tileSource';
 import { readWaysWithin } from '../ways/wayTable';
 
-type ElevationReader = Pick<ElevationModel, 'getElevations'>;
 
 const LANDMARKS_QUERY = {
   name: 'junction-landmarks',

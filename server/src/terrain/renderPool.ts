@@ -11,7 +11,7 @@ const MAX_THREAD_COUNT = 4;
 /** A thread's caches end with it. */
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 
-export interface RenderPool {
+interface RenderPool {
   /** Rejects as a `FairQueue` does. */
   renderTile: (request: RenderRequest, requester?: Requester) => Promise<Uint8Array | null>;
   /** Waits for the running tiles, then ends the threads. */

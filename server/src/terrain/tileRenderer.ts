@@ -17,7 +17,7 @@ export interface RenderRequest {
 }
 
 /** Resolves to `null` for an empty tile. Overlays are never empty: they draw unknown terrain. */
-export type TileRenderer = (request: RenderRequest) => Promise<Uint8Array | null>;
+type TileRenderer = (request: RenderRequest) => Promise<Uint8Array | null>;
 
 /** Renders on the calling thread. */
 export function createTileRenderer(model: ElevationModel, surfaceDirectory?: string): TileRenderer {

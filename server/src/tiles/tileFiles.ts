@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname } from 'node:path';
 import { getErrorCode } from '../errors/getErrorCode';
 
 /** Resolves to `null` for a missing file, and for an empty one, which a power loss can leave. */

@@ -65,7 +65,7 @@ export interface TurnaroundManeuver extends ManeuverPosition {
 }
 
 /** A series of hairpin bends, positioned at the first. */
-export interface SwitchbacksManeuver extends ManeuverPosition {
+interface SwitchbacksManeuver extends ManeuverPosition {
   type: 'switchbacks';
   count: number;
   firstSide: Side;
@@ -114,12 +114,12 @@ export interface RestrictionManeuver extends ManeuverPosition {
 }
 
 /** The track has a break here and continues `gapDistanceM` away. */
-export interface GapManeuver extends ManeuverPosition {
+interface GapManeuver extends ManeuverPosition {
   type: 'gap';
   gapDistanceM: number;
 }
 
-export interface ArrivalManeuver extends ManeuverPosition {
+interface ArrivalManeuver extends ManeuverPosition {
   type: 'arrival';
 }
 

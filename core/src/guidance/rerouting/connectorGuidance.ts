@@ -18,7 +18,7 @@ const DEPARTURE_LENGTH_M = 20;
 const MAX_COURSE_ERROR_DEG = 60;
 
 /** How to set out on a connector. */
-export interface Departure {
+interface Departure {
   bearingDeg: number;
   /** Whether the user was last seen moving the other way. */
   isBehind: boolean;

@@ -38,7 +38,7 @@ export interface JoiningPath extends PathSection {
   joinM: number;
 }
 
-export function sumLengthsM(steps: readonly PathStep[]): number {
+function sumLengthsM(steps: readonly PathStep[]): number {
   return steps.reduce((sumM, { lengthM }) => sumM + lengthM, 0);
 }
 

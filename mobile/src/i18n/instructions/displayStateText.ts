@@ -9,7 +9,7 @@ import { listAlternativeWarnings } from './reroutingText';
 /** A maneuver closer than this is shown as due now. */
 const MIN_SHOWN_DISTANCE_M = 8;
 
-export interface DisplayStateText {
+interface DisplayStateText {
   /** Where the maneuver or the route is, in the largest type. */
   distance?: string;
   title: string;

@@ -23,7 +23,6 @@ const FREE_ENTITLEMENT = {
   lastVerifiedAtMs: null,
 };
 
-export type EntitlementStore = ReturnType<typeof createEntitlementStore>;
 
 /** The Pro entitlement. It changes only on an answer from the store; otherwise the last one holds. */
 export function createEntitlementStore(

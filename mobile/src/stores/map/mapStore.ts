@@ -22,7 +22,7 @@ const mapStateSchema = z.object({
 export type MapState = z.infer<typeof mapStateSchema>;
 type Viewport = z.infer<typeof viewportSchema>;
 
-export interface MapStore extends Omit<PreferenceStore<MapState>, 'update'> {
+interface MapStore extends Omit<PreferenceStore<MapState>, 'update'> {
   /** Slope and shadow exclude each other, since shadow changes the colors of the slope classes. */
   update: (changes: Partial<MapState>) => void;
   setViewport: (viewport: Viewport) => void;

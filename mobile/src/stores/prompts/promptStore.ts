@@ -25,7 +25,6 @@ interface PromptState {
   toast: { kind: 'success' | 'error'; message: string } | null;
 }
 
-export type PromptStore = ReturnType<typeof createPromptStore>;
 
 /** The app's one dialog and one toast. Stores and screens both use them. */
 export function createPromptStore(localization: LocalizationStore) {

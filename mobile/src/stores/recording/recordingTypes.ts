@@ -6,7 +6,7 @@ import type { TrackStatistics } from '@forcella/core/statistics/trackStatistics'
 import type { Observable } from '../../events/observable';
 import type { PhotoResult } from '../../services/photos/photoService';
 
-export interface RecordingDetails {
+interface RecordingDetails {
   /** `guidance` while all of it was recorded as a by-product of guidance. */
   origin: 'user' | 'guidance';
   activity: Activity;

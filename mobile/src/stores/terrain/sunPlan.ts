@@ -17,7 +17,7 @@ import { runInSlices } from '../../tasks/runInSlices';
 import { type HeightSource, MAX_HEIGHT_TILE_COUNT } from './heightSource';
 
 /** The part of a sun plan that is the same on every day. */
-export interface RouteTerrain {
+interface RouteTerrain {
   segments: RouteSegment[];
   surface: TerrainSurface;
 }

@@ -1,7 +1,6 @@
 import { formatTourQuery, type TourFilters } from '@forcella/core/api/tourQuery';
 import { TOUR_PAGE_SIZE, tourPageSchema, type TourSummary } from '@forcella/core/api/tours';
 import type { Language } from '@forcella/core/model/language';
-import type { Coordinate } from '@forcella/core/model/track';
 import { createSearchText } from '@forcella/core/tours/searchText';
 import { searchTours } from '@forcella/core/tours/searchTours';
 import type { HttpClient } from '../../api/httpClient';
@@ -16,7 +15,7 @@ const DEBOUNCE_DELAY_MS = 250;
 
 export type ListFilters = Omit<TourFilters, keyof AreaFilters> & { area?: SearchArea };
 
-export interface TourSearchState {
+interface TourSearchState {
   filters: ListFilters;
   /** `filters`, with the area as it was when the search started. */
   query: TourFilters;
@@ -26,7 +25,7 @@ export interface TourSearchState {
   nextCursor: string | null;
 }
 
-export interface TourSearchStore extends Observable<TourSearchState> {
+interface TourSearchStore extends Observable<TourSearchState> {
   /** Searches from the first page. Nothing is requested before the first call or change. */
   refresh: () => void;
   /** Searches if no search has started, or if the user or the map has moved since. */

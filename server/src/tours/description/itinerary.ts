@@ -16,7 +16,7 @@ const MAX_WAY_COUNT_PER_LEG = 2;
 const MIN_WAY_FRACTION = 0.15;
 
 /** What the signs call a way. */
-export interface WayLabel {
+interface WayLabel {
   text: string;
   isNumber: boolean;
 }

@@ -3,7 +3,7 @@ import type { Activity } from '@forcella/core/model/activity';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
 import { getHikeGrade } from '@forcella/core/ways/difficulty';
-import type { ElevationModel } from '../../elevation/elevationModel';
+import type { ElevationReader } from '../../elevation/elevationModel';
 import { collectTourAttributes } from '../description/collectTourAttributes';
 import { nameMappedTour } from '../description/tourNames';
 import { isOnBicycle } from './assessDifficulty';
@@ -26,7 +26,6 @@ const MIN_CLIMB_DISTANCE_M = 50;
 /** A relation of more than 300 km is not imported as a tour. */
 const MAX_DISTANCE_M = 300_000;
 
-type ElevationReader = Pick<ElevationModel, 'getElevations'>;
 
 /** Lets a closed loop that starts far from any car park or stop start at the closest one. */
 function startAtTrailhead(segments: TourSegment[], { landmarks }: RouteRelation): TourSegment[] {
