@@ -108,7 +108,10 @@ export function createPhoneDriver(page: Page, appUrl: string) {
       page.getByRole('textbox', { name: label, exact: true }).fill(text),
     /** Taps `controlName` and answers the file dialog that it opens. */
     async pickFiles(controlName: TextPattern, files: { name: string; content: string | Buffer }[]) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapControl(controlName)]);
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        tapControl(controlName),
+      ]);
       await chooser.setFiles(
         files.map(({ name, content }) => ({ name, mimeType: '', buffer: Buffer.from(content) })),
       );

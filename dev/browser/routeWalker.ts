@@ -1,8 +1,6 @@
 import type { Track, TrackPoint } from '@forcella/core/model/track';
 import { findNearestPoint } from '@forcella/core/route-index/projection';
-import {
-  createRouteIndex,
-} from '@forcella/core/route-index/routeIndex';
+import { createRouteIndex } from '@forcella/core/route-index/routeIndex';
 import { sliceRoute } from '@forcella/core/route-index/sliceRoute';
 import { getTrackPointAt, offsetTrackPoint } from '../simulation/routePoints';
 import type { Phone } from './phoneDriver';
@@ -19,7 +17,9 @@ export function createRouteWalker(phone: Phone, track: Track) {
   /** Returns the straight line from the current position that leads furthest from the route. */
   function createDetour(): TrackPoint[] {
     const start = getPointAt(positionM);
-    const ends = DETOUR_BEARINGS_DEG.map((bearingDeg) => offsetTrackPoint(start, bearingDeg, DETOUR_DISTANCE_M));
+    const ends = DETOUR_BEARINGS_DEG.map((bearingDeg) =>
+      offsetTrackPoint(start, bearingDeg, DETOUR_DISTANCE_M),
+    );
     const getOffsetM = (point: TrackPoint) => findNearestPoint(routeIndex, point).offsetM;
     ends.sort((first, second) => getOffsetM(second) - getOffsetM(first));
     return [start, ends[0]];

@@ -4,10 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { coordinateSchema } from '@forcella/core/geometry/schemas';
 import { createProgressState } from '@forcella/core/guidance/progress/progressState';
 import { updateProgress } from '@forcella/core/guidance/progress/updateProgress';
-import {
-  createRouteIndex,
-  getRemainingDistanceM,
-} from '@forcella/core/route-index/routeIndex';
+import { createRouteIndex, getRemainingDistanceM } from '@forcella/core/route-index/routeIndex';
 import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import { z } from 'zod';
 

@@ -48,7 +48,9 @@ export function smoothLine(line: PlanePoint[], passCount: number): PlanePoint[] 
   if (passCount === 0) return line;
   const innerPoints = line
     .slice(1)
-    .flatMap((to, index) => [0.25, 0.75].map((fraction) => interpolatePoint(line[index], to, fraction)));
+    .flatMap((to, index) =>
+      [0.25, 0.75].map((fraction) => interpolatePoint(line[index], to, fraction)),
+    );
   return smoothLine([line[0], ...innerPoints, line[line.length - 1]], passCount - 1);
 }
 

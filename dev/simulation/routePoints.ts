@@ -1,7 +1,11 @@
 import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
 import { offsetCoordinate } from '@forcella/core/geometry/sphere';
 import type { TrackPoint } from '@forcella/core/model/track';
-import { getCoordinateAt, getElevationMAt, type RouteIndex } from '@forcella/core/route-index/routeIndex';
+import {
+  getCoordinateAt,
+  getElevationMAt,
+  type RouteIndex,
+} from '@forcella/core/route-index/routeIndex';
 
 export function getTrackPointAt(routeIndex: RouteIndex, distanceAlongM: number): TrackPoint {
   const ele = getElevationMAt(routeIndex, distanceAlongM) ?? undefined;
@@ -9,7 +13,11 @@ export function getTrackPointAt(routeIndex: RouteIndex, distanceAlongM: number):
 }
 
 /** The result keeps the elevation of `start`. */
-export function offsetTrackPoint(start: TrackPoint, bearingDeg: number, distanceM: number): TrackPoint {
+export function offsetTrackPoint(
+  start: TrackPoint,
+  bearingDeg: number,
+  distanceM: number,
+): TrackPoint {
   const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
   const [eastM, northM] = [Math.sin(bearingRad) * distanceM, Math.cos(bearingRad) * distanceM];
   return { ...start, ...offsetCoordinate(start, eastM, northM) };

@@ -151,20 +151,20 @@ describe('the shadow planner', () => {
     expect(app.getText()).toMatch(new RegExp(`${percentage}.*in the sun, finish at`));
   });
 
-async function selectSummerTimeDate() {
+  async function selectSummerTimeDate() {
     const app = await openShadowPlanner();
     await app.tap(/^Date/);
     await app.runAction(() => phone.datePicker.confirmDate(new Date('2027-03-28T12:00+02:00')));
-return app;
-}
+    return app;
+  }
 
-it('keeps the clock time on a date in summer time', async () => {
-const app = await selectSummerTimeDate();
+  it('keeps the clock time on a date in summer time', async () => {
+    const app = await selectSummerTimeDate();
     expect(app.map.listLayerIds()).toContain(`shadow-${Date.parse('2027-03-28T08:00+02:00')}`);
-});
+  });
 
-it('names the time zone of a date in summer time', async () => {
-const app = await selectSummerTimeDate();
+  it('names the time zone of a date in summer time', async () => {
+    const app = await selectSummerTimeDate();
     expect(app.getText()).toMatch(/Europe\/Rome.*UTC\+2/);
-});
+  });
 });

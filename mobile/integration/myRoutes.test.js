@@ -23,18 +23,18 @@ describe('the list', () => {
     expect(listRouteNames(app)).toEqual(['Col']);
   });
 
-it('lists the routes that match the search', async () => {
+  it('lists the routes that match the search', async () => {
     const app = await openList();
     await app.fillField('Search', 'ski');
     expect(listRouteNames(app)).toEqual(['Col', 'Alp']);
-});
+  });
 
-it('keeps the search and the sort order across tabs', async () => {
+  it('keeps the search and the sort order across tabs', async () => {
     const app = await openList();
     await app.fillField('Search', 'ski');
     await app.tap('Sort by', 'Name', 'POIs', 'Routes');
     expect(listRouteNames(app)).toEqual(['Alp', 'Col']);
-});
+  });
 
   it('deletes a route after a confirmation', async () => {
     const app = await openList();

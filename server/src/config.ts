@@ -6,7 +6,6 @@ import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimiter';
 import { parsePlayLicenseKey } from './premium/playPurchase';
 import { formatIssue } from './validation/formatIssue';
 
-
 export interface ServerConfig extends StorageConfig {
   host: string;
   port: number;

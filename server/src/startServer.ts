@@ -32,7 +32,10 @@ async function createListener(
     findImport: () => findCurrentImport(database, dataDirectory),
     async openImport(finishedImport) {
       const { dependencies, close: closeServer } = await openRegion(config, finishedImport, logger);
-      return { handleRequest: createApp({ ...sharedDependencies, ...dependencies }), close: closeServer };
+      return {
+        handleRequest: createApp({ ...sharedDependencies, ...dependencies }),
+        close: closeServer,
+      };
     },
   });
 }

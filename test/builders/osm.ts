@@ -32,7 +32,10 @@ function formatTags(tags: FixtureTags): string {
 }
 
 export function createOsmXml({ nodes = [], ways = [], relations = [] }: OsmFixture): string {
-  const nodesByPoint = new Map<string, { id: number; lat: number; lon: number; tags: FixtureTags }>();
+  const nodesByPoint = new Map<
+    string,
+    { id: number; lat: number; lon: number; tags: FixtureTags }
+  >();
 
   function getNode(point: LocalPoint) {
     const key = `${point[0]},${point[1]}`;

@@ -12,7 +12,11 @@ import {
 } from '@forcella/core/terrain/grid';
 import { createHeightTile, type HeightTile } from '@forcella/core/terrain/heightTile';
 import { listShadowCastingTiles } from '@forcella/core/terrain/shadow';
-import { createSurface, createSurfaceTile, type TerrainSurface } from '@forcella/core/terrain/surface';
+import {
+  createSurface,
+  createSurfaceTile,
+  type TerrainSurface,
+} from '@forcella/core/terrain/surface';
 import { ORIGIN } from './track';
 
 /** The elevation at an offset from `ORIGIN`. NaN is unknown. */

@@ -44,7 +44,12 @@ function* findShortestProfile(samples: readonly UncertainVertex[]): SlicedTask<T
   const lowerHull = corners.slice();
   const upperHull = corners.slice();
 
-  function addLimit(sampleIndex: number, sign: 1 | -1, hull: ToleranceLimit[], oppositeHull: ToleranceLimit[]): void {
+  function addLimit(
+    sampleIndex: number,
+    sign: 1 | -1,
+    hull: ToleranceLimit[],
+    oppositeHull: ToleranceLimit[],
+  ): void {
     const { distanceM, elevationM, toleranceM } = samples[sampleIndex];
     const offsetM = sampleIndex === samples.length - 1 ? 0 : sign * toleranceM;
     const limit = { distanceM, elevationM: elevationM + offsetM, sampleIndex };
@@ -73,10 +78,13 @@ function* findShortestProfile(samples: readonly UncertainVertex[]): SlicedTask<T
 
 /** Returns the ends of the profile, and each corner at which it starts or stops climbing. */
 function listExtrema(corners: readonly ToleranceLimit[]): ToleranceLimit[] {
-  const isAscendingTo = (index: number) => corners[index].elevationM > corners[index - 1].elevationM;
+  const isAscendingTo = (index: number) =>
+    corners[index].elevationM > corners[index - 1].elevationM;
   return corners.filter(
     (_, index) =>
-      index === 0 || index === corners.length - 1 || isAscendingTo(index) !== isAscendingTo(index + 1),
+      index === 0 ||
+      index === corners.length - 1 ||
+      isAscendingTo(index) !== isAscendingTo(index + 1),
   );
 }
 

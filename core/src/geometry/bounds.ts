@@ -2,7 +2,6 @@ import type { Bounds } from '../model/bounds';
 import type { Coordinate } from '../model/track';
 import { offsetCoordinate } from './sphere';
 
-
 export function getBounds(coordinates: readonly Coordinate[]): Bounds {
   if (coordinates.length === 0) throw new RangeError('coordinates must not be empty');
   let west = Infinity;

@@ -44,6 +44,7 @@ export function findRecordingStartMs(track: Track): number | undefined {
       ? MIN_OFF_TICK_SPEED_VARIATION_FRACTION
       : MIN_SPEED_VARIATION_FRACTION;
   const isMeasured =
-    getVariationFraction('intervalSec') === 0 || getVariationFraction('speedMps') >= minVariationFraction;
+    getVariationFraction('intervalSec') === 0 ||
+    getVariationFraction('speedMps') >= minVariationFraction;
   return isMeasured ? track.find((point) => 'timestampMs' in point)?.timestampMs : undefined;
 }

@@ -50,7 +50,11 @@ export function* matchRoute(
   const parts: MatchedPart[] = [];
   for (const [index, part] of routeParts.entries()) {
     const task = matchSamples(part.samples, matcher);
-    const matches = yield* scaleProgress(task, getProgressFraction(index), getProgressFraction(index + 1));
+    const matches = yield* scaleProgress(
+      task,
+      getProgressFraction(index),
+      getProgressFraction(index + 1),
+    );
     parts.push({ ...part, matches, stretches: listMappedStretches(part.samples, matches) });
   }
   return { routeIndex, tiles, matcher, parts };

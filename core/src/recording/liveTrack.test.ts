@@ -76,7 +76,9 @@ describe.each(Object.entries(SPEED_SENSORS))('with %s from the sensor', (_, adap
   });
 
   it('records fixes that are a minute apart', () => {
-    expect(measureFixes(createWalkFixes(1320, { intervalSec: 60 })).distanceM).toBeGreaterThan(1300);
+    expect(measureFixes(createWalkFixes(1320, { intervalSec: 60 })).distanceM).toBeGreaterThan(
+      1300,
+    );
   });
 
   it('shows the speed', () => {
@@ -100,13 +102,18 @@ it('excludes the movement during a pause', () => {
   const liveTrack = recordFixes(createRestFixes(10));
   liveTrack.endSegment(0);
   recordFixes([createFix({ ...createPoint([0, 500]), timestampMs: 600_000 })], liveTrack);
-  expect(liveTrack.getLiveStatistics(0).statistics).toMatchObject({ distanceM: 0, durationSec: 10 });
+  expect(liveTrack.getLiveStatistics(0).statistics).toMatchObject({
+    distanceM: 0,
+    durationSec: 10,
+  });
 });
 
 it('keeps the time that was paused before the first fix', () => {
   const liveTrack = recordFixes([]);
   liveTrack.endSegment(40);
-  expect(recordFixes(createRestFixes(10), liveTrack).getLiveStatistics(0).statistics.durationSec).toBe(50);
+  expect(
+    recordFixes(createRestFixes(10), liveTrack).getLiveStatistics(0).statistics.durationSec,
+  ).toBe(50);
 });
 
 it('keeps finite statistics, equal to those of its points, on any sequence of fixes', () => {

@@ -3,7 +3,6 @@ import type { TrackPoint } from '../model/track';
 import { createSegmentRecorder, type SegmentRecorder } from './segmentRecorder';
 import { createTrackBuffer } from './trackBuffer';
 
-
 /** Also notices a change that was reported with an unusable fix in between. */
 function hasClockChanged(previous: FilteredFix, current: FilteredFix): boolean {
   const clockStepSec = (current.fix.timestampMs - previous.fix.timestampMs) / 1000;

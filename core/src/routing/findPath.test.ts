@@ -43,13 +43,17 @@ describe('the choice of ways', () => {
 
   it('leads around a hill', async () => {
     const getHillElevationM = (eastM, northM) => Math.max(0, 200 - Math.hypot(eastM - 500, northM));
-    expect(await findWayNames([DIRECT, DETOUR], { network: { relief: getHillElevationM } })).toEqual(['Detour']);
+    expect(
+      await findWayNames([DIRECT, DETOUR], { network: { relief: getHillElevationM } }),
+    ).toEqual(['Detour']);
   });
 
   it('ignores the hill above a tunnel', async () => {
     const getHillElevationM = (eastM, northM) => Math.max(0, 200 - Math.hypot(eastM - 500, northM));
     expect(
-      await findWayNames([{ ...DIRECT, isTunnel: true }, DETOUR], { network: { relief: getHillElevationM } }),
+      await findWayNames([{ ...DIRECT, isTunnel: true }, DETOUR], {
+        network: { relief: getHillElevationM },
+      }),
     ).toEqual(['Direct']);
   });
 

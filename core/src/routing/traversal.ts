@@ -1,9 +1,5 @@
 import type { PathEdge } from '../junctions/junctionTile';
-import {
-  getBranchCoordinate,
-  type Branch,
-  type GraphNode,
-} from '../junctions/pathGraph';
+import { getBranchCoordinate, type Branch, type GraphNode } from '../junctions/pathGraph';
 import { getCostFactor } from '../ways/cost';
 import { isOffGround } from '../ways/way';
 import { getHeightM, type GraphHeights } from './graphHeights';

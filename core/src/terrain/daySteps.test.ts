@@ -14,7 +14,9 @@ describe.each([
   });
 
   it('takes the sunlit fraction from the 41 steps from 08:00 to 18:00', () => {
-    const clockTimes = listDayStepsMs(Date.parse(time)).filter(isSunlitFractionStep).map(formatClock);
+    const clockTimes = listDayStepsMs(Date.parse(time))
+      .filter(isSunlitFractionStep)
+      .map(formatClock);
 
     expect([clockTimes[0], clockTimes.at(-1), clockTimes.length]).toEqual(['08:00', '18:00', 41]);
   });

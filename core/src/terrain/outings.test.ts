@@ -28,9 +28,9 @@ describe('simulateOutings', () => {
   });
 
   it('weights segments by their duration', () => {
-    expect(listOutings(createSegment(3, '*****'), createSegment(1, '.....'))[0].sunlitFraction).toBe(
-      0.75,
-    );
+    expect(
+      listOutings(createSegment(3, '*****'), createSegment(1, '.....'))[0].sunlitFraction,
+    ).toBe(0.75);
   });
 
   it('counts unknown time apart from sunlit time', () => {

@@ -43,7 +43,9 @@ export function* illuminateSegments(
     const column = convertLonToColumn(center.lon, HEIGHT_TILE_ZOOM);
     const row = convertLatToRow(center.lat, HEIGHT_TILE_ZOOM);
     const illuminations = rays.map((ray) => getIllumination(surface, ray, column, row));
-    const sunlitFraction = getSunlitFraction(illuminations.slice(fractionStartIndex, fractionEndIndex));
+    const sunlitFraction = getSunlitFraction(
+      illuminations.slice(fractionStartIndex, fractionEndIndex),
+    );
     illuminatedSegments.push({ ...segment, illuminations, sunlitFraction });
     yield illuminatedSegments.length / segments.length;
   }

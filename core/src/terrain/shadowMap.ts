@@ -124,7 +124,11 @@ export function traceShadowMap(
  * Like `traceShadowMap`, but a sweep decides most samples, and rays only those near a shadow's
  * outline. Under 1% of the samples differ, where terrain between two lines of the sweep matters.
  */
-export function computeShadowMap(surface: TerrainSurface, window: GridWindow, timestampMs: number): Grid {
+export function computeShadowMap(
+  surface: TerrainSurface,
+  window: GridWindow,
+  timestampMs: number,
+): Grid {
   const { zoom, left, top, width, height } = window;
   const centerRay = createWindowRay(window, width / 2, height / 2, timestampMs);
   if (centerRay.riseM < MIN_SWEEP_RISE_M) return traceShadowMap(surface, window, timestampMs);

@@ -23,7 +23,9 @@ export function getStartAdvice(
 ): StartAdvice {
   const sunnyOutings = outings.filter(({ sunlitFraction }) => sunlitFraction > 0);
   if (sunnyOutings.length === 0) {
-    return { kind: outings.some(({ unknownFraction }) => unknownFraction > 0) ? 'noSunKnown' : 'noSun' };
+    return {
+      kind: outings.some(({ unknownFraction }) => unknownFraction > 0) ? 'noSunKnown' : 'noSun',
+    };
   }
   const timelyOutings = sunnyOutings.filter((outing) => endsBeforeSunset(outing, sunsetMs));
   if (timelyOutings.length === 0) return { kind: 'noStartInTime' };

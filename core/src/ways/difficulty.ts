@@ -2,7 +2,6 @@ import type { RoutingProfile } from '../model/activity';
 import { HIKE_GRADES, MTB_GRADES, type Grade, type HikeGrade } from '../model/grades';
 import type { CaiGrade, Way } from './way';
 
-
 /** The limits that a user can choose from. A limit is the hardest grade that a route may have. */
 export const LIMITS: Record<RoutingProfile, readonly Grade[]> = {
   hike: HIKE_GRADES,

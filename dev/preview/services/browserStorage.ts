@@ -29,9 +29,12 @@ export function createBrowserKeyValueStorage(): BrowserKeyValueStorage {
   const runTransaction = createStore('forcella-storage', 'records');
   let lastTransaction: Promise<unknown> | undefined;
   let isDiskFull = false;
-  const runTrackedTransaction: UseStore = (mode, callback) => (lastTransaction = runTransaction(mode, callback));
+  const runTrackedTransaction: UseStore = (mode, callback) =>
+    (lastTransaction = runTransaction(mode, callback));
   const writeEntries = (newEntries: [key: string, value: string][]) =>
-    isDiskFull ? Promise.reject(new Error('The disk is full')) : setMany(newEntries, runTrackedTransaction);
+    isDiskFull
+      ? Promise.reject(new Error('The disk is full'))
+      : setMany(newEntries, runTrackedTransaction);
   return {
     getItem: async (key) => (await get<string>(key, runTrackedTransaction)) ?? null,
     async getMany(requestedKeys) {

@@ -26,7 +26,11 @@ function createNearestPointFinder(ways: SampleOsmWay[]): (point: PlanePoint) => 
   return ({ x, y }) => points[pointIndex.neighbors(x, y, 1)[0]];
 }
 
-function createFootprint(center: PlanePoint, facingAngleRad: number, getRandom: Random): SampleOsmWay {
+function createFootprint(
+  center: PlanePoint,
+  facingAngleRad: number,
+  getRandom: Random,
+): SampleOsmWay {
   const halfDiagonalM = getRandom(7.5, 12);
   const cornerAngleRad = getRandom(0.55, 1);
   const corners = [

@@ -94,7 +94,10 @@ function createClearings(size: number, places: LocatedPlace[]): Float32Array {
   return grid.values;
 }
 
-export function createLandCover(elevation: SquareGrid, places: LocatedPlace[]): SampleOsmRelation[] {
+export function createLandCover(
+  elevation: SquareGrid,
+  places: LocatedPlace[],
+): SampleOsmRelation[] {
   const clearings = createClearings(elevation.size, places);
   const sites = Array.from(elevation.values, (elevationM, cell): Site => {
     const point = getCellCenter(elevation, cell);

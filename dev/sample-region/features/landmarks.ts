@@ -25,7 +25,10 @@ const TAGS_BY_KIND: Record<Exclude<SamplePlaceKind, 'junction'>, SampleTags> = {
   station: { aerialway: 'station' },
 };
 
-export function createLandmarkNodes(places: LocatedPlace[], elevation: SquareGrid): SampleOsmNode[] {
+export function createLandmarkNodes(
+  places: LocatedPlace[],
+  elevation: SquareGrid,
+): SampleOsmNode[] {
   return places.flatMap(({ kind, point, name }) => {
     if (kind === 'junction') return [];
     const ele = sampleGrid(elevation, point).toFixed(0);

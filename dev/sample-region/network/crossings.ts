@@ -4,7 +4,10 @@ import { getPlaneDistanceM, interpolatePoint, type PlanePoint } from '../plane';
 type PlaneSegment = [from: PlanePoint, to: PlanePoint];
 
 /** Segments that only touch at an end do not cross. */
-function findCrossing([from, to]: PlaneSegment, [otherFrom, otherTo]: PlaneSegment): PlanePoint | undefined {
+function findCrossing(
+  [from, to]: PlaneSegment,
+  [otherFrom, otherTo]: PlaneSegment,
+): PlanePoint | undefined {
   const getSide = (start: PlanePoint, end: PlanePoint, point: PlanePoint) =>
     (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
   const fromSide = getSide(otherFrom, otherTo, from);

@@ -4,7 +4,13 @@ import { addMeanders } from '../meanders';
 import type { SampleOsmWay } from '../osmData';
 import { resampleLine, smoothLine, type PlanePoint } from '../plane';
 import { createFractalNoise, createRandom } from '../random';
-import { blurGrid, createGrid, getGradient, listCellsWithin, type SquareGrid } from '../terrain/grid';
+import {
+  blurGrid,
+  createGrid,
+  getGradient,
+  listCellsWithin,
+  type SquareGrid,
+} from '../terrain/grid';
 import { getShoreDistanceM } from '../terrain/lake';
 import type { SampleTerrain } from '../terrain/terrain';
 import { findCorridor } from './corridor';

@@ -7,7 +7,10 @@ const MAX_STREET_SLOPE = 0.22;
 const MIN_RADIUS_M = 110;
 
 /** Returns the ends of the streets that ring a village, drawn in where the ground gets steep. */
-export function listStreetEnds(center: PlanePoint, elevation: SquareGrid): [PlanePoint, PlanePoint][] {
+export function listStreetEnds(
+  center: PlanePoint,
+  elevation: SquareGrid,
+): [PlanePoint, PlanePoint][] {
   const getRandom = createRandom(center.y);
   const corners = Array.from({ length: CORNER_COUNT }, (_, index) => {
     const angleRad = (2 * Math.PI * (index + getRandom(0, 0.4))) / CORNER_COUNT;

@@ -44,7 +44,10 @@ async function captureInstructions(
   await phone.tap(new RegExp(`^${t('guidance.open')}`));
 }
 
-async function captureWarnings({ phone, t, capture }: SceneContext, walker: RouteWalker): Promise<void> {
+async function captureWarnings(
+  { phone, t, capture }: SceneContext,
+  walker: RouteWalker,
+): Promise<void> {
   await walker.walkTo(2000);
   await walker.leaveRoute();
   await capture('off-route');

@@ -8,7 +8,6 @@ import type { Closure } from '@forcella/core/ways/way';
 import type { TFunction } from 'i18next';
 import type { TextFormatters } from './localization';
 
-
 /** A shorter section is a spot, such as a gate or a ladder, and is given with no length. */
 const MIN_STATED_LENGTH_M = 10;
 const MAX_START_DISTANCE_M = 50;
@@ -59,7 +58,11 @@ export function formatClosure(
     : t('analysis.closure.weekdaysInPeriod', { ...period, days });
 }
 
-export function formatFindingTitle(tools: TextFormatters, finding: Finding, activity: Activity): string {
+export function formatFindingTitle(
+  tools: TextFormatters,
+  finding: Finding,
+  activity: Activity,
+): string {
   const { t } = tools;
   switch (finding.kind) {
     case 'grade':

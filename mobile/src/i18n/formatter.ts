@@ -113,7 +113,9 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
       formatQuantity((speedMps * 3600) / units.longM, units.speed, 1),
     /** `fraction` is from 0 to 1. */
     formatPercent: (fraction: number) =>
-      locale.startsWith('de') ? formatQuantity(fraction * 100, '%') : `${formatNumber(fraction * 100)}%`,
+      locale.startsWith('de')
+        ? formatQuantity(fraction * 100, '%')
+        : `${formatNumber(fraction * 100)}%`,
     formatTime: (timestampMs: number) => getDateFormat('time').format(timestampMs),
     formatDate: (timestampMs: number) => getDateFormat('date').format(timestampMs),
     formatDayOfYear: (timestampMs: number) =>

@@ -77,7 +77,14 @@ export function createStores(services: Services) {
     location,
     map,
   });
-  const backup = createBackupTasks({ ...services, storage, routes, pois, settings, ratings: tours.ratings });
+  const backup = createBackupTasks({
+    ...services,
+    storage,
+    routes,
+    pois,
+    settings,
+    ratings: tours.ratings,
+  });
   const regions = createRegionStore({
     services,
     storage,
@@ -152,7 +159,8 @@ export function createStores(services: Services) {
     loading: loadStores(),
     storage,
     unreadableNames: storage.unreadableNames,
-    measureStorageUse: () => measureStorageUse({ services, storage, regions, tileOwners, tileStore }),
+    measureStorageUse: () =>
+      measureStorageUse({ services, storage, regions, tileOwners, tileStore }),
     tileStore,
     tileOwners,
     heights,

@@ -11,7 +11,9 @@ async function createExtension(database: Database, name: string): Promise<void> 
     await database.query(`CREATE EXTENSION IF NOT EXISTS ${name} SCHEMA public`);
   } catch (cause) {
     const instruction = `install it and run CREATE EXTENSION ${name} as a superuser`;
-    throw new Error(`PostgreSQL lacks ${name} (${getErrorMessage(cause)}): ${instruction}`, { cause });
+    throw new Error(`PostgreSQL lacks ${name} (${getErrorMessage(cause)}): ${instruction}`, {
+      cause,
+    });
   }
 }
 

@@ -8,7 +8,6 @@ import type { ElevationReader } from '../elevation/elevationModel';
 import type { TileSource } from '../tiles/tileSource';
 import { readWaysWithin } from '../ways/wayTable';
 
-
 const LANDMARKS_QUERY = {
   name: 'junction-landmarks',
   text: `

@@ -1,5 +1,9 @@
 import { listSpriteImages } from '@forcella/core/map-style/symbols/spriteImages';
-import { formatSvg, translateImage, type SvgImage } from '@forcella/core/map-style/symbols/svgImage';
+import {
+  formatSvg,
+  translateImage,
+  type SvgImage,
+} from '@forcella/core/map-style/symbols/svgImage';
 import sharp from 'sharp';
 
 const SHEET_WIDTH_PX = 256;

@@ -44,7 +44,10 @@ export function createRenderPool(index: ElevationIndex): RenderPool {
         );
       }
       // Each layer has its own share, so that a client's base map passes its own slope tiles too.
-      return enqueue(renderInPool, { ...requester, clientId: [requester?.clientId, layerName].join() });
+      return enqueue(renderInPool, {
+        ...requester,
+        clientId: [requester?.clientId, layerName].join(),
+      });
     },
     close: () => pool.close(),
   };

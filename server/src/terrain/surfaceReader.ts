@@ -1,5 +1,9 @@
 import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
-import { createSurface, type TerrainSurface, type SurfaceTile } from '@forcella/core/terrain/surface';
+import {
+  createSurface,
+  type TerrainSurface,
+  type SurfaceTile,
+} from '@forcella/core/terrain/surface';
 import { LRUCache } from 'lru-cache';
 import type { ElevationModel } from '../elevation/elevationModel';
 import { computeSurfaceTile, readSurfaceTile } from '../elevation/surfaceTiles';

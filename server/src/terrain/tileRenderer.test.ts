@@ -173,7 +173,9 @@ describe('slope', () => {
     const getRampElevationM = (eastM) => 1000 + 0.9 * Math.min(250, Math.max(-250, eastM));
     const expectedColor = SLOPE_CLASSES.find(({ minDeg }) => minDeg === 40).color;
 
-    expect(await renderColor({ relief: getRampElevationM }, { name: 'slope' }, zoom)).toBe(expectedColor);
+    expect(await renderColor({ relief: getRampElevationM }, { name: 'slope' }, zoom)).toBe(
+      expectedColor,
+    );
   });
 
   it('hatches a tile with no elevation', async () => {

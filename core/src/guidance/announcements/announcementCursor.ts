@@ -83,8 +83,13 @@ export function createMark(maneuver: Maneuver): ManeuverMark {
   };
 }
 
-function alignMark(mark: ManeuverMark, maneuvers: readonly Maneuver[], positionM: number): ManeuverMark {
-  const getShiftM = ({ distanceAlongM }: ManeuverMark) => Math.abs(distanceAlongM - mark.distanceAlongM);
+function alignMark(
+  mark: ManeuverMark,
+  maneuvers: readonly Maneuver[],
+  positionM: number,
+): ManeuverMark {
+  const getShiftM = ({ distanceAlongM }: ManeuverMark) =>
+    Math.abs(distanceAlongM - mark.distanceAlongM);
   const equivalent = maneuvers
     .map(createMark)
     .filter((other) => other.kind === mark.kind && getShiftM(other) <= MAX_MANEUVER_SHIFT_M)

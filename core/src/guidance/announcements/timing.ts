@@ -42,7 +42,8 @@ export function getLeadDistances(
   accuracyM: number,
 ): LeadDistances {
   const leads = profile === 'hike' ? FOOT_LEADS : BIKE_LEADS;
-  const getLeadM = ({ durationSec, minM, maxM }: LeadRule) => clamp(speedMps * durationSec, minM, maxM);
+  const getLeadM = ({ durationSec, minM, maxM }: LeadRule) =>
+    clamp(speedMps * durationSec, minM, maxM);
   const marginM = clamp(accuracyM - GOOD_ACCURACY_M, 0, MAX_ACCURACY_MARGIN_M);
   const aheadM = getLeadM(leads.ahead) + marginM;
   const reachedM = getLeadM(leads.reached) + marginM;

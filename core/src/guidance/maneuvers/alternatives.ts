@@ -41,7 +41,11 @@ function isSidewalkOrItsStreet(taken: Exit, exit: Exit): boolean {
 }
 
 /** Returns whether `exit` is smaller than a route that is at least a `minKind` on both sides. */
-function isLowerWayClass({ approach, taken }: RouteJunction, exit: Exit, minKind: WayKind): boolean {
+function isLowerWayClass(
+  { approach, taken }: RouteJunction,
+  exit: Exit,
+  minKind: WayKind,
+): boolean {
   const routeProminence = Math.min(PROMINENCE[approach.kind], PROMINENCE[taken.path.kind]);
   return routeProminence >= PROMINENCE[minKind] && PROMINENCE[exit.path.kind] < routeProminence;
 }
@@ -73,5 +77,7 @@ export function isAlternative(
   if (takenDeg > MAX_STRAIGHT_DEG && Math.abs(exit.angleDeg) < takenDeg) return true;
 
   // On a track, a hiker expects to be sent onto a path, whereas a cyclist expects to stay.
-  return !exit.isDeadEnd && !isLowerWayClass(junction, exit, profile === 'hike' ? 'street' : 'track');
+  return (
+    !exit.isDeadEnd && !isLowerWayClass(junction, exit, profile === 'hike' ? 'street' : 'track')
+  );
 }

@@ -89,7 +89,9 @@ export function* buildManeuversAndWays(
   const getProgressFraction = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;
   for (const [index, part] of match.parts.entries()) {
     const task = buildPartManeuvers(match, part, activity);
-    groups.push(yield* scaleProgress(task, getProgressFraction(index), getProgressFraction(index + 1)));
+    groups.push(
+      yield* scaleProgress(task, getProgressFraction(index), getProgressFraction(index + 1)),
+    );
   }
   groups.push(restrictions, warnings, listEndManeuvers(routeIndex));
   return { maneuvers: sortInRouteOrder(groups.flat()), wayRanges };

@@ -48,7 +48,9 @@ function describeExitAhead(
   const hasSameWayClass = PROMINENCE[approach.kind] === PROMINENCE[taken.path.kind];
   const distinctDeg = hasSameWayClass ? DISTINCT_ANGLE_DEG : DISTINCT_ANGLE_AT_PATH_END_DEG;
   const takenDeg = Math.abs(taken.angleDeg);
-  const ambiguousExits = alternatives.filter(({ angleDeg }) => Math.abs(angleDeg) < takenDeg + distinctDeg);
+  const ambiguousExits = alternatives.filter(
+    ({ angleDeg }) => Math.abs(angleDeg) < takenDeg + distinctDeg,
+  );
   if (ambiguousExits.length === 0 && !leavesMainPath) return null;
   const fork = describeFork(taken, ambiguousExits);
   if (fork) return fork;

@@ -134,7 +134,11 @@ function advanceAbsence({ matches, absence }: Candidates, step: MatcherStep): Of
  * One step of the Viterbi algorithm: each pass, in each direction, continues the candidate that
  * reaches it at the least cost.
  */
-export function advanceCandidates(previous: Candidates, step: MatcherStep, prior: Prior): Candidates {
+export function advanceCandidates(
+  previous: Candidates,
+  step: MatcherStep,
+  prior: Prior,
+): Candidates {
   const leaderM = previous.matches.at(0)?.pass.distanceAlongM ?? previous.absence.leftAtM;
   const matches: Match[] = [];
   for (const pass of step.passes) {

@@ -64,7 +64,11 @@ function limitPasses(passes: Pass[], match: Match | null): Pass[] {
     );
 }
 
-function createStep(routeIndex: RouteIndex, matcher: Matcher, filteredFix: FilteredFix): MatcherStep {
+function createStep(
+  routeIndex: RouteIndex,
+  matcher: Matcher,
+  filteredFix: FilteredFix,
+): MatcherStep {
   const to = getPosition(filteredFix);
   const from = matcher.stepStart ?? to;
   const lastFix = matcher.lastFix ?? filteredFix;

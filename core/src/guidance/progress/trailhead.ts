@@ -44,7 +44,10 @@ export function getRestartM(trailhead: TrailheadStretches | null, finishM: numbe
   return trailhead ? 0 : finishM;
 }
 
-export function isOnLastStretch(trailhead: TrailheadStretches | null, distanceAlongM: number): boolean {
+export function isOnLastStretch(
+  trailhead: TrailheadStretches | null,
+  distanceAlongM: number,
+): boolean {
   return trailhead !== null && distanceAlongM >= trailhead.lastStretchStartM;
 }
 

@@ -17,7 +17,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatHardestGrade } from '../../i18n/analysisText';
-import { formatAlternativeName, listAlternativeWarnings } from '../../i18n/instructions/reroutingText';
+import {
+  formatAlternativeName,
+  listAlternativeWarnings,
+} from '../../i18n/instructions/reroutingText';
 import { formatClimb, markAsMinimum } from '../../i18n/statisticText';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { RADIUS, SPACING } from '../../styles/theme';

@@ -24,7 +24,12 @@ interface LineStatisticGridProps {
 }
 
 /** The statistics of a route or tour, and what to know about them. */
-export function LineStatisticGrid({ line, track, recordedSec, catalogSec }: LineStatisticGridProps) {
+export function LineStatisticGrid({
+  line,
+  track,
+  recordedSec,
+  catalogSec,
+}: LineStatisticGridProps) {
   const { activity, distanceM, ascentM, descentM } = line;
   const { t } = useTranslation();
   const formatter = useFormatter();

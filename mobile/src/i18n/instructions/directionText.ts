@@ -56,7 +56,10 @@ export function getCourse(relativeDeg: number): (typeof COURSES)[number] {
   return getSector(COURSES, relativeDeg);
 }
 
-export function formatRouteCourse(t: TFunction, { bearingDeg, relativeDeg }: AnnouncedDirection): string {
+export function formatRouteCourse(
+  t: TFunction,
+  { bearingDeg, relativeDeg }: AnnouncedDirection,
+): string {
   const compass = formatCompassPoint(t, bearingDeg);
   if (relativeDeg === null) return t('guidance.speech.routeCourse', { compass });
   const course = t(`guidance.speech.course.${getCourse(relativeDeg)}`);

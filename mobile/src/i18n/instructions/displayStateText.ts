@@ -16,7 +16,6 @@ interface DisplayStateText {
   hint?: string;
 }
 
-
 function formatStep({ t, formatter }: TextFormatters, step: ConnectorStep): DisplayStateText {
   const now = t('guidance.status.now');
   if (step.kind === 'turnBack') return { distance: now, title: t('rerouting.status.turnBack') };

@@ -5,7 +5,10 @@ import type { Localization } from '../localization';
 type RoundingStep = [belowValue: number, step: number];
 
 const ROUNDING_STEPS: Record<UnitSystem, RoundingStep[]> = {
-  metric: [[50, 5], [200, 10]],
+  metric: [
+    [50, 5],
+    [200, 10],
+  ],
   imperial: [[150, 10]],
 };
 const COARSEST_STEP = 50;

@@ -37,7 +37,8 @@ export const terrain: typeof english = {
     routeTooLong: 'Il percorso è troppo lungo per calcolare il sole. Pianificalo a tappe.',
     chartTitle: 'Tempo al sole per ora di partenza',
     outing: '{{fraction}} al sole, arrivo alle {{end}}',
-    partlyUnknownOuting: '{{fraction}} al sole, {{unknownFraction}} senza dati, arrivo alle {{end}}',
+    partlyUnknownOuting:
+      '{{fraction}} al sole, {{unknownFraction}} senza dati, arrivo alle {{end}}',
     afterSunset: 'Arrivi dopo il tramonto',
     sunniestStart: 'Più sole partendo alle {{time}} ({{fraction}})',
     noStartInTime: 'In questo giorno nessuna partenza ti fa arrivare prima del tramonto.',

@@ -6,7 +6,11 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { Fragment, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { type MapDescription, PRESS_TOLERANCE_DP, type TileFailure } from '../../views/mapDescription';
+import {
+  type MapDescription,
+  PRESS_TOLERANCE_DP,
+  type TileFailure,
+} from '../../views/mapDescription';
 import { createMapPress } from '../createMapPress';
 import { toCoordinate } from '../positions';
 import { toViewport } from '../toViewport';

@@ -37,11 +37,7 @@ export function ImportPresenter() {
 
   if (running?.prompt) {
     return (
-      <DuplicateSheet
-        fileName={running.fileName}
-        prompt={running.prompt}
-        onClose={cancelImport}
-      />
+      <DuplicateSheet fileName={running.fileName} prompt={running.prompt} onClose={cancelImport} />
     );
   }
   if (running) {

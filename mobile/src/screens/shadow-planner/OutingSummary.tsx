@@ -7,7 +7,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 /** A smaller fraction would read as 0%. */
 const MIN_SHOWN_FRACTION = 0.005;
 
-function OutingStatistics({ outing: { sunlitFraction, unknownFraction, endMs } }: { outing: Outing }) {
+function OutingStatistics({
+  outing: { sunlitFraction, unknownFraction, endMs },
+}: {
+  outing: Outing;
+}) {
   const { t } = useTranslation();
   const { formatPercent, formatTime } = useFormatter();
   const key = unknownFraction >= MIN_SHOWN_FRACTION ? 'partlyUnknownOuting' : 'outing';

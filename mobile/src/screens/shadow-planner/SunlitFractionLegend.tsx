@@ -1,4 +1,7 @@
-import { SUNLIT_FRACTION_END_HOUR, SUNLIT_FRACTION_START_HOUR } from '@forcella/core/terrain/daySteps';
+import {
+  SUNLIT_FRACTION_END_HOUR,
+  SUNLIT_FRACTION_START_HOUR,
+} from '@forcella/core/terrain/daySteps';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';

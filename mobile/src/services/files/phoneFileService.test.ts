@@ -32,23 +32,23 @@ describe('pickFiles', () => {
     expect(content.equals(await file.readBytes())).toBe(true);
   });
 
-async function pickFileWithNoSize() {
+  async function pickFileWithNoSize() {
     phone.pickedUris = [provideFile('tour.gpx', '<gpx/>')];
     phone.contentMetadata.size = null;
     const [file] = await files.pickFiles();
-return file;
-}
+    return file;
+  }
 
-it('measures a copy when the provider gives no size', async () => {
-const file = await pickFileWithNoSize();
+  it('measures a copy when the provider gives no size', async () => {
+    const file = await pickFileWithNoSize();
     expect(file.sizeBytes).toBe(6);
-});
+  });
 
-it('deletes the measured copy on release', async () => {
-const file = await pickFileWithNoSize();
+  it('deletes the measured copy on release', async () => {
+    const file = await pickFileWithNoSize();
     await file.release();
     expect([...phone.files.keys()].filter((path) => path.startsWith('/'))).toEqual([]);
-});
+  });
 });
 
 describe('watchOpenedFiles', () => {
@@ -99,22 +99,22 @@ describe('archives', () => {
     for (const text of ['ab', 'cde']) await append(new Uint8Array(Buffer.from(text)));
   };
 
-it('reads a range of the picked file', async () => {
+  it('reads a range of the picked file', async () => {
     phone.pickedUris = [provideFile('backup.zip', 'abcde')];
     const file = await files.pickArchive();
     expect([file.sizeBytes, Buffer.from(await file.readRange(1, 3)).toString()]).toEqual([
       5,
       'bcd',
     ]);
-});
+  });
 
-it('deletes the copy of the picked file on release', async () => {
+  it('deletes the copy of the picked file on release', async () => {
     phone.pickedUris = [provideFile('backup.zip', 'abcde')];
     const file = await files.pickArchive();
-await file.readRange(1, 3);
+    await file.readRange(1, 3);
     await file.release();
     expect([...phone.files.keys()].filter((path) => path.startsWith('/cache'))).toEqual([]);
-});
+  });
 
   it('saves the pieces where the user chooses, and keeps no copy', async () => {
     phone.saveTarget = { uri: '/downloads/backup.zip' };

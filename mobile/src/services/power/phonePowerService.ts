@@ -15,7 +15,8 @@ export const phonePowerService: PowerService = {
     // Low Power Mode on iOS leaves background location on.
     if (!NativePowerAndroid) return null;
     const settings = await NativePowerAndroid.getSettings();
-    if (!UNRESTRICTED_LOCATION_MODES.includes(settings.locationPowerSaveMode)) return 'batterySaver';
+    if (!UNRESTRICTED_LOCATION_MODES.includes(settings.locationPowerSaveMode))
+      return 'batterySaver';
     return settings.isBackgroundRestricted ? 'backgroundRestricted' : null;
   },
   watchChanges(onChanged) {

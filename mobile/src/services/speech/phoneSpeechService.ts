@@ -17,7 +17,11 @@ function getVoiceOptions(language: Language): VoiceOptions {
   return { ducking: true, language, rate: 1 };
 }
 
-function playUtterance(text: string, language: Language, signal: AbortSignal): Promise<UtteranceResult> {
+function playUtterance(
+  text: string,
+  language: Language,
+  signal: AbortSignal,
+): Promise<UtteranceResult> {
   const subscriptions: { remove: () => void }[] = [];
   return new Promise<UtteranceResult>((resolve, reject) => {
     const utteranceId = Speech.speak(text, getVoiceOptions(language)).catch(reject);

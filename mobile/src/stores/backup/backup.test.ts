@@ -174,7 +174,12 @@ describe('onto an empty phone, with a kill at every write', () => {
         }),
         moments: createListArbitrary({ note, photoBytes: fc.option(fc.uint8Array()) }),
       }),
-      pois: createListArbitrary({ ...position, name, note, category: fc.constantFrom(...POI_CATEGORIES) }),
+      pois: createListArbitrary({
+        ...position,
+        name,
+        note,
+        category: fc.constantFrom(...POI_CATEGORIES),
+      }),
       ratings: fc.array(fc.tuple(fc.uuid(), fc.integer({ min: 1, max: 5 })), { maxLength: 3 }),
       settings: fc.record({ locale: fc.constantFrom('system', 'de'), keepScreenOn: fc.boolean() }),
     });

@@ -23,7 +23,6 @@ const FREE_ENTITLEMENT = {
   lastVerifiedAtMs: null,
 };
 
-
 /** The Pro entitlement. It changes only on an answer from the store; otherwise the last one holds. */
 export function createEntitlementStore(
   {

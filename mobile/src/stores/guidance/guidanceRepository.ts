@@ -69,7 +69,12 @@ export function createGuidanceRepository(
     };
   }
 
-  async function writeSnapshot({ id, target, isReversed, checkpoint }: GuidanceSnapshot): Promise<void> {
+  async function writeSnapshot({
+    id,
+    target,
+    isReversed,
+    checkpoint,
+  }: GuidanceSnapshot): Promise<void> {
     if (storedTargetId !== id) {
       const track = await runInSlices(encodeTrack(target.track));
       const { name, activity, limit } = target;

@@ -11,7 +11,12 @@ import {
 import type { Reception } from '@forcella/core/location/availability';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import { formatLocalDate } from '@forcella/core/ways/closures';
-import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../../events/observable';
+import {
+  createEmitter,
+  createObservable,
+  type Observable,
+  type Unsubscribe,
+} from '../../events/observable';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { FilteredFixWatch } from '../location/watchFilteredFixes';

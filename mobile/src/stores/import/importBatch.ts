@@ -55,10 +55,13 @@ export function* prepareBatch(bytes: Uint8Array, options: BatchOptions): SlicedT
     batch.pois.push({ id: createId(), name, category, note, lat, lon, createdAtMs });
     yield PARSING_FRACTION;
   }
-  const getProgressFraction = (index: number) => PARSING_FRACTION + ((1 - PARSING_FRACTION) * index) / routes.length;
+  const getProgressFraction = (index: number) =>
+    PARSING_FRACTION + ((1 - PARSING_FRACTION) * index) / routes.length;
   for (let index = 0; index < routes.length; index++) {
     const task = prepareRoute(convertRoute(routes[index], options), timestampMs - index);
-    batch.routes.push(yield* scaleProgress(task, getProgressFraction(index), getProgressFraction(index + 1)));
+    batch.routes.push(
+      yield* scaleProgress(task, getProgressFraction(index), getProgressFraction(index + 1)),
+    );
   }
   return batch;
 }

@@ -11,7 +11,6 @@ import { resolveLocale } from '../../i18n/resolveLocale';
 import type { DeviceService } from '../../services/device/deviceService';
 import type { Settings } from '../settings/settingsStore';
 
-
 export interface LocalizationStore extends Observable<Localization> {
   i18next: i18n;
 }

@@ -1,6 +1,11 @@
 import type { LocationAccess } from '@forcella/core/location/availability';
 import type { Fix } from '@forcella/core/model/fix';
-import { createEmitter, createObservable, type Observable, type Unsubscribe } from '../../events/observable';
+import {
+  createEmitter,
+  createObservable,
+  type Observable,
+  type Unsubscribe,
+} from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { SettingsStore } from '../settings/settingsStore';
 

@@ -203,7 +203,9 @@ export function createOutingStore({
     },
     async resumeGuidance() {
       if (getState().status !== 'guidingInterrupted') return;
-      dispatchEvent(recorder.getState().session?.destination?.isEnd ? 'destinationReached' : 'routeSet');
+      dispatchEvent(
+        recorder.getState().session?.destination?.isEnd ? 'destinationReached' : 'routeSet',
+      );
       try {
         await guidance.resume(startWatch());
       } catch (error) {

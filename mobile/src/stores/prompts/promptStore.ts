@@ -25,7 +25,6 @@ interface PromptState {
   toast: { kind: 'success' | 'error'; message: string } | null;
 }
 
-
 /** The app's one dialog and one toast. Stores and screens both use them. */
 export function createPromptStore(localization: LocalizationStore) {
   const { getState, setState, subscribe } = createObservable<PromptState>({

@@ -32,14 +32,13 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
   const moments = createMomentList(dependencies, stored, writer.flush);
 
   function getFixAgeSec(): number {
-    return fixAgeStartMs === null
-      ? 0
-      : Math.max(0, clock.getTimestampMs() - fixAgeStartMs) / 1000;
+    return fixAgeStartMs === null ? 0 : Math.max(0, clock.getTimestampMs() - fixAgeStartMs) / 1000;
   }
 
   function getSession(): RecordingSession {
     const { id, origin, activity, name, startedAtMs, destination } = header;
-    const { statistics, speedMps, pointCount, finalPointCount } = track.getLiveStatistics(getFixAgeSec());
+    const { statistics, speedMps, pointCount, finalPointCount } =
+      track.getLiveStatistics(getFixAgeSec());
     const cutWay = destination?.isEnd ? wayToDestination : null;
     return {
       id,

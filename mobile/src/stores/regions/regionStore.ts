@@ -68,7 +68,8 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     name: string,
     { definition, tileCount, sizeBytes, limitError }: RegionEstimate,
   ): Promise<void> {
-    if (limitError) throw new RangeError(`estimate.limitError must be null, received ${limitError}`);
+    if (limitError)
+      throw new RangeError(`estimate.limitError must be null, received ${limitError}`);
     await list.addRegion({
       ...definition,
       ...NO_PROGRESS,

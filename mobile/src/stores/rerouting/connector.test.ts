@@ -131,17 +131,17 @@ describe('the limit', () => {
 });
 
 describe('with no way', () => {
-it('announces that there is no suitable path', async () => {
+  it('announces that there is no suitable path', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE]);
     await app.walk(MISSED_FORK);
     expect(app.getSpokenTexts().at(-1)).toMatch(/^There is no suitable path here\..*retrace/);
-});
+  });
 
-it('bases the remainder on the straight line', async () => {
+  it('bases the remainder on the straight line', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE]);
     await app.walk(MISSED_FORK);
     expect(getRemainder(app).basis).toBe('straightLine');
-});
+  });
 
   it('tells missing tiles from missing paths', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS, { isMissing: true });
@@ -208,13 +208,13 @@ describe('before the start', () => {
     );
   });
 
-it('offers the trailhead from far away', async () => {
+  it('offers the trailhead from far away', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
     await app.walk('0,40000 0,40010');
     expect(app.getBanner()).toMatchObject({ kind: 'distant', destination: createPoint([0, 0]) });
-});
+  });
 
-it('gives no time of arrival from far away', async () => {
+  it('gives no time of arrival from far away', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
     await app.walk('0,40000 0,40010');
     expect(getRemainder(app)).toMatchObject({
@@ -222,5 +222,5 @@ it('gives no time of arrival from far away', async () => {
       distanceM: expect.closeTo(2100, -1),
     });
     expect(app.services.foregroundService.getNotification().body).not.toContain('arrival');
-});
+  });
 });

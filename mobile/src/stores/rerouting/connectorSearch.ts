@@ -48,7 +48,8 @@ export function connectConnectorSearch({
       );
       if (connector) return { status: 'found', connector };
     }
-    const createTask = (graph: TileGraph) => findConnector(graph, request, getTravelOptions(target));
+    const createTask = (graph: TileGraph) =>
+      findConnector(graph, request, getTravelOptions(target));
     // On a weak connection, one missing tile would hold up the instruction until its timeout.
     const result = await router.runSearch(createTask, { isStoredOnly: true });
     const lacksTiles = result.status === 'failed' && result.reason === 'noData';

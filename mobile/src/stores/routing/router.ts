@@ -18,7 +18,9 @@ export interface DeviceRouter {
   ) => Promise<Result>;
 }
 
-export function createRouter(tileStore: Record<'getTile' | 'readStoredTile', ReadTile>): DeviceRouter {
+export function createRouter(
+  tileStore: Record<'getTile' | 'readStoredTile', ReadTile>,
+): DeviceRouter {
   return {
     runSearch(createTask, { isStoredOnly, signal } = {}) {
       const readTile = isStoredOnly ? tileStore.readStoredTile : tileStore.getTile;

@@ -49,5 +49,11 @@ export function createServerInfoStore(
     refreshInfo();
   }
 
-  return { getState: cache.getState, subscribe: cache.subscribe, isUnreachable, load: loadInfo, refresh: refreshInfo };
+  return {
+    getState: cache.getState,
+    subscribe: cache.subscribe,
+    isUnreachable,
+    load: loadInfo,
+    refresh: refreshInfo,
+  };
 }

@@ -17,7 +17,13 @@ interface StorageUseDependencies {
   tileStore: TileStore;
 }
 
-export async function measureStorageUse({ services: { files, photos }, storage, regions, tileOwners, tileStore }: StorageUseDependencies) {
+export async function measureStorageUse({
+  services: { files, photos },
+  storage,
+  regions,
+  tileOwners,
+  tileStore,
+}: StorageUseDependencies) {
   await tileOwners.waitUntilCurrent();
   const { retainedBytes, cachedBytes } = await tileStore.measureTiles();
   const routePrefixes = [ROUTES_PREFIX, POIS_PREFIX, RECORDING_PREFIX];

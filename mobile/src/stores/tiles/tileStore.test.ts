@@ -54,25 +54,25 @@ describe('reading', () => {
     expect(getBytes).toHaveBeenCalledTimes(1);
   });
 
-async function createStalledStore() {
+  async function createStalledStore() {
     const { getBytes, getTile, store } = createStore();
     await getTile();
     getBytes.mockClear().mockReturnValue(new Promise(() => {}));
     for (let x = 0; x < 20; x++) void store.getTile('junctions', { ...ADDRESS, x });
     await flushPromises();
-return { getBytes, getTile };
-}
+    return { getBytes, getTile };
+  }
 
-it('limits the concurrent requests', async () => {
-const { getBytes, getTile } = await createStalledStore();
-await getTile();
+  it('limits the concurrent requests', async () => {
+    const { getBytes, getTile } = await createStalledStore();
+    await getTile();
     expect(getBytes).toHaveBeenCalledTimes(MAX_CONCURRENT_REQUESTS);
-});
+  });
 
-it('returns a stored tile while all requests hang', async () => {
-const { getTile } = await createStalledStore();
+  it('returns a stored tile while all requests hang', async () => {
+    const { getTile } = await createStalledStore();
     expect(await getTile()).toEqual(BYTES);
-});
+  });
 
   it('refreshes a stored tile in the background after a relaunch', async () => {
     const { getTile, relaunch } = createStore();

@@ -66,7 +66,8 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
     tours: [],
     nextCursor: null,
   });
-  const updateState = (changes: Partial<TourSearchState>) => setState({ ...getState(), ...changes });
+  const updateState = (changes: Partial<TourSearchState>) =>
+    setState({ ...getState(), ...changes });
   let search = new AbortController();
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -95,7 +96,11 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
     if (signal.aborted) return;
     if (page) {
       const { nextCursor } = page;
-      updateState({ status: 'loaded', nextCursor, tours: appendPage(cursor ? tours : [], page.tours) });
+      updateState({
+        status: 'loaded',
+        nextCursor,
+        tours: appendPage(cursor ? tours : [], page.tours),
+      });
     } else if (cursor) updateState({ status: 'nextPageFailed' });
     else showDownloads('failed');
   }

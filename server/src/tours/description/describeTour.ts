@@ -5,7 +5,12 @@ import { english } from './english';
 import { createFormatters, getLandmarkName, mapLanguages } from './formatters';
 import { german } from './german';
 import { italian } from './italian';
-import type { NearbyTrailhead, ProfileShape, TourAttributes, DescriptionTemplates } from './tourAttributes';
+import type {
+  NearbyTrailhead,
+  ProfileShape,
+  TourAttributes,
+  DescriptionTemplates,
+} from './tourAttributes';
 
 /** The noise of a 30 m elevation model gives level ground about this much ascent. */
 const MAX_FLAT_GRADIENT = 0.012;
@@ -54,7 +59,9 @@ function describeAccess(attributes: TourAttributes, language: Language): string[
   const isAscent = activity === 'climbing' || activity === 'skiTouring';
   return [
     ...sentences,
-    isAscent ? templates.descentNotIncluded : templates.describeReturnWay(formatDistance(distanceM)),
+    isAscent
+      ? templates.descentNotIncluded
+      : templates.describeReturnWay(formatDistance(distanceM)),
   ];
 }
 
@@ -84,7 +91,10 @@ function describeEateries({ eateries }: TourAttributes, language: Language): str
   return [WORDINGS[language].describeEateries(FORMATTERS[language].formatList(names))];
 }
 
-function describeSurfaces({ surfaces, distanceM }: TourAttributes, templates: DescriptionTemplates): string[] {
+function describeSurfaces(
+  { surfaces, distanceM }: TourAttributes,
+  templates: DescriptionTemplates,
+): string[] {
   const mainSurfaces = surfaces
     .filter((surface) => surface.distanceM >= distanceM * MIN_SURFACE_FRACTION)
     .slice(0, MAX_SURFACE_COUNT);
@@ -97,8 +107,12 @@ function describeClosures({ closures }: TourAttributes, language: Language): str
   return [WORDINGS[language].describeClosures(formatList(closures.map(formatClosure)))];
 }
 
-function describeRequirements(attributes: TourAttributes, templates: DescriptionTemplates): string[] {
-  const { activity, distanceM, expertGrade, hardest, ungradedDistanceM, bannedDistanceM } = attributes;
+function describeRequirements(
+  attributes: TourAttributes,
+  templates: DescriptionTemplates,
+): string[] {
+  const { activity, distanceM, expertGrade, hardest, ungradedDistanceM, bannedDistanceM } =
+    attributes;
   const sentences: string[] = [];
   if (expertGrade) sentences.push(templates.expertGrades[expertGrade]);
   // An easier grade of the ways would contradict the grade of the route.
@@ -120,7 +134,10 @@ function composeDescription(attributes: TourAttributes, language: Language): str
   const templates = WORDINGS[language];
   const end = attributes.end?.name === attributes.start?.name ? undefined : attributes.end;
   return [
-    [templates.describeCourse({ ...attributes, end }), templates.describeRelief(getRelief(attributes), attributes)],
+    [
+      templates.describeCourse({ ...attributes, end }),
+      templates.describeRelief(getRelief(attributes), attributes),
+    ],
     describeAccess(attributes, language),
     describeItinerary(attributes, language),
     describeEateries(attributes, language),

@@ -2,7 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Activity } from '@forcella/core/model/activity';
 import { isOnSnow } from '@forcella/core/analysis/hazard';
 import { isOnBicycle } from '../osm/assessDifficulty';
-import { compareHighlights, isHighlight, type TourLandmark, type LandmarkVisit } from '../osm/landmarks';
+import {
+  compareHighlights,
+  isHighlight,
+  type TourLandmark,
+  type LandmarkVisit,
+} from '../osm/landmarks';
 import { sumDistanceM, type TourSegment, type WayAttributes } from '../osm/routeRelation';
 
 const MAX_WAYPOINT_COUNT = 8;

@@ -49,7 +49,9 @@ function getGrade(activity: Activity, attributes: WayAttributes): ScaleGrade | u
     return level ? { scale: 'piste', level } : undefined;
   }
   const sacGrade = hikeGrade && GRADE_LEVELS[hikeGrade];
-  const hikingGrade: ScaleGrade | undefined = sacGrade ? { scale: 'sac', level: sacGrade } : undefined;
+  const hikingGrade: ScaleGrade | undefined = sacGrade
+    ? { scale: 'sac', level: sacGrade }
+    : undefined;
   if (!isOnBicycle(activity)) return hikingGrade;
   // What is hard on foot is hard with a bike, but an easy walk says nothing about riding it.
   if (sacGrade && sacGrade > Math.max(MEDIUM_LEVEL, mtbGrade ?? 0)) return hikingGrade;
@@ -83,7 +85,8 @@ export function assessDifficulty(
   const difficulty = getDifficulty(grade?.level ?? 0, ungradedDistanceM);
   if (!grade) return { difficulty, ungradedDistanceM };
 
-  const isHardest = (other?: ScaleGrade) => other?.scale === grade.scale && other.level === grade.level;
+  const isHardest = (other?: ScaleGrade) =>
+    other?.scale === grade.scale && other.level === grade.level;
   return {
     difficulty,
     hardest: {

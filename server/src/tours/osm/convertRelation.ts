@@ -26,7 +26,6 @@ const MIN_CLIMB_DISTANCE_M = 50;
 /** A relation of more than 300 km is not imported as a tour. */
 const MAX_DISTANCE_M = 300_000;
 
-
 /** Lets a closed loop that starts far from any car park or stop start at the closest one. */
 function startAtTrailhead(segments: TourSegment[], { landmarks }: RouteRelation): TourSegment[] {
   const trailheads = filterByKind(landmarks, TRAILHEAD_KINDS);

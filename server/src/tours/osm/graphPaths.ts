@@ -19,7 +19,10 @@ function getLengthCost({ distanceM }: Edge): number {
   return distanceM;
 }
 
-function* visitNearestFirst(start: WayGraphNode, getCost: (edge: Edge) => number): Generator<PathEnd> {
+function* visitNearestFirst(
+  start: WayGraphNode,
+  getCost: (edge: Edge) => number,
+): Generator<PathEnd> {
   const search = createPathSearch<PathEnd>();
   search.addLabel({ node: start, cost: 0, edge: null, previous: null });
   for (let end = search.settleNext(); end; end = search.settleNext()) {

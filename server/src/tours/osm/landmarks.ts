@@ -168,7 +168,10 @@ export function createLandmarkLookup(landmarks: readonly TourLandmark[]) {
 }
 
 /** Returns the first closest approach of `line` to each named landmark on it, in order. */
-export function listVisits(landmarks: readonly TourLandmark[], line: readonly Coordinate[]): LandmarkVisit[] {
+export function listVisits(
+  landmarks: readonly TourLandmark[],
+  line: readonly Coordinate[],
+): LandmarkVisit[] {
   const listNearby = createLandmarkLookup(landmarks.filter(({ name }) => name !== ''));
   const visits = new Map<string, LandmarkVisit>();
   let distanceAlongM = 0;

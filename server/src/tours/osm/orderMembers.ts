@@ -42,7 +42,10 @@ function chooseDirection(preferredPath: Edge[], oppositePath: Edge[]): Edge[] {
 }
 
 /** Sorts nodes by how well they fit as the start. Without named ends, member order decides. */
-function sortAsStart(candidates: readonly WayGraphNode[], { start, end }: OrderOptions): WayGraphNode[] {
+function sortAsStart(
+  candidates: readonly WayGraphNode[],
+  { start, end }: OrderOptions,
+): WayGraphNode[] {
   const getCostM = (node: WayGraphNode) =>
     (start ? getDistanceM(node, start) : 0) - (end ? getDistanceM(node, end) : 0);
   return candidates.toSorted((first, second) => getCostM(first) - getCostM(second));
@@ -59,7 +62,10 @@ function findMainPath(nodes: readonly WayGraphNode[], options: OrderOptions): Ed
   );
 }
 
-function findRoundTrip(nodes: readonly WayGraphNode[], { start }: OrderOptions): Edge[] | undefined {
+function findRoundTrip(
+  nodes: readonly WayGraphNode[],
+  { start }: OrderOptions,
+): Edge[] | undefined {
   // The dead end of a loop is its access or its summit. Only a named start can tell which.
   const [startNode] = start ? sortAsStart(nodes, { start }) : [nodes.find(isDeadEnd) ?? nodes[0]];
   const circuit = findCircuit(nodes, startNode);

@@ -70,7 +70,10 @@ export function isUnusableRoute(tags: Tags, distanceM: number): boolean {
   );
 }
 
-function findLandmarkByName(landmarks: readonly TourLandmark[], text = ''): TourLandmark | undefined {
+function findLandmarkByName(
+  landmarks: readonly TourLandmark[],
+  text = '',
+): TourLandmark | undefined {
   const terms = foldWords(text);
   return filterByKind(landmarks, END_KINDS).find(({ name }) => {
     const nameTerms = foldWords(name);

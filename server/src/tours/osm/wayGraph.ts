@@ -27,7 +27,12 @@ function addEdge(from: WayGraphNode, to: WayGraphNode, isWrongWay: boolean, way?
   else from.edges.push({ from, to, distanceM: getDistanceM(from, to), way, isWrongWay });
 }
 
-function connectNodes(from: WayGraphNode, to: WayGraphNode, way?: MemberWay, direction?: WayDirection) {
+function connectNodes(
+  from: WayGraphNode,
+  to: WayGraphNode,
+  way?: MemberWay,
+  direction?: WayDirection,
+) {
   if (from === to) return;
   addEdge(from, to, direction === 'backward', way);
   addEdge(to, from, direction === 'forward', way);

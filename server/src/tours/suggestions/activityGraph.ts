@@ -1,8 +1,4 @@
-import {
-  areOpposite,
-  type Branch,
-  type GraphNode,
-} from '@forcella/core/junctions/pathGraph';
+import { areOpposite, type Branch, type GraphNode } from '@forcella/core/junctions/pathGraph';
 import { getRoutingProfile } from '@forcella/core/model/activity';
 import type { Coordinate } from '@forcella/core/model/track';
 import { listClosures } from '@forcella/core/ways/closures';

@@ -150,7 +150,8 @@ export function createReturnSearch(paths: readonly OutwardPath[], rules: Activit
       for (const link of label.node.incoming) {
         const lowerBound = lowerBounds.get(link.source);
         if (!lowerBound || settledLabels.has(link.source)) continue;
-        const costFactor = 1 + retracePenalty * getCoveredFraction(link.footprint, outwardFootprint);
+        const costFactor =
+          1 + retracePenalty * getCoveredFraction(link.footprint, outwardFootprint);
         addLabel(extendLabel(label, link, link.source, costFactor), lowerBound.cost);
       }
     }

@@ -99,7 +99,11 @@ export async function suggestTours(input: CellInput): Promise<TourRecord[]> {
     const attributes = await collectTourAttributes(tourLine, elevationModel);
     // The candidate's ascent was an estimate from its nodes.
     if (!attributes || !fitsActivity(attributes, rules)) return undefined;
-    const name = nameSuggestedTour(attributes, highlight, retracedFraction <= MAX_LOOP_RETRACED_FRACTION);
+    const name = nameSuggestedTour(
+      attributes,
+      highlight,
+      retracedFraction <= MAX_LOOP_RETRACED_FRACTION,
+    );
     if (names.has(name.en) && !isPublished) return undefined;
     names.add(name.en);
     return createOsmTour({ id, source: 'suggested', name }, attributes);

@@ -38,8 +38,7 @@ export function selectTrailheads(
 ): Trailhead[] {
   const candidates = filterByKind(landmarks, TRAILHEAD_KINDS).sort(
     (first, second) =>
-      Number(isKnownPublic(second)) - Number(isKnownPublic(first)) ||
-      second.areaM2 - first.areaM2,
+      Number(isKnownPublic(second)) - Number(isKnownPublic(first)) || second.areaM2 - first.areaM2,
   );
   if (candidates.length === 0) return [];
   const index = new Flatbush(candidates.length);
