@@ -87,6 +87,39 @@ it('reverses the route with one tap after a wrong direction', async () => {
   expect(app.getText()).toContain('Turn right');
 });
 
+it('drops the offline warning on arrival', async () => {
+  const { app, walker } = await startGuidance();
+  await app.setOnline(false);
+  expect(app.getText()).toContain('Offline.');
+  await walker.walkToEnd();
+  expect(app.getText()).not.toContain('Offline.');
+});
+
+it('turns the overview button into the re-centre button and back', async () => {
+  const { app } = await startGuidance();
+  await app.tap('Show the whole route');
+  expect(app.listControls()).not.toContain('Show the whole route');
+  await app.tap('Re-centre');
+  expect(app.listControls()).toContain('Show the whole route');
+});
+
+describe('Navigation options', () => {
+  it.each([
+    ['Instructions', 'Destination'],
+    ['Map layers', 'Winter'],
+  ])('opens %s', async (label, expectedText) => {
+    const { app } = await startGuidance();
+    await app.tap('Navigation options', label);
+    expect(app.getText()).toContain(expectedText);
+  });
+
+  it('keeps north up on request', async () => {
+    const { app } = await startGuidance();
+    await app.tap('Navigation options', 'Keep north up');
+    expect(app.stores.settings.getState().guidanceOrientation).toBe('northUp');
+  });
+});
+
 describe('Stop without saving', () => {
   it('keeps no recording and no notification', async () => {
     const { app, walker } = await startGuidance();

@@ -124,6 +124,12 @@ describe("a route's analysis", () => {
     expect((await openSkiTour()).getText()).toContain('Wildruhezone Rossboden');
   });
 
+  it("names a ski tour's steepest slope class below its title", async () => {
+    const track = [PLACES.zirmHut, PLACES.zirmkofel];
+    const app = await openRoute({ isPro: true, activity: 'skiTouring', track });
+    expect(app.getText()).toContain('Slopes over 40°');
+  });
+
   it("shows a ski tour's steep slopes only with Pro", async () => {
     const app = await openSkiTour();
     expect(app.getText()).not.toMatch(/^Over 30°/m);

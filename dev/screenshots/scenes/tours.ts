@@ -34,12 +34,12 @@ async function captureDetail({ phone, t, capture }: SceneContext): Promise<void>
   await phone.tap(new RegExp(t('common.ascent')));
   await phone.waitForText(t('tours.detail.description'));
   await capture('detail');
-  await phone.getText(t('tours.download.hint')).scrollIntoViewIfNeeded();
+  await phone.getControl(t('tours.detail.save')).scrollIntoViewIfNeeded();
   await capture('detail-actions');
   await phone.getText(t('tours.detail.description')).evaluate((title) => title.scrollIntoView());
   await capture('detail-description');
   await phone.tap(t('tours.download.start'));
-  await phone.waitForText(t('tours.download.remove'));
+  await phone.getControl(t('tours.download.remove')).waitFor();
   await phone.tap(t('tours.rating.stars', { count: 4 }));
   await capture('detail-rating');
   await phone.relaunch();

@@ -7,8 +7,14 @@ interface Statistic {
   value: string;
 }
 
+interface StatisticGridProps {
+  items: Statistic[];
+  /** Exempts the values from the system's font scale, so that three fit one line at 320 dp. */
+  isFixedSize?: boolean;
+}
+
 /** Large statistics with their labels, spread over one line, or over more when they do not fit. */
-export function StatisticGrid({ items }: { items: Statistic[] }) {
+export function StatisticGrid({ items, isFixedSize }: StatisticGridProps) {
   return (
     <View style={styles.grid}>
       {items.map(({ label, value }) => (
@@ -23,7 +29,7 @@ export function StatisticGrid({ items }: { items: Statistic[] }) {
             items.length > 4 && styles.thirdWidth,
           ]}
         >
-          <StatisticValue value={value} />
+          <StatisticValue value={value} isFixedSize={isFixedSize} />
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
@@ -36,12 +42,12 @@ export function StatisticGrid({ items }: { items: Statistic[] }) {
 /** Matches a unit with the no-break space that the formatter puts before it. */
 const UNIT_PATTERN = /([\u00a0\u202f][^\d\s]+)/;
 
-export function StatisticValue({ value }: { value: string }) {
+export function StatisticValue({ value, isFixedSize }: { value: string; isFixedSize?: boolean }) {
   return (
-    <AppText variant="heading">
+    <AppText variant="heading" allowFontScaling={!isFixedSize} testID={isFixedSize ? 'fixed-size-value' : undefined}>
       {value.split(UNIT_PATTERN).map((part, index) =>
         UNIT_PATTERN.test(part) ? (
-          <Text key={index} style={styles.unit}>
+          <Text key={index} allowFontScaling={!isFixedSize} style={styles.unit}>
             {part}
           </Text>
         ) : (

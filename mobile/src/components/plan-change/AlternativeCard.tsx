@@ -58,7 +58,7 @@ function AlternativeDetails({ alternative }: { alternative: Alternative }) {
   const name = destination && formatAlternativeName(t, destination);
   return (
     <>
-      <AppText>{metrics.join(' · ')}</AppText>
+      <AppText variant="label">{metrics.join(' · ')}</AppText>
       <AppText variant="detail" color="textMuted">
         {name && `${name} · `}
         <AppText variant="detail" color={isHazard(hardestGrade) ? 'warning' : 'textMuted'}>
@@ -100,7 +100,7 @@ export function AlternativeCard({ kind, result, isSelected, onSelect }: Alternat
     <>
       <Icon
         path={isSelected ? mdiCheckCircle : ICONS[kind]}
-        size={32}
+        size={24}
         color={isFound ? 'secondary' : 'textMuted'}
       />
       <View style={styles.texts}>
@@ -142,7 +142,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: 88,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: SPACING.sm,
     paddingHorizontal: 12,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,

@@ -102,6 +102,7 @@ export const analysis: typeof english = {
   slopes: {
     title: 'Steilhänge',
     locked: 'Strecke über 30°, 35° und 40°',
+    steepest: 'Hänge über {{degrees}}°',
     over: 'Über {{degrees}}°',
     none: 'Keine',
     atLeast: 'Mind. {{length}}',

@@ -1,7 +1,7 @@
 import type { map as english } from '../en/map';
 
 export const map: typeof english = {
-  locate: 'Meine Position zeigen',
+  locate: 'Meinen Standort zeigen',
   resetNorth: 'Karte nach Norden drehen',
   plan: 'Planen',
   scale: 'Maßstab: {{distance}}',

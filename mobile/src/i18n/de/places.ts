@@ -37,7 +37,7 @@ export const places: typeof english = {
   routeHere: 'Route hierher',
   addToPlan: 'Zur Planung hinzufügen',
   saveAsPoi: 'Als POI speichern',
-  passingTours: 'Touren hier entlang',
+  passingTours: 'Touren hierher',
   replacesDraft: 'Eine Route zu diesem Ort ersetzt den Entwurf.',
   plannedRoute: 'Geplante Route',
   kind: {

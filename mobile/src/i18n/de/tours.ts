@@ -68,7 +68,6 @@ export const tours: typeof english = {
   },
   download: {
     start: 'Herunterladen',
-    hint: 'Speichert die Tour auf diesem Handy',
     running: 'Wird geladen …',
     done: 'Geladen',
     finished: 'Tour heruntergeladen',

@@ -98,6 +98,7 @@ export const analysis = {
   slopes: {
     title: 'Steep slopes',
     locked: 'Length over 30°, 35° and 40°',
+    steepest: 'Slopes over {{degrees}}°',
     over: 'Over {{degrees}}°',
     none: 'None',
     atLeast: 'At least {{length}}',

@@ -66,7 +66,6 @@ export const tours = {
   },
   download: {
     start: 'Download',
-    hint: 'Keeps the tour on this phone',
     running: 'Downloading…',
     done: 'Downloaded',
     finished: 'Tour downloaded',

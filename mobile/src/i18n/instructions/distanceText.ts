@@ -26,7 +26,10 @@ export function formatRoundedDistance(
   { formatDistance, unitSystem }: Formatter,
   distanceM: number,
 ): string {
-  return formatDistance(roundToShortUnit(distanceM, unitSystem) * UNITS[unitSystem].shortM);
+  const shortValue = roundToShortUnit(distanceM, unitSystem);
+  // Rounded twice, 2,240 m would be 2.3 km beside a remaining distance of 2.2 km.
+  if (shortValue > LONG_UNIT_THRESHOLD) return formatDistance(distanceM);
+  return formatDistance(shortValue * UNITS[unitSystem].shortM);
 }
 
 /** Speech engines misread unit symbols and regional separators, so neither is used. */

@@ -101,6 +101,7 @@ export const analysis: typeof english = {
   slopes: {
     title: 'Pendii ripidi',
     locked: 'Sviluppo oltre 30°, 35° e 40°',
+    steepest: 'Pendii oltre {{degrees}}°',
     over: 'Oltre {{degrees}}°',
     none: 'Nessuno',
     atLeast: 'Almeno {{length}}',

@@ -67,7 +67,6 @@ export const tours: typeof english = {
   },
   download: {
     start: 'Scarica',
-    hint: 'Salva l’itinerario su questo telefono',
     running: 'Download in corso…',
     done: 'Scaricato',
     finished: 'Itinerario scaricato',

@@ -1,9 +1,11 @@
 import type { RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
 import { getSeverity, type Finding } from '@forcella/core/analysis/finding';
-import { mdiHelpCircleOutline, mdiImageFilterHdr } from '@mdi/js';
+import type { Slopes } from '@forcella/core/analysis/slopes';
+import { mdiAngleAcute, mdiHelpCircleOutline, mdiImageFilterHdr } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsPro } from '../../hooks/useProGate';
 import { formatFindingTitle, summarizeDifficulty } from '../../i18n/analysisText';
 import { getFindingAppearance } from './findingAppearance';
 import type { AnalysisView } from './useAnalysisView';
@@ -38,6 +40,15 @@ function DifficultySummary({ analysis }: { analysis: RouteAnalysis }) {
   );
 }
 
+/** A ski route's mapped grade can be "easy" although it crosses avalanche terrain. */
+function SteepestSlopeBadge({ slopes }: { slopes: Slopes }) {
+  const { t } = useTranslation();
+  const steepest = slopes.steepTerrain.filter(({ lengthM }) => lengthM > 0).at(-1);
+  if (!useIsPro() || !steepest) return null;
+  const label = t('analysis.slopes.steepest', { degrees: steepest.minDeg });
+  return <Badge label={label} icon={mdiAngleAcute} tone="warning" />;
+}
+
 /** The difficulty and the most serious other finding, for a wrapping row. */
 export function AnalysisBadges({ view: { result } }: { view: AnalysisView }) {
   const { t } = useTranslation();
@@ -54,6 +65,7 @@ export function AnalysisBadges({ view: { result } }: { view: AnalysisView }) {
   return (
     <>
       {hasSummary && <DifficultySummary analysis={analysis} />}
+      {analysis.slopes && <SteepestSlopeBadge slopes={analysis.slopes} />}
       {mainFinding && (
         <Badge
           label={formatFindingTitle({ t, formatter }, mainFinding, analysis.activity)}

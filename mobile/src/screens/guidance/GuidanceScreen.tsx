@@ -40,7 +40,8 @@ function RunningGuidance({ guidance, displayState }: GuidanceView) {
           <Banner displayState={displayState} courseDeg={guidance.motion?.courseDeg} />
           <Warnings
             missedSunsetMs={guidance.session.daylight?.missedSunsetMs ?? null}
-            hasMissingTiles={guidance.hasMissingTiles && displayState.kind !== 'arrived'}
+            hasMissingTiles={guidance.hasMissingTiles}
+ hasArrived={displayState.kind === 'arrived'}
           />
         </View>
         <GuidanceMapControls

@@ -30,10 +30,11 @@ const WARNING_ICONS: Partial<Record<WarningKind, string>> = {
 interface WarningsProps {
   missedSunsetMs: number | null;
   hasMissingTiles: boolean;
+  hasArrived: boolean;
 }
 
 /** Shows one warning at a time, most urgent first, until the user has acknowledged it. */
-export const Warnings = memo(function Warnings({ missedSunsetMs, hasMissingTiles }: WarningsProps) {
+export const Warnings = memo(function Warnings({ missedSunsetMs, hasMissingTiles, hasArrived }: WarningsProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { guidance, recording, settings } = useStores();
@@ -45,8 +46,8 @@ export const Warnings = memo(function Warnings({ missedSunsetMs, hasMissingTiles
     storage: faults.storage || hasFlushFailed,
     backgroundOff: useStoreSelection(settings, (state) => !state.backgroundLocation),
     afterSunset: missedSunsetMs !== null,
-    missingJunctions: hasMissingTiles,
-    offline: !useIsOnline(),
+    missingJunctions: hasMissingTiles && !hasArrived,
+    offline: !useIsOnline() && !hasArrived,
   };
   const dismissedKinds = useStoreSelection(guidance, (state) =>
     state.status === 'active' ? state.dismissedWarnings : null,

@@ -20,7 +20,7 @@ import { LineDetail } from '../line-detail/LineDetail';
 import { ShadowPlannerRow } from '../line-detail/ShadowPlannerRow';
 import { RatingSection } from './RatingSection';
 import { TourActionList } from './TourActionList';
-import { useDownloadAction, useSaveAction } from './useTourActions';
+import { useDownloadAction } from './useTourActions';
 
 function TourTags({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
@@ -73,7 +73,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
   const { id: tourId, name, activity } = tour;
   const track = useMemo(() => getTourTrack(tour), [tour]);
-  const actions = [useSaveAction(tour), useDownloadAction(tour)];
+  const downloadAction = useDownloadAction(tour);
   const startGuidance = useStartGuidance();
   return (
     <LineDetail
@@ -82,9 +82,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
       activity={activity}
       tags={<TourTags tour={tour} />}
       metrics={<LineStatisticGrid line={tour} track={track} catalogSec={tour.durationMin * 60} />}
-      actions={actions.map(({ icon, label, onPress }, index) => (
-        <IconButton key={index} variant="floating" icon={icon} label={label} onPress={onPress} />
-      ))}
+      actions={<IconButton variant="floating" {...downloadAction} />}
       footer={
         <Button
           icon={mdiNavigationVariant}
@@ -94,7 +92,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
         />
       }
     >
-      <TourActionList tour={tour} track={track} actions={actions} />
+      <TourActionList tour={tour} track={track} />
       <DescriptionSection tour={tour} />
       <ListSection>
         <OfflineRows track={track} source={{ tourId }} />

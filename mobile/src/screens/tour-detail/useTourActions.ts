@@ -14,10 +14,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTourDownloadStatus } from '../../hooks/useTourDownloadStatus';
 import { useStoreSelection } from '../../hooks/useStoreState';
 
-export interface TourAction {
+interface TourAction {
   icon: string;
   label: string;
-  hint?: string;
   onPress: () => void;
 }
 
@@ -78,7 +77,6 @@ export function useDownloadAction(tour: Tour): TourAction {
   return {
     icon: mdiDownloadOutline,
     label: download.isRunning ? t('tours.download.running') : t('tours.download.start'),
-    hint: t('tours.download.hint'),
     onPress: download.run,
   };
 }

@@ -10,9 +10,10 @@ import { RemainingStatistics } from './RemainingStatistics';
 
 export function GuidancePanel({ guidance }: { guidance: ActiveGuidance }) {
   const hasArrived = guidance.session.progress.status === 'arrived';
+  const isCompact = useIsCompact();
   return (
-    <Panel style={useIsCompact() && styles.compact}>
-      {hasArrived ? <RecordedStatistics /> : <RemainingStatistics guidance={guidance} />}
+    <Panel style={isCompact && styles.compact}>
+      {hasArrived ? <RecordedStatistics isSingleLine={isCompact} /> : <RemainingStatistics guidance={guidance} />}
       <RecordingHint />
       <PanelActions hasArrived={hasArrived} />
     </Panel>
