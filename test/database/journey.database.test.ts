@@ -1,7 +1,7 @@
 import { launchBrowser } from '@forcella/dev/browser/launchBrowser';
 import { openPhone } from '@forcella/dev/browser/openPhone';
 import { servePreviewBuild } from '@forcella/dev/preview/servePreviewBuild';
-import { IMPORT_STEPS } from '@forcella/server/import/importSteps';
+import { IMPORT_STEPS } from '@forcella/server/commands/importSteps';
 import { expect, it, onTestFinished } from 'vitest';
 import { writeElevationFile } from '../builders/elevationFile';
 import { createTemporaryDirectory } from '../builders/temporaryDirectory';

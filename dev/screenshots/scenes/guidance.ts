@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { importGpx } from '@forcella/core/gpx/importGpx';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
+import { findNextDecisionM } from '../../browser/findNextDecisionM';
 import { createRouteWalker } from '../../browser/routeWalker';
 import { SAMPLE_FILES } from '../../sample-region/sampleFiles';
 import type { Scene, SceneContext } from '../scene';
@@ -23,12 +24,7 @@ async function captureInstructions(
   await capture('approaching');
 
   await walker.returnToRoute();
-  const turnM = await phone.page.evaluate(() => {
-    const state = window.forcella.stores.guidance.getState();
-    const decisions = state.status === 'active' ? state.route.decisions : [];
-    return decisions.find(({ distanceAlongM }) => distanceAlongM > 400)?.distanceAlongM ?? 400;
-  });
-  await walker.walkTo(turnM - 60);
+  await walker.walkTo((await findNextDecisionM(phone, 400)) - 60);
   await capture('instruction');
   await phone.tap(t('guidance.options'));
   await capture('options');

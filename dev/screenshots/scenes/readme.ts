@@ -1,8 +1,9 @@
 import { createPoint } from '@forcella/test/builders/track';
-import { FORKED_ROUTE } from '../../browser/forkedRoute';
+import { findNextDecisionM } from '../../browser/findNextDecisionM';
 import { createRouteWalker } from '../../browser/routeWalker';
 import { addValleyRoute, VALLEY_ROUTE_NAME } from '../../browser/shadowPlannerDriver';
 import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
+import { readSampleTrack } from '../../sample-region/readSampleTrack';
 import type { Scene, SceneContext } from '../scene';
 
 async function capturePlanner({ phone, t, capture }: SceneContext): Promise<void> {
@@ -31,14 +32,21 @@ async function captureShadowPlanner({ phone, t, capture }: SceneContext): Promis
 }
 
 async function captureGuidance({ phone, t, capture }: SceneContext): Promise<void> {
-  const { route, forkM } = FORKED_ROUTE;
+  const route = {
+    name: 'Lärchenhütte',
+    type: 'imported',
+    activity: 'hiking',
+    track: readSampleTrack(),
+  } as const;
   await phone.updateDevice({ position: route.track[0] });
   await phone.addRoute(route);
   await phone.tap(t('common.tabs.myRoutes'));
   await phone.tap(new RegExp(`^${route.name}`));
   await phone.tap(t('common.navigate'));
   await phone.getControl(t('guidance.stop.button')).waitFor();
-  await createRouteWalker(phone, route.track).walkTo(forkM - 60);
+  const walker = createRouteWalker(phone, route.track);
+  await walker.walkTo(300);
+  await walker.walkTo((await findNextDecisionM(phone, 400)) - 60);
   await capture('readme/guidance');
 }
 
@@ -51,7 +59,10 @@ export const scene: Scene = {
     await capturePlanner(context);
     await captureShadowPlanner(context);
     await phone.tap(t('common.tabs.tours'));
-    await phone.getControl(new RegExp(t('common.ascent'))).first().waitFor();
+    await phone
+      .getControl(new RegExp(t('common.ascent')))
+      .first()
+      .waitFor();
     await capture('readme/tours');
     await captureGuidance(context);
   },

@@ -44,7 +44,11 @@ const UNIT_PATTERN = /([\u00a0\u202f][^\d\s]+)/;
 
 export function StatisticValue({ value, isFixedSize }: { value: string; isFixedSize?: boolean }) {
   return (
-    <AppText variant="heading" allowFontScaling={!isFixedSize} testID={isFixedSize ? 'fixed-size-value' : undefined}>
+    <AppText
+      variant="heading"
+      allowFontScaling={!isFixedSize}
+      testID={isFixedSize ? 'fixed-size-value' : undefined}
+    >
       {value.split(UNIT_PATTERN).map((part, index) =>
         UNIT_PATTERN.test(part) ? (
           <Text key={index} allowFontScaling={!isFixedSize} style={styles.unit}>

@@ -41,7 +41,7 @@ function RunningGuidance({ guidance, displayState }: GuidanceView) {
           <Warnings
             missedSunsetMs={guidance.session.daylight?.missedSunsetMs ?? null}
             hasMissingTiles={guidance.hasMissingTiles}
- hasArrived={displayState.kind === 'arrived'}
+            hasArrived={displayState.kind === 'arrived'}
           />
         </View>
         <GuidanceMapControls

@@ -34,7 +34,11 @@ interface WarningsProps {
 }
 
 /** Shows one warning at a time, most urgent first, until the user has acknowledged it. */
-export const Warnings = memo(function Warnings({ missedSunsetMs, hasMissingTiles, hasArrived }: WarningsProps) {
+export const Warnings = memo(function Warnings({
+  missedSunsetMs,
+  hasMissingTiles,
+  hasArrived,
+}: WarningsProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { guidance, recording, settings } = useStores();
