@@ -20,6 +20,29 @@ it('asks for a name before it saves', async () => {
   expect(app.getText()).toContain('Enter a name.');
 });
 
+describe('a trip to a place', () => {
+  async function openTrip() {
+    const app = await launchApp({ position: stOswin });
+    await app.tap('Search places');
+    await app.fillField('Search places', 'Lärchenhütte');
+    await app.tap(/^Lärchenhütte/, 'Route here');
+    return app;
+  }
+
+  it('keeps its difficulty limit in guidance', async () => {
+    const app = await openTrip();
+    await app.tap(/T3/, 'T2', 'Close', 'Navigate');
+    expect(app.stores.guidance.getState().target.limit).toBe('T2');
+  });
+
+  it('starts with no offer to reverse it', async () => {
+    const app = await openTrip();
+    await app.tap('Navigate');
+    expect(app.listControls()).toContain('Stop');
+    expect(app.listControls()).not.toContain('Reverse route');
+  });
+});
+
 it('guides along a routed plan to its end', async () => {
   const app = await planRoute('Routed', [stOswin, chapel]);
   await savePlan(app, 'Chapel');

@@ -13,10 +13,12 @@ export function RecordedStatistics({ isSingleLine = false }: { isSingleLine?: bo
   if (!statistics) return null;
   const { distanceM, durationSec, ascentM, descentM, elevationCoverage } = statistics;
   const items = [
-        { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
-        { label: t('common.duration'), value: formatter.formatDuration(durationSec) },
-        { label: t('common.ascent'), value: formatClimb(formatter, ascentM, elevationCoverage) },
-        { label: t('common.descent'), value: formatClimb(formatter, descentM, elevationCoverage) },
-];
- return <StatisticGrid items={isSingleLine ? items.slice(0, -1) : items} isFixedSize={isSingleLine} />;
+    { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
+    { label: t('common.duration'), value: formatter.formatDuration(durationSec) },
+    { label: t('common.ascent'), value: formatClimb(formatter, ascentM, elevationCoverage) },
+    { label: t('common.descent'), value: formatClimb(formatter, descentM, elevationCoverage) },
+  ];
+  return (
+    <StatisticGrid items={isSingleLine ? items.slice(0, -1) : items} isFixedSize={isSingleLine} />
+  );
 }

@@ -7,10 +7,11 @@ import { Button } from '../../components/Button';
 import { useStores } from '../../context/AppContext';
 import { useStartGuidance } from '../../hooks/useStartGuidance';
 import { useStoreState } from '../../hooks/useStoreState';
+import type { GuidanceTarget } from '../../stores/guidance/guidanceState';
 import type { PlannerParams } from '../screenParams';
 
-/** A plan that ends further from the place does not take its name. */
-const MAX_DESTINATION_OFFSET_M = 200;
+/** Beyond this offset, the plan's start or end no longer counts as the trip's. */
+const MAX_ENDPOINT_OFFSET_M = 200;
 
 /** Starts guidance along a trip without saving it. A segment that has no way prevents that. */
 export function NavigateButton({ trip }: Required<Pick<PlannerParams, 'trip'>>) {
@@ -22,15 +23,20 @@ export function NavigateButton({ trip }: Required<Pick<PlannerParams, 'trip'>>) 
     return null;
 
   const name =
-    getDistanceM(end, trip.to) <= MAX_DESTINATION_OFFSET_M ? trip.name : t('places.plannedRoute');
+    getDistanceM(end, trip.to) <= MAX_ENDPOINT_OFFSET_M ? trip.name : t('places.plannedRoute');
+  const createTarget = (): GuidanceTarget => ({
+    name,
+    activity: getPlanActivity(plan),
+    track: getPlanTrack(plan),
+    limit: plan.limit,
+    ...(getDistanceM(plan.points[0], trip.from) <= MAX_ENDPOINT_OFFSET_M && { startsAtUser: true }),
+  });
   return (
     <Button
       icon={mdiNavigationVariant}
       label={t('common.navigate')}
       isLoading={isRouting || guidanceStart.isRunning}
-      onPress={() =>
-        guidanceStart.run({ name, activity: getPlanActivity(plan), track: getPlanTrack(plan) })
-      }
+      onPress={() => guidanceStart.run(createTarget())}
     />
   );
 }

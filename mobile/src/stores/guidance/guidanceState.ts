@@ -7,7 +7,7 @@ import type { Route } from '@forcella/core/model/route';
 
 /** A route or a tour. Guidance keeps its own copy, so editing or deleting the source is safe. */
 export type GuidanceTarget = Pick<Route, 'name' | 'activity' | 'track' | 'limit'> & {
-  /** Set for a change of plan, whose direction is not in question. */
+  /** Set for a change of plan or a trip to a place, whose direction is not in question. */
   startsAtUser?: true;
 };
 

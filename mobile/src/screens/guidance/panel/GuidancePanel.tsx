@@ -13,7 +13,11 @@ export function GuidancePanel({ guidance }: { guidance: ActiveGuidance }) {
   const isCompact = useIsCompact();
   return (
     <Panel style={isCompact && styles.compact}>
-      {hasArrived ? <RecordedStatistics isSingleLine={isCompact} /> : <RemainingStatistics guidance={guidance} />}
+      {hasArrived ? (
+        <RecordedStatistics isSingleLine={isCompact} />
+      ) : (
+        <RemainingStatistics guidance={guidance} />
+      )}
       <RecordingHint />
       <PanelActions hasArrived={hasArrived} />
     </Panel>

@@ -37,7 +37,7 @@ export function RemainingStatistics({ guidance }: { guidance: ActiveGuidance }) 
   return (
     <>
       <StatisticGrid
- isFixedSize={isCompact}
+        isFixedSize={isCompact}
         items={[
           { label: t('guidance.figure.remaining'), value: distance },
           ...(profile ? [{ label: t('common.ascent'), value: ascent }] : []),
