@@ -20,6 +20,8 @@ export interface TourAttributes extends DifficultyAssessment {
   activity: Activity;
   track: Track;
   expertGrade?: ExpertGrade;
+  /** Set for a mapped route whose name is more than a list of waypoints. */
+  hasProperName?: boolean;
   isRoundTrip: boolean;
   start?: TourLandmark;
   end?: TourLandmark;

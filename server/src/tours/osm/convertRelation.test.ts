@@ -114,6 +114,15 @@ describe('convertRelation', () => {
     expect((await convertHike()).category).toBe('segment');
   });
 
+  it.each([
+    ['Gratweg', 'route'],
+    ['Aldein - Hochalm', 'segment'],
+  ])('categorizes the one-way hike "%s" of 3.5 hours as a %s', async (name, category) => {
+    const tour = await convertHike({ tags: { name }, ways: [createMember(0, 4500)] });
+    expect(tour.durationMin).toBeCloseTo(210, -1);
+    expect(tour.category).toBe(category);
+  });
+
   it('states the season of a closure', async () => {
     const closures = [{ mode: 'foot', firstDay: '12-15', lastDay: '04-30', weekdays: null }];
     const { description } = await convertHike({ ways: [createMember(0, 2000, { closures })] });

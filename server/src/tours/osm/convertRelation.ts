@@ -15,6 +15,7 @@ import {
   getActivity,
   getExpertGrade,
   getRouteNumber,
+  hasProperName,
   isUnusableRoute,
 } from './relationTags';
 import { sumDistanceM, type RouteRelation, type TourSegment } from './routeRelation';
@@ -91,6 +92,6 @@ export async function convertRelation(
   if (!attributes || !name) return undefined;
   return createOsmTour(
     { id, source: 'mapped', name, routeNumber: getRouteNumber(tags) },
-    { ...attributes, expertGrade },
+    { ...attributes, expertGrade, hasProperName: hasProperName(tags) },
   );
 }

@@ -37,6 +37,7 @@ const UNFINISHED_NOTE = /continu|incomplet|fortsetz|unvollst/i;
 const MIN_DISTANCE_FRACTION = 0.7;
 /** A longer line retraces a loop with a gap. A tag in miles, at 1.61, still passes. */
 const MAX_DISTANCE_FRACTION = 1.75;
+const END_NAME_SEPARATOR = / [-–] /;
 const END_KINDS = ['peak', 'saddle', 'hut', 'shelter', 'town', 'hamlet', 'locality'] as const;
 
 export function getActivity({ tags, ways }: RouteRelation): Activity | undefined {
@@ -81,12 +82,17 @@ function findLandmarkByName(
   });
 }
 
+/** Whether the `name` tag is more than a list of waypoints, such as "Steg - Malbun". */
+export function hasProperName({ name }: Tags): boolean {
+  return name !== undefined && !END_NAME_SEPARATOR.test(name);
+}
+
 /** Locates the ends that a name such as "Steg - Malbun" gives, or else the `from` and `to` tags. */
 export function findNamedEnds({ tags, landmarks }: RouteRelation): {
   start?: TourLandmark;
   end?: TourLandmark;
 } {
-  const nameParts = tags.name?.split(/ [-–] /) ?? [];
+  const nameParts = tags.name?.split(END_NAME_SEPARATOR) ?? [];
   const endNames = nameParts.length > 1 ? nameParts : [tags.from, tags.to];
   return {
     start: findLandmarkByName(landmarks, endNames.at(0)),
