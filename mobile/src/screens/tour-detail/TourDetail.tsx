@@ -15,7 +15,9 @@ import { ListSection, Section } from '../../components/Section';
 import { LineStatisticGrid } from '../../components/statistics/LineStatisticGrid';
 import { DifficultyBadge } from '../../components/tours/DifficultyBadge';
 import { RatingLabel } from '../../components/tours/RatingLabel';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useStartGuidance } from '../../hooks/useStartGuidance';
+import { formatTourDescription } from '../../i18n/tourDescriptionText';
 import { LineDetail } from '../line-detail/LineDetail';
 import { ShadowPlannerRow } from '../line-detail/ShadowPlannerRow';
 import { RatingSection } from './RatingSection';
@@ -53,8 +55,10 @@ function TourTags({ tour }: { tour: Tour }) {
   );
 }
 
-function DescriptionSection({ tour: { description, attribution } }: { tour: Tour }) {
+function DescriptionSection({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
+  const description = formatTourDescription(tour, useFormatter());
+  const { attribution } = tour;
   return (
     <Section title={t('tours.detail.description')}>
       {description.split(/\n\s*\n/).map((paragraph, index) => (
