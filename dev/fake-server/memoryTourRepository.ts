@@ -14,7 +14,7 @@ export function createMemoryTourRepository(records: readonly TourRecord[]): Tour
         line: filters.via && getTourTrack(record),
       }));
       const matches = searchTours(candidates, filters, cursor ? parseCursor(cursor) : undefined);
-      return Promise.resolve(createTourPage(matches));
+      return Promise.resolve(createTourPage(matches, filters.text));
     },
     findTour(id, language) {
       const record = records.find((candidate) => candidate.id === id);

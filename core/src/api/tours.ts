@@ -24,6 +24,8 @@ export const tourSummarySchema = z.object({
   source: z.enum(['editorial', 'mapped', 'suggested']).optional(),
   /** A tour without one counts as a `dayTour`. */
   category: z.enum(TOUR_CATEGORIES).optional(),
+  /** The ids of the tours with nearly the same line. */
+  duplicateIds: z.array(tourIdSchema).optional(),
   /** The number on the signposts. */
   routeNumber: z.string().optional(),
   activity: z.enum(ACTIVITIES),

@@ -1,4 +1,5 @@
 import { TOUR_CATEGORIES, TOUR_PAGE_SIZE, type TourPage, type TourSummary } from '../api/tours';
+import { omitNearDuplicates } from './omitNearDuplicates';
 
 /** A rating counts as if it had this many more votes of `PRIOR_RATING`. */
 const PRIOR_RATING_COUNT = 5;
@@ -40,8 +41,10 @@ export function parseCursor(cursor: string): SortPosition {
 /** Returns the first page of ordered `matches`. One match beyond it shows that more follow. */
 export function createTourPage(
   matches: readonly (SortPosition & { tour: TourSummary })[],
+  queryText?: string,
 ): TourPage {
-  const tours = matches.slice(0, TOUR_PAGE_SIZE).map(({ tour }) => tour);
+  const pageTours = matches.slice(0, TOUR_PAGE_SIZE).map(({ tour }) => tour);
+  const tours = omitNearDuplicates(pageTours, queryText);
   if (matches.length <= TOUR_PAGE_SIZE) return { tours, nextCursor: null };
   const { sortKey, id } = matches[TOUR_PAGE_SIZE - 1];
   return { tours, nextCursor: `${sortKey}~${id}` };

@@ -11,7 +11,9 @@ it.each([
   ['8\u00a0km: trail 53, 150\u00a0m', '5.0\u00a0mi: trail 53, 492\u00a0ft'],
   ['Loipe 5 km', 'Loipe 5 km'],
 ])('formats "%s" as "%s" in imperial units', (description, expected) => {
-  expect(formatTourDescription({ description, source: 'mapped' }, IMPERIAL_FORMATTER)).toBe(expected);
+  expect(formatTourDescription({ description, source: 'mapped' }, IMPERIAL_FORMATTER)).toBe(
+    expected,
+  );
 });
 
 it.each([

@@ -44,6 +44,7 @@ async function searchTours(database: Database, query: TourQuery): Promise<TourPa
       ...position,
       tour: { ...summary, ...localizeName(summary, language) },
     })),
+    filters.text,
   );
 }
 

@@ -41,30 +41,42 @@ export async function* recordFootprints(
 /**
  * Of two staged near duplicates, the one in the earlier category wins, then the one that users
  * already know, then the mapped one. A suggestion that loses is deleted. A mapped route that loses
- * moves to the end of the list, and only a segment can lose to a suggestion. Resolves to the
- * number of deleted tours.
+ * moves to the end of the list, and only a segment can lose to a suggestion. The remaining ones
+ * get `duplicateIds`, which can include deleted ids. Resolves to the number of deleted tours.
  */
 export async function resolveDuplicates(database: Database): Promise<number> {
   await database.query('CREATE INDEX ON tour_footprints USING gist (box); ANALYZE tour_footprints');
   const { rowCount } = await database.query(
     `WITH duplicates AS (
-       SELECT id, is_suggested, duplicate_rank FROM tour_footprints tour
-       WHERE EXISTS (
-         SELECT FROM tour_footprints other
-         WHERE other.box && tour.box AND other.is_on_snow = tour.is_on_snow
-           AND (tour.is_suggested OR NOT other.is_suggested OR other.category_index < tour.category_index)
-           AND cardinality(other.cells) BETWEEN cardinality(tour.cells) * $1::float8 AND cardinality(tour.cells) / $1
+       SELECT tour.id, tour.is_suggested, tour.duplicate_rank,
+         array_agg(other.id ORDER BY other.id) AS other_ids,
+         bool_or(
+           (tour.is_suggested OR NOT other.is_suggested OR other.category_index < tour.category_index)
            AND (other.category_index, other.is_new, other.is_suggested, other.duplicate_rank, other.id)
              < (tour.category_index, tour.is_new, tour.is_suggested, tour.duplicate_rank, tour.id)
+         ) AS is_outranked
+       FROM tour_footprints tour, LATERAL (
+         SELECT * FROM tour_footprints other
+         WHERE other.box && tour.box AND other.is_on_snow = tour.is_on_snow AND other.id <> tour.id
+           AND cardinality(other.cells) BETWEEN cardinality(tour.cells) * $1::float8 AND cardinality(tour.cells) / $1
            AND cardinality(ARRAY(SELECT unnest(tour.cells) INTERSECT SELECT unnest(other.cells)))
              > $1 * greatest(cardinality(tour.cells), cardinality(other.cells))
          -- Keeps this a lookup in the spatial index, and not a hash join on is_on_snow.
-         OFFSET 0)
-     ), moved AS (
-       UPDATE staged_tours SET rank = duplicate_rank, summary = summary::jsonb || '{"category": "duplicate"}'
-       FROM duplicates WHERE duplicates.id = staged_tours.id AND NOT is_suggested
+         OFFSET 0) other
+       GROUP BY tour.id, tour.is_suggested, tour.duplicate_rank
+     ), deleted AS (
+       DELETE FROM staged_tours
+       WHERE id IN (SELECT id FROM duplicates WHERE is_suggested AND is_outranked) RETURNING id
+     ), updated AS (
+       UPDATE staged_tours SET
+         rank = CASE WHEN is_outranked THEN duplicate_rank ELSE rank END,
+         summary = summary::jsonb || jsonb_build_object(
+           'category', CASE WHEN is_outranked THEN 'duplicate' ELSE summary->>'category' END,
+           'duplicateIds', other_ids)
+       FROM duplicates
+       WHERE duplicates.id = staged_tours.id AND NOT (is_suggested AND is_outranked)
      )
-     DELETE FROM staged_tours WHERE id IN (SELECT id FROM duplicates WHERE is_suggested)`,
+     SELECT FROM deleted`,
     [MAX_SHARED_FRACTION],
   );
   await database.query('DROP TABLE tour_footprints');

@@ -15,7 +15,12 @@ function isClose(trailhead?: NearbyLandmark): boolean {
   return trailhead !== undefined && trailhead.offsetM <= MAX_TRAILHEAD_OFFSET_M;
 }
 
-function getMinRouteDurationMin({ parking, stop, returnStop, hasProperName }: TourAttributes): number {
+function getMinRouteDurationMin({
+  parking,
+  stop,
+  returnStop,
+  hasProperName,
+}: TourAttributes): number {
   if ((parking ?? stop) && returnStop) return MIN_CONNECTED_ROUTE_MIN;
   return hasProperName ? MIN_NAMED_ROUTE_MIN : MIN_ROUTE_MIN;
 }

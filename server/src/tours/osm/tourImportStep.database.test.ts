@@ -119,7 +119,7 @@ describe('tourImportStep', () => {
     });
   });
 
-  it('lists a suggestion first, and a near duplicate last', async () => {
+  it('lists a suggestion first, and a near duplicate only for its name', async () => {
     const { repository } = await importRoutes(
       [createRoute('Original', [1]), createRoute('Copy', [1])],
       NETWORK_WITH_STOP,
@@ -127,8 +127,9 @@ describe('tourImportStep', () => {
     expect((await repository.searchTours({ filters: {}, language: 'en' })).tours).toMatchObject([
       { id: 'osm-hiking-n1-n2', source: 'suggested', category: 'dayTour' },
       { name: 'Original', category: 'segment' },
-      { name: 'Copy', category: 'duplicate' },
     ]);
+    const { tours } = await repository.searchTours({ filters: { text: 'Copy' }, language: 'en' });
+    expect(tours).toMatchObject([{ name: 'Copy', category: 'duplicate', duplicateIds: ['osm-1'] }]);
   });
 
   it('marks a segment that a suggestion covers as a duplicate', async () => {
