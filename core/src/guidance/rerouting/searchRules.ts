@@ -4,11 +4,11 @@ import { getRoutingProfile, type Activity } from '../../model/activity';
 import type { Grade } from '../../model/grades';
 import type { Coordinate } from '../../model/track';
 import type { EdgeRules, PathFailure } from '../../routing/pathQuery';
-import { DEFAULT_LIMITS, getRequiredLimit } from '../../ways/difficulty';
+import { DEFAULT_LIMITS, getRequiredLimit, LIMITS } from '../../ways/difficulty';
 
 /** Applies to a way that is harder than one of the user's limit and the route's hardest section. */
 const HARDER_WAY_FACTOR = 3;
-/** Up to this grade, a way is never avoided for being harder than the route. */
+/** Up to this grade, a way within the user's limit has no penalty for being harder than the route. */
 const EASY_GRADES = { hike: 'T2', mtb: 'S1', road: 'S0' } as const;
 
 export interface TravelOptions {
@@ -46,10 +46,10 @@ export function createSearchRules(
   const routeLimit = routeWays.reduce<Grade>((hardest, { branch }) => {
     const grade = getRequiredLimit(branch.edge.way, profile);
     return grade && grade !== 'viaFerrata' && isHarder(grade, hardest) ? grade : hardest;
-  }, EASY_GRADES[profile]);
-  const [lowerLimit, upperLimit] = isHarder(routeLimit, userLimit)
-    ? [userLimit, routeLimit]
-    : [routeLimit, userLimit];
+  }, LIMITS[profile][0]);
+  const upperLimit = isHarder(routeLimit, userLimit) ? routeLimit : userLimit;
+  const routeGrade = isHarder(routeLimit, EASY_GRADES[profile]) ? routeLimit : EASY_GRADES[profile];
+  const lowerLimit = isHarder(routeGrade, userLimit) ? userLimit : routeGrade;
   // A summer path says nothing about the slope under its snow, so skiers get only tracks and roads.
   const excludesTrails = isOnSnow(activity);
   return {
