@@ -51,8 +51,9 @@ export function PlaceActions({ place, name, onAddToPlan }: PlaceActionsProps) {
   const { search } = useStores().tours;
 
   function showTours(): void {
+    const isPublic = place.kind !== 'poi' && place.kind !== 'point';
     search.resetFilters({
-      area: { kind: 'via', name, ...coordinate, radiusM: PASSING_RADII_M[place.kind] },
+      area: { kind: 'via', name, ...coordinate, radiusM: PASSING_RADII_M[place.kind], isPublic },
     });
     navigation.navigate('Tabs', { screen: 'Tours' }, { pop: true });
   }

@@ -1,18 +1,28 @@
-import type { TourFilters } from '@forcella/core/api/tourQuery';
+import { DEFAULT_VIA_RADIUS_M, type TourFilters } from '@forcella/core/api/tourQuery';
 import { containsCoordinate } from '@forcella/core/geometry/bounds';
 import { getDistanceM, METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
 import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 
-/** The server learns a position to about 500 m for "Near me", and to about 2 km otherwise. */
+/** The server learns a position to about 500 m for a filter, and to about 2 km otherwise. */
 const FILTER_STEPS_PER_DEGREE = 200;
 const DEFAULT_STEPS_PER_DEGREE = 50;
+/** Half the diagonal of a cell of `FILTER_STEPS_PER_DEGREE`. The real offset would reveal the point. */
+const MAX_ROUNDING_OFFSET_M = 400;
+
+interface ViaArea extends Coordinate {
+  kind: 'via';
+  name: string;
+  radiusM?: number;
+  /** Only the position of a place from the map data is sent exactly. */
+  isPublic: boolean;
+}
 
 /** The user's choice. `nearMe` and `mapArea` hold no coordinates, so they cannot go out of date. */
 export type SearchArea =
   | { kind: 'nearMe'; radiusM: number }
   | { kind: 'mapArea' }
-  | ({ kind: 'via'; name: string; radiusM?: number } & Coordinate);
+  | ViaArea;
 
 export type AreaFilters = Pick<TourFilters, 'near' | 'bounds' | 'via' | 'radiusM'>;
 
@@ -45,12 +55,20 @@ function coarsenBounds([west, south, east, north]: Bounds): Bounds {
   ];
 }
 
+function resolveViaArea({ lat, lon, radiusM, isPublic }: ViaArea): AreaFilters {
+  if (isPublic) return { via: { lat, lon }, radiusM };
+  return {
+    via: coarsenCoordinate({ lat, lon }, FILTER_STEPS_PER_DEGREE),
+    radiusM: (radiusM ?? DEFAULT_VIA_RADIUS_M) + MAX_ROUNDING_OFFSET_M,
+  };
+}
+
 /** With no `area`, the list begins around the user, unless the map shows another region. */
 export function resolveArea(
   area: SearchArea | undefined,
   { position, viewport, previousNear }: AreaContext,
 ): AreaFilters {
-  if (area?.kind === 'via') return { via: { lat: area.lat, lon: area.lon }, radiusM: area.radiusM };
+  if (area?.kind === 'via') return resolveViaArea(area);
   if (area?.kind === 'mapArea' && viewport) return { bounds: coarsenBounds(viewport.bounds) };
   if (area?.kind === 'nearMe' && position) {
     const near = coarsenCoordinate(position, FILTER_STEPS_PER_DEGREE, previousNear);
