@@ -14,6 +14,9 @@ const MONTH_SPELLINGS =
     ' ',
   );
 const YEAR = /\b20\d\d\b/g;
+/** Conditions that a route is taken not to meet: bad weather, darkness, and a vehicle's properties. */
+const INAPPLICABLE_CONDITION =
+  /^(wet|rain|snow|ice|flood(ing|ed)?|high[_ ](water|tide)|night|dark(ness)?)$|^(max)?(weight(rating)?|axleload|length|width|height) ?[<>=]/i;
 /** Conditions are tested at these hours, so a ban at night closes no day. */
 const DAYTIME_HOURS = [11, 13, 15];
 /** No tag names these leap years. Between them, every date falls on every day of the week. */
@@ -28,6 +31,7 @@ const REWRITES: Rewrite[] = [
   ['\\bsummer\\b', () => 'May-Oct'],
   // Holidays differ by country.
   [', ?[PS]H\\b|\\b[PS]H ?,', () => ''],
+  ['; ?[PS]H\\b[^;]*', () => ''],
   ...MONTH_SPELLINGS.map((spelling, index): Rewrite => [
     `\\b(?:${spelling})[a-z]*`,
     () => MONTHS[index],
@@ -63,8 +67,13 @@ function parseCondition(condition: string): TimeTest | undefined {
   }
 }
 
-export function isRecurringTime(condition: string): boolean {
-  return !condition.match(YEAR) && parseCondition(condition) !== undefined;
+/** `condition` can list alternatives, such as "snow; ice". */
+function isInapplicable(condition: string): boolean {
+  return condition.split(/;|,(?!\d)| OR /i).every((item) => INAPPLICABLE_CONDITION.test(item.trim()));
+}
+
+export function isDatedTime(condition: string): boolean {
+  return condition.match(YEAR) !== null && parseCondition(condition) !== undefined;
 }
 
 export function isSeasonal(condition: string): boolean {
@@ -115,15 +124,20 @@ function listYearlyPeriods(isClosedOn: DayTest): Period[] {
   return [...periodsByRange.values()];
 }
 
-/** Lists the days for most of which the condition `ban` holds, and on which no exception does. */
+/**
+ * Lists the days for most of which the condition `ban` holds, and on which no exception does. An
+ * unparsable part of `ban` counts as always true, and an unparsable exception as never true.
+ */
 export function listClosedPeriods(ban: string, exceptions: readonly string[]): Period[] {
-  const isBannedAt = parseCondition(ban);
-  if (!isBannedAt) return [];
+  const parts = ban.split(/ AND /i).map((part) => part.trim());
+  if (parts.some(isInapplicable)) return [];
+  const banTime = parts.filter((part) => parseCondition(part)).join(' AND ');
+  const isBannedAt = parseCondition(banTime) ?? (() => true);
   const exceptionTests = exceptions.flatMap((exception) => parseCondition(exception) ?? []);
   const isClosedOn: DayTest = (times) =>
     times.filter(isBannedAt).length > times.length / 2 &&
     !exceptionTests.some((isExceptedAt) => times.some(isExceptedAt));
-  const years = ban.match(YEAR)?.map(Number);
+  const years = banTime.match(YEAR)?.map(Number);
   return years
     ? groupClosedDays(listDays(Math.min(...years), Math.max(...years) + 1, isClosedOn))
     : listYearlyPeriods(isClosedOn);

@@ -36,7 +36,13 @@ describe('parsePermission', () => {
     ['(sunset-sunrise)', 'open'],
     ['wet', 'open'],
     ['(Dec-Mar AND weight>3.5)', 'open'],
-    ['', 'open'],
+    ['(snow; ice)', 'open'],
+    ['night', 'open'],
+    ['', 'banned'],
+    ['(hunting season)', 'banned'],
+    ['(since the rockfall of 2019)', 'banned'],
+    ['(snow; forestry work)', 'banned'],
+    ['(Sep-Dec AND hunting)', '09-01/12-31'],
     ['(Jan-Dec)', 'banned'],
   ])('reads a ban @ %s as %s', (condition, expected) => {
     expect(describePermission({ 'access:conditional': `no @ ${condition}` })).toBe(expected);
@@ -61,7 +67,8 @@ describe('parsePermission', () => {
     ['seasonal=spring ford=yes', 'open'],
     ['winter_road=yes', '05-01/10-31'],
     ['ice_road=yes seasonal=winter', '04-01/12-31'],
-    ['opening_hours=when the warden is in', 'open'],
+    ['opening_hours=when the warden is in', 'banned'],
+    ['opening_hours=May-Oct 08:00-18:00; PH off', '11-01/04-30'],
   ])('reads %s as %s', (tagText, expected) => {
     expect(describePermission(parseTags(tagText))).toBe(expected);
   });

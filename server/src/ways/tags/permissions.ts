@@ -1,6 +1,6 @@
 import type { Closure, TravelMode } from '@forcella/core/ways/way';
 import { LRUCache } from 'lru-cache';
-import { isSeasonal, isRecurringTime, listClosedPeriods, type Period } from './conditions';
+import { isDatedTime, isSeasonal, listClosedPeriods, type Period } from './conditions';
 import { listValues, type Tags } from './tags';
 
 /** From the most specific key to the most general. */
@@ -57,7 +57,7 @@ function listClauses(text = '') {
 
 /** Lists the only times at which a way exists or is open. With none, it always is. */
 function listOpenTimes(tags: Tags): string[] {
-  if (tags.opening_hours && isRecurringTime(tags.opening_hours)) return [tags.opening_hours];
+  if (tags.opening_hours && !isDatedTime(tags.opening_hours)) return [tags.opening_hours];
   if (tags.ice_road === 'yes') return [ICE_ROAD_MONTHS];
   // There, `seasonal` tells when the fence stands or the stream flows.
   if (tags.barrier ?? tags.ford) return [];
