@@ -105,7 +105,7 @@ function setBreak(point: TrackPoint, isAfterBreak: boolean): TrackPoint {
   return copy;
 }
 
-const isOrigin = ({ lat, lon }: Coordinate) => lat === 0 && lon === 0;
+export const isOrigin = ({ lat, lon }: Coordinate) => lat === 0 && lon === 0;
 const isFarFromOrigin = ({ lat, lon }: Coordinate) => Math.hypot(lat, lon) > ORIGIN_RADIUS_DEG;
 
 /** Removes the 0,0 that a receiver writes with no fix, and points that it placed far away. */

@@ -1,6 +1,7 @@
 import { normalizeName, truncateText } from '../model/name';
 import { MAX_MOMENT_NOTE_LENGTH } from '../model/route';
 import type { Coordinate, TrackPoint } from '../model/track';
+import { isOrigin } from './cleanPositions';
 import type { ElementFields } from './elementFields';
 import type { GpxElement } from './elementReader';
 import { GpxError } from './gpxError';
@@ -76,6 +77,8 @@ export function createContentCollector() {
   function addWaypoint(fields: ElementFields): void {
     const position = parsePosition(fields);
     if (!position) return skipInvalidPoint(fields);
+    // A receiver with no fix writes 0,0.
+    if (isOrigin(position)) return void skipped.pointCount++;
     const waypoint = createWaypoint(position, fields, readText);
     const timestampMs = readText === readOwnText ? parseTimestampMs(fields.time ?? '') : NaN;
     if (Number.isNaN(timestampMs)) return void content.waypoints.push(waypoint);

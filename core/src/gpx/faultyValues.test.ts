@@ -1,4 +1,4 @@
-import { createGpxText } from '@forcella/test/builders/gpx';
+import { createGpxText, createGpxWaypoint } from '@forcella/test/builders/gpx';
 import { createPoint } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -207,4 +207,16 @@ it.each([
   ['a barometer that is recalibrated', raisePoints(WALK, listIndexes(100, 100), 200)],
 ])('leaves %s as it is', (_, track) => {
   expect(importTrack(track).skipped).toEqual(NO_SKIPPED_VALUES);
+});
+
+it('skips a waypoint at 0,0', () => {
+  const waypoints = [
+    createGpxWaypoint({ lat: 0, lon: 0 }),
+    createGpxWaypoint({ lat: 42.7, lon: 0 }),
+  ];
+  const bytes = Buffer.from(createGpxText({ waypoints }));
+  expect(runToCompletion(importGpx(bytes, 'points.gpx'))).toMatchObject({
+    waypoints: [{ lat: 42.7, lon: 0 }],
+    skipped: { pointCount: 1 },
+  });
 });

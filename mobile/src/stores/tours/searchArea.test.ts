@@ -6,7 +6,10 @@ import { resolveArea } from './searchArea';
 const POSITION = { lat: 36.00249, lon: 11.00249 };
 
 const resolveVia = (coordinate, isPublic) =>
-  resolveArea({ kind: 'via', name: 'Spot', ...coordinate, isPublic }, { position: null, viewport: null });
+  resolveArea(
+    { kind: 'via', name: 'Spot', ...coordinate, isPublic },
+    { position: null, viewport: null },
+  );
 
 it('sends the same query for all private points of a grid cell', () => {
   expect(resolveVia(POSITION, false)).toEqual(resolveVia({ lat: 35.999, lon: 10.998 }, false));

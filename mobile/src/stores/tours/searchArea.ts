@@ -19,10 +19,7 @@ interface ViaArea extends Coordinate {
 }
 
 /** The user's choice. `nearMe` and `mapArea` hold no coordinates, so they cannot go out of date. */
-export type SearchArea =
-  | { kind: 'nearMe'; radiusM: number }
-  | { kind: 'mapArea' }
-  | ViaArea;
+export type SearchArea = { kind: 'nearMe'; radiusM: number } | { kind: 'mapArea' } | ViaArea;
 
 export type AreaFilters = Pick<TourFilters, 'near' | 'bounds' | 'via' | 'radiusM'>;
 

@@ -69,7 +69,9 @@ function parseCondition(condition: string): TimeTest | undefined {
 
 /** `condition` can list alternatives, such as "snow; ice". */
 function isInapplicable(condition: string): boolean {
-  return condition.split(/;|,(?!\d)| OR /i).every((item) => INAPPLICABLE_CONDITION.test(item.trim()));
+  return condition
+    .split(/;|,(?!\d)| OR /i)
+    .every((item) => INAPPLICABLE_CONDITION.test(item.trim()));
 }
 
 export function isDatedTime(condition: string): boolean {
