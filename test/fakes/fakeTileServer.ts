@@ -12,7 +12,7 @@ const readEmptyTile: ReadTile = (kind, address) =>
   );
 
 /** A server that answers only requests for data tiles, by default with flat terrain and no paths. */
-export function createFakeTileServer(readTile = readEmptyTile) {
+export function createFakeTileServer(readTile = readEmptyTile, placeTile?: Uint8Array) {
   const server = {
     /** The key of each requested tile, in the order of the requests. */
     requestedKeys: [] as string[],
@@ -26,7 +26,7 @@ export function createFakeTileServer(readTile = readEmptyTile) {
       const status = await server.getStatus(key);
       const kind = match[1] === 'heights' ? 'heights' : 'junctions';
       const bytes =
-        (match[1] === 'places' ? null : await readTile(kind, { z, x, y })) ?? new Uint8Array();
+        (match[1] === 'places' ? placeTile : await readTile(kind, { z, x, y })) ?? new Uint8Array();
       return {
         status,
         ok: status === 200,

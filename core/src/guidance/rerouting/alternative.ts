@@ -25,6 +25,10 @@ export type AlternativeKind = (typeof ALTERNATIVE_KINDS)[number];
 export interface Destination {
   kind: 'hut' | 'shelter' | 'stop' | 'road';
   name: string | null;
+  /** Of a hut or shelter. */
+  coordinate?: Coordinate;
+  /** Set for a hut or shelter that is known to be out of season. */
+  offSeason?: 'winterRoom' | 'noWinterRoom' | 'unknownWinterRoom';
 }
 
 export interface AlternativeLine {
@@ -56,7 +60,8 @@ export interface Alternative
 }
 
 /** With `reached`, the user is already at the destination. */
-export type AlternativeResult = Alternative | SearchFailure | { status: 'reached' };
+export type AlternativeResult =
+  Alternative | SearchFailure | { status: 'reached'; destination?: Destination };
 
 export function* measureAlternative(
   { ways, unmappedM = 0, hasMissingTiles, ...line }: AlternativeLine,
@@ -66,7 +71,8 @@ export function* measureAlternative(
 ): SlicedTask<AlternativeResult> {
   const routeIndex = yield* buildRouteIndex(line.track);
   const { track, distancesM, totalDistanceM, totalAscentM } = routeIndex;
-  if (totalDistanceM < PARAMETERS.offRouteDistanceM) return { status: 'reached' };
+  if (totalDistanceM < PARAMETERS.offRouteDistanceM)
+    return { status: 'reached', destination: line.destination };
   const profile = getRoutingProfile(activity);
   let doubt: Alternative['doubt'] = ways.some((way) => isUngraded(way, profile))
     ? 'ungraded'

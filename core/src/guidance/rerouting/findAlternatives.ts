@@ -35,6 +35,8 @@ export interface AlternativeRequest {
   recordedTrack: Track;
   /** `null` in a plain recording. */
   guidance: ReroutedGuidance | null;
+  /** The `coordinate` of each destination that the search for a shelter skips. */
+  excludedShelters?: readonly Coordinate[];
 }
 
 /** Only a user who follows the route or a connector has a path ahead that they can report. */
@@ -120,7 +122,7 @@ export function* findAlternatives(
     detour: () => findDetourLine(graph, query, request),
     start: () => findEscape((...args) => findWayToPoint(...args, recordedTrack.at(0) ?? position)),
     road: () => findEscape(findWayToRoad),
-    shelter: () => findEscape(findWayToShelter),
+    shelter: () => findEscape((...args) => findWayToShelter(...args, request.excludedShelters)),
   };
   const pace = guidance?.session.pace ?? INITIAL_PACE;
   const closure =

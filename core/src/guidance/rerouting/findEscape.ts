@@ -40,8 +40,9 @@ function* createLine(graph: TileGraph, result: PathResult<unknown>): TileTask<Es
 
 function describeDestination(target: Landmark | PathEdge): Destination {
   if ('way' in target) return { kind: 'road', name: target.way.name };
-  const { kind, name } = target;
-  return { kind: kind === 'hut' || kind === 'stop' ? kind : 'shelter', name };
+  const { kind, name, lat, lon } = target;
+  if (kind === 'stop') return { kind, name };
+  return { kind: kind === 'hut' ? kind : 'shelter', name, coordinate: { lat, lon } };
 }
 
 function* createNamedLine(
@@ -67,9 +68,15 @@ export function* findWayToPoint(
   return yield* createLine(graph, yield* findPath(graph, query, [{ lat, lon }]));
 }
 
-export function* findWayToShelter(graph: TileGraph, query: PathQuery): TileTask<EscapeResult> {
+export function* findWayToShelter(
+  graph: TileGraph,
+  query: PathQuery,
+  excludedShelters: readonly Coordinate[] = [],
+): TileTask<EscapeResult> {
   const result = yield* findPathToNearest(graph, limitQuery(query), {
-    isLandmark: ({ kind }) => kind === 'hut' || kind === 'shelter',
+    isLandmark: ({ kind, lat, lon }) =>
+      (kind === 'hut' || kind === 'shelter') &&
+      !excludedShelters.some((other) => other.lat === lat && other.lon === lon),
   });
   return yield* createNamedLine(graph, result);
 }

@@ -36,6 +36,12 @@ export const rerouting: typeof english = {
     noTrack: 'Deine Spur führt nicht zurück.',
   },
   skips: 'Ausgelassen: {{names}}.',
+  hut: {
+    unconfirmed: 'Die Hütte kann geschlossen sein.',
+    winterRoom: 'Außerhalb der Saison: nur Winterraum.',
+    noWinterRoom: 'Außerhalb der Saison: geschlossen, kein Winterraum.',
+    unknownWinterRoom: 'Außerhalb der Saison: geschlossen, kein Winterraum bekannt.',
+  },
   oldData: 'Die Wegdaten sind alt: Verbote und Schwierigkeit sind ungeprüft.',
   retrace: 'Auf Spur zurück',
   openMaps: 'Zur Karten-App',

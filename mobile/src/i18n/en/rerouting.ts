@@ -32,6 +32,12 @@ export const rerouting = {
     noTrack: 'Your track does not lead back.',
   },
   skips: 'This skips {{names}}.',
+  hut: {
+    unconfirmed: 'The hut may be closed.',
+    winterRoom: 'Out of season: winter room only.',
+    noWinterRoom: 'Out of season: closed, no winter room.',
+    unknownWinterRoom: 'Out of season: closed, no winter room known.',
+  },
   oldData: 'The path data is old, so bans and grades are unchecked.',
   retrace: 'Retrace my track',
   openMaps: 'Open in maps app',

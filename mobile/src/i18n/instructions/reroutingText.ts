@@ -11,11 +11,14 @@ export function listAlternativeWarnings(
   {
     skippedLandmarks = [],
     hasUnknownAccess,
-  }: Pick<Alternative, 'skippedLandmarks' | 'hasUnknownAccess'>,
+    destination,
+  }: Pick<Alternative, 'skippedLandmarks' | 'hasUnknownAccess' | 'destination'>,
 ): string[] {
   const caveats: string[] = [];
   if (skippedLandmarks.length > 0)
     caveats.push(t('rerouting.skips', { names: skippedLandmarks.join(', ') }));
+  if (destination?.offSeason) caveats.push(t(`rerouting.hut.${destination.offSeason}`));
+  else if (destination?.kind === 'hut') caveats.push(t('rerouting.hut.unconfirmed'));
   if (hasUnknownAccess) caveats.push(t('rerouting.oldData'));
   return caveats;
 }

@@ -35,6 +35,12 @@ export const rerouting: typeof english = {
     noTrack: 'La tua traccia non riporta al percorso.',
   },
   skips: 'Così salti {{names}}.',
+  hut: {
+    unconfirmed: 'Il rifugio potrebbe essere chiuso.',
+    winterRoom: 'Fuori stagione: solo locale invernale.',
+    noWinterRoom: 'Fuori stagione: chiuso, senza locale invernale.',
+    unknownWinterRoom: 'Fuori stagione: chiuso, non risulta un locale invernale.',
+  },
   oldData: 'I dati dei sentieri sono vecchi: divieti e difficoltà non sono verificati.',
   retrace: 'Ripercorri la traccia',
   openMaps: 'Apri nell’app di mappe',

@@ -15,6 +15,7 @@ import { requestSearch } from '@forcella/core/guidance/rerouting/reroutingState'
 import type { TravelOptions } from '@forcella/core/guidance/rerouting/searchRules';
 import { MAX_ACCURACY_M } from '@forcella/core/location/locationFilter';
 import type { Fix } from '@forcella/core/model/fix';
+import type { Coordinate } from '@forcella/core/model/track';
 import { formatLocalDate } from '@forcella/core/ways/closures';
 import type { Observable } from '../../events/observable';
 import { formatAlternativeName } from '../../i18n/instructions/reroutingText';
@@ -27,8 +28,10 @@ import type { GuidanceEngine } from '../guidance/guidanceStore';
 import type { OutingStore } from '../outing/outingStore';
 import type { RecordingStore } from '../recording/recordingTypes';
 import type { DeviceRouter } from '../routing/router';
+import type { TileStore } from '../tiles/tileStore';
 import { connectConnectorSearch } from './connectorSearch';
 import { createOutingContext, type OutingContextState } from './outingContext';
+import { applyShelterSeason } from './shelterSeason';
 
 /** The changes of plan that are possible from one position. */
 interface PlanChange {
@@ -60,13 +63,14 @@ interface ReroutingDependencies {
   storage: DocumentStorage;
   localization: Observable<Localization>;
   router: DeviceRouter;
+  tileStore: Pick<TileStore, 'getTile'>;
   outing: OutingStore;
   guidance: GuidanceEngine;
   recording: RecordingStore;
 }
 
 export function createReroutingStore(dependencies: ReroutingDependencies): ReroutingStore {
-  const { services, localization, router, outing, guidance, recording } = dependencies;
+  const { services, localization, router, tileStore, outing, guidance, recording } = dependencies;
   const context = createOutingContext(dependencies);
 
   function getTravelOptions({
@@ -99,6 +103,31 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
     });
   }
 
+  /** Holds the shelter's result back until its season is known, so that it is reported only once. */
+  async function searchPlanChanges(
+    request: AlternativeRequest,
+    kinds: readonly AlternativeKind[],
+    ...[onResult, signal]: Parameters<PlanChange['search']>
+  ): Promise<void> {
+    async function findShelter(excludedShelters: readonly Coordinate[]) {
+      const results: AlternativeResult[] = [];
+      const nextRequest = { ...request, excludedShelters };
+      await searchAlternatives(nextRequest, ['shelter'], (_, next) => results.push(next), signal);
+      return results.at(0);
+    }
+    async function reportShelter(nearest: AlternativeResult): Promise<void> {
+      const { date } = request.travelOptions;
+      onResult('shelter', await applyShelterSeason(nearest, { tileStore, date, findShelter }));
+    }
+    const pendingReports: Promise<void>[] = [];
+    function handleResult(kind: AlternativeKind, result: AlternativeResult): void {
+      if (kind === 'shelter') pendingReports.push(reportShelter(result));
+      else onResult(kind, result);
+    }
+    await searchAlternatives(request, kinds, handleResult, signal);
+    await Promise.all(pendingReports);
+  }
+
   function createPlanChange(fix: Fix): PlanChange {
     const state = guidance.getState();
     const active = state.status === 'active' ? state : null;
@@ -120,7 +149,7 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
     return {
       kinds,
       isOnSnow: isOnSnow(travelOptions.activity),
-      search: (...args) => searchAlternatives(request, kinds, ...args),
+      search: (...args) => searchPlanChanges(request, kinds, ...args),
       async accept(kind, { track, destination }) {
         if (kind === 'detour') await storeClosure();
         const name =

@@ -1,0 +1,48 @@
+import { createLandmark } from '@forcella/test/builders/networkGuidance';
+import { createTileReader } from '@forcella/test/builders/routing';
+import { launchGuidance } from '@forcella/test/builders/runningGuidance';
+import { createFix, createPoint } from '@forcella/test/builders/track';
+import { createFakeServices } from '@forcella/test/fakes/fakeServices';
+import { createFakeTileServer } from '@forcella/test/fakes/fakeTileServer';
+import { listAlternativeWarnings } from '../../i18n/instructions/reroutingText';
+
+const NEAR_HUT = createLandmark('hut', 'Near', '0,300');
+const FAR_HUT = createLandmark('hut', 'Far', '0,900');
+const LOCKED = { season: 'closed', hasWinterRoom: false };
+
+async function findShelter(nearDetails, { landmarks = [NEAR_HUT, FAR_HUT], northM = 0 } = {}) {
+  const record = { ...NEAR_HUT, ele: 1000, name: { local: 'Near' }, importance: 1, searchText: '' };
+  const server = createFakeTileServer(
+    createTileReader(['0,0 0,300 0,900'], { landmarks, relief: () => 1000 }),
+    Uint8Array.from(Buffer.from(JSON.stringify([{ ...record, ...nearDetails }]))),
+  );
+  const { stores } = await launchGuidance({ ...createFakeServices(), fetch: server.fetch });
+  await stores.outing.record('hiking');
+  const results = {};
+  await stores.rerouting
+    .createPlanChange(createFix(createPoint([0, northM])))
+    .search((kind, result) => (results[kind] = result));
+  const { t } = stores.localization.getState();
+  return [results.shelter.destination.name, ...listAlternativeWarnings(t, results.shelter)];
+}
+
+it.each([
+  [{}, ['Near', 'The hut may be closed.']],
+  [{ season: 'Jan-Dec', hasWinterRoom: false }, ['Near', 'The hut may be closed.']],
+  [{ season: 'closed', hasWinterRoom: true }, ['Near', 'Out of season: winter room only.']],
+  [{ season: 'closed' }, ['Near', 'Out of season: closed, no winter room known.']],
+  [LOCKED, ['Far', 'The hut may be closed.']],
+])('with %j for the nearest hut, offers %j', async (details, expected) => {
+  expect(await findShelter(details)).toEqual(expected);
+});
+
+it('leads on from a locked hut at which the user stands', async () => {
+  expect(await findShelter(LOCKED, { northM: 300 })).toContain('Far');
+});
+
+it('offers a locked hut with a warning if there is no other', async () => {
+  expect(await findShelter(LOCKED, { landmarks: [NEAR_HUT] })).toEqual([
+    'Near',
+    'Out of season: closed, no winter room.',
+  ]);
+});
