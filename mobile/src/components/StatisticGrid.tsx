@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   // The minimum keeps the columns still while live values change in length.
   item: { justifyContent: 'space-between', flexGrow: 1, minWidth: '25%' },
-  halfWidth: { flexGrow: 0, minWidth: '46%' },
+  halfWidth: { flexGrow: 0, minWidth: '40%' },
   thirdWidth: { flexGrow: 0, minWidth: '30%' },
   unit: { fontSize: 14 },
 });

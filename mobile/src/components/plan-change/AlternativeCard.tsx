@@ -58,7 +58,7 @@ function AlternativeDetails({ alternative }: { alternative: Alternative }) {
   const name = destination && formatAlternativeName(t, destination);
   return (
     <>
-      <AppText variant="label">{metrics.join(' · ')}</AppText>
+      <AppText variant="detail">{metrics.join(' · ')}</AppText>
       <AppText variant="detail" color="textMuted">
         {name && `${name} · `}
         <AppText variant="detail" color={isHazard(hardestGrade) ? 'warning' : 'textMuted'}>
