@@ -11,18 +11,24 @@ const MIN_WALKING_SPEED_MPS = 0.14;
 const REST_EXIT_FACTOR = 1.5;
 /** The sensor's speed shows a departure sooner than the positions do. */
 const MAX_SENSOR_SPEED_MPS = 0.6;
+/** A rest starts or resumes only after this time with no sign of a departure. */
+const REST_START_DELAY_SEC = 10;
+/** Signs of a departure end a rest once they have lasted this long, so that one fix does not. */
+const REST_END_DELAY_SEC = 3;
 
 /** The latest run of fixes that all lie on one spot. */
 export interface Dwell {
   /** Their mean position. */
   center: Coordinate;
   durationSec: number;
-  /** Whether the run is too long for a user who walks, and the last fix shows no departure. */
+  /** Whether the run is too long for a user who walks, and the last fixes show no departure. */
   isRest: boolean;
+  /** For how long every fix has contradicted `isRest`. */
+  pendingChangeSec: number;
 }
 
 export function createDwell({ lat, lon }: Fix): Dwell {
-  return { center: { lat, lon }, durationSec: 0, isRest: false };
+  return { center: { lat, lon }, durationSec: 0, isRest: false, pendingChangeSec: 0 };
 }
 
 /** Adds `fix` to the dwell, or starts a new one if the user has moved on. `stepSec` is positive. */
@@ -32,9 +38,15 @@ export function updateDwell(previous: Dwell, fix: Fix, stepSec: number): Dwell {
   const isLong = previous.durationSec >= radiusM / MIN_WALKING_SPEED_MPS;
   const offsetM = getDistanceM(previous.center, fix);
   if (offsetM > (isLong ? radiusM * REST_EXIT_FACTOR : radiusM)) return createDwell(fix);
+  const isStill = offsetM <= radiusM && (fix.speedMps ?? 0) < MAX_SENSOR_SPEED_MPS;
+  const pendingChangeSec = isStill === previous.isRest ? 0 : previous.pendingChangeSec + stepSec;
+  const isRest = previous.isRest
+    ? pendingChangeSec < REST_END_DELAY_SEC
+    : isLong && pendingChangeSec >= REST_START_DELAY_SEC;
   return {
     center: interpolateCoordinate(previous.center, fix, stepSec / durationSec),
     durationSec,
-    isRest: isLong && offsetM <= radiusM && (fix.speedMps ?? 0) < MAX_SENSOR_SPEED_MPS,
+    isRest,
+    pendingChangeSec: isRest === previous.isRest ? pendingChangeSec : 0,
   };
 }

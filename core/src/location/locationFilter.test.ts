@@ -123,6 +123,17 @@ describe('motion', () => {
     expect(getDistanceM(motion.center, createPoint([100, 0]))).toBeLessThan(5);
   });
 
+  it.each([
+    ['a speed spike', { speedMps: 0.8 }],
+    ['an offset of 18 m', createPoint([100, 18])],
+  ])('keeps a rest when every second fix has %s', (_, overrides) => {
+    const fixes = walkAlong('0,0 120,0', { rests }).map((fix, index) =>
+      index > 1000 && index % 2 === 0 ? { ...fix, ...overrides } : fix,
+    );
+    const kinds = filterFixes(fixes.slice(0, 1040)).map(({ motion }) => motion.kind);
+    expect(new Set(kinds.slice(1000))).toEqual(new Set(['resting']));
+  });
+
   it('ends a rest within 20 m when the sensor gives no speed', () => {
     const fixes = setSensorSpeed(walkAlong('0,0 120,0', { rests }), null);
     expect(filterFixes(fixes).at(-1).motion.kind).toBe('inferred');
