@@ -31,6 +31,13 @@ async function openTerrain(options?) {
   return { phone, center, canvas, getViewport };
 }
 
+async function dragCamera(phone) {
+  await phone.page.mouse.move(160, 340);
+  await phone.page.mouse.down({ button: 'right' });
+  await phone.page.mouse.move(220, 370, { steps: 2 });
+  await phone.page.mouse.up({ button: 'right' });
+}
+
 async function countRoutePixels(canvas) {
   const channels = await sharp(await canvas.screenshot())
     .removeAlpha()
@@ -72,15 +79,20 @@ describe('3D view', () => {
     expect(Math.abs(leftLat - rightLat)).toBeGreaterThan(0.002);
   });
 
-  it('rotates and pitches, and keeps its camera on the native map once offline', async () => {
+  it('turns its camera on a drag', async () => {
     const { phone, getViewport } = await openTerrain();
-    await phone.page.mouse.move(160, 340);
-    await phone.page.mouse.down({ button: 'right' });
-    await phone.page.mouse.move(220, 370, { steps: 2 });
-    await phone.page.mouse.up({ button: 'right' });
+
+    await dragCamera(phone);
+
+    await expect.poll(async () => (await getViewport()).pitchDeg).toBeLessThan(55);
+    expect(Math.abs((await getViewport()).bearingDeg)).toBeGreaterThan(10);
+  });
+
+  it('keeps its camera on the native map once offline', async () => {
+    const { phone, getViewport } = await openTerrain();
+    await dragCamera(phone);
     await expect.poll(async () => (await getViewport()).pitchDeg).toBeLessThan(55);
     const { center, bearingDeg, pitchDeg } = await getViewport();
-    expect(Math.abs(bearingDeg)).toBeGreaterThan(10);
 
     await phone.updateDevice({ isOnline: false });
     await phone.map.element.waitFor();
