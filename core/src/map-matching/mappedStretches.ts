@@ -12,7 +12,7 @@ const MIN_EXCURSION_M = 50;
 /** Where the route joins or leaves the mapped paths, the match is uncertain for this distance. */
 const TRANSITION_MARGIN_M = 30;
 /** Within 10 m of a track's ends, the samples do not determine the branch. */
-const END_MARGIN_M = 10;
+export const END_MARGIN_M = 10;
 
 /** The route's passage through a node. */
 export interface NodeVisit {

@@ -55,7 +55,7 @@ function isSplitterIsland(junction: RouteJunction, next: RouteJunction | undefin
 }
 
 export function listJunctionManeuvers(
-  { visits }: MappedStretch,
+  { visits }: Pick<MappedStretch, 'visits'>,
   profile: RoutingProfile,
 ): Maneuver[] {
   const maneuvers: Maneuver[] = [];

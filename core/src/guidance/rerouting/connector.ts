@@ -3,11 +3,13 @@ import { listJunctionTiles } from '../../junctions/tilesAlongTrack';
 import type { Coordinate, Track } from '../../model/track';
 import { buildRouteIndex, type RouteIndex } from '../../route-index/routeIndex';
 import { sliceRoute } from '../../route-index/sliceRoute';
+import type { PathStep } from '../../routing/foundPath';
 import { loadTiles, type TileGraph } from '../../routing/tileGraph';
 import type { TileTask } from '../../routing/tileTask';
 import { buildManeuversAndWays } from '../maneuvers/buildManeuvers';
 import { createGuidedRoute, type GuidedRoute } from '../session/guidedRoute';
 import { listSkippedLandmarks } from './skippedLandmarks';
+import { addStartManeuvers } from './startManeuvers';
 
 /** A connector goes on along the route for this long, so that the turn onto it is a maneuver. */
 const OVERLAP_M = 100;
@@ -25,6 +27,14 @@ export interface Connector {
   hasUnknownAccess: boolean;
 }
 
+interface ConnectorLine {
+  track: Track;
+  /** Set if the router made `track`. */
+  steps?: readonly PathStep[];
+  leftAtM: number;
+  joinM: number;
+}
+
 /** A recorded route lies beside its path. The overlap is shifted to `end`, or the step would be a turn. */
 function createOverlap(routeIndex: RouteIndex, joinM: number, end: Coordinate): Track {
   const gap = routeIndex.gaps.find(({ distanceAlongM }) => distanceAlongM > joinM);
@@ -40,7 +50,7 @@ function createOverlap(routeIndex: RouteIndex, joinM: number, end: Coordinate): 
 export function* createConnector(
   graph: TileGraph,
   route: GuidedRoute,
-  { track, leftAtM, joinM }: { track: Track; leftAtM: number; joinM: number },
+  { track, steps = [], leftAtM, joinM }: ConnectorLine,
 ): TileTask<Connector> {
   const lastIndex = track.length - 1;
   const routeIndex = yield* buildRouteIndex(
@@ -54,7 +64,7 @@ export function* createConnector(
     route.activity,
     { pois: route.pois },
   );
-  const ownManeuvers = maneuvers.filter(
+  const ownManeuvers = addStartManeuvers(graph, steps, route.activity, maneuvers).filter(
     ({ type, distanceAlongM }) =>
       type === 'arrival' || distanceAlongM <= lengthM + MANEUVER_OVERLAP_M,
   );

@@ -12,7 +12,7 @@ import type { Connector } from './connector';
 
 /** The route takes over this far after the join, when the user has made the turn onto it. */
 const HANDOVER_DISTANCE_M = 10;
-/** The direction in which to set out is that to the point this far ahead. */
+/** The direction in which to set out is that to the point this far ahead, or to a nearer turn. */
 const DEPARTURE_LENGTH_M = 20;
 /** A course within this angle of the connector follows it. Within it of the opposite, it leads away. */
 const MAX_COURSE_ERROR_DEG = 60;
@@ -38,11 +38,14 @@ export function getBearingAheadDeg({
   connector,
   session,
 }: Pick<ConnectorGuidance, 'connector' | 'session'>): number {
-  const { routeIndex } = connector.route;
+  const { routeIndex, decisions } = connector.route;
   const { distanceAlongM } = session.progress;
+  const turnM =
+    decisions.find((decision) => decision.distanceAlongM > distanceAlongM)?.distanceAlongM ??
+    Infinity;
   return getBearingDeg(
     getCoordinateAt(routeIndex, distanceAlongM),
-    getCoordinateAt(routeIndex, distanceAlongM + DEPARTURE_LENGTH_M),
+    getCoordinateAt(routeIndex, Math.min(distanceAlongM + DEPARTURE_LENGTH_M, turnM)),
   );
 }
 

@@ -118,6 +118,7 @@ export function* findConnector(
   const track = yield* createPathTrack(graph, path);
   const connector = yield* createConnector(graph, route, {
     track,
+    steps: path.steps,
     leftAtM: anchorM,
     joinM: path.joinM,
   });

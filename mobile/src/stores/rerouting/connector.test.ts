@@ -30,6 +30,14 @@ describe('after a missed fork', () => {
     expect(app.getBanner().kind).toBe('instruction');
   });
 
+  it('announces a turn within the first 10 m of the way back', async () => {
+    const route = '0,0 0,300 60,300 60,355 60,1500';
+    const oneWayPath = { points: '0,300 0,355', footAccess: 'forward' };
+    const app = await startNetworkGuidance(route, [route, oneWayPath, '0,900 0,355 60,355']);
+    await app.walk('0,0 0,364 0,355');
+    expect(app.getSpeech()).toMatch(/Turn back\.[^.]*\. Now turn left\.$/);
+  });
+
   it('leads all the way to a shallow fork', async () => {
     const app = await startNetworkGuidance('0,0 0,1200', ['0,0 0,300 0,1200', '0,300 150,900']);
     await app.walk('0,0 0,300 60,540 15,360');
