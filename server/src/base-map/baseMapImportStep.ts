@@ -21,12 +21,12 @@ export const baseMapImportStep: ImportStep = {
   title: 'Building the base map',
   luaModule: new URL('base_map.lua', import.meta.url),
   async run(context) {
-    const { database, bounds, demPaths, directory } = context;
+    const { database, demPaths, directory } = context;
     const elevationModel =
       demPaths.length > 0
         ? createGeoTiffElevationModel(await readImportedElevation(directory))
         : undefined;
-    await runOnce(database, 'sea', (transaction) => buildSea(transaction, bounds, elevationModel));
+    await runOnce(database, 'sea', (transaction) => buildSea(transaction, context, elevationModel));
     for (const fileName of SQL_FILE_NAMES) {
       const statements = await readFile(new URL(fileName, import.meta.url), 'utf8');
       await runOnce(database, fileName, (transaction) => transaction.query(statements));

@@ -1,9 +1,12 @@
-import { writeElevationFile } from '@forcella/test/builders/elevationFile';
-import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { writeGeoTiff } from '@forcella/dev/terrain/writeGeoTiff';
 import { createSquare, readAreaKinds } from '@forcella/test/database/readBaseFeatures';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { elevationImportStep } from '../elevation/elevationImportStep';
+import { indexGeoTiffs, writeElevationIndex } from '../elevation/elevationIndex';
 import { wayImportStep } from '../ways/wayImportStep';
 import { baseMapImportStep } from './baseMapImportStep';
 
@@ -15,8 +18,29 @@ function convertToMeters([eastKm, northKm]) {
   return [eastKm * 1000, northKm * 1000];
 }
 
+const demDirectory = await mkdtemp(join(tmpdir(), 'forcella-sea-'));
+afterAll(() => rm(demDirectory, { recursive: true }));
+
+/** Imports `fixture` on flat ground at `elevationM`, or with no elevation if that is undefined. */
+async function importCoast(fixture, elevationM) {
+  const mapSteps = [wayImportStep, baseMapImportStep];
+  if (elevationM === undefined) return importFixture(fixture, mapSteps);
+  const demPath = join(demDirectory, 'flat.tif');
+  const geometry = { west: 0, north: 60, cellWidthDeg: 0.1, cellHeightDeg: 0.1, width: 250, height: 250 };
+  await writeGeoTiff(demPath, geometry, new Float32Array(250 ** 2).fill(elevationM));
+  // The real step would write 10,000 surface tiles for the largest fixture.
+  const elevationIndexStep = {
+    title: elevationImportStep.title,
+    async run({ directory }) {
+      await cp(demDirectory, join(directory, 'elevation'), { recursive: true });
+      await writeElevationIndex(join(directory, 'elevation'), await indexGeoTiffs([demPath]));
+    },
+  };
+  return importFixture(fixture, [elevationIndexStep, ...mapSteps], [demPath]);
+}
+
 // The coast runs north with the sea to its east, and ends 100 km before the region does.
-const { database, remove } = await importFixture(
+const { database, remove } = await importCoast(
   {
     nodes: [
       [-500, 0],
@@ -39,14 +63,14 @@ const { database, remove } = await importFixture(
       createCoastline(createSquare([200, 150], 20)),
     ],
   },
-  [wayImportStep, baseMapImportStep],
+  0,
 );
 afterAll(remove);
 
 describe('a reversed coastline', () => {
   it('does not flood a village far inland', async () => {
     const village = convertToMeters([-300, 50]);
-    const region = await importFixture(
+    const region = await importCoast(
       {
         nodes: [{ point: village, tags: { place: 'village', name: 'Inland' } }],
         ways: [
@@ -56,7 +80,7 @@ describe('a reversed coastline', () => {
           ]),
         ],
       },
-      [wayImportStep, baseMapImportStep],
+      0,
     );
     onTestFinished(region.remove);
     expect(await readAreaKinds(region.database, village)).toEqual([]);
@@ -64,7 +88,7 @@ describe('a reversed coastline', () => {
 });
 
 describe('an extract with an island but no coastline of the mainland', () => {
-  async function readMainlandKinds({ tags = {}, ways = [] }, demPaths = []) {
+  async function readMainlandKinds({ tags = {}, ways = [] }, elevationM) {
     const fixture = {
       nodes: [
         { point: [0, 0], tags },
@@ -72,8 +96,7 @@ describe('an extract with an island but no coastline of the mainland', () => {
       ],
       ways: [createCoastline(createSquare([60, 0], 2)), ...ways],
     };
-    const steps = [...demPaths.map(() => elevationImportStep), wayImportStep, baseMapImportStep];
-    const region = await importFixture(fixture, steps, demPaths);
+    const region = await importCoast(fixture, elevationM);
     onTestFinished(region.remove);
     return readAreaKinds(region.database, [0, 0]);
   }
@@ -84,21 +107,31 @@ describe('an extract with an island but no coastline of the mainland', () => {
     ['a forest', { ways: [{ points, tags: { landuse: 'forest' } }] }],
     ['a path', { ways: [{ points, tags: { highway: 'path' } }] }],
   ])('draws no sea around %s', async (_feature, mainland) => {
-    expect(await readMainlandKinds(mainland)).toEqual([]);
+    expect(await readMainlandKinds(mainland, 0)).toEqual([]);
+  });
+
+  it('draws no sea on ground that has neither map data nor elevation', async () => {
+    expect(await readMainlandKinds({})).toEqual([]);
   });
 
   it.each([
     [0, ['sea']],
-    [300, []],
-  ])('draws unmapped ground at %i m as %j', async (elevationM, expectedKinds) => {
-    const extent = { northEast: [30_000, 3000] };
-    const demPath = await writeElevationFile(
-      await createTemporaryDirectory(),
-      () => elevationM,
-      extent,
-    );
-    expect(await readMainlandKinds({}, [demPath])).toEqual(expectedKinds);
+    [8, []],
+    [NaN, []],
+  ])('draws unmapped ground at %d m as %j', async (elevationM, expectedKinds) => {
+    expect(await readMainlandKinds({}, elevationM)).toEqual(expectedKinds);
   });
+});
+
+it('draws only a strip of sea along a coast that has no elevation', async () => {
+  const nodes = [-20, 20].map((km) => ({ point: convertToMeters([km, km]), tags: {} }));
+  const coastline = createCoastline([[0, -20], [0, 20]]);
+  const region = await importCoast({ nodes, ways: [coastline] });
+  onTestFinished(region.remove);
+
+  const kinds = [-500, 500, 4000].map((eastM) => readAreaKinds(region.database, [eastM, 0]));
+
+  expect(await Promise.all(kinds)).toEqual([[], ['sea'], []]);
 });
 
 describe.each([4, 9, 14])('the sea at zoom %i', (zoom) => {

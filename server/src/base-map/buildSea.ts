@@ -1,7 +1,7 @@
-import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { Queryable } from '../database/database';
 import type { ElevationModel } from '../elevation/elevationModel';
+import type { ImportContext } from '../import/importStep';
 import { getTileSize } from './zoomLevels';
 
 const CELL_SIZE = getTileSize(10);
@@ -11,8 +11,11 @@ const OPEN_END_CELL_SIZE = getTileSize(17);
 const COAST_TOLERANCE = 500;
 /** In Web Mercator units. Bridges and tidal paths stay this close to a coast. */
 const MAX_OFFSHORE_WAY_DISTANCE = 15_000;
-const MAX_SEA_ELEVATION_M = 20;
-const ELEVATION_SAMPLES_PER_FACE = 16;
+const MAX_SEA_ELEVATION_M = 3;
+/** In Web Mercator units. An extract is trusted to hold all land this close to its coastlines. */
+const COASTAL_STRIP_WIDTH = 2000;
+/** In Web Mercator units. */
+const ELEVATION_SAMPLE_SPACING = 1000;
 
 const PREPARE_COAST = `
   CREATE TEMPORARY TABLE coast_segments AS
@@ -89,42 +92,74 @@ const DELETE_MAPPED_LAND = `
       AND ${buildOffshoreCondition('start', MAX_OFFSHORE_WAY_DISTANCE)}
   )`;
 
-const SELECT_SAMPLES = `
-  SELECT id, json_agg(json_build_object('lat', ST_Y(coordinate), 'lon', ST_X(coordinate))) AS coordinates
-  FROM sea_faces face,
-    ST_Dump(ST_GeneratePoints(face.geom, ${ELEVATION_SAMPLES_PER_FACE}, 1)) sample,
-    ST_Transform(sample.geom, 4326) coordinate
-  WHERE ST_Area(face.geom) > ${COAST_TOLERANCE ** 2} AND ${buildOffshoreCondition('sample.geom', COAST_TOLERANCE)}
-  GROUP BY id ORDER BY id`;
+// `offshore` is the part of a face that can hold land which the extract lacks.
+const CREATE_OFFSHORE_PARTS = `
+  CREATE TEMPORARY TABLE offshore_parts AS
+  SELECT id, coalesce(ST_Difference(face.geom, strip.geom), face.geom) AS offshore
+  FROM sea_faces face, LATERAL (
+    SELECT ST_Union(ST_Buffer(ST_Simplify(geom, ${COAST_TOLERANCE}, true), ${COASTAL_STRIP_WIDTH}, 4)) AS geom
+    FROM map_coastlines WHERE geom && ST_Expand(face.geom, ${COASTAL_STRIP_WIDTH})
+  ) strip;
+  CREATE INDEX ON offshore_parts (id);
+  CREATE INDEX ON sea_faces (id)`;
 
-async function deleteElevatedFaces(transaction: Queryable, model: ElevationModel): Promise<void> {
-  const { rows } = await transaction.query<{ id: number; coordinates: Coordinate[] }>(
-    SELECT_SAMPLES,
+const SELECT_SAMPLES = `
+  SELECT ST_Y(sample.geom) AS lat, ST_X(sample.geom) AS lon
+  FROM offshore_parts, ST_Dump(offshore) polygon,
+    ceil(ST_Area(polygon.geom) / ${ELEVATION_SAMPLE_SPACING ** 2}) sample_count,
+    ST_Dump(ST_Transform(ST_GeneratePoints(polygon.geom, sample_count::int, 1), 4326)) sample
+  WHERE id = $1`;
+
+const REMOVE_OFFSHORE_PART = `
+  UPDATE sea_faces face SET geom = ST_Difference(geom, ST_Buffer(offshore, 1, 'join=mitre'))
+  FROM offshore_parts part WHERE face.id = $1 AND part.id = $1`;
+
+/**
+ * Reduces each face to its coastal strip, unless `model` shows sea level throughout the rest.
+ * Resolves to the number of faces that were reduced only because their elevation is unknown.
+ */
+async function removeUnconfirmedSea(
+  transaction: Queryable,
+  model: ElevationModel | undefined,
+): Promise<number> {
+  await transaction.query(CREATE_OFFSHORE_PARTS);
+  const { rows: parts } = await transaction.query<{ id: number }>(
+    'SELECT id FROM offshore_parts WHERE NOT ST_IsEmpty(offshore) ORDER BY id',
   );
-  const landIds: number[] = [];
-  for (const { id, coordinates } of rows) {
-    const elevationsM = await model.getElevations(coordinates);
-    if (elevationsM.some((elevationM = 0) => elevationM > MAX_SEA_ELEVATION_M)) landIds.push(id);
+  let unknownCount = 0;
+  for (const { id } of parts) {
+    const { rows: coordinates } = await transaction.query<Coordinate>(SELECT_SAMPLES, [id]);
+    const elevationsM = model ? await model.getElevations(coordinates) : [undefined];
+    const hasLand = elevationsM.some((elevationM = 0) => elevationM > MAX_SEA_ELEVATION_M);
+    const isUnknown = !hasLand && elevationsM.includes(undefined);
+    if (hasLand || isUnknown) await transaction.query(REMOVE_OFFSHORE_PART, [id]);
+    if (isUnknown) unknownCount++;
   }
-  await transaction.query('DELETE FROM sea_faces WHERE id = ANY ($1)', [landIds]);
+  return unknownCount;
 }
 
 /**
  * Adds the sea within `bounds` to the areas. OpenStreetMap has only coastlines, with the water on
  * their right. They cut a grid into faces, and a face is sea if it lies right of its nearest
  * segment. That side is wrong where a coastline is reversed or missing from the extract, so a face
- * stays land if the map or the elevation model shows land in it.
+ * stays land if the map shows land in it, and beyond a strip along the coast it is sea only if the
+ * elevation model confirms that.
  */
 export async function buildSea(
   transaction: Queryable,
-  bounds: Bounds,
+  { bounds, reportProgress }: ImportContext,
   elevationModel: ElevationModel | undefined,
 ): Promise<void> {
   await transaction.query(PREPARE_COAST);
   await transaction.query(CREATE_FACES, bounds);
   await transaction.query(`ANALYZE sea_faces; ${DELETE_MAPPED_LAND}`);
-  if (elevationModel) await deleteElevatedFaces(transaction, elevationModel);
+  const unknownCount = await removeUnconfirmedSea(transaction, elevationModel);
+  if (unknownCount > 0) {
+    reportProgress(
+      `Warning: ${unknownCount} offshore areas have no elevation and are not drawn as sea. Let --dem cover ${bounds.join()}`,
+    );
+  }
   await transaction.query(`
-    INSERT INTO map_areas (kind, min_zoom, geom) SELECT 'sea', 0, geom FROM sea_faces;
+    INSERT INTO map_areas (kind, min_zoom, geom) SELECT 'sea', 0, (ST_Dump(geom)).geom FROM sea_faces;
     DROP TABLE map_coastlines`);
 }
