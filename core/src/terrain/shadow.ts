@@ -17,7 +17,7 @@ import {
 } from './surface';
 
 const RAY_LENGTH_M = 10_000;
-const RAY_STEP_M = 30;
+export const RAY_STEP_M = 30;
 export const RAY_STEP_COUNT = Math.floor(RAY_LENGTH_M / RAY_STEP_M);
 /** Covers the change of the map's scale with latitude, and rays that start just outside a tile. */
 const CASTING_TOLERANCE_M = 500;
@@ -37,15 +37,19 @@ export interface SunRay {
   lastHitStep: number;
 }
 
-export function createSunRay(coordinate: Coordinate, timestampMs: number): SunRay {
-  const { azimuthDeg, elevationDeg } = getSunPosition(coordinate, timestampMs);
-  const cellsPerStep = RAY_STEP_M / getCellSizeM(coordinate.lat, HEIGHT_TILE_ZOOM);
+export function createRay(lat: number, azimuthDeg: number, elevationDeg: number): SunRay {
+  const cellsPerStep = RAY_STEP_M / getCellSizeM(lat, HEIGHT_TILE_ZOOM);
   return {
     columnStep: Math.sin(azimuthDeg * RADIANS_PER_DEGREE) * cellsPerStep,
     rowStep: -Math.cos(azimuthDeg * RADIANS_PER_DEGREE) * cellsPerStep,
     riseM: Math.tan(elevationDeg * RADIANS_PER_DEGREE) * RAY_STEP_M,
     lastHitStep: 0,
   };
+}
+
+export function createSunRay(coordinate: Coordinate, timestampMs: number): SunRay {
+  const { azimuthDeg, elevationDeg } = getSunPosition(coordinate, timestampMs);
+  return createRay(coordinate.lat, azimuthDeg, elevationDeg);
 }
 
 /** Returns the height tiles whose terrain can cast a shadow into `bounds`. */
@@ -81,6 +85,13 @@ function countStepsToEdge(position: number, stepSize: number, level: number): nu
   return (stepSize < 0 ? -offset : (1 << level) - offset) / stepSize;
 }
 
+/** Returns how many further steps of `ray` stay in the block of `level` at the position. */
+export function countStepsInBlock(ray: SunRay, column: number, row: number, level: number): number {
+  const columnSteps = countStepsToEdge(column, ray.columnStep, level);
+  const rowSteps = countStepsToEdge(row, ray.rowStep, level);
+  return ((columnSteps < rowSteps ? columnSteps : rowSteps) - STEP_TOLERANCE) | 0;
+}
+
 /**
  * The ray only rises, so once it is above a block's maximum, its other samples in that block are
  * skipped. Each skip is followed by a try with a block twice as wide.
@@ -105,9 +116,7 @@ export function traceRay(
     level = tile ? findClearLevel(tile, column, row, rayHeightM, level) : TILE_LEVEL;
 
     if (level >= MIN_BLOCK_LEVEL) {
-      const columnSteps = countStepsToEdge(column, columnStep, level);
-      const rowSteps = countStepsToEdge(row, rowStep, level);
-      step += ((columnSteps < rowSteps ? columnSteps : rowSteps) - STEP_TOLERANCE) | 0;
+      step += countStepsInBlock(ray, column, row, level);
     } else {
       const heightM = getSurfaceHeightM(surface, column, row);
       if (heightM > rayHeightM) {

@@ -26,7 +26,14 @@ async function importCoast(fixture, elevationM) {
   const mapSteps = [wayImportStep, baseMapImportStep];
   if (elevationM === undefined) return importFixture(fixture, mapSteps);
   const demPath = join(demDirectory, 'flat.tif');
-  const geometry = { west: 0, north: 60, cellWidthDeg: 0.1, cellHeightDeg: 0.1, width: 250, height: 250 };
+  const geometry = {
+    west: 0,
+    north: 60,
+    cellWidthDeg: 0.1,
+    cellHeightDeg: 0.1,
+    width: 250,
+    height: 250,
+  };
   await writeGeoTiff(demPath, geometry, new Float32Array(250 ** 2).fill(elevationM));
   // The real step would write 10,000 surface tiles for the largest fixture.
   const elevationIndexStep = {
@@ -125,7 +132,10 @@ describe('an extract with an island but no coastline of the mainland', () => {
 
 it('draws only a strip of sea along a coast that has no elevation', async () => {
   const nodes = [-20, 20].map((km) => ({ point: convertToMeters([km, km]), tags: {} }));
-  const coastline = createCoastline([[0, -20], [0, 20]]);
+  const coastline = createCoastline([
+    [0, -20],
+    [0, 20],
+  ]);
   const region = await importCoast({ nodes, ways: [coastline] });
   onTestFinished(region.remove);
 

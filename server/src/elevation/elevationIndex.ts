@@ -12,6 +12,8 @@ export interface ElevationIndex {
   levels: RasterFile[][];
   /** Holds the surface tiles. Without it, each is computed when it is needed. */
   surfaceDirectory?: string;
+  /** Holds the horizon tiles. Without it, shadows of every zoom take a sweep. */
+  horizonDirectory?: string;
 }
 
 const fileSchema = z.object({
@@ -28,15 +30,17 @@ const fileSchema = z.object({
 const indexSchema = z.object({
   levels: z.array(z.array(fileSchema).min(1)).min(1),
   surfaceDirectory: z.string().optional(),
+  horizonDirectory: z.string().optional(),
 });
 
 function mapPaths(
-  { levels, surfaceDirectory }: ElevationIndex,
+  { levels, surfaceDirectory, horizonDirectory }: ElevationIndex,
   mapPath: (path: string) => string,
 ): ElevationIndex {
   return {
     levels: levels.map((files) => files.map((file) => ({ ...file, path: mapPath(file.path) }))),
     surfaceDirectory: surfaceDirectory && mapPath(surfaceDirectory),
+    horizonDirectory: horizonDirectory && mapPath(horizonDirectory),
   };
 }
 

@@ -6,6 +6,7 @@ import { writeElevationFile } from '@forcella/test/builders/elevationFile';
 import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
 import { ORIGIN } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
+import { createHorizonReader, HORIZON_TILE_ZOOM } from '../terrain/horizonTiles';
 import { indexGeoTiffs, readElevationIndex } from './elevationIndex';
 import { createGeoTiffElevationModel } from './geoTiffElevationModel';
 import { importElevation } from './importElevation';
@@ -59,4 +60,14 @@ it('stores the surface tile that the GeoTIFF itself gives', async () => {
   expect(readSurfaceTile(surfaceDirectory, address)).toEqual(
     await computeSurfaceTile(sourceModel, address),
   );
+});
+
+it('stores horizons toward the south and none toward the north', async () => {
+  const { horizonDirectory } = await readElevationIndex((await importRamp()).outputDirectory);
+  const readHorizon = createHorizonReader(
+    horizonDirectory,
+    getTileAddress(ORIGIN, HORIZON_TILE_ZOOM),
+  );
+
+  expect([24, 0].map((direction) => readHorizon(direction)?.length)).toEqual([258 ** 2, undefined]);
 });

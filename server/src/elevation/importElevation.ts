@@ -9,6 +9,7 @@ import {
 import { sumValues } from '@forcella/core/math/sumValues';
 import { HEIGHT_TILE_BYTES, HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
 import { createWorkerCaller } from '../import/createWorkerCaller';
+import { getHorizonTileBytes, HORIZON_TILE_ZOOM } from '../terrain/horizonTiles';
 import { indexGeoTiffs, writeElevationIndex } from './elevationIndex';
 import type * as importTasks from './importTasks';
 import { planOverviews } from './overviewPlan';
@@ -29,11 +30,11 @@ interface ElevationImport {
   onProgress?: (fraction: number) => void;
 }
 
-/** Lists each height tile that `files` touch once, in batches of adjacent tiles. */
-function planSurfaceTiles(files: readonly RasterFile[]): TileAddress[][] {
+/** Lists each tile of `zoom` that `files` touch once, in batches of adjacent tiles. */
+function planTiles(files: readonly RasterFile[], zoom: number): TileAddress[][] {
   const batches = new Map<string, Map<string, TileAddress>>();
   for (const file of files) {
-    for (const address of listTiles(getTileRange(getRasterBounds(file), HEIGHT_TILE_ZOOM))) {
+    for (const address of listTiles(getTileRange(getRasterBounds(file), zoom))) {
       const key = [address.x, address.y].map((index) => Math.floor(index / BATCH_WIDTH)).join();
       const batch = batches.get(key) ?? new Map<string, TileAddress>();
       batches.set(key, batch.set(formatTileAddress(address), address));
@@ -46,13 +47,20 @@ export async function estimateElevationBytes(filePaths: readonly string[]): Prom
   const [files] = (await indexGeoTiffs(filePaths)).levels;
   const rasters = [files, ...planOverviews(files)].flat();
   const cellCount = sumValues(rasters.map(({ width, height }) => width * height));
-  const surfaceTileCount = planSurfaceTiles(files).flat().length;
-  return cellCount * Float32Array.BYTES_PER_ELEMENT + surfaceTileCount * SURFACE_TILE_BYTES;
+  const surfaceTileCount = planTiles(files, HEIGHT_TILE_ZOOM).flat().length;
+  const horizonBytes = sumValues(
+    planTiles(files, HORIZON_TILE_ZOOM).flat().map(getHorizonTileBytes),
+  );
+  return (
+    cellCount * Float32Array.BYTES_PER_ELEMENT +
+    surfaceTileCount * SURFACE_TILE_BYTES +
+    horizonBytes
+  );
 }
 
 /**
- * Decodes GeoTIFFs into `outputDirectory`, and adds overviews for low zooms and the surface tiles
- * for shadows. A corrupt file therefore fails here and not when a tile is served.
+ * Decodes GeoTIFFs into `outputDirectory`, and adds overviews for low zooms and the surface and
+ * horizon tiles for shadows. A corrupt file therefore fails here and not when a tile is served.
  */
 export async function importElevation({
   filePaths,
@@ -61,8 +69,13 @@ export async function importElevation({
 }: ElevationImport): Promise<void> {
   const [geoTiffs] = (await indexGeoTiffs(filePaths)).levels;
   const overviewLevels = planOverviews(geoTiffs);
-  const surfaceBatches = planSurfaceTiles(geoTiffs);
-  const taskCount = geoTiffs.length + overviewLevels.flat().length + surfaceBatches.length;
+  const surfaceBatches = planTiles(geoTiffs, HEIGHT_TILE_ZOOM);
+  const horizonAddresses = planTiles(geoTiffs, HORIZON_TILE_ZOOM).flat();
+  const taskCount =
+    geoTiffs.length +
+    overviewLevels.flat().length +
+    surfaceBatches.length +
+    horizonAddresses.length;
   let finishedCount = 0;
 
   const getPath = (level: number, index: number) =>
@@ -86,5 +99,11 @@ export async function importElevation({
   await waitForTasks(
     surfaceBatches.map((batch) => runTask('writeSurfaceTiles', levels, batch, surfaceDirectory)),
   );
-  await writeElevationIndex(outputDirectory, { levels, surfaceDirectory });
+  const horizonDirectory = join(outputDirectory, 'horizon');
+  await waitForTasks(
+    horizonAddresses.map((address) =>
+      runTask('writeHorizons', { levels, surfaceDirectory }, address, horizonDirectory),
+    ),
+  );
+  await writeElevationIndex(outputDirectory, { levels, surfaceDirectory, horizonDirectory });
 }

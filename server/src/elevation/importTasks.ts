@@ -1,6 +1,9 @@
 // The parts of an elevation import that run in worker threads.
 import type { TileAddress } from '@forcella/core/geometry/tiles';
+import { writeHorizonTile } from '../terrain/horizonTiles';
+import { createSurfaceReader } from '../terrain/surfaceReader';
 import { createBlockCache } from './blockCache';
+import type { ElevationIndex } from './elevationIndex';
 import { createGeoTiffElevationModel } from './geoTiffElevationModel';
 import { type Kernel, LINEAR_KERNEL } from './kernels';
 import { createMosaic } from './mosaic';
@@ -32,4 +35,13 @@ export async function writeSurfaceTiles(
     const tile = await computeSurfaceTile(model, address);
     if (tile) await writeSurfaceTile(directory, tile);
   }
+}
+
+export function writeHorizons(
+  index: ElevationIndex,
+  address: TileAddress,
+  directory: string,
+): Promise<void> {
+  const model = createGeoTiffElevationModel(index);
+  return writeHorizonTile(createSurfaceReader(model, index.surfaceDirectory), address, directory);
 }

@@ -1,5 +1,4 @@
 // A surface tile file holds the Int16 heights, followed by the block maxima of each level.
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
 import { CELLS_PER_TILE, getCornerWindow } from '@forcella/core/terrain/grid';
@@ -14,8 +13,7 @@ import {
   TILE_LEVEL,
   type SurfaceTile,
 } from '@forcella/core/terrain/surface';
-import { getErrorCode } from '../errors/getErrorCode';
-import { writeTileFile } from '../tiles/tileFiles';
+import { readTileFileSync, writeTileFile } from '../tiles/tileFiles';
 import type { ElevationModel } from './elevationModel';
 import { CUBIC_KERNEL } from './kernels';
 
@@ -51,10 +49,6 @@ function decodeSurfaceTile(address: TileAddress, bytes: Buffer): SurfaceTile | u
 
 /** Returns `undefined` for a missing or truncated file. It blocks, so it is for worker threads. */
 export function readSurfaceTile(directory: string, address: TileAddress): SurfaceTile | undefined {
-  try {
-    return decodeSurfaceTile(address, readFileSync(join(directory, formatTileAddress(address))));
-  } catch (error) {
-    if (getErrorCode(error) === 'ENOENT') return undefined;
-    throw error;
-  }
+  const bytes = readTileFileSync(join(directory, formatTileAddress(address)));
+  return bytes && decodeSurfaceTile(address, bytes);
 }

@@ -1,6 +1,13 @@
 import { RASTER_TILE_SIZE_PX } from '@forcella/core/api/tileSets';
+import type { TileAddress } from '@forcella/core/geometry/tiles';
 import { clamp } from '@forcella/core/math/clamp';
-import { CELLS_PER_TILE, type Grid } from '@forcella/core/terrain/grid';
+import {
+  CELLS_PER_TILE,
+  expandWindow,
+  getPixelWindow,
+  type Grid,
+  type GridWindow,
+} from '@forcella/core/terrain/grid';
 import { SHADOW_COLOR } from '@forcella/core/terrain/overlayColors';
 import { SPLINE_KERNEL } from '../elevation/kernels';
 import { BITS_PER_PIXEL, createPalettePngEncoder, SCANLINE_BYTES } from './palettePng';
@@ -58,7 +65,12 @@ function getHatchPixels(column: number, pixelRow: number): number {
   );
 }
 
-/** Scales the shadow map of a tile, with a margin of one cell, to a PNG with smooth outlines. */
+/** Returns the samples of a tile, with a margin of one cell. */
+export function getShadowWindow(address: TileAddress): GridWindow {
+  return expandWindow(getPixelWindow(address, CELLS_PER_TILE), 1);
+}
+
+/** Scales the shadow map of a `getShadowWindow` to a PNG with smooth outlines. */
 export function encodeShadowImage({ values, width }: Grid): Uint8Array {
   const getColumnBits = (index: number) =>
     (values[index - width] > 0 ? 4 : 0) |

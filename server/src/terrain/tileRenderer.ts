@@ -20,7 +20,11 @@ export interface RenderRequest {
 type TileRenderer = (request: RenderRequest) => Promise<Uint8Array | null>;
 
 /** Renders on the calling thread. */
-export function createTileRenderer(model: ElevationModel, surfaceDirectory?: string): TileRenderer {
+export function createTileRenderer(
+  model: ElevationModel,
+  surfaceDirectory?: string,
+  horizonDirectory?: string,
+): TileRenderer {
   const surfaceReader = createSurfaceReader(model, surfaceDirectory);
   return async ({ layer, address }) => {
     switch (layer.name) {
@@ -31,7 +35,7 @@ export function createTileRenderer(model: ElevationModel, surfaceDirectory?: str
       case 'slope':
         return renderSlopeTile(model, address);
       case 'shadow':
-        return renderShadowTile(surfaceReader, address, layer.timestampMs);
+        return renderShadowTile(surfaceReader, address, layer.timestampMs, horizonDirectory);
       case 'heights': {
         const tile = await surfaceReader.readTile(address);
         return tile ? encodeHeightTile(tile.heights) : null;

@@ -9,4 +9,5 @@ const { createTileRenderer } = await import('./tileRenderer.ts');
 export default createTileRenderer(
   createGeoTiffElevationModel(workerData),
   workerData.surfaceDirectory,
+  workerData.horizonDirectory,
 );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { getErrorCode } from '../errors/getErrorCode';
@@ -24,6 +25,16 @@ export async function writeTileFile(path: string, tile: Uint8Array): Promise<voi
     await rename(temporaryPath, path);
   } catch (error) {
     await rm(temporaryPath, { force: true });
+    throw error;
+  }
+}
+
+/** Returns `undefined` for a missing file. It blocks, so it is for worker threads. */
+export function readTileFileSync(path: string): Buffer | undefined {
+  try {
+    return readFileSync(path);
+  } catch (error) {
+    if (getErrorCode(error) === 'ENOENT') return undefined;
     throw error;
   }
 }
