@@ -1,18 +1,23 @@
+import { offsetCoordinate } from '@forcella/core/geometry/sphere';
+import type { Coordinate } from '@forcella/core/model/track';
 import { createPoint } from '@forcella/test/builders/track';
 import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
 import { readSampleTrack } from '../../sample-region/readSampleTrack';
 import type { Scene } from '../scene';
 
-const MAP_CENTER = createPoint([650, -1300]);
+/** At zoom 12.4, this keeps a point above the panel, which can cover the map's center. */
+const CENTER_OFFSET_M = -1500;
 const PATHLESS_SLOPE = createPoint([-1750, -250]);
 
 export const scene: Scene = {
   async run({ phone, t, capture }) {
     const places = readSamplePlaces();
+    const showPoint = (point: Coordinate) =>
+      phone.map.jumpTo(offsetCoordinate(point, 0, CENTER_OFFSET_M), 12.4);
     await phone.tap(t('map.plan'));
     await capture('planner-empty');
-    await phone.map.jumpTo(MAP_CENTER, 12.4);
     for (const place of [places.stOswin, places.larchHut, places.oswinSouth]) {
+      await showPoint(place);
       await phone.map.tapAt(place);
     }
     await phone.tap(t('planner.menu.title'));
@@ -20,10 +25,10 @@ export const scene: Scene = {
     await phone.tap(t('planner.menu.closeLoop'));
     await phone.map.jumpTo(createPoint([550, -1150]), 12.9);
     await capture('planner');
-    await phone.map.jumpTo(MAP_CENTER, 12.6);
+    await showPoint(places.larchHut);
     await phone.tap(t('planner.point.name', { number: 2 }));
     await capture('planner-point');
-    await phone.map.jumpTo(createPoint([-700, -1700]), 12);
+    await showPoint(PATHLESS_SLOPE);
     await phone.map.tapAt(PATHLESS_SLOPE);
     await capture('planner-no-path');
     await phone.updateDevice({ isOnline: false });
