@@ -12,8 +12,8 @@ async function captureWayBack({ phone, t, capture }: SceneContext): Promise<void
   await phone.walk(wrongTurn);
   await phone.updateDevice({ isScreenOn: true });
   await phone.waitForText(t('rerouting.status.turnBack'));
-  // The simulated walk is faster than the searches. A further fix starts one from its end.
-  await phone.rest(2);
+  // The simulated walk is faster than the searches. The next one is due after 30 s.
+  await phone.rest(32);
   await capture('turn-back');
   const wayBack = [...wrongTurn].reverse();
   const middleIndex = wayBack.length >> 1;
