@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { z } from 'zod';
-import type { AppendBytes } from '../../services/files/fileService';
+import type { AppendBytes, SeekableFile } from '../../services/files/fileService';
 import { createMemoryFile, joinBytes } from '../../services/files/memoryFile';
 import { runInSlices } from '../../tasks/runInSlices';
 import { createTextSizeCheck } from './backupFormat';
@@ -29,7 +29,7 @@ export function createBackupWriter(append: AppendBytes, timestampMs: number) {
     addText,
     addJson: <Value>(path: string, schema: z.ZodType<Value>, value: NoInfer<Value>) =>
       addText(path, [JSON.stringify(schema.encode(value))]),
-    addPhoto: archive.addEntry,
+    addPhoto: (path: string, file: SeekableFile) => archive.addEntry(path, file),
     close: archive.close,
   };
 }
