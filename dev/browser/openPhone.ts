@@ -1,7 +1,7 @@
 import { START_TIMESTAMP_MS } from '@forcella/test/fakes/fakeClock';
 import type { Browser, Request } from 'playwright-core';
 import { DEVICE_STATE_KEY, type DeviceState } from '../preview/simulator/deviceState';
-import { disableWebGlDrawing } from './disableWebGlDrawing';
+import { disableWebGlDrawing } from './webGlDrawing';
 import { createPhoneDriver, type Phone } from './phoneDriver';
 
 const ACTION_TIMEOUT_MS = 40_000;

@@ -1,4 +1,5 @@
 import { showSampleRoute, waitForTerrain } from '@forcella/dev/browser/terrainViewDriver';
+import { restoreWebGlDrawing } from '@forcella/dev/browser/webGlDrawing';
 import { readSamplePlaces } from '@forcella/dev/sample-region/readSamplePlaces';
 import { startHttpServer } from '@forcella/server/http/startHttpServer';
 import sharp from 'sharp';
@@ -105,10 +106,11 @@ describe('3D view', () => {
   });
 
   it('stays above the ground and keeps its tilt when it locates the user on a mountain', async () => {
-    const { phone, canvas, getViewport } = await openTerrain({ isMapDrawn: true });
+    const { phone, canvas, getViewport } = await openTerrain();
     await phone.tap('Turn the map to north');
     await phone.updateDevice({ position: readSamplePlaces().colPlanac });
     await phone.tap('Show my position');
+    await restoreWebGlDrawing(canvas);
     await phone.page.evaluate(() => window.forcella.stores.map.update({ baseMapId: 'mtb' }));
 
     await expect.poll(() => isPositionDotCentered(canvas), { timeout: 60_000 }).toBe(true);
