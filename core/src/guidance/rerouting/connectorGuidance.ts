@@ -1,5 +1,5 @@
 import { getTurnAngleDeg } from '../../geometry/angles';
-import { getBearingDeg } from '../../geometry/sphere';
+import { getBearingDeg, getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
 import { getCoordinateAt } from '../../route-index/routeIndex';
 import type { Announcement } from '../announcements/announcement';
@@ -32,6 +32,8 @@ export interface ConnectorGuidance {
   departure: Departure | null;
   /** Where the user first has to leave their own course: at the first decision, or at once. */
   firstTurnM: number;
+  /** How far the user has walked on beyond the connector's start. 0 once they advance along it. */
+  distanceToStartM: number;
 }
 
 export function getBearingAheadDeg({
@@ -81,8 +83,11 @@ export function trackConnector(
   );
   const departure = updateDeparture(previous.departure, session, filteredFix);
   const firstTurnM = departure?.isBehind ? 0 : previous.firstTurnM;
+  const [start] = previous.connector.route.routeIndex.track;
+  const distanceToStartM =
+    session.progress.distanceAlongM === 0 ? getDistanceM(filteredFix.fix, start) : 0;
   return {
-    guidance: { connector: previous.connector, session, departure, firstTurnM },
+    guidance: { ...previous, session, departure, firstTurnM, distanceToStartM },
     announcements: selectManeuverAnnouncements(announcements),
   };
 }
@@ -101,14 +106,16 @@ export function startConnectorGuidance(connector: Connector): ConnectorGuidance 
     session,
     departure: { bearingDeg: getBearingAheadDeg({ connector, session }), isBehind: false },
     firstTurnM: decisions.at(0)?.distanceAlongM ?? Infinity,
+    distanceToStartM: 0,
   };
 }
 
-export function getDistanceToJoinM({ connector, session }: ConnectorGuidance): number {
-  const { distanceAlongM, matcher } = session.progress;
-  // A user who has walked on is beyond the connector's start.
-  const isBeforeStart = distanceAlongM === 0 && Number.isFinite(matcher.offsetM);
-  return Math.max(0, connector.lengthM - distanceAlongM) + (isBeforeStart ? matcher.offsetM : 0);
+export function getDistanceToJoinM({
+  connector,
+  session,
+  distanceToStartM,
+}: ConnectorGuidance): number {
+  return distanceToStartM + Math.max(0, connector.lengthM - session.progress.distanceAlongM);
 }
 
 /** A user who has taken a turn of the connector follows it on purpose. */
