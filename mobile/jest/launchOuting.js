@@ -19,11 +19,11 @@ export function addPhonePowerServices(fakes) {
   };
 }
 
-/** Starts a guided walk of three hours, with no component mounted. */
-export async function launchOuting(settings = {}) {
+/** Starts a guided walk, of three hours by default, with no component mounted. */
+export async function launchOuting(settings = {}, routeLengthM = 12_000) {
   const services = addPhonePowerServices(createFakeServices());
   // prettier-ignore
-  const app = await startGuidance([[0, 0], [0, 12_000]], { services, settings });
+  const app = await startGuidance([[0, 0], [0, routeLengthM]], { services, settings });
   await app.walk([0, 0], [0, 30]);
   return {
     ...app,

@@ -44,6 +44,17 @@ describe('battery saver', () => {
     expect(countSpoken(app, 'Battery saver is on')).toBe(EXPECTED_RESTRICTION_COUNT);
   });
 
+  it('is announced when it began after the arrival and the outing continues', async () => {
+    const app = await launchOuting({}, 200);
+    await app.walk([0, 30], [0, 200]);
+    expect(app.stores.outing.getState().status).toBe('arrived');
+    await setLocationMode('gpsOff');
+    expect(countSpoken(app, 'Battery saver')).toBe(0);
+    app.stores.outing.resumeRecording();
+    await app.passMinutes(1);
+    expect(countSpoken(app, 'Battery saver is on')).toBe(EXPECTED_RESTRICTION_COUNT);
+  });
+
   it('is a warning on screen until it is switched off', async () => {
     const { powerWarnings } = (await launchOuting()).stores.guidance;
     await setLocationMode('gpsOff');

@@ -96,7 +96,6 @@ export function createPowerMonitor({
 
   function startMonitoring(): void {
     discharge = null;
-    restriction = undefined;
     subscriptions = [
       power.watchChanges(checkPower),
       clock.startTicker(POLL_INTERVAL_SEC * 1000, () => {
@@ -114,8 +113,13 @@ export function createPowerMonitor({
 
   outing.subscribe(({ status }) => {
     if (status === 'idle') hasWarnedOfBattery = false;
-    if (!getBackgroundTask(status)) stopMonitoring();
-    else if (subscriptions.length === 0) startMonitoring();
+    if (!getBackgroundTask(status)) {
+      // An outing continues from `arrived` with no dialog, so its last reading stays the baseline.
+      if (status !== 'arrived') restriction = undefined;
+      stopMonitoring();
+    } else if (subscriptions.length === 0) {
+      startMonitoring();
+    }
   });
 
   return { getState, subscribe };
