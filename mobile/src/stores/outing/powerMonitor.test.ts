@@ -37,6 +37,13 @@ describe('battery saver', () => {
     expect(countSpoken(app, 'Battery saver')).toBe(0);
   });
 
+  it('is not announced with background location switched off', async () => {
+    const app = await launchOuting({ backgroundLocation: false });
+    await setLocationMode('gpsOff');
+    await app.passMinutes(1);
+    expect(countSpoken(app, 'Battery saver')).toBe(0);
+  });
+
   it('is announced during a recording, whose tickers may be asleep', async () => {
     const app = await launchOuting();
     app.stores.outing.endGuidance();

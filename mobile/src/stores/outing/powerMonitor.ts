@@ -65,7 +65,7 @@ export function createPowerMonitor({
   }
 
   async function checkRestriction(): Promise<void> {
-    const current = await power.getRestriction();
+    const current = settings.getState().backgroundLocation ? await power.getRestriction() : null;
     const previous = restriction;
     if (subscriptions.length === 0 || current === previous) return;
     restriction = current;
