@@ -58,11 +58,13 @@ export function describePlacesContract(title, openRepository) {
       ['ολιμπος', 'Όλυμπος'],
       ['au', 'Au'],
       ['auweg 2999', 'Auweg 2999'],
+      ['mount augstenberg 2359 m', 'Augstenberg'],
+      ['rosskopf hutte', 'Großer Rosskopf'],
     ])('finds %j as %j', async (text, name) => {
       expect((await searchPlaces(text))[0].name).toBe(name);
     });
 
-    it.each(['', ' ', '%', '_', '|', "'; --", 'erg', 'matterhorn', 'rosskopf hutte'])(
+    it.each(['', ' ', '%', '_', '|', "'; --", 'erg', 'matterhorn', 'rosskopf pfalzer'])(
       'finds nothing for %j',
       async (text) => {
         expect(await searchPlaces(text)).toEqual([]);

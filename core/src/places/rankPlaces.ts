@@ -4,6 +4,7 @@ import type { Coordinate } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { findSpellings, getSearchTerms, matchesSpellings } from '../tours/searchText';
 import type { PlaceRecord } from './placeRecord';
+import { getSearchAttempts } from './searchAttempts';
 
 /** All in the unit of `importance`. */
 const MATCH_SCORES = { wholeName: 60, nameStart: 25, wordStarts: 20, other: 0 };
@@ -71,6 +72,22 @@ function* findBatchSpellings(term: string, batches: Batch<unknown>[]): SlicedTas
   return [...spellings];
 }
 
+function* searchBatches<Candidate extends RankedFields>(
+  batches: Batch<Candidate>[],
+  spellingGroups: readonly string[][],
+  near?: Coordinate,
+): SlicedTask<Candidate[]> {
+  const isMatch = ({ searchText }: { searchText: string }) =>
+    matchesSpellings(searchText, spellingGroups);
+  let best: Candidate[] = [];
+  for (const [index, batch] of batches.entries()) {
+    yield index / batches.length;
+    if (isMatch(batch))
+      best = rankPlaces(best.concat(batch.places.filter(isMatch)), spellingGroups, near);
+  }
+  return best;
+}
+
 /** Searches in memory, with the catalog's text rules. Blank text finds nothing. */
 export function* searchPlaces<Candidate extends RankedFields>(
   candidates: readonly Candidate[],
@@ -88,13 +105,9 @@ export function* searchPlaces<Candidate extends RankedFields>(
   const spellingGroups: string[][] = [];
   for (const term of terms) spellingGroups.push(yield* findBatchSpellings(term, batches));
 
-  const isMatch = ({ searchText }: { searchText: string }) =>
-    matchesSpellings(searchText, spellingGroups);
-  let best: Candidate[] = [];
-  for (const [index, batch] of batches.entries()) {
-    yield index / batches.length;
-    if (isMatch(batch))
-      best = rankPlaces(best.concat(batch.places.filter(isMatch)), spellingGroups, near);
+  for (const attempt of getSearchAttempts(terms, spellingGroups)) {
+    const matches = yield* searchBatches(batches, attempt, near);
+    if (matches.length > 0) return matches;
   }
-  return best;
+  return [];
 }

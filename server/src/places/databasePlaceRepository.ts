@@ -1,5 +1,6 @@
 import { localizePlace, type PlaceRecord } from '@forcella/core/places/placeRecord';
 import { rankPlaces, type RankedFields } from '@forcella/core/places/rankPlaces';
+import { getSearchAttempts } from '@forcella/core/places/searchAttempts';
 import { getSearchTerms, getTermSubstring, getTypoPatterns } from '@forcella/core/tours/searchText';
 import type { Database } from '../database/database';
 import { createCandidateStatement, getPrefixCondition } from './candidateStatement';
@@ -40,19 +41,20 @@ async function findSpellings(database: Database, term: string): Promise<string[]
 export function createDatabasePlaceRepository(database: Database): PlaceRepository {
   return {
     async searchPlaces({ text, near, language }) {
-      const spellingGroups = await Promise.all(
-        getSearchTerms(text).map((term) => findSpellings(database, term)),
-      );
-      if (spellingGroups.length === 0 || spellingGroups.some(({ length }) => length === 0))
-        return [];
-      const candidates = await database.query<RankedFields & { id: number }>(
-        createCandidateStatement(spellingGroups, near),
-      );
-      const { rows } = await database.query<{ record: PlaceRecord }>(
-        'SELECT record FROM places WHERE id = ANY($1) ORDER BY array_position($1, id)',
-        [rankPlaces(candidates.rows, spellingGroups, near).map(({ id }) => id)],
-      );
-      return rows.map(({ record }) => localizePlace(record, language));
+      const terms = getSearchTerms(text);
+      const spellingGroups = await Promise.all(terms.map((term) => findSpellings(database, term)));
+      for (const attempt of getSearchAttempts(terms, spellingGroups)) {
+        const candidates = await database.query<RankedFields & { id: number }>(
+          createCandidateStatement(attempt, near),
+        );
+        if (candidates.rows.length === 0) continue;
+        const { rows } = await database.query<{ record: PlaceRecord }>(
+          'SELECT record FROM places WHERE id = ANY($1) ORDER BY array_position($1, id)',
+          [rankPlaces(candidates.rows, attempt, near).map(({ id }) => id)],
+        );
+        return rows.map(({ record }) => localizePlace(record, language));
+      }
+      return [];
     },
   };
 }
