@@ -49,6 +49,7 @@ export function describePlacesContract(title, openRepository) {
       ['pfalzer hutte', 'Pfälzer Hütte'],
       ['PFAELZERHUETTE', 'Pfälzer Hütte'],
       ['rosskopf grosser', 'Großer Rosskopf'],
+      ['grosserrosskopf', 'Großer Rosskopf'],
       ['gr ro', 'Großer Rosskopf'],
       ['stenberg', 'Augstenberg'],
       ['augstneberg', 'Augstenberg'],

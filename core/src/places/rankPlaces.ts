@@ -5,6 +5,7 @@ import type { SlicedTask } from '../tasks/slicedTask';
 import { findSpellings, getSearchTerms, matchesSpellings } from '../tours/searchText';
 import type { PlaceRecord } from './placeRecord';
 import { getSearchAttempts } from './searchAttempts';
+import { getSplitSpellings } from './splitSpellings';
 
 /** All in the unit of `importance`. */
 const MATCH_SCORES = { wholeName: 60, nameStart: 25, wordStarts: 20, other: 0 };
@@ -44,8 +45,11 @@ export function rankPlaces<Match extends RankedFields>(
   spellingGroups: readonly string[][],
   near?: Coordinate,
 ): Match[] {
+  const wordGroups = spellingGroups.map((group) =>
+    group.flatMap((spelling) => spelling.split(' ')),
+  );
   return matches
-    .map((place) => ({ place, score: getScore(place, spellingGroups, near) }))
+    .map((place) => ({ place, score: getScore(place, wordGroups, near) }))
     .sort(
       (first, second) =>
         second.score - first.score ||
@@ -65,8 +69,11 @@ interface Batch<Candidate> {
 function* findBatchSpellings(term: string, batches: Batch<unknown>[]): SlicedTask<string[]> {
   if (batches.some(({ searchText }) => matchesSpellings(searchText, [[term]]))) return [term];
   const spellings = new Set<string>();
+  const splitSpellings = getSplitSpellings(term);
   for (const { searchText } of batches) {
     findSpellings(term, searchText).forEach((spelling) => spellings.add(spelling));
+    for (const spelling of splitSpellings)
+      if (searchText.includes(` ${spelling}`)) spellings.add(spelling);
     yield 0;
   }
   return [...spellings];

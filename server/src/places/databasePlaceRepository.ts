@@ -1,6 +1,7 @@
 import { localizePlace, type PlaceRecord } from '@forcella/core/places/placeRecord';
 import { rankPlaces, type RankedFields } from '@forcella/core/places/rankPlaces';
 import { getSearchAttempts } from '@forcella/core/places/searchAttempts';
+import { getSplitSpellings } from '@forcella/core/places/splitSpellings';
 import { getSearchTerms, getTermSubstring, getTypoPatterns } from '@forcella/core/tours/searchText';
 import type { Database } from '../database/database';
 import { createCandidateStatement, getPrefixCondition } from './candidateStatement';
@@ -13,13 +14,20 @@ const ALPHABETS = [
   'абвгдежзиклмнопрстуфхцчшщъыьэюяђєѕіјљњћџґ',
 ];
 
-/** Resolves to those of `substrings` that some search text contains. */
-async function filterKnownSubstrings(database: Database, substrings: string[]): Promise<string[]> {
+const SUFFIX_INDEX = { table: 'place_suffixes', column: 'suffix' };
+const KEY_INDEX = { table: 'place_keys', column: 'key' };
+
+/** Resolves to those of `prefixes` that some value of `column` starts with. */
+async function filterKnownPrefixes(
+  database: Database,
+  { table, column }: typeof KEY_INDEX,
+  prefixes: string[],
+): Promise<string[]> {
   const { rows } = await database.query<{ candidate: string }>(
     `SELECT candidate FROM unnest($1::text[]) candidate, LATERAL (
-       SELECT FROM place_suffixes WHERE ${getPrefixCondition('suffix', 'candidate')} ORDER BY suffix LIMIT 1
+       SELECT FROM ${table} WHERE ${getPrefixCondition(column, 'candidate')} ORDER BY ${column} LIMIT 1
      ) found`,
-    [substrings],
+    [prefixes],
   );
   return rows.map(({ candidate }) => candidate);
 }
@@ -28,14 +36,18 @@ async function filterKnownSubstrings(database: Database, substrings: string[]): 
 async function findSpellings(database: Database, term: string): Promise<string[]> {
   const patterns = getTypoPatterns(term);
   if (patterns.length === 0) return [term];
-  if ((await filterKnownSubstrings(database, [getTermSubstring(term)])).length > 0) return [term];
+  if ((await filterKnownPrefixes(database, SUFFIX_INDEX, [getTermSubstring(term)])).length > 0)
+    return [term];
   // A wildcard cannot use the index, whereas each letter in its position is one look-up.
   const letters = [...(ALPHABETS.find((alphabet) => alphabet.includes(term[0])) ?? '')];
   const candidates = patterns.flatMap((pattern) =>
     letters.map((letter) => ` ${pattern.replace('_', letter)}`),
   );
-  const corrections = await filterKnownSubstrings(database, [...new Set(candidates)]);
-  return corrections.map((correction) => correction.trim());
+  const corrections = await Promise.all([
+    filterKnownPrefixes(database, SUFFIX_INDEX, [...new Set(candidates)]),
+    filterKnownPrefixes(database, KEY_INDEX, getSplitSpellings(term)),
+  ]);
+  return corrections.flat().map((correction) => correction.trim());
 }
 
 export function createDatabasePlaceRepository(database: Database): PlaceRepository {
