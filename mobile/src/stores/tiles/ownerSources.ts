@@ -5,6 +5,7 @@ import {
   listCorridorTileKeys,
   listRegionTileKeys,
 } from '@forcella/core/offline/dataTiles';
+import type { GrowingCorridor } from '@forcella/core/offline/growingCorridor';
 import { getTourTrack } from '@forcella/core/tours/tourRecord';
 import type { Observable } from '../../events/observable';
 import { runInSlices } from '../../tasks/runInSlices';
@@ -57,7 +58,7 @@ function getRecordingRevision({ session }: RecordingState): number | null {
 }
 
 /** With no route, the corridor follows the recording, so that a way back is found with no signal. */
-function describeOuting({ guidance, recording }: OwnerSources): OwnerDescription[] {
+function describeOuting({ guidance, recording }: OwnerSources, corridor: GrowingCorridor): OwnerDescription[] {
   const guidedTrack = getGuidedTrack(guidance.getState());
   const revision = guidedTrack ?? getRecordingRevision(recording.getState());
   if (!revision) return [];
@@ -66,7 +67,7 @@ function describeOuting({ guidance, recording }: OwnerSources): OwnerDescription
       id: OUTING_OWNER_ID,
       revision,
       isPrefetched: true,
-      listTileKeys: () => listCorridor(guidedTrack ?? recording.getTrack().slice()),
+      listTileKeys: () => runInSlices(corridor.listTileKeys(guidedTrack ?? recording.getTrack())),
     },
   ];
 }
@@ -106,9 +107,9 @@ function describeRegions(regions: RegionStore): OwnerDescription[] {
 }
 
 /** Lists the readable owners, the most urgent first. */
-export function describeOwners(sources: OwnerSources): OwnerDescription[] {
+export function describeOwners(sources: OwnerSources, outingCorridor: GrowingCorridor): OwnerDescription[] {
   const { tours, routes, regions } = sources;
-  return describeOuting(sources).concat(
+  return describeOuting(sources, outingCorridor).concat(
     describeTours(tours),
     describeRoutes(routes),
     describeRegions(regions),

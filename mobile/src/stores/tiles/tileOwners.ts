@@ -1,3 +1,4 @@
+import { createGrowingCorridor } from '@forcella/core/offline/growingCorridor';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createCoalescedTask } from '../../tasks/coalescedTask';
 import { createOwnerRecords } from './ownerRecords';
@@ -29,9 +30,10 @@ export function createTileOwners({
   tileStore,
   ...sources
 }: TileOwnerDependencies) {
+  const outingCorridor = createGrowingCorridor();
   const records = createOwnerRecords(tileStore, storage, services.errorLog);
   const prefetch = createTilePrefetch(services, tileStore, () =>
-    describeOwners(sources)
+    describeOwners(sources, outingCorridor)
       .filter(({ isPrefetched }) => isPrefetched)
       .map(({ id }) => records.getRecord(id)?.tileKeys ?? []),
   );
@@ -45,7 +47,7 @@ export function createTileOwners({
 
   async function reconcileOwners(isSuperseded: () => boolean): Promise<void> {
     await Promise.all([tileStore.loadIndex(), records.load()]);
-    const owners = describeOwners(sources);
+    const owners = describeOwners(sources, outingCorridor);
     for (const owner of owners) {
       if (isSuperseded()) return;
       if (records.getRecord(owner.id)?.revision === owner.revision) continue;
