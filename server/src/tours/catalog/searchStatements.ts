@@ -149,12 +149,13 @@ function createOrderFirstStatement(search: TourSearch): QueryConfig {
   return selectPage(`(${candidates}) candidates WHERE ${isMatch} AND ${isAfterCursor}`, values);
 }
 
-/** Sorts every match, or those within `circle`. */
+/** Sorts every match, or those of the cursor's category within `circle`. */
 function createFilterFirstStatement(
   search: TourSearch,
-  circle?: { bounds: Bounds; maxSortKey: number },
+  circle?: { bounds?: Bounds; maxSortKey: number },
 ): QueryConfig {
-  const filters = circle ? { ...search.filters, bounds: circle.bounds } : search.filters;
+  // A circle lies within `radiusM`, whose test would compute each distance a second time.
+  const filters = circle ? { ...search.filters, bounds: circle.bounds, radiusM: undefined } : search.filters;
   const { values, bindValue, selectAll, isAfterCursor, isMatch } = createClauses({
     ...search,
     filters,
@@ -173,15 +174,18 @@ function createFilterFirstStatement(
  */
 export function* createSearchStatements(search: TourSearch): Generator<QueryConfig> {
   const { filters, after } = search;
-  if (!filters.via) yield createOrderFirstStatement(search);
   if (filters.near && after) {
     const { categoryIndex, distanceM } = splitSortKey(after);
     for (const factor of RADIUS_FACTORS) {
-      const radiusM = distanceM * factor;
+      const radiusM = Math.min(distanceM * factor, filters.radiusM ?? Infinity);
       const maxSortKey = categoryIndex * CATEGORY_DISTANCE_OFFSET_M + radiusM;
       const bounds = getCircleBounds(filters.near, radiusM);
       if (bounds) yield createFilterFirstStatement(search, { bounds, maxSortKey });
     }
   }
+  if (!filters.via) yield createOrderFirstStatement(search);
+  // With no radius or text, thousands can match, and one category needs fewer distances.
+  if (filters.near && filters.radiusM === undefined && search.spellingGroups.length === 0)
+    yield createFilterFirstStatement(search, { maxSortKey: Infinity });
   yield createFilterFirstStatement(search);
 }
