@@ -24,7 +24,7 @@ import { computeShadowMap, traceShadowMap } from '@forcella/core/terrain/shadowM
 import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
 import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
 import { getSlopePixel, renderSlopeTile } from '@forcella/server/terrain/slopeTile';
-import { createSurfaceReader } from '@forcella/server/terrain/surfaceReader';
+import { createSurfaceReader } from '@forcella/server/elevation/surfaceReader';
 import sharp from 'sharp';
 import { computeGdalSlopes, getTileGrid, getUtmGrid } from '../terrain/gdalSlopes';
 import { getPlainIllumination } from '../terrain/plainIllumination';

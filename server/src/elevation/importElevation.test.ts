@@ -6,7 +6,7 @@ import { writeElevationFile } from '@forcella/test/builders/elevationFile';
 import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
 import { ORIGIN } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
-import { createHorizonReader, HORIZON_TILE_ZOOM } from '../terrain/horizonTiles';
+import { createHorizonReader, HORIZON_TILE_ZOOM } from './horizonTiles';
 import { indexGeoTiffs, readElevationIndex } from './elevationIndex';
 import { createGeoTiffElevationModel } from './geoTiffElevationModel';
 import { importElevation } from './importElevation';

@@ -9,7 +9,7 @@ import {
 import { sumValues } from '@forcella/core/math/sumValues';
 import { HEIGHT_TILE_BYTES, HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
 import { createWorkerCaller } from '../import/createWorkerCaller';
-import { getHorizonTileBytes, HORIZON_TILE_ZOOM } from '../terrain/horizonTiles';
+import { getHorizonTileBytes, HORIZON_TILE_ZOOM } from './horizonTiles';
 import { indexGeoTiffs, writeElevationIndex } from './elevationIndex';
 import type * as importTasks from './importTasks';
 import { planOverviews } from './overviewPlan';

@@ -1,7 +1,7 @@
 // The parts of an elevation import that run in worker threads.
 import type { TileAddress } from '@forcella/core/geometry/tiles';
-import { writeHorizonTile } from '../terrain/horizonTiles';
-import { createSurfaceReader } from '../terrain/surfaceReader';
+import { writeHorizonTile } from './horizonTiles';
+import { createSurfaceReader } from './surfaceReader';
 import { createBlockCache } from './blockCache';
 import type { ElevationIndex } from './elevationIndex';
 import { createGeoTiffElevationModel } from './geoTiffElevationModel';

@@ -1,12 +1,8 @@
 import { RASTER_TILE_SIZE_PX } from '@forcella/core/api/tileSets';
-import type { TileAddress } from '@forcella/core/geometry/tiles';
 import { clamp } from '@forcella/core/math/clamp';
 import {
   CELLS_PER_TILE,
-  expandWindow,
-  getPixelWindow,
   type Grid,
-  type GridWindow,
 } from '@forcella/core/terrain/grid';
 import { SHADOW_COLOR } from '@forcella/core/terrain/overlayColors';
 import { SPLINE_KERNEL } from '../elevation/kernels';
@@ -63,11 +59,6 @@ function getHatchPixels(column: number, pixelRow: number): number {
     PALETTE.lastIndexOf(getHatchPixel(index)),
     PALETTE.lastIndexOf(getHatchPixel(index + 1)),
   );
-}
-
-/** Returns the samples of a tile, with a margin of one cell. */
-export function getShadowWindow(address: TileAddress): GridWindow {
-  return expandWindow(getPixelWindow(address, CELLS_PER_TILE), 1);
 }
 
 /** Scales the shadow map of a `getShadowWindow` to a PNG with smooth outlines. */

@@ -2,9 +2,10 @@ import { getTileBounds, type TileAddress } from '@forcella/core/geometry/tiles';
 import { computeShadowMapFromHorizons } from '@forcella/core/terrain/horizon';
 import { listSunwardTiles } from '@forcella/core/terrain/shadow';
 import { computeShadowMap } from '@forcella/core/terrain/shadowMap';
-import { createHorizonReader, HORIZON_TILE_ZOOM } from './horizonTiles';
-import { encodeShadowImage, getShadowWindow } from './shadowImage';
-import type { SurfaceReader } from './surfaceReader';
+import { getShadowWindow } from '@forcella/core/terrain/shadowWindow';
+import { createHorizonReader, HORIZON_TILE_ZOOM } from '../elevation/horizonTiles';
+import { encodeShadowImage } from './shadowImage';
+import type { SurfaceReader } from '../elevation/surfaceReader';
 
 /** Renders a PNG that is opaque in shadow and transparent in the sun. */
 export async function renderShadowTile(

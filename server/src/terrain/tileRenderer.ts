@@ -5,7 +5,7 @@ import { renderContourTile } from './contourTile';
 import { renderElevationTile } from './elevationTile';
 import { renderShadowTile } from './shadowTile';
 import { renderSlopeTile } from './slopeTile';
-import { createSurfaceReader } from './surfaceReader';
+import { createSurfaceReader } from '../elevation/surfaceReader';
 
 export type TerrainLayer =
   | { name: 'contours' | 'elevation' | 'heights' | 'slope' }

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { formatTileAddress, getTileBounds, type TileAddress } from '@forcella/core/geometry/tiles';
 import { computeHorizon, type Horizon, listSunDirections } from '@forcella/core/terrain/horizon';
 import { listShadowCastingTiles } from '@forcella/core/terrain/shadow';
+import { getShadowWindow } from '@forcella/core/terrain/shadowWindow';
 import { readTileFileSync, writeTileFile } from '../tiles/tileFiles';
-import { getShadowWindow } from './shadowImage';
 import type { SurfaceReader } from './surfaceReader';
 
 /** The zoom at which a sweep costs most. Each zoom above would take four times the import time. */

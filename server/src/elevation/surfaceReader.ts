@@ -5,8 +5,8 @@ import {
   type SurfaceTile,
 } from '@forcella/core/terrain/surface';
 import { LRUCache } from 'lru-cache';
-import type { ElevationModel } from '../elevation/elevationModel';
-import { computeSurfaceTile, readSurfaceTile } from '../elevation/surfaceTiles';
+import type { ElevationModel } from './elevationModel';
+import { computeSurfaceTile, readSurfaceTile } from './surfaceTiles';
 
 /** About 110 MB. A phone's view at the lowest zoom needs up to 600. */
 const MAX_CACHED_TILE_COUNT = 768;
