@@ -18,7 +18,8 @@ export function logUncaughtErrors({ logError, readEntries }: ErrorLog): void {
 
   // Hermes has one tracker, with which React Native shows rejections in a debug build.
   if (__DEV__) return;
-  (HermesInternal as RejectionTracking | null)?.enablePromiseRejectionTracker?.({
+  const hermes: RejectionTracking | null = HermesInternal;
+  hermes?.enablePromiseRejectionTracker?.({
     allRejections: true,
     onUnhandled: (_, error) => logError('uncaught.rejection', error),
   });
