@@ -8,12 +8,17 @@ const collectKeys = (task) => new Set(runToCompletion(task));
 
 it('covers the whole track after it has grown', () => {
   const corridor = createGrowingCorridor();
-  const track = createTrack([[0, 0], [9000, 0]]);
+  const track = createTrack([
+    [0, 0],
+    [9000, 0],
+  ]);
   collectKeys(corridor.listTileKeys(track));
 
   track.push(createPoint([9000, 9000]));
 
-  expect(collectKeys(corridor.listTileKeys(track))).toEqual(collectKeys(listCorridorTileKeys(track)));
+  expect(collectKeys(corridor.listTileKeys(track))).toEqual(
+    collectKeys(listCorridorTileKeys(track)),
+  );
 });
 
 it('starts anew for another track', () => {
@@ -22,5 +27,7 @@ it('starts anew for another track', () => {
 
   const track = [createPoint([0, 0])];
 
-  expect(collectKeys(corridor.listTileKeys(track))).toEqual(collectKeys(listCorridorTileKeys(track)));
+  expect(collectKeys(corridor.listTileKeys(track))).toEqual(
+    collectKeys(listCorridorTileKeys(track)),
+  );
 });

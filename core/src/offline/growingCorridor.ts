@@ -11,8 +11,14 @@ export function createGrowingCorridor() {
   function* listTileKeys(track: Track): SlicedTask<string[]> {
     const previous = listed?.track === track ? listed : { pointCount: 0, tileKeys: [] };
     const pointCount = track.length;
-    const addedKeys = yield* listCorridorTileKeys(track.slice(Math.max(0, previous.pointCount - 1)));
-    listed = { track, pointCount, tileKeys: Array.from(new Set(previous.tileKeys.concat(addedKeys))) };
+    const addedKeys = yield* listCorridorTileKeys(
+      track.slice(Math.max(0, previous.pointCount - 1)),
+    );
+    listed = {
+      track,
+      pointCount,
+      tileKeys: Array.from(new Set(previous.tileKeys.concat(addedKeys))),
+    };
     return listed.tileKeys;
   }
 

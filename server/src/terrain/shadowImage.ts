@@ -1,9 +1,6 @@
 import { RASTER_TILE_SIZE_PX } from '@forcella/core/api/tileSets';
 import { clamp } from '@forcella/core/math/clamp';
-import {
-  CELLS_PER_TILE,
-  type Grid,
-} from '@forcella/core/terrain/grid';
+import { CELLS_PER_TILE, type Grid } from '@forcella/core/terrain/grid';
 import { SHADOW_COLOR } from '@forcella/core/terrain/overlayColors';
 import { SPLINE_KERNEL } from '../elevation/kernels';
 import { BITS_PER_PIXEL, createPalettePngEncoder, SCANLINE_BYTES } from './palettePng';

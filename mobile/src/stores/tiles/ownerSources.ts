@@ -58,7 +58,10 @@ function getRecordingRevision({ session }: RecordingState): number | null {
 }
 
 /** With no route, the corridor follows the recording, so that a way back is found with no signal. */
-function describeOuting({ guidance, recording }: OwnerSources, corridor: GrowingCorridor): OwnerDescription[] {
+function describeOuting(
+  { guidance, recording }: OwnerSources,
+  corridor: GrowingCorridor,
+): OwnerDescription[] {
   const guidedTrack = getGuidedTrack(guidance.getState());
   const revision = guidedTrack ?? getRecordingRevision(recording.getState());
   if (!revision) return [];
@@ -107,7 +110,10 @@ function describeRegions(regions: RegionStore): OwnerDescription[] {
 }
 
 /** Lists the readable owners, the most urgent first. */
-export function describeOwners(sources: OwnerSources, outingCorridor: GrowingCorridor): OwnerDescription[] {
+export function describeOwners(
+  sources: OwnerSources,
+  outingCorridor: GrowingCorridor,
+): OwnerDescription[] {
   const { tours, routes, regions } = sources;
   return describeOuting(sources, outingCorridor).concat(
     describeTours(tours),

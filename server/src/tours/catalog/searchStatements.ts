@@ -155,7 +155,9 @@ function createFilterFirstStatement(
   circle?: { bounds?: Bounds; maxSortKey: number },
 ): QueryConfig {
   // A circle lies within `radiusM`, whose test would compute each distance a second time.
-  const filters = circle ? { ...search.filters, bounds: circle.bounds, radiusM: undefined } : search.filters;
+  const filters = circle
+    ? { ...search.filters, bounds: circle.bounds, radiusM: undefined }
+    : search.filters;
   const { values, bindValue, selectAll, isAfterCursor, isMatch } = createClauses({
     ...search,
     filters,
