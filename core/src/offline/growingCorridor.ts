@@ -17,7 +17,7 @@ export function createGrowingCorridor() {
     listed = {
       track,
       pointCount,
-      tileKeys: Array.from(new Set(previous.tileKeys.concat(addedKeys))),
+      tileKeys: Array.from(new Set([...previous.tileKeys, ...addedKeys])),
     };
     return listed.tileKeys;
   }
