@@ -29,7 +29,8 @@ const listPlanNodes = (node) => [node, ...(node.Plans ?? []).flatMap(listPlanNod
 
 async function explainNearestScan(after) {
   const search = { filters: { near: { lat: 46, lon: 11 } }, after, spellingGroups: [] };
-  const [{ text, values }] = createSearchStatements(search);
+  const isNearestScan = (statement) => statement.text.includes('WITH TIES');
+  const { text, values } = [...createSearchStatements(search)].find(isNearestScan);
   const { rows } = await database.query(`EXPLAIN (ANALYZE, FORMAT JSON) ${text}`, values);
   const nodes = listPlanNodes(rows[0]['QUERY PLAN'][0].Plan);
   return nodes.find((node) => node['Relation Name'] === 'tour_search');
