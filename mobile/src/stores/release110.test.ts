@@ -1,0 +1,180 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { launchGuidance } from '@forcella/test/builders/runningGuidance';
+import { flushPromises, launchStores } from '@forcella/test/builders/stores';
+import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
+import { createFakeServices } from '@forcella/test/fakes/fakeServices';
+import phone from '@forcella/test/fixtures/phone-1.1.0.json';
+import { createErrorLog } from '../services/error-log/errorLog';
+
+const STORED_LOG_ENTRY = '2027-07-10T07:07Z fixture.create';
+
+const createPhotoBytes = (fileName) =>
+  Uint8Array.from([...Buffer.from(fileName), ...Array(256).keys()]);
+
+/** Launches the fixture's phone with no connection. */
+async function launchPhone() {
+  const services = {
+    ...createFakeServices(),
+    storage: createFakeKeyValueStorage(Object.entries(phone.records)),
+  };
+  services.errorLog = createErrorLog(services.storage, services.clock);
+  services.clock.setTimestampMs(phone.timestampMs);
+  services.connectivity.setState(false);
+  for (const fileName of phone.photoFileNames) {
+    await services.photos.writePhoto(fileName, (append) => append(createPhotoBytes(fileName)));
+  }
+  for (const [path, gzipBase64] of Object.entries(phone.tileFiles)) {
+    const bytes = Uint8Array.from(gunzipSync(Buffer.from(gzipBase64, 'base64')));
+    await services.tileFiles.writeFile(path, bytes);
+  }
+  return launchGuidance(services);
+}
+
+async function restoreArchive({ services, stores }) {
+  const archivePath = require.resolve('@forcella/test/fixtures/backup-1.1.0.zip');
+  services.files.archiveToPick = Uint8Array.from(readFileSync(archivePath));
+  return stores.backup.restore({});
+}
+
+async function launchRestoredPhone() {
+  const app = await launchStores();
+  await restoreArchive(app);
+  return app;
+}
+
+describe.each([
+  ['a phone of release 1.1.0', launchPhone],
+  ['a backup of release 1.1.0', launchRestoredPhone],
+])('the library of %s', (_title, launchApp) => {
+  let services;
+  let stores;
+
+  beforeAll(async () => {
+    ({ services, stores } = await launchApp());
+  });
+
+  it('lists the four committed routes', () => {
+    const types = stores.routes.getState().summaries.map(({ type }) => type);
+    expect(types.sort()).toEqual(['imported', 'planned', 'recorded', 'saved']);
+  });
+
+  it('has a track with its elevations, times and break', async () => {
+    const { track } = (await stores.routes.getRoute('recorded')).value;
+    expect(track).toHaveLength(501);
+    expect(track[100]).toEqual({
+      lat: 46.5044966,
+      lon: 11.5,
+      ele: 1100,
+      timestampMs: Date.UTC(2027, 5, 1, 0, 8, 20),
+      isAfterBreak: true,
+    });
+  });
+
+  it.each([
+    [
+      'recorded',
+      {
+        name: 'Gipfel 🏔',
+        createdAtMs: phone.timestampMs,
+        durationSec: 2495,
+        moments: [
+          { note: 'Ibex', photoFileName: 'ibex.jpg' },
+          { note: 'Rest', isPositionUncertain: true },
+        ],
+      },
+    ],
+    ['planned', { waypoints: [{ routed: true }], limit: 'T3' }],
+    ['saved', { sourceTourId: 't1' }],
+  ])('has the %s route', async (id, expected) => {
+    expect((await stores.routes.getRoute(id)).value).toMatchObject(expected);
+  });
+
+  it("has a moment's photo", async () => {
+    const expected = createPhotoBytes('ibex.jpg');
+    expect(await services.photos.readPhotoRange('ibex.jpg', 0, expected.length)).toEqual(expected);
+  });
+
+  it('has the POI', () => {
+    expect(stores.pois.getState().pois).toMatchObject([{ name: 'Spring', note: 'Cold' }]);
+  });
+
+  it('has the rating', () => {
+    expect(stores.tours.ratings.getState().get('t1')).toBe(4);
+  });
+
+  it('has the settings', () => {
+    expect(stores.settings.getState()).toMatchObject({ locale: 'it', units: 'imperial' });
+  });
+});
+
+describe('a phone of release 1.1.0', () => {
+  it.each([
+    ['entitlement', { pro: true }],
+    ['serverInfo', { info: { elevationResolutionM: 30 } }],
+    ['outing', { status: 'guidingInterrupted' }],
+    ['map', { baseMapId: 'mtb', isWinterEnabled: true }],
+    ['regions', { regions: [{ name: 'Valley', state: 'paused' }] }],
+    ['rerouting', { blockedLines: [expect.any(Array)] }],
+    ['recording', { session: { name: 'Morning walk', isIncomplete: false } }],
+    [
+      'guidance',
+      {
+        target: { name: 'Test', limit: 'T3' },
+        checkpoint: { progress: { distanceAlongM: expect.closeTo(495) } },
+      },
+    ],
+  ])('restores the %s store', async (storeName, expected) => {
+    const { stores } = await launchPhone();
+    expect(stores[storeName].getState()).toMatchObject(expected);
+  });
+
+  it('resumes the outing, and saves it with the earlier points and moment', async () => {
+    const { stores, walk } = await launchPhone();
+    await stores.outing.resumeGuidance();
+    await flushPromises();
+    await walk([0, 500], [0, 800]);
+    await stores.outing.endGuidance();
+    const { id } = await stores.outing.save({ name: 'Walk', activity: 'hiking' });
+    expect((await stores.routes.getRoute(id)).value).toMatchObject({
+      distanceM: expect.closeTo(800, -1.5),
+      moments: [{ note: 'Marmot', photoFileName: 'marmot.jpg' }],
+    });
+  });
+
+  it('opens the downloaded tour', async () => {
+    const { stores } = await launchPhone();
+    expect((await stores.tours.getTour('t1')).name).toBe('Lake trail');
+  });
+
+  it("restores the planner's draft", async () => {
+    const { stores } = await launchPhone();
+    await stores.planner.restoreDraft();
+    const kinds = stores.planner.getState().plan.segments.map(({ kind }) => kind);
+    expect(kinds).toEqual(['routed', 'hand', 'original']);
+  });
+
+  it('keeps every photo', async () => {
+    const { services } = await launchPhone();
+    expect(await services.photos.listPhotos()).toHaveLength(phone.photoFileNames.length);
+  });
+
+  it("keeps the owners' tiles when the cache is cleared", async () => {
+    const { stores } = await launchPhone();
+    await stores.tileOwners.waitUntilCurrent();
+    await stores.tileStore.clearCache();
+    expect(stores.tileStore.hasTiles(Object.keys(phone.tileFiles))).toBe(true);
+  });
+
+  it('reads every document, and adds nothing to the stored error log', async () => {
+    const { services, stores } = await launchPhone();
+    await stores.tileOwners.waitUntilCurrent();
+    expect([...stores.unreadableNames.getState()]).toEqual([]);
+    expect(await services.errorLog.readEntries()).toEqual([STORED_LOG_ENTRY]);
+  });
+
+  it('adds nothing from its own backup', async () => {
+    const result = await restoreArchive(await launchPhone());
+    expect(new Set(Object.values(result))).toEqual(new Set([0]));
+  });
+});
