@@ -149,24 +149,24 @@ function createOrderFirstStatement(search: TourSearch): QueryConfig {
   return selectPage(`(${candidates}) candidates WHERE ${isMatch} AND ${isAfterCursor}`, values);
 }
 
-/** Sorts every match, or those of the cursor's category within `circle`. */
+/** Sorts every match, or only those of the cursor's category that are within `limits`. */
 function createFilterFirstStatement(
   search: TourSearch,
-  circle?: { bounds?: Bounds; maxSortKey: number },
+  limits?: { bounds?: Bounds; maxSortKey: number },
 ): QueryConfig {
-  // A circle lies within `radiusM`, whose test would compute each distance a second time.
-  const filters = circle
-    ? { ...search.filters, bounds: circle.bounds, radiusM: undefined }
+  // `limits` are at most `radiusM`, whose test would compute each distance a second time.
+  const filters = limits
+    ? { ...search.filters, bounds: limits.bounds, radiusM: undefined }
     : search.filters;
   const { values, bindValue, selectAll, isAfterCursor, isMatch } = createClauses({
     ...search,
     filters,
   });
-  const isInCircle = circle ? `sort_key < ${bindValue(circle.maxSortKey)}` : 'true';
-  const isInCategory = circle ? getCategoryCondition(search) : 'true';
+  const isBelowMaxSortKey = limits ? `sort_key < ${bindValue(limits.maxSortKey)}` : 'true';
+  const isInCategory = limits ? getCategoryCondition(search) : 'true';
   // OFFSET 0 keeps the planner from merging the subquery with the outer ORDER BY.
   const matches = `${selectAll} WHERE ${isInCategory} AND ${isMatch} AND ${isAfterCursor} OFFSET 0`;
-  return selectPage(`(${matches}) matches WHERE ${isInCircle}`, values);
+  return selectPage(`(${matches}) matches WHERE ${isBelowMaxSortKey}`, values);
 }
 
 /**
