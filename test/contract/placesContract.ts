@@ -60,6 +60,8 @@ export function describePlacesContract(title, openRepository) {
       ['au', 'Au'],
       ['auweg 2999', 'Auweg 2999'],
       ['mount augstenberg 2359 m', 'Augstenberg'],
+      ['Augstenberg, Liechtenstein', 'Augstenberg'],
+      ['Monte Augstenberg, Triesen, Liechtenstein', 'Augstenberg'],
       ['rosskopf hutte', 'Großer Rosskopf'],
     ])('finds %j as %j', async (text, name) => {
       expect((await searchPlaces(text))[0].name).toBe(name);

@@ -153,6 +153,7 @@ export function describeToursContract(title, openRepository) {
       'fürstensteig',
       'pfalzre',
       'mlabun hut',
+      'palatinatehut',
     ])('finds the hut tour from "%s"', async (text) => {
       expect(getSortedIds(await getAllPages(`q=${text}`))).toEqual(['hut']);
     });

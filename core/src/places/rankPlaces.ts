@@ -5,12 +5,11 @@ import type { SlicedTask } from '../tasks/slicedTask';
 import { findSpellings, getSearchTerms, matchesSpellings } from '../tours/searchText';
 import type { PlaceRecord } from './placeRecord';
 import { getSearchAttempts } from './searchAttempts';
-import { getSplitSpellings } from './splitSpellings';
 
 /** All in the unit of `importance`. */
 const MATCH_SCORES = { wholeName: 60, nameStart: 25, wordStarts: 20, other: 0 };
 const PENALTY_PER_DISTANCE_DOUBLING = 12;
-/** Within a walk's length, distance hardly counts. */
+/** The distance at which the penalty is one `PENALTY_PER_DISTANCE_DOUBLING`. */
 const DISTANCE_SCALE_M = 5000;
 const CANDIDATES_PER_SLICE = 500;
 
@@ -62,18 +61,15 @@ export function rankPlaces<Match extends RankedFields>(
 
 interface Batch<Candidate> {
   places: Candidate[];
-  /** The joined `searchText` of all places in the tile. */
+  /** The joined `searchText` of all places in the batch. */
   searchText: string;
 }
 
 function* findBatchSpellings(term: string, batches: Batch<unknown>[]): SlicedTask<string[]> {
   if (batches.some(({ searchText }) => matchesSpellings(searchText, [[term]]))) return [term];
   const spellings = new Set<string>();
-  const splitSpellings = getSplitSpellings(term);
   for (const { searchText } of batches) {
     findSpellings(term, searchText).forEach((spelling) => spellings.add(spelling));
-    for (const spelling of splitSpellings)
-      if (searchText.includes(` ${spelling}`)) spellings.add(spelling);
     yield 0;
   }
   return [...spellings];
@@ -112,7 +108,7 @@ export function* searchPlaces<Candidate extends RankedFields>(
   const spellingGroups: string[][] = [];
   for (const term of terms) spellingGroups.push(yield* findBatchSpellings(term, batches));
 
-  for (const attempt of getSearchAttempts(terms, spellingGroups)) {
+  for (const attempt of getSearchAttempts(text, spellingGroups)) {
     const matches = yield* searchBatches(batches, attempt, near);
     if (matches.length > 0) return matches;
   }

@@ -1,4 +1,4 @@
-import { foldWords } from '../tours/searchText';
+import { foldWords, getSearchTerms } from '../tours/searchText';
 
 /** Words for a kind of place and name particles, which the mapped name often lacks. */
 const GENERIC_TERMS = new Set(
@@ -18,11 +18,17 @@ function isGenericTerm(term: string): boolean {
 
 /**
  * Returns the spelling groups to search in order until one attempt has a match: all of them, then
- * those of the non-generic terms. `spellingGroups` has one entry per entry of `terms`.
+ * those of the non-generic terms, then both again for the text before the first comma, as in
+ * "Malbun, Liechtenstein". `spellingGroups` has one entry per search term of `text`.
  */
-export function getSearchAttempts(terms: string[], spellingGroups: string[][]): string[][][] {
-  const specificGroups = spellingGroups.filter((_, index) => !isGenericTerm(terms[index]));
-  const attempts = [spellingGroups];
-  if (specificGroups.length < spellingGroups.length) attempts.push(specificGroups);
-  return attempts.filter((groups) => groups.length > 0 && groups.every(({ length }) => length > 0));
+export function getSearchAttempts(text: string, spellingGroups: string[][]): string[][][] {
+  const terms = getSearchTerms(text);
+  const termCounts = new Set([terms.length, getSearchTerms(text.split(',')[0]).length]);
+  return [...termCounts]
+    .flatMap((termCount) => {
+      const groups = spellingGroups.slice(0, termCount);
+      const specificGroups = groups.filter((_, index) => !isGenericTerm(terms[index]));
+      return specificGroups.length < groups.length ? [groups, specificGroups] : [groups];
+    })
+    .filter((groups) => groups.length > 0 && groups.every(({ length }) => length > 0));
 }

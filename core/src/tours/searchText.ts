@@ -3,6 +3,8 @@ import type { LocalizedText } from './tourRecord';
 
 /** From this length on, a term also matches inside a compound word and may hold a typo. */
 const MIN_LONG_TERM_LENGTH = 4;
+/** The length of the shorter word, when a term is split into two. */
+const MIN_SPLIT_WORD_LENGTH = 2;
 /** Further terms are ignored, which bounds the cost of a search. */
 const MAX_TERM_COUNT = 8;
 /** Folding removes this letter pair from every search text. */
@@ -77,10 +79,19 @@ export function getTypoPatterns(term: string): string[] {
   return [...new Set(patterns)].filter((pattern) => pattern.length >= MIN_LONG_TERM_LENGTH);
 }
 
+/** Returns `term` with one space inserted at each position: "dreischwestern" may be two words. */
+export function getSplitSpellings(term: string): string[] {
+  const spellings: string[] = [];
+  if (/\d/.test(term)) return spellings;
+  for (let index = MIN_SPLIT_WORD_LENGTH; index <= term.length - MIN_SPLIT_WORD_LENGTH; index++)
+    spellings.push(`${term.slice(0, index)} ${term.slice(index)}`);
+  return spellings;
+}
+
 /** Returns `term`, or its corrections if `allSearchText` lacks it. Folded terms are safe in a RegExp. */
 export function findSpellings(term: string, allSearchText: string): string[] {
   if (allSearchText.includes(getTermSubstring(term))) return [term];
-  const matches = getTypoPatterns(term).flatMap(
+  const matches = [...getTypoPatterns(term), ...getSplitSpellings(term)].flatMap(
     (pattern) => allSearchText.match(new RegExp(` ${pattern.replace('_', '\\S')}`, 'g')) ?? [],
   );
   return [...new Set(matches)].map((match) => match.trim());

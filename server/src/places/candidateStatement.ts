@@ -2,6 +2,7 @@ import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
 import type { Coordinate } from '@forcella/core/model/track';
 import { getTermSubstring } from '@forcella/core/tours/searchText';
 import type { QueryConfig } from 'pg';
+import { getPrefixCondition } from '../database/prefixCondition';
 import { getBandExpression, IMPORTANCE_TIERS } from './placeTables';
 
 /** The keys that one search reads by prefix. They are shared among its prefixes. */
@@ -15,11 +16,6 @@ const MAX_KEYS_PER_COMPOUND = 10;
 const CANDIDATE_COUNT = 30;
 
 const COLUMNS = 'id, lat, lon, importance, search_text';
-
-/** A range scan also where `prefix` is not a constant, as LIKE would need it to be. */
-export function getPrefixCondition(column: string, prefix: string): string {
-  return `${column} >= ${prefix} AND ${column} < ${prefix} || chr(65535)`;
-}
 
 function selectAround(
   { condition, bandDeg }: (typeof IMPORTANCE_TIERS)[number],

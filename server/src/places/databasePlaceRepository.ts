@@ -1,10 +1,15 @@
 import { localizePlace, type PlaceRecord } from '@forcella/core/places/placeRecord';
 import { rankPlaces, type RankedFields } from '@forcella/core/places/rankPlaces';
 import { getSearchAttempts } from '@forcella/core/places/searchAttempts';
-import { getSplitSpellings } from '@forcella/core/places/splitSpellings';
-import { getSearchTerms, getTermSubstring, getTypoPatterns } from '@forcella/core/tours/searchText';
+import {
+  getSearchTerms,
+  getSplitSpellings,
+  getTermSubstring,
+  getTypoPatterns,
+} from '@forcella/core/tours/searchText';
 import type { Database } from '../database/database';
-import { createCandidateStatement, getPrefixCondition } from './candidateStatement';
+import { getPrefixCondition } from '../database/prefixCondition';
+import { createCandidateStatement } from './candidateStatement';
 import type { PlaceRepository } from './placeRepository';
 
 /** The letters of folded text, by script. */
@@ -55,7 +60,7 @@ export function createDatabasePlaceRepository(database: Database): PlaceReposito
     async searchPlaces({ text, near, language }) {
       const terms = getSearchTerms(text);
       const spellingGroups = await Promise.all(terms.map((term) => findSpellings(database, term)));
-      for (const attempt of getSearchAttempts(terms, spellingGroups)) {
+      for (const attempt of getSearchAttempts(text, spellingGroups)) {
         const candidates = await database.query<RankedFields & { id: number }>(
           createCandidateStatement(attempt, near),
         );

@@ -1,9 +1,15 @@
 import type { TourQuery } from '@forcella/core/api/tourQuery';
 import { TOUR_PAGE_SIZE, type TourPage } from '@forcella/core/api/tours';
-import { getSearchTerms, getTermSubstring, getTypoPatterns } from '@forcella/core/tours/searchText';
+import {
+  getSearchTerms,
+  getSplitSpellings,
+  getTermSubstring,
+  getTypoPatterns,
+} from '@forcella/core/tours/searchText';
 import { createTourPage, parseCursor, type SortPosition } from '@forcella/core/tours/tourOrder';
 import { localizeName, localizeTour } from '@forcella/core/tours/tourRecord';
 import type { Database } from '../../database/database';
+import { getPrefixCondition } from '../../database/prefixCondition';
 import type { TourRepository } from '../tourRepository';
 import { createSearchStatements } from './searchStatements';
 import type { TourDocuments } from './writeTours';
@@ -17,9 +23,15 @@ async function findSpellings(database: Database, term: string): Promise<string[]
   ]);
   if (rowCount) return [term];
   const { rows } = await database.query<{ spelling: string }>(
-    `SELECT DISTINCT substr(word, 2, length(pattern)) AS spelling
-     FROM unnest($1::text[]) pattern JOIN tour_words ON word LIKE ' ' || pattern || '%'`,
-    [getTypoPatterns(term)],
+    `SELECT substr(word, 2, length(pattern)) AS spelling
+     FROM unnest($1::text[]) pattern JOIN tour_words ON word LIKE ' ' || pattern || '%'
+     UNION
+     SELECT spelling FROM unnest($2::text[]) spelling
+     JOIN tour_words ON word = ' ' || split_part(spelling, ' ', 1), LATERAL (
+       SELECT FROM tour_words WHERE ${getPrefixCondition('word', "' ' || split_part(spelling, ' ', 2)")}
+       ORDER BY word LIMIT 1
+     ) second_word`,
+    [getTypoPatterns(term), getSplitSpellings(term)],
   );
   return rows.map(({ spelling }) => spelling);
 }
