@@ -1,4 +1,4 @@
-// Usage: npm run --silent transcript -- [--language de] [--units imperial] [--activity cycling] SOURCE...
+// Usage: npm run --silent transcript -- [--language de] [--units imperial] [--activity cycling] [--gps forest] SOURCE...
 // Walks each GPX file or tour id and prints what the app says. Tours and junctions come from SERVER_URL.
 import { existsSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
@@ -6,29 +6,27 @@ import { parseArgs } from 'node:util';
 import { tourSchema } from '@forcella/core/api/tours';
 import { importGpx } from '@forcella/core/gpx/importGpx';
 import { isSilent } from '@forcella/core/guidance/announcements/announcement';
-import { buildManeuvers } from '@forcella/core/guidance/maneuvers/buildManeuvers';
 import { applyFix } from '@forcella/core/guidance/session/applyFix';
-import { createGuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import { startSession, type SessionUpdate } from '@forcella/core/guidance/session/session';
-import { ACTIVITIES, getRoutingProfile } from '@forcella/core/model/activity';
+import { ACTIVITIES } from '@forcella/core/model/activity';
 import { LANGUAGES } from '@forcella/core/model/language';
 import type { Coordinate } from '@forcella/core/model/track';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import { getTourTrack } from '@forcella/core/tours/tourRecord';
 import { UNIT_SYSTEMS } from '@forcella/core/model/units';
-import { createRouteIndex } from '@forcella/core/route-index/routeIndex';
+import { formatLocalDate } from '@forcella/core/ways/closures';
 import { createObservable } from '@forcella/mobile/src/events/observable';
 import { formatAnnouncement } from '@forcella/mobile/src/i18n/instructions/announcementText';
 import type { GuidanceTarget } from '@forcella/mobile/src/stores/guidance/guidanceState';
+import { createRouteBuilder } from '@forcella/mobile/src/stores/guidance/routeBuilder';
 import { createLocalizationStore } from '@forcella/mobile/src/stores/localization/localizationStore';
 import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import { START_TIMESTAMP_MS } from '@forcella/test/fakes/fakeClock';
+import { createFakeErrorLog } from '@forcella/test/fakes/fakeErrorLog';
 import { z } from 'zod';
 import { createGpsError, GPS_PROFILES } from '../simulation/gpsError';
-import { simulateWalk } from '../simulation/simulateWalk';
-import { fetchJunctionTiles } from './fetchJunctionTiles';
-
-const SPEEDS_MPS = { hike: 1.1, mtb: 4.2, road: 7 };
+import { simulatePacedWalk } from '../simulation/simulatePacedWalk';
+import { fetchTile } from './fetchTile';
 
 const { values, positionals: sources } = parseArgs({
   allowPositionals: true,
@@ -36,6 +34,7 @@ const { values, positionals: sources } = parseArgs({
     language: { type: 'string' },
     units: { type: 'string' },
     activity: { type: 'string' },
+    gps: { type: 'string' },
   },
 });
 const options = z
@@ -43,6 +42,7 @@ const options = z
     language: z.enum(LANGUAGES).default('en'),
     units: z.enum(UNIT_SYSTEMS).default('metric'),
     activity: z.enum(ACTIVITIES).optional(),
+    gps: z.enum(['open', 'bike', 'forest']).default('open'),
   })
   .parse(values);
 const serverUrl = process.env.SERVER_URL;
@@ -78,23 +78,23 @@ function formatLine(
   return `${columns.join('  ')}\n`;
 }
 
-async function createTranscript({ name, activity, track }: GuidanceTarget): Promise<string> {
-  const routeIndex = createRouteIndex(track);
-  const tiles = serverUrl ? await fetchJunctionTiles(serverUrl, track) : [];
-  const profile = getRoutingProfile(options.activity ?? activity);
-  const route = createGuidedRoute(
-    routeIndex,
-    options.activity ?? activity,
-    runToCompletion(buildManeuvers(routeIndex, tiles, options.activity ?? activity)),
+async function createTranscript(target: GuidanceTarget): Promise<string> {
+  const { name, track } = target;
+  const activity = options.activity ?? target.activity;
+  const builder = createRouteBuilder(
+    { name, track, activity },
+    { getTile: async (kind, address) => (serverUrl ? fetchTile(serverUrl, kind, address) : null) },
+    createFakeErrorLog(),
   );
-  const fixes = simulateWalk(track, {
-    speedMps: SPEEDS_MPS[profile],
-    startTimestampMs: START_TIMESTAMP_MS,
-    addError: createGpsError(1, GPS_PROFILES.open),
-  });
+  await builder.loadTiles(() => Promise.resolve());
+  if (serverUrl && builder.hasMissingTiles())
+    throw new Error(`SERVER_URL must serve the tiles of ${name}, received ${serverUrl}`);
+  const route = await builder.buildRoute(false, { date: formatLocalDate(START_TIMESTAMP_MS) });
+  const addError = createGpsError(1, GPS_PROFILES[options.gps]);
+  const fixes = simulatePacedWalk(route, START_TIMESTAMP_MS, addError);
 
   let update = startSession(route);
-  let transcript = `# ${name} (${profile})\n${formatLine(update, track[0], 0)}`;
+  let transcript = `# ${name} (${activity})\n${formatLine(update, track[0], 0)}`;
   for (const filteredFix of filterFixes(fixes)) {
     update = applyFix(route, update.session, filteredFix);
     transcript += formatLine(update, filteredFix.fix, filteredFix.timeSec);
