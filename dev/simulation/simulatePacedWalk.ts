@@ -15,7 +15,7 @@ export function simulatePacedWalk(
   addError: GpsError,
 ): Fix[] {
   const fixes: Fix[] = [];
-  for (let distanceM = 0; distanceM + 1 <= routeIndex.totalDistanceM; ) {
+  for (let distanceM = 0; distanceM + 1 <= routeIndex.totalDistanceM;) {
     const timestampMs = startTimestampMs + fixes.length * 1000;
     const speedMps = 1 / sumDurationsSec(getDurationsSec(timeProfile, distanceM, distanceM + 1));
     fixes.push({

@@ -33,6 +33,8 @@ interface DecisionAnnouncement {
   pathLabel: PathLabel | null;
   /** A decision that follows too closely for an advance announcement of its own. */
   chainedDecision: Decision | null;
+  /** On foot only, where `chainedDecision` is not spoken again. */
+  chainedPathLabel: PathLabel | null;
   /** The distance to the following decision or the end, when that is far. It is said once. */
   continuationM: number | null;
 }
@@ -46,7 +48,7 @@ export interface DecisionAhead extends DecisionAnnouncement {
 
 export interface DecisionReached extends DecisionAnnouncement {
   type: 'decisionReached';
-  /** A walker has just heard all of it, so it only vibrates. */
+  /** A walker has already heard it, so it only vibrates. */
   isSilent: boolean;
 }
 

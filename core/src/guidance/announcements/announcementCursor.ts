@@ -22,8 +22,8 @@ export const announcementCursorSchema = z.object({
   ahead: markSchema,
   chained: markSchema,
   reached: markSchema,
-  /** The decisions of the last spoken instruction that need no second call on foot. */
-  spoken: z.object({ timestampMs: z.number(), decisionsM: z.array(z.number()) }).optional(),
+  /** The decisions of a walker's last instruction. They are not repeated before `expiresAtMs`. */
+  heard: z.object({ expiresAtMs: z.number(), decisionsM: z.array(z.number()) }).optional(),
   /** The last hazard warning, and the last other notice. */
   warnings: markSchema,
   notices: markSchema,
@@ -57,6 +57,7 @@ export function rearmCursor(
     mark.distanceAlongM - distanceAlongM <= MAX_CORRECTION_M ? mark : EMPTY_MARK;
   return {
     ...createAnnouncementCursor(distanceAlongM),
+    heard: cursor.heard,
     warnings: retainMark(cursor.warnings),
     notices: retainMark(cursor.notices),
   };
@@ -106,7 +107,7 @@ export function alignCursor(
 ): AnnouncementCursor {
   return {
     ...cursor,
-    spoken: undefined,
+    heard: undefined,
     ahead: alignMark(cursor.ahead, route.decisions, positionM),
     chained: alignMark(cursor.chained, route.decisions, positionM),
     reached: alignMark(cursor.reached, route.decisions, positionM),

@@ -41,16 +41,37 @@ describe('on foot', () => {
     expect(summarizeSpeech(createTurns(500, 520))).toEqual(['decisionAhead 500,520']);
   });
 
-  it('speaks again before a third close turn', () => {
-    expect(summarizeSpeech(createTurns(500, 520, 540))).toEqual([
-      'decisionAhead 500,520',
-      'decisionReached 520,540',
+  it('speaks a turn once on a steep, slow climb', () => {
+    // prettier-ignore
+    const climb = [[0, 0, 1000], [0, 200, 1080]];
+    const route = createRouteWithManeuvers(climb, createTurns(120, 150));
+    const replay = replaySession(route, createWalk(climb, { speedMps: 0.2 }));
+    expect(replay.filterByType('decisionReached').map(isSilent)).toEqual([true, true]);
+  });
+
+  it('speaks a series of turns in pairs', () => {
+    expect(summarizeSpeech(createTurns(500, 525, 550, 575))).toEqual([
+      'decisionAhead 500,525',
+      'decisionAhead 550,575',
     ]);
   });
 
-  it('names the path of a chained turn on the spot', () => {
+  it('repeats the second turn of a pair when a third follows within 20 m', () => {
+    expect(summarizeSpeech(createTurns(500, 520, 535))).toEqual([
+      'decisionAhead 500,520',
+      'decisionReached 520,535',
+    ]);
+  });
+
+  it('names the path of a chained turn in the same sentence', () => {
     const turns = [createTurn(500, 'left'), createTurn(520, 'right', { routeNumber: '401' })];
-    expect(listSpoken(turns)[1].pathLabel.text).toBe('401');
+    expect(listSpoken(turns)).toMatchObject([{ chainedPathLabel: { text: '401' } }]);
+  });
+
+  it('gives the stretch after a chained turn in the same sentence', () => {
+    expect(listSpoken(createTurns(100, 120))).toMatchObject([
+      { continuationM: expect.closeTo(880, 0) },
+    ]);
   });
 
   it('repeats a turn after a rest just before it', () => {
@@ -59,10 +80,15 @@ describe('on foot', () => {
     ).toEqual(BOTH_CALLS);
   });
 
-  it('repeats a turn behind a junction that could be mistaken for it', () => {
-    expect(summarizeSpeech([createTurn(500, 'left', { precedingJunctionsM: [480] })])).toEqual(
-      BOTH_CALLS,
-    );
+  it('counts a junction that could be mistaken for the turn, in one sentence', () => {
+    expect(listSpoken([createTurn(500, 'left', { precedingJunctionsM: [480] })])).toMatchObject([
+      { junctionOrdinal: 2 },
+    ]);
+  });
+
+  it('speaks a turn behind three such junctions only on the spot', () => {
+    const turn = createTurn(500, 'left', { precedingJunctionsM: [455, 470, 485] });
+    expect(summarizeSpeech([turn])).toEqual(['decisionReached 500']);
   });
 
   it('gives the length of a long stretch with the turn before it', () => {
@@ -85,4 +111,18 @@ describe('on foot', () => {
 
 it('speaks a turn twice on a bike', () => {
   expect(summarizeSpeech(createTurns(500), { profile: 'mtb', speedMps: 6 })).toEqual(BOTH_CALLS);
+});
+
+it('speaks each of two close turns twice on a bike', () => {
+  expect(summarizeSpeech(createTurns(500, 600), { profile: 'mtb', speedMps: 6 })).toEqual([
+    'decisionAhead 500',
+    'decisionReached 500,600',
+    'decisionReached 600',
+  ]);
+});
+
+it('speaks a turn at the start before the distance to go', () => {
+  const route = createRouteWithManeuvers(LINE, createTurns(20));
+  const replay = replaySession(route, createWalk(LINE));
+  expect(replay.filterByType('decisionAhead', 'remainder')[0].type).toBe('decisionAhead');
 });

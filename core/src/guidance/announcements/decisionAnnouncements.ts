@@ -1,5 +1,7 @@
+import { getDurationsSec, sumDurationsSec } from '../../statistics/timeProfile';
+import { getRestThresholdSec } from '../arrival/pace';
 import { findManeuverIndexAfter, type GuidedRoute } from '../session/guidedRoute';
-import { isSilent, type DecisionAhead, type DecisionReached } from './announcement';
+import { isSilent, type Decision, type DecisionAhead, type DecisionReached } from './announcement';
 import { createMark, type AnnouncementCursor } from './announcementCursor';
 import { getNewPathLabel } from './pathLabel';
 import {
@@ -12,8 +14,8 @@ import {
 /** A maneuver that lies further behind the user is not announced any more. */
 export const MAX_OVERSHOOT_M = 3;
 const MIN_CONTINUATION_M = { hike: 800, mtb: 2000, road: 3000 };
-/** A walker who reaches a decision later than this after hearing it, hears it again. */
-const MAX_RECALL_MS = 60_000;
+/** An instruction counts up to the third junction. */
+const MAX_JUNCTION_ORDINAL = 3;
 
 export interface RoutePosition {
   route: GuidedRoute;
@@ -30,54 +32,67 @@ export function findPendingDecisionIndex(
   return findManeuverIndexAfter(position.route.decisions, fromM);
 }
 
-/** Returns the announcement fields of the decision at `index`. */
-function describeDecision({ route, leads }: RoutePosition, index: number) {
+/** Whether an instruction at `fromM` can say at which junction `decision` lies. */
+function isCountable(decision: Decision, fromM: number): boolean {
+  return getJunctionOrdinal(decision, fromM) <= MAX_JUNCTION_ORDINAL;
+}
+
+function getGapM({ decisions, routeIndex }: GuidedRoute, index: number): number {
+  const followingM = decisions.at(index + 1)?.distanceAlongM ?? routeIndex.totalDistanceM;
+  return followingM - decisions[index].distanceAlongM;
+}
+
+/** Describes the decision at `index`, and chains the next one if it lies within `chainM`. */
+function describeDecision(route: GuidedRoute, index: number, chainM: number) {
   const decision = route.decisions[index];
   const following = route.decisions.at(index + 1);
-  const followingM = following?.distanceAlongM ?? route.routeIndex.totalDistanceM;
-  const gapM = followingM - decision.distanceAlongM;
+  const isChained =
+    following && getGapM(route, index) <= chainM && isCountable(following, decision.distanceAlongM);
+  const lastIndex = isChained && route.profile === 'hike' ? index + 1 : index;
+  const gapM = getGapM(route, lastIndex);
   return {
     decision,
     pathLabel: getNewPathLabel(route.decisions, index),
-    chainedDecision: following && gapM <= leads.chainM ? following : null,
+    chainedDecision: isChained ? following : null,
+    chainedPathLabel: lastIndex > index ? getNewPathLabel(route.decisions, lastIndex) : null,
     continuationM: gapM >= MIN_CONTINUATION_M[route.profile] ? gapM : null,
   };
 }
 
-function createDecisionAhead(position: RoutePosition, index: number): DecisionAhead {
-  const content = describeDecision(position, index);
+function createDecisionAhead(
+  { route, distanceAlongM, leads }: RoutePosition,
+  index: number,
+): DecisionAhead {
+  // A rider hears the following decision with the on-the-spot announcement.
+  const chainM = route.profile === 'hike' ? leads.chainM : leads.tightChainM;
+  const content = describeDecision(route, index, chainM);
   return {
     ...content,
     type: 'decisionAhead',
-    distanceM: content.decision.distanceAlongM - position.distanceAlongM,
-    junctionOrdinal: getJunctionOrdinal(content.decision, position.distanceAlongM),
-    continuationM: position.route.profile === 'hike' ? content.continuationM : null,
+    distanceM: content.decision.distanceAlongM - distanceAlongM,
+    junctionOrdinal: getJunctionOrdinal(content.decision, distanceAlongM),
+    continuationM: route.profile === 'hike' ? content.continuationM : null,
   };
 }
 
 function createDecisionReached(
-  position: RoutePosition,
-  { ahead, spoken }: AnnouncementCursor,
+  { route, timestampMs, leads }: RoutePosition,
+  { ahead, heard }: AnnouncementCursor,
   index: number,
 ): DecisionReached {
-  const content = describeDecision(position, index);
-  const { decision, chainedDecision } = content;
-  const isOnFoot = position.route.profile === 'hike';
-  const isRepetition = ahead.distanceAlongM >= decision.distanceAlongM;
-  const pathLabel = isRepetition ? null : content.pathLabel;
-  const continuationM = isRepetition && isOnFoot ? null : content.continuationM;
-  const isRecalled =
-    spoken !== undefined &&
-    Math.abs(position.timestampMs - spoken.timestampMs) <= MAX_RECALL_MS &&
-    spoken.decisionsM.includes(decision.distanceAlongM) &&
-    (!chainedDecision || spoken.decisionsM.includes(chainedDecision.distanceAlongM));
-  return {
-    ...content,
-    type: 'decisionReached',
-    pathLabel,
-    continuationM,
-    isSilent: isOnFoot && isRecalled && pathLabel === null && continuationM === null,
-  };
+  const type = 'decisionReached';
+  const isHeard = ({ distanceAlongM }: Decision) =>
+    heard !== undefined &&
+    timestampMs <= heard.expiresAtMs &&
+    heard.decisionsM.includes(distanceAlongM);
+  const pair = describeDecision(route, index, leads.tightChainM);
+  if (isHeard(pair.decision) && isHeard(pair.chainedDecision ?? pair.decision))
+    return { ...pair, type, isSilent: true };
+
+  const content = describeDecision(route, index, leads.chainM);
+  const { decision, pathLabel } = content;
+  const isRepetition = isHeard(decision) || ahead.distanceAlongM >= decision.distanceAlongM;
+  return { ...content, type, pathLabel: isRepetition ? null : pathLabel, isSilent: false };
 }
 
 export function findDueDecision(
@@ -96,35 +111,40 @@ export function findDueDecision(
 
   const announcedM = Math.max(cursor.ahead.distanceAlongM, cursor.chained.distanceAlongM);
   const isDue =
-    decision.distanceAlongM > announcedM && distanceAlongM >= getAheadPositionM(decision, leads);
+    decision.distanceAlongM > announcedM &&
+    distanceAlongM >= getAheadPositionM(decision, leads) &&
+    // A walker hears it only on the spot then. A rider needs the distance to brake.
+    (route.profile !== 'hike' || isCountable(decision, getAheadPositionM(decision, leads)));
   const hasTimeToSpeak = reachedPositionM - distanceAlongM >= leads.speechM;
   return isDue && hasTimeToSpeak ? createDecisionAhead(position, index) : null;
 }
 
-/** Omits a decision that follows an ambiguous junction: it needs its final announcement. */
-function listUnmistakableDecisionsM(
-  { decision, chainedDecision }: DecisionAhead | DecisionReached,
-  distanceAlongM: number,
-): number[] {
-  return (chainedDecision ? [decision, chainedDecision] : [decision])
-    .filter((spokenDecision) => getJunctionOrdinal(spokenDecision, distanceAlongM) === 1)
-    .map((spokenDecision) => spokenDecision.distanceAlongM);
+/** A walker's instruction holds for as long as the way to its last decision takes with no rest. */
+function createHeardEntry(
+  { route, distanceAlongM, timestampMs }: RoutePosition,
+  decisions: Decision[],
+): AnnouncementCursor['heard'] {
+  if (route.profile !== 'hike') return undefined;
+  const decisionsM = decisions.map((decision) => decision.distanceAlongM);
+  const durationsSec = getDurationsSec(route.timeProfile, distanceAlongM, decisionsM.at(-1));
+  const expiresAtMs = timestampMs + getRestThresholdSec(sumDurationsSec(durationsSec)) * 1000;
+  return { expiresAtMs, decisionsM };
 }
 
 export function markDecision(
-  { distanceAlongM, timestampMs }: RoutePosition,
+  position: RoutePosition,
   cursor: AnnouncementCursor,
   announcement: DecisionAhead | DecisionReached,
 ): AnnouncementCursor {
   const { type, decision, chainedDecision } = announcement;
-  const spoken = isSilent(announcement)
-    ? cursor.spoken
-    : { timestampMs, decisionsM: listUnmistakableDecisionsM(announcement, distanceAlongM) };
-  if (type === 'decisionAhead') return { ...cursor, spoken, ahead: createMark(decision) };
-  return {
+  const marked = {
     ...cursor,
-    spoken,
-    reached: createMark(decision),
+    [type === 'decisionAhead' ? 'ahead' : 'reached']: createMark(decision),
+  };
+  if (isSilent(announcement)) return marked;
+  return {
+    ...marked,
     chained: createMark(chainedDecision ?? decision),
+    heard: createHeardEntry(position, chainedDecision ? [decision, chainedDecision] : [decision]),
   };
 }

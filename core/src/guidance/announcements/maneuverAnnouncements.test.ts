@@ -53,7 +53,7 @@ describe('timing', () => {
 
   it('chains a close turn to the one before it', () => {
     const replay = replayLine([createTurn(500, 'left'), createTurn(525, 'right')]);
-    expect(replay.filterByType('decisionReached')[0].chainedDecision.side).toBe('right');
+    expect(replay.filterByType('decisionAhead')[0].chainedDecision.side).toBe('right');
     expect(listDecisions(replay)).toEqual([
       'decisionAhead 500',
       'decisionReached 500',

@@ -32,6 +32,8 @@ export interface LeadDistances {
   noticeM: number;
   /** A decision that follows another within this distance is announced together with it. */
   chainM: number;
+  /** Within this distance, a sentence for the second decision could be heard at the first. */
+  tightChainM: number;
   /** The distance covered while one announcement is spoken. */
   speechM: number;
 }
@@ -52,6 +54,7 @@ export function getLeadDistances(
     reachedM,
     noticeM: aheadM * NOTICE_LEAD_FACTOR,
     chainM: aheadM + reachedM,
+    tightChainM: 2 * reachedM,
     speechM: speedMps * SPEECH_DURATION_SEC,
   };
 }

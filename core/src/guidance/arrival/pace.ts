@@ -14,7 +14,6 @@ import {
 const MIN_INTERVAL_M = 50;
 /** A longer interval is a shortcut or a signal gap. */
 const MAX_INTERVAL_M = 200;
-/** An interval holds a rest when it takes this much longer than twice its expected time. */
 const MIN_REST_SEC = 60;
 /** Beyond this multiple of an average user's speed, the user is in a lift or a vehicle. */
 const MAX_SPEED_FACTOR = 5;
@@ -92,6 +91,11 @@ export function estimateOffRouteSec(
   return estimateSlopeDurationSec(activity, distanceM, riseM) * paceFactor;
 }
 
+/** A stretch of `expectedSec` that takes longer than the result includes a rest. */
+export function getRestThresholdSec(expectedSec: number): number {
+  return 2 * expectedSec + MIN_REST_SEC;
+}
+
 /** Adds a position to the pace. `sample` is `null` while the user does not follow the route. */
 export function updatePace(timeProfile: TimeProfile, pace: Pace, sample: PaceSample | null): Pace {
   const start = pace.intervalStart;
@@ -106,7 +110,7 @@ export function updatePace(timeProfile: TimeProfile, pace: Pace, sample: PaceSam
   const averageSec = sumDurationsSec(durationsSec);
   const isContinuous = toM > fromM && toM - fromM <= MAX_INTERVAL_M;
   const hasRest =
-    movingSec > 2 * estimateRemainingSec(timeProfile, pace, fromM, toM) + MIN_REST_SEC;
+    movingSec > getRestThresholdSec(estimateRemainingSec(timeProfile, pace, fromM, toM));
   const isTooFast = movingSec * MAX_SPEED_FACTOR < averageSec;
   if (!isContinuous || hasRest || isTooFast) return { ...pace, intervalStart: sample };
 

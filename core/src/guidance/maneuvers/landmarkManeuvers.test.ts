@@ -23,6 +23,17 @@ describe('landmarks', () => {
     expect(listLandmarkDistancesM(SHAPES.switchbacks, 'hut', [40, 100])).toHaveLength(1);
   });
 
+  it('announces a hut on a saddle, and not the saddle too', () => {
+    const tiles = createJunctionTiles(
+      [SHAPES.straight],
+      [
+        { kind: 'hut', name: 'Rifugio', ...createPoint([700, 10]) },
+        { kind: 'saddle', name: 'Sella', ...createPoint([730, 0]) },
+      ],
+    );
+    expect(listManeuvers(SHAPES.straight, tiles)).toMatchObject([{ name: 'Rifugio' }]);
+  });
+
   it('does not announce the hut at the start', () => {
     expect(listLandmarkDistancesM(SHAPES.straight, 'hut', [10, 10])).toEqual([]);
   });

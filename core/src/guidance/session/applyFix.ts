@@ -86,9 +86,10 @@ export function applyFix(
   }
   applyUpdate(announceProgressEvents(route, session, events, filteredFix.motion));
   applyUpdate(announceWayToRoute(session, filteredFix));
+  // A due turn precedes the summary of the route, which takes about 10 s to speak.
+  applyUpdate(trackManeuvers(route, session, filteredFix));
   applyUpdate(announceRemainder(route, session));
   applyUpdate(trackHardestSection(route, session));
-  applyUpdate(trackManeuvers(route, session, filteredFix));
   applyUpdate(announceRestrictions(route, session));
   applyUpdate(trackArrivalTime(route, session, filteredFix));
   return { session, announcements };

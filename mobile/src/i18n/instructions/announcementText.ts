@@ -28,11 +28,15 @@ function prependJunctionOrdinal(t: TFunction, ordinal: number, action: string): 
 function appendChainedDecision(
   t: TFunction,
   action: string,
-  { decision, chainedDecision }: DecisionAhead | DecisionReached,
+  { decision, chainedDecision, chainedPathLabel }: DecisionAhead | DecisionReached,
 ): string {
   if (!chainedDecision) return action;
   const ordinal = getJunctionOrdinal(chainedDecision, decision.distanceAlongM);
-  const next = prependJunctionOrdinal(t, ordinal, formatAction(t, chainedDecision, null));
+  const next = prependJunctionOrdinal(
+    t,
+    ordinal,
+    formatAction(t, chainedDecision, chainedPathLabel),
+  );
   return t('guidance.action.chain', { action, next });
 }
 

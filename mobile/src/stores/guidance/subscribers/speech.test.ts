@@ -58,6 +58,15 @@ describe('speech', () => {
     expect(queue).toEqual(['Now turn left.']);
   });
 
+  it('does not cut off and repeat a turn that is being spoken', async () => {
+    const app = await startGuidance(ROUTE);
+    await app.walk([0, 0], [0, 200]);
+    const { services, queue } = createServicesWithSlowVoice();
+    Object.assign(app.services.speech, services.speech);
+    await app.walk([0, 200], [0, 295]);
+    expect(queue).toEqual(['In 25 metres, turn left.']);
+  });
+
   it('repeats a sunset warning that a turn has cut off', async () => {
     const { services, queue } = createServicesWithSlowVoice();
     services.clock.setTimestampMs(Date.parse('2027-07-10T21:00:00+02:00'));

@@ -58,12 +58,10 @@ export function connectSpeech(
     );
   }
 
-  /** A turn has not been heard while its advance announcement still waits in the queue. */
+  /** A turn has not been heard while its utterance waits behind the first, which is being spoken. */
   function isRedundant(announcement: Announcement): boolean {
-    return (
-      isSilent(announcement) &&
-      ![...pendingUtterances].flat().some((pending) => 'decision' in pending)
-    );
+    const waiting = [...pendingUtterances].slice(1).flat();
+    return isSilent(announcement) && !waiting.some((pending) => 'decision' in pending);
   }
 
   guidance.watchAnnouncements((announcements) => {
