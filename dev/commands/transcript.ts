@@ -86,10 +86,13 @@ async function createTranscript(target: GuidanceTarget): Promise<string> {
     { getTile: async (kind, address) => (serverUrl ? fetchTile(serverUrl, kind, address) : null) },
     createFakeErrorLog(),
   );
+  const date = formatLocalDate(START_TIMESTAMP_MS);
+  const request = { isReversed: false, distanceAlongM: 0, date, hasSlopeClasses: true };
+  await builder.buildRoute(request);
   await builder.loadTiles(() => Promise.resolve());
-  if (serverUrl && builder.hasMissingTiles())
+  if (serverUrl && builder.getTileStatus().hasMissingTiles)
     throw new Error(`SERVER_URL must serve the tiles of ${name}, received ${serverUrl}`);
-  const route = await builder.buildRoute(false, { date: formatLocalDate(START_TIMESTAMP_MS) });
+  const route = await builder.buildRoute(request);
   const addError = createGpsError(1, GPS_PROFILES[options.gps]);
   const fixes = simulatePacedWalk(route, START_TIMESTAMP_MS, addError);
 

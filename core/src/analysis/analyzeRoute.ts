@@ -1,5 +1,6 @@
 import type { JunctionTile } from '../junctions/junctionTile';
 import { matchRoute } from '../map-matching/matchRoute';
+import { createRouteWindow, type RouteWindow } from '../map-matching/routeWindows';
 import { getRoutingProfile, type Activity } from '../model/activity';
 import type { Grade } from '../model/grades';
 import type { RouteIndex } from '../route-index/routeIndex';
@@ -24,7 +25,7 @@ import type { Slopes } from './slopes';
 import { analyzeBareTerrain, analyzeSnowTerrain } from './terrainAnalysis';
 import { createTileLookup } from './tileLookup';
 import { listConditionFindings, listGradeFindings } from './wayFindings';
-import { listRouteWays } from './wayRanges';
+import { clipWays, listRouteWays } from './wayRanges';
 
 export interface AnalysisOptions {
   activity: Activity;
@@ -32,6 +33,8 @@ export interface AnalysisOptions {
   date: string;
   /** The heights along the route. Without them, slopes are unknown. */
   terrain?: TerrainSurface;
+  /** The part to analyse, by default the whole route. */
+  window?: RouteWindow;
 }
 
 export interface RouteAnalysis {
@@ -53,11 +56,11 @@ export interface RouteAnalysis {
 export function* analyzeRoute(
   routeIndex: RouteIndex,
   tiles: readonly JunctionTile[],
-  { activity, date, terrain }: AnalysisOptions,
+  { activity, date, terrain, window = createRouteWindow(routeIndex) }: AnalysisOptions,
 ): SlicedTask<RouteAnalysis> {
   const profile = getRoutingProfile(activity);
-  const match = yield* scaleProgress(matchRoute(routeIndex, tiles, profile), 0, 0.7);
-  const ways = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.75);
+  const match = yield* scaleProgress(matchRoute(routeIndex, tiles, profile, window), 0, 0.7);
+  const ways = clipWays(yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.75), window);
   const { samples, wayRanges } = ways;
   const difficultyTask = getDifficultyBreakdown(ways, createTileLookup(tiles), activity);
   const difficulty = yield* scaleProgress(difficultyTask, 0.75, 0.8);

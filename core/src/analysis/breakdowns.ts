@@ -24,9 +24,15 @@ export type DifficultyClass = Grade | 'road' | 'ungraded' | 'offPath' | 'unknown
 const GRADES_BY_LEVEL = gradeSchema.options
   .slice()
   .sort((first, second) => GRADE_LEVELS[first] - GRADE_LEVELS[second]);
-const DIFFICULTY_CLASSES = ['road', ...GRADES_BY_LEVEL, 'ungraded', 'offPath', 'unknown'] as const;
+export const DIFFICULTY_CLASSES = [
+  'road',
+  ...GRADES_BY_LEVEL,
+  'ungraded',
+  'offPath',
+  'unknown',
+] as const;
 
-const SURFACE_CLASSES = [...SURFACES, 'unknown'] as const;
+export const SURFACE_CLASSES = [...SURFACES, 'unknown'] as const;
 export type SurfaceClass = (typeof SURFACE_CLASSES)[number];
 
 /** A tile of format 1 has no surface, ban or closure, and no grade below T4. */

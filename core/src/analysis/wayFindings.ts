@@ -13,7 +13,7 @@ function findMaximum(values: (number | null)[]): number | null {
   return values.reduce((first, second) => ((second ?? -1) > (first ?? -1) ? second : first), null);
 }
 
-function getHardestScales(ways: Way[]): MappedScales {
+export function getHardestScales(ways: MappedScales[]): MappedScales {
   const caiGrades = CAI_GRADES.filter((grade) => ways.some((way) => way.caiGrade === grade));
   return {
     caiGrade: caiGrades.at(-1) ?? null,

@@ -63,3 +63,11 @@ export function* listRouteWays(
   const wayRanges = matchedRanges.concat(nearbyRanges).sort(compareStarts);
   return { samples, wayRanges, unmappedSamples: listSamplesOutside(wayRanges) };
 }
+
+export function clipWays(ways: RouteWays, range: DistanceRange): RouteWays {
+  return {
+    samples: intersectRanges(ways.samples, [range]),
+    wayRanges: intersectRanges(ways.wayRanges, [range]),
+    unmappedSamples: intersectRanges(ways.unmappedSamples, [range]),
+  };
+}

@@ -8,6 +8,7 @@ import { listMappedStretches, type MappedStretch } from './mappedStretches';
 import { matchSamples, type SampleMatcher, type SampleMatch } from './matchSamples';
 import { createPathNetwork } from './pathNetwork';
 import { splitRoute, type RoutePart } from './routeParts';
+import { createRouteWindow } from './routeWindows';
 
 /** The combined error of a recording and of the map is rarely larger. */
 const MATCH_RADIUS_M = 35;
@@ -34,8 +35,9 @@ export function* matchRoute(
   routeIndex: RouteIndex,
   tiles: readonly JunctionTile[],
   profile: RoutingProfile,
+  window = createRouteWindow(routeIndex),
 ): SlicedTask<RouteMatch> {
-  const routeParts = yield* scaleProgress(splitRoute(routeIndex), 0, 0.2);
+  const routeParts = yield* scaleProgress(splitRoute(routeIndex, window), 0, 0.2);
   const samples = routeParts.flatMap((part) => part.samples);
   const network = yield* scaleProgress(createPathNetwork(tiles, samples, MATCH_RADIUS_M), 0.2, 0.4);
   const findConnection = createConnectionFinder();

@@ -3,6 +3,7 @@ import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
 import { MAX_PATH_SEGMENT_M } from '../junctions/tilesAlongTrack';
 import type { RouteIndex, RoutePoint } from '../route-index/routeIndex';
 import type { SlicedTask } from '../tasks/slicedTask';
+import type { RouteWindow } from './routeWindows';
 
 const SAMPLE_SPACING_M = 12;
 /** Bounds the memory. Routes of more than 1,200 km are sampled more sparsely. */
@@ -20,7 +21,7 @@ export interface RoutePart {
   corners: RoutePoint[];
 }
 
-function getSampleSpacingM({ distancesM }: RouteIndex): number {
+function getSampleSpacingM(distancesM: Float64Array): number {
   let sampledM = 0;
   for (let index = 1; index < distancesM.length; index++) {
     const lengthM = distancesM[index] - distancesM[index - 1];
@@ -51,17 +52,23 @@ function extendPart({ samples, corners }: RoutePart, points: RoutePoint[], spaci
   }
 }
 
-export function* splitRoute(routeIndex: RouteIndex): SlicedTask<RoutePart[]> {
-  const { track, distancesM, gaps } = routeIndex;
-  const spacingM = getSampleSpacingM(routeIndex);
+export function* splitRoute(
+  { track, distancesM, gaps }: RouteIndex,
+  window: RouteWindow,
+): SlicedTask<RoutePart[]> {
+  const spacingM = getSampleSpacingM(distancesM.subarray(window.startIndex, window.endIndex));
+  const endIndexes = gaps
+    .map(({ pointIndex }) => pointIndex)
+    .filter((index) => index > window.startIndex && index < window.endIndex)
+    .concat(window.endIndex);
   const slicePoints = (startIndex: number, endIndex: number) =>
     track
       .slice(startIndex, endIndex)
       .map(({ lat, lon }, index) => ({ lat, lon, distanceAlongM: distancesM[startIndex + index] }));
 
   const parts: RoutePart[] = [];
-  let startIndex = 0;
-  for (const endIndex of gaps.map(({ pointIndex }) => pointIndex).concat(track.length)) {
+  let { startIndex } = window;
+  for (const endIndex of endIndexes) {
     const [start] = slicePoints(startIndex, startIndex + 1);
     const part = { samples: [start], corners: [start] };
     for (let index = startIndex; index < endIndex - 1; index += POINTS_PER_SLICE) {

@@ -3,7 +3,7 @@
  * search. Every later item must satisfy it too.
  */
 export function findFirstIndex<Item>(
-  items: readonly Item[],
+  items: ArrayLike<Item>,
   isPast: (item: Item) => boolean,
 ): number {
   let lowIndex = 0;

@@ -65,6 +65,7 @@ export function createStores(services: Services) {
     location,
     routes,
     pois,
+    entitlement,
   });
   const gpxImport = createImportStore({ ...services, storage, settings, routes, pois });
   const elevationRepair = createElevationRepair({ services, routes, heights, tileStore });

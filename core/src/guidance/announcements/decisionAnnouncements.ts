@@ -1,6 +1,6 @@
 import { getDurationsSec, sumDurationsSec } from '../../statistics/timeProfile';
 import { getRestThresholdSec } from '../arrival/pace';
-import { findManeuverIndexAfter, type GuidedRoute } from '../session/guidedRoute';
+import { findManeuverIndexAfter, getMatchedEndM, type GuidedRoute } from '../session/guidedRoute';
 import { isSilent, type Decision, type DecisionAhead, type DecisionReached } from './announcement';
 import { createMark, type AnnouncementCursor } from './announcementCursor';
 import { getNewPathLabel } from './pathLabel';
@@ -37,9 +37,9 @@ function isCountable(decision: Decision, fromM: number): boolean {
   return getJunctionOrdinal(decision, fromM) <= MAX_JUNCTION_ORDINAL;
 }
 
-function getGapM({ decisions, routeIndex }: GuidedRoute, index: number): number {
-  const followingM = decisions.at(index + 1)?.distanceAlongM ?? routeIndex.totalDistanceM;
-  return followingM - decisions[index].distanceAlongM;
+function getGapM(route: GuidedRoute, index: number): number {
+  const followingM = route.decisions.at(index + 1)?.distanceAlongM ?? getMatchedEndM(route);
+  return followingM - route.decisions[index].distanceAlongM;
 }
 
 /** Describes the decision at `index`, and chains the next one if it lies within `chainM`. */

@@ -1,6 +1,6 @@
 import { isHarder, type Hazard } from '../../analysis/hazard';
 import type { HazardLabel } from '../maneuvers/maneuver';
-import type { GuidedRoute } from '../session/guidedRoute';
+import { getMatchedEndM, type GuidedRoute } from '../session/guidedRoute';
 
 export interface HardestSection extends HazardLabel {
   type: 'hardestSection';
@@ -8,6 +8,8 @@ export interface HardestSection extends HazardLabel {
   distanceM: number;
   /** The section is the hardest of the way to the route, and the route may have a harder one. */
   isOnConnector?: boolean;
+  /** Set where a long route is known only for this distance ahead. */
+  lookaheadM?: number;
 }
 
 function isHarderLabel(label: HazardLabel, other: HazardLabel): boolean {
@@ -20,12 +22,12 @@ function isHarderLabel(label: HazardLabel, other: HazardLabel): boolean {
  * `announcedHazard`. Tiles arrive after the start, and can reveal a harder one at any time.
  */
 export function findHardestSection(
-  { warnings }: GuidedRoute,
+  route: GuidedRoute,
   distanceAlongM: number,
   announcedHazard: Hazard | null,
 ): HardestSection | null {
   let hardest: HardestSection | null = null;
-  for (const warning of warnings) {
+  for (const warning of route.warnings) {
     if (warning.type !== 'warning') continue;
     const { hazard, isForExperts } = warning;
     const distanceM = warning.distanceAlongM - distanceAlongM;
@@ -33,5 +35,7 @@ export function findHardestSection(
     if (hardest ? isHarderLabel(warning, hardest) : isHarder(hazard, announcedHazard))
       hardest = { type: 'hardestSection', hazard, isForExperts, distanceM: Math.max(0, distanceM) };
   }
-  return hardest;
+  const endM = getMatchedEndM(route);
+  if (!hardest || endM === route.routeIndex.totalDistanceM) return hardest;
+  return { ...hardest, lookaheadM: endM - distanceAlongM };
 }

@@ -1,12 +1,15 @@
+import { measureSlopes } from '../../analysis/slopes';
 import { listRouteWays, type WayRange } from '../../analysis/wayRanges';
 import type { JunctionTile } from '../../junctions/junctionTile';
 import { createMappedPredicate } from '../../map-matching/mappedStretches';
 import { matchRoute, type MatchedPart, type RouteMatch } from '../../map-matching/matchRoute';
+import type { RouteWindow } from '../../map-matching/routeWindows';
 import { getRoutingProfile, type Activity } from '../../model/activity';
 import type { Poi } from '../../model/poi';
 import type { RouteIndex } from '../../route-index/routeIndex';
 import { scaleProgress } from '../../tasks/scaleProgress';
 import type { SlicedTask } from '../../tasks/slicedTask';
+import type { TerrainSurface } from '../../terrain/surface';
 import { findBends } from './bends';
 import { listGeometryManeuvers } from './geometryManeuvers';
 import { listJunctionManeuvers } from './junctionManeuvers';
@@ -16,6 +19,7 @@ import { mergeTurnarounds } from './mergeTurnarounds';
 import { listPoiManeuvers } from './poiManeuvers';
 import { listRestrictionManeuvers } from './restrictionManeuvers';
 import { isSkiManeuver } from './skiManeuvers';
+import { listSlopeManeuvers } from './slopeManeuvers';
 import { listTurnaroundManeuvers } from './turnaroundManeuvers';
 import { listWarningManeuvers } from './warningManeuvers';
 
@@ -59,6 +63,11 @@ export interface ManeuverOptions {
   pois?: readonly Poi[];
   /** The day whose closures get a warning, as `YYYY-MM-DD`. */
   date?: string | null;
+  /** The heights along a route on snow, whose steep slopes get a warning. */
+  terrain?: TerrainSurface;
+  hasSlopeClasses?: boolean;
+  /** The part that gets turns and warnings, by default the whole route. */
+  window?: RouteWindow;
 }
 
 /** Builds a route's maneuvers, and lists the ways that it lies on. */
@@ -66,10 +75,10 @@ export function* buildManeuversAndWays(
   routeIndex: RouteIndex,
   tiles: readonly JunctionTile[],
   activity: Activity,
-  { pois = [], date = null }: ManeuverOptions = {},
+  { pois = [], date = null, terrain, hasSlopeClasses = false, window }: ManeuverOptions = {},
 ): SlicedTask<{ maneuvers: Maneuver[]; wayRanges: WayRange[] }> {
   const match = yield* scaleProgress(
-    matchRoute(routeIndex, tiles, getRoutingProfile(activity)),
+    matchRoute(routeIndex, tiles, getRoutingProfile(activity), window),
     0,
     0.7,
   );
@@ -86,6 +95,10 @@ export function* buildManeuversAndWays(
     landmarks,
     yield* scaleProgress(listPoiManeuvers(routeIndex, pois, landmarks), 0.8, 0.8),
   ];
+  if (terrain) {
+    const slopes = yield* scaleProgress(measureSlopes(ways.samples, terrain), 0.8, 0.8);
+    groups.push(listSlopeManeuvers(routeIndex, slopes, hasSlopeClasses));
+  }
   const getProgressFraction = (partIndex: number) => 0.8 + (0.2 * partIndex) / match.parts.length;
   for (const [index, part] of match.parts.entries()) {
     const task = buildPartManeuvers(match, part, activity);

@@ -113,6 +113,16 @@ export interface RestrictionManeuver extends ManeuverPosition {
   lengthM: number;
 }
 
+/** The start of a steep slope on snow. */
+export interface SlopeManeuver extends ManeuverPosition {
+  type: 'slope';
+  /** The lower limit of its steepest class. `null` is a very steep slope, for a user without Pro. */
+  classDeg: number | null;
+  lengthM: number;
+  /** Whether no slope of the route is in a steeper class. */
+  isSteepest: boolean;
+}
+
 /** The track has a break here and continues `gapDistanceM` away. */
 interface GapManeuver extends ManeuverPosition {
   type: 'gap';
@@ -134,13 +144,14 @@ export type Maneuver =
   | WarningManeuver
   | LastExitManeuver
   | RestrictionManeuver
+  | SlopeManeuver
   | GapManeuver
   | ArrivalManeuver;
 
-/** Whether `maneuver` is a hard or forbidden section, or a danger that the user has marked. */
+/** Whether `maneuver` is a hard, steep or forbidden section, or a danger that the user has marked. */
 export function isDanger(maneuver: Maneuver): boolean {
   if (maneuver.type === 'poi') return maneuver.category === 'danger';
-  return maneuver.type === 'warning' || maneuver.type === 'restriction';
+  return ['warning', 'restriction', 'slope'].includes(maneuver.type);
 }
 
 export function getManeuverPosition({ lat, lon, distanceAlongM }: RoutePoint): ManeuverPosition {

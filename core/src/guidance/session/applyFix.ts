@@ -1,9 +1,9 @@
 import type { FilteredFix } from '../../location/locationFilter';
 import type { Announcement } from '../announcements/announcement';
 import { moveCursor } from '../announcements/announcementCursor';
+import { announceEarlyWarnings } from '../announcements/earlyWarnings';
 import { findHardestSection } from '../announcements/hardestSection';
 import { announceManeuvers } from '../announcements/maneuverAnnouncements';
-import { announceRestrictions } from '../announcements/restrictionAnnouncements';
 import {
   announceProgressEvents,
   announceRemainder,
@@ -90,7 +90,7 @@ export function applyFix(
   applyUpdate(trackManeuvers(route, session, filteredFix));
   applyUpdate(announceRemainder(route, session));
   applyUpdate(trackHardestSection(route, session));
-  applyUpdate(announceRestrictions(route, session));
+  applyUpdate(announceEarlyWarnings(route, session));
   applyUpdate(trackArrivalTime(route, session, filteredFix));
   return { session, announcements };
 }

@@ -1,4 +1,5 @@
 import type { WayRange } from '../../analysis/wayRanges';
+import { createRouteWindow, type RouteWindow } from '../../map-matching/routeWindows';
 import { findFirstIndex } from '../../math/findFirstIndex';
 import { getRoutingProfile, type Activity, type RoutingProfile } from '../../model/activity';
 import type { Poi } from '../../model/poi';
@@ -14,6 +15,8 @@ export interface GuidedRoute {
   activity: Activity;
   profile: RoutingProfile;
   timeProfile: TimeProfile;
+  /** The part of a long route for which turns, warnings and ways are known. */
+  window: RouteWindow;
   maneuvers: readonly Maneuver[];
   decisions: readonly Decision[];
   /** Dangers are tracked apart from the other notices, so that none can mask them. */
@@ -31,7 +34,11 @@ export function createGuidedRoute(
   activity: Activity,
   maneuvers: readonly Maneuver[],
   wayRanges: readonly WayRange[] = [],
-  { milestones = [], pois = [] }: Partial<Pick<GuidedRoute, 'milestones' | 'pois'>> = {},
+  {
+    milestones = [],
+    pois = [],
+    window = createRouteWindow(routeIndex),
+  }: Partial<Pick<GuidedRoute, 'milestones' | 'pois' | 'window'>> = {},
 ): GuidedRoute {
   const notices = maneuvers.filter((maneuver) => !isDecision(maneuver));
   return {
@@ -39,6 +46,7 @@ export function createGuidedRoute(
     activity,
     profile: getRoutingProfile(activity),
     timeProfile: createTimeProfile(activity, routeIndex.track, routeIndex.distancesM),
+    window,
     maneuvers,
     wayRanges,
     milestones,
@@ -47,6 +55,11 @@ export function createGuidedRoute(
     warnings: notices.filter(isDanger),
     notices: notices.filter((notice) => !isDanger(notice)),
   };
+}
+
+/** Returns the distance along the route up to which its maneuvers are known. */
+export function getMatchedEndM({ routeIndex, window }: GuidedRoute): number {
+  return routeIndex.distancesM[window.endIndex - 1];
 }
 
 /** Returns the index of the first maneuver beyond `distanceAlongM`, or the list's length. */

@@ -5,10 +5,10 @@ import {
   createAnnouncementCursor,
   type AnnouncementCursor,
 } from '../announcements/announcementCursor';
+import type { EarlyWarningKey } from '../announcements/earlyWarnings';
 import type { OffRouteReminder } from '../announcements/offRouteReminder';
 import type { Daylight } from '../arrival/daylight';
 import { INITIAL_PACE, type Pace } from '../arrival/pace';
-import type { RestrictionKind } from '../maneuvers/maneuver';
 import {
   createProgressState,
   reverseProgress,
@@ -32,7 +32,7 @@ export interface Session {
   /** The hardest grade that the user has been told lies ahead. */
   announcedHazard: Hazard | null;
   /** In no checkpoint, since a resume can fall on a day with other closures. */
-  announcedRestrictions: readonly RestrictionKind[];
+  earlyWarningKeys: readonly EarlyWarningKey[];
 }
 
 export interface SessionUpdate {
@@ -51,7 +51,7 @@ export function createSession(progress: ProgressState, pace: Pace): Session {
     isApproachAnnounced: false,
     isRemainderAnnounced: false,
     announcedHazard: null,
-    announcedRestrictions: [],
+    earlyWarningKeys: [],
   };
 }
 

@@ -150,6 +150,7 @@ export const guidance: typeof english = {
     batteryInsufficient: 'Der Akku reicht wohl nicht bis zum Ziel',
     afterSunset: 'Ankunft nach Sonnenuntergang ({{time}})',
     offline: 'Offline. Die Navigation läuft weiter.',
+    unknownSlopes: 'Geländedaten fehlen. Warnungen vor Steilhängen können ausbleiben.',
     missingJunctions: 'Wegdaten fehlen. Ansagen können ausbleiben.',
     storage:
       'Dein Fortschritt lässt sich nicht speichern. Gib Speicher frei und lass die App laufen.',

@@ -146,6 +146,7 @@ export const guidance = {
     batteryInsufficient: 'The battery may not last until you arrive',
     afterSunset: 'Arrival after sunset ({{time}})',
     offline: 'Offline. Navigation continues.',
+    unknownSlopes: 'Terrain data is missing, so steep slopes may not be announced.',
     missingJunctions: 'Path data could not be loaded, so some forks may not be announced.',
     storage: 'Your progress cannot be saved. Free up storage and keep the app running.',
     speech: 'The voice is not working. Check your phone’s text-to-speech settings.',

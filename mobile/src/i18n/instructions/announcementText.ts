@@ -83,6 +83,7 @@ function formatNoticeAhead(localization: Localization, notice: Notice, distanceM
         : t('guidance.speech.landmark', { name: notice.name });
     case 'warning':
     case 'restriction':
+    case 'slope':
       return formatWarning(localization, notice, distanceM);
     case 'lastExit':
       return formatLastExit(localization, notice, distanceM);

@@ -3,6 +3,7 @@ import type {
   HazardLabel,
   LastExitManeuver,
   RestrictionManeuver,
+  SlopeManeuver,
   WarningManeuver,
 } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
@@ -11,26 +12,50 @@ import { formatSpokenDistance, prependDistance } from './distanceText';
 
 /** A hazard that starts closer than this is announced with no distance. */
 const MIN_HAZARD_DISTANCE_M = 15;
+/** Beyond 300 m, the distance follows in a second sentence, which can use kilometres or miles. */
+const MAX_PREFIX_DISTANCE_M = 300;
 
 function prependFarDistance(localization: Localization, distanceM: number, text: string): string {
   return distanceM < MIN_HAZARD_DISTANCE_M ? text : prependDistance(localization, distanceM, text);
 }
 
-export function formatHazardName(t: TFunction, section: HazardLabel | RestrictionManeuver): string {
+function appendDistance(localization: Localization, distanceM: number, sentence: string): string {
+  if (distanceM < MIN_HAZARD_DISTANCE_M) return sentence;
+  const distance = formatSpokenDistance(localization, distanceM);
+  return `${sentence} ${localization.t('hazards.speech.distance', { distance })}`;
+}
+
+export function formatHazardName(
+  t: TFunction,
+  section: HazardLabel | RestrictionManeuver | SlopeManeuver,
+): string {
+  if ('classDeg' in section) {
+    const degrees = section.classDeg;
+    return degrees ? t('hazards.speech.slope', { degrees }) : t('hazards.names.verySteepSlope');
+  }
   if ('kind' in section) return t(`hazards.names.${section.kind}`);
   return t(`hazards.names.${section.isForExperts ? 'EE' : section.hazard}`);
 }
 
 export function formatWarning(
   localization: Localization,
-  warning: WarningManeuver | RestrictionManeuver,
+  warning: WarningManeuver | RestrictionManeuver | SlopeManeuver,
   distanceM: number,
 ): string {
   const { t } = localization;
-  const sentence = t('hazards.speech.warning', {
-    hazard: prependFarDistance(localization, distanceM, formatHazardName(t, warning)),
-    distance: formatSpokenDistance(localization, warning.lengthM),
-  });
+  const hazard = formatHazardName(t, warning);
+  const distance = formatSpokenDistance(localization, warning.lengthM);
+  const sentence =
+    distanceM > MAX_PREFIX_DISTANCE_M
+      ? appendDistance(
+          localization,
+          distanceM,
+          t('hazards.speech.laterWarning', { hazard, distance }),
+        )
+      : t('hazards.speech.warning', {
+          hazard: prependFarDistance(localization, distanceM, hazard),
+          distance,
+        });
   const isAtLastExit = warning.type === 'warning' && warning.isAtLastExit;
   return isAtLastExit ? `${sentence} ${t('hazards.speech.atLastExit')}` : sentence;
 }
@@ -59,13 +84,15 @@ export function formatLastExit(
 
 export function formatHardestSection(
   localization: Localization,
-  { distanceM, isOnConnector, ...label }: HardestSection,
+  { distanceM, isOnConnector, lookaheadM, ...label }: HardestSection,
 ): string {
   const { t } = localization;
-  const sentence = t(`hazards.speech.${isOnConnector ? 'hardestOnConnector' : 'hardest'}`, {
-    hazard: formatHazardName(t, label),
-  });
-  if (distanceM < MIN_HAZARD_DISTANCE_M) return sentence;
-  const distance = formatSpokenDistance(localization, distanceM);
-  return `${sentence} ${t('hazards.speech.distance', { distance })}`;
+  const hazard = formatHazardName(t, label);
+  const sentence = lookaheadM
+    ? t('hazards.speech.hardestWithin', {
+        hazard,
+        distance: formatSpokenDistance(localization, lookaheadM),
+      })
+    : t(`hazards.speech.${isOnConnector ? 'hardestOnConnector' : 'hardest'}`, { hazard });
+  return appendDistance(localization, distanceM, sentence);
 }

@@ -57,8 +57,9 @@ function formatNotice(t: TFunction, notice: Notice): string {
   if (notice.type === 'poi' && notice.category === 'danger')
     return t('hazards.poi', { name: notice.name });
   if (notice.type === 'landmark' || notice.type === 'poi') return notice.name;
-  if (notice.type === 'warning' || notice.type === 'restriction')
-    return formatHazardName(t, notice);
+  if (notice.type === 'slope' && notice.classDeg)
+    return t('hazards.slope', { degrees: notice.classDeg });
+  if ('lengthM' in notice) return formatHazardName(t, notice);
   if (notice.type === 'lastExit') {
     return notice.hazard === 'viaFerrata'
       ? t('hazards.lastExit.viaFerrata')

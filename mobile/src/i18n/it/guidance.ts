@@ -149,6 +149,7 @@ export const guidance: typeof english = {
     batteryInsufficient: 'La batteria potrebbe non bastare fino all’arrivo',
     afterSunset: 'Arrivo dopo il tramonto ({{time}})',
     offline: 'Sei offline. La navigazione continua.',
+    unknownSlopes: 'Mancano i dati del terreno: i pendii ripidi potrebbero non essere segnalati.',
     missingJunctions: 'Sentieri non caricati: può mancare qualche indicazione.',
     storage: 'Impossibile salvare i progressi. Libera spazio e non chiudere l’app.',
     speech: 'La voce non funziona. Controlla la sintesi vocale nelle impostazioni del telefono.',

@@ -10,7 +10,7 @@ import { formatHeadline, formatDisplayState } from '../../i18n/instructions/disp
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
-import { DISPLAY_STATE_COLORS } from './banner/displayStateColors';
+import { getDisplayStateColors } from './banner/displayStateColors';
 import { DisplayStateIcon } from './banner/DisplayStateIcon';
 import { useActiveGuidance } from './useActiveGuidance';
 
@@ -30,7 +30,7 @@ function DisplayStateBar() {
   if (!view) return null;
 
   const { displayState, guidance } = view;
-  const { background, foreground } = DISPLAY_STATE_COLORS[displayState.kind];
+  const { background, foreground } = getDisplayStateColors(displayState);
   const headline = formatHeadline(formatDisplayState({ t, formatter }, displayState));
   return (
     <Touchable

@@ -41,6 +41,7 @@ function RunningGuidance({ guidance, displayState }: GuidanceView) {
           <Warnings
             missedSunsetMs={guidance.session.daylight?.missedSunsetMs ?? null}
             hasMissingTiles={guidance.hasMissingTiles}
+            hasUnknownSlopes={guidance.hasUnknownSlopes}
             hasArrived={displayState.kind === 'arrived'}
           />
         </View>

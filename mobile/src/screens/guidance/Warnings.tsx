@@ -16,6 +16,7 @@ const WARNING_KINDS = [
   'storage',
   'batteryInsufficient',
   'afterSunset',
+  'unknownSlopes',
   'missingJunctions',
   'offline',
 ] as const;
@@ -30,6 +31,7 @@ const WARNING_ICONS: Partial<Record<WarningKind, string>> = {
 interface WarningsProps {
   missedSunsetMs: number | null;
   hasMissingTiles: boolean;
+  hasUnknownSlopes: boolean;
   hasArrived: boolean;
 }
 
@@ -37,6 +39,7 @@ interface WarningsProps {
 export const Warnings = memo(function Warnings({
   missedSunsetMs,
   hasMissingTiles,
+  hasUnknownSlopes,
   hasArrived,
 }: WarningsProps) {
   const { t } = useTranslation();
@@ -50,6 +53,7 @@ export const Warnings = memo(function Warnings({
     storage: faults.storage || hasFlushFailed,
     backgroundOff: useStoreSelection(settings, (state) => !state.backgroundLocation),
     afterSunset: missedSunsetMs !== null,
+    unknownSlopes: hasUnknownSlopes && !hasArrived,
     missingJunctions: hasMissingTiles && !hasArrived,
     offline: !useIsOnline() && !hasArrived,
   };

@@ -3,11 +3,11 @@ import {
   type AnalysisOptions,
   type RouteAnalysis,
 } from '@forcella/core/analysis/analyzeRoute';
-import { TILE_SETS } from '@forcella/core/api/tileSets';
+import { joinAnalyses } from '@forcella/core/analysis/joinAnalyses';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
 import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTileInSlices } from '@forcella/core/junctions/tileCodec';
-import { JUNCTION_MARGIN_M, listTilesAlongTrack } from '@forcella/core/junctions/tilesAlongTrack';
+import { listRouteWindows, listWindowTiles } from '@forcella/core/map-matching/routeWindows';
 import type { Track } from '@forcella/core/model/track';
 import type { DataTileKind } from '@forcella/core/offline/dataTiles';
 import { buildRouteIndex } from '@forcella/core/route-index/routeIndex';
@@ -16,9 +16,6 @@ import { listCoveringHeightTiles } from '@forcella/core/terrain/trackTiles';
 import { runInSlices } from '../../tasks/runInSlices';
 import { decodeSurface } from '../terrain/heightSource';
 import type { TileStore } from '../tiles/tileStore';
-
-/** Limits the download to about 350 km of route. The rest of a longer route is `unknown`. */
-const MAX_PATH_TILE_COUNT = 300;
 
 export interface AnalysisTarget extends Pick<AnalysisOptions, 'activity' | 'date'> {
   track: Track;
@@ -38,11 +35,12 @@ function* decodePathTiles(encodedTiles: Iterable<Uint8Array>): SlicedTask<Juncti
   return tiles;
 }
 
-/** Only tile addresses leave the device. */
+/** Only tile addresses leave the device. The tiles of one window at a time are in memory. */
 export async function loadRouteAnalysis(
   getTile: TileStore['getTile'],
   { track, activity, date }: AnalysisTarget,
-): Promise<LoadedAnalysis> {
+  isCancelled = () => false,
+): Promise<LoadedAnalysis | undefined> {
   let hasMissingTiles = false;
   async function loadTiles(kind: DataTileKind, addresses: TileAddress[]) {
     const results = await Promise.all(addresses.map((address) => getTile(kind, address)));
@@ -55,14 +53,18 @@ export async function loadRouteAnalysis(
   }
 
   const routeIndex = await runInSlices(buildRouteIndex(track));
-  const listing = listTilesAlongTrack(track, TILE_SETS.junctions.maxZoom, JUNCTION_MARGIN_M);
-  const addresses = (await runInSlices(listing)).slice(0, MAX_PATH_TILE_COUNT);
-  const [pathTiles, heightTiles] = await Promise.all([
-    loadTiles('junctions', addresses),
-    loadTiles('heights', listCoveringHeightTiles(addresses)),
-  ]);
-  const tiles = await runInSlices(decodePathTiles(pathTiles.values()));
-  const terrain = await runInSlices(decodeSurface(heightTiles));
-  const analysis = await runInSlices(analyzeRoute(routeIndex, tiles, { activity, date, terrain }));
-  return { analysis, hasMissingTiles };
+  const analyses: RouteAnalysis[] = [];
+  for (const window of listRouteWindows(routeIndex)) {
+    if (isCancelled()) return undefined;
+    const addresses = await runInSlices(listWindowTiles(routeIndex, window));
+    const [pathTiles, heightTiles] = await Promise.all([
+      loadTiles('junctions', addresses),
+      loadTiles('heights', listCoveringHeightTiles(addresses)),
+    ]);
+    const tiles = await runInSlices(decodePathTiles(pathTiles.values()));
+    const terrain = await runInSlices(decodeSurface(heightTiles));
+    const task = analyzeRoute(routeIndex, tiles, { activity, date, terrain, window });
+    analyses.push(await runInSlices(task));
+  }
+  return { analysis: joinAnalyses(analyses), hasMissingTiles };
 }

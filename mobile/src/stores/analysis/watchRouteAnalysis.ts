@@ -38,7 +38,7 @@ export function watchRouteAnalysis(
       isOutdated = false;
       readTileKeys.clear();
       const loaded = await errorLog.runBestEffort('analysis.load', () =>
-        loadRouteAnalysis(getTile, target),
+        loadRouteAnalysis(getTile, target, () => isStopped),
       );
       hasAllTiles = loaded?.hasMissingTiles === false;
       reportResult(loaded);

@@ -29,6 +29,8 @@ export interface ActiveGuidance extends Omit<GuidanceSnapshot, 'checkpoint'>, Re
   isLoadingTiles: boolean;
   /** Whether junction tiles failed to load, so that some maneuvers come from geometry. */
   hasMissingTiles: boolean;
+  /** Whether a route on snow lacks height tiles, so that a steep slope may get no warning. */
+  hasUnknownSlopes: boolean;
   /** The kinds of warning that the user has acknowledged on this route. */
   dismissedWarnings: readonly string[];
 }

@@ -1,4 +1,5 @@
 import type { Announcement } from '@forcella/core/guidance/announcements/announcement';
+import { getAnchorM } from '@forcella/core/guidance/rerouting/findConnector';
 import type { ReroutingUpdate } from '@forcella/core/guidance/rerouting/reroutingState';
 import { applyFixWithRerouting } from '@forcella/core/guidance/rerouting/updateRerouting';
 import {
@@ -10,6 +11,7 @@ import {
 } from '@forcella/core/guidance/session/session';
 import type { Reception } from '@forcella/core/location/availability';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
+import { isInWindow } from '@forcella/core/map-matching/routeWindows';
 import { formatLocalDate } from '@forcella/core/ways/closures';
 import {
   createEmitter,
@@ -63,6 +65,7 @@ interface GuidanceStoreDependencies {
   services: Pick<Services, 'clock' | 'connectivity' | 'createId' | 'errorLog'>;
   repository: Pick<GuidanceRepository, 'read'>;
   pois: Pick<PoiStore, 'getState' | 'subscribe'>;
+  entitlement: Observable<{ pro: boolean }>;
   tileStore: Pick<TileStore, 'getTile'>;
 }
 
@@ -70,20 +73,24 @@ export function createGuidanceStore({
   services: { clock, connectivity, createId, errorLog },
   repository,
   pois,
+  entitlement,
   tileStore,
 }: GuidanceStoreDependencies): GuidanceEngine {
   const { getState, setState, subscribe } = createObservable<GuidanceState>({ status: 'idle' });
   const announcementEmitter = createEmitter<readonly Announcement[]>();
   const queue = createSerialQueue();
   const runExclusively = (operation: () => Promise<void>) => queue.enqueue('route', operation);
+  let hasSlopeClasses = entitlement.getState().pro;
   const getManeuverOptions = () => ({
     pois: pois.getState().pois,
     date: formatLocalDate(clock.getTimestampMs()),
+    hasSlopeClasses,
   });
   let activeBuilder: RouteBuilder | null = null;
   /** The builder of the latest start. It becomes the active one when its route is ready. */
   let nextBuilder: RouteBuilder | null = null;
   let tilesRequestedAtMs = 0;
+  let pendingRefreshCount = 0;
 
   function updateGuidance(
     getUpdate: (state: ActiveGuidance) => Partial<SessionUpdate & ActiveGuidance>,
@@ -98,8 +105,15 @@ export function createGuidanceStore({
   function handleFix(filteredFix: FilteredFix): void {
     const { fix, motion } = filteredFix;
     updateGuidance((state) => ({ fix, motion, ...applyFixWithRerouting(state, filteredFix) }));
-    if (Math.abs(clock.getTimestampMs() - tilesRequestedAtMs) >= DOWNLOAD_RETRY_INTERVAL_MS)
-      void loadTiles();
+    const state = getState();
+    if (state.status !== 'active' || pendingRefreshCount > 0) return;
+    const nowMs = clock.getTimestampMs();
+    const isRetryDue = Math.abs(nowMs - tilesRequestedAtMs) >= DOWNLOAD_RETRY_INTERVAL_MS;
+    // Another day has other closures.
+    const isNewDay = isRetryDue && formatLocalDate(nowMs) !== formatLocalDate(tilesRequestedAtMs);
+    if (isNewDay || !isInWindow(state.route.window, getAnchorM(state.session.progress)))
+      void refreshRoute();
+    else if (isRetryDue) void loadTiles();
   }
 
   function applyReception(reception: Reception): void {
@@ -113,7 +127,10 @@ export function createGuidanceStore({
     const state = getState();
     if (state.status !== 'active' || activeBuilder !== builder) return;
     const isReversed = reason === 'reversed' ? !state.isReversed : state.isReversed;
-    const route = await builder.buildRoute(isReversed, getManeuverOptions());
+    const anchorM = getAnchorM(state.session.progress);
+    const distanceAlongM =
+      reason === 'reversed' ? state.route.routeIndex.totalDistanceM - anchorM : anchorM;
+    const route = await builder.buildRoute({ ...getManeuverOptions(), isReversed, distanceAlongM });
     if (activeBuilder !== builder) return;
     updateGuidance(({ session }) =>
       reason === 'reversed'
@@ -131,7 +148,18 @@ export function createGuidanceStore({
       builder.loadTiles(() => runExclusively(() => rebuildRoute(builder, 'dataChanged'))),
     );
     if (activeBuilder === builder)
-      updateGuidance(() => ({ isLoadingTiles: false, hasMissingTiles: builder.hasMissingTiles() }));
+      updateGuidance(() => ({ isLoadingTiles: false, ...builder.getTileStatus() }));
+  }
+
+  async function refreshRoute(): Promise<void> {
+    const builder = activeBuilder;
+    if (!builder) return;
+    pendingRefreshCount++;
+    await errorLog.runBestEffort('guidance.refreshRoute', () =>
+      runExclusively(() => rebuildRoute(builder, 'dataChanged')),
+    );
+    pendingRefreshCount--;
+    await loadTiles();
   }
 
   async function startGuidanceSession(
@@ -140,7 +168,8 @@ export function createGuidanceStore({
   ): Promise<void> {
     const builder = createRouteBuilder(target, tileStore, errorLog);
     nextBuilder = builder;
-    const route = await builder.buildRoute(isReversed, getManeuverOptions());
+    const distanceAlongM = checkpoint?.progress.distanceAlongM ?? 0;
+    const route = await builder.buildRoute({ ...getManeuverOptions(), isReversed, distanceAlongM });
     if (nextBuilder !== builder) return;
     const previous = getState();
     const isSameActivity =
@@ -148,7 +177,7 @@ export function createGuidanceStore({
     const { session, announcements } = checkpoint
       ? resumeSession(route, checkpoint)
       : startSession(route, isSameActivity ? previous.session.pace : undefined);
-    activeBuilder?.cancel();
+    activeBuilder?.cancelLoading();
     activeBuilder = builder;
     setState({
       status: 'active',
@@ -163,6 +192,7 @@ export function createGuidanceStore({
       reception: 'available',
       isLoadingTiles: true,
       hasMissingTiles: false,
+      hasUnknownSlopes: false,
       dismissedWarnings: [],
     });
     void loadTiles();
@@ -172,12 +202,11 @@ export function createGuidanceStore({
     if (recentFix) handleFix(recentFix);
   }
 
-  pois.subscribe(() => {
-    const builder = activeBuilder;
-    if (!builder) return;
-    void errorLog.runBestEffort('guidance.updatePois', () =>
-      runExclusively(() => rebuildRoute(builder, 'dataChanged')),
-    );
+  pois.subscribe(() => void refreshRoute());
+  entitlement.subscribe(({ pro }) => {
+    if (pro === hasSlopeClasses) return;
+    hasSlopeClasses = pro;
+    void refreshRoute();
   });
   connectivity.subscribe((isOnline) => {
     if (isOnline) void loadTiles();
@@ -203,9 +232,10 @@ export function createGuidanceStore({
     reverse: () =>
       runExclusively(async () => {
         if (activeBuilder) await rebuildRoute(activeBuilder, 'reversed');
+        void loadTiles();
       }),
     stop() {
-      activeBuilder?.cancel();
+      activeBuilder?.cancelLoading();
       activeBuilder = null;
       nextBuilder = null;
       if (getState().status !== 'idle') setState({ status: 'idle' });

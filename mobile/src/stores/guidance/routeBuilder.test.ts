@@ -11,9 +11,10 @@ it('rebuilds a route that has no elevations once height tiles are in reach', asy
       ? encodeHeightTile(createReliefTile((eastM) => 1000 + 0.2 * eastM, address))
       : null;
   const builder = createRouteBuilder(target, { getTile }, createFakeErrorLog());
-  let route = await builder.buildRoute(false);
+  const request = { isReversed: false, distanceAlongM: 0 };
+  let route = await builder.buildRoute(request);
 
-  await builder.loadTiles(async () => (route = await builder.buildRoute(false)));
+  await builder.loadTiles(async () => (route = await builder.buildRoute(request)));
 
   expect(route.routeIndex.totalAscentM).toBeCloseTo(100, -0.5);
 });

@@ -1,3 +1,4 @@
+import { isOnSnow } from '@forcella/core/analysis/hazard';
 import { getElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
 import {
   buildManeuversAndWays,
@@ -5,30 +6,48 @@ import {
 } from '@forcella/core/guidance/maneuvers/buildManeuvers';
 import { createGuidedRoute, type GuidedRoute } from '@forcella/core/guidance/session/guidedRoute';
 import { listMilestones } from '@forcella/core/guidance/session/milestones';
-import type { TileAddress } from '@forcella/core/geometry/tiles';
-import type { JunctionTile } from '@forcella/core/junctions/junctionTile';
 import { decodeJunctionTile } from '@forcella/core/junctions/tileCodec';
-import { listJunctionTiles } from '@forcella/core/junctions/tilesAlongTrack';
+import {
+  isInWindow,
+  listRouteWindows,
+  listWindowTiles,
+  type RouteWindow,
+} from '@forcella/core/map-matching/routeWindows';
 import { reverseTrack, type Track } from '@forcella/core/model/track';
 import { buildRouteIndex, type RouteIndex } from '@forcella/core/route-index/routeIndex';
+import { decodeHeightTile } from '@forcella/core/terrain/heightTile';
+import { createSurface, createSurfaceTile } from '@forcella/core/terrain/surface';
+import { listCoveringHeightTiles } from '@forcella/core/terrain/trackTiles';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import { runInSlices } from '../../tasks/runInSlices';
 import { createHeightSource } from '../terrain/heightSource';
 import type { TileStore } from '../tiles/tileStore';
-import type { GuidanceTarget } from './guidanceState';
+import type { ActiveGuidance, GuidanceTarget } from './guidanceState';
+import { createWindowTiles } from './windowTiles';
 
-const FIRST_BATCH_TILE_COUNT = 8;
+interface RouteRequest extends Pick<ManeuverOptions, 'pois' | 'date' | 'hasSlopeClasses'> {
+  isReversed: boolean;
+  /** The user's position, which selects the window of a long route. */
+  distanceAlongM: number;
+}
 
 /** Builds the guided route of one target from the tiles that have arrived so far. */
 export interface RouteBuilder {
-  buildRoute: (isReversed: boolean, options?: ManeuverOptions) => Promise<GuidedRoute>;
+  buildRoute: (request: RouteRequest) => Promise<GuidedRoute>;
   /**
-   * Loads the missing tiles and elevations; concurrent calls share one run. `onTilesAdded` is awaited after each
-   * batch. A batch doubles the number of tiles, so a long route is rebuilt only a few times.
+   * Loads the tiles and elevations that the last built route lacks; concurrent calls share one run.
+   * `onTilesAdded` is awaited after each batch.
    */
   loadTiles: (onTilesAdded: () => Promise<void>) => Promise<void>;
-  hasMissingTiles: () => boolean;
-  cancel: () => void;
+  getTileStatus: () => Pick<ActiveGuidance, 'hasMissingTiles' | 'hasUnknownSlopes'>;
+  cancelLoading: () => void;
+}
+
+interface IndexedWindow {
+  track: Track;
+  isReversed: boolean;
+  routeIndex: RouteIndex;
+  window: RouteWindow;
 }
 
 export function createRouteBuilder(
@@ -38,68 +57,79 @@ export function createRouteBuilder(
 ): RouteBuilder {
   const { activity } = target;
   let { track } = target;
-  /** `null` stands for a tile outside the server's data. */
-  const tiles = new Map<TileAddress, JunctionTile | null>();
-  let addresses: TileAddress[] | undefined;
-  let indexed: { track: Track; isReversed: boolean; routeIndex: RouteIndex } | undefined;
+  const pathTiles = createWindowTiles(
+    (address) => tileStore.getTile('junctions', address),
+    decodeJunctionTile,
+    errorLog,
+  );
+  const heightTiles = createWindowTiles(
+    (address) => tileStore.getTile('heights', address),
+    (bytes, address) => createSurfaceTile(address, decodeHeightTile(bytes)),
+    errorLog,
+  );
+  let current: IndexedWindow | undefined;
   let pendingLoad: Promise<void> | null = null;
   let isCancelled = false;
 
-  async function addTile(address: TileAddress): Promise<void> {
-    const bytes = await tileStore.getTile('junctions', address);
-    if (bytes) tiles.set(address, bytes.length > 0 ? decodeJunctionTile(bytes) : null);
+  async function selectWindow({ isReversed, distanceAlongM }: RouteRequest) {
+    const sourceTrack = track;
+    const previous = current?.track === track && current.isReversed === isReversed ? current : null;
+    if (previous && isInWindow(previous.window, distanceAlongM)) return previous;
+    const routeIndex =
+      previous?.routeIndex ??
+      (await runInSlices(buildRouteIndex(isReversed ? reverseTrack(track) : track)));
+    const window = listRouteWindows(routeIndex).reduce((selected, next) =>
+      next.startM <= distanceAlongM ? next : selected,
+    );
+    const addresses = await runInSlices(listWindowTiles(routeIndex, window));
+    pathTiles.setAddresses(addresses);
+    if (isOnSnow(activity)) heightTiles.setAddresses(listCoveringHeightTiles(addresses));
+    current = { track: sourceTrack, isReversed, routeIndex, window };
+    return current;
   }
 
   /** Resolves to whether the track has changed. */
   async function addMissingElevations(): Promise<boolean> {
-    if (getElevationCoverage(track) === 'complete') return false;
+    if (isCancelled || getElevationCoverage(track) === 'complete') return false;
     const previousTrack = track;
     track = await createHeightSource(tileStore).fillElevations(track);
     return track !== previousTrack;
   }
 
-  async function loadMissingTiles(onTilesAdded: () => Promise<void>): Promise<void> {
-    addresses ??= listJunctionTiles(track);
-    const missingAddresses = addresses.filter((address) => !tiles.has(address));
-    while (missingAddresses.length > 0 && !isCancelled) {
-      const loadedCount = tiles.size;
-      const batch = missingAddresses.splice(0, Math.max(FIRST_BATCH_TILE_COUNT, loadedCount));
-      // A tile that is unreachable or corrupt stays missing, and its stretch uses geometry.
-      await Promise.all(
-        batch.map((address) => errorLog.runBestEffort('guidance.addTile', () => addTile(address))),
-      );
-      if (tiles.size > loadedCount) await onTilesAdded();
-    }
-    if (!isCancelled && (await addMissingElevations())) await onTilesAdded();
+  async function loadMissingData(onTilesAdded: () => Promise<void>): Promise<void> {
+    const initial = current;
+    await pathTiles.loadMissingTiles(onTilesAdded);
+    await heightTiles.loadMissingTiles(onTilesAdded);
+    if (await addMissingElevations()) await onTilesAdded();
+    if (current !== initial && !isCancelled) await loadMissingData(onTilesAdded);
   }
 
   return {
-    async buildRoute(isReversed, options = {}) {
-      if (indexed?.track !== track || indexed.isReversed !== isReversed) {
-        indexed = {
-          track,
-          isReversed,
-          routeIndex: await runInSlices(buildRouteIndex(isReversed ? reverseTrack(track) : track)),
-        };
-      }
-      const { routeIndex } = indexed;
-      const junctionTiles = [...tiles.values()].filter((tile) => tile !== null);
+    async buildRoute(request) {
+      const { routeIndex, window } = await selectWindow(request);
+      const tiles = pathTiles.listTiles();
+      const terrain = isOnSnow(activity) ? createSurface(heightTiles.listTiles()) : undefined;
       const { maneuvers, wayRanges } = await runInSlices(
-        buildManeuversAndWays(routeIndex, junctionTiles, activity, options),
+        buildManeuversAndWays(routeIndex, tiles, activity, { ...request, window, terrain }),
       );
-      const milestones = listMilestones(routeIndex, junctionTiles, maneuvers);
       return createGuidedRoute(routeIndex, activity, maneuvers, wayRanges, {
-        milestones,
-        pois: options.pois,
+        milestones: listMilestones(routeIndex, tiles, maneuvers),
+        pois: request.pois,
+        window,
       });
     },
     loadTiles(onTilesAdded) {
-      pendingLoad ??= loadMissingTiles(onTilesAdded).finally(() => (pendingLoad = null));
+      pendingLoad ??= loadMissingData(onTilesAdded).finally(() => (pendingLoad = null));
       return pendingLoad;
     },
-    hasMissingTiles: () => tiles.size !== addresses?.length,
-    cancel() {
+    getTileStatus: () => ({
+      hasMissingTiles: pathTiles.hasMissingTiles(),
+      hasUnknownSlopes: !heightTiles.hasFullCoverage(),
+    }),
+    cancelLoading() {
       isCancelled = true;
+      pathTiles.setAddresses([]);
+      heightTiles.setAddresses([]);
     },
   };
 }

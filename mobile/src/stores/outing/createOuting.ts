@@ -32,6 +32,7 @@ interface OutingDependencies {
   location: LocationStore;
   routes: RouteStore;
   pois: PoiStore;
+  entitlement: Observable<{ pro: boolean }>;
 }
 
 interface OutingStores {

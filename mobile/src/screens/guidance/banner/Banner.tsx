@@ -7,11 +7,11 @@ import { Row } from '../../../components/Row';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatManeuver } from '../../../i18n/instructions/maneuverText';
 import { formatDisplayState } from '../../../i18n/instructions/displayStateText';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../styles/theme';
+import { FLOATING_SHADOW, RADIUS, SPACING, type ColorName } from '../../../styles/theme';
 import { useTheme } from '../../../styles/useTheme';
 import { useIsCompact } from '../useIsCompact';
 import { ManeuverIcon } from './ManeuverIcon';
-import { DISPLAY_STATE_COLORS } from './displayStateColors';
+import { getDisplayStateColors } from './displayStateColors';
 import { DisplayStateIcon } from './DisplayStateIcon';
 import { RecoveryButton } from './RecoveryButtons';
 
@@ -31,7 +31,7 @@ export function Banner({ displayState, courseDeg }: BannerProps) {
     { t, formatter: useFormatter() },
     displayState,
   );
-  const { background, foreground } = DISPLAY_STATE_COLORS[displayState.kind];
+  const { background, foreground } = getDisplayStateColors(displayState);
   const textProps = { color: foreground, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const step = 'step' in displayState ? displayState.step : displayState;
   return (
@@ -72,22 +72,22 @@ export function Banner({ displayState, courseDeg }: BannerProps) {
         </View>
       </Row>
       {step.kind === 'instruction' && step.following && (
-        <FollowingManeuver maneuver={step.following} />
+        <FollowingManeuver maneuver={step.following} color={foreground} />
       )}
       <RecoveryButton displayState={displayState} />
     </View>
   );
 }
 
-function FollowingManeuver({ maneuver }: { maneuver: Maneuver }) {
+function FollowingManeuver({ maneuver, color }: { maneuver: Maneuver; color: ColorName }) {
   const { t } = useTranslation();
-  const textProps = { color: 'onPrimary', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
+  const textProps = { color, maxFontSizeMultiplier: MAX_FONT_SCALE };
   return (
     <Row style={styles.following}>
       <AppText variant="subheading" {...textProps}>
         {t('guidance.status.then')}
       </AppText>
-      <ManeuverIcon maneuver={maneuver} size={28} color="onPrimary" />
+      <ManeuverIcon maneuver={maneuver} size={28} color={color} />
       <AppText numberOfLines={1} {...textProps} style={styles.texts}>
         {formatManeuver(t, maneuver)}
       </AppText>

@@ -2,6 +2,7 @@ import type { Maneuver, TurnManeuver } from '@forcella/core/guidance/maneuvers/m
 import { POI_BADGES } from '@forcella/core/map-style/symbols/overlayImages';
 import {
   mdiAlert,
+  mdiAngleAcute,
   mdiArrowUDownLeftBold,
   mdiFlagCheckered,
   mdiHome,
@@ -28,6 +29,7 @@ const ICONS = {
   warning: mdiAlert,
   lastExit: mdiSignDirection,
   restriction: mdiMinusCircle,
+  slope: mdiAngleAcute,
   gap: mdiMapMarkerDistance,
   arrival: mdiFlagCheckered,
   hut: mdiHome,

@@ -1,3 +1,4 @@
+import { isDanger } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import type { ColorName } from '../../../styles/theme';
 
@@ -11,7 +12,7 @@ const PRIMARY: ColorPair = { background: 'primary', foreground: 'onPrimary' };
 const WARNING: ColorPair = { background: 'warningFill', foreground: 'onWarning' };
 const DANGER: ColorPair = { background: 'dangerFill', foreground: 'onDanger' };
 
-export const DISPLAY_STATE_COLORS: Record<GuidanceDisplayState['kind'], ColorPair> = {
+const DISPLAY_STATE_COLORS: Record<GuidanceDisplayState['kind'], ColorPair> = {
   locating: NEUTRAL,
   approaching: NEUTRAL,
   distant: NEUTRAL,
@@ -25,3 +26,10 @@ export const DISPLAY_STATE_COLORS: Record<GuidanceDisplayState['kind'], ColorPai
   accessLost: DANGER,
   offRoute: DANGER,
 };
+
+export function getDisplayStateColors(displayState: GuidanceDisplayState): ColorPair {
+  const isWarning =
+    displayState.kind === 'instruction' &&
+    (isDanger(displayState.maneuver) || displayState.maneuver.type === 'lastExit');
+  return isWarning ? WARNING : DISPLAY_STATE_COLORS[displayState.kind];
+}
