@@ -57,6 +57,7 @@ export function getAwayDisplayState(
   { track }: RouteIndex,
   { status, trip, wayToRoute }: Extract<StatusState, { status: 'approaching' | 'offRoute' }>,
   rerouting: Rerouting | null,
+  isRetracing: boolean,
 ): AwayDisplayState {
   const { distanceM, bearingDeg, target } = wayToRoute;
   const straightLine = { kind: status, distanceM, bearingDeg };
@@ -71,7 +72,7 @@ export function getAwayDisplayState(
         kind: trip ? 'returning' : 'connecting',
         step: getConnectorStep(guidance),
         distanceM: getDistanceToJoinM(guidance),
-        isRetraceOffered: trip !== null && !rerouting.isRetracing && isLong && isEarly,
+        isRetraceOffered: trip !== null && !isRetracing && isLong && isEarly,
         skippedLandmarks,
         hasUnknownAccess,
       };
@@ -87,7 +88,7 @@ export function getAwayDisplayState(
     case 'failed':
       return {
         ...straightLine,
-        problem: rerouting.isRetracing ? 'noTrack' : rerouting.result.reason,
+        problem: isRetracing ? 'noTrack' : rerouting.result.reason,
       };
     default:
       return { ...straightLine, problem: null };

@@ -22,8 +22,6 @@ export interface Rerouting {
   lastFix: FilteredFix;
   resultFix: FilteredFix;
   isSearchDue: boolean;
-  /** The user has asked to be led along their own track. */
-  isRetracing: boolean;
   /** When a connector may next be announced. `null` is at once. */
   reminder: OffRouteReminder | null;
 }
@@ -51,14 +49,10 @@ export function getActiveLeg(guidance: ReroutedGuidance): { route: GuidedRoute; 
 }
 
 /** Asks for a new search whose result is announced, after a request or a report of the user. */
-export function requestSearch(
-  rerouting: Rerouting | null,
-  changes: Partial<Pick<Rerouting, 'isRetracing'>> = {},
-): Rerouting | null {
+export function requestSearch(rerouting: Rerouting | null): Rerouting | null {
   return (
     rerouting && {
       ...rerouting,
-      ...changes,
       result: { status: 'searching' },
       isSearchDue: true,
       reminder: null,

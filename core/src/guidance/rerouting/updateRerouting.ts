@@ -160,7 +160,6 @@ function applyUsableFix(
     result: { status: 'searching' },
     resultFix: filteredFix,
     isSearchDue: false,
-    isRetracing: false,
     reminder: null,
     ...previous,
     lastFix: filteredFix,

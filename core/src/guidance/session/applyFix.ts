@@ -14,7 +14,7 @@ import { getLeadDistances } from '../announcements/timing';
 import { updatePace } from '../arrival/pace';
 import { listProgressEvents } from '../progress/progressEvents';
 import { isStartingAtEnd } from '../progress/progressQueries';
-import { getSnappedPosition } from '../progress/progressState';
+import { getSnappedPosition, getWayToRoute } from '../progress/progressState';
 import { updateProgress } from '../progress/updateProgress';
 import type { GuidedRoute } from './guidedRoute';
 import { updatePassedM } from './instruction';
@@ -78,7 +78,8 @@ export function applyFix(
   const progress = updateProgress(route.routeIndex, previous.progress, filteredFix);
   const events = listProgressEvents(previous.progress, progress);
   const passedM = updatePassedM(previous.passedM, progress.distanceAlongM);
-  let session: Session = { ...previous, progress, passedM };
+  const isRetracing = previous.isRetracing && getWayToRoute(progress) !== null;
+  let session: Session = { ...previous, progress, passedM, isRetracing };
 
   function applyUpdate(update: SessionUpdate): void {
     session = update.session;

@@ -15,6 +15,7 @@ const currentSchema = z.object({
   cursor: announcementCursorSchema,
   daylight: daylightSchema.nullable(),
   announcedHazard: z.enum(HAZARDS).nullable(),
+  isRetracing: z.boolean().default(false),
 });
 
 /** What guidance needs to resume after a kill. All else is rebuilt from the next fixes. */
@@ -33,14 +34,15 @@ const version1Schema = currentSchema
       ...rest,
       progress: { ...progress, trip: stage === 'approaching' ? null : trip },
       announcedHazard: null,
+      isRetracing: false,
     };
   });
 
 export const checkpointSchema = z.union([currentSchema, version1Schema]);
 
 export function createCheckpoint(session: Session): Checkpoint {
-  const { pace, cursor, daylight, announcedHazard } = session;
+  const { pace, cursor, daylight, announcedHazard, isRetracing } = session;
   const { distanceAlongM, trip, status } = session.progress;
   const progress = { distanceAlongM, trip, hasArrived: status === 'arrived' };
-  return { progress, pace, cursor, daylight, announcedHazard };
+  return { progress, pace, cursor, daylight, announcedHazard, isRetracing };
 }

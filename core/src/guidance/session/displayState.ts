@@ -31,7 +31,7 @@ export function getDisplayState(
       return { kind: progress.status };
     case 'approaching':
     case 'offRoute':
-      return getAwayDisplayState(route.routeIndex, progress, rerouting);
+      return getAwayDisplayState(route.routeIndex, progress, rerouting, session.isRetracing);
     case 'onRoute':
       return isStartingAtEnd(route.routeIndex, progress)
         ? { kind: 'atEnd' }

@@ -29,6 +29,8 @@ export interface Session {
   passedM: number;
   isApproachAnnounced: boolean;
   isRemainderAnnounced: boolean;
+  /** The user has asked to be led back along their own track. It ends on the route. */
+  isRetracing: boolean;
   /** The hardest grade that the user has been told lies ahead. */
   announcedHazard: Hazard | null;
   /** In no checkpoint, since a resume can fall on a day with other closures. */
@@ -50,6 +52,7 @@ export function createSession(progress: ProgressState, pace: Pace): Session {
     passedM: progress.distanceAlongM,
     isApproachAnnounced: false,
     isRemainderAnnounced: false,
+    isRetracing: false,
     announcedHazard: null,
     earlyWarningKeys: [],
   };

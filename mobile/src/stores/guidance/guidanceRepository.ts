@@ -26,6 +26,7 @@ const SESSION_KEY = {
     id: z.string(),
     isReversed: z.boolean(),
     session: checkpointSchema.nullable(),
+    dismissedWarnings: z.array(z.string()).default([]),
   }),
 };
 
@@ -57,15 +58,16 @@ export function createGuidanceRepository(
     storedTargetId = id;
     const progress = await storage.read(SESSION_KEY);
     const isCurrent = progress.status === 'found' && progress.value.id === id;
-    const { isReversed, session } = isCurrent
+    const { isReversed, session, dismissedWarnings } = isCurrent
       ? progress.value
-      : { isReversed: false, session: null };
+      : { isReversed: false, session: null, dismissedWarnings: [] };
     return {
       status: 'interrupted',
       id,
       target: { name, activity, limit, track },
       isReversed,
       checkpoint: session,
+      dismissedWarnings,
     };
   }
 
@@ -74,6 +76,7 @@ export function createGuidanceRepository(
     target,
     isReversed,
     checkpoint,
+    dismissedWarnings,
   }: GuidanceSnapshot): Promise<void> {
     if (storedTargetId !== id) {
       const track = await runInSlices(encodeTrack(target.track));
@@ -81,7 +84,7 @@ export function createGuidanceRepository(
       await storage.write(TARGET_KEY, { id, name, activity, limit, track });
       storedTargetId = id;
     }
-    await storage.write(SESSION_KEY, { id, isReversed, session: checkpoint });
+    await storage.write(SESSION_KEY, { id, isReversed, session: checkpoint, dismissedWarnings });
   }
 
   async function clearSnapshot(): Promise<void> {

@@ -18,6 +18,8 @@ export interface GuidanceSnapshot {
   isReversed: boolean;
   /** `null` when the app was killed before the first checkpoint was stored. */
   checkpoint: Checkpoint | null;
+  /** The kinds of warning that the user has acknowledged. They outlast a change of the route. */
+  dismissedWarnings: string[];
 }
 
 export interface ActiveGuidance extends Omit<GuidanceSnapshot, 'checkpoint'>, ReroutedGuidance {
@@ -31,8 +33,6 @@ export interface ActiveGuidance extends Omit<GuidanceSnapshot, 'checkpoint'>, Re
   hasMissingTiles: boolean;
   /** Whether a route on snow lacks height tiles, so that a steep slope may get no warning. */
   hasUnknownSlopes: boolean;
-  /** The kinds of warning that the user has acknowledged on this route. */
-  dismissedWarnings: readonly string[];
 }
 
 export type GuidanceState =

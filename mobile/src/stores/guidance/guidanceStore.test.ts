@@ -160,3 +160,37 @@ describe('the guidance store', () => {
     expect(services.location.isWatching()).toBe(false);
   });
 });
+
+describe('a dismissed warning', () => {
+  const OTHER_TARGET = {
+    name: 'Other',
+    activity: 'hiking',
+    track: createTrack([START, BRANCH_END]),
+  };
+
+  async function dismissWarning() {
+    const app = await startGuidance(ROUTE);
+    app.stores.guidance.dismissWarning('offline');
+    await flushPromises();
+    return app;
+  }
+
+  it('stays dismissed after a change of the route', async () => {
+    const { stores } = await dismissWarning();
+    await stores.outing.navigate(OTHER_TARGET);
+    expect(stores.guidance.getState().dismissedWarnings).toEqual(['offline']);
+  });
+
+  it('stays dismissed after a kill', async () => {
+    const { stores } = await (await dismissWarning()).relaunch();
+    await stores.outing.resumeGuidance();
+    expect(stores.guidance.getState().dismissedWarnings).toEqual(['offline']);
+  });
+
+  it('is shown again on the next outing', async () => {
+    const { stores } = await dismissWarning();
+    await stores.outing.discard();
+    await stores.outing.navigate(OTHER_TARGET);
+    expect(stores.guidance.getState().dismissedWarnings).toEqual([]);
+  });
+});

@@ -58,7 +58,9 @@ export interface GuidanceEngine extends GuidanceStore {
   applyFix: (filteredFix: FilteredFix) => void;
   applyReception: (reception: Reception) => void;
   announce: (announcement: Announcement) => void;
-  updateRerouting: (getUpdate: (state: ActiveGuidance) => Partial<ReroutingUpdate>) => void;
+  updateRerouting: (
+    getUpdate: (state: ActiveGuidance) => Partial<ReroutingUpdate & SessionUpdate>,
+  ) => void;
 }
 
 interface GuidanceStoreDependencies {
@@ -163,7 +165,7 @@ export function createGuidanceStore({
   }
 
   async function startGuidanceSession(
-    { id, target, isReversed, checkpoint }: GuidanceSnapshot,
+    { id, target, isReversed, checkpoint, dismissedWarnings }: GuidanceSnapshot,
     source: FixSource,
   ): Promise<void> {
     const builder = createRouteBuilder(target, tileStore, errorLog);
@@ -193,7 +195,7 @@ export function createGuidanceStore({
       isLoadingTiles: true,
       hasMissingTiles: false,
       hasUnknownSlopes: false,
-      dismissedWarnings: [],
+      dismissedWarnings,
     });
     void loadTiles();
     announcementEmitter.emit(announcements);
@@ -223,8 +225,14 @@ export function createGuidanceStore({
     dismissWarning: (kind) =>
       updateGuidance((state) => ({ dismissedWarnings: [...state.dismissedWarnings, kind] })),
     load: async () => setState(await repository.read()),
-    start: (target, source) =>
-      startGuidanceSession({ id: createId(), target, isReversed: false, checkpoint: null }, source),
+    start(target, source) {
+      const previous = getState();
+      const dismissedWarnings = previous.status === 'active' ? previous.dismissedWarnings : [];
+      return startGuidanceSession(
+        { id: createId(), target, isReversed: false, checkpoint: null, dismissedWarnings },
+        source,
+      );
+    },
     async resume(source) {
       const state = getState();
       if (state.status === 'interrupted') await startGuidanceSession(state, source);

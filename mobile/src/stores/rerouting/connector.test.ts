@@ -168,6 +168,29 @@ describe('with no way', () => {
     );
   });
 
+  async function startRetracing() {
+    const app = await startNetworkGuidance(ROUTE, [ROUTE]);
+    await app.walk('0,0 0,500 200,500');
+    app.stores.rerouting.retraceToRoute();
+    await flushPromises();
+    return app;
+  }
+
+  it('still leads along the user’s track after a kill', async () => {
+    const app = await (await startRetracing()).killAndResume();
+    await app.walk('200,500 150,500');
+    expect(app.getBanner()).toMatchObject({
+      kind: 'returning',
+      distanceM: expect.closeTo(350, -2),
+    });
+  });
+
+  it('does not retrace unasked when the user leaves the route again', async () => {
+    const app = await startRetracing();
+    await app.walk('200,500 0,500 0,300 200,300 200,150');
+    expect(app.getBanner().problem).toBe('offPath');
+  });
+
   it('finds one as soon as the user reaches a path', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE, '0,500 0,900 600,900']);
     await app.walk('0,0 0,550');

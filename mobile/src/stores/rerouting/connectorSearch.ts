@@ -38,10 +38,10 @@ export function connectConnectorSearch({
 
   async function searchConnector(
     { route, session, target }: ActiveGuidance,
-    { lastFix, isRetracing }: Rerouting,
+    { lastFix }: Rerouting,
   ): Promise<ConnectorResult> {
     const request = { route, progress: session.progress, position: lastFix.fix };
-    if (isRetracing) {
+    if (session.isRetracing) {
       const connector = await router.runSearch(
         (graph) => findRetracingConnector(graph, request, context.getTrackFromStart()),
         { isStoredOnly: true },
@@ -57,12 +57,12 @@ export function connectConnectorSearch({
   }
 
   /** A result is dropped when one of these has changed during its search. */
-  function listInputs({ id, isReversed, rerouting }: ActiveGuidance): unknown[] {
+  function listInputs({ id, isReversed, session, rerouting }: ActiveGuidance): unknown[] {
     return [
       id,
       isReversed,
       rerouting?.resultFix,
-      rerouting?.isRetracing,
+      session.isRetracing,
       context.getState().blockedLines,
     ];
   }

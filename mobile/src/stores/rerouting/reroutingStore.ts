@@ -178,8 +178,9 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
     load: context.load,
     createPlanChange,
     retraceToRoute: () =>
-      guidance.updateRerouting(({ rerouting }) => ({
-        rerouting: requestSearch(rerouting, { isRetracing: true }),
+      guidance.updateRerouting(({ session, rerouting }) => ({
+        session: { ...session, isRetracing: true },
+        rerouting: requestSearch(rerouting),
       })),
   };
 }

@@ -8,8 +8,8 @@ import type { OutcomeReporter } from './faults';
 const WRITE_INTERVAL_MS = 30_000;
 
 /**
- * Stores guidance when it starts, regularly, and after each announcement so that a resume does not
- * repeat it.
+ * Stores guidance after each choice of the user, regularly, and after each announcement so that a
+ * resume does not repeat it.
  */
 export function connectPersistence(
   guidance: GuidanceStore,
@@ -18,7 +18,7 @@ export function connectPersistence(
   reportOutcome: OutcomeReporter,
 ): void {
   /** `null` once the storage is cleared. */
-  let written: { id: string; isReversed: boolean; atMs: number } | null | undefined;
+  let written: { userChoices: unknown[]; atMs: number } | null | undefined;
 
   function updateStorage(hasAnnounced: boolean): void {
     const state = guidance.getState();
@@ -29,12 +29,17 @@ export function connectPersistence(
       return;
     }
     const nowMs = clock.getTimestampMs();
+    const userChoices = [
+      state.id,
+      state.isReversed,
+      state.dismissedWarnings,
+      state.session.isRetracing,
+    ];
     const isCurrent =
-      written?.id === state.id &&
-      written.isReversed === state.isReversed &&
+      written?.userChoices.every((choice, index) => choice === userChoices[index]) &&
       Math.abs(nowMs - written.atMs) < WRITE_INTERVAL_MS;
     if (isCurrent && !hasAnnounced) return;
-    written = { id: state.id, isReversed: state.isReversed, atMs: nowMs };
+    written = { userChoices, atMs: nowMs };
     reportOutcome(repository.write({ ...state, checkpoint: createCheckpoint(state.session) }));
   }
 
