@@ -1,86 +1,79 @@
 import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
+import { getVehicleRangeM, type Change, type Jump } from './jumps';
+import { findRecordingStartMs } from './measuredTimes';
 import { omitValues, type CleanedTrack } from './omitValues';
-import { findOutliers, type JumpSeverity, type Series } from './outliers';
-import { measureStep } from './trackSteps';
+import { findOutliers } from './outliers';
+import { smoothElevations } from './smoothElevations';
+import { getIntervalSec } from './trackSteps';
 
 type ElevatedPoint = TrackPoint & { ele: number };
 
-/** A change is a jump when it exceeds `noiseM` plus `gradient` over the step's distance. */
-interface JumpRule extends JumpSeverity {
-  noiseM: number;
-  gradient: number;
-  /** Applies where the points have times. */
-  verticalSpeedMps: number;
-  /** Set where only times tell the jump from a step on a steep slope. */
-  requiresTimes?: true;
-}
+/** A change is a jump beyond this noise, plus this gradient, plus climbing at this speed. */
+const NOISE_M = 15;
+const GRADIENT = 0.5;
+const CLIMBING_SPEED_MPS = 0.5;
+/** Gives the duration of a step that has no times. */
+const WALKING_SPEED_MPS = 1;
+const STEADY_STEP_COUNT = 3;
+const MAX_STEADY_DEVIATION_FRACTION = 0.4;
+/** The fastest and the tallest lifts in Europe, roughly. */
+const MAX_LIFT_SPEED_MPS = 7;
+const MAX_LIFT_HEIGHT_M = 300;
 
-/** Steeper and faster than a cable car. */
-const IMPOSSIBLE_JUMP: JumpRule = {
-  noiseM: 30,
-  gradient: 2,
-  verticalSpeedMps: 8,
-  maxExcursionLength: 120,
-  maxTailLength: 30,
-};
-
-const FAST_JUMP: JumpRule = {
-  ...IMPOSSIBLE_JUMP,
-  noiseM: 100,
-  gradient: 0.5,
-  verticalSpeedMps: 10,
-  requiresTimes: true,
-};
-
-/** A cable car is as fast, but for longer. A receiver does this while it acquires satellites. */
-const BRIEF_JUMP: JumpRule = {
-  noiseM: 15,
-  gradient: 1,
-  verticalSpeedMps: 4,
-  requiresTimes: true,
-  maxExcursionLength: 10,
-  maxTailLength: 10,
-};
-
-/** A lift can do this, but does not return within a few points. */
-const ABRUPT_JUMP: JumpRule = {
-  noiseM: 15,
-  gradient: 1,
-  verticalSpeedMps: 1,
-  maxExcursionLength: 3,
-  maxTailLength: 0,
-};
-
-/** The most severe first. */
-const JUMP_RULES = [IMPOSSIBLE_JUMP, FAST_JUMP, BRIEF_JUMP, ABRUPT_JUMP];
-/** A spike can build up or decay over a few points. */
-const STEADY_STEP_COUNT = 6;
+/** A fault of this size shows poor reception. Without one, no elevation is ever smoothed. */
+const LARGE_SPIKE_M = 50;
 
 /** Where a track really leaves the shore, its first step is gentle or like its second. */
 const SHORE_NOISE_M = 8;
 const SHORE_GRADIENT = 0.3;
 const SHORE_STEP_FACTOR = 3;
 
-function createElevationSeries(points: readonly ElevatedPoint[]): Series {
-  const getSeparation = (fromIndex: number, toIndex: number) =>
-    Math.abs(points[toIndex].ele - points[fromIndex].ele);
-  return {
-    length: points.length,
-    steadyStepCount: STEADY_STEP_COUNT,
-    isRepeated: (index) => points[index].ele === points[index - 1].ele,
-    getSeparation,
-    classifyJump(fromIndex, toIndex) {
-      const changeM = getSeparation(fromIndex, toIndex);
-      if (changeM <= ABRUPT_JUMP.noiseM) return null;
-      const { distanceM, intervalSec } = measureStep(points[fromIndex], points[toIndex]);
-      const isExceeded = ({ noiseM, gradient, verticalSpeedMps, requiresTimes }: JumpRule) =>
-        changeM > noiseM + gradient * distanceM &&
-        (intervalSec > 0 ? changeM > verticalSpeedMps * intervalSec : !requiresTimes);
-      return JUMP_RULES.find(isExceeded) ?? null;
-    },
+function getElevationChange(from: ElevatedPoint, to: ElevatedPoint): Change {
+  return { x: to.ele - from.ele, y: 0 };
+}
+
+/** Whether the steps before or after a pair all change alike, as on a steep cable car. */
+function isSteadyChange(points: readonly ElevatedPoint[], fromIndex: number, toIndex: number) {
+  const changeM = points[toIndex].ele - points[fromIndex].ele;
+  const isSteadyFrom = (startIndex: number) => {
+    const endIndex = startIndex + STEADY_STEP_COUNT;
+    if (startIndex < 0 || endIndex >= points.length) return false;
+    for (let index = startIndex; index < endIndex; index++) {
+      const ratio = (points[index + 1].ele - points[index].ele) / changeM;
+      if (Math.abs(ratio - 1) > MAX_STEADY_DEVIATION_FRACTION) return false;
+    }
+    return true;
   };
+  return isSteadyFrom(fromIndex - STEADY_STEP_COUNT) || isSteadyFrom(toIndex);
+}
+
+function findElevationJump(
+  points: readonly ElevatedPoint[],
+  fromIndex: number,
+  toIndex: number,
+  hasMeasuredTimes: boolean,
+): Jump | null {
+  const from = points[fromIndex];
+  const to = points[toIndex];
+  const changeM = Math.abs(to.ele - from.ele);
+  if (changeM <= NOISE_M) return null;
+  const distanceM = getDistanceM(from, to);
+  const intervalSec = getIntervalSec(from, to);
+  const isTimed = hasMeasuredTimes && intervalSec > 0;
+  const climbingSec = isTimed ? intervalSec : distanceM / WALKING_SPEED_MPS;
+  const toleranceM = NOISE_M + GRADIENT * distanceM + CLIMBING_SPEED_MPS * climbingSec;
+  if (changeM <= toleranceM || isSteadyChange(points, fromIndex, toIndex)) return null;
+
+  // A lift needs no distance, and a cable car exceeds `GRADIENT` by up to 1.
+  let rideM = MAX_LIFT_HEIGHT_M + distanceM;
+  if (isTimed) {
+    const rangeM = getVehicleRangeM(points, fromIndex, toIndex, getElevationChange);
+    rideM = Math.min(rideM, rangeM, MAX_LIFT_SPEED_MPS * intervalSec);
+  }
+  const maxSize = to.isAfterBreak ? Infinity : toleranceM + rideM;
+  return { change: getElevationChange(from, to), maxSize };
 }
 
 /** Whether the track comes down to 0 m by way of `points[index]`, from the side `direction`. */
@@ -104,17 +97,33 @@ function findZeroPlaceholders(points: readonly ElevatedPoint[]): Set<TrackPoint>
   return placeholders;
 }
 
+function hasLargeSpike(points: readonly ElevatedPoint[], faultyPoints: Set<TrackPoint>): boolean {
+  let keptPoint = points.find((point) => !faultyPoints.has(point)) ?? points[0];
+  return points.some((point) => {
+    if (!faultyPoints.has(point)) keptPoint = point;
+    return Math.abs(point.ele - keptPoint.ele) > LARGE_SPIKE_M;
+  });
+}
+
 /**
  * Makes placeholder and outlier elevations unknown, so that terrain heights can replace them. A
  * track with nothing but zeros never had elevations, so they do not count as faulty.
  */
-export function* cleanElevations(track: Track): SlicedTask<CleanedTrack> {
+export function* cleanElevations(track: Track): SlicedTask<CleanedTrack & { isSmoothed?: true }> {
   const elevatedPoints = track.filter((point): point is ElevatedPoint => point.ele !== undefined);
   const faultyPoints = findZeroPlaceholders(elevatedPoints);
   yield 0;
   const points = elevatedPoints.filter((point) => !faultyPoints.has(point));
-  const outliers = yield* findOutliers(createElevationSeries(points));
+  const hasMeasuredTimes = findRecordingStartMs(track) !== undefined;
+  const outliers = yield* findOutliers({
+    length: points.length,
+    findJump: (fromIndex, toIndex) =>
+      findElevationJump(points, fromIndex, toIndex, hasMeasuredTimes),
+  });
   outliers.forEach((index) => faultyPoints.add(points[index]));
   const cleaned = yield* omitValues(track, 'ele', faultyPoints);
-  return points.length === 0 ? { ...cleaned, faultyCount: 0 } : cleaned;
+  if (points.length === 0) return { ...cleaned, faultyCount: 0 };
+  if (faultyPoints.size === 0 || !hasLargeSpike(elevatedPoints, faultyPoints)) return cleaned;
+  const smoothedTrack = yield* smoothElevations(cleaned.track);
+  return smoothedTrack ? { ...cleaned, track: smoothedTrack, isSmoothed: true } : cleaned;
 }

@@ -1,7 +1,6 @@
 import { normalizeName, truncateText } from '../model/name';
 import { MAX_MOMENT_NOTE_LENGTH } from '../model/route';
 import type { Coordinate, TrackPoint } from '../model/track';
-import { isOrigin } from './cleanPositions';
 import type { ElementFields } from './elementFields';
 import type { GpxElement } from './elementReader';
 import { GpxError } from './gpxError';
@@ -78,7 +77,7 @@ export function createContentCollector() {
     const position = parsePosition(fields);
     if (!position) return skipInvalidPoint(fields);
     // A receiver with no fix writes 0,0.
-    if (isOrigin(position)) return void skipped.pointCount++;
+    if (position.lat === 0 && position.lon === 0) return void skipped.pointCount++;
     const waypoint = createWaypoint(position, fields, readText);
     const timestampMs = readText === readOwnText ? parseTimestampMs(fields.time ?? '') : NaN;
     if (Number.isNaN(timestampMs)) return void content.waypoints.push(waypoint);

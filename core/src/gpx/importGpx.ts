@@ -9,7 +9,6 @@ import { createContentCollector } from './contentCollector';
 import { GpxError } from './gpxError';
 import { isLine, MAX_GPX_SIZE_BYTES, type GpxImport } from './gpxModel';
 import { readElements } from './readElements';
-import { smoothElevations } from './smoothElevations';
 
 const DEFAULT_NAME = 'GPX';
 
@@ -31,14 +30,14 @@ function assignMissingNames(items: { name: string }[], baseName: string): void {
 function* cleanRoutes(content: GpxImport): SlicedTask<void> {
   for (const route of content.routes) {
     const pointCount = route.track.length;
-    const elevations = yield* cleanElevations(yield* cleanPositions(route.track));
-    const { track, faultyCount: faultyTimeCount } = yield* cleanTimes(elevations.track);
-    const smoothedTrack = yield* smoothElevations(track);
-    route.track = smoothedTrack ?? track;
-    if (smoothedTrack) content.skipped.noisyProfileCount++;
-    content.skipped.pointCount += pointCount - (isLine(route) ? track.length : 0);
+    // Positions are judged by their times, and elevations by both.
+    const times = yield* cleanTimes(route.track);
+    const elevations = yield* cleanElevations(yield* cleanPositions(times.track));
+    route.track = elevations.track;
+    if (elevations.isSmoothed) content.skipped.noisyProfileCount++;
+    content.skipped.pointCount += pointCount - (isLine(route) ? route.track.length : 0);
     content.skipped.elevationCount += elevations.faultyCount;
-    content.skipped.timeCount += faultyTimeCount;
+    content.skipped.timeCount += times.faultyCount;
   }
   content.routes = content.routes.filter(isLine);
 }

@@ -23,6 +23,14 @@ it.each([
   expect(findRecordingStartMs(createTimedTrack(getIntervalSec))).toBe(START_MS);
 });
 
+it('finds the start of a drive at 30 m/s with one point per second', () => {
+  const track = Array.from({ length: 100 }, (_, index) => ({
+    ...createPoint([index * 30, 0]),
+    timestampMs: START_MS + index * 1000,
+  }));
+  expect(findRecordingStartMs(track)).toBe(START_MS);
+});
+
 it.each([
   ['a constant speed', (stepM) => stepM / 1.1],
   ['a modelled speed', (stepM, index) => stepM / (5 + Math.sin(index / 3))],

@@ -1,11 +1,18 @@
 import type { Track } from '../model/track';
-import { getLowerMedian, measureStep, sampleIndexes } from './trackSteps';
+import {
+  getLowerMedian,
+  getQuantile,
+  measureShorterStep,
+  measureStep,
+  sampleIndexes,
+} from './trackSteps';
 
 /** The times at which a route's points were created give a speed outside this range. */
 const MIN_MEDIAN_SPEED_MPS = 0.02;
 const MAX_MEDIAN_SPEED_MPS = 60;
-/** Converters invent one second per point, whatever the distance. */
-const MAX_ONE_SECOND_STEP_M = 20;
+/** Converters invent one second per point, which makes most steps accelerate by more than this. */
+const MAX_ACCELERATION_MPS2 = 1;
+const MAX_ACCELERATING_STEP_FRACTION = 0.75;
 /** Receiver noise changes the speed by several percent from one step to the next. */
 const MIN_SPEED_VARIATION_FRACTION = 0.02;
 /** A receiver ticks in whole seconds. With other intervals, a smooth speed is a model. */
@@ -29,10 +36,17 @@ export function findRecordingStartMs(track: Track): number | undefined {
   const stepPairs = timedIndexes
     .map((index) => [getStep(index), getStep(Math.max(1, index - 1))])
     .filter(([step]) => step.distanceM > 0);
-  const speedMps = getLowerMedian(stepPairs.map(([step]) => step.speedMps));
-  const intervalSec = getLowerMedian(stepPairs.map(([step]) => step.intervalSec));
-  const maxSpeedMps = intervalSec === 1 ? MAX_ONE_SECOND_STEP_M : MAX_MEDIAN_SPEED_MPS;
-  if (!(speedMps >= MIN_MEDIAN_SPEED_MPS && speedMps <= maxSpeedMps)) return undefined;
+  const speedMps = getLowerMedian(
+    timedIndexes.map((index) => measureShorterStep(track, index).speedMps || NaN),
+  );
+  if (!(speedMps >= MIN_MEDIAN_SPEED_MPS && speedMps <= MAX_MEDIAN_SPEED_MPS)) return undefined;
+  const accelerationMps2 = getQuantile(
+    stepPairs
+      .filter(([, previous]) => previous.distanceM > 0)
+      .map(([step, previous]) => Math.abs(step.speedMps - previous.speedMps) / step.intervalSec),
+    1 - MAX_ACCELERATING_STEP_FRACTION,
+  );
+  if (accelerationMps2 > MAX_ACCELERATION_MPS2) return undefined;
 
   const getVariationFraction = (key: 'speedMps' | 'intervalSec') =>
     getLowerMedian(stepPairs.map(([step, previous]) => Math.abs(previous[key] / step[key] - 1)));

@@ -1,130 +1,136 @@
 import type { SlicedTask } from '../tasks/slicedTask';
+import { getSize, type Jump } from './jumps';
 
-const VALUES_PER_SLICE = 500;
-/** Bounds the search for the jump back, so that the time stays linear in a file full of jumps. */
-const MAX_JUMPS_PER_EXCURSION = 30;
+const VALUES_PER_SLICE = 250;
+/** Bounds the search for the start of a detour, which keeps the time linear. */
+const MAX_DETOUR_RUN_COUNT = 32;
+/** A detour of up to this many values is a spike, which is free to omit. */
+const MAX_SPIKE_VALUE_COUNT = 3;
 
-const MAX_STEADY_STEP_RATIO = 2;
-const MIN_STEADY_DIRECTNESS_FRACTION = 0.7;
-
-/** How many different values a jump can mark as outliers. A repeated value counts once. */
-export interface JumpSeverity {
-  /** Between this jump and one that leads back. */
-  maxExcursionLength: number;
-  /** Between this jump and the start or end of the series. */
-  maxTailLength: number;
-}
+// Omitting one value costs 1.
+/** At the start or end, no jump back confirms the fault. */
+const END_VALUE_COST = 3;
+/** Enough to omit a spike, and too little to omit any part of a ride. */
+const POSSIBLE_JUMP_COST = 0.25;
+/** For a jump of twice the possible size, and again for each further doubling. */
+const IMPOSSIBLE_JUMP_COST = 60;
 
 /** The positions, elevations or times of a track, addressed by index. */
 export interface Series {
   length: number;
-  /** This many like steps in one direction are real movement, however large they are. */
-  steadyStepCount: number;
-  /** Whether the value at `index` equals the one before it. */
-  isRepeated: (index: number) => boolean;
-  /** In the unit of the values. */
-  getSeparation: (fromIndex: number, toIndex: number) => number;
-  /** Returns `null` for a change that real movement explains. Either index can be the lower one. */
-  classifyJump: (fromIndex: number, toIndex: number) => JumpSeverity | null;
+  /** Returns `null` where the track's own pace explains the change. `fromIndex` is the lower. */
+  findJump: (fromIndex: number, toIndex: number) => Jump | null;
+  /** Whether the value is a copy rather than a new measurement. Omitting it costs nothing. */
+  isRepeated?: (index: number) => boolean;
 }
 
-/** Consecutive values with no jump between them. In a reversed run, `entryIndex` is the higher. */
+/** Consecutive values with no jump between them. They are kept or omitted together. */
 interface Run {
-  entryIndex: number;
-  exitIndex: number;
-  distinctCount: number;
+  firstIndex: number;
+  lastIndex: number;
+  /** Without repeated values. */
+  valueCount: number;
+  /** To the next run; `null` for the last. */
+  exitJump: Jump | null;
 }
 
-/** Whether the step to `index` is one of several like steps in one direction, as in a vehicle. */
-function isSteadyStep({ length, steadyStepCount, getSeparation }: Series, index: number): boolean {
-  const stepSize = getSeparation(index - 1, index);
-  const isSimilar = (otherIndex: number) => {
-    const ratio = getSeparation(otherIndex - 1, otherIndex) / stepSize;
-    return Math.max(ratio, 1 / ratio) <= MAX_STEADY_STEP_RATIO;
-  };
-  let start = index - 1;
-  let end = index;
-  while (end - start < steadyStepCount && start > 0 && isSimilar(start)) start--;
-  while (end - start < steadyStepCount && end + 1 < length && isSimilar(end + 1)) end++;
-  const minAdvance = MIN_STEADY_DIRECTNESS_FRACTION * steadyStepCount * stepSize;
-  return end - start === steadyStepCount && getSeparation(start, end) >= minAdvance;
+/** The runs to keep, as a linked list from the last to the first. */
+interface Chain {
+  run: Run;
+  previous: Chain | null;
+  cost: number;
 }
 
-function extendRuns(series: Series, runs: Run[], startIndex: number, endIndex: number): void {
-  let run = runs[runs.length - 1];
-  for (let index = startIndex; index < endIndex; index++) {
-    if (series.classifyJump(index - 1, index) && !isSteadyStep(series, index)) {
-      run = { entryIndex: index, exitIndex: index, distinctCount: 0 };
-      runs.push(run);
-    }
-    run.exitIndex = index;
-    if (!series.isRepeated(index)) run.distinctCount++;
+function* splitAtJumps({ length, findJump, isRepeated }: Series): SlicedTask<Run[]> {
+  const runs: Run[] = [];
+  let firstIndex = 0;
+  let valueCount = 0;
+  for (let index = 0; index < length; index++) {
+    if (index % VALUES_PER_SLICE === 0) yield index / length;
+    if (!isRepeated?.(index)) valueCount++;
+    const isLast = index === length - 1;
+    const exitJump = isLast ? null : findJump(index, index + 1);
+    if (!exitJump && !isLast) continue;
+    runs.push({ firstIndex, lastIndex: index, valueCount, exitJump });
+    firstIndex = index + 1;
+    valueCount = 0;
   }
+  return runs;
 }
 
-/** Returns how many runs after the trusted `runs[trustedIndex]` are outliers. */
-function countOutlierRuns(series: Series, runs: readonly Run[], trustedIndex: number): number {
-  const { exitIndex } = runs[trustedIndex];
-  const { entryIndex } = runs[trustedIndex + 1];
-  const severity = series.classifyJump(exitIndex, entryIndex);
-  const jumpSize = series.getSeparation(exitIndex, entryIndex);
-  const getOffset = (run: Run) => series.getSeparation(exitIndex, run.entryIndex);
-  let distinctCount = 0;
-  /** A spike that decays comes more than halfway back in a jump, and the rest of the way gently. */
-  let decayingRunCount = 0;
-  for (let runCount = 1; severity && runCount <= MAX_JUMPS_PER_EXCURSION; runCount++) {
-    distinctCount += runs[trustedIndex + runCount].distinctCount;
-    const nextRun = runs.at(trustedIndex + runCount + 1);
-    if (!nextRun) {
-      const isShorter = distinctCount < runs[0].distinctCount;
-      return isShorter && distinctCount <= severity.maxTailLength ? runCount : decayingRunCount;
-    }
-    if (distinctCount > severity.maxExcursionLength) break;
-    if (getOffset(nextRun) >= jumpSize / 2) continue;
-    const laterRun = runs.at(trustedIndex + runCount + 2);
-    const isLastStep =
-      !laterRun || nextRun.distinctCount > 1 || getOffset(laterRun) >= getOffset(nextRun) / 2;
-    if (isLastStep && !series.classifyJump(exitIndex, nextRun.entryIndex)) return runCount;
-    decayingRunCount ||= runCount;
-  }
-  return decayingRunCount;
-}
-
-/** `runs` lead away from the trusted `runs[0]`. */
-function* markOutliers(series: Series, runs: Run[], outliers: Set<number>): SlicedTask<void> {
-  for (let trustedIndex = 0; trustedIndex < runs.length - 1; trustedIndex++) {
-    for (let runCount = countOutlierRuns(series, runs, trustedIndex); runCount > 0; runCount--) {
-      const { entryIndex, exitIndex } = runs[++trustedIndex];
-      const lastIndex = Math.max(entryIndex, exitIndex);
-      for (let index = Math.min(entryIndex, exitIndex); index <= lastIndex; index++) {
-        outliers.add(index);
-      }
-    }
-    yield 1;
-  }
-}
-
-function reverseRun({ entryIndex, exitIndex, distinctCount }: Run): Run {
-  return { entryIndex: exitIndex, exitIndex: entryIndex, distinctCount };
+function getJumpCost({ change, maxSize }: Jump): number {
+  const doublingCount = Math.log2(getSize(change) / maxSize);
+  return Math.max(POSSIBLE_JUMP_COST, IMPOSSIBLE_JUMP_COST * doublingCount);
 }
 
 /**
- * Returns the indexes of the outliers. It cuts the series at its jumps, trusts the longest run and
- * works outward from it. A jump alone marks nothing: the series must soon jump back, or end.
+ * Returns the cheapest chain that ends with `run`. `chains` holds that of each earlier run, and
+ * `startCost` is for omitting them all. Runs in between can be omitted only if they are a detour:
+ * the jumps into, between and out of them cancel by more than half.
  */
-export function* findOutliers(series: Series): SlicedTask<Set<number>> {
-  const runs: Run[] = [{ entryIndex: 0, exitIndex: 0, distinctCount: 1 }];
-  for (let index = 1; index < series.length; index += VALUES_PER_SLICE) {
-    extendRuns(series, runs, index, Math.min(series.length, index + VALUES_PER_SLICE));
-    yield index / series.length;
+function findCheapestChain(series: Series, chains: Chain[], run: Run, startCost: number): Chain {
+  let cheapest: Chain = { run, previous: null, cost: startCost };
+  const netChange = { x: 0, y: 0 };
+  let totalSize = 0;
+  let maxSize = 0;
+  let omittedCount = 0;
+
+  /** A jump across the detour gets no more range than those that it replaces. */
+  function getDetourCost({ lastIndex }: Run): number {
+    if (getSize(netChange) >= totalSize / 2) return Infinity;
+    const jump = series.findJump(lastIndex, run.firstIndex);
+    if (jump) return omittedCount + getJumpCost({ change: jump.change, maxSize });
+    return omittedCount <= MAX_SPIKE_VALUE_COUNT ? 0 : omittedCount;
   }
-  const longestIndex = runs.reduce(
-    (best, run, index) => (run.distinctCount > runs[best].distinctCount ? index : best),
-    0,
-  );
-  const earlierRuns = runs.slice(0, longestIndex + 1).map(reverseRun);
-  const outliers = new Set<number>();
-  yield* markOutliers(series, runs.slice(longestIndex), outliers);
-  yield* markOutliers(series, earlierRuns.reverse(), outliers);
-  return outliers;
+
+  for (let runCount = 0; runCount <= MAX_DETOUR_RUN_COUNT && cheapest.cost > 0; runCount++) {
+    const previous = chains.at(-1 - runCount);
+    const jump = previous?.run.exitJump;
+    if (!jump) break;
+    netChange.x += jump.change.x;
+    netChange.y += jump.change.y;
+    totalSize += getSize(jump.change);
+    maxSize = Math.max(maxSize, jump.maxSize);
+    if (previous.cost < cheapest.cost) {
+      const cost =
+        previous.cost + (runCount === 0 ? getJumpCost(jump) : getDetourCost(previous.run));
+      if (cost < cheapest.cost) cheapest = { run, previous, cost };
+    }
+    omittedCount += previous.run.valueCount;
+  }
+  return cheapest;
+}
+
+/**
+ * Returns the indexes of the outliers. It splits the series at its jumps and keeps the cheapest
+ * chain of runs, where omitted values and impossible jumps both have a cost.
+ */
+export function* findOutliers(series: Series): SlicedTask<number[]> {
+  const runs = yield* splitAtJumps(series);
+  if (runs.length < 2) return [];
+  const totalCount = runs.reduce((count, run) => count + run.valueCount, 0);
+  const chains: Chain[] = [];
+  let best: { chain: Chain | null; cost: number } = { chain: null, cost: Infinity };
+  let passedCount = 0;
+  for (const run of runs) {
+    const chain = findCheapestChain(series, chains, run, END_VALUE_COST * passedCount);
+    chains.push(chain);
+    passedCount += run.valueCount;
+    const cost = chain.cost + END_VALUE_COST * (totalCount - passedCount);
+    if (cost <= best.cost) best = { chain, cost };
+    yield chains.length / runs.length;
+  }
+  return listOmittedIndexes(best.chain, series.length);
+}
+
+function listOmittedIndexes(lastChain: Chain | null, length: number): number[] {
+  const indexes: number[] = [];
+  let chain = lastChain;
+  for (let index = length - 1; index >= 0; index--) {
+    if (index === chain?.run.lastIndex) {
+      index = chain.run.firstIndex;
+      chain = chain.previous;
+    } else indexes.push(index);
+  }
+  return indexes;
 }

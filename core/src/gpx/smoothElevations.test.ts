@@ -61,6 +61,7 @@ it('adds no elevation to a point that has none', () => {
 describe.each([2, 12, 25, 80])('with a barometer and points %i m apart', (stepM) => {
   it.each([
     ['dunes', (distanceM) => 25 + 25 * Math.sin(distanceM / 60)],
+    ['hills of 12 m', (distanceM) => 25 + 6 * Math.sin(distanceM / 50)],
     ['hill repeats', (distanceM) => 500 + 0.2 * Math.abs((distanceM % 300) - 150)],
   ])('%s stay as they are', (_, getElevationM) => {
     expect(smoothTrack(addDrift(createLine(getElevationM, stepM), 0.3, 1))).toBeNull();

@@ -1,135 +1,121 @@
-import {
-  fitProfile,
-  interpolateElevationM,
-  type UncertainVertex,
-  type Vertex,
-} from '../elevation/fitProfile';
 import { getDistanceM } from '../geometry/sphere';
 import { sumValues } from '../math/sumValues';
-import type { Track } from '../model/track';
-import { createStatisticsAccumulator, type TrackStatistics } from '../statistics/trackStatistics';
+import type { Track, TrackPoint } from '../model/track';
+import { createStatisticsAccumulator } from '../statistics/trackStatistics';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { getQuantile, sampleIndexes } from './trackSteps';
+import { getLowerMedian, sampleIndexes } from './trackSteps';
 
-const ITEMS_PER_SLICE = 500;
-const MIN_SAMPLE_SPACING_M = 10;
-/** Between neighbours that are further apart, a bend in the profile can be terrain. */
-const MAX_NEIGHBOUR_SPAN_M = 60;
-const SCATTER_RADIUS_SAMPLE_COUNT = 10;
-/** Satellite altitude drifts by about this multiple of its scatter from sample to sample. */
-const DRIFT_FACTOR = 11;
+const POINTS_PER_SLICE = 500;
+const WINDOW_M = 500;
+/** Scatter is measured over steps of this length. Over longer ones, a bend can be terrain. */
+const MIN_SCATTER_STEP_M = 10;
+const MAX_SCATTER_STEP_M = 30;
 /** A barometer or an elevation model stays below this. */
-const MIN_SCATTER_M = 0.3;
-const MIN_SCATTERED_FRACTION = 0.6;
-
-/** A track is noisy only if its false ascent exceeds all three. */
+const MIN_GRADIENT_SCATTER = 0.1;
+/** Drift makes many small climbs. Where most are higher than this, they are real hills. */
+const MAX_MEDIAN_CLIMB_M = 18;
 const MIN_FALSE_ASCENT_M = 50;
 const MIN_FALSE_ASCENT_FRACTION = 0.5;
-const MIN_FALSE_ASCENT_GRADIENT = 0.02;
 
-function* mapInSlices<Item, Result>(
-  items: readonly Item[],
-  convertItem: (item: Item, index: number) => Result,
-): SlicedTask<Result[]> {
-  const results: Result[] = [];
-  for (let index = 0; index < items.length; index++) {
-    if (index % ITEMS_PER_SLICE === 0) yield index / items.length;
-    results.push(convertItem(items[index], index));
+/** Running totals at each point that has an elevation. */
+interface ProfileTotals {
+  distancesM: number[];
+  /** The integral of the elevation over the distance. */
+  areasM2: number[];
+}
+
+function* visitPoints(track: Track, visitPoint: (point: TrackPoint) => void): SlicedTask<void> {
+  for (let index = 0; index < track.length; index++) {
+    if (index % POINTS_PER_SLICE === 0) yield index / track.length;
+    visitPoint(track[index]);
   }
-  return results;
 }
 
-function* sampleProfile(track: Track): SlicedTask<{ distancesM: number[]; samples: Vertex[] }> {
-  const samples: Vertex[] = [];
+function* integrateProfile(track: Track): SlicedTask<ProfileTotals> {
+  const totals: ProfileTotals = { distancesM: [], areasM2: [] };
+  let previous: TrackPoint | undefined;
   let distanceM = 0;
-  let nextSampleM = 0;
-  const distancesM = yield* mapInSlices(track, (point, index) => {
-    if (index > 0) distanceM += getDistanceM(track[index - 1], point);
-    if (point.ele !== undefined && distanceM >= nextSampleM) {
-      samples.push({ distanceM, elevationM: point.ele });
-      nextSampleM = distanceM + MIN_SAMPLE_SPACING_M;
+  let areaM2 = 0;
+  yield* visitPoints(track, (point) => {
+    if (point.ele === undefined) return;
+    if (previous?.ele !== undefined) {
+      const stepM = getDistanceM(previous, point);
+      distanceM += stepM;
+      areaM2 += (stepM * (previous.ele + point.ele)) / 2;
     }
-    return distanceM;
+    totals.distancesM.push(distanceM);
+    totals.areasM2.push(areaM2);
+    previous = point;
   });
-  return { distancesM, samples };
+  return totals;
 }
 
-/** Replaces each elevation with its height above the line between its neighbours. */
-function removeTrend(samples: readonly Vertex[]): SlicedTask<Vertex[]> {
-  return mapInSlices(samples, ({ distanceM, elevationM }, index) => {
-    const previous = samples[Math.max(0, index - 1)];
-    const next = samples[Math.min(samples.length - 1, index + 1)];
-    const isDense = next.distanceM - previous.distanceM <= MAX_NEIGHBOUR_SPAN_M;
-    const trendM = isDense ? interpolateElevationM(previous, next, distanceM) : elevationM;
-    return { distanceM, elevationM: elevationM - trendM };
+/** Averages each elevation over `WINDOW_M`. The window narrows toward the ends of the track. */
+function* averageElevations(track: Track): SlicedTask<Track> {
+  const { distancesM, areasM2 } = yield* integrateProfile(track);
+  const lengthM = distancesM[distancesM.length - 1];
+  const points: TrackPoint[] = [];
+  let firstIndex = 0;
+  let centerIndex = 0;
+  let lastIndex = 0;
+  yield* visitPoints(track, (point) => {
+    if (point.ele === undefined) return void points.push(point);
+    const centerM = distancesM[centerIndex++];
+    const radiusM = Math.min(WINDOW_M / 2, centerM, lengthM - centerM);
+    while (distancesM[firstIndex] < centerM - radiusM) firstIndex++;
+    while (distancesM[lastIndex + 1] <= centerM + radiusM) lastIndex++;
+    const spanM = distancesM[lastIndex] - distancesM[firstIndex];
+    const meanM = spanM > 0 ? (areasM2[lastIndex] - areasM2[firstIndex]) / spanM : point.ele;
+    points.push({ ...point, ele: Math.round(meanM * 10) / 10 + 0 });
   });
+  return points;
 }
 
-/** The first pass removes slopes and the second round tops and dips. What remains is scatter. */
-function* measureScatter(samples: readonly Vertex[]): SlicedTask<number[]> {
-  const residuals = yield* removeTrend(yield* removeTrend(samples));
-  return residuals.map(({ elevationM }) => Math.abs(elevationM));
-}
-
-/** Sharp tops and dips scatter too, but only at some samples. */
-function isScatteredThroughout(scattersM: readonly number[]): boolean {
-  const sampledScattersM = sampleIndexes(scattersM).map((index) => scattersM[index]);
-  return getQuantile(sampledScattersM, 1 - MIN_SCATTERED_FRACTION) >= MIN_SCATTER_M;
-}
-
-function estimateDrift(
-  samples: readonly Vertex[],
-  scattersM: readonly number[],
-): SlicedTask<UncertainVertex[]> {
-  return mapInSlices(samples, ({ distanceM, elevationM }, index) => {
-    const nearbyScattersM = scattersM.slice(
-      Math.max(0, index - SCATTER_RADIUS_SAMPLE_COUNT),
-      index + SCATTER_RADIUS_SAMPLE_COUNT + 1,
-    );
-    const toleranceM = (DRIFT_FACTOR * sumValues(nearbyScattersM)) / nearbyScattersM.length;
-    return { distanceM, elevationM, toleranceM };
+/** Returns the median second difference of the gradient, which slopes and round tops leave at 0. */
+function* measureGradientScatter(track: Track): SlicedTask<number> {
+  const gradients: number[] = [];
+  let sample: TrackPoint | undefined;
+  yield* visitPoints(track, (point) => {
+    if (point.ele === undefined) return;
+    if (sample?.ele !== undefined) {
+      const stepM = getDistanceM(sample, point);
+      if (stepM < MIN_SCATTER_STEP_M) return;
+      gradients.push(stepM > MAX_SCATTER_STEP_M ? NaN : (point.ele - sample.ele) / stepM);
+    }
+    sample = point;
   });
+  const getScatter = (index: number) =>
+    Math.abs(gradients[index - 1] - 2 * gradients[index] + gradients[index + 1]) || 0;
+  return getLowerMedian(sampleIndexes(gradients).map(getScatter)) || 0;
 }
 
-function applyProfile(
-  track: Track,
-  distancesM: readonly number[],
-  profile: readonly Vertex[],
-): SlicedTask<Track> {
-  let toIndex = 1;
-  return mapInSlices(track, (point, index) => {
-    if (point.ele === undefined) return point;
-    const distanceM = distancesM[index];
-    while (toIndex < profile.length - 1 && profile[toIndex].distanceM < distanceM) toIndex++;
-    const elevationM = interpolateElevationM(profile[toIndex - 1], profile[toIndex], distanceM);
-    return { ...point, ele: Math.round(elevationM * 10) / 10 + 0 };
-  });
-}
-
-function* measureTrack(track: Track): SlicedTask<TrackStatistics> {
+/** Returns the ascent between each descent and the next. */
+function* measureClimbsM(track: Track): SlicedTask<number[]> {
   const accumulator = createStatisticsAccumulator();
-  yield* mapInSlices(track, accumulator.addPoint);
-  return accumulator.getStatistics();
+  const climbsM = [0];
+  let previous = accumulator.getStatistics();
+  yield* visitPoints(track, (point) => {
+    accumulator.addPoint(point);
+    const current = accumulator.getStatistics();
+    climbsM[climbsM.length - 1] += current.ascentM - previous.ascentM;
+    if (current.descentM > previous.descentM && climbsM[climbsM.length - 1] >= 1) climbsM.push(0);
+    previous = current;
+  });
+  return climbsM;
 }
 
 /**
  * Between houses or rock walls, satellite altitude drifts by tens of metres, too slowly to be an
- * outlier. Returns `track` without the climbs that its own scatter explains, or `null` unless they
- * are most of its ascent.
+ * outlier. Returns `track` with averaged elevations, or `null` unless drift is most of its ascent.
  */
 export function* smoothElevations(track: Track): SlicedTask<Track | null> {
-  const { distancesM, samples } = yield* sampleProfile(track);
-  const scattersM = yield* measureScatter(samples);
-  if (!isScatteredThroughout(scattersM)) return null;
-
-  const profile = yield* fitProfile(yield* estimateDrift(samples, scattersM));
-  const smoothedTrack = yield* applyProfile(track, distancesM, profile);
-  const { ascentM, distanceM } = yield* measureTrack(track);
-  const falseAscentM = ascentM - (yield* measureTrack(smoothedTrack)).ascentM;
-  const maxFalseAscentM = Math.max(
-    MIN_FALSE_ASCENT_M,
-    MIN_FALSE_ASCENT_FRACTION * ascentM,
-    MIN_FALSE_ASCENT_GRADIENT * distanceM,
-  );
-  return falseAscentM > maxFalseAscentM ? smoothedTrack : null;
+  if ((yield* measureGradientScatter(track)) < MIN_GRADIENT_SCATTER) return null;
+  const climbsM = yield* measureClimbsM(track);
+  if (getLowerMedian(climbsM) > MAX_MEDIAN_CLIMB_M) return null;
+  // The second pass removes the ripple that a single moving average leaves.
+  const smoothedTrack = yield* averageElevations(yield* averageElevations(track));
+  const ascentM = sumValues(climbsM);
+  const falseAscentM = ascentM - sumValues(yield* measureClimbsM(smoothedTrack));
+  const minFalseAscentM = Math.max(MIN_FALSE_ASCENT_M, MIN_FALSE_ASCENT_FRACTION * ascentM);
+  return falseAscentM > minFalseAscentM ? smoothedTrack : null;
 }

@@ -1,5 +1,5 @@
 import { getDistanceM } from '../geometry/sphere';
-import type { TrackPoint } from '../model/track';
+import type { Track, TrackPoint } from '../model/track';
 
 const MAX_SAMPLE_COUNT = 300;
 
@@ -11,10 +11,22 @@ interface TrackStep {
   speedMps: number;
 }
 
+/** Returns NaN when a time is missing or both are equal. */
+export function getIntervalSec(from: TrackPoint, to: TrackPoint): number {
+  return Math.abs((to.timestampMs ?? NaN) - (from.timestampMs ?? NaN)) / 1000 || NaN;
+}
+
 export function measureStep(from: TrackPoint, to: TrackPoint): TrackStep {
   const distanceM = getDistanceM(from, to);
-  const intervalSec = Math.abs((to.timestampMs ?? NaN) - (from.timestampMs ?? NaN)) / 1000 || NaN;
+  const intervalSec = getIntervalSec(from, to);
   return { distanceM, intervalSec, speedMps: distanceM / intervalSec };
+}
+
+/** Measures the step to `index` from the nearer of the two points before it, to skip an outlier. */
+export function measureShorterStep(track: Track, index: number): TrackStep {
+  const step = measureStep(track[index - 1], track[index]);
+  const doubleStep = measureStep(track[Math.max(0, index - 2)], track[index]);
+  return doubleStep.distanceM < step.distanceM ? doubleStep : step;
 }
 
 /** Returns evenly spread indexes of items that have a predecessor. */

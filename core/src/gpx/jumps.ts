@@ -1,0 +1,42 @@
+import type { TrackPoint } from '../model/track';
+import { getIntervalSec } from './trackSteps';
+
+/** Trains and lifts start and brake at about this rate, in m/s². */
+const VEHICLE_ACCELERATION_MPS2 = 1;
+
+/** The difference of two values. `y` is 0 unless they are positions. */
+export interface Change {
+  x: number;
+  y: number;
+}
+
+/** A change that is too large for the track's own pace: a ride in a vehicle, or a fault. */
+export interface Jump {
+  change: Change;
+  /** The largest size of `change` that is physically possible. */
+  maxSize: number;
+}
+
+export const getSize = ({ x, y }: Change) => Math.sqrt(x * x + y * y);
+
+/**
+ * Returns how far a vehicle gets between the times of two points: it keeps the speed that the step
+ * before or after them has in their direction, and also accelerates and brakes.
+ */
+export function getVehicleRangeM<Point extends TrackPoint>(
+  points: readonly Point[],
+  fromIndex: number,
+  toIndex: number,
+  getChange: (from: Point, to: Point) => Change,
+): number {
+  const change = getChange(points[fromIndex], points[toIndex]);
+  function getAlignedSpeedMps(startIndex: number): number {
+    if (startIndex < 0 || startIndex + 1 >= points.length) return 0;
+    const { x, y } = getChange(points[startIndex], points[startIndex + 1]);
+    const alignedM = (x * change.x + y * change.y) / getSize(change);
+    return alignedM / getIntervalSec(points[startIndex], points[startIndex + 1]) || 0;
+  }
+  const speedMps = Math.max(0, getAlignedSpeedMps(fromIndex - 1), getAlignedSpeedMps(toIndex));
+  const intervalSec = getIntervalSec(points[fromIndex], points[toIndex]);
+  return speedMps * intervalSec + VEHICLE_ACCELERATION_MPS2 * (intervalSec / 2) ** 2;
+}
