@@ -64,7 +64,7 @@ export async function openPhone(
   await phone.launchApp();
   if (!isFirstTracking) {
     await page.evaluate(() =>
-      window.forcella.stores.settings.update({ hasRequestedBackgroundAccess: true }),
+      window.forcella.stores.settings.updateState({ hasRequestedBackgroundAccess: true }),
     );
   }
   return phone;

@@ -118,20 +118,20 @@ export function createPhoneDriver(page: Page, appUrl: string) {
     },
     launchApp,
     /** Kills the app and starts it again. */
-    async relaunch() {
+    async relaunchApp() {
       // Simulated time passes faster than the browser completes the writes that fall due in it.
       await page.evaluate(() => window.forcella.services.storage.waitUntilIdle());
       await launchApp();
     },
     updateDevice: (changes: Partial<DeviceState>) =>
       page.evaluate((state) => window.forcella.simulator.updateDevice(state), changes),
-    walk: (path: Track, options: { speedMps?: number; intervalSec?: number } = {}) =>
-      page.evaluate((walk) => window.forcella.simulator.walk(walk.path, walk.options), {
+    walkPath: (path: Track, options: { speedMps?: number; intervalSec?: number } = {}) =>
+      page.evaluate((walk) => window.forcella.simulator.walkPath(walk.path, walk.options), {
         path,
         options,
       }),
-    rest: (durationSec: number) =>
-      page.evaluate((seconds) => window.forcella.simulator.rest(seconds), durationSec),
+    holdPosition: (durationSec: number) =>
+      page.evaluate((seconds) => window.forcella.simulator.holdPosition(seconds), durationSec),
     addRoute: (input: RouteInput) =>
       page.evaluate((route) => window.forcella.stores.routes.saveRoute(route), input),
     getRoutes: () => page.evaluate(() => window.forcella.stores.routes.getState().summaries),

@@ -31,13 +31,13 @@ export function createRouteWalker(phone: Phone, track: Track) {
     if (targetM < positionM) line.reverse();
     const path = [getPointAt(positionM), ...line.slice(1, -1), getPointAt(targetM)];
     positionM = targetM;
-    return phone.walk(path);
+    return phone.walkPath(path);
   }
 
   return {
     walkTo,
     walkToEnd: () => walkTo(routeIndex.totalDistanceM),
-    leaveRoute: () => phone.walk(createDetour()),
-    returnToRoute: () => phone.walk(createDetour().reverse()),
+    leaveRoute: () => phone.walkPath(createDetour()),
+    returnToRoute: () => phone.walkPath(createDetour().reverse()),
   };
 }

@@ -82,7 +82,7 @@ async function walkDeviation(
         return walker.hasNeededMap() ? 'rejoinedByMap' : 'rejoined';
       if (rerouting?.result.status === 'failed') return 'noWay';
       walker.readBanner(getDisplayState(app.getGuidance(), 'granted'));
-      await moveTo(walker.advance(stepM));
+      await moveTo(walker.advancePosition(stepM));
     }
     return 'lost';
   }

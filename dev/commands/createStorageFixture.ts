@@ -7,6 +7,7 @@ import { getBounds } from '@forcella/core/geometry/bounds';
 import { DATA_TILE_KINDS } from '@forcella/core/offline/dataTiles';
 import { createErrorLog } from '@forcella/mobile/src/services/error-log/errorLog';
 import { encodeDocument } from '@forcella/mobile/src/storage/documentKey';
+import { createDocumentStorage } from '@forcella/mobile/src/storage/documentStorage';
 import type { Stores } from '@forcella/mobile/src/stores/createStores';
 import { getRegionKey } from '@forcella/mobile/src/stores/regions/offlineRegion';
 import { getSummaryKey } from '@forcella/mobile/src/stores/routes/routeDocuments';
@@ -73,10 +74,10 @@ async function addLibrary({ routes, pois }: Stores): Promise<void> {
   await pois.savePoi({ id: 'spring', ...createGpxWaypoint({ note: 'Cold' }) });
 }
 
-async function addDownloads({ tours, storage }: Stores): Promise<void> {
+async function addDownloads({ tours }: Stores): Promise<void> {
   await tours.downloadTour(createTour());
   await tours.ratings.setRating('t1', 4);
-  await storage.write(getRegionKey('valley'), {
+  await storage.writeDocument(getRegionKey('valley'), {
     id: 'valley',
     name: 'Valley',
     bounds: BOUNDS,
@@ -92,7 +93,7 @@ async function addDownloads({ tours, storage }: Stores): Promise<void> {
 }
 
 /** Leaves the records of an insertion that was killed. */
-async function addInterruptedInsertion({ routes, storage }: Stores): Promise<void> {
+async function addInterruptedInsertion({ routes }: Stores): Promise<void> {
   const summary = { ...routes.getState().summaries[0], id: 'uncommitted' };
   void storage.insertAll([encodeDocument(getSummaryKey(summary.id), summary)]);
   await services.storage.killAfterWrites(2);
@@ -122,23 +123,24 @@ const services = {
       ? server.fetch(url)
       : Promise.resolve(Response.json(SERVER_INFO))) as typeof fetch,
 };
+const storage = createDocumentStorage(services.storage, services.errorLog);
 const app = await startGuidance(VERTICES, {
   services,
   settings: { locale: 'it', units: 'imperial' },
   target: { limit: 'T3' },
 });
 const { stores } = app;
-await app.walk([0, 0], [0, 500]);
+await app.walkPath([0, 0], [0, 500]);
 await stores.rerouting.createPlanChange(createFix(createPoint([0, 500]))).blockPathAhead();
 await stores.recording.saveMoment({ note: 'Marmot', photoFileName: await addPhoto('marmot.jpg') });
 stores.recording.updateDetails({ name: 'Morning walk' });
-await stores.entitlement.buy();
-stores.map.update({ baseMapId: 'mtb', isWinterEnabled: true });
+await stores.entitlement.buyPro();
+stores.map.updateState({ baseMapId: 'mtb', isWinterEnabled: true });
 stores.planner.editPlan(() => createPlan('routed', 'hand', 'original'));
 await addLibrary(stores);
 await addDownloads(stores);
 services.errorLog.logError('fixture.create');
-await stores.backup.save({});
+await stores.backup.saveBackup({});
 await stores.tileOwners.waitUntilCurrent();
 services.visibility.setState(false);
 await flushPromises();

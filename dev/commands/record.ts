@@ -21,12 +21,12 @@ const fileSchema = z.object({
 async function recordFixes({ fixes }: z.infer<typeof fileSchema>) {
   const { services, stores } = await launchStores();
   services.clock.setTimestampMs(fixes[0].timestampMs);
-  stores.outing.record('hiking');
+  stores.outing.startRecording('hiking');
   for (const fix of fixes) {
     services.clock.advanceTimeTo(fix.timestampMs);
     services.location.emitFix({ ...fix, headingDeg: null });
   }
-  const route = await stores.outing.save({ name: 'Recording', activity: 'hiking' });
+  const route = await stores.outing.saveOuting({ name: 'Recording', activity: 'hiking' });
   return { distanceM: route.distanceM, ascentM: route.ascentM, durationSec: route.durationSec };
 }
 

@@ -57,7 +57,7 @@ export async function runScene(
 
   try {
     if (fontScale) await scaleFonts(phone.page, fontScale);
-    await scene.run({ phone, t, capture: captureScreenshot });
+    await scene.runScene({ phone, t, capture: captureScreenshot });
   } catch (error) {
     await phone.page.screenshot({ path: join(outputDirectory, 'failure.png') });
     problems.push(`${String(error)}\nSee failure.png`);

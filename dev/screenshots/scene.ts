@@ -13,5 +13,5 @@ export interface SceneContext {
 /** A path through the app, from a fresh install, that captures the states on its way. */
 export interface Scene {
   phoneOptions?: PhoneOptions;
-  run: (context: SceneContext) => Promise<void>;
+  runScene: (context: SceneContext) => Promise<void>;
 }

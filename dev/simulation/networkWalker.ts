@@ -152,7 +152,7 @@ export function createNetworkWalker(firstBranch: Branch, getShownLine: () => Rou
       if (step.kind === 'turnBack' || step.kind === 'departure') turnTowards(step.bearingDeg);
     },
     /** Returns the new position. */
-    advance(stepM: number): Coordinate {
+    advancePosition(stepM: number): Coordinate {
       for (distanceM += stepM; distanceM > branch.lengthM; branch = chooseBranch())
         distanceM -= branch.lengthM;
       return getPosition();

@@ -44,7 +44,7 @@ export async function startOfflineGuidance(
   }
 
   await stores.loading;
-  await stores.outing.navigate({ name: 'Route', activity, track });
+  await stores.outing.startNavigation({ name: 'Route', activity, track });
   const tileKeys = runToCompletion(listCorridorTileKeys(track));
   await waitUntil(tileStore.index, () => tileStore.hasTiles(tileKeys));
   await waitUntil(guidance, () => !getGuidance().isLoadingTiles);

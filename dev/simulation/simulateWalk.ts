@@ -1,4 +1,4 @@
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import type { Fix } from '@forcella/core/model/fix';
 import type { Track } from '@forcella/core/model/track';
 import {
@@ -28,7 +28,7 @@ export interface WalkOptions {
 function getWalkedDistanceM(elapsedSec: number, speedMps: number, rests: Rest[]): number {
   const movingSec = rests.reduce(
     (remainingSec, { distanceM, durationSec }) =>
-      remainingSec - clamp(remainingSec - distanceM / speedMps, 0, durationSec),
+      remainingSec - clampToRange(remainingSec - distanceM / speedMps, 0, durationSec),
     elapsedSec,
   );
   return movingSec * speedMps;

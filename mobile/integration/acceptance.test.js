@@ -108,7 +108,7 @@ describe('6. offline region', () => {
     await startRegionDownload(app, PLACES.stOswin);
     await advancePack(app, 100);
     await app.setOnline(false);
-    await app.relaunch();
+    await app.relaunchApp();
     await app.map.panTo(coordinate, { zoom: 15 });
     return app;
   }
@@ -168,7 +168,7 @@ describe('7. tour filters', () => {
 describe('8. recording after a kill', () => {
   it('offers to resume the recording with its points', async () => {
     const app = await recordTwoMinutes();
-    await app.relaunch();
+    await app.relaunchApp();
     await app.tap('Resume recording');
     expect(app.listControls()).toContain('Pause');
     expect(app.stores.recording.getState().session.statistics.distanceM).toBeGreaterThan(108);

@@ -35,7 +35,7 @@ it('guides an imported route through a detour and a kill to a saved recording', 
   await walker.walkTo(500);
   expect(app.getSpokenTexts()).toContain('In 25 metres, turn left.');
 
-  await app.relaunch();
+  await app.relaunchApp();
   await app.tap('Resume navigation');
   expect(app.listLabels()).toContain('Remaining: 500 m');
   await walker.walkToEnd();
@@ -176,7 +176,7 @@ describe('with the screen off and no component mounted', () => {
     const { app, walker } = await startInBackground();
     await walker.walkTo(50);
     app.setSignal(false);
-    await app.rest(90);
+    await app.holdPosition(90);
     expect(app.getSpokenTexts().join(' ')).toContain('No GPS signal.');
   });
 
@@ -223,7 +223,7 @@ describe('a location permission that is revoked on the way', () => {
   }
 
   async function returnToGuidance(app) {
-    await app.open();
+    await app.openApp();
     if (phone.isAndroid) await app.tap('Resume navigation', 'Cancel');
   }
 
@@ -247,7 +247,7 @@ describe('a location permission that is revoked on the way', () => {
     await returnToGuidance(app);
     await app.moveToBackground();
     for (const permission of LOCATION_PERMISSIONS) phone.grantedPermissions.add(permission);
-    await app.open();
+    await app.openApp();
     await app.moveToBackground();
     expect(phone.isServiceRunning).toBe(phone.isAndroid);
     await walker.walkToEnd();
@@ -259,7 +259,7 @@ it('resumes guidance of format version 1 with no service after the permission ha
   phone.storage = new Map(Object.entries(records));
   phone.grantedPermissions.clear();
   const app = installApp({ isOnline: false });
-  await app.open();
+  await app.openApp();
   const { t } = app.stores.localization.getState();
   await app.tap(t('guidance.resume.confirm'), t('common.cancel'));
   expect(app.getText()).toContain(t('guidance.status.accessLostHint'));

@@ -58,7 +58,7 @@ describe('the camera', () => {
     const app = await launchApp();
     await app.map.panTo(ORIGIN, { bearing: 70 });
     await app.tap('Show my position', 'Turn the map to north');
-    await app.walk([ORIGIN, NEARBY]);
+    await app.walkPath([ORIGIN, NEARBY]);
     expect(app.map.getViewState()).toMatchObject({ center: matchCenter(NEARBY), bearing: 0 });
   });
 
@@ -66,7 +66,7 @@ describe('the camera', () => {
     const app = await followPosition();
     const center = createPoint([0, 100]);
     await app.map.panTo(center);
-    await app.walk([ORIGIN, NEARBY]);
+    await app.walkPath([ORIGIN, NEARBY]);
     expect(app.map.getViewState().center).toEqual(matchCenter(center));
   });
 
@@ -74,7 +74,7 @@ describe('the camera', () => {
     const app = await launchApp();
     await app.map.panTo(NEARBY, { zoom: 15, bearing: 70 });
     await app.moveToBackground();
-    await app.relaunch();
+    await app.relaunchApp();
     const expected = { center: matchCenter(NEARBY), zoom: 15, bearing: 70 };
     expect(app.map.getViewState()).toMatchObject(expected);
   });
@@ -99,13 +99,13 @@ describe('a notice', () => {
   it('leads to the coverage once a server that was down at the first launch answers', async () => {
     const app = installApp();
     app.network.setFault(/./, NETWORK_FAULTS.connectionRefused);
-    await app.open();
+    await app.openApp();
     expect(app.map.getViewState().zoom).toBe(5);
-    await app.relaunch();
+    await app.relaunchApp();
     expect(app.getText()).toContain('The map server is not responding');
 
     app.network.clearFault();
-    await app.rest(10);
+    await app.holdPosition(10);
     expect(app.map.getViewState().zoom).toBeGreaterThan(10);
     expect(app.getText()).not.toContain('The map server is not responding');
   });

@@ -23,7 +23,7 @@ describe('a pack that is half downloaded', () => {
   async function failRequests(app) {
     for (let count = 0; count < 20; count++) {
       phone.failPackRequest();
-      await app.rest(10);
+      await app.holdPosition(10);
     }
   }
 
@@ -44,7 +44,7 @@ describe('a pack that is half downloaded', () => {
     const app = await downloadHalf();
     const [progressText] = app.getText().match(PROGRESS_PATTERN);
     await failRequests(app);
-    await app.relaunch();
+    await app.relaunchApp();
     await app.tap('Settings', /^Offline regions/, /^Retry/);
     expect(app.getText()).toContain(progressText);
     await expectCompletionOfSamePack(app);
@@ -52,7 +52,7 @@ describe('a pack that is half downloaded', () => {
 
   it('resumes by itself after a kill', async () => {
     const app = await downloadHalf();
-    await app.relaunch();
+    await app.relaunchApp();
     await app.tap('Settings', /^Offline regions/);
     await expectCompletionOfSamePack(app);
   });
@@ -69,7 +69,7 @@ describe('a pack that is half downloaded', () => {
   it('stays paused through a kill, until Resume', async () => {
     const app = await downloadHalf();
     await app.tap(/^Pause/);
-    await app.relaunch();
+    await app.relaunchApp();
     expect(phone.packs).toMatchObject([{ isActive: false }]);
     await app.tap('Settings', /^Offline regions/, /^Resume/);
     await expectCompletionOfSamePack(app);
@@ -84,13 +84,13 @@ it("guides with a region's junction instructions after a cold start offline", as
   await app.setOnline(false);
   // Saved offline, the route has only the region's tiles.
   await app.addRoute({ track });
-  await app.relaunch();
+  await app.relaunchApp();
   await app.tap('My Routes', /^Ridge/);
   expect(app.getText()).toContain('Offline map downloaded');
 
   await app.tap('Navigate');
   await app.moveToBackground();
-  await app.walk(track, { intervalSec: 5 });
+  await app.walkPath(track, { intervalSec: 5 });
   // Only junction tiles know the name of a path.
   expect(app.getSpokenTexts()).toContainEqual(expect.stringContaining(' onto '));
 });

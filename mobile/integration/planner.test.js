@@ -47,7 +47,7 @@ it('guides along a routed plan to its end', async () => {
   const app = await planRoute('Routed', [stOswin, chapel]);
   await savePlan(app, 'Chapel');
   await app.tap('Navigate');
-  await app.walk(await requestTrack('stOswin', 'chapel'), { intervalSec: 5 });
+  await app.walkPath(await requestTrack('stOswin', 'chapel'), { intervalSec: 5 });
   expect(app.getText()).toContain('You have arrived');
 });
 
@@ -91,7 +91,7 @@ it('inserts a point on the line and moves it with the next tap', async () => {
 
 it('restores the draft after a kill', async () => {
   const app = await planRoute('Hand', PLAN_POINTS);
-  await app.relaunch();
+  await app.relaunchApp();
   await app.tap('Plan');
   expect(app.listLabels()).toContain('Distance: 2.0 km');
 });

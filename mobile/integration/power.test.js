@@ -32,7 +32,7 @@ it('runs the compass at a rest, and not while the user follows the route', async
   const { app, walker } = await startGuidance();
   await walker.walkTo(60);
   expect(phone.isCompassRunning).toBe(false);
-  await app.rest(30);
+  await app.holdPosition(30);
   expect(phone.isCompassRunning).toBe(true);
 });
 
@@ -41,7 +41,7 @@ it('sounds an alert three minutes after the system has killed guidance', async (
   await app.moveToBackground();
   await walker.walkTo(300);
   expect(phone.getDueAlert()).toBeNull();
-  await app.kill();
+  await app.killApp();
   jest.setSystemTime(Date.now() + 3 * 60_000);
   expect(phone.getDueAlert().title).toBe('Navigation has stopped');
 });

@@ -58,7 +58,7 @@ describe('a purchase', () => {
     const app = await launchApp({ isPro: true });
     await app.setOnline(false);
     phone.purchase = NOT_PURCHASED;
-    await app.relaunch();
+    await app.relaunchApp();
     expect(app.stores.entitlement.getState().pro).toBe(true);
   });
 
@@ -99,16 +99,16 @@ describe('a pending payment', () => {
 
   it('unlocks nothing after a relaunch', async () => {
     const app = await startPayment();
-    await app.relaunch();
+    await app.relaunchApp();
     await app.tap(...SLOPE_TAPS);
     expect(app.getText()).toContain(PENDING_TEXT);
   });
 
   it('unlocks Pro when it was approved while the app was closed', async () => {
     const app = await startPayment();
-    await app.kill();
+    await app.killApp();
     phone.purchase = PURCHASE;
-    await app.open();
+    await app.openApp();
     await app.tap(...SLOPE_TAPS);
     expect(hasSlopeOverlay(app)).toBe(true);
   });
@@ -146,8 +146,8 @@ describe('a refund', () => {
 
   it.each([
     ['at once', (app) => app.runAction(phone.emitPurchasesChanged)],
-    ['on a return to the foreground', (app) => app.moveToBackground().then(app.open)],
-    ['at the next launch', (app) => app.relaunch()],
+    ['on a return to the foreground', (app) => app.moveToBackground().then(app.openApp)],
+    ['at the next launch', (app) => app.relaunchApp()],
   ])(
     'that the store reports %s removes the slope overlay and says why',
     async (_, reportRefund) => {

@@ -27,14 +27,14 @@ it('asks for background access only when the first recording starts', async () =
 it('says when the signal is lost midway', async () => {
   const app = await recordTwoMinutes();
   app.setSignal(false);
-  await app.rest(40);
+  await app.holdPosition(40);
   expect(app.getText()).toContain('GPS signal lost');
 });
 
 it('offers no Save for a recording of one position', async () => {
   const app = await launchApp();
   await app.tap('Record');
-  await app.rest(20);
+  await app.holdPosition(20);
   await app.tap('Stop');
   expect(app.getText()).toContain('Nothing recorded yet');
   expect(app.listControls()).not.toContain('Save');
@@ -43,7 +43,7 @@ it('offers no Save for a recording of one position', async () => {
 it('saves all that was recorded before the location permission was revoked', async () => {
   const app = await recordTwoMinutes();
   await revokeLocationAccess(app);
-  await app.open();
+  await app.openApp();
   await app.tap(phone.isAndroid ? 'Save' : 'Stop', 'Save');
   expect(listRecordings(app)).toMatchObject([TWO_MINUTE_RECORDING]);
 });
@@ -70,7 +70,7 @@ it('asks about an unsaved recording before guidance, and keeps it apart from the
   const app = await recordTwoMinutes();
   await app.addRoute({ track: CORNER_TRACK });
   await app.tap('Pause', 'Back', 'My Routes', /^Ridge/, 'Navigate', 'Save it and start');
-  await app.walk([createPoint([0, 144]), createPoint([0, 250])]);
+  await app.walkPath([createPoint([0, 144]), createPoint([0, 250])]);
   await app.tap('Stop', 'Stop without saving');
   expect(listRecordings(app)).toMatchObject([TWO_MINUTE_RECORDING]);
 });
@@ -89,7 +89,7 @@ describe('a kill', () => {
     const app = await recordTwoMinutes();
     await app.tap('Add a moment');
     await app.fillField('Note', 'Ibex on the ri');
-    await app.relaunch();
+    await app.relaunchApp();
     await app.tap('Save');
     expect(app.getText()).toContain('Ibex on the ri');
   });
@@ -98,7 +98,7 @@ describe('a kill', () => {
     const app = await recordTwoMinutes();
     await app.tap('Stop');
     await app.fillField('Name', 'Evening wa');
-    await app.relaunch();
+    await app.relaunchApp();
     await app.tap('Save');
     expect(app.getField('Name')).toHaveDisplayValue('Evening wa');
   });
@@ -126,9 +126,9 @@ describe('the camera', () => {
   }
 
   async function saveAfterKill(app, photo) {
-    await app.kill();
+    await app.killApp();
     phone.closeCamera(photo);
-    await app.open();
+    await app.openApp();
     await app.tap('Save', 'Save');
     return readSavedMoments(app);
   }

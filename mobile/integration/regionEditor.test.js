@@ -5,7 +5,7 @@ import { PLACES, startRegionDownload } from './support/scenarios';
 it('downloads the layers that the map shows', async () => {
   const app = await launchApp({ isPro: true });
   await app.runAction(() =>
-    app.stores.map.update({ isSlopeEnabled: true, baseMapId: 'publisher' }),
+    app.stores.map.updateState({ isSlopeEnabled: true, baseMapId: 'publisher' }),
   );
   await startRegionDownload(app);
   expect(phone.packs[0].mapStyle).toContain('layers=slope,publisher');

@@ -45,7 +45,7 @@ it.each(Object.keys(NETWORK_FAULTS))(
     const app = await launchApp();
     app.network.setFault(/tours/, NETWORK_FAULTS[name]);
     await app.tap('Tours');
-    await app.rest(10);
+    await app.holdPosition(10);
     expect(app.getText()).toContain('Tours could not be loaded');
     app.network.clearFault();
     await app.tap('Retry');
@@ -58,7 +58,7 @@ it('lists only the downloaded tour while offline', async () => {
   await app.tap('Download');
   expect(app.getText()).toContain('Tour downloaded');
   await app.setOnline(false);
-  await app.relaunch();
+  await app.relaunchApp();
   await app.tap('Tours');
   expect(app.listControls(TOUR_ROW)).toEqual([expect.stringContaining(tour.name)]);
 });
@@ -71,7 +71,7 @@ it('lists a tour as downloaded only once its tiles are stored', async () => {
   await app.tap('Back');
   expect(app.getText()).toContain('Partly downloaded');
   app.network.clearFault();
-  await app.rest(120);
+  await app.holdPosition(120);
   expect(app.getText()).toMatch(/^Downloaded$/m);
 });
 
@@ -79,7 +79,7 @@ it('saves a tour to My Routes', async () => {
   const { app, tour } = await openShortTour();
   await app.tap('Save to My Routes');
   expect(app.getText()).toContain('Saved to My Routes');
-  await app.relaunch();
+  await app.relaunchApp();
   await app.tap('My Routes');
   expect(app.getText()).toContain(tour.name);
 });
@@ -88,7 +88,7 @@ it('guides along a tour to its end', async () => {
   const { app, tour } = await openShortTour();
   await app.tap('Navigate');
   expect(app.getText()).toContain('Arrival');
-  await app.walk(getTourTrack(tour), { intervalSec: 5 });
+  await app.walkPath(getTourTrack(tour), { intervalSec: 5 });
   expect(app.getText()).toContain('You have arrived');
   expect(app.getSpokenTexts()).toContain('You have reached your destination.');
 });

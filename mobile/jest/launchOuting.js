@@ -24,7 +24,7 @@ export async function launchOuting(settings = {}, routeLengthM = 12_000) {
   const services = addPhonePowerServices(createFakeServices());
   // prettier-ignore
   const app = await startGuidance([[0, 0], [0, routeLengthM]], { services, settings });
-  await app.walk([0, 0], [0, 30]);
+  await app.walkPath([0, 0], [0, 30]);
   return {
     ...app,
     async passMinutes(minuteCount) {

@@ -7,6 +7,6 @@ import { openLibrary } from './library';
 export async function openBackupLibrary(...parameters: Parameters<typeof openLibrary>) {
   const library = await openLibrary(...parameters);
   const ratings = createRatingStore(library.storage, library.clock);
-  await Promise.all([ratings.load(), library.settings.load()]);
+  await Promise.all([ratings.loadState(), library.settings.loadState()]);
   return { ...library, ratings, visibility: createObservable(true) } satisfies BackupDependencies;
 }

@@ -16,7 +16,7 @@ export async function killAtEveryWrite(
       kill.then(() => false),
       operation(storage, kill).then(() => true),
     ]);
-    storages.push(storage.relaunch());
+    storages.push(storage.reopenStorage());
   }
   return storages;
 }

@@ -41,6 +41,6 @@ export async function openLibrary(
   const routes = createRouteStore(services);
   const pois = createPoiStore(services);
   const gpxImport = createImportStore({ ...services, settings, routes, pois });
-  await Promise.all([routes.load(), pois.load()]);
+  await Promise.all([routes.loadState(), pois.loadState()]);
   return { ...services, settings, routes, pois, gpxImport };
 }

@@ -24,27 +24,27 @@ function goOffline(app: App) {
   async function openPlanChange() {
     const planChange = rerouting.createPlanChange(fix);
     const results = {};
-    await planChange.search((kind, result) => (results[kind] = result));
+    await planChange.searchAlternatives((kind, result) => (results[kind] = result));
     return { planChange, results };
   }
 
   return {
     ...app,
     openPlanChange,
-    walk(points: string) {
+    walkPath(points: string) {
       fix = createFix(createPoint(parsePoints(points).at(-1)));
-      return app.walk(...parsePoints(points));
+      return app.walkPath(...parsePoints(points));
     },
     getBanner: () => getDisplayState(guidance.getState(), 'granted'),
     getSpeech: () => app.getSpokenTexts().join(' '),
     findAlternative: async (kind: AlternativeKind) => (await openPlanChange()).results[kind],
     async changePlan(kind: AlternativeKind) {
       const { planChange, results } = await openPlanChange();
-      await planChange.accept(kind, results[kind]);
+      await planChange.acceptAlternative(kind, results[kind]);
       await flushPromises();
     },
     async killAndResume() {
-      const relaunched = goOffline(await app.relaunch());
+      const relaunched = goOffline(await app.relaunchApp());
       await relaunched.stores.outing.resumeGuidance();
       await flushPromises();
       return relaunched;
@@ -73,8 +73,8 @@ export async function startNetworkGuidance(
 export async function recordOnNetwork(points: string, ways: WayFixture[]) {
   const server = createFakeTileServer(createTileReader(ways, { relief: () => 1000 }));
   const app = await launchGuidance({ ...createFakeServices(), fetch: server.fetch });
-  await app.stores.outing.record('hiking');
-  await app.walk(...parsePoints(points));
+  await app.stores.outing.startRecording('hiking');
+  await app.walkPath(...parsePoints(points));
   server.getStatus = () => 503;
   return goOffline(app);
 }

@@ -22,7 +22,7 @@ export async function launchGuidance(fakeServices: FakeServices) {
   return {
     services,
     stores,
-    async walk(...vertices: LocalPoint[]) {
+    async walkPath(...vertices: LocalPoint[]) {
       const startTimestampMs = services.clock.getTimestampMs() + 1000;
       for (const fix of createWalk(vertices, { startTimestampMs })) {
         const utteranceCount = services.speech.utterances.length;
@@ -36,7 +36,7 @@ export async function launchGuidance(fakeServices: FakeServices) {
       await flushPromises();
     },
     getSpokenTexts: () => services.speech.utterances.map(({ text }) => text),
-    relaunch: () => launchGuidance(createRelaunchedServices(services)),
+    relaunchApp: () => launchGuidance(createRelaunchedServices(services)),
   };
 }
 
@@ -54,8 +54,8 @@ export async function startGuidance(
   } = {},
 ) {
   const app = await launchGuidance(services);
-  await app.stores.settings.update(settings);
-  await app.stores.outing.navigate({
+  await app.stores.settings.updateState(settings);
+  await app.stores.outing.startNavigation({
     name: 'Test',
     activity: 'hiking',
     track: createTrack(vertices, 10),

@@ -19,7 +19,7 @@ export async function launchOuting(fakeServices = createFakeServices()) {
     ...stores,
     services,
     advanceSeconds,
-    async move(vertices: LocalPoint[], options: WalkOptions = {}) {
+    async walkPath(vertices: LocalPoint[], options: WalkOptions = {}) {
       const startTimestampMs = clock.getTimestampMs() + 1000;
       const path = createTrack(vertices);
       for (const fix of simulateWalk(path, { speedMps: 2, startTimestampMs, ...options })) {
@@ -28,14 +28,18 @@ export async function launchOuting(fakeServices = createFakeServices()) {
         await flushPromises();
       }
     },
-    async navigate(vertices: LocalPoint[], name = 'Test') {
-      await stores.outing.navigate({ name, activity: 'hiking', track: createTrack(vertices, 10) });
+    async startNavigation(vertices: LocalPoint[], name = 'Test') {
+      await stores.outing.startNavigation({
+        name,
+        activity: 'hiking',
+        track: createTrack(vertices, 10),
+      });
       await flushPromises();
     },
-    save: () => stores.outing.save({ name: 'Walk', activity: 'hiking' }),
+    saveOuting: () => stores.outing.saveOuting({ name: 'Walk', activity: 'hiking' }),
     getStatus: () => stores.outing.getState().status,
     getSession: () => stores.recording.getState().session,
-    async relaunch() {
+    async relaunchApp() {
       await flushPromises();
       return launchOuting(createRelaunchedServices(services));
     },

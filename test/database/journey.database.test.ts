@@ -67,10 +67,10 @@ it('finds a summit, routes to it, guides there and saves the outing', async () =
 
   await phone.tap('Navigate');
   await phone.getControl('Stop').waitFor();
-  await phone.rest(2);
+  await phone.holdPosition(2);
   await phone.waitForText('Turn right onto Gamssteig');
   await phone.updateDevice({ isScreenOn: false });
-  await phone.walk([TRAILHEAD, JUNCTION, SUMMIT].map(createTrackPoint));
+  await phone.walkPath([TRAILHEAD, JUNCTION, SUMMIT].map(createTrackPoint));
   await phone.updateDevice({ isScreenOn: true });
   await phone.waitForText('You have arrived');
   expect(await phone.getSpokenTexts()).toContainEqual(
@@ -81,7 +81,7 @@ it('finds a summit, routes to it, guides there and saves the outing', async () =
   await phone.tap('Stop and save');
   await phone.tap('Save');
   await phone.getControl('Navigate').waitFor();
-  await phone.relaunch();
+  await phone.relaunchApp();
 
   const routes = await phone.getRoutes();
   expect(routes).toMatchObject([{ name: 'Gamshorn', type: 'recorded' }]);

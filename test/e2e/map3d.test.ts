@@ -111,7 +111,7 @@ describe('3D view', () => {
     await phone.updateDevice({ position: readSamplePlaces().colPlanac });
     await phone.tap('Show my position');
     await restoreWebGlDrawing(canvas);
-    await phone.page.evaluate(() => window.forcella.stores.map.update({ baseMapId: 'mtb' }));
+    await phone.page.evaluate(() => window.forcella.stores.map.updateState({ baseMapId: 'mtb' }));
 
     await expect.poll(() => isPositionDotCentered(canvas), { timeout: 60_000 }).toBe(true);
     expect((await getViewport()).pitchDeg).toBeCloseTo(60);

@@ -55,7 +55,7 @@ it('draws tiles offline inside the rectangle that was downloaded, and only gray 
   );
 
   await cutNetwork(phone);
-  await phone.relaunch();
+  await phone.relaunchApp();
 
   const center = getBoundsCenter(bounds);
   expect((await listColorsAt(phone, center)).length).toBeGreaterThan(200);

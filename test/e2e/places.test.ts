@@ -33,7 +33,7 @@ it.each([
   );
   expect(getDistanceM(track.at(-1), zirmkofel)).toBeLessThan(10);
   await phone.updateDevice({ isScreenOn: false });
-  await phone.walk(track);
+  await phone.walkPath(track);
   await phone.updateDevice({ isScreenOn: true });
   await phone.waitForText('You have arrived');
 
@@ -53,7 +53,7 @@ it('opens My position from the dot, and shares an old fix as old', async () => {
   await phone.waitForText('At Zirmkofelhütte');
 
   await phone.updateDevice({ hasSignal: false, isOnline: false });
-  await phone.rest(60);
+  await phone.holdPosition(60);
   await phone.tap('Share');
 
   const texts = await phone.page.evaluate(() => window.forcella.services.device.sharedTexts);

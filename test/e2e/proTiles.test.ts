@@ -12,7 +12,7 @@ async function downloadRegionAndGoOffline(phone, layerIds) {
   await waitForRegion(phone, 'complete');
   await phone.page.context().route(`${inject('serverUrl')}/**`, (route) => route.abort());
   await phone.updateDevice({ isOnline: false });
-  await phone.relaunch();
+  await phone.relaunchApp();
 }
 
 async function choosePremiumMap(phone) {
@@ -31,7 +31,7 @@ it('authorizes the premium tiles of the map and of the 3D view', async () => {
     );
 
   const [mapTile] = await Promise.all([waitForTile(true), choosePremiumMap(phone)]);
-  await phone.relaunch();
+  await phone.relaunchApp();
   await phone.tap('Map layers');
   const [terrainTile] = await Promise.all([waitForTile(false), phone.tap('3D view')]);
 
@@ -50,7 +50,7 @@ it('draws a downloaded premium map offline with no token', async () => {
   const hikingMap = await captureMap();
 
   await choosePremiumMap(phone);
-  await phone.relaunch();
+  await phone.relaunchApp();
 
   expect((await captureMap()).equals(hikingMap)).toBe(false);
 });

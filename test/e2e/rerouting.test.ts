@@ -26,9 +26,9 @@ it('leads a free user back, around a closed path and, after a kill, to a hut, al
 
   const walker = createRouteWalker(phone, route.track);
   await walker.walkTo(forkM);
-  await phone.walk(wrongTurn);
+  await phone.walkPath(wrongTurn);
   await phone.waitForText('Turn back');
-  await phone.walk([...wrongTurn].reverse());
+  await phone.walkPath([...wrongTurn].reverse());
   await walker.walkTo(forkM + 150);
   expect(await getSpeech()).toMatch(/left the route\. Turn back\..*back on the route/);
 
@@ -37,7 +37,7 @@ it('leads a free user back, around a closed path and, after a kill, to a hut, al
   await detourWalker.walkTo(KILLED_AT_M);
   expect((await getSpeech()).match(/left the route/g)).toHaveLength(1);
 
-  await phone.relaunch();
+  await phone.relaunchApp();
   await phone.tap('Resume navigation');
   await detourWalker.walkTo(KILLED_AT_M + 50);
   const hutWalker = await changePlan(phone, /^Nearest hut or shelter.*Lärchenhütte/);

@@ -35,10 +35,10 @@ export function createFakeBilling(connectivity: Observable<boolean>) {
   }
 
   return {
-    buy: () => callStore(completePurchase),
-    restore: () => callStore(account.getState),
-    redeem: () => callStore(() => account.setState(PURCHASE)),
-    status: () => callStore(account.getState),
+    buyPro: () => callStore(completePurchase),
+    restorePurchase: () => callStore(account.getState),
+    redeemCode: () => callStore(() => account.setState(PURCHASE)),
+    getStatus: () => callStore(account.getState),
     getProof: () => callStore(getProof),
     getPrice: () => callStore(() => '29,99\u00a0€'),
     watchStatus: account.subscribe,

@@ -13,7 +13,7 @@ export function createIncomingFile(name: string, text: string): IncomingFile {
     name,
     sizeBytes: bytes.length,
     readBytes: () => Promise.resolve(bytes),
-    release: () => Promise.resolve(),
+    releaseFile: () => Promise.resolve(),
   };
 }
 
@@ -35,7 +35,7 @@ export function createFakeFiles() {
       Promise.resolve(
         files.archiveToPick && {
           ...createMemoryFile(files.archiveToPick),
-          release: () => Promise.resolve(),
+          releaseFile: () => Promise.resolve(),
         },
       ),
     async saveArchive(name: string, writeContent: WriteContent) {

@@ -16,7 +16,7 @@ export interface FakeKeyValueStorage extends KeyValueStorage {
    */
   killAfterWrites: (writeCount: number) => Promise<void>;
   /** Kills this storage, and returns the one that the next process opens on the same records. */
-  relaunch: () => FakeKeyValueStorage;
+  reopenStorage: () => FakeKeyValueStorage;
   /** While the disk is full, writes reject. Removals still work. */
   setDiskFull: (isFull: boolean) => void;
   /** Makes the disk full after `writeCount` more writes. */
@@ -102,7 +102,7 @@ export function createFakeKeyValueStorage(
       new Promise((onKilled) => {
         scheduledKill = { writeCount: appliedWriteCount + writeCount, onKilled };
       }),
-    relaunch() {
+    reopenStorage() {
       isKilled = true;
       return createFakeKeyValueStorage(entries);
     },

@@ -7,17 +7,17 @@ export function createFakeSpeech() {
   const utterances: { text: string; language: Language }[] = [];
   return {
     utterances,
-    speak(text: string, language: Language) {
+    speakText(text: string, language: Language) {
       utterances.push({ text, language });
       return Promise.resolve();
     },
-    stop: () => Promise.resolve(),
+    stopSpeech: () => Promise.resolve(),
   };
 }
 
 export function createFakeVibration() {
   const signals: VibrationSignal[] = [];
-  return { signals, vibrate: (signal: VibrationSignal) => void signals.push(signal) };
+  return { signals, playPattern: (signal: VibrationSignal) => void signals.push(signal) };
 }
 
 export function createFakeForegroundService(
@@ -39,7 +39,7 @@ export function createFakeForegroundService(
       currentNotification = notification;
       return Promise.resolve();
     },
-    stop() {
+    stopService() {
       currentNotification = null;
       return Promise.resolve();
     },

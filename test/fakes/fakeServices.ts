@@ -45,7 +45,7 @@ export function createFakeServices() {
     photos: createFakePhotos(),
     power: createFakePower(),
     speech: createFakeSpeech(),
-    stopAlert: { schedule: () => Promise.resolve(), cancel: () => Promise.resolve() },
+    stopAlert: { scheduleAlert: () => Promise.resolve(), cancelAlert: () => Promise.resolve() },
     storage: createFakeKeyValueStorage(),
     tileFiles: createFakeTileFiles(),
     vibration: createFakeVibration(),
@@ -63,7 +63,7 @@ export function createRelaunchedServices({
 }: FakeServices): FakeServices {
   const services = {
     ...createFakeServices(),
-    storage: storage.relaunch(),
+    storage: storage.reopenStorage(),
     photos,
     tileFiles,
     fetch,

@@ -5,7 +5,7 @@ import { createReliefSurface } from '@forcella/test/builders/relief';
 import { createPoint } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import { sumValues } from '../math/sumValues';
 
 /** Rises eastward from `ORIGIN` in bands of 400 m. */
@@ -13,7 +13,7 @@ const terrain = createReliefSurface((eastM) =>
   sumValues(
     [20, 32, 37, 43].map(
       (slopeDeg, index) =>
-        clamp(eastM - index * 400, 0, 400) * Math.tan(slopeDeg * RADIANS_PER_DEGREE),
+        clampToRange(eastM - index * 400, 0, 400) * Math.tan(slopeDeg * RADIANS_PER_DEGREE),
     ),
   ),
 );

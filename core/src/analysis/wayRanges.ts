@@ -1,7 +1,7 @@
 import { areOpposite, type Branch } from '../junctions/pathGraph';
 import type { MappedStretch } from '../map-matching/mappedStretches';
 import type { RouteMatch } from '../map-matching/matchRoute';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import type { Activity } from '../model/activity';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { listNearbyHazards } from './nearbyHazards';
@@ -43,7 +43,11 @@ function listStretchRanges(stretch: MappedStretch, samples: SampleRange[]): WayR
   let endM = entries[0].startM;
   return entries.map(({ branch }, index) => {
     const startM = endM;
-    endM = clamp(entries.at(index + 1)?.startM ?? Infinity, startM + MIN_RANGE_M, stretchEndM);
+    endM = clampToRange(
+      entries.at(index + 1)?.startM ?? Infinity,
+      startM + MIN_RANGE_M,
+      stretchEndM,
+    );
     return { startM, endM, branch };
   });
 }

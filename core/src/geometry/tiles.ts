@@ -1,4 +1,4 @@
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import type { Bounds } from '../model/bounds';
 import type { Coordinate } from '../model/track';
 import { RADIANS_PER_DEGREE } from './angles';
@@ -28,7 +28,7 @@ export function convertLonToTileX(lon: number, zoom: number): number {
 
 /** Returns the fractional tile row of `lat`. */
 export function convertLatToTileY(lat: number, zoom: number): number {
-  const latRad = clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE;
+  const latRad = clampToRange(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE;
   return ((1 - Math.asinh(Math.tan(latRad)) / Math.PI) / 2) * 2 ** zoom;
 }
 
@@ -44,8 +44,8 @@ export function getTileAddress({ lat, lon }: Coordinate, zoom: number): TileAddr
   const maxIndex = 2 ** zoom - 1;
   return {
     z: zoom,
-    x: clamp(Math.floor(convertLonToTileX(lon, zoom)), 0, maxIndex),
-    y: clamp(Math.floor(convertLatToTileY(lat, zoom)), 0, maxIndex),
+    x: clampToRange(Math.floor(convertLonToTileX(lon, zoom)), 0, maxIndex),
+    y: clampToRange(Math.floor(convertLatToTileY(lat, zoom)), 0, maxIndex),
   };
 }
 

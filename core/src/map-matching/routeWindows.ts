@@ -1,7 +1,7 @@
 import { TILE_SETS } from '../api/tileSets';
 import type { TileAddress } from '../geometry/tiles';
 import { JUNCTION_MARGIN_M, listTilesAlongTrack } from '../junctions/tilesAlongTrack';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import { findFirstIndex } from '../math/findFirstIndex';
 import type { RouteIndex } from '../route-index/routeIndex';
 import type { SlicedTask } from '../tasks/slicedTask';
@@ -39,7 +39,7 @@ export function createRouteWindow(
 /** Divides the route into windows of equal length. */
 export function listRouteWindows(routeIndex: RouteIndex): RouteWindow[] {
   const { totalDistanceM } = routeIndex;
-  const count = clamp(Math.ceil(totalDistanceM / MAX_WINDOW_LENGTH_M), 1, MAX_WINDOW_COUNT);
+  const count = clampToRange(Math.ceil(totalDistanceM / MAX_WINDOW_LENGTH_M), 1, MAX_WINDOW_COUNT);
   const getStartM = (index: number) => totalDistanceM * (index / count);
   return Array.from({ length: count }, (_, index) =>
     createRouteWindow(routeIndex, getStartM(index), getStartM(index + 1)),

@@ -1,4 +1,4 @@
-import { clamp } from './clamp';
+import { clampToRange } from './clampToRange';
 
 /** Finds the two neighbours of `value` in the non-empty, ascending `values` by binary search. */
 export function locateValue(values: ArrayLike<number>, value: number) {
@@ -10,6 +10,6 @@ export function locateValue(values: ArrayLike<number>, value: number) {
     else toIndex = middleIndex;
   }
   const span = values[toIndex] - values[fromIndex];
-  const fraction = span > 0 ? clamp((value - values[fromIndex]) / span, 0, 1) : 1;
+  const fraction = span > 0 ? clampToRange((value - values[fromIndex]) / span, 0, 1) : 1;
   return { fromIndex, toIndex, fraction };
 }

@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import { interpolateCoordinate } from '../geometry/sphere';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import type { Coordinate, Track, TrackPoint } from '../model/track';
 
 function findNearestPosition(track: Track, target: Coordinate) {
@@ -14,7 +14,9 @@ function findNearestPosition(track: Track, target: Coordinate) {
     const deltaY = track[index].lat - track[index - 1].lat;
     const squaredLength = deltaX ** 2 + deltaY ** 2;
     const fraction =
-      squaredLength > 0 ? clamp(-(startX * deltaX + startY * deltaY) / squaredLength, 0, 1) : 0;
+      squaredLength > 0
+        ? clampToRange(-(startX * deltaX + startY * deltaY) / squaredLength, 0, 1)
+        : 0;
     const squaredDistance = (startX + deltaX * fraction) ** 2 + (startY + deltaY * fraction) ** 2;
     if (squaredDistance < nearest.squaredDistance) nearest = { index, fraction, squaredDistance };
   }

@@ -1,6 +1,6 @@
 import type { FilteredFix } from '../location/locationFilter';
 import type { Motion } from '../location/motion';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import { DRIFT_TIME_SEC } from './drift';
 import { smoothValue } from './lowPass';
 import { createMovingMedian } from './movingMedian';
@@ -93,7 +93,7 @@ function advanceLevel(level: Level, { timeSec, medianM, errorM, motion }: LevelI
   const heightSmoothingSec = smoothingSec * HEIGHT_SMOOTHING_FRACTION;
   const heightM = smoothValue(level.heightM, medianM, stepSec, heightSmoothingSec);
   const smoothedErrorM =
-    clamp(errorM, MIN_ERROR_M, MAX_ERROR_M) *
+    clampToRange(errorM, MIN_ERROR_M, MAX_ERROR_M) *
     Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
 
   const changeM = smoothedM - level.extremeM;

@@ -1,6 +1,6 @@
 import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
 import type { FilteredFix } from '../location/locationFilter';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import type { Coordinate } from '../model/track';
 import { DRIFT_TIME_SEC } from './drift';
 import { findStandstill } from './findStandstill';
@@ -59,7 +59,7 @@ export function createPositionFilter(first: FilteredFix) {
   function followFixes(stepM: number, maxLagM = Infinity): void {
     const lagM = getDistanceM(position, smoothedFix);
     if (lagM === 0) return;
-    const fraction = clamp(stepM, lagM - maxLagM, lagM) / lagM;
+    const fraction = clampToRange(stepM, lagM - maxLagM, lagM) / lagM;
     position = interpolateCoordinate(position, smoothedFix, fraction);
   }
 

@@ -1,5 +1,5 @@
 import { getBearingDeg, getDistanceM, interpolateCoordinate } from '../geometry/sphere';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import { locateValue } from '../math/locateValue';
 import type { Coordinate, Track } from '../model/track';
 import { createStatisticsAccumulator } from '../statistics/trackStatistics';
@@ -126,7 +126,7 @@ export function getElevationMAt(routeIndex: RouteIndex, distanceAlongM: number):
 }
 
 export function getRemainingDistanceM(routeIndex: RouteIndex, distanceAlongM: number): number {
-  return clamp(routeIndex.totalDistanceM - distanceAlongM, 0, routeIndex.totalDistanceM);
+  return clampToRange(routeIndex.totalDistanceM - distanceAlongM, 0, routeIndex.totalDistanceM);
 }
 
 /** Equals the track's saved ascent at the start, never rises, and is 0 at the end. */

@@ -1,6 +1,6 @@
 import { MAX_IGNORED_GAP_M } from '../elevation/elevationCoverage';
 import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import { locateValue } from '../math/locateValue';
 import type { Coordinate, Track } from '../model/track';
 
@@ -85,7 +85,9 @@ export function getNearestSample(
   { samples, distanceM }: ElevationProfile,
   targetDistanceM: number,
 ): ProfileSample {
-  return samples[Math.round(clamp(targetDistanceM / distanceM, 0, 1) * (samples.length - 1))];
+  return samples[
+    Math.round(clampToRange(targetDistanceM / distanceM, 0, 1) * (samples.length - 1))
+  ];
 }
 
 /** Returns the profile's line from `startM` to `endM`, with interpolated ends. */
@@ -94,7 +96,7 @@ export function sliceProfile(
   startM: number,
   endM: number,
 ) {
-  const getPosition = (atM: number) => clamp(atM / distanceM, 0, 1) * (samples.length - 1);
+  const getPosition = (atM: number) => clampToRange(atM / distanceM, 0, 1) * (samples.length - 1);
   function interpolatePoint(atM: number): Pick<ProfileSample, 'distanceM' | 'elevationM'> {
     const position = getPosition(atM);
     const fromM = samples[Math.floor(position)].elevationM;

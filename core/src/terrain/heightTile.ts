@@ -1,6 +1,6 @@
 import { TILE_SETS } from '../api/tileSets';
 import type { TileAddress } from '../geometry/tiles';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import type { Coordinate } from '../model/track';
 import { CELLS_PER_TILE, convertLatToRow, convertLonToColumn } from './grid';
 
@@ -65,8 +65,8 @@ export function sampleHeightTile(
 ): number | undefined {
   const heightM = interpolateHeightM(
     tile,
-    clamp(convertLonToColumn(lon, z) - x * CELLS_PER_TILE, 0, MAX_CELL_POSITION),
-    clamp(convertLatToRow(lat, z) - y * CELLS_PER_TILE, 0, MAX_CELL_POSITION),
+    clampToRange(convertLonToColumn(lon, z) - x * CELLS_PER_TILE, 0, MAX_CELL_POSITION),
+    clampToRange(convertLatToRow(lat, z) - y * CELLS_PER_TILE, 0, MAX_CELL_POSITION),
   );
   return Number.isNaN(heightM) ? undefined : heightM;
 }

@@ -1,4 +1,4 @@
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import type { Coordinate } from '../model/track';
 import { isSunlitFractionStep, listDayStepsMs, TIME_STEP_MS } from './daySteps';
 import { getSunPosition, getSunTimes, type SunTimes } from './sun';
@@ -32,7 +32,7 @@ export function createPlannerDay(coordinate: Coordinate, timestampMs: number): P
 /** Returns the index of the selectable step nearest to `timestampMs`. */
 export function findStepIndex({ selectableStepsMs }: PlannerDay, timestampMs: number): number {
   const index = Math.round((timestampMs - selectableStepsMs[0]) / TIME_STEP_MS);
-  return clamp(index, 0, selectableStepsMs.length - 1);
+  return clampToRange(index, 0, selectableStepsMs.length - 1);
 }
 
 /** Returns `nowMs` by day and noon by night, when the whole map would be dark. */

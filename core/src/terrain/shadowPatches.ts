@@ -9,7 +9,7 @@ import {
   type TileAddress,
   type TileRange,
 } from '../geometry/tiles';
-import { clamp } from '../math/clamp';
+import { clampToRange } from '../math/clampToRange';
 import type { Bounds } from '../model/bounds';
 import {
   convertColumnToLon,
@@ -70,8 +70,8 @@ function traceOutlines(
   const { coordinates: polygons } = contours().size([width, height]).contour(values, 0.5);
   // d3-contour puts a sample at the centre of its cell, and closes rings around the outer cells.
   const toPosition = ([x, y]: number[]) => [
-    roundCoordinate(convertColumnToLon(left + clamp(x - 0.5, 0, width - 1), zoom)),
-    roundCoordinate(convertRowToLat(top + clamp(y - 0.5, 0, height - 1), zoom)),
+    roundCoordinate(convertColumnToLon(left + clampToRange(x - 0.5, 0, width - 1), zoom)),
+    roundCoordinate(convertRowToLat(top + clampToRange(y - 0.5, 0, height - 1), zoom)),
   ];
   const coordinates = polygons.map((rings) => rings.map((ring) => ring.map(toPosition)));
   if (coordinates.length === 0) return [];

@@ -2,7 +2,7 @@ import { normalizeBearingDeg } from '@forcella/core/geometry/angles';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Connector } from '@forcella/core/guidance/rerouting/connector';
 import { getConnectorGuidance } from '@forcella/core/guidance/rerouting/reroutingState';
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import type { Track } from '@forcella/core/model/track';
 import {
   createRouteIndex,
@@ -98,7 +98,7 @@ export function createWalker(sampleTrack: Track) {
     const isBackward = side ? !side.connector && !isDeviating() : settings.isTurnedBack;
     const previousM = position.distanceAlongM;
     const stepM = settings.isWalking ? speedMps : 0;
-    position.distanceAlongM = clamp(
+    position.distanceAlongM = clampToRange(
       previousM + (isBackward ? -stepM : stepM),
       0,
       side?.connector?.lengthM ?? position.line.totalDistanceM,

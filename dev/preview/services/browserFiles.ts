@@ -14,7 +14,7 @@ function toIncomingFile(file: File): IncomingFile {
     name: file.name,
     sizeBytes: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-    release: () => Promise.resolve(),
+    releaseFile: () => Promise.resolve(),
   };
 }
 

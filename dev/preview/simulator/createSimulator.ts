@@ -84,9 +84,9 @@ export function createSimulator(services: PreviewServices) {
     updateDevice,
     stepTo,
     /** Walks `path` in simulated time, as fast as the browser can. */
-    walk: (path: Track, { speedMps = 1.2, intervalSec = 2 } = {}) =>
+    walkPath: (path: Track, { speedMps = 1.2, intervalSec = 2 } = {}) =>
       replayFixes(simulateWalk(path, { speedMps, intervalSec }), intervalSec),
-    rest: (durationSec: number) =>
+    holdPosition: (durationSec: number) =>
       replayFixes(
         Array.from({ length: durationSec }, () => createRestingFix(state.position)),
         1,

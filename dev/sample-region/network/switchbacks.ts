@@ -1,4 +1,4 @@
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import { getPlaneDistanceM, movePoint, resampleLine, type PlanePoint } from '../plane';
 import type { Random } from '../random';
 import { getGradient, sampleGrid, type SquareGrid } from '../terrain/grid';
@@ -44,13 +44,13 @@ export function addSwitchbacks(
       getPlaneDistanceM(previous, point);
     const excess = (slope / maxSlope) ** 2 - 1;
     if (excess > 0) offsetM += side * STEP_M * Math.sqrt(excess);
-    else offsetM -= clamp(offsetM, -STEP_M * RETURN_RATE, STEP_M * RETURN_RATE);
+    else offsetM -= clampToRange(offsetM, -STEP_M * RETURN_RATE, STEP_M * RETURN_RATE);
     const limitM = Math.min(reachM, endDistanceM * TAPER_RATE);
     if (offsetM * side >= limitM) {
       side = -side;
       reachM = switchbackReachM * getRandom(0.5, 1.4);
     }
-    offsetM = clamp(offsetM, -endDistanceM * TAPER_RATE, endDistanceM * TAPER_RATE);
+    offsetM = clampToRange(offsetM, -endDistanceM * TAPER_RATE, endDistanceM * TAPER_RATE);
     return followContour(elevation, point, offsetM);
   });
 }

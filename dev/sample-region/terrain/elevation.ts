@@ -1,4 +1,4 @@
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import type { PlanePoint } from '../plane';
 import { createFractalNoise, createWarp } from '../random';
 import { blurGrid, createGrid, getGradient, sampleGrid, type SquareGrid } from './grid';
@@ -44,13 +44,17 @@ export function shapeElevation(erodedSurface: SquareGrid): SquareGrid {
   const softened = blurGrid(sharp, 1).values;
   const rounded = blurGrid(sharp, 14).values;
   return createGrid(sharp.size, (point, cell) => {
-    const rockFraction = clamp((softened[cell] - TRIMLINE_M) / TRIMLINE_TRANSITION_M + 0.5, 0, 1);
-    const roundedFraction = (1 - rockFraction) * clamp(0.6 + 0.5 * getRounding(point), 0, 1);
+    const rockFraction = clampToRange(
+      (softened[cell] - TRIMLINE_M) / TRIMLINE_TRANSITION_M + 0.5,
+      0,
+      1,
+    );
+    const roundedFraction = (1 - rockFraction) * clampToRange(0.6 + 0.5 * getRounding(point), 0, 1);
     const elevationM = softened[cell] + (rounded[cell] - softened[cell]) * roundedFraction;
     const relief = getRelief(point);
     const cragM = rockFraction * CRAG_HEIGHT_M * (0.5 - 2 * Math.abs(relief));
     const hummockM =
-      clamp(getGradient(sharp, point).slope - 0.15, 0, 1) * HUMMOCK_HEIGHT_M * relief;
+      clampToRange(getGradient(sharp, point).slope - 0.15, 0, 1) * HUMMOCK_HEIGHT_M * relief;
     return applyStrata(elevationM, point) + cragM + hummockM;
   });
 }

@@ -1,4 +1,4 @@
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import { getPlaneDistanceM, TERRAIN_RADIUS_M, type PlanePoint } from '../plane';
 
 /** A square raster over the whole terrain, in rows from north to south. */
@@ -27,8 +27,8 @@ export function getCellCenter({ size, cellSizeM }: SquareGrid, cell: number): Pl
 }
 
 export function getCell({ size, cellSizeM }: SquareGrid, { x, y }: PlanePoint): number {
-  const column = clamp(Math.floor((x + TERRAIN_RADIUS_M) / cellSizeM), 0, size - 1);
-  const row = clamp(Math.floor((TERRAIN_RADIUS_M - y) / cellSizeM), 0, size - 1);
+  const column = clampToRange(Math.floor((x + TERRAIN_RADIUS_M) / cellSizeM), 0, size - 1);
+  const row = clampToRange(Math.floor((TERRAIN_RADIUS_M - y) / cellSizeM), 0, size - 1);
   return row * size + column;
 }
 
@@ -48,8 +48,8 @@ export function listCellsWithin(grid: SquareGrid, center: PlanePoint, radiusM: n
 /** Interpolates bilinearly between cell centres. */
 export function sampleGrid({ size, cellSizeM, values }: SquareGrid, { x, y }: PlanePoint): number {
   const maxPosition = size - 1.001;
-  const column = clamp((x + TERRAIN_RADIUS_M) / cellSizeM - 0.5, 0, maxPosition);
-  const row = clamp((TERRAIN_RADIUS_M - y) / cellSizeM - 0.5, 0, maxPosition);
+  const column = clampToRange((x + TERRAIN_RADIUS_M) / cellSizeM - 0.5, 0, maxPosition);
+  const row = clampToRange((TERRAIN_RADIUS_M - y) / cellSizeM - 0.5, 0, maxPosition);
   const cell = Math.floor(row) * size + Math.floor(column);
   const north = values[cell] + (values[cell + 1] - values[cell]) * (column % 1);
   const south =

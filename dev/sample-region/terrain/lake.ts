@@ -1,4 +1,4 @@
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import { getAngleRad, getPlaneDistanceM, movePoint, type PlanePoint } from '../plane';
 import { createGrid, type SquareGrid } from './grid';
 
@@ -36,7 +36,7 @@ export function getLakeOutline(): PlanePoint[] {
 
 export function flattenLake({ size, values }: SquareGrid): SquareGrid {
   return createGrid(size, (point, cell) => {
-    const landFraction = clamp(getShoreDistanceM(point) / SHORE_WIDTH_M, 0, 1);
+    const landFraction = clampToRange(getShoreDistanceM(point) / SHORE_WIDTH_M, 0, 1);
     return LAKE_ELEVATION_M + (values[cell] - LAKE_ELEVATION_M) * landFraction;
   });
 }

@@ -18,7 +18,7 @@ function scrollToText({ phone }: SceneContext, text: string): Promise<void> {
 
 export const scene: Scene = {
   phoneOptions: { isPro: true },
-  async run(context) {
+  async runScene(context) {
     const { phone, t, capture } = context;
     await phone.tap(t('common.tabs.myRoutes'));
     await addSampleRoute(phone, RIDGE_HIKE);

@@ -17,7 +17,7 @@ const LIBRARY_TEXT = createGpxText({
 });
 
 export const scene: Scene = {
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     const openBackupScreen = async () => {
       await phone.tap(t('common.tabs.settings'));
       await phone.tap(new RegExp(t('backup.hint')));

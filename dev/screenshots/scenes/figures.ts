@@ -23,7 +23,7 @@ async function openRoute(
 }
 
 export const scene: Scene = {
-  async run(context) {
+  async runScene(context) {
     const { phone, t, capture } = context;
     await phone.page.route('**/tiles/heights/**', (route) => route.fulfill({ status: 204 }));
     await phone.tap(t('common.tabs.myRoutes'));
@@ -36,9 +36,9 @@ export const scene: Scene = {
     await phone.tap(t('common.back'));
     await capture('my-routes-missing-heights');
     await phone.tap(/^Up to the hut/);
-    await phone.walk(climb.slice(0, 2));
+    await phone.walkPath(climb.slice(0, 2));
     await phone.tap(t('common.navigate'));
-    await phone.walk(climb.slice(1, 4));
+    await phone.walkPath(climb.slice(1, 4));
     await capture('guidance-missing-heights');
   },
 };

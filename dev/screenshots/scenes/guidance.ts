@@ -20,7 +20,7 @@ async function captureInstructions(
   await phone.tap(t('common.tabs.myRoutes'));
   await phone.tap(new RegExp(`^${name}`));
   await phone.tap(t('common.navigate'));
-  await phone.rest(2);
+  await phone.holdPosition(2);
   await capture('approaching');
 
   await walker.returnToRoute();
@@ -58,7 +58,7 @@ async function captureWarnings(
   await phone.tap(t('common.ok'));
   await phone.tap(t('guidance.overview'));
   await phone.updateDevice({ hasSignal: false });
-  await phone.rest(40);
+  await phone.holdPosition(40);
   await capture('signal-lost-overview');
   await phone.updateDevice({ hasSignal: true, locationAccess: 'denied' });
   await capture('access-lost');
@@ -67,7 +67,7 @@ async function captureWarnings(
 
 async function captureEnd({ phone, t, capture }: SceneContext, walker: RouteWalker): Promise<void> {
   await phone.updateDevice({ hasSignal: false });
-  await phone.relaunch();
+  await phone.relaunchApp();
   await capture('resume');
   await phone.tap(t('guidance.resume.confirm'));
   await phone.waitForText(t('guidance.status.locating'));
@@ -78,13 +78,13 @@ async function captureEnd({ phone, t, capture }: SceneContext, walker: RouteWalk
   await phone.tap(t('common.done'));
   await capture('stop');
   await phone.tap(t('common.cancel'));
-  await phone.page.evaluate(() => window.forcella.stores.map.update({ isSlopeEnabled: true }));
+  await phone.page.evaluate(() => window.forcella.stores.map.updateState({ isSlopeEnabled: true }));
   await capture('arrived-slope');
 }
 
 export const scene: Scene = {
   phoneOptions: { isPro: true },
-  async run(context) {
+  async runScene(context) {
     const walker = createRouteWalker(context.phone, track);
     await captureInstructions(context, walker);
     await captureWarnings(context, walker);

@@ -1,7 +1,7 @@
 import type { Scene } from '../scene';
 
 export const scene: Scene = {
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     await phone.tap(t('map.layers.title'));
     await phone.tap(t('legend.title'));
     await capture('legend-hiking');

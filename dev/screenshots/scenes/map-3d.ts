@@ -8,7 +8,7 @@ const ROUTE_CAMERA = { bearing: 100, zoom: 13.6 };
 
 export const scene: Scene = {
   phoneOptions: { isPro: true },
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     async function chooseLayer(name: string): Promise<void> {
       await phone.tap(t('map.layers.title'));
       await phone.tap(name);
@@ -25,7 +25,7 @@ export const scene: Scene = {
     await phone.updateDevice({ isOnline: false });
     await capture('map-3d-offline');
 
-    await phone.page.evaluate(() => window.forcella.stores.map.update({ is3dEnabled: false }));
+    await phone.page.evaluate(() => window.forcella.stores.map.updateState({ is3dEnabled: false }));
     await phone.updateDevice({ isOnline: true });
     await phone.tap(t('map.resetNorth'));
     await chooseLayer(SAMPLE_PREMIUM_MAP.name);

@@ -8,7 +8,7 @@ const SKI_AREA = createPoint([1100, 1400]);
 
 export const scene: Scene = {
   phoneOptions: { isPro: true },
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     await phone.map.waitUntilIdle();
     await phone.map.jumpTo(SKI_AREA, 13);
     await phone.tap(t('map.layers.title'));
@@ -31,7 +31,7 @@ export const scene: Scene = {
     await phone.updateDevice({ isOnline: false });
     await phone.map.jumpTo(SKI_AREA, 14);
     await phone.page.evaluate(
-      (baseMapId) => window.forcella.stores.map.update({ baseMapId, isSlopeEnabled: true }),
+      (baseMapId) => window.forcella.stores.map.updateState({ baseMapId, isSlopeEnabled: true }),
       SAMPLE_PREMIUM_MAP.id,
     );
     await capture('map-layers-not-downloaded');

@@ -2,7 +2,7 @@ import { SAMPLE_PREMIUM_MAP } from '../../sample-region/sampleFiles';
 import type { Scene } from '../scene';
 
 export const scene: Scene = {
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     await capture('map');
     await phone.tap(t('map.layers.title'));
     await capture('map-layers');

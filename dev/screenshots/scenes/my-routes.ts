@@ -102,7 +102,7 @@ async function captureSlowImportAndCorruption({ phone, t, capture }: SceneContex
   await phone.page.evaluate(() =>
     window.forcella.services.storage.setItem('document/routes/summaries/corrupt', '{'),
   );
-  await phone.relaunch();
+  await phone.relaunchApp();
   await phone.tap(t('common.tabs.myRoutes'));
   await phone.fillField(t('routes.search'), 'Matterhorn');
   await capture('my-routes-no-match');
@@ -113,7 +113,7 @@ async function captureSlowImportAndCorruption({ phone, t, capture }: SceneContex
 }
 
 export const scene: Scene = {
-  async run(context) {
+  async runScene(context) {
     const { phone, t, capture } = context;
     await phone.tap(t('common.tabs.myRoutes'));
     await capture('my-routes-empty');

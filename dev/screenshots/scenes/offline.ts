@@ -43,9 +43,10 @@ async function captureList({ phone, t, capture }: SceneContext): Promise<void> {
   );
   await phone.getControl(t('offline.pause')).waitFor();
   await capture('offline-downloading');
-  while ((await phone.getText(t('offline.retryingHint')).count()) === 0) await phone.rest(5);
+  while ((await phone.getText(t('offline.retryingHint')).count()) === 0)
+    await phone.holdPosition(5);
   await capture('offline-retrying');
-  while (!(await phone.getControl(t('common.retry')).isVisible())) await phone.rest(15);
+  while (!(await phone.getControl(t('common.retry')).isVisible())) await phone.holdPosition(15);
   await capture('offline-failed');
   await phone.updateDevice({ isOnline: false });
   await phone.tap(t('common.retry'));
@@ -58,7 +59,7 @@ async function captureList({ phone, t, capture }: SceneContext): Promise<void> {
 
 export const scene: Scene = {
   phoneOptions: { isPro: true },
-  async run(context) {
+  async runScene(context) {
     await captureEditor(context);
     await captureList(context);
   },

@@ -12,7 +12,7 @@ const outwardLeg = sliceRoute(sampleIndex, 0, 1500);
 const track = [...outwardLeg, ...reverseTrack(outwardLeg)];
 
 export const scene: Scene = {
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     const walker = createRouteWalker(phone, track);
     await walker.walkTo(5);
     await phone.addRoute({ name: NAME, track, activity: 'hiking', type: 'imported' });
@@ -24,7 +24,7 @@ export const scene: Scene = {
     await walker.walkTo(1700);
     await capture('return-leg');
     const exit = getCoordinateAt(sampleIndex, 1300);
-    await phone.walk([exit, offsetCoordinate(exit, -500, 300)]);
+    await phone.walkPath([exit, offsetCoordinate(exit, -500, 300)]);
     await capture('off-return-leg');
   },
 };

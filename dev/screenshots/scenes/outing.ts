@@ -20,7 +20,7 @@ async function captureWay({ phone, t, capture }: SceneContext): Promise<void> {
   await phone.tap(new RegExp(`^${t('guidance.open')}`));
   await phone.map.waitUntilIdle();
   await phone.updateDevice({ isOnline: false, hasSignal: false });
-  await phone.rest(40);
+  await phone.holdPosition(40);
   await capture('paused-offline');
   await phone.tap(t('recording.moment.add'));
   await capture('moment-uncertain');
@@ -32,7 +32,7 @@ async function captureWay({ phone, t, capture }: SceneContext): Promise<void> {
 }
 
 async function captureEnd({ phone, t, capture }: SceneContext): Promise<void> {
-  await phone.walk(sampleTrack.slice(endIndex, endIndex * 1.5));
+  await phone.walkPath(sampleTrack.slice(endIndex, endIndex * 1.5));
   await phone.tap(t('common.done'));
   await phone.tap(t('guidance.stop.save'));
   await capture('save-at-destination');
@@ -46,7 +46,7 @@ async function captureEnd({ phone, t, capture }: SceneContext): Promise<void> {
 
 export const scene: Scene = {
   phoneOptions: { position: track[0] },
-  async run(context) {
+  async runScene(context) {
     const { phone, t } = context;
     await phone.addRoute({ name: NAME, track, activity: 'hiking', type: 'imported' });
     await phone.tap(t('common.tabs.myRoutes'));

@@ -6,7 +6,7 @@ const { zirmkofel } = readSamplePlaces();
 
 export const scene: Scene = {
   phoneOptions: { position: zirmkofel },
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     const searchLabel = t('places.search.label');
     await phone.tap(searchLabel);
     await capture('places-search-start');
@@ -27,13 +27,13 @@ export const scene: Scene = {
 
     await phone.tap(t('common.navigate'));
     await phone.getControl(t('guidance.stop.button')).waitFor();
-    await phone.walk([zirmkofel, offsetCoordinate(zirmkofel, 15, 0)]);
+    await phone.walkPath([zirmkofel, offsetCoordinate(zirmkofel, 15, 0)]);
     await capture('places-guidance');
     await phone.tap(new RegExp(`${t('position.altitude')}$`));
     await phone.waitForText('Zirmkofel');
     await capture('my-position');
     await phone.updateDevice({ hasSignal: false });
-    await phone.rest(300);
+    await phone.holdPosition(300);
     await capture('my-position-old');
   },
 };

@@ -5,7 +5,7 @@ import type { Scene } from '../scene';
 const PATHLESS_SLOPE = createPoint([2700, 2300]);
 
 export const scene: Scene = {
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     const { larchhornHut, sassFurcia } = readSamplePlaces();
     await phone.tap(t('map.plan'));
     await phone.map.jumpTo(createPoint([3900, -200]), 11.7);

@@ -10,7 +10,7 @@ const CENTER_OFFSET_M = -1500;
 const PATHLESS_SLOPE = createPoint([-1750, -250]);
 
 export const scene: Scene = {
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     const places = readSamplePlaces();
     const showPoint = (point: Coordinate) =>
       phone.map.jumpTo(offsetCoordinate(point, 0, CENTER_OFFSET_M), 12.4);

@@ -7,13 +7,13 @@ const track = readSampleTrack();
 
 export const scene: Scene = {
   phoneOptions: { position: track[0] },
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     await phone.addRoute({ name: NAME, type: 'imported', activity: 'hiking', track });
     await phone.page.evaluate(async () => {
       const { services, stores } = window.forcella;
       services.power.setRestriction('batterySaver');
       services.power.batteryLevel = 0.04;
-      await stores.settings.update({ hasRequestedBackgroundAccess: true });
+      await stores.settings.updateState({ hasRequestedBackgroundAccess: true });
     });
     await phone.tap(t('common.tabs.myRoutes'));
     await phone.tap(new RegExp(`^${NAME}`));
@@ -23,7 +23,7 @@ export const scene: Scene = {
     await phone.tap(t('power.startAnyway'));
     await phone.getControl(t('guidance.minimize')).waitFor();
     await createRouteWalker(phone, track).walkTo(100);
-    await phone.rest(30);
+    await phone.holdPosition(30);
     await phone.waitForText(t('guidance.warning.batteryInsufficient'));
     await capture('battery-insufficient');
   },

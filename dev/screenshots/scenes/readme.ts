@@ -53,7 +53,7 @@ async function captureGuidance({ phone, t, capture }: SceneContext): Promise<voi
 /** The pictures in docs/images: the `light` variant with `--scale 1.5`, converted to WebP. */
 export const scene: Scene = {
   phoneOptions: { isPro: true, timestampMs: Date.parse('2027-10-15T09:45+02:00') },
-  async run(context) {
+  async runScene(context) {
     const { phone, t, capture } = context;
     await capture('readme/map');
     await capturePlanner(context);

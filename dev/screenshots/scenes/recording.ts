@@ -6,10 +6,10 @@ const midIndex = Math.floor(track.length / 5);
 
 export const scene: Scene = {
   phoneOptions: { position: track[0] },
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     await phone.tap(t('recording.record'));
     await phone.waitForText(t('recording.status.recording'));
-    await phone.walk(track.slice(0, midIndex + 1));
+    await phone.walkPath(track.slice(0, midIndex + 1));
     await phone.map.waitUntilIdle();
     const photo = await phone.page.screenshot({ clip: { x: 0, y: 120, width: 320, height: 200 } });
     await phone.tap(t('recording.moment.add'));
@@ -18,15 +18,15 @@ export const scene: Scene = {
     await phone.fillField(t('recording.moment.note'), 'Larches in the morning light');
     await capture('moment');
     await phone.tap(t('common.save'));
-    await phone.walk(track.slice(midIndex, midIndex * 1.3));
+    await phone.walkPath(track.slice(midIndex, midIndex * 1.3));
     await capture('recording');
     await phone.updateDevice({ hasSignal: false });
-    await phone.rest(40);
+    await phone.holdPosition(40);
     await capture('recording-signal-lost');
     await phone.tap(t('recording.pause'));
     await phone.tap(t('common.back'));
     await capture('recording-bar');
-    await phone.relaunch();
+    await phone.relaunchApp();
     await capture('recording-interrupted');
     await phone.tap(t('common.save'));
     await capture('recording-save');

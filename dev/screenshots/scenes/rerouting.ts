@@ -9,17 +9,17 @@ async function captureWayBack({ phone, t, capture }: SceneContext): Promise<void
   const walker = createRouteWalker(phone, route.track);
   await phone.updateDevice({ isScreenOn: false });
   await walker.walkTo(forkM);
-  await phone.walk(wrongTurn);
+  await phone.walkPath(wrongTurn);
   await phone.updateDevice({ isScreenOn: true });
   await phone.waitForText(t('rerouting.status.turnBack'));
   // The simulated walk is faster than the searches. The next one is due after 30 s.
-  await phone.rest(32);
+  await phone.holdPosition(32);
   await capture('turn-back');
   const wayBack = [...wrongTurn].reverse();
   const middleIndex = wayBack.length >> 1;
-  await phone.walk(wayBack.slice(0, middleIndex + 1));
+  await phone.walkPath(wayBack.slice(0, middleIndex + 1));
   await capture('way-back');
-  await phone.walk(wayBack.slice(middleIndex));
+  await phone.walkPath(wayBack.slice(middleIndex));
   await walker.walkTo(forkM + 250);
   await walker.leaveRoute();
   await phone.getControl(t('rerouting.retrace')).waitFor();
@@ -42,14 +42,14 @@ async function capturePlanChange({ phone, t, capture }: SceneContext): Promise<v
 
 export const scene: Scene = {
   phoneOptions: { position: offsetCoordinate(route.track[0], 0, 4500) },
-  async run(context) {
+  async runScene(context) {
     const { phone, t, capture } = context;
     await phone.addRoute(route);
     await phone.tap(t('common.tabs.myRoutes'));
     await phone.tap(new RegExp(`^${route.name}`));
     await phone.tap(t('common.navigate'));
     await phone.getControl(t('guidance.stop.button')).waitFor();
-    await phone.rest(2);
+    await phone.holdPosition(2);
     await capture('distant');
     await captureWayBack(context);
     await capturePlanChange(context);

@@ -16,18 +16,18 @@ const tiles = createJunctionTiles([
 const track = createTrack([[0, -200, 900], [0, -15, 900], [15, 0, 900], [0, 15, 900], [-15, 0, 900], [-300, 0, 910]], 10);
 
 export const scene: Scene = {
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     for (const tile of tiles) {
       await phone.page.route(`**/tiles/junctions/${formatTileAddress(tile.address)}*`, (route) =>
         route.fulfill({ body: Buffer.from(encodeJunctionTile(tile)) }),
       );
     }
     await phone.addRoute({ name: 'Ride', type: 'planned', activity: 'roadCycling', track });
-    await phone.walk(track.slice(0, 2));
+    await phone.walkPath(track.slice(0, 2));
     await phone.tap(t('common.tabs.myRoutes'));
     await phone.tap(/^Ride/);
     await phone.tap(t('common.navigate'));
-    await phone.walk(track.slice(1, 10));
+    await phone.walkPath(track.slice(1, 10));
     await capture('roundabout');
   },
 };

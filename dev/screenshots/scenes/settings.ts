@@ -1,7 +1,7 @@
 import type { Scene } from '../scene';
 
 export const scene: Scene = {
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     await phone.tap(t('common.tabs.settings'));
     await capture('settings');
     await phone.tap(new RegExp(`^${t('settings.guidanceMode')}`));

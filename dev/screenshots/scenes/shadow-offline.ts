@@ -5,7 +5,7 @@ import type { Scene } from '../scene';
 
 export const scene: Scene = {
   phoneOptions: { isPro: true, timestampMs: Date.parse('2027-10-15T09:30+02:00') },
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     const [start] = readSampleTrack();
     await addRegion(phone, 'St. Oswin', expandBounds(getBounds([start]), 2500));
     await waitForRegion(phone, 'complete');

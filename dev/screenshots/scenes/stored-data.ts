@@ -54,7 +54,7 @@ async function captureUnreadableData({ phone, t, capture }: SceneContext): Promi
       'document/tours/summaries/corrupt': '{',
     }),
   );
-  await phone.relaunch();
+  await phone.relaunchApp();
   await phone.tap(t('common.tabs.tours'));
   await phone.waitForText(t('settings.unreadable.tours'));
   await capture('tours-unreadable');
@@ -65,7 +65,7 @@ async function captureUnreadableData({ phone, t, capture }: SceneContext): Promi
 }
 
 export const scene: Scene = {
-  async run(context) {
+  async runScene(context) {
     await captureOfflineDirections(context);
     await captureCache(context);
     await captureIncompleteTour(context);

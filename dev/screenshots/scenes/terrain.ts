@@ -7,7 +7,7 @@ import type { Scene } from '../scene';
 
 export const scene: Scene = {
   phoneOptions: { isPro: true, timestampMs: Date.parse('2027-10-15T09:30+02:00') },
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     async function toggleLayer(layer: 'slope' | 'shadow'): Promise<void> {
       await phone.tap(t('map.layers.title'));
       await phone.tap(t(`map.layers.${layer}`));

@@ -42,7 +42,7 @@ async function captureDetail({ phone, t, capture }: SceneContext): Promise<void>
   await phone.getControl(t('tours.download.remove')).waitFor();
   await phone.tap(t('tours.rating.stars', { count: 4 }));
   await capture('detail-rating');
-  await phone.relaunch();
+  await phone.relaunchApp();
 }
 
 async function captureFailures({ phone, t, capture }: SceneContext): Promise<void> {
@@ -73,7 +73,7 @@ async function openList(context: SceneContext): Promise<void> {
 }
 
 export const scene: Scene = {
-  async run(context) {
+  async runScene(context) {
     await openList(context);
     await context.capture('list');
     await captureMap(context);

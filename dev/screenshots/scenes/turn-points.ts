@@ -7,7 +7,7 @@ const track = readSampleTrack()
   .map(({ lat, lon }) => ({ lat, lon }));
 
 export const scene: Scene = {
-  async run({ phone, t, capture }) {
+  async runScene({ phone, t, capture }) {
     await phone.tap(t('common.tabs.myRoutes'));
     await phone.pickFiles(t('routes.import.action'), [
       { name: 'route.gpx', content: createGpxText({ routes: [{ name: 'Lärchenhütte', track }] }) },

@@ -77,7 +77,7 @@ afterEach(async () => {
 /** A fresh install that has not been opened. Lookups skip what a screen, sheet or dialog covers. */
 export function installApp({ position = ORIGIN, isPro = false, isOnline = true } = {}) {
   const network = createNetwork();
-  const { state, runAction, walk, rest } = createSimulator(network, position);
+  const { state, runAction, walkPath, holdPosition } = createSimulator(network, position);
   globalThis.fetch = network.fetch;
   phone.isConnected = isOnline;
   if (isPro) phone.purchase = PURCHASE;
@@ -88,18 +88,18 @@ export function installApp({ position = ORIGIN, isPro = false, isOnline = true }
     network,
     map: createMapDriver(runAction),
     runAction,
-    walk,
-    rest,
+    walkPath,
+    holdPosition,
 
     /** Brings the app to the foreground, in a new process if none runs. */
-    async open() {
+    async openApp() {
       if (app.stores) return runAction(() => phone.setAppState('active'));
       phone.setAppState('active');
       render(createElement(runIndex()));
       state.isMounted = true;
       return runAction(() => Object.assign(app, screen.UNSAFE_getByType(App).props));
     },
-    async kill() {
+    async killApp() {
       const nowMs = Date.now();
       await killApp();
       // Clearing the timers resets the fake clock.
@@ -107,7 +107,7 @@ export function installApp({ position = ORIGIN, isPro = false, isOnline = true }
       state.isMounted = false;
       app.stores = null;
     },
-    relaunch: () => app.kill().then(app.open),
+    relaunchApp: () => app.killApp().then(app.openApp),
     moveToBackground: () => runAction(() => phone.setAppState('background')),
     /** Unmounts every component while the process lives, as Android does with its activity. */
     async unmount() {
@@ -150,8 +150,10 @@ export async function launchApp({ isFirstTracking = false, ...options } = {}) {
   const app = installApp(options);
   const permissions = isFirstTracking ? phone.grantablePermissions : phone.grantedPermissions;
   permissions.add(NOTIFICATION_PERMISSION).add(BACKGROUND_PERMISSION);
-  await app.open();
+  await app.openApp();
   if (!isFirstTracking)
-    await app.runAction(() => app.stores.settings.update({ hasRequestedBackgroundAccess: true }));
+    await app.runAction(() =>
+      app.stores.settings.updateState({ hasRequestedBackgroundAccess: true }),
+    );
   return app;
 }

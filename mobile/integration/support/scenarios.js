@@ -57,7 +57,7 @@ export async function startGuidance(options) {
 export async function recordTwoMinutes() {
   const app = await launchApp();
   await app.tap('Record');
-  await app.walk(TWO_MINUTE_WALK);
+  await app.walkPath(TWO_MINUTE_WALK);
   return app;
 }
 
@@ -115,6 +115,6 @@ export async function revokeLocationAccess(app) {
   await app.moveToBackground();
   for (const permission of [...LOCATION_PERMISSIONS, BACKGROUND_PERMISSION])
     phone.grantedPermissions.delete(permission);
-  if (phone.isAndroid) await app.kill();
+  if (phone.isAndroid) await app.killApp();
   else await app.runAction(() => phone.emitPositionError(PERMISSION_DENIED_CODE));
 }

@@ -91,8 +91,9 @@ export function createSimulator(network, initialPosition) {
       await runUntilIdle(action);
       await runUntilIdle(() => advanceTime(ACTION_DURATION_MS));
     },
-    walk: (path, { speedMps = 1.2, intervalSec = 2 } = {}) =>
+    walkPath: (path, { speedMps = 1.2, intervalSec = 2 } = {}) =>
       replayFixes(simulateWalk(path, { speedMps, intervalSec }), intervalSec),
-    rest: (durationSec) => replayFixes(Array.from({ length: durationSec }, createRestingFix), 1),
+    holdPosition: (durationSec) =>
+      replayFixes(Array.from({ length: durationSec }, createRestingFix), 1),
   };
 }

@@ -1,4 +1,4 @@
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import { View } from 'react-native';
 import { createStyleHook } from '../styles/createStyleHook';
 import { RADIUS } from '../styles/theme';
@@ -11,7 +11,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, progress }: ProgressBarProps) {
   const styles = useStyles();
-  const percent = Math.round(clamp(progress, 0, 1) * 100);
+  const percent = Math.round(clampToRange(progress, 0, 1) * 100);
   return (
     <View
       accessible

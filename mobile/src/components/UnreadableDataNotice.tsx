@@ -14,7 +14,7 @@ export function UnreadableDataNotice({ kind, load }: UnreadableDataNoticeProps) 
     <Notice
       tone="warning"
       message={t(`settings.unreadable.${kind}`)}
-      action={{ label: t('common.retry'), onPress: reload.run }}
+      action={{ label: t('common.retry'), onPress: reload.runAction }}
     />
   );
 }

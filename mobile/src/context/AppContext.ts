@@ -41,8 +41,7 @@ export function useServices(): Services {
   return useAppDependencies().services;
 }
 
-/** Components reach stored data only through the store that owns it. */
-export function useStores(): Omit<Stores, 'storage'> {
+export function useStores(): Stores {
   return useAppDependencies().stores;
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../context/AppContext';
 
 export interface AsyncAction<Arguments extends unknown[]> {
-  run: (...args: Arguments) => void;
+  runAction: (...args: Arguments) => void;
   isRunning: boolean;
 }
 
@@ -38,5 +38,5 @@ export function useAsyncAction<Arguments extends unknown[]>(
       });
   }
 
-  return { run: runAction, isRunning };
+  return { runAction, isRunning };
 }

@@ -39,7 +39,7 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
     await Promise.all([
       errorLog.runBestEffort('permissions.requestBackground', permissions.requestBackgroundAccess),
       errorLog.runBestEffort('settings.save', () =>
-        settings.update({ hasRequestedBackgroundAccess: true }),
+        settings.updateState({ hasRequestedBackgroundAccess: true }),
       ),
     ]);
   }

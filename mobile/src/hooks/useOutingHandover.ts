@@ -37,7 +37,7 @@ export function useOutingHandover(): () => Promise<boolean> {
     }
     if (choice === 'save') {
       const name = session.name?.trim() || getDefaultName(session);
-      await outing.save({ name, activity: session.activity });
+      await outing.saveOuting({ name, activity: session.activity });
       prompts.showSuccess(t('recording.unsaved.saved'));
     }
     return choice !== null;
@@ -56,7 +56,7 @@ export function useOutingHandover(): () => Promise<boolean> {
     }
     if (!session || status === 'recording') return true;
     if (hasContent(session)) return settleRecording(session);
-    await outing.discard();
+    await outing.discardOuting();
     return true;
   };
 }

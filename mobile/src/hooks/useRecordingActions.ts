@@ -18,12 +18,12 @@ export function useRecordingActions() {
   async function startRecording(): Promise<boolean> {
     if (!(await requestLocation('record'))) return false;
     if (outing.getState().status !== 'idle') outing.resumeRecording();
-    else outing.record(DEFAULT_ACTIVITY_BY_PROFILE[settings.getState().defaultProfile]);
+    else outing.startRecording(DEFAULT_ACTIVITY_BY_PROFILE[settings.getState().defaultProfile]);
     return true;
   }
 
   function stopForSaving(): void {
-    outing.stop();
+    outing.stopOuting();
     navigation.navigate('SaveRecording');
   }
 
@@ -34,7 +34,7 @@ export function useRecordingActions() {
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await outing.discard();
+    if (isConfirmed) await outing.discardOuting();
     return isConfirmed;
   }
 

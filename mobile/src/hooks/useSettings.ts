@@ -14,7 +14,7 @@ export function useSettings(): [
 
   function updateSettings(changes: Partial<Settings>): void {
     prompts.dismissError(t('common.saveFailed'));
-    settings.update(changes).catch((error: unknown) => {
+    settings.updateState(changes).catch((error: unknown) => {
       errorLog.logError('settings.save', error);
       prompts.showError(t('common.saveFailed'));
     });

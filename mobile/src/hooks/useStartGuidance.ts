@@ -41,9 +41,9 @@ export function useStartGuidance(): AsyncAction<[target: GuidanceTarget]> {
       : null;
   }
 
-  const { run: start, isRunning } = useAsyncAction(async (target: GuidanceTarget) => {
+  const { runAction: start, isRunning } = useAsyncAction(async (target: GuidanceTarget) => {
     if (!(await requestLocation('navigate')) || !(await handOverOuting())) return;
-    await outing.navigate(target);
+    await outing.startNavigation(target);
     showGuidance();
   }, t('guidance.start.failed'));
 
@@ -54,5 +54,5 @@ export function useStartGuidance(): AsyncAction<[target: GuidanceTarget]> {
     else requirePro('offline', () => start(target));
   }
 
-  return { run: requestGuidance, isRunning };
+  return { runAction: requestGuidance, isRunning };
 }

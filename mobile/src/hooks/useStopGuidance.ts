@@ -52,6 +52,6 @@ export function useStopGuidance(): () => void {
     if (outcome !== 'discard') return;
     // Photos taken in the app exist nowhere else, so one stray tap must not delete them.
     if (recording.getState().session?.moments.length) await discardRecording();
-    else await outing.discard();
-  }).run;
+    else await outing.discardOuting();
+  }).runAction;
 }

@@ -12,7 +12,7 @@ it.each([
   ['it', 'Su prenotazione', 'Su prenotazione'],
 ])('in %s, shows %j as %j', async (locale, text, expected) => {
   const { stores } = await launchStores();
-  await stores.settings.update({ locale });
+  await stores.settings.updateState({ locale });
   const shownText = formatOpeningHours(stores.localization.getState(), text);
   expect(shownText.replace(/\u00a0/g, ' ')).toBe(expected);
 });

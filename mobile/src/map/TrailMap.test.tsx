@@ -126,7 +126,7 @@ describe('with a failing server', () => {
 describe('offline', () => {
   async function renderOffline(lon) {
     const { stores } = await renderMap({ isOnline: false });
-    act(() => stores.map.update({ baseMapId: 'austria', isSlopeEnabled: true }));
+    act(() => stores.map.updateState({ baseMapId: 'austria', isSlopeEnabled: true }));
     moveTo(lon);
     return getMapProps();
   }

@@ -1,4 +1,4 @@
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import type { Bounds } from '@forcella/core/model/bounds';
 import type { MapViewport } from '../views/mapDescription';
 import { type Position, toCoordinate } from './positions';
@@ -21,7 +21,7 @@ export function toViewport({
 }: RendererViewState): MapViewport {
   const [west, south, east, north] = bounds;
   const wrappedCenter = toCoordinate(center);
-  const wrapLon = (lon: number) => clamp(lon + wrappedCenter.lon - center[0], -180, 180);
+  const wrapLon = (lon: number) => clampToRange(lon + wrappedCenter.lon - center[0], -180, 180);
   return {
     center: wrappedCenter,
     zoom,

@@ -27,5 +27,5 @@ export function encodeDocument<Value>(
 /** A store's part of a transaction. `publish` updates its state once `documents` are inserted. */
 export interface PendingInsert {
   documents: EncodedDocument[];
-  publish: () => void;
+  publishInsert: () => void;
 }

@@ -15,49 +15,51 @@ const openStorage = (records) => createDocumentStorage(records, createFakeErrorL
 
 async function createStorageWith(value) {
   const records = createFakeKeyValueStorage();
-  await openStorage(records).write(KEY, value);
+  await openStorage(records).writeDocument(KEY, value);
   return { records, storage: openStorage(records) };
 }
 
 describe('reading and writing', () => {
   it('reports an unwritten document as missing', async () => {
     const { storage } = await createStorageWith('a');
-    expect(await storage.read(OTHER_KEY)).toEqual({ status: 'missing' });
+    expect(await storage.readDocument(OTHER_KEY)).toEqual({ status: 'missing' });
   });
 
   it.each(['🏔', '€'])("reads back text of %s above Android's value limit", async (character) => {
     const value = character.repeat(700_000);
     const { storage } = await createStorageWith(value);
-    expect((await storage.read(KEY)).value === value).toBe(true);
+    expect((await storage.readDocument(KEY)).value === value).toBe(true);
   });
 
   it('applies concurrent writes to one key in the order of the calls', async () => {
     const { storage } = await createStorageWith('a');
-    await Promise.all([storage.write(KEY, LARGE_TEXT), storage.write(KEY, 'last')]);
-    expect(await storage.read(KEY)).toEqual({ status: 'found', value: 'last' });
+    await Promise.all([storage.writeDocument(KEY, LARGE_TEXT), storage.writeDocument(KEY, 'last')]);
+    expect(await storage.readDocument(KEY)).toEqual({ status: 'found', value: 'last' });
   });
 
   it('rejects a value that could not be read back', async () => {
     const { storage } = await createStorageWith('a');
-    await expect(storage.write({ name: 'count', schema: z.number() }, NaN)).rejects.toThrow('NaN');
+    await expect(storage.writeDocument({ name: 'count', schema: z.number() }, NaN)).rejects.toThrow(
+      'NaN',
+    );
   });
 
   it('removes a document with its chunks', async () => {
     const { storage, records } = await createStorageWith(LARGE_TEXT);
-    await storage.remove(KEY);
+    await storage.removeDocument(KEY);
     expect(records.entries.size).toBe(0);
   });
 
   it('reads more documents than one SQL statement can name', async () => {
     const { storage } = await createStorageWith(LARGE_TEXT);
     for (let index = 0; index < 1200; index++)
-      await storage.write({ name: `notes/${index}`, schema }, '');
+      await storage.writeDocument({ name: `notes/${index}`, schema }, '');
     expect((await storage.readAll('notes/', schema)).documents).toHaveLength(1201);
   });
 
   it('measures only the documents under a prefix', async () => {
     const { storage } = await createStorageWith(LARGE_TEXT);
-    await storage.write({ name: 'other', schema }, LARGE_TEXT);
+    await storage.writeDocument({ name: 'other', schema }, LARGE_TEXT);
     expect(await storage.getSizeBytes('notes/')).toBeCloseTo(LENGTHS.large, -3);
   });
 });
@@ -71,12 +73,12 @@ describe.each([
 
   async function killWrite() {
     const { records } = await createStorageWith(values[0]);
-    return killAtEveryWrite(records, (copy) => openStorage(copy).write(KEY, values[1]));
+    return killAtEveryWrite(records, (copy) => openStorage(copy).writeDocument(KEY, values[1]));
   }
 
   it('leaves the old value up to one write, and the new value from then on', async () => {
     const results = await Promise.all(
-      (await killWrite()).map((records) => openStorage(records).read(KEY)),
+      (await killWrite()).map((records) => openStorage(records).readDocument(KEY)),
     );
     expect(results.map(({ value }) => values.indexOf(value)).join('')).toMatch(/^0+1+$/);
   });
@@ -85,7 +87,7 @@ describe.each([
     for (const records of await killWrite()) {
       const storage = openStorage(records);
       await storage.collectGarbage();
-      const expected = await createStorageWith((await storage.read(KEY)).value);
+      const expected = await createStorageWith((await storage.readDocument(KEY)).value);
       expect(records.entries.size).toBe(expected.records.entries.size);
     }
   });
@@ -93,17 +95,17 @@ describe.each([
 
 it('collects no chunk of a write that is in progress', async () => {
   const { storage, records } = await createStorageWith('a');
-  const writing = storage.write(KEY, LARGE_TEXT);
+  const writing = storage.writeDocument(KEY, LARGE_TEXT);
   while (records.entries.size === 1) await Promise.resolve();
   await Promise.all([storage.collectGarbage(), writing]);
-  expect((await storage.read(KEY)).status).toBe('found');
+  expect((await storage.readDocument(KEY)).status).toBe('found');
 });
 
 it.each([0, 1, 2, 3])('changes no record when the disk is full after %i writes', async (count) => {
   const { storage, records } = await createStorageWith('a');
   const expectedEntries = new Map(records.entries);
   records.fillDiskAfterWrites(count);
-  await expect(storage.write(KEY, LARGE_TEXT)).rejects.toThrow('full');
+  await expect(storage.writeDocument(KEY, LARGE_TEXT)).rejects.toThrow('full');
   expect(records.entries).toEqual(expectedEntries);
 });
 
@@ -121,7 +123,7 @@ describe.each([
 
   it('is reported and hides no other', async () => {
     const { storage } = await createCorruptStorage();
-    await storage.write(OTHER_KEY, 'b');
+    await storage.writeDocument(OTHER_KEY, 'b');
     expect(await storage.readAll('notes/', schema)).toEqual({
       documents: [{ name: OTHER_KEY.name, value: 'b' }],
       corruptNames: [KEY.name],
@@ -132,7 +134,7 @@ describe.each([
     const { storage, records } = await createCorruptStorage();
     const corruptEntries = [...records.entries];
     await storage.collectGarbage();
-    await storage.write(KEY, 'new');
+    await storage.writeDocument(KEY, 'new');
     const isQuarantined = ([key, text]) => records.entries.get(`quarantine/0/${key}`) === text;
     expect(corruptEntries.every(isQuarantined)).toBe(true);
   });
@@ -151,7 +153,7 @@ describe('a record that fails on read', () => {
   });
 
   it('is not overwritten', async () => {
-    await expect((await createUnreadableStorage()).write(OTHER_KEY, 'b')).rejects.toThrow(
+    await expect((await createUnreadableStorage()).writeDocument(OTHER_KEY, 'b')).rejects.toThrow(
       'too big',
     );
   });

@@ -31,13 +31,13 @@ interface Collection<Value> {
 /** Validated JSON documents. Reads, writes and removals of one name run in the order of the calls. */
 export interface DocumentStorage {
   /** Never rejects. */
-  read: <Value>(key: DocumentKey<Value>) => Promise<ReadResult<Value>>;
+  readDocument: <Value>(key: DocumentKey<Value>) => Promise<ReadResult<Value>>;
   /**
    * Replaces the document. After a kill it has its old or its new value; after a rejection, such as
    * on a full disk, the old one. A corrupt predecessor is first copied to the quarantine.
    */
-  write: <Value>(key: DocumentKey<Value>, value: NoInfer<Value>) => Promise<void>;
-  remove: (key: { name: string }) => Promise<void>;
+  writeDocument: <Value>(key: DocumentKey<Value>, value: NoInfer<Value>) => Promise<void>;
+  removeDocument: (key: { name: string }) => Promise<void>;
   /**
    * Lets `body` add or replace the documents `names`, a few at a time. Readers see none of them
    * before it resolves, and none after a rejection or a kill.
@@ -75,9 +75,10 @@ export function createDocumentStorage(
     return result;
   }
 
-  const read: DocumentStorage['read'] = (key) => enqueue(key.name, () => inspectDocument(key));
+  const enqueueRead: DocumentStorage['readDocument'] = (key) =>
+    enqueue(key.name, () => inspectDocument(key));
 
-  const write: DocumentStorage['write'] = async (key, value) => {
+  const enqueueWrite: DocumentStorage['writeDocument'] = async (key, value) => {
     const document = encodeDocument(key, value);
     await enqueue(key.name, async () => {
       if (!isCorruptByName.has(key.name)) await inspectDocument(key);
@@ -101,7 +102,7 @@ export function createDocumentStorage(
         const result =
           head.status === 'found' && !head.value.chunks
             ? parseInlineValue(head.value, schema)
-            : await read({ name, schema });
+            : await enqueueRead({ name, schema });
         if (result.status === 'found') collection.documents.push({ name, value: result.value });
         if (result.status === 'corrupt') collection.corruptNames.push(name);
       }
@@ -110,11 +111,11 @@ export function createDocumentStorage(
   }
 
   return {
-    read,
-    write,
+    readDocument: enqueueRead,
+    writeDocument: enqueueWrite,
     listNames,
     readAll,
-    remove: ({ name }) => enqueue(name, () => removeDocument(storage, name)),
+    removeDocument: ({ name }) => enqueue(name, () => removeDocument(storage, name)),
     runTransaction,
     insertAll: (documents, onProgress) =>
       runTransaction(

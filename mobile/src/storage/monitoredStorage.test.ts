@@ -16,7 +16,7 @@ it('names a corrupt document until it is replaced', async () => {
   const { storage, getNames } = openStorage('{');
   await storage.readAll('notes/', KEY.schema);
   expect(getNames()).toEqual([KEY.name]);
-  await storage.write(KEY, 'b');
+  await storage.writeDocument(KEY, 'b');
   expect(getNames()).toEqual([]);
 });
 
@@ -33,6 +33,6 @@ it('names a prefix whose listing failed until a retry succeeds', async () => {
 it('logs the cause of a failed read', async () => {
   const { records, storage, errorLog } = openStorage();
   jest.spyOn(records, 'getMany').mockRejectedValue(new Error('disk I/O error (SQLITE_IOERR)'));
-  await storage.read(KEY);
+  await storage.readDocument(KEY);
   expect((await errorLog.readEntries()).join()).toContain('storage.read Error, SQLITE_IOERR');
 });

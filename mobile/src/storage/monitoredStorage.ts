@@ -48,8 +48,8 @@ export function createMonitoredStorage(
   return {
     ...storage,
     unreadableNames: { getState: () => names, subscribe },
-    async read(key) {
-      const result = await storage.read(key);
+    async readDocument(key) {
+      const result = await storage.readDocument(key);
       if (result.status === 'corrupt') markUnreadable(key.name);
       else markReadable(key.name);
       return result;
@@ -64,7 +64,8 @@ export function createMonitoredStorage(
       collection.corruptNames.forEach(markUnreadable);
       return collection;
     },
-    write: (key, value) => storage.write(key, value).then(() => markReadable(key.name)),
-    remove: (key) => storage.remove(key).then(() => markReadable(key.name)),
+    writeDocument: (key, value) =>
+      storage.writeDocument(key, value).then(() => markReadable(key.name)),
+    removeDocument: (key) => storage.removeDocument(key).then(() => markReadable(key.name)),
   };
 }

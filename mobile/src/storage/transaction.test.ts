@@ -16,7 +16,7 @@ const FAILING_WRITES = { setItem: rejectCall, setMany: rejectCall, removeMany: r
 
 async function createRecords() {
   const records = createFakeKeyValueStorage();
-  await openStorage(records).write(REPLACED_KEY, 'old'.padEnd(5000));
+  await openStorage(records).writeDocument(REPLACED_KEY, 'old'.padEnd(5000));
   return records;
 }
 
@@ -63,25 +63,27 @@ describe('after a rollback has failed', () => {
 
   it('shows the old documents on a launch whose rollback fails again', async () => {
     const { records } = await failCommitAndRollback();
-    expect(await readNotes(openStorage({ ...records.relaunch(), ...FAILING_WRITES }))).toBe('old');
+    expect(await readNotes(openStorage({ ...records.reopenStorage(), ...FAILING_WRITES }))).toBe(
+      'old',
+    );
   });
 
   it('keeps a later write to one of its documents', async () => {
     const { records, storage } = await failCommitAndRollback();
-    await storage.write(REPLACED_KEY, 'later');
-    expect(await readNotes(openStorage(records.relaunch()))).toBe('later');
+    await storage.writeDocument(REPLACED_KEY, 'later');
+    expect(await readNotes(openStorage(records.reopenStorage()))).toBe('later');
   });
 
   it('keeps a retry that succeeds', async () => {
     const { records, storage } = await failCommitAndRollback();
     await storage.insertAll([...DOCUMENTS].reverse());
-    expect(await readNotes(openStorage(records.relaunch()))).toBe('new,new');
+    expect(await readNotes(openStorage(records.reopenStorage()))).toBe('new,new');
   });
 
   it('keeps what it has shown on a launch that cannot read the undo log', async () => {
     const { records } = await failCommitAndRollback();
     const getMany = (keys) => (keys[0].includes('undo') ? rejectCall() : records.getMany(keys));
     const shownNotes = await readNotes(openStorage({ ...records, getMany }));
-    expect(await readNotes(openStorage(records.relaunch()))).toBe(shownNotes);
+    expect(await readNotes(openStorage(records.reopenStorage()))).toBe(shownNotes);
   });
 });

@@ -4,9 +4,9 @@ import type { DocumentStorage } from '../storage/documentStorage';
 
 export interface PreferenceStore<State> extends Observable<State> {
   /** Reads the stored state. A missing or corrupt document leaves the defaults. */
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   /** Applies `changes` at once. Rejects when they could not be stored; they then last until exit. */
-  update: (changes: Partial<State>) => Promise<void>;
+  updateState: (changes: Partial<State>) => Promise<void>;
 }
 
 /** A store for a small state with defaults that is kept in one document. */
@@ -19,13 +19,13 @@ export function createPreferenceStore<State extends object>(
   return {
     getState,
     subscribe,
-    async load() {
-      const result = await storage.read(key);
+    async loadState() {
+      const result = await storage.readDocument(key);
       if (result.status === 'found') setState(result.value);
     },
-    async update(changes) {
+    async updateState(changes) {
       setState({ ...getState(), ...changes });
-      await storage.write(key, getState());
+      await storage.writeDocument(key, getState());
     },
   };
 }

@@ -131,26 +131,26 @@ export function createStores(services: Services) {
   async function loadStores(): Promise<void> {
     const { runBestEffort } = errorLog;
     await Promise.all([
-      runBestEffort('settings.load', settings.load),
-      runBestEffort('entitlement.load', entitlement.load),
-      runBestEffort('serverInfo.load', serverInfo.load),
-      runBestEffort('map.load', map.load),
-      runBestEffort('location.load', location.load),
-      runBestEffort('routes.load', routes.load),
-      runBestEffort('pois.load', pois.load),
-      runBestEffort('tours.load', tours.load),
-      runBestEffort('rerouting.load', rerouting.load),
+      runBestEffort('settings.load', settings.loadState),
+      runBestEffort('entitlement.load', entitlement.loadState),
+      runBestEffort('serverInfo.load', serverInfo.loadState),
+      runBestEffort('map.load', map.loadState),
+      runBestEffort('location.load', location.loadState),
+      runBestEffort('routes.load', routes.loadState),
+      runBestEffort('pois.load', pois.loadState),
+      runBestEffort('tours.load', tours.loadState),
+      runBestEffort('rerouting.load', rerouting.loadState),
     ]);
     await Promise.all([
-      runBestEffort('outing.load', outing.load),
-      runBestEffort('regions.load', regions.load),
+      runBestEffort('outing.load', outing.loadState),
+      runBestEffort('regions.load', regions.loadState),
     ]);
     await runBestEffort('photos.deleteOrphans', () =>
       deleteOrphanedPhotos(photos, storage, routes),
     );
     gpxImport.watchOpenedFiles();
     isLoaded.setState(true);
-    tileOwners.start();
+    tileOwners.watchSources();
     await runBestEffort('storage.collectGarbage', storage.collectGarbage);
     await routes.upgradeMoments();
   }
@@ -158,7 +158,6 @@ export function createStores(services: Services) {
   return {
     isLoaded,
     loading: loadStores(),
-    storage,
     unreadableNames: storage.unreadableNames,
     measureStorageUse: () =>
       measureStorageUse({ services, storage, regions, tileOwners, tileStore }),

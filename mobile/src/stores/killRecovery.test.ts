@@ -26,7 +26,7 @@ const getNewestRoute = ({ routes }) => routes.getState().summaries[0];
 
 const STEPS = {
   async record({ stores, services, progress }) {
-    stores.outing.record('hiking');
+    stores.outing.startRecording('hiking');
     for (let second = 0; second < RECORDING_DURATION_SEC; second++) {
       await flushPromises();
       services.clock.advanceTime(1000);
@@ -42,7 +42,7 @@ const STEPS = {
   },
   async save({ stores, progress }) {
     if (stores.recording.getState().session)
-      await stores.outing.save({ name: 'Walk', activity: 'hiking' });
+      await stores.outing.saveOuting({ name: 'Walk', activity: 'hiking' });
     progress.fixTimestampsMs = [];
   },
   async import({ stores }, stepIndex) {

@@ -34,7 +34,7 @@ async function launchPhone() {
 async function restoreArchive({ services, stores }) {
   const archivePath = require.resolve('@forcella/test/fixtures/backup-1.1.0.zip');
   services.files.archiveToPick = Uint8Array.from(readFileSync(archivePath));
-  return stores.backup.restore({});
+  return stores.backup.restoreBackup({});
 }
 
 async function launchRestoredPhone() {
@@ -135,7 +135,7 @@ describe('a phone of release 1.1.0', () => {
     await flushPromises();
     await walk([0, 500], [0, 800]);
     await stores.outing.endGuidance();
-    const { id } = await stores.outing.save({ name: 'Walk', activity: 'hiking' });
+    const { id } = await stores.outing.saveOuting({ name: 'Walk', activity: 'hiking' });
     expect((await stores.routes.getRoute(id)).value).toMatchObject({
       distanceM: expect.closeTo(800, -1.5),
       moments: [{ note: 'Marmot', photoFileName: 'marmot.jpg' }],

@@ -20,7 +20,7 @@ const SQL_FILE_NAMES = [
 export const baseMapImportStep: ImportStep = {
   title: 'Building the base map',
   luaModule: new URL('base_map.lua', import.meta.url),
-  async run(context) {
+  async runStep(context) {
     const { database, demPaths, directory } = context;
     const elevationModel =
       demPaths.length > 0

@@ -38,7 +38,7 @@ async function importCoast(fixture, elevationM) {
   // The real step would write 10,000 surface tiles for the largest fixture.
   const elevationIndexStep = {
     title: elevationImportStep.title,
-    async run({ directory }) {
+    async runStep({ directory }) {
       await cp(demDirectory, join(directory, 'elevation'), { recursive: true });
       await writeElevationIndex(join(directory, 'elevation'), await indexGeoTiffs([demPath]));
     },

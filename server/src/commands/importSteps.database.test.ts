@@ -27,10 +27,10 @@ it('has only steps that a resumed import can run again', async () => {
   const steps = IMPORT_STEPS.map((step) => ({
     ...step,
     dependencyTitles: undefined,
-    async run(context) {
-      await step.run(context);
+    async runStep(context) {
+      await step.runStep(context);
       const expectedCounts = await countRowsByTable(context.database);
-      await step.run(context);
+      await step.runStep(context);
       expect(await countRowsByTable(context.database), step.title).toEqual(expectedCounts);
     },
   }));

@@ -16,7 +16,7 @@ it('names only the square whose paths have no elevation', async () => {
   onTestFinished(region.remove);
   const reportProgress = vi.fn();
 
-  await coverageImportStep.run({ ...region, reportProgress });
+  await coverageImportStep.runStep({ ...region, reportProgress });
 
   expect(reportProgress.mock.calls).toEqual([[expect.stringMatching(/100% .* N46E012/)]]);
 });

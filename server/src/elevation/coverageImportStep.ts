@@ -25,7 +25,7 @@ function formatSquare({ lat, lon }: Coordinate): string {
 
 export const coverageImportStep: ImportStep = {
   title: 'Checking that the elevation covers the paths',
-  async run({ database, directory, reportProgress }) {
+  async runStep({ database, directory, reportProgress }) {
     const model = createGeoTiffElevationModel(await readImportedElevation(directory));
     const { rows } = await database.query<{ coordinates: Coordinate[] }>(SELECT_SAMPLES);
     for (const { coordinates } of rows) {

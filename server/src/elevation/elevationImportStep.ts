@@ -18,7 +18,7 @@ export const elevationImportStep: ImportStep = {
     await indexGeoTiffs(demPaths);
   },
   estimateFileBytes: ({ demPaths }) => estimateElevationBytes(demPaths),
-  async run({ demPaths, directory, bounds, reportProgress }) {
+  async runStep({ demPaths, directory, bounds, reportProgress }) {
     let reportedPercent = 0;
     await importElevation({
       filePaths: demPaths,

@@ -1,4 +1,4 @@
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import type { Bounds } from '@forcella/core/model/bounds';
 import Flatbush from 'flatbush';
 import type { BlockCache } from './blockCache';
@@ -47,7 +47,7 @@ function getMaxSpacing(positions: number[]): number {
 
 /** Moves a position in the outer half of an edge cell to its centre, so files join without a gap. */
 function snapToEdgeCell(position: number, cellCount: number): number {
-  const edgePosition = clamp(position, 0, cellCount - 1);
+  const edgePosition = clampToRange(position, 0, cellCount - 1);
   return Math.abs(position - edgePosition) <= EDGE_CELL_REACH ? edgePosition : position;
 }
 

@@ -69,18 +69,18 @@ describe('importRegion', () => {
   ])('after a failure, %s', async (_title, changeInput, expectedRunCount) => {
     const region = await importFirstRegion();
     const steps = [
-      { title: 'First', run: vi.fn(async () => {}) },
-      { title: 'Second', run: vi.fn(async () => {}).mockRejectedValueOnce(new Error('full')) },
+      { title: 'First', runStep: vi.fn(async () => {}) },
+      { title: 'Second', runStep: vi.fn(async () => {}).mockRejectedValueOnce(new Error('full')) },
     ];
     await expect(importRegion({ ...region, steps })).rejects.toThrow('full');
     await changeInput(region);
     await importRegion({ ...region, steps });
-    expect(steps.map(({ run }) => run.mock.calls.length)).toEqual([expectedRunCount, 2]);
+    expect(steps.map(({ runStep }) => runStep.mock.calls.length)).toEqual([expectedRunCount, 2]);
   });
 
   it('refuses before it loads anything when the disk is too small', async () => {
     const region = await importFirstRegion();
-    const steps = [{ title: 'Large', estimateFileBytes: () => 1e18, run: async () => {} }];
+    const steps = [{ title: 'Large', estimateFileBytes: () => 1e18, runStep: async () => {} }];
     await expect(importRegion({ ...region, steps })).rejects.toThrow(/needs about .* GB/);
     expect((await listImports(region)).schemas).toEqual(['import_1']);
   });
@@ -89,8 +89,8 @@ describe('importRegion', () => {
     const region = await importFirstRegion();
     const createStep = (sql) => ({
       title: sql,
-      run: async () => {},
-      publish: (transaction) => transaction.query(sql),
+      runStep: async () => {},
+      publishStep: (transaction) => transaction.query(sql),
     });
     const steps = [createStep(`INSERT INTO tour_words VALUES ('new')`), createStep('SELECT 1 / 0')];
     await expect(importRegion({ ...region, steps })).rejects.toThrow('division by zero');

@@ -66,12 +66,12 @@ async function loadOsmData(
 async function runStep(
   options: ImportOptions,
   loadedImport: LoadedImport,
-  { title, run }: ImportStep,
+  { title, runStep }: ImportStep,
 ): Promise<void> {
   options.reportProgress(title);
   try {
     await withImportSchema(options, loadedImport, async (database) => {
-      await run({ ...options, ...loadedImport, database });
+      await runStep({ ...options, ...loadedImport, database });
       await addCheckpoint(database, title);
     });
     options.reportProgress(`${title}: finished`);
@@ -92,7 +92,7 @@ async function publishImport(
   reportProgress('Switching to the new data');
   await withImportSchema(options, loadedImport, async (database) => {
     await withTransaction(database, async (transaction) => {
-      for (const step of steps) await step.publish?.(transaction);
+      for (const step of steps) await step.publishStep?.(transaction);
       await finishImport(transaction, finishedImport);
     });
     for (const step of steps) await step.afterPublish?.(database);

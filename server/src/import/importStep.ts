@@ -31,9 +31,9 @@ export interface ImportStep {
   /** The peak size of the step's files, for the check of the free disk space. */
   estimateFileBytes?: (input: ImportInput & { osmBytes: number }) => number | Promise<number>;
   /** Must be idempotent: a resumed import calls it again unless it had finished. */
-  run: (context: ImportContext) => Promise<void>;
+  runStep: (context: ImportContext) => Promise<void>;
   /** Changes tables that outlive an import, in the transaction that switches to the new one. */
-  publish?: (transaction: Queryable) => Promise<void>;
+  publishStep?: (transaction: Queryable) => Promise<void>;
   /** For maintenance that cannot run inside that transaction. */
   afterPublish?: (database: Database) => Promise<void>;
 }

@@ -6,7 +6,7 @@ import type { Tags } from '../ways/tags/tags';
 export const junctionImportStep: ImportStep = {
   title: 'Indexing landmarks and sanctuaries',
   luaModule: new URL('junctions.lua', import.meta.url),
-  async run({ database }) {
+  async runStep({ database }) {
     const { rows } = await database.query<{ id: string; tags: Tags }>(
       'SELECT area_id AS id, tags FROM sanctuaries',
     );

@@ -40,7 +40,7 @@ async function readFeatures(database: Database, afterId: number): Promise<PlaceF
 export const placeImportStep: ImportStep = {
   title: 'Indexing places',
   luaModule: new URL('places.lua', import.meta.url),
-  async run({ database, directory }) {
+  async runStep({ database, directory }) {
     const elevationModel = createGeoTiffElevationModel(await readImportedElevation(directory));
     await database.query(await readFile(new URL('mergeFeatures.sql', import.meta.url), 'utf8'));
     await createPlaceTable(database);

@@ -52,7 +52,7 @@ export async function writeGraphInputs(
       await appendFile(waysPath, lines.join(''));
     }
   }
-  await wayIndex.save();
+  await wayIndex.saveIndex();
 
   async function runOsmium(outputName: string, commandArguments: string[]): Promise<string> {
     const outputPath = join(workDirectory, `${outputName}.osm.pbf`);

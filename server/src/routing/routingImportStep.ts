@@ -16,7 +16,7 @@ export const routingImportStep: ImportStep = {
     await loadValhalla();
   },
   estimateFileBytes: ({ osmBytes }) => FILE_RATIO * osmBytes,
-  async run(context) {
+  async runStep(context) {
     const routingDirectory = getRoutingDirectory(context.directory);
     await rm(routingDirectory, { recursive: true, force: true });
     const workDirectory = join(routingDirectory, 'work');

@@ -24,7 +24,8 @@ export function createWayIndex(importDirectory: string) {
       indexesByClass.set(classJson, classIndex);
       return ++wayCount * MAX_CLASS_COUNT + classIndex;
     },
-    save: () => writeFile(getIndexPath(importDirectory), `[${[...indexesByClass.keys()].join()}]`),
+    saveIndex: () =>
+      writeFile(getIndexPath(importDirectory), `[${[...indexesByClass.keys()].join()}]`),
   };
 }
 

@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import { Piscina } from 'piscina';
 import type { ElevationIndex } from '../elevation/elevationIndex';
 import { createFairQueue } from '../tiles/fairQueue';
@@ -20,7 +20,7 @@ interface RenderPool {
 
 /** Renders in worker threads, and leaves one core to the event loop. */
 export function createRenderPool(index: ElevationIndex): RenderPool {
-  const threadCount = clamp(availableParallelism() - 1, 1, MAX_THREAD_COUNT);
+  const threadCount = clampToRange(availableParallelism() - 1, 1, MAX_THREAD_COUNT);
   const pool = new Piscina<RenderRequest, Uint8Array | null>({
     filename: new URL('tileWorker.js', import.meta.url).href,
     workerData: index,

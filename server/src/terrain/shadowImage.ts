@@ -1,5 +1,5 @@
 import { RASTER_TILE_SIZE_PX } from '@forcella/core/api/tileSets';
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import { CELLS_PER_TILE, type Grid } from '@forcella/core/terrain/grid';
 import { SHADOW_COLOR } from '@forcella/core/terrain/overlayColors';
 import { SPLINE_KERNEL } from '../elevation/kernels';
@@ -37,7 +37,7 @@ function getAlphaLevel(pattern: number, columnOffset: number, rowOffset: number)
       SPLINE_KERNEL.getWeight(Math.abs(column - columnOffset)) *
       SPLINE_KERNEL.getWeight(Math.abs(row - rowOffset));
   }
-  return Math.round(clamp(0.5 + (coverage - 0.5) * EDGE_CONTRAST, 0, 1) * MAX_ALPHA_LEVEL);
+  return Math.round(clampToRange(0.5 + (coverage - 0.5) * EDGE_CONTRAST, 0, 1) * MAX_ALPHA_LEVEL);
 }
 
 /** For each pattern, the two pixels in one half of its central cell. */

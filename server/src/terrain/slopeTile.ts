@@ -1,6 +1,6 @@
 import { RASTER_TILE_SIZE_PX } from '@forcella/core/api/tileSets';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import {
   CELLS_PER_TILE,
   expandWindow,
@@ -32,7 +32,8 @@ export function getSlopePixel(slopeDeg: number): number {
 export async function readSlopes(model: ElevationModel, address: TileAddress) {
   const modelZoom = Math.round(Math.log2(getCellSizeM(0, 0) / model.resolutionM));
   const gridWidth =
-    CELLS_PER_TILE * 2 ** clamp(modelZoom - address.z, -MAX_ZOOM_DIFFERENCE, MAX_ZOOM_DIFFERENCE);
+    CELLS_PER_TILE *
+    2 ** clampToRange(modelZoom - address.z, -MAX_ZOOM_DIFFERENCE, MAX_ZOOM_DIFFERENCE);
   const window = expandWindow(getPixelWindow(address, gridWidth), MARGIN_CELL_COUNT);
   return computeSlopes(await model.readGrid(window, CUBIC_KERNEL));
 }

@@ -91,7 +91,7 @@ export const wayImportStep: ImportStep = {
   title: 'Classifying ways',
   luaModule: new URL('ways.lua', import.meta.url),
   estimateFileBytes: ({ osmBytes }) => TEMPORARY_FILE_RATIO * osmBytes,
-  run: ({ database, directory, osmPath }) =>
+  runStep: ({ database, directory, osmPath }) =>
     runOnce(database, 'ways', (transaction) => buildWayTables(transaction, osmPath, directory)),
   async afterPublish(database) {
     await database.query('DROP TABLE way_classes, way_route_members, way_obstacles');

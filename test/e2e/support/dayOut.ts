@@ -30,7 +30,7 @@ async function downloadRegion(phone) {
 
 async function startGuidanceOffline(phone, { name }) {
   await phone.updateDevice({ isOnline: false });
-  await phone.relaunch();
+  await phone.relaunchApp();
   for (const controlName of ['Tours', new RegExp(name), 'Navigate']) await phone.tap(controlName);
   await phone.getControl('Stop').waitFor();
   // A simulated walk could be over before the junction tiles are read.
@@ -80,7 +80,7 @@ export async function runDayOut(phone, tour) {
   const spokenTexts = await phone.getSpokenTexts();
   const vibrations = await phone.getVibrations();
 
-  await phone.relaunch();
+  await phone.relaunchApp();
   await phone.tap('Resume navigation');
   await phone.getControl('Stop').waitFor();
   await runWithScreenOff(phone, walker.walkToEnd);

@@ -1,4 +1,4 @@
-import { clamp } from '../../math/clamp';
+import { clampToRange } from '../../math/clampToRange';
 import type { RoutingProfile } from '../../model/activity';
 import type { Decision } from './announcement';
 
@@ -45,8 +45,8 @@ export function getLeadDistances(
 ): LeadDistances {
   const leads = profile === 'hike' ? FOOT_LEADS : BIKE_LEADS;
   const getLeadM = ({ durationSec, minM, maxM }: LeadRule) =>
-    clamp(speedMps * durationSec, minM, maxM);
-  const marginM = clamp(accuracyM - GOOD_ACCURACY_M, 0, MAX_ACCURACY_MARGIN_M);
+    clampToRange(speedMps * durationSec, minM, maxM);
+  const marginM = clampToRange(accuracyM - GOOD_ACCURACY_M, 0, MAX_ACCURACY_MARGIN_M);
   const aheadM = getLeadM(leads.ahead) + marginM;
   const reachedM = getLeadM(leads.reached) + marginM;
   return {
@@ -81,7 +81,7 @@ export function getAheadPositionM(decision: Decision, { aheadM }: LeadDistances)
 
 /** Returns where the final announcement is due. It waits until earlier junctions are passed. */
 export function getReachedPositionM(decision: Decision, { reachedM }: LeadDistances): number {
-  return clamp(
+  return clampToRange(
     getPrecedingJunctionsM(decision).at(-1) ?? -Infinity,
     decision.distanceAlongM - reachedM,
     decision.distanceAlongM - MIN_REACHED_LEAD_M,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
 import { MAX_ERROR_PER_ACCURACY } from '../../location/outlierGate';
-import { clamp } from '../../math/clamp';
+import { clampToRange } from '../../math/clampToRange';
 import type { Coordinate } from '../../model/track';
 import { findPasses, isOnStretch } from '../../route-index/projection';
 import { getCoordinateAt, type RouteIndex } from '../../route-index/routeIndex';
@@ -61,7 +61,7 @@ function getArrivalRadiusM({ fix, motion }: FilteredFix): number {
   if (motion.kind === 'resting') return PARAMETERS.offRouteDistanceM;
   // The recorded point and the fix can each be off by the largest error.
   const errorM = 2 * MAX_ERROR_PER_ACCURACY * fix.accuracyM;
-  return clamp(errorM, PARAMETERS.minArrivalRadiusM, PARAMETERS.proximityM);
+  return clampToRange(errorM, PARAMETERS.minArrivalRadiusM, PARAMETERS.proximityM);
 }
 
 /**

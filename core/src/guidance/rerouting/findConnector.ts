@@ -1,6 +1,6 @@
 import { isOnSnow } from '../../analysis/hazard';
 import { getDistanceM } from '../../geometry/sphere';
-import { clamp } from '../../math/clamp';
+import { clampToRange } from '../../math/clampToRange';
 import { findMinimum } from '../../math/findMinimum';
 import type { Fix } from '../../model/fix';
 import type { Track } from '../../model/track';
@@ -107,7 +107,7 @@ export function* findConnector(
   const savingM = progress.trip ? (straightM - MISSED_FORK_DISTANCE_M) * SAVING_PER_DISTANCE : 0;
   const path = yield* findJoiningPath(graph, query, {
     ...joinPoints,
-    maxSavingM: clamp(savingM, 0, MAX_SAVING_M),
+    maxSavingM: clampToRange(savingM, 0, MAX_SAVING_M),
     excursionCostPerM: EXCURSION_COST_PER_M,
   });
   if (path.status === 'failed') {

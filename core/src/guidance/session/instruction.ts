@@ -1,4 +1,4 @@
-import { clamp } from '../../math/clamp';
+import { clampToRange } from '../../math/clampToRange';
 import { getCoordinateAt } from '../../route-index/routeIndex';
 import { isDecision } from '../announcements/announcement';
 import type { Maneuver } from '../maneuvers/maneuver';
@@ -21,7 +21,7 @@ export interface Instruction {
 
 /** Applies hysteresis, so that jitter around a turn does not switch the display. */
 export function updatePassedM(passedM: number, distanceAlongM: number): number {
-  return clamp(passedM, distanceAlongM - PASS_DISTANCE_M, distanceAlongM);
+  return clampToRange(passedM, distanceAlongM - PASS_DISTANCE_M, distanceAlongM);
 }
 
 function findNextManeuverIndex({ maneuvers }: GuidedRoute, { passedM, progress }: Session): number {

@@ -22,7 +22,7 @@ export function ExportRow({ request, title, subtitle, onShared }: ExportRowProps
       icon={mdiExportVariant}
       title={title ?? t('routes.export.action')}
       subtitle={subtitle}
-      onPress={() => gpxExport.run(request)}
+      onPress={() => gpxExport.runAction(request)}
     >
       {gpxExport.isRunning && <ActivityIndicator aria-hidden color={colors.secondary} />}
     </ActionRow>

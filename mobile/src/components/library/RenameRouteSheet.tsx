@@ -35,13 +35,13 @@ export function RenameRouteSheet({ route, onClose }: RenameRouteSheetProps) {
   return (
     <Sheet
       title={t('routes.rename')}
-      onClose={closeSheet.run}
+      onClose={closeSheet.runAction}
       footer={
         <Button
           label={t('common.save')}
           isDisabled={isNameEmpty}
           isLoading={save.isRunning}
-          onPress={save.run}
+          onPress={save.runAction}
         />
       }
     >
@@ -49,7 +49,7 @@ export function RenameRouteSheet({ route, onClose }: RenameRouteSheetProps) {
         label={t('common.name')}
         defaultValue={route.name}
         onChangeText={setName}
-        onSubmitEditing={() => save.run()}
+        onSubmitEditing={() => save.runAction()}
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="done"
         error={isNameEmpty ? t('common.nameRequired') : undefined}

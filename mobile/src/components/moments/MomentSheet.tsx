@@ -27,7 +27,7 @@ export function MomentSheet({ onClose }: { onClose: () => void }) {
       prompts.showError(t(`recording.moment.${status}`));
   });
   const saveMoment = useAsyncAction(async () => {
-    await draft.save();
+    await draft.saveDraft();
     prompts.showSuccess(t('recording.moment.saved'));
     onClose();
   });
@@ -41,19 +41,19 @@ export function MomentSheet({ onClose }: { onClose: () => void }) {
     };
     if (!isEmpty && !(await prompts.showConfirmDialog(prompt))) return;
     onClose();
-    await draft.discard();
+    await draft.discardDraft();
   });
 
   return (
     <Sheet
       title={t('recording.moment.add')}
-      onClose={discardMoment.run}
+      onClose={discardMoment.runAction}
       footer={
         <Button
           label={t('common.save')}
           isDisabled={isEmpty || positionQuality === 'unknown'}
           isLoading={saveMoment.isRunning}
-          onPress={saveMoment.run}
+          onPress={saveMoment.runAction}
         />
       }
     >
@@ -63,7 +63,11 @@ export function MomentSheet({ onClose }: { onClose: () => void }) {
       {positionQuality === 'unknown' && (
         <Notice tone="warning" message={t('recording.waitingForSignal')} />
       )}
-      <PhotoField photoFileName={photoFileName} onAdd={addPhoto.run} onRemove={removePhoto.run} />
+      <PhotoField
+        photoFileName={photoFileName}
+        onAdd={addPhoto.runAction}
+        onRemove={removePhoto.runAction}
+      />
       <TextField
         label={t('recording.moment.note')}
         placeholder={t('recording.moment.notePlaceholder')}

@@ -46,8 +46,8 @@ export function useMomentDraft() {
     setNote,
     addPhoto,
     removePhoto,
-    save: () => recording.saveMoment({ id, note: note.trim(), photoFileName }),
-    async discard() {
+    saveDraft: () => recording.saveMoment({ id, note: note.trim(), photoFileName }),
+    async discardDraft() {
       await recording.deleteMoment(id);
       if (photoFileName !== undefined) await photos.deletePhoto(photoFileName);
     },

@@ -61,5 +61,5 @@ export function OfflineDirectionsRow({ track, source }: OfflineRowProps) {
   const needsDownload = status === 'partial' || status === 'missing' || status === 'needsTour';
   if (!needsDownload) return <ListRow {...row} />;
   if (!isOnline) return <ListRow {...row} subtitle={t('offline.directions.needsConnection')} />;
-  return <ActionRow {...row} onPress={download.run} />;
+  return <ActionRow {...row} onPress={download.runAction} />;
 }

@@ -14,7 +14,7 @@ import { IconLabel } from '../IconLabel';
 export function PlaceAttributes({ place }: { place: FoundPlace }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const openUrl = useAsyncAction(useServices().device.openUrl, t('places.linkFailed')).run;
+  const openUrl = useAsyncAction(useServices().device.openUrl, t('places.linkFailed')).runAction;
   const { season, bedCount, hasWinterRoom, phone, website } = place;
   return (
     <>

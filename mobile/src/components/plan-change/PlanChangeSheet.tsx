@@ -28,7 +28,7 @@ export function PlanChangeSheet({ fix, onClose }: PlanChangeSheetProps) {
 
   const accept = useAsyncAction(async () => {
     if (!selectedKind || selected?.status !== 'found') return;
-    await planChange.accept(selectedKind, selected);
+    await planChange.acceptAlternative(selectedKind, selected);
     onClose();
     navigation.navigate('Guidance', undefined, { pop: true });
   }, t('guidance.start.failed'));
@@ -49,7 +49,7 @@ export function PlanChangeSheet({ fix, onClose }: PlanChangeSheetProps) {
           label={t('rerouting.plan.accept')}
           isDisabled={selected?.status !== 'found'}
           isLoading={accept.isRunning}
-          onPress={accept.run}
+          onPress={accept.runAction}
           style={styles.accept}
         />
       }
@@ -75,7 +75,7 @@ export function PlanChangeSheet({ fix, onClose }: PlanChangeSheetProps) {
             {kind === selectedKind && isBlockOffered && (
               <Notice
                 message={t('rerouting.plan.usesPathAhead')}
-                action={{ label: t('rerouting.plan.block'), onPress: block.run }}
+                action={{ label: t('rerouting.plan.block'), onPress: block.runAction }}
               />
             )}
           </Fragment>

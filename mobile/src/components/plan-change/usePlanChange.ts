@@ -20,7 +20,7 @@ export function usePlanChange(fix: Fix) {
     const controller = new AbortController();
     const { signal } = controller;
     planChange
-      .search((kind, result) => {
+      .searchAlternatives((kind, result) => {
         if (!signal.aborted) setResults((current) => ({ ...current, [kind]: result }));
       }, signal)
       .catch((error: unknown) => {

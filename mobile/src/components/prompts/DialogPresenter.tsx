@@ -21,7 +21,7 @@ export function DialogPresenter() {
       <ModalFrame
         label={dialog.title}
         position="center"
-        onClose={dialog.dismiss}
+        onClose={dialog.dismissDialog}
         style={[styles.dialog, isNarrow && styles.narrowDialog]}
       >
         <ScrollView contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}>

@@ -58,7 +58,7 @@ export function LayersSheet({ isMapTab, onClose }: LayersSheetProps) {
 
   function updateProLayer(feature: ProFeature, changes: Partial<MapState>): void {
     onClose();
-    requirePro(feature, () => map.update(changes));
+    requirePro(feature, () => map.updateState(changes));
   }
 
   function openScreen(name: 'Legend' | 'OfflineRegions'): void {
@@ -79,7 +79,7 @@ export function LayersSheet({ isMapTab, onClose }: LayersSheetProps) {
             key={id}
             mapId={id}
             isSelected={baseMap === id}
-            onPress={() => map.update({ baseMapId: id })}
+            onPress={() => map.updateState({ baseMapId: id })}
           />
         ))}
       </View>
@@ -89,7 +89,7 @@ export function LayersSheet({ isMapTab, onClose }: LayersSheetProps) {
           title={t('map.layers.winter')}
           subtitle={t('map.layers.winterHint')}
           value={mapState.isWinterEnabled}
-          onChange={(isWinterEnabled) => map.update({ isWinterEnabled })}
+          onChange={(isWinterEnabled) => map.updateState({ isWinterEnabled })}
         />
       </ListSection>
       <ListSection title={t('map.layers.terrain')} badge={<ProBadge />}>

@@ -35,7 +35,7 @@ function OpacitySlider() {
           min={MIN_OPACITY_PERCENT}
           max={100}
           step={10}
-          onChange={(percent) => map.update({ slopeOpacity: percent / 100 })}
+          onChange={(percent) => map.updateState({ slopeOpacity: percent / 100 })}
         />
       </View>
     </Row>

@@ -28,7 +28,8 @@ export function useBackupTask() {
     const { signal } = abortControllerRef.current;
     onProgress(0);
     try {
-      const result = await backup[kind]({ onProgress, signal });
+      const runTask = kind === 'save' ? backup.saveBackup : backup.restoreBackup;
+      const result = await runTask({ onProgress, signal });
       setTask(result && { kind, status: 'finished', result });
     } catch (error) {
       if (signal.aborted) return setTask(null);
@@ -48,5 +49,10 @@ export function useBackupTask() {
     if (isConfirmed) abortControllerRef.current?.abort();
   });
 
-  return { task, startTask: start.run, cancelTask: cancel.run, dismissTask: () => setTask(null) };
+  return {
+    task,
+    startTask: start.runAction,
+    cancelTask: cancel.runAction,
+    dismissTask: () => setTask(null),
+  };
 }

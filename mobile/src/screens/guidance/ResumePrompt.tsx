@@ -39,7 +39,7 @@ export function ResumePrompt() {
     }
     const { session } = recording.getState();
     if (session && hasContent(session)) outing.endGuidance();
-    else await outing.discard();
+    else await outing.discardOuting();
   }
 
   const offerResume = useAsyncAction(async () => {
@@ -55,7 +55,7 @@ export function ResumePrompt() {
     if (outing.getState().status === 'interrupted') offerRecording();
   }, t('guidance.resume.failed'));
 
-  const handleMount = useEffectEvent(offerResume.run);
+  const handleMount = useEffectEvent(offerResume.runAction);
   useEffect(() => handleMount(), []);
   return null;
 }

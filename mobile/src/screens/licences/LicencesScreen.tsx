@@ -30,7 +30,7 @@ export function LicencesScreen() {
           <LinkRow
             title={OSM_ATTRIBUTION}
             subtitle={t('settings.licences.osm')}
-            onPress={() => openUrl.run(OSM_COPYRIGHT_URL)}
+            onPress={() => openUrl.runAction(OSM_COPYRIGHT_URL)}
           />
           {info && info.elevationAttribution !== '' && (
             <ListRow
@@ -44,7 +44,12 @@ export function LicencesScreen() {
         </ListSection>
         <ListSection title={t('settings.licences.software')}>
           {LINKED_NOTICES.map(({ name, licence, url }) => (
-            <LinkRow key={name} title={name} subtitle={licence} onPress={() => openUrl.run(url)} />
+            <LinkRow
+              key={name}
+              title={name}
+              subtitle={licence}
+              onPress={() => openUrl.runAction(url)}
+            />
           ))}
           {notices.map((notice) => (
             <NoticeRow key={notice.name} {...notice} />

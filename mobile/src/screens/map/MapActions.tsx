@@ -59,7 +59,7 @@ function RecordButton() {
   const buttonProps = {
     icon: mdiRecordCircleOutline,
     label: t('recording.record'),
-    onPress: openRecording.run,
+    onPress: openRecording.runAction,
   };
   return useIsNarrowScreen() ? (
     <IconButton {...buttonProps} variant="floating" color="danger" />

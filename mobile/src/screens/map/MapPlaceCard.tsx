@@ -39,7 +39,7 @@ export function MapPlaceCard({ place, ...cardProps }: MapPlaceCardProps) {
         icon={mdiDirections}
         label={t('places.routeHere')}
         isLoading={planTrip.isRunning}
-        onPress={planTrip.run}
+        onPress={planTrip.runAction}
       />
     </PlaceCard>
   );

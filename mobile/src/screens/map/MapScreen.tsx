@@ -99,7 +99,7 @@ export function MapScreen({ route }: { route: RouteProp<TabParams, 'Map'> }) {
           onClose={selection.clearPlace}
         />
       ) : (
-        <MapActions isFollowing={isFollowing} onLocate={locateUser.run} />
+        <MapActions isFollowing={isFollowing} onLocate={locateUser.runAction} />
       )}
     </TrailMap>
   );

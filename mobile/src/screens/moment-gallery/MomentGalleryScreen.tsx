@@ -32,7 +32,7 @@ export function MomentGalleryScreen({ route: { params } }: StackRouteProps<'Mome
           moments={moments}
           initialMomentId={initialMomentId}
           onEdit={setEditedMoment}
-          onDelete={deleteAndShowNeighbour.run}
+          onDelete={deleteAndShowNeighbour.runAction}
         />
       ) : (
         <LoadingState />

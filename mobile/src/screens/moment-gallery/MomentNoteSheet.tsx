@@ -25,13 +25,13 @@ export function MomentNoteSheet({ moment, onSave, onClose }: MomentNoteSheetProp
   return (
     <Sheet
       title={t('routes.moment.editNote')}
-      onClose={discardNote.run}
+      onClose={discardNote.runAction}
       footer={
         <Button
           label={t('common.save')}
           isDisabled={isEmpty}
           isLoading={saveNote.isRunning}
-          onPress={saveNote.run}
+          onPress={saveNote.runAction}
         />
       }
     >

@@ -58,7 +58,7 @@ export function MomentPage({
           <IconButton
             icon={mdiShareVariantOutline}
             label={t('routes.moment.sharePhoto')}
-            onPress={() => sharePhoto.run(photoFileName)}
+            onPress={() => sharePhoto.runAction(photoFileName)}
           />
         )}
         <IconButton icon={mdiPencilOutline} label={t('routes.moment.editNote')} onPress={onEdit} />

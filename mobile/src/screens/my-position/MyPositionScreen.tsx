@@ -23,7 +23,12 @@ export function MyPositionScreen() {
     <StackScreen
       title={t(report?.isOld ? 'position.lastKnown' : 'position.title')}
       footer={
-        <Button variant="danger" icon={mdiPhone} label={t('position.call')} onPress={call.run} />
+        <Button
+          variant="danger"
+          icon={mdiPhone}
+          label={t('position.call')}
+          onPress={call.runAction}
+        />
       }
     >
       <ScrollContent>
@@ -47,7 +52,7 @@ function SensorNotice({ hasFix }: { hasFix: boolean }) {
       <Notice
         tone="danger"
         message={t(`common.location.title.${access}`)}
-        action={{ label: t('position.turnOn'), onPress: request.run }}
+        action={{ label: t('position.turnOn'), onPress: request.runAction }}
       />
     );
   }

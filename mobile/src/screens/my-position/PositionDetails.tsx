@@ -93,7 +93,7 @@ function ShareButtons({ coordinateText, message }: { coordinateText: string; mes
         variant="secondary"
         icon={mdiShareVariant}
         label={t('position.share')}
-        onPress={share.run}
+        onPress={share.runAction}
         style={styles.button}
       />
     </Row>

@@ -31,12 +31,12 @@ export function DuplicateSheet({ fileName, prompt, onClose }: DuplicateSheetProp
         <>
           <Button
             label={t('routes.import.duplicates.skip')}
-            onPress={() => prompt.answer('skip')}
+            onPress={() => prompt.submitChoice('skip')}
           />
           <Button
             variant="plain"
             label={t('routes.import.duplicates.importAgain')}
-            onPress={() => prompt.answer('importAgain')}
+            onPress={() => prompt.submitChoice('importAgain')}
           />
         </>
       }

@@ -24,7 +24,7 @@ export function MyRoutesScreen() {
   const { tab, setTab, queryControl } = useLibraryTabs();
   const [isExporting, setIsExporting] = useState(false);
   const pickFiles = useAsyncAction(stores.gpxImport.pickFiles);
-  const reload = useAsyncAction(stores[tab].load, t('routes.loadFailed'));
+  const reload = useAsyncAction(stores[tab].loadState, t('routes.loadFailed'));
   const { isLoaded, corruptCount } = states[tab];
   const hasItems = states.routes.summaries.length + states.pois.pois.length > 0;
   const List = tab === 'routes' ? RouteList : PoiList;
@@ -38,7 +38,7 @@ export function MyRoutesScreen() {
             <IconButton
               icon={mdiTrayArrowDown}
               label={t('routes.import.action')}
-              onPress={pickFiles.run}
+              onPress={pickFiles.runAction}
             />
             <IconButton
               icon={mdiExportVariant}
@@ -61,10 +61,14 @@ export function MyRoutesScreen() {
         )}
       </View>
       {isLoaded ? (
-        <List queryControl={queryControl} onImport={pickFiles.run} />
+        <List queryControl={queryControl} onImport={pickFiles.runAction} />
       ) : (
         <EmptyState icon={mdiAlertOutline} title={t('routes.loadFailed')}>
-          <Button label={t('common.retry')} isLoading={reload.isRunning} onPress={reload.run} />
+          <Button
+            label={t('common.retry')}
+            isLoading={reload.isRunning}
+            onPress={reload.runAction}
+          />
         </EmptyState>
       )}
       {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}

@@ -36,7 +36,7 @@ export function PoiMenu({ poi, onClose }: { poi: Poi; onClose: () => void }) {
           isDestructive
           icon={mdiTrashCanOutline}
           title={t('common.delete')}
-          onPress={() => deletion.run(poi)}
+          onPress={() => deletion.runAction(poi)}
         />
       </ListSection>
     </Sheet>

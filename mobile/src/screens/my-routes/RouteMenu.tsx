@@ -36,13 +36,13 @@ export function RouteMenu({ route, onClose }: { route: RouteSummary; onClose: ()
         <ActionRow
           icon={mdiEyeOutline}
           title={t('routes.showOnMap')}
-          onPress={() => setVisibility.run(true)}
+          onPress={() => setVisibility.runAction(true)}
         />
         {route.isVisibleOnMap && (
           <ActionRow
             icon={mdiEyeOffOutline}
             title={t('routes.hideFromMap')}
-            onPress={() => setVisibility.run(false)}
+            onPress={() => setVisibility.runAction(false)}
           />
         )}
         <ActionRow
@@ -56,7 +56,7 @@ export function RouteMenu({ route, onClose }: { route: RouteSummary; onClose: ()
           isDestructive
           icon={mdiTrashCanOutline}
           title={t('common.delete')}
-          onPress={() => deletion.run(route)}
+          onPress={() => deletion.runAction(route)}
         />
       </ListSection>
     </Sheet>

@@ -71,7 +71,7 @@ export function DownloadSheet({
         label={t('offline.editor.download')}
         isDisabled={!acceptedEstimate}
         isLoading={download.isRunning}
-        onPress={download.run}
+        onPress={download.runAction}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { convertLatToTileY, convertTileYToLat } from '@forcella/core/geometry/tiles';
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import type { Bounds } from '@forcella/core/model/bounds';
 import type { LayoutSize } from '../../hooks/useLayoutSize';
 import type { MapPadding } from '../../views/mapDescription';
@@ -31,9 +31,10 @@ export function moveCorner(
     ...selection,
     [horizontal]:
       selection[horizontal] +
-      clamp(horizontal === 'left' ? dx : -dx, -selection[horizontal], spareWidth),
+      clampToRange(horizontal === 'left' ? dx : -dx, -selection[horizontal], spareWidth),
     [vertical]:
-      selection[vertical] + clamp(vertical === 'top' ? dy : -dy, -selection[vertical], spareHeight),
+      selection[vertical] +
+      clampToRange(vertical === 'top' ? dy : -dy, -selection[vertical], spareHeight),
   };
 }
 

@@ -34,7 +34,7 @@ export function OfflineRegionsScreen() {
         <ScrollContent>
           {!isPro && <Notice tone="warning" message={t('offline.needsPro')} />}
           {isUnreadable && corruptIds.length === 0 && (
-            <UnreadableDataNotice kind="regions" load={store.load} />
+            <UnreadableDataNotice kind="regions" load={store.loadState} />
           )}
           {corruptIds.map((id) => (
             <CorruptRegionNotice key={id} id={id} />
@@ -72,7 +72,7 @@ function CorruptRegionNotice({ id }: { id: string }) {
     <Notice
       tone="danger"
       message={t('offline.corrupt')}
-      action={{ label: t('common.delete'), onPress: () => deletion.run(id) }}
+      action={{ label: t('common.delete'), onPress: () => deletion.runAction(id) }}
     />
   );
 }

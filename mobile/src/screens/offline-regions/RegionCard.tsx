@@ -61,7 +61,7 @@ export function RegionCard({ region }: { region: OfflineRegion }) {
           color="textMuted"
           label={t('offline.delete.label', { name })}
           isDisabled={deletion.isRunning}
-          onPress={deletion.run}
+          onPress={deletion.runAction}
         />
       </Row>
       <AppText variant="detail" color="textMuted">

@@ -44,7 +44,7 @@ function RenameSheet({ region, onClose }: { region: OfflineRegion; onClose: () =
     onClose();
   });
   const footer = (
-    <Button label={t('common.save')} isLoading={saving.isRunning} onPress={saving.run} />
+    <Button label={t('common.save')} isLoading={saving.isRunning} onPress={saving.runAction} />
   );
   return (
     <Sheet title={t('offline.rename.title')} footer={footer} onClose={onClose}>
@@ -56,7 +56,7 @@ function RenameSheet({ region, onClose }: { region: OfflineRegion; onClose: () =
         autoFocus
         selectTextOnFocus
         onChangeText={setName}
-        onSubmitEditing={() => saving.run()}
+        onSubmitEditing={() => saving.runAction()}
       />
     </Sheet>
   );

@@ -16,13 +16,13 @@ export function PurchaseButtons() {
   const price = useAsyncValue(useServices().billing.getPrice);
 
   const buyPro = useAsyncAction(async () => {
-    const { state } = await entitlement.buy();
+    const { state } = await entitlement.buyPro();
     if (state === 'notPurchased') prompts.showError(t('pro.purchaseFailed'));
   }, t('pro.purchaseFailed'));
-  const redeemCode = useAsyncAction(entitlement.redeem, t('pro.storeUnreachable'));
+  const redeemCode = useAsyncAction(entitlement.redeemCode, t('pro.storeUnreachable'));
   const restorePurchase = useAsyncAction(async () => {
     prompts.dismissError(t('pro.nothingToRestore'));
-    const { state } = await entitlement.restore();
+    const { state } = await entitlement.restorePurchase();
     if (state === 'notPurchased') prompts.showError(t('pro.nothingToRestore'));
   }, t('pro.storeUnreachable'));
   useEffect(() => {
@@ -44,7 +44,7 @@ export function PurchaseButtons() {
           label={price.status === 'loaded' ? t('pro.buyFor', { price: price.value }) : t('pro.buy')}
           isDisabled={price.status === 'failed'}
           isLoading={price.status === 'loading' || buyPro.isRunning}
-          onPress={buyPro.run}
+          onPress={buyPro.runAction}
         />
       )}
       <Row isWrapping gap={0} style={styles.secondaryButtons}>
@@ -52,9 +52,9 @@ export function PurchaseButtons() {
           variant="plain"
           label={t('pro.restore')}
           isLoading={restorePurchase.isRunning}
-          onPress={restorePurchase.run}
+          onPress={restorePurchase.runAction}
         />
-        <Button variant="plain" label={t('pro.redeem')} onPress={redeemCode.run} />
+        <Button variant="plain" label={t('pro.redeem')} onPress={redeemCode.runAction} />
       </Row>
     </>
   );

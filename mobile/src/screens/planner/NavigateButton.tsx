@@ -36,7 +36,7 @@ export function NavigateButton({ trip }: Required<Pick<PlannerParams, 'trip'>>) 
       icon={mdiNavigationVariant}
       label={t('common.navigate')}
       isLoading={isRouting || guidanceStart.isRunning}
-      onPress={() => guidanceStart.run(createTarget())}
+      onPress={() => guidanceStart.runAction(createTarget())}
     />
   );
 }

@@ -32,7 +32,7 @@ export function PlanTools({ center }: { center?: Coordinate }) {
           icon={mdiUndo}
           label={t('planner.undo')}
           isDisabled={undoStack.length === 0}
-          onPress={planner.undo}
+          onPress={planner.undoEdit}
         />
       )}
       {redoStack.length > 0 && (
@@ -40,7 +40,7 @@ export function PlanTools({ center }: { center?: Coordinate }) {
           variant="floating"
           icon={mdiRedo}
           label={t('planner.redo')}
-          onPress={planner.redo}
+          onPress={planner.redoEdit}
         />
       )}
     </View>

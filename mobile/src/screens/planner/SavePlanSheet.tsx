@@ -103,14 +103,14 @@ function SavePlanForm({ onSaved }: { onSaved: (routeId: string) => void }) {
           label={t(replaceable ? firstLabel : 'common.save')}
           isDisabled={isRouting}
           isLoading={save.isRunning}
-          onPress={() => save.run(isReplacingFirst)}
+          onPress={() => save.runAction(isReplacingFirst)}
         />
         {replaceable && (
           <Button
             variant="plain"
             label={t(isReplacingFirst ? 'planner.save.saveAsNew' : 'planner.save.replace')}
             isDisabled={isRouting || save.isRunning}
-            onPress={() => save.run(!isReplacingFirst)}
+            onPress={() => save.runAction(!isReplacingFirst)}
           />
         )}
       </ScreenFooter>

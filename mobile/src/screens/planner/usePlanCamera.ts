@@ -74,7 +74,7 @@ export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
         bounds ? createFittingCamera(bounds, padding) : createPlanCamera(planner.getState().plan),
       ),
     showPlace: (place: FoundPlace) => setCamera(createPlaceCamera(place)),
-    showPosition: () => locate.run('show'),
-    startAtPosition: () => locate.run('start'),
+    showPosition: () => locate.runAction('show'),
+    startAtPosition: () => locate.runAction('start'),
   };
 }

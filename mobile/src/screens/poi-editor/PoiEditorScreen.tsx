@@ -50,11 +50,13 @@ export function PoiEditorScreen({ route: { params } }: StackRouteProps<'PoiEdito
             icon={mdiTrashCanOutline}
             color="danger"
             label={t('common.delete')}
-            onPress={() => deletion.run(poi)}
+            onPress={() => deletion.runAction(poi)}
           />
         )
       }
-      footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
+      footer={
+        <Button label={t('common.save')} isLoading={save.isRunning} onPress={save.runAction} />
+      }
     >
       {/* A new key scrolls to the top, where the fields with errors are. */}
       <ScrollContent key={form.failedSubmitCount}>

@@ -31,7 +31,7 @@ export function RecordingButtons() {
         <Button
           icon={mdiPlay}
           label={t('recording.resume')}
-          onPress={resumeRecording.run}
+          onPress={resumeRecording.runAction}
           style={styles.button}
         />
       )}

@@ -18,7 +18,7 @@ export function RecordingNotice() {
     () => permissions.openSettings(access),
     t('common.location.failed'),
   );
-  const enableBackground = useAsyncAction(() => settings.update({ backgroundLocation: true }));
+  const enableBackground = useAsyncAction(() => settings.updateState({ backgroundLocation: true }));
 
   if (hasFlushFailed) return <Notice tone="danger" message={t('recording.flushFailed')} />;
   if (!session || !isRecorderRunning(status)) return null;
@@ -27,7 +27,7 @@ export function RecordingNotice() {
       <Notice
         tone="danger"
         message={t(`common.location.title.${access}`)}
-        action={{ label: t('common.location.openSettings'), onPress: openSettings.run }}
+        action={{ label: t('common.location.openSettings'), onPress: openSettings.runAction }}
       />
     );
   }
@@ -41,7 +41,7 @@ export function RecordingNotice() {
     <Notice
       tone="warning"
       message={t('recording.backgroundOff')}
-      action={{ label: t('recording.turnOn'), onPress: enableBackground.run }}
+      action={{ label: t('recording.turnOn'), onPress: enableBackground.runAction }}
     />
   );
 }

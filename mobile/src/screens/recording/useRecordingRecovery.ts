@@ -34,5 +34,5 @@ export function useRecordingRecovery(): () => void {
     if (choice === 'resume' && (await startRecording())) navigation.navigate('Recording');
     if (choice === 'save') stopForSaving();
     if (choice === 'discard') await discardRecording();
-  }).run;
+  }).runAction;
 }

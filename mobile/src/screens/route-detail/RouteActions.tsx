@@ -36,7 +36,7 @@ export function RouteActions({ route }: { route: Route }) {
           icon={mdiEyeOutline}
           title={t('routes.showOnMap')}
           value={route.isVisibleOnMap}
-          onChange={setVisibility.run}
+          onChange={setVisibility.runAction}
         />
         <OfflineRows track={route.track} source={{ routeId }} />
         <ShadowPlannerRow source={{ routeId }} />
@@ -58,7 +58,7 @@ export function RouteActions({ route }: { route: Route }) {
           isDestructive
           icon={mdiTrashCanOutline}
           title={t('common.delete')}
-          onPress={() => deletion.run(route)}
+          onPress={() => deletion.runAction(route)}
         />
       </ListSection>
       {isRenaming && <RenameRouteSheet route={route} onClose={() => setIsRenaming(false)} />}

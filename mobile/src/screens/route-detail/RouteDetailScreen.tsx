@@ -79,7 +79,7 @@ function RouteDetail({ route }: { route: Route }) {
           label={t('common.navigate')}
           isDisabled={track.length < 2}
           isLoading={startGuidance.isRunning}
-          onPress={() => startGuidance.run({ name, activity, track, limit: route.limit })}
+          onPress={() => startGuidance.runAction({ name, activity, track, limit: route.limit })}
         />
       }
     >

@@ -23,14 +23,14 @@ export function RecordingSummary({ session }: { session: RecordingSession }) {
   const { destination, isIncomplete } = session;
   const track = recording.getTrack();
   const profile = useMemo(() => createElevationProfile(track), [track]);
-  const reload = useAsyncAction(recording.reload);
+  const reload = useAsyncAction(recording.reloadState);
   return (
     <>
       {isIncomplete && (
         <Notice
           tone="warning"
           message={t('recording.incomplete')}
-          action={{ label: t('common.retry'), onPress: reload.run }}
+          action={{ label: t('common.retry'), onPress: reload.runAction }}
         />
       )}
       {destination && destination.distanceBeyondM >= MIN_DISTANCE_BEYOND_M && (

@@ -24,7 +24,7 @@ export function SaveRecordingForm({ session }: { session: RecordingSession }) {
   const isNameMissing = name.trim() === '';
 
   const saveAndOpen = useAsyncAction(async () => {
-    const { id } = await outing.save({ name, activity });
+    const { id } = await outing.saveOuting({ name, activity });
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'MyRoutes' }));
     navigation.navigate('RouteDetail', { routeId: id });
   });
@@ -39,7 +39,7 @@ export function SaveRecordingForm({ session }: { session: RecordingSession }) {
           color="danger"
           label={t('common.discard')}
           isDisabled={saveAndOpen.isRunning}
-          onPress={discard.run}
+          onPress={discard.runAction}
         />
       }
       footer={
@@ -47,7 +47,7 @@ export function SaveRecordingForm({ session }: { session: RecordingSession }) {
           label={t('common.save')}
           isDisabled={isNameMissing}
           isLoading={saveAndOpen.isRunning}
-          onPress={saveAndOpen.run}
+          onPress={saveAndOpen.runAction}
         />
       }
     >

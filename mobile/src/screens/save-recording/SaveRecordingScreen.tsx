@@ -15,7 +15,7 @@ export function SaveRecordingScreen() {
   const { t } = useTranslation();
   const { outing, recording } = useStores();
   const { session } = useStoreState(recording);
-  const discardRecording = useAsyncAction(outing.discard);
+  const discardRecording = useAsyncAction(outing.discardOuting);
   useRemoveScreenWhen(useOutingStatus() !== 'stopped');
 
   if (!session) return null;
@@ -27,7 +27,11 @@ export function SaveRecordingScreen() {
         title={t('recording.save.emptyTitle')}
         message={t('recording.save.emptyMessage')}
       >
-        <Button variant="secondary" label={t('common.discard')} onPress={discardRecording.run} />
+        <Button
+          variant="secondary"
+          label={t('common.discard')}
+          onPress={discardRecording.runAction}
+        />
       </EmptyState>
     </StackScreen>
   );

@@ -36,7 +36,7 @@ export function FeedbackRow() {
       icon={mdiEmailOutline}
       title={t('settings.mail.feedback')}
       subtitle={t('settings.mail.feedbackHint')}
-      onPress={sendFeedback.run}
+      onPress={sendFeedback.runAction}
     />
   );
 }

@@ -29,7 +29,7 @@ export function ClearCacheRow({ sizeBytes, onCleared }: ClearCacheRowProps) {
       icon={mdiBroom}
       title={t('settings.storage.cache.clear')}
       subtitle={t('settings.storage.cache.hint')}
-      onPress={clearCache.run}
+      onPress={clearCache.runAction}
     >
       <SizeLabel sizeBytes={sizeBytes} />
     </ActionRow>

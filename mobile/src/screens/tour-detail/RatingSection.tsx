@@ -33,7 +33,7 @@ function OwnRating({ tourId }: { tourId: string }) {
             role="radio"
             aria-label={t('tours.rating.stars', { count })}
             aria-checked={count === ownStars}
-            onPress={() => rate.run(count)}
+            onPress={() => rate.runAction(count)}
             style={styles.star}
           >
             <Icon

@@ -92,7 +92,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
           icon={mdiNavigationVariant}
           label={t('common.navigate')}
           isLoading={startGuidance.isRunning}
-          onPress={() => startGuidance.run({ name, activity, track })}
+          onPress={() => startGuidance.runAction({ name, activity, track })}
         />
       }
     >

@@ -47,7 +47,7 @@ export function useSaveAction(tour: Tour): TourAction {
         label: t('tours.detail.openSaved'),
         onPress: () => navigation.navigate('RouteDetail', { routeId }),
       }
-    : { icon: mdiBookmarkPlusOutline, label: t('tours.detail.save'), onPress: save.run };
+    : { icon: mdiBookmarkPlusOutline, label: t('tours.detail.save'), onPress: save.runAction };
 }
 
 /** Downloads the tour, or removes its download. */
@@ -72,11 +72,11 @@ export function useDownloadAction(tour: Tour): TourAction {
 
   if (status !== 'none' && !download.isRunning) {
     const icon = status === 'complete' ? mdiCheckCircle : mdiProgressDownload;
-    return { icon, label: t('tours.download.remove'), onPress: removal.run };
+    return { icon, label: t('tours.download.remove'), onPress: removal.runAction };
   }
   return {
     icon: mdiDownloadOutline,
     label: download.isRunning ? t('tours.download.running') : t('tours.download.start'),
-    onPress: download.run,
+    onPress: download.runAction,
   };
 }

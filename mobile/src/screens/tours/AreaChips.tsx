@@ -32,7 +32,7 @@ export function AreaChips() {
         icon={mdiNearMe}
         label={searchNearby.isRunning ? t('tours.filters.locating') : t('tours.filters.nearMe')}
         isSelected={isNearMe}
-        onPress={() => (isNearMe ? updateFilters({ area: undefined }) : searchNearby.run())}
+        onPress={() => (isNearMe ? updateFilters({ area: undefined }) : searchNearby.runAction())}
       />
       {hasViewport && (
         <Chip

@@ -6,7 +6,7 @@ import { useTourSearch } from './useTourSearch';
 /** Says why results are missing, if any are. */
 export function SearchNotice() {
   const { t } = useTranslation();
-  const { status, refresh, loadNextPage } = useTourSearch();
+  const { status, refreshResults, loadNextPage } = useTourSearch();
   if (status === 'offline')
     return <Notice tone="warning" icon={mdiCloudOffOutline} message={t('tours.list.offline')} />;
   if (status !== 'failed' && status !== 'nextPageFailed') return null;
@@ -14,7 +14,10 @@ export function SearchNotice() {
     <Notice
       tone="warning"
       message={t(`tours.list.${status}`)}
-      action={{ label: t('common.retry'), onPress: status === 'failed' ? refresh : loadNextPage }}
+      action={{
+        label: t('common.retry'),
+        onPress: status === 'failed' ? refreshResults : loadNextPage,
+      }}
     />
   );
 }

@@ -56,7 +56,7 @@ export function ToursScreen() {
       <FilterChips />
       {isUnreadable && (
         <View style={styles.notice}>
-          <UnreadableDataNotice kind="tours" load={tours.load} />
+          <UnreadableDataNotice kind="tours" load={tours.loadState} />
         </View>
       )}
       {isMapShown && results.length > 0 ? <TourMap /> : <TourList />}

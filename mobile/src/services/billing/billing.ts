@@ -10,11 +10,11 @@ export type PurchaseResult = PurchaseStatus | { state: 'cancelled' };
 
 /** The store's billing for the Pro product. Every call rejects when the store gives no answer. */
 export interface Billing {
-  buy: () => Promise<PurchaseResult>;
-  restore: () => Promise<PurchaseResult>;
-  /** Opens the store's code redemption. The result arrives through `watchStatus` or `status`. */
-  redeem: () => Promise<void>;
-  status: () => Promise<PurchaseStatus>;
+  buyPro: () => Promise<PurchaseResult>;
+  restorePurchase: () => Promise<PurchaseResult>;
+  /** Opens the store's code redemption. The result arrives through `watchStatus` or `getStatus`. */
+  redeemCode: () => Promise<void>;
+  getStatus: () => Promise<PurchaseStatus>;
   /** Returns the purchase as the store signed it. Rejects if there is none. */
   getProof: () => Promise<PurchaseProof>;
   /** Returns the price as the store formats it. */

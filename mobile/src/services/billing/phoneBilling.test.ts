@@ -6,7 +6,7 @@ beforeEach(resetPhone);
 
 it('returns a purchase with its product id and time', async () => {
   phone.purchase = { state: 'purchased', purchasedAtMs: 1000 };
-  expect(await phoneBilling.buy()).toEqual({
+  expect(await phoneBilling.buyPro()).toEqual({
     state: 'purchased',
     productId: 'app.forcella.pro',
     purchasedAtMs: 1000,
@@ -21,12 +21,12 @@ it('returns the signed proof of a purchase unchanged', async () => {
 
 it.each(['pending', 'cancelled'])('returns a %s purchase as a result', async (state) => {
   phone.purchase = { state };
-  expect(await phoneBilling.buy()).toEqual({ state });
+  expect(await phoneBilling.buyPro()).toEqual({ state });
 });
 
 it('rejects an unknown state instead of reporting no purchase', async () => {
   phone.purchase = { state: 'unknown' };
-  await expect(phoneBilling.status()).rejects.toThrow();
+  await expect(phoneBilling.getStatus()).rejects.toThrow();
 });
 
 it.each([

@@ -14,17 +14,17 @@ const statusSchema = z.union([
 const resultSchema = statusSchema.or(z.object({ state: z.literal('cancelled') }));
 
 export const phoneBilling: Billing = {
-  buy: async () => resultSchema.parse(await NativeBilling.buy(PRO_PRODUCT_ID)),
-  restore: async () => resultSchema.parse(await NativeBilling.restore(PRO_PRODUCT_ID)),
-  redeem: () => NativeBilling.redeem(),
-  status: async () => statusSchema.parse(await NativeBilling.status(PRO_PRODUCT_ID)),
+  buyPro: async () => resultSchema.parse(await NativeBilling.buy(PRO_PRODUCT_ID)),
+  restorePurchase: async () => resultSchema.parse(await NativeBilling.restore(PRO_PRODUCT_ID)),
+  redeemCode: () => NativeBilling.redeem(),
+  getStatus: async () => statusSchema.parse(await NativeBilling.status(PRO_PRODUCT_ID)),
   getProof: async () =>
     purchaseProofSchema.parse((await NativeBilling.status(PRO_PRODUCT_ID)).proof),
   getPrice: () => NativeBilling.getPrice(PRO_PRODUCT_ID),
   watchStatus(onStatus) {
     const subscription = NativeBilling.onPurchasesChanged(async () => {
       // eslint-disable-next-line no-restricted-syntax -- The next resume asks again, and logs a failure.
-      const status = await phoneBilling.status().catch(() => null);
+      const status = await phoneBilling.getStatus().catch(() => null);
       if (status) onStatus(status);
     });
     return () => subscription.remove();

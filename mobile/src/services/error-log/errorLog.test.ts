@@ -53,7 +53,7 @@ it('keeps only the newest entries, across a relaunch', async () => {
   const first = createLog();
   for (let index = 0; index < 100; index++) first.logError(`operation${index}`);
   await first.readEntries();
-  const second = createLog(first.storage.relaunch());
+  const second = createLog(first.storage.reopenStorage());
   second.logError('latest');
   const entries = await second.readEntries();
   expect(entries).toHaveLength(MAX_ENTRY_COUNT);

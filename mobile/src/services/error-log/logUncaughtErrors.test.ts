@@ -7,7 +7,7 @@ import { logUncaughtErrors } from './logUncaughtErrors';
 function launchReleaseBuild() {
   const storage = createFakeKeyValueStorage();
   const errorLog = createErrorLog(storage, createFakeClock());
-  const endProcess = jest.fn(() => createErrorLog(storage.relaunch(), createFakeClock()));
+  const endProcess = jest.fn(() => createErrorLog(storage.reopenStorage(), createFakeClock()));
   const enablePromiseRejectionTracker = jest.fn();
   Object.assign(globalThis, { __DEV__: false, HermesInternal: { enablePromiseRejectionTracker } });
   ErrorUtils.setGlobalHandler(endProcess);

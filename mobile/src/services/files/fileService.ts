@@ -6,7 +6,7 @@ export interface IncomingFile {
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
   /** Deletes the app's temporary copy. */
-  release: () => Promise<void>;
+  releaseFile: () => Promise<void>;
 }
 
 export interface OutgoingFile {
@@ -25,7 +25,7 @@ export interface SeekableFile {
   readRange: (offset: number, length: number) => Promise<Uint8Array>;
 }
 
-export type PickedArchive = SeekableFile & Pick<IncomingFile, 'release'>;
+export type PickedArchive = SeekableFile & Pick<IncomingFile, 'releaseFile'>;
 
 export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
 /** Produces the content of a file in pieces. */

@@ -22,7 +22,7 @@ export async function createLocalCopy(uri: string) {
   return {
     path,
     sizeBytes: (await RNFS.stat(path)).size,
-    release: () => deletePath(getParentDirectory(path)),
+    releaseFile: () => deletePath(getParentDirectory(path)),
   };
 }
 
@@ -32,14 +32,14 @@ export async function openIncomingFile(uri: string): Promise<IncomingFile> {
   const name = metadata?.name ?? getFileName(convertUriToPath(uri));
   // Cloud providers give no size, or 0, for a file that they have not downloaded yet.
   if (!metadata?.size) {
-    const { path, sizeBytes, release } = await createLocalCopy(uri);
-    return { name, sizeBytes, release, readBytes: () => readBytes(path) };
+    const { path, sizeBytes, releaseFile } = await createLocalCopy(uri);
+    return { name, sizeBytes, releaseFile, readBytes: () => readBytes(path) };
   }
   // Without a copy, an oversized file is refused before any of it is read.
   return {
     name,
     sizeBytes: metadata.size,
     readBytes: () => readBytes(uri),
-    release: () => Promise.resolve(),
+    releaseFile: () => Promise.resolve(),
   };
 }

@@ -46,7 +46,7 @@ describe('pickFiles', () => {
 
   it('deletes the measured copy on release', async () => {
     const file = await pickFileWithNoSize();
-    await file.release();
+    await file.releaseFile();
     expect([...phone.files.keys()].filter((path) => path.startsWith('/'))).toEqual([]);
   });
 });
@@ -112,7 +112,7 @@ describe('archives', () => {
     phone.pickedUris = [provideFile('backup.zip', 'abcde')];
     const file = await files.pickArchive();
     await file.readRange(1, 3);
-    await file.release();
+    await file.releaseFile();
     expect([...phone.files.keys()].filter((path) => path.startsWith('/cache'))).toEqual([]);
   });
 

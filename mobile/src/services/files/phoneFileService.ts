@@ -46,8 +46,12 @@ export const phoneFileService: FileService = {
     const files = await allowCancellation(pick({ type: types.allFiles }));
     if (!files) return null;
     // A content provider may serve a pipe, in which a reader cannot seek.
-    const { path, sizeBytes, release } = await createLocalCopy(files[0].uri);
-    return { sizeBytes, release, readRange: (offset, length) => readRange(path, offset, length) };
+    const { path, sizeBytes, releaseFile } = await createLocalCopy(files[0].uri);
+    return {
+      sizeBytes,
+      releaseFile,
+      readRange: (offset, length) => readRange(path, offset, length),
+    };
   },
 
   async saveArchive(fileName, writeContent) {

@@ -9,7 +9,7 @@ export interface TrackingNotification {
 export interface ForegroundService {
   /** Starts the service, or updates its notification. Starting needs the app in the foreground. */
   showNotification: (notification: TrackingNotification) => Promise<void>;
-  stop: () => Promise<void>;
+  stopService: () => Promise<void>;
   /** Keeps tickers firing while no fix wakes the phone. */
   setWakeLock: (isHeld: boolean) => void;
 }

@@ -7,7 +7,7 @@ const NOTIFICATION = { channelName: 'Navigation', title: 'Turn left', body: '2 k
 const service = createPhoneForegroundService(createPhoneVisibility());
 
 beforeEach(async () => {
-  await service.stop();
+  await service.stopService();
   phone.setAppState('active');
   resetPhone();
 });
@@ -35,7 +35,7 @@ it('defers a start in the background until the app is visible', async () => {
 
 it('releases everything when a stop follows a start at once', async () => {
   void service.showNotification(NOTIFICATION);
-  await service.stop();
+  await service.stopService();
   expect(phone).toMatchObject({
     notification: null,
     isServiceRunning: false,
@@ -49,7 +49,7 @@ it('keeps markup in a name as text', async () => {
 
 it('does not start the service while Notifee may still be stopping it', async () => {
   await service.showNotification(NOTIFICATION);
-  await service.stop();
+  await service.stopService();
   const restart = service.showNotification(NOTIFICATION);
   await flushPromises();
   expect(phone.notification).toBeNull();

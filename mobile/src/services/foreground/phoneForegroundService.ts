@@ -117,7 +117,7 @@ export function createPhoneForegroundService(visibility: Observable<boolean>): F
 
   return {
     showNotification: setNotification,
-    stop: () => setNotification(null),
+    stopService: () => setNotification(null),
     setWakeLock: (isHeld) => NativeBackground.setWakeLock(isHeld),
   };
 }

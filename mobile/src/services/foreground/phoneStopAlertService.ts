@@ -28,7 +28,7 @@ export function createPhoneStopAlertService(): StopAlertService {
   // Notifee cancels at once and schedules on another thread, so a cancellation could overtake.
   const queue = createSerialQueue();
   return {
-    schedule: (alert) => queue.enqueue(NOTIFICATION_ID, () => scheduleAlert(alert)),
-    cancel: () => queue.enqueue(NOTIFICATION_ID, cancelAlert),
+    scheduleAlert: (alert) => queue.enqueue(NOTIFICATION_ID, () => scheduleAlert(alert)),
+    cancelAlert: () => queue.enqueue(NOTIFICATION_ID, cancelAlert),
   };
 }

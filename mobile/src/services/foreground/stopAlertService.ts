@@ -9,7 +9,7 @@ export interface StopAlert extends TrackingNotification {
 /** One notification with sound that the system shows after a delay, also when the app has died. */
 export interface StopAlertService {
   /** Replaces the alert. It is not shown when the user has refused notifications. */
-  schedule: (alert: StopAlert) => Promise<void>;
+  scheduleAlert: (alert: StopAlert) => Promise<void>;
   /** Also removes an alert that is on display. */
-  cancel: () => Promise<void>;
+  cancelAlert: () => Promise<void>;
 }

@@ -9,7 +9,7 @@ const getSpokenTexts = () => phone.utterances.map(({ text }) => text);
 async function queueTwoUtterances() {
   const speech = createPhoneSpeechService();
   const results = ['first', 'second'].map((text) =>
-    speech.speak(text, 'de').then(
+    speech.speakText(text, 'de').then(
       () => 'resolved',
       () => 'rejected',
     ),
@@ -47,7 +47,7 @@ it.each([
 
 it('empties the queue on stop', async () => {
   const { speech, results } = await queueTwoUtterances();
-  await speech.stop();
+  await speech.stopSpeech();
   expect(await Promise.all(results)).toEqual(['resolved', 'resolved']);
   expect(getSpokenTexts()).toEqual(['first']);
   expect(phone.currentUtteranceId).toBeNull();
@@ -55,8 +55,8 @@ it('empties the queue on stop', async () => {
 
 it('speaks an utterance that follows a stop at once', async () => {
   const { speech } = await queueTwoUtterances();
-  void speech.stop();
-  void speech.speak('warning', 'de');
+  void speech.stopSpeech();
+  void speech.speakText('warning', 'de');
   await flushPromises();
   expect(getSpokenTexts()).toEqual(['first', 'warning']);
   expect(phone.currentUtteranceId).not.toBeNull();

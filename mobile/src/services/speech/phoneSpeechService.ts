@@ -47,7 +47,7 @@ export function createPhoneSpeechService(): SpeechService {
   let controller = new AbortController();
 
   return {
-    speak(text, language) {
+    speakText(text, language) {
       const { signal } = controller;
       return queue.enqueue('speech', async () => {
         if (signal.aborted) return;
@@ -57,7 +57,7 @@ export function createPhoneSpeechService(): SpeechService {
           throw new Error(`Utterance in language ${language} has outcome ${outcome}`);
       });
     },
-    stop() {
+    stopSpeech() {
       controller.abort();
       controller = new AbortController();
       return queue.enqueue('speech', () => Speech.stop());

@@ -5,7 +5,7 @@ const IOS_PULSE_MS = 400;
 
 it('plays patterns that differ even with the fixed pulse length of iOS', () => {
   const signals = ['left', 'right', 'offRoute', 'signalLost', 'notice'];
-  signals.forEach(phoneVibrationService.vibrate);
+  signals.forEach(phoneVibrationService.playPattern);
   const pulseCounts = phone.vibrations.map((patternMs) =>
     patternMs.map((durationMs) => Math.ceil(durationMs / IOS_PULSE_MS)).join(),
   );

@@ -15,5 +15,5 @@ const PATTERNS_MS: Record<VibrationSignal, number[]> = {
 };
 
 export const phoneVibrationService: VibrationService = {
-  vibrate: (signal) => NativeBackground.vibrate(PATTERNS_MS[signal]),
+  playPattern: (signal) => NativeBackground.vibrate(PATTERNS_MS[signal]),
 };

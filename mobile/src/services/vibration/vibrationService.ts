@@ -3,5 +3,5 @@ export type VibrationSignal = 'left' | 'right' | 'offRoute' | 'signalLost' | 'no
 
 export interface VibrationService {
   /** Plays the signal's pattern, also with the screen off and no JavaScript timer firing. */
-  vibrate: (signal: VibrationSignal) => void;
+  playPattern: (signal: VibrationSignal) => void;
 }

@@ -67,7 +67,7 @@ async function createLibrary({ routes = [], pois = [], ratings = [], settings = 
   }
   for (const poi of pois) await library.pois.savePoi(poi);
   for (const [tourId, stars] of ratings) await library.ratings.setRating(tourId, stars);
-  await library.settings.update(settings);
+  await library.settings.updateState(settings);
   return library;
 }
 

@@ -47,9 +47,9 @@ export async function openBackup(file: SeekableFile) {
     entryPath: string,
     parseBytes: (bytes: Uint8Array) => Value | Promise<Value>,
   ): Promise<Value> {
-    const { path, sizeBytes, extract } = getEntry(entryPath);
+    const { path, sizeBytes, extractBytes } = getEntry(entryPath);
     checkTextSize(path, sizeBytes);
-    const bytes = await collectBytes(extract);
+    const bytes = await collectBytes(extractBytes);
     try {
       return await parseBytes(bytes);
     } catch (cause) {

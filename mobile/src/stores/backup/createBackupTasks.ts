@@ -4,7 +4,7 @@ import { saveBackup } from './saveBackup';
 
 export function createBackupTasks(dependencies: BackupDependencies) {
   return {
-    save: (options: TaskOptions) => saveBackup(dependencies, options),
-    restore: (options: TaskOptions) => restoreBackup(dependencies, options),
+    saveBackup: (options: TaskOptions) => saveBackup(dependencies, options),
+    restoreBackup: (options: TaskOptions) => restoreBackup(dependencies, options),
   };
 }

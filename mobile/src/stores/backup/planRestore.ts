@@ -128,7 +128,7 @@ export async function planRestore(
   dependencies: BackupDependencies,
   signal?: AbortSignal,
 ) {
-  await Promise.all([dependencies.routes.load(), dependencies.pois.load()]);
+  await Promise.all([dependencies.routes.loadState(), dependencies.pois.loadState()]);
   const ratedTourIds = new Set(await listIds(dependencies, RATINGS_PREFIX));
   return {
     routes: await planRoutes(backup, dependencies, signal),

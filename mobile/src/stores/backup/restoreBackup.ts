@@ -65,7 +65,7 @@ async function readRoute(
 async function writePhotos(photos: PhotoService, { photoFiles }: NewRoute, reportWork: ReportWork) {
   for (const { fileName, entry } of photoFiles) {
     await photos.writePhoto(fileName, (append) =>
-      entry.extract(async (bytes) => {
+      entry.extractBytes(async (bytes) => {
         await append(bytes);
         reportWork(bytes.length);
       }),
@@ -110,7 +110,7 @@ async function storePlan(
   });
   return () => {
     routes.publishSummaries(summaries);
-    poiInsert.publish();
+    poiInsert.publishInsert();
   };
 }
 
@@ -140,7 +140,7 @@ async function restoreFile(
   );
   publish();
   await errorLog.runBestEffort('restore.reload', () =>
-    Promise.all([ratings.load(), settings.load()]),
+    Promise.all([ratings.loadState(), settings.loadState()]),
   );
   return {
     routeCount,
@@ -166,6 +166,6 @@ export async function restoreBackup(
   try {
     return await restoreFile(file, dependencies, options);
   } finally {
-    await dependencies.errorLog.runBestEffort('restore.release', file.release);
+    await dependencies.errorLog.runBestEffort('restore.release', file.releaseFile);
   }
 }

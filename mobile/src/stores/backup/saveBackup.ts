@@ -145,7 +145,7 @@ export async function saveBackup(
   { storage, routes, pois, settings, photos, files, clock, visibility }: BackupDependencies,
   options: TaskOptions = {},
 ): Promise<BackupResult | null> {
-  await Promise.all([routes.load(), pois.load()]);
+  await Promise.all([routes.loadState(), pois.loadState()]);
   const { summaries } = routes.getState();
   const poiState = pois.getState();
   const poiCount = poiState.pois.length;

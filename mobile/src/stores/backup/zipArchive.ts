@@ -65,7 +65,7 @@ export interface ArchiveEntry {
   path: string;
   sizeBytes: number;
   /** Rejects when the content is not of `sizeBytes` or fails its checksum. */
-  extract: (append: AppendBytes) => Promise<void>;
+  extractBytes: (append: AppendBytes) => Promise<void>;
 }
 
 function convertEntry(entry: FileEntry): ArchiveEntry {
@@ -80,7 +80,7 @@ function convertEntry(entry: FileEntry): ArchiveEntry {
       throw new BackupError(entry.encrypted ? 'encrypted' : 'corrupt', { path, cause });
     }
   }
-  return { path, sizeBytes: entry.uncompressedSize, extract: extractEntry };
+  return { path, sizeBytes: entry.uncompressedSize, extractBytes: extractEntry };
 }
 
 /** Lists the files from the central directory. Refuses a path that leads out of the archive. */

@@ -4,7 +4,7 @@ import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
 async function buyPro(outcome = 'purchased') {
   const app = await launchStores();
   app.services.billing.setPurchaseOutcome(outcome);
-  await Promise.allSettled([app.stores.entitlement.buy()]);
+  await Promise.allSettled([app.stores.entitlement.buyPro()]);
   return app;
 }
 
@@ -31,7 +31,7 @@ it('keeps Pro at an offline launch', async () => {
 
 it('keeps Pro when the store query fails', async () => {
   const services = createRelaunchedServices((await buyPro()).services);
-  services.billing.status = () => Promise.reject(new Error('SERVICE_UNAVAILABLE'));
+  services.billing.getStatus = () => Promise.reject(new Error('SERVICE_UNAVAILABLE'));
   expect(await isProAfterLaunch(services)).toBe(true);
 });
 
@@ -50,24 +50,24 @@ it('grants Pro when a pending purchase is approved', async () => {
 it('completes a purchase on a full disk', async () => {
   const { services, stores } = await launchStores();
   services.storage.setDiskFull(true);
-  await expect(stores.entitlement.buy()).resolves.toMatchObject({ state: 'purchased' });
+  await expect(stores.entitlement.buyPro()).resolves.toMatchObject({ state: 'purchased' });
 });
 
 it('grants Pro when Restore finds a purchase', async () => {
   const { services, stores } = await launchStores();
-  services.billing.restore = async () => ({
+  services.billing.restorePurchase = async () => ({
     state: 'purchased',
     productId: 'pro',
     purchasedAtMs: 1,
   });
-  await stores.entitlement.restore();
+  await stores.entitlement.restorePurchase();
   expect(stores.entitlement.getState()).toMatchObject({ pro: true, productId: 'pro' });
 });
 
 it('keeps Pro when the phone turns out to be offline while the store answers', async () => {
   const { services, stores } = await launchStores();
-  await stores.entitlement.buy();
-  services.billing.status = async () => {
+  await stores.entitlement.buyPro();
+  services.billing.getStatus = async () => {
     services.connectivity.setState(false);
     return { state: 'notPurchased' };
   };

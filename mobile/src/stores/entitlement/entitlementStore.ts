@@ -48,7 +48,7 @@ export function createEntitlementStore(
     if (!purchase && cache.getState().pro) onProEnded();
     // A full disk must not fail a paid purchase. The next verification writes the cache again.
     await errorLog.runBestEffort('entitlement.save', () =>
-      cache.update({
+      cache.updateState({
         pro: purchase !== null,
         isPending: result.state === 'pending',
         productId: purchase?.productId ?? null,
@@ -63,7 +63,7 @@ export function createEntitlementStore(
     // Offline, the stores answer from a local cache that can be empty, which looks like a refund.
     if (!connectivity.getState() || !visibility.getState()) return;
     const stateBeforeQuery = cache.getState();
-    const status = await errorLog.runBestEffort('billing.status', billing.status);
+    const status = await errorLog.runBestEffort('billing.status', billing.getStatus);
     // A purchase that finished during the query is newer than the query's answer.
     const isOutdated = cache.getState().pro && !stateBeforeQuery.pro;
     // At launch the phone counts as online until the system has answered, so check that again.
@@ -71,7 +71,7 @@ export function createEntitlementStore(
   }
 
   async function loadEntitlement(): Promise<void> {
-    await cache.load();
+    await cache.loadState();
     billing.watchStatus((status) => void applyResult(status));
     connectivity.subscribe(() => void verifyEntitlement());
     visibility.subscribe(() => void verifyEntitlement());
@@ -92,11 +92,11 @@ export function createEntitlementStore(
   return {
     getState: cache.getState,
     subscribe: cache.subscribe,
-    load: loadEntitlement,
+    loadState: loadEntitlement,
     setPendingAction,
     takePendingAction,
-    buy: () => billing.buy().then(applyResult),
-    restore: () => billing.restore().then(applyResult),
-    redeem: () => billing.redeem().then(verifyEntitlement),
+    buyPro: () => billing.buyPro().then(applyResult),
+    restorePurchase: () => billing.restorePurchase().then(applyResult),
+    redeemCode: () => billing.redeemCode().then(verifyEntitlement),
   };
 }

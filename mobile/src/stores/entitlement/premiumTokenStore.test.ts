@@ -37,7 +37,7 @@ async function launchApp({
     });
   };
   const { stores } = await launchStores(services);
-  stores.map.update({ baseMapId });
+  stores.map.updateState({ baseMapId });
   await flushPromises();
   return {
     server,
@@ -54,7 +54,7 @@ async function launchApp({
 
 it('authorizes the map after a purchase', async () => {
   const { stores, getMapHeader } = await launchApp({ isPro: false });
-  await stores.entitlement.buy();
+  await stores.entitlement.buyPro();
   await flushPromises();
   expect(getMapHeader()).toBe('Bearer token1');
 });

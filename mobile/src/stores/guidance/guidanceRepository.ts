@@ -32,9 +32,9 @@ const SESSION_KEY = {
 
 export interface GuidanceRepository {
   /** Never rejects. */
-  read: () => Promise<GuidanceState>;
-  write: (snapshot: GuidanceSnapshot) => Promise<void>;
-  clear: () => Promise<void>;
+  readState: () => Promise<GuidanceState>;
+  writeSnapshot: (snapshot: GuidanceSnapshot) => Promise<void>;
+  clearSnapshot: () => Promise<void>;
 }
 
 export function createGuidanceRepository(
@@ -45,7 +45,7 @@ export function createGuidanceRepository(
   let storedTargetId: string | null = null;
 
   async function readState(): Promise<GuidanceState> {
-    const target = await storage.read(TARGET_KEY);
+    const target = await storage.readDocument(TARGET_KEY);
     if (target.status === 'missing') return { status: 'idle' };
     if (target.status === 'corrupt') return { status: 'corrupt' };
 
@@ -56,7 +56,7 @@ export function createGuidanceRepository(
     if (!track) return { status: 'corrupt' };
 
     storedTargetId = id;
-    const progress = await storage.read(SESSION_KEY);
+    const progress = await storage.readDocument(SESSION_KEY);
     const isCurrent = progress.status === 'found' && progress.value.id === id;
     const { isReversed, session, dismissedWarnings } = isCurrent
       ? progress.value
@@ -81,21 +81,26 @@ export function createGuidanceRepository(
     if (storedTargetId !== id) {
       const track = await runInSlices(encodeTrack(target.track));
       const { name, activity, limit } = target;
-      await storage.write(TARGET_KEY, { id, name, activity, limit, track });
+      await storage.writeDocument(TARGET_KEY, { id, name, activity, limit, track });
       storedTargetId = id;
     }
-    await storage.write(SESSION_KEY, { id, isReversed, session: checkpoint, dismissedWarnings });
+    await storage.writeDocument(SESSION_KEY, {
+      id,
+      isReversed,
+      session: checkpoint,
+      dismissedWarnings,
+    });
   }
 
   async function clearSnapshot(): Promise<void> {
     storedTargetId = null;
-    await storage.remove(TARGET_KEY);
-    await storage.remove(SESSION_KEY);
+    await storage.removeDocument(TARGET_KEY);
+    await storage.removeDocument(SESSION_KEY);
   }
 
   return {
-    read: readState,
-    write: (snapshot) => enqueue('guidance', () => writeSnapshot(snapshot)),
-    clear: () => enqueue('guidance', clearSnapshot),
+    readState,
+    writeSnapshot: (snapshot) => enqueue('guidance', () => writeSnapshot(snapshot)),
+    clearSnapshot: () => enqueue('guidance', clearSnapshot),
   };
 }

@@ -26,7 +26,7 @@ async function serveJunctionTile(url) {
 }
 
 async function walkToJunction(app) {
-  await app.walk(START, JUNCTION);
+  await app.walkPath(START, JUNCTION);
   return app.getSpokenTexts();
 }
 
@@ -101,8 +101,8 @@ describe('the guidance store', () => {
 
   it('starts from a position that is already known', async () => {
     const app = await startGuidance(ROUTE);
-    await app.walk(START, [0, 100]);
-    await app.stores.outing.navigate({
+    await app.walkPath(START, [0, 100]);
+    await app.stores.outing.startNavigation({
       name: 'Other',
       activity: 'hiking',
       track: createTrack(ROUTE),
@@ -112,23 +112,23 @@ describe('the guidance store', () => {
 
   it('speaks the mirrored turn on a reversed route', async () => {
     const app = await startGuidance(ROUTE);
-    await app.walk(START, JUNCTION, [-100, 200]);
+    await app.walkPath(START, JUNCTION, [-100, 200]);
     await app.stores.outing.reverseRoute();
-    await app.walk([-100, 200], JUNCTION);
+    await app.walkPath([-100, 200], JUNCTION);
     expect(app.getSpokenTexts().at(-1)).toBe('In 25 metres, turn right.');
   });
 
   it('leads back from the destination', async () => {
     const app = await startGuidance(ROUTE);
-    await app.walk(...ROUTE);
+    await app.walkPath(...ROUTE);
     await app.stores.outing.reverseRoute();
-    await app.walk(END, JUNCTION);
+    await app.walkPath(END, JUNCTION);
     expect(app.getSpokenTexts().at(-1)).toBe('In 25 metres, turn right.');
   });
 
   it('announces each turn once after running guidance is replaced', async () => {
     const app = await startGuidance([START, BRANCH_END]);
-    await app.stores.outing.navigate({
+    await app.stores.outing.startNavigation({
       name: 'Other',
       activity: 'hiking',
       track: createTrack(ROUTE),
@@ -156,7 +156,7 @@ describe('the guidance store', () => {
   it('releases the sensor when it stops', async () => {
     const { services, stores } = await startGuidance(ROUTE);
     stores.outing.endGuidance();
-    await stores.outing.discard();
+    await stores.outing.discardOuting();
     expect(services.location.isWatching()).toBe(false);
   });
 });
@@ -177,20 +177,20 @@ describe('a dismissed warning', () => {
 
   it('stays dismissed after a change of the route', async () => {
     const { stores } = await dismissWarning();
-    await stores.outing.navigate(OTHER_TARGET);
+    await stores.outing.startNavigation(OTHER_TARGET);
     expect(stores.guidance.getState().dismissedWarnings).toEqual(['offline']);
   });
 
   it('stays dismissed after a kill', async () => {
-    const { stores } = await (await dismissWarning()).relaunch();
+    const { stores } = await (await dismissWarning()).relaunchApp();
     await stores.outing.resumeGuidance();
     expect(stores.guidance.getState().dismissedWarnings).toEqual(['offline']);
   });
 
   it('is shown again on the next outing', async () => {
     const { stores } = await dismissWarning();
-    await stores.outing.discard();
-    await stores.outing.navigate(OTHER_TARGET);
+    await stores.outing.discardOuting();
+    await stores.outing.startNavigation(OTHER_TARGET);
     expect(stores.guidance.getState().dismissedWarnings).toEqual([]);
   });
 });

@@ -48,16 +48,16 @@ type FixSource = Pick<FilteredFixWatch, 'getReception' | 'getRecentFix'>;
 
 /** What only the outing does with its guidance. */
 export interface GuidanceEngine extends GuidanceStore {
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   /** Replaces running guidance once the new route is built. It waits for no junction tile. */
-  start: (target: GuidanceTarget, source: FixSource) => Promise<void>;
-  resume: (source: FixSource) => Promise<void>;
-  reverse: () => Promise<void>;
+  startSession: (target: GuidanceTarget, source: FixSource) => Promise<void>;
+  resumeSession: (source: FixSource) => Promise<void>;
+  reverseDirection: () => Promise<void>;
   /** Also cancels a start that is under way. */
-  stop: () => void;
+  stopSession: () => void;
   applyFix: (filteredFix: FilteredFix) => void;
   applyReception: (reception: Reception) => void;
-  announce: (announcement: Announcement) => void;
+  emitAnnouncement: (announcement: Announcement) => void;
   updateRerouting: (
     getUpdate: (state: ActiveGuidance) => Partial<ReroutingUpdate & SessionUpdate>,
   ) => void;
@@ -65,7 +65,7 @@ export interface GuidanceEngine extends GuidanceStore {
 
 interface GuidanceStoreDependencies {
   services: Pick<Services, 'clock' | 'connectivity' | 'createId' | 'errorLog'>;
-  repository: Pick<GuidanceRepository, 'read'>;
+  repository: Pick<GuidanceRepository, 'readState'>;
   pois: Pick<PoiStore, 'getState' | 'subscribe'>;
   entitlement: Observable<{ pro: boolean }>;
   tileStore: Pick<TileStore, 'getTile'>;
@@ -219,13 +219,13 @@ export function createGuidanceStore({
     subscribe,
     applyReception,
     applyFix: handleFix,
-    announce: (announcement) => announcementEmitter.emit([announcement]),
+    emitAnnouncement: (announcement) => announcementEmitter.emit([announcement]),
     updateRerouting: updateGuidance,
     watchAnnouncements: announcementEmitter.subscribe,
     dismissWarning: (kind) =>
       updateGuidance((state) => ({ dismissedWarnings: [...state.dismissedWarnings, kind] })),
-    load: async () => setState(await repository.read()),
-    start(target, source) {
+    loadState: async () => setState(await repository.readState()),
+    startSession(target, source) {
       const previous = getState();
       const dismissedWarnings = previous.status === 'active' ? previous.dismissedWarnings : [];
       return startGuidanceSession(
@@ -233,16 +233,16 @@ export function createGuidanceStore({
         source,
       );
     },
-    async resume(source) {
+    async resumeSession(source) {
       const state = getState();
       if (state.status === 'interrupted') await startGuidanceSession(state, source);
     },
-    reverse: () =>
+    reverseDirection: () =>
       runExclusively(async () => {
         if (activeBuilder) await rebuildRoute(activeBuilder, 'reversed');
         void loadTiles();
       }),
-    stop() {
+    stopSession() {
       activeBuilder?.cancelLoading();
       activeBuilder = null;
       nextBuilder = null;

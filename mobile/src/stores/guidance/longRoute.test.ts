@@ -40,15 +40,15 @@ describe('a route of 450 km', () => {
 
   it('says how far ahead its hardest part is known', async () => {
     const app = await startOnLongRoute();
-    await app.walk([0, 0], [0, 10]);
+    await app.walkPath([0, 0], [0, 10]);
     expect(app.getSpokenTexts().join(' ')).toContain('Hardest part of the next 160 kilometres');
   });
 
   it('warns after 430 km, and has released the first window', async () => {
     const app = await startOnLongRoute();
-    await app.walk([0, 429_800], [0, 429_810]);
+    await app.walkPath([0, 429_800], [0, 429_810]);
     await app.waitForHazard('T5');
-    await app.walk([0, 429_810], [0, 429_990]);
+    await app.walkPath([0, 429_810], [0, 429_990]);
     expect(app.getSpokenTexts().at(-1)).toContain('in 50 metres, demanding alpine section, T5');
     expect(app.listHazards()).toEqual(['T5']);
   });

@@ -17,7 +17,7 @@ async function walkPastPoi(category, guidanceMode) {
     ...createPoint([300, 40]),
   });
   await flushPromises();
-  await app.walk([0, 0], [400, 0]);
+  await app.walkPath([0, 0], [400, 0]);
   return {
     texts: app.getSpokenTexts().filter((text) => text.includes('Old bridge')),
     signals: app.services.vibration.signals,

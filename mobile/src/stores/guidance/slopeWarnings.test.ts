@@ -15,14 +15,18 @@ async function startTour(slopeDeg, { isPro = true, activity = 'skiTouring', stat
   const server = createFakeTileServer(createTileReader(['0,0 0,1200'], { relief }));
   if (status !== 200) server.getStatus = () => status;
   const app = await launchGuidance({ ...createFakeServices(), fetch: server.fetch });
-  if (isPro) await app.stores.entitlement.buy();
-  await app.stores.outing.navigate({ name: 'Test', activity, track: createTrack(ROUTE, 10) });
+  if (isPro) await app.stores.entitlement.buyPro();
+  await app.stores.outing.startNavigation({
+    name: 'Test',
+    activity,
+    track: createTrack(ROUTE, 10),
+  });
   await flushPromises();
   return app;
 }
 
 async function listCautions(app) {
-  await app.walk([0, 0], [0, 950]);
+  await app.walkPath([0, 0], [0, 950]);
   return app.getSpokenTexts().flatMap((text) => text.match(/Caution.*/) ?? []);
 }
 
@@ -41,7 +45,7 @@ describe('a steep slope', () => {
 
   it('gets its class once Pro is bought on the way', async () => {
     const app = await startTour(32, { isPro: false });
-    await app.stores.entitlement.buy();
+    await app.stores.entitlement.buyPro();
     await flushPromises();
     expect((await listCautions(app)).at(-1)).toContain('over 30 degrees');
   });

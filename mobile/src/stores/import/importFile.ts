@@ -54,7 +54,7 @@ async function readBatch(
     createId,
   });
   const batch = await runInSlices(task, (fraction) => onProgress(fraction * READING_FRACTION));
-  await Promise.all([routes.load(), pois.load()]);
+  await Promise.all([routes.loadState(), pois.loadState()]);
   const { duplicates, newItems } = await findDuplicates(batch, routes, pois.getState().pois);
   onProgress(READING_FRACTION);
   if (duplicates.routeNames.length + duplicates.poiCount === 0) return batch;
@@ -72,8 +72,8 @@ async function saveBatch(
   await storage.insertAll(routeInsert.documents.concat(poiInsert.documents), (fraction) =>
     onProgress(READING_FRACTION + fraction * (1 - READING_FRACTION)),
   );
-  routeInsert.publish();
-  poiInsert.publish();
+  routeInsert.publishInsert();
+  poiInsert.publishInsert();
 }
 
 /** Adds all of the file's routes and POIs or none of them. Never rejects. */

@@ -31,7 +31,7 @@ it("adds a route and the POIs in the file's order", async () => {
 
 it('takes the activity from the default profile when the file names none', async () => {
   const { gpxImport, routes, settings } = await openLibrary();
-  await settings.update({ defaultProfile: 'road' });
+  await settings.updateState({ defaultProfile: 'road' });
   await gpxImport.importFiles([createFile({ routes: [{ ...ROUTE, activity: undefined }] })]);
   expect(routes.getState().summaries).toMatchObject([
     { type: 'imported', activity: 'roadCycling' },
@@ -93,9 +93,9 @@ describe('failures', () => {
   });
 
   it('releases the temporary copy of a refused file', async () => {
-    const file = { ...createIncomingFile('list.gpx', 'Milk'), release: jest.fn() };
+    const file = { ...createIncomingFile('list.gpx', 'Milk'), releaseFile: jest.fn() };
     await (await openLibrary()).gpxImport.importFiles([file]);
-    expect(file.release).toHaveBeenCalledTimes(1);
+    expect(file.releaseFile).toHaveBeenCalledTimes(1);
   });
 
   it.each([0, 1])('adds nothing when the disk is full after %i writes', async (count) => {

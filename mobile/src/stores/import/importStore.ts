@@ -16,7 +16,7 @@ const MIN_PROGRESS_STEP = 0.02;
 
 export interface DuplicatePrompt {
   duplicates: Duplicates;
-  answer: (choice: DuplicateChoice) => void;
+  submitChoice: (choice: DuplicateChoice) => void;
 }
 
 interface RunningImport {
@@ -81,8 +81,8 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
         setRunning(running);
       },
       chooseForDuplicates: (duplicates) =>
-        new Promise<DuplicateChoice>((answer) =>
-          setRunning({ ...running, prompt: { duplicates, answer } }),
+        new Promise<DuplicateChoice>((submitChoice) =>
+          setRunning({ ...running, prompt: { duplicates, submitChoice } }),
         ).finally(() => setRunning(running)),
     });
   }
@@ -102,7 +102,7 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
     }
     // A temporary copy that cannot be deleted is left to the system's cache clean-up.
     for (const file of files)
-      await dependencies.errorLog.runBestEffort('import.release', file.release);
+      await dependencies.errorLog.runBestEffort('import.release', file.releaseFile);
     setRunning(null);
     if (items.routeIds.length + items.poiCount === 0) return;
     setState({ ...getState(), importedItems: items });
@@ -129,7 +129,7 @@ export function createImportStore(dependencies: ImportDependencies & Pick<Servic
     /** Stops at the current file, which adds nothing. Files before it stay imported. */
     cancelImport: () => {
       isCancelled = true;
-      getState().running?.prompt?.answer('skip');
+      getState().running?.prompt?.submitChoice('skip');
     },
     dismissImportedItems: () => setState({ ...getState(), importedItems: null }),
     dismissSkippedValues: () => setState({ ...getState(), skipped: null }),

@@ -25,7 +25,7 @@ it.each([true, false])(
   'follows backgroundLocation=%s with the screen off',
   async (backgroundLocation) => {
     const { services, stores } = await launchWithListener();
-    await stores.settings.update({ backgroundLocation });
+    await stores.settings.updateState({ backgroundLocation });
     services.visibility.setState(false);
     expect(services.location.isWatching()).toBe(backgroundLocation);
   },

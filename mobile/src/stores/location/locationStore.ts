@@ -14,7 +14,7 @@ const FIRST_FIX_TIMEOUT_MS = 20_000;
 
 /** `access` is read again when the sensor fails and when the app returns to the foreground. */
 export interface LocationStore extends Observable<{ access: LocationAccess }> {
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   requestAccess: () => Promise<LocationAccess>;
   /** The sensor runs while there is a listener. All listeners share one watch. */
   watchFixes: (onFix: (fix: Fix) => void) => Unsubscribe;
@@ -127,7 +127,7 @@ export function createLocationStore(
     watchFixes,
     getRecentFix,
     getLastFix,
-    load: refreshAccess,
+    loadState: refreshAccess,
     waitForFix: async () => getRecentFix() ?? (await waitForNextFix()),
     requestAccess: async () => setAccess(await permissions.requestLocationAccess()),
   };

@@ -62,6 +62,6 @@ export function watchFilteredFixes(clock: Clock, location: LocationStore, handle
       const fix = location.getRecentFix();
       return fix && (latestFix ?? filterFix(filter, fix).filteredFix);
     },
-    stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+    unsubscribe: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }

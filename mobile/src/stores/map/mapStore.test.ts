@@ -10,13 +10,14 @@ function createViewport(northM) {
 }
 
 it('saves the camera 7 times while it follows a walk of 4 km with 3,600 fixes', async () => {
-  const { stores } = await launchStores();
-  const write = jest.spyOn(stores.storage, 'write');
+  const { services, stores } = await launchStores();
+  const setItem = jest.spyOn(services.storage, 'setItem');
 
   for (let second = 0; second < 3600; second++)
     stores.map.setViewport(createViewport(second / 0.9));
+  await flushPromises();
 
-  expect(write).toHaveBeenCalledTimes(7);
+  expect(setItem.mock.calls.filter(([key]) => key === 'document/map')).toHaveLength(7);
 });
 
 it('saves a small move when the app leaves the foreground', async () => {
@@ -35,8 +36,8 @@ it.each([
 ])('clears %s when %s is set', async (firstKey, secondKey) => {
   const { map } = (await launchStores()).stores;
 
-  map.update({ [firstKey]: true });
-  map.update({ [secondKey]: true });
+  map.updateState({ [firstKey]: true });
+  map.updateState({ [secondKey]: true });
 
   expect(map.getState()).toMatchObject({ [firstKey]: false, [secondKey]: true });
 });

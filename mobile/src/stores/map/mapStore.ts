@@ -22,9 +22,9 @@ const mapStateSchema = z.object({
 export type MapState = z.infer<typeof mapStateSchema>;
 type Viewport = z.infer<typeof viewportSchema>;
 
-interface MapStore extends Omit<PreferenceStore<MapState>, 'update'> {
+interface MapStore extends Omit<PreferenceStore<MapState>, 'updateState'> {
   /** Slope and shadow exclude each other, since shadow changes the colors of the slope classes. */
-  update: (changes: Partial<MapState>) => void;
+  updateState: (changes: Partial<MapState>) => void;
   setViewport: (viewport: Viewport) => void;
 }
 
@@ -70,20 +70,20 @@ export function createMapStore(
 
   /** This is view state, so a full disk is only logged. */
   function saveState(): void {
-    void errorLog.runBestEffort('map.save', () => saved.update(getState()));
+    void errorLog.runBestEffort('map.save', () => saved.updateState(getState()));
   }
 
   return {
     getState,
     subscribe,
-    async load() {
-      await saved.load();
+    async loadState() {
+      await saved.loadState();
       applyChanges(saved.getState());
       visibility.subscribe((isVisible) => {
         if (!isVisible && getState().viewport !== saved.getState().viewport) saveState();
       });
     },
-    update(changes) {
+    updateState(changes) {
       applyChanges(changes);
       saveState();
     },

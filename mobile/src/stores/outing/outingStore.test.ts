@@ -10,21 +10,21 @@ const DRIVING = { speedMps: 15 };
 
 async function recordHalfway() {
   const app = await launchOuting();
-  app.outing.record('hiking');
-  await app.move([START, MIDDLE]);
+  app.outing.startRecording('hiking');
+  await app.walkPath([START, MIDDLE]);
   return app;
 }
 
 async function guideTo(position) {
   const app = await launchOuting();
-  await app.navigate(ROUTE);
-  await app.move([START, position]);
+  await app.startNavigation(ROUTE);
+  await app.walkPath([START, position]);
   return app;
 }
 
 async function arriveAndDriveHome() {
   const app = await guideTo(END);
-  await app.move([END, HOME], DRIVING);
+  await app.walkPath([END, HOME], DRIVING);
   return app;
 }
 
@@ -38,12 +38,12 @@ describe('the clock', () => {
 
   it('saves the time before the first fix and after the last', async () => {
     const app = await launchOuting();
-    app.outing.record('hiking');
+    app.outing.startRecording('hiking');
     await app.advanceSeconds(60);
-    await app.move([START, MIDDLE]);
+    await app.walkPath([START, MIDDLE]);
     await app.advanceSeconds(900);
     const elapsedSec = (app.services.clock.getTimestampMs() - START_TIMESTAMP_MS) / 1000;
-    expect((await app.save()).durationSec).toBe(elapsedSec);
+    expect((await app.saveOuting()).durationSec).toBe(elapsedSec);
   });
 
   it('saves the time with no signal around a pause, and not the pause', async () => {
@@ -54,22 +54,22 @@ describe('the clock', () => {
     await app.advanceSeconds(500);
     app.outing.resumeRecording();
     await app.advanceSeconds(50);
-    expect((await app.save()).durationSec).toBe(beforeSec + 150);
+    expect((await app.saveOuting()).durationSec).toBe(beforeSec + 150);
   });
 
   it('loses at most 30 s in a kill with no signal', async () => {
     const app = await recordHalfway();
     await app.advanceSeconds(600);
     const lostSec =
-      app.recording.getDurationSec() - (await app.relaunch()).recording.getDurationSec();
+      app.recording.getDurationSec() - (await app.relaunchApp()).recording.getDurationSec();
     expect(lostSec).toBeLessThanOrEqual(30);
   });
 
   it('dates the route by its start', async () => {
     const app = await recordHalfway();
-    app.outing.stop();
+    app.outing.stopOuting();
     app.services.clock.advanceTime(3 * 86_400_000);
-    expect((await app.save()).createdAtMs).toBe(START_TIMESTAMP_MS);
+    expect((await app.saveOuting()).createdAtMs).toBe(START_TIMESTAMP_MS);
   });
 });
 
@@ -77,27 +77,27 @@ describe('after the arrival', () => {
   it('saves the statistics that the summary showed, without the drive home', async () => {
     const app = await guideTo(END);
     const { statistics } = app.getSession();
-    await app.move([END, HOME], DRIVING);
+    await app.walkPath([END, HOME], DRIVING);
     expect(statistics.distanceM).toBeCloseTo(600, -2);
-    expect(await app.save()).toMatchObject(statistics);
+    expect(await app.saveOuting()).toMatchObject(statistics);
   });
 
   it('leaves out the drive home after a kill too', async () => {
-    const app = await (await arriveAndDriveHome()).relaunch();
-    expect((await app.save()).distanceM).toBeCloseTo(600, -2);
+    const app = await (await arriveAndDriveHome()).relaunchApp();
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(600, -2);
   });
 
   it('leaves out the drive home when guidance resumes after a kill', async () => {
-    const app = await (await arriveAndDriveHome()).relaunch();
+    const app = await (await arriveAndDriveHome()).relaunchApp();
     await app.outing.resumeGuidance();
-    await app.move([HOME, HUT], DRIVING);
+    await app.walkPath([HOME, HUT], DRIVING);
     expect(app.getStatus()).toBe('arrived');
-    expect((await app.save()).distanceM).toBeCloseTo(600, -2);
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(600, -2);
   });
 
   it('records the last metres to the end of the route', async () => {
     const app = await arriveAndDriveHome();
-    expect((await app.save()).distanceM).toBeCloseTo(600, -1);
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(600, -1);
   });
 
   it('leaves out a later stroll to the very end', async () => {
@@ -105,32 +105,32 @@ describe('after the arrival', () => {
     const app = await guideTo(bench);
     const { statistics } = app.getSession();
     await app.advanceSeconds(60);
-    await app.move([bench, END]);
-    expect(await app.save()).toMatchObject(statistics);
+    await app.walkPath([bench, END]);
+    expect(await app.saveOuting()).toMatchObject(statistics);
   });
 
   it('saves the whole way when the user asks for it', async () => {
     const app = await arriveAndDriveHome();
-    app.outing.stop();
+    app.outing.stopOuting();
     app.recording.setEndsAtDestination(false);
-    expect((await app.save()).distanceM).toBeCloseTo(3600, -2);
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(3600, -2);
   });
 
   it('keeps a moment that is added at the destination', async () => {
     const app = await guideTo(END);
     await app.recording.saveMoment({ note: 'Summit' });
-    expect(await app.routes.getMoments((await app.save()).id)).toHaveLength(1);
+    expect(await app.routes.getMoments((await app.saveOuting()).id)).toHaveLength(1);
   });
 
   it.each([
     ['keeps recording', (app) => app.outing.resumeRecording()],
     ['reverses the route', (app) => app.outing.reverseRoute()],
-    ['takes another route', (app) => app.navigate([END, START])],
+    ['takes another route', (app) => app.startNavigation([END, START])],
   ])('records on with no gap when the user %s', async (_, continueOuting) => {
     const app = await guideTo(END);
     await continueOuting(app);
-    await app.move([END, MIDDLE]);
-    expect((await app.save()).distanceM).toBeCloseTo(900, -2);
+    await app.walkPath([END, MIDDLE]);
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(900, -2);
   });
 });
 
@@ -140,22 +140,22 @@ describe('back at the start of a loop', () => {
 
   async function finishLoop() {
     const app = await launchOuting();
-    await app.navigate(LOOP);
-    await app.move(LOOP, { intervalSec: 4 });
+    await app.startNavigation(LOOP);
+    await app.walkPath(LOOP, { intervalSec: 4 });
     expect(app.getStatus()).toBe('arrived');
     return app;
   }
 
   it('records on for a walker who sets off along the route again', async () => {
     const app = await finishLoop();
-    await app.move([START, END]);
-    expect((await app.save()).distanceM).toBeCloseTo(3000, -2);
+    await app.walkPath([START, END]);
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(3000, -2);
   });
 
   it('leaves out a drive home that follows the route', async () => {
     const app = await finishLoop();
-    await app.move([START, END, HOME], DRIVING);
-    expect((await app.save()).distanceM).toBeLessThan(2400);
+    await app.walkPath([START, END, HOME], DRIVING);
+    expect((await app.saveOuting()).distanceM).toBeLessThan(2400);
   });
 });
 
@@ -163,7 +163,7 @@ it('publishes the recording for fewer than half of the fixes of a walk', async (
   const app = await recordHalfway();
   const listener = jest.fn();
   app.recording.subscribe(listener);
-  await app.move([MIDDLE, END], { speedMps: 1 });
+  await app.walkPath([MIDDLE, END], { speedMps: 1 });
   expect(listener.mock.calls.length).toBeLessThan(150);
 });
 
@@ -180,16 +180,16 @@ describe.each([
 ])('a new route during %s', (_, startOuting) => {
   it('continues the same recording with no break', async () => {
     const app = await startOuting();
-    await app.navigate([MIDDLE, HUT]);
-    await app.move([MIDDLE, HUT]);
+    await app.startNavigation([MIDDLE, HUT]);
+    await app.walkPath([MIDDLE, HUT]);
     expect(app.getSession().statistics.distanceM).toBeCloseTo(700, -2);
     expect(app.recording.getTrack().filter((point) => point.isAfterBreak)).toEqual([]);
   });
 
   it('survives a kill', async () => {
     const app = await startOuting();
-    await app.navigate([MIDDLE, HUT], 'To the hut');
-    const relaunched = await app.relaunch();
+    await app.startNavigation([MIDDLE, HUT], 'To the hut');
+    const relaunched = await app.relaunchApp();
     await relaunched.outing.resumeGuidance();
     expect(relaunched.guidance.getState().target.name).toBe('To the hut');
     expect(relaunched.getSession().id).toBe(app.getSession().id);
@@ -199,7 +199,7 @@ describe.each([
     const app = await startOuting();
     const status = app.getStatus();
     await expect(
-      app.outing.navigate({ name: '', activity: 'hiking', track: [] }),
+      app.outing.startNavigation({ name: '', activity: 'hiking', track: [] }),
     ).rejects.toThrow();
     expect(app.getStatus()).toBe(status);
   });
@@ -207,48 +207,50 @@ describe.each([
 
 it('leaves no outing behind when its first route cannot be built', async () => {
   const app = await launchOuting();
-  await expect(app.outing.navigate({ name: '', activity: 'hiking', track: [] })).rejects.toThrow();
+  await expect(
+    app.outing.startNavigation({ name: '', activity: 'hiking', track: [] }),
+  ).rejects.toThrow();
   expect([app.getStatus(), app.getSession()]).toEqual(['idle', null]);
 });
 
 it('starts no guidance that was stopped while its route was being built', async () => {
   const app = await launchOuting();
-  const start = app.navigate(ROUTE);
-  app.outing.stop();
+  const start = app.startNavigation(ROUTE);
+  app.outing.stopOuting();
   await start;
   expect(app.guidance.getState().status).toBe('idle');
 });
 
 describe('an unsaved recording', () => {
   it.each([
-    ['stopped', (app) => (app.outing.stop(), app)],
-    ['interrupted', (app) => app.relaunch()],
+    ['stopped', (app) => (app.outing.stopOuting(), app)],
+    ['interrupted', (app) => app.relaunchApp()],
   ])('takes no new route while it is %s', async (status, leaveRecording) => {
     const app = await leaveRecording(await recordHalfway());
-    await expect(app.navigate(ROUTE)).rejects.toThrow(status);
+    await expect(app.startNavigation(ROUTE)).rejects.toThrow(status);
   });
 
   it("becomes the user's own once it runs without guidance", async () => {
     const app = await guideTo(MIDDLE);
-    app.outing.stop();
+    app.outing.stopOuting();
     app.outing.resumeRecording();
-    await app.navigate([MIDDLE, HUT]);
+    await app.startNavigation([MIDDLE, HUT]);
     expect(app.getSession().origin).toBe('user');
   });
 
   it('keeps the name and the activity being entered through a kill', async () => {
     const app = await recordHalfway();
     const details = { name: 'Up the Kuhg', activity: 'running' };
-    app.outing.stop();
+    app.outing.stopOuting();
     app.recording.updateDetails(details);
-    expect((await app.relaunch()).getSession()).toMatchObject(details);
+    expect((await app.relaunchApp()).getSession()).toMatchObject(details);
   });
 });
 
 it('guides on while the recording is paused', async () => {
   const app = await guideTo(MIDDLE);
   app.outing.pauseRecording();
-  await app.move([MIDDLE, END]);
+  await app.walkPath([MIDDLE, END]);
   expect(app.guidance.getState().session.progress.status).toBe('arrived');
   expect(app.getSession().statistics.distanceM).toBeCloseTo(300, -1);
 });
@@ -272,8 +274,8 @@ describe('when the location permission has expired with a kill', () => {
   }
 
   it.each([
-    ['Save', (app) => app.save()],
-    ['Discard', (app) => app.outing.discard()],
+    ['Save', (app) => app.saveOuting()],
+    ['Discard', (app) => app.outing.discardOuting()],
     ['Resume', (app) => app.outing.resumeGuidance()],
   ])('%s starts no foreground service', async (_, runCommand) => {
     const app = await relaunchWithoutPermission();

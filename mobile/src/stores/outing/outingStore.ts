@@ -35,14 +35,14 @@ interface OutingState {
  * statistics are those of the outing.
  */
 export interface OutingStore extends Observable<OutingState> {
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   /** Starts an outing with no guidance. Does nothing while there is one. */
-  record: (activity: Activity) => void;
+  startRecording: (activity: Activity) => void;
   /**
    * Guides along `target`: in a new outing, or in the current one, whose recording runs on. Rejects
    * while a stopped or interrupted recording waits for the user's decision.
    */
-  navigate: (target: GuidanceTarget) => Promise<void>;
+  startNavigation: (target: GuidanceTarget) => Promise<void>;
   reverseRoute: () => Promise<void>;
   /** Continues guidance that a kill interrupted, with its recording. */
   resumeGuidance: () => Promise<void>;
@@ -52,11 +52,11 @@ export interface OutingStore extends Observable<OutingState> {
   /** Continues a recording that is paused, stopped, interrupted or at its destination. */
   resumeRecording: () => void;
   /** Ends guidance and the recording, which then waits for `save` or `discard`. */
-  stop: () => void;
+  stopOuting: () => void;
   /** Stops, and saves the recording as a route. After a rejection it is still there. */
-  save: (details: { name: string; activity: Activity }) => Promise<RouteSummary>;
+  saveOuting: (details: { name: string; activity: Activity }) => Promise<RouteSummary>;
   /** Stops, and deletes the recording with its moments and photos. */
-  discard: () => Promise<void>;
+  discardOuting: () => Promise<void>;
 }
 
 interface OutingStoreDependencies {
@@ -122,7 +122,7 @@ export function createOutingStore({
   }
 
   function stopWatch(): void {
-    watch?.stop();
+    watch?.unsubscribe();
     watch = null;
   }
 
@@ -138,11 +138,12 @@ export function createOutingStore({
     if (isGuided(status) || isRecorderRunning(status)) startWatch();
     else stopWatch();
     setState({ status, reception: watch?.getReception() ?? 'available' });
-    if (!isGuided(status) && status !== 'guidingInterrupted') guidance.stop();
+    if (!isGuided(status) && status !== 'guidingInterrupted') guidance.stopSession();
   }
 
   function openGuidedRecording({ activity, name }: GuidanceTarget): void {
-    if (!recorder.getState().session) recorder.create({ origin: 'guidance', activity, name });
+    if (!recorder.getState().session)
+      recorder.createRecording({ origin: 'guidance', activity, name });
   }
 
   async function startNavigation(target: GuidanceTarget): Promise<void> {
@@ -153,7 +154,7 @@ export function createOutingStore({
     // This starts the foreground service now, before the user can switch the screen off.
     dispatchEvent('routeSet');
     try {
-      await guidance.start(target, startWatch());
+      await guidance.startSession(target, startWatch());
     } catch (error) {
       if (status === 'idle') await discardRecording();
       else if (!isGuided(status)) dispatchEvent('guidanceEnded');
@@ -163,19 +164,22 @@ export function createOutingStore({
 
   async function discardRecording(): Promise<void> {
     dispatchEvent('stopped');
-    await recorder.discard();
+    await recorder.discardRecording();
     dispatchEvent('closed');
   }
 
   return {
     getState,
     subscribe,
-    navigate: startNavigation,
-    discard: discardRecording,
+    startNavigation,
+    discardOuting: discardRecording,
     pauseRecording: () => dispatchEvent('recordingPaused'),
-    stop: () => dispatchEvent('stopped'),
-    async load() {
-      await Promise.all([errorLog.runBestEffort('recording.load', recorder.load), guidance.load()]);
+    stopOuting: () => dispatchEvent('stopped'),
+    async loadState() {
+      await Promise.all([
+        errorLog.runBestEffort('recording.load', recorder.loadState),
+        guidance.loadState(),
+      ]);
       const storedGuidance = guidance.getState();
       if (storedGuidance.status === 'interrupted') {
         openGuidedRecording(storedGuidance.target);
@@ -187,18 +191,18 @@ export function createOutingStore({
     endGuidance() {
       dispatchEvent('guidanceEnded');
       // Stored guidance that cannot be read belongs to no outing.
-      guidance.stop();
+      guidance.stopSession();
     },
-    record(activity) {
+    startRecording(activity) {
       if (getState().status !== 'idle') return;
-      recorder.create({ origin: 'user', activity });
+      recorder.createRecording({ origin: 'user', activity });
       dispatchEvent('recordingStarted');
     },
     resumeRecording() {
       if (getState().status !== 'idle') dispatchEvent('recordingStarted');
     },
     async reverseRoute() {
-      await guidance.reverse();
+      await guidance.reverseDirection();
       if (getState().status === 'arrived') dispatchEvent('routeSet');
     },
     async resumeGuidance() {
@@ -207,15 +211,15 @@ export function createOutingStore({
         recorder.getState().session?.destination?.isEnd ? 'destinationReached' : 'routeSet',
       );
       try {
-        await guidance.resume(startWatch());
+        await guidance.resumeSession(startWatch());
       } catch (error) {
         dispatchEvent('guidanceEnded');
         throw error;
       }
     },
-    async save(details) {
+    async saveOuting(details) {
       dispatchEvent('stopped');
-      const summary = await recorder.save(details);
+      const summary = await recorder.saveRecording(details);
       dispatchEvent('closed');
       return summary;
     },

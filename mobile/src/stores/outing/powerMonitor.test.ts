@@ -53,7 +53,7 @@ describe('battery saver', () => {
 
   it('is announced when it began after the arrival and the outing continues', async () => {
     const app = await launchOuting({}, 200);
-    await app.walk([0, 30], [0, 200]);
+    await app.walkPath([0, 30], [0, 200]);
     expect(app.stores.outing.getState().status).toBe('arrived');
     await setLocationMode('gpsOff');
     expect(countSpoken(app, 'Battery saver')).toBe(0);

@@ -56,12 +56,12 @@ export function createPowerMonitor({
 
   async function announceRestriction(kind: PowerRestriction): Promise<void> {
     const announcement = { type: 'powerRestricted', restriction: kind } as const;
-    if (guidance.getState().status === 'active') return guidance.announce(announcement);
+    if (guidance.getState().status === 'active') return guidance.emitAnnouncement(announcement);
     // A recording has no voice of its own, and would lose the rest of its track unnoticed.
     const current = localization.getState();
-    vibration.vibrate('signalLost');
+    vibration.playPattern('signalLost');
     if (settings.getState().guidanceMode !== 'vibration')
-      await speech.speak(formatAnnouncement(current, announcement), current.language);
+      await speech.speakText(formatAnnouncement(current, announcement), current.language);
   }
 
   async function checkRestriction(): Promise<void> {
@@ -86,7 +86,7 @@ export function createPowerMonitor({
     if (!isBatteryInsufficient(discharge, getReroutedRemainder(state).durationSec)) return;
     hasWarnedOfBattery = true;
     setWarning('batteryInsufficient', true);
-    guidance.announce({ type: 'batteryInsufficient', level: discharge.latest.level });
+    guidance.emitAnnouncement({ type: 'batteryInsufficient', level: discharge.latest.level });
   }
 
   function checkPower(): void {

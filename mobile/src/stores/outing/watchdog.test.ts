@@ -48,7 +48,7 @@ describe('the stop alert', () => {
 
   it('is cancelled by Stop', async () => {
     const app = await launchOuting();
-    app.stores.outing.stop();
+    app.stores.outing.stopOuting();
     expect(await getAlertAfterKill(app)).toBeUndefined();
   });
 
@@ -81,7 +81,7 @@ describe('the wake lock', () => {
     ['held during guidance with a paused recording', ['pauseRecording'], true],
     ['released during a recording', ['endGuidance'], false],
     ['released during a pause', ['endGuidance', 'pauseRecording'], false],
-    ['released after Stop', ['stop'], false],
+    ['released after Stop', ['stopOuting'], false],
   ])('is %s', async (_title, commandNames, isHeld) => {
     const { stores } = await launchOuting();
     commandNames.forEach((name) => stores.outing[name]());

@@ -32,14 +32,14 @@ export function connectWatchdog({
     const { t } = localization.getState();
     void errorLog.runBestEffort('watchdog.updateAlert', () =>
       task
-        ? stopAlert.schedule({
+        ? stopAlert.scheduleAlert({
             channelName: t('power.stopAlert.channel'),
             title: t(`power.stopAlert.${task}.title`),
             body: t(`power.stopAlert.${task}.body`),
             delayMs: ALERT_DELAY_MS,
             isSleepAllowed: task !== 'guidance',
           })
-        : stopAlert.cancel(),
+        : stopAlert.cancelAlert(),
     );
   }
 

@@ -4,7 +4,7 @@ import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
 
 async function recordPhotoMoment() {
   const { services, stores } = await launchStores();
-  stores.outing.record('hiking');
+  stores.outing.startRecording('hiking');
   services.location.emitFix(createFix());
   const { fileName } = await services.photos.addPhoto('camera');
   await stores.recording.saveMoment({ note: '', photoFileName: fileName });
@@ -13,7 +13,7 @@ async function recordPhotoMoment() {
 
 async function savePhotoMoment() {
   const app = await recordPhotoMoment();
-  await app.stores.outing.save({ name: 'Walk', activity: 'hiking' });
+  await app.stores.outing.saveOuting({ name: 'Walk', activity: 'hiking' });
   return app;
 }
 

@@ -73,7 +73,7 @@ export function createDraftRepository(storage: DocumentStorage, errorLog: ErrorL
   let isRemovable = false;
 
   async function readDraft(): Promise<ReadResult<Draft>> {
-    const result = await storage.read(DRAFT_KEY);
+    const result = await storage.readDocument(DRAFT_KEY);
     if (result.status !== 'found') return result;
     const draft = await errorLog.runBestEffort('planner.decodeDraft', () =>
       runInSlices(decodeDraft(result.value)),
@@ -87,8 +87,8 @@ export function createDraftRepository(storage: DocumentStorage, errorLog: ErrorL
     latestDraft = draft;
     return queue.enqueue(DRAFT_KEY.name, async () => {
       if (draft !== latestDraft) return;
-      if (draft) await storage.write(DRAFT_KEY, await runInSlices(encodeDraft(draft)));
-      else if (isRemovable) await storage.remove(DRAFT_KEY);
+      if (draft) await storage.writeDocument(DRAFT_KEY, await runInSlices(encodeDraft(draft)));
+      else if (isRemovable) await storage.removeDocument(DRAFT_KEY);
       isRemovable = draft !== null;
     });
   }

@@ -58,7 +58,7 @@ describe('a harder way', () => {
 
   it('is withdrawn by the next edit', async () => {
     const planner = await planOffline([...RIDGE, VALLEY]);
-    planner.undo();
+    planner.undoEdit();
     expect(planner.getState().harderWay).toBeNull();
   });
 });

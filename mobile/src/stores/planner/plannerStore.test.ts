@@ -106,8 +106,8 @@ describe('undo', () => {
     const { planner, requests, addPoints } = await openPlanner();
     addPoints(0, 1000);
     await respondToAll(requests);
-    planner.undo();
-    planner.redo();
+    planner.undoEdit();
+    planner.redoEdit();
     expect([getKinds(planner), requests]).toEqual([['routed'], []]);
   });
 
@@ -115,30 +115,30 @@ describe('undo', () => {
     const { planner, requests, addPoints } = await openPlanner();
     addPoints(0, 1000, 2000);
     await respondToAll(requests);
-    planner.undo();
+    planner.undoEdit();
     await respondToAll(requests);
     expect(getKinds(planner)).toEqual(['routed']);
   });
 
   it('of every change leaves nothing unsaved', async () => {
     const { planner } = await editRoute();
-    planner.undo();
+    planner.undoEdit();
     expect(planner.getState().hasUnsavedChanges).toBe(false);
   });
 
   it('of every change to a restored draft leaves that draft unsaved', async () => {
     const { keyValueStorage } = await editRoute();
-    const { planner, addPoints } = await openPlanner(keyValueStorage.relaunch());
+    const { planner, addPoints } = await openPlanner(keyValueStorage.reopenStorage());
     await planner.restoreDraft();
     addPoints(6000);
-    planner.undo();
+    planner.undoEdit();
     expect(planner.getState().hasUnsavedChanges).toBe(true);
   });
 
   it('cannot be redone after a new edit', async () => {
     const { planner, addPoints } = await openPlanner();
     addPoints(0);
-    planner.undo();
+    planner.undoEdit();
     addPoints(500);
     expect(planner.getState().redoStack).toEqual([]);
   });
@@ -151,7 +151,7 @@ describe('the draft', () => {
     planner.setMode('hand');
     addPoints(2000);
     await runPendingWork();
-    const relaunched = await openPlanner(keyValueStorage.relaunch());
+    const relaunched = await openPlanner(keyValueStorage.reopenStorage());
     await relaunched.planner.restoreDraft();
     await respondToAll(relaunched.requests);
     expect(getKinds(relaunched.planner)).toEqual(['routed', 'hand']);
@@ -175,7 +175,7 @@ describe('the draft', () => {
     addPoints(0, 1000);
     planner.editPlan(clearPlan);
     await runPendingWork();
-    const relaunched = await openPlanner(keyValueStorage.relaunch());
+    const relaunched = await openPlanner(keyValueStorage.reopenStorage());
     await relaunched.planner.restoreDraft();
     expect(relaunched.planner.getState().plan.points).toHaveLength(2);
   });
@@ -184,7 +184,7 @@ describe('the draft', () => {
     const { planner, keyValueStorage } = await editRoute();
     planner.editPlan((plan) => setRules(plan, RULES));
     await runPendingWork();
-    const relaunched = await openPlanner(keyValueStorage.relaunch());
+    const relaunched = await openPlanner(keyValueStorage.reopenStorage());
     await relaunched.planner.restoreDraft();
     expect(relaunched.planner.getRules()).toMatchObject(RULES);
   });
@@ -242,7 +242,7 @@ describe('saving', () => {
   it('replaces the edited route after the deletion of all points was undone', async () => {
     const { planner, id } = await editRoute();
     planner.editPlan(clearPlan);
-    planner.undo();
+    planner.undoEdit();
     expect((await planner.savePlan(REPLACING_DETAILS)).id).toBe(id);
   });
 

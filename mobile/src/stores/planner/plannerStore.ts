@@ -52,8 +52,8 @@ interface PlannerStore extends Observable<PlannerState> {
   openRoute: (routeId: string) => Promise<void>;
   /** Applies an edit that can be undone. */
   editPlan: (edit: PlanEdit) => void;
-  undo: () => void;
-  redo: () => void;
+  undoEdit: () => void;
+  redoEdit: () => void;
   setMode: (mode: SegmentMode) => void;
   selectPoint: (pointIndex: number | null) => void;
   retryRequests: () => void;
@@ -190,8 +190,8 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
       updateDraft(createInitialState({ plan, mode }));
     },
     editPlan: (edit) => applyHistory(recordEdit(getState(), edit(getPlan(), getState().mode))),
-    undo: () => applyHistory(undoEdit(getState())),
-    redo: () => applyHistory(redoEdit(getState())),
+    undoEdit: () => applyHistory(undoEdit(getState())),
+    redoEdit: () => applyHistory(redoEdit(getState())),
     setMode: (mode) => updateDraft({ mode }),
     selectPoint: (selectedPointIndex) => updateState({ selectedPointIndex }),
     getSourceRoute: () => findSourceRoute(getPlan()),

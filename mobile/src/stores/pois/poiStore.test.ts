@@ -6,7 +6,8 @@ async function openLibraryWithPoi() {
   const records = createFakeKeyValueStorage();
   const library = await openLibrary(records);
   const poi = await library.pois.savePoi(createGpxWaypoint());
-  const getRelaunchedState = async () => (await openLibrary(records.relaunch())).pois.getState();
+  const getRelaunchedState = async () =>
+    (await openLibrary(records.reopenStorage())).pois.getState();
   return { ...library, records, poi, getRelaunchedState };
 }
 

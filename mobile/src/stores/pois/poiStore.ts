@@ -32,7 +32,7 @@ export type PoiInput = Omit<Poi, 'id' | 'createdAtMs'> & { id?: string };
 /** A change reaches the state once it is stored. When it rejects, nothing has changed. */
 export interface PoiStore extends Observable<PoiState> {
   /** Does nothing once it has succeeded. */
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   /** Adds a POI, or replaces the one with `input.id`. */
   savePoi: (input: PoiInput) => Promise<Poi>;
   deletePoi: (id: string) => Promise<void>;
@@ -62,7 +62,7 @@ export function createPoiStore({ storage, clock, createId }: PoiStoreDependencie
   return {
     getState,
     subscribe,
-    async load() {
+    async loadState() {
       if (getState().isLoaded) return;
       const { documents, corruptNames } = await storage.readAll(POIS_PREFIX, poiSchema);
       const pois = sortNewestFirst(documents.map(({ value }) => value));
@@ -72,12 +72,12 @@ export function createPoiStore({ storage, clock, createId }: PoiStoreDependencie
       const previous = getState().pois.find((poi) => poi.id === id);
       const createdAtMs = previous?.createdAtMs ?? clock.getTimestampMs();
       const poi = { id, name: normalizeName(name), category, note, lat, lon, createdAtMs };
-      await storage.write(getPoiKey(id), poi);
+      await storage.writeDocument(getPoiKey(id), poi);
       publishPois([poi], id);
       return poi;
     },
     async deletePoi(id) {
-      await storage.remove(getPoiKey(id));
+      await storage.removeDocument(getPoiKey(id));
       publishPois([], id);
     },
     *prepareInsert(pois) {
@@ -86,7 +86,7 @@ export function createPoiStore({ storage, clock, createId }: PoiStoreDependencie
         yield documents.length / pois.length;
         documents.push(encodeDocument(getPoiKey(poi.id), poi));
       }
-      return { documents, publish: () => publishPois(pois) };
+      return { documents, publishInsert: () => publishPois(pois) };
     },
   };
 }

@@ -16,7 +16,7 @@ interface DialogChoice<Value> {
 
 interface Dialog extends DialogText {
   buttons: { label: string; variant?: ChoiceVariant; onPress: () => void }[];
-  dismiss: () => void;
+  dismissDialog: () => void;
 }
 
 interface PromptState {
@@ -56,7 +56,7 @@ export function createPromptStore(localization: LocalizationStore) {
           variant,
           onPress: () => closeDialog(value),
         })),
-        dismiss: () => closeDialog(null),
+        dismissDialog: () => closeDialog(null),
       };
       setState({ ...getState(), dialogs: [...getState().dialogs, dialog] });
     });

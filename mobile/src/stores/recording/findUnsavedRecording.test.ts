@@ -13,8 +13,8 @@ const listRecordingKeys = ({ services }) =>
 /** Records 600 m with a photo, and relaunches on a storage that fails to read some of it. */
 async function relaunchWithFailingReads() {
   const first = await launchOuting();
-  first.outing.record('hiking');
-  await first.move(PATH);
+  first.outing.startRecording('hiking');
+  await first.walkPath(PATH);
   const { fileName } = await first.services.photos.addPhoto('camera');
   await first.recording.saveMoment({ note: 'Ibex', photoFileName: fileName });
 
@@ -45,22 +45,22 @@ describe('a recording that cannot be read in full at launch', () => {
   it('is saved whole when the reads work again by then', async () => {
     const app = await relaunchWithFailingReads();
     app.restoreReads();
-    await app.save();
+    await app.saveOuting();
     await expectWholeRoute(app);
   });
 
   it('keeps all its records when it is saved in part', async () => {
     const app = await relaunchWithFailingReads();
     const keys = listRecordingKeys(app);
-    await app.save();
+    await app.saveOuting();
     await flushPromises();
     expect(listRecordingKeys(app)).toEqual(keys);
   });
 
   it('completes its route at the next launch that can read it', async () => {
     const app = await relaunchWithFailingReads();
-    await app.save();
-    const relaunched = await app.relaunch();
+    await app.saveOuting();
+    const relaunched = await app.relaunchApp();
     await expectWholeRoute(relaunched);
     expect([relaunched.getStatus(), listRecordingKeys(relaunched)]).toEqual(['idle', []]);
   });
@@ -70,10 +70,10 @@ it('reads back the points that were revised after their first flush', async () =
   const app = await launchOuting();
   const { emitFix } = app.services.location;
   app.services.location.emitFix = (fix) => emitFix({ ...fix, speedMps: null });
-  app.outing.record('hiking');
-  await app.move(PATH, { speedMps: 1, addError: createGpsError(1, GPS_PROFILES.forest) });
+  app.outing.startRecording('hiking');
+  await app.walkPath(PATH, { speedMps: 1, addError: createGpsError(1, GPS_PROFILES.forest) });
   app.outing.pauseRecording();
-  const { pointCount, statistics } = (await app.relaunch()).getSession();
+  const { pointCount, statistics } = (await app.relaunchApp()).getSession();
   expect(pointCount).toBe(app.getSession().pointCount);
   expect(statistics.distanceM).toBeCloseTo(app.getSession().statistics.distanceM, 0);
 });

@@ -8,8 +8,8 @@ const getMoment = (app) => app.getSession().moments[0];
 
 async function startRecording() {
   const app = await launchOuting();
-  app.outing.record('hiking');
-  await app.move(BEFORE_GAP);
+  app.outing.startRecording('hiking');
+  await app.walkPath(BEFORE_GAP);
   return app;
 }
 
@@ -25,18 +25,18 @@ async function addMomentInGap() {
 describe('a moment with no signal', () => {
   it('is saved as uncertain when no fix follows', async () => {
     const app = await addMomentInGap();
-    const [moment] = await app.routes.getMoments((await app.save()).id);
+    const [moment] = await app.routes.getMoments((await app.saveOuting()).id);
     expect(moment.isPositionUncertain).toBe(true);
   });
 
   it.each([
     ['once fixes return', async (app) => app],
-    ['after a kill too', (app) => app.relaunch()],
+    ['after a kill too', (app) => app.relaunchApp()],
   ])('is corrected %s', async (_, interrupt) => {
     const app = await interrupt(await addMomentInGap());
     app.outing.resumeRecording();
-    await app.move(AFTER_GAP);
-    const moment = getMoment(await app.relaunch());
+    await app.walkPath(AFTER_GAP);
+    const moment = getMoment(await app.relaunchApp());
     expect(getDistanceM(moment, createPoint([0, 1000]))).toBeLessThan(20);
     expect(moment.isPositionUncertain).toBeUndefined();
   });
@@ -58,5 +58,5 @@ it('deletes a moment with its photo on a full disk', async () => {
   app.services.storage.setDiskFull(true);
   await app.recording.deleteMoment(getMoment(app).id);
   expect(await app.services.photos.listPhotos()).toEqual([]);
-  expect((await app.relaunch()).getSession().moments).toEqual([]);
+  expect((await app.relaunchApp()).getSession().moments).toEqual([]);
 });

@@ -29,7 +29,7 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
     points: track.points,
     closingPoint: track.getClosingPoint(getFixAgeSec()),
   }));
-  const moments = createMomentList(dependencies, stored, writer.flush);
+  const moments = createMomentList(dependencies, stored, writer.flushChanges);
 
   function getFixAgeSec(): number {
     return fixAgeStartMs === null ? 0 : Math.max(0, clock.getTimestampMs() - fixAgeStartMs) / 1000;

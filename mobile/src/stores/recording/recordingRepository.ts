@@ -80,7 +80,7 @@ export function createRecordingRepository(storage: DocumentStorage) {
   const readMoments = (id: string) => storage.readAll(getMomentsPrefix(id), recordedMomentSchema);
 
   async function readRecording(id: string): Promise<StoredRecording | null> {
-    const header = await storage.read(getHeaderKey(id));
+    const header = await storage.readDocument(getHeaderKey(id));
     if (header.status === 'missing') return null;
     const blocks = await readBlocks(id);
     const moments = await readMoments(id);
@@ -104,7 +104,7 @@ export function createRecordingRepository(storage: DocumentStorage) {
   /** Removes the readable documents. Corrupt ones stay. */
   async function removeContent(id: string): Promise<void> {
     const documents = [...(await readBlocks(id)).documents, ...(await readMoments(id)).documents];
-    for (const document of documents) await storage.remove(document);
+    for (const document of documents) await storage.removeDocument(document);
   }
 
   return {
@@ -114,18 +114,19 @@ export function createRecordingRepository(storage: DocumentStorage) {
     listIds: async () => [
       ...new Set((await storage.listNames(RECORDING_PREFIX)).map((name) => name.split('/')[1])),
     ],
-    writeHeader: (header: RecordingHeader) => storage.write(getHeaderKey(header.id), header),
-    removeHeader: (id: string) => storage.remove(getHeaderKey(id)),
+    writeHeader: (header: RecordingHeader) =>
+      storage.writeDocument(getHeaderKey(header.id), header),
+    removeHeader: (id: string) => storage.removeDocument(getHeaderKey(id)),
     writeBlock(id: string, blockIndex: number, block: Block) {
       const name = `${getPointsPrefix(id)}${blockIndex}`;
       return block.replacedCount > 0
-        ? storage.write({ name, schema: revisionSchema }, block)
-        : storage.write({ name, schema: storedTrackSchema }, block.points);
+        ? storage.writeDocument({ name, schema: revisionSchema }, block)
+        : storage.writeDocument({ name, schema: storedTrackSchema }, block.points);
     },
     removeMoment: (id: string, momentId: string) =>
-      storage.remove({ name: getMomentsPrefix(id) + momentId }),
+      storage.removeDocument({ name: getMomentsPrefix(id) + momentId }),
     writeMoment: (id: string, moment: RecordedMoment) =>
-      storage.write(
+      storage.writeDocument(
         { name: getMomentsPrefix(id) + moment.id, schema: recordedMomentSchema },
         moment,
       ),

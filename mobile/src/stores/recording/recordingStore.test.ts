@@ -24,7 +24,7 @@ async function emitFixes({ services }, fromSec, toSec, clockOffsetSec = 0) {
 async function recordWalk(durationSec) {
   const app = await launchStores();
   app.services.clock.setTimestampMs(0);
-  app.stores.outing.record('hiking');
+  app.stores.outing.startRecording('hiking');
   await emitFixes(app, 0, durationSec);
   return app;
 }
@@ -106,7 +106,7 @@ it('saves a recorded route with the live statistics', async () => {
   const app = await recordWalk(300);
   app.stores.outing.pauseRecording();
   const { statistics } = getSession(app);
-  expect(await app.stores.outing.save(DETAILS)).toMatchObject({
+  expect(await app.stores.outing.saveOuting(DETAILS)).toMatchObject({
     ...DETAILS,
     ...statistics,
     type: 'recorded',
@@ -116,13 +116,13 @@ it('saves a recorded route with the live statistics', async () => {
 it('keeps the session when saving fails', async () => {
   const app = await recordWalk(60);
   app.services.storage.setDiskFull(true);
-  await expect(app.stores.outing.save(DETAILS)).rejects.toThrow('full');
+  await expect(app.stores.outing.saveOuting(DETAILS)).rejects.toThrow('full');
   expect(getOuting(app).status).toBe('stopped');
 });
 
 it('removes the blocks of a saved recording', async () => {
   const app = await recordWalk(60);
-  await app.stores.outing.save(DETAILS);
+  await app.stores.outing.saveOuting(DETAILS);
   await flushPromises();
   expect(listRecordingKeys(app)).toEqual([]);
 });
@@ -130,7 +130,7 @@ it('removes the blocks of a saved recording', async () => {
 it('deletes the photos of a discarded recording', async () => {
   const app = await recordWalk(10);
   await addPhotoMoment(app);
-  await app.stores.outing.discard();
+  await app.stores.outing.discardOuting();
   expect(await app.services.photos.listPhotos()).toEqual([]);
 });
 
@@ -167,7 +167,7 @@ it.each([-3600, 600, 86_400])(
   async (offsetSec) => {
     const app = await recordWalk(60);
     await emitFixes(app, 61, 120, offsetSec);
-    expect((await app.stores.outing.save(DETAILS)).durationSec).toBeCloseTo(120, -1);
+    expect((await app.stores.outing.saveOuting(DETAILS)).durationSec).toBeCloseTo(120, -1);
   },
 );
 

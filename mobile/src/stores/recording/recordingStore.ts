@@ -52,7 +52,7 @@ export function createRecordingStore({
 
   async function flushRecording(): Promise<void> {
     const isFlushed = await errorLog.runBestEffort('recording.flush', async () => {
-      await recording?.writer.flush();
+      await recording?.writer.flushChanges();
       return true;
     });
     const hasFlushFailed = recording !== null && !isFlushed;
@@ -74,7 +74,7 @@ export function createRecordingStore({
   async function reloadRecording(): Promise<void> {
     const previous = requireRecording();
     if (!previous.getSession().isIncomplete) return;
-    await previous.writer.flush();
+    await previous.writer.flushChanges();
     const stored = await repository.readRecording(previous.getHeader().id);
     if (stored && !stored.isIncomplete && recording === previous && !previous.isRunning())
       setRecording(stored);
@@ -94,8 +94,8 @@ export function createRecordingStore({
   return {
     getState,
     subscribe,
-    reload: reloadRecording,
-    async load() {
+    reloadState: reloadRecording,
+    async loadState() {
       setRecording(await findUnsavedRecording(repository, routes, errorLog));
       await recording?.moments.recoverPhoto();
     },
@@ -109,7 +109,7 @@ export function createRecordingStore({
       if (!position) return 'unknown';
       return position.isPositionUncertain ? 'uncertain' : 'current';
     },
-    create(details) {
+    createRecording(details) {
       const header = { ...details, id: createId(), startedAtMs: clock.getTimestampMs() };
       setRecording({ header, points: [], moments: [], blockCount: null, isIncomplete: false });
     },
@@ -140,14 +140,14 @@ export function createRecordingStore({
       requireRecording().updateHeader(details);
       commitChange();
     },
-    async save({ name, activity }) {
+    async saveRecording({ name, activity }) {
       await reloadRecording();
       const saved = requireRecording();
       const { id, moments, startedAtMs, isIncomplete } = saved.getSession();
       if (isIncomplete) {
         // The records stay, and a later launch that can read them completes the route.
         saved.updateHeader({ savedMomentIds: moments.map((moment) => moment.id) });
-        await saved.writer.flush();
+        await saved.writer.flushChanges();
       }
       const summary = await routes.saveRoute({
         id,
@@ -158,13 +158,13 @@ export function createRecordingStore({
         track: saved.getTrack(),
         createdAtMs: startedAtMs,
       });
-      // The route is stored, so a failure here is not one of saving. `load` repeats the removal.
+      // The route is stored, so a failure here is not one of saving. `loadState` repeats the removal.
       if (!isIncomplete)
         await errorLog.runBestEffort('recording.remove', () => removeRecords(saved));
       setRecording(null);
       return summary;
     },
-    async discard() {
+    async discardRecording() {
       if (!recording) return;
       const { moments } = recording.getSession();
       await removeRecords(recording);

@@ -57,18 +57,18 @@ export interface RecordingStore extends Observable<RecordingState> {
   /** The array can change in place. */
   getTrack: () => Track;
   /** Tries again to read all of an incomplete recording that is not running. */
-  reload: () => Promise<void>;
+  reloadState: () => Promise<void>;
 }
 
 /** What only the outing does with its recording. */
 export interface Recorder extends RecordingStore {
-  load: () => Promise<void>;
-  create: (details: RecordingDetails) => void;
+  loadState: () => Promise<void>;
+  createRecording: (details: RecordingDetails) => void;
   setRunning: (isRunning: boolean) => void;
   addFix: (filteredFix: FilteredFix) => void;
   applyTick: () => void;
   /** Makes the current position the recording's end. */
   markDestination: () => void;
-  save: (details: { name: string; activity: Activity }) => Promise<RouteSummary>;
-  discard: () => Promise<void>;
+  saveRecording: (details: { name: string; activity: Activity }) => Promise<RouteSummary>;
+  discardRecording: () => Promise<void>;
 }

@@ -49,7 +49,7 @@ export function createRecordingWriter(
   }
 
   return {
-    flush: () => enqueue(id, writeChanges),
+    flushChanges: () => enqueue(id, writeChanges),
     /** Ends the recording's existence in storage. Later flushes write nothing. */
     removeHeader: () => enqueue(id, removeHeader),
   };

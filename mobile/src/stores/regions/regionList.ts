@@ -60,7 +60,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     getRegion,
     changeRegion,
 
-    async load(): Promise<void> {
+    async loadState(): Promise<void> {
       const { documents, corruptNames } = await storage.readAll(
         REGIONS_PREFIX,
         offlineRegionSchema,
@@ -76,7 +76,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     },
 
     async addRegion(region: OfflineRegion): Promise<void> {
-      await storage.write(getRegionKey(region.id), region);
+      await storage.writeDocument(getRegionKey(region.id), region);
       setRegions([region, ...getState().regions]);
     },
 
@@ -87,7 +87,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     async saveRegion(id: string, changes: Partial<OfflineRegion>): Promise<void> {
       changeRegion(id, changes);
       await errorLog.runBestEffort('regions.save', () =>
-        storage.write(getRegionKey(id), getRegion(id)),
+        storage.writeDocument(getRegionKey(id), getRegion(id)),
       );
     },
 
@@ -97,7 +97,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
       // In memory first, or a running download would store the previous name again.
       changeRegion(id, { name });
       try {
-        await storage.write(getRegionKey(id), getRegion(id));
+        await storage.writeDocument(getRegionKey(id), getRegion(id));
       } catch (error) {
         changeRegion(id, { name: previousName });
         throw error;
@@ -105,7 +105,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     },
 
     async removeRegion(id: string): Promise<void> {
-      await storage.remove(getRegionKey(id));
+      await storage.removeDocument(getRegionKey(id));
       const { regions, corruptIds } = getState();
       setRegions(
         regions.filter((region) => region.id !== id),

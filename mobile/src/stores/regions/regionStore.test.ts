@@ -37,7 +37,7 @@ async function launchStore(fakes = createFakeServices()) {
     premiumToken: { refreshToken: async () => null },
     storage,
   });
-  await store.load();
+  await store.loadState();
   await flushPromises();
 
   const estimateRegion = (bounds = BOUNDS) =>
@@ -62,7 +62,7 @@ async function launchStore(fakes = createFakeServices()) {
         await flushPromises();
       }
     },
-    relaunch() {
+    relaunchApp() {
       phone.packs.forEach((pack) => (pack.isActive = false));
       return launchStore(createRelaunchedServices(fakes));
     },
@@ -280,9 +280,9 @@ it('keeps the pack when a probe only times out', async () => {
 
 describe('renameRegion', () => {
   it('keeps the name of a running download after a kill', async () => {
-    const { store, id, relaunch } = await launchWithRegion();
+    const { store, id, relaunchApp } = await launchWithRegion();
     await Promise.all([store.renameRegion(id, ' Rätikon '), completePack()]);
-    expect((await relaunch()).getRegion()).toMatchObject({ name: 'Rätikon', state: 'complete' });
+    expect((await relaunchApp()).getRegion()).toMatchObject({ name: 'Rätikon', state: 'complete' });
   });
 
   it('rejects and keeps the previous name on a full disk', async () => {
@@ -295,35 +295,35 @@ describe('renameRegion', () => {
 
 describe('after a kill', () => {
   it('continues with the same pack', async () => {
-    const { getStates } = await (await launchWithRegion()).relaunch();
+    const { getStates } = await (await launchWithRegion()).relaunchApp();
     await completePack();
     expect(getStates()).toEqual(['complete']);
     expect(phone.packs).toHaveLength(1);
   });
 
   it('leaves a paused region paused', async () => {
-    const { store, id, relaunch } = await launchWithRegion();
+    const { store, id, relaunchApp } = await launchWithRegion();
     store.pauseRegion(id);
     await flushPromises();
-    expect((await relaunch()).getStates()).toEqual(['paused']);
+    expect((await relaunchApp()).getStates()).toEqual(['paused']);
     expect(countActivePacks()).toBe(0);
   });
 });
 
 describe('deleteRegion', () => {
   it('deletes a running download with its pack, also on a full disk', async () => {
-    const { services, store, id, relaunch } = await launchWithRegion();
+    const { services, store, id, relaunchApp } = await launchWithRegion();
     services.storage.setDiskFull(true);
     await store.deleteRegion(id);
     expect(phone.packs).toEqual([]);
-    expect((await relaunch()).getStates()).toEqual([]);
+    expect((await relaunchApp()).getStates()).toEqual([]);
   });
 
   it('deletes the pack of a region whose record is corrupt', async () => {
-    const { services, id, relaunch } = await launchWithRegion();
+    const { services, id, relaunchApp } = await launchWithRegion();
     await completePack();
     for (const key of await services.storage.getAllKeys()) await services.storage.setItem(key, '{');
-    const { store } = await relaunch();
+    const { store } = await relaunchApp();
     expect(store.getState().corruptIds).toEqual([id]);
     await store.deleteRegion(id);
     expect(phone.packs).toEqual([]);

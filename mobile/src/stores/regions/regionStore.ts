@@ -101,7 +101,7 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     getState: list.getState,
     subscribe: list.subscribe,
     isRetrying,
-    load: () => list.load().then(updateQueue),
+    loadState: () => list.loadState().then(updateQueue),
     estimateRegion,
     addRegion,
     renameRegion: (id: string, name: string) => list.renameRegion(id, normalizeName(name)),

@@ -15,7 +15,7 @@ const getRemainder = (app) => getReroutedRemainder(app.stores.guidance.getState(
 describe('after a missed fork', () => {
   it('says to turn back, right after the warning', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     expect(app.getSpokenTexts().slice(-2)).toEqual([
       'You have left the route.',
       'Turn back. The way to the route is 60 metres long.',
@@ -25,7 +25,7 @@ describe('after a missed fork', () => {
 
   it('announces the turn onto the route, and then that the user is back', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
-    await app.walk(`${MISSED_FORK} 0,300 50,300`);
+    await app.walkPath(`${MISSED_FORK} 0,300 50,300`);
     expect(app.getSpeech()).toMatch(/Turn back.*turn left.*back on the route\. It heads east/);
     expect(app.getBanner().kind).toBe('instruction');
   });
@@ -34,13 +34,13 @@ describe('after a missed fork', () => {
     const route = '0,0 0,300 60,300 60,355 60,1500';
     const oneWayPath = { points: '0,300 0,355', footAccess: 'forward' };
     const app = await startNetworkGuidance(route, [route, oneWayPath, '0,900 0,355 60,355']);
-    await app.walk('0,0 0,364 0,355');
+    await app.walkPath('0,0 0,364 0,355');
     expect(app.getSpeech()).toMatch(/Turn back\.[^.]*\. Now turn left\.$/);
   });
 
   it('leads all the way to a shallow fork', async () => {
     const app = await startNetworkGuidance('0,0 0,1200', ['0,0 0,300 0,1200', '0,300 150,900']);
-    await app.walk('0,0 0,300 60,540 15,360');
+    await app.walkPath('0,0 0,300 60,540 15,360');
     expect(app.getBanner()).toMatchObject({
       kind: 'returning',
       step: { maneuver: { sharpness: 'sharp' } },
@@ -49,7 +49,7 @@ describe('after a missed fork', () => {
 
   it('lists the turn onto the route before the route’s own maneuvers', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     const entries = listUpcomingManeuvers(app.stores.guidance.getState());
     expect([entries[0], entries.at(-1)]).toMatchObject([
       { maneuver: { side: 'left' }, distanceM: expect.closeTo(75, -1) },
@@ -61,7 +61,7 @@ describe('after a missed fork', () => {
 describe('further on', () => {
   it('rejoins ahead, and counts the real way', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
-    await app.walk('0,0 0,800');
+    await app.walkPath('0,0 0,800');
     expect(getRemainder(app)).toMatchObject({ basis: 'way', distanceM: expect.closeTo(1300, -1) });
   });
 
@@ -69,23 +69,23 @@ describe('further on', () => {
     const app = await startNetworkGuidance(ROUTE, WAYS, {
       landmarks: [createLandmark('peak', 'Kofel', '600,300')],
     });
-    await app.walk('0,0 0,900 100,900');
+    await app.walkPath('0,0 0,900 100,900');
     expect(app.getSpeech()).toContain('This skips Kofel.');
   });
 
   it('keeps the route', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
     const { target } = app.stores.guidance.getState();
-    await app.walk('0,0 0,900 600,900 600,1000');
+    await app.walkPath('0,0 0,900 600,900 600,1000');
     expect(app.stores.guidance.getState().target).toBe(target);
     expect(getRemainder(app).distanceM).toBeCloseTo(500, -1);
   });
 
   it('speaks ever less to a user who keeps their own course for half an hour', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     const spokenCount = app.getSpokenTexts().length;
-    await app.walk('0,375 0,2350');
+    await app.walkPath('0,375 0,2350');
     expect(app.getSpokenTexts().length - spokenCount).toBeLessThanOrEqual(6);
     expect(app.getBanner()).toMatchObject({ step: { kind: 'turnBack' } });
   });
@@ -95,13 +95,13 @@ describe('on a round trip', () => {
   it('does not rejoin at the finish of a loop that was just begun', async () => {
     const loop = '0,0 0,300 0,1500 900,1500 900,0 300,0 0,0';
     const app = await startNetworkGuidance(loop, [loop, '0,300 300,300 300,0']);
-    await app.walk('0,0 0,300 300,300 300,80');
+    await app.walkPath('0,0 0,300 300,300 300,80');
     expect(getRemainder(app).distanceM).toBeGreaterThan(4500);
   });
 
   it('rejoins the outward leg of an out-and-back', async () => {
     const app = await startNetworkGuidance(`${ROUTE} 600,300 0,300 0,0`, WAYS);
-    await app.walk('0,0 0,900 600,900 600,950');
+    await app.walkPath('0,0 0,900 600,900 600,950');
     expect(app.stores.guidance.getState().session.progress.distanceAlongM).toBeCloseTo(1550, -1);
   });
 });
@@ -133,7 +133,7 @@ describe('the limit', () => {
     ],
   ])('%s', async (_, ways, target, expected) => {
     const app = await startNetworkGuidance(ROUTE, ways, { target });
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     expect(app.getBanner().kind).toBe(expected);
   });
 });
@@ -141,28 +141,28 @@ describe('the limit', () => {
 describe('with no way', () => {
   it('announces that there is no suitable path', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE]);
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     expect(app.getSpokenTexts().at(-1)).toMatch(/^There is no suitable path here\..*retrace/);
   });
 
   it('bases the remainder on the straight line', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE]);
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     expect(getRemainder(app).basis).toBe('straightLine');
   });
 
   it('tells missing tiles from missing paths', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS, { isMissing: true });
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     expect(app.getBanner().problem).toBe('noData');
   });
 
   it('leads back along the user’s track on request', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE]);
-    await app.walk('0,0 0,500 200,500');
+    await app.walkPath('0,0 0,500 200,500');
     app.stores.rerouting.retraceToRoute();
     await flushPromises();
-    await app.walk('200,500 0,500 0,300 50,300');
+    await app.walkPath('200,500 0,500 0,300 50,300');
     expect(app.getSpeech()).toMatch(
       /Turn back\. The way to the route is 400 metres long.*turn left.*back on the route/,
     );
@@ -170,7 +170,7 @@ describe('with no way', () => {
 
   async function startRetracing() {
     const app = await startNetworkGuidance(ROUTE, [ROUTE]);
-    await app.walk('0,0 0,500 200,500');
+    await app.walkPath('0,0 0,500 200,500');
     app.stores.rerouting.retraceToRoute();
     await flushPromises();
     return app;
@@ -178,7 +178,7 @@ describe('with no way', () => {
 
   it('still leads along the user’s track after a kill', async () => {
     const app = await (await startRetracing()).killAndResume();
-    await app.walk('200,500 150,500');
+    await app.walkPath('200,500 150,500');
     expect(app.getBanner()).toMatchObject({
       kind: 'returning',
       distanceM: expect.closeTo(350, -2),
@@ -187,13 +187,13 @@ describe('with no way', () => {
 
   it('does not retrace unasked when the user leaves the route again', async () => {
     const app = await startRetracing();
-    await app.walk('200,500 0,500 0,300 200,300 200,150');
+    await app.walkPath('200,500 0,500 0,300 200,300 200,150');
     expect(app.getBanner().problem).toBe('offPath');
   });
 
   it('finds one as soon as the user reaches a path', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE, '0,500 0,900 600,900']);
-    await app.walk('0,0 0,550');
+    await app.walkPath('0,0 0,550');
     expect(app.getSpokenTexts().at(-1)).toContain('Carry on straight ahead.');
   });
 
@@ -203,25 +203,25 @@ describe('with no way', () => {
       { points: SIDE_PATH, sacGrade: 5 },
       '25,300 25,600',
     ]);
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     expect(app.getBanner().problem).toBe('offPath');
   });
 
   it('calls the last metres across open ground no way', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE]);
-    await app.walk('0,0 0,200 -94,200 0,200');
+    await app.walkPath('0,0 0,200 -94,200 0,200');
     expect(app.getSpeech()).not.toContain('The way to the route');
   });
 
   it('offers the user’s track beside a way that is far longer', async () => {
     const app = await startNetworkGuidance(ROUTE, [ROUTE, '0,340 0,900 600,900']);
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     expect(app.getBanner()).toMatchObject({ kind: 'returning', isRetraceOffered: true });
   });
 
   it('offers no long way round to a route that follows no path', async () => {
     const app = await startNetworkGuidance(ROUTE, ['0,340 0,900 600,900 600,1500']);
-    await app.walk(MISSED_FORK);
+    await app.walkPath(MISSED_FORK);
     expect(app.getBanner()).toMatchObject({ kind: 'offRoute', problem: 'pathlessRoute' });
   });
 });
@@ -233,7 +233,7 @@ describe('before the start', () => {
       '-400,0 -400,-300 0,-300 0,0',
       '-400,-300 -400,-900',
     ]);
-    await app.walk('-400,0 -400,-300 0,-300 0,30');
+    await app.walkPath('-400,0 -400,-300 0,-300 0,30');
     expect(app.getSpeech()).toMatch(
       /The way to the route is one kilometre long.*turn left.*You are on the route/,
     );
@@ -241,13 +241,13 @@ describe('before the start', () => {
 
   it('offers the trailhead from far away', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
-    await app.walk('0,40000 0,40010');
+    await app.walkPath('0,40000 0,40010');
     expect(app.getBanner()).toMatchObject({ kind: 'distant', destination: createPoint([0, 0]) });
   });
 
   it('gives no time of arrival from far away', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
-    await app.walk('0,40000 0,40010');
+    await app.walkPath('0,40000 0,40010');
     expect(getRemainder(app)).toMatchObject({
       basis: 'routeOnly',
       distanceM: expect.closeTo(2100, -1),

@@ -23,7 +23,7 @@ const EMPTY_CONTEXT: OutingContextState = { outingId: null, blockedLines: [], st
 
 /** What searches need to know of the outing. It outlasts a change of the route, and a kill. */
 export interface OutingContext extends Observable<OutingContextState> {
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   addBlockedLine: (line: Coordinate[]) => void;
   getTrackFromStart: () => Track;
 }
@@ -47,7 +47,7 @@ export function createOutingContext({
   /** On a full disk the change lasts until exit. The recording reports that fault. */
   function updateContext(changes: Partial<OutingContextState>): void {
     void services.errorLog.runBestEffort('rerouting.store', () =>
-      store.update({ outingId: getOutingId(), ...changes }),
+      store.updateState({ outingId: getOutingId(), ...changes }),
     );
   }
 
@@ -75,7 +75,7 @@ export function createOutingContext({
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    load: store.load,
+    loadState: store.loadState,
     addBlockedLine: (line) =>
       updateContext({ blockedLines: [...store.getState().blockedLines, line] }),
     getTrackFromStart: () => recording.getTrack().slice(store.getState().startPointIndex ?? 0),

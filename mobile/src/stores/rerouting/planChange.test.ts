@@ -13,7 +13,7 @@ const expectDistance = (distanceM: number) => expect.closeTo(distanceM, -1.5);
 
 async function walkTo(path: string, { route = ROUTE, ways = WAYS, ...options } = {}) {
   const app = await startNetworkGuidance(route, ways, options);
-  await app.walk(`0,0 ${path}`);
+  await app.walkPath(`0,0 ${path}`);
   return app;
 }
 
@@ -66,7 +66,7 @@ describe('a detour', () => {
   it('keeps the recording running', async () => {
     const app = await walkTo('0,500');
     await app.changePlan('detour');
-    await app.walk('0,500 0,300');
+    await app.walkPath('0,500 0,300');
     expect(app.stores.recording.getState().session.statistics.distanceM).toBeCloseTo(700, -2);
   });
 
@@ -74,7 +74,7 @@ describe('a detour', () => {
     const app = await walkTo('0,500');
     await app.changePlan('detour');
     const resumed = await app.killAndResume();
-    await resumed.walk('0,500 0,300 200,300');
+    await resumed.walkPath('0,500 0,300 200,300');
     expect(resumed.stores.guidance.getState().session.progress).toMatchObject({
       status: 'onRoute',
       distanceAlongM: expectDistance(400),
@@ -87,7 +87,7 @@ describe('a reported closure', () => {
     const app = await walkTo('0,500');
     await app.changePlan('detour');
     const resumed = await app.killAndResume();
-    await resumed.walk('0,500 0,300 200,300 200,900 0,900');
+    await resumed.walkPath('0,500 0,300 200,300 200,900 0,900');
     expect(await resumed.findAlternative('start')).toMatchObject({
       distanceM: expectDistance(1300),
     });
@@ -115,9 +115,9 @@ describe('a reported closure', () => {
   it('ends with the outing', async () => {
     const app = await walkTo('0,500');
     await app.changePlan('detour');
-    await app.stores.outing.discard();
+    await app.stores.outing.discardOuting();
     await flushPromises();
-    expect((await app.relaunch()).stores.rerouting.getState().blockedLines).toEqual([]);
+    expect((await app.relaunchApp()).stores.rerouting.getState().blockedLines).toEqual([]);
   });
 });
 
@@ -137,13 +137,13 @@ describe('back to the start', () => {
   it('offers both ways in a plain recording', async () => {
     const app = await walkTo('0,100');
     app.endGuidance();
-    await app.walk(`0,100 ${BYPASS.points} 0,1500`);
+    await app.walkPath(`0,100 ${BYPASS.points} 0,1500`);
     expect((await app.openPlanChange()).results).toMatchObject(bothWays);
   });
 
   it('stores the tiles along a plain recording while there is a connection', async () => {
     const app = await recordOnNetwork('0,0 0,4000', ['0,0 0,4000 0,5000']);
-    await app.walk('0,4000 0,4500');
+    await app.walkPath('0,4000 0,4500');
     expect(await app.findAlternative('start')).toMatchObject({
       distanceM: expectDistance(4500),
       elevationCoverage: 'complete',
@@ -159,7 +159,7 @@ describe('back to the start', () => {
 
   it('leads to the trailhead, not to where the journey there began', async () => {
     const app = await startNetworkGuidance(ROUTE, WAYS);
-    await app.walk('0,-3200 0,500');
+    await app.walkPath('0,-3200 0,500');
     expect((await app.findAlternative('retrace')).distanceM).toBeLessThan(560);
   });
 
@@ -193,7 +193,7 @@ describe('an escape', () => {
     ];
     const app = await walkTo('0,600', { landmarks });
     await app.changePlan('shelter');
-    await app.walk('0,600 0,1000');
+    await app.walkPath('0,600 0,1000');
     expect(app.getBanner()).toEqual({ kind: 'arrived', name: 'Along' });
   });
 

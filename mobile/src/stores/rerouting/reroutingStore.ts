@@ -39,19 +39,19 @@ interface PlanChange {
   /** On snow, no alternative uses a trail. */
   isOnSnow: boolean;
   /** Reports each kind's result as soon as it is known. */
-  search: (
+  searchAlternatives: (
     onResult: (kind: AlternativeKind, result: AlternativeResult) => void,
     signal?: AbortSignal,
   ) => Promise<void>;
   /** Guides along `alternative` in place of the route. The recording runs on. */
-  accept: (kind: AlternativeKind, alternative: Alternative) => Promise<void>;
+  acceptAlternative: (kind: AlternativeKind, alternative: Alternative) => Promise<void>;
   /** Keeps every later way of this outing off the path ahead. Accepting a detour does so too. */
   blockPathAhead: () => Promise<void>;
 }
 
 /** Ways onto the route and changes of plan. None needs Pro, or a connection where tiles are stored. */
 export interface ReroutingStore extends Observable<Pick<OutingContextState, 'blockedLines'>> {
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   /** Leads a user who is off route back along their own track. */
   retraceToRoute: () => void;
   /** Throws when there is no outing. */
@@ -85,7 +85,7 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
   async function searchAlternatives(
     request: AlternativeRequest,
     kinds: readonly AlternativeKind[],
-    ...[onResult, signal]: Parameters<PlanChange['search']>
+    ...[onResult, signal]: Parameters<PlanChange['searchAlternatives']>
   ): Promise<void> {
     const deferredKinds: AlternativeKind[] = [];
     function handleStoredResult(kind: AlternativeKind, result: AlternativeResult): void {
@@ -107,7 +107,7 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
   async function searchPlanChanges(
     request: AlternativeRequest,
     kinds: readonly AlternativeKind[],
-    ...[onResult, signal]: Parameters<PlanChange['search']>
+    ...[onResult, signal]: Parameters<PlanChange['searchAlternatives']>
   ): Promise<void> {
     async function findShelter(excludedShelters: readonly Coordinate[]) {
       const results: AlternativeResult[] = [];
@@ -149,14 +149,14 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
     return {
       kinds,
       isOnSnow: isOnSnow(travelOptions.activity),
-      search: (...args) => searchPlanChanges(request, kinds, ...args),
-      async accept(kind, { track, destination }) {
+      searchAlternatives: (...args) => searchPlanChanges(request, kinds, ...args),
+      async acceptAlternative(kind, { track, destination }) {
         if (kind === 'detour') await storeClosure();
         const name =
           kind === 'detour' && active
             ? active.target.name
             : formatAlternativeName(localization.getState().t, destination);
-        await outing.navigate({
+        await outing.startNavigation({
           name,
           track,
           activity: travelOptions.activity,
@@ -175,7 +175,7 @@ export function createReroutingStore(dependencies: ReroutingDependencies): Rerou
   return {
     getState: context.getState,
     subscribe: context.subscribe,
-    load: context.load,
+    loadState: context.loadState,
     createPlanChange,
     retraceToRoute: () =>
       guidance.updateRerouting(({ session, rerouting }) => ({

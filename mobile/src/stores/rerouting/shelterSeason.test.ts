@@ -17,11 +17,11 @@ async function findShelter(nearDetails, { landmarks = [NEAR_HUT, FAR_HUT], north
     Uint8Array.from(Buffer.from(JSON.stringify([{ ...record, ...nearDetails }]))),
   );
   const { stores } = await launchGuidance({ ...createFakeServices(), fetch: server.fetch });
-  await stores.outing.record('hiking');
+  await stores.outing.startRecording('hiking');
   const results = {};
   await stores.rerouting
     .createPlanChange(createFix(createPoint([0, northM])))
-    .search((kind, result) => (results[kind] = result));
+    .searchAlternatives((kind, result) => (results[kind] = result));
   const { t } = stores.localization.getState();
   return [results.shelter.destination.name, ...listAlternativeWarnings(t, results.shelter)];
 }

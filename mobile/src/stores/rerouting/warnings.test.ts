@@ -9,8 +9,8 @@ const WINTER = { ...SUMMER, firstDay: '12-01', lastDay: '04-30' };
 async function walkToWay(way, activity = 'hiking') {
   const ways = ['0,0 0,600', { points: '0,600 0,900', ...way }, '0,900 0,1500'];
   const app = await startNetworkGuidance('0,0 0,1500', ways, { target: { activity } });
-  await app.stores.settings.update({ guidanceMode: 'warnings' });
-  await app.walk('0,0 0,590');
+  await app.stores.settings.updateState({ guidanceMode: 'warnings' });
+  await app.walkPath('0,0 0,590');
   return app;
 }
 
@@ -38,7 +38,7 @@ describe('a forbidden section of the route', () => {
     const app = await startNetworkGuidance('0,0 0,900', [
       { points: '0,0 0,900', closures: [SUMMER] },
     ]);
-    await app.walk('0,0 0,200');
+    await app.walkPath('0,0 0,200');
     expect(app.getSpeech().match(/closed today/g)).toHaveLength(1);
   });
 });
@@ -58,15 +58,15 @@ describe('on the way back to the route', () => {
     const { clock } = app.services;
     const { sunsetMs } = getSunTimes(createPoint([0, 0]), clock.getTimestampMs());
     clock.setTimestampMs(sunsetMs - 25 * 60_000);
-    await app.walk('0,0 0,400');
+    await app.walkPath('0,0 0,400');
     expect(app.getSpeech()).not.toMatch(/sun/i);
-    await app.walk('0,400 0,1300');
+    await app.walkPath('0,400 0,1300');
     expect(app.getSpokenTexts().filter((text) => /sun/i.test(text))).toHaveLength(1);
   });
 
   it('does not call its hardest part that of the route', async () => {
     const app = await startNetworkGuidance(route, [route, { points: '0,300 0,900', sacGrade: 3 }]);
-    await app.walk('0,0 0,400');
+    await app.walkPath('0,0 0,400');
     expect(app.getSpeech()).toMatch(/Hardest part of the way to the route/);
   });
 });

@@ -32,14 +32,14 @@ export interface RouteRepositoryDependencies extends Pick<Services, 'errorLog' |
 export function createRouteRepository(dependencies: RouteRepositoryDependencies) {
   const { storage, photos, errorLog } = dependencies;
   const writeSummary = (summary: StoredSummary) =>
-    storage.write(getSummaryKey(summary.id), summary);
+    storage.writeDocument(getSummaryKey(summary.id), summary);
 
   /** Removes the documents and photos that `previous` names and `summary` does not. */
   async function removeUnusedParts(previous: StoredSummary, summary?: StoredSummary) {
     const usedNames = new Set(summary && [...listPartNames(summary), ...summary.photoFileNames]);
     const isUnused = (name: string) => !usedNames.has(name);
     for (const name of listPartNames(previous).filter(isUnused)) {
-      await errorLog.runBestEffort('routes.removePart', () => storage.remove({ name }));
+      await errorLog.runBestEffort('routes.removePart', () => storage.removeDocument({ name }));
     }
     await errorLog.runBestEffort('routes.deletePhotos', () =>
       deletePhotos(photos, previous.photoFileNames.filter(isUnused)),
@@ -48,8 +48,9 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
 
   async function writeRoute(route: PreparedRoute, previous?: StoredSummary): Promise<void> {
     const { summary, content, moments } = route;
-    for (const moment of moments) await storage.write(getMomentKey(summary.id, moment.id), moment);
-    await storage.write(getContentKey(summary), content);
+    for (const moment of moments)
+      await storage.writeDocument(getMomentKey(summary.id, moment.id), moment);
+    await storage.writeDocument(getContentKey(summary), content);
     await writeSummary(summary);
     if (previous) await removeUnusedParts(previous, summary);
   }
@@ -57,11 +58,11 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
   /** Returns `null` when one of them is unreadable. A missing one has been deleted. */
   async function readMoments(summary: StoredSummary): Promise<Moment[] | null> {
     if (!summary.momentIds) {
-      const content = await storage.read(getContentKey(summary));
+      const content = await storage.readDocument(getContentKey(summary));
       return content.status === 'found' ? (content.value.moments ?? []) : null;
     }
     const results = await Promise.all(
-      summary.momentIds.map((momentId) => storage.read(getMomentKey(summary.id, momentId))),
+      summary.momentIds.map((momentId) => storage.readDocument(getMomentKey(summary.id, momentId))),
     );
     if (results.some(({ status }) => status === 'corrupt')) return null;
     return results.flatMap((result) => (result.status === 'found' ? [result.value] : []));
@@ -75,7 +76,7 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
 
   /** Stores `moments` as documents of their own, for a route of format version 1. */
   async function migrateMoments(previous: StoredSummary, moments: Moment[]) {
-    const content = await storage.read(getContentKey(previous));
+    const content = await storage.readDocument(getContentKey(previous));
     if (content.status !== 'found') {
       throw new Error(`content of route ${previous.id} is ${content.status}`);
     }
@@ -95,7 +96,7 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
     readSummaries: () => storage.readAll(SUMMARY_PREFIX, storedSummarySchema),
 
     async readRoute(summary: StoredSummary): Promise<ReadResult<StoredRoute>> {
-      const content = await storage.read(getContentKey(summary));
+      const content = await storage.readDocument(getContentKey(summary));
       if (content.status !== 'found') return { status: 'corrupt' };
       const moments = content.value.moments ?? (await readMoments(summary));
       const track = await errorLog.runBestEffort('routes.decodeTrack', () =>
@@ -120,7 +121,7 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
       if (!moment) throw new RangeError(`momentId must name a moment, received ${momentId}`);
       moment.note = note;
       if (!previous.momentIds) return migrateMoments(previous, moments);
-      await storage.write(getMomentKey(previous.id, momentId), moment);
+      await storage.writeDocument(getMomentKey(previous.id, momentId), moment);
       return { ...previous, ...summarizeMoments(moments) };
     },
 
@@ -133,7 +134,7 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
         await writeSummary(summary);
       } catch (error) {
         errorLog.logError('routes.deleteMoment', error);
-        await storage.remove(getMomentKey(previous.id, momentId));
+        await storage.removeDocument(getMomentKey(previous.id, momentId));
       }
       await removeUnusedParts(previous, summary);
       // Format version 1 needs the write, for which the deleted photo has now made room.
@@ -141,7 +142,7 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
     },
 
     async deleteRoute(summary: StoredSummary): Promise<void> {
-      await storage.remove(getSummaryKey(summary.id));
+      await storage.removeDocument(getSummaryKey(summary.id));
       await removeUnusedParts(summary);
     },
 
@@ -152,7 +153,7 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
       for (const prefix of [CONTENT_PREFIX, MOMENT_PREFIX]) {
         for (const name of await storage.listNames(prefix)) {
           if (liveNames.has(name) || isCorrupt(getPartRouteId(name, prefix))) continue;
-          await storage.remove({ name });
+          await storage.removeDocument({ name });
         }
       }
     },

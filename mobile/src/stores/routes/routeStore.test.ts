@@ -33,12 +33,12 @@ it('lists the newest route first after a relaunch', async () => {
   const { routes, records, clock } = await openLibraryWithRoute();
   clock.advanceTime(1);
   await routes.saveRoute(createRouteInput({ name: ' Newer ' }));
-  const { summaries } = (await openLibrary(records.relaunch())).routes.getState();
+  const { summaries } = (await openLibrary(records.reopenStorage())).routes.getState();
   expect(summaries.map(({ name }) => name)).toEqual(['Newer', 'Ridge loop']);
 });
 
 it('reads no track at launch', async () => {
-  const records = (await openLibraryWithRoute()).records.relaunch();
+  const records = (await openLibraryWithRoute()).records.reopenStorage();
   const getMany = jest.spyOn(records, 'getMany');
   await openLibrary(records);
   expect(getMany.mock.calls.flat(2)).toEqual([SUMMARY_RECORD_KEY]);
@@ -138,7 +138,7 @@ describe('deleteMoment', () => {
     records.setDiskFull(true);
     await routes.deleteMoment(ID, MOMENT.id);
     expect(await photos.listPhotos()).toEqual([]);
-    const relaunched = await openLibrary(records.relaunch());
+    const relaunched = await openLibrary(records.reopenStorage());
     expect((await relaunched.routes.getRoute(ID)).value.moments).toEqual([]);
   });
 });
@@ -156,7 +156,7 @@ describe.each([
     const { routes } = await openLibrary(records);
     const [moment] = await routes.getMoments(routeId);
     await applyChange(routes, moment.id);
-    const { value } = await (await openLibrary(records.relaunch())).routes.getRoute(routeId);
+    const { value } = await (await openLibrary(records.reopenStorage())).routes.getRoute(routeId);
     return { moment, storedMoments: value.moments };
   }
 
@@ -181,7 +181,7 @@ describe('upgradeMoments', () => {
     const { routes } = (await launchStores({ ...createFakeServices(), storage })).stores;
     storage.setDiskFull(true);
     await routes.deleteMoment('recorded', 'ibex');
-    const relaunched = await openLibrary(storage.relaunch());
+    const relaunched = await openLibrary(storage.reopenStorage());
     expect((await relaunched.routes.getRoute('recorded')).value.moments).toEqual([]);
   });
 

@@ -25,7 +25,7 @@ type RouteChanges = Partial<Pick<RouteSummary, 'name' | 'activity' | 'isVisibleO
 /** A change reaches the state once it is stored. When it rejects, nothing has changed. */
 export interface RouteStore extends Observable<RouteState> {
   /** Reads the summaries and no track. Does nothing once it has succeeded. */
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   getRoute: (id: string) => Promise<ReadResult<StoredRoute>>;
   /** Decodes no track. A missing or corrupt route has no moments. */
   getMoments: (routeId: string) => Promise<Moment[]>;
@@ -138,7 +138,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     subscribe,
     publishSummaries,
     upgradeMoments,
-    load: () => runExclusively(loadSummaries),
+    loadState: () => runExclusively(loadSummaries),
     saveRoute: (input) => runExclusively(() => saveRoute(input)),
     updateRoute: (id, changes) => runExclusively(() => updateRoute(id, changes)),
     getRoute: (id) =>
@@ -180,7 +180,10 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
         yield index / routes.length;
         for (const document of encodeRouteDocuments(routes[index])) documents.push(document);
       }
-      return { documents, publish: () => publishSummaries(routes.map(({ summary }) => summary)) };
+      return {
+        documents,
+        publishInsert: () => publishSummaries(routes.map(({ summary }) => summary)),
+      };
     },
   };
 }

@@ -35,7 +35,7 @@ export function createServerInfoStore(
     // An equal answer keeps its identity, because a new premium map object reloads the map's style.
     const isChanged = JSON.stringify(info) !== JSON.stringify(cache.getState().info);
     if (info && isChanged)
-      await errorLog.runBestEffort('serverInfo.save', () => cache.update({ info }));
+      await errorLog.runBestEffort('serverInfo.save', () => cache.updateState({ info }));
   }
 
   function refreshInfo(): void {
@@ -43,7 +43,7 @@ export function createServerInfoStore(
   }
 
   async function loadInfo(): Promise<void> {
-    await cache.load();
+    await cache.loadState();
     connectivity.subscribe(refreshInfo);
     visibility.subscribe(refreshInfo);
     refreshInfo();
@@ -53,7 +53,7 @@ export function createServerInfoStore(
     getState: cache.getState,
     subscribe: cache.subscribe,
     isUnreachable,
-    load: loadInfo,
+    loadState: loadInfo,
     refresh: refreshInfo,
   };
 }

@@ -39,12 +39,12 @@ export function createOwnerRecords(
 
   async function storeRecord(id: string, record: z.infer<typeof recordSchema>): Promise<void> {
     storedIds.add(id);
-    await runBestEffort('tiles.saveOwner', () => storage.write(getRecordKey(id), record));
+    await runBestEffort('tiles.saveOwner', () => storage.writeDocument(getRecordKey(id), record));
   }
 
   async function removeStoredRecord(id: string): Promise<void> {
     if (!storedIds.delete(id)) return;
-    await runBestEffort('tiles.removeOwner', () => storage.remove(getRecordKey(id)));
+    await runBestEffort('tiles.removeOwner', () => storage.removeDocument(getRecordKey(id)));
   }
 
   return {
@@ -52,7 +52,7 @@ export function createOwnerRecords(
     observable: { getState: (): ReadonlyMap<string, OwnerRecord> => recordsById, subscribe },
 
     /** Does nothing once it has succeeded. */
-    async load(): Promise<void> {
+    async loadRecords(): Promise<void> {
       if (isLoaded) return;
       const { documents } = await storage.readAll(RECORDS_PREFIX, recordSchema);
       for (const { name, value } of documents) {

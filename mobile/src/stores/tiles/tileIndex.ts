@@ -52,7 +52,7 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
 
   async function loadIndex(): Promise<void> {
     if (isLoaded) return;
-    const result = await storage.read(INDEX_KEY);
+    const result = await storage.readDocument(INDEX_KEY);
     const stored = result.status === 'found' ? result.value : undefined;
     const fileSizes = await listFileSizes();
     const fileKeys = Array.from(fileSizes.keys());
@@ -82,7 +82,7 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
     getState: (): ReadonlyMap<string, number> => sizeBytesByKey,
     subscribe,
     /** Does nothing once it has succeeded. */
-    load: () => enqueue('load', loadIndex),
+    loadIndex: () => enqueue('load', loadIndex),
     updateEntry,
     needsDownload: (key: string) =>
       !sizeBytesByKey.has(key) || (outdatedKeys.has(key) && !isOutdatedByDownloadedKey.has(key)),
@@ -91,10 +91,10 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
       emit(sizeBytesByKey);
     },
     isDownloadedSinceLaunch: (key: string) => isOutdatedByDownloadedKey.has(key),
-    async save(cachedKeys: string[]): Promise<void> {
+    async saveIndex(cachedKeys: string[]): Promise<void> {
       if (!isLoaded || !hasUnsavedChanges) return;
       hasUnsavedChanges = false;
-      await storage.write(INDEX_KEY, {
+      await storage.writeDocument(INDEX_KEY, {
         junctionFormatVersion: JUNCTION_FORMAT_VERSION,
         outdatedKeys: Array.from(sizeBytesByKey.keys()).filter(isOutdated),
         cachedKeys,

@@ -52,7 +52,7 @@ async function launchApp(fakes = createFakeServices(), server = createFakeTileSe
       await flushPromises();
       await stores.tileStore.clearCache();
     },
-    relaunch: () => launchApp(createRelaunchedServices(services)),
+    relaunchApp: () => launchApp(createRelaunchedServices(services)),
   };
 }
 
@@ -88,7 +88,8 @@ describe('owners', () => {
     await app.tours.downloads.removeTour(TOUR.id);
     await app.clearCache();
     expect(await listStoredKeys(app)).toEqual([]);
-    expect(await app.storage.listNames('tiles/owners/')).toEqual([]);
+    const keys = await app.services.storage.getAllKeys();
+    expect(keys.filter((key) => key.includes('tiles/owners/'))).toEqual([]);
   });
 
   it('follows an edit of a route', async () => {
@@ -114,7 +115,7 @@ describe('owners', () => {
     await first.saveRoute(TRACK);
     await first.saveRoute(OTHER_TRACK, 'other');
     first.services.storage.entries.set('document/routes/summaries/route', '{');
-    const app = await first.relaunch();
+    const app = await first.relaunchApp();
     await app.routes.deleteRoute('other');
     await app.clearCache();
     expect(await listStoredKeys(app)).toEqual(listCorridor(TRACK));
@@ -145,7 +146,7 @@ describe('prefetching', () => {
     app.server.getStatus = () => (app.server.requestedKeys.length <= 2 ? 200 : 503);
     await app.saveRoute(TRACK);
     expect(await listStoredKeys(app)).toHaveLength(2);
-    expect(await listStoredKeys(await app.relaunch())).toEqual(listCorridor(TRACK));
+    expect(await listStoredKeys(await app.relaunchApp())).toEqual(listCorridor(TRACK));
   });
 
   it('tries again by itself after the server has failed', async () => {
@@ -242,7 +243,7 @@ describe('the tile files of format version 1', () => {
     });
 
     it('can be cleared from the second launch on', async () => {
-      const app = await (await launchCorrupt()).relaunch();
+      const app = await (await launchCorrupt()).relaunchApp();
       await app.clearCache();
       expect((await listStoredKeys(app)).filter((key) => UNOWNED_KEYS.includes(key))).toEqual([]);
     });
@@ -253,7 +254,7 @@ describe('the tile files of format version 1', () => {
     let app = await launchOffline({ corruptRecords: { [recordKey]: '{' } });
     for (const record of [createRegionRecord(REGION_BOUNDS, 'complete'), '{']) {
       app.services.storage.entries.set(recordKey, record);
-      app = await app.relaunch();
+      app = await app.relaunchApp();
     }
     await app.clearCache();
     expect(await listStoredKeys(app)).toEqual(expect.arrayContaining(REGION_KEYS));
@@ -269,7 +270,7 @@ describe('the tile files of format version 1', () => {
     const app = await launchOffline();
     await app.tileStore.readStoredTile('junctions', { z: 14, x: 0, y: 1 });
     await app.tileStore.saveIndex();
-    expect(await listOldJunctionKeys(await app.relaunch())).toEqual([]);
+    expect(await listOldJunctionKeys(await app.relaunchApp())).toEqual([]);
   });
 
   it("are joined by the region's place tiles when the phone is online", async () => {
@@ -281,7 +282,7 @@ describe('the tile files of format version 1', () => {
   it('are refreshed only once', async () => {
     const app = await launchOffline();
     await app.setOnline(true);
-    expect((await app.relaunch()).server.requestedKeys).toEqual([]);
+    expect((await app.relaunchApp()).server.requestedKeys).toEqual([]);
   });
 
   it('are not refreshed for a paused region', async () => {

@@ -46,7 +46,7 @@ export function createTileOwners({
   }
 
   async function reconcileOwners(isSuperseded: () => boolean): Promise<void> {
-    await Promise.all([tileStore.loadIndex(), records.load()]);
+    await Promise.all([tileStore.loadIndex(), records.loadRecords()]);
     const owners = describeOwners(sources, outingCorridor);
     for (const owner of owners) {
       if (isSuperseded()) return;
@@ -76,7 +76,7 @@ export function createTileOwners({
 
   return {
     /** Call once, after the sources have been loaded. */
-    start(): void {
+    watchSources(): void {
       watchOwners(sources, updateOwners);
       updateOwners();
     },

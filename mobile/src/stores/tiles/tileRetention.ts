@@ -67,7 +67,7 @@ export function createTileRetention(
   }
 
   async function measureTiles() {
-    await index.load();
+    await index.loadIndex();
     const cachedBytes = sumValues(listCachedKeys().map(getFileBytes));
     const totalBytes = sumValues(Array.from(index.getState().values()));
     return { retainedBytes: totalBytes - cachedBytes, cachedBytes };
@@ -81,6 +81,6 @@ export function createTileRetention(
     listCachedKeys,
     trimCache,
     measureTiles: () => enqueue('eviction', measureTiles),
-    clearCache: () => index.load().then(() => evictTiles(0)),
+    clearCache: () => index.loadIndex().then(() => evictTiles(0)),
   };
 }

@@ -23,15 +23,15 @@ function createStore(bytes = BYTES, services = createFakeServices()) {
     getBytes,
     store,
     getTile: () => store.getTile('junctions', ADDRESS),
-    relaunch: (nextBytes = bytes) => createStore(nextBytes, createRelaunchedServices(services)),
+    relaunchApp: (nextBytes = bytes) => createStore(nextBytes, createRelaunchedServices(services)),
   };
 }
 
 describe('reading', () => {
   it('returns a stored tile offline after a relaunch', async () => {
-    const { getTile, relaunch } = createStore();
+    const { getTile, relaunchApp } = createStore();
     await getTile();
-    const relaunched = relaunch();
+    const relaunched = relaunchApp();
     relaunched.services.connectivity.setState(false);
     expect(await relaunched.getTile()).toEqual(BYTES);
   });
@@ -75,9 +75,9 @@ describe('reading', () => {
   });
 
   it('refreshes a stored tile in the background after a relaunch', async () => {
-    const { getTile, relaunch } = createStore();
+    const { getTile, relaunchApp } = createStore();
     await getTile();
-    const relaunched = relaunch(new Uint8Array());
+    const relaunched = relaunchApp(new Uint8Array());
     await relaunched.getTile();
     await flushPromises();
     expect(await relaunched.getTile()).toEqual(new Uint8Array());
@@ -87,9 +87,9 @@ describe('reading', () => {
     ['reports a refresh that changes the tile', new Uint8Array(), 1],
     ['reports no refresh that leaves the tile equal', BYTES, 0],
   ])('%s', async (_, bytes, expectedCount) => {
-    const { getTile, relaunch } = createStore();
+    const { getTile, relaunchApp } = createStore();
     await getTile();
-    const { store } = relaunch(bytes);
+    const { store } = relaunchApp(bytes);
     const listener = jest.fn();
     store.watchTileChanges(listener);
     await store.downloadTile(KEY);
@@ -98,11 +98,11 @@ describe('reading', () => {
 });
 
 it('asks again at the next launch for a tile that arrived in format 1', async () => {
-  const { store, relaunch } = createStore(Uint8Array.of(1, 14, 0, 0, 0, 0, 0));
+  const { store, relaunchApp } = createStore(Uint8Array.of(1, 14, 0, 0, 0, 0, 0));
   await store.loadIndex();
   await store.downloadTile(KEY);
   await store.saveIndex();
-  const relaunched = relaunch().store;
+  const relaunched = relaunchApp().store;
   await relaunched.loadIndex();
   expect([store.needsDownload(KEY), relaunched.needsDownload(KEY)]).toEqual([false, true]);
 });
@@ -144,9 +144,9 @@ describe.each([
   });
 
   it('does not replace the stored tile in a background refresh', async () => {
-    const { store, relaunch } = createStore(validBytes);
+    const { store, relaunchApp } = createStore(validBytes);
     await store.getTile(kind, ADDRESS);
-    await relaunch(HTML_BYTES).store.getTile(kind, ADDRESS);
+    await relaunchApp(HTML_BYTES).store.getTile(kind, ADDRESS);
     await flushPromises();
     expect(await store.readStoredTile(kind, ADDRESS)).toBe(validBytes);
   });
@@ -190,7 +190,7 @@ describe('eviction', () => {
     await app.store.readStoredTile('heights', getAddress(0));
     app.services.visibility.setState(false);
     await flushPromises();
-    expect(await exceedLimit(await openStore(app.relaunch()))).toEqual([1]);
+    expect(await exceedLimit(await openStore(app.relaunchApp()))).toEqual([1]);
   });
 
   it('does not count retained tiles against the limit', async () => {

@@ -54,7 +54,7 @@ export function createTileStore(
     index,
   );
   const saveIndex = () =>
-    services.errorLog.runBestEffort('tiles.saveIndex', () => index.save(listCachedKeys()));
+    services.errorLog.runBestEffort('tiles.saveIndex', () => index.saveIndex(listCachedKeys()));
 
   loader.watchTileChanges(({ kind, address }) => {
     if (isCached(getTileKey(kind, address))) void trimCache();
@@ -68,7 +68,7 @@ export function createTileStore(
     ...retention,
     getTile: (kind, address) => loader.getTile(getTileKey(kind, address)),
     readStoredTile: (kind, address) => loader.readStoredTile(getTileKey(kind, address)),
-    loadIndex: index.load,
+    loadIndex: index.loadIndex,
     saveIndex,
     index,
     hasTiles: (keys) => keys.every((key) => index.getState().has(key)),

@@ -18,7 +18,7 @@ const downloadSchema = z.object({ tour: tourSchema, language: z.enum(LANGUAGES) 
 /** A change reaches the state once it is stored. */
 export interface DownloadedTourStore extends Observable<readonly TourSummary[]> {
   /** Reads the summaries only. A corrupt tour is not listed, and can be downloaded again. */
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   readTour: (id: string) => Promise<z.infer<typeof downloadSchema> | undefined>;
   addTour: (tour: Tour, language: Language) => Promise<void>;
   removeTour: (id: string) => Promise<void>;
@@ -40,13 +40,13 @@ export function createDownloadedTourStore(storage: DocumentStorage): DownloadedT
   return {
     getState,
     subscribe,
-    async load() {
+    async loadState() {
       const { documents } = await storage.readAll(TOUR_SUMMARIES_PREFIX, tourSummarySchema);
       setState(documents.map(({ value }) => value));
     },
     async readTour(id) {
       if (!getState().some((tour) => tour.id === id)) return undefined;
-      const result = await storage.read(getKeys(id).details);
+      const result = await storage.readDocument(getKeys(id).details);
       if (result.status === 'found') return result.value;
       setState(getOtherTours(id));
       return undefined;
@@ -54,15 +54,15 @@ export function createDownloadedTourStore(storage: DocumentStorage): DownloadedT
     addTour: (tour, language) =>
       enqueue(tour.id, async () => {
         const summary = tourSummarySchema.parse(tour);
-        await storage.write(getKeys(tour.id).details, { tour, language });
-        await storage.write(getKeys(tour.id).summary, summary);
+        await storage.writeDocument(getKeys(tour.id).details, { tour, language });
+        await storage.writeDocument(getKeys(tour.id).summary, summary);
         setState([...getOtherTours(tour.id), summary]);
       }),
     removeTour: (id) =>
       enqueue(id, async () => {
-        await storage.remove(getKeys(id).summary);
+        await storage.removeDocument(getKeys(id).summary);
         setState(getOtherTours(id));
-        await storage.remove(getKeys(id).details);
+        await storage.removeDocument(getKeys(id).details);
       }),
   };
 }

@@ -18,7 +18,7 @@ export function getRatingKey(tourId: string) {
 
 /** The user's own stars by tour id. They never reach the server. */
 export interface RatingStore extends Observable<ReadonlyMap<string, number>> {
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   /** `null` removes the rating. When it rejects, nothing has changed. */
   setRating: (tourId: string, stars: number | null) => Promise<void>;
 }
@@ -30,17 +30,17 @@ export function createRatingStore(storage: DocumentStorage, clock: Clock): Ratin
   return {
     getState,
     subscribe,
-    async load() {
+    async loadState() {
       const { documents } = await storage.readAll(RATINGS_PREFIX, ratingSchema);
       setState(new Map(documents.map(({ value }) => [value.tourId, value.stars])));
     },
     async setRating(tourId, stars) {
       const key = getRatingKey(tourId);
       if (stars === null) {
-        await storage.remove(key);
+        await storage.removeDocument(key);
         setState(new Map([...getState()].filter(([id]) => id !== tourId)));
       } else {
-        await storage.write(key, { tourId, stars, updatedAtMs: clock.getTimestampMs() });
+        await storage.writeDocument(key, { tourId, stars, updatedAtMs: clock.getTimestampMs() });
         setState(new Map(getState()).set(tourId, stars));
       }
     },

@@ -27,7 +27,7 @@ export function createTourCatalog(dependencies: TourCatalogDependencies) {
   const search = createTourSearchStore({ ...dependencies, connectivity, errorLog, downloads });
 
   async function loadCatalog(): Promise<void> {
-    await Promise.all([downloads.load(), ratings.load()]);
+    await Promise.all([downloads.loadState(), ratings.loadState()]);
   }
 
   /** A downloaded tour opens without a request, unless the user has since changed the language. */
@@ -52,5 +52,5 @@ export function createTourCatalog(dependencies: TourCatalogDependencies) {
     return { hasAllTiles: hasAllTiles ?? false };
   }
 
-  return { search, downloads, ratings, load: loadCatalog, getTour, downloadTour };
+  return { search, downloads, ratings, loadState: loadCatalog, getTour, downloadTour };
 }

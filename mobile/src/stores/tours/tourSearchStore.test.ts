@@ -103,7 +103,7 @@ it('searches again when the connection returns', async () => {
 
 it('searches again in a new language', async () => {
   const { settings, requests } = await startSearch();
-  await settings.update({ locale: 'it' });
+  await settings.updateState({ locale: 'it' });
   jest.advanceTimersByTime(0);
   expect(requests.at(-1).path).toBe('/tours?lang=it');
 });
@@ -129,7 +129,7 @@ describe('area', () => {
       if (mapLat) {
         const bounds = [11, mapLat - 0.25, 12, mapLat + 0.25];
         const center = { lat: mapLat, lon: 11.5 };
-        map.update({ viewport: { center, bounds, zoom: 9, bearingDeg: 0, pitchDeg: 0 } });
+        map.updateState({ viewport: { center, bounds, zoom: 9, bearingDeg: 0, pitchDeg: 0 } });
       }
       await jest.advanceTimersByTimeAsync(0);
       search.updateArea();

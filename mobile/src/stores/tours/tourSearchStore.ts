@@ -27,7 +27,7 @@ interface TourSearchState {
 
 interface TourSearchStore extends Observable<TourSearchState> {
   /** Searches from the first page. Nothing is requested before the first call or change. */
-  refresh: () => void;
+  refreshResults: () => void;
   /** Searches if no search has started, or if the user or the map has moved since. */
   updateArea: () => void;
   updateFilters: (changes: ListFilters) => void;
@@ -140,7 +140,7 @@ export function createTourSearchStore(dependencies: TourSearchDependencies): Tou
   return {
     getState,
     subscribe,
-    refresh: refreshResults,
+    refreshResults,
     updateArea,
     updateFilters: (changes) =>
       startSearch({ ...getState().filters, ...changes }, DEBOUNCE_DELAY_MS),

@@ -33,13 +33,13 @@ async function* selectToursWithProgress(context: ImportContext): AsyncGenerator<
 export const tourImportStep: ImportStep = {
   title: 'Selecting tours',
   luaModule: new URL('tours.lua', import.meta.url),
-  async run(context) {
+  async runStep(context) {
     const { database, reportProgress } = context;
     const records = recordFootprints(database, selectToursWithProgress(context));
     const stagedCount = await stageTours(database, records);
     reportProgress(`Selected ${stagedCount - (await resolveDuplicates(database))} tours`);
   },
-  async publish(transaction) {
+  async publishStep(transaction) {
     await deleteTours(transaction, 'osm');
     await publishStagedTours(transaction, 'osm');
   },

@@ -11,7 +11,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 export function ReverseButton({ isIconOnly = false }: { isIconOnly?: boolean }) {
   const { t } = useTranslation();
   const reverse = useAsyncAction(useStores().outing.reverseRoute, t('guidance.start.failed'));
-  const props = { icon: mdiSwapVertical, label: t('guidance.reverse'), onPress: reverse.run };
+  const props = { icon: mdiSwapVertical, label: t('guidance.reverse'), onPress: reverse.runAction };
   if (isIconOnly) return <IconButton {...props} variant="floating" />;
   return <Button {...props} variant="secondary" isLoading={reverse.isRunning} />;
 }
@@ -26,7 +26,7 @@ function OpenSettingsButton({ access }: { access: LocationAccess }) {
     <Button
       variant="secondary"
       label={t('common.location.openSettings')}
-      onPress={() => openSettings.run(access)}
+      onPress={() => openSettings.runAction(access)}
     />
   );
 }
@@ -51,7 +51,9 @@ function OpenMapsButton({ destination }: { destination: Coordinate }) {
     () => device.openUrl(device.getMapsUrl(destination)),
     t('rerouting.noMapsApp'),
   );
-  return <Button icon={mdiDirections} label={t('rerouting.openMaps')} onPress={openMaps.run} />;
+  return (
+    <Button icon={mdiDirections} label={t('rerouting.openMaps')} onPress={openMaps.runAction} />
+  );
 }
 
 /** The one action that resolves what the banner shows, if there is one. */

@@ -1,5 +1,5 @@
 import type { ManeuverJunction } from '@forcella/core/guidance/maneuvers/maneuver';
-import { clamp } from '@forcella/core/math/clamp';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { type ColorName, TEXT_VARIANTS } from '../../../styles/theme';
@@ -24,7 +24,9 @@ export function RoundaboutDiagram({ junction, size, color }: RoundaboutDiagramPr
         <G stroke={stroke} strokeLinejoin="round">
           <Circle r={13.5} strokeWidth={4} fill="none" />
           <Path d="M0 30V14" strokeWidth={7} />
-          <G transform={`rotate(${clamp(angleDeg, -MAX_ARROW_ANGLE_DEG, MAX_ARROW_ANGLE_DEG)})`}>
+          <G
+            transform={`rotate(${clampToRange(angleDeg, -MAX_ARROW_ANGLE_DEG, MAX_ARROW_ANGLE_DEG)})`}
+          >
             <Path d="M0 -14V-22" strokeWidth={7} />
             <Path d="M0 -31L8.5 -21H-8.5Z" strokeWidth={2} fill={stroke} />
           </G>

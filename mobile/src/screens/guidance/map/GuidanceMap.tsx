@@ -39,7 +39,7 @@ export function GuidanceMap({ guidance, camera, bottomInset, children }: Guidanc
       isSlopeAllowed
       bottomInset={bottomInset}
       onPositionPress={() => navigation.navigate('MyPosition')}
-      onGestureStarted={() => camera.hold(target)}
+      onGestureStarted={() => camera.holdTarget(target)}
       onViewportChanged={camera.adoptZoom}
     >
       {children}

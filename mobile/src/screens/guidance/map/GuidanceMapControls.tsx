@@ -76,7 +76,7 @@ function CameraButton({ camera }: { camera: GuidanceCamera }) {
       color="secondary"
       icon={mdiCrosshairsGps}
       label={t('guidance.recenter')}
-      onPress={camera.recenter}
+      onPress={camera.followPosition}
     />
   );
 }

@@ -72,8 +72,8 @@ export function useGuidanceCamera(guidance: ActiveGuidance, { top, visible, bott
     isFollowing: heldTarget === null,
     isHeadingUp,
     /** Takes the target that the map has, since any other would move it during the gesture. */
-    hold: (shownTarget: CameraTarget) => setHeldTarget(shownTarget),
-    recenter: () => setHeldTarget(null),
+    holdTarget: (shownTarget: CameraTarget) => setHeldTarget(shownTarget),
+    followPosition: () => setHeldTarget(null),
     showOverview: () =>
       setHeldTarget(
         createFittingCamera(getBounds(routeIndex.track), {

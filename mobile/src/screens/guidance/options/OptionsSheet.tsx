@@ -33,7 +33,7 @@ export function OptionsSheet({ onOpenInstructions, onOpenLayers, onClose }: Opti
   const { t } = useTranslation();
   const { outing, settings } = useStores();
   const { guidanceMode, guidanceOrientation, keepScreenOn } = useStoreState(settings);
-  const updateSettings = useAsyncAction(settings.update).run;
+  const updateSettings = useAsyncAction(settings.updateState).runAction;
   const reverse = useAsyncAction(
     () => outing.reverseRoute().then(onClose),
     t('guidance.start.failed'),
@@ -47,7 +47,11 @@ export function OptionsSheet({ onOpenInstructions, onOpenLayers, onClose }: Opti
           onPress={onOpenInstructions}
         />
         <ActionRow icon={mdiLayersOutline} title={t('map.layers.title')} onPress={onOpenLayers} />
-        <ActionRow icon={mdiSwapVertical} title={t('guidance.reverse')} onPress={reverse.run} />
+        <ActionRow
+          icon={mdiSwapVertical}
+          title={t('guidance.reverse')}
+          onPress={reverse.runAction}
+        />
       </ListSection>
       <ListSection>
         {GUIDANCE_MODES.map((mode) => (

@@ -6,30 +6,30 @@ const ROUTE = [[0, 0], [0, 300], [-300, 300]];
 
 async function startWalking() {
   const app = await startGuidance(ROUTE);
-  await app.walk([0, 0], [0, 100]);
+  await app.walkPath([0, 0], [0, 100]);
   return { ...app, getNotification: app.services.foregroundService.getNotification };
 }
 
 describe('the notification', () => {
   it('shows the next instruction and what remains', async () => {
-    const { services, walk, getNotification } = await startWalking();
+    const { services, walkPath, getNotification } = await startWalking();
     services.clock.setTimestampMs(services.clock.getTimestampMs() + 60_000);
-    await walk([0, 100], [0, 101]);
+    await walkPath([0, 100], [0, 101]);
     expect(getNotification().title).toMatch(/^200\sm · Turn left$/);
     expect(getNotification().body).toMatch(/^50\d\sm to go · arrival \d/);
   });
 
   it('is not updated for every fix', async () => {
-    const { services, walk } = await startWalking();
+    const { services, walkPath } = await startWalking();
     const showNotification = jest.spyOn(services.foregroundService, 'showNotification');
-    await walk([0, 100], [0, 210]);
+    await walkPath([0, 100], [0, 210]);
     expect(showNotification.mock.calls.length).toBeLessThanOrEqual(5);
   });
 
   it('overstates the distance to a turn by at most a fifth and its rounding', async () => {
-    const { walk, getNotification } = await startWalking();
+    const { walkPath, getNotification } = await startWalking();
     for (let northM = 110; northM <= 260; northM += 10) {
-      await walk([0, northM - 10], [0, northM]);
+      await walkPath([0, northM - 10], [0, northM]);
       expect(parseInt(getNotification().title)).toBeLessThanOrEqual((300 - northM) * 1.2 + 10);
     }
   });
@@ -50,7 +50,7 @@ describe('the notification', () => {
   it('ends when guidance and the recording have both ended', async () => {
     const { stores, getNotification } = await startWalking();
     stores.outing.endGuidance();
-    await stores.outing.discard();
+    await stores.outing.discardOuting();
     expect(getNotification()).toBeNull();
   });
 });

@@ -117,7 +117,7 @@ export function connectNotification(
   function updateNotification(): void {
     const content = getContent();
     if (!content) {
-      if (shown) reportOutcome(foregroundService.stop());
+      if (shown) reportOutcome(foregroundService.stopService());
       shown = null;
       return;
     }

@@ -9,13 +9,13 @@ const ROUTES = {
 };
 
 async function relaunchAndResume(app) {
-  const relaunched = await app.relaunch();
+  const relaunched = await app.relaunchApp();
   await relaunched.stores.outing.resumeGuidance();
   return relaunched;
 }
 
 async function getStatusAfterRelaunch(app) {
-  return (await app.relaunch()).stores.guidance.getState().status;
+  return (await app.relaunchApp()).stores.guidance.getState().status;
 }
 
 function getRemainingM({ stores }) {
@@ -26,27 +26,27 @@ function getRemainingM({ stores }) {
 describe('after a kill', () => {
   it('resumes on the return leg of an out-and-back', async () => {
     const app = await startGuidance(ROUTES.outAndBack);
-    await app.walk([0, 0], [0, 500], [0, 300]);
+    await app.walkPath([0, 0], [0, 500], [0, 300]);
     const resumed = await relaunchAndResume(app);
-    await resumed.walk([0, 252], [0, 250]);
+    await resumed.walkPath([0, 252], [0, 250]);
     expect(getRemainingM(resumed)).toBeCloseTo(250, -1);
   });
 
   it('resumes a reversed route in its reversed direction', async () => {
     const app = await startGuidance(ROUTES.corner);
-    await app.walk([0, 0], [0, 200]);
+    await app.walkPath([0, 0], [0, 200]);
     await app.stores.outing.reverseRoute();
     await flushPromises();
     const resumed = await relaunchAndResume(app);
-    await resumed.walk([0, 200], [0, 150]);
+    await resumed.walkPath([0, 200], [0, 150]);
     expect(getRemainingM(resumed)).toBeCloseTo(150, -1);
   });
 
   it('does not repeat the last instruction', async () => {
     const app = await startGuidance(ROUTES.corner);
-    await app.walk([0, 0], [0, 292]);
+    await app.walkPath([0, 0], [0, 292]);
     const resumed = await relaunchAndResume(app);
-    await resumed.walk([0, 292], [0, 300]);
+    await resumed.walkPath([0, 292], [0, 300]);
     expect(resumed.getSpokenTexts()).toEqual(['Navigation resumed.', 'You have 300 metres to go.']);
   });
 
@@ -64,18 +64,18 @@ describe('after a kill', () => {
 
   it('does not announce an arrival again', async () => {
     const app = await startGuidance(ROUTES.corner);
-    await app.walk(...ROUTES.corner);
+    await app.walkPath(...ROUTES.corner);
     const resumed = await relaunchAndResume(app);
-    await resumed.walk([-300, 300], [-400, 300]);
+    await resumed.walkPath([-300, 300], [-400, 300]);
     expect(resumed.getSpokenTexts()).toEqual(['Navigation resumed.']);
   });
 
   it('guides a user who went back to the car and sets off again', async () => {
     const app = await startGuidance(ROUTES.outAndBack);
-    await app.walk([0, 0], [0, 300], [0, 0]);
+    await app.walkPath([0, 0], [0, 300], [0, 0]);
     expect(app.stores.outing.getState().status).toBe('arrived');
     const resumed = await relaunchAndResume(app);
-    await resumed.walk([0, 0], [0, 200]);
+    await resumed.walkPath([0, 0], [0, 200]);
     expect(getRemainingM(resumed)).toBeCloseTo(800, -1);
   });
 
@@ -94,7 +94,7 @@ describe('on a full disk', () => {
   async function walkWithFullDisk() {
     const app = await startGuidance(ROUTES.corner);
     app.services.storage.setDiskFull(true);
-    await app.walk([0, 0], [0, 295]);
+    await app.walkPath([0, 0], [0, 295]);
     return app;
   }
 
@@ -103,10 +103,10 @@ describe('on a full disk', () => {
   });
 
   it('reports the fault until a write succeeds', async () => {
-    const { services, stores, walk } = await walkWithFullDisk();
+    const { services, stores, walkPath } = await walkWithFullDisk();
     expect(stores.guidance.faults.getState().storage).toBe(true);
     services.storage.setDiskFull(false);
-    await walk([0, 300], [-50, 300]);
+    await walkPath([0, 300], [-50, 300]);
     expect(stores.guidance.faults.getState().storage).toBe(false);
   });
 });

@@ -24,7 +24,7 @@ export function connectPersistence(
     const state = guidance.getState();
     if (state.status === 'interrupted' || state.status === 'corrupt') return;
     if (state.status === 'idle') {
-      if (written !== null) reportOutcome(repository.clear());
+      if (written !== null) reportOutcome(repository.clearSnapshot());
       written = null;
       return;
     }
@@ -40,7 +40,9 @@ export function connectPersistence(
       Math.abs(nowMs - written.atMs) < WRITE_INTERVAL_MS;
     if (isCurrent && !hasAnnounced) return;
     written = { userChoices, atMs: nowMs };
-    reportOutcome(repository.write({ ...state, checkpoint: createCheckpoint(state.session) }));
+    reportOutcome(
+      repository.writeSnapshot({ ...state, checkpoint: createCheckpoint(state.session) }),
+    );
   }
 
   guidance.watchAnnouncements(() => updateStorage(true));

@@ -44,7 +44,7 @@ export function connectSpeech(
   function stopSpeech(): void {
     if (pendingUtterances.size === 0) return;
     pendingUtterances.clear();
-    reportOutcome(speech.stop());
+    reportOutcome(speech.stopSpeech());
   }
 
   function speakAnnouncements(utterance: readonly Announcement[]): void {
@@ -54,7 +54,7 @@ export function connectSpeech(
       .join(' ');
     pendingUtterances.add(utterance);
     reportOutcome(
-      speech.speak(text, current.language).finally(() => pendingUtterances.delete(utterance)),
+      speech.speakText(text, current.language).finally(() => pendingUtterances.delete(utterance)),
     );
   }
 

@@ -6,14 +6,14 @@ const ROUTE = [[0, 0], [0, 300], [-300, 300], [-300, 600]];
 async function walkOffRoute(guidanceMode) {
   const app = await startGuidance(ROUTE, { settings: { guidanceMode } });
   app.services.visibility.setState(false);
-  await app.walk([0, 0], [0, 450]);
+  await app.walkPath([0, 0], [0, 450]);
   return app.services.vibration.signals;
 }
 
 describe('vibration', () => {
   it('tells left from right', async () => {
     const app = await startGuidance(ROUTE);
-    await app.walk(...ROUTE);
+    await app.walkPath(...ROUTE);
     expect(app.services.vibration.signals).toEqual(['left', 'right', 'notice']);
   });
 
@@ -36,8 +36,8 @@ describe('vibration', () => {
   });
 
   it('does not take a clock change for a lost signal', async () => {
-    const { services, walk } = await startGuidance(ROUTE);
-    await walk([0, 0], [0, 50]);
+    const { services, walkPath } = await startGuidance(ROUTE);
+    await walkPath([0, 0], [0, 50]);
     services.clock.setTimestampMs(services.clock.getTimestampMs() + 3_600_000);
     services.clock.advanceTime(5000);
     expect(services.vibration.signals).toEqual([]);

@@ -50,6 +50,6 @@ export function connectVibration(
     const { guidanceMode } = settings.getState();
     const signals = announcements.map((announcement) => getSignal(announcement, guidanceMode));
     const signal = SIGNALS_BY_PRIORITY.find((candidate) => signals.includes(candidate));
-    if (signal) vibration.vibrate(signal);
+    if (signal) vibration.playPattern(signal);
   });
 }
