@@ -2,26 +2,34 @@ import type { BrowserContext, Locator } from 'playwright-core';
 
 declare global {
   interface Window {
-    restoreWebGlDrawing: () => void;
+    isWebGlDrawn?: boolean;
   }
 }
 
 /**
- * Turns WebGL's draw calls into no-ops, since in software they take most of a run's CPU time. A map
- * stays blank, but still loads its tiles, places its symbols and answers feature queries.
+ * Skips WebGL's draw calls, since in software they take most of a run's CPU time. A map stays
+ * blank, but still loads its tiles, places its symbols and answers feature queries.
  */
 export async function disableWebGlDrawing(context: BrowserContext): Promise<void> {
   await context.addInitScript(() => {
     const { prototype } = WebGL2RenderingContext;
-    const descriptors = Object.getOwnPropertyDescriptors(prototype);
-    for (const name of ['clear', 'drawArrays', 'drawElements', 'generateMipmap'] as const)
-      prototype[name] = () => {};
-    // An iframe runs this script twice in one window: for its initial and for its real document.
-    window.restoreWebGlDrawing ??= () => void Object.defineProperties(prototype, descriptors);
+    for (const name of ['clear', 'drawArrays', 'drawElements'] as const) {
+      const value = new Proxy(prototype[name], {
+        apply(drawCall, gl: WebGL2RenderingContext, parameters) {
+          // The 2D map draws a tile's hillshade only once, into a framebuffer. 3D is in an iframe.
+          const isHillshadePass =
+            window === window.top && gl.getParameter(gl.FRAMEBUFFER_BINDING) !== null;
+          if (window.isWebGlDrawn || isHillshadePass) Reflect.apply(drawCall, gl, parameters);
+        },
+      });
+      Object.defineProperty(prototype, name, { value });
+    }
   });
 }
 
-/** Restores the draw calls in the frame of `canvas`, from the map's next repaint on. */
-export function restoreWebGlDrawing(canvas: Locator): Promise<void> {
-  return canvas.evaluate(() => window.restoreWebGlDrawing());
+/** Switches the draw calls in the frame of `element`, from the map's next repaint on. */
+export function setWebGlDrawing(element: Locator, isDrawn: boolean): Promise<void> {
+  return element.evaluate((_, isWebGlDrawn) => {
+    window.isWebGlDrawn = isWebGlDrawn;
+  }, isDrawn);
 }

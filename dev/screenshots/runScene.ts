@@ -7,6 +7,7 @@ import type { MapElement } from '../preview/map/PreviewMapView';
 import { findScreenProblems } from './findScreenProblems';
 import { scaleFonts } from './scaleFonts';
 import type { Scene } from './scene';
+import { takeScreenshot } from './takeScreenshot';
 import type { Variant } from './variants';
 
 /** Longer than the entrance of a sheet and the fade of a map label. */
@@ -38,7 +39,11 @@ export async function runScene(
   { browser, previewUrl, variant, outputDirectory }: SceneRun,
 ): Promise<string[]> {
   const { fontScale, ...phoneOptions } = variant;
-  const phone = await openPhone(browser, previewUrl, { ...phoneOptions, ...scene.phoneOptions });
+  const phone = await openPhone(browser, previewUrl, {
+    isMapDrawn: false,
+    ...phoneOptions,
+    ...scene.phoneOptions,
+  });
   const settings = createObservable({ locale: 'system', units: 'metric' } as const);
   const { t } = createLocalizationStore(settings, {
     getLanguageTags: () => [variant.locale],
@@ -48,7 +53,7 @@ export async function runScene(
   async function captureScreenshot(name: string): Promise<void> {
     if (fontScale) await scaleFonts(phone.page, fontScale);
     await waitUntilSettled(phone.page);
-    await phone.page.screenshot({ path: join(outputDirectory, `${name}.png`) });
+    await takeScreenshot(phone.page, { path: join(outputDirectory, `${name}.png`) });
     problems.push(
       ...(await findScreenProblems(phone.page)).map((problem) => `${name}: ${problem}`),
     );
@@ -59,7 +64,7 @@ export async function runScene(
     if (fontScale) await scaleFonts(phone.page, fontScale);
     await scene.runScene({ phone, t, capture: captureScreenshot });
   } catch (error) {
-    await phone.page.screenshot({ path: join(outputDirectory, 'failure.png') });
+    await takeScreenshot(phone.page, { path: join(outputDirectory, 'failure.png') });
     problems.push(`${String(error)}\nSee failure.png`);
   }
   await phone.close();

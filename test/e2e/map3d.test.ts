@@ -1,5 +1,5 @@
 import { showSampleRoute, waitForTerrain } from '@forcella/dev/browser/terrainViewDriver';
-import { restoreWebGlDrawing } from '@forcella/dev/browser/webGlDrawing';
+import { setWebGlDrawing } from '@forcella/dev/browser/webGlDrawing';
 import { readSamplePlaces } from '@forcella/dev/sample-region/readSamplePlaces';
 import { startHttpServer } from '@forcella/server/http/startHttpServer';
 import sharp from 'sharp';
@@ -110,7 +110,7 @@ describe('3D view', () => {
     await phone.tap('Turn the map to north');
     await phone.updateDevice({ position: readSamplePlaces().colPlanac });
     await phone.tap('Show my position');
-    await restoreWebGlDrawing(canvas);
+    await setWebGlDrawing(canvas, true);
     await phone.page.evaluate(() => window.forcella.stores.map.updateState({ baseMapId: 'mtb' }));
 
     await expect.poll(() => isPositionDotCentered(canvas), { timeout: 60_000 }).toBe(true);

@@ -7,7 +7,7 @@ import type { Scene } from '../scene';
 const ROUTE_CAMERA = { bearing: 100, zoom: 13.6 };
 
 export const scene: Scene = {
-  phoneOptions: { isPro: true },
+  phoneOptions: { isPro: true, isMapDrawn: true },
   async runScene({ phone, t, capture }) {
     async function chooseLayer(name: string): Promise<void> {
       await phone.tap(t('map.layers.title'));

@@ -1,5 +1,6 @@
 import { readSampleTrack } from '../../sample-region/readSampleTrack';
 import type { Scene } from '../scene';
+import { takeScreenshot } from '../takeScreenshot';
 
 const track = readSampleTrack();
 const midIndex = Math.floor(track.length / 5);
@@ -11,7 +12,9 @@ export const scene: Scene = {
     await phone.waitForText(t('recording.status.recording'));
     await phone.walkPath(track.slice(0, midIndex + 1));
     await phone.map.waitUntilIdle();
-    const photo = await phone.page.screenshot({ clip: { x: 0, y: 120, width: 320, height: 200 } });
+    const photo = await takeScreenshot(phone.page, {
+      clip: { x: 0, y: 120, width: 320, height: 200 },
+    });
     await phone.tap(t('recording.moment.add'));
     await capture('moment-empty');
     await phone.pickFiles(t('recording.moment.library'), [{ name: 'photo.png', content: photo }]);
