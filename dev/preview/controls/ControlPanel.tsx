@@ -1,11 +1,11 @@
 import type { DeviceState } from '../simulator/deviceState';
 import { Select, Toggle } from './inputs';
 import { OutputLog } from './OutputLog';
-import type { Walker } from './walker';
+import type { WalkController } from './walkController';
 
 interface ControlPanelProps {
   app: Window['forcella'];
-  walker: Walker;
+  walkController: WalkController;
   onChange: () => void;
   onImportSample: () => void;
   onRelaunch: () => void;
@@ -13,13 +13,13 @@ interface ControlPanelProps {
 
 export function ControlPanel({
   app,
-  walker,
+  walkController,
   onChange,
   onImportSample,
   onRelaunch,
 }: ControlPanelProps) {
   const device = app.simulator.getDeviceState();
-  const walk = walker.getSettings();
+  const walk = walkController.getSettings();
 
   function updateDevice(changes: Partial<DeviceState>): void {
     app.simulator.updateDevice(changes);
@@ -27,7 +27,7 @@ export function ControlPanel({
   }
 
   function updateWalk(changes: Partial<typeof walk>): void {
-    walker.updateSettings(changes);
+    walkController.updateSettings(changes);
     onChange();
   }
 

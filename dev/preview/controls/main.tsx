@@ -3,7 +3,7 @@ import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import { createRoot } from 'react-dom/client';
 import sampleGpx from '../../sample-region/data/sample-track.gpx?raw';
 import { ControlPanel } from './ControlPanel';
-import { createWalker } from './walker';
+import { createWalkController } from './walkController';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -15,10 +15,10 @@ const root = createRoot(panelElement);
 const sampleTrack = runToCompletion(
   importGpx(new TextEncoder().encode(sampleGpx), 'sample-track.gpx'),
 ).routes[0].track;
-const walker = createWalker(sampleTrack);
 
 /** `undefined` while the app's page loads. */
 const getApp = () => frame.contentWindow?.forcella;
+const walkController = createWalkController(getApp, sampleTrack);
 
 function renderPanel(): void {
   const app = getApp();
@@ -26,7 +26,7 @@ function renderPanel(): void {
   root.render(
     <ControlPanel
       app={app}
-      walker={walker}
+      walkController={walkController}
       onChange={renderPanel}
       onImportSample={() => app.simulator.openFile('sample-track.gpx', sampleGpx)}
       onRelaunch={() => frame?.contentWindow?.location.reload()}
@@ -35,7 +35,6 @@ function renderPanel(): void {
 }
 
 setInterval(() => {
-  const app = getApp();
-  if (app) void walker.advance(app);
+  void walkController.advanceSimulation();
   renderPanel();
 }, TICK_INTERVAL_MS);

@@ -30,7 +30,7 @@ function createRestingFix({ lat, lon, ele }: TrackPoint): Fix {
   return createFix({ lat, lon, altitudeM: ele ?? null, speedMps: 0 });
 }
 
-/** Drives the preview's fakes. Simulated time passes only in `stepTo`, `walk` and `rest`. */
+/** Drives the preview's fakes. Simulated time passes only in `stepTo`, `walkPath` and `holdPosition`. */
 export function createSimulator(services: PreviewServices) {
   let state = readDeviceState();
 

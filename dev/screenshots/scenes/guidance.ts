@@ -2,11 +2,9 @@ import { readFileSync } from 'node:fs';
 import { importGpx } from '@forcella/core/gpx/importGpx';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 import { findNextDecisionM } from '../../browser/findNextDecisionM';
-import { createRouteWalker } from '../../browser/routeWalker';
+import { createRouteWalker, type RouteWalker } from '../../browser/routeWalker';
 import { SAMPLE_FILES } from '../../sample-region/sampleFiles';
 import type { Scene, SceneContext } from '../scene';
-
-type RouteWalker = ReturnType<typeof createRouteWalker>;
 
 const EVENING_MS = Date.parse('2027-07-10T20:50:00+02:00');
 const [{ name, track }] = runToCompletion(importGpx(readFileSync(SAMPLE_FILES.track), '')).routes;
