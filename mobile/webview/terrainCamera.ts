@@ -4,7 +4,7 @@ import type { CameraTarget } from '../src/views/mapDescription';
 
 /**
  * Returns a function that moves the camera above terrain. It never animates: `easeTo` freezes the
- * centre's elevation, which is 0 until the tiles there have loaded, inside the mountain.
+ * centre's elevation, which is 0 until its tiles have loaded, so the camera would end below ground.
  */
 export function createTerrainCamera(map: GlMap): (target: CameraTarget) => void {
   // MapLibre lowers the pitch to keep the camera above a slope, and never raises it again.

@@ -11,7 +11,7 @@ import { createTerrainCamera } from './terrainCamera';
 declare const ReactNativeWebView: { postMessage: (data: string) => void };
 
 const MAX_PITCH_DEG = 75;
-/** Terrain at a phone's full pixel density costs more battery than it adds detail. */
+/** A pixel ratio above 2 increases power use with little visible gain. */
 const MAX_PIXEL_RATIO = 2;
 
 let map: GlMap | undefined;

@@ -1,9 +1,8 @@
 import { ACTIVITIES, type Activity } from '@forcella/core/model/activity';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ACTIVITY_ICONS } from './activityIcons';
 import { Chip } from './Chip';
-import { Row } from './Row';
+import { ChipGroup } from './ChipGroup';
 
 interface ActivityPickerProps {
   /** `radio` for one activity, `checkbox` for several. */
@@ -21,7 +20,7 @@ export function ActivityPicker({
 }: ActivityPickerProps) {
   const { t } = useTranslation();
   return (
-    <Row isWrapping style={styles.chips}>
+    <ChipGroup>
       {activities.map((activity) => (
         <Chip
           key={activity}
@@ -32,8 +31,6 @@ export function ActivityPicker({
           onPress={() => onPress(activity)}
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

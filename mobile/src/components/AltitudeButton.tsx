@@ -16,7 +16,7 @@ import { StatisticValue } from './StatisticGrid';
 import { Touchable } from './Touchable';
 
 interface AltitudeButtonProps {
-  /** Sets the label beside the value, with no frame. */
+  /** Lays out the label beside the value, with no frame. */
   isInline?: boolean;
   /** A line above the altitude, inside the touch target. */
   caption?: string;

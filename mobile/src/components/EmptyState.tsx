@@ -9,7 +9,7 @@ interface EmptyStateProps {
   icon: string;
   title: string;
   message?: string;
-  /** Buttons for what to do next. */
+  /** Buttons for the suggested next actions. */
   children?: ReactNode;
 }
 

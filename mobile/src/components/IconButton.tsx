@@ -5,7 +5,7 @@ import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   icon: string;
-  /** What a screen reader says. */
+  /** The accessibility label. */
   label: string;
   onPress: () => void;
   /** `floating` is for buttons over the map. */

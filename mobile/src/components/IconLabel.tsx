@@ -6,7 +6,7 @@ import { Row } from './Row';
 
 interface IconLabelProps {
   icon: string;
-  /** What the icon means, for a screen reader. */
+  /** The accessibility label of `icon`. */
   iconLabel: string;
   iconColor?: ColorName;
   text: string;

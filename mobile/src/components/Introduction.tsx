@@ -28,7 +28,7 @@ const PALETTES = {
   },
 };
 
-/** A heading and one paragraph, under a panorama of a mountain saddle where there is room. */
+/** `heading` and `text`, below an illustration that narrow screens omit. */
 export function Introduction({ heading, text }: { heading: string; text: string }) {
   const isNarrow = useIsNarrowScreen();
   return (

@@ -47,7 +47,7 @@ interface ActionRowProps extends ListRowProps {
   onPress: () => void;
 }
 
-/** A row that does something. */
+/** A pressable row. */
 export function ActionRow({ onPress, ...rowProps }: ActionRowProps) {
   return (
     <Touchable onPress={onPress}>
@@ -56,7 +56,7 @@ export function ActionRow({ onPress, ...rowProps }: ActionRowProps) {
   );
 }
 
-/** A row that leads to a screen or a sheet. */
+/** A pressable row with a chevron, for an `onPress` that opens a screen or a sheet. */
 export function LinkRow({ children, ...rowProps }: ActionRowProps) {
   const hasChevron = !useIsNarrowScreen() || !children;
   return (

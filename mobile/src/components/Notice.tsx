@@ -15,7 +15,7 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** An inline message. Its action moves to a second line when the width runs out. */
+/** An inline message. `action` wraps to a second line when it does not fit. */
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];

@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 
 interface SearchFieldProps {
-  /** The placeholder, and what a screen reader says. */
+  /** The placeholder and the accessibility label. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;

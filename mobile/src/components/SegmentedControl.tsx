@@ -13,7 +13,7 @@ export interface Option<Value> {
 }
 
 interface SegmentedControlProps<Value> {
-  /** What a screen reader calls the group. */
+  /** The accessibility label of the radio group. */
   label: string;
   options: readonly Option<Value>[];
   value: Value;

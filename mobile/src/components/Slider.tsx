@@ -6,7 +6,7 @@ import { useTheme } from '../styles/useTheme';
 interface SliderProps {
   label: string;
   value: number;
-  /** The value as a screen reader says it. */
+  /** The accessibility text of `value`. */
   valueText: string;
   /** `min`, `max`, `step` and `value` are integers: native accessibility values take no fractions. */
   min: number;

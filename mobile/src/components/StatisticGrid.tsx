@@ -64,7 +64,7 @@ export function StatisticValue({ value, isFixedSize }: { value: string; isFixedS
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  // The minimum keeps the columns still while live values change in length.
+  // `minWidth` prevents a layout shift when a live value changes in length.
   item: { justifyContent: 'space-between', flexGrow: 1, minWidth: '25%' },
   halfWidth: { flexGrow: 0, minWidth: '40%' },
   thirdWidth: { flexGrow: 0, minWidth: '30%' },

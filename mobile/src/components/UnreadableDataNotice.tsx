@@ -4,12 +4,12 @@ import { Notice } from './Notice';
 
 interface UnreadableDataNoticeProps {
   kind: 'settings' | 'tours' | 'regions';
-  load: () => Promise<void>;
+  onReload: () => Promise<void>;
 }
 
-export function UnreadableDataNotice({ kind, load }: UnreadableDataNoticeProps) {
+export function UnreadableDataNotice({ kind, onReload }: UnreadableDataNoticeProps) {
   const { t } = useTranslation();
-  const reload = useAsyncAction(load, t('routes.loadFailed'));
+  const reload = useAsyncAction(onReload, t('routes.loadFailed'));
   return (
     <Notice
       tone="warning"

@@ -24,7 +24,7 @@ export function createEmitter<Event>(): Emitter<Event> {
   };
 }
 
-/** Creates the state of a store. The store keeps `setState` to itself. */
+/** Creates the state of a store. A store does not expose `setState`. */
 export function createObservable<State>(
   initialState: State,
 ): Observable<State> & { setState: (state: State) => void } {

@@ -4,13 +4,13 @@ import { useServices } from '../context/AppContext';
 export type AsyncValue<Value> =
   | { status: 'loading' }
   | { status: 'loaded'; value: Value }
-  | { status: 'failed'; error: unknown; retry: () => void };
+  | { status: 'failed'; error: unknown; retryLoad: () => void };
 
-/** Runs the memoized `load` whenever it changes. The result of an outdated call is dropped. */
-export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Value> {
+/** Runs the memoized `loadValue` whenever it changes. The result of an outdated call is dropped. */
+export function useAsyncValue<Value>(loadValue: () => Promise<Value>): AsyncValue<Value> {
   const { errorLog } = useServices();
   const [attemptCount, setAttemptCount] = useState(0);
-  const request = useMemo(() => ({ load, attemptCount }), [load, attemptCount]);
+  const request = useMemo(() => ({ loadValue, attemptCount }), [loadValue, attemptCount]);
   const [settled, setSettled] = useState<{ request: object; result: AsyncValue<Value> }>();
 
   useEffect(() => {
@@ -19,11 +19,11 @@ export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Val
       if (isCurrent) setSettled({ request, result });
     };
     const retryLoad = () => setAttemptCount(request.attemptCount + 1);
-    request.load().then(
+    request.loadValue().then(
       (value) => storeResult({ status: 'loaded', value }),
       (error: unknown) => {
         if (isCurrent) errorLog.logError('screen.load', error);
-        storeResult({ status: 'failed', error, retry: retryLoad });
+        storeResult({ status: 'failed', error, retryLoad });
       },
     );
     return () => {

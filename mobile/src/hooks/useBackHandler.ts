@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Takes Android's back button while the component is mounted and `isEnabled`. */
+/** Calls `onBack` for Android's back button, in place of the default action, while `isEnabled`. */
 export function useBackHandler(onBack: () => void, isEnabled: boolean): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {

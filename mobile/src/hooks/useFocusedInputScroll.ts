@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, type ScrollView, TextInput } from 'react-native';
 
-/** Leaves the input's label visible. */
+/** The input is scrolled to 48 dp below the top, so that its label stays visible. */
 const TOP_MARGIN_DP = 48;
 
 function scrollToFocusedInput(scrollView: ScrollView): void {

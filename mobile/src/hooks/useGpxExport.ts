@@ -3,7 +3,7 @@ import { useServices, useStores } from '../context/AppContext';
 import { shareGpxFiles, type ExportRequest } from '../stores/export/shareGpxFiles';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 
-/** Returns the action behind every Export control. It ends in the share sheet. */
+/** Returns the action of every Export control. It writes GPX files and opens the share sheet. */
 export function useGpxExport(onShared?: () => void): AsyncAction<[request: ExportRequest]> {
   const { t } = useTranslation();
   const { files } = useServices();

@@ -44,7 +44,7 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
     ]);
   }
 
-  /** Resolves to true with no restriction, or when the user wants to start in spite of it. */
+  /** Resolves to true if there is no power restriction, or if the user chooses `start`. */
   async function confirmPowerRestriction(): Promise<boolean> {
     if (!settings.getState().backgroundLocation) return true;
     const restriction = await errorLog.runBestEffort('power.getRestriction', power.getRestriction);

@@ -4,6 +4,8 @@ import { useServices, useStores } from '../context/AppContext';
 import { useIsScreenActive } from './useIsScreenActive';
 import { useStoreSelection } from './useStoreState';
 
+const STOPWATCH_INTERVAL_MS = 1000;
+
 export function useOutingStatus(): OutingStatus {
   return useStoreSelection(useStores().outing, (state) => state.status);
 }
@@ -18,7 +20,7 @@ export function useStopwatchSec(): number {
   const [reading, setReading] = useState({ statistics, durationSec: statistics?.durationSec ?? 0 });
   useEffect(() => {
     if (!isTicking) return undefined;
-    return clock.startTicker(1000, () =>
+    return clock.startTicker(STOPWATCH_INTERVAL_MS, () =>
       setReading({
         statistics: recording.getState().session?.statistics,
         durationSec: recording.getDurationSec(),

@@ -6,8 +6,9 @@ import { useFormatter } from './useFormatter';
 import { useRecordingActions } from './useRecordingActions';
 
 /**
- * Returns a function that settles the current outing before guidance starts on another route. One
- * that is under way takes the route; about any other, the user decides. It resolves to whether to go on.
+ * Returns a function to call before guidance starts on another route. It asks the user to confirm
+ * replacing active guidance, or to save, continue or discard a recording that is not running. It
+ * resolves to false if they cancel.
  */
 export function useOutingHandover(): () => Promise<boolean> {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function useOutingHandover(): () => Promise<boolean> {
   const { guidance, outing, prompts, recording } = useStores();
   const { discardRecording, getDefaultName } = useRecordingActions();
 
-  async function settleRecording(session: RecordingSession): Promise<boolean> {
+  async function resolveUnsavedRecording(session: RecordingSession): Promise<boolean> {
     const choice = await prompts.showChoiceDialog({
       title: t('recording.unsaved.title'),
       message: t('recording.unsaved.message', {
@@ -55,7 +56,7 @@ export function useOutingHandover(): () => Promise<boolean> {
       });
     }
     if (!session || status === 'recording') return true;
-    if (hasContent(session)) return settleRecording(session);
+    if (hasContent(session)) return resolveUnsavedRecording(session);
     await outing.discardOuting();
     return true;
   };

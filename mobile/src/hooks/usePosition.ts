@@ -13,7 +13,7 @@ export function useCurrentFix(): Fix | null {
   const [wasWatching, setWasWatching] = useState(isWatching);
   if (isWatching !== wasWatching) {
     setWasWatching(isWatching);
-    // The fix from before the screen was covered or switched off can be kilometres behind.
+    // `fix` was not updated while the screen was inactive, so it is stale.
     if (isWatching) setFix(location.getRecentFix());
   }
   useEffect(() => (isWatching ? location.watchFixes(setFix) : undefined), [isWatching, location]);

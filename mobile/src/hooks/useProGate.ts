@@ -8,8 +8,8 @@ export function useIsPro(): boolean {
 }
 
 /**
- * Returns the gate in front of every Pro feature. It calls `openFeature` at once for a Pro user.
- * Others see the paywall, which calls it after a purchase.
+ * Returns the entitlement check of every Pro feature. With Pro it calls `openFeature` at once.
+ * Otherwise it opens the paywall, which calls `openFeature` after a purchase.
  */
 export function useProGate(): (feature: ProFeature, openFeature: () => void) => void {
   const navigation = useNavigation();

@@ -21,7 +21,7 @@ export function useReferencedRoute(
       }
       const result = await routes.getRoute(reference.routeId);
       if (result.status !== 'found')
-        throw new Error(`Route ${reference.routeId} is ${result.status}`);
+        throw new Error(`routeId ${reference.routeId} has status ${result.status}`);
       return result.value;
     }, [reference, routes, tours]),
   );

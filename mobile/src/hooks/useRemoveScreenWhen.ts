@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-/** Takes this screen off the stack, wherever it lies, once what it shows has ended. */
+/** Removes this screen from the stack, at any index, once `hasEnded` is true. */
 export function useRemoveScreenWhen(hasEnded: boolean): void {
   const navigation = useNavigation();
   const { key } = useRoute();

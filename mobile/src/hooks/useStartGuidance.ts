@@ -21,7 +21,7 @@ function isSameTarget(first: GuidanceTarget, second: GuidanceTarget): boolean {
   );
 }
 
-/** Returns the action behind every Navigate button. It ends on the Guidance screen. */
+/** Returns the action of every Navigate button. It starts guidance and opens its screen. */
 export function useStartGuidance(): AsyncAction<[target: GuidanceTarget]> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export function useStartGuidance(): AsyncAction<[target: GuidanceTarget]> {
       : null;
   }
 
-  const { runAction: start, isRunning } = useAsyncAction(async (target: GuidanceTarget) => {
+  const { runAction: startGuidance, isRunning } = useAsyncAction(async (target: GuidanceTarget) => {
     if (!(await requestLocation('navigate')) || !(await handOverOuting())) return;
     await outing.startNavigation(target);
     showGuidance();
@@ -50,8 +50,8 @@ export function useStartGuidance(): AsyncAction<[target: GuidanceTarget]> {
   function requestGuidance(target: GuidanceTarget): void {
     const currentTarget = getCurrentTarget();
     if (currentTarget && isSameTarget(currentTarget, target)) showGuidance();
-    else if (connectivity.getState()) start(target);
-    else requirePro('offline', () => start(target));
+    else if (connectivity.getState()) startGuidance(target);
+    else requirePro('offline', () => startGuidance(target));
   }
 
   return { runAction: requestGuidance, isRunning };

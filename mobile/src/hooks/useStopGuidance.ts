@@ -6,7 +6,7 @@ import { useRecordingActions } from './useRecordingActions';
 
 type RecordingOutcome = 'save' | 'keepRecording' | 'discard';
 
-/** Returns the action that asks what becomes of the recording, and then ends guidance. */
+/** Returns the action that prompts for a `RecordingOutcome` and then ends guidance. */
 export function useStopGuidance(): () => void {
   const { t } = useTranslation();
   const { outing, prompts, recording } = useStores();
@@ -50,7 +50,8 @@ export function useStopGuidance(): () => void {
     if (outcome === 'save') stopForSaving();
     if (outcome === 'keepRecording') outing.endGuidance();
     if (outcome !== 'discard') return;
-    // Photos taken in the app exist nowhere else, so one stray tap must not delete them.
+    // Photos taken in the app have no other copy, so discarding moments needs a second
+    // confirmation.
     if (recording.getState().session?.moments.length) await discardRecording();
     else await outing.discardOuting();
   }).runAction;

@@ -3,12 +3,12 @@ import { useServices } from '../context/AppContext';
 import type { Observable } from '../events/observable';
 
 /**
- * Returns a part of a store's state. `select` must return a primitive or an object that the state
- * holds. Changes in the background cause no render; the component catches up on return.
+ * Returns a part of a store's state. `selector` must return a primitive or an object that the state
+ * holds. Changes in the background are rendered when the app returns to the foreground.
  */
 export function useStoreSelection<State, Selection>(
   store: Observable<State>,
-  select: (state: State) => Selection,
+  selector: (state: State) => Selection,
 ): Selection {
   const { visibility } = useServices();
   const subscribe = useCallback(
@@ -24,7 +24,7 @@ export function useStoreSelection<State, Selection>(
     },
     [store, visibility],
   );
-  return useSyncExternalStore(subscribe, () => select(store.getState()));
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
 export function useStoreState<State>(store: Observable<State>): State {

@@ -8,7 +8,7 @@ import type { Closure } from '@forcella/core/ways/way';
 import type { TFunction } from 'i18next';
 import type { TextFormatters } from './localization';
 
-/** A shorter section is a spot, such as a gate or a ladder, and is given with no length. */
+/** Sections with a mean length below 10 m, such as gates or ladders, are counted with no length. */
 const MIN_STATED_LENGTH_M = 10;
 const MAX_START_DISTANCE_M = 50;
 /** A leap year, which has every day that a recurring closure can name. */
@@ -59,16 +59,16 @@ export function formatClosure(
 }
 
 export function formatFindingTitle(
-  tools: TextFormatters,
+  formatters: TextFormatters,
   finding: Finding,
   activity: Activity,
 ): string {
-  const { t } = tools;
+  const { t } = formatters;
   switch (finding.kind) {
     case 'grade':
       return t(`legend.names.${finding.grade}`);
     case 'closure':
-      return formatClosure(tools, finding.closure);
+      return formatClosure(formatters, finding.closure);
     case 'ban':
       return t(
         `legend.names.${getRoutingProfile(activity) === 'hike' ? 'walkingBan' : 'cyclingBan'}`,
@@ -109,22 +109,24 @@ function formatExtent({ t, formatter }: TextFormatters, { sections, lengthM }: F
       });
 }
 
-/** Returns one or two lines: what else is known of the finding, and where it lies. */
-export function formatFindingDetails(tools: TextFormatters, finding: Finding): string {
-  const qualifier = formatQualifier(tools, finding);
-  const extent = formatExtent(tools, finding);
+/** Returns the qualifier of `finding`, if it has one, and its extent, each on a line. */
+export function formatFindingDetails(formatters: TextFormatters, finding: Finding): string {
+  const qualifier = formatQualifier(formatters, finding);
+  const extent = formatExtent(formatters, finding);
   return qualifier ? `${qualifier}\n${extent}` : extent;
 }
 
-export function formatFindingAdvice(tools: TextFormatters, finding: Finding): string {
-  const { t } = tools;
+export function formatFindingAdvice(formatters: TextFormatters, finding: Finding): string {
+  const { t } = formatters;
   if (finding.kind === 'grade') return t(`legend.descriptions.${finding.grade}`);
   const advice = t(`analysis.advice.${finding.kind}`, { degrees: VERY_STEEP_DEG });
   if (finding.kind !== 'sanctuary') return advice;
-  return [...finding.closures.map((closure) => formatClosure(tools, closure)), advice].join('. ');
+  return [...finding.closures.map((closure) => formatClosure(formatters, closure)), advice].join(
+    '. ',
+  );
 }
 
-/** Sums up the difficulty. `isCertain` is false if a stretch could be harder than the text says. */
+/** `isCertain` is false if the route has an `unknown`, `offPath` or `ungraded` section. */
 export function summarizeDifficulty(
   t: TFunction,
   { difficulty, surface, hardestGrade, findings }: RouteAnalysis,

@@ -1,10 +1,8 @@
-import type { Localization } from './localization';
-
-type TextTools = Pick<Localization, 't' | 'formatter'>;
+import type { TextFormatters } from './localization';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const WEEKDAYS = 'Su Mo Tu We Th Fr Sa'.split(' ');
-/** Has every day that a season can name. */
+/** A leap year, so that "Feb 29" is a valid date. */
 const LEAP_YEAR = 2000;
 const TEXT_KEYS_BY_KEYWORD = new Map(
   Object.entries({
@@ -26,7 +24,7 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 
-function formatDays({ formatter }: TextTools, monthIndex: number, days: string[]): string {
+function formatDays({ formatter }: TextFormatters, monthIndex: number, days: string[]): string {
   const dayCount = new Date(LEAP_YEAR, monthIndex + 1, 0).getDate();
   return days
     .map((day) => new Date(LEAP_YEAR, monthIndex, Math.min(Number(day), dayCount), 12).getTime())
@@ -35,8 +33,8 @@ function formatDays({ formatter }: TextTools, monthIndex: number, days: string[]
 }
 
 /** Returns `undefined` for a word that is not part of the syntax. */
-function translateToken(tools: TextTools, token: string): string | undefined {
-  const { t, formatter } = tools;
+function translateToken(formatters: TextFormatters, token: string): string | undefined {
+  const { t, formatter } = formatters;
   if (token.startsWith('"')) return token;
   if (token.startsWith(',')) return ', ';
   if (token === '-') return '–';
@@ -45,12 +43,12 @@ function translateToken(tools: TextTools, token: string): string | undefined {
   const textKey = TEXT_KEYS_BY_KEYWORD.get(token);
   if (textKey) return t(`places.hours.${textKey}`);
   const days = token.match(/\d+/g);
-  return days ? formatDays(tools, MONTHS.indexOf(token.slice(0, 3)), days) : undefined;
+  return days ? formatDays(formatters, MONTHS.indexOf(token.slice(0, 3)), days) : undefined;
 }
 
 /** Translates OpenStreetMap's `opening_hours` word by word. Free text stays as it was mapped. */
-export function formatOpeningHours(tools: TextTools, text: string): string {
+export function formatOpeningHours(formatters: TextFormatters, text: string): string {
   const tokens: string[] = text.match(TOKEN_PATTERN) ?? [];
-  if (tokens.some((token) => translateToken(tools, token) === undefined)) return text;
-  return text.replace(TOKEN_PATTERN, (token) => translateToken(tools, token) ?? token);
+  if (tokens.some((token) => translateToken(formatters, token) === undefined)) return text;
+  return text.replace(TOKEN_PATTERN, (token) => translateToken(formatters, token) ?? token);
 }

@@ -11,7 +11,7 @@ export function formatPlaceName(localization: Localization, place: FoundPlace): 
   return place.name || formatKind(localization, place);
 }
 
-/** Returns what tells namesakes apart, such as "Summit · 2,104 m · near Malbun". */
+/** Returns the kind, elevation and settlement, such as "Summit · 2,104 m · near Malbun". */
 export function formatPlaceSummary(localization: Localization, place: FoundPlace): string {
   const { t, formatter } = localization;
   const { name, ele, settlement } = place;

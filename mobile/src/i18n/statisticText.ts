@@ -1,7 +1,7 @@
 import type { ElevationCoverage } from '@forcella/core/elevation/elevationCoverage';
 import type { Formatter } from './formatter';
 
-/** Marks a figure that depends on elevations as a minimum when some of them are missing. */
+/** Prefixes `text` with "≥" unless `coverage` is `complete`. */
 export function markAsMinimum(text: string, coverage: ElevationCoverage): string {
   return coverage === 'complete' ? text : `≥${text}`;
 }

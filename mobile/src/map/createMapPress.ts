@@ -12,13 +12,17 @@ function getPointCoordinate({ geometry }: RenderedFeature): Coordinate | undefin
     : undefined;
 }
 
-/** The app's own points, then those of the base map, which have a `min_zoom`, then lines. */
+/**
+ * Returns 0 for an overlay's point, 1 for a base map point, which has `min_zoom`, and 2 for a line.
+ */
 function getRank({ geometry, properties }: RenderedFeature): number {
   if (geometry.type !== 'Point') return 2;
   return properties?.min_zoom === undefined ? 0 : 1;
 }
 
-/** Selects the feature that a press means. MapLibre Native lists layers in hash order. */
+/**
+ * Selects the nearest of the `features` with the lowest rank. MapLibre Native's order is arbitrary.
+ */
 export function createMapPress(
   coordinate: Coordinate,
   features: readonly RenderedFeature[],

@@ -8,7 +8,7 @@ const ZOOMS: Partial<Record<FoundPlace['kind'], number>> = {
   stop: 15.5,
   parking: 15.5,
 };
-/** The camera is needed before the place card has been measured. */
+/** `bottom` estimates the place card's height in dp, since the camera moves before its layout. */
 const PADDING = { top: 80, right: 0, bottom: 300, left: 0 };
 
 /** Shows `place` above its card. */

@@ -19,7 +19,7 @@ function getCoverageCamera(bounds: Bounds) {
   return zoom > ALPS_CAMERA.zoom ? { center: getBoundsCenter(bounds), zoom } : ALPS_CAMERA;
 }
 
-/** Whether the map is still where a first launch without the server left it. */
+/** Whether the viewport equals `ALPS_CAMERA`, which a first launch without the server stores. */
 function isFallbackView({ center, zoom }: MapViewport): boolean {
   return (
     Math.round(zoom) === ALPS_CAMERA.zoom &&

@@ -36,7 +36,7 @@ export function useOfflineMask(): MapOverlay | null {
 
   return useMemo(() => {
     if (isOnline || isGuiding) return null;
-    // One polygon with holes would not do: the holes of a polygon must not overlap.
+    // Regions can overlap, and the holes of a polygon must not, so the mask consists of rectangles.
     const areas = getUncoveredAreas(
       WORLD_BOUNDS,
       regions.map(({ bounds }) => bounds),

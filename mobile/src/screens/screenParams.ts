@@ -2,6 +2,7 @@ import type { PoiCategory } from '@forcella/core/model/poi';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { FoundPlace } from '@forcella/core/places/foundPlace';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { RouteReference } from '../hooks/useReferencedRoute';
 import type { ProFeature } from '../stores/entitlement/entitlementStore';
 import type { CameraTarget } from '../views/mapDescription';
 
@@ -38,9 +39,9 @@ export type StackParams = {
   /** Without `routeId`, the moments are those of the running recording. */
   MomentGallery: { routeId?: string; momentId: string };
   Legend: undefined;
-  ShadowPlanner: { routeId: string } | { tourId: string } | undefined;
+  ShadowPlanner: RouteReference | undefined;
   OfflineRegions: undefined;
-  OfflineRegionEditor: { routeId: string } | { tourId: string } | undefined;
+  OfflineRegionEditor: RouteReference | undefined;
   Paywall: { feature: ProFeature } | undefined;
   Backup: undefined;
   StorageUse: undefined;

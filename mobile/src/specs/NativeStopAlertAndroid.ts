@@ -3,8 +3,8 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 /** A notification with sound that an alarm shows, also after the process has died. */
 export interface Spec extends TurboModule {
   /**
-   * Replaces the alert. With `isSleepAllowed`, the alarm repeats in silence for as long as this
-   * process lives: a sleeping CPU runs no JavaScript that could move it.
+   * Replaces the alert. With `isSleepAllowed`, the alarm reschedules itself while this process
+   * runs, because JavaScript cannot postpone it while the CPU sleeps.
    */
   schedule(
     channelName: string,

@@ -127,7 +127,7 @@ export function createStores(services: Services) {
 
   const isLoaded = createObservable(false);
 
-  /** A store that fails to load keeps its initial state and does not hold up the others. */
+  /** A store that fails to load keeps its initial state and does not block the others. */
   async function loadStores(): Promise<void> {
     const { runBestEffort } = errorLog;
     await Promise.all([

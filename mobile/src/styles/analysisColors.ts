@@ -11,7 +11,7 @@ export interface ColoredRange extends DistanceRange {
 
 const ROAD_COLORS = { light: '#2B7A9B', dark: '#62B6D9' };
 
-/** A grade has the color of the map's legend. What is unknown keeps the route's own violet. */
+/** A grade has the color of the map's legend. `offPath` and `unknown` have `MAP_COLORS.route`. */
 export function getDifficultyColors({
   colorScheme,
   colors,

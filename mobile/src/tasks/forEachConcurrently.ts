@@ -1,6 +1,8 @@
 import pLimit from 'p-limit';
 
-/** Queueing 20,000 calls in one go would block the JavaScript thread. */
+/**
+ * Items are queued in batches of 256, since queueing 20,000 at once blocks the JavaScript thread.
+ */
 const MAX_QUEUED_COUNT = 256;
 
 /**

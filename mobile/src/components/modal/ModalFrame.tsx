@@ -13,10 +13,10 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 import { IsTopModalContext } from './ModalHost';
-import { TapShield } from './TapShield';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const ENTRANCE_DURATION_MS = 180;
-const ENTRANCE_OFFSET = 32;
+const ENTRANCE_OFFSET_DP = 32;
 
 interface ModalFrameProps {
   label: string;
@@ -26,12 +26,15 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-/** What sheets and dialogs share: the scrim, the entrance, the keyboard and the back button. */
+/** The scrim, entrance animation, keyboard avoidance and back handler of sheets and dialogs. */
 export function ModalFrame({ label, position, onClose, style, children }: ModalFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [opacity] = useState(() => new Animated.Value(0));
-  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [ENTRANCE_OFFSET, 0] });
+  const translateY = opacity.interpolate({
+    inputRange: [0, 1],
+    outputRange: [ENTRANCE_OFFSET_DP, 0],
+  });
   const isTopModal = use(IsTopModalContext);
   useBackHandler(onClose, isTopModal);
   useEffect(() => {
@@ -60,7 +63,7 @@ export function ModalFrame({ label, position, onClose, style, children }: ModalF
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-      {isTopModal && <TapShield key={label} />}
+      {isTopModal && <DoubleTapGuard key={label} />}
     </Animated.View>
   );
 }

@@ -20,7 +20,7 @@ export function useMomentDraft() {
 
   useEffect(() => {
     if (!hasPosition) return;
-    // Save repeats the write, and tells the user when it fails.
+    // `saveDraft` repeats the write, and its failure is shown to the user.
     void errorLog.runBestEffort('moment.storeDraft', () =>
       isEmpty
         ? recording.deleteMoment(id)

@@ -27,7 +27,7 @@ const ICON_PROPS = {
   needsTour: { icon: mdiDownloadOutline },
 };
 
-/** Says whether guidance along `track` works with no signal. A tap downloads what is missing. */
+/** Shows whether the tiles for guidance along `track` are stored. A press downloads the rest. */
 export function OfflineDirectionsRow({ track, source }: OfflineRowProps) {
   const { t } = useTranslation();
   const { tileStore, tileOwners, tours, prompts } = useStores();

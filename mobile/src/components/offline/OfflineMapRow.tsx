@@ -15,7 +15,7 @@ export interface OfflineRowProps {
   source: RouteReference;
 }
 
-/** Says whether offline regions cover `track`, and leads to a download around it when they do not. */
+/** Shows whether offline regions cover `track`. If not, a press opens the region editor. */
 export function OfflineMapRow({ track, source }: OfflineRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { OfflineDirectionsRow } from './OfflineDirectionsRow';
 import { OfflineMapRow, type OfflineRowProps } from './OfflineMapRow';
 import { DividedRows } from '../Section';
 
-/** What works of a route with no signal: its directions, which are free, and its map. */
+/** The offline availability of a route's directions (free) and of its map (Pro). */
 export function OfflineRows(props: OfflineRowProps) {
   return (
     <DividedRows>

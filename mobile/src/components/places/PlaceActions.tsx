@@ -26,7 +26,7 @@ const POI_CATEGORIES: Partial<Record<FoundPlace['kind'], PoiCategory>> = {
   parking: 'parking',
 };
 
-/** These places are wide, and their point is their centre. */
+/** The `radiusM` of the tour search, for kinds whose coordinate is the centre of a large area. */
 const PASSING_RADII_M: Partial<Record<FoundPlace['kind'], number>> = {
   city: 3000,
   town: 1500,

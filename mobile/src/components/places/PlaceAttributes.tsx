@@ -10,7 +10,7 @@ import { SPACING } from '../../styles/theme';
 import { Chip } from '../Chip';
 import { IconLabel } from '../IconLabel';
 
-/** What is mapped of a place. */
+/** The season, lodging and contact attributes of `place`. */
 export function PlaceAttributes({ place }: { place: FoundPlace }) {
   const { t } = useTranslation();
   const formatter = useFormatter();

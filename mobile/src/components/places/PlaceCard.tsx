@@ -30,7 +30,7 @@ interface PlaceCardProps extends Pick<ViewProps, 'onLayout'> {
   children: ReactNode;
 }
 
-/** Lies over the bottom of a map, which stays usable. */
+/** A non-modal panel over the bottom of a map. */
 export function PlaceCard({
   place,
   bottomInset = 0,

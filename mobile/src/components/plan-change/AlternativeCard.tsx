@@ -65,9 +65,9 @@ function AlternativeDetails({ alternative }: { alternative: Alternative }) {
           {formatDifficulty(t, alternative)}
         </AppText>
       </AppText>
-      {listAlternativeWarnings(t, alternative).map((caveat) => (
-        <AppText key={caveat} variant="detail" color="warning">
-          {caveat}
+      {listAlternativeWarnings(t, alternative).map((warning) => (
+        <AppText key={warning} variant="detail" color="warning">
+          {warning}
         </AppText>
       ))}
     </>
@@ -137,7 +137,8 @@ export function AlternativeCard({ kind, result, isSelected, onSelect }: Alternat
 }
 
 const useStyles = createStyleHook((colors) => ({
-  // The height is that of a result, so that the cards do not move while results arrive.
+  // `minHeight` is the height of a card with a result, which prevents a layout shift when it
+  // arrives.
   card: {
     minHeight: 88,
     flexDirection: 'row',

@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { PlanChangeSheet } from './PlanChangeSheet';
 
-/** Floats over the map of a running outing, once there is a position to search from. */
+/** A floating button that opens the plan change sheet. It is hidden while `fix` is `null`. */
 export function PlanChangeButton({ fix, isIconOnly }: { fix: Fix | null; isIconOnly?: boolean }) {
   const { t } = useTranslation();
   const [openedAtFix, setOpenedAtFix] = useState<Fix | null>(null);

@@ -17,7 +17,7 @@ interface PlanChangeSheetProps {
   onClose: () => void;
 }
 
-/** A tap selects, and only the button replaces the route, so a slip with cold hands changes nothing. */
+/** Pressing a card only selects it. The footer button replaces the route. */
 export function PlanChangeSheet({ fix, onClose }: PlanChangeSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

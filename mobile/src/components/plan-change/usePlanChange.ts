@@ -8,7 +8,7 @@ import { useServices, useStores } from '../../context/AppContext';
 
 type Results = Partial<Record<AlternativeKind, AlternativeResult>>;
 
-/** Searches once, from the position at mounting, so that no choice changes under the user's finger. */
+/** Searches from `fix` at mount and on `repeatSearch`, so a new fix does not change `results`. */
 export function usePlanChange(fix: Fix) {
   const { errorLog } = useServices();
   const { rerouting } = useStores();

@@ -54,7 +54,9 @@ interface ProfileAreasProps extends PlotProps {
   coloredRanges?: readonly ColoredRange[];
 }
 
-/** The profile's line and the area below it. What is neither walked nor colored is turquoise. */
+/**
+ * The profile's line and area. Ranges outside `walkedM` and `coloredRanges` use the theme's colors.
+ */
 export const ProfileAreas = memo(function ProfileAreas({
   walkedM,
   coloredRanges = [],

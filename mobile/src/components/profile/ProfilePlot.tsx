@@ -12,8 +12,8 @@ import { useTheme } from '../../styles/useTheme';
 import { createPlotScale } from './plotScale';
 import { ProfileAreas } from './ProfileAreas';
 
-/** Keeps the band of a selected spot wide enough to see. */
-const SELECTION_MARGIN = 2;
+/** Added on each side of a selected range, so that one of length 0 is still 4 dp wide. */
+const SELECTION_MARGIN_DP = 2;
 
 interface ProfilePlotProps {
   profile: ElevationProfile;
@@ -65,14 +65,14 @@ export function ProfilePlot({
       {selectedRanges.map(({ startM, endM }) => (
         <Rect
           key={startM}
-          x={scale.getX({ distanceM: startM }) - SELECTION_MARGIN}
+          x={scale.getX({ distanceM: startM }) - SELECTION_MARGIN_DP}
           width={
             scale.getX({ distanceM: endM }) -
             scale.getX({ distanceM: startM }) +
-            2 * SELECTION_MARGIN
+            2 * SELECTION_MARGIN_DP
           }
           height={height}
-          rx={SELECTION_MARGIN}
+          rx={SELECTION_MARGIN_DP}
           fill={colors.primary}
           fillOpacity={0.4}
         />

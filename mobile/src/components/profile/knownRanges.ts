@@ -1,7 +1,7 @@
 import { mergeRanges, type DistanceRange } from '@forcella/core/analysis/ranges';
 import type { ElevationProfile } from '@forcella/core/statistics/elevationProfile';
 
-/** Cuts the stretches with no elevations out of `ranges`, so that they are not drawn as level. */
+/** Removes the parts with no elevations from `ranges`, so that they are not drawn as level. */
 export function clipToKnownRanges(
   { samples }: ElevationProfile,
   ranges: readonly DistanceRange[],

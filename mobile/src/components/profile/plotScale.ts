@@ -1,7 +1,7 @@
 import type { ElevationProfile, ProfileSample } from '@forcella/core/statistics/elevationProfile';
 
-/** Room for a dot at the plot's edges. */
-const MARGIN = 7;
+/** Exceeds the outer radius of a marker dot, 6.5 dp, so that the plot's edges do not clip it. */
+const MARGIN_DP = 7;
 /**
  * The vertical axis spans at least 100 m, so that a flat profile is not scaled to the full height.
  */
@@ -21,8 +21,10 @@ export function createPlotScale(
   const spanM = Math.max(MIN_ELEVATION_SPAN_M, profile.maxElevationM - profile.minElevationM);
   return {
     baselineY: height,
-    getX: ({ distanceM }) => MARGIN + (distanceM / profile.distanceM) * (width - 2 * MARGIN),
+    getX: ({ distanceM }) => MARGIN_DP + (distanceM / profile.distanceM) * (width - 2 * MARGIN_DP),
     getY: ({ elevationM }) =>
-      height - MARGIN - ((elevationM - profile.minElevationM) / spanM) * (height - 2 * MARGIN),
+      height -
+      MARGIN_DP -
+      ((elevationM - profile.minElevationM) / spanM) * (height - 2 * MARGIN_DP),
   };
 }

@@ -11,10 +11,10 @@ import { Notice } from '../Notice';
 import { TONE_COLORS } from '../tones';
 
 const DURATIONS_MS = { success: 3500, error: 15_000 };
-/** Keeps the back button and the header's actions free. */
-const HEADER_HEIGHT = 64;
-/** Keeps the next instruction readable. */
-const GUIDANCE_BANNER_HEIGHT = 216;
+/** The toast's top offset, which leaves the header's buttons uncovered. */
+const HEADER_HEIGHT_DP = 64;
+/** The toast's top offset during guidance, which leaves the instruction banner uncovered. */
+const GUIDANCE_BANNER_HEIGHT_DP = 216;
 
 /** Shows the prompt store's toast. */
 export function ToastPresenter() {
@@ -38,9 +38,9 @@ export function ToastPresenter() {
     <View
       style={[
         styles.toast,
-        toast.kind === 'success' && styles.untouchable,
+        toast.kind === 'success' && styles.nonInteractive,
         { borderColor: colors[foreground], backgroundColor: colors[background] },
-        { top: insets.top + (isGuiding ? GUIDANCE_BANNER_HEIGHT : HEADER_HEIGHT) },
+        { top: insets.top + (isGuiding ? GUIDANCE_BANNER_HEIGHT_DP : HEADER_HEIGHT_DP) },
       ]}
     >
       {toast.kind === 'success' ? (
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input,
     boxShadow: FLOATING_SHADOW,
   },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
 });

@@ -23,7 +23,7 @@ interface LineStatisticGridProps {
   catalogSec?: number;
 }
 
-/** The statistics of a route or tour, and what to know about them. */
+/** The statistics of a route or tour, with notices for partial elevations and a longer time. */
 export function LineStatisticGrid({
   line,
   track,

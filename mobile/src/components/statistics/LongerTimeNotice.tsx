@@ -5,7 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { markAsMinimum } from '../../i18n/statisticText';
 import { Notice } from '../Notice';
 
-/** Gives the time by gradient and its reason, where the estimated time is clearly too short. */
+/** Shows the duration and reason of `metrics.longerTime`, if it is set. */
 export function LongerTimeNotice({ metrics }: { metrics: LineMetrics }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();

@@ -14,7 +14,7 @@ interface ModeViewProps extends MapDescription {
   onTerrainFailed: () => void;
 }
 
-/** A 3D view keeps the user's tilt. A camera with none comes from the flat map. */
+/** In 3D, a `pitchDeg` of 0 comes from the flat map and becomes `INITIAL_3D_PITCH_DEG`. */
 function applyModePitch({ pitchDeg = 0, ...camera }: CameraTarget, mode: MapMode): CameraTarget {
   if (mode === 'flat') return camera;
   return { ...camera, pitchDeg: pitchDeg > 0 ? pitchDeg : INITIAL_3D_PITCH_DEG };
@@ -42,7 +42,7 @@ export function MapRenderer({ is3d, ...description }: MapDescription & { is3d: b
 
   function handleViewportChanged(viewport: MapViewport): void {
     const { center, zoom, bearingDeg, pitchDeg } = viewport;
-    // Padding shifts a centre, but only sizes the view of bounds.
+    // `padding` offsets a `center` camera, so it is kept. For `bounds` it only affects the fit.
     const padding = 'center' in description.camera ? description.camera.padding : undefined;
     currentCameraRef.current = { center, zoom, bearingDeg, pitchDeg, padding };
     description.onViewportChanged?.(viewport);

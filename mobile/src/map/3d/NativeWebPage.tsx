@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebPageProps } from '../../views/webPage';
 
-// The library opens a URL outside this list in the system's browser, before any guard sees it.
+// The library opens a URL outside `originWhitelist` in the system's browser, without calling
+// `onShouldStartLoadWithRequest`.
 const ALL_ORIGINS = ['*'];
 
 export function NativeWebPage({ ref, source, onMessage, onTerminated }: WebPageProps) {
@@ -20,7 +21,7 @@ export function NativeWebPage({ ref, source, onMessage, onTerminated }: WebPageP
       testID="web-page"
       source={source}
       originWhitelist={ALL_ORIGINS}
-      // iOS also asks before it loads the bundled page, under its base URL.
+      // iOS also calls this for the bundled page, with `source.baseUrl`.
       onShouldStartLoadWithRequest={({ url }) => url.toLowerCase() === source.baseUrl.toLowerCase()}
       onMessage={(event) => onMessage(event.nativeEvent.data)}
       onContentProcessDidTerminate={onTerminated}

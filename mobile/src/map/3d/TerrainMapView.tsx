@@ -12,7 +12,7 @@ import { createPageHtml } from './createPageHtml';
 import { parsePageEvent } from './pageEvents';
 import { createPageUpdate, type PageState } from './pageUpdates';
 
-/** A WebView that is too old to run the script reports nothing. */
+/** A WebView that cannot run the script sends no event, so 15 s without `started` is a failure. */
 const START_TIMEOUT_MS = 15_000;
 
 interface TerrainMapViewProps extends Omit<MapDescription, 'markers'> {

@@ -7,7 +7,7 @@ import { useStoreState } from '../../hooks/useStoreState';
 /** `pitched` is the native map with pitch and hillshade. Only it can read offline regions. */
 export type MapMode = 'flat' | 'terrain' | 'pitched';
 
-/** One failure restarts the 3D page. A second one within this time gives it up. */
+/** One failure restarts the 3D page. A second one within 60 s falls back to `pitched`. */
 const REPEATED_FAILURE_INTERVAL_MS = 60_000;
 
 export function useMapMode(is3d: boolean) {

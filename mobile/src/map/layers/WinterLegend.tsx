@@ -8,7 +8,7 @@ import { Row } from '../../components/Row';
 import { useTheme } from '../../styles/useTheme';
 
 const SWATCH_SCALE = 0.5;
-/** One piste stands for all. The legend screen tells their difficulties apart. */
+/** `easyPiste` represents every piste difficulty. The legend screen lists each. */
 const KEY_IDS = ['skiRoute', 'easyPiste', 'nordicTrail', 'sanctuary'] as const;
 
 export function WinterLegend() {

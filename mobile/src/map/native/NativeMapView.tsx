@@ -24,7 +24,7 @@ function isGesture({ userInteraction, animated }: ViewStateChangeEvent): boolean
   return userInteraction && (Platform.OS === 'ios' || !animated);
 }
 
-/** A call to the map rejects when the screen closes before it is answered. */
+/** A pending call to the map rejects when the map unmounts. */
 const ignoreClosedMap = () => null;
 
 /** Renders a map description with MapLibre Native. */

@@ -22,7 +22,7 @@ function handleLog({ message }: { message: string }): boolean {
   return true;
 }
 
-/** The library has no event for a failed tile. Its log has them, for all maps together. */
+/** MapLibre has no event for a failed tile, so this parses its log, which all maps share. */
 export function watchTileFailures(listener: (failure: TileFailure) => void): Unsubscribe {
   LogManager.onLog(handleLog);
   return failures.subscribe(listener);

@@ -16,8 +16,8 @@ import {
   MAX_DRAWN_POINT_COUNT,
 } from './lineOverlay';
 
-const HIGHLIGHT_WIDTH = 20;
-/** The map drops a line that is shorter than a pixel, so a shorter range is marked by a dot. */
+const HIGHLIGHT_WIDTH_DP = 20;
+/** MapLibre omits a line below one pixel in length, so a range below 30 m is drawn as a dot. */
 const MIN_LINE_LENGTH_M = 30;
 
 export function createRangeFeature(
@@ -74,13 +74,13 @@ export function createHighlightOverlay(
         id: 'highlight-line',
         type: 'line',
         layout: LINE_LAYOUT,
-        paint: { 'line-color': colors.primary, 'line-width': HIGHLIGHT_WIDTH },
+        paint: { 'line-color': colors.primary, 'line-width': HIGHLIGHT_WIDTH_DP },
       },
       {
         id: 'highlight-dot',
         type: 'circle',
         filter: ['==', ['geometry-type'], 'Point'],
-        paint: { 'circle-color': colors.primary, 'circle-radius': 0.75 * HIGHLIGHT_WIDTH },
+        paint: { 'circle-color': colors.primary, 'circle-radius': 0.75 * HIGHLIGHT_WIDTH_DP },
       },
     ],
     beforeLayerId: OVERLAY_SLOTS.lines,

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { RADIUS } from '../../styles/theme';
 
 interface ColorScaleProps {
-  /** What a screen reader says. */
+  /** The accessibility label. */
   label: string;
   colors: readonly string[];
   /** The class limits, so one more than `colors`. */

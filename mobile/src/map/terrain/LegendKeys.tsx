@@ -9,7 +9,7 @@ import { createStyleHook } from '../../styles/createStyleHook';
 import { useTheme } from '../../styles/useTheme';
 import { SHADOW_STYLES } from './shadowOverlay';
 
-const SWATCH_SIZE = 16;
+const SWATCH_SIZE_DP = 16;
 
 interface LegendKeyProps {
   label: string;
@@ -32,7 +32,7 @@ function LegendKey({ label, isLoading, children }: LegendKeyProps & { children: 
         />
       ) : (
         <View aria-hidden style={styles.swatch}>
-          <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
+          <Svg width={SWATCH_SIZE_DP} height={SWATCH_SIZE_DP}>
             {children}
           </Svg>
         </View>
@@ -49,8 +49,8 @@ export function ShadowKey(props: LegendKeyProps) {
   return (
     <LegendKey {...props}>
       <Rect
-        width={SWATCH_SIZE}
-        height={SWATCH_SIZE}
+        width={SWATCH_SIZE_DP}
+        height={SWATCH_SIZE_DP}
         fill={SHADOW_COLOR}
         opacity={opacity * brightness}
       />
@@ -74,6 +74,6 @@ export function UnknownTerrainKey() {
 
 const useStyles = createStyleHook((colors) => ({
   swatch: { borderWidth: 1, borderColor: colors.textMuted, borderRadius: 4, overflow: 'hidden' },
-  spinner: { width: SWATCH_SIZE + 2, height: SWATCH_SIZE + 2 },
+  spinner: { width: SWATCH_SIZE_DP + 2, height: SWATCH_SIZE_DP + 2 },
   shrinking: { flexShrink: 1 },
 }));

@@ -7,7 +7,10 @@ import { SlopeScale } from './SlopeScale';
 import { useSlopeStatus } from './useSlopeStatus';
 import { areTilesAvailable } from './useTileStatus';
 
-/** The compact slope legend. It reports missing tiles, because bare ground looks flat. */
+/**
+ * The compact slope legend. It reports missing tiles, which are indistinguishable from flat
+ * terrain.
+ */
 export function SlopeFootnote({ viewport }: { viewport: MapViewport | null }) {
   const { t } = useTranslation();
   const tileStatus = useSlopeStatus(viewport);

@@ -16,7 +16,7 @@ import { TileStatusNotice } from './TileStatusNotice';
 import { useSlopeStatus } from './useSlopeStatus';
 import { areTilesAvailable } from './useTileStatus';
 
-/** A fainter overlay would be mistaken for flat ground. */
+/** Below 20% opacity, steep terrain would be mistaken for flat terrain. */
 const MIN_OPACITY_PERCENT = 20;
 
 function OpacitySlider() {

@@ -17,7 +17,7 @@ interface TileStatusNoticeProps {
   layerName?: string;
 }
 
-/** Says why an overlay is missing, so that bare ground is not taken to be flat or sunny. */
+/** Shows why an overlay is missing, so that its absence is not read as flat or sunlit terrain. */
 export function TileStatusNotice({ tileStatus, layerName }: TileStatusNoticeProps) {
   const { t } = useTranslation();
   const { mapTiles } = useStores();

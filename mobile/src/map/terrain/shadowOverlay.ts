@@ -7,7 +7,7 @@ import type { Theme } from '../../styles/theme';
 import type { MapOverlay } from '../../views/mapDescription';
 import { createFeatureSource } from '../overlays/features';
 
-/** On the dark map, the tiles' blue at full brightness would look like water. */
+/** `brightness` is 0.35 on the dark map, where the tiles' blue at 1 resembles the water color. */
 export const SHADOW_STYLES = {
   light: { opacity: 0.42, brightness: 1 },
   dark: { opacity: 0.75, brightness: 0.35 },
@@ -23,7 +23,7 @@ const WORLD_RING = [
   [-180, -85],
 ];
 
-/** Lightens the dark map under the shadows, which could not be told from it otherwise. */
+/** Lightens the dark map below the shadow layer, which has too little contrast otherwise. */
 export const SUNLIGHT_OVERLAY: MapOverlay = {
   id: 'sunlight',
   source: { type: 'geojson', data: { type: 'Polygon', coordinates: [WORLD_RING] } },
@@ -48,7 +48,7 @@ export function createShadowOverlay(
   const paint = {
     'raster-brightness-max': brightness,
     'raster-opacity': isVisible ? opacity : INVISIBLE_OPACITY,
-    // Any fade would let the ground show through between two times.
+    // With a duration above 0, the shadows would flicker when `timestampMs` changes.
     'raster-opacity-transition': { duration: 0, delay: 0 },
     'raster-fade-duration': 0,
   };

@@ -9,7 +9,7 @@ export function areTilesAvailable(status: TileStatus): status is 'loading' | 'lo
   return status === 'loading' || status === 'loaded';
 }
 
-/** Says whether the server's tiles of an overlay show. A missing one looks flat or sunny. */
+/** Returns the status of the server's tiles for the overlay source `sourceId`. */
 export function useTileStatus(
   sourceId: string | null,
   tileSet: TileSet | null,

@@ -10,7 +10,7 @@ import { formatFindingTitle, summarizeDifficulty } from '../../i18n/analysisText
 import { getFindingAppearance } from './findingAppearance';
 import type { AnalysisView } from './useAnalysisView';
 
-/** These decide whether the route is possible at all, whatever its grade. */
+/** These kinds can make a route impassable at any grade, so they are shown beside a grade badge. */
 const DECISIVE_KINDS: Finding['kind'][] = [
   'closure',
   'ban',

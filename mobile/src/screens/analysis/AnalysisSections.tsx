@@ -37,13 +37,13 @@ function WaySection({ analysis: { difficulty, surface } }: { analysis: RouteAnal
   );
 }
 
-/** What to know about a route, and what it consists of. For a column with gaps. */
+/** The findings and the breakdown by slope or by way. The parent sets the gaps between sections. */
 export function AnalysisSections({ view }: { view: AnalysisView }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { result } = view;
   if (!result) return null;
-  const retryAction = { label: t('common.retry'), onPress: result.retry };
+  const retryAction = { label: t('common.retry'), onPress: result.retryLoad };
   if (result.status === 'failed') {
     return <Notice tone="warning" message={t('analysis.failed')} action={retryAction} />;
   }

@@ -20,12 +20,12 @@ import { getFindingAppearance } from './findingAppearance';
 import { RangeRow } from './RangeRow';
 import type { AnalysisView } from './useAnalysisView';
 
-/** Includes the row that shows the rest. */
+/** Includes the "Show all" row. */
 const MAX_INITIAL_ROW_COUNT = 4;
 
 export function FindingList({ view, analysis }: { view: AnalysisView; analysis: RouteAnalysis }) {
   const { t } = useTranslation();
-  const tools = { t, formatter: useFormatter() };
+  const formatters = { t, formatter: useFormatter() };
   const isNarrow = useIsNarrowScreen();
   const [isExpanded, setIsExpanded] = useState(false);
   const { findings, activity } = analysis;
@@ -42,14 +42,14 @@ export function FindingList({ view, analysis }: { view: AnalysisView; analysis: 
             <ListRow
               icon={icon}
               iconColor={TONE_COLORS[tone].foreground}
-              title={formatFindingTitle(tools, finding, activity)}
-              subtitle={formatFindingDetails(tools, finding)}
+              title={formatFindingTitle(formatters, finding, activity)}
+              subtitle={formatFindingDetails(formatters, finding)}
             >
               {!isNarrow && <Icon path={mdiMapSearchOutline} size={20} color="textMuted" />}
             </ListRow>
             {view.selectedRanges === finding.sections && (
               <AppText variant="detail" style={styles.advice}>
-                {formatFindingAdvice(tools, finding)}
+                {formatFindingAdvice(formatters, finding)}
               </AppText>
             )}
           </RangeRow>

@@ -9,7 +9,7 @@ const COUNT_KEYS = ['routeCount', 'photoCount', 'poiCount', 'ratingCount'] as co
 export function CountCard({ counts, photoBytes = 0 }: { counts: ItemCounts; photoBytes?: number }) {
   const { t } = useTranslation();
   const { formatBytes, formatNumber } = useFormatter();
-  const metrics = COUNT_KEYS.map((key) => {
+  const items = COUNT_KEYS.map((key) => {
     const size = key === 'photoCount' && photoBytes > 0 ? ` · ${formatBytes(photoBytes)}` : '';
     return {
       label: t(`backup.${key}`, { count: counts[key] }) + size,
@@ -18,7 +18,7 @@ export function CountCard({ counts, photoBytes = 0 }: { counts: ItemCounts; phot
   });
   return (
     <Card>
-      <StatisticGrid items={metrics} />
+      <StatisticGrid items={items} />
     </Card>
   );
 }

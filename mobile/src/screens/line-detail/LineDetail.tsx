@@ -41,7 +41,7 @@ interface LineDetailProps {
   activity: Activity;
   /** Badges and labels under the name. */
   tags: ReactNode;
-  metrics: ReactNode;
+  statistics: ReactNode;
   moments?: readonly Moment[];
   onMomentPress?: (momentId: string) => void;
   /** Floating icon buttons over the map. */
@@ -57,7 +57,7 @@ export function LineDetail({
   track,
   activity,
   tags,
-  metrics,
+  statistics,
   moments,
   onMomentPress,
   actions,
@@ -116,8 +116,8 @@ export function LineDetail({
               <AnalysisBadges view={analysisView} />
             </Row>
           </View>
-          <Card style={styles.metrics}>
-            {metrics}
+          <Card style={styles.statistics}>
+            {statistics}
             <ProfileChart
               profile={profile}
               coloredRanges={analysisView.coloredRanges}
@@ -152,5 +152,5 @@ const useStyles = createStyleHook((colors) => ({
   },
   content: { padding: SPACING.md, paddingTop: 12, gap: SPACING.md },
   titleBlock: { gap: SPACING.sm },
-  metrics: { gap: SPACING.md },
+  statistics: { gap: SPACING.md },
 }));

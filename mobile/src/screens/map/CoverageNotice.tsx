@@ -15,7 +15,7 @@ export interface CoverageNoticeProps {
   onMoveCamera: (camera: CameraTarget) => void;
 }
 
-/** Says why the chosen base map does not show in `viewport`, and leads to where it does. */
+/** Shows why the base map is not drawn in `viewport`. Its action moves the camera into coverage. */
 export function CoverageNotice({ viewport, onMoveCamera }: CoverageNoticeProps) {
   const { t } = useTranslation();
   const baseMap = useBaseMap();

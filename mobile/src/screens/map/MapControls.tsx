@@ -19,7 +19,7 @@ interface MapControlsProps {
   children: ReactNode;
 }
 
-/** The top of the Map tab. The buttons stand beside the notice and legends, so they never move. */
+/** The top of the Map tab. The buttons have their own column, so a notice does not shift them. */
 export function MapControls({ onMoveCamera, onResetBearing, children }: MapControlsProps) {
   const insets = useSafeAreaInsets();
   const viewport = useStoreSelection(useStores().map, (state) => state.viewport);

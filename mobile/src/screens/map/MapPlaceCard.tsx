@@ -24,7 +24,7 @@ export function MapPlaceCard({ place, ...cardProps }: MapPlaceCardProps) {
   const planTrip = useAsyncAction(async () => {
     if (!(await requestLocation('locate'))) return;
     const from = await location.waitForFix();
-    if (!from) throw new Error('No fix arrived before the timeout');
+    if (!from) throw new Error('waitForFix returned null after FIRST_FIX_TIMEOUT_MS');
     const name = formatPlaceName(localization.getState(), place);
     if (navigation.isFocused()) navigation.navigate('Planner', { trip: { from, to: place, name } });
   }, t('common.location.failed'));

@@ -6,13 +6,13 @@ import { createStyleHook } from '../../styles/createStyleHook';
 import { getMetersPerDp } from '../../map/getMetersPerDp';
 import type { MapViewport } from '../../views/mapDescription';
 
-const MAX_WIDTH = 100;
+const MAX_WIDTH_DP = 100;
 
 export function ScaleBar({ viewport }: { viewport: MapViewport }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const metersPerDp = getMetersPerDp(viewport.center.lat, viewport.zoom);
-  const { distanceM, text } = useFormatter().getScaleDistance(MAX_WIDTH * metersPerDp);
+  const { distanceM, text } = useFormatter().getScaleDistance(MAX_WIDTH_DP * metersPerDp);
   return (
     <View
       accessible

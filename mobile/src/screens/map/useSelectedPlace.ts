@@ -22,7 +22,9 @@ export function useSelectedPlace(moveCamera: (camera: CameraTarget) => void) {
       setPlace(result);
       moveCamera(createPlaceCamera(result));
     },
-    /** The card opens with what the map knows, and grows when the details arrive. */
+    /**
+     * Opens the card with the feature's properties, and updates it when the details have loaded.
+     */
     selectFeature: ({ featureProperties, featureCoordinate }: MapPress) => {
       const feature =
         featureProperties &&

@@ -10,7 +10,9 @@ import { MAX_RECENT_FIX_AGE_MS } from '../../stores/location/locationStore';
 import { loadNearbyLandmarks } from '../../stores/places/loadNearbyLandmarks';
 
 const AGE_UPDATE_INTERVAL_MS = 1000;
-/** Landmarks are loaded again after about 500 m. */
+/**
+ * The position is rounded to 0.005°, about 500 m, so landmarks load only when that cell changes.
+ */
 const GRID_STEP_DEG = 0.005;
 
 const snapToGrid = (degrees: number) => Math.round(degrees / GRID_STEP_DEG) * GRID_STEP_DEG;

@@ -7,7 +7,7 @@ import { ListSection } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import type { DuplicatePrompt } from '../../stores/import/importStore';
 
-/** More routes are only counted. */
+/** With more than 3 duplicate routes, their count replaces their names. */
 const MAX_NAMED_ROUTE_COUNT = 3;
 
 interface DuplicateSheetProps {

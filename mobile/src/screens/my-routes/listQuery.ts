@@ -43,7 +43,10 @@ function getFoldedText(item: ListItem): string {
   return text;
 }
 
-/** A value's own English words count too, so that "ski" also finds "Langlauf". */
+/**
+ * `term` is also matched against each option's `value`, so "ski" finds `crossCountrySkiing` in
+ * German too.
+ */
 function findNamedValues<Item>({ options }: ListFilter<Item>, term: string): string[] {
   return options
     .filter(({ value, label }) =>

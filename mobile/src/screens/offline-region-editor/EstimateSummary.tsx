@@ -40,7 +40,7 @@ function SizeStatistic({ label, sizeBytes }: { label: string; sizeBytes: number 
   );
 }
 
-/** Says why the region cannot be downloaded. */
+/** Shows why the region cannot be downloaded. */
 export function EstimateNotice({ estimate }: EstimateProps) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatter();
@@ -53,7 +53,7 @@ export function EstimateNotice({ estimate }: EstimateProps) {
       <Notice
         tone="danger"
         message={t('offline.editor.estimateFailed')}
-        action={{ label: t('common.retry'), onPress: estimate.retry }}
+        action={{ label: t('common.retry'), onPress: estimate.retryLoad }}
       />
     );
   }

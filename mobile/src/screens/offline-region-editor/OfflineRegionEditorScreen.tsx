@@ -38,7 +38,7 @@ export function OfflineRegionEditorScreen({
         <LoadingState />
       ) : (
         <EmptyState icon={mdiAlertCircleOutline} title={t('offline.editor.routeFailed')}>
-          <Button label={t('common.retry')} onPress={route.retry} />
+          <Button label={t('common.retry')} onPress={route.retryLoad} />
         </EmptyState>
       )}
     </StackScreen>

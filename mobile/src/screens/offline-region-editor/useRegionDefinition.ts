@@ -10,7 +10,7 @@ import type { MapState } from '../../stores/map/mapStore';
 
 export type RegionOptions = Omit<RegionDefinition, 'bounds'>;
 
-/** Offline, the user expects the layers that the map shows now. */
+/** Selects the extra layers that the map currently shows. */
 function getDefaultOptions({ baseMapId, isSlopeEnabled }: MapState): RegionOptions {
   return {
     layerIds: EXTRA_LAYER_IDS.filter((id) => (id === 'slope' ? isSlopeEnabled : id === baseMapId)),

@@ -7,7 +7,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import type { RegionEstimate } from '../../stores/regions/regionStore';
 
-/** An estimate takes some dozen requests, so it waits for a drag to end. */
+/** An estimate sends dozens of requests, so `definition` is debounced by 500 ms. */
 const ESTIMATE_DELAY_MS = 500;
 
 /** Estimates the memoized `definition`. The result is never that of an earlier definition. */

@@ -34,7 +34,7 @@ export function OfflineRegionsScreen() {
         <ScrollContent>
           {!isPro && <Notice tone="warning" message={t('offline.needsPro')} />}
           {isUnreadable && corruptIds.length === 0 && (
-            <UnreadableDataNotice kind="regions" load={store.loadState} />
+            <UnreadableDataNotice kind="regions" onReload={store.loadState} />
           )}
           {corruptIds.map((id) => (
             <CorruptRegionNotice key={id} id={id} />

@@ -6,17 +6,17 @@ import { MapIllustration } from '../../components/MapIllustration';
 import type { ProFeature } from '../../stores/entitlement/entitlementStore';
 import { MAP_COLORS, RADIUS } from '../../styles/theme';
 
-const SIZE = 64;
+const SIZE_DP = 64;
 
 const PICTURES: Record<ProFeature, ReactElement> = {
   offline: (
-    <MapIllustration height={SIZE} pathColor={MAP_COLORS.route}>
+    <MapIllustration height={SIZE_DP} pathColor={MAP_COLORS.route}>
       <Circle cx={101} cy={61} r={14} fill="#008B8B" stroke="white" strokeWidth={2} />
       <Path d={mdiArrowDownBold} transform="translate(91.4 51.6) scale(0.8)" fill="white" />
     </MapIllustration>
   ),
   terrain3d: (
-    <Svg width={SIZE} height={SIZE} viewBox="0 0 64 64">
+    <Svg width={SIZE_DP} height={SIZE_DP} viewBox="0 0 64 64">
       <Rect width={64} height={64} fill="#CDE9F8" />
       <Path d="M0 44 28 10l16 20 7-6 13 16v24H0Z" fill="#C4BDB0" />
       <Path d="m28 10 16 20 7-6 13 16v24H38l-8-30Z" fill="#8B8B8F" />
@@ -33,7 +33,7 @@ const PICTURES: Record<ProFeature, ReactElement> = {
     </Svg>
   ),
   shadow: (
-    <MapIllustration height={SIZE} pathColor="#F59E0B">
+    <MapIllustration height={SIZE_DP} pathColor="#F59E0B">
       <Path d="M94 26 78 20 40 34v46h62l-8-16 10-20Z" fill="#16204A" fillOpacity={0.5} />
       <Circle cx={108} cy={11} r={14} fill="#FFC94D" fillOpacity={0.4} />
       <Circle cx={108} cy={11} r={8} fill="#FFB020" />
@@ -41,14 +41,14 @@ const PICTURES: Record<ProFeature, ReactElement> = {
   ),
   slope: (
     <MapIllustration
-      height={SIZE}
+      height={SIZE_DP}
       pathColor="#33302B"
       ringColors={['#B57BD6', '#EE6A5F', '#F7A552', '#F6E36B']}
     />
   ),
   premiumMaps: (
     <MapIllustration
-      height={SIZE}
+      height={SIZE_DP}
       pathColor="#D7301F"
       ringColors={['#FFFFFF', '#E4E0DA', '#D3CCC0']}
     >
@@ -66,5 +66,5 @@ export function BenefitPicture({ feature }: { feature: ProFeature }) {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: SIZE, height: SIZE, borderRadius: RADIUS.input, overflow: 'hidden' },
+  picture: { width: SIZE_DP, height: SIZE_DP, borderRadius: RADIUS.input, overflow: 'hidden' },
 });

@@ -36,7 +36,7 @@ export function PurchaseButtons() {
         <Notice
           tone="warning"
           message={t('pro.storeUnreachable')}
-          action={{ label: t('common.retry'), onPress: price.retry }}
+          action={{ label: t('common.retry'), onPress: price.retryLoad }}
         />
       )}
       {!isPending && (

@@ -14,7 +14,7 @@ import { SPACING } from '../../styles/theme';
 import type { StackRouteProps } from '../screenParams';
 import { PlaceResults } from './PlaceResults';
 
-/** A pasted map link is far longer than a name. */
+/** The limit is 1,000 characters, because the field also accepts map URLs. */
 const MAX_TEXT_LENGTH = 1000;
 
 export function PlaceSearchScreen({ route }: StackRouteProps<'PlaceSearch'>) {

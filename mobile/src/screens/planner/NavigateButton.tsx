@@ -10,10 +10,10 @@ import { useStoreState } from '../../hooks/useStoreState';
 import type { GuidanceTarget } from '../../stores/guidance/guidanceState';
 import type { PlannerParams } from '../screenParams';
 
-/** Beyond this offset, the plan's start or end no longer counts as the trip's. */
+/** The plan's start or end matches `trip.from` or `trip.to` within 200 m. */
 const MAX_ENDPOINT_OFFSET_M = 200;
 
-/** Starts guidance along a trip without saving it. A segment that has no way prevents that. */
+/** Starts guidance along `trip` without saving it. It is hidden while a segment is `failed`. */
 export function NavigateButton({ trip }: Required<Pick<PlannerParams, 'trip'>>) {
   const { t } = useTranslation();
   const { plan, isRouting } = useStoreState(useStores().planner);

@@ -22,7 +22,7 @@ interface PlanPanelProps extends PlanStatisticsProps, Pick<ViewProps, 'onLayout'
   footer?: ReactNode;
 }
 
-/** Lies over the map, so that the map does not shift under a finger when the panel's height changes. */
+/** Overlays the map, so that a change of the panel's height does not resize the map. */
 export function PlanPanel({ onLayout, footer, ...overviewProps }: PlanPanelProps) {
   const insets = useSafeAreaInsets();
   const { selectedPointIndex } = useStoreState(useStores().planner);
@@ -45,7 +45,7 @@ export function PlanPanel({ onLayout, footer, ...overviewProps }: PlanPanelProps
   );
 }
 
-function PlanOverview({ onStartAtPosition, ...figureProps }: Omit<PlanPanelProps, 'onLayout'>) {
+function PlanOverview({ onStartAtPosition, ...statisticsProps }: Omit<PlanPanelProps, 'onLayout'>) {
   const { t } = useTranslation();
   const pointCount = useStoreState(useStores().planner).plan.points.length;
   const source = useSourceRoute();
@@ -57,9 +57,9 @@ function PlanOverview({ onStartAtPosition, ...figureProps }: Omit<PlanPanelProps
           {t('planner.editing', { name: source.name })}
         </AppText>
       )}
-      <PlanNotice steepLengthM={figureProps.analysis.steepLengthM} />
+      <PlanNotice steepLengthM={statisticsProps.analysis.steepLengthM} />
       {pointCount > 1 ? (
-        <PlanStatistics {...figureProps} />
+        <PlanStatistics {...statisticsProps} />
       ) : (
         <AppText role="heading" variant="subheading" style={styles.hint}>
           {t(pointCount === 0 ? 'planner.hint.start' : 'planner.hint.next')}

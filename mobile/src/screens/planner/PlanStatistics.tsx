@@ -12,10 +12,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { formatClimb, markAsMinimum } from '../../i18n/statisticText';
 import { SPACING } from '../../styles/theme';
 import { AnalysisSummary } from '../analysis/AnalysisSummary';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsPanelNarrow } from './useIsPanelNarrow';
 import type { PlanAnalysis } from './usePlanAnalysis';
 
-const CHART_HEIGHT = 44;
+const CHART_HEIGHT_DP = 44;
 
 export interface PlanStatisticsProps {
   summary: PlanSummary | null;
@@ -27,7 +27,7 @@ export interface PlanStatisticsProps {
 export function PlanStatistics({ summary, analysis, cursor, onCursorChange }: PlanStatisticsProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsPanelNarrow();
   if (!summary) return null;
 
   const { distanceM, durationSec, ascentM, descentM, elevationProfile, elevationCoverage } =
@@ -70,7 +70,7 @@ export function PlanStatistics({ summary, analysis, cursor, onCursorChange }: Pl
         profile={elevationProfile}
         coloredRanges={analysis.coloredRanges}
         selectedRanges={analysis.selectedRanges}
-        height={CHART_HEIGHT}
+        height={CHART_HEIGHT_DP}
         cursor={cursor}
         onCursorChange={onCursorChange}
       />

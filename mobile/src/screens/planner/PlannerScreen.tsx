@@ -19,7 +19,7 @@ export function PlannerScreen({ route: { params = {} } }: StackRouteProps<'Plann
         <LoadingState />
       ) : (
         <EmptyState icon={mdiAlertCircleOutline} title={t('planner.openFailed')}>
-          <Button label={t('common.retry')} onPress={opening.retry} />
+          <Button label={t('common.retry')} onPress={opening.retryLoad} />
         </EmptyState>
       )}
     </StackScreen>

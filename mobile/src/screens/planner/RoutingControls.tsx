@@ -12,14 +12,14 @@ import { useStoreState } from '../../hooks/useStoreState';
 import { ModeControl } from './ModeControl';
 import { getProfileIcon, RoutingRulesSheet } from './RoutingRulesSheet';
 import { useCanRoute } from './useCanRoute';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsPanelNarrow } from './useIsPanelNarrow';
 
 export function RoutingControls() {
   const { t } = useTranslation();
   const { planner, prompts } = useStores();
   const { plan, mode } = useStoreState(planner);
   const canRoute = useCanRoute();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsPanelNarrow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const limit = getPlanLimit(plan);

@@ -12,9 +12,9 @@ import { StyleSheet, View } from 'react-native';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { DateChip } from '../../components/DateChip';
 import { RadioField } from '../../components/RadioField';
-import { Row } from '../../components/Row';
 import type { Option } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { useStores } from '../../context/AppContext';
@@ -90,7 +90,7 @@ function ChoiceField<Value>({
 }: ChoiceFieldProps<Value>) {
   return (
     <RadioField label={label}>
-      <Row isWrapping style={styles.chips}>
+      <ChipGroup>
         {options.map((option) => (
           <Chip
             key={option.label}
@@ -101,7 +101,7 @@ function ChoiceField<Value>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <AppText variant="detail" color="textMuted">
         {description}
       </AppText>
@@ -109,4 +109,4 @@ function ChoiceField<Value>({
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 }, date: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ date: { alignItems: 'flex-start' } });

@@ -56,7 +56,7 @@ function SavePlanForm({ onSaved }: { onSaved: (routeId: string) => void }) {
   const hasName = name.trim() !== '';
 
   const replaceable = isReplaceable(source) ? source : null;
-  // A new name most often means a new route, so replacing is then the second choice.
+  // The primary button replaces the source route only while `name` is unchanged.
   const isReplacingFirst = name.trim() === replaceable?.name;
 
   const save = useAsyncAction(async (shouldReplaceSource: boolean) => {

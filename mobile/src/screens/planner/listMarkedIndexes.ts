@@ -1,11 +1,13 @@
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import { isLoop, type Plan } from '@forcella/core/planner/plan';
-import { getCellSizeM } from '@forcella/core/terrain/grid';
+import { getMetersPerDp } from '../../map/getMetersPerDp';
 import type { MapViewport } from '../../views/mapDescription';
 
-/** Each marker is a native view. */
+/** Each marker is a native view, so at most 30 are mounted. */
 const MAX_MARKER_COUNT = 30;
-/** A closer marker would cover the start's number, and MapLibre Native cannot order markers. */
+/**
+ * A marker within 20 dp would cover the start's number, and MapLibre Native cannot order markers.
+ */
 const MIN_START_CLEARANCE_DP = 20;
 const DEFAULT_ZOOM = 13;
 
@@ -22,8 +24,7 @@ export function listMarkedIndexes(
   const points = isLoop(plan) ? plan.points.slice(0, -1) : plan.points;
   const { center, zoom } = viewport ?? { center: points[0], zoom: DEFAULT_ZOOM };
   const focus = selectedPointIndex === null ? center : plan.points[selectedPointIndex];
-  // A map tile is 512 dp wide, which is the cell count of the next zoom's grid.
-  const clearanceM = MIN_START_CLEARANCE_DP * getCellSizeM(points[0].lat, zoom + 1);
+  const clearanceM = MIN_START_CLEARANCE_DP * getMetersPerDp(points[0].lat, zoom);
   const coversStart = (index: number) =>
     index > 0 &&
     index !== selectedPointIndex &&

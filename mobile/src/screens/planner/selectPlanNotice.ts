@@ -5,13 +5,13 @@ import { mdiCloudOffOutline, mdiImageFilterHdr, mdiSlopeDownhill } from '@mdi/js
 import type { ComponentProps } from 'react';
 import type { Notice } from '../../components/Notice';
 import { formatClosure } from '../../i18n/analysisText';
-import type { Localization } from '../../i18n/localization';
+import type { TextFormatters } from '../../i18n/localization';
 import type { Stores } from '../../stores/createStores';
 import type { PlannerState } from '../../stores/planner/plannerState';
 
 type NoticeContent = ComponentProps<typeof Notice> | null;
 
-interface NoticeContext extends PlannerState, Pick<Localization, 't' | 'formatter'> {
+interface NoticeContext extends PlannerState, TextFormatters {
   planner: Pick<Stores['planner'], 'editPlan' | 'retryRequests'>;
   isOnline: boolean;
   canRoute: boolean;
@@ -31,7 +31,7 @@ function describeHarderWay({
   plan: currentPlan,
 }: NoticeContext): NoticeContent {
   if (!harderWay) return null;
-  // An offer that the user ignores must not hide why another segment is straight.
+  // If `harderWay` resolves no failed segment, the notice about the failure takes precedence.
   const failureCount = countFailures(currentPlan);
   if (failureCount > 0 && countFailures(harderWay.plan) === failureCount) return null;
   const { plan, grade, gradeDistanceM, distanceM } = harderWay;
@@ -73,7 +73,7 @@ function describeRoutingError({
   return { tone: 'warning', message };
 }
 
-/** Explains the segments that are straight for lack of an answer, and offers to route them. */
+/** Explains the segments whose routing request got no response, and offers to retry them. */
 function describeUnresolvedSegments({ t, planner, plan, isOnline }: NoticeContext): NoticeContent {
   const codes = plan.segments
     .filter(isUnresolved)
@@ -115,7 +115,7 @@ function describePointOffsets({ t, formatter, pointOffsets }: NoticeContext): No
   return messages.length > 0 ? { message: messages.join(' ') } : null;
 }
 
-/** The panel has room for one notice. A cause comes before its effects. */
+/** Returns the notice with the highest priority. Routing failures precede their consequences. */
 export function selectPlanNotice(context: NoticeContext): NoticeContent {
   // This also explains the empty map.
   if (!context.canRoute) return { ...OFFLINE_STYLE, message: context.t('planner.notice.offline') };

@@ -21,10 +21,10 @@ import type { CameraTarget } from '../../views/mapDescription';
 import { MAX_PANEL_HEIGHT_FRACTION } from './PlanPanel';
 
 const PLANNING_ZOOM = 13.5;
-/** The first camera is needed before the panel has been measured. */
-const TYPICAL_PANEL_HEIGHT = 290;
-const TYPICAL_TRIP_PANEL_HEIGHT = 430;
-const CONTROLS_MARGIN = MIN_TOUCH_SIZE + SPACING.xl;
+/** Estimates, since the first camera is computed before the panel's layout. */
+const TYPICAL_PANEL_HEIGHT_DP = 290;
+const TYPICAL_TRIP_PANEL_HEIGHT_DP = 430;
+const CONTROLS_MARGIN_DP = MIN_TOUCH_SIZE + SPACING.xl;
 
 /** The camera opens on the plan. After that it moves only on request, never during an edit. */
 export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
@@ -35,12 +35,12 @@ export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
   const defaultCamera = useDefaultCamera();
   const { height, fontScale } = useWindowDimensions();
   const panelHeight = Math.min(
-    (isTrip ? TYPICAL_TRIP_PANEL_HEIGHT : TYPICAL_PANEL_HEIGHT) * fontScale + insets.bottom,
+    (isTrip ? TYPICAL_TRIP_PANEL_HEIGHT_DP : TYPICAL_PANEL_HEIGHT_DP) * fontScale + insets.bottom,
     height * MAX_PANEL_HEIGHT_FRACTION,
   );
   const padding = {
-    top: insets.top + CONTROLS_MARGIN,
-    right: CONTROLS_MARGIN,
+    top: insets.top + CONTROLS_MARGIN_DP,
+    right: CONTROLS_MARGIN_DP,
     bottom: panelHeight + SPACING.xl,
     left: SPACING.xl,
   };
@@ -53,15 +53,15 @@ export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
   }
 
   const [camera, setCamera] = useState(() => createPlanCamera(planner.getState().plan));
-  const animateTo = (target: CameraTarget | null) =>
+  const animateCamera = (target: CameraTarget | null) =>
     setCamera(target && { ...target, durationMs: CAMERA_ANIMATION_MS });
 
   const locate = useAsyncAction(async (purpose: 'show' | 'start') => {
     if (!(await requestLocation('locate'))) return;
     const fix = await location.waitForFix();
-    if (!fix) throw new Error('No fix arrived before the timeout');
+    if (!fix) throw new Error('waitForFix returned null after FIRST_FIX_TIMEOUT_MS');
     if (purpose === 'start') planner.editPlan((plan, mode) => prependPoint(plan, fix, mode));
-    animateTo(
+    animateCamera(
       purpose === 'start' ? createPlanCamera(planner.getState().plan) : createPointCamera(fix),
     );
   }, t('common.location.failed'));
@@ -70,7 +70,7 @@ export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
     camera: camera ?? defaultCamera,
     /** `null` shows the whole plan. */
     showBounds: (bounds: Bounds | null) =>
-      animateTo(
+      animateCamera(
         bounds ? createFittingCamera(bounds, padding) : createPlanCamera(planner.getState().plan),
       ),
     showPlace: (place: FoundPlace) => setCamera(createPlaceCamera(place)),

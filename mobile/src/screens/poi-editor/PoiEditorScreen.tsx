@@ -5,12 +5,11 @@ import { MAX_NAME_LENGTH } from '@forcella/core/model/route';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
 import { RadioField } from '../../components/RadioField';
-import { Row } from '../../components/Row';
 import { ScrollContent, StackScreen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useStores } from '../../context/AppContext';
@@ -102,7 +101,7 @@ function CategoryPicker({ value, onChange }: CategoryPickerProps) {
   const { t } = useTranslation();
   return (
     <RadioField label={t('routes.poi.categoryLabel')}>
-      <Row isWrapping style={styles.chips}>
+      <ChipGroup>
         {POI_CATEGORIES.map((category) => (
           <Chip
             key={category}
@@ -113,9 +112,7 @@ function CategoryPicker({ value, onChange }: CategoryPickerProps) {
             onPress={() => onChange(category)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </RadioField>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -50,7 +50,7 @@ function RouteDetail({ route }: { route: Route }) {
       name={name}
       track={track}
       activity={activity}
-      metrics={
+      statistics={
         <>
           <TurnPointNotice route={route} />
           <LineStatisticGrid line={route} track={track} recordedSec={recordedSec} />

@@ -16,7 +16,7 @@ export function useStoredRoute(routeId: string): ReadResult<StoredRoute> | null 
   );
   const [result, setResult] = useState<ReadResult<StoredRoute> | null>(null);
 
-  // The store answers in the order of the calls, so the last result is the current one.
+  // `getRoute` calls resolve in order, so the last result is the current one.
   useEffect(() => {
     void errorLog
       .runBestEffort('routes.read', () => routes.getRoute(routeId))

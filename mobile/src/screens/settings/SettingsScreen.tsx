@@ -31,7 +31,7 @@ export function SettingsScreen() {
   return (
     <TabScreen title={t('common.tabs.settings')}>
       <ScrollContent>
-        {isUnreadable && <UnreadableDataNotice kind="settings" load={settings.loadState} />}
+        {isUnreadable && <UnreadableDataNotice kind="settings" onReload={settings.loadState} />}
         <ProCard />
         <GeneralSection />
         <GuidanceSection />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { useFormatter } from '../../hooks/useFormatter';
 
-/** A smaller fraction would read as 0%. */
+/** An `unknownFraction` below 0.005 would be formatted as 0%. */
 const MIN_SHOWN_FRACTION = 0.005;
 
 function OutingStatistics({

@@ -5,12 +5,12 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 
 interface PlanFailureProps {
   error: unknown;
-  retry: () => void;
-  /** Tells a failure to load the terrain from a failure to load the route. */
+  retryLoad: () => void;
+  /** If true, `error` is from loading the terrain, and otherwise from loading the route. */
   isRouteLoaded: boolean;
 }
 
-export function PlanFailure({ error, retry, isRouteLoaded }: PlanFailureProps) {
+export function PlanFailure({ error, retryLoad, isRouteLoaded }: PlanFailureProps) {
   const { t } = useTranslation();
   const terrainProblem = useIsOnline() ? 'heightsFailed' : 'heightsOffline';
   if (error instanceof RouteTooLongError)
@@ -19,7 +19,7 @@ export function PlanFailure({ error, retry, isRouteLoaded }: PlanFailureProps) {
     <Notice
       tone="warning"
       message={t(`terrain.shadow.${isRouteLoaded ? terrainProblem : 'routeFailed'}`)}
-      action={{ label: t('common.retry'), onPress: retry }}
+      action={{ label: t('common.retry'), onPress: retryLoad }}
     />
   );
 }

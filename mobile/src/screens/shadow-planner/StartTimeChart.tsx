@@ -12,7 +12,7 @@ import type { PlannerTime } from './usePlannerTime';
 
 const CHART_HEIGHT_DP = 44;
 /** The fraction of a step's width that its bar fills. */
-const BAR_WIDTH = 0.72;
+const BAR_WIDTH_FRACTION = 0.72;
 
 interface StartTimeChartProps {
   /** One for each selectable step, or none while they are computed. */
@@ -20,10 +20,10 @@ interface StartTimeChartProps {
   time: PlannerTime;
 }
 
-/** Returns path data in which one unit is a step across and the chart's height down. */
+/** Returns SVG path data. The x unit is one time step, and the y unit is the chart's height. */
 function drawBars(heights: readonly number[]): string {
   return heights
-    .map((height, index) => `M${index} 1v${(-height).toFixed(3)}h${BAR_WIDTH}V1z`)
+    .map((height, index) => `M${index} 1v${(-height).toFixed(3)}h${BAR_WIDTH_FRACTION}V1z`)
     .join('');
 }
 
@@ -47,7 +47,7 @@ export function StartTimeChart({ outings, time: { day, stepIndex } }: StartTimeC
       <Svg
         width="100%"
         height={CHART_HEIGHT_DP}
-        viewBox={`0 0 ${selectableStepsMs.length - 1 + BAR_WIDTH} 1`}
+        viewBox={`0 0 ${selectableStepsMs.length - 1 + BAR_WIDTH_FRACTION} 1`}
         preserveAspectRatio="none"
       >
         <Path d={drawBars(selectableStepsMs.map(() => 1))} fill={colors.border} opacity={0.4} />

@@ -10,7 +10,7 @@ import { TimeHeader } from './TimeHeader';
 import { TimeSlider } from './TimeSlider';
 import type { PlannerTime } from './usePlannerTime';
 
-/** On a lower screen the controls scroll, and the legend makes way for the sunniest start. */
+/** Below 700 dp the controls scroll, so the legend moves below the sunniest start button. */
 const MIN_REGULAR_HEIGHT_DP = 700;
 
 interface SunPlanControlsProps {

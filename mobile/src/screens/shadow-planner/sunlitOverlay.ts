@@ -30,7 +30,7 @@ function joinByColor(segments: readonly IlluminatedSegment[]) {
 }
 
 export function createSunlitOverlay(segments: readonly IlluminatedSegment[]): MapOverlay {
-  const id = 'sunlit-share';
+  const id = 'sunlit-fraction';
   return {
     id,
     source: createFeatureSource(

@@ -51,7 +51,7 @@ function StorageUse({ onCacheCleared }: { onCacheCleared: () => void }) {
   if (usage.status === 'failed') {
     return (
       <EmptyState icon={mdiDatabaseAlertOutline} title={t('settings.storage.failed')}>
-        <Button label={t('common.retry')} onPress={usage.retry} />
+        <Button label={t('common.retry')} onPress={usage.retryLoad} />
       </EmptyState>
     );
   }

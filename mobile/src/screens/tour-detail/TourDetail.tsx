@@ -85,7 +85,9 @@ export function TourDetail({ tour }: { tour: Tour }) {
       track={track}
       activity={activity}
       tags={<TourTags tour={tour} />}
-      metrics={<LineStatisticGrid line={tour} track={track} catalogSec={tour.durationMin * 60} />}
+      statistics={
+        <LineStatisticGrid line={tour} track={track} catalogSec={tour.durationMin * 60} />
+      }
       actions={<IconButton variant="floating" {...downloadAction} />}
       footer={
         <Button

@@ -11,7 +11,7 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 import type { StackRouteProps } from '../screenParams';
 import { TourDetail } from './TourDetail';
 
-function LoadFailure({ error, retry }: { error: unknown; retry: () => void }) {
+function LoadFailure({ error, retryLoad }: { error: unknown; retryLoad: () => void }) {
   const { t } = useTranslation();
   if (error instanceof HttpStatusError && error.status === 404) {
     return <EmptyState icon={mdiMapMarkerOffOutline} title={t('tours.detail.removed')} />;
@@ -22,7 +22,7 @@ function LoadFailure({ error, retry }: { error: unknown; retry: () => void }) {
       title={t('tours.detail.failed')}
       message={t('tours.detail.failedHint')}
     >
-      <Button label={t('common.retry')} onPress={retry} />
+      <Button label={t('common.retry')} onPress={retryLoad} />
     </EmptyState>
   );
 }

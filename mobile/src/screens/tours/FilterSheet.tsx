@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ActivityPicker } from '../../components/ActivityPicker';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
@@ -21,9 +22,7 @@ const MIN_RATINGS = [3, 4, 4.5];
 function ChipSection({ title, children }: { title: string; children: ReactNode }) {
   return (
     <Section title={title}>
-      <Row isWrapping style={styles.chips}>
-        {children}
-      </Row>
+      <ChipGroup>{children}</ChipGroup>
     </Section>
   );
 }
@@ -102,4 +101,4 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -27,7 +27,7 @@ interface RangeFilterProps {
   formatValue: (value: number) => string;
 }
 
-/** A limit that reaches the other pushes it one step on, so the range is never empty. */
+/** Setting one limit to or past the other moves the other by a step, so `min` stays below `max`. */
 function RangeFilter({ minKey, maxKey, ...sliderProps }: RangeFilterProps) {
   const { filters, updateFilters } = useTourSearch();
   const { title, steps } = sliderProps;

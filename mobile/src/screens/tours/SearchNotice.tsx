@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useTourSearch } from './useTourSearch';
 
-/** Says why results are missing, if any are. */
+/** Shows why results are missing while `status` is `offline`, `failed` or `nextPageFailed`. */
 export function SearchNotice() {
   const { t } = useTranslation();
   const { status, refreshResults, loadNextPage } = useTourSearch();

@@ -15,7 +15,9 @@ import { RatingLabel } from '../../components/tours/RatingLabel';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTourDownloadStatus } from '../../hooks/useTourDownloadStatus';
 
-/** The search position is coarse, so a shorter distance would be falsely precise. */
+/**
+ * The search position is rounded to about 500 m, so a distance below 1,000 m is shown as "< 1 km".
+ */
 const MIN_START_DISTANCE_M = 1000;
 
 function StartDistanceLabel({ distanceM }: { distanceM: number }) {

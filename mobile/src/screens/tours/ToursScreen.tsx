@@ -56,7 +56,7 @@ export function ToursScreen() {
       <FilterChips />
       {isUnreadable && (
         <View style={styles.notice}>
-          <UnreadableDataNotice kind="tours" load={tours.loadState} />
+          <UnreadableDataNotice kind="tours" onReload={tours.loadState} />
         </View>
       )}
       {isMapShown && results.length > 0 ? <TourMap /> : <TourList />}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTourSearch } from './useTourSearch';
 
-/** Each gives the round distance below it: 10, 20, 50 and 200 km, or 5, 10, 50 and 100 miles. */
+/** `getScaleDistance` rounds these down to 10, 20, 50 and 200 km, or 5, 10, 50 and 100 miles. */
 const RADIUS_LIMITS_M = [11_000, 22_000, 85_000, 220_000];
 const DEFAULT_OPTION_INDEX = 1;
 

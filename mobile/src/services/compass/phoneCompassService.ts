@@ -11,12 +11,13 @@ const sensor = CompassHeading as {
 };
 
 export function createPhoneCompassService(): CompassService {
-  // The library keeps one callback: a second `start` would silence the first listener.
+  // The library keeps one callback: a second `start` would replace the first listener.
   const listeners = new Set<(headingDeg: number) => void>();
   let latestDeg: number | null = null;
 
   function handleUpdate({ heading }: { heading: number }): void {
-    // Android's filter takes a sway across north for a turn of 359°.
+    // Android's filter computes a change from 359° to 0° as 359°, so the threshold is applied
+    // again.
     if (
       latestDeg !== null &&
       Math.abs(getTurnAngleDeg(latestDeg, heading)) < MIN_HEADING_CHANGE_DEG

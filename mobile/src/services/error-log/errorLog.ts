@@ -39,7 +39,9 @@ export function createErrorLog(storage: KeyValueStorage, clock: Clock): ErrorLog
 
   /** Returns false for a repetition within the same minute, which needs no write. */
   function addEntry(operation: string, error: unknown): boolean {
-    const minute = new Date(clock.getTimestampMs()).toISOString().slice(0, 16);
+    const minute = new Date(clock.getTimestampMs())
+      .toISOString()
+      .slice(0, 'YYYY-MM-DDThh:mm'.length);
     const entry = `${minute}Z ${operation} ${describeError(error)}`.trimEnd();
     if (entries.includes(entry)) return false;
     entries = mergeEntries([entry], entries);

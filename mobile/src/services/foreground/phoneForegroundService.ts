@@ -12,7 +12,10 @@ import { canPostNotifications } from './canPostNotifications';
 import type { ForegroundService, TrackingNotification } from './foregroundService';
 
 const NOTIFICATION_ID = 'tracking';
-/** Notifee stops its service later, on the main thread. A start that arrives before then crashes. */
+/**
+ * Notifee stops its service asynchronously and crashes on an earlier start, so a restart waits 500
+ * ms.
+ */
 const RESTART_DELAY_MS = 500;
 
 /** A lower importance would hide the instruction on the lock screen. The channel has no sound. */

@@ -25,7 +25,7 @@ async function cancelAlert() {
 }
 
 export function createPhoneStopAlertService(): StopAlertService {
-  // Notifee cancels at once and schedules on another thread, so a cancellation could overtake.
+  // Notifee cancels at once and schedules on another thread, so unqueued calls could be reordered.
   const queue = createSerialQueue();
   return {
     scheduleAlert: (alert) => queue.enqueue(NOTIFICATION_ID, () => scheduleAlert(alert)),

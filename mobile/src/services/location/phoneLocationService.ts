@@ -3,7 +3,10 @@ import Geolocation, { type GeolocationResponse } from '@react-native-community/g
 import type { LocationService } from './locationService';
 
 const MAX_INITIAL_FIX_AGE_MS = 10_000;
-/** Only this early in a watch are old fixes dropped, so a wrong system clock cannot silence it. */
+/**
+ * Old fixes are dropped only in the first 5 s, so a wrong system clock cannot cause all to be
+ * dropped.
+ */
 const INITIAL_PHASE_MS = 5000;
 
 /** iOS starts a watch with its last known position, which can be hours old. */
@@ -34,7 +37,8 @@ export function createPhoneLocationService(): LocationService {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     enableBackgroundLocationUpdates: true,
-    // The satellite receiver itself: it needs neither Google Play services nor a network.
+    // The `android` provider reads the GNSS receiver, and needs neither Play services nor a
+    // network.
     locationProvider: 'android',
   });
 

@@ -1,4 +1,4 @@
-/** Signals that the user tells apart with the phone in a pocket. */
+/** Each signal has a distinct vibration pattern. */
 export type VibrationSignal = 'left' | 'right' | 'offRoute' | 'signalLost' | 'notice';
 
 export interface VibrationService {

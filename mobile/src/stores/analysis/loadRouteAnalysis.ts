@@ -23,7 +23,9 @@ export interface AnalysisTarget extends Pick<AnalysisOptions, 'activity' | 'date
 
 export interface LoadedAnalysis {
   analysis: RouteAnalysis;
-  /** Whether a tile was neither stored nor reachable, so that a later attempt can tell more. */
+  /**
+   * Whether a tile was neither stored nor downloadable, so that a retry can complete `analysis`.
+   */
   hasMissingTiles: boolean;
 }
 

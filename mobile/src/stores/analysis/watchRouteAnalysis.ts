@@ -5,15 +5,18 @@ import type { TileStore } from '../tiles/tileStore';
 import { loadRouteAnalysis, type AnalysisTarget, type LoadedAnalysis } from './loadRouteAnalysis';
 
 export type AnalysisResult =
-  | ({ status: 'loaded'; retry: () => void } & LoadedAnalysis)
-  | { status: 'failed'; retry: () => void };
+  | ({ status: 'loaded'; retryLoad: () => void } & LoadedAnalysis)
+  | { status: 'failed'; retryLoad: () => void };
 
 interface AnalysisDependencies {
   services: Pick<Services, 'connectivity' | 'errorLog'>;
   tileStore: Pick<TileStore, 'getTile' | 'watchTileChanges'>;
 }
 
-/** Analyses `target`, and again when one of its tiles changes or a missing one comes within reach. */
+/**
+ * Analyses `target`, and again when one of its tiles changes or, with tiles missing, on
+ * reconnection.
+ */
 export function watchRouteAnalysis(
   { services: { connectivity, errorLog }, tileStore }: AnalysisDependencies,
   target: AnalysisTarget,
@@ -48,8 +51,8 @@ export function watchRouteAnalysis(
 
   function reportResult(loaded: LoadedAnalysis | undefined): void {
     if (isStopped) return;
-    const retry = refreshAnalysis;
-    onResult(loaded ? { status: 'loaded', ...loaded, retry } : { status: 'failed', retry });
+    const retryLoad = refreshAnalysis;
+    onResult(loaded ? { status: 'loaded', ...loaded, retryLoad } : { status: 'failed', retryLoad });
   }
 
   function refreshAnalysis(): void {

@@ -38,7 +38,7 @@ const DEFAULT_MAP_STATE: MapState = {
   viewport: null,
 };
 
-/** Smaller changes of the camera are saved when the app leaves the foreground. */
+/** A smaller change of the viewport is saved only when the app leaves the foreground. */
 const MIN_SAVED_CHANGE = { zoom: 0.1, angleDeg: 1, heightFraction: 0.25 };
 
 function isSimilarView(first: Viewport, second: Viewport): boolean {

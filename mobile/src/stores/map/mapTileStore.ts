@@ -3,7 +3,7 @@ import { createObservable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { ServerInfoStore } from '../server-info/serverInfoStore';
 
-/** A reload blanks the map for a moment, and a weak signal fails again and again. */
+/** A reload briefly blanks the map, so an unstable connection triggers at most one in 60 s. */
 const MIN_AUTOMATIC_RELOAD_INTERVAL_MS = 60_000;
 
 interface MapTileState {
@@ -46,7 +46,7 @@ export function createMapTileStore(
 
   function reloadTiles(): void {
     clearFailures(getState().reloadCount + 1);
-    serverInfo.refresh();
+    serverInfo.refreshInfo();
   }
 
   async function probeTile(path: string): Promise<boolean> {
@@ -63,7 +63,7 @@ export function createMapTileStore(
   /** Probes a failed tile, since the server can answer other requests while its tiles fail. */
   async function checkRecovery(): Promise<void> {
     if (isProbing) return;
-    serverInfo.refresh();
+    serverInfo.refreshInfo();
     const path = lastFailedPath;
     const elapsedMs = Math.abs(clock.getTimestampMs() - lastAutomaticReloadMs);
     if (path === null || elapsedMs < MIN_AUTOMATIC_RELOAD_INTERVAL_MS) return;

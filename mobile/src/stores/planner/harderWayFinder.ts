@@ -5,22 +5,22 @@ import type { RoutedLeg } from '@forcella/core/planner/routingResult';
 import type { TravelRules } from '@forcella/core/ways/access';
 import type { LegRouter } from './legRouter';
 
-/** Checks one plan at a time for a harder way. Answers are kept as long as their segment. */
+/** Checks one plan at a time for a harder way. Routed legs are cached by segment and limit. */
 export function createHarderWayFinder(
   legRouter: LegRouter,
   onFound: (harderWay: HarderWay) => void,
 ) {
-  const answers = new WeakMap<Segment, Partial<Record<Grade, RoutedLeg | null>>>();
+  const cachedLegs = new WeakMap<Segment, Partial<Record<Grade, RoutedLeg | null>>>();
   let controller = new AbortController();
 
   async function checkPlan(plan: Plan, rules: TravelRules, signal: AbortSignal): Promise<void> {
     const harderWay = await findHarderWay(plan, async ({ segment, from, to }, limit) => {
-      const knownLeg = answers.get(segment)?.[limit];
-      if (knownLeg !== undefined || signal.aborted) return knownLeg ?? null;
-      const answer = await legRouter.routeLeg({ from, to, rules: { ...rules, limit } }, signal);
-      if (signal.aborted || !('track' in answer || isRoutingError(answer))) return null;
-      const leg = 'track' in answer ? answer : null;
-      answers.set(segment, { ...answers.get(segment), [limit]: leg });
+      const cachedLeg = cachedLegs.get(segment)?.[limit];
+      if (cachedLeg !== undefined || signal.aborted) return cachedLeg ?? null;
+      const result = await legRouter.routeLeg({ from, to, rules: { ...rules, limit } }, signal);
+      if (signal.aborted || !('track' in result || isRoutingError(result))) return null;
+      const leg = 'track' in result ? result : null;
+      cachedLegs.set(segment, { ...cachedLegs.get(segment), [limit]: leg });
       return leg;
     });
     if (harderWay && !signal.aborted) onFound(harderWay);

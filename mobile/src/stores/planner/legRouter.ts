@@ -22,7 +22,10 @@ export interface LegRouterDependencies {
 export interface LegRouter {
   /** Whether the phone is online, or has a downloaded region and each of `points` lies in one. */
   canRoute: (points: readonly Coordinate[]) => boolean;
-  /** Asks the server, and the phone's router if the server gives no answer. Never rejects. */
+  /**
+   * Requests the leg from the server and, with no response, routes it on stored tiles. Never
+   * rejects.
+   */
   routeLeg: (query: LegQuery, signal: AbortSignal) => Promise<RoutedLeg | RoutingFailure>;
 }
 
@@ -34,7 +37,7 @@ export function createLegRouter({
 }: LegRouterDependencies): LegRouter {
   const { connectivity, errorLog } = services;
   /** Each search holds its own graph in memory. */
-  const runAlone = pLimit(1);
+  const runExclusively = pLimit(1);
 
   function isDownloaded(points: readonly Coordinate[]): boolean {
     const regions = listOfflineRegions();
@@ -47,14 +50,15 @@ export function createLegRouter({
     canRoute: (points) => connectivity.getState() || isDownloaded(points),
     async routeLeg(query, signal) {
       const waypoints = [query.from, query.to].map(copyCoordinate);
-      const answer: RoutedLeg | RoutingFailure = connectivity.getState()
+      const result: RoutedLeg | RoutingFailure = connectivity.getState()
         ? await requestRoute(http, { ...query.rules, waypoints }, signal)
         : { code: 'deferred' };
-      if ('track' in answer || isRoutingError(answer) || !isDownloaded(waypoints)) return answer;
+      if ('track' in result || isRoutingError(result) || !isDownloaded(waypoints)) return result;
       const runSearch = () =>
         router.runSearch((graph) => routeOnTiles(graph, query), { isStoredOnly: true, signal });
       return (
-        (await errorLog.runBestEffort('planner.routeOnTiles', () => runAlone(runSearch))) ?? answer
+        (await errorLog.runBestEffort('planner.routeOnTiles', () => runExclusively(runSearch))) ??
+        result
       );
     },
   };

@@ -4,7 +4,7 @@ import type { Plan, SegmentMode } from '@forcella/core/planner/plan';
 import type { PlanHistory } from '@forcella/core/planner/planHistory';
 import type { PointOffset } from '@forcella/core/planner/routingResult';
 
-/** What survives a kill. */
+/** The part of the planner's state that is persisted. */
 export interface Draft {
   plan: Plan;
   /** The mode of the next segment. */

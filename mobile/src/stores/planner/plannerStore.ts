@@ -46,7 +46,7 @@ interface PlannerStore extends Observable<PlannerState> {
   restoreDraft: () => Promise<'found' | 'missing' | 'corrupt'>;
   /** Replaces the draft with an empty plan. */
   startEmptyPlan: () => void;
-  /** Replaces the draft with a routed leg. Until it is edited, it is no unsaved work. */
+  /** Replaces the draft with a routed leg. `hasUnsavedChanges` is false until it is edited. */
   startTrip: (from: Coordinate, to: Coordinate) => void;
   /** Replaces the draft with a stored route. Rejects, and keeps the draft, if it is unreadable. */
   openRoute: (routeId: string) => Promise<void>;
@@ -184,7 +184,8 @@ export function createPlannerStore(dependencies: PlannerDependencies): PlannerSt
     },
     async openRoute(routeId) {
       const result = await routes.getRoute(routeId);
-      if (result.status !== 'found') throw new Error(`Route ${routeId} is ${result.status}`);
+      if (result.status !== 'found')
+        throw new Error(`routeId ${routeId} has status ${result.status}`);
       const plan = linkSource(convertRouteToPlan(result.value), result.value);
       const mode = plan.segments.at(-1)?.kind === 'hand' ? 'hand' : 'routed';
       updateDraft(createInitialState({ plan, mode }));

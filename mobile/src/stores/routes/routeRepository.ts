@@ -146,8 +146,11 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
       await removeUnusedParts(summary);
     },
 
-    /** Removes what interrupted changes left behind. A corrupt summary keeps its parts. */
-    async cleanUp(summaries: readonly StoredSummary[], corruptNames: string[]): Promise<void> {
+    /** Removes the contents and moments that no summary refers to. Those of `corruptNames` stay. */
+    async removeOrphanedParts(
+      summaries: readonly StoredSummary[],
+      corruptNames: string[],
+    ): Promise<void> {
       const isCorrupt = (routeId: string) => corruptNames.includes(getSummaryKey(routeId).name);
       const liveNames = new Set(summaries.flatMap(listPartNames));
       for (const prefix of [CONTENT_PREFIX, MOMENT_PREFIX]) {

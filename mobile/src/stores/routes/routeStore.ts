@@ -39,7 +39,10 @@ export interface RouteStore extends Observable<RouteState> {
   updateMomentNote: (routeId: string, momentId: string, note: string) => Promise<void>;
   /** Deletes the moment with its photo. */
   deleteMoment: (routeId: string, momentId: string) => Promise<void>;
-  /** Converts the moments of format version 1 while there is room, so that deleting needs none. */
+  /**
+   * Migrates the moments of format version 1 now, so that deleting one later needs no free disk
+   * space.
+   */
   upgradeMoments: () => Promise<void>;
   prepareInsert: (routes: readonly PreparedRoute[]) => SlicedTask<PendingInsert>;
   /** Lists new routes whose documents a transaction has stored. */
@@ -90,8 +93,8 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     const { documents, corruptNames } = await repository.readSummaries();
     const summaries = sortNewestFirst(documents.map(({ value }) => value));
     setState({ isLoaded: true, summaries, corruptCount: corruptNames.length });
-    await errorLog.runBestEffort('routes.cleanUp', () =>
-      repository.cleanUp(summaries, corruptNames),
+    await errorLog.runBestEffort('routes.removeOrphanedParts', () =>
+      repository.removeOrphanedParts(summaries, corruptNames),
     );
   }
 

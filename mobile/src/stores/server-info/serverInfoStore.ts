@@ -13,7 +13,7 @@ const SERVER_INFO_KEY = {
 
 export type ServerInfoStore = ReturnType<typeof createServerInfoStore>;
 
-/** What the server offers. The last answer holds while the server is out of reach. */
+/** The response of `GET /info`. The stored one is used while the server is unreachable. */
 export function createServerInfoStore(
   {
     connectivity,
@@ -32,7 +32,8 @@ export function createServerInfoStore(
       http.getJson('/info', serverInfoSchema),
     );
     isUnreachable.setState(info === undefined);
-    // An equal answer keeps its identity, because a new premium map object reloads the map's style.
+    // An unchanged `info` keeps its identity, because a new premium map object reloads the map's
+    // style.
     const isChanged = JSON.stringify(info) !== JSON.stringify(cache.getState().info);
     if (info && isChanged)
       await errorLog.runBestEffort('serverInfo.save', () => cache.updateState({ info }));
@@ -54,6 +55,6 @@ export function createServerInfoStore(
     subscribe: cache.subscribe,
     isUnreachable,
     loadState: loadInfo,
-    refresh: refreshInfo,
+    refreshInfo,
   };
 }

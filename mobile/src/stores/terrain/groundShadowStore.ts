@@ -53,7 +53,7 @@ export function createGroundShadowStore(
 ) {
   const { getState, setState, subscribe } = createObservable<GroundShadow | null>(null);
   let latestRequest: ShadowRequest | null = null;
-  /** Those of the last request, so that another time or a small pan reads little again. */
+  /** The decoded tiles of the last request, which the next one reuses. */
   let surfaceTiles = new Map<string, SurfaceTile>();
 
   async function readSurfaceTile(address: TileAddress): Promise<SurfaceTile | null> {
@@ -91,7 +91,7 @@ export function createGroundShadowStore(
   return {
     getState,
     subscribe,
-    /** A request that is replaced before its turn is skipped. `null` frees the memory. */
+    /** A request that is replaced before it starts is skipped. `null` frees the memory. */
     setRequest(request: ShadowRequest | null): void {
       latestRequest = request;
       requestRun();

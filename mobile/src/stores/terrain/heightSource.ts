@@ -27,16 +27,16 @@ const CONCURRENT_TILE_COUNT = 4;
 /** Terrain heights on the device. Only tile addresses are sent to the server. */
 export interface HeightSource {
   /**
-   * Gives the points with no elevation that of their way. A point whose tile is out of reach
-   * or unknown stays as it is. Returns `track` itself if nothing was added, as it does for a track
-   * across more than `MAX_HEIGHT_TILE_COUNT` tiles.
+   * Adds a terrain elevation to each point with no `ele`, unless its tile is unavailable or has no
+   * data. Returns `track` itself if nothing was added, as it does for a track across more than
+   * `MAX_HEIGHT_TILE_COUNT` tiles.
    */
   fillElevations: (track: readonly LinePoint[]) => Promise<Track>;
   /** Rejects if a tile is neither stored nor reachable. */
   readSurface: (addresses: readonly TileAddress[]) => Promise<TerrainSurface>;
 }
 
-/** A tile that the server does not cover has zero bytes. One that is out of reach is absent. */
+/** A tile that the server does not cover has zero bytes. One that failed to load is absent. */
 type EncodedTiles = Map<TileAddress, Uint8Array>;
 
 function* sampleTiles(

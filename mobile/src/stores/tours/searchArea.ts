@@ -30,7 +30,7 @@ interface AreaContext {
   previousNear?: Coordinate;
 }
 
-/** Keeps `previous` within one step, so that a position near a step's border does not flip. */
+/** Returns `previous` within one step of it, as hysteresis for a position near a cell's border. */
 function coarsenCoordinate(coordinate: Coordinate, stepsPerDegree: number, previous?: Coordinate) {
   if (previous && getDistanceM(previous, coordinate) <= METERS_PER_DEGREE / stepsPerDegree)
     return previous;

@@ -43,7 +43,7 @@ export function createTourCatalog(dependencies: TourCatalogDependencies) {
     }
   }
 
-  /** Stores `tour`, then its tiles. The prefetch goes on with those that a failure leaves out. */
+  /** Stores `tour`, then its tiles. The background prefetch retries the tiles that fail. */
   async function downloadTour(tour: Tour): Promise<{ hasAllTiles: boolean }> {
     await downloads.addTour(tour, localization.getState().language);
     const hasAllTiles = await errorLog.runBestEffort('tours.downloadTiles', () =>

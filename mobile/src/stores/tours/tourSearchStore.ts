@@ -10,7 +10,7 @@ import type { LocationStore } from '../location/locationStore';
 import type { MapState } from '../map/mapStore';
 import { resolveArea, type AreaFilters, type SearchArea } from './searchArea';
 
-/** Typing or sliding sends one request, after this pause. */
+/** Filter changes are debounced by 250 ms, so that typing or sliding sends one request. */
 const DEBOUNCE_DELAY_MS = 250;
 
 export type ListFilters = Omit<TourFilters, keyof AreaFilters> & { area?: SearchArea };

@@ -1,11 +1,14 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Android's double-tap timeout of 300 ms, plus 100 ms for slower taps in the cold. */
+/** Android's double-tap timeout of 300 ms, plus a tolerance of 100 ms. */
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
-/** Takes the second tap of a double tap, which would answer a modal that the first one opened. */
-export function TapShield() {
+/**
+ * Blocks touches for `DOUBLE_TAP_TIMEOUT_MS`, so that a double tap cannot both open a modal and
+ * press one of its buttons.
+ */
+export function DoubleTapGuard() {
   const [isActive, setIsActive] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
