@@ -68,13 +68,30 @@ const PARAMETERLESS_HANDLERS = [
   "CallExpression[callee.property.name='then'] > :function:nth-child(2)[params.length=0]",
 ];
 
+/** One-word names that React, Node or a standard data structure prescribes. */
+const CONVENTIONAL_NAMES = ['subscribe', 'unsubscribe', 'emit', 'close', 'enqueue'];
+const ONE_WORD = `/^(?!(${CONVENTIONAL_NAMES.join('|')})$)[a-z]+$/`;
+
+const ONE_WORD_FUNCTIONS = {
+  selector: [
+    `FunctionDeclaration[id.name=${ONE_WORD}]`,
+    `VariableDeclarator[init.type=/FunctionExpression$/][id.name=${ONE_WORD}]`,
+    `TSInterfaceBody > [typeAnnotation.typeAnnotation.type='TSFunctionType'][key.name=${ONE_WORD}]`,
+  ].join(),
+  message: 'Name a function with a verb and a noun.',
+};
+
 function forbidDiscardedErrors(files, selectors) {
   const message = 'Log or rethrow the error. In the app, use errorLog.runBestEffort or logError.';
   return {
     files,
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-syntax': ['error', ...selectors.map((selector) => ({ selector, message }))],
+      'no-restricted-syntax': [
+        'error',
+        ONE_WORD_FUNCTIONS,
+        ...selectors.map((selector) => ({ selector, message })),
+      ],
     },
   };
 }
@@ -134,6 +151,7 @@ export default defineConfig(
   },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   { files: ['{mobile,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  { rules: { 'no-restricted-syntax': ['error', ONE_WORD_FUNCTIONS] } },
   forbidDiscardedErrors(['{core,server}/src/**'], [ALL_SETTLED]),
   forbidDiscardedErrors(['mobile/src/**'], [ALL_SETTLED, ...PARAMETERLESS_HANDLERS]),
   restrictImports(['server/src/**']),

@@ -31,10 +31,10 @@ async function createListener(
     logger,
     findImport: () => findCurrentImport(database, dataDirectory),
     async openImport(finishedImport) {
-      const { dependencies, close: closeServer } = await openRegion(config, finishedImport, logger);
+      const region = await openRegion(config, finishedImport, logger);
       return {
-        handleRequest: createApp({ ...sharedDependencies, ...dependencies }),
-        close: closeServer,
+        handleRequest: createApp({ ...sharedDependencies, ...region.dependencies }),
+        close: region.close,
       };
     },
   });

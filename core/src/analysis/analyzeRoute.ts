@@ -7,12 +7,12 @@ import type { RouteIndex } from '../route-index/routeIndex';
 import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';
 import type { TerrainSurface } from '../terrain/surface';
+import { isFormat1Way } from '../ways/way';
 import { listBanFindings } from './banFindings';
 import {
   findHardestGrade,
   getDifficultyBreakdown,
   getSurfaceBreakdown,
-  isFormat1Way,
   type DifficultyClass,
   type SurfaceClass,
 } from './breakdowns';
@@ -29,7 +29,7 @@ import { clipWays, listRouteWays } from './wayRanges';
 
 export interface AnalysisOptions {
   activity: Activity;
-  /** The day on which closures are judged, as `YYYY-MM-DD`. */
+  /** The date for which closures are evaluated, as `YYYY-MM-DD`. */
   date: string;
   /** The heights along the route. Without them, slopes are unknown. */
   terrain?: TerrainSurface;

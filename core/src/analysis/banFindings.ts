@@ -12,11 +12,18 @@ import { expandRanges, intersectRanges } from './ranges';
 import type { SampleRange } from './sampleRanges';
 import type { RouteWays } from './wayRanges';
 
-/** A legal way beside a banned one can branch off this much earlier, and join this much later. */
+/**
+ * An illegal range is rematched with 100 m on each side, where a parallel legal way can branch off.
+ */
 const REMATCH_MARGIN_M = 100;
-/** A match keeps to the end of a legal way for up to this distance beyond it. */
+/**
+ * Samples up to 40 m beyond the end of a legal way still match it, so unmatched ranges grow by 40
+ * m.
+ */
 const UNMATCHED_MARGIN_M = 40;
-/** At a town's junction, fewer candidates can miss the street among its driveways. */
+/**
+ * With fewer than 12 candidates per sample, the driveways at a junction can displace the street.
+ */
 const MAX_POSITION_COUNT = 12;
 
 function isBanned({ way }: PathEdge, profile: RoutingProfile): boolean {
@@ -64,8 +71,8 @@ function* listSamplesOffLegalWays(
 }
 
 /**
- * Lists bans and one-way streets, except where legal ways explain the line as well. A recording
- * cannot tell a street from its sidewalk, nor one carriageway from the other.
+ * Lists bans and one-way violations, except where the line also matches legal ways. GPS error
+ * exceeds the distance between a street and its sidewalk, or between two carriageways.
  */
 export function* listBanFindings(
   { samples, wayRanges }: RouteWays,

@@ -2,7 +2,7 @@ import { getRoutingProfile, type Activity } from '../model/activity';
 import { gradeSchema, type Grade } from '../model/grades';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { getGrade, GRADE_LEVELS } from '../ways/difficulty';
-import { SURFACES, type Way } from '../ways/way';
+import { isFormat1Way, SURFACES, type Way } from '../ways/way';
 import { getHazard } from './hazard';
 import {
   createBreakdown,
@@ -34,11 +34,6 @@ export const DIFFICULTY_CLASSES = [
 
 export const SURFACE_CLASSES = [...SURFACES, 'unknown'] as const;
 export type SurfaceClass = (typeof SURFACE_CLASSES)[number];
-
-/** A tile of format 1 has no surface, ban or closure, and no grade below T4. */
-export function isFormat1Way(way: Way): boolean {
-  return way.footAccess === 'unknown';
-}
 
 function classifyDifficulty(way: Way, activity: Activity): DifficultyClass {
   const grade = getHazard(way, activity) ?? getGrade(way, getRoutingProfile(activity));

@@ -3,7 +3,7 @@ import type { Closure, Way } from '../ways/way';
 import type { Hazard } from './hazard';
 import { mergeRanges, sumLengthsM, type DistanceRange } from './ranges';
 
-/** A section goes on across an interruption that is shorter than this. */
+/** Ranges that are at most 300 m apart are merged into one section. */
 export const MAX_INTERRUPTION_M = 300;
 
 const SEVERITIES = ['danger', 'warning', 'info'] as const;

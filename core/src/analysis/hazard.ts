@@ -11,17 +11,19 @@ export function isHazard(grade: Grade | null): grade is Hazard {
   return grade !== null && GRADE_LEVELS[grade] >= GRADE_LEVELS.T3;
 }
 
-/** Whether snow covers the paths, so that their surface and their easier grades say nothing. */
+/** Whether `activity` is on snow, where a path's surface and its grades below T4 do not apply. */
 export function isOnSnow(activity: Activity): boolean {
   return activity === 'skiTouring' || activity === 'crossCountrySkiing';
 }
 
-/** Any grade is harder than none. */
+/** `null` ranks below every grade. */
 export function isHarder(grade: Grade | null, other: Grade | null): boolean {
   return grade !== null && (other === null || GRADE_LEVELS[grade] > GRADE_LEVELS[other]);
 }
 
-/** An exposed path is a hazard for a cyclist too, however easy it is to ride. */
+/**
+ * Returns the harder of the hiking grade and the grade for `activity`, if it is one of `HAZARDS`.
+ */
 export function getHazard(way: Way, activity: Activity): Hazard | null {
   const hikeGrade = getHikeGrade(way);
   const ownGrade = getGrade(way, getRoutingProfile(activity));

@@ -8,7 +8,7 @@ import { getHazard } from './hazard';
 import { mapSamples, type SampleRange } from './sampleRanges';
 import type { WayRange } from './wayRanges';
 
-/** Below a rock face, a recording or the map can be off by this much. */
+/** Below a rock face, a recording can be up to 60 m from the mapped path. */
 const MAX_NEARBY_OFFSET_M = 60;
 /** A route that runs beside a hard path for less than 80 m only crosses it or passes its end. */
 const MIN_ALONGSIDE_M = 80;

@@ -8,7 +8,7 @@ import { isOnSnow } from './hazard';
 import { mapSamples, type SampleRange } from './sampleRanges';
 import { createTileLookup } from './tileLookup';
 
-/** A border often follows a path, and a line along it dips in by its own error. */
+/** A crossing of less than 30 m is ignored as the position error of a path along the border. */
 const MIN_CROSSING_M = 30;
 
 /** An entry ban is listed once for each travel mode, with the same period. */

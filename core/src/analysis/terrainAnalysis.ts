@@ -9,7 +9,7 @@ import { measureSlopes, type Slopes } from './slopes';
 
 /** From a slope of 35°, ungraded terrain is reported as a risk of falling. */
 export const VERY_STEEP_DEG = 35;
-/** About two cells of the elevation model. */
+/** A steep range is reported from 50 m, about two cells of the elevation model. */
 const MIN_STEEP_RANGE_M = 50;
 
 interface TerrainAnalysis {

@@ -1,12 +1,11 @@
 import { getRoutingProfile, type Activity } from '../model/activity';
 import { getElevationMAt, type RouteIndex } from '../route-index/routeIndex';
-import { CAI_GRADES, type Way } from '../ways/way';
-import { isFormat1Way } from './breakdowns';
+import { CAI_GRADES, isFormat1Way, type Way } from '../ways/way';
 import { createFindings, type Finding, type MappedScales, type PlainFindingKind } from './finding';
 import { getHazard, HAZARDS, isOnSnow } from './hazard';
 import type { WayRange } from './wayRanges';
 
-/** From this `mtbUphillGrade`, most riders push. */
+/** From an `mtbUphillGrade` of 3, an ascent is reported as `pushing`. */
 const MIN_PUSHING_GRADE = 3;
 
 function findMaximum(values: (number | null)[]): number | null {

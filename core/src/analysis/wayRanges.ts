@@ -8,7 +8,7 @@ import { listNearbyHazards } from './nearbyHazards';
 import { compareStarts, intersectRanges, listUncoveredRanges, type DistanceRange } from './ranges';
 import { listSampleRanges, type SampleRange } from './sampleRanges';
 
-/** Both ends of a gate or a ladder can project onto one point of a noisy track. */
+/** A range is at least 1 m long, since both ends of a gate or ladder can project onto one point. */
 const MIN_RANGE_M = 1;
 
 /** A stretch of the route on one edge, in one direction. */

@@ -6,13 +6,16 @@ import type { TileSet } from './tileSets';
 export const PREMIUM_MAP_IDS = ['switzerland', 'austria', 'france', 'publisher'] as const;
 export type PremiumMapId = (typeof PREMIUM_MAP_IDS)[number];
 
+const MAX_TILE_ZOOM = 22;
+const zoomSchema = z.int().min(0).max(MAX_TILE_ZOOM);
+
 export const premiumMapSchema = z.object({
   id: z.enum(PREMIUM_MAP_IDS),
   name: z.string().min(1),
   attribution: z.string().min(1),
   bounds: boundsSchema,
-  minZoom: z.int().min(0).max(22),
-  maxZoom: z.int().min(0).max(22),
+  minZoom: zoomSchema,
+  maxZoom: zoomSchema,
 });
 export type PremiumMap = z.infer<typeof premiumMapSchema>;
 

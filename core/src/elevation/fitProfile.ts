@@ -1,7 +1,7 @@
 import type { SlicedTask } from '../tasks/slicedTask';
 
 const VERTICES_PER_SLICE = 1000;
-/** A top or dip regains this fraction of its remaining prominence, up to its sampled elevation. */
+/** An extremum's `toleranceM` is reduced by 25% of its prominence, which restores its elevation. */
 const RESTORED_PROMINENCE_FRACTION = 0.25;
 
 /** A point of an elevation profile. */
@@ -106,7 +106,8 @@ export function* fitProfile(samples: readonly UncertainVertex[]): SlicedTask<Ver
       0,
       samples[sampleIndex].toleranceM - prominenceM * RESTORED_PROMINENCE_FRACTION,
     );
-    // With its two neighbours, a round top stays round, so smoothing takes no more off it.
+    // Both neighbours are narrowed too, so that the 3-point moving average does not lower the
+    // extremum.
     for (const narrowedIndex of [sampleIndex - 1, sampleIndex, sampleIndex + 1]) {
       const sample = narrowedSamples[narrowedIndex];
       narrowedSamples[narrowedIndex] = {

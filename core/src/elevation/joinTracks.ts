@@ -1,7 +1,7 @@
 import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 
-/** A smaller step never counts as ascent. The server's and the phone's terrain differ by as much. */
+/** A step below 3 m is not corrected, since the statistics do not count it as ascent. */
 const MIN_STEP_M = 3;
 
 /** Starts at the position where the part before it ends. */

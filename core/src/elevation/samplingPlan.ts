@@ -3,11 +3,13 @@ import { getDistanceM, offsetCoordinate } from '../geometry/sphere';
 import type { Coordinate, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 
-/** The terrain's steepness is read this far around a point: one cell of the elevation model. */
+/** The gradient is sampled 30 m around a point, which is one cell of the elevation model. */
 export const NEIGHBOUR_DISTANCE_M = 30;
-/** Closer points hold nothing that the model knows, and are interpolated. */
+/**
+ * Points less than 20 m from the last sample are interpolated, as the model cannot resolve them.
+ */
 const MIN_SAMPLE_SPACING_M = 20;
-/** Keeps the distances of repeated points apart, so that every gradient is defined. */
+/** Repeated points count as 1 mm apart, which avoids a division by zero in their gradient. */
 const MIN_POINT_SPACING_M = 0.001;
 const POINTS_PER_SLICE = 500;
 
@@ -49,7 +51,7 @@ function isGapSegment(line: readonly LinePoint[], index: number): boolean {
   return line[index - 1].ele === undefined || line[index].ele === undefined;
 }
 
-/** The first half of giving a line its elevations. `applyTerrainElevations` is the second. */
+/** Lists the coordinates whose terrain elevations `applyTerrainElevations` needs for `line`. */
 export function* planSampling(line: readonly LinePoint[]): SlicedTask<SamplingPlan> {
   const distancesM = new Float64Array(line.length);
   const plan: SamplingPlan = { line, distancesM, gaps: [], coordinates: [] };

@@ -5,7 +5,7 @@ import { NEIGHBOUR_DISTANCE_M, type LinePoint, type SamplingPlan } from './sampl
 
 /** Horizontal error between a mapped line and the elevation model on gentle ground. */
 const POSITION_ERROR_M = 15;
-/** The error grows by this much per unit of gradient, because the model blurs and shifts cliffs. */
+/** The error grows by 30 m per unit of gradient, because the model blurs and shifts cliffs. */
 const CLIFF_ERROR_M = 30;
 const POINTS_PER_SLICE = 500;
 
@@ -16,7 +16,10 @@ interface TerrainSample extends UncertainVertex {
   pointIndex: number;
 }
 
-/** The terrain is level on a summit, in a saddle and on a valley floor, so those stay in place. */
+/**
+ * Returns the vertical error from the terrain's gradient. It is 0 on summits, saddles and valley
+ * floors.
+ */
 function getToleranceM(elevationsM: TerrainElevations, index: number, centerM: number): number {
   const eastRiseM = (elevationsM[index + 2] ?? centerM) - (elevationsM[index + 1] ?? centerM);
   const northRiseM = (elevationsM[index + 4] ?? centerM) - (elevationsM[index + 3] ?? centerM);

@@ -1,7 +1,7 @@
 import type { Coordinate } from '../model/track';
 import { densifyLine } from './densifyLine';
 
-/** A longer segment gets points in between, so that the profile follows the terrain. */
+/** A segment of more than 60 m is subdivided, so that the profile follows the terrain. */
 const MAX_POINT_SPACING_M = 60;
 
 export interface WayPoint extends Coordinate {
@@ -9,7 +9,7 @@ export interface WayPoint extends Coordinate {
   isOffGround?: boolean;
 }
 
-/** Prepares a mapped line for its elevations. */
+/** Subdivides the segments of `line` to `MAX_POINT_SPACING_M`, except bridges and tunnels. */
 export function densifyOnGround(line: readonly WayPoint[]): WayPoint[] {
   return line.flatMap((point, index) =>
     index === 0 || point.isOffGround

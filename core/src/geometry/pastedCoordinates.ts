@@ -12,7 +12,7 @@ const EMBEDDED_PATTERNS = [
   String.raw`[?&](?:q|query|ll|daddr|destination|coordinate)=${PAIR}`,
   String.raw`(?:geo:|[@/])${PAIR}`,
   String.raw`#map=[\d.]+/${DEGREES}/${DEGREES}`,
-  // Within a message, only precise numbers are taken for a position.
+  // Within a message, both numbers need at least 4 decimals.
   String.raw`(?:^|[\s(])(-?\d{1,2}\.\d{4,})(?:, ?| )(-?\d{1,3}\.\d{4,})(?![\d°]* ?[WO]\b)`,
 ].map((source) => new RegExp(source, 'i'));
 
@@ -34,7 +34,9 @@ function parseEmbeddedCoordinate(text: string): Coordinate | null {
   return match ? parseCoordinate(`${match[1]}, ${match[2]}`) : null;
 }
 
-/** Only a hemisphere tells where one angle of several numbers ends. */
+/**
+ * Inserts the degree, minute and second symbols, if a hemisphere letter separates the two angles.
+ */
 function addAngleSymbols(text: string): string {
   if (!/[NS]/i.test(text)) return text;
   return text

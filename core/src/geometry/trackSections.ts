@@ -5,7 +5,7 @@ import { getBounds, intersectsBounds } from './bounds';
 import { simplifyLine } from './simplifyLine';
 
 const MAX_SECTION_POINT_COUNT = 500;
-/** Less than the width of a drawn line at the highest zoom. */
+/** 1 m is less than the width of a drawn line at the highest zoom. */
 const TOLERANCE_M = 1;
 /** The fraction of the points that is reserved for the sections outside the detail area. */
 const OUTSIDE_FRACTION = 0.2;

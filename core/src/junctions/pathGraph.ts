@@ -92,7 +92,7 @@ export function areOpposite(first: Branch, second: Branch): boolean {
   return first.edge === second.edge && first.isForward !== second.isForward;
 }
 
-/** Returns the ways on from the end of `branch`. */
+/** Returns the branches that leave `branch.target`, except the reverse of `branch`. */
 export function listContinuations(branch: Branch): Branch[] {
   return branch.target.branches.filter((next) => !areOpposite(branch, next));
 }

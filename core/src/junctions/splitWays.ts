@@ -5,7 +5,7 @@ import type { Coordinate } from '../model/track';
 import type { Way } from '../ways/way';
 import type { PathEdge } from './junctionTile';
 
-/** Short edges keep the search for the edges near a position cheap. */
+/** An edge has at most 24 nodes, which keeps its bounding box small for the nearest-edge search. */
 const MAX_EDGE_NODE_COUNT = 24;
 const SIMPLIFICATION_TOLERANCE_M = 0.7;
 

@@ -78,7 +78,9 @@ export function createTileReader({ readUnsigned, readSigned }: VarintReader, add
     const lon = (origin.lon + lonOffset) / UNITS_PER_DEGREE;
     if (latOffset * latOffset + lonOffset * lonOffset <= MAX_OFFSET_UNITS * MAX_OFFSET_UNITS)
       return { lat, lon };
-    throw new RangeError(`A point must lie near its junction tile, received ${lat}, ${lon}`);
+    throw new RangeError(
+      `point must lie within ${MAX_OFFSET_UNITS / UNITS_PER_DEGREE}° of its junction tile, received ${lat}, ${lon}`,
+    );
   }
 
   const readCharacter = () => String.fromCharCode(readUnsigned());

@@ -7,12 +7,12 @@ import type { Bounds } from '../model/bounds';
 import type { Track } from '../model/track';
 import { runToCompletion, type SlicedTask } from '../tasks/slicedTask';
 
-/** A longer straight segment follows no path: it is a transfer, or leads to a wild point. */
+/** A segment of more than 10 km is a transfer or an outlier, so no tile along it is listed. */
 export const MAX_PATH_SEGMENT_M = 10_000;
 /** Covers a track's offset from the mapped path, and the branches of a junction. */
 export const JUNCTION_MARGIN_M = 75;
 const SAMPLE_SPACING_M = 100;
-/** Limits the list to the first 2,000 km or so of a track. */
+/** At `SAMPLE_SPACING_M`, this limits the list to about the first 2,000 km of a track. */
 const MAX_SAMPLE_COUNT = 20_000;
 
 /** Lists the tiles that reach to within `marginM` of `track`, in the order of travel. */

@@ -2,7 +2,7 @@ import type { Branch, GraphNode } from '../junctions/pathGraph';
 import { createPathSearch, listPathEdges, type SearchLabel } from '../routing/pathSearch';
 import type { EdgePosition } from './pathNetwork';
 
-/** Consecutive samples are never connected by a longer path. */
+/** The longest path between the positions of two consecutive samples. */
 const MAX_CONNECTION_M = 50;
 
 /** The shortest path between two positions. */

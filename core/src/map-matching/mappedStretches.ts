@@ -9,7 +9,7 @@ import type { EdgePosition } from './pathNetwork';
  * An excursion of less than 50 m into a branch and back counts as GPS error, and gets no maneuver.
  */
 const MIN_EXCURSION_M = 50;
-/** Where the route joins or leaves the mapped paths, the match is uncertain for this distance. */
+/** The match is uncertain within 30 m of where the route joins or leaves the mapped paths. */
 const TRANSITION_MARGIN_M = 30;
 /** Within 10 m of a track's ends, the samples do not determine the branch. */
 export const END_MARGIN_M = 10;

@@ -10,9 +10,11 @@ import { createPathNetwork } from './pathNetwork';
 import { splitRoute, type RoutePart } from './routeParts';
 import { createRouteWindow } from './routeWindows';
 
-/** The combined error of a recording and of the map is rarely larger. */
+/** The combined position error of a recording and the map rarely exceeds 35 m. */
 const MATCH_RADIUS_M = 35;
-/** As much as an offset of 14 m, so that GPS error does not move a ride onto the sidewalk. */
+/**
+ * Equals the cost of an offset of 14 m, so that GPS error does not match a ride to the sidewalk.
+ */
 const ILLEGAL_STEP_COST = 2;
 const MAX_POSITION_COUNT = 6;
 

@@ -14,9 +14,11 @@ const OFFSET_DEVIATION_M = 7;
 const DETOUR_SCALE_M = 5;
 /** Following no mapped path costs as much as following one at this offset. */
 const UNMAPPED_OFFSET_M = 22;
-/** Cost of joining or leaving the mapped paths. Crossing a path does not make up for it. */
+/**
+ * Cost of joining or leaving the mapped paths. It exceeds what a match gains at a mere crossing.
+ */
 const SWITCH_COST = 12;
-/** States that trail the best one by more than this are dropped. */
+/** The beam width: states whose cost exceeds the lowest by more than this are pruned. */
 const MAX_TRAILING_COST = 2 * SWITCH_COST;
 const SAMPLES_PER_SLICE = 100;
 

@@ -91,7 +91,7 @@ export function* createPathNetwork(
 
 /** Returns the closest point of each edge near one of the network's samples, nearest first. */
 export function findEdgePositions(network: PathNetwork, sample: Coordinate): EdgePosition[] {
-  const project = createSegmentProjector(sample);
+  const projectOntoSegment = createSegmentProjector(sample);
   const south = sample.lat - network.searchRadiusM / METERS_PER_DEGREE;
   const north = sample.lat + network.searchRadiusM / METERS_PER_DEGREE;
   const entries = network.cells.get(getCellKey(sample.lat, sample.lon)) ?? [];
@@ -108,7 +108,7 @@ export function findEdgePositions(network: PathNetwork, sample: Coordinate): Edg
       const from = line[index - 1];
       const to = line[index];
       if ((from.lat < south && to.lat < south) || (from.lat > north && to.lat > north)) continue;
-      const { fraction, offsetM } = project(from, to);
+      const { fraction, offsetM } = projectOntoSegment(from, to);
       if (offsetM >= nearest.offsetM) continue;
       nearest.offsetM = offsetM;
       nearest.distanceM = distancesM[index - 1] * (1 - fraction) + distancesM[index] * fraction;

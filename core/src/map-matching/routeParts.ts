@@ -8,7 +8,7 @@ import type { RouteWindow } from './routeWindows';
 const SAMPLE_SPACING_M = 12;
 /** Bounds the memory. Routes of more than 1,200 km are sampled more sparsely. */
 const MAX_SAMPLE_COUNT = 100_000;
-/** Above the jitter of a recording. */
+/** The simplification tolerance for `corners`. 10 m exceeds the jitter of a recording. */
 const CORNER_TOLERANCE_M = 10;
 /** Also bounds the simplification, whose worst case is quadratic. */
 const POINTS_PER_SLICE = 250;

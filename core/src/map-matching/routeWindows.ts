@@ -7,9 +7,9 @@ import type { RouteIndex } from '../route-index/routeIndex';
 import type { SlicedTask } from '../tasks/slicedTask';
 
 const MAX_WINDOW_LENGTH_M = 200_000;
-/** A window is matched this far beyond both ends, so that no section or way back is cut off. */
+/** A window is matched 10 km beyond both ends, so that no section or connector is truncated. */
 const MARGIN_M = 10_000;
-/** The two limits bound the time and the memory for a line of over 20,000 km, which is no trail. */
+/** These limits bound time and memory. A line of more than 20,000 km gets longer windows. */
 const MAX_WINDOW_COUNT = 100;
 const MAX_WINDOW_TILE_COUNT = 600;
 

@@ -8,7 +8,7 @@ const TERRAIN_SOURCE_ID = 'terrain-mesh';
 /** Half the tiles' real size. It doubles the mesh's resolution and quarters each draped texture. */
 const TERRAIN_TILE_SIZE_PX = 256;
 
-/** Contour lines are foreshortened in perspective, so the shading has to carry the relief. */
+/** Stronger than on the flat map, because perspective foreshortens the contour lines. */
 const HILLSHADE_EXAGGERATION = 0.8;
 
 function strengthenHillshade(layer: LayerSpecification): LayerSpecification {

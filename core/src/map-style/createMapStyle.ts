@@ -49,7 +49,7 @@ interface MapStyleOptions extends LabelOptions {
   isWinterShown?: boolean;
 }
 
-/** A premium map has no dark edition, so it is dimmed. */
+/** A premium map has no dark variant, so the dark scheme draws it at 75% brightness. */
 const PREMIUM_BRIGHTNESS: Record<ColorScheme, number> = { light: 1, dark: 0.75 };
 
 function createSlotLayer(id: string): LayerSpecification {

@@ -7,7 +7,7 @@ import type { Bounds } from '../model/bounds';
 import type { Coordinate, Track } from '../model/track';
 import { MIN_REGION_ZOOM, type RegionDefinition } from './regionDefinition';
 
-/** A narrower gap between two regions can go unnoticed. */
+/** A segment is sampled every 100 m, so a narrower gap between two regions is not detected. */
 const MAX_GAP_M = 100;
 
 /** `coarse` is full coverage at zooms that leave out small paths. */

@@ -17,7 +17,7 @@ export interface DataTile {
   address: TileAddress;
 }
 
-/** How far to each side of a route the phone can find a way back with no signal. */
+/** Tiles are stored to 1,500 m on each side of a route, for offline rerouting. */
 export const CORRIDOR_MARGIN_M = 1500;
 
 /** Returns a key such as `heights/12-2156-1438`, which is also the path of the tile's file. */

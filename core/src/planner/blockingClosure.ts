@@ -16,7 +16,9 @@ interface ClosureLeg {
   ways: readonly Way[];
 }
 
-/** Returns by how much `leg` misses its two points in all. No leg misses them infinitely. */
+/**
+ * Returns the summed distances from the ends of `leg` to `from` and `to`, or `Infinity` for `null`.
+ */
 function getOffsetM({ from, to }: ClosureLegRequest, leg: ClosureLeg | null): number {
   if (!leg) return Infinity;
   return getDistanceM(from, leg.line[0]) + getDistanceM(to, leg.line[leg.line.length - 1]);
@@ -27,7 +29,10 @@ export function isPossiblyBlocked(request: ClosureLegRequest, leg: ClosureLeg | 
   return request.rules.date !== null && getOffsetM(request, leg) >= MIN_REPORTED_OFFSET_M;
 }
 
-/** Returns the closure on `undatedLeg`, if that comes clearly closer to the points than `leg`. */
+/**
+ * Returns the closure on `undatedLeg`, if its offset is `MIN_REPORTED_OFFSET_M` below that of
+ * `leg`.
+ */
 export function findBlockingClosure(
   request: ClosureLegRequest,
   leg: ClosureLeg | null,

@@ -177,8 +177,8 @@ export function closeLoop(plan: Plan, mode: SegmentMode): Plan {
 }
 
 /**
- * Requests again the segments for which the server gave no answer, and those that were routed on
- * outdated tiles. A refusal would repeat.
+ * Requests again the segments that failed as `unavailable` or have `hasUnknownAccess`. A
+ * `RoutingError` is deterministic, so it is not retried.
  */
 export function retryUnavailable(plan: Plan): Plan {
   const segments = plan.segments.map((segment) =>

@@ -15,7 +15,7 @@ import {
 } from './plan';
 import { applyRoute, MIN_REPORTED_OFFSET_M, type RoutedLeg } from './routingResult';
 
-/** A harder leg is offered if it is shorter by both of these. */
+/** A harder leg is offered if it is at least 1,000 m and 25% shorter. */
 const MIN_SAVED_DISTANCE_M = 1000;
 const MIN_SAVED_FRACTION = 0.25;
 
@@ -28,7 +28,7 @@ export interface HarderWay {
   distanceM: number;
 }
 
-/** Resolves to `null` if there is no answer or no way. */
+/** Resolves to `null` if the request fails or finds no leg. */
 type RouteAlternative = (leg: CandidateLeg, limit: Grade) => Promise<RoutedLeg | null>;
 
 interface CandidateLeg {
@@ -80,7 +80,7 @@ async function listImprovements(
   const improvements: Improvement[] = [];
   for (let segmentIndex = 0; segmentIndex < plan.segments.length; segmentIndex++) {
     const candidate = getCandidateLeg(plan, segmentIndex);
-    // No way does better than the straight line, so most legs need no request.
+    // The straight line is a lower bound for every leg, so most legs need no request.
     if (!isImprovement(candidate, [candidate.from, candidate.to])) continue;
     const leg = await routeAlternative(candidate, grades[0]);
     if (!leg || !grades.some((grade) => leg.gradeDistancesM[grade])) continue;

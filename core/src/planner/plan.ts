@@ -22,8 +22,8 @@ export const SEGMENT_MODES = ['routed', 'hand'] as const;
 export type SegmentMode = (typeof SEGMENT_MODES)[number];
 
 /**
- * Failures that say nothing about the ways. The server was `unavailable`; routing was `deferred`
- * for lack of a connection; or the stored tiles did not suffice.
+ * Failures after which a leg may still exist: the server was `unavailable`, routing was `deferred`
+ * while offline, or the stored tiles had no path.
  */
 export const UNRESOLVED_CODES = ['unavailable', 'deferred', 'notFoundOffline'] as const;
 

@@ -6,7 +6,7 @@ import { measureLine, type LineMetrics } from '../statistics/lineMetrics';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { getPlanActivity, type Plan } from './plan';
 
-/** The profile is measured in one slice. */
+/** The profile is computed in one slice, so its track is thinned to 20,000 points. */
 const MAX_PROFILE_POINT_COUNT = 20_000;
 
 export interface PlanSummary extends LineMetrics {

@@ -14,7 +14,7 @@ import {
   type Segment,
 } from './plan';
 
-/** A smaller distance between a point and its path is within the precision of a tap. */
+/** An offset below 50 m between a point and its path is within the precision of a tap. */
 export const MIN_REPORTED_OFFSET_M = 50;
 
 /** The answer of the server's router or of the phone's. */

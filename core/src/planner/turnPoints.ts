@@ -2,7 +2,10 @@ import { isRecording, type Route } from '../model/route';
 import { copyCoordinate, createSegment, isSamePosition, type Plan } from './plan';
 import { getPlanTrack } from './planSummary';
 
-/** A path strays past the off-route limit of 50 m from straight lines of about this length. */
+/**
+ * From a mean point spacing of 200 m, a path can be more than the off-route limit of 50 m from the
+ * line.
+ */
 const MIN_MEAN_SPACING_M = 200;
 /** Each point costs one routing request. */
 const MAX_TURN_POINT_COUNT = 100;

@@ -3,13 +3,13 @@ import { METERS_PER_DEGREE } from '../geometry/sphere';
 import type { Coordinate } from '../model/track';
 import { MIN_COST_FACTOR } from '../ways/cost';
 
-/** Targets are merged while that lowers the bound by at most this, so hundreds cost like a few. */
+/** Targets are merged into one anchor while that lowers the estimate by at most 200. */
 const MERGE_TOLERANCE_COST = 200;
 
 /**
- * Real ways wind and climb, so beyond this cost the estimate grows faster than the straight line.
- * Shorter searches are exact. Longer ones visit far fewer nodes, for a path that can cost a few
- * percent more than the best.
+ * Beyond a straight-line cost of 2,000, the estimate is inflated by `DISTANT_PENALTY` (weighted
+ * A*). Shorter searches are exact. Longer ones visit far fewer nodes, for a path that can cost a
+ * few percent more than the optimum.
  */
 const MAX_EXACT_COST = 2000;
 const DISTANT_PENALTY = 0.5;

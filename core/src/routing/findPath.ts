@@ -27,7 +27,7 @@ export function* findPath<Target extends PathTarget>(
   targets: readonly Target[],
 ): TileTask<PathResult<Target>> {
   const run = createQueryRun<Target>(graph, query);
-  const start = yield* run.snap(query.from);
+  const start = yield* run.snapToGraph(query.from);
   if (!start) return run.qualifyFailure({ status: 'noPathNearby', end: 'from' });
 
   const rangeM = (query.maxDistanceM ?? Infinity) + 2 * query.maxOffsetM;
@@ -46,7 +46,7 @@ export function* findPath<Target extends PathTarget>(
     estimateCost: createCostEstimate(destinations),
     listArrivals: (edge) => run.arrivalsByEdge.get(edge),
   };
-  return yield* run.search(start, goal);
+  return yield* run.searchFrom(start, goal);
 }
 
 /** Finds the cheapest path to any landmark or edge that meets the criteria. */
@@ -56,7 +56,7 @@ export function* findPathToNearest(
   { isLandmark, isEdge }: NearestCriteria,
 ): TileTask<PathResult<Landmark | PathEdge>> {
   const run = createQueryRun<Landmark | PathEdge>(graph, query);
-  const start = yield* run.snap(query.from);
+  const start = yield* run.snapToGraph(query.from);
   if (!start) return run.qualifyFailure({ status: 'noPathNearby', end: 'from' });
   const seenEdges = new Set<PathEdge>();
   const seenCellKeys = new Set<number>();
@@ -84,5 +84,5 @@ export function* findPathToNearest(
         ? [{ target: edge, distanceM: entryDistanceM, terminalCost: 0 }]
         : run.arrivalsByEdge.get(edge),
   };
-  return yield* run.search(start, goal);
+  return yield* run.searchFrom(start, goal);
 }

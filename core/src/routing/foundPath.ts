@@ -1,7 +1,7 @@
 import type { WayPoint } from '../geometry/densifyOnGround';
 import type { PathEdge } from '../junctions/junctionTile';
 import { getBranchCoordinate, type Branch } from '../junctions/pathGraph';
-import { isOffGround, type Way } from '../ways/way';
+import { isFormat1Way, isOffGround, type Way } from '../ways/way';
 import { listPathEdges } from './pathSearch';
 import type { GraphPosition } from './snapping';
 import { convertDistanceM, MIN_STEP_M, type TravelLabel } from './traversal';
@@ -71,6 +71,6 @@ export function createFoundPath<Target>(
     steps,
     distanceM: label.distanceM,
     cost: label.cost,
-    hasUnknownAccess: steps.some(({ edge }) => edge.way.footAccess === 'unknown'),
+    hasUnknownAccess: steps.some(({ edge }) => isFormat1Way(edge.way)),
   };
 }

@@ -3,7 +3,7 @@ import type { Branch } from '../junctions/pathGraph';
 import type { Coordinate } from '../model/track';
 import { findRestriction, type Restriction, type TravelRules } from '../ways/access';
 
-/** What decides whether an edge is used. */
+/** The rules that admit and weight an edge. */
 export interface EdgeRules {
   rules: TravelRules;
   /**
@@ -32,8 +32,8 @@ export interface PathTarget extends Coordinate {
 }
 
 /**
- * `noPathNearby` and `noWay` are facts about the network. After `tilesMissing`, `tilesOutdated` and
- * `limitReached`, a way may exist.
+ * `noPathNearby` and `noWay` are definitive. After `tilesMissing`, `tilesOutdated` and
+ * `limitReached`, a path may exist.
  */
 export type PathFailure =
   | { status: 'noPathNearby'; end: 'from' | 'to' }

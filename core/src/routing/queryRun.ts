@@ -1,5 +1,6 @@
 import type { PathEdge } from '../junctions/junctionTile';
 import type { Coordinate } from '../model/track';
+import { isFormat1Way } from '../ways/way';
 import type { Arrival } from './foundPath';
 import { isEdgeUsable, type PathFailure, type PathQuery, type PathTarget } from './pathQuery';
 import { searchPaths, type Goal, type SearchGaps } from './searchPaths';
@@ -22,7 +23,7 @@ export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
       coordinate,
       query.maxOffsetM,
       (branch) => {
-        if (branch.edge.way.footAccess === 'unknown' && !query.acceptsUnknownAccess)
+        if (isFormat1Way(branch.edge.way) && !query.acceptsUnknownAccess)
           gaps.hasOutdatedTiles = true;
         return isEdgeUsable(query, branch);
       },
@@ -58,5 +59,5 @@ export function createQueryRun<Target>(graph: TileGraph, query: PathQuery) {
       : qualifyFailure({ status: 'noWay' });
   }
 
-  return { gaps, arrivalsByEdge, snap: snapToGraph, addTarget, qualifyFailure, search: searchFrom };
+  return { gaps, arrivalsByEdge, snapToGraph, addTarget, qualifyFailure, searchFrom };
 }

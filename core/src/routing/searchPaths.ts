@@ -29,7 +29,7 @@ export interface Goal<Target> {
   listArrivals: (edge: PathEdge, entryDistanceM: number) => Arrival<Target>[] | undefined;
 }
 
-/** What kept a search from seeing the whole network. */
+/** The reasons why a search did not cover the whole network. */
 export interface SearchGaps {
   hasMissingTiles: boolean;
   /** Ways from tiles of format 1 were left out. */
@@ -43,7 +43,7 @@ interface PathSearchRequest<Target> {
   goal: Goal<Target>;
 }
 
-/** Returns the cheapest path to an arrival, and records in `gaps` what it met. */
+/** Returns the cheapest path to an arrival, and sets the flags of `gaps`. */
 export function* searchPaths<Target>(
   graph: TileGraph,
   { query, start, goal }: PathSearchRequest<Target>,
@@ -53,10 +53,10 @@ export function* searchPaths<Target>(
   type Label = TravelLabel<GraphNode | Arrival<Target>>;
   const { settledLabels, addLabel, settleNext } = createPathSearch<Label>();
   const blockedDistancesM = yield* findEdgesAlong(graph, query.blockedLines ?? []);
-  const traverse = createTraversal<Arrival<Target>>(query, graph.heights, blockedDistancesM);
+  const traverseBranch = createTraversal<Arrival<Target>>(query, graph.heights, blockedDistancesM);
 
   function extendLabel(label: Label, branch: Branch, fromM: number, toM: number): Label | null {
-    const result = traverse(label, branch, fromM, toM);
+    const result = traverseBranch(label, branch, fromM, toM);
     if (typeof result === 'object') return result;
     if (result === 'tooFar') gaps.hasReachedLimit = true;
     if (result === 'unknownAccess') gaps.hasOutdatedTiles = true;

@@ -9,12 +9,14 @@ import type { Coordinate } from '../model/track';
 import { listCellKeys, openCell, type GraphCell, type TileGraph } from './tileGraph';
 import type { TileTask } from './tileTask';
 
-/** Most points lie this close to a way, so a wider area is opened only for the others. */
+/** Most points lie within 30 m of a way, so the full `maxOffsetM` is searched only after a miss. */
 const FIRST_RADIUS_M = 30;
-/** A point that is not exactly on a tunnel's line is more likely on the ground above it. */
+/**
+ * The offset to a tunnel is weighted by 10, since a point near one is more likely on the surface.
+ */
 const TUNNEL_OFFSET_FACTOR = 10;
 const LINE_SAMPLE_SPACING_M = 15;
-/** Covers the error of a recorded track. */
+/** A line's samples snap within 25 m, which covers the error of a recorded track. */
 const MAX_LINE_OFFSET_M = 25;
 
 /** The point of an edge that is closest to a coordinate. */
@@ -44,7 +46,7 @@ function* snapWithin(
   radiusM: number,
   isUsable: BranchFilter,
 ): TileTask<SnapResult> {
-  const project = createSegmentProjector(coordinate);
+  const projectOntoSegment = createSegmentProjector(coordinate);
   const result: SnapResult = { position: null, cells: [] };
   // No tile reaches the poles, where a radius would span every longitude.
   if (!(Math.abs(coordinate.lat) <= MAX_MERCATOR_LAT)) return result;
@@ -53,7 +55,7 @@ function* snapWithin(
   function visitBranch(branch: Branch): void {
     const { edge, distancesM } = branch;
     for (let index = 1; index < edge.line.length; index++) {
-      const { fraction, offsetM } = project(edge.line[index - 1], edge.line[index]);
+      const { fraction, offsetM } = projectOntoSegment(edge.line[index - 1], edge.line[index]);
       if (offsetM > bestRankM || getRankM(edge, offsetM) > bestRankM) continue;
       if (!isUsable(branch)) return;
       bestRankM = getRankM(edge, offsetM);

@@ -6,9 +6,9 @@ import { getHeightM, type GraphHeights } from './graphHeights';
 import { findEdgeRestriction, type PathQuery } from './pathQuery';
 import type { SearchLabel } from './pathSearch';
 
-/** Over a shorter stretch, the elevation model's error outweighs the real gradient. */
+/** Over less than 100 m, the elevation model's error exceeds the real gradient. */
 const GRADIENT_WINDOW_M = 100;
-/** A shorter move does not use its edge: it starts or ends at one of the edge's junctions. */
+/** A step below 0.3 m starts or ends at a junction, and does not count as using its edge. */
 export const MIN_STEP_M = 0.3;
 
 export interface TravelLabel<Node = GraphNode> extends SearchLabel<Node, Branch> {

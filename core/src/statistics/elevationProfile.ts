@@ -9,7 +9,9 @@ const SAMPLE_COUNT = 240;
 export interface ProfileSample extends Coordinate {
   distanceM: number;
   elevationM: number;
-  /** Whether the track has no elevations here, so that `elevationM` is only a guess. */
+  /**
+   * Whether the track has no elevations here, so that `elevationM` is interpolated across the gap.
+   */
   isUnknown: boolean;
   timestampMs?: number;
 }
@@ -111,7 +113,10 @@ export function sliceProfile(
   ];
 }
 
-/** Returns how far a recording had come at `timestampMs`. Unlike a position, a time names one leg. */
+/**
+ * Returns the distance at `timestampMs`, which unlike a position is unique on an out-and-back
+ * track.
+ */
 export function getDistanceAtTimeM(
   { samples, distanceM }: ElevationProfile,
   timestampMs: number,

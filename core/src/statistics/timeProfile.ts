@@ -3,7 +3,7 @@ import type { Activity } from '../model/activity';
 import type { Track } from '../model/track';
 import { estimateSlopeDurationSec } from './gradientPace';
 
-/** A gradient is taken over at least this distance, so that elevation noise adds no time. */
+/** A gradient is measured over at least 100 m, so that elevation noise adds no time. */
 const MIN_SECTION_LENGTH_M = 100;
 const MAX_LEVEL_GRADIENT = 0.07;
 

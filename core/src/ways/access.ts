@@ -16,7 +16,7 @@ export interface TravelRules {
 /** An `unsuitable` way is legal, but no limit admits it: a rock climb, or gravel for a road bike. */
 export type Restriction = 'unknown' | 'banned' | 'oneWay' | 'unsuitable' | 'closed' | 'tooHard';
 
-/** Harder rock is climbed with a rope. */
+/** Climbing above UIAA grade II needs a rope. */
 const MAX_UIAA_GRADE = 2;
 
 export function getAccess(way: Way, profile: RoutingProfile): Access {
@@ -30,7 +30,7 @@ function getHikeLevel(way: Way): number {
 function isWalkable(way: Way): boolean {
   if (way.traffic === 'dangerous' && !way.hasSidewalk) return false;
   if ((way.uiaaGrade ?? 0) > MAX_UIAA_GRADE && !way.isViaFerrata) return false;
-  // Pathless terrain is part of the alpine grades, so whoever accepts those accepts it.
+  // A `pathless` way is allowed from T4, whose definition includes pathless terrain.
   return way.visibility !== 'pathless' || getHikeLevel(way) >= GRADE_LEVELS.T4;
 }
 

@@ -4,7 +4,7 @@ import type { Closure, Way } from './way';
 /** Returns the day as `YYYY-MM-DD` in the device's time zone. */
 export function formatLocalDate(timestampMs: number): string {
   const offsetMs = new Date(timestampMs).getTimezoneOffset() * 60_000;
-  return new Date(timestampMs - offsetMs).toISOString().slice(0, 10);
+  return new Date(timestampMs - offsetMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns noon of a day, given as `YYYY-MM-DD`, in the device's time zone. */

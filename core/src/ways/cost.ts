@@ -5,7 +5,7 @@ import type { TrafficLevel, Way } from './way';
 
 /** The factor of a level way of the profile's preferred kind. It is a search's lower bound. */
 export const MIN_COST_FACTOR = 1;
-/** A bike that has to be pushed or carried gets no slower. */
+/** The factor of pushing or carrying the bike, which caps every bike factor. */
 const MAX_BIKE_COST_FACTOR = 27;
 
 const TRAFFIC_FACTORS: Record<RoutingProfile, Record<TrafficLevel, number>> = {
@@ -26,7 +26,7 @@ const HIKE_GRADE_FACTORS: Record<HikeGrade, number> = {
   viaFerrata: 2.5,
 };
 const FAINT_TRAIL_FACTOR = 1.4;
-/** Hikers on a downhill trail endanger themselves and the riders. */
+/** A hiker's cost factor on a way with `isBikeTrail`, for the risk of a collision. */
 const BIKE_TRAIL_FACTOR = 3;
 /** Level metres that a hiker would walk to save one metre of ascent, or of descent. */
 const HIKE_ASCENT_WEIGHT = 4;
@@ -37,25 +37,25 @@ const BIKE_ASCENT_WEIGHT = 12;
 /** The same for each metre that is climbed beyond the comfortable gradient. */
 const STEEP_ASCENT_WEIGHT = 80;
 const COMFORTABLE_GRADIENTS = { mtb: 0.12, road: 0.09 };
-/** A road bike brakes all the way down a steep lane. */
+/** A road bike's cost in level metres for each metre of descent beyond the comfortable gradient. */
 const STEEP_DESCENT_WEIGHT = 25;
-/** From this gradient, rough ground has its full effect on a climb. */
+/** `ROUGH_CLIMB_FACTORS` apply in full from a gradient of 8%, and proportionally below it. */
 const ROUGH_CLIMB_GRADIENT = 0.08;
 /** By `mtbUphillGrade`. From 3, most riders push. */
 const ROUGH_CLIMB_FACTORS = [1, 1.1, 1.6, 2.5, 3.5, 4];
 /** By `mtbGrade`, in any direction. */
 const MTB_GRADE_FACTORS = [1, 1, 1.15, 1.6, 2.2, 3, 4];
-/** An ungraded trail was not built for riding. */
+/** Steps and unmarked trails with no `mtbGrade` are costed as S3. */
 const ASSUMED_TRAIL_MTB_GRADE = 3;
-/** A road bike is slow among pedestrians, parked cars and farm traffic. */
+/** A road bike's factor on an unmarked way that is no road, street or roundabout. */
 const MINOR_WAY_FACTOR = 1.3;
 
 function getHikeFactor(way: Way, gradient: number): number {
   const effort = 1 + gradient * (gradient > 0 ? HIKE_ASCENT_WEIGHT : -HIKE_DESCENT_WEIGHT);
-  const isSheltered = way.hasSidewalk || way.hasHikingWaymark;
+  const isSeparatedFromTraffic = way.hasSidewalk || way.hasHikingWaymark;
   return (
     effort *
-    TRAFFIC_FACTORS.hike[isSheltered && way.traffic !== 'none' ? 'light' : way.traffic] *
+    TRAFFIC_FACTORS.hike[isSeparatedFromTraffic && way.traffic !== 'none' ? 'light' : way.traffic] *
     HIKE_GRADE_FACTORS[getHikeGrade(way) ?? 'T1'] *
     (way.hasHikingWaymark ? 1 : UNMARKED_FACTORS.hike) *
     (way.visibility === 'faint' && !way.hasHikingWaymark ? FAINT_TRAIL_FACTOR : 1) *

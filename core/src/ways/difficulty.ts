@@ -24,7 +24,7 @@ function getClimbingLevel({ uiaaGrade }: Way): number {
   return uiaaGrade === 1 ? GRADE_LEVELS.T5 : GRADE_LEVELS.T6;
 }
 
-/** A rope is often a mere handrail, so it counts only where the way has no SAC grade. */
+/** A ladder counts as T3. A rope can be a handrail, so it does only where `sacGrade` is `null`. */
 function getAidLevel({ hasLadder, hasRope, sacGrade }: Way): number {
   return hasLadder || (hasRope && sacGrade === null) ? GRADE_LEVELS.T3 : 0;
 }
@@ -54,7 +54,7 @@ export function getGrade(way: Way, profile: RoutingProfile): Grade | null {
 export function getRequiredLimit(way: Way, profile: RoutingProfile): Grade | null {
   const grade = getGrade(way, profile);
   if (grade !== null || profile !== 'mtb' || !way.isTrail) return grade;
-  // A mountain path with no MTB grade is not for beginners.
+  // A trail of T2 or harder with no `mtbGrade` requires a limit of S2.
   return (getHikeGrade(way) ?? 'T1') === 'T1' ? null : 'S2';
 }
 

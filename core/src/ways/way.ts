@@ -65,7 +65,7 @@ export interface Way {
   caiGrade: CaiGrade | null;
   /** 0 to 6 for S0 to S6. */
   mtbGrade: number | null;
-  /** 0 to 5. At 5, nobody rides up. */
+  /** 0 to 5, where 5 is not rideable uphill. */
   mtbUphillGrade: number | null;
   /** 0 to 6, where 1 to 6 are A to F. */
   viaFerrataGrade: number | null;
@@ -130,4 +130,9 @@ export const DEFAULT_WAY: Way = {
 /** Whether the way's elevation is unrelated to that of the terrain. */
 export function isOffGround({ isBridge, isTunnel }: Way): boolean {
   return isBridge || isTunnel;
+}
+
+/** A tile of format 1 has no surface, ban or closure, and no grade below T4. */
+export function isFormat1Way(way: Way): boolean {
+  return way.footAccess === 'unknown';
 }

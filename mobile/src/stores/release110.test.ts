@@ -130,10 +130,10 @@ describe('a phone of release 1.1.0', () => {
   });
 
   it('resumes the outing, and saves it with the earlier points and moment', async () => {
-    const { stores, walk } = await launchPhone();
+    const { stores, walkPath } = await launchPhone();
     await stores.outing.resumeGuidance();
     await flushPromises();
-    await walk([0, 500], [0, 800]);
+    await walkPath([0, 500], [0, 800]);
     await stores.outing.endGuidance();
     const { id } = await stores.outing.saveOuting({ name: 'Walk', activity: 'hiking' });
     expect((await stores.routes.getRoute(id)).value).toMatchObject({

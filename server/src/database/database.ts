@@ -1,9 +1,11 @@
 import pg from 'pg';
 import { getErrorMessage } from '../errors/getErrorMessage';
 
-/** Also limits the wait for a free connection. The app gives up after 10 s. */
+/** Also limits the wait for a free connection. It equals the app's request timeout of 10 s. */
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** A new connection has to load PostGIS and plan again, which takes longer than a tile. */
+/**
+ * Connections stay open for 10 min, since a new one has to load PostGIS and prepare its statements.
+ */
 const IDLE_TIMEOUT_MS = 600_000;
 
 export const MAX_CONNECTION_COUNT = 10;

@@ -22,7 +22,7 @@ import { HttpError } from '../http/httpError';
 import { addElevations } from '../elevation/addElevations';
 import type { Leg, Router } from './router';
 
-/** Nearer to a pole, the search for a way covers every longitude, and takes seconds or fails. */
+/** Beyond 85°, the search radius spans every longitude, and the search takes seconds or fails. */
 const MAX_LAT = 85;
 
 export interface RoutingDependencies {

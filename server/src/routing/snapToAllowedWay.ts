@@ -3,6 +3,7 @@ import { containsCoordinate, expandBounds, getBounds } from '@forcella/core/geom
 import { createSegmentProjector } from '@forcella/core/geometry/segmentProjector';
 import { getDistanceM, interpolateCoordinate } from '@forcella/core/geometry/sphere';
 import type { PathWay } from '@forcella/core/junctions/splitWays';
+import { clampToRange } from '@forcella/core/math/clampToRange';
 import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import { isWayAllowed, type TravelRules } from '@forcella/core/ways/access';
@@ -10,7 +11,7 @@ import type { Way } from '@forcella/core/ways/way';
 import type { Queryable } from '../database/database';
 import { readWaysWithin } from '../ways/wayTable';
 
-/** On a node, Valhalla could start on any way that meets there. */
+/** A point stays 0.4 m from a node, at which Valhalla could start on any adjoining way. */
 const NODE_CLEARANCE_M = 0.4;
 
 export function isAllowedInAnyDirection(way: Way, rules: TravelRules): boolean {
@@ -43,7 +44,7 @@ function findNearestPoint(ways: readonly PathWay[], target: Coordinate): Coordin
       const { fraction, offsetM } = projectOntoSegment(from, to);
       if (offsetM >= minOffsetM) continue;
       const margin = Math.min(0.5, NODE_CLEARANCE_M / getDistanceM(from, to));
-      nearest = interpolateCoordinate(from, to, Math.min(Math.max(fraction, margin), 1 - margin));
+      nearest = interpolateCoordinate(from, to, clampToRange(fraction, margin, 1 - margin));
       minOffsetM = offsetM;
     }
   }

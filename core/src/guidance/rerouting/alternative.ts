@@ -1,4 +1,3 @@
-import { isFormat1Way } from '../../analysis/breakdowns';
 import { getHazard, isHarder } from '../../analysis/hazard';
 import { getElevationCoverage, type ElevationCoverage } from '../../elevation/elevationCoverage';
 import { getRoutingProfile, type Activity } from '../../model/activity';
@@ -8,7 +7,7 @@ import { buildRouteIndex } from '../../route-index/routeIndex';
 import { createTimeProfile } from '../../statistics/timeProfile';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { getGrade, isUngraded } from '../../ways/difficulty';
-import type { Way } from '../../ways/way';
+import { isFormat1Way, type Way } from '../../ways/way';
 import { estimateRemainingSec, type Pace } from '../arrival/pace';
 import { PARAMETERS } from '../progress/parameters';
 import type { Remainder } from '../session/remainder';

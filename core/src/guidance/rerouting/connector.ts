@@ -1,4 +1,3 @@
-import { isFormat1Way } from '../../analysis/breakdowns';
 import { listJunctionTiles } from '../../junctions/tilesAlongTrack';
 import type { Coordinate, Track } from '../../model/track';
 import { buildRouteIndex, type RouteIndex } from '../../route-index/routeIndex';
@@ -6,6 +5,7 @@ import { sliceRoute } from '../../route-index/sliceRoute';
 import type { PathStep } from '../../routing/foundPath';
 import { loadTiles, type TileGraph } from '../../routing/tileGraph';
 import type { TileTask } from '../../routing/tileTask';
+import { isFormat1Way } from '../../ways/way';
 import { buildManeuversAndWays } from '../maneuvers/buildManeuvers';
 import { createGuidedRoute, type GuidedRoute } from '../session/guidedRoute';
 import { listSkippedLandmarks } from './skippedLandmarks';

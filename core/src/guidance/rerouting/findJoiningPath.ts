@@ -97,7 +97,7 @@ export function* findJoiningPath(
 ): TileTask<JoiningPath | SearchFailure> {
   const { nodes, anchor, finish } = request;
   const run = createQueryRun<RoutePoint>(graph, query);
-  const start = yield* run.snap(query.from);
+  const start = yield* run.snapToGraph(query.from);
   if (!start) return createFailure(run.qualifyFailure({ status: 'noPathNearby', end: 'from' }));
 
   const anchorDistanceM = getDistanceM(query.from, anchor);
@@ -130,7 +130,7 @@ export function* findJoiningPath(
   const estimateCost = createCostEstimate(
     destinations.map((point) => ({ coordinate: point, terminalCost: getJoinCost(point) })),
   );
-  const result = yield* run.search(start, { estimateCost, listArrivals });
+  const result = yield* run.searchFrom(start, { estimateCost, listArrivals });
   return result.status === 'found'
     ? endAtFirstContact(result.path, passages, anchor)
     : createFailure(result);

@@ -22,7 +22,7 @@ interface LineLabel {
 
 const ABOVE_LINE: [number, number] = [0, -0.85];
 
-/** Upright text also fits on switchbacks, where text that follows the line finds no place. */
+/** Viewport-aligned text is also placed on switchbacks, which exceed the usual `text-max-angle`. */
 export const UPRIGHT_ON_LINE = {
   'text-rotation-alignment': 'viewport',
   'text-max-angle': 360,

@@ -54,7 +54,10 @@ const VIA_FERRATA = {
   ),
 };
 
-/** Matches the ways whose grade is drawn. A grade must not invite anyone onto a banned way. */
+/**
+ * Matches the ways whose grade is drawn. A banned way is drawn as ungraded, so it does not look
+ * usable.
+ */
 export function matchGradedWays(mapId: FreeMapId): ExpressionSpecification {
   return [
     'all',
@@ -90,7 +93,7 @@ export const GRADE_SYMBOLS = {
   ]),
 } satisfies Record<FreeMapId, unknown>;
 
-/** Thin, gray and broken: nothing in it resembles an easy grade. */
+/** Differs from every grade's stroke in color and width. */
 export const UNGRADED_PATH_STROKE: Stroke = {
   color: 'ungradedPath',
   widthPx: 1.3,

@@ -10,7 +10,7 @@ function createWinterSymbol<Kind extends WinterLineKind>(
   return { id: kind, filter: matchKinds(kind), strokes };
 }
 
-/** A piste is a band, unlike any path. The dashes of its centre line repeat what its color says. */
+/** A translucent band with a centre line. `dashes` encode the difficulty in addition to `color`. */
 function listPisteStrokes(color: PaletteColorName, dashes?: number[]): Stroke[] {
   return [
     { color, widthPx: 11, opacity: 0.3 },

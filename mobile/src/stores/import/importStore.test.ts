@@ -140,7 +140,7 @@ describe('duplicates', () => {
   }
 
   it('asks with the name under which the same line is stored', async () => {
-    const onPrompt = jest.fn(({ answer }) => answer('skip'));
+    const onPrompt = jest.fn(({ submitChoice }) => submitChoice('skip'));
     await importTwice(onPrompt);
     expect(onPrompt.mock.calls[0][0].duplicates).toEqual({
       routeNames: ['Ridge loop'],
@@ -155,7 +155,7 @@ describe('duplicates', () => {
     ['recorded', 'another', 2, 2],
   ])('compares the date of an %s track with %s one', async (type, _, dayOfMonth, expectedCount) => {
     const library = await openLibrary();
-    handlePrompts(library, ({ answer }) => answer('skip'));
+    handlePrompts(library, ({ submitChoice }) => submitChoice('skip'));
     const importRecording = (day) =>
       library.gpxImport.importFiles([createFile({ routes: [createRecording(day)] })]);
     if (type === 'imported') await importRecording(1);
@@ -165,7 +165,7 @@ describe('duplicates', () => {
   });
 
   it('adds only the new items after skip', async () => {
-    expect(await importTwice(({ answer }) => answer('skip'))).toEqual([
+    expect(await importTwice(({ submitChoice }) => submitChoice('skip'))).toEqual([
       'Hut',
       'Ridge loop',
       'Spring',
@@ -174,7 +174,7 @@ describe('duplicates', () => {
   });
 
   it('adds every item after importAgain', async () => {
-    expect(await importTwice(({ answer }) => answer('importAgain'))).toHaveLength(6);
+    expect(await importTwice(({ submitChoice }) => submitChoice('importAgain'))).toHaveLength(6);
   });
 
   it('adds nothing from the file after cancel', async () => {

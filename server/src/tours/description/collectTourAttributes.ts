@@ -26,7 +26,7 @@ import { createItinerary } from './itinerary';
 import type { TourAttributes } from './tourAttributes';
 
 const MAX_LOOP_GAP_M = 200;
-/** About ten minutes on foot. */
+/** A car park or stop is mentioned within 600 m, about 10 min on foot. */
 const MAX_APPROACH_M = 600;
 const PLACE_KINDS: TourLandmarkKind[] = ['town', 'hamlet', 'locality'];
 const MAX_EATERY_COUNT = 3;

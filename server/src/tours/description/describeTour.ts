@@ -12,20 +12,20 @@ import type {
   DescriptionTemplates,
 } from './tourAttributes';
 
-/** The noise of a 30 m elevation model gives level ground about this much ascent. */
+/** A tour is flat up to 1.2% and 100 m of ascent, which is the noise of a 30 m elevation model. */
 const MAX_FLAT_GRADIENT = 0.012;
 const MAX_FLAT_ASCENT_M = 100;
-/** A tour goes one way, up or down, if the other is at most this fraction of it. */
+/** A tour is `uphill` if its descent is at most 10% of its ascent, and `downhill` in reverse. */
 const MAX_COUNTER_SLOPE_FRACTION = 0.1;
 const MIN_SURFACE_FRACTION = 0.07;
 const MAX_SURFACE_COUNT = 3;
-/** A closer car park or stop is right at the start or the end. */
+/** A car park or stop within 120 m is described as at the start or the end. */
 const MIN_STATED_OFFSET_M = 120;
 const MAX_START_OFFSET_M = 200;
-/** A grade that covers more of the route is that of the whole route, and not of a section. */
+/** A grade's extent is stated only if it covers less than 90% of the route. */
 const MAX_SECTION_FRACTION = 0.9;
 
-const WORDINGS = { de: german, en: english, it: italian };
+const TEMPLATES = { de: german, en: english, it: italian };
 const FORMATTERS = {
   de: createFormatters('de'),
   en: createFormatters('en'),
@@ -42,7 +42,7 @@ function getRelief({ distanceM, ascentM, descentM, isRoundTrip }: TourAttributes
 
 function describeAccess(attributes: TourAttributes, language: Language): string[] {
   const { activity, parking, stop, returnStop, distanceM } = attributes;
-  const templates = WORDINGS[language];
+  const templates = TEMPLATES[language];
   const { formatDistance, formatMeters } = FORMATTERS[language];
   const formatOffset = ({ offsetM }: NearbyTrailhead) =>
     offsetM < MIN_STATED_OFFSET_M ? undefined : formatMeters(offsetM, 50);
@@ -71,7 +71,7 @@ function describeItinerary(
   language: Language,
 ): string[] {
   if (itinerary.length === 1 && itinerary[0].ways.length === 0) return [];
-  const words = WORDINGS[language].itinerary;
+  const words = TEMPLATES[language].itinerary;
   const { formatDistance, formatLandmark, formatList } = FORMATTERS[language];
   const numberNoun = isOnBicycle(activity) ? words.bikeRoute : words.trail;
   const endName = end && end.kind !== 'locality' ? getLandmarkName(end, language) : words.end;
@@ -88,7 +88,7 @@ function describeItinerary(
 function describeEateries({ eateries }: TourAttributes, language: Language): string[] {
   if (eateries.length === 0) return [];
   const names = eateries.map(({ landmark }) => getLandmarkName(landmark, language));
-  return [WORDINGS[language].describeEateries(FORMATTERS[language].formatList(names))];
+  return [TEMPLATES[language].describeEateries(FORMATTERS[language].formatList(names))];
 }
 
 function describeSurfaces(
@@ -104,7 +104,7 @@ function describeSurfaces(
 function describeClosures({ closures }: TourAttributes, language: Language): string[] {
   if (closures.length === 0) return [];
   const { formatClosure, formatList } = FORMATTERS[language];
-  return [WORDINGS[language].describeClosures(formatList(closures.map(formatClosure)))];
+  return [TEMPLATES[language].describeClosures(formatList(closures.map(formatClosure)))];
 }
 
 function describeRequirements(
@@ -131,7 +131,7 @@ function describeRequirements(
 }
 
 function composeDescription(attributes: TourAttributes, language: Language): string {
-  const templates = WORDINGS[language];
+  const templates = TEMPLATES[language];
   const end = attributes.end?.name === attributes.start?.name ? undefined : attributes.end;
   return [
     [
@@ -152,7 +152,7 @@ function composeDescription(attributes: TourAttributes, language: Language): str
     .join('\n\n');
 }
 
-/** Writes the course, how to get there and back, the way, where to eat, and what it demands. */
+/** Returns paragraphs on the course, access, itinerary, restaurants and requirements. */
 export function describeTour(attributes: TourAttributes): LocalizedText {
   return mapLanguages((language) => composeDescription(attributes, language));
 }

@@ -12,15 +12,16 @@ import { sumDistanceM, type TourSegment, type WayAttributes } from '../osm/route
 
 const MAX_WAYPOINT_COUNT = 8;
 /**
- * From the ends and from a more notable waypoint. A village keeps a fraction of the tour's length.
+ * The distance of a waypoint from the ends and from other waypoints: 150 m for a highlight, and 12%
+ * of the tour's length for a village.
  */
 const MIN_HIGHLIGHT_SPACING_M = 150;
 const MIN_VILLAGE_SPACING_FRACTION = 0.12;
 const MAX_WAY_COUNT_PER_LEG = 2;
-/** A way is named if it makes up this much of a leg. */
+/** A way is named if it makes up at least 15% of a leg. */
 const MIN_WAY_FRACTION = 0.15;
 
-/** What the signs call a way. */
+/** A way's name or route number. */
 interface WayLabel {
   text: string;
   isNumber: boolean;
@@ -69,8 +70,8 @@ function selectWaypoints(visits: readonly LandmarkVisit[], totalM: number): Land
     const spacingM = isHighlight(landmark)
       ? MIN_HIGHLIGHT_SPACING_M
       : totalM * MIN_VILLAGE_SPACING_FRACTION;
-    const isCrowded = usedDistancesM.some((usedM) => Math.abs(usedM - distanceAlongM) < spacingM);
-    if (isCrowded || landmark.kind === 'locality') continue;
+    const isTooClose = usedDistancesM.some((usedM) => Math.abs(usedM - distanceAlongM) < spacingM);
+    if (isTooClose || landmark.kind === 'locality') continue;
     usedDistancesM.push(distanceAlongM);
     if (waypoints.push(visit) === MAX_WAYPOINT_COUNT) break;
   }

@@ -53,7 +53,7 @@ function getGrade(activity: Activity, attributes: WayAttributes): ScaleGrade | u
     ? { scale: 'sac', level: sacGrade }
     : undefined;
   if (!isOnBicycle(activity)) return hikingGrade;
-  // What is hard on foot is hard with a bike, but an easy walk says nothing about riding it.
+  // A `sacGrade` above both T2 and `mtbGrade` applies to bikes too. A lower one is ignored.
   if (sacGrade && sacGrade > Math.max(MEDIUM_LEVEL, mtbGrade ?? 0)) return hikingGrade;
   return mtbGrade === null ? undefined : { scale: 'mtb', level: mtbGrade };
 }

@@ -1,3 +1,4 @@
+import { OSM_ATTRIBUTION } from '@forcella/core/map-style/sources';
 import {
   createTourRecord,
   type TourRecord,
@@ -33,7 +34,7 @@ export function createOsmTour(
     startName: attributes.start?.name,
     highlights: [...highlights],
     keywords: [...keywords].filter((keyword) => !highlights.has(keyword)),
-    attribution: '© OpenStreetMap contributors',
+    attribution: OSM_ATTRIBUTION,
     track: attributes.track,
   });
 }

@@ -84,7 +84,7 @@ export function isPond({ kind, areaM2 }: TourLandmark): boolean {
   return kind === 'lake' && areaM2 < MAX_POND_AREA_M2;
 }
 
-/** Returns how much a visit adds to a day out, from 0 to 1. */
+/** Returns the weight of `landmark` in a tour's score, from 0 to 1. */
 export function getHighlightWeight(landmark: TourLandmark): number {
   return isPond(landmark) ? POND_WEIGHT : (HIGHLIGHT_WEIGHTS[landmark.kind] ?? 0);
 }
@@ -93,7 +93,7 @@ export function isHighlight(landmark: TourLandmark): boolean {
   return getHighlightWeight(landmark) > 0;
 }
 
-/** Sorts the most rewarding first. */
+/** Sorts by descending weight, then elevation, then area. */
 export function compareHighlights(first: TourLandmark, second: TourLandmark): number {
   return (
     getHighlightWeight(second) - getHighlightWeight(first) ||

@@ -10,7 +10,9 @@ import { isHighlight, isPond, type TourLandmark } from '../osm/landmarks';
 /** A `lane` is a paved track or a cycleway. A `road` links villages, and a `mainRoad` towns. */
 type WayClass = 'trail' | 'unpaved' | 'lane' | 'footway' | 'street' | 'road' | 'mainRoad';
 
-/** A tour that dips further below its start ends with its main climb. */
+/**
+ * A tour may descend at most 400 m below its start, so that it does not end with its main climb.
+ */
 export const MAX_DIP_M = 400;
 
 export interface ActivityRules {
@@ -29,7 +31,7 @@ export interface ActivityRules {
   scenicScores: Partial<Record<WayClass, number>>;
 }
 
-/** In the order in which they choose their tours. */
+/** In the order of selection in `selectCandidates`. */
 export const ACTIVITY_RULES: readonly ActivityRules[] = [
   {
     activity: 'hiking',
@@ -191,7 +193,7 @@ function isKnownPassable(way: Way, rules: ActivityRules): boolean {
   return !way.isTrail && (way.kind !== 'track' || way.surface !== null);
 }
 
-/** Whether a suggestion may use `way`: the router's rules, and more caution than they have. */
+/** Whether a suggestion may use `way`. The conditions are stricter than the router's. */
 export function isWaySuggestible(way: Way, direction: Direction, rules: ActivityRules): boolean {
   const profile = getRoutingProfile(rules.activity);
   // Users expect only seasons. A dated closure marks a landslide, which may outlast its date.

@@ -46,19 +46,19 @@ function isDistinctCandidate(candidate: Candidate, selection: readonly Candidate
 }
 
 /**
- * Published candidates are kept, because users' ratings and downloads refer to their ids. Then the
- * activities take turns, each choosing its best candidate that adds variety. `build` can still
- * refuse one, by resolving to `undefined`.
+ * Published candidates are kept, because users' ratings and downloads refer to their ids. Then each
+ * activity adds its best distinct candidate, round-robin. `buildResult` rejects a candidate by
+ * resolving to `undefined`.
  */
 export async function selectCandidates<Result>(
   candidatesByActivity: readonly Candidate[][],
-  build: (candidate: Candidate) => Promise<Result | undefined>,
+  buildResult: (candidate: Candidate) => Promise<Result | undefined>,
 ): Promise<Result[]> {
   const selection: Candidate[] = [];
   const results: Result[] = [];
 
   async function addCandidate(candidate: Candidate): Promise<boolean> {
-    const result = await build(candidate);
+    const result = await buildResult(candidate);
     if (result === undefined) return false;
     selection.push(candidate);
     results.push(result);
