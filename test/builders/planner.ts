@@ -16,7 +16,7 @@ export const TERRAIN_ELEVATION_M = 1200;
 
 interface HeldRequest extends RouteRequest {
   /** By default the answer is a T2 path straight through the waypoints. */
-  respond: (status?: number, body?: unknown) => void;
+  sendResponse: (status?: number, body?: unknown) => void;
 }
 
 /**
@@ -46,7 +46,7 @@ export async function openPlanner(
       init?.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
       requests.push({
         ...request,
-        respond: (status = 200, body = route) =>
+        sendResponse: (status = 200, body = route) =>
           resolve(new Response(JSON.stringify(body), { status })),
       });
     });

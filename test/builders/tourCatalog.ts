@@ -12,7 +12,7 @@ export async function launchTourCatalog(services = createFakeServices()) {
         resolve({ ok: status === 200, status, headers: new Headers(), json: async () => body });
         return flushPromises();
       };
-      requests.push({ path: url.replace(services.config.serverUrl, ''), respond: sendResponse });
+      requests.push({ path: url.replace(services.config.serverUrl, ''), sendResponse });
       signal.addEventListener('abort', reject);
     });
   };

@@ -11,10 +11,10 @@ const TILE_URL_PATTERN = /\/\d+\/\d+\/\d+/;
 
 /** A `Map` fits, and so does IndexedDB. A key is a pack id, a space and a URL. */
 interface ResourceStore {
-  get: (key: string) => Uint8Array | undefined | Promise<Uint8Array | undefined>;
-  set: (key: string, bytes: Uint8Array) => unknown;
-  delete: (key: string) => unknown;
-  keys: () => Iterable<string> | Promise<Iterable<string>>;
+  get(key: string): Uint8Array | undefined | Promise<Uint8Array | undefined>;
+  set(key: string, bytes: Uint8Array): unknown;
+  delete(key: string): unknown;
+  keys(): Iterable<string> | Promise<Iterable<string>>;
 }
 
 /**

@@ -37,7 +37,7 @@ export function createNetwork() {
   function sendRequest(url, init) {
     if (!phone.isConnected) return NETWORK_FAULTS.connectionRefused();
     requestedUrls.push(url);
-    if (fault?.urlPattern.test(url)) return fault.respond();
+    if (fault?.urlPattern.test(url)) return fault.createResponse();
     lastResponse = Promise.all([requestFakeServer(url, init), lastResponse]).then(
       ([response]) => response,
     );
@@ -53,8 +53,8 @@ export function createNetwork() {
         init.signal?.addEventListener('abort', handleAbort);
         sendRequest(url, init).then(resolve, reject);
       }),
-    /** `respond` is one of `NETWORK_FAULTS`. */
-    setFault: (urlPattern, respond) => void (fault = { urlPattern, respond }),
+    /** `createResponse` is one of `NETWORK_FAULTS`. */
+    setFault: (urlPattern, createResponse) => void (fault = { urlPattern, createResponse }),
     clearFault: () => void (fault = null),
     /** Resolves to whether the server has responded since the previous call. */
     async waitForResponses() {

@@ -30,7 +30,7 @@ describe('inside a downloaded region', () => {
 
   it('routes on the phone when the server fails', async () => {
     const { requests, getSegment } = await planLeg({ isOnline: true });
-    requests[0].respond(503, {});
+    requests[0].sendResponse(503, {});
     await runPendingWork();
     expect(getSegment().kind).toBe('routed');
   });

@@ -14,7 +14,7 @@ const runPendingWork = () => jest.advanceTimersByTimeAsync(100);
 
 async function respondToAll(requests, ...response) {
   await runPendingWork();
-  requests.splice(0).forEach(({ respond }) => respond(...response));
+  requests.splice(0).forEach(({ sendResponse }) => sendResponse(...response));
   await runPendingWork();
 }
 
@@ -51,7 +51,7 @@ describe('routing', () => {
     const { planner, requests, addPoints } = await openPlanner();
     addPoints(0, 1000);
     await runPendingWork();
-    requests[0].respond();
+    requests[0].sendResponse();
     planner.editPlan((plan, mode) => movePoint(plan, 1, createPoint([0, 500]), mode));
     await runPendingWork();
     expect(getKinds(planner)).toEqual(['pending']);

@@ -45,7 +45,7 @@ describe('downloads', () => {
       await downloads.addTour(TOUR, 'de');
       const tour = getTour(TOUR.id);
       await flushPromises();
-      await requests[0].respond({ ...TOUR, name: 'Translated' }, status);
+      await requests[0].sendResponse({ ...TOUR, name: 'Translated' }, status);
       expect((await tour).name).toBe(expectedName);
     },
   );

@@ -33,34 +33,34 @@ it('sends one request for quickly typed text', async () => {
 
 it('never lets a slow response replace a newer one', async () => {
   const { search, requests, getResult } = await startSearch();
-  await requests[0].respond(
+  await requests[0].sendResponse(
     new Promise((resolve) => setTimeout(resolve, 5000, createPage([EASY_TOUR]))),
   );
   search.updateFilters({ difficulties: ['hard'] });
   jest.advanceTimersByTime(250);
-  await requests[1].respond(createPage([HARD_TOUR]));
+  await requests[1].sendResponse(createPage([HARD_TOUR]));
   await jest.advanceTimersByTimeAsync(5000);
   expect(getResult()).toEqual(['loaded', 'hard']);
 });
 
 it('shows no row that contradicts the filters while it loads', async () => {
   const { search, requests, getResult } = await startSearch();
-  await requests[0].respond(createPage([EASY_TOUR, HARD_TOUR]));
+  await requests[0].sendResponse(createPage([EASY_TOUR, HARD_TOUR]));
   search.updateFilters({ difficulties: ['hard'] });
   expect(getResult()).toEqual(['loading', 'hard']);
 });
 
 it('appends the next page without duplicates', async () => {
   const { search, requests, getResult } = await startSearch();
-  await requests[0].respond(createPage([HARD_TOUR], '1~hard'));
+  await requests[0].sendResponse(createPage([HARD_TOUR], '1~hard'));
   search.loadNextPage();
-  await requests[1].respond(createPage([HARD_TOUR, EASY_TOUR]));
+  await requests[1].sendResponse(createPage([HARD_TOUR, EASY_TOUR]));
   expect(getResult()).toEqual(['loaded', 'hard', 'easy']);
 });
 
 it('requests a page once while it loads', async () => {
   const { search, requests } = await startSearch();
-  await requests[0].respond(createPage([HARD_TOUR], '1~hard'));
+  await requests[0].sendResponse(createPage([HARD_TOUR], '1~hard'));
   search.loadNextPage();
   search.loadNextPage();
   expect(requests.slice(1).map(({ path }) => path)).toEqual(['/tours?lang=en&cursor=1~hard']);
@@ -68,9 +68,9 @@ it('requests a page once while it loads', async () => {
 
 it('keeps the list when the next page fails', async () => {
   const { search, requests, getResult } = await startSearch();
-  await requests[0].respond(createPage([HARD_TOUR], '1~hard'));
+  await requests[0].sendResponse(createPage([HARD_TOUR], '1~hard'));
   search.loadNextPage();
-  await requests[1].respond(null, 503);
+  await requests[1].sendResponse(null, 503);
   expect(getResult()).toEqual(['nextPageFailed', 'hard']);
 });
 
@@ -82,7 +82,7 @@ it('filters the downloaded tours after 10 s without a response', async () => {
 
 it('treats a malformed response as a failure', async () => {
   const { requests, getResult } = await startSearch();
-  await requests[0].respond({ tours: [{ id: 1 }] });
+  await requests[0].sendResponse({ tours: [{ id: 1 }] });
   expect(getResult()).toEqual(['failed', 'easy', 'hard']);
 });
 
