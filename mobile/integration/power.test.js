@@ -28,6 +28,31 @@ if (phone.isAndroid) {
   });
 }
 
+describe('Navigate with notifications refused', () => {
+  async function tapNavigate() {
+    const app = await openRoute();
+    phone.areNotificationsRefused = true;
+    await app.tap('Navigate');
+    return app;
+  }
+
+  if (phone.isAndroid) {
+    it('starts at once, since the stop alert needs no notification', async () => {
+      expect((await tapNavigate()).stores.outing.getState().status).toBe('guiding');
+    });
+  } else {
+    it('says that there will be no stop alert', async () => {
+      expect((await tapNavigate()).getText()).toContain('you get no alert');
+    });
+
+    it('starts when the user insists', async () => {
+      const app = await tapNavigate();
+      await app.tap('Start anyway');
+      expect(app.stores.outing.getState().status).toBe('guiding');
+    });
+  }
+});
+
 it('runs the compass at a rest, and not while the user follows the route', async () => {
   const { app, walker } = await startGuidance();
   await walker.walkTo(60);

@@ -18,7 +18,8 @@ function createPowerModules(phone) {
   /** Returns the alert that has sounded by now, if any. */
   phone.getDueAlert = () => {
     const alert = phone.scheduledAlert;
-    return alert?.hasSound && alert.dueAtMs <= Date.now() && !phone.isAlertPostponed ? alert : null;
+    const isPostponed = phone.isAlertPostponed && phone.isServiceRunning;
+    return alert?.hasSound && alert.dueAtMs <= Date.now() && !isPostponed ? alert : null;
   };
 
   async function cancelAlert() {
@@ -45,6 +46,7 @@ function createPowerModules(phone) {
           phone.scheduledAlert = { title, hasSound: true, dueAtMs: Date.now() + delayMs };
         },
         cancel: cancelAlert,
+        hasForegroundService: () => phone.isServiceRunning,
       },
     },
     notifeeMethods: {

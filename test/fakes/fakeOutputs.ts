@@ -27,6 +27,7 @@ export function createFakeForegroundService(
   let currentNotification: TrackingNotification | null = null;
   return {
     getNotification: () => currentNotification,
+    isStoppedBySystem: () => false,
     setWakeLock() {},
     showNotification(notification: TrackingNotification) {
       if (!currentNotification && !visibility.getState()) {

@@ -45,7 +45,7 @@ export function createFakeServices() {
     photos: createFakePhotos(),
     power: createFakePower(),
     speech: createFakeSpeech(),
-    stopAlert: { scheduleAlert: () => Promise.resolve(), cancelAlert: () => Promise.resolve() },
+    stopAlert: { canAlert: () => Promise.resolve(true), scheduleAlert: () => Promise.resolve(), cancelAlert: () => Promise.resolve() },
     storage: createFakeKeyValueStorage(),
     tileFiles: createFakeTileFiles(),
     vibration: createFakeVibration(),

@@ -1,4 +1,5 @@
 import type { LocationAccess } from '@forcella/core/location/availability';
+import type { StartRestriction } from '@forcella/core/power/powerRestriction';
 import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../context/AppContext';
 
@@ -7,11 +8,11 @@ type LocationPurpose = 'locate' | 'record' | 'navigate';
 /**
  * Returns a function that asks for the permissions that `purpose` needs. When the precise location
  * is not available, it explains why it is needed, offers the system settings and resolves to false.
- * It also warns of a power setting that would stop guidance or a recording with the screen off.
+ * It also warns of a setting that would stop an outing with the screen off, or hide that stop.
  */
 export function useLocationRequest(): (purpose: LocationPurpose) => Promise<boolean> {
   const { t } = useTranslation();
-  const { errorLog, permissions, power } = useServices();
+  const { errorLog, permissions, power, stopAlert } = useServices();
   const { location, prompts, settings } = useStores();
 
   async function showMissingAccessDialog(
@@ -44,10 +45,15 @@ export function useLocationRequest(): (purpose: LocationPurpose) => Promise<bool
     ]);
   }
 
-  /** Resolves to true if there is no power restriction, or if the user chooses `start`. */
+  async function findRestriction(): Promise<StartRestriction | null> {
+    const restriction = await power.getRestriction();
+    return restriction ?? ((await stopAlert.canAlert()) ? null : 'notificationsOff');
+  }
+
+  /** Resolves to true if there is no restriction, or if the user chooses `start`. */
   async function confirmPowerRestriction(): Promise<boolean> {
     if (!settings.getState().backgroundLocation) return true;
-    const restriction = await errorLog.runBestEffort('power.getRestriction', power.getRestriction);
+    const restriction = await errorLog.runBestEffort('power.getRestriction', findRestriction);
     if (!restriction) return true;
     const choice = await prompts.showChoiceDialog({
       title: t(`power.${restriction}.title`),

@@ -15,6 +15,10 @@ export const power: typeof english = {
     speech:
       'Dein Handy lässt Forcella nicht mehr bei ausgeschaltetem Bildschirm laufen. Erlaube die Hintergrundnutzung in den Akku-Einstellungen der App.',
   },
+  notificationsOff: {
+    title: 'Mitteilungen sind aus',
+    message: 'Ohne sie wirst du nicht gewarnt, wenn dein Handy die Navigation oder Aufzeichnung beendet. Erlaube Mitteilungen in den App-Einstellungen.',
+  },
   startAnyway: 'Trotzdem starten',
   batteryInsufficient:
     'Dein Akku hat noch {{percent}} Prozent und reicht voraussichtlich nicht bis zum Ziel. Lass den Bildschirm aus oder lade dein Handy.',

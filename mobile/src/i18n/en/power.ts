@@ -12,6 +12,10 @@ export const power = {
     speech:
       'Your phone no longer lets Forcella run with the screen off. Allow background use in the app’s battery settings.',
   },
+  notificationsOff: {
+    title: 'Notifications are off',
+    message: 'Without them, you get no alert if your phone stops navigation or recording. Allow notifications in the app’s settings.',
+  },
   startAnyway: 'Start anyway',
   batteryInsufficient:
     'Your battery is at {{percent}} percent and will probably not last until you arrive. Keep the screen off, or charge your phone.',

@@ -15,6 +15,10 @@ export const power: typeof english = {
     speech:
       'Il telefono non lascia più funzionare Forcella a schermo spento. Consenti l’uso in background nelle impostazioni della batteria dell’app.',
   },
+  notificationsOff: {
+    title: 'Notifiche disattivate',
+    message: 'Senza notifiche non ricevi un avviso se il telefono interrompe la navigazione o la registrazione. Attivale nelle impostazioni dell’app.',
+  },
   startAnyway: 'Avvia comunque',
   batteryInsufficient:
     'Batteria residua: {{percent}} per cento. Probabilmente non basterà fino all’arrivo. Tieni lo schermo spento o ricarica il telefono.',

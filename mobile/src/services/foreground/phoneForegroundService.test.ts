@@ -33,6 +33,15 @@ it('defers a start in the background until the app is visible', async () => {
   expect(phone.notification.title).toBe('Turn left');
 });
 
+it('restarts a service that the system has stopped, once the app is visible', async () => {
+  await service.showNotification(NOTIFICATION);
+  phone.setAppState('background');
+  phone.isServiceRunning = false;
+  phone.setAppState('active');
+  while (phone.isServiceRunning !== phone.isAndroid) await flushPromises();
+  expect(service.isStoppedBySystem()).toBe(false);
+});
+
 it('releases everything when a stop follows a start at once', async () => {
   void service.showNotification(NOTIFICATION);
   await service.stopService();

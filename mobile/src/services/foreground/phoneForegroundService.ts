@@ -7,6 +7,7 @@ import notifee, {
 import { Platform } from 'react-native';
 import type { Observable } from '../../events/observable';
 import NativeBackground from '../../specs/NativeBackground';
+import NativeStopAlertAndroid from '../../specs/NativeStopAlertAndroid';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import { canPostNotifications } from './canPostNotifications';
 import type { ForegroundService, TrackingNotification } from './foregroundService';
@@ -80,7 +81,7 @@ export function createPhoneForegroundService(visibility: Observable<boolean>): F
       await new Promise<void>((resolve) => setTimeout(resolve, RESTART_DELAY_MS));
     if (notification) {
       // Android throws when a location service starts in the background.
-      if (!isRunning && !visibility.getState()) return;
+      if (!visibility.getState() && (!isRunning || isStoppedBySystem())) return;
       const current = notification;
       if (current.channelName !== channelName) await createChannel(current.channelName);
       channelName = current.channelName;
@@ -88,6 +89,20 @@ export function createPhoneForegroundService(visibility: Observable<boolean>): F
       isRunning = true;
       return;
     }
+    await stopService();
+  }
+
+  function isStoppedBySystem(): boolean {
+    return isRunning && NativeStopAlertAndroid?.hasForegroundService() === false;
+  }
+
+  /** Notifee takes a service that the system has stopped to be running, until it is told to stop. */
+  async function restoreService() {
+    if (isStoppedBySystem()) await stopService();
+    if (!isRunning) await applyNotification();
+  }
+
+  async function stopService() {
     finishTask?.();
     if (isRunning) {
       await notifee.stopForegroundService();
@@ -113,12 +128,13 @@ export function createPhoneForegroundService(visibility: Observable<boolean>): F
   // Notifee reports every update in the background, and warns when no handler is set.
   notifee.onBackgroundEvent(() => Promise.resolve());
   visibility.subscribe((isVisible) => {
-    if (isVisible && notification && !isRunning) void setNotification(notification);
+    if (isVisible && notification) void queue.enqueue(NOTIFICATION_ID, restoreService);
   });
   // On iOS the notification outlives a killed app.
   void setNotification(null);
 
   return {
+    isStoppedBySystem,
     showNotification: setNotification,
     stopService: () => setNotification(null),
     setWakeLock: (isHeld) => NativeBackground.setWakeLock(isHeld),

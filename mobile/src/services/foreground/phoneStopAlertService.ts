@@ -28,6 +28,7 @@ export function createPhoneStopAlertService(): StopAlertService {
   // Notifee cancels at once and schedules on another thread, so unqueued calls could be reordered.
   const queue = createSerialQueue();
   return {
+    canAlert: canPostNotifications,
     scheduleAlert: (alert) => queue.enqueue(NOTIFICATION_ID, () => scheduleAlert(alert)),
     cancelAlert: () => queue.enqueue(NOTIFICATION_ID, cancelAlert),
   };

@@ -1,4 +1,4 @@
-import type { PowerRestriction } from '@forcella/core/power/powerRestriction';
+import type { PowerRestriction, StartRestriction } from '@forcella/core/power/powerRestriction';
 import type { Unsubscribe } from '../../events/observable';
 
 export interface PowerService {
@@ -8,5 +8,5 @@ export interface PowerService {
   /** Reports that Android's battery saver was switched. A background restriction has no event. */
   watchChanges: (onChanged: () => void) => Unsubscribe;
   /** Opens the system settings page on which the user can lift `restriction`. */
-  openSettings: (restriction: PowerRestriction) => Promise<void>;
+  openSettings: (restriction: StartRestriction) => Promise<void>;
 }

@@ -75,6 +75,29 @@ describe('the stop alert', () => {
   });
 });
 
+if (phone.isAndroid) {
+  describe('when Android stops the service and leaves the process alive', () => {
+    async function stopService(app) {
+      await flushPromises();
+      app.services.visibility.setState(false);
+      phone.isServiceRunning = false;
+      await app.passMinutes(3);
+    }
+
+    it('sounds the alert during guidance', async () => {
+      await stopService(await launchOuting());
+      expect(phone.getDueAlert().title).toBe('Navigation has stopped');
+    });
+
+    it('sounds the alert during a recording', async () => {
+      const app = await launchOuting();
+      app.stores.outing.endGuidance();
+      await stopService(app);
+      expect(phone.getDueAlert().title).toBe('Recording has stopped');
+    });
+  });
+}
+
 describe('the wake lock', () => {
   it.each([
     ['held during guidance', [], true],

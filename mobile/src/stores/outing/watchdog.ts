@@ -16,7 +16,7 @@ interface WatchdogDependencies {
 }
 
 /**
- * Reports the end of the process: an alert stays scheduled a few minutes ahead, so it sounds only
+ * Reports the end of the process or its service: an alert stays scheduled a few minutes ahead, so it sounds only
  * once nothing reschedules it. Guidance also holds the wake lock, to detect a signal loss.
  */
 export function connectWatchdog({
@@ -43,6 +43,10 @@ export function connectWatchdog({
     );
   }
 
+  function renewAlert(): void {
+    if (visibility.getState() || !foregroundService.isStoppedBySystem()) updateAlert();
+  }
+
   function updateTask(): void {
     // With background location off, the user has chosen that everything stops with the screen.
     const nextTask = settings.getState().backgroundLocation
@@ -52,7 +56,7 @@ export function connectWatchdog({
     task = nextTask;
     foregroundService.setWakeLock(task === 'guidance');
     stopTicker?.();
-    stopTicker = task && clock.startTicker(RENEWAL_INTERVAL_MS, updateAlert);
+    stopTicker = task && clock.startTicker(RENEWAL_INTERVAL_MS, renewAlert);
     updateAlert();
   }
 
