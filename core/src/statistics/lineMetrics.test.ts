@@ -36,3 +36,14 @@ it.each([
 ])('reports no longer time for %s', (_title, activity, distanceM, riseM) => {
   expect(measureSlope(activity, distanceM, riseM).longerTime).toBeNull();
 });
+
+it("reports the shorter time with which guidance starts on a steep climb", () => {
+  expect(measureSlope('hiking', 3600, 720)).toMatchObject({
+    durationSec: expect.closeTo(2.85 * HOUR_SEC),
+    guidanceSec: expect.closeTo(2 * HOUR_SEC),
+  });
+});
+
+it('reports no second time where the two agree', () => {
+  expect(measureSlope('hiking', 8000, 0).guidanceSec).toBeNull();
+});

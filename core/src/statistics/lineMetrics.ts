@@ -16,6 +16,8 @@ const POINTS_PER_SLICE = 2000;
  */
 const MIN_EXCESS_FRACTION = 0.25;
 const MIN_EXCESS_SEC = 2 * 60;
+/** A smaller difference between the two times, either way, needs no explanation. */
+const MIN_DIFFERENCE_SEC = 10 * 60;
 
 interface LongerTime {
   durationSec: number;
@@ -28,6 +30,8 @@ export interface LineMetrics extends TrackStatistics {
   durationSec: number;
   /** The time by gradient, with which guidance starts, if the formula's is clearly too short. */
   longerTime: LongerTime | null;
+  /** The time by gradient, if it differs from the estimated time by 10 minutes or more. */
+  guidanceSec: number | null;
 }
 
 function findLongerTime(
@@ -62,5 +66,7 @@ export function* measureLine(
   yield 1;
   const durationsSec = getDurationsSec(createTimeProfile(activity, track, distancesM));
   const longerTime = findLongerTime(activity, Math.max(durationSec, catalogSec), durationsSec);
-  return { ...statistics, durationSec, longerTime };
+  const gradientSec = sumDurationsSec(durationsSec);
+  const isDifferent = Math.abs(gradientSec - (catalogSec || durationSec)) >= MIN_DIFFERENCE_SEC;
+  return { ...statistics, durationSec, longerTime, guidanceSec: isDifferent ? gradientSec : null };
 }

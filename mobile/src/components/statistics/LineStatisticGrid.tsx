@@ -11,7 +11,7 @@ import { formatClimb, markAsMinimum } from '../../i18n/statisticText';
 import { runInSlices } from '../../tasks/runInSlices';
 import { Notice } from '../Notice';
 import { StatisticGrid } from '../StatisticGrid';
-import { LongerTimeNotice } from './LongerTimeNotice';
+import { GradientTimeNotice } from './GradientTimeNotice';
 
 interface LineStatisticGridProps {
   /** The stored totals of a route or tour, which show before a long track has been measured. */
@@ -60,7 +60,7 @@ export function LineStatisticGrid({
       />
       {coverage === 'partial' && <Notice message={t('common.partialElevations')} />}
       {isEstimated && measurement.status === 'loaded' && (
-        <LongerTimeNotice metrics={measurement.value} />
+        <GradientTimeNotice metrics={measurement.value} />
       )}
     </>
   );

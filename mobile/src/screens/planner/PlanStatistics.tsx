@@ -7,7 +7,7 @@ import { IconLabel } from '../../components/IconLabel';
 import { ProfileChart } from '../../components/profile/ProfileChart';
 import { Row } from '../../components/Row';
 import { StatisticGrid } from '../../components/StatisticGrid';
-import { LongerTimeNotice } from '../../components/statistics/LongerTimeNotice';
+import { GradientTimeNotice } from '../../components/statistics/GradientTimeNotice';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatClimb, markAsMinimum } from '../../i18n/statisticText';
 import { SPACING } from '../../styles/theme';
@@ -64,7 +64,7 @@ export function PlanStatistics({ summary, analysis, cursor, onCursorChange }: Pl
         {!isNarrow && <View style={styles.climbs}>{climbs}</View>}
       </Row>
       {isNarrow && <Row isWrapping>{climbs}</Row>}
-      <LongerTimeNotice metrics={summary} />
+      <GradientTimeNotice metrics={summary} />
       <AnalysisSummary view={analysis} />
       <ProfileChart
         profile={elevationProfile}
