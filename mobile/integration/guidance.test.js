@@ -1,8 +1,11 @@
+import { getSunTimes } from '@forcella/core/terrain/sun';
 import { createRouteWalker } from '@forcella/dev/browser/routeWalker';
 import { createGpxRoute, createGpxText } from '@forcella/test/builders/gpx';
 import records from '@forcella/test/fixtures/storage-version-1.json';
+import { fireEvent } from '@testing-library/react-native/pure';
 import { Linking } from 'react-native';
 import { LOCATION_PERMISSIONS, phone } from '../jest/nativeModules';
+import { MAP_COLORS } from '../src/styles/theme';
 import { installApp, launchApp } from './support/launchApp';
 import { NETWORK_FAULTS } from './support/network';
 import {
@@ -12,6 +15,7 @@ import {
   revokeLocationAccess,
   startGuidance,
 } from './support/scenarios';
+import { getNamedView, isControl } from './support/views';
 
 const GPX = createGpxText({ routes: [createGpxRoute({ track: CORNER_TRACK })] });
 const LEFT_PATTERN_MS = [400, 350, 400];
@@ -76,6 +80,56 @@ it('continues on the tabs, with a bar that leads back', async () => {
   await walker.walkTo(300);
   await app.tap(/^Back to navigation: 100 m · Turn left/);
   expect(app.listControls()).toContain('Stop');
+});
+
+it('draws the guided route on the Map tab', async () => {
+  const { app } = await startGuidance();
+  await app.tap('Minimise navigation', 'Map');
+  expect(app.map.getGeoJson('guided-route').features).toHaveLength(1);
+});
+
+it('grays the position dot when the signal is lost', async () => {
+  const { app, walker } = await startGuidance();
+  const getDotColor = () => app.map.getGeoJson('position').features[0].properties.color;
+  await walker.walkTo(50);
+  expect(getDotColor()).toBe(MAP_COLORS.position);
+  app.setSignal(false);
+  await app.rest(40);
+  expect(getDotColor()).toBe(MAP_COLORS.walked);
+});
+
+describe('the sunset warning', () => {
+  async function startBeforeSunset(minuteCount) {
+    const { sunsetMs } = getSunTimes(CORNER_TRACK[0], Date.now());
+    jest.setSystemTime(Math.round(sunsetMs) - minuteCount * 60_000);
+    const guidance = await startGuidance();
+    await guidance.walker.walkTo(20);
+    return guidance;
+  }
+
+  it('comes while the sun is still up', async () => {
+    expect((await startBeforeSunset(10)).app.getText()).toContain('Arrival after sunset');
+  });
+
+  it('does not come after sunset', async () => {
+    expect((await startBeforeSunset(-5)).app.getText()).not.toContain('sunset');
+  });
+
+  it('stays dismissed when the screen is opened again', async () => {
+    const { app, walker } = await startBeforeSunset(10);
+    await app.tap('OK', 'Minimise navigation', /^Back to navigation/);
+    await walker.walkTo(120);
+    expect(app.getText()).not.toContain('sunset');
+  });
+});
+
+it('shows the Stop dialog above a sheet that a second tap opens', async () => {
+  const { app } = await startGuidance();
+  const controls = ['Stop', 'Navigation options'].map((name) => getNamedView(isControl, name));
+  for (const control of controls) await app.runAction(() => fireEvent.press(control));
+  expect(app.listControls()).toContain('Stop navigation');
+  await app.tap('Cancel');
+  expect(app.listControls()).toContain('Instructions');
 });
 
 it('reverses the route with one tap after a wrong direction', async () => {
