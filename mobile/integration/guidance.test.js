@@ -94,7 +94,7 @@ it('grays the position dot when the signal is lost', async () => {
   await walker.walkTo(50);
   expect(getDotColor()).toBe(MAP_COLORS.position);
   app.setSignal(false);
-  await app.rest(40);
+  await app.holdPosition(40);
   expect(getDotColor()).toBe(MAP_COLORS.walked);
 });
 

@@ -45,7 +45,11 @@ export function createFakeServices() {
     photos: createFakePhotos(),
     power: createFakePower(),
     speech: createFakeSpeech(),
-    stopAlert: { canAlert: () => Promise.resolve(true), scheduleAlert: () => Promise.resolve(), cancelAlert: () => Promise.resolve() },
+    stopAlert: {
+      canAlert: () => Promise.resolve(true),
+      scheduleAlert: () => Promise.resolve(),
+      cancelAlert: () => Promise.resolve(),
+    },
     storage: createFakeKeyValueStorage(),
     tileFiles: createFakeTileFiles(),
     vibration: createFakeVibration(),

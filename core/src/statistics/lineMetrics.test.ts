@@ -37,7 +37,7 @@ it.each([
   expect(measureSlope(activity, distanceM, riseM).longerTime).toBeNull();
 });
 
-it("reports the shorter time with which guidance starts on a steep climb", () => {
+it('reports the shorter time with which guidance starts on a steep climb', () => {
   expect(measureSlope('hiking', 3600, 720)).toMatchObject({
     durationSec: expect.closeTo(2.85 * HOUR_SEC),
     guidanceSec: expect.closeTo(2 * HOUR_SEC),

@@ -95,6 +95,14 @@ describe('on foot', () => {
     expect(listSpoken(createTurns(100))).toMatchObject([{ continuationM: expect.closeTo(900, 0) }]);
   });
 
+  it('speaks the turn at the tip of a hairpin that an offset position cuts off', () => {
+    // prettier-ignore
+    const [hairpin, fixLine] = [[[0, 0], [0, 300], [80, 0]], [[0, 0], [0, 250], [14, 250], [80, 0]]];
+    const route = createRouteWithManeuvers(hairpin, createTurns(300));
+    const fixes = createWalk(fixLine, { addError: (position) => ({ ...position, accuracyM: 15 }) });
+    expect(replaySession(route, fixes).filterByType('decisionAhead')).toHaveLength(1);
+  });
+
   it('speaks every turn, whatever their spacing and the GPS error', () => {
     const gaps = fc.array(fc.integer({ min: 15, max: 80 }), { minLength: 8, maxLength: 8 });
     const property = fc.property(fc.nat(), gaps, (seed, gapsM) => {

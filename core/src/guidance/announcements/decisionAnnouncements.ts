@@ -8,11 +8,11 @@ import {
   getAheadPositionM,
   getJunctionOrdinal,
   getReachedPositionM,
+  isAtHairpinEntry,
+  MAX_OVERSHOOT_M,
   type LeadDistances,
 } from './timing';
 
-/** A maneuver that lies further behind the user is not announced any more. */
-export const MAX_OVERSHOOT_M = 3;
 const MIN_CONTINUATION_M = { hike: 800, mtb: 2000, road: 3000 };
 /** An instruction counts up to the third junction. */
 const MAX_JUNCTION_ORDINAL = 3;
@@ -28,7 +28,10 @@ export function findPendingDecisionIndex(
   position: RoutePosition,
   cursor: AnnouncementCursor,
 ): number {
-  const fromM = Math.max(cursor.reached.distanceAlongM, position.distanceAlongM - MAX_OVERSHOOT_M);
+  const fromM = Math.max(
+    cursor.reached.distanceAlongM,
+    position.distanceAlongM - position.leads.overshootM,
+  );
   return findManeuverIndexAfter(position.route.decisions, fromM);
 }
 
@@ -95,6 +98,15 @@ function createDecisionReached(
   return { ...content, type, pathLabel: isRepetition ? null : pathLabel, isSilent: false };
 }
 
+function isAheadDue({ route, distanceAlongM, leads }: RoutePosition, decision: Decision): boolean {
+  const fromM = Math.min(distanceAlongM, getAheadPositionM(decision, leads));
+  // A walker then hears it only on the spot. A rider needs the distance to brake.
+  if (route.profile === 'hike' && !isCountable(decision, fromM)) return false;
+  return (
+    fromM < distanceAlongM || isAtHairpinEntry(route.routeIndex, decision, distanceAlongM, leads)
+  );
+}
+
 export function findDueDecision(
   position: RoutePosition,
   cursor: AnnouncementCursor,
@@ -110,11 +122,7 @@ export function findDueDecision(
   if (distanceAlongM >= reachedPositionM) return createDecisionReached(position, cursor, index);
 
   const announcedM = Math.max(cursor.ahead.distanceAlongM, cursor.chained.distanceAlongM);
-  const isDue =
-    decision.distanceAlongM > announcedM &&
-    distanceAlongM >= getAheadPositionM(decision, leads) &&
-    // A walker hears it only on the spot then. A rider needs the distance to brake.
-    (route.profile !== 'hike' || isCountable(decision, getAheadPositionM(decision, leads)));
+  const isDue = decision.distanceAlongM > announcedM && isAheadDue(position, decision);
   const hasTimeToSpeak = reachedPositionM - distanceAlongM >= leads.speechM;
   return isDue && hasTimeToSpeak ? createDecisionAhead(position, index) : null;
 }

@@ -5,9 +5,9 @@ import {
   findDueDecision,
   findPendingDecisionIndex,
   markDecision,
-  MAX_OVERSHOOT_M,
   type RoutePosition,
 } from './decisionAnnouncements';
+import { MAX_OVERSHOOT_M } from './timing';
 
 /** A notice this close behind a decision need not wait until that is announced. */
 const NOTICE_TOLERANCE_M = 15;

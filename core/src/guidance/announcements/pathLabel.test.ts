@@ -25,3 +25,8 @@ it('does not repeat a route number after a street that carried it', () => {
   const street = createTurn(0, 'left', { branches, pathName: 'Dorfstrasse', routeNumber: '901' });
   expect(getNewPathLabel([street, createTurn(100, 'left', { routeNumber: '901' })], 1)).toBeNull();
 });
+
+it('does not repeat a route number that is mapped with and without a space', () => {
+  const turns = ['KE2', 'KE 2'].map((routeNumber) => createTurn(0, 'left', { routeNumber }));
+  expect(getNewPathLabel(turns, 1)).toBeNull();
+});

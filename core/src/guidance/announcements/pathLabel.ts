@@ -16,11 +16,17 @@ export function getPathLabel(decision: Decision): PathLabel | null {
   return routeNumber ? { kind: 'routeNumber', text: routeNumber } : null;
 }
 
+/** One trail can be mapped as `KE2` and as `KE 2`. */
+function normalizeLabel(text: string): string {
+  return text.replace(/\s/g, '').toLowerCase();
+}
+
 /** Returns the label of `decisions[index]`, unless the user is already following it. */
 export function getNewPathLabel(decisions: readonly Decision[], index: number): PathLabel | null {
   const label = getPathLabel(decisions[index]);
   if (!label || index === 0) return label;
   const previous = decisions[index - 1];
   const junction = previous.type === 'turnaround' ? null : previous.junction;
-  return [junction?.pathName, junction?.routeNumber].includes(label.text) ? null : label;
+  const previousTexts = [junction?.pathName ?? '', junction?.routeNumber ?? ''];
+  return previousTexts.map(normalizeLabel).includes(normalizeLabel(label.text)) ? null : label;
 }

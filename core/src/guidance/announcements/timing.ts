@@ -1,5 +1,7 @@
+import { getDistanceM } from '../../geometry/sphere';
 import { clampToRange } from '../../math/clampToRange';
 import type { RoutingProfile } from '../../model/activity';
+import { getCoordinateAt, type RouteIndex } from '../../route-index/routeIndex';
 import type { Decision } from './announcement';
 
 interface LeadRule {
@@ -19,11 +21,16 @@ const BIKE_LEADS = {
 /** With less accurate fixes the position jumps, so every announcement comes that much earlier. */
 const GOOD_ACCURACY_M = 8;
 const MAX_ACCURACY_MARGIN_M = 10;
+/** With a good accuracy, a maneuver counts as passed 3 m behind the user. */
+export const MAX_OVERSHOOT_M = 3;
 const NOTICE_LEAD_FACTOR = 2;
 const SPEECH_DURATION_SEC = 4;
 /** Closer to a junction than this, the user cannot tell whether it counts as the first. */
 const JUNCTION_CLEARANCE_M = 12;
 const MIN_REACHED_LEAD_M = 5;
+/** The route is searched for a hairpin within 100 m of a decision, in steps of 10 m. */
+const MAX_HAIRPIN_LEG_M = 100;
+const HAIRPIN_STEP_M = 10;
 
 /** How far before a maneuver each kind of announcement is due. */
 export interface LeadDistances {
@@ -36,6 +43,10 @@ export interface LeadDistances {
   tightChainM: number;
   /** The distance covered while one announcement is spoken. */
   speechM: number;
+  /** The position can jump between parts of the route that lie this close together. */
+  jumpRadiusM: number;
+  /** A decision that is still pending is dropped this far behind the user. */
+  overshootM: number;
 }
 
 export function getLeadDistances(
@@ -56,6 +67,8 @@ export function getLeadDistances(
     chainM: aheadM + reachedM,
     tightChainM: 2 * reachedM,
     speechM: speedMps * SPEECH_DURATION_SEC,
+    jumpRadiusM: 2 * accuracyM,
+    overshootM: MAX_OVERSHOOT_M + marginM,
   };
 }
 
@@ -77,6 +90,28 @@ export function getAheadPositionM(decision: Decision, { aheadM }: LeadDistances)
         : positionM,
     decision.distanceAlongM - aheadM,
   );
+}
+
+/**
+ * Whether the advance announcement is due early: in a hairpin, GPS error can hold the position
+ * on the first leg and then move it beyond `decision` at once.
+ */
+export function isAtHairpinEntry(
+  routeIndex: RouteIndex,
+  decision: Decision,
+  distanceAlongM: number,
+  { jumpRadiusM }: LeadDistances,
+): boolean {
+  const isAtJunction = (atM: number) => Math.abs(atM - distanceAlongM) < JUNCTION_CLEARANCE_M;
+  if (decision.distanceAlongM - distanceAlongM > MAX_HAIRPIN_LEG_M) return false;
+  if (decision.type === 'turnaround' || getPrecedingJunctionsM(decision).some(isAtJunction))
+    return false;
+  const position = getCoordinateAt(routeIndex, distanceAlongM);
+  for (let beyondM = 0; beyondM <= MAX_HAIRPIN_LEG_M; beyondM += HAIRPIN_STEP_M) {
+    const point = getCoordinateAt(routeIndex, decision.distanceAlongM + beyondM);
+    if (getDistanceM(position, point) <= jumpRadiusM) return true;
+  }
+  return false;
 }
 
 /** Returns where the final announcement is due. It waits until earlier junctions are passed. */

@@ -6,6 +6,8 @@ import { getManeuverPosition, type SlopeManeuver } from './maneuver';
 
 /** Steep stretches less than this far apart are one slope. It is twice a climber's warning distance. */
 const MAX_INTERRUPTION_M = 100;
+/** One cell of the elevation model, below which a length means nothing. */
+const MIN_LENGTH_M = 30;
 
 /**
  * Warns of each steep slope, with its steepest class. Slope classes need Pro: without
@@ -27,7 +29,7 @@ export function listSlopeManeuvers(
     return {
       type: 'slope',
       ...getManeuverPosition(getRoutePointAt(routeIndex, section.startM)),
-      lengthM: section.endM - section.startM,
+      lengthM: Math.max(MIN_LENGTH_M, section.endM - section.startM),
       classDeg: hasSlopeClasses ? slopeClass.minDeg : null,
       isSteepest: slopeClass === steepestClass,
     };

@@ -81,7 +81,7 @@ export const guidance: typeof english = {
     minimumAscent: 'mindestens {{ascent}}',
     remainingWithAscent: 'Du hast {{distance}} und {{ascent}} vor dir.',
     now: 'jetzt {{action}}',
-    continuation: 'Dann {{distance}} dem Weg folgen.',
+    continuation: 'Danach {{distance}} dem Weg folgen.',
     switchbacks: 'Es folgen {{count}} Kehren.',
     landmark: 'Vor dir: {{name}}.',
     gap: 'hat die Route eine Lücke und geht {{distance}} entfernt weiter',

@@ -17,7 +17,8 @@ export const power: typeof english = {
   },
   notificationsOff: {
     title: 'Mitteilungen sind aus',
-    message: 'Ohne sie wirst du nicht gewarnt, wenn dein Handy die Navigation oder Aufzeichnung beendet. Erlaube Mitteilungen in den App-Einstellungen.',
+    message:
+      'Ohne sie wirst du nicht gewarnt, wenn dein Handy die Navigation oder Aufzeichnung beendet. Erlaube Mitteilungen in den App-Einstellungen.',
   },
   startAnyway: 'Trotzdem starten',
   batteryInsufficient:

@@ -79,7 +79,7 @@ export const guidance = {
     minimumAscent: 'at least {{ascent}}',
     remainingWithAscent: 'You have {{distance}} and {{ascent}} to go.',
     now: 'now {{action}}',
-    continuation: 'Then carry on for {{distance}}.',
+    continuation: 'After that, carry on for {{distance}}.',
     switchbacks: 'The way continues in {{count}} switchbacks.',
     landmark: 'Coming up: {{name}}.',
     gap: 'the route has a gap and continues {{distance}} away',

@@ -14,7 +14,8 @@ export const power = {
   },
   notificationsOff: {
     title: 'Notifications are off',
-    message: 'Without them, you get no alert if your phone stops navigation or recording. Allow notifications in the app’s settings.',
+    message:
+      'Without them, you get no alert if your phone stops navigation or recording. Allow notifications in the app’s settings.',
   },
   startAnyway: 'Start anyway',
   batteryInsufficient:

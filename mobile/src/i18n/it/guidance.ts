@@ -81,7 +81,7 @@ export const guidance: typeof english = {
     minimumAscent: 'almeno {{ascent}}',
     remainingWithAscent: 'Hai davanti {{distance}} e {{ascent}}.',
     now: 'ora {{action}}',
-    continuation: 'Poi continua per {{distance}}.',
+    continuation: 'Quindi prosegui per {{distance}}.',
     switchbacks: 'Seguono {{count}} tornanti.',
     landmark: 'Stai per raggiungere: {{name}}.',
     gap: 'il percorso si interrompe e riprende a {{distance}} di distanza',

@@ -17,7 +17,8 @@ export const power: typeof english = {
   },
   notificationsOff: {
     title: 'Notifiche disattivate',
-    message: 'Senza notifiche non ricevi un avviso se il telefono interrompe la navigazione o la registrazione. Attivale nelle impostazioni dell’app.',
+    message:
+      'Senza notifiche non ricevi un avviso se il telefono interrompe la navigazione o la registrazione. Attivale nelle impostazioni dell’app.',
   },
   startAnyway: 'Avvia comunque',
   batteryInsufficient:
