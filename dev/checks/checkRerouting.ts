@@ -37,7 +37,7 @@ const DEVIATION_LENGTHS_M = [80, 150, 300, 500, 1100];
 const WALK =
   profile === 'hike' ? { speedMps: 1.2, intervalSec: 4 } : { speedMps: 4, intervalSec: 1 };
 const MAX_RETURN_DISTANCE_M = 8000;
-/** The walker is on the route's own way, and not merely near it. */
+/** Within 3 m of the route, the walker is on the route's way and not on a parallel one. */
 const MAX_ROUTE_OFFSET_M = 3;
 
 type DeviationResult = 'rejoined' | 'rejoinedByMap' | 'noWay' | 'lost';

@@ -20,7 +20,7 @@ import { pino } from 'pino';
 
 const MAX_RELATIVE_ERROR = 0.25;
 
-/** Bounds are given as shares of the imported area. */
+/** Bounds are fractions of the imported area, from 0 to 1. */
 const REGIONS: Record<string, RegionDefinition> = {
   everything: { bounds: [0, 0, 1, 1], layerIds: [], maxZoom: 14 },
   'everything, with slope': { bounds: [0, 0, 1, 1], layerIds: ['slope'], maxZoom: 16 },

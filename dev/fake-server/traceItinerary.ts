@@ -47,8 +47,8 @@ function* joinPoints(
 }
 
 /**
- * Joins places by the shortest ways. Unlike the planner, a written tour prefers no kind of way, and
- * on foot it may lead over alpine paths and via ferratas.
+ * Joins places by the shortest paths. Unlike the planner, it gives all kinds of way the same cost,
+ * and allows alpine paths and via ferratas on foot.
  */
 export function traceItinerary(
   { junctions }: Pick<SampleTileSources, 'junctions'>,

@@ -13,8 +13,10 @@ import {
 /** The packages of React Native that our code uses. All of it would take minutes. */
 const REACT_SOURCE_PATTERN =
   /\/facebook\/react\/((bridge|defaults|module\/model|turbomodule\/core\/interfaces)\/)?\w+\.kt$/;
-/** With no SDK every Android name is unresolved, so only these diagnostics tell of a fault. */
-const FAULT_PATTERN =
+/**
+ * With no SDK, every Android name is unresolved. Only these diagnostics are errors in the source.
+ */
+const SOURCE_ERROR_PATTERN =
   /\[(ABSTRACT_\w+_NOT_IMPLEMENTED|ARGUMENT_TYPE_MISMATCH|INVISIBLE_REFERENCE|NAMED_PARAMETER_NOT_FOUND|NO_VALUE_FOR_PARAMETER|NOTHING_TO_OVERRIDE|OVERRIDING_FINAL_MEMBER|TOO_MANY_ARGUMENTS|UNSAFE_CALL|VIRTUAL_MEMBER_HIDDEN|\w+_ON_OVERRIDE)\]|Unresolved reference '(specs|Native\w+Spec|emit\w+)'/;
 
 /** Runs the two scripts that Gradle runs. `react-native codegen` would ignore our Java package. */
@@ -62,11 +64,13 @@ export function checkKotlinTypes(temporaryDirectory: string): void {
   const errors = compileKotlin(temporaryDirectory);
   const androidLineIds = new Set(
     errors
-      .filter((error) => error.includes('[UNRESOLVED_REFERENCE') && !FAULT_PATTERN.test(error))
+      .filter(
+        (error) => error.includes('[UNRESOLVED_REFERENCE') && !SOURCE_ERROR_PATTERN.test(error),
+      )
       .map(getLineId),
   );
   const faults = errors.filter(
-    (error) => FAULT_PATTERN.test(error) && !androidLineIds.has(getLineId(error)),
+    (error) => SOURCE_ERROR_PATTERN.test(error) && !androidLineIds.has(getLineId(error)),
   );
   assert(faults.length === 0, faults.join(''));
 }

@@ -6,7 +6,7 @@ import { simulateWalk, type WalkOptions } from '@forcella/dev/simulation/simulat
 import { filterFixes } from './filteredFixes';
 import { createTrack, ORIGIN } from './track';
 
-/** What different sensors make of the true speed. */
+/** Each sensor model maps the true speed to the speed that a fix reports. */
 export const SPEED_SENSORS = {
   'a speed': (fix: Fix) => fix,
   'no speed': (fix: Fix) => ({ ...fix, speedMps: null }),

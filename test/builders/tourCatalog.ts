@@ -1,7 +1,7 @@
 import { createFakeServices } from '../fakes/fakeServices';
 import { flushPromises, launchStores } from './stores';
 
-/** Launches the stores against a server whose tour responses the test sends by hand. */
+/** Launches the stores. Each tour request stays pending until the test calls its `sendResponse`. */
 export async function launchTourCatalog(services = createFakeServices()) {
   const requests = [];
   const rejectRequest = services.fetch;

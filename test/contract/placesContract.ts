@@ -22,7 +22,7 @@ export const CONTRACT_PLACES = [
   createPlaceRecord('peak', 'Όλυμπος', [900_000, -600_000]),
   createPlaceRecord('village', 'Au', [30_000, 0]),
   createPlaceRecord('hut', 'Auzzo', [200, 0]),
-  // More than one search reads of the keys, and all before "Auzzo" in their order.
+  // More keys than one search reads, all of which sort before "Auzzo".
   ...Array.from({ length: 3000 }, (_, index) =>
     createPlaceRecord('stop', `Auweg ${index}`, [1000 + index * 50, 1000]),
   ),
@@ -79,7 +79,7 @@ export function describePlacesContract(title, openRepository) {
       expect(places.map(({ kind }) => kind)).toEqual(['peak', 'hut', 'stop', 'peak']);
     });
 
-    it('ranks the nearer of two namesakes first', async () => {
+    it('ranks the nearer of two places of the same name first', async () => {
       const near = createPoint([90_000, 0]);
       expect((await searchPlaces('schonberg', { near }))[0]).toMatchObject(near);
     });

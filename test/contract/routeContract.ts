@@ -91,9 +91,9 @@ export function describeRouteContract(title, openRouter) {
     it.each([
       ['a start far from any path', 'noPathNearby', 0, ['hike', WILDERNESS, HUT]],
       ['an end far from any path', 'noPathNearby', 2, ['hike', VILLAGE, HUT, WILDERNESS]],
-      ['a road bike to an unpaved goal', 'noPathNearby', 1, ['road', VILLAGE, HUT]],
+      ['a road bike to an unpaved destination', 'noPathNearby', 1, ['road', VILLAGE, HUT]],
       ['waypoints outside the map', 'noPathNearby', 0, ['mtb', [900_000, 0], [901_000, 0]]],
-      ['a goal behind a T4 path', 'noConnection', 2, ['hike', VILLAGE, HUT, SUMMIT]],
+      ['a destination behind a T4 path', 'noConnection', 2, ['hike', VILLAGE, HUT, SUMMIT]],
       ['a hiking leg of 51 km', 'legTooLong', 1, ['hike', VILLAGE, [51_000, 0]]],
       [
         'more than 300 km in all',

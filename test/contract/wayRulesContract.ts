@@ -69,7 +69,7 @@ export function describeWayRulesContract(title, router) {
       ['highway=path mtb:scale=1 bicycle=no', 'mtb'],
       ['highway=track', 'road'],
     ])(
-      'does not end on a way with %s for %s, even when the goal lies on it',
+      'does not end on a way with %s for %s, even when the destination lies on it',
       async (tagText, profile) => {
         const southM = getShortcutNorthM(tagText);
         const rules = createRules(profile, { date: '2027-01-08' });

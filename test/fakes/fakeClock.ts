@@ -7,7 +7,7 @@ interface Ticker {
 /** 09:00 in the Alps on a summer Saturday. */
 export const START_TIMESTAMP_MS = Date.parse('2027-07-10T09:00:00+02:00');
 
-/** A clock that moves only when told to. */
+/** A clock that advances only when the test advances it. */
 export function createFakeClock() {
   const tickers = new Set<Ticker>();
   let timestampMs = START_TIMESTAMP_MS;

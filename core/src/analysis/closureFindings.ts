@@ -2,7 +2,7 @@ import type { RoutingProfile } from '../model/activity';
 import { isClosureActive, listClosures } from '../ways/closures';
 import type { Closure } from '../ways/way';
 import { groupFindings, type Finding } from './finding';
-import type { WayRange } from './wayRanges';
+import type { WayRange } from './ranges';
 
 function isExpired({ lastDay }: Closure, date: string): boolean {
   return lastDay.length === date.length && lastDay < date;

@@ -5,8 +5,8 @@ import type { Activity } from '../model/activity';
 import { scaleProgress } from '../tasks/scaleProgress';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { getHazard } from './hazard';
+import type { WayRange } from './ranges';
 import { mapSamples, type SampleRange } from './sampleRanges';
-import type { WayRange } from './wayRanges';
 
 /** Below a rock face, a recording can be up to 60 m from the mapped path. */
 const MAX_NEARBY_OFFSET_M = 60;

@@ -1,3 +1,4 @@
+import type { Branch } from '../junctions/pathGraph';
 import { findFirstIndex } from '../math/findFirstIndex';
 import { sumValues } from '../math/sumValues';
 
@@ -5,6 +6,11 @@ import { sumValues } from '../math/sumValues';
 export interface DistanceRange {
   startM: number;
   endM: number;
+}
+
+/** A stretch of the route on one edge, in one direction. */
+export interface WayRange extends DistanceRange {
+  branch: Branch;
 }
 
 export interface ClassRange<Value> extends DistanceRange {

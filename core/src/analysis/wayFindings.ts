@@ -3,7 +3,7 @@ import { getElevationMAt, type RouteIndex } from '../route-index/routeIndex';
 import { CAI_GRADES, isFormat1Way, type Way } from '../ways/way';
 import { createFindings, type Finding, type MappedScales, type PlainFindingKind } from './finding';
 import { getHazard, HAZARDS, isOnSnow } from './hazard';
-import type { WayRange } from './wayRanges';
+import type { WayRange } from './ranges';
 
 /** From an `mtbUphillGrade` of 3, an ascent is reported as `pushing`. */
 const MIN_PUSHING_GRADE = 3;

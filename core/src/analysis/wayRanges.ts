@@ -1,20 +1,21 @@
-import { areOpposite, type Branch } from '../junctions/pathGraph';
+import { areOpposite } from '../junctions/pathGraph';
 import type { MappedStretch } from '../map-matching/mappedStretches';
 import type { RouteMatch } from '../map-matching/matchRoute';
 import { clampToRange } from '../math/clampToRange';
 import type { Activity } from '../model/activity';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { listNearbyHazards } from './nearbyHazards';
-import { compareStarts, intersectRanges, listUncoveredRanges, type DistanceRange } from './ranges';
+import {
+  compareStarts,
+  intersectRanges,
+  listUncoveredRanges,
+  type DistanceRange,
+  type WayRange,
+} from './ranges';
 import { listSampleRanges, type SampleRange } from './sampleRanges';
 
 /** A range is at least 1 m long, since both ends of a gate or ladder can project onto one point. */
 const MIN_RANGE_M = 1;
-
-/** A stretch of the route on one edge, in one direction. */
-export interface WayRange extends DistanceRange {
-  branch: Branch;
-}
 
 /** The mapped ways under a route. All lists are in route order. */
 export interface RouteWays {

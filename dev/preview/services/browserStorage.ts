@@ -60,12 +60,12 @@ export function createBrowserKeyValueStorage(): BrowserKeyValueStorage {
 }
 
 export function createBrowserTileFiles(): FakeTileFiles {
-  const runTrackedTransaction = createStore('forcella-tile-files', 'files');
+  const fileStore = createStore('forcella-tile-files', 'files');
   return addDiskFullControl({
-    readFile: async (path) => (await get<Uint8Array>(path, runTrackedTransaction)) ?? null,
-    writeFile: (path, bytes) => set(path, bytes, runTrackedTransaction),
-    deleteFile: (path) => del(path, runTrackedTransaction),
+    readFile: async (path) => (await get<Uint8Array>(path, fileStore)) ?? null,
+    writeFile: (path, bytes) => set(path, bytes, fileStore),
+    deleteFile: (path) => del(path, fileStore),
     listFiles: async (directory) =>
-      listDirectory(await entries<string, Uint8Array>(runTrackedTransaction), directory),
+      listDirectory(await entries<string, Uint8Array>(fileStore), directory),
   });
 }

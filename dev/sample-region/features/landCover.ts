@@ -24,7 +24,7 @@ const CLEARING_RADII_M: Partial<Record<SamplePlaceKind, number>> = {
 };
 
 interface Site {
-  /** The elevation plus local variation, which frays the vegetation limits. */
+  /** The elevation plus noise, which makes the vegetation limits irregular. */
   climateElevationM: number;
   slope: number;
   /** 1 at a settlement, falling to 0 at the edge of its clearing. */

@@ -18,7 +18,7 @@ const CHANNEL_CONCAVITY = 0.33;
 const SWEEP_COUNT = 12;
 const DRAINAGE_JITTER = 0.7;
 
-/** Harder rock stands steeper, which raises summits close to the main valley. */
+/** Areas with a higher maximum slope, which raises summits close to the main valley. */
 const MASSIFS = [
   { x: -2900, y: -500, radiusM: 1100, hardness: 0.95 },
   { x: 2700, y: 900, radiusM: 1100, hardness: 1.1 },

@@ -2,7 +2,7 @@ import { contours } from 'd3-contour';
 import { TERRAIN_RADIUS_M, type PlanePoint } from '../plane';
 import type { SquareGrid } from './grid';
 
-/** Smaller rings are specks. A ring has about one point per cell that it passes. */
+/** Rings of fewer than 16 points are dropped. A ring has about one point per cell. */
 const MIN_RING_POINT_COUNT = 16;
 
 /** Returns the polygons in which the grid exceeds `threshold`, each as its outer ring and its holes. */

@@ -27,6 +27,7 @@ const VALLEYS: ValleyVertex[][] = [
 
 const MEANDER_AMPLITUDE_M = 130;
 const WIDTH_VARIATION = 0.5;
+const SMOOTHING_PASS_COUNT = 7;
 /** The floor rises from its axis, which keeps the river there. */
 const FLOOR_CROSS_SLOPE = 0.07;
 
@@ -37,11 +38,11 @@ function listAxisPoints(vertices: ValleyVertex[]) {
   // Elevation and width are smoothed as a second line, so that they stay paired with the axis.
   const axis = smoothLine(
     vertices.map(([x, y]) => ({ x, y })),
-    7,
+    SMOOTHING_PASS_COUNT,
   );
   const sections = smoothLine(
     vertices.map(([, , x, y]) => ({ x, y })),
-    7,
+    SMOOTHING_PASS_COUNT,
   );
   return axis.map((point, index) => ({
     center: warpPoint(point, MEANDER_AMPLITUDE_M),

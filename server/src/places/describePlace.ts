@@ -84,8 +84,8 @@ function listSearchedNames({ kind, tags }: PlaceFeature): string[] {
 
 function getImportance({ kind, tags, ele }: PlaceFeature): number {
   const heightImportance = kind === 'peak' ? Math.max(0, ele ?? 0) * PEAK_IMPORTANCE_PER_M : 0;
-  const fameImportance = (tags.wikidata ?? tags.wikipedia) ? ENCYCLOPEDIA_IMPORTANCE : 0;
-  return Math.round(IMPORTANCE_BY_KIND[kind] + heightImportance + fameImportance);
+  const encyclopediaImportance = (tags.wikidata ?? tags.wikipedia) ? ENCYCLOPEDIA_IMPORTANCE : 0;
+  return Math.round(IMPORTANCE_BY_KIND[kind] + heightImportance + encyclopediaImportance);
 }
 
 function getWebsite(tags: Tags): string | undefined {

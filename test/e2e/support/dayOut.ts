@@ -17,7 +17,7 @@ async function findAndRateTour(phone, { name }) {
   await phone.tap('4 stars');
 }
 
-async function checkSun(phone) {
+async function openSunAndShade(phone) {
   await phone.tap(/^Sun and shad/);
   await phone.waitForText('Sunniest start');
   await phone.tap('Back');
@@ -66,7 +66,7 @@ async function saveAndExportRecording(phone) {
 export async function runDayOut(phone, tour) {
   const walker = createRouteWalker(phone, getTourTrack(tour));
   await findAndRateTour(phone, tour);
-  await checkSun(phone);
+  await openSunAndShade(phone);
   await downloadRegion(phone);
 
   await startGuidanceOffline(phone, tour);

@@ -1,5 +1,6 @@
+import type { WayRange } from '../../analysis/ranges';
 import { measureSlopes } from '../../analysis/slopes';
-import { listRouteWays, type WayRange } from '../../analysis/wayRanges';
+import { listRouteWays } from '../../analysis/wayRanges';
 import type { JunctionTile } from '../../junctions/junctionTile';
 import { createMappedPredicate } from '../../map-matching/mappedStretches';
 import { matchRoute, type MatchedPart, type RouteMatch } from '../../map-matching/matchRoute';

@@ -1,6 +1,6 @@
 import { getHazard, isHarder, type Hazard } from '../../analysis/hazard';
+import type { WayRange } from '../../analysis/ranges';
 import { createTileLookup } from '../../analysis/tileLookup';
-import type { WayRange } from '../../analysis/wayRanges';
 import type { JunctionTile } from '../../junctions/junctionTile';
 import {
   areOpposite,

@@ -1,7 +1,6 @@
 import { MAX_INTERRUPTION_M } from '../../analysis/finding';
 import { getHazard, isHarder } from '../../analysis/hazard';
-import type { DistanceRange } from '../../analysis/ranges';
-import type { WayRange } from '../../analysis/wayRanges';
+import type { DistanceRange, WayRange } from '../../analysis/ranges';
 import type { RouteMatch } from '../../map-matching/matchRoute';
 import type { Activity } from '../../model/activity';
 import { getCoordinateAt } from '../../route-index/routeIndex';

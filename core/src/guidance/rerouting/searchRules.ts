@@ -1,5 +1,5 @@
 import { isHarder, isOnSnow } from '../../analysis/hazard';
-import type { WayRange } from '../../analysis/wayRanges';
+import type { WayRange } from '../../analysis/ranges';
 import { getRoutingProfile, type Activity } from '../../model/activity';
 import type { Grade } from '../../model/grades';
 import type { Coordinate } from '../../model/track';

@@ -1,4 +1,4 @@
-import type { WayRange } from '../../analysis/wayRanges';
+import type { WayRange } from '../../analysis/ranges';
 import { createRouteWindow, type RouteWindow } from '../../map-matching/routeWindows';
 import { findFirstIndex } from '../../math/findFirstIndex';
 import { getRoutingProfile, type Activity, type RoutingProfile } from '../../model/activity';
