@@ -96,7 +96,7 @@ describe('a notice', () => {
     expect(containsCoordinate(app.map.getViewState().bounds, ORIGIN)).toBe(true);
   });
 
-  it('leads to the coverage once a server that was down at the first launch answers', async () => {
+  it('leads to the coverage once a server that was down at the first launch responds', async () => {
     const app = installApp();
     app.network.setFault(/./, NETWORK_FAULTS.connectionRefused);
     await app.openApp();

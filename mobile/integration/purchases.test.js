@@ -62,7 +62,7 @@ describe('a purchase', () => {
     expect(app.stores.entitlement.getState().pro).toBe(true);
   });
 
-  it('reports a failure until the retry goes through', async () => {
+  it('reports a failure until the retry succeeds', async () => {
     const app = await tapSlopeOverlay();
     await requestFromStore(app, /^Buy for/, new Error('Billing unavailable'));
     expect(app.getText()).toContain('The purchase did not go through');

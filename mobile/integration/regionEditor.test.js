@@ -11,7 +11,7 @@ it('downloads the layers that the map shows', async () => {
   expect(phone.packs[0].mapStyle).toContain('layers=slope,publisher');
 });
 
-it('lifts a refusal once the user has freed storage', async () => {
+it('allows a refused download once the user has freed storage', async () => {
   const app = await launchApp({ isPro: true });
   phone.freeSpaceBytes = 400e6;
   await app.tap('Settings', /^Offline regions/, 'Add region');

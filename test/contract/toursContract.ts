@@ -178,7 +178,7 @@ export function describeToursContract(title, openRepository) {
       );
     });
 
-    it('answers 404 for an unknown id', async () => {
+    it('responds with 404 for an unknown id', async () => {
       expect(await getFailure('/tours/unknown')).toEqual([404, 'notFound']);
     });
 

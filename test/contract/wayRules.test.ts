@@ -12,7 +12,7 @@ function formatLocalPoint({ lat, lon }) {
   return `${(lon - ORIGIN.lon) / (unit.lon - ORIGIN.lon)},${(lat - ORIGIN.lat) / (unit.lat - ORIGIN.lat)}`;
 }
 
-/** Does what the import does, without a database. A node's id is its point. */
+/** Classifies the network like the import, without a database. A node's id is its point. */
 function classifyNetwork({ nodes, ways }) {
   const tagsByNodeId = new Map(nodes.map(({ point, tags }) => [String(point), tags]));
   return ways

@@ -2,7 +2,7 @@ import { expect, inject, it } from 'vitest';
 import { ORIGIN } from '../builders/track';
 import { launchPhone } from './support/launchPhone';
 
-it('reports a server that fails in use, and draws the map unasked once it answers', async () => {
+it('reports a server that fails in use, and redraws the map automatically once it responds', async () => {
   const phone = await launchPhone({ isMapDrawn: true });
   await phone.map.waitUntilIdle();
   await phone.page.route(`${inject('serverUrl')}/**`, (route) => route.abort());

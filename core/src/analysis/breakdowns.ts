@@ -10,10 +10,11 @@ import {
   type Breakdown,
   type ClassRange,
   type DistanceRange,
+  type WayRange,
 } from './ranges';
 import { mapSamples } from './sampleRanges';
 import type { TileLookup } from './tileLookup';
-import type { RouteWays, WayRange } from './wayRanges';
+import type { RouteWays } from './wayRanges';
 
 /**
  * `road` is any way that needs no grade, and `ungraded` a trail that lacks one. `offPath` follows

@@ -12,7 +12,7 @@ const matchRange = (startM, endM) => ({
 });
 
 describe('hard sections', () => {
-  it('tells where a grade lies and how long it is', () => {
+  it('reports the position and length of a grade', () => {
     const T4 = { sacGrade: 4 };
     expect(analyzeWayChain([{}, T4, {}, T4, {}, {}, T4]).findings).toMatchObject([
       {
@@ -23,7 +23,7 @@ describe('hard sections', () => {
     ]);
   });
 
-  it('has nothing to say of T2', () => {
+  it('reports no finding for T2', () => {
     expect(analyzeWayChain([{ sacGrade: 2 }]).findings).toEqual([]);
   });
 
@@ -82,7 +82,7 @@ describe('closures', () => {
     expect(analyzeWayChain([{ closures: [{ ...SUMMER, mode: 'bike' }] }]).findings).toEqual([]);
   });
 
-  it('leaves out a closure that has ended for good', () => {
+  it('leaves out a closure that has ended and does not recur', () => {
     const closure = { ...SUMMER, firstDay: '2025-03-15', lastDay: '2025-09-15' };
     expect(analyzeWayChain([{ closures: [closure] }]).findings).toEqual([]);
   });

@@ -36,7 +36,7 @@ function fillPoints(points, terrainElevationsM) {
   );
 }
 
-describe('phantom climbs', () => {
+describe('false ascent', () => {
   it.each([1, 10, 50])(
     'gives a ledge in a cliff only its real rise, with points %i m apart',
     (spacingM) => {
@@ -46,7 +46,7 @@ describe('phantom climbs', () => {
     },
   );
 
-  it('adds no ascent for a line that strays 10 m to either side of a level traverse', () => {
+  it('adds no ascent for a line that deviates 10 m to either side of a level traverse', () => {
     const line = Array.from({ length: 21 }, (_, index) =>
       createPoint([10 * Math.sin((index * Math.PI) / 2), index * 60]),
     );

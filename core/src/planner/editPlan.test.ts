@@ -146,7 +146,7 @@ it('checks routed segments again after reversing', () => {
   ]);
 });
 
-describe('any sequence of edits and router answers', () => {
+describe('any sequence of edits and router responses', () => {
   function resolveRequest(plan, choice) {
     const waitingSegments = plan.segments.filter(needsRouting);
     const segment = waitingSegments[choice % waitingSegments.length];

@@ -42,7 +42,7 @@ describe('applyRoutingFailure', () => {
   const failSegment = (failure) =>
     applyRoutingFailure(reversedPlan, reversedPlan.segments[0], failure);
 
-  it('keeps a reversed line when the server does not answer', () => {
+  it('keeps a reversed line when the server does not respond', () => {
     expect(failSegment({ code: 'unavailable' })).toBe(reversedPlan);
   });
 

@@ -18,7 +18,7 @@ it('passes over a fragment of a path that leads nowhere', async () => {
   expect(path.distanceM).toBeCloseTo(1000, 0);
 });
 
-it('knows that an island has no way although distant tiles are missing', async () => {
+it('finds no way to an island although distant tiles are missing', async () => {
   const isMissing = ({ x }) => x > 8720;
   expect(await findLegTo([0, 2000], [VALLEY_PATH, '0,2000 100,2000'], { isMissing })).toEqual({
     status: 'noWay',

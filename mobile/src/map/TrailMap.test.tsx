@@ -92,7 +92,7 @@ describe('with a failing server', () => {
     expect(handleMount).toHaveBeenCalledTimes(1);
   });
 
-  it('reloads the same view unasked once the tile is served', async () => {
+  it('reloads the same view automatically once the tile is served', async () => {
     const { fetch, handleMount } = await renderMap();
     moveTo(13);
     failTile(13);

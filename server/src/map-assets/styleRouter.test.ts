@@ -48,7 +48,7 @@ describe('GET /styles', () => {
     ['hiking.json?layers=shadow', 400],
     ['hiking.json?colorScheme=sepia', 400],
     ['hiking.json?serverUrl=maps', 400],
-  ])('answers %s with status %i', async (path, expected) => {
+  ])('responds to %s with status %i', async (path, expected) => {
     expect((await request(app).get(`/styles/${path}`)).status).toBe(expected);
   });
 });

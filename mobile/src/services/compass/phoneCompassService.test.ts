@@ -17,7 +17,7 @@ it('runs the sensor until the last listener leaves', () => {
   expect(phone.isCompassRunning).toBe(false);
 });
 
-it('ignores a sway across north', () => {
+it('ignores a small change across north', () => {
   const onHeading = jest.fn();
   const stopWatch = createPhoneCompassService().watchHeading(onHeading);
   [359, 0, 359, 5].forEach(phone.emitHeading);

@@ -17,7 +17,7 @@ it('reports a lost connection', async () => {
   expect(connectivity.getState()).toBe(false);
 });
 
-it('catches up on a change during a suspension', async () => {
+it('reports a change that happened during a suspension', async () => {
   const connectivity = await launchConnectivity();
   phone.setAppState('background');
   phone.isConnected = false;

@@ -52,7 +52,7 @@ describe('watchRouteAnalysis', () => {
     expect(results).toMatchObject([{ analysis: { findings: [{ isActive: true }] } }]);
   });
 
-  it('reports a route as incomplete while its tiles are out of reach', async () => {
+  it('reports a route as incomplete while its tiles are unavailable', async () => {
     const { results } = await watchWay({ sacGrade: 4 }, false);
     expect(results).toMatchObject([{ hasMissingTiles: true, analysis: { isIncomplete: true } }]);
   });

@@ -64,7 +64,7 @@ it('grants Pro when Restore finds a purchase', async () => {
   expect(stores.entitlement.getState()).toMatchObject({ pro: true, productId: 'pro' });
 });
 
-it('keeps Pro when the phone turns out to be offline while the store answers', async () => {
+it('keeps Pro when the phone goes offline during the store query', async () => {
   const { services, stores } = await launchStores();
   await stores.entitlement.buyPro();
   services.billing.getStatus = async () => {

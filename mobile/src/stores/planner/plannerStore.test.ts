@@ -47,7 +47,7 @@ describe('routing', () => {
     ]);
   });
 
-  it('drops the answer for a segment that has changed since', async () => {
+  it('drops the response for a segment that has changed since', async () => {
     const { planner, requests, addPoints } = await openPlanner();
     addPoints(0, 1000);
     await runPendingWork();
@@ -57,7 +57,7 @@ describe('routing', () => {
     expect(getKinds(planner)).toEqual(['pending']);
   });
 
-  it('leaves a segment straight after 10 s without an answer', async () => {
+  it('leaves a segment straight after 10 s without a response', async () => {
     const { planner, addPoints } = await openPlanner();
     addPoints(0, 1000);
     await jest.advanceTimersByTimeAsync(10_000);

@@ -47,7 +47,7 @@ it.each(['planned', 'imported', 'recorded'])(
   },
 );
 
-it('keeps the statistics marked as minimums while no height tile is in reach', async () => {
+it('keeps the statistics marked as minimums while no height tile is available', async () => {
   const { readSummary } = await saveRoute({ hasTile: false });
   expect(await readSummary()).toMatchObject({
     ascentM: 20,

@@ -133,7 +133,7 @@ describe('deleteMoment', () => {
     expect([...(await routes.getMoments(ID)), ...(await photos.listPhotos())]).toEqual([]);
   });
 
-  it('deletes the moment and its photo for good on a full disk', async () => {
+  it('deletes the moment and its photo permanently on a full disk', async () => {
     const { routes, records, photos } = await openLibraryWithRoute();
     records.setDiskFull(true);
     await routes.deleteMoment(ID, MOMENT.id);

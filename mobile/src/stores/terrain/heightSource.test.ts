@@ -80,7 +80,7 @@ describe('readSurface', () => {
     expect(surface.tileRows).toEqual([]);
   });
 
-  it('rejects at the first tile that is out of reach', async () => {
+  it('rejects at the first tile that is unavailable', async () => {
     const { getTile, readSurface } = createSource(() => null);
     const addresses = Array.from({ length: 30 }, (_, x) => ({ ...address, x }));
 

@@ -104,7 +104,7 @@ describe('importEditorialTours', () => {
     expect((await importLines([{ gpx: '.\\tour.gpx' }])).importedCount).toBe(1);
   });
 
-  it('rejects a Latin-1 record rather than garble its name', async () => {
+  it('rejects a Latin-1 record rather than misdecode its name', async () => {
     expect((await importLines([{ name: 'Hütte' }], false, 'latin1')).rejections).toEqual([
       'line 1 (north): text must be saved as UTF-8',
     ]);

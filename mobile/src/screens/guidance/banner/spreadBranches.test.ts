@@ -13,7 +13,7 @@ describe('spreadBranches', () => {
     expect(spreadAngles([-80, 5, 100], 0, 'left')).toEqual([-80, 5, 100]);
   });
 
-  it('opens a narrow fork and leans the arrow to its side', () => {
+  it('widens a narrow fork and rotates the arrow to its side', () => {
     expect(spreadAngles([2, 12], 0, 'left')).toEqual([-25, 23]);
   });
 
