@@ -26,13 +26,26 @@ it('allows a refused download once the user has freed storage', async () => {
   expect(phone.packs).toHaveLength(1);
 });
 
-it('renames a region', async () => {
-  const app = await launchApp({ isPro: true });
-  await startRegionDownload(app);
-  await app.tap('Rename Region 1');
-  await app.fillField('Name', 'Larchtal');
-  await app.tap('Save');
-  expect(app.listLabels()).toContain('Delete Larchtal');
+describe('renaming a region', () => {
+  async function enterNewName() {
+    const app = await launchApp({ isPro: true });
+    await startRegionDownload(app);
+    await app.tap('Rename Region 1');
+    await app.fillField('Name', 'Larchtal');
+    return app;
+  }
+
+  it('shows the new name', async () => {
+    const app = await enterNewName();
+    await app.tap('Save');
+    expect(app.listLabels()).toContain('Delete Larchtal');
+  });
+
+  it('keeps the typed name when the user declines to discard it', async () => {
+    const app = await enterNewName();
+    await app.tap('Close', 'Cancel');
+    expect(app.getField('Name')).toHaveDisplayValue('Larchtal');
+  });
 });
 
 it('offers Resume, and not Pause, for a download whose purchase was refunded', async () => {

@@ -11,6 +11,7 @@ import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { OfflineRegion } from '../../stores/regions/offlineRegion';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
 
@@ -38,16 +39,20 @@ export function RegionName({ region }: { region: OfflineRegion }) {
 function RenameSheet({ region, onClose }: { region: OfflineRegion; onClose: () => void }) {
   const { t } = useTranslation();
   const { regions } = useStores();
+  const confirmDiscard = useDiscardConfirmation();
   const [name, setName] = useState(region.name);
   const saving = useAsyncAction(async () => {
     await regions.renameRegion(region.id, name.trim() || region.name);
     onClose();
   });
+  const closeSheet = useAsyncAction(async () => {
+    if (name === region.name || (await confirmDiscard())) onClose();
+  });
   const footer = (
     <Button label={t('common.save')} isLoading={saving.isRunning} onPress={saving.runAction} />
   );
   return (
-    <Sheet title={t('offline.rename.title')} footer={footer} onClose={onClose}>
+    <Sheet title={t('offline.rename.title')} footer={footer} onClose={closeSheet.runAction}>
       <TextField
         label={t('common.name')}
         defaultValue={region.name}
