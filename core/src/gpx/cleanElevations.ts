@@ -1,26 +1,11 @@
 import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { getVehicleRangeM, type Change, type Jump } from './jumps';
+import { createElevationSeries, type ElevatedPoint } from './elevationSeries';
 import { findRecordingStartMs } from './measuredTimes';
 import { omitValues, type CleanedTrack } from './omitValues';
 import { findOutliers } from './outliers';
 import { smoothElevations } from './smoothElevations';
-import { getIntervalSec } from './trackSteps';
-
-type ElevatedPoint = TrackPoint & { ele: number };
-
-/** A change is a jump beyond this noise, plus this gradient, plus climbing at this speed. */
-const NOISE_M = 15;
-const GRADIENT = 0.5;
-const CLIMBING_SPEED_MPS = 0.5;
-/** Gives the duration of a step that has no times. */
-const WALKING_SPEED_MPS = 1;
-const STEADY_STEP_COUNT = 3;
-const MAX_STEADY_DEVIATION_FRACTION = 0.4;
-/** The fastest and the tallest lifts in Europe, roughly. */
-const MAX_LIFT_SPEED_MPS = 7;
-const MAX_LIFT_HEIGHT_M = 300;
 
 /** A fault of this size shows poor reception. Without one, no elevation is ever smoothed. */
 const LARGE_SPIKE_M = 50;
@@ -29,52 +14,6 @@ const LARGE_SPIKE_M = 50;
 const SHORE_NOISE_M = 8;
 const SHORE_GRADIENT = 0.3;
 const SHORE_STEP_FACTOR = 3;
-
-function getElevationChange(from: ElevatedPoint, to: ElevatedPoint): Change {
-  return { x: to.ele - from.ele, y: 0 };
-}
-
-/** Whether the steps before or after a pair all change alike, as on a steep cable car. */
-function isSteadyChange(points: readonly ElevatedPoint[], fromIndex: number, toIndex: number) {
-  const changeM = points[toIndex].ele - points[fromIndex].ele;
-  const isSteadyFrom = (startIndex: number) => {
-    const endIndex = startIndex + STEADY_STEP_COUNT;
-    if (startIndex < 0 || endIndex >= points.length) return false;
-    for (let index = startIndex; index < endIndex; index++) {
-      const ratio = (points[index + 1].ele - points[index].ele) / changeM;
-      if (Math.abs(ratio - 1) > MAX_STEADY_DEVIATION_FRACTION) return false;
-    }
-    return true;
-  };
-  return isSteadyFrom(fromIndex - STEADY_STEP_COUNT) || isSteadyFrom(toIndex);
-}
-
-function findElevationJump(
-  points: readonly ElevatedPoint[],
-  fromIndex: number,
-  toIndex: number,
-  hasMeasuredTimes: boolean,
-): Jump | null {
-  const from = points[fromIndex];
-  const to = points[toIndex];
-  const changeM = Math.abs(to.ele - from.ele);
-  if (changeM <= NOISE_M) return null;
-  const distanceM = getDistanceM(from, to);
-  const intervalSec = getIntervalSec(from, to);
-  const isTimed = hasMeasuredTimes && intervalSec > 0;
-  const climbingSec = isTimed ? intervalSec : distanceM / WALKING_SPEED_MPS;
-  const toleranceM = NOISE_M + GRADIENT * distanceM + CLIMBING_SPEED_MPS * climbingSec;
-  if (changeM <= toleranceM || isSteadyChange(points, fromIndex, toIndex)) return null;
-
-  // A lift needs no distance, and a cable car exceeds `GRADIENT` by up to 1.
-  let rideM = MAX_LIFT_HEIGHT_M + distanceM;
-  if (isTimed) {
-    const rangeM = getVehicleRangeM(points, fromIndex, toIndex, getElevationChange);
-    rideM = Math.min(rideM, rangeM, MAX_LIFT_SPEED_MPS * intervalSec);
-  }
-  const maxSize = to.isAfterBreak ? Infinity : toleranceM + rideM;
-  return { change: getElevationChange(from, to), maxSize };
-}
 
 /** Whether the track comes down to 0 m by way of `points[index]`, from the side `direction`. */
 function isShore(points: readonly ElevatedPoint[], index: number, direction: 1 | -1): boolean {
@@ -115,11 +54,7 @@ export function* cleanElevations(track: Track): SlicedTask<CleanedTrack & { isSm
   yield 0;
   const points = elevatedPoints.filter((point) => !faultyPoints.has(point));
   const hasMeasuredTimes = findRecordingStartMs(track) !== undefined;
-  const outliers = yield* findOutliers({
-    length: points.length,
-    findJump: (fromIndex, toIndex) =>
-      findElevationJump(points, fromIndex, toIndex, hasMeasuredTimes),
-  });
+  const outliers = yield* findOutliers(createElevationSeries(points, hasMeasuredTimes));
   outliers.forEach((index) => faultyPoints.add(points[index]));
   const cleaned = yield* omitValues(track, 'ele', faultyPoints);
   if (points.length === 0) return { ...cleaned, faultyCount: 0 };

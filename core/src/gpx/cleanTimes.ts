@@ -30,8 +30,8 @@ function createTimeSeries(points: readonly TimedPoint[]): Series {
       if (Math.abs(changeMs) <= toleranceMs) return null;
       const isAtEnd = fromIndex < END_POINT_COUNT || toIndex >= points.length - END_POINT_COUNT;
       const maxPauseMs = isAtEnd ? MAX_END_PAUSE_MS : MAX_PAUSE_MS;
-      const maxSize = toleranceMs + (changeMs < 0 ? MAX_BACKWARD_MS : maxPauseMs);
-      return { change: { x: changeMs, y: 0 }, maxSize };
+      const maxPossibleSize = toleranceMs + (changeMs < 0 ? MAX_BACKWARD_MS : maxPauseMs);
+      return { change: { x: changeMs, y: 0 }, maxOwnPaceSize: toleranceMs, maxPossibleSize };
     },
   };
 }

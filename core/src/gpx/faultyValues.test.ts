@@ -28,6 +28,10 @@ const movePoints = (track, indexes, northM) =>
   changePoints(track, indexes, (point) => offsetCoordinate(point, 0, northM));
 const raisePoints = (track, indexes, riseM) =>
   changePoints(track, indexes, ({ ele }) => ({ ele: ele + riseM }));
+const delayPoints = (track, startIndex, delaySec) =>
+  changePoints(track, listIndexes(startIndex, track.length), ({ timestampMs }) => ({
+    timestampMs: timestampMs + delaySec * 1000,
+  }));
 
 function importTrack(track) {
   const bytes = Buffer.from(createGpxText({ routes: [{ name: 'Walk', track }] }));
@@ -150,6 +154,18 @@ describe('a flat walk whose elevations scatter', () => {
   });
 });
 
+describe('the first point after a rest of two hours', () => {
+  const walk = delayPoints(WALK, 170, 7200);
+
+  it('is removed alone when it is at a cell tower', () => {
+    expect(importTrack(movePoints(walk, [170], 3000)).skipped.pointCount).toBe(1);
+  });
+
+  it('loses its elevation alone when that is 300 m off', () => {
+    expect(importTrack(raisePoints(walk, [170], 300)).skipped.elevationCount).toBe(1);
+  });
+});
+
 it('removes a stale fix at the start of a later segment', () => {
   const track = movePoints(WALK, listIndexes(101, 99), 4000);
   track[100] = { ...track[100], isAfterBreak: true };
@@ -223,11 +239,22 @@ it.each([
       (index) => index * 10 + clampIndex(index, 50, 21) * 27,
     ),
   ],
+  ['a night in a hut', delayPoints(WALK, 150, 50_000)],
   [
-    'a night in a hut',
-    changePoints(WALK, listIndexes(150, 50), ({ timestampMs }) => ({
-      timestampMs: timestampMs + 5e7,
-    })),
+    'a single fix on a summit between two signal gaps',
+    delayPoints(
+      delayPoints(raisePoints(movePoints(WALK, [90], 900), [90], 600), 90, 5400),
+      91,
+      3600,
+    ),
+  ],
+  [
+    'a planned line of three points to a summit and back',
+    [
+      [0, 0, 1000],
+      [0, 3000, 2000],
+      [10, 0, 1000],
+    ].map(createPoint),
   ],
   ['a barometer that is recalibrated', raisePoints(WALK, listIndexes(100, 100), 200)],
 ])('leaves %s as it is', (_, track) => {

@@ -10,11 +10,13 @@ export interface Change {
   y: number;
 }
 
-/** A change that is too large for the track's own pace: a ride in a vehicle, or a fault. */
+/** A change far beyond an ordinary step: a signal gap, a ride in a vehicle, or a fault. */
 export interface Jump {
   change: Change;
-  /** The largest size of `change` that is physically possible. */
-  maxSize: number;
+  /** The largest size of `change` that the track's own pace explains in the elapsed time. */
+  maxOwnPaceSize: number;
+  /** The largest size that is physically possible, in any vehicle. */
+  maxPossibleSize: number;
 }
 
 export const getSize = ({ x, y }: Change) => Math.sqrt(x * x + y * y);

@@ -1,7 +1,7 @@
 import type { SlicedTask } from '../tasks/slicedTask';
 import { getSize, type Jump } from './jumps';
 
-const VALUES_PER_SLICE = 250;
+const VALUES_PER_SLICE = 100;
 /** Bounds the search for the start of a detour, which keeps the time linear. */
 const MAX_DETOUR_RUN_COUNT = 32;
 /** A detour of up to this many values is a spike, which is free to omit. */
@@ -10,15 +10,15 @@ const MAX_SPIKE_VALUE_COUNT = 3;
 // Omitting one value costs 1.
 /** At the start or end, no jump back confirms the fault. */
 const END_VALUE_COST = 3;
-/** Enough to omit a spike, and too little to omit any part of a ride. */
-const POSSIBLE_JUMP_COST = 0.25;
+/** For a jump that needs a vehicle: enough to omit a spike, and too little for anything else. */
+const RIDE_COST = 0.25;
 /** For a jump of twice the possible size, and again for each further doubling. */
 const IMPOSSIBLE_JUMP_COST = 60;
 
 /** The positions, elevations or times of a track, addressed by index. */
 export interface Series {
   length: number;
-  /** Returns `null` where the track's own pace explains the change. `fromIndex` is the lower. */
+  /** Returns `null` for an ordinary step. `fromIndex` is the lower. */
   findJump: (fromIndex: number, toIndex: number) => Jump | null;
   /** Whether the value is a copy rather than a new measurement. Omitting it costs nothing. */
   isRepeated?: (index: number) => boolean;
@@ -58,9 +58,10 @@ function* splitAtJumps({ length, findJump, isRepeated }: Series): SlicedTask<Run
   return runs;
 }
 
-function getJumpCost({ change, maxSize }: Jump): number {
-  const doublingCount = Math.log2(getSize(change) / maxSize);
-  return Math.max(POSSIBLE_JUMP_COST, IMPOSSIBLE_JUMP_COST * doublingCount);
+function getJumpCost({ change, maxOwnPaceSize, maxPossibleSize }: Jump): number {
+  const size = getSize(change);
+  if (size <= maxOwnPaceSize) return 0;
+  return Math.max(RIDE_COST, IMPOSSIBLE_JUMP_COST * Math.log2(size / maxPossibleSize));
 }
 
 /**
@@ -72,15 +73,17 @@ function findCheapestChain(series: Series, chains: Chain[], run: Run, startCost:
   let cheapest: Chain = { run, previous: null, cost: startCost };
   const netChange = { x: 0, y: 0 };
   let totalSize = 0;
-  let maxSize = 0;
+  let maxPossibleSize = 0;
   let omittedCount = 0;
 
-  /** A jump across the detour gets no more range than those that it replaces. */
-  function getDetourCost({ lastIndex }: Run): number {
-    if (getSize(netChange) >= totalSize / 2) return Infinity;
+  function getDetourCost({ run: { lastIndex }, cost }: Chain): number {
+    const omissionCost = omittedCount <= MAX_SPIKE_VALUE_COUNT ? 0 : omittedCount;
+    if (cost + omissionCost >= cheapest.cost || getSize(netChange) >= totalSize / 2)
+      return Infinity;
     const jump = series.findJump(lastIndex, run.firstIndex);
-    if (jump) return omittedCount + getJumpCost({ change: jump.change, maxSize });
-    return omittedCount <= MAX_SPIKE_VALUE_COUNT ? 0 : omittedCount;
+    if (!jump || getJumpCost(jump) === 0) return omissionCost;
+    // A jump across the detour gets no more range than those that it replaces.
+    return omittedCount + getJumpCost({ ...jump, maxPossibleSize });
   }
 
   for (let runCount = 0; runCount <= MAX_DETOUR_RUN_COUNT && cheapest.cost > 0; runCount++) {
@@ -90,12 +93,9 @@ function findCheapestChain(series: Series, chains: Chain[], run: Run, startCost:
     netChange.x += jump.change.x;
     netChange.y += jump.change.y;
     totalSize += getSize(jump.change);
-    maxSize = Math.max(maxSize, jump.maxSize);
-    if (previous.cost < cheapest.cost) {
-      const cost =
-        previous.cost + (runCount === 0 ? getJumpCost(jump) : getDetourCost(previous.run));
-      if (cost < cheapest.cost) cheapest = { run, previous, cost };
-    }
+    maxPossibleSize = Math.max(maxPossibleSize, jump.maxPossibleSize);
+    const cost = previous.cost + (runCount === 0 ? getJumpCost(jump) : getDetourCost(previous));
+    if (cost < cheapest.cost) cheapest = { run, previous, cost };
     omittedCount += previous.run.valueCount;
   }
   return cheapest;
