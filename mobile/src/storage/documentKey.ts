@@ -24,7 +24,7 @@ export function encodeDocument<Value>(
   return { name, json: JSON.stringify(schema.encode(value)) };
 }
 
-/** A store's part of a transaction. `publish` updates its state once `documents` are inserted. */
+/** A store's part of a transaction. `publishInsert` updates its state once `documents` are inserted. */
 export interface PendingInsert {
   documents: EncodedDocument[];
   publishInsert: () => void;

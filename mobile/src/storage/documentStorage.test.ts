@@ -135,8 +135,35 @@ describe.each([
     const corruptEntries = [...records.entries];
     await storage.collectGarbage();
     await storage.writeDocument(KEY, 'new');
-    const isQuarantined = ([key, text]) => records.entries.get(`quarantine/0/${key}`) === text;
+    const isQuarantined = ([key, text]) => records.entries.get(`quarantine/${key}`) === text;
     expect(corruptEntries.every(isQuarantined)).toBe(true);
+  });
+});
+
+describe('the quarantine', () => {
+  async function createQuarantine() {
+    const records = createFakeKeyValueStorage([
+      [`quarantine/0/document/${KEY.name}`, 'copy by release 1.1.0'],
+      [`document/${KEY.name}`, 'corrupt head'],
+    ]);
+    const storage = createDocumentStorage(records, createFakeErrorLog());
+    await storage.writeDocument(KEY, 'new');
+    const readCopies = () =>
+      [...records.entries].filter(([key]) => key.startsWith('quarantine/')).map(([, text]) => text);
+    return { storage, readCopies };
+  }
+
+  it('holds only the latest copy of a document', async () => {
+    const { storage, readCopies } = await createQuarantine();
+    await storage.collectGarbage();
+    expect(readCopies()).toEqual(['corrupt head']);
+  });
+
+  it('holds no copy of a removed document after garbage collection', async () => {
+    const { storage, readCopies } = await createQuarantine();
+    await storage.removeDocument(KEY);
+    await storage.collectGarbage();
+    expect(readCopies()).toEqual([]);
   });
 });
 

@@ -7,6 +7,7 @@ import {
   type EncodedDocument,
   type ReadResult,
 } from './documentKey';
+import { quarantineDocument, removeOrphanedCopies } from './quarantine';
 import {
   measureDocumentsBytes,
   parseInlineValue,
@@ -16,12 +17,7 @@ import {
 } from './readRecords';
 import { filterDocumentNames, groupChunkKeysByName } from './recordFormat';
 import { createTransactionManager, type TransactionBody } from './transaction';
-import {
-  quarantineDocument,
-  removeDocument,
-  removeOrphanedChunks,
-  writeDocument,
-} from './writeRecords';
+import { removeDocument, removeOrphanedChunks, writeDocument } from './writeRecords';
 
 interface Collection<Value> {
   documents: { name: string; value: Value }[];
@@ -56,7 +52,7 @@ export interface DocumentStorage {
     schema: DocumentKey<Value>['schema'],
   ) => Promise<Collection<Value>>;
   getSizeBytes: (prefix: string) => Promise<number>;
-  /** Removes the chunks that interrupted writes left behind. Safe beside other calls. */
+  /** Removes orphaned chunks and quarantined copies. It can run concurrently with other calls. */
   collectGarbage: () => Promise<void>;
 }
 
@@ -131,7 +127,9 @@ export function createDocumentStorage(
       ),
     getSizeBytes: async (prefix) => measureDocumentsBytes(storage, await listNames(prefix)),
     async collectGarbage() {
-      for (const [name, chunkKeys] of groupChunkKeysByName(await storage.getAllKeys())) {
+      const keys = await storage.getAllKeys();
+      await removeOrphanedCopies(storage, keys);
+      for (const [name, chunkKeys] of groupChunkKeysByName(keys)) {
         await enqueue(name, () => removeOrphanedChunks(storage, name, chunkKeys));
       }
     },

@@ -27,6 +27,8 @@ const headSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   value: z.unknown().optional(),
   chunks: chunkSetSchema.optional(),
+  /** Set when a transaction has added the document. */
+  transactionId: z.string().optional(),
 });
 export type Head = z.infer<typeof headSchema>;
 
@@ -88,15 +90,17 @@ export function serializeDocument(
   name: string,
   json: string,
   previousChunks: ChunkSet | undefined,
+  transactionId?: string,
 ): SerializedDocument {
+  const head = { version: FORMAT_VERSION, transactionId };
   if (json.length <= MAX_INLINE_LENGTH) {
-    return { headText: `{"version":${FORMAT_VERSION},"value":${json}}`, chunkEntries: [] };
+    return { headText: `${JSON.stringify(head).slice(0, -1)},"value":${json}}`, chunkEntries: [] };
   }
   const texts = splitIntoChunks(json);
   const generation = (previousChunks?.generation ?? 0) + 1;
   const chunks = { generation, count: texts.length, length: json.length };
   return {
-    headText: JSON.stringify({ version: FORMAT_VERSION, chunks }),
+    headText: JSON.stringify({ ...head, chunks }),
     chunkEntries: getChunkKeys(name, chunks).map((key, index) => [key, texts[index]]),
   };
 }

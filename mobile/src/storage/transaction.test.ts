@@ -79,11 +79,30 @@ describe('after a rollback has failed', () => {
     await storage.insertAll([...DOCUMENTS].reverse());
     expect(await readNotes(openStorage(records.reopenStorage()))).toBe('new,new');
   });
+});
 
-  it('keeps what it has shown on a launch that cannot read the undo log', async () => {
+describe('on a launch that cannot read the undo log', () => {
+  async function openWithCorruptLog() {
+    const records = createFakeKeyValueStorage();
+    const storage = openStorage(records);
+    await storage.insertAll([encodeDocument(REPLACED_KEY, 'committed')]);
+    void storage.insertAll([encodeDocument(ADDED_KEY, 'uncommitted')]);
+    await records.killAfterWrites(2);
+    const logKey = [...records.entries.keys()].find((key) => key.includes('undo-logs/'));
+    records.entries.set(logKey, '{');
+    return openStorage(records.reopenStorage());
+  }
+
+  it('removes the documents of that transaction, and of no other', async () => {
+    expect(await readNotes(await openWithCorruptLog())).toBe('committed');
+  });
+
+  it('rolls back once a failure of all reads has ended', async () => {
     const { records } = await failCommitAndRollback();
-    const getMany = (keys) => (keys[0].includes('undo') ? rejectCall() : records.getMany(keys));
-    const shownNotes = await readNotes(openStorage({ ...records, getMany }));
-    expect(await readNotes(openStorage(records.reopenStorage()))).toBe(shownNotes);
+    const faultyRecords = { ...records, getMany: rejectCall };
+    const storage = openStorage(faultyRecords);
+    await storage.readDocument(ADDED_KEY);
+    faultyRecords.getMany = records.getMany;
+    expect(await readNotes(storage)).toBe('old');
   });
 });

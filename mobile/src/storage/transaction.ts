@@ -3,7 +3,7 @@ import type { ErrorLog } from '../services/error-log/errorLog';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import { createSerialQueue } from '../tasks/serialQueue';
 import type { EncodedDocument } from './documentKey';
-import { readDocument, splitIntoBatches } from './readRecords';
+import { readDocument, readHeads, splitIntoBatches } from './readRecords';
 import { filterDocumentNames, getDocumentName, getHeadKey } from './recordFormat';
 import { removeDocument, restoreHeads, writeDocument, writeDocumentBatch } from './writeRecords';
 
@@ -18,6 +18,36 @@ type PreviousHeads = Map<string, string | null>;
 export type TransactionBody = (
   writeDocuments: (documents: readonly EncodedDocument[]) => Promise<void>,
 ) => Promise<void>;
+
+async function readLog(storage: KeyValueStorage, name: string): Promise<PreviousHeads | null> {
+  const log = await readDocument(storage, { name, schema: undoLogSchema });
+  if (log.status !== 'found') return null;
+  return new Map<string, string | null>(
+    log.value.map((entry) => (typeof entry === 'string' ? [entry, null] : entry)),
+  );
+}
+
+/**
+ * Finds the documents that the transaction of an unreadable log has added. Rejects while no document
+ * can be read, so that the next call of the storage repeats the recovery.
+ */
+async function rebuildLog(storage: KeyValueStorage, logName: string): Promise<PreviousHeads> {
+  const transactionId = logName.slice(UNDO_LOG_PREFIX.length);
+  const names = filterDocumentNames(await storage.getAllKeys(), '').filter(
+    (name) => name !== logName,
+  );
+  const previousHeads: PreviousHeads = new Map();
+  let readableCount = 0;
+  for (const batch of splitIntoBatches(names)) {
+    (await readHeads(storage, batch)).forEach((head, index) => {
+      if (head.status !== 'found') return;
+      readableCount++;
+      if (head.value.transactionId === transactionId) previousHeads.set(batch[index], null);
+    });
+  }
+  if (readableCount > 0 || names.length === 0) return previousHeads;
+  throw new Error(`None of ${names.length} documents is readable`);
+}
 
 /**
  * Runs transactions on `storage`. `committedRecords` is the view for all other access: it shows the
@@ -44,23 +74,9 @@ export function createTransactionManager(storage: KeyValueStorage, errorLog: Err
     }
   }
 
-  /** The documents of an unreadable log cannot be hidden, so they must not vanish later either. */
-  async function loadLog(name: string): Promise<void> {
-    const readLog = () => readDocument(storage, { name, schema: undoLogSchema });
-    const firstResult = await readLog();
-    const log = firstResult.status === 'found' ? firstResult : await readLog();
-    if (log.status !== 'found') return removeDocument(storage, name);
-    const previousHeads: PreviousHeads = new Map();
-    for (const entry of log.value) {
-      if (typeof entry === 'string') previousHeads.set(entry, null);
-      else previousHeads.set(...entry);
-    }
-    openLogs.set(name, previousHeads);
-  }
-
   async function recoverTransactions(): Promise<void> {
     for (const name of filterDocumentNames(await storage.getAllKeys(), UNDO_LOG_PREFIX)) {
-      await loadLog(name);
+      openLogs.set(name, (await readLog(storage, name)) ?? (await rebuildLog(storage, name)));
     }
     await errorLog.runBestEffort('storage.recover', rollBackOpenLogs);
   }
@@ -94,11 +110,12 @@ export function createTransactionManager(storage: KeyValueStorage, errorLog: Err
     await rollBackOpenLogs();
     const previousHeads = await readPreviousHeads(names);
     const entries = Array.from(previousHeads, (entry) => (entry[1] === null ? entry[0] : entry));
-    const logName = UNDO_LOG_PREFIX + names[0];
+    const id = Math.random().toString(36).slice(2);
+    const logName = UNDO_LOG_PREFIX + id;
     await writeDocument(storage, errorLog, { name: logName, json: JSON.stringify(entries) });
     openLogs.set(logName, previousHeads);
     try {
-      await body((documents) => writeDocumentBatch(storage, documents, previousHeads));
+      await body((documents) => writeDocumentBatch(storage, documents, previousHeads, id));
       await removeDocument(storage, logName);
       openLogs.delete(logName);
     } catch (error) {

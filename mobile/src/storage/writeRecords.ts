@@ -4,9 +4,7 @@ import type { EncodedDocument } from './documentKey';
 import { readHead, splitIntoBatches } from './readRecords';
 import { getChunkKeys, getHeadKey, groupChunkKeysByName, serializeDocument } from './recordFormat';
 
-const QUARANTINE_PREFIX = 'quarantine/';
-
-async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Promise<void> {
+export async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Promise<void> {
   for (const batch of splitIntoBatches(keys)) await storage.removeMany(batch);
 }
 
@@ -58,15 +56,15 @@ export async function writeDocumentBatch(
   storage: KeyValueStorage,
   documents: readonly EncodedDocument[],
   previousHeads: ReadonlyMap<string, string | null>,
+  transactionId: string,
 ): Promise<void> {
   for (const batch of splitIntoBatches(documents)) {
     const headTextByKey: Record<string, string> = {};
     for (const { name, json } of batch) {
       if (!previousHeads.has(name)) throw new RangeError(`name must be declared, received ${name}`);
-      const previousChunks = previousHeads.get(name)
-        ? await readChunkSet(storage, name)
-        : undefined;
-      const { headText, chunkEntries } = serializeDocument(name, json, previousChunks);
+      const { headText, chunkEntries } = previousHeads.get(name)
+        ? serializeDocument(name, json, await readChunkSet(storage, name))
+        : serializeDocument(name, json, undefined, transactionId);
       for (const [key, text] of chunkEntries) await storage.setItem(key, text);
       headTextByKey[getHeadKey(name)] = headText;
     }
@@ -94,15 +92,5 @@ export async function restoreHeads(
   for (const [name, head] of headByName) {
     const key = getHeadKey(name);
     if (head !== null && head !== (await storage.getItem(key))) await storage.setItem(key, head);
-  }
-}
-
-/** Copies all records of a corrupt document to keys that nothing writes again or removes. */
-export async function quarantineDocument(storage: KeyValueStorage, name: string): Promise<void> {
-  const allKeys = await storage.getAllKeys();
-  const sequenceNumber = allKeys.filter((key) => key.startsWith(QUARANTINE_PREFIX)).length;
-  for (const key of [getHeadKey(name), ...(groupChunkKeysByName(allKeys).get(name) ?? [])]) {
-    const text = await storage.getItem(key);
-    if (text !== null) await storage.setItem(`${QUARANTINE_PREFIX}${sequenceNumber}/${key}`, text);
   }
 }
