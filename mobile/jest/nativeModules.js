@@ -2,7 +2,7 @@
 // JavaScript runs unchanged. Tests set and inspect the simulated device through `phone`.
 const { randomBytes, randomUUID } = require('node:crypto');
 const ReactNative = require('react-native');
-const { createFileSystemModule } = require('./nativeFileSystem');
+const { createFileCopyModule, createFileSystemModule } = require('./nativeFileSystem');
 const { createImagePickerModule } = require('./nativeImagePicker');
 const { createOfflineModule } = require('./nativeOfflineModule');
 const { createPowerModules, createPowerState } = require('./nativePowerModules');
@@ -199,6 +199,7 @@ Object.assign(ReactNative.NativeModules, {
     onPurchasesChanged,
   },
   ContentAndroid: isAndroid ? { getMetadata: async () => phone.contentMetadata } : undefined,
+  FileCopy: createFileCopyModule(phone),
 
   RNCGeolocation: {
     ...LEGACY_EMITTER,
@@ -358,6 +359,7 @@ Object.assign(ReactNative.NativeModules, {
   },
   MLRNTransformRequestModule: {
     addHeader: (id, match, name, value) => void phone.mapHeaders.set(id, { match, name, value }),
+    clearHeaders: () => phone.mapHeaders.clear(),
   },
   MLRNLogModule: { onLog: createEvent(), setLogLevel() {} },
 });

@@ -1,5 +1,5 @@
-import { collectBytes } from '@forcella/mobile/src/services/files/memoryFile';
 import type { PhotoService } from '@forcella/mobile/src/services/photos/photoService';
+import { collectBytes, createMemoryFile } from './memoryFile';
 
 const PHOTO_SIZE_BYTES = 800_000;
 
@@ -20,8 +20,7 @@ export function createFakePhotos(): PhotoService {
     },
     recoverCameraPhoto: () => Promise.resolve(undefined),
     getPhotoUri: (fileName) => `file:///photos/${fileName}`,
-    readPhotoRange: async (fileName, offset, length) =>
-      (await readPhoto(fileName)).slice(offset, offset + length),
+    openPhoto: (fileName) => readPhoto(fileName).then(createMemoryFile),
     /** As on a phone, an interrupted write leaves an incomplete file. */
     async writePhoto(fileName, writeContent) {
       bytesByName.set(fileName, new Uint8Array(0));

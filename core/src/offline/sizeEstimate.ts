@@ -15,7 +15,7 @@ import { getRegionTileRanges, type RegionDefinition } from './regionDefinition';
 export const MAX_REGION_BYTES = 2e9;
 export const RESERVED_SPACE_BYTES = 500e6;
 /** Stops a huge rectangle whose tiles are mostly empty. 2 GB of flat farmland has fewer tiles. */
-const MAX_REGION_TILE_COUNT = 500_000;
+export const MAX_REGION_TILE_COUNT = 500_000;
 
 /** The style, the sprites and all glyph ranges, compressed. */
 const STYLE_ASSET_BYTES = 2.5e6;

@@ -1,5 +1,12 @@
-export async function readBlobRange(blob: Blob, offset: number, length: number) {
-  return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+import type { SeekableFile } from '@forcella/mobile/src/services/files/fileService';
+
+export function createSeekableFile(file: File): SeekableFile {
+  return {
+    path: file.name,
+    sizeBytes: file.size,
+    readRange: async (offset, length) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+  };
 }
 
 export function downloadFile(file: File): void {

@@ -4,9 +4,9 @@ import type {
   PickedArchive,
   WriteContent,
 } from '@forcella/mobile/src/services/files/fileService';
-import { collectBytes } from '@forcella/mobile/src/services/files/memoryFile';
 import { createFakeFiles } from '@forcella/test/fakes/fakeFiles';
-import { downloadFile, readBlobRange } from './blobs';
+import { collectBytes } from '@forcella/test/fakes/memoryFile';
+import { createSeekableFile, downloadFile } from './blobs';
 import { openFileDialog } from './openFileDialog';
 
 function toIncomingFile(file: File): IncomingFile {
@@ -29,7 +29,7 @@ export function createBrowserFiles() {
       if (!file) return null;
       return {
         ...toIncomingFile(file),
-        readRange: (offset, length) => readBlobRange(file, offset, length),
+        ...createSeekableFile(file),
       };
     },
     async saveArchive(name: string, writeContent: WriteContent) {

@@ -1,7 +1,7 @@
-import { collectBytes } from '@forcella/mobile/src/services/files/memoryFile';
 import type { PhotoService } from '@forcella/mobile/src/services/photos/photoService';
+import { collectBytes } from '@forcella/test/fakes/memoryFile';
 import { createStore, del, entries, get, set } from 'idb-keyval';
-import { downloadFile, readBlobRange } from './blobs';
+import { createSeekableFile, downloadFile } from './blobs';
 import { openFileDialog } from './openFileDialog';
 
 export async function createBrowserPhotos(): Promise<PhotoService> {
@@ -32,8 +32,7 @@ export async function createBrowserPhotos(): Promise<PhotoService> {
     },
     recoverCameraPhoto: () => Promise.resolve(undefined),
     getPhotoUri: (fileName) => uris.get(fileName) ?? '',
-    readPhotoRange: async (fileName, offset, length) =>
-      readBlobRange(await readPhoto(fileName), offset, length),
+    openPhoto: (fileName) => readPhoto(fileName).then(createSeekableFile),
     writePhoto: async (fileName, writeContent) =>
       storePhoto(fileName, new File([await collectBytes(writeContent)], fileName)),
     sharePhoto: async (fileName) => downloadFile(await readPhoto(fileName)),

@@ -78,14 +78,6 @@ export function createStores(services: Services) {
     location,
     map,
   });
-  const backup = createBackupTasks({
-    ...services,
-    storage,
-    routes,
-    pois,
-    settings,
-    ratings: tours.ratings,
-  });
   const regions = createRegionStore({
     services,
     storage,
@@ -93,6 +85,17 @@ export function createStores(services: Services) {
     tiles: tileStore,
     entitlement,
     premiumToken,
+  });
+  const backup = createBackupTasks({
+    ...services,
+    storage,
+    routes,
+    pois,
+    settings,
+    map,
+    regions,
+    ratings: tours.ratings,
+    tours: tours.downloads,
   });
   const listOfflineRegions = () =>
     entitlement.getState().pro ? regions.getState().completeRegions : [];

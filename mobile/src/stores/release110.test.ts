@@ -91,8 +91,8 @@ describe.each([
   });
 
   it("has a moment's photo", async () => {
-    const expected = createPhotoBytes('ibex.jpg');
-    expect(await services.photos.readPhotoRange('ibex.jpg', 0, expected.length)).toEqual(expected);
+    const { readRange, sizeBytes } = await services.photos.openPhoto('ibex.jpg');
+    expect(await readRange(0, sizeBytes)).toEqual(createPhotoBytes('ibex.jpg'));
   });
 
   it('has the POI', () => {

@@ -7,7 +7,7 @@ export const backup: typeof english = {
   intro:
     'Forcella hat kein Konto und keine Cloud. Speichere ab und zu ein Backup und bewahre es nicht nur auf diesem Handy auf.',
   footnote:
-    'Ein Backup ist eine ZIP-Datei, deren GPX-Tracks und Fotos sich auch ohne Forcella öffnen lassen. Es enthält deine Einstellungen, aber keine Offline-Karten.',
+    'Ein Backup ist eine ZIP-Datei, deren GPX-Tracks und Fotos sich auch ohne Forcella öffnen lassen. Es enthält deine Einstellungen und heruntergeladenen Touren. Die Karten der Offline-Gebiete lädst du neu herunter.',
   routeCount_one: 'Route',
   routeCount_other: 'Routen',
   photoCount_one: 'Foto',
@@ -16,7 +16,7 @@ export const backup: typeof english = {
   poiCount_other: 'POIs',
   ratingCount_one: 'Bewertung',
   ratingCount_other: 'Bewertungen',
-  keepOpen: 'Lass Forcella geöffnet. Mit vielen Fotos dauert es einige Minuten.',
+  keepOpen: 'Lass Forcella geöffnet. Mit vielen Routen und Fotos dauert es einige Minuten.',
   unchanged: 'Auf diesem Handy hat sich nichts geändert.',
   save: {
     action: 'Backup speichern',
@@ -37,6 +37,10 @@ export const backup: typeof english = {
     failed: 'Backup nicht eingespielt',
     result: 'Das ist neu auf deinem Handy:',
     settings: 'Auch deine Einstellungen sind wieder da.',
+    tours_one: '{{count}} heruntergeladene Tour ist dazugekommen.',
+    tours_other: '{{count}} heruntergeladene Touren sind dazugekommen.',
+    regions_one: '{{count}} Offline-Gebiet ist pausiert, bis du seine Karte neu herunterlädst.',
+    regions_other: '{{count}} Offline-Gebiete sind pausiert, bis du ihre Karten neu herunterlädst.',
     nothingNew: 'Alles aus diesem Backup ist schon auf deinem Handy.',
   },
   stop: {
@@ -57,6 +61,8 @@ export const backup: typeof english = {
     notBackup:
       'Diese ZIP-Datei ist kein Forcella-Backup. Einzelne GPX-Dateien importierst du unter „Meine Routen“.',
     encrypted: 'Diese ZIP-Datei hat ein Passwort. Entpacke sie und packe sie ohne Passwort neu.',
+    unknownCompression:
+      'Forcella kann die Komprimierung dieser ZIP-Datei nicht lesen. Entpacke sie und packe sie mit Deflate oder ohne Komprimierung neu.',
     newerVersion:
       'Dieses Backup stammt aus einer neueren Version von Forcella. Aktualisiere zuerst die App.',
     corrupt:

@@ -5,7 +5,7 @@ export const backup = {
   intro:
     'Forcella has no account and no cloud. Save a backup now and then, and keep it somewhere other than this phone.',
   footnote:
-    'A backup is a ZIP file whose GPX tracks and photos also open without Forcella. It includes your settings, but no offline maps.',
+    'A backup is a ZIP file whose GPX tracks and photos also open without Forcella. It includes your settings and downloaded tours. The maps of offline regions are downloaded again.',
   routeCount_one: 'Route',
   routeCount_other: 'Routes',
   photoCount_one: 'Photo',
@@ -14,7 +14,7 @@ export const backup = {
   poiCount_other: 'POIs',
   ratingCount_one: 'Rating',
   ratingCount_other: 'Ratings',
-  keepOpen: 'Keep Forcella open. With many photos this takes a few minutes.',
+  keepOpen: 'Keep Forcella open. With many routes and photos this takes a few minutes.',
   unchanged: 'Nothing on this phone has changed.',
   save: {
     action: 'Save backup',
@@ -35,6 +35,10 @@ export const backup = {
     failed: 'Backup not restored',
     result: 'This was added to your phone:',
     settings: 'Your settings are back too.',
+    tours_one: '{{count}} downloaded tour was added.',
+    tours_other: '{{count}} downloaded tours were added.',
+    regions_one: '{{count}} offline region is paused until you download its map again.',
+    regions_other: '{{count}} offline regions are paused until you download their maps again.',
     nothingNew: 'Everything in this backup is already on your phone.',
   },
   stop: {
@@ -51,6 +55,8 @@ export const backup = {
     notZip: 'This is not a complete ZIP file. Choose your backup, or copy it to this phone again.',
     notBackup: 'This ZIP file is not a Forcella backup. Import single GPX files in My Routes.',
     encrypted: 'This ZIP file has a password. Unpack it and zip it again without one.',
+    unknownCompression:
+      'This ZIP file uses a compression that Forcella cannot read. Unpack it and zip it again with Deflate or no compression.',
     newerVersion: 'This backup comes from a newer version of Forcella. Update the app first.',
     corrupt:
       '“{{path}}” in this backup is damaged or missing. Copy the backup again, or use an older one.',

@@ -7,7 +7,7 @@ export const backup: typeof english = {
   intro:
     'Forcella non ha account né cloud. Ogni tanto salva un backup e conservalo anche fuori da questo telefono.',
   footnote:
-    'Il backup è un file ZIP: le tracce GPX e le foto si aprono anche senza Forcella. Contiene le tue impostazioni, ma non le mappe offline.',
+    'Il backup è un file ZIP: le tracce GPX e le foto si aprono anche senza Forcella. Contiene le tue impostazioni e gli itinerari scaricati. Le mappe delle aree offline vanno scaricate di nuovo.',
   routeCount_one: 'Percorso',
   routeCount_other: 'Percorsi',
   photoCount_one: 'Foto',
@@ -16,7 +16,7 @@ export const backup: typeof english = {
   poiCount_other: 'POI',
   ratingCount_one: 'Valutazione',
   ratingCount_other: 'Valutazioni',
-  keepOpen: 'Tieni aperta Forcella. Con molte foto ci vuole qualche minuto.',
+  keepOpen: 'Tieni aperta Forcella. Con molti percorsi e foto ci vuole qualche minuto.',
   unchanged: 'Su questo telefono non è cambiato nulla.',
   save: {
     action: 'Salva un backup',
@@ -37,6 +37,10 @@ export const backup: typeof english = {
     failed: 'Backup non ripristinato',
     result: 'Ecco che cosa è stato aggiunto al telefono:',
     settings: 'Sono tornate anche le tue impostazioni.',
+    tours_one: 'È stato aggiunto {{count}} itinerario scaricato.',
+    tours_other: 'Sono stati aggiunti {{count}} itinerari scaricati.',
+    regions_one: '{{count}} area offline è in pausa finché non ne scarichi di nuovo la mappa.',
+    regions_other: '{{count}} aree offline sono in pausa finché non ne scarichi di nuovo le mappe.',
     nothingNew: 'Tutto il contenuto di questo backup è già sul tuo telefono.',
   },
   stop: {
@@ -55,6 +59,8 @@ export const backup: typeof english = {
     notBackup:
       'Questo file ZIP non è un backup di Forcella. I singoli file GPX si importano dai tuoi percorsi.',
     encrypted: 'Questo file ZIP ha una password. Estrailo e comprimilo di nuovo senza.',
+    unknownCompression:
+      'Forcella non legge la compressione di questo file ZIP. Estrailo e ricrealo con Deflate o senza compressione.',
     newerVersion:
       'Questo backup proviene da una versione più recente di Forcella. Prima aggiorna l’app.',
     corrupt:

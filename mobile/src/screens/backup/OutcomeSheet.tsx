@@ -38,11 +38,19 @@ function Result({ kind, result }: { kind: TaskKind; result: BackupResult | Resto
           message={t('backup.save.incomplete', { count: result.unreadableCount })}
         />
       )}
-      {'settingCount' in result && result.settingCount > 0 && (
-        <Notice message={t('backup.restore.settings')} />
-      )}
+      {'settingCount' in result && <RestoreNotice {...result} />}
     </>
   );
+}
+
+function RestoreNotice({ settingCount, tourCount, regionCount }: RestoreResult) {
+  const { t } = useTranslation();
+  const sentences = [
+    settingCount > 0 && t('backup.restore.settings'),
+    tourCount > 0 && t('backup.restore.tours', { count: tourCount }),
+    regionCount > 0 && t('backup.restore.regions', { count: regionCount }),
+  ].filter(Boolean);
+  return sentences.length > 0 && <Notice message={sentences.join(' ')} />;
 }
 
 function Failure({ error }: { error: unknown }) {

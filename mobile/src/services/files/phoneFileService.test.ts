@@ -116,7 +116,16 @@ describe('archives', () => {
     expect([...phone.files.keys()].filter((path) => path.startsWith('/cache'))).toEqual([]);
   });
 
-  it('saves the pieces where the user chooses, and keeps no copy', async () => {
+  it('deletes an unreleased copy when the next file is picked', async () => {
+    for (const content of ['killed', 'next']) {
+      phone.pickedUris = [provideFile('backup.zip', content)];
+      await files.pickArchive();
+    }
+    const copies = [...phone.files].filter(([path]) => path.startsWith('/cache'));
+    expect(copies.map(([, bytes]) => bytes.toString())).toEqual(['next']);
+  });
+
+  it('saves the chunks where the user chooses, and keeps no copy', async () => {
     phone.saveTarget = { uri: '/downloads/backup.zip' };
     expect(await files.saveArchive('backup.zip', writeContent)).toBe(true);
     expect([...phone.files]).toEqual([['/downloads/backup.zip', Buffer.from('abcde')]]);

@@ -12,7 +12,7 @@ import Share from 'react-native-share';
 import { clearExportDirectory, EXPORT_DIRECTORY } from './exportDirectory';
 import type { FileService, OutgoingFile } from './fileService';
 import { createLocalCopy, openIncomingFile } from './openIncomingFile';
-import { appendBytes, deletePath, getFileName, readRange, writeInPieces } from './phoneFileSystem';
+import { appendBytes, deletePath, getFileName, openSeekableFile, writeInChunks } from './phoneFileSystem';
 
 /** Resolves to `null` when the user cancels the system's dialog. */
 function allowCancellation<Result>(dialog: Promise<Result>): Promise<Result | null> {
@@ -45,20 +45,20 @@ export const phoneFileService: FileService = {
     // Cloud providers give a ZIP file several MIME types.
     const files = await allowCancellation(pick({ type: types.allFiles }));
     if (!files) return null;
+    await clearExportDirectory();
     // A content provider may serve a pipe, in which a reader cannot seek.
-    const { path, sizeBytes, releaseFile } = await createLocalCopy(files[0].uri);
-    return {
-      sizeBytes,
-      releaseFile,
-      readRange: (offset, length) => readRange(path, offset, length),
-    };
+    const copy = await createLocalCopy(files[0].uri);
+    // With a fixed path, the next attempt deletes the copy that a kill has left.
+    const path = `${EXPORT_DIRECTORY}/picked.zip`;
+    await RNFS.moveFile(copy.path, path).finally(copy.releaseFile);
+    return { ...(await openSeekableFile(path)), releaseFile: () => deletePath(path) };
   },
 
   async saveArchive(fileName, writeContent) {
     const path = `${EXPORT_DIRECTORY}/${fileName}`;
     await clearExportDirectory();
     try {
-      await writeInPieces(path, writeContent);
+      await writeInChunks(path, writeContent);
       const options = { sourceUris: [`file://${path}`], fileName, mimeType: 'application/zip' };
       const results = await allowCancellation(saveDocuments({ ...options, copy: true }));
       if (results?.[0].error) throw new Error(`Saving ${fileName} failed: ${results[0].error}`);

@@ -1,8 +1,9 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import RNFS from 'react-native-fs';
+import NativeFileCopy from '../../specs/NativeFileCopy';
 import { runInSlices } from '../../tasks/runInSlices';
-import type { WriteContent } from './fileService';
+import type { SeekableFile, WriteContent } from './fileService';
 
 // react-native-fs converts every other encoding in JavaScript: 26 s and 2 GB for a 20 MB file.
 const ENCODING = 'base64';
@@ -25,9 +26,14 @@ export async function readBytes(path: string): Promise<Uint8Array> {
   return runInSlices(decodeBase64(await RNFS.readFile(path, ENCODING)));
 }
 
-/** Needs our patch of react-native-fs, whose `read` fails on iOS and ends at 2 GB on Android. */
-export async function readRange(path: string, offset: number, length: number): Promise<Uint8Array> {
-  return runInSlices(decodeBase64(await RNFS.read(path, length, offset, ENCODING)));
+export async function openSeekableFile(path: string): Promise<SeekableFile> {
+  return {
+    path,
+    sizeBytes: (await RNFS.stat(path)).size,
+    // Needs our patch of react-native-fs, whose `read` fails on iOS and ends at 2 GB on Android.
+    readRange: async (offset, length) =>
+      runInSlices(decodeBase64(await RNFS.read(path, length, offset, ENCODING))),
+  };
 }
 
 export function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
@@ -39,10 +45,13 @@ export function appendBytes(path: string, bytes: Uint8Array): Promise<void> {
 }
 
 /** Creates or replaces a file, in a directory that need not exist. */
-export async function writeInPieces(path: string, writeContent: WriteContent): Promise<void> {
+export async function writeInChunks(path: string, writeContent: WriteContent): Promise<void> {
   await RNFS.mkdir(getParentDirectory(path));
   await writeBytes(path, new Uint8Array(0));
-  await writeContent((bytes) => appendBytes(path, bytes));
+  await writeContent(
+    (bytes) => appendBytes(path, bytes),
+    (source, offset, length) => NativeFileCopy.appendRange(source.path, offset, length, path),
+  );
 }
 
 /** Deletes a file, or a directory with its content. A missing path is not an error. */

@@ -36,11 +36,19 @@ it('accepts the deletion of a missing photo', async () => {
   await expect(photos.deletePhoto('missing.jpg')).resolves.toBeUndefined();
 });
 
-it('reads a range of a photo that was written in pieces', async () => {
+it('reads a range of a photo that was written in chunks', async () => {
   await photos.writePhoto('a.jpg', (append) =>
     append(Uint8Array.of(1, 2)).then(() => append(Uint8Array.of(3))),
   );
-  expect([...(await photos.readPhotoRange('a.jpg', 1, 2))]).toEqual([2, 3]);
+  const photo = await photos.openPhoto('a.jpg');
+  expect([...(await photo.readRange(1, 2))]).toEqual([2, 3]);
+});
+
+it('writes a photo from a range of another file', async () => {
+  await photos.writePhoto('a.jpg', (append) => append(Uint8Array.of(1, 2, 3, 4)));
+  const source = await photos.openPhoto('a.jpg');
+  await photos.writePhoto('b.jpg', (_append, appendRange) => appendRange(source, 1, 2));
+  expect([...phone.files.get('/documents/photos/b.jpg')]).toEqual([2, 3]);
 });
 
 it('shares a copy in the cache directory, which other apps may read', async () => {

@@ -14,8 +14,8 @@ import {
   deletePath,
   getFileName,
   listFiles,
-  readRange,
-  writeInPieces,
+  openSeekableFile,
+  writeInChunks,
 } from '../files/phoneFileSystem';
 import type { PhotoService, PhotoSource } from './photoService';
 
@@ -76,8 +76,8 @@ export function createPhonePhotoService(createId: () => string): PhotoService {
       return largestFile && storePhoto(largestFile.path);
     },
     getPhotoUri: (fileName) => `file://${getPhotoPath(fileName)}`,
-    readPhotoRange: (fileName, offset, length) => readRange(getPhotoPath(fileName), offset, length),
-    writePhoto: (fileName, writeContent) => writeInPieces(getPhotoPath(fileName), writeContent),
+    openPhoto: (fileName) => openSeekableFile(getPhotoPath(fileName)),
+    writePhoto: (fileName, writeContent) => writeInChunks(getPhotoPath(fileName), writeContent),
     async sharePhoto(fileName) {
       const sharedPath = `${EXPORT_DIRECTORY}/${getFileName(fileName)}`;
       await clearExportDirectory();

@@ -1,4 +1,4 @@
-import type { WriteContent } from '../files/fileService';
+import type { SeekableFile, WriteContent } from '../files/fileService';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -15,8 +15,7 @@ export interface PhotoService {
    */
   recoverCameraPhoto: () => Promise<string | undefined>;
   getPhotoUri: (fileName: string) => string;
-  /** The range must not be empty, and must lie within the file. */
-  readPhotoRange: (fileName: string, offset: number, length: number) => Promise<Uint8Array>;
+  openPhoto: (fileName: string) => Promise<SeekableFile>;
   /** When it rejects, a part of the file can remain. */
   writePhoto: (fileName: string, writeContent: WriteContent) => Promise<void>;
   /** Opens the share sheet. Cancelling it is not an error. */

@@ -6,6 +6,7 @@ type BackupErrorCode =
   | 'notZip'
   | 'notBackup'
   | 'encrypted'
+  | 'unknownCompression'
   | 'newerVersion'
   | 'corrupt';
 

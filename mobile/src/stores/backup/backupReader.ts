@@ -1,59 +1,73 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { readExactTrack } from '@forcella/core/gpx/readExactTrack';
 import type { Track } from '@forcella/core/model/track';
+import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { z } from 'zod';
-import type { SeekableFile } from '../../services/files/fileService';
-import { collectBytes } from '../../services/files/memoryFile';
+import type { SeekableFile, WriteContent } from '../../services/files/fileService';
 import { runInSlices } from '../../tasks/runInSlices';
 import { BackupError } from './backupError';
 import {
   BACKUP_VERSION,
   createTextSizeCheck,
+  isTextPath,
   MANIFEST_PATH,
   manifestSchema,
   removeTrackLabel,
   versionSchema,
 } from './backupFormat';
-import { listArchiveEntries, type ArchiveEntry } from './zipArchive';
+import { extractEntry, readEntry } from './zip/extractEntry';
+import { listZipEntries, type ZipEntry } from './zip/zipDirectory';
 
 export type BackupReader = Awaited<ReturnType<typeof openBackup>>;
 
-/** Paths are relative to the manifest: zipping an unpacked backup adds a directory above it. */
-function indexEntries(entries: readonly ArchiveEntry[]): Map<string, ArchiveEntry[]> {
-  const manifests = entries.filter(({ path }) => `/${path}`.endsWith(`/${MANIFEST_PATH}`));
+/**
+ * Paths are relative to the manifest: zipping an unpacked backup adds a directory above it. A path
+ * that several entries share maps to `null`.
+ */
+function* indexEntries(entries: readonly ZipEntry[]): SlicedTask<Map<string, ZipEntry | null>> {
+  const manifestSuffix = `/${MANIFEST_PATH}`;
+  const manifests = entries.filter(
+    ({ path }) => path === MANIFEST_PATH || path.endsWith(manifestSuffix),
+  );
   if (manifests.length !== 1) throw new BackupError('notBackup');
   const rootPath = manifests[0].path.slice(0, -MANIFEST_PATH.length);
-  const entriesByPath = new Map<string, ArchiveEntry[]>();
-  for (const entry of entries.filter(({ path }) => path.startsWith(rootPath))) {
+  const checkTextSize = createTextSizeCheck();
+  const entryByPath = new Map<string, ZipEntry | null>();
+  for (const entry of entries) {
+    if (!entry.path.startsWith(rootPath)) continue;
     const path = removeTrackLabel(entry.path.slice(rootPath.length));
-    if (entriesByPath.has(path)) entriesByPath.get(path)?.push(entry);
-    else entriesByPath.set(path, [entry]);
+    if (isTextPath(path)) checkTextSize(entry.path, entry.sizeBytes);
+    entryByPath.set(path, entryByPath.has(path) ? null : entry);
+    yield entryByPath.size / entries.length;
   }
-  return entriesByPath;
+  return entryByPath;
 }
 
 /** Reads the manifest. An entry is read only on request, so foreign files do no harm. */
 export async function openBackup(file: SeekableFile) {
-  const entriesByPath = indexEntries(await listArchiveEntries(file));
-  const checkTextSize = createTextSizeCheck();
+  const entryByPath = await runInSlices(indexEntries(await listZipEntries(file)));
 
-  function getEntry(path: string): ArchiveEntry {
-    const entries = entriesByPath.get(path);
-    if (entries?.length !== 1) throw new BackupError('corrupt', { path });
-    return entries[0];
+  function getEntry(path: string): ZipEntry {
+    const entry = entryByPath.get(path);
+    if (!entry) throw new BackupError('corrupt', { path });
+    return entry;
   }
+
+  const getEntryContent =
+    (entry: ZipEntry): WriteContent =>
+    (append, appendRange) =>
+      extractEntry(file, entry, append, appendRange);
 
   async function parseEntry<Value>(
     entryPath: string,
     parseBytes: (bytes: Uint8Array) => Value | Promise<Value>,
   ): Promise<Value> {
-    const { path, sizeBytes, extractBytes } = getEntry(entryPath);
-    checkTextSize(path, sizeBytes);
-    const bytes = await collectBytes(extractBytes);
+    const entry = getEntry(entryPath);
+    const bytes = await readEntry(file, entry);
     try {
       return await parseBytes(bytes);
     } catch (cause) {
-      throw new BackupError('corrupt', { path, cause });
+      throw new BackupError('corrupt', { path: entry.path, cause });
     }
   }
 
@@ -69,5 +83,6 @@ export async function openBackup(file: SeekableFile) {
 
   const { version } = await readJson(MANIFEST_PATH, versionSchema);
   if (version > BACKUP_VERSION) throw new BackupError('newerVersion');
-  return { manifest: await readJson(MANIFEST_PATH, manifestSchema), getEntry, readJson, readTrack };
+  const manifest = await readJson(MANIFEST_PATH, manifestSchema);
+  return { manifest, getEntry, getEntryContent, readJson, readTrack };
 }

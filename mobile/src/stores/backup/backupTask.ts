@@ -1,17 +1,20 @@
 import type { FileService } from '../../services/files/fileService';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
+import type { MapStore } from '../map/mapStore';
 import type { PoiStore } from '../pois/poiStore';
+import type { RegionList } from '../regions/regionList';
 import type { RouteStore } from '../routes/routeStore';
 import type { SettingsStore } from '../settings/settingsStore';
+import type { DownloadedTourStore } from '../tours/downloadedTourStore';
 import type { RatingStore } from '../tours/ratingStore';
 import { BackupError } from './backupError';
 
 /** Stays free, so that a running recording can still be written. */
 const RESERVED_SPACE_BYTES = 50e6;
-/** In the progress, a route counts like a photo of this size. */
-export const ROUTE_WORK_BYTES = 2e6;
-export const POI_WORK_BYTES = 1000;
+/** The weights in the progress: the bytes of photos that are copied in about the same time. */
+export const ROUTE_WORK_BYTES = 20e6;
+export const POI_WORK_BYTES = 50e3;
 
 export interface BackupDependencies extends Pick<
   Services,
@@ -21,7 +24,10 @@ export interface BackupDependencies extends Pick<
   routes: RouteStore;
   pois: PoiStore;
   ratings: RatingStore;
+  tours: DownloadedTourStore;
+  regions: Pick<RegionList, 'getState' | 'publishRegions'>;
   settings: SettingsStore;
+  map: MapStore;
 }
 
 export interface ItemCounts {
@@ -58,6 +64,11 @@ export function createProgressReporter(
     reportedPercent = percent;
     onProgress?.(percent / 100);
   };
+}
+
+/** Includes the ids of corrupt documents. */
+export async function listStoredIds(storage: DocumentStorage, prefix: string) {
+  return new Set((await storage.listNames(prefix)).map((name) => name.slice(prefix.length)));
 }
 
 export async function checkFreeSpace(files: FileService, requiredBytes: number): Promise<void> {

@@ -1,35 +1,42 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { z } from 'zod';
-import type { AppendBytes, SeekableFile } from '../../services/files/fileService';
-import { createMemoryFile, joinBytes } from '../../services/files/memoryFile';
-import { runInSlices } from '../../tasks/runInSlices';
+import type { AppendBytes, AppendRange } from '../../services/files/fileService';
 import { createTextSizeCheck } from './backupFormat';
-import { createArchiveWriter } from './zipArchive';
+import { createZipWriter } from './zip/zipWriter';
+
+/** The checksum and the base64 of one chunk take about 15 ms on Hermes. */
+const TEXT_CHUNK_BYTES = 128 * 1024;
 
 export type BackupWriter = ReturnType<typeof createBackupWriter>;
 
-function* encodeText(parts: readonly string[]): SlicedTask<Uint8Array> {
-  const chunks: Uint8Array[] = [];
-  for (const part of parts) yield chunks.push(utf8fromStringLoose(part)) / parts.length;
-  return joinBytes(chunks);
-}
-
-export function createBackupWriter(append: AppendBytes, timestampMs: number) {
-  const archive = createArchiveWriter(append, timestampMs);
+export function createBackupWriter(
+  append: AppendBytes,
+  appendRange: AppendRange,
+  timestampMs: number,
+) {
+  const { addChunks, addFile, closeArchive } = createZipWriter(append, appendRange, timestampMs);
   const checkTextSize = createTextSizeCheck();
 
-  async function addText(path: string, parts: readonly string[]): Promise<void> {
-    const file = createMemoryFile(await runInSlices(encodeText(parts)));
-    checkTextSize(path, file.sizeBytes);
-    await archive.addEntry(path, file);
+  function* encodeText(path: string, parts: readonly string[]): Iterable<Uint8Array> {
+    let sizeBytes = 0;
+    for (const part of parts) {
+      const bytes = utf8fromStringLoose(part);
+      sizeBytes += bytes.length;
+      for (let offset = 0; offset < bytes.length; offset += TEXT_CHUNK_BYTES) {
+        yield bytes.subarray(offset, offset + TEXT_CHUNK_BYTES);
+      }
+    }
+    checkTextSize(path, sizeBytes);
   }
+
+  const addText = (path: string, parts: readonly string[]) =>
+    addChunks(path, encodeText(path, parts));
 
   return {
     addText,
     addJson: <Value>(path: string, schema: z.ZodType<Value>, value: NoInfer<Value>) =>
       addText(path, [JSON.stringify(schema.encode(value))]),
-    addPhoto: (path: string, file: SeekableFile) => archive.addEntry(path, file),
-    close: archive.close,
+    addFile,
+    closeArchive,
   };
 }

@@ -1,37 +1,39 @@
 import type { Poi } from '@forcella/core/model/poi';
-import { isRecording } from '@forcella/core/model/route';
+import { isRecording, type Moment } from '@forcella/core/model/route';
 import { runInSlices } from '../../tasks/runInSlices';
 import { findNewPois, getPoiIdentity } from '../import/findDuplicates';
 import { POIS_PREFIX } from '../pois/poiStore';
 import { SUMMARY_PREFIX, type StoredSummary } from '../routes/routeDocuments';
 import type { RouteStore } from '../routes/routeStore';
-import { DEFAULT_SETTINGS, type Settings } from '../settings/settingsStore';
-import { RATINGS_PREFIX } from '../tours/ratingStore';
+import { TOUR_SUMMARIES_PREFIX } from '../tours/downloadedTourStore';
 import {
   getPhotoPath,
   getPoiListPath,
   getRouteRecordPath,
-  getTrackPath,
   poiListSchema,
   POIS_PER_ENTRY,
   routeRecordSchema,
   type RouteRecord,
 } from './backupFormat';
 import type { BackupReader } from './backupReader';
-import { checkNotAborted, type BackupDependencies } from './backupTask';
-import type { ArchiveEntry } from './zipArchive';
+import { checkNotAborted, listStoredIds, type BackupDependencies } from './backupTask';
+import { planPreferences } from './restorePreferences';
+import type { ZipEntry } from './zip/zipDirectory';
 
+/** Holds names only. The route's record is read again when it is stored. */
 export interface NewRoute {
-  /** With the id and the photo names that the route gets on this phone. */
-  record: RouteRecord;
-  trackPath: string;
-  photoFiles: { fileName: string; entry: ArchiveEntry }[];
+  archiveIndex: number;
+  /** This and the photo names are those that the route gets on this phone. */
+  id: string;
+  moments: Pick<Moment, 'id' | 'photoFileName'>[];
+  photoFiles: { fileName: string; entry: ZipEntry }[];
+  pointCount: number;
 }
 
 export type RestorePlan = Awaited<ReturnType<typeof planRestore>>;
 
 /** Keeps a name that is free. A used one is replaced, so that nothing is ever overwritten. */
-function createNameAllocator(names: readonly string[], createId: () => string) {
+function createNameAllocator(names: Iterable<string>, createId: () => string) {
   const usedNames = new Set(names);
   return (name: string, extension = '') => {
     const freeName = usedNames.has(name) ? createId() + extension : name;
@@ -40,15 +42,9 @@ function createNameAllocator(names: readonly string[], createId: () => string) {
   };
 }
 
-async function listIds({ storage }: BackupDependencies, prefix: string): Promise<string[]> {
-  return (await storage.listNames(prefix)).map((name) => name.slice(prefix.length));
-}
-
 /** Two phones that import one file, or save one tour, give it different ids. */
-function isSameRoute({ summary, moments }: RouteRecord, stored: StoredSummary): boolean {
-  if (summary.id === stored.id) return true;
+function hasSameDetails({ summary, moments }: RouteRecord, stored: StoredSummary): boolean {
   return (
-    summary.trackHash === stored.trackHash &&
     summary.name === stored.name &&
     summary.type === stored.type &&
     (summary.createdAtMs === stored.createdAtMs || !isRecording(summary)) &&
@@ -56,13 +52,21 @@ function isSameRoute({ summary, moments }: RouteRecord, stored: StoredSummary): 
   );
 }
 
-async function hasReadableCopy(record: RouteRecord, routes: RouteStore): Promise<boolean> {
-  for (const { id } of routes
-    .getState()
-    .summaries.filter((stored) => isSameRoute(record, stored))) {
-    if ((await routes.getRoute(id)).status === 'found') return true;
+/** Returns a function that tells whether the phone has a readable copy of a route. */
+function createDuplicateCheck(routes: RouteStore): (record: RouteRecord) => Promise<boolean> {
+  const summariesByHash = new Map<string, StoredSummary[]>();
+  for (const summary of routes.getState().summaries) {
+    if (!summariesByHash.has(summary.trackHash)) summariesByHash.set(summary.trackHash, []);
+    summariesByHash.get(summary.trackHash)?.push(summary);
   }
-  return false;
+  const isReadable = async (id: string) => (await routes.getRoute(id)).status === 'found';
+  return async (record) => {
+    if (await isReadable(record.summary.id)) return true;
+    for (const stored of summariesByHash.get(record.summary.trackHash) ?? []) {
+      if (hasSameDetails(record, stored) && (await isReadable(stored.id))) return true;
+    }
+    return false;
+  };
 }
 
 async function planRoutes(
@@ -70,26 +74,27 @@ async function planRoutes(
   dependencies: BackupDependencies,
   signal?: AbortSignal,
 ) {
-  const { routes, photos, createId } = dependencies;
-  const allocateId = createNameAllocator(await listIds(dependencies, SUMMARY_PREFIX), createId);
+  const { storage, routes, photos, createId } = dependencies;
+  const hasReadableCopy = createDuplicateCheck(routes);
+  const allocateId = createNameAllocator(await listStoredIds(storage, SUMMARY_PREFIX), createId);
   const storedPhotoNames = (await photos.listPhotos()).map(({ fileName }) => fileName);
   const allocatePhotoName = createNameAllocator(storedPhotoNames, createId);
   const newRoutes: NewRoute[] = [];
   for (let index = 0; index < backup.manifest.routeCount; index++) {
     checkNotAborted(signal);
     const record = await backup.readJson(getRouteRecordPath(index), routeRecordSchema);
-    if (await hasReadableCopy(record, routes)) continue;
-    record.summary.id = allocateId(record.summary.id);
+    if (await hasReadableCopy(record)) continue;
     const photoFiles: NewRoute['photoFiles'] = [];
-    for (const moment of record.moments) {
-      const archivedName = moment.photoFileName;
-      if (archivedName === undefined) continue;
+    const moments = record.moments.map(({ id, photoFileName: archivedName }) => {
+      if (archivedName === undefined) return { id };
       const fileName = allocatePhotoName(archivedName, /\.\w+$/.exec(archivedName)?.[0]);
-      moment.photoFileName = fileName;
-      if (!record.photoFileNames.includes(archivedName)) continue;
-      photoFiles.push({ fileName, entry: backup.getEntry(getPhotoPath(archivedName)) });
-    }
-    newRoutes.push({ record, trackPath: getTrackPath(index), photoFiles });
+      if (record.photoFileNames.includes(archivedName)) {
+        photoFiles.push({ fileName, entry: backup.getEntry(getPhotoPath(archivedName)) });
+      }
+      return { id, photoFileName: fileName };
+    });
+    const id = allocateId(record.summary.id);
+    newRoutes.push({ archiveIndex: index, id, moments, photoFiles, pointCount: record.pointCount });
   }
   return newRoutes;
 }
@@ -98,7 +103,7 @@ async function planPois(backup: BackupReader, dependencies: BackupDependencies):
   const storedPois = dependencies.pois.getState().pois;
   const readableIds = new Set(storedPois.map(({ id }) => id));
   const allocateId = createNameAllocator(
-    await listIds(dependencies, POIS_PREFIX),
+    await listStoredIds(dependencies.storage, POIS_PREFIX),
     dependencies.createId,
   );
   const pois: Poi[] = [];
@@ -110,18 +115,6 @@ async function planPois(backup: BackupReader, dependencies: BackupDependencies):
   return runInSlices(findNewPois(pois, storedPois, (poi) => `${getPoiIdentity(poi)},${poi.note}`));
 }
 
-/** A setting that the user has changed on this phone stays. */
-function planSettings(archivedSettings: Partial<Settings>, settings: Settings): Partial<Settings> {
-  const isEqual = (first: unknown, second: unknown) =>
-    JSON.stringify(first) === JSON.stringify(second);
-  const keys = (Object.keys(archivedSettings) as (keyof Settings)[]).filter(
-    (key) =>
-      isEqual(settings[key], DEFAULT_SETTINGS[key]) &&
-      !isEqual(settings[key], archivedSettings[key]),
-  );
-  return Object.fromEntries(keys.map((key) => [key, archivedSettings[key]]));
-}
-
 /** Finds what the backup has and this phone lacks. It writes nothing. */
 export async function planRestore(
   backup: BackupReader,
@@ -129,11 +122,11 @@ export async function planRestore(
   signal?: AbortSignal,
 ) {
   await Promise.all([dependencies.routes.loadState(), dependencies.pois.loadState()]);
-  const ratedTourIds = new Set(await listIds(dependencies, RATINGS_PREFIX));
+  const storedTourIds = await listStoredIds(dependencies.storage, TOUR_SUMMARIES_PREFIX);
   return {
     routes: await planRoutes(backup, dependencies, signal),
     pois: await planPois(backup, dependencies),
-    ratings: backup.manifest.ratings.filter(({ tourId }) => !ratedTourIds.has(tourId)),
-    settings: planSettings(backup.manifest.settings, dependencies.settings.getState()),
+    tourIds: backup.manifest.tourIds.filter((id) => !storedTourIds.has(id)),
+    preferences: await planPreferences(backup.manifest, dependencies),
   };
 }

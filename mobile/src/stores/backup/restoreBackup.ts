@@ -1,7 +1,5 @@
 import { sumValues } from '@forcella/core/math/sumValues';
 import type { SeekableFile } from '../../services/files/fileService';
-import type { PhotoService } from '../../services/photos/photoService';
-import { encodeDocument, type EncodedDocument } from '../../storage/documentKey';
 import { runInSlices } from '../../tasks/runInSlices';
 import { deletePhotos } from '../photos/photoFiles';
 import {
@@ -10,15 +8,14 @@ import {
   prepareRoute,
   type PreparedRoute,
 } from '../routes/prepareRoute';
+import { getSummaryKey, listPartNames, type StoredSummary } from '../routes/routeDocuments';
 import {
-  getSummaryKey,
-  listPartNames,
-  summarizeMoments,
-  type StoredSummary,
-} from '../routes/routeDocuments';
-import { SETTINGS_KEY, type Settings } from '../settings/settingsStore';
-import { getRatingKey } from '../tours/ratingStore';
+  encodeTourDocuments,
+  listTourDocumentNames,
+  tourDownloadSchema,
+} from '../tours/downloadedTourStore';
 import { BackupError } from './backupError';
+import { getRouteRecordPath, getTourPath, getTrackPath, routeRecordSchema } from './backupFormat';
 import { openBackup, type BackupReader } from './backupReader';
 import {
   checkFreeSpace,
@@ -31,54 +28,47 @@ import {
   type TaskOptions,
 } from './backupTask';
 import { planRestore, type NewRoute, type RestorePlan } from './planRestore';
+import { encodePreferences, publishPreferences } from './restorePreferences';
 
 const STORED_BYTES_PER_POINT = 12;
 
 /** What a restore has added. */
 export interface RestoreResult extends ItemCounts {
+  tourCount: number;
+  regionCount: number;
   settingCount: number;
 }
 
-function listDocumentNames({ record: { summary, moments } }: NewRoute): string[] {
-  const parts = { ...summarizeMoments(moments), contentRevision: FIRST_CONTENT_REVISION };
-  return [...listPartNames({ ...parts, id: summary.id }), getSummaryKey(summary.id).name];
+function listDocumentNames({ id, moments }: NewRoute): string[] {
+  const momentIds = moments.map((moment) => moment.id);
+  const partNames = listPartNames({ id, momentIds, contentRevision: FIRST_CONTENT_REVISION });
+  return [...partNames, getSummaryKey(id).name];
 }
 
 /** The archived statistics stay, so a route reads the same as on the phone that it comes from. */
-async function readRoute(
-  backup: BackupReader,
-  { record, trackPath }: NewRoute,
-): Promise<PreparedRoute> {
-  const { summary, content, moments, pointCount } = record;
-  const track = await backup.readTrack(trackPath, pointCount);
+async function readRoute(backup: BackupReader, newRoute: NewRoute): Promise<PreparedRoute> {
+  const { archiveIndex, id } = newRoute;
+  const record = await backup.readJson(getRouteRecordPath(archiveIndex), routeRecordSchema);
+  const track = await backup.readTrack(getTrackPath(archiveIndex), record.pointCount);
+  const summary = { ...record.summary, id };
+  const moments = record.moments.map((moment, index) => ({
+    ...moment,
+    ...newRoute.moments[index],
+  }));
   const route = await runInSlices(
     prepareRoute({ ...summary, track, moments }, summary.updatedAtMs),
   );
   const { encodedOutline, contentRevision, momentIds, photoFileNames } = route.summary;
   return {
     summary: { ...summary, encodedOutline, contentRevision, momentIds, photoFileNames },
-    content: { ...route.content, ...content },
+    content: { ...route.content, ...record.content },
     moments,
   };
 }
 
-async function writePhotos(photos: PhotoService, { photoFiles }: NewRoute, reportWork: ReportWork) {
-  for (const { fileName, entry } of photoFiles) {
-    await photos.writePhoto(fileName, (append) =>
-      entry.extractBytes(async (bytes) => {
-        await append(bytes);
-        reportWork(bytes.length);
-      }),
-    );
-  }
-}
-
-function encodePreferences(plan: RestorePlan, settings: Settings): EncodedDocument[] {
-  const documents = plan.ratings.map((rating) =>
-    encodeDocument(getRatingKey(rating.tourId), rating),
-  );
-  if (Object.keys(plan.settings).length === 0) return documents;
-  return [...documents, encodeDocument(SETTINGS_KEY, { ...settings, ...plan.settings })];
+function readTour(backup: BackupReader, id: string) {
+  const schema = tourDownloadSchema.refine(({ tour }) => tour.id === id);
+  return backup.readJson(getTourPath(id), schema);
 }
 
 /**
@@ -88,21 +78,32 @@ function encodePreferences(plan: RestorePlan, settings: Settings): EncodedDocume
 async function storePlan(
   backup: BackupReader,
   plan: RestorePlan,
-  { storage, routes, pois, settings, photos }: BackupDependencies,
+  dependencies: BackupDependencies,
   reportWork: ReportWork,
 ): Promise<() => void> {
+  const { storage, routes, pois, photos } = dependencies;
   const poiInsert = await runInSlices(pois.prepareInsert(plan.pois));
-  const smallDocuments = poiInsert.documents.concat(encodePreferences(plan, settings.getState()));
+  const smallDocuments = poiInsert.documents.concat(
+    encodePreferences(plan.preferences, dependencies),
+  );
   const names = plan.routes
     .flatMap(listDocumentNames)
+    .concat(plan.tourIds.flatMap(listTourDocumentNames))
     .concat(smallDocuments.map(({ name }) => name));
   const summaries: StoredSummary[] = [];
   await storage.runTransaction(names, async (writeDocuments) => {
     for (const newRoute of plan.routes) {
       const route = await readRoute(backup, newRoute);
-      await writePhotos(photos, newRoute, reportWork);
+      for (const { fileName, entry } of newRoute.photoFiles) {
+        await photos.writePhoto(fileName, backup.getEntryContent(entry));
+        reportWork(entry.sizeBytes);
+      }
       await writeDocuments(encodeRouteDocuments(route));
       summaries.push(route.summary);
+      reportWork(ROUTE_WORK_BYTES);
+    }
+    for (const id of plan.tourIds) {
+      await writeDocuments(encodeTourDocuments(await readTour(backup, id)));
       reportWork(ROUTE_WORK_BYTES);
     }
     await writeDocuments(smallDocuments);
@@ -119,17 +120,19 @@ async function restoreFile(
   dependencies: BackupDependencies,
   options: TaskOptions,
 ): Promise<RestoreResult> {
-  const { ratings, settings, photos, files, errorLog } = dependencies;
+  const { tours, photos, files, errorLog } = dependencies;
   const backup = await openBackup(file);
   const plan = await planRestore(backup, dependencies, options.signal);
   const photoFiles = plan.routes.flatMap((route) => route.photoFiles);
   const photoBytes = sumValues(photoFiles.map(({ entry }) => entry.sizeBytes));
-  const pointCount = sumValues(plan.routes.map(({ record }) => record.pointCount));
+  const pointCount = sumValues(plan.routes.map((route) => route.pointCount));
   await checkFreeSpace(files, photoBytes + pointCount * STORED_BYTES_PER_POINT);
 
   const routeCount = plan.routes.length;
   const poiCount = plan.pois.length;
-  const workBytes = photoBytes + routeCount * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
+  const tourCount = plan.tourIds.length;
+  const workBytes =
+    photoBytes + (routeCount + tourCount) * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
   const reportWork = createProgressReporter(workBytes, options);
   const publish = await storePlan(backup, plan, dependencies, reportWork).catch(
     async (error: unknown) => {
@@ -140,14 +143,17 @@ async function restoreFile(
   );
   publish();
   await errorLog.runBestEffort('restore.reload', () =>
-    Promise.all([ratings.loadState(), settings.loadState()]),
+    Promise.all([tours.loadState(), publishPreferences(plan.preferences, dependencies)]),
   );
+  const { ratings, regions, settings, mapLayers } = plan.preferences;
   return {
     routeCount,
     photoCount: photoFiles.length,
     poiCount,
-    ratingCount: plan.ratings.length,
-    settingCount: Object.keys(plan.settings).length,
+    tourCount,
+    ratingCount: ratings.length,
+    regionCount: regions.length,
+    settingCount: Object.keys({ ...settings, ...mapLayers }).length,
   };
 }
 

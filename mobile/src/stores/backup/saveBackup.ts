@@ -7,12 +7,14 @@ import type { PhotoService } from '../../services/photos/photoService';
 import { runInSlices } from '../../tasks/runInSlices';
 import { getPhotoFileNames } from '../photos/photoFiles';
 import { CONTENT_PREFIX, type StoredRoute, type StoredSummary } from '../routes/routeDocuments';
+import { tourDownloadSchema, TOURS_PREFIX } from '../tours/downloadedTourStore';
 import { RATINGS_PREFIX, ratingSchema } from '../tours/ratingStore';
 import {
   BACKUP_VERSION,
   getPhotoPath,
   getPoiListPath,
   getRouteRecordPath,
+  getTourPath,
   getTrackPath,
   MANIFEST_PATH,
   manifestSchema,
@@ -117,15 +119,26 @@ async function writePhotos(
   photoSizesBytes: ReadonlyMap<string, number>,
 ) {
   for (const [fileName, sizeBytes] of photoSizesBytes) {
-    await writer.addPhoto(getPhotoPath(fileName), {
-      sizeBytes,
-      async readRange(offset, length) {
-        const bytes = await photos.readPhotoRange(fileName, offset, length);
-        reportWork(bytes.length);
-        return bytes;
-      },
-    });
+    await writer.addFile(getPhotoPath(fileName), await photos.openPhoto(fileName));
+    reportWork(sizeBytes);
   }
+}
+
+/** Returns the ids of the written tours. An unreadable one can be downloaded again. */
+async function writeTours(
+  { writer, reportWork }: WritingContext,
+  tours: BackupDependencies['tours'],
+) {
+  const tourIds: string[] = [];
+  for (const { id } of tours.getState()) {
+    const download = await tours.readTour(id);
+    if (download) {
+      await writer.addJson(getTourPath(id), tourDownloadSchema, download);
+      tourIds.push(id);
+    }
+    reportWork(ROUTE_WORK_BYTES);
+  }
+  return tourIds;
 }
 
 /** Android lets no app in the background open a system dialog. */
@@ -142,9 +155,10 @@ function waitUntilVisible(visibility: BackupDependencies['visibility']): Promise
 
 /** Writes the library into one ZIP file. Resolves to `null` when the user does not save that. */
 export async function saveBackup(
-  { storage, routes, pois, settings, photos, files, clock, visibility }: BackupDependencies,
+  dependencies: BackupDependencies,
   options: TaskOptions = {},
 ): Promise<BackupResult | null> {
+  const { storage, routes, pois, tours, photos, files, clock, visibility } = dependencies;
   await Promise.all([routes.loadState(), pois.loadState()]);
   const { summaries } = routes.getState();
   const poiState = pois.getState();
@@ -154,9 +168,10 @@ export async function saveBackup(
   const photoSizesBytes = await getPhotoSizesBytes(photos, summaries);
   const photoBytes = sumValues([...photoSizesBytes.values()]);
   const trackBytes = GPX_SIZE_FACTOR * (await storage.getSizeBytes(CONTENT_PREFIX));
-  await checkFreeSpace(files, photoBytes + trackBytes);
+  await checkFreeSpace(files, photoBytes + trackBytes + (await storage.getSizeBytes(TOURS_PREFIX)));
 
-  const workBytes = photoBytes + summaries.length * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
+  const trackCount = summaries.length + tours.getState().length;
+  const workBytes = photoBytes + trackCount * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
   const createdAtMs = clock.getTimestampMs();
   const result: BackupResult = {
     routeCount: 0,
@@ -166,18 +181,25 @@ export async function saveBackup(
     unreadableCount: poiState.corruptCount + storedRatings.corruptNames.length,
   };
   const fileName = `Forcella-${formatLocalDate(createdAtMs)}.zip`;
-  const isSaved = await files.saveArchive(fileName, async (append) => {
-    const writer = createBackupWriter(append, createdAtMs);
+  const isSaved = await files.saveArchive(fileName, async (append, appendRange) => {
+    const writer = createBackupWriter(append, appendRange, createdAtMs);
     const context = { writer, reportWork: createProgressReporter(workBytes, options) };
     const { routeCount, unreadableCount } = await writeRoutes(context, routes, photoSizesBytes);
     await writePois(context, poiState.pois);
+    const tourIds = await writeTours(context, tours);
     await writePhotos(context, photos, photoSizesBytes);
-    const manifest = { version: BACKUP_VERSION, createdAtMs, routeCount, poiCount, ratings };
     await writer.addJson(MANIFEST_PATH, manifestSchema, {
-      ...manifest,
-      settings: settings.getState(),
+      version: BACKUP_VERSION,
+      createdAtMs,
+      routeCount,
+      poiCount,
+      tourIds,
+      ratings,
+      regions: [...dependencies.regions.getState().regions],
+      settings: dependencies.settings.getState(),
+      mapLayers: dependencies.map.getState(),
     });
-    await writer.close();
+    await writer.closeArchive();
     result.routeCount = routeCount;
     result.unreadableCount += unreadableCount;
     await waitUntilVisible(visibility);

@@ -8,7 +8,7 @@ import type { DocumentStorage } from '../../storage/documentStorage';
 import { viewportSchema } from '../../views/viewportSchema';
 import { createPreferenceStore, type PreferenceStore } from '../createPreferenceStore';
 
-const mapStateSchema = z.object({
+export const mapStateSchema = z.object({
   baseMapId: z.enum([...FREE_MAP_IDS, ...PREMIUM_MAP_IDS]),
   isSlopeEnabled: z.boolean(),
   slopeOpacity: z.number().min(0).max(1),
@@ -22,13 +22,15 @@ const mapStateSchema = z.object({
 export type MapState = z.infer<typeof mapStateSchema>;
 type Viewport = z.infer<typeof viewportSchema>;
 
-interface MapStore extends Omit<PreferenceStore<MapState>, 'updateState'> {
+export interface MapStore extends Omit<PreferenceStore<MapState>, 'updateState'> {
   /** Slope and shadow exclude each other, since shadow changes the colors of the slope classes. */
   updateState: (changes: Partial<MapState>) => void;
   setViewport: (viewport: Viewport) => void;
 }
 
-const DEFAULT_MAP_STATE: MapState = {
+export const MAP_KEY = { name: 'map', schema: mapStateSchema };
+
+export const DEFAULT_MAP_STATE: MapState = {
   baseMapId: 'hiking',
   isSlopeEnabled: false,
   slopeOpacity: 0.6,
@@ -57,8 +59,7 @@ export function createMapStore(
   { errorLog, visibility }: Pick<Services, 'errorLog' | 'visibility'>,
   storage: DocumentStorage,
 ): MapStore {
-  const key = { name: 'map', schema: mapStateSchema };
-  const saved = createPreferenceStore(storage, key, DEFAULT_MAP_STATE);
+  const saved = createPreferenceStore(storage, MAP_KEY, DEFAULT_MAP_STATE);
   const { getState, setState, subscribe } = createObservable(DEFAULT_MAP_STATE);
 
   function applyChanges(changes: Partial<MapState>): void {

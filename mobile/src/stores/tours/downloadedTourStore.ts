@@ -7,19 +7,21 @@ import {
 import { LANGUAGES, type Language } from '@forcella/core/model/language';
 import { z } from 'zod';
 import { createObservable, type Observable } from '../../events/observable';
+import { encodeDocument, type EncodedDocument } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createSerialQueue } from '../../tasks/serialQueue';
 
 export const TOURS_PREFIX = 'tours/';
 export const TOUR_SUMMARIES_PREFIX = `${TOURS_PREFIX}summaries/`;
 
-const downloadSchema = z.object({ tour: tourSchema, language: z.enum(LANGUAGES) });
+export const tourDownloadSchema = z.object({ tour: tourSchema, language: z.enum(LANGUAGES) });
+type TourDownload = z.infer<typeof tourDownloadSchema>;
 
 /** A change reaches the state once it is stored. */
 export interface DownloadedTourStore extends Observable<readonly TourSummary[]> {
   /** Reads the summaries only. A corrupt tour is not listed, and can be downloaded again. */
   loadState: () => Promise<void>;
-  readTour: (id: string) => Promise<z.infer<typeof downloadSchema> | undefined>;
+  readTour: (id: string) => Promise<TourDownload | undefined>;
   addTour: (tour: Tour, language: Language) => Promise<void>;
   removeTour: (id: string) => Promise<void>;
 }
@@ -27,8 +29,17 @@ export interface DownloadedTourStore extends Observable<readonly TourSummary[]> 
 function getKeys(id: string) {
   return {
     summary: { name: `${TOUR_SUMMARIES_PREFIX}${id}`, schema: tourSummarySchema },
-    details: { name: `${TOURS_PREFIX}details/${id}`, schema: downloadSchema },
+    details: { name: `${TOURS_PREFIX}details/${id}`, schema: tourDownloadSchema },
   };
+}
+
+export function listTourDocumentNames(id: string): string[] {
+  return Object.values(getKeys(id)).map(({ name }) => name);
+}
+
+export function encodeTourDocuments(download: TourDownload): EncodedDocument[] {
+  const { details, summary } = getKeys(download.tour.id);
+  return [encodeDocument(details, download), encodeDocument(summary, download.tour)];
 }
 
 /** A tour's summary is written last and removed first, so a listed tour always has its details. */

@@ -1,0 +1,170 @@
+import { deflateRawSync } from 'node:zlib';
+import { collectBytes, createMemoryFile } from '@forcella/test/fakes/memoryFile';
+import { buf as computeCrc32 } from 'crc-32';
+import fc from 'fast-check';
+import { unzipSync, Zip, zipSync } from 'fflate';
+import { extractEntry, readEntry } from './extractEntry';
+import { listZipEntries } from './zipDirectory';
+import { createZipWriter } from './zipWriter';
+
+const TIMESTAMP_MS = Date.UTC(2027, 5, 1);
+const TEXT_BYTES = Uint8Array.from(Buffer.from('Forcella '.repeat(10)));
+
+/** Archives of `a.txt` with `TEXT_BYTES`, by the options of Info-ZIP's `zip`. */
+const INFO_ZIP_BASE64 = {
+  '-0': 'UEsDBAoAAAAAAE8xKF668XdbWgAAAFoAAAAFAAAAYS50eHRGb3JjZWxsYSBGb3JjZWxsYSBGb3JjZWxsYSBGb3JjZWxsYSBGb3JjZWxsYSBGb3JjZWxsYSBGb3JjZWxsYSBGb3JjZWxsYSBGb3JjZWxsYSBGb3JjZWxsYSBQSwECHgMKAAAAAABPMSheuvF3W1oAAABaAAAABQAAAAAAAAAAAAAApIEAAAAAYS50eHRQSwUGAAAAAAEAAQAzAAAAfQAAAAAA',
+  '--force-zip64':
+    'UEsDBC0AAAAIAE8xKF668Xdb//////////8FADAAYS50eHRVVAkAA9V9QGvVfUBrdXgLAAEEAAAAAAQAAAAAAQAQAFoAAAAAAAAADgAAAAAAAABzyy9KTs3JSVRwozYDAFBLAQIeAy0AAAAIAE8xKF668XdbDgAAAP////8FACQAAAAAAAEAAACkgQAAAABhLnR4dFVUBQAD1X1Aa3V4CwABBAAAAAAEAAAAAAEACABaAAAAAAAAAFBLBgYsAAAAAAAAAB4DLQAAAAAAAAAAAAEAAAAAAAAAAQAAAAAAAABXAAAAAAAAAGEAAAAAAAAAUEsGBwAAAAC4AAAAAAAAAAEAAABQSwUGAAAAAAEAAQBXAAAA/////wAA',
+  '--force-descriptors':
+    'UEsDBBQACAAIAE8xKF4AAAAAAAAAAFoAAAAFAAAAYS50eHRzyy9KTs3JSVRwozYDAFBLBwi68XdbDgAAAFoAAABQSwECHgMUAAgACABPMSheuvF3Ww4AAABaAAAABQAAAAAAAAABAAAApIEAAAAAYS50eHRQSwUGAAAAAAEAAQAzAAAAQQAAAAAA',
+  '--archive-comment':
+    'UEsDBBQAAAAIAE8xKF668XdbDgAAAFoAAAAFAAAAYS50eHRzyy9KTs3JSVRwozYDAFBLAQIeAxQAAAAIAE8xKF668XdbDgAAAFoAAAAFAAAAAAAAAAEAAACkgQAAAABhLnR4dFBLBQYAAAAAAQABADMAAAAxAAAACQBBIGNvbW1lbnQ=',
+  '--password a':
+    'UEsDBBQACQAIAE8xKF668XdbGgAAAFoAAAAFAAAAYS50eHTPsC+bGNN8GGOKetwKqC53G47peWXBSJNVMVBLBwi68XdbGgAAAFoAAABQSwECHgMUAAkACABPMSheuvF3WxoAAABaAAAABQAAAAAAAAABAAAApIEAAAAAYS50eHRQSwUGAAAAAAEAAQAzAAAATQAAAAAA',
+  '--compression-method bzip2':
+    'UEsDBC4AAAAMAE8xKF668XdbOAAAAFoAAAAFAAAAYS50eHRCWmg2MUFZJlNZHWonKgAACZWAQAABACoEkAAgACClQAQwIymE4nk4mU6nU8nxdyRThQkB1qJyoFBLAQIeAy4AAAAMAE8xKF668XdbOAAAAFoAAAAFAAAAAAAAAAAAAACkgQAAAABhLnR4dFBLBQYAAAAAAQABADMAAABbAAAAAAA=',
+};
+
+const decodeArchive = (options) => Uint8Array.from(Buffer.from(INFO_ZIP_BASE64[options], 'base64'));
+
+/** `bitCount` of the 8 bits of each byte are pseudorandom. */
+function createContent(length, bitCount) {
+  let state = 1;
+  return new Uint8Array(length).map(() => (state = (state * 48271) % 0x7fffffff) % 2 ** bitCount);
+}
+
+function writeArchive(addEntries) {
+  return collectBytes(async (append, appendRange) => {
+    const writer = createZipWriter(append, appendRange, TIMESTAMP_MS);
+    await addEntries(writer);
+    await writer.closeArchive();
+  });
+}
+
+/** Returns an archive of one entry that zlib has deflated. `fields` replaces its header's values. */
+function deflateArchive(content, fields = {}) {
+  const chunks = [];
+  const zip = new Zip((_error, chunk) => chunks.push(chunk));
+  const header = {
+    filename: 'a',
+    compression: 8,
+    size: content.length,
+    crc: computeCrc32(content),
+  };
+  const entry = { ...header, ...fields };
+  zip.add(entry);
+  entry.ondata(null, deflateRawSync(content), true);
+  zip.end();
+  return Uint8Array.from(Buffer.concat(chunks));
+}
+
+async function readFirstEntry(bytes) {
+  const file = createMemoryFile(bytes);
+  const [entry] = await listZipEntries(file);
+  return collectBytes((append, appendRange) => extractEntry(file, entry, append, appendRange));
+}
+
+describe('writing', () => {
+  it('gives an archive that fflate reads', async () => {
+    const photo = createContent(150_000, 8);
+    const bytes = await writeArchive(async (writer) => {
+      await writer.addFile('photo.jpg', createMemoryFile(photo));
+      await writer.addChunks('empty', []);
+      await writer.addChunks('Hütte.gpx', [TEXT_BYTES.subarray(0, 5), TEXT_BYTES.subarray(5)]);
+    });
+    const entries = unzipSync(bytes);
+    expect(Buffer.compare(entries['photo.jpg'], photo)).toBe(0);
+    expect(entries).toMatchObject({ empty: new Uint8Array(0), 'Hütte.gpx': TEXT_BYTES });
+  });
+
+  it('keeps an entry readable that starts past 4 GB', async () => {
+    const skippedBytes = 5e9;
+    const bytes = await collectBytes(async (append) => {
+      const writer = createZipWriter(append, async () => 0, TIMESTAMP_MS);
+      await writer.addFile('large', { sizeBytes: skippedBytes });
+      await writer.addChunks('small', [TEXT_BYTES]);
+      await writer.closeArchive();
+    });
+    const file = {
+      sizeBytes: skippedBytes + bytes.length,
+      readRange: async (offset, length) =>
+        new Uint8Array(length).map((_, index) => bytes[offset + index - skippedBytes]),
+    };
+    const [large, small] = await listZipEntries(file);
+    expect(large.sizeBytes).toBe(skippedBytes);
+    expect(await readEntry(file, small)).toEqual(TEXT_BYTES);
+  });
+});
+
+describe('listing', () => {
+  it('reads a directory of several chunks', async () => {
+    const paths = Array.from({ length: 1500 }, (_, index) => `${index}`.padEnd(index % 150, 'ü'));
+    const bytes = zipSync(Object.fromEntries(paths.map((path) => [path, TEXT_BYTES])), {
+      level: 0,
+    });
+    const entries = await listZipEntries(createMemoryFile(bytes));
+    expect(entries.map(({ path }) => path).sort()).toEqual(paths.sort());
+  });
+
+  it('refuses more than 100,000 entries from the stated count', async () => {
+    const bytes = Buffer.from(decodeArchive('--force-zip64'));
+    bytes.writeUInt32LE(100_001, bytes.indexOf('PK\x06\x06') + 32);
+    await expect(readFirstEntry(Uint8Array.from(bytes))).rejects.toMatchObject({
+      code: 'tooLarge',
+    });
+  });
+
+  it.each(['/a', 'C:\\a', '../a', 'a\\..\\..\\b'])('refuses the path %s', async (path) => {
+    const bytes = zipSync({ [path]: TEXT_BYTES });
+    await expect(readFirstEntry(bytes)).rejects.toMatchObject({ code: 'notBackup' });
+  });
+
+  it.each([0, 3])('refuses a file of %i bytes', async (length) => {
+    await expect(readFirstEntry(new Uint8Array(length))).rejects.toMatchObject({ code: 'notZip' });
+  });
+});
+
+describe('extracting', () => {
+  it.each(['-0', '--force-zip64', '--force-descriptors', '--archive-comment'])(
+    'reads an archive of zip %s',
+    async (options) => {
+      expect(await readFirstEntry(decodeArchive(options))).toEqual(TEXT_BYTES);
+    },
+  );
+
+  it.each([
+    ['--password a', 'encrypted'],
+    ['--compression-method bzip2', 'unknownCompression'],
+  ])('refuses an archive of zip %s as %s', async (options, code) => {
+    await expect(readFirstEntry(decodeArchive(options))).rejects.toMatchObject({ code });
+  });
+
+  it('inflates content of any length and entropy', async () => {
+    const bitCount = fc.integer({ min: 0, max: 8 });
+    const property = fc.asyncProperty(fc.nat(200_000), bitCount, async (...parameters) => {
+      const content = createContent(...parameters);
+      expect(Buffer.compare(await readFirstEntry(deflateArchive(content)), content)).toBe(0);
+    });
+    await fc.assert(property, { seed: 1, numRuns: 25, examples: [[0, 0]] });
+  });
+
+  it('writes nothing past the stated size of a deflated entry', async () => {
+    const file = createMemoryFile(deflateArchive(new Uint8Array(1e6), { size: 100 }));
+    const append = jest.fn();
+    const extraction = extractEntry(file, (await listZipEntries(file))[0], append);
+    await expect(extraction).rejects.toMatchObject({ code: 'corrupt' });
+    expect(append).not.toHaveBeenCalled();
+  });
+
+  it.each(['-0', '--force-zip64'])(
+    'gives the right content or a BackupError when any byte of zip %s is changed',
+    async (options) => {
+      const archive = decodeArchive(options);
+      for (const changedIndex of archive.keys()) {
+        const bytes = archive.map((byte, index) => (index === changedIndex ? ~byte : byte));
+        const result = await readFirstEntry(bytes).catch((error) => error.name);
+        expect([TEXT_BYTES, 'BackupError']).toContainEqual(result);
+      }
+    },
+  );
+});
