@@ -16,7 +16,6 @@ function createOfflineModule(phone, createEvent) {
       percentage: (100 * pack.completedCount) / pack.requiredCount,
       completedResourceCount: pack.completedCount,
       requiredResourceCount: pack.requiredCount,
-      completedTileSize: pack.tileSizeBytes ?? pack.sizeBytes,
       completedResourceSize: phone.isAndroid ? pack.sizeBytes | 0 : pack.sizeBytes,
     };
   }

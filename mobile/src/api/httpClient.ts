@@ -19,7 +19,7 @@ export class HttpStatusError extends Error {
 }
 
 /** A captive portal or a proxy answers every request with its login page and status 200. */
-export class LoginPageError extends Error {}
+class LoginPageError extends Error {}
 
 /** Every call rejects after 10 s, when `signal` aborts, and on a response that fails its schema. */
 export interface HttpClient {

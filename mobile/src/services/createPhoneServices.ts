@@ -12,7 +12,7 @@ import { phoneFileService } from './files/phoneFileService';
 import { createPhoneForegroundService } from './foreground/phoneForegroundService';
 import { createPhoneStopAlertService } from './foreground/phoneStopAlertService';
 import { createPhoneLocationService } from './location/phoneLocationService';
-import { phoneMapRequestService } from './map-requests/phoneMapRequestService';
+import { createPhoneMapRequestService } from './map-requests/phoneMapRequestService';
 import { phoneOfflinePackService } from './offline-packs/phoneOfflinePackService';
 import { phonePermissionService } from './permissions/phonePermissionService';
 import { createPhonePhotoService } from './photos/phonePhotoService';
@@ -41,7 +41,7 @@ export function createPhoneServices(): Services {
     files: phoneFileService,
     foregroundService: createPhoneForegroundService(visibility),
     location: createPhoneLocationService(),
-    mapRequests: phoneMapRequestService,
+    mapRequests: createPhoneMapRequestService(),
     offlinePacks: phoneOfflinePackService,
     permissions: phonePermissionService,
     photos: createPhonePhotoService(createId),

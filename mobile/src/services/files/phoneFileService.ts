@@ -12,7 +12,13 @@ import Share from 'react-native-share';
 import { clearExportDirectory, EXPORT_DIRECTORY } from './exportDirectory';
 import type { FileService, OutgoingFile } from './fileService';
 import { createLocalCopy, openIncomingFile } from './openIncomingFile';
-import { appendBytes, deletePath, getFileName, openSeekableFile, writeInChunks } from './phoneFileSystem';
+import {
+  appendBytes,
+  deletePath,
+  getFileName,
+  openSeekableFile,
+  writeInChunks,
+} from './phoneFileSystem';
 
 /** Resolves to `null` when the user cancels the system's dialog. */
 function allowCancellation<Result>(dialog: Promise<Result>): Promise<Result | null> {

@@ -1,5 +1,5 @@
 import { phone, resetPhone } from '../../../jest/nativeModules';
-import { phoneMapRequestService } from './phoneMapRequestService';
+import { createPhoneMapRequestService } from './phoneMapRequestService';
 
 beforeEach(resetPhone);
 
@@ -11,8 +11,9 @@ it.each([
   ],
   ['no token for a free tile', '/tiles/base/12/1/2', []],
 ])('has MapLibre send %s', (_title, path, expectedHeaders) => {
-  phoneMapRequestService.setPremiumToken('old');
-  phoneMapRequestService.setPremiumToken('new');
+  const mapRequests = createPhoneMapRequestService();
+  mapRequests.setPremiumToken('old');
+  mapRequests.setPremiumToken('new');
   const headers = [...phone.mapHeaders.values()]
     .filter(({ match }) => new RegExp(match).test(`https://forcella.example${path}`))
     .map(({ name, value }) => `${name}: ${value}`);

@@ -16,8 +16,6 @@ export interface PackStatus {
   /** Grows while the style is read. */
   requiredResourceCount: number;
   sizeBytes: number;
-  /** False while every tile is empty. A tile's 404 is stored as an empty tile, with no error. */
-  hasTileData: boolean;
 }
 
 export interface PackListener {

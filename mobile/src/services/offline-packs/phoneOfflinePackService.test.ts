@@ -29,7 +29,7 @@ it('reports a size above 2 GiB', () => {
   expect(getLastStatus()).toMatchObject({ isComplete: true, sizeBytes: 2.2e9 });
 });
 
-it('does not report a pack whose style is missing as complete', () => {
+it('does not report a pack with no resources as complete', () => {
   phone.advancePacks({ completedCount: 0, requiredCount: 0 });
   expect(getLastStatus().isComplete).toBe(false);
 });

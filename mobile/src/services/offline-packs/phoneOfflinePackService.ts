@@ -13,11 +13,10 @@ async function findPack(id: string): Promise<OfflinePack | undefined> {
 function convertStatus(status: OfflinePackStatus): PackStatus {
   const { state, completedResourceCount, requiredResourceCount, completedResourceSize } = status;
   return {
-    // MapLibre skips a 404, so a missing style gives a complete pack with no resources.
+    // The state compares the two counts, which can be equal before the style has been read.
     isComplete: state === 'complete' && completedResourceCount > 1,
     completedResourceCount,
     requiredResourceCount,
-    hasTileData: status.completedTileSize !== 0,
     // Android sends a signed 32-bit integer, which turns negative at 2 GiB.
     sizeBytes: completedResourceSize < 0 ? completedResourceSize + 2 ** 32 : completedResourceSize,
   };

@@ -10,7 +10,6 @@ const CHECKPOINT_COUNT = 50;
 
 export interface DownloadQueueDependencies {
   services: RegionDownload['services'] & Pick<Services, 'connectivity' | 'errorLog' | 'visibility'>;
-  http: RegionDownload['http'];
   tiles: TileStore;
   entitlement: Observable<{ pro: boolean }>;
   premiumToken: RegionDownload['premiumToken'];
@@ -18,7 +17,7 @@ export interface DownloadQueueDependencies {
 
 /** Downloads the queued regions one at a time, oldest first. */
 export function createDownloadQueue(
-  { services, http, tiles, entitlement, premiumToken }: DownloadQueueDependencies,
+  { services, tiles, entitlement, premiumToken }: DownloadQueueDependencies,
   list: RegionList,
 ) {
   const { connectivity, visibility } = services;
@@ -47,7 +46,6 @@ export function createDownloadQueue(
     try {
       const sizeBytes = await downloadRegion({
         services,
-        http,
         tiles,
         premiumToken,
         signal,

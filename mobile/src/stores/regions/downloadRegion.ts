@@ -1,14 +1,13 @@
 import { getOfflineStyleUrl } from '@forcella/core/map-style/offlineStyle';
 import { listRegionTileKeys } from '@forcella/core/offline/dataTiles';
 import { MIN_REGION_ZOOM } from '@forcella/core/offline/regionDefinition';
-import { type HttpClient, MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
+import { MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
 import type { Clock, Services } from '../../services/services';
 import { forEachConcurrently } from '../../tasks/forEachConcurrently';
 import type { PremiumTokenStore } from '../entitlement/premiumTokenStore';
 import type { TileStore } from '../tiles/tileStore';
 import { downloadPack } from './downloadPack';
 import type { OfflineRegion } from './offlineRegion';
-import { createTileProbe } from './tileProbe';
 
 const RETRY_DELAYS_MS = [2_000, 5_000, 15_000];
 /**
@@ -17,12 +16,11 @@ const RETRY_DELAYS_MS = [2_000, 5_000, 15_000];
  */
 const MIN_STALL_TIMEOUT_SEC = 20;
 const MAX_STALL_TIMEOUT_SEC = 160;
-/** The part of the progress that the junction and height tiles stand for. */
+/** The fraction of the progress that the data tiles account for. */
 const DATA_TILE_FRACTION = 0.25;
 
 export interface RegionDownload {
   services: Pick<Services, 'offlinePacks' | 'clock' | 'config'>;
-  http: HttpClient;
   tiles: TileStore;
   premiumToken: Pick<PremiumTokenStore, 'refreshToken'>;
   signal: AbortSignal;
@@ -54,19 +52,17 @@ async function downloadDataTiles({
 }
 
 async function downloadMap(
-  { services, http, premiumToken, signal, getRegion, onProgress }: RegionDownload,
+  { services, premiumToken, signal, getRegion, onProgress }: RegionDownload,
   stallTimeoutSec: number,
 ): Promise<number> {
   const { id, bounds, layerIds, maxZoom, dataTiles } = getRegion();
   const styleUrl = getOfflineStyleUrl(services.config.serverUrl, layerIds);
   // A pack never repeats a request that was refused.
-  const token = await premiumToken.refreshToken(layerIds);
+  await premiumToken.refreshToken(layerIds);
   return downloadPack(services, {
     definition: { id, styleUrl, bounds, minZoom: MIN_REGION_ZOOM, maxZoom },
     stallTimeoutSec,
     signal,
-    probeTiles: await createTileProbe(http, getRegion(), token),
-    onDiscarded: () => onProgress({ progress: DATA_TILE_FRACTION, dataTiles }),
     onProgress(progressFraction) {
       const progress = DATA_TILE_FRACTION + (1 - DATA_TILE_FRACTION) * progressFraction;
       // A resumed pack counts its stored tiles again.

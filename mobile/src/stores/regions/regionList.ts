@@ -54,11 +54,17 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     );
   }
 
+  /** Lists new regions whose documents are stored. */
+  function publishRegions(regions: readonly OfflineRegion[]): void {
+    setRegions([...regions, ...getState().regions]);
+  }
+
   return {
     getState,
     subscribe,
     getRegion,
     changeRegion,
+    publishRegions,
 
     async loadState(): Promise<void> {
       const { documents, corruptNames } = await storage.readAll(
@@ -77,7 +83,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
 
     async addRegion(region: OfflineRegion): Promise<void> {
       await storage.writeDocument(getRegionKey(region.id), region);
-      setRegions([region, ...getState().regions]);
+      publishRegions([region]);
     },
 
     /**

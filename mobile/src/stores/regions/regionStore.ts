@@ -10,7 +10,7 @@ import {
   type SizeEstimate,
 } from '@forcella/core/offline/sizeEstimate';
 import pLimit from 'p-limit';
-import { MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
+import { type HttpClient, MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createDownloadQueue, type DownloadQueueDependencies } from './downloadQueue';
@@ -27,6 +27,7 @@ export interface RegionEstimate extends SizeEstimate {
 interface RegionStoreDependencies extends DownloadQueueDependencies {
   services: DownloadQueueDependencies['services'] & Pick<Services, 'createId' | 'files'>;
   storage: DocumentStorage;
+  http: HttpClient;
 }
 
 export type RegionStore = ReturnType<typeof createRegionStore>;
@@ -104,6 +105,7 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     loadState: () => list.loadState().then(updateQueue),
     estimateRegion,
     addRegion,
+    publishRegions: list.publishRegions,
     renameRegion: (id: string, name: string) => list.renameRegion(id, normalizeName(name)),
     pauseRegion: (id: string) => setRegionState(id, 'paused'),
     /** Resumes a paused region, or retries a failed one. */
