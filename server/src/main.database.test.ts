@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { getTilePath, TILE_SETS } from '@forcella/core/api/tileSets';
@@ -105,12 +104,12 @@ describe('import-region', () => {
     );
   });
 
-  it('leaves nothing behind for a truncated file', async () => {
-    const importNames = await readdir(join(dataDirectory, 'imports'));
+  it('fails with one line for a truncated file, and leaves the served data whole', async () => {
+    const servedNames = await getServedNames();
     const osmPath = await writeExtract('Failhorn');
     await writeFile(osmPath, (await readFile(osmPath)).subarray(0, -20));
     expect(await spawnImport(osmPath).result).toEqual(createFailure('PBF'));
-    expect(await readdir(join(dataDirectory, 'imports'))).toEqual(importNames);
+    expect(await getServedNames()).toEqual(servedNames);
   });
 
   it('leaves the served data whole when it is killed', async () => {

@@ -3,7 +3,7 @@ import { createBaseTileSource } from './base-map/baseTileSource';
 import type { ServerConfig } from './config';
 import type { ServerDependencies } from './createApp';
 import { MAX_CONNECTION_COUNT, openDatabase } from './database/database';
-import { readImportedElevation } from './elevation/elevationImportStep';
+import { readImportedElevation } from './elevation/importedElevation';
 import { redactError } from './errors/redactError';
 import { assertImportReadable } from './import/importFormat';
 import type { FinishedImport } from './import/importRecords';

@@ -20,11 +20,12 @@ export async function importFixture(
   fixture: OsmFixture,
   steps: readonly ImportStep[],
   demPaths: readonly string[] = [],
+  seaPath?: string,
 ) {
   const storage = await createTemporaryStorage();
   try {
     const osmPath = await writeOsmFile(storage.dataDirectory, fixture);
-    const options = { ...storage, osmPath, demPaths, steps, reportProgress: () => {} };
+    const options = { ...storage, osmPath, demPaths, seaPath, steps, reportProgress: () => {} };
     const finishedImport = await importRegion(options);
     const database = openDatabase(storage.databaseUrl, { schema: finishedImport.schema });
     const removeFixture = () => database.end().then(storage.remove);

@@ -1,10 +1,9 @@
--- Loads the features of the base map. core/src/map-style/tileSchema.ts lists their kinds.
+-- Loads the base map's features except its ways. core/src/map-style/tileSchema.ts lists their kinds.
 local schema = ...
 
 local map_areas = require('map_areas')
 local map_lines = require('map_lines')
 local map_points = require('map_points')
-local map_ways = require('map_ways')
 local map_wayside = require('map_wayside')
 local map_winter = require('map_winter')
 
@@ -34,12 +33,6 @@ local lines = define_table('map_lines', 'linestring', {
   bool = { 'is_tunnel' },
 })
 local coastlines = define_table('map_coastlines', 'linestring', {})
-local ways = define_table('map_ways', 'linestring', {
-  int8 = { 'way_id' },
-  text = { 'kind', 'name', 'hiking_ref', 'cycling_ref' },
-  int2 = { 'sac_grade', 'mtb_grade', 'hiking_rank', 'cycling_rank' },
-  bool = { 'is_tunnel', 'is_walking_banned', 'is_cycling_banned' },
-})
 local points = define_table('map_points', 'point', {
   text = { 'kind', 'name', 'name_de', 'name_en', 'name_it' },
   int4 = { 'ele', 'rank' },
@@ -63,6 +56,7 @@ local function has_inner_ring(object)
 end
 
 local function insert_winter_lines(object, build_geometry)
+  if not object.tags['piste:type'] then return end
   for _, row in ipairs(map_winter.describe_lines(object.tags)) do
     row.is_from_relation = object.type == 'relation'
     for line in build_geometry(object):geometries() do
@@ -100,15 +94,17 @@ local function process_area(object, build_geometry)
     end
     return
   end
+  local total_size = 0
   for polygon in geometry:geometries() do
     local size = polygon:area()
+    total_size = total_size + size
     if is_building then
       insert_feature(buildings, { min_zoom = map_areas.get_building_zoom(size) }, polygon)
     elseif kind then
       insert_feature(areas, { kind = kind, min_zoom = map_areas.get_fill_zoom(size) }, polygon)
     end
   end
-  point = map_points.describe_area(tags, kind, geometry:area())
+  point = map_points.describe_area(tags, kind, total_size)
   if point then insert_feature(points, point, geometry:centroid()) end
 end
 
@@ -120,11 +116,6 @@ end
 
 local function process_way(object)
   local tags = object.tags
-  local way = map_ways.describe(tags)
-  if way then
-    way.way_id = object.id
-    insert_feature(ways, way, object:as_linestring())
-  end
   local line = map_lines.describe(tags)
   if line then insert_feature(lines, line, object:as_linestring()) end
   if tags.natural == 'coastline' then

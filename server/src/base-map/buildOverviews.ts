@@ -1,8 +1,9 @@
-import { availableParallelism } from 'node:os';
 import { getTileRange, listTiles } from '@forcella/core/geometry/tiles';
 import type { AreaKind, SourceLayer } from '@forcella/core/map-style/tileSchema';
+import type { Bounds } from '@forcella/core/model/bounds';
 import pLimit from 'p-limit';
 import type { ImportContext } from '../import/importStep';
+import { THREAD_COUNT } from '../import/workers';
 import { getPixelSize, getTableName, OVERVIEW_ZOOMS } from './zoomLevels';
 
 const SIMPLIFY_TOLERANCE_PX = 0.5;
@@ -11,8 +12,6 @@ const MIN_AREA_PX = 4;
 const CELL_MARGIN_PX = 4;
 /** The time of a union grows faster than its input, so areas are dissolved in cells this wide. */
 const AREA_CELL_SIZE_PX = 128;
-/** Below the size of the connection pool. */
-const MAX_CONCURRENT_CELLS = 8;
 
 const OVERVIEW_AREA_KINDS: AreaKind[] = [
   'settlement',
@@ -69,12 +68,11 @@ function buildPointQuery(zoom: number): string {
 }
 
 /** Builds each overview from the next finer one, cell by cell, so memory is bounded by a cell. */
-export async function buildOverviews({
-  database,
-  bounds,
-  reportProgress,
-}: ImportContext): Promise<void> {
-  const limit = pLimit(Math.min(availableParallelism(), MAX_CONCURRENT_CELLS));
+export async function buildOverviews(
+  { database, reportProgress }: ImportContext,
+  bounds: Bounds,
+): Promise<void> {
+  const limit = pLimit(THREAD_COUNT);
   for (const zoom of OVERVIEW_ZOOMS) {
     reportProgress(`Generalizing the map for zoom ${zoom}`);
     const cells = listTiles(getTileRange(bounds, zoom - 1));

@@ -23,7 +23,7 @@ end
 -- Returns a row for each type in a list such as "nordic;skitour".
 function map_winter.describe_lines(tags)
   local rows = {}
-  for piste_type in (tags['piste:type'] or ''):gmatch('[^;%s]+') do
+  for piste_type in tags['piste:type']:gmatch('[^;%s]+') do
     local kind = KINDS_BY_PISTE_TYPE[piste_type]
     if kind then
       rows[#rows + 1] = {

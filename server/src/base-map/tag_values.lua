@@ -6,12 +6,18 @@ local MIN_ELEVATION_M = -450
 local MAX_ELEVATION_M = 8850
 
 -- Returns the entry for the first tag that `rules` lists. A rule is `{ key, { value = entry } }`.
+-- Several modules ask about the same object in turn, so `rules` caches its last result.
 function tag_values.find_entry(tags, rules)
-  for _, rule in ipairs(rules) do
-    local entry = rule[2][tags[rule[1]]]
-    if entry then return entry end
+  if rules.last_tags == tags then return rules.last_entry end
+  local entry
+  for index = 1, #rules do
+    local rule = rules[index]
+    local value = tags[rule[1]]
+    entry = value and rule[2][value]
+    if entry then break end
   end
-  return nil
+  rules.last_tags, rules.last_entry = tags, entry
+  return entry
 end
 
 -- Returns the first number in `text`. A separator before exactly three digits groups thousands,

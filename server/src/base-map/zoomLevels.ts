@@ -1,5 +1,5 @@
-/** The width of the Web Mercator plane in its own metres. */
-const WORLD_SIZE = 40_075_016.68557849;
+import { WORLD_SIZE } from '../database/webMercator';
+
 export const TILE_SIZE_PX = 512;
 
 /**

@@ -6,7 +6,8 @@ import type { ImportInput } from '../import/importStep';
 import { IMPORT_STEPS } from './importSteps';
 import { printProgress, runCommand } from './runCommand';
 
-const USAGE = 'npm run import-region -- --osm FILE --dem FILE... [--dem-attribution TEXT]';
+const USAGE =
+  'npm run import-region -- --osm FILE --dem FILE... [--dem-attribution TEXT] [--sea FILE]';
 
 function parseInput(): ImportInput {
   const { values, positionals } = parseArgs({
@@ -16,6 +17,7 @@ function parseInput(): ImportInput {
       osm: { type: 'string' },
       dem: { type: 'string', multiple: true },
       'dem-attribution': { type: 'string' },
+      sea: { type: 'string' },
     },
     // The shell expands `--dem *.tif` to one option value followed by positionals.
     allowPositionals: true,
@@ -25,6 +27,7 @@ function parseInput(): ImportInput {
     osmPath: resolve(values.osm),
     demPaths: [...values.dem, ...positionals].map((path) => resolve(path)),
     elevationAttribution: values['dem-attribution'],
+    seaPath: values.sea ? resolve(values.sea) : undefined,
   };
 }
 

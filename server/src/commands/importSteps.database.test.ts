@@ -27,7 +27,7 @@ it('has only steps that a resumed import can run again', async () => {
   const steps = IMPORT_STEPS.map((step) => ({
     ...step,
     dependencyTitles: undefined,
-    async runStep(context) {
+    async run(context) {
       await step.runStep(context);
       const expectedCounts = await countRowsByTable(context.database);
       await step.runStep(context);

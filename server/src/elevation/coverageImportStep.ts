@@ -1,8 +1,7 @@
 import { getBounds } from '@forcella/core/geometry/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { ImportStep } from '../import/importStep';
-import { readImportedElevation } from './elevationImportStep';
-import { createGeoTiffElevationModel } from './geoTiffElevationModel';
+import { openImportedElevation } from './importedElevation';
 
 /** About 2 km. */
 const SAMPLE_SPACING_DEG = 0.02;
@@ -26,11 +25,13 @@ function formatSquare({ lat, lon }: Coordinate): string {
 export const coverageImportStep: ImportStep = {
   title: 'Checking that the elevation covers the paths',
   async runStep({ database, directory, reportProgress }) {
-    const model = createGeoTiffElevationModel(await readImportedElevation(directory));
+    const model = await openImportedElevation(directory);
     const { rows } = await database.query<{ coordinates: Coordinate[] }>(SELECT_SAMPLES);
+    let hasElevation = rows.length === 0;
     for (const { coordinates } of rows) {
       const elevationsM = await model.getElevations(coordinates);
       const gaps = coordinates.filter((_, index) => elevationsM[index] === undefined);
+      hasElevation ||= gaps.length < coordinates.length;
       if (gaps.length === 0) continue;
       const percentage = Math.ceil((100 * gaps.length) / coordinates.length);
       const bounds = getBounds(gaps).map((degrees) => degrees.toFixed(2));
@@ -38,5 +39,6 @@ export const coverageImportStep: ImportStep = {
         `Warning: no elevation for ${percentage}% of the mapped area in ${formatSquare(gaps[0])} (${bounds.join()}). It gets no tours, and its routes no ascent`,
       );
     }
+    if (!hasElevation) throw new Error('No elevation file covers a path of the extract');
   },
 };

@@ -8,7 +8,7 @@ import {
 } from '@forcella/core/geometry/tiles';
 import { sumValues } from '@forcella/core/math/sumValues';
 import { HEIGHT_TILE_BYTES, HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
-import { createWorkerCaller } from '../import/createWorkerCaller';
+import { createWorkerCaller } from '../import/workers';
 import { getHorizonTileBytes, HORIZON_TILE_ZOOM } from './horizonTiles';
 import { indexGeoTiffs, writeElevationIndex } from './elevationIndex';
 import type * as importTasks from './importTasks';

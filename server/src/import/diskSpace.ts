@@ -2,8 +2,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, stat, statfs } from 'node:fs/promises';
 import { sumValues } from '@forcella/core/math/sumValues';
 import type { Queryable } from '../database/database';
-import type { ImportInput, ImportStep } from './importStep';
+import type { ImportContext, ImportInput, ImportStep } from './importStep';
 import { chooseNodeStorage } from './nodeStorage';
+import { runTool } from './runTool';
 
 /** The peak size of an import's own tables, per byte of the extract. */
 const TABLE_RATIO = 10;
@@ -17,21 +18,33 @@ function formatGigabytes(byteCount: number): string {
   return `${(byteCount / 1e9).toFixed(1)} GB`;
 }
 
-/** Estimates what `steps` will write. An import that `isLoaded` already has most of its tables. */
+/** Estimates what `steps` will write. An import that `isLoaded` needs no node storage. */
 export async function estimateDiskUse(
   input: ImportInput,
   steps: readonly ImportStep[],
   isLoaded: boolean,
 ): Promise<DiskUse> {
   const { size: osmBytes } = await stat(input.osmPath);
-  let fileBytes = 0;
+  const { temporaryFileBytes, temporaryTableBytes } = chooseNodeStorage(isLoaded ? 0 : osmBytes);
+  let fileBytes = temporaryFileBytes;
   for (const step of steps)
     fileBytes += (await step.estimateFileBytes?.({ ...input, osmBytes })) ?? 0;
-  if (isLoaded) return { fileBytes, tableBytes: 0 };
-  const { temporaryFileBytes, temporaryTableBytes } = chooseNodeStorage(osmBytes);
+  return { fileBytes, tableBytes: TABLE_RATIO * osmBytes + temporaryTableBytes };
+}
+
+/** Subtracts what a resumed import has written, also in the steps that did not finish. */
+export async function subtractWrittenBytes(
+  { fileBytes, tableBytes }: DiskUse,
+  { database, directory }: ImportContext,
+): Promise<DiskUse> {
+  const { rows } = await database.query<{ byteCount: number }>(
+    `SELECT sum(pg_total_relation_size(relid))::float8 AS "byteCount"
+     FROM pg_stat_user_tables WHERE schemaname = current_schema`,
+  );
+  const writtenFileBytes = parseInt(await runTool('du', ['-sk', directory])) * 1024;
   return {
-    fileBytes: Math.max(fileBytes, temporaryFileBytes),
-    tableBytes: TABLE_RATIO * osmBytes + temporaryTableBytes,
+    fileBytes: Math.max(0, fileBytes - writtenFileBytes),
+    tableBytes: Math.max(0, tableBytes - rows[0].byteCount),
   };
 }
 

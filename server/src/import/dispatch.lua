@@ -22,8 +22,8 @@ for _, name in ipairs({ 'process_node', 'process_way', 'process_relation' }) do
   end
   if #callbacks > 0 then
     osm2pgsql[name] = function(object)
-      for _, callback in ipairs(callbacks) do
-        callback(object)
+      for index = 1, #callbacks do
+        callbacks[index](object)
       end
     end
   end

@@ -23,8 +23,6 @@ interface ImportResult {
 }
 
 export type FinishedImport = ImportLocation & ImportResult;
-/** An import whose OpenStreetMap data is in the database. */
-export type LoadedImport = ImportLocation & { bounds: Bounds };
 
 function getImportLocation(dataDirectory: string, id: number): ImportLocation {
   return { id, schema: `import_${id}`, directory: join(dataDirectory, 'imports', String(id)) };
@@ -33,6 +31,7 @@ function getImportLocation(dataDirectory: string, id: number): ImportLocation {
 export async function createImport(
   database: Database,
   dataDirectory: string,
+  fingerprint: string,
 ): Promise<ImportLocation> {
   const { rows } = await database.query<{ id: number }>(
     'INSERT INTO imports DEFAULT VALUES RETURNING id',
@@ -44,32 +43,25 @@ export async function createImport(
   await rm(location.directory, { recursive: true, force: true });
   await mkdir(location.directory, { recursive: true });
   await markImportFormat(location.directory);
-  return location;
-}
-
-export async function markImportResumable(
-  database: Database,
-  { id, bounds }: LoadedImport,
-  fingerprint: string,
-): Promise<void> {
-  await database.query('UPDATE imports SET bounds = $2, fingerprint = $3 WHERE id = $1', [
-    id,
-    bounds,
+  // Set last, because an import with a fingerprint can be resumed.
+  await database.query('UPDATE imports SET fingerprint = $2 WHERE id = $1', [
+    location.id,
     fingerprint,
   ]);
+  return location;
 }
 
 export async function findResumableImport(
   database: Database,
   dataDirectory: string,
   fingerprint: string,
-): Promise<LoadedImport | undefined> {
-  const { rows } = await database.query<{ id: number; bounds: Bounds }>(
-    'SELECT id, bounds FROM imports WHERE finished_at IS NULL AND fingerprint = $1',
+): Promise<ImportLocation | undefined> {
+  const { rows } = await database.query<{ id: number }>(
+    'SELECT id FROM imports WHERE finished_at IS NULL AND fingerprint = $1',
     [fingerprint],
   );
   return rows
-    .map(({ id, bounds }) => ({ ...getImportLocation(dataDirectory, id), bounds }))
+    .map(({ id }) => getImportLocation(dataDirectory, id))
     .find(({ directory }) => existsSync(directory));
 }
 

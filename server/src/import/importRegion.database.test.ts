@@ -1,8 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import { readdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createOsmXml } from '@forcella/test/builders/osm';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { wayImportStep } from '../ways/wayImportStep';
 import { createImport } from './importRecords';
 import { importRegion } from './importRegion';
 
@@ -44,7 +46,7 @@ async function listImports({ database, dataDirectory }) {
 describe('importRegion', () => {
   it('removes what a killed import left', async () => {
     const region = await importFirstRegion();
-    await createImport(region.database, region.dataDirectory);
+    await createImport(region.database, region.dataDirectory, 'other input');
     await importRegion(region);
     expect(await listImports(region)).toEqual({
       schemas: ['import_1', 'import_3'],
@@ -85,6 +87,21 @@ describe('importRegion', () => {
     expect((await listImports(region)).schemas).toEqual(['import_1']);
   });
 
+  it('does not require the space again that a failed step has filled', async () => {
+    const region = await importFirstRegion();
+    const runStep = vi
+      .fn(async () => {})
+      .mockImplementationOnce(async ({ directory }) => {
+        await writeFile(join(directory, 'partial'), randomBytes(6e7));
+        throw new Error('killed');
+      });
+    const reportProgress = vi.fn();
+    const steps = [{ title: 'Large', estimateFileBytes: () => 1e8, runStep }];
+    await expect(importRegion({ ...region, steps })).rejects.toThrow('killed');
+    await importRegion({ ...region, steps, reportProgress });
+    expect(reportProgress).toHaveBeenCalledWith(expect.stringContaining('0.0 GB for files'));
+  });
+
   it('publishes nothing when a later step fails to publish', async () => {
     const region = await importFirstRegion();
     const createStep = (sql) => ({
@@ -101,7 +118,7 @@ describe('importRegion', () => {
     const region = await importFirstRegion();
     const osmPath = join(region.dataDirectory, 'unbounded.osm');
     await writeFile(osmPath, createOsmXml(FIXTURE).replace(/<bounds.*/, ''));
-    const { bounds } = await importRegion({ ...region, osmPath });
+    const { bounds } = await importRegion({ ...region, osmPath, steps: [wayImportStep] });
     expect(bounds).toEqual([11.5, 46.5, 11.51, 46.51].map((degrees) => expect.closeTo(degrees, 3)));
   });
 });

@@ -1,28 +1,26 @@
-import type { Bounds } from '@forcella/core/model/bounds';
-import { openDatabase, withTransaction, type Database } from '../database/database';
+import { openDatabase, withTransaction } from '../database/database';
 import type { StorageConfig } from '../database/storageConfig';
 import { getErrorMessage } from '../errors/getErrorMessage';
 import { addCheckpoint, readCheckpoints } from './checkpoints';
-import { checkDiskSpace, estimateDiskUse } from './diskSpace';
+import { checkDiskSpace, estimateDiskUse, subtractWrittenBytes } from './diskSpace';
 import {
   createImport,
   findResumableImport,
   finishImport,
-  markImportResumable,
   removeUnusedImports,
   type FinishedImport,
   type ImportLocation,
-  type LoadedImport,
 } from './importRecords';
-import type { ImportInput, ImportStep } from './importStep';
+import type { ImportContext, ImportInput, ImportStep } from './importStep';
 import { computeFingerprint } from './inputFingerprint';
-import { HIGHWAY_BOUNDS_MODULE, measureHighwayBounds, readHeaderBounds } from './regionBounds';
+import { readHeaderBounds, readRegionBounds } from './regionBounds';
 import { runOsm2pgsql } from './runOsm2pgsql';
 import { runStepGraph } from './runStepGraph';
 import { runTool } from './runTool';
 import { withImportLock } from './withImportLock';
 
 const REQUIRED_TOOLS = ['osm2pgsql', 'osmium'];
+const LOAD_TITLE = 'Loading OpenStreetMap data';
 
 interface ImportOptions extends StorageConfig, ImportInput {
   steps: readonly ImportStep[];
@@ -30,49 +28,30 @@ interface ImportOptions extends StorageConfig, ImportInput {
 }
 
 /** Gives `work` a pool of its own, so that it never waits for the connections of another step. */
-function withImportSchema<Result>(
-  { databaseUrl }: ImportOptions,
-  { schema }: ImportLocation,
-  work: (database: Database) => Promise<Result>,
+function withContext<Result>(
+  options: ImportOptions,
+  location: ImportLocation,
+  work: (context: ImportContext) => Promise<Result>,
 ): Promise<Result> {
-  const database = openDatabase(databaseUrl, { schema });
-  return work(database).finally(() => database.end());
+  const database = openDatabase(options.databaseUrl, { schema: location.schema });
+  return work({ ...options, ...location, database }).finally(() => database.end());
 }
 
-/** Starts a new import. A failure here leaves nothing to resume, so it leaves nothing behind. */
-async function loadOsmData(
-  options: ImportOptions,
-  database: Database,
-  headerBounds: Bounds | undefined,
-): Promise<LoadedImport> {
-  const { dataDirectory, steps, reportProgress } = options;
+function createLoadStep(steps: readonly ImportStep[]): ImportStep {
   const luaModules = steps.flatMap((step) => step.luaModule ?? []);
-  if (!headerBounds) luaModules.push(HIGHWAY_BOUNDS_MODULE);
-  reportProgress('Loading OpenStreetMap data');
-  try {
-    const location = await createImport(database, dataDirectory);
-    await runOsm2pgsql({ ...options, ...location, luaModules });
-    const bounds =
-      headerBounds ?? (await withImportSchema(options, location, measureHighwayBounds));
-    return { ...location, bounds };
-  } catch (error) {
-    await removeUnusedImports(database, dataDirectory).catch((cleanupError: unknown) => {
-      reportProgress(`Cleanup is left to the next import: ${getErrorMessage(cleanupError)}`);
-    });
-    throw error;
-  }
+  return { title: LOAD_TITLE, runStep: (context) => runOsm2pgsql(context, luaModules) };
 }
 
-async function runStep(
+async function runWithCheckpoint(
   options: ImportOptions,
-  loadedImport: LoadedImport,
+  location: ImportLocation,
   { title, runStep }: ImportStep,
 ): Promise<void> {
   options.reportProgress(title);
   try {
-    await withImportSchema(options, loadedImport, async (database) => {
-      await runStep({ ...options, ...loadedImport, database });
-      await addCheckpoint(database, title);
+    await withContext(options, location, async (context) => {
+      await runStep(context);
+      await addCheckpoint(context.database, title);
     });
     options.reportProgress(`${title}: finished`);
   } catch (error) {
@@ -83,21 +62,19 @@ async function runStep(
   }
 }
 
-async function publishImport(
-  options: ImportOptions,
-  loadedImport: LoadedImport,
-): Promise<FinishedImport> {
+function publishImport(options: ImportOptions, location: ImportLocation): Promise<FinishedImport> {
   const { steps, reportProgress, elevationAttribution = '' } = options;
-  const finishedImport = { ...loadedImport, elevationAttribution };
   reportProgress('Switching to the new data');
-  await withImportSchema(options, loadedImport, async (database) => {
-    await withTransaction(database, async (transaction) => {
+  return withContext(options, location, async (context) => {
+    const bounds = await readRegionBounds(context);
+    const finishedImport = { ...location, bounds, elevationAttribution };
+    await withTransaction(context.database, async (transaction) => {
       for (const step of steps) await step.publishStep?.(transaction);
       await finishImport(transaction, finishedImport);
     });
-    for (const step of steps) await step.afterPublish?.(database);
+    for (const step of steps) await step.afterPublish?.(context);
+    return finishedImport;
   });
-  return finishedImport;
 }
 
 /**
@@ -107,7 +84,8 @@ async function publishImport(
 export async function importRegion(options: ImportOptions): Promise<FinishedImport> {
   const { databaseUrl, dataDirectory, osmPath, steps, reportProgress } = options;
   for (const tool of REQUIRED_TOOLS) await runTool(tool, ['--version']);
-  const headerBounds = await readHeaderBounds(osmPath);
+  // Rejects a missing or unreadable extract.
+  await readHeaderBounds(osmPath);
   for (const step of steps) await step.checkInput?.(options);
   const fingerprint = await computeFingerprint(options, steps);
 
@@ -115,16 +93,29 @@ export async function importRegion(options: ImportOptions): Promise<FinishedImpo
     const resumedImport = await findResumableImport(database, dataDirectory, fingerprint);
     await removeUnusedImports(database, dataDirectory, resumedImport?.id);
     const checkpoints = resumedImport
-      ? await withImportSchema(options, resumedImport, readCheckpoints)
+      ? await withContext(options, resumedImport, ({ database }) => readCheckpoints(database))
       : [];
     const remainingSteps = steps.filter(({ title }) => !checkpoints.includes(title));
-    const diskUse = await estimateDiskUse(options, remainingSteps, resumedImport !== undefined);
+    const isLoaded = checkpoints.includes(LOAD_TITLE);
+    const totalUse = await estimateDiskUse(options, steps, isLoaded);
+    const diskUse = resumedImport
+      ? await withContext(options, resumedImport, (context) =>
+          subtractWrittenBytes(totalUse, context),
+        )
+      : totalUse;
     reportProgress(await checkDiskSpace(database, dataDirectory, diskUse));
 
     if (resumedImport) reportProgress(`Resuming import ${resumedImport.id}`);
-    const loadedImport = resumedImport ?? (await loadOsmData(options, database, headerBounds));
-    await markImportResumable(database, loadedImport, fingerprint);
-    await runStepGraph(remainingSteps, (step) => runStep(options, loadedImport, step));
-    return publishImport(options, loadedImport);
+    const location = resumedImport ?? (await createImport(database, dataDirectory, fingerprint));
+    const loading = isLoaded
+      ? undefined
+      : runWithCheckpoint(options, location, createLoadStep(steps));
+    const processing = runStepGraph(remainingSteps, async (step) => {
+      if (step.luaModule) await loading;
+      await runWithCheckpoint(options, location, step);
+    });
+    // A failed load usually means a corrupt extract, so it does not wait for the other steps.
+    await Promise.all([loading, processing]);
+    return publishImport(options, location);
   });
 }

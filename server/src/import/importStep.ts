@@ -1,4 +1,3 @@
-import type { Bounds } from '@forcella/core/model/bounds';
 import type { Database, Queryable } from '../database/database';
 
 /** The operator's files. They may be deleted once the import has finished. */
@@ -6,15 +5,17 @@ export interface ImportInput {
   osmPath: string;
   demPaths: readonly string[];
   elevationAttribution?: string;
+  /** OpenStreetMap's water polygons, in a format that GDAL reads. */
+  seaPath?: string;
 }
 
 export interface ImportContext extends ImportInput {
   /** Unqualified table names resolve to this import's schema, as they do when it is served. */
   database: Database;
+  databaseUrl: string;
+  schema: string;
   /** This import's own directory. A step writes into a subdirectory. */
   directory: string;
-  /** The area that the OpenStreetMap extract covers. */
-  bounds: Bounds;
   reportProgress: (message: string) => void;
 }
 
@@ -24,7 +25,7 @@ export interface ImportStep {
   title: string;
   /** The earlier steps whose results `run` reads. By default, all earlier steps. */
   dependencyTitles?: readonly string[];
-  /** A module for the single osm2pgsql run, which precedes every `run`. See dispatch.lua. */
+  /** A module for the shared osm2pgsql run, for which the step then waits. See dispatch.lua. */
   luaModule?: URL;
   /** Rejects unusable input or a missing tool before any long work starts. */
   checkInput?: (input: ImportInput) => Promise<void>;
@@ -35,5 +36,5 @@ export interface ImportStep {
   /** Changes tables that outlive an import, in the transaction that switches to the new one. */
   publishStep?: (transaction: Queryable) => Promise<void>;
   /** For maintenance that cannot run inside that transaction. */
-  afterPublish?: (database: Database) => Promise<void>;
+  afterPublish?: (context: ImportContext) => Promise<void>;
 }

@@ -9,11 +9,11 @@ const SOURCE_FILE_PATTERN = /\.(lua|sql|ts)$/;
 
 /** Equal for two imports of the same files by the same code, so that one can resume the other. */
 export async function computeFingerprint(
-  { osmPath, demPaths }: ImportInput,
+  { osmPath, demPaths, seaPath }: ImportInput,
   steps: readonly ImportStep[],
 ): Promise<string> {
   const hash = createHash('sha256').update(steps.map(({ title }) => title).join());
-  for (const path of [osmPath, ...demPaths]) {
+  for (const path of [osmPath, ...demPaths].concat(seaPath ?? [])) {
     const { size, mtimeMs } = await stat(path);
     hash.update(JSON.stringify([path, size, mtimeMs]));
   }

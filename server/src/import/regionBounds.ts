@@ -1,11 +1,9 @@
 import { boundsSchema } from '@forcella/core/geometry/schemas';
 import type { Bounds } from '@forcella/core/model/bounds';
 import { z } from 'zod';
-import type { Database } from '../database/database';
 import { getErrorMessage } from '../errors/getErrorMessage';
+import type { ImportContext } from './importStep';
 import { runTool } from './runTool';
-
-export const HIGHWAY_BOUNDS_MODULE = new URL('highwayBounds.lua', import.meta.url);
 
 const fileInfoSchema = z.object({ header: z.object({ boxes: z.array(boundsSchema) }) });
 
@@ -20,14 +18,20 @@ export async function readHeaderBounds(osmPath: string): Promise<Bounds | undefi
 }
 
 /**
- * Resolves to the extent of the roads and paths that `HIGHWAY_BOUNDS_MODULE` has loaded. The extent
- * of all nodes is too large: an extract keeps power lines and boundaries whole, far past its edge.
+ * Resolves to the area that the extract covers: the bounds in its header, or else the extent of the
+ * roads and paths that `wayImportStep` has loaded. The extent of all nodes is too large, because an
+ * extract keeps power lines and boundaries whole.
  */
-export async function measureHighwayBounds(database: Database): Promise<Bounds> {
+export async function readRegionBounds({
+  osmPath,
+  database,
+}: Pick<ImportContext, 'osmPath' | 'database'>): Promise<Bounds> {
+  const headerBounds = await readHeaderBounds(osmPath);
+  if (headerBounds) return headerBounds;
   const { rows } = await database.query<{ bounds: unknown }>(
-    'SELECT ARRAY[min(west), min(south), max(east), max(north)] AS bounds FROM highway_bounds',
+    `SELECT ARRAY[ST_XMin(box), ST_YMin(box), ST_XMax(box), ST_YMax(box)] AS bounds
+     FROM ST_Transform(ST_SetSRID((SELECT ST_Extent(geom) FROM map_ways), 3857), 4326) box`,
   );
-  await database.query('DROP TABLE highway_bounds');
   const bounds = boundsSchema.safeParse(rows[0].bounds).data;
   if (!bounds) throw new Error('The OpenStreetMap file holds no road or path');
   return bounds;

@@ -2,23 +2,17 @@ import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { STOP_ON_DISCONNECT_OPTION } from '../database/database';
+import type { ImportContext } from './importStep';
 import { chooseNodeStorage } from './nodeStorage';
 import { runTool } from './runTool';
 
 /** Holds about 250 million nodes, and spares their look-ups in the table. */
 const NODE_CACHE_MB = 2000;
 const PROGRESS_INTERVAL_MS = 10_000;
+/** `ANALYZE` samples 3,000 rows per table instead of 30,000, which suffices for index lookups. */
+const STATISTICS_OPTION = '-c default_statistics_target=10';
 
-interface Osm2pgsqlOptions {
-  databaseUrl: string;
-  schema: string;
-  directory: string;
-  osmPath: string;
-  luaModules: readonly URL[];
-  reportProgress: (message: string) => void;
-}
-
-async function getStorageArguments({ osmPath, schema, directory }: Osm2pgsqlOptions) {
+async function getStorageArguments({ osmPath, schema, directory }: ImportContext) {
   const { kind } = chooseNodeStorage((await stat(osmPath)).size);
   const slimArguments = ['--slim', '--drop', `--middle-schema=${schema}`];
   return {
@@ -37,8 +31,11 @@ function splitPassword(databaseUrl: string): { url: string; environment: Record<
   return { url: url.href, environment };
 }
 
-export async function runOsm2pgsql(options: Osm2pgsqlOptions): Promise<void> {
-  const { databaseUrl, schema, osmPath, luaModules, reportProgress } = options;
+export async function runOsm2pgsql(
+  context: ImportContext,
+  luaModules: readonly URL[],
+): Promise<void> {
+  const { databaseUrl, schema, osmPath, reportProgress } = context;
   if (luaModules.length === 0) return;
   const { url, environment } = splitPassword(databaseUrl);
   const commandArguments = [
@@ -46,14 +43,14 @@ export async function runOsm2pgsql(options: Osm2pgsqlOptions): Promise<void> {
     '--output=flex',
     `--style=${fileURLToPath(new URL('dispatch.lua', import.meta.url))}`,
     '--log-progress=true',
-    ...(await getStorageArguments(options)),
+    ...(await getStorageArguments(context)),
     osmPath,
   ];
   let lastReportMs = Date.now();
   await runTool('osm2pgsql', commandArguments, {
     environment: {
       ...environment,
-      PGOPTIONS: STOP_ON_DISCONNECT_OPTION,
+      PGOPTIONS: `${STOP_ON_DISCONNECT_OPTION} ${STATISTICS_OPTION}`,
       FORCELLA_SCHEMA: schema,
       FORCELLA_LUA_MODULES: luaModules.map((module) => fileURLToPath(module)).join('\n'),
     },

@@ -48,3 +48,15 @@ export async function runTool(
   if (child.exitCode === 0) return output;
   throw new Error(`${command} failed: ${child.signalCode ?? errorLine ?? lastLine}`);
 }
+
+/** Runs an osmium command that writes a temporary PBF file, without the cost of compression. */
+export async function runOsmium(
+  commandArguments: readonly string[],
+  outputPath: string,
+): Promise<void> {
+  await runTool('osmium', [
+    ...commandArguments,
+    '--output-format=pbf,pbf_compression=none,add_metadata=false',
+    `--output=${outputPath}`,
+  ]);
+}

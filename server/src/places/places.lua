@@ -38,6 +38,7 @@ local features = osm2pgsql.define_table({
     { column = 'ele', type = 'int4' },
     { column = 'geom', type = 'geometry', not_null = true },
   },
+  cluster = 'no',
   indexes = {},
 })
 

@@ -32,7 +32,6 @@ export function listGraphWays(
       return next?.forward !== forward || next.backward !== backward;
     })
     .map(({ endNodeIndex, ...speeds }, index, all) => ({
-      way,
       tags: getGraphTags(way, profile, speeds),
       nodes: nodes.slice(index > 0 ? all[index - 1].endNodeIndex : 0, endNodeIndex + 1),
     }))

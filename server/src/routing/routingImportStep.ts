@@ -1,6 +1,5 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { withTransaction } from '../database/database';
 import type { ImportStep } from '../import/importStep';
 import { runTool } from '../import/runTool';
 import { writeGraphInputs } from './graphInput';
@@ -22,9 +21,7 @@ export const routingImportStep: ImportStep = {
     const workDirectory = join(routingDirectory, 'work');
     await mkdir(workDirectory, { recursive: true });
     const programPath = await findValhallaProgram('valhalla_build_tiles');
-    const inputPaths = await withTransaction(context.database, (transaction) =>
-      writeGraphInputs(context, transaction, workDirectory),
-    );
+    const inputPaths = await writeGraphInputs(context, workDirectory);
     for (const [profile, inputPath] of inputPaths) {
       const configPath = join(workDirectory, `${profile}.json`);
       await writeFile(configPath, JSON.stringify(createValhallaConfig(context.directory, profile)));

@@ -1,7 +1,7 @@
 import { densifyLine } from '@forcella/core/geometry/densifyLine';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Coordinate } from '@forcella/core/model/track';
-import type { ElevationModel } from '../elevation/elevationModel';
+import type { ElevationReader } from '../elevation/elevationModel';
 
 /** Over a shorter distance, the error of the elevation model outweighs the rise. */
 const MIN_BASELINE_M = 160;
@@ -34,12 +34,11 @@ function listSamples(line: readonly Coordinate[]) {
   return samples;
 }
 
-export async function measureSlopes(
+function listSections(
   nodes: readonly Coordinate[],
-  elevationModel: Pick<ElevationModel, 'getElevations'>,
-): Promise<SlopeSection[]> {
-  const samples = listSamples(nodes);
-  const elevationsM = await elevationModel.getElevations(samples.map(({ point }) => point));
+  samples: ReturnType<typeof listSamples>,
+  elevationsM: readonly (number | undefined)[],
+): SlopeSection[] {
   const sections: SlopeSection[] = [];
   let slopes: Slope[] = [];
   for (let index = 1; index < samples.length; index++) {
@@ -53,4 +52,24 @@ export async function measureSlopes(
     slopes = [];
   }
   return sections;
+}
+
+/** Resolves to the sections of each line. Nearby lines share their reads of the elevation model. */
+export async function measureSlopes(
+  lines: readonly (readonly Coordinate[])[],
+  elevationModel: ElevationReader,
+): Promise<SlopeSection[][]> {
+  const samplesByLine = lines.map(listSamples);
+  const elevationsM = await elevationModel.getElevations(
+    samplesByLine.flat().map(({ point }) => point),
+  );
+  let endIndex = 0;
+  return samplesByLine.map((samples, index) => {
+    endIndex += samples.length;
+    return listSections(
+      lines[index],
+      samples,
+      elevationsM.slice(endIndex - samples.length, endIndex),
+    );
+  });
 }

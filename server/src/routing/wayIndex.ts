@@ -13,13 +13,16 @@ function getIndexPath(importDirectory: string): string {
   return join(getRoutingDirectory(importDirectory), 'ways.json');
 }
 
+export function formatWayClass(way: Way): string {
+  return JSON.stringify(packWay({ ...way, ...NO_NAMES }));
+}
+
 export function createWayIndex(importDirectory: string) {
   const indexesByClass = new Map<string, number>();
   let wayCount = 0;
   return {
-    /** Each id is greater than the previous one, as Valhalla requires. */
-    createGraphWayId(way: Way): number {
-      const classJson = JSON.stringify(packWay({ ...way, ...NO_NAMES }));
+    /** `classJson` is from `formatWayClass`. The ids rise, as Valhalla requires. */
+    createGraphWayId(classJson: string): number {
       const classIndex = indexesByClass.get(classJson) ?? indexesByClass.size;
       indexesByClass.set(classJson, classIndex);
       return ++wayCount * MAX_CLASS_COUNT + classIndex;

@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { TILE_SETS } from '@forcella/core/api/tileSets';
 import { formatTileAddress, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import type { Bounds } from '@forcella/core/model/bounds';
 import pLimit from 'p-limit';
 import type { ImportContext } from '../import/importStep';
 import { TILE_DIRECTORIES } from './diskCache';
@@ -11,7 +12,8 @@ import type { TileSource, TileSourceName } from './tileSource';
 
 /** Fills the import's disk cache up to `maxZoom`, for tiles too slow to render on request. */
 export async function prerenderTiles(
-  { directory, bounds, reportProgress }: ImportContext,
+  { directory, reportProgress }: ImportContext,
+  bounds: Bounds,
   name: TileSourceName,
   source: TileSource,
   maxZoom: number,

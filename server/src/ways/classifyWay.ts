@@ -158,10 +158,8 @@ export function classifyWay({ tags, routes, lengthM }: WayInput): Way {
   const hasHikingWaymark =
     hikingRoutes.length > 0 || isPresent(tags.trailblazed ?? tags['osmc:symbol']);
   const ownRef = kind === 'path' ? tags.ref?.split(';')[0].trim() : undefined;
+  // V8 builds an object that starts with a spread about ten times more slowly.
   return {
-    ...grades,
-    ...parseAids(tags),
-    ...parseWayAccess(tags, isTrail),
     kind,
     name: tags.name ?? null,
     hikingRouteNumber: findRouteNumber([ownRef, ...hikingRoutes.map(({ ref }) => ref)]),
@@ -169,7 +167,6 @@ export function classifyWay({ tags, routes, lengthM }: WayInput): Way {
     surface,
     traffic: getTraffic(tags, isTunnel ? lengthM : 0),
     visibility: parseVisibility(tags),
-    caiGrade: grades.caiGrade ?? (isTrail ? routeGrade : null),
     isTrail,
     isViaFerrata,
     isBikeTrail:
@@ -192,5 +189,9 @@ export function classifyWay({ tags, routes, lengthM }: WayInput): Way {
       SIDEWALK_KEYS.some((key) => /^(both|left|right|yes)$/.test(tags[key] ?? '')) ||
       (kind === 'road' && /^(yes|designated)$/.test(tags.foot ?? '')),
     hasBarrier: false,
+    ...parseAids(tags),
+    ...parseWayAccess(tags, isTrail),
+    ...grades,
+    caiGrade: grades.caiGrade ?? (isTrail ? routeGrade : null),
   };
 }

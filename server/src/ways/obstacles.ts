@@ -14,6 +14,11 @@ const LOCKABLE_BARRIER = /^(gate|door|wicket_gate|sliding_gate)$/;
 /** Across a waymarked route, a private one of these keeps out cars, and walkers pass it. */
 const VEHICLE_BARRIER = /^(lift_gate|swing_gate|chain|bollard|block|cattle_grid)$/;
 
+/** Rounds to OpenStreetMap's precision. */
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(7));
+}
+
 function applyBarrier(way: Way, nodeTags: Tags): Way {
   const { barrier = '', locked, entrance } = nodeTags;
   if (!barrier && !entrance) return way;
@@ -61,7 +66,8 @@ export function cutAtObstacles(
 
   function startSection(sectionWay: Way, obstacle: PathNode, neighbor: PathNode): void {
     const fraction = Math.min(1 / 3, OBSTACLE_RADIUS_M / getDistanceM(obstacle, neighbor));
-    const node = { ...interpolateCoordinate(obstacle, neighbor, fraction), id: createNodeId() };
+    const { lat, lon } = interpolateCoordinate(obstacle, neighbor, fraction);
+    const node = { id: createNodeId(), lat: roundDegrees(lat), lon: roundDegrees(lon) };
     section.nodes.push(node);
     section = { way: sectionWay, nodes: [node] };
     sections.push(section);

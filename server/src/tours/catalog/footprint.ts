@@ -21,7 +21,7 @@ export function createFootprint(line: readonly Coordinate[]): Footprint {
   return new Set(densifyLine(line, SAMPLE_SPACING_M).map(getCellKey));
 }
 
-export function mergeFootprints(footprints: readonly Footprint[]): Footprint {
+export function mergeFootprints(footprints: readonly Iterable<number>[]): Footprint {
   const keys = new Set<number>();
   for (const footprint of footprints) for (const key of footprint) keys.add(key);
   return keys;

@@ -3,9 +3,8 @@ import { dirname } from 'node:path';
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
 import { withTransaction } from '../../database/database';
 import type { StorageConfig } from '../../database/storageConfig';
-import { readImportedElevation } from '../../elevation/elevationImportStep';
+import { openImportedElevation } from '../../elevation/importedElevation';
 import type { ElevationModel } from '../../elevation/elevationModel';
-import { createGeoTiffElevationModel } from '../../elevation/geoTiffElevationModel';
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { findCurrentImport } from '../../import/importRecords';
 import { withImportLock } from '../../import/withImportLock';
@@ -82,8 +81,7 @@ export function importEditorialTours(
   const { databaseUrl, dataDirectory, filePath, shouldPrune } = options;
   return withImportLock(databaseUrl, async (database) => {
     const region = await findCurrentImport(database, dataDirectory);
-    const elevationModel =
-      region && createGeoTiffElevationModel(await readImportedElevation(region.directory));
+    const elevationModel = region && (await openImportedElevation(region.directory));
     const rejections: string[] = [];
     const records = readRecords(filePath, elevationModel, (rejection) =>
       rejections.push(rejection),

@@ -1,11 +1,11 @@
 import { expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import type { Bounds } from '@forcella/core/model/bounds';
-import type { Database } from '../../database/database';
+import type { Queryable } from '../../database/database';
 import type { Tags } from '../../ways/tags/tags';
 import { unpackWay, type PackedWay } from '../../ways/wayTable';
+import { decodeCoordinates } from '../../ways/wkb';
 import { MAX_LANDMARK_DISTANCE_M } from './landmarks';
 import { readLandmarks } from './readLandmarks';
-import { ROUTE_VALUES } from './relationTags';
 import type { MemberWay, RouteRelation } from './routeRelation';
 
 const BATCH_SIZE = 200;
@@ -24,7 +24,7 @@ interface Member {
   role: string;
 }
 
-interface RelationRow {
+export interface RelationRow {
   id: string;
   tags: Tags;
   members: Member[];
@@ -33,27 +33,22 @@ interface RelationRow {
 interface MemberWayRow {
   role: string;
   attributes: PackedWay;
-  coordinates: [lon: number, lat: number][];
+  geometry: Buffer;
 }
 
 /** Leaves out a way that the extract lacks in whole or in part. */
-async function readWays(database: Database, members: Member[]): Promise<MemberWay[]> {
+async function readWays(database: Queryable, members: Member[]): Promise<MemberWay[]> {
   const { rows } = await database.query<MemberWayRow>(
-    `SELECT role, ST_AsGeoJSON(geom, 7)::json -> 'coordinates' AS coordinates,
-       attributes || jsonb_strip_nulls(
-         jsonb_build_object('pisteType', piste_type, 'pisteDifficulty', piste_difficulty)
-       ) AS attributes
+    `SELECT role, attributes, ST_AsBinary(geometry, 'NDR') AS geometry
      FROM unnest($1::bigint[], $2::text[]) WITH ORDINALITY AS members (way_id, role, index)
-     JOIN tour_ways USING (way_id)
-     JOIN way_classes USING (way_id)
-     WHERE ST_NPoints(geom) = node_count
+     JOIN route_ways USING (way_id)
      ORDER BY index`,
     [members.map(({ ref }) => ref), members.map(({ role }) => role)],
   );
-  return rows.map(({ role, attributes, coordinates }) => ({
+  return rows.map(({ role, attributes, geometry }) => ({
     role,
     attributes: unpackWay(attributes),
-    line: coordinates.map(([lon, lat]) => ({ lat, lon })),
+    line: decodeCoordinates(geometry),
   }));
 }
 
@@ -70,7 +65,7 @@ function listLandmarkBoxes(ways: readonly MemberWay[]): Bounds[] {
 
 /** Replaces each relation by its main ways. Resolves to `undefined` if the extract lacks one. */
 async function flattenMembers(
-  database: Database,
+  database: Queryable,
   members: readonly Member[],
   depth = 0,
 ): Promise<Member[] | undefined> {
@@ -82,7 +77,7 @@ async function flattenMembers(
       continue;
     }
     const { rows } = await database.query<Pick<RelationRow, 'members'>>(
-      'SELECT members FROM tour_relations WHERE relation_id = $1',
+      'SELECT members FROM route_relations WHERE relation_id = $1',
       [member.ref],
     );
     const wayMembers =
@@ -94,37 +89,36 @@ async function flattenMembers(
 }
 
 /** Yields the outdoor routes that have a name, a number or named ends, and all pistes. */
-async function* readRelationRows(database: Database): AsyncGenerator<RelationRow> {
+async function* readRelationRows(database: Queryable): AsyncGenerator<RelationRow[]> {
   for (let lastId: string | null = null; ;) {
     const { rows }: { rows: RelationRow[] } = await database.query<RelationRow>(
-      `SELECT relation_id AS id, tags, members FROM tour_relations
-       WHERE ($1::bigint IS NULL OR relation_id > $1) AND tags ->> 'route' = ANY($2)
+      `SELECT relation_id AS id, tags, members FROM route_relations
+       WHERE ($1::bigint IS NULL OR relation_id > $1)
          AND (tags ?| '{name, piste:name, ref}' OR tags ?& '{from, to}'
            OR tags ->> 'piste:type' IN ('skitour', 'nordic'))
-       ORDER BY relation_id LIMIT $3`,
-      [lastId, ROUTE_VALUES, BATCH_SIZE],
+       ORDER BY relation_id LIMIT $2`,
+      [lastId, BATCH_SIZE],
     );
     if (rows.length === 0) return;
     lastId = rows[rows.length - 1].id;
-    yield* rows;
+    yield rows;
   }
 }
 
 /** Yields the ski routes, Nordic trails and via ferratas that no relation of their kind holds. */
-async function* readWayGroupRows(database: Database): AsyncGenerator<RelationRow> {
+async function* readWayGroupRows(database: Queryable): AsyncGenerator<RelationRow[]> {
   const { rows } = await database.query<RelationRow>(
     `WITH members AS MATERIALIZED ( -- Inlined, each member would carry all tags of its relation.
        SELECT (member ->> 'ref')::bigint AS way_id, tags ->> 'name' AS name,
          tags ->> 'route' IN ('piste', 'ski', 'via_ferrata')
            AND coalesce(tags ->> 'piste:type' IN ('skitour', 'nordic'), true) AS is_same_kind
-       FROM tour_relations, jsonb_array_elements(members) member
+       FROM route_relations, json_array_elements(members) member
        WHERE member ->> 'type' = 'w'
      ), ways AS (
        SELECT way_id, route_tags,
          ST_ClusterDBSCAN(geom, $1, 1) OVER (PARTITION BY route_tags) AS cluster_index
        FROM tour_ways
-       WHERE route_tags IS NOT NULL
-         AND NOT EXISTS (SELECT FROM members WHERE members.way_id = tour_ways.way_id
+       WHERE NOT EXISTS (SELECT FROM members WHERE members.way_id = tour_ways.way_id
            AND (is_same_kind OR name = route_tags ->> 'name'))
      )
      SELECT 'w' || min(way_id) AS id, route_tags AS tags,
@@ -132,17 +126,24 @@ async function* readWayGroupRows(database: Database): AsyncGenerator<RelationRow
      FROM ways GROUP BY route_tags, cluster_index ORDER BY id`,
     [MAX_WAY_GAP_DEG],
   );
-  yield* rows;
+  while (rows.length > 0) yield rows.splice(0, BATCH_SIZE);
 }
 
-/** Yields each outdoor route whose main ways are all in the extract. */
-export async function* readMappedRoutes(database: Database): AsyncGenerator<RouteRelation> {
-  for (const readRows of [readRelationRows, readWayGroupRows]) {
-    for await (const { id, tags, members } of readRows(database)) {
-      const wayMembers = (await flattenMembers(database, members)) ?? [];
-      const ways = await readWays(database, wayMembers);
-      if (ways.length === 0 || ways.length < wayMembers.length) continue;
-      yield { id, tags, ways, landmarks: await readLandmarks(database, listLandmarkBoxes(ways)) };
-    }
+/** Yields the region's mapped routes in batches for `readMappedRoutes`. */
+export async function* readRouteBatches(database: Queryable): AsyncGenerator<RelationRow[]> {
+  yield* readRelationRows(database);
+  yield* readWayGroupRows(database);
+}
+
+/** Yields each route of `rows` whose main ways are all in the extract. */
+export async function* readMappedRoutes(
+  database: Queryable,
+  rows: readonly RelationRow[],
+): AsyncGenerator<RouteRelation> {
+  for (const { id, tags, members } of rows) {
+    const wayMembers = (await flattenMembers(database, members)) ?? [];
+    const ways = await readWays(database, wayMembers);
+    if (ways.length === 0 || ways.length < wayMembers.length) continue;
+    yield { id, tags, ways, landmarks: await readLandmarks(database, listLandmarkBoxes(ways)) };
   }
 }

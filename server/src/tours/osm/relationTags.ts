@@ -2,30 +2,15 @@ import type { Activity } from '@forcella/core/model/activity';
 import { foldWords } from '@forcella/core/tours/searchText';
 import type { Tags } from '../../ways/tags/tags';
 import { parseCaiGrade } from '../../ways/tags/grades';
+import { ACTIVITIES_BY_ROUTE } from '../../ways/tags/routes';
 import { filterByKind, type TourLandmark } from './landmarks';
 import type { RouteRelation } from './routeRelation';
-
-const ACTIVITIES_BY_ROUTE = new Map<string, Activity>([
-  ['hiking', 'hiking'],
-  ['foot', 'walking'],
-  ['walking', 'walking'],
-  ['running', 'running'],
-  ['fitness_trail', 'running'],
-  ['nordic_walking', 'nordicWalking'],
-  ['mtb', 'mountainBiking'],
-  ['bicycle', 'cycling'],
-  ['via_ferrata', 'climbing'],
-  ['climbing', 'climbing'],
-]);
 
 const ACTIVITIES_BY_PISTE_TYPE = new Map<string, Activity>([
   ['skitour', 'skiTouring'],
   ['nordic', 'crossCountrySkiing'],
   ['hike', 'walking'],
 ]);
-
-/** The values of the `route` tag that can give a tour. */
-export const ROUTE_VALUES = [...ACTIVITIES_BY_ROUTE.keys(), 'piste', 'ski'];
 
 /** The hard grades of the CAI scale: for experts with and without via ferrata equipment. */
 const EXPERT_GRADES = ['EEA', 'EE'] as const;

@@ -1,22 +1,25 @@
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
-import { readImportedElevation } from '../../elevation/elevationImportStep';
-import { createGeoTiffElevationModel } from '../../elevation/geoTiffElevationModel';
 import type { ImportContext, ImportStep } from '../../import/importStep';
+import { getConnectionConfig } from '../../import/workerConnection';
+import { createWorkerCaller, mapConcurrently } from '../../import/workers';
 import { deleteTours, publishStagedTours, stageTours, vacuumCatalog } from '../catalog/writeTours';
 import { suggestRegionTours } from '../suggestions/suggestRegionTours';
-import { convertRelation } from './convertRelation';
-import { readMappedRoutes } from './readMappedRoutes';
+import type * as routeTasks from './convertRouteBatch';
+import { readRouteBatches } from './readMappedRoutes';
 import { recordFootprints, resolveDuplicates } from './resolveDuplicates';
 
 const TOURS_PER_PROGRESS_REPORT = 2000;
 
+const runTask = createWorkerCaller<typeof routeTasks>(
+  new URL('convertRouteBatch.ts', import.meta.url),
+);
+
 async function* selectTours(context: ImportContext): AsyncGenerator<TourRecord> {
   const { database, directory } = context;
-  const elevationModel = createGeoTiffElevationModel(await readImportedElevation(directory));
-  for await (const relation of readMappedRoutes(database)) {
-    const record = await convertRelation(relation, elevationModel);
-    if (record) yield record;
-  }
+  const batches = mapConcurrently(readRouteBatches(database), (rows) =>
+    runTask('convertRouteBatch', getConnectionConfig(database), directory, rows),
+  );
+  for await (const records of batches) yield* records;
   yield* suggestRegionTours(context);
 }
 
@@ -43,8 +46,8 @@ export const tourImportStep: ImportStep = {
     await deleteTours(transaction, 'osm');
     await publishStagedTours(transaction, 'osm');
   },
-  async afterPublish(database) {
-    await database.query('DROP TABLE IF EXISTS tour_relations, tour_ways, tour_landmarks');
+  async afterPublish({ database }) {
+    await database.query('DROP TABLE tour_ways, tour_landmarks');
     await vacuumCatalog(database);
   },
 };

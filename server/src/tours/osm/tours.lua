@@ -1,22 +1,14 @@
--- Loads route relations, the ways that can be their members, and the landmarks that describe tours.
+-- Loads the ways that are a route by themselves, and the landmarks that describe tours.
 local schema = ...
 
 local map_areas = require('base-map.map_areas')
 local map_points = require('base-map.map_points')
 
-local relations = osm2pgsql.define_relation_table('tour_relations', {
-  { column = 'tags', type = 'jsonb' },
-  { column = 'members', type = 'jsonb' },
-}, { schema = schema, indexes = { { column = 'relation_id', method = 'btree' } } })
-
--- `route_tags` is set for a way that is a route by itself, and holds the tags of such a relation.
+-- `route_tags` holds the tags that a relation of the way would have.
 local ways = osm2pgsql.define_way_table('tour_ways', {
-  { column = 'piste_type', type = 'text' },
-  { column = 'piste_difficulty', type = 'text' },
   { column = 'route_tags', type = 'jsonb' },
-  { column = 'node_count', type = 'int' },
   { column = 'geom', type = 'linestring', projection = 4326, not_null = true },
-}, { schema = schema, cluster = 'no', indexes = { { column = 'way_id', method = 'btree' } } })
+}, { schema = schema, cluster = 'no', indexes = {} })
 
 local landmarks = osm2pgsql.define_table({
   name = 'tour_landmarks',
@@ -84,7 +76,7 @@ local function get_route_tags(tags)
     local name = tags['piste:name'] or (not tags.highway and tags.name) or nil
     return { route = 'piste', ['piste:type'] = piste_type, name = name }
   end
-  if tags.highway == 'via_ferrata' or tags.via_ferrata_scale then
+  if tags.highway == 'via_ferrata' or (tags.via_ferrata_scale and (tags.highway or tags.climbing)) then
     return { route = 'via_ferrata', name = tags.name }
   end
 end
@@ -100,27 +92,12 @@ local function process_way(object)
   elseif tags.natural == 'gorge' then
     insert_landmark(object, nil, object.as_linestring)
   end
-  if not (tags.highway or tags['piste:type'] or tags.climbing or tags.man_made == 'pier') then
-    return
-  end
-  ways:insert({
-    piste_type = tags['piste:type'],
-    piste_difficulty = tags['piste:difficulty'],
-    route_tags = get_route_tags(tags),
-    node_count = #object.nodes,
-    geom = object:as_linestring(),
-  })
+  local route_tags = get_route_tags(tags)
+  if route_tags then ways:insert({ route_tags = route_tags, geom = object:as_linestring() }) end
 end
 
 local function process_relation(object)
-  local tags = object.tags
-  if tags.type == 'multipolygon' then insert_area_landmark(object, object.as_multipolygon) end
-  if tags.type ~= 'route' and tags.type ~= 'superroute' then return end
-  local members = {}
-  for _, member in ipairs(object.members) do
-    if member.type ~= 'n' then members[#members + 1] = member end
-  end
-  if #members > 0 then relations:insert({ tags = tags, members = members }) end
+  if object.tags.type == 'multipolygon' then insert_area_landmark(object, object.as_multipolygon) end
 end
 
 return { process_node = process_node, process_way = process_way, process_relation = process_relation }

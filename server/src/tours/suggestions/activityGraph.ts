@@ -1,13 +1,12 @@
-import { areOpposite, type Branch, type GraphNode } from '@forcella/core/junctions/pathGraph';
+import { areOpposite } from '@forcella/core/junctions/pathGraph';
 import { getRoutingProfile } from '@forcella/core/model/activity';
-import type { Coordinate } from '@forcella/core/model/track';
 import { listClosures } from '@forcella/core/ways/closures';
 import { getCostFactor } from '@forcella/core/ways/cost';
-import { isOffGround, type Way } from '@forcella/core/ways/way';
-import { createFootprint, getCoveredFraction, type Footprint } from '../catalog/footprint';
+import { isOffGround } from '@forcella/core/ways/way';
+import { createFootprint, getCoveredFraction } from '../catalog/footprint';
 import type { TourLandmark, NearbyLandmark } from '../osm/landmarks';
 import { getScenicScore, isInTraffic, isWaySuggestible, type ActivityRules } from './activityRules';
-import type { CellNetwork } from './cellNetwork';
+import type { CellNetwork, NetworkBranch, NetworkNode } from './cellNetwork';
 
 /** Over a shorter edge, the error of the elevation model outweighs the rise. */
 const MIN_GRADIENT_BASELINE_M = 100;
@@ -17,18 +16,19 @@ const UNSCENIC_PENALTY = 2;
 const AVOIDANCE_FACTOR = 2;
 
 export interface Junction {
+  /** The index in `ActivityGraph.junctions`. */
+  index: number;
   elevationM: number;
   landmarks: readonly NearbyLandmark[];
-  outgoing: Link[];
-  incoming: Link[];
 }
 
 /** The edges between two junctions, in one direction. */
 export interface Link {
   source: Junction;
   target: Junction;
-  branches: Branch[];
-  footprint: Footprint;
+  branches: NetworkBranch[];
+  /** The keys of its footprint. */
+  cellKeys: number[];
   cost: number;
   lengthM: number;
   /** The length, weighted by appeal. */
@@ -36,43 +36,53 @@ export interface Link {
   steepM: number;
 }
 
-/** The junctions at which each landmark is reached, closest first. */
-export type ActivityGraph = ReadonlyMap<TourLandmark, { junction: Junction; offsetM: number }[]>;
-
-export function getBranchLine({ edge, isForward }: Branch): Coordinate[] {
-  return isForward ? edge.line : edge.line.toReversed();
+export interface ActivityGraph {
+  junctions: Junction[];
+  links: Link[];
+  /** The junctions at which each landmark is reached, closest first. */
+  entrances: Map<TourLandmark, { junction: Junction; offsetM: number }[]>;
 }
 
-/** Returns each node's usable branches, without the dead ends that lead to no landmark. */
-function listUsableBranches({ elevationsM, landmarksByNode }: CellNetwork, rules: ActivityRules) {
-  const isUsable = (way: Way) =>
-    isWaySuggestible(way, 'forward', rules) || isWaySuggestible(way, 'backward', rules);
-  const branchesByNode = new Map<GraphNode, Branch[]>();
-  for (const node of elevationsM.keys()) {
-    branchesByNode.set(
-      node,
-      node.branches.filter(({ edge, target }) => elevationsM.has(target) && isUsable(edge.way)),
-    );
+/**
+ * Returns the tests for the activity's branches. A branch is usable if one of its directions is
+ * allowed, unless it is part of a dead end that leads to no landmark.
+ */
+function selectBranches({ nodes, edges, edgeNodeIndexes }: CellNetwork, rules: ActivityRules) {
+  const forwardFlags = new Uint8Array(edges.length);
+  const backwardFlags = new Uint8Array(edges.length);
+  edges.forEach(({ way }, index) => {
+    forwardFlags[index] = Number(isWaySuggestible(way, 'forward', rules));
+    backwardFlags[index] = Number(isWaySuggestible(way, 'backward', rules));
+  });
+  const isOpen = ({ edge }: NetworkBranch) =>
+    forwardFlags[edge.index] + backwardFlags[edge.index] > 0;
+  // By node index: the number of usable branches.
+  const degrees = new Uint16Array(nodes.length);
+  for (let index = 0; index < edges.length; index++) {
+    if (!forwardFlags[index] && !backwardFlags[index]) continue;
+    degrees[edgeNodeIndexes[2 * index]]++;
+    degrees[edgeNodeIndexes[2 * index + 1]]++;
   }
-  for (let node of elevationsM.keys()) {
-    let branches = branchesByNode.get(node);
-    while (branches?.length === 1 && !landmarksByNode.has(node)) {
-      const [{ edge, target }] = branches;
-      branchesByNode.delete(node);
-      node = target;
-      branches = branchesByNode.get(node)?.filter((branch) => branch.edge !== edge);
-      branchesByNode.set(node, branches ?? []);
+  const isUsable = (branch: NetworkBranch) => isOpen(branch) && degrees[branch.target.index] > 0;
+  for (let index of degrees.keys()) {
+    while (degrees[index] === 1 && nodes[index].landmarks.length === 0) {
+      const [{ target }] = nodes[index].branches.filter(isUsable);
+      degrees[index] = 0;
+      degrees[target.index]--;
+      index = target.index;
     }
   }
-  return branchesByNode;
+  const isAllowed = ({ edge, isForward }: NetworkBranch) =>
+    (isForward ? forwardFlags : backwardFlags)[edge.index] === 1;
+  return { degrees, isUsable, isAllowed };
 }
 
-function measureBranches(branches: Branch[], { elevationsM }: CellNetwork, rules: ActivityRules) {
+function measureBranches(branches: NetworkBranch[], rules: ActivityRules) {
   const profile = getRoutingProfile(rules.activity);
   const totals = { cost: 0, lengthM: 0, scenicM: 0, steepM: 0 };
   for (const { edge, source, target, lengthM } of branches) {
     const { way } = edge;
-    const riseM = (elevationsM.get(target) ?? 0) - (elevationsM.get(source) ?? 0);
+    const riseM = target.elevationM - source.elevationM;
     const gradient = isOffGround(way) ? 0 : riseM / Math.max(lengthM, MIN_GRADIENT_BASELINE_M);
     // A mountain bike rolls down twice the gradient that it climbs.
     const descentFactor = rules.activity === 'mountainBiking' ? 0.5 : 1;
@@ -99,50 +109,59 @@ function measureBranches(branches: Branch[], { elevationsM }: CellNetwork, rules
  * cell takes thousands of searches, and each visits several times fewer nodes on this graph.
  */
 export function createActivityGraph(network: CellNetwork, rules: ActivityRules): ActivityGraph {
-  const branchesByNode = listUsableBranches(network, rules);
-  const junctions = new Map<GraphNode, Junction>();
-  const graph = new Map<TourLandmark, { junction: Junction; offsetM: number }[]>();
-  for (const [node, { length }] of branchesByNode) {
-    const landmarks = network.landmarksByNode.get(node) ?? [];
-    if (length === 0 || (length === 2 && landmarks.length === 0)) continue;
-    const elevationM = network.elevationsM.get(node) ?? 0;
-    const junction = { elevationM, landmarks, outgoing: [], incoming: [] };
-    junctions.set(node, junction);
+  const { degrees, isUsable, isAllowed } = selectBranches(network, rules);
+  const graph: ActivityGraph = { junctions: [], links: [], entrances: new Map() };
+  const { junctions, links, entrances } = graph;
+  const junctionsByNodeIndex = network.nodes.map((node, index) => {
+    if (degrees[index] === 0) return undefined;
+    const { elevationM, landmarks } = node;
+    if (degrees[index] === 2 && landmarks.length === 0) return undefined;
+    const junction = { index: junctions.length, elevationM, landmarks };
+    junctions.push(junction);
     for (const { landmark, offsetM } of landmarks)
-      graph.set(landmark, [...(graph.get(landmark) ?? []), { junction, offsetM }]);
-  }
-  for (const entries of graph.values())
+      entrances.set(landmark, [...(entrances.get(landmark) ?? []), { junction, offsetM }]);
+    return junction;
+  });
+  for (const entries of entrances.values())
     entries.sort((first, second) => first.offsetM - second.offsetM);
 
-  function addLink(source: Junction, firstBranch: Branch): void {
-    const branches: Branch[] = [];
-    for (let next: Branch | undefined = firstBranch; next;) {
-      const branch: Branch = next;
-      if (!isWaySuggestible(branch.edge.way, branch.isForward ? 'forward' : 'backward', rules))
-        return;
+  function addLink(source: Junction, firstBranch: NetworkBranch): void {
+    const branches: NetworkBranch[] = [];
+    const footprint = new Set<number>();
+    let target: Junction | undefined;
+    for (let next: NetworkBranch | undefined = firstBranch; next;) {
+      const branch: NetworkBranch = next;
+      if (!isAllowed(branch)) return;
       branches.push(branch);
-      next = junctions.has(branch.target)
+      branch.edge.cellKeys ??= [...createFootprint(branch.edge.line)];
+      for (const key of branch.edge.cellKeys) footprint.add(key);
+      target = junctionsByNodeIndex[branch.target.index];
+      next = target
         ? undefined
-        : branchesByNode.get(branch.target)?.find((other) => !areOpposite(branch, other));
+        : branch.target.branches.find((other) => isUsable(other) && !areOpposite(branch, other));
     }
-    const target = junctions.get(branches[branches.length - 1].target);
     if (!target || target === source) return;
-    const footprint = createFootprint(branches.flatMap(getBranchLine));
+    const { cost, lengthM, scenicM, steepM } = measureBranches(branches, rules);
     const link = {
       source,
       target,
       branches,
-      footprint,
-      ...measureBranches(branches, network, rules),
+      cellKeys: [...footprint],
+      cost,
+      lengthM,
+      scenicM,
+      steepM,
     };
-    // A pavement is often mapped as a path of its own, with no sign of the road beside it.
+    // A pavement is often mapped as a path of its own, with no tag for the road beside it.
     if (getRoutingProfile(rules.activity) === 'hike')
       link.cost *= AVOIDANCE_FACTOR ** getCoveredFraction(footprint, network.busyRoadFootprint);
-    source.outgoing.push(link);
-    target.incoming.push(link);
+    links.push(link);
   }
 
-  for (const [node, junction] of junctions)
-    branchesByNode.get(node)?.forEach((branch) => addLink(junction, branch));
+  junctionsByNodeIndex.forEach((junction, index) => {
+    if (!junction) return;
+    for (const branch of network.nodes[index].branches)
+      if (isUsable(branch)) addLink(junction, branch);
+  });
   return graph;
 }

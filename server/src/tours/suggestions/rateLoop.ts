@@ -1,6 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@forcella/core/geometry/angles';
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
-import type { Branch } from '@forcella/core/junctions/pathGraph';
 import { sumValues } from '@forcella/core/math/sumValues';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import type { Way } from '@forcella/core/ways/way';
@@ -20,7 +19,7 @@ import {
   MAX_DIP_M,
   type ActivityRules,
 } from './activityRules';
-import type { CellNetwork } from './cellNetwork';
+import type { NetworkBranch } from './cellNetwork';
 import type { OutwardPath } from './findLoops';
 
 const MIN_SCENIC_SCORE = 0.62;
@@ -38,7 +37,8 @@ const WEIGHTS = {
 };
 
 export interface Loop {
-  branches: Branch[];
+  /** Without their nodes, which would make the whole network part of a message between threads. */
+  branches: Pick<NetworkBranch, 'edge' | 'isForward'>[];
   footprint: Footprint;
   /** The most rewarding destination that is not right by the start. */
   highlight: TourLandmark;
@@ -63,7 +63,7 @@ export function fitsActivity(
 }
 
 /** Returns 1 for a circle, and 0 for a loop that encloses no area. */
-function getRoundness(branches: readonly Branch[], distanceM: number): number {
+function getRoundness(branches: readonly NetworkBranch[], distanceM: number): number {
   const { lat: originLat } = branches[0].source.coordinate;
   const areaDeg2 = sumValues(
     branches.map(
@@ -94,23 +94,25 @@ function trimApproaches(links: readonly Link[], distanceM: number): Link[] {
 export function rateLoop(
   { links: outwardLinks, trailhead }: OutwardPath,
   returnLinks: readonly Link[],
-  { elevationsM }: CellNetwork,
   rules: ActivityRules,
 ): Loop | undefined {
   const links = [...outwardLinks, ...returnLinks];
-  const branches = links.flatMap((link) => link.branches);
   const distanceM = sumValues(links.map(({ lengthM }) => lengthM));
-  const getWayFraction = (isCounted: (way: Way, rules: ActivityRules) => boolean) =>
-    sumValues(branches.map(({ edge, lengthM }) => (isCounted(edge.way, rules) ? lengthM : 0))) /
-    distanceM;
   const scenicScore = sumValues(links.map(({ scenicM }) => scenicM)) / distanceM;
   const steepFraction = sumValues(links.map(({ steepM }) => steepM)) / distanceM;
   if (scenicScore < MIN_SCENIC_SCORE || steepFraction > MAX_STEEP_FRACTION) return undefined;
+  if (!isWithin(distanceM, rules.distancesM)) return undefined;
+
+  const branches = links.flatMap((link) => link.branches);
+  const getWayFraction = (isCounted: (way: Way, rules: ActivityRules) => boolean) =>
+    sumValues(branches.map(({ edge, lengthM }) => (isCounted(edge.way, rules) ? lengthM : 0))) /
+    distanceM;
   if (getWayFraction(isInTraffic) > MAX_TRAFFIC_FRACTION) return undefined;
 
   const track = branches.map(({ source }) => ({
-    ...source.coordinate,
-    ele: elevationsM.get(source) ?? 0,
+    lat: source.coordinate.lat,
+    lon: source.coordinate.lon,
+    ele: source.elevationM,
   }));
   if (track.some(({ ele }) => ele < track[0].ele - MAX_DIP_M)) return undefined;
   // Smoothing cuts the top off a climb that has few nodes.
@@ -122,7 +124,7 @@ export function rateLoop(
   if (!fitsActivity({ distanceM, ascentM, durationMin }, rules)) return undefined;
 
   const halves = [outwardLinks, returnLinks].map((half) =>
-    mergeFootprints(half.map((link) => link.footprint)),
+    mergeFootprints(half.map((link) => link.cellKeys)),
   );
   const footprint = mergeFootprints(halves);
   const retracedFraction = 2 - (2 * footprint.size) / sumValues(halves.map(({ size }) => size));
@@ -143,5 +145,11 @@ export function rateLoop(
   const [highlight] = [...listHighlights(trimApproaches(links, distanceM)), ...highlights].filter(
     (landmark) => isDestination(landmark, rules),
   );
-  return { branches, footprint, highlight, retracedFraction, score };
+  return {
+    branches: branches.map(({ edge, isForward }) => ({ edge, isForward })),
+    footprint,
+    highlight,
+    retracedFraction,
+    score,
+  };
 }

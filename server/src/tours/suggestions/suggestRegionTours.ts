@@ -1,50 +1,85 @@
-import { availableParallelism } from 'node:os';
-import { Readable } from 'node:stream';
-import {
-  getTileBounds,
-  getTileRange,
-  listTiles,
-  type TileAddress,
-} from '@forcella/core/geometry/tiles';
+import { expandBounds } from '@forcella/core/geometry/bounds';
+import { getTileBounds, getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import { sumValues } from '@forcella/core/math/sumValues';
+import type { Bounds } from '@forcella/core/model/bounds';
 import type { TourRecord } from '@forcella/core/tours/tourRecord';
 import type { Database } from '../../database/database';
-import { createWorkerCaller } from '../../import/createWorkerCaller';
+import { createMemoryLimit } from '../../import/createMemoryLimit';
 import type { ImportContext } from '../../import/importStep';
+import { readRegionBounds } from '../../import/regionBounds';
+import { getConnectionConfig } from '../../import/workerConnection';
+import {
+  createWorkerCaller,
+  mapConcurrently,
+  MAX_HEAP_MB,
+  THREAD_COUNT,
+} from '../../import/workers';
 import { HIGHLIGHT_KINDS } from '../osm/landmarks';
-import type * as cellTasks from './suggestCellTours';
+import { ACTIVITY_RULES, type ActivityRules } from './activityRules';
+import type * as cellTasks from './cellTasks';
+import { CELL_MARGIN_M } from './suggestTours';
 
 /** A cell is a map tile of this zoom: 27 km wide in the Alps. */
 const CELL_ZOOM = 10;
-/** Results are yielded in order, so the threads work ahead of a slow cell. */
-const PENDING_CELLS_PER_CORE = 4;
+/** The live heap of `listCellCandidates`, per way and per node of its input. */
+const HEAP_BYTES_PER_WAY = 2500;
+const HEAP_BYTES_PER_NODE = 200;
 
-const runTask = createWorkerCaller<typeof cellTasks>(
-  new URL('suggestCellTours.ts', import.meta.url),
-);
+const runTask = createWorkerCaller<typeof cellTasks>(new URL('cellTasks.ts', import.meta.url));
 
-async function hasHighlight(database: Database, cell: TileAddress): Promise<boolean> {
-  const { rowCount } = await database.query(
-    `SELECT FROM tour_landmarks
-     WHERE geom && ST_MakeEnvelope($1, $2, $3, $4, 4326) AND kind = ANY($5) LIMIT 1`,
-    [...getTileBounds(cell), HIGHLIGHT_KINDS],
-  );
-  return rowCount === 1;
+/** Resolves to the cells that hold a highlight. */
+async function listCells(context: ImportContext) {
+  const cells: { bounds: Bounds; highlightCount: number; heapMb: number }[] = [];
+  for (const tile of listTiles(getTileRange(await readRegionBounds(context), CELL_ZOOM))) {
+    const bounds = getTileBounds(tile);
+    const { rowCount } = await context.database.query(
+      'SELECT FROM tour_landmarks WHERE geom && ST_MakeEnvelope($1, $2, $3, $4, 4326) AND kind = ANY($5)',
+      [...bounds, HIGHLIGHT_KINDS],
+    );
+    if (rowCount)
+      cells.push({
+        bounds,
+        highlightCount: rowCount,
+        heapMb: await estimateHeapMb(context.database, bounds),
+      });
+  }
+  return cells;
 }
 
-/** Yields the suggestions of a region. A thread works on one cell at a time, which bounds memory. */
-export async function* suggestRegionTours({
-  database,
-  directory,
-  bounds,
-}: ImportContext): AsyncGenerator<TourRecord> {
-  const { connectionString, options } = database.options;
-  const cells = listTiles(getTileRange(bounds, CELL_ZOOM));
-  const results: AsyncIterable<TourRecord[]> = Readable.from(cells).map(
-    async (cell: TileAddress) =>
-      (await hasHighlight(database, cell))
-        ? runTask('suggestCellTours', { connectionString, options }, directory, cell)
-        : [],
-    { concurrency: availableParallelism() * PENDING_CELLS_PER_CORE },
+async function estimateHeapMb(database: Database, bounds: Bounds): Promise<number> {
+  const { rows } = await database.query<{ sizeMb: number }>(
+    `SELECT coalesce(sum($5 + $6 * cardinality(node_ids)) / 1e6, 0)::int AS "sizeMb"
+     FROM ways WHERE geometry && ST_MakeEnvelope($1, $2, $3, $4, 4326)`,
+    [...expandBounds(bounds, CELL_MARGIN_M), HEAP_BYTES_PER_WAY, HEAP_BYTES_PER_NODE],
   );
+  return rows[0].sizeMb;
+}
+
+/**
+ * Divides the activities among the threads that a cell with `workFraction` of the region's work
+ * gets. Each group reads the cell again, so a cell of a large region has one group.
+ */
+function groupActivities(workFraction: number): ActivityRules[][] {
+  const groupSize = Math.ceil(ACTIVITY_RULES.length / Math.ceil(THREAD_COUNT * workFraction));
+  return Array.from({ length: Math.ceil(ACTIVITY_RULES.length / groupSize) }, (_, index) =>
+    ACTIVITY_RULES.slice(index * groupSize, (index + 1) * groupSize),
+  );
+}
+
+/** Yields the suggestions of a region. The cells in progress share one memory budget. */
+export async function* suggestRegionTours(context: ImportContext): AsyncGenerator<TourRecord> {
+  const { database, directory } = context;
+  const cells = await listCells(context);
+  const totalHighlightCount = sumValues(cells.map(({ highlightCount }) => highlightCount));
+  const runLimited = createMemoryLimit(MAX_HEAP_MB);
+  const results = mapConcurrently(cells, async ({ bounds, highlightCount, heapMb }) => {
+    const source = { config: getConnectionConfig(database), importDirectory: directory, bounds };
+    const candidateGroups = await Promise.all(
+      groupActivities(highlightCount / totalHighlightCount).map((activities) =>
+        runLimited(heapMb, () => runTask('listCellCandidates', source, activities)),
+      ),
+    );
+    return runTask('selectCellTours', source, candidateGroups.flat());
+  });
   for await (const records of results) yield* records;
 }

@@ -3,7 +3,8 @@ import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
 import { createWay } from '@forcella/test/builders/junctionTiles';
 import { createPoint, createTrack, ORIGIN } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
-import { suggestTours } from './suggestTours';
+import { ACTIVITY_RULES } from './activityRules';
+import { listCandidates, selectTours } from './suggestTours';
 
 const VALLEY = [0, 0];
 const SUMMIT = [0, 3000];
@@ -27,17 +28,24 @@ function createPath(name, middleEastM, attributes = {}) {
   return { way: createWay({ name, sacGrade: 2, ...attributes }), nodes };
 }
 
-function suggestOnSlope({ eastPath = {}, trailheads = [STOP], gradient = 0.2, ...input } = {}) {
+async function suggestOnSlope({
+  eastPath = {},
+  trailheads = [STOP],
+  gradient = 0.2,
+  ...input
+} = {}) {
   const getElevations = async (line) =>
     line.map(({ lat }) => 1500 + (lat - ORIGIN.lat) * METERS_PER_DEGREE * gradient);
-  return suggestTours({
+  const cell = {
     bounds: getBounds([createPoint([-5000, -5000]), createPoint([5000, 5000])]),
     ways: [createPath('West', -1200), createPath('East', 1000, eastPath)],
     landmarks: [...SCENERY, ...trailheads],
     publishedIds: new Set(),
     elevationModel: { getElevations },
     ...input,
-  });
+  };
+  // Candidates are copied between threads.
+  return selectTours(structuredClone(await listCandidates(cell, ACTIVITY_RULES)), cell);
 }
 
 it('suggests one unrated loop from the stop over the summit', async () => {

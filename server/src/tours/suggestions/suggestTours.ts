@@ -1,4 +1,4 @@
-import { containsCoordinate, expandBounds } from '@forcella/core/geometry/bounds';
+import { containsCoordinate, expandBounds, getBounds } from '@forcella/core/geometry/bounds';
 import { getDistanceM } from '@forcella/core/geometry/sphere';
 import type { PathWay } from '@forcella/core/junctions/splitWays';
 import { findMinimum } from '@forcella/core/math/findMinimum';
@@ -8,12 +8,12 @@ import type { ElevationModel } from '../../elevation/elevationModel';
 import { collectTourAttributes } from '../description/collectTourAttributes';
 import { nameSuggestedTour } from '../description/tourNames';
 import { createOsmTour, OSM_TOUR_ID_PREFIX } from '../osm/createOsmTour';
-import { isHighlight, type TourLandmark } from '../osm/landmarks';
+import { isHighlight, MAX_LANDMARK_DISTANCE_M, type TourLandmark } from '../osm/landmarks';
 import type { TourSegment } from '../osm/routeRelation';
-import { createActivityGraph, getBranchLine } from './activityGraph';
-import { ACTIVITY_RULES, isDestination, type ActivityRules } from './activityRules';
+import { createActivityGraph } from './activityGraph';
+import { isDestination, type ActivityRules } from './activityRules';
 import { createCellNetwork, type CellNetwork } from './cellNetwork';
-import { createReturnSearch, findOutwardPaths } from './findLoops';
+import { createLoopFinder } from './findLoops';
 import { fitsActivity, rateLoop } from './rateLoop';
 import { selectCandidates, type Candidate } from './selectCandidates';
 import { filterPublicTrailheads, selectTrailheads, type Trailhead } from './trailheads';
@@ -35,28 +35,26 @@ interface CellInput {
   elevationModel: Pick<ElevationModel, 'getElevations'>;
 }
 
-function listCandidates(
+function listActivityCandidates(
   { bounds, landmarks, publishedIds }: CellInput,
   network: CellNetwork,
   trailheads: readonly Trailhead[],
   rules: ActivityRules,
 ): Candidate[] {
-  const graph = createActivityGraph(network, rules);
   const penalties = rules.activity === 'hiking' ? HIKE_RETRACE_PENALTIES : RETRACE_PENALTIES;
   const destinations = landmarks.filter(
     (landmark) => isDestination(landmark, rules) && containsCoordinate(bounds, landmark),
   );
+  if (destinations.length === 0) return [];
+  const finder = createLoopFinder(createActivityGraph(network, rules), rules, trailheads);
   return destinations.flatMap((destination) => {
     const getId = ({ landmark }: Trailhead) => `${rules.activity}-${destination.id}-${landmark.id}`;
     const isPublished = (trailhead: Trailhead) =>
-      publishedIds.has(OSM_TOUR_ID_PREFIX + getId(trailhead));
-    const outwardPaths = findOutwardPaths(graph, rules, destination, trailheads, isPublished);
-    const findReturnPath = createReturnSearch(outwardPaths, rules);
-    return outwardPaths.flatMap((outward) => {
-      const loops = penalties.flatMap((penalty) => {
-        const returnLinks = findReturnPath(outward, penalty);
-        return (returnLinks && rateLoop(outward, returnLinks, network, rules)) ?? [];
-      });
+      publishedIds.size > 0 && publishedIds.has(OSM_TOUR_ID_PREFIX + getId(trailhead));
+    const outwardPaths = finder.findOutwardPaths(destination, isPublished);
+    const returnPaths = finder.findReturnPaths(outwardPaths, penalties);
+    return outwardPaths.flatMap((outward, index) => {
+      const loops = returnPaths[index].flatMap((links) => rateLoop(outward, links, rules) ?? []);
       const loop = findMinimum(loops, ({ score }) => -score);
       const { trailhead } = outward;
       return loop
@@ -67,9 +65,9 @@ function listCandidates(
 }
 
 function listSegments({ branches }: Candidate): TourSegment[] {
-  return branches.flatMap((branch) => {
-    const line = getBranchLine(branch);
-    const way = { attributes: branch.edge.way };
+  return branches.flatMap(({ edge, isForward }) => {
+    const line = isForward ? edge.line : edge.line.toReversed();
+    const way = { attributes: edge.way };
     return line.slice(1).map((to, index) => ({
       from: line[index],
       to,
@@ -79,8 +77,21 @@ function listSegments({ branches }: Candidate): TourSegment[] {
   });
 }
 
-/** Resolves to the round trips to the highlights of one cell. Equal input gives equal tours. */
-export async function suggestTours(input: CellInput): Promise<TourRecord[]> {
+function filterNearby(
+  landmarks: readonly TourLandmark[],
+  segments: readonly TourSegment[],
+): TourLandmark[] {
+  const bounds = expandBounds(getBounds(segments.map(({ from }) => from)), MAX_LANDMARK_DISTANCE_M);
+  return landmarks.filter((landmark) =>
+    (landmark.outline ?? [landmark]).some((point) => containsCoordinate(bounds, point)),
+  );
+}
+
+/** Resolves to each activity's round trips to the highlights of one cell. */
+export async function listCandidates(
+  input: CellInput,
+  activities: readonly ActivityRules[],
+): Promise<Candidate[][]> {
   const { bounds, ways, landmarks, publishedIds, elevationModel } = input;
   const publishedLandmarkIds = new Set([...publishedIds].flatMap((id) => id.split('-')));
   const trailheads = selectTrailheads(landmarks, publishedLandmarkIds);
@@ -91,11 +102,24 @@ export async function suggestTours(input: CellInput): Promise<TourRecord[]> {
     elevationModel,
   );
   const publicTrailheads = filterPublicTrailheads(trailheads, network);
+  return activities.map((rules) => listActivityCandidates(input, network, publicTrailheads, rules));
+}
+
+/** Resolves to the suggestions of one cell. Equal input gives equal tours. */
+export function selectTours(
+  candidatesByActivity: readonly Candidate[][],
+  { landmarks, elevationModel }: Pick<CellInput, 'landmarks' | 'elevationModel'>,
+): Promise<TourRecord[]> {
   const names = new Set<string>();
 
   async function buildTour(candidate: Candidate): Promise<TourRecord | undefined> {
     const { id, rules, highlight, retracedFraction, isPublished } = candidate;
-    const tourLine = { activity: rules.activity, segments: listSegments(candidate), landmarks };
+    const segments = listSegments(candidate);
+    const tourLine = {
+      activity: rules.activity,
+      segments,
+      landmarks: filterNearby(landmarks, segments),
+    };
     const attributes = await collectTourAttributes(tourLine, elevationModel);
     // The candidate's ascent was an estimate from its nodes.
     if (!attributes || !fitsActivity(attributes, rules)) return undefined;
@@ -109,8 +133,5 @@ export async function suggestTours(input: CellInput): Promise<TourRecord[]> {
     return createOsmTour({ id, source: 'suggested', name }, attributes);
   }
 
-  return selectCandidates(
-    ACTIVITY_RULES.map((rules) => listCandidates(input, network, publicTrailheads, rules)),
-    buildTour,
-  );
+  return selectCandidates(candidatesByActivity, buildTour);
 }

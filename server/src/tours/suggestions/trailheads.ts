@@ -60,12 +60,16 @@ export function selectTrailheads(
 /** Drops the small car parks that no public road passes: a forest road is mostly closed to cars. */
 export function filterPublicTrailheads(
   trailheads: readonly Trailhead[],
-  { landmarksByNode }: CellNetwork,
+  { nodes }: CellNetwork,
 ): Trailhead[] {
   const roadsideLandmarks = new Set(
-    [...landmarksByNode]
-      .filter(([node]) => node.branches.some(({ edge }) => edge.way.traffic !== 'none'))
-      .flatMap(([, nearbyLandmarks]) => nearbyLandmarks.map(({ landmark }) => landmark)),
+    nodes
+      .filter(
+        (node) =>
+          node.landmarks.length > 0 &&
+          node.branches.some(({ edge }) => edge.way.traffic !== 'none'),
+      )
+      .flatMap(({ landmarks }) => landmarks.map(({ landmark }) => landmark)),
   );
   return trailheads.filter(
     ({ landmark }) => isKnownPublic(landmark) || roadsideLandmarks.has(landmark),

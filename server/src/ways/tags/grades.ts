@@ -28,6 +28,7 @@ function parseGrade(
   [minGrade, maxGrade]: [number, number],
   gradesByWord?: Map<string, number>,
 ): number | null {
+  if (!texts.some(Boolean)) return null;
   const tokens = texts
     .join(';')
     .toLowerCase()
@@ -41,7 +42,8 @@ function parseGrade(
 }
 
 /** Reads values such as "E", "E;EE" and "EEA:PD". */
-export function parseCaiGrade(text = ''): CaiGrade | null {
+export function parseCaiGrade(text?: string): CaiGrade | null {
+  if (!text) return null;
   const words = text.toUpperCase().split(/[^A-Z]+/);
   return CAI_GRADES.findLast((grade) => words.includes(grade)) ?? null;
 }

@@ -47,7 +47,8 @@ function parseBan(text: string | undefined, key: string, mode: TravelMode): bool
 }
 
 /** Splits a value such as "no @ (Nov-Apr); yes @ Su". */
-function listClauses(text = '') {
+function listClauses(text?: string) {
+  if (!text) return [];
   return [...text.matchAll(/([^;@]+)@((?:\([^)]*\)|[^;])+)/g)].map(([, value, condition]) => ({
     // A season in which a way is discouraged protects wildlife.
     value: value.trim().replace('discouraged', 'no'),

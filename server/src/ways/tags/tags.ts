@@ -6,7 +6,8 @@ export function isPresent(value: string | undefined): boolean {
 }
 
 /** Splits a list such as "Dirt; fine gravel" into values such as `fine_gravel`. */
-export function listValues(text = ''): string[] {
+export function listValues(text?: string): string[] {
+  if (!text) return [];
   return text
     .toLowerCase()
     .split(/[;,/|]/)

@@ -1,0 +1,47 @@
+import type { PathNode } from '@forcella/core/junctions/splitWays';
+import type { Tags } from './tags/tags';
+
+export interface OsmWay {
+  id: number;
+  tags: Tags;
+  /** The runs of nodes that the extract holds. A way that is cut by its edge can have several. */
+  parts: PathNode[][];
+  /** Whether the extract holds all its nodes. */
+  isComplete: boolean;
+}
+
+function decodeText(text: string): string {
+  if (!text.includes('%')) return text;
+  return text.replace(/%([0-9a-f]+)%/g, (_, hex: string) =>
+    String.fromCodePoint(parseInt(hex, 16)),
+  );
+}
+
+function parseTags(tagList: string): Tags {
+  // With no prototype it is a hash table, so V8 creates no hidden class for each set of keys.
+  const tags = Object.create(null) as Tags;
+  for (const tagText of tagList.split(',')) {
+    const index = tagText.indexOf('=');
+    tags[decodeText(tagText.slice(0, index))] = decodeText(tagText.slice(index + 1));
+  }
+  return tags;
+}
+
+/** Parses a line of osmium's OPL format, such as `w7 Thighway=path Nn1x9.5y47.1,n2x9.6y47.1`. */
+export function parseWay(line: string): OsmWay {
+  const [id, tagList, nodeList] = line.split(' ').map((field) => field.slice(1));
+  const parts: PathNode[][] = [[]];
+  for (const nodeText of nodeList.split(',')) {
+    const [xIndex, yIndex] = [nodeText.indexOf('x'), nodeText.indexOf('y')];
+    const lon = parseFloat(nodeText.slice(xIndex + 1, yIndex));
+    const lat = parseFloat(nodeText.slice(yIndex + 1));
+    if (Number.isNaN(lat)) parts.push([]);
+    else parts[parts.length - 1].push({ id: Number(nodeText.slice(1, xIndex)), lat, lon });
+  }
+  return {
+    id: Number(id),
+    tags: parseTags(tagList),
+    parts: parts.filter((nodes) => nodes.length > 1),
+    isComplete: parts.length === 1,
+  };
+}
