@@ -1,17 +1,21 @@
 /**
  * Usage: tsx dev/checks/checkTerrain.ts DIRECTORY
  *
- * On DIRECTORY/dem.tif, compares the served slope classes with `gdaldem slope`, and the shadow
- * with plain 30 m sampling. Needs GDAL.
+ * On DIRECTORY/dem.tif, compares the served slope classes with `gdaldem slope`, rays with plain
+ * 30 m sampling, and the shadow that an import serves at each zoom with rays. Needs GDAL.
  *
  * Slope is compared twice. On the server's own cells, the classes must be equal. A UTM grid shares
  * no projection or scale with the server, but any two grids sample different points and so differ
  * along class limits. There the server must agree with GDAL as well as GDAL does with itself in the
  * next UTM zone.
  */
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expandBounds } from '@forcella/core/geometry/bounds';
+import { getShadowTileSet } from '@forcella/core/api/tileSets';
+import { expandBounds, getBoundsCenter } from '@forcella/core/geometry/bounds';
 import {
+  getTileAddress,
   getTileBounds,
   getTileRange,
   listTiles,
@@ -20,11 +24,13 @@ import {
 import { getPixelWindow } from '@forcella/core/terrain/grid';
 import { HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
 import { listShadowCastingTiles, listSunwardTiles } from '@forcella/core/terrain/shadow';
-import { computeShadowMap, traceShadowMap } from '@forcella/core/terrain/shadowMap';
-import { indexGeoTiffs } from '@forcella/server/elevation/elevationIndex';
+import { ILLUMINATION_CODES, traceShadowMap } from '@forcella/core/terrain/shadowMap';
+import { type ElevationIndex, indexGeoTiffs, readElevationIndex } from '@forcella/server/elevation/elevationIndex';
 import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
+import { importElevation } from '@forcella/server/elevation/importElevation';
+import { createSurfaceReader, type SurfaceReader } from '@forcella/server/elevation/surfaceReader';
+import { computeTileShadow } from '@forcella/server/terrain/shadowTile';
 import { getSlopePixel, renderSlopeTile } from '@forcella/server/terrain/slopeTile';
-import { createSurfaceReader } from '@forcella/server/elevation/surfaceReader';
 import sharp from 'sharp';
 import { computeGdalSlopes, getTileGrid, getUtmGrid } from '../terrain/gdalSlopes';
 import { getPlainIllumination } from '../terrain/plainIllumination';
@@ -35,19 +41,23 @@ const GRID_TOLERANCE = 0.005;
 /** More than a tile's width, so that every checked tile lies inside the data. */
 const EDGE_MARGIN_M = 8000;
 const SHADOW_SAMPLES_PER_SIDE = 64;
-const SHADOW_TIMES = [
+const MIN_SHADOW_AGREEMENT = 0.99;
+const SHADOW_TIMESTAMPS_MS = [
+  '2027-03-15T05:35Z',
+  '2027-03-15T05:50Z',
+  '2027-03-15T06:05Z',
   '2027-03-15T06:30Z',
   '2027-03-15T12:00Z',
+  '2027-06-21T18:00Z',
   '2027-06-21T18:30Z',
   '2027-10-15T14:30Z',
   '2027-12-21T09:00Z',
-];
+].map(Date.parse);
 
 const [directory] = process.argv.slice(2);
 if (!directory) throw new Error('Usage: checkTerrain.ts DIRECTORY');
 const demPath = join(directory, 'dem.tif');
 const model = createGeoTiffElevationModel(await indexGeoTiffs([demPath]));
-const { readSurface } = createSurfaceReader(model);
 const addresses = listTiles(
   getTileRange(expandBounds(model.bounds, -EDGE_MARGIN_M), HEIGHT_TILE_ZOOM),
 );
@@ -99,18 +109,16 @@ async function checkSlope(): Promise<void> {
   );
 }
 
-async function checkShadow(): Promise<void> {
-  const fastValues: Float32Array[] = [];
-  const sweptValues: Float32Array[] = [];
-  const plainValues: Float32Array[] = [];
+async function checkRays({ readSurface }: SurfaceReader): Promise<void> {
+  const fastValues: Uint8Array[] = [];
+  const plainValues: Uint8Array[] = [];
   for (const address of addresses) {
     const bounds = getTileBounds(address);
     const window = getPixelWindow(address, SHADOW_SAMPLES_PER_SIDE);
     const surface = await readSurface(listShadowCastingTiles(bounds));
-    for (const timestampMs of SHADOW_TIMES.map(Date.parse)) {
+    for (const timestampMs of SHADOW_TIMESTAMPS_MS) {
       const sunwardSurface = await readSurface(listSunwardTiles(bounds, timestampMs));
       fastValues.push(traceShadowMap(sunwardSurface, window, timestampMs).values);
-      sweptValues.push(computeShadowMap(sunwardSurface, window, timestampMs).values);
       plainValues.push(traceShadowMap(surface, window, timestampMs, getPlainIllumination).values);
     }
   }
@@ -119,13 +127,42 @@ async function checkShadow(): Promise<void> {
     getMatchFraction(fastValues, plainValues),
     1,
   );
-  reportAgreement(
-    'Shadow map equal to plain 30 m sampling',
-    getMatchFraction(sweptValues, plainValues),
-    0.99,
-  );
+}
+
+/** Checks the central tile of `zoom`. Samples that are unknown in both maps do not count. */
+async function checkShadowTile(
+  reader: SurfaceReader,
+  { horizonDirectory }: ElevationIndex,
+  zoom: number,
+): Promise<void> {
+  const address = getTileAddress(getBoundsCenter(model.bounds), zoom);
+  const surface = await reader.readSurface(listShadowCastingTiles(getTileBounds(address)));
+  const agreements: number[] = [];
+  for (const timestampMs of SHADOW_TIMESTAMPS_MS) {
+    const served = await computeTileShadow(reader, address, timestampMs, horizonDirectory);
+    const traced = traceShadowMap(surface, served, timestampMs);
+    const isKnown = (_value: number, index: number) =>
+      [served, traced].some(({ values }) => values[index] !== ILLUMINATION_CODES.unknown);
+    agreements.push(getMatchFraction([served.values.filter(isKnown)], [traced.values.filter(isKnown)]));
+  }
+  const title = `Shadow tile of zoom ${zoom} equal to rays, at the worst time`;
+  reportAgreement(title, Math.min(...agreements), MIN_SHADOW_AGREEMENT);
+}
+
+async function checkShadow(): Promise<void> {
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'forcella-'));
+  try {
+    await importElevation({ filePaths: [demPath], outputDirectory });
+    const index = await readElevationIndex(outputDirectory);
+    const reader = createSurfaceReader(model, index.surfaceDirectory);
+    await checkRays(reader);
+    const { minZoom, maxZoom } = getShadowTileSet(0);
+    for (let zoom = minZoom; zoom <= maxZoom; zoom++) await checkShadowTile(reader, index, zoom);
+  } finally {
+    await rm(outputDirectory, { recursive: true });
+  }
 }
 
 console.log(`Checking ${addresses.length} tiles of zoom ${HEIGHT_TILE_ZOOM}`);
-await checkSlope();
 await checkShadow();
+await checkSlope();

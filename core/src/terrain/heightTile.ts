@@ -8,7 +8,7 @@ export const HEIGHT_TILE_ZOOM = TILE_SETS.heights.maxZoom;
 /** Samples lie on cell corners, so a tile is interpolated up to its edges without a neighbour. */
 export const HEIGHT_TILE_WIDTH = CELLS_PER_TILE + 1;
 /** The largest Int16, so a maximum over samples never hides an unknown one. */
-const UNKNOWN_HEIGHT = 32_767;
+export const UNKNOWN_HEIGHT = 32_767;
 
 export const HEIGHT_TILE_BYTES = HEIGHT_TILE_WIDTH ** 2 * Int16Array.BYTES_PER_ELEMENT;
 /** The east and south edges belong to the last cell. */

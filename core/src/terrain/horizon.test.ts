@@ -38,7 +38,7 @@ it.each([
       const { values } = computeShadowMapFromHorizons(surface, window, timestampMs, (direction) =>
         computeHorizon(surface, window, direction),
       );
-      const differing = values.filter((value, index) => !Object.is(value, expectedValues[index]));
+      const differing = values.filter((value, index) => value !== expectedValues[index]);
       expect(differing.length / values.length).toBeLessThan(0.01);
     }),
     { seed: 1, numRuns: 50 },

@@ -1,8 +1,7 @@
 // A horizon holds, for one direction, the lowest sun that reaches each sample of a window. It does
 // not depend on the date, so it is computed once.
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
-import { convertRowToLat, type Grid, type GridWindow } from './grid';
-import { HEIGHT_TILE_ZOOM } from './heightTile';
+import { convertRowToLat, type GridWindow } from './grid';
 import {
   countStepsInBlock,
   createRay,
@@ -11,7 +10,7 @@ import {
   RAY_STEP_M,
   type SunRay,
 } from './shadow';
-import { traceShadowMap } from './shadowMap';
+import { createShadowMap, getSampleSpacing, ILLUMINATION_CODES, listSunPatches, type ShadowMap, type SunPatch } from './shadowMap';
 import {
   findClearLevel,
   getSurfaceHeightM,
@@ -28,8 +27,15 @@ const MAX_SUN_DECLINATION_RAD = 23.5 * RADIANS_PER_DEGREE;
 const ANGLE_UNITS_PER_DEGREE = 4;
 /** Also stands for an angle that does not fit a byte. */
 const UNKNOWN_ANGLE = 255;
-/** The rounding error of an angle. A sun this close to a horizon is tested with a ray. */
-const ANGLE_MARGIN = 0.5;
+const ANGLE_ROUNDING_ERROR = 0.5;
+/**
+ * A sample takes a ray if the sun is within this many times the horizon's estimated error of it. The
+ * factor halves at `MARGIN_HALF_ANGLE`, because a higher sun is near the horizon of fewer samples.
+ */
+const MAX_MARGIN_FACTOR = 3;
+const MARGIN_HALF_ANGLE = 2 * ANGLE_UNITS_PER_DEGREE;
+
+const { sunlit: SUNLIT, shadow: SHADOW } = ILLUMINATION_CODES;
 
 /** Elevation angles in quarter degrees, row by row. */
 export type Horizon = Uint8Array;
@@ -87,10 +93,11 @@ function findHorizonRiseM(
 
 export function computeHorizon(
   surface: TerrainSurface,
-  { zoom, left, top, width, height }: GridWindow,
+  window: GridWindow,
   direction: number,
 ): Horizon {
-  const spacing = 2 ** (HEIGHT_TILE_ZOOM - zoom);
+  const { zoom, left, top, width, height } = window;
+  const spacing = getSampleSpacing(window);
   const horizon = new Uint8Array(width * height);
   for (let row = 0; row < height; row++) {
     const ray = createRay(convertRowToLat(top + row, zoom), direction * DEGREES_PER_DIRECTION, 0);
@@ -108,44 +115,56 @@ export function computeHorizon(
   return horizon;
 }
 
-/**
- * Like `traceShadowMap`, but a sample takes a ray only if the sun is close to its interpolated
- * horizon. `getHorizon` returns a horizon of `window`, or `undefined` if `direction` has none.
- */
+/** Returns a horizon of the window, or `undefined` if `direction` has none. */
+type HorizonReader = (direction: number) => Horizon | undefined;
+
+function shadePatch(
+  surface: TerrainSurface,
+  map: ShadowMap,
+  { ray, firstColumn, firstRow, endColumn, endRow }: SunPatch,
+  getHorizon: HorizonReader,
+): void {
+  const { left, top, width, values } = map;
+  const spacing = getSampleSpacing(map);
+  const azimuthDeg = 180 + Math.atan2(-ray.columnStep, ray.rowStep) / RADIANS_PER_DEGREE;
+  const direction = Math.floor(azimuthDeg / DEGREES_PER_DIRECTION);
+  const rightWeight = azimuthDeg / DEGREES_PER_DIRECTION - direction;
+  const leftHorizon = getHorizon(direction % DIRECTION_COUNT);
+  const rightHorizon = getHorizon((direction + 1) % DIRECTION_COUNT);
+  const sunAngle = convertRiseToAngle(ray.riseM);
+  const marginFactor = MAX_MARGIN_FACTOR / (1 + Math.max(0, sunAngle) / MARGIN_HALF_ANGLE);
+  const minMargin = marginFactor * ANGLE_ROUNDING_ERROR;
+  // Interpolation errs most halfway between two horizons that differ much.
+  const marginPerDifference = marginFactor * rightWeight * (1 - rightWeight);
+  for (let row = firstRow; row < endRow; row++) {
+    for (let column = firstColumn; column < endColumn; column++) {
+      const index = row * width + column;
+      const leftAngle = leftHorizon ? leftHorizon[index] : UNKNOWN_ANGLE;
+      const rightAngle = rightHorizon ? rightHorizon[index] : UNKNOWN_ANGLE;
+      const difference = rightAngle - leftAngle;
+      const clearance = sunAngle - leftAngle - difference * rightWeight;
+      const isDecided =
+        leftAngle !== UNKNOWN_ANGLE &&
+        rightAngle !== UNKNOWN_ANGLE &&
+        Math.abs(clearance) > minMargin + Math.abs(difference) * marginPerDifference;
+      if (isDecided) {
+        values[index] = clearance > 0 ? SUNLIT : SHADOW;
+      } else {
+        const illumination = getIllumination(surface, ray, (left + column) * spacing, (top + row) * spacing);
+        values[index] = ILLUMINATION_CODES[illumination];
+      }
+    }
+  }
+}
+
+/** Like `traceShadowMap`, but a sample takes a ray only if the sun is near its interpolated horizon. */
 export function computeShadowMapFromHorizons(
   surface: TerrainSurface,
   window: GridWindow,
   timestampMs: number,
-  getHorizon: (direction: number) => Horizon | undefined,
-): Grid {
-  const { zoom, left, top, width } = window;
-  const samplesPerCell = 2 ** (zoom - HEIGHT_TILE_ZOOM);
-
-  function locateSun(ray: SunRay) {
-    const azimuthDeg = 180 + Math.atan2(-ray.columnStep, ray.rowStep) / RADIANS_PER_DEGREE;
-    const direction = Math.floor(azimuthDeg / DEGREES_PER_DIRECTION);
-    return {
-      ray,
-      rightWeight: azimuthDeg / DEGREES_PER_DIRECTION - direction,
-      angle: convertRiseToAngle(ray.riseM),
-      leftHorizon: getHorizon(direction % DIRECTION_COUNT),
-      rightHorizon: getHorizon((direction + 1) % DIRECTION_COUNT),
-    };
-  }
-
-  let sun: ReturnType<typeof locateSun> | undefined;
-  return traceShadowMap(surface, window, timestampMs, (_surface, ray, column, row) => {
-    if (sun?.ray !== ray) sun = locateSun(ray);
-    const index = ((row * samplesPerCell - top) * width + column * samplesPerCell - left) | 0;
-    const leftAngle = sun.leftHorizon?.[index] ?? UNKNOWN_ANGLE;
-    const rightAngle = sun.rightHorizon?.[index] ?? UNKNOWN_ANGLE;
-    if (leftAngle !== UNKNOWN_ANGLE && rightAngle !== UNKNOWN_ANGLE) {
-      const angleOffset = (rightAngle - leftAngle) * sun.rightWeight;
-      const clearance = sun.angle - leftAngle - angleOffset;
-      // Interpolation errs most halfway between two horizons that differ much.
-      const margin = ANGLE_MARGIN + Math.abs(angleOffset) * (1 - sun.rightWeight);
-      if (Math.abs(clearance) > margin) return clearance > 0 ? 'sunlit' : 'shadow';
-    }
-    return getIllumination(surface, ray, column, row);
-  });
+  getHorizon: HorizonReader,
+): ShadowMap {
+  const map = createShadowMap(window);
+  for (const patch of listSunPatches(window, timestampMs)) shadePatch(surface, map, patch, getHorizon);
+  return map;
 }

@@ -3,7 +3,7 @@ import { ORIGIN } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { countTiles, getTileAddress, getTileRange, listTiles } from '../geometry/tiles';
 import { convertColumnToLon, convertRowToLat, expandWindow, getCornerWindow } from './grid';
-import { computeShadowMap } from './shadowMap';
+import { computeShadowMap } from './shadowSweep';
 import { planShadowPatches, traceShadowPatch } from './shadowPatches';
 import { createSurface } from './surface';
 

@@ -20,7 +20,8 @@ import {
 } from './grid';
 import { HEIGHT_TILE_ZOOM } from './heightTile';
 import { getShadowCastingRange, type Illumination } from './shadow';
-import { computeShadowMap } from './shadowMap';
+import { ILLUMINATION_CODES } from './shadowMap';
+import { computeShadowMap } from './shadowSweep';
 import type { TerrainSurface } from './surface';
 
 /** A patch is a tile of this many zooms above its grid, so it has 32 cells a side. */
@@ -31,6 +32,8 @@ const MAX_PATCH_COUNT = 48;
 const NEIGHBOR_WEIGHT = 0.12;
 const HATCH_PERIOD_CELLS = 4;
 const COORDINATE_STEPS_PER_DEGREE = 1e6;
+
+const { shadow: SHADOW, unknown: UNKNOWN } = ILLUMINATION_CODES;
 
 export type ShadowFeature = Feature<MultiPolygon, { illumination: Illumination }>;
 
@@ -97,13 +100,12 @@ export function traceShadowPatch(
   for (let row = 1; row <= window.height; row++) {
     for (let column = 1; column <= window.width; column++) {
       const index = row * width + column;
-      const value = values[index];
+      const value = values[index] & SHADOW;
       const neighborSum =
-        values[index - 1] + values[index + 1] + values[index - width] + values[index + width];
-      // Next to an unknown sample, the blend is NaN.
-      shadowValues.push(value + NEIGHBOR_WEIGHT * (neighborSum - 4 * value) || value || 0);
+        (values[index - 1] & SHADOW) + (values[index + 1] & SHADOW) + (values[index - width] & SHADOW) + (values[index + width] & SHADOW);
+      shadowValues.push(value + NEIGHBOR_WEIGHT * (neighborSum - 4 * value));
       const isStripe = (row + column) % HATCH_PERIOD_CELLS < HATCH_PERIOD_CELLS / 2;
-      hatchValues.push(isStripe && Number.isNaN(value) ? 1 : 0);
+      hatchValues.push(isStripe && values[index] === UNKNOWN ? 1 : 0);
     }
   }
   return [

@@ -1,6 +1,6 @@
 import type { TileAddress } from '../geometry/tiles';
 import { CELLS_PER_TILE } from './grid';
-import { HEIGHT_TILE_WIDTH, type HeightTile, interpolateHeightM } from './heightTile';
+import { HEIGHT_TILE_WIDTH, type HeightTile, interpolateHeightM, UNKNOWN_HEIGHT } from './heightTile';
 
 /** A block of level n is 2^n cells wide. */
 export const MIN_BLOCK_LEVEL = 2;
@@ -83,6 +83,47 @@ export function getSurfaceHeightM(surface: TerrainSurface, column: number, row: 
   if (!tile) return NaN;
   const { x, y } = tile.address;
   return interpolateHeightM(tile.heights, column - x * CELLS_PER_TILE, row - y * CELLS_PER_TILE);
+}
+
+/**
+ * Fills `heightsM` as `getSurfaceHeightM` would, at positions that are whole, non-negative strides
+ * apart. In a tile without unknown heights, they share their weights and need no checks.
+ */
+export function readSurfaceHeights(
+  surface: TerrainSurface,
+  firstColumn: number,
+  firstRow: number,
+  columnStride: number,
+  rowStride: number,
+  heightsM: Float64Array,
+): void {
+  const eastWeight = firstColumn - Math.floor(firstColumn);
+  const southWeight = firstRow - Math.floor(firstRow);
+  const tileWidth = HEIGHT_TILE_WIDTH;
+  const offsetStride = (rowStride * tileWidth + columnStride) | 0;
+  for (let index = 0; index < heightsM.length; ) {
+    const column = firstColumn + index * columnStride;
+    const row = firstRow + index * rowStride;
+    const tile = getSurfaceTile(surface, column, row);
+    if (!tile || tile.blockMaxima[TILE_LEVEL][0] === UNKNOWN_HEIGHT) {
+      heightsM[index++] = getSurfaceHeightM(surface, column, row);
+      continue;
+    }
+    const { heights } = tile;
+    const countInTile = Math.min(
+      (CELLS_PER_TILE - (column & CELL_MASK)) / columnStride,
+      (CELLS_PER_TILE - (row & CELL_MASK)) / rowStride,
+    );
+    const endIndex = Math.min(heightsM.length, index + Math.ceil(countInTile)) | 0;
+    let offset = (row & CELL_MASK) * tileWidth + (column & CELL_MASK);
+    for (; index < endIndex; index++, offset += offsetStride) {
+      const northWest = heights[offset];
+      const southWest = heights[offset + tileWidth];
+      const north = northWest + (heights[offset + 1] - northWest) * eastWeight;
+      const south = southWest + (heights[offset + tileWidth + 1] - southWest) * eastWeight;
+      heightsM[index] = north + (south - north) * southWeight;
+    }
+  }
 }
 
 /**

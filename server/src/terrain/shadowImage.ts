@@ -1,7 +1,8 @@
 import { RASTER_TILE_SIZE_PX } from '@forcella/core/api/tileSets';
 import { clampToRange } from '@forcella/core/math/clampToRange';
-import { CELLS_PER_TILE, type Grid } from '@forcella/core/terrain/grid';
+import { CELLS_PER_TILE } from '@forcella/core/terrain/grid';
 import { SHADOW_COLOR } from '@forcella/core/terrain/overlayColors';
+import { ILLUMINATION_CODES, type ShadowMap } from '@forcella/core/terrain/shadowMap';
 import { SPLINE_KERNEL } from '../elevation/kernels';
 import { BITS_PER_PIXEL, createPalettePngEncoder, SCANLINE_BYTES } from './palettePng';
 import { createPixel, getHatchPixel, HATCH_GAP_PIXEL, HATCH_STRIPE_PIXEL } from './tileImage';
@@ -16,11 +17,15 @@ const PALETTE = [
   HATCH_GAP_PIXEL,
   HATCH_STRIPE_PIXEL,
 ];
-/** A pattern has one bit for each of 3 × 3 cells in shadow, column by column from the north-west. */
-const PATTERN_BIT_COUNT = 9;
-const PATTERN_MASK = 2 ** PATTERN_BIT_COUNT - 1;
+/** A pattern has one bit for each cell in shadow, in columns of 3 from the north-west. */
+const PATTERN_HEIGHT = 3;
+const CELL_PATTERN_BIT_COUNT = 3 * PATTERN_HEIGHT;
+const PAIR_PATTERN_BIT_COUNT = 4 * PATTERN_HEIGHT;
 /** From the centre of a cell to the centres of its 2 × 2 pixels. */
 const PIXEL_OFFSET = 0.25;
+
+/** Selects the shadow bits of four adjacent cells in one word. */
+const SHADOW_MASK = ILLUMINATION_CODES.shadow * 0x01010101;
 
 const encodePng = createPalettePngEncoder(PALETTE);
 
@@ -30,8 +35,8 @@ function packPixels(westIndex: number, eastIndex: number): number {
 
 function getAlphaLevel(pattern: number, columnOffset: number, rowOffset: number): number {
   let coverage = 0;
-  for (let bit = 0; bit < PATTERN_BIT_COUNT; bit++) {
-    const [column, row] = [1 - Math.floor(bit / 3), 1 - (bit % 3)];
+  for (let bit = 0; bit < CELL_PATTERN_BIT_COUNT; bit++) {
+    const [column, row] = [Math.floor(bit / PATTERN_HEIGHT) - 1, (bit % PATTERN_HEIGHT) - 1];
     coverage +=
       ((pattern >> bit) & 1) *
       SPLINE_KERNEL.getWeight(Math.abs(column - columnOffset)) *
@@ -40,15 +45,19 @@ function getAlphaLevel(pattern: number, columnOffset: number, rowOffset: number)
   return Math.round(clampToRange(0.5 + (coverage - 0.5) * EDGE_CONTRAST, 0, 1) * MAX_ALPHA_LEVEL);
 }
 
-/** For each pattern, the two pixels in one half of its central cell. */
-const [NORTH_PIXELS, SOUTH_PIXELS] = [-PIXEL_OFFSET, PIXEL_OFFSET].map((rowOffset) =>
-  Uint8Array.from({ length: PATTERN_MASK + 1 }, (_, pattern) =>
+/** For each pattern of 4 columns, the 4 pixels in one half of its two central cells. */
+const [NORTH_PIXELS, SOUTH_PIXELS] = [-PIXEL_OFFSET, PIXEL_OFFSET].map((rowOffset) => {
+  const cellPixels = Uint8Array.from({ length: 2 ** CELL_PATTERN_BIT_COUNT }, (_, pattern) =>
     packPixels(
       getAlphaLevel(pattern, -PIXEL_OFFSET, rowOffset),
       getAlphaLevel(pattern, PIXEL_OFFSET, rowOffset),
     ),
-  ),
-);
+  );
+  return Uint16Array.from(
+    { length: 2 ** PAIR_PATTERN_BIT_COUNT },
+    (_, pattern) => (cellPixels[pattern % cellPixels.length] << 8) | cellPixels[pattern >> PATTERN_HEIGHT],
+  );
+});
 
 function getHatchPixels(column: number, pixelRow: number): number {
   const index = pixelRow * RASTER_TILE_SIZE_PX + 2 * column;
@@ -58,25 +67,45 @@ function getHatchPixels(column: number, pixelRow: number): number {
   );
 }
 
-/** Scales the shadow map of a `getShadowWindow` to a PNG with smooth outlines. */
-export function encodeShadowImage({ values, width }: Grid): Uint8Array {
-  const getColumnBits = (index: number) =>
-    (values[index - width] > 0 ? 4 : 0) |
-    (values[index] > 0 ? 2 : 0) |
-    (values[index + width] > 0 ? 1 : 0);
-  const scanlines = new Uint8Array(RASTER_TILE_SIZE_PX * SCANLINE_BYTES);
-  for (let row = 0; row < CELLS_PER_TILE; row++) {
-    const firstIndex = (row + 1) * width + 1;
-    let pattern = (getColumnBits(firstIndex - 1) << 3) | getColumnBits(firstIndex);
+/** Reused, because an image is encoded in one synchronous call. */
+const scanlines = new Uint8Array(RASTER_TILE_SIZE_PX * SCANLINE_BYTES);
+const scanlineView = new DataView(scanlines.buffer);
+
+function getScanlineOffset(column: number, pixelRow: number): number {
+  return pixelRow * SCANLINE_BYTES + 1 + column;
+}
+
+/** Draws a row of cells, two at a time. `cells` has `width` columns and a margin of one cell. */
+function drawShadowRow(cells: DataView, width: number, row: number): void {
+  const northOffset = getScanlineOffset(0, 2 * row);
+  const southOffset = getScanlineOffset(0, 2 * row + 1);
+  for (let column = 0, index = row * width; column < width - 2; column += 2, index += 2) {
+    // Each byte holds the three bits of one column. The shifts then close the gaps between them.
+    const columns =
+      (cells.getInt32(index, true) & SHADOW_MASK) |
+      ((cells.getInt32(index + width, true) & SHADOW_MASK) << 1) |
+      ((cells.getInt32(index + 2 * width, true) & SHADOW_MASK) << 2);
+    const columnPairs = (columns | (columns >> 5)) & 0x3f003f;
+    const pattern = (columnPairs | (columnPairs >> 10)) & 0xfff;
+    scanlineView.setUint16(northOffset + column, NORTH_PIXELS[pattern]);
+    scanlineView.setUint16(southOffset + column, SOUTH_PIXELS[pattern]);
+  }
+}
+
+function hatchUnknownCells({ values, width }: ShadowMap): void {
+  for (let pixelRow = 0; pixelRow < RASTER_TILE_SIZE_PX; pixelRow++) {
+    const firstIndex = ((pixelRow >> 1) + 1) * width + 1;
     for (let column = 0; column < CELLS_PER_TILE; column++) {
-      pattern = ((pattern << 3) | getColumnBits(firstIndex + column + 1)) & PATTERN_MASK;
-      const isUnknown = Number.isNaN(values[firstIndex + column]);
-      const offset = 2 * row * SCANLINE_BYTES + 1 + column;
-      scanlines[offset] = isUnknown ? getHatchPixels(column, 2 * row) : NORTH_PIXELS[pattern];
-      scanlines[offset + SCANLINE_BYTES] = isUnknown
-        ? getHatchPixels(column, 2 * row + 1)
-        : SOUTH_PIXELS[pattern];
+      if (values[firstIndex + column] !== ILLUMINATION_CODES.unknown) continue;
+      scanlines[getScanlineOffset(column, pixelRow)] = getHatchPixels(column, pixelRow);
     }
   }
+}
+
+/** Scales the shadow map of a `getShadowWindow` to a PNG with smooth outlines. */
+export function encodeShadowImage(map: ShadowMap): Uint8Array {
+  const cells = new DataView(map.values.buffer);
+  for (let row = 0; row < CELLS_PER_TILE; row++) drawShadowRow(cells, map.width, row);
+  if (Buffer.from(cells.buffer).includes(ILLUMINATION_CODES.unknown)) hatchUnknownCells(map);
   return encodePng(scanlines);
 }

@@ -3,7 +3,8 @@ import { encodeHeightTile } from '@forcella/core/terrain/heightTile';
 import type { ElevationModel } from '../elevation/elevationModel';
 import { renderContourTile } from './contourTile';
 import { renderElevationTile } from './elevationTile';
-import { renderShadowTile } from './shadowTile';
+import { encodeShadowImage } from './shadowImage';
+import { computeTileShadow } from './shadowTile';
 import { renderSlopeTile } from './slopeTile';
 import { createSurfaceReader } from '../elevation/surfaceReader';
 
@@ -35,7 +36,7 @@ export function createTileRenderer(
       case 'slope':
         return renderSlopeTile(model, address);
       case 'shadow':
-        return renderShadowTile(surfaceReader, address, layer.timestampMs, horizonDirectory);
+        return encodeShadowImage(await computeTileShadow(surfaceReader, address, layer.timestampMs, horizonDirectory));
       case 'heights': {
         const tile = await surfaceReader.readTile(address);
         return tile ? encodeHeightTile(tile.heights) : null;
