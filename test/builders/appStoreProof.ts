@@ -46,6 +46,8 @@ export async function createAppStoreSigners() {
 
 export async function createAppStoreProof({ x5c, privateKey }, overrides = {}) {
   const jws = await new SignJWT({
+    originalTransactionId: '2000000000000001',
+    environment: 'Production',
     bundleId: 'app.forcella',
     productId: 'app.forcella.pro',
     signedDate: Date.parse('2020-06-01'),

@@ -13,8 +13,19 @@ export const APP_STORE_OIDS = {
   intermediate: '1.2.840.113635.100.6.2.1',
 };
 
+const MS_PER_DAY = 86_400_000;
+/**
+ * StoreKit fetches a transaction again after its certificate has expired, but can be late. Only a
+ * sign-in forces that earlier, so a limit on `signedDate` would refuse paying users.
+ */
+const CERTIFICATE_GRACE_PERIOD_MS = 180 * MS_PER_DAY;
+/** A sandbox purchase is free. App Review and TestFlight make them. */
+const SANDBOX_LIFETIME_MS = 30 * MS_PER_DAY;
+
 const chainSchema = z.array(z.base64()).length(3);
 const transactionSchema = z.object({
+  originalTransactionId: z.string(),
+  environment: z.string(),
   bundleId: z.string(),
   productId: z.string(),
   signedDate: z.number(),
@@ -34,7 +45,7 @@ function isValidAt({ validFrom, validTo }: X509Certificate, timestampMs: number)
   return Date.parse(validFrom) <= timestampMs && timestampMs <= Date.parse(validTo);
 }
 
-/** Reads a StoreKit 2 transaction. Rejects unless the App Store signed it. */
+/** Reads a StoreKit 2 transaction. Rejects unless it has an unexpired signature of the App Store. */
 export async function readAppStorePurchase(
   jws: string,
   rootFingerprint: string,
@@ -53,11 +64,18 @@ export async function readAppStorePurchase(
 
   await compactVerify(jws, leaf.publicKey, { algorithms: ['ES256'] });
   const transaction = transactionSchema.parse(decodeJwt(jws));
-  // StoreKit keeps a transaction for longer than its signing certificate is valid.
   if (!chain.every((certificate) => isValidAt(certificate, transaction.signedDate))) {
     throw new Error(`A certificate in x5c is not valid at signedDate ${transaction.signedDate}`);
   }
+  const expiresAtMs =
+    transaction.environment === 'Production'
+      ? Date.parse(leaf.validTo) + CERTIFICATE_GRACE_PERIOD_MS
+      : transaction.signedDate + SANDBOX_LIFETIME_MS;
+  if (expiresAtMs < Date.now()) {
+    throw new Error(`jws expired at ${new Date(expiresAtMs).toISOString()}`);
+  }
   return {
+    purchaseIds: [transaction.originalTransactionId],
     applicationId: transaction.bundleId,
     productId: transaction.productId,
     isActive: transaction.revocationDate === undefined && transaction.expiresDate > Date.now(),

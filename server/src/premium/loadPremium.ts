@@ -5,6 +5,7 @@ import { APPLE_ROOT_FINGERPRINT } from './appStorePurchase';
 import { loadPremiumMaps } from './premiumMaps';
 import type { Premium } from './premiumRouter';
 import { loadTokenSecret } from './premiumToken';
+import { readRevokedPurchaseIds } from './revokedPurchases';
 
 /** Resolves to `undefined` if no premium map is installed. */
 export async function loadPremium(
@@ -19,5 +20,6 @@ export async function loadPremium(
     playLicenseKey,
     appleRootFingerprint: APPLE_ROOT_FINGERPRINT,
     tokenSecret: await loadTokenSecret(dataDirectory),
+    listRevokedPurchaseIds: () => readRevokedPurchaseIds(dataDirectory),
   };
 }

@@ -6,6 +6,9 @@ import type { Purchase } from './purchase';
 const PURCHASED_STATE = 0;
 
 const purchaseSchema = z.object({
+  /** Absent for a redeemed code. */
+  orderId: z.string().optional(),
+  purchaseToken: z.string().optional(),
   packageName: z.string(),
   productId: z.string(),
   purchaseState: z.number(),
@@ -31,6 +34,11 @@ export function readPlayPurchase(
   if (!verify('sha1', Buffer.from(data), licenseKey, Buffer.from(signature, 'base64'))) {
     throw new Error('signature does not match data');
   }
-  const { packageName, productId, purchaseState } = purchaseSchema.parse(JSON.parse(data));
-  return { applicationId: packageName, productId, isActive: purchaseState === PURCHASED_STATE };
+  const purchase = purchaseSchema.parse(JSON.parse(data));
+  return {
+    purchaseIds: [purchase.orderId, purchase.purchaseToken].filter((id) => id !== undefined),
+    applicationId: purchase.packageName,
+    productId: purchase.productId,
+    isActive: purchase.purchaseState === PURCHASED_STATE,
+  };
 }

@@ -1,4 +1,6 @@
 import { generateKeyPairSync, sign } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import {
   createAppStoreProof,
   createAppStoreSigners,
@@ -8,8 +10,9 @@ import { createTestApp } from '@forcella/test/builders/serverApp';
 import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import request from 'supertest';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createTokenSecret, issueToken, loadTokenSecret } from './premiumToken';
+import { readRevokedPurchaseIds } from './revokedPurchases';
 
 const TILE_PATH = '/tiles/premium/austria/12/2178/1448';
 const MAP = {
@@ -51,6 +54,9 @@ function createPlayProof(overrides = {}) {
 const postProof = (proof, server = app) => request(server).post('/premium-token').send(proof);
 const requestToken = async () => (await postProof(createPlayProof())).body.token;
 const requestTile = (token) => request(app).get(TILE_PATH).auth(token, { type: 'bearer' });
+
+beforeEach(() => void vi.setSystemTime('2020-06-02'));
+afterEach(() => vi.useRealTimers());
 
 describe('POST /premium-token', () => {
   it.each([
@@ -108,6 +114,34 @@ describe('POST /premium-token', () => {
     expect((await postProof(proof)).status).toBe(403);
   });
 
+  it.each([
+    ['Production', '2021-06-01', 200],
+    ['Production', '2021-07-15', 403],
+    ['Sandbox', '2020-06-20', 200],
+    ['Sandbox', '2020-07-15', 403],
+  ])('answers a %s transaction of June 2020 on %s with %i', async (environment, date, status) => {
+    vi.setSystemTime(date);
+    const proof = await createAppStoreProof(apple.leaf, { environment });
+    expect((await postProof(proof)).status).toBe(status);
+  });
+
+  it.each([
+    ['originalTransactionId', '2000000000000007', (ids) => createAppStoreProof(apple.leaf, ids)],
+    ['orderId', 'GPA.1234-5678-9012-34567', createPlayProof],
+    ['purchaseToken', 'abc.AO-J1O_x', createPlayProof],
+  ])('refuses only the purchase whose %s the operator has listed', async (field, id, createProof) => {
+    const directory = await createTemporaryDirectory();
+    const listRevokedPurchaseIds = () => readRevokedPurchaseIds(directory);
+    const server = createTestApp({ premium: { ...premium, listRevokedPurchaseIds } });
+    const getStatus = async (purchaseId) =>
+      (await postProof(await createProof({ [field]: purchaseId }), server)).status;
+    expect(await getStatus(id)).toBe(200);
+
+    await writeFile(join(directory, 'revoked-purchases.txt'), `\uFEFF${id} \r\nother\r\n`);
+
+    expect([await getStatus(id), await getStatus(`${id}0`)]).toEqual([403, 200]);
+  });
+
   it('refuses every Play purchase while the server has no key', async () => {
     const server = createTestApp({ premium: { ...premium, playLicenseKey: undefined } });
     expect((await postProof(createPlayProof(), server)).status).toBe(403);
@@ -115,8 +149,8 @@ describe('POST /premium-token', () => {
 });
 
 describe('a premium tile', () => {
-  it.each(['get', 'head'])('answers %s without a token with 401', async (method) => {
-    expect((await request(app)[method](TILE_PATH)).status).toBe(401);
+  it.each(['get', 'head'])('answers %s without a token with an uncacheable 401', async (method) => {
+    expect(await request(app)[method](TILE_PATH)).toMatchObject({ status: 401, headers: { 'cache-control': 'no-store' } });
   });
 
   it.each([
@@ -129,7 +163,6 @@ describe('a premium tile', () => {
   it('answers a token that is over an hour old with 401', async () => {
     const token = await requestToken();
     vi.setSystemTime(Date.now() + 3_601_000);
-    onTestFinished(() => vi.useRealTimers());
     expect((await requestTile(token)).status).toBe(401);
   });
 

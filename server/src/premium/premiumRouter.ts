@@ -14,9 +14,11 @@ import { verifyProof, type StoreKeys } from './verifyProof';
 export interface Premium extends StoreKeys {
   maps: readonly PremiumMapSource[];
   tokenSecret: Uint8Array;
+  /** Called for each proof, so that a change needs no restart. */
+  listRevokedPurchaseIds?: () => Promise<string[]>;
 }
 
-export function createPremiumRouter({ maps, tokenSecret, ...storeKeys }: Premium): Router {
+export function createPremiumRouter({ maps, tokenSecret, listRevokedPurchaseIds, ...storeKeys }: Premium): Router {
   const router = Router();
 
   async function requireToken(request: Request, response: Response): Promise<void> {
@@ -30,7 +32,8 @@ export function createPremiumRouter({ maps, tokenSecret, ...storeKeys }: Premium
 
   router.post(PREMIUM_TOKEN_PATH, async (request, response) => {
     const proof = parseRequest(purchaseProofSchema, request.body);
-    await verifyProof(proof, storeKeys).catch((error: unknown) => {
+    const revokedPurchaseIds = (await listRevokedPurchaseIds?.()) ?? [];
+    await verifyProof(proof, storeKeys, revokedPurchaseIds).catch((error: unknown) => {
       throw new HttpError(403, 'invalidProof', getErrorMessage(error));
     });
     response.set('Cache-Control', CACHE_CONTROL.never).json(await issueToken(tokenSecret));

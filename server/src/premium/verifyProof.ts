@@ -13,8 +13,8 @@ export interface StoreKeys {
 }
 
 /** Rejects unless a store signed `proof` for an active purchase of Pro. It makes no request. */
-export async function verifyProof(proof: PurchaseProof, keys: StoreKeys): Promise<void> {
-  const { applicationId, productId, isActive } =
+export async function verifyProof(proof: PurchaseProof, keys: StoreKeys, revokedPurchaseIds: readonly string[]): Promise<void> {
+  const { purchaseIds, applicationId, productId, isActive } =
     proof.store === 'appStore'
       ? await readAppStorePurchase(proof.jws, keys.appleRootFingerprint)
       : readPlayPurchase(proof.data, proof.signature, keys.playLicenseKey);
@@ -24,5 +24,7 @@ export async function verifyProof(proof: PurchaseProof, keys: StoreKeys): Promis
   if (productId !== PRO_PRODUCT_ID) {
     throw new Error(`productId must be ${PRO_PRODUCT_ID}, received ${productId}`);
   }
-  if (!isActive) throw new Error('The purchase is pending, revoked or expired');
+  if (!isActive || purchaseIds.some((id) => revokedPurchaseIds.includes(id))) {
+    throw new Error('The purchase is pending, revoked or expired');
+  }
 }

@@ -32,6 +32,10 @@ export const pro: typeof english = {
   unlocked: 'Forcella Pro ist freigeschaltet.',
   ended: 'Forcella Pro ist nicht mehr aktiv. Deine Routen und Gebiete bleiben erhalten.',
   pending: 'Deine Zahlung steht noch aus. Pro wird freigeschaltet, sobald der Store sie bestätigt.',
+  proofRefused: {
+    title: 'Kauf bestätigen',
+    message: 'Für die Premium-Karten muss der Store deinen Kauf erneut bestätigen. Das kostet nichts.',
+  },
   nothingToRestore: 'Mit diesem Store-Konto wurde Forcella Pro nicht gekauft.',
   purchaseFailed:
     'Der Kauf hat nicht geklappt. Prüfe Verbindung und Zahlungsmethode und versuch es noch einmal.',

@@ -30,6 +30,10 @@ export const pro = {
   unlocked: 'Forcella Pro is unlocked.',
   ended: 'Forcella Pro is no longer active. Your routes and regions are kept.',
   pending: 'Your payment is pending. Pro unlocks as soon as the store confirms it.',
+  proofRefused: {
+    title: 'Confirm your purchase',
+    message: 'To load premium maps, the store needs to confirm your purchase again. You will not be charged.',
+  },
   nothingToRestore: 'This store account has no purchase of Forcella Pro.',
   purchaseFailed:
     'The purchase did not go through. Check your connection and payment method, then try again.',

@@ -32,6 +32,10 @@ export const pro: typeof english = {
   unlocked: 'Forcella Pro è attivo.',
   ended: 'Forcella Pro non è più attivo. I tuoi percorsi e le tue aree restano salvati.',
   pending: 'Il pagamento è in sospeso. Pro si attiva appena lo store lo conferma.',
+  proofRefused: {
+    title: 'Conferma il tuo acquisto',
+    message: 'Per caricare le mappe premium, lo store deve confermare di nuovo il tuo acquisto. Non ti verrà addebitato nulla.',
+  },
   nothingToRestore: 'Questo account dello store non ha acquistato Forcella Pro.',
   purchaseFailed:
     'L’acquisto non è riuscito. Controlla connessione e metodo di pagamento e riprova.',

@@ -16,9 +16,10 @@ async function launchApp({
   isPro = true,
   premiumMaps = [PREMIUM_MAP],
   isServerUp = true,
+  isProofExpired = false,
   baseMapId = 'austria',
 } = {}) {
-  const server = { tokenCount: 0, isUp: isServerUp };
+  const server = { tokenCount: 0, isUp: isServerUp, isProofExpired };
   const services = createFakeServices();
   services.billing.setPro(isPro);
   services.fetch = async (url, { headers }) => {
@@ -30,6 +31,7 @@ async function launchApp({
         premiumMaps,
       });
     if (!server.isUp) throw new TypeError('Network request failed');
+    if (server.isProofExpired) return new Response(null, { status: 403 });
     if (url.endsWith('/premium-token'))
       return Response.json({ token: `token${++server.tokenCount}`, expiresInSec: 3600 });
     return new Response(null, {
@@ -102,6 +104,23 @@ it('tries again after a failed request', async () => {
   server.isUp = true;
   await advanceTime(MINUTE_MS);
   expect(getMapHeader()).toBe('Bearer token1');
+});
+
+it('authorizes the map once the user has restored a purchase whose proof had expired', async () => {
+  const { server, services, stores, getMapHeader } = await launchApp({ isProofExpired: true });
+  services.billing.restorePurchase = () => {
+    server.isProofExpired = false;
+    return services.billing.getStatus();
+  };
+  stores.prompts.getState().dialogs[0].buttons[0].onPress();
+  await flushPromises();
+  expect(getMapHeader()).toBe('Bearer token1');
+});
+
+it('offers to restore a purchase only once after a launch', async () => {
+  const { stores, advanceTime } = await launchApp({ isProofExpired: true });
+  await advanceTime(MINUTE_MS);
+  expect(stores.prompts.getState().dialogs).toHaveLength(1);
 });
 
 it('authorizes the size estimate of a region with a premium map', async () => {

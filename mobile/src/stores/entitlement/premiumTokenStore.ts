@@ -1,8 +1,10 @@
 import { PREMIUM_TOKEN_PATH, premiumTokenSchema } from '@forcella/core/api/premiumAccess';
 import type { ServerInfo } from '@forcella/core/api/serverInfo';
-import type { HttpClient } from '../../api/httpClient';
+import { HttpStatusError, type HttpClient } from '../../api/httpClient';
 import { createObservable, type Observable, type Unsubscribe } from '../../events/observable';
 import type { Services } from '../../services/services';
+import type { LocalizationStore } from '../localization/localizationStore';
+import type { createPromptStore } from '../prompts/promptStore';
 
 /** Also the delay before a failed request is repeated. */
 const CHECK_INTERVAL_MS = 30_000;
@@ -21,9 +23,11 @@ interface PremiumTokenDependencies {
     'billing' | 'clock' | 'connectivity' | 'errorLog' | 'mapRequests' | 'visibility'
   >;
   http: HttpClient;
-  entitlement: Observable<{ pro: boolean }>;
+  entitlement: Observable<{ pro: boolean }> & { restorePurchase: () => Promise<unknown> };
   serverInfo: Observable<{ info: ServerInfo | null }>;
   map: Observable<{ baseMapId: string }>;
+  prompts: Pick<ReturnType<typeof createPromptStore>, 'showConfirmDialog'>;
+  localization: LocalizationStore;
 }
 
 export type PremiumTokenStore = ReturnType<typeof createPremiumTokenStore>;
@@ -35,6 +39,8 @@ export function createPremiumTokenStore({
   entitlement,
   serverInfo,
   map,
+  prompts,
+  localization,
 }: PremiumTokenDependencies) {
   const { billing, clock, connectivity, errorLog, mapRequests, visibility } = services;
   const { getState, setState, subscribe } = createObservable<PremiumTokenState>({
@@ -44,6 +50,7 @@ export function createPremiumTokenStore({
   let validity: { startMs: number; durationMs: number } | undefined;
   let renewal: Promise<void> | undefined;
   let stopTicker: Unsubscribe | undefined;
+  let hasOfferedRestore = false;
 
   /** The proof identifies a purchase, so it is sent only for a premium map that is in use. */
   function isTokenNeeded(mapIds: readonly string[]): boolean {
@@ -58,14 +65,34 @@ export function createPremiumTokenStore({
     return (clock.getTimestampMs() - validity.startMs) / validity.durationMs;
   }
 
-  async function renewToken(): Promise<void> {
+  /** Restoring makes the store replace an expired proof. It can need a sign-in, so the user decides. */
+  async function offerRestore(mapIds: readonly string[]): Promise<void> {
+    hasOfferedRestore = true;
+    const { t } = localization.getState();
+    const isConfirmed = await prompts.showConfirmDialog({
+      title: t('pro.proofRefused.title'),
+      message: t('pro.proofRefused.message'),
+      confirmLabel: t('pro.restore'),
+    });
+    if (!isConfirmed) return;
+    await entitlement.restorePurchase();
+    await refreshToken(mapIds);
+  }
+
+  async function requestToken(mapIds: readonly string[]) {
+    try {
+      return await http.postJson(PREMIUM_TOKEN_PATH, await billing.getProof(), premiumTokenSchema);
+    } catch (error) {
+      if (error instanceof HttpStatusError && error.status === 403 && !hasOfferedRestore) {
+        void errorLog.runBestEffort('premiumToken.restore', () => offerRestore(mapIds));
+      }
+      throw error;
+    }
+  }
+
+  async function renewToken(mapIds: readonly string[]): Promise<void> {
     const startMs = clock.getTimestampMs();
-    const proof = await billing.getProof();
-    const { token, expiresInSec } = await http.postJson(
-      PREMIUM_TOKEN_PATH,
-      proof,
-      premiumTokenSchema,
-    );
+    const { token, expiresInSec } = await requestToken(mapIds);
     const hasExpired = getUsedLifetimeFraction() >= 1;
     validity = { startMs, durationMs: expiresInSec * 1000 };
     mapRequests.setPremiumToken(token);
@@ -76,7 +103,7 @@ export function createPremiumTokenStore({
   async function refreshToken(mapIds: readonly string[]): Promise<string | null> {
     if (isTokenNeeded(mapIds) && getUsedLifetimeFraction() >= RENEWAL_FRACTION) {
       renewal ??= errorLog
-        .runBestEffort('premiumToken.renew', renewToken)
+        .runBestEffort('premiumToken.renew', () => renewToken(mapIds))
         .finally(() => (renewal = undefined));
       await renewal;
     }
