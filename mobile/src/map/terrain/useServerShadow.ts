@@ -31,7 +31,11 @@ export function useServerShadow(
   const [loadedMs, setLoadedMs] = useState<number | null>(null);
   const isPending = timestampMs !== null && requestedMs !== null && loadedMs !== requestedMs;
   const tileStatus = sourceStatus === 'loaded' && isPending ? 'loading' : sourceStatus;
-  if (tileStatus !== 'loading' && (shownMs !== requestedMs || requestedMs !== timestampMs)) {
+  if (timestampMs === shownMs && requestedMs !== shownMs) {
+    // The tiles of `shownMs` are still on the map, so it would never report them as loaded again.
+    setTimes({ shownMs, requestedMs: shownMs });
+    setLoadedMs(shownMs);
+  } else if (tileStatus !== 'loading' && (shownMs !== requestedMs || requestedMs !== timestampMs)) {
     setTimes({ shownMs: requestedMs, requestedMs: timestampMs });
   }
 

@@ -45,6 +45,14 @@ it('skips the times that the slider passes during a load', async () => {
   expect(result.current.overlays.map(({ id }) => id)).toEqual(['shadow-2', 'shadow-4']);
 });
 
+it('drops a loading time when the slider returns to the shown one', async () => {
+  const { selectTime, result } = await renderShadow();
+
+  [2, 1].forEach((timestampMs) => selectTime(timestampMs));
+
+  expect(result.current).toMatchObject({ overlays: [{ id: 'shadow-1' }], tileStatus: 'loaded' });
+});
+
 it('never shows the shadow of another time after a failure', async () => {
   const { stores, selectTime, result } = await renderShadow();
 
