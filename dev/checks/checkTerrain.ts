@@ -25,7 +25,11 @@ import { getPixelWindow } from '@forcella/core/terrain/grid';
 import { HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
 import { listShadowCastingTiles, listSunwardTiles } from '@forcella/core/terrain/shadow';
 import { ILLUMINATION_CODES, traceShadowMap } from '@forcella/core/terrain/shadowMap';
-import { type ElevationIndex, indexGeoTiffs, readElevationIndex } from '@forcella/server/elevation/elevationIndex';
+import {
+  type ElevationIndex,
+  indexGeoTiffs,
+  readElevationIndex,
+} from '@forcella/server/elevation/elevationIndex';
 import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffElevationModel';
 import { importElevation } from '@forcella/server/elevation/importElevation';
 import { createSurfaceReader, type SurfaceReader } from '@forcella/server/elevation/surfaceReader';
@@ -143,7 +147,9 @@ async function checkShadowTile(
     const traced = traceShadowMap(surface, served, timestampMs);
     const isKnown = (_value: number, index: number) =>
       [served, traced].some(({ values }) => values[index] !== ILLUMINATION_CODES.unknown);
-    agreements.push(getMatchFraction([served.values.filter(isKnown)], [traced.values.filter(isKnown)]));
+    agreements.push(
+      getMatchFraction([served.values.filter(isKnown)], [traced.values.filter(isKnown)]),
+    );
   }
   const title = `Shadow tile of zoom ${zoom} equal to rays, at the worst time`;
   reportAgreement(title, Math.min(...agreements), MIN_SHADOW_AGREEMENT);

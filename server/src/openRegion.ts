@@ -45,7 +45,7 @@ export async function openRegion(
     disk: {
       importDirectory: directory,
       maxBytes: tileCacheBytes,
-      onWriteFailed: (error) => logger.warn({ error: redactError(error) }, 'Cannot cache a tile'),
+      onFailed: (error) => logger.warn({ error: redactError(error) }, 'Cannot use the tile cache'),
     },
   });
   const terrain = openTerrain(elevationIndex, tileCache);

@@ -10,7 +10,14 @@ import {
   RAY_STEP_M,
   type SunRay,
 } from './shadow';
-import { createShadowMap, getSampleSpacing, ILLUMINATION_CODES, listSunPatches, type ShadowMap, type SunPatch } from './shadowMap';
+import {
+  createShadowMap,
+  getSampleSpacing,
+  ILLUMINATION_CODES,
+  listSunPatches,
+  type ShadowMap,
+  type SunPatch,
+} from './shadowMap';
 import {
   findClearLevel,
   getSurfaceHeightM,
@@ -150,7 +157,12 @@ function shadePatch(
       if (isDecided) {
         values[index] = clearance > 0 ? SUNLIT : SHADOW;
       } else {
-        const illumination = getIllumination(surface, ray, (left + column) * spacing, (top + row) * spacing);
+        const illumination = getIllumination(
+          surface,
+          ray,
+          (left + column) * spacing,
+          (top + row) * spacing,
+        );
         values[index] = ILLUMINATION_CODES[illumination];
       }
     }
@@ -165,6 +177,7 @@ export function computeShadowMapFromHorizons(
   getHorizon: HorizonReader,
 ): ShadowMap {
   const map = createShadowMap(window);
-  for (const patch of listSunPatches(window, timestampMs)) shadePatch(surface, map, patch, getHorizon);
+  for (const patch of listSunPatches(window, timestampMs))
+    shadePatch(surface, map, patch, getHorizon);
   return map;
 }

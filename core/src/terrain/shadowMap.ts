@@ -57,7 +57,12 @@ export function listSunPatches(window: GridWindow, timestampMs: number): SunPatc
 }
 
 /** Returns the patch of a sample, from the `listSunPatches` of its window. */
-export function getSunPatch(patches: SunPatch[], { width }: GridWindow, column: number, row: number): SunPatch {
+export function getSunPatch(
+  patches: SunPatch[],
+  { width }: GridWindow,
+  column: number,
+  row: number,
+): SunPatch {
   const patchesPerRow = Math.ceil(width / SUN_PATCH_WIDTH);
   return patches[((row / SUN_PATCH_WIDTH) | 0) * patchesPerRow + ((column / SUN_PATCH_WIDTH) | 0)];
 }

@@ -102,7 +102,10 @@ export function traceShadowPatch(
       const index = row * width + column;
       const value = values[index] & SHADOW;
       const neighborSum =
-        (values[index - 1] & SHADOW) + (values[index + 1] & SHADOW) + (values[index - width] & SHADOW) + (values[index + width] & SHADOW);
+        (values[index - 1] & SHADOW) +
+        (values[index + 1] & SHADOW) +
+        (values[index - width] & SHADOW) +
+        (values[index + width] & SHADOW);
       shadowValues.push(value + NEIGHBOR_WEIGHT * (neighborSum - 4 * value));
       const isStripe = (row + column) % HATCH_PERIOD_CELLS < HATCH_PERIOD_CELLS / 2;
       hatchValues.push(isStripe && values[index] === UNKNOWN ? 1 : 0);

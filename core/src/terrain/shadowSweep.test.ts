@@ -27,9 +27,7 @@ function getDifferingFraction(surface, zoom, timestampMs, center = ORIGIN) {
   };
   const expectedValues = traceShadowMap(surface, window, timestampMs).values;
   const { values } = computeShadowMap(surface, window, timestampMs);
-  return (
-    values.filter((value, index) => value !== expectedValues[index]).length / values.length
-  );
+  return values.filter((value, index) => value !== expectedValues[index]).length / values.length;
 }
 
 it.each(Object.keys(SURFACES))('differs from rays in under 1 of 100 samples of %s', (name) => {

@@ -54,7 +54,12 @@ interface Sweep {
   occluderSteps: Float64Array;
 }
 
-function createSweep(surface: TerrainSurface, layout: SweepLayout, patches: SunPatch[], values: Uint8Array): Sweep {
+function createSweep(
+  surface: TerrainSurface,
+  layout: SweepLayout,
+  patches: SunPatch[],
+  values: Uint8Array,
+): Sweep {
   return {
     surface,
     layout,
@@ -145,16 +150,18 @@ function searchOccluder(sweep: Sweep, ray: SunRay, position: number, line: numbe
 
 /** Sets the value of each sample of the scanline, and then updates the line before it. */
 function shadeScanline(sweep: Sweep): void {
-  const { layout, values, scanline, heightsM, clearHeightsM, shadowHeightsM, occluderSteps } = sweep;
+  const { layout, values, scanline, heightsM, clearHeightsM, shadowHeightsM, occluderSteps } =
+    sweep;
   const { positionCount, rayStepsPerScanline } = layout;
   const scanlineStep = scanline * rayStepsPerScanline;
   const minOccluderStep = scanlineStep + rayStepsPerScanline - RAY_STEP_COUNT;
   const firstLine = getFirstLine(layout, scanline) | 0;
   const lineOffset = getFirstLine(layout, scanline) - firstLine;
   const marginM = CLEARANCE_MARGIN_M * layout.spacing;
-  const firstIndex = getWindowRow(layout, scanline, 0) * layout.width + getWindowColumn(layout, scanline, 0);
+  const firstIndex =
+    getWindowRow(layout, scanline, 0) * layout.width + getWindowColumn(layout, scanline, 0);
   const indexStride = layout.isByRows ? 1 : layout.width;
-  for (let position = 0; position <= positionCount; ) {
+  for (let position = 0; position <= positionCount;) {
     const ray = getRay(sweep, Math.min(position, positionCount - 1));
     const dropM = rayStepsPerScanline * ray.riseM;
     const endPosition = Math.min(position + SUN_PATCH_WIDTH, positionCount + 1);
@@ -164,11 +171,14 @@ function shadeScanline(sweep: Sweep): void {
       let shadowHeightM = shadowHeightsM[line];
 
       const heightM = heightsM[position + 1];
-      const clearanceM = heightM - shadowHeightM - (shadowHeightsM[line + 1] - shadowHeightM) * lineOffset;
+      const clearanceM =
+        heightM - shadowHeightM - (shadowHeightsM[line + 1] - shadowHeightM) * lineOffset;
       const isSunlit = clearanceM > marginM && heightM >= clearHeightM;
       if (!isSunlit && position < positionCount) {
         const isShadow = clearanceM < -marginM || heightM < clearHeightM;
-        values[firstIndex + position * indexStride] = isShadow ? SHADOW : testSample(sweep, ray, position, line);
+        values[firstIndex + position * indexStride] = isShadow
+          ? SHADOW
+          : testSample(sweep, ray, position, line);
       }
 
       const lineHeightM = clearHeightM + (clearHeightsM[position] - clearHeightM) * lineOffset;

@@ -1,6 +1,11 @@
 import type { TileAddress } from '../geometry/tiles';
 import { CELLS_PER_TILE } from './grid';
-import { HEIGHT_TILE_WIDTH, type HeightTile, interpolateHeightM, UNKNOWN_HEIGHT } from './heightTile';
+import {
+  HEIGHT_TILE_WIDTH,
+  type HeightTile,
+  interpolateHeightM,
+  UNKNOWN_HEIGHT,
+} from './heightTile';
 
 /** A block of level n is 2^n cells wide. */
 export const MIN_BLOCK_LEVEL = 2;
@@ -101,7 +106,7 @@ export function readSurfaceHeights(
   const southWeight = firstRow - Math.floor(firstRow);
   const tileWidth = HEIGHT_TILE_WIDTH;
   const offsetStride = (rowStride * tileWidth + columnStride) | 0;
-  for (let index = 0; index < heightsM.length; ) {
+  for (let index = 0; index < heightsM.length;) {
     const column = firstColumn + index * columnStride;
     const row = firstRow + index * rowStride;
     const tile = getSurfaceTile(surface, column, row);

@@ -48,7 +48,15 @@ export function createStores(services: Services) {
   );
   const serverInfo = createServerInfoStore(services, storage, http);
   const map = createMapStore(services, storage);
-  const premiumToken = createPremiumTokenStore({ services, http, entitlement, serverInfo, map, prompts, localization });
+  const premiumToken = createPremiumTokenStore({
+    services,
+    http,
+    entitlement,
+    serverInfo,
+    map,
+    prompts,
+    localization,
+  });
   const mapTiles = createMapTileStore(services, http, serverInfo);
   const location = createLocationStore(services, settings);
 

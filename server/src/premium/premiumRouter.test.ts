@@ -129,18 +129,21 @@ describe('POST /premium-token', () => {
     ['originalTransactionId', '2000000000000007', (ids) => createAppStoreProof(apple.leaf, ids)],
     ['orderId', 'GPA.1234-5678-9012-34567', createPlayProof],
     ['purchaseToken', 'abc.AO-J1O_x', createPlayProof],
-  ])('refuses only the purchase whose %s the operator has listed', async (field, id, createProof) => {
-    const directory = await createTemporaryDirectory();
-    const listRevokedPurchaseIds = () => readRevokedPurchaseIds(directory);
-    const server = createTestApp({ premium: { ...premium, listRevokedPurchaseIds } });
-    const getStatus = async (purchaseId) =>
-      (await postProof(await createProof({ [field]: purchaseId }), server)).status;
-    expect(await getStatus(id)).toBe(200);
+  ])(
+    'refuses only the purchase whose %s the operator has listed',
+    async (field, id, createProof) => {
+      const directory = await createTemporaryDirectory();
+      const listRevokedPurchaseIds = () => readRevokedPurchaseIds(directory);
+      const server = createTestApp({ premium: { ...premium, listRevokedPurchaseIds } });
+      const getStatus = async (purchaseId) =>
+        (await postProof(await createProof({ [field]: purchaseId }), server)).status;
+      expect(await getStatus(id)).toBe(200);
 
-    await writeFile(join(directory, 'revoked-purchases.txt'), `\uFEFF${id} \r\nother\r\n`);
+      await writeFile(join(directory, 'revoked-purchases.txt'), `\uFEFF${id} \r\nother\r\n`);
 
-    expect([await getStatus(id), await getStatus(`${id}0`)]).toEqual([403, 200]);
-  });
+      expect([await getStatus(id), await getStatus(`${id}0`)]).toEqual([403, 200]);
+    },
+  );
 
   it('refuses every Play purchase while the server has no key', async () => {
     const server = createTestApp({ premium: { ...premium, playLicenseKey: undefined } });
@@ -150,7 +153,10 @@ describe('POST /premium-token', () => {
 
 describe('a premium tile', () => {
   it.each(['get', 'head'])('answers %s without a token with an uncacheable 401', async (method) => {
-    expect(await request(app)[method](TILE_PATH)).toMatchObject({ status: 401, headers: { 'cache-control': 'no-store' } });
+    expect(await request(app)[method](TILE_PATH)).toMatchObject({
+      status: 401,
+      headers: { 'cache-control': 'no-store' },
+    });
   });
 
   it.each([

@@ -18,7 +18,12 @@ export interface Premium extends StoreKeys {
   listRevokedPurchaseIds?: () => Promise<string[]>;
 }
 
-export function createPremiumRouter({ maps, tokenSecret, listRevokedPurchaseIds, ...storeKeys }: Premium): Router {
+export function createPremiumRouter({
+  maps,
+  tokenSecret,
+  listRevokedPurchaseIds,
+  ...storeKeys
+}: Premium): Router {
   const router = Router();
 
   async function requireToken(request: Request, response: Response): Promise<void> {

@@ -13,7 +13,11 @@ export interface StoreKeys {
 }
 
 /** Rejects unless a store signed `proof` for an active purchase of Pro. It makes no request. */
-export async function verifyProof(proof: PurchaseProof, keys: StoreKeys, revokedPurchaseIds: readonly string[]): Promise<void> {
+export async function verifyProof(
+  proof: PurchaseProof,
+  keys: StoreKeys,
+  revokedPurchaseIds: readonly string[],
+): Promise<void> {
   const { purchaseIds, applicationId, productId, isActive } =
     proof.store === 'appStore'
       ? await readAppStorePurchase(proof.jws, keys.appleRootFingerprint)

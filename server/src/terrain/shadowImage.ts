@@ -55,7 +55,8 @@ const [NORTH_PIXELS, SOUTH_PIXELS] = [-PIXEL_OFFSET, PIXEL_OFFSET].map((rowOffse
   );
   return Uint16Array.from(
     { length: 2 ** PAIR_PATTERN_BIT_COUNT },
-    (_, pattern) => (cellPixels[pattern % cellPixels.length] << 8) | cellPixels[pattern >> PATTERN_HEIGHT],
+    (_, pattern) =>
+      (cellPixels[pattern % cellPixels.length] << 8) | cellPixels[pattern >> PATTERN_HEIGHT],
   );
 });
 

@@ -36,7 +36,9 @@ export function createTileRenderer(
       case 'slope':
         return renderSlopeTile(model, address);
       case 'shadow':
-        return encodeShadowImage(await computeTileShadow(surfaceReader, address, layer.timestampMs, horizonDirectory));
+        return encodeShadowImage(
+          await computeTileShadow(surfaceReader, address, layer.timestampMs, horizonDirectory),
+        );
       case 'heights': {
         const tile = await surfaceReader.readTile(address);
         return tile ? encodeHeightTile(tile.heights) : null;

@@ -1,4 +1,4 @@
-import { readdir, stat } from 'node:fs/promises';
+import { readdir, stat, statfs, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTemporaryDirectory } from '@forcella/test/builders/temporaryDirectory';
 import { expect, it, vi } from 'vitest';
@@ -10,13 +10,13 @@ const MAX_TILE_COUNT = 8;
 const WRITE_TIMEOUT_MS = 4000;
 
 /** Each operation uses a new cache, as another process would. */
-async function createDisk() {
+async function createDisk(maxBytes = MAX_TILE_COUNT * TILE.length) {
   const importDirectory = await createTemporaryDirectory();
   const openCache = () =>
     createDiskCache({
       importDirectory,
-      maxBytes: MAX_TILE_COUNT * TILE.length,
-      onWriteFailed: vi.fn(),
+      maxBytes,
+      onFailed: vi.fn(),
     });
   return {
     importDirectory,
@@ -33,6 +33,15 @@ it('stays within its limit across processes', async () => {
   await writeTiles('base', 31);
   const paths = await readdir(importDirectory, { recursive: true });
   expect(paths.filter((path) => /\d$/.test(path))).toHaveLength(MAX_TILE_COUNT - 1);
+});
+
+it('starts a new generation when the current one is larger than the free space', async () => {
+  const { importDirectory, writeTiles } = await createDisk(Infinity);
+  await writeTiles('base', 1);
+  const { blocks, bsize } = await statfs(importDirectory);
+  await truncate(join(importDirectory, 'tiles/usage'), Math.ceil((blocks * bsize) / TILE.length));
+  await writeTiles('slope', 1);
+  expect(await readdir(importDirectory)).toEqual([TILE_DIRECTORIES.previous]);
 });
 
 it('evicts an unread tile before one that was read', async () => {

@@ -1,5 +1,7 @@
-import { appendFile, rename, rm, stat } from 'node:fs/promises';
+import { execFile } from 'node:child_process';
+import { appendFile, rename, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { readTileFile, writeTileFile } from './tileFiles';
 
 /** Subdirectories of an import. Each holds tiles as `<name>/<z>/<x>/<y>`. */
@@ -12,36 +14,56 @@ export const TILE_DIRECTORIES = {
 /** Grows by one byte for each disk block that is written, so all processes share one count. */
 const USAGE_FILE_NAME = 'usage';
 const DISK_BLOCK_BYTES = 4096;
+/** A full or broken disk fails for every tile. */
+const MIN_REPORT_INTERVAL_MS = 60_000;
 
 export interface DiskCacheOptions {
   importDirectory: string;
   maxBytes: number;
-  onWriteFailed: (error: unknown) => void;
+  /** Called at most once a minute. */
+  onFailed: (error: unknown) => void;
 }
 
+/** Neither function rejects: a tile that cannot be read counts as missing. */
 export interface DiskCache {
   readTile: (key: string) => Promise<Uint8Array | null>;
-  /** Never rejects. */
   writeTile: (key: string, tile: Uint8Array) => Promise<void>;
 }
 
+/** `fs.rm` queues all files on libuv's threads at once, which blocks tiles and routes until it ends. */
+async function removeDirectory(path: string): Promise<void> {
+  await promisify(execFile)('rm', ['-rf', '--', path]);
+}
+
 /**
- * Keeps two generations of tiles. When the current one reaches half of `maxBytes`, it replaces the
- * previous one. A tile that is read from the previous generation is copied to the current one.
+ * Keeps two generations of tiles. When the current one reaches half of `maxBytes`, or the disk's
+ * free space, it replaces the previous one. A tile that is read from the previous generation is
+ * copied to the current one.
  */
 export function createDiskCache({
   importDirectory,
   maxBytes,
-  onWriteFailed,
+  onFailed,
 }: DiskCacheOptions): DiskCache {
   const getPath = (directory: keyof typeof TILE_DIRECTORIES, key = '') =>
     join(importDirectory, TILE_DIRECTORIES[directory], key);
   const usagePath = getPath('current', USAGE_FILE_NAME);
-  const isFull = async () => (await stat(usagePath)).size * DISK_BLOCK_BYTES >= maxBytes / 2;
   let rotation: Promise<void> | undefined;
+  let reportedAtMs = -Infinity;
+
+  function reportFailure(error: unknown): void {
+    if (performance.now() - reportedAtMs < MIN_REPORT_INTERVAL_MS) return;
+    reportedAtMs = performance.now();
+    onFailed(error);
+  }
+
+  async function isFull(): Promise<boolean> {
+    const [usage, disk] = await Promise.all([stat(usagePath), statfs(usagePath)]);
+    return usage.size * DISK_BLOCK_BYTES >= Math.min(maxBytes / 2, disk.bavail * disk.bsize);
+  }
 
   async function rotateGenerations(): Promise<void> {
-    await rm(getPath('previous'), { recursive: true, force: true });
+    await removeDirectory(getPath('previous'));
     // Another process can have rotated meanwhile.
     if (await isFull()) await rename(getPath('current'), getPath('previous'));
   }
@@ -55,16 +77,15 @@ export function createDiskCache({
     await rotation;
   }
 
-  const writeTile = (key: string, tile: Uint8Array) => storeTile(key, tile).catch(onWriteFailed);
+  const writeTile = (key: string, tile: Uint8Array) => storeTile(key, tile).catch(reportFailure);
 
-  return {
-    writeTile,
-    async readTile(key) {
-      const currentTile = await readTileFile(getPath('current', key));
-      if (currentTile) return currentTile;
-      const previousTile = await readTileFile(getPath('previous', key));
-      if (previousTile) void writeTile(key, previousTile);
-      return previousTile ?? readTileFile(getPath('prerendered', key));
-    },
-  };
+  async function findTile(key: string): Promise<Uint8Array | null> {
+    const currentTile = await readTileFile(getPath('current', key));
+    if (currentTile) return currentTile;
+    const previousTile = await readTileFile(getPath('previous', key));
+    if (previousTile) void writeTile(key, previousTile);
+    return previousTile ?? readTileFile(getPath('prerendered', key));
+  }
+
+  return { writeTile, readTile: async (key) => (await findTile(key).catch(reportFailure)) ?? null };
 }

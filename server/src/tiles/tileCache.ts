@@ -9,6 +9,8 @@ import type { Requester, TileSource } from './tileSource';
 const DEFAULT_MAX_MEMORY_BYTES = 128 * 1024 * 1024;
 /** The key and bookkeeping of an entry. Counting them bounds the number of empty tiles. */
 const ENTRY_OVERHEAD_BYTES = 512;
+/** The part of the memory for `cacheInMemory`, whose tiles must not evict the map's. */
+const MEMORY_ONLY_FRACTION = 0.25;
 
 const compress = promisify(gzip);
 
@@ -41,15 +43,26 @@ export async function renderTile(
   return needsCompression(source) ? new Uint8Array(await compress(tile)) : tile;
 }
 
-export function createTileCache(options: TileCacheOptions = {}): TileCache {
-  const entries = new LRUCache<string, { tile: Uint8Array | null }>({
-    maxSize: options.maxMemoryBytes ?? DEFAULT_MAX_MEMORY_BYTES,
+function createMemoryCache(maxBytes: number) {
+  return new LRUCache<string, { tile: Uint8Array | null }>({
+    maxSize: Math.ceil(maxBytes),
     sizeCalculation: ({ tile }) => ENTRY_OVERHEAD_BYTES + (tile?.buffer.byteLength ?? 0),
   });
+}
+
+export function createTileCache(options: TileCacheOptions = {}): TileCache {
+  const { maxMemoryBytes = DEFAULT_MAX_MEMORY_BYTES } = options;
+  const diskBackedEntries = createMemoryCache(maxMemoryBytes * (1 - MEMORY_ONLY_FRACTION));
+  const memoryOnlyEntries = createMemoryCache(maxMemoryBytes * MEMORY_ONLY_FRACTION);
   const diskCache = options.disk && createDiskCache(options.disk);
   const shareLoad = createSharedLoads<Uint8Array | null>();
 
-  function cacheSource(name: string, source: TileSource, disk?: DiskCache): TileSource {
+  function cacheSource(
+    name: string,
+    source: TileSource,
+    entries: ReturnType<typeof createMemoryCache>,
+    disk?: DiskCache,
+  ): TileSource {
     async function loadTile(key: string, address: TileAddress, requester: Requester) {
       const storedTile = await disk?.readTile(key);
       const tile = storedTile ?? (await renderTile(source, address, requester));
@@ -76,7 +89,7 @@ export function createTileCache(options: TileCacheOptions = {}): TileCache {
   }
 
   return {
-    cacheOnDisk: (name, source) => cacheSource(name, source, diskCache),
-    cacheInMemory: (name, source) => cacheSource(name, source),
+    cacheOnDisk: (name, source) => cacheSource(name, source, diskBackedEntries, diskCache),
+    cacheInMemory: (name, source) => cacheSource(name, source, memoryOnlyEntries),
   };
 }

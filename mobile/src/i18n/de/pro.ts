@@ -34,7 +34,8 @@ export const pro: typeof english = {
   pending: 'Deine Zahlung steht noch aus. Pro wird freigeschaltet, sobald der Store sie bestätigt.',
   proofRefused: {
     title: 'Kauf bestätigen',
-    message: 'Für die Premium-Karten muss der Store deinen Kauf erneut bestätigen. Das kostet nichts.',
+    message:
+      'Für die Premium-Karten muss der Store deinen Kauf erneut bestätigen. Das kostet nichts.',
   },
   nothingToRestore: 'Mit diesem Store-Konto wurde Forcella Pro nicht gekauft.',
   purchaseFailed:

@@ -32,7 +32,8 @@ export const pro = {
   pending: 'Your payment is pending. Pro unlocks as soon as the store confirms it.',
   proofRefused: {
     title: 'Confirm your purchase',
-    message: 'To load premium maps, the store needs to confirm your purchase again. You will not be charged.',
+    message:
+      'To load premium maps, the store needs to confirm your purchase again. You will not be charged.',
   },
   nothingToRestore: 'This store account has no purchase of Forcella Pro.',
   purchaseFailed:

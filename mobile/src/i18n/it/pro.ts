@@ -34,7 +34,8 @@ export const pro: typeof english = {
   pending: 'Il pagamento è in sospeso. Pro si attiva appena lo store lo conferma.',
   proofRefused: {
     title: 'Conferma il tuo acquisto',
-    message: 'Per caricare le mappe premium, lo store deve confermare di nuovo il tuo acquisto. Non ti verrà addebitato nulla.',
+    message:
+      'Per caricare le mappe premium, lo store deve confermare di nuovo il tuo acquisto. Non ti verrà addebitato nulla.',
   },
   nothingToRestore: 'Questo account dello store non ha acquistato Forcella Pro.',
   purchaseFailed:
