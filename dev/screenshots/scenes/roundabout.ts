@@ -1,10 +1,8 @@
-import { formatTileAddress } from '@forcella/core/geometry/tiles';
-import { encodeJunctionTile } from '@forcella/core/junctions/tileCodec';
 import { createJunctionTiles } from '@forcella/test/builders/junctionTiles';
 import { createTrack } from '@forcella/test/builders/track';
 import type { Scene } from '../scene';
+import { servePathTiles } from '../servePathTiles';
 
-/** The sample region has no roundabout, so the scene serves path tiles of its own. */
 const tiles = createJunctionTiles([
   { kind: 'roundabout', points: '0,-15 15,0 0,15 -15,0 0,-15' },
   { kind: 'road', points: '0,-300 0,-15' },
@@ -17,11 +15,7 @@ const track = createTrack([[0, -200, 900], [0, -15, 900], [15, 0, 900], [0, 15, 
 
 export const scene: Scene = {
   async runScene({ phone, t, capture }) {
-    for (const tile of tiles) {
-      await phone.page.route(`**/tiles/junctions/${formatTileAddress(tile.address)}*`, (route) =>
-        route.fulfill({ body: Buffer.from(encodeJunctionTile(tile)) }),
-      );
-    }
+    await servePathTiles(phone.page, tiles);
     await phone.addRoute({ name: 'Ride', type: 'planned', activity: 'roadCycling', track });
     await phone.walkPath(track.slice(0, 2));
     await phone.tap(t('common.tabs.myRoutes'));

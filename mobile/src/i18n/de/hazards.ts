@@ -19,8 +19,8 @@ export const hazards: typeof english = {
   },
   slope: 'Steilhang über {{degrees}}°',
   lastExit: {
-    grade: 'kein Abzweig mehr vor {{grade}}',
-    viaFerrata: 'kein Abzweig vor dem Klettersteig',
+    grade: 'letzter Abzweig vor {{grade}}',
+    viaFerrata: 'letzter Abzweig vor Klettersteig',
   },
   poi: 'Gefahr: {{name}}',
   speech: {

@@ -32,7 +32,7 @@ export const common = {
   partialElevations:
     'Some heights are missing, so figures marked ≥ are minimums. They update once the heights can be loaded.',
   guidanceTime:
-    'The estimate is a rule of thumb. Navigation goes by gradient and expects {{duration}}.',
+    'Going by gradient, navigation expects {{duration}}.',
   longerTime: {
     steepDescent: 'Allow {{duration}}: the steep descent takes longer than estimated.',
     steepAscent: 'Allow {{duration}}: you may have to push on the steep climbs.',

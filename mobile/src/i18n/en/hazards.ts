@@ -17,8 +17,8 @@ export const hazards = {
   },
   slope: 'steep slope, over {{degrees}}°',
   lastExit: {
-    grade: 'no more turn-offs before {{grade}}',
-    viaFerrata: 'no turn-off before the ferrata',
+    grade: 'last turn-off before {{grade}}',
+    viaFerrata: 'last turn-off before the ferrata',
   },
   poi: 'danger: {{name}}',
   speech: {

@@ -34,7 +34,7 @@ export const common: typeof english = {
   partialElevations:
     'Mancano alcune quote, quindi i valori con ≥ sono minimi. Si aggiornano appena le quote sono disponibili.',
   guidanceTime:
-    'La stima segue una formula standard. In base alla pendenza, la navigazione prevede {{duration}}.',
+    'In base alla pendenza, la navigazione prevede {{duration}}.',
   longerTime: {
     steepDescent: 'Calcola {{duration}}: la discesa ripida richiede più tempo del previsto.',
     steepAscent: 'Calcola {{duration}}: sulle salite ripide potresti dover spingere.',

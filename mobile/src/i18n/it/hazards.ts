@@ -19,8 +19,8 @@ export const hazards: typeof english = {
   },
   slope: 'pendio oltre i {{degrees}}°',
   lastExit: {
-    grade: 'nessun bivio prima del {{grade}}',
-    viaFerrata: 'nessun bivio prima della ferrata',
+    grade: 'ultimo bivio prima del tratto {{grade}}',
+    viaFerrata: 'ultimo bivio prima della ferrata',
   },
   poi: 'pericolo: {{name}}',
   speech: {

@@ -7,6 +7,9 @@ interface ColorPair {
   foreground: ColorName;
 }
 
+/** A danger beyond 500 m keeps the color of an instruction. */
+const MAX_WARNING_DISTANCE_M = 500;
+
 const NEUTRAL: ColorPair = { background: 'elevated', foreground: 'text' };
 const PRIMARY: ColorPair = { background: 'primary', foreground: 'onPrimary' };
 const WARNING: ColorPair = { background: 'warningFill', foreground: 'onWarning' };
@@ -30,6 +33,7 @@ const DISPLAY_STATE_COLORS: Record<GuidanceDisplayState['kind'], ColorPair> = {
 export function getDisplayStateColors(displayState: GuidanceDisplayState): ColorPair {
   const isWarning =
     displayState.kind === 'instruction' &&
+    displayState.distanceM <= MAX_WARNING_DISTANCE_M &&
     (isDanger(displayState.maneuver) || displayState.maneuver.type === 'lastExit');
   return isWarning ? WARNING : DISPLAY_STATE_COLORS[displayState.kind];
 }
