@@ -4,14 +4,14 @@ import { TILE_SETS } from '../api/tileSets';
 import { getTileAddress } from '../geometry/tiles';
 import { runToCompletion } from '../tasks/slicedTask';
 import {
-  CORRIDOR_TILE_KINDS,
+  DATA_TILE_KINDS,
   getTileKey,
   listCorridorTileKeys,
   listInstructionTileKeys,
   parseTileKey,
 } from './dataTiles';
 
-it.each(CORRIDOR_TILE_KINDS)('covers 1.5 km to each side of a track with %s tiles', (kind) => {
+it.each(DATA_TILE_KINDS)('covers 1.5 km to each side of a track with %s tiles', (kind) => {
   const createLine = (eastM) =>
     createTrack(
       [

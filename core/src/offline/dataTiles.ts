@@ -6,10 +6,8 @@ import type { Track } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { getDataTileRanges } from './regionDefinition';
 
-/** What guidance needs along a route. */
-export const CORRIDOR_TILE_KINDS = ['junctions', 'heights'] as const;
 /** The tile sets that the app computes with, and so stores itself. */
-export const DATA_TILE_KINDS = [...CORRIDOR_TILE_KINDS, 'places'] as const;
+export const DATA_TILE_KINDS = ['junctions', 'heights', 'places'] as const;
 export type DataTileKind = (typeof DATA_TILE_KINDS)[number];
 
 export interface DataTile {
@@ -56,7 +54,7 @@ export function listInstructionTileKeys(track: Track): SlicedTask<string[]> {
 /** Lists the tiles in the corridor of `track`, those for the instructions first. */
 export function* listCorridorTileKeys(track: Track): SlicedTask<string[]> {
   let keys = yield* listInstructionTileKeys(track);
-  for (const kind of CORRIDOR_TILE_KINDS) {
+  for (const kind of DATA_TILE_KINDS) {
     keys = keys.concat(
       yield* listKeysAlongTrack(kind, track, CORRIDOR_MARGIN_M + JUNCTION_MARGIN_M),
     );

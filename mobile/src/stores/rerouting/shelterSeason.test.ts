@@ -1,6 +1,6 @@
 import { createLandmark } from '@forcella/test/builders/networkGuidance';
 import { createTileReader } from '@forcella/test/builders/routing';
-import { launchGuidance } from '@forcella/test/builders/runningGuidance';
+import { launchGuidance, startGuidance } from '@forcella/test/builders/runningGuidance';
 import { createFix, createPoint } from '@forcella/test/builders/track';
 import { createFakeServices } from '@forcella/test/fakes/fakeServices';
 import { createFakeTileServer } from '@forcella/test/fakes/fakeTileServer';
@@ -10,20 +10,28 @@ const NEAR_HUT = createLandmark('hut', 'Near', '0,300');
 const FAR_HUT = createLandmark('hut', 'Far', '0,900');
 const LOCKED = { season: 'closed', hasWinterRoom: false };
 
-async function findShelter(nearDetails, { landmarks = [NEAR_HUT, FAR_HUT], northM = 0 } = {}) {
+function createServer(nearDetails, landmarks = [NEAR_HUT, FAR_HUT]) {
   const record = { ...NEAR_HUT, ele: 1000, name: { local: 'Near' }, importance: 1, searchText: '' };
-  const server = createFakeTileServer(
+  return createFakeTileServer(
     createTileReader(['0,0 0,300 0,900'], { landmarks, relief: () => 1000 }),
     Uint8Array.from(Buffer.from(JSON.stringify([{ ...record, ...nearDetails }]))),
   );
-  const { stores } = await launchGuidance({ ...createFakeServices(), fetch: server.fetch });
-  await stores.outing.startRecording('hiking');
+}
+
+async function describeShelter(stores, northM) {
   const results = {};
   await stores.rerouting
     .createPlanChange(createFix(createPoint([0, northM])))
     .searchAlternatives((kind, result) => (results[kind] = result));
   const { t } = stores.localization.getState();
   return [results.shelter.destination.name, ...listAlternativeWarnings(t, results.shelter)];
+}
+
+async function findShelter(nearDetails, { landmarks, northM = 0 } = {}) {
+  const server = createServer(nearDetails, landmarks);
+  const { stores } = await launchGuidance({ ...createFakeServices(), fetch: server.fetch });
+  await stores.outing.startRecording('hiking');
+  return describeShelter(stores, northM);
 }
 
 it.each([
@@ -45,4 +53,12 @@ it('offers a locked hut with a warning if there is no other', async () => {
     'Near',
     'Out of season: closed, no winter room.',
   ]);
+});
+
+it('knows the season offline, from the tiles of the guided route', async () => {
+  const services = { ...createFakeServices(), fetch: createServer(LOCKED).fetch };
+  // prettier-ignore
+  const { stores } = await startGuidance([[0, 0], [0, 900]], { services });
+  services.connectivity.setState(false);
+  expect(await describeShelter(stores, 0)).toContain('Far');
 });

@@ -1,7 +1,7 @@
 import type { Track } from '@forcella/core/model/track';
 import {
   CORRIDOR_MARGIN_M,
-  CORRIDOR_TILE_KINDS,
+  DATA_TILE_KINDS,
   listCorridorTileKeys,
   listRegionTileKeys,
 } from '@forcella/core/offline/dataTiles';
@@ -47,7 +47,7 @@ const listCorridor = (track: Track) => runInSlices(listCorridorTileKeys(track));
 
 /** A further kind of tile or another margin outdates every stored list. */
 const getCorridorRevision = (trackRevision: string | number) =>
-  [trackRevision, CORRIDOR_MARGIN_M, ...CORRIDOR_TILE_KINDS].join();
+  [trackRevision, CORRIDOR_MARGIN_M, ...DATA_TILE_KINDS].join();
 
 const getGuidedTrack = (state: GuidanceState) => ('target' in state ? state.target.track : null);
 
