@@ -4,7 +4,13 @@ import type { Scene } from '../scene';
 import { servePathTiles } from '../servePathTiles';
 
 const HUT = { ...createPoint([200, 200]), kind: 'hut', name: 'Gratshütte', ele: 900 } as const;
-const HUT_RECORD = { ...HUT, name: { local: HUT.name }, importance: 1, searchText: '', season: 'closed' };
+const HUT_RECORD = {
+  ...HUT,
+  name: { local: HUT.name },
+  importance: 1,
+  searchText: '',
+  season: 'closed',
+};
 const CLOSURE = { mode: 'foot', firstDay: '01-01', lastDay: '12-31', weekdays: null } as const;
 const tiles = createJunctionTiles(
   [

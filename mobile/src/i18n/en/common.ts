@@ -31,8 +31,7 @@ export const common = {
   estimatedTime: 'Estimated time',
   partialElevations:
     'Some heights are missing, so figures marked ≥ are minimums. They update once the heights can be loaded.',
-  guidanceTime:
-    'Going by gradient, navigation expects {{duration}}.',
+  guidanceTime: 'Going by gradient, navigation expects {{duration}}.',
   longerTime: {
     steepDescent: 'Allow {{duration}}: the steep descent takes longer than estimated.',
     steepAscent: 'Allow {{duration}}: you may have to push on the steep climbs.',

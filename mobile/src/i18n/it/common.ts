@@ -33,8 +33,7 @@ export const common: typeof english = {
   estimatedTime: 'Tempo stimato',
   partialElevations:
     'Mancano alcune quote, quindi i valori con ≥ sono minimi. Si aggiornano appena le quote sono disponibili.',
-  guidanceTime:
-    'In base alla pendenza, la navigazione prevede {{duration}}.',
+  guidanceTime: 'In base alla pendenza, la navigazione prevede {{duration}}.',
   longerTime: {
     steepDescent: 'Calcola {{duration}}: la discesa ripida richiede più tempo del previsto.',
     steepAscent: 'Calcola {{duration}}: sulle salite ripide potresti dover spingere.',

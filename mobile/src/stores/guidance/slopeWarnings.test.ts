@@ -11,8 +11,8 @@ const ROUTE = [[0, 0], [0, 1200]];
 /** Starts on level ground that has a slope of `slopeDeg` from 600 to 900 m. */
 async function startTour(slopeDeg, { isPro = true, activity = 'skiTouring', status = 200 } = {}) {
   const gradient = Math.tan((slopeDeg * Math.PI) / 180);
-  const relief = (_, northM) => 1000 + gradient * Math.min(300, Math.max(0, northM - 600));
-  const server = createFakeTileServer(createTileReader(['0,0 0,1200'], { relief }));
+  const getHeightM = (_, northM) => 1000 + gradient * Math.min(300, Math.max(0, northM - 600));
+  const server = createFakeTileServer(createTileReader(['0,0 0,1200'], { relief: getHeightM }));
   if (status !== 200) server.getStatus = () => status;
   const app = await launchGuidance({ ...createFakeServices(), fetch: server.fetch });
   if (isPro) await app.stores.entitlement.buyPro();

@@ -1,5 +1,6 @@
 import { getBounds } from '@forcella/core/geometry/bounds';
 import {
+  DATA_TILE_KINDS,
   listCorridorTileKeys,
   listInstructionTileKeys,
   listRegionTileKeys,
@@ -59,7 +60,7 @@ async function launchApp(fakes = createFakeServices(), server = createFakeTileSe
 async function listStoredKeys({ services }) {
   const listKeys = async (kind) =>
     (await services.tileFiles.listFiles(kind)).map(({ name }) => `${kind}/${name}`);
-  return [...(await listKeys('heights')), ...(await listKeys('junctions'))].sort();
+  return (await Promise.all(DATA_TILE_KINDS.map(listKeys))).flat().sort();
 }
 
 function createRegionRecord(bounds, state) {
