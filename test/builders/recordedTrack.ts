@@ -37,11 +37,15 @@ export function walkNorth(distanceM: number, options: WalkOptions = {}, climbM =
   return simulateWalk(path, options);
 }
 
-/** Adds an error with a standard deviation of 4 m that drifts over 30 s. */
-export function addAltitudeError(fixes: Fix[], seed: number): Fix[] {
-  const addError = createGpsError(seed, { accuracyM: 6, correlationSec: 30 });
+/** Adds an error with the standard deviation `errorM` that drifts over `correlationSec`. */
+export function addAltitudeError(
+  fixes: Fix[],
+  seed: number,
+  { errorM = 4, correlationSec = 30 } = {},
+): Fix[] {
+  const addError = createGpsError(seed, { accuracyM: 1.5 * errorM, correlationSec });
   return fixes.map((fix) => {
-    const errorM = (addError(ORIGIN, fix.timestampMs).lat - ORIGIN.lat) * METERS_PER_DEGREE;
-    return { ...fix, altitudeM: (fix.altitudeM ?? 0) + errorM };
+    const driftM = (addError(ORIGIN, fix.timestampMs).lat - ORIGIN.lat) * METERS_PER_DEGREE;
+    return { ...fix, altitudeM: (fix.altitudeM ?? 0) + driftM };
   });
 }

@@ -8,12 +8,19 @@ export const MAX_IGNORED_GAP_M = 100;
 export const ELEVATION_COVERAGES = ['complete', 'partial', 'none'] as const;
 export type ElevationCoverage = (typeof ELEVATION_COVERAGES)[number];
 
-export function createCoverageAccumulator() {
-  let previous: TrackPoint | undefined;
-  let gapM = 0;
-  let hasElevation = false;
-  let hasLongGap = false;
+interface CoverageState {
+  previous?: TrackPoint;
+  gapM: number;
+  hasElevation: boolean;
+  hasLongGap: boolean;
+}
+
+export function createCoverageAccumulator(
+  state: CoverageState = { gapM: 0, hasElevation: false, hasLongGap: false },
+) {
+  let { previous, gapM, hasElevation, hasLongGap } = state;
   return {
+    createCopy: () => createCoverageAccumulator({ previous, gapM, hasElevation, hasLongGap }),
     addPoint(point: TrackPoint): void {
       if (previous && (previous.ele === undefined || point.ele === undefined) && !hasLongGap) {
         if (!point.isAfterBreak) gapM += getDistanceM(previous, point);

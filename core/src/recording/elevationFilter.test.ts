@@ -1,6 +1,7 @@
 import {
   addAltitudeError,
   measureFixes,
+  recordFixes,
   SPEED_SENSORS,
   walkNorth,
 } from '@forcella/test/builders/recordedTrack';
@@ -71,13 +72,40 @@ it.each([1, 5, 10])('counts 10 m hills from a barometer that reports every %i s'
   expect(measureFixes(fixes).ascentM).toBeGreaterThan(60);
 });
 
-it('loses under 10 percent to drifting altitudes on the sharp peaks of a ridge', () => {
-  const fixes = walkNorth(4000, { speedMps: 1 }).map((fix, distanceM) => ({
+/** Sharp peaks with a gradient of 30%. */
+function simulateRidgeWalk(heightM) {
+  return walkNorth(4000, { speedMps: 1 }).map((fix, distanceM) => ({
     ...fix,
-    altitudeM: 1030 - 0.3 * Math.abs((distanceM % 400) - 200),
+    altitudeM: 1100 - Math.abs(((0.3 * distanceM) % (2 * heightM)) - heightM),
   }));
-  const ascentsM = SEEDS.map((seed) => measureFixes(addAltitudeError(fixes, seed)).ascentM);
+}
+
+it.each([
+  [60, 4],
+  [30, 3],
+])('loses under 10 percent on sharp %i m peaks with a drift of %i m', (heightM, errorM) => {
+  const fixes = simulateRidgeWalk(heightM);
+  const ascentsM = SEEDS.map(
+    (seed) => measureFixes(addAltitudeError(fixes, seed, { errorM })).ascentM,
+  );
   expect(sumValues(ascentsM) / SEEDS.length).toBeGreaterThan(0.9 * measureFixes(fixes).ascentM);
+});
+
+it('keeps the shape of a hill after its top', () => {
+  const fixes = simulateRidgeWalk(60).slice(0, 3900);
+  const errorsM = recordFixes(fixes)
+    .points.slice(200)
+    .map(({ ele, timestampMs }) => Math.abs(ele - fixes[timestampMs / 1000].altitudeM));
+  expect(Math.max(...errorsM)).toBeLessThan(2);
+});
+
+it.each([
+  ['white noise of 2 m', { errorM: 2, correlationSec: 0.01 }],
+  ['a drift of 3 m over 100 s', { errorM: 3, correlationSec: 100 }],
+])('counts ten 30 m hills within 15 percent with %s', (_, error) => {
+  const fixes = simulateHillWalk(1.1);
+  const ascentsM = SEEDS.map((seed) => measureFixes(addAltitudeError(fixes, seed, error)).ascentM);
+  expect(Math.abs(sumValues(ascentsM) / SEEDS.length - 300)).toBeLessThan(45);
 });
 
 it('counts a climb with no horizontal movement', () => {

@@ -1,4 +1,5 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
+import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import {
   addAltitudeError,
   measureFixes,
@@ -96,6 +97,25 @@ describe.each(Object.entries(SPEED_SENSORS))('with %s from the sensor', (_, adap
       ascentM,
     });
   });
+});
+
+it('never changes a point that it has reported as final', () => {
+  const rests = [{ distanceM: 900, durationSec: 900 }];
+  const addError = createGpsError(1, GPS_PROFILES.forest);
+  const fixes = walkNorth(2000, { rests, addError }).map((fix, second) => ({
+    ...fix,
+    altitudeM: 1000 + 20 * Math.sin(second / 100),
+    speedMps: second % 1500 < 200 ? fix.speedMps : null,
+  }));
+  const liveTrack = recordFixes([]);
+  const finalPoints = [];
+  for (const filteredFix of filterFixes(addAltitudeError(fixes, 1))) {
+    liveTrack.addFix(filteredFix, 0);
+    const { finalPointCount } = liveTrack.getLiveStatistics(0);
+    finalPoints.push(...liveTrack.points.slice(finalPoints.length, finalPointCount));
+  }
+  expect(finalPoints.length).toBeGreaterThan(liveTrack.points.length - 200);
+  expect(liveTrack.points.slice(0, finalPoints.length)).toEqual(finalPoints);
 });
 
 it('excludes the movement during a pause', () => {

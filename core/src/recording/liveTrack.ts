@@ -58,8 +58,9 @@ export function createLiveTrack(points: TrackPoint[]) {
     const lastFix = segment.getLastFix();
     const isJump = filteredFix.isAfterJump && !segment.isReacquiring();
     if (!isJump && !hasClockChanged(lastFix, filteredFix)) return segment.addFix(filteredFix);
+    const { lat, lon } = filteredFix.fix;
     // A wrong first fix would stay on the map as a point far from the track.
-    if (isJump && points.length === 1) buffer.revisePoints([filteredFix.fix]);
+    if (isJump && points.length === 1) buffer.revisePoints([{ lat, lon }]);
     else endSegment(0);
     startSegment(filteredFix, filteredFix.timeSec - lastFix.timeSec);
   }

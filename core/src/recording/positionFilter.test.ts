@@ -11,10 +11,23 @@ import { createLiveTrack } from './liveTrack';
 const SEEDS = [1, 2, 3];
 // prettier-ignore
 const STRAIGHT = createTrack([[0, 0], [0, 1200]]);
-/** Twenty legs of 60 m. */
-const SWITCHBACKS = createTrack(
-  Array.from({ length: 21 }, (_, index) => [(index % 2) * 60, index * 15]),
-);
+const SWITCHBACKS = createSwitchbacks(60);
+
+/** About 1,200 m in legs of `legM`. */
+function createSwitchbacks(legM) {
+  return createTrack(
+    Array.from({ length: 1200 / legM + 1 }, (_, index) => [(index % 2) * legM, (index * legM) / 4]),
+  );
+}
+
+/** Returns the size of the mean relative error of the distance. */
+function measureMeanError(path, { profile, adaptFix, ...options }) {
+  const distancesM = SEEDS.map((seed) => {
+    const fixes = simulateWalk(path, { ...options, addError: createGpsError(seed, profile) });
+    return measureFixes(fixes.map(adaptFix)).distanceM;
+  });
+  return Math.abs(sumValues(distancesM) / SEEDS.length / getTrackStatistics(path).distanceM - 1);
+}
 
 it('follows a user with no sensor speed on after the points were finalized', () => {
   const liveTrack = createLiveTrack([]);
@@ -30,16 +43,8 @@ describe.each(Object.entries(SPEED_SENSORS))('the distance with %s', (sensorName
   describe.each(['open', 'forest'])('and %s drift', (sky) => {
     const createError = (seed) => createGpsError(seed, GPS_PROFILES[sky]);
 
-    /** Returns the size of the mean relative error. */
-    function measureError(path, speedMps) {
-      const distancesM = SEEDS.map((seed) => {
-        const fixes = simulateWalk(path, { speedMps, addError: createError(seed) });
-        return measureFixes(fixes.map(adaptFix)).distanceM;
-      });
-      return Math.abs(
-        sumValues(distancesM) / SEEDS.length / getTrackStatistics(path).distanceM - 1,
-      );
-    }
+    const measureError = (path, speedMps) =>
+      measureMeanError(path, { speedMps, adaptFix, profile: GPS_PROFILES[sky] });
 
     it.each([1.1, 6, 22])('is within 5 percent on a straight way at %d m/s', (speedMps) => {
       expect(measureError(STRAIGHT, speedMps)).toBeLessThan(0.05);
@@ -49,13 +54,29 @@ describe.each(Object.entries(SPEED_SENSORS))('the distance with %s', (sensorName
       expect(measureError(STRAIGHT, 0.3)).toBeLessThan(0.15);
     });
 
-    const maxPercent = sensorName === 'a speed' ? 10 : { open: 15, forest: 20 }[sky];
+    const maxPercent = sensorName === 'a speed' ? 10 : 15;
     it.each([0.3, 0.5, 1.1])(
       `is within ${maxPercent} percent on switchbacks at %d m/s`,
       (speedMps) => {
         expect(measureError(SWITCHBACKS, speedMps)).toBeLessThan(maxPercent / 100);
       },
     );
+
+    it.each([0.3, 0.5, 1.1])(
+      `is within ${maxPercent} percent on switchbacks with 30 m legs at %d m/s`,
+      (speedMps) => {
+        expect(measureError(createSwitchbacks(30), speedMps)).toBeLessThan(maxPercent / 100);
+      },
+    );
+
+    it('is within 10 percent with a halt of one minute every 120 m', () => {
+      const rests = Array.from({ length: 9 }, (_, index) => ({
+        distanceM: 120 * (index + 1),
+        durationSec: 60,
+      }));
+      const options = { rests, adaptFix, profile: GPS_PROFILES[sky] };
+      expect(measureMeanError(STRAIGHT, options)).toBeLessThan(0.1);
+    });
 
     it.each([1, 2, 3, 4, 5])('grows by under 30 m in a 20-minute rest (seed %i)', (seed) => {
       const rests = [{ distanceM: 100, durationSec: 1200 }];
@@ -65,5 +86,29 @@ describe.each(Object.entries(SPEED_SENSORS))('the distance with %s', (sensorName
       const beforeRestM = measureFixes(fixes.slice(0, 101)).distanceM;
       expect(measureFixes(fixes.slice(0, 1301)).distanceM - beforeRestM).toBeLessThan(30);
     });
+  });
+});
+
+describe.each([
+  ['white noise', { profile: { accuracyM: 8, correlationSec: 0.01 } }],
+  ['drift over 10 s', { profile: { accuracyM: 15, correlationSec: 10 } }],
+  ['drift over 100 s', { profile: { accuracyM: 15, correlationSec: 100 } }],
+  ['a fix every 3 s', { profile: GPS_PROFILES.forest, intervalSec: 3 }],
+])('the distance with no speed and %s', (_, errorOptions) => {
+  const options = { ...errorOptions, speedMps: 0.8, adaptFix: SPEED_SENSORS['no speed'] };
+
+  it('is within 5 percent on a straight way', () => {
+    expect(measureMeanError(STRAIGHT, options)).toBeLessThan(0.05);
+  });
+
+  it('is within 15 percent on switchbacks with 30 m legs', () => {
+    expect(measureMeanError(createSwitchbacks(30), options)).toBeLessThan(0.15);
+  });
+
+  it.each(SEEDS)('stays under 30 m in a rest of one hour (seed %i)', (seed) => {
+    const rests = [{ distanceM: 1, durationSec: 3600 }];
+    const addError = createGpsError(seed, options.profile);
+    const fixes = walkNorth(2, { ...options, rests, addError }).map(options.adaptFix);
+    expect(measureFixes(fixes).distanceM).toBeLessThan(30);
   });
 });

@@ -1,163 +1,172 @@
-import { getDistanceM, interpolateCoordinate } from '../geometry/sphere';
+import { RADIANS_PER_DEGREE } from '../geometry/angles';
+import { METERS_PER_DEGREE } from '../geometry/sphere';
 import type { FilteredFix } from '../location/locationFilter';
 import { clampToRange } from '../math/clampToRange';
 import type { Coordinate } from '../model/track';
-import { DRIFT_TIME_SEC } from './drift';
-import { findStandstill } from './findStandstill';
+import { fitPath } from './fitPath';
 import { getSmoothingWeight, smoothValue } from './lowPass';
-import { findBendIndices, straightenPath, type Sample } from './straightenPath';
+import {
+  approachTarget,
+  getSeparationM,
+  MAX_DRIFT_RADII,
+  moveSample,
+  type Offset,
+  type PathSample,
+} from './pathSample';
+import { WINDOW_RADIUS_SEC } from './removeDrift';
+import type { Revision } from './trackBuffer';
 
 /** Receivers that report a better accuracy drift no less. */
 const MIN_ERROR_RADIUS_M = 5;
+/** The error radius is the reported accuracy's mean over this time, and at least this fraction of it. */
+const ERROR_SMOOTHING_SEC = 30;
+const MIN_ACCURACY_FRACTION = 0.8;
 /** Fixes are smoothed over this many error radii of the way, and over no more than this time. */
 const SMOOTHING_RADII = 0.15;
 const MAX_SMOOTHING_SEC = 4;
-/** At climbing pace a sensor alternates between the true speed and 0. The speed is kept this long. */
+/** At climbing pace a sensor alternates between the true speed and 0. A longer dropout is a halt. */
 const MAX_SPEED_DROPOUT_SEC = 8;
 const MIN_WALKING_SPEED_MPS = 0.2;
 /** Lets a position that has fallen behind catch up. It also limits what drift adds. */
-const CATCH_UP_FACTOR = 1.02;
-/** The position lags no further behind the fixes, in error radii, when the sensor's speed is too low. */
-const MAX_LAG_RADII = 2.5;
-/** Drift does not carry the fixes this many error radii away. */
-const DEPARTURE_RADII = 4;
-/** Points stay provisional no longer than the departure takes at this speed. */
-const MIN_DEPARTURE_SPEED_MPS = 0.06;
-
-export interface PathRevision {
-  /** New positions for the last points. Empty when all stay where they are. */
-  positions: readonly Coordinate[];
-  /** The number of last points that a later revision can still move. */
-  provisionalCount: number;
-}
-
-const FINAL_PATH: PathRevision = { positions: [], provisionalCount: 0 };
+const CATCH_UP_FACTOR = 1.01;
+/** Each fit rewrites all provisional points in storage. */
+const FIT_INTERVAL_SEC = 180;
 
 /**
- * Keeps drift out of the positions. With a measured speed, the position follows the fixes no faster
- * than that. Without one, only hindsight tells drift from a walk: points stay provisional until the
- * fixes have departed from the last final one, and are then laid along the way that led there.
+ * Keeps drift out of the positions. The position follows the fixes at the measured speed, and
+ * otherwise only once they are beyond the range of drift. Points with no measured speed are
+ * provisional: `fitPath` revises them until it has seen `WINDOW_RADIUS_SEC` of later fixes.
  */
-export function createPositionFilter(first: FilteredFix) {
-  let position: Coordinate = first.fix;
-  let smoothedFix: Coordinate = first.fix;
-  let timeSec = first.timeSec;
-  let errorRadiusM = Math.max(MIN_ERROR_RADIUS_M, first.fix.accuracyM);
-  let measured = { speedMps: 0, timeSec: -Infinity };
-  /** The last final point, then the smoothed fix of each provisional one. */
-  let samples: Sample[] = [createSample(position)];
-  /** How far the fixes have got from the last final point. `null` holds the position, as in a rest. */
-  let reachM: number | null = null;
+export function createPositionFilter({ fix: origin, timeSec: startSec }: FilteredFix) {
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  const position: Offset = { eastM: 0, northM: 0 };
+  const smoothedFix: PathSample = {
+    eastM: 0,
+    northM: 0,
+    timeSec: startSec,
+    errorRadiusM: Math.max(MIN_ERROR_RADIUS_M, origin.accuracyM),
+  };
+  let measuredAtSec = -Infinity;
+  /** The measured distance minus that of the points. It makes up for a hairpin that they cut. */
+  let backlogM = 0;
+  /** At least one final point, then the provisional ones. */
+  let samples = [moveSample(smoothedFix, position)];
+  let provisionalCount = 0;
+  let lastFinalPosition: Offset = samples[0];
+  /** `smoothedFix` when all points were last final. */
+  const finalizedFix: Offset = { eastM: 0, northM: 0 };
+  let fittedAtSec = startSec;
+  /** Whether the fixes have left the range of drift with no measured speed, and not come to rest. */
+  let isMoving = false;
 
-  const hasMeasuredSpeed = () => timeSec - measured.timeSec <= MAX_SPEED_DROPOUT_SEC;
-  const getOffsetM = (sample: Coordinate) => getDistanceM(samples[0], sample);
+  const hasMeasuredSpeed = () => smoothedFix.timeSec - measuredAtSec <= MAX_SPEED_DROPOUT_SEC;
+  const getMaxLagM = () => MAX_DRIFT_RADII * smoothedFix.errorRadiusM;
 
-  function createSample({ lat, lon }: Coordinate): Sample {
-    return { lat, lon, timeSec };
+  function getCoordinate({ eastM, northM }: Offset): Coordinate {
+    return {
+      lat: origin.lat + northM / METERS_PER_DEGREE,
+      lon: origin.lon + eastM / metersPerLonDegree,
+    };
   }
 
-  function followFixes(stepM: number, maxLagM = Infinity): void {
-    const lagM = getDistanceM(position, smoothedFix);
-    if (lagM === 0) return;
-    const fraction = clampToRange(stepM, lagM - maxLagM, lagM) / lagM;
-    position = interpolateCoordinate(position, smoothedFix, fraction);
-  }
-
-  function addFix({ fix, motion, timeSec: fixTimeSec }: FilteredFix): void {
-    const stepSec = fixTimeSec - timeSec;
+  function smoothFix({ fix, motion, timeSec }: FilteredFix, stepSec: number): void {
     const fixRadiusM = Math.max(MIN_ERROR_RADIUS_M, fix.accuracyM);
-    const decayedRadiusM = smoothValue(errorRadiusM, fixRadiusM, stepSec, DRIFT_TIME_SEC);
-    const smoothingSec = Math.min(
-      MAX_SMOOTHING_SEC,
-      (SMOOTHING_RADII * fixRadiusM) / motion.speedMps,
+    const smoothingSec = (SMOOTHING_RADII * fixRadiusM) / motion.speedMps;
+    const offset = {
+      eastM: (fix.lon - origin.lon) * metersPerLonDegree,
+      northM: (fix.lat - origin.lat) * METERS_PER_DEGREE,
+    };
+    const weight = getSmoothingWeight(stepSec, Math.min(MAX_SMOOTHING_SEC, smoothingSec));
+    approachTarget(smoothedFix, offset, weight);
+    smoothedFix.timeSec = timeSec;
+    smoothedFix.errorRadiusM = Math.max(
+      MIN_ACCURACY_FRACTION * fixRadiusM,
+      smoothValue(smoothedFix.errorRadiusM, fixRadiusM, stepSec, ERROR_SMOOTHING_SEC),
     );
-    timeSec = fixTimeSec;
-    errorRadiusM = Math.max(fixRadiusM, decayedRadiusM);
-    smoothedFix = interpolateCoordinate(
-      smoothedFix,
-      fix,
-      getSmoothingWeight(stepSec, smoothingSec),
-    );
+  }
+
+  function addFix(filteredFix: FilteredFix): void {
+    const { fix, motion, timeSec } = filteredFix;
+    const stepSec = timeSec - smoothedFix.timeSec;
+    smoothFix(filteredFix, stepSec);
     const speedMps = fix.speedMps ?? 0;
-    if (motion.kind === 'measured' || (hasMeasuredSpeed() && speedMps >= MIN_WALKING_SPEED_MPS))
-      measured = { speedMps, timeSec };
-    if (hasMeasuredSpeed())
-      followFixes(measured.speedMps * CATCH_UP_FACTOR * stepSec, MAX_LAG_RADII * errorRadiusM);
+    const isContinued = hasMeasuredSpeed();
+    if (motion.kind !== 'measured' && !(isContinued && speedMps >= MIN_WALKING_SPEED_MPS)) return;
+    // A dropout counts only once the speed is back, so that a halt adds nothing.
+    const durationSec = isContinued ? timeSec - measuredAtSec : stepSec;
+    backlogM += speedMps * CATCH_UP_FACTOR * durationSec;
+    measuredAtSec = timeSec;
   }
 
-  function holdPosition(): PathRevision {
-    samples = [createSample(position)];
-    reachM = null;
-    return FINAL_PATH;
+  /** Returns the length of a step from `position` toward the fixes. */
+  function getAllowedStepM(): number {
+    const lagM = getSeparationM(position, smoothedFix);
+    return clampToRange(hasMeasuredSpeed() ? backlogM : 0, Math.max(0, lagM - getMaxLagM()), lagM);
   }
 
-  /** Returns the index of the last sample that belongs to the rest at the last final point. */
-  function findDepartureIndex(): number {
-    let index = reachM === null ? samples.length - 2 : 0;
-    while (getOffsetM(samples[index]) > errorRadiusM) index--;
-    return index;
-  }
-
-  function revisePath(): PathRevision {
-    const departureIndex = findDepartureIndex();
-    const path = samples.slice(departureIndex);
-    path[0] = { ...samples[0], timeSec: path[0].timeSec };
-    const bendIndices = findBendIndices(path, errorRadiusM);
-    const line = straightenPath(path, bendIndices);
-    // The last leg, or half of the only one, stays provisional: the next bend may lie just ahead.
-    const finalIndex =
-      bendIndices.length > 2 ? bendIndices[bendIndices.length - 2] : path.length >> 1;
-    const positions = Array<Coordinate>(departureIndex).fill(path[0]).concat(line.slice(1));
-    samples = [{ ...path[finalIndex], ...line[finalIndex] }, ...path.slice(finalIndex + 1)];
-    position = line[line.length - 1];
-    reachM = getOffsetM(position);
-    return { positions, provisionalCount: samples.length - 1 };
-  }
-
-  /** Gathers the samples from `startIndex` on at `center`, unless the position is held near it. */
-  function endPathAt(center: Coordinate, startIndex: number): PathRevision {
-    if (reachM === null && getOffsetM(center) < MAX_LAG_RADII * errorRadiusM) return holdPosition();
-    samples = samples.map((sample, index) =>
-      index > 0 && index >= startIndex ? { ...sample, ...center } : sample,
-    );
-    return endPath();
-  }
-
-  function endPath(): PathRevision {
-    const { positions } = revisePath();
-    return { ...holdPosition(), positions };
-  }
-
-  /** To be called after each point that is stored at `getPosition()`. */
-  function addSample(): PathRevision {
-    if (hasMeasuredSpeed()) return holdPosition();
-    samples.push(createSample(smoothedFix));
-    const offsetM = getOffsetM(smoothedFix);
-    const departureM = DEPARTURE_RADII * errorRadiusM;
-    if (offsetM >= departureM) return revisePath();
-    const standstill = findStandstill(samples, errorRadiusM);
-    if (standstill) return endPathAt(standstill.center, standstill.startIndex);
-    if (timeSec - samples[0].timeSec > departureM / MIN_DEPARTURE_SPEED_MPS) return holdPosition();
-    if (reachM !== null && offsetM > reachM) {
-      followFixes(offsetM - reachM);
-      reachM = offsetM;
+  /** Returns the position of the next point. */
+  function advancePosition(): Coordinate {
+    const stepM = getAllowedStepM();
+    if (stepM > 0) {
+      approachTarget(position, smoothedFix, stepM / getSeparationM(position, smoothedFix));
+      backlogM = clampToRange(backlogM - stepM, -getMaxLagM(), getMaxLagM());
+      // In a halt, the fixes can be far from a position that lags, but not from `finalizedFix`.
+      isMoving ||= !hasMeasuredSpeed() && getSeparationM(finalizedFix, smoothedFix) > getMaxLagM();
     }
-    return { positions: [position], provisionalCount: samples.length - 1 };
+    return getCoordinate(position);
   }
 
-  /** Decides the provisional points with no further hindsight. */
-  function finalizePath(): PathRevision {
-    if (reachM === null) return holdPosition();
-    const revision = samples.length === 1 ? holdPosition() : endPath();
-    // The user has not halted, so the position keeps following the fixes.
-    reachM = 0;
+  /** Fits the provisional points. The last `remainingCount` of them stay provisional. */
+  function revisePath(remainingCount: number): Revision {
+    const fittedCount = isMoving ? provisionalCount : 0;
+    provisionalCount = remainingCount;
+    fittedAtSec = smoothedFix.timeSec;
+    if (fittedCount === 0) {
+      lastFinalPosition = moveSample(smoothedFix, position);
+      return { changes: [], provisionalCount };
+    }
+    // The center of a rest moves a little with each fit, so a rest with a final point stays there.
+    const path = fitPath(samples)
+      .slice(-fittedCount - 1)
+      .map((sample, _, [first]) =>
+        getSeparationM(first, sample) > 0 ? sample : lastFinalPosition,
+      );
+    approachTarget(position, path[fittedCount], 1);
+    backlogM = 0;
+    isMoving = path[fittedCount] !== lastFinalPosition && !hasMeasuredSpeed();
+    lastFinalPosition = path[fittedCount - remainingCount];
+    return { changes: path.slice(1).map(getCoordinate), provisionalCount };
+  }
+
+  /** Decides the provisional points without waiting for later fixes. */
+  function finalizePath(): Revision {
+    const revision = revisePath(0);
+    approachTarget(finalizedFix, smoothedFix, 1);
+    samples = [moveSample(smoothedFix, position)];
+    return revision;
+  }
+
+  function countRecentSamples(maxAgeSec: number): number {
+    return samples.filter(({ timeSec }) => smoothedFix.timeSec - timeSec <= maxAgeSec).length;
+  }
+
+  /** To be called after each point that is stored at `advancePosition()`. */
+  function addSample(): Revision {
+    samples.push(moveSample(smoothedFix, smoothedFix));
+    provisionalCount++;
+    if (hasMeasuredSpeed()) return finalizePath();
+    if (smoothedFix.timeSec - fittedAtSec < FIT_INTERVAL_SEC)
+      return { changes: [], provisionalCount };
+    const revision = revisePath(Math.min(provisionalCount, countRecentSamples(WINDOW_RADIUS_SEC)));
+    samples = samples.slice(-countRecentSamples(2 * WINDOW_RADIUS_SEC) - 1);
     return revision;
   }
 
   /** Returns the distance covered since the last sample. */
   function getStepM(): number {
-    return getDistanceM(samples[samples.length - 1], hasMeasuredSpeed() ? position : smoothedFix);
+    if (hasMeasuredSpeed()) return getAllowedStepM();
+    return getSeparationM(samples[samples.length - 1], smoothedFix);
   }
 
-  return { addFix, addSample, finalizePath, getStepM, getPosition: () => position };
+  return { addFix, advancePosition, addSample, finalizePath, getStepM };
 }

@@ -1,7 +1,7 @@
 import type { FilteredFix } from '../location/locationFilter';
 import type { TrackPoint } from '../model/track';
 import { createElevationFilter } from './elevationFilter';
-import { createPositionFilter, type PathRevision } from './positionFilter';
+import { createPositionFilter } from './positionFilter';
 import type { TrackBuffer } from './trackBuffer';
 
 const SAMPLING_DISTANCE_M = 5;
@@ -29,29 +29,30 @@ export function createSegmentRecorder(
   let sampledAtSec = first.timeSec;
   let gapEndedAtSec = -Infinity;
 
-  function appendPoint(changes?: typeof start): void {
-    const { lat, lon } = positions.getPosition();
-    const point: TrackPoint = { lat, lon, timestampMs: recordedFix.fix.timestampMs, ...changes };
+  function createPoint(): TrackPoint {
+    const point: TrackPoint = positions.advancePosition();
     const elevationM = elevations.getElevationM();
+    point.timestampMs = recordedFix.fix.timestampMs;
     if (elevationM !== null) point.ele = elevationM;
-    buffer.appendPoint(point);
-    sampledAtSec = recordedFix.timeSec;
-  }
-
-  function applyRevision(revision: PathRevision): void {
-    buffer.revisePoints(revision.positions);
-    buffer.finalizePoints(revision.provisionalCount);
+    return point;
   }
 
   function storeSample(): void {
-    appendPoint();
-    applyRevision(positions.addSample());
+    buffer.appendPoint(createPoint());
+    sampledAtSec = recordedFix.timeSec;
+    const path = positions.addSample();
+    const profile = elevations.addSample();
+    buffer.revisePoints(path.changes);
+    buffer.revisePoints(profile.changes);
+    buffer.finalizePoints(Math.max(path.provisionalCount, profile.provisionalCount));
   }
 
   function storeFinalSample(): void {
     elevations.removeLag();
     if (recordedFix.timeSec > sampledAtSec) storeSample();
-    applyRevision(positions.finalizePath());
+    buffer.revisePoints(positions.finalizePath().changes);
+    elevations.finalizeElevations();
+    buffer.finalizePoints(0);
   }
 
   function recordFix(filteredFix: FilteredFix): void {
@@ -62,7 +63,7 @@ export function createSegmentRecorder(
       // A break of no length and no duration keeps the shift out of the ascent.
       storeFinalSample();
       elevations = createElevationFilter();
-      appendPoint({ isAfterBreak: true });
+      buffer.appendPoint({ ...createPoint(), isAfterBreak: true });
     } else if (
       filteredFix.timeSec - sampledAtSec >= SAMPLING_INTERVAL_SEC ||
       positions.getStepM() >= SAMPLING_DISTANCE_M
@@ -87,7 +88,7 @@ export function createSegmentRecorder(
   }
 
   elevations.addFix(first);
-  appendPoint(start);
+  buffer.appendPoint({ ...createPoint(), ...start });
   return {
     addFix,
     finalize: finalizeSegment,

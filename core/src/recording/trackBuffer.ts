@@ -1,60 +1,53 @@
-import { getDistanceM } from '../geometry/sphere';
-import type { Coordinate, TrackPoint } from '../model/track';
+import type { TrackPoint } from '../model/track';
 import { createStatisticsAccumulator, type TrackStatistics } from '../statistics/trackStatistics';
 
 export type TrackBuffer = ReturnType<typeof createTrackBuffer>;
 
+export interface Revision {
+  /** New values for the last points. Empty when all stay as they are. */
+  changes: readonly Partial<TrackPoint>[];
+  /** The number of last points that a later revision can still change. */
+  provisionalCount: number;
+}
+
 /**
- * Appends to `points` in place and keeps their statistics. A new point is provisional: its position
- * can be revised until it is finalized. The points that are present at the start are final.
+ * Appends to `points` in place and keeps their statistics. A new point is provisional: it can be
+ * revised until it is finalized. The points that are present at the start are final.
  */
 export function createTrackBuffer(points: TrackPoint[]) {
-  const allPoints = createStatisticsAccumulator();
-  const finalPoints = createStatisticsAccumulator();
-  let finalCount = 0;
-  let provisionalDistanceM = 0;
+  const final = { accumulator: createStatisticsAccumulator(), pointCount: 0 };
+  /** Continues `final` over provisional points. `null` after a revision. */
+  let provisional: typeof final | null = null;
 
-  function getStepM(index: number): number {
-    const isSegmentStart = index === 0 || points[index].isAfterBreak;
-    return isSegmentStart ? 0 : getDistanceM(points[index - 1], points[index]);
+  function accumulatePoints(sums: typeof final, pointCount: number): void {
+    while (sums.pointCount < pointCount) sums.accumulator.addPoint(points[sums.pointCount++]);
   }
 
-  function appendPoint(point: TrackPoint): void {
-    points.push(point);
-    allPoints.addPoint(point);
-    provisionalDistanceM += getStepM(points.length - 1);
-  }
-
-  /** Replaces the last points with new objects at `positions`. The distance follows at `finalizePoints`. */
-  function revisePoints(positions: readonly Coordinate[]): void {
-    const startIndex = points.length - positions.length;
-    positions.forEach(({ lat, lon }, offset) => {
-      points[startIndex + offset] = { ...points[startIndex + offset], lat, lon };
+  /** Replaces the last points with new objects. */
+  function revisePoints(changes: Revision['changes']): void {
+    if (changes.length === 0) return;
+    const startIndex = points.length - changes.length;
+    changes.forEach((change, offset) => {
+      points[startIndex + offset] = { ...points[startIndex + offset], ...change };
     });
-  }
-
-  function finalizePoints(provisionalCount: number): void {
-    while (finalCount < points.length - provisionalCount)
-      finalPoints.addPoint(points[finalCount++]);
-    provisionalDistanceM = 0;
-    for (let index = finalCount; index < points.length; index++)
-      provisionalDistanceM += getStepM(index);
+    provisional = null;
   }
 
   function getStatistics(): TrackStatistics {
-    if (finalCount === points.length) return finalPoints.getStatistics();
-    const statistics = allPoints.getStatistics();
-    statistics.distanceM = finalPoints.getDistanceM() + provisionalDistanceM;
-    return statistics;
+    if (final.pointCount === points.length) return final.accumulator.getStatistics();
+    if (!provisional || provisional.pointCount < final.pointCount)
+      provisional = { accumulator: final.accumulator.createCopy(), pointCount: final.pointCount };
+    accumulatePoints(provisional, points.length);
+    return provisional.accumulator.getStatistics();
   }
 
-  points.forEach(allPoints.addPoint);
-  finalizePoints(0);
+  accumulatePoints(final, points.length);
   return {
-    appendPoint,
     revisePoints,
-    finalizePoints,
     getStatistics,
-    getFinalCount: () => finalCount,
+    appendPoint: (point: TrackPoint) => points.push(point),
+    finalizePoints: (provisionalCount: number) =>
+      accumulatePoints(final, points.length - provisionalCount),
+    getFinalCount: () => final.pointCount,
   };
 }

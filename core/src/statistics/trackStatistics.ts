@@ -19,23 +19,28 @@ interface StatisticsAccumulator {
   getDistanceM: () => number;
   /** Returns the statistics of the points added so far. */
   getStatistics: () => TrackStatistics;
+  createCopy: () => StatisticsAccumulator;
+}
+
+interface Sums extends Pick<TrackStatistics, 'distanceM' | 'ascentM' | 'descentM'> {
+  durationMs: number;
+  previousPoint?: TrackPoint;
+  previousTimestampMs?: number;
+  countedElevationM?: number;
+  lastElevationM?: number;
+  secondLastElevationM?: number;
 }
 
 /**
  * Sums a track point by point in constant time per point. Elevations pass a 3-point moving
  * average; the first and last elevation of a segment have no two neighbours and stay as they are.
  */
-export function createStatisticsAccumulator(): StatisticsAccumulator {
-  const coverage = createCoverageAccumulator();
-  let distanceM = 0;
-  let ascentM = 0;
-  let descentM = 0;
-  let durationMs = 0;
-  let previousPoint: TrackPoint | undefined;
-  let previousTimestampMs: number | undefined;
-  let countedElevationM: number | undefined;
-  let lastElevationM: number | undefined;
-  let secondLastElevationM: number | undefined;
+export function createStatisticsAccumulator(
+  sums: Sums = { distanceM: 0, ascentM: 0, descentM: 0, durationMs: 0 },
+  coverage = createCoverageAccumulator(),
+): StatisticsAccumulator {
+  let { distanceM, ascentM, descentM, durationMs, previousPoint, previousTimestampMs } = sums;
+  let { countedElevationM, lastElevationM, secondLastElevationM } = sums;
 
   function getCountableChangeM(elevationM: number | undefined): number {
     if (elevationM === undefined || countedElevationM === undefined) return 0;
@@ -86,6 +91,12 @@ export function createStatisticsAccumulator(): StatisticsAccumulator {
       previousPoint = point;
     },
     getDistanceM: () => distanceM,
+    createCopy() {
+      const totals = { distanceM, ascentM, descentM, durationMs };
+      const elevations = { countedElevationM, lastElevationM, secondLastElevationM };
+      const copy = { ...totals, ...elevations, previousPoint, previousTimestampMs };
+      return createStatisticsAccumulator(copy, coverage.createCopy());
+    },
     getStatistics() {
       const finalChangeM = getCountableChangeM(lastElevationM);
       return {

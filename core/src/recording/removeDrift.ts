@@ -1,0 +1,152 @@
+import { clampToRange } from '../math/clampToRange';
+import { getLocalCovariances, type PrincipalAxes, type TimedVector } from './localCovariance';
+import { moveSample, type PathSample } from './pathSample';
+import { smoothPath } from './smoothPath';
+
+/** Each low-pass filter splits one octave off the path. Slower movement is always kept. */
+const BAND_TIME_CONSTANTS_SEC = [3, 6, 12, 24, 48];
+/** The unit of a band: the standard deviation of drift in the octave where it is largest. */
+const BAND_UNIT_RADII = 0.15;
+/** Variances are means over this time on either side of a sample. */
+export const WINDOW_RADIUS_SEC = 450;
+/** Limits the weight of a corner in a variance, in squared band units. White noise needs more. */
+const MAX_SAMPLE_POWER = { fastestBand: 20, otherBands: 8 };
+/** Range of the drift's variance in squared band units. Only white noise exceeds it. */
+const DRIFT_VARIANCE = { min: 0.03, max: 1.1 };
+/** For drift alone, the minor variance is about this factor below the true one. */
+const MINOR_VARIANCE_BIAS = 1.3;
+/** The variance of a random walk doubles from one octave to the next. Movement grows faster. */
+const MAX_DRIFT_GROWTH_PER_BAND = 2.5;
+/** A band has one independent value in this many time constants. */
+const CORRELATION_TIME_CONSTANTS = 4;
+/** Standard errors by which a log variance must exceed that of drift to be kept in part, or whole. */
+const Z_SCORE = { min: 1.8, max: 2.3 };
+/** An oscillation within 32° of the course is a change of pace, and adds no distance. */
+const MAX_COURSE_COSINE = 0.85;
+/** A single displacement is half kept at this multiple of the drift's variance. */
+const DISPLACEMENT_POWER_RATIO = 20;
+
+/** What a band and all faster ones show around one sample. */
+interface Estimate {
+  driftVariance: number;
+  /** Unit vector along which the path swings to and fro, as on switchbacks. */
+  axis: { x: number; y: number };
+  /** Fractions that are movement: along `axis`, and in any direction, as on a winding path. */
+  axialGain: number;
+  isotropicGain: number;
+}
+
+const INITIAL_ESTIMATE: Estimate = {
+  driftVariance: Infinity,
+  axis: { x: 1, y: 0 },
+  axialGain: 0,
+  isotropicGain: 0,
+};
+
+/**
+ * Drift has no preferred direction, so `minorVariance` measures it. That measure is noisy: below 1,
+ * which the reported accuracy implies, the estimate is the geometric mean of the two.
+ */
+function estimateDriftVariance(minorVariance: number, fasterBandVariance: number): number {
+  const geometricMean = Math.sqrt(Math.abs(minorVariance));
+  return Math.min(
+    Math.max(DRIFT_VARIANCE.min, geometricMean, minorVariance * MINOR_VARIANCE_BIAS),
+    Math.max(DRIFT_VARIANCE.max, fasterBandVariance),
+    MAX_DRIFT_GROWTH_PER_BAND * fasterBandVariance,
+  );
+}
+
+function getGain(varianceRatio: number, standardError: number): number {
+  if (varianceRatio <= 1) return 0;
+  const zScore = Math.log(varianceRatio) / standardError;
+  return clampToRange((zScore - Z_SCORE.min) / (Z_SCORE.max - Z_SCORE.min), 0, 1);
+}
+
+function updateEstimate(
+  faster: Estimate,
+  { majorVariance, minorVariance, angleRad, spanSec }: PrincipalAxes,
+  timeConstantSec: number,
+  courseRad: number,
+): Estimate {
+  const driftVariance = estimateDriftVariance(minorVariance, faster.driftVariance);
+  const standardError = Math.sqrt((CORRELATION_TIME_CONSTANTS * timeConstantSec) / spanSec);
+  const axialGain = getGain(majorVariance / driftVariance, standardError);
+  // Chance rarely raises the variances of both axes.
+  const isotropicGain = getGain(minorVariance / driftVariance, standardError / 2);
+  const isNewAxis =
+    axialGain > faster.axialGain && Math.abs(Math.cos(angleRad - courseRad)) < MAX_COURSE_COSINE;
+  return {
+    driftVariance,
+    axis: isNewAxis ? { x: Math.cos(angleRad), y: Math.sin(angleRad) } : faster.axis,
+    axialGain: isNewAxis ? axialGain : faster.axialGain,
+    isotropicGain: Math.max(isotropicGain, faster.isotropicGain),
+  };
+}
+
+/** Subtracts from `sample`, in place, the part of `vector` that is no movement. */
+function subtractDrift(
+  sample: PathSample,
+  vector: TimedVector,
+  driftVariance: number,
+  { axis, axialGain, isotropicGain }: Estimate,
+): void {
+  const keptLength = axialGain * (vector.x * axis.x + vector.y * axis.y);
+  const x = vector.x - keptLength * axis.x;
+  const y = vector.y - keptLength * axis.y;
+  const ratio = (x * x + y * y) / (DISPLACEMENT_POWER_RATIO * driftVariance);
+  const driftFraction = (1 - isotropicGain) / (1 + ratio * ratio * ratio);
+  const scaleM = driftFraction * sample.errorRadiusM * BAND_UNIT_RADII;
+  sample.eastM -= x * scaleM;
+  sample.northM -= y * scaleM;
+}
+
+/** Returns bands and a trend whose sum is `samples`. */
+function splitIntoBands(samples: readonly PathSample[]) {
+  let trend = samples;
+  const bands = BAND_TIME_CONSTANTS_SEC.map((timeConstantSec) => {
+    const path = trend;
+    trend = smoothPath(path, timeConstantSec);
+    return path.map(({ eastM, northM, timeSec, errorRadiusM }, index) => ({
+      x: (eastM - trend[index].eastM) / (errorRadiusM * BAND_UNIT_RADII),
+      y: (northM - trend[index].northM) / (errorRadiusM * BAND_UNIT_RADII),
+      timeSec,
+    }));
+  });
+  return { bands, trend };
+}
+
+function getCoursesRad(path: readonly PathSample[]): number[] {
+  return path.map((sample, index) => {
+    const previous = path[Math.max(0, index - 1)];
+    return Math.atan2(sample.northM - previous.northM, sample.eastM - previous.eastM);
+  });
+}
+
+/**
+ * Returns the path of a moving user, with the same ends. Of each octave it keeps what drift cannot
+ * explain: a large displacement, such as a corner, or a small one that recurs for minutes.
+ */
+export function removeDrift(samples: readonly PathSample[]): PathSample[] {
+  const { bands, trend } = splitIntoBands(samples);
+  const coursesRad = getCoursesRad(trend);
+  let estimates = samples.map(() => INITIAL_ESTIMATE);
+  const bandEstimates = bands.map((band, bandIndex) => {
+    const maxPower = MAX_SAMPLE_POWER[bandIndex === 0 ? 'fastestBand' : 'otherBands'];
+    estimates = getLocalCovariances(band, WINDOW_RADIUS_SEC, maxPower).map((axes, index) =>
+      updateEstimate(estimates[index], axes, BAND_TIME_CONSTANTS_SEC[bandIndex], coursesRad[index]),
+    );
+    return estimates;
+  });
+
+  const path = samples.map((sample) => moveSample(sample, sample));
+  bands.forEach((band, bandIndex) => {
+    const slowerEstimates = bandEstimates[Math.min(bandIndex + 1, bands.length - 1)];
+    bandEstimates[bandIndex].forEach((estimate, index) => {
+      // The hairpins of an oscillation lie one octave above it, unless white noise hides them there.
+      const slower = slowerEstimates[index];
+      const gains = slower.driftVariance >= estimate.driftVariance ? slower : estimate;
+      subtractDrift(path[index], band[index], estimate.driftVariance, gains);
+    });
+  });
+  return path;
+}

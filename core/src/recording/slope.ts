@@ -1,0 +1,91 @@
+import type { Motion } from '../location/motion';
+import { DRIFT_TIME_SEC } from './altitudeError';
+import { smoothValue } from './lowPass';
+
+/** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
+const SMOOTHING_LENGTH_PER_ERROR = 18;
+const MAX_SMOOTHING_SEC = 35;
+const RATE_SMOOTHING_SEC = 60;
+/**
+ * A top lasts as long as the user needs to climb one standard deviation of the error. Drift raises
+ * a top that lasts longer than this, so it gets more smoothing. A shorter one would be cut, and gets less.
+ */
+const NEUTRAL_TOP_SEC = 50;
+/** On level ground, heights get this multiple of the smoothing. */
+const LEVEL_SMOOTHING_FACTOR = 2.5;
+/** A climb or descent counts once it exceeds this many standard deviations of the smoothed error. */
+const REVERSAL_DEVIATIONS = 3.5;
+/** It must also exceed the drift that is too slow for the error's estimate, and 5 m in all. */
+const SLOW_DRIFT_M = 1.5;
+const MIN_REVERSAL_M = 5;
+/** A user who makes no horizontal progress rarely climbs. */
+const REST_REVERSAL_FACTOR = 2;
+
+/** The current climb or descent. */
+export interface Slope {
+  /** 1 in a climb, -1 in a descent, and 0 before the first of them. */
+  direction: number;
+  timeSec: number;
+  altitudeM: number;
+  smoothedM: number;
+  /** Mean absolute rate of change of `smoothedM`. */
+  rateMps: number;
+  /** The altitude, smoothed to suit `rateMps`. */
+  heightM: number;
+  /** The highest `heightM` of the climb, or the lowest of the descent. */
+  extremeHeightM: number;
+}
+
+interface SlopeInput {
+  timeSec: number;
+  altitudeM: number;
+  /** Standard deviation of the drift. Positive. */
+  errorM: number;
+  motion: Motion;
+}
+
+export function createSlope(timeSec: number, altitudeM: number): Slope {
+  return {
+    direction: 0,
+    timeSec,
+    altitudeM,
+    smoothedM: altitudeM,
+    rateMps: 0,
+    heightM: altitudeM,
+    extremeHeightM: altitudeM,
+  };
+}
+
+function getReversalThresholdM({ errorM, motion }: SlopeInput, smoothingSec: number): number {
+  const smoothedErrorM = errorM * Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
+  const thresholdM = Math.max(MIN_REVERSAL_M, SLOW_DRIFT_M + REVERSAL_DEVIATIONS * smoothedErrorM);
+  return motion.kind === 'resting' ? thresholdM * REST_REVERSAL_FACTOR : thresholdM;
+}
+
+/** Updates `slope` in place. */
+export function advanceSlope(slope: Slope, input: SlopeInput): void {
+  const { timeSec, altitudeM, errorM, motion } = input;
+  const stepSec = timeSec - slope.timeSec;
+  const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * errorM;
+  const smoothingSec = Math.min(MAX_SMOOTHING_SEC, smoothingLengthM / motion.speedMps);
+  const smoothedM = smoothValue(slope.smoothedM, altitudeM, stepSec, smoothingSec);
+  const rateMps = Math.abs(smoothedM - slope.smoothedM) / stepSec;
+  slope.timeSec = timeSec;
+  slope.altitudeM = altitudeM;
+  slope.smoothedM = smoothedM;
+  slope.rateMps = smoothValue(slope.rateMps, rateMps, stepSec, RATE_SMOOTHING_SEC);
+
+  const topSec = errorM / slope.rateMps;
+  const heightSmoothingSec = Math.min(
+    LEVEL_SMOOTHING_FACTOR * smoothingSec,
+    (topSec * topSec) / NEUTRAL_TOP_SEC,
+  );
+  slope.heightM = smoothValue(slope.heightM, altitudeM, stepSec, heightSmoothingSec);
+
+  const changeM = slope.heightM - slope.extremeHeightM;
+  const isContinued = changeM * slope.direction > 0;
+  if (isContinued || Math.abs(changeM) > getReversalThresholdM(input, smoothingSec)) {
+    slope.direction = Math.sign(changeM);
+    slope.extremeHeightM = slope.heightM;
+  }
+}
