@@ -7,6 +7,7 @@ import {
 } from '@forcella/test/builders/guidedRoute';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { offsetCoordinate } from '../../geometry/sphere';
 import { isSilent } from './announcement';
 
 // prettier-ignore
@@ -133,4 +134,11 @@ it('speaks a turn at the start before the distance to go', () => {
   const route = createRouteWithManeuvers(LINE, createTurns(20));
   const replay = replaySession(route, createWalk(LINE));
   expect(replay.filterByType('decisionAhead', 'remainder')[0].type).toBe('decisionAhead');
+});
+
+it('speaks a turn just after the start when GPS error puts the first fix beyond it', () => {
+  const route = createRouteWithManeuvers(LINE, createTurns(12));
+  const addError = (position) => ({ ...offsetCoordinate(position, 0, 18), accuracyM: 15 });
+  const replay = replaySession(route, createWalk(LINE, { addError }).slice(0, 5));
+  expect(replay.filterByType('decisionReached')).toMatchObject([{ isSilent: false }]);
 });

@@ -23,6 +23,8 @@ import { scheduleReminder } from './offRouteReminder';
  * junction, from which left and right do not apply.
  */
 const JOIN_JUNCTION_RADIUS_M = 15;
+/** A first fix up to 30 m along the route may be that of a user who stands at its start. */
+const MAX_START_ERROR_M = 30;
 /** The direction in which the route continues is taken this far ahead. */
 const CONTINUATION_OFFSET_M = 10;
 
@@ -71,7 +73,11 @@ function applyEvent(route: GuidedRoute, session: Session, event: ProgressEvent):
   switch (event) {
     case 'routeJoined':
     case 'routeRejoined': {
-      const cursor = createJoinCursor(route, distanceAlongM);
+      const isFirstFix = event === 'routeJoined' && !session.isApproachAnnounced;
+      const cursor =
+        isFirstFix && distanceAlongM < MAX_START_ERROR_M
+          ? createAnnouncementCursor(distanceAlongM)
+          : createJoinCursor(route, distanceAlongM);
       return { ...session, cursor, isApproachAnnounced: false };
     }
     case 'routeLeft':
