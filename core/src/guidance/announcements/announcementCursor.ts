@@ -2,13 +2,13 @@ import { z } from 'zod';
 import type { Maneuver } from '../maneuvers/maneuver';
 import type { GuidedRoute } from '../session/guidedRoute';
 
-/** The direction along the route changes after this distance, which exceeds the GPS jitter. */
+/** The direction along the route changes after 15 m, which exceeds the GPS jitter. */
 const DIRECTION_HYSTERESIS_M = 15;
-/** After going back this far, the user hears the maneuvers ahead again. Drift stays below it. */
+/** After going back 50 m, the user hears the maneuvers ahead again. Drift stays below it. */
 const REWIND_DISTANCE_M = 50;
-/** Between switchbacks, the position along the route can be corrected by this much. */
+/** Between switchbacks, the position along the route can be corrected by 200 m. */
 const MAX_CORRECTION_M = 200;
-/** A turn from geometry and the same turn at its junction lie at most this far apart. */
+/** A turn from geometry and the same turn at its junction lie at most 25 m apart. */
 const MAX_MANEUVER_SHIFT_M = 25;
 
 /** Identifies an announced maneuver, also in a list that was built anew. */

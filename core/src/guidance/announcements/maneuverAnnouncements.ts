@@ -9,7 +9,7 @@ import {
 } from './decisionAnnouncements';
 import { MAX_OVERSHOOT_M } from './timing';
 
-/** A notice this close behind a decision need not wait until that is announced. */
+/** A notice within 15 m behind a decision need not wait until that is announced. */
 const NOTICE_TOLERANCE_M = 15;
 const NOTICE_LISTS = ['warnings', 'notices'] as const;
 

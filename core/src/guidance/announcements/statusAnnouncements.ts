@@ -25,7 +25,7 @@ import { scheduleReminder } from './offRouteReminder';
 const JOIN_JUNCTION_RADIUS_M = 15;
 /** A first fix up to 30 m along the route may be that of a user who stands at its start. */
 const MAX_START_ERROR_M = 30;
-/** The direction in which the route continues is taken this far ahead. */
+/** The direction in which the route continues is taken 10 m ahead. */
 const CONTINUATION_OFFSET_M = 10;
 
 export function getDirection({ courseDeg }: Motion, bearingDeg: number): AnnouncedDirection {

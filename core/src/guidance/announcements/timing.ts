@@ -25,7 +25,7 @@ const MAX_ACCURACY_MARGIN_M = 10;
 export const MAX_OVERSHOOT_M = 3;
 const NOTICE_LEAD_FACTOR = 2;
 const SPEECH_DURATION_SEC = 4;
-/** Closer to a junction than this, the user cannot tell whether it counts as the first. */
+/** Within 12 m of a junction, the user cannot tell whether it counts as the first. */
 const JUNCTION_CLEARANCE_M = 12;
 const MIN_REACHED_LEAD_M = 5;
 /** The route is searched for a hairpin within 100 m of a decision, in steps of 10 m. */

@@ -10,7 +10,7 @@ import {
   type TimeProfile,
 } from '../../statistics/timeProfile';
 
-/** The pace is measured over intervals of this length, which GPS drift does not cover. */
+/** The pace is measured over intervals of 50 m, which GPS drift does not cover. */
 const MIN_INTERVAL_M = 50;
 /** A longer interval is a shortcut or a signal gap. */
 const MAX_INTERVAL_M = 200;

@@ -3,10 +3,10 @@ import type { RoutingProfile } from '../../model/activity';
 import type { Exit, RouteJunction } from './routeJunctions';
 import { MAX_STRAIGHT_DEG } from './turnAngle';
 
-/** A street and a path that leave within this angle of each other run side by side. */
+/** A street and a path that leave within 8° of each other run side by side. */
 const MAX_PARALLEL_DEG = 8;
 
-/** A route that bends more than this at a junction does not look like the way on. */
+/** A route that bends more than 60° at a junction does not look like the way on. */
 const MAX_BEND_DEG = 60;
 
 /** How large a way looks on the ground. */

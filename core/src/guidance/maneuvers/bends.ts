@@ -9,7 +9,7 @@ import type { SlicedTask } from '../../tasks/slicedTask';
 /** A bend's angle is measured between the points where the route enters and leaves this circle. */
 const BEND_RADIUS_M = 25;
 const MIN_BEND_DEG = 40;
-/** Closer corners are one bend. If they turn to the same side, twice this distance applies. */
+/** Corners within 20 m are one bend, or within 40 m if they turn to the same side. */
 const MIN_BEND_SPACING_M = 20;
 /** A bend that does not show in this wider circle is a wiggle of the path. */
 const COURSE_RADIUS_M = 70;

@@ -5,16 +5,16 @@ import type { Side } from './maneuver';
 import type { Exit, RouteJunction } from './routeJunctions';
 import { describeTurn, MAX_STRAIGHT_DEG } from './turnAngle';
 
-/** Up to this angle, an exit leads ahead. Beyond it, taking the exit is a turn. */
+/** Up to 45°, an exit leads ahead. Beyond it, taking the exit is a turn. */
 const MAX_AHEAD_DEG = 45;
-/** An exit that bends this much more than the one to take is not mistaken for the way on. */
+/** An exit that bends 35° more than the one to take is not mistaken for the way on. */
 const DISTINCT_ANGLE_DEG = 35;
 /**
  * Replaces `DISTINCT_ANGLE_DEG` where the way class changes, so the surface cannot identify the
  * exit.
  */
 const DISTINCT_ANGLE_AT_PATH_END_DEG = 55;
-/** An exit that bends this much more than the one to take joins from behind. */
+/** An exit that bends 85° more than the one to take joins from behind. */
 const MERGING_ANGLE_DEG = 85;
 
 type JunctionInstruction =

@@ -6,13 +6,13 @@ import type { Maneuver, ManeuverBranch, Side } from './maneuver';
 import { listRouteJunctions, type RouteJunction } from './routeJunctions';
 import { getSide } from './turnAngle';
 
-/** No maneuver is announced from further away than this. */
+/** No maneuver is announced from further away than 250 m. */
 const MAX_PRECEDING_DISTANCE_M = 250;
-/** A branch that bends this much more than the announced one is not mistaken for it. */
+/** A branch that bends 60° more than the announced one is not mistaken for it. */
 const MAX_MISTAKABLE_ANGLE_DEG = 60;
-/** A street and the sidewalks and cycle lanes within this angle of it are one branch. */
+/** A street and the sidewalks and cycle lanes within 8° of it are one branch. */
 const MAX_SAME_WAY_DEG = 8;
-/** A fork this close before a roundabout is the island that splits its entry from its exit. */
+/** A fork within 45 m before a roundabout is the island that splits its entry from its exit. */
 const MAX_SPLITTER_LENGTH_M = 45;
 
 function listBranches({ taken, others }: RouteJunction): ManeuverBranch[] {

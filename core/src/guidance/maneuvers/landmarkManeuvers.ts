@@ -6,7 +6,7 @@ import { getManeuverPosition, type LandmarkManeuver } from './maneuver';
 /** A path that passes below a summit does not reach it, whereas huts and saddles are wide. */
 const MAX_OFFSET_M: Record<LandmarkManeuver['kind'], number> = { hut: 60, peak: 30, saddle: 50 };
 
-/** A saddle this close to a hut or a peak along the route is the same stop. */
+/** A saddle within 100 m of a hut or a peak along the route is the same stop. */
 const MIN_SADDLE_SPACING_M = 100;
 
 function isAnnounceable(

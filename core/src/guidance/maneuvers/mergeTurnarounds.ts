@@ -4,7 +4,7 @@ import type { RoutePoint } from '../../route-index/routeIndex';
 import { findCrossing } from './bends';
 import type { Maneuver } from './maneuver';
 
-/** Consecutive turnarounds this close together happen at one spot. */
+/** Consecutive turnarounds within 50 m of each other happen at one spot. */
 const MAX_GROUP_RADIUS_M = 50;
 /** Where the route enters and leaves a circle of this radius tells whether it returns. */
 const COURSE_RADIUS_M = 70;

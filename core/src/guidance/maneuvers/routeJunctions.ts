@@ -12,10 +12,10 @@ import type { Coordinate } from '../../model/track';
 import { isStreet } from './alternatives';
 import { findRoundabout, getExitNumber, isOnRing } from './roundabout';
 
-/** A user sees nodes this close together as one junction, up to the total extent below. */
+/** A user sees nodes within 12 m of each other as one junction, up to an extent of 24 m. */
 const MAX_NODE_SPACING_M = 12;
 const MAX_JUNCTION_EXTENT_M = 24;
-/** Two branches that leave this far apart and within this angle cannot share one instruction. */
+/** Two branches that leave at least 5 m apart and within 35° cannot share one instruction. */
 const MIN_DISTINCT_SPACING_M = 5;
 const MAX_SAME_DIRECTION_DEG = 35;
 /** A branch's direction is that of its first metres, as seen from the junction. */

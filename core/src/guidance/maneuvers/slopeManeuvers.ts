@@ -4,7 +4,7 @@ import { VERY_STEEP_DEG } from '../../analysis/terrainAnalysis';
 import { getRoutePointAt, type RouteIndex } from '../../route-index/routeIndex';
 import { getManeuverPosition, type SlopeManeuver } from './maneuver';
 
-/** Steep stretches less than this far apart are one slope. It is twice a climber's warning distance. */
+/** Steep stretches less than 100 m apart are one slope. It is twice a climber's warning distance. */
 const MAX_INTERRUPTION_M = 100;
 /** One cell of the elevation model, below which a length means nothing. */
 const MIN_LENGTH_M = 30;

@@ -1,6 +1,6 @@
 import type { Sharpness, Side } from './maneuver';
 
-/** Up to this angle, a path leads straight on. */
+/** Up to 20°, a path leads straight on. */
 export const MAX_STRAIGHT_DEG = 20;
 const MIN_NORMAL_TURN_DEG = 55;
 const MIN_SHARP_TURN_DEG = 125;

@@ -6,13 +6,13 @@ import { getManeuverPosition, type TurnaroundManeuver } from './maneuver';
 
 /** A turnaround whose legs are shorter than 28 m gets no maneuver. */
 const MIN_LEG_M = 28;
-/** The two legs are sampled unevenly, so their ends lie up to this far apart along the path. */
+/** The two legs are sampled unevenly, so their ends lie up to 20 m apart along the path. */
 const MAX_LEG_SEPARATION_M = 20;
 /** Bounds the work per sample on a track that circles on one spot. */
 const MAX_LEG_SAMPLE_COUNT = 10;
-/** A track this close to the path was planned on the map, and has no GPS error. */
+/** A track within 1 m of the path was planned on the map, and has no GPS error. */
 const MAX_PLANNED_OFFSET_M = 1;
-/** The route leads on if the second samples before and after one lie further apart than this. */
+/** The route leads on if the second samples before and after one lie further apart than 36 m. */
 const MAX_TIP_WIDTH_M = 36;
 
 /** Indexes of a sample before and a sample after a turnaround. */

@@ -14,7 +14,7 @@ import type { Remainder } from '../session/remainder';
 import { listBlockedDistancesM } from './blockedDistances';
 import type { SearchFailure } from './searchRules';
 
-/** Less than this of a track off the mapped ways is GPS error. */
+/** Less than 100 m of a track off the mapped ways is GPS error. */
 const MIN_UNMAPPED_LENGTH_M = 100;
 
 /** `start` is the quickest way there, and `retrace` the way that the user came. */

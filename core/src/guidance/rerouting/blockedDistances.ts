@@ -3,7 +3,7 @@ import { findPasses } from '../../route-index/projection';
 import type { RouteIndex } from '../../route-index/routeIndex';
 import type { PathQuery } from '../../routing/pathQuery';
 
-/** A route that comes this close to the middle of a closure runs through it. */
+/** A route that comes within 15 m of the middle of a closure runs through it. */
 const MAX_CLOSURE_OFFSET_M = 15;
 
 /** Lists where the route runs through one of `lines`, in route order. */

@@ -11,7 +11,7 @@ import { createGuidedRoute, type GuidedRoute } from '../session/guidedRoute';
 import { listSkippedLandmarks } from './skippedLandmarks';
 import { addStartManeuvers } from './startManeuvers';
 
-/** A connector goes on along the route for this long, so that the turn onto it is a maneuver. */
+/** A connector goes on along the route for 100 m, so that the turn onto it is a maneuver. */
 const OVERLAP_M = 100;
 /** Further into that overlap, the route's own maneuvers take over. */
 export const MANEUVER_OVERLAP_M = 25;

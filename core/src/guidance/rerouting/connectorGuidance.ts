@@ -10,11 +10,11 @@ import { applyFix } from '../session/applyFix';
 import { createSession, type Session } from '../session/session';
 import type { Connector } from './connector';
 
-/** The route takes over this far after the join, when the user has made the turn onto it. */
+/** The route takes over 10 m after the join, when the user has made the turn onto it. */
 const HANDOVER_DISTANCE_M = 10;
-/** The direction in which to set out is that to the point this far ahead, or to a nearer turn. */
+/** The direction in which to set out is that to the point 20 m ahead, or to a nearer turn. */
 const DEPARTURE_LENGTH_M = 20;
-/** A course within this angle of the connector follows it. Within it of the opposite, it leads away. */
+/** A course within 60° of the connector follows it. Within it of the opposite, it leads away. */
 const MAX_COURSE_ERROR_DEG = 60;
 
 /** How to set out on a connector. */

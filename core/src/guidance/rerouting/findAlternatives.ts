@@ -22,7 +22,7 @@ import { getActiveLeg, type ReroutedGuidance } from './reroutingState';
 import { retraceTrack } from './retraceTrack';
 import { createSearchRules, type TravelOptions } from './searchRules';
 
-/** Huts and car parks are wide, so their centres lie this far from a way. */
+/** Huts and car parks are wide, so their centres lie 60 m from a way. */
 const MAX_OFFSET_M = 60;
 const MAX_DETOUR_DISTANCE_M = 20_000;
 /** The search for a shelter comes last, since it takes longest where there is none. */

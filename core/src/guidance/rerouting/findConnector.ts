@@ -21,7 +21,7 @@ import { listRouteNodes, type RouteNode } from './routeNodes';
 import { createSearchRules, type SearchFailure, type TravelOptions } from './searchRules';
 import { findSnapRadiusM } from './snapRadius';
 
-/** Up to this far from where they left the route, the user has missed a fork: nothing counts as saved. */
+/** Up to 150 m from where they left the route, the user has missed a fork: nothing counts as saved. */
 const MISSED_FORK_DISTANCE_M = 150;
 /** With each metre beyond that, this many more metres of the route may be saved. */
 const SAVING_PER_DISTANCE = 4;
@@ -36,7 +36,7 @@ const MAX_LENGTHS = {
 /** Of the distance to the route. The rest allows for a route that lies beside its path. */
 const MAX_OFFSET_FRACTION = 0.6;
 const POINTS_PER_SLICE = 100;
-/** A recording this close to the route's line is on the same path. */
+/** A recording within 8 m of the route's line is on the same path. */
 const SAME_PATH_OFFSET_M = 8;
 
 export type ConnectorResult = { status: 'found'; connector: Connector } | SearchFailure;

@@ -18,9 +18,9 @@ import { getEndNodeId, listRouteNodes, type RouteNode } from './routeNodes';
 import type { SearchFailure } from './searchRules';
 import { listSkippedLandmarks } from './skippedLandmarks';
 
-/** A user this close before a junction stands at it, and means the path beyond it. */
+/** A user within 20 m before a junction stands at it, and means the path beyond it. */
 const JUNCTION_TOLERANCE_M = 20;
-/** A closure keeps this far from the user and from junctions, so that it blocks no side path. */
+/** A closure keeps 15 m from the user and from junctions, so that it blocks no side path. */
 const CLOSURE_MARGIN_M = 15;
 const MAX_CLOSURE_LENGTH_M = 300;
 /** A detour of this many metres is worth a metre of the excursion that it keeps. */

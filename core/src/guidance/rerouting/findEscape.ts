@@ -21,9 +21,9 @@ import { findSnapRadiusM } from './snapRadius';
 
 /** Limits a search that has no known target, and so spreads in all directions. */
 const MAX_ESCAPE_DISTANCES_M = { hike: 12_000, mtb: 20_000, road: 20_000 };
-/** A bus stop is chosen over the nearest road if it is at most this much further. */
+/** A bus stop is chosen over the nearest road if it is at most 1000 m further. */
 const MAX_STOP_SURPLUS_M = 1000;
-/** A point of the user's track this close to a way lies on it. */
+/** A point of the user's track within 12 m of a way lies on it. */
 const MAX_TRACK_OFFSET_M = 12;
 const TRACK_SAMPLE_SPACING_M = 25;
 

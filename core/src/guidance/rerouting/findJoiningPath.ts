@@ -15,7 +15,7 @@ import { createJoinCost, type JoinPreference } from './joinCost';
 import { getEndNodeId, type RouteNode } from './routeNodes';
 import { createFailure, type SearchFailure } from './searchRules';
 
-/** Nodes that lie this much further from the user than the anchor are no candidates. */
+/** Nodes that lie 3000 m further from the user than the anchor are no candidates. */
 const CANDIDATE_MARGIN_M = 3000;
 /** A recorded route is up to this much longer than the ways under it. */
 const LENGTH_TOLERANCE_FACTOR = 1.3;

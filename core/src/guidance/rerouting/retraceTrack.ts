@@ -4,7 +4,7 @@ import { findPasses } from '../../route-index/projection';
 import { buildRouteIndex, getElevationMAt, type RouteIndex } from '../../route-index/routeIndex';
 import type { SlicedTask } from '../../tasks/slicedTask';
 
-/** Two passages this close are one spot. The legs of a switchback are so only at its bend. */
+/** Two passages within 8 m are one spot. The legs of a switchback are so only at its bend. */
 const MAX_LOOP_GAP_M = 8;
 /** Tells a bridge from the path below it. */
 const MAX_LOOP_RISE_M = 15;

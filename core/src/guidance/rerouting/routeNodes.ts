@@ -7,7 +7,7 @@ import { getCostFactor } from '../../ways/cost';
 import { PARAMETERS } from '../progress/parameters';
 import type { GuidedRoute } from '../session/guidedRoute';
 
-/** A shorter range counts as this long for its gradient, which would otherwise be noise. */
+/** A shorter range counts as 50 m for its gradient, which would otherwise be noise. */
 const MIN_GRADIENT_LENGTH_M = 50;
 const RANGES_PER_SLICE = 300;
 

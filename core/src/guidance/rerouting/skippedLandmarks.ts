@@ -1,7 +1,7 @@
 import type { DistanceRange } from '../../analysis/ranges';
 import type { GuidedRoute } from '../session/guidedRoute';
 
-/** A landmark this close to the end of a skipped range is still visited. */
+/** A landmark within 50 m of the end of a skipped range is still visited. */
 const VISIT_MARGIN_M = 50;
 
 /** Names the summits and huts that lie in `ranges` and nowhere else after the first one's start. */

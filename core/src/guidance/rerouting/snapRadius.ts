@@ -3,7 +3,7 @@ import { snapCoordinate } from '../../routing/snapping';
 import type { TileGraph } from '../../routing/tileGraph';
 import type { TileTask } from '../../routing/tileTask';
 
-/** However good the fix, the map itself can be off by this much. */
+/** However good the fix, the map itself can be off by 10 m. */
 const MIN_ERROR_M = 10;
 
 /**

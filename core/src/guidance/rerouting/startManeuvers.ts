@@ -7,7 +7,7 @@ import { listJunctionManeuvers } from '../maneuvers/junctionManeuvers';
 import type { Maneuver } from '../maneuvers/maneuver';
 import { isSkiManeuver } from '../maneuvers/skiManeuvers';
 
-/** A user this close to a junction stands on it, and the direction of departure names the branch. */
+/** A user within 3 m of a junction stands on it, and the direction of departure names the branch. */
 const JUNCTION_RADIUS_M = 3;
 
 /** Returns the graph's own object, since a junction's branches are compared by identity. */

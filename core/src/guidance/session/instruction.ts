@@ -6,11 +6,11 @@ import { getFinishM } from '../progress/trip';
 import { findManeuverIndexAfter, type GuidedRoute } from './guidedRoute';
 import type { Session } from './session';
 
-/** A maneuver stays on display this far beyond its position, because the fix may run ahead. */
+/** A maneuver stays on display 10 m beyond its position, because the fix may run ahead. */
 const PASS_DISTANCE_M = 10;
 /** The following maneuver is shown too when it lies within this distance of the next one. */
 const MAX_FOLLOWING_GAP_M = { hike: 100, mtb: 200, road: 300 };
-/** A notice does not hide a decision that follows within this distance. */
+/** A notice does not hide a decision that follows within 50 m. */
 const MIN_NOTICE_CLEARANCE_M = 50;
 
 export interface Instruction {

@@ -6,7 +6,7 @@ import { formatRoundedDistance } from './distanceText';
 import { formatManeuver } from './maneuverText';
 import { listAlternativeWarnings } from './reroutingText';
 
-/** A maneuver closer than this is shown as due now. */
+/** A maneuver closer than 8 m is shown as due now. */
 const MIN_SHOWN_DISTANCE_M = 8;
 
 interface DisplayStateText {

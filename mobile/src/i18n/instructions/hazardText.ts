@@ -10,7 +10,7 @@ import type { TFunction } from 'i18next';
 import type { Localization } from '../localization';
 import { formatSpokenDistance, prependDistance } from './distanceText';
 
-/** A hazard that starts closer than this is announced with no distance. */
+/** A hazard that starts closer than 15 m is announced with no distance. */
 const MIN_HAZARD_DISTANCE_M = 15;
 /** Beyond 300 m, the distance follows in a second sentence, which can use kilometres or miles. */
 const MAX_PREFIX_DISTANCE_M = 300;

@@ -7,7 +7,7 @@ import { isOutOfSeason } from '@forcella/core/places/season';
 import { decodePlaceTile } from '../tiles/placeTile';
 import type { TileStore } from '../tiles/tileStore';
 
-/** After this time, the season counts as unknown, so that a weak connection delays no escape. */
+/** After 2000 ms, the season counts as unknown, so that a weak connection delays no escape. */
 const PLACE_TILE_TIMEOUT_MS = 2000;
 
 interface ShelterSearch {

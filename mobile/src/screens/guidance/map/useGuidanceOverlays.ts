@@ -15,7 +15,7 @@ import {
   getChunkIndex,
 } from './routeOverlays';
 
-/** The position dot covers this much of the line, so a finer step would only cost battery. */
+/** The position dot covers 5 m of the line, so a finer step would only cost battery. */
 const LINE_STEP_M = 5;
 
 export function useGuidanceOverlays(
