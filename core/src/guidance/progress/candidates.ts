@@ -3,13 +3,13 @@ import {
   getAdvanceNats,
   getDriftNats,
   getOffsetNats,
-  getPassNats,
   getSkipNats,
-  isOverlap,
   type MatcherStep,
   type TravelDirection,
 } from './costs';
 import { PARAMETERS } from './parameters';
+import { getPassNats } from './passCosts';
+import { getEntryNats, isSamePath, type Prior } from './prior';
 
 /** The hypothesis that the user follows `pass` in `direction`. */
 export interface Match {
@@ -32,54 +32,14 @@ export interface Candidates {
   absence: OffLineHypothesis;
 }
 
-/** A point and a direction in which the user may begin the route, whatever they did before. */
-export interface Entry {
-  distanceAlongM: number;
-  direction: TravelDirection;
-}
-
-/** The last position at which the user had followed the route forward for `commitmentM`. */
-export interface ConfirmedPosition {
-  distanceAlongM: number;
-  /** How far the user has moved since. */
-  movedM: number;
-}
-
-/** What makes some positions likelier than others, apart from the candidates of the last step. */
-interface Prior {
-  entries: readonly Entry[];
-  confirmed: ConfirmedPosition;
-  /** The direction of the matcher's result. */
-  direction: TravelDirection;
-}
-
-/**
- * Whether a user on a line beside `pass` may be following it. Once they are found to go backward on
- * that line, this holds only where the distance that they have moved would have taken them anyway.
- * Any other pass is a part of the route that merely runs nearby.
- */
-function isExpectedPass({ confirmed, direction }: Prior, pass: Pass): boolean {
-  if (direction > 0) return true;
-  const expectedM = confirmed.distanceAlongM + confirmed.movedM;
-  return getSkipNats(expectedM, pass.distanceAlongM, confirmed.movedM) < PARAMETERS.skipNats;
-}
-
-function getEntryNats(entries: readonly Entry[], pass: Pass, direction: TravelDirection): number {
-  const isAtEntry = entries.some(
-    (entry) =>
-      entry.direction === direction &&
-      Math.abs(entry.distanceAlongM - pass.distanceAlongM) <= PARAMETERS.proximityM,
-  );
-  return isAtEntry ? PARAMETERS.correctionNats : Infinity;
-}
-
 /** Returns the total cost of the cheapest way from any candidate onto `pass`, for each direction. */
 function getTransitionNats(
   { matches, absence }: Candidates,
   pass: Pass,
   step: MatcherStep,
-  confirmed: ConfirmedPosition,
+  prior: Prior,
 ) {
+  const { confirmed } = prior;
   const { turnNats, correctionNats, leaveNats } = PARAMETERS;
   const toM = pass.distanceAlongM;
   let rejoinNats = Math.min(
@@ -100,7 +60,7 @@ function getTransitionNats(
     forward = Math.min(forward, forwardNats + (direction > 0 ? 0 : correctionNats));
     backward = Math.min(backward, backwardNats + (direction < 0 ? 0 : turnNats));
     // Going backward ends by itself where the route uses the same path forward.
-    if (direction < 0 && isOverlap(previousPass, pass))
+    if (direction < 0 && isSamePath(prior, previousPass, pass))
       forward = Math.min(forward, costNats + correctionNats);
     // With no fixes, the user can get ahead without leaving the line.
     const isWithinReach = direction > 0 && toM >= fromM && toM - fromM <= step.unobservedM;
@@ -142,10 +102,10 @@ export function advanceCandidates(
   const leaderM = previous.matches.at(0)?.pass.distanceAlongM ?? previous.absence.leftAtM;
   const matches: Match[] = [];
   for (const pass of step.passes) {
-    const transitionNats = getTransitionNats(previous, pass, step, prior.confirmed);
-    const passNats = getPassNats(pass, step, leaderM, isExpectedPass(prior, pass));
-    const forward = Math.min(transitionNats.forward, getEntryNats(prior.entries, pass, 1));
-    const backward = Math.min(transitionNats.backward, getEntryNats(prior.entries, pass, -1));
+    const transitionNats = getTransitionNats(previous, pass, step, prior);
+    const passNats = getPassNats(pass, step, prior, leaderM);
+    const forward = Math.min(transitionNats.forward, getEntryNats(prior, pass, 1));
+    const backward = Math.min(transitionNats.backward, getEntryNats(prior, pass, -1));
     matches.push(
       { pass, direction: 1, costNats: forward + passNats.forward },
       { pass, direction: -1, costNats: backward + passNats.backward },

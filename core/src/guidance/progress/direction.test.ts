@@ -64,9 +64,32 @@ describe('wrong direction', () => {
     expect(eventTypes).not.toContain('positionJumped');
   });
 
+  it('lasts where the two arms of a loop come within 15 m of each other for 150 m', () => {
+    const route = '0,0 100,150 15,300 15,450 800,1000 -800,1000 0,450 0,300 -100,150 0,0';
+    const { state, eventTypes } = replayWalk(route, '0,0 -100,150 0,300 0,450 -160,560');
+    expect(state.status).toBe('wrongDirection');
+    expect(eventTypes).not.toContain('directionCorrected');
+  });
+
+  it('is detected where a part kilometres ahead runs forward 25 m beside the wrong arm', () => {
+    const route = '0,-500 0,0 1000,0 1000,-25 -600,-25 -600,-900 -900,0 0,0 0,-500';
+    const { state } = replayWalk(route, '0,-500 0,0 -200,0');
+    expect(state.status).toBe('wrongDirection');
+  });
+
+  it('is not reported to a user who reaches the stem of a round trip along its end', () => {
+    const route = '0,0 100,150 0,300 0,3000 0,300 -100,150 0,0';
+    const { states } = replayWalk(route, '0,0 -100,150 0,300 0,500');
+    expect(Math.max(...states.map(({ distanceAlongM }) => distanceAlongM))).toBeCloseTo(560, -1);
+  });
+
   it('ends for a skier on the ascent track once the recorded descent is beside it again', () => {
     const route = '0,0 0,2000 35,1900 35,1700 120,1600 120,1300 35,1200 35,100 0,0';
     expect(replayWalk(route, '0,0 0,2000 0,1100').eventTypes.at(-1)).toBe('directionCorrected');
+  });
+
+  it('is detected within 150 m where the line lies 20 m beside the path', () => {
+    expect(replayWalk(SHAPES.straight, '0,20 800,20 650,20').state.status).toBe('wrongDirection');
   });
 
   it('ends when the user turns around again', () => {

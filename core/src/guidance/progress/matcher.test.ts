@@ -69,17 +69,32 @@ describe('position on a route that overlaps itself', () => {
     expect(replayWalk(SHAPES.outAndBack, '0,0 1000,0 750,0').remainingM).toBeCloseTo(750, 0);
   });
 
+  it('moves to the return leg when the user turns back just above a hairpin', () => {
+    const route = '-2000,0 400,0 400,25 0,25 0,1500 0,25 400,25 400,0 -2000,0';
+    const { remainingM } = replayWalk(route, '0,0 400,0 400,25 370,25 400,25 400,0 250,0');
+    expect(remainingM).toBeCloseTo(2250, 0);
+  });
+
+  it('raises no alarm below a summit whose descent was recorded 15 m beside the ascent', () => {
+    const { eventTypes, remainingM } = replayWalk('0,0 2000,0 2000,15 0,15', '0,0 2000,0 1800,0');
+    expect(remainingM).toBeCloseTo(1800, 0);
+    expect(eventTypes).not.toContain('wrongDirectionDetected');
+  });
+
   it('moves to the return leg without an alarm when the user turns 40 m short', () => {
     expect(replayWalk(SHAPES.outAndBack, '0,0 1960,0 0,0').eventTypes).not.toContain(
       'wrongDirectionDetected',
     );
   });
 
-  it('takes a ski descent on the ascent track for the descent that was recorded beside it', () => {
+  it.each([
+    { offsetM: 35, line: '35,1900 35,100' },
+    { offsetM: 48, line: '20,1900 48,1400 48,100' },
+  ])('takes a skier on the ascent track to be on a descent $offsetM m beside it', ({ line }) => {
     const ascent = walkAlong('0,0 0,2000');
     const startTimestampMs = ascent.at(-1).timestampMs;
     const descent = walkAlong('0,2000 0,500', { speedMps: 15, startTimestampMs });
-    const routeIndex = createRoute('0,0 0,2000 35,1900 35,100 0,0');
+    const routeIndex = createRoute(`0,0 0,2000 ${line} 0,0`);
     expect(replayProgress(routeIndex, ascent.concat(descent)).remainingM).toBeCloseTo(500, -2);
   });
 

@@ -1,18 +1,15 @@
 import { getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
+import { clampToRange } from '../../math/clampToRange';
 import { findMinimum } from '../../math/findMinimum';
 import type { Coordinate } from '../../model/track';
 import { findPasses, type Pass } from '../../route-index/projection';
 import type { RouteIndex } from '../../route-index/routeIndex';
-import {
-  advanceCandidates,
-  type Candidates,
-  type ConfirmedPosition,
-  type Entry,
-  type Match,
-} from './candidates';
-import { getAdvanceNats, getDriftNats, getOffsetNats, isJump, type MatcherStep } from './costs';
+import { advanceCandidates, type Candidates, type Match } from './candidates';
+import { getAdvanceNats, getDriftNats, getOffsetNats, type MatcherStep } from './costs';
+import { isJump } from './overlap';
 import { PARAMETERS } from './parameters';
+import { isMergeAhead, type ConfirmedPosition, type Entry, type Prior } from './prior';
 
 /** Decides where on the route the user is, and in which direction they travel. */
 export interface Matcher {
@@ -73,10 +70,13 @@ function createStep(
   const from = matcher.stepStart ?? to;
   const lastFix = matcher.lastFix ?? filteredFix;
   const speedMps = Math.max(PARAMETERS.unobservedSpeedMps, lastFix.motion.speedMps);
+  const lengthM = getDistanceM(from, to);
   return {
     from,
     to,
-    lengthM: getDistanceM(from, to),
+    lengthM,
+    // Only the end of a long step is observed.
+    evidenceM: clampToRange(lengthM, PARAMETERS.minStepM, PARAMETERS.searchRadiusM),
     accuracyM: filteredFix.fix.accuracyM,
     unobservedM: (filteredFix.timeSec - lastFix.timeSec) * speedMps,
     passes: limitPasses(findPasses(routeIndex, to, PARAMETERS.searchRadiusM), matcher.match),
@@ -84,33 +84,58 @@ function createStep(
 }
 
 /** The previous result continues, unless another match is at the line and leads decisively. */
-function selectMatch(matches: Match[], previous: Match | null, step: MatcherStep): Match | null {
+function selectMatch(matches: Match[], previous: Match | null): Match | null {
   const maxOffsetM = previous ? PARAMETERS.maxOverlapSeparationM : PARAMETERS.proximityM;
   return findMinimum(matches, ({ pass, direction, costNats }) => {
     const isContinuation =
       direction === previous?.direction &&
       !isJump(previous.pass.distanceAlongM, pass.distanceAlongM);
     if (isContinuation) return costNats;
-    if (pass.offsetM > maxOffsetM) return Infinity;
-    // Beside the line, a move backward may be a path that forks off at a sharp angle.
-    const forkNats = direction < 0 ? getOffsetNats(pass.offsetM, step) : 0;
-    return costNats + PARAMETERS.decisiveNats + forkNats;
+    return pass.offsetM > maxOffsetM ? Infinity : costNats + PARAMETERS.decisiveNats;
   });
 }
 
-/** Moves `match` along its own pass, for a move that is too short to be evidence. */
-function slideMatch(match: Match, step: MatcherStep, lastFix: FilteredFix): Match | null {
+/**
+ * Continues `match` for a move that is too short to be a step. Its costs choose between the legs of
+ * a hairpin and are then discarded, so that a stationary user adds no evidence.
+ */
+function slideMatch(
+  { matches }: Candidates,
+  match: Match,
+  step: MatcherStep,
+  isResting: boolean,
+): Match | null {
   const { direction, costNats } = match;
   const fromM = match.pass.distanceAlongM;
   const passes = step.passes.filter(({ distanceAlongM }) => !isJump(fromM, distanceAlongM));
   if (passes.length === 1) return { pass: passes[0], direction, costNats };
 
-  const move = { ...step, from: getPosition(lastFix) };
-  const pass = findMinimum(
-    passes,
-    (next) => getDriftNats(match.pass, next, move) + getAdvanceNats(fromM, next, direction, move),
-  );
+  // The GPS error averages out in the mean position of a rest.
+  const observation = isResting
+    ? { ...step, accuracyM: 0, evidenceM: PARAMETERS.proximityM }
+    : step;
+  const pass = findMinimum(passes, (next) => {
+    let minNats = Infinity;
+    for (const origin of matches) {
+      if (origin.costNats >= minNats) break;
+      if (origin.direction !== direction) continue;
+      const advanceNats = getAdvanceNats(origin.pass.distanceAlongM, next, direction, step);
+      const driftNats = getDriftNats(origin.pass, next, step);
+      minNats = Math.min(minNats, origin.costNats + advanceNats + driftNats);
+    }
+    const hysteresisNats = PARAMETERS.mismatchNatsPerM * Math.abs(next.distanceAlongM - fromM);
+    return minNats + getOffsetNats(next.offsetM, observation) + hysteresisNats;
+  });
   return pass && { pass, direction, costNats };
+}
+
+function createPrior(routeIndex: RouteIndex, matcher: Matcher, entries: readonly Entry[]): Prior {
+  const { match, candidates, confirmed } = matcher;
+  const backward = candidates.matches.find(
+    ({ direction, costNats }) => direction < 0 && costNats < PARAMETERS.turnNats,
+  );
+  const isMerging = backward !== undefined && isMergeAhead(routeIndex, confirmed, backward.pass);
+  return { entries, confirmed, direction: match?.direction ?? 1, isMerging };
 }
 
 /** Applies a usable fix. */
@@ -123,21 +148,16 @@ export function updateMatcher(
   const step = createStep(routeIndex, previous, filteredFix);
   const minStepM = Math.max(PARAMETERS.minStepM, step.accuracyM);
   const offsetM = step.passes.at(0)?.offsetM ?? Infinity;
-  const { lastFix } = previous;
   let { match, candidates, stepStart, followedFromM, confirmed } = previous;
   const isJoining = !match && offsetM <= PARAMETERS.proximityM;
-  const isAfterGap = !lastFix || isJump(0, step.unobservedM);
+  const isAfterGap = !previous.lastFix || isJump(0, step.unobservedM);
   if (step.lengthM >= minStepM || isJoining || isAfterGap) {
-    candidates = advanceCandidates(candidates, step, {
-      entries,
-      confirmed,
-      direction: match?.direction ?? 1,
-    });
+    candidates = advanceCandidates(candidates, step, createPrior(routeIndex, previous, entries));
     confirmed = { ...confirmed, movedM: confirmed.movedM + step.lengthM };
     stepStart = step.to;
-    match = selectMatch(candidates.matches, match, step);
+    match = selectMatch(candidates.matches, match);
   } else if (match) {
-    match = slideMatch(match, step, lastFix);
+    match = slideMatch(candidates, match, step, filteredFix.motion.kind === 'resting');
   }
   if (match && isJump(previous.match?.pass.distanceAlongM ?? Infinity, match.pass.distanceAlongM)) {
     followedFromM = match.pass.distanceAlongM;

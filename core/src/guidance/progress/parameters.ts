@@ -29,7 +29,7 @@ export const PARAMETERS = {
   /** Limits the work per step. A night's rest in a recording passes one spot thousands of times. */
   maxPassCount: 24,
   /** Two passes are one path up to this separation per metre of route. Switchbacks diverge faster. */
-  maxOverlapDivergence: 0.025,
+  maxOverlapDivergence: 0.05,
   /** Covers a ski descent beside the ascent. More would delay the alarm on a loop's wrong arm. */
   maxOverlapSeparationM: 36,
 
@@ -37,14 +37,14 @@ export const PARAMETERS = {
   offsetNatsPerM: 0.12,
   /** Per metre moved at right angles to the line. GPS error drifts slowly, so moves are parallel. */
   driftNatsPerM: 0.1,
-  /** Per metre between the move and the advance along the route. A metre backward counts twice. */
-  mismatchNatsPerM: 0.075,
+  /** Per metre between the move and the advance along the route. GPS error cuts bends, so it is low. */
+  mismatchNatsPerM: 0.0375,
+  /** In addition, per metre of route against a candidate's direction. */
+  regressNatsPerM: 0.075,
   /** Turning around. With `decisiveNats`, it takes about 65 m, which is above the drift under trees. */
   turnNats: 7,
-  /** A likely move: turning forward again, going to the start to begin, skipping a recorded rest. */
+  /** A likely move: turning forward again, going to the start, skipping a hairpin or recorded rest. */
   correctionNats: 4,
-  /** Cutting a hairpin without leaving the line. */
-  shortcutNats: 6,
   /** Leaving the line, whether for open ground or for another part of the route. */
   leaveNats: 10,
   /** Rejoining, per e-fold of the distance skipped. Skips of all sizes occur: a power law. */

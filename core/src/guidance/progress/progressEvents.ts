@@ -1,5 +1,5 @@
 import { isOnStretch } from '../../route-index/projection';
-import { isAlongPass, isJump, isOverlap } from './costs';
+import { isAlongPass, isJump, isOverlap } from './overlap';
 import { getSnappedPosition, type ProgressState } from './progressState';
 
 export type ProgressEvent =

@@ -1,5 +1,5 @@
 import type { RouteIndex } from '../../route-index/routeIndex';
-import { isJump } from './costs';
+import { isJump } from './overlap';
 import { PARAMETERS } from './parameters';
 import type { ProgressState } from './progressState';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Coordinate } from '../../model/track';
 import type { RouteIndex } from '../../route-index/routeIndex';
-import type { Entry } from './candidates';
 import { createMatcher, type Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
+import type { Entry } from './prior';
 import { findTrailhead, getRestartM, listEntries, type TrailheadStretches } from './trailhead';
 import { tripSchema, type Trip } from './trip';
 import type { WayToRoute } from './wayToRoute';
@@ -29,6 +29,8 @@ export type StatusState = { distanceAlongM: number } & (
 
 export type ProgressState = StatusState & {
   matcher: Matcher;
+  /** The first position that was matched to the route. */
+  firstPosition: Coordinate | null;
   /** `trailhead` and `entries` depend on the route alone. */
   trailhead: TrailheadStretches | null;
   entries: readonly Entry[];
@@ -53,6 +55,7 @@ export function createProgressState(
     ...(trip && hasArrived ? { status: 'arrived', trip } : { status: 'locating', trip }),
     distanceAlongM,
     matcher: createMatcher(hasArrived ? getRestartM(trailhead, distanceAlongM) : distanceAlongM),
+    firstPosition: null,
     trailhead,
     entries: listEntries(routeIndex, trailhead),
   };

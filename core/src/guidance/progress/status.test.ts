@@ -45,6 +45,11 @@ describe('off route', () => {
     expect(eventTypes).toEqual(['routeJoined', 'routeLeft']);
   });
 
+  it('is the only alarm on a path that runs back 15 m beside the route for 100 m', () => {
+    const { eventTypes } = replayWalk(SHAPES.straight, '0,0 800,0 790,15 700,15 700,100');
+    expect(eventTypes).toEqual(['routeJoined', 'routeLeft']);
+  });
+
   it('rejoins where the user meets the route again', () => {
     const { state, eventTypes } = replayWalk(SHAPES.loop, '0,0 200,0 200,500 150,500');
     expect(eventTypes).toEqual(['routeJoined', 'routeLeft', 'routeRejoined']);

@@ -2,7 +2,7 @@ import type { FilteredFix } from '../../location/locationFilter';
 import { MAX_ERROR_PER_ACCURACY } from '../../location/outlierGate';
 import { findNearestPoint, slideNearestPoint } from '../../route-index/projection';
 import type { RouteIndex } from '../../route-index/routeIndex';
-import { isJump } from './costs';
+import { isJump } from './overlap';
 import type { Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
 import {
@@ -13,6 +13,7 @@ import {
 } from './progressState';
 import { isOnLastStretch } from './trailhead';
 import {
+  createTrip,
   findNextTrip,
   getFinishM,
   isArrival,
@@ -85,7 +86,7 @@ function getMatchedStatus(
   if (!isContinued && !lastTrip?.hasDeparted && isHeadingForStart(context))
     return approachStart(input);
 
-  const trip = updateTrip(context, lastTrip);
+  const trip = updateTrip(context, lastTrip ?? createTrip(context, input.previous.firstPosition));
   // One wild fix after a signal gap is no arrival.
   if (!hasJumped && isArrival(context, trip)) {
     return { status: 'arrived', distanceAlongM: getFinishM(input.routeIndex, trip), trip };

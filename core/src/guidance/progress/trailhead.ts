@@ -1,8 +1,10 @@
+import { getDistanceM } from '../../geometry/sphere';
 import { findMinimum } from '../../math/findMinimum';
 import { findPasses } from '../../route-index/projection';
 import type { RouteIndex } from '../../route-index/routeIndex';
-import type { Entry } from './candidates';
+import { isTwoWayAt } from './overlap';
 import { PARAMETERS } from './parameters';
+import type { Entry } from './prior';
 
 /** The first and the last stretch of a round trip, as distances along it. */
 export interface TrailheadStretches {
@@ -10,6 +12,8 @@ export interface TrailheadStretches {
   lastStretchStartM: number;
   /** Where the route is back at its start. A recording that was begun late goes on from there. */
   returnM: number;
+  /** Whether both stretches lead to one path, so that neither is a wrong arm. */
+  hasStem: boolean;
 }
 
 /** Returns `null` for a route that is no round trip. */
@@ -25,8 +29,14 @@ export function findTrailhead(routeIndex: RouteIndex): TrailheadStretches | null
     Math.max(offsetM, PARAMETERS.proximityM),
   );
   if (!pass) return null;
-  const returnM = pass.distanceAlongM;
-  return { firstStretchEndM: radiusM, lastStretchStartM: returnM - radiusM, returnM };
+  const endOffsetM = getDistanceM(track[0], track[track.length - 1]);
+  const isPastStart = endOffsetM - pass.offsetM > PARAMETERS.offRouteDistanceM;
+  const returnM = isPastStart ? pass.distanceAlongM : totalDistanceM;
+  const lastStretchStartM = pass.distanceAlongM - radiusM;
+  const hasStem =
+    isTwoWayAt(routeIndex, lastStretchStartM) &&
+    isTwoWayAt(routeIndex, lastStretchStartM - PARAMETERS.commitmentM);
+  return { firstStretchEndM: radiusM, lastStretchStartM, returnM, hasStem };
 }
 
 /** People begin a round trip on either arm, and another route at its start or at a separate end. */

@@ -105,6 +105,29 @@ describe('arrival', () => {
   });
 });
 
+describe('joining a round trip on its last stretch', () => {
+  const loop = '0,0 1500,0 1500,1500 0,1500';
+
+  it.each([
+    { shape: 'a loop', route: `${loop} 0,0`, walk: `0,400 ${loop} 0,400` },
+    { shape: 'an out-and-back', route: '0,0 0,3000 0,0', walk: '0,400 0,0 0,3000 0,400' },
+  ])('guides round $shape to an arrival where the user joined', ({ route, walk }) => {
+    const { state, eventTypes } = replayWalk(route, walk);
+    expect(state).toMatchObject({ status: 'arrived', distanceAlongM: expect.closeTo(5600, 0) });
+    expect(eventTypes.indexOf('arrived')).toBe(eventTypes.length - 1);
+  });
+
+  it('guides on to the end if the user walks on from there', () => {
+    const { eventTypes, remainingM } = replayWalk(`${loop} 0,0`, `0,400 ${loop} 0,0`);
+    expect(eventTypes).toEqual(['routeJoined', 'arrived', 'routeJoined', 'arrived']);
+    expect(remainingM).toBe(0);
+  });
+
+  it('keeps the end as the finish for a user who joins 100 m before it', () => {
+    expect(replayWalk(`${loop} 0,0`, '0,100 0,0 200,0').state.trip.finishM).toBeNull();
+  });
+});
+
 describe('after an arrival', () => {
   it.each(['loop', 'outAndBack'])(
     'guides a user who went back to the car along the %s',

@@ -42,6 +42,7 @@ function getFollowedM({ match }: MatchContext, fromM: number): number {
 export function isHeadingForStart(context: MatchContext): boolean {
   const { trailhead, match, followedFromM } = context;
   if (!trailhead || !isOnLastStretch(trailhead, match.pass.distanceAlongM)) return false;
+  if (match.direction < 0 && trailhead.hasStem) return true;
   const fromM =
     match.direction > 0 ? Math.max(trailhead.returnM, followedFromM) : trailhead.returnM;
   return getFollowedM(context, fromM) < PARAMETERS.commitmentM;
@@ -90,31 +91,43 @@ export function isArrival(context: MatchContext, trip: Trip): boolean {
     : isAtFinish && context.match.direction > 0;
 }
 
+/** A user who came to the start along the last stretch finishes at `firstPosition` on it. */
+export function createTrip(context: MatchContext, firstPosition: Coordinate | null): Trip {
+  const { routeIndex, trailhead, followedFromM } = context;
+  const trip = { joinedAtM: followedFromM, finishM: null, hasDeparted: false };
+  if (!trailhead || !firstPosition || followedFromM > trailhead.firstStretchEndM) return trip;
+  const finishM =
+    findPasses(routeIndex, firstPosition, PARAMETERS.proximityM).at(-1)?.distanceAlongM ?? 0;
+  const isBeforeEnd = finishM <= trailhead.returnM - PARAMETERS.commitmentM;
+  return isBeforeEnd && isOnLastStretch(trailhead, finishM) ? { ...trip, finishM } : trip;
+}
+
 /** Returns the trip that a user begins by following the route on from an arrival, if they do. */
-export function findNextTrip(context: MatchContext, { joinedAtM }: Trip): Trip | null {
+export function findNextTrip(context: MatchContext, { joinedAtM, finishM }: Trip): Trip | null {
   const { routeIndex, trailhead, match, followedFromM } = context;
-  const { totalDistanceM } = routeIndex;
   const isUnderway =
     getFollowedM(context, followedFromM) >= PARAMETERS.commitmentM &&
-    !isAtPoint(context, totalDistanceM) &&
-    (match.direction > 0
-      ? !isOnLastStretch(trailhead, match.pass.distanceAlongM)
-      : isDeparture(context));
+    !isAtPoint(context, routeIndex.totalDistanceM) &&
+    (match.direction > 0 || isDeparture(context));
   if (!isUnderway) return null;
+  if (isOnLastStretch(trailhead, match.pass.distanceAlongM)) {
+    const isEndAhead = finishM !== null && finishM < routeIndex.totalDistanceM;
+    return isEndAhead ? { joinedAtM: 0, finishM: null, hasDeparted: true } : null;
+  }
   const hasRestOfLoop = trailhead !== null && !isAtTrailhead(trailhead, joinedAtM);
   return { joinedAtM: 0, finishM: hasRestOfLoop ? joinedAtM : null, hasDeparted: false };
 }
 
-/** Starts or continues the trip of a user who is on the route. */
-export function updateTrip(context: MatchContext, trip: Trip | null): Trip {
+/** Continues the trip of a user who is on the route. */
+export function updateTrip(context: MatchContext, trip: Trip): Trip {
   const { match, followedFromM } = context;
-  const finishM = trip?.finishM ?? null;
+  const { finishM, hasDeparted } = trip;
   const isFinishAhead =
     finishM !== null && match.pass.distanceAlongM <= finishM + PARAMETERS.proximityM;
   return {
-    joinedAtM: trip?.hasDeparted ? trip.joinedAtM : followedFromM,
+    joinedAtM: hasDeparted ? trip.joinedAtM : followedFromM,
     finishM: isFinishAhead ? finishM : null,
-    hasDeparted: trip?.hasDeparted === true || isDeparture(context),
+    hasDeparted: hasDeparted || isDeparture(context),
   };
 }
 

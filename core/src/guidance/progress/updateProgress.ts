@@ -30,8 +30,9 @@ export function updateProgress(
   let matcher = prepareMatcher(routeIndex, previous, filteredFix.fix);
   matcher = updateMatcher(routeIndex, matcher, filteredFix, isUnderway ? [] : entries);
   const next = getNextStatus({ routeIndex, previous, matcher, filteredFix });
+  const firstPosition = previous.firstPosition ?? matcher.match?.pass ?? null;
   if (next.status === 'arrived' && previous.status !== 'arrived') {
     matcher = resetMatcher(matcher, getRestartM(trailhead, next.distanceAlongM));
   }
-  return { ...next, matcher, trailhead, entries };
+  return { ...next, matcher, firstPosition, trailhead, entries };
 }
