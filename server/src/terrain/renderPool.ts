@@ -36,18 +36,8 @@ export function createRenderPool(index: ElevationIndex): RenderPool {
   return {
     renderTile(request, requester) {
       const renderInPool = () => pool.run(request);
-      const layerName = request.layer.name;
-      if (layerName === 'shadow') {
-        return enqueueShadow(
-          () => enqueue(renderInPool, { ...requester, clientId: layerName }),
-          requester,
-        );
-      }
-      // Each layer has its own share, so that a client's base map passes its own slope tiles too.
-      return enqueue(renderInPool, {
-        ...requester,
-        clientId: [requester?.clientId, layerName].join(),
-      });
+      const enqueueTile = () => enqueue(renderInPool, requester, request.layer.name);
+      return request.layer.name === 'shadow' ? enqueueShadow(enqueueTile, requester) : enqueueTile();
     },
     close: () => pool.close(),
   };

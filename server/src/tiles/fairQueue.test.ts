@@ -2,15 +2,17 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import {
   createFairQueue,
   MAX_WAIT_MS,
-  MAX_WAITING_COUNT_PER_CLIENT,
+  MAX_WAITING_COUNT_PER_LANE,
+  OVERDUE_WAIT_MS,
   REQUEST_COUNT_PER_PHONE,
+  TILE_COUNT_PER_VIEW,
 } from './fairQueue';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-function createQueue() {
-  const enqueue = createFairQueue(1);
+function createQueue(concurrency = 1) {
+  const enqueue = createFairQueue(concurrency);
   const startedClientIds = [];
   /** Each promise resolves to its job's error, if any. */
   const addJobs = (clientId, length, { durationMs = 10, signal } = {}) =>
@@ -44,6 +46,32 @@ it('shares time, not the number of jobs', async () => {
   expect(getOrder()).toBe('abbbbba');
 });
 
+it("starts a map's job at once while several clients download", async () => {
+  const { addJobs, getOrder } = createQueue(2);
+  addJobs('a', 3 * TILE_COUNT_PER_VIEW);
+  addJobs('b', 3 * TILE_COUNT_PER_VIEW);
+  await vi.advanceTimersByTimeAsync(15);
+  addJobs('c', 1);
+  await vi.advanceTimersByTimeAsync(1);
+  expect(getOrder()).toBe('aabc');
+});
+
+it('gives every slot to a single download', async () => {
+  const { addJobs, getOrder } = createQueue(2);
+  addJobs('a', 3 * TILE_COUNT_PER_VIEW);
+  await vi.advanceTimersByTimeAsync(15);
+  expect(getOrder()).toBe('aaaa');
+});
+
+it('starts an overdue job before those of clients that have used less time', async () => {
+  const { addJobs, getOrder } = createQueue();
+  addJobs('a', 2, { durationMs: OVERDUE_WAIT_MS + 100 });
+  await vi.advanceTimersByTimeAsync(OVERDUE_WAIT_MS);
+  addJobs('b', 1);
+  await vi.runAllTimersAsync();
+  expect(getOrder()).toBe('aab');
+});
+
 it('never starts a job that was abandoned while it waited', async () => {
   const { addJobs, getOrder } = createQueue();
   const controller = new AbortController();
@@ -67,7 +95,7 @@ it.each([
 
 it('refuses only the client whose backlog is full', async () => {
   const { addJobs } = createQueue();
-  const jobs = [...addJobs('a', MAX_WAITING_COUNT_PER_CLIENT + 2), ...addJobs('b', 1)];
+  const jobs = [...addJobs('a', MAX_WAITING_COUNT_PER_LANE + 2), ...addJobs('b', 1)];
   await vi.runAllTimersAsync();
   expect(await Promise.all(jobs.slice(-3))).toMatchObject([undefined, { status: 503 }, undefined]);
 });

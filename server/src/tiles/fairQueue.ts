@@ -1,104 +1,118 @@
-import { LRUCache } from 'lru-cache';
+import { findMinimum } from '@forcella/core/math/findMinimum';
 import { HttpError } from '../http/httpError';
 import type { Requester } from './tileSource';
+import { createUsageTracker } from './usageTracker';
 
 /** With the time to render, a tile is answered or refused within the app's 10 s timeout. */
 export const MAX_WAIT_MS = 6000;
+/** After this wait, the job of a view goes first, however much time its lane has used. */
+export const OVERDUE_WAIT_MS = 2000;
 /** A phone has up to this many requests open. So few are no overload, however long they wait. */
 export const REQUEST_COUNT_PER_PHONE = 25;
 /** Several phones can share an address. */
-export const MAX_WAITING_COUNT_PER_CLIENT = 10 * REQUEST_COUNT_PER_PHONE;
-const USAGE_HALF_LIFE_MS = 1000;
-const MAX_TRACKED_CLIENT_COUNT = 10_000;
+export const MAX_WAITING_COUNT_PER_LANE = 10 * REQUEST_COUNT_PER_PHONE;
+/** A view needs at most this many tiles of a layer. A client with more in a lane is downloading. */
+export const TILE_COUNT_PER_VIEW = 8;
 
-interface Usage {
-  /** The time that the client's jobs have run, as of `updatedAtMs`. */
-  durationMs: number;
-  updatedAtMs: number;
-  runningCount: number;
+interface Job {
+  clientId: string;
+  /** A lane holds the jobs of one client and one layer. */
+  laneId: string;
+  queuedAtMs: number;
+  startJob: (isDownload: boolean) => void;
 }
 
 /** Rejects with status 503 when overloaded, and with the signal's reason when abandoned. */
-export type FairQueue = <Result>(
-  job: () => Promise<Result>,
+type FairQueue = <Result>(
+  runJob: () => Promise<Result>,
   requester?: Partial<Requester>,
+  layerName?: string,
 ) => Promise<Result>;
 
 function createOverloadError(): HttpError {
   return new HttpError(503, 'unavailable', 'Too many tiles are queued');
 }
 
-/** Runs `concurrency` jobs at a time. The client that has lately used the least time goes first. */
+/**
+ * Runs `concurrency` jobs at a time. Views go before downloads, and among each, the lane that has
+ * lately used the least time goes first. Several downloads together leave one slot free for views.
+ */
 export function createFairQueue(concurrency: number): FairQueue {
-  /** The functions that start each client's waiting jobs, oldest first. */
-  const waitingJobs = new Map<string, Set<() => void>>();
-  const usages = new LRUCache<string, Usage>({ max: MAX_TRACKED_CLIENT_COUNT });
+  /** The waiting jobs, oldest first. */
+  const lanes = new Map<string, Set<Job>>();
+  const usage = createUsageTracker();
   let runningCount = 0;
+  let runningDownloadCount = 0;
   let waitingCount = 0;
 
-  function updateUsage(clientId: string, nowMs: number): Usage {
-    const usage = usages.get(clientId) ?? { durationMs: 0, updatedAtMs: nowMs, runningCount: 0 };
-    const elapsedMs = nowMs - usage.updatedAtMs;
-    usage.durationMs *= 0.5 ** (elapsedMs / USAGE_HALF_LIFE_MS);
-    usage.durationMs += usage.runningCount * elapsedMs;
-    usage.updatedAtMs = nowMs;
-    usages.set(clientId, usage);
-    return usage;
-  }
-
-  function countRunningJob(clientId: string, change: 1 | -1): void {
+  function countRunningJob(laneId: string, isDownload: boolean, change: 1 | -1): void {
     runningCount += change;
-    updateUsage(clientId, performance.now()).runningCount += change;
+    if (isDownload) runningDownloadCount += change;
+    usage.countRunningJob(laneId, change);
   }
 
-  function startNextJob(): void {
-    const nowMs = performance.now();
-    let next: { durationMs: number; start: () => void } | undefined;
-    for (const [clientId, [startJob]] of waitingJobs) {
-      const { durationMs } = updateUsage(clientId, nowMs);
-      if (!next || durationMs < next.durationMs) next = { durationMs, start: startJob };
+  function startJobs(): void {
+    while (runningCount < concurrency) {
+      const nowMs = performance.now();
+      const downloaderIds = new Set<string>();
+      const firstJobs = Array.from(lanes.values(), (lane) => {
+        const [job] = lane;
+        if (lane.size > TILE_COUNT_PER_VIEW) downloaderIds.add(job.clientId);
+        return job;
+      });
+      const getUsageMs = ({ laneId }: Job) => usage.getUsageMs(laneId, nowMs);
+      const viewJob = findMinimum(
+        firstJobs.filter(({ clientId }) => !downloaderIds.has(clientId)),
+        (job) => (nowMs - job.queuedAtMs > OVERDUE_WAIT_MS ? job.queuedAtMs - nowMs : getUsageMs(job)),
+      );
+      const isSlotReserved = downloaderIds.size > 1 && runningDownloadCount >= Math.max(1, concurrency - 1);
+      const job = viewJob ?? (isSlotReserved ? null : findMinimum(firstJobs, getUsageMs));
+      if (!job) return;
+      job.startJob(job !== viewJob);
     }
-    next?.start();
   }
 
-  function waitForSlot(clientId: string, signal?: AbortSignal): Promise<void> {
-    const jobs = waitingJobs.get(clientId) ?? new Set();
-    if (jobs.size >= MAX_WAITING_COUNT_PER_CLIENT) throw createOverloadError();
+  /** Resolves to whether the job counts as part of a download. */
+  function waitForSlot(clientId: string, laneId: string, signal?: AbortSignal): Promise<boolean> {
+    const lane = lanes.get(laneId) ?? new Set();
+    if (lane.size >= MAX_WAITING_COUNT_PER_LANE) throw createOverloadError();
     return new Promise((resolve, reject) => {
       function dequeueJob(): void {
         clearTimeout(timeout);
         signal?.removeEventListener('abort', rejectJob);
         waitingCount--;
-        jobs.delete(startJob);
-        if (jobs.size === 0) waitingJobs.delete(clientId);
+        lane.delete(job);
+        if (lane.size === 0) lanes.delete(laneId);
       }
-      function startJob(): void {
+      function startJob(isDownload: boolean): void {
         dequeueJob();
-        countRunningJob(clientId, 1);
-        resolve();
+        countRunningJob(laneId, isDownload, 1);
+        resolve(isDownload);
       }
       function rejectJob(): void {
         dequeueJob();
         reject(signal?.aborted ? (signal.reason as Error) : createOverloadError());
       }
+      const job = { clientId, laneId, queuedAtMs: performance.now(), startJob };
       const timeout = setTimeout(() => {
         if (waitingCount > REQUEST_COUNT_PER_PHONE) rejectJob();
       }, MAX_WAIT_MS);
       signal?.addEventListener('abort', rejectJob);
       waitingCount++;
-      waitingJobs.set(clientId, jobs.add(startJob));
+      lanes.set(laneId, lane.add(job));
+      startJobs();
     });
   }
 
-  return async (job, { clientId = '', signal } = {}) => {
+  return async (runJob, { clientId = '', signal } = {}, layerName = '') => {
     signal?.throwIfAborted();
-    if (runningCount < concurrency) countRunningJob(clientId, 1);
-    else await waitForSlot(clientId, signal);
+    const laneId = `${clientId} ${layerName}`;
+    const isDownload = await waitForSlot(clientId, laneId, signal);
     try {
-      return await job();
+      return await runJob();
     } finally {
-      countRunningJob(clientId, -1);
-      startNextJob();
+      countRunningJob(laneId, isDownload, -1);
+      startJobs();
     }
   };
 }
