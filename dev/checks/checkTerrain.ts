@@ -25,6 +25,7 @@ import { getPixelWindow } from '@forcella/core/terrain/grid';
 import { HEIGHT_TILE_ZOOM } from '@forcella/core/terrain/heightTile';
 import { listShadowCastingTiles, listSunwardTiles } from '@forcella/core/terrain/shadow';
 import { ILLUMINATION_CODES, traceShadowMap } from '@forcella/core/terrain/shadowMap';
+import { getSlopeClassIndex } from '@forcella/core/terrain/slope';
 import {
   type ElevationIndex,
   indexGeoTiffs,
@@ -34,7 +35,7 @@ import { createGeoTiffElevationModel } from '@forcella/server/elevation/geoTiffE
 import { importElevation } from '@forcella/server/elevation/importElevation';
 import { createSurfaceReader, type SurfaceReader } from '@forcella/server/elevation/surfaceReader';
 import { computeTileShadow } from '@forcella/server/terrain/shadowTile';
-import { getSlopePixel, renderSlopeTile } from '@forcella/server/terrain/slopeTile';
+import { renderSlopeTile, SLOPE_PALETTE } from '@forcella/server/terrain/slopeTile';
 import sharp from 'sharp';
 import { computeGdalSlopes, getTileGrid, getUtmGrid } from '../terrain/gdalSlopes';
 import { getPlainIllumination } from '../terrain/plainIllumination';
@@ -92,7 +93,10 @@ async function readServedPixels(address: TileAddress): Promise<Uint32Array> {
 function computeGdalPixels(getGrid: typeof getTileGrid): Promise<Uint32Array[]> {
   return Promise.all(
     addresses.map(async (address) =>
-      Uint32Array.from(await computeGdalSlopes(demPath, address, getGrid(address)), getSlopePixel),
+      Uint32Array.from(
+        await computeGdalSlopes(demPath, address, getGrid(address)),
+        (slopeDeg) => SLOPE_PALETTE[getSlopeClassIndex(slopeDeg) + 1],
+      ),
     ),
   );
 }

@@ -7,10 +7,10 @@ import {
   type Grid,
   type GridWindow,
 } from '@forcella/core/terrain/grid';
+import sharp from 'sharp';
 import type { ElevationModel } from '../elevation/elevationModel';
 import { type Kernel, SPLINE_KERNEL } from '../elevation/kernels';
 import { resampleGrid } from '../elevation/resample';
-import { createTileImage } from './tileImage';
 
 /** Tiles continue this far beyond the data, so a 3D view from inside it shows no edge. */
 const EXTRAPOLATION_MARGIN_M = 30_000;
@@ -59,7 +59,8 @@ function encodeTerrarium(values: Float32Array, precisionM: number): Promise<Uint
     bytes[index * 3 + 1] = code >> 8;
     bytes[index * 3 + 2] = code;
   }
-  return createTileImage(bytes, 3).png({ adaptiveFiltering: true }).toBuffer();
+  const raw = { width: RASTER_TILE_SIZE_PX, height: RASTER_TILE_SIZE_PX, channels: 3 } as const;
+  return sharp(bytes, { raw }).png({ adaptiveFiltering: true }).toBuffer();
 }
 
 /** Renders a Terrarium PNG, for display only: unknown elevations are extrapolated. */

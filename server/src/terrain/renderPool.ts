@@ -37,7 +37,9 @@ export function createRenderPool(index: ElevationIndex): RenderPool {
     renderTile(request, requester) {
       const renderInPool = () => pool.run(request);
       const enqueueTile = () => enqueue(renderInPool, requester, request.layer.name);
-      return request.layer.name === 'shadow' ? enqueueShadow(enqueueTile, requester) : enqueueTile();
+      return request.layer.name === 'shadow'
+        ? enqueueShadow(enqueueTile, requester)
+        : enqueueTile();
     },
     close: () => pool.close(),
   };

@@ -4,19 +4,22 @@ import { CELLS_PER_TILE } from '@forcella/core/terrain/grid';
 import { SHADOW_COLOR } from '@forcella/core/terrain/overlayColors';
 import { ILLUMINATION_CODES, type ShadowMap } from '@forcella/core/terrain/shadowMap';
 import { SPLINE_KERNEL } from '../elevation/kernels';
-import { BITS_PER_PIXEL, createPalettePngEncoder, SCANLINE_BYTES } from './palettePng';
-import { createPixel, getHatchPixel, HATCH_GAP_PIXEL, HATCH_STRIPE_PIXEL } from './tileImage';
+import {
+  createOverlayEncoder,
+  createPixel,
+  createScanlines,
+  getByteOffset,
+  getHatchIndex,
+  MAX_COLOR_COUNT,
+  packPixels,
+} from './overlayPng';
 
 /** Narrows the blur of interpolation to an outline about one cell wide. */
 const EDGE_CONTRAST = 1.8;
-const MAX_ALPHA_LEVEL = 13;
-const PALETTE = [
-  ...Array.from({ length: MAX_ALPHA_LEVEL + 1 }, (_, level) =>
-    createPixel(SHADOW_COLOR, (level / MAX_ALPHA_LEVEL) * 255),
-  ),
-  HATCH_GAP_PIXEL,
-  HATCH_STRIPE_PIXEL,
-];
+const MAX_ALPHA_LEVEL = MAX_COLOR_COUNT - 1;
+const PALETTE = Array.from({ length: MAX_COLOR_COUNT }, (_, level) =>
+  createPixel(SHADOW_COLOR, (level / MAX_ALPHA_LEVEL) * 255),
+);
 /** A pattern has one bit for each cell in shadow, in columns of 3 from the north-west. */
 const PATTERN_HEIGHT = 3;
 const CELL_PATTERN_BIT_COUNT = 3 * PATTERN_HEIGHT;
@@ -27,11 +30,7 @@ const PIXEL_OFFSET = 0.25;
 /** Selects the shadow bits of four adjacent cells in one word. */
 const SHADOW_MASK = ILLUMINATION_CODES.shadow * 0x01010101;
 
-const encodePng = createPalettePngEncoder(PALETTE);
-
-function packPixels(westIndex: number, eastIndex: number): number {
-  return (westIndex << BITS_PER_PIXEL) | eastIndex;
-}
+const encodePng = createOverlayEncoder(PALETTE);
 
 function getAlphaLevel(pattern: number, columnOffset: number, rowOffset: number): number {
   let coverage = 0;
@@ -60,26 +59,14 @@ const [NORTH_PIXELS, SOUTH_PIXELS] = [-PIXEL_OFFSET, PIXEL_OFFSET].map((rowOffse
   );
 });
 
-function getHatchPixels(column: number, pixelRow: number): number {
-  const index = pixelRow * RASTER_TILE_SIZE_PX + 2 * column;
-  return packPixels(
-    PALETTE.lastIndexOf(getHatchPixel(index)),
-    PALETTE.lastIndexOf(getHatchPixel(index + 1)),
-  );
-}
-
 /** Reused, because an image is encoded in one synchronous call. */
-const scanlines = new Uint8Array(RASTER_TILE_SIZE_PX * SCANLINE_BYTES);
+const scanlines = createScanlines();
 const scanlineView = new DataView(scanlines.buffer);
-
-function getScanlineOffset(column: number, pixelRow: number): number {
-  return pixelRow * SCANLINE_BYTES + 1 + column;
-}
 
 /** Draws a row of cells, two at a time. `cells` has `width` columns and a margin of one cell. */
 function drawShadowRow(cells: DataView, width: number, row: number): void {
-  const northOffset = getScanlineOffset(0, 2 * row);
-  const southOffset = getScanlineOffset(0, 2 * row + 1);
+  const northOffset = getByteOffset(0, 2 * row);
+  const southOffset = getByteOffset(0, 2 * row + 1);
   for (let column = 0, index = row * width; column < width - 2; column += 2, index += 2) {
     // Each byte holds the three bits of one column. The shifts then close the gaps between them.
     const columns =
@@ -94,11 +81,14 @@ function drawShadowRow(cells: DataView, width: number, row: number): void {
 }
 
 function hatchUnknownCells({ values, width }: ShadowMap): void {
-  for (let pixelRow = 0; pixelRow < RASTER_TILE_SIZE_PX; pixelRow++) {
-    const firstIndex = ((pixelRow >> 1) + 1) * width + 1;
-    for (let column = 0; column < CELLS_PER_TILE; column++) {
-      if (values[firstIndex + column] !== ILLUMINATION_CODES.unknown) continue;
-      scanlines[getScanlineOffset(column, pixelRow)] = getHatchPixels(column, pixelRow);
+  for (let row = 0; row < RASTER_TILE_SIZE_PX; row++) {
+    const firstIndex = ((row >> 1) + 1) * width + 1;
+    for (let column = 0; column < RASTER_TILE_SIZE_PX; column += 2) {
+      if (values[firstIndex + (column >> 1)] !== ILLUMINATION_CODES.unknown) continue;
+      scanlines[getByteOffset(column, row)] = packPixels(
+        getHatchIndex(column, row),
+        getHatchIndex(column + 1, row),
+      );
     }
   }
 }

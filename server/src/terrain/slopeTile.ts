@@ -11,18 +11,44 @@ import { computeSlopes, getSlopeClassIndex, SLOPE_CLASSES } from '@forcella/core
 import type { ElevationModel } from '../elevation/elevationModel';
 import { CUBIC_KERNEL, LINEAR_KERNEL } from '../elevation/kernels';
 import { resampleGrid } from '../elevation/resample';
-import { createPixel, encodeOverlayTile } from './tileImage';
+import {
+  createOverlayEncoder,
+  createPixel,
+  createScanlines,
+  getByteOffset,
+  getHatchIndex,
+  packPixels,
+} from './overlayPng';
 
 /** Limits a tile's grid to 2,048 cells a side. */
 const MAX_ZOOM_DIFFERENCE = 3;
 /** One cell for the gradient, and the rest for scaling the slopes to pixels. */
 const MARGIN_CELL_COUNT = 4;
 const TRANSPARENT_PIXEL = 0;
-const CLASS_PIXELS = SLOPE_CLASSES.map(({ color }) => createPixel(color));
+/** Index 0 is for slopes below the first class. */
+export const SLOPE_PALETTE = [
+  TRANSPARENT_PIXEL,
+  ...SLOPE_CLASSES.map(({ color }) => createPixel(color)),
+];
 
-export function getSlopePixel(slopeDeg: number): number {
-  const classIndex = getSlopeClassIndex(slopeDeg);
-  return classIndex < 0 ? TRANSPARENT_PIXEL : CLASS_PIXELS[classIndex];
+const encodePng = createOverlayEncoder(SLOPE_PALETTE);
+
+function encodeSlopeImage(slopesDeg: Float32Array): Uint8Array {
+  function getPaletteIndex(column: number, row: number): number {
+    const slopeDeg = slopesDeg[row * RASTER_TILE_SIZE_PX + column];
+    return Number.isNaN(slopeDeg) ? getHatchIndex(column, row) : getSlopeClassIndex(slopeDeg) + 1;
+  }
+
+  const scanlines = createScanlines();
+  for (let row = 0; row < RASTER_TILE_SIZE_PX; row++) {
+    for (let column = 0; column < RASTER_TILE_SIZE_PX; column += 2) {
+      scanlines[getByteOffset(column, row)] = packPixels(
+        getPaletteIndex(column, row),
+        getPaletteIndex(column + 1, row),
+      );
+    }
+  }
+  return encodePng(scanlines);
 }
 
 /**
@@ -48,5 +74,5 @@ export async function renderSlopeTile(
     getPixelWindow(address, RASTER_TILE_SIZE_PX),
     LINEAR_KERNEL,
   );
-  return encodeOverlayTile(values, getSlopePixel);
+  return encodeSlopeImage(values);
 }

@@ -63,9 +63,11 @@ export function createFairQueue(concurrency: number): FairQueue {
       const getUsageMs = ({ laneId }: Job) => usage.getUsageMs(laneId, nowMs);
       const viewJob = findMinimum(
         firstJobs.filter(({ clientId }) => !downloaderIds.has(clientId)),
-        (job) => (nowMs - job.queuedAtMs > OVERDUE_WAIT_MS ? job.queuedAtMs - nowMs : getUsageMs(job)),
+        (job) =>
+          nowMs - job.queuedAtMs > OVERDUE_WAIT_MS ? job.queuedAtMs - nowMs : getUsageMs(job),
       );
-      const isSlotReserved = downloaderIds.size > 1 && runningDownloadCount >= Math.max(1, concurrency - 1);
+      const isSlotReserved =
+        downloaderIds.size > 1 && runningDownloadCount >= Math.max(1, concurrency - 1);
       const job = viewJob ?? (isSlotReserved ? null : findMinimum(firstJobs, getUsageMs));
       if (!job) return;
       job.startJob(job !== viewJob);
