@@ -35,7 +35,7 @@ await runCommand(async () => {
     junctionImportStep,
     placeImportStep,
   ];
-  const { database, remove } = await importFixture(convertToFixture(region), steps, [
+  const { database, removeStorage } = await importFixture(convertToFixture(region), steps, [
     SAMPLE_FILES.elevation,
   ]);
   try {
@@ -47,7 +47,7 @@ await runCommand(async () => {
       premium: await createPremiumTileSource(region),
     });
   } finally {
-    await remove();
+    await removeStorage();
   }
   await writeSampleTrack(elevationModel);
   printProgress('Finished');

@@ -27,7 +27,7 @@ export async function launchOuting(settings = {}, routeLengthM = 12_000) {
   await app.walkPath([0, 0], [0, 30]);
   return {
     ...app,
-    async passMinutes(minuteCount) {
+    async advanceMinutes(minuteCount) {
       for (let elapsedMs = 0; elapsedMs < minuteCount * 60_000; elapsedMs += STEP_MS) {
         await flushPromises();
         services.clock.advanceTime(STEP_MS);

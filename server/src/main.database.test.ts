@@ -83,7 +83,7 @@ beforeAll(async () => {
 afterAll(async () => {
   await server?.stop();
   await proxy.stop();
-  await storage.remove();
+  await storage.removeStorage();
 });
 
 describe('import-region', () => {

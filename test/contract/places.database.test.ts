@@ -7,7 +7,7 @@ import { CONTRACT_PLACES, describePlacesContract } from './placesContract';
 
 const storage = await createTemporaryStorage();
 const database = openDatabase(storage.databaseUrl);
-afterAll(() => database.end().then(storage.remove));
+afterAll(() => database.end().then(storage.removeStorage));
 
 describePlacesContract('places API of the real server', async () => {
   await createPlaceTable(database);

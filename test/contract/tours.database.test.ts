@@ -8,7 +8,7 @@ import { CONTRACT_TOURS, describeToursContract } from './toursContract';
 
 const storage = await createTemporaryStorage();
 const database = openDatabase(storage.databaseUrl);
-afterAll(() => database.end().then(storage.remove));
+afterAll(() => database.end().then(storage.removeStorage));
 
 describeToursContract('tours API of the real server', async () => {
   await migrateDatabase(database);

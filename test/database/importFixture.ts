@@ -15,7 +15,7 @@ export async function writeOsmFile(directory: string, fixture: OsmFixture): Prom
   return `${xmlPath}.pbf`;
 }
 
-/** Runs `steps` on `fixture` in a temporary database. Call `remove` after the tests. */
+/** Runs `steps` on `fixture` in a temporary database. Call `removeStorage` after the tests. */
 export async function importFixture(
   fixture: OsmFixture,
   steps: readonly ImportStep[],
@@ -28,10 +28,10 @@ export async function importFixture(
     const options = { ...storage, osmPath, demPaths, seaPath, steps, reportProgress: () => {} };
     const finishedImport = await importRegion(options);
     const database = openDatabase(storage.databaseUrl, { schema: finishedImport.schema });
-    const removeFixture = () => database.end().then(storage.remove);
-    return { ...options, ...finishedImport, database, remove: removeFixture };
+    const removeStorage = () => database.end().then(storage.removeStorage);
+    return { ...options, ...finishedImport, database, removeStorage };
   } catch (error) {
-    await storage.remove();
+    await storage.removeStorage();
     throw error;
   }
 }

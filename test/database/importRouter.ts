@@ -21,6 +21,6 @@ export async function importRouter(fixture: OsmFixture, relief: Relief = () => 1
     [elevationImportStep, wayImportStep, routingImportStep],
     [demPath],
   );
-  afterAll(region.remove);
+  afterAll(region.removeStorage);
   return openValhallaRouter(region.directory, region.database);
 }

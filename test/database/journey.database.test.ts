@@ -37,7 +37,7 @@ async function launchPhoneWithRealServer() {
     northEast: [1000, 1500],
   });
   const region = await importFixture(REGION, IMPORT_STEPS, [demPath]);
-  onTestFinished(region.remove);
+  onTestFinished(region.removeStorage);
   const server = await spawnServer(region);
   onTestFinished(server.stop);
   const preview = await servePreviewBuild(server.url);

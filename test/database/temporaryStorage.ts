@@ -6,7 +6,7 @@ import { openDatabase } from '@forcella/server/database/database';
 import type { StorageConfig } from '@forcella/server/database/storageConfig';
 
 interface TemporaryStorage extends StorageConfig {
-  remove: () => Promise<void>;
+  removeStorage: () => Promise<void>;
 }
 
 /** Creates an empty data directory, and an empty database on the server at `DATABASE_URL`. */
@@ -23,7 +23,7 @@ export async function createTemporaryStorage(): Promise<TemporaryStorage> {
   return {
     databaseUrl: databaseUrl.href,
     dataDirectory,
-    async remove() {
+    async removeStorage() {
       await server.query(`DROP DATABASE ${name} WITH (FORCE)`);
       await server.end();
       await rm(dataDirectory, { recursive: true, force: true });

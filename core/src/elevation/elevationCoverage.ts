@@ -1,7 +1,9 @@
 import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 
-/** A shorter stretch with no elevations, such as a recording's first fixes, hides no real climb. */
+/**
+ * A gap in the elevations of up to 100 m, such as a recording's first fixes, counts as `complete`.
+ */
 export const MAX_IGNORED_GAP_M = 100;
 
 /** Unless it is `complete`, a line's ascent, descent and estimated time are minimums. */

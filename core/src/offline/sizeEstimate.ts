@@ -14,7 +14,7 @@ import { getRegionTileRanges, type RegionDefinition } from './regionDefinition';
 
 export const MAX_REGION_BYTES = 2e9;
 export const RESERVED_SPACE_BYTES = 500e6;
-/** Stops a huge rectangle whose tiles are mostly empty. 2 GB of flat farmland has fewer tiles. */
+/** Limits a region whose tiles are mostly empty. With data, `MAX_REGION_BYTES` is reached first. */
 export const MAX_REGION_TILE_COUNT = 500_000;
 
 /** The style, the sprites and all glyph ranges, compressed. */
@@ -96,8 +96,8 @@ async function estimateStratumBytes(
 }
 
 /**
- * Estimates the storage that a region takes from a sample of its own tiles. Fixed mean sizes would
- * not do: a city, a plain and a mountain range differ by a factor of ten or more in each tile set.
+ * Estimates a region's size from a sample of its own tiles, because the mean tile size differs by a
+ * factor of 10 or more between a city, a plain and a mountain range.
  */
 export async function estimateRegionSize(
   definition: RegionDefinition,

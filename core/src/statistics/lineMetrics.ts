@@ -11,9 +11,7 @@ import {
 import { createStatisticsAccumulator, type TrackStatistics } from './trackStatistics';
 
 const POINTS_PER_SLICE = 2000;
-/**
- * The time by gradient is reported when it exceeds the formula's by this fraction and this much.
- */
+/** The time by gradient is reported when it exceeds the formula's by more than 25% and 2 min. */
 const MIN_EXCESS_FRACTION = 0.25;
 const MIN_EXCESS_SEC = 2 * 60;
 /** A smaller difference between the two times, either way, needs no explanation. */
@@ -24,11 +22,14 @@ interface LongerTime {
   reason: 'steepDescent' | 'steepAscent';
 }
 
-/** What the planner and the route and tour pages say about a line. */
+/** The statistics and time estimates that the planner and the route and tour screens show. */
 export interface LineMetrics extends TrackStatistics {
   /** The estimated time, by the standard formula. */
   durationSec: number;
-  /** The time by gradient, with which guidance starts, if the formula's is clearly too short. */
+  /**
+   * The time by gradient, if it exceeds `durationSec` by `MIN_EXCESS_FRACTION` and
+   * `MIN_EXCESS_SEC`.
+   */
   longerTime: LongerTime | null;
   /** The time by gradient, if it differs from the estimated time by 10 minutes or more. */
   guidanceSec: number | null;

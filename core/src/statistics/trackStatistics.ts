@@ -2,7 +2,7 @@ import { createCoverageAccumulator, type ElevationCoverage } from '../elevation/
 import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 
-/** A smoothed elevation counts once it is this far from the last counted elevation. */
+/** A smoothed elevation counts once it differs by 3 m from the last counted elevation. */
 const MIN_ELEVATION_CHANGE_M = 3;
 
 export interface TrackStatistics {

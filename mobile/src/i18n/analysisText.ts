@@ -131,14 +131,17 @@ export function summarizeDifficulty(
   t: TFunction,
   { difficulty, surface, hardestGrade, findings }: RouteAnalysis,
 ): { text: string; isCertain: boolean } {
-  const doubt = (['unknown', 'offPath', 'ungraded'] as const).find((value) =>
+  const uncertainty = (['unknown', 'offPath', 'ungraded'] as const).find((value) =>
     difficulty.lengths.some((length) => length.value === value),
   );
-  const isCertain = doubt === undefined;
+  const isCertain = uncertainty === undefined;
   if (hardestGrade === null) {
-    if (doubt) {
+    if (uncertainty) {
       const isWhole = difficulty.lengths.length === 1;
-      return { text: t(`analysis.summary.${isWhole ? 'whole' : 'part'}.${doubt}`), isCertain };
+      return {
+        text: t(`analysis.summary.${isWhole ? 'whole' : 'part'}.${uncertainty}`),
+        isCertain,
+      };
     }
     const isPaved = surface.lengths.every(({ value }) => value === 'paved');
     return { text: t(isPaved ? 'analysis.surface.paved' : 'analysis.summary.roads'), isCertain };
@@ -149,5 +152,5 @@ export function summarizeDifficulty(
   );
   const grade = formatHardestGrade(t, hardestGrade, isForExperts);
   if (hardestGrade === 'viaFerrata') return { text: grade, isCertain };
-  return { text: t(`analysis.summary.grade.${doubt ?? 'certain'}`, { grade }), isCertain };
+  return { text: t(`analysis.summary.grade.${uncertainty ?? 'certain'}`, { grade }), isCertain };
 }

@@ -1,5 +1,6 @@
-import type { Observable, Unsubscribe } from '../events/observable';
+import type { Observable } from '../events/observable';
 import type { Billing } from './billing/billing';
+import type { Clock } from './clock/clock';
 import type { CompassService } from './compass/compassService';
 import type { DeviceService } from './device/deviceService';
 import type { ErrorLog } from './error-log/errorLog';
@@ -21,12 +22,6 @@ export interface BuildConfig {
   /** Base URL of the Forcella server, without a trailing slash. */
   serverUrl: string;
   supportEmail: string;
-}
-
-export interface Clock {
-  getTimestampMs: () => number;
-  /** Unlike `setInterval`, keeps firing with the screen off. On Android it waits while the CPU sleeps. */
-  startTicker: (intervalMs: number, onTick: () => void) => Unsubscribe;
 }
 
 /** Everything that the app needs from the device. A composition root provides it. */

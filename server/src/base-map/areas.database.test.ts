@@ -26,7 +26,7 @@ function createParcels() {
   }));
 }
 
-const { database, remove } = await importFixture(
+const { database, removeStorage } = await importFixture(
   {
     ways: [
       // The south edge of a forest, around a bay of open land. The north edge is not in the file.
@@ -61,7 +61,7 @@ const { database, remove } = await importFixture(
   },
   [wayImportStep, baseMapImportStep],
 );
-afterAll(remove);
+afterAll(removeStorage);
 
 describe('areas in base tiles', () => {
   it.each([4, 6, 8, 10, 12, 14])('draws a large lake at zoom %i', async (zoom) => {

@@ -48,7 +48,7 @@ const region = await importFixture(
   },
   [wayImportStep, baseMapImportStep],
 );
-afterAll(region.remove);
+afterAll(region.removeStorage);
 
 async function readPoints(point, zoom = 14) {
   const features = await readBaseFeatures(region.database, 'points', point, zoom);

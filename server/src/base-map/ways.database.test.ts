@@ -78,7 +78,7 @@ const region = await importFixture(
   },
   [wayImportStep, baseMapImportStep],
 );
-afterAll(region.remove);
+afterAll(region.removeStorage);
 
 async function readWays(point, zoom = 14) {
   const features = await readBaseFeatures(region.database, 'ways', point, zoom);

@@ -71,7 +71,7 @@ const region = await importFixture(
   },
   [wayImportStep, baseMapImportStep],
 );
-afterAll(region.remove);
+afterAll(region.removeStorage);
 
 async function readProperties(layerName, point) {
   const features = await readBaseFeatures(region.database, layerName, point);

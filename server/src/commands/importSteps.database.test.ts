@@ -35,5 +35,5 @@ it('has only steps that a resumed import can run again', async () => {
     },
   }));
   const demPath = await writeElevationFile(await createTemporaryDirectory(), () => 1000);
-  onTestFinished((await importFixture(FIXTURE, steps, [demPath])).remove);
+  onTestFinished((await importFixture(FIXTURE, steps, [demPath])).removeStorage);
 });

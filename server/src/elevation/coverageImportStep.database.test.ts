@@ -13,7 +13,7 @@ it('names only the square whose paths have no elevation', async () => {
     tags: { highway: 'path' },
   }));
   const region = await importFixture({ ways }, [elevationImportStep, wayImportStep], [demPath]);
-  onTestFinished(region.remove);
+  onTestFinished(region.removeStorage);
   const reportProgress = vi.fn();
 
   await coverageImportStep.runStep({ ...region, reportProgress });

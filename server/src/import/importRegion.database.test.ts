@@ -29,7 +29,7 @@ const FIXTURE = {
 
 async function importFirstRegion() {
   const region = await importFixture(FIXTURE, []);
-  onTestFinished(region.remove);
+  onTestFinished(region.removeStorage);
   return region;
 }
 

@@ -65,7 +65,7 @@ const region = await importFixture(
 const source = createJunctionTileSource(region.database, {
   getElevations: async (points) => points.map(() => 1000),
 });
-afterAll(region.remove);
+afterAll(region.removeStorage);
 
 async function fetchManeuvers(points: string) {
   const tiles = await Promise.all(

@@ -27,7 +27,7 @@ const WAYS = {
   '-500,0 -500,2000': 'aerialway=gondola name=Bahn',
   '0,-100 500,-100': 'highway=residential name=Gasse',
 };
-const { database, bounds, remove } = await importFixture(
+const { database, bounds, removeStorage } = await importFixture(
   {
     nodes: Object.entries(NODES).map(([point, tags]) => ({
       point: parsePoints(point)[0],
@@ -41,7 +41,7 @@ const { database, bounds, remove } = await importFixture(
   [elevationImportStep, placeImportStep],
   [SAMPLE_FILES.elevation],
 );
-afterAll(remove);
+afterAll(removeStorage);
 const records = await readPlaceRecords(createPlaceTileSource(database), bounds);
 const filterByName = (name) => records.filter((record) => record.name.local === name);
 

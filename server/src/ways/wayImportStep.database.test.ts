@@ -21,7 +21,7 @@ const region = await importFixture(
   },
   [wayImportStep],
 );
-afterAll(region.remove);
+afterAll(region.removeStorage);
 
 describe('wayImportStep', () => {
   it('limits the grade of an EEA route to its via ferrata only where that is mapped', async () => {

@@ -53,7 +53,7 @@ export interface Alternative
   /** Whether it would change if the user reported the path ahead as closed. */
   usesPathAhead: boolean;
   /** Why a part may be harder than `hardestGrade`. */
-  doubt: 'unknown' | 'offPath' | 'ungraded' | null;
+  uncertainty: 'unknown' | 'offPath' | 'ungraded' | null;
   /** Whether it uses tiles of format 1, which tell no bans or closures. */
   hasUnknownAccess: boolean;
 }
@@ -73,14 +73,14 @@ export function* measureAlternative(
   if (totalDistanceM < PARAMETERS.offRouteDistanceM)
     return { status: 'reached', destination: line.destination };
   const profile = getRoutingProfile(activity);
-  let doubt: Alternative['doubt'] = ways.some((way) => isUngraded(way, profile))
+  let uncertainty: Alternative['uncertainty'] = ways.some((way) => isUngraded(way, profile))
     ? 'ungraded'
     : null;
   if (unmappedM >= Math.min(MIN_UNMAPPED_LENGTH_M, totalDistanceM / 2))
-    doubt = hasMissingTiles ? 'unknown' : 'offPath';
+    uncertainty = hasMissingTiles ? 'unknown' : 'offPath';
   return {
     ...line,
-    doubt,
+    uncertainty,
     distanceM: totalDistanceM,
     ascentM: totalAscentM,
     durationSec: estimateRemainingSec(createTimeProfile(activity, track, distancesM), pace, 0),

@@ -38,10 +38,11 @@ const ICONS: Record<AlternativeKind, string> = {
 
 function formatDifficulty(
   t: TFunction,
-  { hardestGrade, isForExperts, doubt }: Alternative,
+  { hardestGrade, isForExperts, uncertainty }: Alternative,
 ): string {
-  if (!hardestGrade) return t(doubt ? `analysis.summary.part.${doubt}` : 'analysis.summary.roads');
-  return t(`analysis.summary.grade.${doubt ?? 'certain'}`, {
+  if (!hardestGrade)
+    return t(uncertainty ? `analysis.summary.part.${uncertainty}` : 'analysis.summary.roads');
+  return t(`analysis.summary.grade.${uncertainty ?? 'certain'}`, {
     grade: formatHardestGrade(t, hardestGrade, isForExperts),
   });
 }

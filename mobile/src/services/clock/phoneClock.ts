@@ -1,5 +1,5 @@
 import NativeBackground from '../../specs/NativeBackground';
-import type { Clock } from '../services';
+import type { Clock } from './clock';
 
 export const phoneClock: Clock = {
   getTimestampMs: () => Date.now(),

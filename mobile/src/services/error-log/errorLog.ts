@@ -1,5 +1,5 @@
 import { createSerialQueue } from '../../tasks/serialQueue';
-import type { Clock } from '../services';
+import type { Clock } from '../clock/clock';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { describeError } from './describeError';
 

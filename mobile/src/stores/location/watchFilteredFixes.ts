@@ -6,7 +6,7 @@ import {
   type FilteredFix,
 } from '@forcella/core/location/locationFilter';
 import type { Fix } from '@forcella/core/model/fix';
-import type { Clock } from '../../services/services';
+import type { Clock } from '../../services/clock/clock';
 import type { LocationStore } from './locationStore';
 
 const TICK_INTERVAL_SEC = 5;

@@ -20,7 +20,7 @@ describe('battery saver', () => {
   it.each(['gpsOff', 'allOff', 'throttled'])('is announced once in the mode %s', async (name) => {
     const app = await launchOuting();
     await setLocationMode(name);
-    await app.passMinutes(3);
+    await app.advanceMinutes(3);
     expect(countSpoken(app, 'Battery saver is on')).toBe(EXPECTED_RESTRICTION_COUNT);
   });
 
@@ -33,14 +33,14 @@ describe('battery saver', () => {
   it('is not announced again when the user started in spite of it', async () => {
     await setLocationMode('gpsOff');
     const app = await launchOuting();
-    await app.passMinutes(3);
+    await app.advanceMinutes(3);
     expect(countSpoken(app, 'Battery saver')).toBe(0);
   });
 
   it('is not announced with background location switched off', async () => {
     const app = await launchOuting({ backgroundLocation: false });
     await setLocationMode('gpsOff');
-    await app.passMinutes(1);
+    await app.advanceMinutes(1);
     expect(countSpoken(app, 'Battery saver')).toBe(0);
   });
 
@@ -58,7 +58,7 @@ describe('battery saver', () => {
     await setLocationMode('gpsOff');
     expect(countSpoken(app, 'Battery saver')).toBe(0);
     app.stores.outing.resumeRecording();
-    await app.passMinutes(1);
+    await app.advanceMinutes(1);
     expect(countSpoken(app, 'Battery saver is on')).toBe(EXPECTED_RESTRICTION_COUNT);
   });
 
@@ -74,7 +74,7 @@ describe('battery saver', () => {
 it('announces a background restriction, which has no event, within 30 s', async () => {
   const app = await launchOuting();
   phone.isBackgroundRestricted = true;
-  await app.passMinutes(0.5);
+  await app.advanceMinutes(0.5);
   expect(countSpoken(app, 'Allow background use')).toBe(EXPECTED_RESTRICTION_COUNT);
 });
 
@@ -82,7 +82,7 @@ describe('the battery warning', () => {
   async function drainBattery(app, percentPerHour) {
     for (let minute = 0; minute < 60; minute++) {
       phone.battery.batteryLevel = Math.round(50 - (percentPerHour * minute) / 60) / 100;
-      await app.passMinutes(1);
+      await app.advanceMinutes(1);
     }
   }
 
@@ -102,7 +102,7 @@ describe('the battery warning', () => {
   ])('is not spoken %s', async (_title, battery) => {
     phone.battery = battery;
     const app = await launchOuting();
-    await app.passMinutes(2);
+    await app.advanceMinutes(2);
     expect(countSpoken(app, 'Your battery')).toBe(0);
   });
 });

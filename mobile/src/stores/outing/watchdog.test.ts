@@ -20,16 +20,16 @@ async function getAlertAfterKill(app) {
 
 describe('the stop alert', () => {
   it('stays silent while guidance lives', async () => {
-    const { passMinutes } = await launchOuting();
+    const { advanceMinutes } = await launchOuting();
     for (let minute = 0; minute < 20; minute++) {
-      await passMinutes(1);
+      await advanceMinutes(1);
       expect(phone.getDueAlert()).toBeNull();
     }
   });
 
   it('sounds within three minutes of a kill during guidance', async () => {
     const app = await launchOuting();
-    await app.passMinutes(10);
+    await app.advanceMinutes(10);
     expect(await getAlertAfterKill(app)).toBe('Navigation has stopped');
   });
 
@@ -81,7 +81,7 @@ if (phone.isAndroid) {
       await flushPromises();
       app.services.visibility.setState(false);
       phone.isServiceRunning = false;
-      await app.passMinutes(3);
+      await app.advanceMinutes(3);
     }
 
     it('sounds the alert during guidance', async () => {

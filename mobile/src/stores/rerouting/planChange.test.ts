@@ -25,7 +25,7 @@ describe('a detour', () => {
       ascentM: 0,
       durationSec: expect.closeTo(1500, -3),
       hardestGrade: 'T2',
-      doubt: 'ungraded',
+      uncertainty: 'ungraded',
     });
   });
 
@@ -166,7 +166,7 @@ describe('back to the start', () => {
   it('retraces with no tiles, and calls the difficulty unknown', async () => {
     const app = await walkTo('0,300', { isMissing: true });
     expect((await app.openPlanChange()).results).toMatchObject({
-      retrace: { doubt: 'unknown' },
+      retrace: { uncertainty: 'unknown' },
       start: { reason: 'noData' },
     });
   });
@@ -209,7 +209,7 @@ describe('an escape', () => {
     const app = await walkTo('0,200 -300,200', { ways });
     expect(await app.findAlternative('road')).toMatchObject({
       distanceM: expectDistance(1000),
-      doubt: 'offPath',
+      uncertainty: 'offPath',
     });
   });
 });

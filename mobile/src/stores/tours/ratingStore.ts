@@ -1,7 +1,7 @@
 import { MAX_RATING } from '@forcella/core/api/tours';
 import { z } from 'zod';
 import { createObservable, type Observable } from '../../events/observable';
-import type { Clock } from '../../services/services';
+import type { Clock } from '../../services/clock/clock';
 import type { DocumentStorage } from '../../storage/documentStorage';
 
 export const RATINGS_PREFIX = 'ratings/';

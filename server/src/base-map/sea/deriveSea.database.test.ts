@@ -28,12 +28,12 @@ async function importCoast(coastlines, relief, nodes = []) {
     nodes: [...[SOUTH_WEST, NORTH_EAST].map((point) => ({ point, tags: {} })), ...nodes],
     ways: coastlines.map((points) => ({ points, tags: { natural: 'coastline' } })),
   };
-  const { database, remove } = await importFixture(fixture, [
+  const { database, removeStorage } = await importFixture(fixture, [
     elevationStep,
     wayImportStep,
     baseMapImportStep,
   ]);
-  afterAll(remove);
+  afterAll(removeStorage);
   return async (point, zoom) => (await readAreaKinds(database, point, zoom)).includes('sea');
 }
 

@@ -22,7 +22,7 @@ async function importSeaFile(text) {
   const seaPath = join(await createTemporaryDirectory(), 'water.geojson');
   await writeFile(seaPath, text);
   const region = await importFixture(FIXTURE, [wayImportStep, baseMapImportStep], [], seaPath);
-  onTestFinished(region.remove);
+  onTestFinished(region.removeStorage);
   return region.database;
 }
 

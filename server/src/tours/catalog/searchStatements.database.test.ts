@@ -21,7 +21,7 @@ beforeAll(async () => {
     ANALYZE tours, tour_search`);
   return async () => {
     await database.end();
-    await storage.remove();
+    await storage.removeStorage();
   };
 });
 

@@ -32,7 +32,7 @@ await writeDataFile('point.gpx', GPX.replace(/<trkpt.*/, ''));
 await writeDataFile('text.gpx', 'plain text');
 
 beforeEach(() => deleteTours(database, 'editorial'));
-afterAll(() => database.end().then(storage.remove));
+afterAll(() => database.end().then(storage.removeStorage));
 
 /** A line is raw text, or the differences from `RECORD`. */
 async function importLines(lines, shouldPrune = false, encoding = 'utf8') {

@@ -60,7 +60,7 @@ async function importRoutes(relations, network = NETWORK) {
     [elevationImportStep, wayImportStep, tourImportStep],
     [demPath],
   );
-  onTestFinished(region.remove);
+  onTestFinished(region.removeStorage);
   const repository = createDatabaseTourRepository(region.database);
   const listNames = async () =>
     (await repository.searchTours({ filters: {}, language: 'en' })).tours

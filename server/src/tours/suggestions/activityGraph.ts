@@ -10,10 +10,12 @@ import type { CellNetwork, NetworkBranch, NetworkNode } from './cellNetwork';
 
 /** Over a shorter edge, the error of the elevation model outweighs the rise. */
 const MIN_GRADIENT_BASELINE_M = 100;
-/** What a way of no appeal costs on top of the router's cost, as a multiple of it. */
+/** A way with a scenic score of 0 costs the router's cost times `1 + UNSCENIC_PENALTY`. */
 const UNSCENIC_PENALTY = 2;
 /** Applies to each of: too steep, in traffic, and closed for a season. */
 const AVOIDANCE_FACTOR = 2;
+/** On a mountain bike, a descent counts as steep from twice `maxGradient`. */
+const MTB_DESCENT_GRADIENT_FACTOR = 0.5;
 
 export interface Junction {
   /** The index in `ActivityGraph.junctions`. */
@@ -31,7 +33,7 @@ export interface Link {
   cellKeys: number[];
   cost: number;
   lengthM: number;
-  /** The length, weighted by appeal. */
+  /** The length, weighted by scenic score. */
   scenicM: number;
   steepM: number;
 }
@@ -84,8 +86,7 @@ function measureBranches(branches: NetworkBranch[], rules: ActivityRules) {
     const { way } = edge;
     const riseM = target.elevationM - source.elevationM;
     const gradient = isOffGround(way) ? 0 : riseM / Math.max(lengthM, MIN_GRADIENT_BASELINE_M);
-    // A mountain bike rolls down twice the gradient that it climbs.
-    const descentFactor = rules.activity === 'mountainBiking' ? 0.5 : 1;
+    const descentFactor = rules.activity === 'mountainBiking' ? MTB_DESCENT_GRADIENT_FACTOR : 1;
     const isSteep = Math.max(gradient, -gradient * descentFactor) > rules.maxGradient;
     const drawbackCount =
       Number(isSteep) +

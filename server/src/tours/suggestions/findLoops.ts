@@ -7,7 +7,7 @@ import { MAX_DIP_M, type ActivityRules } from './activityRules';
 import { LinkSearch, packGraph } from './linkSearch';
 import type { Trailhead } from './trailheads';
 
-/** The way out is about this fraction of a tour. */
+/** The outward path is 30% to 50% of a tour's length. */
 const MIN_OUTWARD_FRACTION = 0.3;
 const MAX_OUTWARD_FRACTION = 0.5;
 /**
@@ -18,7 +18,7 @@ const MIN_OUTWARD_SCENIC_SCORE = 0.52;
 const DISTANCE_BAND_COUNT = 6;
 /** The cost of each metre by which a tour misses its destination. */
 const ARRIVAL_OFFSET_COST = 20;
-/** Bikes pass a sight, and everybody passes a lake, so no spur leads closer. */
+/** The offset cost for bike tours and for lakes. It is low, so that no dead-end spur is added. */
 const PASSING_OFFSET_COST = 2;
 
 export interface OutwardPath {

@@ -33,14 +33,14 @@ const WEIGHTS = {
   waymarks: 1,
   retracing: 1.2,
   roundness: 1,
-  misfit: 1,
+  durationDeviation: 1,
 };
 
 export interface Loop {
   /** Without their nodes, which would make the whole network part of a message between threads. */
   branches: Pick<NetworkBranch, 'edge' | 'isForward'>[];
   footprint: Footprint;
-  /** The most rewarding destination that is not right by the start. */
+  /** The destination with the highest weight, preferably outside the approaches. */
   highlight: TourLandmark;
   /** 0 for a ring, and 1 for the same way out and back. */
   retracedFraction: number;
@@ -76,7 +76,7 @@ function getRoundness(branches: readonly NetworkBranch[], distanceM: number): nu
   return Math.sqrt(4 * Math.PI * areaM2) / distanceM;
 }
 
-/** Most rewarding first. */
+/** In the order of `compareHighlights`. */
 function listHighlights(links: readonly Link[]): TourLandmark[] {
   const landmarks = links.flatMap(({ target }) => target.landmarks.map(({ landmark }) => landmark));
   return [...new Set(landmarks)].filter(isHighlight).sort(compareHighlights);
@@ -141,7 +141,7 @@ export function rateLoop(
     WEIGHTS.waymarks * getWayFraction(isWaymarked) +
     WEIGHTS.roundness * getRoundness(branches, distanceM) -
     WEIGHTS.retracing * retracedFraction -
-    WEIGHTS.misfit * Math.abs(Math.log(durationMin / rules.durationsMin.ideal));
+    WEIGHTS.durationDeviation * Math.abs(Math.log(durationMin / rules.durationsMin.ideal));
   const [highlight] = [...listHighlights(trimApproaches(links, distanceM)), ...highlights].filter(
     (landmark) => isDestination(landmark, rules),
   );

@@ -6,13 +6,16 @@ import type { CellNetwork } from './cellNetwork';
 
 /** Car parks and stops this close to each other serve the same start. */
 const CLUSTER_RADIUS_M = 150;
-/** About 60 cars. A small car park is often a firm's, with no tag that says so. */
+/** 1,500 m² hold about 60 cars. A smaller car park is often private without an access tag. */
 const LARGE_PARKING_AREA_M2 = 1500;
 const FEATURE_QUALITY = 0.05;
 
 export interface Trailhead {
   landmark: TourLandmark;
-  /** A bonus on the scale of appeal: for a stop, a car park, its name and its size. */
+  /**
+   * Added to the scenic score: `FEATURE_QUALITY` each for a stop, a car park, its name and its
+   * size.
+   */
   quality: number;
 }
 

@@ -1,5 +1,5 @@
 import { createCheckpoint } from '@forcella/core/guidance/session/checkpoint';
-import type { Clock } from '../../../services/services';
+import type { Clock } from '../../../services/clock/clock';
 import type { GuidanceRepository } from '../guidanceRepository';
 import type { GuidanceStore } from '../guidanceStore';
 import type { OutcomeReporter } from './faults';
