@@ -1,4 +1,4 @@
--- Obstacles and closures come from the classified ways, so the map shows what the routers obey.
+-- Obstacles and closures come from the classified ways, so the map and the routers use the same data.
 INSERT INTO map_points (kind, rank, min_zoom, geom)
 SELECT obstacle.kind, 0, obstacle.min_zoom, ST_Transform(ST_LineInterpolatePoint(geometry, 0.5), 3857)
 FROM ways

@@ -75,7 +75,7 @@ local function insert_sanctuary(object, build_geometry)
 end
 
 local function insert_wayside_point(object, build_geometry)
-  local point = map_wayside.describe(object.tags)
+  local point = map_wayside.describe_point(object.tags)
   if point then insert_feature(points, point, build_geometry(object):centroid()) end
 end
 
@@ -83,12 +83,12 @@ local function process_area(object, build_geometry)
   local tags = object.tags
   local kind = map_areas.get_kind(tags)
   local is_building = map_areas.is_building(tags)
-  local point = map_points.describe(tags)
+  local point = map_points.describe_point(tags)
   if not (kind or is_building or point) then return end
 
   local geometry = build_geometry(object):transform(3857)
   if geometry:is_null() then
-    -- Water is never guessed, since it would seem to block a way.
+    -- Truncated water is omitted, because an estimated outline could cover a way.
     if kind and kind ~= 'water' and has_inner_ring(object) then
       insert_feature(truncated_areas, { kind = kind, min_zoom = 0 }, object:as_multilinestring())
     end
@@ -109,14 +109,14 @@ local function process_area(object, build_geometry)
 end
 
 local function process_node(object)
-  local point = map_points.describe(object.tags)
+  local point = map_points.describe_point(object.tags)
   if point then insert_feature(points, point, object:as_point()) end
   insert_wayside_point(object, object.as_point)
 end
 
 local function process_way(object)
   local tags = object.tags
-  local line = map_lines.describe(tags)
+  local line = map_lines.describe_line(tags)
   if line then insert_feature(lines, line, object:as_linestring()) end
   if tags.natural == 'coastline' then
     insert_feature(coastlines, { min_zoom = 0 }, object:as_linestring())

@@ -25,7 +25,7 @@ local RULES = {
 
 local RAILWAY_SIDING_ZOOM = 14
 
-function map_lines.describe(tags)
+function map_lines.describe_line(tags)
   local entry = tag_values.find_entry(tags, RULES)
   if not entry then return nil end
   local kind, min_zoom = entry[1], entry[2]

@@ -91,7 +91,7 @@ local function describe_place(tags)
   return point
 end
 
-function map_points.describe(tags)
+function map_points.describe_point(tags)
   return describe_icon(tags) or describe_place(tags)
 end
 

@@ -13,7 +13,7 @@ local RULES = {
   { 'information', { guidepost = { 'guidepost', 15 } } },
 }
 
-function map_wayside.describe(tags)
+function map_wayside.describe_point(tags)
   local entry = tag_values.find_entry(tags, RULES)
   if not entry then return nil end
   local point = map_points.create_point(entry[1], entry[2], tags)

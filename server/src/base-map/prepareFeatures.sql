@@ -3,7 +3,7 @@ SELECT 'shore', greatest(min_zoom, 11), (ST_Dump(ST_Boundary(geom))).geom
 FROM map_areas
 WHERE kind = 'water';
 
--- A tile should not have to clip a whole forest or border to get its small part.
+-- Geometries are split at 256 points, which bounds the cost of clipping one to a tile.
 WITH large_areas AS (DELETE FROM map_areas WHERE ST_NPoints(geom) > 256 RETURNING *)
 INSERT INTO map_areas (kind, min_zoom, geom)
 SELECT kind, min_zoom, (ST_Dump(ST_CollectionExtract(piece, 3))).geom

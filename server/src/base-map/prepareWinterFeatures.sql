@@ -8,7 +8,7 @@ WHERE route.is_from_relation AND route.geom = other.geom
   AND (NOT other.is_from_relation OR other.ctid < route.ctid)
   AND (other.kind = route.kind OR (other.kind LIKE '%Piste' AND route.kind LIKE '%Piste'));
 
--- The stations of goods lifts carry nobody, and those of drag lifts would crowd a ski area.
+-- Keeps only the stations within 50 Web Mercator units of a cable car or a chair lift.
 DELETE FROM map_points station
 WHERE kind = 'liftStation' AND NOT EXISTS (
   SELECT FROM map_lines lift

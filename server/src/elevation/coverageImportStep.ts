@@ -8,12 +8,13 @@ const SAMPLE_SPACING_DEG = 0.02;
 
 /** One point of a way for each cell, grouped by the one-degree squares that elevation comes in. */
 const SELECT_SAMPLES = `
-  SELECT json_agg(json_build_object('lat', ST_Y(point), 'lon', ST_X(point))) AS coordinates
+  SELECT json_agg(json_build_object('lat', lat_lon[1], 'lon', lat_lon[2])) AS coordinates
   FROM (
-    SELECT DISTINCT ON (ST_SnapToGrid(point, ${SAMPLE_SPACING_DEG})) point
+    SELECT min(ARRAY[ST_Y(point), ST_X(point)]) AS lat_lon
     FROM ways, unnest(ARRAY[ST_StartPoint(geometry), ST_EndPoint(geometry)]) point
+    GROUP BY floor(ST_Y(point) / ${SAMPLE_SPACING_DEG}), floor(ST_X(point) / ${SAMPLE_SPACING_DEG})
   ) samples
-  GROUP BY floor(ST_Y(point)), floor(ST_X(point))`;
+  GROUP BY floor(lat_lon[1]), floor(lat_lon[2])`;
 
 /** Returns a name such as N47E011, as in the file names of Copernicus and SRTM. */
 function formatSquare({ lat, lon }: Coordinate): string {

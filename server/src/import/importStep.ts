@@ -23,7 +23,7 @@ export interface ImportContext extends ImportInput {
 export interface ImportStep {
   /** Shown as progress, such as "Building the routing graph". It also identifies the step. */
   title: string;
-  /** The earlier steps whose results `run` reads. By default, all earlier steps. */
+  /** The earlier steps whose results `runStep` reads. By default, all earlier steps. */
   dependencyTitles?: readonly string[];
   /** A module for the shared osm2pgsql run, for which the step then waits. See dispatch.lua. */
   luaModule?: URL;

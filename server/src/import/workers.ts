@@ -12,7 +12,24 @@ const PENDING_TASKS_PER_THREAD = 4;
 
 type AsyncFunction = (...parameters: never[]) => Promise<unknown>;
 
-let pool: Piscina | undefined;
+const poolsByHeapMb = new Map<number, Piscina>();
+
+function getPool(maxHeapMb: number): Piscina {
+  const pool =
+    poolsByHeapMb.get(maxHeapMb) ??
+    new Piscina({
+      filename: new URL('importWorker.js', import.meta.url).href,
+      // A dependency of geotiff destructures it on import.
+      workerData: {},
+      execArgv: [],
+      resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
+      minThreads: 0,
+      maxThreads: THREAD_COUNT,
+      idleTimeout: IDLE_TIMEOUT_MS,
+    });
+  poolsByHeapMb.set(maxHeapMb, pool);
+  return pool;
+}
 
 /**
  * Returns a function that calls the exports of the module at `moduleUrl` in worker threads.
@@ -20,19 +37,12 @@ let pool: Piscina | undefined;
  */
 export function createWorkerCaller<Module extends Record<keyof Module, AsyncFunction>>(
   moduleUrl: URL,
+  maxHeapMb = MAX_HEAP_MB,
 ) {
   return <Name extends keyof Module>(name: Name, ...parameters: Parameters<Module[Name]>) => {
-    pool ??= new Piscina({
-      filename: new URL('importWorker.js', import.meta.url).href,
-      // A dependency of geotiff destructures it on import.
-      workerData: {},
-      execArgv: [],
-      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
-      minThreads: 0,
-      maxThreads: THREAD_COUNT,
-      idleTimeout: IDLE_TIMEOUT_MS,
-    });
-    return pool.run({ moduleUrl: moduleUrl.href, name, parameters }) as ReturnType<Module[Name]>;
+    return getPool(maxHeapMb).run({ moduleUrl: moduleUrl.href, name, parameters }) as ReturnType<
+      Module[Name]
+    >;
   };
 }
 

@@ -62,7 +62,7 @@ local function process_area(object, build_geometry)
 end
 
 local function process_node(object)
-  insert_landmark(object, map_points.describe(object.tags), object.as_point)
+  insert_landmark(object, map_points.describe_point(object.tags), object.as_point)
 end
 
 local function process_way(object)

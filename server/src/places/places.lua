@@ -61,7 +61,7 @@ end
 
 local function process_node(object)
   local tags = object.tags
-  if tags.name then insert_feature(object, get_point_kind(tags, map_points.describe(tags)), object.as_point) end
+  if tags.name then insert_feature(object, get_point_kind(tags, map_points.describe_point(tags)), object.as_point) end
 end
 
 local function process_way(object)

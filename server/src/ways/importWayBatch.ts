@@ -25,8 +25,8 @@ async function readRoutes(
        json_build_object('activity', activity, 'rank', rank, 'ref', ref,
          'caiScale', cai_scale, 'hasViaFerrata', has_via_ferrata) ORDER BY rank, ref
      ) FILTER (WHERE activity IS NOT NULL)) AS routes
-     FROM way_route_members WHERE way_id BETWEEN $1 AND $2 GROUP BY way_id`,
-    [ways[0].id, ways[ways.length - 1].id],
+     FROM way_route_members WHERE way_id = ANY($1) GROUP BY way_id`,
+    [`{${ways.map(({ id }) => id).join()}}`],
   );
   return new Map(rows.map(({ id, routes }) => [Number(id), routes ?? []]));
 }
@@ -57,7 +57,7 @@ function createRouteWayRows({ id, tags, parts, isComplete }: OsmWay, way: Way, i
   return parts.map((nodes) => ({ way_id: id, attributes, geometry: encodeCoordinates(nodes) }));
 }
 
-/** A worker task. `lines` are OPL ways with positions, by rising id. Resolves to their number. */
+/** A worker task. `lines` are OPL ways with positions. Resolves to their number. */
 export function importWayBatch(config: ClientConfig, lines: string[]): Promise<number> {
   return withWorkerConnection(config, async (connection) => {
     const osmWays = lines.map(parseWay);

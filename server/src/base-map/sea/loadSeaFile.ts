@@ -5,12 +5,14 @@ import { createInterface } from 'node:readline';
 import type { Bounds } from '@forcella/core/model/bounds';
 import type { Queryable } from '../../database/database';
 import { projectBounds } from '../../database/webMercator';
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import { runTool } from '../../import/runTool';
 
 export async function checkSeaFile(seaPath: string): Promise<void> {
+  await runTool('ogr2ogr', ['--version']);
   await runTool('ogrinfo', ['-ro', '-so', seaPath]).catch((cause: unknown) => {
-    throw new Error(`Cannot read --sea ${seaPath}: ${getErrorMessage(cause)}`, { cause });
+    throw new Error(`Cannot read --sea ${seaPath}: expected the unzipped water_polygons.shp`, {
+      cause,
+    });
   });
 }
 

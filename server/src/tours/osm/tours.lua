@@ -82,7 +82,7 @@ local function get_route_tags(tags)
 end
 
 local function process_node(object)
-  insert_landmark(object, map_points.describe(object.tags), object.as_point)
+  insert_landmark(object, map_points.describe_point(object.tags), object.as_point)
 end
 
 local function process_way(object)

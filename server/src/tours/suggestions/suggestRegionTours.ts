@@ -21,11 +21,16 @@ import { CELL_MARGIN_M } from './suggestTours';
 
 /** A cell is a map tile of this zoom: 27 km wide in the Alps. */
 const CELL_ZOOM = 10;
-/** The live heap of `listCellCandidates`, per way and per node of its input. */
-const HEAP_BYTES_PER_WAY = 2500;
+/** An upper bound of the live heap of `listCellCandidates`, per way and per node of its input. */
+const HEAP_BYTES_PER_WAY = 3500;
 const HEAP_BYTES_PER_NODE = 200;
 
-const runTask = createWorkerCaller<typeof cellTasks>(new URL('cellTasks.ts', import.meta.url));
+/** For a metropolitan cell that exceeds `MAX_HEAP_MB`. It runs alone. */
+const LARGE_HEAP_MB = 5000;
+
+const TASK_MODULE = new URL('cellTasks.ts', import.meta.url);
+const runTask = createWorkerCaller<typeof cellTasks>(TASK_MODULE);
+const runLargeTask = createWorkerCaller<typeof cellTasks>(TASK_MODULE, LARGE_HEAP_MB);
 
 /** Resolves to the cells that hold a highlight. */
 async function listCells(context: ImportContext) {
@@ -74,9 +79,10 @@ export async function* suggestRegionTours(context: ImportContext): AsyncGenerato
   const runLimited = createMemoryLimit(MAX_HEAP_MB);
   const results = mapConcurrently(cells, async ({ bounds, highlightCount, heapMb }) => {
     const source = { config: getConnectionConfig(database), importDirectory: directory, bounds };
+    const runCellTask = heapMb > MAX_HEAP_MB ? runLargeTask : runTask;
     const candidateGroups = await Promise.all(
       groupActivities(highlightCount / totalHighlightCount).map((activities) =>
-        runLimited(heapMb, () => runTask('listCellCandidates', source, activities)),
+        runLimited(heapMb, () => runCellTask('listCellCandidates', source, activities)),
       ),
     );
     return runTask('selectCellTours', source, candidateGroups.flat());
