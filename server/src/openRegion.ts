@@ -5,6 +5,7 @@ import type { ServerDependencies } from './createApp';
 import { MAX_CONNECTION_COUNT, openDatabase } from './database/database';
 import { readImportedElevation } from './elevation/importedElevation';
 import { redactError } from './errors/redactError';
+import { createFairQueue } from './http/fairQueue';
 import { assertImportReadable } from './import/importFormat';
 import type { FinishedImport } from './import/importRecords';
 import { createJunctionTileSource } from './junctions/junctionTileSource';
@@ -12,7 +13,6 @@ import { createDatabasePlaceRepository } from './places/databasePlaceRepository'
 import { createPlaceTileSource } from './places/placeTileSource';
 import { openValhallaRouter } from './routing/valhallaRouter';
 import { openTerrain } from './terrain/openTerrain';
-import { createFairQueue } from './tiles/fairQueue';
 import { createTileCache } from './tiles/tileCache';
 import type { TileSource } from './tiles/tileSource';
 
@@ -37,10 +37,10 @@ export async function openRegion(
   const openPool = () =>
     openDatabase(databaseUrl, { schema, statementTimeoutMs: STATEMENT_TIMEOUT_MS });
   const database = openPool();
-  // A search must not wait behind tiles.
+  // A search or a route must not wait behind tiles.
   const searchDatabase = openPool();
   const elevationIndex = await readImportedElevation(directory);
-  const router = await openValhallaRouter(directory, database);
+  const router = await openValhallaRouter(directory, searchDatabase);
   const tileCache = createTileCache({
     disk: {
       importDirectory: directory,
@@ -54,7 +54,7 @@ export async function openRegion(
   const addDatabaseSource = (name: string, source: TileSource) =>
     tileCache.cacheOnDisk(name, {
       ...source,
-      getTile: (address, requester) => enqueueQuery(() => source.getTile(address), requester),
+      getTile: (address, requester) => enqueueQuery(() => source.getTile(address), requester, name),
     });
 
   return {

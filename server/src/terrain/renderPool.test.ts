@@ -3,7 +3,7 @@ import { createElevationIndex } from '@forcella/test/builders/elevationFile';
 import { VALLEY } from '@forcella/test/builders/relief';
 import { ORIGIN } from '@forcella/test/builders/track';
 import { expect, it, onTestFinished } from 'vitest';
-import { MAX_WAITING_COUNT_PER_LANE } from '../tiles/fairQueue';
+import { MAX_WAITING_COUNT_PER_LANE } from '../http/fairQueue';
 import { createRenderPool } from './renderPool';
 
 it("renders a client's map tile while its overlay tiles are refused with status 503", async () => {

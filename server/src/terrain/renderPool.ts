@@ -2,8 +2,8 @@ import { availableParallelism } from 'node:os';
 import { clampToRange } from '@forcella/core/math/clampToRange';
 import { Piscina } from 'piscina';
 import type { ElevationIndex } from '../elevation/elevationIndex';
-import { createFairQueue } from '../tiles/fairQueue';
-import type { Requester } from '../tiles/tileSource';
+import { createFairQueue } from '../http/fairQueue';
+import type { Requester } from '../http/requester';
 import type { RenderRequest } from './tileRenderer';
 
 /** Each thread has its own caches, of up to 160 MB. */

@@ -3,17 +3,14 @@ import { gunzip } from 'node:zlib';
 import type { TileSet } from '@forcella/core/api/tileSets';
 import type { TileAddress } from '@forcella/core/geometry/tiles';
 import type { Request, Response } from 'express';
-import { ipKeyGenerator } from 'express-rate-limit';
 import { z } from 'zod';
 import { CACHE_CONTROL } from '../http/cacheControl';
 import { HttpError } from '../http/httpError';
 import { parseRequest } from '../http/parseRequest';
-import type { Requester, TileSource } from './tileSource';
+import { createRequester } from '../http/requester';
+import type { TileSource } from './tileSource';
 
 const decompress = promisify(gunzip);
-
-/** No client reads this status. Being below 500 keeps it out of the log. */
-const CONNECTION_CLOSED = new HttpError(499, 'abandoned', 'The client closed the connection');
 
 const indexSchema = z
   .string()
@@ -33,14 +30,6 @@ function parseTileAddress(parameters: unknown, { minZoom, maxZoom }: TileSet): T
   checkRange('x', address.x, 0, 2 ** address.z - 1);
   checkRange('y', address.y, 0, 2 ** address.z - 1);
   return address;
-}
-
-function createRequester({ ip = '' }: Request, response: Response): Requester {
-  const controller = new AbortController();
-  response.once('close', () => {
-    if (!response.writableEnded) controller.abort(CONNECTION_CLOSED);
-  });
-  return { clientId: ipKeyGenerator(ip), signal: controller.signal };
 }
 
 export function getRoutePath({ path }: TileSet): string {

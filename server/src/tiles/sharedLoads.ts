@@ -1,4 +1,4 @@
-import type { Requester } from './tileSource';
+import type { Requester } from '../http/requester';
 
 interface SharedLoad<Result> {
   result: Promise<Result>;

@@ -2,9 +2,10 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
 import { LRUCache } from 'lru-cache';
+import type { Requester } from '../http/requester';
 import { createDiskCache, type DiskCache, type DiskCacheOptions } from './diskCache';
 import { createSharedLoads } from './sharedLoads';
-import type { Requester, TileSource } from './tileSource';
+import type { TileSource } from './tileSource';
 
 const DEFAULT_MAX_MEMORY_BYTES = 128 * 1024 * 1024;
 /** The key and bookkeeping of an entry. Counting them bounds the number of empty tiles. */

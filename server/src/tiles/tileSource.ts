@@ -1,13 +1,7 @@
 import type { TileAddress } from '@forcella/core/geometry/tiles';
+import type { Requester } from '../http/requester';
 
 export const VECTOR_TILE_CONTENT_TYPE = 'application/vnd.mapbox-vector-tile';
-
-/** The client that requests a tile. */
-export interface Requester {
-  clientId: string;
-  /** Aborts when nobody waits any more. */
-  signal: AbortSignal;
-}
 
 export interface TileSource {
   contentType: string;

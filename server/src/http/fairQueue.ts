@@ -1,9 +1,9 @@
 import { findMinimum } from '@forcella/core/math/findMinimum';
-import { HttpError } from '../http/httpError';
-import type { Requester } from './tileSource';
+import { HttpError } from './httpError';
+import type { Requester } from './requester';
 import { createUsageTracker } from './usageTracker';
 
-/** With the time to render, a tile is answered or refused within the app's 10 s timeout. */
+/** With its own running time, a job is answered or refused within the app's 10 s timeout. */
 export const MAX_WAIT_MS = 6000;
 /** After this wait, the job of a view goes first, however much time its lane has used. */
 export const OVERDUE_WAIT_MS = 2000;
@@ -30,7 +30,7 @@ type FairQueue = <Result>(
 ) => Promise<Result>;
 
 function createOverloadError(): HttpError {
-  return new HttpError(503, 'unavailable', 'Too many tiles are queued');
+  return new HttpError(503, 'unavailable', 'Too many requests are queued');
 }
 
 /**
