@@ -17,7 +17,7 @@ it('never searches for a route that was abandoned while it waited', async () => 
     requests.push(request);
     app(request, response);
   });
-  onTestFinished(server.close);
+  onTestFinished(() => void server.close());
   const postRoute = (profile, signal) =>
     fetch(`${server.url}/route`, {
       method: 'POST',

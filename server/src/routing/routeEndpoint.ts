@@ -17,7 +17,10 @@ export function createRouteEndpoint(dependencies: RoutingDependencies): Router {
       throw new HttpError(400, 'invalidRequest', 'The body must be of type application/json');
     }
     const routeRequest = parseRequest(routeRequestSchema, request.body);
-    const route = await enqueueRoute(() => planRoute(routeRequest, dependencies), createRequester(request, response));
+    const route = await enqueueRoute(
+      () => planRoute(routeRequest, dependencies),
+      createRequester(request, response),
+    );
     response.set('Cache-Control', CACHE_CONTROL.never).json(route);
   });
 }
