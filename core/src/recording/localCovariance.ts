@@ -1,3 +1,6 @@
+/** Vectors within this time share one window, and one result object. */
+const WINDOW_STEP_SEC = 20;
+
 export interface TimedVector {
   x: number;
   y: number;
@@ -32,7 +35,7 @@ export function getLocalCovariances(
     xy += weight * x * y;
   }
 
-  return vectors.map(({ timeSec }) => {
+  function getAxes(timeSec: number): PrincipalAxes {
     while (endIndex < vectors.length && vectors[endIndex].timeSec <= timeSec + radiusSec)
       addVector(vectors[endIndex++], 1);
     while (vectors[startIndex].timeSec < timeSec - radiusSec) addVector(vectors[startIndex++], -1);
@@ -44,5 +47,15 @@ export function getLocalCovariances(
       angleRad: Math.atan2(2 * xy, xx - yy) / 2,
       spanSec: vectors[endIndex - 1].timeSec - vectors[startIndex].timeSec,
     };
+  }
+
+  let centerSec = vectors[0].timeSec;
+  let axes = getAxes(centerSec);
+  return vectors.map(({ timeSec }) => {
+    if (timeSec - centerSec > WINDOW_STEP_SEC) {
+      centerSec = timeSec;
+      axes = getAxes(centerSec);
+    }
+    return axes;
   });
 }

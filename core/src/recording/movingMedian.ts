@@ -1,21 +1,22 @@
 /**
  * Returns a function that adds a value and returns the median of the last `windowSec`. It keeps the
- * values in order, since a sort per call is slow on Hermes.
+ * samples sorted with plain loops, since `sort` and `splice` are slow on Hermes.
  */
 export function createMovingMedian(windowSec: number) {
-  const samples: { value: number; timeSec: number }[] = [];
-  const sortedValues: number[] = [];
+  const sortedSamples: { value: number; timeSec: number }[] = [];
+  let sampleCount = 0;
 
   return function updateMedian(value: number, timeSec: number): number {
-    samples.push({ value, timeSec });
-    while (timeSec - samples[0].timeSec > windowSec) {
-      sortedValues.splice(sortedValues.indexOf(samples[0].value), 1);
-      samples.shift();
+    let keptCount = 0;
+    for (let index = 0; index < sampleCount; index++) {
+      const sample = sortedSamples[index];
+      if (timeSec - sample.timeSec <= windowSec) sortedSamples[keptCount++] = sample;
     }
-    let index = sortedValues.length;
-    for (; index > 0 && sortedValues[index - 1] > value; index--)
-      sortedValues[index] = sortedValues[index - 1];
-    sortedValues[index] = value;
-    return sortedValues[sortedValues.length >> 1];
+    let index = keptCount;
+    for (; index > 0 && sortedSamples[index - 1].value > value; index--)
+      sortedSamples[index] = sortedSamples[index - 1];
+    sortedSamples[index] = { value, timeSec };
+    sampleCount = keptCount + 1;
+    return sortedSamples[sampleCount >> 1].value;
   };
 }

@@ -29,8 +29,8 @@ const MAX_SPEED_DROPOUT_SEC = 8;
 const MIN_WALKING_SPEED_MPS = 0.2;
 /** Lets a position that has fallen behind catch up. It also limits what drift adds. */
 const CATCH_UP_FACTOR = 1.01;
-/** Each fit rewrites all provisional points in storage. */
-const FIT_INTERVAL_SEC = 180;
+/** A fit takes some milliseconds on Hermes, and rewrites all provisional points in storage. */
+const FIT_INTERVAL_SEC = 300;
 
 /**
  * Keeps drift out of the positions. The position follows the fixes at the measured speed, and

@@ -115,11 +115,10 @@ function splitIntoBands(samples: readonly PathSample[]) {
   return { bands, trend };
 }
 
-function getCoursesRad(path: readonly PathSample[]): number[] {
-  return path.map((sample, index) => {
-    const previous = path[Math.max(0, index - 1)];
-    return Math.atan2(sample.northM - previous.northM, sample.eastM - previous.eastM);
-  });
+function getCourseRad(path: readonly PathSample[], index: number): number {
+  const from = path[Math.max(0, index - 1)];
+  const to = path[Math.min(path.length - 1, index + 1)];
+  return Math.atan2(to.northM - from.northM, to.eastM - from.eastM);
 }
 
 /**
@@ -128,13 +127,16 @@ function getCoursesRad(path: readonly PathSample[]): number[] {
  */
 export function removeDrift(samples: readonly PathSample[]): PathSample[] {
   const { bands, trend } = splitIntoBands(samples);
-  const coursesRad = getCoursesRad(trend);
   let estimates = samples.map(() => INITIAL_ESTIMATE);
   const bandEstimates = bands.map((band, bandIndex) => {
     const maxPower = MAX_SAMPLE_POWER[bandIndex === 0 ? 'fastestBand' : 'otherBands'];
-    estimates = getLocalCovariances(band, WINDOW_RADIUS_SEC, maxPower).map((axes, index) =>
-      updateEstimate(estimates[index], axes, BAND_TIME_CONSTANTS_SEC[bandIndex], coursesRad[index]),
-    );
+    const timeConstantSec = BAND_TIME_CONSTANTS_SEC[bandIndex];
+    let estimate = INITIAL_ESTIMATE;
+    estimates = getLocalCovariances(band, WINDOW_RADIUS_SEC, maxPower).map((axes, index, all) => {
+      if (index === 0 || axes !== all[index - 1])
+        estimate = updateEstimate(estimates[index], axes, timeConstantSec, getCourseRad(trend, index));
+      return estimate;
+    });
     return estimates;
   });
 
