@@ -94,6 +94,23 @@ describe('a kill', () => {
     expect(app.getText()).toContain('Ibex on the ri');
   });
 
+  it('keeps a note that is entered before the first fix, and saves it once there is one', async () => {
+    const app = await launchApp();
+    app.setSignal(false);
+    await app.tap('Record', 'Add a moment');
+    await app.fillField('Note', 'Breakfast');
+    await app.relaunchApp();
+    await app.tap('Save');
+    expect(app.getText()).toContain('No GPS position yet');
+    app.setSignal(true);
+    await app.tap('Resume recording');
+    await app.holdPosition(10);
+    await app.relaunchApp();
+    await app.tap('Save', 'Save');
+    expect(app.getText()).toContain('Breakfast');
+    expect(app.listControls()).toContain('Navigate');
+  });
+
   it('keeps the name that is being entered', async () => {
     const app = await recordTwoMinutes();
     await app.tap('Stop');

@@ -25,9 +25,12 @@ export interface Moment extends Coordinate {
   /** File name in the app's photo directory, whose absolute path changes with iOS updates. */
   photoFileName?: string;
   note: string;
-  /** Set while the position is only the last one known before a loss of signal. */
+  /** Set while the position is that of a fix long before or after `timestampMs`. */
   isPositionUncertain?: true;
 }
+
+/** What a screen shows of a moment. */
+export type MomentContent = Omit<Moment, keyof Coordinate>;
 
 /** What a list needs of a route. It is read without the track. */
 export interface RouteSummary {

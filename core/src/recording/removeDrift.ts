@@ -134,7 +134,12 @@ export function removeDrift(samples: readonly PathSample[]): PathSample[] {
     let estimate = INITIAL_ESTIMATE;
     estimates = getLocalCovariances(band, WINDOW_RADIUS_SEC, maxPower).map((axes, index, all) => {
       if (index === 0 || axes !== all[index - 1])
-        estimate = updateEstimate(estimates[index], axes, timeConstantSec, getCourseRad(trend, index));
+        estimate = updateEstimate(
+          estimates[index],
+          axes,
+          timeConstantSec,
+          getCourseRad(trend, index),
+        );
       return estimate;
     });
     return estimates;

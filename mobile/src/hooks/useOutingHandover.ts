@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../context/AppContext';
 import { hasContent } from '../stores/recording/hasContent';
+import { isAwaitingPosition } from '../stores/recording/isAwaitingPosition';
 import type { RecordingSession } from '../stores/recording/recordingTypes';
 import { useFormatter } from './useFormatter';
 import { useRecordingActions } from './useRecordingActions';
@@ -17,6 +18,7 @@ export function useOutingHandover(): () => Promise<boolean> {
   const { discardRecording, getDefaultName } = useRecordingActions();
 
   async function resolveUnsavedRecording(session: RecordingSession): Promise<boolean> {
+    const saveChoice = { label: t('recording.unsaved.save'), value: 'save' } as const;
     const choice = await prompts.showChoiceDialog({
       title: t('recording.unsaved.title'),
       message: t('recording.unsaved.message', {
@@ -25,7 +27,7 @@ export function useOutingHandover(): () => Promise<boolean> {
         duration: formatDuration(session.statistics.durationSec),
       }),
       choices: [
-        { label: t('recording.unsaved.save'), value: 'save' },
+        ...(isAwaitingPosition(session) ? [] : [saveChoice]),
         { label: t('recording.unsaved.continue'), value: 'continue', variant: 'secondary' },
         { label: t('common.discard'), value: 'discard', variant: 'plainDanger' },
         { label: t('common.cancel'), value: null, variant: 'plain' },

@@ -17,7 +17,7 @@ export function MomentSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { prompts } = useStores();
   const draft = useMomentDraft();
-  const { isEmpty, photoFileName, positionQuality } = draft;
+  const { isEmpty, photoFileName, isPositionUncertain } = draft;
 
   const removePhoto = useAsyncAction(draft.removePhoto);
   const addPhoto = useAsyncAction(async (source: PhotoSource) => {
@@ -51,18 +51,13 @@ export function MomentSheet({ onClose }: { onClose: () => void }) {
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={isEmpty || positionQuality === 'unknown'}
+          isDisabled={isEmpty}
           isLoading={saveMoment.isRunning}
           onPress={saveMoment.runAction}
         />
       }
     >
-      {positionQuality === 'uncertain' && (
-        <Notice tone="warning" message={t('recording.moment.noSignal')} />
-      )}
-      {positionQuality === 'unknown' && (
-        <Notice tone="warning" message={t('recording.waitingForSignal')} />
-      )}
+      {isPositionUncertain && <Notice tone="warning" message={t('recording.moment.noSignal')} />}
       <PhotoField
         photoFileName={photoFileName}
         onAdd={addPhoto.runAction}

@@ -1,4 +1,4 @@
-import type { Moment } from '@forcella/core/model/route';
+import type { MomentContent } from '@forcella/core/model/route';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -13,7 +13,7 @@ import { MomentPhoto } from './MomentPhoto';
 interface MomentStripProps {
   /** Omitted for the running recording. */
   routeId?: string;
-  moments: readonly Moment[];
+  moments: readonly MomentContent[];
 }
 
 /** A row of thumbnails that open the gallery. Renders nothing without moments. */

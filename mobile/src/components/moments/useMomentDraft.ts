@@ -11,22 +11,19 @@ export function useMomentDraft() {
   const [note, setNote] = useState('');
   const [photoFileName, setPhotoFileName] = useState<string>();
   const isEmpty = note.trim() === '' && photoFileName === undefined;
-  const positionQuality = useStoreSelection(recording, ({ session }) => {
+  const isPositionUncertain = useStoreSelection(recording, ({ session }) => {
     const moment = session?.moments.find((other) => other.id === id);
-    if (!moment) return recording.getPositionQuality();
-    return moment.isPositionUncertain ? 'uncertain' : 'current';
+    return moment ? moment.isPositionUncertain === true : recording.isPositionUncertain();
   });
-  const hasPosition = positionQuality !== 'unknown';
 
   useEffect(() => {
-    if (!hasPosition) return;
     // `saveDraft` repeats the write, and its failure is shown to the user.
     void errorLog.runBestEffort('moment.storeDraft', () =>
       isEmpty
         ? recording.deleteMoment(id)
         : recording.saveMoment({ id, note: note.trim(), photoFileName }),
     );
-  }, [errorLog, recording, hasPosition, id, isEmpty, note, photoFileName]);
+  }, [errorLog, recording, id, isEmpty, note, photoFileName]);
 
   async function addPhoto(source: PhotoSource): Promise<PhotoResult> {
     const result = await (source === 'camera' ? recording.takePhoto(id) : photos.addPhoto(source));
@@ -42,7 +39,7 @@ export function useMomentDraft() {
   return {
     photoFileName,
     isEmpty,
-    positionQuality,
+    isPositionUncertain,
     setNote,
     addPhoto,
     removePhoto,

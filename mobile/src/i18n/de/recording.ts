@@ -41,6 +41,9 @@ export const recording: typeof english = {
     endAtDestination: 'Am Ziel beenden',
     beyondLeftOut: 'Die {{distance}} danach entfallen',
     beyondIncluded: 'Die {{distance}} danach zählen mit',
+    noPositionTitle: 'Noch keine GPS-Position',
+    noPositionMessage:
+      'Deine Fotos und Notizen sind auf diesem Handy gesichert. Setze die Aufzeichnung unter freiem Himmel fort, um sie mit einer Route zu speichern.',
     emptyTitle: 'Noch nichts aufgezeichnet',
     emptyMessage: 'Du hast dich noch nicht bewegt, oder es gab keine genaue GPS-Position.',
   },

@@ -37,6 +37,9 @@ export const recording = {
     endAtDestination: 'End at the destination',
     beyondLeftOut: 'Leaves out the {{distance}} after it',
     beyondIncluded: 'The {{distance}} after it are saved too',
+    noPositionTitle: 'No GPS position yet',
+    noPositionMessage:
+      'Your photos and notes are safe on this phone. To save them with a route, resume the recording under open sky.',
     emptyTitle: 'Nothing recorded yet',
     emptyMessage: 'You have not moved yet, or there was no accurate GPS position.',
   },

@@ -40,6 +40,9 @@ export const recording: typeof english = {
     endAtDestination: 'Termina all’arrivo',
     beyondLeftOut: 'Esclude il tratto successivo di {{distance}}',
     beyondIncluded: 'Include il tratto successivo di {{distance}}',
+    noPositionTitle: 'Ancora nessuna posizione GPS',
+    noPositionMessage:
+      'Foto e note sono al sicuro su questo telefono. Per salvarle con un percorso, riprendi la registrazione all’aperto.',
     emptyTitle: 'Ancora nulla di registrato',
     emptyMessage: 'Non c’è stato alcuno spostamento, oppure mancava una posizione GPS precisa.',
   },

@@ -1,4 +1,4 @@
-import type { Moment } from '@forcella/core/model/route';
+import type { MomentContent } from '@forcella/core/model/route';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ export function MomentGalleryScreen({ route: { params } }: StackRouteProps<'Mome
   const navigation = useNavigation();
   const { moments, deleteMoment, updateNote } = useMoments(params.routeId);
   const [initialMomentId, setInitialMomentId] = useState(params.momentId);
-  const [editedMoment, setEditedMoment] = useState<Moment | null>(null);
+  const [editedMoment, setEditedMoment] = useState<MomentContent | null>(null);
 
   const deleteAndShowNeighbour = useAsyncAction(async (momentId: string) => {
     if (!moments || !(await deleteMoment(momentId))) return;

@@ -1,4 +1,4 @@
-import { MAX_MOMENT_NOTE_LENGTH, type Moment } from '@forcella/core/model/route';
+import { MAX_MOMENT_NOTE_LENGTH, type MomentContent } from '@forcella/core/model/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -8,8 +8,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 
 interface MomentNoteSheetProps {
-  moment: Moment;
-  onSave: (moment: Moment, note: string) => Promise<void>;
+  moment: MomentContent;
+  onSave: (moment: MomentContent, note: string) => Promise<void>;
   onClose: () => void;
 }
 

@@ -1,4 +1,4 @@
-import type { Moment } from '@forcella/core/model/route';
+import type { MomentContent } from '@forcella/core/model/route';
 import { mdiPencilOutline, mdiShareVariantOutline, mdiTrashCanOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -14,7 +14,7 @@ import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 
 interface MomentPageProps {
-  moment: Moment;
+  moment: MomentContent;
   caption: string;
   size: LayoutSize;
   onEdit: () => void;

@@ -1,13 +1,13 @@
-import type { Moment } from '@forcella/core/model/route';
+import type { MomentContent } from '@forcella/core/model/route';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { MomentPage } from './MomentPage';
 
 interface MomentPagerProps {
-  moments: readonly Moment[];
+  moments: readonly MomentContent[];
   initialMomentId: string;
-  onEdit: (moment: Moment) => void;
+  onEdit: (moment: MomentContent) => void;
   onDelete: (momentId: string) => void;
 }
 

@@ -1,4 +1,4 @@
-import type { Moment } from '@forcella/core/model/route';
+import type { MomentContent } from '@forcella/core/model/route';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../context/AppContext';
@@ -8,7 +8,7 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 export function useMoments(routeId: string | undefined) {
   const { t } = useTranslation();
   const { prompts, recording, routes } = useStores();
-  const [changedMoments, setChangedMoments] = useState<readonly Moment[]>();
+  const [changedMoments, setChangedMoments] = useState<readonly MomentContent[]>();
   const loadMoments = useCallback(async () => {
     if (routeId !== undefined) return routes.getMoments(routeId);
     return recording.getState().session?.moments ?? [];
@@ -31,7 +31,10 @@ export function useMoments(routeId: string | undefined) {
     return true;
   }
 
-  async function updateNote({ id: momentId, photoFileName }: Moment, note: string): Promise<void> {
+  async function updateNote(
+    { id: momentId, photoFileName }: MomentContent,
+    note: string,
+  ): Promise<void> {
     if (routeId === undefined) await recording.saveMoment({ id: momentId, note, photoFileName });
     else await routes.updateMomentNote(routeId, momentId, note);
     setChangedMoments(

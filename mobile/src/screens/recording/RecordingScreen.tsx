@@ -1,3 +1,4 @@
+import { hasPosition } from '@forcella/core/recording/momentPosition';
 import { mdiCrosshairsGps } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -29,7 +30,10 @@ export function RecordingScreen() {
   const moments = useStoreSelection(useStores().recording, ({ session }) => session?.moments);
   useRemoveScreenWhen(useOutingStatus() === 'idle');
   const fix = useCurrentFix();
-  const momentOverlay = useMemo(() => createMomentOverlay(moments ?? []), [moments]);
+  const momentOverlay = useMemo(
+    () => createMomentOverlay(moments?.filter(hasPosition) ?? []),
+    [moments],
+  );
   const overlays = [
     ...useGuidedRouteOverlays(),
     ...useRecordingOverlays(),

@@ -9,6 +9,8 @@ import { useOutingStatus } from '../../hooks/useOuting';
 import { useRemoveScreenWhen } from '../../hooks/useRemoveScreenWhen';
 import { useStoreState } from '../../hooks/useStoreState';
 import { hasContent } from '../../stores/recording/hasContent';
+import { isAwaitingPosition } from '../../stores/recording/isAwaitingPosition';
+import { AwaitingPosition } from './AwaitingPosition';
 import { SaveRecordingForm } from './SaveRecordingForm';
 
 export function SaveRecordingScreen() {
@@ -19,6 +21,7 @@ export function SaveRecordingScreen() {
   useRemoveScreenWhen(useOutingStatus() !== 'stopped');
 
   if (!session) return null;
+  if (isAwaitingPosition(session)) return <AwaitingPosition />;
   if (hasContent(session)) return <SaveRecordingForm session={session} />;
   return (
     <StackScreen title={t('recording.save.title')}>

@@ -1,7 +1,7 @@
-import type { Moment } from '@forcella/core/model/route';
+import type { MomentContent } from '@forcella/core/model/route';
 import type { PhotoService } from '../../services/photos/photoService';
 
-export function getPhotoFileNames(moments: readonly Moment[]): string[] {
+export function getPhotoFileNames(moments: readonly MomentContent[]): string[] {
   return moments.flatMap(({ photoFileName }) => photoFileName ?? []);
 }
 

@@ -1,4 +1,5 @@
 import { cutTrackAfter } from '@forcella/core/recording/cutTrack';
+import { locateMoments } from '@forcella/core/recording/momentPosition';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { RouteStore } from '../routes/routeStore';
 import type { RecordingRepository, StoredRecording } from './recordingRepository';
@@ -19,7 +20,7 @@ async function completeRoute(
     track: isEditedInPlanner ? route.track : track,
     moments: [
       ...route.moments.filter((moment) => savedMomentIds.includes(moment.id)),
-      ...moments.filter((moment) => !savedMomentIds.includes(moment.id)),
+      ...locateMoments(moments, track).filter((moment) => !savedMomentIds.includes(moment.id)),
     ].sort((first, second) => first.timestampMs - second.timestampMs),
   });
   return true;

@@ -42,7 +42,51 @@ describe('a moment with no signal', () => {
   });
 });
 
-it('keeps the place and the time of a moment whose note changes', async () => {
+describe('a moment before the first fix', () => {
+  async function addMomentAndRelaunch() {
+    const app = await launchOuting();
+    app.outing.startRecording('hiking');
+    await app.recording.saveMoment({ id: 'draft', note: 'Hut' });
+    await app.recording.takePhoto('draft');
+    return app.relaunchApp();
+  }
+
+  it('survives a kill with its photo', async () => {
+    const app = await addMomentAndRelaunch();
+    const [{ fileName }] = await app.services.photos.listPhotos();
+    expect(getMoment(app)).toMatchObject({ note: 'Hut', photoFileName: fileName });
+  });
+
+  it.each([
+    [20, undefined],
+    [600, true],
+  ])('gets the position of a first fix after %i s', async (delaySec, isPositionUncertain) => {
+    const app = await addMomentAndRelaunch();
+    app.outing.resumeRecording();
+    await app.advanceSeconds(delaySec);
+    await app.walkPath(BEFORE_GAP);
+    const [moment] = await app.routes.getMoments((await app.saveOuting()).id);
+    expect(getDistanceM(moment, createPoint([0, 0]))).toBeLessThan(10);
+    expect(moment.isPositionUncertain).toBe(isPositionUncertain);
+  });
+
+  it('is saved at the start of a track whose signal never became steady', async () => {
+    const app = await addMomentAndRelaunch();
+    app.outing.resumeRecording();
+    await app.advanceSeconds(60);
+    await app.walkPath(BEFORE_GAP, { intervalSec: 50 });
+    const [moment] = await app.routes.getMoments((await app.saveOuting()).id);
+    expect(getDistanceM(moment, createPoint([0, 0]))).toBeLessThan(1);
+  });
+
+  it('stays stored when saving is refused for lack of a position', async () => {
+    const app = await addMomentAndRelaunch();
+    await expect(app.saveOuting()).rejects.toThrow('pointCount');
+    expect(getMoment(await app.relaunchApp()).note).toBe('Hut');
+  });
+});
+
+it('keeps the position and the time of a moment whose note changes', async () => {
   const app = await startRecording();
   await app.recording.saveMoment({ id: 'draft', note: 'Ib' });
   const draft = getMoment(app);

@@ -41,7 +41,7 @@ export function createMomentList(
 
   const findMoment = (momentId?: string) => getState().find(({ id }) => id === momentId);
 
-  function getPosition(): MomentPosition | null {
+  function getPosition(): MomentPosition {
     const nowMs = clock.getTimestampMs();
     if (lastFix && Math.abs(nowMs - lastFix.receivedAtMs) <= MAX_FIX_AGE_MS)
       return { lat: lastFix.position.lat, lon: lastFix.position.lon };
@@ -49,15 +49,13 @@ export function createMomentList(
     const mapFix = location.getRecentFix(MAX_FIX_AGE_MS);
     if (mapFix && mapFix.accuracyM <= MAX_ACCURACY_M && points.length > 0)
       return { lat: mapFix.lat, lon: mapFix.lon };
-    if (!lastFix) return null;
+    if (!lastFix) return { isPositionUncertain: true };
     const { lat, lon } = lastFix.position;
     return { lat, lon, isPositionUncertain: true, lastFixAtMs: lastFix.receivedAtMs };
   }
 
   function createMoment(id = createId()): RecordedMoment {
-    const position = getPosition();
-    if (!position) throw new Error('A moment needs a position, and the recording has no point yet');
-    return { id, ...position, timestampMs: clock.getTimestampMs(), note: '' };
+    return { id, ...getPosition(), timestampMs: clock.getTimestampMs(), note: '' };
   }
 
   async function writeMoment(moment: RecordedMoment): Promise<void> {
@@ -100,11 +98,9 @@ export function createMomentList(
   }
 
   async function takePhoto(id: string): Promise<PhotoResult> {
-    if (getPosition()) {
-      await errorLog.runBestEffort('moment.awaitPhoto', () =>
-        enqueue(header.id, () => saveMoment({ id, isAwaitingPhoto: true })),
-      );
-    }
+    await errorLog.runBestEffort('moment.awaitPhoto', () =>
+      enqueue(header.id, () => saveMoment({ id, isAwaitingPhoto: true })),
+    );
     let photoFileName: string | undefined;
     try {
       const result = await photos.addPhoto('camera');

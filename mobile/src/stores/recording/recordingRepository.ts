@@ -31,7 +31,7 @@ interface Block {
 const revisionSchema = z.object({ replacedCount: z.number(), points: storedTrackSchema });
 /** A block that replaces nothing is stored as its points alone. */
 const blockSchema = z.union([storedTrackSchema, revisionSchema]);
-const recordedMomentSchema = momentSchema.extend({
+const recordedMomentSchema = momentSchema.partial({ lat: true, lon: true }).extend({
   lastFixAtMs: z.number().optional(),
   isAwaitingPhoto: z.boolean().optional(),
 });

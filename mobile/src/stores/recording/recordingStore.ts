@@ -1,3 +1,4 @@
+import { locateMoments } from '@forcella/core/recording/momentPosition';
 import { createObservable } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
@@ -5,6 +6,7 @@ import type { LocationStore } from '../location/locationStore';
 import { deletePhotos, getPhotoFileNames } from '../photos/photoFiles';
 import type { RouteStore } from '../routes/routeStore';
 import { findUnsavedRecording } from './findUnsavedRecording';
+import { isAwaitingPosition } from './isAwaitingPosition';
 import { openRecording, type OpenRecording } from './openRecording';
 import { createRecordingRepository, type StoredRecording } from './recordingRepository';
 import type { Recorder, RecordingState } from './recordingTypes';
@@ -33,6 +35,7 @@ export function createRecordingStore({
   });
   let recording: OpenRecording | null = null;
   let flushedAtMs = -Infinity;
+  let hasPointSinceTick = false;
 
   function requireRecording(): OpenRecording {
     if (!recording) throw new Error('No recording is open');
@@ -64,8 +67,7 @@ export function createRecordingStore({
     void flushRecording();
   }
 
-  function commitProgress(): void {
-    publishSession();
+  function flushIfDue(): void {
     if (Math.abs(clock.getTimestampMs() - flushedAtMs) < FLUSH_INTERVAL_MS) return;
     flushedAtMs = clock.getTimestampMs();
     void flushRecording();
@@ -104,11 +106,7 @@ export function createRecordingStore({
     saveMoment: async (input) => requireRecording().moments.saveMoment(input),
     takePhoto: async (momentId) => requireRecording().moments.takePhoto(momentId),
     deleteMoment: async (momentId) => requireRecording().moments.deleteMoment(momentId),
-    getPositionQuality() {
-      const position = recording?.moments.getPosition();
-      if (!position) return 'unknown';
-      return position.isPositionUncertain ? 'uncertain' : 'current';
-    },
+    isPositionUncertain: () => recording?.moments.getPosition().isPositionUncertain ?? false,
     createRecording(details) {
       const header = { ...details, id: createId(), startedAtMs: clock.getTimestampMs() };
       setRecording({ header, points: [], moments: [], blockCount: null, isIncomplete: false });
@@ -121,10 +119,17 @@ export function createRecordingStore({
     addFix(filteredFix) {
       if (filteredFix.quality !== 'usable') return;
       const hasNewPoint = requireRecording().addFix(filteredFix);
-      if (hasNewPoint) commitProgress();
+      if (!hasNewPoint) return;
+      hasPointSinceTick = true;
+      publishSession();
+      flushIfDue();
     },
     applyTick() {
-      if (recording?.isRunning()) commitProgress();
+      if (!recording?.isRunning()) return;
+      // A new point has already published the duration.
+      if (!hasPointSinceTick) publishSession();
+      hasPointSinceTick = false;
+      flushIfDue();
     },
     markDestination() {
       requireRecording().markDestination();
@@ -143,7 +148,11 @@ export function createRecordingStore({
     async saveRecording({ name, activity }) {
       await reloadRecording();
       const saved = requireRecording();
-      const { id, moments, startedAtMs, isIncomplete } = saved.getSession();
+      const session = saved.getSession();
+      if (isAwaitingPosition(session))
+        throw new Error('pointCount must be positive to save moments, received 0');
+      const { id, startedAtMs, isIncomplete } = session;
+      const moments = locateMoments(saved.moments.getState(), saved.getTrack());
       if (isIncomplete) {
         // The records stay, and a later launch that can read them completes the route.
         saved.updateHeader({ savedMomentIds: moments.map((moment) => moment.id) });

@@ -1,7 +1,8 @@
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Activity } from '@forcella/core/model/activity';
-import type { Moment, RouteSummary } from '@forcella/core/model/route';
+import type { MomentContent, RouteSummary } from '@forcella/core/model/route';
 import type { Track } from '@forcella/core/model/track';
+import type { RecordedMoment } from '@forcella/core/recording/momentPosition';
 import type { TrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import type { Observable } from '../../events/observable';
 import type { PhotoResult } from '../../services/photos/photoService';
@@ -14,7 +15,7 @@ interface RecordingDetails {
   name?: string;
 }
 
-export type MomentInput = Pick<Moment, 'note' | 'photoFileName'> & { id?: string };
+export type MomentInput = Pick<MomentContent, 'note' | 'photoFileName'> & { id?: string };
 
 /** Its statistics and counts are those of the route that saving creates. */
 export interface RecordingSession extends RecordingDetails {
@@ -27,7 +28,7 @@ export interface RecordingSession extends RecordingDetails {
   pointCount: number;
   /** The points after these can still move. */
   finalPointCount: number;
-  moments: readonly Moment[];
+  moments: readonly RecordedMoment[];
   /** Set once guidance has arrived. With `isEnd`, the way beyond the destination is left out. */
   destination: { isEnd: boolean; distanceBeyondM: number } | null;
   /** Whether some of its stored records could not be read. They stay in storage. */
@@ -50,8 +51,8 @@ export interface RecordingStore extends Observable<RecordingState> {
   takePhoto: (momentId: string) => Promise<PhotoResult>;
   /** Deletes the moment with its photo. */
   deleteMoment: (momentId: string) => Promise<void>;
-  /** Tells how well a new moment could be placed. With `unknown`, `saveMoment` rejects it. */
-  getPositionQuality: () => 'current' | 'uncertain' | 'unknown';
+  /** Whether a new moment would have to wait for a fix to get its position. */
+  isPositionUncertain: () => boolean;
   /** Unlike the session's statistics, this is up to date between two fixes or ticks. */
   getDurationSec: () => number;
   /** The array can change in place. */
