@@ -20,9 +20,9 @@ import { createPathTrack } from '@forcella/core/routing/pathTrack';
 import { createTileGraph } from '@forcella/core/routing/tileGraph';
 import { runTileTask, type ReadTile } from '@forcella/core/routing/tileTask';
 import type { TravelRules } from '@forcella/core/ways/access';
-import { pickItem } from '../benchmarks/suites/randomValues';
 import { createRandom } from '../sample-region/random';
 import { listBranchPoints } from './findWrongTurn';
+import { pickItem } from './randomValues';
 
 const ROUTE_SPANS_M = { min: 1200, max: 3000 };
 const MAX_ROUTE_LENGTH_M = 8000;

@@ -45,3 +45,7 @@ export function createFix(overrides: Partial<Fix> = {}): Fix {
     ...overrides,
   };
 }
+
+export function createStationaryFix({ lat, lon, ele }: TrackPoint): Fix {
+  return createFix({ lat, lon, altitudeM: ele ?? null, speedMps: 0 });
+}

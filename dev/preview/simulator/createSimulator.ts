@@ -1,6 +1,6 @@
 import type { Fix } from '@forcella/core/model/fix';
-import type { Track, TrackPoint } from '@forcella/core/model/track';
-import { createFix, ORIGIN } from '@forcella/test/builders/track';
+import type { Track } from '@forcella/core/model/track';
+import { createStationaryFix, ORIGIN } from '@forcella/test/builders/track';
 import { createIncomingFile } from '@forcella/test/fakes/fakeFiles';
 import { simulateWalk } from '../../simulation/simulateWalk';
 import type { PreviewServices } from '../services/createPreviewServices';
@@ -24,10 +24,6 @@ function readDeviceState(): DeviceState {
     ...(JSON.parse(sessionStorage.getItem(DEVICE_STATE_KEY) ?? '{}') as Partial<DeviceState>),
     isScreenOn: true,
   };
-}
-
-function createRestingFix({ lat, lon, ele }: TrackPoint): Fix {
-  return createFix({ lat, lon, altitudeM: ele ?? null, speedMps: 0 });
 }
 
 /** Drives the preview's fakes. Simulated time passes only in `stepTo`, `walkPath` and `holdPosition`. */
@@ -58,11 +54,11 @@ export function createSimulator(services: PreviewServices) {
     }
     services.connectivity.setState(state.isOnline);
     services.visibility.setState(state.isScreenOn);
-    if (changes.position || !state.hasSignal) emitFix(createRestingFix(state.position));
+    if (changes.position || !state.hasSignal) emitFix(createStationaryFix(state.position));
   }
 
   /** Lets `intervalSec` pass and reports `fix`, by default one at the current position. */
-  function stepTo(fix = createRestingFix(state.position), intervalSec = 1): void {
+  function stepTo(fix = createStationaryFix(state.position), intervalSec = 1): void {
     const position = { lat: fix.lat, lon: fix.lon, ele: fix.altitudeM ?? undefined };
     services.clock.advanceTime(intervalSec * 1000);
     storeState({ position, timestampMs: services.clock.getTimestampMs() });
@@ -88,7 +84,7 @@ export function createSimulator(services: PreviewServices) {
       replayFixes(simulateWalk(path, { speedMps, intervalSec }), intervalSec),
     holdPosition: (durationSec: number) =>
       replayFixes(
-        Array.from({ length: durationSec }, () => createRestingFix(state.position)),
+        Array.from({ length: durationSec }, () => createStationaryFix(state.position)),
         1,
       ),
     /** Hands a file to the app as another app would. */

@@ -1,6 +1,6 @@
 import { simulateWalk } from '@forcella/dev/simulation/simulateWalk';
 import { flushPromises } from '@forcella/test/builders/stores';
-import { createFix } from '@forcella/test/builders/track';
+import { createStationaryFix } from '@forcella/test/builders/track';
 import { act } from '@testing-library/react-native/pure';
 import { AppState } from 'react-native';
 import { phone } from '../../jest/nativeModules';
@@ -20,11 +20,6 @@ const flushMicrotasks = () => new Promise(process.nextTick);
 export function createSimulator(network, initialPosition) {
   const state = { position: initialPosition, hasSignal: true, isMounted: false };
 
-  function createRestingFix() {
-    const { lat, lon, ele = null } = state.position;
-    return createFix({ lat, lon, altitudeM: ele, speedMps: 0 });
-  }
-
   function emitFix({ lat, lon, altitudeM, speedMps, headingDeg }) {
     state.position = { lat, lon, ele: altitudeM };
     if (!state.hasSignal) return;
@@ -42,7 +37,7 @@ export function createSimulator(network, initialPosition) {
     while (await network.waitForResponses()) await flushPromises();
   }
 
-  async function advanceTime(durationMs, fix = createRestingFix()) {
+  async function advanceTime(durationMs, fix = createStationaryFix(state.position)) {
     phone.endUtterance();
     await completeRequests();
     // JavaScript timers stop in the background. Native timers do not.
@@ -94,6 +89,9 @@ export function createSimulator(network, initialPosition) {
     walkPath: (path, { speedMps = 1.2, intervalSec = 2 } = {}) =>
       replayFixes(simulateWalk(path, { speedMps, intervalSec }), intervalSec),
     holdPosition: (durationSec) =>
-      replayFixes(Array.from({ length: durationSec }, createRestingFix), 1),
+      replayFixes(
+        Array.from({ length: durationSec }, () => createStationaryFix(state.position)),
+        1,
+      ),
   };
 }

@@ -1,6 +1,6 @@
 import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
-import type { Random } from '../../sample-region/random';
+import type { Random } from '../sample-region/random';
 
 export function pickItem<Item>(random: Random, items: readonly Item[]): Item {
   return items[Math.floor(random(0, items.length))];
