@@ -62,7 +62,7 @@ export async function runScene(
 
   try {
     if (fontScale) await scaleFonts(phone.page, fontScale);
-    await scene.runScene({ phone, t, capture: captureScreenshot });
+    await scene.runScene({ phone, t, captureScreenshot });
   } catch (error) {
     await takeScreenshot(phone.page, { path: join(outputDirectory, 'failure.png') });
     problems.push(`${String(error)}\nSee failure.png`);

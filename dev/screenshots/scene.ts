@@ -7,7 +7,7 @@ export interface SceneContext {
   /** Translates into the language of the current variant. */
   t: TFunction;
   /** Waits for the maps, saves a screenshot and checks the screen's accessibility. */
-  capture: (name: string) => Promise<void>;
+  captureScreenshot: (name: string) => Promise<void>;
 }
 
 /** A path through the app, from a fresh install, that captures the states on its way. */

@@ -19,17 +19,17 @@ function scrollToText({ phone }: SceneContext, text: string): Promise<void> {
 export const scene: Scene = {
   phoneOptions: { isPro: true },
   async runScene(context) {
-    const { phone, t, capture } = context;
+    const { phone, t, captureScreenshot } = context;
     await phone.tap(t('common.tabs.myRoutes'));
     await addSampleRoute(phone, RIDGE_HIKE);
     await phone.tap(/^Larchhorn/);
     await phone.waitForText(t('analysis.findings'));
-    await capture('analysis-overview');
+    await captureScreenshot('analysis-overview');
     await scrollToText(context, t('analysis.findings'));
     await phone.tap(new RegExp(t('legend.names.T4')));
-    await capture('analysis-finding');
+    await captureScreenshot('analysis-finding');
     await scrollToText(context, t('analysis.ways'));
-    await capture('analysis-ways');
+    await captureScreenshot('analysis-ways');
     await phone.tap(t('common.back'));
 
     const { waterfall, horseAlp, falkenkofel } = readSamplePlaces();
@@ -37,6 +37,6 @@ export const scene: Scene = {
     await phone.addRoute({ name: 'Falkenkofel', type: 'planned', activity: 'skiTouring', track });
     await phone.tap(/^Falkenkofel/);
     await scrollToText(context, t('analysis.findings'));
-    await capture('analysis-ski-tour');
+    await captureScreenshot('analysis-ski-tour');
   },
 };

@@ -17,7 +17,7 @@ const LIBRARY_TEXT = createGpxText({
 });
 
 export const scene: Scene = {
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     const openBackupScreen = async () => {
       await phone.tap(t('common.tabs.settings'));
       await phone.tap(new RegExp(t('backup.hint')));
@@ -32,21 +32,21 @@ export const scene: Scene = {
       { name: 'Tours.gpx', content: LIBRARY_TEXT },
     ]);
     await phone.waitForText(t('routes.import.skipped.title'));
-    await capture('import-skipped-values');
+    await captureScreenshot('import-skipped-values');
     await phone.tap(t('common.ok'));
 
     await openBackupScreen();
-    await capture('backup');
+    await captureScreenshot('backup');
     const download = phone.page.waitForEvent('download');
     await phone.tap(t('backup.save.action'));
     const archive = await readFile(await (await download).path());
     await phone.waitForText(t('backup.save.finished'));
-    await capture('backup-saved');
+    await captureScreenshot('backup-saved');
     await phone.tap(t('common.ok'));
 
     await restoreFile(archive.subarray(0, -100));
     await phone.waitForText(t('backup.restore.failed'));
-    await capture('backup-not-restored');
+    await captureScreenshot('backup-not-restored');
     await phone.tap(t('common.ok'));
 
     await phone.page.evaluate(() => {
@@ -55,13 +55,13 @@ export const scene: Scene = {
     });
     await restoreFile(archive);
     await phone.waitForText(t('backup.restore.finished'));
-    await capture('backup-restored');
+    await captureScreenshot('backup-restored');
     await phone.tap(t('common.ok'));
 
     await phone.page.evaluate(
       `forcella.services.files.saveArchive = (_, write, count = 0) => write(() => new Promise((done) => ++count < 12 && done())); 0`,
     );
     await phone.tap(t('backup.save.action'));
-    await capture('backup-running');
+    await captureScreenshot('backup-running');
   },
 };

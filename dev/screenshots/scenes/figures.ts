@@ -24,21 +24,21 @@ async function openRoute(
 
 export const scene: Scene = {
   async runScene(context) {
-    const { phone, t, capture } = context;
+    const { phone, t, captureScreenshot } = context;
     await phone.page.route('**/tiles/heights/**', (route) => route.fulfill({ status: 204 }));
     await phone.tap(t('common.tabs.myRoutes'));
     await openRoute(context, 'Down from the hut', steepDescent);
-    await capture('route-longer-time');
+    await captureScreenshot('route-longer-time');
     await phone.tap(t('common.back'));
 
     await openRoute(context, 'Up to the hut', partialClimb);
-    await capture('route-missing-heights');
+    await captureScreenshot('route-missing-heights');
     await phone.tap(t('common.back'));
-    await capture('my-routes-missing-heights');
+    await captureScreenshot('my-routes-missing-heights');
     await phone.tap(/^Up to the hut/);
     await phone.walkPath(climb.slice(0, 2));
     await phone.tap(t('common.navigate'));
     await phone.walkPath(climb.slice(1, 4));
-    await capture('guidance-missing-heights');
+    await captureScreenshot('guidance-missing-heights');
   },
 };

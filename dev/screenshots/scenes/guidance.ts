@@ -10,7 +10,7 @@ const EVENING_MS = Date.parse('2027-07-10T20:50:00+02:00');
 const [{ name, track }] = runToCompletion(importGpx(readFileSync(SAMPLE_FILES.track), '')).routes;
 
 async function captureInstructions(
-  { phone, t, capture }: SceneContext,
+  { phone, t, captureScreenshot }: SceneContext,
   walker: RouteWalker,
 ): Promise<void> {
   await walker.leaveRoute();
@@ -19,65 +19,68 @@ async function captureInstructions(
   await phone.tap(new RegExp(`^${name}`));
   await phone.tap(t('common.navigate'));
   await phone.holdPosition(2);
-  await capture('approaching');
+  await captureScreenshot('approaching');
 
   await walker.returnToRoute();
   await walker.walkTo((await findNextDecisionM(phone, 400)) - 60);
-  await capture('instruction');
+  await captureScreenshot('instruction');
   await phone.tap(t('guidance.options'));
-  await capture('options');
+  await captureScreenshot('options');
   await phone.tap(t('guidance.instructions'));
-  await capture('instruction-list');
+  await captureScreenshot('instruction-list');
   await phone.tap(t('common.close'));
   await phone.tap(t('recording.moment.add'));
   await phone.fillField(t('recording.moment.note'), 'Marmots');
   await phone.tap(t('common.save'));
-  await capture('instruction-toast');
+  await captureScreenshot('instruction-toast');
   await phone.tap(t('guidance.minimize'));
-  await capture('bar');
+  await captureScreenshot('bar');
   await phone.tap(new RegExp(`^${t('guidance.open')}`));
 }
 
 async function captureWarnings(
-  { phone, t, capture }: SceneContext,
+  { phone, t, captureScreenshot }: SceneContext,
   walker: RouteWalker,
 ): Promise<void> {
   await walker.walkTo(2000);
   await walker.leaveRoute();
-  await capture('off-route');
+  await captureScreenshot('off-route');
   await walker.returnToRoute();
   await walker.walkTo(2600);
   await walker.walkTo(2430);
-  await capture('wrong-direction');
+  await captureScreenshot('wrong-direction');
 
   await phone.updateDevice({ timestampMs: EVENING_MS });
   await walker.walkTo(2800);
-  await capture('after-sunset');
+  await captureScreenshot('after-sunset');
   await phone.tap(t('common.ok'));
   await phone.tap(t('guidance.overview'));
   await phone.updateDevice({ hasSignal: false });
   await phone.holdPosition(40);
-  await capture('signal-lost-overview');
+  await captureScreenshot('signal-lost-overview');
   await phone.updateDevice({ hasSignal: true, locationAccess: 'denied' });
-  await capture('access-lost');
+  await captureScreenshot('access-lost');
   await phone.updateDevice({ locationAccess: 'granted' });
 }
 
-async function captureEnd({ phone, t, capture }: SceneContext, walker: RouteWalker): Promise<void> {
+async function captureEnd(
+  { phone, t, captureScreenshot }: SceneContext,
+  walker: RouteWalker,
+): Promise<void> {
   await phone.updateDevice({ hasSignal: false });
   await phone.relaunchApp();
-  await capture('resume');
+  await captureScreenshot('resume');
   await phone.tap(t('guidance.resume.confirm'));
   await phone.waitForText(t('guidance.status.locating'));
-  await capture('locating');
+  await captureScreenshot('locating');
   await phone.updateDevice({ hasSignal: true });
   await walker.walkToEnd();
-  await capture('arrived');
+  await captureScreenshot('arrived');
   await phone.tap(t('common.done'));
-  await capture('stop');
+  await captureScreenshot('stop');
   await phone.tap(t('common.cancel'));
   await phone.page.evaluate(() => window.forcella.stores.map.updateState({ isSlopeEnabled: true }));
-  await capture('arrived-slope');
+  await captureScreenshot('arrived-slope');
 }
 
 export const scene: Scene = {

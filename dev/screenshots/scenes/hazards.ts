@@ -27,23 +27,23 @@ const track = createTrack([[0, 0, 900], [0, 600, 960]], 10);
 
 export const scene: Scene = {
   phoneOptions: { position: track[0] },
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     await servePathTiles(phone.page, tiles);
     await phone.page.route('**/tiles/places/**', (route) => route.fulfill({ json: [HUT_RECORD] }));
     await phone.addRoute({ name: 'Ridge', type: 'planned', activity: 'hiking', track });
     await phone.tap(t('common.tabs.myRoutes'));
     await phone.tap(/^Ridge/);
     await phone.getText(t('analysis.findings')).evaluate((element) => element.scrollIntoView());
-    await capture('hazard-findings');
+    await captureScreenshot('hazard-findings');
 
     await phone.tap(t('common.navigate'));
     await phone.getControl(t('guidance.stop.button')).waitFor();
     await phone.walkPath(track.slice(0, 4));
-    await capture('hazard-closure');
+    await captureScreenshot('hazard-closure');
     await phone.walkPath(track.slice(3, 16));
-    await capture('hazard-last-exit');
+    await captureScreenshot('hazard-last-exit');
     await phone.tap(t('rerouting.plan.title'));
     await phone.tap(new RegExp(`^${t('rerouting.plan.kind.shelter')}`));
-    await capture('hazard-hut-season');
+    await captureScreenshot('hazard-hut-season');
   },
 };

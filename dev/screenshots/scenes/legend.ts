@@ -1,19 +1,19 @@
 import type { Scene } from '../scene';
 
 export const scene: Scene = {
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     await phone.tap(t('map.layers.title'));
     await phone.tap(t('legend.title'));
-    await capture('legend-hiking');
+    await captureScreenshot('legend-hiking');
     await phone.tap(t('legend.maps.mtb'));
-    await capture('legend-mtb');
+    await captureScreenshot('legend-mtb');
     for (const section of ['ways', 'points', 'ground'] as const) {
       const heading = phone.page.getByRole('heading', {
         name: t(`legend.sections.${section}`),
         exact: true,
       });
       await heading.evaluate((element) => element.scrollIntoView());
-      await capture(`legend-${section}`);
+      await captureScreenshot(`legend-${section}`);
     }
   },
 };

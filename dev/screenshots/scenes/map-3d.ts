@@ -8,7 +8,7 @@ const ROUTE_CAMERA = { bearing: 100, zoom: 13.6 };
 
 export const scene: Scene = {
   phoneOptions: { isPro: true, isMapDrawn: true },
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     async function chooseLayer(name: string): Promise<void> {
       await phone.tap(t('map.layers.title'));
       await phone.tap(name);
@@ -21,18 +21,18 @@ export const scene: Scene = {
     );
     await chooseLayer(t('map.layers.terrain3d'));
     await waitForTerrain(phone);
-    await capture('map-3d');
+    await captureScreenshot('map-3d');
     await phone.updateDevice({ isOnline: false });
-    await capture('map-3d-offline');
+    await captureScreenshot('map-3d-offline');
 
     await phone.page.evaluate(() => window.forcella.stores.map.updateState({ is3dEnabled: false }));
     await phone.updateDevice({ isOnline: true });
     await phone.tap(t('map.resetNorth'));
     await chooseLayer(SAMPLE_PREMIUM_MAP.name);
-    await capture('map-premium');
+    await captureScreenshot('map-premium');
     await chooseLayer(t('map.layers.slope'));
     await chooseLayer(t('map.layers.terrain3d'));
     await waitForTerrain(phone);
-    await capture('map-3d-premium-slope');
+    await captureScreenshot('map-3d-premium-slope');
   },
 };

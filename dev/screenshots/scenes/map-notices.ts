@@ -8,21 +8,21 @@ const SKI_AREA = createPoint([1100, 1400]);
 
 export const scene: Scene = {
   phoneOptions: { isPro: true },
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     await phone.map.waitUntilIdle();
     await phone.map.jumpTo(SKI_AREA, 13);
     await phone.tap(t('map.layers.title'));
     await phone.tap(new RegExp(`^${t('map.layers.winter')}`));
-    await capture('map-layers-winter');
+    await captureScreenshot('map-layers-winter');
     await phone.tap(t('common.close'));
-    await capture('map-winter');
+    await captureScreenshot('map-winter');
 
     await phone.page.route('**/tiles/base/**', (route) => route.abort());
     await phone.map.jumpTo(createPoint([-3000, 1500]), 14);
     await phone.waitForText(t('map.serverUnreachable'));
-    await capture('map-server-failing');
+    await captureScreenshot('map-server-failing');
     await phone.tap(t('map.plan'));
-    await capture('planner-server-failing');
+    await captureScreenshot('planner-server-failing');
     await phone.tap(t('common.back'));
     await phone.page.unrouteAll();
 
@@ -34,9 +34,9 @@ export const scene: Scene = {
       (baseMapId) => window.forcella.stores.map.updateState({ baseMapId, isSlopeEnabled: true }),
       SAMPLE_PREMIUM_MAP.id,
     );
-    await capture('map-layers-not-downloaded');
+    await captureScreenshot('map-layers-not-downloaded');
     await phone.tap(t('map.layers.title'));
     await phone.tap(t('legend.title'));
-    await capture('legend-winter');
+    await captureScreenshot('legend-winter');
   },
 };

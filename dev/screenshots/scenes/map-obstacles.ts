@@ -8,10 +8,10 @@ const OBSTACLES = {
 };
 
 export const scene: Scene = {
-  async runScene({ phone, capture }) {
+  async runScene({ phone, captureScreenshot }) {
     for (const [name, position] of Object.entries(OBSTACLES)) {
       await phone.map.jumpTo(position, 16);
-      await capture(`map-${name}`);
+      await captureScreenshot(`map-${name}`);
     }
   },
 };

@@ -17,32 +17,32 @@ const POI_NAMES = [
   'Chanterelles',
 ];
 
-async function captureImport({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureImport({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.pickFiles(t('routes.import.action'), [
     { name: 'Packing list.gpx', content: 'Boots, map, tea' },
     { name: 'Alpine crossing.gpx', content: createGpxText({}) },
   ]);
   await phone.waitForText(t('routes.import.invalid'));
-  await capture('import-failed');
+  await captureScreenshot('import-failed');
   await phone.tap(t('common.ok'));
   await phone.pickFiles(t('routes.import.action'), [SAMPLE_FILE, SAMPLE_FILE]);
   await phone.waitForText(t('routes.import.duplicates.title'));
-  await capture('import-duplicate');
+  await captureScreenshot('import-duplicate');
   await phone.tap(t('routes.import.duplicates.skip'));
 }
 
-async function captureRouteDetail({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureRouteDetail({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.waitForText(t('common.navigate'));
-  await capture('route-detail');
+  await captureScreenshot('route-detail');
   await phone.getControl(t('common.delete')).scrollIntoViewIfNeeded();
-  await capture('route-detail-actions');
+  await captureScreenshot('route-detail-actions');
   await phone.tap(t('common.delete'));
-  await capture('route-delete');
+  await captureScreenshot('route-delete');
   await phone.tap(t('common.cancel'));
   await phone.tap(t('common.back'));
 }
 
-async function captureRouteList({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureRouteList({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   const getPart = (startFraction: number, endFraction: number) =>
     track.slice(startFraction * track.length, endFraction * track.length);
   await phone.addRoute({
@@ -57,22 +57,22 @@ async function captureRouteList({ phone, t, capture }: SceneContext): Promise<vo
     activity: 'mountainBiking',
     track: getPart(0.3, 1),
   });
-  await capture('my-routes');
+  await captureScreenshot('my-routes');
   const activityChip = new RegExp(`^${t('common.activityLabel')}:`);
   await phone.tap(activityChip);
-  await capture('my-routes-filter');
+  await captureScreenshot('my-routes-filter');
   await phone.tap(t('common.activity.skiTouring'));
-  await capture('my-routes-filtered');
+  await captureScreenshot('my-routes-filtered');
   await phone.tap(activityChip);
   await phone.tap(t('routes.filter.all'));
   await phone.tap(t('routes.moreActions', { name: LONG_NAME }));
-  await capture('route-menu');
+  await captureScreenshot('route-menu');
   await phone.tap(new RegExp(t('routes.rename')));
-  await capture('route-rename');
+  await captureScreenshot('route-rename');
   await phone.tap(t('common.save'));
 }
 
-async function capturePois({ phone, t, capture }: SceneContext): Promise<void> {
+async function capturePois({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   const waypoints = POI_CATEGORIES.map((category, index) =>
     createGpxWaypoint({
       ...track[index * 20],
@@ -85,40 +85,44 @@ async function capturePois({ phone, t, capture }: SceneContext): Promise<void> {
     { name: 'POIs.gpx', content: createGpxText({ waypoints }) },
   ]);
   await phone.waitForText(POI_NAMES[0]);
-  await capture('pois');
+  await captureScreenshot('pois');
   await phone.tap(new RegExp(`^${POI_NAMES[2]}`));
-  await capture('poi-editor');
+  await captureScreenshot('poi-editor');
   await phone.fillField(t('common.name'), '');
   await phone.fillField(t('routes.poi.coordinates'), '46,5');
   await phone.tap(t('common.save'));
-  await capture('poi-editor-errors');
+  await captureScreenshot('poi-editor-errors');
   await phone.tap(t('common.back'));
   await phone.tap(t('common.discard'));
   await phone.tap(t('routes.export.title'));
-  await capture('export');
+  await captureScreenshot('export');
 }
 
-async function captureSlowImportAndCorruption({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureSlowImportAndCorruption({
+  phone,
+  t,
+  captureScreenshot,
+}: SceneContext): Promise<void> {
   await phone.page.evaluate(() =>
     window.forcella.services.storage.setItem('document/routes/summaries/corrupt', '{'),
   );
   await phone.relaunchApp();
   await phone.tap(t('common.tabs.myRoutes'));
   await phone.fillField(t('routes.search'), 'Matterhorn');
-  await capture('my-routes-no-match');
+  await captureScreenshot('my-routes-no-match');
   await phone.page.evaluate(
     `forcella.services.files.openFile({ name: 'Alpine crossing.gpx', sizeBytes: 1, readBytes: () => new Promise(() => {}) })`,
   );
-  await capture('import-running');
+  await captureScreenshot('import-running');
 }
 
 export const scene: Scene = {
   async runScene(context) {
-    const { phone, t, capture } = context;
+    const { phone, t, captureScreenshot } = context;
     await phone.tap(t('common.tabs.myRoutes'));
-    await capture('my-routes-empty');
+    await captureScreenshot('my-routes-empty');
     await phone.tap(t('routes.poisTab'));
-    await capture('pois-empty');
+    await captureScreenshot('pois-empty');
     await captureImport(context);
     await captureRouteDetail(context);
     await captureRouteList(context);

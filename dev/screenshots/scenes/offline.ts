@@ -6,15 +6,15 @@ import type { Scene, SceneContext } from '../scene';
 const ROUTE_NAME = 'Larchtal high trail';
 const track = readSampleTrack();
 
-async function captureEditor({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureEditor({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.tap(t('common.tabs.settings'));
   await phone.tap(t('map.layers.offlineRegions'));
-  await capture('offline-empty');
+  await captureScreenshot('offline-empty');
   await phone.tap(t('offline.add'));
   await phone.waitForText(/MB$/);
   await phone.map.jumpTo({ lat: 40, lon: -20 }, 12);
   await phone.waitForText(t('offline.refusal.noMapData'));
-  await capture('offline-editor-refused');
+  await captureScreenshot('offline-editor-refused');
   await phone.tap(t('common.back'));
   await phone.tap(t('common.back'));
 
@@ -23,17 +23,17 @@ async function captureEditor({ phone, t, capture }: SceneContext): Promise<void>
   await phone.tap(new RegExp(`^${ROUTE_NAME}`));
   await phone.tap(new RegExp(t('offline.coverage.noneHint')));
   await phone.waitForText(/MB$/);
-  await capture('offline-editor');
+  await captureScreenshot('offline-editor');
   await phone.tap(t('offline.editor.next'));
-  await capture('offline-editor-options');
+  await captureScreenshot('offline-editor-options');
   await phone.tap(t('offline.editor.download'));
   await waitForRegion(phone, 'complete');
   await phone.tap(t('offline.rename.label', { name: ROUTE_NAME }));
-  await capture('offline-rename');
+  await captureScreenshot('offline-rename');
   await phone.tap(t('common.save'));
 }
 
-async function captureList({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureList({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.page.route('**/glyphs/NotoSans-Medium/**', (route) => route.abort());
   await addRegion(
     phone,
@@ -42,19 +42,19 @@ async function captureList({ phone, t, capture }: SceneContext): Promise<void> {
     ['slope', 'publisher'],
   );
   await phone.getControl(t('offline.pause')).waitFor();
-  await capture('offline-downloading');
+  await captureScreenshot('offline-downloading');
   while ((await phone.getText(t('offline.retryingHint')).count()) === 0)
     await phone.holdPosition(5);
-  await capture('offline-retrying');
+  await captureScreenshot('offline-retrying');
   while (!(await phone.getControl(t('common.retry')).isVisible())) await phone.holdPosition(15);
-  await capture('offline-failed');
+  await captureScreenshot('offline-failed');
   await phone.updateDevice({ isOnline: false });
   await phone.tap(t('common.retry'));
-  await capture('offline-waiting');
+  await captureScreenshot('offline-waiting');
 
   await phone.tap(t('offline.showOnMap', { name: ROUTE_NAME }));
   await phone.waitForText(t('offline.mapNotice.pro'));
-  await capture('offline-map');
+  await captureScreenshot('offline-map');
 }
 
 export const scene: Scene = {

@@ -12,7 +12,7 @@ const outwardLeg = sliceRoute(sampleIndex, 0, 1500);
 const track = [...outwardLeg, ...reverseTrack(outwardLeg)];
 
 export const scene: Scene = {
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     const walker = createRouteWalker(phone, track);
     await walker.walkTo(5);
     await phone.addRoute({ name: NAME, track, activity: 'hiking', type: 'imported' });
@@ -20,11 +20,11 @@ export const scene: Scene = {
     await phone.tap(new RegExp(`^${NAME}`));
     await phone.tap(t('common.navigate'));
     await walker.walkTo(700);
-    await capture('way-home-ahead');
+    await captureScreenshot('way-home-ahead');
     await walker.walkTo(1700);
-    await capture('return-leg');
+    await captureScreenshot('return-leg');
     const exit = getCoordinateAt(sampleIndex, 1300);
     await phone.walkPath([exit, offsetCoordinate(exit, -500, 300)]);
-    await capture('off-return-leg');
+    await captureScreenshot('off-return-leg');
   },
 };

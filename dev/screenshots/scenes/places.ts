@@ -6,34 +6,34 @@ const { zirmkofel } = readSamplePlaces();
 
 export const scene: Scene = {
   phoneOptions: { position: zirmkofel },
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     const searchLabel = t('places.search.label');
     await phone.tap(searchLabel);
-    await capture('places-search-start');
+    await captureScreenshot('places-search-start');
     await phone.fillField(searchLabel, 'zirm');
     await phone.waitForText('Zirmkofelhütte');
-    await capture('places-search');
+    await captureScreenshot('places-search');
     await phone.tap(/^Zirmkofelhütte/);
-    await capture('places-card');
+    await captureScreenshot('places-card');
     await phone.tap(t('places.routeHere'));
     await phone.getControl(t('common.navigate')).click({ trial: true });
-    await capture('places-trip');
+    await captureScreenshot('places-trip');
 
     await phone.tap(searchLabel);
     await phone.fillField(searchLabel, '46°30′N 11°30′E');
     await phone.tap(/^46.50000/);
-    await capture('places-planner-card');
+    await captureScreenshot('places-planner-card');
     await phone.tap(t('common.close'));
 
     await phone.tap(t('common.navigate'));
     await phone.getControl(t('guidance.stop.button')).waitFor();
     await phone.walkPath([zirmkofel, offsetCoordinate(zirmkofel, 15, 0)]);
-    await capture('places-guidance');
+    await captureScreenshot('places-guidance');
     await phone.tap(new RegExp(`${t('position.altitude')}$`));
     await phone.waitForText('Zirmkofel');
-    await capture('my-position');
+    await captureScreenshot('my-position');
     await phone.updateDevice({ hasSignal: false });
     await phone.holdPosition(300);
-    await capture('my-position-old');
+    await captureScreenshot('my-position-old');
   },
 };

@@ -10,32 +10,32 @@ const CENTER_OFFSET_M = -1500;
 const PATHLESS_SLOPE = createPoint([-1750, -250]);
 
 export const scene: Scene = {
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     const places = readSamplePlaces();
     const showPoint = (point: Coordinate) =>
       phone.map.jumpTo(offsetCoordinate(point, 0, CENTER_OFFSET_M), 12.4);
     await phone.tap(t('map.plan'));
-    await capture('planner-empty');
+    await captureScreenshot('planner-empty');
     for (const place of [places.stOswin, places.larchHut, places.oswinSouth]) {
       await showPoint(place);
       await phone.map.tapAt(place);
     }
     await phone.tap(t('planner.menu.title'));
-    await capture('planner-menu');
+    await captureScreenshot('planner-menu');
     await phone.tap(t('planner.menu.closeLoop'));
     await phone.map.jumpTo(createPoint([550, -1150]), 12.9);
-    await capture('planner');
+    await captureScreenshot('planner');
     await showPoint(places.larchHut);
     await phone.tap(t('planner.point.name', { number: 2 }));
-    await capture('planner-point');
+    await captureScreenshot('planner-point');
     await showPoint(PATHLESS_SLOPE);
     await phone.map.tapAt(PATHLESS_SLOPE);
-    await capture('planner-no-path');
+    await captureScreenshot('planner-no-path');
     await phone.updateDevice({ isOnline: false });
-    await capture('planner-offline');
+    await captureScreenshot('planner-offline');
     await phone.updateDevice({ isOnline: true });
     await phone.tap(t('common.back'));
-    await capture('planner-leave');
+    await captureScreenshot('planner-leave');
     await phone.tap(t('common.discard'));
 
     await phone.addRoute({
@@ -48,8 +48,8 @@ export const scene: Scene = {
     await phone.tap(/^Lärchenhütte/);
     await phone.tap(t('routes.detail.edit'));
     await phone.getControl(t('planner.menu.title')).waitFor();
-    await capture('planner-imported');
+    await captureScreenshot('planner-imported');
     await phone.tap(t('common.save'));
-    await capture('planner-save');
+    await captureScreenshot('planner-save');
   },
 };

@@ -7,7 +7,7 @@ const track = readSampleTrack();
 
 export const scene: Scene = {
   phoneOptions: { position: track[0] },
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     await phone.addRoute({ name: NAME, type: 'imported', activity: 'hiking', track });
     await phone.page.evaluate(async () => {
       const { services, stores } = window.forcella;
@@ -18,13 +18,13 @@ export const scene: Scene = {
     await phone.tap(t('common.tabs.myRoutes'));
     await phone.tap(new RegExp(`^${NAME}`));
     await phone.tap(t('common.navigate'));
-    await capture('battery-saver');
+    await captureScreenshot('battery-saver');
 
     await phone.tap(t('power.startAnyway'));
     await phone.getControl(t('guidance.minimize')).waitFor();
     await createRouteWalker(phone, track).walkTo(100);
     await phone.holdPosition(30);
     await phone.waitForText(t('guidance.warning.batteryInsufficient'));
-    await capture('battery-insufficient');
+    await captureScreenshot('battery-insufficient');
   },
 };

@@ -6,7 +6,7 @@ import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
 import { readSampleTrack } from '../../sample-region/readSampleTrack';
 import type { Scene, SceneContext } from '../scene';
 
-async function capturePlanner({ phone, t, capture }: SceneContext): Promise<void> {
+async function capturePlanner({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   const { stOswin, larchHut, oswinSouth } = readSamplePlaces();
   await phone.tap(t('map.plan'));
   await phone.getControl(t('planner.menu.title')).waitFor();
@@ -15,23 +15,23 @@ async function capturePlanner({ phone, t, capture }: SceneContext): Promise<void
   await phone.tap(t('planner.menu.title'));
   await phone.tap(t('planner.menu.closeLoop'));
   await phone.map.jumpTo(createPoint([550, -1350]), 12.8);
-  await capture('readme/planner');
+  await captureScreenshot('readme/planner');
   await phone.tap(t('common.back'));
   await phone.tap(t('common.discard'));
 }
 
-async function captureShadowPlanner({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureShadowPlanner({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await addValleyRoute(phone);
   await phone.tap(t('map.layers.title'));
   await phone.tap(t('map.layers.shadowPlanner'));
   await phone.tap(t('terrain.shadow.chooseRoute'));
   await phone.tap(new RegExp(VALLEY_ROUTE_NAME));
   await phone.getControl(/%/).waitFor();
-  await capture('readme/shadow');
+  await captureScreenshot('readme/shadow');
   await phone.tap(t('common.back'));
 }
 
-async function captureGuidance({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureGuidance({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   const route = {
     name: 'Lärchenhütte',
     type: 'imported',
@@ -47,15 +47,15 @@ async function captureGuidance({ phone, t, capture }: SceneContext): Promise<voi
   const walker = createRouteWalker(phone, route.track);
   await walker.walkTo(300);
   await walker.walkTo((await findNextDecisionM(phone, 400)) - 60);
-  await capture('readme/guidance');
+  await captureScreenshot('readme/guidance');
 }
 
 /** The pictures in docs/images: the `light` variant with `--scale 1.5`, converted to WebP. */
 export const scene: Scene = {
   phoneOptions: { isPro: true, timestampMs: Date.parse('2027-10-15T09:45+02:00') },
   async runScene(context) {
-    const { phone, t, capture } = context;
-    await capture('readme/map');
+    const { phone, t, captureScreenshot } = context;
+    await captureScreenshot('readme/map');
     await capturePlanner(context);
     await captureShadowPlanner(context);
     await phone.tap(t('common.tabs.tours'));
@@ -63,7 +63,7 @@ export const scene: Scene = {
       .getControl(new RegExp(t('common.ascent')))
       .first()
       .waitFor();
-    await capture('readme/tours');
+    await captureScreenshot('readme/tours');
     await captureGuidance(context);
   },
 };

@@ -14,7 +14,7 @@ const tiles = createJunctionTiles([
 const track = createTrack([[0, -200, 900], [0, -15, 900], [15, 0, 900], [0, 15, 900], [-15, 0, 900], [-300, 0, 910]], 10);
 
 export const scene: Scene = {
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     await servePathTiles(phone.page, tiles);
     await phone.addRoute({ name: 'Ride', type: 'planned', activity: 'roadCycling', track });
     await phone.walkPath(track.slice(0, 2));
@@ -22,6 +22,6 @@ export const scene: Scene = {
     await phone.tap(/^Ride/);
     await phone.tap(t('common.navigate'));
     await phone.walkPath(track.slice(1, 10));
-    await capture('roundabout');
+    await captureScreenshot('roundabout');
   },
 };

@@ -1,27 +1,27 @@
 import type { Scene } from '../scene';
 
 export const scene: Scene = {
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     await phone.tap(t('common.tabs.settings'));
-    await capture('settings');
+    await captureScreenshot('settings');
     await phone.tap(new RegExp(`^${t('settings.guidanceMode')}`));
-    await capture('settings-guidance-mode');
+    await captureScreenshot('settings-guidance-mode');
     await phone.tap(t('common.close'));
     for (const page of ['storage', 'legacy', 'privacy', 'licences'] as const) {
       await phone.tap(t(`settings.${page}.title`));
-      await capture(`settings-${page}`);
+      await captureScreenshot(`settings-${page}`);
       await phone.tap(t('common.back'));
     }
     await phone.tap(t('settings.licences.title'));
     await phone.tap(/^flatbush/);
-    await capture('settings-licence-notice');
+    await captureScreenshot('settings-licence-notice');
     await phone.tap(t('common.close'));
     await phone.tap(t('common.back'));
-    await capture('settings-end');
+    await captureScreenshot('settings-end');
     await phone.tap(new RegExp(`^${t('pro.title')}`));
-    await capture('paywall');
+    await captureScreenshot('paywall');
     await phone.updateDevice({ purchaseOutcome: 'pending' });
     await phone.tap(/29,99/);
-    await capture('paywall-pending');
+    await captureScreenshot('paywall-pending');
   },
 };

@@ -5,7 +5,7 @@ import type { Scene } from '../scene';
 
 export const scene: Scene = {
   phoneOptions: { isPro: true, timestampMs: Date.parse('2027-10-15T09:30+02:00') },
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     const [start] = readSampleTrack();
     await addRegion(phone, 'St. Oswin', expandBounds(getBounds([start]), 2500));
     await waitForRegion(phone, 'complete');
@@ -13,8 +13,8 @@ export const scene: Scene = {
     await phone.tap(t('map.layers.title'));
     await phone.tap(t('map.layers.shadow'));
     await phone.tap(t('terrain.shadow.title'));
-    await capture('shadow-planner-region-online');
+    await captureScreenshot('shadow-planner-region-online');
     await phone.updateDevice({ isOnline: false });
-    await capture('shadow-planner-region-offline');
+    await captureScreenshot('shadow-planner-region-offline');
   },
 };

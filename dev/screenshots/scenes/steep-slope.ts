@@ -7,7 +7,7 @@ const track = densifyLine([horseAlp, falkenkofel], 20);
 
 export const scene: Scene = {
   phoneOptions: { isPro: true, position: track[0] },
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     await phone.addRoute({ name: 'Falkenkofel', type: 'planned', activity: 'skiTouring', track });
     await phone.page.evaluate(() => {
       window.forcella.services.stopAlert.canAlert = () => Promise.resolve(false);
@@ -15,12 +15,12 @@ export const scene: Scene = {
     await phone.tap(t('common.tabs.myRoutes'));
     await phone.tap(/^Falkenkofel/);
     await phone.waitForText(t('analysis.slopes.title'));
-    await capture('route-guidance-time');
+    await captureScreenshot('route-guidance-time');
     await phone.tap(t('common.navigate'));
-    await capture('notifications-off');
+    await captureScreenshot('notifications-off');
     await phone.tap(t('power.startAnyway'));
     await phone.getControl(t('guidance.stop.button')).waitFor();
     await phone.walkPath(track.slice(0, 2));
-    await capture('steep-slope');
+    await captureScreenshot('steep-slope');
   },
 };

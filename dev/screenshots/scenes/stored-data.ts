@@ -3,10 +3,14 @@ import type { Scene, SceneContext } from '../scene';
 
 const ROUTE = { id: 'trail', name: 'Larchtal high trail', track: readSampleTrack() };
 
-async function captureOfflineDirections({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureOfflineDirections({
+  phone,
+  t,
+  captureScreenshot,
+}: SceneContext): Promise<void> {
   async function captureStatus(status: 'missing' | 'partial' | 'readyOnceStarted'): Promise<void> {
     await phone.getText(t(`offline.directions.${status}`)).scrollIntoViewIfNeeded();
-    await capture(`offline-directions-${status}`);
+    await captureScreenshot(`offline-directions-${status}`);
   }
   await phone.tap(t('common.tabs.myRoutes'));
   await phone.updateDevice({ isOnline: false });
@@ -22,32 +26,32 @@ async function captureOfflineDirections({ phone, t, capture }: SceneContext): Pr
   await phone.tap(t('common.back'));
 }
 
-async function captureIncompleteTour({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureIncompleteTour({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.page.route('**/tiles/junctions/**', (route) => route.abort());
   await phone.tap(t('common.tabs.tours'));
   await phone.tap(new RegExp(t('common.ascent')));
   await phone.getText(t('offline.directions.needsTourHint')).scrollIntoViewIfNeeded();
-  await capture('offline-directions-tour');
+  await captureScreenshot('offline-directions-tour');
   await phone.tap(new RegExp(t('offline.directions.needsTour')));
   await phone.waitForText(t('offline.directions.missing'));
-  await capture('offline-directions-failed');
+  await captureScreenshot('offline-directions-failed');
   await phone.tap(t('common.back'));
-  await capture('tours-partly-downloaded');
+  await captureScreenshot('tours-partly-downloaded');
 }
 
-async function captureCache({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureCache({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.page.evaluate((id) => window.forcella.stores.routes.deleteRoute(id), ROUTE.id);
   await phone.tap(t('common.tabs.settings'));
   await phone.tap(t('settings.storage.title'));
-  await capture('storage-cache');
+  await captureScreenshot('storage-cache');
   await phone.tap(new RegExp(t('settings.storage.cache.hint')));
-  await capture('storage-cache-confirmation');
+  await captureScreenshot('storage-cache-confirmation');
   await phone.tap(t('settings.storage.cache.clear'));
   await phone.waitForText(t('settings.storage.cache.empty'));
   await phone.tap(t('common.back'));
 }
 
-async function captureUnreadableData({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureUnreadableData({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.page.evaluate(() =>
     window.forcella.services.storage.setMany({
       'document/settings': '{',
@@ -57,11 +61,11 @@ async function captureUnreadableData({ phone, t, capture }: SceneContext): Promi
   await phone.relaunchApp();
   await phone.tap(t('common.tabs.tours'));
   await phone.waitForText(t('settings.unreadable.tours'));
-  await capture('tours-unreadable');
+  await captureScreenshot('tours-unreadable');
   await phone.tap(t('common.tabs.settings'));
-  await capture('settings-unreadable');
+  await captureScreenshot('settings-unreadable');
   await phone.tap(new RegExp(`^${t('settings.mail.feedback')}`));
-  await capture('feedback-error-log');
+  await captureScreenshot('feedback-error-log');
 }
 
 export const scene: Scene = {

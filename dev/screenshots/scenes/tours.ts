@@ -1,64 +1,64 @@
 import type { Scene, SceneContext } from '../scene';
 
-async function captureMap({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureMap({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.tap(t('tours.list.showMap'));
-  await capture('map');
+  await captureScreenshot('map');
   const outline = await phone.page.evaluate(
     () => window.forcella.stores.tours.search.getState().tours[0].outline,
   );
   await phone.map.tapAt(outline[Math.floor(outline.length / 2)]);
-  await capture('map-selection');
+  await captureScreenshot('map-selection');
   await phone.tap(t('tours.list.showList'));
 }
 
-async function captureFilters({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureFilters({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.tap(t('tours.filters.nearMe'));
   await phone.getControl(t('tours.filters.remove', { label: t('tours.filters.nearMe') })).waitFor();
   await phone.tap(t('tours.filters.title'));
   await phone.tap(t('common.activity.mountainBiking'));
-  await capture('filters');
+  await captureScreenshot('filters');
   await phone.tap(t('tours.difficulty.hard'));
   await phone.page.getByRole('slider').nth(2).click();
   await phone.getControl(t('tours.filters.nearMe')).scrollIntoViewIfNeeded();
-  await capture('filters-end');
+  await captureScreenshot('filters-end');
   await phone.tap(t('tours.filters.apply'));
-  await waitForList({ phone, t, capture });
-  await capture('filtered');
+  await waitForList({ phone, t, captureScreenshot });
+  await captureScreenshot('filtered');
   await phone.fillField(t('tours.search'), 'Matterhorn');
   await phone.waitForText(t('tours.list.noMatch'));
-  await capture('no-match');
+  await captureScreenshot('no-match');
   await phone.tap(t('tours.filters.resetAll'));
 }
 
-async function captureDetail({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureDetail({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.tap(new RegExp(t('common.ascent')));
   await phone.waitForText(t('tours.detail.description'));
-  await capture('detail');
+  await captureScreenshot('detail');
   await phone.getControl(t('tours.detail.save')).scrollIntoViewIfNeeded();
-  await capture('detail-actions');
+  await captureScreenshot('detail-actions');
   await phone.getText(t('tours.detail.description')).evaluate((title) => title.scrollIntoView());
-  await capture('detail-description');
+  await captureScreenshot('detail-description');
   await phone.tap(t('tours.download.start'));
   await phone.getControl(t('tours.download.remove')).waitFor();
   await phone.tap(t('tours.rating.stars', { count: 4 }));
-  await capture('detail-rating');
+  await captureScreenshot('detail-rating');
   await phone.relaunchApp();
 }
 
-async function captureFailures({ phone, t, capture }: SceneContext): Promise<void> {
+async function captureFailures({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.page.route(/\/tours[/?]/, (route) => route.abort());
   await phone
     .getControl(new RegExp(t('common.ascent')))
     .nth(1)
     .click();
   await phone.waitForText(t('tours.detail.failed'));
-  await capture('detail-failed');
+  await captureScreenshot('detail-failed');
   await phone.tap(t('common.back'));
   await phone.updateDevice({ isOnline: false });
-  await capture('offline');
+  await captureScreenshot('offline');
   await phone.updateDevice({ isOnline: true });
   await phone.waitForText(t('tours.list.failed'));
-  await capture('failed');
+  await captureScreenshot('failed');
 }
 
 async function waitForList({ phone }: SceneContext): Promise<void> {
@@ -75,7 +75,7 @@ async function openList(context: SceneContext): Promise<void> {
 export const scene: Scene = {
   async runScene(context) {
     await openList(context);
-    await context.capture('list');
+    await context.captureScreenshot('list');
     await captureMap(context);
     await captureFilters(context);
     await captureDetail(context);

@@ -7,18 +7,18 @@ const track = readSampleTrack()
   .map(({ lat, lon }) => ({ lat, lon }));
 
 export const scene: Scene = {
-  async runScene({ phone, t, capture }) {
+  async runScene({ phone, t, captureScreenshot }) {
     await phone.tap(t('common.tabs.myRoutes'));
     await phone.pickFiles(t('routes.import.action'), [
       { name: 'route.gpx', content: createGpxText({ routes: [{ name: 'Lärchenhütte', track }] }) },
     ]);
     await phone.waitForText(t('routes.turnPoints.action'));
-    await capture('turn-points-offer');
+    await captureScreenshot('turn-points-offer');
     await phone.tap(t('routes.turnPoints.action'));
     await phone.page.waitForFunction(() => {
       const { segments } = window.forcella.stores.planner.getState().plan;
       return segments.length > 0 && segments.every(({ kind }) => kind === 'routed');
     });
-    await capture('turn-points-routed');
+    await captureScreenshot('turn-points-routed');
   },
 };
