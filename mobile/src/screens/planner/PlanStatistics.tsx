@@ -55,7 +55,7 @@ export function PlanStatistics({ summary, analysis, cursor, onCursorChange }: Pl
             items={[
               { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
               {
-                label: t('common.duration'),
+                label: t('common.estimatedTime'),
                 value: markAsMinimum(formatter.formatDuration(durationSec), elevationCoverage),
               },
             ]}
