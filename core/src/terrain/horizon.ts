@@ -42,7 +42,7 @@ const ANGLE_ROUNDING_ERROR = 0.5;
 const MAX_MARGIN_FACTOR = 3;
 const MARGIN_HALF_ANGLE = 2 * ANGLE_UNITS_PER_DEGREE;
 
-const { sunlit: SUNLIT, shadow: SHADOW } = ILLUMINATION_CODES;
+const { shadow: SHADOW } = ILLUMINATION_CODES;
 
 /** Elevation angles in quarter degrees, row by row. */
 export type Horizon = Uint8Array;
@@ -155,7 +155,8 @@ function shadePatch(
         rightAngle !== UNKNOWN_ANGLE &&
         Math.abs(clearance) > minMargin + Math.abs(difference) * marginPerDifference;
       if (isDecided) {
-        values[index] = clearance > 0 ? SUNLIT : SHADOW;
+        // At this zoom the sign changes every few samples, so a branch would be mispredicted.
+        values[index] = Number(clearance < 0) * SHADOW;
       } else {
         const illumination = getIllumination(
           surface,
