@@ -82,7 +82,7 @@ function findHorizonRiseM(
     const row = startRow + step * rowStep;
     const tile = getSurfaceTile(surface, column, row);
     if (!tile) return NaN;
-    level = findClearLevel(tile, column, row, startHeightM + step * riseM, level);
+    level = findClearLevel(tile.blockMaxima, column, row, startHeightM + step * riseM, level);
     if (level >= MIN_BLOCK_LEVEL) {
       step += countStepsInBlock(ray, column, row, level);
     } else {

@@ -9,6 +9,7 @@ import { HEIGHT_TILE_ZOOM } from './heightTile';
 import { getSunPosition } from './sun';
 import {
   findClearLevel,
+  getKnownBlockMaxima,
   getSurfaceHeightM,
   getSurfaceTile,
   MIN_BLOCK_LEVEL,
@@ -113,7 +114,10 @@ export function traceRay(
     const rayHeightM = startHeightM + step * riseM;
     const tile = getSurfaceTile(surface, column, row);
     if (!tile && rayHeightM < MAX_TERRAIN_HEIGHT_M) illumination = 'unknown';
-    level = tile ? findClearLevel(tile, column, row, rayHeightM, level) : TILE_LEVEL;
+    // Once the result is unknown, only known terrain can change it.
+    const maxima =
+      tile && illumination === 'unknown' ? getKnownBlockMaxima(tile) : tile?.blockMaxima;
+    level = maxima ? findClearLevel(maxima, column, row, rayHeightM, level) : TILE_LEVEL;
 
     if (level >= MIN_BLOCK_LEVEL) {
       step += countStepsInBlock(ray, column, row, level);

@@ -17,6 +17,8 @@ export interface SurfaceTile {
   heights: HeightTile;
   /** For each block level, the highest sample in or on the edge of each block, row by row. */
   blockMaxima: Int16Array[];
+  /** The cache of `getKnownBlockMaxima`. */
+  knownBlockMaxima: Int16Array[] | null;
 }
 
 /** Height tiles joined into one terrain. Positions are columns and rows of the heights grid. */
@@ -59,7 +61,21 @@ export function createSurfaceTile(address: TileAddress, heights: HeightTile): Su
   for (let level = MIN_BLOCK_LEVEL; level < TILE_LEVEL; level++) {
     blockMaxima[level + 1] = computeMaxima(blockMaxima[level], CELLS_PER_TILE >> level, 2, 2);
   }
-  return { address, heights, blockMaxima };
+  return { address, heights, blockMaxima, knownBlockMaxima: null };
+}
+
+/** Returns block maxima that leave out unknown heights, which `blockMaxima` counts as highest. */
+export function getKnownBlockMaxima(tile: SurfaceTile): Int16Array[] {
+  if (!hasUnknownHeights(tile)) return tile.blockMaxima;
+  tile.knownBlockMaxima ??= createSurfaceTile(
+    tile.address,
+    tile.heights.map((heightM) => (heightM === UNKNOWN_HEIGHT ? -UNKNOWN_HEIGHT : heightM)),
+  ).blockMaxima;
+  return tile.knownBlockMaxima;
+}
+
+function hasUnknownHeights({ blockMaxima }: SurfaceTile): boolean {
+  return blockMaxima[TILE_LEVEL][0] === UNKNOWN_HEIGHT;
 }
 
 export function createSurface(tiles: readonly SurfaceTile[]): TerrainSurface {
@@ -78,8 +94,10 @@ export function getSurfaceTile(
   column: number,
   row: number,
 ): SurfaceTile | undefined {
-  const tileRow = surface.tileRows[(row >> TILE_LEVEL) - surface.minTileY];
-  return tileRow?.[(column >> TILE_LEVEL) - surface.minTileX];
+  const tileX = (column >> TILE_LEVEL) - surface.minTileX;
+  const tileY = (row >> TILE_LEVEL) - surface.minTileY;
+  // A negative index is a slow lookup by name.
+  return tileX >= 0 && tileY >= 0 ? surface.tileRows[tileY]?.[tileX] : undefined;
 }
 
 /** Returns NaN where the height is unknown. */
@@ -109,17 +127,21 @@ export function readSurfaceHeights(
   for (let index = 0; index < heightsM.length;) {
     const column = firstColumn + index * columnStride;
     const row = firstRow + index * rowStride;
-    const tile = getSurfaceTile(surface, column, row);
-    if (!tile || tile.blockMaxima[TILE_LEVEL][0] === UNKNOWN_HEIGHT) {
-      heightsM[index++] = getSurfaceHeightM(surface, column, row);
-      continue;
-    }
-    const { heights } = tile;
     const countInTile = Math.min(
       (CELLS_PER_TILE - (column & CELL_MASK)) / columnStride,
       (CELLS_PER_TILE - (row & CELL_MASK)) / rowStride,
     );
     const endIndex = Math.min(heightsM.length, index + Math.ceil(countInTile)) | 0;
+    const tile = getSurfaceTile(surface, column, row);
+    if (!tile) {
+      while (index < endIndex) heightsM[index++] = NaN;
+      continue;
+    }
+    if (hasUnknownHeights(tile)) {
+      heightsM[index++] = getSurfaceHeightM(surface, column, row);
+      continue;
+    }
+    const { heights } = tile;
     let offset = (row & CELL_MASK) * tileWidth + (column & CELL_MASK);
     for (; index < endIndex; index++, offset += offsetStride) {
       const northWest = heights[offset];
@@ -136,7 +158,7 @@ export function readSurfaceHeights(
  * `heightM`. The result is below `MIN_BLOCK_LEVEL` if there is none.
  */
 export function findClearLevel(
-  { blockMaxima }: SurfaceTile,
+  blockMaxima: Int16Array[],
   column: number,
   row: number,
   heightM: number,

@@ -1,6 +1,7 @@
 // A surface tile file holds the Int16 heights, followed by the block maxima of each level.
 import { join } from 'node:path';
-import { formatTileAddress, type TileAddress } from '@forcella/core/geometry/tiles';
+import { intersectsBounds } from '@forcella/core/geometry/bounds';
+import { formatTileAddress, getTileBounds, type TileAddress } from '@forcella/core/geometry/tiles';
 import { CELLS_PER_TILE, getCornerWindow } from '@forcella/core/terrain/grid';
 import {
   createHeightTile,
@@ -22,6 +23,7 @@ export async function computeSurfaceTile(
   model: ElevationModel,
   address: TileAddress,
 ): Promise<SurfaceTile | undefined> {
+  if (!intersectsBounds(model.bounds, getTileBounds(address))) return undefined;
   const { values } = await model.readGrid(getCornerWindow(address, address.z), CUBIC_KERNEL);
   if (values.every(Number.isNaN)) return undefined;
   return createSurfaceTile(address, createHeightTile(values));
@@ -44,7 +46,9 @@ function decodeSurfaceTile(address: TileAddress, bytes: Buffer): SurfaceTile | u
   for (let level = MIN_BLOCK_LEVEL; level <= TILE_LEVEL; level++) {
     blockMaxima[level] = readSquare(CELLS_PER_TILE >> level);
   }
-  return offset === values.length ? { address, heights, blockMaxima } : undefined;
+  return offset === values.length
+    ? { address, heights, blockMaxima, knownBlockMaxima: null }
+    : undefined;
 }
 
 /** Returns `undefined` for a missing or truncated file. It blocks, so it is for worker threads. */
