@@ -134,9 +134,14 @@ it.each([
   expect(skipped).toEqual({ ...NO_SKIPPED_VALUES, elevationCount: risesM.length });
 });
 
-it('removes a cell tower that is every second point', () => {
+it.each([
+  ['one cell tower', () => 3000],
+  ['scattered positions', ({ ele }) => 3000 + ((ele * 7919) % 50_000)],
+])('removes every second point when those are at %s', (_, getNorthM) => {
   const indexes = listIndexes(0, 100).map((index) => 2 * index + 1);
-  const { track } = importTrack(changePoints(WALK, indexes, () => createPoint([500, 3000])));
+  const { track } = importTrack(
+    changePoints(WALK, indexes, (point) => createPoint([500, getNorthM(point)])),
+  );
   expect(track).toEqual(importTrack(WALK).track.filter((_, index) => index % 2 === 0));
 });
 

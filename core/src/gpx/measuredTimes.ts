@@ -9,7 +9,9 @@ import {
 
 /** The times at which a route's points were created give a speed outside this range. */
 const MIN_MEDIAN_SPEED_MPS = 0.02;
-const MAX_MEDIAN_SPEED_MPS = 60;
+const MAX_TYPICAL_SPEED_MPS = 60;
+/** Below the median, since every second point can be an outlier. */
+const TYPICAL_SPEED_QUANTILE = 0.4;
 /** Converters invent one second per point, which makes most steps accelerate by more than this. */
 const MAX_ACCELERATION_MPS2 = 1;
 const MAX_ACCELERATING_STEP_FRACTION = 0.75;
@@ -19,6 +21,15 @@ const MIN_SPEED_VARIATION_FRACTION = 0.02;
 const MAX_TICK_OFFSET_SEC = 0.15;
 const MIN_OFF_TICK_SPEED_VARIATION_FRACTION = 0.1;
 const MIN_TIMED_STEP_FRACTION = 0.5;
+
+/** Compares the step to `index` with the slower of the two before it, to skip an outlier. */
+function getAccelerationMps2(track: Track, index: number): number {
+  const [step, previous, secondPrevious] = [0, 1, 2].map((offset) =>
+    measureShorterStep(track, Math.max(1, index - offset)),
+  );
+  const previousSpeedMps = Math.min(previous.speedMps, secondPrevious.speedMps);
+  return Math.abs(step.speedMps - previousSpeedMps) / step.intervalSec;
+}
 
 /**
  * Returns the start of the outing on which a device recorded `track`, or `undefined` when its times
@@ -36,14 +47,15 @@ export function findRecordingStartMs(track: Track): number | undefined {
   const stepPairs = timedIndexes
     .map((index) => [getStep(index), getStep(Math.max(1, index - 1))])
     .filter(([step]) => step.distanceM > 0);
-  const speedMps = getLowerMedian(
+  const medianSpeedMps = getLowerMedian(stepPairs.map(([step]) => step.speedMps));
+  const typicalSpeedMps = getQuantile(
     timedIndexes.map((index) => measureShorterStep(track, index).speedMps || NaN),
+    TYPICAL_SPEED_QUANTILE,
   );
-  if (!(speedMps >= MIN_MEDIAN_SPEED_MPS && speedMps <= MAX_MEDIAN_SPEED_MPS)) return undefined;
+  if (!(medianSpeedMps >= MIN_MEDIAN_SPEED_MPS && typicalSpeedMps <= MAX_TYPICAL_SPEED_MPS))
+    return undefined;
   const accelerationMps2 = getQuantile(
-    stepPairs
-      .filter(([, previous]) => previous.distanceM > 0)
-      .map(([step, previous]) => Math.abs(step.speedMps - previous.speedMps) / step.intervalSec),
+    timedIndexes.map((index) => getAccelerationMps2(track, index)),
     1 - MAX_ACCELERATING_STEP_FRACTION,
   );
   if (accelerationMps2 > MAX_ACCELERATION_MPS2) return undefined;
