@@ -1,6 +1,7 @@
 import { type BackgroundTask, getBackgroundTask } from '@forcella/core/outing/outingStatus';
 import type { Observable, Unsubscribe } from '../../events/observable';
 import type { Localization } from '../../i18n/localization';
+import type { StopAlert } from '../../services/foreground/stopAlertService';
 import type { Services } from '../../services/services';
 import type { Settings } from '../settings/settingsStore';
 import type { OutingStore } from './outingStore';
@@ -26,21 +27,24 @@ export function connectWatchdog({
   outing,
 }: WatchdogDependencies): void {
   let task: BackgroundTask | null = null;
+  let alert: StopAlert | null = null;
   let stopTicker: Unsubscribe | null = null;
 
   function updateAlert(): void {
-    const { t } = localization.getState();
     void errorLog.runBestEffort('watchdog.updateAlert', () =>
-      task
-        ? stopAlert.scheduleAlert({
-            channelName: t('power.stopAlert.channel'),
-            title: t(`power.stopAlert.${task}.title`),
-            body: t(`power.stopAlert.${task}.body`),
-            delayMs: ALERT_DELAY_MS,
-            isSleepAllowed: task !== 'guidance',
-          })
-        : stopAlert.cancelAlert(),
+      alert ? stopAlert.scheduleAlert(alert) : stopAlert.cancelAlert(),
     );
+  }
+
+  function translateAlert(): void {
+    const { t } = localization.getState();
+    alert = task && {
+      channelName: t('power.stopAlert.channel'),
+      title: t(`power.stopAlert.${task}.title`),
+      body: t(`power.stopAlert.${task}.body`),
+      delayMs: ALERT_DELAY_MS,
+      isSleepAllowed: task !== 'guidance',
+    };
   }
 
   function renewAlert(): void {
@@ -54,6 +58,7 @@ export function connectWatchdog({
       : null;
     if (nextTask === task) return;
     task = nextTask;
+    translateAlert();
     foregroundService.setWakeLock(task === 'guidance');
     stopTicker?.();
     stopTicker = task && clock.startTicker(RENEWAL_INTERVAL_MS, renewAlert);
@@ -65,6 +70,7 @@ export function connectWatchdog({
     if (visibility.getState()) updateAlert();
   }
 
+  localization.subscribe(translateAlert);
   outing.subscribe(updateTask);
   settings.subscribe(updateTask);
   visibility.subscribe(updateAlertIfVisible);
