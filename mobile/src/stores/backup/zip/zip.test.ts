@@ -77,6 +77,12 @@ describe('writing', () => {
     expect(entries).toMatchObject({ empty: new Uint8Array(0), 'Hütte.gpx': TEXT_BYTES });
   });
 
+  it('marks an entry as a readable Unix file, whose UTF-8 name unzip keeps', async () => {
+    const bytes = Buffer.from(await writeArchive((writer) => writer.addChunks('Hütte.gpx', [])));
+    const header = bytes.subarray(bytes.indexOf('PK\x01\x02'));
+    expect({ os: header[5], mode: header.readUInt16LE(40) }).toEqual({ os: 3, mode: 0o100644 });
+  });
+
   it('keeps an entry readable that starts past 4 GB', async () => {
     const skippedBytes = 5e9;
     const bytes = await collectBytes(async (append) => {

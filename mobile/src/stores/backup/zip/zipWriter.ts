@@ -6,6 +6,8 @@ import { MAX_ENTRY_COUNT, STORED_METHOD } from './zipDirectory';
 
 /** fflate computes offsets from the chunks that it receives. These stand in for an entry's content. */
 const PLACEHOLDER_BYTES = new Uint8Array(64 * 1024);
+/** With fflate's default of MS-DOS, Info-ZIP's unzip decodes a UTF-8 name as an OEM code page. */
+const UNIX_FILE_ATTRIBUTES = { os: 3, attrs: 0o100644 << 16 };
 
 type WriteEntryContent = () => Promise<Pick<ZipInputFile, 'size' | 'crc'>>;
 
@@ -32,6 +34,7 @@ export function createZipWriter(
   async function addEntry(path: string, writeContent: WriteEntryContent): Promise<void> {
     if (++entryCount > MAX_ENTRY_COUNT) throw new BackupError('tooLarge', { path });
     const entry: ZipInputFile = {
+      ...UNIX_FILE_ATTRIBUTES,
       filename: path,
       mtime: timestampMs,
       compression: STORED_METHOD,
