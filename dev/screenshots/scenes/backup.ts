@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { getBounds } from '@forcella/core/geometry/bounds';
 import { createGpxText, createGpxWaypoint } from '@forcella/test/builders/gpx';
+import { createTour } from '@forcella/test/builders/tour';
 import { readSampleTrack } from '../../sample-region/readSampleTrack';
 import type { Scene } from '../scene';
 
@@ -35,6 +37,15 @@ export const scene: Scene = {
     await captureScreenshot('import-skipped-values');
     await phone.tap(t('common.ok'));
 
+    await phone.page.evaluate(
+      async ({ tour, bounds }) => {
+        const { tours, regions } = window.forcella.stores;
+        await tours.downloads.addTour(tour, 'en');
+        const estimate = await regions.estimateRegion({ bounds, layerIds: [], maxZoom: 14 });
+        await regions.addRegion('Valley', estimate);
+      },
+      { tour: createTour(), bounds: getBounds(track) },
+    );
     await openBackupScreen();
     await captureScreenshot('backup');
     const download = phone.page.waitForEvent('download');
@@ -50,8 +61,12 @@ export const scene: Scene = {
     await phone.tap(t('common.ok'));
 
     await phone.page.evaluate(() => {
-      const { routes } = window.forcella.stores;
-      return Promise.all(routes.getState().summaries.map(({ id }) => routes.deleteRoute(id)));
+      const { routes, tours, regions } = window.forcella.stores;
+      return Promise.all([
+        ...routes.getState().summaries.map(({ id }) => routes.deleteRoute(id)),
+        ...tours.downloads.getState().map(({ id }) => tours.downloads.removeTour(id)),
+        ...regions.getState().regions.map(({ id }) => regions.deleteRegion(id)),
+      ]);
     });
     await restoreFile(archive);
     await phone.waitForText(t('backup.restore.finished'));
