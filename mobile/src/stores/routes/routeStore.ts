@@ -75,15 +75,17 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     corruptCount: 0,
   });
 
-  const findSummary = (id: string) => getState().summaries.find((summary) => summary.id === id);
+  const summaryById = new Map<string, StoredSummary>();
 
   function requireSummary(id: string): StoredSummary {
-    const summary = findSummary(id);
+    const summary = summaryById.get(id);
     if (!summary) throw new RangeError(`id must name a stored route, received ${id}`);
     return summary;
   }
 
   function publishSummaries(added: readonly StoredSummary[], removedId?: string): void {
+    if (removedId !== undefined) summaryById.delete(removedId);
+    for (const summary of added) summaryById.set(summary.id, summary);
     const kept = getState().summaries.filter(({ id }) => id !== removedId);
     setState({ ...getState(), summaries: sortNewestFirst(kept.concat(added)) });
   }
@@ -92,6 +94,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     if (getState().isLoaded) return;
     const { documents, corruptNames } = await repository.readSummaries();
     const summaries = sortNewestFirst(documents.map(({ value }) => value));
+    for (const summary of summaries) summaryById.set(summary.id, summary);
     setState({ isLoaded: true, summaries, corruptCount: corruptNames.length });
     await errorLog.runBestEffort('routes.removeOrphanedParts', () =>
       repository.removeOrphanedParts(summaries, corruptNames),
@@ -101,7 +104,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   async function saveRoute(input: RouteInput): Promise<RouteSummary> {
     await loadSummaries();
     const id = input.id ?? createId();
-    const previous = findSummary(id);
+    const previous = summaryById.get(id);
     const moments = input.moments ?? (previous && (await repository.requireMoments(previous)));
     const route = await runInSlices(
       prepareRoute({ ...input, id, moments }, clock.getTimestampMs()),
@@ -123,7 +126,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   }
 
   async function upgradeRoute(id: string): Promise<void> {
-    const summary = findSummary(id);
+    const summary = summaryById.get(id);
     if (!summary || summary.momentIds) return;
     publishSummaries([await repository.upgradeMoments(summary)], id);
   }
@@ -147,12 +150,12 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     getRoute: (id) =>
       runExclusively(async () => {
         await loadSummaries();
-        const summary = findSummary(id);
+        const summary = summaryById.get(id);
         return summary ? repository.readRoute(summary) : { status: 'missing' };
       }),
     getMoments: (routeId) =>
       runExclusively(async () => {
-        const summary = findSummary(routeId);
+        const summary = summaryById.get(routeId);
         return (summary && (await repository.readMoments(summary))) ?? [];
       }),
     updateMomentNote: (routeId, momentId, note) =>
@@ -167,13 +170,13 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
       }),
     replaceTrack: (route, track) =>
       runExclusively(async () => {
-        const summary = findSummary(route.id);
+        const summary = summaryById.get(route.id);
         if (summary?.contentRevision !== route.contentRevision) return;
         await saveRoute({ ...route, ...summary, track, moments: undefined });
       }),
     deleteRoute: (id) =>
       runExclusively(async () => {
-        const summary = findSummary(id);
+        const summary = summaryById.get(id);
         if (summary) await repository.deleteRoute(summary);
         publishSummaries([], id);
       }),
