@@ -62,7 +62,8 @@ describe("a route's tiles", () => {
 
   it('can be cleared in Storage use once the route is deleted', async () => {
     const app = await launchApp();
-    const countTiles = () => [...phone.files.keys()].filter((path) => path.includes('/tiles/')).length;
+    const countTiles = () =>
+      [...phone.files.keys()].filter((path) => path.includes('/tiles/')).length;
     await app.addRoute({ id: 'ridge' });
     await app.runAction(() => app.stores.routes.deleteRoute('ridge'));
     expect(countTiles()).toBeGreaterThan(0);

@@ -2,12 +2,10 @@ import { ACTIVITIES } from '@forcella/core/model/activity';
 import { POI_CATEGORIES } from '@forcella/core/model/poi';
 import { ROUTE_TYPES } from '@forcella/core/model/route';
 import { openBackupLibrary } from '@forcella/test/builders/backup';
-import { createGpxWaypoint } from '@forcella/test/builders/gpx';
+import { CONTENT, createLibrary, readLibrary, REGION } from '@forcella/test/builders/backupContent';
 import { killAtEveryWrite } from '@forcella/test/builders/killPoints';
 import { createRouteInput } from '@forcella/test/builders/library';
 import { flushPromises, launchStores } from '@forcella/test/builders/stores';
-import { createTour } from '@forcella/test/builders/tour';
-import { createTrack, ORIGIN } from '@forcella/test/builders/track';
 import { trackArbitrary } from '@forcella/test/builders/trackArbitrary';
 import { createIncomingFile } from '@forcella/test/fakes/fakeFiles';
 import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
@@ -16,102 +14,13 @@ import { createFakeServices } from '@forcella/test/fakes/fakeServices';
 import version1Records from '@forcella/test/fixtures/storage-version-1.json';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
-import { NO_PROGRESS } from '../regions/offlineRegion';
 import { restoreBackup } from './restoreBackup';
 import { saveBackup } from './saveBackup';
 
-const LONG_TRACK = createTrack(
-  [
-    [0, 0, 1000],
-    [0, 1000, 1100],
-  ],
-  1,
-);
-const REGION = {
-  id: 'valley',
-  name: 'Valley',
-  bounds: [11.5, 46.5, 11.6, 46.6],
-  layerIds: ['slope'],
-  maxZoom: 14,
-  createdAtMs: 0,
-  state: 'paused',
-  progress: 0,
-  tileCount: 40,
-  sizeBytes: 2e6,
-  dataTiles: { count: 0, sizeBytes: 0 },
-};
-const CONTENT = {
-  routes: [
-    createRouteInput({ id: 'plan', name: 'Plan' }),
-    createRouteInput({
-      id: 'outing',
-      name: 'Hütte / 🏔',
-      type: 'recorded',
-      track: LONG_TRACK,
-      moments: [{ note: 'Ibex', photoBytes: Buffer.from('photo of an ibex') }],
-    }),
-  ],
-  pois: [createGpxWaypoint()],
-  ratings: [['t1', 4]],
-  settings: { units: 'imperial', locale: 'it' },
-  mapLayers: { baseMapId: 'mtb', isSlopeEnabled: true },
-  tours: [createTour()],
-  regions: [REGION],
-};
 const MANIFEST_PATH = 'forcella-backup.json';
 const TRACK_PATH = 'routes/0001 Hütte _ 🏔.gpx';
 const RECORD_PATH = 'data/route-0001.json';
 const PHOTO_PATH = 'photos/photo-1.jpg';
-
-async function createLibrary(content, records?) {
-  const { routes = [], pois = [], ratings = [], tours = [], regions = [] } = content;
-  const library = await openBackupLibrary(records);
-  let momentCount = 0;
-  for (const route of routes) {
-    const moments = [];
-    for (const { photoBytes, note } of route.moments ?? []) {
-      const id = String(++momentCount);
-      const photoFileName = photoBytes ? `photo-${id}.jpg` : undefined;
-      if (photoBytes)
-        await library.photos.writePhoto(photoFileName, (append) => append(photoBytes));
-      moments.push({ ...ORIGIN, id, timestampMs: momentCount, note, photoFileName });
-    }
-    library.clock.setTimestampMs(library.clock.getTimestampMs() + 60_000);
-    const { id } = await library.routes.saveRoute({ ...route, moments });
-    if (route.isVisibleOnMap) await library.routes.updateRoute(id, { isVisibleOnMap: true });
-  }
-  for (const poi of pois) await library.pois.savePoi(poi);
-  for (const [tourId, stars] of ratings) await library.ratings.setRating(tourId, stars);
-  for (const tour of tours) await library.tours.addTour(tour, 'de');
-  for (const region of regions) await library.regions.addRegion(region);
-  await library.settings.updateState(content.settings ?? {});
-  library.map.updateState(content.mapLayers ?? {});
-  await flushPromises();
-  return library;
-}
-
-/** Returns all that the user can see, without the fields that only describe the storage. */
-async function readLibrary({ routes, pois, ratings, tours, regions, settings, map, photos }) {
-  const readRoute = async ({ id }) => ({
-    ...(await routes.getRoute(id)).value,
-    contentRevision: 0,
-    momentIds: [],
-  });
-  async function readPhoto({ fileName }) {
-    const { readRange, sizeBytes } = await photos.openPhoto(fileName);
-    return [fileName, Buffer.from(await readRange(0, sizeBytes)).toString('latin1')];
-  }
-  return {
-    routes: await Promise.all(routes.getState().summaries.map(readRoute)),
-    pois: pois.getState().pois,
-    ratings: ratings.getState(),
-    tours: await Promise.all(tours.getState().map(({ id }) => tours.readTour(id))),
-    regions: regions.getState().regions.map((region) => ({ ...region, ...NO_PROGRESS })),
-    map: map.getState(),
-    settings: { ...settings.getState(), hasRequestedBackgroundAccess: false },
-    photos: new Map(await Promise.all((await photos.listPhotos()).map(readPhoto))),
-  };
-}
 
 async function readAfterLaunch(storage, photos) {
   const services = { ...createFakeServices(), storage, photos };

@@ -43,7 +43,7 @@ function* indexEntries(entries: readonly ZipEntry[]): SlicedTask<Map<string, Zip
   return entryByPath;
 }
 
-/** Reads the manifest. An entry is read only on request, so foreign files do no harm. */
+/** Reads the manifest. An entry is read only on request, so unknown entries are ignored. */
 export async function openBackup(file: SeekableFile) {
   const entryByPath = await runInSlices(indexEntries(await listZipEntries(file)));
 

@@ -76,7 +76,7 @@ export function createDownloadQueue(
     }
   }
 
-  /** Stops a download that may not go on, and starts the next one that may. */
+  /** Aborts the active download unless it is still allowed, and starts the next queued one. */
   function updateQueue(): void {
     if (
       activeDownload &&

@@ -90,7 +90,7 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     updateQueue();
   }
 
-  /** The record goes last, so that a kill leaves no data that the user cannot see and delete. */
+  /** The record is removed last, so that a kill leaves no data that the user cannot see and delete. */
   async function deleteRegionData(id: string): Promise<void> {
     const isReadable = list.getState().regions.some((region) => region.id === id);
     if (isReadable) await list.saveRegion(id, { ...NO_PROGRESS, state: 'paused' });

@@ -18,8 +18,8 @@ const UNREADABLE_RECORD = { revision: 'unreadable', tileKeys: [] };
 const getRecordKey = (id: string) => ({ name: RECORDS_PREFIX + id, schema: recordSchema });
 
 /**
- * What each owner retains in `tileStore`. The stored records spare a launch from reading every
- * track, and protect the tiles of an owner that has become unreadable. A lost one is derived again.
+ * What each owner retains in `tileStore`. With the stored records, a launch reads no track, and an
+ * owner that has become unreadable retains its tiles. A missing record is derived again.
  */
 export function createOwnerRecords(
   tileStore: TileStore,

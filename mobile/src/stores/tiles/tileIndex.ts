@@ -20,8 +20,8 @@ const INDEX_KEY = {
 export type TileIndex = ReturnType<typeof createTileIndex>;
 
 /**
- * Which tile files exist, in the order of their last use. The files are the truth: losing the
- * index document costs only that order and a refresh.
+ * Which tile files exist, in the order of their last use. The directory listing is authoritative:
+ * without the index document, that order is reset and the junction tiles are refreshed.
  */
 export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentStorage) {
   const { enqueue } = createSerialQueue();
@@ -69,7 +69,7 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
     emit(sizeBytesByKey);
   }
 
-  /** Notes a use of the tile. A `sizeBytes` of `undefined` means that its file does not exist. */
+  /** Records a use of the tile. A `sizeBytes` of `undefined` means that its file does not exist. */
   function updateEntry(key: string, sizeBytes: number | undefined): void {
     const previousSizeBytes = sizeBytesByKey.get(key);
     appendEntry(key, sizeBytes);

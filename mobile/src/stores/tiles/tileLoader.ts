@@ -32,7 +32,7 @@ function areBytesEqual(first: Uint8Array, second: Uint8Array | null): boolean {
   return index < 0;
 }
 
-/** Reads tiles from their files and from the server, and keeps `index` in step. */
+/** Reads tiles from their files and from the server, and updates `index`. */
 export function createTileLoader(
   { tileFiles, connectivity, errorLog }: Pick<Services, 'tileFiles' | 'connectivity' | 'errorLog'>,
   http: Pick<HttpClient, 'getBytes'>,

@@ -80,7 +80,7 @@ export function createTileOwners({
       watchOwners(sources, updateOwners);
       updateOwners();
     },
-    /** Resolves once the tile store knows of every change to the owners so far. */
+    /** Resolves once every change to the owners so far is applied to `tileStore`. */
     waitUntilCurrent: reconciliation.waitUntilIdle,
     isPrefetching: prefetch.isRunning,
     recordsById: records.observable,

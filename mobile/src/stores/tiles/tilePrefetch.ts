@@ -33,8 +33,8 @@ export async function downloadCorridor(tileStore: TileStore, track: Track): Prom
 }
 
 /**
- * Downloads what is missing or outdated of `getTileKeyLists`, in their order. It keeps no queue
- * that a kill could lose. After a failure it tries again, less and less often.
+ * Downloads what is missing or outdated of `getTileKeyLists`, in their order. It keeps no queue,
+ * so it resumes after a kill. A failure is retried with exponential backoff.
  */
 export function createTilePrefetch(
   { clock, connectivity, errorLog, files, visibility }: PrefetchServices,

@@ -72,7 +72,7 @@ export function createZipWriter(
         size: file.sizeBytes,
         crc: await appendRange(file, 0, file.sizeBytes),
       })),
-    closeArchive(): Promise<void> {
+    closeArchive: () => {
       zip.end();
       return flushHeaders();
     },
