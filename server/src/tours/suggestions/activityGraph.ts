@@ -6,7 +6,7 @@ import { isOffGround } from '@forcella/core/ways/way';
 import { createFootprint, getCoveredFraction } from '../catalog/footprint';
 import type { TourLandmark, NearbyLandmark } from '../osm/landmarks';
 import { getScenicScore, isInTraffic, isWaySuggestible, type ActivityRules } from './activityRules';
-import type { CellNetwork, NetworkBranch, NetworkNode } from './cellNetwork';
+import type { CellNetwork, NetworkBranch } from './cellNetwork';
 
 /** Over a shorter edge, the error of the elevation model outweighs the rise. */
 const MIN_GRADIENT_BASELINE_M = 100;
