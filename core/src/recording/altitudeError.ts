@@ -9,7 +9,7 @@ const MIN_ERROR_M = 0.4;
 const MAX_ERROR_M = 8;
 /** A measurement is limited to this multiple of the estimate, so that a sharp peak adds little. */
 const MAX_MEASUREMENT_FACTOR = 4;
-const INITIAL_ERROR_M = 4;
+const INITIAL_ERROR_M = 3.5;
 /** The error is a mean over this time. The initial value weighs like the shorter one. */
 const INITIAL_ESTIMATION_SEC = 20;
 const MAX_ESTIMATION_SEC = 400;

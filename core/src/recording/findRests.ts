@@ -12,7 +12,7 @@ const DEPARTURE_RADII = 4;
 /** A rest lasts at least as long as one error radius takes at this speed. */
 const MIN_PROGRESS_MPS = 0.08;
 /** Limit of the distance between the means of its two halves. Slow switchbacks exceed it. */
-const MAX_TREND_RADII = 0.55;
+const MAX_TREND_RADII = 0.7;
 /** Limit of the root mean square distance from its center, which is 0.94 for drift alone. */
 const MAX_SPREAD_RADII = 1.25;
 
