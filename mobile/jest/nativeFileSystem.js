@@ -1,5 +1,4 @@
 const path = require('node:path');
-const Crc32 = require('crc-32');
 
 /** react-native-fs's native module over `phone.files`, a map from path or content URI to Buffer. */
 function createFileSystemModule(phone) {
@@ -69,18 +68,4 @@ function createFileSystemModule(phone) {
   };
 }
 
-/** Our `FileCopy` module, over the same files. */
-function createFileCopyModule(phone) {
-  const { read, appendFile } = createFileSystemModule(phone);
-  return {
-    async appendRange(sourcePath, offset, length, destinationPath) {
-      const base64 = await read(sourcePath, length, offset);
-      const bytes = Buffer.from(base64, 'base64');
-      if (bytes.length < length) throw new Error(`EOFException: ${sourcePath}`);
-      await appendFile(destinationPath, base64);
-      return Crc32.buf(bytes) >>> 0;
-    },
-  };
-}
-
-module.exports = { createFileCopyModule, createFileSystemModule };
+module.exports = { createFileSystemModule };

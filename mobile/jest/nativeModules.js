@@ -2,7 +2,7 @@
 // JavaScript runs unchanged. Tests set and inspect the simulated device through `phone`.
 const { randomBytes, randomUUID } = require('node:crypto');
 const ReactNative = require('react-native');
-const { createFileCopyModule, createFileSystemModule } = require('./nativeFileSystem');
+const { createFileSystemModule } = require('./nativeFileSystem');
 const { createImagePickerModule } = require('./nativeImagePicker');
 const { createOfflineModule } = require('./nativeOfflineModule');
 const { createPowerModules, createPowerState } = require('./nativePowerModules');
@@ -199,7 +199,6 @@ Object.assign(ReactNative.NativeModules, {
     onPurchasesChanged,
   },
   ContentAndroid: isAndroid ? { getMetadata: async () => phone.contentMetadata } : undefined,
-  FileCopy: createFileCopyModule(phone),
 
   RNCGeolocation: {
     ...LEGACY_EMITTER,

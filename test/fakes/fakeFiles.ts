@@ -5,7 +5,7 @@ import type {
   PickedArchive,
   WriteContent,
 } from '@forcella/mobile/src/services/files/fileService';
-import { collectBytes, createMemoryFile } from './memoryFile';
+import { collectBytes, createMemoryFile } from '@forcella/mobile/src/services/files/memoryFile';
 
 export function createIncomingFile(name: string, text: string): IncomingFile {
   const bytes = new TextEncoder().encode(text);

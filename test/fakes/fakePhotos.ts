@@ -1,5 +1,5 @@
 import type { PhotoService } from '@forcella/mobile/src/services/photos/photoService';
-import { collectBytes, createMemoryFile } from './memoryFile';
+import { collectBytes, createMemoryFile } from '@forcella/mobile/src/services/files/memoryFile';
 
 const PHOTO_SIZE_BYTES = 800_000;
 

@@ -2,7 +2,6 @@ import type { SeekableFile } from '@forcella/mobile/src/services/files/fileServi
 
 export function createSeekableFile(file: File): SeekableFile {
   return {
-    path: file.name,
     sizeBytes: file.size,
     readRange: async (offset, length) =>
       new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),

@@ -5,7 +5,7 @@ import type {
   WriteContent,
 } from '@forcella/mobile/src/services/files/fileService';
 import { createFakeFiles } from '@forcella/test/fakes/fakeFiles';
-import { collectBytes } from '@forcella/test/fakes/memoryFile';
+import { collectBytes } from '@forcella/mobile/src/services/files/memoryFile';
 import { createSeekableFile, downloadFile } from './blobs';
 import { openFileDialog } from './openFileDialog';
 

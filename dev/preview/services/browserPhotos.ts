@@ -1,5 +1,5 @@
 import type { PhotoService } from '@forcella/mobile/src/services/photos/photoService';
-import { collectBytes } from '@forcella/test/fakes/memoryFile';
+import { collectBytes } from '@forcella/mobile/src/services/files/memoryFile';
 import { createStore, del, entries, get, set } from 'idb-keyval';
 import { createSeekableFile, downloadFile } from './blobs';
 import { openFileDialog } from './openFileDialog';

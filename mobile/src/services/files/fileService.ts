@@ -20,7 +20,6 @@ export type OutgoingFiles = AsyncIterable<OutgoingFile> | Iterable<OutgoingFile>
 
 /** A file of any size, read in chunks. */
 export interface SeekableFile {
-  path: string;
   sizeBytes: number;
   /** The range must not be empty, and must lie within the file. */
   readRange: (offset: number, length: number) => Promise<Uint8Array>;
@@ -29,10 +28,8 @@ export interface SeekableFile {
 export type PickedArchive = SeekableFile & Pick<IncomingFile, 'releaseFile'>;
 
 export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
-/** Copies `length` bytes of `source` outside JavaScript, and resolves to their unsigned CRC-32. */
-export type AppendRange = (source: SeekableFile, offset: number, length: number) => Promise<number>;
 /** Produces the content of a file in chunks. */
-export type WriteContent = (append: AppendBytes, appendRange: AppendRange) => Promise<void>;
+export type WriteContent = (append: AppendBytes) => Promise<void>;
 
 export interface FileService {
   /** Opens the file picker. Resolves to an empty array when the user cancels. */

@@ -1,7 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import RNFS from 'react-native-fs';
-import NativeFileCopy from '../../specs/NativeFileCopy';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { SeekableFile, WriteContent } from './fileService';
 
@@ -28,7 +27,6 @@ export async function readBytes(path: string): Promise<Uint8Array> {
 
 export async function openSeekableFile(path: string): Promise<SeekableFile> {
   return {
-    path,
     sizeBytes: (await RNFS.stat(path)).size,
     // Needs our patch of react-native-fs, whose `read` fails on iOS and ends at 2 GB on Android.
     readRange: async (offset, length) =>
@@ -48,10 +46,7 @@ export function appendBytes(path: string, bytes: Uint8Array): Promise<void> {
 export async function writeInChunks(path: string, writeContent: WriteContent): Promise<void> {
   await RNFS.mkdir(getParentDirectory(path));
   await writeBytes(path, new Uint8Array(0));
-  await writeContent(
-    (bytes) => appendBytes(path, bytes),
-    (source, offset, length) => NativeFileCopy.appendRange(source.path, offset, length, path),
-  );
+  await writeContent((bytes) => appendBytes(path, bytes));
 }
 
 /** Deletes a file, or a directory with its content. A missing path is not an error. */

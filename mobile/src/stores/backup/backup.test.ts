@@ -12,10 +12,14 @@ import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStor
 import { createFakePhotos } from '@forcella/test/fakes/fakePhotos';
 import { createFakeServices } from '@forcella/test/fakes/fakeServices';
 import version1Records from '@forcella/test/fixtures/storage-version-1.json';
+import { configure } from '@zip.js/zip.js';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { restoreBackup } from './restoreBackup';
 import { saveBackup } from './saveBackup';
+
+// A killed restore never frees its slot in zip.js's pool, which all simulated processes share.
+configure({ maxWorkers: 10_000 });
 
 const MANIFEST_PATH = 'forcella-backup.json';
 const TRACK_PATH = 'routes/0001 Hütte _ 🏔.gpx';
@@ -49,8 +53,8 @@ async function expectAtomicRoundTrip(source) {
     photoServices.push(photos);
     // An empty removal makes each incomplete photo a kill point too.
     const writePhoto = (fileName, writeContent) =>
-      photos.writePhoto(fileName, (...parameters) =>
-        records.removeMany([]).then(() => writeContent(...parameters)),
+      photos.writePhoto(fileName, (append) =>
+        records.removeMany([]).then(() => writeContent(append)),
       );
     await restoreArchive(await openBackupLibrary(records, { ...photos, writePhoto }), bytes);
   });
@@ -351,7 +355,7 @@ describe('a restore that fails', () => {
       ({ photos, ...library }) => {
         const rejectWrite = () => Promise.reject(new Error('ENOSPC'));
         const writePhoto = (fileName, writeContent) =>
-          photos.writePhoto(fileName, () => writeContent(rejectWrite, rejectWrite));
+          photos.writePhoto(fileName, () => writeContent(rejectWrite));
         return restoreArchive({ ...library, photos: { ...photos, writePhoto } }, archive);
       },
       { message: 'ENOSPC' },

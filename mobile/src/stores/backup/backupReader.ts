@@ -3,7 +3,8 @@ import { readExactTrack } from '@forcella/core/gpx/readExactTrack';
 import type { Track } from '@forcella/core/model/track';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { z } from 'zod';
-import type { SeekableFile, WriteContent } from '../../services/files/fileService';
+import type { SeekableFile } from '../../services/files/fileService';
+import { collectBytes } from '../../services/files/memoryFile';
 import { runInSlices } from '../../tasks/runInSlices';
 import { BackupError } from './backupError';
 import {
@@ -15,8 +16,7 @@ import {
   removeTrackLabel,
   versionSchema,
 } from './backupFormat';
-import { extractEntry, readEntry } from './zip/extractEntry';
-import { listZipEntries, type ZipEntry } from './zip/zipDirectory';
+import { listArchiveEntries, type ArchiveEntry } from './zipArchive';
 
 export type BackupReader = Awaited<ReturnType<typeof openBackup>>;
 
@@ -24,7 +24,9 @@ export type BackupReader = Awaited<ReturnType<typeof openBackup>>;
  * Paths are relative to the manifest: zipping an unpacked backup adds a directory above it. A path
  * that several entries share maps to `null`.
  */
-function* indexEntries(entries: readonly ZipEntry[]): SlicedTask<Map<string, ZipEntry | null>> {
+function* indexEntries(
+  entries: readonly ArchiveEntry[],
+): SlicedTask<Map<string, ArchiveEntry | null>> {
   const manifestSuffix = `/${MANIFEST_PATH}`;
   const manifests = entries.filter(
     ({ path }) => path === MANIFEST_PATH || path.endsWith(manifestSuffix),
@@ -32,7 +34,7 @@ function* indexEntries(entries: readonly ZipEntry[]): SlicedTask<Map<string, Zip
   if (manifests.length !== 1) throw new BackupError('notBackup');
   const rootPath = manifests[0].path.slice(0, -MANIFEST_PATH.length);
   const checkTextSize = createTextSizeCheck();
-  const entryByPath = new Map<string, ZipEntry | null>();
+  const entryByPath = new Map<string, ArchiveEntry | null>();
   for (const entry of entries) {
     if (!entry.path.startsWith(rootPath)) continue;
     const path = removeTrackLabel(entry.path.slice(rootPath.length));
@@ -45,25 +47,20 @@ function* indexEntries(entries: readonly ZipEntry[]): SlicedTask<Map<string, Zip
 
 /** Reads the manifest. An entry is read only on request, so unknown entries are ignored. */
 export async function openBackup(file: SeekableFile) {
-  const entryByPath = await runInSlices(indexEntries(await listZipEntries(file)));
+  const entryByPath = await runInSlices(indexEntries(await listArchiveEntries(file)));
 
-  function getEntry(path: string): ZipEntry {
+  function getEntry(path: string): ArchiveEntry {
     const entry = entryByPath.get(path);
     if (!entry) throw new BackupError('corrupt', { path });
     return entry;
   }
-
-  const getEntryContent =
-    (entry: ZipEntry): WriteContent =>
-    (append, appendRange) =>
-      extractEntry(file, entry, append, appendRange);
 
   async function parseEntry<Value>(
     entryPath: string,
     parseBytes: (bytes: Uint8Array) => Value | Promise<Value>,
   ): Promise<Value> {
     const entry = getEntry(entryPath);
-    const bytes = await readEntry(file, entry);
+    const bytes = await collectBytes(entry.extractBytes);
     try {
       return await parseBytes(bytes);
     } catch (cause) {
@@ -84,5 +81,5 @@ export async function openBackup(file: SeekableFile) {
   const { version } = await readJson(MANIFEST_PATH, versionSchema);
   if (version > BACKUP_VERSION) throw new BackupError('newerVersion');
   const manifest = await readJson(MANIFEST_PATH, manifestSchema);
-  return { manifest, getEntry, getEntryContent, readJson, readTrack };
+  return { manifest, getEntry, readJson, readTrack };
 }

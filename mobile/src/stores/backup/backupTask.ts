@@ -13,8 +13,8 @@ import { BackupError } from './backupError';
 /** Stays free, so that a running recording can still be written. */
 const RESERVED_SPACE_BYTES = 50e6;
 /** The weights in the progress: the bytes of photos that are copied in about the same time. */
-export const ROUTE_WORK_BYTES = 20e6;
-export const POI_WORK_BYTES = 50e3;
+export const ROUTE_WORK_BYTES = 2e6;
+export const POI_WORK_BYTES = 1000;
 
 export interface BackupDependencies extends Pick<
   Services,

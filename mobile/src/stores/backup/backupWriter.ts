@@ -1,42 +1,35 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { z } from 'zod';
-import type { AppendBytes, AppendRange } from '../../services/files/fileService';
+import type { AppendBytes, SeekableFile } from '../../services/files/fileService';
+import { createMemoryFile, joinBytes } from '../../services/files/memoryFile';
+import { runInSlices } from '../../tasks/runInSlices';
 import { createTextSizeCheck } from './backupFormat';
-import { createZipWriter } from './zip/zipWriter';
-
-/** The checksum and the base64 of one chunk take about 15 ms on Hermes. */
-const TEXT_CHUNK_BYTES = 128 * 1024;
+import { createArchiveWriter } from './zipArchive';
 
 export type BackupWriter = ReturnType<typeof createBackupWriter>;
 
-export function createBackupWriter(
-  append: AppendBytes,
-  appendRange: AppendRange,
-  timestampMs: number,
-) {
-  const { addChunks, addFile, closeArchive } = createZipWriter(append, appendRange, timestampMs);
+function* encodeText(parts: readonly string[]): SlicedTask<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  for (const part of parts) yield chunks.push(utf8fromStringLoose(part)) / parts.length;
+  return joinBytes(chunks);
+}
+
+export function createBackupWriter(append: AppendBytes, timestampMs: number) {
+  const archive = createArchiveWriter(append, timestampMs);
   const checkTextSize = createTextSizeCheck();
 
-  function* encodeText(path: string, parts: readonly string[]): Iterable<Uint8Array> {
-    let sizeBytes = 0;
-    for (const part of parts) {
-      const bytes = utf8fromStringLoose(part);
-      sizeBytes += bytes.length;
-      for (let offset = 0; offset < bytes.length; offset += TEXT_CHUNK_BYTES) {
-        yield bytes.subarray(offset, offset + TEXT_CHUNK_BYTES);
-      }
-    }
-    checkTextSize(path, sizeBytes);
+  async function addText(path: string, parts: readonly string[]): Promise<void> {
+    const file = createMemoryFile(await runInSlices(encodeText(parts)));
+    checkTextSize(path, file.sizeBytes);
+    await archive.addEntry(path, file);
   }
-
-  const addText = (path: string, parts: readonly string[]) =>
-    addChunks(path, encodeText(path, parts));
 
   return {
     addText,
     addJson: <Value>(path: string, schema: z.ZodType<Value>, value: NoInfer<Value>) =>
       addText(path, [JSON.stringify(schema.encode(value))]),
-    addFile,
-    closeArchive,
+    addPhoto: (path: string, file: SeekableFile) => archive.addEntry(path, file),
+    closeArchive: archive.closeArchive,
   };
 }

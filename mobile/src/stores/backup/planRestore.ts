@@ -18,7 +18,7 @@ import {
 import type { BackupReader } from './backupReader';
 import { checkNotAborted, listStoredIds, type BackupDependencies } from './backupTask';
 import { planPreferences } from './restorePreferences';
-import type { ZipEntry } from './zip/zipDirectory';
+import type { ArchiveEntry } from './zipArchive';
 
 /** Holds names only. The route's record is read again when it is stored. */
 export interface NewRoute {
@@ -26,7 +26,7 @@ export interface NewRoute {
   /** This and the photo names are those that the route gets on this phone. */
   id: string;
   moments: Pick<Moment, 'id' | 'photoFileName'>[];
-  photoFiles: { fileName: string; entry: ZipEntry }[];
+  photoFiles: { fileName: string; entry: ArchiveEntry }[];
   pointCount: number;
 }
 

@@ -95,8 +95,9 @@ async function storePlan(
     for (const newRoute of plan.routes) {
       const route = await readRoute(backup, newRoute);
       for (const { fileName, entry } of newRoute.photoFiles) {
-        await photos.writePhoto(fileName, backup.getEntryContent(entry));
-        reportWork(entry.sizeBytes);
+        await photos.writePhoto(fileName, (append) =>
+          entry.extractBytes((bytes) => append(bytes).then(() => reportWork(bytes.length))),
+        );
       }
       await writeDocuments(encodeRouteDocuments(route));
       summaries.push(route.summary);

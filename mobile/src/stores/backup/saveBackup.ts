@@ -118,9 +118,16 @@ async function writePhotos(
   photos: PhotoService,
   photoSizesBytes: ReadonlyMap<string, number>,
 ) {
-  for (const [fileName, sizeBytes] of photoSizesBytes) {
-    await writer.addFile(getPhotoPath(fileName), await photos.openPhoto(fileName));
-    reportWork(sizeBytes);
+  for (const fileName of photoSizesBytes.keys()) {
+    const { sizeBytes, readRange } = await photos.openPhoto(fileName);
+    await writer.addPhoto(getPhotoPath(fileName), {
+      sizeBytes,
+      async readRange(offset, length) {
+        const bytes = await readRange(offset, length);
+        reportWork(length);
+        return bytes;
+      },
+    });
   }
 }
 
@@ -181,8 +188,8 @@ export async function saveBackup(
     unreadableCount: poiState.corruptCount + storedRatings.corruptNames.length,
   };
   const fileName = `Forcella-${formatLocalDate(createdAtMs)}.zip`;
-  const isSaved = await files.saveArchive(fileName, async (append, appendRange) => {
-    const writer = createBackupWriter(append, appendRange, createdAtMs);
+  const isSaved = await files.saveArchive(fileName, async (append) => {
+    const writer = createBackupWriter(append, createdAtMs);
     const context = { writer, reportWork: createProgressReporter(workBytes, options) };
     const { routeCount, unreadableCount } = await writeRoutes(context, routes, photoSizesBytes);
     await writePois(context, poiState.pois);
