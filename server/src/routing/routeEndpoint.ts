@@ -8,7 +8,7 @@ import { createRequester } from '../http/requester';
 import { planRoute, type RoutingDependencies } from './planRoute';
 
 /** A route can need several searches. With few routes in progress, it waits only once for all. */
-export const MAX_CONCURRENT_ROUTES = 6;
+export const MAX_CONCURRENT_ROUTES = 12;
 
 export function createRouteEndpoint(dependencies: RoutingDependencies): Router {
   const enqueueRoute = createFairQueue(MAX_CONCURRENT_ROUTES);
