@@ -39,7 +39,7 @@ const ANGLE_ROUNDING_ERROR = 0.5;
  * A sample takes a ray if the sun is within this many times the horizon's estimated error of it. The
  * factor halves at `MARGIN_HALF_ANGLE`, because a higher sun is near the horizon of fewer samples.
  */
-const MAX_MARGIN_FACTOR = 3;
+const MAX_MARGIN_FACTOR = 2;
 const MARGIN_HALF_ANGLE = 2 * ANGLE_UNITS_PER_DEGREE;
 
 const { shadow: SHADOW } = ILLUMINATION_CODES;
