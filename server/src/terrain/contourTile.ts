@@ -51,7 +51,9 @@ function traceContours(grid: Grid, interval: number, tags = {}): TileFeature[] {
     return simplifyLine(points);
   }
 
-  return Object.entries(isolines).map(([key, lines]) => {
+  // The line at elevation 0 would trace the model's cells in the sea.
+  const levels = Object.entries(isolines).filter(([key]) => Number(key) !== 0);
+  return levels.map(([key, lines]) => {
     const ele = Number(key);
     return {
       type: GEOMETRY_TYPES.line,
