@@ -20,21 +20,10 @@ export interface MatcherStep {
   passes: Pass[];
 }
 
-function getSquaredDeviation(offsetM: number, { accuracyM }: MatcherStep): number {
-  const deviation = offsetM / (PARAMETERS.lineErrorM + accuracyM);
-  return deviation * deviation;
-}
-
 /** Offsets have heavy tails (Student's t), since people also walk and rest beside the line. */
 export function getOffsetNats(offsetM: number, step: MatcherStep): number {
-  return (
-    PARAMETERS.offsetNatsPerM * Math.log1p(getSquaredDeviation(offsetM, step)) * step.evidenceM
-  );
-}
-
-/** Returns the probability that `offsetM` is an error of fix and line, and no separate path. */
-export function getOnLineProbability(offsetM: number, step: MatcherStep): number {
-  return 1 / (1 + getSquaredDeviation(offsetM, step) ** 2);
+  const deviation = offsetM / (PARAMETERS.lineErrorM + step.accuracyM);
+  return PARAMETERS.offsetNatsPerM * Math.log1p(deviation * deviation) * step.evidenceM;
 }
 
 /** Returns the cost of the difference between the user's move and that from `previous` to `pass`. */
@@ -47,6 +36,11 @@ export function getDriftNats(previous: Pass, pass: Pass, step: MatcherStep): num
   return PARAMETERS.driftNatsPerM * driftFraction * driftFraction * step.evidenceM;
 }
 
+/** A mismatch of lengths is weak evidence, since GPS error cuts bends and lengthens steps. */
+export function getMismatchNats(mismatchM: number): number {
+  return (PARAMETERS.reversalNatsPerM * Math.abs(mismatchM)) / 4;
+}
+
 /** Returns the cost of getting from `fromM` to `pass` along the route in `direction`. */
 export function getAdvanceNats(
   fromM: number,
@@ -55,8 +49,9 @@ export function getAdvanceNats(
   step: MatcherStep,
 ): number {
   const advanceM = (pass.distanceAlongM - fromM) * direction;
-  const mismatchNats = PARAMETERS.mismatchNatsPerM * Math.abs(advanceM - step.lengthM);
-  if (advanceM < 0) return mismatchNats - PARAMETERS.regressNatsPerM * advanceM;
+  const mismatchNats = getMismatchNats(advanceM - step.lengthM);
+  // For a whole step backward, both terms are half of the reversal's cost.
+  if (advanceM < 0) return mismatchNats + getMismatchNats(2 * advanceM);
   const isShortcut = advanceM > step.lengthM && isOnStretch(pass, fromM);
   return isShortcut ? Math.min(mismatchNats, PARAMETERS.correctionNats) : mismatchNats;
 }

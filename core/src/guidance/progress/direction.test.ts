@@ -92,6 +92,11 @@ describe('wrong direction', () => {
     expect(replayWalk(SHAPES.straight, '0,20 800,20 650,20').state.status).toBe('wrongDirection');
   });
 
+  it('is detected within 300 m on a side path 25 m beside the route', () => {
+    const { state } = replayWalk(SHAPES.straight, '0,0 800,0 800,25 500,25');
+    expect(state.status).toBe('wrongDirection');
+  });
+
   it('ends when the user turns around again', () => {
     const { eventTypes } = replayWalk(SHAPES.straight, '0,0 800,0 500,0 570,0');
     expect(eventTypes).toEqual(['routeJoined', 'wrongDirectionDetected', 'directionCorrected']);

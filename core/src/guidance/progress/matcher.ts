@@ -6,7 +6,7 @@ import type { Coordinate } from '../../model/track';
 import { findPasses, type Pass } from '../../route-index/projection';
 import type { RouteIndex } from '../../route-index/routeIndex';
 import { advanceCandidates, type Candidates, type Match } from './candidates';
-import { getAdvanceNats, getDriftNats, getOffsetNats, type MatcherStep } from './costs';
+import { getAdvanceNats, getDriftNats, getMismatchNats, getOffsetNats, type MatcherStep } from './costs';
 import { isJump } from './overlap';
 import { PARAMETERS } from './parameters';
 import { isMergeAhead, type ConfirmedPosition, type Entry, type Prior } from './prior';
@@ -31,7 +31,7 @@ export function createMatcher(distanceAlongM: number): Matcher {
   return {
     match: null,
     followedFromM: distanceAlongM,
-    confirmed: { distanceAlongM, movedM: 0 },
+    confirmed: { distanceAlongM, movedM: 0, meanOffsetM: PARAMETERS.proximityM },
     offsetM: Infinity,
     candidates: { matches: [], absence: { leftAtM: distanceAlongM, movedM: 0, costNats: 0 } },
     stepStart: null,
@@ -51,6 +51,7 @@ export function getPosition({ fix, motion }: FilteredFix): Coordinate {
 
 /** Returns the nearest passes by offset, and those that continue `match`, however many are nearer. */
 function limitPasses(passes: Pass[], match: Match | null): Pass[] {
+  if (passes.length < 2) return passes;
   const matchedM = match?.pass.distanceAlongM ?? Infinity;
   return passes
     .sort((first, second) => first.offsetM - second.offsetM)
@@ -123,7 +124,7 @@ function slideMatch(
       const driftNats = getDriftNats(origin.pass, next, step);
       minNats = Math.min(minNats, origin.costNats + advanceNats + driftNats);
     }
-    const hysteresisNats = PARAMETERS.mismatchNatsPerM * Math.abs(next.distanceAlongM - fromM);
+    const hysteresisNats = getMismatchNats(next.distanceAlongM - fromM);
     return minNats + getOffsetNats(next.offsetM, observation) + hysteresisNats;
   });
   return pass && { pass, direction, costNats };
@@ -136,6 +137,14 @@ function createPrior(routeIndex: RouteIndex, matcher: Matcher, entries: readonly
   );
   const isMerging = backward !== undefined && isMergeAhead(routeIndex, confirmed, backward.pass);
   return { entries, confirmed, direction: match?.direction ?? 1, isMerging };
+}
+
+function confirmPosition(previous: ConfirmedPosition, pass: Pass): ConfirmedPosition {
+  const { distanceAlongM, offsetM } = pass;
+  const advanceM = clampToRange(distanceAlongM - previous.distanceAlongM, 0, PARAMETERS.searchRadiusM);
+  const weight = advanceM / PARAMETERS.commitmentM;
+  const meanOffsetM = previous.meanOffsetM + (offsetM - previous.meanOffsetM) * weight;
+  return { distanceAlongM, movedM: 0, meanOffsetM };
 }
 
 /** Applies a usable fix. */
@@ -151,7 +160,8 @@ export function updateMatcher(
   let { match, candidates, stepStart, followedFromM, confirmed } = previous;
   const isJoining = !match && offsetM <= PARAMETERS.proximityM;
   const isAfterGap = !previous.lastFix || isJump(0, step.unobservedM);
-  if (step.lengthM >= minStepM || isJoining || isAfterGap) {
+  const isStep = step.lengthM >= minStepM || isJoining || isAfterGap;
+  if (isStep) {
     candidates = advanceCandidates(candidates, step, createPrior(routeIndex, previous, entries));
     confirmed = { ...confirmed, movedM: confirmed.movedM + step.lengthM };
     stepStart = step.to;
@@ -163,10 +173,11 @@ export function updateMatcher(
     followedFromM = match.pass.distanceAlongM;
   }
   if (
+    isStep &&
     match?.direction === 1 &&
     match.pass.distanceAlongM - followedFromM >= PARAMETERS.commitmentM
   ) {
-    confirmed = { distanceAlongM: match.pass.distanceAlongM, movedM: 0 };
+    confirmed = confirmPosition(confirmed, match.pass);
   }
   return { match, followedFromM, confirmed, offsetM, candidates, stepStart, lastFix: filteredFix };
 }

@@ -37,10 +37,10 @@ export const PARAMETERS = {
   offsetNatsPerM: 0.12,
   /** Per metre moved at right angles to the line. GPS error drifts slowly, so moves are parallel. */
   driftNatsPerM: 0.1,
-  /** Per metre between the move and the advance along the route. GPS error cuts bends, so it is low. */
-  mismatchNatsPerM: 0.0375,
-  /** In addition, per metre of route against a candidate's direction. */
-  regressNatsPerM: 0.075,
+  /** Per metre moved against a candidate's direction. A mere mismatch of length costs a quarter. */
+  reversalNatsPerM: 0.15,
+  /** Limits the doubt about a move backward beside the line, so that the alarm comes within 300 m. */
+  maxSidePathProbability: 0.75,
   /** Turning around. With `decisiveNats`, it takes about 65 m, which is above the drift under trees. */
   turnNats: 7,
   /** A likely move: turning forward again, going to the start, skipping a hairpin or recorded rest. */

@@ -1,7 +1,7 @@
 import { getDistanceM } from '../../geometry/sphere';
 import { findMinimum } from '../../math/findMinimum';
 import type { Pass } from '../../route-index/projection';
-import { getOffsetNats, getOnLineProbability, type MatcherStep } from './costs';
+import { getOffsetNats, type MatcherStep } from './costs';
 import { isAlongPass, isJump, isOverlap } from './overlap';
 import { PARAMETERS } from './parameters';
 import { isReachable, isSamePath, type Prior } from './prior';
@@ -22,6 +22,19 @@ function isOtherVisit(pass: Pass, other: Pass): boolean {
   return other.stretch !== pass.stretch;
 }
 
+/** Returns the probability that `offsetM` is an error of fix and line. It is 0.5 at `errorM`. */
+function getOnLineProbability(offsetM: number, errorM: number): number {
+  return 1 / (1 + (offsetM / errorM) ** 4);
+}
+
+/** A user who turns around keeps their offset from the line. A larger one suggests a side path. */
+function getSidePathProbability(step: MatcherStep, { direction, confirmed }: Prior): number {
+  if (direction < 0) return 0;
+  const errorM = Math.max(PARAMETERS.lineErrorM + step.accuracyM, 2 * confirmed.meanOffsetM);
+  const onLineProbability = getOnLineProbability(step.passes[0].offsetM, errorM);
+  return Math.min(1 - onLineProbability, PARAMETERS.maxSidePathProbability);
+}
+
 /**
  * Returns the cost of being on `pass` in each direction. Its duplicates may differ from it only by
  * their author's GPS error, so a reachable pass has the least offset of them all. A move along a
@@ -35,27 +48,22 @@ export function getPassNats(
 ): { forward: number; backward: number } {
   let { offsetM } = pass;
   let isOtherLap = false;
-  // Beside all lines, the user is as likely on a side path as on a route that is drawn inexactly.
-  let otherPathProbability =
-    prior.direction > 0 ? (1 - getOnLineProbability(step.passes[0].offsetM, step)) / 2 : 0;
+  let otherPathProbability = getSidePathProbability(step, prior);
   for (const other of listDuplicates(pass, step.passes, prior)) {
     if (other.offsetM < offsetM && isOtherVisit(pass, other) && isReachable(prior, pass)) {
       offsetM = other.offsetM;
     }
     if (!isAlongPass(other, step)) continue;
-    const probability = isReachable(prior, other)
-      ? 1
-      : getOnLineProbability(Math.max(0, other.offsetM - pass.offsetM), step);
+    const excessM = isReachable(prior, other) ? 0 : Math.max(0, other.offsetM - pass.offsetM);
+    const probability = getOnLineProbability(excessM, PARAMETERS.lineErrorM + step.accuracyM);
     otherPathProbability = Math.max(otherPathProbability, probability);
     isOtherLap ||=
       isOtherVisit(pass, other) &&
       isJump(leaderM, pass.distanceAlongM) &&
       !isJump(leaderM, other.distanceAlongM);
   }
-  const { mismatchNatsPerM, regressNatsPerM } = PARAMETERS;
   const offsetNats = getOffsetNats(offsetM, step);
-  // What `getAdvanceNats` charges the forward candidate for a step backward.
-  const reversalNats = (2 * mismatchNatsPerM + regressNatsPerM) * step.evidenceM;
+  const reversalNats = PARAMETERS.reversalNatsPerM * step.evidenceM;
   return {
     forward: offsetNats + (isOtherLap ? reversalNats / 2 : 0),
     backward: offsetNats + otherPathProbability * reversalNats,

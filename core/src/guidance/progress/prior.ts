@@ -16,6 +16,8 @@ export interface ConfirmedPosition {
   distanceAlongM: number;
   /** How far the user has moved since. */
   movedM: number;
+  /** The mean offset of the fixes from the line over about the last `commitmentM`. */
+  meanOffsetM: number;
 }
 
 /** What makes some positions likelier than others, apart from the candidates of the last step. */

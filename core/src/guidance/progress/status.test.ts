@@ -45,8 +45,8 @@ describe('off route', () => {
     expect(eventTypes).toEqual(['routeJoined', 'routeLeft']);
   });
 
-  it('is the only alarm on a path that runs back 15 m beside the route for 100 m', () => {
-    const { eventTypes } = replayWalk(SHAPES.straight, '0,0 800,0 790,15 700,15 700,100');
+  it('is the only alarm on a path that runs back 15 m beside the route for 200 m', () => {
+    const { eventTypes } = replayWalk(SHAPES.straight, '0,0 800,0 790,15 600,15 600,100');
     expect(eventTypes).toEqual(['routeJoined', 'routeLeft']);
   });
 

@@ -13,6 +13,10 @@ import { createRouteIndex } from '../../route-index/routeIndex';
 import { createProgressState, progressCheckpointSchema } from './progressState';
 
 const STEP_M = 4;
+/** By reported accuracy, about the largest position error of 144 seeded walks. */
+const MAX_ERRORS_M = { 5: 40, 8: 40, 15: 77 };
+/** Switchback legs that lie closer together than the GPS error can be confused for a while. */
+const MAX_SWITCHBACK_ERRORS_M = { 5: 62, 8: 92, 15: 195 };
 
 const walkArbitrary = fc.record({
   shape: fc.constantFrom(...Object.values(SHAPES)),
@@ -57,10 +61,8 @@ describe('updateProgress', () => {
       const errorsM = states.map(({ distanceAlongM }, index) =>
         Math.abs(distanceAlongM - index * STEP_M),
       );
-      const { accuracyM } = walk.profile;
-      // Switchback legs that lie closer together than the GPS error can be confused for a while.
-      const maxErrorM = walk.shape === SHAPES.switchbacks ? 13 * accuracyM : 20 + 4 * accuracyM;
-      expect(Math.max(...errorsM)).toBeLessThan(maxErrorM);
+      const maxErrorsM = walk.shape === SHAPES.switchbacks ? MAX_SWITCHBACK_ERRORS_M : MAX_ERRORS_M;
+      expect(Math.max(...errorsM)).toBeLessThan(maxErrorsM[walk.profile.accuracyM]);
     });
     fc.assert(property, { seed: 2, numRuns: 60 });
   });
