@@ -6,10 +6,17 @@ import type { Coordinate } from '../../model/track';
 import { findPasses, type Pass } from '../../route-index/projection';
 import type { RouteIndex } from '../../route-index/routeIndex';
 import { advanceCandidates, type Candidates, type Match } from './candidates';
-import { getAdvanceNats, getDriftNats, getMismatchNats, getOffsetNats, type MatcherStep } from './costs';
+import type { MatcherStep } from './costs';
 import { isJump } from './overlap';
 import { PARAMETERS } from './parameters';
-import { isMergeAhead, type ConfirmedPosition, type Entry, type Prior } from './prior';
+import {
+  confirmPosition,
+  isMergeAhead,
+  type ConfirmedPosition,
+  type Entry,
+  type Prior,
+} from './prior';
+import { slideMatch } from './slideMatch';
 
 /** Decides where on the route the user is, and in which direction they travel. */
 export interface Matcher {
@@ -96,40 +103,6 @@ function selectMatch(matches: Match[], previous: Match | null): Match | null {
   });
 }
 
-/**
- * Continues `match` for a move that is too short to be a step. Its costs choose between the legs of
- * a hairpin and are then discarded, so that a stationary user adds no evidence.
- */
-function slideMatch(
-  { matches }: Candidates,
-  match: Match,
-  step: MatcherStep,
-  isResting: boolean,
-): Match | null {
-  const { direction, costNats } = match;
-  const fromM = match.pass.distanceAlongM;
-  const passes = step.passes.filter(({ distanceAlongM }) => !isJump(fromM, distanceAlongM));
-  if (passes.length === 1) return { pass: passes[0], direction, costNats };
-
-  // The GPS error averages out in the mean position of a rest.
-  const observation = isResting
-    ? { ...step, accuracyM: 0, evidenceM: PARAMETERS.proximityM }
-    : step;
-  const pass = findMinimum(passes, (next) => {
-    let minNats = Infinity;
-    for (const origin of matches) {
-      if (origin.costNats >= minNats) break;
-      if (origin.direction !== direction) continue;
-      const advanceNats = getAdvanceNats(origin.pass.distanceAlongM, next, direction, step);
-      const driftNats = getDriftNats(origin.pass, next, step);
-      minNats = Math.min(minNats, origin.costNats + advanceNats + driftNats);
-    }
-    const hysteresisNats = getMismatchNats(next.distanceAlongM - fromM);
-    return minNats + getOffsetNats(next.offsetM, observation) + hysteresisNats;
-  });
-  return pass && { pass, direction, costNats };
-}
-
 function createPrior(routeIndex: RouteIndex, matcher: Matcher, entries: readonly Entry[]): Prior {
   const { match, candidates, confirmed } = matcher;
   const backward = candidates.matches.find(
@@ -137,14 +110,6 @@ function createPrior(routeIndex: RouteIndex, matcher: Matcher, entries: readonly
   );
   const isMerging = backward !== undefined && isMergeAhead(routeIndex, confirmed, backward.pass);
   return { entries, confirmed, direction: match?.direction ?? 1, isMerging };
-}
-
-function confirmPosition(previous: ConfirmedPosition, pass: Pass): ConfirmedPosition {
-  const { distanceAlongM, offsetM } = pass;
-  const advanceM = clampToRange(distanceAlongM - previous.distanceAlongM, 0, PARAMETERS.searchRadiusM);
-  const weight = advanceM / PARAMETERS.commitmentM;
-  const meanOffsetM = previous.meanOffsetM + (offsetM - previous.meanOffsetM) * weight;
-  return { distanceAlongM, movedM: 0, meanOffsetM };
 }
 
 /** Applies a usable fix. */

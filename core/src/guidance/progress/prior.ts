@@ -1,4 +1,5 @@
 import { getDistanceM } from '../../geometry/sphere';
+import { clampToRange } from '../../math/clampToRange';
 import type { Pass } from '../../route-index/projection';
 import type { RouteIndex } from '../../route-index/routeIndex';
 import { getSkipNats, type TravelDirection } from './costs';
@@ -28,6 +29,18 @@ export interface Prior {
   direction: TravelDirection;
   /** `isMergeAhead` for the best backward candidate. `false` until the moves begin to favour it. */
   isMerging: boolean;
+}
+
+export function confirmPosition(previous: ConfirmedPosition, pass: Pass): ConfirmedPosition {
+  const { distanceAlongM, offsetM } = pass;
+  const advanceM = clampToRange(
+    distanceAlongM - previous.distanceAlongM,
+    0,
+    PARAMETERS.searchRadiusM,
+  );
+  const weight = advanceM / PARAMETERS.commitmentM;
+  const meanOffsetM = previous.meanOffsetM + (offsetM - previous.meanOffsetM) * weight;
+  return { distanceAlongM, movedM: 0, meanOffsetM };
 }
 
 export function getEntryNats({ entries }: Prior, pass: Pass, direction: TravelDirection): number {

@@ -16,6 +16,18 @@ describe('rest', () => {
     expect(state.distanceAlongM).toBeCloseTo(500, 0);
   });
 
+  it('finds its own leg of a hairpin, although single fixes fit the next one too', () => {
+    const property = fc.property(fc.nat(), (seed) => {
+      const { state } = replayWalk('0,0 300,0 300,15 0,15', '0,0 270,0', {
+        intervalSec: 3,
+        rests: [{ distanceM: 270, durationSec: 1200 }],
+        addError: createGpsError(seed, GPS_PROFILES.forest),
+      });
+      expect(state.distanceAlongM).toBeLessThan(290);
+    });
+    fc.assert(property, { seed: 1, numRuns: 20 });
+  });
+
   it('holds the position more precisely than single fixes do', () => {
     const property = fc.property(fc.nat(), (seed) => {
       const { states } = replayWalk(SHAPES.outAndBack, '0,0 400,0', {

@@ -86,7 +86,7 @@ function getMatchedStatus(
   if (!isContinued && !lastTrip?.hasDeparted && isHeadingForStart(context))
     return approachStart(input);
 
-  const trip = updateTrip(context, lastTrip ?? createTrip(context, input.previous.firstPosition));
+  const trip = updateTrip(context, lastTrip ?? createTrip(context));
   // One wild fix after a signal gap is no arrival.
   if (!hasJumped && isArrival(context, trip)) {
     return { status: 'arrived', distanceAlongM: getFinishM(input.routeIndex, trip), trip };
@@ -114,8 +114,15 @@ function hasLeftRoute(input: StatusInput): boolean {
 export function getNextStatus(input: StatusInput): StatusState {
   const { routeIndex, previous, matcher, filteredFix } = input;
   const { match, followedFromM } = matcher;
-  const { trailhead } = previous;
-  const context = match && { routeIndex, trailhead, filteredFix, match, followedFromM };
+  const { trailhead, firstPosition } = previous;
+  const context = match && {
+    routeIndex,
+    trailhead,
+    filteredFix,
+    match,
+    followedFromM,
+    firstPosition,
+  };
   switch (previous.status) {
     case 'locating':
     case 'approaching':

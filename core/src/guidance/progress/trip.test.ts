@@ -155,6 +155,18 @@ describe('after an arrival', () => {
     expect(state).toMatchObject({ status: 'onRoute', trip: { finishM: null } });
   });
 
+  it('guides a user who joined an out-and-back on its way home round to that point', () => {
+    const { state } = replayWalk(SHAPES.outAndBack, '1000,0 0,0 2000,0 1000,0');
+    expect(state).toMatchObject({ status: 'arrived', distanceAlongM: expect.closeTo(3000, 0) });
+  });
+
+  it('lasts while the user moves about a car park whose GPS drift begins the track', () => {
+    const drift = '0,0 25,5 0,10 28,0 0,-10 25,10 5,0 28,0';
+    const loop = '500,0 500,500 0,500 0,0';
+    const { eventTypes } = replayWalk(`${drift} ${loop}`, `28,0 ${loop} ${drift}`);
+    expect(eventTypes.at(-1)).toBe('arrived');
+  });
+
   it('raises no alarm on the drive home', () => {
     const { eventTypes } = replayWalk(SHAPES.loop, `${SHAPES.loop} 0,150 -3000,150`, {
       speedMps: 5,

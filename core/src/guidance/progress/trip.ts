@@ -8,6 +8,7 @@ import { findPasses, isOnStretch } from '../../route-index/projection';
 import { getCoordinateAt, type RouteIndex } from '../../route-index/routeIndex';
 import type { Match } from './candidates';
 import { getPosition } from './matcher';
+import { isJump } from './overlap';
 import { PARAMETERS } from './parameters';
 import { isAtTrailhead, isOnLastStretch, type TrailheadStretches } from './trailhead';
 
@@ -28,6 +29,7 @@ export interface MatchContext {
   filteredFix: FilteredFix;
   match: Match;
   followedFromM: number;
+  firstPosition: Coordinate | null;
 }
 
 export function getFinishM(routeIndex: RouteIndex, trip: Trip | null): number {
@@ -91,31 +93,47 @@ export function isArrival(context: MatchContext, trip: Trip): boolean {
     : isAtFinish && context.match.direction > 0;
 }
 
-/** A user who came to the start along the last stretch finishes at `firstPosition` on it. */
-export function createTrip(context: MatchContext, firstPosition: Coordinate | null): Trip {
-  const { routeIndex, trailhead, followedFromM } = context;
+/** Returns the distances at which the route passes the user's first position, ascending. */
+function listJoinsM({ routeIndex, firstPosition }: MatchContext): number[] {
+  const passes = firstPosition ? findPasses(routeIndex, firstPosition, PARAMETERS.proximityM) : [];
+  return passes.map(({ distanceAlongM }) => distanceAlongM);
+}
+
+/** A user who came to the start along the last stretch finishes where they joined that. */
+export function createTrip(context: MatchContext): Trip {
+  const { trailhead, followedFromM } = context;
   const trip = { joinedAtM: followedFromM, finishM: null, hasDeparted: false };
-  if (!trailhead || !firstPosition || followedFromM > trailhead.firstStretchEndM) return trip;
-  const finishM =
-    findPasses(routeIndex, firstPosition, PARAMETERS.proximityM).at(-1)?.distanceAlongM ?? 0;
+  if (!trailhead || followedFromM > trailhead.firstStretchEndM) return trip;
+  const finishM = listJoinsM(context).at(-1) ?? 0;
   const isBeforeEnd = finishM <= trailhead.returnM - PARAMETERS.commitmentM;
   return isBeforeEnd && isOnLastStretch(trailhead, finishM) ? { ...trip, finishM } : trip;
 }
 
-/** Returns the trip that a user begins by following the route on from an arrival, if they do. */
-export function findNextTrip(context: MatchContext, { joinedAtM, finishM }: Trip): Trip | null {
-  const { routeIndex, trailhead, match, followedFromM } = context;
-  const isUnderway =
+/** The distance followed is not enough: the GPS drift of a recorded rest adds it on one spot. */
+function isUnderway(context: MatchContext, finishM: number): boolean {
+  const { routeIndex, match, followedFromM } = context;
+  const displacementM = getDistanceM(getCoordinateAt(routeIndex, finishM), match.pass);
+  return (
     getFollowedM(context, followedFromM) >= PARAMETERS.commitmentM &&
-    !isAtPoint(context, routeIndex.totalDistanceM) &&
-    (match.direction > 0 || isDeparture(context));
-  if (!isUnderway) return null;
+    displacementM > PARAMETERS.proximityM &&
+    (match.direction > 0 || isDeparture(context))
+  );
+}
+
+/** Returns the trip that a user begins by following the route on from an arrival, if they do. */
+export function findNextTrip(context: MatchContext, trip: Trip): Trip | null {
+  const { routeIndex, trailhead, match } = context;
+  const finishM = getFinishM(routeIndex, trip);
+  if (!isUnderway(context, finishM)) return null;
+  const nextTrip = { joinedAtM: 0, finishM: null, hasDeparted: false };
   if (isOnLastStretch(trailhead, match.pass.distanceAlongM)) {
-    const isEndAhead = finishM !== null && finishM < routeIndex.totalDistanceM;
-    return isEndAhead ? { joinedAtM: 0, finishM: null, hasDeparted: true } : null;
+    const isEndAhead = finishM < routeIndex.totalDistanceM;
+    return isEndAhead ? { ...nextTrip, hasDeparted: true } : null;
   }
-  const hasRestOfLoop = trailhead !== null && !isAtTrailhead(trailhead, joinedAtM);
-  return { joinedAtM: 0, finishM: hasRestOfLoop ? joinedAtM : null, hasDeparted: false };
+  if (!trailhead || isAtTrailhead(trailhead, trip.joinedAtM)) return nextTrip;
+  // On a path that the route uses twice, `joinedAtM` is where the direction became known.
+  const joinM = listJoinsM(context).find((distanceM) => !isJump(distanceM, trip.joinedAtM));
+  return { ...nextTrip, finishM: joinM ?? trip.joinedAtM };
 }
 
 /** Continues the trip of a user who is on the route. */

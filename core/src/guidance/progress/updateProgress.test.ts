@@ -14,7 +14,7 @@ import { createProgressState, progressCheckpointSchema } from './progressState';
 
 const STEP_M = 4;
 /** By reported accuracy, about the largest position error of 144 seeded walks. */
-const MAX_ERRORS_M = { 5: 40, 8: 40, 15: 77 };
+const MAX_ERRORS_M = { 5: 36, 8: 40, 15: 77 };
 /** Switchback legs that lie closer together than the GPS error can be confused for a while. */
 const MAX_SWITCHBACK_ERRORS_M = { 5: 62, 8: 92, 15: 195 };
 
