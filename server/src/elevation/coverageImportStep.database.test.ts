@@ -20,3 +20,11 @@ it('names only the square whose paths have no elevation', async () => {
 
   expect(reportProgress.mock.calls).toEqual([[expect.stringMatching(/100% .* N46E012/)]]);
 });
+
+it('rejects elevation that covers no path', async () => {
+  const demPath = await writeElevationFile(await createTemporaryDirectory(), () => NaN);
+  const ways = [{ points: [0, 500].map((northM) => [0, northM]), tags: { highway: 'path' } }];
+  const steps = [elevationImportStep, wayImportStep, coverageImportStep];
+
+  await expect(importFixture({ ways }, steps, [demPath])).rejects.toThrow('No elevation file');
+});

@@ -7,7 +7,7 @@ import { chooseNodeStorage } from './nodeStorage';
 import { runTool } from './runTool';
 
 /** The peak size of an import's own tables, per byte of the extract. */
-const TABLE_RATIO = 10;
+const TABLE_RATIO = 7;
 
 interface DiskUse {
   tableBytes: number;

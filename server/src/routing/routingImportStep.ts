@@ -7,7 +7,7 @@ import { createValhallaConfig, getRoutingDirectory } from './valhallaConfig';
 import { findValhallaProgram, loadValhalla } from './valhallaPackage';
 
 /** The graphs and Valhalla's temporary files, per byte of the extract. */
-const FILE_RATIO = 10;
+const FILE_RATIO = 7;
 
 export const routingImportStep: ImportStep = {
   title: 'Building the routing graphs',
