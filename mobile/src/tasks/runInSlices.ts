@@ -9,7 +9,7 @@ const MAX_BLOCKING_MS = 16;
  * Timers stop in the background. React Native schedules idle callbacks on the JavaScript thread's
  * own queue, which keeps running. The timer serves runtimes that have no idle callbacks.
  */
-function yieldToEventLoop(): Promise<void> {
+export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => {
     setTimeout(resolve, 0);
     if (typeof requestIdleCallback === 'function') requestIdleCallback(() => resolve());

@@ -1,7 +1,6 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { readExactTrack } from '@forcella/core/gpx/readExactTrack';
 import type { Track } from '@forcella/core/model/track';
-import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import type { z } from 'zod';
 import type { SeekableFile } from '../../services/files/fileService';
 import { collectBytes } from '../../services/files/memoryFile';
@@ -16,70 +15,90 @@ import {
   removeTrackLabel,
   versionSchema,
 } from './backupFormat';
-import { listArchiveEntries, type ArchiveEntry } from './zipArchive';
+import { checkNotAborted } from './backupTask';
+import { readArchiveEntries, type ArchiveEntry } from './zipArchive';
 
 export type BackupReader = Awaited<ReturnType<typeof openBackup>>;
 
-/**
- * Paths are relative to the manifest: zipping an unpacked backup adds a directory above it. A path
- * that several entries share maps to `null`.
- */
-function* indexEntries(
-  entries: readonly ArchiveEntry[],
-): SlicedTask<Map<string, ArchiveEntry | null>> {
-  const manifestSuffix = `/${MANIFEST_PATH}`;
-  const manifests = entries.filter(
-    ({ path }) => path === MANIFEST_PATH || path.endsWith(manifestSuffix),
-  );
-  if (manifests.length !== 1) throw new BackupError('notBackup');
-  const rootPath = manifests[0].path.slice(0, -MANIFEST_PATH.length);
-  const checkTextSize = createTextSizeCheck();
-  const entryByPath = new Map<string, ArchiveEntry | null>();
-  for (const entry of entries) {
-    if (!entry.path.startsWith(rootPath)) continue;
-    const path = removeTrackLabel(entry.path.slice(rootPath.length));
-    if (isTextPath(path)) checkTextSize(entry.path, entry.sizeBytes);
-    entryByPath.set(path, entryByPath.has(path) ? null : entry);
-    yield entryByPath.size / entries.length;
+async function parseEntry<Value>(
+  { path, extractBytes }: ArchiveEntry,
+  parseBytes: (bytes: Uint8Array) => Value | Promise<Value>,
+): Promise<Value> {
+  const bytes = await collectBytes(extractBytes);
+  try {
+    return await parseBytes(bytes);
+  } catch (cause) {
+    throw new BackupError('corrupt', { path, cause });
   }
-  return entryByPath;
 }
 
-/** Reads the manifest. An entry is read only on request, so unknown entries are ignored. */
-export async function openBackup(file: SeekableFile) {
-  const entryByPath = await runInSlices(indexEntries(await listArchiveEntries(file)));
+export function readJson<Value>(entry: ArchiveEntry, schema: z.ZodType<Value>): Promise<Value> {
+  return parseEntry(entry, (bytes) => schema.parse(JSON.parse(utf8toString(bytes))));
+}
 
-  function getEntry(path: string): ArchiveEntry {
-    const entry = entryByPath.get(path);
-    if (!entry) throw new BackupError('corrupt', { path });
-    return entry;
+export function readTrack(entry: ArchiveEntry, pointCount: number): Promise<Track> {
+  return parseEntry(entry, async (bytes) => {
+    const track = await runInSlices(readExactTrack(bytes));
+    if (track.length === pointCount) return track;
+    throw new RangeError(`pointCount must be ${pointCount}, received ${track.length}`);
+  });
+}
+
+/** Returns the manifest's entry, and the path and size of every file. */
+async function listFiles(file: SeekableFile) {
+  const files: Pick<ArchiveEntry, 'path' | 'sizeBytes'>[] = [];
+  let manifestEntry: ArchiveEntry | undefined;
+  for await (const entry of readArchiveEntries(file)) {
+    files.push({ path: entry.path, sizeBytes: entry.sizeBytes });
+    if (!`/${entry.path}`.endsWith(`/${MANIFEST_PATH}`)) continue;
+    if (manifestEntry) throw new BackupError('notBackup');
+    manifestEntry = entry;
+  }
+  if (!manifestEntry) throw new BackupError('notBackup');
+  return { files, manifestEntry };
+}
+
+/**
+ * Reads the manifest, and ignores each entry that is never requested. Paths are relative to the
+ * manifest, since zipping an unpacked backup adds a directory above it.
+ */
+export async function openBackup(file: SeekableFile, signal?: AbortSignal) {
+  const { files, manifestEntry } = await listFiles(file);
+  const rootPath = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
+  const getRelativePath = (path: string) =>
+    path.startsWith(rootPath) ? removeTrackLabel(path.slice(rootPath.length)) : '';
+  const checkTextSize = createTextSizeCheck();
+  /** `null` for a path that several entries share. */
+  const sizeBytesByPath = new Map<string, number | null>();
+  for (const { path, sizeBytes } of files) {
+    const relativePath = getRelativePath(path);
+    if (isTextPath(relativePath)) checkTextSize(path, sizeBytes);
+    sizeBytesByPath.set(relativePath, sizeBytesByPath.has(relativePath) ? null : sizeBytes);
   }
 
-  async function parseEntry<Value>(
-    entryPath: string,
-    parseBytes: (bytes: Uint8Array) => Value | Promise<Value>,
-  ): Promise<Value> {
-    const entry = getEntry(entryPath);
-    const bytes = await collectBytes(entry.extractBytes);
-    try {
-      return await parseBytes(bytes);
-    } catch (cause) {
-      throw new BackupError('corrupt', { path: entry.path, cause });
+  function getSizeBytes(path: string): number {
+    const sizeBytes = sizeBytesByPath.get(path);
+    if (typeof sizeBytes !== 'number') throw new BackupError('corrupt', { path });
+    return sizeBytes;
+  }
+
+  /** Yields each of `items` with the entry at its path, in the archive's order. */
+  async function* findEntries<Item>(items: Iterable<Item>, getPath: (item: Item) => string) {
+    const itemsByPath = new Map<string, Item[]>();
+    for (const item of items) {
+      const path = getPath(item);
+      getSizeBytes(path); // Throws for a missing or ambiguous path.
+      if (!itemsByPath.has(path)) itemsByPath.set(path, []);
+      itemsByPath.get(path)?.push(item);
+    }
+    if (itemsByPath.size === 0) return;
+    for await (const entry of readArchiveEntries(file)) {
+      checkNotAborted(signal);
+      for (const item of itemsByPath.get(getRelativePath(entry.path)) ?? []) yield { item, entry };
     }
   }
 
-  const readJson = <Value>(path: string, schema: z.ZodType<Value>) =>
-    parseEntry(path, (bytes) => schema.parse(JSON.parse(utf8toString(bytes))));
-
-  const readTrack = (path: string, pointCount: number): Promise<Track> =>
-    parseEntry(path, async (bytes) => {
-      const track = await runInSlices(readExactTrack(bytes));
-      if (track.length === pointCount) return track;
-      throw new RangeError(`pointCount must be ${pointCount}, received ${track.length}`);
-    });
-
-  const { version } = await readJson(MANIFEST_PATH, versionSchema);
+  const { version } = await readJson(manifestEntry, versionSchema);
   if (version > BACKUP_VERSION) throw new BackupError('newerVersion');
-  const manifest = await readJson(MANIFEST_PATH, manifestSchema);
-  return { manifest, getEntry, readJson, readTrack };
+  return { manifest: await readJson(manifestEntry, manifestSchema), getSizeBytes, findEntries };
 }

@@ -1,11 +1,10 @@
 import type { Poi } from '@forcella/core/model/poi';
-import { isRecording, type Moment } from '@forcella/core/model/route';
+import { isRecording } from '@forcella/core/model/route';
 import { runInSlices } from '../../tasks/runInSlices';
 import { findNewPois, getPoiIdentity } from '../import/findDuplicates';
 import { POIS_PREFIX } from '../pois/poiStore';
 import { SUMMARY_PREFIX, type StoredSummary } from '../routes/routeDocuments';
 import type { RouteStore } from '../routes/routeStore';
-import { TOUR_SUMMARIES_PREFIX } from '../tours/downloadedTourStore';
 import {
   getPhotoPath,
   getPoiListPath,
@@ -15,19 +14,18 @@ import {
   routeRecordSchema,
   type RouteRecord,
 } from './backupFormat';
-import type { BackupReader } from './backupReader';
-import { checkNotAborted, listStoredIds, type BackupDependencies } from './backupTask';
-import { planPreferences } from './restorePreferences';
-import type { ArchiveEntry } from './zipArchive';
+import { readJson, type BackupReader } from './backupReader';
+import { listStoredIds, type BackupDependencies } from './backupTask';
 
-/** Holds names only. The route's record is read again when it is stored. */
-export interface NewRoute {
+/** `record` has the id and the photo names that the route gets on this phone. */
+interface NewRoute {
   archiveIndex: number;
-  /** This and the photo names are those that the route gets on this phone. */
-  id: string;
-  moments: Pick<Moment, 'id' | 'photoFileName'>[];
-  photoFiles: { fileName: string; entry: ArchiveEntry }[];
-  pointCount: number;
+  record: RouteRecord;
+}
+
+interface NewPhoto {
+  archivePath: string;
+  fileName: string;
 }
 
 export type RestorePlan = Awaited<ReturnType<typeof planRestore>>;
@@ -69,34 +67,39 @@ function createDuplicateCheck(routes: RouteStore): (record: RouteRecord) => Prom
   };
 }
 
-async function planRoutes(
-  backup: BackupReader,
-  dependencies: BackupDependencies,
-  signal?: AbortSignal,
-) {
+/** `count` comes from the manifest and can be any number, so no array of that length is allocated. */
+function* generateIndices(count: number): Iterable<number> {
+  for (let index = 0; index < count; index++) yield index;
+}
+
+async function planRoutes(backup: BackupReader, dependencies: BackupDependencies) {
   const { storage, routes, photos, createId } = dependencies;
   const hasReadableCopy = createDuplicateCheck(routes);
   const allocateId = createNameAllocator(await listStoredIds(storage, SUMMARY_PREFIX), createId);
   const storedPhotoNames = (await photos.listPhotos()).map(({ fileName }) => fileName);
   const allocatePhotoName = createNameAllocator(storedPhotoNames, createId);
   const newRoutes: NewRoute[] = [];
-  for (let index = 0; index < backup.manifest.routeCount; index++) {
-    checkNotAborted(signal);
-    const record = await backup.readJson(getRouteRecordPath(index), routeRecordSchema);
+  const newPhotos: NewPhoto[] = [];
+  const indices = generateIndices(backup.manifest.routeCount);
+  for await (const { item: archiveIndex, entry } of backup.findEntries(
+    indices,
+    getRouteRecordPath,
+  )) {
+    const record = await readJson(entry, routeRecordSchema);
     if (await hasReadableCopy(record)) continue;
-    const photoFiles: NewRoute['photoFiles'] = [];
-    const moments = record.moments.map(({ id, photoFileName: archivedName }) => {
-      if (archivedName === undefined) return { id };
+    for (const moment of record.moments) {
+      const archivedName = moment.photoFileName;
+      if (archivedName === undefined) continue;
       const fileName = allocatePhotoName(archivedName, /\.\w+$/.exec(archivedName)?.[0]);
+      moment.photoFileName = fileName;
       if (record.photoFileNames.includes(archivedName)) {
-        photoFiles.push({ fileName, entry: backup.getEntry(getPhotoPath(archivedName)) });
+        newPhotos.push({ archivePath: getPhotoPath(archivedName), fileName });
       }
-      return { id, photoFileName: fileName };
-    });
-    const id = allocateId(record.summary.id);
-    newRoutes.push({ archiveIndex: index, id, moments, photoFiles, pointCount: record.pointCount });
+    }
+    record.summary.id = allocateId(record.summary.id);
+    newRoutes.push({ archiveIndex, record });
   }
-  return newRoutes;
+  return { routes: newRoutes, photos: newPhotos };
 }
 
 async function planPois(backup: BackupReader, dependencies: BackupDependencies): Promise<Poi[]> {
@@ -107,26 +110,31 @@ async function planPois(backup: BackupReader, dependencies: BackupDependencies):
     dependencies.createId,
   );
   const pois: Poi[] = [];
-  for (let index = 0; index * POIS_PER_ENTRY < backup.manifest.poiCount; index++) {
-    for (const poi of await backup.readJson(getPoiListPath(index), poiListSchema)) {
+  const indices = generateIndices(Math.ceil(backup.manifest.poiCount / POIS_PER_ENTRY));
+  for await (const { entry } of backup.findEntries(indices, getPoiListPath)) {
+    for (const poi of await readJson(entry, poiListSchema)) {
       if (!readableIds.has(poi.id)) pois.push({ ...poi, id: allocateId(poi.id) });
     }
   }
   return runInSlices(findNewPois(pois, storedPois, (poi) => `${getPoiIdentity(poi)},${poi.note}`));
 }
 
-/** Finds what the backup has and this phone lacks. It writes nothing. */
-export async function planRestore(
-  backup: BackupReader,
-  dependencies: BackupDependencies,
-  signal?: AbortSignal,
-) {
-  await Promise.all([dependencies.routes.loadState(), dependencies.pois.loadState()]);
-  const storedTourIds = await listStoredIds(dependencies.storage, TOUR_SUMMARIES_PREFIX);
+/** A tour that is corrupt on this phone is replaced. */
+async function planTours(backup: BackupReader, { tours }: BackupDependencies): Promise<string[]> {
+  const tourIds: string[] = [];
+  for (const id of new Set(backup.manifest.tourIds)) {
+    if (!(await tours.readTour(id))) tourIds.push(id);
+  }
+  return tourIds;
+}
+
+/** Finds the routes, photos, POIs and tours of `backup` that this phone lacks. It writes nothing. */
+export async function planRestore(backup: BackupReader, dependencies: BackupDependencies) {
+  const { routes, pois, tours } = dependencies;
+  await Promise.all([routes.loadState(), pois.loadState(), tours.loadState()]);
   return {
-    routes: await planRoutes(backup, dependencies, signal),
+    ...(await planRoutes(backup, dependencies)),
     pois: await planPois(backup, dependencies),
-    tourIds: backup.manifest.tourIds.filter((id) => !storedTourIds.has(id)),
-    preferences: await planPreferences(backup.manifest, dependencies),
+    tourIds: await planTours(backup, dependencies),
   };
 }

@@ -15,8 +15,8 @@ import {
   tourDownloadSchema,
 } from '../tours/downloadedTourStore';
 import { BackupError } from './backupError';
-import { getRouteRecordPath, getTourPath, getTrackPath, routeRecordSchema } from './backupFormat';
-import { openBackup, type BackupReader } from './backupReader';
+import { getTourPath, getTrackPath, type RouteRecord } from './backupFormat';
+import { openBackup, readJson, readTrack, type BackupReader } from './backupReader';
 import {
   checkFreeSpace,
   createProgressReporter,
@@ -27,8 +27,9 @@ import {
   type ReportWork,
   type TaskOptions,
 } from './backupTask';
-import { planRestore, type NewRoute, type RestorePlan } from './planRestore';
-import { encodePreferences, publishPreferences } from './restorePreferences';
+import { planRestore, type RestorePlan } from './planRestore';
+import { encodePreferences, planPreferences, publishPreferences } from './restorePreferences';
+import type { ArchiveEntry } from './zipArchive';
 
 const STORED_BYTES_PER_POINT = 12;
 
@@ -39,22 +40,23 @@ export interface RestoreResult extends ItemCounts {
   settingCount: number;
 }
 
-function listDocumentNames({ id, moments }: NewRoute): string[] {
+interface RestoreContext {
+  backup: BackupReader;
+  plan: RestorePlan;
+  dependencies: BackupDependencies;
+  reportWork: ReportWork;
+}
+
+function listDocumentNames({ summary: { id }, moments }: RouteRecord): string[] {
   const momentIds = moments.map((moment) => moment.id);
   const partNames = listPartNames({ id, momentIds, contentRevision: FIRST_CONTENT_REVISION });
   return [...partNames, getSummaryKey(id).name];
 }
 
 /** The archived statistics stay, so a route reads the same as on the phone that it comes from. */
-async function readRoute(backup: BackupReader, newRoute: NewRoute): Promise<PreparedRoute> {
-  const { archiveIndex, id } = newRoute;
-  const record = await backup.readJson(getRouteRecordPath(archiveIndex), routeRecordSchema);
-  const track = await backup.readTrack(getTrackPath(archiveIndex), record.pointCount);
-  const summary = { ...record.summary, id };
-  const moments = record.moments.map((moment, index) => ({
-    ...moment,
-    ...newRoute.moments[index],
-  }));
+async function readRoute(record: RouteRecord, trackEntry: ArchiveEntry): Promise<PreparedRoute> {
+  const { summary, moments } = record;
+  const track = await readTrack(trackEntry, record.pointCount);
   const route = await runInSlices(
     prepareRoute({ ...summary, track, moments }, summary.updatedAtMs),
   );
@@ -66,54 +68,46 @@ async function readRoute(backup: BackupReader, newRoute: NewRoute): Promise<Prep
   };
 }
 
-function readTour(backup: BackupReader, id: string) {
-  const schema = tourDownloadSchema.refine(({ tour }) => tour.id === id);
-  return backup.readJson(getTourPath(id), schema);
+/** The photos belong to no route until the commit, so the launch after a kill deletes them. */
+async function storePhotos({ backup, plan, dependencies, reportWork }: RestoreContext) {
+  const photoEntries = backup.findEntries(plan.photos, ({ archivePath }) => archivePath);
+  for await (const { item, entry } of photoEntries) {
+    await dependencies.photos.writePhoto(item.fileName, (append) =>
+      entry.extractBytes((bytes) => append(bytes).then(() => reportWork(bytes.length))),
+    );
+  }
 }
 
-/**
- * Stores the plan with one track in memory at a time, and returns the function that shows it. Photos
- * are orphans until the commit, so the launch after a kill deletes them.
- */
-async function storePlan(
-  backup: BackupReader,
-  plan: RestorePlan,
-  dependencies: BackupDependencies,
-  reportWork: ReportWork,
-): Promise<() => void> {
-  const { storage, routes, pois, photos } = dependencies;
-  const poiInsert = await runInSlices(pois.prepareInsert(plan.pois));
-  const smallDocuments = poiInsert.documents.concat(
-    encodePreferences(plan.preferences, dependencies),
-  );
+/** Writes all documents in one transaction, with one track in memory at a time. */
+async function storeDocuments({ backup, plan, dependencies, reportWork }: RestoreContext) {
+  const poiInsert = await runInSlices(dependencies.pois.prepareInsert(plan.pois));
+  // Planned only now, so that a setting stays that the user has changed during `storePhotos`.
+  const preferences = await planPreferences(backup.manifest, dependencies);
+  const smallDocuments = poiInsert.documents.concat(encodePreferences(preferences, dependencies));
   const names = plan.routes
-    .flatMap(listDocumentNames)
+    .flatMap(({ record }) => listDocumentNames(record))
     .concat(plan.tourIds.flatMap(listTourDocumentNames))
     .concat(smallDocuments.map(({ name }) => name));
   const summaries: StoredSummary[] = [];
-  await storage.runTransaction(names, async (writeDocuments) => {
-    for (const newRoute of plan.routes) {
-      const route = await readRoute(backup, newRoute);
-      for (const { fileName, entry } of newRoute.photoFiles) {
-        await photos.writePhoto(fileName, (append) =>
-          entry.extractBytes((bytes) => append(bytes).then(() => reportWork(bytes.length))),
-        );
-      }
+  await dependencies.storage.runTransaction(names, async (writeDocuments) => {
+    const trackEntries = backup.findEntries(plan.routes, (route) =>
+      getTrackPath(route.archiveIndex),
+    );
+    for await (const { item, entry } of trackEntries) {
+      const route = await readRoute(item.record, entry);
       await writeDocuments(encodeRouteDocuments(route));
       summaries.push(route.summary);
       reportWork(ROUTE_WORK_BYTES);
     }
-    for (const id of plan.tourIds) {
-      await writeDocuments(encodeTourDocuments(await readTour(backup, id)));
+    for await (const { item: id, entry } of backup.findEntries(plan.tourIds, getTourPath)) {
+      const schema = tourDownloadSchema.refine(({ tour }) => tour.id === id);
+      await writeDocuments(encodeTourDocuments(await readJson(entry, schema)));
       reportWork(ROUTE_WORK_BYTES);
     }
     await writeDocuments(smallDocuments);
     reportWork(plan.pois.length * POI_WORK_BYTES);
   });
-  return () => {
-    routes.publishSummaries(summaries);
-    poiInsert.publishInsert();
-  };
+  return { summaries, poiInsert, preferences };
 }
 
 async function restoreFile(
@@ -121,13 +115,13 @@ async function restoreFile(
   dependencies: BackupDependencies,
   options: TaskOptions,
 ): Promise<RestoreResult> {
-  const { tours, photos, files, errorLog } = dependencies;
-  const backup = await openBackup(file);
-  const plan = await planRestore(backup, dependencies, options.signal);
-  const photoFiles = plan.routes.flatMap((route) => route.photoFiles);
-  const photoBytes = sumValues(photoFiles.map(({ entry }) => entry.sizeBytes));
-  const pointCount = sumValues(plan.routes.map((route) => route.pointCount));
-  await checkFreeSpace(files, photoBytes + pointCount * STORED_BYTES_PER_POINT);
+  const { routes, tours, photos, files, errorLog } = dependencies;
+  const backup = await openBackup(file, options.signal);
+  const plan = await planRestore(backup, dependencies);
+  const photoBytes = sumValues(plan.photos.map((photo) => backup.getSizeBytes(photo.archivePath)));
+  const tourBytes = sumValues(plan.tourIds.map((id) => backup.getSizeBytes(getTourPath(id))));
+  const pointCount = sumValues(plan.routes.map(({ record }) => record.pointCount));
+  await checkFreeSpace(files, photoBytes + tourBytes + pointCount * STORED_BYTES_PER_POINT);
 
   const routeCount = plan.routes.length;
   const poiCount = plan.pois.length;
@@ -135,21 +129,24 @@ async function restoreFile(
   const workBytes =
     photoBytes + (routeCount + tourCount) * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
   const reportWork = createProgressReporter(workBytes, options);
-  const publish = await storePlan(backup, plan, dependencies, reportWork).catch(
-    async (error: unknown) => {
-      const fileNames = photoFiles.map(({ fileName }) => fileName);
+  const context = { backup, plan, dependencies, reportWork };
+  // Photos can take minutes. Inside the transaction they would delay every other one.
+  const { summaries, poiInsert, preferences } = await storePhotos(context)
+    .then(() => storeDocuments(context))
+    .catch(async (error: unknown) => {
+      const fileNames = plan.photos.map(({ fileName }) => fileName);
       await errorLog.runBestEffort('restore.deletePhotos', () => deletePhotos(photos, fileNames));
       throw error;
-    },
-  );
-  publish();
+    });
+  routes.publishSummaries(summaries);
+  poiInsert.publishInsert();
   await errorLog.runBestEffort('restore.reload', () =>
-    Promise.all([tours.loadState(), publishPreferences(plan.preferences, dependencies)]),
+    Promise.all([tours.loadState(), publishPreferences(preferences, dependencies)]),
   );
-  const { ratings, regions, settings, mapLayers } = plan.preferences;
+  const { ratings, regions, settings, mapLayers } = preferences;
   return {
     routeCount,
-    photoCount: photoFiles.length,
+    photoCount: plan.photos.length,
     poiCount,
     tourCount,
     ratingCount: ratings.length,

@@ -166,7 +166,7 @@ export async function saveBackup(
   options: TaskOptions = {},
 ): Promise<BackupResult | null> {
   const { storage, routes, pois, tours, photos, files, clock, visibility } = dependencies;
-  await Promise.all([routes.loadState(), pois.loadState()]);
+  await Promise.all([routes.loadState(), pois.loadState(), tours.loadState()]);
   const { summaries } = routes.getState();
   const poiState = pois.getState();
   const poiCount = poiState.pois.length;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { collectBytes, createMemoryFile } from '../../services/files/memoryFile';
-import { createArchiveWriter, listArchiveEntries } from './zipArchive';
+import { createArchiveWriter, readArchiveEntries } from './zipArchive';
 
 const TIMESTAMP_MS = Date.UTC(2027, 5, 1);
 const TEXT_BYTES = Uint8Array.from(Buffer.from('Forcella '.repeat(10)));
@@ -40,8 +40,7 @@ function writeArchive(contentByPath) {
 }
 
 async function openFirstEntry(bytes) {
-  const [entry] = await listArchiveEntries(createMemoryFile(bytes));
-  return entry;
+  return (await readArchiveEntries(createMemoryFile(bytes)).next()).value;
 }
 
 const readFirstEntry = async (bytes) => collectBytes((await openFirstEntry(bytes)).extractBytes);
