@@ -10,6 +10,7 @@ import type { TerrainSurface } from '../terrain/surface';
 import { isFormat1Way } from '../ways/way';
 import { listBanFindings } from './banFindings';
 import {
+  DIFFICULTY_CLASSES,
   findHardestGrade,
   getDifficultyBreakdown,
   getSurfaceBreakdown,
@@ -19,7 +20,7 @@ import {
 import { listClosureFindings } from './closureFindings';
 import { compareFindings, type Finding } from './finding';
 import { isOnSnow } from './hazard';
-import type { Breakdown } from './ranges';
+import { createBreakdown, intersectRanges, type Breakdown } from './ranges';
 import { listSanctuaryFindings } from './sanctuaryFindings';
 import type { Slopes } from './slopes';
 import { analyzeBareTerrain, analyzeSnowTerrain } from './terrainAnalysis';
@@ -60,16 +61,20 @@ export function* analyzeRoute(
 ): SlicedTask<RouteAnalysis> {
   const profile = getRoutingProfile(activity);
   const match = yield* scaleProgress(matchRoute(routeIndex, tiles, profile, window), 0, 0.7);
-  const ways = clipWays(yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.75), window);
+  // Findings with a minimum length are measured with the window's margins, then clipped to it.
+  const unclippedWays = yield* scaleProgress(listRouteWays(match, activity), 0.7, 0.75);
+  const ways = clipWays(unclippedWays, window);
   const { samples, wayRanges } = ways;
-  const difficultyTask = getDifficultyBreakdown(ways, createTileLookup(tiles), activity);
-  const difficulty = yield* scaleProgress(difficultyTask, 0.75, 0.8);
+  const difficultyTask = getDifficultyBreakdown(unclippedWays, createTileLookup(tiles), activity);
+  const unclippedDifficulty = yield* scaleProgress(difficultyTask, 0.75, 0.8);
+  const difficultyRanges = intersectRanges(unclippedDifficulty.ranges, [window]);
+  const difficulty = createBreakdown(difficultyRanges, DIFFICULTY_CLASSES);
   const bans = yield* scaleProgress(listBanFindings(ways, match), 0.8, 0.85);
-  const sanctuaryTask = listSanctuaryFindings(samples, tiles, activity, date);
+  const sanctuaryTask = listSanctuaryFindings(unclippedWays.samples, tiles, { activity, date, window });
   const sanctuaries = yield* scaleProgress(sanctuaryTask, 0.85, 0.9);
   const terrainTask = isOnSnow(activity)
     ? analyzeSnowTerrain(samples, terrain)
-    : analyzeBareTerrain(samples, difficulty, terrain);
+    : analyzeBareTerrain(unclippedWays.samples, unclippedDifficulty, terrain, window);
   const { findings, slopes, lacksHeights } = yield* scaleProgress(terrainTask, 0.9, 1);
   return {
     routeIndex,

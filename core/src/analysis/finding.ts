@@ -54,10 +54,10 @@ export function createFindings(
   return [{ ...subject, sections, lengthM: sumLengthsM(mergeRanges(ranges)) }];
 }
 
-/** Returns one finding for each distinct subject. `entries` are in route order. */
-export function groupFindings(
-  entries: readonly { subject: FindingSubject; range: DistanceRange }[],
-): Finding[] {
+type FindingEntries = readonly { subject: FindingSubject; range: DistanceRange }[];
+
+/** Collects the ranges of each distinct subject. `entries` are in route order. */
+export function groupRanges(entries: FindingEntries) {
   const groups = new Map<string, { subject: FindingSubject; ranges: DistanceRange[] }>();
   for (const { subject, range } of entries) {
     const key = JSON.stringify(subject);
@@ -65,7 +65,12 @@ export function groupFindings(
     if (group) group.ranges.push(range);
     else groups.set(key, { subject, ranges: [range] });
   }
-  return [...groups.values()].flatMap(({ subject, ranges }) => createFindings(subject, ranges));
+  return [...groups.values()];
+}
+
+/** Returns one finding for each distinct subject. */
+export function groupFindings(entries: FindingEntries): Finding[] {
+  return groupRanges(entries).flatMap(({ subject, ranges }) => createFindings(subject, ranges));
 }
 
 export function getSeverity(subject: FindingSubject): Severity {

@@ -3,8 +3,9 @@ import type { JunctionTile, Sanctuary } from '../junctions/junctionTile';
 import type { Activity } from '../model/activity';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { isClosureActive } from '../ways/closures';
-import { groupFindings, type Finding, type FindingSubject } from './finding';
+import { createFindings, groupRanges, type Finding, type FindingSubject } from './finding';
 import { isOnSnow } from './hazard';
+import { intersectRanges, mergeRanges, sumLengthsM, type DistanceRange } from './ranges';
 import { mapSamples, type SampleRange } from './sampleRanges';
 import { createTileLookup } from './tileLookup';
 
@@ -20,8 +21,7 @@ function createSubject({ name, closures }: Sanctuary): FindingSubject {
 export function* listSanctuaryFindings(
   samples: readonly SampleRange[],
   tiles: readonly JunctionTile[],
-  activity: Activity,
-  date: string,
+  { activity, date, window }: { activity: Activity; date: string; window: DistanceRange },
 ): SlicedTask<Finding[]> {
   const isRelevant = ({ closures }: Sanctuary) =>
     isOnSnow(activity) || closures.some((closure) => isClosureActive(closure, date));
@@ -32,5 +32,7 @@ export function* listSanctuaryFindings(
       .filter((sanctuary) => isRelevant(sanctuary) && isInsideRings(sanctuary.rings, sample))
       .map((sanctuary) => ({ subject: createSubject(sanctuary), range: sample })),
   );
-  return groupFindings(entries.flat()).filter(({ lengthM }) => lengthM >= MIN_CROSSING_M);
+  return groupRanges(entries.flat())
+    .filter(({ ranges }) => sumLengthsM(mergeRanges(ranges)) >= MIN_CROSSING_M)
+    .flatMap(({ subject, ranges }) => createFindings(subject, intersectRanges(mergeRanges(ranges), [window])));
 }

@@ -1,12 +1,14 @@
 import { analyzePoints, analyzeWayChain } from '@forcella/test/builders/analysis';
 import { createJunctionTiles } from '@forcella/test/builders/junctionTiles';
-import { parsePoints } from '@forcella/test/builders/progress';
+import { createRoute, parsePoints } from '@forcella/test/builders/progress';
 import { createReliefSurface } from '@forcella/test/builders/relief';
 import { createPoint } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
+import { createRouteWindow } from '../map-matching/routeWindows';
 import { clampToRange } from '../math/clampToRange';
 import { sumValues } from '../math/sumValues';
+import { joinAnalyses } from './joinAnalyses';
 
 /** Rises eastward from `ORIGIN` in bands of 400 m. */
 const terrain = createReliefSurface((eastM) =>
@@ -18,6 +20,12 @@ const terrain = createReliefSurface((eastM) =>
   ),
 );
 const SKIS = { activity: 'skiTouring', terrain };
+
+function analyzeInTwoWindows(points, borderM, tiles, options) {
+  const route = createRoute(points);
+  const windows = [createRouteWindow(route, 0, borderM), createRouteWindow(route, borderM)];
+  return joinAnalyses(windows.map((window) => analyzePoints(points, tiles, { ...options, window })));
+}
 
 describe('steep ground', () => {
   const TRAVERSE = '1000,0 1000,300';
@@ -31,6 +39,13 @@ describe('steep ground', () => {
   it('does not report one on a slope of 32°', () => {
     const tiles = createJunctionTiles(['600,0 600,300']);
     expect(analyzePoints('600,0 600,300', tiles, { terrain }).findings).toEqual([]);
+  });
+
+  it('reports a steep section of 80 m that a window border halves', () => {
+    const tiles = createJunctionTiles([TRAVERSE]);
+    expect(analyzeInTwoWindows('1000,0 1000,80', 40, tiles, { terrain }).findings).toMatchObject([
+      { kind: 'steepUngraded', lengthM: expect.closeTo(80, 0) },
+    ]);
   });
 
   it('trusts the grade of a graded path', () => {
@@ -78,6 +93,13 @@ describe('ski tours', () => {
   it('reports a wildlife sanctuary that the tour crosses', () => {
     expect(analyzePoints('0,0 1000,0', createSanctuaryTiles(SQUARE), SKIS).findings).toMatchObject([
       { kind: 'sanctuary', name: 'Gamswald', lengthM: expect.closeTo(400, -2) },
+    ]);
+  });
+
+  it('reports a crossing of 50 m that a window border halves', () => {
+    const tiles = createSanctuaryTiles(SQUARE);
+    expect(analyzeInTwoWindows('300,0 350,0', 25, tiles, SKIS).findings).toMatchObject([
+      { kind: 'sanctuary', lengthM: expect.closeTo(50, 0) },
     ]);
   });
 

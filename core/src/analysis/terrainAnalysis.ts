@@ -3,7 +3,7 @@ import type { SlicedTask } from '../tasks/slicedTask';
 import type { TerrainSurface } from '../terrain/surface';
 import type { DifficultyClass } from './breakdowns';
 import { createFindings, type Finding } from './finding';
-import { intersectRanges, type Breakdown } from './ranges';
+import { intersectRanges, type Breakdown, type DistanceRange } from './ranges';
 import type { SampleRange } from './sampleRanges';
 import { measureSlopes, type Slopes } from './slopes';
 
@@ -18,11 +18,12 @@ interface TerrainAnalysis {
   lacksHeights: boolean;
 }
 
-function listVerySteepRanges({ steepTerrain }: Slopes) {
-  return steepTerrain
+function listVerySteepRanges({ steepTerrain }: Slopes, window: DistanceRange) {
+  const steepRanges = steepTerrain
     .filter(({ minDeg }) => minDeg === VERY_STEEP_DEG)
     .flatMap(({ ranges }) => ranges)
     .filter(({ startM, endM }) => endM - startM >= MIN_STEEP_RANGE_M);
+  return intersectRanges(steepRanges, [window]);
 }
 
 /** Without snow, the slope is evaluated only for `samples` whose way has no grade. */
@@ -30,6 +31,7 @@ export function* analyzeBareTerrain(
   samples: readonly SampleRange[],
   difficulty: Breakdown<DifficultyClass>,
   terrain: TerrainSurface | undefined,
+  window: DistanceRange,
 ): SlicedTask<TerrainAnalysis> {
   function measureClass(difficultyClass: DifficultyClass): SlicedTask<Slopes> {
     const ranges = difficulty.ranges.filter(({ value }) => value === difficultyClass);
@@ -40,8 +42,8 @@ export function* analyzeBareTerrain(
   const offPath = yield* scaleProgress(measureClass('offPath'), 0.5, 1);
   return {
     findings: [
-      ...createFindings({ kind: 'steepUngraded' }, listVerySteepRanges(ungraded)),
-      ...createFindings({ kind: 'steepOffPath' }, listVerySteepRanges(offPath)),
+      ...createFindings({ kind: 'steepUngraded' }, listVerySteepRanges(ungraded, window)),
+      ...createFindings({ kind: 'steepOffPath' }, listVerySteepRanges(offPath, window)),
     ],
     slopes: null,
     lacksHeights: ungraded.unknownM + offPath.unknownM > 0,
