@@ -1,6 +1,6 @@
 import { areOpposite } from '../junctions/pathGraph';
 import type { MappedStretch } from '../map-matching/mappedStretches';
-import type { RouteMatch } from '../map-matching/matchRoute';
+import type { MatchedPart, RouteMatch } from '../map-matching/matchRoute';
 import { clampToRange } from '../math/clampToRange';
 import type { Activity } from '../model/activity';
 import type { SlicedTask } from '../tasks/slicedTask';
@@ -53,17 +53,22 @@ function listStretchRanges(stretch: MappedStretch, samples: SampleRange[]): WayR
   });
 }
 
+/** Lists the ranges of `parts` that lie on a mapped way, in route order. */
+export function listMatchedRanges(parts: readonly MatchedPart[]): WayRange[] {
+  return parts.flatMap((part) => {
+    const samples = listSampleRanges(part);
+    return part.stretches.flatMap((stretch) => listStretchRanges(stretch, samples));
+  });
+}
+
 export function* listRouteWays(
   { routeIndex, tiles, parts }: RouteMatch,
   activity: Activity,
 ): SlicedTask<RouteWays> {
-  const samplesByPart = parts.map(listSampleRanges);
-  const samples = samplesByPart.flat();
+  const samples = parts.flatMap(listSampleRanges);
   const listSamplesOutside = (ranges: WayRange[]) =>
     intersectRanges(samples, listUncoveredRanges(ranges, routeIndex.totalDistanceM));
-  const matchedRanges = parts.flatMap(({ stretches }, index) =>
-    stretches.flatMap((stretch) => listStretchRanges(stretch, samplesByPart[index])),
-  );
+  const matchedRanges = listMatchedRanges(parts);
   const nearbyRanges = yield* listNearbyHazards(listSamplesOutside(matchedRanges), tiles, activity);
   const wayRanges = matchedRanges.concat(nearbyRanges).sort(compareStarts);
   return { samples, wayRanges, unmappedSamples: listSamplesOutside(wayRanges) };

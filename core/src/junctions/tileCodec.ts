@@ -137,6 +137,17 @@ export function decodeJunctionTile(bytes: Uint8Array): JunctionTile {
   return runToCompletion(decodeJunctionTileInSlices(bytes));
 }
 
+/** Skips the tiles of zero bytes, in which nothing is mapped. */
+export function* decodeJunctionTiles(
+  encodedTiles: Iterable<Uint8Array>,
+): SlicedTask<JunctionTile[]> {
+  const tiles: JunctionTile[] = [];
+  for (const bytes of encodedTiles) {
+    if (bytes.length > 0) tiles.push(yield* decodeJunctionTileInSlices(bytes));
+  }
+  return tiles;
+}
+
 /** `bytes` must be a valid junction tile, or empty. */
 export function hasEarlierFormat(bytes: Uint8Array): boolean {
   return bytes.length > 0 && createVarintReader(bytes).readUnsigned() < FORMAT_VERSION;

@@ -18,6 +18,7 @@ import { groupByHeightTile, type CoordinateGroup } from '@forcella/core/terrain/
 import { forEachConcurrently } from '../../tasks/forEachConcurrently';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { TileStore } from '../tiles/tileStore';
+import { markOffGround } from './markOffGround';
 
 /** Limits one call to a download of about 20 MB. */
 export const MAX_HEIGHT_TILE_COUNT = 256;
@@ -30,8 +31,14 @@ export interface HeightSource {
    * Adds a terrain elevation to each point with no `ele`, unless its tile is unavailable or has no
    * data. Returns `track` itself if nothing was added, as it does for a track across more than
    * `MAX_HEIGHT_TILE_COUNT` tiles.
+   *
+   * Bridges and tunnels are found in the path tiles. With `needsPathTiles`, nothing is added while
+   * one of those is unavailable.
    */
-  fillElevations: (track: readonly LinePoint[]) => Promise<Track>;
+  fillElevations: (
+    track: readonly LinePoint[],
+    options?: { needsPathTiles: boolean },
+  ) => Promise<Track>;
   /** Rejects if a tile is neither stored nor reachable. */
   readSurface: (addresses: readonly TileAddress[]) => Promise<TerrainSurface>;
 }
@@ -56,6 +63,11 @@ function* sampleTiles(
     }
   }
   return elevationsM;
+}
+
+async function planTileSampling(line: readonly LinePoint[]) {
+  const plan = await runInSlices(planSampling(line));
+  return { plan, groups: await runInSlices(groupByHeightTile(plan.coordinates)) };
 }
 
 export function* decodeSurface(encodedTiles: EncodedTiles): SlicedTask<TerrainSurface> {
@@ -83,13 +95,17 @@ export function createHeightSource(tileStore: Pick<TileStore, 'getTile'>): Heigh
   }
 
   return {
-    async fillElevations(track) {
-      const plan = await runInSlices(planSampling(track));
-      const groups = await runInSlices(groupByHeightTile(plan.coordinates));
-      if (groups.length > MAX_HEIGHT_TILE_COUNT) return track;
+    async fillElevations(track, options) {
+      const onGround = await planTileSampling(track);
+      if (onGround.groups.length > MAX_HEIGHT_TILE_COUNT) return track;
+      const { line, hasMissingTiles } = await markOffGround(tileStore.getTile, onGround.plan);
+      if (hasMissingTiles && options?.needsPathTiles) return track;
+      const isUnchanged = line.every((point, index) => point === track[index]);
+      const { plan, groups } = isUnchanged ? onGround : await planTileSampling(line);
       const encodedTiles = await loadTiles(groups.map(({ address }) => address));
       const elevationsM = await runInSlices(sampleTiles(plan.coordinates, groups, encodedTiles));
-      return runInSlices(applyTerrainElevations(plan, elevationsM));
+      const filledTrack = await runInSlices(applyTerrainElevations(plan, elevationsM));
+      return filledTrack === plan.line ? track : filledTrack;
     },
     async readSurface(addresses) {
       const encodedTiles = await loadTiles(addresses, (address) => {
