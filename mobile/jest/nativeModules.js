@@ -52,6 +52,11 @@ const onUrlOpened = createEvent();
 const onPurchasesChanged = createEvent();
 const speechEvents = { onFinish: createEvent(), onStopped: createEvent(), onError: createEvent() };
 
+function getNetworkState() {
+  const { isConnected, isConnectionExpensive } = phone;
+  return { isConnected, details: isConnected ? { isConnectionExpensive } : {} };
+}
+
 const phone = {
   isAndroid,
   emitPurchasesChanged: onPurchasesChanged.emit,
@@ -74,7 +79,7 @@ const phone = {
   emitPositionError: (code) => emitLegacyEvent('geolocationError', { code, PERMISSION_DENIED: 1 }),
   setConnected(isConnected) {
     phone.isConnected = isConnected;
-    emitLegacyEvent('netInfo.networkStatusDidChange', { isConnected });
+    emitLegacyEvent('netInfo.networkStatusDidChange', getNetworkState());
   },
   setAppState(state) {
     ReactNative.AppState.currentState = state;
@@ -108,6 +113,7 @@ function resetPhone() {
     locationWatch: null,
     isCompassRunning: false,
     isConnected: true,
+    isConnectionExpensive: false,
     isWakeLockHeld: false,
     isAlertPostponed: false,
     isServiceRunning: false,
@@ -312,7 +318,7 @@ Object.assign(ReactNative.NativeModules, {
   RNCNetInfo: {
     ...LEGACY_EMITTER,
     configure() {},
-    getCurrentState: async () => ({ isConnected: phone.isConnected }),
+    getCurrentState: async () => getNetworkState(),
   },
   RNDeviceInfo: {
     ...LEGACY_EMITTER,

@@ -31,6 +31,7 @@ export function createFakeServices() {
     createId: (): string => crypto.randomUUID(),
     fetch: rejectRequest,
     connectivity,
+    meteredConnection: createObservable(false),
     visibility,
     billing: createFakeBilling(connectivity),
     compass: { watchHeading: headings.subscribe, emitHeading: headings.emit },

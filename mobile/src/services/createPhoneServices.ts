@@ -32,7 +32,7 @@ export function createPhoneServices(): Services {
     clock: phoneClock,
     createId,
     fetch,
-    connectivity: createPhoneConnectivity(visibility),
+    ...createPhoneConnectivity(visibility),
     visibility,
     billing: phoneBilling,
     compass: createPhoneCompassService(),

@@ -32,6 +32,8 @@ export interface Services {
   fetch: typeof fetch;
   /** Whether the device has a network connection. */
   connectivity: Observable<boolean>;
+  /** Whether the connection may cost money, as mobile data and hotspots do. */
+  meteredConnection: Observable<boolean>;
   /** Whether the app is in the foreground with the screen on. */
   visibility: Observable<boolean>;
   billing: Billing;

@@ -6,25 +6,35 @@ import { createPhoneConnectivity } from './phoneConnectivity';
 beforeEach(resetPhone);
 
 async function launchConnectivity() {
-  const connectivity = createPhoneConnectivity(createPhoneVisibility());
+  const services = createPhoneConnectivity(createPhoneVisibility());
   await flushPromises();
-  return connectivity;
+  return services;
 }
 
 it('reports a lost connection', async () => {
-  const connectivity = await launchConnectivity();
+  const { connectivity } = await launchConnectivity();
   phone.setConnected(false);
   expect(connectivity.getState()).toBe(false);
 });
 
 it('reports a change that happened during a suspension', async () => {
-  const connectivity = await launchConnectivity();
+  const { connectivity } = await launchConnectivity();
   phone.setAppState('background');
   phone.isConnected = false;
   phone.setAppState('active');
   await flushPromises();
   expect(connectivity.getState()).toBe(false);
 });
+
+it.each([true, false])(
+  'reports a connection with isConnectionExpensive %s',
+  async (isExpensive) => {
+    const { meteredConnection } = await launchConnectivity();
+    phone.isConnectionExpensive = isExpensive;
+    phone.setConnected(true);
+    expect(meteredConnection.getState()).toBe(isExpensive);
+  },
+);
 
 it('sends no reachability request', async () => {
   const fetchSpy = jest

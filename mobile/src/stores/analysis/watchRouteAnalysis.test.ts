@@ -79,3 +79,37 @@ describe('watchRouteAnalysis', () => {
     expect(listGrades()).toEqual(['T2']);
   });
 });
+
+describe('a route of 210 km on a metered connection', () => {
+  function watchLongRoute() {
+    const services = createFakeServices();
+    services.meteredConnection.setState(true);
+    const tileStore = {
+      getTile: async () => new Uint8Array(),
+      readStoredTile: async () => null,
+      watchTileChanges: createEmitter().subscribe,
+    };
+    const track = createTrack(
+      [
+        [0, 0],
+        [210_000, 0],
+      ],
+      1000,
+    );
+    const results = createEmitter();
+    const target = { track, activity: 'hiking', date: '2027-07-10' };
+    watchRouteAnalysis({ services, tileStore }, target, results.emit);
+    return () => new Promise((resolve) => results.subscribe(resolve));
+  }
+
+  it('is not downloaded in full', async () => {
+    const waitForResult = watchLongRoute();
+    expect((await waitForResult()).hasMissingTiles).toBe(true);
+  });
+
+  it('is downloaded in full on a retry', async () => {
+    const waitForResult = watchLongRoute();
+    (await waitForResult()).retryLoad();
+    expect((await waitForResult()).hasMissingTiles).toBe(false);
+  });
+});

@@ -2,23 +2,28 @@ import { getTileKey } from '@forcella/core/offline/dataTiles';
 import type { Unsubscribe } from '../../events/observable';
 import type { Services } from '../../services/services';
 import type { TileStore } from '../tiles/tileStore';
-import { loadRouteAnalysis, type AnalysisTarget, type LoadedAnalysis } from './loadRouteAnalysis';
+import {
+  loadRouteAnalysis,
+  type AnalysisTarget,
+  type LoadedAnalysis,
+  type WindowTileReader,
+} from './loadRouteAnalysis';
 
 export type AnalysisResult =
   | ({ status: 'loaded'; retryLoad: () => void } & LoadedAnalysis)
   | { status: 'failed'; retryLoad: () => void };
 
 interface AnalysisDependencies {
-  services: Pick<Services, 'connectivity' | 'errorLog'>;
-  tileStore: Pick<TileStore, 'getTile' | 'watchTileChanges'>;
+  services: Pick<Services, 'connectivity' | 'errorLog' | 'meteredConnection'>;
+  tileStore: Pick<TileStore, 'getTile' | 'readStoredTile' | 'watchTileChanges'>;
 }
 
 /**
  * Analyses `target`, and again when one of its tiles changes or, with tiles missing, on
- * reconnection.
+ * reconnection. On a metered connection, only the first window is downloaded until `retryLoad`.
  */
 export function watchRouteAnalysis(
-  { services: { connectivity, errorLog }, tileStore }: AnalysisDependencies,
+  { services: { connectivity, errorLog, meteredConnection }, tileStore }: AnalysisDependencies,
   target: AnalysisTarget,
   onResult: (result: AnalysisResult) => void,
 ): Unsubscribe {
@@ -27,10 +32,12 @@ export function watchRouteAnalysis(
   let isOutdated = false;
   let isStopped = false;
   let hasAllTiles = false;
+  let isDownloadRequested = false;
 
-  const getTile: TileStore['getTile'] = async (kind, address) => {
+  const getTile: WindowTileReader = async (kind, address, windowIndex) => {
     if (isStopped) return null;
-    const bytes = await tileStore.getTile(kind, address);
+    const mayDownload = windowIndex === 0 || isDownloadRequested || !meteredConnection.getState();
+    const bytes = await (mayDownload ? tileStore.getTile : tileStore.readStoredTile)(kind, address);
     readTileKeys.add(getTileKey(kind, address));
     return bytes;
   };
@@ -51,7 +58,6 @@ export function watchRouteAnalysis(
 
   function reportResult(loaded: LoadedAnalysis | undefined): void {
     if (isStopped) return;
-    const retryLoad = refreshAnalysis;
     onResult(loaded ? { status: 'loaded', ...loaded, retryLoad } : { status: 'failed', retryLoad });
   }
 
@@ -60,13 +66,21 @@ export function watchRouteAnalysis(
     if (!isRunning) void runWhileOutdated();
   }
 
+  function retryLoad(): void {
+    isDownloadRequested = true;
+    refreshAnalysis();
+  }
+
+  function completeWhileOnline(): void {
+    if (connectivity.getState() && !hasAllTiles) refreshAnalysis();
+  }
+
   const subscriptions = [
     tileStore.watchTileChanges(({ kind, address }) => {
       if (readTileKeys.has(getTileKey(kind, address))) refreshAnalysis();
     }),
-    connectivity.subscribe((isOnline) => {
-      if (isOnline && !hasAllTiles) refreshAnalysis();
-    }),
+    connectivity.subscribe(completeWhileOnline),
+    meteredConnection.subscribe(completeWhileOnline),
   ];
   refreshAnalysis();
   return () => {

@@ -18,18 +18,22 @@ const PARTIAL_TRACK = [
 ];
 const REPAIRED = { ascentM: expect.closeTo(100, -0.5), elevationCoverage: 'complete' };
 
-async function saveRoute({ hasTile, type = 'planned' }) {
+const readNoTile = async () => null;
+const readHeightTile = async (kind) => (kind === 'heights' ? RAMP_TILE : null);
+const readAnyTile = async (kind) => (kind === 'heights' ? RAMP_TILE : new Uint8Array());
+
+async function saveRoute({ readTile, type = 'planned', track = PARTIAL_TRACK }) {
   const { routes, errorLog } = await openLibrary();
   const connectivity = createObservable(false);
   const tileChanges = createEmitter();
-  const getTile = jest.fn(async () => (hasTile ? RAMP_TILE : null));
+  const getTile = jest.fn(readTile);
   createElevationRepair({
-    services: { connectivity, errorLog },
+    services: { connectivity, meteredConnection: createObservable(false), errorLog },
     routes,
     heights: createHeightSource({ getTile }),
     tileStore: { watchTileChanges: tileChanges.subscribe },
   });
-  await routes.saveRoute(createRouteInput({ type, track: PARTIAL_TRACK }));
+  await routes.saveRoute(createRouteInput({ type, track }));
 
   async function readSummary() {
     await flushPromises();
@@ -42,13 +46,13 @@ async function saveRoute({ hasTile, type = 'planned' }) {
 it.each(['planned', 'imported', 'recorded'])(
   'completes a %s route once it is saved',
   async (type) => {
-    const { readSummary } = await saveRoute({ hasTile: true, type });
+    const { readSummary } = await saveRoute({ readTile: readAnyTile, type });
     expect(await readSummary()).toMatchObject(REPAIRED);
   },
 );
 
 it('keeps the statistics marked as minimums while no height tile is available', async () => {
-  const { readSummary } = await saveRoute({ hasTile: false });
+  const { readSummary } = await saveRoute({ readTile: readNoTile });
   expect(await readSummary()).toMatchObject({
     ascentM: 20,
     elevationCoverage: 'partial',
@@ -57,15 +61,34 @@ it('keeps the statistics marked as minimums while no height tile is available', 
 });
 
 it('completes a route when the connection returns', async () => {
-  const { connectivity, getTile, readSummary } = await saveRoute({ hasTile: false });
-  getTile.mockResolvedValue(RAMP_TILE);
+  const { connectivity, getTile, readSummary } = await saveRoute({ readTile: readNoTile });
+  getTile.mockImplementation(readAnyTile);
   connectivity.setState(true);
   expect(await readSummary()).toMatchObject(REPAIRED);
 });
 
 it('completes a route when its height tile arrives', async () => {
-  const { tileChanges, getTile, readSummary } = await saveRoute({ hasTile: false });
-  getTile.mockResolvedValue(RAMP_TILE);
+  const { tileChanges, getTile, readSummary } = await saveRoute({ readTile: readNoTile });
+  getTile.mockImplementation(readAnyTile);
   tileChanges.emit({ kind: 'heights', address: ADDRESS });
   expect(await readSummary()).toMatchObject(REPAIRED);
+});
+
+describe('a route whose bridges and tunnels are unknown', () => {
+  const track = [0, 250, 500].map((eastM) => createPoint([eastM, 0]));
+
+  it('gets no heights', async () => {
+    const { readSummary } = await saveRoute({ readTile: readHeightTile, track });
+    expect(await readSummary()).toMatchObject({ contentRevision: 1 });
+  });
+
+  it('is completed when its path tile arrives', async () => {
+    const { tileChanges, getTile, readSummary } = await saveRoute({
+      readTile: readHeightTile,
+      track,
+    });
+    getTile.mockImplementation(readAnyTile);
+    tileChanges.emit({ kind: 'junctions', address: getTileAddress(ORIGIN, 14) });
+    expect(await readSummary()).toMatchObject(REPAIRED);
+  });
 });

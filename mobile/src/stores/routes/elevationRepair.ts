@@ -4,12 +4,13 @@ import { getTileBounds } from '@forcella/core/geometry/tiles';
 import type { Services } from '../../services/services';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import type { HeightSource } from '../terrain/heightSource';
+import { selectAutomaticDownloads, sortByLatestUpdate } from '../tiles/meteredLimit';
 import type { TileStore } from '../tiles/tileStore';
 import type { StoredSummary } from './routeDocuments';
 import type { RouteStore } from './routeStore';
 
 interface Dependencies {
-  services: Pick<Services, 'connectivity' | 'errorLog'>;
+  services: Pick<Services, 'connectivity' | 'errorLog' | 'meteredConnection'>;
   routes: RouteStore;
   heights: Pick<HeightSource, 'fillElevations'>;
   tileStore: Pick<TileStore, 'watchTileChanges'>;
@@ -22,7 +23,7 @@ function mayLackElevations({ elevationCoverage, ascentM, descentM }: StoredSumma
 
 /**
  * Completes saved routes with terrain heights in the background: when a route is loaded or saved,
- * when the connection returns, and when one of its height tiles arrives.
+ * when the connection returns, and when one of its height or path tiles arrives.
  */
 export function createElevationRepair({ services, routes, heights, tileStore }: Dependencies) {
   const queue = createSerialQueue();
@@ -35,7 +36,7 @@ export function createElevationRepair({ services, routes, heights, tileStore }: 
     if (result.status !== 'found') return;
     const route = result.value;
     if (getElevationCoverage(route.track) === 'complete') return;
-    const track = await heights.fillElevations(route.track);
+    const track = await heights.fillElevations(route.track, { needsPathTiles: true });
     if (track !== route.track || !route.elevationCoverage) await routes.replaceTrack(route, track);
   }
 
@@ -47,7 +48,16 @@ export function createElevationRepair({ services, routes, heights, tileStore }: 
     );
   }
 
-  const listIncompleteRoutes = () => routes.getState().summaries.filter(mayLackElevations);
+  function listIncompleteRoutes(): StoredSummary[] {
+    const latestFirst = sortByLatestUpdate(routes.getState().summaries);
+    const isMetered = services.meteredConnection.getState();
+    return selectAutomaticDownloads(latestFirst, isMetered).filter(mayLackElevations);
+  }
+
+  function repairWhileOnline(): void {
+    if (!services.connectivity.getState()) return;
+    for (const { id } of listIncompleteRoutes()) requestRepair(id);
+  }
 
   routes.subscribe(() => {
     for (const { id, contentRevision } of listIncompleteRoutes()) {
@@ -55,11 +65,10 @@ export function createElevationRepair({ services, routes, heights, tileStore }: 
       seenRevisions.set(id, contentRevision);
     }
   });
-  services.connectivity.subscribe((isOnline) => {
-    if (isOnline) listIncompleteRoutes().forEach(({ id }) => requestRepair(id));
-  });
+  services.connectivity.subscribe(repairWhileOnline);
+  services.meteredConnection.subscribe(repairWhileOnline);
   tileStore.watchTileChanges(({ kind, address }) => {
-    if (kind !== 'heights') return;
+    if (kind === 'places') return;
     for (const { id, bounds } of listIncompleteRoutes()) {
       if (intersectsBounds(bounds, getTileBounds(address))) requestRepair(id);
     }

@@ -16,6 +16,7 @@ import type { RegionStore } from '../regions/regionStore';
 import { SUMMARY_PREFIX } from '../routes/routeDocuments';
 import type { RouteStore } from '../routes/routeStore';
 import { type DownloadedTourStore, TOUR_SUMMARIES_PREFIX } from '../tours/downloadedTourStore';
+import { selectAutomaticDownloads, sortByLatestUpdate } from './meteredLimit';
 
 /** An owner's id is the name of its document, which exists even while it cannot be read. */
 export const OWNER_DOCUMENT_PREFIXES = [SUMMARY_PREFIX, TOUR_SUMMARIES_PREFIX, REGIONS_PREFIX];
@@ -75,11 +76,15 @@ function describeOuting(
   ];
 }
 
-function describeTours(tours: DownloadedTourStore): OwnerDescription[] {
+const collectIds = (lines: readonly { id: string }[]) => new Set(lines.map(({ id }) => id));
+
+function describeTours(tours: DownloadedTourStore, isMetered: boolean): OwnerDescription[] {
+  const latestFirst = tours.getState().slice().reverse();
+  const prefetchedIds = collectIds(selectAutomaticDownloads(latestFirst, isMetered));
   return tours.getState().map(({ id, distanceM }) => ({
     id: getTourOwnerId(id),
     revision: getCorridorRevision(distanceM),
-    isPrefetched: true,
+    isPrefetched: prefetchedIds.has(id),
     async listTileKeys() {
       const download = await tours.readTour(id);
       return download && listCorridor(getTourTrack(download.tour));
@@ -87,11 +92,13 @@ function describeTours(tours: DownloadedTourStore): OwnerDescription[] {
   }));
 }
 
-function describeRoutes(routes: RouteStore): OwnerDescription[] {
-  return routes.getState().summaries.map(({ id, trackHash }) => ({
+function describeRoutes(routes: RouteStore, isMetered: boolean): OwnerDescription[] {
+  const latestFirst = sortByLatestUpdate(routes.getState().summaries);
+  const prefetchedIds = collectIds(selectAutomaticDownloads(latestFirst, isMetered));
+  return latestFirst.map(({ id, trackHash }) => ({
     id: SUMMARY_PREFIX + id,
     revision: getCorridorRevision(trackHash),
-    isPrefetched: true,
+    isPrefetched: prefetchedIds.has(id),
     async listTileKeys() {
       const route = await routes.getRoute(id);
       return route.status === 'found' ? listCorridor(route.value.track) : undefined;
@@ -99,12 +106,12 @@ function describeRoutes(routes: RouteStore): OwnerDescription[] {
   }));
 }
 
-function describeRegions(regions: RegionStore): OwnerDescription[] {
+function describeRegions(regions: RegionStore, isMetered: boolean): OwnerDescription[] {
   return regions.getState().regions.map(({ id, bounds, state }) => ({
     id: REGIONS_PREFIX + id,
     revision: bounds,
     // An unfinished region has its own download, which the user can pause.
-    isPrefetched: state === 'complete',
+    isPrefetched: state === 'complete' && !isMetered,
     listTileKeys: () => Promise.resolve(listRegionTileKeys(bounds)),
   }));
 }
@@ -113,12 +120,13 @@ function describeRegions(regions: RegionStore): OwnerDescription[] {
 export function describeOwners(
   sources: OwnerSources,
   outingCorridor: GrowingCorridor,
+  isMetered: boolean,
 ): OwnerDescription[] {
   const { tours, routes, regions } = sources;
   return describeOuting(sources, outingCorridor).concat(
-    describeTours(tours),
-    describeRoutes(routes),
-    describeRegions(regions),
+    describeTours(tours, isMetered),
+    describeRoutes(routes, isMetered),
+    describeRegions(regions, isMetered),
   );
 }
 

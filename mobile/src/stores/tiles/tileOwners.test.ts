@@ -81,14 +81,23 @@ describe('owners', () => {
     expect(await listStoredKeys(app)).toEqual(listCorridor(getTourTrack(TOUR)));
   });
 
-  it('releases the tiles of a deleted route and of a removed tour', async () => {
+  async function addAndRemoveOwners() {
     const app = await launchApp();
     await app.saveRoute(TRACK);
     await app.tours.downloadTour(TOUR);
     await app.routes.deleteRoute('route');
     await app.tours.downloads.removeTour(TOUR.id);
     await app.clearCache();
+    return app;
+  }
+
+  it('releases the tiles of a deleted route and of a removed tour', async () => {
+    const app = await addAndRemoveOwners();
     expect(await listStoredKeys(app)).toEqual([]);
+  });
+
+  it('deletes the records of removed owners', async () => {
+    const app = await addAndRemoveOwners();
     const keys = await app.services.storage.getAllKeys();
     expect(keys.filter((key) => key.includes('tiles/owners/'))).toEqual([]);
   });
@@ -290,5 +299,29 @@ describe('the tile files of format version 1', () => {
     const app = await launchOffline({ regionState: 'paused' });
     await app.setOnline(true);
     expect(app.server.requestedKeys).not.toContain(listRegionTileKeys(REGION_BOUNDS)[0]);
+  });
+});
+
+describe('on a metered connection', () => {
+  /** Saves `OTHER_TRACK` and then 10 routes along `TRACK` offline, and connects. */
+  async function connectWithElevenRoutes() {
+    const app = await launchApp();
+    app.services.meteredConnection.setState(true);
+    await app.setOnline(false);
+    await app.saveRoute(OTHER_TRACK, 'earliest');
+    for (let index = 0; index < 10; index++) await app.saveRoute(TRACK, `route-${index}`);
+    await app.setOnline(true);
+    return app;
+  }
+
+  it('prefetches only the latest 10 routes', async () => {
+    expect(await listStoredKeys(await connectWithElevenRoutes())).toEqual(listCorridor(TRACK));
+  });
+
+  it('prefetches the others once the connection is unmetered', async () => {
+    const app = await connectWithElevenRoutes();
+    app.services.meteredConnection.setState(false);
+    await flushPromises();
+    expect(await listStoredKeys(app)).toEqual(expect.arrayContaining(listCorridor(OTHER_TRACK)));
   });
 });

@@ -32,8 +32,10 @@ export function createTileOwners({
 }: TileOwnerDependencies) {
   const outingCorridor = createGrowingCorridor();
   const records = createOwnerRecords(tileStore, storage, services.errorLog);
+  const listOwners = () =>
+    describeOwners(sources, outingCorridor, services.meteredConnection.getState());
   const prefetch = createTilePrefetch(services, tileStore, () =>
-    describeOwners(sources, outingCorridor)
+    listOwners()
       .filter(({ isPrefetched }) => isPrefetched)
       .map(({ id }) => records.getRecord(id)?.tileKeys ?? []),
   );
@@ -47,7 +49,7 @@ export function createTileOwners({
 
   async function reconcileOwners(isSuperseded: () => boolean): Promise<void> {
     await Promise.all([tileStore.loadIndex(), records.loadRecords()]);
-    const owners = describeOwners(sources, outingCorridor);
+    const owners = listOwners();
     for (const owner of owners) {
       if (isSuperseded()) return;
       if (records.getRecord(owner.id)?.revision === owner.revision) continue;

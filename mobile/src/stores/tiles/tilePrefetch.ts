@@ -20,7 +20,7 @@ const MIN_FREE_SPACE_BYTES = 100e6;
 
 export type PrefetchServices = Pick<
   Services,
-  'clock' | 'connectivity' | 'errorLog' | 'files' | 'visibility'
+  'clock' | 'connectivity' | 'errorLog' | 'files' | 'meteredConnection' | 'visibility'
 >;
 
 /** Downloads what is missing or outdated along `track` at once. Rejects unless all is then stored. */
@@ -37,7 +37,7 @@ export async function downloadCorridor(tileStore: TileStore, track: Track): Prom
  * so it resumes after a kill. A failure is retried with exponential backoff.
  */
 export function createTilePrefetch(
-  { clock, connectivity, errorLog, files, visibility }: PrefetchServices,
+  { clock, connectivity, errorLog, files, meteredConnection, visibility }: PrefetchServices,
   tileStore: TileStore,
   getTileKeyLists: () => string[][],
 ) {
@@ -102,6 +102,9 @@ export function createTilePrefetch(
       if (isMet) requestRun();
     });
   }
+  meteredConnection.subscribe((isMetered) => {
+    if (!isMetered) requestRun();
+  });
 
   return { start: requestRun, isRunning };
 }
