@@ -1,5 +1,6 @@
 import type { PowerRestriction } from '../../power/powerRestriction';
 import type {
+  HazardLabel,
   KeepManeuver,
   Maneuver,
   StraightManeuver,
@@ -7,8 +8,6 @@ import type {
   TurnManeuver,
 } from '../maneuvers/maneuver';
 import type { FailureReason } from '../rerouting/searchRules';
-import type { HardestSection } from './hardestSection';
-import type { PathLabel } from './pathLabel';
 
 /** A maneuver at which the user can go wrong. It is announced ahead and signalled on the spot. */
 export type Decision = TurnManeuver | KeepManeuver | StraightManeuver | TurnaroundManeuver;
@@ -25,6 +24,21 @@ export interface AnnouncedDirection {
   bearingDeg: number;
   /** Relative to the user's course, right is positive. `null` while the course is unknown. */
   relativeDeg: number | null;
+}
+
+export interface PathLabel {
+  kind: 'name' | 'routeNumber';
+  text: string;
+}
+
+export interface HardestSection extends HazardLabel {
+  type: 'hardestSection';
+  /** From the user to the start of the section. */
+  distanceM: number;
+  /** The section is the hardest of the way to the route, and the route may have a harder one. */
+  isOnConnector?: boolean;
+  /** Set where a long route is known only for this distance ahead. */
+  lookaheadM?: number;
 }
 
 interface DecisionAnnouncement {

@@ -1,11 +1,8 @@
-import type { RestrictionKind, RestrictionManeuver, SlopeManeuver } from '../maneuvers/maneuver';
+import type { RestrictionManeuver, SlopeManeuver } from '../maneuvers/maneuver';
 import { getSnappedPosition } from '../progress/progressState';
 import type { GuidedRoute } from '../session/guidedRoute';
 import type { Session, SessionUpdate } from '../session/session';
 import type { Announcement, Notice } from './announcement';
-
-/** A restriction's kind, or a slope's class. */
-export type EarlyWarningKey = RestrictionKind | SlopeManeuver['classDeg'];
 
 function isEarlyWarning(warning: Notice): warning is RestrictionManeuver | SlopeManeuver {
   return warning.type === 'restriction' || (warning.type === 'slope' && warning.isSteepest);

@@ -1,16 +1,7 @@
 import { isHarder, type Hazard } from '../../analysis/hazard';
 import type { HazardLabel } from '../maneuvers/maneuver';
 import { getMatchedEndM, type GuidedRoute } from '../session/guidedRoute';
-
-export interface HardestSection extends HazardLabel {
-  type: 'hardestSection';
-  /** From the user to the start of the section. */
-  distanceM: number;
-  /** The section is the hardest of the way to the route, and the route may have a harder one. */
-  isOnConnector?: boolean;
-  /** Set where a long route is known only for this distance ahead. */
-  lookaheadM?: number;
-}
+import type { HardestSection } from './announcement';
 
 function isHarderLabel(label: HazardLabel, other: HazardLabel): boolean {
   if (label.hazard === other.hazard) return label.isForExperts && !other.isForExperts;

@@ -8,8 +8,9 @@ import {
 } from '@forcella/test/builders/guidedRoute';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { checkpointSchema, createCheckpoint } from '../session/checkpoint';
-import { alignSession, resumeSession, reverseSession } from '../session/session';
+import { checkpointSchema, createCheckpoint, resumeSession } from '../session/checkpoint';
+import { alignSession } from '../session/session';
+import { reverseSession } from '../session/reverseSession';
 
 // prettier-ignore
 const LINE = [[0, 0], [0, 1000]];

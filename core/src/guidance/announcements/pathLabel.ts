@@ -1,9 +1,4 @@
-import type { Decision } from './announcement';
-
-export interface PathLabel {
-  kind: 'name' | 'routeNumber';
-  text: string;
-}
+import type { Decision, PathLabel } from './announcement';
 
 /** Returns what the signs show for the way to take: a street's name, or else a trail's number. */
 export function getPathLabel(decision: Decision): PathLabel | null {

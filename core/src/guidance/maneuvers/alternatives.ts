@@ -1,5 +1,6 @@
 import type { WayKind, Way } from '../../ways/way';
 import type { RoutingProfile } from '../../model/activity';
+import { isStreet, PROMINENCE } from './prominence';
 import type { Exit, RouteJunction } from './routeJunctions';
 import { MAX_STRAIGHT_DEG } from './turnAngle';
 
@@ -8,22 +9,6 @@ const MAX_PARALLEL_DEG = 8;
 
 /** A route that bends more than 60° at a junction does not look like the way on. */
 const MAX_BEND_DEG = 60;
-
-/** How large a way looks on the ground. */
-export const PROMINENCE: Record<WayKind, number> = {
-  road: 3,
-  roundabout: 3,
-  street: 2,
-  service: 1,
-  track: 1,
-  path: 0,
-  steps: 0,
-  driveway: 0,
-};
-
-export function isStreet({ kind }: Way): boolean {
-  return PROMINENCE[kind] >= PROMINENCE.street;
-}
 
 /** Many driveways are mapped as plain service ways. On a route that uses one, they all count. */
 export function isDriveway({ approach, taken }: RouteJunction, { path: { kind } }: Exit): boolean {

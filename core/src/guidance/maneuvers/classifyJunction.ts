@@ -1,6 +1,7 @@
 import type { Way } from '../../ways/way';
 import type { RoutingProfile } from '../../model/activity';
-import { isAlternative, PROMINENCE } from './alternatives';
+import { isAlternative } from './alternatives';
+import { PROMINENCE } from './prominence';
 import type { Side } from './maneuver';
 import type { Exit, RouteJunction } from './routeJunctions';
 import { describeTurn, MAX_STRAIGHT_DEG } from './turnAngle';

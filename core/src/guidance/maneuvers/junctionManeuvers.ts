@@ -1,6 +1,7 @@
 import type { MappedStretch } from '../../map-matching/mappedStretches';
 import type { RoutingProfile } from '../../model/activity';
-import { isDriveway, PROMINENCE } from './alternatives';
+import { isDriveway } from './alternatives';
+import { PROMINENCE } from './prominence';
 import { classifyJunction } from './classifyJunction';
 import type { Maneuver, ManeuverBranch, Side } from './maneuver';
 import { listRouteJunctions, type RouteJunction } from './routeJunctions';

@@ -1,5 +1,5 @@
 import { getHazard, isHarder, type Hazard } from '../../analysis/hazard';
-import type { WayRange } from '../../analysis/ranges';
+import type { DistanceRange, WayRange } from '../../analysis/ranges';
 import { createTileLookup } from '../../analysis/tileLookup';
 import type { JunctionTile } from '../../junctions/junctionTile';
 import {
@@ -12,8 +12,10 @@ import {
 import { locateValue } from '../../math/locateValue';
 import { getRoutingProfile, type Activity } from '../../model/activity';
 import { findPermanentRestriction } from '../../ways/access';
-import { PROMINENCE } from './alternatives';
-import type { HazardSection } from './warningManeuvers';
+import { PROMINENCE } from './prominence';
+import type { HazardLabel } from './maneuver';
+
+export type HazardSection = DistanceRange & HazardLabel;
 
 /** Closer to the start, the announcement at the start is the last one. */
 const MIN_DISTANCE_FROM_START_M = 100;

@@ -2,7 +2,7 @@ import { getBounds, getBoundsCenter } from '../../geometry/bounds';
 import { listContinuations, type Branch } from '../../junctions/pathGraph';
 import type { NodeVisit } from '../../map-matching/mappedStretches';
 import type { Coordinate } from '../../model/track';
-import { PROMINENCE } from './alternatives';
+import { PROMINENCE } from './prominence';
 
 /** A larger ring is not seen as a whole, so each of its junctions stands alone. */
 const MAX_CIRCUMFERENCE_M = 250;

@@ -9,7 +9,7 @@ import {
 import type { NodeVisit } from '../../map-matching/mappedStretches';
 import type { Way } from '../../ways/way';
 import type { Coordinate } from '../../model/track';
-import { isStreet } from './alternatives';
+import { isStreet } from './prominence';
 import { findRoundabout, getExitNumber, isOnRing } from './roundabout';
 
 /** A user sees nodes within 12 m of each other as one junction, up to an extent of 24 m. */

@@ -1,4 +1,4 @@
-import { PROMINENCE } from './alternatives';
+import { PROMINENCE } from './prominence';
 import type { Maneuver } from './maneuver';
 
 /**

@@ -1,15 +1,13 @@
 import { MAX_INTERRUPTION_M } from '../../analysis/finding';
 import { getHazard, isHarder } from '../../analysis/hazard';
-import type { DistanceRange, WayRange } from '../../analysis/ranges';
+import type { WayRange } from '../../analysis/ranges';
 import type { RouteMatch } from '../../map-matching/matchRoute';
 import type { Activity } from '../../model/activity';
 import { getCoordinateAt } from '../../route-index/routeIndex';
 import type { SlicedTask } from '../../tasks/slicedTask';
 import { GRADE_LEVELS } from '../../ways/difficulty';
-import { createLastExitFinder } from './lastExit';
-import type { HazardLabel, Maneuver } from './maneuver';
-
-export type HazardSection = DistanceRange & HazardLabel;
+import { createLastExitFinder, type HazardSection } from './lastExit';
+import type { Maneuver } from './maneuver';
 
 /** A section begins with each hard stretch, and another within it only where it gets harder. */
 function listHazardSections(wayRanges: WayRange[], activity: Activity): HazardSection[] {

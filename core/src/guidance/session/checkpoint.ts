@@ -3,8 +3,9 @@ import { HAZARDS } from '../../analysis/hazard';
 import { announcementCursorSchema } from '../announcements/announcementCursor';
 import { daylightSchema } from '../arrival/daylight';
 import { paceSchema } from '../arrival/pace';
-import { progressCheckpointSchema } from '../progress/progressState';
-import type { Session } from './session';
+import { createProgressState, progressCheckpointSchema } from '../progress/progressState';
+import type { GuidedRoute } from './guidedRoute';
+import { alignSession, createSession, type Session, type SessionUpdate } from './session';
 
 const currentSchema = z.object({
   progress: progressCheckpointSchema,
@@ -45,4 +46,13 @@ export function createCheckpoint(session: Session): Checkpoint {
   const { distanceAlongM, trip, status } = session.progress;
   const progress = { distanceAlongM, trip, hasArrived: status === 'arrived' };
   return { progress, pace, cursor, daylight, announcedHazard, isRetracing };
+}
+
+export function resumeSession(route: GuidedRoute, checkpoint: Checkpoint): SessionUpdate {
+  const { progress, pace, ...announced } = checkpoint;
+  const session = createSession(createProgressState(route.routeIndex, progress), pace);
+  return {
+    session: alignSession(route, { ...session, ...announced }),
+    announcements: [{ type: 'resumed' }],
+  };
 }

@@ -7,7 +7,13 @@ import type { RouteIndex } from '../../route-index/routeIndex';
 import { createTimeProfile, type TimeProfile } from '../../statistics/timeProfile';
 import { isDecision, type Decision, type Notice } from '../announcements/announcement';
 import { isDanger, type Maneuver } from '../maneuvers/maneuver';
-import type { Milestone } from './milestones';
+
+/** A summit, hut or water source on the route, from the map or from the user's POIs. */
+export interface Milestone {
+  kind: 'peak' | 'hut' | 'water';
+  name: string | null;
+  distanceAlongM: number;
+}
 
 /** The part of guidance that does not change from fix to fix. All lists are in route order. */
 export interface GuidedRoute {

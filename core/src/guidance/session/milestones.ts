@@ -5,17 +5,10 @@ import { listVisits } from '../../route-index/visits';
 import { estimateRemainingSec } from '../arrival/pace';
 import type { Maneuver } from '../maneuvers/maneuver';
 import { getFinishM } from '../progress/trip';
-import type { GuidedRoute } from './guidedRoute';
+import type { GuidedRoute, Milestone } from './guidedRoute';
 import type { Session } from './session';
 
 const MAX_WATER_OFFSET_M = 50;
-
-/** A summit, hut or water source on the route, from the map or from the user's POIs. */
-export interface Milestone {
-  kind: 'peak' | 'hut' | 'water';
-  name: string | null;
-  distanceAlongM: number;
-}
 
 function convertToMilestones(maneuver: Maneuver): Milestone[] {
   if (maneuver.type !== 'landmark' && maneuver.type !== 'poi') return [];

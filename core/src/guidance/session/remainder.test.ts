@@ -1,10 +1,10 @@
 import { createRouteWithManeuvers, replaySession } from '@forcella/test/builders/guidedRoute';
 import { parsePoints, SHAPES, walkAlong } from '@forcella/test/builders/progress';
 import { describe, expect, it } from 'vitest';
-import { createCheckpoint } from './checkpoint';
+import { createCheckpoint, resumeSession } from './checkpoint';
 import { getInstruction } from './instruction';
 import { getRemainder } from './remainder';
-import { resumeSession, reverseSession } from './session';
+import { reverseSession } from './reverseSession';
 
 const [straight, loop, outAndBack] = [SHAPES.straight, SHAPES.loop, SHAPES.outAndBack].map(
   (shape) => createRouteWithManeuvers(parsePoints(shape)),

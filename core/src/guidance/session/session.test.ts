@@ -6,7 +6,8 @@ import {
 } from '@forcella/test/builders/guidedRoute';
 import { describe, expect, it } from 'vitest';
 import { getRemainder } from './remainder';
-import { reverseSession, startSession } from './session';
+import { startSession } from './session';
+import { reverseSession } from './reverseSession';
 
 const HOUR_SEC = 3600;
 // prettier-ignore

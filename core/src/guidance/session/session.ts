@@ -5,18 +5,15 @@ import {
   createAnnouncementCursor,
   type AnnouncementCursor,
 } from '../announcements/announcementCursor';
-import type { EarlyWarningKey } from '../announcements/earlyWarnings';
 import type { OffRouteReminder } from '../announcements/offRouteReminder';
 import type { Daylight } from '../arrival/daylight';
 import { INITIAL_PACE, type Pace } from '../arrival/pace';
-import {
-  createProgressState,
-  reverseProgress,
-  type ProgressState,
-} from '../progress/progressState';
-import { applyFix } from './applyFix';
-import type { Checkpoint } from './checkpoint';
+import type { RestrictionKind, SlopeManeuver } from '../maneuvers/maneuver';
+import { createProgressState, type ProgressState } from '../progress/progressState';
 import type { GuidedRoute } from './guidedRoute';
+
+/** A restriction's kind, or a slope's class. */
+type EarlyWarningKey = RestrictionKind | SlopeManeuver['classDeg'];
 
 /** All that changes during guidance. */
 export interface Session {
@@ -61,29 +58,6 @@ export function createSession(progress: ProgressState, pace: Pace): Session {
 export function startSession({ routeIndex }: GuidedRoute, pace = INITIAL_PACE): SessionUpdate {
   const session = createSession(createProgressState(routeIndex), pace);
   return { session, announcements: [{ type: 'started' }] };
-}
-
-export function resumeSession(route: GuidedRoute, checkpoint: Checkpoint): SessionUpdate {
-  const { progress, pace, ...announced } = checkpoint;
-  const session = createSession(createProgressState(route.routeIndex, progress), pace);
-  return {
-    session: alignSession(route, { ...session, ...announced }),
-    announcements: [{ type: 'resumed' }],
-  };
-}
-
-/** Continues `previous` on `reversedRoute`, from the last fix and at the same pace. */
-export function reverseSession(reversedRoute: GuidedRoute, previous: Session): SessionUpdate {
-  const progress = reverseProgress(reversedRoute.routeIndex, previous.progress);
-  const session = {
-    ...createSession(progress, previous.pace),
-    offRouteReminder: previous.offRouteReminder,
-  };
-  const { lastFix } = previous.progress.matcher;
-  const update = lastFix
-    ? applyFix(reversedRoute, session, lastFix)
-    : { session, announcements: [] };
-  return { ...update, announcements: [{ type: 'reversed' }, ...update.announcements] };
 }
 
 /** Continues `session` with rebuilt maneuvers for the same track. */

@@ -1,4 +1,4 @@
-import type { HardestSection } from '@forcella/core/guidance/announcements/hardestSection';
+import type { HardestSection } from '@forcella/core/guidance/announcements/announcement';
 import type {
   HazardLabel,
   LastExitManeuver,

@@ -2,8 +2,9 @@ import {
   isDecision,
   type Decision,
   type Notice,
+  type PathLabel,
 } from '@forcella/core/guidance/announcements/announcement';
-import { getPathLabel, type PathLabel } from '@forcella/core/guidance/announcements/pathLabel';
+import { getPathLabel } from '@forcella/core/guidance/announcements/pathLabel';
 import type { Maneuver } from '@forcella/core/guidance/maneuvers/maneuver';
 import type { TFunction } from 'i18next';
 import { formatHazardName } from './hazardText';

@@ -4,11 +4,11 @@ import type { ReroutingUpdate } from '@forcella/core/guidance/rerouting/reroutin
 import { applyFixWithRerouting } from '@forcella/core/guidance/rerouting/updateRerouting';
 import {
   alignSession,
-  resumeSession,
-  reverseSession,
   startSession,
   type SessionUpdate,
 } from '@forcella/core/guidance/session/session';
+import { reverseSession } from '@forcella/core/guidance/session/reverseSession';
+import { resumeSession } from '@forcella/core/guidance/session/checkpoint';
 import type { Reception } from '@forcella/core/location/availability';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import { isInWindow } from '@forcella/core/map-matching/routeWindows';
