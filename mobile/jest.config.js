@@ -47,6 +47,8 @@ function createProject(platform) {
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     // In Jest's sandbox, each lookup of a global is a slow call into Node.
     sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object'],
+    // As in Metro. The package's prebuilt `main` logs a deep-import warning when it loads.
+    moduleNameMapper: { '^react-native-webview$': 'react-native-webview/src/index.ts' },
     setupFiles: ['<rootDir>/jest/nativeModules.js'],
     transform: { '^.+\\.(m?js|ts|tsx)$': '<rootDir>/jest/transformer.js' },
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],

@@ -1,7 +1,7 @@
 import { getTurnAngleDeg } from '@forcella/core/geometry/angles';
 import { getBearingDeg, getDistanceM } from '@forcella/core/geometry/sphere';
 import type { Announcement, Decision } from '@forcella/core/guidance/announcements/announcement';
-import { isStreet } from '@forcella/core/guidance/maneuvers/alternatives';
+import { isStreet } from '@forcella/core/guidance/maneuvers/prominence';
 import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import {
   followBranch,

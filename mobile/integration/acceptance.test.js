@@ -77,11 +77,20 @@ describe('3. GPX round trip', () => {
 });
 
 describe('4. invalid GPX', () => {
-  it('refuses a text file renamed to .gpx, and adds nothing', async () => {
+  async function importTextFile() {
     const app = await launchApp();
     await app.tap('My Routes');
     await app.pickFile('Import GPX', 'list.gpx', 'Boots, map, tea');
+    return app;
+  }
+
+  it('refuses a text file renamed to .gpx', async () => {
+    const app = await importTextFile();
     expect(app.getText()).toContain('File is not valid GPX');
+  });
+
+  it('adds nothing from a refused file', async () => {
+    const app = await importTextFile();
     await app.tap('OK');
     expect(app.getText()).toContain(EMPTY_STATE_TEXT);
     await app.tap('POIs');
@@ -176,13 +185,27 @@ describe('8. recording after a kill', () => {
 });
 
 describe('9. location denied', () => {
-  it('explains with a settings button, and starts no recording', async () => {
+  async function recordWithoutPermission() {
     phone.grantedPermissions.clear();
     const app = await launchApp({ isFirstTracking: true });
     await app.tap('Record');
+    return app;
+  }
+
+  it('explains why it is needed', async () => {
+    const app = await recordWithoutPermission();
     expect(app.getText()).toContain('Forcella needs your location to record your track.');
+  });
+
+  it('has a button to the settings', async () => {
+    const app = await recordWithoutPermission();
     await app.tap('Open settings');
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts no recording', async () => {
+    const app = await recordWithoutPermission();
+    await app.tap('Open settings');
     expect(app.stores.recording.getState().session).toBeNull();
     expect(phone).toMatchObject({ locationWatch: null, notification: null });
   });
@@ -200,7 +223,7 @@ describe('10. shadow planner', () => {
 });
 
 describe('11. language', () => {
-  it('shows the tabs and the paywall in Italian', async () => {
+  it('shows the tabs in Italian', async () => {
     const app = await launchApp();
     await app.tap('Settings', /^Language/, 'Italiano');
     expect(app.listControls().slice(-4)).toEqual([
@@ -209,6 +232,11 @@ describe('11. language', () => {
       'Percorsi',
       'Impostazioni',
     ]);
+  });
+
+  it('shows the paywall in Italian', async () => {
+    const app = await launchApp();
+    await app.tap('Settings', /^Language/, 'Italiano');
     await app.tap(/^Forcella Pro/);
     expect(app.listControls(/^(Acquista a|Ripristina|Usa un codice)/)).toHaveLength(3);
   });

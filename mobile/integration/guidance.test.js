@@ -132,11 +132,17 @@ it('shows the Stop dialog above a sheet that a second tap opens', async () => {
   expect(app.listControls()).toContain('Instructions');
 });
 
-it('reverses the route with one tap after a wrong direction', async () => {
+it('shows a wrong direction', async () => {
   const { app, walker } = await startGuidance();
   await walker.walkTo(800);
   await walker.walkTo(640);
   expect(app.getText()).toContain('Wrong direction');
+});
+
+it('reverses the route with one tap after a wrong direction', async () => {
+  const { app, walker } = await startGuidance();
+  await walker.walkTo(800);
+  await walker.walkTo(640);
   await app.tap('Reverse route');
   expect(app.getText()).toContain('Turn right');
 });
@@ -149,10 +155,15 @@ it('drops the offline warning on arrival', async () => {
   expect(app.getText()).not.toContain('Offline.');
 });
 
-it('turns the overview button into the re-centre button and back', async () => {
+it('hides the overview button in the overview', async () => {
   const { app } = await startGuidance();
   await app.tap('Show the whole route');
   expect(app.listControls()).not.toContain('Show the whole route');
+});
+
+it('shows the overview button again after Re-centre', async () => {
+  const { app } = await startGuidance();
+  await app.tap('Show the whole route');
   await app.tap('Re-centre');
   expect(app.listControls()).toContain('Show the whole route');
 });
@@ -209,11 +220,20 @@ describe('with the screen off and no component mounted', () => {
     return { app, walker };
   }
 
-  it('announces a turn by voice, vibration and notification', async () => {
+  it('speaks a turn', async () => {
     const { app, walker } = await startInBackground();
     await walker.walkTo(380);
     expect(app.getSpokenTexts()).toContain('In 25 metres, turn left.');
+  });
+
+  it('shows a turn in the notification', async () => {
+    const { app, walker } = await startInBackground();
+    await walker.walkTo(380);
     expect(phone.notification.title).toMatch(/^[23]\d\sm · Turn left$/);
+  });
+
+  it('vibrates at a turn', async () => {
+    const { app, walker } = await startInBackground();
     await walker.walkTo(398);
     expect(phone.vibrations).toContainEqual(LEFT_PATTERN_MS);
   });
@@ -288,10 +308,15 @@ describe('a location permission that is revoked on the way', () => {
     });
   }
 
-  it('is explained, with a button to the settings', async () => {
+  it('is explained', async () => {
     const { app } = await revokeOnTheWay();
     await returnToGuidance(app);
     expect(app.getText()).toContain('There are no instructions without it.');
+  });
+
+  it('has a button to the settings', async () => {
+    const { app } = await revokeOnTheWay();
+    await returnToGuidance(app);
     await app.tap('Open settings');
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });

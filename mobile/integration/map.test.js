@@ -86,24 +86,46 @@ describe('a notice', () => {
     expect(app.getText()).toContain('The map does not cover this area');
   });
 
-  it('leads to the coverage of a premium map that was chosen outside it', async () => {
+  async function choosePremiumMapOutsideCoverage() {
     const app = await launchApp({ isPro: true });
     await app.map.panTo(OUTSIDE_COVERAGE, { zoom: 12 });
     await app.tap('Map layers', /\(sample\)/);
+    return app;
+  }
+
+  it('says that a premium map does not cover the view', async () => {
+    const app = await choosePremiumMapOutsideCoverage();
     expect(app.getText()).toContain('does not cover this area');
+  });
+
+  it('leads to the coverage of a premium map that was chosen outside it', async () => {
+    const app = await choosePremiumMapOutsideCoverage();
     await app.tap('Show');
     expect(app.getText()).not.toContain('does not cover this area');
     expect(containsCoordinate(app.map.getViewState().bounds, ORIGIN)).toBe(true);
   });
 
-  it('leads to the coverage once a server that was down at the first launch responds', async () => {
+  async function launchWithServerDown() {
     const app = installApp();
     app.network.setFault(/./, NETWORK_FAULTS.connectionRefused);
     await app.openApp();
+    return app;
+  }
+
+  it('starts at zoom 5 while the coverage is unknown', async () => {
+    const app = await launchWithServerDown();
     expect(app.map.getViewState().zoom).toBe(5);
+  });
+
+  it('reports a server that does not respond', async () => {
+    const app = await launchWithServerDown();
     await app.relaunchApp();
     expect(app.getText()).toContain('The map server is not responding');
+  });
 
+  it('leads to the coverage once a server that was down at the first launch responds', async () => {
+    const app = await launchWithServerDown();
+    await app.relaunchApp();
     app.network.clearFault();
     await app.holdPosition(10);
     expect(app.map.getViewState().zoom).toBeGreaterThan(10);

@@ -78,20 +78,34 @@ describe('renaming', () => {
 });
 
 describe('import and export', () => {
-  it('imports the file that launched the app, and draws its route', async () => {
+  it('imports the file that launched the app', async () => {
     phone.initialUrl = writeExternalFile('walk.gpx', createGpxText({ routes: [createGpxRoute()] }));
     const app = await launchApp();
     expect(app.listControls()).toContain('Navigate');
+  });
+
+  it('draws the route of the file that launched the app', async () => {
+    phone.initialUrl = writeExternalFile('walk.gpx', createGpxText({ routes: [createGpxRoute()] }));
+    const app = await launchApp();
     expect(app.map.listLayerIds()).toContain('route-line');
   });
 
-  it('imports a track with no elevation offline, and fills it once the phone is online', async () => {
+  async function importOfflineWithoutElevations() {
     const track = (await requestTrack('stOswin', 'chapel')).map(({ lat, lon }) => ({ lat, lon }));
     const app = await launchApp({ isOnline: false });
     await app.tap('My Routes');
     const text = createGpxText({ routes: [createGpxRoute({ track })] });
     await app.pickFile('Import GPX', 'tour.gpx', text);
+    return app;
+  }
+
+  it('imports a track with no elevations offline', async () => {
+    const app = await importOfflineWithoutElevations();
     expect(app.getText()).toContain('No elevation data');
+  });
+
+  it('adds the missing elevations once the phone is online', async () => {
+    const app = await importOfflineWithoutElevations();
     await app.setOnline(true);
     expect(app.listLabels()).toContainEqual(expect.stringMatching(/^Elevation profile/));
   });

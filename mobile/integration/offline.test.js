@@ -33,10 +33,15 @@ describe('a pack that is half downloaded', () => {
     expect(app.getText()).toContain('Available offline');
   }
 
-  it('fails after its retries, and stops requesting tiles', async () => {
+  it('fails after its retries', async () => {
     const app = await downloadHalf();
     await failRequests(app);
     expect(app.getText()).toContain('Download failed');
+  });
+
+  it('stops requesting tiles once it has failed', async () => {
+    const app = await downloadHalf();
+    await failRequests(app);
     expect(phone.packs).toMatchObject([{ isActive: false }]);
   });
 
@@ -57,41 +62,59 @@ describe('a pack that is half downloaded', () => {
     await expectCompletionOfSamePack(app);
   });
 
-  it('waits while the phone is offline, and resumes by itself', async () => {
+  it('waits while the phone is offline', async () => {
     const app = await downloadHalf();
     await app.setOnline(false);
     await failRequests(app);
     expect(app.getText()).toContain('Waiting for a connection');
+  });
+
+  it('resumes when the connection returns', async () => {
+    const app = await downloadHalf();
+    await app.setOnline(false);
+    await failRequests(app);
     await app.setOnline(true);
     await expectCompletionOfSamePack(app);
   });
 
-  it('stays paused through a kill, until Resume', async () => {
+  it('stays paused through a kill', async () => {
     const app = await downloadHalf();
     await app.tap(/^Pause/);
     await app.relaunchApp();
     expect(phone.packs).toMatchObject([{ isActive: false }]);
+  });
+
+  it('completes after a pause, a kill and Resume', async () => {
+    const app = await downloadHalf();
+    await app.tap(/^Pause/);
+    await app.relaunchApp();
     await app.tap('Settings', /^Offline regions/, /^Resume/);
     await expectCompletionOfSamePack(app);
   });
 });
 
-it("guides with a region's junction instructions after a cold start offline", async () => {
+async function openRouteInRegionOffline() {
   const track = await requestTrack('stOswin', 'chapel', 'larchHut');
   const app = await launchApp({ isPro: true, position: track[0] });
   await startRegionDownload(app, PLACES.stOswin, 11);
   await advancePack(app, 100);
   await app.setOnline(false);
-  // Saved offline, the route has only the region's tiles.
   await app.addRoute({ track });
   await app.relaunchApp();
   await app.tap('My Routes', /^Ridge/);
-  expect(app.getText()).toContain('Offline map downloaded');
+  return { app, track };
+}
 
+it("reports a route's map as downloaded after a cold start offline", async () => {
+  const { app } = await openRouteInRegionOffline();
+  expect(app.getText()).toContain('Offline map downloaded');
+});
+
+it("guides with a region's junction instructions after a cold start offline", async () => {
+  const { app, track } = await openRouteInRegionOffline();
   await app.tap('Navigate');
   await app.moveToBackground();
   await app.walkPath(track, { intervalSec: 5 });
-  // Only junction tiles know the name of a path.
   expect(app.getSpokenTexts()).toContainEqual(expect.stringContaining(' onto '));
 });
 

@@ -13,10 +13,15 @@ if (phone.isAndroid) {
       return app;
     }
 
-    it('leads to its settings page, and does not start', async () => {
+    it('leads to its settings page', async () => {
       const app = await tapNavigate();
       await app.tap('Open settings');
       expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.BATTERY_SAVER_SETTINGS');
+    });
+
+    it('does not start after Open settings', async () => {
+      const app = await tapNavigate();
+      await app.tap('Open settings');
       expect(app.stores.outing.getState().status).toBe('idle');
     });
 
@@ -53,19 +58,30 @@ describe('Navigate with notifications refused', () => {
   }
 });
 
-it('runs the compass at a rest, and not while the user follows the route', async () => {
+it('does not run the compass while the user follows the route', async () => {
   const { app, walker } = await startGuidance();
   await walker.walkTo(60);
   expect(phone.isCompassRunning).toBe(false);
+});
+
+it('runs the compass at a rest', async () => {
+  const { app, walker } = await startGuidance();
+  await walker.walkTo(60);
   await app.holdPosition(30);
   expect(phone.isCompassRunning).toBe(true);
+});
+
+it('sounds no alert while guidance runs in the background', async () => {
+  const { app, walker } = await startGuidance();
+  await app.moveToBackground();
+  await walker.walkTo(300);
+  expect(phone.getDueAlert()).toBeNull();
 });
 
 it('sounds an alert three minutes after the system has killed guidance', async () => {
   const { app, walker } = await startGuidance();
   await app.moveToBackground();
   await walker.walkTo(300);
-  expect(phone.getDueAlert()).toBeNull();
   await app.killApp();
   jest.setSystemTime(Date.now() + 3 * 60_000);
   expect(phone.getDueAlert().title).toBe('Navigation has stopped');

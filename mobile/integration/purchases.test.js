@@ -62,10 +62,15 @@ describe('a purchase', () => {
     expect(app.stores.entitlement.getState().pro).toBe(true);
   });
 
-  it('reports a failure until the retry succeeds', async () => {
+  it('reports a failure', async () => {
     const app = await tapSlopeOverlay();
     await requestFromStore(app, /^Buy for/, new Error('Billing unavailable'));
     expect(app.getText()).toContain('The purchase did not go through');
+  });
+
+  it('withdraws the failure once a retry succeeds', async () => {
+    const app = await tapSlopeOverlay();
+    await requestFromStore(app, /^Buy for/, new Error('Billing unavailable'));
     await requestFromStore(app, /^Buy for/, PENDING);
     expect(app.getText()).not.toContain('The purchase did not go through');
   });

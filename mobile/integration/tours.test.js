@@ -53,23 +53,42 @@ it.each(Object.keys(NETWORK_FAULTS))(
   },
 );
 
+it("confirms a tour's download", async () => {
+  const { app } = await openShortTour();
+  await app.tap('Download');
+  expect(app.getText()).toContain('Tour downloaded');
+});
+
 it('lists only the downloaded tour while offline', async () => {
   const { app, tour } = await openShortTour();
   await app.tap('Download');
-  expect(app.getText()).toContain('Tour downloaded');
   await app.setOnline(false);
   await app.relaunchApp();
   await app.tap('Tours');
   expect(app.listControls(TOUR_ROW)).toEqual([expect.stringContaining(tour.name)]);
 });
 
-it('lists a tour as downloaded only once its tiles are stored', async () => {
+async function downloadWithoutPathTiles() {
   const app = await openTours();
   app.network.setFault(/junctions/, NETWORK_FAULTS.connectionRefused);
   await app.tap(TOUR_ROW, /^Tour not available offline/);
+  return app;
+}
+
+it('reports the directions as not ready while path tiles are missing', async () => {
+  const app = await downloadWithoutPathTiles();
   expect(app.getText()).toContain('Directions not ready offline');
+});
+
+it('lists a tour as partly downloaded while path tiles are missing', async () => {
+  const app = await downloadWithoutPathTiles();
   await app.tap('Back');
   expect(app.getText()).toContain('Partly downloaded');
+});
+
+it('lists a tour as downloaded once its tiles are stored', async () => {
+  const app = await downloadWithoutPathTiles();
+  await app.tap('Back');
   app.network.clearFault();
   await app.holdPosition(120);
   expect(app.getText()).toMatch(/^Downloaded$/m);

@@ -136,9 +136,13 @@ describe('offline', () => {
     expect(mapStyle.sources.austria.bounds).toEqual(PREMIUM_REGION.bounds);
   });
 
-  it('replaces a premium map from another region, and says so', async () => {
+  it('replaces a premium map from another region', async () => {
     const { mapStyle } = await renderOffline(PLAIN_LON);
     expect(mapStyle.sources.austria).toBeUndefined();
+  });
+
+  it('says that a premium map is not downloaded here', async () => {
+    await renderOffline(PLAIN_LON);
     expect(screen.getByText('Topo is not downloaded here.')).toBeTruthy();
   });
 

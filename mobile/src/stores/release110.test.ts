@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { launchGuidance } from '@forcella/test/builders/runningGuidance';
 import { flushPromises, launchStores } from '@forcella/test/builders/stores';
+import { testReleasedLibrary } from '@forcella/test/contract/releasedLibraryContract';
 import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
 import { createFakeServices } from '@forcella/test/fakes/fakeServices';
 import phone from '@forcella/test/fixtures/phone-1.1.0.json';
@@ -54,22 +55,7 @@ describe.each([
     ({ services, stores } = await launchApp());
   });
 
-  it('lists the four committed routes', () => {
-    const types = stores.routes.getState().summaries.map(({ type }) => type);
-    expect(types.sort()).toEqual(['imported', 'planned', 'recorded', 'saved']);
-  });
-
-  it('has a track with its elevations, times and break', async () => {
-    const { track } = (await stores.routes.getRoute('recorded')).value;
-    expect(track).toHaveLength(501);
-    expect(track[100]).toEqual({
-      lat: 46.5044966,
-      lon: 11.5,
-      ele: 1100,
-      timestampMs: Date.UTC(2027, 5, 1, 0, 8, 20),
-      isAfterBreak: true,
-    });
-  });
+  testReleasedLibrary(() => stores);
 
   it.each([
     [
@@ -97,10 +83,6 @@ describe.each([
 
   it('has the POI', () => {
     expect(stores.pois.getState().pois).toMatchObject([{ name: 'Spring', note: 'Cold' }]);
-  });
-
-  it('has the rating', () => {
-    expect(stores.tours.ratings.getState().get('t1')).toBe(4);
   });
 
   it('has the settings', () => {
@@ -166,10 +148,15 @@ describe('a phone of release 1.1.0', () => {
     expect(stores.tileStore.hasTiles(Object.keys(phone.tileFiles))).toBe(true);
   });
 
-  it('reads every document, and adds nothing to the stored error log', async () => {
-    const { services, stores } = await launchPhone();
+  it('reads every document', async () => {
+    const { stores } = await launchPhone();
     await stores.tileOwners.waitUntilCurrent();
     expect([...stores.unreadableNames.getState()]).toEqual([]);
+  });
+
+  it('adds nothing to the stored error log', async () => {
+    const { services, stores } = await launchPhone();
+    await stores.tileOwners.waitUntilCurrent();
     expect(await services.errorLog.readEntries()).toEqual([STORED_LOG_ENTRY]);
   });
 

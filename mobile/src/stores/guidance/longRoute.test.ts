@@ -44,12 +44,21 @@ describe('a route of 450 km', () => {
     expect(app.getSpokenTexts().join(' ')).toContain('Hardest part of the next 160 kilometres');
   });
 
-  it('warns after 430 km, and has released the first window', async () => {
+  async function walkIntoLastWindow() {
     const app = await startOnLongRoute();
     await app.walkPath([0, 429_800], [0, 429_810]);
     await app.waitForHazard('T5');
     await app.walkPath([0, 429_810], [0, 429_990]);
+    return app;
+  }
+
+  it('warns after 430 km', async () => {
+    const app = await walkIntoLastWindow();
     expect(app.getSpokenTexts().at(-1)).toContain('in 50 metres, demanding alpine section, T5');
+  });
+
+  it('releases the first window', async () => {
+    const app = await walkIntoLastWindow();
     expect(app.listHazards()).toEqual(['T5']);
   });
 });

@@ -121,11 +121,17 @@ describe('downloading', () => {
     expect(http.getBytes).not.toHaveBeenCalled();
   });
 
-  it('waits while offline and continues by itself', async () => {
+  it('waits while offline', async () => {
     const { services, getStates, passTime } = await launchWithRegion();
     services.connectivity.setState(false);
     await passTime(2000);
     expect(getStates()).toEqual(['queued']);
+  });
+
+  it('continues when the connection returns', async () => {
+    const { services, passTime } = await launchWithRegion();
+    services.connectivity.setState(false);
+    await passTime(2000);
     services.connectivity.setState(true);
     await flushPromises();
     expect(countActivePacks()).toBe(1);
@@ -181,10 +187,15 @@ describe('failures', () => {
     });
   });
 
-  it('fails within 6 minutes when a pack stalls with no error, and completes after Retry', async () => {
-    const { store, id, getStates, passTime } = await launchWithRegion();
+  it('fails within 6 minutes when a pack stalls with no error', async () => {
+    const { getStates, passTime } = await launchWithRegion();
     await passTime(360);
     expect(getStates()).toEqual(['failed']);
+  });
+
+  it('completes a failed region after Retry', async () => {
+    const { store, id, getStates, passTime } = await launchWithRegion();
+    await passTime(360);
     store.resumeRegion(id);
     await flushPromises();
     await completePack();
