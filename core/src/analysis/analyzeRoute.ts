@@ -70,7 +70,11 @@ export function* analyzeRoute(
   const difficultyRanges = intersectRanges(unclippedDifficulty.ranges, [window]);
   const difficulty = createBreakdown(difficultyRanges, DIFFICULTY_CLASSES);
   const bans = yield* scaleProgress(listBanFindings(ways, match), 0.8, 0.85);
-  const sanctuaryTask = listSanctuaryFindings(unclippedWays.samples, tiles, { activity, date, window });
+  const sanctuaryTask = listSanctuaryFindings(unclippedWays.samples, tiles, {
+    activity,
+    date,
+    window,
+  });
   const sanctuaries = yield* scaleProgress(sanctuaryTask, 0.85, 0.9);
   const terrainTask = isOnSnow(activity)
     ? analyzeSnowTerrain(samples, terrain)

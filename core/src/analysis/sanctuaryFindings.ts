@@ -34,5 +34,7 @@ export function* listSanctuaryFindings(
   );
   return groupRanges(entries.flat())
     .filter(({ ranges }) => sumLengthsM(mergeRanges(ranges)) >= MIN_CROSSING_M)
-    .flatMap(({ subject, ranges }) => createFindings(subject, intersectRanges(mergeRanges(ranges), [window])));
+    .flatMap(({ subject, ranges }) =>
+      createFindings(subject, intersectRanges(mergeRanges(ranges), [window])),
+    );
 }

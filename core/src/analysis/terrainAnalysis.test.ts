@@ -24,7 +24,9 @@ const SKIS = { activity: 'skiTouring', terrain };
 function analyzeInTwoWindows(points, borderM, tiles, options) {
   const route = createRoute(points);
   const windows = [createRouteWindow(route, 0, borderM), createRouteWindow(route, borderM)];
-  return joinAnalyses(windows.map((window) => analyzePoints(points, tiles, { ...options, window })));
+  return joinAnalyses(
+    windows.map((window) => analyzePoints(points, tiles, { ...options, window })),
+  );
 }
 
 describe('steep ground', () => {

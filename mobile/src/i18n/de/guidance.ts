@@ -154,7 +154,8 @@ export const guidance: typeof english = {
     missingJunctions: 'Wegdaten fehlen. Ansagen können ausbleiben.',
     storage:
       'Dein Fortschritt lässt sich nicht speichern. Gib Speicher frei und lass die App laufen.',
-    speech: 'Die Sprachausgabe funktioniert nicht. Installiere in den Handy-Einstellungen eine deutsche Stimme.',
+    speech:
+      'Die Sprachausgabe funktioniert nicht. Installiere in den Handy-Einstellungen eine deutsche Stimme.',
     backgroundOff:
       'Der Standort im Hintergrund ist aus. Bei ausgeschaltetem Bildschirm pausiert die Navigation.',
     foregroundService:

@@ -149,7 +149,8 @@ export const guidance = {
     unknownSlopes: 'Terrain data is missing, so steep slopes may not be announced.',
     missingJunctions: 'Path data could not be loaded, so some forks may not be announced.',
     storage: 'Your progress cannot be saved. Free up storage and keep the app running.',
-    speech: 'The voice is not working. Install an English voice in your phone’s text-to-speech settings.',
+    speech:
+      'The voice is not working. Install an English voice in your phone’s text-to-speech settings.',
     backgroundOff:
       'Background location is off in Settings, so navigation pauses with the screen off.',
     foregroundService: 'Forcella cannot run with the screen off right now. Keep the screen on.',

@@ -152,7 +152,8 @@ export const guidance: typeof english = {
     unknownSlopes: 'Mancano i dati del terreno: i pendii ripidi potrebbero non essere segnalati.',
     missingJunctions: 'Sentieri non caricati: può mancare qualche indicazione.',
     storage: 'Impossibile salvare i progressi. Libera spazio e non chiudere l’app.',
-    speech: 'La voce non funziona. Installa una voce italiana nelle impostazioni di sintesi vocale.',
+    speech:
+      'La voce non funziona. Installa una voce italiana nelle impostazioni di sintesi vocale.',
     backgroundOff:
       'La posizione in background è disattivata: a schermo spento la navigazione va in pausa.',
     foregroundService:
