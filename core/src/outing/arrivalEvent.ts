@@ -6,6 +6,14 @@ const MAX_DEPARTURE_SPEEDS_MPS: Record<RoutingProfile, number> = { hike: 5, mtb:
 /** A skier leaves a summit much faster than a walker. */
 const MAX_SKIING_SPEED_MPS = 20;
 
+export function isDriving(activity: Activity, speedMps: number): boolean {
+  const maxSpeedMps =
+    activity === 'skiTouring'
+      ? MAX_SKIING_SPEED_MPS
+      : MAX_DEPARTURE_SPEEDS_MPS[getRoutingProfile(activity)];
+  return speedMps > maxSpeedMps;
+}
+
 interface ArrivalChange {
   wasArrived: boolean;
   isArrived: boolean;
@@ -22,9 +30,5 @@ export function getArrivalEvent({
 }: ArrivalChange): OutingEvent | null {
   if (isArrived === wasArrived) return null;
   if (isArrived) return 'destinationReached';
-  const maxSpeedMps =
-    activity === 'skiTouring'
-      ? MAX_SKIING_SPEED_MPS
-      : MAX_DEPARTURE_SPEEDS_MPS[getRoutingProfile(activity)];
-  return speedMps > maxSpeedMps ? null : 'recordingStarted';
+  return isDriving(activity, speedMps) ? null : 'recordingStarted';
 }

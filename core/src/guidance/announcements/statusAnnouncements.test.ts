@@ -112,3 +112,30 @@ it('tells a user who turns back early on an out-and-back so, and how far it is n
     { type: 'remainder', distanceM: expect.closeTo(900, -2) },
   ]);
 });
+
+it('corrects only the distance for a user who rejoins an out-and-back on the way home', () => {
+  const outAndBack = createRouteWithManeuvers(parsePoints(SHAPES.outAndBack));
+  const fixes = createWalk(parsePoints('0,0 600,0 600,200 1500,200 1500,0 1300,0'));
+  expect(replaySession(outAndBack, fixes).announcements.slice(-2)).toMatchObject([
+    { type: 'rejoined' },
+    { type: 'remainder', distanceM: expect.closeTo(1450, -1) },
+  ]);
+});
+
+describe('in the wrong direction', () => {
+  const listTypes = (points) =>
+    replayPath(parsePoints(points))
+      .filterByType('decisionAhead', 'decisionReached', 'wrongDirection')
+      .map(({ type }) => type);
+
+  it('announces no turn that the user moves away from', () => {
+    const bikeRoute = createRouteWithManeuvers(PATHS.route, [createTurn(500, 'left')], 'mtb');
+    const fixes = createWalk(parsePoints('0,0 0,500 -200,500 0,500 0,300'), { speedMps: 5 });
+    expect(replaySession(bikeRoute, fixes).announcements.at(-1).type).toBe('wrongDirection');
+  });
+
+  it('announces a turn 40 m after the user has turned forward again', () => {
+    const types = listTypes('0,0 0,500 -200,500 0,500 0,460 0,500');
+    expect(types.slice(types.indexOf('wrongDirection'))).toContain('decisionReached');
+  });
+});

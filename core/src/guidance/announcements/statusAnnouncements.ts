@@ -84,6 +84,8 @@ function applyEvent(route: GuidedRoute, session: Session, event: ProgressEvent):
       return { ...session, offRouteReminder: null };
     case 'positionJumped':
       return { ...session, cursor: rearmCursor(session.cursor, distanceAlongM) };
+    case 'legCorrected':
+      return { ...session, isRemainderAnnounced: false };
     case 'arrived':
       return { ...session, daylight: null, announcedHazard: null, isRemainderAnnounced: false };
     default:
@@ -108,8 +110,6 @@ export function announceProgressEvents(
     case 'wrongDirectionDetected':
       return { session, announcements: [{ type: 'wrongDirection' }] };
     case 'turnedAround':
-      // While the position was not known, this corrects a guess and the user has not turned.
-      if (!session.isRemainderAnnounced) return { session, announcements: [] };
       return { session, announcements: [{ type: event }, describeRemainder(route, session)] };
     case 'directionCorrected':
     case 'arrived':

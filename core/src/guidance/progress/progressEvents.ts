@@ -1,5 +1,6 @@
 import { isOnStretch } from '../../route-index/projection';
 import { isAlongPass, isJump, isOverlap } from './overlap';
+import { PARAMETERS } from './parameters';
 import { getSnappedPosition, type ProgressState } from './progressState';
 
 export type ProgressEvent =
@@ -12,9 +13,11 @@ export type ProgressEvent =
   | 'positionJumped'
   /** That part is the same path in the other direction: the user has turned back early. */
   | 'turnedAround'
+  /** The same jump from a leg that was followed for less than `proximityM`: it was a wrong guess. */
+  | 'legCorrected'
   | 'arrived';
 
-function hasTurnedAround(previous: ProgressState, next: ProgressState): boolean {
+function hasChangedLeg(previous: ProgressState, next: ProgressState): boolean {
   const from = previous.matcher.match?.pass;
   const to = next.matcher.match?.pass;
   if (!from || !to || previous.status !== 'onRoute' || next.status !== 'onRoute') return false;
@@ -27,7 +30,9 @@ function listPositionEvents(previous: ProgressState, next: ProgressState): Progr
   const isNewTrip = previous.trip === null || previous.status === 'arrived';
   if (isNewTrip || previous.status === 'approaching') return ['routeJoined'];
   if (!isJump(previous.distanceAlongM, next.distanceAlongM)) return [];
-  return hasTurnedAround(previous, next) ? ['positionJumped', 'turnedAround'] : ['positionJumped'];
+  if (!hasChangedLeg(previous, next)) return ['positionJumped'];
+  const followedM = previous.distanceAlongM - previous.matcher.followedFromM;
+  return ['positionJumped', followedM < PARAMETERS.proximityM ? 'legCorrected' : 'turnedAround'];
 }
 
 /** Returns what happened between two consecutive states, in the order in which it happened. */

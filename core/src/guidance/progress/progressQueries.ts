@@ -1,7 +1,8 @@
-import type { RouteIndex } from '../../route-index/routeIndex';
+import { getTurnAngleDeg } from '../../geometry/angles';
+import { getBearingDegAt, type RouteIndex } from '../../route-index/routeIndex';
 import { isJump } from './overlap';
 import { PARAMETERS } from './parameters';
-import type { ProgressState } from './progressState';
+import { getSnappedPosition, type ProgressState } from './progressState';
 
 /** Whether the user has yet to set out, so that either direction of the route may suit them. */
 export function isStarting({ trip, distanceAlongM }: ProgressState): boolean {
@@ -29,4 +30,12 @@ export function isPositionKnown(routeIndex: RouteIndex, state: ProgressState): b
   return (
     !isAmbiguous || isAtStart || distanceAlongM - matcher.followedFromM >= PARAMETERS.proximityM
   );
+}
+
+/** Whether the user is on the line with a course over 90° from the route's. The status lags this. */
+export function isMovingBackward(routeIndex: RouteIndex, state: ProgressState): boolean {
+  const courseDeg = state.matcher.lastFix?.motion.courseDeg ?? null;
+  if (courseDeg === null || !getSnappedPosition(state)) return false;
+  const bearingDeg = getBearingDegAt(routeIndex, state.distanceAlongM);
+  return Math.abs(getTurnAngleDeg(courseDeg, bearingDeg)) > 90;
 }

@@ -13,12 +13,13 @@ import { announceSunset } from '../announcements/sunsetAnnouncement';
 import { getLeadDistances } from '../announcements/timing';
 import { updatePace } from '../arrival/pace';
 import { listProgressEvents } from '../progress/progressEvents';
-import { isStartingAtEnd } from '../progress/progressQueries';
+import { isMovingBackward, isStartingAtEnd } from '../progress/progressQueries';
 import { getSnappedPosition, getWayToRoute } from '../progress/progressState';
 import { updateProgress } from '../progress/updateProgress';
 import type { GuidedRoute } from './guidedRoute';
 import { updatePassedM } from './instruction';
 import { getRemainder } from './remainder';
+import { hasReachedSummit, isReturning } from './returnTrip';
 import type { Session, SessionUpdate } from './session';
 
 function trackManeuvers(
@@ -31,10 +32,15 @@ function trackManeuvers(
     return { session, announcements: [] };
   }
   const { distanceAlongM } = progress;
+  const movedCursor = moveCursor(session.cursor, distanceAlongM);
+  // The status lasts about 50 m beyond a turnaround, and a turn within those must be spoken.
+  if (progress.status === 'wrongDirection' && isMovingBackward(route.routeIndex, progress)) {
+    return { session: { ...session, cursor: movedCursor }, announcements: [] };
+  }
   const leads = getLeadDistances(route.profile, motion.speedMps, fix.accuracyM);
   const { cursor, announcements } = announceManeuvers(
     { route, distanceAlongM, timestampMs: fix.timestampMs, leads },
-    moveCursor(session.cursor, distanceAlongM),
+    movedCursor,
   );
   return { session: { ...session, cursor }, announcements };
 }
@@ -75,11 +81,15 @@ export function applyFix(
   const announcements: Announcement[] = [];
   if (filteredFix.quality !== 'usable') return { session: previous, announcements };
 
-  const progress = updateProgress(route.routeIndex, previous.progress, filteredFix);
+  const { pendingReturn } = previous;
+  const progress = updateProgress(route.routeIndex, pendingReturn ?? previous.progress, filteredFix);
+  if (pendingReturn || isReturning(route, previous, progress)) {
+    return { session: { ...previous, pendingReturn: progress }, announcements };
+  }
   const events = listProgressEvents(previous.progress, progress);
   const passedM = updatePassedM(previous.passedM, progress.distanceAlongM);
   const isRetracing = previous.isRetracing && getWayToRoute(progress) !== null;
-  let session: Session = { ...previous, progress, passedM, isRetracing };
+  let session: Session = { ...previous, progress, passedM, isRetracing, hasReachedSummit: hasReachedSummit(route, previous, progress) };
 
   function applyUpdate(update: SessionUpdate): void {
     session = update.session;

@@ -17,6 +17,7 @@ const currentSchema = z.object({
   daylight: daylightSchema.nullable(),
   announcedHazard: z.enum(HAZARDS).nullable(),
   isRetracing: z.boolean().default(false),
+  hasReachedSummit: z.boolean().default(false),
 });
 
 /** What guidance needs to resume after a kill. All else is rebuilt from the next fixes. */
@@ -36,16 +37,17 @@ const version1Schema = currentSchema
       progress: { ...progress, trip: stage === 'approaching' ? null : trip },
       announcedHazard: null,
       isRetracing: false,
+      hasReachedSummit: false,
     };
   });
 
 export const checkpointSchema = z.union([currentSchema, version1Schema]);
 
 export function createCheckpoint(session: Session): Checkpoint {
-  const { pace, cursor, daylight, announcedHazard, isRetracing } = session;
+  const { pace, cursor, daylight, announcedHazard, isRetracing, hasReachedSummit } = session;
   const { distanceAlongM, trip, status } = session.progress;
   const progress = { distanceAlongM, trip, hasArrived: status === 'arrived' };
-  return { progress, pace, cursor, daylight, announcedHazard, isRetracing };
+  return { progress, pace, cursor, daylight, announcedHazard, isRetracing, hasReachedSummit };
 }
 
 export function resumeSession(route: GuidedRoute, checkpoint: Checkpoint): SessionUpdate {

@@ -1,6 +1,8 @@
+import { isOnSnow } from '../../analysis/hazard';
 import type { WayRange } from '../../analysis/ranges';
 import { createRouteWindow, type RouteWindow } from '../../map-matching/routeWindows';
 import { findFirstIndex } from '../../math/findFirstIndex';
+import { findMinimum } from '../../math/findMinimum';
 import { getRoutingProfile, type Activity, type RoutingProfile } from '../../model/activity';
 import type { Poi } from '../../model/poi';
 import type { RouteIndex } from '../../route-index/routeIndex';
@@ -21,6 +23,8 @@ export interface GuidedRoute {
   activity: Activity;
   profile: RoutingProfile;
   timeProfile: TimeProfile;
+  /** Distance along a ski tour of its highest point. `null` off snow, and with no heights. */
+  skiSummitM: number | null;
   /** The part of a long route for which turns, warnings and ways are known. */
   window: RouteWindow;
   maneuvers: readonly Maneuver[];
@@ -33,6 +37,11 @@ export interface GuidedRoute {
   milestones: readonly Milestone[];
   /** All of the user's POIs, so that a way back to the route can announce those that it passes. */
   pois: readonly Poi[];
+}
+
+function findSummitM({ track, distancesM }: RouteIndex): number | null {
+  const summit = findMinimum(track, ({ ele = -Infinity }) => -ele);
+  return summit && distancesM[track.indexOf(summit)];
 }
 
 export function createGuidedRoute(
@@ -52,6 +61,7 @@ export function createGuidedRoute(
     activity,
     profile: getRoutingProfile(activity),
     timeProfile: createTimeProfile(activity, routeIndex.track, routeIndex.distancesM),
+    skiSummitM: isOnSnow(activity) ? findSummitM(routeIndex) : null,
     window,
     maneuvers,
     wayRanges,

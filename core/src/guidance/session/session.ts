@@ -28,6 +28,10 @@ export interface Session {
   isRemainderAnnounced: boolean;
   /** The user has asked to be led back along their own track. It ends on the route. */
   isRetracing: boolean;
+  /** Of a ski tour. From then on, its ascent is a way home too. */
+  hasReachedSummit: boolean;
+  /** The progress of a user who `isReturning`. The rest of the session waits for `reverseSession`. */
+  pendingReturn: ProgressState | null;
   /** The hardest grade that the user has been told lies ahead. */
   announcedHazard: Hazard | null;
   /** In no checkpoint, since a resume can fall on a day with other closures. */
@@ -50,6 +54,8 @@ export function createSession(progress: ProgressState, pace: Pace): Session {
     isApproachAnnounced: false,
     isRemainderAnnounced: false,
     isRetracing: false,
+    hasReachedSummit: false,
+    pendingReturn: null,
     announcedHazard: null,
     earlyWarningKeys: [],
   };

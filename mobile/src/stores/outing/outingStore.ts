@@ -86,12 +86,19 @@ export function createOutingStore({
     recorder.markDestination();
   }
 
+  async function reverseRoute(): Promise<void> {
+    await guidance.reverseDirection();
+    if (getState().status === 'arrived') dispatchEvent('routeSet');
+  }
+
   function handleFix(filteredFix: FilteredFix): void {
     if (isRecorderRunning(getState().status)) recorder.addFix(filteredFix);
     const before = guidance.getState();
     guidance.applyFix(filteredFix);
     const after = guidance.getState();
     if (before.status !== 'active' || after.status !== 'active') return;
+    if (after.session.pendingReturn && !before.session.pendingReturn)
+      void errorLog.runBestEffort('guidance.reverse', reverseRoute);
     const event = getArrivalEvent({
       wasArrived: before.session.progress.status === 'arrived',
       isArrived: after.session.progress.status === 'arrived',
@@ -172,6 +179,7 @@ export function createOutingStore({
     getState,
     subscribe,
     startNavigation,
+    reverseRoute,
     discardOuting: discardRecording,
     pauseRecording: () => dispatchEvent('recordingPaused'),
     stopOuting: () => dispatchEvent('stopped'),
@@ -200,10 +208,6 @@ export function createOutingStore({
     },
     resumeRecording() {
       if (getState().status !== 'idle') dispatchEvent('recordingStarted');
-    },
-    async reverseRoute() {
-      await guidance.reverseDirection();
-      if (getState().status === 'arrived') dispatchEvent('routeSet');
     },
     async resumeGuidance() {
       if (getState().status !== 'guidingInterrupted') return;
