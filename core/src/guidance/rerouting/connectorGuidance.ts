@@ -126,13 +126,14 @@ export function hasTakenTurn({ session, firstTurnM }: ConnectorGuidance): boolea
 /** A user who is `straying` is not clearly on the connector, but may yet follow it. */
 export function getConnectorStatus({
   connector,
-  session: { progress },
+  session: { progress, pendingReturn },
   departure,
 }: ConnectorGuidance): 'following' | 'straying' | 'abandoned' | 'completed' {
+  if (pendingReturn) return 'abandoned';
   const { status, distanceAlongM, matcher } = progress;
   if (status === 'arrived') return 'completed';
   const isNearStart = departure !== null && matcher.offsetM <= PARAMETERS.offRouteDistanceM;
   if (status !== 'onRoute') return isNearStart ? 'straying' : 'abandoned';
-  if (matcher.offsetM > PARAMETERS.proximityM) return 'straying';
+  if (!matcher.match || matcher.match.pass.offsetM > PARAMETERS.proximityM) return 'straying';
   return distanceAlongM < connector.lengthM + HANDOVER_DISTANCE_M ? 'following' : 'completed';
 }
