@@ -4,11 +4,22 @@ import { createFix, createPoint } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
 import { filterFix, INITIAL_LOCATION_FILTER } from '../../location/locationFilter';
 import { createGuidedRoute } from '../session/guidedRoute';
-import { getConnectorStatus, getDistanceToJoinM, startConnectorGuidance, trackConnector } from './connectorGuidance';
+import {
+  getConnectorStatus,
+  getDistanceToJoinM,
+  startConnectorGuidance,
+  trackConnector,
+} from './connectorGuidance';
 
 function startConnector(points, lengthM, activity = 'hiking') {
   const route = createGuidedRoute(createRoute(points), activity, []);
-  return startConnectorGuidance({ route, lengthM, joinM: 0, skippedLandmarks: [], hasUnknownAccess: false });
+  return startConnectorGuidance({
+    route,
+    lengthM,
+    joinM: 0,
+    skippedLandmarks: [],
+    hasUnknownAccess: false,
+  });
 }
 
 function walkConnector(initialGuidance, points) {

@@ -19,7 +19,7 @@ import { updateProgress } from '../progress/updateProgress';
 import type { GuidedRoute } from './guidedRoute';
 import { updatePassedM } from './instruction';
 import { getRemainder } from './remainder';
-import { hasReachedSummit, isReturning } from './returnTrip';
+import { getReversibleUntilM, isReturning } from './returnTrip';
 import type { Session, SessionUpdate } from './session';
 
 function trackManeuvers(
@@ -82,14 +82,19 @@ export function applyFix(
   if (filteredFix.quality !== 'usable') return { session: previous, announcements };
 
   const { pendingReturn } = previous;
-  const progress = updateProgress(route.routeIndex, pendingReturn ?? previous.progress, filteredFix);
+  const progress = updateProgress(
+    route.routeIndex,
+    pendingReturn ?? previous.progress,
+    filteredFix,
+  );
   if (pendingReturn || isReturning(route, previous, progress)) {
     return { session: { ...previous, pendingReturn: progress }, announcements };
   }
   const events = listProgressEvents(previous.progress, progress);
   const passedM = updatePassedM(previous.passedM, progress.distanceAlongM);
   const isRetracing = previous.isRetracing && getWayToRoute(progress) !== null;
-  let session: Session = { ...previous, progress, passedM, isRetracing, hasReachedSummit: hasReachedSummit(route, previous, progress) };
+  const reversibleUntilM = getReversibleUntilM(route, previous, progress);
+  let session: Session = { ...previous, progress, passedM, isRetracing, reversibleUntilM };
 
   function applyUpdate(update: SessionUpdate): void {
     session = update.session;

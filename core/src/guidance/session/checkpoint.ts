@@ -17,7 +17,7 @@ const currentSchema = z.object({
   daylight: daylightSchema.nullable(),
   announcedHazard: z.enum(HAZARDS).nullable(),
   isRetracing: z.boolean().default(false),
-  hasReachedSummit: z.boolean().default(false),
+  reversibleUntilM: z.number().default(0),
 });
 
 /** What guidance needs to resume after a kill. All else is rebuilt from the next fixes. */
@@ -37,17 +37,17 @@ const version1Schema = currentSchema
       progress: { ...progress, trip: stage === 'approaching' ? null : trip },
       announcedHazard: null,
       isRetracing: false,
-      hasReachedSummit: false,
+      reversibleUntilM: 0,
     };
   });
 
 export const checkpointSchema = z.union([currentSchema, version1Schema]);
 
 export function createCheckpoint(session: Session): Checkpoint {
-  const { pace, cursor, daylight, announcedHazard, isRetracing, hasReachedSummit } = session;
+  const { pace, cursor, daylight, announcedHazard, isRetracing, reversibleUntilM } = session;
   const { distanceAlongM, trip, status } = session.progress;
   const progress = { distanceAlongM, trip, hasArrived: status === 'arrived' };
-  return { progress, pace, cursor, daylight, announcedHazard, isRetracing, hasReachedSummit };
+  return { progress, pace, cursor, daylight, announcedHazard, isRetracing, reversibleUntilM };
 }
 
 export function resumeSession(route: GuidedRoute, checkpoint: Checkpoint): SessionUpdate {

@@ -23,8 +23,8 @@ export interface GuidedRoute {
   activity: Activity;
   profile: RoutingProfile;
   timeProfile: TimeProfile;
-  /** Distance along a ski tour of its highest point. `null` off snow, and with no heights. */
-  skiSummitM: number | null;
+  /** Distance along a ski tour of its highest point. 0 off snow, and with no heights. */
+  skiSummitM: number;
   /** The part of a long route for which turns, warnings and ways are known. */
   window: RouteWindow;
   maneuvers: readonly Maneuver[];
@@ -39,9 +39,9 @@ export interface GuidedRoute {
   pois: readonly Poi[];
 }
 
-function findSummitM({ track, distancesM }: RouteIndex): number | null {
+function findSummitM({ track, distancesM }: RouteIndex): number {
   const summit = findMinimum(track, ({ ele = -Infinity }) => -ele);
-  return summit && distancesM[track.indexOf(summit)];
+  return summit ? distancesM[track.indexOf(summit)] : 0;
 }
 
 export function createGuidedRoute(
@@ -61,7 +61,7 @@ export function createGuidedRoute(
     activity,
     profile: getRoutingProfile(activity),
     timeProfile: createTimeProfile(activity, routeIndex.track, routeIndex.distancesM),
-    skiSummitM: isOnSnow(activity) ? findSummitM(routeIndex) : null,
+    skiSummitM: isOnSnow(activity) ? findSummitM(routeIndex) : 0,
     window,
     maneuvers,
     wayRanges,

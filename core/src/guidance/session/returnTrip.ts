@@ -5,15 +5,16 @@ import { getSnappedPosition, type ProgressState } from '../progress/progressStat
 import type { GuidedRoute } from './guidedRoute';
 import type { Session } from './session';
 
-/** Skis are often left below the summit, so `commitmentM` before it counts as reached. */
-export function hasReachedSummit(
+/** A ski tour's ascent is a way home from `commitmentM` before the summit, where skis are often left. */
+export function getReversibleUntilM(
   { skiSummitM }: GuidedRoute,
   previous: Session,
   { status, distanceAlongM }: ProgressState,
-): boolean {
-  if (skiSummitM === null || status === 'arrived') return false;
-  const isAtSummit = status === 'onRoute' && distanceAlongM >= skiSummitM - PARAMETERS.commitmentM;
-  return previous.hasReachedSummit || isAtSummit;
+): number {
+  if (status === 'arrived') return 0;
+  const hasReachedSummit =
+    status === 'onRoute' && distanceAlongM >= skiSummitM - PARAMETERS.commitmentM;
+  return Math.max(previous.reversibleUntilM, hasReachedSummit ? skiSummitM : 0);
 }
 
 /**
@@ -26,10 +27,9 @@ export function isReturning(route: GuidedRoute, previous: Session, next: Progres
     const speedMps = next.matcher.lastFix?.motion.speedMps ?? 0;
     return isBackward && next.trailhead === null && !isDriving(route.activity, speedMps);
   }
-  if (!previous.hasReachedSummit || route.skiSummitM === null) return false;
-  const summitDistanceM = route.skiSummitM - next.distanceAlongM;
-  if (isBackward) return summitDistanceM > 0;
+  const marginM = previous.reversibleUntilM - next.distanceAlongM;
+  if (isBackward) return marginM > 0;
   // At a join, the matcher has no evidence of the direction yet, so the course decides.
   const isJoining = getSnappedPosition(previous.progress) === null;
-  return isJoining && summitDistanceM > PARAMETERS.commitmentM && isMovingBackward(route.routeIndex, next);
+  return isJoining && marginM > PARAMETERS.commitmentM && isMovingBackward(route.routeIndex, next);
 }

@@ -1,5 +1,6 @@
 import type { Announcement } from '../announcements/announcement';
 import { announceProgressEvents } from '../announcements/statusAnnouncements';
+import { PARAMETERS } from '../progress/parameters';
 import { reverseProgress } from '../progress/progressState';
 import { applyFix } from './applyFix';
 import type { GuidedRoute } from './guidedRoute';
@@ -10,13 +11,23 @@ export function reverseSession(reversedRoute: GuidedRoute, previous: Session): S
   const { pendingReturn, pace, offRouteReminder } = previous;
   const lastProgress = pendingReturn ?? previous.progress;
   const progress = reverseProgress(reversedRoute.routeIndex, lastProgress);
-  const session = { ...createSession(progress, pace), offRouteReminder };
+  // A user who has gone back less than `trailheadRadiusM` may still come to the former finish again.
+  const reversibleUntilM = pendingReturn ? PARAMETERS.trailheadRadiusM : 0;
+  const session = { ...createSession(progress, pace), offRouteReminder, reversibleUntilM };
   // On a round trip, a skier may change between its ascent and its descent: both lead to one finish.
   const announcements: Announcement[] = pendingReturn?.trailhead ? [] : [{ type: 'reversed' }];
   const { lastFix } = lastProgress.matcher;
   if (!lastFix) return { session, announcements };
   const hasRejoined = pendingReturn !== null && previous.progress.status === 'offRoute';
-  const join = announceProgressEvents(reversedRoute, session, hasRejoined ? ['routeRejoined'] : [], lastFix.motion);
+  const join = announceProgressEvents(
+    reversedRoute,
+    session,
+    hasRejoined ? ['routeRejoined'] : [],
+    lastFix.motion,
+  );
   const update = applyFix(reversedRoute, join.session, lastFix);
-  return { ...update, announcements: announcements.concat(join.announcements, update.announcements) };
+  return {
+    ...update,
+    announcements: announcements.concat(join.announcements, update.announcements),
+  };
 }

@@ -28,8 +28,8 @@ export interface Session {
   isRemainderAnnounced: boolean;
   /** The user has asked to be led back along their own track. It ends on the route. */
   isRetracing: boolean;
-  /** Of a ski tour. From then on, its ascent is a way home too. */
-  hasReachedSummit: boolean;
+  /** Before this distance along the route, going backward reverses it and raises no alarm. */
+  reversibleUntilM: number;
   /** The progress of a user who `isReturning`. The rest of the session waits for `reverseSession`. */
   pendingReturn: ProgressState | null;
   /** The hardest grade that the user has been told lies ahead. */
@@ -54,7 +54,7 @@ export function createSession(progress: ProgressState, pace: Pace): Session {
     isApproachAnnounced: false,
     isRemainderAnnounced: false,
     isRetracing: false,
-    hasReachedSummit: false,
+    reversibleUntilM: 0,
     pendingReturn: null,
     announcedHazard: null,
     earlyWarningKeys: [],
