@@ -1,3 +1,4 @@
+import RNFS from 'react-native-fs';
 import { resetPhone } from '../../../jest/nativeModules';
 import { createPhoneTileFileStorage } from './phoneTileFileStorage';
 
@@ -17,6 +18,13 @@ it('keeps the last of two concurrent writes', async () => {
     tileFiles.writeFile('heights/1', Uint8Array.of(2, 3)),
   ]);
   expect([...(await tileFiles.readFile('heights/1'))]).toEqual([2, 3]);
+});
+
+it('keeps the previous tile when its replacement is interrupted', async () => {
+  await tileFiles.writeFile('heights/1', Uint8Array.of(1));
+  jest.spyOn(RNFS, 'moveFile').mockRejectedValueOnce(new Error('EIO'));
+  await expect(tileFiles.writeFile('heights/1', Uint8Array.of(2))).rejects.toThrow('EIO');
+  expect([...(await tileFiles.readFile('heights/1'))]).toEqual([1]);
 });
 
 it('stores a tile with no data', async () => {

@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { createSerialQueue } from '../../tasks/serialQueue';
 import {
@@ -21,8 +20,7 @@ async function writeFile(path: string, bytes: Uint8Array) {
   const temporaryPath = `${RNFS.CachesDirectoryPath}/${path.replaceAll('/', '-')}.partial`;
   await writeBytes(temporaryPath, bytes);
   await RNFS.mkdir(getParentDirectory(resolvePath(path)));
-  // Android replaces the file in one step, so a kill cannot lose it. On iOS such a move fails.
-  if (Platform.OS === 'ios') await deletePath(resolvePath(path));
+  // The move replaces the file atomically, on iOS through our patch of react-native-fs.
   await RNFS.moveFile(temporaryPath, resolvePath(path));
 }
 
