@@ -167,6 +167,13 @@ describe('saving', () => {
     expect(result).toMatchObject({ routeCount: 1, photoCount: 0, poiCount: 1 });
   });
 
+  it('counts a downloaded tour that is corrupt', async () => {
+    const records = createFakeKeyValueStorage();
+    const library = await createLibrary(CONTENT, records);
+    records.entries.set('document/tours/details/t1', '{');
+    expect(await saveBackup(library)).toMatchObject({ unreadableCount: 1 });
+  });
+
   it('refuses to start without room for the photos', async () => {
     const library = await createLibrary(CONTENT);
     library.files.freeSpaceBytes = 1e6;
@@ -230,6 +237,35 @@ describe('merging', () => {
     expect(await restoreArchive(library, archive)).toMatchObject({ regionCount: 0 });
   });
 
+  it('keeps a setting that is changed during the restore, and takes the others', async () => {
+    const records = createFakeKeyValueStorage();
+    const library = await openBackupLibrary(records);
+    const onProgress = () => void library.settings.updateState({ locale: 'de' });
+    await restoreArchive(library, archive, { onProgress });
+    await flushPromises();
+    const { settings } = await openBackupLibrary(records.reopenStorage());
+    expect(settings.getState()).toMatchObject({ locale: 'de', units: 'imperial' });
+  });
+
+  it.each(['summaries', 'details'])('replaces a tour whose %s are corrupt', async (name) => {
+    const records = createFakeKeyValueStorage();
+    await createLibrary(CONTENT, records);
+    records.entries.set(`document/tours/${name}/t1`, '{');
+    const library = await openBackupLibrary(records);
+    await restoreArchive(library, archive);
+    expect(await library.tours.readTour('t1')).toEqual(await source.tours.readTour('t1'));
+  });
+
+  it('lets another transaction commit while it writes photos', async () => {
+    const { photos, ...library } = await openBackupLibrary();
+    const writePhoto = (...parameters) =>
+      library.storage
+        .insertAll([{ name: 'other', json: '1' }])
+        .then(() => photos.writePhoto(...parameters));
+    const result = await restoreArchive({ ...library, photos: { ...photos, writePhoto } }, archive);
+    expect(result).toMatchObject({ photoCount: 1 });
+  });
+
   it('overwrites no photo of the same name', async () => {
     const moments = [{ note: '', photoBytes: Buffer.from('own photo') }];
     const library = await createLibrary({ routes: [createRouteInput({ moments })] });
@@ -267,6 +303,28 @@ it.each([
   expect(await readLibrary(library)).toEqual(await readLibrary(source));
 });
 
+it('restores a backup whose entries are in reverse order', async () => {
+  const library = await openBackupLibrary();
+  const entries = Object.entries(unzipSync(archive)).reverse();
+  await restoreArchive(library, zipSync(Object.fromEntries(entries)));
+  expect(await readLibrary(library)).toEqual(await readLibrary(source));
+});
+
+it('completes a restore that is repeated after a kill at any write', async () => {
+  const records = createFakeKeyValueStorage();
+  await createLibrary({}, records);
+  const withoutPhotos = await createLibrary({ ...CONTENT, routes: CONTENT.routes.slice(0, 1) });
+  const bytes = await createArchive(withoutPhotos);
+  const storages = await killAtEveryWrite(records, async (storage) =>
+    restoreArchive(await openBackupLibrary(storage), bytes),
+  );
+  for (const storage of storages) {
+    const library = await openBackupLibrary(storage);
+    await restoreArchive(library, bytes);
+    expect(await readLibrary(library)).toEqual(await readLibrary(withoutPhotos));
+  }
+});
+
 it.each([
   ['saving', (onProgress) => saveBackup(source, { onProgress })],
   [
@@ -278,6 +336,16 @@ it.each([
   await runTask((fraction) => fractions.push(fraction));
   expect(fractions).toEqual([0.33, 0.66, 0.99, 1]);
 });
+
+  it('completes a restore when the disk is full right after the last document', async () => {
+    const records = createFakeKeyValueStorage();
+    const library = await createLibrary({}, records);
+    const onProgress = (fraction) => records.setDiskFull(fraction === 1);
+    await restoreArchive(library, archive, { onProgress });
+    const expected = await readLibrary(source);
+    expect(await readLibrary(library)).toEqual(expected);
+    expect(await readAfterLaunch(records.reopenStorage(), library.photos)).toEqual(expected);
+  });
 
 describe('a restore that fails', () => {
   async function expectNoChange(runRestore, expectedError) {
@@ -340,7 +408,7 @@ describe('a restore that fails', () => {
     expectNoChange((library) => restoreArchive(library, createBytes()), { code }),
   );
 
-  it.each([0, 1, 2, 3, 4])('changes nothing when the disk is full after %i writes', (writeCount) =>
+  it.each([0, 1, 2, 3, 4, 5])('changes nothing when the disk is full after %i writes', (writeCount) =>
     expectNoChange(
       (library, records) => {
         records.fillDiskAfterWrites(writeCount);

@@ -82,7 +82,9 @@ export async function publishPreferences(
   { settings, map, ratings, regions }: BackupDependencies,
 ): Promise<void> {
   regions.publishRegions(plan.regions);
-  // A write of the viewport can be waiting for the commit, with the earlier layers.
+  // A write of the viewport or of a setting can be waiting for the commit, with the earlier values.
   if (hasFields(plan.mapLayers)) map.updateState(plan.mapLayers);
-  await Promise.all([ratings.loadState(), settings.loadState()]);
+  await ratings.loadState();
+  const settingChanges = selectChanges(plan.settings, settings.getState(), DEFAULT_SETTINGS);
+  if (hasFields(settingChanges)) await settings.updateState(settingChanges);
 }

@@ -131,7 +131,7 @@ async function writePhotos(
   }
 }
 
-/** Returns the ids of the written tours. An unreadable one can be downloaded again. */
+/** Returns the ids of the tours that were readable and are written. */
 async function writeTours(
   { writer, reportWork }: WritingContext,
   tours: BackupDependencies['tours'],
@@ -170,6 +170,7 @@ export async function saveBackup(
   const { summaries } = routes.getState();
   const poiState = pois.getState();
   const poiCount = poiState.pois.length;
+  const tourCount = tours.getState().length;
   const storedRatings = await storage.readAll(RATINGS_PREFIX, ratingSchema);
   const ratings = storedRatings.documents.map(({ value }) => value);
   const photoSizesBytes = await getPhotoSizesBytes(photos, summaries);
@@ -177,7 +178,7 @@ export async function saveBackup(
   const trackBytes = GPX_SIZE_FACTOR * (await storage.getSizeBytes(CONTENT_PREFIX));
   await checkFreeSpace(files, photoBytes + trackBytes + (await storage.getSizeBytes(TOURS_PREFIX)));
 
-  const trackCount = summaries.length + tours.getState().length;
+  const trackCount = summaries.length + tourCount;
   const workBytes = photoBytes + trackCount * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
   const createdAtMs = clock.getTimestampMs();
   const result: BackupResult = {
@@ -208,7 +209,7 @@ export async function saveBackup(
     });
     await writer.closeArchive();
     result.routeCount = routeCount;
-    result.unreadableCount += unreadableCount;
+    result.unreadableCount += unreadableCount + tourCount - tourIds.length;
     await waitUntilVisible(visibility);
   });
   return isSaved ? result : null;
