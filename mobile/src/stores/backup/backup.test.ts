@@ -337,15 +337,15 @@ it.each([
   expect(fractions).toEqual([0.33, 0.66, 0.99, 1]);
 });
 
-  it('completes a restore when the disk is full right after the last document', async () => {
-    const records = createFakeKeyValueStorage();
-    const library = await createLibrary({}, records);
-    const onProgress = (fraction) => records.setDiskFull(fraction === 1);
-    await restoreArchive(library, archive, { onProgress });
-    const expected = await readLibrary(source);
-    expect(await readLibrary(library)).toEqual(expected);
-    expect(await readAfterLaunch(records.reopenStorage(), library.photos)).toEqual(expected);
-  });
+it('completes a restore when the disk is full right after the last document', async () => {
+  const records = createFakeKeyValueStorage();
+  const library = await createLibrary({}, records);
+  const onProgress = (fraction) => records.setDiskFull(fraction === 1);
+  await restoreArchive(library, archive, { onProgress });
+  const expected = await readLibrary(source);
+  expect(await readLibrary(library)).toEqual(expected);
+  expect(await readAfterLaunch(records.reopenStorage(), library.photos)).toEqual(expected);
+});
 
 describe('a restore that fails', () => {
   async function expectNoChange(runRestore, expectedError) {
@@ -408,14 +408,16 @@ describe('a restore that fails', () => {
     expectNoChange((library) => restoreArchive(library, createBytes()), { code }),
   );
 
-  it.each([0, 1, 2, 3, 4, 5])('changes nothing when the disk is full after %i writes', (writeCount) =>
-    expectNoChange(
-      (library, records) => {
-        records.fillDiskAfterWrites(writeCount);
-        return restoreArchive(library, archive);
-      },
-      { message: expect.stringContaining('SQLITE_FULL') },
-    ),
+  it.each([0, 1, 2, 3, 4, 5])(
+    'changes nothing when the disk is full after %i writes',
+    (writeCount) =>
+      expectNoChange(
+        (library, records) => {
+          records.fillDiskAfterWrites(writeCount);
+          return restoreArchive(library, archive);
+        },
+        { message: expect.stringContaining('SQLITE_FULL') },
+      ),
   );
 
   it('does not blame the archive for a photo that cannot be written', () =>

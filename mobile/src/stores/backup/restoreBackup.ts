@@ -141,7 +141,9 @@ async function restoreFile(
   routes.publishSummaries(summaries);
   poiInsert.publishInsert();
   await errorLog.runBestEffort('restore.reloadTours', tours.loadState);
-  await errorLog.runBestEffort('restore.publishPreferences', () => publishPreferences(preferences, dependencies));
+  await errorLog.runBestEffort('restore.publishPreferences', () =>
+    publishPreferences(preferences, dependencies),
+  );
   const { ratings, regions, settings, mapLayers } = preferences;
   return {
     routeCount,

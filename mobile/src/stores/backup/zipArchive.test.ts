@@ -91,6 +91,14 @@ describe('extracting', () => {
     await expect(readFirstEntry(decodeArchive(options))).rejects.toMatchObject({ code });
   });
 
+  it('refuses Deflate64 as unknownCompression', async () => {
+    const bytes = Buffer.from(zipSync({ a: TEXT_BYTES }));
+    for (const methodOffset of [8, bytes.indexOf('PK\x01\x02') + 10]) bytes[methodOffset] = 9;
+    await expect(readFirstEntry(Uint8Array.from(bytes))).rejects.toMatchObject({
+      code: 'unknownCompression',
+    });
+  });
+
   it('inflates content of any length and entropy', async () => {
     const bitCount = fc.integer({ min: 0, max: 8 });
     const property = fc.asyncProperty(fc.nat(200_000), bitCount, async (...parameters) => {

@@ -12,6 +12,7 @@ import {
 import type { AppendBytes, SeekableFile } from '../../services/files/fileService';
 import { yieldToEventLoop } from '../../tasks/runInSlices';
 import { BackupError } from './backupError';
+import { InflateStream } from './inflateStream';
 
 /** One call of the file API. Its checksum and base64 take about 30 ms on Hermes. */
 const CHUNK_SIZE_BYTES = 128 * 1024;
@@ -19,7 +20,12 @@ const MAX_ENTRY_COUNT = 100_000;
 /** Reading or writing this many records of the central directory takes about 20 ms on Hermes. */
 const ENTRIES_PER_SLICE = 100;
 
-configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: CHUNK_SIZE_BYTES });
+configure({
+  useWebWorkers: false,
+  useCompressionStream: false,
+  chunkSize: CHUNK_SIZE_BYTES,
+  DecompressionStreamFallback: InflateStream,
+});
 
 class SeekableFileReader extends Reader<SeekableFile> {
   private readonly file: SeekableFile;
