@@ -1,6 +1,6 @@
 import type { Coordinate, Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { findRecordingStartMs } from './measuredTimes';
+import { hasTravelTimes } from './measuredTimes';
 import { findOutliers } from './outliers';
 import { createPositionSeries } from './positionSeries';
 
@@ -51,10 +51,10 @@ const isFarFromOrigin = ({ lat, lon }: Coordinate) => Math.hypot(lat, lon) > ORI
 export function* cleanPositions(rawTrack: Track): SlicedTask<Track> {
   const hasPlaceholders = rawTrack.some(isOrigin) && rawTrack.some(isFarFromOrigin);
   const track = hasPlaceholders ? removePoints(rawTrack, isOrigin) : rawTrack;
-  const hasMeasuredTimes = findRecordingStartMs(track) !== undefined;
+  const hasTimes = hasTravelTimes(track);
   const outliers = new Set<TrackPoint>();
   for (const line of splitIntoLines(track)) {
-    const indexes = yield* findOutliers(createPositionSeries(line, hasMeasuredTimes));
+    const indexes = yield* findOutliers(createPositionSeries(line, hasTimes));
     indexes.forEach((index) => outliers.add(line[index]));
   }
   return outliers.size === 0 ? track : removePoints(track, (point) => outliers.has(point));

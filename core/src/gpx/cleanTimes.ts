@@ -14,7 +14,7 @@ const MAX_BACKWARD_MS = HOUR_MS;
 const MAX_PAUSE_MS = 365 * 24 * HOUR_MS;
 /** A longer pause within `END_POINT_COUNT` points of an end separates fixes of another outing. */
 const MAX_END_PAUSE_MS = 6 * HOUR_MS;
-const END_POINT_COUNT = 3;
+const END_POINT_COUNT = 10;
 /** Fewer times can be those at which a route's points were created, which have no order. */
 const MIN_TIMED_POINT_COUNT = 50;
 
@@ -25,13 +25,14 @@ function createTimeSeries(points: readonly TimedPoint[]): Series {
   const toleranceMs = NOISE_MS + getLowerMedian(intervalsMs);
   return {
     length: points.length,
+    endValueCost: 3,
     findJump(fromIndex, toIndex) {
       const changeMs = getChangeMs(fromIndex, toIndex);
       if (Math.abs(changeMs) <= toleranceMs) return null;
       const isAtEnd = fromIndex < END_POINT_COUNT || toIndex >= points.length - END_POINT_COUNT;
       const maxPauseMs = isAtEnd ? MAX_END_PAUSE_MS : MAX_PAUSE_MS;
-      const maxPossibleSize = toleranceMs + (changeMs < 0 ? MAX_BACKWARD_MS : maxPauseMs);
-      return { change: { x: changeMs, y: 0 }, maxOwnPaceSize: toleranceMs, maxPossibleSize };
+      const maxLikelySize = toleranceMs + (changeMs < 0 ? MAX_BACKWARD_MS : maxPauseMs);
+      return { change: { x: changeMs, y: 0 }, maxOwnPaceSize: toleranceMs, maxLikelySize };
     },
   };
 }

@@ -1,10 +1,10 @@
-import { getDistanceM } from '../geometry/sphere';
 import type { TrackPoint } from '../model/track';
-import { getVehicleRangeM, type Change, type Jump } from './jumps';
+import { getVehicleRangeM, isContinued, RIDE_EVIDENCE_FACTOR, type Jump } from './jumps';
 import type { Series } from './outliers';
-import { getIntervalSec } from './trackSteps';
+import { getStepQuantile, measureStep, sampleSteps, type TrackStep } from './trackSteps';
 
 export type ElevatedPoint = TrackPoint & { ele: number };
+export const hasElevation = (point: TrackPoint): point is ElevatedPoint => point.ele !== undefined;
 
 /** A change is a jump beyond this noise plus this gradient. */
 const NOISE_M = 15;
@@ -17,10 +17,11 @@ const MAX_STEADY_DEVIATION_FRACTION = 0.4;
 /** The fastest and the tallest lifts in Europe, roughly. */
 const MAX_LIFT_SPEED_MPS = 7;
 const MAX_LIFT_HEIGHT_M = 300;
+export const MAX_LIFT_DISTANCE_M = 5;
+/** An offset of more values at an end is a recalibration, which loses none of them. */
+const MAX_END_COUNT = 30;
 
-function getElevationChange(from: ElevatedPoint, to: ElevatedPoint): Change {
-  return { x: to.ele - from.ele, y: 0 };
-}
+const getChange = (from: ElevatedPoint, to: ElevatedPoint) => ({ x: to.ele - from.ele, y: 0 });
 
 /** Whether the steps before or after a pair all change alike, as on a steep cable car. */
 function isSteadyChange(points: readonly ElevatedPoint[], fromIndex: number, toIndex: number) {
@@ -37,41 +38,43 @@ function isSteadyChange(points: readonly ElevatedPoint[], fromIndex: number, toI
   return isSteadyFrom(fromIndex - STEADY_STEP_COUNT) || isSteadyFrom(toIndex);
 }
 
-function findElevationJump(
-  points: readonly ElevatedPoint[],
-  fromIndex: number,
-  toIndex: number,
-  hasMeasuredTimes: boolean,
-): Jump | null {
-  const from = points[fromIndex];
-  const to = points[toIndex];
-  const changeM = Math.abs(to.ele - from.ele);
-  if (changeM <= NOISE_M) return null;
-  const distanceM = getDistanceM(from, to);
-  const toleranceM = NOISE_M + GRADIENT * distanceM;
-  if (changeM <= toleranceM || isSteadyChange(points, fromIndex, toIndex)) return null;
-
-  const intervalSec = getIntervalSec(from, to);
-  const isTimed = hasMeasuredTimes && intervalSec > 0;
-  const climbingSec = isTimed ? intervalSec : distanceM / WALKING_SPEED_MPS;
-  const maxOwnPaceSize = toleranceM + CLIMBING_SPEED_MPS * climbingSec;
-  // A lift needs no distance, and a cable car exceeds `GRADIENT` by up to 1.
-  let rideM = MAX_LIFT_HEIGHT_M + distanceM;
-  if (isTimed) {
-    const rangeM = getVehicleRangeM(points, fromIndex, toIndex, getElevationChange);
-    rideM = Math.min(rideM, rangeM, MAX_LIFT_SPEED_MPS * intervalSec);
-  }
-  const maxPossibleSize = to.isAfterBreak ? Infinity : maxOwnPaceSize + rideM;
-  return { change: getElevationChange(from, to), maxOwnPaceSize, maxPossibleSize };
-}
+/** A lift interrupts the horizontal movement, and a cable car speeds it up. */
+const isUnusualStep = (step: TrackStep, medianStep: TrackStep) =>
+  step.intervalSec > medianStep.intervalSec * RIDE_EVIDENCE_FACTOR ||
+  step.distanceM > medianStep.distanceM * RIDE_EVIDENCE_FACTOR ||
+  step.distanceM <= medianStep.distanceM / RIDE_EVIDENCE_FACTOR;
 
 export function createElevationSeries(
   points: readonly ElevatedPoint[],
   hasMeasuredTimes: boolean,
 ): Series {
-  return {
-    length: points.length,
-    findJump: (fromIndex, toIndex) =>
-      findElevationJump(points, fromIndex, toIndex, hasMeasuredTimes),
-  };
+  const medianStep = getStepQuantile(sampleSteps(points), 0.5);
+
+  function findJump(fromIndex: number, toIndex: number): Jump | null {
+    const changeM = Math.abs(points[toIndex].ele - points[fromIndex].ele);
+    if (changeM <= NOISE_M) return null;
+    const step = measureStep(points[fromIndex], points[toIndex]);
+    const { distanceM, intervalSec } = step;
+    const toleranceM = NOISE_M + GRADIENT * distanceM;
+    if (changeM <= toleranceM || isSteadyChange(points, fromIndex, toIndex)) return null;
+
+    const isTimed = hasMeasuredTimes && intervalSec > 0;
+    const climbingSec = isTimed ? intervalSec : distanceM / WALKING_SPEED_MPS;
+    // Across a detour, the values on both sides of it have noise.
+    const maxOwnPaceSize =
+      toIndex > fromIndex + 1
+        ? Math.max(toleranceM, 2 * NOISE_M)
+        : toleranceM + CLIMBING_SPEED_MPS * climbingSec;
+    // A cable car exceeds `GRADIENT` by up to 1, and a lift needs no distance.
+    const cableCarM = isContinued(points, fromIndex, toIndex, getChange) ? distanceM : 0;
+    const canBeLift =
+      isUnusualStep(step, medianStep) || (isTimed && distanceM <= MAX_LIFT_DISTANCE_M);
+    const heightM = canBeLift ? distanceM + MAX_LIFT_HEIGHT_M : cableCarM;
+    const rangeM = getVehicleRangeM(points, fromIndex, toIndex, getChange, MAX_LIFT_SPEED_MPS);
+    const rideM = isTimed ? Math.min(heightM, rangeM) : heightM;
+    const maxLikelySize = points[toIndex].isAfterBreak ? Infinity : maxOwnPaceSize + rideM;
+    return { change: getChange(points[fromIndex], points[toIndex]), maxOwnPaceSize, maxLikelySize };
+  }
+
+  return { length: points.length, endValueCost: 1, findJump, getMaxEndCount: () => MAX_END_COUNT };
 }

@@ -4,6 +4,14 @@ import { getIntervalSec } from './trackSteps';
 /** Trains and lifts start and brake at about this rate, in m/s². */
 const VEHICLE_ACCELERATION_MPS2 = 1;
 
+/**
+ * A fault changes one quantity of a step. A ride also changes another, such as its duration, by
+ * more than this factor from the track's median.
+ */
+export const RIDE_EVIDENCE_FACTOR = 1.8;
+/** A ride continues if the step before or after it extends its change by this factor. */
+const CONTINUATION_FACTOR = 1.4;
+
 /** The difference of two values. `y` is 0 unless they are positions. */
 export interface Change {
   x: number;
@@ -15,8 +23,8 @@ export interface Jump {
   change: Change;
   /** The largest size of `change` that the track's own pace explains in the elapsed time. */
   maxOwnPaceSize: number;
-  /** The largest size that is physically possible, in any vehicle. */
-  maxPossibleSize: number;
+  /** Includes the range of a vehicle only if the step has evidence of a ride. */
+  maxLikelySize: number;
 }
 
 export const getSize = ({ x, y }: Change) => Math.sqrt(x * x + y * y);
@@ -30,6 +38,7 @@ export function getVehicleRangeM<Point extends TrackPoint>(
   fromIndex: number,
   toIndex: number,
   getChange: (from: Point, to: Point) => Change,
+  maxSpeedMps: number,
 ): number {
   const change = getChange(points[fromIndex], points[toIndex]);
   function getAlignedSpeedMps(startIndex: number): number {
@@ -40,5 +49,20 @@ export function getVehicleRangeM<Point extends TrackPoint>(
   }
   const speedMps = Math.max(0, getAlignedSpeedMps(fromIndex - 1), getAlignedSpeedMps(toIndex));
   const intervalSec = getIntervalSec(points[fromIndex], points[toIndex]);
-  return speedMps * intervalSec + VEHICLE_ACCELERATION_MPS2 * (intervalSec / 2) ** 2;
+  const meanSpeedMps = speedMps + (VEHICLE_ACCELERATION_MPS2 * intervalSec) / 4;
+  return Math.min(maxSpeedMps, meanSpeedMps) * intervalSec;
+}
+
+export function isContinued<Point>(
+  points: readonly Point[],
+  fromIndex: number,
+  toIndex: number,
+  getChange: (from: Point, to: Point) => Change,
+): boolean {
+  const getSpan = (from = points[fromIndex], to = points[toIndex]) => getSize(getChange(from, to));
+  const longerSpan = Math.max(
+    getSpan(points[fromIndex - 1]),
+    getSpan(undefined, points[toIndex + 1]),
+  );
+  return longerSpan > CONTINUATION_FACTOR * getSpan();
 }

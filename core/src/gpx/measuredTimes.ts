@@ -3,7 +3,7 @@ import {
   getLowerMedian,
   getQuantile,
   measureShorterStep,
-  measureStep,
+  measureStepTo,
   sampleIndexes,
 } from './trackSteps';
 
@@ -31,35 +31,42 @@ function getAccelerationMps2(track: Track, index: number): number {
   return Math.abs(step.speedMps - previousSpeedMps) / step.intervalSec;
 }
 
+function sampleTimedIndexes(track: Track): number[] {
+  const getTimeMs = (index: number) => track[index].timestampMs ?? NaN;
+  return sampleIndexes(track).filter((index) => getTimeMs(index) > getTimeMs(index - 1));
+}
+
+/** Whether the times of `track` fit its distances, as measured or modelled times do. */
+export function hasTravelTimes(track: Track): boolean {
+  const indexes = sampleTimedIndexes(track);
+  const getStepQuantile = (fraction: number, getValue: (index: number) => number) =>
+    getQuantile(indexes.map(getValue), fraction);
+  return (
+    indexes.length >= sampleIndexes(track).length * MIN_TIMED_STEP_FRACTION &&
+    getStepQuantile(0.5, (index) => measureStepTo(track, index).speedMps || NaN) >=
+      MIN_MEDIAN_SPEED_MPS &&
+    getStepQuantile(
+      TYPICAL_SPEED_QUANTILE,
+      (index) => measureShorterStep(track, index).speedMps || NaN,
+    ) <= MAX_TYPICAL_SPEED_MPS &&
+    !(
+      getStepQuantile(1 - MAX_ACCELERATING_STEP_FRACTION, (index) =>
+        getAccelerationMps2(track, index),
+      ) > MAX_ACCELERATION_MPS2
+    )
+  );
+}
+
 /**
  * Returns the start of the outing on which a device recorded `track`, or `undefined` when its times
  * are missing or invented. A planning app derives times from distances, so its intervals are
  * irregular while its speed is smooth. A device has a steady interval, or a noisy speed.
  */
 export function findRecordingStartMs(track: Track): number | undefined {
-  const indexes = sampleIndexes(track);
-  const timedIndexes = indexes.filter(
-    (index) => (track[index].timestampMs ?? NaN) > (track[index - 1].timestampMs ?? NaN),
-  );
-  if (timedIndexes.length < indexes.length * MIN_TIMED_STEP_FRACTION) return undefined;
-
-  const getStep = (index: number) => measureStep(track[index - 1], track[index]);
-  const stepPairs = timedIndexes
-    .map((index) => [getStep(index), getStep(Math.max(1, index - 1))])
+  if (!hasTravelTimes(track)) return undefined;
+  const stepPairs = sampleTimedIndexes(track)
+    .map((index) => [measureStepTo(track, index), measureStepTo(track, Math.max(1, index - 1))])
     .filter(([step]) => step.distanceM > 0);
-  const medianSpeedMps = getLowerMedian(stepPairs.map(([step]) => step.speedMps));
-  const typicalSpeedMps = getQuantile(
-    timedIndexes.map((index) => measureShorterStep(track, index).speedMps || NaN),
-    TYPICAL_SPEED_QUANTILE,
-  );
-  if (!(medianSpeedMps >= MIN_MEDIAN_SPEED_MPS && typicalSpeedMps <= MAX_TYPICAL_SPEED_MPS))
-    return undefined;
-  const accelerationMps2 = getQuantile(
-    timedIndexes.map((index) => getAccelerationMps2(track, index)),
-    1 - MAX_ACCELERATING_STEP_FRACTION,
-  );
-  if (accelerationMps2 > MAX_ACCELERATION_MPS2) return undefined;
-
   const getVariationFraction = (key: 'speedMps' | 'intervalSec') =>
     getLowerMedian(stepPairs.map(([step, previous]) => Math.abs(previous[key] / step[key] - 1)));
   const tickOffsetSec = getLowerMedian(

@@ -5,15 +5,13 @@ const VALUES_PER_SLICE = 100;
 /** Bounds the search for the start of a detour, which keeps the time linear. */
 const MAX_DETOUR_RUN_COUNT = 32;
 /** A detour of up to this many values is a spike, which is free to omit. */
-const MAX_SPIKE_VALUE_COUNT = 3;
+export const MAX_SPIKE_VALUE_COUNT = 3;
 
-// Omitting one value costs 1.
-/** At the start or end, no jump back confirms the fault. */
-const END_VALUE_COST = 3;
+// Omitting one value of a detour costs 1.
 /** For a jump that needs a vehicle: enough to omit a spike, and too little for anything else. */
 const RIDE_COST = 0.25;
-/** For a jump of twice the possible size, and again for each further doubling. */
-const IMPOSSIBLE_JUMP_COST = 60;
+/** For a jump of twice `maxLikelySize`, and again for each further doubling. */
+const UNLIKELY_JUMP_COST = 60;
 
 /** The positions, elevations or times of a track, addressed by index. */
 export interface Series {
@@ -22,6 +20,12 @@ export interface Series {
   findJump: (fromIndex: number, toIndex: number) => Jump | null;
   /** Whether the value is a copy rather than a new measurement. Omitting it costs nothing. */
   isRepeated?: (index: number) => boolean;
+  /** The cost of omitting one value at the start or end, where no jump back confirms a fault. */
+  endValueCost: number;
+  /** The most values to omit before or after the step from `jumpIndex`. Unlimited by default. */
+  getMaxEndCount?: (jumpIndex: number, isStart: boolean) => number;
+  /** The most values to omit between two indexes. Unlimited by default. */
+  getMaxDetourCount?: (fromIndex: number, toIndex: number) => number;
 }
 
 /** Consecutive values with no jump between them. They are kept or omitted together. */
@@ -58,10 +62,10 @@ function* splitAtJumps({ length, findJump, isRepeated }: Series): SlicedTask<Run
   return runs;
 }
 
-function getJumpCost({ change, maxOwnPaceSize, maxPossibleSize }: Jump): number {
+function getJumpCost({ change, maxOwnPaceSize, maxLikelySize }: Jump): number {
   const size = getSize(change);
   if (size <= maxOwnPaceSize) return 0;
-  return Math.max(RIDE_COST, IMPOSSIBLE_JUMP_COST * Math.log2(size / maxPossibleSize));
+  return Math.max(RIDE_COST, UNLIKELY_JUMP_COST * Math.log2(size / maxLikelySize));
 }
 
 /**
@@ -73,17 +77,21 @@ function findCheapestChain(series: Series, chains: Chain[], run: Run, startCost:
   let cheapest: Chain = { run, previous: null, cost: startCost };
   const netChange = { x: 0, y: 0 };
   let totalSize = 0;
-  let maxPossibleSize = 0;
+  let maxLikelySize = 0;
   let omittedCount = 0;
 
-  function getDetourCost({ run: { lastIndex }, cost }: Chain): number {
-    const omissionCost = omittedCount <= MAX_SPIKE_VALUE_COUNT ? 0 : omittedCount;
+  /** Of two detours with equally many values, that with fewer runs is the likelier fault. */
+  function getDetourCost({ run: { lastIndex }, cost }: Chain, runCount: number): number {
+    const omissionCost =
+      omittedCount <= MAX_SPIKE_VALUE_COUNT ? 0 : omittedCount + RIDE_COST * runCount;
     if (cost + omissionCost >= cheapest.cost || getSize(netChange) >= totalSize / 2)
+      return Infinity;
+    if (omittedCount > (series.getMaxDetourCount?.(lastIndex, run.firstIndex) ?? Infinity))
       return Infinity;
     const jump = series.findJump(lastIndex, run.firstIndex);
     if (!jump || getJumpCost(jump) === 0) return omissionCost;
     // A jump across the detour gets no more range than those that it replaces.
-    return omittedCount + getJumpCost({ ...jump, maxPossibleSize });
+    return omittedCount + getJumpCost({ ...jump, maxLikelySize });
   }
 
   for (let runCount = 0; runCount <= MAX_DETOUR_RUN_COUNT && cheapest.cost > 0; runCount++) {
@@ -93,8 +101,9 @@ function findCheapestChain(series: Series, chains: Chain[], run: Run, startCost:
     netChange.x += jump.change.x;
     netChange.y += jump.change.y;
     totalSize += getSize(jump.change);
-    maxPossibleSize = Math.max(maxPossibleSize, jump.maxPossibleSize);
-    const cost = previous.cost + (runCount === 0 ? getJumpCost(jump) : getDetourCost(previous));
+    maxLikelySize = Math.max(maxLikelySize, jump.maxLikelySize);
+    const cost =
+      previous.cost + (runCount === 0 ? getJumpCost(jump) : getDetourCost(previous, runCount));
     if (cost < cheapest.cost) cheapest = { run, previous, cost };
     omittedCount += previous.run.valueCount;
   }
@@ -103,20 +112,30 @@ function findCheapestChain(series: Series, chains: Chain[], run: Run, startCost:
 
 /**
  * Returns the indexes of the outliers. It splits the series at its jumps and keeps the cheapest
- * chain of runs, where omitted values and impossible jumps both have a cost.
+ * chain of runs, where omitted values and unlikely jumps both have a cost.
  */
 export function* findOutliers(series: Series): SlicedTask<number[]> {
   const runs = yield* splitAtJumps(series);
   if (runs.length < 2) return [];
   const totalCount = runs.reduce((count, run) => count + run.valueCount, 0);
+  function getEndCost(count: number, jumpIndex: number, isStart: boolean): number {
+    const isAllowed =
+      count === 0 || count <= (series.getMaxEndCount?.(jumpIndex, isStart) ?? count);
+    return isAllowed ? count * series.endValueCost : Infinity;
+  }
   const chains: Chain[] = [];
   let best: { chain: Chain | null; cost: number } = { chain: null, cost: Infinity };
   let passedCount = 0;
   for (const run of runs) {
-    const chain = findCheapestChain(series, chains, run, END_VALUE_COST * passedCount);
+    const chain = findCheapestChain(
+      series,
+      chains,
+      run,
+      getEndCost(passedCount, run.firstIndex - 1, true),
+    );
     chains.push(chain);
     passedCount += run.valueCount;
-    const cost = chain.cost + END_VALUE_COST * (totalCount - passedCount);
+    const cost = chain.cost + getEndCost(totalCount - passedCount, run.lastIndex, false);
     if (cost <= best.cost) best = { chain, cost };
     yield chains.length / runs.length;
   }

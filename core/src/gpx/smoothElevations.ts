@@ -3,15 +3,16 @@ import { sumValues } from '../math/sumValues';
 import type { Track, TrackPoint } from '../model/track';
 import { createStatisticsAccumulator } from '../statistics/trackStatistics';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { getLowerMedian, sampleIndexes } from './trackSteps';
+import { getLowerMedian, sampleIndexes, visitPoints } from './trackSteps';
 
-const POINTS_PER_SLICE = 500;
 const WINDOW_M = 500;
 /** Scatter is measured over steps of this length. Over longer ones, a bend can be terrain. */
-const MIN_SCATTER_STEP_M = 10;
+const MIN_SCATTER_STEP_M = 9;
 const MAX_SCATTER_STEP_M = 30;
 /** A barometer or an elevation model stays below this. */
 const MIN_GRADIENT_SCATTER = 0.1;
+/** Satellite altitude stays below this, so more is a fault even in a track with no spike. */
+const FAULTY_GRADIENT_SCATTER = 1;
 /** Drift makes many small climbs. Where most are higher than this, they are real hills. */
 const MAX_MEDIAN_CLIMB_M = 18;
 const MIN_FALSE_ASCENT_M = 50;
@@ -22,13 +23,6 @@ interface ProfileTotals {
   distancesM: number[];
   /** The integral of the elevation over the distance. */
   areasM2: number[];
-}
-
-function* visitPoints(track: Track, visitPoint: (point: TrackPoint) => void): SlicedTask<void> {
-  for (let index = 0; index < track.length; index++) {
-    if (index % POINTS_PER_SLICE === 0) yield index / track.length;
-    visitPoint(track[index]);
-  }
 }
 
 function* integrateProfile(track: Track): SlicedTask<ProfileTotals> {
@@ -108,8 +102,9 @@ function* measureClimbsM(track: Track): SlicedTask<number[]> {
  * Between houses or rock walls, satellite altitude drifts by tens of metres, too slowly to be an
  * outlier. Returns `track` with averaged elevations, or `null` unless drift is most of its ascent.
  */
-export function* smoothElevations(track: Track): SlicedTask<Track | null> {
-  if ((yield* measureGradientScatter(track)) < MIN_GRADIENT_SCATTER) return null;
+export function* smoothElevations(track: Track, hasSpike = true): SlicedTask<Track | null> {
+  const minScatter = hasSpike ? MIN_GRADIENT_SCATTER : FAULTY_GRADIENT_SCATTER;
+  if ((yield* measureGradientScatter(track)) < minScatter) return null;
   const climbsM = yield* measureClimbsM(track);
   if (getLowerMedian(climbsM) > MAX_MEDIAN_CLIMB_M) return null;
   // The second pass removes the ripple that a single moving average leaves.

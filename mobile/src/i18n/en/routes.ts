@@ -116,7 +116,7 @@ export const routes = {
         pointCount: 'No valid position, or far from the track',
         elevationCount: 'Unreadable or implausible. Terrain heights fill the gaps.',
         timeCount: 'Unreadable or implausible',
-        noisyProfileCount: 'The GPS altitude was unsteady, so the profile was smoothed.',
+        noisyProfileCount: 'The altitude was unsteady, so the profile was smoothed.',
       },
     },
     duplicates: {

@@ -120,7 +120,7 @@ export const routes: typeof english = {
         pointCount: 'Posizione non valida o lontana dalla traccia',
         elevationCount: 'Valori illeggibili o inverosimili, sostituiti dalle quote del terreno',
         timeCount: 'Valori illeggibili o inverosimili',
-        noisyProfileCount: 'La quota GPS oscillava molto: il profilo è stato smussato.',
+        noisyProfileCount: 'La quota oscillava molto: il profilo è stato smussato.',
       },
     },
     duplicates: {
