@@ -84,11 +84,17 @@ afterEach(() => jest.useRealTimers());
 describe('with a failing server', () => {
   const waitForProbe = () => act(() => jest.advanceTimersByTimeAsync(5000));
 
-  it('shows the notice and keeps the map while the tile still fails', async () => {
-    const { handleMount } = await renderMap();
+  it('shows the notice while the tile still fails', async () => {
+    await renderMap();
     failTile(OUTSIDE_LON);
     await waitForProbe();
     expect(screen.getByText(NOTICE)).toBeTruthy();
+  });
+
+  it('keeps the map while the tile still fails', async () => {
+    const { handleMount } = await renderMap();
+    failTile(OUTSIDE_LON);
+    await waitForProbe();
     expect(handleMount).toHaveBeenCalledTimes(1);
   });
 

@@ -35,8 +35,11 @@ describe.each([
     expect(IMAGE_NAMES).toEqual(expect.arrayContaining(listImageNames(style, kinds)));
   });
 
-  it('has its contours drawn and labelled', () => {
+  it('has its contours drawn', () => {
     expect(findLayers(style, 'line', 'contours', INDEX_CONTOUR)).toHaveLength(1);
+  });
+
+  it('has its contours labelled', () => {
     expect(evaluateLayout(style, 'text-field', 'contours', INDEX_CONTOUR)).toEqual([expectedLabel]);
   });
 });

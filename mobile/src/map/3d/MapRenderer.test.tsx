@@ -78,11 +78,20 @@ describe('MapRenderer in 3D', () => {
     expect(updates).toMatchObject([{ camera: PITCHED_CAMERA }]);
   });
 
-  it('shows the pitched native map and says why when the page fails twice', async () => {
+  async function failPageTwice() {
     const { stores } = await renderTerrain();
     emitPageEvent({ type: 'failed' });
     emitPageEvent({ type: 'failed' });
+    return stores;
+  }
+
+  it('shows the pitched native map when the page fails twice', async () => {
+    await failPageTwice();
     expect(screen.getByTestId('map').props.camera).toEqual(PITCHED_CAMERA);
+  });
+
+  it('says why 3D has ended when the page fails twice', async () => {
+    const stores = await failPageTwice();
     expect(stores.prompts.getState().toast.message).toMatch(/3D terrain could not be drawn/);
   });
 });

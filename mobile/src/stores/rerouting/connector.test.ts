@@ -20,6 +20,11 @@ describe('after a missed fork', () => {
       'You have left the route.',
       'Turn back. The way to the route is 60 metres long.',
     ]);
+  });
+
+  it('shows Turn back in the notification', async () => {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    await app.walkPath(MISSED_FORK);
     expect(app.services.foregroundService.getNotification().title).toBe('Now · Turn back');
   });
 

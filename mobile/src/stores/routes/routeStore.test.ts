@@ -199,11 +199,20 @@ describe('upgradeMoments', () => {
 });
 
 describe('corrupt documents', () => {
-  it('counts a corrupt summary and keeps its track in storage', async () => {
+  async function openWithCorruptSummary() {
     const { records } = await openLibraryWithRoute();
     records.entries.set(SUMMARY_RECORD_KEY, '{');
     const { routes } = await openLibrary(records);
+    return { routes, records };
+  }
+
+  it('counts a corrupt summary', async () => {
+    const { routes } = await openWithCorruptSummary();
     expect(routes.getState()).toEqual({ isLoaded: true, summaries: [], corruptCount: 1 });
+  });
+
+  it("keeps a corrupt summary's track in storage", async () => {
+    const { records } = await openWithCorruptSummary();
     expect(records.entries.has(CONTENT_RECORD_KEY)).toBe(true);
   });
 

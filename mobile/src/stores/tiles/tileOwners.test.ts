@@ -131,13 +131,22 @@ describe('owners', () => {
     expect(await listStoredKeys(app)).toEqual(listCorridor(TRACK));
   });
 
-  it('reads no track and requests no tile at a launch with nothing to do', async () => {
+  async function relaunchWithStoredCorridor() {
     const first = await launchApp();
     await first.saveRoute(TRACK);
     const services = createRelaunchedServices(first.services);
     const getMany = jest.spyOn(services.storage, 'getMany');
     const { server } = await launchApp(services);
+    return { getMany, server };
+  }
+
+  it('reads no track at a launch with nothing to do', async () => {
+    const { getMany } = await relaunchWithStoredCorridor();
     expect(getMany.mock.calls.join()).not.toContain('routes/contents');
+  });
+
+  it('requests no tile at a launch with nothing to do', async () => {
+    const { server } = await relaunchWithStoredCorridor();
     expect(server.requestedKeys).toEqual([]);
   });
 });

@@ -11,12 +11,19 @@ async function startWalking() {
 }
 
 describe('the notification', () => {
-  it('shows the next instruction and what remains', async () => {
+  async function getRefreshedNotification() {
     const { services, walkPath, getNotification } = await startWalking();
     services.clock.setTimestampMs(services.clock.getTimestampMs() + 60_000);
     await walkPath([0, 100], [0, 101]);
-    expect(getNotification().title).toMatch(/^200\sm · Turn left$/);
-    expect(getNotification().body).toMatch(/^50\d\sm to go · arrival \d/);
+    return getNotification();
+  }
+
+  it('shows the next instruction', async () => {
+    expect((await getRefreshedNotification()).title).toMatch(/^200\sm · Turn left$/);
+  });
+
+  it('shows what remains', async () => {
+    expect((await getRefreshedNotification()).body).toMatch(/^50\d\sm to go · arrival \d/);
   });
 
   it('is not updated for every fix', async () => {
