@@ -32,10 +32,10 @@ describe.each(['a speed', 'no speed'])('the ascent with %s', (sensorName) => {
       expect(Math.abs(measureAscentM(simulateHillWalk(speedMps)) - 300)).toBeLessThan(45);
     });
 
-    it('is within 15 percent on average with drifting altitudes', () => {
+    it('is within 8 percent on average with drifting altitudes', () => {
       const fixes = simulateHillWalk(speedMps);
       const ascentsM = SEEDS.map((seed) => measureAscentM(addAltitudeError(fixes, seed)));
-      expect(Math.abs(sumValues(ascentsM) / SEEDS.length - 300)).toBeLessThan(45);
+      expect(Math.abs(sumValues(ascentsM) / SEEDS.length - 300)).toBeLessThan(24);
     });
   });
 
