@@ -1,7 +1,12 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
 import { simulateWalk } from '@forcella/dev/simulation/simulateWalk';
 import { filterFixes } from '@forcella/test/builders/filteredFixes';
-import { measureFixes, SPEED_SENSORS, walkNorth } from '@forcella/test/builders/recordedTrack';
+import {
+  measureFixes,
+  recordFixes,
+  SPEED_SENSORS,
+  walkNorth,
+} from '@forcella/test/builders/recordedTrack';
 import { createTrack } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { sumValues } from '../math/sumValues';
@@ -38,6 +43,22 @@ it('follows a user with no sensor speed on after the points were finalized', () 
   });
   expect(liveTrack.getLiveStatistics(0).statistics.distanceM).toBeCloseTo(115, -1);
 });
+
+it('has final points at once on a ride with no sensor speed', () => {
+  const addError = createGpsError(1, GPS_PROFILES.bike);
+  const fixes = walkNorth(1500, { speedMps: 6, addError }).map(SPEED_SENSORS['no speed']);
+  const liveTrack = recordFixes(fixes.map((fix) => ({ ...fix, altitudeM: null })));
+  expect(liveTrack.getLiveStatistics(0).finalPointCount).toBe(liveTrack.points.length);
+});
+
+it.each([0.3, 0.6, 1.1])(
+  'keeps 30 m legs at %d m/s if accuracyM is three times too large',
+  (speedMps) => {
+    const adaptFix = (fix) => ({ ...fix, accuracyM: 3 * fix.accuracyM, speedMps: null });
+    const options = { speedMps, adaptFix, profile: GPS_PROFILES.open };
+    expect(measureMeanError(createSwitchbacks(30), options)).toBeLessThan(0.2);
+  },
+);
 
 describe.each(Object.entries(SPEED_SENSORS))('the distance with %s', (sensorName, adaptFix) => {
   describe.each(['open', 'forest'])('and %s drift', (sky) => {

@@ -1,10 +1,8 @@
-import { RADIANS_PER_DEGREE } from '../geometry/angles';
-import { METERS_PER_DEGREE } from '../geometry/sphere';
 import type { FilteredFix } from '../location/locationFilter';
 import { clampToRange } from '../math/clampToRange';
 import type { Coordinate } from '../model/track';
 import { fitPath } from './fitPath';
-import { getSmoothingWeight, smoothValue } from './lowPass';
+import { createFixSmoother } from './fixSmoother';
 import {
   approachTarget,
   getSeparationM,
@@ -16,36 +14,24 @@ import {
 import { WINDOW_RADIUS_SEC } from './removeDrift';
 import type { Revision } from './trackBuffer';
 
-/** Receivers that report a better accuracy drift no less. */
-const MIN_ERROR_RADIUS_M = 5;
-/** The error radius is the reported accuracy's mean over this time, and at least this fraction of it. */
-const ERROR_SMOOTHING_SEC = 30;
-const MIN_ACCURACY_FRACTION = 0.8;
-/** Fixes are smoothed over this many error radii of the way, and over no more than this time. */
-const SMOOTHING_RADII = 0.15;
-const MAX_SMOOTHING_SEC = 4;
 /** At climbing pace a sensor alternates between the true speed and 0. A longer dropout is a halt. */
 const MAX_SPEED_DROPOUT_SEC = 8;
 const MIN_WALKING_SPEED_MPS = 0.2;
 /** Lets a position that has fallen behind catch up. It also limits what drift adds. */
 const CATCH_UP_FACTOR = 1.01;
 /** A fit takes some milliseconds on Hermes, and rewrites all provisional points in storage. */
-const FIT_INTERVAL_SEC = 300;
+const FIT_INTERVAL_SEC = 450;
+/** Between fits, a `shortfallM` of this much beyond the lag triggers a fit of the new points alone. */
+const MAX_SHORTFALL_M = 20;
 
 /**
  * Keeps drift out of the positions. The position follows the fixes at the measured speed, and
  * otherwise only once they are beyond the range of drift. Points with no measured speed are
  * provisional: `fitPath` revises them until it has seen `WINDOW_RADIUS_SEC` of later fixes.
  */
-export function createPositionFilter({ fix: origin, timeSec: startSec }: FilteredFix) {
-  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+export function createPositionFilter(first: FilteredFix) {
+  const { smoothedFix, smoothFix, getCoordinate, isFasterThanDrift } = createFixSmoother(first);
   const position: Offset = { eastM: 0, northM: 0 };
-  const smoothedFix: PathSample = {
-    eastM: 0,
-    northM: 0,
-    timeSec: startSec,
-    errorRadiusM: Math.max(MIN_ERROR_RADIUS_M, origin.accuracyM),
-  };
   let measuredAtSec = -Infinity;
   /** The measured distance minus that of the points. It makes up for a hairpin that they cut. */
   let backlogM = 0;
@@ -55,43 +41,27 @@ export function createPositionFilter({ fix: origin, timeSec: startSec }: Filtere
   let lastFinalPosition: Offset = samples[0];
   /** `smoothedFix` when all points were last final. */
   const finalizedFix: Offset = { eastM: 0, northM: 0 };
-  let fittedAtSec = startSec;
+  /** The last point at the time of the last `revisePath`. */
+  let lastFitted = samples[0];
+  /** The inferred distance minus that of the points, since the last fit of any kind. */
+  let shortfallM = 0;
   /** Whether the fixes have left the range of drift with no measured speed, and not come to rest. */
   let isMoving = false;
 
   const hasMeasuredSpeed = () => smoothedFix.timeSec - measuredAtSec <= MAX_SPEED_DROPOUT_SEC;
   const getMaxLagM = () => MAX_DRIFT_RADII * smoothedFix.errorRadiusM;
 
-  function getCoordinate({ eastM, northM }: Offset): Coordinate {
-    return {
-      lat: origin.lat + northM / METERS_PER_DEGREE,
-      lon: origin.lon + eastM / metersPerLonDegree,
-    };
-  }
-
-  function smoothFix({ fix, motion, timeSec }: FilteredFix, stepSec: number): void {
-    const fixRadiusM = Math.max(MIN_ERROR_RADIUS_M, fix.accuracyM);
-    const smoothingSec = (SMOOTHING_RADII * fixRadiusM) / motion.speedMps;
-    const offset = {
-      eastM: (fix.lon - origin.lon) * metersPerLonDegree,
-      northM: (fix.lat - origin.lat) * METERS_PER_DEGREE,
-    };
-    const weight = getSmoothingWeight(stepSec, Math.min(MAX_SMOOTHING_SEC, smoothingSec));
-    approachTarget(smoothedFix, offset, weight);
-    smoothedFix.timeSec = timeSec;
-    smoothedFix.errorRadiusM = Math.max(
-      MIN_ACCURACY_FRACTION * fixRadiusM,
-      smoothValue(smoothedFix.errorRadiusM, fixRadiusM, stepSec, ERROR_SMOOTHING_SEC),
-    );
-  }
-
   function addFix(filteredFix: FilteredFix): void {
     const { fix, motion, timeSec } = filteredFix;
     const stepSec = timeSec - smoothedFix.timeSec;
     smoothFix(filteredFix, stepSec);
-    const speedMps = fix.speedMps ?? 0;
+    // Drift adds little to a high inferred speed, so that counts as measured.
+    const isFast = !fix.speedMps && isFasterThanDrift();
+    const speedMps = isFast ? motion.speedMps : (fix.speedMps ?? 0);
     const isContinued = hasMeasuredSpeed();
-    if (motion.kind !== 'measured' && !(isContinued && speedMps >= MIN_WALKING_SPEED_MPS)) return;
+    const isStarted = isFast || motion.kind === 'measured';
+    shortfallM += motion.speedMps * stepSec;
+    if (!isStarted && !(isContinued && speedMps >= MIN_WALKING_SPEED_MPS)) return;
     // A dropout counts only once the speed is back, so that a halt adds nothing.
     const durationSec = isContinued ? timeSec - measuredAtSec : stepSec;
     backlogM += speedMps * CATCH_UP_FACTOR * durationSec;
@@ -110,6 +80,7 @@ export function createPositionFilter({ fix: origin, timeSec: startSec }: Filtere
     if (stepM > 0) {
       approachTarget(position, smoothedFix, stepM / getSeparationM(position, smoothedFix));
       backlogM = clampToRange(backlogM - stepM, -getMaxLagM(), getMaxLagM());
+      shortfallM -= stepM;
       // In a halt, the fixes can be far from a position that lags, but not from `finalizedFix`.
       isMoving ||= !hasMeasuredSpeed() && getSeparationM(finalizedFix, smoothedFix) > getMaxLagM();
     }
@@ -120,9 +91,9 @@ export function createPositionFilter({ fix: origin, timeSec: startSec }: Filtere
   function revisePath(remainingCount: number): Revision {
     const fittedCount = isMoving ? provisionalCount : 0;
     provisionalCount = remainingCount;
-    fittedAtSec = smoothedFix.timeSec;
+    shortfallM = 0;
     if (fittedCount === 0) {
-      lastFinalPosition = moveSample(smoothedFix, position);
+      lastFinalPosition = lastFitted = moveSample(smoothedFix, position);
       return { changes: [], provisionalCount };
     }
     // The center of a rest moves a little with each fit, so a rest with a final point stays there.
@@ -132,17 +103,27 @@ export function createPositionFilter({ fix: origin, timeSec: startSec }: Filtere
         getSeparationM(first, sample) > 0 ? sample : lastFinalPosition,
       );
     approachTarget(position, path[fittedCount], 1);
+    lastFitted = moveSample(smoothedFix, position);
     backlogM = 0;
     isMoving = path[fittedCount] !== lastFinalPosition && !hasMeasuredSpeed();
     lastFinalPosition = path[fittedCount - remainingCount];
     return { changes: path.slice(1).map(getCoordinate), provisionalCount };
   }
 
+  /** Keeps the live distance, and what a kill leaves of it, close to the result of `revisePath`. */
+  function reviseRecentPath(): Revision {
+    const recentSamples = samples.filter(({ timeSec }) => timeSec > lastFitted.timeSec);
+    const path = fitPath([lastFitted, ...recentSamples]).slice(1);
+    approachTarget(position, path[path.length - 1], 1);
+    shortfallM = 0;
+    return { changes: path.map(getCoordinate), provisionalCount };
+  }
+
   /** Decides the provisional points without waiting for later fixes. */
   function finalizePath(): Revision {
     const revision = revisePath(0);
     approachTarget(finalizedFix, smoothedFix, 1);
-    samples = [moveSample(smoothedFix, position)];
+    samples = [lastFitted];
     return revision;
   }
 
@@ -155,8 +136,10 @@ export function createPositionFilter({ fix: origin, timeSec: startSec }: Filtere
     samples.push(moveSample(smoothedFix, smoothedFix));
     provisionalCount++;
     if (hasMeasuredSpeed()) return finalizePath();
-    if (smoothedFix.timeSec - fittedAtSec < FIT_INTERVAL_SEC)
-      return { changes: [], provisionalCount };
+    if (smoothedFix.timeSec - lastFitted.timeSec < FIT_INTERVAL_SEC) {
+      const isShort = isMoving && shortfallM > getMaxLagM() + MAX_SHORTFALL_M;
+      return isShort ? reviseRecentPath() : { changes: [], provisionalCount };
+    }
     const revision = revisePath(Math.min(provisionalCount, countRecentSamples(WINDOW_RADIUS_SEC)));
     samples = samples.slice(-countRecentSamples(2 * WINDOW_RADIUS_SEC) - 1);
     return revision;

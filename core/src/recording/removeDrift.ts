@@ -12,7 +12,8 @@ export const WINDOW_RADIUS_SEC = 450;
 /** Limits the weight of a corner in a variance, in squared band units. White noise needs more. */
 const MAX_SAMPLE_POWER = { fastestBand: 20, otherBands: 8 };
 /** Range of the drift's variance in squared band units. Only white noise exceeds it. */
-const DRIFT_VARIANCE = { min: 0.03, max: 1.1 };
+const MIN_DRIFT_VARIANCE = 0.01;
+const MAX_DRIFT_VARIANCE = 1.1;
 /** For drift alone, the minor variance is about this factor below the true one. */
 const MINOR_VARIANCE_BIAS = 1.3;
 /** The variance of a random walk doubles from one octave to the next. Movement grows faster. */
@@ -24,7 +25,7 @@ const Z_SCORE = { min: 1.8, max: 2.3 };
 /** An oscillation within 32° of the course is a change of pace, and adds no distance. */
 const MAX_COURSE_COSINE = 0.85;
 /** A single displacement is half kept at this multiple of the drift's variance. */
-const DISPLACEMENT_POWER_RATIO = 20;
+const DISPLACEMENT_POWER_RATIO = 22;
 
 /** What a band and all faster ones show around one sample. */
 interface Estimate {
@@ -45,13 +46,20 @@ const INITIAL_ESTIMATE: Estimate = {
 
 /**
  * Drift has no preferred direction, so `minorVariance` measures it. That measure is noisy: below 1,
- * which the reported accuracy implies, the estimate is the geometric mean of the two.
+ * which the reported accuracy implies, the estimate is the geometric mean of the two. It stays
+ * within the measure's confidence interval, since a phone can report too large an accuracy.
  */
-function estimateDriftVariance(minorVariance: number, fasterBandVariance: number): number {
+function estimateDriftVariance(
+  minorVariance: number,
+  standardError: number,
+  fasterBandVariance: number,
+): number {
+  const measuredVariance = Math.max(MIN_DRIFT_VARIANCE, minorVariance * MINOR_VARIANCE_BIAS);
+  const upperBound = measuredVariance * Math.exp(Z_SCORE.max * standardError);
   const geometricMean = Math.sqrt(Math.abs(minorVariance));
   return Math.min(
-    Math.max(DRIFT_VARIANCE.min, geometricMean, minorVariance * MINOR_VARIANCE_BIAS),
-    Math.max(DRIFT_VARIANCE.max, fasterBandVariance),
+    Math.max(measuredVariance, Math.min(geometricMean, upperBound)),
+    Math.max(MAX_DRIFT_VARIANCE, fasterBandVariance),
     MAX_DRIFT_GROWTH_PER_BAND * fasterBandVariance,
   );
 }
@@ -68,8 +76,8 @@ function updateEstimate(
   timeConstantSec: number,
   courseRad: number,
 ): Estimate {
-  const driftVariance = estimateDriftVariance(minorVariance, faster.driftVariance);
   const standardError = Math.sqrt((CORRELATION_TIME_CONSTANTS * timeConstantSec) / spanSec);
+  const driftVariance = estimateDriftVariance(minorVariance, standardError, faster.driftVariance);
   const axialGain = getGain(majorVariance / driftVariance, standardError);
   // Chance rarely raises the variances of both axes.
   const isotropicGain = getGain(minorVariance / driftVariance, standardError / 2);

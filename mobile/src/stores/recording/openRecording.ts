@@ -24,6 +24,9 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
   let wayToDestination = measureWayToDestination(stored);
   /** When the last usable fix arrived, or else the recording was set running. `null` while it is not. */
   let fixAgeStartMs: number | null = null;
+  /** The largest figures since the recording was set running. A revision of points can lower them. */
+  let maxDistanceM = 0;
+  let maxAscentM = 0;
   const writer = createRecordingWriter(dependencies.repository, stored, () => ({
     header,
     points: track.points,
@@ -39,6 +42,8 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
     const { id, origin, activity, name, startedAtMs, destination } = header;
     const { statistics, speedMps, pointCount, finalPointCount } =
       track.getLiveStatistics(getFixAgeSec());
+    statistics.distanceM = maxDistanceM = Math.max(maxDistanceM, statistics.distanceM);
+    statistics.ascentM = maxAscentM = Math.max(maxAscentM, statistics.ascentM);
     const cutWay = destination?.isEnd ? wayToDestination : null;
     return {
       id,
@@ -74,6 +79,7 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
       header.destination?.isEnd && wayToDestination ? wayToDestination.track : track.points,
     setRunning(isRunning: boolean) {
       if (!isRunning) track.endSegment(getFixAgeSec());
+      maxDistanceM = maxAscentM = 0;
       fixAgeStartMs = isRunning ? clock.getTimestampMs() : null;
     },
     /** Returns whether the fix added a point. No other fix changes the distance or the ascent. */
