@@ -7,6 +7,8 @@ export interface Fix extends Coordinate {
   accuracyM: number;
   /** Metres above sea level. */
   altitudeM: number | null;
+  /** The 68% error of `altitudeM`. Absent if the phone reports none. */
+  altitudeAccuracyM?: number;
   speedMps: number | null;
   /** Direction of travel, clockwise from true north. */
   headingDeg: number | null;

@@ -5,16 +5,17 @@ import {
   SPEED_SENSORS,
   walkNorth,
 } from '@forcella/test/builders/recordedTrack';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sumValues } from '../math/sumValues';
 
 const SEEDS = [1, 2, 3, 4, 5];
 
-/** Ten hills, 800 m apart. */
-function simulateHillWalk(speedMps, heightM = 30) {
-  return walkNorth(8000, { speedMps }).map((fix, second) => ({
+/** Ten hills, `periodM` apart. */
+function simulateHillWalk(speedMps, heightM = 30, periodM = 800) {
+  return walkNorth(10 * periodM, { speedMps }).map((fix, second) => ({
     ...fix,
-    altitudeM: 1015 - (heightM / 2) * Math.cos((2 * Math.PI * second * speedMps) / 800),
+    altitudeM: 1015 - (heightM / 2) * Math.cos((2 * Math.PI * second * speedMps) / periodM),
   }));
 }
 
@@ -70,6 +71,62 @@ it.each([
 it.each([1, 5, 10])('counts 10 m hills from a barometer that reports every %i s', (intervalSec) => {
   const fixes = simulateHillWalk(1.1, 10).filter((_, second) => second % intervalSec === 0);
   expect(measureFixes(fixes).ascentM).toBeGreaterThan(60);
+});
+
+it('counts exact hills of any height and length within 10 m and 2 percent in all', () => {
+  const hillsArbitrary = fc.record({
+    speedMps: fc.constantFrom(0.9, 1.3, 4, 7),
+    heightM: fc.integer({ min: 10, max: 60 }),
+    periodM: fc.integer({ min: 700, max: 1200 }),
+    intervalSec: fc.integer({ min: 1, max: 5 }),
+  });
+  const property = fc.property(hillsArbitrary, ({ speedMps, heightM, periodM, intervalSec }) => {
+    const fixes = simulateHillWalk(speedMps, heightM, periodM);
+    const { ascentM } = measureFixes(fixes.filter((_, second) => second % intervalSec === 0));
+    expect(Math.abs(ascentM - 10 * heightM)).toBeLessThan(10 + 0.2 * heightM);
+  });
+  fc.assert(property, { seed: 1, numRuns: 15 });
+});
+
+it('counts 25 m hills at 25 m/s', () => {
+  expect(measureFixes(simulateHillWalk(25, 25, 1100)).ascentM).toBeGreaterThan(230);
+});
+
+describe('on a level path between rock walls', () => {
+  /** Every 10 minutes, the altitude is off by up to `peakM` for 2 minutes. */
+  function simulateGorgeWalk(seed, peakM, getAccuracyM = (_errorM) => undefined) {
+    return addAltitudeError(walkNorth(8000), seed).map((fix, second) => {
+      const errorM = peakM * Math.max(0, 1 - Math.abs((second % 600) - 500) / 60);
+      return { ...fix, altitudeM: fix.altitudeM + errorM, altitudeAccuracyM: getAccuracyM(errorM) };
+    });
+  }
+
+  it.each(SEEDS)('drops 85 percent of climbs that are too fast for a walker (seed %i)', (seed) => {
+    expect(measureFixes(simulateGorgeWalk(seed, 60)).ascentM).toBeLessThan(0.15 * 12 * 60);
+  });
+
+  it.each(SEEDS)('drops 85 percent of climbs with a poor vertical accuracy (seed %i)', (seed) => {
+    const fixes = simulateGorgeWalk(seed, 25, (errorM) => 4 + errorM);
+    expect(measureFixes(fixes).ascentM).toBeLessThan(0.15 * 12 * 25);
+  });
+});
+
+it('counts the same hills on a phone that always reports a poor vertical accuracy', () => {
+  const fixes = addAltitudeError(simulateHillWalk(1.1), 1);
+  const { ascentM } = measureFixes(fixes.map((fix) => ({ ...fix, altitudeAccuracyM: 48 })));
+  expect(ascentM).toBe(measureFixes(fixes).ascentM);
+});
+
+it.each([
+  ['a cable car', 8, 5],
+  ['a chairlift', 2.3, 1],
+  ['a vertical race', 0.9, 0.5],
+])('counts two 600 m climbs in %s', (_, speedMps, rateMps) => {
+  const fixes = walkNorth((2400 / rateMps) * speedMps, { speedMps }).map((fix, second) => ({
+    ...fix,
+    altitudeM: 1600 - Math.abs(((second * rateMps) % 1200) - 600),
+  }));
+  expect(measureFixes(addAltitudeError(fixes, 1)).ascentM).toBeGreaterThan(1140);
 });
 
 /** Sharp peaks with a gradient of 30%. */

@@ -1,6 +1,7 @@
 import type { FilteredFix } from '../location/locationFilter';
 import type { TrackPoint } from '../model/track';
 import { createElevationFilter } from './elevationFilter';
+import { createElevationProfile, roundElevation } from './elevationProfile';
 import { createPositionFilter } from './positionFilter';
 import type { TrackBuffer } from './trackBuffer';
 
@@ -24,6 +25,7 @@ export function createSegmentRecorder(
 ) {
   const positions = createPositionFilter(first);
   let elevations = createElevationFilter();
+  let profile = createElevationProfile();
   let lastFix = first;
   let recordedFix = first;
   let sampledAtSec = first.timeSec;
@@ -31,9 +33,9 @@ export function createSegmentRecorder(
 
   function createPoint(): TrackPoint {
     const point: TrackPoint = positions.advancePosition();
-    const elevationM = elevations.getElevationM();
+    const slope = elevations.getSlope();
     point.timestampMs = recordedFix.fix.timestampMs;
-    if (elevationM !== null) point.ele = elevationM;
+    if (slope) point.ele = roundElevation(slope.extremeHeightM);
     return point;
   }
 
@@ -41,17 +43,18 @@ export function createSegmentRecorder(
     buffer.appendPoint(createPoint());
     sampledAtSec = recordedFix.timeSec;
     const path = positions.addSample();
-    const profile = elevations.addSample();
+    const slope = elevations.getSlope();
+    const heights = slope && profile.addSample(slope);
     buffer.revisePoints(path.changes);
-    buffer.revisePoints(profile.changes);
-    buffer.finalizePoints(Math.max(path.provisionalCount, profile.provisionalCount));
+    if (heights) buffer.revisePoints(heights.changes);
+    buffer.finalizePoints(Math.max(path.provisionalCount, heights?.provisionalCount ?? 0));
   }
 
   function storeFinalSample(): void {
     elevations.removeLag();
     if (recordedFix.timeSec > sampledAtSec) storeSample();
     buffer.revisePoints(positions.finalizePath().changes);
-    elevations.finalizeElevations();
+    profile.finalizeSamples();
     buffer.finalizePoints(0);
   }
 
@@ -63,6 +66,7 @@ export function createSegmentRecorder(
       // A break of no length and no duration keeps the shift out of the ascent.
       storeFinalSample();
       elevations = createElevationFilter();
+      profile = createElevationProfile();
       buffer.appendPoint({ ...createPoint(), isAfterBreak: true });
     } else if (
       filteredFix.timeSec - sampledAtSec >= SAMPLING_INTERVAL_SEC ||

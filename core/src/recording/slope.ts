@@ -1,5 +1,5 @@
 import type { Motion } from '../location/motion';
-import { DRIFT_TIME_SEC } from './altitudeError';
+import { DRIFT_TIME_SEC } from './altitudeDrift';
 import { smoothValue } from './lowPass';
 
 /** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
@@ -11,15 +11,21 @@ const RATE_SMOOTHING_SEC = 60;
  * a top that lasts longer than this, so it gets more smoothing. A shorter one would be cut, and gets less.
  */
 const NEUTRAL_TOP_SEC = 50;
+/** After smoothing, drift still raises such a top by this many standard deviations. */
+const MAX_BIAS_DEVIATIONS = 0.7;
 /** On level ground, heights get this multiple of the smoothing. */
-const LEVEL_SMOOTHING_FACTOR = 2.5;
+const LEVEL_SMOOTHING_FACTOR = 3;
 /** A climb or descent counts once it exceeds this many standard deviations of the smoothed error. */
 const REVERSAL_DEVIATIONS = 3.5;
 /** It must also exceed the drift that is too slow for the error's estimate, and 5 m in all. */
 const SLOW_DRIFT_M = 1.5;
-const MIN_REVERSAL_M = 5;
+export const MIN_REVERSAL_M = 5;
 /** A user who makes no horizontal progress rarely climbs. */
 const REST_REVERSAL_FACTOR = 2;
+/** Drift alone makes the altitude outrun a climbing user by up to this many standard deviations. */
+const MULTIPATH_DEVIATIONS = 2.5;
+/** Smoothing per metre of multipath beyond that and per metre of drift, so a barometer gets little. */
+const MULTIPATH_SMOOTHING_SEC = 8;
 
 /** The current climb or descent. */
 export interface Slope {
@@ -27,6 +33,8 @@ export interface Slope {
   direction: number;
   timeSec: number;
   altitudeM: number;
+  /** Standard deviation of the drift in `altitudeM`. */
+  driftM: number;
   smoothedM: number;
   /** Mean absolute rate of change of `smoothedM`. */
   rateMps: number;
@@ -40,7 +48,9 @@ interface SlopeInput {
   timeSec: number;
   altitudeM: number;
   /** Standard deviation of the drift. Positive. */
-  errorM: number;
+  driftM: number;
+  /** The recent error from reflected signals. */
+  multipathM: number;
   motion: Motion;
 }
 
@@ -49,6 +59,7 @@ export function createSlope(timeSec: number, altitudeM: number): Slope {
     direction: 0,
     timeSec,
     altitudeM,
+    driftM: 0,
     smoothedM: altitudeM,
     rateMps: 0,
     heightM: altitudeM,
@@ -56,30 +67,35 @@ export function createSlope(timeSec: number, altitudeM: number): Slope {
   };
 }
 
-function getReversalThresholdM({ errorM, motion }: SlopeInput, smoothingSec: number): number {
-  const smoothedErrorM = errorM * Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
+/** Returns the expected height that drift has added to the last turning point. */
+export function getDriftBiasM({ driftM, rateMps }: Slope): number {
+  return MAX_BIAS_DEVIATIONS * driftM * Math.min(1, driftM / rateMps / NEUTRAL_TOP_SEC);
+}
+
+function getReversalThresholdM({ driftM, motion }: SlopeInput, smoothingSec: number): number {
+  const smoothedErrorM = driftM * Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
   const thresholdM = Math.max(MIN_REVERSAL_M, SLOW_DRIFT_M + REVERSAL_DEVIATIONS * smoothedErrorM);
   return motion.kind === 'resting' ? thresholdM * REST_REVERSAL_FACTOR : thresholdM;
 }
 
 /** Updates `slope` in place. */
 export function advanceSlope(slope: Slope, input: SlopeInput): void {
-  const { timeSec, altitudeM, errorM, motion } = input;
+  const { timeSec, altitudeM, driftM, multipathM, motion } = input;
   const stepSec = timeSec - slope.timeSec;
-  const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * errorM;
+  const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * driftM;
   const smoothingSec = Math.min(MAX_SMOOTHING_SEC, smoothingLengthM / motion.speedMps);
   const smoothedM = smoothValue(slope.smoothedM, altitudeM, stepSec, smoothingSec);
   const rateMps = Math.abs(smoothedM - slope.smoothedM) / stepSec;
   slope.timeSec = timeSec;
+  slope.driftM = driftM;
   slope.altitudeM = altitudeM;
   slope.smoothedM = smoothedM;
   slope.rateMps = smoothValue(slope.rateMps, rateMps, stepSec, RATE_SMOOTHING_SEC);
 
-  const topSec = errorM / slope.rateMps;
-  const heightSmoothingSec = Math.min(
-    LEVEL_SMOOTHING_FACTOR * smoothingSec,
-    (topSec * topSec) / NEUTRAL_TOP_SEC,
-  );
+  const topSec = driftM / slope.rateMps;
+  const heightSmoothingSec =
+    Math.min(LEVEL_SMOOTHING_FACTOR * smoothingSec, (topSec * topSec) / NEUTRAL_TOP_SEC) +
+    MULTIPATH_SMOOTHING_SEC * driftM * Math.max(0, multipathM - MULTIPATH_DEVIATIONS * driftM);
   slope.heightM = smoothValue(slope.heightM, altitudeM, stepSec, heightSmoothingSec);
 
   const changeM = slope.heightM - slope.extremeHeightM;

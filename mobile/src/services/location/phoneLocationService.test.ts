@@ -52,6 +52,15 @@ it('keeps a heading of 0, a speed of 0 and an altitude below sea level', () => {
   expect(onFix.mock.lastCall[0]).toMatchObject({ altitudeM: -4, speedMps: 0, headingDeg: 0 });
 });
 
+it.each([
+  [12, 12],
+  [-1, undefined],
+  [undefined, undefined],
+])('converts an altitudeAccuracy of %s to %s', (altitudeAccuracy, expected) => {
+  phone.emitPosition({ ...POSITION, altitude: 900, altitudeAccuracy });
+  expect(onFix.mock.lastCall[0].altitudeAccuracyM).toBe(expected);
+});
+
 it('drops a position with a negative accuracy', () => {
   phone.emitPosition({ ...POSITION, accuracy: -1 });
   expect(onFix).not.toHaveBeenCalled();

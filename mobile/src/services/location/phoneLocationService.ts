@@ -28,6 +28,7 @@ function convertToFix({ coords, timestamp }: GeolocationResponse): Fix {
     timestampMs: Math.round(timestamp),
     accuracyM: coords.accuracy,
     altitudeM: isAltitudeValid ? coords.altitude : null,
+    altitudeAccuracyM: discardNegative(coords.altitudeAccuracy) ?? undefined,
     speedMps: discardNegative(coords.speed),
     headingDeg: discardNegative(coords.heading),
   };

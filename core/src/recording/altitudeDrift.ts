@@ -1,3 +1,4 @@
+import type { FilteredFix } from '../location/locationFilter';
 import { clampToRange } from '../math/clampToRange';
 import { smoothValue } from './lowPass';
 
@@ -5,12 +6,15 @@ import { smoothValue } from './lowPass';
 export const DRIFT_TIME_SEC = 30;
 /** Over a shorter step, jitter and rounding would pass for drift, and a receiver's smoothing hide it. */
 const MIN_STEP_SEC = 4.5;
-const MIN_ERROR_M = 0.4;
-const MAX_ERROR_M = 8;
+/** Over a longer distance, the terrain bends three altitudes more than their error does. */
+const MAX_SPAN_M = 140;
+/** Standard deviations, from a barometer to GPS under trees. A recording starts with open-sky GPS. */
+const MIN_DRIFT_M = 0.4;
+const INITIAL_DRIFT_M = 3;
+const MAX_DRIFT_M = 8;
 /** A measurement is limited to this multiple of the estimate, so that a sharp peak adds little. */
 const MAX_MEASUREMENT_FACTOR = 4;
-const INITIAL_ERROR_M = 3.5;
-/** The error is a mean over this time. The initial value weighs like the shorter one. */
+/** The estimate is a mean over this time. `INITIAL_DRIFT_M` has the weight of the shorter one. */
 const INITIAL_ESTIMATION_SEC = 20;
 const MAX_ESTIMATION_SEC = 400;
 
@@ -19,8 +23,8 @@ interface Altitude {
   timeSec: number;
 }
 
-/** Estimates the error's standard deviation from how far three altitudes are from a steady climb. */
-function measureErrorM(first: Altitude, second: Altitude, third: Altitude): number {
+/** Estimates the drift's standard deviation from how far three altitudes are from a steady climb. */
+function measureDriftM(first: Altitude, second: Altitude, third: Altitude): number {
   const stepSec = third.timeSec - second.timeSec;
   const rateMps = (second.altitudeM - first.altitudeM) / (second.timeSec - first.timeSec);
   const residualM = Math.abs(third.altitudeM - second.altitudeM - rateMps * stepSec);
@@ -29,31 +33,26 @@ function measureErrorM(first: Altitude, second: Altitude, third: Altitude): numb
 }
 
 /** Returns a function that adds a median altitude and returns the drift's standard deviation. */
-export function createAltitudeErrorEstimator() {
+export function createDriftEstimator() {
   let secondLast: Altitude | undefined;
   let last: Altitude | undefined;
-  let errorM = INITIAL_ERROR_M;
+  let driftM = INITIAL_DRIFT_M;
   let estimatedSec = INITIAL_ESTIMATION_SEC;
 
-  return function updateError(altitudeM: number, timeSec: number): number {
-    if (last && timeSec - last.timeSec < MIN_STEP_SEC) return errorM;
+  return function updateDrift(altitudeM: number, { timeSec, motion }: FilteredFix): number {
+    const maxSpanSec = Math.min(DRIFT_TIME_SEC, MAX_SPAN_M / motion.speedMps);
+    const stepSec = timeSec - (last?.timeSec ?? -Infinity);
+    if (stepSec < MIN_STEP_SEC && stepSec < maxSpanSec / 4) return driftM;
     const altitude = { altitudeM, timeSec };
-    // Across a longer time, the terrain bends the altitudes more than their error does.
-    if (secondLast && last && timeSec - secondLast.timeSec <= DRIFT_TIME_SEC) {
-      const stepSec = timeSec - last.timeSec;
-      const sampleM = Math.min(
-        MAX_MEASUREMENT_FACTOR * errorM,
-        measureErrorM(secondLast, last, altitude),
-      );
-      errorM = clampToRange(
-        smoothValue(errorM, sampleM, stepSec, estimatedSec),
-        MIN_ERROR_M,
-        MAX_ERROR_M,
-      );
+    if (secondLast && last && timeSec - secondLast.timeSec <= maxSpanSec) {
+      const measuredM = measureDriftM(secondLast, last, altitude);
+      const sampleM = Math.min(MAX_MEASUREMENT_FACTOR * driftM, measuredM);
+      const meanM = smoothValue(driftM, sampleM, stepSec, estimatedSec);
+      driftM = clampToRange(meanM, MIN_DRIFT_M, MAX_DRIFT_M);
       estimatedSec = Math.min(MAX_ESTIMATION_SEC, estimatedSec + stepSec);
     }
     secondLast = last;
     last = altitude;
-    return errorM;
+    return driftM;
   };
 }
