@@ -9,7 +9,7 @@ const MIN_STEP_SEC = 4.5;
 /** Over a longer distance, the terrain bends three altitudes more than their error does. */
 const MAX_SPAN_M = 140;
 /** Standard deviations, from a barometer to GPS under trees. A recording starts with open-sky GPS. */
-const MIN_DRIFT_M = 0.4;
+export const MIN_DRIFT_M = 0.4;
 const INITIAL_DRIFT_M = 3;
 const MAX_DRIFT_M = 8;
 /** A measurement is limited to this multiple of the estimate, so that a sharp peak adds little. */

@@ -95,7 +95,8 @@ export function createElevationProfile() {
     const isReversal = ele !== previousM && (ele - previousM) * riseM <= 0;
     if (isReversal) {
       releaseHeldSamples(previousM);
-      if (Math.abs(riseM) > MIN_EXTENDED_DEVIATIONS * driftM) extendTurningPoint(previousM, getDriftBiasM(slope));
+      if (Math.abs(riseM) > MIN_EXTENDED_DEVIATIONS * driftM)
+        extendTurningPoint(previousM, getDriftBiasM(slope));
       riseM = 0;
     }
     riseM += ele - previousM;

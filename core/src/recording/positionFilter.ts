@@ -19,6 +19,8 @@ const MAX_SPEED_DROPOUT_SEC = 8;
 const MIN_WALKING_SPEED_MPS = 0.2;
 /** Lets a position that has fallen behind catch up. It also limits what drift adds. */
 const CATCH_UP_FACTOR = 1.01;
+/** Drift raises a high speed from positions by this fraction per metre of error radius. */
+const INFERRED_SPEED_BIAS_PER_M = 0.004;
 /** A fit takes some milliseconds on Hermes, and rewrites all provisional points in storage. */
 const FIT_INTERVAL_SEC = 450;
 /** Between fits, a `shortfallM` of this much beyond the lag triggers a fit of the new points alone. */
@@ -57,7 +59,8 @@ export function createPositionFilter(first: FilteredFix) {
     smoothFix(filteredFix, stepSec);
     // Drift adds little to a high inferred speed, so that counts as measured.
     const isFast = !fix.speedMps && isFasterThanDrift();
-    const speedMps = isFast ? motion.speedMps : (fix.speedMps ?? 0);
+    const speedBias = 1 + INFERRED_SPEED_BIAS_PER_M * smoothedFix.errorRadiusM;
+    const speedMps = isFast ? motion.speedMps / speedBias : (fix.speedMps ?? 0);
     const isContinued = hasMeasuredSpeed();
     const isStarted = isFast || motion.kind === 'measured';
     shortfallM += motion.speedMps * stepSec;

@@ -1,5 +1,5 @@
 import type { Motion } from '../location/motion';
-import { DRIFT_TIME_SEC } from './altitudeDrift';
+import { DRIFT_TIME_SEC, MIN_DRIFT_M } from './altitudeDrift';
 import { smoothValue } from './lowPass';
 
 /** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
@@ -69,7 +69,8 @@ export function createSlope(timeSec: number, altitudeM: number): Slope {
 
 /** Returns the expected height that drift has added to the last turning point. */
 export function getDriftBiasM({ driftM, rateMps }: Slope): number {
-  return MAX_BIAS_DEVIATIONS * driftM * Math.min(1, driftM / rateMps / NEUTRAL_TOP_SEC);
+  const topFraction = Math.min(1, driftM / rateMps / NEUTRAL_TOP_SEC);
+  return MAX_BIAS_DEVIATIONS * (driftM - MIN_DRIFT_M) * topFraction ** 2;
 }
 
 function getReversalThresholdM({ driftM, motion }: SlopeInput, smoothingSec: number): number {
