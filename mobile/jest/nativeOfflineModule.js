@@ -27,8 +27,8 @@ function createOfflineModule(phone, createEvent) {
       onProgress.emit(getStatus(pack));
     }
   };
-  phone.failPackRequest = () => {
-    for (const { id } of getActivePacks()) onError.emit({ id, message: 'HTTP status code 500' });
+  phone.failPackRequest = (status = 500) => {
+    for (const { id } of getActivePacks()) onError.emit({ id, message: `HTTP status code ${status}` });
   };
 
   return {

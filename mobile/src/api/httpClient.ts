@@ -10,11 +10,14 @@ export class HttpStatusError extends Error {
   readonly status: number;
   /** The response's JSON, or `null` when it had none. */
   readonly body: unknown;
+  /** The `Retry-After` header, with which an overloaded server defers a request. Otherwise 0. */
+  readonly retryAfterSec: number;
 
-  constructor(status: number, body: unknown) {
+  constructor(status: number, body: unknown, headers?: Headers) {
     super(`The server responded with status ${status}`);
     this.status = status;
     this.body = body;
+    this.retryAfterSec = Number(headers?.get('Retry-After')) || 0;
   }
 }
 
@@ -51,9 +54,11 @@ export function createHttpClient({
     init.signal?.addEventListener('abort', abortRequest);
     try {
       const response = await fetch(config.serverUrl + path, { ...init, signal: controller.signal });
-      if (!response.ok)
+      if (!response.ok) {
         // eslint-disable-next-line no-restricted-syntax -- A proxy's error page has no JSON body.
-        throw new HttpStatusError(response.status, await response.json().catch(() => null));
+        const body: unknown = await response.json().catch(() => null);
+        throw new HttpStatusError(response.status, body, response.headers);
+      }
       if (response.headers.get('Content-Type')?.startsWith('text/html'))
         throw new LoginPageError(`The response to ${path} has Content-Type text/html`);
       return await readBody(response);

@@ -20,7 +20,10 @@ export interface PackStatus {
 
 export interface PackListener {
   onStatus: (status: PackStatus) => void;
-  /** The download goes on. The failed request may be repeated forever, or never. */
+  /**
+   * The download goes on. The failed request may be repeated forever, or never. Not called for
+   * status 503, with which an overloaded server defers a request.
+   */
   onRequestFailed: () => void;
 }
 

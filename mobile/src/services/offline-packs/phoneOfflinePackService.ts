@@ -1,9 +1,13 @@
 import {
   OfflineManager,
   type OfflinePack,
+  type OfflinePackError,
   type OfflinePackStatus,
 } from '@maplibre/maplibre-react-native';
 import type { OfflinePackService, PackStatus } from './offlinePackService';
+
+/** MapLibre repeats such a request with exponential backoff. It reports a status only as text. */
+const OVERLOAD_MESSAGE = 'HTTP status code 503';
 
 /** MapLibre assigns its own pack ids, so ours is kept in the metadata. */
 async function findPack(id: string): Promise<OfflinePack | undefined> {
@@ -35,13 +39,16 @@ export const phoneOfflinePackService: OfflinePackService = {
   async startDownload({ id, styleUrl, ...region }, { onStatus, onRequestFailed }) {
     const handleStatus = (_pack: OfflinePack, status: OfflinePackStatus) =>
       onStatus(convertStatus(status));
+    function handleError(_pack: OfflinePack, { message }: OfflinePackError): void {
+      if (!message.includes(OVERLOAD_MESSAGE)) onRequestFailed();
+    }
     let pack = await findPack(id);
     if (pack) {
-      await OfflineManager.addListener(pack.id, handleStatus, onRequestFailed);
+      await OfflineManager.addListener(pack.id, handleStatus, handleError);
       await pack.resume();
     } else {
       const options = { ...region, mapStyle: styleUrl, metadata: { id } };
-      pack = await OfflineManager.createPack(options, handleStatus, onRequestFailed);
+      pack = await OfflineManager.createPack(options, handleStatus, handleError);
     }
     // On iOS, a pack that is already complete sends no event.
     handleStatus(pack, await pack.status());

@@ -1,7 +1,7 @@
 import { getOfflineStyleUrl } from '@forcella/core/map-style/offlineStyle';
 import { listRegionTileKeys } from '@forcella/core/offline/dataTiles';
 import { MIN_REGION_ZOOM } from '@forcella/core/offline/regionDefinition';
-import { MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
+import { HttpStatusError, MAX_CONCURRENT_REQUESTS } from '../../api/httpClient';
 import type { Clock } from '../../services/clock/clock';
 import type { Services } from '../../services/services';
 import { forEachConcurrently } from '../../tasks/forEachConcurrently';
@@ -30,18 +30,34 @@ export interface RegionDownload {
   onRetry: () => void;
 }
 
-async function downloadDataTiles({
-  tiles,
-  signal,
-  getRegion,
-  onProgress,
-}: RegionDownload): Promise<void> {
+/** Repeats a request that the server defers, with exponential backoff up to `stallTimeoutSec`. */
+async function downloadDataTile(
+  { services, tiles, signal }: RegionDownload,
+  key: string,
+  stallTimeoutSec: number,
+): Promise<number> {
+  let waitedSec = 0;
+  while (!signal.aborted) {
+    try {
+      return await tiles.downloadTile(key);
+    } catch (error) {
+      if (!(error instanceof HttpStatusError && error.retryAfterSec > 0)) throw error;
+      const delaySec = Math.max(error.retryAfterSec, waitedSec);
+      waitedSec += delaySec;
+      if (waitedSec > stallTimeoutSec) throw error;
+      await waitUnlessAborted(services.clock, delaySec * 1000, signal);
+    }
+  }
+  throw new Error(`The download of ${key} was aborted`);
+}
+
+async function downloadDataTiles(download: RegionDownload, stallTimeoutSec: number): Promise<void> {
+  const { getRegion, onProgress } = download;
   const keys = listRegionTileKeys(getRegion().bounds);
   const sizeBytesByKey = new Map<string, number>();
   let { count, sizeBytes } = getRegion().dataTiles;
   await forEachConcurrently(keys.slice(count), MAX_CONCURRENT_REQUESTS, async (key) => {
-    if (signal.aborted) throw new Error(`Region ${getRegion().id} was aborted`);
-    sizeBytesByKey.set(key, await tiles.downloadTile(key));
+    sizeBytesByKey.set(key, await downloadDataTile(download, key, stallTimeoutSec));
     // A resumed download skips the first `count` tiles, so the count ends at the first gap.
     if (key !== keys[count]) return;
     while (sizeBytesByKey.has(keys[count])) sizeBytes += sizeBytesByKey.get(keys[count++]) ?? 0;
@@ -94,7 +110,7 @@ export async function downloadRegion(download: RegionDownload): Promise<number> 
   for (let retryIndex = 0; ; retryIndex++) {
     const progressAtStart = getRegion().progress;
     try {
-      await downloadDataTiles(download);
+      await downloadDataTiles(download, stallTimeoutSec);
       return (await downloadMap(download, stallTimeoutSec)) + getRegion().dataTiles.sizeBytes;
     } catch (error) {
       if (getRegion().progress > progressAtStart) retryIndex = 0;
