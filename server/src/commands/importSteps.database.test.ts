@@ -24,10 +24,11 @@ async function countRowsByTable(database) {
 }
 
 it('has only steps that a resumed import can run again', async () => {
+  expect.assertions(IMPORT_STEPS.length);
   const steps = IMPORT_STEPS.map((step) => ({
     ...step,
     dependencyTitles: undefined,
-    async run(context) {
+    async runStep(context) {
       await step.runStep(context);
       const expectedCounts = await countRowsByTable(context.database);
       await step.runStep(context);

@@ -142,6 +142,13 @@ describe('contours', () => {
     expect(geometry.coordinates[0][0]).toBeCloseTo(createPoint([240, 0]).lon, 4);
   });
 
+  it.each(['contours', 'contours_ft'])('omits only the line at sea level from %s', async (name) => {
+    const features = await renderFeatures({ relief: (eastM) => 0.5 * eastM }, name);
+
+    const signs = new Set(features.map(({ properties }) => Math.sign(properties.ele)));
+    expect(signs).toEqual(new Set([-1, 1]));
+  });
+
   it('outlines a face of 55°', async () => {
     const [{ geometry }] = await renderFeatures(createFace(55), 'steep_areas');
 
