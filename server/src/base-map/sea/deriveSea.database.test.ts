@@ -47,6 +47,7 @@ describe('a coast that is cut at both ends', async () => {
     const isMainland = eastM < 80 || Math.abs(northM) < 200 - eastM / 15;
     if (isMainland) return 20;
     if (Math.hypot(eastM - 700, northM - 3000) < 100) return 1;
+    if (eastM > 25_000 && northM > 2000) return eastM < 25_060 ? 1 : 0;
     return eastM > 25_000 ? -2 : 0;
   });
 
@@ -71,6 +72,7 @@ describe('a coast that is cut at both ends', async () => {
     ['an islet that the elevation model lacks', [6000, 3000]],
     ['a low islet that the extract lacks', [700, 3000]],
     ['a foreign polder below sea level', [25_050, 0]],
+    ['a foreign polder at 0 m behind a dike', [27_000, 4000]],
     ['the shore beyond the end of the coastline', [-20, 5500]],
   ])('has no sea on %s', async (_description, point) => {
     expect(await isSea(point)).toBe(false);

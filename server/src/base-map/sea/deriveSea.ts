@@ -67,13 +67,23 @@ const INSERT_TILE = `
     WHERE ST_Area(ST_Intersection(piece.geom, sea_level)) > ${MIN_SEA_LEVEL_FRACTION} * ST_Area(piece.geom)
   )
   INSERT INTO sea
-  SELECT ST_Intersection(geom, ST_Intersection(tile, ST_MakeEnvelope($1, $2, $3, $4, 3857)))
+  SELECT (ST_Dump(ST_Intersection(geom, ST_Intersection(tile, ST_MakeEnvelope($1, $2, $3, $4, 3857))))).geom
   FROM pieces
   WHERE (SELECT bool_and((${IS_ON_WATER_SIDE})) FROM ST_Dump(ST_GeneratePoints(pieces.geom, ${SIDE_SAMPLE_COUNT}, 1)) point)
     AND NOT EXISTS (
       SELECT FROM map_points
       WHERE kind IN ('hamlet', 'village', 'town', 'city') AND ST_Intersects(geom, pieces.geom)
     )`;
+
+/** Removes areas at 0 m that no water connects to a coastline, such as a foreign polder. */
+const DELETE_ENCLOSED_AREAS = `
+  WITH pieces AS (
+    SELECT ctid AS row_id, ST_ClusterDBSCAN(geom, 1, 1) OVER () AS cluster_id,
+      EXISTS (SELECT FROM coast_segments segment WHERE ST_DWithin(segment.geom, sea.geom, 1)) AS is_on_coast
+    FROM sea
+  )
+  DELETE FROM sea USING pieces
+  WHERE sea.ctid = row_id AND cluster_id NOT IN (SELECT cluster_id FROM pieces WHERE is_on_coast)`;
 
 /** Resolves to the area around `tile` whose elevation is exactly 0 m, as a GeoJSON geometry. */
 async function traceSeaLevel(model: ElevationModel, tile: TileAddress) {
@@ -111,4 +121,5 @@ export async function deriveSea(
     if (seaLevel)
       await transaction.query(INSERT_TILE, [...projectBounds(bounds), tile.x, tile.y, seaLevel]);
   }
+  await transaction.query(DELETE_ENCLOSED_AREAS);
 }
