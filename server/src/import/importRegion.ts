@@ -14,7 +14,7 @@ import {
 import type { ImportContext, ImportInput, ImportStep } from './importStep';
 import { computeFingerprint } from './inputFingerprint';
 import { readHeaderBounds, readRegionBounds } from './regionBounds';
-import { runOsm2pgsql } from './runOsm2pgsql';
+import { getStorageArguments, runOsm2pgsql } from './runOsm2pgsql';
 import { runStepGraph } from './runStepGraph';
 import { runTool } from './runTool';
 import { withImportLock } from './withImportLock';
@@ -39,7 +39,7 @@ function withContext<Result>(
 
 function createLoadStep(steps: readonly ImportStep[]): ImportStep {
   const luaModules = steps.flatMap((step) => step.luaModule ?? []);
-  return { title: LOAD_TITLE, runStep: (context) => runOsm2pgsql(context, luaModules) };
+  return { title: LOAD_TITLE, runStep: async (context) => runOsm2pgsql(context, luaModules, await getStorageArguments(context)) };
 }
 
 async function runWithCheckpoint(

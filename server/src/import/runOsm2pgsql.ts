@@ -12,7 +12,8 @@ const PROGRESS_INTERVAL_MS = 10_000;
 /** `ANALYZE` samples 3,000 rows per table instead of 30,000, which suffices for index lookups. */
 const STATISTICS_OPTION = '-c default_statistics_target=10';
 
-async function getStorageArguments({ osmPath, schema, directory }: ImportContext) {
+/** Only one run of an import may use the result, because it names the same tables each time. */
+export async function getStorageArguments({ osmPath, schema, directory }: ImportContext) {
   const { kind } = chooseNodeStorage((await stat(osmPath)).size);
   const slimArguments = ['--slim', '--drop', `--middle-schema=${schema}`];
   return {
@@ -34,6 +35,7 @@ function splitPassword(databaseUrl: string): { url: string; environment: Record<
 export async function runOsm2pgsql(
   context: ImportContext,
   luaModules: readonly URL[],
+  storageArguments: readonly string[] = [],
 ): Promise<void> {
   const { databaseUrl, schema, osmPath, reportProgress } = context;
   if (luaModules.length === 0) return;
@@ -43,7 +45,7 @@ export async function runOsm2pgsql(
     '--output=flex',
     `--style=${fileURLToPath(new URL('dispatch.lua', import.meta.url))}`,
     '--log-progress=true',
-    ...(await getStorageArguments(context)),
+    ...storageArguments,
     osmPath,
   ];
   let lastReportMs = Date.now();
