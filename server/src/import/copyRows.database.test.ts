@@ -1,6 +1,6 @@
 import { createTemporaryStorage } from '@forcella/test/database/temporaryStorage';
 import { expect, it, onTestFinished } from 'vitest';
-import { copyRows } from './copyRows';
+import { copyRows, formatRow } from './copyRows';
 import { withWorkerConnection } from './workerConnection';
 
 it('stores every text unchanged, and tells an empty one from null', async () => {
@@ -14,7 +14,7 @@ it('stores every text unchanged, and tells an empty one from null', async () => 
     { connectionString: databaseUrl },
     async (connection) => {
       await connection.query('CREATE TABLE names (name text)');
-      await copyRows(connection, 'names', rows);
+      await copyRows(connection, 'names', rows.map(({ name }) => formatRow([name])));
       return connection.query('TABLE names');
     },
   );

@@ -4,19 +4,24 @@ import type { Queryable } from '../database/database';
 
 type Value = string | number | boolean | null | undefined;
 
-/** In PostgreSQL's CSV format, only an unquoted empty field is NULL. */
+const SPECIAL_CHARACTERS = /[\\\t\n\r]/g;
+
 function formatField(value: Value): string {
-  return typeof value === 'string' ? `"${value.replaceAll('"', '""')}"` : String(value ?? '');
+  if (typeof value === 'string') return value.replace(SPECIAL_CHARACTERS, '\\$&');
+  return String(value ?? '\\N');
 }
 
-/** Appends `rows` to `table`. All rows have the same keys, which are column names, in one order. */
+/** Returns a row in the text format of `COPY`. `values` are in the order of the table's columns. */
+export function formatRow(values: readonly Value[]): string {
+  return values.map(formatField).join('\t');
+}
+
+/** Appends `rows`, which are results of `formatRow`, to `table`. */
 export async function copyRows(
   connection: Queryable,
   table: string,
-  rows: readonly Record<string, Value>[],
+  rows: readonly string[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const csv = rows.map((row) => `${Object.values(row).map(formatField).join()}\n`).join('');
-  const statement = `COPY ${table} (${Object.keys(rows[0]).join()}) FROM STDIN (FORMAT csv)`;
-  await pipeline([csv], connection.query(copyFrom(statement)));
+  await pipeline([rows.join('\n'), '\n'], connection.query(copyFrom(`COPY ${table} FROM STDIN`)));
 }

@@ -60,6 +60,7 @@ function getTraffic({ highway = '' }: Tags, tunnelLengthM: number): TrafficLevel
 }
 
 function parseVisibility(tags: Tags): Way['visibility'] {
+  if (!tags.trail_visibility) return null;
   const hasValue = (pattern: RegExp) =>
     listValues(tags.trail_visibility).some((value) => pattern.test(value));
   if (hasValue(/^(horrible|no|none)$/)) return 'pathless';

@@ -3,11 +3,8 @@ import { TILE_SETS } from '@forcella/core/api/tileSets';
 import type { TileWayKind } from '@forcella/core/map-style/tileSchema';
 import { getHikeGrade, GRADE_LEVELS } from '@forcella/core/ways/difficulty';
 import type { Way } from '@forcella/core/ways/way';
-import { projectCoordinate } from '../database/webMercator';
 import type { MarkedRoute } from './classifyWay';
-import type { OsmWay } from './osmWay';
 import type { Tags } from './tags/tags';
-import { encodeLine } from './wkb';
 
 export const MAP_WAY_COLUMNS = `
   kind text, name text, sac_grade int2, mtb_grade int2,
@@ -75,13 +72,14 @@ function summarizeRoutes(routes: readonly RankedRoute[]) {
   return { rank: routes.at(-1)?.rank, ref: routes.find(({ ref }) => ref)?.ref };
 }
 
-export function createMapWayRows(
-  { tags, parts }: OsmWay,
+/** Returns `MAP_WAY_COLUMNS` before `geom`, in order, or `undefined` if the way is not drawn. */
+export function getMapWayValues(
+  tags: Tags,
   way: Way,
   routes: readonly RankedRoute[],
 ) {
   const style = findStyle(tags);
-  if (!style) return [];
+  if (!style) return undefined;
   const [highwayKind, highwayZoom] = style;
   const hikeGrade = getHikeGrade(way);
   const isGraded = hikeGrade !== null || way.mtbGrade !== null;
@@ -90,13 +88,13 @@ export function createMapWayRows(
     isGraded ? GRADED_WAY_ZOOM : Infinity,
     ...routes.map(({ rank }) => ZOOMS_BY_ROUTE_RANK[rank]),
   );
-  if (minZoom > TILE_SETS.base.maxZoom) return [];
+  if (minZoom > TILE_SETS.base.maxZoom) return undefined;
   const isViaFerrata = hikeGrade === 'viaFerrata';
   const kind = isGraded && highwayKind === 'footway' ? 'path' : highwayKind;
   const hiking = summarizeRoutes(routes.filter(({ activity }) => activity === 'hiking'));
   const cycling = summarizeRoutes(routes.filter(({ activity }) => activity !== 'hiking'));
   // A flag is NULL instead of false, which keeps it out of the tiles.
-  return parts.map((nodes) => ({
+  return Object.values({
     kind: isViaFerrata ? 'viaFerrata' : kind,
     name: way.name,
     sac_grade: hikeGrade && !isViaFerrata ? GRADE_LEVELS[hikeGrade] : null,
@@ -109,6 +107,5 @@ export function createMapWayRows(
     cycling_rank: cycling.rank,
     cycling_ref: cycling.ref,
     min_zoom: minZoom,
-    geom: encodeLine(nodes.map(projectCoordinate), 3857),
-  }));
+  });
 }

@@ -2,13 +2,13 @@
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import type { ImportContext } from '../import/importStep';
 import { runOsmium, runTool } from '../import/runTool';
 
 /** The path network, and what else a tour can follow. */
 const WAY_FILTERS = ['w/highway', 'w/piste:type', 'w/climbing', 'w/man_made=pier'];
-const BATCH_SIZE = 10_000;
+/** About 10,000 ways. */
+const BATCH_BYTES = 4e6;
 
 /** The directory exists until the import is published. */
 export function getWayDirectory(importDirectory: string): string {
@@ -37,11 +37,14 @@ export async function extractNetwork({ osmPath, directory }: ImportContext): Pro
   return oplPath;
 }
 
-/** Yields the way lines of an OPL file in batches. */
-export async function* readWayLines(oplPath: string): AsyncGenerator<string[]> {
-  const lines: string[] = [];
-  for await (const line of createInterface({ input: createReadStream(oplPath) })) {
-    if (line.startsWith('w') && lines.push(line) === BATCH_SIZE) yield lines.splice(0);
+/** Yields the text of an OPL file in batches of whole lines. */
+export async function* readOplBatches(oplPath: string): AsyncGenerator<string> {
+  const chunks = createReadStream(oplPath, { encoding: 'utf8', highWaterMark: BATCH_BYTES });
+  let partialLine = '';
+  for await (const chunk of chunks) {
+    const text = partialLine + String(chunk);
+    const endIndex = text.lastIndexOf('\n') + 1;
+    partialLine = text.slice(endIndex);
+    yield text.slice(0, endIndex);
   }
-  if (lines.length > 0) yield lines;
 }

@@ -1,14 +1,14 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Database } from '../database/database';
 import type { ImportContext, ImportStep } from '../import/importStep';
 import { runOsm2pgsql } from '../import/runOsm2pgsql';
 import { runOsmium } from '../import/runTool';
+import { sortTable } from '../import/sortTable';
 import { getConnectionConfig } from '../import/workerConnection';
 import { createWorkerCaller, mapConcurrently } from '../import/workers';
 import type * as wayTasks from './importWayBatch';
 import { MAP_WAY_COLUMNS } from './mapWays';
-import { extractNetwork, getWayDirectory, readWayLines } from './networkFile';
+import { extractNetwork, getWayDirectory, readOplBatches } from './networkFile';
 import { ROUTE_VALUES } from './tags/routes';
 import { WAY_COLUMNS } from './wayTable';
 
@@ -43,15 +43,6 @@ async function loadLookupTables(context: ImportContext): Promise<void> {
   await runOsm2pgsql({ ...context, osmPath }, [new URL('ways.lua', import.meta.url)]);
 }
 
-/** Stores nearby rows in the same pages, so that a tile reads few of them. */
-async function sortTable(database: Database, table: string, column: string): Promise<void> {
-  await database.query(`
-    CREATE TABLE ${table} AS SELECT * FROM unsorted_${table} ORDER BY ${column};
-    DROP TABLE unsorted_${table};
-    CREATE INDEX ON ${table} USING gist (${column}) WITH (fillfactor = 100);
-    ANALYZE ${table} (${column})`);
-}
-
 /** Precedes the steps of the base map, the routing graphs and the tours, which read its tables. */
 export const wayImportStep: ImportStep = {
   title: 'Loading and classifying ways',
@@ -62,13 +53,13 @@ export const wayImportStep: ImportStep = {
     await mkdir(getWayDirectory(directory));
     await database.query(CREATE_TABLES);
     const [oplPath] = await Promise.all([extractNetwork(context), loadLookupTables(context)]);
-    const batchSizes = mapConcurrently(readWayLines(oplPath), (lines) =>
-      runTask('importWayBatch', getConnectionConfig(database), lines),
+    const batchSizes = mapConcurrently(readOplBatches(oplPath), (oplText) =>
+      runTask('importWayBatch', getConnectionConfig(database), oplText),
     );
     let wayCount = 0;
     for await (const batchSize of batchSizes) {
       wayCount += batchSize;
-      if (wayCount % WAYS_PER_PROGRESS_REPORT === 0) reportProgress(`Classified ${wayCount} ways`);
+      if (wayCount % WAYS_PER_PROGRESS_REPORT < batchSize) reportProgress(`Classified ${wayCount} ways`);
     }
     await rm(oplPath);
     await Promise.all([

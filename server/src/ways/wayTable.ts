@@ -3,7 +3,7 @@ import type { PathWay } from '@forcella/core/junctions/splitWays';
 import type { Bounds } from '@forcella/core/model/bounds';
 import { DEFAULT_WAY, type Way } from '@forcella/core/ways/way';
 import type { Queryable } from '../database/database';
-import { decodeCoordinates, encodeCoordinates } from './wkb';
+import { decodeCoordinates } from './wkb';
 
 /** The nodes that the import adds have ids from this one, far above those of OpenStreetMap. */
 export const MIN_ADDED_NODE_ID = 2 ** 40;
@@ -51,15 +51,6 @@ function convertRow({ attributes, nodeIds, geometry }: WayRow): PathWay {
     lon,
   }));
   return { way: unpackWay(attributes), nodes };
-}
-
-export function createWayRow(id: number, { way, nodes }: PathWay) {
-  return {
-    id,
-    attributes: JSON.stringify(packWay(way)),
-    node_ids: `{${nodes.map((node) => node.id).join()}}`,
-    geometry: encodeCoordinates(nodes),
-  };
 }
 
 /** Resolves to every way whose bounding box touches `bounds`. */

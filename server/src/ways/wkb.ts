@@ -1,5 +1,6 @@
 // Lines in little-endian Well-Known Binary, which PostGIS converts several times faster than text.
 import type { Coordinate } from '@forcella/core/model/track';
+import { projectCoordinate } from '../database/webMercator';
 
 const LITTLE_ENDIAN = 1;
 const LINE_WITH_SRID_TYPE = 0x2000_0002;
@@ -8,21 +9,17 @@ const POINT_BYTES = 16;
 const HEADER_BYTES = 9;
 const SRID_BYTES = 4;
 
-/** Returns the hexadecimal text that a `geometry` column accepts. */
-export function encodeLine(positions: readonly [x: number, y: number][], srid: number): string {
-  const bytes = Buffer.allocUnsafe(HEADER_BYTES + SRID_BYTES + positions.length * POINT_BYTES);
+/** Returns the hexadecimal text that a `geometry` column of `srid` accepts. */
+export function encodeLine(line: readonly Coordinate[], srid: 3857 | 4326): string {
+  const bytes = Buffer.allocUnsafe(HEADER_BYTES + SRID_BYTES + line.length * POINT_BYTES);
   let offset = bytes.writeUInt8(LITTLE_ENDIAN);
-  for (const value of [LINE_WITH_SRID_TYPE, srid, positions.length])
+  for (const value of [LINE_WITH_SRID_TYPE, srid, line.length])
     offset = bytes.writeUInt32LE(value, offset);
-  for (const [x, y] of positions) offset = bytes.writeDoubleLE(y, bytes.writeDoubleLE(x, offset));
+  for (const point of line) {
+    const [x, y] = srid === 3857 ? projectCoordinate(point) : [point.lon, point.lat];
+    offset = bytes.writeDoubleLE(y, bytes.writeDoubleLE(x, offset));
+  }
   return bytes.toString('hex');
-}
-
-export function encodeCoordinates(line: readonly Coordinate[]): string {
-  return encodeLine(
-    line.map(({ lat, lon }) => [lon, lat]),
-    4326,
-  );
 }
 
 /** `bytes` is the result of `ST_AsBinary(line, 'NDR')`. */

@@ -4,7 +4,13 @@ import OpeningHours from 'opening_hours';
 export type Period = Omit<Closure, 'mode'>;
 type Rewrite = [pattern: string, replace: (...groups: string[]) => string];
 type TimeTest = (time: Date) => boolean;
-type DayTest = (times: Date[]) => boolean;
+type DayTest = (day: Day) => boolean;
+
+interface Day {
+  date: string;
+  weekday: number;
+  times: Date[];
+}
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const MONTH = `(${MONTHS.join('|')})`;
@@ -82,23 +88,27 @@ export function isSeasonal(condition: string): boolean {
   return new RegExp(MONTH).test(normalizeCondition(condition));
 }
 
-function listDays(firstYear: number, lastYear: number, isClosedOn: DayTest) {
+function listDays(firstYear: number, lastYear: number): Day[] {
   const days = [];
   for (let dayNumber = 1; ; dayNumber++) {
     const day = new Date(Date.UTC(firstYear, 0, dayNumber));
     if (day.getUTCFullYear() > lastYear) return days;
-    const isClosed = isClosedOn(
-      DAYTIME_HOURS.map((hour) => new Date(firstYear, 0, dayNumber, hour)),
-    );
-    days.push({ date: day.toISOString().slice(0, 10), weekday: day.getUTCDay(), isClosed });
+    const times = DAYTIME_HOURS.map((hour) => new Date(firstYear, 0, dayNumber, hour));
+    days.push({ date: day.toISOString().slice(0, 10), weekday: day.getUTCDay(), times });
   }
 }
 
-function groupClosedDays(days: { date: string; isClosed: boolean }[]): Period[] {
+/** Each date as `MM-DD`, once for each day of the week, in calendar order. */
+const YEARLY_DAYS = LEAP_YEARS.flatMap((year) => listDays(year, year))
+  .map(({ date, weekday, times }) => ({ date: date.slice('YYYY-'.length), weekday, times }))
+  .sort((first, second) => first.date.localeCompare(second.date));
+
+function groupClosedDays(days: Day[], isClosedOn: DayTest): Period[] {
   const periods: Period[] = [];
-  days.forEach(({ date, isClosed }, index) => {
-    if (!isClosed) return;
-    if (index > 0 && days[index - 1].isClosed) periods[periods.length - 1].lastDay = date;
+  const closedFlags = days.map(isClosedOn);
+  days.forEach(({ date }, index) => {
+    if (!closedFlags[index]) return;
+    if (index > 0 && closedFlags[index - 1]) periods[periods.length - 1].lastDay = date;
     else periods.push({ firstDay: date, lastDay: date, weekdays: null });
   });
   return periods;
@@ -111,12 +121,9 @@ function joinAtNewYear(periods: Period[]): Period[] {
 }
 
 function listYearlyPeriods(isClosedOn: DayTest): Period[] {
-  const days = LEAP_YEARS.flatMap((year) => listDays(year, year, isClosedOn))
-    .map((day) => ({ ...day, date: day.date.slice('YYYY-'.length) }))
-    .sort((first, second) => first.date.localeCompare(second.date));
   const periodsByRange = new Map<string, Period>();
   for (let weekday = 0; weekday < 7; weekday++) {
-    const periods = groupClosedDays(days.filter((day) => day.weekday === weekday));
+    const periods = groupClosedDays(YEARLY_DAYS.filter((day) => day.weekday === weekday), isClosedOn);
     for (const period of joinAtNewYear(periods)) {
       const range = `${period.firstDay}/${period.lastDay}`;
       const weekdays = [...(periodsByRange.get(range)?.weekdays ?? []), weekday];
@@ -136,11 +143,11 @@ export function listClosedPeriods(ban: string, exceptions: readonly string[]): P
   const banTime = parts.filter((part) => parseCondition(part)).join(' AND ');
   const isBannedAt = parseCondition(banTime) ?? (() => true);
   const exceptionTests = exceptions.flatMap((exception) => parseCondition(exception) ?? []);
-  const isClosedOn: DayTest = (times) =>
+  const isClosedOn: DayTest = ({ times }) =>
     times.filter(isBannedAt).length > times.length / 2 &&
     !exceptionTests.some((isExceptedAt) => times.some(isExceptedAt));
   const years = banTime.match(YEAR)?.map(Number);
   return years
-    ? groupClosedDays(listDays(Math.min(...years), Math.max(...years) + 1, isClosedOn))
+    ? groupClosedDays(listDays(Math.min(...years), Math.max(...years) + 1), isClosedOn)
     : listYearlyPeriods(isClosedOn);
 }

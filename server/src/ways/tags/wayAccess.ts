@@ -6,6 +6,7 @@ const HIGHWAY_WITHOUT_CYCLING =
   /^(bridleway|footway|pedestrian|steps|via_ferrata|ladder|scramble)$/;
 const RIGHT_OF_WAY_FOR_BIKES = /^(public_bridleway|restricted_byway|byway_open_to_all_traffic)$/;
 const CYCLEWAY_KEYS = ['cycleway', 'cycleway:left', 'cycleway:right', 'cycleway:both'];
+const CYCLEWAY_ONEWAY_KEYS = CYCLEWAY_KEYS.map((key) => `${key}:oneway`);
 
 function parseOneway(value = ''): Access | undefined {
   if (/^(yes|true|1)$/.test(value)) return 'forward';
@@ -21,9 +22,8 @@ function parseOwnDirection(tags: Tags, key: 'foot' | 'bicycle'): Access | undefi
 }
 
 function getBikeDirection(tags: Tags): Access {
-  const hasContraflow = CYCLEWAY_KEYS.some(
-    (key) => /^opposite/.test(tags[key] ?? '') || /^(-1|no)$/.test(tags[`${key}:oneway`] ?? ''),
-  );
+  const hasContraflow = CYCLEWAY_KEYS.some((key) => tags[key]?.startsWith('opposite')) ||
+    CYCLEWAY_ONEWAY_KEYS.some((key) => tags[key] === '-1' || tags[key] === 'no');
   return (
     parseOwnDirection(tags, 'bicycle') ??
     (hasContraflow ? 'both' : parseOneway(tags.oneway)) ??
