@@ -9,25 +9,26 @@ local map_winter = require('map_winter')
 
 local SANCTUARY_LABEL_ZOOM = 13
 
-local function define_table(name, geometry_type, columns_by_type)
+local function define_table(name, geometry_type, columns_by_type, is_unsorted)
   local columns = {}
   for column_type, names in pairs(columns_by_type) do
     for _, column in ipairs(names) do
       columns[#columns + 1] = { column = column, type = column_type }
     end
   end
-  if geometry_type then
-    columns[#columns + 1] = { column = 'min_zoom', type = 'int2', not_null = true }
-    columns[#columns + 1] = { column = 'geom', type = geometry_type, not_null = true }
-  end
-  return osm2pgsql.define_table({ name = name, schema = schema, columns = columns })
+  columns[#columns + 1] = { column = 'min_zoom', type = 'int2', not_null = true }
+  columns[#columns + 1] = { column = 'geom', type = geometry_type, not_null = true }
+  local definition = { name = name, schema = schema, columns = columns }
+  if is_unsorted then definition.cluster, definition.indexes = 'no', {} end
+  return osm2pgsql.define_table(definition)
 end
 
 local areas = define_table('map_areas', 'polygon', { text = { 'kind' } })
 local truncated_areas = define_table('map_truncated_areas', 'multilinestring', {
   text = { 'kind' },
 })
-local buildings = define_table('map_buildings', 'polygon', {})
+-- Sorting the largest table here would delay every step that waits for osm2pgsql.
+local buildings = define_table('unsorted_map_buildings', 'polygon', {}, true)
 local lines = define_table('map_lines', 'linestring', {
   text = { 'kind', 'name' },
   bool = { 'is_tunnel' },

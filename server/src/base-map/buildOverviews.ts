@@ -1,9 +1,8 @@
-import { getTileRange, listTiles } from '@forcella/core/geometry/tiles';
+import { getTileRange, listTiles, type TileAddress } from '@forcella/core/geometry/tiles';
 import type { AreaKind, SourceLayer } from '@forcella/core/map-style/tileSchema';
 import type { Bounds } from '@forcella/core/model/bounds';
-import pLimit from 'p-limit';
-import type { ImportContext } from '../import/importStep';
-import { THREAD_COUNT } from '../import/workers';
+import type { LimitFunction } from 'p-limit';
+import type { Database } from '../database/database';
 import { getPixelSize, getTableName, OVERVIEW_ZOOMS } from './zoomLevels';
 
 const SIMPLIFY_TOLERANCE_PX = 0.5;
@@ -23,6 +22,9 @@ const OVERVIEW_AREA_KINDS: AreaKind[] = [
   'water',
   'sea',
 ];
+
+const WAY_COLUMNS =
+  'kind, sac_grade, mtb_grade, is_walking_banned, is_cycling_banned, hiking_rank, cycling_rank';
 
 const CELL = 'ST_TileEnvelope($1, $2, $3)';
 
@@ -67,36 +69,38 @@ function buildPointQuery(zoom: number): string {
     WHERE ST_Intersects(geom, ${CELL}) AND min_zoom <= ${zoom}`;
 }
 
-/** Builds each overview from the next finer one, cell by cell, so memory is bounded by a cell. */
+const QUERY_BUILDERS = {
+  areas: buildAreaQuery,
+  lines: (zoom: number) => buildLineQuery('lines', 'kind, name, is_tunnel', zoom),
+  ways: (zoom: number) => buildLineQuery('ways', WAY_COLUMNS, zoom),
+  points: buildPointQuery,
+};
+
+function listChildTiles({ z, x, y }: TileAddress): TileAddress[] {
+  return listTiles({ z: z + 1, minX: 2 * x, minY: 2 * y, maxX: 2 * x + 1, maxY: 2 * y + 1 });
+}
+
+/**
+ * Builds each overview of a layer from the next finer one, cell by cell, so memory is bounded by a
+ * cell. Every query runs under `limit`.
+ */
 export async function buildOverviews(
-  { database, reportProgress }: ImportContext,
+  database: Database,
+  limit: LimitFunction,
   bounds: Bounds,
+  layerName: keyof typeof QUERY_BUILDERS,
 ): Promise<void> {
-  const limit = pLimit(THREAD_COUNT);
+  const runQuery = (text: string, values?: number[]) => limit(() => database.query(text, values));
   for (const zoom of OVERVIEW_ZOOMS) {
-    reportProgress(`Generalizing the map for zoom ${zoom}`);
-    const cells = listTiles(getTileRange(bounds, zoom - 1));
-    const queriesByLayer = {
-      areas: buildAreaQuery(zoom),
-      lines: buildLineQuery('lines', 'kind, name, is_tunnel', zoom),
-      ways: buildLineQuery(
-        'ways',
-        'kind, sac_grade, mtb_grade, is_walking_banned, is_cycling_banned, hiking_rank, cycling_rank',
-        zoom,
-      ),
-      points: buildPointQuery(zoom),
-    };
-    for (const [layerName, query] of Object.entries(queriesByLayer)) {
-      const table = getTableName(layerName, zoom);
-      await database.query(
-        `CREATE TABLE IF NOT EXISTS ${table} (LIKE ${getTableName(layerName, zoom + 1)}); TRUNCATE ${table}`,
-      );
-      await limit
-        .map(cells, ({ z, x, y }) => database.query(query, [z, x, y]))
-        .finally(() => limit.clearQueue());
-      await database.query(
-        `CREATE INDEX IF NOT EXISTS ${table}_geom ON ${table} USING gist (geom); ANALYZE ${table}`,
-      );
-    }
+    const table = getTableName(layerName, zoom);
+    const query = QUERY_BUILDERS[layerName](zoom);
+    const tiles = listTiles(getTileRange(bounds, zoom - 1));
+    // Areas take most of the time, so smaller cells spread them over the cores.
+    const cells = layerName === 'areas' ? tiles.flatMap(listChildTiles).flatMap(listChildTiles) : tiles;
+    await runQuery(
+      `DROP TABLE IF EXISTS ${table}; CREATE TABLE ${table} (LIKE ${getTableName(layerName, zoom + 1)})`,
+    );
+    await Promise.all(cells.map(({ z, x, y }) => runQuery(query, [z, x, y])));
+    await runQuery(`CREATE INDEX ON ${table} USING gist (geom); ANALYZE ${table}`);
   }
 }

@@ -1,8 +1,9 @@
 -- Some extracts keep only the members of a multipolygon that lie inside them, which would lose whole
 -- forests. The remaining lines are closed along their convex hull. A face with several holes is
 -- part of the area, because inner rings lie nowhere else. Any other face is left out.
-INSERT INTO map_areas (kind, min_zoom, geom)
-SELECT kind, min_zoom, face.geom
+-- Unlike INSERT, CREATE TABLE AS can use parallel workers.
+CREATE TEMPORARY TABLE faces AS
+SELECT area.ctid AS row_id, face.path, kind, min_zoom, face.geom
 FROM map_truncated_areas area,
   ST_Boundary(ST_ConvexHull(area.geom)) hull,
   LATERAL (
@@ -15,4 +16,5 @@ FROM map_truncated_areas area,
   ST_Dump(ST_Polygonize(ARRAY[noded.lines])) face
 WHERE ST_NumInteriorRings(face.geom) >= 3;
 
+INSERT INTO map_areas (kind, min_zoom, geom) SELECT kind, min_zoom, geom FROM faces ORDER BY row_id, path;
 DROP TABLE map_truncated_areas;

@@ -4,10 +4,16 @@ FROM map_areas
 WHERE kind = 'water';
 
 -- Geometries are split at 256 points, which bounds the cost of clipping one to a tile.
-WITH large_areas AS (DELETE FROM map_areas WHERE ST_NPoints(geom) > 256 RETURNING *)
+-- Unlike INSERT, CREATE TABLE AS can use parallel workers.
+CREATE TEMPORARY TABLE area_pieces AS
+SELECT area.ctid AS row_id, piece.ordinality, polygon.path, kind, min_zoom, polygon.geom
+FROM map_areas area,
+  ST_Subdivide(area.geom, 256) WITH ORDINALITY piece (geom),
+  ST_Dump(ST_CollectionExtract(piece.geom, 3)) polygon
+WHERE ST_NPoints(area.geom) > 256;
+DELETE FROM map_areas WHERE ST_NPoints(geom) > 256;
 INSERT INTO map_areas (kind, min_zoom, geom)
-SELECT kind, min_zoom, (ST_Dump(ST_CollectionExtract(piece, 3))).geom
-FROM large_areas, ST_Subdivide(geom, 256) piece;
+SELECT kind, min_zoom, geom FROM area_pieces ORDER BY row_id, ordinality, path;
 
 WITH long_lines AS (
   DELETE FROM map_lines WHERE kind IN ('shore', 'border') AND ST_NPoints(geom) > 256 RETURNING *
