@@ -1,9 +1,9 @@
 -- Loads the base map's features except its ways. core/src/map-style/tileSchema.ts lists their kinds.
 local schema = ...
 
-local map_areas = require('map_areas')
+local map_areas = require('base-map.map_areas')
 local map_lines = require('map_lines')
-local map_points = require('map_points')
+local map_points = require('base-map.map_points')
 local map_wayside = require('map_wayside')
 local map_winter = require('map_winter')
 
@@ -84,8 +84,7 @@ local function process_area(object, build_geometry)
   local tags = object.tags
   local kind = map_areas.get_kind(tags)
   local is_building = map_areas.is_building(tags)
-  local point = map_points.describe_point(tags)
-  if not (kind or is_building or point) then return end
+  if not (kind or is_building or map_points.describe_point(tags)) then return end
 
   local geometry = build_geometry(object):transform(3857)
   if geometry:is_null() then
@@ -105,7 +104,7 @@ local function process_area(object, build_geometry)
       insert_feature(areas, { kind = kind, min_zoom = map_areas.get_fill_zoom(size) }, polygon)
     end
   end
-  point = map_points.describe_area(tags, kind, total_size)
+  local point = map_points.describe_area(tags, kind, total_size)
   if point then insert_feature(points, point, geometry:centroid()) end
 end
 
@@ -147,6 +146,10 @@ local function process_relation(object)
 end
 
 return {
+  filters = {
+    map_areas.FILTER, map_lines.FILTER, map_points.FILTER, map_wayside.FILTER, map_winter.SANCTUARY_FILTER,
+    { { 'building' }, { 'piste:type' }, { 'admin_level', { ['2'] = true } } },
+  },
   process_node = process_node,
   process_way = process_way,
   process_relation = process_relation,

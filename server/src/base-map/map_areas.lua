@@ -19,6 +19,8 @@ local KIND_RULES = {
   { 'leisure', { park = 'grass', golf_course = 'grass', pitch = 'grass' } },
 }
 
+map_areas.FILTER = KIND_RULES
+
 -- The side of a pixel of a 512 px tile at zoom 0, in Web Mercator metres.
 local ZOOM_0_PIXEL_SIZE = 78271.517
 

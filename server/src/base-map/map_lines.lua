@@ -23,6 +23,8 @@ local RULES = {
   } },
 }
 
+map_lines.FILTER = RULES
+
 local RAILWAY_SIDING_ZOOM = 14
 
 function map_lines.describe_line(tags)

@@ -38,6 +38,12 @@ local ICON_RULES = {
   } },
 }
 
+-- Matches every object for which `describe_point` or `describe_area` can return a point.
+map_points.FILTER = {
+  { 'place', PLACES }, { 'natural', { water = true, glacier = true } }, { 'landuse', { reservoir = true } },
+}
+for _, rule in ipairs(ICON_RULES) do table.insert(map_points.FILTER, rule) end
+
 local RESTRICTED_ACCESS = { no = true, private = true, customers = true, permit = true }
 local PUBLIC_ONLY_KINDS = { parking = true, drinkingWater = true, shelter = true }
 local ROADSIDE_PARKING = { lane = true, street_side = true, on_kerb = true, half_on_kerb = true }

@@ -13,6 +13,8 @@ local RULES = {
   { 'information', { guidepost = { 'guidepost', 15 } } },
 }
 
+map_wayside.FILTER = RULES
+
 function map_wayside.describe_point(tags)
   local entry = tag_values.find_entry(tags, RULES)
   if not entry then return nil end

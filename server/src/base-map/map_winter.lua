@@ -14,6 +14,7 @@ local SANCTUARY_TITLES = {
 local WILDLIFE_PROTECT_CLASS = '14'
 
 map_winter.MIN_ZOOM = 11
+map_winter.SANCTUARY_FILTER = { { 'boundary', { protected_area = true } }, { 'leisure', { nature_reserve = true } } }
 
 local function get_piste_kind(tags)
   if UNGROOMED[tags['piste:grooming']] then return 'skiRoute' end

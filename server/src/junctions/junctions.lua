@@ -79,4 +79,9 @@ local function process_relation(object)
   end
 end
 
-return { process_node = process_node, process_way = process_way, process_relation = process_relation }
+return {
+  filters = { map_points.FILTER, map_winter.SANCTUARY_FILTER, { { 'natural', { gorge = true } } } },
+  process_node = process_node,
+  process_way = process_way,
+  process_relation = process_relation,
+}

@@ -76,4 +76,9 @@ local function process_relation(object)
   end
 end
 
-return { process_node = process_node, process_way = process_way, process_relation = process_relation }
+return {
+  filters = { map_points.FILTER, POINT_RULES, LINE_RULES },
+  process_node = process_node,
+  process_way = process_way,
+  process_relation = process_relation,
+}

@@ -100,4 +100,12 @@ local function process_relation(object)
   if object.tags.type == 'multipolygon' then insert_area_landmark(object, object.as_multipolygon) end
 end
 
-return { process_node = process_node, process_way = process_way, process_relation = process_relation }
+return {
+  filters = {
+    map_points.FILTER,
+    { { 'natural', { gorge = true } }, { 'piste:type' }, { 'highway', { via_ferrata = true } }, { 'via_ferrata_scale' } },
+  },
+  process_node = process_node,
+  process_way = process_way,
+  process_relation = process_relation,
+}
