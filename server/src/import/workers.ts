@@ -9,6 +9,8 @@ export const MAX_HEAP_MB = 1900;
 const IDLE_TIMEOUT_MS = 60_000;
 /** Results are yielded in order, so the threads need further tasks while one task is slow. */
 const PENDING_TASKS_PER_THREAD = 4;
+/** On Linux, the threads then yield to osm2pgsql, which has only one, and to a running server. */
+const NICE_INCREMENT = 5;
 
 type AsyncFunction = (...parameters: never[]) => Promise<unknown>;
 
@@ -25,6 +27,7 @@ function getPool(maxHeapMb: number): Piscina {
       resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
       minThreads: 0,
       maxThreads: THREAD_COUNT,
+      niceIncrement: NICE_INCREMENT,
       idleTimeout: IDLE_TIMEOUT_MS,
     });
   poolsByHeapMb.set(maxHeapMb, pool);
