@@ -28,7 +28,8 @@ function createOfflineModule(phone, createEvent) {
     }
   };
   phone.failPackRequest = (status = 500) => {
-    for (const { id } of getActivePacks()) onError.emit({ id, message: `HTTP status code ${status}` });
+    for (const { id } of getActivePacks())
+      onError.emit({ id, message: `HTTP status code ${status}` });
   };
 
   return {

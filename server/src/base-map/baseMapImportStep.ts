@@ -23,7 +23,9 @@ const PARALLEL_SETTINGS = `
 
 async function runSqlFile(database: Database, fileName: string): Promise<void> {
   const statements = await readFile(new URL(fileName, import.meta.url), 'utf8');
-  await runOnce(database, fileName, (transaction) => transaction.query(PARALLEL_SETTINGS + statements));
+  await runOnce(database, fileName, (transaction) =>
+    transaction.query(PARALLEL_SETTINGS + statements),
+  );
 }
 
 async function prepareAreas(database: Database): Promise<void> {
@@ -37,7 +39,9 @@ async function preparePoints(database: Database): Promise<void> {
 }
 
 function sortBuildings(database: Database): Promise<void> {
-  return runOnce(database, 'buildings', (transaction) => sortTable(transaction, 'map_buildings', 'geom'));
+  return runOnce(database, 'buildings', (transaction) =>
+    sortTable(transaction, 'map_buildings', 'geom'),
+  );
 }
 
 /** Starts the overviews of each layer as soon as its table is complete. */

@@ -96,7 +96,8 @@ export async function buildOverviews(
     const query = QUERY_BUILDERS[layerName](zoom);
     const tiles = listTiles(getTileRange(bounds, zoom - 1));
     // Areas take most of the time, so smaller cells spread them over the cores.
-    const cells = layerName === 'areas' ? tiles.flatMap(listChildTiles).flatMap(listChildTiles) : tiles;
+    const cells =
+      layerName === 'areas' ? tiles.flatMap(listChildTiles).flatMap(listChildTiles) : tiles;
     await runQuery(
       `DROP TABLE IF EXISTS ${table}; CREATE TABLE ${table} (LIKE ${getTableName(layerName, zoom + 1)})`,
     );

@@ -14,7 +14,11 @@ it('stores every text unchanged, and tells an empty one from null', async () => 
     { connectionString: databaseUrl },
     async (connection) => {
       await connection.query('CREATE TABLE names (name text)');
-      await copyRows(connection, 'names', rows.map(({ name }) => formatRow([name])));
+      await copyRows(
+        connection,
+        'names',
+        rows.map(({ name }) => formatRow([name])),
+      );
       return connection.query('TABLE names');
     },
   );

@@ -39,7 +39,11 @@ function withContext<Result>(
 
 function createLoadStep(steps: readonly ImportStep[]): ImportStep {
   const luaModules = steps.flatMap((step) => step.luaModule ?? []);
-  return { title: LOAD_TITLE, runStep: async (context) => runOsm2pgsql(context, luaModules, await getStorageArguments(context)) };
+  return {
+    title: LOAD_TITLE,
+    runStep: async (context) =>
+      runOsm2pgsql(context, luaModules, await getStorageArguments(context)),
+  };
 }
 
 async function runWithCheckpoint(

@@ -73,11 +73,7 @@ function summarizeRoutes(routes: readonly RankedRoute[]) {
 }
 
 /** Returns `MAP_WAY_COLUMNS` before `geom`, in order, or `undefined` if the way is not drawn. */
-export function getMapWayValues(
-  tags: Tags,
-  way: Way,
-  routes: readonly RankedRoute[],
-) {
+export function getMapWayValues(tags: Tags, way: Way, routes: readonly RankedRoute[]) {
   const style = findStyle(tags);
   if (!style) return undefined;
   const [highwayKind, highwayZoom] = style;

@@ -59,7 +59,8 @@ export const wayImportStep: ImportStep = {
     let wayCount = 0;
     for await (const batchSize of batchSizes) {
       wayCount += batchSize;
-      if (wayCount % WAYS_PER_PROGRESS_REPORT < batchSize) reportProgress(`Classified ${wayCount} ways`);
+      if (wayCount % WAYS_PER_PROGRESS_REPORT < batchSize)
+        reportProgress(`Classified ${wayCount} ways`);
     }
     await rm(oplPath);
     await Promise.all([

@@ -42,7 +42,7 @@ function startDownload(refusalCount) {
 
   async function advanceTime(durationSec, onSecond = () => {}) {
     await flushPromises();
-    for (const endSec = nowSec + durationSec; nowSec < endSec; ) {
+    for (const endSec = nowSec + durationSec; nowSec < endSec;) {
       nowSec++;
       onSecond();
       services.clock.advanceTime(1000);

@@ -123,7 +123,10 @@ function joinAtNewYear(periods: Period[]): Period[] {
 function listYearlyPeriods(isClosedOn: DayTest): Period[] {
   const periodsByRange = new Map<string, Period>();
   for (let weekday = 0; weekday < 7; weekday++) {
-    const periods = groupClosedDays(YEARLY_DAYS.filter((day) => day.weekday === weekday), isClosedOn);
+    const periods = groupClosedDays(
+      YEARLY_DAYS.filter((day) => day.weekday === weekday),
+      isClosedOn,
+    );
     for (const period of joinAtNewYear(periods)) {
       const range = `${period.firstDay}/${period.lastDay}`;
       const weekdays = [...(periodsByRange.get(range)?.weekdays ?? []), weekday];

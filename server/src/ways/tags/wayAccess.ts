@@ -22,7 +22,8 @@ function parseOwnDirection(tags: Tags, key: 'foot' | 'bicycle'): Access | undefi
 }
 
 function getBikeDirection(tags: Tags): Access {
-  const hasContraflow = CYCLEWAY_KEYS.some((key) => tags[key]?.startsWith('opposite')) ||
+  const hasContraflow =
+    CYCLEWAY_KEYS.some((key) => tags[key]?.startsWith('opposite')) ||
     CYCLEWAY_ONEWAY_KEYS.some((key) => tags[key] === '-1' || tags[key] === 'no');
   return (
     parseOwnDirection(tags, 'bicycle') ??
