@@ -1,4 +1,4 @@
-import { isDriving } from '../../outing/arrivalEvent';
+import { isDriving } from '../../location/isDriving';
 import { PARAMETERS } from '../progress/parameters';
 import { isMovingBackward } from '../progress/progressQueries';
 import { getSnappedPosition, type ProgressState } from '../progress/progressState';
