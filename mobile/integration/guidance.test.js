@@ -227,13 +227,13 @@ describe('with the screen off and no component mounted', () => {
   });
 
   it('shows a turn in the notification', async () => {
-    const { app, walker } = await startInBackground();
+    const { walker } = await startInBackground();
     await walker.walkTo(380);
     expect(phone.notification.title).toMatch(/^[23]\d\sm · Turn left$/);
   });
 
   it('vibrates at a turn', async () => {
-    const { app, walker } = await startInBackground();
+    const { walker } = await startInBackground();
     await walker.walkTo(398);
     expect(phone.vibrations).toContainEqual(LEFT_PATTERN_MS);
   });

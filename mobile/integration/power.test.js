@@ -59,7 +59,7 @@ describe('Navigate with notifications refused', () => {
 });
 
 it('does not run the compass while the user follows the route', async () => {
-  const { app, walker } = await startGuidance();
+  const { walker } = await startGuidance();
   await walker.walkTo(60);
   expect(phone.isCompassRunning).toBe(false);
 });

@@ -1,4 +1,4 @@
-import type { WayKind, Way } from '../../ways/way';
+import type { WayKind } from '../../ways/way';
 import type { RoutingProfile } from '../../model/activity';
 import { isStreet, PROMINENCE } from './prominence';
 import type { Exit, RouteJunction } from './routeJunctions';
