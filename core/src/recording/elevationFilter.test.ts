@@ -94,10 +94,14 @@ it('counts 25 m hills at 25 m/s', () => {
 
 describe('on a level path between rock walls', () => {
   /** Every 10 minutes, the altitude is off by up to `peakM` for 2 minutes. */
-  function simulateGorgeWalk(seed, peakM, getAccuracyM = (_errorM) => undefined) {
+  function simulateGorgeWalk(seed, peakM, getAccuracyM?) {
     return addAltitudeError(walkNorth(8000), seed).map((fix, second) => {
       const errorM = peakM * Math.max(0, 1 - Math.abs((second % 600) - 500) / 60);
-      return { ...fix, altitudeM: fix.altitudeM + errorM, altitudeAccuracyM: getAccuracyM(errorM) };
+      return {
+        ...fix,
+        altitudeM: fix.altitudeM + errorM,
+        altitudeAccuracyM: getAccuracyM?.(errorM),
+      };
     });
   }
 

@@ -9,7 +9,6 @@ import {
   MAX_DRIFT_RADII,
   moveSample,
   type Offset,
-  type PathSample,
 } from './pathSample';
 import { WINDOW_RADIUS_SEC } from './removeDrift';
 import type { Revision } from './trackBuffer';
