@@ -1,3 +1,5 @@
+import { restoreBackup } from '@forcella/mobile/src/stores/backup/restoreBackup';
+import { saveBackup } from '@forcella/mobile/src/stores/backup/saveBackup';
 import { NO_PROGRESS } from '@forcella/mobile/src/stores/regions/offlineRegion';
 import { openBackupLibrary } from './backup';
 import { createGpxWaypoint } from './gpx';
@@ -102,4 +104,14 @@ export async function readLibrary({
     settings: { ...settings.getState(), hasRequestedBackgroundAccess: false },
     photos: new Map(await Promise.all((await photos.listPhotos()).map(readPhoto))),
   };
+}
+
+export async function createArchive(library) {
+  await saveBackup(library);
+  return library.files.savedArchives.at(-1).bytes;
+}
+
+export function restoreArchive(library, bytes, options?) {
+  library.files.archiveToPick = bytes;
+  return restoreBackup(library, options);
 }
