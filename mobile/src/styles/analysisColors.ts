@@ -1,6 +1,6 @@
 import type { RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
 import type { DifficultyClass, SurfaceClass } from '@forcella/core/analysis/breakdowns';
-import type { DistanceRange } from '@forcella/core/analysis/ranges';
+import { type DistanceRange, intersectRanges, listUncoveredRanges } from '@forcella/core/analysis/ranges';
 import { PALETTES } from '@forcella/core/map-style/palette';
 import { getSlopeClassIndex, SLOPE_CLASSES } from '@forcella/core/terrain/slope';
 import { MAP_COLORS, type Theme } from './theme';
@@ -54,7 +54,7 @@ export function getSlopeColor(slopeDeg: number): string {
   return SLOPE_CLASSES[getSlopeClassIndex(slopeDeg)].color;
 }
 
-/** Colors a line by its slopes on snow, and else by grade. Later ranges are drawn over earlier ones. */
+/** Colors a line by its slopes on snow, and else by grade. The ranges do not overlap. */
 export function listColoredRanges(
   { difficulty, slopes }: RouteAnalysis,
   theme: Theme,
@@ -62,9 +62,11 @@ export function listColoredRanges(
   const addColor = (ranges: DistanceRange[], color: string) =>
     ranges.map(({ startM, endM }) => ({ startM, endM, color }));
   if (slopes) {
-    return slopes.steepTerrain.flatMap(({ minDeg, ranges }) =>
-      addColor(ranges, getSlopeColor(minDeg)),
-    );
+    return slopes.steepTerrain.flatMap(({ minDeg, ranges }, index) => {
+      const steeperRanges = slopes.steepTerrain.at(index + 1)?.ranges ?? [];
+      const classRanges = intersectRanges(ranges, listUncoveredRanges(steeperRanges, Infinity));
+      return addColor(classRanges, getSlopeColor(minDeg));
+    });
   }
   const colors = getDifficultyColors(theme);
   return difficulty.lengths.flatMap(({ value }) =>
