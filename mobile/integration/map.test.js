@@ -62,6 +62,13 @@ describe('the camera', () => {
     expect(app.map.getViewState()).toMatchObject({ center: matchCenter(NEARBY), bearing: 0 });
   });
 
+  it('hides the compass once the map points north', async () => {
+    const app = await launchApp();
+    await app.map.panTo(ORIGIN, { bearing: 70 });
+    await app.tap('Turn the map to north');
+    expect(app.listControls()).not.toContain('Turn the map to north');
+  });
+
   it('stops following when the user drags the map', async () => {
     const app = await followPosition();
     const center = createPoint([0, 100]);

@@ -32,10 +32,10 @@ async function openTerrain(options?) {
   return { phone, center, canvas, getViewport };
 }
 
-async function dragCamera(phone) {
+async function dragCamera(phone, { offsetYPx = 30 } = {}) {
   await phone.page.mouse.move(160, 340);
   await phone.page.mouse.down({ button: 'right' });
-  await phone.page.mouse.move(220, 370, { steps: 2 });
+  await phone.page.mouse.move(220, 340 + offsetYPx, { steps: 2 });
   await phone.page.mouse.up({ button: 'right' });
 }
 
@@ -107,6 +107,7 @@ describe('3D view', () => {
 
   it('stays above the ground and keeps its tilt when it locates the user on a mountain', async () => {
     const { phone, canvas, getViewport } = await openTerrain();
+    await dragCamera(phone, { offsetYPx: 0 });
     await phone.tap('Turn the map to north');
     await phone.updateDevice({ position: readSamplePlaces().colPlanac });
     await phone.tap('Show my position');

@@ -110,7 +110,7 @@ function drawBannedPath(colorScheme: ColorScheme): string[] {
 }
 
 /** Returns the symbols of the winter layer. */
-export function createWinterLegend(colorScheme: ColorScheme) {
+function createWinterLegend(colorScheme: ColorScheme) {
   const { createEntry, createLineEntry } = createEntryBuilders(colorScheme);
   const fill = `fill="${PALETTES[colorScheme].sanctuary}" opacity="${SANCTUARY_FILL_OPACITY}"`;
   return [

@@ -8,6 +8,8 @@ import { Row } from './Row';
 import { type Tone, TONE_COLORS } from './tones';
 import { Touchable } from './Touchable';
 
+const VERTICAL_PADDING_DP = 10;
+
 interface NoticeProps {
   message: string;
   tone?: Tone;
@@ -49,13 +51,15 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     paddingHorizontal: 12,
+    paddingVertical: VERTICAL_PADDING_DP,
     borderRadius: RADIUS.input,
   },
-  content: { flexGrow: 1, flexBasis: 190, paddingVertical: 10 },
+  content: { flexGrow: 1, flexBasis: 190 },
   message: { flex: 1 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    marginVertical: -VERTICAL_PADDING_DP,
     paddingLeft: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',

@@ -14,12 +14,6 @@ export const map: typeof english = {
     zoomIn: '{{name}} erscheint, wenn du hineinzoomst.',
     show: 'Anzeigen',
   },
-  winterKeys: {
-    skiRoute: 'Skiroute',
-    easyPiste: 'Piste',
-    nordicTrail: 'Loipe',
-    sanctuary: 'Wildruhezone',
-  },
   layers: {
     title: 'Kartenebenen',
     hiking: 'Wandern',

@@ -12,12 +12,6 @@ export const map = {
     zoomIn: '{{name}} appears when you zoom in.',
     show: 'Show',
   },
-  winterKeys: {
-    skiRoute: 'Ski route',
-    easyPiste: 'Piste',
-    nordicTrail: 'Nordic',
-    sanctuary: 'Sanctuary',
-  },
   layers: {
     title: 'Map layers',
     hiking: 'Hiking',

@@ -14,12 +14,6 @@ export const map: typeof english = {
     zoomIn: '{{name}} compare se ingrandisci.',
     show: 'Mostra',
   },
-  winterKeys: {
-    skiRoute: 'Scialpinismo',
-    easyPiste: 'Pista',
-    nordicTrail: 'Fondo',
-    sanctuary: 'Zona di quiete',
-  },
   layers: {
     title: 'Livelli della mappa',
     hiking: 'Escursioni',

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Row';
-import { useStores } from '../../context/AppContext';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useStoreSelection } from '../../hooks/useStoreState';
 import { SPACING } from '../../styles/theme';
-import { WinterLegend } from '../layers/WinterLegend';
 import { ShadowKey, UnknownTerrainKey } from './LegendKeys';
 import { LegendPanel } from './LegendPanel';
 import { SlopeLegend } from './SlopeLegend';
@@ -39,15 +36,13 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
   );
 }
 
-/** Explains the terrain and winter layers that are shown, if any. */
+/** Explains the terrain layers that are shown, if any. */
 export function TerrainLegend({ layers: { isSlopeShown, shadow } }: { layers: TerrainLayers }) {
-  const isWinterShown = useStoreSelection(useStores().map, (state) => state.isWinterEnabled);
-  if (!isSlopeShown && !shadow && !isWinterShown) return null;
+  if (!isSlopeShown && !shadow) return null;
   return (
     <LegendPanel>
       {isSlopeShown && <SlopeLegend />}
       {shadow && <ShadowLegend {...shadow} />}
-      {isWinterShown && <WinterLegend />}
     </LegendPanel>
   );
 }

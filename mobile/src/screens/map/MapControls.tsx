@@ -2,6 +2,7 @@ import type { Coordinate } from '@forcella/core/model/track';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '../../components/Row';
 import { useStores } from '../../context/AppContext';
 import { useStoreSelection } from '../../hooks/useStoreState';
 import { LayersButton } from '../../map/layers/LayersButton';
@@ -19,30 +20,32 @@ interface MapControlsProps {
   children: ReactNode;
 }
 
-/** The top of the Map tab. The buttons have their own column, so a notice does not shift them. */
+/** The top of the Map tab. The compass is hidden at a bearing of 0°. */
 export function MapControls({ onMoveCamera, onResetBearing, children }: MapControlsProps) {
   const insets = useSafeAreaInsets();
   const viewport = useStoreSelection(useStores().map, (state) => state.viewport);
 
   return (
     <View style={[styles.controls, { top: insets.top + SPACING.sm }]}>
-      <SearchButton />
-      <View style={styles.row}>
-        <View style={styles.information}>
-          {viewport && <MapNotice viewport={viewport} onMoveCamera={onMoveCamera} />}
-          {children}
-          <View style={styles.scale}>{viewport && <ScaleBar viewport={viewport} />}</View>
-        </View>
-        <View style={styles.buttons}>
-          <LayersButton />
-          {viewport && (
+      <Row style={styles.row}>
+        <SearchButton />
+        <LayersButton />
+      </Row>
+      {viewport && <MapNotice viewport={viewport} onMoveCamera={onMoveCamera} />}
+      {children}
+      {viewport && (
+        <Row style={styles.row}>
+          <View style={styles.scale}>
+            <ScaleBar viewport={viewport} />
+          </View>
+          {Math.round(viewport.bearingDeg) % 360 !== 0 && (
             <CompassButton
               bearingDeg={viewport.bearingDeg}
               onPress={() => onResetBearing(viewport.center)}
             />
           )}
-        </View>
-      </View>
+        </Row>
+      )}
     </View>
   );
 }
@@ -55,13 +58,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
-  information: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
-  scale: { alignSelf: 'flex-start', pointerEvents: 'none' },
-  buttons: { gap: 12 },
+  row: { alignItems: 'flex-start', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  scale: { pointerEvents: 'none' },
 });

@@ -29,6 +29,7 @@ export const SearchButton = memo(function SearchButton() {
 
 const useStyles = createStyleHook((colors) => ({
   button: {
+    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
