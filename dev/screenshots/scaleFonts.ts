@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 
-/** Texts that the app renders with `allowFontScaling={false}`: tabs, color scales, attribution, guidance values. */
+/** Texts that the app renders with `allowFontScaling={false}`: tabs, color scales, attribution, live values. */
 const UNSCALED_SELECTOR =
-  '[role="tab"], [role="img"]:not(:has(svg)), [role="link"], [data-testid="fixed-size-value"]';
+  '[role="tab"], [role="img"]:not(:has(svg)), [role="link"], [role="timer"], [data-testid="fixed-size-value"]';
 
 /** Imitates the system's font scale, which react-native-web lacks, by rewriting its style rules. */
 export async function scaleFonts(page: Page, fontScale: number): Promise<void> {

@@ -42,12 +42,20 @@ export function StatisticGrid({ items, isFixedSize }: StatisticGridProps) {
 /** Matches a unit with the no-break space that the formatter puts before it. */
 const UNIT_PATTERN = /([\u00a0\u202f][^\d\s]+)/;
 
-export function StatisticValue({ value, isFixedSize }: { value: string; isFixedSize?: boolean }) {
+interface StatisticValueProps {
+  value: string;
+  isFixedSize?: boolean;
+  /** Reduces the font size from 24 to 20. */
+  isSecondary?: boolean;
+}
+
+export function StatisticValue({ value, isFixedSize, isSecondary }: StatisticValueProps) {
   return (
     <AppText
       variant="heading"
       allowFontScaling={!isFixedSize}
       testID={isFixedSize ? 'fixed-size-value' : undefined}
+      style={isSecondary && styles.secondaryValue}
     >
       {value.split(UNIT_PATTERN).map((part, index) =>
         UNIT_PATTERN.test(part) ? (
@@ -68,5 +76,6 @@ const styles = StyleSheet.create({
   item: { justifyContent: 'space-between', flexGrow: 1, minWidth: '25%' },
   halfWidth: { flexGrow: 0, minWidth: '40%' },
   thirdWidth: { flexGrow: 0, minWidth: '30%' },
+  secondaryValue: { fontSize: 20, lineHeight: 26 },
   unit: { fontSize: 14 },
 });

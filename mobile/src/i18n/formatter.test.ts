@@ -27,6 +27,10 @@ it('formats an elapsed time with padded minutes and seconds', () => {
   expect(createFormatter('en-GB', 'metric').formatStopwatch(3909.7)).toBe('1:05:09');
 });
 
+it('formats elapsed hours with completed minutes only', () => {
+  expect(normalizeSpaces(createFormatter('en-GB', 'metric').formatHours(3959))).toBe('1:05 h');
+});
+
 it('formats a small negative elevation without a sign', () => {
   expect(normalizeSpaces(createFormatter('en-GB', 'metric').formatElevation(-0.2))).toBe('0 m');
 });

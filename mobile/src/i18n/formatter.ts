@@ -41,6 +41,11 @@ function formatStopwatch(durationSec: number): string {
   return `${Math.floor(durationSec / 3600)}:${padDigits((durationSec / 60) % 60)}:${padDigits(durationSec % 60)}`;
 }
 
+/** Formats an elapsed time as `1:05 h`. */
+function formatHours(durationSec: number): string {
+  return `${formatStopwatch(durationSec).replace(/:\d\d$/, '')}${NO_BREAK_SPACE}h`;
+}
+
 /** Formats a duration as `45 min` or `3 h 30 min`. */
 function formatDuration(durationSec: number): string {
   const totalMinutes = Math.round(durationSec / 60);
@@ -108,6 +113,7 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
     formatBytes,
     formatDuration,
     formatStopwatch,
+    formatHours,
     formatElevation: (elevationM: number) => formatQuantity(elevationM / units.shortM, units.short),
     formatSpeed: (speedMps: number) =>
       formatQuantity((speedMps * 3600) / units.longM, units.speed, 1),

@@ -165,7 +165,7 @@ export const guidance: typeof english = {
     remaining: 'Verbleibend',
     arrival: 'Ankunft',
     timeLeft: 'noch {{duration}}',
-    elapsed: '{{duration}} unterwegs',
+    elapsed: 'Unterwegs',
     progress: 'Fortschritt auf der Route',
   },
   recenter: 'Zentrieren',

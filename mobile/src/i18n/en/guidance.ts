@@ -159,7 +159,7 @@ export const guidance = {
     remaining: 'Remaining',
     arrival: 'Arrival',
     timeLeft: '{{duration}} to go',
-    elapsed: '{{duration}} elapsed',
+    elapsed: 'Elapsed',
     progress: 'Progress along the route',
   },
   recenter: 'Re-centre',

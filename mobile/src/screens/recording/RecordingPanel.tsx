@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { StatisticGrid } from '../../components/StatisticGrid';
 import { useStores } from '../../context/AppContext';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useStopwatchSec } from '../../hooks/useOuting';
 import { useStoreState } from '../../hooks/useStoreState';
 import { formatClimb } from '../../i18n/statisticText';
@@ -28,6 +29,7 @@ export function RecordingPanel() {
   const { reception } = useStoreState(outing);
   const durationSec = useStopwatchSec();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const [isAddingMoment, setIsAddingMoment] = useState(false);
   if (!session) return null;
 
@@ -35,28 +37,31 @@ export function RecordingPanel() {
   const speedMps = reception === 'available' ? session.speedMps : null;
   return (
     <Panel style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}>
-      <Row isWrapping>
-        <View style={styles.time}>
-          <RecordingStatus />
+      <View>
+        <RecordingStatus />
+        <Row isWrapping gap={12}>
           <AppText
-            variant="display"
+            variant={isNarrow ? 'title' : 'display'}
+            allowFontScaling={false}
             aria-label={`${t('common.duration')}: ${formatter.formatDuration(durationSec)}`}
             role="timer"
+            style={styles.time}
           >
             {formatter.formatStopwatch(durationSec)}
           </AppText>
-        </View>
-        <Row>
-          <AltitudeButton />
-          <IconButton
-            variant="outlined"
-            icon={mdiCameraPlusOutline}
-            label={t('recording.moment.add')}
-            onPress={() => setIsAddingMoment(true)}
-          />
+          <Row gap={12}>
+            <AltitudeButton />
+            <IconButton
+              variant="outlined"
+              icon={mdiCameraPlusOutline}
+              label={t('recording.moment.add')}
+              onPress={() => setIsAddingMoment(true)}
+            />
+          </Row>
         </Row>
-      </Row>
+      </View>
       <StatisticGrid
+        isFixedSize={isNarrow}
         items={[
           { label: t('common.distance'), value: formatter.formatDistance(distanceM) },
           { label: t('common.ascent'), value: formatClimb(formatter, ascentM, elevationCoverage) },

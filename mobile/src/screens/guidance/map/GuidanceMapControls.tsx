@@ -34,6 +34,7 @@ export function GuidanceMapControls({ camera, onLayout, ...view }: GuidanceMapCo
   const hasSlopeLegend = useIsSlopeEnabled();
   const isCompact = useIsCompact();
   const hasReverseButton = camera.isFollowing && isReverseOffered(view);
+  const hasPlanChangeButton = !['distant', 'arrived'].includes(view.displayState.kind);
   return (
     <View onLayout={onLayout} style={styles.area}>
       <Row style={styles.row}>
@@ -50,12 +51,7 @@ export function GuidanceMapControls({ camera, onLayout, ...view }: GuidanceMapCo
       </Row>
       <Row style={styles.offer}>
         {hasReverseButton && <ReverseButton isIconOnly={hasSlopeLegend || isCompact} />}
-        {view.displayState.kind !== 'distant' && (
-          <PlanChangeButton
-            fix={view.guidance.fix}
-            isIconOnly={hasSlopeLegend || isCompact || hasReverseButton}
-          />
-        )}
+        {hasPlanChangeButton && <PlanChangeButton isIconOnly fix={view.guidance.fix} />}
       </Row>
     </View>
   );

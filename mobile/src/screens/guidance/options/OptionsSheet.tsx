@@ -1,9 +1,11 @@
+import type { Fix } from '@forcella/core/model/fix';
 import {
   mdiBellAlertOutline,
   mdiCompassOutline,
   mdiFormatListBulleted,
   mdiLayersOutline,
   mdiLightbulbOnOutline,
+  mdiSignDirection,
   mdiSwapVertical,
   mdiVibrate,
   mdiVolumeHigh,
@@ -14,7 +16,7 @@ import { ListSection } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { useStores } from '../../../context/AppContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useStoreState } from '../../../hooks/useStoreState';
+import { useStoreSelection, useStoreState } from '../../../hooks/useStoreState';
 import { GUIDANCE_MODES, type GuidanceMode } from '../../../stores/settings/settingsStore';
 
 const MODE_ICONS: Record<GuidanceMode, string> = {
@@ -24,14 +26,16 @@ const MODE_ICONS: Record<GuidanceMode, string> = {
 };
 
 interface OptionsSheetProps {
+  onOpenPlanChange: (fix: Fix) => void;
   onOpenInstructions: () => void;
   onOpenLayers: () => void;
   onClose: () => void;
 }
 
-export function OptionsSheet({ onOpenInstructions, onOpenLayers, onClose }: OptionsSheetProps) {
+export function OptionsSheet({ onOpenPlanChange, onOpenInstructions, onOpenLayers, onClose }: OptionsSheetProps) {
   const { t } = useTranslation();
-  const { outing, settings } = useStores();
+  const { guidance, outing, settings } = useStores();
+  const fix = useStoreSelection(guidance, (state) => (state.status === 'active' ? state.fix : null));
   const { guidanceMode, guidanceOrientation, keepScreenOn } = useStoreState(settings);
   const updateSettings = useAsyncAction(settings.updateState).runAction;
   const reverse = useAsyncAction(
@@ -41,6 +45,7 @@ export function OptionsSheet({ onOpenInstructions, onOpenLayers, onClose }: Opti
   return (
     <Sheet title={t('guidance.options')} onClose={onClose}>
       <ListSection>
+        {fix && <ActionRow icon={mdiSignDirection} title={t('rerouting.plan.title')} onPress={() => onOpenPlanChange(fix)} />}
         <ActionRow
           icon={mdiFormatListBulleted}
           title={t('guidance.instructions')}

@@ -12,9 +12,9 @@ export function GuidancePanel({ guidance }: { guidance: ActiveGuidance }) {
   const hasArrived = guidance.session.progress.status === 'arrived';
   const isCompact = useIsCompact();
   return (
-    <Panel style={isCompact && styles.compact}>
+    <Panel style={isCompact ? styles.compact : styles.regular}>
       {hasArrived ? (
-        <RecordedStatistics isSingleLine={isCompact} />
+        <RecordedStatistics isSingleLine />
       ) : (
         <RemainingStatistics guidance={guidance} />
       )}
@@ -25,5 +25,6 @@ export function GuidancePanel({ guidance }: { guidance: ActiveGuidance }) {
 }
 
 const styles = StyleSheet.create({
+  regular: { paddingVertical: 12, gap: SPACING.sm },
   compact: { paddingHorizontal: 12, paddingVertical: SPACING.sm, gap: SPACING.xs },
 });

@@ -1,33 +1,33 @@
 import { mdiCameraPlusOutline, mdiStop } from '@mdi/js';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AltitudeButton } from '../../../components/AltitudeButton';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { MomentSheet } from '../../../components/moments/MomentSheet';
 import { Row } from '../../../components/Row';
-import { useStores } from '../../../context/AppContext';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useStopGuidance } from '../../../hooks/useStopGuidance';
-import { useStoreSelection } from '../../../hooks/useStoreState';
+import { createStyleHook } from '../../../styles/createStyleHook';
+import { SPACING } from '../../../styles/theme';
 import { useIsCompact } from '../useIsCompact';
+import { ElapsedTime } from './ElapsedTime';
 
 export const PanelActions = memo(function PanelActions({ hasArrived }: { hasArrived: boolean }) {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
-  const duration = useStoreSelection(useStores().recording, (state) =>
-    formatDuration(state.session?.statistics.durationSec ?? 0),
-  );
+  const isCompact = useIsCompact();
   const [isMomentSheetOpen, setIsMomentSheetOpen] = useState(false);
   return (
-    <Row>
-      <View style={styles.altitude}>
-        <AltitudeButton
-          isInline
-          caption={hasArrived ? undefined : t('guidance.figure.elapsed', { duration })}
-        />
-      </View>
+    <Row style={!hasArrived && [styles.divider, isCompact && styles.compactDivider]}>
+      <Row isWrapping style={styles.statistics}>
+        {!hasArrived && (
+          <View style={styles.firstColumn}>
+            <ElapsedTime />
+          </View>
+        )}
+        <AltitudeButton />
+      </Row>
       <IconButton
         variant="outlined"
         icon={mdiCameraPlusOutline}
@@ -43,12 +43,21 @@ export const PanelActions = memo(function PanelActions({ hasArrived }: { hasArri
 function StopButton({ hasArrived }: { hasArrived: boolean }) {
   const { t } = useTranslation();
   const stopGuidance = useStopGuidance();
-  const isCompact = useIsCompact();
   if (hasArrived) return <Button label={t('common.done')} onPress={stopGuidance} />;
-
-  const props = { icon: mdiStop, label: t('guidance.stop.button'), onPress: stopGuidance };
-  if (isCompact) return <IconButton {...props} variant="outlined" color="danger" />;
-  return <Button {...props} variant="secondary" />;
+  return (
+    <IconButton
+      variant="outlined"
+      color="danger"
+      icon={mdiStop}
+      label={t('guidance.stop.button')}
+      onPress={stopGuidance}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ altitude: { flex: 1 } });
+const useStyles = createStyleHook((colors) => ({
+  divider: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  compactDivider: { paddingTop: SPACING.xs },
+  statistics: { flex: 1 },
+  firstColumn: { minWidth: '48%' },
+}));
