@@ -155,6 +155,29 @@ it('drops the offline warning on arrival', async () => {
   expect(app.getText()).not.toContain('Offline.');
 });
 
+it('shows the elapsed time in hours and minutes', async () => {
+  const { app } = await startGuidance();
+  await app.holdPosition(150);
+  expect(app.listLabels()).toContain('Elapsed: 0:02 h');
+});
+
+describe('Change of plan after arrival', () => {
+  it('has no button on the map', async () => {
+    const { app, walker } = await startGuidance();
+    await walker.walkTo(100);
+    expect(app.listControls()).toContain('Change of plan');
+    await walker.walkToEnd();
+    expect(app.listControls()).not.toContain('Change of plan');
+  });
+
+  it('offers the way back from the menu', async () => {
+    const { app, walker } = await startGuidance();
+    await walker.walkToEnd();
+    await app.tap('Navigation options', 'Change of plan');
+    expect(app.getText()).toContain('To the start: the way I came');
+  });
+});
+
 it('hides the overview button in the overview', async () => {
   const { app } = await startGuidance();
   await app.tap('Show the whole route');

@@ -57,7 +57,7 @@ describe("a route's tiles", () => {
     const app = await openRoute({ isOnline: false });
     expect(app.getText()).toContain('Directions not ready offline');
     await app.setOnline(true);
-    expect(app.getText()).toContain('Directions go on offline');
+    expect(app.getText()).toContain('Directions continue offline');
   });
 
   it('can be cleared in Storage use once the route is deleted', async () => {

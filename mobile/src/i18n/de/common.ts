@@ -34,7 +34,7 @@ export const common: typeof english = {
   estimatedTime: 'Geschätzte Zeit',
   partialElevations:
     'Einige Höhen fehlen, daher sind Werte mit ≥ Mindestwerte. Sie werden ergänzt, sobald sich die Höhen laden lassen.',
-  guidanceTime: 'Nach Steigung rechnet die Navigation mit {{duration}}.',
+  guidanceTime: 'Die Navigation rechnet mit {{duration}}.',
   longerTime: {
     steepDescent: 'Rechne mit {{duration}}: Steil bergab dauert es länger als geschätzt.',
     steepAscent: 'Rechne mit {{duration}}: Steil bergauf musst du wohl schieben.',

@@ -94,7 +94,7 @@ export const legend: typeof english = {
     easyPiste: 'Leichte Piste',
     intermediatePiste: 'Mittlere Piste',
     difficultPiste: 'Schwere Piste',
-    ungradedPiste: 'Piste ohne Bewertung',
+    ungradedPiste: 'Piste ohne Einstufung',
     nordicTrail: 'Loipe',
     skiRoute: 'Skiroute oder Skitour',
     sanctuary: 'Wildruhezone',

@@ -24,7 +24,7 @@ export const planner: typeof english = {
   profile: {
     title: 'Routenprofil',
     hike: 'Bevorzugt markierte Wege.',
-    mtb: 'Forstwege bergauf, Trails bergab, ohne Fahrverbote.',
+    mtb: 'Forstwege bergauf, Trails bergab. Meidet Fahrverbote.',
     road: 'Nur befestigte Wege.',
   },
   rules: {
@@ -36,9 +36,9 @@ export const planner: typeof english = {
   },
   harderWay: {
     grade:
-      'Der direkte Weg ({{distance}}) ist auf {{gradeDistance}} {{grade}}. Willst du ihn nehmen?',
+      'Der direkte Weg ({{distance}}) führt {{gradeDistance}} durch {{grade}}-Gelände. Willst du ihn nehmen?',
     viaFerrata:
-      'Der direkte Weg ({{distance}}) ist auf {{gradeDistance}} ein Klettersteig, für den du Set und Helm brauchst. Willst du ihn nehmen?',
+      'Der direkte Weg ({{distance}}) führt {{gradeDistance}} über einen Klettersteig, für den du Set und Helm brauchst. Willst du ihn nehmen?',
     accept: 'Weg nehmen',
   },
   point: {
@@ -70,7 +70,7 @@ export const planner: typeof english = {
   failure: {
     unavailable: 'Keine Antwort vom Server. Die gepunktete Strecke ist eine Luftlinie.',
     notFoundOffline:
-      'In deinen Offline-Gebieten wurde kein Weg gefunden. Die gepunktete Strecke ist eine Luftlinie. Versuche es mit einem Zwischenpunkt.',
+      'In deinen Offline-Gebieten wurde kein Weg gefunden. Die gepunktete Strecke ist eine Luftlinie. Versuch es mit einem Zwischenpunkt.',
     noPathNearby:
       'Bei Punkt {{number}} gibt es im Umkreis von {{distance}} keinen geeigneten Weg. Verschiebe ihn oder wähle Luftlinie.',
     noConnection:

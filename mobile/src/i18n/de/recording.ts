@@ -64,7 +64,7 @@ export const recording: typeof english = {
     saved: 'Moment gespeichert',
     uncertain: 'Position unsicher',
     noSignal:
-      'Kein GPS-Signal, die Position ist unsicher. Sie wird korrigiert, sobald es wieder da ist.',
+      'Kein GPS-Signal, die Position ist unsicher. Sie wird korrigiert, sobald das Signal zurück ist.',
     discardTitle: 'Moment verwerfen?',
     discardMessage: 'Foto und Notiz sind noch nicht gespeichert.',
     delete: 'Moment löschen',

@@ -21,7 +21,7 @@ export const rerouting: typeof english = {
   status: {
     turnBack: 'Umkehren',
     departure: 'Richtung {{compass}} starten',
-    join: 'Auf die Route',
+    join: 'Weiter zur Route',
     connecting: '{{distance}} bis zur Route',
     returning: 'Abseits · {{distance}} bis zur Route',
     straightLine: 'Luftlinie, Richtung {{compass}}.',
@@ -45,13 +45,13 @@ export const rerouting: typeof english = {
   oldData: 'Die Wegdaten sind alt: Verbote und Schwierigkeit sind ungeprüft.',
   retrace: 'Auf Spur zurück',
   openMaps: 'Zur Karten-App',
-  noMapsApp: 'Keine Karten-App ließ sich öffnen. Installiere eine und versuche es erneut.',
+  noMapsApp: 'Keine Karten-App ließ sich öffnen. Installiere eine und versuch es noch einmal.',
   plan: {
     title: 'Plan ändern',
     kind: {
       detour: 'Weg gesperrt: Umleitung',
       start: 'Zum Start: schnellster sicherer Weg',
-      retrace: 'Zum Start: wie ich gekommen bin',
+      retrace: 'Zum Start: denselben Weg zurück',
       shelter: 'Nächste Hütte oder Unterstand',
       road: 'Nächste Straße oder Haltestelle',
     },

@@ -74,7 +74,7 @@ export const routes: typeof english = {
     missing: 'Diese Route wurde gelöscht',
     corrupt: 'Diese Route lässt sich nicht öffnen',
     corruptHint:
-      'Ihr Track ist beschädigt oder braucht eine neuere Version von Forcella. Sie bleibt auf deinem Handy, bis du sie löschst.',
+      'Der Track ist beschädigt oder braucht eine neuere Version von Forcella. Die Route bleibt auf deinem Handy, bis du sie löschst.',
   },
   turnPoints: {
     message:
@@ -122,7 +122,7 @@ export const routes: typeof english = {
         pointCount: 'Ohne gültige Position oder weit abseits der Strecke',
         elevationCount: 'Unlesbar oder unplausibel. Geländehöhen füllen die Lücken.',
         timeCount: 'Unlesbar oder unplausibel',
-        noisyProfileCount: 'Die GPS-Höhe schwankte stark, daher wurde das Profil geglättet.',
+        noisyProfileCount: 'Die Höhe schwankte stark, daher wurde das Profil geglättet.',
       },
     },
     duplicates: {
@@ -142,7 +142,7 @@ export const routes: typeof english = {
     },
     remedy: {
       notGpx: 'Exportiere die Tour in der App, aus der sie stammt, als GPX.',
-      truncated: 'Ihr Ende fehlt. Lade sie noch einmal herunter oder exportiere sie neu.',
+      truncated: 'Das Ende der Datei fehlt. Lade sie noch einmal herunter oder exportiere sie neu.',
       malformed: 'Sie ist bei „{{received}}“ beschädigt. Exportiere sie neu.',
       invalidEncoding:
         'Sie ist kein Text in {{received}}. Entpacke sie, falls sie ein Archiv ist, oder speichere sie neu als GPX in UTF-8.',
@@ -152,7 +152,7 @@ export const routes: typeof english = {
         'Die Höhe „{{received}}“ ist mehrdeutig. Speichere die Datei mit Dezimalpunkt und ohne Tausenderzeichen.',
       entityDeclaration:
         'Sie definiert eigene XML-Entitäten, die GPX nicht kennt. Exportiere sie neu.',
-      tooDeep: 'Ihre Elemente sind zu tief verschachtelt. Exportiere sie neu.',
+      tooDeep: 'Die Elemente der Datei sind zu tief verschachtelt. Exportiere sie neu.',
       tooLarge: 'Exportiere die Tracks einzeln oder ohne Sensordaten.',
       tooManyPoints: 'Teile sie in Etappen auf oder exportiere sie mit weniger Punkten.',
       empty: 'Prüfe die Tour in der App, aus der sie stammt, und exportiere sie neu.',

@@ -93,7 +93,7 @@ export const settings: typeof english = {
     },
     server: {
       title: 'An unseren Server',
-      text: 'Anfragen nach Kartenkacheln, auch entlang deiner gespeicherten Routen und Aufzeichnungen. Touren- und Ortssuchen mit ihrer ungefähren Gegend oder dem gewählten öffentlichen Ort. Die genauen Punkte, zwischen denen du eine Route planst. Die Anfragen enthalten keine Kennung, und der Server protokolliert weder Adressen noch Positionen oder Suchtexte.',
+      text: '• Anfragen nach Kartenkacheln, auch entlang deiner gespeicherten Routen und Aufzeichnungen\n• Touren- und Ortssuchen mit ihrer ungefähren Gegend oder dem gewählten öffentlichen Ort\n• Die genauen Punkte, zwischen denen du eine Route planst\n\nDie Anfragen enthalten keine Kennung, und der Server protokolliert weder Adressen noch Positionen oder Suchtexte.',
     },
     store: {
       title: 'Über den Store',

@@ -62,9 +62,9 @@ export const tours: typeof english = {
     failed: 'Die Tour konnte nicht geladen werden',
     failedHint: 'Prüfe deine Verbindung und versuch es noch einmal.',
     removed: 'Diese Tour ist nicht mehr im Katalog',
-    save: 'In Meine Routen speichern',
-    saved: 'In Meine Routen gespeichert',
-    openSaved: 'In Meine Routen öffnen',
+    save: 'In „Meine Routen“ speichern',
+    saved: 'In „Meine Routen“ gespeichert',
+    openSaved: 'In „Meine Routen“ öffnen',
   },
   download: {
     start: 'Herunterladen',
@@ -88,6 +88,6 @@ export const tours: typeof english = {
     stars_one: '{{count}} Stern',
     stars_other: '{{count}} Sterne',
     privacyHint: 'Sie bleibt auf diesem Handy.',
-    removalHint: 'Auf diesem Handy gespeichert. Zum Entfernen tippst du denselben Stern an.',
+    removalHint: 'Auf diesem Handy gespeichert. Derselbe Stern entfernt sie.',
   },
 };

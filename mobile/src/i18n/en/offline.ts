@@ -64,7 +64,7 @@ export const offline = {
     checkingHint: 'Checking what is on this phone…',
     ready: 'Directions work offline',
     readyHint: 'Turns, warnings and the way back to the route.',
-    readyOnceStarted: 'Directions go on offline',
+    readyOnceStarted: 'Directions continue offline',
     readyOnceStartedHint: 'Start while you have a signal. Starting offline needs Pro.',
     downloading: 'Preparing offline directions',
     downloadingHint: 'Loading the paths along the route…',

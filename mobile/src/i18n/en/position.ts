@@ -5,7 +5,7 @@ export const position = {
   longitude: 'Longitude',
   altitude: 'Altitude',
   accuracy: 'Accuracy',
-  age: 'Age of fix',
+  age: 'Position age',
   oldFix:
     'This position is from {{time}}. You may have moved since. A new one comes quickest under open sky.',
   atLandmark: 'At {{name}}',

@@ -22,7 +22,7 @@ export const rerouting = {
     returning: 'Off route · {{distance}} to rejoin',
     straightLine: 'Straight line, to the {{compass}}.',
     distant: 'Far from the route',
-    distantHint: 'Directions begin nearby.',
+    distantHint: 'Directions begin near it.',
   },
   problem: {
     offPath: 'No suitable path here.',

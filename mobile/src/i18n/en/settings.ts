@@ -90,7 +90,7 @@ export const settings = {
     },
     server: {
       title: 'Sent to our server',
-      text: 'Requests for map tiles, also along your saved routes and recordings. Searches for tours and places, with their approximate area or the public place that you chose. The exact points that you plan a route between. The requests carry no identifier, and the server logs no addresses, positions or search text.',
+      text: '• Requests for map tiles, also along your saved routes and recordings\n• Searches for tours and places, with their approximate area or the public place that you chose\n• The exact points that you plan a route between\n\nThe requests carry no identifier, and the server logs no addresses, positions or search text.',
     },
     store: {
       title: 'Handled by the store',

@@ -46,7 +46,7 @@ export const analysis: typeof english = {
     },
   },
   titles: {
-    sanctuary: 'Zona di tranquillità per la fauna',
+    sanctuary: 'Zona di quiete per la fauna',
     dangerousRoad: 'Traffico pericoloso',
     unpaved: 'Non adatto alla bici da corsa',
     steepOffPath: 'Molto ripido, senza sentiero',

@@ -32,7 +32,7 @@ export const planner: typeof english = {
     upTo: 'Max {{grade}}',
     viaFerrata: 'Ferrata',
     date: 'Giorno dell’uscita',
-    dateHint: 'Le vie chiuse in quel giorno vengono evitate.',
+    dateHint: 'I tratti chiusi in quel giorno vengono evitati.',
   },
   harderWay: {
     grade: 'La via diretta ({{distance}}) ha {{gradeDistance}} di {{grade}}. Vuoi usarla?',
@@ -73,7 +73,7 @@ export const planner: typeof english = {
     noPathNearby:
       'Nessun percorso adatto entro {{distance}} dal punto {{number}}. Spostalo o traccia questo tratto a mano.',
     noConnection:
-      'Nessun percorso dal punto {{from}} al punto {{to}}: le vie sono scollegate, troppo difficili o vietate.',
+      'Nessun percorso dal punto {{from}} al punto {{to}}: i sentieri sono scollegati, troppo difficili o vietati.',
     closed:
       '{{closure}}: nessun’altra via porta dal punto {{from}} al punto {{to}}. Scegli un altro giorno o un altro punto.',
     legTooLong:

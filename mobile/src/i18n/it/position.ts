@@ -26,7 +26,7 @@ export const position: typeof english = {
   share: 'Condividi',
   shareFailed: 'Condivisione non riuscita. Copia le coordinate.',
   call: 'Chiama il 112',
-  callFailed: 'Il telefono non si è aperto. Componi tu il 112.',
+  callFailed: 'L’app Telefono non si è aperta. Componi tu il 112.',
   callHint:
     'Il 112 è gratuito. Serve campo, ma può bastare la rete di un altro operatore. Di’ dove sei, cosa è successo e quanti sono i feriti.',
   turnOn: 'Attiva',

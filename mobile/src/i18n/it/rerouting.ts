@@ -25,11 +25,11 @@ export const rerouting: typeof english = {
     returning: 'Fuori percorso · rientro tra {{distance}}',
     straightLine: 'In linea d’aria, verso {{compass}}.',
     distant: 'Lontano dal percorso',
-    distantHint: 'Le indicazioni iniziano quando sei nei pressi.',
+    distantHint: 'Avvicinati per avere indicazioni.',
   },
   problem: {
-    offPath: 'Qui nessun sentiero adatto.',
-    noWay: 'Nessuna via adatta trovata.',
+    offPath: 'Qui non c’è un sentiero adatto.',
+    noWay: 'Nessun percorso adatto.',
     noData: 'Mancano i dati dei sentieri.',
     pathlessRoute: 'Qui i sentieri non aiutano.',
     noTrack: 'La tua traccia non riporta al percorso.',
@@ -50,7 +50,7 @@ export const rerouting: typeof english = {
     kind: {
       detour: 'Sentiero chiuso: deviazione',
       start: 'Alla partenza: via sicura più rapida',
-      retrace: 'Alla partenza: per la via dell’andata',
+      retrace: 'Alla partenza: come all’andata',
       shelter: 'Rifugio o riparo più vicino',
       road: 'Strada o fermata più vicina',
     },
@@ -62,7 +62,7 @@ export const rerouting: typeof english = {
     blocked: 'Ora tutte le proposte evitano il tratto davanti a te.',
     onSnow:
       'Con gli sci le proposte seguono solo la tua traccia, forestali e strade. Valuta tu il pericolo di valanghe.',
-    accept: 'Prendi questa via',
+    accept: 'Segui questo percorso',
     startName: 'Ritorno alla partenza',
     namedStop: 'Fermata {{name}}',
     unnamed: { hut: 'Rifugio', shelter: 'Riparo', stop: 'Fermata', road: 'Strada' },

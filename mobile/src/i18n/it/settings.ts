@@ -93,7 +93,7 @@ export const settings: typeof english = {
     },
     server: {
       title: 'Inviato al nostro server',
-      text: 'Richieste di mappe, anche lungo i percorsi salvati e le registrazioni. Ricerche di itinerari e luoghi, con la zona approssimativa o il luogo pubblico che hai scelto. I punti esatti tra cui pianifichi un percorso. Le richieste non contengono identificativi e il server non registra indirizzi, posizioni o testi cercati.',
+      text: '• Richieste di mappe, anche lungo i percorsi salvati e le registrazioni\n• Ricerche di itinerari e luoghi, con la zona approssimativa o il luogo pubblico che hai scelto\n• I punti esatti tra cui pianifichi un percorso\n\nLe richieste non contengono identificativi e il server non registra indirizzi, posizioni o testi cercati.',
     },
     store: {
       title: 'Gestito dallo store',
