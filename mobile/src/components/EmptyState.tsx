@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { SPACING } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
 import { AppText } from './AppText';
@@ -33,9 +34,10 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 
 function SaddleIllustration({ icon }: { icon: string }) {
   const { colors } = useTheme();
+  const sizeDp = useIsNarrowScreen() ? 88 : 144;
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={144} height={144} viewBox="0 0 120 120">
+      <Svg width={sizeDp} height={sizeDp} viewBox="0 0 120 120">
         <Circle cx={60} cy={60} r={60} fill={colors.primarySoft} />
         <Path
           d="M2.5 77 24 54l24 24q12 10 24 0l25-28 21 25.4A60 60 0 0 1 2.5 77Z"

@@ -2,9 +2,9 @@ import type { PoiCategory } from '@forcella/core/model/poi';
 import type { FoundPlace } from '@forcella/core/places/foundPlace';
 import { copyCoordinate } from '@forcella/core/planner/plan';
 import {
+  mdiCompassOutline,
   mdiMapMarkerPlusOutline,
   mdiPencilOutline,
-  mdiSignDirection,
   mdiVectorPolylinePlus,
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
@@ -76,7 +76,7 @@ export function PlaceActions({ place, name, onAddToPlan }: PlaceActionsProps) {
           onPress={() => navigation.navigate('PoiEditor', { coordinate, name, category })}
         />
       )}
-      <Action icon={mdiSignDirection} label={t('places.passingTours')} onPress={showTours} />
+      <Action icon={mdiCompassOutline} label={t('places.passingTours')} onPress={showTours} />
     </Row>
   );
 }

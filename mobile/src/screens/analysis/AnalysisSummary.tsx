@@ -1,5 +1,5 @@
 import { mdiChevronRight } from '@mdi/js';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -11,8 +11,14 @@ import { AnalysisBadges } from './AnalysisBadges';
 import { AnalysisSections } from './AnalysisSections';
 import type { AnalysisView } from './useAnalysisView';
 
+interface AnalysisSummaryProps {
+  view: AnalysisView;
+  /** Labels that precede the badges. */
+  children?: ReactNode;
+}
+
 /** One row of badges for a panel over the map. It opens the whole analysis in a sheet. */
-export function AnalysisSummary({ view }: { view: AnalysisView }) {
+export function AnalysisSummary({ view, children }: AnalysisSummaryProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sheetView: AnalysisView = {
@@ -28,6 +34,7 @@ export function AnalysisSummary({ view }: { view: AnalysisView }) {
       <Touchable accessibilityHint={t('analysis.title')} onPress={() => setIsSheetOpen(true)}>
         <Row style={styles.row}>
           <Row isWrapping gap={SPACING.xs} style={styles.badges}>
+            {children}
             <AnalysisBadges view={view} />
           </Row>
           <Icon path={mdiChevronRight} size={20} color="textMuted" />

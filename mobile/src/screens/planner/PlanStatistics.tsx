@@ -63,9 +63,8 @@ export function PlanStatistics({ summary, analysis, cursor, onCursorChange }: Pl
         </View>
         {!isNarrow && <View style={styles.climbs}>{climbs}</View>}
       </Row>
-      {isNarrow && <Row isWrapping>{climbs}</Row>}
+      <AnalysisSummary view={analysis}>{isNarrow && <Row style={styles.inlineClimbs}>{climbs}</Row>}</AnalysisSummary>
       <GradientTimeNotice metrics={summary} />
-      <AnalysisSummary view={analysis} />
       <ProfileChart
         profile={elevationProfile}
         coloredRanges={analysis.coloredRanges}
@@ -81,5 +80,6 @@ export function PlanStatistics({ summary, analysis, cursor, onCursorChange }: Pl
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   mainItems: { flex: 1 },
+  inlineClimbs: { marginRight: SPACING.xs },
   climbs: { gap: SPACING.xs },
 });

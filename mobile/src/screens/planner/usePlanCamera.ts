@@ -22,7 +22,7 @@ import { MAX_PANEL_HEIGHT_FRACTION } from './PlanPanel';
 
 const PLANNING_ZOOM = 13.5;
 /** Estimates, since the first camera is computed before the panel's layout. */
-const TYPICAL_PANEL_HEIGHT_DP = 290;
+const TYPICAL_PANEL_HEIGHT_DP = 340;
 const TYPICAL_TRIP_PANEL_HEIGHT_DP = 430;
 const CONTROLS_MARGIN_DP = MIN_TOUCH_SIZE + SPACING.xl;
 

@@ -2,6 +2,7 @@ import { createElevationProfile } from '@forcella/core/statistics/elevationProfi
 import { mdiFlagCheckered } from '@mdi/js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { SwitchRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -12,6 +13,7 @@ import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RecordingSession } from '../../stores/recording/recordingTypes';
+import { SPACING } from '../../styles/theme';
 
 /** With less than 100 m recorded beyond the destination, the option to include it is hidden. */
 const MIN_DISTANCE_BEYOND_M = 100;
@@ -49,10 +51,12 @@ export function RecordingSummary({ session }: { session: RecordingSession }) {
           />
         </ListSection>
       )}
-      <Card>
+      <Card style={styles.statistics}>
         <RecordedStatistics />
         <ProfileChart profile={profile} height={64} />
       </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({ statistics: { gap: SPACING.md } });

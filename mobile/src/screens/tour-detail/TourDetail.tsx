@@ -98,8 +98,8 @@ export function TourDetail({ tour }: { tour: Tour }) {
         />
       }
     >
-      <TourActionList tour={tour} track={track} />
       <DescriptionSection tour={tour} />
+      <TourActionList tour={tour} track={track} />
       <ListSection>
         <OfflineRows track={track} source={{ tourId }} />
         <ShadowPlannerRow source={{ tourId }} />
