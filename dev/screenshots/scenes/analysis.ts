@@ -36,6 +36,8 @@ export const scene: Scene = {
     const track = densifyLine([waterfall, horseAlp, falkenkofel], 50);
     await phone.addRoute({ name: 'Falkenkofel', type: 'planned', activity: 'skiTouring', track });
     await phone.tap(/^Falkenkofel/);
+    await phone.waitForText(t('analysis.slopes.steepest', { degrees: 40 }));
+    await captureScreenshot('analysis-ski-tour-overview');
     await scrollToText(context, t('analysis.findings'));
     await captureScreenshot('analysis-ski-tour');
   },

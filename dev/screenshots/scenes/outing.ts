@@ -28,7 +28,7 @@ async function captureWay({ phone, t, captureScreenshot }: SceneContext): Promis
   await phone.updateDevice({ isOnline: true, hasSignal: true });
   await phone.tap(t('recording.resume'));
   await walker.walkToEnd();
-  await captureScreenshot('arrived');
+  await captureScreenshot('outing-arrived');
 }
 
 async function captureEnd({ phone, t, captureScreenshot }: SceneContext): Promise<void> {

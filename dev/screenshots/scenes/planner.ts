@@ -31,6 +31,9 @@ export const scene: Scene = {
     await showPoint(PATHLESS_SLOPE);
     await phone.map.tapAt(PATHLESS_SLOPE);
     await captureScreenshot('planner-no-path');
+    await phone.tap(new RegExp(t('analysis.titles.steepOffPath')));
+    await captureScreenshot('planner-analysis');
+    await phone.tap(t('common.close'));
     await phone.updateDevice({ isOnline: false });
     await captureScreenshot('planner-offline');
     await phone.updateDevice({ isOnline: true });

@@ -2,12 +2,12 @@ import type { Scene, SceneContext } from '../scene';
 
 async function captureMap({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.tap(t('tours.list.showMap'));
-  await captureScreenshot('map');
+  await captureScreenshot('tours-map');
   const outline = await phone.page.evaluate(
     () => window.forcella.stores.tours.search.getState().tours[0].outline,
   );
   await phone.map.tapAt(outline[Math.floor(outline.length / 2)]);
-  await captureScreenshot('map-selection');
+  await captureScreenshot('tours-map-selection');
   await phone.tap(t('tours.list.showList'));
 }
 
@@ -16,32 +16,32 @@ async function captureFilters({ phone, t, captureScreenshot }: SceneContext): Pr
   await phone.getControl(t('tours.filters.remove', { label: t('tours.filters.nearMe') })).waitFor();
   await phone.tap(t('tours.filters.title'));
   await phone.tap(t('common.activity.mountainBiking'));
-  await captureScreenshot('filters');
+  await captureScreenshot('tours-filters');
   await phone.tap(t('tours.difficulty.hard'));
   await phone.page.getByRole('slider').nth(2).click();
   await phone.getControl(t('tours.filters.nearMe')).scrollIntoViewIfNeeded();
-  await captureScreenshot('filters-end');
+  await captureScreenshot('tours-filters-end');
   await phone.tap(t('tours.filters.apply'));
   await waitForList({ phone, t, captureScreenshot });
-  await captureScreenshot('filtered');
+  await captureScreenshot('tours-filtered');
   await phone.fillField(t('tours.search'), 'Matterhorn');
   await phone.waitForText(t('tours.list.noMatch'));
-  await captureScreenshot('no-match');
+  await captureScreenshot('tours-no-match');
   await phone.tap(t('tours.filters.resetAll'));
 }
 
 async function captureDetail({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.tap(new RegExp(t('common.ascent')));
   await phone.waitForText(t('tours.detail.description'));
-  await captureScreenshot('detail');
+  await captureScreenshot('tours-detail');
   await phone.getControl(t('tours.detail.save')).scrollIntoViewIfNeeded();
-  await captureScreenshot('detail-actions');
+  await captureScreenshot('tours-detail-actions');
   await phone.getText(t('tours.detail.description')).evaluate((title) => title.scrollIntoView());
-  await captureScreenshot('detail-description');
+  await captureScreenshot('tours-detail-description');
   await phone.tap(t('tours.download.start'));
   await phone.getControl(t('tours.download.remove')).waitFor();
   await phone.tap(t('tours.rating.stars', { count: 4 }));
-  await captureScreenshot('detail-rating');
+  await captureScreenshot('tours-detail-rating');
   await phone.relaunchApp();
 }
 
@@ -52,13 +52,13 @@ async function captureFailures({ phone, t, captureScreenshot }: SceneContext): P
     .nth(1)
     .click();
   await phone.waitForText(t('tours.detail.failed'));
-  await captureScreenshot('detail-failed');
+  await captureScreenshot('tours-detail-failed');
   await phone.tap(t('common.back'));
   await phone.updateDevice({ isOnline: false });
-  await captureScreenshot('offline');
+  await captureScreenshot('tours-offline');
   await phone.updateDevice({ isOnline: true });
   await phone.waitForText(t('tours.list.failed'));
-  await captureScreenshot('failed');
+  await captureScreenshot('tours-failed');
 }
 
 async function waitForList({ phone }: SceneContext): Promise<void> {
@@ -75,7 +75,7 @@ async function openList(context: SceneContext): Promise<void> {
 export const scene: Scene = {
   async runScene(context) {
     await openList(context);
-    await context.captureScreenshot('list');
+    await context.captureScreenshot('tours-list');
     await captureMap(context);
     await captureFilters(context);
     await captureDetail(context);

@@ -1,0 +1,31 @@
+import { densifyLine } from '@forcella/core/geometry/densifyLine';
+import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
+import type { Scene } from '../scene';
+
+const { larchhorn, falkenkofel, zirmkofel } = readSamplePlaces();
+const track = densifyLine([larchhorn, falkenkofel, zirmkofel], 50);
+const ELAPSED_MS = 10.8 * 3_600_000;
+
+/** The widest values: elevations in feet, and durations of over 10 hours. */
+export const scene: Scene = {
+  phoneOptions: { position: track[0], isFirstTracking: true },
+  async runScene({ phone, t, captureScreenshot }) {
+    await phone.page.evaluate(() =>
+      window.forcella.stores.settings.updateState({ units: 'imperial' }),
+    );
+    await phone.addRoute({ name: 'Traverse', type: 'planned', activity: 'hiking', track });
+    await phone.tap(t('common.tabs.myRoutes'));
+    await phone.tap(/^Traverse/);
+    await phone.waitForText(t('analysis.findings'));
+    await captureScreenshot('imperial-route');
+    await phone.tap(t('common.navigate'));
+    await captureScreenshot('background-disclosure');
+    await phone.tap(t('common.ok'));
+    await phone.getControl(t('guidance.stop.button')).waitFor();
+    await phone.walkPath(track.slice(0, 2));
+    const nowMs = await phone.page.evaluate(() => window.forcella.services.clock.getTimestampMs());
+    await phone.updateDevice({ timestampMs: nowMs + ELAPSED_MS });
+    await phone.walkPath(track.slice(1, 3));
+    await captureScreenshot('imperial-guidance');
+  },
+};
