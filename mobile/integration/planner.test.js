@@ -1,3 +1,5 @@
+import { getBounds, getBoundsCenter } from '@forcella/core/geometry/bounds';
+import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { createPoint } from '@forcella/test/builders/track';
 import { launchApp } from './support/launchApp';
 import { NETWORK_FAULTS } from './support/network';
@@ -21,13 +23,20 @@ it('asks for a name before it saves', async () => {
 });
 
 describe('a trip to a place', () => {
-  async function openTrip() {
-    const app = await launchApp({ position: stOswin });
+  async function openTrip(position = stOswin) {
+    const app = await launchApp({ position });
     await app.tap('Search places');
     await app.fillField('Search places', 'Lärchenhütte');
     await app.tap(/^Lärchenhütte/, 'Route here');
     return app;
   }
+
+  it('is fitted into the map once it is routed', async () => {
+    const app = await openTrip(PLACES.oswinSouth);
+    const track = getPlanTrack(app.stores.planner.getState().plan);
+    const { lat, lon } = getBoundsCenter(getBounds(track));
+    expect(app.map.getViewState().center).toEqual([expect.closeTo(lon, 5), expect.closeTo(lat, 5)]);
+  });
 
   it('keeps its difficulty limit in guidance', async () => {
     const app = await openTrip();

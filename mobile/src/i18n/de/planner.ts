@@ -36,9 +36,9 @@ export const planner: typeof english = {
   },
   harderWay: {
     grade:
-      'Der direkte Weg ({{distance}}) führt {{gradeDistance}} durch {{grade}}-Gelände. Willst du ihn nehmen?',
+      'Der direkte Weg ({{distance}}) führt {{gradeDistance}} durch {{grade}}-Gelände.',
     viaFerrata:
-      'Der direkte Weg ({{distance}}) führt {{gradeDistance}} über einen Klettersteig, für den du Set und Helm brauchst. Willst du ihn nehmen?',
+      'Der direkte Weg ({{distance}}) führt {{gradeDistance}} über einen Klettersteig, für den du Set und Helm brauchst.',
     accept: 'Weg nehmen',
   },
   point: {

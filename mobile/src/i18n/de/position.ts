@@ -9,7 +9,7 @@ export const position: typeof english = {
   accuracy: 'Genauigkeit',
   age: 'Alter',
   oldFix:
-    'Dieser Standort ist von {{time}}. Du kannst inzwischen woanders sein. Unter freiem Himmel kommt am schnellsten ein neuer.',
+    'Dieser Standort ist von {{time}} Uhr. Du kannst inzwischen woanders sein. Unter freiem Himmel kommt am schnellsten ein neuer.',
   atLandmark: 'Bei {{name}}',
   relation: {
     north: 'nördlich von',

@@ -35,9 +35,9 @@ export const planner: typeof english = {
     dateHint: 'I tratti chiusi in quel giorno vengono evitati.',
   },
   harderWay: {
-    grade: 'La via diretta ({{distance}}) ha {{gradeDistance}} di {{grade}}. Vuoi usarla?',
+    grade: 'La via diretta ({{distance}}) ha {{gradeDistance}} di {{grade}}.',
     viaFerrata:
-      'La via diretta ({{distance}}) ha {{gradeDistance}} di ferrata, per cui servono set e casco. Vuoi usarla?',
+      'La via diretta ({{distance}}) ha {{gradeDistance}} di ferrata, per cui servono set e casco.',
     accept: 'Usala',
   },
   point: {

@@ -1,9 +1,12 @@
+import { mdiSunClockOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { SPACING } from '../../styles/theme';
 import { ShadowKey, UnknownTerrainKey } from './LegendKeys';
 import { LegendPanel } from './LegendPanel';
@@ -16,9 +19,14 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   if (!areTilesAvailable(tileStatus))
     return <TileStatusNotice tileStatus={tileStatus} layerName={t('terrain.shadow.legend')} />;
 
+  const buttonProps = {
+    label: t('terrain.shadow.title'),
+    onPress: () => navigation.navigate('ShadowPlanner'),
+  };
   return (
     <Row isWrapping style={styles.shadowRow}>
       <View style={styles.keys}>
@@ -28,10 +36,7 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
         />
         <UnknownTerrainKey />
       </View>
-      <Chip
-        label={t('terrain.shadow.title')}
-        onPress={() => navigation.navigate('ShadowPlanner')}
-      />
+      {isNarrow ? <IconButton {...buttonProps} variant="outlined" icon={mdiSunClockOutline} /> : <Chip {...buttonProps} />}
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import type { Bounds } from '@forcella/core/model/bounds';
 import type { Coordinate } from '@forcella/core/model/track';
 import type { FoundPlace } from '@forcella/core/places/foundPlace';
 import { prependPoint } from '@forcella/core/planner/editPlan';
-import type { Plan } from '@forcella/core/planner/plan';
+import { needsRouting, type Plan } from '@forcella/core/planner/plan';
 import { getPlanTrack } from '@forcella/core/planner/planSummary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocationRequest } from '../../hooks/useLocationRequest';
+import { useStoreSelection } from '../../hooks/useStoreState';
 import { createFittingCamera } from '../../map/createFittingCamera';
 import { createPlaceCamera } from '../../map/createPlaceCamera';
 import { useDefaultCamera } from '../../map/useDefaultCamera';
@@ -26,7 +27,10 @@ const TYPICAL_PANEL_HEIGHT_DP = 340;
 const TYPICAL_TRIP_PANEL_HEIGHT_DP = 430;
 const CONTROLS_MARGIN_DP = MIN_TOUCH_SIZE + SPACING.xl;
 
-/** The camera opens on the plan. After that it moves only on request, never during an edit. */
+/**
+ * The camera opens on the plan, and fits it once more if it opened with unrouted segments. After
+ * that it moves only on request.
+ */
 export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
   const { t } = useTranslation();
   const { planner, location } = useStores();
@@ -55,6 +59,13 @@ export function usePlanCamera({ isTrip }: { isTrip: boolean }) {
   const [camera, setCamera] = useState(() => createPlanCamera(planner.getState().plan));
   const animateCamera = (target: CameraTarget | null) =>
     setCamera(target && { ...target, durationMs: CAMERA_ANIMATION_MS });
+
+  const isRouted = useStoreSelection(planner, ({ plan }) => !plan.segments.some(needsRouting));
+  const [isFitPending, setIsFitPending] = useState(!isRouted);
+  if (isFitPending && isRouted) {
+    setIsFitPending(false);
+    animateCamera(createPlanCamera(planner.getState().plan));
+  }
 
   const locate = useAsyncAction(async (purpose: 'show' | 'start') => {
     if (!(await requestLocation('locate'))) return;
