@@ -78,7 +78,7 @@ export const routes: typeof english = {
   },
   turnPoints: {
     message:
-      'Diese Route hat nur {{pointCount}} Punkte, dazwischen Luftlinien. Auf dem echten Weg bekämst du Warnungen, dass du die Route verlassen hast.',
+      'Diese Route hat nur {{pointCount}} Punkte, dazwischen Luftlinien. Auf dem echten Weg wärst du abseits der Route.',
     action: 'Wegen folgen',
   },
   moment: {

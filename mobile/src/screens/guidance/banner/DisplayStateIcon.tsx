@@ -2,13 +2,13 @@ import type { ConnectorStep } from '@forcella/core/guidance/rerouting/awayDispla
 import type { GuidanceDisplayState } from '@forcella/core/guidance/session/displayState';
 import {
   mdiArrowUDownLeftBold,
+  mdiArrowUpThick,
   mdiCallMerge,
   mdiCrosshairsGps,
   mdiCrosshairsOff,
   mdiCrosshairsQuestion,
   mdiFlagCheckered,
   mdiMapMarkerDistance,
-  mdiNavigation,
 } from '@mdi/js';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -62,7 +62,7 @@ function BearingArrow({ bearingDeg, courseDeg, ...iconProps }: BearingArrowProps
   const headingDeg = useCompassHeadingDeg() ?? courseDeg ?? 0;
   return (
     <View style={{ transform: [{ rotate: `${bearingDeg - headingDeg}deg` }] }}>
-      <Icon path={mdiNavigation} {...iconProps} />
+      <Icon path={mdiArrowUpThick} {...iconProps} />
     </View>
   );
 }
