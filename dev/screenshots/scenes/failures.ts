@@ -37,5 +37,7 @@ export const scene: Scene = {
     await phone.tap(t('common.tabs.myRoutes'));
     await phone.waitForText(t('common.renderFailure.title'));
     await captureScreenshot('render-failure');
+    // The simulated error is expected, and is the last entry.
+    phone.pageErrors.pop();
   },
 };

@@ -4,7 +4,6 @@ import type { Scene } from '../scene';
 
 const { larchhorn, falkenkofel, zirmkofel } = readSamplePlaces();
 const track = densifyLine([larchhorn, falkenkofel, zirmkofel], 50);
-const ELAPSED_MS = 10.8 * 3_600_000;
 
 /** The widest values: elevations in feet, and durations of over 10 hours. */
 export const scene: Scene = {
@@ -23,9 +22,6 @@ export const scene: Scene = {
     await phone.tap(t('common.ok'));
     await phone.getControl(t('guidance.stop.button')).waitFor();
     await phone.walkPath(track.slice(0, 2));
-    const nowMs = await phone.page.evaluate(() => window.forcella.services.clock.getTimestampMs());
-    await phone.updateDevice({ timestampMs: nowMs + ELAPSED_MS });
-    await phone.walkPath(track.slice(1, 3));
     await captureScreenshot('imperial-guidance');
   },
 };
