@@ -36,7 +36,7 @@ export const common: typeof english = {
     'Einige Höhen fehlen, daher sind Werte mit ≥ Mindestwerte. Sie werden ergänzt, sobald sich die Höhen laden lassen.',
   guidanceTime: 'Die Navigation rechnet mit {{duration}}.',
   longerTime: {
-    steepDescent: 'Rechne mit {{duration}}: Steil bergab dauert es länger als geschätzt.',
+    steepDescent: 'Rechne mit {{duration}}: Der Abstieg ist steil.',
     steepAscent: 'Rechne mit {{duration}}: Steil bergauf musst du wohl schieben.',
   },
   elevationProfile: 'Höhenprofil von {{lowest}} bis {{highest}}',
