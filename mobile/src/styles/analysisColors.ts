@@ -1,6 +1,10 @@
 import type { RouteAnalysis } from '@forcella/core/analysis/analyzeRoute';
 import type { DifficultyClass, SurfaceClass } from '@forcella/core/analysis/breakdowns';
-import { type DistanceRange, intersectRanges, listUncoveredRanges } from '@forcella/core/analysis/ranges';
+import {
+  type DistanceRange,
+  intersectRanges,
+  listUncoveredRanges,
+} from '@forcella/core/analysis/ranges';
 import { PALETTES } from '@forcella/core/map-style/palette';
 import { getSlopeClassIndex, SLOPE_CLASSES } from '@forcella/core/terrain/slope';
 import { MAP_COLORS, type Theme } from './theme';

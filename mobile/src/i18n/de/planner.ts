@@ -35,8 +35,7 @@ export const planner: typeof english = {
     dateHint: 'Wege, die an diesem Tag gesperrt sind, werden gemieden.',
   },
   harderWay: {
-    grade:
-      'Der direkte Weg ({{distance}}) führt {{gradeDistance}} durch {{grade}}-Gelände.',
+    grade: 'Der direkte Weg ({{distance}}) führt {{gradeDistance}} durch {{grade}}-Gelände.',
     viaFerrata:
       'Der direkte Weg ({{distance}}) führt {{gradeDistance}} über einen Klettersteig, für den du Set und Helm brauchst.',
     accept: 'Weg nehmen',

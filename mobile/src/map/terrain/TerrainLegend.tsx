@@ -36,7 +36,11 @@ function ShadowLegend({ timestampMs, tileStatus }: NonNullable<TerrainLayers['sh
         />
         <UnknownTerrainKey />
       </View>
-      {isNarrow ? <IconButton {...buttonProps} variant="outlined" icon={mdiSunClockOutline} /> : <Chip {...buttonProps} />}
+      {isNarrow ? (
+        <IconButton {...buttonProps} variant="outlined" icon={mdiSunClockOutline} />
+      ) : (
+        <Chip {...buttonProps} />
+      )}
     </Row>
   );
 }

@@ -63,7 +63,9 @@ export function PlanStatistics({ summary, analysis, cursor, onCursorChange }: Pl
         </View>
         {!isNarrow && <View style={styles.climbs}>{climbs}</View>}
       </Row>
-      <AnalysisSummary view={analysis}>{isNarrow && <Row style={styles.inlineClimbs}>{climbs}</Row>}</AnalysisSummary>
+      <AnalysisSummary view={analysis}>
+        {isNarrow && <Row style={styles.inlineClimbs}>{climbs}</Row>}
+      </AnalysisSummary>
       <GradientTimeNotice metrics={summary} />
       <ProfileChart
         profile={elevationProfile}

@@ -37,7 +37,9 @@ export const OptionsButton = memo(function OptionsButton() {
       )}
       {openSheet === 'instructions' && <InstructionSheet onClose={closeSheet} />}
       {openSheet === 'layers' && <LayersSheet isMapTab={false} onClose={closeSheet} />}
-      {planChangeFix && <PlanChangeSheet fix={planChangeFix} onClose={() => setPlanChangeFix(null)} />}
+      {planChangeFix && (
+        <PlanChangeSheet fix={planChangeFix} onClose={() => setPlanChangeFix(null)} />
+      )}
     </>
   );
 });

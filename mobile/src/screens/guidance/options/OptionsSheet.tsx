@@ -32,10 +32,17 @@ interface OptionsSheetProps {
   onClose: () => void;
 }
 
-export function OptionsSheet({ onOpenPlanChange, onOpenInstructions, onOpenLayers, onClose }: OptionsSheetProps) {
+export function OptionsSheet({
+  onOpenPlanChange,
+  onOpenInstructions,
+  onOpenLayers,
+  onClose,
+}: OptionsSheetProps) {
   const { t } = useTranslation();
   const { guidance, outing, settings } = useStores();
-  const fix = useStoreSelection(guidance, (state) => (state.status === 'active' ? state.fix : null));
+  const fix = useStoreSelection(guidance, (state) =>
+    state.status === 'active' ? state.fix : null,
+  );
   const { guidanceMode, guidanceOrientation, keepScreenOn } = useStoreState(settings);
   const updateSettings = useAsyncAction(settings.updateState).runAction;
   const reverse = useAsyncAction(
@@ -45,7 +52,13 @@ export function OptionsSheet({ onOpenPlanChange, onOpenInstructions, onOpenLayer
   return (
     <Sheet title={t('guidance.options')} onClose={onClose}>
       <ListSection>
-        {fix && <ActionRow icon={mdiSignDirection} title={t('rerouting.plan.title')} onPress={() => onOpenPlanChange(fix)} />}
+        {fix && (
+          <ActionRow
+            icon={mdiSignDirection}
+            title={t('rerouting.plan.title')}
+            onPress={() => onOpenPlanChange(fix)}
+          />
+        )}
         <ActionRow
           icon={mdiFormatListBulleted}
           title={t('guidance.instructions')}
