@@ -138,6 +138,9 @@ await stores.entitlement.buyPro();
 stores.map.updateState({ baseMapId: 'mtb', isWinterEnabled: true });
 stores.planner.editPlan(() => createPlan('routed', 'hand', 'original'));
 await addLibrary(stores);
+// The planner's draft caches tiles, and the fixture must hold only those with an owner.
+await stores.tileOwners.waitUntilCurrent();
+await stores.tileStore.clearCache();
 await addDownloads(stores);
 services.errorLog.logError('fixture.create');
 await stores.backup.saveBackup({});

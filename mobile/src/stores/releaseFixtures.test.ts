@@ -5,16 +5,24 @@ import { flushPromises, launchStores } from '@forcella/test/builders/stores';
 import { testReleasedLibrary } from '@forcella/test/contract/releasedLibraryContract';
 import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
 import { createFakeServices } from '@forcella/test/fakes/fakeServices';
-import phone from '@forcella/test/fixtures/phone-1.1.0.json';
 import { createErrorLog } from '../services/error-log/errorLog';
 
 const STORED_LOG_ENTRY = '2027-07-10T07:07Z fixture.create';
+
+const readFixture = (fileName) =>
+  readFileSync(require.resolve(`@forcella/test/fixtures/${fileName}`));
+
+const RELEASES = ['1.1.0', '1.2.0'].map((version) => ({
+  version,
+  phone: JSON.parse(readFixture(`phone-${version}.json`).toString()),
+  archive: readFixture(`backup-${version}.zip`),
+}));
 
 const createPhotoBytes = (fileName) =>
   Uint8Array.from([...Buffer.from(fileName), ...Array(256).keys()]);
 
 /** Launches the fixture's phone with no connection. */
-async function launchPhone() {
+async function launchPhone({ phone }) {
   const services = {
     ...createFakeServices(),
     storage: createFakeKeyValueStorage(Object.entries(phone.records)),
@@ -32,27 +40,28 @@ async function launchPhone() {
   return launchGuidance(services);
 }
 
-async function restoreArchive({ services, stores }) {
-  const archivePath = require.resolve('@forcella/test/fixtures/backup-1.1.0.zip');
-  services.files.archiveToPick = Uint8Array.from(readFileSync(archivePath));
+async function restoreArchive({ services, stores }, { archive }) {
+  services.files.archiveToPick = Uint8Array.from(archive);
   return stores.backup.restoreBackup({});
 }
 
-async function launchRestoredPhone() {
+async function launchRestoredPhone(release) {
   const app = await launchStores();
-  await restoreArchive(app);
+  await restoreArchive(app, release);
   return app;
 }
 
-describe.each([
-  ['a phone of release 1.1.0', launchPhone],
-  ['a backup of release 1.1.0', launchRestoredPhone],
-])('the library of %s', (_title, launchApp) => {
+describe.each(
+  RELEASES.flatMap((release) => [
+    [`a phone of release ${release.version}`, launchPhone, release],
+    [`a backup of release ${release.version}`, launchRestoredPhone, release],
+  ]),
+)('the library of %s', (_title, launchApp, release) => {
   let services;
   let stores;
 
   beforeAll(async () => {
-    ({ services, stores } = await launchApp());
+    ({ services, stores } = await launchApp(release));
   });
 
   testReleasedLibrary(() => stores);
@@ -62,7 +71,7 @@ describe.each([
       'recorded',
       {
         name: 'Gipfel 🏔',
-        createdAtMs: phone.timestampMs,
+        createdAtMs: release.phone.timestampMs,
         durationSec: 2495,
         moments: [
           { note: 'Ibex', photoFileName: 'ibex.jpg' },
@@ -90,7 +99,9 @@ describe.each([
   });
 });
 
-describe('a phone of release 1.1.0', () => {
+describe.each(RELEASES)('a phone of release $version', (release) => {
+  const { phone } = release;
+
   it.each([
     ['entitlement', { pro: true }],
     ['serverInfo', { info: { elevationResolutionM: 30 } }],
@@ -107,12 +118,12 @@ describe('a phone of release 1.1.0', () => {
       },
     ],
   ])('restores the %s store', async (storeName, expected) => {
-    const { stores } = await launchPhone();
+    const { stores } = await launchPhone(release);
     expect(stores[storeName].getState()).toMatchObject(expected);
   });
 
   it('resumes the outing, and saves it with the earlier points and moment', async () => {
-    const { stores, walkPath } = await launchPhone();
+    const { stores, walkPath } = await launchPhone(release);
     await stores.outing.resumeGuidance();
     await flushPromises();
     await walkPath([0, 500], [0, 800]);
@@ -125,43 +136,43 @@ describe('a phone of release 1.1.0', () => {
   });
 
   it('opens the downloaded tour', async () => {
-    const { stores } = await launchPhone();
+    const { stores } = await launchPhone(release);
     expect((await stores.tours.getTour('t1')).name).toBe('Lake trail');
   });
 
   it("restores the planner's draft", async () => {
-    const { stores } = await launchPhone();
+    const { stores } = await launchPhone(release);
     await stores.planner.restoreDraft();
     const kinds = stores.planner.getState().plan.segments.map(({ kind }) => kind);
     expect(kinds).toEqual(['routed', 'hand', 'original']);
   });
 
   it('keeps every photo', async () => {
-    const { services } = await launchPhone();
+    const { services } = await launchPhone(release);
     expect(await services.photos.listPhotos()).toHaveLength(phone.photoFileNames.length);
   });
 
   it("keeps the owners' tiles when the cache is cleared", async () => {
-    const { stores } = await launchPhone();
+    const { stores } = await launchPhone(release);
     await stores.tileOwners.waitUntilCurrent();
     await stores.tileStore.clearCache();
     expect(stores.tileStore.hasTiles(Object.keys(phone.tileFiles))).toBe(true);
   });
 
   it('reads every document', async () => {
-    const { stores } = await launchPhone();
+    const { stores } = await launchPhone(release);
     await stores.tileOwners.waitUntilCurrent();
     expect([...stores.unreadableNames.getState()]).toEqual([]);
   });
 
   it('adds nothing to the stored error log', async () => {
-    const { services, stores } = await launchPhone();
+    const { services, stores } = await launchPhone(release);
     await stores.tileOwners.waitUntilCurrent();
     expect(await services.errorLog.readEntries()).toEqual([STORED_LOG_ENTRY]);
   });
 
   it('adds nothing from its own backup', async () => {
-    const result = await restoreArchive(await launchPhone());
+    const result = await restoreArchive(await launchPhone(release), release);
     expect(new Set(Object.values(result))).toEqual(new Set([0]));
   });
 });
