@@ -68,29 +68,40 @@ it('lists only the downloaded tour while offline', async () => {
   expect(app.listControls(TOUR_ROW)).toEqual([expect.stringContaining(tour.name)]);
 });
 
-async function downloadWithoutPathTiles() {
+async function downloadWithoutTiles(urlPattern) {
   const app = await openTours();
-  app.network.setFault(/junctions/, NETWORK_FAULTS.connectionRefused);
+  app.network.setFault(urlPattern, NETWORK_FAULTS.connectionRefused);
   await app.tap(TOUR_ROW, /^Tour not available offline/);
   return app;
 }
 
 it('reports the directions as not ready while path tiles are missing', async () => {
-  const app = await downloadWithoutPathTiles();
+  const app = await downloadWithoutTiles(/junctions/);
   expect(app.getText()).toContain('Directions not ready offline');
 });
 
 it('lists a tour as partly downloaded while path tiles are missing', async () => {
-  const app = await downloadWithoutPathTiles();
+  const app = await downloadWithoutTiles(/junctions/);
   await app.tap('Back');
   expect(app.getText()).toContain('Partly downloaded');
 });
 
 it('lists a tour as downloaded once its tiles are stored', async () => {
-  const app = await downloadWithoutPathTiles();
+  const app = await downloadWithoutTiles(/junctions/);
   await app.tap('Back');
   app.network.clearFault();
   await app.holdPosition(120);
+  expect(app.getText()).toMatch(/^Downloaded$/m);
+});
+
+it('reports the directions as ready without place tiles, which version 1.1.0 did not store', async () => {
+  const app = await downloadWithoutTiles(/tiles\/places/);
+  expect(app.getText()).toContain('Directions continue offline');
+});
+
+it('lists a tour as downloaded without place tiles', async () => {
+  const app = await downloadWithoutTiles(/tiles\/places/);
+  await app.tap('Back');
   expect(app.getText()).toMatch(/^Downloaded$/m);
 });
 

@@ -30,6 +30,11 @@ export function parseTileKey(key: string): DataTile {
   return { kind: kind as DataTileKind, address: { z, x, y } };
 }
 
+/** A place tile only adds the season of a hut, which is shown as unknown without it. */
+export function isRequiredForGuidance(key: string): boolean {
+  return !key.startsWith('places/');
+}
+
 /** The order must stay, since a stored region counts the tiles that it has downloaded. */
 export function listRegionTileKeys(bounds: Bounds): string[] {
   return getDataTileRanges(bounds).flatMap(({ kind, range }) =>

@@ -1,3 +1,4 @@
+import { isRequiredForGuidance } from '@forcella/core/offline/dataTiles';
 import { useStores } from '../context/AppContext';
 import { getTourOwnerId } from '../stores/tiles/ownerSources';
 import { useStoreSelection } from './useStoreState';
@@ -10,9 +11,10 @@ export function useTourDownloadStatus(tourId?: string): 'none' | 'incomplete' | 
     tileOwners.recordsById,
     (records) => tour && records.get(getTourOwnerId(tour.id)),
   );
+  const tileKeys = record?.tileKeys.filter(isRequiredForGuidance) ?? [];
   const hasTiles = useStoreSelection(
     tileStore.index,
-    () => record !== undefined && record.tileKeys.length > 0 && tileStore.hasTiles(record.tileKeys),
+    () => tileKeys.length > 0 && tileStore.hasTiles(tileKeys),
   );
   if (!tour) return 'none';
   return hasTiles ? 'complete' : 'incomplete';

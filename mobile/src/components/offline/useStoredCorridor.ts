@@ -1,5 +1,9 @@
 import type { Track } from '@forcella/core/model/track';
-import { listCorridorTileKeys, listInstructionTileKeys } from '@forcella/core/offline/dataTiles';
+import {
+  isRequiredForGuidance,
+  listCorridorTileKeys,
+  listInstructionTileKeys,
+} from '@forcella/core/offline/dataTiles';
 import { useCallback } from 'react';
 import { useStores } from '../../context/AppContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
@@ -17,7 +21,7 @@ export function useStoredCorridor(track: Track): CorridorStatus {
       await tileStore.loadIndex();
       return {
         instructions: await runInSlices(listInstructionTileKeys(track)),
-        corridor: await runInSlices(listCorridorTileKeys(track)),
+        corridor: (await runInSlices(listCorridorTileKeys(track))).filter(isRequiredForGuidance),
       };
     }, [tileStore, track]),
   );
