@@ -44,8 +44,8 @@ function drawFeature(lines: PlanePoint[][], tags: SampleTags): string {
   return style ? drawLines(lines, style[1]) : '';
 }
 
-function drawLabel({ point: { x, y }, tags }: SampleOsmNode): string {
-  const text = tags.place ? tags.name : `${tags.name} ${tags.ele}`;
+export function drawLabel({ point: { x, y }, tags }: SampleOsmNode): string {
+  const text = tags.place || !tags.ele ? tags.name : `${tags.name} ${tags.ele}`;
   const font = tags.place
     ? 'font-size="130" font-weight="bold"'
     : 'font-size="95" font-style="italic"';
