@@ -6,6 +6,7 @@ import { scheduleReminder } from '../announcements/offRouteReminder';
 import { getDirection } from '../announcements/statusAnnouncements';
 import { announceSunset } from '../announcements/sunsetAnnouncement';
 import { resetMatcher } from '../progress/matcher';
+import { PARAMETERS } from '../progress/parameters';
 import { getWayToRoute } from '../progress/progressState';
 import { applyFix } from '../session/applyFix';
 import type { GuidedRoute } from '../session/guidedRoute';
@@ -214,10 +215,14 @@ function announceFailure(
   ];
 }
 
-/** Takes the result of the search that `isSearchDue` asked for. */
+/**
+ * Takes the result of the search that `isSearchDue` asked for. The search is repeated if the user
+ * is over `offRouteDistanceM` from `searchFix`, at which it began, and does not follow its connector.
+ */
 export function applySearchResult(
   { session, rerouting: previous }: ReroutedGuidance,
   result: ConnectorResult,
+  searchFix: FilteredFix,
 ): ReroutingUpdate {
   if (!previous?.isSearchDue) return { rerouting: previous, announcements: [] };
   const rerouting = { ...previous, resultFix: previous.lastFix, isSearchDue: false };
@@ -228,5 +233,13 @@ export function applySearchResult(
     };
   }
   const guidance = startConnectorGuidance(result.connector);
-  return advanceConnector({ ...rerouting, result: { status: 'found', guidance, isMuted: true } });
+  const update = advanceConnector({
+    ...rerouting,
+    result: { status: 'found', guidance, isMuted: true },
+  });
+  const tracked = getConnectorGuidance(update.rerouting);
+  const isFollowing = tracked !== null && getConnectorStatus(tracked) === 'following';
+  const movedM = getDistanceM(searchFix.fix, previous.lastFix.fix);
+  if (isFollowing || movedM <= PARAMETERS.offRouteDistanceM) return update;
+  return { rerouting: { ...previous, result: { status: 'searching' } }, announcements: [] };
 }

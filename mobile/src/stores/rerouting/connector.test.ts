@@ -1,6 +1,8 @@
 import { getReroutedRemainder } from '@forcella/core/guidance/rerouting/reroutedRemainder';
 import { listUpcomingManeuvers } from '@forcella/core/guidance/rerouting/upcomingManeuvers';
+import { createWalk } from '@forcella/test/builders/guidedRoute';
 import { createLandmark, startNetworkGuidance } from '@forcella/test/builders/networkGuidance';
+import { parsePoints } from '@forcella/test/builders/progress';
 import { flushPromises } from '@forcella/test/builders/stores';
 import { createPoint } from '@forcella/test/builders/track';
 
@@ -93,6 +95,32 @@ describe('further on', () => {
     await app.walkPath('0,375 0,2350');
     expect(app.getSpokenTexts().length - spokenCount).toBeLessThanOrEqual(6);
     expect(app.getBanner()).toMatchObject({ step: { kind: 'turnBack' } });
+  });
+});
+
+describe('when the user moves on during the search', () => {
+  /** Emits the fixes through `points` synchronously, so that the first search ends after the last. */
+  async function walkDuringSearch(points) {
+    const app = await startNetworkGuidance(ROUTE, WAYS);
+    await app.walkPath('0,0 0,340');
+    const startTimestampMs = app.services.clock.getTimestampMs() + 1000;
+    for (const fix of createWalk(parsePoints(`0,340 ${points}`), { startTimestampMs }))
+      app.services.location.emitFix(fix);
+    while (app.stores.guidance.getState().rerouting.isSearchDue) await flushPromises();
+    return app;
+  }
+
+  it('announces only the way from the current position', async () => {
+    const app = await walkDuringSearch('0,800');
+    expect(app.getSpokenTexts().slice(-2)).toEqual([
+      'You have left the route.',
+      'Carry on straight ahead. The way to the route is 700 metres long.',
+    ]);
+  });
+
+  it('shows no way along a path that the user has left', async () => {
+    const app = await walkDuringSearch('0,500 -200,500');
+    expect(app.getBanner()).toMatchObject({ kind: 'offRoute', problem: 'offPath' });
   });
 });
 

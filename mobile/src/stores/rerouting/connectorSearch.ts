@@ -81,7 +81,11 @@ export function connectConnectorSearch({
     isSearching = false;
     guidance.updateRerouting((current) =>
       listInputs(current).every((input, index) => input === inputs[index])
-        ? applySearchResult(current, result ?? { status: 'failed', reason: 'noData' })
+        ? applySearchResult(
+            current,
+            result ?? { status: 'failed', reason: 'noData' },
+            rerouting.lastFix,
+          )
         : {},
     );
   }
