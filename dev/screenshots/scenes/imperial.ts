@@ -1,13 +1,18 @@
 import { densifyLine } from '@forcella/core/geometry/densifyLine';
+import { START_TIMESTAMP_MS } from '@forcella/test/fakes/fakeClock';
 import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
 import type { Scene } from '../scene';
 
 const { larchhorn, falkenkofel, zirmkofel } = readSamplePlaces();
 const track = densifyLine([larchhorn, falkenkofel, zirmkofel], 50);
 
-/** The widest values: elevations in feet, and durations of over 10 hours. */
+/** The widest values: elevations in feet, durations of over 10 hours, and an arrival on the next day. */
 export const scene: Scene = {
-  phoneOptions: { position: track[0], isFirstTracking: true },
+  phoneOptions: {
+    position: track[0],
+    isFirstTracking: true,
+    timestampMs: START_TIMESTAMP_MS + 11 * 3_600_000,
+  },
   async runScene({ phone, t, captureScreenshot }) {
     await phone.page.evaluate(() =>
       window.forcella.stores.settings.updateState({ units: 'imperial' }),

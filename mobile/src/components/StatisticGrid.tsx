@@ -39,8 +39,8 @@ export function StatisticGrid({ items, isFixedSize }: StatisticGridProps) {
   );
 }
 
-/** Matches a unit with the no-break space that the formatter puts before it. */
-const UNIT_PATTERN = /([\u00a0\u202f][^\d\s]+)/;
+/** Matches a unit or a day offset (`+1`), with the no-break space that the formatter puts before it. */
+const UNIT_PATTERN = /([\u00a0\u202f](?:\+\d+|[^\d\s]+))/;
 
 interface StatisticValueProps {
   value: string;

@@ -23,6 +23,17 @@ it.each([
   );
 });
 
+it.each([
+  ['2027-07-01T08:00', 6, '14:00'],
+  ['2027-07-01T08:00', 30, '14:00 +1'],
+  ['2027-07-01T23:00', 11, '10:00 +1'],
+  ['2027-12-30T08:00', 78, '14:00 +3'],
+])('formats an arrival from %s after %i h as %s', (localTime, durationHours, expected) => {
+  const { formatArrivalTime } = createFormatter('de-DE', 'metric');
+  const text = formatArrivalTime(Date.parse(localTime), durationHours * 3600);
+  expect(normalizeSpaces(text)).toBe(expected);
+});
+
 it('formats an elapsed time with padded minutes and seconds', () => {
   expect(createFormatter('en-GB', 'metric').formatStopwatch(3909.7)).toBe('1:05:09');
 });

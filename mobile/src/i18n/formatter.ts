@@ -55,6 +55,12 @@ function formatDuration(durationSec: number): string {
   return totalMinutes % 60 === 0 ? hoursText : `${hoursText} ${minutesText}`;
 }
 
+/** Returns the number of the local calendar day, counted from 1 January 1970. */
+function getLocalDayIndex(timestampMs: number): number {
+  const date = new Date(timestampMs);
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / (24 * 3_600_000);
+}
+
 export function createFormatter(locale: string, unitSystem: UnitSystem) {
   const units = UNITS[unitSystem];
   const getNumberFormat = memoizeFactory(
@@ -104,6 +110,15 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
     return formatQuantity(sizeBytes / 1e9, 'GB', 1);
   }
 
+  const formatTime = (timestampMs: number) => getDateFormat('time').format(timestampMs);
+
+  /** Formats the time `durationSec` after `nowMs`, as `14:30 +1` if it is on the next day. */
+  function formatArrivalTime(nowMs: number, durationSec: number): string {
+    const arrivalMs = nowMs + durationSec * 1000;
+    const dayCount = getLocalDayIndex(arrivalMs) - getLocalDayIndex(nowMs);
+    return formatTime(arrivalMs) + (dayCount > 0 ? `${NO_BREAK_SPACE}+${dayCount}` : '');
+  }
+
   return {
     locale,
     unitSystem,
@@ -122,7 +137,8 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
       locale.startsWith('de')
         ? formatQuantity(fraction * 100, '%')
         : `${formatNumber(fraction * 100)}%`,
-    formatTime: (timestampMs: number) => getDateFormat('time').format(timestampMs),
+    formatTime,
+    formatArrivalTime,
     formatDate: (timestampMs: number) => getDateFormat('date').format(timestampMs),
     formatDayOfYear: (timestampMs: number) =>
       getDateFormat('dayOfYear').format(timestampMs).replace(' ', NO_BREAK_SPACE),

@@ -21,7 +21,7 @@ const CHART_HEIGHT = 36;
 export function RemainingStatistics({ guidance }: { guidance: ActiveGuidance }) {
   const { t } = useTranslation();
   const nowMs = useServices().clock.getTimestampMs();
-  const { formatDistance, formatDuration, formatElevation, formatTime } = useFormatter();
+  const { formatArrivalTime, formatDistance, formatDuration, formatElevation } = useFormatter();
   const isCompact = useIsCompact();
   const { track, totalDistanceM } = guidance.route.routeIndex;
   const profile = useMemo(() => createElevationProfile(track), [track]);
@@ -32,7 +32,7 @@ export function RemainingStatistics({ guidance }: { guidance: ActiveGuidance }) 
   const coverage = basis === 'straightLine' ? 'partial' : elevationCoverage;
   const distance = markAsMinimum(formatDistance(distanceM), distanceCoverage);
   const ascent = markAsMinimum(formatElevation(ascentM), coverage);
-  const arrival = markAsMinimum(formatTime(nowMs + durationSec * 1000), coverage);
+  const arrival = markAsMinimum(formatArrivalTime(nowMs, durationSec), coverage);
   const timeLeft = markAsMinimum(formatDuration(durationSec), coverage);
   return (
     <>

@@ -67,7 +67,7 @@ function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): 
         text.hint ??
         t('guidance.notification.remaining', {
           distance: formatter.formatDistance(distanceM),
-          time: formatter.formatTime(nowMs + durationSec * 1000),
+          time: formatter.formatArrivalTime(nowMs, durationSec),
         });
       return { title: formatHeadline(text), body };
     },
