@@ -101,5 +101,7 @@ export function filterFix(
 
 /** Lets `durationSec` pass on a ticker. This is how the filter notices that fixes have stopped. */
 export function applyTick(filter: LocationFilter, durationSec: number): LocationFilter {
-  return { ...filter, signal: advanceFixAge(filter.signal, durationSec) };
+  const { lastFix, timeSec, outlierGate, motionDetector } = filter;
+  const signal = advanceFixAge(filter.signal, durationSec);
+  return { lastFix, timeSec, outlierGate, motionDetector, signal };
 }

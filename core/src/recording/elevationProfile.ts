@@ -21,9 +21,11 @@ export const roundElevation = (elevationM: number) => Math.round(elevationM * 10
  * that neither the reversal threshold nor the ascent rule takes anything off a hill.
  */
 export function createElevationProfile() {
-  /** The provisional points: those less than `MIN_REVERSAL_M` before the extreme, and all after it. */
+  /** Points are provisional from `MIN_REVERSAL_M` before the extreme on. */
   const samples: { ele: number; heightM: number }[] = [];
-  /** The ascent rule over the final points. */
+  /** The number of leading `samples` that are final. They are removed in batches. */
+  let finalCount = 0;
+  /** The ascent rule over the points before `samples`. */
   const finalSums: ElevationSums = { ascentM: 0, descentM: 0 };
   /** What the rule has dropped at all turning points so far, less extensions and drift bias. */
   let deficitM = 0;
@@ -83,7 +85,8 @@ export function createElevationProfile() {
 
   function finalizeSamples(count = samples.length): void {
     for (let index = 0; index < count; index++) addElevation(finalSums, samples[index].ele);
-    if (count > 0) samples.splice(0, count);
+    samples.splice(0, count);
+    finalCount = 0;
   }
 
   /** To be called after each point that is stored at `roundElevation(extremeHeightM)`. */
@@ -93,6 +96,7 @@ export function createElevationProfile() {
     const previousM = lastElevationM ?? ele;
     samples.push({ ele, heightM });
     const isReversal = ele !== previousM && (ele - previousM) * riseM <= 0;
+    if (isReversal || finalCount >= MAX_PROVISIONAL_COUNT) finalizeSamples(finalCount);
     if (isReversal) {
       releaseHeldSamples(previousM);
       if (Math.abs(riseM) > MIN_EXTENDED_DEVIATIONS * driftM)
@@ -102,10 +106,9 @@ export function createElevationProfile() {
     riseM += ele - previousM;
     lastElevationM = ele;
     const changes = isReversal ? samples.map((sample) => ({ ele: sample.ele })) : [];
-    let finalCount = Math.max(0, samples.length - MAX_PROVISIONAL_COUNT);
+    finalCount = Math.max(finalCount, samples.length - MAX_PROVISIONAL_COUNT);
     while (Math.abs(ele - samples[finalCount].ele) >= MIN_REVERSAL_M) finalCount++;
-    finalizeSamples(finalCount);
-    return { changes, provisionalCount: samples.length };
+    return { changes, provisionalCount: samples.length - finalCount };
   }
 
   return { addSample, finalizeSamples };

@@ -31,7 +31,7 @@ function getMeanPosition(samples: readonly PathSample[]): Offset {
 
 /** Returns the samples from `startIndex` to the last that is within drift of their mean. */
 function getDwell(samples: readonly PathSample[], startIndex: number): PathSample[] {
-  const mean = getMeanPosition([samples[startIndex]]);
+  const mean = { eastM: samples[startIndex].eastM, northM: samples[startIndex].northM };
   let endIndex = startIndex;
   for (let index = startIndex + 1; index < samples.length; index++) {
     const radii = getSeparationM(mean, samples[index]) / samples[index].errorRadiusM;
@@ -60,7 +60,7 @@ function findRestAround(
   dwellIndex: number,
   minIndex: number,
 ): Rest | null {
-  const radiusM = sumValues(dwell.map(({ errorRadiusM }) => errorRadiusM)) / dwell.length;
+  const radiusM = dwell.reduce((sumM, { errorRadiusM }) => sumM + errorRadiusM, 0) / dwell.length;
   if (!isLongEnough(dwell, radiusM) || hasTrend(dwell, radiusM)) return null;
 
   const center = getMeanPosition(dwell);

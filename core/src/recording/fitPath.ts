@@ -4,21 +4,14 @@ import { removeDrift } from './removeDrift';
 
 /** Returns the user's position at each sample, judged from the positions alone. */
 export function fitPath(samples: readonly PathSample[]): PathSample[] {
-  const path = samples.slice();
-
-  function fitMovement(startIndex: number, endIndex: number): void {
-    removeDrift(path.slice(startIndex, endIndex + 1)).forEach((sample, offset) => {
-      path[startIndex + offset] = sample;
-    });
-  }
-
+  const path = samples.map((sample) => moveSample(sample, sample));
   let departureIndex = 0;
   for (const { startIndex, endIndex, center } of findRests(samples)) {
     for (let index = startIndex; index <= endIndex; index++)
       path[index] = moveSample(path[index], center);
-    fitMovement(departureIndex, startIndex);
+    removeDrift(path.slice(departureIndex, startIndex + 1));
     departureIndex = endIndex;
   }
-  fitMovement(departureIndex, path.length - 1);
+  removeDrift(path.slice(departureIndex));
   return path;
 }

@@ -1,6 +1,3 @@
-/** Vectors within this time share one window, and one result object. */
-const WINDOW_STEP_SEC = 20;
-
 export interface TimedVector {
   x: number;
   y: number;
@@ -17,15 +14,20 @@ export interface PrincipalAxes {
 }
 
 /**
- * Returns, for each of the zero-mean `vectors`, the covariance of those within `radiusSec` of it.
- * A vector's squared length is clipped to `maxPower`, so that no single one dominates its windows.
+ * Returns a function that gives the covariance of the zero-mean `vectors` within `radiusSec` of
+ * `timeSec`, which must not decrease between calls. A vector's squared length is clipped to
+ * `maxPower`, so that no single one dominates its windows.
  */
-export function getLocalCovariances(
+export function createCovarianceWindow(
   vectors: readonly TimedVector[],
   radiusSec: number,
   maxPower: number,
-): PrincipalAxes[] {
-  let [xx, yy, xy, startIndex, endIndex] = [0, 0, 0, 0, 0];
+) {
+  let xx = 0;
+  let yy = 0;
+  let xy = 0;
+  let startIndex = 0;
+  let endIndex = 0;
 
   function addVector({ x, y }: TimedVector, sign: number): void {
     const power = x * x + y * y;
@@ -35,7 +37,7 @@ export function getLocalCovariances(
     xy += weight * x * y;
   }
 
-  function getAxes(timeSec: number): PrincipalAxes {
+  return function getAxes(timeSec: number): PrincipalAxes {
     while (endIndex < vectors.length && vectors[endIndex].timeSec <= timeSec + radiusSec)
       addVector(vectors[endIndex++], 1);
     while (vectors[startIndex].timeSec < timeSec - radiusSec) addVector(vectors[startIndex++], -1);
@@ -47,15 +49,5 @@ export function getLocalCovariances(
       angleRad: Math.atan2(2 * xy, xx - yy) / 2,
       spanSec: vectors[endIndex - 1].timeSec - vectors[startIndex].timeSec,
     };
-  }
-
-  let centerSec = vectors[0].timeSec;
-  let axes = getAxes(centerSec);
-  return vectors.map(({ timeSec }) => {
-    if (timeSec - centerSec > WINDOW_STEP_SEC) {
-      centerSec = timeSec;
-      axes = getAxes(centerSec);
-    }
-    return axes;
-  });
+  };
 }

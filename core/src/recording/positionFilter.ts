@@ -44,6 +44,8 @@ export function createPositionFilter(first: FilteredFix) {
   const finalizedFix: Offset = { eastM: 0, northM: 0 };
   /** The last point at the time of the last `revisePath`. */
   let lastFitted = samples[0];
+  /** The number of `samples` after `lastFitted`. */
+  let unfittedCount = 0;
   /** The inferred distance minus that of the points, since the last fit of any kind. */
   let shortfallM = 0;
   /** Whether the fixes have left the range of drift with no measured speed, and not come to rest. */
@@ -93,6 +95,7 @@ export function createPositionFilter(first: FilteredFix) {
   function revisePath(remainingCount: number): Revision {
     const fittedCount = isMoving ? provisionalCount : 0;
     provisionalCount = remainingCount;
+    unfittedCount = 0;
     shortfallM = 0;
     if (fittedCount === 0) {
       lastFinalPosition = lastFitted = moveSample(smoothedFix, position);
@@ -114,8 +117,8 @@ export function createPositionFilter(first: FilteredFix) {
 
   /** Keeps the live distance, and what a kill leaves of it, close to the result of `revisePath`. */
   function reviseRecentPath(): Revision {
-    const recentSamples = samples.filter(({ timeSec }) => timeSec > lastFitted.timeSec);
-    const path = fitPath([lastFitted, ...recentSamples]).slice(1);
+    const recentSamples = samples.slice(-unfittedCount);
+    const path = fitPath([lastFitted].concat(recentSamples)).slice(1);
     approachTarget(position, path[path.length - 1], 1);
     shortfallM = 0;
     return { changes: path.map(getCoordinate), provisionalCount };
@@ -137,6 +140,7 @@ export function createPositionFilter(first: FilteredFix) {
   function addSample(): Revision {
     samples.push(moveSample(smoothedFix, smoothedFix));
     provisionalCount++;
+    unfittedCount++;
     if (hasMeasuredSpeed()) return finalizePath();
     if (smoothedFix.timeSec - lastFitted.timeSec < FIT_INTERVAL_SEC) {
       const isShort = isMoving && shortfallM > getMaxLagM() + MAX_SHORTFALL_M;

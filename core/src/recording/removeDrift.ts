@@ -1,7 +1,7 @@
 import { clampToRange } from '../math/clampToRange';
-import { getLocalCovariances, type PrincipalAxes, type TimedVector } from './localCovariance';
-import { moveSample, type PathSample } from './pathSample';
-import { smoothPath } from './smoothPath';
+import { createCovarianceWindow, type PrincipalAxes, type TimedVector } from './localCovariance';
+import type { Offset, PathSample } from './pathSample';
+import { splitBand, type TrendSample } from './splitBand';
 
 /** Each low-pass filter splits one octave off the path. Slower movement is always kept. */
 const BAND_TIME_CONSTANTS_SEC = [3, 6, 12, 24, 48];
@@ -9,6 +9,8 @@ const BAND_TIME_CONSTANTS_SEC = [3, 6, 12, 24, 48];
 const BAND_UNIT_RADII = 0.15;
 /** Variances are means over this time on either side of a sample. */
 export const WINDOW_RADIUS_SEC = 450;
+/** Samples within this time share one window. */
+const WINDOW_STEP_SEC = 20;
 /** Limits the weight of a corner in a variance, in squared band units. White noise needs more. */
 const MAX_SAMPLE_POWER = { fastestBand: 20, otherBands: 8 };
 /** Range of the drift's variance in squared band units. Only white noise exceeds it. */
@@ -108,60 +110,51 @@ function subtractDrift(
   sample.northM -= y * scaleM;
 }
 
-/** Returns bands and a trend whose sum is `samples`. */
-function splitIntoBands(samples: readonly PathSample[]) {
-  let trend = samples;
-  const bands = BAND_TIME_CONSTANTS_SEC.map((timeConstantSec) => {
-    const path = trend;
-    trend = smoothPath(path, timeConstantSec);
-    return path.map(({ eastM, northM, timeSec, errorRadiusM }, index) => ({
-      x: (eastM - trend[index].eastM) / (errorRadiusM * BAND_UNIT_RADII),
-      y: (northM - trend[index].northM) / (errorRadiusM * BAND_UNIT_RADII),
-      timeSec,
-    }));
-  });
-  return { bands, trend };
+function createTrendSample({ eastM, northM, timeSec, errorRadiusM }: PathSample): TrendSample {
+  return { eastM, northM, timeSec, unitM: errorRadiusM * BAND_UNIT_RADII, nextFactor: 0 };
 }
 
-function getCourseRad(path: readonly PathSample[], index: number): number {
+function getCourseRad(path: readonly Offset[], index: number): number {
   const from = path[Math.max(0, index - 1)];
   const to = path[Math.min(path.length - 1, index + 1)];
   return Math.atan2(to.northM - from.northM, to.eastM - from.eastM);
 }
 
 /**
- * Returns the path of a moving user, with the same ends. Of each octave it keeps what drift cannot
- * explain: a large displacement, such as a corner, or a small one that recurs for minutes.
+ * Corrects the `path` of a moving user in place, except for its ends. Of each octave it keeps what
+ * drift cannot explain: a large displacement, such as a corner, or a small one that recurs for minutes.
  */
-export function removeDrift(samples: readonly PathSample[]): PathSample[] {
-  const { bands, trend } = splitIntoBands(samples);
-  let estimates = samples.map(() => INITIAL_ESTIMATE);
-  const bandEstimates = bands.map((band, bandIndex) => {
+export function removeDrift(path: readonly PathSample[]): void {
+  if (path.length <= 2) return;
+  const trend = path.map(createTrendSample);
+  const bands = BAND_TIME_CONSTANTS_SEC.map((timeConstantSec, bandIndex) => {
+    const vectors = splitBand(trend, timeConstantSec);
     const maxPower = MAX_SAMPLE_POWER[bandIndex === 0 ? 'fastestBand' : 'otherBands'];
-    const timeConstantSec = BAND_TIME_CONSTANTS_SEC[bandIndex];
-    let estimate = INITIAL_ESTIMATE;
-    estimates = getLocalCovariances(band, WINDOW_RADIUS_SEC, maxPower).map((axes, index, all) => {
-      if (index === 0 || axes !== all[index - 1])
-        estimate = updateEstimate(
-          estimates[index],
-          axes,
-          timeConstantSec,
-          getCourseRad(trend, index),
-        );
-      return estimate;
-    });
-    return estimates;
+    const getAxes = createCovarianceWindow(vectors, WINDOW_RADIUS_SEC, maxPower);
+    return { timeConstantSec, vectors, getAxes, estimate: INITIAL_ESTIMATE };
   });
 
-  const path = samples.map((sample) => moveSample(sample, sample));
-  bands.forEach((band, bandIndex) => {
-    const slowerEstimates = bandEstimates[Math.min(bandIndex + 1, bands.length - 1)];
-    bandEstimates[bandIndex].forEach((estimate, index) => {
+  function correctSamples(startIndex: number, endIndex: number): void {
+    const courseRad = getCourseRad(trend, startIndex);
+    let faster = INITIAL_ESTIMATE;
+    for (const band of bands) {
+      const axes = band.getAxes(path[startIndex].timeSec);
+      faster = band.estimate = updateEstimate(faster, axes, band.timeConstantSec, courseRad);
+    }
+    bands.forEach(({ vectors, estimate }, bandIndex) => {
       // The hairpins of an oscillation lie one octave above it, unless white noise hides them there.
-      const slower = slowerEstimates[index];
+      const slower = bandIndex + 1 < bands.length ? bands[bandIndex + 1].estimate : estimate;
       const gains = slower.driftVariance >= estimate.driftVariance ? slower : estimate;
-      subtractDrift(path[index], band[index], estimate.driftVariance, gains);
+      for (let index = startIndex; index < endIndex; index++)
+        subtractDrift(path[index], vectors[index], estimate.driftVariance, gains);
     });
-  });
-  return path;
+  }
+
+  let startIndex = 0;
+  for (let index = 1; index < path.length; index++) {
+    if (path[index].timeSec - path[startIndex].timeSec <= WINDOW_STEP_SEC) continue;
+    correctSamples(startIndex, index);
+    startIndex = index;
+  }
+  correctSamples(startIndex, path.length);
 }

@@ -3,11 +3,22 @@ import { createStatisticsAccumulator, type TrackStatistics } from '../statistics
 
 export type TrackBuffer = ReturnType<typeof createTrackBuffer>;
 
+type PointChange = Partial<Pick<TrackPoint, 'lat' | 'lon' | 'ele'>>;
+
 export interface Revision {
   /** New values for the last points. Empty when all stay as they are. */
-  changes: readonly Partial<TrackPoint>[];
+  changes: readonly PointChange[];
   /** The number of last points that a later revision can still change. */
   provisionalCount: number;
+}
+
+/** Equals `{ ...point, ...change }`, which is several times slower on Hermes. */
+function applyChange(point: TrackPoint, change: PointChange): TrackPoint {
+  const { lat = point.lat, lon = point.lon, ele = point.ele } = change;
+  const changedPoint: TrackPoint = { lat, lon, timestampMs: point.timestampMs };
+  if (ele !== undefined) changedPoint.ele = ele;
+  if (point.isAfterBreak) changedPoint.isAfterBreak = true;
+  return changedPoint;
 }
 
 /**
@@ -28,7 +39,7 @@ export function createTrackBuffer(points: TrackPoint[]) {
     if (changes.length === 0) return;
     const startIndex = points.length - changes.length;
     changes.forEach((change, offset) => {
-      points[startIndex + offset] = { ...points[startIndex + offset], ...change };
+      points[startIndex + offset] = applyChange(points[startIndex + offset], change);
     });
     provisional = null;
   }

@@ -31,8 +31,8 @@ export function createRecordingWriter(
     const replacedCount = writtenPoints.length - keptCount;
     await repository.writeBlock(id, blockCount, { replacedCount, points: newPoints });
     blockCount++;
-    writtenPoints.length = keptCount;
-    newPoints.forEach((point) => writtenPoints.push(point));
+    newPoints.forEach((point, offset) => (writtenPoints[keptCount + offset] = point));
+    writtenPoints.length = keptCount + newPoints.length;
   }
 
   async function writeChanges(): Promise<void> {
