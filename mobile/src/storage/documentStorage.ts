@@ -77,10 +77,11 @@ export function createDocumentStorage(
   const enqueueWrite: DocumentStorage['writeDocument'] = async (key, value) => {
     const document = encodeDocument(key, value);
     await enqueue(key.name, async () => {
-      if (!isCorruptByName.has(key.name)) await inspectDocument(key);
+      const isMissing =
+        !isCorruptByName.has(key.name) && (await inspectDocument(key)).status === 'missing';
       if (isCorruptByName.get(key.name)) await quarantineDocument(storage, key.name);
       isCorruptByName.set(key.name, false);
-      await writeDocument(storage, errorLog, document);
+      await writeDocument(storage, errorLog, document, { isMissing });
     });
   };
 

@@ -22,27 +22,33 @@ const IS_AFTER_BREAK = 4;
 /** A character holds one base-32 digit, plus 32 when another digit follows. */
 const RADIX = 32;
 const FIRST_CHARACTER_CODE = 63;
+/** The flags, and four safe integers of up to 11 digits. */
+const MAX_CHARACTERS_PER_POINT = 45;
 
-function appendInteger(codes: number[], integer: number): void {
+/** Writes the digits of `integer` from `offset` on, and returns the offset after them. */
+function writeInteger(codes: Uint8Array, offset: number, integer: number): number {
   // Timestamps exceed 32 bits, so this divides instead of shifting.
   let rest = integer < 0 ? -2 * integer - 1 : 2 * integer;
   if (!(rest <= Number.MAX_SAFE_INTEGER)) {
     throw new RangeError(`track values must be finite, received a difference of ${integer}`);
   }
+  let index = offset;
   while (rest >= RADIX) {
     const digit = rest & (RADIX - 1);
-    codes.push(FIRST_CHARACTER_CODE + RADIX + digit);
+    codes[index++] = FIRST_CHARACTER_CODE + RADIX + digit;
     rest = (rest - digit) / RADIX;
   }
-  codes.push(FIRST_CHARACTER_CODE + rest);
+  codes[index] = FIRST_CHARACTER_CODE + rest;
+  return index + 1;
 }
 
 function encodeBlock(points: Track): string {
-  const codes: number[] = [];
+  const codes = new Uint8Array(points.length * MAX_CHARACTERS_PER_POINT);
+  let codeCount = 0;
   const previousValues = [0, 0, 0, 0];
   const appendDifference = (fieldIndex: number, value: number) => {
     const roundedValue = Math.round(value);
-    appendInteger(codes, roundedValue - previousValues[fieldIndex]);
+    codeCount = writeInteger(codes, codeCount, roundedValue - previousValues[fieldIndex]);
     previousValues[fieldIndex] = roundedValue;
   };
   for (const { lat, lon, ele, timestampMs, isAfterBreak } of points) {
@@ -50,13 +56,13 @@ function encodeBlock(points: Track): string {
       (ele === undefined ? 0 : HAS_ELEVATION) |
       (timestampMs === undefined ? 0 : HAS_TIMESTAMP) |
       (isAfterBreak ? IS_AFTER_BREAK : 0);
-    appendInteger(codes, flags);
+    codeCount = writeInteger(codes, codeCount, flags);
     appendDifference(0, lat * UNITS_PER_DEGREE);
     appendDifference(1, lon * UNITS_PER_DEGREE);
     if (ele !== undefined) appendDifference(2, ele * UNITS_PER_METER);
     if (timestampMs !== undefined) appendDifference(3, timestampMs);
   }
-  return String.fromCharCode.apply(null, codes);
+  return Reflect.apply(String.fromCharCode, null, codes.subarray(0, codeCount)) as string;
 }
 
 function decodeBlock(block: string, points: TrackPoint[]): void {

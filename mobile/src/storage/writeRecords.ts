@@ -14,7 +14,6 @@ export async function removeOrphanedChunks(
   name: string,
   chunkKeys: readonly string[],
 ): Promise<void> {
-  if (chunkKeys.length === 0) return;
   const head = await readHead(storage, name);
   if (head.status === 'corrupt') return;
   const liveKeys = head.status === 'found' ? getChunkKeys(name, head.value.chunks) : [];
@@ -29,12 +28,14 @@ async function readChunkSet(storage: KeyValueStorage, name: string) {
   return head.status === 'found' ? head.value.chunks : undefined;
 }
 
+/** `isMissing` says that the caller has just read the head and found none. */
 export async function writeDocument(
   storage: KeyValueStorage,
   errorLog: ErrorLog,
   { name, json }: EncodedDocument,
+  { isMissing = false } = {},
 ): Promise<void> {
-  const previousChunks = await readChunkSet(storage, name);
+  const previousChunks = isMissing ? undefined : await readChunkSet(storage, name);
   const { headText, chunkEntries } = serializeDocument(name, json, previousChunks);
   try {
     for (const [key, text] of chunkEntries) await storage.setItem(key, text);
@@ -42,9 +43,11 @@ export async function writeDocument(
   } finally {
     const chunkKeys = [...getChunkKeys(name, previousChunks), ...chunkEntries.map(([key]) => key)];
     // A failed clean-up does not change the outcome; garbage collection repeats it.
-    await errorLog.runBestEffort('storage.removeChunks', () =>
-      removeOrphanedChunks(storage, name, chunkKeys),
-    );
+    if (chunkKeys.length > 0) {
+      await errorLog.runBestEffort('storage.removeChunks', () =>
+        removeOrphanedChunks(storage, name, chunkKeys),
+      );
+    }
   }
 }
 

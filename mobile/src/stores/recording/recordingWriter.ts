@@ -23,7 +23,13 @@ export function createRecordingWriter(
   let blockCount = stored.blockCount ?? 0;
   let isRemoved = false;
 
-  async function writePoints({ points, closingPoint }: RecordingContent): Promise<void> {
+  async function writeChanges(): Promise<void> {
+    if (isRemoved) return;
+    const { header } = getContent();
+    if (header !== writtenHeader) await repository.writeHeader(header);
+    writtenHeader = header;
+
+    const { points, closingPoint } = getContent();
     let keptCount = Math.min(writtenPoints.length, points.length);
     while (keptCount > 0 && writtenPoints[keptCount - 1] !== points[keptCount - 1]) keptCount--;
     const newPoints = points.slice(keptCount).concat(closingPoint ?? []);
@@ -33,14 +39,6 @@ export function createRecordingWriter(
     blockCount++;
     newPoints.forEach((point, offset) => (writtenPoints[keptCount + offset] = point));
     writtenPoints.length = keptCount + newPoints.length;
-  }
-
-  async function writeChanges(): Promise<void> {
-    if (isRemoved) return;
-    const { header } = getContent();
-    if (header !== writtenHeader) await repository.writeHeader(header);
-    writtenHeader = header;
-    await writePoints(getContent());
   }
 
   async function removeHeader(): Promise<void> {
