@@ -131,13 +131,13 @@ export function describeOwners(
 }
 
 /** Calls `onChange` when the owners may have changed, but not for a fix or a download's progress. */
-export function watchOwners(sources: OwnerSources, onChange: () => void): void {
+export function watchOwners(sources: OwnerSources, onChange: (source: unknown) => void): void {
   function watchSelection<State>(store: Observable<State>, select: (state: State) => unknown) {
     let selection = select(store.getState());
     store.subscribe((state) => {
       if (select(state) === selection) return;
       selection = select(state);
-      onChange();
+      onChange(store);
     });
   }
   watchSelection(sources.guidance, getGuidedTrack);

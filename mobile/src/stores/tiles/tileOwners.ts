@@ -40,6 +40,9 @@ export function createTileOwners({
       .map(({ id }) => records.getRecord(id)?.tileKeys ?? []),
   );
 
+  /** The last result of `listStoredOwnerIds`, which a growing recording does not change. */
+  let cachedStoredIds: string[] | undefined;
+
   async function listStoredOwnerIds(): Promise<string[]> {
     const names = await storage.listNames('');
     return names.filter((name) =>
@@ -59,9 +62,11 @@ export function createTileOwners({
     }
     prefetch.start();
 
-    const ownerIds = new Set(owners.map(({ id }) => id).concat(await listStoredOwnerIds()));
+    const storedIds = cachedStoredIds ?? (await listStoredOwnerIds());
+    const ownerIds = new Set(owners.map(({ id }) => id).concat(storedIds));
     for (const id of records.listIds()) if (!ownerIds.has(id)) await records.removeRecord(id);
     if (isSuperseded()) return;
+    cachedStoredIds = storedIds;
     const unreadableIds = Array.from(ownerIds).filter((id) => !records.getRecord(id));
     tileStore.setAllOwnersKnown(unreadableIds.length === 0);
     for (const id of unreadableIds) await records.markUnreadable(id);
@@ -71,7 +76,8 @@ export function createTileOwners({
     services.errorLog.runBestEffort('tiles.reconcileOwners', () => reconcileOwners(isSuperseded)),
   );
 
-  function updateOwners(): void {
+  function updateOwners(changedSource?: unknown): void {
+    if (changedSource !== sources.recording) cachedStoredIds = undefined;
     tileStore.setAllOwnersKnown(false);
     reconciliation.requestRun();
   }
