@@ -14,7 +14,7 @@ export async function disableWebGlDrawing(context: BrowserContext): Promise<void
   await context.addInitScript(() => {
     const { prototype } = WebGL2RenderingContext;
     for (const name of ['clear', 'drawArrays', 'drawElements'] as const) {
-      const value = new Proxy(prototype[name], {
+      const value = new Proxy(Reflect.get(prototype, name), {
         apply(drawCall, gl: WebGL2RenderingContext, parameters) {
           // The 2D map draws a tile's hillshade only once, into a framebuffer. 3D is in an iframe.
           const isHillshadePass =
