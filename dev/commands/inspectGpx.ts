@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { GpxError } from '@forcella/core/gpx/gpxError';
 import { importGpx } from '@forcella/core/gpx/importGpx';
-import { findRecordingStartMs } from '@forcella/core/gpx/measuredTimes';
+import { findRouteStartMs } from '@forcella/core/gpx/measuredTimes';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
 
@@ -16,13 +16,13 @@ function inspectFile(path: string) {
   try {
     const content = runToCompletion(importGpx(readFileSync(path), basename(path)));
     return {
-      routes: content.routes.map(({ name, activity, track, moments }) => ({
-        name,
-        activity,
-        pointCount: track.length,
-        momentCount: moments?.length,
-        recordedAt: formatTime(findRecordingStartMs(track)),
-        ...getTrackStatistics(track),
+      routes: content.routes.map((route) => ({
+        name: route.name,
+        activity: route.activity,
+        pointCount: route.track.length,
+        momentCount: route.moments?.length,
+        recordedAt: formatTime(findRouteStartMs(route)),
+        ...getTrackStatistics(route.track),
       })),
       poiCount: content.waypoints.length,
       skippedPointCount: content.skipped.pointCount,

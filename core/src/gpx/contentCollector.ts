@@ -86,9 +86,14 @@ export function createContentCollector() {
     moments.push({ moment: { ...position, timestampMs, note }, routeIndex, waypoint });
   }
 
-  function closeLine({ name, type }: ElementFields): void {
+  function closeLine({ name, type, hasMeasuredTimes }: ElementFields): void {
     if (track.length === 0) return;
-    content.routes.push({ name: formatName(readText(name)), activity: findActivity(type), track });
+    content.routes.push({
+      name: formatName(readText(name)),
+      activity: findActivity(type),
+      track,
+      ...(hasMeasuredTimes === 'true' && { hasMeasuredTimes: true }),
+    });
     track = [];
   }
 

@@ -1,6 +1,9 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
+/** The fields that Forcella writes inside `extensions`. */
+export const EXTENSION_NAMES = ['momentOfTrack', 'hasMeasuredTimes'] as const;
+
 export const FIELD_NAMES = [
   'ele',
   'time',
@@ -9,7 +12,7 @@ export const FIELD_NAMES = [
   'desc',
   'sym',
   'type',
-  'momentOfTrack',
+  ...EXTENSION_NAMES,
 ] as const;
 
 /** The attributes of a GPX element and the text of its children. */

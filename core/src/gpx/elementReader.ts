@@ -1,4 +1,10 @@
-import { FIELD_NAMES, formatElement, parseElements, type ElementFields } from './elementFields';
+import {
+  EXTENSION_NAMES,
+  FIELD_NAMES,
+  formatElement,
+  parseElements,
+  type ElementFields,
+} from './elementFields';
 import { GpxError } from './gpxError';
 import { readPlainPoints } from './plainPoint';
 import { isBlockTagName } from './plainText';
@@ -30,6 +36,7 @@ const CHILD_KINDS: Partial<Record<ElementKind, Map<string, ElementKind>>> = {
 };
 
 const FIELD_NAME_SET = new Set<string>(FIELD_NAMES);
+const EXTENSION_NAME_SET = new Set<string>(EXTENSION_NAMES);
 
 export interface GpxElement {
   kind: ElementKind;
@@ -71,7 +78,7 @@ function createElementCutter(
         if (element) ancestors.push(element);
         else onElement('header', formatElement(attributesXml, ''));
         element = { kind, attributesXml, fields: [] };
-      } else if (element && (++innerDepth === 1 || name === 'momentOfTrack')) {
+      } else if (element && (++innerDepth === 1 || EXTENSION_NAME_SET.has(name))) {
         openField(element, name);
       } else if (name === 'rpt' && element?.kind === 'point') {
         onElement('shapePoint', formatElement(attributesXml, ''));

@@ -1,6 +1,6 @@
 import type { Activity } from '../model/activity';
 import type { PoiCategory } from '../model/poi';
-import type { Moment } from '../model/route';
+import { isRecording, type Moment, type Route } from '../model/route';
 import type { Coordinate, Track } from '../model/track';
 
 export const MAX_GPX_SIZE_BYTES = 20 * 1024 * 1024;
@@ -18,6 +18,8 @@ export interface GpxRoute {
   activity?: Activity;
   track: Track;
   moments?: readonly GpxMoment[];
+  /** Set when the track is known to be a recording. Otherwise its times are judged by their steps. */
+  hasMeasuredTimes?: boolean;
 }
 
 export interface GpxWaypoint extends Coordinate {
@@ -43,6 +45,11 @@ export interface SkippedValues {
 
 export interface GpxImport extends GpxContent {
   skipped: SkippedValues;
+}
+
+export function convertRouteToGpx(route: Route): GpxRoute {
+  const { name, activity, track, moments } = route;
+  return { name, activity, track, moments, hasMeasuredTimes: isRecording(route) };
 }
 
 export function isLine({ track }: GpxRoute): boolean {

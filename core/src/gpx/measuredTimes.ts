@@ -1,4 +1,5 @@
 import type { Track } from '../model/track';
+import type { GpxRoute } from './gpxModel';
 import {
   getLowerMedian,
   getQuantile,
@@ -29,6 +30,10 @@ function getAccelerationMps2(track: Track, index: number): number {
   );
   const previousSpeedMps = Math.min(previous.speedMps, secondPrevious.speedMps);
   return Math.abs(step.speedMps - previousSpeedMps) / step.intervalSec;
+}
+
+function findFirstTimestampMs(track: Track): number | undefined {
+  return track.find((point) => 'timestampMs' in point)?.timestampMs;
 }
 
 function sampleTimedIndexes(track: Track): number[] {
@@ -79,5 +84,10 @@ export function findRecordingStartMs(track: Track): number | undefined {
   const isMeasured =
     getVariationFraction('intervalSec') === 0 ||
     getVariationFraction('speedMps') >= minVariationFraction;
-  return isMeasured ? track.find((point) => 'timestampMs' in point)?.timestampMs : undefined;
+  return isMeasured ? findFirstTimestampMs(track) : undefined;
+}
+
+/** `hasMeasuredTimes` overrides the test, which the recorder's smoothed points can fail. */
+export function findRouteStartMs({ track, hasMeasuredTimes }: GpxRoute): number | undefined {
+  return hasMeasuredTimes ? findFirstTimestampMs(track) : findRecordingStartMs(track);
 }

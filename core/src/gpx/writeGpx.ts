@@ -9,6 +9,8 @@ const HEADER =
   '<?xml version="1.0" encoding="UTF-8"?>\n' +
   `<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1"` +
   ' xmlns:forcella="urn:forcella:gpx:1">\n';
+const MEASURED_TIMES_XML =
+  '<extensions><forcella:hasMeasuredTimes>true</forcella:hasMeasuredTimes></extensions>';
 const PART_LENGTH = 65_536;
 
 /** Control characters, noncharacters and lone surrogates have no form in XML 1.0. */
@@ -61,8 +63,9 @@ function formatMoments({ name, moments = [] }: GpxRoute, trackNumber: number): s
   });
 }
 
-function* formatRoute({ name, activity, track }: GpxRoute): Generator<string> {
-  yield `<trk>${formatTextFields({ name, type: activity })}<trkseg>\n`;
+function* formatRoute({ name, activity, track, hasMeasuredTimes }: GpxRoute): Generator<string> {
+  const extensionsXml = hasMeasuredTimes ? MEASURED_TIMES_XML : '';
+  yield `<trk>${formatTextFields({ name, type: activity })}${extensionsXml}<trkseg>\n`;
   for (let index = 0; index < track.length; index++) {
     const isNewSegment = index > 0 && track[index].isAfterBreak;
     yield (isNewSegment ? '</trkseg><trkseg>\n' : '') + formatTrackPoint(track[index]);

@@ -1,4 +1,5 @@
 import { createGpxExporter } from '@forcella/core/gpx/gpxExporter';
+import { convertRouteToGpx } from '@forcella/core/gpx/gpxModel';
 import { writeGpx } from '@forcella/core/gpx/writeGpx';
 import { sumValues } from '@forcella/core/math/sumValues';
 import type { Poi } from '@forcella/core/model/poi';
@@ -64,7 +65,9 @@ async function writeRoute(
   photoFileNames: string[],
 ) {
   const { name, track, moments } = route;
-  const gpxParts = await runInSlices(writeGpx({ routes: [route], waypoints: [] }));
+  const gpxParts = await runInSlices(
+    writeGpx({ routes: [convertRouteToGpx(route)], waypoints: [] }),
+  );
   await writer.addText(getTrackPath(index, name), gpxParts);
   const content = { ...route, waypoints: [...route.waypoints] };
   const record = {

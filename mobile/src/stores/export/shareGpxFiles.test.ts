@@ -1,6 +1,6 @@
 import { createGpxWaypoint } from '@forcella/test/builders/gpx';
 import { createRouteInput, openLibrary } from '@forcella/test/builders/library';
-import { ORIGIN } from '@forcella/test/builders/track';
+import { createTrack, ORIGIN } from '@forcella/test/builders/track';
 import { createIncomingFile } from '@forcella/test/fakes/fakeFiles';
 import { createFakeKeyValueStorage } from '@forcella/test/fakes/fakeKeyValueStorage';
 import { shareGpxFiles } from './shareGpxFiles';
@@ -49,6 +49,40 @@ it('brings moments back on their own route, with their times', async () => {
   const { summaries, pois, getMoments } = await importOnNewPhone(files);
   expect(await Promise.all(summaries.map(({ id }) => getMoments(id)))).toMatchObject([[], moments]);
   expect(pois).toEqual([]);
+});
+
+describe('a track with irregular intervals at a steady speed', () => {
+  const START_MS = Date.UTC(2024, 6, 1);
+  const ELAPSED_SECS = [0, 5, 9, 14, 18, 23, 27, 32, 36, 41];
+  const TRACK = createTrack(ELAPSED_SECS.map((elapsedSec) => [0, 1.2 * elapsedSec])).map(
+    (point, index) => ({ ...point, timestampMs: START_MS + 1000 * ELAPSED_SECS[index] }),
+  );
+
+  async function exportTrack(type) {
+    const library = await openLibrary();
+    const { id } = await library.routes.saveRoute(createRouteInput({ type, track: TRACK }));
+    await shareGpxFiles({ title: 'Walk', routeIds: [id] }, library.routes, library.files);
+    return library;
+  }
+
+  it('keeps its date and duration if it is a recording', async () => {
+    const { files } = await exportTrack('recorded');
+    expect((await importOnNewPhone(files)).summaries).toMatchObject([
+      { createdAtMs: START_MS, durationSec: 41, hasMeasuredTimes: true },
+    ]);
+  });
+
+  it('does not become a recording if its times were invented', async () => {
+    const { files } = await exportTrack('imported');
+    expect((await importOnNewPhone(files)).summaries[0].hasMeasuredTimes).toBeUndefined();
+  });
+
+  it('is a duplicate of the recording that it was exported from', async () => {
+    const { files, gpxImport, routes } = await exportTrack('recorded');
+    gpxImport.subscribe(({ running }) => running?.prompt?.submitChoice('skip'));
+    await gpxImport.importFiles([createIncomingFile('Walk.gpx', files.sharedFiles[0].text)]);
+    expect(routes.getState().summaries).toHaveLength(1);
+  });
 });
 
 it('exports the other routes when one is corrupt, and counts it', async () => {

@@ -1,5 +1,5 @@
 import { createGpxExporter, type GpxFile } from '@forcella/core/gpx/gpxExporter';
-import type { GpxContent } from '@forcella/core/gpx/gpxModel';
+import { convertRouteToGpx, type GpxContent } from '@forcella/core/gpx/gpxModel';
 import type { FileService } from '../../services/files/fileService';
 import { runInSlices } from '../../tasks/runInSlices';
 import type { RouteStore } from '../routes/routeStore';
@@ -26,7 +26,8 @@ export async function shareGpxFiles(
       const route = await routeStore.getRoute(id);
       if (route.status === 'corrupt') corruptCount++;
       if (route.status !== 'found') continue;
-      yield* await runInSlices(exporter.addContent({ routes: [route.value], waypoints: [] }));
+      const content = { routes: [convertRouteToGpx(route.value)], waypoints: [] };
+      yield* await runInSlices(exporter.addContent(content));
     }
     if (corruptCount === routes.length + waypoints.length + routeIds.length) {
       throw new Error(`request must hold a readable item, received ${corruptCount} corrupt routes`);

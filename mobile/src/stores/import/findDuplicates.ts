@@ -1,4 +1,5 @@
-import { findRecordingStartMs } from '@forcella/core/gpx/measuredTimes';
+import { convertRouteToGpx } from '@forcella/core/gpx/gpxModel';
+import { findRouteStartMs } from '@forcella/core/gpx/measuredTimes';
 import type { Poi } from '@forcella/core/model/poi';
 import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { runInSlices } from '../../tasks/runInSlices';
@@ -40,7 +41,7 @@ async function readRecordingStartMs(summary: StoredSummary, routes: RouteStore) 
   if (summary.hasMeasuredTimes) return summary.createdAtMs;
   if (summary.durationSec === undefined) return undefined;
   const route = await routes.getRoute(summary.id);
-  return route.status === 'found' ? findRecordingStartMs(route.value.track) : undefined;
+  return route.status === 'found' ? findRouteStartMs(convertRouteToGpx(route.value)) : undefined;
 }
 
 async function findStoredCopy(summary: StoredSummary, routes: RouteStore) {

@@ -1,6 +1,6 @@
 import type { GpxRoute, SkippedValues } from '@forcella/core/gpx/gpxModel';
 import { importGpx } from '@forcella/core/gpx/importGpx';
-import { findRecordingStartMs } from '@forcella/core/gpx/measuredTimes';
+import { findRouteStartMs } from '@forcella/core/gpx/measuredTimes';
 import type { Activity } from '@forcella/core/model/activity';
 import type { Poi } from '@forcella/core/model/poi';
 import type { RouteInput } from '@forcella/core/model/route';
@@ -26,10 +26,11 @@ interface BatchOptions {
 }
 
 function convertRoute(
-  { name, activity, track, moments = [] }: GpxRoute,
+  route: GpxRoute,
   { defaultActivity, createId }: BatchOptions,
 ): RouteInput & { id: string } {
-  const startMs = findRecordingStartMs(track);
+  const { name, activity, track, moments = [] } = route;
+  const startMs = findRouteStartMs(route);
   return {
     id: createId(),
     name,
