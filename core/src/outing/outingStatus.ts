@@ -45,7 +45,6 @@ const TRANSITIONS: Record<OutingStatus, Partial<Record<OutingEvent, OutingStatus
   arrived: {
     recordingStarted: 'guiding',
     routeSet: 'guiding',
-    destinationReached: 'arrived',
     guidanceEnded: 'recording',
     stopped: 'stopped',
   },

@@ -157,6 +157,35 @@ describe('back at the start of a loop', () => {
     await app.walkPath([START, END, HOME], DRIVING);
     expect((await app.saveOuting()).distanceM).toBeLessThan(2400);
   });
+
+  it('leaves out a drive home that passes the finish again', async () => {
+    const app = await finishLoop();
+    await app.walkPath([START, END, START, HOME], DRIVING);
+    expect((await app.saveOuting()).distanceM).toBeLessThan(2400);
+  });
+
+  it('leaves out a ride along the route and the few steps after it', async () => {
+    const app = await finishLoop();
+    await app.walkPath([START, END], DRIVING);
+    await app.walkPath([END, [200, 600]]);
+    expect((await app.saveOuting()).distanceM).toBeLessThan(2400);
+  });
+
+  it('records on for a runner who sets off as fast as a car', async () => {
+    const app = await finishLoop();
+    await app.walkPath([START, MIDDLE], { speedMps: 6 });
+    await app.walkPath([MIDDLE, END, [600, 600]], { speedMps: 4 });
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(3600, -2);
+  });
+
+  it('keeps a pause when the user sets off again', async () => {
+    const app = await launchOuting();
+    await app.startNavigation(LOOP);
+    await app.walkPath([START, END], { intervalSec: 4 });
+    app.outing.pauseRecording();
+    await app.walkPath([...LOOP.slice(1), END], { intervalSec: 4 });
+    expect(app.getStatus()).toBe('guidingPaused');
+  });
 });
 
 it('publishes the recording for fewer than half of the fixes of a walk', async () => {

@@ -1,8 +1,14 @@
+import { getSnappedPosition } from '@forcella/core/guidance/progress/progressState';
 import type { Reception } from '@forcella/core/location/availability';
+import { isDriving } from '@forcella/core/location/isDriving';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Activity } from '@forcella/core/model/activity';
 import type { RouteSummary } from '@forcella/core/model/route';
-import { getArrivalEvent } from '@forcella/core/outing/arrivalEvent';
+import {
+  extendWayBeyond,
+  getArrivalEvent,
+  type WayBeyond,
+} from '@forcella/core/outing/arrivalEvent';
 import {
   createFinalApproach,
   updateFinalApproach,
@@ -79,6 +85,8 @@ export function createOutingStore({
   let watch: FilteredFixWatch | null = null;
   /** `null` unless the status is `arrived`, and after a kill. */
   let finalApproach: FinalApproach | null = null;
+  /** `null` unless the status is `arrived`. */
+  let wayBeyond: WayBeyond | null = null;
 
   function markDestination(approach: FinalApproach): void {
     if (approach === finalApproach || getState().status !== 'arrived') return;
@@ -99,11 +107,17 @@ export function createOutingStore({
     if (before.status !== 'active' || after.status !== 'active') return;
     if (after.session.pendingReturn && !before.session.pendingReturn)
       void errorLog.runBestEffort('guidance.reverse', reverseRoute);
+    const isAtCarSpeed = isDriving(after.target.activity, filteredFix.motion.speedMps);
+    if (getState().status === 'arrived') {
+      const distanceM = recorder.getState().session?.destination?.distanceBeyondM ?? 0;
+      const isFollowing = !isAtCarSpeed && getSnappedPosition(after.session.progress) !== null;
+      wayBeyond = extendWayBeyond(wayBeyond, distanceM, isFollowing);
+    }
     const event = getArrivalEvent({
       wasArrived: before.session.progress.status === 'arrived',
       isArrived: after.session.progress.status === 'arrived',
-      activity: after.target.activity,
-      speedMps: filteredFix.motion.speedMps,
+      isDriving: isAtCarSpeed,
+      wayBeyond,
     });
     if (event) dispatchEvent(event);
     if (event === 'destinationReached') {
@@ -138,7 +152,7 @@ export function createOutingStore({
     const status = getNextStatus(getState().status, event);
     if (!status) return;
     recorder.setRunning(isRecorderRunning(status));
-    finalApproach = null;
+    finalApproach = wayBeyond = null;
     if (isRecorderRunning(status) && status !== 'arrived') recorder.setEndsAtDestination(false);
     // What was recorded without guidance is the user's own, and no Stop dialog may discard it.
     if (status === 'recording') recorder.updateDetails({ origin: 'user' });
