@@ -42,6 +42,29 @@ describe('a moment with no signal', () => {
   });
 });
 
+describe('a moment after a kill with no signal', () => {
+  async function addMomentAfterKill() {
+    const killed = await startRecording();
+    await killed.advanceSeconds(450);
+    killed.services.visibility.setState(false);
+    const app = await killed.relaunchApp();
+    app.outing.resumeRecording();
+    await app.recording.saveMoment({ note: 'Gorge' });
+    return app;
+  }
+
+  it('is uncertain', async () => {
+    expect(getMoment(await addMomentAfterKill()).isPositionUncertain).toBe(true);
+  });
+
+  it('is corrected by the time since the last fix', async () => {
+    const app = await addMomentAfterKill();
+    await app.advanceSeconds(150);
+    await app.walkPath(AFTER_GAP);
+    expect(getDistanceM(getMoment(app), createPoint([0, 1000]))).toBeLessThan(20);
+  });
+});
+
 describe('a moment before the first fix', () => {
   async function addMomentAndRelaunch() {
     const app = await launchOuting();

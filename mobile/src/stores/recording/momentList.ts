@@ -23,8 +23,13 @@ export interface RecordingDependencies {
 
 type MomentPosition = Pick<RecordedMoment, 'lat' | 'lon' | 'isPositionUncertain' | 'lastFixAtMs'>;
 
+/** Time with no signal is stored as points that repeat the last position, so those are skipped. */
 function getLastPosition(track: Track) {
-  const point = track.at(-1);
+  const last = track.at(-1);
+  let index = track.length - 1;
+  while (index > 0 && track[index - 1].lat === last?.lat && track[index - 1].lon === last.lon)
+    index--;
+  const point = track.at(index);
   return point && { position: point, receivedAtMs: point.timestampMs ?? 0 };
 }
 
