@@ -8,8 +8,13 @@ import type { PhotoService } from '../../services/photos/photoService';
 import { runInSlices } from '../../tasks/runInSlices';
 import { getPhotoFileNames } from '../photos/photoFiles';
 import { CONTENT_PREFIX, type StoredRoute, type StoredSummary } from '../routes/routeDocuments';
-import { tourDownloadSchema, TOURS_PREFIX } from '../tours/downloadedTourStore';
+import {
+  TOUR_SUMMARIES_PREFIX,
+  tourDownloadSchema,
+  TOURS_PREFIX,
+} from '../tours/downloadedTourStore';
 import { RATINGS_PREFIX, ratingSchema } from '../tours/ratingStore';
+import { BackupError } from './backupError';
 import {
   BACKUP_VERSION,
   getPhotoPath,
@@ -26,6 +31,7 @@ import {
 import {
   checkFreeSpace,
   createProgressReporter,
+  listStoredIds,
   POI_WORK_BYTES,
   ROUTE_WORK_BYTES,
   type BackupDependencies,
@@ -84,16 +90,16 @@ async function writeRoute(
 async function writeRoutes(
   { writer, reportWork }: WritingContext,
   routes: BackupDependencies['routes'],
-  photoSizesBytes: ReadonlyMap<string, number>,
+  summaries: readonly StoredSummary[],
+  photoNames: ReadonlySet<string>,
 ) {
-  const { summaries, corruptCount } = routes.getState();
-  const counts = { routeCount: 0, unreadableCount: corruptCount };
+  const counts = { routeCount: 0, unreadableCount: 0 };
   for (const { id } of summaries) {
     const route = await routes.getRoute(id);
     if (route.status === 'corrupt') counts.unreadableCount++;
     if (route.status === 'found') {
       const namedPhotos = getPhotoFileNames(route.value.moments);
-      const existingPhotos = namedPhotos.filter((fileName) => photoSizesBytes.has(fileName));
+      const existingPhotos = namedPhotos.filter((fileName) => photoNames.has(fileName));
       counts.unreadableCount += namedPhotos.length - existingPhotos.length;
       await writeRoute(writer, route.value, counts.routeCount++, existingPhotos);
     }
@@ -116,22 +122,44 @@ async function writePois({ writer, reportWork }: WritingContext, pois: readonly 
   }
 }
 
-async function writePhotos(
+/** Rejects with the code `unreadable` if the photo is at fault, and not the archive. */
+async function writePhoto(
   { writer, reportWork }: WritingContext,
   photos: PhotoService,
-  photoSizesBytes: ReadonlyMap<string, number>,
+  fileName: string,
+): Promise<void> {
+  const path = getPhotoPath(fileName);
+  const throwUnreadable = (cause: unknown): never => {
+    throw new BackupError('unreadable', { path, cause });
+  };
+  const { sizeBytes, readRange } = await photos.openPhoto(fileName).catch(throwUnreadable);
+  await writer.addPhoto(path, {
+    sizeBytes,
+    async readRange(offset, length) {
+      const bytes = await readRange(offset, length).catch(throwUnreadable);
+      reportWork(length);
+      return bytes;
+    },
+  });
+}
+
+/** Returns the names of the photos that were readable. zip.js lists no entry that has failed. */
+async function writePhotos(
+  context: WritingContext,
+  { photos, errorLog }: BackupDependencies,
+  fileNames: Iterable<string>,
 ) {
-  for (const fileName of photoSizesBytes.keys()) {
-    const { sizeBytes, readRange } = await photos.openPhoto(fileName);
-    await writer.addPhoto(getPhotoPath(fileName), {
-      sizeBytes,
-      async readRange(offset, length) {
-        const bytes = await readRange(offset, length);
-        reportWork(length);
-        return bytes;
-      },
-    });
+  const writtenNames = new Set<string>();
+  for (const fileName of fileNames) {
+    try {
+      await writePhoto(context, photos, fileName);
+      writtenNames.add(fileName);
+    } catch (error) {
+      if (!(error instanceof BackupError && error.code === 'unreadable')) throw error;
+      errorLog.logError('backup.readPhoto', error.details.cause);
+    }
   }
+  return writtenNames;
 }
 
 /** Returns the ids of the tours that were readable and are written. */
@@ -170,10 +198,9 @@ export async function saveBackup(
 ): Promise<BackupResult | null> {
   const { storage, routes, pois, tours, photos, files, clock, visibility } = dependencies;
   await Promise.all([routes.loadState(), pois.loadState(), tours.loadState()]);
-  const { summaries } = routes.getState();
+  const { summaries, corruptCount } = routes.getState();
   const poiState = pois.getState();
   const poiCount = poiState.pois.length;
-  const tourCount = tours.getState().length;
   const storedRatings = await storage.readAll(RATINGS_PREFIX, ratingSchema);
   const ratings = storedRatings.documents.map(({ value }) => value);
   const photoSizesBytes = await getPhotoSizesBytes(photos, summaries);
@@ -181,24 +208,31 @@ export async function saveBackup(
   const trackBytes = GPX_SIZE_FACTOR * (await storage.getSizeBytes(CONTENT_PREFIX));
   await checkFreeSpace(files, photoBytes + trackBytes + (await storage.getSizeBytes(TOURS_PREFIX)));
 
-  const trackCount = summaries.length + tourCount;
+  const trackCount = summaries.length + tours.getState().length;
   const workBytes = photoBytes + trackCount * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
   const createdAtMs = clock.getTimestampMs();
   const result: BackupResult = {
     routeCount: 0,
-    photoCount: photoSizesBytes.size,
+    photoCount: 0,
     poiCount,
     ratingCount: ratings.length,
-    unreadableCount: poiState.corruptCount + storedRatings.corruptNames.length,
+    unreadableCount: corruptCount + poiState.corruptCount + storedRatings.corruptNames.length,
   };
   const fileName = `Forcella-${formatLocalDate(createdAtMs)}.zip`;
   const isSaved = await files.saveArchive(fileName, async (append) => {
     const writer = createBackupWriter(append, createdAtMs);
     const context = { writer, reportWork: createProgressReporter(workBytes, options) };
-    const { routeCount, unreadableCount } = await writeRoutes(context, routes, photoSizesBytes);
-    await writePois(context, poiState.pois);
+    // Photos come first, since a route's record lists those that are in the archive.
+    const photoNames = await writePhotos(context, dependencies, photoSizesBytes.keys());
+    const { routeCount, unreadableCount } = await writeRoutes(
+      context,
+      routes,
+      summaries,
+      photoNames,
+    );
+    const tourCount = (await listStoredIds(storage, TOUR_SUMMARIES_PREFIX)).size;
     const tourIds = await writeTours(context, tours);
-    await writePhotos(context, photos, photoSizesBytes);
+    await writePois(context, poiState.pois);
     await writer.addJson(MANIFEST_PATH, manifestSchema, {
       version: BACKUP_VERSION,
       createdAtMs,
@@ -212,6 +246,7 @@ export async function saveBackup(
     });
     await writer.closeArchive();
     result.routeCount = routeCount;
+    result.photoCount = photoNames.size;
     result.unreadableCount += unreadableCount + tourCount - tourIds.length;
     await waitUntilVisible(visibility);
   });
