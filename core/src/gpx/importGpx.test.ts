@@ -191,6 +191,13 @@ describe('waypoints', () => {
     expect(importWaypoint(`<desc><![CDATA[${html}]]></desc>`).note).toBe('Open daily\n20€\nCash');
   });
 
+  it.each([
+    '<section>Open</section><figure><figcaption><mark>Cash</mark></figcaption></figure>',
+    '<p class=MsoNormal>Open<o:p></o:p></p><p class=MsoNormal>Cash<o:p></o:p></p>',
+  ])('removes the tags of HTML5 and of Word from %s', (html) => {
+    expect(importWaypoint(`<desc><![CDATA[${html}]]></desc>`).note).toBe('Open\nCash');
+  });
+
   it.each(['Open<br>Cash', 'Open<br/>Cash', 'Open<br></br>Cash', '<p>Open</p><p>Cash</p>'])(
     'keeps the lines of the unescaped HTML %s apart',
     (html) => expect(importWaypoint(`<desc>${html}</desc>`).note).toBe('Open\nCash'),

@@ -1,8 +1,9 @@
 import { decodeHTMLStrict } from 'entities/decode';
 
-const BLOCK_TAG_NAMES = 'blockquote|br|d[dlt]|div|h[1-6r]|li|[ou]l|p|pre|table|tr';
+const BLOCK_TAG_NAMES =
+  'article|aside|blockquote|br|caption|d[dlt]|div|figcaption|figure|footer|h[1-6r]|header|li|[ou]l|p|pre|section|table|tr';
 const INLINE_TAG_NAMES =
-  'a|b|big|body|center|code|em|font|head|html|i|iframe|img|meta|small|span|strong|su[bp]|t(?:body|foot|head)|u';
+  'a|abbr|b|big|body|center|cite|code|del|em|font|head|html|i|iframe|img|ins|mark|meta|o:p|small|span|strike|strong|su[bp]|t(?:body|foot|head)|u';
 
 /** Only known names count as tags, so that `<Start>` and `A <-> B` stay text. */
 function createTagSource(tagNames: string): string {
