@@ -1,6 +1,7 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
 import { launchOuting } from '@forcella/test/builders/runningOuting';
 import { flushPromises } from '@forcella/test/builders/stores';
+import { START_TIMESTAMP_MS } from '@forcella/test/fakes/fakeClock';
 import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
 
 // prettier-ignore
@@ -10,20 +11,24 @@ const FAILING_KEY_PATTERN = /recording\/.*\/(moments\/.*|points\/[3-9])$/;
 const listRecordingKeys = ({ services }) =>
   [...services.storage.entries.keys()].filter((key) => key.includes('recording/'));
 
-/** Records 600 m with a photo, and relaunches on a storage that fails to read some of it. */
-async function relaunchWithFailingReads() {
+/** Records 600 m with a photo. */
+async function recordWalk() {
   const first = await launchOuting();
   first.outing.startRecording('hiking');
   await first.walkPath(PATH);
   const { fileName } = await first.services.photos.addPhoto('camera');
   await first.recording.saveMoment({ note: 'Ibex', photoFileName: fileName });
+  return first;
+}
 
-  const services = createRelaunchedServices(first.services);
+/** Relaunches `killed` on a storage that fails to read the keys that match `keyPattern`. */
+async function relaunchWithFailingReads(keyPattern = FAILING_KEY_PATTERN, killed?) {
+  const services = createRelaunchedServices((killed ?? (await recordWalk())).services);
   const { getMany } = services.storage;
   const failingReads = jest
     .spyOn(services.storage, 'getMany')
     .mockImplementation((keys) =>
-      keys.some((key) => FAILING_KEY_PATTERN.test(key))
+      keys.some((key) => keyPattern.test(key))
         ? Promise.reject(new Error('disk I/O error'))
         : getMany(keys),
     );
@@ -63,6 +68,45 @@ describe('a recording that cannot be read in full at launch', () => {
     const relaunched = await app.relaunchApp();
     await expectWholeRoute(relaunched);
     expect([relaunched.getStatus(), listRecordingKeys(relaunched)]).toEqual(['idle', []]);
+  });
+});
+
+describe('a recording that is resumed while none of it can be read', () => {
+  async function resumeNextDay() {
+    const app = await relaunchWithFailingReads(/recording/);
+    app.services.clock.advanceTime(86_400_000);
+    app.outing.resumeRecording();
+    await app.walkPath(PATH);
+    return app;
+  }
+
+  it('is dated by its start when the reads work again at Save', async () => {
+    const app = await resumeNextDay();
+    app.restoreReads();
+    expect((await app.saveOuting()).createdAtMs).toBe(START_TIMESTAMP_MS);
+  });
+
+  it('is dated by its start once a later launch has completed its route', async () => {
+    const app = await resumeNextDay();
+    await app.saveOuting();
+    const { summaries } = (await app.relaunchApp()).routes.getState();
+    expect(summaries).toMatchObject([{ createdAtMs: START_TIMESTAMP_MS }]);
+  });
+});
+
+describe('a recording whose records are left over', () => {
+  it('is not resumed while its route is unreadable', async () => {
+    const saved = await relaunchWithFailingReads();
+    await saved.saveOuting();
+    const app = await relaunchWithFailingReads(/routes/, saved);
+    expect(app.getStatus()).toBe('idle');
+    await expectWholeRoute(await app.relaunchApp());
+  });
+
+  it('is not resumed after Discard while reads fail', async () => {
+    const discarded = await relaunchWithFailingReads();
+    await discarded.outing.discardOuting();
+    expect((await relaunchWithFailingReads(/recording/, discarded)).getStatus()).toBe('idle');
   });
 });
 

@@ -2,14 +2,15 @@ import { cutTrackAfter } from '@forcella/core/recording/cutTrack';
 import { locateMoments } from '@forcella/core/recording/momentPosition';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import type { RouteStore } from '../routes/routeStore';
-import type { RecordingRepository, StoredRecording } from './recordingRepository';
+import { findStartMs, type RecordingRepository, type StoredRecording } from './recordingRepository';
 
 /** Gives a route what could not be read when it was saved. Resolves to whether it now has it all. */
 async function completeRoute(
   routes: RouteStore,
-  { header: { id, destination, savedMomentIds }, points, moments }: StoredRecording,
+  { header, points, moments }: StoredRecording,
 ): Promise<boolean> {
-  if (!savedMomentIds) return true;
+  const { id, destination, savedMomentIds } = header;
+  if (!savedMomentIds) return routes.getState().summaries.some((summary) => summary.id === id);
   const result = await routes.getRoute(id);
   if (result.status !== 'found') return false;
   const route = result.value;
@@ -17,6 +18,7 @@ async function completeRoute(
   const isEditedInPlanner = route.waypoints.length > 0;
   await routes.saveRoute({
     ...route,
+    createdAtMs: findStartMs({ header, points }),
     track: isEditedInPlanner ? route.track : track,
     moments: [
       ...route.moments.filter((moment) => savedMomentIds.includes(moment.id)),
@@ -46,8 +48,7 @@ export async function findUnsavedRecording(
   let newest: StoredRecording | null = null;
   for (const id of await repository.listIds()) {
     const recording = await repository.readRecording(id);
-    const isSaved = routes.getState().summaries.some((summary) => summary.id === id);
-    if (!recording || isSaved)
+    if (!recording || (await repository.hasRoute(id)))
       await errorLog.runBestEffort('recording.cleanUp', () => removeResidualData(id, recording));
     else if (!newest || recording.header.startedAtMs > newest.header.startedAtMs)
       newest = recording;

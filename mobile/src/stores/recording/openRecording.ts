@@ -4,7 +4,7 @@ import { cutTrackAfter } from '@forcella/core/recording/cutTrack';
 import { createLiveTrack } from '@forcella/core/recording/liveTrack';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { createMomentList, type RecordingDependencies } from './momentList';
-import type { RecordingHeader, StoredRecording } from './recordingRepository';
+import { findStartMs, type RecordingHeader, type StoredRecording } from './recordingRepository';
 import type { RecordingSession } from './recordingTypes';
 import { createRecordingWriter } from './recordingWriter';
 
@@ -39,7 +39,7 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
   }
 
   function getSession(): RecordingSession {
-    const { id, origin, activity, name, startedAtMs, destination } = header;
+    const { id, origin, activity, name, destination } = header;
     const { statistics, speedMps, pointCount, finalPointCount } =
       track.getLiveStatistics(getFixAgeSec());
     statistics.distanceM = maxDistanceM = Math.max(maxDistanceM, statistics.distanceM);
@@ -50,7 +50,7 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
       origin,
       activity,
       name,
-      startedAtMs,
+      startedAtMs: findStartMs({ header, points: track.points }) ?? clock.getTimestampMs(),
       speedMps,
       statistics: cutWay?.statistics ?? statistics,
       pointCount: cutWay?.track.length ?? pointCount,

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { momentSchema } from '../../storage/momentSchema';
 import { storedTrackSchema } from '../../storage/trackCodec';
+import { getSummaryKey } from '../routes/routeDocuments';
 
 /** Documents are `recording/{id}/header`, `.../points/{blockIndex}` and `.../moments/{momentId}`. */
 export const RECORDING_PREFIX = 'recording/';
@@ -14,6 +15,7 @@ const headerSchema = z.object({
   origin: z.enum(['user', 'guidance']),
   activity: z.enum(ACTIVITIES),
   name: z.string().optional(),
+  /** 0 in the replacement of an unreadable header. The first point then gives the start. */
   startedAtMs: z.number(),
   /** `timestampMs` is that of the point at which guidance arrived. */
   destination: z.object({ timestampMs: z.number(), isEnd: z.boolean() }).optional(),
@@ -43,6 +45,10 @@ export interface StoredRecording {
   /** `null` for a recording of which nothing is stored yet. */
   blockCount: number | null;
   isIncomplete: boolean;
+}
+
+export function findStartMs({ header, points }: Pick<StoredRecording, 'header' | 'points'>) {
+  return header.startedAtMs || points.at(0)?.timestampMs;
 }
 
 export type RecordingRepository = ReturnType<typeof createRecordingRepository>;
@@ -80,24 +86,25 @@ export function createRecordingRepository(storage: DocumentStorage) {
   const readMoments = (id: string) => storage.readAll(getMomentsPrefix(id), recordedMomentSchema);
 
   async function readRecording(id: string): Promise<StoredRecording | null> {
-    const header = await storage.readDocument(getHeaderKey(id));
-    if (header.status === 'missing') return null;
+    const headerKey = getHeaderKey(id);
+    // The list decides, since a failing read cannot tell a removed header from a stored one.
+    if ((await storage.listNames(headerKey.name)).length === 0) return null;
+    const header = await storage.readDocument(headerKey);
     const blocks = await readBlocks(id);
     const moments = await readMoments(id);
-    const points = joinBlocks(blocks.documents);
     const blockNames = [...blocks.documents.map(({ name }) => name), ...blocks.corruptNames];
     return {
       header:
         header.status === 'found'
           ? header.value
-          : { id, origin: 'user', activity: 'hiking', startedAtMs: points.at(0)?.timestampMs ?? 0 },
-      points,
+          : { id, origin: 'user', activity: 'hiking', startedAtMs: 0 },
+      points: joinBlocks(blocks.documents),
       moments: moments.documents
         .map(({ value }) => value)
         .sort((first, second) => first.timestampMs - second.timestampMs),
       blockCount: blockNames.reduce((count, name) => Math.max(count, parseBlockIndex(name) + 1), 0),
       isIncomplete:
-        header.status === 'corrupt' || blocks.corruptNames.length + moments.corruptNames.length > 0,
+        header.status !== 'found' || blocks.corruptNames.length + moments.corruptNames.length > 0,
     };
   }
 
@@ -111,6 +118,11 @@ export function createRecordingRepository(storage: DocumentStorage) {
     readRecording,
     readMoments,
     removeContent,
+    /** Whether it was saved, even if that route is unreadable. */
+    hasRoute: async (id: string) => {
+      const { name } = getSummaryKey(id);
+      return (await storage.listNames(name)).includes(name);
+    },
     listIds: async () => [
       ...new Set((await storage.listNames(RECORDING_PREFIX)).map((name) => name.split('/')[1])),
     ],

@@ -29,7 +29,7 @@ export interface RouteStore extends Observable<RouteState> {
   getRoute: (id: string) => Promise<ReadResult<StoredRoute>>;
   /** Decodes no track. A missing or corrupt route has no moments. */
   getMoments: (routeId: string) => Promise<Moment[]>;
-  /** Adds a route, or replaces the one with `input.id`, keeping omitted moments and tour id. */
+  /** Adds a route, or replaces the one with `input.id`, keeping omitted moments, date and tour id. */
   saveRoute: (input: RouteInput) => Promise<RouteSummary>;
   updateRoute: (id: string, changes: RouteChanges) => Promise<void>;
   /** Does nothing when `route` was deleted or got another track after it was read. */
@@ -56,7 +56,6 @@ function createNextRevision(summary: StoredSummary, previous: StoredSummary): St
     ...summary,
     sourceTourId: summary.sourceTourId ?? previous.sourceTourId,
     isVisibleOnMap: previous.isVisibleOnMap,
-    createdAtMs: previous.createdAtMs,
     // Readers cache a route by this value, so it grows even when the clock is set back.
     updatedAtMs: Math.max(summary.updatedAtMs, previous.updatedAtMs + 1),
     contentRevision: previous.contentRevision + 1,
@@ -106,8 +105,9 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     const id = input.id ?? createId();
     const previous = summaryById.get(id);
     const moments = input.moments ?? (previous && (await repository.requireMoments(previous)));
+    const createdAtMs = input.createdAtMs ?? previous?.createdAtMs;
     const route = await runInSlices(
-      prepareRoute({ ...input, id, moments }, clock.getTimestampMs()),
+      prepareRoute({ ...input, id, moments, createdAtMs }, clock.getTimestampMs()),
     );
     const summary = previous ? createNextRevision(route.summary, previous) : route.summary;
     await repository.writeRoute({ ...route, summary }, previous);
