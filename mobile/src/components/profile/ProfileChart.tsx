@@ -20,7 +20,8 @@ interface ProfileChartProps {
   profile: ElevationProfile | null;
   /** Height of the plot, without its labels. */
   height?: number;
-  hasLabels?: boolean;
+  /** `compact` has no row below the plot, and shows the lowest elevation beside the highest. */
+  labels?: 'full' | 'compact' | 'none';
   /** The user's position. The part before it is gray. */
   progressM?: number;
   /** Distances along the track to mark, such as those of moments. */
@@ -36,7 +37,7 @@ interface ProfileChartProps {
 export function ProfileChart({
   profile,
   height = 96,
-  hasLabels = true,
+  labels = 'full',
   onCursorChange,
   ...plotProps
 }: ProfileChartProps) {
@@ -61,9 +62,14 @@ export function ProfileChart({
 
   return (
     <View accessible role="img" aria-label={t('common.elevationProfile', { lowest, highest })}>
-      {hasLabels && (
+      {labels !== 'none' && (
         <Row style={styles.labels}>
-          <ElevationLabel icon={mdiArrowCollapseUp} text={highest} />
+          <Row>
+            <ElevationLabel icon={mdiArrowCollapseUp} text={highest} />
+            {labels === 'compact' && !cursor && (
+              <ElevationLabel icon={mdiArrowCollapseDown} text={lowest} />
+            )}
+          </Row>
           {cursor && (
             <AppText variant="caption">{`${formatDistance(cursor.distanceM)} · ${cursor.isUnknown ? '–' : formatElevation(cursor.elevationM)}`}</AppText>
           )}
@@ -80,7 +86,7 @@ export function ProfileChart({
           <ProfilePlot profile={profile} width={width} height={height} {...plotProps} />
         )}
       </View>
-      {hasLabels && (
+      {labels === 'full' && (
         <Row style={styles.labels}>
           <ElevationLabel icon={mdiArrowCollapseDown} text={lowest} />
           <AppText variant="caption" color="textMuted">

@@ -72,6 +72,7 @@ export function PlanStatistics({ summary, analysis, cursor, onCursorChange }: Pl
         coloredRanges={analysis.coloredRanges}
         selectedRanges={analysis.selectedRanges}
         height={CHART_HEIGHT_DP}
+        labels={isNarrow ? 'compact' : 'full'}
         cursor={cursor}
         onCursorChange={onCursorChange}
       />

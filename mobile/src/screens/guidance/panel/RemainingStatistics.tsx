@@ -54,7 +54,7 @@ export function RemainingStatistics({ guidance }: { guidance: ActiveGuidance }) 
                 profile={profile}
                 progressM={distanceAlongM}
                 height={CHART_HEIGHT}
-                hasLabels={false}
+                labels="none"
               />
             ) : (
               <ProgressBar
