@@ -1,6 +1,7 @@
 import { createGpxRoute, createGpxText } from '@forcella/test/builders/gpx';
 import { ORIGIN } from '@forcella/test/builders/track';
 import { phone } from '../jest/nativeModules';
+import { getContentKey, getSummaryKey } from '../src/stores/routes/routeDocuments';
 import { launchApp, PURCHASE, writeExternalFile } from './support/launchApp';
 import { openRoute, PLACES, readSharedGpx, requestTrack } from './support/scenarios';
 
@@ -151,5 +152,35 @@ describe("a route's analysis", () => {
     phone.purchase = PURCHASE;
     await app.tap(/^Buy/);
     expect(app.getText()).toMatch(/^Over 30°/m);
+  });
+});
+
+describe('corrupt data', () => {
+  async function openCorruptList(getKey) {
+    const app = await launchApp();
+    await app.addRoute({ name: 'Alp' });
+    phone.storage.set(`document/${getKey(app.getRoutes()[0]).name}`, '{');
+    await app.relaunchApp();
+    await app.tap('My Routes');
+    return app;
+  }
+
+  it('is reported in an otherwise empty list', async () => {
+    const app = await openCorruptList(({ id }) => getSummaryKey(id));
+    expect(app.getText()).toContain('1 entry is damaged');
+  });
+
+  it('is reported in a list with other routes', async () => {
+    const app = await openCorruptList(({ id }) => getSummaryKey(id));
+    await app.addRoute({ name: 'Brook' });
+    expect(app.getText()).toContain('1 entry is damaged');
+  });
+
+  it("can be deleted on its route's page", async () => {
+    const app = await openCorruptList(getContentKey);
+    await app.tap(/^Alp/);
+    expect(app.getText()).toContain('This route cannot be opened');
+    await app.tap('Delete', 'Delete');
+    expect(app.getText()).toContain('No routes yet');
   });
 });

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { POI_CATEGORIES } from '@forcella/core/model/poi';
+import { getContentKey, getSummaryKey } from '@forcella/mobile/src/stores/routes/routeDocuments';
 import { createGpxText, createGpxWaypoint } from '@forcella/test/builders/gpx';
 import { readSampleTrack } from '../../sample-region/readSampleTrack';
 import { SAMPLE_FILES } from '../../sample-region/sampleFiles';
@@ -98,16 +99,28 @@ async function capturePois({ phone, t, captureScreenshot }: SceneContext): Promi
   await captureScreenshot('export');
 }
 
-async function captureSlowImportAndCorruption({
+async function captureCorruption({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
+  const contentNames = (await phone.getRoutes()).map((summary) => getContentKey(summary).name);
+  for (const name of [getSummaryKey('corrupt').name, ...contentNames]) {
+    await phone.page.evaluate(
+      (key) => window.forcella.services.storage.setItem(key, '{'),
+      `document/${name}`,
+    );
+  }
+  await phone.relaunchApp();
+  await phone.tap(t('common.tabs.myRoutes'));
+  await captureScreenshot('my-routes-corrupt');
+  await phone.tap(/^Evening ride/);
+  await phone.waitForText(t('routes.detail.corrupt'));
+  await captureScreenshot('route-corrupt');
+  await phone.tap(t('common.back'));
+}
+
+async function captureSearchAndSlowImport({
   phone,
   t,
   captureScreenshot,
 }: SceneContext): Promise<void> {
-  await phone.page.evaluate(() =>
-    window.forcella.services.storage.setItem('document/routes/summaries/corrupt', '{'),
-  );
-  await phone.relaunchApp();
-  await phone.tap(t('common.tabs.myRoutes'));
   await phone.fillField(t('routes.search'), 'Matterhorn');
   await captureScreenshot('my-routes-no-match');
   await phone.page.evaluate(
@@ -127,6 +140,7 @@ export const scene: Scene = {
     await captureRouteDetail(context);
     await captureRouteList(context);
     await capturePois(context);
-    await captureSlowImportAndCorruption(context);
+    await captureCorruption(context);
+    await captureSearchAndSlowImport(context);
   },
 };

@@ -56,12 +56,17 @@ export function MyRoutesScreen() {
           value={tab}
           onChange={setTab}
         />
-        {corruptCount > 0 && (
-          <Notice tone="warning" message={t('routes.corruptItems', { count: corruptCount })} />
-        )}
       </View>
       {isLoaded ? (
-        <List queryControl={queryControl} onImport={pickFiles.runAction} />
+        <List
+          queryControl={queryControl}
+          onImport={pickFiles.runAction}
+          notice={
+            corruptCount > 0 ? (
+              <Notice tone="warning" message={t('routes.corruptItems', { count: corruptCount })} />
+            ) : null
+          }
+        />
       ) : (
         <EmptyState icon={mdiAlertOutline} title={t('routes.loadFailed')}>
           <Button
@@ -76,4 +81,4 @@ export function MyRoutesScreen() {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.md, gap: SPACING.sm } });
+const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.md } });

@@ -17,7 +17,7 @@ import { PoiBadge } from './PoiBadge';
 import { PoiMenu } from './PoiMenu';
 import { type LibraryListProps, SearchableList } from './SearchableList';
 
-export function PoiList({ queryControl, onImport }: LibraryListProps) {
+export function PoiList({ queryControl, notice, onImport }: LibraryListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pois } = useStoreState(useStores().pois);
@@ -42,6 +42,7 @@ export function PoiList({ queryControl, onImport }: LibraryListProps) {
           label={t('routes.import.action')}
           onPress={onImport}
         />
+        {notice}
       </EmptyState>
     );
   }
@@ -49,6 +50,7 @@ export function PoiList({ queryControl, onImport }: LibraryListProps) {
     <>
       <SearchableList
         {...queryControl}
+        notice={notice}
         items={pois}
         defineList={definePoiList}
         renderItem={(poi) => <PoiListItem poi={poi} onMenuOpened={setMenuPoiId} />}

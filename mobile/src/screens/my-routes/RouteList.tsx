@@ -22,7 +22,7 @@ import { defineRouteList } from './listDefinitions';
 import { RouteMenu } from './RouteMenu';
 import { type LibraryListProps, SearchableList } from './SearchableList';
 
-export function RouteList({ queryControl, onImport }: LibraryListProps) {
+export function RouteList({ queryControl, notice, onImport }: LibraryListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { summaries } = useStoreState(useStores().routes);
@@ -39,6 +39,7 @@ export function RouteList({ queryControl, onImport }: LibraryListProps) {
           label={t('routes.plan')}
           onPress={() => navigation.navigate('Planner')}
         />
+        {notice}
       </EmptyState>
     );
   }
@@ -46,6 +47,7 @@ export function RouteList({ queryControl, onImport }: LibraryListProps) {
     <>
       <SearchableList
         {...queryControl}
+        notice={notice}
         items={summaries}
         defineList={defineRouteList}
         renderItem={(summary) => <RouteListItem summary={summary} onMenuOpened={setMenuRouteId} />}

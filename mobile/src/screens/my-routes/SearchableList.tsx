@@ -23,10 +23,12 @@ import type { QueryControl } from './useLibraryTabs';
 
 export interface LibraryListProps {
   queryControl: QueryControl;
+  /** Scrolls with the content, so that it does not take the rows' space on a small screen. */
+  notice: ReactElement | null;
   onImport: () => void;
 }
 
-interface SearchableListProps<Item> extends QueryControl {
+interface SearchableListProps<Item> extends QueryControl, Pick<LibraryListProps, 'notice'> {
   items: readonly Item[];
   defineList: (t: TFunction) => ListDefinition<NoInfer<Item>>;
   renderItem: (item: Item) => ReactElement;
@@ -37,6 +39,7 @@ export function SearchableList<Item extends ListItem>({
   defineList,
   query,
   updateQuery,
+  notice,
   renderItem,
 }: SearchableListProps<Item>) {
   const { t } = useTranslation();
@@ -84,12 +87,14 @@ export function SearchableList<Item extends ListItem>({
             label={t('routes.filter.reset')}
             onPress={() => updateQuery(UNFILTERED_QUERY)}
           />
+          {notice}
         </EmptyState>
       ) : (
         <FlatList
           // Another order or filter starts at the top.
           key={JSON.stringify([deferredQuery.sortOrderId, deferredQuery.valueByFilterId])}
           data={matches}
+          ListHeaderComponent={notice}
           renderItem={({ item }) => renderItem(item)}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

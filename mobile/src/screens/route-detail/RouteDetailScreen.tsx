@@ -15,6 +15,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useStartGuidance } from '../../hooks/useStartGuidance';
 import { LineDetail } from '../line-detail/LineDetail';
 import type { StackRouteProps } from '../screenParams';
+import { CorruptRoute } from './CorruptRoute';
 import { RouteActions } from './RouteActions';
 import { TurnPointNotice } from './TurnPointNotice';
 import { useStoredRoute } from './useStoredRoute';
@@ -23,16 +24,13 @@ export function RouteDetailScreen({ route: { params } }: StackRouteProps<'RouteD
   const { t } = useTranslation();
   const result = useStoredRoute(params.routeId);
   if (result?.status === 'found') return <RouteDetail route={result.value} />;
+  if (result?.status === 'corrupt') return <CorruptRoute routeId={params.routeId} />;
   return (
     <StackScreen title={t('routes.detail.title')}>
       {result === null ? (
         <LoadingState />
       ) : (
-        <EmptyState
-          icon={mdiAlertOutline}
-          title={t(`routes.detail.${result.status}`)}
-          message={result.status === 'corrupt' ? t('routes.detail.corruptHint') : undefined}
-        />
+        <EmptyState icon={mdiAlertOutline} title={t('routes.detail.missing')} />
       )}
     </StackScreen>
   );
