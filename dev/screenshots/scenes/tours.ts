@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from '../scene';
+import { serveSuggestedTour } from '../serveSuggestedTour';
 
 async function captureMap({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.tap(t('tours.list.showMap'));
@@ -61,6 +62,21 @@ async function captureFailures({ phone, t, captureScreenshot }: SceneContext): P
   await captureScreenshot('tours-failed');
 }
 
+async function captureSuggestion({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
+  await serveSuggestedTour(phone.page);
+  await phone.relaunchApp();
+  await phone.tap(t('common.tabs.tours'));
+  await phone.waitForText(t('tours.list.suggested'));
+  await captureScreenshot('tours-suggested-list');
+  await phone.tap(new RegExp(t('tours.list.suggested')));
+  await phone.waitForText(t('tours.source.suggested'));
+  await captureScreenshot('tours-suggested');
+  await phone.getText(t('tours.detail.description')).evaluate((title) => title.scrollIntoView());
+  await captureScreenshot('tours-suggested-description');
+  await phone.getText(t('tours.rating.privacyHint')).scrollIntoViewIfNeeded();
+  await captureScreenshot('tours-suggested-rating');
+}
+
 async function waitForList({ phone }: SceneContext): Promise<void> {
   await phone.page.waitForFunction(
     () => window.forcella.stores.tours.search.getState().status === 'loaded',
@@ -81,5 +97,6 @@ export const scene: Scene = {
     await captureDetail(context);
     await openList(context);
     await captureFailures(context);
+    await captureSuggestion(context);
   },
 };

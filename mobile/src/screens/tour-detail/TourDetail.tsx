@@ -20,6 +20,7 @@ import { useStartGuidance } from '../../hooks/useStartGuidance';
 import { formatTourDescription } from '../../i18n/tourDescriptionText';
 import { LineDetail } from '../line-detail/LineDetail';
 import { ShadowPlannerRow } from '../line-detail/ShadowPlannerRow';
+import { DescriptionParagraph } from './DescriptionParagraph';
 import { RatingSection } from './RatingSection';
 import { TourActionList } from './TourActionList';
 import { useDownloadAction } from './useTourActions';
@@ -62,7 +63,7 @@ function DescriptionSection({ tour }: { tour: Tour }) {
   return (
     <Section title={t('tours.detail.description')}>
       {description.split(/\n\s*\n/).map((paragraph, index) => (
-        <AppText key={index}>{paragraph}</AppText>
+        <DescriptionParagraph key={index} text={paragraph} />
       ))}
       {attribution !== undefined && (
         <AppText variant="caption" color="textMuted">
