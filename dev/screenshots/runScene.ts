@@ -38,15 +38,14 @@ export async function runScene(
   scene: Scene,
   { browser, previewUrl, variant, outputDirectory }: SceneRun,
 ): Promise<string[]> {
-  const { fontScale, ...phoneOptions } = variant;
+  const { fontScale, ...phoneOptions } = { ...variant, ...scene.phoneOptions };
   const phone = await openPhone(browser, previewUrl, {
     isMapDrawn: false,
     ...phoneOptions,
-    ...scene.phoneOptions,
   });
   const settings = createObservable({ locale: 'system', units: 'metric' } as const);
   const { t } = createLocalizationStore(settings, {
-    getLanguageTags: () => [variant.locale],
+    getLanguageTags: () => [phoneOptions.locale],
   }).getState();
   const problems: string[] = [];
 

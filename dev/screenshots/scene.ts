@@ -4,7 +4,7 @@ import type { Phone } from '../browser/phoneDriver';
 
 export interface SceneContext {
   phone: Phone;
-  /** Translates into the language of the current variant. */
+  /** Translates into the language of the current variant, or of `phoneOptions.locale`. */
   t: TFunction;
   /** Waits for the maps, saves a screenshot and checks the screen's accessibility. */
   captureScreenshot: (name: string) => Promise<void>;

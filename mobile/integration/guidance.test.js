@@ -2,7 +2,7 @@ import { getSunTimes } from '@forcella/core/terrain/sun';
 import { createRouteWalker } from '@forcella/dev/browser/routeWalker';
 import { createGpxRoute, createGpxText } from '@forcella/test/builders/gpx';
 import records from '@forcella/test/fixtures/storage-version-1.json';
-import { fireEvent } from '@testing-library/react-native/pure';
+import { fireEvent, screen } from '@testing-library/react-native/pure';
 import { Linking } from 'react-native';
 import { LOCATION_PERMISSIONS, phone } from '../jest/nativeModules';
 import { MAP_COLORS } from '../src/styles/theme';
@@ -96,6 +96,13 @@ it('grays the position dot when the signal is lost', async () => {
   app.setSignal(false);
   await app.holdPosition(40);
   expect(getDotColor()).toBe(MAP_COLORS.walked);
+});
+
+it('tells a screen reader that the arrival is tomorrow', async () => {
+  jest.setSystemTime(Date.parse('2027-07-10T23:55'));
+  const { walker } = await startGuidance();
+  await walker.walkTo(20);
+  expect(screen.getByLabelText(/^Arrival: tomorrow at 0:\d\d$/)).toBeTruthy();
 });
 
 describe('the sunset warning', () => {

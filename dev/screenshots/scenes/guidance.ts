@@ -42,8 +42,15 @@ async function captureWarnings(
   { phone, t, captureScreenshot }: SceneContext,
   walker: RouteWalker,
 ): Promise<void> {
+  await phone.page.evaluate(
+    `forcella.services.speech.speakText = () => Promise.reject(new Error('No voice is installed'))`,
+  );
   await walker.walkTo(2000);
+  await phone.waitForText(t('guidance.warning.speech'));
+  await captureScreenshot('voice-missing');
   await walker.leaveRoute();
+  await captureScreenshot('voice-missing-off-route');
+  await phone.tap(t('common.ok'));
   await captureScreenshot('off-route');
   await walker.returnToRoute();
   await walker.walkTo(2600);

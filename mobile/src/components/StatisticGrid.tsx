@@ -1,10 +1,13 @@
 import { StyleSheet, Text, View } from 'react-native';
+import { SPACING } from '../styles/theme';
 import { AppText } from './AppText';
 
 interface Statistic {
   label: string;
   /** A formatted quantity, such as `8.2 km`. Its units are set smaller than its numbers. */
   value: string;
+  /** Replaces `value` for a screen reader. */
+  spokenValue?: string;
 }
 
 interface StatisticGridProps {
@@ -16,13 +19,13 @@ interface StatisticGridProps {
 /** Large statistics with their labels, spread over one line, or over more when they do not fit. */
 export function StatisticGrid({ items, isFixedSize }: StatisticGridProps) {
   return (
-    <View style={styles.grid}>
-      {items.map(({ label, value }) => (
+    <View style={[styles.grid, isFixedSize && styles.denseGrid]}>
+      {items.map(({ label, value, spokenValue = value }) => (
         <View
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${value}`}
+          aria-label={`${label}: ${spokenValue}`}
           style={[
             styles.item,
             items.length === 4 && styles.halfWidth,
@@ -39,8 +42,8 @@ export function StatisticGrid({ items, isFixedSize }: StatisticGridProps) {
   );
 }
 
-/** Matches a unit or a day offset (`+1`), with the no-break space that the formatter puts before it. */
-const UNIT_PATTERN = /([\u00a0\u202f](?:\+\d+|[^\d\s]+))/;
+/** Matches a unit, AM, PM or a day offset (`+1`), with the no-break space that precedes it. */
+const UNIT_PATTERN = /(\u00a0(?:\+\d+|[^\d\s]+))/;
 
 interface StatisticValueProps {
   value: string;
@@ -72,6 +75,7 @@ export function StatisticValue({ value, isFixedSize, isSecondary }: StatisticVal
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  denseGrid: { columnGap: SPACING.sm },
   // `minWidth` prevents a layout shift when a live value changes in length.
   item: { justifyContent: 'space-between', flexGrow: 1, minWidth: '25%' },
   halfWidth: { flexGrow: 0, minWidth: '40%' },

@@ -34,6 +34,11 @@ it.each([
   expect(normalizeSpaces(text)).toBe(expected);
 });
 
+it('joins PM to its time with a no-break space', () => {
+  const { formatTime } = createFormatter('en-US', 'imperial');
+  expect(formatTime(Date.parse('2027-07-01T14:30'))).toBe('2:30\u00a0PM');
+});
+
 it('formats an elapsed time with padded minutes and seconds', () => {
   expect(createFormatter('en-GB', 'metric').formatStopwatch(3909.7)).toBe('1:05:09');
 });

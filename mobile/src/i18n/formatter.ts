@@ -61,6 +61,11 @@ function getLocalDayIndex(timestampMs: number): number {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / (24 * 3_600_000);
 }
 
+/** Counts the local midnights from `fromMs` to `toMs`. */
+export function getDayOffset(fromMs: number, toMs: number): number {
+  return getLocalDayIndex(toMs) - getLocalDayIndex(fromMs);
+}
+
 export function createFormatter(locale: string, unitSystem: UnitSystem) {
   const units = UNITS[unitSystem];
   const getNumberFormat = memoizeFactory(
@@ -110,12 +115,14 @@ export function createFormatter(locale: string, unitSystem: UnitSystem) {
     return formatQuantity(sizeBytes / 1e9, 'GB', 1);
   }
 
-  const formatTime = (timestampMs: number) => getDateFormat('time').format(timestampMs);
+  // The space before AM or PM differs between ICU versions, and can be a breaking one.
+  const formatTime = (timestampMs: number) =>
+    getDateFormat('time').format(timestampMs).replace(/\s/g, NO_BREAK_SPACE);
 
   /** Formats the time `durationSec` after `nowMs`, as `14:30 +1` if it is on the next day. */
   function formatArrivalTime(nowMs: number, durationSec: number): string {
     const arrivalMs = nowMs + durationSec * 1000;
-    const dayCount = getLocalDayIndex(arrivalMs) - getLocalDayIndex(nowMs);
+    const dayCount = getDayOffset(nowMs, arrivalMs);
     return formatTime(arrivalMs) + (dayCount > 0 ? `${NO_BREAK_SPACE}+${dayCount}` : '');
   }
 

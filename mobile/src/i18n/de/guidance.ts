@@ -154,8 +154,7 @@ export const guidance: typeof english = {
     missingJunctions: 'Wegdaten fehlen. Ansagen können ausbleiben.',
     storage:
       'Dein Fortschritt lässt sich nicht speichern. Gib Speicher frei und lass die App laufen.',
-    speech:
-      'Die Sprachausgabe funktioniert nicht. Installiere in den Handy-Einstellungen eine deutsche Stimme.',
+    speech: 'Keine Ansagen. Installiere in den Handy-Einstellungen eine deutsche Stimme.',
     backgroundOff:
       'Der Standort im Hintergrund ist aus. Bei ausgeschaltetem Bildschirm pausiert die Navigation.',
     foregroundService:
@@ -164,6 +163,8 @@ export const guidance: typeof english = {
   figure: {
     remaining: 'Verbleibend',
     arrival: 'Ankunft',
+    laterDay_one: 'morgen um {{time}}',
+    laterDay_other: 'in {{count}} Tagen um {{time}}',
     timeLeft: 'noch {{duration}}',
     elapsed: 'Unterwegs',
     progress: 'Fortschritt auf der Route',

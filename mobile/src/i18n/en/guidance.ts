@@ -149,8 +149,7 @@ export const guidance = {
     unknownSlopes: 'Terrain data is missing, so steep slopes may not be announced.',
     missingJunctions: 'Path data could not be loaded, so some forks may not be announced.',
     storage: 'Your progress cannot be saved. Free up storage and keep the app running.',
-    speech:
-      'The voice is not working. Install an English voice in your phone’s text-to-speech settings.',
+    speech: 'Nothing can be spoken. Install an English voice in your phone’s speech settings.',
     backgroundOff:
       'Background location is off in Settings, so navigation pauses with the screen off.',
     foregroundService: 'Forcella cannot run with the screen off right now. Keep the screen on.',
@@ -158,6 +157,8 @@ export const guidance = {
   figure: {
     remaining: 'Remaining',
     arrival: 'Arrival',
+    laterDay_one: 'tomorrow at {{time}}',
+    laterDay_other: 'in {{count}} days at {{time}}',
     timeLeft: '{{duration}} to go',
     elapsed: 'Elapsed',
     progress: 'Progress along the route',

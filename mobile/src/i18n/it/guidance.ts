@@ -162,6 +162,8 @@ export const guidance: typeof english = {
   figure: {
     remaining: 'Mancano',
     arrival: 'Arrivo',
+    laterDay_one: 'domani, ore {{time}}',
+    laterDay_other: 'tra {{count}} giorni, ore {{time}}',
     timeLeft: 'ancora {{duration}}',
     elapsed: 'Trascorso',
     progress: 'Avanzamento sul percorso',

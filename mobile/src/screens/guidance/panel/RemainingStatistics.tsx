@@ -11,7 +11,7 @@ import { Row } from '../../../components/Row';
 import { StatisticGrid } from '../../../components/StatisticGrid';
 import { useServices } from '../../../context/AppContext';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { markAsMinimum } from '../../../i18n/statisticText';
+import { formatSpokenArrivalTime, markAsMinimum } from '../../../i18n/statisticText';
 import type { ActiveGuidance } from '../../../stores/guidance/guidanceState';
 import { useIsCompact } from '../useIsCompact';
 import { NextMilestone } from './NextMilestone';
@@ -21,7 +21,8 @@ const CHART_HEIGHT = 36;
 export function RemainingStatistics({ guidance }: { guidance: ActiveGuidance }) {
   const { t } = useTranslation();
   const nowMs = useServices().clock.getTimestampMs();
-  const { formatArrivalTime, formatDistance, formatDuration, formatElevation } = useFormatter();
+  const formatter = useFormatter();
+  const { formatArrivalTime, formatDistance, formatDuration, formatElevation } = formatter;
   const isCompact = useIsCompact();
   const { track, totalDistanceM } = guidance.route.routeIndex;
   const profile = useMemo(() => createElevationProfile(track), [track]);
@@ -32,7 +33,14 @@ export function RemainingStatistics({ guidance }: { guidance: ActiveGuidance }) 
   const coverage = basis === 'straightLine' ? 'partial' : elevationCoverage;
   const distance = markAsMinimum(formatDistance(distanceM), distanceCoverage);
   const ascent = markAsMinimum(formatElevation(ascentM), coverage);
-  const arrival = markAsMinimum(formatArrivalTime(nowMs, durationSec), coverage);
+  const arrival = {
+    label: t('guidance.figure.arrival'),
+    value: markAsMinimum(formatArrivalTime(nowMs, durationSec), coverage),
+    spokenValue: markAsMinimum(
+      formatSpokenArrivalTime({ t, formatter }, nowMs, durationSec),
+      coverage,
+    ),
+  };
   const timeLeft = markAsMinimum(formatDuration(durationSec), coverage);
   return (
     <>
@@ -41,9 +49,7 @@ export function RemainingStatistics({ guidance }: { guidance: ActiveGuidance }) 
         items={[
           { label: t('guidance.figure.remaining'), value: distance },
           ...(profile ? [{ label: t('common.ascent'), value: ascent }] : []),
-          ...(basis === 'routeOnly'
-            ? []
-            : [{ label: t('guidance.figure.arrival'), value: arrival }]),
+          ...(basis === 'routeOnly' ? [] : [arrival]),
         ]}
       />
       {!isCompact && (
