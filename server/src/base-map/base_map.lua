@@ -83,8 +83,7 @@ end
 local function process_area(object, build_geometry)
   local tags = object.tags
   local kind = map_areas.get_kind(tags)
-  local is_building = map_areas.is_building(tags)
-  if not (kind or is_building or map_points.describe_point(tags)) then return end
+  if not (kind or map_points.describe_point(tags)) then return end
 
   local geometry = build_geometry(object):transform(3857)
   if geometry:is_null() then
@@ -98,9 +97,7 @@ local function process_area(object, build_geometry)
   for polygon in geometry:geometries() do
     local size = polygon:area()
     total_size = total_size + size
-    if is_building then
-      insert_feature(buildings, { min_zoom = map_areas.get_building_zoom(size) }, polygon)
-    elseif kind then
+    if kind and not map_areas.is_building(tags) then
       insert_feature(areas, { kind = kind, min_zoom = map_areas.get_fill_zoom(size) }, polygon)
     end
   end
@@ -145,10 +142,27 @@ local function process_relation(object)
   end
 end
 
-return {
+local function insert_building(polygon)
+  buildings:insert({ min_zoom = map_areas.get_building_zoom(polygon:area()), geom = polygon })
+end
+
+-- Most objects are buildings, so they have a module of their own, which evaluates no other rule.
+local building_module = { filters = { { { 'building' } } } }
+
+function building_module.process_way(object)
+  if not object.is_closed or not map_areas.is_building(object.tags) then return end
+  insert_building(object:as_polygon():transform(3857))
+end
+
+function building_module.process_relation(object)
+  if object.tags.type ~= 'multipolygon' or not map_areas.is_building(object.tags) then return end
+  for polygon in object:as_multipolygon():transform(3857):geometries() do insert_building(polygon) end
+end
+
+return building_module, {
   filters = {
     map_areas.FILTER, map_lines.FILTER, map_points.FILTER, map_wayside.FILTER, map_winter.SANCTUARY_FILTER,
-    { { 'building' }, { 'piste:type' }, { 'admin_level', { ['2'] = true } } },
+    { { 'piste:type' }, { 'admin_level', { ['2'] = true } } },
   },
   process_node = process_node,
   process_way = process_way,

@@ -5,14 +5,14 @@
 CREATE TEMPORARY TABLE faces AS
 SELECT area.ctid AS row_id, face.path, kind, min_zoom, face.geom
 FROM map_truncated_areas area,
-  ST_Boundary(ST_ConvexHull(area.geom)) hull,
+  ST_ConvexHull(area.geom) hull,
   LATERAL (
     -- The lines end just outside the hull, so that rounding cannot leave a gap.
     SELECT array_agg(ST_ShortestLine(open_end.geom, outer_hull)) AS lines
     FROM ST_Dump(ST_Boundary(area.geom)) open_end,
-      ST_Boundary(ST_Buffer(ST_ConvexHull(area.geom), 1, 1)) outer_hull
+      ST_Boundary(ST_Buffer(hull, 1, 1)) outer_hull
   ) closing,
-  LATERAL (SELECT ST_Union(closing.lines || ARRAY[hull, area.geom]) AS lines) noded,
+  LATERAL (SELECT ST_Union(closing.lines || ARRAY[ST_Boundary(hull), area.geom]) AS lines) noded,
   ST_Dump(ST_Polygonize(ARRAY[noded.lines])) face
 WHERE ST_NumInteriorRings(face.geom) >= 3;
 

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { ImportInput, ImportStep } from './importStep';
@@ -18,7 +19,7 @@ export async function computeFingerprint(
     hash.update(JSON.stringify([path, size, mtimeMs]));
   }
   for (const path of (await readdir(SOURCE_DIRECTORY, { recursive: true })).sort()) {
-    if (SOURCE_FILE_PATTERN.test(path)) hash.update(await readFile(join(SOURCE_DIRECTORY, path)));
+    if (SOURCE_FILE_PATTERN.test(path)) hash.update(readFileSync(join(SOURCE_DIRECTORY, path)));
   }
   return hash.digest('hex');
 }

@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { STOP_ON_DISCONNECT_OPTION } from '../database/database';
+import { STOP_ON_DISCONNECT_OPTION, type Queryable } from '../database/database';
 import type { ImportContext } from './importStep';
 import { chooseNodeStorage } from './nodeStorage';
 import { runTool } from './runTool';
@@ -23,6 +23,14 @@ export async function getStorageArguments({ osmPath, schema, directory }: Import
   }[kind];
 }
 
+/** LZ4 compresses large geometries several times faster than the default, but a server can lack it. */
+async function getCompressionOption(database: Queryable): Promise<string> {
+  const { rowCount } = await database.query(
+    `SELECT FROM pg_settings WHERE name = 'default_toast_compression' AND 'lz4' = ANY (enumvals)`,
+  );
+  return rowCount ? '-c default_toast_compression=lz4' : '';
+}
+
 /** Moves the password to the environment, because other users can read a command line. */
 function splitPassword(databaseUrl: string): { url: string; environment: Record<string, string> } {
   const url = URL.parse(databaseUrl);
@@ -37,7 +45,7 @@ export async function runOsm2pgsql(
   luaModules: readonly URL[],
   storageArguments: readonly string[] = [],
 ): Promise<void> {
-  const { databaseUrl, schema, osmPath, reportProgress } = context;
+  const { database, databaseUrl, schema, osmPath, reportProgress } = context;
   if (luaModules.length === 0) return;
   const { url, environment } = splitPassword(databaseUrl);
   const commandArguments = [
@@ -48,11 +56,12 @@ export async function runOsm2pgsql(
     ...storageArguments,
     osmPath,
   ];
+  const compressionOption = await getCompressionOption(database);
   let lastReportMs = Date.now();
   await runTool('osm2pgsql', commandArguments, {
     environment: {
       ...environment,
-      PGOPTIONS: `${STOP_ON_DISCONNECT_OPTION} ${STATISTICS_OPTION}`,
+      PGOPTIONS: `${STOP_ON_DISCONNECT_OPTION} ${STATISTICS_OPTION} ${compressionOption}`,
       FORCELLA_SCHEMA: schema,
       FORCELLA_LUA_MODULES: luaModules.map((module) => fileURLToPath(module)).join('\n'),
     },

@@ -6,6 +6,7 @@ import type { Queryable } from '../database/database';
  */
 export async function sortTable(database: Queryable, table: string, column: string): Promise<void> {
   await database.query(`
+    SET LOCAL work_mem = '128MB';
     CREATE TABLE ${table} AS SELECT * FROM unsorted_${table} ORDER BY ${column};
     DROP TABLE unsorted_${table};
     CREATE INDEX ON ${table} USING gist (${column}) WITH (fillfactor = 100);
