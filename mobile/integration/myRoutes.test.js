@@ -184,3 +184,12 @@ describe('corrupt data', () => {
     expect(app.getText()).toContain('No routes yet');
   });
 });
+
+it('opens a route on Retry after a failed read', async () => {
+  const app = await openList();
+  jest.spyOn(app.stores.routes, 'getRoute').mockResolvedValue({ status: 'corrupt' });
+  await app.tap(/^Alp/);
+  app.stores.routes.getRoute.mockRestore();
+  await app.tap('Retry');
+  expect(app.listControls()).toContain('Navigate');
+});

@@ -74,7 +74,7 @@ export const routes: typeof english = {
     missing: 'Diese Route wurde gelöscht',
     corrupt: 'Diese Route lässt sich nicht öffnen',
     corruptHint:
-      'Der Track ist beschädigt oder braucht eine neuere Version von Forcella. Die Route bleibt auf deinem Handy, bis du sie löschst.',
+      'Vielleicht ist sie beschädigt oder braucht eine neuere Version von Forcella. Sie bleibt auf deinem Handy, bis du sie löschst.',
   },
   turnPoints: {
     message:

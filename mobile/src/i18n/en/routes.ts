@@ -70,7 +70,7 @@ export const routes = {
     missing: 'This route was deleted',
     corrupt: 'This route cannot be opened',
     corruptHint:
-      'Its track is damaged or needs a newer version of Forcella. It stays on your phone until you delete it.',
+      'It may be damaged or need a newer version of Forcella. It stays on your phone until you delete it.',
   },
   turnPoints: {
     message:

@@ -73,7 +73,7 @@ export const routes: typeof english = {
     missing: 'Questo percorso è stato eliminato',
     corrupt: 'Impossibile aprire questo percorso',
     corruptHint:
-      'La traccia è danneggiata o richiede una versione più recente di Forcella. Resta sul tuo telefono finché non la elimini.',
+      'Forse è danneggiato o richiede una versione più recente di Forcella. Resta sul tuo telefono finché non lo elimini.',
   },
   turnPoints: {
     message:

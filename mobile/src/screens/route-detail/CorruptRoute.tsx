@@ -8,8 +8,8 @@ import { useStores } from '../../context/AppContext';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useStoreSelection } from '../../hooks/useStoreState';
 
-/** The page of a route whose content cannot be read. */
-export function CorruptRoute({ routeId }: { routeId: string }) {
+/** The page of a route whose content cannot be read. The failure can be temporary. */
+export function CorruptRoute({ routeId, onRetry }: { routeId: string; onRetry: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useStoreSelection(useStores().routes, ({ summaries }) =>
@@ -23,6 +23,7 @@ export function CorruptRoute({ routeId }: { routeId: string }) {
         title={t('routes.detail.corrupt')}
         message={t('routes.detail.corruptHint')}
       >
+        <Button label={t('common.retry')} onPress={onRetry} />
         {summary && (
           <Button
             variant="plainDanger"

@@ -22,9 +22,10 @@ import { useStoredRoute } from './useStoredRoute';
 
 export function RouteDetailScreen({ route: { params } }: StackRouteProps<'RouteDetail'>) {
   const { t } = useTranslation();
-  const result = useStoredRoute(params.routeId);
+  const { result, retryRead } = useStoredRoute(params.routeId);
   if (result?.status === 'found') return <RouteDetail route={result.value} />;
-  if (result?.status === 'corrupt') return <CorruptRoute routeId={params.routeId} />;
+  if (result?.status === 'corrupt')
+    return <CorruptRoute routeId={params.routeId} onRetry={retryRead} />;
   return (
     <StackScreen title={t('routes.detail.title')}>
       {result === null ? (
