@@ -28,18 +28,18 @@ export function createRenderPool(index: ElevationIndex): RenderPool {
     minThreads: 1,
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,
+    // One from each queue, so that a tile that leaves its queue goes straight to a thread.
+    concurrentTasksPerWorker: 2,
   });
-  const enqueue = createFairQueue(threadCount);
   // Sliders can ask for any number of tiles, so shadows leave one thread to the other layers.
   const enqueueShadow = createFairQueue(Math.max(1, threadCount - 1));
+  const enqueueOtherLayer = createFairQueue(threadCount);
 
   return {
     renderTile(request, requester) {
-      const renderInPool = () => pool.run(request);
-      const enqueueTile = () => enqueue(renderInPool, requester, request.layer.name);
-      return request.layer.name === 'shadow'
-        ? enqueueShadow(enqueueTile, requester)
-        : enqueueTile();
+      const { name } = request.layer;
+      const enqueue = name === 'shadow' ? enqueueShadow : enqueueOtherLayer;
+      return enqueue(() => pool.run(request), requester, name);
     },
     close: () => pool.close(),
   };
