@@ -93,6 +93,15 @@ describe.each([
   });
 });
 
+it('keeps the old value when the head is unreadable and the disk fills during a write', async () => {
+  const { storage, records } = await createStorageWith(LARGE_TEXT);
+  await storage.readDocument(KEY);
+  jest.spyOn(records, 'getMany').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  records.fillDiskAfterWrites(1);
+  await expect(storage.writeDocument(KEY, 'b'.repeat(LENGTHS.large))).rejects.toThrow('full');
+  expect((await storage.readDocument(KEY)).value === LARGE_TEXT).toBe(true);
+});
+
 it('collects no chunk of a write that is in progress', async () => {
   const { storage, records } = await createStorageWith('a');
   const writing = storage.writeDocument(KEY, LARGE_TEXT);

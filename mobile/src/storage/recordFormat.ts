@@ -70,6 +70,11 @@ export function groupChunkKeysByName(keys: readonly string[]): Map<string, strin
   return chunkKeysByName;
 }
 
+/** Returns the newest generation among the `chunkKeys` of one document, or 0 with none. */
+export function findLatestGeneration(chunkKeys: readonly string[]): number {
+  return chunkKeys.reduce((latest, key) => Math.max(latest, Number(key.split('/')[1])), 0);
+}
+
 function isHighSurrogate(codeUnit: number): boolean {
   return codeUnit >= 0xd800 && codeUnit <= 0xdbff;
 }
@@ -89,7 +94,7 @@ function splitIntoChunks(text: string): string[] {
 export function serializeDocument(
   name: string,
   json: string,
-  previousChunks: ChunkSet | undefined,
+  previousGeneration: number,
   transactionId?: string,
 ): SerializedDocument {
   const head = { version: FORMAT_VERSION, transactionId };
@@ -97,7 +102,7 @@ export function serializeDocument(
     return { headText: `${JSON.stringify(head).slice(0, -1)},"value":${json}}`, chunkEntries: [] };
   }
   const texts = splitIntoChunks(json);
-  const generation = (previousChunks?.generation ?? 0) + 1;
+  const generation = previousGeneration + 1;
   const chunks = { generation, count: texts.length, length: json.length };
   return {
     headText: JSON.stringify({ ...head, chunks }),

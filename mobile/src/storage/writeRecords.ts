@@ -2,7 +2,13 @@ import type { ErrorLog } from '../services/error-log/errorLog';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import type { EncodedDocument } from './documentKey';
 import { readHead, splitIntoBatches } from './readRecords';
-import { getChunkKeys, getHeadKey, groupChunkKeysByName, serializeDocument } from './recordFormat';
+import {
+  findLatestGeneration,
+  getChunkKeys,
+  getHeadKey,
+  groupChunkKeysByName,
+  serializeDocument,
+} from './recordFormat';
 
 export async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Promise<void> {
   for (const batch of splitIntoBatches(keys)) await storage.removeMany(batch);
@@ -23,9 +29,12 @@ export async function removeOrphanedChunks(
   );
 }
 
-async function readChunkSet(storage: KeyValueStorage, name: string) {
+/** Lists the chunks that a write must not replace. An unreadable head can name any stored one. */
+async function listChunkKeys(storage: KeyValueStorage, name: string): Promise<string[]> {
   const head = await readHead(storage, name);
-  return head.status === 'found' ? head.value.chunks : undefined;
+  if (head.status === 'found') return getChunkKeys(name, head.value.chunks);
+  if (head.status === 'missing') return [];
+  return groupChunkKeysByName(await storage.getAllKeys()).get(name) ?? [];
 }
 
 /** `isMissing` says that the caller has just read the head and found none. */
@@ -35,13 +44,17 @@ export async function writeDocument(
   { name, json }: EncodedDocument,
   { isMissing = false } = {},
 ): Promise<void> {
-  const previousChunks = isMissing ? undefined : await readChunkSet(storage, name);
-  const { headText, chunkEntries } = serializeDocument(name, json, previousChunks);
+  const previousKeys = isMissing ? [] : await listChunkKeys(storage, name);
+  const { headText, chunkEntries } = serializeDocument(
+    name,
+    json,
+    findLatestGeneration(previousKeys),
+  );
   try {
     for (const [key, text] of chunkEntries) await storage.setItem(key, text);
     await storage.setItem(getHeadKey(name), headText);
   } finally {
-    const chunkKeys = [...getChunkKeys(name, previousChunks), ...chunkEntries.map(([key]) => key)];
+    const chunkKeys = [...previousKeys, ...chunkEntries.map(([key]) => key)];
     // A failed clean-up does not change the outcome; garbage collection repeats it.
     if (chunkKeys.length > 0) {
       await errorLog.runBestEffort('storage.removeChunks', () =>
@@ -66,8 +79,8 @@ export async function writeDocumentBatch(
     for (const { name, json } of batch) {
       if (!previousHeads.has(name)) throw new RangeError(`name must be declared, received ${name}`);
       const { headText, chunkEntries } = previousHeads.get(name)
-        ? serializeDocument(name, json, await readChunkSet(storage, name))
-        : serializeDocument(name, json, undefined, transactionId);
+        ? serializeDocument(name, json, findLatestGeneration(await listChunkKeys(storage, name)))
+        : serializeDocument(name, json, 0, transactionId);
       for (const [key, text] of chunkEntries) await storage.setItem(key, text);
       headTextByKey[getHeadKey(name)] = headText;
     }
@@ -76,7 +89,8 @@ export async function writeDocumentBatch(
 }
 
 export async function removeDocument(storage: KeyValueStorage, name: string): Promise<void> {
-  const chunkKeys = getChunkKeys(name, await readChunkSet(storage, name));
+  const head = await readHead(storage, name);
+  const chunkKeys = head.status === 'found' ? getChunkKeys(name, head.value.chunks) : [];
   await removeKeys(storage, [getHeadKey(name), ...chunkKeys]);
 }
 
