@@ -9,7 +9,14 @@ export interface DocumentKey<Value> {
 
 /** `corrupt` also covers a record that cannot be read and one of a newer format version. */
 export type ReadResult<Value> =
-  { status: 'found'; value: Value } | { status: 'missing' } | { status: 'corrupt' };
+  | { status: 'found'; value: Value }
+  | { status: 'missing' }
+  | { status: 'corrupt'; isReadFailure?: true };
+
+/** Whether the device failed to read the document, which can then still be intact. */
+export function hasReadFailed(result: ReadResult<unknown>): boolean {
+  return result.status === 'corrupt' && result.isReadFailure === true;
+}
 
 export interface EncodedDocument {
   name: string;

@@ -8,6 +8,7 @@ const MAX_KEYS_PER_CALL = 250;
 
 const MISSING = { status: 'missing' } as const;
 const CORRUPT = { status: 'corrupt' } as const;
+const READ_FAILURE = { status: 'corrupt', isReadFailure: true } as const;
 
 export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / MAX_KEYS_PER_CALL) }, (_, index) =>
@@ -36,7 +37,7 @@ export async function readHeads(
       return text === null ? MISSING : tryParseRecord(() => parseHead(text));
     });
   } catch {
-    if (names.length === 1) return [CORRUPT];
+    if (names.length === 1) return [READ_FAILURE];
     return Promise.all(names.map((name) => readHead(storage, name)));
   }
 }
@@ -55,9 +56,9 @@ async function readChunkedValue<Value>(
     const texts = await Promise.all(getChunkKeys(name, chunks).map((key) => storage.getItem(key)));
     const json = texts.join('');
     if (json.length !== chunks.length) return CORRUPT;
-    return { status: 'found', value: schema.parse(JSON.parse(json)) };
+    return tryParseRecord(() => schema.parse(JSON.parse(json)));
   } catch {
-    return CORRUPT;
+    return READ_FAILURE;
   }
 }
 

@@ -3,6 +3,7 @@ import { DATA_TILE_KINDS } from '@forcella/core/offline/dataTiles';
 import { z } from 'zod';
 import { createEmitter } from '../../events/observable';
 import type { TileFileStorage } from '../../services/tile-files/tileFileStorage';
+import { hasReadFailed } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createSerialQueue } from '../../tasks/serialQueue';
 
@@ -31,7 +32,10 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
   /** A server that is not updated yet, or an HTTP cache, can answer with an earlier format. */
   const isOutdatedByDownloadedKey = new Map<string, boolean>();
   let outdatedKeys = new Set<string>();
-  let isLoaded = false;
+  let areFilesListed = false;
+  /** While this is false, every junction tile counts as outdated, which is not stored. */
+  let isDocumentRead = false;
+  let hasDocument = false;
   let hasUnsavedChanges = false;
 
   const isOutdated = (key: string) => isOutdatedByDownloadedKey.get(key) ?? outdatedKeys.has(key);
@@ -50,22 +54,27 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
     return fileSizes;
   }
 
-  async function loadIndex(): Promise<void> {
-    if (isLoaded) return;
-    const result = await storage.readDocument(INDEX_KEY);
-    const stored = result.status === 'found' ? result.value : undefined;
+  async function loadEntries(cachedKeys: string[]): Promise<void> {
     const fileSizes = await listFileSizes();
-    const fileKeys = Array.from(fileSizes.keys());
     const entriesOfThisLaunch = Array.from(sizeBytesByKey);
-    for (const key of fileKeys.concat(stored?.cachedKeys ?? []))
+    for (const key of Array.from(fileSizes.keys()).concat(cachedKeys))
       appendEntry(key, fileSizes.get(key));
     for (const [key, sizeBytes] of entriesOfThisLaunch) appendEntry(key, sizeBytes);
+  }
+
+  async function loadIndex(): Promise<void> {
+    if (isDocumentRead) return;
+    const result = await storage.readDocument(INDEX_KEY);
+    const stored = result.status === 'found' ? result.value : undefined;
+    if (!areFilesListed) await loadEntries(stored?.cachedKeys ?? []);
     outdatedKeys = new Set(
       stored?.junctionFormatVersion === JUNCTION_FORMAT_VERSION
         ? stored.outdatedKeys
-        : fileKeys.filter((key) => key.startsWith('junctions/')),
+        : Array.from(sizeBytesByKey.keys()).filter((key) => key.startsWith('junctions/')),
     );
-    isLoaded = true;
+    areFilesListed = true;
+    hasDocument = stored !== undefined;
+    isDocumentRead = !hasReadFailed(result);
     emit(sizeBytesByKey);
   }
 
@@ -91,14 +100,16 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
       emit(sizeBytesByKey);
     },
     isDownloadedSinceLaunch: (key: string) => isOutdatedByDownloadedKey.has(key),
+    hasDocument: () => hasDocument,
     async saveIndex(cachedKeys: string[]): Promise<void> {
-      if (!isLoaded || !hasUnsavedChanges) return;
+      if (!isDocumentRead || !hasUnsavedChanges) return;
       hasUnsavedChanges = false;
       await storage.writeDocument(INDEX_KEY, {
         junctionFormatVersion: JUNCTION_FORMAT_VERSION,
         outdatedKeys: Array.from(sizeBytesByKey.keys()).filter(isOutdated),
         cachedKeys,
       });
+      hasDocument = true;
     },
   };
 }

@@ -40,6 +40,8 @@ export function createTileRetention(
         if (!isCached(key)) continue;
         index.updateEntry(key, undefined);
         await tileFiles.deleteFile(key);
+        // A read that began before the deletion has added the entry again.
+        index.updateEntry(key, undefined);
       }
     });
   }

@@ -107,6 +107,16 @@ it('asks again at the next launch for a tile that arrived in format 1', async ()
   expect([store.needsDownload(KEY), relaunched.needsDownload(KEY)]).toEqual([false, true]);
 });
 
+it('does not ask again for the first tile after a kill in the foreground', async () => {
+  const { store, relaunchApp } = createStore();
+  await store.loadIndex();
+  await store.downloadTile(KEY);
+  await flushPromises();
+  const relaunched = relaunchApp().store;
+  await relaunched.loadIndex();
+  expect(relaunched.needsDownload(KEY)).toBe(false);
+});
+
 describe('on a full disk', () => {
   it('returns a downloaded tile, and does not report it as stored', async () => {
     const { services, store, getTile } = createStore();
@@ -204,6 +214,16 @@ describe('eviction', () => {
     app.store.setAllOwnersKnown(false);
     await app.store.clearCache();
     expect(await exceedLimit(app)).toEqual([]);
+  });
+
+  it('does not report a tile as stored that was being read during its eviction', async () => {
+    const { store, services } = await openStore(createStore());
+    await store.downloadTile(KEY);
+    const read = flushPromises().then(() => BYTES);
+    jest.spyOn(services.tileFiles, 'readFile').mockReturnValue(read);
+    jest.spyOn(services.tileFiles, 'deleteFile').mockReturnValue(read.then(flushPromises));
+    await Promise.all([store.readStoredTile('junctions', ADDRESS), store.clearCache()]);
+    expect(store.hasTiles([KEY])).toBe(false);
   });
 
   it('clears a tile only after its last owner has released it', async () => {

@@ -58,6 +58,8 @@ export function createTileStore(
 
   loader.watchTileChanges(({ kind, address }) => {
     if (isCached(getTileKey(kind, address))) void trimCache();
+    // With no document, the launch after a kill would count every junction tile as outdated.
+    if (!index.hasDocument()) void saveIndex();
   });
   services.visibility.subscribe((isVisible) => {
     if (!isVisible) void saveIndex();
