@@ -162,9 +162,23 @@ export function createStores(services: Services) {
     gpxImport.watchOpenedFiles();
     isLoaded.setState(true);
     tileOwners.watchSources();
+    await runBestEffort('tours.removeOrphanedDetails', tours.downloads.removeOrphanedDetails);
     await runBestEffort('storage.collectGarbage', storage.collectGarbage);
     await routes.upgradeMoments();
   }
+
+  /** A read can fail temporarily, and the process can then live for days. */
+  async function reloadUnreadableData(): Promise<void> {
+    if (storage.unreadableNames.getState().size === 0) return;
+    const loaders = [settings, map, routes, pois, tours, regions].map((store) => store.loadState);
+    for (const loadState of [entitlement.reloadCache, serverInfo.reloadCache, ...loaders])
+      await errorLog.runBestEffort('stores.reload', loadState);
+    tileOwners.updateOwners();
+  }
+
+  services.visibility.subscribe((isVisible) => {
+    if (isVisible && isLoaded.getState()) void reloadUnreadableData();
+  });
 
   return {
     isLoaded,

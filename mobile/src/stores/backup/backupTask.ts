@@ -25,7 +25,7 @@ export interface BackupDependencies extends Pick<
   pois: PoiStore;
   ratings: RatingStore;
   tours: DownloadedTourStore;
-  regions: Pick<RegionList, 'getState' | 'publishRegions'>;
+  regions: Pick<RegionList, 'getState' | 'loadState' | 'publishRegions'>;
   settings: SettingsStore;
   map: MapStore;
 }
@@ -64,6 +64,20 @@ export function createProgressReporter(
     reportedPercent = percent;
     onProgress?.(percent / 100);
   };
+}
+
+/** Repeats the reads that have failed, so that the stores hold all that is readable now. */
+export async function loadStores({
+  routes,
+  pois,
+  tours,
+  regions,
+  settings,
+  map,
+}: BackupDependencies) {
+  await Promise.all(
+    [routes, pois, tours, regions, settings, map].map((store) => store.loadState()),
+  );
 }
 
 /** Includes the ids of corrupt documents. */

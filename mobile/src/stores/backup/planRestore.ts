@@ -15,7 +15,7 @@ import {
   type RouteRecord,
 } from './backupFormat';
 import { readJson, type BackupReader } from './backupReader';
-import { listStoredIds, type BackupDependencies } from './backupTask';
+import { listStoredIds, loadStores, type BackupDependencies } from './backupTask';
 
 /** `record` has the id and the photo names that the route gets on this phone. */
 interface NewRoute {
@@ -130,8 +130,7 @@ async function planTours(backup: BackupReader, { tours }: BackupDependencies): P
 
 /** Finds the routes, photos, POIs and tours of `backup` that this phone lacks. It writes nothing. */
 export async function planRestore(backup: BackupReader, dependencies: BackupDependencies) {
-  const { routes, pois, tours } = dependencies;
-  await Promise.all([routes.loadState(), pois.loadState(), tours.loadState()]);
+  await loadStores(dependencies);
   return {
     ...(await planRoutes(backup, dependencies)),
     pois: await planPois(backup, dependencies),

@@ -32,6 +32,7 @@ import {
   checkFreeSpace,
   createProgressReporter,
   listStoredIds,
+  loadStores,
   POI_WORK_BYTES,
   ROUTE_WORK_BYTES,
   type BackupDependencies,
@@ -197,7 +198,8 @@ export async function saveBackup(
   options: TaskOptions = {},
 ): Promise<BackupResult | null> {
   const { storage, routes, pois, tours, photos, files, clock, visibility } = dependencies;
-  await Promise.all([routes.loadState(), pois.loadState(), tours.loadState()]);
+  await loadStores(dependencies);
+  const { regions, corruptIds: corruptRegionIds } = dependencies.regions.getState();
   const { summaries, corruptCount } = routes.getState();
   const poiState = pois.getState();
   const poiCount = poiState.pois.length;
@@ -216,7 +218,11 @@ export async function saveBackup(
     photoCount: 0,
     poiCount,
     ratingCount: ratings.length,
-    unreadableCount: corruptCount + poiState.corruptCount + storedRatings.corruptNames.length,
+    unreadableCount:
+      corruptCount +
+      poiState.corruptCount +
+      storedRatings.corruptNames.length +
+      corruptRegionIds.length,
   };
   const fileName = `Forcella-${formatLocalDate(createdAtMs)}.zip`;
   const isSaved = await files.saveArchive(fileName, async (append) => {
@@ -240,7 +246,7 @@ export async function saveBackup(
       poiCount,
       tourIds,
       ratings,
-      regions: [...dependencies.regions.getState().regions],
+      regions: [...regions],
       settings: dependencies.settings.getState(),
       mapLayers: dependencies.map.getState(),
     });

@@ -93,6 +93,7 @@ export function createEntitlementStore(
     getState: cache.getState,
     subscribe: cache.subscribe,
     loadState: loadEntitlement,
+    reloadCache: cache.loadState,
     setPendingAction,
     takePendingAction,
     buyPro: () => billing.buyPro().then(applyResult),

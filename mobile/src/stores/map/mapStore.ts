@@ -24,7 +24,7 @@ type Viewport = z.infer<typeof viewportSchema>;
 
 export interface MapStore extends Omit<PreferenceStore<MapState>, 'updateState'> {
   /** Slope and shadow exclude each other, since shadow changes the colors of the slope classes. */
-  updateState: (changes: Partial<MapState>) => void;
+  updateState: (changes: Partial<Omit<MapState, 'viewport'>>) => void;
   setViewport: (viewport: Viewport) => void;
 }
 
@@ -54,6 +54,11 @@ function isSimilarView(first: Viewport, second: Viewport): boolean {
   );
 }
 
+function excludeOtherOverlay<Layers extends Partial<MapState>>(layers: Layers): Layers {
+  if (layers.isSlopeEnabled) return { ...layers, isShadowEnabled: false };
+  return layers.isShadowEnabled ? { ...layers, isSlopeEnabled: false } : layers;
+}
+
 /** The user's choice of layers, kept also without Pro, and the Map tab's last camera. */
 export function createMapStore(
   { errorLog, visibility }: Pick<Services, 'errorLog' | 'visibility'>,
@@ -62,37 +67,29 @@ export function createMapStore(
   const saved = createPreferenceStore(storage, MAP_KEY, DEFAULT_MAP_STATE);
   const { getState, setState, subscribe } = createObservable(DEFAULT_MAP_STATE);
 
-  function applyChanges(changes: Partial<MapState>): void {
-    const state = { ...getState(), ...changes };
-    if (changes.isSlopeEnabled) state.isShadowEnabled = false;
-    else if (changes.isShadowEnabled) state.isSlopeEnabled = false;
-    setState(state);
+  /** This is view state, so a full disk is only logged. */
+  function saveChanges(changes: Partial<MapState>): void {
+    void errorLog.runBestEffort('map.save', () => saved.updateState(changes));
   }
 
-  /** This is view state, so a full disk is only logged. */
-  function saveState(): void {
-    void errorLog.runBestEffort('map.save', () => saved.updateState(getState()));
-  }
+  saved.subscribe((state) => {
+    setState({ ...excludeOtherOverlay(state), viewport: getState().viewport ?? state.viewport });
+  });
+  visibility.subscribe((isVisible) => {
+    const { viewport } = getState();
+    if (!isVisible && viewport !== saved.getState().viewport) saveChanges({ viewport });
+  });
 
   return {
     getState,
     subscribe,
-    async loadState() {
-      await saved.loadState();
-      applyChanges(saved.getState());
-      visibility.subscribe((isVisible) => {
-        if (!isVisible && getState().viewport !== saved.getState().viewport) saveState();
-      });
-    },
-    updateState(changes) {
-      applyChanges(changes);
-      saveState();
-    },
+    loadState: saved.loadState,
+    updateState: (changes) => saveChanges(excludeOtherOverlay(changes)),
     // A camera that follows the position moves at every fix.
     setViewport(viewport) {
-      applyChanges({ viewport });
+      setState({ ...getState(), viewport });
       const savedViewport = saved.getState().viewport;
-      if (!savedViewport || !isSimilarView(savedViewport, viewport)) saveState();
+      if (!savedViewport || !isSimilarView(savedViewport, viewport)) saveChanges({ viewport });
     },
   };
 }

@@ -26,9 +26,9 @@ export function createVisibleRouteStore(routes: RouteStore): Observable<readonly
     const nextRoutes: VisibleRoute[] = [];
     for (const summary of routes.getState().summaries.filter((route) => route.isVisibleOnMap)) {
       const previous = previousById.get(summary.id);
-      nextRoutes.push(
-        previous?.trackHash === summary.trackHash ? previous : await loadRoute(summary),
-      );
+      // A route with no sections was unreadable.
+      const isCurrent = previous?.trackHash === summary.trackHash && previous.sections.length > 0;
+      nextRoutes.push(isCurrent ? previous : await loadRoute(summary));
     }
     const isUnchanged =
       nextRoutes.length === previousRoutes.length &&

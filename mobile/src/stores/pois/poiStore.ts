@@ -5,6 +5,7 @@ import type { SlicedTask } from '@forcella/core/tasks/slicedTask';
 import { z } from 'zod';
 import { createObservable, type Observable } from '../../events/observable';
 import type { Services } from '../../services/services';
+import { createCollectionLoader } from '../../storage/collectionLoader';
 import { encodeDocument, type DocumentKey, type PendingInsert } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { sortNewestFirst } from '../sortNewestFirst';
@@ -31,7 +32,7 @@ export type PoiInput = Omit<Poi, 'id' | 'createdAtMs'> & { id?: string };
 
 /** A change reaches the state once it is stored. When it rejects, nothing has changed. */
 export interface PoiStore extends Observable<PoiState> {
-  /** Does nothing once it has succeeded. */
+  /** A later call reads only the POIs that were corrupt. */
   loadState: () => Promise<void>;
   /** Adds a POI, or replaces the one with `input.id`. */
   savePoi: (input: PoiInput) => Promise<Poi>;
@@ -54,6 +55,8 @@ export function createPoiStore({ storage, clock, createId }: PoiStoreDependencie
     corruptCount: 0,
   });
 
+  const loadPois = createCollectionLoader(storage, POIS_PREFIX, poiSchema);
+
   function publishPois(added: readonly Poi[], removedId?: string): void {
     const kept = getState().pois.filter(({ id }) => id !== removedId);
     setState({ ...getState(), pois: sortNewestFirst(kept.concat(added)) });
@@ -63,9 +66,10 @@ export function createPoiStore({ storage, clock, createId }: PoiStoreDependencie
     getState,
     subscribe,
     async loadState() {
-      if (getState().isLoaded) return;
-      const { documents, corruptNames } = await storage.readAll(POIS_PREFIX, poiSchema);
-      const pois = sortNewestFirst(documents.map(({ value }) => value));
+      if (getState().isLoaded && getState().corruptCount === 0) return;
+      const { values, corruptNames } = await loadPois();
+      const poiById = new Map(values.concat(getState().pois).map((poi) => [poi.id, poi]));
+      const pois = sortNewestFirst(Array.from(poiById.values()));
       setState({ isLoaded: true, pois, corruptCount: corruptNames.length });
     },
     async savePoi({ id = createId(), name, category, note, lat, lon }) {

@@ -1,5 +1,6 @@
 import { createObservable } from '../../events/observable';
 import type { ErrorLog } from '../../services/error-log/errorLog';
+import { createCollectionLoader } from '../../storage/collectionLoader';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { sortNewestFirst } from '../sortNewestFirst';
 import {
@@ -27,6 +28,8 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     completeRegions: [],
     corruptIds: [],
   });
+
+  const loadRegions = createCollectionLoader(storage, REGIONS_PREFIX, offlineRegionSchema);
 
   function setRegions(regions: readonly OfflineRegion[], corruptIds = getState().corruptIds): void {
     const previous = getState().completeRegions;
@@ -66,17 +69,18 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     changeRegion,
     publishRegions,
 
+    /** A later call reads only the regions that were corrupt. */
     async loadState(): Promise<void> {
-      const { documents, corruptNames } = await storage.readAll(
-        REGIONS_PREFIX,
-        offlineRegionSchema,
-      );
-      // A download that a kill interrupted continues.
-      const regions = documents.map(({ value }): OfflineRegion =>
-        value.state === 'downloading' ? { ...value, state: 'queued' } : value,
-      );
+      const { values, corruptNames } = await loadRegions();
+      const { regions } = getState();
+      const addedRegions = values
+        .filter(({ id }) => !regions.some((region) => region.id === id))
+        // A download that a kill interrupted continues.
+        .map((region): OfflineRegion =>
+          region.state === 'downloading' ? { ...region, state: 'queued' } : region,
+        );
       setRegions(
-        sortNewestFirst(regions),
+        sortNewestFirst(regions.concat(addedRegions)),
         corruptNames.map((name) => name.slice(REGIONS_PREFIX.length)),
       );
     },

@@ -47,7 +47,8 @@ export function createOutingContext({
   /** On a full disk the change lasts until exit. The recording reports that fault. */
   function updateContext(changes: Partial<OutingContextState>): void {
     void services.errorLog.runBestEffort('rerouting.store', () =>
-      store.updateState({ outingId: getOutingId(), ...changes }),
+      // Every field is set, since an unread document can belong to an earlier outing.
+      store.updateState({ ...store.getState(), outingId: getOutingId(), ...changes }),
     );
   }
 

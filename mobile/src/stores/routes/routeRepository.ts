@@ -1,5 +1,6 @@
 import type { Moment } from '@forcella/core/model/route';
 import type { Services } from '../../services/services';
+import { createCollectionLoader } from '../../storage/collectionLoader';
 import type { ReadResult } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { decodeTrack } from '../../storage/trackCodec';
@@ -93,7 +94,7 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
     writeRoute,
     writeSummary,
 
-    readSummaries: () => storage.readAll(SUMMARY_PREFIX, storedSummarySchema),
+    loadSummaries: createCollectionLoader(storage, SUMMARY_PREFIX, storedSummarySchema),
 
     async readRoute(summary: StoredSummary): Promise<ReadResult<StoredRoute>> {
       const content = await storage.readDocument(getContentKey(summary));

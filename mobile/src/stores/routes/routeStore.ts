@@ -24,7 +24,7 @@ type RouteChanges = Partial<Pick<RouteSummary, 'name' | 'activity' | 'isVisibleO
 
 /** A change reaches the state once it is stored. When it rejects, nothing has changed. */
 export interface RouteStore extends Observable<RouteState> {
-  /** Reads the summaries and no track. Does nothing once it has succeeded. */
+  /** Reads the summaries and no track. A later call reads only those that were corrupt. */
   loadState: () => Promise<void>;
   getRoute: (id: string) => Promise<ReadResult<StoredRoute>>;
   /** Decodes no track. A missing or corrupt route has no moments. */
@@ -90,18 +90,21 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   }
 
   async function loadSummaries(): Promise<void> {
-    if (getState().isLoaded) return;
-    const { documents, corruptNames } = await repository.readSummaries();
-    const summaries = sortNewestFirst(documents.map(({ value }) => value));
-    for (const summary of summaries) summaryById.set(summary.id, summary);
+    const { isLoaded, corruptCount } = getState();
+    if (isLoaded && corruptCount === 0) return;
+    const { values, corruptNames } = await repository.loadSummaries();
+    for (const summary of values) summaryById.set(summary.id, summary);
+    const summaries = sortNewestFirst(Array.from(summaryById.values()));
     setState({ isLoaded: true, summaries, corruptCount: corruptNames.length });
+    // After the first load, an import or a restore can commit parts that are not in `summaries` yet.
+    if (isLoaded) return;
     await errorLog.runBestEffort('routes.removeOrphanedParts', () =>
       repository.removeOrphanedParts(summaries, corruptNames),
     );
   }
 
   async function saveRoute(input: RouteInput): Promise<RouteSummary> {
-    await loadSummaries();
+    if (!getState().isLoaded) await loadSummaries();
     const id = input.id ?? createId();
     const previous = summaryById.get(id);
     const moments = input.moments ?? (previous && (await repository.requireMoments(previous)));
@@ -149,7 +152,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     updateRoute: (id, changes) => runExclusively(() => updateRoute(id, changes)),
     getRoute: (id) =>
       runExclusively(async () => {
-        await loadSummaries();
+        if (!getState().isLoaded) await loadSummaries();
         const summary = summaryById.get(id);
         return summary ? repository.readRoute(summary) : { status: 'missing' };
       }),

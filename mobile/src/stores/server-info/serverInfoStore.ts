@@ -55,6 +55,7 @@ export function createServerInfoStore(
     subscribe: cache.subscribe,
     isUnreachable,
     loadState: loadInfo,
+    reloadCache: cache.loadState,
     refreshInfo,
   };
 }

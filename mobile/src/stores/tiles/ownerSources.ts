@@ -144,6 +144,7 @@ export function watchOwners(sources: OwnerSources, onChange: (source: unknown) =
   watchSelection(sources.recording, getRecordingRevision);
   watchSelection(sources.tours, (tours) => tours);
   watchSelection(sources.routes, ({ summaries }) => summaries);
-  watchSelection(sources.regions, ({ regions, corruptIds }) => regions.length + corruptIds.length);
+  watchSelection(sources.regions, ({ regions }) => regions.length);
+  watchSelection(sources.regions, ({ corruptIds }) => corruptIds.length);
   watchSelection(sources.regions, ({ completeRegions }) => completeRegions);
 }

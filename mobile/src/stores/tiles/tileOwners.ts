@@ -88,6 +88,8 @@ export function createTileOwners({
       watchOwners(sources, updateOwners);
       updateOwners();
     },
+    /** Repeats what a failed read has left undone. */
+    updateOwners: () => updateOwners(),
     /** Resolves once every change to the owners so far is applied to `tileStore`. */
     waitUntilCurrent: reconciliation.waitUntilIdle,
     isPrefetching: prefetch.isRunning,

@@ -1,4 +1,4 @@
-import { flushPromises } from '@forcella/test/builders/stores';
+import { flushPromises, launchStores } from '@forcella/test/builders/stores';
 import { createTour } from '@forcella/test/builders/tour';
 import { launchTourCatalog } from '@forcella/test/builders/tourCatalog';
 import { createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
@@ -33,6 +33,14 @@ describe('downloads', () => {
     expect([...services.storage.entries.keys()].filter((key) => key.includes('tours/'))).toEqual(
       [],
     );
+  });
+
+  it('frees the storage of an interrupted download at the next launch', async () => {
+    const { services, downloads } = await launchTourCatalog();
+    void downloads.addTour(TOUR, 'en');
+    await services.storage.killAfterWrites(1);
+    const { storage } = (await launchStores(createRelaunchedServices(services))).services;
+    expect([...storage.entries.keys()].filter((key) => key.includes('tours/'))).toEqual([]);
   });
 
   it.each([

@@ -129,7 +129,7 @@ describe('area', () => {
       if (mapLat) {
         const bounds = [11, mapLat - 0.25, 12, mapLat + 0.25];
         const center = { lat: mapLat, lon: 11.5 };
-        map.updateState({ viewport: { center, bounds, zoom: 9, bearingDeg: 0, pitchDeg: 0 } });
+        map.setViewport({ center, bounds, zoom: 9, bearingDeg: 0, pitchDeg: 0 });
       }
       await jest.advanceTimersByTimeAsync(0);
       search.updateArea();
