@@ -3,24 +3,29 @@ import type { ErrorLog } from '../services/error-log/errorLog';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import { createDocumentStorage, type DocumentStorage } from './documentStorage';
 
-interface MonitoredStorage extends DocumentStorage {
+export interface MonitoredStorage extends DocumentStorage {
   /**
    * The documents that were corrupt when last read, and the prefixes whose `readAll` rejected. The
    * set is changed in place.
    */
   unreadableNames: Observable<ReadonlySet<string>>;
+  /** Whether the device has failed a read since the launch. */
+  hasReadFailures: () => boolean;
 }
 
-/** The document storage reports a failed read only as `corrupt`, so its cause is logged here. */
-function logReadFailures(records: KeyValueStorage, { logError }: ErrorLog): KeyValueStorage {
-  function logAndRethrow(error: unknown): never {
-    logError('storage.read', error);
+/** The document storage reports a failed read without its cause, which `onFailure` receives. */
+function watchReadFailures(
+  records: KeyValueStorage,
+  onFailure: (error: unknown) => void,
+): KeyValueStorage {
+  function reportAndRethrow(error: unknown): never {
+    onFailure(error);
     throw error;
   }
   return {
-    getItem: (key) => records.getItem(key).catch(logAndRethrow),
-    getMany: (keys) => records.getMany(keys).catch(logAndRethrow),
-    getAllKeys: () => records.getAllKeys(),
+    getItem: (key) => records.getItem(key).catch(reportAndRethrow),
+    getMany: (keys) => records.getMany(keys).catch(reportAndRethrow),
+    getAllKeys: () => records.getAllKeys().catch(reportAndRethrow),
     setItem: (key, value) => records.setItem(key, value),
     setMany: (valueByKey) => records.setMany(valueByKey),
     removeMany: (keys) => records.removeMany(keys),
@@ -32,7 +37,12 @@ export function createMonitoredStorage(
   records: KeyValueStorage,
   errorLog: ErrorLog,
 ): MonitoredStorage {
-  const storage = createDocumentStorage(logReadFailures(records, errorLog), errorLog);
+  let hasReadFailures = false;
+  const watchedRecords = watchReadFailures(records, (error) => {
+    hasReadFailures = true;
+    errorLog.logError('storage.read', error);
+  });
+  const storage = createDocumentStorage(watchedRecords, errorLog);
   const { emit, subscribe } = createEmitter<ReadonlySet<string>>();
   const names = new Set<string>();
 
@@ -48,6 +58,7 @@ export function createMonitoredStorage(
   return {
     ...storage,
     unreadableNames: { getState: () => names, subscribe },
+    hasReadFailures: () => hasReadFailures,
     async readDocument(key) {
       const result = await storage.readDocument(key);
       if (result.status === 'corrupt') markUnreadable(key.name);

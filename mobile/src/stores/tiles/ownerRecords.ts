@@ -76,7 +76,7 @@ export function createOwnerRecords(
       else await removeStoredRecord(id);
     },
 
-    /** A read can fail once. An owner that is still unreadable at the next launch has no tiles. */
+    /** An owner that is still corrupt at the next launch has no tiles. */
     async markUnreadable(id: string): Promise<void> {
       if (!storedIds.has(id)) await storeRecord(id, UNREADABLE_RECORD);
     },

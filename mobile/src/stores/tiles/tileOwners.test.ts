@@ -131,6 +131,19 @@ describe('owners', () => {
     expect(await listStoredKeys(app)).toEqual(listCorridor(TRACK));
   });
 
+  it('keeps the tiles of a region that the device fails to read at two launches', async () => {
+    const bounds = getBounds(TRACK);
+    const recordKey = 'document/regions/valley';
+    const firstServices = createFakeServices();
+    firstServices.storage.entries.set(recordKey, createRegionRecord(bounds, 'complete'));
+    const first = await launchApp(firstServices);
+    // The fake rejects a read of a value of this size.
+    first.services.storage.entries.set(recordKey, ' '.repeat(3e6));
+    const app = await (await first.relaunchApp()).relaunchApp();
+    await app.clearCache();
+    expect(await listStoredKeys(app)).toEqual(listRegionTileKeys(bounds).sort());
+  });
+
   async function relaunchWithStoredCorridor() {
     const first = await launchApp();
     await first.saveRoute(TRACK);

@@ -1,5 +1,5 @@
 import { createGrowingCorridor } from '@forcella/core/offline/growingCorridor';
-import type { DocumentStorage } from '../../storage/documentStorage';
+import type { MonitoredStorage } from '../../storage/monitoredStorage';
 import { createCoalescedTask } from '../../tasks/coalescedTask';
 import { createOwnerRecords } from './ownerRecords';
 import {
@@ -16,7 +16,7 @@ export type TileOwners = ReturnType<typeof createTileOwners>;
 
 interface TileOwnerDependencies extends OwnerSources {
   services: PrefetchServices;
-  storage: DocumentStorage;
+  storage: MonitoredStorage;
   tileStore: TileStore;
 }
 
@@ -69,6 +69,8 @@ export function createTileOwners({
     cachedStoredIds = storedIds;
     const unreadableIds = Array.from(ownerIds).filter((id) => !records.getRecord(id));
     tileStore.setAllOwnersKnown(unreadableIds.length === 0);
+    // After a read failure of the device, an unreadable owner can still be intact.
+    if (storage.hasReadFailures()) return;
     for (const id of unreadableIds) await records.markUnreadable(id);
   }
 
