@@ -11,6 +11,8 @@ interface TileLayer {
   /** The feature's geometry, from `parts` in tile coordinates. */
   geometry: string;
   minZoom?: number;
+  /** In a town, it takes longer than the fast layers together, so it has a query of its own. */
+  isSlow?: boolean;
 }
 
 /** No style labels a way below this zoom, and ways without names merge into longer lines. */
@@ -33,11 +35,11 @@ function listLayers(zoom: number): TileLayer[] {
   const pointColumns = ['kind', 'name', 'name_de', 'name_en', 'name_it', 'ele', 'rank', 'min_zoom'];
   const layers: TileLayer[] = [
     { name: 'areas', columns: ['kind'], bufferPx: 2, geometry: POLYGONS },
-    { name: 'buildings', columns: [], bufferPx: 2, geometry: POLYGONS, minZoom: 13 },
+    { name: 'buildings', columns: [], bufferPx: 2, geometry: POLYGONS, minZoom: 13, isSlow: true },
     // Merging these lines could reverse a cliff.
     { name: 'lines', columns: ['kind', 'name', 'is_tunnel'], bufferPx: 8, geometry: LINES },
     // Dashes and labels run on across the joints of merged ways.
-    { name: 'ways', columns: wayColumns, bufferPx: 8, geometry: MERGED_LINES },
+    { name: 'ways', columns: wayColumns, bufferPx: 8, geometry: MERGED_LINES, isSlow: true },
     {
       name: 'winter_lines',
       columns: ['kind', 'name'],
@@ -83,14 +85,17 @@ function buildLayerQuery({ name, columns, bufferPx, geometry }: TileLayer, zoom:
 }
 
 /**
- * Returns two queries whose concatenated results are a tile at `zoom`. Their parameters are its
- * column and row. The ways take about as long as all other layers, so the two can run in parallel.
+ * Returns queries whose concatenated results are a tile at `zoom`, and which can run in parallel.
+ * Their parameters are its column and row.
  */
 export function buildTileQueries(zoom: number): string[] {
-  return [false, true].map((isWayQuery) => {
-    const layerQueries = listLayers(zoom)
-      .filter(({ name }) => (name === 'ways') === isWayQuery)
-      .map((layer) => `(${buildLayerQuery(layer, zoom)})`);
+  const layers = listLayers(zoom);
+  const groups = [
+    layers.filter(({ isSlow }) => !isSlow),
+    ...layers.filter(({ isSlow }) => isSlow).map((layer) => [layer]),
+  ];
+  return groups.map((group) => {
+    const layerQueries = group.map((layer) => `(${buildLayerQuery(layer, zoom)})`);
     return `SELECT ${layerQueries.join(' || ')} AS layers`;
   });
 }
