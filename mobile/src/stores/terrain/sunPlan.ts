@@ -28,14 +28,18 @@ export interface SunPlan {
   outings: Outing[];
 }
 
+function* planRouteTerrain(track: Track, activity: Activity) {
+  const segments = yield* splitIntoSegments(track, activity);
+  return { segments, addresses: yield* listRouteShadingTiles(segments) };
+}
+
 /** Rejects with `RouteTooLongError` before any download if the route is past a limit. */
 export async function loadRouteTerrain(
   heights: HeightSource,
   track: Track,
   activity: Activity,
 ): Promise<RouteTerrain> {
-  const segments = await runInSlices(splitIntoSegments(track, activity));
-  const addresses = await runInSlices(listRouteShadingTiles(segments));
+  const { segments, addresses } = await runInSlices(planRouteTerrain(track, activity));
   if (addresses.length > MAX_HEIGHT_TILE_COUNT) {
     throw new RouteTooLongError(
       `track must need at most ${MAX_HEIGHT_TILE_COUNT} height tiles, needs ${addresses.length}`,
