@@ -89,6 +89,20 @@ it('announces the wrong direction and its correction', () => {
   ]);
 });
 
+it.each([0, 40, 300, 600])(
+  'gives only the warning on the wrong arm of a loop with a stem of %i m',
+  (stemM) => {
+    const start = `${-stemM},0`;
+    const loop = createRouteWithManeuvers(
+      parsePoints(`${start} 1200,0 1200,900 0,900 0,0 ${start}`),
+    );
+    const { filterByType } = replaySession(loop, createWalk(parsePoints(`${start} 0,0 0,150`)));
+    expect(filterByType('approaching', 'wrongDirection')).toMatchObject([
+      { type: 'wrongDirection' },
+    ]);
+  },
+);
+
 it('announces the arrival once, as the last announcement', () => {
   const { announcements, filterByType } = replayPath(PATHS.route);
   expect(filterByType('arrived')).toEqual([announcements.at(-1)]);

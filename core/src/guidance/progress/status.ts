@@ -18,6 +18,7 @@ import {
   getFinishM,
   isArrival,
   isHeadingForStart,
+  mayBeOnWrongArm,
   updateTrip,
   updateTripOffRoute,
   type MatchContext,
@@ -79,12 +80,16 @@ function getMatchedStatus(
   context: MatchContext,
   lastTrip: Trip | null,
 ): StatusState {
+  const { previous } = input;
   const { pass, direction } = context.match;
   const status = direction > 0 ? 'onRoute' : 'wrongDirection';
-  const hasJumped = isJump(input.previous.distanceAlongM, pass.distanceAlongM);
-  const isContinued = status === input.previous.status && !hasJumped;
-  if (!isContinued && !lastTrip?.hasDeparted && isHeadingForStart(context))
-    return approachStart(input);
+  const hasJumped = isJump(previous.distanceAlongM, pass.distanceAlongM);
+  const isContinued = status === previous.status && !hasJumped;
+  if (!isContinued && !lastTrip?.hasDeparted && isHeadingForStart(context)) {
+    return previous.status === 'onRoute' && mayBeOnWrongArm(context)
+      ? { ...previous, deviatingSinceSec: getDeviatingSinceSec(input) }
+      : approachStart(input);
+  }
 
   const trip = updateTrip(context, lastTrip ?? createTrip(context));
   // One wild fix after a signal gap is no arrival.

@@ -50,6 +50,16 @@ export function isHeadingForStart(context: MatchContext): boolean {
   return getFollowedM(context, fromM) < PARAMETERS.commitmentM;
 }
 
+/**
+ * Whether a user who `isHeadingForStart` may instead be setting out on a loop's wrong arm. The
+ * matcher jumps to that arm before it has evidence of the direction.
+ */
+export function mayBeOnWrongArm(context: MatchContext): boolean {
+  const { trailhead, match, followedFromM } = context;
+  if (trailhead?.hasStem) return false;
+  return match.direction < 0 || getFollowedM(context, followedFromM) < PARAMETERS.proximityM;
+}
+
 /** Departure: the user has followed the route, and on a round trip has left the trailhead. */
 function isDeparture(context: MatchContext): boolean {
   const { routeIndex, trailhead, match, followedFromM } = context;
