@@ -14,10 +14,10 @@ export type OutingStatus =
   | 'guidingInterrupted';
 
 export type OutingEvent =
-  /** The user, or their movement along the route, starts or continues the recording. */
+  /** The user starts or continues the recording. */
   | 'recordingStarted'
   | 'recordingPaused'
-  /** Guidance starts, resumes after a kill, or changes to another route. */
+  /** Guidance starts, resumes after a kill or an arrival, or changes to another route. */
   | 'routeSet'
   | 'destinationReached'
   | 'guidanceEnded'

@@ -2,7 +2,7 @@ import { getDistanceM } from '../../geometry/sphere';
 import type { FilteredFix } from '../../location/locationFilter';
 import type { Fix } from '../../model/fix';
 import type { RouteIndex } from '../../route-index/routeIndex';
-import { resetMatcher, updateMatcher, type Matcher } from './matcher';
+import { createMatcher, resetMatcher, updateMatcher, type Matcher } from './matcher';
 import { PARAMETERS } from './parameters';
 import { getWayToRoute, type ProgressState } from './progressState';
 import { getNextStatus } from './status';
@@ -16,6 +16,12 @@ function prepareMatcher(routeIndex: RouteIndex, state: ProgressState, fix: Fix):
   if (trip) return matcher.match ? { ...matcher, match: null } : matcher;
   const isAtStart = getDistanceM(fix, routeIndex.track[0]) <= PARAMETERS.proximityM;
   return isAtStart ? resetMatcher(matcher, 0) : matcher;
+}
+
+/** Applies a fix that is no evidence of setting out again to the `state` of a user who has arrived. */
+export function keepArrival(state: ProgressState, filteredFix: FilteredFix): ProgressState {
+  const matcher = createMatcher(getRestartM(state.trailhead, state.distanceAlongM));
+  return { ...state, matcher: { ...matcher, lastFix: filteredFix } };
 }
 
 /** Applies one fix: first the matcher, then the status machine. */

@@ -1,3 +1,4 @@
+import { updateDrive } from '../../location/drive';
 import type { FilteredFix } from '../../location/locationFilter';
 import type { Announcement } from '../announcements/announcement';
 import { moveCursor } from '../announcements/announcementCursor';
@@ -15,7 +16,7 @@ import { updatePace } from '../arrival/pace';
 import { listProgressEvents } from '../progress/progressEvents';
 import { isMovingBackward, isStartingAtEnd } from '../progress/progressQueries';
 import { getSnappedPosition, getWayToRoute } from '../progress/progressState';
-import { updateProgress } from '../progress/updateProgress';
+import { keepArrival, updateProgress } from '../progress/updateProgress';
 import type { GuidedRoute } from './guidedRoute';
 import { updatePassedM } from './instruction';
 import { getRemainder } from './remainder';
@@ -82,11 +83,12 @@ export function applyFix(
   if (filteredFix.quality !== 'usable') return { session: previous, announcements };
 
   const { pendingReturn } = previous;
-  const progress = updateProgress(
-    route.routeIndex,
-    pendingReturn ?? previous.progress,
-    filteredFix,
-  );
+  const lastProgress = pendingReturn ?? previous.progress;
+  const hasArrived = lastProgress.status === 'arrived';
+  const drive = hasArrived ? updateDrive(previous.drive, route.activity, filteredFix) : null;
+  const progress = drive
+    ? keepArrival(lastProgress, filteredFix)
+    : updateProgress(route.routeIndex, lastProgress, filteredFix);
   if (pendingReturn || isReturning(route, previous, progress)) {
     return { session: { ...previous, pendingReturn: progress }, announcements };
   }
@@ -94,7 +96,7 @@ export function applyFix(
   const passedM = updatePassedM(previous.passedM, progress.distanceAlongM);
   const isRetracing = previous.isRetracing && getWayToRoute(progress) !== null;
   const reversibleUntilM = getReversibleUntilM(route, previous, progress);
-  let session: Session = { ...previous, progress, passedM, isRetracing, reversibleUntilM };
+  let session: Session = { ...previous, progress, passedM, isRetracing, reversibleUntilM, drive };
 
   function applyUpdate(update: SessionUpdate): void {
     session = update.session;

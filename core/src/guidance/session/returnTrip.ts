@@ -1,4 +1,3 @@
-import { isDriving } from '../../location/isDriving';
 import { PARAMETERS } from '../progress/parameters';
 import { isMovingBackward } from '../progress/progressQueries';
 import { getSnappedPosition, type ProgressState } from '../progress/progressState';
@@ -23,10 +22,7 @@ export function getReversibleUntilM(
  */
 export function isReturning(route: GuidedRoute, previous: Session, next: ProgressState): boolean {
   const isBackward = next.status === 'wrongDirection';
-  if (previous.progress.status === 'arrived') {
-    const speedMps = next.matcher.lastFix?.motion.speedMps ?? 0;
-    return isBackward && next.trailhead === null && !isDriving(route.activity, speedMps);
-  }
+  if (previous.progress.status === 'arrived') return isBackward && next.trailhead === null;
   const marginM = previous.reversibleUntilM - next.distanceAlongM;
   if (isBackward) return marginM > 0;
   // At a join, the matcher has no evidence of the direction yet, so the course decides.

@@ -1,4 +1,5 @@
 import type { Hazard } from '../../analysis/hazard';
+import type { Drive } from '../../location/drive';
 import type { Announcement } from '../announcements/announcement';
 import {
   alignCursor,
@@ -32,6 +33,8 @@ export interface Session {
   reversibleUntilM: number;
   /** The progress of a user who `isReturning`. The rest of the session waits for `reverseSession`. */
   pendingReturn: ProgressState | null;
+  /** Set while the user drives after the arrival. */
+  drive: Drive | null;
   /** The hardest grade that the user has been told lies ahead. */
   announcedHazard: Hazard | null;
   /** In no checkpoint, since a resume can fall on a day with other closures. */
@@ -56,6 +59,7 @@ export function createSession(progress: ProgressState, pace: Pace): Session {
     isRetracing: false,
     reversibleUntilM: 0,
     pendingReturn: null,
+    drive: null,
     announcedHazard: null,
     earlyWarningKeys: [],
   };

@@ -1,14 +1,9 @@
 import { getSnappedPosition } from '@forcella/core/guidance/progress/progressState';
 import type { Reception } from '@forcella/core/location/availability';
-import { isDriving } from '@forcella/core/location/isDriving';
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Activity } from '@forcella/core/model/activity';
 import type { RouteSummary } from '@forcella/core/model/route';
-import {
-  extendWayBeyond,
-  getArrivalEvent,
-  type WayBeyond,
-} from '@forcella/core/outing/arrivalEvent';
+import { getArrivalEvent } from '@forcella/core/outing/arrivalEvent';
 import {
   createFinalApproach,
   updateFinalApproach,
@@ -85,8 +80,6 @@ export function createOutingStore({
   let watch: FilteredFixWatch | null = null;
   /** `null` unless the status is `arrived`, and after a kill. */
   let finalApproach: FinalApproach | null = null;
-  /** `null` unless the status is `arrived`. */
-  let wayBeyond: WayBeyond | null = null;
 
   function markDestination(approach: FinalApproach): void {
     if (approach === finalApproach || getState().status !== 'arrived') return;
@@ -107,17 +100,10 @@ export function createOutingStore({
     if (before.status !== 'active' || after.status !== 'active') return;
     if (after.session.pendingReturn && !before.session.pendingReturn)
       void errorLog.runBestEffort('guidance.reverse', reverseRoute);
-    const isAtCarSpeed = isDriving(after.target.activity, filteredFix.motion.speedMps);
-    if (getState().status === 'arrived') {
-      const distanceM = recorder.getState().session?.destination?.distanceBeyondM ?? 0;
-      const isFollowing = !isAtCarSpeed && getSnappedPosition(after.session.progress) !== null;
-      wayBeyond = extendWayBeyond(wayBeyond, distanceM, isFollowing);
-    }
-    const event = getArrivalEvent({
+    const event = getArrivalEvent(getState().status, {
       wasArrived: before.session.progress.status === 'arrived',
       isArrived: after.session.progress.status === 'arrived',
-      isDriving: isAtCarSpeed,
-      wayBeyond,
+      isFollowing: getSnappedPosition(after.session.progress) !== null,
     });
     if (event) dispatchEvent(event);
     if (event === 'destinationReached') {
@@ -152,7 +138,8 @@ export function createOutingStore({
     const status = getNextStatus(getState().status, event);
     if (!status) return;
     recorder.setRunning(isRecorderRunning(status));
-    finalApproach = wayBeyond = null;
+    finalApproach = null;
+    if (getState().status === 'arrived' && event === 'routeSet') recorder.removeDrives();
     if (isRecorderRunning(status) && status !== 'arrived') recorder.setEndsAtDestination(false);
     // What was recorded without guidance is the user's own, and no Stop dialog may discard it.
     if (status === 'recording') recorder.updateDetails({ origin: 'user' });

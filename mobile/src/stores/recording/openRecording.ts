@@ -1,6 +1,7 @@
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Track } from '@forcella/core/model/track';
 import { cutTrackAfter } from '@forcella/core/recording/cutTrack';
+import { findDrives, replaceWithBreaks } from '@forcella/core/recording/drives';
 import { createLiveTrack } from '@forcella/core/recording/liveTrack';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { createMomentList, type RecordingDependencies } from './momentList';
@@ -19,7 +20,7 @@ function measureWayToDestination({ header: { destination }, points }: StoredReco
 /** One recording in memory: its header, track, clock and moments, with the writer that stores them. */
 export function openRecording(dependencies: RecordingDependencies, stored: StoredRecording) {
   const { clock } = dependencies.services;
-  const track = createLiveTrack(stored.points);
+  let track = createLiveTrack(stored.points);
   let { header } = stored;
   let wayToDestination = measureWayToDestination(stored);
   /** When the last usable fix arrived, or else the recording was set running. `null` while it is not. */
@@ -99,6 +100,16 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
         statistics: track.getLiveStatistics(0).statistics,
       };
       updateHeader({ destination: { timestampMs, isEnd: true } });
+    },
+    removeDrives() {
+      // A block replaces points by their count, which unreadable blocks make uncertain.
+      if (!wayToDestination || stored.isIncomplete) return;
+      const drives = findDrives(track.points, wayToDestination.track.length - 1, header.activity);
+      if (drives.length === 0) return;
+      track.endSegment(getFixAgeSec());
+      track = createLiveTrack(replaceWithBreaks(track.points, drives));
+      maxDistanceM = maxAscentM = 0;
+      fixAgeStartMs = clock.getTimestampMs();
     },
   };
 }

@@ -135,6 +135,10 @@ export function createRecordingStore({
       requireRecording().markDestination();
       commitChange();
     },
+    removeDrives() {
+      requireRecording().removeDrives();
+      commitChange();
+    },
     setEndsAtDestination(isEnd) {
       const { destination } = requireRecording().getHeader();
       if (!destination || destination.isEnd === isEnd) return;

@@ -70,6 +70,8 @@ export interface Recorder extends RecordingStore {
   applyTick: () => void;
   /** Makes the current position the recording's end. */
   markDestination: () => void;
+  /** Replaces each drive since the destination with a break. */
+  removeDrives: () => void;
   saveRecording: (details: { name: string; activity: Activity }) => Promise<RouteSummary>;
   discardRecording: () => Promise<void>;
 }

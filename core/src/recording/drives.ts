@@ -1,0 +1,121 @@
+import { isOnSnow } from '../analysis/hazard';
+import { getDistanceM } from '../geometry/sphere';
+import { MAX_SLOWDOWN_SEC } from '../location/drive';
+import { isDriving } from '../location/isDriving';
+import { getRoutingProfile, type Activity } from '../model/activity';
+import type { Track, TrackPoint } from '../model/track';
+
+/** Removing points cannot be undone, so it takes a speed that no user holds over this distance. */
+const MIN_MOTORIZED_DISTANCE_M = 1000;
+const MOTORIZED_SPEEDS_MPS = { onFoot: 8, coasting: 14 };
+/** A shorter run of fast steps can be a position that catches up with the fixes. */
+const MIN_FAST_RUN_M = 100;
+/** On a descent steeper than this, a bike or skis can be as fast as a car. */
+const MAX_LEVEL_GRADIENT = 0.01;
+/** Between two drives, a user who stays this near to where they parked has not been walking. */
+const MAX_STAY_RADIUS_M = 100;
+
+/** The steps from the point at `startIndex` to that at `endIndex`. */
+interface PointRange {
+  startIndex: number;
+  endIndex: number;
+}
+
+function canCoast(activity: Activity): boolean {
+  return isOnSnow(activity) || getRoutingProfile(activity) !== 'hike';
+}
+
+/** A rider who sets off downhill from the car soon exceeds the speed of `isDriving`. */
+function isFastSpeed(activity: Activity, speedMps: number): boolean {
+  return canCoast(activity)
+    ? speedMps > MOTORIZED_SPEEDS_MPS.coasting
+    : isDriving(activity, speedMps);
+}
+
+function getDurationSec(from: TrackPoint, to: TrackPoint): number {
+  return ((to.timestampMs ?? 0) - (from.timestampMs ?? 0)) / 1000;
+}
+
+function getStepM(track: Track, index: number): number {
+  return track[index].isAfterBreak ? 0 : getDistanceM(track[index - 1], track[index]);
+}
+
+function listFastSteps(track: Track, fromIndex: number, activity: Activity): PointRange[] {
+  const steps: PointRange[] = [];
+  for (let index = fromIndex + 1; index < track.length; index++) {
+    const durationSec = getDurationSec(track[index - 1], track[index]);
+    const speedMps = durationSec > 0 ? getStepM(track, index) / durationSec : 0;
+    if (isFastSpeed(activity, speedMps)) steps.push({ startIndex: index - 1, endIndex: index });
+  }
+  return steps;
+}
+
+function mergeRanges(ranges: PointRange[], isBridged: (gap: PointRange) => boolean): PointRange[] {
+  const merged: PointRange[] = [];
+  for (const range of ranges) {
+    const last = merged.at(-1);
+    if (last && isBridged({ startIndex: last.endIndex, endIndex: range.startIndex }))
+      last.endIndex = range.endIndex;
+    else merged.push({ ...range });
+  }
+  return merged;
+}
+
+function isLevelOrUphill(from: TrackPoint, to: TrackPoint, distanceM: number): boolean {
+  if (from.ele === undefined || to.ele === undefined) return false;
+  return from.ele - to.ele <= distanceM * MAX_LEVEL_GRADIENT;
+}
+
+/** Whether any `MIN_MOTORIZED_DISTANCE_M` of the range are too fast for `activity`. */
+function isMotorized(track: Track, { startIndex, endIndex }: PointRange, activity: Activity) {
+  const minSpeedMps = MOTORIZED_SPEEDS_MPS[canCoast(activity) ? 'coasting' : 'onFoot'];
+  let fromIndex = startIndex;
+  let distanceM = 0;
+  for (let toIndex = startIndex + 1; toIndex <= endIndex; toIndex++) {
+    distanceM += getStepM(track, toIndex);
+    while (distanceM >= MIN_MOTORIZED_DISTANCE_M) {
+      const [from, to] = [track[fromIndex], track[toIndex]];
+      const isFast = distanceM > minSpeedMps * getDurationSec(from, to);
+      if (isFast && (!canCoast(activity) || isLevelOrUphill(from, to, distanceM))) return true;
+      distanceM -= getStepM(track, ++fromIndex);
+    }
+  }
+  return false;
+}
+
+/** Both ends count, since the first fix after a night in a garage comes some way from it. */
+function isStay(track: Track, { startIndex, endIndex }: PointRange): boolean {
+  const ends = [track[startIndex], track[endIndex]];
+  return track
+    .slice(startIndex, endIndex)
+    .every((point) => ends.some((end) => getDistanceM(end, point) <= MAX_STAY_RADIUS_M));
+}
+
+/** Returns the drives after the point at `fromIndex`, with their slowdowns and the stays between them. */
+export function findDrives(track: Track, fromIndex: number, activity: Activity): PointRange[] {
+  const fastRuns = mergeRanges(
+    listFastSteps(track, fromIndex, activity),
+    ({ startIndex, endIndex }) => startIndex === endIndex,
+  ).filter(
+    ({ startIndex, endIndex }) =>
+      getDistanceM(track[startIndex], track[endIndex]) >= MIN_FAST_RUN_M,
+  );
+  const fastRanges = mergeRanges(
+    fastRuns,
+    ({ startIndex, endIndex }) =>
+      getDurationSec(track[startIndex], track[endIndex]) < MAX_SLOWDOWN_SEC,
+  );
+  const drives = fastRanges.filter((range) => isMotorized(track, range, activity));
+  return mergeRanges(drives, (gap) => isStay(track, gap));
+}
+
+/** Returns `track` with a break in place of each of `ranges`, which are in order. */
+export function replaceWithBreaks(track: Track, ranges: readonly PointRange[]): TrackPoint[] {
+  return ranges.reduceRight(
+    (points, { startIndex, endIndex }) =>
+      points
+        .slice(0, startIndex + 1)
+        .concat({ ...points[endIndex], isAfterBreak: true }, points.slice(endIndex + 1)),
+    track.slice(),
+  );
+}
