@@ -1,3 +1,4 @@
+import type { Coordinate } from '@forcella/core/model/track';
 import { localizePlace, type PlaceRecord } from '@forcella/core/places/placeRecord';
 import { rankPlaces, type RankedFields } from '@forcella/core/places/rankPlaces';
 import { getSearchAttempts } from '@forcella/core/places/searchAttempts';
@@ -9,8 +10,10 @@ import {
 } from '@forcella/core/tours/searchText';
 import type { Database } from '../database/database';
 import { getPrefixCondition } from '../database/prefixCondition';
-import { createCandidateStatement } from './candidateStatement';
+import { createCandidateStatements } from './candidateStatements';
 import type { PlaceRepository } from './placeRepository';
+
+type Candidate = RankedFields & { id: number };
 
 /** The letters of folded text, by script. */
 const ALPHABETS = [
@@ -55,19 +58,31 @@ async function findSpellings(database: Database, term: string): Promise<string[]
   return corrections.flat().map((correction) => correction.trim());
 }
 
+async function findCandidates(
+  database: Database,
+  spellingGroups: readonly string[][],
+  near?: Coordinate,
+): Promise<Candidate[]> {
+  const results = await Promise.all(
+    createCandidateStatements({ spellingGroups, near }).map((statement) =>
+      database.query<Candidate>(statement),
+    ),
+  );
+  const candidates = results.flatMap(({ rows }) => rows);
+  return [...new Map(candidates.map((candidate) => [candidate.id, candidate])).values()];
+}
+
 export function createDatabasePlaceRepository(database: Database): PlaceRepository {
   return {
     async searchPlaces({ text, near, language }) {
       const terms = getSearchTerms(text);
       const spellingGroups = await Promise.all(terms.map((term) => findSpellings(database, term)));
       for (const attempt of getSearchAttempts(text, spellingGroups)) {
-        const candidates = await database.query<RankedFields & { id: number }>(
-          createCandidateStatement(attempt, near),
-        );
-        if (candidates.rows.length === 0) continue;
+        const candidates = await findCandidates(database, attempt, near);
+        if (candidates.length === 0) continue;
         const { rows } = await database.query<{ record: PlaceRecord }>(
           'SELECT record FROM places WHERE id = ANY($1) ORDER BY array_position($1, id)',
-          [rankPlaces(candidates.rows, attempt, near).map(({ id }) => id)],
+          [rankPlaces(candidates, attempt, near).map(({ id }) => id)],
         );
         return rows.map(({ record }) => localizePlace(record, language));
       }
