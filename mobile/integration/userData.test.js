@@ -1,4 +1,4 @@
-import { ORIGIN } from '@forcella/test/builders/track';
+import { createPoint, ORIGIN } from '@forcella/test/builders/track';
 import { phone, resetPhone } from '../jest/nativeModules';
 import { launchApp } from './support/launchApp';
 import { CORNER_TRACK, openRoute, PLAN_POINTS, planRoute, savePlan } from './support/scenarios';
@@ -58,6 +58,12 @@ describe("a route's tiles", () => {
     expect(app.getText()).toContain('Directions not ready offline');
     await app.setOnline(true);
     expect(app.getText()).toContain('Directions continue offline');
+  });
+
+  it('are reported as covering only the first part of a route of 2,100 km', async () => {
+    const track = Array.from({ length: 421 }, (_, index) => createPoint([(index % 2) * 5000, 0]));
+    const app = await openRoute({ track });
+    expect(app.getText()).toContain('Only the first part works offline');
   });
 
   it('can be cleared in Storage use once the route is deleted', async () => {

@@ -4,7 +4,7 @@ import { densifyLine } from '../geometry/densifyLine';
 import { getDistanceM } from '../geometry/sphere';
 import { getTileRange, listTiles, type TileAddress } from '../geometry/tiles';
 import type { Bounds } from '../model/bounds';
-import type { Track } from '../model/track';
+import type { Coordinate, Track } from '../model/track';
 import { runToCompletion, type SlicedTask } from '../tasks/slicedTask';
 
 /** A segment of more than 10 km is a transfer or an outlier, so no tile along it is listed. */
@@ -15,6 +15,35 @@ const SAMPLE_SPACING_M = 100;
 /** At `SAMPLE_SPACING_M`, this limits the list to about the first 2,000 km of a track. */
 const MAX_SAMPLE_COUNT = 20_000;
 
+function getSampleBounds({ lat, lon }: Coordinate): Bounds {
+  return expandBounds([lon, lat, lon, lat], SAMPLE_SPACING_M);
+}
+
+/** Returns points whose sample bounds cover `track`. It stops once it has `MAX_SAMPLE_COUNT`. */
+function* sampleTrack(track: Track): SlicedTask<Coordinate[]> {
+  const samples: Coordinate[] = [];
+  let lastBounds: Bounds | undefined;
+  for (let index = 0; index < track.length && samples.length < MAX_SAMPLE_COUNT; index++) {
+    const point = track[index];
+    if (lastBounds && containsCoordinate(lastBounds, point)) continue;
+    const isOnPath =
+      index > 0 &&
+      !point.isAfterBreak &&
+      getDistanceM(track[index - 1], point) <= MAX_PATH_SEGMENT_M;
+    if (isOnPath)
+      samples.push(...densifyLine([track[index - 1], point], SAMPLE_SPACING_M).slice(1));
+    else samples.push(point);
+    lastBounds = getSampleBounds(point);
+    yield index / track.length;
+  }
+  return samples;
+}
+
+/** Whether `listTilesAlongTrack` leaves out the end of `track`. */
+export function* exceedsTileListLimit(track: Track): SlicedTask<boolean> {
+  return (yield* sampleTrack(track)).length >= MAX_SAMPLE_COUNT;
+}
+
 /** Lists the tiles that reach to within `marginM` of `track`, in the order of travel. */
 export function* listTilesAlongTrack(
   track: Track,
@@ -23,25 +52,11 @@ export function* listTilesAlongTrack(
 ): SlicedTask<TileAddress[]> {
   const tilesByIndex = new Map<number, TileAddress>();
   const columnCount = 2 ** zoom;
-  let sampleBounds: Bounds | undefined;
-  let sampleCount = 0;
-  for (let index = 0; index < track.length && sampleCount < MAX_SAMPLE_COUNT; index++) {
-    const point = track[index];
-    if (sampleBounds && containsCoordinate(sampleBounds, point)) continue;
-    const isOnPath =
-      index > 0 &&
-      !point.isAfterBreak &&
-      getDistanceM(track[index - 1], point) <= MAX_PATH_SEGMENT_M;
-    const samples = isOnPath
-      ? densifyLine([track[index - 1], point], SAMPLE_SPACING_M).slice(1)
-      : [point];
-    sampleCount += samples.length;
-    for (const { lat, lon } of samples) {
-      sampleBounds = expandBounds([lon, lat, lon, lat], SAMPLE_SPACING_M);
-      const range = getTileRange(expandBounds(sampleBounds, marginM), zoom);
-      for (const tile of listTiles(range)) tilesByIndex.set(tile.y * columnCount + tile.x, tile);
-    }
-    yield index / track.length;
+  const samples = yield* sampleTrack(track);
+  for (let index = 0; index < samples.length; index++) {
+    const range = getTileRange(expandBounds(getSampleBounds(samples[index]), marginM), zoom);
+    for (const tile of listTiles(range)) tilesByIndex.set(tile.y * columnCount + tile.x, tile);
+    yield index / samples.length;
   }
   return Array.from(tilesByIndex.values());
 }

@@ -26,6 +26,20 @@ async function captureOfflineDirections({
   await phone.tap(t('common.back'));
 }
 
+async function captureLongRoute({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
+  const laps = Array.from({ length: 550 }, () =>
+    ROUTE.track.filter((_, index) => index % 20 === 0),
+  );
+  const name = 'Grand traverse';
+  await phone.addRoute({ name, track: laps.flat(), type: 'imported', activity: 'hiking' });
+  await phone.tap(t('common.tabs.myRoutes'));
+  await phone.tap(new RegExp(`^${name}`));
+  await phone.waitForText(t('analysis.ways'));
+  await phone.getText(t('offline.directions.tooLong')).scrollIntoViewIfNeeded();
+  await captureScreenshot('offline-directions-tooLong');
+  await phone.tap(t('common.back'));
+}
+
 async function captureIncompleteTour({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   await phone.page.route('**/tiles/junctions/**', (route) => route.abort());
   await phone.tap(t('common.tabs.tours'));
@@ -37,6 +51,7 @@ async function captureIncompleteTour({ phone, t, captureScreenshot }: SceneConte
   await captureScreenshot('offline-directions-failed');
   await phone.tap(t('common.back'));
   await captureScreenshot('tours-partly-downloaded');
+  await phone.page.unroute('**/tiles/junctions/**');
 }
 
 async function captureCache({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
@@ -73,6 +88,7 @@ export const scene: Scene = {
     await captureOfflineDirections(context);
     await captureCache(context);
     await captureIncompleteTour(context);
+    await captureLongRoute(context);
     await captureUnreadableData(context);
   },
 };

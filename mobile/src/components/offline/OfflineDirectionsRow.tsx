@@ -23,6 +23,7 @@ const ICON_PROPS = {
   ready: { icon: mdiCheckCircleOutline },
   readyOnceStarted: { icon: mdiCheckCircleOutline },
   partial: WARNING_ICON,
+  tooLong: WARNING_ICON,
   missing: WARNING_ICON,
   needsTour: { icon: mdiDownloadOutline },
 };
@@ -46,7 +47,7 @@ export function OfflineDirectionsRow({ track, source }: OfflineRowProps) {
   function getStatus(): keyof typeof ICON_PROPS {
     if (download.isRunning) return 'downloading';
     if (needsTour) return 'needsTour';
-    if (corridorStatus === 'checking') return corridorStatus;
+    if (corridorStatus === 'checking' || corridorStatus === 'tooLong') return corridorStatus;
     // Starting guidance with no connection needs Pro.
     if (corridorStatus === 'ready') return isPro ? 'ready' : 'readyOnceStarted';
     return isPrefetching ? 'downloading' : corridorStatus;

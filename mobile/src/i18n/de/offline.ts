@@ -73,6 +73,8 @@ export const offline: typeof english = {
     downloadingHint: 'Die Wege entlang der Route werden geladen …',
     partial: 'Navigation offline eingeschränkt',
     partialHint: 'Daten für den Weg zurück fehlen. Tippe, um sie zu laden.',
+    tooLong: 'Nur der erste Teil geht offline',
+    tooLongHint: 'Teile diese sehr lange Route in Etappen, damit alle Ansagen offline bereit sind.',
     missing: 'Navigation nicht offline bereit',
     missingHint: 'Ansagen und Warnungen würden fehlen. Tippe, um sie zu laden.',
     needsTour: 'Tour offline nicht verfügbar',

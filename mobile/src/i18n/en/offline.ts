@@ -70,6 +70,8 @@ export const offline = {
     downloadingHint: 'Loading the paths along the route…',
     partial: 'Directions partly work offline',
     partialHint: 'Data for the way back is missing. Tap to download it.',
+    tooLong: 'Only the first part works offline',
+    tooLongHint: 'Split this very long route into stages to have all its directions offline.',
     missing: 'Directions not ready offline',
     missingHint: 'Turns and warnings would be missing. Tap to download them.',
     needsTour: 'Tour not available offline',

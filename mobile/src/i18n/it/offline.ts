@@ -75,6 +75,9 @@ export const offline: typeof english = {
     downloadingHint: 'Download dei sentieri lungo il percorso…',
     partial: 'Indicazioni offline parziali',
     partialHint: 'Mancano dei dati per il rientro. Tocca per scaricarli.',
+    tooLong: 'Solo la prima parte funziona offline',
+    tooLongHint:
+      'Dividi questo percorso molto lungo in tappe per avere tutte le indicazioni offline.',
     missing: 'Indicazioni non pronte offline',
     missingHint: 'Mancherebbero svolte e avvisi. Tocca per scaricarli.',
     needsTour: 'Itinerario non disponibile offline',
