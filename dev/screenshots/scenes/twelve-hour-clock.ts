@@ -1,10 +1,6 @@
-import { densifyLine } from '@forcella/core/geometry/densifyLine';
 import { createRouteWalker } from '../../browser/routeWalker';
-import { readSamplePlaces } from '../../sample-region/readSamplePlaces';
 import type { Scene } from '../scene';
-
-const { larchhorn, falkenkofel, zirmkofel } = readSamplePlaces();
-const track = densifyLine([larchhorn, falkenkofel, zirmkofel], 50);
+import { openImperialRoute, track } from './imperial';
 
 /** The widest arrival: on the next day with AM or PM, and off route also marked as a minimum. */
 export const scene: Scene = {
@@ -14,12 +10,7 @@ export const scene: Scene = {
     timestampMs: Date.parse('2027-07-10T21:30+02:00'),
   },
   async runScene({ phone, t, captureScreenshot }) {
-    await phone.page.evaluate(() =>
-      window.forcella.stores.settings.updateState({ units: 'imperial' }),
-    );
-    await phone.addRoute({ name: 'Traverse', type: 'planned', activity: 'hiking', track });
-    await phone.tap(t('common.tabs.myRoutes'));
-    await phone.tap(/^Traverse/);
+    await openImperialRoute(phone, t);
     await phone.tap(t('common.navigate'));
     await phone.getControl(t('guidance.stop.button')).waitFor();
     const walker = createRouteWalker(phone, track);
