@@ -19,8 +19,14 @@ function getSampleBounds({ lat, lon }: Coordinate): Bounds {
   return expandBounds([lon, lat, lon, lat], SAMPLE_SPACING_M);
 }
 
-/** Returns points whose sample bounds cover `track`. It stops once it has `MAX_SAMPLE_COUNT`. */
-function* sampleTrack(track: Track): SlicedTask<Coordinate[]> {
+interface TrackSamples {
+  /** Points whose sample bounds cover the track. */
+  samples: Coordinate[];
+  /** Whether `samples` has reached `MAX_SAMPLE_COUNT`, and so leaves out the end of the track. */
+  isTruncated: boolean;
+}
+
+export function* sampleTrack(track: Track): SlicedTask<TrackSamples> {
   const samples: Coordinate[] = [];
   let lastBounds: Bounds | undefined;
   for (let index = 0; index < track.length && samples.length < MAX_SAMPLE_COUNT; index++) {
@@ -36,29 +42,31 @@ function* sampleTrack(track: Track): SlicedTask<Coordinate[]> {
     lastBounds = getSampleBounds(point);
     yield index / track.length;
   }
-  return samples;
+  return { samples, isTruncated: samples.length >= MAX_SAMPLE_COUNT };
 }
 
-/** Whether `listTilesAlongTrack` leaves out the end of `track`. */
-export function* exceedsTileListLimit(track: Track): SlicedTask<boolean> {
-  return (yield* sampleTrack(track)).length >= MAX_SAMPLE_COUNT;
-}
-
-/** Lists the tiles that reach to within `marginM` of `track`, in the order of travel. */
-export function* listTilesAlongTrack(
-  track: Track,
+/** Lists the tiles that reach to within `marginM` of a sampled track, in the order of travel. */
+export function* listTilesAlongSamples(
+  { samples }: TrackSamples,
   zoom: number,
   marginM: number,
 ): SlicedTask<TileAddress[]> {
   const tilesByIndex = new Map<number, TileAddress>();
   const columnCount = 2 ** zoom;
-  const samples = yield* sampleTrack(track);
   for (let index = 0; index < samples.length; index++) {
     const range = getTileRange(expandBounds(getSampleBounds(samples[index]), marginM), zoom);
     for (const tile of listTiles(range)) tilesByIndex.set(tile.y * columnCount + tile.x, tile);
     yield index / samples.length;
   }
   return Array.from(tilesByIndex.values());
+}
+
+export function* listTilesAlongTrack(
+  track: Track,
+  zoom: number,
+  marginM: number,
+): SlicedTask<TileAddress[]> {
+  return yield* listTilesAlongSamples(yield* sampleTrack(track), zoom, marginM);
 }
 
 /** Lists the junction tiles that the maneuvers of `track` depend on, in the order of travel. */

@@ -1,13 +1,13 @@
-import { createTrack } from '@forcella/test/builders/track';
-import { expect, it } from 'vitest';
+import { createTrack, ORIGIN } from '@forcella/test/builders/track';
+import { expect, it, vi } from 'vitest';
 import { TILE_SETS } from '../api/tileSets';
 import { getTileAddress } from '../geometry/tiles';
 import { runToCompletion } from '../tasks/slicedTask';
 import {
+  buildCorridor,
   DATA_TILE_KINDS,
   getTileKey,
   listCorridorTileKeys,
-  listInstructionTileKeys,
   parseTileKey,
 } from './dataTiles';
 
@@ -35,9 +35,14 @@ it('lists the tiles for the instructions first', () => {
     ],
     100,
   );
-  const instructionKeys = runToCompletion(listInstructionTileKeys(track));
-  const corridorKeys = runToCompletion(listCorridorTileKeys(track));
-  expect(corridorKeys.slice(0, instructionKeys.length)).toEqual(instructionKeys);
+  const { instructionKeys, tileKeys } = runToCompletion(buildCorridor(track));
+  expect(tileKeys.slice(0, instructionKeys.length)).toEqual(instructionKeys);
+});
+
+it('reads each point of a track once for its corridor', () => {
+  const getPoint = vi.fn(() => ORIGIN);
+  runToCompletion(buildCorridor(Object.defineProperty([], 0, { get: getPoint })));
+  expect(getPoint).toHaveBeenCalledTimes(1);
 });
 
 it('parses the file path of format version 1', () => {

@@ -1,6 +1,10 @@
 import { TILE_SETS } from '../api/tileSets';
 import { listTiles, type TileAddress } from '../geometry/tiles';
-import { JUNCTION_MARGIN_M, listTilesAlongTrack } from '../junctions/tilesAlongTrack';
+import {
+  JUNCTION_MARGIN_M,
+  listTilesAlongSamples,
+  sampleTrack,
+} from '../junctions/tilesAlongTrack';
 import type { Bounds } from '../model/bounds';
 import type { Track } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
@@ -42,27 +46,29 @@ export function listRegionTileKeys(bounds: Bounds): string[] {
   );
 }
 
-function* listKeysAlongTrack(
-  kind: DataTileKind,
-  track: Track,
-  marginM: number,
-): SlicedTask<string[]> {
-  const addresses = yield* listTilesAlongTrack(track, TILE_SETS[kind].maxZoom, marginM);
-  return addresses.map((address) => getTileKey(kind, address));
+interface Corridor {
+  /** The tiles that the instructions and warnings come from. */
+  instructionKeys: string[];
+  /** All tiles, starting with `instructionKeys`. */
+  tileKeys: string[];
+  /** Whether the corridor ends before the track does. */
+  isTruncated: boolean;
 }
 
-/** Lists the tiles that the instructions and warnings along `track` come from. */
-export function listInstructionTileKeys(track: Track): SlicedTask<string[]> {
-  return listKeysAlongTrack('junctions', track, JUNCTION_MARGIN_M);
-}
-
-/** Lists the tiles in the corridor of `track`, those for the instructions first. */
-export function* listCorridorTileKeys(track: Track): SlicedTask<string[]> {
-  let keys = yield* listInstructionTileKeys(track);
-  for (const kind of DATA_TILE_KINDS) {
-    keys = keys.concat(
-      yield* listKeysAlongTrack(kind, track, CORRIDOR_MARGIN_M + JUNCTION_MARGIN_M),
-    );
+export function* buildCorridor(track: Track): SlicedTask<Corridor> {
+  const samples = yield* sampleTrack(track);
+  function* listKeys(kind: DataTileKind, marginM: number): SlicedTask<string[]> {
+    const addresses = yield* listTilesAlongSamples(samples, TILE_SETS[kind].maxZoom, marginM);
+    return addresses.map((address) => getTileKey(kind, address));
   }
-  return Array.from(new Set(keys));
+
+  const instructionKeys = yield* listKeys('junctions', JUNCTION_MARGIN_M);
+  let keys = instructionKeys;
+  for (const kind of DATA_TILE_KINDS)
+    keys = keys.concat(yield* listKeys(kind, CORRIDOR_MARGIN_M + JUNCTION_MARGIN_M));
+  return { instructionKeys, tileKeys: Array.from(new Set(keys)), isTruncated: samples.isTruncated };
+}
+
+export function* listCorridorTileKeys(track: Track): SlicedTask<string[]> {
+  return (yield* buildCorridor(track)).tileKeys;
 }

@@ -1,10 +1,5 @@
-import { exceedsTileListLimit } from '@forcella/core/junctions/tilesAlongTrack';
 import type { Track } from '@forcella/core/model/track';
-import {
-  isRequiredForGuidance,
-  listCorridorTileKeys,
-  listInstructionTileKeys,
-} from '@forcella/core/offline/dataTiles';
+import { buildCorridor, isRequiredForGuidance } from '@forcella/core/offline/dataTiles';
 import { useCallback } from 'react';
 import { useStores } from '../../context/AppContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
@@ -20,20 +15,19 @@ type CorridorStatus = 'checking' | 'ready' | 'partial' | 'tooLong' | 'missing';
 /** Returns how much of the corridor of `track` is in tile files on the phone. */
 export function useStoredCorridor(track: Track): CorridorStatus {
   const { tileStore } = useStores();
-  const keys = useAsyncValue(
+  const corridor = useAsyncValue(
     useCallback(async () => {
       await tileStore.loadIndex();
-      return {
-        instructions: await runInSlices(listInstructionTileKeys(track)),
-        corridor: (await runInSlices(listCorridorTileKeys(track))).filter(isRequiredForGuidance),
-        isTruncated: await runInSlices(exceedsTileListLimit(track)),
-      };
+      return runInSlices(buildCorridor(track));
     }, [tileStore, track]),
   );
   return useStoreSelection(tileStore.index, () => {
-    if (keys.status === 'loading') return 'checking';
-    if (keys.status === 'failed' || !tileStore.hasTiles(keys.value.instructions)) return 'missing';
-    if (keys.value.corridor.some(tileStore.needsDownload)) return 'partial';
-    return keys.value.isTruncated ? 'tooLong' : 'ready';
+    if (corridor.status === 'loading') return 'checking';
+    if (corridor.status === 'failed') return 'missing';
+    const { instructionKeys, tileKeys, isTruncated } = corridor.value;
+    if (!tileStore.hasTiles(instructionKeys)) return 'missing';
+    if (tileKeys.some((key) => isRequiredForGuidance(key) && tileStore.needsDownload(key)))
+      return 'partial';
+    return isTruncated ? 'tooLong' : 'ready';
   });
 }

@@ -1,8 +1,8 @@
 import { getBounds } from '@forcella/core/geometry/bounds';
 import {
+  buildCorridor,
   DATA_TILE_KINDS,
   listCorridorTileKeys,
-  listInstructionTileKeys,
   listRegionTileKeys,
 } from '@forcella/core/offline/dataTiles';
 import { runToCompletion } from '@forcella/core/tasks/slicedTask';
@@ -200,7 +200,7 @@ describe('prefetching', () => {
 
   it('downloads the other tiles when one keeps failing', async () => {
     const app = await launchApp();
-    const [failingKey] = runToCompletion(listInstructionTileKeys(TRACK));
+    const [failingKey] = runToCompletion(buildCorridor(TRACK)).instructionKeys;
     app.server.getStatus = (key) => (key === failingKey ? 500 : 200);
     await app.saveRoute(TRACK);
     expect(await listStoredKeys(app)).toEqual(
@@ -226,7 +226,7 @@ describe('the tile files of format version 1', () => {
   /** Any two of them exceed the cache's limit. */
   const OLD_BYTES = new Uint8Array(MAX_CACHE_BYTES);
   const REGION_BOUNDS = getBounds(TRACK);
-  const TOUR_KEYS = runToCompletion(listInstructionTileKeys(getTourTrack(TOUR)));
+  const TOUR_KEYS = runToCompletion(buildCorridor(getTourTrack(TOUR))).instructionKeys;
   const REGION_KEYS = listRegionTileKeys(REGION_BOUNDS).filter((key) => !key.startsWith('places/'));
   const OWNED_KEYS = [...TOUR_KEYS, ...REGION_KEYS].sort();
   const UNOWNED_KEYS = ['junctions/14-0-0', 'junctions/14-0-1'];
