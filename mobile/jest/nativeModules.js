@@ -138,6 +138,7 @@ function resetPhone() {
     shareOptions: null,
     clipboardText: null,
     packs: [],
+    isPackDatabaseReadable: true,
     ambientCacheBytes: 0,
     cameraStops: [],
     mapHeaders: new Map(),

@@ -35,7 +35,12 @@ function createOfflineModule(phone, createEvent) {
   return {
     onProgress,
     onError,
-    getPacks: async () => phone.packs,
+    async getPacks() {
+      if (phone.isPackDatabaseReadable) return phone.packs;
+      if (phone.isAndroid) throw new Error('disk I/O error');
+      // iOS queues the call until the packs have been loaded, and never repeats a failed load.
+      return new Promise(() => {});
+    },
     getPackStatus: async (id) => getStatus(findPack(id)),
     async createPack(options) {
       const pack = {

@@ -66,6 +66,9 @@ export function createFakeOfflinePacks(
   return {
     resources,
     getActivePackIds: () => [...listeners.keys()],
+    async listPackIds() {
+      return [...new Set([...(await resources.keys())].map((key) => key.split(' ')[0]))];
+    },
     startDownload(definition: PackDefinition, listener: PackListener) {
       listeners.set(definition.id, listener);
       downloadPack(definition, listener).catch(listener.onRequestFailed);

@@ -61,6 +61,7 @@ export function createFakeServices() {
 /** Returns the services of the same phone after a kill: its data and time, and no listeners. */
 export function createRelaunchedServices({
   storage,
+  offlinePacks,
   photos,
   tileFiles,
   fetch,
@@ -69,6 +70,7 @@ export function createRelaunchedServices({
   const services = {
     ...createFakeServices(),
     storage: storage.reopenStorage(),
+    offlinePacks: createFakeOfflinePacks(rejectRequest, offlinePacks.resources),
     photos,
     tileFiles,
     fetch,

@@ -25,8 +25,7 @@ export function addDiskFullControl(tileFiles: TileFileStorage): FakeTileFiles {
   };
 }
 
-export function createFakeTileFiles(): FakeTileFiles {
-  const files = new Map<string, Uint8Array>();
+export function createFakeTileFiles(files = new Map<string, Uint8Array>()): FakeTileFiles {
   return addDiskFullControl({
     readFile: (path) => Promise.resolve(files.get(path) ?? null),
     writeFile: (path, bytes) => Promise.resolve(void files.set(path, bytes)),

@@ -29,6 +29,8 @@ export interface PackListener {
 
 /** The map's offline storage. A pack has no failed state, and is paused after a relaunch. */
 export interface OfflinePackService {
+  /** Never resolves to an incomplete list. On iOS it stays pending while the packs are unreadable. */
+  listPackIds: () => Promise<string[]>;
   /** Creates the pack or resumes it. Resolves once the download has started. */
   startDownload: (definition: PackDefinition, listener: PackListener) => Promise<void>;
   /** Also removes the listener. A missing pack is not an error. */

@@ -36,6 +36,11 @@ async function pauseDownload(id: string): Promise<void> {
 export const phoneOfflinePackService: OfflinePackService = {
   pauseDownload,
 
+  async listPackIds() {
+    const packs = await OfflineManager.getPacks();
+    return packs.map(({ metadata }) => metadata.id).filter((id) => typeof id === 'string');
+  },
+
   async startDownload({ id, styleUrl, ...region }, { onStatus, onRequestFailed }) {
     const handleStatus = (_pack: OfflinePack, status: OfflinePackStatus) =>
       onStatus(convertStatus(status));

@@ -44,6 +44,8 @@ export function createDownloadQueue(
     isRetrying.setState(false);
     list.changeRegion(id, { state: 'downloading' });
     try {
+      // After a failed write the record can still be complete, which a partial pack would confirm.
+      await list.writeRegion(id);
       const sizeBytes = await downloadRegion({
         services,
         tiles,

@@ -29,7 +29,11 @@ function startDownload(refusalCount) {
   let state = 'downloading';
   downloadRegion({
     services,
-    tiles: { downloadTile: async (key) => (await http.getBytes(key)).length },
+    tiles: {
+      loadIndex: async () => {},
+      hasTiles: () => true,
+      downloadTile: async (key) => (await http.getBytes(key)).length,
+    },
     premiumToken: { refreshToken: async () => null },
     signal: new AbortController().signal,
     getRegion: () => region,

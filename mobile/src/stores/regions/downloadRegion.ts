@@ -8,7 +8,7 @@ import { forEachConcurrently } from '../../tasks/forEachConcurrently';
 import type { PremiumTokenStore } from '../entitlement/premiumTokenStore';
 import type { TileStore } from '../tiles/tileStore';
 import { downloadPack } from './downloadPack';
-import type { OfflineRegion } from './offlineRegion';
+import { NO_PROGRESS, type OfflineRegion } from './offlineRegion';
 
 const RETRY_DELAYS_MS = [2_000, 5_000, 15_000];
 /**
@@ -52,10 +52,13 @@ async function downloadDataTile(
 }
 
 async function downloadDataTiles(download: RegionDownload, stallTimeoutSec: number): Promise<void> {
-  const { getRegion, onProgress } = download;
+  const { tiles, getRegion, onProgress } = download;
   const keys = listRegionTileKeys(getRegion().bounds);
   const sizeBytesByKey = new Map<string, number>();
-  let { count, sizeBytes } = getRegion().dataTiles;
+  const { dataTiles } = getRegion();
+  await tiles.loadIndex();
+  const hasCountedTiles = tiles.hasTiles(keys.slice(0, dataTiles.count));
+  let { count, sizeBytes } = hasCountedTiles ? dataTiles : NO_PROGRESS.dataTiles;
   await forEachConcurrently(keys.slice(count), MAX_CONCURRENT_REQUESTS, async (key) => {
     sizeBytesByKey.set(key, await downloadDataTile(download, key, stallTimeoutSec));
     // A resumed download skips the first `count` tiles, so the count ends at the first gap.

@@ -2,6 +2,7 @@ import { createObservable } from '../../events/observable';
 import type { ErrorLog } from '../../services/error-log/errorLog';
 import { createCollectionLoader } from '../../storage/collectionLoader';
 import type { DocumentStorage } from '../../storage/documentStorage';
+import { createSerialQueue } from '../../tasks/serialQueue';
 import { sortNewestFirst } from '../sortNewestFirst';
 import {
   getRegionKey,
@@ -29,6 +30,7 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     corruptIds: [],
   });
 
+  const { enqueue } = createSerialQueue();
   const loadRegions = createCollectionLoader(storage, REGIONS_PREFIX, offlineRegionSchema);
 
   function setRegions(regions: readonly OfflineRegion[], corruptIds = getState().corruptIds): void {
@@ -57,6 +59,20 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     );
   }
 
+  /** Stores the region's current value. A write that follows its removal rejects. */
+  function writeRegion(id: string): Promise<void> {
+    return enqueue(id, () => storage.writeDocument(getRegionKey(id), getRegion(id)));
+  }
+
+  async function removeRegion(id: string): Promise<void> {
+    await storage.removeDocument(getRegionKey(id));
+    const { regions, corruptIds } = getState();
+    setRegions(
+      regions.filter((region) => region.id !== id),
+      corruptIds.filter((corruptId) => corruptId !== id),
+    );
+  }
+
   /** Lists new regions whose documents are stored. */
   function publishRegions(regions: readonly OfflineRegion[]): void {
     setRegions([...regions, ...getState().regions]);
@@ -67,7 +83,9 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     subscribe,
     getRegion,
     changeRegion,
+    writeRegion,
     publishRegions,
+    removeRegion: (id: string) => enqueue(id, () => removeRegion(id)),
 
     /** A later call reads only the regions that were corrupt. */
     async loadState(): Promise<void> {
@@ -91,14 +109,12 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
     },
 
     /**
-     * Changes a region and stores it. On a full disk the user must still be able to pause and to
-     * delete, so a failed write does not reject: the older record resumes from what is stored.
+     * Changes a region and stores it. On a full disk the user must still be able to pause, so a
+     * failed write does not reject: the older record resumes from what is stored.
      */
     async saveRegion(id: string, changes: Partial<OfflineRegion>): Promise<void> {
       changeRegion(id, changes);
-      await errorLog.runBestEffort('regions.save', () =>
-        storage.writeDocument(getRegionKey(id), getRegion(id)),
-      );
+      await errorLog.runBestEffort('regions.save', () => writeRegion(id));
     },
 
     async renameRegion(id: string, name: string): Promise<void> {
@@ -107,20 +123,11 @@ export function createRegionList(storage: DocumentStorage, errorLog: ErrorLog) {
       // In memory first, or a running download would store the previous name again.
       changeRegion(id, { name });
       try {
-        await storage.writeDocument(getRegionKey(id), getRegion(id));
+        await writeRegion(id);
       } catch (error) {
         changeRegion(id, { name: previousName });
         throw error;
       }
-    },
-
-    async removeRegion(id: string): Promise<void> {
-      await storage.removeDocument(getRegionKey(id));
-      const { regions, corruptIds } = getState();
-      setRegions(
-        regions.filter((region) => region.id !== id),
-        corruptIds.filter((corruptId) => corruptId !== id),
-      );
     },
   };
 }

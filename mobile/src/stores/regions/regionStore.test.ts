@@ -1,84 +1,21 @@
 import { listRegionTileKeys } from '@forcella/core/offline/dataTiles';
 import { HEIGHT_TILE_BYTES } from '@forcella/core/terrain/heightTile';
 import { flushPromises } from '@forcella/test/builders/stores';
-import { createFakeServices, createRelaunchedServices } from '@forcella/test/fakes/fakeServices';
+import {
+  advancePack,
+  BOUNDS,
+  completePack,
+  launchStore,
+  launchWithCompleteRegion,
+  launchWithRegion,
+} from '../../../jest/launchRegionStore';
 import { phone, resetPhone } from '../../../jest/nativeModules';
-import { createObservable } from '../../events/observable';
-import { phoneOfflinePackService } from '../../services/offline-packs/phoneOfflinePackService';
-import { createDocumentStorage } from '../../storage/documentStorage';
-import { createTileStore } from '../tiles/tileStore';
-import { createRegionStore } from './regionStore';
 
-const BOUNDS = [11.5, 46.5, 11.55, 46.53];
 const DATA_TILE_BYTES =
   listRegionTileKeys(BOUNDS).filter((key) => key.startsWith('heights')).length * HEIGHT_TILE_BYTES;
 
 beforeEach(resetPhone);
 
-/** Launches the store on the phone's pack service and MapLibre's own `OfflineManager`. */
-async function launchStore(fakes = createFakeServices()) {
-  const services = { ...fakes, offlinePacks: phoneOfflinePackService };
-  const http = {
-    getJson: async () => ({ bounds: [5, 44, 16, 49], premiumMaps: [] }),
-    getContentLength: jest.fn(async () => 1e6),
-    getBytes: jest.fn(
-      async (path) => new Uint8Array(path.includes('heights') ? HEIGHT_TILE_BYTES : 0),
-    ),
-  };
-  const storage = createDocumentStorage(services.storage, services.errorLog);
-  const tiles = createTileStore(services, storage, http);
-  const entitlement = createObservable({ pro: true });
-  const store = createRegionStore({
-    services,
-    http,
-    tiles,
-    entitlement,
-    premiumToken: { refreshToken: async () => null },
-    storage,
-  });
-  await store.loadState();
-  await flushPromises();
-
-  const estimateRegion = (bounds = BOUNDS) =>
-    store.estimateRegion({ bounds, layerIds: [], maxZoom: 14 });
-  return {
-    services,
-    http,
-    entitlement,
-    store,
-    estimateRegion,
-    getRegion: () => store.getState().regions[0],
-    getStates: () => store.getState().regions.map(({ state }) => state),
-    async addRegion() {
-      await store.addRegion('Region', await estimateRegion());
-      await flushPromises();
-      return store.getState().regions[0].id;
-    },
-    async passTime(durationSec, onSecond = () => {}) {
-      for (let second = 0; second < durationSec; second++) {
-        onSecond();
-        services.clock.advanceTime(1000);
-        await flushPromises();
-      }
-    },
-    relaunchApp() {
-      phone.packs.forEach((pack) => (pack.isActive = false));
-      return launchStore(createRelaunchedServices(fakes));
-    },
-  };
-}
-
-async function launchWithRegion() {
-  const app = await launchStore();
-  return { ...app, id: await app.addRegion() };
-}
-
-async function advancePack(completedCount) {
-  phone.advancePacks({ completedCount, requiredCount: 640, sizeBytes: completedCount * 1000 });
-  await flushPromises();
-}
-
-const completePack = () => advancePack(640);
 const countActivePacks = () => phone.packs.filter((pack) => pack.isActive).length;
 
 describe('downloading', () => {
@@ -149,8 +86,8 @@ describe('failures', () => {
   afterEach(() => jest.restoreAllMocks());
 
   it('fails after three retries of a pack whose requests fail', async () => {
-    const { getStates, passTime } = await launchWithRegion();
-    const startDownload = jest.spyOn(phoneOfflinePackService, 'startDownload');
+    const { services, getStates, passTime } = await launchWithRegion();
+    const startDownload = jest.spyOn(services.offlinePacks, 'startDownload');
     await passTime(180, phone.failPackRequest);
     expect(startDownload).toHaveBeenCalledTimes(3);
     expect(getStates()).toEqual(['failed']);
@@ -211,9 +148,9 @@ describe('failures', () => {
   });
 
   it('stops restarting a pack that needs 2 minutes for each step', async () => {
-    const { getStates, passTime } = await launchWithRegion();
+    const { services, getStates, passTime } = await launchWithRegion();
     await passTime(170);
-    const startDownload = jest.spyOn(phoneOfflinePackService, 'startDownload');
+    const startDownload = jest.spyOn(services.offlinePacks, 'startDownload');
     for (let step = 1; step <= 3; step++) {
       await passTime(120);
       await advancePack(step * 64);
@@ -274,6 +211,34 @@ describe('after a kill', () => {
 });
 
 describe('deleteRegion', () => {
+  it('leaves a pack that cannot be deleted to the next launch', async () => {
+    const { services, store, id, relaunchApp } = await launchWithCompleteRegion();
+    jest.spyOn(services.offlinePacks, 'deletePack').mockRejectedValue(new Error('SQLITE_FULL'));
+    await store.deleteRegion(id);
+    await relaunchApp();
+    expect(phone.packs).toEqual([]);
+  });
+
+  it('keeps the region complete when its record cannot be removed', async () => {
+    const { services, store, id, getStates } = await launchWithCompleteRegion();
+    jest.spyOn(services.storage, 'removeMany').mockRejectedValue(new Error('SQLITE_IOERR'));
+    await expect(store.deleteRegion(id)).rejects.toThrow();
+    expect([getStates(), phone.packs.length]).toEqual([['complete'], 1]);
+  });
+
+  it('is not undone by a rename during the removal of the record', async () => {
+    const { services, store, id, relaunchApp } = await launchWithCompleteRegion();
+    const { removeMany } = services.storage;
+    let rename;
+    jest.spyOn(services.storage, 'removeMany').mockImplementationOnce((keys) => {
+      rename = store.renameRegion(id, 'Rätikon');
+      return removeMany(keys);
+    });
+    await store.deleteRegion(id);
+    await expect(rename).rejects.toThrow(id);
+    expect((await relaunchApp()).getStates()).toEqual([]);
+  });
+
   it('deletes a running download with its pack, also on a full disk', async () => {
     const { services, store, id, relaunchApp } = await launchWithRegion();
     services.storage.setDiskFull(true);

@@ -15,6 +15,7 @@ import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createDownloadQueue, type DownloadQueueDependencies } from './downloadQueue';
 import { NO_PROGRESS, type OfflineRegion } from './offlineRegion';
+import { reconcilePacks } from './reconcilePacks';
 import { createRegionList } from './regionList';
 
 export interface RegionEstimate extends SizeEstimate {
@@ -90,19 +91,27 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     updateQueue();
   }
 
-  /** The record is removed last, so that a kill leaves no data that the user cannot see and delete. */
-  async function deleteRegionData(id: string): Promise<void> {
-    const isReadable = list.getState().regions.some((region) => region.id === id);
-    if (isReadable) await list.saveRegion(id, { ...NO_PROGRESS, state: 'paused' });
-    await services.offlinePacks.deletePack(id);
-    await list.removeRegion(id);
+  const updatePacks = () =>
+    services.errorLog.runBestEffort('regions.reconcilePacks', () =>
+      reconcilePacks(services, storage, list),
+    );
+
+  async function loadState(): Promise<void> {
+    await list.loadState();
+    // Not awaited, since the listing of packs can stay pending. The queue starts after it.
+    void runExclusively(updatePacks);
+  }
+
+  /** Removing the record commits the deletion and needs no free space. A launch finishes the rest. */
+  function deleteRegion(id: string): Promise<void> {
+    return runExclusively(() => list.removeRegion(id).then(updatePacks));
   }
 
   return {
     getState: list.getState,
     subscribe: list.subscribe,
     isRetrying,
-    loadState: () => list.loadState().then(updateQueue),
+    loadState,
     estimateRegion,
     addRegion,
     publishRegions: list.publishRegions,
@@ -110,6 +119,6 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     pauseRegion: (id: string) => setRegionState(id, 'paused'),
     /** Resumes a paused region, or retries a failed one. */
     resumeRegion: (id: string) => setRegionState(id, 'queued'),
-    deleteRegion: (id: string) => runExclusively(() => deleteRegionData(id)),
+    deleteRegion,
   };
 }

@@ -63,6 +63,12 @@ async function listStoredKeys({ services }) {
   return (await Promise.all(DATA_TILE_KINDS.map(listKeys))).flat().sort();
 }
 
+function createServicesWithPack() {
+  const services = createFakeServices();
+  services.offlinePacks.resources.set('valley style.json', new Uint8Array());
+  return services;
+}
+
 function createRegionRecord(bounds, state) {
   const { value } = JSON.parse(version1Records['document/regions/valley']);
   return JSON.stringify({ version: 1, value: { ...value, bounds, state } });
@@ -70,7 +76,7 @@ function createRegionRecord(bounds, state) {
 
 describe('owners', () => {
   it("keeps a downloaded tour's tiles when a region over it is deleted", async () => {
-    const services = createFakeServices();
+    const services = createServicesWithPack();
     const bounds = getBounds(getTourTrack(TOUR));
     services.storage.entries.set('document/regions/valley', createRegionRecord(bounds, 'complete'));
     const app = await launchApp(services);
@@ -134,7 +140,7 @@ describe('owners', () => {
   it('keeps the tiles of a region that the device fails to read at two launches', async () => {
     const bounds = getBounds(TRACK);
     const recordKey = 'document/regions/valley';
-    const firstServices = createFakeServices();
+    const firstServices = createServicesWithPack();
     firstServices.storage.entries.set(recordKey, createRegionRecord(bounds, 'complete'));
     const first = await launchApp(firstServices);
     // The fake rejects a read of a value of this size.
@@ -238,7 +244,7 @@ describe('the tile files of format version 1', () => {
       ...corruptRecords,
     };
     const services = {
-      ...createFakeServices(),
+      ...createServicesWithPack(),
       storage: createFakeKeyValueStorage(Object.entries(records)),
     };
     for (const key of [...OWNED_KEYS, ...UNOWNED_KEYS])
