@@ -1,11 +1,16 @@
-import { FORMAT_VERSION as JUNCTION_FORMAT_VERSION } from '@forcella/core/junctions/tileCodec';
+import {
+  FORMAT_VERSION as JUNCTION_FORMAT_VERSION,
+  hasEarlierFormat,
+} from '@forcella/core/junctions/tileCodec';
 import { DATA_TILE_KINDS } from '@forcella/core/offline/dataTiles';
 import { z } from 'zod';
 import { createEmitter } from '../../events/observable';
-import type { TileFileStorage } from '../../services/tile-files/tileFileStorage';
-import { hasReadFailed } from '../../storage/documentKey';
+import type { Services } from '../../services/services';
 import type { DocumentStorage } from '../../storage/documentStorage';
+import { forEachConcurrently } from '../../tasks/forEachConcurrently';
 import { createSerialQueue } from '../../tasks/serialQueue';
+
+const CONCURRENT_READ_COUNT = 8;
 
 const INDEX_KEY = {
   name: 'tiles/index',
@@ -21,10 +26,13 @@ const INDEX_KEY = {
 export type TileIndex = ReturnType<typeof createTileIndex>;
 
 /**
- * Which tile files exist, in the order of their last use. The directory listing is authoritative:
- * without the index document, that order is reset and the junction tiles are refreshed.
+ * Which tile files exist, in the order of their last use. The files are authoritative: without
+ * the index document, that order is reset and each junction tile's format is read from its file.
  */
-export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentStorage) {
+export function createTileIndex(
+  { tileFiles, errorLog }: Pick<Services, 'tileFiles' | 'errorLog'>,
+  storage: DocumentStorage,
+) {
   const { enqueue } = createSerialQueue();
   const { emit, subscribe } = createEmitter<ReadonlyMap<string, number>>();
   /** Least recently used first. */
@@ -32,10 +40,7 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
   /** A server that is not updated yet, or an HTTP cache, can answer with an earlier format. */
   const isOutdatedByDownloadedKey = new Map<string, boolean>();
   let outdatedKeys = new Set<string>();
-  let areFilesListed = false;
-  /** While this is false, every junction tile counts as outdated, which is not stored. */
-  let isDocumentRead = false;
-  let hasDocument = false;
+  let isLoaded = false;
   let hasUnsavedChanges = false;
 
   const isOutdated = (key: string) => isOutdatedByDownloadedKey.get(key) ?? outdatedKeys.has(key);
@@ -62,19 +67,33 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
     for (const [key, sizeBytes] of entriesOfThisLaunch) appendEntry(key, sizeBytes);
   }
 
+  async function hasCurrentFormat(key: string): Promise<boolean> {
+    const bytes = await tileFiles.readFile(key);
+    return bytes !== null && !hasEarlierFormat(bytes);
+  }
+
+  /** An empty tile states no format, so it counts as outdated when any other tile does. */
+  async function readOutdatedKeys(): Promise<string[]> {
+    const keys = Array.from(sizeBytesByKey.keys()).filter((key) => key.startsWith('junctions/'));
+    const emptyKeys: string[] = [];
+    const foundKeys: string[] = [];
+    await forEachConcurrently(keys, CONCURRENT_READ_COUNT, async (key) => {
+      if (sizeBytesByKey.get(key) === 0) emptyKeys.push(key);
+      else if (!(await errorLog.runBestEffort('tiles.readFormat', () => hasCurrentFormat(key))))
+        foundKeys.push(key);
+    });
+    return foundKeys.length > 0 ? foundKeys.concat(emptyKeys) : [];
+  }
+
   async function loadIndex(): Promise<void> {
-    if (isDocumentRead) return;
+    if (isLoaded) return;
     const result = await storage.readDocument(INDEX_KEY);
     const stored = result.status === 'found' ? result.value : undefined;
-    if (!areFilesListed) await loadEntries(stored?.cachedKeys ?? []);
-    outdatedKeys = new Set(
-      stored?.junctionFormatVersion === JUNCTION_FORMAT_VERSION
-        ? stored.outdatedKeys
-        : Array.from(sizeBytesByKey.keys()).filter((key) => key.startsWith('junctions/')),
-    );
-    areFilesListed = true;
-    hasDocument = stored !== undefined;
-    isDocumentRead = !hasReadFailed(result);
+    await loadEntries(stored?.cachedKeys ?? []);
+    const isCurrent = stored?.junctionFormatVersion === JUNCTION_FORMAT_VERSION;
+    outdatedKeys = new Set(isCurrent ? stored.outdatedKeys : await readOutdatedKeys());
+    hasUnsavedChanges ||= !isCurrent;
+    isLoaded = true;
     emit(sizeBytesByKey);
   }
 
@@ -100,16 +119,14 @@ export function createTileIndex(tileFiles: TileFileStorage, storage: DocumentSto
       emit(sizeBytesByKey);
     },
     isDownloadedSinceLaunch: (key: string) => isOutdatedByDownloadedKey.has(key),
-    hasDocument: () => hasDocument,
     async saveIndex(cachedKeys: string[]): Promise<void> {
-      if (!isDocumentRead || !hasUnsavedChanges) return;
+      if (!isLoaded || !hasUnsavedChanges) return;
       hasUnsavedChanges = false;
       await storage.writeDocument(INDEX_KEY, {
         junctionFormatVersion: JUNCTION_FORMAT_VERSION,
         outdatedKeys: Array.from(sizeBytesByKey.keys()).filter(isOutdated),
         cachedKeys,
       });
-      hasDocument = true;
     },
   };
 }

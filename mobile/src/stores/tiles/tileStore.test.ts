@@ -11,6 +11,7 @@ import { createTileStore } from './tileStore';
 const ADDRESS = { z: 14, x: 8715, y: 5795 };
 const KEY = getTileKey('junctions', ADDRESS);
 const BYTES = encodeJunctionTile({ address: ADDRESS, edges: [], landmarks: [], sanctuaries: [] });
+const FORMAT_1_BYTES = Uint8Array.of(1, 14, 0, 0, 0, 0, 0);
 const HEIGHT_BYTES = new Uint8Array(HEIGHT_TILE_BYTES);
 const HTML_BYTES = new TextEncoder().encode('<html>Hotel Wi-Fi</html>');
 
@@ -98,7 +99,7 @@ describe('reading', () => {
 });
 
 it('asks again at the next launch for a tile that arrived in format 1', async () => {
-  const { store, relaunchApp } = createStore(Uint8Array.of(1, 14, 0, 0, 0, 0, 0));
+  const { store, relaunchApp } = createStore(FORMAT_1_BYTES);
   await store.loadIndex();
   await store.downloadTile(KEY);
   await store.saveIndex();
@@ -107,14 +108,44 @@ it('asks again at the next launch for a tile that arrived in format 1', async ()
   expect([store.needsDownload(KEY), relaunched.needsDownload(KEY)]).toEqual([false, true]);
 });
 
-it('does not ask again for the first tile after a kill in the foreground', async () => {
-  const { store, relaunchApp } = createStore();
+describe.each([
+  ['missing', undefined],
+  ['corrupt', '{'],
+  // The fake rejects a read of a value of this size.
+  ['unreadable', ' '.repeat(3e6)],
+])('with an index document that is %s', (_, record) => {
+  const getKey = (x) => getTileKey('junctions', { ...ADDRESS, x });
+  const EMPTY_BYTES = new Uint8Array();
+
+  async function launchWithTiles(files) {
+    const app = createStore();
+    if (record) app.services.storage.entries.set('document/tiles/index', record);
+    await Promise.all(files.map((bytes, x) => app.services.tileFiles.writeFile(getKey(x), bytes)));
+    await app.store.loadIndex();
+    return files.map((_, x) => app.store.needsDownload(getKey(x)));
+  }
+
+  it('needs no download of tiles in the current format', async () => {
+    expect(await launchWithTiles([BYTES, EMPTY_BYTES])).toEqual([false, false]);
+  });
+
+  it('needs a download of a tile in format 1, and then of the empty tiles', async () => {
+    expect(await launchWithTiles([BYTES, FORMAT_1_BYTES, EMPTY_BYTES])).toEqual([
+      false,
+      true,
+      true,
+    ]);
+  });
+});
+
+it('reads no tile file at a launch that follows a rebuild of the index', async () => {
+  const { services, store, relaunchApp } = createStore();
+  await services.tileFiles.writeFile(KEY, BYTES);
   await store.loadIndex();
-  await store.downloadTile(KEY);
-  await flushPromises();
-  const relaunched = relaunchApp().store;
-  await relaunched.loadIndex();
-  expect(relaunched.needsDownload(KEY)).toBe(false);
+  await store.saveIndex();
+  const readFile = jest.spyOn(services.tileFiles, 'readFile');
+  await relaunchApp().store.loadIndex();
+  expect(readFile).not.toHaveBeenCalled();
 });
 
 describe('on a full disk', () => {

@@ -47,7 +47,7 @@ export function createTileStore(
   storage: DocumentStorage,
   http: Pick<HttpClient, 'getBytes'>,
 ): TileStore {
-  const index = createTileIndex(services.tileFiles, storage);
+  const index = createTileIndex(services, storage);
   const loader = createTileLoader(services, http, index);
   const { isCached, listCachedKeys, trimCache, ...retention } = createTileRetention(
     services,
@@ -58,8 +58,6 @@ export function createTileStore(
 
   loader.watchTileChanges(({ kind, address }) => {
     if (isCached(getTileKey(kind, address))) void trimCache();
-    // With no document, the launch after a kill would count every junction tile as outdated.
-    if (!index.hasDocument()) void saveIndex();
   });
   services.visibility.subscribe((isVisible) => {
     if (!isVisible) void saveIndex();
