@@ -1,3 +1,4 @@
+import { parsePoints } from '@forcella/test/builders/progress';
 import { createSquare, readAreaKinds } from '@forcella/test/database/readBaseFeatures';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -45,6 +46,7 @@ const { database, removeStorage } = await importFixture(
       ...[400, 1000, 1600].map((eastM) => ({ points: createSquare([eastM, 1500], 100), tags: {} })),
       createLake(),
       ...createParcels(),
+      { points: parsePoints('0,5000 900,5900 900,5000 0,5900 0,5000'), tags: FOREST_TAGS },
     ],
     relations: [
       {
@@ -70,6 +72,10 @@ describe('areas in base tiles', () => {
 
   it('dissolves small parcels into one forest at zoom 8', async () => {
     expect(await readAreaKinds(database, PARCELS_CENTER, 8)).toEqual(['forest']);
+  });
+
+  it('omits an area whose outline crosses itself', async () => {
+    expect(await readAreaKinds(database, [100, 5450])).toEqual([]);
   });
 });
 

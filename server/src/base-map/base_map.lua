@@ -50,7 +50,9 @@ local function insert_feature(target, row, geometry)
 end
 
 local function has_inner_ring(object)
-  for _, member in ipairs(object.members or {}) do
+  -- osm2pgsql raises an error for a field that an object lacks.
+  if object.type ~= 'relation' then return false end
+  for _, member in ipairs(object.members) do
     if member.role == 'inner' then return true end
   end
   return false
