@@ -34,6 +34,7 @@ local lines = define_table('map_lines', 'linestring', {
   bool = { 'is_tunnel' },
 })
 local coastlines = define_table('map_coastlines', 'linestring', {})
+local countries = define_table('map_countries', 'multilinestring', { text = { 'name' } }, true)
 local points = define_table('map_points', 'point', {
   text = { 'kind', 'name', 'name_de', 'name_en', 'name_it' },
   int4 = { 'ele', 'rank' },
@@ -131,7 +132,9 @@ end
 local function process_relation(object)
   local tags = object.tags
   if map_lines.is_national_border(tags) then
-    for line in object:as_multilinestring():line_merge():geometries() do
+    local border = object:as_multilinestring():line_merge()
+    insert_feature(countries, { name = tags['name:en'] or tags.name, min_zoom = 0 }, border)
+    for line in border:geometries() do
       insert_feature(lines, { kind = 'border', min_zoom = 0 }, line)
     end
   elseif tags.type == 'multipolygon' then
