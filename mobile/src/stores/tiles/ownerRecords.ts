@@ -72,8 +72,9 @@ export function createOwnerRecords(
       const tileKeys = await runBestEffort('tiles.listForOwner', listTileKeys);
       if (!tileKeys) return;
       setRecord(id, { revision, tileKeys });
+      // After a failed write, the previous list would stand for the owner while it is unreadable.
+      await removeStoredRecord(id);
       if (typeof revision === 'string') await storeRecord(id, { revision, tileKeys });
-      else await removeStoredRecord(id);
     },
 
     /** An owner that is still corrupt at the next launch has no tiles. */

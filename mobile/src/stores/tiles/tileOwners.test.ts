@@ -137,6 +137,18 @@ describe('owners', () => {
     expect(await listStoredKeys(app)).toEqual(listCorridor(TRACK));
   });
 
+  it('keeps the new tiles of an unreadable route whose edit filled the disk', async () => {
+    const first = await launchApp();
+    await first.saveRoute(TRACK);
+    await first.routes.saveRoute(createRouteInput({ id: 'route', track: OTHER_TRACK }));
+    first.services.storage.setDiskFull(true);
+    await flushPromises();
+    first.services.storage.entries.set('document/routes/summaries/route', '{');
+    const app = await first.relaunchApp();
+    await app.clearCache();
+    expect(await listStoredKeys(app)).toEqual(expect.arrayContaining(listCorridor(OTHER_TRACK)));
+  });
+
   it('keeps the tiles of a region that the device fails to read at two launches', async () => {
     const bounds = getBounds(TRACK);
     const recordKey = 'document/regions/valley';
