@@ -27,8 +27,10 @@ const headSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   value: z.unknown().optional(),
   chunks: chunkSetSchema.optional(),
-  /** Set when a transaction has added the document. */
+  /** Set when a transaction has written the document. */
   transactionId: z.string().optional(),
+  /** The text of the head that this transaction has replaced, for its rollback. */
+  previousHead: z.string().optional(),
 });
 export type Head = z.infer<typeof headSchema>;
 
@@ -95,9 +97,9 @@ export function serializeDocument(
   name: string,
   json: string,
   previousGeneration: number,
-  transactionId?: string,
+  transactionFields?: Pick<Head, 'transactionId' | 'previousHead'>,
 ): SerializedDocument {
-  const head = { version: FORMAT_VERSION, transactionId };
+  const head = { version: FORMAT_VERSION, ...transactionFields };
   if (json.length <= MAX_INLINE_LENGTH) {
     return { headText: `${JSON.stringify(head).slice(0, -1)},"value":${json}}`, chunkEntries: [] };
   }

@@ -12,6 +12,8 @@ const DOCUMENTS = KEYS.map((key) => encodeDocument(key, 'new'.padEnd(5000)));
 
 const openStorage = (records) => createDocumentStorage(records, createFakeErrorLog());
 const rejectCall = () => Promise.reject(new Error('disk I/O error'));
+const listLogKeys = ({ entries }) =>
+  [...entries.keys()].filter((key) => key.includes('undo-logs/'));
 const FAILING_WRITES = { setItem: rejectCall, setMany: rejectCall, removeMany: rejectCall };
 
 async function createRecords() {
@@ -82,27 +84,82 @@ describe('after a rollback has failed', () => {
 });
 
 describe('on a launch that cannot read the undo log', () => {
-  async function openWithCorruptLog() {
-    const records = createFakeKeyValueStorage();
+  /** Returns the records after a kill just before the commit. */
+  async function createInterruptedRecords() {
+    const records = await createRecords();
     const storage = openStorage(records);
-    await storage.insertAll([encodeDocument(REPLACED_KEY, 'committed')]);
-    void storage.insertAll([encodeDocument(ADDED_KEY, 'uncommitted')]);
-    await records.killAfterWrites(2);
-    const logKey = [...records.entries.keys()].find((key) => key.includes('undo-logs/'));
-    records.entries.set(logKey, '{');
-    return openStorage(records.reopenStorage());
+    await storage.insertAll([encodeDocument({ ...ADDED_KEY, name: 'other' }, 'committed')]);
+    await new Promise((onKilled) => {
+      void runTransaction(storage, () => void records.killAfterWrites(0).then(onKilled));
+    });
+    records.entries.set(listLogKeys(records)[0], '{');
+    return records.reopenStorage();
   }
 
-  it('removes the documents of that transaction, and of no other', async () => {
-    expect(await readNotes(await openWithCorruptLog())).toBe('committed');
-  });
-
-  it('rolls back once a failure of all reads has ended', async () => {
-    const { records } = await failCommitAndRollback();
-    const faultyRecords = { ...records, getMany: rejectCall };
+  /** Launches while reading a key that contains `keyPart` rejects, and then ends that failure. */
+  async function launchWithReadFailure(keyPart) {
+    const records = await createInterruptedRecords();
+    const getMany = (keys) =>
+      keys.some((key) => key.includes(keyPart)) ? rejectCall() : records.getMany(keys);
+    const faultyRecords = { ...records, getMany };
     const storage = openStorage(faultyRecords);
     await storage.readDocument(ADDED_KEY);
     faultyRecords.getMany = records.getMany;
-    expect(await readNotes(storage)).toBe('old');
+    return { records, storage };
+  }
+
+  it('puts back the replaced documents and removes the added ones', async () => {
+    expect(await readNotes(openStorage(await createInterruptedRecords()))).toBe('old');
   });
+
+  it('keeps the documents of a committed transaction', async () => {
+    const storage = openStorage(await createInterruptedRecords());
+    expect(await storage.listNames('other')).toEqual(['other']);
+  });
+
+  it('rolls back with a second kill at any write', async () => {
+    const phones = await killAtEveryWrite(await createInterruptedRecords(), (records) =>
+      readNotes(openStorage(records)),
+    );
+    for (const records of phones) expect(await readNotes(openStorage(records))).toBe('old');
+  });
+
+  describe.each(['document/', ADDED_KEY.name, REPLACED_KEY.name])('nor %s', (keyPart) => {
+    it('shows the old documents once reads work again', async () => {
+      const { storage } = await launchWithReadFailure(keyPart);
+      const results = await Promise.all(KEYS.map(storage.readDocument));
+      expect(results.map(({ value }) => value?.trim())).toEqual(['old', undefined]);
+    });
+
+    it('lists no added document once reads work again', async () => {
+      const { storage } = await launchWithReadFailure(keyPart);
+      expect(await storage.listNames('notes/')).toEqual([REPLACED_KEY.name]);
+    });
+
+    it('finishes the rollback at the next launch', async () => {
+      const records = (await launchWithReadFailure(keyPart)).records.reopenStorage();
+      expect([await readNotes(openStorage(records)), ...listLogKeys(records)]).toEqual(['old']);
+    });
+
+    it('keeps a later write to one of its documents', async () => {
+      const { records, storage } = await launchWithReadFailure(keyPart);
+      await storage.writeDocument(REPLACED_KEY, 'later');
+      expect(await readNotes(openStorage(records.reopenStorage()))).toBe('later');
+    });
+
+    it('keeps a retry that succeeds', async () => {
+      const { records, storage } = await launchWithReadFailure(keyPart);
+      await storage.insertAll(DOCUMENTS);
+      expect(await readNotes(openStorage(records.reopenStorage()))).toBe('new,new');
+    });
+  });
+});
+
+it('rolls back the documents that an undo log of release 1.2.0 lists', async () => {
+  const createHead = (value) => JSON.stringify({ version: 1, value });
+  const records = createFakeKeyValueStorage([
+    ...KEYS.map(({ name }) => [`document/${name}`, createHead('new')]),
+    ['document/undo-logs/a', createHead([ADDED_KEY.name, [REPLACED_KEY.name, createHead('old')]])],
+  ]);
+  expect(await readNotes(openStorage(records))).toBe('old');
 });

@@ -78,9 +78,12 @@ export async function writeDocumentBatch(
     const headTextByKey: Record<string, string> = {};
     for (const { name, json } of batch) {
       if (!previousHeads.has(name)) throw new RangeError(`name must be declared, received ${name}`);
-      const { headText, chunkEntries } = previousHeads.get(name)
-        ? serializeDocument(name, json, findLatestGeneration(await listChunkKeys(storage, name)))
-        : serializeDocument(name, json, 0, transactionId);
+      const previousHead = previousHeads.get(name) ?? undefined;
+      const generation = previousHead
+        ? findLatestGeneration(await listChunkKeys(storage, name))
+        : 0;
+      const fields = { transactionId, previousHead };
+      const { headText, chunkEntries } = serializeDocument(name, json, generation, fields);
       for (const [key, text] of chunkEntries) await storage.setItem(key, text);
       headTextByKey[getHeadKey(name)] = headText;
     }
