@@ -44,8 +44,16 @@ export function readTrack(entry: ArchiveEntry, pointCount: number): Promise<Trac
   });
 }
 
-/** Returns the manifest's entry, and the path and size of every file. */
-async function listFiles(file: SeekableFile) {
+/** Paths are relative to the manifest, since zipping an unpacked backup adds a directory above it. */
+function getRelativePath(path: string, rootPath: string): string {
+  return path.startsWith(rootPath) ? removeTrackLabel(path.slice(rootPath.length)) : '';
+}
+
+/**
+ * Returns the manifest, and each file's size: `null` for a path that several share. It returns no
+ * entry, since one retains the whole central directory.
+ */
+async function readIndex(file: SeekableFile) {
   const files: Pick<ArchiveEntry, 'path' | 'sizeBytes'>[] = [];
   let manifestEntry: ArchiveEntry | undefined;
   for await (const entry of readArchiveEntries(file)) {
@@ -55,26 +63,22 @@ async function listFiles(file: SeekableFile) {
     manifestEntry = entry;
   }
   if (!manifestEntry) throw new BackupError('notBackup');
-  return { files, manifestEntry };
-}
-
-/**
- * Reads the manifest, and ignores each entry that is never requested. Paths are relative to the
- * manifest, since zipping an unpacked backup adds a directory above it.
- */
-export async function openBackup(file: SeekableFile, signal?: AbortSignal) {
-  const { files, manifestEntry } = await listFiles(file);
   const rootPath = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
-  const getRelativePath = (path: string) =>
-    path.startsWith(rootPath) ? removeTrackLabel(path.slice(rootPath.length)) : '';
   const checkTextSize = createTextSizeCheck();
-  /** `null` for a path that several entries share. */
   const sizeBytesByPath = new Map<string, number | null>();
   for (const { path, sizeBytes } of files) {
-    const relativePath = getRelativePath(path);
+    const relativePath = getRelativePath(path, rootPath);
     if (isTextPath(relativePath)) checkTextSize(path, sizeBytes);
     sizeBytesByPath.set(relativePath, sizeBytesByPath.has(relativePath) ? null : sizeBytes);
   }
+  const { version } = await readJson(manifestEntry, versionSchema);
+  if (version > BACKUP_VERSION) throw new BackupError('newerVersion');
+  return { manifest: await readJson(manifestEntry, manifestSchema), rootPath, sizeBytesByPath };
+}
+
+/** Reads the manifest, and ignores each entry that is never requested. */
+export async function openBackup(file: SeekableFile, signal?: AbortSignal) {
+  const { manifest, rootPath, sizeBytesByPath } = await readIndex(file);
 
   function getSizeBytes(path: string): number {
     const sizeBytes = sizeBytesByPath.get(path);
@@ -88,17 +92,17 @@ export async function openBackup(file: SeekableFile, signal?: AbortSignal) {
     for (const item of items) {
       const path = getPath(item);
       getSizeBytes(path); // Throws for a missing or ambiguous path.
-      if (!itemsByPath.has(path)) itemsByPath.set(path, []);
-      itemsByPath.get(path)?.push(item);
+      const samePathItems = itemsByPath.get(path);
+      if (samePathItems) samePathItems.push(item);
+      else itemsByPath.set(path, [item]);
     }
     if (itemsByPath.size === 0) return;
     for await (const entry of readArchiveEntries(file)) {
       checkNotAborted(signal);
-      for (const item of itemsByPath.get(getRelativePath(entry.path)) ?? []) yield { item, entry };
+      const path = getRelativePath(entry.path, rootPath);
+      for (const item of itemsByPath.get(path) ?? []) yield { item, entry };
     }
   }
 
-  const { version } = await readJson(manifestEntry, versionSchema);
-  if (version > BACKUP_VERSION) throw new BackupError('newerVersion');
-  return { manifest: await readJson(manifestEntry, manifestSchema), getSizeBytes, findEntries };
+  return { manifest, getSizeBytes, findEntries };
 }
