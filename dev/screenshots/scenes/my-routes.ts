@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { POI_CATEGORIES } from '@forcella/core/model/poi';
-import { getContentKey, getSummaryKey } from '@forcella/mobile/src/stores/routes/routeDocuments';
+import {
+  getContentKey,
+  getMomentKey,
+  getSummaryKey,
+} from '@forcella/mobile/src/stores/routes/routeDocuments';
 import { createGpxText, createGpxWaypoint } from '@forcella/test/builders/gpx';
 import { readSampleTrack } from '../../sample-region/readSampleTrack';
 import { SAMPLE_FILES } from '../../sample-region/sampleFiles';
@@ -101,7 +105,12 @@ async function capturePois({ phone, t, captureScreenshot }: SceneContext): Promi
 
 async function captureCorruption({ phone, t, captureScreenshot }: SceneContext): Promise<void> {
   const contentNames = (await phone.getRoutes()).map((summary) => getContentKey(summary).name);
-  for (const name of [getSummaryKey('corrupt').name, ...contentNames]) {
+  const moments = ['Ibex', 'Marmot'].map((id) => ({ ...track[0], id, timestampMs: 0, note: id }));
+  const outing = { track, moments, type: 'recorded', activity: 'hiking' } as const;
+  await phone.addRoute({ ...outing, id: 'recoverable', name: 'Recoverable' });
+  await phone.addRoute({ ...outing, id: 'walk', name: 'Morning walk' });
+  const summaryNames = ['corrupt', 'recoverable'].map((id) => getSummaryKey(id).name);
+  for (const name of [...summaryNames, ...contentNames, getMomentKey('walk', 'Ibex').name]) {
     await phone.page.evaluate(
       (key) => window.forcella.services.storage.setItem(key, '{'),
       `document/${name}`,
@@ -110,9 +119,23 @@ async function captureCorruption({ phone, t, captureScreenshot }: SceneContext):
   await phone.relaunchApp();
   await phone.tap(t('common.tabs.myRoutes'));
   await captureScreenshot('my-routes-corrupt');
+  await phone.tap(t('routes.repair.action'));
+  await captureScreenshot('repair-confirmation');
+  await phone.tap(t('common.delete'));
+  await captureScreenshot('repair-finished');
+  await phone.tap(/^Morning walk/);
+  await phone.waitForText(t('analysis.ways'));
+  await phone.getText(t('routes.moment.unreadable', { count: 1 })).scrollIntoViewIfNeeded();
+  await captureScreenshot('route-unreadable-moment');
+  await phone.tap(t('common.back'));
   await phone.tap(/^Evening ride/);
   await phone.waitForText(t('routes.detail.corrupt'));
   await captureScreenshot('route-corrupt');
+  await phone.page.evaluate(
+    `forcella.stores.routes.getRoute = async () => ({ status: 'corrupt', isReadFailure: true })`,
+  );
+  await phone.tap(t('common.retry'));
+  await captureScreenshot('route-read-failure');
   await phone.tap(t('common.back'));
 }
 

@@ -3,7 +3,7 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { Notice } from './Notice';
 
 interface UnreadableDataNoticeProps {
-  kind: 'settings' | 'tours' | 'regions';
+  kind: 'settings' | 'regions';
   onReload: () => Promise<void>;
 }
 

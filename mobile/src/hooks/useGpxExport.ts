@@ -7,10 +7,10 @@ import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 export function useGpxExport(onShared?: () => void): AsyncAction<[request: ExportRequest]> {
   const { t } = useTranslation();
   const { files } = useServices();
-  const { routes, prompts } = useStores();
+  const { routes, pois, prompts } = useStores();
   return useAsyncAction(async (request: ExportRequest) => {
-    const { corruptCount } = await shareGpxFiles(request, routes, files);
-    if (corruptCount > 0) prompts.showError(t('routes.export.incomplete', { count: corruptCount }));
+    const { unreadableCount: count } = await shareGpxFiles(request, { routes, pois, files });
+    if (count > 0) prompts.showError(t('routes.export.incomplete', { count }));
     onShared?.();
   }, t('routes.export.failed'));
 }

@@ -18,6 +18,12 @@ export function hasReadFailed(result: ReadResult<unknown>): boolean {
   return result.status === 'corrupt' && result.isReadFailure === true;
 }
 
+/** Throws when the device failed the read, so that `corrupt` in the returned result is permanent. */
+export function requireCompletedRead<Value>(result: ReadResult<Value>): ReadResult<Value> {
+  if (hasReadFailed(result)) throw new Error('result must not have isReadFailure set');
+  return result;
+}
+
 export interface EncodedDocument {
   name: string;
   json: string;

@@ -18,6 +18,7 @@ import { createPlannerStore } from './planner/plannerStore';
 import { createPoiStore } from './pois/poiStore';
 import { createPromptStore } from './prompts/promptStore';
 import { createRegionStore } from './regions/regionStore';
+import { repairData, type RepairRequest } from './repair/repairData';
 import { createElevationRepair } from './routes/elevationRepair';
 import { createRouteStore } from './routes/routeStore';
 import { createRouter } from './routing/router';
@@ -184,6 +185,8 @@ export function createStores(services: Services) {
     isLoaded,
     loading: loadStores(),
     unreadableNames: storage.unreadableNames,
+    repairData: (request: RepairRequest) =>
+      repairData(request, { storage, errorLog, settings, localization, routes, pois, tours }),
     measureStorageUse: () =>
       measureStorageUse({ services, storage, regions, tileOwners, tileStore }),
     tileStore,

@@ -84,8 +84,8 @@ describe('while reads fail', () => {
     expect((await app.relaunchApp()).settings.getState().units).toBe('imperial');
   });
 
-  it('counts an unreadable region as missing from a backup', async () => {
-    const app = await launchWithReadFailure('regions/');
+  it.each(['regions/', 'settings', 'map'])('counts %s as missing from a backup', async (prefix) => {
+    const app = await launchWithReadFailure(prefix);
     expect((await app.backup.saveBackup()).unreadableCount).toBe(1);
   });
 

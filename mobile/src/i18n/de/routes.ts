@@ -8,10 +8,22 @@ export const routes: typeof english = {
   empty: 'Noch keine Routen – plane, importiere oder zeichne eine auf',
   plan: 'Route planen',
   loadFailed: 'Deine gespeicherten Daten konnten nicht gelesen werden',
-  corruptItems_one:
-    '{{count}} Eintrag ist beschädigt oder braucht eine neuere Version von Forcella. Er bleibt auf deinem Handy.',
-  corruptItems_other:
-    '{{count}} Einträge sind beschädigt oder brauchen eine neuere Version von Forcella. Sie bleiben auf deinem Handy.',
+  corruptItems_one: '{{count}} Eintrag ließ sich nicht lesen.',
+  corruptItems_other: '{{count}} Einträge ließen sich nicht lesen.',
+  repair: {
+    action: 'Reparieren',
+    routeName: 'Gerettete Route',
+    recovered: 'Wieder in deiner Liste als „{{name}}“',
+    failed:
+      'Die Reparatur hat nicht geklappt. Starte dein Handy neu, prüfe den freien Speicher und versuche es noch einmal.',
+    deletesMoments: 'Momente und Fotos einer Route werden mitgelöscht.',
+    deleteTitle_one: '{{count}} beschädigten Eintrag löschen?',
+    deleteTitle_other: '{{count}} beschädigte Einträge löschen?',
+    deleteMessage_one:
+      'Diese Version von Forcella kann ihn nicht retten. Ist er in einem deiner Backups, kannst du ihn von dort zurückholen.',
+    deleteMessage_other:
+      'Diese Version von Forcella kann sie nicht retten. Sind sie in einem deiner Backups, kannst du sie von dort zurückholen.',
+  },
   moreActions: 'Weitere Aktionen für {{name}}',
   showOnMap: 'Auf der Karte zeigen',
   hideFromMap: 'Auf der Karte ausblenden',
@@ -73,6 +85,8 @@ export const routes: typeof english = {
     edit: 'Im Planer bearbeiten',
     missing: 'Diese Route wurde gelöscht',
     corrupt: 'Diese Route lässt sich nicht öffnen',
+    readFailureHint:
+      'Dein Handy konnte sie gerade nicht lesen. Versuche es noch einmal oder starte dein Handy neu.',
     corruptHint:
       'Vielleicht ist sie beschädigt oder braucht eine neuere Version von Forcella. Sie bleibt auf deinem Handy, bis du sie löschst.',
   },
@@ -82,6 +96,8 @@ export const routes: typeof english = {
     action: 'Wegen folgen',
   },
   moment: {
+    unreadable_one: '{{count}} Moment ließ sich nicht lesen. Er bleibt auf deinem Handy.',
+    unreadable_other: '{{count}} Momente ließen sich nicht lesen. Sie bleiben auf deinem Handy.',
     editNote: 'Notiz bearbeiten',
     sharePhoto: 'Foto teilen',
     shareFailed: 'Das Foto ließ sich nicht teilen. Versuch es noch einmal.',
@@ -95,8 +111,8 @@ export const routes: typeof english = {
       'Alle Routen, Momente und POIs als GPX, für andere Apps. Fotos sind nicht enthalten.',
     failed:
       'Der Export hat nicht geklappt. Prüfe den freien Speicher deines Handys und versuch es noch einmal.',
-    incomplete_one: '{{count}} beschädigte Route fehlt im Export.',
-    incomplete_other: '{{count}} beschädigte Routen fehlen im Export.',
+    incomplete_one: '{{count}} Eintrag ließ sich nicht lesen und fehlt im Export.',
+    incomplete_other: '{{count}} Einträge ließen sich nicht lesen und fehlen im Export.',
   },
   import: {
     action: 'GPX importieren',

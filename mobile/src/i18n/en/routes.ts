@@ -6,10 +6,21 @@ export const routes = {
   empty: 'No routes yet – plan, record or import one',
   plan: 'Plan a route',
   loadFailed: 'Your saved data could not be read',
-  corruptItems_one:
-    '{{count}} entry is damaged or needs a newer version of Forcella. It stays on your phone.',
-  corruptItems_other:
-    '{{count}} entries are damaged or need a newer version of Forcella. They stay on your phone.',
+  corruptItems_one: '{{count}} entry could not be read.',
+  corruptItems_other: '{{count}} entries could not be read.',
+  repair: {
+    action: 'Repair',
+    routeName: 'Recovered route',
+    recovered: 'Back in your list as “{{name}}”',
+    failed: 'The repair did not work. Restart your phone, check its free storage and try again.',
+    deletesMoments: 'A route’s moments and photos are deleted with it.',
+    deleteTitle_one: 'Delete {{count}} damaged entry?',
+    deleteTitle_other: 'Delete {{count}} damaged entries?',
+    deleteMessage_one:
+      'This version of Forcella cannot recover it. If it is in one of your backups, you can restore it from there.',
+    deleteMessage_other:
+      'This version of Forcella cannot recover them. If they are in one of your backups, you can restore them from there.',
+  },
   moreActions: 'More actions for {{name}}',
   showOnMap: 'Show on map',
   hideFromMap: 'Hide from map',
@@ -69,6 +80,7 @@ export const routes = {
     edit: 'Edit in the planner',
     missing: 'This route was deleted',
     corrupt: 'This route cannot be opened',
+    readFailureHint: 'Your phone could not read it just now. Try again, or restart your phone.',
     corruptHint:
       'It may be damaged or need a newer version of Forcella. It stays on your phone until you delete it.',
   },
@@ -78,6 +90,8 @@ export const routes = {
     action: 'Follow paths',
   },
   moment: {
+    unreadable_one: '{{count}} moment could not be read. It stays on your phone.',
+    unreadable_other: '{{count}} moments could not be read. They stay on your phone.',
     editNote: 'Edit note',
     sharePhoto: 'Share photo',
     shareFailed: 'The photo could not be shared. Try again.',
@@ -89,8 +103,8 @@ export const routes = {
     everything: 'Export everything',
     everythingHint: 'All routes, moments and POIs as GPX, for other apps. Photos are not included.',
     failed: 'The export failed. Check your phone’s free storage and try again.',
-    incomplete_one: '{{count}} damaged route is not in the export.',
-    incomplete_other: '{{count}} damaged routes are not in the export.',
+    incomplete_one: '{{count}} item could not be read and is not in the export.',
+    incomplete_other: '{{count}} items could not be read and are not in the export.',
   },
   import: {
     action: 'Import GPX',

@@ -8,10 +8,22 @@ export const routes: typeof english = {
   empty: 'Ancora nessun percorso – pianifica, registra o importa il primo',
   plan: 'Pianifica un percorso',
   loadFailed: 'Impossibile leggere i tuoi dati salvati',
-  corruptItems_one:
-    '{{count}} elemento è danneggiato o richiede una versione più recente di Forcella. Resta sul tuo telefono.',
-  corruptItems_other:
-    '{{count}} elementi sono danneggiati o richiedono una versione più recente di Forcella. Restano sul tuo telefono.',
+  corruptItems_one: 'Impossibile leggere {{count}} elemento.',
+  corruptItems_other: 'Impossibile leggere {{count}} elementi.',
+  repair: {
+    action: 'Ripara',
+    routeName: 'Percorso recuperato',
+    recovered: 'Di nuovo nel tuo elenco come “{{name}}”',
+    failed:
+      'La riparazione non è riuscita. Riavvia il telefono, controlla lo spazio libero e riprova.',
+    deletesMoments: 'Con un percorso vengono eliminati anche momenti e foto.',
+    deleteTitle_one: 'Eliminare {{count}} elemento danneggiato?',
+    deleteTitle_other: 'Eliminare {{count}} elementi danneggiati?',
+    deleteMessage_one:
+      'Questa versione di Forcella non può recuperarlo. Se è in uno dei tuoi backup, puoi ripristinarlo da lì.',
+    deleteMessage_other:
+      'Questa versione di Forcella non può recuperarli. Se sono in uno dei tuoi backup, puoi ripristinarli da lì.',
+  },
   moreActions: 'Altre azioni per {{name}}',
   showOnMap: 'Mostra sulla mappa',
   hideFromMap: 'Nascondi dalla mappa',
@@ -72,6 +84,7 @@ export const routes: typeof english = {
     edit: 'Modifica il percorso',
     missing: 'Questo percorso è stato eliminato',
     corrupt: 'Impossibile aprire questo percorso',
+    readFailureHint: 'Il telefono non è riuscito a leggerlo. Riprova o riavvia il telefono.',
     corruptHint:
       'Forse è danneggiato o richiede una versione più recente di Forcella. Resta sul tuo telefono finché non lo elimini.',
   },
@@ -81,6 +94,8 @@ export const routes: typeof english = {
     action: 'Segui i sentieri',
   },
   moment: {
+    unreadable_one: 'Impossibile leggere {{count}} momento. Resta sul tuo telefono.',
+    unreadable_other: 'Impossibile leggere {{count}} momenti. Restano sul tuo telefono.',
     editNote: 'Modifica la nota',
     sharePhoto: 'Condividi la foto',
     shareFailed: 'Impossibile condividere la foto. Riprova.',
@@ -93,8 +108,8 @@ export const routes: typeof english = {
     everythingHint:
       'Tutti i percorsi, i momenti e i POI in GPX, per altre app. Le foto non sono incluse.',
     failed: 'Esportazione non riuscita. Controlla lo spazio libero sul telefono e riprova.',
-    incomplete_one: '{{count}} percorso danneggiato non è stato esportato.',
-    incomplete_other: '{{count}} percorsi danneggiati non sono stati esportati.',
+    incomplete_one: '{{count}} elemento non è leggibile e non è stato esportato.',
+    incomplete_other: '{{count}} elementi non sono leggibili e non sono stati esportati.',
   },
   import: {
     action: 'Importa GPX',

@@ -12,9 +12,7 @@ import { useStoreState } from '../../hooks/useStoreState';
 export function ExportSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { routes, pois } = useStores();
-  const routeIds = useStoreState(routes).summaries.map(({ id }) => id);
-  const waypoints = useStoreState(pois).pois.slice();
+  const { pois } = useStoreState(useStores().pois);
   const date = useFormatter().formatDate(useServices().clock.getTimestampMs());
   return (
     <Sheet title={t('routes.export.title')} onClose={onClose}>
@@ -22,13 +20,13 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
         <ExportRow
           title={t('routes.export.everything')}
           subtitle={t('routes.export.everythingHint')}
-          request={{ title: `Forcella ${date}`, routeIds, waypoints }}
+          request={{ title: `Forcella ${date}`, collections: ['routes', 'pois'] }}
           onShared={onClose}
         />
-        {waypoints.length > 0 && (
+        {pois.length > 0 && (
           <ExportRow
             title={t('routes.export.allPois')}
-            request={{ title: `Forcella ${t('routes.poisTab')} ${date}`, waypoints }}
+            request={{ title: `Forcella ${t('routes.poisTab')} ${date}`, collections: ['pois'] }}
             onShared={onClose}
           />
         )}

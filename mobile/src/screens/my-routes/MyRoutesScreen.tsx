@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
+import { RepairNotice } from '../../components/RepairNotice';
 import { TabScreen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useStores } from '../../context/AppContext';
@@ -63,7 +63,10 @@ export function MyRoutesScreen() {
           onImport={pickFiles.runAction}
           notice={
             corruptCount > 0 ? (
-              <Notice tone="warning" message={t('routes.corruptItems', { count: corruptCount })} />
+              <RepairNotice
+                scope={tab}
+                message={t('routes.corruptItems', { count: corruptCount })}
+              />
             ) : null
           }
         />

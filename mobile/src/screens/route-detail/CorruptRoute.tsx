@@ -8,8 +8,15 @@ import { useStores } from '../../context/AppContext';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useStoreSelection } from '../../hooks/useStoreState';
 
-/** The page of a route whose content cannot be read. The failure can be temporary. */
-export function CorruptRoute({ routeId, onRetry }: { routeId: string; onRetry: () => void }) {
+interface CorruptRouteProps {
+  routeId: string;
+  /** The route can then be intact, so the page does not offer to delete it. */
+  isReadFailure: boolean;
+  onRetry: () => void;
+}
+
+/** The page of a route whose content cannot be read. */
+export function CorruptRoute({ routeId, isReadFailure, onRetry }: CorruptRouteProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useStoreSelection(useStores().routes, ({ summaries }) =>
@@ -21,10 +28,10 @@ export function CorruptRoute({ routeId, onRetry }: { routeId: string; onRetry: (
       <EmptyState
         icon={mdiAlertOutline}
         title={t('routes.detail.corrupt')}
-        message={t('routes.detail.corruptHint')}
+        message={t(isReadFailure ? 'routes.detail.readFailureHint' : 'routes.detail.corruptHint')}
       >
         <Button label={t('common.retry')} onPress={onRetry} />
-        {summary && (
+        {summary && !isReadFailure && (
           <Button
             variant="plainDanger"
             label={t('common.delete')}

@@ -1,4 +1,4 @@
-import { isRecording, type Route } from '@forcella/core/model/route';
+import { isRecording } from '@forcella/core/model/route';
 import { mdiAlertOutline, mdiCalendarBlankOutline, mdiNavigationVariant } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +9,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconLabel } from '../../components/IconLabel';
 import { LoadingState } from '../../components/LoadingState';
 import { MomentStrip } from '../../components/moments/MomentStrip';
+import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/Screen';
 import { LineStatisticGrid } from '../../components/statistics/LineStatisticGrid';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStartGuidance } from '../../hooks/useStartGuidance';
+import { hasReadFailed } from '../../storage/documentKey';
+import type { StoredRoute } from '../../stores/routes/routeDocuments';
 import { LineDetail } from '../line-detail/LineDetail';
 import type { StackRouteProps } from '../screenParams';
 import { CorruptRoute } from './CorruptRoute';
@@ -23,9 +26,15 @@ import { useStoredRoute } from './useStoredRoute';
 export function RouteDetailScreen({ route: { params } }: StackRouteProps<'RouteDetail'>) {
   const { t } = useTranslation();
   const { result, retryRead } = useStoredRoute(params.routeId);
-  if (result?.status === 'found') return <RouteDetail route={result.value} />;
+  if (result?.status === 'found') return <RouteDetail route={result.value} onRetry={retryRead} />;
   if (result?.status === 'corrupt')
-    return <CorruptRoute routeId={params.routeId} onRetry={retryRead} />;
+    return (
+      <CorruptRoute
+        routeId={params.routeId}
+        isReadFailure={hasReadFailed(result)}
+        onRetry={retryRead}
+      />
+    );
   return (
     <StackScreen title={t('routes.detail.title')}>
       {result === null ? (
@@ -37,8 +46,8 @@ export function RouteDetailScreen({ route: { params } }: StackRouteProps<'RouteD
   );
 }
 
-function RouteDetail({ route }: { route: Route }) {
-  const { id, name, type, activity, track, moments, createdAtMs } = route;
+function RouteDetail({ route, onRetry }: { route: StoredRoute; onRetry: () => void }) {
+  const { id, name, type, activity, track, moments, createdAtMs, unreadableMomentCount } = route;
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
@@ -83,6 +92,13 @@ function RouteDetail({ route }: { route: Route }) {
       }
     >
       <MomentStrip routeId={id} moments={moments} />
+      {unreadableMomentCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('routes.moment.unreadable', { count: unreadableMomentCount })}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+      )}
       <RouteActions route={route} />
     </LineDetail>
   );

@@ -27,7 +27,7 @@ export function useStoredRoute(routeId: string): StoredRouteRequest {
   useEffect(() => {
     void errorLog
       .runBestEffort('routes.read', () => routes.getRoute(routeId))
-      .then((route) => setResult(route ?? { status: 'corrupt' }));
+      .then((route) => setResult(route ?? { status: 'corrupt', isReadFailure: true }));
   }, [errorLog, routes, routeId, summary?.contentRevision, summary?.momentIds, attemptCount]);
 
   useEffect(() => {

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { RepairNotice } from '../../components/RepairNotice';
 import { Row } from '../../components/Row';
 import { TabScreen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
-import { useStores } from '../../context/AppContext';
 import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { TOURS_PREFIX } from '../../stores/tours/downloadedTourStore';
 import { RATINGS_PREFIX } from '../../stores/tours/ratingStore';
@@ -23,7 +22,6 @@ import { useTourSearch } from './useTourSearch';
 export function ToursScreen() {
   const { t } = useTranslation();
   const { filters, updateFilters, tours: results } = useTourSearch();
-  const { tours } = useStores();
   const isUnreadable = useHasUnreadableData(TOURS_PREFIX, RATINGS_PREFIX);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isMapShown, setIsMapShown] = useState(false);
@@ -56,7 +54,7 @@ export function ToursScreen() {
       <FilterChips />
       {isUnreadable && (
         <View style={styles.notice}>
-          <UnreadableDataNotice kind="tours" onReload={tours.loadState} />
+          <RepairNotice scope="tours" message={t('settings.unreadable.tours')} />
         </View>
       )}
       {isMapShown && results.length > 0 ? <TourMap /> : <TourList />}

@@ -187,6 +187,14 @@ describe('merging', () => {
     expect(result).toMatchObject({ photoCount: 1 });
   });
 
+  it('does not copy a route whose corrupt moment the backup lacks too', async () => {
+    const records = createFakeKeyValueStorage();
+    const library = await createLibrary(CONTENT, records);
+    records.entries.set('document/routes/moments/outing/1', '{');
+    const result = await restoreArchive(library, await createArchive(library));
+    expect(result).toMatchObject({ routeCount: 0 });
+  });
+
   it('overwrites no photo of the same name', async () => {
     const moments = [{ note: '', photoBytes: Buffer.from('own photo') }];
     const library = await createLibrary({ routes: [createRouteInput({ moments })] });
@@ -199,7 +207,7 @@ describe('merging', () => {
     ]);
   });
 
-  it.each(['summaries/plan', 'contents/plan/1'])(
+  it.each(['summaries/plan', 'contents/plan/1', 'moments/outing/1'])(
     'brings back once a route whose %s is corrupt',
     async (name) => {
       const records = createFakeKeyValueStorage();
@@ -243,6 +251,23 @@ it('completes a restore that is repeated after a kill at any write', async () =>
     const library = await openBackupLibrary(storage);
     await restoreArchive(library, bytes);
     expect(await readLibrary(library)).toEqual(await readLibrary(withoutPhotos));
+  }
+});
+
+it('shows none of a killed restore once the reads that failed at launch work again', async () => {
+  const empty = await readLibrary(await openBackupLibrary());
+  const storages = await killAtEveryWrite(createFakeKeyValueStorage(), async (records) =>
+    restoreArchive(await openBackupLibrary(records), archive),
+  );
+  const hasOpenLog = ({ entries }) => [...entries.keys()].some((key) => key.includes('undo-logs/'));
+  expect(storages.filter(hasOpenLog).length).toBeGreaterThan(2);
+  for (const storage of storages.filter(hasOpenLog)) {
+    const getMany = (keys) =>
+      keys.some((key) => /undo-logs|routes\/summaries/.test(key))
+        ? Promise.reject(new Error('SQLITE_IOERR'))
+        : storage.getMany(keys);
+    await openBackupLibrary({ ...storage, getMany });
+    expect(await readLibrary(await openBackupLibrary(storage.reopenStorage()))).toEqual(empty);
   }
 });
 

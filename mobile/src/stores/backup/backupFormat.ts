@@ -53,7 +53,13 @@ export type Manifest = z.infer<typeof manifestSchema>;
 /** A route without its track, and without what only the storage needs. */
 export const routeRecordSchema = z.object({
   summary: storedSummarySchema
-    .omit({ encodedOutline: true, contentRevision: true, photoFileNames: true, momentIds: true })
+    .omit({
+      encodedOutline: true,
+      contentRevision: true,
+      photoFileNames: true,
+      momentIds: true,
+      hasUnknownPhotos: true,
+    })
     .extend({ id: idSchema }),
   content: routeContentSchema.omit({ track: true, moments: true }),
   moments: z.array(

@@ -57,11 +57,18 @@ function createDuplicateCheck(routes: RouteStore): (record: RouteRecord) => Prom
     if (!summariesByHash.has(summary.trackHash)) summariesByHash.set(summary.trackHash, []);
     summariesByHash.get(summary.trackHash)?.push(summary);
   }
-  const isReadable = async (id: string) => (await routes.getRoute(id)).status === 'found';
+  /** An unreadable moment counts only if the archive has more than the phone can read. */
+  async function isReadable(id: string, { moments }: RouteRecord): Promise<boolean> {
+    const route = await routes.getRoute(id);
+    if (route.status !== 'found') return false;
+    const readableIds = new Set(route.value.moments.map((moment) => moment.id));
+    const lacksMoment = moments.some((moment) => !readableIds.has(moment.id));
+    return route.value.unreadableMomentCount === 0 || !lacksMoment;
+  }
   return async (record) => {
-    if (await isReadable(record.summary.id)) return true;
+    if (await isReadable(record.summary.id, record)) return true;
     for (const stored of summariesByHash.get(record.summary.trackHash) ?? []) {
-      if (hasSameDetails(record, stored) && (await isReadable(stored.id))) return true;
+      if (hasSameDetails(record, stored) && (await isReadable(stored.id, record))) return true;
     }
     return false;
   };

@@ -23,6 +23,14 @@ it('counts a corrupt route and a missing photo, and saves the rest', async () =>
   expect(result).toMatchObject({ routeCount: 1, photoCount: 0, poiCount: 1 });
 });
 
+it('counts a corrupt moment, and saves its route and its photo', async () => {
+  const records = createFakeKeyValueStorage();
+  const library = await createLibrary(CONTENT, records);
+  records.entries.set('document/routes/moments/outing/1', '{');
+  const expected = { routeCount: 2, photoCount: 1, unreadableCount: 1 };
+  expect(await saveBackup(library)).toMatchObject(expected);
+});
+
 it.each(['summaries', 'details'])('counts a tour whose %s are corrupt', async (name) => {
   const records = createFakeKeyValueStorage();
   const library = await createLibrary(CONTENT, records);

@@ -5,9 +5,12 @@ import { sumValues } from '@forcella/core/math/sumValues';
 import type { Poi } from '@forcella/core/model/poi';
 import { formatLocalDate } from '@forcella/core/ways/closures';
 import type { PhotoService } from '../../services/photos/photoService';
+import { hasReadFailed } from '../../storage/documentKey';
 import { runInSlices } from '../../tasks/runInSlices';
+import { MAP_KEY } from '../map/mapStore';
 import { getPhotoFileNames } from '../photos/photoFiles';
 import { CONTENT_PREFIX, type StoredRoute, type StoredSummary } from '../routes/routeDocuments';
+import { SETTINGS_KEY } from '../settings/settingsStore';
 import {
   TOUR_SUMMARIES_PREFIX,
   tourDownloadSchema,
@@ -101,6 +104,7 @@ async function writeRoutes(
     if (route.status === 'found') {
       const namedPhotos = getPhotoFileNames(route.value.moments);
       const existingPhotos = namedPhotos.filter((fileName) => photoNames.has(fileName));
+      counts.unreadableCount += route.value.unreadableMomentCount;
       counts.unreadableCount += namedPhotos.length - existingPhotos.length;
       await writeRoute(writer, route.value, counts.routeCount++, existingPhotos);
     }
@@ -180,6 +184,12 @@ async function writeTours(
   return tourIds;
 }
 
+/** While the device fails to read them, the stores of the settings and map layers hold defaults. */
+async function countUnreadPreferences({ storage }: BackupDependencies): Promise<number> {
+  const results = [await storage.readDocument(SETTINGS_KEY), await storage.readDocument(MAP_KEY)];
+  return results.filter(hasReadFailed).length;
+}
+
 /** Android lets no app in the background open a system dialog. */
 function waitUntilVisible(visibility: BackupDependencies['visibility']): Promise<void> {
   return new Promise((resolve) => {
@@ -222,7 +232,8 @@ export async function saveBackup(
       corruptCount +
       poiState.corruptCount +
       storedRatings.corruptNames.length +
-      corruptRegionIds.length,
+      corruptRegionIds.length +
+      (await countUnreadPreferences(dependencies)),
   };
   const fileName = `Forcella-${formatLocalDate(createdAtMs)}.zip`;
   const isSaved = await files.saveArchive(fileName, async (append) => {

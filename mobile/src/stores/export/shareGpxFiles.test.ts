@@ -21,32 +21,30 @@ async function openLibraryWithCorruptRoute() {
 }
 
 it('carries routes and POIs to a new phone', async () => {
-  const { routes, files } = await openLibrary();
-  const { id, trackHash } = await routes.saveRoute(createRouteInput({ activity: 'skiTouring' }));
-  await shareGpxFiles(
-    { title: 'All', routeIds: [id], waypoints: [createGpxWaypoint()] },
-    routes,
-    files,
+  const library = await openLibrary();
+  const { id, trackHash } = await library.routes.saveRoute(
+    createRouteInput({ activity: 'skiTouring' }),
   );
-  expect(await importOnNewPhone(files)).toMatchObject({
+  await shareGpxFiles({ title: 'All', routeIds: [id], waypoints: [createGpxWaypoint()] }, library);
+  expect(await importOnNewPhone(library.files)).toMatchObject({
     summaries: [{ name: 'Ridge loop', activity: 'skiTouring', trackHash }],
     pois: [createGpxWaypoint()],
   });
 });
 
 it('brings moments back on their own route, with their times', async () => {
-  const { routes, files } = await openLibrary();
+  const library = await openLibrary();
   const moments = ['Ibex\non the ridge', ''].map((note, index) => ({
     ...ORIGIN,
     timestampMs: Date.UTC(2024, 6, 1, index),
     note,
   }));
-  await routes.saveRoute(createRouteInput({ id: 'plain', name: 'Plain' }));
+  await library.routes.saveRoute(createRouteInput({ id: 'plain', name: 'Plain' }));
   const storedMoments = moments.map((moment, index) => ({ ...moment, id: String(index) }));
-  await routes.saveRoute(createRouteInput({ id: 'outing', moments: storedMoments }));
-  await shareGpxFiles({ title: 'All', routeIds: ['plain', 'outing'] }, routes, files);
+  await library.routes.saveRoute(createRouteInput({ id: 'outing', moments: storedMoments }));
+  await shareGpxFiles({ title: 'All', routeIds: ['plain', 'outing'] }, library);
 
-  const { summaries, pois, getMoments } = await importOnNewPhone(files);
+  const { summaries, pois, getMoments } = await importOnNewPhone(library.files);
   expect(await Promise.all(summaries.map(({ id }) => getMoments(id)))).toMatchObject([[], moments]);
   expect(pois).toEqual([]);
 });
@@ -61,7 +59,7 @@ describe('a track with irregular intervals at a steady speed', () => {
   async function exportTrack(type) {
     const library = await openLibrary();
     const { id } = await library.routes.saveRoute(createRouteInput({ type, track: TRACK }));
-    await shareGpxFiles({ title: 'Walk', routeIds: [id] }, library.routes, library.files);
+    await shareGpxFiles({ title: 'Walk', routeIds: [id] }, library);
     return library;
   }
 
@@ -86,20 +84,54 @@ describe('a track with irregular intervals at a steady speed', () => {
 });
 
 it('exports the other routes when one is corrupt, and counts it', async () => {
-  const { routes, files } = await openLibraryWithCorruptRoute();
-  const result = await shareGpxFiles(
-    { title: 'All', routeIds: ['corrupt', 'intact'] },
-    routes,
-    files,
-  );
-  expect(result).toEqual({ corruptCount: 1 });
-  expect((await importOnNewPhone(files)).summaries).toMatchObject([{ name: 'intact' }]);
+  const library = await openLibraryWithCorruptRoute();
+  const result = await shareGpxFiles({ title: 'All', routeIds: ['corrupt', 'intact'] }, library);
+  expect(result).toEqual({ unreadableCount: 1 });
+  expect((await importOnNewPhone(library.files)).summaries).toMatchObject([{ name: 'intact' }]);
 });
 
 it('shares no empty file for a corrupt route', async () => {
-  const { routes, files } = await openLibraryWithCorruptRoute();
-  await expect(
-    shareGpxFiles({ title: 'One', routeIds: ['corrupt'] }, routes, files),
-  ).rejects.toThrow('corrupt');
-  expect(files.sharedFiles).toEqual([]);
+  const library = await openLibraryWithCorruptRoute();
+  await expect(shareGpxFiles({ title: 'One', routeIds: ['corrupt'] }, library)).rejects.toThrow(
+    'corrupt',
+  );
+  expect(library.files.sharedFiles).toEqual([]);
+});
+
+it('exports a route without its corrupt moment, and counts that', async () => {
+  const records = createFakeKeyValueStorage();
+  const library = await openLibrary(records);
+  const moments = ['Ibex', 'Marmot'].map((id) => ({ ...ORIGIN, id, timestampMs: 1, note: id }));
+  await library.routes.saveRoute(createRouteInput({ id: 'outing', moments }));
+  records.entries.set('document/routes/moments/outing/Ibex', '{');
+  const result = await shareGpxFiles({ title: 'One', routeIds: ['outing'] }, library);
+  expect(result).toEqual({ unreadableCount: 1 });
+  expect(library.files.sharedFiles[0].text).toContain('Marmot');
+});
+
+describe.each(['routes/summaries/lost', 'pois/lost'])('with %s unreadable at launch', (name) => {
+  const REQUEST = { title: 'All', collections: ['routes', 'pois'] };
+
+  async function openWithUnreadableItem() {
+    const records = createFakeKeyValueStorage();
+    const { routes, pois } = await openLibrary(records);
+    await routes.saveRoute(createRouteInput({ id: 'lost' }));
+    await pois.savePoi({ ...createGpxWaypoint(), id: 'lost' });
+    const key = `document/${name}`;
+    const text = records.entries.get(key);
+    records.entries.set(key, '{');
+    return { ...(await openLibrary(records)), endFailure: () => records.entries.set(key, text) };
+  }
+
+  it('counts it in an export of everything', async () => {
+    const library = await openWithUnreadableItem();
+    expect(await shareGpxFiles(REQUEST, library)).toEqual({ unreadableCount: 1 });
+  });
+
+  it('exports it once it is readable again', async () => {
+    const library = await openWithUnreadableItem();
+    library.endFailure();
+    await shareGpxFiles(REQUEST, library);
+    expect(await importOnNewPhone(library.files)).toMatchObject({ summaries: [{}], pois: [{}] });
+  });
 });

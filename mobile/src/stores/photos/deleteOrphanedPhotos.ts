@@ -14,7 +14,8 @@ export async function deleteOrphanedPhotos(
   routes: RouteStore,
 ): Promise<void> {
   const { isLoaded, summaries, corruptCount } = routes.getState();
-  if (!isLoaded || corruptCount > 0) return;
+  if (!isLoaded || corruptCount > 0 || summaries.some((summary) => summary.hasUnknownPhotos))
+    return;
   const orphanedNames = new Set((await photos.listPhotos()).map(({ fileName }) => fileName));
   const markReferenced = (fileName: string) => orphanedNames.delete(fileName);
   for (const { photoFileNames } of summaries) photoFileNames.forEach(markReferenced);

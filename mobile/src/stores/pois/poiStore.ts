@@ -44,7 +44,7 @@ interface PoiStoreDependencies extends Pick<Services, 'clock' | 'createId'> {
   storage: DocumentStorage;
 }
 
-function getPoiKey(id: string): DocumentKey<Poi> {
+export function getPoiKey(id: string): DocumentKey<Poi> {
   return { name: POIS_PREFIX + id, schema: poiSchema };
 }
 

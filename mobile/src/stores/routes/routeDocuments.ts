@@ -43,10 +43,16 @@ export const storedSummarySchema = z.object({
   photoFileNames: z.array(z.string()),
   /** In the store, a new array after each change of a moment. Absent in format version 1. */
   momentIds: z.array(z.string()).optional(),
+  /** Set when it was rebuilt with a corrupt moment, whose photo `photoFileNames` then lacks. */
+  hasUnknownPhotos: z.literal(true).optional(),
 });
 export type StoredSummary = z.infer<typeof storedSummarySchema>;
 type PartReferences = Pick<StoredSummary, 'id' | 'contentRevision' | 'momentIds'>;
-export type StoredRoute = StoredSummary & Route;
+export type StoredRoute = StoredSummary &
+  Route & {
+    /** Number of moments that `moments` lacks because they cannot be read. They stay in storage. */
+    unreadableMomentCount: number;
+  };
 
 export const routeContentSchema = z.object({
   track: encodedTrackSchema,

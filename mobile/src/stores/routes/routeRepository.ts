@@ -18,6 +18,7 @@ import {
   storedSummarySchema,
   summarizeMoments,
   SUMMARY_PREFIX,
+  type RouteContent,
   type StoredRoute,
   type StoredSummary,
 } from './routeDocuments';
@@ -56,41 +57,48 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
     if (previous) await removeUnusedParts(previous, summary);
   }
 
-  /** Returns `null` when one of them is unreadable. A missing one has been deleted. */
-  async function readMoments(summary: StoredSummary): Promise<Moment[] | null> {
-    if (!summary.momentIds) {
-      const content = await storage.readDocument(getContentKey(summary));
-      return content.status === 'found' ? (content.value.moments ?? []) : null;
-    }
+  async function requireContent(summary: StoredSummary): Promise<RouteContent> {
+    const content = await storage.readDocument(getContentKey(summary));
+    if (content.status === 'found') return content.value;
+    throw new Error(`content of route ${summary.id} is ${content.status}`);
+  }
+
+  /** Returns the readable moments. A missing one has been deleted. */
+  async function readMoments(summary: StoredSummary) {
+    const { id, momentIds } = summary;
+    if (!momentIds)
+      return { moments: (await requireContent(summary)).moments ?? [], unreadableMomentCount: 0 };
     const results = await Promise.all(
-      summary.momentIds.map((momentId) => storage.readDocument(getMomentKey(summary.id, momentId))),
+      momentIds.map((momentId) => storage.readDocument(getMomentKey(id, momentId))),
     );
-    if (results.some(({ status }) => status === 'corrupt')) return null;
-    return results.flatMap((result) => (result.status === 'found' ? [result.value] : []));
+    return {
+      moments: results.flatMap((result) => (result.status === 'found' ? [result.value] : [])),
+      unreadableMomentCount: results.filter(({ status }) => status === 'corrupt').length,
+    };
   }
 
-  async function requireMoments(summary: StoredSummary): Promise<Moment[]> {
-    const moments = await readMoments(summary);
-    if (!moments) throw new Error(`moments of route ${summary.id} are unreadable`);
-    return moments;
+  async function requireMoment(summary: StoredSummary, momentId: string): Promise<Moment> {
+    const moment = (await readMoments(summary)).moments.find(({ id }) => id === momentId);
+    if (!moment) throw new RangeError(`momentId must name a readable moment, received ${momentId}`);
+    return moment;
   }
 
-  /** Stores `moments` as documents of their own, for a route of format version 1. */
-  async function migrateMoments(previous: StoredSummary, moments: Moment[]) {
-    const content = await storage.readDocument(getContentKey(previous));
-    if (content.status !== 'found') {
-      throw new Error(`content of route ${previous.id} is ${content.status}`);
+  /** Gives a route of format version 1 its `momentIds`. With no moments, its content stays. */
+  async function upgradeMoments(previous: StoredSummary, omittedMomentId?: string) {
+    const { moments: storedMoments = [], ...content } = await requireContent(previous);
+    const moments = storedMoments.filter(({ id }) => id !== omittedMomentId);
+    const summary = { ...previous, ...summarizeMoments(moments) };
+    if (storedMoments.length === 0) await writeSummary(summary);
+    else {
+      summary.contentRevision++;
+      await writeRoute({ summary, content, moments }, previous);
     }
-    const contentRevision = previous.contentRevision + 1;
-    const summary = { ...previous, ...summarizeMoments(moments), contentRevision };
-    const route = { summary, content: { ...content.value, moments: undefined }, moments };
-    await writeRoute(route, previous);
     return summary;
   }
 
   return {
     readMoments,
-    requireMoments,
+    upgradeMoments,
     writeRoute,
     writeSummary,
 
@@ -98,40 +106,34 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
 
     async readRoute(summary: StoredSummary): Promise<ReadResult<StoredRoute>> {
       const content = await storage.readDocument(getContentKey(summary));
-      if (content.status !== 'found') return { status: 'corrupt' };
-      const moments = content.value.moments ?? (await readMoments(summary));
+      if (content.status !== 'found') return { ...content, status: 'corrupt' };
       const track = await errorLog.runBestEffort('routes.decodeTrack', () =>
         runInSlices(decodeTrack(content.value.track)),
       );
-      if (!track || !moments) return { status: 'corrupt' };
-      return { status: 'found', value: { ...summary, ...content.value, track, moments } };
+      if (!track) return { status: 'corrupt' };
+      const moments = summary.momentIds
+        ? await readMoments(summary)
+        : { moments: content.value.moments ?? [], unreadableMomentCount: 0 };
+      return { status: 'found', value: { ...summary, ...content.value, track, ...moments } };
     },
 
-    /** Gives a route of format version 1 its `momentIds`. With no moments, its content stays. */
-    async upgradeMoments(previous: StoredSummary): Promise<StoredSummary> {
-      const moments = await requireMoments(previous);
-      if (moments.length > 0) return migrateMoments(previous, moments);
-      const summary = { ...previous, momentIds: [] };
-      await writeSummary(summary);
-      return summary;
-    },
-
-    async writeMomentNote(previous: StoredSummary, momentId: string, note: string) {
-      const moments = await requireMoments(previous);
-      const moment = moments.find(({ id }) => id === momentId);
-      if (!moment) throw new RangeError(`momentId must name a moment, received ${momentId}`);
-      moment.note = note;
-      if (!previous.momentIds) return migrateMoments(previous, moments);
-      await storage.writeDocument(getMomentKey(previous.id, momentId), moment);
-      return { ...previous, ...summarizeMoments(moments) };
+    /** `summary` must have its `momentIds`. */
+    async writeMomentNote(summary: StoredSummary, momentId: string, note: string) {
+      const moment = await requireMoment(summary, momentId);
+      await storage.writeDocument(getMomentKey(summary.id, momentId), { ...moment, note });
+      return { ...summary, momentIds: summary.momentIds?.slice() };
     },
 
     /** On a full disk, removing the moment's document commits the change. */
     async deleteMoment(previous: StoredSummary, momentId: string): Promise<StoredSummary> {
-      const moments = (await requireMoments(previous)).filter(({ id }) => id !== momentId);
-      const summary = { ...previous, ...summarizeMoments(moments) };
+      const { photoFileName } = await requireMoment(previous, momentId);
+      const summary = {
+        ...previous,
+        momentIds: previous.momentIds?.filter((id) => id !== momentId),
+        photoFileNames: previous.photoFileNames.filter((name) => name !== photoFileName),
+      };
       try {
-        if (!previous.momentIds) return await migrateMoments(previous, moments);
+        if (!previous.momentIds) return await upgradeMoments(previous, momentId);
         await writeSummary(summary);
       } catch (error) {
         errorLog.logError('routes.deleteMoment', error);
@@ -139,12 +141,22 @@ export function createRouteRepository(dependencies: RouteRepositoryDependencies)
       }
       await removeUnusedParts(previous, summary);
       // Format version 1 needs the write, for which the deleted photo has now made room.
-      return previous.momentIds ? summary : migrateMoments(previous, moments);
+      return previous.momentIds ? summary : upgradeMoments(previous, momentId);
     },
 
     async deleteRoute(summary: StoredSummary): Promise<void> {
       await storage.removeDocument(getSummaryKey(summary.id));
       await removeUnusedParts(summary);
+    },
+
+    async deleteCorruptRoute(id: string): Promise<void> {
+      await storage.removeDocument(getSummaryKey(id));
+      await errorLog.runBestEffort('routes.removeCorruptParts', async () => {
+        for (const prefix of [CONTENT_PREFIX, MOMENT_PREFIX]) {
+          for (const name of await storage.listNames(`${prefix}${id}/`))
+            await storage.removeDocument({ name });
+        }
+      });
     },
 
     /** Removes the contents and moments that no summary refers to. Those of `corruptNames` stay. */

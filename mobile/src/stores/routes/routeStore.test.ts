@@ -198,6 +198,52 @@ describe('upgradeMoments', () => {
   });
 });
 
+describe('a route with a corrupt moment', () => {
+  const OTHER_MOMENT = { ...MOMENT, id: 'other', photoFileName: undefined };
+  const MOMENT_RECORD_KEY = `document/routes/moments/${ID}/${MOMENT.id}`;
+
+  async function openWithCorruptMoment() {
+    const library = await openLibraryWithRoute();
+    await library.routes.saveRoute(createRouteInput({ id: ID, moments: [MOMENT, OTHER_MOMENT] }));
+    const intactText = library.records.entries.get(MOMENT_RECORD_KEY);
+    library.records.entries.set(MOMENT_RECORD_KEY, '{');
+    return { ...library, intactText };
+  }
+
+  it('opens with its other moments, and counts the corrupt one', async () => {
+    const { routes } = await openWithCorruptMoment();
+    expect((await routes.getRoute(ID)).value).toMatchObject({
+      moments: [{ id: OTHER_MOMENT.id }],
+      unreadableMomentCount: 1,
+    });
+  });
+
+  it.each([
+    ['a new track', (routes) => routes.saveRoute(createRouteInput({ id: ID, track: SHORT_TRACK }))],
+    [
+      'a save with the readable moments',
+      (routes) => routes.saveRoute(createRouteInput({ id: ID, moments: [OTHER_MOMENT] })),
+    ],
+    ['an edit of another moment', (routes) => routes.updateMomentNote(ID, OTHER_MOMENT.id, 'New')],
+    ['the deletion of another moment', (routes) => routes.deleteMoment(ID, OTHER_MOMENT.id)],
+  ])('keeps that moment and its photo after %s and a launch', async (_, applyChange) => {
+    const { routes, records, photos, intactText } = await openWithCorruptMoment();
+    await applyChange(routes);
+    const storage = records.reopenStorage();
+    const { stores } = await launchStores({ ...createFakeServices(), storage, photos });
+    expect(storage.entries.get(MOMENT_RECORD_KEY)).toBe('{');
+    expect(await photos.listPhotos()).toMatchObject([{ fileName: MOMENT.photoFileName }]);
+    storage.entries.set(MOMENT_RECORD_KEY, intactText);
+    expect(await stores.routes.getMoments(ID)).toContainEqual(MOMENT);
+  });
+
+  it('is deleted with that moment and its photo', async () => {
+    const { routes, records, photos } = await openWithCorruptMoment();
+    await routes.deleteRoute(ID);
+    expect([...records.entries, ...(await photos.listPhotos())]).toEqual([]);
+  });
+});
+
 describe('corrupt documents', () => {
   async function openWithCorruptSummary() {
     const { records } = await openLibraryWithRoute();

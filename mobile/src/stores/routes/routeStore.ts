@@ -7,8 +7,10 @@ import type { Services } from '../../services/services';
 import type { PendingInsert, ReadResult } from '../../storage/documentKey';
 import { runInSlices } from '../../tasks/runInSlices';
 import { createSerialQueue } from '../../tasks/serialQueue';
+import type { RecoveryStatus } from '../repair/recoveryStatus';
 import { sortNewestFirst } from '../sortNewestFirst';
 import { encodeRouteDocuments, prepareRoute, type PreparedRoute } from './prepareRoute';
+import { recoverSummary, type RecoveredDetails } from './recoverSummary';
 import type { StoredRoute, StoredSummary } from './routeDocuments';
 import { createRouteRepository, type RouteRepositoryDependencies } from './routeRepository';
 
@@ -27,15 +29,22 @@ export interface RouteStore extends Observable<RouteState> {
   /** Reads the summaries and no track. A later call reads only those that were corrupt. */
   loadState: () => Promise<void>;
   getRoute: (id: string) => Promise<ReadResult<StoredRoute>>;
-  /** Decodes no track. A missing or corrupt route has no moments. */
+  /** Returns the readable moments, and decodes no track. A missing route has none. */
   getMoments: (routeId: string) => Promise<Moment[]>;
-  /** Adds a route, or replaces the one with `input.id`, keeping omitted moments, date and tour id. */
+  /**
+   * Adds a route, or replaces the one with `input.id`. That keeps an omitted date and tour id, and
+   * every moment that `input.moments` does not name, since a caller cannot name an unreadable one.
+   */
   saveRoute: (input: RouteInput) => Promise<RouteSummary>;
   updateRoute: (id: string, changes: RouteChanges) => Promise<void>;
   /** Does nothing when `route` was deleted or got another track after it was read. */
   replaceTrack: (route: StoredRoute, track: Track) => Promise<void>;
   /** Deletes the route with its moments and their photos. */
   deleteRoute: (id: string) => Promise<void>;
+  /** Rebuilds a corrupt summary from the route's other documents. Rejects when a read fails. */
+  recoverRoute: (id: string, details: RecoveredDetails) => Promise<RecoveryStatus>;
+  /** Deletes a route whose summary is corrupt. The next launch deletes its photos, as orphans. */
+  deleteCorruptRoute: (id: string) => Promise<void>;
   updateMomentNote: (routeId: string, momentId: string, note: string) => Promise<void>;
   /** Deletes the moment with its photo. */
   deleteMoment: (routeId: string, momentId: string) => Promise<void>;
@@ -51,9 +60,17 @@ export interface RouteStore extends Observable<RouteState> {
 
 type RouteStoreDependencies = RouteRepositoryDependencies & Pick<Services, 'clock' | 'createId'>;
 
+/** Returns `names`, preceded by those of `previousNames` that it lacks. */
+function mergeNames(previousNames: readonly string[] = [], names: readonly string[] = []) {
+  return previousNames.filter((name) => !names.includes(name)).concat(names);
+}
+
 function createNextRevision(summary: StoredSummary, previous: StoredSummary): StoredSummary {
   return {
     ...summary,
+    momentIds: mergeNames(previous.momentIds, summary.momentIds),
+    photoFileNames: mergeNames(previous.photoFileNames, summary.photoFileNames),
+    hasUnknownPhotos: previous.hasUnknownPhotos,
     sourceTourId: summary.sourceTourId ?? previous.sourceTourId,
     isVisibleOnMap: previous.isVisibleOnMap,
     // Readers cache a route by this value, so it grows even when the clock is set back.
@@ -106,11 +123,11 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   async function saveRoute(input: RouteInput): Promise<RouteSummary> {
     if (!getState().isLoaded) await loadSummaries();
     const id = input.id ?? createId();
+    await upgradeRoute(id);
     const previous = summaryById.get(id);
-    const moments = input.moments ?? (previous && (await repository.requireMoments(previous)));
     const createdAtMs = input.createdAtMs ?? previous?.createdAtMs;
     const route = await runInSlices(
-      prepareRoute({ ...input, id, moments, createdAtMs }, clock.getTimestampMs()),
+      prepareRoute({ ...input, id, createdAtMs }, clock.getTimestampMs()),
     );
     const summary = previous ? createNextRevision(route.summary, previous) : route.summary;
     await repository.writeRoute({ ...route, summary }, previous);
@@ -159,10 +176,12 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     getMoments: (routeId) =>
       runExclusively(async () => {
         const summary = summaryById.get(routeId);
-        return (summary && (await repository.readMoments(summary))) ?? [];
+        const readMoments = () => summary && repository.readMoments(summary);
+        return (await errorLog.runBestEffort('routes.readMoments', readMoments))?.moments ?? [];
       }),
     updateMomentNote: (routeId, momentId, note) =>
       runExclusively(async () => {
+        await upgradeRoute(routeId);
         const summary = await repository.writeMomentNote(requireSummary(routeId), momentId, note);
         publishSummaries([summary], routeId);
       }),
@@ -182,6 +201,17 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
         const summary = summaryById.get(id);
         if (summary) await repository.deleteRoute(summary);
         publishSummaries([], id);
+      }),
+    recoverRoute: (id, details) =>
+      runExclusively(async () => {
+        const status = await recoverSummary(id, details, dependencies);
+        await loadSummaries();
+        return status;
+      }),
+    deleteCorruptRoute: (id) =>
+      runExclusively(async () => {
+        await repository.deleteCorruptRoute(id);
+        await loadSummaries();
       }),
     *prepareInsert(routes) {
       const documents = [];

@@ -7,13 +7,18 @@ import {
 import { LANGUAGES, type Language } from '@forcella/core/model/language';
 import { z } from 'zod';
 import { createObservable, type Observable } from '../../events/observable';
-import { encodeDocument, type EncodedDocument } from '../../storage/documentKey';
+import {
+  encodeDocument,
+  requireCompletedRead,
+  type EncodedDocument,
+} from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createSerialQueue } from '../../tasks/serialQueue';
+import type { RecoveryStatus } from '../repair/recoveryStatus';
 
 export const TOURS_PREFIX = 'tours/';
 export const TOUR_SUMMARIES_PREFIX = `${TOURS_PREFIX}summaries/`;
-const TOUR_DETAILS_PREFIX = `${TOURS_PREFIX}details/`;
+export const TOUR_DETAILS_PREFIX = `${TOURS_PREFIX}details/`;
 
 export const tourDownloadSchema = z.object({ tour: tourSchema, language: z.enum(LANGUAGES) });
 type TourDownload = z.infer<typeof tourDownloadSchema>;
@@ -27,6 +32,8 @@ export interface DownloadedTourStore extends Observable<readonly TourSummary[]> 
   readTour: (id: string) => Promise<TourDownload | undefined>;
   addTour: (tour: Tour, language: Language) => Promise<void>;
   removeTour: (id: string) => Promise<void>;
+  /** Rebuilds the summary from the details, for `loadState` to list. Rejects when a read fails. */
+  recoverTour: (id: string) => Promise<RecoveryStatus>;
   /** Removes the details with no summary, which a kill or a full disk leaves behind. */
   removeOrphanedDetails: () => Promise<void>;
 }
@@ -51,7 +58,8 @@ export function encodeTourDocuments(download: TourDownload): EncodedDocument[] {
 export function createDownloadedTourStore(storage: DocumentStorage): DownloadedTourStore {
   const { getState, setState, subscribe } = createObservable<readonly TourSummary[]>([]);
   const queue = createSerialQueue();
-  const runExclusively = (operation: () => Promise<void>) => queue.enqueue('tours', operation);
+  const runExclusively = <Result>(operation: () => Promise<Result>) =>
+    queue.enqueue('tours', operation);
   /** The tours whose details were unreadable when last read. */
   const unreadableIds = new Set<string>();
   const getOtherTours = (id: string) => getState().filter((tour) => tour.id !== id);
@@ -63,6 +71,16 @@ export function createDownloadedTourStore(storage: DocumentStorage): DownloadedT
     }
     const { documents } = await storage.readAll(TOUR_SUMMARIES_PREFIX, tourSummarySchema);
     setState(documents.map(({ value }) => value).filter(({ id }) => !unreadableIds.has(id)));
+  }
+
+  async function recoverTour(id: string): Promise<RecoveryStatus> {
+    const keys = getKeys(id);
+    const summary = requireCompletedRead(await storage.readDocument(keys.summary));
+    const details = requireCompletedRead(await storage.readDocument(keys.details));
+    if (summary.status !== 'corrupt' && details.status !== 'corrupt') return 'intact';
+    if (details.status !== 'found') return 'corrupt';
+    await storage.writeDocument(keys.summary, tourSummarySchema.parse(details.value.tour));
+    return 'recovered';
   }
 
   async function removeOrphanedDetails(): Promise<void> {
@@ -79,6 +97,7 @@ export function createDownloadedTourStore(storage: DocumentStorage): DownloadedT
     subscribe,
     loadState: () => runExclusively(loadSummaries),
     removeOrphanedDetails: () => runExclusively(removeOrphanedDetails),
+    recoverTour: (id) => runExclusively(() => recoverTour(id)),
     async readTour(id) {
       if (!getState().some((tour) => tour.id === id)) return undefined;
       const result = await storage.readDocument(getKeys(id).details);
