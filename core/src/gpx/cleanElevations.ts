@@ -1,7 +1,12 @@
 import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
-import { createElevationSeries, hasElevation, type ElevatedPoint } from './elevationSeries';
+import {
+  canBeTower,
+  createElevationSeries,
+  hasElevation,
+  type ElevatedPoint,
+} from './elevationSeries';
 import { findRecordingStartMs } from './measuredTimes';
 import { omitValues, type CleanedTrack } from './omitValues';
 import { findOutliers } from './outliers';
@@ -19,24 +24,43 @@ const MAX_CABLE_CAR_GRADIENT = 2;
 const SHORE_NOISE_M = 8;
 const SHORE_GRADIENT = 0.3;
 const SHORE_STEP_FACTOR = 3;
+/** An elevation model has exactly 0 m at the foot of a sea cliff. A receiver takes time to descend. */
+const MAX_SEA_CLIFF_M = 150;
+const SEA_CLIFF_GRADIENT = 1.5;
 
 /** Whether the track comes down to 0 m by way of `points[index]`, from the side `direction`. */
-function isShore(points: readonly ElevatedPoint[], index: number, direction: 1 | -1): boolean {
+function isShore(
+  points: readonly ElevatedPoint[],
+  index: number,
+  direction: 1 | -1,
+  maxCliffM: number,
+): boolean {
   if (!(index in points)) return false;
   const { ele } = points[index];
   const distanceM = getDistanceM(points[index], points[index - direction]);
   const nextChangeM = index + direction in points ? points[index + direction].ele - ele : 0;
-  const isGentle = Math.abs(ele) <= SHORE_NOISE_M + SHORE_GRADIENT * distanceM;
-  return isGentle || (SHORE_STEP_FACTOR * nextChangeM) / ele >= 1;
+  const maxDropM = Math.max(
+    SHORE_GRADIENT * distanceM,
+    Math.min(maxCliffM, SEA_CLIFF_GRADIENT * distanceM),
+  );
+  return Math.abs(ele) <= SHORE_NOISE_M + maxDropM || (SHORE_STEP_FACTOR * nextChangeM) / ele >= 1;
 }
 
 /** Devices write 0 or -1 for "no altitude". A run of it is real only if the track descends to it. */
-function findZeroPlaceholders(points: readonly ElevatedPoint[]): Set<TrackPoint> {
+function findZeroPlaceholders(
+  points: readonly ElevatedPoint[],
+  maxCliffM: number,
+): Set<TrackPoint> {
   const placeholders = new Set<TrackPoint>();
   for (let start = 0, end = 0; start < points.length; start = ++end) {
     const placeholderM = points[start].ele === -1 ? -1 : 0;
     while (end < points.length && points[end].ele === placeholderM) end++;
-    if (end === start || isShore(points, start - 1, -1) || isShore(points, end, 1)) continue;
+    if (
+      end === start ||
+      isShore(points, start - 1, -1, maxCliffM) ||
+      isShore(points, end, 1, maxCliffM)
+    )
+      continue;
     for (let index = start; index < end; index++) placeholders.add(points[index]);
   }
   return placeholders;
@@ -69,12 +93,13 @@ function isRegular(points: readonly ElevatedPoint[]): boolean {
  */
 export function* cleanElevations(track: Track): SlicedTask<CleanedTrack & { isSmoothed?: true }> {
   const elevatedPoints = track.filter(hasElevation);
-  const faultyPoints = findZeroPlaceholders(elevatedPoints);
+  const hasMeasuredTimes = findRecordingStartMs(track) !== undefined;
+  const faultyPoints = findZeroPlaceholders(elevatedPoints, hasMeasuredTimes ? 0 : MAX_SEA_CLIFF_M);
   yield 0;
   const points = elevatedPoints.filter((point) => !faultyPoints.has(point));
-  const hasMeasuredTimes = findRecordingStartMs(track) !== undefined;
   const outliers = yield* findOutliers(createElevationSeries(points, hasMeasuredTimes));
-  outliers.forEach((index) => faultyPoints.add(points[index]));
+  if (hasMeasuredTimes || !canBeTower(points, outliers))
+    outliers.forEach((index) => faultyPoints.add(points[index]));
   const cleaned = yield* omitValues(track, 'ele', faultyPoints);
   if (points.length === 0) return { ...cleaned, faultyCount: 0 };
   if (isRegular(elevatedPoints)) return cleaned;

@@ -4,9 +4,9 @@ import { hasTravelTimes } from './measuredTimes';
 import { findOutliers } from './outliers';
 import { createPositionSeries } from './positionSeries';
 
-const ORIGIN_TOLERANCE_DEG = 0.001;
-/** No land lies within this many degrees of 0,0. */
-const ORIGIN_RADIUS_DEG = 4;
+const PLACEHOLDER_TOLERANCE_DEG = 0.001;
+/** A track that stays within this many degrees of 0,0 or a pole is really there. */
+const PLACEHOLDER_RADIUS_DEG = 4;
 
 /** Splits `track` at its breaks, except those beside a segment of a single point. */
 function splitIntoLines(track: Track): Track[] {
@@ -44,13 +44,15 @@ function setBreak(point: TrackPoint, isAfterBreak: boolean): TrackPoint {
   return copy;
 }
 
-const isOrigin = ({ lat, lon }: Coordinate) => lat * lat + lon * lon < ORIGIN_TOLERANCE_DEG ** 2;
-const isFarFromOrigin = ({ lat, lon }: Coordinate) => Math.hypot(lat, lon) > ORIGIN_RADIUS_DEG;
+const isNearPlaceholder = ({ lat, lon }: Coordinate, radiusDeg: number) =>
+  lat * lat + lon * lon < radiusDeg * radiusDeg || lat > 90 - radiusDeg || lat < radiusDeg - 90;
+const isPlaceholder = (point: Coordinate) => isNearPlaceholder(point, PLACEHOLDER_TOLERANCE_DEG);
+const isElsewhere = (point: Coordinate) => !isNearPlaceholder(point, PLACEHOLDER_RADIUS_DEG);
 
-/** Removes outliers, and the 0,0 that a receiver writes with no fix. */
+/** Removes outliers, and the 0,0 or 90,180 that a receiver writes with no fix. */
 export function* cleanPositions(rawTrack: Track): SlicedTask<Track> {
-  const hasPlaceholders = rawTrack.some(isOrigin) && rawTrack.some(isFarFromOrigin);
-  const track = hasPlaceholders ? removePoints(rawTrack, isOrigin) : rawTrack;
+  const hasPlaceholders = rawTrack.some(isPlaceholder) && rawTrack.some(isElsewhere);
+  const track = hasPlaceholders ? removePoints(rawTrack, isPlaceholder) : rawTrack;
   const hasTimes = hasTravelTimes(track);
   const outliers = new Set<TrackPoint>();
   for (const line of splitIntoLines(track)) {

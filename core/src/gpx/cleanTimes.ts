@@ -1,5 +1,6 @@
 import type { Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
+import { MAX_RIDE_DURATION_SEC } from './jumps';
 import { omitValues, type CleanedTrack } from './omitValues';
 import { findOutliers, type Series } from './outliers';
 import { getLowerMedian, sampleIndexes } from './trackSteps';
@@ -13,7 +14,7 @@ const NOISE_MS = 600_000;
 const MAX_BACKWARD_MS = HOUR_MS;
 const MAX_PAUSE_MS = 365 * 24 * HOUR_MS;
 /** A longer pause within `END_POINT_COUNT` points of an end separates fixes of another outing. */
-const MAX_END_PAUSE_MS = 6 * HOUR_MS;
+const MAX_END_PAUSE_MS = MAX_RIDE_DURATION_SEC * 1000;
 const END_POINT_COUNT = 10;
 /** Fewer times can be those at which a route's points were created, which have no order. */
 const MIN_TIMED_POINT_COUNT = 50;
@@ -26,6 +27,8 @@ function createTimeSeries(points: readonly TimedPoint[]): Series {
   return {
     length: points.length,
     endValueCost: 3,
+    maxEndCount: Infinity,
+    isSpike: () => true,
     findJump(fromIndex, toIndex) {
       const changeMs = getChangeMs(fromIndex, toIndex);
       if (Math.abs(changeMs) <= toleranceMs) return null;

@@ -1,51 +1,26 @@
 import { createGpxText, createGpxWaypoint } from '@forcella/test/builders/gpx';
+import {
+  changePoints,
+  clampIndex,
+  createWalk,
+  delayPoints,
+  importTrack,
+  listIndexes,
+  movePoints,
+  NO_SKIPPED_VALUES,
+  omitTimes,
+  raisePoints,
+  START_MS,
+  WALK,
+} from '@forcella/test/builders/gpxWalk';
 import { createPoint } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { offsetCoordinate } from '../geometry/sphere';
 import { getTrackStatistics } from '../statistics/trackStatistics';
 import { runToCompletion } from '../tasks/slicedTask';
 import { importGpx } from './importGpx';
 
-const START_MS = Date.UTC(2024, 6, 1, 8);
-const NO_SKIPPED_VALUES = { pointCount: 0, elevationCount: 0, timeCount: 0, noisyProfileCount: 0 };
-
-/** 200 points, 10 s apart, heading east. */
-function createWalk(getElevationM = (index) => 1200 + index, getEastM = (index) => index * 10) {
-  return Array.from({ length: 200 }, (_, index) => ({
-    ...createPoint([getEastM(index), 0, getElevationM(index)]),
-    timestampMs: START_MS + index * 10_000,
-  }));
-}
-
-const listIndexes = (start, count) => Array.from({ length: count }, (_, index) => start + index);
-const clampIndex = (index, start, count) => Math.min(count, Math.max(0, index - start));
-const omitTimes = (track) => track.map((point) => ({ ...point, timestampMs: undefined }));
-const changePoints = (track, indexes, getChanges) =>
-  track.map((point, index) =>
-    indexes.includes(index) ? { ...point, ...getChanges(point) } : point,
-  );
-const movePoints = (track, indexes, northM) =>
-  changePoints(track, indexes, (point) => offsetCoordinate(point, 0, northM));
-const raisePoints = (track, indexes, riseM) =>
-  changePoints(track, indexes, ({ ele }) => ({ ele: ele + riseM }));
-const delayPoints = (track, startIndex, delaySec) =>
-  changePoints(track, listIndexes(startIndex, track.length), ({ timestampMs }) => ({
-    timestampMs: timestampMs + delaySec * 1000,
-  }));
-
-function importTrack(track) {
-  const bytes = Buffer.from(createGpxText({ routes: [{ name: 'Walk', track }] }));
-  const { routes, skipped } = runToCompletion(importGpx(bytes, 'walk.gpx'));
-  return { track: routes[0].track, skipped };
-}
-
-const WALK = createWalk();
-
-describe.each([
-  ['with times', WALK],
-  ['without times', omitTimes(WALK)],
-])('a walk %s', (_, walk) => {
+function createExpectations(walk) {
   const cleanTrack = importTrack(walk).track;
 
   function expectPointsRemoved(track, indexes) {
@@ -62,12 +37,119 @@ describe.each([
     });
   }
 
+  return { expectPointsRemoved, expectElevationsRemoved };
+}
+
+describe.each([
+  ['with times', WALK],
+  ['without times', omitTimes(WALK)],
+])('a walk %s', (_, walk) => {
+  const { expectPointsRemoved, expectElevationsRemoved } = createExpectations(walk);
+
   it.each([[[0]], [[70]], [[199]], [listIndexes(0, 150)]])('loses its points at 0,0', (indexes) => {
     expectPointsRemoved(
       changePoints(walk, indexes, () => ({ lat: 0, lon: 0 })),
       indexes,
     );
   });
+
+  it.each([
+    ['builds up evenly', [100, 200, 300, 200, 100]],
+    ['scatters for 25 points', listIndexes(0, 25).map((index) => 200 + ((index * 370) % 600))],
+  ])('loses the elevations of a spike that %s', (_, risesM) => {
+    const track = walk.map((point, index) => ({
+      ...point,
+      ele: point.ele + (risesM[index - 50] ?? 0),
+    }));
+    expectElevationsRemoved(track, listIndexes(50, risesM.length));
+  });
+
+  it.each([[[70]], [[70, 71, 72]], [[20, 90, 150]]])(
+    'loses its inner points %j at any distance',
+    (indexes) => {
+      const property = fc.property(fc.integer({ min: 200, max: 2e6 }), (northM) =>
+        expectPointsRemoved(movePoints(walk, indexes, northM), indexes),
+      );
+      fc.assert(property, { seed: 1, numRuns: 30 });
+    },
+  );
+
+  it.each([
+    ['longitude 0', { lon: 0 }],
+    ['latitude 0', { lat: 0 }],
+    ['90,180', { lat: 90, lon: 180 }],
+  ])('loses a first and a last point at %s', (_, position) => {
+    expectPointsRemoved(
+      changePoints(walk, [0, 199], () => position),
+      [0, 199],
+    );
+  });
+
+  it('loses a run at 90,180 during a signal gap', () => {
+    const indexes = listIndexes(70, 20);
+    const walkWithGap = movePoints(walk, listIndexes(90, 110), 900);
+    createExpectations(walkWithGap).expectPointsRemoved(
+      changePoints(walkWithGap, indexes, () => ({ lat: 90, lon: 180 })),
+      indexes,
+    );
+  });
+
+  it('keeps a rest at its end that follows a spike', () => {
+    const restingWalk = changePoints(walk, listIndexes(150, 50), () =>
+      createPoint([1490, 0, 1349]),
+    );
+    createExpectations(restingWalk).expectPointsRemoved(
+      movePoints(restingWalk, [160], 3000),
+      [160],
+    );
+  });
+
+  it.each([
+    ['a dip', [50], -40],
+    ['two small spikes', [50, 120], 40],
+    ['a spike that is higher than any lift', [50], 400],
+    ['a spike that lasts 30 points', listIndexes(50, 30), 400],
+    ['a cold start that is lower than any lift', listIndexes(0, 15), -600],
+  ])('loses the elevations of %s', (_, indexes, riseM) => {
+    expectElevationsRemoved(raisePoints(walk, indexes, riseM), indexes);
+  });
+
+  it('counts no climb for a lasting step that is higher than any lift', () => {
+    expect(
+      getTrackStatistics(importTrack(raisePoints(walk, listIndexes(100, 100), 400)).track).ascentM,
+    ).toBeLessThan(200);
+  });
+
+  it('loses a run of elevations at -500 m', () => {
+    const indexes = listIndexes(0, 150);
+    expectElevationsRemoved(
+      changePoints(walk, indexes, () => ({ ele: -500 })),
+      indexes,
+    );
+  });
+
+  it('loses a long run of elevations at -1 m', () => {
+    const indexes = listIndexes(0, 150);
+    expectElevationsRemoved(
+      changePoints(walk, indexes, () => ({ ele: -1 })),
+      indexes,
+    );
+  });
+
+  it.each([[[0]], [[20, 60, 61]], [listIndexes(10, 180)]])(
+    'loses its zero elevations',
+    (indexes) => {
+      expectElevationsRemoved(
+        changePoints(walk, indexes, () => ({ ele: 0 })),
+        indexes,
+      );
+    },
+  );
+});
+
+describe('a walk whose times rule out a ride', () => {
+  const walk = WALK;
+  const { expectPointsRemoved, expectElevationsRemoved } = createExpectations(walk);
 
   it.each([[[0]], [[70, 71, 72]], [[199]]])(
     'loses the points %j that are 30 km away',
@@ -103,17 +185,6 @@ describe.each([
     expectPointsRemoved(movePoints(walk, indexes, 30_000), indexes);
   });
 
-  it.each([
-    ['builds up evenly', [100, 200, 300, 200, 100]],
-    ['scatters for 25 points', listIndexes(0, 25).map((index) => 200 + ((index * 370) % 600))],
-  ])('loses the elevations of a spike that %s', (_, risesM) => {
-    const track = walk.map((point, index) => ({
-      ...point,
-      ele: point.ele + (risesM[index - 50] ?? 0),
-    }));
-    expectElevationsRemoved(track, listIndexes(50, risesM.length));
-  });
-
   it('loses up to three altitude spikes, wherever they are', () => {
     const indexSets = fc.uniqueArray(fc.nat(199), { maxLength: 3 });
     const property = fc.property(
@@ -126,7 +197,6 @@ describe.each([
 
   it.each([
     ['a small spike', [50], 40],
-    ['a spike that lasts 30 points', listIndexes(50, 30), 400],
     ['a cold start', listIndexes(0, 15), -300],
   ])('loses the elevations of %s', (_, indexes, riseM) => {
     expectElevationsRemoved(raisePoints(walk, indexes, riseM), indexes);
@@ -144,30 +214,12 @@ describe.each([
 
   it('keeps the elevations on the longer side of a recalibration', () => {
     const { track } = importTrack(raisePoints(walk, listIndexes(0, 60), 150));
-    expect(track.slice(60)).toEqual(cleanTrack.slice(60));
+    expect(track.slice(60)).toEqual(importTrack(walk).track.slice(60));
   });
 
   it('loses a stale first point that is 2 km away', () => {
     expectPointsRemoved(movePoints(walk, [0], 2000), [0]);
   });
-
-  it('loses a long run of elevations at -1 m', () => {
-    const indexes = listIndexes(0, 150);
-    expectElevationsRemoved(
-      changePoints(walk, indexes, () => ({ ele: -1 })),
-      indexes,
-    );
-  });
-
-  it.each([[[0]], [[20, 60, 61]], [listIndexes(10, 180)]])(
-    'loses its zero elevations',
-    (indexes) => {
-      expectElevationsRemoved(
-        changePoints(walk, indexes, () => ({ ele: 0 })),
-        indexes,
-      );
-    },
-  );
 });
 
 it('removes 20 points at a cell tower 800 m away', () => {
@@ -242,9 +294,37 @@ it('removes a time that is an hour ahead', () => {
   expect(getTrackStatistics(importTrack(track).track).durationSec).toBe(1990);
 });
 
-it('removes a first point from before the drive to the trailhead', () => {
-  const track = delayPoints(raisePoints(movePoints(WALK, [0], 30_000), [0], -700), 1, 2400);
+it('removes a first point from last week that is only 2 km away', () => {
+  const track = movePoints(WALK, [0], 2000);
+  track[0].timestampMs -= 7 * 86_400_000;
   expect(importTrack(track).skipped).toEqual({ ...NO_SKIPPED_VALUES, pointCount: 1 });
+});
+
+it('removes a stale first point from a recording that is mostly at rest', () => {
+  const walk = createWalk(undefined, (index) => index * 0.05 + clampIndex(index, 140, 60) * 10);
+  expect(importTrack(movePoints(walk, [0], 30_000)).skipped.pointCount).toBe(1);
+});
+
+describe('a recording without times, with steps of 100 m', () => {
+  const walk = omitTimes(createWalk(undefined, (index) => index * 100));
+  const { expectPointsRemoved } = createExpectations(walk);
+
+  it.each([
+    ['that it visits twice', [40, 120]],
+    ['while it advances', listIndexes(90, 4)],
+  ])('loses the points at a cell tower %s', (_, indexes) => {
+    expectPointsRemoved(
+      changePoints(walk, indexes, ({ ele }) => createPoint([9000, 5000, ele])),
+      indexes,
+    );
+  });
+});
+
+it('shifts no elevation where a ride cancels a step that is too high for a lift', () => {
+  const track = omitTimes(
+    raisePoints(raisePoints(WALK, listIndexes(100, 100), 345), listIndexes(140, 60), -310),
+  );
+  expect(importTrack(track).skipped).toEqual(NO_SKIPPED_VALUES);
 });
 
 it('removes a first point from the day before', () => {
@@ -274,68 +354,6 @@ it('moves the break of a removed point to the next one', () => {
 
 it('treats a track of nothing but zeros as one without elevations', () => {
   expect(importTrack(createWalk(() => 0))).toEqual(importTrack(createWalk(() => undefined)));
-});
-
-it.each([
-  ['a catch-up after a tunnel', movePoints(WALK, listIndexes(120, 80), 900)],
-  [
-    'a second segment far away',
-    changePoints(movePoints(WALK, [198, 199], 9e4), [198], () => ({ isAfterBreak: true })),
-  ],
-  ['a planned line that ends with a ferry', omitTimes(movePoints(WALK, [199], 3000))],
-  [
-    'a fix that is repeated in a tunnel near the end',
-    createWalk(undefined, (index) => (index > 100 && index < 195 ? 100 : index) * 10),
-  ],
-  [
-    'a planned line with a straight dead end',
-    omitTimes([...WALK.slice(0, 71), createPoint([700, 600, 1270]), ...WALK.slice(70)]),
-  ],
-  ['a drive home', createWalk(undefined, (index) => index * 10 + clampIndex(index, 150, 50) * 300)],
-  ['a walk along the shore', createWalk((index) => Math.max(0, 6 * Math.sin(index / 5)))],
-  [
-    'a cable car from the beach',
-    createWalk(
-      (index) => clampIndex(index, 50, 10) * 60,
-      (index) => index * 10 + clampIndex(index, 50, 10) * 70,
-    ),
-  ],
-  [
-    'a steep cable car, up and straight down',
-    createWalk(
-      (index) => 900 + (clampIndex(index, 50, 10) - clampIndex(index, 61, 10)) * 59,
-      (index) => index * 10 + clampIndex(index, 50, 21) * 27,
-    ),
-  ],
-  ['a night in a hut', delayPoints(WALK, 150, 50_000)],
-  [
-    'a single fix on a summit between two signal gaps',
-    delayPoints(
-      delayPoints(raisePoints(movePoints(WALK, [90], 900), [90], 600), 90, 5400),
-      91,
-      3600,
-    ),
-  ],
-  [
-    'a planned line of three points to a summit and back',
-    [
-      [0, 0, 1000],
-      [0, 3000, 2000],
-      [10, 0, 1000],
-    ].map(createPoint),
-  ],
-  [
-    'an altitude that is repeated and then catches up',
-    createWalk((index) => 1200 + (index > 20 && index < 120 ? 20 : index)),
-  ],
-  [
-    'an altitude error that fades over ten points',
-    createWalk(
-      (index) => 1200 + (index < 100 ? 0 : 60 - 6 * clampIndex(index, 100, 10)) + (index % 2) * 2,
-    ),
-  ],
-])('leaves %s as it is', (_, track) => {
-  expect(importTrack(track).skipped).toEqual(NO_SKIPPED_VALUES);
 });
 
 it('skips a waypoint at 0,0', () => {

@@ -30,9 +30,9 @@ function assignMissingNames(items: { name: string }[], baseName: string): void {
 function* cleanRoutes(content: GpxImport): SlicedTask<void> {
   for (const route of content.routes) {
     const pointCount = route.track.length;
-    // Positions are judged by their times, and elevations by both.
-    const times = yield* cleanTimes(route.track);
-    const elevations = yield* cleanElevations(yield* cleanPositions(times.track));
+    // Elevations are judged by positions and times.
+    const times = yield* cleanTimes(yield* cleanPositions(route.track));
+    const elevations = yield* cleanElevations(times.track);
     route.track = elevations.track;
     if (elevations.isSmoothed) content.skipped.noisyProfileCount++;
     content.skipped.pointCount += pointCount - (isLine(route) ? route.track.length : 0);

@@ -3,6 +3,8 @@ import { getIntervalSec } from './trackSteps';
 
 /** Trains and lifts start and brake at about this rate, in m/s². */
 const VEHICLE_ACCELERATION_MPS2 = 1;
+/** A night train or a ferry arrives within a day. */
+export const MAX_RIDE_DURATION_SEC = 24 * 3600;
 
 /**
  * A fault changes one quantity of a step. A ride also changes another, such as its duration, by
@@ -23,7 +25,7 @@ export interface Jump {
   change: Change;
   /** The largest size of `change` that the track's own pace explains in the elapsed time. */
   maxOwnPaceSize: number;
-  /** Includes the range of a vehicle only if the step has evidence of a ride. */
+  /** The largest size of `change` that a ride explains. */
   maxLikelySize: number;
 }
 

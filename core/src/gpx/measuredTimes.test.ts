@@ -31,7 +31,16 @@ it('finds the start of a drive at 30 m/s with one point per second', () => {
   expect(findRecordingStartMs(track)).toBe(START_MS);
 });
 
+it('finds the start of a recording that is mostly at rest', () => {
+  const track = Array.from({ length: 100 }, (_, index) => ({
+    ...createPoint([index * 0.05 + Math.max(0, index - 70) * 10, 0]),
+    timestampMs: START_MS + index * 10_000,
+  }));
+  expect(findRecordingStartMs(track)).toBe(START_MS);
+});
+
 it.each([
+  ['two hours between its points', () => 7200],
   ['a constant speed', (stepM) => stepM / 1.1],
   ['a modelled speed', (stepM, index) => stepM / (5 + Math.sin(index / 3))],
   ['one second per point', () => 1],

@@ -11,6 +11,8 @@ import {
 /** The times at which a route's points were created give a speed outside this range. */
 const MIN_MEDIAN_SPEED_MPS = 0.02;
 const MAX_TYPICAL_SPEED_MPS = 60;
+/** A slower step that is as short as this is a receiver at rest. */
+const MAX_REST_INTERVAL_SEC = 60;
 /** Below the median, since every second point can be an outlier. */
 const TYPICAL_SPEED_QUANTILE = 0.4;
 /** Converters invent one second per point, which makes most steps accelerate by more than this. */
@@ -48,8 +50,10 @@ export function hasTravelTimes(track: Track): boolean {
     getQuantile(indexes.map(getValue), fraction);
   return (
     indexes.length >= sampleIndexes(track).length * MIN_TIMED_STEP_FRACTION &&
-    getStepQuantile(0.5, (index) => measureStepTo(track, index).speedMps || NaN) >=
-      MIN_MEDIAN_SPEED_MPS &&
+    (getStepQuantile(0.5, (index) => measureStepTo(track, index).speedMps || NaN) >=
+      MIN_MEDIAN_SPEED_MPS ||
+      getStepQuantile(0.5, (index) => measureStepTo(track, index).intervalSec) <=
+        MAX_REST_INTERVAL_SEC) &&
     getStepQuantile(
       TYPICAL_SPEED_QUANTILE,
       (index) => measureShorterStep(track, index).speedMps || NaN,

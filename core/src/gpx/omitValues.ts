@@ -1,5 +1,6 @@
 import type { Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
+import { visitPoints } from './trackSteps';
 
 export interface CleanedTrack {
   track: Track;
@@ -14,11 +15,10 @@ export function* omitValues(
 ): SlicedTask<CleanedTrack> {
   if (faultyPoints.size === 0) return { track, faultyCount: 0 };
   const points = track.slice();
-  for (let index = 0; index < points.length; index++) {
-    if (!faultyPoints.has(points[index])) continue;
-    points[index] = { ...points[index] };
+  yield* visitPoints(track, (point, index) => {
+    if (!faultyPoints.has(point)) return;
+    points[index] = { ...point };
     Reflect.deleteProperty(points[index], field);
-    yield index / points.length;
-  }
+  });
   return { track: points, faultyCount: faultyPoints.size };
 }

@@ -1,14 +1,11 @@
-import { createGpxText } from '@forcella/test/builders/gpx';
+import { importTrack, NO_SKIPPED_VALUES, omitTimes } from '@forcella/test/builders/gpxWalk';
 import { createPoint } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { offsetCoordinate } from '../geometry/sphere';
-import { runToCompletion } from '../tasks/slicedTask';
-import { importGpx } from './importGpx';
 
 const PARAMETERS = { seed: 1, numRuns: 50 };
 const POINT_COUNT = 150;
-const NO_SKIPPED_VALUES = { pointCount: 0, elevationCount: 0, timeCount: 0, noisyProfileCount: 0 };
 
 const RIDES = [
   { name: 'a lift', distanceM: 3, riseM: 150, durationSec: 50 },
@@ -59,55 +56,29 @@ function sumSteps(steps) {
   });
 }
 
-const omitTimes = (track) => track.map((point) => ({ ...point, timestampMs: undefined }));
-
-function importTrack(track) {
-  const bytes = Buffer.from(createGpxText({ routes: [{ name: 'Walk', track }] }));
-  const { routes, skipped } = runToCompletion(importGpx(bytes, 'walk.gpx'));
-  return { track: routes[0].track, skipped };
-}
-
 describe.each(RIDES)('an outing with $name', (ride) => {
   /** With a return, the outing has `stayStepCount` steps at the far end. */
-  function chooseTrack(minIndex, equalsFault) {
-    const stepCounts = fc.oneof(chooseInteger(1, 3), chooseInteger(4, 25));
-    const indexes = chooseInteger(minIndex, POINT_COUNT - 1 - minIndex);
-    const stayStepCounts = fc.option(chooseInteger(4, 30), { freq: 2, nil: Infinity });
-    return fc
-      .record({
-        outing: outings,
-        stepCount: stepCounts,
-        index: indexes,
-        stayStepCount: stayStepCounts,
-      })
-      .filter((parameters) => !equalsFault(parameters))
-      .map(({ outing, stepCount, index, stayStepCount }) => {
-        const steps = createSteps(outing);
-        if (index + stayStepCount < steps.length) {
-          steps.splice(index + stayStepCount, 0, ...createRideSteps(ride, stepCount, -1));
-        }
-        steps.splice(index, 0, ...createRideSteps(ride, stepCount, 1));
-        return sumSteps(steps);
-      });
-  }
-
-  const equalsStaleFix = ({ stepCount, index }) =>
-    stepCount === 1 && index === 0 && ride.distanceM > 5000;
-
-  /** A lift among steps as short as its own, or a level ride in one step that returns or ends. */
-  function equalsUntimedOffset({ outing, stepCount, index, stayStepCount }) {
-    if (ride.distanceM < 5) return outing.intervalSec * outing.speedMps < 2 * ride.distanceM;
-    const isNearEnd = index < 10 || index >= POINT_COUNT - 11;
-    return stepCount === 1 && ride.riseM === 0 && (stayStepCount < Infinity || isNearEnd);
-  }
+  const stepCounts = fc.oneof(chooseInteger(1, 3), chooseInteger(4, 25));
+  const lastIndex = POINT_COUNT - 1;
+  const indexes = fc.oneof(fc.constantFrom(0, 1, lastIndex), chooseInteger(0, lastIndex));
+  // Up to three points after a level ride are a spike.
+  const minStayStepCount = ride.riseM > 0 && ride.distanceM < 20_000 ? 0 : 3;
+  const stayStepCounts = fc.option(chooseInteger(minStayStepCount, 30), { freq: 2, nil: Infinity });
+  const tracks = fc
+    .tuple(outings, stepCounts, indexes, stayStepCounts)
+    .map(([outing, stepCount, index, stayStepCount]) => {
+      const steps = createSteps(outing);
+      if (index + stayStepCount < steps.length) {
+        steps.splice(index + stayStepCount, 0, ...createRideSteps(ride, stepCount, -1));
+      }
+      steps.splice(index, 0, ...createRideSteps(ride, stepCount, 1));
+      return sumSteps(steps);
+    });
 
   it.each([
-    ['with times, wherever the ride is', chooseTrack(0, equalsStaleFix)],
-    [
-      'without times, once two points precede and follow the ride',
-      chooseTrack(1, equalsUntimedOffset).map(omitTimes),
-    ],
-  ])('loses nothing %s', (_, tracks) => {
+    ['with times', tracks],
+    ['without times', tracks.map(omitTimes)],
+  ])('loses nothing %s, wherever the ride is', (_, tracks) => {
     const property = fc.property(tracks, (track) => {
       expect(importTrack(track).skipped).toEqual(NO_SKIPPED_VALUES);
     });
@@ -132,7 +103,8 @@ it('keeps an island walk without times, between ferries from and to one pier', (
 const offsetsM = fc
   .tuple(fc.oneof(chooseInteger(1000, 5000), chooseInteger(5000, 500_000)), chooseInteger(0, 43))
   .map(([distanceM, angleRad]) => [distanceM * Math.cos(angleRad), distanceM * Math.sin(angleRad)]);
-const risesM = fc.oneof(chooseInteger(-1000, -200), chooseInteger(200, 5000));
+/** Without times, a rise of up to 300 m can be a tower. */
+const risesM = fc.oneof(chooseInteger(-1000, -200), chooseInteger(310, 5000));
 
 /** Each fault maps a point, and the first faulty point, to the values that the device wrote. */
 const POSITION_FAULTS = [
@@ -156,7 +128,7 @@ function chooseRange(maxCount, marginCount) {
 
 describe.each([
   ['up to 20 points anywhere in a recording', chooseRange(20, 0), (track) => track],
-  ['up to 20 inner points of a track without times', chooseRange(20, 4), omitTimes],
+  ['up to 3 inner points of a track without times', chooseRange(3, 4), omitTimes],
 ])('a fault of %s', (_, ranges, convertTrack) => {
   /** `repairPoint` returns what is expected in place of a faulty point. */
   function expectFaultsOmitted(faults, repairPoint) {

@@ -2,14 +2,17 @@ import type { SlicedTask } from '../tasks/slicedTask';
 import { getSize, type Jump } from './jumps';
 
 const VALUES_PER_SLICE = 100;
+const RUNS_PER_SLICE = 10;
 /** Bounds the search for the start of a detour, which keeps the time linear. */
 const MAX_DETOUR_RUN_COUNT = 32;
-/** A detour of up to this many values is a spike, which is free to omit. */
+/** A detour of up to this many values can be a spike, which is free to omit. */
 export const MAX_SPIKE_VALUE_COUNT = 3;
 
 // Omitting one value of a detour costs 1.
 /** For a jump that needs a vehicle: enough to omit a spike, and too little for anything else. */
-const RIDE_COST = 0.25;
+const RIDE_COST = 0.001;
+/** For a detour or an end of nothing but repeated values. */
+const MIN_OMITTED_COUNT = 0.5;
 /** For a jump of twice `maxLikelySize`, and again for each further doubling. */
 const UNLIKELY_JUMP_COST = 60;
 
@@ -18,14 +21,13 @@ export interface Series {
   length: number;
   /** Returns `null` for an ordinary step. `fromIndex` is the lower. */
   findJump: (fromIndex: number, toIndex: number) => Jump | null;
-  /** Whether the value is a copy rather than a new measurement. Omitting it costs nothing. */
+  /** Whether the value is a copy rather than a new measurement. It is not counted. */
   isRepeated?: (index: number) => boolean;
   /** The cost of omitting one value at the start or end, where no jump back confirms a fault. */
   endValueCost: number;
-  /** The most values to omit before or after the step from `jumpIndex`. Unlimited by default. */
-  getMaxEndCount?: (jumpIndex: number, isStart: boolean) => number;
-  /** The most values to omit between two indexes. Unlimited by default. */
-  getMaxDetourCount?: (fromIndex: number, toIndex: number) => number;
+  maxEndCount: number;
+  /** Whether a short detour between two indexes is a fault even if rides explain its jumps. */
+  isSpike: (fromIndex: number, toIndex: number) => boolean;
 }
 
 /** Consecutive values with no jump between them. They are kept or omitted together. */
@@ -79,19 +81,23 @@ function findCheapestChain(series: Series, chains: Chain[], run: Run, startCost:
   let totalSize = 0;
   let maxLikelySize = 0;
   let omittedCount = 0;
+  const entryJump = chains.at(-1)?.run.exitJump;
+  const entryCost = entryJump ? getJumpCost(entryJump) : 0;
 
   /** Of two detours with equally many values, that with fewer runs is the likelier fault. */
   function getDetourCost({ run: { lastIndex }, cost }: Chain, runCount: number): number {
-    const omissionCost =
-      omittedCount <= MAX_SPIKE_VALUE_COUNT ? 0 : omittedCount + RIDE_COST * runCount;
-    if (cost + omissionCost >= cheapest.cost || getSize(netChange) >= totalSize / 2)
-      return Infinity;
-    if (omittedCount > (series.getMaxDetourCount?.(lastIndex, run.firstIndex) ?? Infinity))
-      return Infinity;
+    if (cost >= cheapest.cost || getSize(netChange) >= totalSize / 2) return Infinity;
+    const isSpike =
+      omittedCount <= MAX_SPIKE_VALUE_COUNT &&
+      (entryCost > MAX_SPIKE_VALUE_COUNT || series.isSpike(lastIndex, run.firstIndex));
+    const omissionCost = isSpike
+      ? 0
+      : Math.max(MIN_OMITTED_COUNT, omittedCount) + RIDE_COST * runCount;
+    if (cost + omissionCost >= cheapest.cost) return Infinity;
     const jump = series.findJump(lastIndex, run.firstIndex);
     if (!jump || getJumpCost(jump) === 0) return omissionCost;
     // A jump across the detour gets no more range than those that it replaces.
-    return omittedCount + getJumpCost({ ...jump, maxLikelySize });
+    return Math.max(MIN_OMITTED_COUNT, omittedCount) + getJumpCost({ ...jump, maxLikelySize });
   }
 
   for (let runCount = 0; runCount <= MAX_DETOUR_RUN_COUNT && cheapest.cost > 0; runCount++) {
@@ -102,8 +108,7 @@ function findCheapestChain(series: Series, chains: Chain[], run: Run, startCost:
     netChange.y += jump.change.y;
     totalSize += getSize(jump.change);
     maxLikelySize = Math.max(maxLikelySize, jump.maxLikelySize);
-    const cost =
-      previous.cost + (runCount === 0 ? getJumpCost(jump) : getDetourCost(previous, runCount));
+    const cost = previous.cost + (runCount === 0 ? entryCost : getDetourCost(previous, runCount));
     if (cost < cheapest.cost) cheapest = { run, previous, cost };
     omittedCount += previous.run.valueCount;
   }
@@ -118,26 +123,21 @@ export function* findOutliers(series: Series): SlicedTask<number[]> {
   const runs = yield* splitAtJumps(series);
   if (runs.length < 2) return [];
   const totalCount = runs.reduce((count, run) => count + run.valueCount, 0);
-  function getEndCost(count: number, jumpIndex: number, isStart: boolean): number {
-    const isAllowed =
-      count === 0 || count <= (series.getMaxEndCount?.(jumpIndex, isStart) ?? count);
-    return isAllowed ? count * series.endValueCost : Infinity;
-  }
+  const getEndCost = (count: number) =>
+    count <= series.maxEndCount
+      ? Math.max(MIN_OMITTED_COUNT, count) * series.endValueCost
+      : Infinity;
   const chains: Chain[] = [];
   let best: { chain: Chain | null; cost: number } = { chain: null, cost: Infinity };
   let passedCount = 0;
   for (const run of runs) {
-    const chain = findCheapestChain(
-      series,
-      chains,
-      run,
-      getEndCost(passedCount, run.firstIndex - 1, true),
-    );
+    const startCost = run.firstIndex === 0 ? 0 : getEndCost(passedCount);
+    const chain = findCheapestChain(series, chains, run, startCost);
     chains.push(chain);
     passedCount += run.valueCount;
-    const cost = chain.cost + getEndCost(totalCount - passedCount, run.lastIndex, false);
+    const cost = chain.cost + (run.exitJump ? getEndCost(totalCount - passedCount) : 0);
     if (cost <= best.cost) best = { chain, cost };
-    yield chains.length / runs.length;
+    if (chains.length % RUNS_PER_SLICE === 0) yield chains.length / runs.length;
   }
   return listOmittedIndexes(best.chain, series.length);
 }

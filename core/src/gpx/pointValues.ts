@@ -8,7 +8,7 @@ import { parseTimestampMs } from './parseTime';
 /** Positions and elevations are rounded to 1 cm, as in storage and in exports. */
 const DEGREE_SCALE = 1e7;
 const ELEVATION_SCALE = 100;
-/** Values outside this range are markers for "no data", such as -9999, -32768 or 1e25. */
+/** Values outside this range are markers for "no data", such as -500, -9999, -32768 or 1e25. */
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
 
@@ -67,7 +67,7 @@ export function parsePoint(fields: ElementFields, skipped: SkippedValues): Track
   const { ele, time } = fields;
   if (ele) {
     const elevationM = parseElevationM(ele, fields.lat);
-    const isUsable = elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M;
+    const isUsable = elevationM > MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M;
     if (isUsable) point.ele = roundToScale(elevationM, ELEVATION_SCALE);
     else if (ele.trim()) skipped.elevationCount++;
   }

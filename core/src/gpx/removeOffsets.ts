@@ -1,17 +1,23 @@
 import type { Track } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
-import {
-  createElevationSeries,
-  hasElevation,
-  MAX_LIFT_DISTANCE_M,
-  type ElevatedPoint,
-} from './elevationSeries';
-import { getLowerMedian, measureStepTo, sampleIndexes, visitPoints } from './trackSteps';
+import { createElevationSeries, hasElevation, type ElevatedPoint } from './elevationSeries';
+import { getLowerMedian, sampleIndexes, visitPoints } from './trackSteps';
 
 const MIN_OFFSET_M = 50;
 const NEARBY_STEP_COUNT = 10;
 /** The nearby changes differ by less than this fraction of an offset. A spike decays faster. */
 const MAX_NEARBY_SPREAD_FRACTION = 1 / 8;
+const MAX_RETURN_DEVIATION_FRACTION = 0.2;
+
+interface IndexedJump {
+  index: number;
+  changeM: number;
+  isRide: boolean;
+}
+
+/** Whether `other` stays and cancels `jump`. Removing only one of them would shift all beyond. */
+const isReturnRide = (other: IndexedJump | undefined, jump: IndexedJump) =>
+  other?.isRide && Math.abs(other.changeM / jump.changeM + 1) < MAX_RETURN_DEVIATION_FRACTION;
 
 function isLastingStep(points: readonly ElevatedPoint[], index: number): boolean {
   const listChangesM = (run: ElevatedPoint[]) =>
@@ -31,17 +37,23 @@ function isLastingStep(points: readonly ElevatedPoint[], index: number): boolean
 export function* removeOffsets(track: Track, hasMeasuredTimes: boolean): SlicedTask<Track | null> {
   const points = track.filter(hasElevation);
   const { findJump } = createElevationSeries(points, hasMeasuredTimes);
-  const offsetsM: number[] = [];
-  let offsetM = 0;
+  const jumps: IndexedJump[] = [];
   yield* visitPoints(points, (_, index) => {
     const jump = findJump(Math.max(0, index - 1), index);
-    const isUnlikely = jump && Math.abs(jump.change.x) > Math.max(MIN_OFFSET_M, jump.maxLikelySize);
-    const canBeLift = () =>
-      !hasMeasuredTimes && measureStepTo(points, index).distanceM <= MAX_LIFT_DISTANCE_M;
-    if (isUnlikely && !canBeLift() && isLastingStep(points, index)) offsetM += jump.change.x;
-    offsetsM.push(offsetM);
+    const changeM = jump?.change.x ?? 0;
+    if (jump && Math.abs(changeM) > MIN_OFFSET_M)
+      jumps.push({ index, changeM, isRide: Math.abs(changeM) <= jump.maxLikelySize });
   });
-  if (!offsetsM.some(Boolean)) return null;
+  const stepsM = new Map<number, number>();
+  yield* visitPoints(jumps, (jump, jumpIndex) => {
+    const isRoundTrip =
+      isReturnRide(jumps[jumpIndex - 1], jump) || isReturnRide(jumps[jumpIndex + 1], jump);
+    if (!jump.isRide && !isRoundTrip && isLastingStep(points, jump.index))
+      stepsM.set(jump.index, jump.changeM);
+  });
+  if (stepsM.size === 0) return null;
+  let offsetM = 0;
+  const offsetsM = points.map((_, index) => (offsetM += stepsM.get(index) ?? 0));
   const medianM = getLowerMedian(sampleIndexes(offsetsM).map((index) => offsetsM[index]));
   let index = 0;
   const shiftElevation = (ele: number) =>

@@ -87,12 +87,12 @@ export function createLocalStepGetter(line: Track, skipsOutliers: boolean) {
   };
 }
 
-export function* visitPoints(
-  track: Track,
-  visitPoint: (point: TrackPoint, index: number) => void,
+export function* visitPoints<Point>(
+  points: readonly Point[],
+  visitPoint: (point: Point, index: number) => void,
 ): SlicedTask<void> {
-  for (let index = 0; index < track.length; index++) {
-    if (index % POINTS_PER_SLICE === 0) yield index / track.length;
-    visitPoint(track[index], index);
+  for (let index = 0; index < points.length; index++) {
+    if (index % POINTS_PER_SLICE === 0) yield index / points.length;
+    visitPoint(points[index], index);
   }
 }
