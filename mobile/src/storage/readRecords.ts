@@ -24,6 +24,10 @@ function tryParseRecord<Value>(parseValue: () => Value): ReadResult<Value> {
   }
 }
 
+export function tryParseHead(headText: string): ReadResult<Head> {
+  return tryParseRecord(() => parseHead(headText));
+}
+
 /** Reads one batch of heads. One unreadable record fails the batch, so it is retried key by key. */
 export async function readHeads(
   storage: KeyValueStorage,
@@ -34,7 +38,7 @@ export async function readHeads(
     const textByKey = await storage.getMany(keys);
     return keys.map((key) => {
       const text = textByKey[key];
-      return text === null ? MISSING : tryParseRecord(() => parseHead(text));
+      return text === null ? MISSING : tryParseHead(text);
     });
   } catch {
     if (names.length === 1) return [READ_FAILURE];

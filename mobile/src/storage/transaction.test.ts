@@ -52,6 +52,22 @@ it('adds and replaces all or nothing with a kill at any write', async () => {
   expect(results.join(' ')).toMatch(/^(old ){4,}new,new$/);
 });
 
+it('rolls back a document that an earlier transaction has replaced', async () => {
+  const records = await createRecords();
+  await openStorage(records).insertAll([encodeDocument(REPLACED_KEY, 'old'.padEnd(6000))]);
+  const phones = await killAtEveryWrite(records, (copy) => openStorage(copy).insertAll(DOCUMENTS));
+  const results = await Promise.all(phones.map((copy) => readNotes(openStorage(copy))));
+  expect(results.join(' ')).toMatch(/^(old ){4,}new,new$/);
+});
+
+it('does not grow a head that many transactions replace', async () => {
+  const records = createFakeKeyValueStorage();
+  const storage = openStorage(records);
+  for (let count = 0; count < 10; count++)
+    await storage.insertAll([encodeDocument(REPLACED_KEY, 'new')]);
+  expect(records.entries.get(`document/${REPLACED_KEY.name}`).length).toBeLessThan(200);
+});
+
 it('shows the old documents while it runs', async () => {
   const storage = openStorage(await createRecords());
   await runTransaction(storage, async () => expect(await readNotes(storage)).toBe('old'));

@@ -1,7 +1,7 @@
 import type { ErrorLog } from '../services/error-log/errorLog';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import type { EncodedDocument } from './documentKey';
-import { readHead, splitIntoBatches } from './readRecords';
+import { readHead, splitIntoBatches, tryParseHead } from './readRecords';
 import {
   findLatestGeneration,
   getChunkKeys,
@@ -64,6 +64,13 @@ export async function writeDocument(
   }
 }
 
+/** Nested heads would grow exponentially with each transaction, since JSON escapes them again. */
+function omitPreviousHead(headText: string): string {
+  const head = tryParseHead(headText);
+  if (head.status !== 'found' || head.value.previousHead === undefined) return headText;
+  return JSON.stringify({ ...head.value, previousHead: undefined });
+}
+
 /**
  * Writes documents with few calls, since each is a disk transaction. The chunks that
  * `previousHeads` name stay for a rollback, until garbage collection.
@@ -82,7 +89,10 @@ export async function writeDocumentBatch(
       const generation = previousHead
         ? findLatestGeneration(await listChunkKeys(storage, name))
         : 0;
-      const fields = { transactionId, previousHead };
+      const fields = {
+        transactionId,
+        previousHead: previousHead && omitPreviousHead(previousHead),
+      };
       const { headText, chunkEntries } = serializeDocument(name, json, generation, fields);
       for (const [key, text] of chunkEntries) await storage.setItem(key, text);
       headTextByKey[getHeadKey(name)] = headText;
