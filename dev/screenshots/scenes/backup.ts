@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { getBounds } from '@forcella/core/geometry/bounds';
+import { getContentKey } from '@forcella/mobile/src/stores/routes/routeDocuments';
 import { createGpxText, createGpxWaypoint } from '@forcella/test/builders/gpx';
 import { createTour } from '@forcella/test/builders/tour';
 import { readSampleTrack } from '../../sample-region/readSampleTrack';
@@ -71,6 +72,15 @@ export const scene: Scene = {
     await restoreFile(archive);
     await phone.waitForText(t('backup.restore.finished'));
     await captureScreenshot('backup-restored');
+    await phone.tap(t('common.ok'));
+
+    await phone.page.evaluate(
+      (key) => window.forcella.services.storage.setItem(key, '{'),
+      `document/${getContentKey((await phone.getRoutes())[0]).name}`,
+    );
+    await restoreFile(archive);
+    await phone.waitForText(t('backup.restore.finished'));
+    await captureScreenshot('backup-repaired');
     await phone.tap(t('common.ok'));
 
     await phone.page.evaluate(

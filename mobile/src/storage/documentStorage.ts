@@ -46,6 +46,8 @@ export interface DocumentStorage {
   ) => Promise<void>;
   /** Returns the names that start with `prefix`, in no defined order. */
   listNames: (prefix: string) => Promise<string[]>;
+  /** Returns the same names without `prefix`. */
+  listIds: (prefix: string) => Promise<string[]>;
   /** Reads the documents whose names start with `prefix`, in no defined order. */
   readAll: <Value>(
     prefix: string,
@@ -111,6 +113,7 @@ export function createDocumentStorage(
     readDocument: enqueueRead,
     writeDocument: enqueueWrite,
     listNames,
+    listIds: async (prefix) => (await listNames(prefix)).map((name) => name.slice(prefix.length)),
     readAll,
     removeDocument: ({ name }) => enqueue(name, () => removeDocument(storage, name)),
     runTransaction,

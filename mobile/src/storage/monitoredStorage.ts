@@ -77,6 +77,8 @@ export function createMonitoredStorage(
     },
     writeDocument: (key, value) =>
       storage.writeDocument(key, value).then(() => markReadable(key.name)),
+    runTransaction: (documentNames, body) =>
+      storage.runTransaction(documentNames, body).then(() => documentNames.forEach(markReadable)),
     removeDocument: (key) => storage.removeDocument(key).then(() => markReadable(key.name)),
   };
 }

@@ -37,6 +37,8 @@ export const backup: typeof english = {
     failed: 'Backup nicht eingespielt',
     result: 'Das ist neu auf deinem Handy:',
     settings: 'Auch deine Einstellungen sind wieder da.',
+    repairedRoutes_one: '{{count}} beschädigte Route wurde repariert.',
+    repairedRoutes_other: '{{count}} beschädigte Routen wurden repariert.',
     tours_one: '{{count}} heruntergeladene Tour ist dazugekommen.',
     tours_other: '{{count}} heruntergeladene Touren sind dazugekommen.',
     regions_one: '{{count}} Offline-Gebiet ist pausiert, bis du seine Karte neu herunterlädst.',

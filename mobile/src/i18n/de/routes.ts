@@ -15,7 +15,7 @@ export const routes: typeof english = {
     routeName: 'Gerettete Route',
     recovered: 'Wieder in deiner Liste als „{{name}}“',
     failed:
-      'Die Reparatur hat nicht geklappt. Starte dein Handy neu, prüfe den freien Speicher und versuche es noch einmal.',
+      'Die Reparatur hat nicht geklappt. Starte dein Handy neu, prüfe den freien Speicher und versuch es noch einmal.',
     deletesMoments: 'Momente und Fotos einer Route werden mitgelöscht.',
     deleteTitle_one: '{{count}} beschädigten Eintrag löschen?',
     deleteTitle_other: '{{count}} beschädigte Einträge löschen?',
@@ -86,9 +86,9 @@ export const routes: typeof english = {
     missing: 'Diese Route wurde gelöscht',
     corrupt: 'Diese Route lässt sich nicht öffnen',
     readFailureHint:
-      'Dein Handy konnte sie gerade nicht lesen. Versuche es noch einmal oder starte dein Handy neu.',
+      'Dein Handy konnte sie gerade nicht lesen. Versuch es noch einmal oder starte dein Handy neu.',
     corruptHint:
-      'Vielleicht ist sie beschädigt oder braucht eine neuere Version von Forcella. Sie bleibt auf deinem Handy, bis du sie löschst.',
+      'Vielleicht ist sie beschädigt oder braucht eine neuere Version von Forcella. Sie bleibt auf deinem Handy, bis du sie löschst. Ist sie in einem deiner Backups, spiel es ein, um sie zu reparieren.',
   },
   turnPoints: {
     message:

@@ -35,6 +35,8 @@ export const backup = {
     failed: 'Backup not restored',
     result: 'This was added to your phone:',
     settings: 'Your settings are back too.',
+    repairedRoutes_one: '{{count}} damaged route was repaired.',
+    repairedRoutes_other: '{{count}} damaged routes were repaired.',
     tours_one: '{{count}} downloaded tour was added.',
     tours_other: '{{count}} downloaded tours were added.',
     regions_one: '{{count}} offline region is paused until you download its map again.',

@@ -82,7 +82,7 @@ export const routes = {
     corrupt: 'This route cannot be opened',
     readFailureHint: 'Your phone could not read it just now. Try again, or restart your phone.',
     corruptHint:
-      'It may be damaged or need a newer version of Forcella. It stays on your phone until you delete it.',
+      'It may be damaged or need a newer version of Forcella. It stays on your phone until you delete it. If it is in one of your backups, restore that to repair it.',
   },
   turnPoints: {
     message:

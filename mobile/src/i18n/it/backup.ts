@@ -37,6 +37,8 @@ export const backup: typeof english = {
     failed: 'Backup non ripristinato',
     result: 'Ecco che cosa è stato aggiunto al telefono:',
     settings: 'Sono tornate anche le tue impostazioni.',
+    repairedRoutes_one: 'È stato riparato {{count}} percorso danneggiato.',
+    repairedRoutes_other: 'Sono stati riparati {{count}} percorsi danneggiati.',
     tours_one: 'È stato aggiunto {{count}} itinerario scaricato.',
     tours_other: 'Sono stati aggiunti {{count}} itinerari scaricati.',
     regions_one: '{{count}} area offline è in pausa finché non ne scarichi di nuovo la mappa.',

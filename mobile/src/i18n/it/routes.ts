@@ -13,7 +13,7 @@ export const routes: typeof english = {
   repair: {
     action: 'Ripara',
     routeName: 'Percorso recuperato',
-    recovered: 'Di nuovo nel tuo elenco come “{{name}}”',
+    recovered: 'Di nuovo nel tuo elenco come «{{name}}»',
     failed:
       'La riparazione non è riuscita. Riavvia il telefono, controlla lo spazio libero e riprova.',
     deletesMoments: 'Con un percorso vengono eliminati anche momenti e foto.',
@@ -86,7 +86,7 @@ export const routes: typeof english = {
     corrupt: 'Impossibile aprire questo percorso',
     readFailureHint: 'Il telefono non è riuscito a leggerlo. Riprova o riavvia il telefono.',
     corruptHint:
-      'Forse è danneggiato o richiede una versione più recente di Forcella. Resta sul tuo telefono finché non lo elimini.',
+      'Forse è danneggiato o richiede una versione più recente di Forcella. Resta sul tuo telefono finché non lo elimini. Se è in uno dei tuoi backup, ripristina il backup per ripararlo.',
   },
   turnPoints: {
     message:

@@ -28,6 +28,9 @@ function Result({ kind, result }: { kind: TaskKind; result: BackupResult | Resto
   if (kind === 'restore' && Object.values(result).every((count) => count === 0)) {
     return <AppText>{t('backup.restore.nothingNew')}</AppText>;
   }
+  const { routeCount, photoCount, poiCount, ratingCount } = result;
+  if ('settingCount' in result && routeCount + photoCount + poiCount + ratingCount === 0)
+    return <RestoreNotice {...result} />;
   return (
     <>
       <AppText>{t(`backup.${kind}.result`)}</AppText>
@@ -43,9 +46,11 @@ function Result({ kind, result }: { kind: TaskKind; result: BackupResult | Resto
   );
 }
 
-function RestoreNotice({ settingCount, tourCount, regionCount }: RestoreResult) {
+function RestoreNotice(result: RestoreResult) {
+  const { repairedRouteCount, settingCount, tourCount, regionCount } = result;
   const { t } = useTranslation();
   const sentences = [
+    repairedRouteCount > 0 && t('backup.restore.repairedRoutes', { count: repairedRouteCount }),
     settingCount > 0 && t('backup.restore.settings'),
     tourCount > 0 && t('backup.restore.tours', { count: tourCount }),
     regionCount > 0 && t('backup.restore.regions', { count: regionCount }),

@@ -58,7 +58,7 @@ export const routeRecordSchema = z.object({
       contentRevision: true,
       photoFileNames: true,
       momentIds: true,
-      hasUnknownPhotos: true,
+      possiblePhotoFileNames: true,
     })
     .extend({ id: idSchema }),
   content: routeContentSchema.omit({ track: true, moments: true }),

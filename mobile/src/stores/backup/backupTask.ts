@@ -1,5 +1,6 @@
 import type { FileService } from '../../services/files/fileService';
 import type { Services } from '../../services/services';
+import { hasReadFailed, type DocumentKey } from '../../storage/documentKey';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import type { MapStore } from '../map/mapStore';
 import type { PoiStore } from '../pois/poiStore';
@@ -80,9 +81,38 @@ export async function loadStores({
   );
 }
 
-/** Includes the ids of corrupt documents. */
-export async function listStoredIds(storage: DocumentStorage, prefix: string) {
-  return new Set((await storage.listNames(prefix)).map((name) => name.slice(prefix.length)));
+/**
+ * Returns the ids under `prefix` that a restore must not overwrite: all but those of corrupt
+ * documents. One that the device fails to read can be intact.
+ */
+export async function listOccupiedIds(
+  storage: DocumentStorage,
+  prefix: string,
+  schema: DocumentKey<unknown>['schema'],
+  readableIds: Pick<ReadonlySet<string>, 'has'>,
+): Promise<Set<string>> {
+  const ids = new Set(await storage.listIds(prefix));
+  for (const id of ids) {
+    if (readableIds.has(id)) continue;
+    const result = await storage.readDocument({ name: prefix + id, schema });
+    if (result.status === 'corrupt' && !hasReadFailed(result)) ids.delete(id);
+  }
+  return ids;
+}
+
+/** Keeps a name that is free. A used one is replaced, so that nothing is ever overwritten. */
+export function createNameAllocator(names: Iterable<string>, createId: () => string) {
+  const usedNames = new Set(names);
+  return (name: string, extension = '') => {
+    const freeName = usedNames.has(name) ? createId() + extension : name;
+    usedNames.add(freeName);
+    return freeName;
+  };
+}
+
+/** `count` comes from the manifest and can be any number, so no array of that length is allocated. */
+export function* generateIndices(count: number): Iterable<number> {
+  for (let index = 0; index < count; index++) yield index;
 }
 
 export async function checkFreeSpace(files: FileService, requiredBytes: number): Promise<void> {

@@ -8,7 +8,8 @@ import {
   prepareRoute,
   type PreparedRoute,
 } from '../routes/prepareRoute';
-import { getSummaryKey, listPartNames, type StoredSummary } from '../routes/routeDocuments';
+import { readRouteParts } from '../routes/readRouteParts';
+import { getSummaryKey, listPartNames } from '../routes/routeDocuments';
 import {
   encodeTourDocuments,
   listTourDocumentNames,
@@ -20,6 +21,7 @@ import { openBackup, readJson, readTrack, type BackupReader } from './backupRead
 import {
   checkFreeSpace,
   createProgressReporter,
+  loadStores,
   POI_WORK_BYTES,
   ROUTE_WORK_BYTES,
   type BackupDependencies,
@@ -27,6 +29,7 @@ import {
   type ReportWork,
   type TaskOptions,
 } from './backupTask';
+import { mergeRoute } from './mergeRoute';
 import { planRestore, type RestorePlan } from './planRestore';
 import { encodePreferences, planPreferences, publishPreferences } from './restorePreferences';
 import type { ArchiveEntry } from './zipArchive';
@@ -35,6 +38,8 @@ const STORED_BYTES_PER_POINT = 12;
 
 /** What a restore has added. */
 export interface RestoreResult extends ItemCounts {
+  /** Stored routes that got a lost part back. `routeCount` does not include them. */
+  repairedRouteCount: number;
   tourCount: number;
   regionCount: number;
   settingCount: number;
@@ -46,6 +51,8 @@ interface RestoreContext {
   dependencies: BackupDependencies;
   reportWork: ReportWork;
 }
+
+const getPlannedTrackPath = (route: { archiveIndex: number }) => getTrackPath(route.archiveIndex);
 
 function listDocumentNames({ summary: { id }, moments }: RouteRecord): string[] {
   const momentIds = moments.map((moment) => moment.id);
@@ -78,21 +85,37 @@ async function storePhotos({ backup, plan, dependencies, reportWork }: RestoreCo
   }
 }
 
-/** Writes all documents in one transaction, with one track in memory at a time. */
-async function storeDocuments({ backup, plan, dependencies, reportWork }: RestoreContext) {
+/** Reads each stored route again, since it can have changed during `storePhotos`. */
+async function prepareRepairs({ backup, plan, dependencies, reportWork }: RestoreContext) {
+  const routes: PreparedRoute[] = [];
+  const trackEntries = backup.findEntries(plan.repairs, getPlannedTrackPath);
+  for await (const { item, entry } of trackEntries) {
+    const stored = await readRouteParts(item.record.summary.id, dependencies);
+    const archived = await readRoute(item.record, entry);
+    if (stored) routes.push(await mergeRoute(stored, archived, plan.unassignedPhotoNames));
+    reportWork(ROUTE_WORK_BYTES);
+  }
+  return routes;
+}
+
+/** Writes all documents in one transaction, with one decoded track in memory at a time. */
+async function storeDocuments(context: RestoreContext) {
+  const { backup, plan, dependencies, reportWork } = context;
+  const repairedRoutes = await prepareRepairs(context);
   const poiInsert = await runInSlices(dependencies.pois.prepareInsert(plan.pois));
   // Planned only now, so that a setting stays that the user has changed during `storePhotos`.
   const preferences = await planPreferences(backup.manifest, dependencies);
-  const smallDocuments = poiInsert.documents.concat(encodePreferences(preferences, dependencies));
+  const encodedDocuments = poiInsert.documents.concat(
+    encodePreferences(preferences, dependencies),
+    repairedRoutes.flatMap(encodeRouteDocuments),
+  );
   const names = plan.routes
     .flatMap(({ record }) => listDocumentNames(record))
     .concat(plan.tourIds.flatMap(listTourDocumentNames))
-    .concat(smallDocuments.map(({ name }) => name));
-  const summaries: StoredSummary[] = [];
+    .concat(encodedDocuments.map(({ name }) => name));
+  const summaries = repairedRoutes.map(({ summary }) => summary);
   await dependencies.storage.runTransaction(names, async (writeDocuments) => {
-    const trackEntries = backup.findEntries(plan.routes, (route) =>
-      getTrackPath(route.archiveIndex),
-    );
+    const trackEntries = backup.findEntries(plan.routes, getPlannedTrackPath);
     for await (const { item, entry } of trackEntries) {
       const route = await readRoute(item.record, entry);
       await writeDocuments(encodeRouteDocuments(route));
@@ -104,7 +127,7 @@ async function storeDocuments({ backup, plan, dependencies, reportWork }: Restor
       await writeDocuments(encodeTourDocuments(await readJson(entry, schema)));
       reportWork(ROUTE_WORK_BYTES);
     }
-    await writeDocuments(smallDocuments);
+    await writeDocuments(encodedDocuments);
     reportWork(plan.pois.length * POI_WORK_BYTES);
   });
   return { summaries, poiInsert, preferences };
@@ -115,38 +138,52 @@ async function restoreFile(
   dependencies: BackupDependencies,
   options: TaskOptions,
 ): Promise<RestoreResult> {
-  const { routes, tours, photos, files, errorLog } = dependencies;
+  const { routes, photos, files, errorLog } = dependencies;
   const backup = await openBackup(file, options.signal);
   const plan = await planRestore(backup, dependencies);
   const photoBytes = sumValues(plan.photos.map((photo) => backup.getSizeBytes(photo.archivePath)));
   const tourBytes = sumValues(plan.tourIds.map((id) => backup.getSizeBytes(getTourPath(id))));
-  const pointCount = sumValues(plan.routes.map(({ record }) => record.pointCount));
+  const pointCount = sumValues(
+    plan.routes.concat(plan.repairs).map(({ record }) => record.pointCount),
+  );
   await checkFreeSpace(files, photoBytes + tourBytes + pointCount * STORED_BYTES_PER_POINT);
 
   const routeCount = plan.routes.length;
+  const repairedRouteCount = plan.repairs.length;
   const poiCount = plan.pois.length;
   const tourCount = plan.tourIds.length;
   const workBytes =
-    photoBytes + (routeCount + tourCount) * ROUTE_WORK_BYTES + poiCount * POI_WORK_BYTES;
+    photoBytes +
+    (routeCount + repairedRouteCount + tourCount) * ROUTE_WORK_BYTES +
+    poiCount * POI_WORK_BYTES;
   const reportWork = createProgressReporter(workBytes, options);
   const context = { backup, plan, dependencies, reportWork };
+  async function deleteNewPhotos(error: unknown): Promise<never> {
+    const fileNames = plan.photos.map(({ fileName }) => fileName);
+    await errorLog.runBestEffort('restore.deletePhotos', () => deletePhotos(photos, fileNames));
+    throw error;
+  }
+  async function commitDocuments() {
+    const stored = await storeDocuments(context).catch(deleteNewPhotos);
+    routes.publishSummaries(stored.summaries);
+    stored.poiInsert.publishInsert();
+    return stored.preferences;
+  }
   // Photos can take minutes. Inside the transaction they would delay every other one.
-  const { summaries, poiInsert, preferences } = await storePhotos(context)
-    .then(() => storeDocuments(context))
-    .catch(async (error: unknown) => {
-      const fileNames = plan.photos.map(({ fileName }) => fileName);
-      await errorLog.runBestEffort('restore.deletePhotos', () => deletePhotos(photos, fileNames));
-      throw error;
-    });
-  routes.publishSummaries(summaries);
-  poiInsert.publishInsert();
-  await errorLog.runBestEffort('restore.reloadTours', tours.loadState);
+  await storePhotos(context).catch(deleteNewPhotos);
+  // A route that changed between its merge and the commit would lose that change.
+  const preferences = await (repairedRouteCount > 0
+    ? routes.runExclusively(commitDocuments)
+    : commitDocuments());
   await errorLog.runBestEffort('restore.publishPreferences', () =>
     publishPreferences(preferences, dependencies),
   );
+  // Lists the tours, and stops counting the replaced documents as corrupt.
+  await errorLog.runBestEffort('restore.reloadStores', () => loadStores(dependencies));
   const { ratings, regions, settings, mapLayers } = preferences;
   return {
     routeCount,
+    repairedRouteCount,
     photoCount: plan.photos.length,
     poiCount,
     tourCount,

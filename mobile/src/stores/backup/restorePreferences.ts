@@ -4,12 +4,13 @@ import {
   getRegionKey,
   NO_PROGRESS,
   type OfflineRegion,
+  offlineRegionSchema,
   REGIONS_PREFIX,
 } from '../regions/offlineRegion';
 import { DEFAULT_SETTINGS, SETTINGS_KEY } from '../settings/settingsStore';
-import { getRatingKey, RATINGS_PREFIX } from '../tours/ratingStore';
+import { getRatingKey, RATINGS_PREFIX, ratingSchema } from '../tours/ratingStore';
 import type { Manifest } from './backupFormat';
-import { listStoredIds, type BackupDependencies } from './backupTask';
+import { listOccupiedIds, type BackupDependencies } from './backupTask';
 
 type PreferencePlan = Awaited<ReturnType<typeof planPreferences>>;
 
@@ -35,7 +36,13 @@ function selectChanges<State extends object>(
 
 /** A region is restored without its map, and paused: the user decides when to download it. */
 async function planRegions(manifest: Manifest, { storage, regions }: BackupDependencies) {
-  const storedIds = await listStoredIds(storage, REGIONS_PREFIX);
+  const readableIds = new Set(regions.getState().regions.map(({ id }) => id));
+  const storedIds = await listOccupiedIds(
+    storage,
+    REGIONS_PREFIX,
+    offlineRegionSchema,
+    readableIds,
+  );
   const storedBounds = new Set(regions.getState().regions.map(({ bounds }) => bounds.join()));
   return manifest.regions
     .filter(({ id, bounds }) => !storedIds.has(id) && !storedBounds.has(bounds.join()))
@@ -44,8 +51,13 @@ async function planRegions(manifest: Manifest, { storage, regions }: BackupDepen
 
 /** Finds the settings, map layers, ratings and regions of `manifest` that this phone lacks. */
 export async function planPreferences(manifest: Manifest, dependencies: BackupDependencies) {
-  const { storage, settings, map } = dependencies;
-  const ratedTourIds = await listStoredIds(storage, RATINGS_PREFIX);
+  const { storage, settings, map, ratings } = dependencies;
+  const ratedTourIds = await listOccupiedIds(
+    storage,
+    RATINGS_PREFIX,
+    ratingSchema,
+    ratings.getState(),
+  );
   // Some layers exclude each other, so they are restored together or not at all.
   const hasDefaultLayers = !hasFields(
     selectChanges({ ...map.getState(), viewport: null }, DEFAULT_MAP_STATE, DEFAULT_MAP_STATE),

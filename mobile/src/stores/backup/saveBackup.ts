@@ -9,7 +9,12 @@ import { hasReadFailed } from '../../storage/documentKey';
 import { runInSlices } from '../../tasks/runInSlices';
 import { MAP_KEY } from '../map/mapStore';
 import { getPhotoFileNames } from '../photos/photoFiles';
-import { CONTENT_PREFIX, type StoredRoute, type StoredSummary } from '../routes/routeDocuments';
+import {
+  CONTENT_PREFIX,
+  listRetainedPhotos,
+  type StoredRoute,
+  type StoredSummary,
+} from '../routes/routeDocuments';
 import { SETTINGS_KEY } from '../settings/settingsStore';
 import {
   TOUR_SUMMARIES_PREFIX,
@@ -34,7 +39,6 @@ import {
 import {
   checkFreeSpace,
   createProgressReporter,
-  listStoredIds,
   loadStores,
   POI_WORK_BYTES,
   ROUTE_WORK_BYTES,
@@ -63,7 +67,7 @@ export async function getPhotoSizesBytes(
   photos: PhotoService,
   summaries: readonly StoredSummary[],
 ) {
-  const usedNames = new Set(summaries.flatMap(({ photoFileNames }) => photoFileNames));
+  const usedNames = new Set(summaries.flatMap(listRetainedPhotos));
   const files = (await photos.listPhotos()).filter(({ fileName }) => usedNames.has(fileName));
   return new Map(files.map(({ fileName, sizeBytes }) => [fileName, sizeBytes]));
 }
@@ -247,7 +251,7 @@ export async function saveBackup(
       summaries,
       photoNames,
     );
-    const tourCount = (await listStoredIds(storage, TOUR_SUMMARIES_PREFIX)).size;
+    const tourCount = (await storage.listIds(TOUR_SUMMARIES_PREFIX)).length;
     const tourIds = await writeTours(context, tours);
     await writePois(context, poiState.pois);
     await writer.addJson(MANIFEST_PATH, manifestSchema, {

@@ -1,8 +1,9 @@
 import type { PhotoService } from '../../services/photos/photoService';
 import type { DocumentStorage } from '../../storage/documentStorage';
 import { createRecordingRepository } from '../recording/recordingRepository';
+import { listRetainedPhotos } from '../routes/routeDocuments';
 import type { RouteStore } from '../routes/routeStore';
-import { deletePhotos, getPhotoFileNames } from './photoFiles';
+import { deletePhotos, getPhotoFileNames, listUnassignedPhotos } from './photoFiles';
 
 /**
  * Deletes the photos that no moment names, which a kill leaves behind. Deletes none while a record
@@ -14,11 +15,11 @@ export async function deleteOrphanedPhotos(
   routes: RouteStore,
 ): Promise<void> {
   const { isLoaded, summaries, corruptCount } = routes.getState();
-  if (!isLoaded || corruptCount > 0 || summaries.some((summary) => summary.hasUnknownPhotos))
-    return;
-  const orphanedNames = new Set((await photos.listPhotos()).map(({ fileName }) => fileName));
+  if (!isLoaded || corruptCount > 0) return;
+  const orphanedNames = new Set(
+    await listUnassignedPhotos(photos, summaries.flatMap(listRetainedPhotos)),
+  );
   const markReferenced = (fileName: string) => orphanedNames.delete(fileName);
-  for (const { photoFileNames } of summaries) photoFileNames.forEach(markReferenced);
   if (orphanedNames.size === 0) return;
 
   const recordings = createRecordingRepository(storage);

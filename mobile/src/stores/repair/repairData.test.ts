@@ -85,6 +85,34 @@ describe('a route whose summary is corrupt', () => {
     expect(await photos.listPhotos()).toHaveLength(1);
   });
 
+  it('lets a launch delete a later orphaned photo, despite a corrupt moment', async () => {
+    const app = await launchWithFaults({ corruptNames: [SUMMARY, MOMENT_NAME] });
+    await app.repairScope('routes');
+    await app.services.photos.addPhoto('camera');
+    const { photos } = (await app.relaunchApp()).services;
+    expect(await photos.listPhotos()).toMatchObject([{ fileName: MOMENT.photoFileName }]);
+  });
+
+  it("keeps a corrupt moment's photo through an edit of the route", async () => {
+    const app = await launchWithFaults({ corruptNames: [SUMMARY, MOMENT_NAME] });
+    await app.repairScope('routes');
+    await app.routes.saveRoute(createRouteInput({ id: 'ridge' }));
+    expect(await (await app.relaunchApp()).services.photos.listPhotos()).toHaveLength(1);
+  });
+
+  it("has a corrupt moment's photo in a backup", async () => {
+    const app = await launchWithFaults({ corruptNames: [SUMMARY, MOMENT_NAME] });
+    await app.repairScope('routes');
+    expect(await app.backup.saveBackup({})).toMatchObject({ photoCount: 1 });
+  });
+
+  it('is deleted without a photo that a corrupt moment only may have named', async () => {
+    const app = await launchWithFaults({ corruptNames: [SUMMARY, MOMENT_NAME] });
+    await app.repairScope('routes');
+    await app.routes.deleteRoute('ridge');
+    expect(await app.services.photos.listPhotos()).toHaveLength(1);
+  });
+
   it('gets back the moments of format version 1', async () => {
     const records = { ...version1Records, 'document/routes/summaries/recorded': '{' };
     const storage = createFakeKeyValueStorage(Object.entries(records));

@@ -16,6 +16,10 @@ export const SUMMARY_PREFIX = `${ROUTES_PREFIX}summaries/`;
 export const CONTENT_PREFIX = `${ROUTES_PREFIX}contents/`;
 export const MOMENT_PREFIX = `${ROUTES_PREFIX}moments/`;
 
+/** The fields that only the summary holds, and that no other document implies. */
+const placeholderDetailsSchema = z.object({ name: z.string(), activity: z.enum(ACTIVITIES) });
+export type PlaceholderDetails = z.infer<typeof placeholderDetailsSchema>;
+
 /** Written after the content whose revision it names, which commits a save. */
 export const storedSummarySchema = z.object({
   id: z.string().min(1),
@@ -43,8 +47,13 @@ export const storedSummarySchema = z.object({
   photoFileNames: z.array(z.string()),
   /** In the store, a new array after each change of a moment. Absent in format version 1. */
   momentIds: z.array(z.string()).optional(),
-  /** Set when it was rebuilt with a corrupt moment, whose photo `photoFileNames` then lacks. */
-  hasUnknownPhotos: z.literal(true).optional(),
+  /** In a rebuilt summary, the values that replace the lost ones until a restore has those. */
+  placeholderDetails: placeholderDetailsSchema.optional(),
+  /**
+   * In a summary rebuilt with a corrupt moment, the photos that no route named at that time. That
+   * moment's photo is among them.
+   */
+  possiblePhotoFileNames: z.array(z.string()).optional(),
 });
 export type StoredSummary = z.infer<typeof storedSummarySchema>;
 type PartReferences = Pick<StoredSummary, 'id' | 'contentRevision' | 'momentIds'>;
@@ -90,6 +99,15 @@ export function listPartNames(summary: PartReferences): string[] {
 
 export function getPartRouteId(partName: string, prefix: string): string {
   return partName.slice(prefix.length, partName.lastIndexOf('/'));
+}
+
+/** Names the photos that must be kept while the route exists. */
+export function listRetainedPhotos(summary: StoredSummary): string[] {
+  return summary.photoFileNames.concat(summary.possiblePhotoFileNames ?? []);
+}
+
+export function sortMoments(moments: readonly Moment[]): Moment[] {
+  return moments.slice().sort((first, second) => first.timestampMs - second.timestampMs);
 }
 
 export function summarizeMoments(moments: readonly Moment[]) {

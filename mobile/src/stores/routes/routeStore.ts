@@ -10,8 +10,8 @@ import { createSerialQueue } from '../../tasks/serialQueue';
 import type { RecoveryStatus } from '../repair/recoveryStatus';
 import { sortNewestFirst } from '../sortNewestFirst';
 import { encodeRouteDocuments, prepareRoute, type PreparedRoute } from './prepareRoute';
-import { recoverSummary, type RecoveredDetails } from './recoverSummary';
-import type { StoredRoute, StoredSummary } from './routeDocuments';
+import { recoverSummary } from './recoverSummary';
+import type { PlaceholderDetails, StoredRoute, StoredSummary } from './routeDocuments';
 import { createRouteRepository, type RouteRepositoryDependencies } from './routeRepository';
 
 interface RouteState {
@@ -42,7 +42,7 @@ export interface RouteStore extends Observable<RouteState> {
   /** Deletes the route with its moments and their photos. */
   deleteRoute: (id: string) => Promise<void>;
   /** Rebuilds a corrupt summary from the route's other documents. Rejects when a read fails. */
-  recoverRoute: (id: string, details: RecoveredDetails) => Promise<RecoveryStatus>;
+  recoverRoute: (id: string, details: PlaceholderDetails) => Promise<RecoveryStatus>;
   /** Deletes a route whose summary is corrupt. The next launch deletes its photos, as orphans. */
   deleteCorruptRoute: (id: string) => Promise<void>;
   updateMomentNote: (routeId: string, momentId: string, note: string) => Promise<void>;
@@ -54,8 +54,10 @@ export interface RouteStore extends Observable<RouteState> {
    */
   upgradeMoments: () => Promise<void>;
   prepareInsert: (routes: readonly PreparedRoute[]) => SlicedTask<PendingInsert>;
-  /** Lists new routes whose documents a transaction has stored. */
+  /** Lists the new or replaced routes whose documents a transaction has stored. */
   publishSummaries: (summaries: readonly StoredSummary[]) => void;
+  /** Delays the store's reads and changes until `operation` settles, so it must await none. */
+  runExclusively: <Result>(operation: () => Promise<Result>) => Promise<Result>;
 }
 
 type RouteStoreDependencies = RouteRepositoryDependencies & Pick<Services, 'clock' | 'createId'>;
@@ -70,7 +72,8 @@ function createNextRevision(summary: StoredSummary, previous: StoredSummary): St
     ...summary,
     momentIds: mergeNames(previous.momentIds, summary.momentIds),
     photoFileNames: mergeNames(previous.photoFileNames, summary.photoFileNames),
-    hasUnknownPhotos: previous.hasUnknownPhotos,
+    possiblePhotoFileNames: previous.possiblePhotoFileNames,
+    placeholderDetails: previous.placeholderDetails,
     sourceTourId: summary.sourceTourId ?? previous.sourceTourId,
     isVisibleOnMap: previous.isVisibleOnMap,
     // Readers cache a route by this value, so it grows even when the clock is set back.
@@ -102,7 +105,8 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
   function publishSummaries(added: readonly StoredSummary[], removedId?: string): void {
     if (removedId !== undefined) summaryById.delete(removedId);
     for (const summary of added) summaryById.set(summary.id, summary);
-    const kept = getState().summaries.filter(({ id }) => id !== removedId);
+    const changedIds = new Set(added.map(({ id }) => id));
+    const kept = getState().summaries.filter(({ id }) => id !== removedId && !changedIds.has(id));
     setState({ ...getState(), summaries: sortNewestFirst(kept.concat(added)) });
   }
 
@@ -131,7 +135,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     );
     const summary = previous ? createNextRevision(route.summary, previous) : route.summary;
     await repository.writeRoute({ ...route, summary }, previous);
-    publishSummaries([summary], id);
+    publishSummaries([summary]);
     return summary;
   }
 
@@ -142,13 +146,13 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
       summary.updatedAtMs = Math.max(clock.getTimestampMs(), previous.updatedAtMs + 1);
     }
     await repository.writeSummary(summary);
-    publishSummaries([summary], id);
+    publishSummaries([summary]);
   }
 
   async function upgradeRoute(id: string): Promise<void> {
     const summary = summaryById.get(id);
     if (!summary || summary.momentIds) return;
-    publishSummaries([await repository.upgradeMoments(summary)], id);
+    publishSummaries([await repository.upgradeMoments(summary)]);
   }
 
   async function upgradeMoments(): Promise<void> {
@@ -163,6 +167,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
     getState,
     subscribe,
     publishSummaries,
+    runExclusively,
     upgradeMoments,
     loadState: () => runExclusively(loadSummaries),
     saveRoute: (input) => runExclusively(() => saveRoute(input)),
@@ -183,12 +188,12 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
       runExclusively(async () => {
         await upgradeRoute(routeId);
         const summary = await repository.writeMomentNote(requireSummary(routeId), momentId, note);
-        publishSummaries([summary], routeId);
+        publishSummaries([summary]);
       }),
     deleteMoment: (routeId, momentId) =>
       runExclusively(async () => {
         const summary = await repository.deleteMoment(requireSummary(routeId), momentId);
-        publishSummaries([summary], routeId);
+        publishSummaries([summary]);
       }),
     replaceTrack: (route, track) =>
       runExclusively(async () => {
@@ -204,7 +209,7 @@ export function createRouteStore(dependencies: RouteStoreDependencies): RouteSto
       }),
     recoverRoute: (id, details) =>
       runExclusively(async () => {
-        const status = await recoverSummary(id, details, dependencies);
+        const status = await recoverSummary(id, details, getState().summaries, dependencies);
         await loadSummaries();
         return status;
       }),
