@@ -1,12 +1,7 @@
 import { getDistanceM } from '../geometry/sphere';
 import type { Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
-import {
-  canBeTower,
-  createElevationSeries,
-  hasElevation,
-  type ElevatedPoint,
-} from './elevationSeries';
+import { createElevationSeries, hasElevation, type ElevatedPoint } from './elevationSeries';
 import { findRecordingStartMs } from './measuredTimes';
 import { omitValues, type CleanedTrack } from './omitValues';
 import { findOutliers } from './outliers';
@@ -98,8 +93,7 @@ export function* cleanElevations(track: Track): SlicedTask<CleanedTrack & { isSm
   yield 0;
   const points = elevatedPoints.filter((point) => !faultyPoints.has(point));
   const outliers = yield* findOutliers(createElevationSeries(points, hasMeasuredTimes));
-  if (hasMeasuredTimes || !canBeTower(points, outliers))
-    outliers.forEach((index) => faultyPoints.add(points[index]));
+  outliers.forEach((index) => faultyPoints.add(points[index]));
   const cleaned = yield* omitValues(track, 'ele', faultyPoints);
   if (points.length === 0) return { ...cleaned, faultyCount: 0 };
   if (isRegular(elevatedPoints)) return cleaned;

@@ -28,7 +28,7 @@ function createTimeSeries(points: readonly TimedPoint[]): Series {
     length: points.length,
     endValueCost: 3,
     maxEndCount: Infinity,
-    isSpike: () => true,
+    isFaultyDetour: (_fromIndex, _toIndex, isSpike) => isSpike,
     findJump(fromIndex, toIndex) {
       const changeMs = getChangeMs(fromIndex, toIndex);
       if (Math.abs(changeMs) <= toleranceMs) return null;

@@ -15,6 +15,7 @@ import { createPoint } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
 
 const createPlan = (offsetsM) => offsetsM.map(createPoint);
+const getUnevenEastM = (index) => index * 20 + Math.floor(index / 4) * 60;
 
 it.each([
   ['a catch-up after a tunnel', movePoints(WALK, listIndexes(120, 80), 900)],
@@ -49,16 +50,40 @@ it.each([
   ],
   ['a night in a hut', delayPoints(WALK, 150, 50_000)],
   ['a night in a hut before the last three points', delayPoints(WALK, 197, 50_000)],
+  ['a last point after the drive home', delayPoints(movePoints(WALK, [199], 30_000), 199, 2400)],
   [
-    'a first point before the drive to the trailhead',
-    delayPoints(raisePoints(movePoints(WALK, [0], 30_000), [0], -700), 1, 2400),
+    'a level ferry that takes time, and returns to another pier',
+    delayPoints(delayPoints(movePoints(WALK, listIndexes(90, 20), 800), 90, 300), 110, 300),
   ],
-  ['two parallel signal gaps without times', omitTimes(movePoints(WALK, listIndexes(90, 20), 800))],
-  ['a tower without times', omitTimes(raisePoints(WALK, [90], 150))],
+  [
+    'a ferry without times before the last 20 points',
+    omitTimes(movePoints(WALK, listIndexes(180, 20), 30_000)),
+  ],
+  [
+    'a signal gap without times before the last 8 points',
+    omitTimes(movePoints(WALK, listIndexes(192, 8), 600)),
+  ],
+  [
+    'a cable car without times from its first point',
+    omitTimes(raisePoints(movePoints(WALK, [0], 2000), [0], -800)),
+  ],
+  [
+    'a stay on a tower without times, reached in a step of the usual length',
+    omitTimes(
+      createWalk(
+        (index) => 1200 + (index >= 90 && index < 110 ? 150 : 0),
+        (index) => index * 10 - clampIndex(index, 90, 19) * 9.9,
+      ),
+    ),
+  ],
+  [
+    'a planned line with a straight leg of 8 km before its last two points',
+    createPlan(listIndexes(0, 100).map((index) => [getUnevenEastM(index), index < 98 ? 0 : 8000])),
+  ],
   [
     'a planned dead end that returns beside its start',
     createPlan([
-      ...listIndexes(0, 50).map((index) => [index * 20 + Math.floor(index / 4) * 60 - 720, 0]),
+      ...listIndexes(0, 50).map((index) => [getUnevenEastM(index) - 720, 0]),
       [1000, 2000],
       [1005, 10],
       [1050, 0],

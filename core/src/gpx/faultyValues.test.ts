@@ -145,11 +145,6 @@ describe.each([
       );
     },
   );
-});
-
-describe('a walk whose times rule out a ride', () => {
-  const walk = WALK;
-  const { expectPointsRemoved, expectElevationsRemoved } = createExpectations(walk);
 
   it.each([[[0]], [[70, 71, 72]], [[199]]])(
     'loses the points %j that are 30 km away',
@@ -166,6 +161,10 @@ describe('a walk whose times rule out a ride', () => {
       (indexes, northM) => expectPointsRemoved(movePoints(walk, indexes, northM), indexes),
     );
     fc.assert(property, { seed: 1 });
+  });
+
+  it('loses a point 8 km away that also has another elevation', () => {
+    expectPointsRemoved(raisePoints(movePoints(walk, [70], 8000), [70], -500), [70]);
   });
 
   it('loses a point 400 m aside', () => {
@@ -294,6 +293,11 @@ it('removes a time that is an hour ahead', () => {
   expect(getTrackStatistics(importTrack(track).track).durationSec).toBe(1990);
 });
 
+it('removes a first point from before the drive to the trailhead', () => {
+  const track = delayPoints(raisePoints(movePoints(WALK, [0], 30_000), [0], -700), 1, 2400);
+  expect(importTrack(track).skipped).toEqual({ ...NO_SKIPPED_VALUES, pointCount: 1 });
+});
+
 it('removes a first point from last week that is only 2 km away', () => {
   const track = movePoints(WALK, [0], 2000);
   track[0].timestampMs -= 7 * 86_400_000;
@@ -321,8 +325,13 @@ describe('a recording without times, with steps of 100 m', () => {
 });
 
 it('shifts no elevation where a ride cancels a step that is too high for a lift', () => {
+  // The steps to points 100 and 140 are as short as those of a lift.
+  const walk = createWalk(
+    undefined,
+    (index) => index * 10 - (clampIndex(index, 99, 1) + clampIndex(index, 139, 1)) * 8,
+  );
   const track = omitTimes(
-    raisePoints(raisePoints(WALK, listIndexes(100, 100), 345), listIndexes(140, 60), -310),
+    raisePoints(raisePoints(walk, listIndexes(100, 100), 345), listIndexes(140, 60), -310),
   );
   expect(importTrack(track).skipped).toEqual(NO_SKIPPED_VALUES);
 });

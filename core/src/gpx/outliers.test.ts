@@ -3,6 +3,8 @@ import { createPoint } from '@forcella/test/builders/track';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { offsetCoordinate } from '../geometry/sphere';
+import { runToCompletion } from '../tasks/slicedTask';
+import { findOutliers } from './outliers';
 
 const PARAMETERS = { seed: 1, numRuns: 50 };
 const POINT_COUNT = 150;
@@ -57,28 +59,48 @@ function sumSteps(steps) {
 }
 
 describe.each(RIDES)('an outing with $name', (ride) => {
-  /** With a return, the outing has `stayStepCount` steps at the far end. */
-  const stepCounts = fc.oneof(chooseInteger(1, 3), chooseInteger(4, 25));
   const lastIndex = POINT_COUNT - 1;
-  const indexes = fc.oneof(fc.constantFrom(0, 1, lastIndex), chooseInteger(0, lastIndex));
   // Up to three points after a level ride are a spike.
   const minStayStepCount = ride.riseM > 0 && ride.distanceM < 20_000 ? 0 : 3;
-  const stayStepCounts = fc.option(chooseInteger(minStayStepCount, 30), { freq: 2, nil: Infinity });
-  const tracks = fc
-    .tuple(outings, stepCounts, indexes, stayStepCounts)
-    .map(([outing, stepCount, index, stayStepCount]) => {
-      const steps = createSteps(outing);
-      if (index + stayStepCount < steps.length) {
-        steps.splice(index + stayStepCount, 0, ...createRideSteps(ride, stepCount, -1));
-      }
-      steps.splice(index, 0, ...createRideSteps(ride, stepCount, 1));
-      return sumSteps(steps);
-    });
+
+  /** With a return, the outing has `stayStepCount` steps at the far end. */
+  function chooseTrack(equalsFault) {
+    return fc
+      .record({
+        outing: outings,
+        stepCount: fc.oneof(chooseInteger(1, 3), chooseInteger(4, 25)),
+        index: fc.oneof(fc.constantFrom(0, 1, lastIndex), chooseInteger(0, lastIndex)),
+        stayStepCount: fc.option(chooseInteger(minStayStepCount, 30), { freq: 2, nil: Infinity }),
+      })
+      .filter((parameters) => !equalsFault(parameters))
+      .map(({ outing, stepCount, index, stayStepCount }) => {
+        const steps = createSteps(outing);
+        if (index + stayStepCount < steps.length) {
+          steps.splice(index + stayStepCount, 0, ...createRideSteps(ride, stepCount, -1));
+        }
+        steps.splice(index, 0, ...createRideSteps(ride, stepCount, 1));
+        return sumSteps(steps);
+      });
+  }
+
+  const equalsStaleFix = ({ stepCount, index }) =>
+    stepCount === 1 && index === 0 && ride.distanceM > 5000;
+
+  /** A lift among steps as short as its own, or one step that makes a detour or a short end. */
+  function equalsUntimedFault({ outing, stepCount, index, stayStepCount }) {
+    const stepM = outing.intervalSec * outing.speedMps;
+    if (ride.distanceM < 5 && stepM < 2 * ride.distanceM) return true;
+    if (stepCount > 1) return false;
+    if (ride.distanceM < 5) return stayStepCount < 3;
+    const isAtEnd = (marginCount) => index < marginCount || index > lastIndex - marginCount;
+    if (ride.riseM === 0) return stayStepCount < Infinity || isAtEnd(10);
+    return ride.distanceM > 5000 && isAtEnd(1);
+  }
 
   it.each([
-    ['with times', tracks],
-    ['without times', tracks.map(omitTimes)],
-  ])('loses nothing %s, wherever the ride is', (_, tracks) => {
+    ['with times', chooseTrack(equalsStaleFix)],
+    ['without times', chooseTrack(equalsUntimedFault).map(omitTimes)],
+  ])('loses nothing %s, unless the ride equals a common fault', (_, tracks) => {
     const property = fc.property(tracks, (track) => {
       expect(importTrack(track).skipped).toEqual(NO_SKIPPED_VALUES);
     });
@@ -100,11 +122,25 @@ it('keeps an island walk without times, between ferries from and to one pier', (
   expect(importTrack(omitTimes(sumSteps(steps))).skipped).toEqual(NO_SKIPPED_VALUES);
 });
 
+it('keeps the values between two spikes that rides explain', () => {
+  const values = Array.from({ length: 30 }, (_, index) => (index === 10 || index === 20 ? 100 : 0));
+  const series = {
+    length: values.length,
+    endValueCost: 1,
+    maxEndCount: 0,
+    isFaultyDetour: (fromIndex, toIndex) => fromIndex === 10 && toIndex === 20,
+    findJump(fromIndex, toIndex) {
+      const x = values[toIndex] - values[fromIndex];
+      return x === 0 ? null : { change: { x, y: 0 }, maxOwnPaceSize: 0, maxLikelySize: 100 };
+    },
+  };
+  expect(runToCompletion(findOutliers(series))).toEqual([]);
+});
+
 const offsetsM = fc
   .tuple(fc.oneof(chooseInteger(1000, 5000), chooseInteger(5000, 500_000)), chooseInteger(0, 43))
   .map(([distanceM, angleRad]) => [distanceM * Math.cos(angleRad), distanceM * Math.sin(angleRad)]);
-/** Without times, a rise of up to 300 m can be a tower. */
-const risesM = fc.oneof(chooseInteger(-1000, -200), chooseInteger(310, 5000));
+const risesM = fc.oneof(chooseInteger(-1000, -200), chooseInteger(200, 5000));
 
 /** Each fault maps a point, and the first faulty point, to the values that the device wrote. */
 const POSITION_FAULTS = [
@@ -128,7 +164,7 @@ function chooseRange(maxCount, marginCount) {
 
 describe.each([
   ['up to 20 points anywhere in a recording', chooseRange(20, 0), (track) => track],
-  ['up to 3 inner points of a track without times', chooseRange(3, 4), omitTimes],
+  ['up to 20 inner points of a track without times', chooseRange(20, 4), omitTimes],
 ])('a fault of %s', (_, ranges, convertTrack) => {
   /** `repairPoint` returns what is expected in place of a faulty point. */
   function expectFaultsOmitted(faults, repairPoint) {

@@ -5,11 +5,13 @@ const VALUES_PER_SLICE = 100;
 const RUNS_PER_SLICE = 10;
 /** Bounds the search for the start of a detour, which keeps the time linear. */
 const MAX_DETOUR_RUN_COUNT = 32;
-/** A detour of up to this many values can be a spike, which is free to omit. */
+/** A detour of up to this many values is a spike, which needs fewer signs of a fault. */
 export const MAX_SPIKE_VALUE_COUNT = 3;
+/** A longer detour stays if rides explain its jumps. */
+const MAX_FAULTY_DETOUR_COUNT = 30;
 
 // Omitting one value of a detour costs 1.
-/** For a jump that needs a vehicle: enough to omit a spike, and too little for anything else. */
+/** For a jump that needs a vehicle: enough to omit a faulty detour, and too little for anything else. */
 const RIDE_COST = 0.001;
 /** For a detour or an end of nothing but repeated values. */
 const MIN_OMITTED_COUNT = 0.5;
@@ -26,8 +28,8 @@ export interface Series {
   /** The cost of omitting one value at the start or end, where no jump back confirms a fault. */
   endValueCost: number;
   maxEndCount: number;
-  /** Whether a short detour between two indexes is a fault even if rides explain its jumps. */
-  isSpike: (fromIndex: number, toIndex: number) => boolean;
+  /** Whether a detour between two indexes is a fault even if rides explain its jumps. */
+  isFaultyDetour: (fromIndex: number, toIndex: number, isSpike: boolean) => boolean;
 }
 
 /** Consecutive values with no jump between them. They are kept or omitted together. */
@@ -64,6 +66,9 @@ function* splitAtJumps({ length, findJump, isRepeated }: Series): SlicedTask<Run
   return runs;
 }
 
+const canBeSpike = ({ firstIndex, valueCount, exitJump }: Run) =>
+  firstIndex > 0 && exitJump !== null && valueCount <= MAX_SPIKE_VALUE_COUNT;
+
 function getJumpCost({ change, maxOwnPaceSize, maxLikelySize }: Jump): number {
   const size = getSize(change);
   if (size <= maxOwnPaceSize) return 0;
@@ -85,13 +90,20 @@ function findCheapestChain(series: Series, chains: Chain[], run: Run, startCost:
   const entryCost = entryJump ? getJumpCost(entryJump) : 0;
 
   /** Of two detours with equally many values, that with fewer runs is the likelier fault. */
-  function getDetourCost({ run: { lastIndex }, cost }: Chain, runCount: number): number {
+  function getDetourCost({ run: previousRun, cost }: Chain, runCount: number): number {
     if (cost >= cheapest.cost || getSize(netChange) >= totalSize / 2) return Infinity;
-    const isSpike =
-      omittedCount <= MAX_SPIKE_VALUE_COUNT &&
-      (entryCost > MAX_SPIKE_VALUE_COUNT || series.isSpike(lastIndex, run.firstIndex));
-    const omissionCost = isSpike
-      ? 0
+    const { lastIndex } = previousRun;
+    const isSpike = omittedCount <= MAX_SPIKE_VALUE_COUNT;
+    // The values between two spikes look like a detour from them.
+    const canBeFaulty =
+      isSpike ||
+      (omittedCount <= MAX_FAULTY_DETOUR_COUNT && !canBeSpike(previousRun) && !canBeSpike(run));
+    const isFaulty =
+      (isSpike && entryCost > MAX_SPIKE_VALUE_COUNT) ||
+      (canBeFaulty && series.isFaultyDetour(lastIndex, run.firstIndex, isSpike));
+    const faultCost = isSpike ? 0 : (RIDE_COST * omittedCount) / MAX_FAULTY_DETOUR_COUNT;
+    const omissionCost = isFaulty
+      ? faultCost
       : Math.max(MIN_OMITTED_COUNT, omittedCount) + RIDE_COST * runCount;
     if (cost + omissionCost >= cheapest.cost) return Infinity;
     const jump = series.findJump(lastIndex, run.firstIndex);

@@ -1,20 +1,21 @@
-import { getDistanceM, METERS_PER_DEGREE } from '../geometry/sphere';
+import { METERS_PER_DEGREE } from '../geometry/sphere';
 import { clampToRange } from '../math/clampToRange';
 import type { Track } from '../model/track';
-import { getSize, getVehicleRangeM, MAX_RIDE_DURATION_SEC } from './jumps';
+import { getSize, getVehicleRangeM } from './jumps';
 import type { Series } from './outliers';
-import { createSpikeTest, MAX_DEAD_END_M } from './positionSpikes';
+import { createDetourTest } from './positionDetours';
 import { getChange, isSamePosition, measureSampling, type SampledLine } from './sampledLine';
+import { isStaleEndStep } from './staleEnds';
 import { createLocalStepGetter, getIntervalSec } from './trackSteps';
 
 /** A step is a jump beyond `noiseM` plus `stepFactor` times the median step around it. */
 const RECORDING_TOLERANCE = { noiseM: 100, stepFactor: 3 };
 const PLAN_TOLERANCE = { noiseM: 200, stepFactor: 15 };
+/** A longer median step can be that of alternating outliers. */
+const MAX_SKIPPED_STEP_M = 60;
 const MIN_OWN_SPEED_MPS = 0.5;
 /** An airliner with a tailwind. */
 const MAX_SPEED_MPS = 350;
-/** The longest train or ferry ride in one step. */
-const MAX_END_RIDE_M = 1_000_000;
 /** More points than these at an end are a real part of the line. */
 const MAX_END_COUNT = 60;
 /** Omitting a point at an end costs more where it stands for a longer step. */
@@ -37,23 +38,12 @@ function getRideRangeM(
   return (hasTimes && rangeM) || Infinity;
 }
 
-/** Whether a step joins a single fix at an end that is too old, too far or half a placeholder. */
-function isStaleFixStep({ line, hasTimes }: SampledLine, fromIndex: number, toIndex: number) {
-  const [from, to] = [line[fromIndex], line[toIndex]];
-  if (!isSamePosition(from, line[0]) && !isSamePosition(to, line.at(-1))) return false;
-  const distanceM = getDistanceM(from, to);
-  const intervalSec = hasTimes ? getIntervalSec(from, to) : NaN;
-  if (distanceM > MAX_DEAD_END_M && from.lat * from.lon * to.lat * to.lon === 0) return true;
-  return intervalSec ? intervalSec > MAX_RIDE_DURATION_SEC : distanceM > MAX_END_RIDE_M;
-}
-
 function createJumpFinder(sampled: SampledLine): Series['findJump'] {
-  const { line, hasTimes, median, isDenseRecording } = sampled;
-  const { noiseM, stepFactor } =
-    hasTimes || isDenseRecording ? RECORDING_TOLERANCE : PLAN_TOLERANCE;
+  const { line, hasTimes, median, isEven } = sampled;
+  const { noiseM, stepFactor } = hasTimes || isEven ? RECORDING_TOLERANCE : PLAN_TOLERANCE;
   const getLocalStep = createLocalStepGetter(line, hasTimes);
   // Beside a frozen position, the local steps are 0.
-  const minSkippedStepM = isDenseRecording ? median.distanceM : 0;
+  const minSkippedStepM = isEven ? Math.min(median.distanceM, MAX_SKIPPED_STEP_M) : 0;
   return (fromIndex, toIndex) => {
     const from = line[fromIndex];
     const to = line[toIndex];
@@ -64,7 +54,7 @@ function createJumpFinder(sampled: SampledLine): Series['findJump'] {
     const skippedM = (toIndex - fromIndex - 1) * Math.max(distanceM, minSkippedStepM);
     const toleranceM = noiseM + stepFactor * distanceM + skippedM;
     if (getSize(change) <= toleranceM) return null;
-    if (isStaleFixStep(sampled, fromIndex, toIndex))
+    if (isStaleEndStep(sampled, fromIndex, toIndex))
       return { change, maxOwnPaceSize: toleranceM, maxLikelySize: toleranceM };
     const ownPaceM = Math.max(MIN_OWN_SPEED_MPS, speedMps) * getIntervalSec(from, to) || 0;
     const maxOwnPaceSize = Math.max(toleranceM, hasTimes ? noiseM + stepFactor * ownPaceM : 0);
@@ -79,7 +69,7 @@ export function createPositionSeries(line: Track, hasTimes: boolean): Series {
   return {
     length: line.length,
     findJump: createJumpFinder(sampled),
-    isSpike: createSpikeTest(sampled),
+    isFaultyDetour: createDetourTest(sampled),
     // A receiver can also alternate between its own fixes and one cell tower.
     isRepeated: (index) =>
       isSamePosition(line[index], line[index - 1]) || isSamePosition(line[index], line[index - 2]),
