@@ -1,33 +1,41 @@
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import { METERS_PER_DEGREE } from '../geometry/sphere';
 import type { FilteredFix } from '../location/locationFilter';
+import { clampToRange } from '../math/clampToRange';
 import type { Coordinate } from '../model/track';
+import { createJitterEstimator } from './jitter';
 import { getSmoothingWeight, smoothValue } from './lowPass';
-import { approachTarget, getSeparationM, type Offset, type PathSample } from './pathSample';
+import { approachTarget, type Offset, type PathSample } from './pathSample';
 
 /** Receivers that report a better accuracy drift no less. */
 const MIN_ERROR_RADIUS_M = 5;
 /** The error radius is the reported accuracy's mean over this time, and at least this fraction of it. */
 const ERROR_SMOOTHING_SEC = 30;
 const MIN_ACCURACY_FRACTION = 0.8;
-/** Fixes are smoothed over this many error radii of the way, and over no more than this time. */
-const SMOOTHING_RADII = 0.15;
+/** The location filter infers no lower speed. */
+const MIN_SPEED_MPS = 0.3;
+/** Smoothing spans this fraction of the resolution or of the error radius, whichever is less. */
+const SMOOTHING_FRACTION = 0.17;
 const MAX_SMOOTHING_SEC = 4;
-/** Drift does not cover this many error radii in `TREND_SEC`. */
-const MIN_TREND_RADII = 4;
-const TREND_SEC = 15;
+
+export interface SmoothedFix extends PathSample {
+  jitterM: number;
+  /** The distance over which movement outgrows jitter, which adds up like a random walk. */
+  resolutionM: number;
+}
 
 /** Smooths fixes on the tangent plane at the first of them. `smoothedFix` changes in place. */
 export function createFixSmoother({ fix: origin, timeSec: startSec }: FilteredFix) {
   const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
-  const smoothedFix: PathSample = {
+  const smoothedFix: SmoothedFix = {
     eastM: 0,
     northM: 0,
     timeSec: startSec,
     errorRadiusM: Math.max(MIN_ERROR_RADIUS_M, origin.accuracyM),
+    jitterM: 0,
+    resolutionM: 0,
   };
-  /** Lags `smoothedFix` by `TREND_SEC`. */
-  const trailingFix: Offset = { eastM: 0, northM: 0 };
+  const updateJitter = createJitterEstimator(smoothedFix.errorRadiusM);
 
   function getCoordinate({ eastM, northM }: Offset): Coordinate {
     return {
@@ -38,24 +46,24 @@ export function createFixSmoother({ fix: origin, timeSec: startSec }: FilteredFi
 
   function smoothFix({ fix, motion, timeSec }: FilteredFix, stepSec: number): void {
     const fixRadiusM = Math.max(MIN_ERROR_RADIUS_M, fix.accuracyM);
-    const smoothingSec = (SMOOTHING_RADII * fixRadiusM) / motion.speedMps;
+    const speedMps = Math.max(MIN_SPEED_MPS, motion.speedMps);
     const offset = {
       eastM: (fix.lon - origin.lon) * metersPerLonDegree,
       northM: (fix.lat - origin.lat) * METERS_PER_DEGREE,
     };
-    const weight = getSmoothingWeight(stepSec, Math.min(MAX_SMOOTHING_SEC, smoothingSec));
-    approachTarget(smoothedFix, offset, weight);
-    approachTarget(trailingFix, smoothedFix, getSmoothingWeight(stepSec, TREND_SEC));
+    const jitterM = updateJitter(offset, stepSec);
+    const resolutionM = (jitterM * jitterM) / speedMps;
+    const smoothingM = SMOOTHING_FRACTION * clampToRange(resolutionM, 0, fixRadiusM);
+    const smoothingSec = clampToRange(smoothingM / speedMps, 0, MAX_SMOOTHING_SEC);
+    approachTarget(smoothedFix, offset, getSmoothingWeight(stepSec, smoothingSec));
     smoothedFix.timeSec = timeSec;
+    smoothedFix.jitterM = jitterM;
+    smoothedFix.resolutionM = resolutionM;
     smoothedFix.errorRadiusM = Math.max(
       MIN_ACCURACY_FRACTION * fixRadiusM,
       smoothValue(smoothedFix.errorRadiusM, fixRadiusM, stepSec, ERROR_SMOOTHING_SEC),
     );
   }
 
-  function isFasterThanDrift(): boolean {
-    return getSeparationM(trailingFix, smoothedFix) > MIN_TREND_RADII * smoothedFix.errorRadiusM;
-  }
-
-  return { smoothedFix, smoothFix, getCoordinate, isFasterThanDrift };
+  return { smoothedFix, smoothFix, getCoordinate };
 }

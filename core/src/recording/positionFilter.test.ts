@@ -9,6 +9,7 @@ import {
 } from '@forcella/test/builders/recordedTrack';
 import { createTrack } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
+import { interpolateCoordinate } from '../geometry/sphere';
 import { sumValues } from '../math/sumValues';
 import { getTrackStatistics } from '../statistics/trackStatistics';
 import { createLiveTrack } from './liveTrack';
@@ -59,6 +60,58 @@ it.each([0.3, 0.6, 1.1])(
     expect(measureMeanError(createSwitchbacks(30), options)).toBeLessThan(0.2);
   },
 );
+
+describe.each([0.3, 1.1, 2.5])('the distance on switchbacks at %d m/s', (speedMps) => {
+  const options = { speedMps, adaptFix: SPEED_SENSORS['a speed'] };
+
+  it.each([12, 20, 60])('is within 3 percent with a speed and %i m legs', (legM) => {
+    const profile = GPS_PROFILES.open;
+    expect(measureMeanError(createSwitchbacks(legM), { ...options, profile })).toBeLessThan(0.03);
+  });
+
+  it('is within 3 percent with a speed if the receiver rounds each hairpin', () => {
+    const path = createSwitchbacks(20);
+    const fixes = simulateWalk(path, { speedMps });
+    fixes.slice(1).forEach((fix, index) => {
+      Object.assign(fix, interpolateCoordinate(fixes[index], fix, 0.5));
+    });
+    const fraction = measureFixes(fixes).distanceM / getTrackStatistics(path).distanceM;
+    expect(Math.abs(fraction - 1)).toBeLessThan(0.03);
+  });
+
+  it('is within 6 percent with no speed, exact fixes and 20 m legs', () => {
+    const path = createSwitchbacks(20);
+    const fixes = simulateWalk(path, { speedMps }).map(SPEED_SENSORS['no speed']);
+    const fraction = measureFixes(fixes).distanceM / getTrackStatistics(path).distanceM;
+    expect(Math.abs(fraction - 1)).toBeLessThan(0.06);
+  });
+});
+
+it.each([2, 3, 4, 6])('keeps 60 m legs within 10 percent at %d m/s with no speed', (speedMps) => {
+  const options = { speedMps, adaptFix: SPEED_SENSORS['no speed'], profile: GPS_PROFILES.open };
+  expect(measureMeanError(SWITCHBACKS, options)).toBeLessThan(0.1);
+});
+
+it('adds under 5 percent for the noise of the sensor speed at climbing pace', () => {
+  const noiseMps = [-0.22, 0.1, -0.15, 0.22, 0, 0.15, -0.1];
+  const adaptFix = (fix, index) => ({ ...fix, speedMps: fix.speedMps + noiseMps[index % 7] });
+  const options = { speedMps: 0.3, adaptFix, profile: GPS_PROFILES.forest };
+  expect(measureMeanError(SWITCHBACKS, options)).toBeLessThan(0.05);
+});
+
+it('keeps switchbacks within 5 percent with a fix every 5 s if every third speed is 0', () => {
+  const adaptFix = (fix, index) => (index % 3 === 2 ? { ...fix, speedMps: 0 } : fix);
+  const options = { speedMps: 0.5, intervalSec: 5, adaptFix, profile: GPS_PROFILES.forest };
+  expect(measureMeanError(createSwitchbacks(20), options)).toBeLessThan(0.05);
+});
+
+it('is within 3 percent on a forest ride with a halt every 200 m', () => {
+  const rests = [1, 2, 3, 4, 5].map((index) => ({ distanceM: 200 * index, durationSec: 60 }));
+  const options = { speedMps: 6, rests, adaptFix: SPEED_SENSORS['a speed'] };
+  expect(measureMeanError(STRAIGHT, { ...options, profile: GPS_PROFILES.forest })).toBeLessThan(
+    0.03,
+  );
+});
 
 describe.each(Object.entries(SPEED_SENSORS))('the distance with %s', (sensorName, adaptFix) => {
   describe.each(['open', 'forest'])('and %s drift', (sky) => {

@@ -1,43 +1,29 @@
 import type { FilteredFix } from '../location/locationFilter';
-import { clampToRange } from '../math/clampToRange';
 import type { Coordinate } from '../model/track';
 import { fitPath } from './fitPath';
+import { createFixFollower } from './fixFollower';
+import { createFixSampler } from './fixSampler';
 import { createFixSmoother } from './fixSmoother';
-import {
-  approachTarget,
-  getSeparationM,
-  MAX_DRIFT_RADII,
-  moveSample,
-  type Offset,
-} from './pathSample';
+import { approachTarget, getSeparationM, moveSample, type Offset } from './pathSample';
 import { WINDOW_RADIUS_SEC } from './removeDrift';
 import type { Revision } from './trackBuffer';
 
-/** At climbing pace a sensor alternates between the true speed and 0. A longer dropout is a halt. */
-const MAX_SPEED_DROPOUT_SEC = 8;
-const MIN_WALKING_SPEED_MPS = 0.2;
-/** Lets a position that has fallen behind catch up. It also limits what drift adds. */
-const CATCH_UP_FACTOR = 1.01;
-/** Drift raises a high speed from positions by this fraction per metre of error radius. */
-const INFERRED_SPEED_BIAS_PER_M = 0.004;
 /** A fit takes some milliseconds on Hermes, and rewrites all provisional points in storage. */
 const FIT_INTERVAL_SEC = 450;
 /** Between fits, a `shortfallM` of this much beyond the lag triggers a fit of the new points alone. */
 const MAX_SHORTFALL_M = 20;
 
 /**
- * Keeps drift out of the positions. The position follows the fixes at the measured speed, and
- * otherwise only once they are beyond the range of drift. Points with no measured speed are
+ * Keeps drift out of the positions. Points that the follower cannot place accurately are
  * provisional: `fitPath` revises them until it has seen `WINDOW_RADIUS_SEC` of later fixes.
  */
 export function createPositionFilter(first: FilteredFix) {
-  const { smoothedFix, smoothFix, getCoordinate, isFasterThanDrift } = createFixSmoother(first);
-  const position: Offset = { eastM: 0, northM: 0 };
-  let measuredAtSec = -Infinity;
-  /** The measured distance minus that of the points. It makes up for a hairpin that they cut. */
-  let backlogM = 0;
+  const { smoothedFix, smoothFix, getCoordinate } = createFixSmoother(first);
+  const sampler = createFixSampler(smoothedFix);
+  const follower = createFixFollower(smoothedFix);
+  const { position } = follower;
   /** At least one final point, then the provisional ones. */
-  let samples = [moveSample(smoothedFix, position)];
+  let samples = [sampler.getLastSample()];
   let provisionalCount = 0;
   let lastFinalPosition: Offset = samples[0];
   /** `smoothedFix` when all points were last final. */
@@ -48,46 +34,24 @@ export function createPositionFilter(first: FilteredFix) {
   let unfittedCount = 0;
   /** The inferred distance minus that of the points, since the last fit of any kind. */
   let shortfallM = 0;
-  /** Whether the fixes have left the range of drift with no measured speed, and not come to rest. */
+  /** Whether the fixes of provisional points have left the range of drift, and not come to rest. */
   let isMoving = false;
 
-  const hasMeasuredSpeed = () => smoothedFix.timeSec - measuredAtSec <= MAX_SPEED_DROPOUT_SEC;
-  const getMaxLagM = () => MAX_DRIFT_RADII * smoothedFix.errorRadiusM;
-
   function addFix(filteredFix: FilteredFix): void {
-    const { fix, motion, timeSec } = filteredFix;
-    const stepSec = timeSec - smoothedFix.timeSec;
+    const stepSec = filteredFix.timeSec - smoothedFix.timeSec;
     smoothFix(filteredFix, stepSec);
-    // Drift adds little to a high inferred speed, so that counts as measured.
-    const isFast = !fix.speedMps && isFasterThanDrift();
-    const speedBias = 1 + INFERRED_SPEED_BIAS_PER_M * smoothedFix.errorRadiusM;
-    const speedMps = isFast ? motion.speedMps / speedBias : (fix.speedMps ?? 0);
-    const isContinued = hasMeasuredSpeed();
-    const isStarted = isFast || motion.kind === 'measured';
-    shortfallM += motion.speedMps * stepSec;
-    if (!isStarted && !(isContinued && speedMps >= MIN_WALKING_SPEED_MPS)) return;
-    // A dropout counts only once the speed is back, so that a halt adds nothing.
-    const durationSec = isContinued ? timeSec - measuredAtSec : stepSec;
-    backlogM += speedMps * CATCH_UP_FACTOR * durationSec;
-    measuredAtSec = timeSec;
-  }
-
-  /** Returns the length of a step from `position` toward the fixes. */
-  function getAllowedStepM(): number {
-    const lagM = getSeparationM(position, smoothedFix);
-    return clampToRange(hasMeasuredSpeed() ? backlogM : 0, Math.max(0, lagM - getMaxLagM()), lagM);
+    sampler.addFix();
+    follower.addFix(filteredFix, stepSec);
+    shortfallM += filteredFix.motion.speedMps * stepSec;
   }
 
   /** Returns the position of the next point. */
   function advancePosition(): Coordinate {
-    const stepM = getAllowedStepM();
-    if (stepM > 0) {
-      approachTarget(position, smoothedFix, stepM / getSeparationM(position, smoothedFix));
-      backlogM = clampToRange(backlogM - stepM, -getMaxLagM(), getMaxLagM());
-      shortfallM -= stepM;
-      // In a halt, the fixes can be far from a position that lags, but not from `finalizedFix`.
-      isMoving ||= !hasMeasuredSpeed() && getSeparationM(finalizedFix, smoothedFix) > getMaxLagM();
-    }
+    const stepM = follower.takeStep(sampler.getCorner());
+    shortfallM -= stepM;
+    // In a halt, the fixes can be far from a position that lags, but not from `finalizedFix`.
+    if (stepM > 0 && !follower.isAccurate())
+      isMoving ||= getSeparationM(finalizedFix, smoothedFix) > follower.getMaxLagM();
     return getCoordinate(position);
   }
 
@@ -98,7 +62,7 @@ export function createPositionFilter(first: FilteredFix) {
     unfittedCount = 0;
     shortfallM = 0;
     if (fittedCount === 0) {
-      lastFinalPosition = lastFitted = moveSample(smoothedFix, position);
+      lastFinalPosition = lastFitted = moveSample(sampler.getLastSample(), position);
       return { changes: [], provisionalCount };
     }
     // The center of a rest moves a little with each fit, so a rest with a final point stays there.
@@ -107,10 +71,9 @@ export function createPositionFilter(first: FilteredFix) {
       .map((sample, _, [first]) =>
         getSeparationM(first, sample) > 0 ? sample : lastFinalPosition,
       );
-    approachTarget(position, path[fittedCount], 1);
-    lastFitted = moveSample(smoothedFix, position);
-    backlogM = 0;
-    isMoving = path[fittedCount] !== lastFinalPosition && !hasMeasuredSpeed();
+    follower.setPosition(path[fittedCount]);
+    lastFitted = moveSample(sampler.getLastSample(), position);
+    isMoving = path[fittedCount] !== lastFinalPosition && !follower.isAccurate();
     lastFinalPosition = path[fittedCount - remainingCount];
     return { changes: path.slice(1).map(getCoordinate), provisionalCount };
   }
@@ -119,7 +82,7 @@ export function createPositionFilter(first: FilteredFix) {
   function reviseRecentPath(): Revision {
     const recentSamples = samples.slice(-unfittedCount);
     const path = fitPath([lastFitted].concat(recentSamples)).slice(1);
-    approachTarget(position, path[path.length - 1], 1);
+    follower.setPosition(path[path.length - 1]);
     shortfallM = 0;
     return { changes: path.map(getCoordinate), provisionalCount };
   }
@@ -138,12 +101,13 @@ export function createPositionFilter(first: FilteredFix) {
 
   /** To be called after each point that is stored at `advancePosition()`. */
   function addSample(): Revision {
-    samples.push(moveSample(smoothedFix, smoothedFix));
+    sampler.takeSample();
+    samples.push(sampler.getLastSample());
     provisionalCount++;
     unfittedCount++;
-    if (hasMeasuredSpeed()) return finalizePath();
+    if (follower.isAccurate()) return finalizePath();
     if (smoothedFix.timeSec - lastFitted.timeSec < FIT_INTERVAL_SEC) {
-      const isShort = isMoving && shortfallM > getMaxLagM() + MAX_SHORTFALL_M;
+      const isShort = isMoving && shortfallM > follower.getMaxLagM() + MAX_SHORTFALL_M;
       return isShort ? reviseRecentPath() : { changes: [], provisionalCount };
     }
     const revision = revisePath(Math.min(provisionalCount, countRecentSamples(WINDOW_RADIUS_SEC)));
@@ -151,10 +115,13 @@ export function createPositionFilter(first: FilteredFix) {
     return revision;
   }
 
-  /** Returns the distance covered since the last sample. */
-  function getStepM(): number {
-    if (hasMeasuredSpeed()) return getAllowedStepM();
-    return getSeparationM(samples[samples.length - 1], smoothedFix);
+  /** Returns the distance covered since the last sample. `speedMps` is the location filter's. */
+  function getStepM(speedMps: number): number {
+    if (follower.hasMeasuredSpeed()) return follower.getAllowedStepM();
+    // Drift alone can move a fix by 5 m within seconds, but gives a low speed.
+    const lastSample = sampler.getLastSample();
+    const inferredM = speedMps * (smoothedFix.timeSec - lastSample.timeSec);
+    return Math.min(inferredM, getSeparationM(lastSample, smoothedFix));
   }
 
   return { addFix, advancePosition, addSample, finalizePath, getStepM };

@@ -18,8 +18,8 @@ const MIN_DRIFT_VARIANCE = 0.01;
 const MAX_DRIFT_VARIANCE = 1.1;
 /** For drift alone, the minor variance is about this factor below the true one. */
 const MINOR_VARIANCE_BIAS = 1.3;
-/** The variance of a random walk doubles from one octave to the next. Movement grows faster. */
-const MAX_DRIFT_GROWTH_PER_BAND = 2.5;
+/** From one octave to the next, the variance of smoothed drift grows this much. Movement grows faster. */
+const MAX_DRIFT_GROWTH_PER_BAND = 4;
 /** A band has one independent value in this many time constants. */
 const CORRELATION_TIME_CONSTANTS = 4;
 /** Standard errors by which a log variance must exceed that of drift to be kept in part, or whole. */

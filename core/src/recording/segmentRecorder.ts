@@ -70,7 +70,7 @@ export function createSegmentRecorder(
       buffer.appendPoint({ ...createPoint(), isAfterBreak: true });
     } else if (
       filteredFix.timeSec - sampledAtSec >= SAMPLING_INTERVAL_SEC ||
-      positions.getStepM() >= SAMPLING_DISTANCE_M
+      positions.getStepM(filteredFix.motion.speedMps) >= SAMPLING_DISTANCE_M
     ) {
       storeSample();
     }
