@@ -1,3 +1,5 @@
+/** `max` wins where it is below `min`. Comparisons are faster on Hermes than `Math.min` and `Math.max`. */
 export function clampToRange(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
+  const raisedValue = value <= min ? min : value;
+  return raisedValue > max ? max : raisedValue;
 }

@@ -10,7 +10,7 @@ const BAND_UNIT_RADII = 0.15;
 /** Variances are means over this time on either side of a sample. */
 export const WINDOW_RADIUS_SEC = 450;
 /** Samples within this time share one window. */
-const WINDOW_STEP_SEC = 20;
+const WINDOW_STEP_SEC = 40;
 /** Limits the weight of a corner in a variance, in squared band units. White noise needs more. */
 const MAX_SAMPLE_POWER = { fastestBand: 20, otherBands: 8 };
 /** Range of the drift's variance in squared band units. Only white noise exceeds it. */

@@ -32,11 +32,12 @@ export function createSegmentRecorder(
   let gapEndedAtSec = -Infinity;
 
   function createPoint(): TrackPoint {
-    const point: TrackPoint = positions.advancePosition();
+    const { lat, lon } = positions.advancePosition();
+    const { timestampMs } = recordedFix.fix;
     const slope = elevations.getSlope();
-    point.timestampMs = recordedFix.fix.timestampMs;
-    if (slope) point.ele = roundElevation(slope.extremeHeightM);
-    return point;
+    return slope
+      ? { lat, lon, timestampMs, ele: roundElevation(slope.extremeHeightM) }
+      : { lat, lon, timestampMs };
   }
 
   function storeSample(): void {

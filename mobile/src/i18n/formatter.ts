@@ -1,4 +1,5 @@
 import { METERS_PER_FOOT, METERS_PER_MILE, type UnitSystem } from '@forcella/core/model/units';
+import { memoizeFactory } from './memoizeFactory';
 
 export const UNITS = {
   metric: { short: 'm', shortM: 1, long: 'km', longM: 1000, speed: 'km/h' },
@@ -16,16 +17,6 @@ export const LONG_UNIT_THRESHOLD = 1000;
 const NO_BREAK_SPACE = '\u00a0';
 
 export type Formatter = ReturnType<typeof createFormatter>;
-
-/** Constructing an `Intl` format takes milliseconds on Hermes, so each is built once, on demand. */
-function memoizeFactory<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? createValue(key);
-    values.set(key, value);
-    return value;
-  };
-}
 
 const DATE_FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -68,6 +59,7 @@ export function getDayOffset(fromMs: number, toMs: number): number {
 
 export function createFormatter(locale: string, unitSystem: UnitSystem) {
   const units = UNITS[unitSystem];
+  // Constructing an `Intl` format takes milliseconds on Hermes, so each is built once, on demand.
   const getNumberFormat = memoizeFactory(
     (digitCount: number) =>
       new Intl.NumberFormat(locale, {

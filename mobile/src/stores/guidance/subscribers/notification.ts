@@ -4,6 +4,7 @@ import { isGuided, isRecorderRunning } from '@forcella/core/outing/outingStatus'
 import type { Observable } from '../../../events/observable';
 import { formatHeadline, formatDisplayState } from '../../../i18n/instructions/displayStateText';
 import type { Localization } from '../../../i18n/localization';
+import { memoizeFactory } from '../../../i18n/memoizeFactory';
 import type { Services } from '../../../services/services';
 import type { LocationStore } from '../../location/locationStore';
 import type { OutingStore } from '../../outing/outingStore';
@@ -41,6 +42,13 @@ interface ShownContent extends Content {
   body: string;
   refreshedAtMs: number;
 }
+
+/** One translation costs as much as recording several fixes. */
+const getLabels = memoizeFactory(({ t }: Localization) => ({
+  channelName: t('guidance.notification.channel'),
+  recording: t('guidance.notification.recording'),
+  paused: t('guidance.notification.paused'),
+}));
 
 function isOutdated(
   shown: ShownContent,
@@ -82,10 +90,13 @@ function getRecordingContent(
     subject: status,
     distanceM: 0,
     isStatus: false,
-    formatText: ({ t, formatter }) => ({
-      title: t(`guidance.notification.${status}`),
-      body: `${formatter.formatDistance(statistics.distanceM)} · ${formatter.formatDuration(statistics.durationSec)}`,
-    }),
+    formatText(localization) {
+      const { formatDistance, formatDuration } = localization.formatter;
+      return {
+        title: getLabels(localization)[status],
+        body: `${formatDistance(statistics.distanceM)} · ${formatDuration(statistics.durationSec)}`,
+      };
+    },
   };
 }
 
@@ -128,7 +139,7 @@ export function connectNotification(
 
     const { title, body } = content.formatText(localization.getState(), nowMs);
     if (title !== shown?.title || body !== shown.body) {
-      const channelName = localization.getState().t('guidance.notification.channel');
+      const { channelName } = getLabels(localization.getState());
       reportOutcome(foregroundService.showNotification({ channelName, title, body }));
     }
     shown = { ...content, title, body, refreshedAtMs: nowMs };
