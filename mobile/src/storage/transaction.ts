@@ -20,6 +20,10 @@ export function createTransactionManager(storage: KeyValueStorage, errorLog: Err
   const runExclusively = (operation: () => Promise<void>) => queue.enqueue('log', operation);
   const openLogs = new Set<UndoLog>();
   let recovery: Promise<void> | undefined;
+  let isRecovered = false;
+
+  /** The usual case, which needs none of the checks below. */
+  const isAllCommitted = () => isRecovered && openLogs.size === 0;
 
   /** Returns `undefined` for a document that no open transaction covers. */
   function findPreviousHead(key: string): string | null | undefined {
@@ -48,6 +52,7 @@ export function createTransactionManager(storage: KeyValueStorage, errorLog: Err
   async function recoverTransactions(): Promise<void> {
     for (const log of await readUndoLogs(storage)) openLogs.add(log);
     await errorLog.runBestEffort('storage.recover', rollBackOpenLogs);
+    isRecovered = true;
   }
 
   function recoverOnce(): Promise<void> {
@@ -75,6 +80,20 @@ export function createTransactionManager(storage: KeyValueStorage, errorLog: Err
     await requireCheckedHeads(keys);
     const isCovered = keys.some((key) => findPreviousHead(key) !== undefined);
     if (isCovered) await runExclusively(rollBackOpenLogs);
+  }
+
+  function runWrite(keys: readonly string[], writeRecords: () => Promise<void>): Promise<void> {
+    return isAllCommitted() ? writeRecords() : prepareWrite(keys).then(writeRecords);
+  }
+
+  async function readCommittedHeads(keys: Parameters<KeyValueStorage['getMany']>[0]) {
+    await requireCheckedHeads(keys);
+    const previousHeads = keys.map(findPreviousHead);
+    const textByKey = await storage.getMany(keys);
+    previousHeads.forEach((head, index) => {
+      if (head !== undefined) textByKey[keys[index]] = head;
+    });
+    return textByKey;
   }
 
   async function readPreviousHeads(names: readonly string[]): Promise<UndoLog['previousHeads']> {
@@ -106,15 +125,7 @@ export function createTransactionManager(storage: KeyValueStorage, errorLog: Err
   /** Documents read their heads with `getMany`, and only the chunks that those name otherwise. */
   const committedRecords: KeyValueStorage = {
     getItem: (key) => storage.getItem(key),
-    async getMany(keys) {
-      await requireCheckedHeads(keys);
-      const previousHeads = keys.map(findPreviousHead);
-      const textByKey = await storage.getMany(keys);
-      previousHeads.forEach((head, index) => {
-        if (head !== undefined) textByKey[keys[index]] = head;
-      });
-      return textByKey;
-    },
+    getMany: (keys) => (isAllCommitted() ? storage.getMany(keys) : readCommittedHeads(keys)),
     /** Lists no chunk of a covered document, so that garbage collection leaves those alone. */
     async getAllKeys() {
       await recoverOnce();
@@ -124,10 +135,9 @@ export function createTransactionManager(storage: KeyValueStorage, errorLog: Err
         return head === undefined || (head !== null && key === getHeadKey(getDocumentName(key)));
       });
     },
-    setItem: (key, text) => prepareWrite([key]).then(() => storage.setItem(key, text)),
-    setMany: (textByKey) =>
-      prepareWrite(Object.keys(textByKey)).then(() => storage.setMany(textByKey)),
-    removeMany: (keys) => prepareWrite(keys).then(() => storage.removeMany(keys)),
+    setItem: (key, text) => runWrite([key], () => storage.setItem(key, text)),
+    setMany: (textByKey) => runWrite(Object.keys(textByKey), () => storage.setMany(textByKey)),
+    removeMany: (keys) => runWrite(keys, () => storage.removeMany(keys)),
   };
 
   return {
