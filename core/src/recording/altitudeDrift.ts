@@ -17,19 +17,18 @@ const MAX_MEASUREMENT_FACTOR = 4;
 /** The estimate is a mean over this time. `INITIAL_DRIFT_M` has the weight of the shorter one. */
 const INITIAL_ESTIMATION_SEC = 20;
 const MAX_ESTIMATION_SEC = 400;
+/** The squared mean fourth difference of a drift of 1 m after the median, per step of `DRIFT_TIME_SEC`. */
+const DIFFERENCE_GAIN = 9.5;
 
 interface Altitude {
   altitudeM: number;
   timeSec: number;
 }
 
-/** Estimates the drift's standard deviation from how far three altitudes are from a steady climb. */
-function measureDriftM(first: Altitude, second: Altitude, third: Altitude): number {
-  const stepSec = third.timeSec - second.timeSec;
+/** Returns by how much `third` deviates from a steady climb through the other two. */
+function getSecondDifferenceM(first: Altitude, second: Altitude, third: Altitude): number {
   const rateMps = (second.altitudeM - first.altitudeM) / (second.timeSec - first.timeSec);
-  const residualM = Math.abs(third.altitudeM - second.altitudeM - rateMps * stepSec);
-  // The mean residual of a Gauss-Markov error with a standard deviation of 1, after the median.
-  return residualM / Math.sqrt((4 * stepSec) / (Math.PI * DRIFT_TIME_SEC));
+  return third.altitudeM - second.altitudeM - rateMps * (third.timeSec - second.timeSec);
 }
 
 /** Returns a function that adds a median altitude and returns the drift's standard deviation. */
@@ -38,6 +37,17 @@ export function createDriftEstimator() {
   let last: Altitude | undefined;
   let driftM = INITIAL_DRIFT_M;
   let estimatedSec = INITIAL_ESTIMATION_SEC;
+  let lastSecondDifferenceM = 0;
+  let lastThirdDifferenceM = 0;
+
+  /** Uses the fourth difference of the altitudes, to which rolling terrain adds little. */
+  function measureDriftM(secondDifferenceM: number, stepSec: number): number {
+    const thirdDifferenceM = secondDifferenceM - lastSecondDifferenceM;
+    const fourthDifferenceM = thirdDifferenceM - lastThirdDifferenceM;
+    lastSecondDifferenceM = secondDifferenceM;
+    lastThirdDifferenceM = thirdDifferenceM;
+    return Math.abs(fourthDifferenceM) / Math.sqrt((DIFFERENCE_GAIN * stepSec) / DRIFT_TIME_SEC);
+  }
 
   return function updateDrift(altitudeM: number, { timeSec, motion }: FilteredFix): number {
     const maxSpanSec = Math.min(DRIFT_TIME_SEC, MAX_SPAN_M / motion.speedMps);
@@ -45,7 +55,7 @@ export function createDriftEstimator() {
     if (stepSec < MIN_STEP_SEC && stepSec < maxSpanSec / 4) return driftM;
     const altitude = { altitudeM, timeSec };
     if (secondLast && last && timeSec - secondLast.timeSec <= maxSpanSec) {
-      const measuredM = measureDriftM(secondLast, last, altitude);
+      const measuredM = measureDriftM(getSecondDifferenceM(secondLast, last, altitude), stepSec);
       const sampleM = Math.min(MAX_MEASUREMENT_FACTOR * driftM, measuredM);
       const meanM = smoothValue(driftM, sampleM, stepSec, estimatedSec);
       driftM = clampToRange(meanM, MIN_DRIFT_M, MAX_DRIFT_M);

@@ -8,6 +8,7 @@ import {
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sumValues } from '../math/sumValues';
+import { getTrackStatistics } from '../statistics/trackStatistics';
 
 const SEEDS = [1, 2, 3, 4, 5];
 
@@ -86,6 +87,28 @@ it('counts exact hills of any height and length within 10 m and 2 percent in all
     expect(Math.abs(ascentM - 10 * heightM)).toBeLessThan(10 + 0.2 * heightM);
   });
   fc.assert(property, { seed: 1, numRuns: 15 });
+});
+
+it('keeps the ascent of the 3 m rule on exact 10 m hills that a rider passes every 40 s', () => {
+  const fixes = simulateHillWalk(5, 10, 200);
+  const { ascentM } = getTrackStatistics(fixes.map((fix) => ({ ...fix, ele: fix.altitudeM })));
+  expect(Math.abs(measureFixes(fixes).ascentM / ascentM - 1)).toBeLessThan(0.1);
+});
+
+it.each([10, 20, 30])(
+  'counts 30 m hills on a ride if each altitude repeats for %i s',
+  (holdSec) => {
+    const fixes = simulateHillWalk(5).map((fix, second, all) => ({
+      ...fix,
+      altitudeM: all[second - (second % holdSec)].altitudeM,
+    }));
+    expect(Math.abs(measureFixes(fixes).ascentM - 300)).toBeLessThan(24);
+  },
+);
+
+it.each([6, 7, 8])('counts exact %i m hills within 10 percent', (heightM) => {
+  const { ascentM } = measureFixes(simulateHillWalk(1.1, heightM, 300));
+  expect(Math.abs(ascentM - 10 * heightM)).toBeLessThan(heightM);
 });
 
 it('counts 25 m hills at 25 m/s', () => {

@@ -1,5 +1,6 @@
 import type { FilteredFix } from '../location/locationFilter';
 import { createDriftEstimator } from './altitudeDrift';
+import { createAltitudeRamp } from './altitudeRamp';
 import { createMovingMedian } from './movingMedian';
 import { createMultipathEstimator } from './multipath';
 import { advanceSlope, createSlope, type Slope } from './slope';
@@ -12,6 +13,7 @@ const SHIFT_TOLERANCE_M = 10;
 
 /** Turns the altitudes of fixes into the current `Slope`. */
 export function createElevationFilter() {
+  const updateRamp = createAltitudeRamp();
   const updateMedian = createMovingMedian(MEDIAN_WINDOW_SEC);
   const updateDrift = createDriftEstimator();
   const updateMultipath = createMultipathEstimator();
@@ -23,7 +25,7 @@ export function createElevationFilter() {
     const { fix, motion, timeSec } = filteredFix;
     if (fix.altitudeM === null) return 'accepted';
     startedAtSec ??= timeSec;
-    const medianM = updateMedian(fix.altitudeM, timeSec);
+    const medianM = updateMedian(updateRamp(fix.altitudeM, filteredFix), timeSec);
     if (slope) {
       const stepSec = timeSec - slope.timeSec;
       const maxChangeM = SHIFT_TOLERANCE_M + MAX_VERTICAL_SPEED_MPS * stepSec;

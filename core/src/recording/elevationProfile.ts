@@ -106,7 +106,8 @@ export function createElevationProfile() {
     riseM += ele - previousM;
     lastElevationM = ele;
     const changes = isReversal ? samples.map((sample) => ({ ele: sample.ele })) : [];
-    finalCount = Math.max(finalCount, samples.length - MAX_PROVISIONAL_COUNT);
+    // The next turning point must not revise this one, which a low hill would keep provisional.
+    finalCount = Math.max(finalCount, samples.length - (isReversal ? 1 : MAX_PROVISIONAL_COUNT));
     while (Math.abs(ele - samples[finalCount].ele) >= MIN_REVERSAL_M) finalCount++;
     return { changes, provisionalCount: samples.length - finalCount };
   }
