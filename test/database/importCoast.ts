@@ -1,15 +1,20 @@
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { getBounds } from '@forcella/core/geometry/bounds';
 import { baseMapImportStep } from '@forcella/server/base-map/baseMapImportStep';
 import { openDatabase } from '@forcella/server/database/database';
+import type { StorageConfig } from '@forcella/server/database/storageConfig';
+import { indexGeoTiffs, writeElevationIndex } from '@forcella/server/elevation/elevationIndex';
+import { getElevationDirectory } from '@forcella/server/elevation/importedElevation';
 import { importRegion } from '@forcella/server/import/importRegion';
 import type { ImportStep } from '@forcella/server/import/importStep';
 import { runOsmium } from '@forcella/server/import/runTool';
 import { wayImportStep } from '@forcella/server/ways/wayImportStep';
+import { writeElevationFile } from '../builders/elevationFile';
 import type { OsmFixture } from '../builders/osm';
+import type { Relief } from '../builders/relief';
 import { createPoint, type LocalPoint } from '../builders/track';
 import { writeOsmFile } from './importFixture';
-import { createTemporaryStorage } from './temporaryStorage';
 
 interface Coast {
   coastlines: LocalPoint[][];
@@ -21,6 +26,8 @@ interface Coast {
   box: LocalPoint[];
   /** For `osmium extract`. */
   cutArguments?: string[];
+  /** The elevation within 3 km of the origin. By default, land and sea are both at 0 m. */
+  relief?: Relief;
 }
 
 const COUNTRY_TAGS = { type: 'boundary', boundary: 'administrative', admin_level: '2' };
@@ -43,31 +50,39 @@ function createFixture({ coastlines, countries, pathStarts }: Coast): OsmFixture
   };
 }
 
-/** Cuts an extract out of `coast` and builds its base map. Call `removeStorage` after the tests. */
-export async function importCoast(coast: Coast, earlierSteps: readonly ImportStep[] = []) {
-  const { box, cutArguments = ['--set-bounds'] } = coast;
-  const storage = await createTemporaryStorage();
-  try {
-    const sourcePath = await writeOsmFile(storage.dataDirectory, createFixture(coast));
-    const osmPath = join(storage.dataDirectory, 'extract.osm.pbf');
-    const bounds = getBounds(box.map((corner) => createPoint(corner)));
-    await runOsmium(['extract', `--bbox=${bounds.join()}`, ...cutArguments, sourcePath], osmPath);
-    const messages: string[] = [];
-    const { schema } = await importRegion({
-      ...storage,
-      osmPath,
-      demPaths: [],
-      steps: [...earlierSteps, wayImportStep, baseMapImportStep],
-      reportProgress: (message) => messages.push(message),
-    });
-    const database = openDatabase(storage.databaseUrl, { schema });
-    return {
-      database,
-      warning: messages.find((message) => message.startsWith('Warning')),
-      removeStorage: () => database.end().then(storage.removeStorage),
-    };
-  } catch (error) {
-    await storage.removeStorage();
-    throw error;
-  }
+/** The real step would also compute the shadow tiles. */
+function createElevationStep(relief: Relief): ImportStep {
+  return {
+    title: 'Indexing elevation',
+    async runStep({ directory }) {
+      const outputDirectory = getElevationDirectory(directory);
+      await mkdir(outputDirectory);
+      const demPath = await writeElevationFile(outputDirectory, relief);
+      await writeElevationIndex(outputDirectory, await indexGeoTiffs([demPath]));
+    },
+  };
+}
+
+/** Cuts an extract out of `coast` and builds its base map. The caller ends `database`. */
+export async function importCoast(storage: StorageConfig, coast: Coast) {
+  const { box, cutArguments = ['--set-bounds'], relief = () => 0 } = coast;
+  const sourcePath = await writeOsmFile(storage.dataDirectory, createFixture(coast));
+  const osmPath = join(storage.dataDirectory, 'extract.osm.pbf');
+  const bounds = getBounds(box.map((corner) => createPoint(corner)));
+  await runOsmium(
+    ['extract', '--overwrite', `--bbox=${bounds.join()}`, ...cutArguments, sourcePath],
+    osmPath,
+  );
+  const messages: string[] = [];
+  const { schema } = await importRegion({
+    ...storage,
+    osmPath,
+    demPaths: [],
+    steps: [createElevationStep(relief), wayImportStep, baseMapImportStep],
+    reportProgress: (message) => messages.push(message),
+  });
+  return {
+    database: openDatabase(storage.databaseUrl, { schema }),
+    warning: messages.find((message) => message.startsWith('Warning')),
+  };
 }

@@ -19,7 +19,7 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
   addDependencies(junctionImportStep, []),
   addDependencies(placeImportStep, [elevationImportStep]),
   addDependencies(coverageImportStep, [elevationImportStep, wayImportStep]),
-  addDependencies(baseMapImportStep, [wayImportStep]),
+  addDependencies(baseMapImportStep, [elevationImportStep, wayImportStep]),
   addDependencies(routingImportStep, [elevationImportStep, wayImportStep]),
   addDependencies(tourImportStep, [
     elevationImportStep,

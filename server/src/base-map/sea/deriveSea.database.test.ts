@@ -1,6 +1,8 @@
 import { parsePoints } from '@forcella/test/builders/progress';
+import { createPoint } from '@forcella/test/builders/track';
 import { importCoast } from '@forcella/test/database/importCoast';
 import { createSquare, readAreaKinds } from '@forcella/test/database/readBaseFeatures';
+import { createTemporaryStorage } from '@forcella/test/database/temporaryStorage';
 import { afterAll, describe, expect, it } from 'vitest';
 
 /** Runs north, so the sea lies east of it. It has an inlet 4 m wide. */
@@ -9,16 +11,19 @@ const BORDER = parsePoints('-5000,-5000 50000,-5000 50000,5000 -5000,5000 -5000,
 const ISLAND = createSquare([30_000, 3000], 200);
 const LAND_POINT = [-1000, 3000];
 const SEA_POINT = [1000, 3000];
+const NO_ZONE_REASON = 'no coast lies in a complete national boundary';
 
 async function importCountry(overrides) {
-  const { database, warning, removeStorage } = await importCoast({
+  const storage = await createTemporaryStorage();
+  afterAll(storage.removeStorage);
+  const { database, warning } = await importCoast(storage, {
     coastlines: [COAST],
     countries: [{ borders: [BORDER], tags: { name: 'Marina' } }],
     pathStarts: [LAND_POINT],
     box: parsePoints('-10000,-20000 60000,20000'),
     ...overrides,
   });
-  afterAll(removeStorage);
+  afterAll(() => database.end());
   return {
     warning,
     isSea: async (point, zoom) => (await readAreaKinds(database, point, zoom)).includes('sea'),
@@ -105,22 +110,62 @@ describe('two countries, one with a reversed coastline', async () => {
   });
 });
 
+describe('an island that has elevation but is not in the extract', async () => {
+  const { isSea, warning } = await importCountry({
+    relief: (eastM, northM) => (Math.hypot(eastM - 2000, northM) < 150 ? 6 : 0),
+  });
+
+  it('has no sea on it', async () => {
+    expect(await isSea([2000, 0])).toBe(false);
+  });
+
+  it.each(parsePoints('4900,0 2000,2900 2000,-2900'))(
+    'has no sea on low ground within 3 km, at %i,%i',
+    async (eastM, northM) => {
+      expect(await isSea([eastM, northM])).toBe(false);
+    },
+  );
+
+  it('keeps the sea elsewhere in the country', async () => {
+    expect(await isSea([30_000, 0])).toBe(true);
+  });
+
+  it('warns with its position', () => {
+    const [, lat, lon] = warning.match(/no coastline, such as at ([\d.]+), ([\d.]+)\. /);
+    const expected = createPoint([2000, 0]);
+    expect([Number(lat), Number(lon)]).toEqual([
+      expect.closeTo(expected.lat, 2),
+      expect.closeTo(expected.lon, 2),
+    ]);
+  });
+});
+
 describe.each([
-  ['no boundary', { countries: [] }, 'no coast lies in a complete national boundary'],
-  [
-    'an open boundary',
-    { countries: [{ borders: [BORDER.slice(1)] }] },
-    'no coast lies in a complete national boundary',
-  ],
+  ['a cliff 300 m off the coastline', (eastM) => (eastM < 300 ? 200 : 0)],
+  ['a bridge 60 m wide', (eastM, northM) => (Math.abs(northM - eastM / 9) < 30 ? 70 : 0)],
+  ['noise of up to 8 m', (eastM, northM) => 8 * Math.sin(eastM * northM)],
+  ['tidal flats', () => 4],
+  ['no values', () => NaN],
+])('elevation with %s', async (_description, relief) => {
+  const { warning } = await importCountry({ relief });
+
+  it('removes no sea', () => {
+    expect(warning).toMatch(/only inside complete national boundaries\. /);
+  });
+});
+
+describe.each([
+  ['no boundary', { countries: [] }, NO_ZONE_REASON],
+  ['an open boundary', { countries: [{ borders: [BORDER.slice(1)] }] }, NO_ZONE_REASON],
   [
     'a land_area relation',
     { countries: [{ borders: [BORDER], tags: { boundary: 'land_area' } }] },
-    'no coast lies in a complete national boundary',
+    NO_ZONE_REASON,
   ],
   [
     'an enclave with an open boundary',
     { countries: [{ borders: [BORDER, createSquare([10_000, 0], 2000).slice(1)] }] },
-    'no coast lies in a complete national boundary',
+    NO_ZONE_REASON,
   ],
   [
     'a boundary that the cutting tool completed',
@@ -130,7 +175,7 @@ describe.each([
       box: parsePoints('-10000,-20000 20000,20000'),
       cutArguments: ['--set-bounds', '--strategy=smart', '--option=types=any'],
     },
-    'no coast lies in a complete national boundary',
+    NO_ZONE_REASON,
   ],
   ['no bounding box', { cutArguments: [] }, 'has no bounding box'],
   [

@@ -2,10 +2,12 @@ import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Queryable } from '../../database/database';
 import { projectBounds } from '../../database/webMercator';
+import { openImportedElevation } from '../../elevation/importedElevation';
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import type { ImportContext } from '../../import/importStep';
 import { readHeaderBounds } from '../../import/regionBounds';
 import { runOsmium, runTool } from '../../import/runTool';
+import { removeSeaNearLand } from './removeSeaNearLand';
 
 /**
  * A zone is one closed part of a country, without its enclaves. A boundary that closes beyond the
@@ -55,8 +57,14 @@ export async function deriveSea(transaction: Queryable, context: ImportContext):
   const { rows } = await transaction.query<{ names: string | null }>(
     `SELECT string_agg(DISTINCT name, ', ') AS names FROM zones JOIN rejected_zones USING (zone_id)`,
   );
-  const limitation = 'sea is drawn only inside complete national boundaries';
-  return rows[0].names
-    ? `${limitation}, and is missing in ${rows[0].names}, where a coastline is broken or reversed, or no path confirms its land side`
-    : limitation;
+  const land = await removeSeaNearLand(transaction, await openImportedElevation(context.directory));
+  return [
+    'sea is drawn only inside complete national boundaries',
+    rows[0].names &&
+      `is missing in ${rows[0].names}, where a coastline is broken or reversed, or no path confirms its land side`,
+    land &&
+      `is missing around land that has elevation but no coastline, such as at ${land.lat.toFixed(3)}, ${land.lon.toFixed(3)}`,
+  ]
+    .filter(Boolean)
+    .join(', and ');
 }

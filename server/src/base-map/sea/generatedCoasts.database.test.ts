@@ -1,32 +1,14 @@
-import { mkdir } from 'node:fs/promises';
 import { createRandom } from '@forcella/dev/sample-region/random';
-import { writeElevationFile } from '@forcella/test/builders/elevationFile';
 import { createPoint } from '@forcella/test/builders/track';
 import { importCoast } from '@forcella/test/database/importCoast';
+import { createTemporaryStorage } from '@forcella/test/database/temporaryStorage';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { indexGeoTiffs, writeElevationIndex } from '../../elevation/elevationIndex';
-import { getElevationDirectory } from '../../elevation/importedElevation';
 
-const RUNS = { seed: 1, numRuns: 8, endOnFailure: true };
-const BOX_RADIUS_M = 20_000;
+const SOUTH_WEST = [-20_000, -20_000];
+const NORTH_EAST = [20_000, 20_000];
 /** In Web Mercator units. It covers the rounding of coordinates to 7 decimals. */
 const TOLERANCE = 0.03;
-
-const createBox = (radiusM) => [-radiusM, radiusM].map((offsetM) => [offsetM, offsetM]);
-
-/** Land and sea are both at 0 m. The real step would also compute the shadow tiles. */
-const seaLevelStep = {
-  title: 'Indexing elevation',
-  async runStep({ directory }) {
-    const outputDirectory = getElevationDirectory(directory);
-    await mkdir(outputDirectory);
-    const [southWest, northEast] = createBox(BOX_RADIUS_M);
-    const options = { southWest, northEast, cellWidthArcSec: 10 };
-    const demPath = await writeElevationFile(outputDirectory, () => 0, options);
-    await writeElevationIndex(outputDirectory, await indexGeoTiffs([demPath]));
-  },
-};
 
 /** Returns a closed, counterclockwise ring. With many vertices, it has long and narrow inlets. */
 function createStar(random, [eastM, northM], minRadiusM, maxRadiusM, vertexCount) {
@@ -59,7 +41,7 @@ function generateCoast(random) {
     coastlines: land.flatMap((ring) => splitIntoWays(ring, Math.floor(random(2, 9)))),
     countries: [{ borders: splitIntoWays(border, 50) }],
     pathStarts: [[-5000, 0]],
-    box: createBox(BOX_RADIUS_M),
+    box: [SOUTH_WEST, NORTH_EAST],
   };
 }
 
@@ -71,8 +53,8 @@ function formatPolygons(rings) {
 }
 
 /** Compares whole areas, so the result holds for every point. */
-async function measureErrors(coast) {
-  const { database, removeStorage } = await importCoast(coast, [seaLevelStep]);
+async function measureErrors(storage, coast) {
+  const { database } = await importCoast(storage, coast);
   const { rows } = await database
     .query(
       `SELECT ST_Area(ST_Intersection(ST_Buffer(land, -${TOLERANCE}), sea)) AS "landAsSeaArea",
@@ -82,41 +64,47 @@ async function measureErrors(coast) {
          (SELECT coalesce(ST_Union(geom), 'SRID=3857;POLYGON EMPTY') AS sea FROM map_areas WHERE kind = 'sea') areas`,
       [formatPolygons(coast.land), formatPolygons([coast.border])],
     )
-    .finally(removeStorage);
+    .finally(() => database.end());
   return rows[0];
 }
 
-const randomArbitrary = fc.noBias(fc.nat()).map(createRandom);
+/** All runs import into one database, which saves setting up PostGIS for each. */
+async function assertProperty(numRuns, checkRun) {
+  const storage = await createTemporaryStorage();
+  const property = fc.asyncProperty(fc.noBias(fc.nat()), (seed) =>
+    checkRun(storage, createRandom(seed)),
+  );
+  await fc
+    .assert(property, { seed: 1, numRuns, endOnFailure: true })
+    .finally(storage.removeStorage);
+}
 
-it('draws all the water inside a complete boundary, and no land', async () => {
-  const property = fc.asyncProperty(randomArbitrary, async (random) => {
-    const errors = await measureErrors(generateCoast(random));
+it.concurrent('draws all the water inside a complete boundary, and no land', async () => {
+  await assertProperty(8, async (storage, random) => {
+    const errors = await measureErrors(storage, generateCoast(random));
     expect(errors).toEqual({ landAsSeaArea: 0, missingSeaArea: 0 });
   });
-  await fc.assert(property, RUNS);
 });
 
-it('draws no land as sea when coastlines are reversed or missing', async () => {
-  const property = fc.asyncProperty(randomArbitrary, async (random) => {
+it.concurrent('draws no land as sea when coastlines are reversed or missing', async () => {
+  await assertProperty(8, async (storage, random) => {
     const coast = generateCoast(random);
     const isInCountry = (way) => way.some((point) => Math.hypot(...point) < 12_000);
     const candidates = coast.coastlines.filter(isInCountry);
     const faultyWay = candidates[Math.floor(random(0, candidates.length))];
     const replacement = random(0, 1) < 0.5 ? [faultyWay.toReversed()] : [];
     const coastlines = coast.coastlines.flatMap((way) => (way === faultyWay ? replacement : [way]));
-    expect((await measureErrors({ ...coast, coastlines })).landAsSeaArea).toBe(0);
+    expect((await measureErrors(storage, { ...coast, coastlines })).landAsSeaArea).toBe(0);
   });
-  await fc.assert(property, RUNS);
 });
 
-it('draws no land as sea when the extract cuts a boundary that the tool completes', async () => {
-  const property = fc.asyncProperty(randomArbitrary, async (random) => {
-    const errors = await measureErrors({
+it.concurrent('draws no land as sea when the cutting tool completes a boundary', async () => {
+  await assertProperty(4, async (storage, random) => {
+    const errors = await measureErrors(storage, {
       ...generateCoast(random),
-      box: [createBox(BOX_RADIUS_M)[0], [random(3000, 12_000), BOX_RADIUS_M]],
+      box: [SOUTH_WEST, [random(3000, 12_000), NORTH_EAST[1]]],
       cutArguments: ['--set-bounds', '--strategy=smart', '--option=types=any'],
     });
     expect(errors.landAsSeaArea).toBe(0);
   });
-  await fc.assert(property, { ...RUNS, numRuns: 4 });
 });
