@@ -7,7 +7,7 @@ export const DRIFT_TIME_SEC = 30;
 /** Over a shorter step, jitter and rounding would pass for drift, and a receiver's smoothing hide it. */
 const MIN_STEP_SEC = 4.5;
 /** Over a longer distance, the terrain bends three altitudes more than their error does. */
-const MAX_SPAN_M = 140;
+export const MAX_SPAN_M = 140;
 /** Standard deviations, from a barometer to GPS under trees. A recording starts with open-sky GPS. */
 export const MIN_DRIFT_M = 0.4;
 const INITIAL_DRIFT_M = 3;

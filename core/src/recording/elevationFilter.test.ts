@@ -20,6 +20,13 @@ function simulateHillWalk(speedMps, heightM = 30, periodM = 800) {
   }));
 }
 
+function holdAltitudes(fixes, holdSec) {
+  return fixes.map((fix, second) => ({
+    ...fix,
+    altitudeM: fixes[second - (second % holdSec)].altitudeM,
+  }));
+}
+
 function shiftAltitudes(fixes, fromSec, toSec, shiftM) {
   return fixes.map((fix, second) =>
     second >= fromSec && second < toSec ? { ...fix, altitudeM: fix.altitudeM + shiftM } : fix,
@@ -98,13 +105,25 @@ it('keeps the ascent of the 3 m rule on exact 10 m hills that a rider passes eve
 it.each([10, 20, 30])(
   'counts 30 m hills on a ride if each altitude repeats for %i s',
   (holdSec) => {
-    const fixes = simulateHillWalk(5).map((fix, second, all) => ({
-      ...fix,
-      altitudeM: all[second - (second % holdSec)].altitudeM,
-    }));
+    const fixes = holdAltitudes(simulateHillWalk(5), holdSec);
     expect(Math.abs(measureFixes(fixes).ascentM - 300)).toBeLessThan(24);
   },
 );
+
+it.each([10, 20, 30])(
+  'stays under 50 m on a flat 10 km if each GPS altitude repeats for %i s',
+  (holdSec) => {
+    const fixes = holdAltitudes(addAltitudeError(walkNorth(10_000), 1), holdSec);
+    expect(measureFixes(fixes).ascentM).toBeLessThan(50);
+  },
+);
+
+it('ends a climb at the last altitude if each altitude repeats for 30 s', () => {
+  const fixes = holdAltitudes(walkNorth(310, { speedMps: 1 }, 93), 30);
+  const liveTrack = recordFixes(fixes);
+  liveTrack.endSegment(0);
+  expect(Math.abs(liveTrack.points.at(-1).ele - fixes.at(-1).altitudeM)).toBeLessThan(1.5);
+});
 
 it.each([6, 7, 8])('counts exact %i m hills within 10 percent', (heightM) => {
   const { ascentM } = measureFixes(simulateHillWalk(1.1, heightM, 300));

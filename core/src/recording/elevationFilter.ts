@@ -13,7 +13,7 @@ const SHIFT_TOLERANCE_M = 10;
 
 /** Turns the altitudes of fixes into the current `Slope`. */
 export function createElevationFilter() {
-  const updateRamp = createAltitudeRamp();
+  const ramp = createAltitudeRamp();
   const updateMedian = createMovingMedian(MEDIAN_WINDOW_SEC);
   const updateDrift = createDriftEstimator();
   const updateMultipath = createMultipathEstimator();
@@ -25,12 +25,12 @@ export function createElevationFilter() {
     const { fix, motion, timeSec } = filteredFix;
     if (fix.altitudeM === null) return 'accepted';
     startedAtSec ??= timeSec;
-    const medianM = updateMedian(updateRamp(fix.altitudeM, filteredFix), timeSec);
+    const medianM = updateMedian(ramp.addAltitude(fix.altitudeM, filteredFix), timeSec);
     if (slope) {
       const stepSec = timeSec - slope.timeSec;
       const maxChangeM = SHIFT_TOLERANCE_M + MAX_VERTICAL_SPEED_MPS * stepSec;
       if (Math.abs(medianM - slope.altitudeM) > maxChangeM) return 'shifted';
-      const driftM = updateDrift(medianM, filteredFix);
+      const driftM = Math.max(updateDrift(medianM, filteredFix), ramp.getHiddenDriftM());
       const multipathM = updateMultipath(medianM, filteredFix, stepSec);
       advanceSlope(slope, { timeSec, altitudeM: medianM, driftM, multipathM, motion });
     } else if (timeSec - startedAtSec >= MEDIAN_WINDOW_SEC) {
@@ -41,8 +41,9 @@ export function createElevationFilter() {
 
   /** Adds the part of the current climb or descent by which the elevation lags behind. */
   function removeLag(): void {
-    if (slope && (slope.altitudeM - slope.extremeHeightM) * slope.direction > 0)
-      slope.extremeHeightM = slope.altitudeM;
+    if (!slope) return;
+    const altitudeM = slope.altitudeM + ramp.getRemainingM(slope.timeSec);
+    if ((altitudeM - slope.extremeHeightM) * slope.direction > 0) slope.extremeHeightM = altitudeM;
   }
 
   return { addFix, removeLag, getSlope: () => slope };

@@ -1,5 +1,11 @@
 import type { SmoothedFix } from './fixSmoother';
-import { getSeparationM, moveSample, type Offset, type PathSample } from './pathSample';
+import {
+  getSeparationM,
+  MAX_DRIFT_RADII,
+  moveSample,
+  type Offset,
+  type PathSample,
+} from './pathSample';
 
 /** A corner is sampled once the way over it exceeds the chord by this fraction of the resolution. */
 const MIN_DETOUR_FRACTION = 0.5;
@@ -27,9 +33,15 @@ export function createFixSampler(currentFix: SmoothedFix) {
     if (dotProduct >= 0) setFarthestFix();
   }
 
-  /** Returns where the fixes have turned back since the last sample, or `null` if they have not. */
+  /**
+   * Returns where the fixes have turned back since the last sample, or `null`. A corner beyond the
+   * range of drift, as after a signal gap, is no position for a point with the current time.
+   */
   function getCorner(): PathSample | null {
-    return farthestFix.timeSec < currentFix.timeSec ? farthestFix : null;
+    const isCorner =
+      farthestFix.timeSec < currentFix.timeSec &&
+      getSeparationM(farthestFix, currentFix) <= MAX_DRIFT_RADII * currentFix.errorRadiusM;
+    return isCorner ? farthestFix : null;
   }
 
   function getDetourM(corner: Offset): number {

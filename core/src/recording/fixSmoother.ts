@@ -35,7 +35,7 @@ export function createFixSmoother({ fix: origin, timeSec: startSec }: FilteredFi
     jitterM: 0,
     resolutionM: 0,
   };
-  const updateJitter = createJitterEstimator(smoothedFix.errorRadiusM);
+  const updateJitter = createJitterEstimator(smoothedFix.errorRadiusM, startSec);
 
   function getCoordinate({ eastM, northM }: Offset): Coordinate {
     return {
@@ -51,7 +51,7 @@ export function createFixSmoother({ fix: origin, timeSec: startSec }: FilteredFi
       eastM: (fix.lon - origin.lon) * metersPerLonDegree,
       northM: (fix.lat - origin.lat) * METERS_PER_DEGREE,
     };
-    const jitterM = updateJitter(offset, stepSec);
+    const jitterM = updateJitter(offset, timeSec);
     const resolutionM = (jitterM * jitterM) / speedMps;
     const smoothingM = SMOOTHING_FRACTION * clampToRange(resolutionM, 0, fixRadiusM);
     const smoothingSec = clampToRange(smoothingM / speedMps, 0, MAX_SMOOTHING_SEC);

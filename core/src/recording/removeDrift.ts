@@ -10,7 +10,7 @@ const BAND_UNIT_RADII = 0.15;
 /** Variances are means over this time on either side of a sample. */
 export const WINDOW_RADIUS_SEC = 450;
 /** Samples within this time share one window. */
-const WINDOW_STEP_SEC = 40;
+const WINDOW_STEP_SEC = 30;
 /** Limits the weight of a corner in a variance, in squared band units. White noise needs more. */
 const MAX_SAMPLE_POWER = { fastestBand: 20, otherBands: 8 };
 /** Range of the drift's variance in squared band units. Only white noise exceeds it. */
@@ -18,8 +18,8 @@ const MIN_DRIFT_VARIANCE = 0.01;
 const MAX_DRIFT_VARIANCE = 1.1;
 /** For drift alone, the minor variance is about this factor below the true one. */
 const MINOR_VARIANCE_BIAS = 1.3;
-/** From one octave to the next, the variance of smoothed drift grows this much. Movement grows faster. */
-const MAX_DRIFT_GROWTH_PER_BAND = 4;
+/** The variance of a random walk doubles from one octave to the next. Movement grows faster. */
+const MAX_DRIFT_GROWTH_PER_BAND = 2.5;
 /** A band has one independent value in this many time constants. */
 const CORRELATION_TIME_CONSTANTS = 4;
 /** Standard errors by which a log variance must exceed that of drift to be kept in part, or whole. */
