@@ -37,6 +37,13 @@ describe('reading and writing', () => {
     expect(await storage.readDocument(KEY)).toEqual({ status: 'found', value: 'last' });
   });
 
+  it('writes a new document with no read', async () => {
+    const { storage, records } = await createStorageWith('a');
+    const getMany = jest.spyOn(records, 'getMany');
+    await storage.writeDocument(OTHER_KEY, 'b', { isNew: true });
+    expect(getMany).not.toHaveBeenCalled();
+  });
+
   it('rejects a value that could not be read back', async () => {
     const { storage } = await createStorageWith('a');
     await expect(storage.writeDocument({ name: 'count', schema: z.number() }, NaN)).rejects.toThrow(

@@ -30,9 +30,14 @@ export interface DocumentStorage {
   readDocument: <Value>(key: DocumentKey<Value>) => Promise<ReadResult<Value>>;
   /**
    * Replaces the document. After a kill it has its old or its new value; after a rejection, such as
-   * on a full disk, the old one. A corrupt predecessor is first copied to the quarantine.
+   * on a full disk, the old one. A corrupt predecessor is first copied to the quarantine. `isNew`
+   * says that no earlier process has written the name, which saves the read that looks for one.
    */
-  writeDocument: <Value>(key: DocumentKey<Value>, value: NoInfer<Value>) => Promise<void>;
+  writeDocument: <Value>(
+    key: DocumentKey<Value>,
+    value: NoInfer<Value>,
+    options?: { isNew: boolean },
+  ) => Promise<void>;
   removeDocument: (key: { name: string }) => Promise<void>;
   /**
    * Lets `body` add or replace the documents `names`, a few at a time. Readers see none of them
@@ -76,11 +81,12 @@ export function createDocumentStorage(
   const enqueueRead: DocumentStorage['readDocument'] = (key) =>
     enqueue(key.name, () => inspectDocument(key));
 
-  const enqueueWrite: DocumentStorage['writeDocument'] = async (key, value) => {
+  const enqueueWrite: DocumentStorage['writeDocument'] = async (key, value, options) => {
     const document = encodeDocument(key, value);
     await enqueue(key.name, async () => {
       const isMissing =
-        !isCorruptByName.has(key.name) && (await inspectDocument(key)).status === 'missing';
+        !isCorruptByName.has(key.name) &&
+        (options?.isNew || (await inspectDocument(key)).status === 'missing');
       if (isCorruptByName.get(key.name)) await quarantineDocument(storage, key.name);
       isCorruptByName.set(key.name, false);
       await writeDocument(storage, errorLog, document, { isMissing });

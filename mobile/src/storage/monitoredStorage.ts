@@ -75,8 +75,8 @@ export function createMonitoredStorage(
       collection.corruptNames.forEach(markUnreadable);
       return collection;
     },
-    writeDocument: (key, value) =>
-      storage.writeDocument(key, value).then(() => markReadable(key.name)),
+    writeDocument: (key, value, options) =>
+      storage.writeDocument(key, value, options).then(() => markReadable(key.name)),
     runTransaction: (documentNames, body) =>
       storage.runTransaction(documentNames, body).then(() => documentNames.forEach(markReadable)),
     removeDocument: (key) => storage.removeDocument(key).then(() => markReadable(key.name)),

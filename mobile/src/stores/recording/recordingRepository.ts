@@ -129,11 +129,12 @@ export function createRecordingRepository(storage: DocumentStorage) {
     writeHeader: (header: RecordingHeader) =>
       storage.writeDocument(getHeaderKey(header.id), header),
     removeHeader: (id: string) => storage.removeDocument(getHeaderKey(id)),
+    /** `blockIndex` must be at least the `blockCount` of the last read. */
     writeBlock(id: string, blockIndex: number, block: Block) {
       const name = `${getPointsPrefix(id)}${blockIndex}`;
       return block.replacedCount > 0
-        ? storage.writeDocument({ name, schema: revisionSchema }, block)
-        : storage.writeDocument({ name, schema: storedTrackSchema }, block.points);
+        ? storage.writeDocument({ name, schema: revisionSchema }, block, { isNew: true })
+        : storage.writeDocument({ name, schema: storedTrackSchema }, block.points, { isNew: true });
     },
     removeMoment: (id: string, momentId: string) =>
       storage.removeDocument({ name: getMomentsPrefix(id) + momentId }),
