@@ -105,6 +105,15 @@ it('keeps switchbacks within 5 percent with a fix every 5 s if every third speed
   expect(measureMeanError(createSwitchbacks(20), options)).toBeLessThan(0.05);
 });
 
+it.each([0.3, 0.5])(
+  'keeps forest switchbacks within 15 percent at %d m/s if the speed is 0 for 20 s in 50',
+  (speedMps) => {
+    const adaptFix = (fix, second) => (second % 50 < 30 ? fix : { ...fix, speedMps: 0 });
+    const options = { speedMps, adaptFix, profile: GPS_PROFILES.forest };
+    expect(measureMeanError(SWITCHBACKS, options)).toBeLessThan(0.15);
+  },
+);
+
 it('is within 3 percent on a forest ride with a halt every 200 m', () => {
   const rests = [1, 2, 3, 4, 5].map((index) => ({ distanceM: 200 * index, durationSec: 60 }));
   const options = { speedMps: 6, rests, adaptFix: SPEED_SENSORS['a speed'] };
