@@ -46,7 +46,7 @@ export async function writeElevationFile(
   return path;
 }
 
-type ElevationFile = ElevationFileOptions & { relief: Relief };
+export type ElevationFile = ElevationFileOptions & { relief: Relief };
 
 /** Writes and indexes GeoTIFFs that are removed when the current test ends. */
 export async function createElevationIndex(...files: ElevationFile[]) {

@@ -10,9 +10,8 @@ import { importRegion } from '@forcella/server/import/importRegion';
 import type { ImportStep } from '@forcella/server/import/importStep';
 import { runOsmium } from '@forcella/server/import/runTool';
 import { wayImportStep } from '@forcella/server/ways/wayImportStep';
-import { writeElevationFile } from '../builders/elevationFile';
+import { writeElevationFile, type ElevationFile } from '../builders/elevationFile';
 import type { OsmFixture } from '../builders/osm';
-import type { Relief } from '../builders/relief';
 import { createPoint, type LocalPoint } from '../builders/track';
 import { writeOsmFile } from './importFixture';
 
@@ -26,10 +25,16 @@ interface Coast {
   box: LocalPoint[];
   /** For `osmium extract`. */
   cutArguments?: string[];
-  /** The elevation within 3 km of the origin. By default, land and sea are both at 0 m. */
-  relief?: Relief;
+  /** By default, land and sea are both at 0 m. */
+  elevation?: ElevationFile;
 }
 
+const SEA_LEVEL_FILE: ElevationFile = {
+  relief: () => 0,
+  southWest: [-25_000, -25_000],
+  northEast: [65_000, 25_000],
+  cellWidthArcSec: 60,
+};
 const COUNTRY_TAGS = { type: 'boundary', boundary: 'administrative', admin_level: '2' };
 
 function createFixture({ coastlines, countries, pathStarts }: Coast): OsmFixture {
@@ -51,13 +56,13 @@ function createFixture({ coastlines, countries, pathStarts }: Coast): OsmFixture
 }
 
 /** The real step would also compute the shadow tiles. */
-function createElevationStep(relief: Relief): ImportStep {
+function createElevationStep(file: ElevationFile): ImportStep {
   return {
     title: 'Indexing elevation',
     async runStep({ directory }) {
       const outputDirectory = getElevationDirectory(directory);
       await mkdir(outputDirectory);
-      const demPath = await writeElevationFile(outputDirectory, relief);
+      const demPath = await writeElevationFile(outputDirectory, file.relief, file);
       await writeElevationIndex(outputDirectory, await indexGeoTiffs([demPath]));
     },
   };
@@ -65,7 +70,7 @@ function createElevationStep(relief: Relief): ImportStep {
 
 /** Cuts an extract out of `coast` and builds its base map. The caller ends `database`. */
 export async function importCoast(storage: StorageConfig, coast: Coast) {
-  const { box, cutArguments = ['--set-bounds'], relief = () => 0 } = coast;
+  const { box, cutArguments = ['--set-bounds'], elevation = SEA_LEVEL_FILE } = coast;
   const sourcePath = await writeOsmFile(storage.dataDirectory, createFixture(coast));
   const osmPath = join(storage.dataDirectory, 'extract.osm.pbf');
   const bounds = getBounds(box.map((corner) => createPoint(corner)));
@@ -78,7 +83,7 @@ export async function importCoast(storage: StorageConfig, coast: Coast) {
     ...storage,
     osmPath,
     demPaths: [],
-    steps: [createElevationStep(relief), wayImportStep, baseMapImportStep],
+    steps: [createElevationStep(elevation), wayImportStep, baseMapImportStep],
     reportProgress: (message) => messages.push(message),
   });
   return {

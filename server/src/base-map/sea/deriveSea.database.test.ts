@@ -1,5 +1,4 @@
 import { parsePoints } from '@forcella/test/builders/progress';
-import { createPoint } from '@forcella/test/builders/track';
 import { importCoast } from '@forcella/test/database/importCoast';
 import { createSquare, readAreaKinds } from '@forcella/test/database/readBaseFeatures';
 import { createTemporaryStorage } from '@forcella/test/database/temporaryStorage';
@@ -107,50 +106,6 @@ describe('two countries, one with a reversed coastline', async () => {
 
   it('names the country without sea', () => {
     expect(warning).toContain('is missing in Marina, where');
-  });
-});
-
-describe('an island that has elevation but is not in the extract', async () => {
-  const { isSea, warning } = await importCountry({
-    relief: (eastM, northM) => (Math.hypot(eastM - 2000, northM) < 150 ? 6 : 0),
-  });
-
-  it('has no sea on it', async () => {
-    expect(await isSea([2000, 0])).toBe(false);
-  });
-
-  it.each(parsePoints('4900,0 2000,2900 2000,-2900'))(
-    'has no sea on low ground within 3 km, at %i,%i',
-    async (eastM, northM) => {
-      expect(await isSea([eastM, northM])).toBe(false);
-    },
-  );
-
-  it('keeps the sea elsewhere in the country', async () => {
-    expect(await isSea([30_000, 0])).toBe(true);
-  });
-
-  it('warns with its position', () => {
-    const [, lat, lon] = warning.match(/no coastline, such as at ([\d.]+), ([\d.]+)\. /);
-    const expected = createPoint([2000, 0]);
-    expect([Number(lat), Number(lon)]).toEqual([
-      expect.closeTo(expected.lat, 2),
-      expect.closeTo(expected.lon, 2),
-    ]);
-  });
-});
-
-describe.each([
-  ['a cliff 300 m off the coastline', (eastM) => (eastM < 300 ? 200 : 0)],
-  ['a bridge 60 m wide', (eastM, northM) => (Math.abs(northM - eastM / 9) < 30 ? 70 : 0)],
-  ['noise of up to 8 m', (eastM, northM) => 8 * Math.sin(eastM * northM)],
-  ['tidal flats', () => 4],
-  ['no values', () => NaN],
-])('elevation with %s', async (_description, relief) => {
-  const { warning } = await importCountry({ relief });
-
-  it('removes no sea', () => {
-    expect(warning).toMatch(/only inside complete national boundaries\. /);
   });
 });
 

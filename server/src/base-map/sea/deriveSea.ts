@@ -7,7 +7,7 @@ import { getErrorMessage } from '../../errors/getErrorMessage';
 import type { ImportContext } from '../../import/importStep';
 import { readHeaderBounds } from '../../import/regionBounds';
 import { runOsmium, runTool } from '../../import/runTool';
-import { removeSeaNearLand } from './removeSeaNearLand';
+import { removeUnconfirmedSea } from './removeUnconfirmedSea';
 
 /**
  * A zone is one closed part of a country, without its enclaves. A boundary that closes beyond the
@@ -42,8 +42,7 @@ async function hasMissingNodes({ osmPath, directory }: ImportContext): Promise<b
 
 /**
  * Fills the table `sea` inside the national boundaries that the extract holds whole. They include
- * the territorial waters, and only there is every coastline known to be present. Resolves to a
- * description of what is left out.
+ * the territorial waters. Resolves to a description of what is left out.
  */
 export async function deriveSea(transaction: Queryable, context: ImportContext): Promise<string> {
   const bounds = await readHeaderBounds(context.osmPath);
@@ -57,13 +56,14 @@ export async function deriveSea(transaction: Queryable, context: ImportContext):
   const { rows } = await transaction.query<{ names: string | null }>(
     `SELECT string_agg(DISTINCT name, ', ') AS names FROM zones JOIN rejected_zones USING (zone_id)`,
   );
-  const land = await removeSeaNearLand(transaction, await openImportedElevation(context.directory));
+  const model = await openImportedElevation(context.directory);
+  const gap = await removeUnconfirmedSea(transaction, model);
   return [
     'sea is drawn only inside complete national boundaries',
     rows[0].names &&
       `is missing in ${rows[0].names}, where a coastline is broken or reversed, or no path confirms its land side`,
-    land &&
-      `is missing around land that has elevation but no coastline, such as at ${land.lat.toFixed(3)}, ${land.lon.toFixed(3)}`,
+    gap &&
+      `is missing where the elevation is unknown or not 0 m, such as at ${gap.lat.toFixed(3)}, ${gap.lon.toFixed(3)}`,
   ]
     .filter(Boolean)
     .join(', and ');
