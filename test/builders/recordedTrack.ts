@@ -1,6 +1,7 @@
 import { METERS_PER_DEGREE } from '@forcella/core/geometry/sphere';
 import type { Fix } from '@forcella/core/model/fix';
 import { createLiveTrack } from '@forcella/core/recording/liveTrack';
+import type { GroundReader } from '@forcella/core/recording/terrainLimit';
 import { createGpsError } from '@forcella/dev/simulation/gpsError';
 import { simulateWalk, type WalkOptions } from '@forcella/dev/simulation/simulateWalk';
 import { filterFixes } from './filteredFixes';
@@ -15,16 +16,18 @@ export const SPEED_SENSORS = {
     index % 10 < 6 ? fix : { ...fix, speedMps: 0 },
 };
 
+export const readUnknownGround: GroundReader = () => undefined;
+
 /** Passes `fixes` through the location filter to the recorder. */
-export function recordFixes(fixes: Fix[], liveTrack = createLiveTrack([])) {
+export function recordFixes(fixes: Fix[], liveTrack = createLiveTrack([], readUnknownGround)) {
   for (const filteredFix of filterFixes(fixes))
     if (filteredFix.quality === 'usable') liveTrack.addFix(filteredFix, 0);
   return liveTrack;
 }
 
 /** Returns the statistics of a recording that is stopped after `fixes`. */
-export function measureFixes(fixes: Fix[]) {
-  const liveTrack = recordFixes(fixes);
+export function measureFixes(fixes: Fix[], readGround = readUnknownGround) {
+  const liveTrack = recordFixes(fixes, createLiveTrack([], readGround));
   liveTrack.endSegment(0);
   return liveTrack.getLiveStatistics(0).statistics;
 }

@@ -2,11 +2,8 @@ import type { Track, TrackPoint } from '../model/track';
 import type { SlicedTask } from '../tasks/slicedTask';
 import { fitProfile, interpolateElevationM, type UncertainVertex } from './fitProfile';
 import { NEIGHBOUR_DISTANCE_M, type LinePoint, type SamplingPlan } from './samplingPlan';
+import { getTerrainToleranceM } from './terrainTolerance';
 
-/** Horizontal error between a mapped line and the elevation model on gentle ground. */
-const POSITION_ERROR_M = 15;
-/** The error grows by 30 m per unit of gradient, because the model blurs and shifts cliffs. */
-const CLIFF_ERROR_M = 30;
 const POINTS_PER_SLICE = 500;
 
 /** One for each of a sampling plan's `coordinates`. `undefined` is unknown. */
@@ -16,15 +13,10 @@ interface TerrainSample extends UncertainVertex {
   pointIndex: number;
 }
 
-/**
- * Returns the vertical error from the terrain's gradient. It is 0 on summits, saddles and valley
- * floors.
- */
 function getToleranceM(elevationsM: TerrainElevations, index: number, centerM: number): number {
   const eastRiseM = (elevationsM[index + 2] ?? centerM) - (elevationsM[index + 1] ?? centerM);
   const northRiseM = (elevationsM[index + 4] ?? centerM) - (elevationsM[index + 3] ?? centerM);
-  const gradient = Math.hypot(eastRiseM, northRiseM) / (2 * NEIGHBOUR_DISTANCE_M);
-  return gradient * (POSITION_ERROR_M + CLIFF_ERROR_M * gradient);
+  return getTerrainToleranceM(Math.hypot(eastRiseM, northRiseM) / (2 * NEIGHBOUR_DISTANCE_M));
 }
 
 /** Splits the plan's gaps wherever the terrain is unknown. */

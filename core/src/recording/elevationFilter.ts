@@ -4,6 +4,7 @@ import { createAltitudeRamp } from './altitudeRamp';
 import { createMovingMedian } from './movingMedian';
 import { createMultipathEstimator } from './multipath';
 import { advanceSlope, createSlope, type Slope } from './slope';
+import { createTerrainLimit, type GroundReader } from './terrainLimit';
 
 /** A median over this time removes spikes, and the wrong altitudes of a receiver's first fixes. */
 const MEDIAN_WINDOW_SEC = 6;
@@ -12,17 +13,18 @@ const MAX_VERTICAL_SPEED_MPS = 10;
 const SHIFT_TOLERANCE_M = 10;
 
 /** Turns the altitudes of fixes into the current `Slope`. */
-export function createElevationFilter() {
+export function createElevationFilter(readGround: GroundReader) {
   const ramp = createAltitudeRamp();
   const updateMedian = createMovingMedian(MEDIAN_WINDOW_SEC);
   const updateDrift = createDriftEstimator();
   const updateMultipath = createMultipathEstimator();
+  const limitHeightM = createTerrainLimit(readGround);
   let startedAtSec: number | undefined;
   let slope: Slope | null = null;
 
   /** Returns `shifted`, and changes no elevation, when no movement explains the new altitude. */
   function addFix(filteredFix: FilteredFix): 'accepted' | 'shifted' {
-    const { fix, motion, timeSec } = filteredFix;
+    const { fix, timeSec } = filteredFix;
     if (fix.altitudeM === null) return 'accepted';
     startedAtSec ??= timeSec;
     const medianM = updateMedian(ramp.addAltitude(fix.altitudeM, filteredFix), timeSec);
@@ -32,7 +34,7 @@ export function createElevationFilter() {
       if (Math.abs(medianM - slope.altitudeM) > maxChangeM) return 'shifted';
       const driftM = Math.max(updateDrift(medianM, filteredFix), ramp.getHiddenDriftM());
       const multipathM = updateMultipath(medianM, filteredFix, stepSec);
-      advanceSlope(slope, { timeSec, altitudeM: medianM, driftM, multipathM, motion });
+      advanceSlope(slope, { filteredFix, altitudeM: medianM, driftM, multipathM }, limitHeightM);
     } else if (timeSec - startedAtSec >= MEDIAN_WINDOW_SEC) {
       slope = createSlope(timeSec, medianM);
     }
@@ -42,8 +44,9 @@ export function createElevationFilter() {
   /** Adds the part of the current climb or descent by which the elevation lags behind. */
   function removeLag(): void {
     if (!slope) return;
-    const altitudeM = slope.altitudeM + ramp.getRemainingM(slope.timeSec);
-    if ((altitudeM - slope.extremeHeightM) * slope.direction > 0) slope.extremeHeightM = altitudeM;
+    const lagM = slope.altitudeM + ramp.getRemainingM(slope.timeSec) - slope.sensorHeightM;
+    const heightM = slope.heightM + lagM;
+    if ((heightM - slope.extremeHeightM) * slope.direction > 0) slope.extremeHeightM = heightM;
   }
 
   return { addFix, removeLag, getSlope: () => slope };

@@ -1,6 +1,7 @@
 import type { FilteredFix } from '../location/locationFilter';
 import type { TrackPoint } from '../model/track';
 import { createSegmentRecorder, type SegmentRecorder } from './segmentRecorder';
+import type { GroundReader } from './terrainLimit';
 import { createTrackBuffer } from './trackBuffer';
 
 /** Also notices a change that was reported with an unusable fix in between. */
@@ -14,7 +15,7 @@ function hasClockChanged(previous: FilteredFix, current: FilteredFix): boolean {
  * the recording's only clock. So that it also runs with no signal, the methods take `fixAgeSec`:
  * the time since the last usable fix, or since the start or resume if there has been none.
  */
-export function createLiveTrack(points: TrackPoint[]) {
+export function createLiveTrack(points: TrackPoint[], readGround: GroundReader) {
   const buffer = createTrackBuffer(points);
   let segment: SegmentRecorder | null = null;
   /** Time that was paused before there was a point to hold it. */
@@ -37,7 +38,7 @@ export function createLiveTrack(points: TrackPoint[]) {
   }
 
   function startSegment(first: FilteredFix, fixAgeSec: number): void {
-    segment = createSegmentRecorder(buffer, first, {
+    segment = createSegmentRecorder(buffer, readGround, first, {
       timestampMs: first.fix.timestampMs - Math.round((carriedSec + fixAgeSec) * 1000),
       ...(points.length > 0 && { isAfterBreak: true }),
     });

@@ -3,6 +3,7 @@ import { simulateWalk } from '@forcella/dev/simulation/simulateWalk';
 import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import {
   measureFixes,
+  readUnknownGround,
   recordFixes,
   SPEED_SENSORS,
   walkNorth,
@@ -36,7 +37,7 @@ function measureMeanError(path, { profile, adaptFix, ...options }) {
 }
 
 it('follows a user with no sensor speed on after the points were finalized', () => {
-  const liveTrack = createLiveTrack([]);
+  const liveTrack = createLiveTrack([], readUnknownGround);
   const fixes = walkNorth(115, { speedMps: 1 }).map(SPEED_SENSORS['no speed']);
   filterFixes(fixes).forEach((filteredFix, second) => {
     liveTrack.addFix(filteredFix, 0);

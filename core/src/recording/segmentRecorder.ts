@@ -3,6 +3,7 @@ import type { TrackPoint } from '../model/track';
 import { createElevationFilter } from './elevationFilter';
 import { createElevationProfile, roundElevation } from './elevationProfile';
 import { createPositionFilter } from './positionFilter';
+import type { GroundReader } from './terrainLimit';
 import type { TrackBuffer } from './trackBuffer';
 
 const SAMPLING_DISTANCE_M = 5;
@@ -20,11 +21,12 @@ export type SegmentRecorder = ReturnType<typeof createSegmentRecorder>;
  */
 export function createSegmentRecorder(
   buffer: TrackBuffer,
+  readGround: GroundReader,
   first: FilteredFix,
   start: Pick<TrackPoint, 'timestampMs' | 'isAfterBreak'>,
 ) {
   const positions = createPositionFilter(first);
-  let elevations = createElevationFilter();
+  let elevations = createElevationFilter(readGround);
   let profile = createElevationProfile();
   let lastFix = first;
   let recordedFix = first;
@@ -66,7 +68,7 @@ export function createSegmentRecorder(
     if (elevations.addFix(filteredFix) === 'shifted') {
       // A break of no length and no duration keeps the shift out of the ascent.
       storeFinalSample();
-      elevations = createElevationFilter();
+      elevations = createElevationFilter(readGround);
       profile = createElevationProfile();
       buffer.appendPoint({ ...createPoint(), isAfterBreak: true });
     } else if (

@@ -1,6 +1,6 @@
-import type { Motion } from '../location/motion';
+import type { FilteredFix } from '../location/locationFilter';
 import { DRIFT_TIME_SEC, MIN_DRIFT_M } from './altitudeDrift';
-import { smoothValue } from './lowPass';
+import { getSmoothingWeight, smoothValue } from './lowPass';
 
 /** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
 const SMOOTHING_LENGTH_PER_ERROR = 18;
@@ -39,20 +39,29 @@ export interface Slope {
   /** Mean absolute rate of change of `smoothedM`. */
   rateMps: number;
   /** The altitude, smoothed to suit `rateMps`. */
+  sensorHeightM: number;
+  /** `sensorHeightM` within the limits of the terrain. */
   heightM: number;
   /** The highest `heightM` of the climb, or the lowest of the descent. */
   extremeHeightM: number;
 }
 
 interface SlopeInput {
-  timeSec: number;
+  filteredFix: FilteredFix;
   altitudeM: number;
   /** Standard deviation of the drift. Positive. */
   driftM: number;
   /** The recent error from reflected signals. */
   multipathM: number;
-  motion: Motion;
 }
+
+/** `weight` is that of the fix's altitude in the slope's `sensorHeightM`. Returns its `heightM`. */
+export type HeightLimit = (
+  slope: Slope,
+  filteredFix: FilteredFix,
+  stepSec: number,
+  weight: number,
+) => number;
 
 export function createSlope(timeSec: number, altitudeM: number): Slope {
   return {
@@ -62,6 +71,7 @@ export function createSlope(timeSec: number, altitudeM: number): Slope {
     driftM: 0,
     smoothedM: altitudeM,
     rateMps: 0,
+    sensorHeightM: altitudeM,
     heightM: altitudeM,
     extremeHeightM: altitudeM,
   };
@@ -73,15 +83,16 @@ export function getDriftBiasM({ driftM, rateMps }: Slope): number {
   return MAX_BIAS_DEVIATIONS * (driftM - MIN_DRIFT_M) * topFraction ** 2;
 }
 
-function getReversalThresholdM({ driftM, motion }: SlopeInput, smoothingSec: number): number {
+function getReversalThresholdM({ driftM, filteredFix }: SlopeInput, smoothingSec: number): number {
   const smoothedErrorM = driftM * Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
   const thresholdM = Math.max(MIN_REVERSAL_M, SLOW_DRIFT_M + REVERSAL_DEVIATIONS * smoothedErrorM);
-  return motion.kind === 'resting' ? thresholdM * REST_REVERSAL_FACTOR : thresholdM;
+  return filteredFix.motion.kind === 'resting' ? thresholdM * REST_REVERSAL_FACTOR : thresholdM;
 }
 
 /** Updates `slope` in place. */
-export function advanceSlope(slope: Slope, input: SlopeInput): void {
-  const { timeSec, altitudeM, driftM, multipathM, motion } = input;
+export function advanceSlope(slope: Slope, input: SlopeInput, limitHeightM: HeightLimit): void {
+  const { filteredFix, altitudeM, driftM, multipathM } = input;
+  const { timeSec, motion } = filteredFix;
   const stepSec = timeSec - slope.timeSec;
   const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * driftM;
   const smoothingSec = Math.min(MAX_SMOOTHING_SEC, smoothingLengthM / motion.speedMps);
@@ -97,7 +108,9 @@ export function advanceSlope(slope: Slope, input: SlopeInput): void {
   const heightSmoothingSec =
     Math.min(LEVEL_SMOOTHING_FACTOR * smoothingSec, (topSec * topSec) / NEUTRAL_TOP_SEC) +
     MULTIPATH_SMOOTHING_SEC * driftM * Math.max(0, multipathM - MULTIPATH_DEVIATIONS * driftM);
-  slope.heightM = smoothValue(slope.heightM, altitudeM, stepSec, heightSmoothingSec);
+  const weight = getSmoothingWeight(stepSec, heightSmoothingSec);
+  slope.sensorHeightM += (altitudeM - slope.sensorHeightM) * weight;
+  slope.heightM = limitHeightM(slope, filteredFix, stepSec, weight);
 
   const changeM = slope.heightM - slope.extremeHeightM;
   const isContinued = changeM * slope.direction > 0;

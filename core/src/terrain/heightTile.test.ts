@@ -6,6 +6,7 @@ import {
   decodeHeightTile,
   encodeHeightTile,
   HEIGHT_TILE_ZOOM,
+  sampleGround,
   sampleHeightTile,
 } from './heightTile';
 
@@ -54,5 +55,20 @@ describe('sampleHeightTile', () => {
     const halfKnownTile = createReliefTile((eastM) => (eastM > 0 ? NaN : 500), address);
 
     expect(sampleHeightTile(halfKnownTile, address, ORIGIN)).toBeUndefined();
+  });
+});
+
+describe('sampleGround', () => {
+  it('returns the height and the steepest gradient', () => {
+    expect(sampleGround(tile, address, createPoint([-47, 13]))).toEqual({
+      heightM: expect.closeTo(getPlaneElevationM(-47, 13), 0),
+      gradient: expect.closeTo(Math.hypot(0.3, 0.1), 1),
+    });
+  });
+
+  it('returns undefined next to an unknown sample', () => {
+    const halfKnownTile = createReliefTile((eastM) => (eastM > 0 ? NaN : 500), address);
+
+    expect(sampleGround(halfKnownTile, address, ORIGIN)).toBeUndefined();
   });
 });

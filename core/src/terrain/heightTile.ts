@@ -2,7 +2,7 @@ import { TILE_SETS } from '../api/tileSets';
 import type { TileAddress } from '../geometry/tiles';
 import { clampToRange } from '../math/clampToRange';
 import type { Coordinate } from '../model/track';
-import { CELLS_PER_TILE, convertLatToRow, convertLonToColumn } from './grid';
+import { CELLS_PER_TILE, convertLatToRow, convertLonToColumn, getCellSizeM } from './grid';
 
 export const HEIGHT_TILE_ZOOM = TILE_SETS.heights.maxZoom;
 /** Samples lie on cell corners, so a tile is interpolated up to its edges without a neighbour. */
@@ -16,6 +16,13 @@ const MAX_CELL_POSITION = CELLS_PER_TILE - 1e-6;
 
 /** Whole metres above sea level, row by row from the north-west. */
 export type HeightTile = Int16Array;
+
+/** The terrain at one position. */
+export interface Ground {
+  heightM: number;
+  /** Rise per metre in the steepest direction. */
+  gradient: number;
+}
 
 /** Rounds elevations to a tile. NaN becomes `UNKNOWN_HEIGHT`. */
 export function createHeightTile(elevationsM: Float32Array): HeightTile {
@@ -57,16 +64,37 @@ export function interpolateHeightM(tile: HeightTile, column: number, row: number
   return north + (south - north) * (row - northRow);
 }
 
+function getTileColumn({ z, x }: TileAddress, lon: number): number {
+  return clampToRange(convertLonToColumn(lon, z) - x * CELLS_PER_TILE, 0, MAX_CELL_POSITION);
+}
+
+function getTileRow({ z, y }: TileAddress, lat: number): number {
+  return clampToRange(convertLatToRow(lat, z) - y * CELLS_PER_TILE, 0, MAX_CELL_POSITION);
+}
+
 /** Returns the elevation at a coordinate inside the tile at `address`. */
 export function sampleHeightTile(
   tile: HeightTile,
-  { z, x, y }: TileAddress,
+  address: TileAddress,
   { lat, lon }: Coordinate,
 ): number | undefined {
-  const heightM = interpolateHeightM(
-    tile,
-    clampToRange(convertLonToColumn(lon, z) - x * CELLS_PER_TILE, 0, MAX_CELL_POSITION),
-    clampToRange(convertLatToRow(lat, z) - y * CELLS_PER_TILE, 0, MAX_CELL_POSITION),
-  );
+  const heightM = interpolateHeightM(tile, getTileColumn(address, lon), getTileRow(address, lat));
   return Number.isNaN(heightM) ? undefined : heightM;
+}
+
+/** Like `sampleHeightTile`, with the gradient of the coordinate's cell. */
+export function sampleGround(
+  tile: HeightTile,
+  address: TileAddress,
+  { lat, lon }: Coordinate,
+): Ground | undefined {
+  const column = getTileColumn(address, lon);
+  const row = getTileRow(address, lat);
+  const heightM = interpolateHeightM(tile, column, row);
+  if (Number.isNaN(heightM)) return undefined;
+  const index = (row | 0) * HEIGHT_TILE_WIDTH + (column | 0);
+  const southEastRiseM = tile[index + HEIGHT_TILE_WIDTH + 1] - tile[index];
+  const southWestRiseM = tile[index + HEIGHT_TILE_WIDTH] - tile[index + 1];
+  const diagonalM = Math.SQRT2 * getCellSizeM(lat, address.z);
+  return { heightM, gradient: Math.hypot(southEastRiseM, southWestRiseM) / diagonalM };
 }

@@ -3,6 +3,7 @@ import type { Track } from '@forcella/core/model/track';
 import { cutTrackAfter } from '@forcella/core/recording/cutTrack';
 import { findDrives, replaceWithBreaks } from '@forcella/core/recording/drives';
 import { createLiveTrack } from '@forcella/core/recording/liveTrack';
+import type { GroundReader } from '@forcella/core/recording/terrainLimit';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
 import { createMomentList, type RecordingDependencies } from './momentList';
 import { findStartMs, type RecordingHeader, type StoredRecording } from './recordingRepository';
@@ -18,9 +19,13 @@ function measureWayToDestination({ header: { destination }, points }: StoredReco
 }
 
 /** One recording in memory: its header, track, clock and moments, with the writer that stores them. */
-export function openRecording(dependencies: RecordingDependencies, stored: StoredRecording) {
+export function openRecording(
+  dependencies: RecordingDependencies,
+  readGround: GroundReader,
+  stored: StoredRecording,
+) {
   const { clock } = dependencies.services;
-  let track = createLiveTrack(stored.points);
+  let track = createLiveTrack(stored.points, readGround);
   let { header } = stored;
   let wayToDestination = measureWayToDestination(stored);
   /** When the last usable fix arrived, or else the recording was set running. `null` while it is not. */
@@ -107,7 +112,7 @@ export function openRecording(dependencies: RecordingDependencies, stored: Store
       const drives = findDrives(track.points, wayToDestination.track.length - 1, header.activity);
       if (drives.length === 0) return;
       track.endSegment(getFixAgeSec());
-      track = createLiveTrack(replaceWithBreaks(track.points, drives));
+      track = createLiveTrack(replaceWithBreaks(track.points, drives), readGround);
       maxDistanceM = maxAscentM = 0;
       fixAgeStartMs = clock.getTimestampMs();
     },

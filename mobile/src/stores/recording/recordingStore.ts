@@ -5,6 +5,8 @@ import type { DocumentStorage } from '../../storage/documentStorage';
 import type { LocationStore } from '../location/locationStore';
 import { deletePhotos, getPhotoFileNames } from '../photos/photoFiles';
 import type { RouteStore } from '../routes/routeStore';
+import { createGroundReader } from '../terrain/groundReader';
+import type { TileStore } from '../tiles/tileStore';
 import { findUnsavedRecording } from './findUnsavedRecording';
 import { isAwaitingPosition } from './isAwaitingPosition';
 import { openRecording, type OpenRecording } from './openRecording';
@@ -19,6 +21,7 @@ interface RecordingStoreDependencies {
   storage: DocumentStorage;
   location: LocationStore;
   routes: RouteStore;
+  tileStore: TileStore;
 }
 
 export function createRecordingStore({
@@ -26,9 +29,11 @@ export function createRecordingStore({
   storage,
   location,
   routes,
+  tileStore,
 }: RecordingStoreDependencies): Recorder {
   const { clock, createId, errorLog, photos, visibility } = services;
   const repository = createRecordingRepository(storage);
+  const readGround = createGroundReader(tileStore);
   const { getState, setState, subscribe } = createObservable<RecordingState>({
     session: null,
     hasFlushFailed: false,
@@ -48,7 +53,7 @@ export function createRecordingStore({
   }
 
   function setRecording(stored: StoredRecording | null): void {
-    recording = stored && openRecording({ services, location, repository }, stored);
+    recording = stored && openRecording({ services, location, repository }, readGround, stored);
     recording?.moments.subscribe(publishSession);
     publishSession();
   }

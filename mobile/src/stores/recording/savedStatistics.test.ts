@@ -1,16 +1,18 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
 import { simulateWalk } from '@forcella/dev/simulation/simulateWalk';
-import { SPEED_SENSORS, walkNorth } from '@forcella/test/builders/recordedTrack';
+import { addAltitudeError, SPEED_SENSORS, walkNorth } from '@forcella/test/builders/recordedTrack';
 import { launchOuting } from '@forcella/test/builders/runningOuting';
 import { createTrack } from '@forcella/test/builders/track';
+import { createFakeServices } from '@forcella/test/fakes/fakeServices';
+import { createFakeTileServer } from '@forcella/test/fakes/fakeTileServer';
 
 const SWITCHBACKS = createTrack(
   Array.from({ length: 21 }, (_, leg) => [(leg % 2) * 57.6, leg * 16.8]),
 );
 
 /** Returns the running app, and the live statistics after each fix. */
-async function recordInApp(fixes) {
-  const app = await launchOuting();
+async function recordInApp(fixes, services = createFakeServices()) {
+  const app = await launchOuting(services);
   app.outing.startRecording('hiking');
   const history = [];
   for (const fix of fixes) {
@@ -22,8 +24,8 @@ async function recordInApp(fixes) {
 }
 
 /** Kills the app before saving, so that the route has the points as storage holds them. */
-async function recordAndSave(fixes) {
-  const { app } = await recordInApp(fixes);
+async function recordAndSave(fixes, services) {
+  const { app } = await recordInApp(fixes, services);
   app.outing.stopOuting();
   const { distanceM, ascentM } = app.getSession().statistics;
   const route = await (await app.relaunchApp()).saveOuting();
@@ -40,6 +42,13 @@ it('saves the ascent of ten 30 m hills on a bike', async () => {
     altitudeM: 1015 - 15 * Math.cos((2 * Math.PI * second * 7) / 800),
   }));
   expect((await recordAndSave(fixes)).ascentM).toBeCloseTo(300, -1);
+});
+
+it('saves no ascent for slow drift where the downloaded terrain is level', async () => {
+  const fixes = addAltitudeError(walkNorth(3000), 1, { errorM: 7, correlationSec: 300 });
+  const services = { ...createFakeServices(), fetch: createFakeTileServer().fetch };
+  expect((await recordAndSave(fixes)).ascentM).toBeGreaterThan(20);
+  expect((await recordAndSave(fixes, services)).ascentM).toBe(0);
 });
 
 it('saves the distance of a descent at 22 m/s with no sensor speed', async () => {

@@ -1,0 +1,131 @@
+import {
+  addAltitudeError,
+  measureFixes,
+  recordFixes,
+  SPEED_SENSORS,
+  walkNorth,
+} from '@forcella/test/builders/recordedTrack';
+import { ORIGIN } from '@forcella/test/builders/track';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { METERS_PER_DEGREE } from '../geometry/sphere';
+import { createLiveTrack } from './liveTrack';
+
+const SEEDS = [1, 2, 3, 4, 5];
+/** Slow enough to pass for hills. */
+const SLOW_DRIFT = { errorM: 7, correlationSec: 300 };
+
+// A profile is a function from the distance north of `ORIGIN` to the height.
+const getLevelM = () => 1000;
+const createHills = (heightM, periodM) => (northM) =>
+  1000 + (heightM / 2) * (1 - Math.cos((2 * Math.PI * northM) / periodM));
+/** Level, with a triangle of `heightM` from 500 m to 1,500 m. */
+const createPeak = (heightM) => (northM) =>
+  1000 + heightM * Math.max(0, 1 - Math.abs(northM - 1000) / 500);
+
+const getNorthM = ({ lat }) => (lat - ORIGIN.lat) * METERS_PER_DEGREE;
+
+function walkProfile(profile, distanceM, speedMps = 1.1) {
+  return walkNorth(distanceM, { speedMps }).map((fix) => ({
+    ...fix,
+    altitudeM: profile(getNorthM(fix)),
+  }));
+}
+
+function createGroundReader(profile, crossGradient = 0) {
+  return (coordinate) => {
+    const northM = getNorthM(coordinate);
+    const heightM = profile(northM);
+    const gradient = Math.hypot(profile(northM + 1) - heightM, crossGradient);
+    return Number.isNaN(heightM) ? undefined : { heightM, gradient };
+  };
+}
+
+const measureAscentM = (fixes, profile, crossGradient = 0) =>
+  measureFixes(fixes, createGroundReader(profile, crossGradient)).ascentM;
+
+describe.each(SEEDS)('with slow drift (seed %i)', (seed) => {
+  it('counts under 10 m on a level 10 km', () => {
+    const fixes = addAltitudeError(walkProfile(getLevelM, 10_000), seed, SLOW_DRIFT);
+    expect(measureFixes(fixes).ascentM).toBeGreaterThan(50);
+    expect(measureAscentM(fixes, getLevelM)).toBeLessThan(10);
+  });
+
+  it('counts ten 30 m hills within 15 percent', () => {
+    const hills = createHills(30, 800);
+    const fixes = addAltitudeError(walkProfile(hills, 8000), seed, SLOW_DRIFT);
+    expect(Math.abs(measureAscentM(fixes, hills) - 300)).toBeLessThan(45);
+  });
+
+  it('counts under 10 m on level ground when it is stopped during a swing', () => {
+    const fixes = addAltitudeError(walkProfile(getLevelM, 500 * seed), seed, SLOW_DRIFT);
+    expect(measureAscentM(fixes, getLevelM)).toBeLessThan(10);
+  });
+});
+
+it('takes under 3 percent off exact hills of any size that the terrain shows', () => {
+  const hillsArbitrary = fc.record({
+    speedMps: fc.constantFrom(0.9, 1.3, 4, 7, 12),
+    heightM: fc.integer({ min: 10, max: 100 }),
+    periodM: fc.integer({ min: 400, max: 1200 }),
+    modelOffsetM: fc.integer({ min: -100, max: 100 }),
+  });
+  fc.assert(
+    fc.property(hillsArbitrary, ({ speedMps, heightM, periodM, modelOffsetM }) => {
+      const hills = createHills(heightM, periodM);
+      const fixes = walkProfile(hills, 10 * periodM, speedMps);
+      const ascentM = measureAscentM(fixes, (northM) => hills(northM) + modelOffsetM);
+      expect(ascentM).toBeGreaterThan(0.97 * measureFixes(fixes).ascentM);
+    }),
+    { seed: 1, numRuns: 20 },
+  );
+});
+
+it('keeps a summit that the model rounds off', () => {
+  const getRoundedPeakM = (northM) => Math.min(1170, createPeak(200)(northM));
+  const fixes = walkProfile(createPeak(200), 2000);
+  expect(measureAscentM(fixes, getRoundedPeakM)).toBeCloseTo(measureFixes(fixes).ascentM, 0);
+});
+
+it('keeps the hills of a path across a steep slope, which the model cannot resolve', () => {
+  const fixes = walkProfile(createHills(15, 400), 4000);
+  expect(measureAscentM(fixes, getLevelM, 0.6)).toBeCloseTo(measureFixes(fixes).ascentM, 0);
+});
+
+it('counts a rise of 120 m above level ground in full, and the way down', () => {
+  const fixes = walkProfile(createPeak(120), 2000);
+  expect(measureFixes(fixes, createGroundReader(getLevelM))).toMatchObject({
+    ascentM: expect.closeTo(120, -1),
+    descentM: expect.closeTo(120, -1),
+  });
+});
+
+it('adds nothing for a gorge below a bridge', () => {
+  expect(measureAscentM(walkProfile(getLevelM, 2000), createPeak(-80))).toBe(0);
+});
+
+it('counts a hill within 10 percent after a first altitude that was 30 m too high', () => {
+  const getAltitudeM = (northM) => createPeak(40)(northM) + 30 * Math.exp(-northM / 100);
+  const ascentM = measureAscentM(walkProfile(getAltitudeM, 2000), createPeak(40));
+  expect(ascentM).toBeGreaterThan(0.9 * measureFixes(walkProfile(createPeak(40), 2000)).ascentM);
+});
+
+it('returns to the altitude of the sensor within hours', () => {
+  const hills = createHills(30, 800);
+  const fixes = walkProfile((northM) => hills(northM) + 30 * Math.exp(-northM / 100), 22_000);
+  const { points } = recordFixes(fixes, createLiveTrack([], createGroundReader(hills)));
+  expect(Math.abs(points.at(-1).ele - 1030)).toBeLessThan(3);
+});
+
+it('counts a slow climb with a speed of 0', () => {
+  const getClimbM = (northM) => 1000 + 0.2 * northM;
+  const fixes = walkProfile(getClimbM, 200, 0.2).map(SPEED_SENSORS['a speed of 0']);
+  expect(Math.abs(measureAscentM(fixes, getClimbM) - 40)).toBeLessThan(3);
+});
+
+it('counts the hills on both sides of the edge of the terrain data', () => {
+  const hills = createHills(30, 800);
+  const fixes = walkProfile(hills, 8000);
+  const getPartialHillsM = (northM) => (Math.sin(northM / 370) > 0 ? hills(northM) : NaN);
+  expect(measureAscentM(fixes, getPartialHillsM)).toBeCloseTo(measureFixes(fixes).ascentM, -1);
+});
