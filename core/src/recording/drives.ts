@@ -1,17 +1,17 @@
-import { isOnSnow } from '../analysis/hazard';
+import {
+  canCoast,
+  isMotorized,
+  MIN_MOTORIZED_DISTANCE_M,
+  MOTORIZED_SPEEDS_MPS,
+} from '../analysis/motorizedTravel';
 import { getDistanceM } from '../geometry/sphere';
 import { MAX_SLOWDOWN_SEC } from '../location/drive';
 import { isDriving } from '../location/isDriving';
-import { getRoutingProfile, type Activity } from '../model/activity';
+import type { Activity } from '../model/activity';
 import type { Track, TrackPoint } from '../model/track';
 
-/** Removing points cannot be undone, so it takes a speed that no user holds over this distance. */
-const MIN_MOTORIZED_DISTANCE_M = 1000;
-const MOTORIZED_SPEEDS_MPS = { onFoot: 8, coasting: 14 };
 /** A shorter run of fast steps can be a position that catches up with the fixes. */
 const MIN_FAST_RUN_M = 100;
-/** On a descent steeper than this, a bike or skis can be as fast as a car. */
-const MAX_LEVEL_GRADIENT = 0.01;
 /** Between two drives, a user who stays this near to where they parked has not been walking. */
 const MAX_STAY_RADIUS_M = 100;
 
@@ -19,10 +19,6 @@ const MAX_STAY_RADIUS_M = 100;
 interface PointRange {
   startIndex: number;
   endIndex: number;
-}
-
-function canCoast(activity: Activity): boolean {
-  return isOnSnow(activity) || getRoutingProfile(activity) !== 'hike';
 }
 
 /** A rider who sets off downhill from the car soon exceeds the speed of `isDriving`. */
@@ -61,22 +57,21 @@ function mergeRanges(ranges: PointRange[], isBridged: (gap: PointRange) => boole
   return merged;
 }
 
-function isLevelOrUphill(from: TrackPoint, to: TrackPoint, distanceM: number): boolean {
-  if (from.ele === undefined || to.ele === undefined) return false;
-  return from.ele - to.ele <= distanceM * MAX_LEVEL_GRADIENT;
-}
-
-/** Whether any `MIN_MOTORIZED_DISTANCE_M` of the range are too fast for `activity`. */
-function isMotorized(track: Track, { startIndex, endIndex }: PointRange, activity: Activity) {
-  const minSpeedMps = MOTORIZED_SPEEDS_MPS[canCoast(activity) ? 'coasting' : 'onFoot'];
+/** Removing points cannot be undone, so a range must hold a section that only a vehicle explains. */
+function hasMotorizedSection(
+  track: Track,
+  { startIndex, endIndex }: PointRange,
+  activity: Activity,
+) {
   let fromIndex = startIndex;
   let distanceM = 0;
   for (let toIndex = startIndex + 1; toIndex <= endIndex; toIndex++) {
     distanceM += getStepM(track, toIndex);
     while (distanceM >= MIN_MOTORIZED_DISTANCE_M) {
       const [from, to] = [track[fromIndex], track[toIndex]];
-      const isFast = distanceM > minSpeedMps * getDurationSec(from, to);
-      if (isFast && (!canCoast(activity) || isLevelOrUphill(from, to, distanceM))) return true;
+      const durationSec = getDurationSec(from, to);
+      const riseM = from.ele === undefined || to.ele === undefined ? null : to.ele - from.ele;
+      if (isMotorized(activity, { distanceM, durationSec, riseM })) return true;
       distanceM -= getStepM(track, ++fromIndex);
     }
   }
@@ -105,7 +100,7 @@ export function findDrives(track: Track, fromIndex: number, activity: Activity):
     ({ startIndex, endIndex }) =>
       getDurationSec(track[startIndex], track[endIndex]) < MAX_SLOWDOWN_SEC,
   );
-  const drives = fastRanges.filter((range) => isMotorized(track, range, activity));
+  const drives = fastRanges.filter((range) => hasMotorizedSection(track, range, activity));
   return mergeRanges(drives, (gap) => isStay(track, gap));
 }
 

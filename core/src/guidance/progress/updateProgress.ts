@@ -7,6 +7,7 @@ import { PARAMETERS } from './parameters';
 import { getWayToRoute, type ProgressState } from './progressState';
 import { getNextStatus } from './status';
 import { getRestartM } from './trailhead';
+import { getFinishM } from './trip';
 
 /** Returns the matcher with what the status says about the user's next move. */
 function prepareMatcher(routeIndex: RouteIndex, state: ProgressState, fix: Fix): Matcher {
@@ -18,10 +19,20 @@ function prepareMatcher(routeIndex: RouteIndex, state: ProgressState, fix: Fix):
   return isAtStart ? resetMatcher(matcher, 0) : matcher;
 }
 
-/** Applies a fix that is no evidence of setting out again to the `state` of a user who has arrived. */
-export function keepArrival(state: ProgressState, filteredFix: FilteredFix): ProgressState {
-  const matcher = createMatcher(getRestartM(state.trailhead, state.distanceAlongM));
-  return { ...state, matcher: { ...matcher, lastFix: filteredFix } };
+/** Applies a fix of a drive away from the finish, which is no evidence of setting out again. */
+export function holdArrival(
+  routeIndex: RouteIndex,
+  state: ProgressState,
+  filteredFix: FilteredFix,
+): ProgressState {
+  const { trip, firstPosition, trailhead, entries } = state;
+  if (!trip) return state;
+  const distanceAlongM = getFinishM(routeIndex, trip);
+  const matcher = {
+    ...createMatcher(getRestartM(trailhead, distanceAlongM)),
+    lastFix: filteredFix,
+  };
+  return { status: 'arrived', distanceAlongM, trip, matcher, firstPosition, trailhead, entries };
 }
 
 /** Applies one fix: first the matcher, then the status machine. */

@@ -1,4 +1,3 @@
-import { updateDrive } from '../../location/drive';
 import type { FilteredFix } from '../../location/locationFilter';
 import type { Announcement } from '../announcements/announcement';
 import { moveCursor } from '../announcements/announcementCursor';
@@ -16,7 +15,8 @@ import { updatePace } from '../arrival/pace';
 import { listProgressEvents } from '../progress/progressEvents';
 import { isMovingBackward, isStartingAtEnd } from '../progress/progressQueries';
 import { getSnappedPosition, getWayToRoute } from '../progress/progressState';
-import { keepArrival, updateProgress } from '../progress/updateProgress';
+import { holdArrival, updateProgress } from '../progress/updateProgress';
+import { updateDriveDetection } from './driveDetection';
 import type { GuidedRoute } from './guidedRoute';
 import { updatePassedM } from './instruction';
 import { getRemainder } from './remainder';
@@ -84,10 +84,15 @@ export function applyFix(
 
   const { pendingReturn } = previous;
   const lastProgress = pendingReturn ?? previous.progress;
-  const hasArrived = lastProgress.status === 'arrived';
-  const drive = hasArrived ? updateDrive(previous.drive, route.activity, filteredFix) : null;
-  const progress = drive
-    ? keepArrival(lastProgress, filteredFix)
+  const driveDetection = updateDriveDetection(
+    route,
+    lastProgress,
+    previous.driveDetection,
+    filteredFix,
+  );
+  const isDriving = driveDetection?.status === 'driving';
+  const progress = isDriving
+    ? holdArrival(route.routeIndex, lastProgress, filteredFix)
     : updateProgress(route.routeIndex, lastProgress, filteredFix);
   if (pendingReturn || isReturning(route, previous, progress)) {
     return { session: { ...previous, pendingReturn: progress }, announcements };
@@ -96,13 +101,21 @@ export function applyFix(
   const passedM = updatePassedM(previous.passedM, progress.distanceAlongM);
   const isRetracing = previous.isRetracing && getWayToRoute(progress) !== null;
   const reversibleUntilM = getReversibleUntilM(route, previous, progress);
-  let session: Session = { ...previous, progress, passedM, isRetracing, reversibleUntilM, drive };
+  let session: Session = {
+    ...previous,
+    progress,
+    passedM,
+    isRetracing,
+    reversibleUntilM,
+    driveDetection,
+  };
 
   function applyUpdate(update: SessionUpdate): void {
     session = update.session;
     announcements.push(...update.announcements);
   }
   applyUpdate(announceProgressEvents(route, session, events, filteredFix.motion));
+  if (isDriving) return { session, announcements: [] };
   applyUpdate(announceWayToRoute(session, filteredFix));
   // A due turn precedes the summary of the route, which takes about 10 s to speak.
   applyUpdate(trackManeuvers(route, session, filteredFix));

@@ -13,7 +13,13 @@ export function reverseSession(reversedRoute: GuidedRoute, previous: Session): S
   const progress = reverseProgress(reversedRoute.routeIndex, lastProgress);
   // A user who has gone back less than `trailheadRadiusM` may still come to the former finish again.
   const reversibleUntilM = pendingReturn ? PARAMETERS.trailheadRadiusM : 0;
-  const session = { ...createSession(progress, pace), offRouteReminder, reversibleUntilM };
+  const driveDetection = pendingReturn && previous.driveDetection;
+  const session = {
+    ...createSession(progress, pace),
+    offRouteReminder,
+    reversibleUntilM,
+    driveDetection,
+  };
   // On a round trip, a skier may change between its ascent and its descent: both lead to one finish.
   const announcements: Announcement[] = pendingReturn?.trailhead ? [] : [{ type: 'reversed' }];
   const { lastFix } = lastProgress.matcher;

@@ -1,5 +1,4 @@
 import type { Hazard } from '../../analysis/hazard';
-import type { Drive } from '../../location/drive';
 import type { Announcement } from '../announcements/announcement';
 import {
   alignCursor,
@@ -11,6 +10,7 @@ import type { Daylight } from '../arrival/daylight';
 import { INITIAL_PACE, type Pace } from '../arrival/pace';
 import type { RestrictionKind, SlopeManeuver } from '../maneuvers/maneuver';
 import { createProgressState, type ProgressState } from '../progress/progressState';
+import type { DriveDetection } from './driveDetection';
 import type { GuidedRoute } from './guidedRoute';
 
 /** A restriction's kind, or a slope's class. */
@@ -33,8 +33,7 @@ export interface Session {
   reversibleUntilM: number;
   /** The progress of a user who `isReturning`. The rest of the session waits for `reverseSession`. */
   pendingReturn: ProgressState | null;
-  /** Set while the user drives after the arrival. */
-  drive: Drive | null;
+  driveDetection: DriveDetection | null;
   /** The hardest grade that the user has been told lies ahead. */
   announcedHazard: Hazard | null;
   /** In no checkpoint, since a resume can fall on a day with other closures. */
@@ -59,7 +58,7 @@ export function createSession(progress: ProgressState, pace: Pace): Session {
     isRetracing: false,
     reversibleUntilM: 0,
     pendingReturn: null,
-    drive: null,
+    driveDetection: null,
     announcedHazard: null,
     earlyWarningKeys: [],
   };

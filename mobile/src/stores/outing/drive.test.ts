@@ -1,4 +1,5 @@
 import { launchOuting } from '@forcella/test/builders/runningOuting';
+import { createTrack } from '@forcella/test/builders/track';
 
 // prettier-ignore
 const [START, MIDDLE, END, HOME] = [[0, 0, 1000], [0, 300, 1000], [0, 600, 1000], [-3000, 600, 700]];
@@ -7,9 +8,9 @@ const LOOP = [START, END, [600, 600, 1000], [600, 0, 1000], START];
 const WALKING = { intervalSec: 4 };
 const DRIVING = { speedMps: 15 };
 
-async function finishRoute(vertices) {
+async function finishRoute(vertices, activity = 'hiking') {
   const app = await launchOuting();
-  await app.startNavigation(vertices);
+  await app.outing.startNavigation({ name: 'Test', activity, track: createTrack(vertices, 10) });
   await app.walkPath(vertices, WALKING);
   expect(app.getStatus()).toBe('arrived');
   app.services.speech.utterances.length = 0;
@@ -53,6 +54,83 @@ describe('on a drive along the route after the arrival', () => {
       distanceAlongM: expect.closeTo(1200, -1),
     });
   });
+});
+
+describe('on a drive that begins slowly along the route', () => {
+  const VALLEY = [-3000, 600, 1000];
+  const SLOW = { speedMps: 4 };
+
+  async function driveAway(app) {
+    await app.walkPath([START, MIDDLE], SLOW);
+    await app.walkPath([MIDDLE, END, VALLEY], { speedMps: 18 });
+  }
+
+  it.each(['hiking', 'mountainBiking', 'skiTouring'])(
+    'saves only the loop of %s',
+    async (activity) => {
+      const app = await finishRoute(LOOP, activity);
+      const { statistics } = app.getSession();
+      await driveAway(app);
+      expect(await app.saveOuting()).toMatchObject(statistics);
+    },
+  );
+
+  it('saves only a one-way route, which the drive has reversed', async () => {
+    const app = await finishRoute([[0, 1200, 1000], START]);
+    await driveAway(app);
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(1200, -2);
+  });
+
+  it('says nothing once it is recognized', async () => {
+    const app = await finishRoute(LOOP);
+    await driveAway(app);
+    app.services.speech.utterances.length = 0;
+    await app.walkPath([VALLEY, [-9000, 600, 1000]], DRIVING);
+    expect(app.services.speech.utterances).toEqual([]);
+  });
+
+  it('keeps everything after Keep recording', async () => {
+    const app = await finishRoute(LOOP);
+    app.outing.resumeRecording();
+    await driveAway(app);
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(6000, -2);
+  });
+});
+
+it('keeps a second walk of over 3 km that ends in a drive', async () => {
+  const [carPark, road] = [
+    [-3500, 600, 1000],
+    [-6000, 600, 1000],
+  ];
+  const app = await finishRoute(LOOP);
+  await app.walkPath([START, END, carPark], WALKING);
+  await app.walkPath([carPark, road], DRIVING);
+  expect((await app.saveOuting()).distanceM).toBeGreaterThan(6400);
+});
+
+describe('back down a one-way climb as fast as a car', () => {
+  const PASS = [0, 3000, 1240];
+
+  it.each(['mountainBiking', 'roadCycling', 'crossCountrySkiing'])(
+    'saves the descent of %s',
+    async (activity) => {
+      const app = await finishRoute([START, PASS], activity);
+      await app.walkPath([PASS, START], DRIVING);
+      expect((await app.saveOuting()).distanceM).toBeCloseTo(6000, -2);
+    },
+  );
+
+  it('leaves out the drive of a hiker', async () => {
+    const app = await finishRoute([START, PASS]);
+    await app.walkPath([PASS, START], DRIVING);
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(3000, -2);
+  });
+});
+
+it('leaves out the drive of a rider back along a level one-way route', async () => {
+  const app = await finishRoute([START, END], 'roadCycling');
+  await app.walkPath([END, START], DRIVING);
+  expect((await app.saveOuting()).distanceM).toBeCloseTo(600, -2);
 });
 
 describe('when the route is walked again after a drive', () => {

@@ -80,11 +80,20 @@ export function createOutingStore({
   let watch: FilteredFixWatch | null = null;
   /** `null` unless the status is `arrived`, and after a kill. */
   let finalApproach: FinalApproach | null = null;
+  /** Whether the last event moved the recording's end off the destination because a route went on. */
+  let isArrivalRevoked = false;
 
   function markDestination(approach: FinalApproach): void {
     if (approach === finalApproach || getState().status !== 'arrived') return;
     finalApproach = approach;
     recorder.markDestination();
+  }
+
+  /** The departure has turned out to be a drive. It overrides no choice that the user has made since. */
+  function restoreArrival(): void {
+    if (!isArrivalRevoked) return;
+    dispatchEvent('destinationReached');
+    recorder.setEndsAtDestination(true);
   }
 
   async function reverseRoute(): Promise<void> {
@@ -105,6 +114,8 @@ export function createOutingStore({
       isArrived: after.session.progress.status === 'arrived',
       isFollowing: getSnappedPosition(after.session.progress) !== null,
     });
+    if (event === 'destinationReached' && after.session.driveDetection?.status === 'driving')
+      return restoreArrival();
     if (event) dispatchEvent(event);
     if (event === 'destinationReached') {
       const finish = getCoordinateAt(after.route.routeIndex, after.session.progress.distanceAlongM);
@@ -139,7 +150,8 @@ export function createOutingStore({
     if (!status) return;
     recorder.setRunning(isRecorderRunning(status));
     finalApproach = null;
-    if (getState().status === 'arrived' && event === 'routeSet') recorder.removeDrives();
+    isArrivalRevoked = getState().status === 'arrived' && event === 'routeSet';
+    if (isArrivalRevoked) recorder.removeDrives();
     if (isRecorderRunning(status) && status !== 'arrived') recorder.setEndsAtDestination(false);
     // What was recorded without guidance is the user's own, and no Stop dialog may discard it.
     if (status === 'recording') recorder.updateDetails({ origin: 'user' });
