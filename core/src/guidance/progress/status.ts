@@ -91,7 +91,7 @@ function getMatchedStatus(
       : approachStart(input);
   }
 
-  const trip = updateTrip(context, lastTrip ?? createTrip(context));
+  const trip = updateTrip(context, lastTrip ?? createTrip(context), previous.distanceAlongM);
   // One wild fix after a signal gap is no arrival.
   if (!hasJumped && isArrival(context, trip)) {
     return { status: 'arrived', distanceAlongM: getFinishM(input.routeIndex, trip), trip };

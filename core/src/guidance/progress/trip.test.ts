@@ -128,6 +128,27 @@ describe('joining a round trip on its last stretch', () => {
   });
 });
 
+describe('joining a round trip midway and bypassing its trailhead', () => {
+  const loop = '0,0 0,1000 1000,1000 1000,0 0,0';
+  const lollipop = `0,-1000 ${loop} 0,-1000`;
+
+  it.each([
+    { bypass: 'its stem', route: lollipop, via: '0,0', expectedM: 2500 },
+    { bypass: 'a corner', route: loop, via: '300,0 0,300', expectedM: 1500 },
+  ])('arrives where the user joined after skipping $bypass', ({ route, via, expectedM }) => {
+    const { state } = replayWalk(route, `500,1000 1000,1000 1000,0 ${via} 0,1000 500,1000`);
+    expect(state).toMatchObject({
+      status: 'arrived',
+      distanceAlongM: expect.closeTo(expectedM, 0),
+    });
+  });
+
+  it('keeps the end as the finish for a user who only walks back over that point', () => {
+    const { state } = replayWalk(lollipop, '500,1000 900,1000 200,1000 400,1000');
+    expect(state.trip.finishM).toBeNull();
+  });
+});
+
 describe('after an arrival', () => {
   it.each(['loop', 'outAndBack'])(
     'guides a user who went back to the car along the %s',

@@ -109,6 +109,13 @@ function listJoinsM({ routeIndex, firstPosition }: MatchContext): number[] {
   return passes.map(({ distanceAlongM }) => distanceAlongM);
 }
 
+/** Returns where `trip` joined a round trip away from its trailhead, or else `null`. */
+function findMidwayJoinM(context: MatchContext, { joinedAtM }: Trip): number | null {
+  if (!context.trailhead || isAtTrailhead(context.trailhead, joinedAtM)) return null;
+  // On a path that the route uses twice, `joinedAtM` is where the direction became known.
+  return listJoinsM(context).find((distanceM) => !isJump(distanceM, joinedAtM)) ?? joinedAtM;
+}
+
 /** A user who came to the start along the last stretch finishes where they joined that. */
 export function createTrip(context: MatchContext): Trip {
   const { trailhead, followedFromM } = context;
@@ -140,20 +147,26 @@ export function findNextTrip(context: MatchContext, trip: Trip): Trip | null {
     const isEndAhead = finishM < routeIndex.totalDistanceM;
     return isEndAhead ? { ...nextTrip, hasDeparted: true } : null;
   }
-  if (!trailhead || isAtTrailhead(trailhead, trip.joinedAtM)) return nextTrip;
-  // On a path that the route uses twice, `joinedAtM` is where the direction became known.
-  const joinM = listJoinsM(context).find((distanceM) => !isJump(distanceM, trip.joinedAtM));
-  return { ...nextTrip, finishM: joinM ?? trip.joinedAtM };
+  return { ...nextTrip, finishM: findMidwayJoinM(context, trip) };
 }
 
-/** Continues the trip of a user who is on the route. */
-export function updateTrip(context: MatchContext, trip: Trip): Trip {
+/**
+ * Continues the trip of a user who is on the route and was last at `previousM`. One who jumps back
+ * over the point where they joined has bypassed the trailhead, and goes round to that point.
+ */
+export function updateTrip(context: MatchContext, trip: Trip, previousM: number): Trip {
   const { match, followedFromM } = context;
-  const { finishM, hasDeparted } = trip;
-  const isFinishAhead =
-    finishM !== null && match.pass.distanceAlongM <= finishM + PARAMETERS.proximityM;
+  const { joinedAtM, hasDeparted } = trip;
+  const { distanceAlongM } = match.pass;
+  const hasWrapped =
+    hasDeparted &&
+    distanceAlongM < joinedAtM &&
+    joinedAtM < previousM &&
+    isJump(previousM, distanceAlongM);
+  const finishM = trip.finishM ?? (hasWrapped ? findMidwayJoinM(context, trip) : null);
+  const isFinishAhead = finishM !== null && distanceAlongM <= finishM + PARAMETERS.proximityM;
   return {
-    joinedAtM: hasDeparted ? trip.joinedAtM : followedFromM,
+    joinedAtM: hasDeparted ? joinedAtM : followedFromM,
     finishM: isFinishAhead ? finishM : null,
     hasDeparted: hasDeparted || isDeparture(context),
   };
