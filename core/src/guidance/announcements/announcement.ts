@@ -88,6 +88,7 @@ export type Announcement =
   | HardestSection
   | ConnectorAnnouncement
   | { type: 'started' | 'resumed' | 'reversed' | 'turnedAround' }
+  | { type: 'jumpedAhead' | 'jumpedBack' }
   | { type: 'remainder'; distanceM: number; ascentM: number; isAscentMinimum: boolean }
   | { type: 'noticeAhead'; notice: Notice; distanceM: number }
   | { type: 'approaching'; distanceM: number; direction: AnnouncedDirection }

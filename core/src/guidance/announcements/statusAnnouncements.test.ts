@@ -136,6 +136,38 @@ it('corrects only the distance for a user who rejoins an out-and-back on the way
   ]);
 });
 
+describe('after a jump to another part of the route', () => {
+  const figureEight = '0,0 0,2000 1000,2000 1000,1000 -1000,1000 -1000,0 0,0';
+  const listJumps = (points, walk) =>
+    replaySession(createRouteWithManeuvers(parsePoints(points)), createWalk(parsePoints(walk)))
+      .filterByType('jumpedAhead', 'jumpedBack', 'remainder')
+      .slice(1);
+
+  it('tells a user who skips a lobe so, and how far it is now', () => {
+    expect(listJumps(figureEight, '0,0 0,1000 -600,1000')).toMatchObject([
+      { type: 'jumpedAhead' },
+      { type: 'remainder', distanceM: expect.closeTo(2850, -2) },
+    ]);
+  });
+
+  it('tells a user who begins a lobe again so', () => {
+    const [jump] = listJumps(figureEight, '0,0 0,2000 1000,2000 1000,1000 0,1000 0,1400');
+    expect(jump).toMatchObject({ type: 'jumpedBack' });
+  });
+
+  it('says nothing to a user who returns from the wrong branch after 80 m', () => {
+    expect(listJumps(figureEight, '0,0 0,1000 -80,1000 0,1000 0,1400')).toEqual([]);
+  });
+
+  it('says nothing after a skip of 300 m', () => {
+    expect(listJumps('0,0 500,0 500,150 510,150 510,0 1500,0', '0,0 1000,0')).toEqual([]);
+  });
+
+  it('does not repeat the distance after a turnaround', () => {
+    expect(listJumps(SHAPES.outAndBack, '0,0 1000,0 500,0')).toHaveLength(1);
+  });
+});
+
 describe('in the wrong direction', () => {
   const listTypes = (points) =>
     replayPath(parsePoints(points))

@@ -4,7 +4,7 @@ import type { FilteredFix } from '../../location/locationFilter';
 import type { Motion } from '../../location/motion';
 import { getBearingDegAt } from '../../route-index/routeIndex';
 import type { ProgressEvent } from '../progress/progressEvents';
-import { isPositionKnown, isStartingAtEnd } from '../progress/progressQueries';
+import { isPositionConfirmed, isPositionKnown, isStartingAtEnd } from '../progress/progressQueries';
 import { getWayToRoute } from '../progress/progressState';
 import { findManeuverIndexAfter, type GuidedRoute } from '../session/guidedRoute';
 import { getRemainder } from '../session/remainder';
@@ -27,6 +27,8 @@ const JOIN_JUNCTION_RADIUS_M = 15;
 const MAX_START_ERROR_M = 30;
 /** The direction in which the route continues is taken 10 m ahead. */
 const CONTINUATION_OFFSET_M = 10;
+/** A shorter jump is a shortcut, or skips a detour of the track's author. */
+const MIN_ANNOUNCED_JUMP_M = 500;
 
 export function getDirection({ courseDeg }: Motion, bearingDeg: number): AnnouncedDirection {
   const relativeDeg = courseDeg === null ? null : getTurnAngleDeg(courseDeg, bearingDeg);
@@ -84,6 +86,8 @@ function applyEvent(route: GuidedRoute, session: Session, event: ProgressEvent):
       return { ...session, offRouteReminder: null };
     case 'positionJumped':
       return { ...session, cursor: rearmCursor(session.cursor, distanceAlongM) };
+    case 'turnedAround':
+      return { ...session, jumpedFromM: null };
     case 'legCorrected':
       return { ...session, isRemainderAnnounced: false };
     case 'arrived':
@@ -119,14 +123,27 @@ export function announceProgressEvents(
   }
 }
 
-/** Announces the remainder once, as soon as `session` has a known position. */
+/** Announces the remainder as soon as `session` has a known position. */
 export function announceRemainder(route: GuidedRoute, session: Session): SessionUpdate {
-  if (session.isRemainderAnnounced || !isPositionKnown(route.routeIndex, session.progress)) {
+  if (!isPositionKnown(route.routeIndex, session.progress)) {
     return { session, announcements: [] };
   }
   return {
-    session: { ...session, isRemainderAnnounced: true },
+    session: { ...session, isRemainderAnnounced: true, jumpedFromM: null },
     announcements: [describeRemainder(route, session)],
+  };
+}
+
+/** A wrong branch at a crossing of the route raises no alarm, so its result is announced. */
+export function announceJump(route: GuidedRoute, session: Session): SessionUpdate {
+  const { progress, jumpedFromM } = session;
+  if (jumpedFromM === null || !isPositionConfirmed(progress)) return { session, announcements: [] };
+  const jumpM = progress.matcher.followedFromM - jumpedFromM;
+  const type = jumpM > 0 ? 'jumpedAhead' : 'jumpedBack';
+  return {
+    session: { ...session, jumpedFromM: null },
+    announcements:
+      Math.abs(jumpM) < MIN_ANNOUNCED_JUMP_M ? [] : [{ type }, describeRemainder(route, session)],
   };
 }
 

@@ -32,6 +32,11 @@ export function isPositionKnown(routeIndex: RouteIndex, state: ProgressState): b
   );
 }
 
+/** Whether the user has followed the route far enough since the last jump to rule out an error. */
+export function isPositionConfirmed({ status, distanceAlongM, matcher }: ProgressState): boolean {
+  return status === 'onRoute' && distanceAlongM - matcher.followedFromM >= PARAMETERS.commitmentM;
+}
+
 /** Whether the user is on the line with a course over 90° from the route's. The status lags this. */
 export function isMovingBackward(routeIndex: RouteIndex, state: ProgressState): boolean {
   const courseDeg = state.matcher.lastFix?.motion.courseDeg ?? null;

@@ -5,6 +5,7 @@ import { announceEarlyWarnings } from '../announcements/earlyWarnings';
 import { findHardestSection } from '../announcements/hardestSection';
 import { announceManeuvers } from '../announcements/maneuverAnnouncements';
 import {
+  announceJump,
   announceProgressEvents,
   announceRemainder,
   announceWayToRoute,
@@ -12,6 +13,7 @@ import {
 import { announceSunset } from '../announcements/sunsetAnnouncement';
 import { getLeadDistances } from '../announcements/timing';
 import { updatePace } from '../arrival/pace';
+import { isJump } from '../progress/overlap';
 import { listProgressEvents } from '../progress/progressEvents';
 import { isMovingBackward, isStartingAtEnd } from '../progress/progressQueries';
 import { getSnappedPosition, getWayToRoute } from '../progress/progressState';
@@ -99,12 +101,16 @@ export function applyFix(
   }
   const events = listProgressEvents(previous.progress, progress);
   const passedM = updatePassedM(previous.passedM, progress.distanceAlongM);
+  const lastM = previous.progress.distanceAlongM;
+  const jumpedFromM =
+    previous.jumpedFromM ?? (isJump(lastM, progress.distanceAlongM) ? lastM : null);
   const isRetracing = previous.isRetracing && getWayToRoute(progress) !== null;
   const reversibleUntilM = getReversibleUntilM(route, previous, progress);
   let session: Session = {
     ...previous,
     progress,
     passedM,
+    jumpedFromM,
     isRetracing,
     reversibleUntilM,
     driveDetection,
@@ -119,7 +125,9 @@ export function applyFix(
   applyUpdate(announceWayToRoute(session, filteredFix));
   // A due turn precedes the summary of the route, which takes about 10 s to speak.
   applyUpdate(trackManeuvers(route, session, filteredFix));
-  applyUpdate(announceRemainder(route, session));
+  applyUpdate(
+    session.isRemainderAnnounced ? announceJump(route, session) : announceRemainder(route, session),
+  );
   applyUpdate(trackHardestSection(route, session));
   applyUpdate(announceEarlyWarnings(route, session));
   applyUpdate(trackArrivalTime(route, session, filteredFix));

@@ -27,6 +27,8 @@ export interface Session {
   passedM: number;
   isApproachAnnounced: boolean;
   isRemainderAnnounced: boolean;
+  /** The distance along the route before a jump of the position that the user has not heard of. */
+  jumpedFromM: number | null;
   /** The user has asked to be led back along their own track. It ends on the route. */
   isRetracing: boolean;
   /** Before this distance along the route, going backward reverses it and raises no alarm. */
@@ -55,6 +57,7 @@ export function createSession(progress: ProgressState, pace: Pace): Session {
     passedM: progress.distanceAlongM,
     isApproachAnnounced: false,
     isRemainderAnnounced: false,
+    jumpedFromM: null,
     isRetracing: false,
     reversibleUntilM: 0,
     pendingReturn: null,

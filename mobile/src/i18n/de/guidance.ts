@@ -114,6 +114,8 @@ export const guidance: typeof english = {
     wrongDirection: 'Du bist in die falsche Richtung unterwegs. Kehre um.',
     directionCorrected: 'Die Richtung stimmt wieder.',
     turnedAround: 'Du bist umgekehrt.',
+    jumpedAhead: 'Du bist jetzt auf einem späteren Abschnitt der Route.',
+    jumpedBack: 'Du bist jetzt auf einem früheren Abschnitt der Route.',
     signalLost: 'Kein GPS-Signal. Bis es zurück ist, gibt es keine Ansagen.',
     accessLost:
       'Der Standortzugriff ist aus. Bis du ihn wieder einschaltest, gibt es keine Ansagen.',

@@ -112,6 +112,8 @@ export const guidance = {
     wrongDirection: 'You are going the wrong way. Turn around.',
     directionCorrected: 'You are going the right way again.',
     turnedAround: 'You have turned around.',
+    jumpedAhead: 'You are now on a later part of the route.',
+    jumpedBack: 'You are now on an earlier part of the route.',
     signalLost: 'No GPS signal. There are no instructions until it is back.',
     accessLost: 'Location access is off. There are no instructions until you turn it back on.',
     signalRegained: 'The GPS signal is back.',

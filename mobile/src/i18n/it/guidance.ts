@@ -114,6 +114,8 @@ export const guidance: typeof english = {
     wrongDirection: 'Stai andando nella direzione sbagliata. Torna indietro.',
     directionCorrected: 'Ora la direzione è giusta.',
     turnedAround: 'Hai invertito la marcia.',
+    jumpedAhead: 'Ora sei su un tratto successivo del percorso.',
+    jumpedBack: 'Ora sei su un tratto precedente del percorso.',
     signalLost: 'Segnale GPS assente. Non ci saranno indicazioni finché non torna.',
     accessLost:
       'L’accesso alla posizione è disattivato. Niente indicazioni finché non lo riattivi.',

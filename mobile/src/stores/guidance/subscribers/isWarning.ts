@@ -10,6 +10,8 @@ const WARNING_TYPES: readonly Announcement['type'][] = [
   'wrongDirection',
   'directionCorrected',
   'turnedAround',
+  'jumpedAhead',
+  'jumpedBack',
   'joinedAtEnd',
   'signalLost',
   'accessLost',
