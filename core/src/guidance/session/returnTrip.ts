@@ -1,6 +1,6 @@
 import { PARAMETERS } from '../progress/parameters';
 import { isMovingBackward } from '../progress/progressQueries';
-import { getSnappedPosition, type ProgressState } from '../progress/progressState';
+import { getWayToRoute, type ProgressState } from '../progress/progressState';
 import type { GuidedRoute } from './guidedRoute';
 import type { Session } from './session';
 
@@ -17,6 +17,18 @@ export function getReversibleUntilM(
 }
 
 /**
+ * Returns `reversibleUntilM` for the route that `pendingReturn` reverses. Within `trailheadRadiusM`
+ * of the former finish, the user may come to it again. From there, all of the route is the way home.
+ */
+export function getReversibleAgainUntilM(
+  { routeIndex }: GuidedRoute,
+  pendingReturn: ProgressState,
+): number {
+  const isHeadingForFormerFinish = pendingReturn.distanceAlongM < PARAMETERS.trailheadRadiusM;
+  return isHeadingForFormerFinish ? routeIndex.totalDistanceM : PARAMETERS.trailheadRadiusM;
+}
+
+/**
  * Whether going backward is the way home and no mistake: from the end of a one-way route, or down
  * the ascent of a ski tour after its summit.
  */
@@ -26,6 +38,6 @@ export function isReturning(route: GuidedRoute, previous: Session, next: Progres
   const marginM = previous.reversibleUntilM - next.distanceAlongM;
   if (isBackward) return marginM > 0;
   // At a join, the matcher has no evidence of the direction yet, so the course decides.
-  const isJoining = getSnappedPosition(previous.progress) === null;
+  const isJoining = getWayToRoute(previous.progress) !== null;
   return isJoining && marginM > PARAMETERS.commitmentM && isMovingBackward(route.routeIndex, next);
 }

@@ -1,9 +1,9 @@
 import type { Announcement } from '../announcements/announcement';
 import { announceProgressEvents } from '../announcements/statusAnnouncements';
-import { PARAMETERS } from '../progress/parameters';
 import { reverseProgress } from '../progress/progressState';
 import { applyFix } from './applyFix';
 import type { GuidedRoute } from './guidedRoute';
+import { getReversibleAgainUntilM } from './returnTrip';
 import { createSession, type Session, type SessionUpdate } from './session';
 
 /** Continues `previous` on `reversedRoute`, from the last fix and at the same pace. */
@@ -11,8 +11,9 @@ export function reverseSession(reversedRoute: GuidedRoute, previous: Session): S
   const { pendingReturn, pace, offRouteReminder } = previous;
   const lastProgress = pendingReturn ?? previous.progress;
   const progress = reverseProgress(reversedRoute.routeIndex, lastProgress);
-  // A user who has gone back less than `trailheadRadiusM` may still come to the former finish again.
-  const reversibleUntilM = pendingReturn ? PARAMETERS.trailheadRadiusM : 0;
+  const reversibleUntilM = pendingReturn
+    ? getReversibleAgainUntilM(reversedRoute, pendingReturn)
+    : 0;
   const driveDetection = pendingReturn && previous.driveDetection;
   const session = {
     ...createSession(progress, pace),

@@ -40,6 +40,13 @@ describe('on the way back along a one-way route', () => {
     expect(app.getStatus()).toBe('arrived');
   });
 
+  it('leads home a user who turns towards the end again and then gives up', async () => {
+    const app = await startTour([CAR, SUMMIT], 'hiking');
+    await app.walkPath([SUMMIT, RIDGE, [0, 750, 1250], FOREST]);
+    expect(getSpeech(app)).not.toContain(ALARM);
+    expect(app.guidance.getState().isReversed).toBe(true);
+  });
+
   it('leaves a drive to the start out of the recording', async () => {
     const app = await startTour([CAR, SUMMIT], 'hiking');
     await app.walkPath([SUMMIT, CAR], { speedMps: 12 });
