@@ -18,7 +18,7 @@ export function isStartingAtEnd(routeIndex: RouteIndex, state: ProgressState): b
   );
 }
 
-/** Where the route passes the user several times, they first have to follow one pass for a while. */
+/** Where the route passes the user several times, they first have to follow one pass. */
 export function isPositionKnown(routeIndex: RouteIndex, state: ProgressState): boolean {
   const { status, distanceAlongM, matcher } = state;
   if (status !== 'onRoute' || isStartingAtEnd(routeIndex, state)) return false;
@@ -27,9 +27,7 @@ export function isPositionKnown(routeIndex: RouteIndex, state: ProgressState): b
       pass.offsetM <= PARAMETERS.proximityM && isJump(distanceAlongM, pass.distanceAlongM),
   );
   const isAtStart = distanceAlongM <= PARAMETERS.proximityM;
-  return (
-    !isAmbiguous || isAtStart || distanceAlongM - matcher.followedFromM >= PARAMETERS.proximityM
-  );
+  return !isAmbiguous || isAtStart || isPositionConfirmed(state);
 }
 
 /** Whether the user has followed the route far enough since the last jump to rule out an error. */
