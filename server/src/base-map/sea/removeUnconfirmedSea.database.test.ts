@@ -115,3 +115,23 @@ describe('elevation whose shores are offset from the coastlines', async () => {
     expect(warning).toMatch(/only inside complete national boundaries\. /);
   });
 });
+
+describe('round islets that the extract holds', async () => {
+  const islets = Array.from({ length: 24 }, (_, index) => ({
+    centre: [2000 + 1500 * (index % 6), -3000 + 1500 * Math.floor(index / 6)],
+    radiusM: 15 + 7 * index,
+  }));
+  const { warning } = await importCountry({
+    islands: islets.map(({ centre: [x, y], radiusM }) =>
+      Array.from({ length: 33 }, (_, index) => {
+        const angle = (2 * Math.PI * (index % 32)) / 32;
+        return [x + radiusM * Math.cos(angle), y + radiusM * Math.sin(angle)];
+      }),
+    ),
+    shapes: islets.map(({ centre, radiusM }) => [centre, radiusM + 30, 5]),
+  });
+
+  it('remove no sea', () => {
+    expect(warning).toMatch(/only inside complete national boundaries\. /);
+  });
+});

@@ -37,10 +37,11 @@ const INSERT_UNMAPPED_GROUND = `
   FROM ST_Dump(ST_Simplify(ST_SetSRID(ST_GeomFromGeoJSON($1::text), 3857), 1)) ground,
     ST_TileEnvelope($3, $4, $5) tile,
     LATERAL (
-      SELECT ST_Union(ST_Buffer(ST_Simplify(geom, 20, true), ${COAST_TOLERANCE_M} * $2::float8, 2)) AS geom
+      -- Rings are opened, because GEOS leaves holes in the buffer of a small one.
+      SELECT ST_Union(ST_Buffer(ST_Simplify(ST_LineSubstring(geom, 0, 0.9999), 20), ${COAST_TOLERANCE_M} * $2::float8, 2)) AS geom
       FROM map_coastlines WHERE ST_Intersects(geom, ground.geom)
     ) coast,
-    ST_Intersection(coalesce(ST_Difference(ground.geom, coast.geom), ground.geom), tile) remainder,
+    ST_CollectionExtract(ST_Intersection(coalesce(ST_Difference(ground.geom, coast.geom), ground.geom), tile), 3) remainder,
     LATERAL (
       SELECT ST_Collect(ST_CollectionExtract(ST_Intersection(geom, remainder), 3)) AS unmapped
       FROM sea WHERE ST_Intersects(geom, remainder)
@@ -50,7 +51,7 @@ const INSERT_UNMAPPED_GROUND = `
 const SUBTRACT_UNMAPPED_GROUND = `
   CREATE INDEX ON unmapped_ground USING gist (geom);
   UPDATE sea SET geom = ST_Difference(geom, (
-    SELECT ST_Union(ground.geom) FROM unmapped_ground ground WHERE ground.geom && sea.geom
+    SELECT ST_Union(ST_CollectionExtract(ground.geom, 3)) FROM unmapped_ground ground WHERE ground.geom && sea.geom
   ))
   WHERE EXISTS (SELECT FROM unmapped_ground ground WHERE ground.geom && sea.geom)`;
 
