@@ -18,7 +18,7 @@ export async function writeRawRaster(
   geometry: RasterGeometry,
   values: Float32Array,
 ): Promise<RasterFile> {
-  await writeFile(path, values, { flush: true });
+  await writeFile(path, values);
   return { ...geometry, path, blockWidth: geometry.width, blockHeight: geometry.height };
 }
 
@@ -46,7 +46,6 @@ export async function convertGeoTiff(source: RasterFile, path: string): Promise<
         if (bytesWritten < bytes.length) throw new Error(`The disk of ${path} is full`);
       }
     }
-    await handle.sync();
   } finally {
     await handle.close();
   }

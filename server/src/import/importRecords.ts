@@ -5,6 +5,7 @@ import type { Bounds } from '@forcella/core/model/bounds';
 import type { Database, Queryable } from '../database/database';
 import { getErrorCode } from '../errors/getErrorCode';
 import { createCheckpointTable } from './checkpoints';
+import { flushFiles } from './flushFiles';
 import { markImportFormat } from './importFormat';
 
 const UNDEFINED_TABLE = '42P01';
@@ -43,6 +44,7 @@ export async function createImport(
   await rm(location.directory, { recursive: true, force: true });
   await mkdir(location.directory, { recursive: true });
   await markImportFormat(location.directory);
+  await flushFiles(location.directory);
   // Set last, because an import with a fingerprint can be resumed.
   await database.query('UPDATE imports SET fingerprint = $2 WHERE id = $1', [
     location.id,

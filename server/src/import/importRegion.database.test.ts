@@ -4,9 +4,13 @@ import { join } from 'node:path';
 import { createOsmXml } from '@forcella/test/builders/osm';
 import { importFixture } from '@forcella/test/database/importFixture';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { junctionImportStep } from '../junctions/junctionImportStep';
 import { wayImportStep } from '../ways/wayImportStep';
+import { flushFiles } from './flushFiles';
 import { createImport } from './importRecords';
 import { importRegion } from './importRegion';
+
+vi.mock('./flushFiles', { spy: true });
 
 const FIXTURE = {
   ways: [
@@ -78,6 +82,18 @@ describe('importRegion', () => {
     await changeInput(region);
     await importRegion({ ...region, steps });
     expect(steps.map(({ runStep }) => runStep.mock.calls.length)).toEqual([expectedRunCount, 2]);
+  });
+
+  it('repeats a step whose files did not reach the disk', async () => {
+    const region = await importFirstRegion();
+    const runStep = vi.fn().mockImplementationOnce(async () => {
+      vi.mocked(flushFiles).mockRejectedValueOnce(new Error('power loss'));
+    });
+    // With a Lua module, the step waits for the load, so the next flush is its own.
+    const steps = [{ title: 'Files', luaModule: junctionImportStep.luaModule, runStep }];
+    await expect(importRegion({ ...region, steps })).rejects.toThrow('power loss');
+    await importRegion({ ...region, steps });
+    expect(runStep).toHaveBeenCalledTimes(2);
   });
 
   it('refuses before it loads anything when the disk is too small', async () => {

@@ -3,6 +3,7 @@ import type { StorageConfig } from '../database/storageConfig';
 import { getErrorMessage } from '../errors/getErrorMessage';
 import { addCheckpoint, readCheckpoints } from './checkpoints';
 import { checkDiskSpace, estimateDiskUse, subtractWrittenBytes } from './diskSpace';
+import { flushFiles } from './flushFiles';
 import {
   createImport,
   findResumableImport,
@@ -55,6 +56,7 @@ async function runWithCheckpoint(
   try {
     await withContext(options, location, async (context) => {
       await runStep(context);
+      await flushFiles(context.directory);
       await addCheckpoint(context.database, title);
     });
     options.reportProgress(`${title}: finished`);
