@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { ImportInput, ImportStep } from './importStep';
 
-const SOURCE_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const ROOT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
+const SOURCE_DIRECTORIES = ['core/src', 'server/src'].map((path) => join(ROOT_DIRECTORY, path));
 const SOURCE_FILE_PATTERN = /\.(lua|sql|ts)$/;
 
 /** Equal for two imports of the same files by the same code, so that one can resume the other. */
@@ -18,8 +19,12 @@ export async function computeFingerprint(
     const { size, mtimeMs } = await stat(path);
     hash.update(JSON.stringify([path, size, mtimeMs]));
   }
-  for (const path of (await readdir(SOURCE_DIRECTORY, { recursive: true })).sort()) {
-    if (SOURCE_FILE_PATTERN.test(path)) hash.update(readFileSync(join(SOURCE_DIRECTORY, path)));
+  for (const directory of SOURCE_DIRECTORIES) {
+    for (const path of (await readdir(directory, { recursive: true })).sort()) {
+      if (SOURCE_FILE_PATTERN.test(path)) hash.update(readFileSync(join(directory, path)));
+    }
   }
+  // It pins the version of Valhalla, which builds the routing graphs.
+  hash.update(readFileSync(join(ROOT_DIRECTORY, 'server/package.json')));
   return hash.digest('hex');
 }
