@@ -148,6 +148,18 @@ describe('rate limits', () => {
   });
 
   it.each([
+    ['192.0.2.1:4000', '192.0.2.1:4001', 429],
+    ['192.0.2.1:4000', '192.0.2.2:4000', 200],
+    ['[2001:db8::1]:4000', '[2001:db8::2]:4001', 429],
+    ['[2001:db8::1]:4000', '[2001:db8:1::1]:4000', 200],
+  ])('after %s, answers %s with %i', async (firstAddress, secondAddress, expectedStatus) => {
+    const client = createTileClient(undefined, { rateLimits });
+    await client.get('/tours').set('X-Forwarded-For', firstAddress);
+    const { status } = await client.get('/tours').set('X-Forwarded-For', secondAddress);
+    expect(status).toBe(expectedStatus);
+  });
+
+  it.each([
     [0, 429],
     [1, 200],
     [undefined, 200],

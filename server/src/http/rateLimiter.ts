@@ -1,6 +1,7 @@
 import type { RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import { HttpError } from './httpError';
+import { getClientId } from './requester';
 
 const WINDOW_MS = 60_000;
 
@@ -21,6 +22,7 @@ export function createRateLimiter(limitPerMinute: number): RequestHandler {
   return rateLimit({
     windowMs: WINDOW_MS,
     limit: limitPerMinute,
+    keyGenerator: getClientId,
     standardHeaders: 'draft-7',
     legacyHeaders: false,
     // The library's configuration checks print client addresses.

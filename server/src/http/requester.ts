@@ -12,10 +12,15 @@ export interface Requester {
   signal: AbortSignal;
 }
 
-export function createRequester({ ip = '' }: Request, response: Response): Requester {
+/** Identifies a client by its address, or by its IPv6 network. Some proxies append the port. */
+export function getClientId({ ip = '' }: Request): string {
+  return ipKeyGenerator(ip.replace(/^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/, '$1$2'));
+}
+
+export function createRequester(request: Request, response: Response): Requester {
   const controller = new AbortController();
   response.once('close', () => {
     if (!response.writableEnded) controller.abort(CONNECTION_CLOSED);
   });
-  return { clientId: ipKeyGenerator(ip), signal: controller.signal };
+  return { clientId: getClientId(request), signal: controller.signal };
 }
