@@ -35,6 +35,19 @@ it('stays within its limit across processes', async () => {
   expect(paths.filter((path) => /\d$/.test(path))).toHaveLength(MAX_TILE_COUNT - 1);
 });
 
+it('reports no failure when processes rotate at the same time', async () => {
+  const maxBytes = 100 * TILE.length;
+  const { importDirectory, writeTiles } = await createDisk(maxBytes);
+  await writeTiles('base', 99);
+  const options = { importDirectory, maxBytes, onFailed: vi.fn() };
+  await Promise.all(
+    Array.from({ length: 8 }, (_, index) =>
+      createDiskCache(options).writeTile(`slope/${index}`, TILE),
+    ),
+  );
+  expect(options.onFailed).not.toHaveBeenCalled();
+});
+
 it('starts a new generation when the current one is larger than the free space', async () => {
   const { importDirectory, writeTiles } = await createDisk(Infinity);
   await writeTiles('base', 1);

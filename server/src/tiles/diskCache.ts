@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { appendFile, rename, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { getErrorCode } from '../errors/getErrorCode';
 import { readTileFile, writeTileFile } from './tileFiles';
 
 /** Subdirectories of an import. Each holds tiles as `<name>/<z>/<x>/<y>`. */
@@ -52,6 +53,8 @@ export function createDiskCache({
   let reportedAtMs = -Infinity;
 
   function reportFailure(error: unknown): void {
+    // A rotation has moved the directory, or the operator has deleted it.
+    if (getErrorCode(error) === 'ENOENT') return;
     if (performance.now() - reportedAtMs < MIN_REPORT_INTERVAL_MS) return;
     reportedAtMs = performance.now();
     onFailed(error);
@@ -63,9 +66,13 @@ export function createDiskCache({
   }
 
   async function rotateGenerations(): Promise<void> {
-    await removeDirectory(getPath('previous'));
-    // Another process can have rotated meanwhile.
-    if (await isFull()) await rename(getPath('current'), getPath('previous'));
+    // Another process can rotate meanwhile, which fails either operation.
+    try {
+      await removeDirectory(getPath('previous'));
+      if (await isFull()) await rename(getPath('current'), getPath('previous'));
+    } catch (error) {
+      if (await isFull()) throw error;
+    }
   }
 
   async function storeTile(key: string, tile: Uint8Array): Promise<void> {
