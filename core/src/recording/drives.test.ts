@@ -1,7 +1,7 @@
 import { createTrack } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { getTrackStatistics } from '../statistics/trackStatistics';
-import { findDrives, replaceWithBreaks } from './drives';
+import { findDrives, findFinalDriveStart, removeApproachDrives, replaceWithBreaks } from './drives';
 
 type Leg = [distanceM: number, durationSec: number, riseM?: number];
 
@@ -83,4 +83,45 @@ it.each<[string, string, Leg]>([
   ['skiTouring', 'a descent', [3000, 150, -900]],
 ])('keeps the points of %s: %s', (activity, _, leg) => {
   expect(measureWithoutDrives([WALK, leg, WALK], activity).distanceM).toBeCloseTo(4200, -1);
+});
+
+const TRANSFER: Leg = [300, 400];
+
+describe('removeApproachDrives', () => {
+  it.each([
+    ['a drive from home', [TRANSFER, DRIVE, TRANSFER], 20],
+    ['two drives with an errand between them', [DRIVE, TRANSFER, DRIVE, TRANSFER], 30],
+  ])('begins at the end of %s', (_, legs, startIndex) => {
+    const track = createTimedTrack(legs);
+    expect(removeApproachDrives(track, 'hiking')).toEqual(track.slice(startIndex));
+  });
+
+  it('keeps a walk before the drive', () => {
+    const track = removeApproachDrives(createTimedTrack([WALK, DRIVE, TRANSFER]), 'hiking');
+    expect(getTrackStatistics(track).distanceM).toBeCloseTo(900, -1);
+  });
+
+  it('returns the track itself for a ride to the route', () => {
+    const track = createTimedTrack([[5000, 500]]);
+    expect(removeApproachDrives(track, 'roadCycling')).toBe(track);
+  });
+});
+
+describe('findFinalDriveStart', () => {
+  it.each([
+    ['a drive home', [WALK, DRIVE, TRANSFER]],
+    ['two drives with an errand between them', [WALK, DRIVE, TRANSFER, DRIVE]],
+  ])('returns the first point of %s', (_, legs) => {
+    const track = createTimedTrack(legs);
+    expect(findFinalDriveStart(track, 'hiking')).toBe(track[10]);
+  });
+
+  it.each([
+    ['a walk', [WALK]],
+    ['a walk after the drive', [WALK, DRIVE, WALK]],
+    ['a drive with no walk before it', [TRANSFER, DRIVE]],
+    ['an empty track', null],
+  ])('returns undefined for %s', (_, legs) => {
+    expect(findFinalDriveStart(legs ? createTimedTrack(legs) : [], 'hiking')).toBeUndefined();
+  });
 });

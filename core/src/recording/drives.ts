@@ -9,11 +9,14 @@ import { MAX_SLOWDOWN_SEC } from '../location/drive';
 import { isDriving } from '../location/isDriving';
 import type { Activity } from '../model/activity';
 import type { Track, TrackPoint } from '../model/track';
+import { getTrackStatistics } from '../statistics/trackStatistics';
 
 /** A shorter run of fast steps can be a position that catches up with the fixes. */
 const MIN_FAST_RUN_M = 100;
 /** Between two drives, a user who stays this near to where they parked has not been walking. */
 const MAX_STAY_RADIUS_M = 100;
+/** A shorter way before or after a drive leads to or from the vehicle, and is no outing. */
+const MAX_TRANSFER_M = 500;
 
 /** The steps from the point at `startIndex` to that at `endIndex`. */
 interface PointRange {
@@ -113,4 +116,29 @@ export function replaceWithBreaks(track: Track, ranges: readonly PointRange[]): 
         .concat({ ...points[endIndex], isAfterBreak: true }, points.slice(endIndex + 1)),
     track.slice(),
   );
+}
+
+function isTransfer(track: Track, startIndex: number, endIndex: number): boolean {
+  return getTrackStatistics(track.slice(startIndex, endIndex + 1)).distanceM < MAX_TRANSFER_M;
+}
+
+/** Returns the way to a route without its drives. After a drive from home, it begins at the car park. */
+export function removeApproachDrives(track: Track, activity: Activity): Track {
+  const drives = findDrives(track, 0, activity);
+  if (drives.length === 0) return track;
+  let startIndex = 0;
+  while (drives.length > 0 && isTransfer(track, startIndex, drives[0].startIndex))
+    startIndex = drives.splice(0, 1)[0].endIndex;
+  return replaceWithBreaks(track, drives).slice(startIndex);
+}
+
+/** Returns the point at which the drives that end `track` begin, if an outing lies before them. */
+export function findFinalDriveStart(track: Track, activity: Activity): TrackPoint | undefined {
+  let endIndex = track.length - 1;
+  for (const drive of findDrives(track, 0, activity).reverse()) {
+    if (!isTransfer(track, drive.endIndex, endIndex)) break;
+    endIndex = drive.startIndex;
+  }
+  const hasFinalDrive = endIndex < track.length - 1;
+  return hasFinalDrive && !isTransfer(track, 0, endIndex) ? track[endIndex] : undefined;
 }

@@ -39,6 +39,7 @@ export const recording: typeof english = {
     title: 'Aufzeichnung speichern',
     defaultName: '{{activity}}, {{date}}',
     endAtDestination: 'Am Ziel beenden',
+    endAtDrive: 'Vor der Heimfahrt beenden',
     beyondLeftOut: 'Die {{distance}} danach entfallen',
     beyondIncluded: 'Die {{distance}} danach zählen mit',
     noPositionTitle: 'Noch keine GPS-Position',

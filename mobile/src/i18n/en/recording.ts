@@ -35,6 +35,7 @@ export const recording = {
     title: 'Save recording',
     defaultName: '{{activity}}, {{date}}',
     endAtDestination: 'End at the destination',
+    endAtDrive: 'End where the drive began',
     beyondLeftOut: 'Leaves out the {{distance}} after it',
     beyondIncluded: 'The {{distance}} after it are saved too',
     noPositionTitle: 'No GPS position yet',

@@ -38,6 +38,7 @@ export const recording: typeof english = {
     title: 'Salva la registrazione',
     defaultName: '{{activity}}, {{date}}',
     endAtDestination: 'Termina all’arrivo',
+    endAtDrive: 'Termina prima del rientro',
     beyondLeftOut: 'Esclude il tratto successivo di {{distance}}',
     beyondIncluded: 'Include il tratto successivo di {{distance}}',
     noPositionTitle: 'Ancora nessuna posizione GPS',

@@ -1,5 +1,5 @@
 import { createElevationProfile } from '@forcella/core/statistics/elevationProfile';
-import { mdiFlagCheckered } from '@mdi/js';
+import { mdiCar, mdiFlagCheckered } from '@mdi/js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -38,8 +38,10 @@ export function RecordingSummary({ session }: { session: RecordingSession }) {
       {destination && destination.distanceBeyondM >= MIN_DISTANCE_BEYOND_M && (
         <ListSection>
           <SwitchRow
-            icon={mdiFlagCheckered}
-            title={t('recording.save.endAtDestination')}
+            icon={destination.isDriveStart ? mdiCar : mdiFlagCheckered}
+            title={t(
+              `recording.save.${destination.isDriveStart ? 'endAtDrive' : 'endAtDestination'}`,
+            )}
             subtitle={t(
               `recording.save.${destination.isEnd ? 'beyondLeftOut' : 'beyondIncluded'}`,
               {

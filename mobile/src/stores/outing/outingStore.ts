@@ -107,6 +107,7 @@ export function createOutingStore({
     guidance.applyFix(filteredFix);
     const after = guidance.getState();
     if (before.status !== 'active' || after.status !== 'active') return;
+    if (after.session.progress.trip && !before.session.progress.trip) recorder.markRouteJoined();
     if (after.session.pendingReturn && !before.session.pendingReturn)
       void errorLog.runBestEffort('guidance.reverse', reverseRoute);
     const event = getArrivalEvent(getState().status, {
@@ -195,7 +196,13 @@ export function createOutingStore({
     reverseRoute,
     discardOuting: discardRecording,
     pauseRecording: () => dispatchEvent('recordingPaused'),
-    stopOuting: () => dispatchEvent('stopped'),
+    stopOuting() {
+      const state = guidance.getState();
+      // On the route, any speed is the user's own: they can ride one that was made for hiking.
+      const isOnRoute = state.status === 'active' && getSnappedPosition(state.session.progress);
+      dispatchEvent('stopped');
+      if (getState().status === 'stopped' && !isOnRoute) recorder.markFinalDrive();
+    },
     async loadState() {
       await Promise.all([
         errorLog.runBestEffort('recording.load', recorder.loadState),

@@ -1,7 +1,12 @@
 import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Track } from '@forcella/core/model/track';
 import { cutTrackAfter } from '@forcella/core/recording/cutTrack';
-import { findDrives, replaceWithBreaks } from '@forcella/core/recording/drives';
+import {
+  findDrives,
+  findFinalDriveStart,
+  removeApproachDrives,
+  replaceWithBreaks,
+} from '@forcella/core/recording/drives';
 import { createLiveTrack } from '@forcella/core/recording/liveTrack';
 import type { GroundReader } from '@forcella/core/recording/terrainLimit';
 import { getTrackStatistics } from '@forcella/core/statistics/trackStatistics';
@@ -12,7 +17,7 @@ import { createRecordingWriter } from './recordingWriter';
 
 export type OpenRecording = ReturnType<typeof openRecording>;
 
-function measureWayToDestination({ header: { destination }, points }: StoredRecording) {
+function measureWayToDestination({ destination }: RecordingHeader, points: Track) {
   if (!destination) return null;
   const track = cutTrackAfter(points, destination.timestampMs);
   return { track, statistics: getTrackStatistics(track) };
@@ -27,7 +32,7 @@ export function openRecording(
   const { clock } = dependencies.services;
   let track = createLiveTrack(stored.points, readGround);
   let { header } = stored;
-  let wayToDestination = measureWayToDestination(stored);
+  let wayToDestination = measureWayToDestination(header, stored.points);
   /** When the last usable fix arrived, or else the recording was set running. `null` while it is not. */
   let fixAgeStartMs: number | null = null;
   /** The largest figures since the recording was set running. A revision of points can lower them. */
@@ -64,6 +69,7 @@ export function openRecording(
       moments: moments.getState(),
       destination: wayToDestination && {
         isEnd: cutWay !== null,
+        isDriveStart: destination?.isDriveStart,
         distanceBeyondM: statistics.distanceM - wayToDestination.statistics.distanceM,
       },
       isIncomplete: stored.isIncomplete,
@@ -72,6 +78,16 @@ export function openRecording(
 
   function updateHeader(changes: Partial<RecordingHeader>): void {
     header = { ...header, ...changes };
+  }
+
+  /** `selectPoints` returns its argument when all points stay, and the segment then goes on. */
+  function removePoints(selectPoints: (points: Track) => Track): void {
+    // A block replaces points by their count, which unreadable blocks make uncertain.
+    if (stored.isIncomplete || selectPoints(track.points) === track.points) return;
+    track.endSegment(getFixAgeSec());
+    track = createLiveTrack(selectPoints(track.points).slice(), readGround);
+    maxDistanceM = maxAscentM = 0;
+    if (fixAgeStartMs !== null) fixAgeStartMs = clock.getTimestampMs();
   }
 
   return {
@@ -106,15 +122,25 @@ export function openRecording(
       };
       updateHeader({ destination: { timestampMs, isEnd: true } });
     },
+    markFinalDrive() {
+      if (header.origin !== 'guidance' || header.destination) return;
+      const timestampMs = findFinalDriveStart(track.points, header.activity)?.timestampMs;
+      if (timestampMs === undefined) return;
+      updateHeader({ destination: { timestampMs, isEnd: true, isDriveStart: true } });
+      wayToDestination = measureWayToDestination(header, track.points);
+    },
+    markRouteJoined() {
+      if (header.origin === 'guidance' && !header.hasJoinedRoute && !header.destination)
+        removePoints((points) => removeApproachDrives(points, header.activity));
+      updateHeader({ hasJoinedRoute: true });
+    },
     removeDrives() {
-      // A block replaces points by their count, which unreadable blocks make uncertain.
-      if (!wayToDestination || stored.isIncomplete) return;
-      const drives = findDrives(track.points, wayToDestination.track.length - 1, header.activity);
-      if (drives.length === 0) return;
-      track.endSegment(getFixAgeSec());
-      track = createLiveTrack(replaceWithBreaks(track.points, drives), readGround);
-      maxDistanceM = maxAscentM = 0;
-      fixAgeStartMs = clock.getTimestampMs();
+      if (!wayToDestination) return;
+      const destinationIndex = wayToDestination.track.length - 1;
+      removePoints((points) => {
+        const drives = findDrives(points, destinationIndex, header.activity);
+        return drives.length > 0 ? replaceWithBreaks(points, drives) : points;
+      });
     },
   };
 }

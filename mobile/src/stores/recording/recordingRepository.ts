@@ -17,8 +17,12 @@ const headerSchema = z.object({
   name: z.string().optional(),
   /** 0 in the replacement of an unreadable header. The first point then gives the start. */
   startedAtMs: z.number(),
-  /** `timestampMs` is that of the point at which guidance arrived. */
-  destination: z.object({ timestampMs: z.number(), isEnd: z.boolean() }).optional(),
+  /** Set when guidance first reaches a route. */
+  hasJoinedRoute: z.boolean().optional(),
+  /** `timestampMs` is that of the point at which guidance arrived, or else the drive home began. */
+  destination: z
+    .object({ timestampMs: z.number(), isEnd: z.boolean(), isDriveStart: z.boolean().optional() })
+    .optional(),
   /** Set when it was saved while some records were unreadable: the moments that the route got. */
   savedMomentIds: z.array(z.string()).optional(),
 });

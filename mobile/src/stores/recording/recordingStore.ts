@@ -72,6 +72,11 @@ export function createRecordingStore({
     void flushRecording();
   }
 
+  function changeRecording(applyChange: (open: OpenRecording) => void): void {
+    applyChange(requireRecording());
+    commitChange();
+  }
+
   function flushIfDue(): void {
     if (Math.abs(clock.getTimestampMs() - flushedAtMs) < FLUSH_INTERVAL_MS) return;
     flushedAtMs = clock.getTimestampMs();
@@ -136,24 +141,17 @@ export function createRecordingStore({
       hasPointSinceTick = false;
       flushIfDue();
     },
-    markDestination() {
-      requireRecording().markDestination();
-      commitChange();
-    },
-    removeDrives() {
-      requireRecording().removeDrives();
-      commitChange();
-    },
+    markDestination: () => changeRecording((open) => open.markDestination()),
+    markFinalDrive: () => changeRecording((open) => open.markFinalDrive()),
+    markRouteJoined: () => changeRecording((open) => open.markRouteJoined()),
+    removeDrives: () => changeRecording((open) => open.removeDrives()),
     setEndsAtDestination(isEnd) {
       const { destination } = requireRecording().getHeader();
       if (!destination || destination.isEnd === isEnd) return;
       requireRecording().updateHeader({ destination: { ...destination, isEnd } });
       commitChange();
     },
-    updateDetails(details) {
-      requireRecording().updateHeader(details);
-      commitChange();
-    },
+    updateDetails: (details) => changeRecording((open) => open.updateHeader(details)),
     async saveRecording({ name, activity }) {
       await reloadRecording();
       const saved = requireRecording();

@@ -29,8 +29,8 @@ export interface RecordingSession extends RecordingDetails {
   /** The points after these can still move. */
   finalPointCount: number;
   moments: readonly RecordedMoment[];
-  /** Set once guidance has arrived. With `isEnd`, the way beyond the destination is left out. */
-  destination: { isEnd: boolean; distanceBeyondM: number } | null;
+  /** Where guidance arrived, or else the drive home began. With `isEnd`, the way beyond is left out. */
+  destination: { isEnd: boolean; isDriveStart?: boolean; distanceBeyondM: number } | null;
   /** Whether some of its stored records could not be read. They stay in storage. */
   isIncomplete: boolean;
 }
@@ -72,6 +72,10 @@ export interface Recorder extends RecordingStore {
   markDestination: () => void;
   /** Replaces each drive since the destination with a break. */
   removeDrives: () => void;
+  /** Removes the drives to the first route of a recording that guidance began. */
+  markRouteJoined: () => void;
+  /** Makes the start of the drive home the end of a guided recording that has no destination. */
+  markFinalDrive: () => void;
   saveRecording: (details: { name: string; activity: Activity }) => Promise<RouteSummary>;
   discardRecording: () => Promise<void>;
 }

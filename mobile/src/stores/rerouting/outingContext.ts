@@ -52,9 +52,12 @@ export function createOutingContext({
     );
   }
 
-  recording.subscribe(() => {
-    const { outingId } = store.getState();
+  recording.subscribe(({ session }) => {
+    const { outingId, startPointIndex } = store.getState();
     if (outingId !== null && outingId !== getOutingId()) updateContext(EMPTY_CONTEXT);
+    // The recorder has removed the drives to the route, on joining it.
+    else if (session && startPointIndex && startPointIndex >= session.pointCount)
+      updateContext({ startPointIndex: Math.max(0, session.pointCount - 1) });
   });
 
   guidance.subscribe((state) => {
