@@ -10,11 +10,13 @@ import {
 /** A shorter excursion that returns, in error radii, is an outlier and does not end a dwell. */
 const DEPARTURE_RADII = 4;
 /** A rest lasts at least as long as one error radius takes at this speed. */
-const MIN_PROGRESS_MPS = 0.08;
+const MIN_PROGRESS_MPS = 0.06;
 /** Limit of the distance between the means of its two halves. Slow switchbacks exceed it. */
 const MAX_TREND_RADII = 0.7;
 /** Limit of the root mean square distance from its center, which is 0.94 for drift alone. */
 const MAX_SPREAD_RADII = 1.25;
+/** A larger error radius than this multiple of that distance is overstated, and would hide a trend. */
+const MAX_RADIUS_PER_SPREAD = 1.15;
 
 interface Rest {
   startIndex: number;
@@ -24,9 +26,25 @@ interface Rest {
 }
 
 function getMeanPosition(samples: readonly PathSample[]): Offset {
-  const mean = { eastM: 0, northM: 0 };
-  samples.forEach((sample, index) => approachTarget(mean, sample, 1 / (index + 1)));
-  return mean;
+  let eastM = 0;
+  let northM = 0;
+  for (const sample of samples) {
+    eastM += sample.eastM;
+    northM += sample.northM;
+  }
+  return { eastM: eastM / samples.length, northM: northM / samples.length };
+}
+
+function getMeanRadiusM(samples: readonly PathSample[]): number {
+  let sumM = 0;
+  for (const sample of samples) sumM += sample.errorRadiusM;
+  return sumM / samples.length;
+}
+
+/** Returns the root mean square distance from `center`. */
+function getSpreadM(samples: readonly PathSample[], center: Offset): number {
+  const squares = samples.map((sample) => getSeparationM(center, sample) ** 2);
+  return Math.sqrt(sumValues(squares) / samples.length);
 }
 
 /** Returns the samples from `startIndex` to the last that is within drift of their mean. */
@@ -47,10 +65,10 @@ function isLongEnough(samples: readonly PathSample[], radiusM: number): boolean 
   return samples[samples.length - 1].timeSec - samples[0].timeSec >= radiusM / MIN_PROGRESS_MPS;
 }
 
-function hasTrend(dwell: readonly PathSample[], radiusM: number): boolean {
+function getTrendM(dwell: readonly PathSample[]): number {
   const firstMean = getMeanPosition(dwell.slice(0, dwell.length >> 1));
   const secondMean = getMeanPosition(dwell.slice(dwell.length >> 1));
-  return getSeparationM(firstMean, secondMean) > MAX_TREND_RADII * radiusM;
+  return getSeparationM(firstMean, secondMean);
 }
 
 /** Returns the rest that holds `dwell`, which starts at `dwellIndex`. It starts at `minIndex` or later. */
@@ -60,10 +78,13 @@ function findRestAround(
   dwellIndex: number,
   minIndex: number,
 ): Rest | null {
-  const radiusM = dwell.reduce((sumM, { errorRadiusM }) => sumM + errorRadiusM, 0) / dwell.length;
-  if (!isLongEnough(dwell, radiusM) || hasTrend(dwell, radiusM)) return null;
-
+  const radiusM = getMeanRadiusM(dwell);
+  if (!isLongEnough(dwell, radiusM)) return null;
+  const minRadiusM = getTrendM(dwell) / MAX_TREND_RADII;
+  if (radiusM < minRadiusM) return null;
   const center = getMeanPosition(dwell);
+  if (MAX_RADIUS_PER_SPREAD * getSpreadM(dwell, center) < minRadiusM) return null;
+
   const getRadii = (sample: Offset) => getSeparationM(center, sample) / radiusM;
   let startIndex = dwellIndex;
   let endIndex = dwellIndex + dwell.length - 1;
@@ -75,10 +96,8 @@ function findRestAround(
     endIndex--;
 
   const rest = samples.slice(startIndex, endIndex + 1);
-  const spreadRadii = Math.sqrt(
-    sumValues(rest.map((sample) => getRadii(sample) ** 2)) / rest.length,
-  );
-  const isRest = isLongEnough(rest, radiusM) && spreadRadii <= MAX_SPREAD_RADII;
+  const isRest =
+    isLongEnough(rest, radiusM) && getSpreadM(rest, center) <= MAX_SPREAD_RADII * radiusM;
   return isRest ? { startIndex, endIndex, center } : null;
 }
 

@@ -1,6 +1,12 @@
 import { findRests } from './findRests';
 import { moveSample, type PathSample } from './pathSample';
 import { removeDrift } from './removeDrift';
+import { removeReversals } from './removeReversals';
+
+function fitMovement(path: readonly PathSample[]): void {
+  removeDrift(path);
+  removeReversals(path);
+}
 
 /** Returns the user's position at each sample, judged from the positions alone. */
 export function fitPath(samples: readonly PathSample[]): PathSample[] {
@@ -9,9 +15,9 @@ export function fitPath(samples: readonly PathSample[]): PathSample[] {
   for (const { startIndex, endIndex, center } of findRests(samples)) {
     for (let index = startIndex; index <= endIndex; index++)
       path[index] = moveSample(path[index], center);
-    removeDrift(path.slice(departureIndex, startIndex + 1));
+    fitMovement(path.slice(departureIndex, startIndex + 1));
     departureIndex = endIndex;
   }
-  removeDrift(path.slice(departureIndex));
+  fitMovement(path.slice(departureIndex));
   return path;
 }

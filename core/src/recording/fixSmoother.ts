@@ -12,11 +12,10 @@ const MIN_ERROR_RADIUS_M = 5;
 /** The error radius is the reported accuracy's mean over this time, and at least this fraction of it. */
 const ERROR_SMOOTHING_SEC = 30;
 const MIN_ACCURACY_FRACTION = 0.8;
-/** The location filter infers no lower speed. */
-const MIN_SPEED_MPS = 0.3;
 /** Smoothing spans this fraction of the resolution or of the error radius, whichever is less. */
 const SMOOTHING_FRACTION = 0.17;
-const MAX_SMOOTHING_SEC = 4;
+/** Limit of the smoothing time plus the fix interval, since one sparse fix can be all of a hairpin. */
+const MAX_SPAN_SEC = 5;
 
 export interface SmoothedFix extends PathSample {
   jitterM: number;
@@ -35,7 +34,7 @@ export function createFixSmoother({ fix: origin, timeSec: startSec }: FilteredFi
     jitterM: 0,
     resolutionM: 0,
   };
-  const updateJitter = createJitterEstimator(smoothedFix.errorRadiusM, startSec);
+  const { estimate, addPosition } = createJitterEstimator(smoothedFix.errorRadiusM, startSec);
 
   function getCoordinate({ eastM, northM }: Offset): Coordinate {
     return {
@@ -45,23 +44,26 @@ export function createFixSmoother({ fix: origin, timeSec: startSec }: FilteredFi
   }
 
   function smoothFix({ fix, motion, timeSec }: FilteredFix, stepSec: number): void {
-    const fixRadiusM = Math.max(MIN_ERROR_RADIUS_M, fix.accuracyM);
-    const speedMps = Math.max(MIN_SPEED_MPS, motion.speedMps);
+    const fixRadiusM = clampToRange(fix.accuracyM, MIN_ERROR_RADIUS_M, Infinity);
     const offset = {
       eastM: (fix.lon - origin.lon) * metersPerLonDegree,
       northM: (fix.lat - origin.lat) * METERS_PER_DEGREE,
     };
-    const jitterM = updateJitter(offset, timeSec);
+    addPosition(offset, timeSec);
+    const { jitterM, minSpeedMps } = estimate;
+    // On legs shorter than its baseline, the location filter infers only the net progress.
+    const speedMps = clampToRange(motion.speedMps, minSpeedMps, Infinity);
     const resolutionM = (jitterM * jitterM) / speedMps;
     const smoothingM = SMOOTHING_FRACTION * clampToRange(resolutionM, 0, fixRadiusM);
-    const smoothingSec = clampToRange(smoothingM / speedMps, 0, MAX_SMOOTHING_SEC);
+    const smoothingSec = clampToRange(MAX_SPAN_SEC - stepSec, 0, smoothingM / speedMps);
     approachTarget(smoothedFix, offset, getSmoothingWeight(stepSec, smoothingSec));
     smoothedFix.timeSec = timeSec;
     smoothedFix.jitterM = jitterM;
     smoothedFix.resolutionM = resolutionM;
-    smoothedFix.errorRadiusM = Math.max(
-      MIN_ACCURACY_FRACTION * fixRadiusM,
+    smoothedFix.errorRadiusM = clampToRange(
       smoothValue(smoothedFix.errorRadiusM, fixRadiusM, stepSec, ERROR_SMOOTHING_SEC),
+      MIN_ACCURACY_FRACTION * fixRadiusM,
+      Infinity,
     );
   }
 

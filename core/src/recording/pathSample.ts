@@ -1,5 +1,7 @@
 /** Drift keeps the fixes within this many error radii of the true position. */
 export const MAX_DRIFT_RADII = 2.5;
+/** Drift does not keep up this speed. */
+export const MAX_DRIFT_RADII_PER_SEC = 4 / 15;
 
 /** A position on a tangent plane, or the difference of two. */
 export interface Offset {

@@ -1,6 +1,7 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
 import { simulateWalk } from '@forcella/dev/simulation/simulateWalk';
 import { filterFixes } from '@forcella/test/builders/filteredFixes';
+import { createSwitchbacks, measureMeanError } from '@forcella/test/builders/recordedDistance';
 import {
   measureFixes,
   readUnknownGround,
@@ -11,7 +12,6 @@ import {
 import { createTrack } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { interpolateCoordinate } from '../geometry/sphere';
-import { sumValues } from '../math/sumValues';
 import { getTrackStatistics } from '../statistics/trackStatistics';
 import { createLiveTrack } from './liveTrack';
 
@@ -19,22 +19,6 @@ const SEEDS = [1, 2, 3];
 // prettier-ignore
 const STRAIGHT = createTrack([[0, 0], [0, 1200]]);
 const SWITCHBACKS = createSwitchbacks(60);
-
-/** About 1,200 m in legs of `legM`. */
-function createSwitchbacks(legM) {
-  return createTrack(
-    Array.from({ length: 1200 / legM + 1 }, (_, index) => [(index % 2) * legM, (index * legM) / 4]),
-  );
-}
-
-/** Returns the size of the mean relative error of the distance. */
-function measureMeanError(path, { profile, adaptFix, ...options }) {
-  const distancesM = SEEDS.map((seed) => {
-    const fixes = simulateWalk(path, { ...options, addError: createGpsError(seed, profile) });
-    return measureFixes(fixes.map(adaptFix)).distanceM;
-  });
-  return Math.abs(sumValues(distancesM) / SEEDS.length / getTrackStatistics(path).distanceM - 1);
-}
 
 it('follows a user with no sensor speed on after the points were finalized', () => {
   const liveTrack = createLiveTrack([], readUnknownGround);
@@ -61,6 +45,30 @@ it.each([0.3, 0.6, 1.1])(
     expect(measureMeanError(createSwitchbacks(30), options)).toBeLessThan(0.2);
   },
 );
+
+it.each([0.3, 1.1, 4])(
+  'keeps 20 m legs within 10 percent at %d m/s if accuracyM is three times too large',
+  (speedMps) => {
+    const adaptFix = (fix) => ({ ...fix, accuracyM: 3 * fix.accuracyM, speedMps: null });
+    const options = { speedMps, adaptFix, profile: GPS_PROFILES.open };
+    expect(measureMeanError(createSwitchbacks(20), options)).toBeLessThan(0.1);
+  },
+);
+
+it('keeps 30 m legs in forest within 10 percent at 4 m/s with no speed', () => {
+  const options = {
+    speedMps: 4,
+    adaptFix: SPEED_SENSORS['no speed'],
+    profile: GPS_PROFILES.forest,
+  };
+  expect(measureMeanError(createSwitchbacks(30), options)).toBeLessThan(0.1);
+});
+
+it.each([20, 30])('keeps the line through a fix every 5 s on %i m legs at 4 m/s', (legM) => {
+  const fixes = simulateWalk(createSwitchbacks(legM), { speedMps: 4, intervalSec: 5 });
+  const { distanceM } = measureFixes(fixes.map(SPEED_SENSORS['no speed']));
+  expect(distanceM / getTrackStatistics(fixes).distanceM).toBeCloseTo(1, 1);
+});
 
 describe.each([0.3, 1.1, 2.5])('the distance on switchbacks at %d m/s', (speedMps) => {
   const options = { speedMps, adaptFix: SPEED_SENSORS['a speed'] };
