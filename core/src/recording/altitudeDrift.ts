@@ -10,7 +10,7 @@ const MIN_STEP_SEC = 4.5;
 export const MAX_SPAN_M = 140;
 /** Standard deviations, from a barometer to GPS under trees. A recording starts with open-sky GPS. */
 export const MIN_DRIFT_M = 0.4;
-const INITIAL_DRIFT_M = 3;
+export const INITIAL_DRIFT_M = 3;
 const MAX_DRIFT_M = 8;
 /** A measurement is limited to this multiple of the estimate, so that a sharp peak adds little. */
 const MAX_MEASUREMENT_FACTOR = 4;
@@ -50,9 +50,9 @@ export function createDriftEstimator() {
   }
 
   return function updateDrift(altitudeM: number, { timeSec, motion }: FilteredFix): number {
+    const stepSec = last ? timeSec - last.timeSec : Infinity;
+    if (stepSec < MIN_STEP_SEC && stepSec * motion.speedMps < MAX_SPAN_M / 4) return driftM;
     const maxSpanSec = Math.min(DRIFT_TIME_SEC, MAX_SPAN_M / motion.speedMps);
-    const stepSec = timeSec - (last?.timeSec ?? -Infinity);
-    if (stepSec < MIN_STEP_SEC && stepSec < maxSpanSec / 4) return driftM;
     const altitude = { altitudeM, timeSec };
     if (secondLast && last && timeSec - secondLast.timeSec <= maxSpanSec) {
       const measuredM = measureDriftM(getSecondDifferenceM(secondLast, last, altitude), stepSec);

@@ -3,7 +3,7 @@ import { createDriftEstimator } from './altitudeDrift';
 import { createAltitudeRamp } from './altitudeRamp';
 import { createMovingMedian } from './movingMedian';
 import { createMultipathEstimator } from './multipath';
-import { advanceSlope, createSlope, type Slope } from './slope';
+import { adaptSlope, advanceSlope, createSlope, type Slope } from './slope';
 import { createTerrainLimit, type GroundReader } from './terrainLimit';
 
 /** A median over this time removes spikes, and the wrong altitudes of a receiver's first fixes. */
@@ -11,6 +11,9 @@ const MEDIAN_WINDOW_SEC = 6;
 /** A faster change, beyond this tolerance, is a correction by the receiver and no climb. */
 const MAX_VERTICAL_SPEED_MPS = 10;
 const SHIFT_TOLERANCE_M = 10;
+/** The smoothing is adapted after this time or distance, since its inputs change slowly on foot. */
+const ADAPTATION_INTERVAL_SEC = 2.5;
+const ADAPTATION_DISTANCE_M = 5;
 
 /** Turns the altitudes of fixes into the current `Slope`. */
 export function createElevationFilter(readGround: GroundReader) {
@@ -20,6 +23,7 @@ export function createElevationFilter(readGround: GroundReader) {
   const updateMultipath = createMultipathEstimator();
   const limitHeightM = createTerrainLimit(readGround);
   let startedAtSec: number | undefined;
+  let adaptedAtSec = 0;
   let slope: Slope | null = null;
 
   /** Returns `shifted`, and changes no elevation, when no movement explains the new altitude. */
@@ -32,11 +36,20 @@ export function createElevationFilter(readGround: GroundReader) {
       const stepSec = timeSec - slope.timeSec;
       const maxChangeM = SHIFT_TOLERANCE_M + MAX_VERTICAL_SPEED_MPS * stepSec;
       if (Math.abs(medianM - slope.altitudeM) > maxChangeM) return 'shifted';
-      const driftM = Math.max(updateDrift(medianM, filteredFix), ramp.getHiddenDriftM());
-      const multipathM = updateMultipath(medianM, filteredFix, stepSec);
-      advanceSlope(slope, { filteredFix, altitudeM: medianM, driftM, multipathM }, limitHeightM);
+      slope.timeSec = timeSec;
+      slope.altitudeM = medianM;
+      const driftM = updateDrift(medianM, filteredFix);
+      const { speedMps } = filteredFix.motion;
+      const ageSec = timeSec - adaptedAtSec;
+      if (ageSec >= ADAPTATION_INTERVAL_SEC || ageSec * speedMps >= ADAPTATION_DISTANCE_M) {
+        adaptedAtSec = timeSec;
+        slope.driftM = Math.max(driftM, ramp.getHiddenDriftM());
+        adaptSlope(slope, speedMps, ageSec, updateMultipath(medianM, filteredFix, ageSec));
+      }
+      advanceSlope(slope, filteredFix, stepSec, limitHeightM);
     } else if (timeSec - startedAtSec >= MEDIAN_WINDOW_SEC) {
       slope = createSlope(timeSec, medianM);
+      adaptedAtSec = timeSec;
     }
     return 'accepted';
   }

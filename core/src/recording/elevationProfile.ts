@@ -22,7 +22,7 @@ export const roundElevation = (elevationM: number) => Math.round(elevationM * 10
  */
 export function createElevationProfile() {
   /** Points are provisional from `MIN_REVERSAL_M` before the extreme on. */
-  const samples: { ele: number; heightM: number }[] = [];
+  let samples: { ele: number; heightM: number }[] = [];
   /** The number of leading `samples` that are final. They are removed in batches. */
   let finalCount = 0;
   /** The ascent rule over the points before `samples`. */
@@ -45,47 +45,52 @@ export function createElevationProfile() {
     }
   }
 
-  /** Returns the result of stretching the last `MIN_REVERSAL_M` of the slope by `extensionM`. */
-  function tryExtension(turningPointM: number, extensionM: number) {
+  /** Returns what the ascent rule drops at the turning point once it is extended by `extensionM`. */
+  function getRemainderM(turningPointM: number, weights: number[], extensionM: number): number {
     const direction = Math.sign(riseM);
     const sums = { ...finalSums };
-    const getRemainderM = () =>
-      direction * (turningPointM - (sums.countedElevationM ?? samples[0].ele));
-    let remainderM = getRemainderM();
-    const elevationsM = samples.map(({ ele }) => {
-      const fraction = Math.max(0, 1 - Math.abs(ele - turningPointM) / MIN_REVERSAL_M);
-      const elevationM = roundElevation(ele + direction * fraction * extensionM);
-      addElevation(sums, elevationM);
-      remainderM = Math.min(remainderM, getRemainderM());
-      return elevationM;
-    });
-    const cost = Math.hypot(deficitM + remainderM, extensionM);
-    return { elevationsM, remainderM, cost };
+    let furthestM = sums.countedElevationM ?? samples[0].ele;
+    for (let index = 0; index < weights.length; index++) {
+      addElevation(sums, roundElevation(samples[index].ele + weights[index] * extensionM));
+      const countedM = sums.countedElevationM ?? furthestM;
+      if ((countedM - furthestM) * direction > 0) furthestM = countedM;
+    }
+    return direction * (turningPointM - furthestM);
   }
 
   /**
    * The ascent rule drops a remainder of up to 3 m at each turning point. This is error diffusion:
-   * once the remainders add up, one turning point is extended to the rule's next step.
+   * once the remainders add up, one turning point is extended to the rule's next step. That
+   * stretches the last `MIN_REVERSAL_M` of the slope.
    */
   function extendTurningPoint(turningPointM: number, driftBiasM: number): void {
     deficitM = Math.max(-MIN_ELEVATION_CHANGE_M, deficitM - driftBiasM);
-    let best = tryExtension(turningPointM, 0);
+    const direction = Math.sign(riseM);
+    const weights = samples.map(
+      ({ ele }) => direction * Math.max(0, 1 - Math.abs(ele - turningPointM) / MIN_REVERSAL_M),
+    );
+    // The rule's moving average reaches two points past the turning point.
+    const leadingWeights = weights.slice(0, weights.lastIndexOf(direction) + 3);
+    let best = { extensionM: 0, remainderM: 0, cost: Infinity };
     for (
-      let extensionM = EXTENSION_STEP_M;
-      extensionM <= MIN_ELEVATION_CHANGE_M;
+      let extensionM = 0;
+      extensionM <= MIN_ELEVATION_CHANGE_M && extensionM < best.cost;
       extensionM += EXTENSION_STEP_M
     ) {
-      if (extensionM >= best.cost) break;
-      const trial = tryExtension(turningPointM, extensionM);
-      if (trial.cost < best.cost) best = trial;
+      const remainderM = getRemainderM(turningPointM, leadingWeights, extensionM);
+      const cost = Math.hypot(deficitM + remainderM, extensionM);
+      if (cost < best.cost) best = { extensionM, remainderM, cost };
     }
     deficitM += best.remainderM;
-    best.elevationsM.forEach((elevationM, index) => (samples[index].ele = elevationM));
+    if (best.extensionM === 0) return;
+    samples.forEach((sample, index) => {
+      sample.ele = roundElevation(sample.ele + weights[index] * best.extensionM);
+    });
   }
 
   function finalizeSamples(count = samples.length): void {
     for (let index = 0; index < count; index++) addElevation(finalSums, samples[index].ele);
-    samples.splice(0, count);
+    samples = samples.slice(count);
     finalCount = 0;
   }
 
@@ -94,7 +99,8 @@ export function createElevationProfile() {
     const { extremeHeightM, heightM, driftM } = slope;
     const ele = roundElevation(extremeHeightM);
     const previousM = lastElevationM ?? ele;
-    samples.push({ ele, heightM });
+    // `push` costs several times as much on Hermes.
+    samples[samples.length] = { ele, heightM };
     const isReversal = ele !== previousM && (ele - previousM) * riseM <= 0;
     if (isReversal || finalCount >= MAX_PROVISIONAL_COUNT) finalizeSamples(finalCount);
     if (isReversal) {
@@ -107,7 +113,9 @@ export function createElevationProfile() {
     lastElevationM = ele;
     const changes = isReversal ? samples.map((sample) => ({ ele: sample.ele })) : [];
     // The next turning point must not revise this one, which a low hill would keep provisional.
-    finalCount = Math.max(finalCount, samples.length - (isReversal ? 1 : MAX_PROVISIONAL_COUNT));
+    const maxProvisionalCount = isReversal ? 1 : MAX_PROVISIONAL_COUNT;
+    if (samples.length - finalCount > maxProvisionalCount)
+      finalCount = samples.length - maxProvisionalCount;
     while (Math.abs(ele - samples[finalCount].ele) >= MIN_REVERSAL_M) finalCount++;
     return { changes, provisionalCount: samples.length - finalCount };
   }

@@ -26,8 +26,7 @@ export function createMultipathEstimator() {
   let multipathM = 0;
 
   /** Phones scale `accuracyM` differently, so only its rise above the mean so far counts. */
-  function updateAccuracyRise(accuracyM: number | undefined, stepSec: number): number {
-    if (accuracyM === undefined) return 0;
+  function updateAccuracyRise(accuracyM: number, stepSec: number): number {
     meanAccuracyM = smoothValue(meanAccuracyM, accuracyM, stepSec, averagedSec);
     averagedSec += stepSec;
     return accuracyM - meanAccuracyM;
@@ -40,15 +39,15 @@ export function createMultipathEstimator() {
   ) {
     const maxChangeM =
       stepSec * Math.max(MAX_WALKING_RATE_MPS, motion.speedMps - WALKING_SPEED_MPS);
-    const changeM =
-      altitudeM - (lastAltitudeM ?? altitudeM) + smoothValue(excessM, 0, stepSec, CATCH_UP_SEC);
-    excessM = changeM - clampToRange(changeM, -maxChangeM, maxChangeM);
+    excessM *= CATCH_UP_SEC / (CATCH_UP_SEC + stepSec);
+    excessM += altitudeM - (lastAltitudeM ?? altitudeM);
+    excessM -= clampToRange(excessM, -maxChangeM, maxChangeM);
     lastAltitudeM = altitudeM;
-    multipathM = Math.max(
-      Math.abs(excessM),
-      MAX_ERROR_PER_ACCURACY * updateAccuracyRise(fix.altitudeAccuracyM, stepSec),
-      smoothValue(multipathM, 0, stepSec, DECAY_SEC),
-    );
+    multipathM *= DECAY_SEC / (DECAY_SEC + stepSec);
+    if (excessM !== 0) multipathM = Math.max(multipathM, Math.abs(excessM));
+    if (fix.altitudeAccuracyM === undefined) return multipathM;
+    const riseM = updateAccuracyRise(fix.altitudeAccuracyM, stepSec);
+    multipathM = Math.max(multipathM, MAX_ERROR_PER_ACCURACY * riseM);
     return multipathM;
   };
 }

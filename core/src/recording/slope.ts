@@ -1,6 +1,6 @@
 import type { FilteredFix } from '../location/locationFilter';
-import { DRIFT_TIME_SEC, MIN_DRIFT_M } from './altitudeDrift';
-import { getSmoothingWeight, smoothValue } from './lowPass';
+import { DRIFT_TIME_SEC, INITIAL_DRIFT_M, MIN_DRIFT_M } from './altitudeDrift';
+import { getSmoothingWeight } from './lowPass';
 
 /** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
 const SMOOTHING_LENGTH_PER_ERROR = 18;
@@ -36,23 +36,18 @@ export interface Slope {
   /** Standard deviation of the drift in `altitudeM`. */
   driftM: number;
   smoothedM: number;
+  /** Time constant of `smoothedM`. */
+  smoothingSec: number;
   /** Mean absolute rate of change of `smoothedM`. */
   rateMps: number;
-  /** The altitude, smoothed to suit `rateMps`. */
+  /** Time constant of `sensorHeightM`, which suits `rateMps`. */
+  heightSmoothingSec: number;
+  /** The smoothed altitude. */
   sensorHeightM: number;
   /** `sensorHeightM` within the limits of the terrain. */
   heightM: number;
   /** The highest `heightM` of the climb, or the lowest of the descent. */
   extremeHeightM: number;
-}
-
-interface SlopeInput {
-  filteredFix: FilteredFix;
-  altitudeM: number;
-  /** Standard deviation of the drift. Positive. */
-  driftM: number;
-  /** The recent error from reflected signals. */
-  multipathM: number;
 }
 
 /** `weight` is that of the fix's altitude in the slope's `sensorHeightM`. Returns its `heightM`. */
@@ -68,9 +63,11 @@ export function createSlope(timeSec: number, altitudeM: number): Slope {
     direction: 0,
     timeSec,
     altitudeM,
-    driftM: 0,
+    driftM: INITIAL_DRIFT_M,
     smoothedM: altitudeM,
+    smoothingSec: 0,
     rateMps: 0,
+    heightSmoothingSec: 0,
     sensorHeightM: altitudeM,
     heightM: altitudeM,
     extremeHeightM: altitudeM,
@@ -83,39 +80,56 @@ export function getDriftBiasM({ driftM, rateMps }: Slope): number {
   return MAX_BIAS_DEVIATIONS * (driftM - MIN_DRIFT_M) * topFraction ** 2;
 }
 
-function getReversalThresholdM({ driftM, filteredFix }: SlopeInput, smoothingSec: number): number {
-  const smoothedErrorM = driftM * Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
-  const thresholdM = Math.max(MIN_REVERSAL_M, SLOW_DRIFT_M + REVERSAL_DEVIATIONS * smoothedErrorM);
-  return filteredFix.motion.kind === 'resting' ? thresholdM * REST_REVERSAL_FACTOR : thresholdM;
-}
-
-/** Updates `slope` in place. */
-export function advanceSlope(slope: Slope, input: SlopeInput, limitHeightM: HeightLimit): void {
-  const { filteredFix, altitudeM, driftM, multipathM } = input;
-  const { timeSec, motion } = filteredFix;
-  const stepSec = timeSec - slope.timeSec;
-  const smoothingLengthM = SMOOTHING_LENGTH_PER_ERROR * driftM;
-  const smoothingSec = Math.min(MAX_SMOOTHING_SEC, smoothingLengthM / motion.speedMps);
-  const smoothedM = smoothValue(slope.smoothedM, altitudeM, stepSec, smoothingSec);
-  const rateMps = Math.abs(smoothedM - slope.smoothedM) / stepSec;
-  slope.timeSec = timeSec;
-  slope.driftM = driftM;
-  slope.altitudeM = altitudeM;
-  slope.smoothedM = smoothedM;
-  slope.rateMps = smoothValue(slope.rateMps, rateMps, stepSec, RATE_SMOOTHING_SEC);
+/**
+ * Updates the rate and the smoothing in place, `stepSec` after the last call. `multipathM` is the
+ * recent error from reflected signals.
+ */
+export function adaptSlope(
+  slope: Slope,
+  speedMps: number,
+  stepSec: number,
+  multipathM: number,
+): void {
+  const { driftM } = slope;
+  const smoothingSec = Math.min(
+    MAX_SMOOTHING_SEC,
+    (SMOOTHING_LENGTH_PER_ERROR * driftM) / speedMps,
+  );
+  const rateMps = (slope.altitudeM - slope.smoothedM) / (stepSec + smoothingSec);
+  slope.smoothingSec = smoothingSec;
+  slope.smoothedM += rateMps * stepSec;
+  slope.rateMps += ((Math.abs(rateMps) - slope.rateMps) * stepSec) / (stepSec + RATE_SMOOTHING_SEC);
 
   const topSec = driftM / slope.rateMps;
-  const heightSmoothingSec =
+  const excessM = multipathM - MULTIPATH_DEVIATIONS * driftM;
+  slope.heightSmoothingSec =
     Math.min(LEVEL_SMOOTHING_FACTOR * smoothingSec, (topSec * topSec) / NEUTRAL_TOP_SEC) +
-    MULTIPATH_SMOOTHING_SEC * driftM * Math.max(0, multipathM - MULTIPATH_DEVIATIONS * driftM);
-  const weight = getSmoothingWeight(stepSec, heightSmoothingSec);
-  slope.sensorHeightM += (altitudeM - slope.sensorHeightM) * weight;
-  slope.heightM = limitHeightM(slope, filteredFix, stepSec, weight);
+    (excessM > 0 ? MULTIPATH_SMOOTHING_SEC * driftM * excessM : 0);
+}
 
-  const changeM = slope.heightM - slope.extremeHeightM;
-  const isContinued = changeM * slope.direction > 0;
-  if (isContinued || Math.abs(changeM) > getReversalThresholdM(input, smoothingSec)) {
-    slope.direction = Math.sign(changeM);
-    slope.extremeHeightM = slope.heightM;
+function isReversal({ driftM, smoothingSec }: Slope, changeM: number, { motion }: FilteredFix) {
+  if (changeM <= MIN_REVERSAL_M) return false;
+  const smoothedErrorM = driftM * Math.sqrt(DRIFT_TIME_SEC / (DRIFT_TIME_SEC + smoothingSec));
+  const thresholdM = Math.max(MIN_REVERSAL_M, SLOW_DRIFT_M + REVERSAL_DEVIATIONS * smoothedErrorM);
+  return changeM > (motion.kind === 'resting' ? thresholdM * REST_REVERSAL_FACTOR : thresholdM);
+}
+
+/** Moves the heights towards `slope.altitudeM`, in place. */
+export function advanceSlope(
+  slope: Slope,
+  filteredFix: FilteredFix,
+  stepSec: number,
+  limitHeightM: HeightLimit,
+): void {
+  const weight = getSmoothingWeight(stepSec, slope.heightSmoothingSec);
+  slope.sensorHeightM += (slope.altitudeM - slope.sensorHeightM) * weight;
+  const heightM = limitHeightM(slope, filteredFix, stepSec, weight);
+  slope.heightM = heightM;
+
+  const changeM = heightM - slope.extremeHeightM;
+  const direction = changeM > 0 ? 1 : -1;
+  if (direction === slope.direction || isReversal(slope, changeM * direction, filteredFix)) {
+    slope.direction = direction;
+    slope.extremeHeightM = heightM;
   }
 }

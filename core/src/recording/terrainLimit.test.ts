@@ -1,3 +1,4 @@
+import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import {
   addAltitudeError,
   measureFixes,
@@ -98,6 +99,41 @@ it('counts a rise of 120 m above level ground in full, and the way down', () => 
     ascentM: expect.closeTo(120, -1),
     descentM: expect.closeTo(120, -1),
   });
+});
+
+it.each([0.5, 3])('has no step in a rise above level ground, with a drift of %d m', (errorM) => {
+  const fixes = addAltitudeError(walkProfile(createPeak(120), 2000), 1, { errorM });
+  const liveTrack = recordFixes(fixes, createLiveTrack([], createGroundReader(getLevelM)));
+  const elevationsM = liveTrack.points.flatMap(({ ele }) => ele ?? []);
+  const stepsM = elevationsM.slice(1).map((ele, index) => Math.abs(ele - elevationsM[index]));
+  expect(Math.max(...stepsM)).toBeLessThan(8);
+});
+
+it('follows the way back from a rise above level ground within 10 m', () => {
+  const peak = createPeak(120);
+  const fixes = addAltitudeError(walkProfile(peak, 2000), 1, { errorM: 3 });
+  const { points } = recordFixes(fixes, createLiveTrack([], createGroundReader(getLevelM)));
+  const errorsM = points
+    .filter((point) => getNorthM(point) > 1000)
+    .map((point) => Math.abs(point.ele - peak(getNorthM(point))));
+  expect(Math.max(...errorsM)).toBeLessThan(10);
+});
+
+it('counts 30 m hills that the terrain lacks with a barometer', () => {
+  const fixes = addAltitudeError(walkProfile(createHills(30, 800), 8000), 1, { errorM: 0.5 });
+  expect(measureAscentM(fixes, getLevelM)).toBeGreaterThan(270);
+});
+
+it.each(SEEDS)('adds under 6 m when an arrival finalizes the points 30 times (seed %i)', (seed) => {
+  const getRampM = (northM) => 1000 + Math.min(60, northM / 10);
+  const fixes = addAltitudeError(walkProfile(getRampM, 1500), seed);
+  const liveTrack = createLiveTrack([], createGroundReader(getRampM));
+  filterFixes(fixes).forEach((filteredFix, index) => {
+    if (filteredFix.quality === 'usable') liveTrack.addFix(filteredFix, 0);
+    if (index >= fixes.length - 90 && index % 3 === 0) liveTrack.finalizePoints();
+  });
+  const { ascentM } = liveTrack.getLiveStatistics(0).statistics;
+  expect(ascentM - measureAscentM(fixes, getRampM)).toBeLessThan(6);
 });
 
 it('adds nothing for a gorge below a bridge', () => {

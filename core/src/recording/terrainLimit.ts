@@ -1,10 +1,8 @@
 import { getTerrainToleranceM } from '../elevation/terrainTolerance';
-import type { FilteredFix } from '../location/locationFilter';
 import { clampToRange } from '../math/clampToRange';
 import type { Coordinate } from '../model/track';
 import type { Ground } from '../terrain/heightTile';
-import { smoothValue } from './lowPass';
-import type { HeightLimit, Slope } from './slope';
+import type { HeightLimit } from './slope';
 
 /** Returns `undefined` where the terrain is unknown. */
 export type GroundReader = (coordinate: Coordinate) => Ground | undefined;
@@ -19,48 +17,14 @@ const MAX_RELIEF_FACTOR = 1.25;
 const LEVEL_TOLERANCE_M = 2;
 /** Drift stays below this. A larger excess is real, as in a cable car or on a rock tower. */
 const MAX_OFFSET_M = 50;
+/** Drift also stays below this multiple of its estimate, which is 12 to 30 m for a barometer. */
+const MAX_OFFSET_DEVIATIONS = 30;
+/** A real excess is added to the height at this rate, so that the profile has no step. */
+const RELEASE_RATE_MPS = 0.5;
 /** Time constant in which the height returns to the sensor's, if that also nears the terrain's. */
 const FAST_DECAY_SEC = 120;
 /** Otherwise the return flattens or raises real hills, and only corrects the absolute height. */
 const SLOW_DECAY_SEC = 7200;
-
-/** The terrain along the current slope. */
-interface TerrainSlope {
-  direction: number;
-  /** The recorded height, and the terrain's, where the slope began. */
-  startHeightM: number;
-  startTerrainM: number;
-  /** Smoothed like the sensor's height, so that both lag alike. */
-  terrainM: number;
-  /** The highest `terrainM` of a climb, or the lowest of a descent. */
-  extremeTerrainM: number;
-  /** Whether the offset has exceeded `MAX_OFFSET_M`, which lifts the limits for this slope. */
-  isOffGround: boolean;
-}
-
-function createTerrainSlope(
-  direction: number,
-  startHeightM: number,
-  startTerrainM: number,
-  terrainM = startTerrainM,
-): TerrainSlope {
-  const extremeTerrainM = terrainM;
-  return { direction, startHeightM, startTerrainM, terrainM, extremeTerrainM, isOffGround: false };
-}
-
-/** Returns `heightM`, limited to the rise and the fall that the terrain explains. */
-function clampHeightM(
-  heightM: number,
-  extremeHeightM: number,
-  { direction, startHeightM, startTerrainM, terrainM, extremeTerrainM }: TerrainSlope,
-  toleranceM: number,
-): number {
-  const maxLengthM = MAX_RELIEF_FACTOR * (extremeTerrainM - startTerrainM) * direction + toleranceM;
-  const maxAdvanceM = Math.max(0, maxLengthM - (extremeHeightM - startHeightM) * direction);
-  const maxRetreatM = MAX_RELIEF_FACTOR * (extremeTerrainM - terrainM) * direction + toleranceM;
-  const advanceM = clampToRange((heightM - extremeHeightM) * direction, -maxRetreatM, maxAdvanceM);
-  return extremeHeightM + advanceM * direction;
-}
 
 /**
  * GPS altitudes drift by 10 to 20 m within minutes, which looks like a hill. The returned function
@@ -68,52 +32,88 @@ function clampHeightM(
  * the height by itself, so a bridge, a forest edge or a cliff beside the way adds no ascent.
  */
 export function createTerrainLimit(readGround: GroundReader): HeightLimit {
-  let ground: Ground | undefined;
   let sampledAtSec = -Infinity;
-  let terrain: TerrainSlope | undefined;
-  let lastExtremeHeightM = 0;
+  let groundM: number | undefined;
+  let toleranceM = 0;
+  /** `groundM`, smoothed like the sensor's height, so that both lag alike. */
+  let terrainM = 0;
   /** The sensor's height minus the limited one. */
   let offsetM = 0;
 
-  function updateGround({ fix, motion, timeSec }: FilteredFix): void {
-    const elapsedSec = timeSec - sampledAtSec;
-    if (elapsedSec < SAMPLING_INTERVAL_SEC && elapsedSec * motion.speedMps < SAMPLING_DISTANCE_M)
-      return;
-    sampledAtSec = timeSec;
-    ground = readGround(fix);
-    if (!ground) terrain = undefined;
+  /** 1 in a climb, and -1 in a descent. */
+  let direction = 1;
+  /** The limited height, and the terrain's, where the slope began. */
+  let startHeightM = 0;
+  let startTerrainM = 0;
+  /** Their maxima in a climb, or their minima in a descent. */
+  let extremeHeightM = 0;
+  let extremeTerrainM = 0;
+  /** Whether the offset has exceeded any drift, which lifts the limits for this slope. */
+  let isOffGround = false;
+
+  function startSlope(): void {
+    startHeightM = extremeHeightM;
+    startTerrainM = extremeTerrainM;
+    isOffGround = false;
   }
 
-  function followSlope(slope: Slope, groundHeightM: number, weight: number): TerrainSlope {
-    const direction = slope.direction || 1;
-    terrain ??= createTerrainSlope(direction, slope.extremeHeightM, groundHeightM);
-    if (direction !== terrain.direction) {
-      const { extremeTerrainM, terrainM } = terrain;
-      terrain = createTerrainSlope(direction, lastExtremeHeightM, extremeTerrainM, terrainM);
+  function updateGround(coordinate: Coordinate, heightM: number): void {
+    const ground = readGround(coordinate);
+    if (ground) toleranceM = LEVEL_TOLERANCE_M + getTerrainToleranceM(ground.gradient);
+    if (ground && groundM === undefined) {
+      extremeHeightM = heightM;
+      extremeTerrainM = terrainM = ground.heightM;
+      startSlope();
     }
-    lastExtremeHeightM = slope.extremeHeightM;
-    terrain.terrainM += (groundHeightM - terrain.terrainM) * weight;
-    if ((terrain.terrainM - terrain.extremeTerrainM) * direction > 0)
-      terrain.extremeTerrainM = terrain.terrainM;
-    return terrain;
+    groundM = ground?.heightM;
   }
 
-  function getDecaySec({ heightM }: Slope): number {
-    if (!terrain) return SLOW_DECAY_SEC;
-    const expectedHeightM = terrain.startHeightM + terrain.terrainM - terrain.startTerrainM;
-    return offsetM * (expectedHeightM - heightM) > 0 ? FAST_DECAY_SEC : SLOW_DECAY_SEC;
+  function decayOffset(heightM: number, stepSec: number): void {
+    const expectedHeightM = startHeightM + terrainM - startTerrainM;
+    const isNearingTerrain = groundM !== undefined && offsetM * (expectedHeightM - heightM) > 0;
+    const decaySec = isNearingTerrain ? FAST_DECAY_SEC : SLOW_DECAY_SEC;
+    offsetM *= decaySec / (decaySec + stepSec);
   }
 
-  return function limitHeightM(slope, filteredFix, stepSec, weight) {
-    updateGround(filteredFix);
-    const { sensorHeightM, extremeHeightM } = slope;
-    if (offsetM !== 0) offsetM = smoothValue(offsetM, 0, stepSec, getDecaySec(slope));
-    if (!ground) return sensorHeightM - offsetM;
-    const terrainSlope = followSlope(slope, ground.heightM, weight);
-    const toleranceM = LEVEL_TOLERANCE_M + getTerrainToleranceM(ground.gradient);
-    const heightM = clampHeightM(sensorHeightM - offsetM, extremeHeightM, terrainSlope, toleranceM);
-    terrainSlope.isOffGround ||= Math.abs(sensorHeightM - heightM) > MAX_OFFSET_M;
-    offsetM = terrainSlope.isOffGround ? 0 : sensorHeightM - heightM;
+  /** Adds to the offset what exceeds the rise and the fall that the terrain explains. */
+  function absorbExcess(sensorHeightM: number, driftM: number): void {
+    const reliefM = MAX_RELIEF_FACTOR * (extremeTerrainM - startTerrainM);
+    const remainingM = (startHeightM + reliefM - extremeHeightM) * direction + toleranceM;
+    const maxAdvanceM = remainingM > 0 ? remainingM : 0;
+    const maxRetreatM = MAX_RELIEF_FACTOR * (extremeTerrainM - terrainM) * direction + toleranceM;
+    const advanceM = (sensorHeightM - offsetM - extremeHeightM) * direction;
+    if (advanceM <= maxAdvanceM && advanceM >= -maxRetreatM) return;
+    const heightM = extremeHeightM + clampToRange(advanceM, -maxRetreatM, maxAdvanceM) * direction;
+    offsetM = sensorHeightM - heightM;
+    isOffGround = Math.abs(offsetM) > Math.min(MAX_OFFSET_M, MAX_OFFSET_DEVIATIONS * driftM);
+  }
+
+  /** Also counts the slope as terrain, so that the way back to the ground has no limit either. */
+  function releaseExcess(stepSec: number): void {
+    offsetM -= clampToRange(offsetM, -RELEASE_RATE_MPS * stepSec, RELEASE_RATE_MPS * stepSec);
+    const reachedM = startTerrainM + extremeHeightM - startHeightM;
+    if ((reachedM - extremeTerrainM) * direction > 0) extremeTerrainM = reachedM;
+  }
+
+  return function limitHeightM(slope, { fix, motion, timeSec }, stepSec, weight) {
+    const { sensorHeightM, heightM: lastHeightM } = slope;
+    const ageSec = timeSec - sampledAtSec;
+    if (ageSec >= SAMPLING_INTERVAL_SEC || ageSec * motion.speedMps >= SAMPLING_DISTANCE_M) {
+      sampledAtSec = timeSec;
+      updateGround(fix, lastHeightM);
+    }
+    if (offsetM !== 0) decayOffset(lastHeightM, stepSec);
+    if (groundM === undefined) return sensorHeightM - offsetM;
+
+    if (slope.direction === -direction) {
+      direction = -direction;
+      startSlope();
+    }
+    terrainM += (groundM - terrainM) * weight;
+    if ((terrainM - extremeTerrainM) * direction > 0) extremeTerrainM = terrainM;
+    if ((lastHeightM - extremeHeightM) * direction > 0) extremeHeightM = lastHeightM;
+    if (isOffGround) releaseExcess(stepSec);
+    else absorbExcess(sensorHeightM, slope.driftM);
     return sensorHeightM - offsetM;
   };
 }

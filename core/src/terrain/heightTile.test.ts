@@ -59,16 +59,38 @@ describe('sampleHeightTile', () => {
 });
 
 describe('sampleGround', () => {
+  const bounds = getTileBounds(address);
+
   it('returns the height and the steepest gradient', () => {
-    expect(sampleGround(tile, address, createPoint([-47, 13]))).toEqual({
+    expect(sampleGround(tile, bounds, createPoint([-47, 13]))).toEqual({
       heightM: expect.closeTo(getPlaneElevationM(-47, 13), 0),
       gradient: expect.closeTo(Math.hypot(0.3, 0.1), 1),
     });
   });
 
+  it('returns the gradient of the flanks on a ridge with a level crest', () => {
+    const ridgeTile = createReliefTile((eastM) => Math.min(900, 930 - Math.abs(eastM)), address);
+
+    expect(sampleGround(ridgeTile, bounds, ORIGIN)?.gradient).toBeGreaterThan(0.6);
+  });
+
+  it('returns a gradient of 0 on a valley floor', () => {
+    const valleyTile = createReliefTile((eastM) => Math.max(900, 870 + Math.abs(eastM)), address);
+
+    expect(sampleGround(valleyTile, bounds, ORIGIN)?.gradient).toBe(0);
+  });
+
+  it('reads no sample beyond the edges of the tile', () => {
+    const [west, south, east, north] = bounds;
+
+    for (const lat of [south, north])
+      for (const lon of [west, east])
+        expect(sampleGround(tile, bounds, { lat, lon })?.gradient).toBeLessThan(0.33);
+  });
+
   it('returns undefined next to an unknown sample', () => {
     const halfKnownTile = createReliefTile((eastM) => (eastM > 0 ? NaN : 500), address);
 
-    expect(sampleGround(halfKnownTile, address, ORIGIN)).toBeUndefined();
+    expect(sampleGround(halfKnownTile, bounds, ORIGIN)).toBeUndefined();
   });
 });

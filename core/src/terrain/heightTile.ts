@@ -1,8 +1,10 @@
 import { TILE_SETS } from '../api/tileSets';
+import { METERS_PER_DEGREE } from '../geometry/sphere';
 import type { TileAddress } from '../geometry/tiles';
 import { clampToRange } from '../math/clampToRange';
+import type { Bounds } from '../model/bounds';
 import type { Coordinate } from '../model/track';
-import { CELLS_PER_TILE, convertLatToRow, convertLonToColumn, getCellSizeM } from './grid';
+import { CELLS_PER_TILE, convertLatToRow, convertLonToColumn } from './grid';
 
 export const HEIGHT_TILE_ZOOM = TILE_SETS.heights.maxZoom;
 /** Samples lie on cell corners, so a tile is interpolated up to its edges without a neighbour. */
@@ -13,6 +15,8 @@ export const UNKNOWN_HEIGHT = 32_767;
 export const HEIGHT_TILE_BYTES = HEIGHT_TILE_WIDTH ** 2 * Int16Array.BYTES_PER_ELEMENT;
 /** The east and south edges belong to the last cell. */
 const MAX_CELL_POSITION = CELLS_PER_TILE - 1e-6;
+/** About 100 m, which reaches past the rounded crest that the model gives a ridge. */
+const GRADIENT_SPAN_CELLS = 4;
 
 /** Whole metres above sea level, row by row from the north-west. */
 export type HeightTile = Int16Array;
@@ -20,7 +24,7 @@ export type HeightTile = Int16Array;
 /** The terrain at one position. */
 export interface Ground {
   heightM: number;
-  /** Rise per metre in the steepest direction. */
+  /** Fall per metre in the steepest direction. On a ridge, it is that of the flanks. */
   gradient: number;
 }
 
@@ -82,19 +86,37 @@ export function sampleHeightTile(
   return Number.isNaN(heightM) ? undefined : heightM;
 }
 
-/** Like `sampleHeightTile`, with the gradient of the coordinate's cell. */
+/** Returns the larger fall from the sample at `index` to either side, along the axis of `stride`. */
+function getFallM(tile: HeightTile, index: number, position: number, stride: number): number {
+  const cellsBefore = position < GRADIENT_SPAN_CELLS ? position : GRADIENT_SPAN_CELLS;
+  const cellsLeft = CELLS_PER_TILE - position;
+  const cellsAfter = cellsLeft < GRADIENT_SPAN_CELLS ? cellsLeft : GRADIENT_SPAN_CELLS;
+  const heightM = tile[index];
+  return (
+    heightM -
+    Math.min(heightM, tile[index - stride * cellsBefore], tile[index + stride * cellsAfter])
+  );
+}
+
+/**
+ * Returns the ground at a coordinate inside a tile's `bounds`. Rows are taken as linear in the
+ * latitude, which is faster than the projection and within 2 m of it.
+ */
 export function sampleGround(
   tile: HeightTile,
-  address: TileAddress,
+  bounds: Bounds,
   { lat, lon }: Coordinate,
 ): Ground | undefined {
-  const column = getTileColumn(address, lon);
-  const row = getTileRow(address, lat);
+  const cellWidthDeg = (bounds[2] - bounds[0]) / CELLS_PER_TILE;
+  const cellHeightDeg = (bounds[3] - bounds[1]) / CELLS_PER_TILE;
+  const column = clampToRange((lon - bounds[0]) / cellWidthDeg, 0, MAX_CELL_POSITION);
+  const row = clampToRange((bounds[3] - lat) / cellHeightDeg, 0, MAX_CELL_POSITION);
   const heightM = interpolateHeightM(tile, column, row);
   if (Number.isNaN(heightM)) return undefined;
   const index = (row | 0) * HEIGHT_TILE_WIDTH + (column | 0);
-  const southEastRiseM = tile[index + HEIGHT_TILE_WIDTH + 1] - tile[index];
-  const southWestRiseM = tile[index + HEIGHT_TILE_WIDTH] - tile[index + 1];
-  const diagonalM = Math.SQRT2 * getCellSizeM(lat, address.z);
-  return { heightM, gradient: Math.hypot(southEastRiseM, southWestRiseM) / diagonalM };
+  const fallM = Math.hypot(
+    getFallM(tile, index, column | 0, 1),
+    getFallM(tile, index, row | 0, HEIGHT_TILE_WIDTH),
+  );
+  return { heightM, gradient: fallM / (GRADIENT_SPAN_CELLS * cellHeightDeg * METERS_PER_DEGREE) };
 }
