@@ -29,18 +29,23 @@ export function createCovarianceWindow(
   let startIndex = 0;
   let endIndex = 0;
 
-  function addVector({ x, y }: TimedVector, sign: number): void {
-    const power = x * x + y * y;
-    const weight = power > maxPower ? (sign * maxPower) / power : sign;
-    xx += weight * x * x;
-    yy += weight * y * y;
-    xy += weight * x * y;
+  /** Adds the vectors from `fromIndex` up to `endSec`, times `sign`. Returns the index after them. */
+  function addVectors(fromIndex: number, endSec: number, sign: number): number {
+    let index = fromIndex;
+    for (; index < vectors.length && vectors[index].timeSec <= endSec; index++) {
+      const { x, y } = vectors[index];
+      const power = x * x + y * y;
+      const weight = power > maxPower ? (sign * maxPower) / power : sign;
+      xx += weight * x * x;
+      yy += weight * y * y;
+      xy += weight * x * y;
+    }
+    return index;
   }
 
   return function getAxes(timeSec: number): PrincipalAxes {
-    while (endIndex < vectors.length && vectors[endIndex].timeSec <= timeSec + radiusSec)
-      addVector(vectors[endIndex++], 1);
-    while (vectors[startIndex].timeSec < timeSec - radiusSec) addVector(vectors[startIndex++], -1);
+    endIndex = addVectors(endIndex, timeSec + radiusSec, 1);
+    startIndex = addVectors(startIndex, timeSec - radiusSec, -1);
     const difference = Math.sqrt((xx - yy) * (xx - yy) + 4 * xy * xy);
     const divisor = 2 * (endIndex - startIndex);
     return {

@@ -74,8 +74,8 @@ export function createPositionFilter(first: FilteredFix) {
     shortfallM -= stepM;
     gaps.addStep(stepM);
     // In a halt, the fixes can be far from a position that lags, but not from `finalizedFix`.
-    if (stepM > 0 && !isAccurate())
-      isMoving ||= getSeparationM(finalizedFix, smoothedFix) > getDriftRangeM();
+    if (!isMoving && stepM > 0 && !isAccurate())
+      isMoving = getSeparationM(finalizedFix, smoothedFix) > getDriftRangeM();
     return getCoordinate(position);
   }
 
