@@ -101,9 +101,17 @@ describe('removeApproachDrives', () => {
     expect(getTrackStatistics(track).distanceM).toBeCloseTo(900, -1);
   });
 
-  it('returns the track itself for a ride to the route', () => {
-    const track = createTimedTrack([[5000, 500]]);
-    expect(removeApproachDrives(track, 'roadCycling')).toBe(track);
+  it.each(['roadCycling', 'hiking'])('keeps a bike ride to a route for %s', (activity) => {
+    const track = createTimedTrack([
+      [5000, 500],
+      [2000, 120, -150],
+    ]);
+    expect(removeApproachDrives(track, activity)).toBe(track);
+  });
+
+  it('includes the slow mountain road at the end of a drive', () => {
+    const track = createTimedTrack([DRIVE, [4000, 600, 400], TRANSFER]);
+    expect(removeApproachDrives(track, 'hiking')).toEqual(track.slice(20));
   });
 });
 

@@ -124,7 +124,10 @@ function isTransfer(track: Track, startIndex: number, endIndex: number): boolean
 
 /** Returns the way to a route without its drives. After a drive from home, it begins at the car park. */
 export function removeApproachDrives(track: Track, activity: Activity): Track {
-  const drives = findDrives(track, 0, activity);
+  // The activity is the route's, and the user can have cycled to it.
+  const drives = findDrives(track, 0, activity).filter((drive) =>
+    hasMotorizedSection(track, drive, 'roadCycling'),
+  );
   if (drives.length === 0) return track;
   let startIndex = 0;
   while (drives.length > 0 && isTransfer(track, startIndex, drives[0].startIndex))

@@ -71,10 +71,10 @@ describe('the drive to the route', () => {
     expect((await app.saveOuting()).distanceM).toBeCloseTo(7400, -2);
   });
 
-  it('is not confused with a fast ride along an earlier route', async () => {
+  it('is not confused with fast travel along an earlier route', async () => {
     const app = await launchOuting();
     await app.startNavigation([HOME, CAR_PARK, [6000, -200, 1000]]);
-    await app.walkPath([HOME, CAR_PARK], { speedMps: 10 });
+    await app.walkPath([HOME, CAR_PARK], DRIVING);
     await app.startNavigation([START, END]);
     await app.walkPath([CAR_PARK, END], WALKING);
     expect((await app.saveOuting()).distanceM).toBeCloseTo(7400, -2);
