@@ -1,7 +1,7 @@
 import { createTrack } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { getTrackStatistics } from '../statistics/trackStatistics';
-import { findDrives, findFinalDriveStart, removeApproachDrives, replaceWithBreaks } from './drives';
+import { findApproachDrives, findDrives, findFinalDriveStart, removeRanges } from './drives';
 
 type Leg = [distanceM: number, durationSec: number, riseM?: number];
 
@@ -29,7 +29,7 @@ function createTimedTrack(legs: Leg[]) {
 
 function measureWithoutDrives(legs: Leg[], activity = 'hiking', fromIndex = 0) {
   const track = createTimedTrack(legs);
-  return getTrackStatistics(replaceWithBreaks(track, findDrives(track, fromIndex, activity)));
+  return getTrackStatistics(removeRanges(track, findDrives(track, fromIndex, activity)));
 }
 
 describe('a drive', () => {
@@ -87,7 +87,11 @@ it.each<[string, string, Leg]>([
 
 const TRANSFER: Leg = [300, 400];
 
-describe('removeApproachDrives', () => {
+function removeApproachDrives(track, activity) {
+  return removeRanges(track, findApproachDrives(track, activity));
+}
+
+describe('the way to a route', () => {
   it.each([
     ['a drive from home', [TRANSFER, DRIVE, TRANSFER], 20],
     ['two drives with an errand between them', [DRIVE, TRANSFER, DRIVE, TRANSFER], 30],
@@ -106,7 +110,7 @@ describe('removeApproachDrives', () => {
       [5000, 500],
       [2000, 120, -150],
     ]);
-    expect(removeApproachDrives(track, activity)).toBe(track);
+    expect(findApproachDrives(track, activity)).toEqual([]);
   });
 
   it('includes the slow mountain road at the end of a drive', () => {

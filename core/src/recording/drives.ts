@@ -19,7 +19,7 @@ const MAX_STAY_RADIUS_M = 100;
 const MAX_TRANSFER_M = 500;
 
 /** The steps from the point at `startIndex` to that at `endIndex`. */
-interface PointRange {
+export interface PointRange {
   startIndex: number;
   endIndex: number;
 }
@@ -107,13 +107,15 @@ export function findDrives(track: Track, fromIndex: number, activity: Activity):
   return mergeRanges(drives, (gap) => isStay(track, gap));
 }
 
-/** Returns `track` with a break in place of each of `ranges`, which are in order. */
-export function replaceWithBreaks(track: Track, ranges: readonly PointRange[]): TrackPoint[] {
+/** Returns `track` with a break in place of each of `ranges`, which are in order. Its start gets none. */
+export function removeRanges(track: Track, ranges: readonly PointRange[]): TrackPoint[] {
   return ranges.reduceRight(
     (points, { startIndex, endIndex }) =>
-      points
-        .slice(0, startIndex + 1)
-        .concat({ ...points[endIndex], isAfterBreak: true }, points.slice(endIndex + 1)),
+      startIndex === 0
+        ? points.slice(endIndex)
+        : points
+            .slice(0, startIndex + 1)
+            .concat({ ...points[endIndex], isAfterBreak: true }, points.slice(endIndex + 1)),
     track.slice(),
   );
 }
@@ -122,17 +124,16 @@ function isTransfer(track: Track, startIndex: number, endIndex: number): boolean
   return getTrackStatistics(track.slice(startIndex, endIndex + 1)).distanceM < MAX_TRANSFER_M;
 }
 
-/** Returns the way to a route without its drives. After a drive from home, it begins at the car park. */
-export function removeApproachDrives(track: Track, activity: Activity): Track {
+/** Returns the drives on the way to a route. One from home includes the way to the car. */
+export function findApproachDrives(track: Track, activity: Activity): PointRange[] {
   // The activity is the route's, and the user can have cycled to it.
   const drives = findDrives(track, 0, activity).filter((drive) =>
     hasMotorizedSection(track, drive, 'roadCycling'),
   );
-  if (drives.length === 0) return track;
-  let startIndex = 0;
-  while (drives.length > 0 && isTransfer(track, startIndex, drives[0].startIndex))
-    startIndex = drives.splice(0, 1)[0].endIndex;
-  return replaceWithBreaks(track, drives).slice(startIndex);
+  let endIndex = 0;
+  while (drives.length > 0 && isTransfer(track, endIndex, drives[0].startIndex))
+    endIndex = drives.splice(0, 1)[0].endIndex;
+  return endIndex > 0 ? [{ startIndex: 0, endIndex }, ...drives] : drives;
 }
 
 /** Returns the point at which the drives that end `track` begin, if an outing lies before them. */

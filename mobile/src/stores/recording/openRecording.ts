@@ -2,10 +2,11 @@ import type { FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Track } from '@forcella/core/model/track';
 import { cutTrackAfter } from '@forcella/core/recording/cutTrack';
 import {
+  findApproachDrives,
   findDrives,
   findFinalDriveStart,
-  removeApproachDrives,
-  replaceWithBreaks,
+  removeRanges,
+  type PointRange,
 } from '@forcella/core/recording/drives';
 import { createLiveTrack } from '@forcella/core/recording/liveTrack';
 import type { GroundReader } from '@forcella/core/recording/terrainLimit';
@@ -80,12 +81,12 @@ export function openRecording(
     header = { ...header, ...changes };
   }
 
-  /** `selectPoints` returns its argument when all points stay, and the segment then goes on. */
-  function removePoints(selectPoints: (points: Track) => Track): void {
+  /** `ranges` stay valid when the segment ends, since that only moves and appends points. */
+  function removePoints(ranges: readonly PointRange[]): void {
     // A block replaces points by their count, which unreadable blocks make uncertain.
-    if (stored.isIncomplete || selectPoints(track.points) === track.points) return;
+    if (stored.isIncomplete || ranges.length === 0) return;
     track.endSegment(getFixAgeSec());
-    track = createLiveTrack(selectPoints(track.points).slice(), readGround);
+    track = createLiveTrack(removeRanges(track.points, ranges), readGround);
     maxDistanceM = maxAscentM = 0;
     if (fixAgeStartMs !== null) fixAgeStartMs = clock.getTimestampMs();
   }
@@ -131,16 +132,13 @@ export function openRecording(
     },
     markRouteJoined() {
       if (header.origin === 'guidance' && !header.hasJoinedRoute && !header.destination)
-        removePoints((points) => removeApproachDrives(points, header.activity));
+        removePoints(findApproachDrives(track.points, header.activity));
       updateHeader({ hasJoinedRoute: true });
     },
     removeDrives() {
       if (!wayToDestination) return;
       const destinationIndex = wayToDestination.track.length - 1;
-      removePoints((points) => {
-        const drives = findDrives(points, destinationIndex, header.activity);
-        return drives.length > 0 ? replaceWithBreaks(points, drives) : points;
-      });
+      removePoints(findDrives(track.points, destinationIndex, header.activity));
     },
   };
 }
