@@ -1,9 +1,4 @@
-import {
-  applyTick,
-  filterFix,
-  INITIAL_LOCATION_FILTER,
-  type FilteredFix,
-} from '@forcella/core/location/locationFilter';
+import { createLocationFilter, type FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Fix } from '@forcella/core/model/fix';
 
 const TICK_INTERVAL_MS = 5000;
@@ -13,12 +8,13 @@ const TICK_INTERVAL_MS = 5000;
  * `hasTicks`, a long interval is a change of the clock.
  */
 export function filterFixes(fixes: readonly Fix[], { hasTicks = true } = {}): FilteredFix[] {
-  let filter = INITIAL_LOCATION_FILTER;
+  const filter = createLocationFilter();
+  let [lastFix] = fixes;
   return fixes.map((fix) => {
-    const intervalMs = fix.timestampMs - (filter.lastFix ?? fix).timestampMs;
-    if (hasTicks && intervalMs >= TICK_INTERVAL_MS) filter = applyTick(filter, intervalMs / 1000);
-    const result = filterFix(filter, fix);
-    filter = result.filter;
-    return result.filteredFix;
+    const intervalMs = fix.timestampMs - lastFix.timestampMs;
+    if (hasTicks && intervalMs >= TICK_INTERVAL_MS) filter.applyTick(intervalMs / 1000);
+    const filteredFix = filter.filterFix(fix);
+    if (filteredFix.quality !== 'late') lastFix = fix;
+    return filteredFix;
   });
 }

@@ -16,37 +16,40 @@ const REST_START_DELAY_SEC = 10;
 /** Signs of a departure end a rest once they have lasted this long, so that one fix does not. */
 const REST_END_DELAY_SEC = 3;
 
-/** The latest run of fixes that all lie on one spot. */
-export interface Dwell {
-  /** Their mean position. */
-  center: Coordinate;
-  durationSec: number;
-  /** Whether the run is too long for a user who walks, and the last fixes show no departure. */
-  isRest: boolean;
+/**
+ * Follows the dwell: the latest run of fixes that all lie on one spot. The returned function adds a
+ * fix, `stepSec` after the previous one, and returns the dwell's center if it is a rest.
+ */
+export function createRestDetector(first: Fix) {
+  /** The mean position of the dwell's fixes. */
+  let center: Coordinate = first;
+  let durationSec = 0;
+  /** Whether the dwell is too long for a user who walks, and the last fixes show no departure. */
+  let isRest = false;
   /** For how long every fix has contradicted `isRest`. */
-  pendingChangeSec: number;
-}
+  let pendingChangeSec = 0;
 
-export function createDwell({ lat, lon }: Fix): Dwell {
-  return { center: { lat, lon }, durationSec: 0, isRest: false, pendingChangeSec: 0 };
-}
-
-/** Adds `fix` to the dwell, or starts a new one if the user has moved on. `stepSec` is positive. */
-export function updateDwell(previous: Dwell, fix: Fix, stepSec: number): Dwell {
-  const radiusM = Math.max(MIN_RADIUS_M, fix.accuracyM * RADIUS_PER_ACCURACY);
-  const durationSec = previous.durationSec + stepSec;
-  const isLong = previous.durationSec >= radiusM / MIN_WALKING_SPEED_MPS;
-  const offsetM = getDistanceM(previous.center, fix);
-  if (offsetM > (isLong ? radiusM * REST_EXIT_FACTOR : radiusM)) return createDwell(fix);
-  const isStill = offsetM <= radiusM && (fix.speedMps ?? 0) < MAX_SENSOR_SPEED_MPS;
-  const pendingChangeSec = isStill === previous.isRest ? 0 : previous.pendingChangeSec + stepSec;
-  const isRest = previous.isRest
-    ? pendingChangeSec < REST_END_DELAY_SEC
-    : isLong && pendingChangeSec >= REST_START_DELAY_SEC;
-  return {
-    center: interpolateCoordinate(previous.center, fix, stepSec / durationSec),
-    durationSec,
-    isRest,
-    pendingChangeSec: isRest === previous.isRest ? pendingChangeSec : 0,
+  return function detectRest(fix: Fix, stepSec: number): Coordinate | null {
+    const radiusM = Math.max(MIN_RADIUS_M, fix.accuracyM * RADIUS_PER_ACCURACY);
+    const isLong = durationSec >= radiusM / MIN_WALKING_SPEED_MPS;
+    const offsetM = getDistanceM(center, fix);
+    if (offsetM > (isLong ? radiusM * REST_EXIT_FACTOR : radiusM)) {
+      center = fix;
+      durationSec = pendingChangeSec = 0;
+      isRest = false;
+      return null;
+    }
+    durationSec += stepSec;
+    center = interpolateCoordinate(center, fix, stepSec / durationSec);
+    const isStill = offsetM <= radiusM && (fix.speedMps ?? 0) < MAX_SENSOR_SPEED_MPS;
+    pendingChangeSec = isStill === isRest ? 0 : pendingChangeSec + stepSec;
+    const isChangeDue = isRest
+      ? pendingChangeSec >= REST_END_DELAY_SEC
+      : isLong && pendingChangeSec >= REST_START_DELAY_SEC;
+    if (isChangeDue) {
+      isRest = !isRest;
+      pendingChangeSec = 0;
+    }
+    return isRest ? center : null;
   };
 }

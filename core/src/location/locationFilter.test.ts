@@ -4,7 +4,7 @@ import { walkAlong } from '@forcella/test/builders/progress';
 import { createFix, createPoint } from '@forcella/test/builders/track';
 import { describe, expect, it } from 'vitest';
 import { getDistanceM } from '../geometry/sphere';
-import { applyTick, filterFix, INITIAL_LOCATION_FILTER } from './locationFilter';
+import { createLocationFilter } from './locationFilter';
 
 /** Filters a walk of 300 m whose last `count` fixes have `overrides`. */
 function filterWithLastFixes(count, overrides) {
@@ -16,8 +16,15 @@ function filterWithLastFixes(count, overrides) {
 }
 
 const setSensorSpeed = (fixes, speedMps) => fixes.map((fix) => ({ ...fix, speedMps }));
-const addFixAt = (filter, timeSec) =>
-  filterFix(filter, createFix({ timestampMs: timeSec * 1000 })).filter;
+const addFixAt = (filter, timeSec) => filter.filterFix(createFix({ timestampMs: timeSec * 1000 }));
+
+/** Returns a filter that has had one fix, and then none for `durationSec`. */
+function createSilentFilter(durationSec) {
+  const filter = createLocationFilter();
+  addFixAt(filter, 0);
+  filter.applyTick(durationSec);
+  return filter;
+}
 
 describe('quality', () => {
   it('is inaccurate beyond 50 m', () => {
@@ -73,22 +80,20 @@ describe('time', () => {
   });
 
   it('includes an hour that the ticks saw pass', () => {
-    const filter = applyTick(addFixAt(INITIAL_LOCATION_FILTER, 0), 3600);
-    expect(addFixAt(filter, 3600).timeSec).toBe(3600);
+    expect(addFixAt(createSilentFilter(3600), 3600).timeSec).toBe(3600);
   });
 });
 
 describe('signal', () => {
-  const lostFilter = applyTick(addFixAt(INITIAL_LOCATION_FILTER, 0), 30);
-
   it('is lost after 30 s with no usable fix', () => {
-    expect(applyTick(INITIAL_LOCATION_FILTER, 25).signal.isLost).toBe(false);
-    expect(lostFilter.signal.isLost).toBe(true);
+    expect(createSilentFilter(25).isSignalLost()).toBe(false);
+    expect(createSilentFilter(30).isSignalLost()).toBe(true);
   });
 
   it('returns with the third fix in a row', () => {
-    expect([31, 32].reduce(addFixAt, lostFilter).signal.isLost).toBe(true);
-    expect([31, 32, 33].reduce(addFixAt, lostFilter).signal.isLost).toBe(false);
+    const filter = createSilentFilter(30);
+    const filteredFixes = [31, 32, 33].map((timeSec) => addFixAt(filter, timeSec));
+    expect(filteredFixes.map(({ isSignalLost }) => isSignalLost)).toEqual([true, true, false]);
   });
 });
 

@@ -1,20 +1,13 @@
 import type { Fix } from '../model/fix';
 import { measureInterval, type FixInterval } from './fixInterval';
-import {
-  createMotionDetector,
-  getMotion,
-  updateMotionDetector,
-  type Motion,
-  type MotionDetector,
-} from './motion';
-import { createOutlierGate, updateOutlierGate, type OutlierGate } from './outlierGate';
-import { advanceFixAge, addUsableFix, INITIAL_SIGNAL, type Signal } from './signal';
+import { createMotionDetector, getInitialMotion, UNKNOWN_MOTION, type Motion } from './motion';
+import { createOutlierGate } from './outlierGate';
+import { advanceFixAge, countUsableFix, INITIAL_SIGNAL } from './signal';
 
 /** A fix with a larger error radius says nothing about the position on a path. */
 export const MAX_ACCURACY_M = 50;
 
 const NO_INTERVAL: FixInterval = { intervalSec: 0, isAfterClockChange: false };
-const UNKNOWN_MOTION: Motion = { kind: 'inferred', speedMps: 0, courseDeg: null };
 
 /** A fix and all that the location filter knows about it. */
 export interface FilteredFix extends FixInterval {
@@ -33,75 +26,58 @@ export interface FilteredFix extends FixInterval {
   isSignalLost: boolean;
 }
 
-interface LocationFilter {
+/** Judges each fix of the sensor once. Guidance and the recorder both consume the result. */
+export function createLocationFilter() {
   /** The last fix that was not late. */
-  lastFix: Fix | null;
-  timeSec: number;
-  /** `null` before the first usable fix, like `motionDetector`. */
-  outlierGate: OutlierGate | null;
-  motionDetector: MotionDetector | null;
-  signal: Signal;
-}
+  let lastFix: Fix | null = null;
+  let timeSec = 0;
+  let signal = INITIAL_SIGNAL;
+  let motion = UNKNOWN_MOTION;
+  /** Both begin at the first usable fix. */
+  let judgeFix: ReturnType<typeof createOutlierGate> | undefined;
+  let detectMotion: ReturnType<typeof createMotionDetector> | undefined;
 
-export const INITIAL_LOCATION_FILTER: LocationFilter = {
-  lastFix: null,
-  timeSec: 0,
-  outlierGate: null,
-  motionDetector: null,
-  signal: INITIAL_SIGNAL,
-};
-
-function advanceFilter(previous: LocationFilter, fix: Fix, timeSec: number): LocationFilter {
-  let { outlierGate, motionDetector, signal } = previous;
-  if (fix.accuracyM <= MAX_ACCURACY_M) {
-    outlierGate = outlierGate
-      ? updateOutlierGate(outlierGate, fix, timeSec)
-      : createOutlierGate(fix, timeSec);
+  function addUsableFix(fix: Fix): void {
+    motion = detectMotion?.(fix, timeSec) ?? getInitialMotion(fix);
+    detectMotion ??= createMotionDetector(fix, timeSec);
+    judgeFix ??= createOutlierGate(fix, timeSec);
+    signal = countUsableFix(signal);
   }
-  if (outlierGate?.fix === fix) {
-    motionDetector = motionDetector
-      ? updateMotionDetector(motionDetector, fix, timeSec)
-      : createMotionDetector(fix, timeSec);
-    signal = addUsableFix(signal);
+
+  function classifyFix(fix: Fix, intervalSec: number): FilteredFix['quality'] | 'jumped' {
+    if (lastFix && intervalSec === 0) return 'late';
+    lastFix = fix;
+    if (!(fix.accuracyM <= MAX_ACCURACY_M)) return 'inaccurate';
+    return judgeFix?.(fix, timeSec) ?? 'usable';
   }
-  return { lastFix: fix, timeSec, outlierGate, motionDetector, signal };
-}
 
-function getQuality(filter: LocationFilter, fix: Fix): FilteredFix['quality'] {
-  if (filter.outlierGate?.fix === fix) return 'usable';
-  return fix.accuracyM <= MAX_ACCURACY_M ? 'outlier' : 'inaccurate';
-}
-
-/** Runs once per fix of the sensor. Guidance and the recorder both consume `filteredFix`. */
-export function filterFix(
-  previous: LocationFilter,
-  fix: Fix,
-): { filter: LocationFilter; filteredFix: FilteredFix } {
-  const { lastFix, signal } = previous;
-  const { intervalSec, isAfterClockChange } = lastFix
-    ? measureInterval(lastFix, fix, signal)
-    : NO_INTERVAL;
-  const isLate = lastFix !== null && intervalSec === 0;
-  const filter = isLate ? previous : advanceFilter(previous, fix, previous.timeSec + intervalSec);
-  const quality = isLate ? 'late' : getQuality(filter, fix);
-  return {
-    filter,
-    filteredFix: {
+  function filterFix(fix: Fix): FilteredFix {
+    const { intervalSec, isAfterClockChange } = lastFix
+      ? measureInterval(lastFix, fix, signal)
+      : NO_INTERVAL;
+    timeSec += intervalSec;
+    const verdict = classifyFix(fix, intervalSec);
+    const isAfterJump = verdict === 'jumped';
+    const quality = isAfterJump ? 'usable' : verdict;
+    if (quality === 'usable') addUsableFix(fix);
+    return {
       fix,
       quality,
-      timeSec: filter.timeSec,
+      timeSec,
       intervalSec,
       isAfterClockChange,
-      isAfterJump: quality === 'usable' && filter.outlierGate?.isAfterJump === true,
-      motion: filter.motionDetector ? getMotion(filter.motionDetector) : UNKNOWN_MOTION,
-      isSignalLost: filter.signal.isLost,
-    },
-  };
-}
+      isAfterJump,
+      motion,
+      isSignalLost: signal.isLost,
+    };
+  }
 
-/** Lets `durationSec` pass on a ticker. This is how the filter notices that fixes have stopped. */
-export function applyTick(filter: LocationFilter, durationSec: number): LocationFilter {
-  const { lastFix, timeSec, outlierGate, motionDetector } = filter;
-  const signal = advanceFixAge(filter.signal, durationSec);
-  return { lastFix, timeSec, outlierGate, motionDetector, signal };
+  return {
+    filterFix,
+    /** Lets `durationSec` pass on a ticker. This is how the filter notices that fixes have stopped. */
+    applyTick(durationSec: number): void {
+      signal = advanceFixAge(signal, durationSec);
+    },
+    isSignalLost: () => signal.isLost,
+  };
 }

@@ -1,7 +1,7 @@
 import { getBearingDeg, getDistanceM } from '../geometry/sphere';
 import type { Fix } from '../model/fix';
 import type { Coordinate } from '../model/track';
-import { createDwell, updateDwell, type Dwell } from './dwell';
+import { createRestDetector } from './dwell';
 
 /** Positions give a speed and a course over a baseline that exceeds the jitter between fixes. */
 const MIN_BASELINE_M = 12;
@@ -30,31 +30,14 @@ export type Motion =
   /** `center` is the mean of the rest's fixes. It stands still while they drift. */
   | { kind: 'resting'; speedMps: 0; courseDeg: null; center: Coordinate };
 
+export const UNKNOWN_MOTION: Motion = { kind: 'inferred', speedMps: 0, courseDeg: null };
+
 interface Baseline {
   start: Coordinate;
   startedAtSec: number;
   /** Over the previous baseline. `null` before the first one is complete. */
   speedMps: number | null;
   courseDeg: number | null;
-}
-
-export interface MotionDetector {
-  timeSec: number;
-  baseline: Baseline;
-  dwell: Dwell;
-  meanSensorSpeedMps: number;
-  isSpeedMeasured: boolean;
-}
-
-export function createMotionDetector(fix: Fix, timeSec: number): MotionDetector {
-  const sensorSpeedMps = fix.speedMps ?? 0;
-  return {
-    timeSec,
-    baseline: { start: fix, startedAtSec: timeSec, speedMps: null, courseDeg: null },
-    dwell: createDwell(fix),
-    meanSensorSpeedMps: sensorSpeedMps,
-    isSpeedMeasured: sensorSpeedMps >= MIN_MEAN_SENSOR_SPEED_MPS,
-  };
 }
 
 function updateBaseline(baseline: Baseline, fix: Fix, timeSec: number): Baseline {
@@ -71,30 +54,39 @@ function updateBaseline(baseline: Baseline, fix: Fix, timeSec: number): Baseline
   return { start: fix, startedAtSec: timeSec, speedMps, courseDeg };
 }
 
-/** `timeSec` must be later than that of the previous call. */
-export function updateMotionDetector(
-  detector: MotionDetector,
-  fix: Fix,
-  timeSec: number,
-): MotionDetector {
-  const stepSec = timeSec - detector.timeSec;
-  const sensorSpeedMps = fix.speedMps ?? 0;
-  const meanSpeedMps = detector.meanSensorSpeedMps;
-  const weight = stepSec / (stepSec + SENSOR_SPEED_TIME_CONSTANT_SEC);
-  return {
-    timeSec,
-    baseline: updateBaseline(detector.baseline, fix, timeSec),
-    dwell: updateDwell(detector.dwell, fix, stepSec),
-    meanSensorSpeedMps: meanSpeedMps + (sensorSpeedMps - meanSpeedMps) * weight,
-    isSpeedMeasured:
-      sensorSpeedMps >= MIN_SENSOR_SPEED_MPS && meanSpeedMps >= MIN_MEAN_SENSOR_SPEED_MPS,
-  };
+/** The motion at a fix that has no predecessor. */
+export function getInitialMotion({ speedMps }: Fix): Motion {
+  return speedMps !== null && speedMps >= MIN_MEAN_SENSOR_SPEED_MPS
+    ? { kind: 'measured', speedMps, courseDeg: null }
+    : UNKNOWN_MOTION;
 }
 
-export function getMotion(detector: MotionDetector): Motion {
-  const { dwell, baseline } = detector;
-  if (dwell.isRest) return { kind: 'resting', speedMps: 0, courseDeg: null, center: dwell.center };
-  return detector.isSpeedMeasured
-    ? { kind: 'measured', speedMps: detector.meanSensorSpeedMps, courseDeg: baseline.courseDeg }
-    : { kind: 'inferred', speedMps: baseline.speedMps ?? 0, courseDeg: baseline.courseDeg };
+/** Returns a function that gives the motion at each fix after `first`. `timeSec` must increase. */
+export function createMotionDetector(first: Fix, firstTimeSec: number) {
+  const detectRest = createRestDetector(first);
+  let lastTimeSec = firstTimeSec;
+  let baseline: Baseline = {
+    start: first,
+    startedAtSec: firstTimeSec,
+    speedMps: null,
+    courseDeg: null,
+  };
+  let meanSensorSpeedMps = first.speedMps ?? 0;
+
+  return function detectMotion(fix: Fix, timeSec: number): Motion {
+    const stepSec = timeSec - lastTimeSec;
+    lastTimeSec = timeSec;
+    const sensorSpeedMps = fix.speedMps ?? 0;
+    const isSpeedMeasured =
+      sensorSpeedMps >= MIN_SENSOR_SPEED_MPS && meanSensorSpeedMps >= MIN_MEAN_SENSOR_SPEED_MPS;
+    const weight = stepSec / (stepSec + SENSOR_SPEED_TIME_CONSTANT_SEC);
+    meanSensorSpeedMps += (sensorSpeedMps - meanSensorSpeedMps) * weight;
+    baseline = updateBaseline(baseline, fix, timeSec);
+
+    const center = detectRest(fix, stepSec);
+    if (center) return { kind: 'resting', speedMps: 0, courseDeg: null, center };
+    return isSpeedMeasured
+      ? { kind: 'measured', speedMps: meanSensorSpeedMps, courseDeg: baseline.courseDeg }
+      : { kind: 'inferred', speedMps: baseline.speedMps ?? 0, courseDeg: baseline.courseDeg };
+  };
 }

@@ -12,49 +12,45 @@ const INITIAL_SPEED_MPS = 15;
 const CONFIRMATION_FIX_COUNT = 3;
 const CONFIRMATION_DURATION_SEC = 10;
 
-/** Times are on the location filter's clock. */
-export interface OutlierGate {
-  /** The last fix that passed. */
-  fix: Fix;
-  passedAtSec: number;
+/** A fix has `jumped` when it is usable although no plausible move leads to it. */
+type Verdict = 'usable' | 'jumped' | 'outlier';
+
+/** Returns a function that judges each fix after `first`. Times are on the location filter's clock. */
+export function createOutlierGate(first: Fix, firstTimeSec: number) {
+  let passedFix = first;
+  let passedAtSec = firstTimeSec;
   /** When the position last changed. In a tunnel, some sensors repeat the last one. */
-  movedAtSec: number;
+  let movedAtSec = firstTimeSec;
   /** Speed of that change. */
-  speedMps: number;
-  /** The current run of fixes that lie too far from `fix`. */
-  outliers: { count: number; firstFix: Fix; startedAtSec: number } | null;
-  /** Whether `fix` passed although no plausible move leads to it. */
-  isAfterJump: boolean;
-}
+  let speedMps = INITIAL_SPEED_MPS;
+  /** The current run of fixes that lie too far from `passedFix`. */
+  let outliers: { count: number; firstFix: Fix; startedAtSec: number } | null = null;
 
-export function createOutlierGate(fix: Fix, timeSec: number): OutlierGate {
-  return createMovedGate(fix, timeSec, INITIAL_SPEED_MPS, false);
-}
-
-function createMovedGate(fix: Fix, timeSec: number, speedMps: number, isAfterJump: boolean) {
-  return { fix, passedAtSec: timeSec, movedAtSec: timeSec, speedMps, outliers: null, isAfterJump };
-}
-
-function getMaxPlausibleDistanceM(gate: OutlierGate, fix: Fix, durationSec: number): number {
-  const maxSpeedMps = Math.max(PLAUSIBLE_SPEED_MPS, gate.speedMps * MAX_SPEED_FACTOR);
-  return maxSpeedMps * durationSec + (gate.fix.accuracyM + fix.accuracyM) * MAX_ERROR_PER_ACCURACY;
-}
-
-/** `fix` has passed if the result has no `outliers`. */
-export function updateOutlierGate(gate: OutlierGate, fix: Fix, timeSec: number): OutlierGate {
-  const movedM = getDistanceM(gate.fix, fix);
-  if (movedM === 0)
-    return { ...gate, fix, passedAtSec: timeSec, outliers: null, isAfterJump: false };
-
-  const durationSec = timeSec - gate.passedAtSec;
-  if (movedM <= getMaxPlausibleDistanceM(gate, fix, durationSec)) {
-    return createMovedGate(fix, timeSec, movedM / Math.max(1, durationSec), false);
+  function getMaxPlausibleDistanceM(fix: Fix, durationSec: number): number {
+    const maxSpeedMps = Math.max(PLAUSIBLE_SPEED_MPS, speedMps * MAX_SPEED_FACTOR);
+    const maxErrorM = (passedFix.accuracyM + fix.accuracyM) * MAX_ERROR_PER_ACCURACY;
+    return maxSpeedMps * durationSec + maxErrorM;
   }
-  const { count = 0, firstFix = fix, startedAtSec = timeSec } = gate.outliers ?? {};
-  const runDurationSec = timeSec - startedAtSec;
-  if (count + 1 < CONFIRMATION_FIX_COUNT || runDurationSec < CONFIRMATION_DURATION_SEC) {
-    return { ...gate, outliers: { count: count + 1, firstFix, startedAtSec } };
-  }
-  const isJump = movedM > getMaxPlausibleDistanceM(gate, fix, timeSec - gate.movedAtSec);
-  return createMovedGate(fix, timeSec, getDistanceM(firstFix, fix) / runDurationSec, isJump);
+
+  return function judgeFix(fix: Fix, timeSec: number): Verdict {
+    const movedM = getDistanceM(passedFix, fix);
+    const durationSec = timeSec - passedAtSec;
+    let verdict: Verdict = 'usable';
+    if (movedM <= getMaxPlausibleDistanceM(fix, durationSec)) {
+      if (movedM > 0) speedMps = movedM / Math.max(1, durationSec);
+    } else {
+      outliers ??= { count: 0, firstFix: fix, startedAtSec: timeSec };
+      outliers.count++;
+      const runDurationSec = timeSec - outliers.startedAtSec;
+      if (outliers.count < CONFIRMATION_FIX_COUNT || runDurationSec < CONFIRMATION_DURATION_SEC)
+        return 'outlier';
+      if (movedM > getMaxPlausibleDistanceM(fix, timeSec - movedAtSec)) verdict = 'jumped';
+      speedMps = getDistanceM(outliers.firstFix, fix) / runDurationSec;
+    }
+    if (movedM > 0) movedAtSec = timeSec;
+    passedFix = fix;
+    passedAtSec = timeSec;
+    outliers = null;
+    return verdict;
+  };
 }

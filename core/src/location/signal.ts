@@ -21,7 +21,7 @@ export function advanceFixAge(signal: Signal, durationSec: number): Signal {
   };
 }
 
-export function addUsableFix(signal: Signal): Signal {
+export function countUsableFix(signal: Signal): Signal {
   const consecutiveFixCount = signal.consecutiveFixCount + 1;
   const isLost = signal.isLost && consecutiveFixCount < RECOVERY_FIX_COUNT;
   return { isLost, fixAgeSec: 0, consecutiveFixCount };

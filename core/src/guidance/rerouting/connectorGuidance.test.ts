@@ -2,7 +2,6 @@ import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import { createRoute, walkAlong } from '@forcella/test/builders/progress';
 import { createFix, createPoint } from '@forcella/test/builders/track';
 import { expect, it } from 'vitest';
-import { filterFix, INITIAL_LOCATION_FILTER } from '../../location/locationFilter';
 import { createGuidedRoute } from '../session/guidedRoute';
 import {
   getConnectorStatus,
@@ -32,10 +31,7 @@ function walkConnector(initialGuidance, points) {
 it.each([20, 70, 300])(
   "counts the %d m that the user is beyond the connector's start",
   (beyondM) => {
-    const { filteredFix } = filterFix(
-      INITIAL_LOCATION_FILTER,
-      createFix(createPoint([0, -beyondM])),
-    );
+    const [filteredFix] = filterFixes([createFix(createPoint([0, -beyondM]))]);
 
     const { guidance } = trackConnector(startConnector('0,0 0,210', 110), filteredFix);
 

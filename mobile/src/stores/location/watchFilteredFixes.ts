@@ -1,10 +1,5 @@
 import type { Reception } from '@forcella/core/location/availability';
-import {
-  applyTick,
-  filterFix,
-  INITIAL_LOCATION_FILTER,
-  type FilteredFix,
-} from '@forcella/core/location/locationFilter';
+import { createLocationFilter, type FilteredFix } from '@forcella/core/location/locationFilter';
 import type { Fix } from '@forcella/core/model/fix';
 import type { Clock } from '../../services/clock/clock';
 import type { LocationStore } from './locationStore';
@@ -23,13 +18,13 @@ export type FilteredFixWatch = ReturnType<typeof watchFilteredFixes>;
 
 /** Runs the location filter once per fix, with the one ticker that notices a loss of signal. */
 export function watchFilteredFixes(clock: Clock, location: LocationStore, handlers: FixHandlers) {
-  let filter = INITIAL_LOCATION_FILTER;
+  const filter = createLocationFilter();
   let latestFix: FilteredFix | null = null;
   let reception: Reception = 'available';
 
   function getReception(): Reception {
     if (location.getState().access !== 'granted') return 'accessLost';
-    return filter.signal.isLost ? 'signalLost' : 'available';
+    return filter.isSignalLost() ? 'signalLost' : 'available';
   }
 
   function reportReception(): void {
@@ -39,13 +34,13 @@ export function watchFilteredFixes(clock: Clock, location: LocationStore, handle
   }
 
   function handleFix(fix: Fix): void {
-    ({ filter, filteredFix: latestFix } = filterFix(filter, fix));
+    latestFix = filter.filterFix(fix);
     reportReception();
     handlers.onFix(latestFix);
   }
 
   function handleTick(): void {
-    filter = applyTick(filter, TICK_INTERVAL_SEC);
+    filter.applyTick(TICK_INTERVAL_SEC);
     reportReception();
     handlers.onTick();
   }
@@ -60,7 +55,7 @@ export function watchFilteredFixes(clock: Clock, location: LocationStore, handle
     /** Also returns a fix that the map received just before this watch began. */
     getRecentFix(): FilteredFix | null {
       const fix = location.getRecentFix();
-      return fix && (latestFix ?? filterFix(filter, fix).filteredFix);
+      return fix && (latestFix ?? createLocationFilter().filterFix(fix));
     },
     unsubscribe: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
