@@ -136,6 +136,34 @@ it('corrects only the distance for a user who rejoins an out-and-back on the way
   ]);
 });
 
+describe('after a midway start on a path that the route uses twice', () => {
+  const HAIRPIN = '0,0 1000,0 1000,20 0,20';
+
+  function listAnnouncements(outward, walk) {
+    const points = parsePoints(outward);
+    const outAndBack = createRouteWithManeuvers(points.concat(points.slice(0, -1).reverse()));
+    const { filterByType } = replaySession(outAndBack, createWalk(parsePoints(walk)));
+    return filterByType('remainder', 'turnedAround', 'jumpedAhead');
+  }
+
+  it('gives only the distance of the way home when the fixes drift 45 m off the line', () => {
+    expect(listAnnouncements('0,0 2000,0', '1000,28 1000,45 990,0 700,0')).toMatchObject([
+      { type: 'remainder', distanceM: expect.closeTo(850, -2) },
+    ]);
+  });
+
+  it('gives only that distance when the first fixes drift across a hairpin of the way out', () => {
+    expect(listAnnouncements(HAIRPIN, '950,0 950,20 930,20 930,0 600,0')).toMatchObject([
+      { type: 'remainder', distanceM: expect.closeTo(790, -2) },
+    ]);
+  });
+
+  it('reports no turnaround from a leg that was only a guess', () => {
+    const walk = '950,0 950,20 940,20 1000,20 1000,0 700,0';
+    expect(listAnnouncements(HAIRPIN, walk)).toMatchObject([{ type: 'remainder' }]);
+  });
+});
+
 describe('after a jump to another part of the route', () => {
   const figureEight = '0,0 0,2000 1000,2000 1000,1000 -1000,1000 -1000,0 0,0';
   const listJumps = (points, walk) =>

@@ -114,6 +114,8 @@ export function announceProgressEvents(
     case 'wrongDirectionDetected':
       return { session, announcements: [{ type: 'wrongDirection' }] };
     case 'turnedAround':
+      // Before the position was known, the former leg was only a guess.
+      if (!session.isRemainderAnnounced) return { session, announcements: [] };
       return { session, announcements: [{ type: event }, describeRemainder(route, session)] };
     case 'directionCorrected':
     case 'arrived':

@@ -1,5 +1,6 @@
 import { getTurnAngleDeg } from '../../geometry/angles';
 import { getBearingDegAt, type RouteIndex } from '../../route-index/routeIndex';
+import type { Match } from './candidates';
 import { isJump } from './overlap';
 import { PARAMETERS } from './parameters';
 import { getSnappedPosition, type ProgressState } from './progressState';
@@ -18,21 +19,33 @@ export function isStartingAtEnd(routeIndex: RouteIndex, state: ProgressState): b
   );
 }
 
-/** Where the route passes the user several times, they first have to follow one pass. */
-export function isPositionKnown(routeIndex: RouteIndex, state: ProgressState): boolean {
-  const { status, distanceAlongM, matcher } = state;
-  if (status !== 'onRoute' || isStartingAtEnd(routeIndex, state)) return false;
-  const isAmbiguous = matcher.candidates.matches.some(
-    ({ pass }) =>
-      pass.offsetM <= PARAMETERS.proximityM && isJump(distanceAlongM, pass.distanceAlongM),
+/** Returns the candidates on other parts of the route than the user's position. */
+function listOtherMatches({ distanceAlongM, matcher }: ProgressState): Match[] {
+  return matcher.candidates.matches.filter(({ pass }) =>
+    isJump(distanceAlongM, pass.distanceAlongM),
   );
-  const isAtStart = distanceAlongM <= PARAMETERS.proximityM;
-  return !isAmbiguous || isAtStart || isPositionConfirmed(state);
 }
 
-/** Whether the user has followed the route far enough since the last jump to rule out an error. */
-export function isPositionConfirmed({ status, distanceAlongM, matcher }: ProgressState): boolean {
-  return status === 'onRoute' && distanceAlongM - matcher.followedFromM >= PARAMETERS.commitmentM;
+/** Where the route passes the user several times, they first have to follow one pass. */
+export function isPositionKnown(routeIndex: RouteIndex, state: ProgressState): boolean {
+  if (state.status !== 'onRoute' || isStartingAtEnd(routeIndex, state)) return false;
+  const isAtStart = state.distanceAlongM <= PARAMETERS.proximityM;
+  return isAtStart || listOtherMatches(state).length === 0 || isPositionConfirmed(state);
+}
+
+/**
+ * Whether the user has followed the route far enough since the last jump to rule out an error. GPS
+ * drift across hairpins adds that distance too, so other parts must also cost as much as a skip.
+ */
+export function isPositionConfirmed(state: ProgressState): boolean {
+  const { match, followedFromM } = state.matcher;
+  if (state.status !== 'onRoute' || !match) return false;
+  return (
+    state.distanceAlongM - followedFromM >= PARAMETERS.commitmentM &&
+    listOtherMatches(state).every(
+      ({ costNats }) => costNats - match.costNats >= PARAMETERS.leaveNats,
+    )
+  );
 }
 
 /** Whether the user is on the line with a course over 90° from the route's. The status lags this. */
