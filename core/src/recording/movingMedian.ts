@@ -1,22 +1,34 @@
+interface Sample {
+  value: number;
+  timeSec: number;
+  /** The sample with the next larger value. */
+  next: Sample | null;
+}
+
 /**
- * Returns a function that adds a value and returns the median of the last `windowSec`. It keeps the
- * samples sorted with plain loops, since `sort` and `splice` are slow on Hermes.
+ * Returns a function that adds a value and returns the median of the last `windowSec`, or the larger
+ * of two middle values. The samples form a sorted linked list, since arrays are slow on Hermes.
  */
 export function createMovingMedian(windowSec: number) {
-  const sortedSamples: { value: number; timeSec: number }[] = [];
-  let sampleCount = 0;
+  const head: Sample = { value: -Infinity, timeSec: Infinity, next: null };
 
   return function updateMedian(value: number, timeSec: number): number {
-    let keptCount = 0;
-    for (let index = 0; index < sampleCount; index++) {
-      const sample = sortedSamples[index];
-      if (timeSec - sample.timeSec <= windowSec) sortedSamples[keptCount++] = sample;
+    let sampleCount = 1;
+    let predecessor = head;
+    let lastKept = head;
+    for (let sample = head.next; sample; sample = sample.next) {
+      if (timeSec - sample.timeSec > windowSec) {
+        lastKept.next = sample.next;
+      } else {
+        sampleCount++;
+        lastKept = sample;
+        if (sample.value <= value) predecessor = sample;
+      }
     }
-    let index = keptCount;
-    for (; index > 0 && sortedSamples[index - 1].value > value; index--)
-      sortedSamples[index] = sortedSamples[index - 1];
-    sortedSamples[index] = { value, timeSec };
-    sampleCount = keptCount + 1;
-    return sortedSamples[sampleCount >> 1].value;
+    predecessor.next = { value, timeSec, next: predecessor.next };
+
+    let median = head;
+    for (let index = 0; index <= sampleCount >> 1 && median.next; index++) median = median.next;
+    return median.value;
   };
 }
