@@ -32,9 +32,9 @@ export function createLiveTrack(points: TrackPoint[], readGround: GroundReader) 
     const lastPoint = points.at(-1);
     const elapsedMs = Math.round(getTimeSinceLastPointSec(fixAgeSec) * 1000);
     if (lastPoint?.timestampMs === undefined || elapsedMs === 0) return null;
-    const closingPoint = { ...lastPoint, timestampMs: lastPoint.timestampMs + elapsedMs };
-    delete closingPoint.isAfterBreak;
-    return closingPoint;
+    const { lat, lon, ele } = lastPoint;
+    const timestampMs = lastPoint.timestampMs + elapsedMs;
+    return ele === undefined ? { lat, lon, timestampMs } : { lat, lon, timestampMs, ele };
   }
 
   function startSegment(first: FilteredFix, fixAgeSec: number): void {

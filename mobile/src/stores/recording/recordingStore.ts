@@ -58,18 +58,24 @@ export function createRecordingStore({
     publishSession();
   }
 
-  async function flushRecording(): Promise<void> {
-    const isFlushed = await errorLog.runBestEffort('recording.flush', async () => {
-      await recording?.writer.flushChanges();
-      return true;
-    });
-    const hasFlushFailed = recording !== null && !isFlushed;
+  function setFlushFailed(hasFailed: boolean): void {
+    const hasFlushFailed = recording !== null && hasFailed;
     if (hasFlushFailed !== getState().hasFlushFailed) setState({ ...getState(), hasFlushFailed });
+  }
+
+  function flushRecording(): void {
+    recording?.writer.flushChanges().then(
+      () => setFlushFailed(false),
+      (error: unknown) => {
+        errorLog.logError('recording.flush', error);
+        setFlushFailed(true);
+      },
+    );
   }
 
   function commitChange(): void {
     publishSession();
-    void flushRecording();
+    flushRecording();
   }
 
   function changeRecording(applyChange: (open: OpenRecording) => void): void {
@@ -80,7 +86,7 @@ export function createRecordingStore({
   function flushIfDue(): void {
     if (Math.abs(clock.getTimestampMs() - flushedAtMs) < FLUSH_INTERVAL_MS) return;
     flushedAtMs = clock.getTimestampMs();
-    void flushRecording();
+    flushRecording();
   }
 
   async function reloadRecording(): Promise<void> {
@@ -101,7 +107,7 @@ export function createRecordingStore({
   }
 
   // The system can kill the app at any time once it is in the background.
-  visibility.subscribe(() => void flushRecording());
+  visibility.subscribe(flushRecording);
 
   return {
     getState,

@@ -25,11 +25,14 @@ export function createRecordingWriter(
 
   async function writeChanges(): Promise<void> {
     if (isRemoved) return;
-    const { header } = getContent();
-    if (header !== writtenHeader) await repository.writeHeader(header);
-    writtenHeader = header;
+    let content = getContent();
+    if (content.header !== writtenHeader) {
+      await repository.writeHeader(content.header);
+      writtenHeader = content.header;
+      content = getContent();
+    }
 
-    const { points, closingPoint } = getContent();
+    const { points, closingPoint } = content;
     let keptCount = Math.min(writtenPoints.length, points.length);
     while (keptCount > 0 && writtenPoints[keptCount - 1] !== points[keptCount - 1]) keptCount--;
     const newPoints = points.slice(keptCount).concat(closingPoint ?? []);
