@@ -6,20 +6,16 @@ export type GrowingCorridor = ReturnType<typeof createGrowingCorridor>;
 
 /** The corridor of a track that grows in place. Each call reads only the points added since the last. */
 export function createGrowingCorridor() {
-  let listed: { track: Track; pointCount: number; tileKeys: string[] } | undefined;
+  let listed = { track: [] as Track, pointCount: 0, tileKeys: new Set<string>() };
 
   function* listTileKeys(track: Track): SlicedTask<string[]> {
-    const previous = listed?.track === track ? listed : { pointCount: 0, tileKeys: [] };
+    if (listed.track !== track) listed = { track, pointCount: 0, tileKeys: new Set() };
+    const { tileKeys } = listed;
     const pointCount = track.length;
-    const addedKeys = yield* listCorridorTileKeys(
-      track.slice(Math.max(0, previous.pointCount - 1)),
-    );
-    listed = {
-      track,
-      pointCount,
-      tileKeys: Array.from(new Set([...previous.tileKeys, ...addedKeys])),
-    };
-    return listed.tileKeys;
+    const addedKeys = yield* listCorridorTileKeys(track.slice(Math.max(0, listed.pointCount - 1)));
+    for (const key of addedKeys) tileKeys.add(key);
+    listed = { track, pointCount, tileKeys };
+    return Array.from(tileKeys);
   }
 
   return { listTileKeys };

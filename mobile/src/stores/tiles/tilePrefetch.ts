@@ -89,6 +89,7 @@ export function createTilePrefetch(
   async function runPrefetch(): Promise<void> {
     cancelRetry?.();
     cancelRetry = undefined;
+    if (!connectivity.getState()) return;
     const isComplete = await errorLog.runBestEffort('tiles.prefetch', downloadBatches);
     if (isRunning.getState()) await tileStore.saveIndex();
     isRunning.setState(false);
