@@ -94,19 +94,30 @@ export function createGuidanceStore({
   let tilesRequestedAtMs = 0;
   let pendingRefreshCount = 0;
 
+  function publishStep(state: ActiveGuidance, announcements: readonly Announcement[]): void {
+    setState(state);
+    if (announcements.length > 0) announcementEmitter.emit(announcements);
+  }
+
   function updateGuidance(
     getUpdate: (state: ActiveGuidance) => Partial<SessionUpdate & ActiveGuidance>,
   ): void {
     const state = getState();
     if (state.status !== 'active') return;
     const { announcements = [], ...changes } = getUpdate(state);
-    setState({ ...state, ...changes });
-    if (announcements.length > 0) announcementEmitter.emit(announcements);
+    publishStep({ ...state, ...changes }, announcements);
   }
 
   function handleFix(filteredFix: FilteredFix): void {
+    const state = getState();
+    if (state.status !== 'active') return;
     const { fix, motion } = filteredFix;
-    updateGuidance((state) => ({ fix, motion, ...applyFixWithRerouting(state, filteredFix) }));
+    const { session, rerouting, announcements } = applyFixWithRerouting(state, filteredFix);
+    publishStep({ ...state, fix, motion, session, rerouting }, announcements);
+    refreshIfDue();
+  }
+
+  function refreshIfDue(): void {
     const state = getState();
     if (state.status !== 'active' || pendingRefreshCount > 0) return;
     const nowMs = clock.getTimestampMs();

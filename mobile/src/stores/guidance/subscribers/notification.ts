@@ -8,7 +8,7 @@ import { memoizeFactory } from '../../../i18n/memoizeFactory';
 import type { Services } from '../../../services/services';
 import type { LocationStore } from '../../location/locationStore';
 import type { OutingStore } from '../../outing/outingStore';
-import type { RecordingSession, RecordingState } from '../../recording/recordingTypes';
+import type { RecordingState } from '../../recording/recordingTypes';
 import type { ActiveGuidance, GuidanceState } from '../guidanceState';
 import type { OutcomeReporter } from './faults';
 
@@ -82,8 +82,9 @@ function getGuidanceContent(guidance: ActiveGuidance, location: LocationStore): 
   };
 }
 
+/** It stays valid while the recording grows, since its figures are read with the text. */
 function getRecordingContent(
-  { statistics }: RecordingSession,
+  recording: Observable<RecordingState>,
   status: 'recording' | 'paused',
 ): Content {
   return {
@@ -92,9 +93,10 @@ function getRecordingContent(
     isStatus: false,
     formatText(localization) {
       const { formatDistance, formatDuration } = localization.formatter;
+      const { distanceM = 0, durationSec = 0 } = recording.getState().session?.statistics ?? {};
       return {
         title: getLabels(localization)[status],
-        body: `${formatDistance(statistics.distanceM)} · ${formatDuration(statistics.durationSec)}`,
+        body: `${formatDistance(distanceM)} · ${formatDuration(durationSec)}`,
       };
     },
   };
@@ -112,6 +114,7 @@ export function connectNotification(
   }: NotificationDependencies,
   reportOutcome: OutcomeReporter,
 ): void {
+  let content: Content | null = null;
   let shown: ShownContent | null = null;
 
   function getContent(): Content | null {
@@ -119,14 +122,10 @@ export function connectNotification(
     if (!isGuided(status) && status !== 'recording' && status !== 'paused') return null;
     const state = guidance.getState();
     if (state.status === 'active') return getGuidanceContent(state, location);
-    const { session } = recording.getState();
-    return (
-      session && getRecordingContent(session, isRecorderRunning(status) ? 'recording' : 'paused')
-    );
+    return getRecordingContent(recording, isRecorderRunning(status) ? 'recording' : 'paused');
   }
 
   function updateNotification(): void {
-    const content = getContent();
     if (!content) {
       if (shown) reportOutcome(foregroundService.stopService());
       shown = null;
@@ -145,8 +144,13 @@ export function connectNotification(
     shown = { ...content, title, body, refreshedAtMs: nowMs };
   }
 
-  outing.subscribe(updateNotification);
-  guidance.subscribe(updateNotification);
+  function updateContent(): void {
+    content = getContent();
+    updateNotification();
+  }
+
+  outing.subscribe(updateContent);
+  guidance.subscribe(updateContent);
+  location.subscribe(updateContent);
   recording.subscribe(updateNotification);
-  location.subscribe(updateNotification);
 }

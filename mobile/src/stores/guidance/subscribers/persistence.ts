@@ -1,11 +1,21 @@
 import { createCheckpoint } from '@forcella/core/guidance/session/checkpoint';
 import type { Clock } from '../../../services/clock/clock';
 import type { GuidanceRepository } from '../guidanceRepository';
+import type { ActiveGuidance } from '../guidanceState';
 import type { GuidanceStore } from '../guidanceStore';
 import type { OutcomeReporter } from './faults';
 
 /** As often as the recording. A resume finds the user from a checkpoint of this age. */
 const WRITE_INTERVAL_MS = 30_000;
+
+function hasSameUserChoices(first: ActiveGuidance, second: ActiveGuidance): boolean {
+  return (
+    first.id === second.id &&
+    first.isReversed === second.isReversed &&
+    first.dismissedWarnings === second.dismissedWarnings &&
+    first.session.isRetracing === second.session.isRetracing
+  );
+}
 
 /**
  * Stores guidance after each choice of the user, regularly, and after each announcement so that a
@@ -18,7 +28,7 @@ export function connectPersistence(
   reportOutcome: OutcomeReporter,
 ): void {
   /** `null` once the storage is cleared. */
-  let written: { userChoices: unknown[]; atMs: number } | null | undefined;
+  let written: { state: ActiveGuidance; atMs: number } | null | undefined;
 
   function updateStorage(hasAnnounced: boolean): void {
     const state = guidance.getState();
@@ -29,17 +39,12 @@ export function connectPersistence(
       return;
     }
     const nowMs = clock.getTimestampMs();
-    const userChoices = [
-      state.id,
-      state.isReversed,
-      state.dismissedWarnings,
-      state.session.isRetracing,
-    ];
     const isCurrent =
-      written?.userChoices.every((choice, index) => choice === userChoices[index]) &&
+      written &&
+      hasSameUserChoices(written.state, state) &&
       Math.abs(nowMs - written.atMs) < WRITE_INTERVAL_MS;
     if (isCurrent && !hasAnnounced) return;
-    written = { userChoices, atMs: nowMs };
+    written = { state, atMs: nowMs };
     reportOutcome(
       repository.writeSnapshot({ ...state, checkpoint: createCheckpoint(state.session) }),
     );
