@@ -1,6 +1,6 @@
 import { createGpxRoute, createGpxText } from '@forcella/test/builders/gpx';
 import { createPoint } from '@forcella/test/builders/track';
-import { phone } from '../jest/nativeModules';
+import { MOTION_PERMISSION, phone } from '../jest/nativeModules';
 import {
   BACKGROUND_PERMISSION,
   launchApp,
@@ -21,7 +21,19 @@ it('asks for background access only when the first recording starts', async () =
   const app = await launchApp({ isFirstTracking: true });
   expect(phone.requestedPermissions).toEqual([]);
   await app.tap('Record', 'OK', 'Pause', 'Resume');
-  expect(phone.requestedPermissions).toEqual([NOTIFICATION_PERMISSION, BACKGROUND_PERMISSION]);
+  const permissions = phone.requestedPermissions.filter((name) => name !== MOTION_PERMISSION);
+  expect(permissions).toEqual([NOTIFICATION_PERMISSION, BACKGROUND_PERMISSION]);
+});
+
+it('runs the barometer only while it records', async () => {
+  const app = await launchApp();
+  phone.grantablePermissions.add(MOTION_PERMISSION);
+  const states = [phone.isBarometerRunning];
+  for (const label of ['Record', 'Pause', 'Resume', 'Stop']) {
+    await app.tap(label);
+    states.push(phone.isBarometerRunning);
+  }
+  expect(states).toEqual([false, true, false, true, false]);
 });
 
 it('says when the signal is lost midway', async () => {

@@ -6,6 +6,7 @@ const { createFileSystemModule } = require('./nativeFileSystem');
 const { createImagePickerModule } = require('./nativeImagePicker');
 const { createOfflineModule } = require('./nativeOfflineModule');
 const { createPowerModules, createPowerState } = require('./nativePowerModules');
+const { createSensors, createSensorState, MOTION_PERMISSION } = require('./nativeSensors');
 
 const isAndroid = ReactNative.Platform.OS === 'android';
 const LEGACY_EMITTER = { addListener() {}, removeListeners() {} };
@@ -62,21 +63,6 @@ const phone = {
   emitPurchasesChanged: onPurchasesChanged.emit,
   pressBackButton: () => emitLegacyEvent('hardwareBackPress'),
   openUrl: (url) => onUrlOpened.emit({ url }),
-  emitHeading: (heading) =>
-    phone.isCompassRunning && emitLegacyEvent('HeadingUpdated', { heading }),
-  emitPosition(coords, ageMs = 0) {
-    const missingValue = isAndroid ? null : -1;
-    const defaults = {
-      accuracy: 5,
-      altitude: isAndroid ? null : 0,
-      speed: missingValue,
-      heading: missingValue,
-    };
-    if (!isAndroid) defaults.altitudeAccuracy = 'altitude' in coords ? 8 : -1;
-    const position = { coords: { ...defaults, ...coords }, timestamp: Date.now() - ageMs };
-    if (phone.locationWatch) emitLegacyEvent('geolocationDidChange', position);
-  },
-  emitPositionError: (code) => emitLegacyEvent('geolocationError', { code, PERMISSION_DENIED: 1 }),
   setConnected(isConnected) {
     phone.isConnected = isConnected;
     emitLegacyEvent('netInfo.networkStatusDidChange', getNetworkState());
@@ -110,8 +96,7 @@ function resetPhone() {
     requestedPermissions: [],
     iosAccuracy: 'full',
     isLocationEnabled: true,
-    locationWatch: null,
-    isCompassRunning: false,
+    ...createSensorState(),
     isConnected: true,
     isConnectionExpensive: false,
     isWakeLockHeld: false,
@@ -152,8 +137,7 @@ function killProcess() {
   for (const subscription of subscriptions.splice(0)) subscription.remove();
   for (const pack of phone.packs) pack.isActive = false;
   Object.assign(phone, {
-    locationWatch: null,
-    isCompassRunning: false,
+    ...createSensorState(),
     isWakeLockHeld: false,
     isAlertPostponed: false,
     isServiceRunning: false,
@@ -186,9 +170,12 @@ async function getPurchase() {
 const setPhoneState = (changes) => async () => void Object.assign(phone, changes);
 
 const power = createPowerModules(phone);
+const sensors = createSensors(phone, LEGACY_EMITTER, emitLegacyEvent);
+Object.assign(phone, sensors.controls);
 
 Object.assign(ReactNative.NativeModules, {
   ...(isAndroid && power.androidModules),
+  ...sensors.modules,
   Background: {
     waitFor: (remainingMs) => new Promise((resolve) => phone.delays.push({ remainingMs, resolve })),
     setWakeLock: (isHeld) => (phone.isWakeLockHeld = isHeld),
@@ -207,12 +194,6 @@ Object.assign(ReactNative.NativeModules, {
   },
   ContentAndroid: isAndroid ? { getMetadata: async () => phone.contentMetadata } : undefined,
 
-  RNCGeolocation: {
-    ...LEGACY_EMITTER,
-    setConfiguration: (configuration) => (phone.locationConfiguration = configuration),
-    startObserving: (options) => (phone.locationWatch = { distanceFilter: 100, ...options }),
-    stopObserving: setPhoneState({ locationWatch: null }),
-  },
   RNPermissions: {
     check: checkPermission,
     request: requestPermission,
@@ -263,11 +244,6 @@ Object.assign(ReactNative.NativeModules, {
     async cancelDisplayedNotification(id) {
       if (phone.notification?.id === id) phone.notification = null;
     },
-  },
-  CompassHeading: {
-    ...LEGACY_EMITTER,
-    start: setPhoneState({ isCompassRunning: true }),
-    stop: setPhoneState({ isCompassRunning: false }),
   },
 
   RNAsyncStorage: {
@@ -388,4 +364,11 @@ ReactNative.Linking.getInitialURL = async () => phone.initialUrl;
 
 resetPhone();
 
-module.exports = { phone, resetPhone, killProcess, LOCATION_PERMISSIONS, MAP_VIEW_STATE };
+module.exports = {
+  phone,
+  resetPhone,
+  killProcess,
+  LOCATION_PERMISSIONS,
+  MOTION_PERMISSION,
+  MAP_VIEW_STATE,
+};

@@ -11,11 +11,14 @@ interface Watch {
 export function createFakeLocation() {
   let watch: Watch | null = null;
   let lastFix: Fix | null = null;
+  let isBarometerRunning = false;
   let access: LocationAccess = 'granted';
 
   function emitFix(fix: Fix | null): void {
     lastFix = fix;
-    if (fix && access === 'granted') watch?.onFix(fix);
+    if (!fix || access !== 'granted') return;
+    const isPressureHidden = fix.pressureHpa !== undefined && !isBarometerRunning;
+    watch?.onFix(isPressureHidden ? { ...fix, pressureHpa: undefined } : fix);
   }
 
   const location = {
@@ -30,6 +33,13 @@ export function createFakeLocation() {
       void Promise.resolve().then(() => fixAtStart === lastFix && emitFix(lastFix));
       return () => {
         watch = null;
+      };
+    },
+    watchPressure() {
+      if (isBarometerRunning) throw new Error('watchPressure was called while the barometer runs');
+      isBarometerRunning = true;
+      return () => {
+        isBarometerRunning = false;
       };
     },
   };

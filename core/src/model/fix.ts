@@ -9,6 +9,8 @@ export interface Fix extends Coordinate {
   altitudeM: number | null;
   /** The 68% error of `altitudeM`. Absent if the phone reports none. */
   altitudeAccuracyM?: number;
+  /** The air pressure. Absent if the barometer has no reading since the last fix. */
+  pressureHpa?: number;
   speedMps: number | null;
   /** Direction of travel, clockwise from true north. */
   headingDeg: number | null;

@@ -27,6 +27,7 @@ import { createPhoneVisibility } from './visibility/phoneVisibility';
 export function createPhoneServices(): Services {
   const createId = () => createUuid();
   const visibility = createPhoneVisibility();
+  const errorLog = createErrorLog(phoneKeyValueStorage, phoneClock);
   return {
     config: phoneBuildConfig,
     clock: phoneClock,
@@ -37,10 +38,10 @@ export function createPhoneServices(): Services {
     billing: phoneBilling,
     compass: createPhoneCompassService(),
     device: phoneDeviceService,
-    errorLog: createErrorLog(phoneKeyValueStorage, phoneClock),
+    errorLog,
     files: phoneFileService,
     foregroundService: createPhoneForegroundService(visibility),
-    location: createPhoneLocationService(),
+    location: createPhoneLocationService(errorLog),
     mapRequests: createPhoneMapRequestService(),
     offlinePacks: phoneOfflinePackService,
     permissions: phonePermissionService,

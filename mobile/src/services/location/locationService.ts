@@ -9,4 +9,6 @@ export interface LocationService {
     onFix: (fix: Fix) => void,
     onFailure: (failure: LocationFailure) => void,
   ) => Unsubscribe;
+  /** Starts the barometer, which adds `pressureHpa` to the fixes. For one caller at a time. */
+  watchPressure: () => Unsubscribe;
 }

@@ -1,15 +1,19 @@
-import { phone, resetPhone } from '../../../jest/nativeModules';
+import { flushPromises } from '@forcella/test/builders/stores';
+import { createFakeErrorLog } from '@forcella/test/fakes/fakeErrorLog';
+import { MOTION_PERMISSION, phone, resetPhone } from '../../../jest/nativeModules';
 import { createPhoneLocationService } from './phoneLocationService';
 
 const POSITION = { latitude: 46.5, longitude: 11.5 };
 const onFix = jest.fn();
 const onFailure = jest.fn();
+let service;
 let stopWatching;
 
 beforeEach(() => {
   resetPhone();
   jest.clearAllMocks();
-  stopWatching = createPhoneLocationService().watchPosition(onFix, onFailure);
+  service = createPhoneLocationService(createFakeErrorLog());
+  stopWatching = service.watchPosition(onFix, onFailure);
 });
 afterEach(() => stopWatching());
 
@@ -77,4 +81,48 @@ it.each([
 it('stops the sensor with the watch', () => {
   stopWatching();
   expect(phone.locationWatch).toBeNull();
+});
+
+describe('the barometer', () => {
+  beforeEach(() => phone.grantablePermissions.add(MOTION_PERMISSION));
+
+  async function startBarometer() {
+    const stopBarometer = service.watchPressure();
+    await flushPromises();
+    return stopBarometer;
+  }
+
+  function emitFix() {
+    phone.emitPosition(POSITION);
+    return onFix.mock.lastCall[0];
+  }
+
+  it('adds each reading to one fix', async () => {
+    await startBarometer();
+    phone.emitPressure(850.5);
+    expect([emitFix().pressureHpa, emitFix().pressureHpa]).toEqual([850.5, undefined]);
+  });
+
+  it.each([0, NaN, 1500])('adds no reading of %d hPa', async (pressureHpa) => {
+    await startBarometer();
+    phone.emitPressure(pressureHpa);
+    expect(emitFix().pressureHpa).toBeUndefined();
+  });
+
+  it('needs a permission only on iOS', async () => {
+    phone.grantablePermissions.clear();
+    await startBarometer();
+    expect(phone.isBarometerRunning).toBe(phone.isAndroid);
+  });
+
+  it('stops with its watch', async () => {
+    (await startBarometer())();
+    expect(phone.isBarometerRunning).toBe(false);
+  });
+
+  it('does not start if its watch ends before the permission is granted', async () => {
+    service.watchPressure()();
+    await flushPromises();
+    expect(phone.isBarometerRunning).toBe(false);
+  });
 });

@@ -1,6 +1,8 @@
 import type { Fix } from '@forcella/core/model/fix';
 import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import type { ErrorLog } from '../error-log/errorLog';
 import type { LocationService } from './locationService';
+import { startBarometer, takePressureHpa } from './phoneBarometer';
 
 const MAX_INITIAL_FIX_AGE_MS = 10_000;
 /**
@@ -20,7 +22,7 @@ function discardNegative(value: number | null): number | null {
   return value !== null && value >= 0 ? value : null;
 }
 
-function convertToFix({ coords, timestamp }: GeolocationResponse): Fix {
+function convertToFix({ coords, timestamp }: GeolocationResponse, pressureHpa?: number): Fix {
   const isAltitudeValid = (coords.altitudeAccuracy ?? 0) >= 0;
   return {
     lat: coords.latitude,
@@ -29,12 +31,13 @@ function convertToFix({ coords, timestamp }: GeolocationResponse): Fix {
     accuracyM: coords.accuracy,
     altitudeM: isAltitudeValid ? coords.altitude : null,
     altitudeAccuracyM: discardNegative(coords.altitudeAccuracy) ?? undefined,
+    pressureHpa,
     speedMps: discardNegative(coords.speed),
     headingDeg: discardNegative(coords.heading),
   };
 }
 
-export function createPhoneLocationService(): LocationService {
+export function createPhoneLocationService(errorLog: ErrorLog): LocationService {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     enableBackgroundLocationUpdates: true,
@@ -50,7 +53,7 @@ export function createPhoneLocationService(): LocationService {
         (position) => {
           // On iOS a negative accuracy marks the coordinate as invalid.
           if (position.coords.accuracy < 0 || isCachedPosition(position, startedAtMs)) return;
-          onFix(convertToFix(position));
+          onFix(convertToFix(position, takePressureHpa()));
         },
         ({ code, PERMISSION_DENIED }) =>
           onFailure(code === PERMISSION_DENIED ? 'permissionDenied' : 'positionUnavailable'),
@@ -59,5 +62,6 @@ export function createPhoneLocationService(): LocationService {
       );
       return () => Geolocation.clearWatch(watchId);
     },
+    watchPressure: () => startBarometer(errorLog),
   };
 }

@@ -18,6 +18,8 @@ export interface LocationStore extends Observable<{ access: LocationAccess }> {
   requestAccess: () => Promise<LocationAccess>;
   /** The sensor runs while there is a listener. All listeners share one watch. */
   watchFixes: (onFix: (fix: Fix) => void) => Unsubscribe;
+  /** Adds `pressureHpa` to the fixes. Only an outing calls this, since iOS asks for a permission. */
+  watchPressure: () => Unsubscribe;
   getRecentFix: (maxAgeMs?: number) => Fix | null;
   /** Returns the last fix of this launch, however old. */
   getLastFix: () => { fix: Fix; ageMs: number } | null;
@@ -125,6 +127,7 @@ export function createLocationStore(
     getState,
     subscribe,
     watchFixes,
+    watchPressure: location.watchPressure,
     getRecentFix,
     getLastFix,
     loadState: refreshAccess,

@@ -47,6 +47,7 @@ export function watchFilteredFixes(clock: Clock, location: LocationStore, handle
 
   const subscriptions = [
     location.watchFixes(handleFix),
+    location.watchPressure(),
     location.subscribe(reportReception),
     clock.startTicker(TICK_INTERVAL_SEC * 1000, handleTick),
   ];
