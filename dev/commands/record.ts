@@ -12,6 +12,7 @@ const fileSchema = z.object({
         timestampMs: z.number(),
         accuracyM: z.number(),
         altitudeM: z.number().nullable().default(null),
+        pressureHpa: z.number().optional(),
         speedMps: z.number().nullable().default(null),
       }),
     )

@@ -8,13 +8,13 @@ export const DRIFT_TIME_SEC = 30;
 const MIN_STEP_SEC = 4.5;
 /** Over a longer distance, the terrain bends three altitudes more than their error does. */
 export const MAX_SPAN_M = 140;
-/** Standard deviations, from a barometer to GPS under trees. A recording starts with open-sky GPS. */
+/** Standard deviations, from a barometer to GPS under trees. */
 export const MIN_DRIFT_M = 0.4;
-export const INITIAL_DRIFT_M = 3;
+export const INITIAL_DRIFT_M = { barometer: 1, gps: 3 };
 const MAX_DRIFT_M = 8;
 /** A measurement is limited to this multiple of the estimate, so that a sharp peak adds little. */
 const MAX_MEASUREMENT_FACTOR = 4;
-/** The estimate is a mean over this time. `INITIAL_DRIFT_M` has the weight of the shorter one. */
+/** The estimate is a mean over this time. `initialDriftM` has the weight of the shorter one. */
 const INITIAL_ESTIMATION_SEC = 20;
 const MAX_ESTIMATION_SEC = 400;
 /** The squared mean fourth difference of a drift of 1 m after the median, per step of `DRIFT_TIME_SEC`. */
@@ -32,10 +32,10 @@ function getSecondDifferenceM(first: Altitude, second: Altitude, third: Altitude
 }
 
 /** Returns a function that adds a median altitude and returns the drift's standard deviation. */
-export function createDriftEstimator() {
+export function createDriftEstimator(initialDriftM: number) {
   let secondLast: Altitude | undefined;
   let last: Altitude | undefined;
-  let driftM = INITIAL_DRIFT_M;
+  let driftM = initialDriftM;
   let estimatedSec = INITIAL_ESTIMATION_SEC;
   let lastSecondDifferenceM = 0;
   let lastThirdDifferenceM = 0;

@@ -1,5 +1,6 @@
 import type { FilteredFix } from '../location/locationFilter';
-import { createDriftEstimator } from './altitudeDrift';
+import type { Altimeter } from './altimeter';
+import { createDriftEstimator, INITIAL_DRIFT_M } from './altitudeDrift';
 import { createAltitudeRamp } from './altitudeRamp';
 import { createMovingMedian } from './movingMedian';
 import { createMultipathEstimator } from './multipath';
@@ -16,22 +17,26 @@ const ADAPTATION_INTERVAL_SEC = 2.5;
 const ADAPTATION_DISTANCE_M = 5;
 
 /** Turns the altitudes of fixes into the current `Slope`. */
-export function createElevationFilter(readGround: GroundReader) {
+export function createElevationFilter(altimeter: Altimeter, readGround: GroundReader) {
   const ramp = createAltitudeRamp();
   const updateMedian = createMovingMedian(MEDIAN_WINDOW_SEC);
-  const updateDrift = createDriftEstimator();
   const updateMultipath = createMultipathEstimator();
-  const limitHeightM = createTerrainLimit(readGround);
+  // A barometer is more precise than the terrain, which lacks towers and wooded ravines.
+  const terrainLimit = createTerrainLimit((coordinate) =>
+    altimeter.isBarometric() ? undefined : readGround(coordinate),
+  );
   let startedAtSec: number | undefined;
   let adaptedAtSec = 0;
   let slope: Slope | null = null;
+  let updateDrift: ReturnType<typeof createDriftEstimator>;
 
   /** Returns `shifted`, and changes no elevation, when no movement explains the new altitude. */
   function addFix(filteredFix: FilteredFix): 'accepted' | 'shifted' {
-    const { fix, timeSec } = filteredFix;
-    if (fix.altitudeM === null) return 'accepted';
+    const { timeSec } = filteredFix;
+    const altitudeM = altimeter.addFix(filteredFix);
+    if (altitudeM === null) return 'accepted';
     startedAtSec ??= timeSec;
-    const medianM = updateMedian(ramp.addAltitude(fix.altitudeM, filteredFix), timeSec);
+    const medianM = updateMedian(ramp.addAltitude(altitudeM, filteredFix), timeSec);
     if (slope) {
       const stepSec = timeSec - slope.timeSec;
       const maxChangeM = SHIFT_TOLERANCE_M + MAX_VERTICAL_SPEED_MPS * stepSec;
@@ -44,11 +49,16 @@ export function createElevationFilter(readGround: GroundReader) {
       if (ageSec >= ADAPTATION_INTERVAL_SEC || ageSec * speedMps >= ADAPTATION_DISTANCE_M) {
         adaptedAtSec = timeSec;
         slope.driftM = Math.max(driftM, ramp.getHiddenDriftM());
-        adaptSlope(slope, speedMps, ageSec, updateMultipath(medianM, filteredFix, ageSec));
+        const multipathM = altimeter.isBarometric()
+          ? 0
+          : updateMultipath(medianM, filteredFix, ageSec);
+        adaptSlope(slope, speedMps, ageSec, multipathM);
       }
-      advanceSlope(slope, filteredFix, stepSec, limitHeightM);
+      advanceSlope(slope, filteredFix, stepSec, terrainLimit.limitHeightM);
     } else if (timeSec - startedAtSec >= MEDIAN_WINDOW_SEC) {
-      slope = createSlope(timeSec, medianM);
+      const driftM = INITIAL_DRIFT_M[altimeter.isBarometric() ? 'barometer' : 'gps'];
+      updateDrift = createDriftEstimator(driftM);
+      slope = createSlope(timeSec, medianM, driftM);
       adaptedAtSec = timeSec;
     }
     return 'accepted';
@@ -62,5 +72,11 @@ export function createElevationFilter(readGround: GroundReader) {
     if ((heightM - slope.extremeHeightM) * slope.direction > 0) slope.extremeHeightM = heightM;
   }
 
-  return { addFix, removeLag, getSlope: () => slope };
+  return {
+    addFix,
+    removeLag,
+    getSlope: () => slope,
+    /** Returns the error of the first altitude, which the heights keep from then on. */
+    takeOffsetM: () => altimeter.getOffsetM() + terrainLimit.takeOffsetM(),
+  };
 }

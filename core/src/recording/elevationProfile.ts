@@ -5,7 +5,6 @@ import {
   type ElevationSums,
 } from '../statistics/elevationSums';
 import { getDriftBiasM, MIN_REVERSAL_M, type Slope } from './slope';
-import type { Revision } from './trackBuffer';
 
 /** Limits the points that a reversal rewrites in storage: 10 minutes, or 600 m or more. */
 const MAX_PROVISIONAL_COUNT = 120;
@@ -94,8 +93,11 @@ export function createElevationProfile() {
     finalCount = 0;
   }
 
-  /** To be called after each point that is stored at `roundElevation(extremeHeightM)`. */
-  function addSample(slope: Slope): Revision {
+  /**
+   * To be called after each point that is stored at `extremeHeightM`. Returns new elevations for the
+   * last points, and the number of those that can still change.
+   */
+  function addSample(slope: Slope) {
     const { extremeHeightM, heightM, driftM } = slope;
     const ele = roundElevation(extremeHeightM);
     const previousM = lastElevationM ?? ele;
@@ -111,13 +113,13 @@ export function createElevationProfile() {
     }
     riseM += ele - previousM;
     lastElevationM = ele;
-    const changes = isReversal ? samples.map((sample) => ({ ele: sample.ele })) : [];
+    const elevationsM = isReversal ? samples.map((sample) => sample.ele) : [];
     // The next turning point must not revise this one, which a low hill would keep provisional.
     const maxProvisionalCount = isReversal ? 1 : MAX_PROVISIONAL_COUNT;
     if (samples.length - finalCount > maxProvisionalCount)
       finalCount = samples.length - maxProvisionalCount;
     while (Math.abs(ele - samples[finalCount].ele) >= MIN_REVERSAL_M) finalCount++;
-    return { changes, provisionalCount: samples.length - finalCount };
+    return { elevationsM, provisionalCount: samples.length - finalCount };
   }
 
   return { addSample, finalizeSamples };

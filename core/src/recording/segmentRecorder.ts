@@ -1,7 +1,7 @@
 import type { FilteredFix } from '../location/locationFilter';
 import type { TrackPoint } from '../model/track';
-import { createElevationFilter } from './elevationFilter';
-import { createElevationProfile, roundElevation } from './elevationProfile';
+import { createAltimeter } from './altimeter';
+import { createElevationRecorder } from './elevationRecorder';
 import { createPositionFilter } from './positionFilter';
 import type { GroundReader } from './terrainLimit';
 import type { TrackBuffer } from './trackBuffer';
@@ -26,8 +26,8 @@ export function createSegmentRecorder(
   start: Pick<TrackPoint, 'timestampMs' | 'isAfterBreak'>,
 ) {
   const positions = createPositionFilter(first);
-  let elevations = createElevationFilter(readGround);
-  let profile = createElevationProfile();
+  const altimeter = createAltimeter();
+  let elevations = createElevationRecorder(buffer, altimeter, readGround);
   let lastFix = first;
   let recordedFix = first;
   let sampledAtSec = first.timeSec;
@@ -36,28 +36,23 @@ export function createSegmentRecorder(
   function createPoint(): TrackPoint {
     const { lat, lon } = positions.advancePosition();
     const { timestampMs } = recordedFix.fix;
-    const slope = elevations.getSlope();
-    return slope
-      ? { lat, lon, timestampMs, ele: roundElevation(slope.extremeHeightM) }
-      : { lat, lon, timestampMs };
+    const ele = elevations.getElevationM();
+    return ele === undefined ? { lat, lon, timestampMs } : { lat, lon, timestampMs, ele };
   }
 
   function storeSample(): void {
     buffer.appendPoint(createPoint());
     sampledAtSec = recordedFix.timeSec;
     const path = positions.addSample();
-    const slope = elevations.getSlope();
-    const heights = slope && profile.addSample(slope);
     buffer.revisePoints(path.changes);
-    if (heights) buffer.revisePoints(heights.changes);
-    buffer.finalizePoints(Math.max(path.provisionalCount, heights?.provisionalCount ?? 0));
+    buffer.finalizePoints(Math.max(path.provisionalCount, elevations.addSample(sampledAtSec)));
   }
 
   function storeFinalSample(): void {
     elevations.removeLag();
     if (recordedFix.timeSec > sampledAtSec) storeSample();
     buffer.revisePoints(positions.finalizePath().changes);
-    profile.finalizeSamples();
+    elevations.finalizeSamples();
     buffer.finalizePoints(0);
   }
 
@@ -68,8 +63,7 @@ export function createSegmentRecorder(
     if (elevations.addFix(filteredFix) === 'shifted') {
       // A break of no length and no duration keeps the shift out of the ascent.
       storeFinalSample();
-      elevations = createElevationFilter(readGround);
-      profile = createElevationProfile();
+      elevations = createElevationRecorder(buffer, altimeter, readGround);
       buffer.appendPoint({ ...createPoint(), isAfterBreak: true });
     } else if (
       filteredFix.timeSec - sampledAtSec >= SAMPLING_INTERVAL_SEC ||

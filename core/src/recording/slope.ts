@@ -1,5 +1,5 @@
 import type { FilteredFix } from '../location/locationFilter';
-import { DRIFT_TIME_SEC, INITIAL_DRIFT_M, MIN_DRIFT_M } from './altitudeDrift';
+import { DRIFT_TIME_SEC, MIN_DRIFT_M } from './altitudeDrift';
 import { getSmoothingWeight } from './lowPass';
 
 /** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
@@ -58,12 +58,12 @@ export type HeightLimit = (
   weight: number,
 ) => number;
 
-export function createSlope(timeSec: number, altitudeM: number): Slope {
+export function createSlope(timeSec: number, altitudeM: number, driftM: number): Slope {
   return {
     direction: 0,
     timeSec,
     altitudeM,
-    driftM: INITIAL_DRIFT_M,
+    driftM,
     smoothedM: altitudeM,
     smoothingSec: 0,
     rateMps: 0,

@@ -4,43 +4,24 @@ import {
   measureFixes,
   recordFixes,
   SPEED_SENSORS,
-  walkNorth,
 } from '@forcella/test/builders/recordedTrack';
-import { ORIGIN } from '@forcella/test/builders/track';
+import {
+  createGroundReader,
+  createHills,
+  getLevelM,
+  getNorthM,
+  SLOW_DRIFT,
+  walkProfile,
+} from '@forcella/test/builders/heightProfile';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { METERS_PER_DEGREE } from '../geometry/sphere';
 import { createLiveTrack } from './liveTrack';
 
 const SEEDS = [1, 2, 3, 4, 5];
-/** Slow enough to pass for hills. */
-const SLOW_DRIFT = { errorM: 7, correlationSec: 300 };
 
-// A profile is a function from the distance north of `ORIGIN` to the height.
-const getLevelM = () => 1000;
-const createHills = (heightM, periodM) => (northM) =>
-  1000 + (heightM / 2) * (1 - Math.cos((2 * Math.PI * northM) / periodM));
 /** Level, with a triangle of `heightM` from 500 m to 1,500 m. */
 const createPeak = (heightM) => (northM) =>
   1000 + heightM * Math.max(0, 1 - Math.abs(northM - 1000) / 500);
-
-const getNorthM = ({ lat }) => (lat - ORIGIN.lat) * METERS_PER_DEGREE;
-
-function walkProfile(profile, distanceM, speedMps = 1.1) {
-  return walkNorth(distanceM, { speedMps }).map((fix) => ({
-    ...fix,
-    altitudeM: profile(getNorthM(fix)),
-  }));
-}
-
-function createGroundReader(profile, crossGradient = 0) {
-  return (coordinate) => {
-    const northM = getNorthM(coordinate);
-    const heightM = profile(northM);
-    const gradient = Math.hypot(profile(northM + 1) - heightM, crossGradient);
-    return Number.isNaN(heightM) ? undefined : { heightM, gradient };
-  };
-}
 
 const measureAscentM = (fixes, profile, crossGradient = 0) =>
   measureFixes(fixes, createGroundReader(profile, crossGradient)).ascentM;
@@ -119,7 +100,7 @@ it('follows the way back from a rise above level ground within 10 m', () => {
   expect(Math.max(...errorsM)).toBeLessThan(10);
 });
 
-it('counts 30 m hills that the terrain lacks with a barometer', () => {
+it('counts 30 m hills that the terrain lacks if the altitudes drift by only 0.5 m', () => {
   const fixes = addAltitudeError(walkProfile(createHills(30, 800), 8000), 1, { errorM: 0.5 });
   expect(measureAscentM(fixes, getLevelM)).toBeGreaterThan(270);
 });
@@ -144,6 +125,14 @@ it('counts a hill within 10 percent after a first altitude that was 30 m too hig
   const getAltitudeM = (northM) => createPeak(40)(northM) + 30 * Math.exp(-northM / 100);
   const ascentM = measureAscentM(walkProfile(getAltitudeM, 2000), createPeak(40));
   expect(ascentM).toBeGreaterThan(0.9 * measureFixes(walkProfile(createPeak(40), 2000)).ascentM);
+});
+
+it('corrects all points to within 6 m after a first altitude that was 30 m too high', () => {
+  const getAltitudeM = (northM) => 1000 + 30 * Math.exp(-northM / 50);
+  const fixes = addAltitudeError(walkProfile(getAltitudeM, 2000), 1, { errorM: 2 });
+  const { points } = recordFixes(fixes, createLiveTrack([], createGroundReader(getLevelM)));
+  const errorsM = points.flatMap(({ ele }) => (ele === undefined ? [] : Math.abs(ele - 1000)));
+  expect(Math.max(...errorsM)).toBeLessThan(6);
 });
 
 it('returns to the altitude of the sensor within hours', () => {

@@ -17,7 +17,7 @@ const MAX_RELIEF_FACTOR = 1.25;
 const LEVEL_TOLERANCE_M = 2;
 /** Drift stays below this. A larger excess is real, as in a cable car or on a rock tower. */
 const MAX_OFFSET_M = 50;
-/** Drift also stays below this multiple of its estimate, which is 12 to 30 m for a barometer. */
+/** Drift also stays below this multiple of its estimate, which is 12 to 30 m for smooth altitudes. */
 const MAX_OFFSET_DEVIATIONS = 30;
 /** A real excess is added to the height at this rate, so that the profile has no step. */
 const RELEASE_RATE_MPS = 0.5;
@@ -31,14 +31,18 @@ const SLOW_DECAY_SEC = 7200;
  * takes from a slope's `sensorHeightM` what the terrain does not explain. The terrain never moves
  * the height by itself, so a bridge, a forest edge or a cliff beside the way adds no ascent.
  */
-export function createTerrainLimit(readGround: GroundReader): HeightLimit {
+export function createTerrainLimit(readGround: GroundReader) {
   let sampledAtSec = -Infinity;
   let groundM: number | undefined;
   let toleranceM = 0;
   /** `groundM`, smoothed like the sensor's height, so that both lag alike. */
   let terrainM = 0;
-  /** The sensor's height minus the limited one. */
+  /** The sensor's height minus the limited one is the sum of these. Only `offsetM` decays. */
+  let takenOffsetM = 0;
   let offsetM = 0;
+  /** Over all readings of the ground. */
+  let offsetSumM = 0;
+  let readingCount = 0;
 
   /** 1 in a climb, and -1 in a descent. */
   let direction = 1;
@@ -66,6 +70,8 @@ export function createTerrainLimit(readGround: GroundReader): HeightLimit {
       startSlope();
     }
     groundM = ground?.heightM;
+    offsetSumM += offsetM;
+    readingCount++;
   }
 
   function decayOffset(heightM: number, stepSec: number): void {
@@ -95,8 +101,9 @@ export function createTerrainLimit(readGround: GroundReader): HeightLimit {
     if ((reachedM - extremeTerrainM) * direction > 0) extremeTerrainM = reachedM;
   }
 
-  return function limitHeightM(slope, { fix, motion, timeSec }, stepSec, weight) {
-    const { sensorHeightM, heightM: lastHeightM } = slope;
+  const limitHeightM: HeightLimit = (slope, { fix, motion, timeSec }, stepSec, weight) => {
+    const sensorHeightM = slope.sensorHeightM - takenOffsetM;
+    const lastHeightM = slope.heightM;
     const ageSec = timeSec - sampledAtSec;
     if (ageSec >= SAMPLING_INTERVAL_SEC || ageSec * motion.speedMps >= SAMPLING_DISTANCE_M) {
       sampledAtSec = timeSec;
@@ -116,4 +123,17 @@ export function createTerrainLimit(readGround: GroundReader): HeightLimit {
     else absorbExcess(sensorHeightM, slope.driftM);
     return sensorHeightM - offsetM;
   };
+
+  /**
+   * Returns the part of the offset that has lasted, which is the error of the first altitude. The
+   * height no longer returns by that much. To be called once.
+   */
+  function takeOffsetM(): number {
+    if (offsetM === 0) return 0;
+    takenOffsetM = offsetM * clampToRange(offsetSumM / readingCount / offsetM, 0, 1);
+    offsetM -= takenOffsetM;
+    return takenOffsetM;
+  }
+
+  return { limitHeightM, takeOffsetM };
 }

@@ -59,6 +59,7 @@ export function createTrackBuffer(points: TrackPoint[]) {
     appendPoint: (point: TrackPoint) => points.push(point),
     finalizePoints: (provisionalCount: number) =>
       accumulatePoints(final, points.length - provisionalCount),
+    getLastPoints: (count: number) => points.slice(points.length - count),
     getFinalCount: () => final.pointCount,
   };
 }

@@ -1,6 +1,12 @@
 import { createGpsError, GPS_PROFILES } from '@forcella/dev/simulation/gpsError';
 import { simulateWalk } from '@forcella/dev/simulation/simulateWalk';
-import { addAltitudeError, SPEED_SENSORS, walkNorth } from '@forcella/test/builders/recordedTrack';
+import { createHills, SLOW_DRIFT, walkProfile } from '@forcella/test/builders/heightProfile';
+import {
+  addAltitudeError,
+  addPressure,
+  SPEED_SENSORS,
+  walkNorth,
+} from '@forcella/test/builders/recordedTrack';
 import { launchOuting } from '@forcella/test/builders/runningOuting';
 import { createTrack } from '@forcella/test/builders/track';
 import { createFakeServices } from '@forcella/test/fakes/fakeServices';
@@ -35,6 +41,12 @@ async function recordAndSave(fixes, services) {
   });
   return route;
 }
+
+it('saves the ascent of ten 10 m hills from the barometer', async () => {
+  const fixes = addPressure(walkProfile(createHills(10, 600), 6000, 5));
+  const { ascentM } = await recordAndSave(addAltitudeError(fixes, 2, SLOW_DRIFT));
+  expect(Math.abs(ascentM - 100)).toBeLessThan(8);
+});
 
 it('saves the ascent of ten 30 m hills on a bike', async () => {
   const fixes = walkNorth(8000, { speedMps: 7 }).map((fix, second) => ({
