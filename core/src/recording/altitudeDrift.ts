@@ -54,7 +54,9 @@ export function createDriftEstimator(initialDriftM: number) {
     if (stepSec < MIN_STEP_SEC && stepSec * motion.speedMps < MAX_SPAN_M / 4) return driftM;
     const maxSpanSec = Math.min(DRIFT_TIME_SEC, MAX_SPAN_M / motion.speedMps);
     const altitude = { altitudeM, timeSec };
-    if (secondLast && last && timeSec - secondLast.timeSec <= maxSpanSec) {
+    // Many phones repeat one altitude throughout a halt, which says nothing about its drift.
+    const isRepeated = altitudeM === last?.altitudeM;
+    if (secondLast && last && !isRepeated && timeSec - secondLast.timeSec <= maxSpanSec) {
       const measuredM = measureDriftM(getSecondDifferenceM(secondLast, last, altitude), stepSec);
       const sampleM = Math.min(MAX_MEASUREMENT_FACTOR * driftM, measuredM);
       const meanM = smoothValue(driftM, sampleM, stepSec, estimatedSec);

@@ -76,10 +76,50 @@ it.each([
   });
 });
 
-it.each([1, 5, 10])('counts 10 m hills from a barometer that reports every %i s', (intervalSec) => {
-  const fixes = simulateHillWalk(1.1, 10).filter((_, second) => second % intervalSec === 0);
-  expect(measureFixes(fixes).ascentM).toBeGreaterThan(60);
+describe('when the first altitude is 80 m too low and converges within a minute', () => {
+  const fixes = walkNorth(1000).map((fix, second) => ({
+    ...fix,
+    altitudeM: 1000 - 80 * Math.exp(-second / 20),
+  }));
+
+  it('counts no ascent', () => {
+    expect(measureFixes(fixes).ascentM).toBe(0);
+  });
+
+  it('corrects all points to within 2 m', () => {
+    const elevationsM = recordFixes(fixes).points.flatMap(({ ele }) => ele ?? []);
+    expect(Math.min(...elevationsM)).toBeGreaterThan(998);
+  });
 });
+
+it('has no break when the altitude jumps in the first minute', () => {
+  const { points } = recordFixes(shiftAltitudes(walkNorth(1000), 0, 40, -100));
+  expect(points.filter(({ isAfterBreak }) => isAfterBreak)).toEqual([]);
+});
+
+it.each(SEEDS)(
+  'stays under 50 m on a flat 10 km if the altitude repeats in long halts (seed %i)',
+  (seed) => {
+    const rests = Array.from({ length: 30 }, (_, index) => ({
+      distanceM: 330 * (index + 1),
+      durationSec: 600,
+    }));
+    let altitudeM;
+    const fixes = addAltitudeError(walkNorth(10_000, { rests }), seed).map((fix) => {
+      if (fix.speedMps > 0) altitudeM = fix.altitudeM;
+      return { ...fix, altitudeM };
+    });
+    expect(measureFixes(fixes).ascentM).toBeLessThan(50);
+  },
+);
+
+it.each([1, 5, 10])(
+  'counts 10 m hills from exact altitudes that arrive every %i s',
+  (intervalSec) => {
+    const fixes = simulateHillWalk(1.1, 10).filter((_, second) => second % intervalSec === 0);
+    expect(measureFixes(fixes).ascentM).toBeGreaterThan(60);
+  },
+);
 
 it('counts exact hills of any height and length within 10 m and 2 percent in all', () => {
   const hillsArbitrary = fc.record({

@@ -1,3 +1,4 @@
+import type { FilteredFix } from '../location/locationFilter';
 import type { Altimeter } from './altimeter';
 import { CALIBRATION_SEC } from './barometer';
 import { createElevationFilter } from './elevationFilter';
@@ -6,9 +7,9 @@ import type { GroundReader } from './terrainLimit';
 import type { TrackBuffer } from './trackBuffer';
 
 /**
- * Gives the points in `buffer` their elevations. The filter's heights start from a receiver's first
- * altitude, which is its worst. So the points stay provisional for `CALIBRATION_SEC` or more, and then
- * all move by the error that has shown since, which changes no ascent.
+ * Gives the points in `buffer` their elevations. A receiver's first altitude is its worst, so they
+ * stay provisional for `CALIBRATION_SEC` or more. Then all move by the error that has shown since,
+ * which changes no ascent.
  */
 export function createElevationRecorder(
   buffer: TrackBuffer,
@@ -16,28 +17,42 @@ export function createElevationRecorder(
   readGround: GroundReader,
 ) {
   const filter = createElevationFilter(altimeter, readGround);
-  const profile = createElevationProfile();
+  let profile = createElevationProfile();
   let startedAtSec: number | undefined;
-  let sampleCount = 0;
+  /** The number of points with an elevation. */
+  let pointCount = 0;
   let isCalibrated = false;
   /** A point's elevation minus the filter's height. */
   let offsetM = 0;
 
-  const getPointElevationM = (heightM: number) => roundElevation(heightM + offsetM);
+  const addOffset = (heightM: number) => roundElevation(heightM + offsetM);
+
+  /** Returns the elevation of the next point. */
+  function getElevationM(): number | undefined {
+    const slope = filter.getSlope();
+    return slope && addOffset(slope.extremeHeightM);
+  }
+
+  function changeElevations(getChangedM: (elevationM: number) => number | undefined): void {
+    const points = buffer.getLastPoints(pointCount);
+    buffer.revisePoints(points.map(({ ele = 0 }) => ({ ele: getChangedM(ele) })));
+  }
+
+  /** After the result `shifted`, later points need a break and a new recorder. */
+  function addFix(filteredFix: FilteredFix) {
+    const result = filter.addFix(filteredFix);
+    if (result === 'restarted') {
+      profile = createElevationProfile();
+      changeElevations(getElevationM);
+    }
+    return result;
+  }
 
   function calibratePoints(): void {
     if (isCalibrated) return;
     isCalibrated = true;
     offsetM = Math.round(filter.takeOffsetM());
-    if (offsetM === 0) return;
-    const points = buffer.getLastPoints(sampleCount);
-    buffer.revisePoints(points.map(({ ele = 0 }) => ({ ele: getPointElevationM(ele) })));
-  }
-
-  /** Returns the elevation of the next point. */
-  function getElevationM(): number | undefined {
-    const slope = filter.getSlope();
-    return slope ? getPointElevationM(slope.extremeHeightM) : undefined;
+    if (offsetM !== 0) changeElevations(addOffset);
   }
 
   /** To be called after each point that is stored. Returns the number of provisional points. */
@@ -46,11 +61,11 @@ export function createElevationRecorder(
     if (!slope) return 0;
     const { elevationsM, provisionalCount } = profile.addSample(slope);
     if (elevationsM.length > 0)
-      buffer.revisePoints(elevationsM.map((ele) => ({ ele: getPointElevationM(ele) })));
+      buffer.revisePoints(elevationsM.map((heightM) => ({ ele: addOffset(heightM) })));
     if (isCalibrated) return provisionalCount;
-    sampleCount++;
+    pointCount++;
     startedAtSec ??= timeSec;
-    if (timeSec - startedAtSec < CALIBRATION_SEC || altimeter.isCalibrating()) return sampleCount;
+    if (timeSec - startedAtSec < CALIBRATION_SEC || altimeter.isCalibrating()) return pointCount;
     calibratePoints();
     return provisionalCount;
   }
@@ -60,11 +75,5 @@ export function createElevationRecorder(
     profile.finalizeSamples();
   }
 
-  return {
-    addFix: filter.addFix,
-    removeLag: filter.removeLag,
-    getElevationM,
-    addSample,
-    finalizeSamples,
-  };
+  return { addFix, getElevationM, addSample, finalizeSamples, removeLag: filter.removeLag };
 }
