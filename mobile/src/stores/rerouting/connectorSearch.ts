@@ -67,12 +67,15 @@ export function connectConnectorSearch({
     ];
   }
 
-  async function runDueSearch(): Promise<void> {
+  function startDueSearch(): void {
     const state = guidance.getState();
     if (isSearching || state.status !== 'active' || !state.rerouting?.isSearchDue) return;
     if (state.isLoadingTiles && !isMappedAt(state.route, getAnchorM(state.session.progress)))
       return;
-    const { rerouting } = state;
+    void runSearch(state, state.rerouting);
+  }
+
+  async function runSearch(state: ActiveGuidance, rerouting: Rerouting): Promise<void> {
     const inputs = listInputs(state);
     isSearching = true;
     const result = await errorLog.runBestEffort('rerouting.search', () =>
@@ -90,7 +93,7 @@ export function connectConnectorSearch({
     );
   }
 
-  guidance.subscribe(() => void runDueSearch());
+  guidance.subscribe(startDueSearch);
   connectivity.subscribe((isOnline) => {
     if (isOnline)
       guidance.updateRerouting(({ rerouting }) => ({ rerouting: retryFailedSearch(rerouting) }));
