@@ -1,4 +1,5 @@
 import { createTrack } from '@forcella/test/builders/track';
+import { fireEvent, screen } from '@testing-library/react-native/pure';
 import { listRecordings, recordTwoMinutes, startGuidance } from './support/scenarios';
 
 /** 300 m on from the end of `CORNER_TRACK`, which is 1 km long. */
@@ -22,13 +23,16 @@ describe('at the destination', () => {
 
   it('saves the way up to it by default', async () => {
     const app = await walkBeyondDestination();
-    await app.tap('Done', 'Save');
+    await app.tap('Done', 'Stop and save', 'Save');
     expect(listRecordings(app)).toMatchObject([{ distanceM: expect.closeTo(1000, -2) }]);
   });
 
   it('saves the way beyond it on request', async () => {
     const app = await walkBeyondDestination();
-    await app.tap('Done', /^End at the destination/, 'Save');
+    await app.tap('Done', 'Stop and save');
+    const toggle = screen.getByLabelText('End at the destination');
+    await app.runAction(() => fireEvent(toggle, 'valueChange', false));
+    await app.tap('Save');
     expect(listRecordings(app)).toMatchObject([{ distanceM: expect.closeTo(1300, -2) }]);
   });
 });
