@@ -12,6 +12,7 @@ import { PARAMETERS } from './parameters';
 import {
   confirmPosition,
   isMergeAhead,
+  isUphillBackward,
   type ConfirmedPosition,
   type Entry,
   type Prior,
@@ -103,13 +104,21 @@ function selectMatch(matches: Match[], previous: Match | null): Match | null {
   });
 }
 
-function createPrior(routeIndex: RouteIndex, matcher: Matcher, entries: readonly Entry[]): Prior {
+/** `glidedPasses` are those of the step while the user glides. */
+function createPrior(
+  routeIndex: RouteIndex,
+  matcher: Matcher,
+  entries: readonly Entry[],
+  glidedPasses: Pass[] | null,
+): Prior {
   const { match, candidates, confirmed } = matcher;
   const backward = candidates.matches.find(
     ({ direction, costNats }) => direction < 0 && costNats < PARAMETERS.turnNats,
   );
   const isMerging = backward !== undefined && isMergeAhead(routeIndex, confirmed, backward.pass);
-  return { entries, confirmed, direction: match?.direction ?? 1, isMerging };
+  const forwardOnlyPasses =
+    backward && glidedPasses?.filter((pass) => isUphillBackward(routeIndex, pass));
+  return { entries, confirmed, direction: match?.direction ?? 1, isMerging, forwardOnlyPasses };
 }
 
 /** Applies a usable fix. */
@@ -118,6 +127,7 @@ export function updateMatcher(
   previous: Matcher,
   filteredFix: FilteredFix,
   entries: readonly Entry[],
+  isGliding: boolean,
 ): Matcher {
   const step = createStep(routeIndex, previous, filteredFix);
   const minStepM = Math.max(PARAMETERS.minStepM, step.accuracyM);
@@ -127,7 +137,8 @@ export function updateMatcher(
   const isAfterGap = !previous.lastFix || isJump(0, step.unobservedM);
   const isStep = step.lengthM >= minStepM || isJoining || isAfterGap;
   if (isStep) {
-    candidates = advanceCandidates(candidates, step, createPrior(routeIndex, previous, entries));
+    const prior = createPrior(routeIndex, previous, entries, isGliding ? step.passes : null);
+    candidates = advanceCandidates(candidates, step, prior);
     confirmed = { ...confirmed, movedM: confirmed.movedM + step.lengthM };
     stepStart = step.to;
     match = selectMatch(candidates.matches, match);

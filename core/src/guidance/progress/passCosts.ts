@@ -27,9 +27,14 @@ function getOnLineProbability(offsetM: number, errorM: number): number {
   return 1 / (1 + (offsetM / errorM) ** 4);
 }
 
-/** A user who turns around keeps their offset from the line. A larger one suggests a side path. */
-function getSidePathProbability(step: MatcherStep, { direction, confirmed }: Prior): number {
+/**
+ * A user who turns around keeps their offset from the line. A larger one suggests a side path. A
+ * skier who would have to glide uphill is on a line of their own.
+ */
+function getSidePathProbability(pass: Pass, step: MatcherStep, prior: Prior): number {
+  const { direction, confirmed, forwardOnlyPasses } = prior;
   if (direction < 0) return 0;
+  if (forwardOnlyPasses?.includes(pass)) return 1;
   const errorM = Math.max(PARAMETERS.lineErrorM + step.accuracyM, 2 * confirmed.meanOffsetM);
   const onLineProbability = getOnLineProbability(step.passes[0].offsetM, errorM);
   return Math.min(1 - onLineProbability, PARAMETERS.maxSidePathProbability);
@@ -48,7 +53,7 @@ export function getPassNats(
 ): { forward: number; backward: number } {
   let { offsetM } = pass;
   let isOtherLap = false;
-  let otherPathProbability = getSidePathProbability(step, prior);
+  let otherPathProbability = getSidePathProbability(pass, step, prior);
   for (const other of listDuplicates(pass, step.passes, prior)) {
     if (other.offsetM < offsetM && isOtherVisit(pass, other) && isReachable(prior, pass)) {
       offsetM = other.offsetM;

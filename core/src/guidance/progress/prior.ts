@@ -1,7 +1,8 @@
+import { isDescent } from '../../analysis/motorizedTravel';
 import { getDistanceM } from '../../geometry/sphere';
 import { clampToRange } from '../../math/clampToRange';
 import type { Pass } from '../../route-index/projection';
-import type { RouteIndex } from '../../route-index/routeIndex';
+import { getElevationMAt, type RouteIndex } from '../../route-index/routeIndex';
 import { getSkipNats, type TravelDirection } from './costs';
 import { isJump, isOverlap, isTwoWayAt } from './overlap';
 import { PARAMETERS } from './parameters';
@@ -29,6 +30,8 @@ export interface Prior {
   direction: TravelDirection;
   /** `isMergeAhead` for the best backward candidate. `false` until the moves begin to favour it. */
   isMerging: boolean;
+  /** The passes on which a gliding user would go uphill backward. Unset until then, like `isMerging`. */
+  forwardOnlyPasses?: Pass[];
 }
 
 export function confirmPosition(previous: ConfirmedPosition, pass: Pass): ConfirmedPosition {
@@ -72,6 +75,21 @@ export function isMergeAhead(
 ): boolean {
   const aheadM = pass.distanceAlongM - 2 * PARAMETERS.commitmentM;
   return isTwoWayAt(routeIndex, aheadM, getMaxSeparationM(confirmed, aheadM));
+}
+
+function isDescentFrom(routeIndex: RouteIndex, startM: number): boolean {
+  const { commitmentM } = PARAMETERS;
+  const fromM = getElevationMAt(routeIndex, startM);
+  const toM = getElevationMAt(routeIndex, startM + commitmentM);
+  return fromM !== null && toM !== null && isDescent(commitmentM, toM - fromM);
+}
+
+/** Whether the route descends on both sides of `pass`, so that it is no crest, dip or stray height. */
+export function isUphillBackward(routeIndex: RouteIndex, { distanceAlongM }: Pass): boolean {
+  return (
+    isDescentFrom(routeIndex, distanceAlongM - PARAMETERS.commitmentM) &&
+    isDescentFrom(routeIndex, distanceAlongM)
+  );
 }
 
 /**

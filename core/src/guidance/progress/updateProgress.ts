@@ -35,17 +35,18 @@ export function holdArrival(
   return { status: 'arrived', distanceAlongM, trip, matcher, firstPosition, trailhead, entries };
 }
 
-/** Applies one fix: first the matcher, then the status machine. */
+/** Applies one fix: first the matcher, then the status machine. A user who `isGliding` cannot be climbing. */
 export function updateProgress(
   routeIndex: RouteIndex,
   previous: ProgressState,
   filteredFix: FilteredFix,
+  isGliding = false,
 ): ProgressState {
   if (filteredFix.quality !== 'usable') return previous;
   const { trailhead, entries } = previous;
   const isUnderway = previous.trip?.hasDeparted === true && previous.status !== 'arrived';
   let matcher = prepareMatcher(routeIndex, previous, filteredFix.fix);
-  matcher = updateMatcher(routeIndex, matcher, filteredFix, isUnderway ? [] : entries);
+  matcher = updateMatcher(routeIndex, matcher, filteredFix, isUnderway ? [] : entries, isGliding);
   const next = getNextStatus({ routeIndex, previous, matcher, filteredFix });
   const firstPosition = previous.firstPosition ?? matcher.match?.pass ?? null;
   if (next.status === 'arrived' && previous.status !== 'arrived') {

@@ -25,6 +25,18 @@ import { getRemainder } from './remainder';
 import { getReversibleUntilM, isReturning } from './returnTrip';
 import type { Session, SessionUpdate } from './session';
 
+/** No ski tourer climbs faster than this, so one who is faster glides downhill. */
+const MAX_SKINNING_SPEED_MPS = 2;
+
+/** A speed from positions does not count, since GPS drift under trees adds as much to it. */
+function isGliding({ activity }: GuidedRoute, { motion }: FilteredFix): boolean {
+  return (
+    activity === 'skiTouring' &&
+    motion.kind === 'measured' &&
+    motion.speedMps > MAX_SKINNING_SPEED_MPS
+  );
+}
+
 function trackManeuvers(
   route: GuidedRoute,
   session: Session,
@@ -95,7 +107,7 @@ export function applyFix(
   const isDriving = driveDetection?.status === 'driving';
   const progress = isDriving
     ? holdArrival(route.routeIndex, lastProgress, filteredFix)
-    : updateProgress(route.routeIndex, lastProgress, filteredFix);
+    : updateProgress(route.routeIndex, lastProgress, filteredFix, isGliding(route, filteredFix));
   if (pendingReturn || isReturning(route, previous, progress)) {
     return { session: { ...previous, pendingReturn: progress }, announcements };
   }

@@ -8,9 +8,10 @@ import type { Session } from './session';
 export function getReversibleUntilM(
   { skiSummitM }: GuidedRoute,
   previous: Session,
-  { status, distanceAlongM }: ProgressState,
+  { status, distanceAlongM, trailhead }: ProgressState,
 ): number {
-  if (status === 'arrived') return 0;
+  // At the end of a one-way route, the way home still lies ahead.
+  if (status === 'arrived') return trailhead ? 0 : skiSummitM;
   const hasReachedSummit =
     status === 'onRoute' && distanceAlongM >= skiSummitM - PARAMETERS.commitmentM;
   return Math.max(previous.reversibleUntilM, hasReachedSummit ? skiSummitM : 0);
@@ -19,13 +20,16 @@ export function getReversibleUntilM(
 /**
  * Returns `reversibleUntilM` for the route that `pendingReturn` reverses. Within `trailheadRadiusM`
  * of the former finish, the user may come to it again. From there, all of the route is the way home.
+ * A skier has been at the summit by then.
  */
 export function getReversibleAgainUntilM(
-  { routeIndex }: GuidedRoute,
+  { routeIndex, skiSummitM }: GuidedRoute,
   pendingReturn: ProgressState,
 ): number {
   const isHeadingForFormerFinish = pendingReturn.distanceAlongM < PARAMETERS.trailheadRadiusM;
-  return isHeadingForFormerFinish ? routeIndex.totalDistanceM : PARAMETERS.trailheadRadiusM;
+  return isHeadingForFormerFinish
+    ? routeIndex.totalDistanceM
+    : Math.max(PARAMETERS.trailheadRadiusM, skiSummitM);
 }
 
 /**

@@ -47,6 +47,14 @@ describe('on the way back along a one-way route', () => {
     expect(app.guidance.getState().isReversed).toBe(true);
   });
 
+  it('leads home a skier who climbs a part of it again', async () => {
+    const app = await startTour([CAR, SUMMIT], 'skiTouring');
+    await app.walkPath([SUMMIT, [200, 800, 1250], [200, 300, 1100], FOREST], SKIING);
+    await app.walkPath([FOREST, RIDGE]);
+    await app.walkPath([RIDGE, FOREST], SKIING);
+    expect(getSpeech(app)).not.toContain(ALARM);
+  });
+
   it('leaves a drive to the start out of the recording', async () => {
     const app = await startTour([CAR, SUMMIT], 'hiking');
     await app.walkPath([SUMMIT, CAR], { speedMps: 12 });
@@ -82,6 +90,12 @@ describe('on the way down the ascent of a loop', () => {
     await app.walkPath([SUMMIT, RIDGE, BOWL, CAR], SKIING);
     expect(getSpeech(app)).not.toContain(ALARM);
     expect(app.getStatus()).toBe('arrived');
+  });
+
+  it('remembers the summit when a skier crosses to the descent and back', async () => {
+    const app = await startTour(LOOP, 'skiTouring');
+    await app.walkPath([SUMMIT, RIDGE, BOWL, [0, 650, 1140], FOREST], SKIING);
+    expect(getSpeech(app)).not.toContain(ALARM);
   });
 
   it('warns a skier who has not reached the summit', async () => {
