@@ -7,7 +7,11 @@ function replaySpeeds(...phases: [speedMps: number, durationSec: number][]) {
     .flatMap(([speedMps, durationSec]) => Array(durationSec).fill(speedMps))
     .reduce(
       (drive, speedMps, timeSec) =>
-        updateDrive(drive, 'hiking', { motion: { speedMps }, intervalSec: 1, timeSec }),
+        updateDrive(drive, 'hiking', {
+          fix: { timestampMs: timeSec * 1000 },
+          motion: { speedMps },
+          intervalSec: 1,
+        }),
       null,
     );
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Activity } from '../model/activity';
 import { isDriving } from './isDriving';
 import type { FilteredFix } from './locationFilter';
@@ -6,12 +7,13 @@ import type { FilteredFix } from './locationFilter';
 export const MAX_SLOWDOWN_SEC = 180;
 
 /** Travel at a car's speed, with its slowdowns. */
-export interface Drive {
+export const driveSchema = z.object({
   /** The distance covered at a car's speed, less that covered more slowly. */
-  excessM: number;
-  /** When the speed was last that of a car, on the location filter's clock. */
-  lastFastAtSec: number;
-}
+  excessM: z.number(),
+  /** When the speed was last that of a car. A timestamp, since a drive outlasts a kill. */
+  lastFastAtMs: z.number(),
+});
+type Drive = z.infer<typeof driveSchema>;
 
 /**
  * Returns `null` while the user is not driving. A drive ends after `MAX_SLOWDOWN_SEC`, or once most
@@ -20,13 +22,14 @@ export interface Drive {
 export function updateDrive(
   previous: Drive | null,
   activity: Activity,
-  { motion: { speedMps }, intervalSec, timeSec }: FilteredFix,
+  { fix: { timestampMs }, motion: { speedMps }, intervalSec }: FilteredFix,
 ): Drive | null {
   const stepM = speedMps * intervalSec;
   if (isDriving(activity, speedMps)) {
-    return { excessM: (previous?.excessM ?? 0) + stepM, lastFastAtSec: timeSec };
+    return { excessM: (previous?.excessM ?? 0) + stepM, lastFastAtMs: timestampMs };
   }
-  if (!previous || timeSec - previous.lastFastAtSec >= MAX_SLOWDOWN_SEC) return null;
+  if (!previous || Math.abs(timestampMs - previous.lastFastAtMs) >= MAX_SLOWDOWN_SEC * 1000)
+    return null;
   const excessM = previous.excessM - stepM;
-  return excessM > 0 ? { excessM, lastFastAtSec: previous.lastFastAtSec } : null;
+  return excessM > 0 ? { excessM, lastFastAtMs: previous.lastFastAtMs } : null;
 }

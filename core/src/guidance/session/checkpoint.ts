@@ -4,6 +4,7 @@ import { announcementCursorSchema } from '../announcements/announcementCursor';
 import { daylightSchema } from '../arrival/daylight';
 import { paceSchema } from '../arrival/pace';
 import { createProgressState, progressCheckpointSchema } from '../progress/progressState';
+import { driveDetectionSchema } from './driveDetection';
 import type { GuidedRoute } from './guidedRoute';
 import { alignSession, createSession, type Session, type SessionUpdate } from './session';
 
@@ -18,6 +19,7 @@ const currentSchema = z.object({
   announcedHazard: z.enum(HAZARDS).nullable(),
   isRetracing: z.boolean().default(false),
   reversibleUntilM: z.number().default(0),
+  driveDetection: driveDetectionSchema.nullable().default(null),
 });
 
 /** What guidance needs to resume after a kill. All else is rebuilt from the next fixes. */
@@ -38,6 +40,7 @@ const version1Schema = currentSchema
       announcedHazard: null,
       isRetracing: false,
       reversibleUntilM: 0,
+      driveDetection: null,
     };
   });
 
@@ -46,8 +49,18 @@ export const checkpointSchema = z.union([currentSchema, version1Schema]);
 export function createCheckpoint(session: Session): Checkpoint {
   const { pace, cursor, daylight, announcedHazard, isRetracing, reversibleUntilM } = session;
   const { distanceAlongM, trip, status } = session.progress;
+  const { driveDetection } = session;
   const progress = { distanceAlongM, trip, hasArrived: status === 'arrived' };
-  return { progress, pace, cursor, daylight, announcedHazard, isRetracing, reversibleUntilM };
+  return {
+    progress,
+    pace,
+    cursor,
+    daylight,
+    announcedHazard,
+    isRetracing,
+    reversibleUntilM,
+    driveDetection,
+  };
 }
 
 export function resumeSession(route: GuidedRoute, checkpoint: Checkpoint): SessionUpdate {

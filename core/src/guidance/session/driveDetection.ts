@@ -1,11 +1,13 @@
+import { z } from 'zod';
 import {
   canCoast,
   isDescent,
   isMotorized,
   MIN_MOTORIZED_DISTANCE_M,
 } from '../../analysis/motorizedTravel';
+import { coordinateSchema } from '../../geometry/schemas';
 import { getDistanceM } from '../../geometry/sphere';
-import { updateDrive, type Drive } from '../../location/drive';
+import { driveSchema, updateDrive } from '../../location/drive';
 import type { FilteredFix } from '../../location/locationFilter';
 import { getElevationMAt } from '../../route-index/routeIndex';
 import type { ProgressState } from '../progress/progressState';
@@ -14,11 +16,29 @@ import type { GuidedRoute } from './guidedRoute';
 /** A drive in a later section follows a second walk, which must stay in the recording. */
 const MAX_SECTION_COUNT = 3;
 
+/** The part of a `DriveDetection` that a resume reads. */
+export const driveDetectionSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('driving'), drive: driveSchema }),
+  // A car can start slowly. The way is measured in sections of `MIN_MOTORIZED_DISTANCE_M`.
+  z.object({
+    status: z.literal('undecided'),
+    sectionStart: coordinateSchema.extend({
+      timestampMs: z.number(),
+      altitudeM: z.number().nullable(),
+    }),
+    sectionIndex: z.number(),
+  }),
+]);
+
 /** Whether the user has left the finish by car. */
-export type DriveDetection =
-  | { status: 'driving'; drive: Drive }
-  /** A car can start slowly. The way is measured in sections of `MIN_MOTORIZED_DISTANCE_M`. */
-  | { status: 'undecided'; sectionStart: FilteredFix; sectionIndex: number };
+export type DriveDetection = z.infer<typeof driveDetectionSchema> & {
+  /** The time of `sectionStart` on the location filter's clock, which a kill restarts. */
+  startedAtSec?: number;
+};
+
+function startSection({ fix, timeSec }: FilteredFix, sectionIndex: number): DriveDetection {
+  return { status: 'undecided', sectionStart: fix, sectionIndex, startedAtSec: timeSec };
+}
 
 /** Whether the way back along a one-way route begins with a descent that `activity` coasts down. */
 function canCoastBack(
@@ -44,23 +64,26 @@ export function updateDriveDetection(
     const drive = updateDrive(lastDrive, route.activity, filteredFix);
     return drive && (lastDrive || !canCoastBack(route, progress))
       ? { status: 'driving', drive }
-      : { status: 'undecided', sectionStart: filteredFix, sectionIndex: 0 };
+      : startSection(filteredFix, 0);
   }
   if (previous?.status !== 'undecided') return null;
 
   const { fix, timeSec } = filteredFix;
-  const { fix: startFix, timeSec: startedAtSec } = previous.sectionStart;
+  const { sectionStart: startFix, startedAtSec } = previous;
   const distanceM = getDistanceM(startFix, fix);
   if (distanceM < MIN_MOTORIZED_DISTANCE_M) return previous;
   const riseM =
     fix.altitudeM === null || startFix.altitudeM === null
       ? null
       : fix.altitudeM - startFix.altitudeM;
-  if (isMotorized(route.activity, { distanceM, durationSec: timeSec - startedAtSec, riseM })) {
-    return { status: 'driving', drive: { excessM: distanceM, lastFastAtSec: timeSec } };
+  const durationSec =
+    startedAtSec === undefined
+      ? (fix.timestampMs - startFix.timestampMs) / 1000
+      : timeSec - startedAtSec;
+  if (durationSec > 0 && isMotorized(route.activity, { distanceM, durationSec, riseM })) {
+    return { status: 'driving', drive: { excessM: distanceM, lastFastAtMs: fix.timestampMs } };
   }
-  const sectionIndex = previous.sectionIndex + 1;
-  return sectionIndex < MAX_SECTION_COUNT
-    ? { status: 'undecided', sectionStart: filteredFix, sectionIndex }
-    : null;
+  // A time with no fixes can span several sections.
+  const sectionIndex = previous.sectionIndex + Math.floor(distanceM / MIN_MOTORIZED_DISTANCE_M);
+  return sectionIndex < MAX_SECTION_COUNT ? startSection(filteredFix, sectionIndex) : null;
 }

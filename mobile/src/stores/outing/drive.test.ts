@@ -26,6 +26,13 @@ async function driveHomeAndBack(app) {
   await app.walkPath([HOME, START], DRIVING);
 }
 
+async function resumeAfterKill(killedApp, downtimeSec = 0) {
+  const app = await killedApp.relaunchApp();
+  app.services.clock.advanceTime(downtimeSec * 1000);
+  await app.outing.resumeGuidance();
+  return app;
+}
+
 describe('on a drive along the route after the arrival', () => {
   it.each([
     ['a loop', LOOP, [START, END, HOME]],
@@ -43,6 +50,22 @@ describe('on a drive along the route after the arrival', () => {
     await app.walkPath([MIDDLE, village], { speedMps: 3 });
     await app.walkPath([village, END, HOME], DRIVING);
     expect(app.services.speech.utterances).toEqual([]);
+  });
+
+  it('stays arrived when the car slows down for 200 m after a kill', async () => {
+    const first = await finishRoute(LOOP);
+    await first.walkPath([START, END], DRIVING);
+    const app = await resumeAfterKill(first);
+    await app.walkPath([END, [200, 600, 1000]], { speedMps: 3 });
+    expect(app.getStatus()).toBe('arrived');
+  });
+
+  it('guides a user who walks on an hour after a kill', async () => {
+    const first = await finishRoute(LOOP);
+    await first.walkPath([START, END], DRIVING);
+    const app = await resumeAfterKill(first, 3600);
+    await app.walkPath([END, [200, 600, 1000]], WALKING);
+    expect(app.getStatus()).toBe('guiding');
   });
 
   it('guides a user who gets out and walks on', async () => {
@@ -87,6 +110,57 @@ describe('on a drive that begins slowly along the route', () => {
     app.services.speech.utterances.length = 0;
     await app.walkPath([VALLEY, [-9000, 600, 1000]], DRIVING);
     expect(app.services.speech.utterances).toEqual([]);
+  });
+
+  describe('and that a kill interrupts', () => {
+    async function departSlowly(route = LOOP, activity = 'hiking') {
+      const app = await finishRoute(route, activity);
+      const { statistics } = app.getSession();
+      await app.walkPath([START, MIDDLE], SLOW);
+      return { app, statistics };
+    }
+
+    it.each([
+      ['a loop', 'hiking', LOOP],
+      ['a loop', 'mountainBiking', LOOP],
+      ['a one-way route', 'hiking', [[0, 1200, 1000], START]],
+    ])('saves only %s of %s', async (_, activity, route) => {
+      const departure = await departSlowly(route, activity);
+      const app = await resumeAfterKill(departure.app);
+      await app.walkPath([MIDDLE, END, VALLEY], { speedMps: 18 });
+      expect((await app.saveOuting()).distanceM).toBeCloseTo(departure.statistics.distanceM, 0);
+    });
+
+    it('saves only the loop when all of the fast part is unrecorded', async () => {
+      const departure = await departSlowly();
+      const app = await resumeAfterKill(departure.app, 200);
+      await app.walkPath([VALLEY, [-3020, 600, 1000]]);
+      expect((await app.saveOuting()).distanceM).toBeCloseTo(departure.statistics.distanceM, 0);
+    });
+
+    it('keeps a second walk that has passed 3 km meanwhile', async () => {
+      const app = await resumeAfterKill((await departSlowly()).app, 3600);
+      await app.walkPath([VALLEY, [-6000, 600, 1000]], DRIVING);
+      expect(app.getSession().destination.isEnd).toBe(false);
+    });
+
+    it('keeps everything after Keep recording', async () => {
+      const first = await finishRoute(LOOP);
+      first.outing.resumeRecording();
+      await first.walkPath([START, MIDDLE], SLOW);
+      const app = await resumeAfterKill(first);
+      await app.walkPath([MIDDLE, END, VALLEY], { speedMps: 18 });
+      expect(app.getSession().destination.isEnd).toBe(false);
+    });
+  });
+
+  it('keeps everything after a pause and a resume', async () => {
+    const app = await finishRoute(LOOP);
+    await app.walkPath([START, MIDDLE], SLOW);
+    app.outing.pauseRecording();
+    app.outing.resumeRecording();
+    await app.walkPath([MIDDLE, END, VALLEY], { speedMps: 18 });
+    expect((await app.saveOuting()).distanceM).toBeCloseTo(6000, -2);
   });
 
   it('keeps everything after Keep recording', async () => {
@@ -148,6 +222,15 @@ describe('when the route is walked again after a drive', () => {
     await driveHomeAndBack(first);
     const app = await first.relaunchApp();
     await app.outing.resumeGuidance();
+    await app.walkPath(LOOP, WALKING);
+    expect(await app.saveOuting()).toMatchObject(BOTH_LAPS);
+  });
+
+  it('leaves out the drive when another route is started after a kill', async () => {
+    const first = await finishRoute(LOOP);
+    await driveHomeAndBack(first);
+    const app = await first.relaunchApp();
+    await app.startNavigation(LOOP);
     await app.walkPath(LOOP, WALKING);
     expect(await app.saveOuting()).toMatchObject(BOTH_LAPS);
   });

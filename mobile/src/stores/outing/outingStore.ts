@@ -80,8 +80,6 @@ export function createOutingStore({
   let watch: FilteredFixWatch | null = null;
   /** `null` unless the status is `arrived`, and after a kill. */
   let finalApproach: FinalApproach | null = null;
-  /** Whether the last event moved the recording's end off the destination because a route went on. */
-  let isArrivalRevoked = false;
 
   function markDestination(approach: FinalApproach): void {
     if (approach === finalApproach || getState().status !== 'arrived') return;
@@ -91,7 +89,7 @@ export function createOutingStore({
 
   /** The departure has turned out to be a drive. It overrides no choice that the user has made since. */
   function restoreArrival(): void {
-    if (!isArrivalRevoked) return;
+    if (!recorder.isDestinationRevoked()) return;
     dispatchEvent('destinationReached');
     recorder.setEndsAtDestination(true);
   }
@@ -145,14 +143,23 @@ export function createOutingStore({
     watch = null;
   }
 
+  /** A route that goes on from the recording's end revokes it until the next event. */
+  function updateRevocation(event: OutingEvent): void {
+    if (event === 'routeSet' && recorder.getState().session?.destination?.isEnd) {
+      recorder.removeDrives();
+      recorder.setDestinationRevoked(true);
+    } else if (getState().status !== 'guidingInterrupted') {
+      recorder.setDestinationRevoked(false);
+    }
+  }
+
   /** Brings guidance, the recorder and the sensor in line with the status that `event` leads to. */
   function dispatchEvent(event: OutingEvent): void {
     const status = getNextStatus(getState().status, event);
     if (!status) return;
     recorder.setRunning(isRecorderRunning(status));
     finalApproach = null;
-    isArrivalRevoked = getState().status === 'arrived' && event === 'routeSet';
-    if (isArrivalRevoked) recorder.removeDrives();
+    updateRevocation(event);
     if (isRecorderRunning(status) && status !== 'arrived') recorder.setEndsAtDestination(false);
     // What was recorded without guidance is the user's own, and no Stop dialog may discard it.
     if (status === 'recording') recorder.updateDetails({ origin: 'user' });

@@ -21,7 +21,13 @@ const headerSchema = z.object({
   hasJoinedRoute: z.boolean().optional(),
   /** `timestampMs` is that of the point at which guidance arrived, or else the drive home began. */
   destination: z
-    .object({ timestampMs: z.number(), isEnd: z.boolean(), isDriveStart: z.boolean().optional() })
+    .object({
+      timestampMs: z.number(),
+      isEnd: z.boolean(),
+      isDriveStart: z.boolean().optional(),
+      /** Whether a route has gone on from it, and the user has made no choice since. */
+      isRevoked: z.boolean().optional(),
+    })
     .optional(),
   /** Set when it was saved while some records were unreadable: the moments that the route got. */
   savedMomentIds: z.array(z.string()).optional(),

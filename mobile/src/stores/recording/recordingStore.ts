@@ -157,6 +157,12 @@ export function createRecordingStore({
       requireRecording().updateHeader({ destination: { ...destination, isEnd } });
       commitChange();
     },
+    setDestinationRevoked(isRevoked) {
+      const destination = recording?.getHeader().destination;
+      if (!destination || (destination.isRevoked ?? false) === isRevoked) return;
+      changeRecording((open) => open.updateHeader({ destination: { ...destination, isRevoked } }));
+    },
+    isDestinationRevoked: () => recording?.getHeader().destination?.isRevoked ?? false,
     updateDetails: (details) => changeRecording((open) => open.updateHeader(details)),
     async saveRecording({ name, activity }) {
       await reloadRecording();

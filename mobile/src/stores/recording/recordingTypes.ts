@@ -72,6 +72,9 @@ export interface Recorder extends RecordingStore {
   markDestination: () => void;
   /** Replaces each drive since the destination with a break. */
   removeDrives: () => void;
+  /** Stores whether a route has gone on from the destination, so that a drive may restore it. */
+  setDestinationRevoked: (isRevoked: boolean) => void;
+  isDestinationRevoked: () => boolean;
   /** Removes the drives to the first route of a recording that guidance began. */
   markRouteJoined: () => void;
   /** Makes the start of the drive home the end of a guided recording that has no destination. */
