@@ -1,5 +1,4 @@
 import { createTrack } from '@forcella/test/builders/track';
-import { fireEvent, screen } from '@testing-library/react-native/pure';
 import { listRecordings, recordTwoMinutes, startGuidance } from './support/scenarios';
 
 /** 300 m on from the end of `CORNER_TRACK`, which is 1 km long. */
@@ -29,10 +28,7 @@ describe('at the destination', () => {
 
   it('saves the way beyond it on request', async () => {
     const app = await walkBeyondDestination();
-    await app.tap('Done', 'Stop and save');
-    const toggle = screen.getByLabelText('End at the destination');
-    await app.runAction(() => fireEvent(toggle, 'valueChange', false));
-    await app.tap('Save');
+    await app.tap('Done', 'Stop and save', 'End at the destination', 'Save');
     expect(listRecordings(app)).toMatchObject([{ distanceM: expect.closeTo(1300, -2) }]);
   });
 });

@@ -37,7 +37,8 @@ const consoleError = jest.spyOn(console, 'error').mockImplementation();
 const getField = (label) => getNamedView(({ type }) => type === 'TextInput', label);
 
 function pressControl(control) {
-  if (control.type.endsWith('Switch')) fireEvent(control, 'valueChange', !control.props.value);
+  const isOn = phone.isAndroid ? control.props.on : control.props.value;
+  if (control.type.endsWith('Switch')) fireEvent(control, 'valueChange', !isOn);
   else fireEvent.press(control);
 }
 
