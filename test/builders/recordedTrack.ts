@@ -54,19 +54,19 @@ export function addAltitudeError(
 }
 
 /**
- * Adds the pressure at each fix's altitude, with the noise of a phone's barometer. `warmthK` is the
+ * Adds the pressure at each fix's altitude, with the noise of a phone's barometer. `temperatureOffsetK` is the
  * air's temperature above the standard one, and `trendHpa` the weather's change in an hour.
  */
 export function addPressure(
   fixes: Fix[],
-  { seed = 1, noiseM = 0.3, warmthK = 0, trendHpa = 0 } = {},
+  { seed = 1, noiseM = 0.3, temperatureOffsetK = 0, trendHpa = 0 } = {},
 ): Fix[] {
-  const seaLevelK = 288.15 + warmthK;
+  const seaLevelK = 288.15 + temperatureOffsetK;
   const noisyFixes = addAltitudeError(fixes, seed, { errorM: noiseM, correlationSec: 1 });
   return fixes.map((fix, index) => {
     const elapsedHours = (fix.timestampMs - fixes[0].timestampMs) / 3_600_000;
-    const coolingK = 0.0065 * (noisyFixes[index].altitudeM ?? 0);
-    const pressureHpa = 1020 * (1 - coolingK / seaLevelK) ** 5.256 + trendHpa * elapsedHours;
+    const lapseK = 0.0065 * (noisyFixes[index].altitudeM ?? 0);
+    const pressureHpa = 1020 * (1 - lapseK / seaLevelK) ** 5.256 + trendHpa * elapsedHours;
     return { ...fix, pressureHpa };
   });
 }

@@ -1,10 +1,12 @@
 import type { FilteredFix } from '../location/locationFilter';
 import { createBarometer, type Barometer } from './barometer';
+import { getPressureAltitudeM } from './pressureFit';
+import type { GroundReader } from './terrainLimit';
 
 export type Altimeter = ReturnType<typeof createAltimeter>;
 
 /** Gives the barometer's altitudes from its first reading until it fails, and otherwise those of GPS. */
-export function createAltimeter() {
+export function createAltimeter(readGround: GroundReader) {
   /** `null` before the first reading. */
   let barometer: Barometer | null = null;
 
@@ -14,8 +16,13 @@ export function createAltimeter() {
   function addFix(filteredFix: FilteredFix): number | null {
     const { altitudeM, pressureHpa } = filteredFix.fix;
     if (!barometer) {
-      if (pressureHpa !== undefined && altitudeM !== null)
-        barometer = createBarometer(pressureHpa, altitudeM, filteredFix.timeSec);
+      if (pressureHpa !== undefined && altitudeM !== null) {
+        const pair = {
+          pressureAltitudeM: getPressureAltitudeM(pressureHpa),
+          gpsAltitudeM: altitudeM,
+        };
+        barometer = createBarometer(filteredFix.fix, pair, readGround);
+      }
       return altitudeM;
     }
     if (!barometer.hasFailed()) return barometer.addFix(filteredFix);
@@ -25,7 +32,6 @@ export function createAltimeter() {
   return {
     addFix,
     isBarometric,
-    isCalibrating: () => isBarometric() && !barometer?.isCalibrated(),
     /** The height above sea level minus the result of `addFix`. */
     getOffsetM: () => barometer?.getOffsetM() ?? 0,
   };

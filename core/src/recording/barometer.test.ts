@@ -1,3 +1,4 @@
+import { filterFixes } from '@forcella/test/builders/filteredFixes';
 import {
   createGroundReader,
   createHills,
@@ -10,10 +11,12 @@ import {
   addAltitudeError,
   addPressure,
   measureFixes,
+  readUnknownGround,
   recordFixes,
 } from '@forcella/test/builders/recordedTrack';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { createLiveTrack } from './liveTrack';
 
 const SEEDS = [1, 2, 3];
 const HILLS = createHills(30, 800);
@@ -33,11 +36,9 @@ const changePressures = (fixes, getPressureHpa) =>
 const measureAscentM = (fixes, terrain?) =>
   measureFixes(fixes, terrain && createGroundReader(terrain)).ascentM;
 
-function measureMaxErrorM(fixes, profile) {
-  const liveTrack = recordFixes(fixes);
-  liveTrack.endSegment(0);
-  const points = liveTrack.points.filter(({ ele }) => ele !== undefined);
-  return Math.max(...points.map((point) => Math.abs(point.ele - profile(getNorthM(point)))));
+function getMaxErrorM({ points }, profile) {
+  const errorsM = points.map((point) => Math.abs(point.ele - profile(getNorthM(point))));
+  return Math.max(...errorsM.filter(Number.isFinite));
 }
 
 it('counts hills of any size that the terrain lacks within 10 m and 2 percent in all', () => {
@@ -60,10 +61,13 @@ describe.each(SEEDS)('with seed %i', (seed) => {
     expect(measureAscentM(simulateOuting(getLevelM, 10_000, { seed }))).toBeLessThan(10);
   });
 
-  it.each([-15, 15])('counts a 1,200 m climb within 1.5 percent in air %i K off', (warmthK) => {
-    const fixes = simulateOuting(getClimbM, 6000, { seed, speedMps: 0.6, warmthK });
-    expect(Math.abs(measureAscentM(fixes) - 1200)).toBeLessThan(18);
-  });
+  it.each([-15, 15])(
+    'counts a 1,200 m climb within 1.5 percent in air %i K off',
+    (temperatureOffsetK) => {
+      const fixes = simulateOuting(getClimbM, 6000, { seed, speedMps: 0.6, temperatureOffsetK });
+      expect(Math.abs(measureAscentM(fixes) - 1200)).toBeLessThan(18);
+    },
+  );
 
   it('counts under half of the 70 m by which a front lowers the pressure in 8 hours', () => {
     const fixes = simulateOuting(getLevelM, 32_000, { seed, trendHpa: -1 });
@@ -81,17 +85,51 @@ describe('after a first altitude that is 80 m too low', () => {
   });
 
   it('corrects all points to within 3 m', () => {
-    expect(measureMaxErrorM(fixes, getLevelM)).toBeLessThan(3);
+    expect(getMaxErrorM(recordFixes(fixes), getLevelM)).toBeLessThan(3);
   });
 
-  it('corrects a recording of 5 minutes to within 10 m', () => {
-    expect(measureMaxErrorM(fixes.slice(0, 300), getLevelM)).toBeLessThan(10);
+  it('corrects the points of a running recording to within 10 m after 5 minutes', () => {
+    expect(getMaxErrorM(recordFixes(fixes.slice(0, 300)), getLevelM)).toBeLessThan(10);
+  });
+
+  it('also corrects points that an early arrival has made final', () => {
+    const liveTrack = createLiveTrack([], readUnknownGround);
+    filterFixes(fixes).forEach((filteredFix, second) => {
+      liveTrack.addFix(filteredFix, 0);
+      if (second === 60) liveTrack.finalizePoints();
+    });
+    expect(getMaxErrorM(liveTrack, getLevelM)).toBeLessThan(3);
   });
 
   it('counts no ascent if the signal is lost before GPS has corrected it', () => {
     expect(measureAscentM(fixes.filter((_, second) => second < 20 || second > 900))).toBe(0);
   });
 });
+
+it('keeps the scale for warm air across a pause every 15 minutes', () => {
+  const [standardM, warmM] = [0, 15].map((temperatureOffsetK) => {
+    const fixes = simulateOuting(getClimbM, 6000, { speedMps: 0.6, temperatureOffsetK });
+    const liveTrack = createLiveTrack([], readUnknownGround);
+    for (let second = 0; second < fixes.length; second += 900)
+      recordFixes(fixes.slice(second, second + 900), liveTrack).endSegment(0);
+    return liveTrack.getLiveStatistics(0).statistics.ascentM;
+  });
+  expect(Math.abs(warmM / standardM - 1)).toBeLessThan(0.01);
+});
+
+it.each([-1, 1])(
+  'counts nothing for a night indoors while the pressure changes by %i hPa an hour',
+  (trendHpa) => {
+    const fixes = walkProfile(getLevelM, 2000).map((fix, second) => ({
+      ...fix,
+      timestampMs: fix.timestampMs + (second < 900 ? 0 : 36_000_000),
+    }));
+    expect(measureFixes(addPressure(fixes, { trendHpa }))).toMatchObject({
+      ascentM: 0,
+      descentM: 0,
+    });
+  },
+);
 
 it('counts under 10 m on a level path where GPS is 60 m off for a fifth of the time', () => {
   const getErrorM = (second) => (second % 600 > 480 ? 60 : 0);
@@ -133,3 +171,10 @@ it.each([-10, 2, 30])(
     expect(Math.abs(measureAscentM(fixes, getClimbM) - 1200)).toBeLessThan(150);
   },
 );
+
+it('notices a rigid case within two hills that GPS and the terrain both show', () => {
+  const getPressureHpa = (_, second) => 900 + 0.03 * Math.sin(second);
+  const fixes = changePressures(simulateOuting(HILLS, 8000), getPressureHpa);
+  const gpsFixes = changePressures(fixes, () => undefined);
+  expect(measureAscentM(gpsFixes, HILLS) - measureAscentM(fixes, HILLS)).toBeLessThan(60);
+});

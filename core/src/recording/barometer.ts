@@ -1,71 +1,89 @@
 import type { FilteredFix } from '../location/locationFilter';
-import { createBarometerCheck } from './barometerCheck';
-import { createPressureScale, getPressureAltitudeM } from './pressureScale';
+import type { Fix } from '../model/fix';
+import { createHeightCheck } from './heightCheck';
+import { createPressureCheck } from './pressureCheck';
+import { createPressureFit, getPressureAltitudeM, type AltitudePair } from './pressureFit';
+import { createStayFilter } from './stayFilter';
+import type { GroundReader } from './terrainLimit';
 
-/** GPS needs this time to give the height above sea level. Its first altitudes count the least. */
-export const CALIBRATION_SEC = 600;
-/** The scale is fitted to means over this time, since noise in the pressure would flatten it. */
-const FIT_INTERVAL_SEC = 10;
-/** The time of a fix with a larger error radius counts less. */
+/** A GPS altitude weighs as much as its interval, and less beyond this error radius. */
 const OPEN_SKY_ACCURACY_M = 5;
+/** The fit gets means of this weight, since noise in the pressure would flatten its scale. */
+const MEAN_WEIGHT_SEC = 10;
+/** This weight gives the height above sea level. Until then, earlier altitudes count less. */
+const CALIBRATION_WEIGHT_SEC = 600;
 
 export type Barometer = ReturnType<typeof createBarometer>;
 
-const createSums = () => ({ pressureAltitudeM: 0, gpsAltitudeM: 0, weightSec: 0 });
+const createWeightedSums = () => ({ pressureAltitudeM: 0, gpsAltitudeM: 0, weightSec: 0 });
 
 function getWeightSec({ fix, intervalSec }: FilteredFix): number {
-  const durationSec = Math.min(intervalSec, FIT_INTERVAL_SEC);
-  return durationSec * Math.min(1, OPEN_SKY_ACCURACY_M / fix.accuracyM);
+  const durationSec = intervalSec < MEAN_WEIGHT_SEC ? intervalSec : MEAN_WEIGHT_SEC;
+  return fix.accuracyM > OPEN_SKY_ACCURACY_M
+    ? (durationSec * OPEN_SKY_ACCURACY_M) / fix.accuracyM
+    : durationSec;
 }
 
 /**
- * Turns the pressures of fixes into heights that start at `firstAltitudeM`. Until it is calibrated,
- * GPS corrects only `getOffsetM()`, so that the error of that altitude is no climb or descent.
+ * Turns the pressures of fixes into heights that start at the GPS altitude of `firstPair`. Until it is
+ * calibrated, GPS corrects only `getOffsetM()`, so that the error of that altitude is no climb or
+ * descent. It measures time by timestamps, since the location filter's clock restarts after a pause.
  */
-export function createBarometer(firstHpa: number, firstAltitudeM: number, startSec: number) {
-  const first = { pressureAltitudeM: getPressureAltitudeM(firstHpa), gpsAltitudeM: firstAltitudeM };
-  const scale = createPressureScale(first);
-  const check = createBarometerCheck(first, startSec);
-  let sums = createSums();
-  let fittedAtSec = startSec;
+export function createBarometer(firstFix: Fix, firstPair: AltitudePair, readGround: GroundReader) {
+  const removeWeather = createStayFilter(firstFix, firstPair.pressureAltitudeM);
+  const pressureFit = createPressureFit(firstPair);
+  const isReadingFaulty = createPressureCheck(firstFix, firstPair);
+  const isHeightFaulty = createHeightCheck();
+  let weightedSums = createWeightedSums();
+  let fittedAtMs = firstFix.timestampMs;
   /** From 0 to 1. */
   let calibratedFraction = 0;
   let offsetM = 0;
+  let hasFailed = false;
 
-  function fitMeans(timeSec: number): void {
-    const pair = {
-      pressureAltitudeM: sums.pressureAltitudeM / sums.weightSec,
-      gpsAltitudeM: sums.gpsAltitudeM / sums.weightSec,
+  function fitMeans(fix: Fix, gpsAltitudeM: number): void {
+    const meanPair = {
+      pressureAltitudeM: weightedSums.pressureAltitudeM / weightedSums.weightSec,
+      gpsAltitudeM: weightedSums.gpsAltitudeM / weightedSums.weightSec,
     };
-    calibratedFraction = Math.min(1, calibratedFraction + sums.weightSec / CALIBRATION_SEC);
-    const weightSec = calibratedFraction * sums.weightSec;
-    check.addError(pair.gpsAltitudeM - scale.getHeightM(pair.pressureAltitudeM), weightSec);
-    const correctionM = scale.fitPair(pair, timeSec - fittedAtSec, weightSec);
-    if (calibratedFraction < 1) offsetM += correctionM;
-    fittedAtSec = timeSec;
-    sums = createSums();
+    calibratedFraction = Math.min(
+      1,
+      calibratedFraction + weightedSums.weightSec / CALIBRATION_WEIGHT_SEC,
+    );
+    const isCalibrated = calibratedFraction === 1;
+    const weightSec = calibratedFraction * weightedSums.weightSec;
+    const errorM = meanPair.gpsAltitudeM - pressureFit.getHeightM(meanPair.pressureAltitudeM);
+    const ground = isCalibrated ? readGround(fix) : undefined;
+    hasFailed ||= isHeightFaulty(errorM, ground && gpsAltitudeM - ground.heightM, weightSec);
+
+    const elapsedSec = Math.abs(fix.timestampMs - fittedAtMs) / 1000;
+    const correctionM = pressureFit.addPair(meanPair, elapsedSec, weightSec);
+    if (!isCalibrated) offsetM += correctionM;
+    fittedAtMs = fix.timestampMs;
+    weightedSums = createWeightedSums();
   }
 
   /** Returns `null` for a fix with no pressure. */
   function addFix(filteredFix: FilteredFix): number | null {
-    const { pressureHpa, altitudeM } = filteredFix.fix;
-    const pressureAltitudeM = pressureHpa === undefined ? null : getPressureAltitudeM(pressureHpa);
-    check.addReading(pressureAltitudeM, filteredFix);
+    const { fix } = filteredFix;
+    const { pressureHpa, altitudeM } = fix;
+    const pressureAltitudeM =
+      pressureHpa === undefined ? null : removeWeather(fix, getPressureAltitudeM(pressureHpa));
+    hasFailed ||= isReadingFaulty(fix, pressureAltitudeM);
     if (pressureAltitudeM === null) return null;
     if (altitudeM !== null) {
       const weightSec = getWeightSec(filteredFix);
-      sums.pressureAltitudeM += weightSec * pressureAltitudeM;
-      sums.gpsAltitudeM += weightSec * altitudeM;
-      sums.weightSec += weightSec;
-      if (sums.weightSec >= FIT_INTERVAL_SEC) fitMeans(filteredFix.timeSec);
+      weightedSums.pressureAltitudeM += weightSec * pressureAltitudeM;
+      weightedSums.gpsAltitudeM += weightSec * altitudeM;
+      weightedSums.weightSec += weightSec;
+      if (weightedSums.weightSec >= MEAN_WEIGHT_SEC) fitMeans(fix, altitudeM);
     }
-    return scale.getHeightM(pressureAltitudeM) - offsetM;
+    return pressureFit.getHeightM(pressureAltitudeM) - offsetM;
   }
 
   return {
     addFix,
-    hasFailed: check.hasFailed,
-    isCalibrated: () => calibratedFraction === 1,
+    hasFailed: () => hasFailed,
     /** The height above sea level minus the result of `addFix`. */
     getOffsetM: () => offsetM,
   };

@@ -215,6 +215,16 @@ it.each([
   expect(measureFixes(addAltitudeError(fixes, 1)).ascentM).toBeGreaterThan(1140);
 });
 
+it.each([
+  ['a steep cable car', 4, 5.2],
+  ['a run down a scree slope', 1.4, -0.84],
+])('follows %s from the start within 3 percent', (_, speedMps, rateMps) => {
+  const { ascentM, descentM } = measureFixes(
+    walkNorth(600 * speedMps, { speedMps }, 600 * rateMps),
+  );
+  expect(Math.abs((ascentM - descentM) / (600 * rateMps) - 1)).toBeLessThan(0.03);
+});
+
 /** Sharp peaks with a gradient of 30%. */
 function simulateRidgeWalk(heightM) {
   return walkNorth(4000, { speedMps: 1 }).map((fix, distanceM) => ({

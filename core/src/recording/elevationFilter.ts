@@ -67,11 +67,11 @@ export function createElevationFilter(altimeter: Altimeter, readGround: GroundRe
     if ((heightM - slope.extremeHeightM) * slope.direction > 0) slope.extremeHeightM = heightM;
   }
 
-  /** Returns the error of the first altitude. All later heights keep it, so none restarts. */
-  function takeOffsetM(): number {
+  /** Rules out restarts. Returns the first altitude's error against the terrain, which all heights keep. */
+  function endCalibration(): number {
     canRestart = false;
-    return altimeter.getOffsetM() + (tracker?.takeOffsetM() ?? 0);
+    return tracker?.takeOffsetM() ?? 0;
   }
 
-  return { addFix, removeLag, takeOffsetM, getSlope: () => tracker?.slope };
+  return { addFix, removeLag, endCalibration, getSlope: () => tracker?.slope };
 }

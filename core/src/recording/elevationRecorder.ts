@@ -1,15 +1,19 @@
 import type { FilteredFix } from '../location/locationFilter';
 import type { Altimeter } from './altimeter';
-import { CALIBRATION_SEC } from './barometer';
 import { createElevationFilter } from './elevationFilter';
 import { createElevationProfile, roundElevation } from './elevationProfile';
 import type { GroundReader } from './terrainLimit';
 import type { TrackBuffer } from './trackBuffer';
 
+/** The terrain shows the error of the first GPS altitude within this time. */
+const CALIBRATION_SEC = 600;
+/** A smaller change of the offset is not worth rewriting the points. */
+const MIN_OFFSET_CHANGE_M = 2;
+
 /**
- * Gives the points in `buffer` their elevations. A receiver's first altitude is its worst, so they
- * stay provisional for `CALIBRATION_SEC` or more. Then all move by the error that has shown since,
- * which changes no ascent.
+ * Gives the points in `buffer` their elevations. The filter's heights start at a receiver's first
+ * altitude, which is its least accurate. As its error becomes known, all points move by it, which
+ * changes no ascent.
  */
 export function createElevationRecorder(
   buffer: TrackBuffer,
@@ -21,9 +25,10 @@ export function createElevationRecorder(
   let startedAtSec: number | undefined;
   /** The number of points with an elevation. */
   let pointCount = 0;
-  let isCalibrated = false;
   /** A point's elevation minus the filter's height. */
   let offsetM = 0;
+  /** The part of it that the terrain has shown. `null` during the calibration. */
+  let terrainOffsetM: number | null = null;
 
   const addOffset = (heightM: number) => roundElevation(heightM + offsetM);
 
@@ -33,26 +38,25 @@ export function createElevationRecorder(
     return slope && addOffset(slope.extremeHeightM);
   }
 
-  function changeElevations(getChangedM: (elevationM: number) => number | undefined): void {
-    const points = buffer.getLastPoints(pointCount);
-    buffer.revisePoints(points.map(({ ele = 0 }) => ({ ele: getChangedM(ele) })));
-  }
-
   /** After the result `shifted`, later points need a break and a new recorder. */
   function addFix(filteredFix: FilteredFix) {
     const result = filter.addFix(filteredFix);
     if (result === 'restarted') {
       profile = createElevationProfile();
-      changeElevations(getElevationM);
+      buffer.revisePoints(buffer.getLastPoints(pointCount).map(() => ({ ele: getElevationM() })));
     }
     return result;
   }
 
-  function calibratePoints(): void {
-    if (isCalibrated) return;
-    isCalibrated = true;
-    offsetM = Math.round(filter.takeOffsetM());
-    if (offsetM !== 0) changeElevations(addOffset);
+  function updateOffset(): void {
+    const errorM = altimeter.getOffsetM() + (terrainOffsetM ?? 0) - offsetM;
+    if (errorM > -MIN_OFFSET_CHANGE_M && errorM < MIN_OFFSET_CHANGE_M) return;
+    const changeM = Math.round(errorM);
+    offsetM += changeM;
+    const points = buffer.getLastPoints(pointCount);
+    buffer.revisePoints(
+      points.map(({ ele }) => (ele === undefined ? {} : { ele: roundElevation(ele + changeM) })),
+    );
   }
 
   /** To be called after each point that is stored. Returns the number of provisional points. */
@@ -62,16 +66,16 @@ export function createElevationRecorder(
     const { elevationsM, provisionalCount } = profile.addSample(slope);
     if (elevationsM.length > 0)
       buffer.revisePoints(elevationsM.map((heightM) => ({ ele: addOffset(heightM) })));
-    if (isCalibrated) return provisionalCount;
     pointCount++;
     startedAtSec ??= timeSec;
-    if (timeSec - startedAtSec < CALIBRATION_SEC || altimeter.isCalibrating()) return pointCount;
-    calibratePoints();
-    return provisionalCount;
+    if (timeSec - startedAtSec >= CALIBRATION_SEC) terrainOffsetM ??= filter.endCalibration();
+    updateOffset();
+    return terrainOffsetM === null ? pointCount : provisionalCount;
   }
 
   function finalizeSamples(): void {
-    calibratePoints();
+    terrainOffsetM ??= filter.endCalibration();
+    updateOffset();
     profile.finalizeSamples();
   }
 

@@ -1,8 +1,12 @@
 import type { FilteredFix } from '../location/locationFilter';
 import type { TrackPoint } from '../model/track';
+import { createAltimeter } from './altimeter';
 import { createSegmentRecorder, type SegmentRecorder } from './segmentRecorder';
 import type { GroundReader } from './terrainLimit';
 import { createTrackBuffer } from './trackBuffer';
+
+/** After a longer pause, the weather has outdated the barometer's fit. */
+const MAX_FIT_AGE_MS = 3_600_000;
 
 /** Also notices a change that was reported with an unusable fix in between. */
 function hasClockChanged(previous: FilteredFix, current: FilteredFix): boolean {
@@ -18,6 +22,8 @@ function hasClockChanged(previous: FilteredFix, current: FilteredFix): boolean {
 export function createLiveTrack(points: TrackPoint[], readGround: GroundReader) {
   const buffer = createTrackBuffer(points);
   let segment: SegmentRecorder | null = null;
+  /** Outlasts a pause, since the barometer's scale takes an hour to fit. */
+  let altimeter = createAltimeter(readGround);
   /** Time that was paused before there was a point to hold it. */
   let carriedSec = 0;
 
@@ -38,7 +44,10 @@ export function createLiveTrack(points: TrackPoint[], readGround: GroundReader) 
   }
 
   function startSegment(first: FilteredFix, fixAgeSec: number): void {
-    segment = createSegmentRecorder(buffer, readGround, first, {
+    const pauseMs = Math.abs(first.fix.timestampMs - (points.at(-1)?.timestampMs ?? 0));
+    if (pauseMs > MAX_FIT_AGE_MS || !altimeter.isBarometric())
+      altimeter = createAltimeter(readGround);
+    segment = createSegmentRecorder(buffer, altimeter, readGround, first, {
       timestampMs: first.fix.timestampMs - Math.round((carriedSec + fixAgeSec) * 1000),
       ...(points.length > 0 && { isAfterBreak: true }),
     });

@@ -5,9 +5,10 @@ import { smoothValue } from './lowPass';
 
 /** 1,800 m an hour, up or down. */
 const MAX_WALKING_RATE_MPS = 0.5;
-/** Horizontal speed beyond this allows as much vertical speed, as on skis or in a cable car. */
+/** Horizontal speed beyond this allows a multiple as vertical speed, as on scree or in a cable car. */
 const WALKING_SPEED_MPS = 1;
-/** An excess rate that lasts longer than this is real, such as a run down a scree slope. */
+const VERTICAL_SPEED_FACTOR = 2;
+/** An excess rate that lasts longer than this is real, such as an abseil. */
 const CATCH_UP_SEC = 120;
 /** A gorge that has reflected the signal will do so again, so the estimate decays this slowly. */
 const DECAY_SEC = 1200;
@@ -38,7 +39,8 @@ export function createMultipathEstimator() {
     stepSec: number,
   ) {
     const maxChangeM =
-      stepSec * Math.max(MAX_WALKING_RATE_MPS, motion.speedMps - WALKING_SPEED_MPS);
+      stepSec *
+      Math.max(MAX_WALKING_RATE_MPS, VERTICAL_SPEED_FACTOR * (motion.speedMps - WALKING_SPEED_MPS));
     excessM *= CATCH_UP_SEC / (CATCH_UP_SEC + stepSec);
     excessM += altitudeM - (lastAltitudeM ?? altitudeM);
     excessM -= clampToRange(excessM, -maxChangeM, maxChangeM);

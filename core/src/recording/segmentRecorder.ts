@@ -1,6 +1,6 @@
 import type { FilteredFix } from '../location/locationFilter';
 import type { TrackPoint } from '../model/track';
-import { createAltimeter } from './altimeter';
+import type { Altimeter } from './altimeter';
 import { createElevationRecorder } from './elevationRecorder';
 import { createPositionFilter } from './positionFilter';
 import type { GroundReader } from './terrainLimit';
@@ -21,12 +21,12 @@ export type SegmentRecorder = ReturnType<typeof createSegmentRecorder>;
  */
 export function createSegmentRecorder(
   buffer: TrackBuffer,
+  altimeter: Altimeter,
   readGround: GroundReader,
   first: FilteredFix,
   start: Pick<TrackPoint, 'timestampMs' | 'isAfterBreak'>,
 ) {
   const positions = createPositionFilter(first);
-  const altimeter = createAltimeter();
   let elevations = createElevationRecorder(buffer, altimeter, readGround);
   let lastFix = first;
   let recordedFix = first;

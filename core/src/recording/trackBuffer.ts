@@ -34,7 +34,7 @@ export function createTrackBuffer(points: TrackPoint[]) {
     while (sums.pointCount < pointCount) sums.accumulator.addPoint(points[sums.pointCount++]);
   }
 
-  /** Replaces the last points with new objects. */
+  /** Replaces the last points with new objects. A change of final points measures the track anew. */
   function revisePoints(changes: Revision['changes']): void {
     if (changes.length === 0) return;
     const startIndex = points.length - changes.length;
@@ -42,6 +42,9 @@ export function createTrackBuffer(points: TrackPoint[]) {
       points[startIndex + offset] = applyChange(points[startIndex + offset], change);
     });
     provisional = null;
+    if (startIndex >= final.pointCount) return;
+    final.accumulator = createStatisticsAccumulator();
+    final.pointCount = 0;
   }
 
   function getStatistics(): TrackStatistics {
