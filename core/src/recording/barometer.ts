@@ -50,15 +50,14 @@ export function createBarometer(firstFix: Fix, firstPair: AltitudePair, readGrou
       1,
       calibratedFraction + weightedSums.weightSec / CALIBRATION_WEIGHT_SEC,
     );
-    const isCalibrated = calibratedFraction === 1;
     const weightSec = calibratedFraction * weightedSums.weightSec;
     const errorM = meanPair.gpsAltitudeM - pressureFit.getHeightM(meanPair.pressureAltitudeM);
-    const ground = isCalibrated ? readGround(fix) : undefined;
+    const ground = readGround(fix);
     hasFailed ||= isHeightFaulty(errorM, ground && gpsAltitudeM - ground.heightM, weightSec);
 
     const elapsedSec = Math.abs(fix.timestampMs - fittedAtMs) / 1000;
     const correctionM = pressureFit.addPair(meanPair, elapsedSec, weightSec);
-    if (!isCalibrated) offsetM += correctionM;
+    if (calibratedFraction < 1) offsetM += correctionM;
     fittedAtMs = fix.timestampMs;
     weightedSums = createWeightedSums();
   }

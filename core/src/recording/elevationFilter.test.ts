@@ -165,6 +165,19 @@ it('ends a climb at the last altitude if each altitude repeats for 30 s', () => 
   expect(Math.abs(liveTrack.points.at(-1).ele - fixes.at(-1).altitudeM)).toBeLessThan(1.5);
 });
 
+it.each([300, 301, 302, 303, 304])(
+  'ends a climb at its top when it is stopped after %i s',
+  (durationSec) => {
+    const fixes = addAltitudeError(walkNorth(400, { speedMps: 1 }, 80), 1, { errorM: 1 }).slice(
+      0,
+      durationSec + 1,
+    );
+    const liveTrack = recordFixes(fixes);
+    liveTrack.endSegment(0);
+    expect(Math.abs(liveTrack.points.at(-1).ele - fixes.at(-1).altitudeM)).toBeLessThan(1.5);
+  },
+);
+
 it.each([6, 7, 8])('counts exact %i m hills within 10 percent', (heightM) => {
   const { ascentM } = measureFixes(simulateHillWalk(1.1, heightM, 300));
   expect(Math.abs(ascentM - 10 * heightM)).toBeLessThan(heightM);

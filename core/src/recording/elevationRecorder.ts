@@ -73,11 +73,15 @@ export function createElevationRecorder(
     return terrainOffsetM === null ? pointCount : provisionalCount;
   }
 
+  /** The last point must be that of the last fix. It gets the height by which the filter lags. */
   function finalizeSamples(): void {
     terrainOffsetM ??= filter.endCalibration();
     updateOffset();
+    filter.removeLag();
+    const ele = getElevationM();
+    if (pointCount > 0 && ele !== buffer.getLastPoints(1)[0].ele) buffer.revisePoints([{ ele }]);
     profile.finalizeSamples();
   }
 
-  return { addFix, getElevationM, addSample, finalizeSamples, removeLag: filter.removeLag };
+  return { addFix, getElevationM, addSample, finalizeSamples };
 }

@@ -49,7 +49,6 @@ export function createSegmentRecorder(
   }
 
   function storeFinalSample(): void {
-    elevations.removeLag();
     if (recordedFix.timeSec > sampledAtSec) storeSample();
     buffer.revisePoints(positions.finalizePath().changes);
     elevations.finalizeSamples();
