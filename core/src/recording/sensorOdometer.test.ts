@@ -26,3 +26,13 @@ it('ignores a spike of the speed in a rest', () => {
 it('ignores a speed that jitters below walking pace in a rest', () => {
   expect(measureAfterRest(Array(100).fill([0.05, 0.3, 0.1]).flat())).toBe(0);
 });
+
+it('ignores a speed that jitters below walking pace in a halt after a walk', () => {
+  const walkMps = Array(30).fill(0.5);
+  const haltMps = Array(20).fill([0.05, 0.3, 0.1]).flat();
+  expect(measureAfterRest([...walkMps, ...haltMps])).toBeCloseTo(15);
+});
+
+it('fills a short dropout with the speed that follows it', () => {
+  expect(measureAfterRest([1, 1, 1, 0, 0, 0, 0, 1])).toBeCloseTo(8);
+});

@@ -5,49 +5,58 @@ import { clampToRange } from '../math/clampToRange';
 const MAX_DROPOUT_SEC = 8;
 /** A gap also takes more readings than this, since they can be some seconds apart. */
 const MAX_DROPOUT_COUNT = 2;
-const MIN_WALKING_SPEED_MPS = 0.2;
-/** The location filter can take slow switchbacks for a rest. A `departureM` of this much overrules it. */
-const MIN_DEPARTURE_M = 1.5;
+/** In a halt, noise keeps the mean reading below the first speed, and nearly each below the second. */
+const MIN_WALKING_SPEED_MPS = 0.21;
+const MAX_NOISE_SPEED_MPS = 0.4;
+/** A `surplusM` of this much confirms movement. */
+const MAX_SURPLUS_M = 0.6;
 /** Limits the share of one reading, which can be a spike. */
-const MAX_DEPARTURE_STEP_M = 0.4;
+const MAX_SURPLUS_STEP_M = 0.29;
 
 /**
- * Returns a function that adds a fix and returns the distance that its sensor speed confirms. A
- * dropout counts only once the speed is back, so that a halt adds nothing. It returns `null` in a
- * gap, which can be a halt or a long dropout.
+ * Returns a function that adds a fix and returns the distance that its sensor speed confirms. Slow
+ * readings and dropouts count only once movement is confirmed again, so that a halt adds nothing.
+ * It returns `null` in a gap, which can be a halt or a long dropout.
  */
 export function createSensorOdometer() {
-  let measuredAtSec = -Infinity;
-  let dropoutCount = Infinity;
-  /** Since `measuredAtSec`: the distance of the readings, and the time with a reading of 0 or none. */
+  /** By how much the recent readings exceed `MIN_WALKING_SPEED_MPS` (CUSUM). At 0, a gap begins. */
+  let surplusM = 0;
+  let isGap = true;
+  /** The distance that is not confirmed yet. */
   let pendingM = 0;
-  let pendingSec = 0;
-  /** In a gap: by how much the recent readings exceed the distance at `MIN_WALKING_SPEED_MPS`. */
-  let departureM = 0;
+  /** The current run of readings of 0 or none. */
+  let dropoutSec = 0;
+  let dropoutCount = 0;
 
-  function addDepartureReading(speedMps: number, stepSec: number): void {
-    const excessM = (speedMps - MIN_WALKING_SPEED_MPS) * stepSec;
-    departureM += clampToRange(excessM, -departureM, MAX_DEPARTURE_STEP_M);
-    pendingM = departureM > 0 ? pendingM + speedMps * stepSec : 0;
-  }
-
-  return function updateOdometer({ fix, motion, timeSec }: FilteredFix, stepSec: number) {
+  return function updateOdometer({ fix, motion }: FilteredFix, stepSec: number): number | null {
     const speedMps = fix.speedMps ?? 0;
-    const isMeasured = motion.kind === 'measured';
-    if (timeSec - measuredAtSec > MAX_DROPOUT_SEC && dropoutCount >= MAX_DROPOUT_COUNT) {
-      if (departureM === 0) pendingM = pendingSec = 0;
-      if (speedMps > 0 || departureM > 0) addDepartureReading(speedMps, stepSec);
-      if (!isMeasured && departureM < MIN_DEPARTURE_M) return null;
+    if (speedMps > 0) {
+      pendingM += speedMps * (surplusM > 0 ? stepSec + dropoutSec : stepSec);
+      dropoutSec = dropoutCount = 0;
+      const isAboveNoise =
+        motion.kind === 'measured' &&
+        motion.speedMps > MAX_NOISE_SPEED_MPS &&
+        speedMps > MAX_NOISE_SPEED_MPS;
+      const excessM = (speedMps - MIN_WALKING_SPEED_MPS) * stepSec;
+      surplusM += isAboveNoise
+        ? MAX_SURPLUS_M
+        : clampToRange(excessM, -MAX_SURPLUS_STEP_M, MAX_SURPLUS_STEP_M);
+      if (surplusM >= MAX_SURPLUS_M) {
+        const distanceM = pendingM;
+        surplusM = MAX_SURPLUS_M;
+        pendingM = 0;
+        isGap = false;
+        return distanceM;
+      }
     } else {
-      if (speedMps > 0) pendingM += speedMps * stepSec;
-      else pendingSec += stepSec;
+      dropoutSec += stepSec;
       dropoutCount++;
-      if (!isMeasured && speedMps < MIN_WALKING_SPEED_MPS) return 0;
+      if (dropoutSec > MAX_DROPOUT_SEC && dropoutCount > MAX_DROPOUT_COUNT) surplusM = 0;
     }
-
-    const distanceM = pendingM + speedMps * pendingSec;
-    pendingM = pendingSec = dropoutCount = departureM = 0;
-    measuredAtSec = timeSec;
-    return distanceM;
+    if (surplusM <= 0) {
+      surplusM = pendingM = 0;
+      isGap = true;
+    }
+    return isGap ? null : 0;
   };
 }
