@@ -16,11 +16,17 @@ const MIN_ACCURACY_FRACTION = 0.8;
 const SMOOTHING_FRACTION = 0.17;
 /** Limit of the smoothing time plus the fix interval, since one sparse fix can be all of a hairpin. */
 const MAX_SPAN_SEC = 5;
+/** The usual interval grows by at most this with each fix, so that a signal gap hardly changes it. */
+const MAX_INTERVAL_GROWTH_SEC = 1;
 
 export interface SmoothedFix extends PathSample {
   jitterM: number;
   /** The distance over which movement outgrows jitter, which adds up like a random walk. */
   resolutionM: number;
+  /** The position of the last fix, with no smoothing. */
+  rawPosition: Offset;
+  /** The usual time between fixes. */
+  intervalSec: number;
 }
 
 /** Smooths fixes on the tangent plane at the first of them. `smoothedFix` changes in place. */
@@ -33,6 +39,8 @@ export function createFixSmoother({ fix: origin, timeSec: startSec }: FilteredFi
     errorRadiusM: Math.max(MIN_ERROR_RADIUS_M, origin.accuracyM),
     jitterM: 0,
     resolutionM: 0,
+    rawPosition: { eastM: 0, northM: 0 },
+    intervalSec: 0,
   };
   const { estimate, addPosition } = createJitterEstimator(smoothedFix.errorRadiusM, startSec);
 
@@ -60,6 +68,9 @@ export function createFixSmoother({ fix: origin, timeSec: startSec }: FilteredFi
     smoothedFix.timeSec = timeSec;
     smoothedFix.jitterM = jitterM;
     smoothedFix.resolutionM = resolutionM;
+    smoothedFix.rawPosition = offset;
+    const maxIntervalSec = smoothedFix.intervalSec + MAX_INTERVAL_GROWTH_SEC;
+    smoothedFix.intervalSec = stepSec < maxIntervalSec ? stepSec : maxIntervalSec;
     smoothedFix.errorRadiusM = clampToRange(
       smoothValue(smoothedFix.errorRadiusM, fixRadiusM, stepSec, ERROR_SMOOTHING_SEC),
       MIN_ACCURACY_FRACTION * fixRadiusM,

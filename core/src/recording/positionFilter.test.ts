@@ -70,6 +70,20 @@ it.each([20, 30])('keeps the line through a fix every 5 s on %i m legs at 4 m/s'
   expect(distanceM / getTrackStatistics(fixes).distanceM).toBeCloseTo(1, 1);
 });
 
+describe('the distance in forest with no speed', () => {
+  const options = { adaptFix: SPEED_SENSORS['no speed'], profile: GPS_PROFILES.forest };
+
+  it('is within 5 percent on 30 m legs with a fix every 5 s', () => {
+    const path = createSwitchbacks(30);
+    expect(measureMeanError(path, { ...options, intervalSec: 5 })).toBeLessThan(0.05);
+  });
+
+  it('is within 8 percent on a straight way at climbing pace with a fix every 10 s', () => {
+    const error = measureMeanError(STRAIGHT, { ...options, speedMps: 0.3, intervalSec: 10 });
+    expect(error).toBeLessThan(0.08);
+  });
+});
+
 describe.each([0.3, 1.1, 2.5])('the distance on switchbacks at %d m/s', (speedMps) => {
   const options = { speedMps, adaptFix: SPEED_SENSORS['a speed'] };
 

@@ -9,6 +9,6 @@ it.each([1, 2])('leaves a path of %i samples unchanged', (sampleCount) => {
     errorRadiusM: 5,
   }));
   const path = structuredClone(samples);
-  removeDrift(path);
+  removeDrift(path, 1);
   expect(path).toEqual(samples);
 });

@@ -5,6 +5,8 @@ import { splitBand, type TrendSample } from './splitBand';
 
 /** Each low-pass filter splits one octave off the path. Slower movement is always kept. */
 const BAND_TIME_CONSTANTS_SEC = [3, 6, 12, 24, 48];
+/** Fixes that are this many time constants apart leave a band too little drift to measure it. */
+const MAX_INTERVAL_TIME_CONSTANTS = 3;
 /** The unit of a band: the standard deviation of drift in the octave where it is largest. */
 const BAND_UNIT_RADII = 0.15;
 /** Variances are means over this time on either side of a sample. */
@@ -93,21 +95,39 @@ function updateEstimate(
   };
 }
 
-/** Subtracts from `sample`, in place, the part of `vector` that is no movement. */
+/** Subtracts from each of `samples`, in place, the part of its vector that is no movement. */
 function subtractDrift(
-  sample: PathSample,
-  vector: TimedVector,
-  driftVariance: number,
-  { axis, axialGain, isotropicGain }: Estimate,
+  samples: readonly PathSample[],
+  vectors: readonly TimedVector[],
+  { driftVariance, axis: { x: axisX, y: axisY }, axialGain, isotropicGain }: Estimate,
 ): void {
-  const keptLength = axialGain * (vector.x * axis.x + vector.y * axis.y);
-  const x = vector.x - keptLength * axis.x;
-  const y = vector.y - keptLength * axis.y;
-  const ratio = (x * x + y * y) / (DISPLACEMENT_POWER_RATIO * driftVariance);
-  const driftFraction = (1 - isotropicGain) / (1 + ratio * ratio * ratio);
-  const scaleM = driftFraction * sample.errorRadiusM * BAND_UNIT_RADII;
-  sample.eastM -= x * scaleM;
-  sample.northM -= y * scaleM;
+  for (let index = 0; index < samples.length; index++) {
+    const sample = samples[index];
+    const vector = vectors[index];
+    const keptLength = axialGain * (vector.x * axisX + vector.y * axisY);
+    const x = vector.x - keptLength * axisX;
+    const y = vector.y - keptLength * axisY;
+    const ratio = (x * x + y * y) / (DISPLACEMENT_POWER_RATIO * driftVariance);
+    const driftFraction = (1 - isotropicGain) / (1 + ratio * ratio * ratio);
+    const scaleM = driftFraction * sample.errorRadiusM * BAND_UNIT_RADII;
+    sample.eastM -= x * scaleM;
+    sample.northM -= y * scaleM;
+  }
+}
+
+/**
+ * Gives `estimate` the gains of the next `slower` band, since the hairpins of an oscillation lie one
+ * octave above it, unless white noise hides them there. Of the axial gain it takes over `fraction`.
+ */
+function addHairpinGains(estimate: Estimate, slower: Estimate, fraction: number): Estimate {
+  const { driftVariance, axialGain } = estimate;
+  if (slower.driftVariance < driftVariance) return estimate;
+  return {
+    driftVariance,
+    axis: slower.axis,
+    axialGain: axialGain + fraction * (slower.axialGain - axialGain),
+    isotropicGain: slower.isotropicGain,
+  };
 }
 
 function createTrendSample({ eastM, northM, timeSec, errorRadiusM }: PathSample): TrendSample {
@@ -124,14 +144,18 @@ function getCourseRad(path: readonly Offset[], index: number): number {
  * Corrects the `path` of a moving user in place, except for its ends. Of each octave it keeps what
  * drift cannot explain: a large displacement, such as a corner, or a small one that recurs for minutes.
  */
-export function removeDrift(path: readonly PathSample[]): void {
+export function removeDrift(path: readonly PathSample[], fixIntervalSec: number): void {
   if (path.length <= 2) return;
   const trend = path.map(createTrendSample);
-  const bands = BAND_TIME_CONSTANTS_SEC.map((timeConstantSec, bandIndex) => {
+  const bands = BAND_TIME_CONSTANTS_SEC.filter(
+    (timeConstantSec) => fixIntervalSec < MAX_INTERVAL_TIME_CONSTANTS * timeConstantSec,
+  ).map((timeConstantSec, bandIndex) => {
     const vectors = splitBand(trend, timeConstantSec);
     const maxPower = MAX_SAMPLE_POWER[bandIndex === 0 ? 'fastestBand' : 'otherBands'];
     const getAxes = createCovarianceWindow(vectors, WINDOW_RADIUS_SEC, maxPower);
-    return { timeConstantSec, vectors, getAxes, estimate: INITIAL_ESTIMATE };
+    // Sparse fixes are not smoothed, so the faster drift is aliased into this band.
+    const unaliasedFraction = Math.min(1, (timeConstantSec / fixIntervalSec) ** 2);
+    return { timeConstantSec, vectors, getAxes, unaliasedFraction, estimate: INITIAL_ESTIMATE };
   });
 
   function correctSamples(startIndex: number, endIndex: number): void {
@@ -141,12 +165,11 @@ export function removeDrift(path: readonly PathSample[]): void {
       const axes = band.getAxes(path[startIndex].timeSec);
       faster = band.estimate = updateEstimate(faster, axes, band.timeConstantSec, courseRad);
     }
-    bands.forEach(({ vectors, estimate }, bandIndex) => {
-      // The hairpins of an oscillation lie one octave above it, unless white noise hides them there.
+    const samples = path.slice(startIndex, endIndex);
+    bands.forEach(({ vectors, unaliasedFraction, estimate }, bandIndex) => {
       const slower = bandIndex + 1 < bands.length ? bands[bandIndex + 1].estimate : estimate;
-      const gains = slower.driftVariance >= estimate.driftVariance ? slower : estimate;
-      for (let index = startIndex; index < endIndex; index++)
-        subtractDrift(path[index], vectors[index], estimate.driftVariance, gains);
+      const gains = addHairpinGains(estimate, slower, unaliasedFraction);
+      subtractDrift(samples, vectors.slice(startIndex, endIndex), gains);
     });
   }
 

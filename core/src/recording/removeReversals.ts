@@ -2,7 +2,7 @@ import { clampToRange } from '../math/clampToRange';
 import { approachTarget, getSeparationM, type Offset, type PathSample } from './pathSample';
 
 /** A reversal is a new leg from this many error radii on, or from this fraction of the recent legs. */
-const MIN_LEG_RADII = 1.5;
+const MIN_LEG_RADII = 2;
 const MIN_LEG_FRACTION = 0.25;
 /** A step within 66° of the course is progress. */
 const MIN_PROGRESS_COSINE = 0.4;
