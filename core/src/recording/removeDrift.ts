@@ -1,6 +1,6 @@
 import { clampToRange } from '../math/clampToRange';
 import { createCovarianceWindow, type PrincipalAxes, type TimedVector } from './localCovariance';
-import type { Offset, PathSample } from './pathSample';
+import { getSeparationM, type PathSample } from './pathSample';
 import { splitBand, type TrendSample } from './splitBand';
 
 /** Each low-pass filter splits one octave off the path. Slower movement is always kept. */
@@ -15,10 +15,12 @@ export const WINDOW_RADIUS_SEC = 450;
 const WINDOW_STEP_SEC = 30;
 /** Limits the weight of a corner in a variance, in squared band units. White noise needs more. */
 const MAX_SAMPLE_POWER = { fastestBand: 20, otherBands: 8 };
-/** Range of the drift's variance in squared band units. Only white noise exceeds it. */
+/** Range of the drift's variance in squared band units, if the reported accuracy is right. */
 const MIN_DRIFT_VARIANCE = 0.01;
 const MAX_DRIFT_VARIANCE = 1.1;
-/** For drift alone, the minor variance is about this factor below the true one. */
+/** A winding path deviates by at most this fraction of the net distance in a band's time constant. */
+const MAX_WINDING_FRACTION = 0.2;
+/** For drift alone, the minor variance is about this factor below the true one, and the major one above. */
 const MINOR_VARIANCE_BIAS = 1.3;
 /** The variance of a random walk doubles from one octave to the next. Movement grows faster. */
 const MAX_DRIFT_GROWTH_PER_BAND = 2.5;
@@ -41,6 +43,12 @@ interface Estimate {
   isotropicGain: number;
 }
 
+/** The velocity of the movement that is slower than all bands. */
+interface NetVelocity {
+  courseRad: number;
+  unitsPerSec: number;
+}
+
 const INITIAL_ESTIMATE: Estimate = {
   driftVariance: Infinity,
   axis: { x: 1, y: 0 },
@@ -52,18 +60,21 @@ const INITIAL_ESTIMATE: Estimate = {
  * Drift has no preferred direction, so `minorVariance` measures it. That measure is noisy: below 1,
  * which the reported accuracy implies, the estimate is the geometric mean of the two. It stays
  * within the measure's confidence interval, since a phone can report too large an accuracy.
+ * Above 1, up to `maxMovementVariance` is a winding path or hairpins, and the rest is drift, since a
+ * phone can also report too small an accuracy.
  */
 function estimateDriftVariance(
   minorVariance: number,
   standardError: number,
   fasterBandVariance: number,
+  maxMovementVariance: number,
 ): number {
   const measuredVariance = Math.max(MIN_DRIFT_VARIANCE, minorVariance * MINOR_VARIANCE_BIAS);
   const upperBound = measuredVariance * Math.exp(Z_SCORE.max * standardError);
   const geometricMean = Math.sqrt(Math.abs(minorVariance));
   return Math.min(
     Math.max(measuredVariance, Math.min(geometricMean, upperBound)),
-    Math.max(MAX_DRIFT_VARIANCE, fasterBandVariance),
+    Math.max(MAX_DRIFT_VARIANCE, fasterBandVariance, measuredVariance - maxMovementVariance),
     MAX_DRIFT_GROWTH_PER_BAND * fasterBandVariance,
   );
 }
@@ -78,10 +89,20 @@ function updateEstimate(
   faster: Estimate,
   { majorVariance, minorVariance, angleRad, spanSec }: PrincipalAxes,
   timeConstantSec: number,
-  courseRad: number,
+  { courseRad, unitsPerSec }: NetVelocity,
 ): Estimate {
   const standardError = Math.sqrt((CORRELATION_TIME_CONSTANTS * timeConstantSec) / spanSec);
-  const driftVariance = estimateDriftVariance(minorVariance, standardError, faster.driftVariance);
+  const maxWinding = MAX_WINDING_FRACTION * unitsPerSec * timeConstantSec;
+  const swingVariance = Math.max(
+    0,
+    majorVariance - minorVariance * MINOR_VARIANCE_BIAS * MINOR_VARIANCE_BIAS,
+  );
+  const driftVariance = estimateDriftVariance(
+    minorVariance,
+    standardError,
+    faster.driftVariance,
+    maxWinding * maxWinding + swingVariance,
+  );
   const axialGain = getGain(majorVariance / driftVariance, standardError);
   // Chance rarely raises the variances of both axes.
   const isotropicGain = getGain(minorVariance / driftVariance, standardError / 2);
@@ -134,10 +155,13 @@ function createTrendSample({ eastM, northM, timeSec, errorRadiusM }: PathSample)
   return { eastM, northM, timeSec, unitM: errorRadiusM * BAND_UNIT_RADII, nextFactor: 0 };
 }
 
-function getCourseRad(path: readonly Offset[], index: number): number {
-  const from = path[Math.max(0, index - 1)];
-  const to = path[Math.min(path.length - 1, index + 1)];
-  return Math.atan2(to.northM - from.northM, to.eastM - from.eastM);
+function getNetVelocity(trend: readonly TrendSample[], index: number): NetVelocity {
+  const from = trend[Math.max(0, index - 1)];
+  const to = trend[Math.min(trend.length - 1, index + 1)];
+  return {
+    courseRad: Math.atan2(to.northM - from.northM, to.eastM - from.eastM),
+    unitsPerSec: getSeparationM(from, to) / trend[index].unitM / (to.timeSec - from.timeSec),
+  };
 }
 
 /**
@@ -159,11 +183,11 @@ export function removeDrift(path: readonly PathSample[], fixIntervalSec: number)
   });
 
   function correctSamples(startIndex: number, endIndex: number): void {
-    const courseRad = getCourseRad(trend, startIndex);
+    const netVelocity = getNetVelocity(trend, startIndex);
     let faster = INITIAL_ESTIMATE;
     for (const band of bands) {
       const axes = band.getAxes(path[startIndex].timeSec);
-      faster = band.estimate = updateEstimate(faster, axes, band.timeConstantSec, courseRad);
+      faster = band.estimate = updateEstimate(faster, axes, band.timeConstantSec, netVelocity);
     }
     const samples = path.slice(startIndex, endIndex);
     bands.forEach(({ vectors, unaliasedFraction, estimate }, bandIndex) => {
