@@ -78,6 +78,25 @@ describe('the distance in forest with no speed', () => {
     expect(measureMeanError(path, { ...options, intervalSec: 5 })).toBeLessThan(0.05);
   });
 
+  it.each([0.3, 0.6, 1.1])(
+    'is within 20 percent on a straight way at %d m/s if accuracyM is 40 percent too small',
+    (speedMps) => {
+      const adaptFix = (fix) => ({ ...fix, accuracyM: 0.6 * fix.accuracyM, speedMps: null });
+      expect(measureMeanError(STRAIGHT, { ...options, speedMps, adaptFix })).toBeLessThan(0.2);
+    },
+  );
+
+  it.each(SEEDS)('is never 150 m short while it records 60 m legs (seed %i)', (seed) => {
+    const addError = createGpsError(seed, options.profile);
+    const fixes = simulateWalk(SWITCHBACKS, { speedMps: 1, addError }).map(options.adaptFix);
+    const liveTrack = createLiveTrack([], readUnknownGround);
+    const shortfallsM = filterFixes(fixes).map((filteredFix) => {
+      if (filteredFix.quality === 'usable') liveTrack.addFix(filteredFix, 0);
+      return filteredFix.timeSec - liveTrack.getLiveStatistics(0).statistics.distanceM;
+    });
+    expect(Math.max(...shortfallsM)).toBeLessThan(150);
+  });
+
   it('is within 8 percent on a straight way at climbing pace with a fix every 10 s', () => {
     const error = measureMeanError(STRAIGHT, { ...options, speedMps: 0.3, intervalSec: 10 });
     expect(error).toBeLessThan(0.08);

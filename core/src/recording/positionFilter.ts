@@ -4,7 +4,7 @@ import type { Coordinate } from '../model/track';
 import { createFastFollower } from './fastFollower';
 import { createFixSampler } from './fixSampler';
 import { createFixSmoother } from './fixSmoother';
-import { getSeparationM, MAX_DRIFT_RADII, type Offset, type PathSample } from './pathSample';
+import { getSeparationM, MAX_DRIFT_RADII, type Offset } from './pathSample';
 import { createProvisionalPath } from './provisionalPath';
 import { WINDOW_RADIUS_SEC } from './removeDrift';
 import { createSensorOdometer } from './sensorOdometer';
@@ -14,8 +14,6 @@ import type { Revision } from './trackBuffer';
 
 /** A fit takes some milliseconds on Hermes, and rewrites all provisional points in storage. */
 const FIT_INTERVAL_SEC = WINDOW_RADIUS_SEC;
-/** Between fits, a `shortfallM` of this much beyond the lag triggers a fit of the new points alone. */
-const MAX_SHORTFALL_M = 20;
 
 /**
  * Keeps drift out of the positions. A follower places each point at once. Where it can miss
@@ -35,14 +33,10 @@ export function createPositionFilter(first: FilteredFix) {
   let confirmedFix: Offset = sampler.getLastSample();
   /** Whether the fixes have left the range of drift around `confirmedFix`, and not come to rest. */
   let isMoving = false;
-  /** The inferred distance minus that of the points, since the last fit of any kind. */
-  let shortfallM = 0;
 
   const getDriftRangeM = () => MAX_DRIFT_RADII * smoothedFix.errorRadiusM;
   /** Whether the steps hold no drift and no shortcut, so that they need no fit. */
   const isAccurate = () => gaps.isSpeedSteady() || fastFollower.isFasterThanDrift();
-  const isFallingShort = () =>
-    shortfallM > getDriftRangeM() + MAX_SHORTFALL_M && gaps.hasClearDropouts();
 
   function addFix(filteredFix: FilteredFix): void {
     const stepSec = filteredFix.timeSec - smoothedFix.timeSec;
@@ -50,33 +44,25 @@ export function createPositionFilter(first: FilteredFix) {
     smoothFix(filteredFix, stepSec);
     sampler.addFix();
     const distanceM = updateOdometer(filteredFix, stepSec);
-    speedFollower.addFix(distanceM, speedMps);
+    const isMovingUnmeasured =
+      distanceM === null && isMoving && speedMps > 0 && gaps.hasClearDropouts();
+    speedFollower.addFix(distanceM, speedMps, isMovingUnmeasured);
     fastFollower.addFix(stepSec, distanceM === 0);
     gaps.addFix(distanceM, stepSec);
-    shortfallM += speedMps * stepSec;
   }
 
   /** Returns the position of the next point. */
   function advancePosition(): Coordinate {
     const isFast = !speedFollower.hasMeasuredSpeed() && fastFollower.isFasterThanDrift();
     const stepM = (isFast ? fastFollower : speedFollower).takeStep(sampler.getCorner());
-    shortfallM -= stepM;
     // In a halt, the fixes can be far from a position that lags, but not from `confirmedFix`.
     if (!isMoving && stepM > 0 && !isAccurate())
       isMoving = getSeparationM(confirmedFix, smoothedFix) > getDriftRangeM();
     return getCoordinate(position);
   }
 
-  /** Returns the new positions of the points after the first of `fit`. */
-  function applyFit(fit: readonly PathSample[]): Coordinate[] {
-    speedFollower.setPosition(fit[fit.length - 1]);
-    shortfallM = 0;
-    return fit.slice(1).map(getCoordinate);
-  }
-
   /** Returns the new positions of the provisional points, or none if the follower's are better. */
   function closeInterval(): Coordinate[] {
-    shortfallM = 0;
     const hasDropouts = gaps.hasDropouts();
     gaps.limitEvidence();
     if (!hasDropouts) {
@@ -86,7 +72,8 @@ export function createPositionFilter(first: FilteredFix) {
     if (!isMoving || path.getProvisionalCount() === 0) return [];
     const fit = path.fitProvisionalPoints(smoothedFix.intervalSec);
     isMoving = getSeparationM(fit[0], fit[fit.length - 1]) > 0 && !isAccurate();
-    return applyFit(fit);
+    speedFollower.setPosition(fit[fit.length - 1]);
+    return fit.slice(1).map(getCoordinate);
   }
 
   /** Decides the provisional points without waiting for later fixes. */
@@ -94,7 +81,6 @@ export function createPositionFilter(first: FilteredFix) {
     const changes = isMoving ? closeInterval() : [];
     path.finalizePoints(position);
     confirmedFix = sampler.getLastSample();
-    shortfallM = 0;
     return { changes, provisionalCount: 0 };
   }
 
@@ -108,9 +94,6 @@ export function createPositionFilter(first: FilteredFix) {
     if (smoothedFix.timeSec - path.getIntervalStartSec() >= FIT_INTERVAL_SEC) {
       changes = closeInterval();
       path.startInterval(position);
-    } else if (isMoving && isFallingShort()) {
-      // Keeps the live distance, and what a kill leaves of it, close to that of the next full fit.
-      changes = applyFit(path.fitRecentPoints(smoothedFix.intervalSec));
     }
     return { changes, provisionalCount: path.getProvisionalCount() };
   }

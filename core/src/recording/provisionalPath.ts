@@ -33,11 +33,6 @@ export function createProvisionalPath(first: PathSample) {
     return path;
   }
 
-  /** Returns the fit of `intervalStart` and the points of the current interval. */
-  function fitRecentPoints(fixIntervalSec: number): PathSample[] {
-    return fitPath([intervalStart].concat(samples.slice(-recentCount)), fixIntervalSec);
-  }
-
   /** Makes the previous interval final. `position` is that of the last point. */
   function startInterval(position: Offset): void {
     samples = samples.slice(-provisionalCount - 1);
@@ -57,7 +52,6 @@ export function createProvisionalPath(first: PathSample) {
   return {
     addSample,
     fitProvisionalPoints,
-    fitRecentPoints,
     startInterval,
     finalizePoints,
     getProvisionalCount: () => provisionalCount,

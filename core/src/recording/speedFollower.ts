@@ -14,10 +14,12 @@ const CATCH_UP_FACTOR = 1.01;
 const SURPLUS_DECAY_FACTOR = 0.5;
 /** A receiver rounds a hairpin, so the position may pass its apex by this many error radii. */
 const MAX_OVERSHOOT_RADII = 0.7;
+/** While the user moves with no speed, this lag cuts about as much off curves as drift adds. */
+const UNMEASURED_LAG_RADII = 0.4;
 
 /**
  * Moves `position` after the smoothed fixes, in place: at the measured speed, and otherwise only
- * once they are beyond the range of drift.
+ * once they are beyond the range of drift, unless the user is known to move.
  */
 export function createSpeedFollower(smoothedFix: SmoothedFix, position: Offset) {
   /** The measured distance minus that of the steps, including those that drift forces in a halt. */
@@ -28,14 +30,15 @@ export function createSpeedFollower(smoothedFix: SmoothedFix, position: Offset) 
   let maxLagM = 0;
 
   /** `distanceM` is the odometer's result for the fix, and `speedMps` the location filter's. */
-  function addFix(distanceM: number | null, speedMps: number): void {
+  function addFix(distanceM: number | null, speedMps: number, isMovingUnmeasured: boolean): void {
     const { errorRadiusM } = smoothedFix;
     const speedRatio = distanceM ? speedMps / (MAX_DRIFT_RADII_PER_SEC * errorRadiusM) : 0;
     isMeasured = distanceM !== null;
     if (distanceM !== null) backlogM += distanceM * CATCH_UP_FACTOR;
     else if (backlogM > 0) backlogM = 0;
     driftRangeM = MAX_DRIFT_RADII * errorRadiusM;
-    maxLagM = speedRatio > 1 ? driftRangeM / speedRatio : driftRangeM;
+    if (isMovingUnmeasured) maxLagM = UNMEASURED_LAG_RADII * errorRadiusM;
+    else maxLagM = speedRatio > 1 ? driftRangeM / speedRatio : driftRangeM;
   }
 
   /** Returns the length of the step that the measured speed and `maxLagM` allow. */
