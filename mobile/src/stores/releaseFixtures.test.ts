@@ -12,7 +12,7 @@ const STORED_LOG_ENTRY = '2027-07-10T07:07Z fixture.create';
 const readFixture = (fileName) =>
   readFileSync(require.resolve(`@forcella/test/fixtures/${fileName}`));
 
-const RELEASES = ['1.1.0', '1.2.0', '1.3.0', '1.4.0'].map((version) => ({
+const RELEASES = ['1.1.0', '1.2.0', '1.3.0', '1.4.0', '1.5.0'].map((version) => ({
   version,
   phone: JSON.parse(readFixture(`phone-${version}.json`).toString()),
   archive: readFixture(`backup-${version}.zip`),
