@@ -36,3 +36,7 @@ it('ignores a speed that jitters below walking pace in a halt after a walk', () 
 it('fills a short dropout with the speed that follows it', () => {
   expect(measureAfterRest([1, 1, 1, 0, 0, 0, 0, 1])).toBeCloseTo(8);
 });
+
+it('adds no distance for a halt of 8 s', () => {
+  expect(measureAfterRest([1, 1, 1, ...Array(8).fill(0), 1, 1, 1])).toBeCloseTo(6);
+});

@@ -31,7 +31,9 @@ export function createSensorOdometer() {
   return function updateOdometer({ fix, motion }: FilteredFix, stepSec: number): number | null {
     const speedMps = fix.speedMps ?? 0;
     if (speedMps > 0) {
-      pendingM += speedMps * (surplusM > 0 ? stepSec + dropoutSec : stepSec);
+      // A run that reaches both limits is too short for a gap, but more likely a halt than a dropout.
+      const isDropout = dropoutSec < MAX_DROPOUT_SEC || dropoutCount < MAX_DROPOUT_COUNT;
+      pendingM += speedMps * (surplusM > 0 && isDropout ? stepSec + dropoutSec : stepSec);
       dropoutSec = dropoutCount = 0;
       const isAboveNoise =
         motion.kind === 'measured' &&
