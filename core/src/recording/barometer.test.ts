@@ -117,6 +117,15 @@ it('keeps the scale for warm air across a pause every 15 minutes', () => {
   expect(Math.abs(warmM / standardM - 1)).toBeLessThan(0.01);
 });
 
+it('counts no descent for the cold air of a paused lift ride of 800 m', () => {
+  const getLiftM = (northM) => 1000 + Math.min(800, Math.max(0, northM - 1000));
+  const fixes = addPressure(walkProfile(getLiftM, 8000), { temperatureOffsetK: -20 });
+  const liveTrack = createLiveTrack([], readUnknownGround);
+  recordFixes(fixes.slice(0, 900), liveTrack).endSegment(0);
+  recordFixes(fixes.slice(1700), liveTrack).endSegment(0);
+  expect(liveTrack.getLiveStatistics(0).statistics.descentM).toBe(0);
+});
+
 it.each([-1, 1])(
   'counts nothing for a night indoors while the pressure changes by %i hPa an hour',
   (trendHpa) => {

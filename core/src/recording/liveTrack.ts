@@ -7,6 +7,15 @@ import { createTrackBuffer } from './trackBuffer';
 
 /** After a longer pause, the weather has outdated the barometer's fit. */
 const MAX_FIT_AGE_MS = 3_600_000;
+/** After a pause that spans more height, as on a lift, the error of its scale would be a hill. */
+const MAX_PAUSED_RISE_M = 200;
+
+function isFitOutdated({ timestampMs = 0, ele = 0 }: TrackPoint, { fix }: FilteredFix): boolean {
+  return (
+    Math.abs(fix.timestampMs - timestampMs) > MAX_FIT_AGE_MS ||
+    Math.abs((fix.altitudeM ?? ele) - ele) > MAX_PAUSED_RISE_M
+  );
+}
 
 /** Also notices a change that was reported with an unusable fix in between. */
 function hasClockChanged(previous: FilteredFix, current: FilteredFix): boolean {
@@ -44,8 +53,8 @@ export function createLiveTrack(points: TrackPoint[], readGround: GroundReader) 
   }
 
   function startSegment(first: FilteredFix, fixAgeSec: number): void {
-    const pauseMs = Math.abs(first.fix.timestampMs - (points.at(-1)?.timestampMs ?? 0));
-    if (pauseMs > MAX_FIT_AGE_MS || !altimeter.isBarometric())
+    const lastPoint = points.at(-1);
+    if (lastPoint && (!altimeter.isBarometric() || isFitOutdated(lastPoint, first)))
       altimeter = createAltimeter(readGround);
     segment = createSegmentRecorder(buffer, altimeter, readGround, first, {
       timestampMs: first.fix.timestampMs - Math.round((carriedSec + fixAgeSec) * 1000),
