@@ -1,4 +1,5 @@
 import { getBearingDeg, getDistanceM } from '../geometry/sphere';
+import { smoothValue } from '../math/lowPass';
 import type { Fix } from '../model/fix';
 import type { Coordinate } from '../model/track';
 import { createRestDetector } from './dwell';
@@ -79,8 +80,12 @@ export function createMotionDetector(first: Fix, firstTimeSec: number) {
     const sensorSpeedMps = fix.speedMps ?? 0;
     const isSpeedMeasured =
       sensorSpeedMps >= MIN_SENSOR_SPEED_MPS && meanSensorSpeedMps >= MIN_MEAN_SENSOR_SPEED_MPS;
-    const weight = stepSec / (stepSec + SENSOR_SPEED_TIME_CONSTANT_SEC);
-    meanSensorSpeedMps += (sensorSpeedMps - meanSensorSpeedMps) * weight;
+    meanSensorSpeedMps = smoothValue(
+      meanSensorSpeedMps,
+      sensorSpeedMps,
+      stepSec,
+      SENSOR_SPEED_TIME_CONSTANT_SEC,
+    );
     baseline = updateBaseline(baseline, fix, timeSec);
 
     const center = detectRest(fix, stepSec);

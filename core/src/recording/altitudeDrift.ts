@@ -1,6 +1,6 @@
 import type { FilteredFix } from '../location/locationFilter';
 import { clampToRange } from '../math/clampToRange';
-import { smoothValue } from './lowPass';
+import { smoothValue } from '../math/lowPass';
 
 /** Time in which the autocorrelation of a receiver's error falls to 1/e. */
 export const DRIFT_TIME_SEC = 30;

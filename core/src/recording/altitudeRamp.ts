@@ -1,6 +1,6 @@
 import type { FilteredFix } from '../location/locationFilter';
+import { smoothValue } from '../math/lowPass';
 import { MAX_SPAN_M } from './altitudeDrift';
-import { smoothValue } from './lowPass';
 
 /** Some phones repeat an altitude for this long, and then catch up in one step. */
 const MIN_HOLD_SEC = 8;

@@ -18,10 +18,7 @@ export type Barometer = ReturnType<typeof createBarometer>;
 const createWeightedSums = () => ({ pressureAltitudeM: 0, gpsAltitudeM: 0, weightSec: 0 });
 
 function getWeightSec({ fix, intervalSec }: FilteredFix): number {
-  const durationSec = intervalSec < MEAN_WEIGHT_SEC ? intervalSec : MEAN_WEIGHT_SEC;
-  return fix.accuracyM > OPEN_SKY_ACCURACY_M
-    ? (durationSec * OPEN_SKY_ACCURACY_M) / fix.accuracyM
-    : durationSec;
+  return Math.min(intervalSec, MEAN_WEIGHT_SEC) * Math.min(1, OPEN_SKY_ACCURACY_M / fix.accuracyM);
 }
 
 /**

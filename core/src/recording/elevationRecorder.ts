@@ -43,14 +43,15 @@ export function createElevationRecorder(
     const result = filter.addFix(filteredFix);
     if (result === 'restarted') {
       profile = createElevationProfile();
-      buffer.revisePoints(buffer.getLastPoints(pointCount).map(() => ({ ele: getElevationM() })));
+      const ele = getElevationM();
+      buffer.revisePoints(Array.from({ length: pointCount }, () => ({ ele })));
     }
     return result;
   }
 
   function updateOffset(): void {
     const errorM = altimeter.getOffsetM() + (terrainOffsetM ?? 0) - offsetM;
-    if (errorM > -MIN_OFFSET_CHANGE_M && errorM < MIN_OFFSET_CHANGE_M) return;
+    if (Math.abs(errorM) < MIN_OFFSET_CHANGE_M) return;
     const changeM = Math.round(errorM);
     offsetM += changeM;
     const points = buffer.getLastPoints(pointCount);

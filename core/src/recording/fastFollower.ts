@@ -1,5 +1,5 @@
+import { getSmoothingWeight } from '../math/lowPass';
 import type { SmoothedFix } from './fixSmoother';
-import { getSmoothingWeight } from './lowPass';
 import {
   approachTarget,
   getSeparationM,

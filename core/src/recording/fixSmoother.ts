@@ -2,9 +2,9 @@ import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import { METERS_PER_DEGREE } from '../geometry/sphere';
 import type { FilteredFix } from '../location/locationFilter';
 import { clampToRange } from '../math/clampToRange';
+import { getSmoothingWeight, smoothValue } from '../math/lowPass';
 import type { Coordinate } from '../model/track';
 import { createJitterEstimator } from './jitter';
-import { getSmoothingWeight, smoothValue } from './lowPass';
 import { approachTarget, type Offset, type PathSample } from './pathSample';
 
 /** Receivers that report a better accuracy drift no less. */

@@ -1,4 +1,4 @@
-import { smoothValue } from './lowPass';
+import { smoothValue } from '../math/lowPass';
 
 /** GPS is rarely this wrong, on average over this time. */
 const MAX_MEAN_ERROR_M = 35;

@@ -1,5 +1,5 @@
 import { clampToRange } from '../math/clampToRange';
-import { getSmoothingWeight } from './lowPass';
+import { getSmoothingWeight } from '../math/lowPass';
 import type { Offset } from './pathSample';
 
 /** A recording starts with the jitter of a drift over 30 s, in error radii. */

@@ -1,7 +1,7 @@
 import type { FilteredFix } from '../location/locationFilter';
 import { MAX_ERROR_PER_ACCURACY } from '../location/outlierGate';
 import { clampToRange } from '../math/clampToRange';
-import { smoothValue } from './lowPass';
+import { smoothValue } from '../math/lowPass';
 
 /** 1,800 m an hour, up or down. */
 const MAX_WALKING_RATE_MPS = 0.5;
@@ -41,12 +41,11 @@ export function createMultipathEstimator() {
     const maxChangeM =
       stepSec *
       Math.max(MAX_WALKING_RATE_MPS, VERTICAL_SPEED_FACTOR * (motion.speedMps - WALKING_SPEED_MPS));
-    excessM *= CATCH_UP_SEC / (CATCH_UP_SEC + stepSec);
+    excessM = smoothValue(excessM, 0, stepSec, CATCH_UP_SEC);
     excessM += altitudeM - (lastAltitudeM ?? altitudeM);
     excessM -= clampToRange(excessM, -maxChangeM, maxChangeM);
     lastAltitudeM = altitudeM;
-    multipathM *= DECAY_SEC / (DECAY_SEC + stepSec);
-    if (excessM !== 0) multipathM = Math.max(multipathM, Math.abs(excessM));
+    multipathM = Math.max(smoothValue(multipathM, 0, stepSec, DECAY_SEC), Math.abs(excessM));
     if (fix.altitudeAccuracyM === undefined) return multipathM;
     const riseM = updateAccuracyRise(fix.altitudeAccuracyM, stepSec);
     multipathM = Math.max(multipathM, MAX_ERROR_PER_ACCURACY * riseM);

@@ -1,6 +1,6 @@
 import type { FilteredFix } from '../location/locationFilter';
+import { getSmoothingWeight, smoothValue } from '../math/lowPass';
 import { DRIFT_TIME_SEC, MIN_DRIFT_M } from './altitudeDrift';
-import { getSmoothingWeight } from './lowPass';
 
 /** Smoothing spans this length of the way per metre of error, so it cuts hills alike at any speed. */
 const SMOOTHING_LENGTH_PER_ERROR = 18;
@@ -98,7 +98,7 @@ export function adaptSlope(
   const rateMps = (slope.altitudeM - slope.smoothedM) / (stepSec + smoothingSec);
   slope.smoothingSec = smoothingSec;
   slope.smoothedM += rateMps * stepSec;
-  slope.rateMps += ((Math.abs(rateMps) - slope.rateMps) * stepSec) / (stepSec + RATE_SMOOTHING_SEC);
+  slope.rateMps = smoothValue(slope.rateMps, Math.abs(rateMps), stepSec, RATE_SMOOTHING_SEC);
 
   const topSec = driftM / slope.rateMps;
   const excessM = multipathM - MULTIPATH_DEVIATIONS * driftM;

@@ -1,5 +1,5 @@
+import { smoothValue } from '../math/lowPass';
 import type { SmoothedFix } from './fixSmoother';
-import { smoothValue } from './lowPass';
 import { createMotionModel } from './motionModel';
 
 /** The sensor speed is steady after this time with no gap. */

@@ -1,5 +1,6 @@
 import { getTerrainToleranceM } from '../elevation/terrainTolerance';
 import { clampToRange } from '../math/clampToRange';
+import { smoothValue } from '../math/lowPass';
 import type { Coordinate } from '../model/track';
 import type { Ground } from '../terrain/heightTile';
 import type { HeightLimit } from './slope';
@@ -27,7 +28,7 @@ const FAST_DECAY_SEC = 120;
 const SLOW_DECAY_SEC = 7200;
 
 /**
- * GPS altitudes drift by 10 to 20 m within minutes, which looks like a hill. The returned function
+ * GPS altitudes drift by 10 to 20 m within minutes, which looks like a hill. `limitHeightM`
  * takes from a slope's `sensorHeightM` what the terrain does not explain. The terrain never moves
  * the height by itself, so a bridge, a forest edge or a cliff beside the way adds no ascent.
  */
@@ -78,14 +79,14 @@ export function createTerrainLimit(readGround: GroundReader) {
     const expectedHeightM = startHeightM + terrainM - startTerrainM;
     const isNearingTerrain = groundM !== undefined && offsetM * (expectedHeightM - heightM) > 0;
     const decaySec = isNearingTerrain ? FAST_DECAY_SEC : SLOW_DECAY_SEC;
-    offsetM *= decaySec / (decaySec + stepSec);
+    offsetM = smoothValue(offsetM, 0, stepSec, decaySec);
   }
 
   /** Adds to the offset what exceeds the rise and the fall that the terrain explains. */
   function absorbExcess(sensorHeightM: number, driftM: number): void {
     const reliefM = MAX_RELIEF_FACTOR * (extremeTerrainM - startTerrainM);
     const remainingM = (startHeightM + reliefM - extremeHeightM) * direction + toleranceM;
-    const maxAdvanceM = remainingM > 0 ? remainingM : 0;
+    const maxAdvanceM = Math.max(0, remainingM);
     const maxRetreatM = MAX_RELIEF_FACTOR * (extremeTerrainM - terrainM) * direction + toleranceM;
     const advanceM = (sensorHeightM - offsetM - extremeHeightM) * direction;
     if (advanceM <= maxAdvanceM && advanceM >= -maxRetreatM) return;
